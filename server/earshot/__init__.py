@@ -1,0 +1,1 @@
+"""The Earshot server."""

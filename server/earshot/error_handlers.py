@@ -1,0 +1,49 @@
+"""Converts exceptions to the error model's responses."""
+
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
+from starlette.exceptions import HTTPException
+
+from earshot.errors import STATUS_BY_CODE, ApiError, ErrorCode, ErrorResponse
+
+
+def build_error_response(error: ApiError, status_code: int | None = None) -> JSONResponse:
+    body = ErrorResponse(code=error.code, message=error.message)
+    return JSONResponse(body.model_dump(), status_code or STATUS_BY_CODE[error.code], error.headers)
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        return build_error_response(error)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(
+        _request: Request, error: RequestValidationError
+    ) -> JSONResponse:
+        # The rejected values are omitted because one of them may be a provider key.
+        message = "; ".join(
+            f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}" for detail in error.errors()
+        )
+        return build_error_response(ApiError(ErrorCode.INVALID_REQUEST, message))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+        is_not_found = error.status_code == HTTPStatus.NOT_FOUND
+        code = ErrorCode.NOT_FOUND if is_not_found else ErrorCode.INVALID_REQUEST
+        return build_error_response(ApiError(code, error.detail, error.headers), error.status_code)
+
+    @app.exception_handler(OperationalError)
+    async def handle_database_error(_request: Request, _error: OperationalError) -> JSONResponse:
+        return build_error_response(
+            ApiError(ErrorCode.DATABASE_UNAVAILABLE, "The database is unreachable.")
+        )
+
+    # Starlette re-raises the exception after this handler, so the ASGI server logs it.
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        return build_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "Internal server error."))
