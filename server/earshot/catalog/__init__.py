@@ -1,0 +1,1 @@
+"""The searchable catalog of sites, section feeds and podcasts."""

@@ -1,0 +1,47 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from earshot.catalog.models import CatalogKind
+from earshot.catalog.queries import list_categories, list_popular_entries, search_entries
+from earshot.catalog.schemas import CatalogCategoriesResponse, CatalogEntriesResponse
+from earshot.database import SessionFactoryDep
+
+router = APIRouter(prefix="/catalog", tags=["catalog"])
+
+SearchQuery = Annotated[str, Query(max_length=2000)]
+# PostgreSQL's text type cannot hold NUL.
+CategoryQuery = Annotated[str | None, Query(pattern=r"^[^\x00]*$")]
+CountryQuery = Annotated[str | None, Query(pattern="^[A-Za-z0-9]{0,3}$")]
+
+
+@router.get("/search")
+async def search_catalog(
+    session_factory: SessionFactoryDep, query: SearchQuery, kind: CatalogKind | None = None
+) -> CatalogEntriesResponse:
+    """Find entries by title, host or category. `query` is plain text and may be incomplete."""
+    async with session_factory() as session:
+        entries = await search_entries(session, query, kind)
+    return CatalogEntriesResponse(entries=entries)
+
+
+@router.get("/popular")
+async def list_popular_catalog_entries(
+    session_factory: SessionFactoryDep,
+    kind: CatalogKind | None = None,
+    category: CategoryQuery = None,
+    country: CountryQuery = None,
+) -> CatalogEntriesResponse:
+    """List the highest-ranked entries, with those from the region code `country` first."""
+    async with session_factory() as session:
+        entries = await list_popular_entries(session, kind, category, country)
+    return CatalogEntriesResponse(entries=entries)
+
+
+@router.get("/categories")
+async def list_catalog_categories(
+    session_factory: SessionFactoryDep, kind: CatalogKind | None = None
+) -> CatalogCategoriesResponse:
+    """List the values of `category` for which `/catalog/popular` has entries."""
+    async with session_factory() as session:
+        return CatalogCategoriesResponse(categories=await list_categories(session, kind))

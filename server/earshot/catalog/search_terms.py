@@ -1,0 +1,45 @@
+"""Converts titles and queries to comparable terms, and terms to PostgreSQL patterns."""
+
+import re
+import unicodedata
+from collections.abc import Sequence
+
+MAX_TERM_LENGTH = 40
+# One edit to a shorter term matches too many unrelated words.
+MIN_TYPO_TERM_LENGTH = 4
+
+# Letters that Unicode does not decompose, and apostrophes, which do not end a word.
+FOLDED_CHARACTERS = str.maketrans(
+    {"æ": "ae", "œ": "oe", "ø": "o", "ł": "l", "đ": "d", "ı": "i", "'": "", "’": ""}
+)
+# Chinese and Japanese have no spaces between words, so each of their characters is a term.
+KANA_AND_HAN = r"\u3041-\u3096\u30a1-\u30fa\u3400-\u9fff"
+TERM_PATTERN = re.compile(rf"[{KANA_AND_HAN}]|[^\W_{KANA_AND_HAN}]+")
+
+
+def split_terms(text: str) -> list[str]:
+    """Return the words of `text` without case or accents; each has only letters and digits."""
+    decomposed = unicodedata.normalize("NFKD", text).casefold().translate(FOLDED_CHARACTERS)
+    unaccented = "".join(
+        character for character in decomposed if not unicodedata.category(character).startswith("M")
+    )
+    return [term[:MAX_TERM_LENGTH] for term in TERM_PATTERN.findall(unaccented)]
+
+
+def build_prefix_tsquery(terms: Sequence[str]) -> str:
+    """Return a `tsquery` that requires each of `terms` at the start of a word."""
+    return " & ".join(f"'{term}':*" for term in terms)
+
+
+def build_typo_pattern(term: str) -> str:
+    """Return a regular expression for `term` inside a word, or at its start with one typo."""
+    if len(term) < MIN_TYPO_TERM_LENGTH:
+        return f"(^| ){term}"
+    variants = []
+    for index, character in enumerate(term):
+        head, tail = term[:index], term[index + 1 :]
+        replaced_or_deleted = f"{head}.?{tail}"
+        inserted = f"{head}.{character}{tail}"
+        transposed = f"{head}{tail[:1]}{character}{tail[1:]}"
+        variants += [replaced_or_deleted, inserted, transposed]
+    return f"{term}|(^| )({'|'.join(variants)})"
