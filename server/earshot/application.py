@@ -9,13 +9,19 @@ from fastapi.middleware.cors import CORSMiddleware
 from earshot.database import create_database_engine, create_session_factory
 from earshot.error_handlers import register_error_handlers
 from earshot.errors import ErrorResponse
+from earshot.fetching.addresses import AddressPolicy
+from earshot.fetching.fetcher import Fetcher
 from earshot.health.router import router as health_router
 from earshot.settings import Settings
 
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-    engine = create_database_engine(app.state.settings.database_url)
+    settings: Settings = app.state.settings
+    engine = create_database_engine(settings.database_url)
+    app.state.fetcher = Fetcher(
+        AddressPolicy(settings.allowed_private_hosts), settings.fetch_timeout_seconds
+    )
     app.state.session_factory = create_session_factory(engine)
     yield
     await engine.dispose()

@@ -11,13 +11,21 @@ from sqlalchemy.ext.asyncio import (
     async_sessionmaker,
     create_async_engine,
 )
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.orm import DeclarativeBase, Mapped
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
 
 class Base(DeclarativeBase):
     type_annotation_map: ClassVar[dict[Any, Any]] = {datetime: DateTime(timezone=True), str: Text}
+
+
+class ExpiringRow(Base):
+    """A row that the `prune-caches` command deletes after `expires_at`."""
+
+    __abstract__ = True
+
+    expires_at: Mapped[datetime]
 
 
 def build_driver_url(database_url: str) -> URL:

@@ -3,7 +3,7 @@
 from typing import Annotated
 
 from fastapi import Depends, Request
-from pydantic import BeforeValidator
+from pydantic import BeforeValidator, PositiveFloat
 from pydantic_settings import BaseSettings, NoDecode
 
 
@@ -21,6 +21,7 @@ class Settings(BaseSettings):
     allowed_private_hosts: CommaSeparated = []
     # Browser origins that may call the API. The phone app needs none.
     cors_origins: CommaSeparated = []
+    fetch_timeout_seconds: PositiveFloat = 15
 
 
 async def get_settings(request: Request) -> Settings:

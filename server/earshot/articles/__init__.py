@@ -1,0 +1,1 @@
+"""Fetches pages, extracts their articles and caches the results."""

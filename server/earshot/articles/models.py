@@ -1,0 +1,18 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from earshot.database import ExpiringRow
+
+
+class CachedArticle(ExpiringRow):
+    __tablename__ = "cached_articles"
+
+    url_digest: Mapped[str] = mapped_column(primary_key=True)
+    title: Mapped[str]
+    html: Mapped[str]
+    related_count: Mapped[int]
+    author: Mapped[str | None]
+    published_at: Mapped[datetime | None]
+    language: Mapped[str | None]
+    lead_image_url: Mapped[str | None]

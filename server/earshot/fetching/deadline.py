@@ -1,0 +1,16 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from earshot.errors import ApiError, ErrorCode
+
+
+@asynccontextmanager
+async def enforce_deadline(timeout_seconds: float) -> AsyncIterator[None]:
+    """Cancel the block after `timeout_seconds` and raise `fetchTimeout`."""
+    try:
+        async with asyncio.timeout(timeout_seconds):
+            yield
+    except TimeoutError as error:
+        message = f"The request exceeded its {timeout_seconds:g} s timeout."
+        raise ApiError(ErrorCode.FETCH_TIMEOUT, message) from error

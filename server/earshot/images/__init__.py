@@ -1,0 +1,1 @@
+"""Resized, cached copies of the images in extracted articles."""

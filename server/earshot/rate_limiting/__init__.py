@@ -1,0 +1,1 @@
+"""The per-client rate limit, shared by all instances through PostgreSQL."""

@@ -1,0 +1,1 @@
+"""Online translation through a LibreTranslate-compatible engine."""
