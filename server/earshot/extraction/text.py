@@ -1,0 +1,30 @@
+"""Measurement and comparison of plain text."""
+
+import re
+
+NON_WORD_CHARACTERS = re.compile(r"\W+")
+SENTENCE_END = re.compile(r"[.!?…。！？؟।][\"'”’“»«)\]」』）]*$")
+
+
+def collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())
+
+
+def measure_text(text: str) -> int:
+    """Return the UTF-8 size of `text`, so that one threshold suits both Latin and CJK scripts."""
+    return len(text.strip().encode())
+
+
+def normalize_text(text: str) -> str:
+    """Return a comparison key that ignores case, punctuation and whitespace."""
+    return NON_WORD_CHARACTERS.sub("", text).casefold()
+
+
+def has_sentence_end(text: str) -> bool:
+    return SENTENCE_END.search(text[-5:]) is not None
+
+
+def compile_alternatives(alternatives: str, template: str = "{}") -> re.Pattern[str]:
+    """Compile the whitespace-separated regexes in `alternatives`, where `_` stands for a space."""
+    union = "|".join(alternatives.split()).replace("_", " ")
+    return re.compile(template.replace("{}", f"(?:{union})"))

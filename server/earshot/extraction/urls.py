@@ -1,0 +1,27 @@
+"""URL resolution and comparison."""
+
+from urllib.parse import urljoin, urlsplit
+
+# Labels that precede a country code in a public suffix, as in `co.uk`.
+SECOND_LEVEL_LABELS = {"ac", "co", "com", "edu", "go", "gov", "ne", "net", "or", "org"}
+
+
+def resolve_url(reference: str | None, base_url: str) -> str | None:
+    """Return `reference` as an absolute http(s) URL, or None if it is a fragment or invalid."""
+    reference = (reference or "").strip()
+    if not reference or reference.startswith("#"):
+        return None
+    try:
+        is_absolute = reference.startswith(("https://", "http://"))
+        url = reference if is_absolute else urljoin(base_url, reference)
+        parts = urlsplit(url)
+    except ValueError:
+        return None
+    return url.replace(" ", "%20") if parts.scheme in ("http", "https") and parts.netloc else None
+
+
+def get_site_name(url: str) -> str:
+    """Return the registered label of the host: `example` for `news.example.co.uk`."""
+    host = urlsplit(url).hostname or ""
+    labels = [label for label in host.split(".")[:-1] if label not in SECOND_LEVEL_LABELS]
+    return labels[-1] if labels else host
