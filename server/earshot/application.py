@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from earshot.catalog.router import router as catalog_router
 from earshot.database import create_database_engine, create_session_factory
 from earshot.error_handlers import register_error_handlers
 from earshot.errors import ErrorResponse
@@ -44,4 +45,5 @@ def create_app(settings: Settings) -> FastAPI:
     )
     register_error_handlers(app)
     app.include_router(health_router)
+    app.include_router(catalog_router)
     return app

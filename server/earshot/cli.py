@@ -6,9 +6,11 @@ from pathlib import Path
 import click
 
 from earshot.application import create_app
+from earshot.catalog.commands import catalog_commands
 from earshot.settings import Settings
 
 cli = click.Group(help="Maintenance commands of the Earshot server.")
+cli.add_command(catalog_commands)
 
 
 @cli.command()

@@ -40,7 +40,8 @@ class CatalogRecord(Base):
     search_title: Mapped[str]
     search_text: Mapped[str]
     search_vector: Mapped[str] = mapped_column(
-        TSVECTOR, Computed("array_to_tsvector(string_to_array(search_text, ' '))", persisted=True)
+        TSVECTOR,
+        Computed("array_to_tsvector(string_to_array(search_text, ' '::text))", persisted=True),
     )
 
     artwork_url: Mapped[str | None]

@@ -12,14 +12,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from earshot.catalog.models import CatalogKind, CatalogRecord
-from earshot.catalog.search_terms import build_prefix_tsquery, build_typo_pattern, split_terms
+from earshot.catalog.ranks import FEATURED_RANK
+from earshot.catalog.search_terms import build_prefix_tsquery, build_typo_pattern, split_query
 
 PAGE_SIZE = 50
 POPULAR_ENTRY_COUNT = 3000
 MAX_INDEX_MATCH_COUNT = 1000
-MAX_QUERY_TERM_COUNT = 12
-# Entries of at least this rank precede those of the requested country.
-FEATURED_RANK = 1000
 
 Records = type[CatalogRecord]
 
@@ -52,7 +50,7 @@ async def search_entries(
     session: AsyncSession, query: str, kind: CatalogKind | None
 ) -> list[CatalogRecord]:
     """Return popular matches, then other matches, then typo matches if none was popular."""
-    terms = split_terms(query)[:MAX_QUERY_TERM_COUNT]
+    terms = split_query(query)
     if not terms:
         return []
     popular = alias_popular_records(kind)
@@ -80,7 +78,9 @@ async def fetch_prefix_matches(
 async def fetch_typo_matches(
     session: AsyncSession, records: Records, terms: Sequence[str]
 ) -> list[CatalogRecord]:
-    conditions = [records.search_text.regexp_match(build_typo_pattern(term)) for term in terms]
+    # Users add an article to names that have none, as in "the financial times".
+    patterns = [build_typo_pattern(term) for term in terms if term != "the"] or terms
+    conditions = [records.search_text.regexp_match(pattern) for pattern in patterns]
     return await fetch_page(session, select(records).where(*conditions), records)
 
 

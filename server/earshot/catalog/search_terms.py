@@ -3,8 +3,10 @@
 import re
 import unicodedata
 from collections.abc import Sequence
+from urllib.parse import urlsplit
 
 MAX_TERM_LENGTH = 40
+MAX_QUERY_LENGTH = 100
 # One edit to a shorter term matches too many unrelated words.
 MIN_TYPO_TERM_LENGTH = 4
 
@@ -15,6 +17,7 @@ FOLDED_CHARACTERS = str.maketrans(
 # Chinese and Japanese have no spaces between words, so each of their characters is a term.
 KANA_AND_HAN = r"\u3041-\u3096\u30a1-\u30fa\u3400-\u9fff"
 TERM_PATTERN = re.compile(rf"[{KANA_AND_HAN}]|[^\W_{KANA_AND_HAN}]+")
+URL_PREFIX_PATTERN = re.compile(r"^\s*(https?://)?(www\.)?", re.IGNORECASE)
 
 
 def split_terms(text: str) -> list[str]:
@@ -26,6 +29,23 @@ def split_terms(text: str) -> list[str]:
     return [term[:MAX_TERM_LENGTH] for term in TERM_PATTERN.findall(unaccented)]
 
 
+def split_query(query: str) -> list[str]:
+    """Return the terms of `query`, which may be a URL, within its first `MAX_QUERY_LENGTH`."""
+    terms = split_terms(URL_PREFIX_PATTERN.sub("", query))
+    return " ".join(terms)[:MAX_QUERY_LENGTH].split()
+
+
+def build_search_columns(title: str, url: str, category: str | None) -> dict[str, str]:
+    """Return an entry's `search_title` and `search_text`. Only the host of `url` is searched."""
+    title_terms = split_terms(title)
+    host = (urlsplit(url).hostname or "").removeprefix("www.")
+    other_terms = split_terms(f"{host} {category or ''}")
+    return {
+        "search_title": " ".join(title_terms),
+        "search_text": " ".join(title_terms + other_terms),
+    }
+
+
 def build_prefix_tsquery(terms: Sequence[str]) -> str:
     """Return a `tsquery` that requires each of `terms` at the start of a word."""
     return " & ".join(f"'{term}':*" for term in terms)
@@ -34,7 +54,7 @@ def build_prefix_tsquery(terms: Sequence[str]) -> str:
 def build_typo_pattern(term: str) -> str:
     """Return a regular expression for `term` inside a word, or at its start with one typo."""
     if len(term) < MIN_TYPO_TERM_LENGTH:
-        return f"(^| ){term}"
+        return term
     variants = []
     for index, character in enumerate(term):
         head, tail = term[:index], term[index + 1 :]
