@@ -3,10 +3,14 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from stand_in import faults, health, proxy
+from stand_in import channels, faults, health, opml, proxy
 from stand_in.illustrations.router import router as illustrations_router
 from stand_in.loopback import LOOPBACK_ORIGIN_PATTERN
+from stand_in.podcasts.router import router as podcasts_router
+from stand_in.providers.router import router as providers_router
 from stand_in.publishers.router import router as publishers_router
+from stand_in.speech.router import router as speech_router
+from stand_in.translation.router import router as translation_router
 
 app = FastAPI(title="Earshot stand-in")
 
@@ -25,3 +29,9 @@ app.include_router(faults.router)
 app.include_router(proxy.router)
 app.include_router(illustrations_router)
 app.include_router(publishers_router)
+app.include_router(podcasts_router)
+app.include_router(channels.router)
+app.include_router(opml.router)
+app.include_router(speech_router)
+app.include_router(translation_router)
+app.include_router(providers_router)

@@ -1,8 +1,10 @@
 """Generated images. Each is drawn once and then cached in memory."""
 
 import math
+import textwrap
 from functools import lru_cache
 from io import BytesIO
+from pathlib import Path
 from random import Random
 
 from PIL import Image, ImageDraw, ImageFont, ImageOps
@@ -11,6 +13,12 @@ from stand_in.content_files import ContentModel, load_content_file
 
 ILLUSTRATION_SIZE = (1200, 675)
 ICON_SIZE = 128
+ARTWORK_SIZE = 900
+ARTWORK_LINE_LENGTH = 12
+ARTWORK_FONT_PATH = (
+    Path(__file__).parents[3]
+    / "node_modules/@expo-google-fonts/newsreader/500Medium/Newsreader_500Medium.ttf"
+)
 # ImageDraw does not antialias shapes, so they are drawn larger and then reduced.
 SUPERSAMPLING_FACTOR = 2
 
@@ -29,6 +37,16 @@ PALETTES = load_content_file("palettes.toml", Palette)
 @lru_cache
 def render_illustration(palette: Palette, seed: str) -> bytes:
     return encode_png(draw_landscape(palette, seed, ILLUSTRATION_SIZE))
+
+
+@lru_cache
+def render_artwork(palette: Palette, title: str) -> bytes:
+    image = draw_landscape(palette, title, (ARTWORK_SIZE, ARTWORK_SIZE))
+    font = ImageFont.truetype(ARTWORK_FONT_PATH, ARTWORK_SIZE * 0.145)
+    lines = textwrap.fill(title, ARTWORK_LINE_LENGTH)
+    bottom_left = (ARTWORK_SIZE * 0.09, ARTWORK_SIZE * 0.93)
+    ImageDraw.Draw(image).multiline_text(bottom_left, lines, "white", font, anchor="ld", spacing=32)
+    return encode_png(image)
 
 
 @lru_cache
