@@ -42,7 +42,7 @@ def render_illustration(palette: Palette, seed: str) -> bytes:
 @lru_cache
 def render_artwork(palette: Palette, title: str) -> bytes:
     image = draw_landscape(palette, title, (ARTWORK_SIZE, ARTWORK_SIZE))
-    font = ImageFont.truetype(ARTWORK_FONT_PATH, ARTWORK_SIZE * 0.145)
+    font = ImageFont.truetype(ARTWORK_FONT_PATH, ARTWORK_SIZE * 0.135)
     lines = textwrap.fill(title, ARTWORK_LINE_LENGTH)
     bottom_left = (ARTWORK_SIZE * 0.09, ARTWORK_SIZE * 0.93)
     ImageDraw.Draw(image).multiline_text(bottom_left, lines, "white", font, anchor="ld", spacing=32)
