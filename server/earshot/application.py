@@ -1,31 +1,30 @@
 """Assembles the FastAPI application from its routers and middleware."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
-
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from earshot.articles.router import router as articles_router
+from earshot.body_limit import BodyLimitMiddleware
 from earshot.catalog.router import router as catalog_router
-from earshot.database import create_database_engine, create_session_factory
 from earshot.error_handlers import register_error_handlers
 from earshot.errors import ErrorResponse
-from earshot.fetching.addresses import AddressPolicy
-from earshot.fetching.fetcher import Fetcher
 from earshot.health.router import router as health_router
+from earshot.images.router import router as images_router
+from earshot.rate_limiting.limiter import enforce_rate_limit
+from earshot.resources import manage_resources
 from earshot.settings import Settings
+from earshot.speech.router import router as speech_router
+from earshot.summaries.router import router as summaries_router
+from earshot.translation.router import router as translation_router
 
-
-@asynccontextmanager
-async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-    settings: Settings = app.state.settings
-    engine = create_database_engine(settings.database_url)
-    app.state.fetcher = Fetcher(
-        AddressPolicy(settings.allowed_private_hosts), settings.fetch_timeout_seconds
-    )
-    app.state.session_factory = create_session_factory(engine)
-    yield
-    await engine.dispose()
+RATE_LIMITED_ROUTERS = (
+    articles_router,
+    images_router,
+    speech_router,
+    translation_router,
+    summaries_router,
+    catalog_router,
+)
 
 
 def create_app(settings: Settings) -> FastAPI:
@@ -36,6 +35,7 @@ def create_app(settings: Settings) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     app.state.settings = settings
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,
@@ -45,5 +45,6 @@ def create_app(settings: Settings) -> FastAPI:
     )
     register_error_handlers(app)
     app.include_router(health_router)
-    app.include_router(catalog_router)
+    for router in RATE_LIMITED_ROUTERS:
+        app.include_router(router, dependencies=[Depends(enforce_rate_limit)])
     return app

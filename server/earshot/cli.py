@@ -4,9 +4,13 @@ import json
 from pathlib import Path
 
 import click
+from sqlalchemy import NullPool, create_engine
 
 from earshot.application import create_app
+from earshot.cache import delete_expired_rows
 from earshot.catalog.commands import catalog_commands
+from earshot.database import build_driver_url
+from earshot.images.files import prune_image_files
 from earshot.settings import Settings
 
 cli = click.Group(help="Maintenance commands of the Earshot server.")
@@ -20,6 +24,17 @@ def export_openapi(output_path: Path) -> None:
     # Building the document opens no connection, so any database URL serves.
     document = create_app(Settings(database_url="postgresql://")).openapi()
     output_path.write_text(json.dumps(document, indent=2) + "\n")
+
+
+@cli.command()
+def prune_caches() -> None:
+    """Delete expired rows, and image files that are expired or beyond IMAGE_CACHE_MEGABYTES."""
+    settings = Settings()
+    engine = create_engine(build_driver_url(settings.database_url), poolclass=NullPool)
+    row_count = delete_expired_rows(engine)
+    max_total_bytes = settings.image_cache_megabytes * 1024**2
+    file_count = prune_image_files(settings.image_cache_directory, max_total_bytes)
+    click.echo(f"Deleted rows: {row_count}. Deleted image files: {file_count}.")
 
 
 if __name__ == "__main__":

@@ -6,9 +6,15 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from earshot.errors import STATUS_BY_CODE, ApiError, ErrorCode, ErrorResponse
+
+CODE_BY_HTTP_STATUS: dict[int, ErrorCode] = {
+    HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.REQUEST_TOO_LARGE,
+}
 
 
 def build_error_response(error: ApiError, status_code: int | None = None) -> JSONResponse:
@@ -33,12 +39,12 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-        is_not_found = error.status_code == HTTPStatus.NOT_FOUND
-        code = ErrorCode.NOT_FOUND if is_not_found else ErrorCode.INVALID_REQUEST
+        code = CODE_BY_HTTP_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
         return build_error_response(ApiError(code, error.detail, error.headers), error.status_code)
 
     @app.exception_handler(OperationalError)
-    async def handle_database_error(_request: Request, _error: OperationalError) -> JSONResponse:
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_error(_request: Request, _error: Exception) -> JSONResponse:
         return build_error_response(
             ApiError(ErrorCode.DATABASE_UNAVAILABLE, "The database is unreachable.")
         )

@@ -1,10 +1,22 @@
 """Server configuration, read from environment variables."""
 
-from typing import Annotated
+from pathlib import Path
+from typing import Annotated, Self
 
 from fastapi import Depends, Request
-from pydantic import BeforeValidator, PositiveFloat
-from pydantic_settings import BaseSettings, NoDecode
+from pydantic import (
+    BaseModel,
+    BeforeValidator,
+    Field,
+    HttpUrl,
+    PositiveFloat,
+    PositiveInt,
+    SecretStr,
+    model_validator,
+)
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+from earshot.summaries.providers import ProviderId
 
 
 def split_comma_separated(value: str | list[str]) -> list[str]:
@@ -15,13 +27,46 @@ def split_comma_separated(value: str | list[str]) -> list[str]:
 CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_comma_separated)]
 
 
+class ConfiguredVoice(BaseModel):
+    id: str
+    name: str
+    locale: str
+
+
 class Settings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
     database_url: str
     # `host:port` entries that the fetcher may reach although their address is not public.
     allowed_private_hosts: CommaSeparated = []
     # Browser origins that may call the API. The phone app needs none.
     cors_origins: CommaSeparated = []
     fetch_timeout_seconds: PositiveFloat = 15
+    rate_limit_per_minute: PositiveInt = 1200
+    parser_process_count: PositiveInt = 2
+
+    # At most the 30 days for which the ids of an article's images stay valid.
+    article_cache_hours: int = Field(default=24, gt=0, le=720)
+    image_cache_directory: Path = Field(
+        default_factory=lambda: Path.home() / ".cache/earshot/images"
+    )
+    image_cache_megabytes: PositiveInt = 2048
+
+    speech_engine_url: HttpUrl | None = None
+    speech_engine_model: str = "tts-1"
+    speech_engine_api_key: SecretStr | None = None
+    speech_voices: list[ConfiguredVoice] = []
+
+    translation_engine_url: HttpUrl | None = None
+    translation_engine_api_key: SecretStr | None = None
+
+    provider_base_urls: dict[ProviderId, HttpUrl] = {}
+
+    @model_validator(mode="after")
+    def require_voices_for_engine(self) -> Self:
+        if self.speech_engine_url and not self.speech_voices:
+            raise ValueError("SPEECH_VOICES must list a voice when SPEECH_ENGINE_URL is set.")
+        return self
 
 
 async def get_settings(request: Request) -> Settings:

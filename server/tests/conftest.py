@@ -15,6 +15,7 @@ from sqlalchemy import NullPool, create_engine, text
 from earshot.application import create_app
 from earshot.database import build_driver_url
 from earshot.settings import Settings
+from tests.publisher import serve_publisher
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
 CLUSTER_URL = build_driver_url(os.environ.get("DATABASE_URL", "postgresql://"))
@@ -52,8 +53,36 @@ def database_url(template_database_name):
 
 
 @pytest.fixture
-def settings(database_url):
-    return Settings(database_url=database_url)
+async def publisher():
+    async with serve_publisher() as publisher:
+        yield publisher
+
+
+@pytest.fixture
+def setting_overrides():
+    return {}
+
+
+@pytest.fixture
+def settings(database_url, publisher, tmp_path, setting_overrides):
+    return Settings(
+        database_url=database_url,
+        allowed_private_hosts=[publisher.host],
+        image_cache_directory=tmp_path / "images",
+        **setting_overrides,
+    )
+
+
+@pytest.fixture
+def execute_sql(database_url):
+    engine = create_engine(build_driver_url(database_url), poolclass=NullPool)
+
+    def execute_statement(statement):
+        with engine.begin() as connection:
+            result = connection.execute(text(statement))
+            return result.all() if result.returns_rows else None
+
+    return execute_statement
 
 
 @pytest.fixture

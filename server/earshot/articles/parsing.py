@@ -1,0 +1,46 @@
+"""The CPU-bound part of an extraction, which runs in the process pool."""
+
+from dataclasses import dataclass, replace
+
+import lxml.html
+from bs4 import UnicodeDammit
+
+from earshot.digests import compute_digest
+from earshot.errors import ApiError, ErrorCode
+from earshot.extraction import ExtractedArticle, NoArticleError, extract_article, sanitize_html
+
+
+@dataclass(frozen=True)
+class ParsedPage:
+    article: ExtractedArticle
+    image_urls: set[str]
+
+
+def parse_page(content: bytes, charset: str | None, url: str) -> ParsedPage:
+    try:
+        article = extract_article(decode_page(content, charset), url)
+    except NoArticleError as error:
+        raise ApiError(ErrorCode.NO_ARTICLE, str(error)) from error
+    html, image_urls = add_image_ids(article.html)
+    return ParsedPage(replace(article, html=html), image_urls)
+
+
+def decode_page(content: bytes, charset: str | None) -> str:
+    # `smart_quotes_to` reads the Windows-1252 punctuation of a page labelled ISO-8859-1.
+    dammit = UnicodeDammit(
+        content, user_encodings=[charset] if charset else [], is_html=True, smart_quotes_to="xml"
+    )
+    return dammit.unicode_markup or ""
+
+
+def add_image_ids(html: str) -> tuple[str, set[str]]:
+    """Return `html` with a `data-image-id` on each image, and the URLs of those images."""
+    root = lxml.html.fragment_fromstring(html, create_parent=True)
+    images = root.xpath(".//img[@src]")
+    if not images:
+        return html, set()
+    for image in images:
+        image.set("data-image-id", compute_digest(image.get("src")))
+    # Sanitizing also removes the parent element that was added above.
+    annotated_html = sanitize_html(lxml.html.tostring(root, encoding="unicode"))
+    return annotated_html, {image.get("src") for image in images}

@@ -1,0 +1,27 @@
+"""Resource limits of a parser process, which imports this module and so needs it to be light."""
+
+import signal
+import sys
+from collections.abc import Callable
+from typing import TypeVar
+
+ResultT = TypeVar("ResultT")
+
+MAX_CPU_SECONDS = 3
+MAX_MEMORY_BYTES = 768 * 1024**2
+
+
+def call_with_limits(function: Callable[[], ResultT]) -> ResultT:
+    if sys.platform != "linux":
+        return function()
+    import resource  # Windows lacks this module.
+
+    _, hard_limit = resource.getrlimit(resource.RLIMIT_DATA)
+    if hard_limit == resource.RLIM_INFINITY or hard_limit > MAX_MEMORY_BYTES:
+        resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, hard_limit))
+    # The default action of SIGPROF terminates the process, even inside a C extension.
+    signal.setitimer(signal.ITIMER_PROF, MAX_CPU_SECONDS)
+    try:
+        return function()
+    finally:
+        signal.setitimer(signal.ITIMER_PROF, 0)

@@ -1,0 +1,45 @@
+"""Runs parsers of untrusted content outside the server's process."""
+
+from collections.abc import Callable
+from functools import partial
+from typing import Annotated, TypeVar, TypeVarTuple
+
+from anyio import BrokenWorkerProcess, CapacityLimiter, to_process
+from fastapi import Depends, Request
+
+from earshot.errors import ApiError, ErrorCode
+from earshot.process_limits import MAX_CPU_SECONDS, MAX_MEMORY_BYTES, call_with_limits
+
+ArgumentsT = TypeVarTuple("ArgumentsT")
+ResultT = TypeVar("ResultT")
+
+
+class ProcessPool:
+    """Threads would contend with the event loop for the GIL and could not be cancelled."""
+
+    def __init__(self, process_count: int) -> None:
+        self._limiter = CapacityLimiter(process_count)
+
+    async def run_function(
+        self, function: Callable[[*ArgumentsT], ResultT], *arguments: *ArgumentsT
+    ) -> ResultT:
+        """Call `function` in a child process. Cancelling the call kills that process."""
+        call = partial(function, *arguments)
+        try:
+            return await to_process.run_sync(
+                call_with_limits, call, cancellable=True, limiter=self._limiter
+            )
+        except (BrokenWorkerProcess, MemoryError) as error:
+            message = (
+                f"The content cannot be parsed in {MAX_CPU_SECONDS} s of CPU time "
+                f"and {MAX_MEMORY_BYTES} bytes of memory."
+            )
+            raise ApiError(ErrorCode.CONTENT_TOO_LARGE, message) from error
+
+
+async def get_html_process_pool(request: Request) -> ProcessPool:
+    process_pool: ProcessPool = request.app.state.html_process_pool
+    return process_pool
+
+
+HtmlProcessPoolDep = Annotated[ProcessPool, Depends(get_html_process_pool)]

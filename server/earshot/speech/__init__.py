@@ -1,0 +1,1 @@
+"""Online voices from an engine that implements `/v1/audio/speech`."""

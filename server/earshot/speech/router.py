@@ -1,0 +1,19 @@
+from fastapi import APIRouter
+
+from earshot.speech.engine import SpeechEngineDep
+from earshot.speech.schemas import SpeechRequest, VoiceResponse, WavResponse
+
+router = APIRouter(tags=["speech"])
+
+
+@router.get("/voices")
+async def list_voices(engine: SpeechEngineDep) -> list[VoiceResponse]:
+    """List the online voices; fail with `speechNotConfigured` if the server has no engine."""
+    return [VoiceResponse.model_validate(voice) for voice in engine.voices]
+
+
+@router.post("/speech", response_class=WavResponse)
+async def synthesize_speech(request: SpeechRequest, engine: SpeechEngineDep) -> WavResponse:
+    """Return `text` spoken at normal speed, as a WAV file."""
+    audio = await engine.synthesize_speech(request.text, request.voice_id, request.pitch)
+    return WavResponse(audio)

@@ -1,0 +1,61 @@
+from earshot.errors import ApiError, ErrorCode
+from earshot.summaries.clients import ProviderClient
+from earshot.summaries.input_limits import (
+    MAX_INPUT_CHARACTERS,
+    estimate_input_characters,
+    truncate_evenly,
+)
+from earshot.summaries.schemas import ModelResponse
+from earshot.summaries.spoken_text import SYSTEM_PROMPT, remove_markup
+from earshot.summaries.wire import Completion
+
+MIN_RETRY_CHARACTERS = 2000
+INCOMPLETE_STOP_REASONS = {
+    "content_filter",
+    "error",
+    "insufficient_system_resource",
+    "length",
+    "max_tokens",
+    "model_context_window_exceeded",
+    "model_length",
+    "refusal",
+}
+
+
+async def list_summary_models(client: ProviderClient) -> list[ModelResponse]:
+    """List the chat models in the provider's order, without a model's further aliases."""
+    model_by_name: dict[str, ModelResponse] = {}
+    for model in await client.list_models():
+        name = model.display_name or model.id
+        if model.can_summarize and name not in model_by_name:
+            model_by_name[name] = ModelResponse(
+                id=model.id,
+                name=name,
+                max_input_characters=estimate_input_characters(model.context_tokens),
+            )
+    return list(model_by_name.values())
+
+
+async def generate_summary(client: ProviderClient, model: str, text: str) -> str:
+    completion = await request_completion(client, model, text, MAX_INPUT_CHARACTERS)
+    if completion.stop_reason in INCOMPLETE_STOP_REASONS:
+        message = f"The model stopped with reason {completion.stop_reason}."
+        raise ApiError(ErrorCode.SUMMARY_FAILED, message)
+    summary = remove_markup(completion.text)
+    if not summary:
+        raise ApiError(ErrorCode.SUMMARY_FAILED, "The model returned no text.")
+    return summary
+
+
+async def request_completion(
+    client: ProviderClient, model: str, text: str, max_length: int
+) -> Completion:
+    """Halve the input until it is accepted: an account's limit can be far below the model's."""
+    truncated_text = truncate_evenly(text, max_length)
+    try:
+        return await client.create_completion(model, SYSTEM_PROMPT, truncated_text)
+    except ApiError as error:
+        retry_length = len(truncated_text) // 2
+        if error.code is not ErrorCode.INPUT_TOO_LONG or retry_length < MIN_RETRY_CHARACTERS:
+            raise
+    return await request_completion(client, model, text, retry_length)

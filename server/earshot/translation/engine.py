@@ -1,0 +1,54 @@
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import Depends
+from pydantic import BaseModel, Field, SecretStr
+
+from earshot.errors import ApiError, ErrorCode
+from earshot.settings import SettingsDep
+from earshot.upstream import Upstream, UpstreamClientDep
+
+TIMEOUT_SECONDS = 90
+# The engine answers 400 to several errors and tells them apart only by these messages.
+UNSUPPORTED_LANGUAGE_MARKERS = ("is not supported", "is not available as a target")
+
+
+class EngineTranslation(BaseModel):
+    translated_text: str = Field(alias="translatedText", min_length=1)
+
+
+class TranslationEngine:
+    def __init__(self, upstream: Upstream, api_key: SecretStr | None) -> None:
+        self._upstream = upstream
+        self._api_key = api_key
+
+    async def translate_html(self, html: str, source: str, target: str) -> str:
+        """Return the engine's output, which is not sanitized."""
+        body = {"q": html, "source": source, "target": target, "format": "html"}
+        if self._api_key:
+            body["api_key"] = self._api_key.get_secret_value()
+        response = await self._upstream.send_request("POST", "/translate", json=body)
+        if response.status_code == HTTPStatus.BAD_REQUEST and any(
+            marker in response.text for marker in UNSUPPORTED_LANGUAGE_MARKERS
+        ):
+            message = f"The engine cannot translate source={source} to target={target}."
+            raise ApiError(ErrorCode.UNSUPPORTED_LANGUAGE, message)
+        return self._upstream.parse_response(response, EngineTranslation).translated_text
+
+
+async def get_translation_engine(
+    settings: SettingsDep, client: UpstreamClientDep
+) -> TranslationEngine:
+    if settings.translation_engine_url is None:
+        raise ApiError(ErrorCode.TRANSLATION_NOT_CONFIGURED, "TRANSLATION_ENGINE_URL is not set.")
+    upstream = Upstream(
+        client,
+        name="the translation engine",
+        base_url=str(settings.translation_engine_url),
+        timeout_seconds=TIMEOUT_SECONDS,
+        unavailable_code=ErrorCode.TRANSLATION_UNAVAILABLE,
+    )
+    return TranslationEngine(upstream, settings.translation_engine_api_key)
+
+
+TranslationEngineDep = Annotated[TranslationEngine, Depends(get_translation_engine)]

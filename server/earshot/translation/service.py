@@ -1,0 +1,50 @@
+from datetime import timedelta
+from typing import Annotated
+
+from fastapi import Depends
+
+from earshot.cache import DatabaseCacheDep
+from earshot.digests import compute_digest
+from earshot.extraction import sanitize_html
+from earshot.process_pool import HtmlProcessPoolDep
+from earshot.translation.engine import TranslationEngineDep
+from earshot.translation.languages import get_engine_code
+from earshot.translation.models import CachedTranslation
+
+CACHE_LIFETIME = timedelta(days=7)
+
+
+class TranslationService:
+    def __init__(
+        self,
+        engine: TranslationEngineDep,
+        cache: DatabaseCacheDep,
+        process_pool: HtmlProcessPoolDep,
+    ) -> None:
+        self._engine = engine
+        self._cache = cache
+        self._process_pool = process_pool
+
+    async def get_translation(self, html: str, source: str | None, target: str) -> str:
+        source_code = get_engine_code(source) if source else "auto"
+        target_code = get_engine_code(target)
+        request_digest = compute_digest(f"{source_code} {target_code} {html}")
+        if cached_translation := await self._cache.find_row(CachedTranslation, request_digest):
+            return cached_translation.html
+        translated_html = await self._translate_html(html, source_code, target_code)
+        row = {"request_digest": request_digest, "html": translated_html}
+        await self._cache.upsert_rows(CachedTranslation, [row], CACHE_LIFETIME)
+        return translated_html
+
+    async def _translate_html(self, html: str, source_code: str, target_code: str) -> str:
+        # The engine would turn comments into text and translate the code in `pre`.
+        source_html = await self._process_pool.run_function(sanitize_html, html)
+        if not source_html.strip():
+            return ""
+        source_html = source_html.replace("<pre>", '<pre translate="no">')
+        translated_html = await self._engine.translate_html(source_html, source_code, target_code)
+        # The engine unescapes its output, so text can come back as markup.
+        return await self._process_pool.run_function(sanitize_html, translated_html)
+
+
+TranslationServiceDep = Annotated[TranslationService, Depends()]

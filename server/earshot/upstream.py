@@ -1,0 +1,73 @@
+"""Requests to the services whose address the operator controls: engines and model providers."""
+
+import asyncio
+from collections.abc import Mapping
+from dataclasses import dataclass
+from http.cookiejar import CookieJar, DefaultCookiePolicy
+from typing import Annotated, TypeVar
+
+import httpx
+from fastapi import Depends, Request
+from pydantic import BaseModel, ValidationError
+
+from earshot.errors import ApiError, ErrorCode
+
+BodyT = TypeVar("BodyT", bound=BaseModel)
+
+
+@dataclass(frozen=True)
+class Upstream:
+    """Its errors quote neither the request nor the response, since both may contain a key."""
+
+    client: httpx.AsyncClient
+    name: str
+    base_url: str
+    timeout_seconds: float
+    unavailable_code: ErrorCode
+
+    async def send_request(
+        self,
+        method: str,
+        path: str,
+        *,
+        headers: Mapping[str, str] | None = None,
+        json: Mapping[str, object] | None = None,
+    ) -> httpx.Response:
+        url = self.base_url.rstrip("/") + path
+        try:
+            async with asyncio.timeout(self.timeout_seconds):
+                return await self.client.request(method, url, headers=headers, json=json)
+        except (httpx.HTTPError, TimeoutError) as error:
+            message = f"The request to {self.name} failed with {type(error).__name__}."
+            raise ApiError(self.unavailable_code, message) from None
+
+    def require_success(self, response: httpx.Response) -> None:
+        if not response.is_success:
+            message = f"The request to {self.name} returned HTTP {response.status_code}."
+            raise ApiError(self.unavailable_code, message)
+
+    def parse_response(self, response: httpx.Response, body_model: type[BodyT]) -> BodyT:
+        self.require_success(response)
+        try:
+            return body_model.model_validate_json(response.content)
+        except ValidationError:
+            message = f"The response from {self.name} has an unexpected format."
+            raise ApiError(self.unavailable_code, message) from None
+
+
+def create_upstream_client() -> httpx.AsyncClient:
+    return httpx.AsyncClient(
+        # Slow summaries must not exhaust the pool that speech requests use.
+        limits=httpx.Limits(max_connections=None, max_keepalive_connections=20),
+        timeout=httpx.Timeout(None, connect=5),
+        # The client is shared by all users, so it accepts no cookies.
+        cookies=CookieJar(DefaultCookiePolicy(allowed_domains=[])),
+    )
+
+
+async def get_upstream_client(request: Request) -> httpx.AsyncClient:
+    client: httpx.AsyncClient = request.app.state.upstream_client
+    return client
+
+
+UpstreamClientDep = Annotated[httpx.AsyncClient, Depends(get_upstream_client)]

@@ -1,0 +1,83 @@
+"""A loopback HTTP server that can also misbehave in ways that a web framework would prevent."""
+
+import asyncio
+from contextlib import asynccontextmanager, closing, suppress
+from io import BytesIO
+
+from PIL import Image
+
+PARAGRAPH = "The harbor ferry returns on Monday, after a winter of repairs to its hull and engine."
+
+
+def build_page(title="Ferry returns", extra_html=""):
+    paragraphs = "".join(f"<p>{PARAGRAPH} Crossing {index} is full.</p>" for index in range(3))
+    return (
+        f'<html lang="en"><head><title>{title}</title></head><body><article><h1>{title}</h1>'
+        f"{paragraphs}{extra_html}<p>{PARAGRAPH}</p></article></body></html>"
+    )
+
+
+def build_image(size=(800, 400), image_format="JPEG", mode="RGB", **save_options):
+    output = BytesIO()
+    Image.new(mode, size).save(output, image_format, **save_options)
+    return output.getvalue()
+
+
+def format_head(status=200, headers=None):
+    header_lines = "".join(f"{name}: {value}\r\n" for name, value in (headers or {}).items())
+    return f"HTTP/1.1 {status} Status\r\nConnection: close\r\n{header_lines}\r\n".encode()
+
+
+class Publisher:
+    def __init__(self):
+        self.port = None
+        self.request_heads = []
+        self._handler_by_path = {}
+
+    @property
+    def host(self):
+        return f"127.0.0.1:{self.port}"
+
+    def add_response(self, path, body=b"", *, status=200, headers=None):
+        """Serve `body` at `path` and return its URL."""
+
+        async def write_response(writer):
+            writer.write(format_head(status, headers) + body)
+            await writer.drain()
+
+        return self._add_handler(path, write_response)
+
+    def add_page(self, path, html):
+        headers = {"Content-Type": "text/html; charset=utf-8"}
+        return self.add_response(path, html.encode(), headers=headers)
+
+    def add_redirect(self, path, location):
+        return self.add_response(path, status=302, headers={"Location": location})
+
+    def add_endless_response(self, path, chunk, *, interval_seconds=0, status=200, headers=None):
+        async def write_response(writer):
+            writer.write(format_head(status, headers))
+            while True:
+                writer.write(chunk)
+                await writer.drain()
+                await asyncio.sleep(interval_seconds)
+
+        return self._add_handler(path, write_response)
+
+    def _add_handler(self, path, handler):
+        self._handler_by_path[path] = handler
+        return f"http://{self.host}{path}"
+
+    async def handle_connection(self, reader, writer):
+        with closing(writer), suppress(ConnectionError, asyncio.IncompleteReadError):
+            head = (await reader.readuntil(b"\r\n\r\n")).decode()
+            self.request_heads.append(head)
+            await self._handler_by_path[head.split()[1]](writer)
+
+
+@asynccontextmanager
+async def serve_publisher():
+    publisher = Publisher()
+    with closing(await asyncio.start_server(publisher.handle_connection, "127.0.0.1", 0)) as server:
+        publisher.port = server.sockets[0].getsockname()[1]
+        yield publisher

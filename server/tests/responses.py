@@ -1,0 +1,2 @@
+def get_error(response):
+    return response.status_code, response.json()["code"]
