@@ -1,4 +1,6 @@
-"""The base class of every request and response body."""
+"""What the request and response bodies of all routes share."""
+
+from typing import Any
 
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
@@ -6,3 +8,8 @@ from pydantic.alias_generators import to_camel
 
 class ApiModel(BaseModel):
     model_config = ConfigDict(alias_generator=to_camel, populate_by_name=True, from_attributes=True)
+
+
+def describe_binary_response(media_type: str) -> dict[int | str, dict[str, Any]]:
+    """Build a route's `responses`. A `response_class` would also give errors its media type."""
+    return {200: {"content": {media_type: {"schema": {"type": "string", "format": "binary"}}}}}

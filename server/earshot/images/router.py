@@ -1,18 +1,23 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, Response
 
-from earshot.images.schemas import DEFAULT_IMAGE_WIDTH, ImageResponse, ImageWidth
+from earshot.images.schemas import (
+    DEFAULT_IMAGE_WIDTH,
+    IMAGE_RESPONSES,
+    ImageWidth,
+    build_image_response,
+)
 from earshot.images.service import ImageServiceDep
 
 router = APIRouter(tags=["images"])
 
 
-@router.get("/images/{imageId}", response_class=ImageResponse)
+@router.get("/images/{imageId}", response_class=Response, responses=IMAGE_RESPONSES)
 async def get_image(
     image_id: Annotated[str, Path(alias="imageId", pattern=r"^[\w-]{1,64}$")],
     service: ImageServiceDep,
     width: ImageWidth = DEFAULT_IMAGE_WIDTH,
-) -> ImageResponse:
+) -> Response:
     """Return the image with this `data-image-id`, resized."""
-    return ImageResponse(await service.get_image_by_id(image_id, width))
+    return build_image_response(await service.get_image_by_id(image_id, width))

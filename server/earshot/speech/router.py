@@ -1,7 +1,10 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
+from earshot.schemas import describe_binary_response
 from earshot.speech.engine import SpeechEngineDep
-from earshot.speech.schemas import SpeechRequest, VoiceResponse, WavResponse
+from earshot.speech.schemas import SpeechRequest, VoiceResponse
+
+WAV_MEDIA_TYPE = "audio/wav"
 
 router = APIRouter(tags=["speech"])
 
@@ -12,8 +15,8 @@ async def list_voices(engine: SpeechEngineDep) -> list[VoiceResponse]:
     return [VoiceResponse.model_validate(voice) for voice in engine.voices]
 
 
-@router.post("/speech", response_class=WavResponse)
-async def synthesize_speech(request: SpeechRequest, engine: SpeechEngineDep) -> WavResponse:
+@router.post("/speech", response_class=Response, responses=describe_binary_response(WAV_MEDIA_TYPE))
+async def synthesize_speech(request: SpeechRequest, engine: SpeechEngineDep) -> Response:
     """Return `text` spoken at normal speed, as a WAV file."""
     audio = await engine.synthesize_speech(request.text, request.voice_id, request.pitch)
-    return WavResponse(audio)
+    return Response(audio, media_type=WAV_MEDIA_TYPE)

@@ -1,6 +1,5 @@
 from typing import Annotated
 
-from fastapi import Response
 from pydantic import Field, StringConstraints
 
 from earshot.schemas import ApiModel
@@ -16,7 +15,3 @@ class SpeechRequest(ApiModel):
     text: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=4096)]
     voice_id: str = Field(max_length=200)
     pitch: float = Field(default=1, ge=0.5, le=2)
-
-
-class WavResponse(Response):
-    media_type = "audio/wav"
