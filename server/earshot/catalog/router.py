@@ -1,14 +1,19 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Path, Query, Response
 
+from earshot.catalog.artwork import ArtworkServiceDep
 from earshot.catalog.models import CatalogKind
 from earshot.catalog.queries import list_categories, list_popular_entries, search_entries
 from earshot.catalog.schemas import CatalogCategoriesResponse, CatalogEntriesResponse
 from earshot.database import SessionFactoryDep
+from earshot.images.schemas import IMAGE_RESPONSES, ImageWidth, build_image_response
 
 router = APIRouter(prefix="/catalog", tags=["catalog"])
 
+DEFAULT_ARTWORK_WIDTH = 320
+
+EntryId = Annotated[int, Path(alias="entryId", gt=0, lt=2**53)]
 SearchQuery = Annotated[str, Query(max_length=2000)]
 # PostgreSQL's text type cannot hold NUL.
 CategoryQuery = Annotated[str | None, Query(pattern=r"^[^\x00]*$")]
@@ -45,3 +50,11 @@ async def list_catalog_categories(
     """List the values of `category` for which `/catalog/popular` has entries."""
     async with session_factory() as session:
         return CatalogCategoriesResponse(categories=await list_categories(session, kind))
+
+
+@router.get("/entries/{entryId}/artwork", response_class=Response, responses=IMAGE_RESPONSES)
+async def get_catalog_artwork(
+    entry_id: EntryId, service: ArtworkServiceDep, width: ImageWidth = DEFAULT_ARTWORK_WIDTH
+) -> Response:
+    """Return the image that the entry's feed declares, resized; `notFound` if it has none."""
+    return build_image_response(await service.get_artwork(entry_id, width))
