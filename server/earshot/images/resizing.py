@@ -35,6 +35,9 @@ def open_image(content: bytes) -> Image.Image:
     # The further frames of an MPO file, which is a camera's JPEG, are previews or depth maps.
     if image.format != "MPO" and getattr(image, "is_animated", False):
         raise ApiError(ErrorCode.UNSUPPORTED_CONTENT, "Animated images are not resized.")
+    # Pillow converts this mode by clipping, which turns the image white.
+    if image.mode == "I;16":
+        raise ApiError(ErrorCode.UNSUPPORTED_CONTENT, "16-bit greyscale images are not resized.")
     return image
 
 

@@ -1,0 +1,34 @@
+import pytest
+from pydantic import ValidationError
+
+from earshot.settings import Settings
+
+
+@pytest.fixture
+def load_settings(monkeypatch):
+    def load(**environment):
+        for name, value in environment.items():
+            monkeypatch.setenv(name, value)
+        return Settings(database_url="postgresql://")
+
+    return load
+
+
+def test_splits_the_allowed_private_hosts(load_settings):
+    settings = load_settings(ALLOWED_PRIVATE_HOSTS="wiki.test:80, news.test:443,")
+
+    assert settings.allowed_private_hosts == ["wiki.test:80", "news.test:443"]
+
+
+def test_treats_an_empty_variable_as_unset(load_settings):
+    assert load_settings(SPEECH_ENGINE_URL="").speech_engine_url is None
+
+
+def test_rejects_a_speech_engine_without_voices(load_settings):
+    with pytest.raises(ValidationError, match="SPEECH_VOICES"):
+        load_settings(SPEECH_ENGINE_URL="http://speech.test", SPEECH_VOICES="[]")
+
+
+def test_rejects_a_base_url_for_an_unknown_provider(load_settings):
+    with pytest.raises(ValidationError, match="provider_base_urls"):
+        load_settings(PROVIDER_BASE_URLS='{"unknown": "http://provider.test"}')
