@@ -25,10 +25,6 @@ const RESTRICTED_IMPORTS = {
     regex: '^(react|@react-|expo|@expo|@tanstack/react|zustand$)',
     message: 'Domain modules import no React, React Native or Expo package.',
   },
-  domain: {
-    regex: '^(\\.\\./)+(?!\\.\\./|(database|api|types|utils|schema|createDatabase)(/|$))',
-    message: 'The database and API layers import only types and utils.',
-  },
   packageRoots: {
     regex: '^(date-fns|lucide-react-native)$',
     allowTypeImports: true,
@@ -37,7 +33,9 @@ const RESTRICTED_IMPORTS = {
 };
 
 function restrictImports(...names) {
-  const patterns = ['development', 'packageRoots', ...names].map((name) => RESTRICTED_IMPORTS[name]);
+  const patterns = ['development', 'packageRoots', ...names].map(
+    (name) => RESTRICTED_IMPORTS[name],
+  );
   return { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] };
 }
 
@@ -111,7 +109,12 @@ module.exports = defineConfig([
   },
   {
     files: ['src/{database,api}/**/*.ts'],
-    rules: restrictImports('platform', 'domain'),
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [{ target: 'src', from: 'src', except: ['api', 'database', 'types', 'utils'] }] },
+      ],
+    },
   },
   {
     files: ['src/{playback,speech,car}/**/*.ts'],

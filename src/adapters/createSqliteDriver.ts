@@ -1,0 +1,18 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { SqlDriver, SqlValue } from '../database/sqlDriver';
+
+export function createSqliteDriver(): SqlDriver {
+  const connection = openDatabaseAsync('earshot.db');
+  return {
+    async executeStatement(sql, parameters = []) {
+      const statement = await (await connection).prepareAsync(sql);
+      try {
+        const result =
+          await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+        return await result.getAllAsync();
+      } finally {
+        await statement.finalizeAsync();
+      }
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { DirectoryName, FileLocation, FileStore } from '../core/fileStore';
+
+const CACHE_DIRECTORIES: DirectoryName[] = ['clips', 'exports'];
+
+function openDirectory(name: DirectoryName): Directory {
+  const parent = CACHE_DIRECTORIES.includes(name) ? Paths.cache : Paths.document;
+  const directory = new Directory(parent, name);
+  directory.create({ idempotent: true });
+  return directory;
+}
+
+function resolveFile({ directory, name }: FileLocation): File {
+  return new File(openDirectory(directory), name);
+}
+
+function deleteIfExists(file: File): void {
+  if (file.exists) file.delete();
+}
+
+export const deviceFileStore: FileStore = {
+  async writeFile(location, content) {
+    const file = resolveFile(location);
+    file.write(content);
+    return file.uri;
+  },
+
+  async downloadFile(location, url, options) {
+    const file = resolveFile(location);
+    // Android writes directly to the destination, so an interruption would leave a truncated file.
+    const partialFile = new File(Paths.cache, `${location.directory}-${location.name}.partial`);
+    try {
+      await File.downloadFileAsync(url, partialFile, { ...options, idempotent: true });
+      await partialFile.move(file, { overwrite: true });
+      return file.uri;
+    } catch (error) {
+      deleteIfExists(partialFile);
+      throw error;
+    }
+  },
+
+  async getFileUri(location) {
+    const file = resolveFile(location);
+    return file.exists ? file.uri : null;
+  },
+
+  async deleteFile(location) {
+    deleteIfExists(resolveFile(location));
+  },
+
+  async listFiles(directory) {
+    return openDirectory(directory)
+      .list()
+      .map((entry) => ({ name: entry.name, byteCount: entry.size ?? 0 }));
+  },
+};

@@ -1,0 +1,31 @@
+/** The system may delete `clips` and `exports` when storage runs low. */
+export type DirectoryName = 'clips' | 'exports' | 'episodes' | 'images';
+
+export interface FileLocation {
+  directory: DirectoryName;
+  name: string;
+}
+
+export interface StoredFile {
+  name: string;
+  byteCount: number;
+}
+
+export interface DownloadOptions {
+  signal?: AbortSignal;
+  /** `totalBytes` is not positive when the server sends no length. */
+  onProgress?: (progress: { bytesWritten: number; totalBytes: number }) => void;
+}
+
+/** The app's private files. A URI is valid until the app restarts, so store the name instead. */
+export interface FileStore {
+  /** Returns the URI of the written file. */
+  writeFile(location: FileLocation, content: string | Uint8Array<ArrayBuffer>): Promise<string>;
+  /** Returns the file's URI. The file exists only once the download is complete. */
+  downloadFile(location: FileLocation, url: string, options?: DownloadOptions): Promise<string>;
+  /** Returns null if the file does not exist. */
+  getFileUri(location: FileLocation): Promise<string | null>;
+  /** Does nothing if the file does not exist. */
+  deleteFile(location: FileLocation): Promise<void>;
+  listFiles(directory: DirectoryName): Promise<StoredFile[]>;
+}

@@ -1,0 +1,27 @@
+import { createEmitter, type Emitter } from '../utils/createEmitter';
+import { getUserMessage, UserError } from '../utils/userError';
+
+export interface Notice {
+  message: string;
+  action?: { label: string; onPress: () => Promise<unknown> | void };
+}
+
+/** Short messages for the user, shown as toasts while the app is on screen. */
+export interface Notices {
+  showNotice(message: string, action?: Notice['action']): void;
+  /** Tells the user that an action failed, and logs `error` unless it is a `UserError`. */
+  showError(error: unknown): void;
+  subscribe: Emitter<Notice>['subscribe'];
+}
+
+export function createNotices(): Notices {
+  const { emit, subscribe } = createEmitter<Notice>();
+  return {
+    subscribe,
+    showNotice: (message, action) => emit({ message, action }),
+    showError(error) {
+      if (!(error instanceof UserError)) console.error(error);
+      emit({ message: getUserMessage(error) });
+    },
+  };
+}

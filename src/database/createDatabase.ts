@@ -1,0 +1,69 @@
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import { drizzle, type RemoteCallback, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
+import pLimit from 'p-limit';
+import { createEmitter, type Emitter } from '../utils/createEmitter';
+import { migrateDatabase } from './migrateDatabase';
+import migrations from './migrations.generated.json';
+import type { SqlDriver } from './sqlDriver';
+
+/**
+ * The database or a transaction on it. Inside `transaction`, use only the callback's argument:
+ * a query on the outer object waits for the transaction to end.
+ */
+export type Database = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
+
+interface DatabaseConnection {
+  database: Database;
+  /** Emits the names of the tables that a statement or a finished transaction wrote to. */
+  tableChanges: Emitter<string[]>;
+  /** Resolves when the schema is current. Every query waits for it. */
+  migrated: Promise<void>;
+}
+
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
+const WRITTEN_TABLE_PATTERN = /^\s*(?:insert(?: or \w+)? into|update|delete from)\s+"?(\w+)/i;
+
+export function createDatabase(driver: SqlDriver): DatabaseConnection {
+  const tableChanges = createEmitter<string[]>();
+  const writtenTables = new Set<string>();
+  const migrated = prepareConnection(driver);
+  // There is one connection, so without a mutex a rollback would discard an unrelated write.
+  const mutex = pLimit(1);
+
+  const executeQuery: RemoteCallback = async (sql, parameters, method) => {
+    const rows = await driver.executeStatement(sql, parameters);
+    const writtenTable = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
+    if (writtenTable) writtenTables.add(writtenTable);
+    // For `get`, Drizzle expects the row itself, or undefined, although its type says otherwise.
+    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+  };
+
+  function publishChanges(): void {
+    const tableNames = [...writtenTables];
+    writtenTables.clear();
+    if (tableNames.length > 0) tableChanges.emit(tableNames);
+  }
+
+  function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return mutex(() => migrated.then(operation).finally(publishChanges));
+  }
+
+  const unguardedDatabase = drizzle(executeQuery, DRIZZLE_CONFIG);
+  const database = drizzle(
+    (...query) => runExclusively(() => executeQuery(...query)),
+    DRIZZLE_CONFIG,
+  );
+  database.transaction = (operation) =>
+    runExclusively(() => unguardedDatabase.transaction(operation));
+
+  return { database, tableChanges, migrated };
+}
+
+async function prepareConnection(driver: SqlDriver): Promise<void> {
+  await driver.executeStatement('PRAGMA journal_mode = WAL');
+  await driver.executeStatement('PRAGMA synchronous = NORMAL');
+  // A migration that rebuilds a table would otherwise cascade its DROP TABLE to dependent rows.
+  await driver.executeStatement('PRAGMA foreign_keys = OFF');
+  await migrateDatabase(driver, migrations);
+  await driver.executeStatement('PRAGMA foreign_keys = ON');
+}

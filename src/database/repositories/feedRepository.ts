@@ -1,0 +1,75 @@
+import { and, eq, ne, not, notExists, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { Feed, QueueRef } from '../../types';
+import { isAnyOf } from '../conditions';
+import type { Database } from '../createDatabase';
+import { articles, articleTags, episodes, feeds, queueItems } from '../schema';
+
+export type NewFeed = Omit<typeof feeds.$inferInsert, 'id'>;
+
+/** Matches the rows whose id, in `idColumn`, is in the queue as `refType`. */
+export function isInQueue(refType: QueueRef['refType'], idColumn: SQLWrapper): SQL {
+  return sql`${idColumn} in
+    (select ${queueItems.refId} from ${queueItems} where ${eq(queueItems.refType, refType)})`;
+}
+
+/** Matches the saved, tagged and queued articles, which no automatic deletion removes. */
+export const isProtectedArticle = sql`(${articles.saved}
+  or ${articles.id} in (select ${articleTags.articleId} from ${articleTags})
+  or ${isInQueue('article', articles.id)})`;
+
+/** Lists the feeds and shows that the user follows, by title. */
+export function listSubscribedFeeds(database: Database): Promise<Feed[]> {
+  return database
+    .select()
+    .from(feeds)
+    .where(and(eq(feeds.subscribed, true), ne(feeds.kind, 'manual')))
+    .orderBy(sql`${feeds.title} collate nocase`);
+}
+
+export function getFeed(database: Database, id: number): Promise<Feed | undefined> {
+  return database.select().from(feeds).where(eq(feeds.id, id)).get();
+}
+
+export function getFeedByUrl(database: Database, url: string): Promise<Feed | undefined> {
+  return database.select().from(feeds).where(eq(feeds.url, url)).get();
+}
+
+/** Inserts `feed`, or updates and resubscribes the feed that has its URL. */
+export function upsertFeed(database: Database, feed: NewFeed): Promise<Feed> {
+  return database
+    .insert(feeds)
+    .values(feed)
+    .onConflictDoUpdate({ target: feeds.url, set: { subscribed: true, ...feed } })
+    .returning()
+    .get();
+}
+
+export async function updateFeeds(
+  database: Database,
+  ids: number[],
+  changes: Partial<NewFeed>,
+): Promise<void> {
+  await database.update(feeds).set(changes).where(isAnyOf(feeds.id, ids));
+}
+
+/** Deletes feeds. One with protected articles or queued episodes stays, unsubscribed, for them. */
+export function deleteFeeds(database: Database, ids: number[]): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await transaction
+      .delete(articles)
+      .where(and(isAnyOf(articles.feedId, ids), not(isProtectedArticle)));
+    await transaction
+      .delete(episodes)
+      .where(and(isAnyOf(episodes.feedId, ids), not(isInQueue('episode', episodes.id))));
+    await updateFeeds(transaction, ids, { subscribed: false, folderId: null });
+    await transaction
+      .delete(feeds)
+      .where(
+        and(
+          isAnyOf(feeds.id, ids),
+          notExists(transaction.select().from(articles).where(eq(articles.feedId, feeds.id))),
+          notExists(transaction.select().from(episodes).where(eq(episodes.feedId, feeds.id))),
+        ),
+      );
+  });
+}

@@ -1,0 +1,41 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Folder } from '../../types';
+import type { Database } from '../createDatabase';
+import { folders } from '../schema';
+
+export const MAX_FOLDER_NAME_LENGTH = 60;
+
+export function listFolders(database: Database): Promise<Folder[]> {
+  return database.select().from(folders).orderBy(folders.sort);
+}
+
+/** Returns the folder named `name`, ignoring case, or appends it. A longer name is truncated. */
+export function getOrCreateFolder(database: Database, name: string): Promise<Folder> {
+  const storedName = [...name.trim()].slice(0, MAX_FOLDER_NAME_LENGTH).join('');
+  return database.transaction(async (transaction) => {
+    const existingFolders = await listFolders(transaction);
+    const match = existingFolders.find(
+      (folder) => folder.name.toLowerCase() === storedName.toLowerCase(),
+    );
+    const sort = sql`(select coalesce(max(${folders.sort}) + 1, 0) from ${folders})`;
+    return (
+      match ?? transaction.insert(folders).values({ name: storedName, sort }).returning().get()
+    );
+  });
+}
+
+export async function renameFolder(database: Database, id: number, name: string): Promise<void> {
+  await database.update(folders).set({ name }).where(eq(folders.id, id));
+}
+
+export function swapFolders(database: Database, first: Folder, second: Folder): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await transaction.update(folders).set({ sort: second.sort }).where(eq(folders.id, first.id));
+    await transaction.update(folders).set({ sort: first.sort }).where(eq(folders.id, second.id));
+  });
+}
+
+/** Deletes the folder. Its feeds stay, in no folder. */
+export async function deleteFolder(database: Database, id: number): Promise<void> {
+  await database.delete(folders).where(eq(folders.id, id));
+}

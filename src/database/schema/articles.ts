@@ -1,0 +1,63 @@
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { columnTypes } from './columns';
+import { feeds } from './feeds';
+
+export const articles = sqliteTable(
+  'articles',
+  {
+    id: columnTypes.id(),
+    feedId: integer()
+      .notNull()
+      .references(() => feeds.id, { onDelete: 'cascade' }),
+    guid: text().notNull(),
+    remoteId: text(),
+    title: text().notNull(),
+    url: text(),
+    author: text(),
+    imageUrl: text(),
+    publishedAt: columnTypes.timestamp().notNull(),
+    fetchedAt: columnTypes.timestamp().notNull(),
+    /** Of the full text once it is stored, and of the excerpt until then. */
+    wordCount: integer().notNull(),
+    videoOnly: columnTypes.boolean(),
+    extractState: text({ enum: ['pending', 'ok', 'failed'] })
+      .notNull()
+      .default('pending'),
+    read: columnTypes.boolean(),
+    /** When the article was marked read on this device. */
+    readAt: columnTypes.timestamp(),
+    saved: columnTypes.boolean(),
+    /** Set by a filter rule. */
+    hidden: columnTypes.boolean(),
+  },
+  (table) => [
+    uniqueIndex('articles_by_guid').on(table.feedId, table.guid),
+    // Covers every list filter, so a page reads only the table rows that it returns.
+    index('articles_by_date').on(
+      table.publishedAt,
+      table.id,
+      table.feedId,
+      table.hidden,
+      table.read,
+      table.readAt,
+      table.saved,
+    ),
+    index('articles_by_feed_state').on(table.feedId, table.read, table.hidden),
+    index('articles_by_remote_id').on(table.remoteId),
+    index('articles_by_url').on(table.url),
+  ],
+);
+
+/** Separate from `articles`, so that a state change or a scan does not touch the bodies. */
+export const articleContents = sqliteTable('article_contents', {
+  articleId: integer()
+    .primaryKey()
+    .references(() => articles.id, { onDelete: 'cascade' }),
+  excerptHtml: text().notNull(),
+  fullHtml: text(),
+  translatedTitle: text(),
+  translatedHtml: text(),
+  translatedLang: text(),
+  /** Whether the Reader and the voice use the translation instead of the original. */
+  translationActive: columnTypes.boolean(),
+});

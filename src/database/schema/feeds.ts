@@ -1,0 +1,39 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { columnTypes } from './columns';
+import { syncAccounts } from './syncAccounts';
+
+export const folders = sqliteTable('folders', {
+  id: columnTypes.id(),
+  name: text().notNull(),
+  sort: integer().notNull(),
+});
+
+export const feeds = sqliteTable('feeds', {
+  id: columnTypes.id(),
+  kind: text({ enum: ['rss', 'channel', 'topic', 'podcast', 'manual'] }).notNull(),
+  title: text().notNull(),
+  url: text().notNull().unique(),
+  siteUrl: text(),
+  imageUrl: text(),
+  description: text(),
+  language: text(),
+  folderId: integer().references(() => folders.id, { onDelete: 'set null' }),
+  /** False for a deleted feed whose saved, tagged or queued articles remain. */
+  subscribed: columnTypes.boolean(true),
+
+  accountId: integer().references(() => syncAccounts.id, { onDelete: 'set null' }),
+  remoteId: text(),
+
+  notify: columnTypes.boolean(true),
+  showHeadlines: columnTypes.boolean(true),
+  translateAll: columnTypes.boolean(),
+  offlineSave: columnTypes.boolean(),
+
+  lastFetched: columnTypes.timestamp(),
+  etag: text(),
+  lastModified: text(),
+  contentHash: text(),
+  retryAfter: columnTypes.timestamp(),
+  errorCode: text(),
+  failingSince: columnTypes.timestamp(),
+});

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import {
+  createPersistedStore,
+  type PersistedStore,
+  type SettingsStorage,
+} from './createPersistedStore';
+
+/** The font size of an article's body, in dp. */
+export const TEXT_SIZE_RANGE = { minimum: 15, maximum: 28, default: 19 };
+
+const minuteOfDaySchema = z
+  .int()
+  .min(0)
+  .lt(24 * 60);
+
+export const settingsSchema = z.object({
+  hasCompletedOnboarding: z.boolean().catch(false),
+  theme: z.enum(['system', 'light', 'dark', 'amoled']).catch('system'),
+  textSize: z
+    .int()
+    .min(TEXT_SIZE_RANGE.minimum)
+    .max(TEXT_SIZE_RANGE.maximum)
+    .catch(TEXT_SIZE_RANGE.default),
+  /** Null keeps articles indefinitely. */
+  retentionDays: z.int().positive().nullable().catch(90),
+  /** Null uses the address that the app was built with. */
+  serverUrl: z.string().nullable().catch(null),
+
+  notificationsEnabled: z.boolean().catch(false),
+  quietHoursEnabled: z.boolean().catch(true),
+  quietStartMinute: minuteOfDaySchema.catch(22 * 60),
+  quietEndMinute: minuteOfDaySchema.catch(7 * 60),
+
+  translateMode: z.enum(['device', 'online']).catch('device'),
+  /** Null uses the device's language. */
+  targetLang: z.string().nullable().catch(null),
+
+  downloadOnWifiOnly: z.boolean().catch(true),
+  deletePlayedDownloads: z.boolean().catch(true),
+  /** Whether a headset's or a car's next and previous buttons seek during an episode. */
+  skipButtonsSeek: z.boolean().catch(false),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export function createSettingsStore(storage: SettingsStorage): PersistedStore<Settings> {
+  return createPersistedStore(storage, 'settings', settingsSchema);
+}

@@ -1,0 +1,22 @@
+/** Resolves `reference` against `baseUrl`. Returns null unless the result is an http(s) URL. */
+export function resolveHttpUrl(
+  reference: string | null | undefined,
+  baseUrl?: string,
+): string | null {
+  if (!reference?.trim() || !URL.canParse(reference, baseUrl)) return null;
+  const url = new URL(reference, baseUrl);
+  return url.protocol === 'http:' || url.protocol === 'https:' ? url.href : null;
+}
+
+/** Reads an address as a user types it: without a scheme, it is https. */
+export function parseTypedUrl(input: string): string | null {
+  const address = input.trim();
+  // The lookahead distinguishes `host:8080` from `mailto:name`.
+  const hasScheme = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))/i.test(address);
+  return resolveHttpUrl(hasScheme ? address : `https://${address}`);
+}
+
+/** Returns the host of the absolute `url`, without `www.`, for display. */
+export function getDisplayHost(url: string): string {
+  return new URL(url).hostname.replace(/^www\./, '');
+}

@@ -1,0 +1,14 @@
+import Sqlite from 'better-sqlite3';
+import type { SqlDriver, SqlValue } from '../../src/database/sqlDriver';
+
+export function createNodeSqlDriver(filePath = ':memory:'): SqlDriver {
+  const connection = new Sqlite(filePath);
+  return {
+    async executeStatement(sql, parameters = []) {
+      const statement = connection.prepare<SqlValue[], SqlValue[]>(sql);
+      if (statement.reader) return statement.raw().all(...parameters);
+      statement.run(...parameters);
+      return [];
+    },
+  };
+}
