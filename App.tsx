@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { QueryProvider } from './src/components/QueryProvider';
+import { StartupGate } from './src/components/StartupGate';
+import { ThemeProvider } from './src/components/ThemeProvider';
+import { ToastHost } from './src/components/ToastHost';
+import type { Services } from './src/createServices';
+import { ServicesContext } from './src/hooks/useServices';
+import { RootNavigator } from './src/navigation/RootNavigator';
+
+interface AppProps {
+  services: Services;
+}
+
+export function App({ services }: AppProps): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <QueryProvider>
+            <ThemeProvider>
+              <ErrorBoundary>
+                <StartupGate>
+                  <RootNavigator />
+                </StartupGate>
+              </ErrorBoundary>
+              <ToastHost />
+            </ThemeProvider>
+          </QueryProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

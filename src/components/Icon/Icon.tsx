@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { type ColorName, useColors } from '../../theme';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: ColorName;
+  isFilled?: boolean;
+}
+
+const STROKE_WIDTH = 1.75;
+
+/** A decorative icon: the control around it carries the accessibility label. */
+export function Icon({
+  icon: Glyph,
+  size = 22,
+  color = 'onSurface',
+  isFilled = false,
+}: IconProps): ReactNode {
+  const colorValue = useColors()[color];
+  return (
+    <View aria-hidden>
+      <Glyph
+        size={size}
+        color={colorValue}
+        fill={isFilled ? colorValue : 'none'}
+        strokeWidth={STROKE_WIDTH}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import type { ColorName } from '../../theme';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { styles } from './IconButton.styles';
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  /** Announced by screen readers. */
+  label: string;
+  onPress: () => void;
+  color?: ColorName;
+  isFilled?: boolean;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  label,
+  onPress,
+  isDisabled,
+  ...iconProps
+}: IconButtonProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      <Icon {...iconProps} />
+    </Touchable>
+  );
+}

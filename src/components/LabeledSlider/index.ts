@@ -1,0 +1,1 @@
+export { LabeledSlider } from './LabeledSlider';

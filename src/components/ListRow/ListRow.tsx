@@ -1,0 +1,32 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../Icon';
+import { RowLayout, type RowLayoutProps } from '../RowLayout';
+import { Touchable } from '../Touchable';
+import { styles } from './ListRow.styles';
+
+interface ListRowProps extends RowLayoutProps {
+  onPress: () => void;
+  isDisabled?: boolean;
+  /** A second control, beside the row rather than in it, so that screen readers reach both. */
+  accessory?: ReactNode;
+}
+
+/** A pressable row. It ends in a chevron unless `trailing` is given; null removes the chevron. */
+export function ListRow({
+  onPress,
+  isDisabled,
+  accessory,
+  trailing = <Icon icon={ChevronRight} size={18} color="onSurfaceVariant" />,
+  ...layoutProps
+}: ListRowProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={() => onPress()} disabled={isDisabled} style={styles.pressableArea}>
+        <RowLayout {...layoutProps} trailing={trailing} />
+      </Touchable>
+      {accessory}
+    </View>
+  );
+}

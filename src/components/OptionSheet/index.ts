@@ -1,0 +1,1 @@
+export { OptionSheet, type Option } from './OptionSheet';

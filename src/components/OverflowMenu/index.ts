@@ -1,0 +1,1 @@
+export { OverflowMenu, type MenuItem } from './OverflowMenu';

@@ -1,0 +1,1 @@
+export { QueryContent } from './QueryContent';

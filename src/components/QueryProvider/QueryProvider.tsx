@@ -1,0 +1,57 @@
+import { MutationCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { getTableName, type Table } from 'drizzle-orm';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import type { Services } from '../../createServices';
+import { useServices } from '../../hooks/useServices';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { tables: Table[] };
+    /** A failed mutation shows a toast unless its component renders the error. */
+    mutationMeta: { rendersError: boolean };
+  }
+}
+
+/** A refresh writes once per feed; this merges those writes into few query reloads. */
+const INVALIDATION_DELAY_MS = 30;
+
+function createQueryClient({ notices }: Services): QueryClient {
+  return new QueryClient({
+    // By default TanStack Query pauses while offline, which would also pause SQLite queries.
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+      mutations: { networkMode: 'always' },
+    },
+    mutationCache: new MutationCache({
+      onError(error, _variables, _result, mutation) {
+        if (!mutation.meta?.rendersError) notices.showError(error);
+      },
+    }),
+  });
+}
+
+function subscribeToTableChanges({ tableChanges }: Services, client: QueryClient): () => void {
+  const changedTableNames = new Set<string>();
+
+  function invalidateQueries(): void {
+    const tableNames = [...changedTableNames];
+    changedTableNames.clear();
+    void client.invalidateQueries({
+      predicate: ({ meta }) =>
+        meta?.tables.some((table) => tableNames.includes(getTableName(table))) ?? false,
+    });
+  }
+
+  return tableChanges.subscribe((tableNames) => {
+    if (changedTableNames.size === 0) setTimeout(invalidateQueries, INVALIDATION_DELAY_MS);
+    tableNames.forEach((tableName) => changedTableNames.add(tableName));
+  });
+}
+
+/** Reloads each query after a write to its tables, whether a screen, the car or a sync made it. */
+export function QueryProvider({ children }: PropsWithChildren): ReactNode {
+  const services = useServices();
+  const [client] = useState(() => createQueryClient(services));
+  useEffect(() => subscribeToTableChanges(services, client), [services, client]);
+  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+}

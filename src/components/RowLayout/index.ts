@@ -1,0 +1,1 @@
+export { RowLayout, type RowLayoutProps } from './RowLayout';

@@ -1,0 +1,1 @@
+export { ScrollColumn } from './ScrollColumn';

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { Text } from '../Text';
+import { useStyles } from './SegmentedControl.styles';
+
+interface SegmentedControlProps<Value> {
+  segments: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  segments,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.track}>
+      {segments.map((segment) => {
+        const isSelected = segment.value === value;
+        return (
+          <TouchableRipple
+            key={segment.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(segment.value)}
+            borderless
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            <Text
+              variant="label"
+              color={isSelected ? 'primary' : 'onSurfaceVariant'}
+              style={styles.label}
+            >
+              {segment.label}
+            </Text>
+          </TouchableRipple>
+        );
+      })}
+    </View>
+  );
+}

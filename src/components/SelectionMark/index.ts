@@ -1,0 +1,1 @@
+export { SelectionMark } from './SelectionMark';

@@ -1,0 +1,18 @@
+import { createStyleHook, OPACITY, RADII, SPACING } from '../../theme';
+
+export const useStyles = createStyleHook((colors) => ({
+  background: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: SPACING.md,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.onSurfaceVariant,
+    opacity: OPACITY.disabled,
+  },
+}));

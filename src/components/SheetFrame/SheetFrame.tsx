@@ -1,0 +1,85 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../../hooks/useBackButton';
+import { LAYOUT, SPACING } from '../../theme';
+import { useStyles } from './SheetFrame.styles';
+
+interface SheetFrameProps {
+  /** Announced by screen readers. */
+  label: string;
+  onClose: () => void;
+  /** Otherwise the sheet fits `children`, which must then be a view of @gorhom/bottom-sheet. */
+  isFullHeight?: boolean;
+  children: ReactNode;
+}
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Close sheet"
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+/** A modal bottom sheet. It is open while it is mounted. */
+export function SheetFrame({
+  label,
+  onClose,
+  isFullHeight = false,
+  children,
+}: SheetFrameProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const marginHorizontal = Math.max(0, (useSafeAreaFrame().width - LAYOUT.columnWidth) / 2);
+  useBackButton(onClose);
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+          enableDynamicSizing={!isFullHeight}
+          // A full-height sheet holds sliders and its own scrolling, so only its handle drags it.
+          enableContentPanningGesture={!isFullHeight}
+          enablePanDownToClose
+          topInset={insets.top + SPACING.xl}
+          onClose={onClose}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          style={{ marginHorizontal }}
+        >
+          {children}
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}

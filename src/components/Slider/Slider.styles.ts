@@ -1,0 +1,5 @@
+import { StyleSheet } from 'react-native';
+
+export const styles = StyleSheet.create({
+  slider: { height: 40, flexGrow: 0, flexBasis: 'auto' },
+});

@@ -1,0 +1,65 @@
+import { impactAsync } from 'expo-haptics';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { MAX_SWIPE_DISTANCE, styles } from './SwipeableRow.styles';
+import { type SwipeAction, SwipeActionPanel } from './SwipeActionPanel';
+
+interface SwipeableRowProps extends PropsWithChildren {
+  rightSwipeAction?: SwipeAction;
+  leftSwipeAction?: SwipeAction;
+}
+
+const ACTIVATION_DISTANCE = 12;
+const TRIGGER_DISTANCE = 72;
+
+/**
+ * Runs an action when the row is released past a threshold, and slides back.
+ * The row's content must offer the same actions to screen readers.
+ */
+export function SwipeableRow({
+  rightSwipeAction,
+  leftSwipeAction,
+  children,
+}: SwipeableRowProps): ReactNode {
+  const offset = useSharedValue(0);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const minimumOffset = leftSwipeAction ? -MAX_SWIPE_DISTANCE : 0;
+  const maximumOffset = rightSwipeAction ? MAX_SWIPE_DISTANCE : 0;
+
+  function triggerAction(releasedOffset: number): void {
+    impactAsync().catch(console.error);
+    const action = releasedOffset > 0 ? rightSwipeAction : leftSwipeAction;
+    action?.onPress();
+  }
+
+  const swipeGesture = Gesture.Pan()
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onUpdate(({ translationX }) => offset.set(clamp(translationX, minimumOffset, maximumOffset)))
+    .onEnd((_event, wasReleased) => {
+      if (wasReleased && Math.abs(offset.get()) >= TRIGGER_DISTANCE) {
+        scheduleOnRN(triggerAction, offset.get());
+      }
+      offset.set(withTiming(0));
+    });
+
+  return (
+    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+      <View style={styles.viewport}>
+        <Animated.View style={slideStyle}>
+          {rightSwipeAction && <SwipeActionPanel action={rightSwipeAction} side="left" />}
+          {children}
+          {leftSwipeAction && <SwipeActionPanel action={leftSwipeAction} side="right" />}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { RowLayout, type RowLayoutProps } from '../RowLayout';
+import { Touchable } from '../Touchable';
+import { useStyles } from './SwitchRow.styles';
+
+interface SwitchRowProps extends Omit<RowLayoutProps, 'trailing'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+/** The whole row is the switch, so its touch target and its label are the row's. */
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled,
+  ...layoutProps
+}: SwitchRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+    >
+      <RowLayout
+        {...layoutProps}
+        trailing={
+          <View style={[styles.track, value && styles.checkedTrack]}>
+            <Animated.View
+              style={[
+                styles.thumb,
+                value && styles.checkedThumb,
+                { transitionProperty: 'transform', transitionDuration: 120 },
+              ]}
+            />
+          </View>
+        }
+      />
+    </Touchable>
+  );
+}

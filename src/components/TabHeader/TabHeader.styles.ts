@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { LAYOUT, SPACING } from '../../theme';
+
+export const styles = StyleSheet.create({
+  header: { paddingStart: SPACING.gutter, paddingEnd: SPACING.sm, paddingVertical: SPACING.md },
+  titleRow: {
+    minHeight: LAYOUT.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+  },
+  title: { flexGrow: 1, paddingTop: SPACING.xs },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { Text } from '../Text';
+import { useStyles } from './TextField.styles';
+
+interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'style'> {
+  label: string;
+  hint?: string;
+  /** Replaces `hint`. */
+  errorMessage?: string | null;
+}
+
+export function TextField({ label, hint, errorMessage, ...inputProps }: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const supportingText = errorMessage ?? hint;
+  return (
+    <View style={styles.field}>
+      <Text variant="label" color="onSurfaceVariant" aria-hidden style={styles.caption}>
+        {label}
+      </Text>
+      <TextInput
+        {...inputProps}
+        mode="outlined"
+        aria-label={label}
+        error={Boolean(errorMessage)}
+        style={styles.input}
+        outlineStyle={styles.outline}
+      />
+      {Boolean(supportingText) && (
+        <Text
+          variant="secondary"
+          color={errorMessage ? 'error' : 'onSurfaceVariant'}
+          aria-live="polite"
+          style={styles.caption}
+        >
+          {supportingText}
+        </Text>
+      )}
+    </View>
+  );
+}

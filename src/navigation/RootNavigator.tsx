@@ -1,0 +1,77 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+import { useSetting } from '../hooks/useSetting';
+import { AccountFormScreen } from '../screens/AccountFormScreen';
+import { AccountsScreen } from '../screens/AccountsScreen';
+import { AddSourceScreen } from '../screens/AddSourceScreen';
+import { AiKeysScreen } from '../screens/AiKeysScreen';
+import { BackupScreen } from '../screens/BackupScreen';
+import { FeedSettingsScreen } from '../screens/FeedSettingsScreen';
+import { FilterRuleScreen } from '../screens/FilterRuleScreen';
+import { LicensesScreen } from '../screens/LicensesScreen';
+import { NotificationSettingsScreen } from '../screens/NotificationSettingsScreen';
+import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { PodcastCategoriesScreen } from '../screens/PodcastCategoriesScreen';
+import { PodcastSettingsScreen } from '../screens/PodcastSettingsScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { ProScreen } from '../screens/ProScreen';
+import { ReaderScreen } from '../screens/ReaderScreen';
+import { SearchScreen } from '../screens/SearchScreen';
+import { ServerSettingsScreen } from '../screens/ServerSettingsScreen';
+import { ShowDetailScreen } from '../screens/ShowDetailScreen';
+import { ShowsScreen } from '../screens/ShowsScreen';
+import { StorageScreen } from '../screens/StorageScreen';
+import { SummariesScreen } from '../screens/SummariesScreen';
+import { TagsScreen } from '../screens/TagsScreen';
+import { TranslationSettingsScreen } from '../screens/TranslationSettingsScreen';
+import { VoiceSettingsScreen } from '../screens/VoiceSettingsScreen';
+import { useColors } from '../theme';
+import { createNavigationTheme } from '../theme/libraryThemes';
+import type { StackParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function RootNavigator(): ReactNode {
+  const colors = useColors();
+  const [hasCompletedOnboarding] = useSetting('hasCompletedOnboarding');
+  return (
+    <NavigationContainer theme={createNavigationTheme(colors)}>
+      {/* Sheets and dialogs render in this host, where they can use the navigation context. */}
+      <Portal.Host>
+        <Stack.Navigator
+          initialRouteName={hasCompletedOnboarding ? 'Tabs' : 'Onboarding'}
+          screenOptions={{ headerShown: false }}
+        >
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen name="AddSource" component={AddSourceScreen} />
+          <Stack.Screen name="Reader" component={ReaderScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
+          <Stack.Screen name="FeedSettings" component={FeedSettingsScreen} />
+          <Stack.Screen name="FilterRule" component={FilterRuleScreen} />
+          <Stack.Screen name="Tags" component={TagsScreen} />
+          <Stack.Screen name="PodcastCategories" component={PodcastCategoriesScreen} />
+          <Stack.Screen name="Shows" component={ShowsScreen} />
+          <Stack.Screen name="ShowDetail" component={ShowDetailScreen} />
+          <Stack.Screen name="PodcastSettings" component={PodcastSettingsScreen} />
+          <Stack.Screen name="VoiceSettings" component={VoiceSettingsScreen} />
+          <Stack.Screen name="Accounts" component={AccountsScreen} />
+          <Stack.Screen name="AccountForm" component={AccountFormScreen} />
+          <Stack.Screen name="Pro" component={ProScreen} />
+          <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+          <Stack.Screen name="Summaries" component={SummariesScreen} />
+          <Stack.Screen name="AiKeys" component={AiKeysScreen} />
+          <Stack.Screen name="TranslationSettings" component={TranslationSettingsScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="Storage" component={StorageScreen} />
+          <Stack.Screen name="ServerSettings" component={ServerSettingsScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
+        </Stack.Navigator>
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,19 @@
+import { createStyleHook, SPACING } from '../theme';
+
+export const useStyles = createStyleHook((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  barTab: { flex: 1 },
+  rail: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+    borderEndWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  railTab: { width: 84 },
+}));

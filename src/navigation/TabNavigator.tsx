@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useIsTablet } from '../hooks/useIsTablet';
+import { HomeScreen } from '../screens/HomeScreen';
+import { PlaylistScreen } from '../screens/PlaylistScreen';
+import { PodcastsScreen } from '../screens/PodcastsScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SourcesScreen } from '../screens/SourcesScreen';
+import type { TabParams } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactNode {
+  const isTablet = useIsTablet();
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Sources" component={SourcesScreen} />
+      <Tab.Screen name="Podcasts" component={PodcastsScreen} />
+      <Tab.Screen name="Playlist" component={PlaylistScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

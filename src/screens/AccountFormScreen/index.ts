@@ -1,0 +1,1 @@
+export { AccountFormScreen } from './AccountFormScreen';

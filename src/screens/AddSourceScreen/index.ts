@@ -1,0 +1,1 @@
+export { AddSourceScreen } from './AddSourceScreen';

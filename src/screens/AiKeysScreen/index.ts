@@ -1,0 +1,1 @@
+export { AiKeysScreen } from './AiKeysScreen';

@@ -1,0 +1,1 @@
+export { FeedSettingsScreen } from './FeedSettingsScreen';

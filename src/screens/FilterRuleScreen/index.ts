@@ -1,0 +1,1 @@
+export { FilterRuleScreen } from './FilterRuleScreen';

@@ -1,0 +1,1 @@
+export { PodcastCategoriesScreen } from './PodcastCategoriesScreen';

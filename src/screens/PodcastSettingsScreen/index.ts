@@ -1,0 +1,1 @@
+export { PodcastSettingsScreen } from './PodcastSettingsScreen';

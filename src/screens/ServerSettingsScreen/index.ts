@@ -1,0 +1,1 @@
+export { ServerSettingsScreen } from './ServerSettingsScreen';

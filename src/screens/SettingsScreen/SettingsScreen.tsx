@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Bell from 'lucide-react-native/icons/bell';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Languages from 'lucide-react-native/icons/languages';
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import Podcast from 'lucide-react-native/icons/podcast';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Scale from 'lucide-react-native/icons/scale';
+import Server from 'lucide-react-native/icons/server';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScrollColumn } from '../../components/ScrollColumn';
+import { Section } from '../../components/Section';
+import { TabHeader } from '../../components/TabHeader';
+import { ThemePicker } from '../../components/ThemePicker';
+
+export function SettingsScreen(): ReactNode {
+  const { navigate } = useNavigation();
+  return (
+    <Screen>
+      <TabHeader title="Settings" />
+      <ScrollColumn>
+        <Card>
+          <ListRow icon={BadgeCheck} title="Earshot PRO" onPress={() => navigate('Pro')} />
+        </Card>
+        <Section title="Appearance">
+          <ThemePicker />
+        </Section>
+        <Section title="Listening">
+          <Card>
+            <ListRow icon={MicVocal} title="Voice" onPress={() => navigate('VoiceSettings')} />
+            <ListRow
+              icon={Languages}
+              title="Translation"
+              onPress={() => navigate('TranslationSettings')}
+            />
+            <ListRow
+              icon={Podcast}
+              title="Podcasts"
+              subtitle="Downloads and headset buttons"
+              onPress={() => navigate('PodcastSettings')}
+            />
+          </Card>
+        </Section>
+        <Section title="Your data">
+          <Card>
+            <ListRow
+              icon={Bell}
+              title="Notifications"
+              onPress={() => navigate('NotificationSettings')}
+            />
+            <ListRow icon={RefreshCw} title="Accounts" onPress={() => navigate('Accounts')} />
+            <ListRow
+              icon={KeyRound}
+              title="AI keys"
+              subtitle="Your own keys for summaries"
+              onPress={() => navigate('AiKeys')}
+            />
+            <ListRow
+              icon={Archive}
+              title="Backup and restore"
+              subtitle="Your whole library in one file"
+              onPress={() => navigate('Backup')}
+            />
+            <ListRow
+              icon={HardDrive}
+              title="Storage"
+              subtitle="Space used and how long stories stay"
+              onPress={() => navigate('Storage')}
+            />
+          </Card>
+        </Section>
+        <Section title="About">
+          <Card>
+            <ListRow
+              icon={Server}
+              title="Server"
+              subtitle="Where full text and online voices come from"
+              onPress={() => navigate('ServerSettings')}
+            />
+            <ListRow
+              icon={ShieldCheck}
+              title="Privacy"
+              subtitle="What leaves your phone, and when"
+              onPress={() => navigate('Privacy')}
+            />
+            <ListRow
+              icon={Scale}
+              title="Licences"
+              subtitle="Open-source software in Earshot"
+              onPress={() => navigate('Licenses')}
+            />
+          </Card>
+        </Section>
+      </ScrollColumn>
+    </Screen>
+  );
+}

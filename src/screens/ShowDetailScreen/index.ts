@@ -1,0 +1,1 @@
+export { ShowDetailScreen } from './ShowDetailScreen';

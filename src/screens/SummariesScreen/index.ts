@@ -1,0 +1,1 @@
+export { SummariesScreen } from './SummariesScreen';

@@ -1,0 +1,1 @@
+export { TranslationSettingsScreen } from './TranslationSettingsScreen';

@@ -1,0 +1,1 @@
+export { VoiceSettingsScreen } from './VoiceSettingsScreen';
