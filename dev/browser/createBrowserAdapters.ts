@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAppLifecycle } from '../../src/adapters/createAppLifecycle';
+import { getDeviceLocale } from '../../src/adapters/getDeviceLocale';
+import type { Adapters } from '../../src/createServices';
+import type { DevelopmentAddresses } from '../addresses';
+import { browserFileExchange } from './browserFileExchange';
+import { browserFileStore } from './browserFileStore';
+import { browserSecretStore } from './browserSecretStore';
+import { createProxyHttpClient } from './createProxyHttpClient';
+import { createStandInNetworkMonitor } from './createStandInNetworkMonitor';
+import { createWasmSqlDriver } from './createWasmSqlDriver';
+
+export function createBrowserAdapters({ serverUrl, standInUrl }: DevelopmentAddresses): Adapters {
+  return {
+    serverUrl,
+    locale: getDeviceLocale(),
+    sqlDriver: createWasmSqlDriver(),
+    httpClient: createProxyHttpClient(standInUrl),
+    settingsStorage: AsyncStorage,
+    secretStore: browserSecretStore,
+    fileStore: browserFileStore,
+    fileExchange: browserFileExchange,
+    networkMonitor: createStandInNetworkMonitor(standInUrl),
+    appLifecycle: createAppLifecycle(),
+  };
+}

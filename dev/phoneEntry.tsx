@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { App } from '../App';
+import { createPhoneAdapters } from '../src/adapters/createPhoneAdapters';
+import { createServices } from '../src/createServices';
+import { getDevelopmentAddresses } from './addresses';
+
+const { serverUrl } = getDevelopmentAddresses(`http://${Constants.expoConfig?.hostUri}`);
+const services = createServices(createPhoneAdapters(serverUrl));
+
+registerRootComponent(() => <App services={services} />);

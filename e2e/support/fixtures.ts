@@ -1,0 +1,23 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+/** Chromium logs this for each failed request, and several flows cause one on purpose. */
+const FAILED_REQUEST_PREFIX = 'Failed to load resource';
+
+/** Fails a test whose page throws or logs an error. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const errorMessages: string[] = [];
+    page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error' && !message.text().startsWith(FAILED_REQUEST_PREFIX)) {
+        errorMessages.push(message.text());
+      }
+    });
+
+    await runTest(page);
+
+    expect(errorMessages).toEqual([]);
+  },
+});
+
+export { expect };

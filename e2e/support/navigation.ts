@@ -1,0 +1,37 @@
+import type { Page } from '@playwright/test';
+import type { Settings } from '../../src/stores/settingsStore';
+
+interface LaunchOptions {
+  /** Loads the sample library. Without it the library is empty. */
+  scenario?: 'sample';
+  /** The settings at first launch. Onboarding is complete unless they say otherwise. */
+  settings?: Partial<Settings>;
+}
+
+export async function launchApp(page: Page, { scenario, settings }: LaunchOptions = {}) {
+  const state = { hasCompletedOnboarding: true, ...settings };
+  await page.addInitScript(
+    (serializedSettings) => {
+      if (window === window.top && !localStorage.getItem('settings')) {
+        localStorage.setItem('settings', serializedSettings);
+      }
+    },
+    JSON.stringify({ state, version: 0 }),
+  );
+  await page.goto(scenario ? `/?scenario=${scenario}` : '/');
+  await page.getByRole('heading').first().waitFor({ timeout: 60_000 });
+}
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Presses the button whose label is exactly `name`, or matches it. */
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function chooseMenuItem(page: Page, menuLabel: string, itemLabel: string) {
+  await pressButton(page, menuLabel);
+  await page.getByRole('menuitem', { name: itemLabel }).click();
+}
