@@ -58,9 +58,15 @@ def import_entries(
         report.written_count += written_count
         report.unchanged_count += len(rows) - written_count
         report.invalid_count += len(batch) - len(rows)
-    connection.execute(text(f"ANALYZE {CatalogRecord.__tablename__}"))
-    connection.commit()
+    optimize_table(connection)
     return report
+
+
+def optimize_table(connection: Connection) -> None:
+    """Update the statistics, and merge the index's pending list, which every search would scan."""
+    connection.execute(text("ANALYZE catalog_entries"))
+    connection.execute(text("SELECT gin_clean_pending_list('ix_catalog_entries_search_vector')"))
+    connection.commit()
 
 
 def upsert_rows(connection: Connection, rows: Sequence[Row], max_replaced_rank: int) -> int:

@@ -5,15 +5,16 @@ All others are reached through the full-text index.
 """
 
 from collections.abc import Sequence
+from functools import cache
 
 from sqlalchemy import ColumnElement, Select, and_, cast, func, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
+from sqlalchemy.orm import Mapped, aliased
 
 from earshot.catalog.models import CatalogKind, CatalogRecord
 from earshot.catalog.ranks import FEATURED_RANK
-from earshot.catalog.search_terms import build_prefix_tsquery, build_typo_pattern, split_query
+from earshot.catalog.search_terms import build_tsquery, build_typo_pattern, split_query
 
 PAGE_SIZE = 50
 POPULAR_ENTRY_COUNT = 3000
@@ -58,7 +59,8 @@ async def search_entries(
     if len(popular_matches) == PAGE_SIZE:
         return popular_matches
     index_matches = await fetch_prefix_matches(session, alias_index_matches(kind, terms), terms)
-    typo_matches = [] if popular_matches else await fetch_typo_matches(session, popular, terms)
+    may_have_typo = not popular_matches and len(index_matches) < PAGE_SIZE
+    typo_matches = await fetch_typo_matches(session, popular, terms) if may_have_typo else []
     return list(dict.fromkeys(popular_matches + index_matches + typo_matches))[:PAGE_SIZE]
 
 
@@ -66,10 +68,10 @@ async def fetch_prefix_matches(
     session: AsyncSession, records: Records, terms: Sequence[str]
 ) -> list[CatalogRecord]:
     is_whole_title = records.search_title == " ".join(terms)
-    is_in_title = and_(*((" " + records.search_title).contains(f" {term}") for term in terms))
+    is_in_title = build_prefix_condition(records.search_title, terms)
     statement = (
         select(records)
-        .where(build_prefix_condition(records, terms))
+        .where(build_prefix_condition(records.search_text, terms))
         .order_by(is_whole_title.desc(), is_in_title.desc())
     )
     return await fetch_page(session, statement, records)
@@ -92,6 +94,7 @@ async def fetch_page(
     return list(await session.scalars(page))
 
 
+@cache
 def alias_popular_records(kind: CatalogKind | None) -> Records:
     by_rank = select_records(kind).order_by(CatalogRecord.rank.desc(), CatalogRecord.id)
     return aliased(CatalogRecord, by_rank.limit(POPULAR_ENTRY_COUNT).subquery())
@@ -102,7 +105,7 @@ def alias_index_matches(kind: CatalogKind | None, terms: Sequence[str]) -> Recor
     # and would scan the whole table expecting to stop early.
     matches = (
         select_records(kind)
-        .where(build_prefix_condition(CatalogRecord, terms))
+        .where(CatalogRecord.search_vector.bool_op("@@")(cast(build_tsquery(terms), TSQUERY)))
         .cte()
         .prefix_with("MATERIALIZED")
     )
@@ -114,5 +117,6 @@ def select_records(kind: CatalogKind | None) -> Select[CatalogRecord]:
     return statement.where(CatalogRecord.kind == kind) if kind else statement
 
 
-def build_prefix_condition(records: Records, terms: Sequence[str]) -> ColumnElement[bool]:
-    return records.search_vector.bool_op("@@")(cast(build_prefix_tsquery(terms), TSQUERY))
+def build_prefix_condition(column: Mapped[str], terms: Sequence[str]) -> ColumnElement[bool]:
+    """Require each of `terms` at the start of a word of `column`."""
+    return and_(*((" " + column).like(f"% {term}%") for term in terms))

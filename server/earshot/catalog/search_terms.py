@@ -30,7 +30,7 @@ def split_terms(text: str) -> list[str]:
 
 
 def split_query(query: str) -> list[str]:
-    """Return the terms of `query`, which may be a URL, within its first `MAX_QUERY_LENGTH`."""
+    """Return the terms of `query`, which may be a URL, up to `MAX_QUERY_LENGTH` characters."""
     terms = split_terms(URL_PREFIX_PATTERN.sub("", query))
     return " ".join(terms)[:MAX_QUERY_LENGTH].split()
 
@@ -46,9 +46,9 @@ def build_search_columns(title: str, url: str, category: str | None) -> dict[str
     }
 
 
-def build_prefix_tsquery(terms: Sequence[str]) -> str:
-    """Return a `tsquery` that requires each of `terms` at the start of a word."""
-    return " & ".join(f"'{term}':*" for term in terms)
+def build_tsquery(terms: Sequence[str]) -> str:
+    """Require all `terms`. Only the last is a prefix, as each prefix reads all of its matches."""
+    return " & ".join(f"'{term}'" for term in terms) + ":*"
 
 
 def build_typo_pattern(term: str) -> str:
