@@ -1,10 +1,14 @@
 """The article's block model and its HTML serialization."""
 
+import re
 from collections.abc import Iterable, Mapping
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from html import escape
 from typing import NamedTuple
 
+from earshot.extraction.text import measure_text
+
+ITALIC_TEXT_OR_TAG = re.compile(r"<em>.*?</em>|<[^>]*>")
 VOID_TAGS = {"hr", "img"}
 
 
@@ -22,10 +26,25 @@ class Block:
     text: str = ""
     links: tuple[Link, ...] = ()
     attributes: Mapping[str, str | None] = field(default_factory=dict)
+    # Equal for all copies and sizes of one image, player or embed.
+    media_key: str | None = None
+
+    @property
+    def has_caption(self) -> bool:
+        return self.inner_html.endswith("</figcaption>")
 
     @property
     def is_heading(self) -> bool:
         return self.tag in ("h2", "h3", "h4")
+
+    @property
+    def is_italic(self) -> bool:
+        html = self.inner_html
+        return "<em>" in html and not re.search(r"\w", ITALIC_TEXT_OR_TAG.sub("", html))
+
+    @property
+    def is_media(self) -> bool:
+        return self.tag in ("figure", "video", "audio", "section")
 
     @property
     def is_image(self) -> bool:
@@ -33,7 +52,11 @@ class Block:
 
     @property
     def link_density(self) -> float:
-        return sum(len(link.text) for link in self.links) / max(len(self.text), 1)
+        return sum(len(link.text) for link in self.links) / len(self.text) if self.links else 0
+
+    @property
+    def unlinked_size(self) -> float:
+        return measure_text(self.text) * (1 - self.link_density)
 
 
 def wrap_blocks(
@@ -42,6 +65,21 @@ def wrap_blocks(
     text = " ".join(child.text for child in children if child.text)
     links = tuple(link for child in children for link in child.links)
     return Block(tag, render_blocks(children), text, links, attributes or {})
+
+
+def wrap_inline(
+    tag: str, children: list[Block], attributes: Mapping[str, str | None] | None = None
+) -> Block:
+    """Wrap `children` as a list item or table cell, whose first paragraph needs no `p` tag."""
+    block = wrap_blocks(tag, children, attributes)
+    if not children or children[0].tag != "p":
+        return block
+    html = f"{children[0].inner_html}\n{render_blocks(children[1:])}"
+    return replace(block, inner_html=html.rstrip())
+
+
+def render_link(link: Link) -> str:
+    return render_tag("a", escape(link.text), {"href": link.url})
 
 
 def render_blocks(blocks: Iterable[Block]) -> str:

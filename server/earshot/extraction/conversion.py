@@ -1,64 +1,114 @@
 """Converts an element tree into a flat list of blocks."""
 
-from earshot.extraction.blocks import Block
+from collections.abc import Mapping
+from html import escape
+
+from earshot.extraction.blocks import Block, wrap_blocks, wrap_inline
 from earshot.extraction.document import BLOCK_TAGS, Element
-from earshot.extraction.images import convert_image
-from earshot.extraction.paragraphs import LINE_BREAK, TextRun, TextStyle, build_paragraph
+from earshot.extraction.paragraphs import LINE_BREAK, TextRun, TextStyle, build_paragraphs
+from earshot.extraction.tables import convert_table, is_data_table
 from earshot.extraction.urls import resolve_url
 
-HEADING_TAGS = {"h1": "h2", "h2": "h2", "h3": "h3", "h4": "h4", "h5": "h4", "h6": "h4"}
+OUTPUT_HEADING_TAGS = {"h1": "h2", "h2": "h2", "h3": "h3", "h4": "h4", "h5": "h4", "h6": "h4"}
 STYLE_TAGS = {
-    "b": "strong",
-    "strong": "strong",
-    "i": "em",
-    "em": "em",
-    "code": "code",
-    "sub": "sub",
-    "sup": "sup",
+    **{tag: tag for tag in ("strong", "em", "code", "sub", "sup")},
+    **{"b": "strong", "dt": "strong", "i": "em", "kbd": "code", "samp": "code", "tt": "code"},
 }
+# The content of these is a fallback that browsers do not display.
+FALLBACK_TAGS = {"audio", "iframe", "video"}
 
 
-def convert_children(element: Element, base_url: str) -> list[Block]:
-    converter = _Converter(base_url)
-    converter.visit_children(element, TextStyle(), "p")
-    converter.end_paragraph("p")
-    return converter.blocks
+def convert_children(
+    element: Element, media: Mapping[Element, Block], base_url: str
+) -> list[Block]:
+    """Return the content of `element` as blocks, with those of `media` at their positions."""
+    return _Converter(media, base_url).convert(element)
 
 
 class _Converter:
-    def __init__(self, base_url: str) -> None:
-        self.base_url = base_url
-        self.blocks: list[Block] = []
-        self.runs: list[TextRun] = []
+    def __init__(self, media: Mapping[Element, Block], base_url: str) -> None:
+        self._media = media
+        self._base_url = base_url
+        self._blocks: list[Block] = []
+        self._runs: list[TextRun] = []
 
-    def visit_children(self, element: Element, style: TextStyle, block_tag: str) -> None:
-        if element.text:
-            self.runs.append(TextRun(element.text, style))
+    def convert(self, element: Element) -> list[Block]:
+        self._visit_children(element, TextStyle(), "p")
+        self._end_paragraph("p")
+        return self._blocks
+
+    def _convert_nested(self, element: Element) -> list[Block]:
+        if element in self._media:
+            return [self._media[element]]
+        return convert_children(element, self._media, self._base_url)
+
+    def _visit_children(self, element: Element, style: TextStyle, block_tag: str) -> None:
+        if text := element.text:
+            self._runs.append(TextRun(text, style))
         for child in element:
-            self.visit_element(child, style, block_tag)
-            if child.tail:
-                self.runs.append(TextRun(child.tail, style))
+            self._visit_element(child, self._extend_style(style, child), block_tag)
+            if tail := child.tail:
+                self._runs.append(TextRun(tail, style))
 
-    def visit_element(self, element: Element, style: TextStyle, block_tag: str) -> None:
+    def _visit_element(self, element: Element, style: TextStyle, block_tag: str) -> None:
         tag = element.tag
-        if tag == "br":
-            self.runs.append(TextRun(LINE_BREAK, style))
-        elif tag == "img" and (figure := convert_image(element, self.base_url)):
-            self.end_paragraph(block_tag)
-            self.blocks.append(figure)
+        if (blocks := self._convert_structure(element)) is not None:
+            self._end_paragraph(block_tag)
+            self._blocks += blocks
         elif tag in BLOCK_TAGS:
-            self.end_paragraph(block_tag)
-            block_tag = HEADING_TAGS.get(tag, block_tag)
-            self.visit_children(element, style, block_tag)
-            self.end_paragraph(block_tag)
-        else:
-            if tag == "a":
-                style = TextStyle(style.tags, resolve_url(element.get("href"), self.base_url))
-            elif tag in STYLE_TAGS:
-                style = TextStyle((*style.tags, STYLE_TAGS[tag]), style.url)
-            self.visit_children(element, style, block_tag)
+            self._end_paragraph(block_tag)
+            child_block_tag = OUTPUT_HEADING_TAGS.get(tag, "p" if tag == "p" else block_tag)
+            self._visit_children(element, style, child_block_tag)
+            self._end_paragraph(child_block_tag)
+        elif tag == "br":
+            self._runs.append(LINE_BREAK)
+        elif tag not in FALLBACK_TAGS:
+            self._visit_children(element, style, block_tag)
 
-    def end_paragraph(self, tag: str) -> None:
-        if paragraph := build_paragraph(tag, self.runs):
-            self.blocks.append(paragraph)
-        self.runs = []
+    def _extend_style(self, style: TextStyle, element: Element) -> TextStyle:
+        if element.tag == "a":
+            return TextStyle(style.tags, resolve_url(element.get("href"), self._base_url))
+        tag = STYLE_TAGS.get(element.tag)
+        return TextStyle((*style.tags, tag), style.url) if tag and tag not in style.tags else style
+
+    def _convert_structure(self, element: Element) -> list[Block] | None:
+        """Return the blocks of an element that keeps its structure, or None for any other."""
+        if element in self._media:
+            return [self._media[element]]
+        match element.tag:
+            case "hr":
+                return [Block("hr")]
+            case "pre":
+                return _convert_code(element)
+            case "blockquote":
+                children = self._convert_nested(element)
+                return [wrap_blocks("blockquote", children)] if _is_prose(children) else children
+            case "ul" | "ol" if element.find("li") is not None:
+                return self._convert_list(element)
+            case "table" if is_data_table(element):
+                return [convert_table(element, self._convert_nested)]
+        return None
+
+    def _convert_list(self, element: Element) -> list[Block]:
+        items = [blocks for child in element if (blocks := self._convert_nested(child))]
+        flattened_blocks = [block for blocks in items for block in blocks]
+        if not _is_prose(flattened_blocks):
+            return flattened_blocks
+        children = [wrap_inline("li", blocks) for blocks in items]
+        return [wrap_blocks(element.tag, children, {"start": element.get("start")})]
+
+    def _end_paragraph(self, tag: str) -> None:
+        if self._runs:
+            self._blocks += build_paragraphs(tag, self._runs)
+            self._runs = []
+
+
+def _is_prose(blocks: list[Block]) -> bool:
+    return bool(blocks) and all(block.text for block in blocks)
+
+
+def _convert_code(element: Element) -> list[Block]:
+    for line_break in element.iter("br"):
+        line_break.text = "\n"
+    code = "".join(element.itertext()).strip("\n").rstrip()
+    return [Block("pre", escape(code), code)] if code else []

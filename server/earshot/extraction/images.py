@@ -17,6 +17,7 @@ DECORATIVE_URL = re.compile(
     r"gravatar\.|/emoji/|smil(?:ey|ie)s?/|/icons?/|/avatars?/|doubleclick\.|feedburner\.|vgwort\."
     r"|[/_-](?:spacer|blank|pixel|1x1|placeholder|transparent|loading|loader|lazy)\.(?:gif|png|svg)"
 )
+SIZE_VARIANT = re.compile(r"-\d+x\d+(?=\.)|(?:(?<=\.jpg|\.png)|(?<=\.jpeg|\.webp))\?.*")
 PIXEL_COUNT = re.compile(r"([0-9]{1,5})(?:px)?")
 MIN_DIMENSION = 50
 TARGET_WIDTH = 1200
@@ -34,7 +35,7 @@ def convert_image(image: Element, base_url: str) -> Block | None:
     if url is None:
         return None
     attributes = {"src": url, "width": width, "height": height, "alt": image.get("alt")}
-    return Block("figure", render_tag("img", "", attributes))
+    return Block("figure", render_tag("img", "", attributes), media_key=SIZE_VARIANT.sub("", url))
 
 
 def _get_dimension(image: Element, attribute: str) -> str | None:

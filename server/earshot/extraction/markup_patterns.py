@@ -1,86 +1,92 @@
-"""What tags, ARIA roles, classes and ids say about an element.
+"""What tags, ARIA roles, classes and ids say about an element."""
 
-The regexes match one class name or id, written as lowercase words separated by spaces.
-"""
-
-from enum import Enum, auto
+from enum import IntEnum, auto
 
 from earshot.extraction.text import compile_alternatives
 
 
-class Role(Enum):
+class Role(IntEnum):
     """The function of an element in its page. The first member that applies takes precedence."""
 
     COMMENTS = auto()
-    RELATED = auto()
-    CHROME = auto()
+    BODY = auto()
+    RELATED = auto()  # Stories that the publisher associates with this article.
+    CHROME = auto()  # Navigation, sharing, sign-up and advertising.
+    TEASER = auto()  # Any other presentation of other stories.
     CAPTION = auto()
-    WIDGET = auto()
+    WIDGET = auto()  # Boilerplate text, which may surround one of the article's embeds.
     HIDDEN = auto()
     GALLERY = auto()
     PRODUCT = auto()
-    LEAD = auto()
-    BODY = auto()
+    FIGURE = auto()
 
+
+BOILERPLATE_ROLES = {
+    Role.COMMENTS,
+    Role.RELATED,
+    Role.CHROME,
+    Role.TEASER,
+    Role.WIDGET,
+    Role.HIDDEN,
+}
 
 TAG_ROLES = {
-    "aside": Role.RELATED,
+    "aside": Role.TEASER,
     "button": Role.WIDGET,
     "figcaption": Role.CAPTION,
+    "figure": Role.FIGURE,
     "footer": Role.CHROME,
     "label": Role.WIDGET,
     "menu": Role.CHROME,
     "nav": Role.CHROME,
     "noscript": Role.HIDDEN,
 }
-CHROME_ARIA_ROLES = {
-    *("alert", "alertdialog", "banner", "complementary", "contentinfo", "dialog"),
-    *("menu", "menubar", "navigation", "search", "toolbar", "tooltip"),
+
+# Words of class names, ids and ARIA roles. An entry also matches two adjacent words, so `readmore`
+# matches `read-more`. With a trailing `*` it matches anywhere inside a longer word too.
+ROLE_KEYWORDS = {
+    Role.COMMENTS: """
+        comment* kommentar* comentario* disqus* respond replies trackback* pingback*
+    """,
+    Role.RELATED: """
+        related* recommend* recirc* readmore readnext readalso alsoread alsolike seealso morestories
+        morearticles morenews moreposts morefrom moreon morelinks similar yarpp crp verwandt*
+        mehrzum lesetipp* empfehl* relacionad* lireaussi
+    """,
+    Role.CHROME: """
+        sidebar* footer* contentinfo nav navi navbar navigation* menu submenu menubar breadcrumb*
+        masthead pagination pager toolbar* skip login search rail toc ofcontents dialog alertdialog
+        newsletter* subscribe subscription signup* mailchimp mc4wp optin cta toaction donat* spenden
+        ad ads advert* adsense* adsby* adslot* dfp* sponsor* werbung* anzeige publicid* outbrain*
+        taboola* share shares sharing* sharebar sharebox sharedaddy sharethis shariff addthis*
+        addtoany byline* author authors authorbox autor autoren bio avatar* tags taglist tagcloud
+        categories postmeta* logo rating ratings like likes reactions feedback* helpful
+    """,
+    Role.TEASER: """
+        complementary popular* trending* mostread* promo promos promobox promotion breakingnews
+        upnext recentposts latestposts lateststories latestnews otherposts otherstories nextpost
+        nextarticle nextstory prevpost previouspost prevnext
+    """,
+    Role.CAPTION: """
+        caption* credit credits cutline* bildunter* bildtext* legend legende copyright* imagedesc*
+        imagedescription imagesource imageinfo imagetitle imagemeta imgdesc* photodesc* photoinfo
+    """,
+    Role.WIDGET: """
+        cookie* consent* gdpr* onetrust didomi borlabs privacy modal popup* popover overlay*
+        social* widget* follow meta metadata date timestamp readingtime btn button buttons print
+        disclaimer* disclosure* editsection banner tools tooltip*
+    """,
+    Role.HIDDEN: "sronly screenreader* visuallyhidden noprint offscreen elementinvisible",
+    Role.GALLERY: "galler* galeri* slideshow* carousel* slider* swiper",
+    Role.PRODUCT: "product productcard produkt* affiliate deal buybox",
+    Role.FIGURE: "image* img photo* picture* figure* bild foto*",
 }
+HIDING_CLASS_NAMES = {"hidden", "hide", "invisible"}
+BODY_NAME = compile_alternatives("(?:article|entry|post|story|news)_?(?:body|content|text)$")
 
 # Names that describe a state, a taxonomy term or a page builder's grid, not the element itself.
 NEUTRAL_NAME = compile_alternatives(r"""
-    ^(?:tag|category|format|topic|type|status|series)_  \b(?:has|with|without|no|not|is|and)_
+    ^(?:tag|category|format|topic|type|status|series)_  \b(?:has|with|without|no|not|non|is|and)_
     ^elementor_widget(?:_wrap|_container|_text_editor|_image|_heading|_theme_post_content)?$
-    ^hs_cos  ^so_widget  ^siteorigin  \b(?:enabled|disabled|open|free)$  ^overflow
+    ^hs_cos  ^so_widget  ^siteorigin  \b(?:enabled|disabled|free)$  commentary
 """)
-
-NAME_PATTERNS = {
-    Role.COMMENTS: compile_alternatives(r"""
-        comment(?!ary)  kommentar  comentario  disqus  \brespond\b  \breplies  trackback  pingback
-    """),
-    Role.RELATED: compile_alternatives(r"""
-        related  recommend  recirc  read_?(?:more|next|also)  also_?(?:read|like)  see_?also
-        more_?(?:stories|articles|news|posts|from|on\b|links)  popular  trending  most_?read
-        \bsimilar  yarpp  \bcrp\b  verwandt  mehr_?zum  lesetipp  empfehl  relacionad  lire_?aussi
-        (?:recent|latest|other|next|prev|previous)_?(?:post|stor|article|news)  up_?next
-    """),
-    Role.CHROME: compile_alternatives(r"""
-        sidebar  footer  \bnav(?:i|bar|igation)?\b  menu\b  breadcrumb  masthead  pagination
-        \bpager\b  toolbar  \bskip  \blogin  \bsearch  \brail\b  \btoc\b  table_of_contents
-        newsletter  subscri(?:be|ption)\b  sign_?up  mailchimp  mc4wp  \bopt_?in\b  \bcta\b  donat
-        \bads?\b  advert  adsense  adsby  \badslot  \bdfp  sponsor  werbung  \banzeige\b  publicid
-        outbrain  taboola  promo(?!ted)  \bshar(?:e|ing)  shariff  addthis  addtoany  \ba2a\b
-        byline  \bauthors?(?!it)  \bautor(?:en)?\b  \bbio\b  avatar  \btags\b  \btag_?(?:list|cloud)
-        \bcategories  \bpost_?meta  \blogo\b  \brating  \blikes?\b  \breactions?\b  feedback
-    """),
-    Role.CAPTION: compile_alternatives(r"""
-        caption  \bcredits?\b  cutline  bildunter  bildtext  \blegende?\b  copyright
-        (?:image|img|photo|picture|media|figure)_?(?:desc|source|text|info|title|meta)
-    """),
-    Role.WIDGET: compile_alternatives(r"""
-        cookie  consent  gdpr  onetrust  didomi  borlabs  privacy  modal  popup  overlay  tooltip
-        social  widget  \bfollow\b  \bmeta(?:data)?\b  \bdate\b  timestamp  reading_?time  \bbtn\b
-        \bbuttons?\b  \bprint\b  disclaimer  disclosure  editsection  \bbanner  \btools\b
-    """),
-    Role.HIDDEN: compile_alternatives(r"""
-        ^hidden$  ^hide$  ^invisible$  sr_only  screen_?reader  visually_?hidden  noprint
-    """),
-    Role.GALLERY: compile_alternatives("galler[yi]  galerie  slideshow  carousel  slider  swiper"),
-    Role.PRODUCT: compile_alternatives(r"\bproduct\b  \bprodukt  affiliate  \bdeal\b  buy_?box"),
-    Role.LEAD: compile_alternatives(r"""
-        \blea?de?\b  \bintro  standfirst  \bdek\b  \bchapo  vorspann  anriss  einleitung  teaser
-        summary  excerpt  abstract  entradilla
-    """),
-    Role.BODY: compile_alternatives(r"(?:article|entry|post|story|news)_?(?:body|content|text)$"),
-}

@@ -16,8 +16,14 @@ AUTHOR_KEYS = ("ld:author", "author", "article:author", "dc.creator", "html:auth
 DATE_KEYS = ("article:published_time", "ld:datePublished", "datepublished", "date", "html:time")
 LANGUAGE_KEYS = ("html:lang", "content-language", "og:locale", "ld:inLanguage")
 IMAGE_KEYS = ("og:image", "twitter:image", "ld:image")
-DESCRIPTION_KEYS = ("og:description", "description")
 
+MARKUP_XPATHS = {
+    "html:lang": "@lang",
+    "html:title": "descendant::title[1]",
+    "html:base": "head/base/@href",
+    "html:time": "descendant::time[1]/@datetime",
+    "html:author": "descendant::a[@rel = 'author'][1]",
+}
 # Each JSON-LD property, and the key that holds its text when its value is an object.
 LINKED_DATA_PROPERTIES = {
     "headline": "@value",
@@ -34,11 +40,13 @@ LANGUAGE_TAG = re.compile(r"[A-Za-z]{2,3}(?:[-_][A-Za-z0-9]{2,8})*")
 class Metadata:
     title: str
     headline: Element | None
-    description: str
+    # The headline and its ancestors.
+    headline_path: frozenset[Element]
     author: str | None
     published_at: datetime | None
     language: str | None
     lead_image_url: str | None
+    url: str
     base_url: str
 
 
@@ -59,11 +67,12 @@ def read_metadata(document: Element, url: str) -> Metadata:
     return Metadata(
         title=title if headline is None else get_text(headline),
         headline=headline,
-        description=next(iter(get_values(DESCRIPTION_KEYS)), ""),
+        headline_path=frozenset(() if headline is None else (headline, *headline.iterancestors())),
         author=next(authors, None),
         published_at=next(filter(None, map(_parse_date, get_values(DATE_KEYS))), None),
         language=next((tag.replace("_", "-") for tag in languages), None),
         lead_image_url=next(filter(None, image_urls), None),
+        url=url,
         base_url=base_url,
     )
 
@@ -78,17 +87,7 @@ def _read_meta_tags(document: Element) -> dict[str, str]:
 
 
 def _read_markup(document: Element) -> dict[str, str]:
-    fields = {
-        "html:lang": document.get("lang", ""),
-        "html:title": document.findtext(".//title", ""),
-    }
-    if (base := document.find("head/base[@href]")) is not None:
-        fields["html:base"] = base.get("href")
-    if (time := document.find(".//time[@datetime]")) is not None:
-        fields["html:time"] = time.get("datetime")
-    if (author_link := document.find(".//a[@rel='author']")) is not None:
-        fields["html:author"] = get_text(author_link)
-    return fields
+    return {key: document.xpath(f"string({path})") for key, path in MARKUP_XPATHS.items()}
 
 
 def _read_linked_data(document: Element) -> dict[str, str]:

@@ -1,16 +1,14 @@
-"""Assembles styled text runs into a paragraph or heading."""
+"""Assembles styled text runs into paragraphs and headings."""
 
-import re
+from dataclasses import replace
 from html import escape
 from itertools import groupby
 from typing import NamedTuple
 
-from earshot.extraction.blocks import Block, Link, render_tag
+from earshot.extraction.blocks import Block, Link, render_tag, wrap_blocks
 from earshot.extraction.text import collapse_whitespace
 
-# The HTML parser replaces NUL, so no text from the page can contain this marker.
-LINE_BREAK = "\0"
-OUTER_LINE_BREAK = re.compile(r"^((?:<[^>]+>| )*)\0|\0((?:<[^>]+>| )*)$")
+INVISIBLE_CHARACTERS = " \u200b\u200c\u200d\u2060\ufeff"
 
 
 class TextStyle(NamedTuple):
@@ -23,11 +21,29 @@ class TextRun(NamedTuple):
     style: TextStyle
 
 
-def build_paragraph(tag: str, runs: list[TextRun]) -> Block | None:
-    """Return a `tag` block of `runs`, or None if they hold only whitespace."""
-    text = _join_text(runs)
-    if not text.strip("\u200b\ufeff "):
-        return None
+LINE_BREAK = TextRun("", TextStyle())
+
+
+def build_paragraphs(tag: str, runs: list[TextRun]) -> list[Block]:
+    """Return `runs` as `tag` blocks, starting a new block after each blank line."""
+    if not any(run.text.strip() for run in runs):
+        return []
+    lines = [_build_line(tag, line_runs) for line_runs in _split_lines(runs)]
+    groups = groupby(lines, key=lambda line: bool(line.text.strip(INVISIBLE_CHARACTERS)))
+    return [_join_lines(list(group)) for has_text, group in groups if has_text]
+
+
+def _split_lines(runs: list[TextRun]) -> list[list[TextRun]]:
+    lines: list[list[TextRun]] = [[]]
+    for run in runs:
+        if run is LINE_BREAK:
+            lines.append([])
+        else:
+            lines[-1].append(run)
+    return lines
+
+
+def _build_line(tag: str, runs: list[TextRun]) -> Block:
     fragments, links = [], []
     for url, group in groupby(runs, key=lambda run: run.style.url):
         group_runs = list(group)
@@ -36,14 +52,18 @@ def build_paragraph(tag: str, runs: list[TextRun]) -> Block | None:
             links.append(Link(link_text, url))
             fragment = render_tag("a", fragment, {"href": url})
         fragments.append(fragment)
-    html = collapse_whitespace("".join(fragments))
-    if LINE_BREAK in html:
-        html = OUTER_LINE_BREAK.sub(r"\1\2", html).replace(LINE_BREAK, "<br>\n").strip()
-    return Block(tag, html, text, tuple(links))
+    return Block(tag, collapse_whitespace("".join(fragments)), _join_text(runs), tuple(links))
+
+
+def _join_lines(lines: list[Block]) -> Block:
+    if len(lines) == 1:
+        return lines[0]
+    html = "<br>\n".join(line.inner_html for line in lines)
+    return replace(wrap_blocks(lines[0].tag, lines), inner_html=html)
 
 
 def _join_text(runs: list[TextRun]) -> str:
-    return collapse_whitespace("".join([run.text for run in runs]).replace(LINE_BREAK, " "))
+    return collapse_whitespace("".join([run.text for run in runs]))
 
 
 def _render_runs(runs: list[TextRun]) -> str:

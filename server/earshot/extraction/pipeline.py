@@ -3,16 +3,27 @@
 from dataclasses import dataclass
 from datetime import datetime
 
-from earshot.extraction.blocks import render_blocks
+from earshot.extraction.blocks import Block, render_blocks
+from earshot.extraction.captions import attach_captions, attach_italic_captions
 from earshot.extraction.conversion import convert_children
-from earshot.extraction.document import limit_depth, parse_document, strip_non_content
-from earshot.extraction.measurement import measure_document
+from earshot.extraction.document import Element, parse_document, strip_non_content
+from earshot.extraction.filtering import remove_boilerplate_text, remove_pull_quotes
+from earshot.extraction.measurement import NodeIndex, measure_document
+from earshot.extraction.media import convert_media, group_galleries, remove_duplicate_media
 from earshot.extraction.metadata import read_metadata
 from earshot.extraction.pruning import prune_boilerplate
+from earshot.extraction.related import (
+    build_related_box,
+    collect_boxed_links,
+    deduplicate_links,
+    separate_link_blocks,
+)
 from earshot.extraction.sanitizer import sanitize_html
-from earshot.extraction.scoring import find_content_root
-
-MIN_ARTICLE_LENGTH = 40
+from earshot.extraction.scoring import score_nodes
+from earshot.extraction.selection import select_content
+from earshot.extraction.teasers import mark_teasers
+from earshot.extraction.trimming import remove_title, trim_edges
+from earshot.extraction.validation import is_article
 
 
 class NoArticleError(Exception):
@@ -36,19 +47,39 @@ def extract_article(html: str, url: str) -> ExtractedArticle:
     metadata = read_metadata(document, url)
     strip_non_content(document)
     nodes = measure_document(document)
-    root = find_content_root(nodes, metadata.headline)
-    prune_boilerplate(root, nodes)
-    limit_depth(root)
-    blocks = convert_children(root, metadata.base_url)
-    blocks = [block for block in blocks if not block.text or block.text != metadata.title]
-    if sum(len(block.text) for block in blocks) < MIN_ARTICLE_LENGTH:
+    mark_teasers(document, nodes, metadata)
+    score_nodes(nodes, metadata)
+    root = select_content(nodes, metadata)
+    boxed_links = collect_boxed_links(root, nodes, metadata)
+    blocks = _convert_content(root, nodes, metadata.base_url)
+    blocks, standalone_links = separate_link_blocks(blocks, url)
+    blocks = _clean_blocks(blocks, metadata.title)
+    if not is_article(blocks, nodes[root], metadata):
         raise NoArticleError(f"No article text found at url={url!r}")
+    if related_links := deduplicate_links(standalone_links + boxed_links):
+        blocks.append(build_related_box(related_links))
     return ExtractedArticle(
         title=metadata.title,
         html=sanitize_html(render_blocks(blocks)),
-        related_count=0,
+        related_count=len(related_links),
         author=metadata.author,
         published_at=metadata.published_at,
         language=metadata.language,
         lead_image_url=metadata.lead_image_url,
     )
+
+
+def _convert_content(root: Element, nodes: NodeIndex, base_url: str) -> list[Block]:
+    media = convert_media(root, nodes, base_url)
+    attach_captions(root, nodes, media)
+    group_galleries(root, nodes, media)
+    prune_boilerplate(root, nodes, media)
+    return remove_duplicate_media(convert_children(root, media, base_url))
+
+
+def _clean_blocks(blocks: list[Block], title: str) -> list[Block]:
+    blocks = remove_title(blocks, title)
+    blocks = attach_italic_captions(blocks)
+    blocks = remove_boilerplate_text(blocks)
+    blocks = remove_pull_quotes(blocks)
+    return trim_edges(blocks)

@@ -2,19 +2,25 @@
 
 import re
 from functools import lru_cache
+from operator import add
 
-from earshot.extraction.document import Element
+from earshot.extraction.document import HEADING_TAGS, Element, get_text
 from earshot.extraction.markup_patterns import (
-    CHROME_ARIA_ROLES,
-    NAME_PATTERNS,
+    BODY_NAME,
+    HIDING_CLASS_NAMES,
     NEUTRAL_NAME,
+    ROLE_KEYWORDS,
     TAG_ROLES,
     Role,
 )
+from earshot.extraction.text import normalize_text
 
-BOILERPLATE_ROLES = (Role.COMMENTS, Role.RELATED, Role.CHROME, Role.WIDGET, Role.HIDDEN)
-NAME_ATTRIBUTES = {"class", "id", "itemprop", "data-component", "data-testid"}
-NAME_WORD = re.compile(r"[A-Z]?[a-z0-9]+|[A-Z]+(?![a-z])")
+KEYWORD_ENTRIES = [(entry, role) for role, text in ROLE_KEYWORDS.items() for entry in text.split()]
+KEYWORD_ROLES = {entry.rstrip("*"): role for entry, role in KEYWORD_ENTRIES}
+INFIX_KEYWORD = re.compile("|".join(entry[:-1] for entry, _ in KEYWORD_ENTRIES if "*" in entry))
+
+NAME_ATTRIBUTES = {"class", "role", "itemprop", "itemtype", "data-component", "data-testid"}
+NAME_WORD = re.compile(r"[A-Z]?[a-z]+(?:\d[a-z]+)?|[A-Z]+(?![a-z])")
 HIDING_STYLE = re.compile(r"display:\s*none|visibility:\s*hidden")
 # Bounds the size of the cache keys.
 MAX_ATTRIBUTE_LENGTH = 300
@@ -22,28 +28,45 @@ MAX_ATTRIBUTE_LENGTH = 300
 
 def classify_element(element: Element) -> Role | None:
     names = ""
-    is_hidden = False
     for attribute, value in element.items():
-        if attribute in NAME_ATTRIBUTES:
+        if attribute in NAME_ATTRIBUTES or (attribute == "id" and not _is_anchor(element, value)):
             names += " " + value
-        elif attribute == "role" and value in CHROME_ARIA_ROLES:
-            return Role.CHROME
         elif attribute == "hidden" or (attribute == "style" and HIDING_STYLE.search(value)):
-            is_hidden = True
-    role = _classify_names(names[:MAX_ATTRIBUTE_LENGTH]) if names else None
-    if role in (Role.COMMENTS, Role.RELATED, Role.CHROME, Role.CAPTION):
-        return role
-    return TAG_ROLES.get(element.tag, Role.HIDDEN if is_hidden else role)
+            names = " hidden" + names
+    return _classify_markup(element.tag, names[:MAX_ATTRIBUTE_LENGTH])
+
+
+def _is_anchor(element: Element, element_id: str) -> bool:
+    """Match an id that is generated from a heading's text, and so says nothing of a role."""
+    if element.tag == "span":
+        return element.getparent().tag in HEADING_TAGS
+    if element.tag == "section" and "-" in element_id and len(element):
+        is_heading = element[0].tag in HEADING_TAGS
+        return is_heading and normalize_text(get_text(element[0])) == normalize_text(element_id)
+    return element.tag in HEADING_TAGS
 
 
 @lru_cache(maxsize=4096)
-def _classify_names(names: str) -> Role | None:
-    roles = [role for name in names.split() if (role := _classify_name(name))]
-    return min(roles, key=lambda role: role.value) if roles else None
+def _classify_markup(tag: str, names: str) -> Role | None:
+    if tag in ("html", "body", "main"):
+        return None
+    roles = (TAG_ROLES.get(tag), *map(_classify_name, names.split()))
+    return min(filter(None, roles), default=None)
 
 
 @lru_cache(maxsize=16384)
 def _classify_name(name: str) -> Role | None:
-    words = " ".join(NAME_WORD.findall(name)).lower()
-    role = next((role for role, pattern in NAME_PATTERNS.items() if pattern.search(words)), None)
-    return None if role and NEUTRAL_NAME.search(words) else role
+    if name in HIDING_CLASS_NAMES:
+        return Role.HIDDEN
+    phrase = " ".join(NAME_WORD.findall(name)).lower()
+    words = phrase.split()
+    roles = (*map(_classify_word, words), *map(KEYWORD_ROLES.get, map(add, words, words[1:])))
+    if not any(roles):
+        return Role.BODY if BODY_NAME.search(phrase) else None
+    return None if NEUTRAL_NAME.search(phrase) else min(filter(None, roles))
+
+
+@lru_cache(maxsize=16384)
+def _classify_word(word: str) -> Role | None:
+    infix = INFIX_KEYWORD.search(word)
+    return KEYWORD_ROLES.get(word) or (KEYWORD_ROLES[infix[0]] if infix else None)

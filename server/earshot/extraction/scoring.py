@@ -1,39 +1,92 @@
-"""Finds the element that contains the article."""
+"""Scores each element by how likely it is to be the article's container."""
 
-from collections import defaultdict
+from collections.abc import Iterator
 
-from earshot.extraction.document import Element
-from earshot.extraction.markup_patterns import Role
+from earshot.extraction.document import BLOCK_TAGS, HEADING_TAGS, Element
+from earshot.extraction.markup_patterns import BOILERPLATE_ROLES, Role
 from earshot.extraction.measurement import Node, NodeIndex
-from earshot.extraction.roles import BOILERPLATE_ROLES
+from earshot.extraction.metadata import Metadata
 
 BOILERPLATE_WEIGHT = 0.15
-LABEL_SIZE = 25
+ROLE_WEIGHTS: dict[Role | None, float] = {
+    **dict.fromkeys((*BOILERPLATE_ROLES, Role.CAPTION), BOILERPLATE_WEIGHT),
+    Role.COMMENTS: 0.04,
+}
+WRAPPER_SHARE = 0.75
+# A node with this share of its region's text is the same region, so the two roles count once.
+SAME_REGION_SHARE = 0.7
+BEFORE_HEADLINE_WEIGHT = 0.3
+# The amount of prose after the headline at which further prose counts half.
+HALF_WEIGHT_DISTANCE = 2000
 ANCESTOR_DECAY = 0.7
-BODY_BONUS = 1.5
+# These structure an article's text, so none of them is its container.
+TEXT_TAGS = {
+    *("p", *HEADING_TAGS, "blockquote", "pre"),
+    *("ul", "ol", "li", "dl", "dt", "dd", "table", "tbody", "tr"),
+}
 
 
-def find_content_root(nodes: NodeIndex, headline: Element | None) -> Element:
-    wrappers = set() if headline is None else set(headline.iterancestors())
-    weights: dict[Node | None, float] = {None: 1.0}
-    for node in nodes.values():
-        weight = weights[node.parent]
-        if node.tag == "a" or (node.role in BOILERPLATE_ROLES and node.element not in wrappers):
-            weight *= BOILERPLATE_WEIGHT
-        weights[node] = weight
-    scores: dict[Node, float] = defaultdict(float)
-    for node in reversed(nodes.values()):
-        if not node.text_size or not node.parent:
-            continue
-        prose = max(0, node.own_text_size - node.own_link_size - LABEL_SIZE) * weights[node]
-        scores[node.parent] += scores[node] * ANCESTOR_DECAY + prose * (
-            1 if node.tag == "p" else ANCESTOR_DECAY
-        )
-        if node.tag != "p":
-            scores[node] += prose
-    best = max(
-        scores,
-        key=lambda node: scores[node] * (BODY_BONUS if node.role is Role.BODY else 1),
-        default=next(iter(nodes.values())),
-    )
-    return best.element
+def score_nodes(nodes: NodeIndex, metadata: Metadata) -> None:
+    """Set the weight, the weighted sizes and the score of each of `nodes`."""
+    text_nodes = [node for node in nodes.values() if _affects_score(node)]
+    for node in _find_wrappers(nodes, metadata.headline_path):
+        if node.role in ROLE_WEIGHTS:
+            node.role = None
+    _weigh_by_role(text_nodes)
+    _score_by_position(text_nodes, metadata.headline)
+    _propagate_scores(text_nodes)
+
+
+def _affects_score(node: Node) -> bool:
+    """Exclude empty nodes and inline text, which is counted by its block."""
+    return node.prose_size > 0 or (node.text_size > 0 and node.tag not in ("a", "span"))
+
+
+def _find_wrappers(nodes: NodeIndex, headline_path: frozenset[Element]) -> Iterator[Node]:
+    """Yield the nodes that wrap the article, even with a class such as `content-sidebar`."""
+    yield from map(nodes.__getitem__, headline_path)
+    articles = (nodes[element] for element in headline_path if element.tag == "article")
+    if article := min(articles, key=lambda node: node.text_size, default=None):
+        for node in map(nodes.__getitem__, article.element.iter("div", "section")):
+            if node.prose_size > article.prose_size * WRAPPER_SHARE:
+                if node.role in (Role.COMMENTS, Role.RELATED):
+                    return
+                yield node
+
+
+def _weigh_by_role(nodes: list[Node]) -> None:
+    for node in nodes:
+        if parent := node.parent:
+            node.weight, node.region_size = parent.weight, parent.region_size
+            if node.prose_size or (parent.prose_size and node.tag in BLOCK_TAGS):
+                _apply_role_weight(node)
+
+
+def _apply_role_weight(node: Node) -> None:
+    if factor := BOILERPLATE_WEIGHT if node.tag == "a" else ROLE_WEIGHTS.get(node.role):
+        is_same_region = node.text_size >= node.region_size * SAME_REGION_SHARE
+        node.weight = min(node.weight, factor) if is_same_region else node.weight * factor
+        node.region_size = node.text_size
+
+
+def _score_by_position(nodes: list[Node], headline: Element | None) -> None:
+    is_after_headline = False
+    distance = 0.0
+    for node in nodes:
+        if node.element is headline:
+            is_after_headline = True
+        elif node.own_text_size:
+            weight = node.weight * (1 if is_after_headline else BEFORE_HEADLINE_WEIGHT)
+            node.weighted_text_size = node.own_text_size * weight
+            node.weighted_prose_size = node.own_prose_size * weight
+            node.score = node.weighted_prose_size / (1 + distance / HALF_WEIGHT_DISTANCE)
+            distance += node.weighted_prose_size if is_after_headline else 0
+
+
+def _propagate_scores(nodes: list[Node]) -> None:
+    for node in reversed(nodes):
+        if parent := node.parent:
+            is_transparent = node.tag in TEXT_TAGS or node.text_size == parent.text_size
+            parent.score += node.score * (1 if is_transparent else ANCESTOR_DECAY)
+            parent.weighted_prose_size += node.weighted_prose_size
+            parent.weighted_text_size += node.weighted_text_size

@@ -3,7 +3,8 @@
 import re
 
 NON_WORD_CHARACTERS = re.compile(r"\W+")
-SENTENCE_END = re.compile(r"[.!?…。！？؟।][\"'”’“»«)\]」』）]*$")
+# Informal writing ends sentences with an emoji or an emoticon.
+SENTENCE_END = re.compile(r"(?:[.!?…。！？؟।☀-➿🌀-🫿]|[:;=]-?[)D])[\"'”’“»«)\]」』）]*$")
 
 
 def collapse_whitespace(text: str) -> str:

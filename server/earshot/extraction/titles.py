@@ -13,19 +13,26 @@ MIN_TITLE_OVERLAP = 0.4
 
 
 def find_headline(document: Element, titles: list[str], site_name: str) -> Element | None:
-    """Return the heading that best matches one of `titles`, or the first `h1` if there are none."""
-    if not titles:
-        return document.find(".//h1")
+    """Return the heading that best matches one of `titles`, or else the page's only `h1`."""
     title_keys = {normalize_text(title) for title in titles}
     site_key = normalize_text(site_name)
     best_heading, best_score = None, 0.0
     for heading in islice(document.iter("h1", "h2", "h3"), MAX_HEADING_COUNT):
         key = normalize_text(get_text(heading))
-        overlap = max(measure_overlap(key, title_key) for title_key in title_keys)
+        overlap = max((measure_overlap(key, title_key) for title_key in title_keys), default=0)
         score = overlap * (2 if heading.tag == "h1" else 1)
         if key != site_key and overlap >= MIN_TITLE_OVERLAP and score > best_score:
             best_heading, best_score = heading, score
-    return best_heading
+    return _find_only_main_heading(document, site_key) if best_heading is None else best_heading
+
+
+def _find_only_main_heading(document: Element, site_key: str) -> Element | None:
+    headings = [
+        heading
+        for heading in islice(document.iter("h1"), MAX_HEADING_COUNT)
+        if heading.find(".//a") is None and normalize_text(get_text(heading)) not in site_key
+    ]
+    return headings[0] if len(headings) == 1 else None
 
 
 def measure_overlap(first_key: str, second_key: str) -> float:

@@ -1,7 +1,9 @@
 """URL resolution and comparison."""
 
+import re
 from urllib.parse import urljoin, urlsplit
 
+PLAIN_ABSOLUTE_URL = re.compile(r"https?://[a-z0-9.-]+/\S*")
 # Labels that precede a country code in a public suffix, as in `co.uk`.
 SECOND_LEVEL_LABELS = {"ac", "co", "com", "edu", "go", "gov", "ne", "net", "or", "org"}
 
@@ -11,9 +13,10 @@ def resolve_url(reference: str | None, base_url: str) -> str | None:
     reference = (reference or "").strip()
     if not reference or reference.startswith("#"):
         return None
+    if PLAIN_ABSOLUTE_URL.fullmatch(reference):
+        return reference
     try:
-        is_absolute = reference.startswith(("https://", "http://"))
-        url = reference if is_absolute else urljoin(base_url, reference)
+        url = urljoin(base_url, reference)
         parts = urlsplit(url)
     except ValueError:
         return None

@@ -1,0 +1,91 @@
+"""Recognizes third-party players and posts, and derives their canonical URLs."""
+
+import re
+from collections.abc import Iterator
+from urllib.parse import unquote
+
+from earshot.extraction.document import Element
+from earshot.extraction.urls import resolve_url
+
+# A pattern for a player's or post's URL, and the template of its canonical URL. First match wins.
+CANONICAL_URL_TEMPLATES = {
+    r"youtube(?:-nocookie)?\.com/embed/videoseries\?(?:\S*&)?list=([\w-]+)": (
+        r"https://www.youtube.com/playlist?list=\1"
+    ),
+    r"(?:youtube(?:-nocookie)?\.com/(?:embed/|v/|shorts/|watch\?v=)|youtu\.be/)([\w-]+)": (
+        r"https://www.youtube.com/watch?v=\1"
+    ),
+    r"vimeo\.com/video/(\d+)\?h=(\w+)": r"https://vimeo.com/\1/\2",
+    r"vimeo\.com/(?:video/)?(\d+)": r"https://vimeo.com/\1",
+    r"[/.](?:twitter|x)\.com/(\w+)/(?:web/)?status(?:es)?/(\d+)": r"https://x.com/\1/status/\2",
+    r"platform\.(?:twitter|x)\.com/embed/\S*[?&]id=(\d+)": r"https://x.com/i/status/\1",
+    r"instagram\.com/(?:[\w.]+/)?(p|reel|tv)/([\w-]+)": r"https://www.instagram.com/\1/\2/",
+    r"tiktok\.com/(@[\w.-]*/video/\d+)": r"https://www.tiktok.com/\1",
+    r"tiktok\.com/(?:embed|player)/(?:v\d/)?(\d+)": r"https://www.tiktok.com/@/video/\1",
+    r"facebook\.com/(?:v[\d.]+/)?plugins/(?:post|video)\.php\S*?href=(https?[^&]+)": r"\1",
+    r"facebook\.com/((?:[\w.-]+/(?:posts|videos|photos)|watch|reel|photo|permalink)\b\S+)": (
+        r"https://www.facebook.com/\1"
+    ),
+    r"reddit(?:media)?\.com/(r/\w+/comments/[\w/]+)": r"https://www.reddit.com/\1",
+    r"bsky\.app/profile/([\w.:-]+)/post/(\w+)": r"https://bsky.app/profile/\1/post/\2",
+    r"/([\w.:-]+)/app\.bsky\.feed\.post/(\w+)": r"https://bsky.app/profile/\1/post/\2",
+    # Mastodon runs on any host, so only the form of the path identifies it.
+    r"^(https://[\w.-]+/@[\w.@-]+/\d+)(?:/embed)?/?$": r"\1",
+    r"open\.spotify\.com/(?:embed(?:-podcast)?/)?(\w+/\w+)": r"https://open.spotify.com/\1",
+    r"w\.soundcloud\.com/player/?\?(?:\S*&)?url=(https?[^&]+api\.soundcloud[^&]+)": (
+        r"https://w.soundcloud.com/player/?url=\1"
+    ),
+    r"w\.soundcloud\.com/player/?\?(?:\S*&)?url=(https?[^&]+)": r"\1",
+    r"embed\.(podcasts\.apple\.com/\S+)": r"https://\1",
+}
+PROVIDERS = [(re.compile(source), template) for source, template in CANONICAL_URL_TEMPLATES.items()]
+OTHER_PLAYER_URL = re.compile(
+    r"//(?:players?|embed)\.|/(?:embed(?:ded)?|player|embeddedplayer)[/?]\w|//datawrapper\.", re.I
+)
+
+# Attributes that hold only an id, by element, and the URL that the id belongs in.
+ID_ATTRIBUTES = {
+    "amp-instagram": ("data-shortcode", "https://instagram.com/p/{}"),
+    "amp-twitter": ("data-tweetid", "https://x.com/i/status/{}"),
+    "amp-vimeo": ("data-videoid", "https://vimeo.com/{}"),
+    "amp-youtube": ("data-videoid", "https://youtu.be/{}"),
+    "lite-vimeo": ("videoid", "https://vimeo.com/{}"),
+    "lite-youtube": ("videoid", "https://youtu.be/{}"),
+}
+FRAME_TAGS = {"iframe", "amp-iframe", "embed"}
+CARRIER_TAGS = {"blockquote", "div", *FRAME_TAGS, *ID_ATTRIBUTES}
+POST_CLASS = re.compile(
+    r"twitter-(?:tweet|video)|instagram-media|fb-(?:post|video|xfbml)"
+    r"|(?:tiktok|reddit|bluesky|mastodon)-(?:embed|card)"
+)
+PLACEHOLDER_CLASS = re.compile(r"youtube|vimeo|video|embed|player|consent", re.I)
+MAX_URL_LENGTH = 2000
+
+
+def find_embed_url(element: Element, base_url: str) -> str | None:
+    """Return the canonical URL of the player or post that `element` embeds, if it embeds one."""
+    if element.tag not in CARRIER_TAGS:
+        return None
+    for reference in _iterate_references(element):
+        for pattern, template in PROVIDERS:
+            if "/" in reference and (match := pattern.search(reference, 0, MAX_URL_LENGTH)):
+                return resolve_url(unquote(match.expand(template)), base_url)
+    if element.tag not in FRAME_TAGS:
+        return None
+    url = resolve_url(element.get("data-src") or element.get("src"), base_url)
+    return url if url and OTHER_PLAYER_URL.search(url) else None
+
+
+def _iterate_references(element: Element) -> Iterator[str]:
+    class_names = element.get("class", "")
+    if element.tag in ID_ATTRIBUTES:
+        attribute, template = ID_ATTRIBUTES[element.tag]
+        yield template.format(element.get(attribute, ""))
+    elif POST_CLASS.search(class_names):
+        yield from element.values()
+        # A post's permalink follows the links in its text.
+        yield from reversed(element.xpath(".//a/@href"))
+    elif element.tag in FRAME_TAGS or (
+        element.tag == "div" and PLACEHOLDER_CLASS.search(class_names)
+    ):
+        yield from element.values()

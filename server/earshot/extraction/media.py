@@ -1,0 +1,82 @@
+"""Converts the article's images, players, embeds, product cards and galleries into blocks."""
+
+from typing import TypeAlias
+
+from earshot.extraction.blocks import Block, render_blocks, wrap_blocks
+from earshot.extraction.conversion import convert_children
+from earshot.extraction.document import Element, get_text, remove_element
+from earshot.extraction.embeds import find_embed_url
+from earshot.extraction.images import convert_image
+from earshot.extraction.markup_patterns import Role
+from earshot.extraction.measurement import Node, NodeIndex
+from earshot.extraction.products import convert_product
+from earshot.extraction.urls import resolve_url
+
+MediaIndex: TypeAlias = dict[Element, Block]
+
+# Allows for a slide's counter and buttons. More text than this is part of the article.
+MAX_TEXT_LENGTH_PER_SLIDE = 60
+
+
+def convert_media(root: Element, nodes: NodeIndex, base_url: str) -> MediaIndex:
+    """Return a block for each media element in `root`, and empty those elements."""
+    media: MediaIndex = {}
+    pending = list(reversed(root))
+    while pending:
+        element = pending.pop()
+        if block := _convert_node(nodes[element], base_url):
+            media[element] = block
+            remove_element(element)
+        else:
+            pending.extend(reversed(element))
+    return media
+
+
+def group_galleries(root: Element, nodes: NodeIndex, media: MediaIndex) -> None:
+    """Add to `media` one gallery block for each element that holds several images and no prose."""
+    for element in list(root.iterdescendants()):
+        if element.tag != "figure" and nodes[element].role is not Role.GALLERY:
+            continue
+        blocks = filter(None, map(media.get, element.iter()))
+        figures = remove_duplicate_media([block for block in blocks if block.is_image])
+        if len(figures) > 1 and len(get_text(element)) <= MAX_TEXT_LENGTH_PER_SLIDE * len(figures):
+            html = render_blocks(figures)
+            media[element] = Block("figure", html, attributes={"data-block": "gallery"})
+            remove_element(element)
+
+
+def remove_duplicate_media(blocks: list[Block]) -> list[Block]:
+    """Merge the copies that lazy loaders and carousels add, keeping the one with a caption."""
+    unique_blocks: dict[str | int, Block] = {}
+    for index, block in enumerate(blocks):
+        key = block.media_key or index
+        if key not in unique_blocks or block.has_caption:
+            unique_blocks[key] = block
+    return list(unique_blocks.values())
+
+
+def _convert_node(node: Node, base_url: str) -> Block | None:
+    if node.tag in ("img", "amp-img"):
+        return convert_image(node.element, base_url)
+    if node.tag in ("video", "audio"):
+        return _convert_player(node.element, base_url)
+    if node.link_size and node.role is Role.PRODUCT:
+        return convert_product(node.element, base_url)
+    return _convert_embed(node.element, base_url)
+
+
+def _convert_player(player: Element, base_url: str) -> Block | None:
+    references = player.xpath("(. | .//source)/@*[name()='src' or name()='data-src']")
+    url = next(filter(None, (resolve_url(reference, base_url) for reference in references)), None)
+    attributes = {"src": url, "poster": resolve_url(player.get("poster"), base_url)}
+    return Block(player.tag, attributes=attributes, media_key=url) if url else None
+
+
+def _convert_embed(element: Element, base_url: str) -> Block | None:
+    url = find_embed_url(element, base_url)
+    if url is None:
+        return None
+    quote = next(element.iter("blockquote"), None)
+    paragraphs = [] if quote is None else convert_children(quote, {}, base_url)
+    html = render_blocks([wrap_blocks("blockquote", paragraphs)]) if paragraphs else ""
+    return Block("figure", html, attributes={"data-block": "embed", "data-url": url}, media_key=url)

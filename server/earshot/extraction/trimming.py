@@ -1,0 +1,71 @@
+"""Removes the title, bylines and stray labels that surround an article's prose."""
+
+from earshot.extraction.blocks import Block
+from earshot.extraction.text import has_sentence_end, normalize_text
+from earshot.extraction.titles import measure_overlap
+
+TITLE_SEARCH_BLOCK_COUNT = 10
+MIN_TITLE_OVERLAP = 0.8
+MIN_PROSE_SIZE = 100
+MIN_PHRASE_SIZE = 45
+MAX_LINK_DENSITY = 0.6
+# More short lines than this are content, such as a poem or a list of results.
+MAX_TRIMMED_LINE_COUNT = 6
+MAX_TRIMMED_SHARE = 0.15
+
+
+def remove_title(blocks: list[Block], title: str) -> list[Block]:
+    """Remove the block that repeats `title`, and the labels above it."""
+    title_key = normalize_text(title)
+    for index, block in enumerate(blocks[:TITLE_SEARCH_BLOCK_COUNT]):
+        text_key = normalize_text(block.text[: 2 * len(title)])
+        if measure_overlap(text_key, title_key) >= MIN_TITLE_OVERLAP:
+            content = [other for other in blocks[:index] if other.is_media or is_prose(other)]
+            return content + blocks[index + 1 :]
+    return blocks
+
+
+def trim_edges(blocks: list[Block]) -> list[Block]:
+    """Remove the text fragments before the first block of prose and after the last."""
+    prose_indexes = [index for index, block in enumerate(blocks) if is_prose(block)]
+    while len(prose_indexes) > 2 and _is_site_note(blocks[prose_indexes[-1]]):
+        prose_indexes.pop()
+    if not prose_indexes:
+        return blocks
+    start, end = prose_indexes[0], prose_indexes[-1] + 1
+    head, body, tail = blocks[:start], blocks[start:end], blocks[end:]
+    if _is_marginal(head, blocks):
+        head = [block for block in head if block.is_media or _is_introduction(block, head)]
+    if _is_marginal(tail, blocks):
+        tail = [block for block in tail if block.is_media]
+    return head + body + tail
+
+
+def is_prose(block: Block) -> bool:
+    if block.is_heading or not block.text:
+        return False
+    size = block.unlinked_size
+    if size >= MIN_PROSE_SIZE or block.tag in ("table", "pre"):
+        return True
+    if block.link_density > MAX_LINK_DENSITY:
+        return False
+    is_phrase = size >= MIN_PHRASE_SIZE and not any(mark in block.text for mark in ":|·•/")
+    return has_sentence_end(block.text) or (not block.links and (is_phrase or block.tag != "p"))
+
+
+def _is_site_note(block: Block) -> bool:
+    """Match a linked paragraph in italics, the convention for a closing plug or biography."""
+    return block.is_italic and bool(block.links)
+
+
+def _is_introduction(block: Block, head: list[Block]) -> bool:
+    """Match a heading, or a salutation or lead-in directly above the prose."""
+    is_lead_in = block is head[-1] and block.text.endswith((",", ":", "："))
+    return is_lead_in or (block.is_heading and not block.links)
+
+
+def _is_marginal(edge: list[Block], blocks: list[Block]) -> bool:
+    line_count = sum(block.tag == "p" and not block.links for block in edge)
+    max_size = sum(block.unlinked_size for block in blocks) * MAX_TRIMMED_SHARE
+    size = sum(block.unlinked_size for block in edge)
+    return line_count <= MAX_TRIMMED_LINE_COUNT and size <= max_size
