@@ -1,5 +1,6 @@
 const ESM_ONLY_PACKAGES = [
   '@exodus/bytes',
+  '@noble/hashes',
   'dom-serializer',
   'domelementtype',
   'domhandler',

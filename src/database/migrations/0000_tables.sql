@@ -23,6 +23,8 @@ CREATE TABLE `articles` (
 	`word_count` integer NOT NULL,
 	`video_only` integer DEFAULT false NOT NULL,
 	`extract_state` text DEFAULT 'pending' NOT NULL,
+	`extract_error_code` text,
+	`extract_failure_count` integer DEFAULT 0 NOT NULL,
 	`read` integer DEFAULT false NOT NULL,
 	`read_at` integer,
 	`saved` integer DEFAULT false NOT NULL,

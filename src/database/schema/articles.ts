@@ -23,6 +23,10 @@ export const articles = sqliteTable(
     extractState: text({ enum: ['pending', 'ok', 'failed'] })
       .notNull()
       .default('pending'),
+    /** The API error code of the last failed extraction. */
+    extractErrorCode: text(),
+    /** Failed extractions that the page caused; an outage of the server is not counted. */
+    extractFailureCount: integer().notNull().default(0),
     read: columnTypes.boolean(),
     /** When the article was marked read on this device. */
     readAt: columnTypes.timestamp(),
