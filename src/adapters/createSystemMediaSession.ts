@@ -1,0 +1,26 @@
+import { AppRegistry } from 'react-native';
+import { mediaSessionModule, PLAYBACK_TASK_KEY } from '../../modules/media-session';
+import type { MediaSession, SessionDelegate } from '../car/mediaSession';
+
+function setDelegate(delegate: SessionDelegate): void {
+  mediaSessionModule.addListener('transportCommand', delegate.handleCommand);
+  mediaSessionModule.addListener('browseRequest', async (request) => {
+    const items = await (request.type === 'children'
+      ? delegate.listChildren(request.parentId)
+      : delegate.searchItems(request.query));
+    mediaSessionModule.resolveRequest(request.requestId, items);
+  });
+  mediaSessionModule.notifyReady();
+}
+
+export function createSystemMediaSession(): MediaSession {
+  // Android runs libraries' timers only while a task is pending. The native service ends this one.
+  AppRegistry.registerHeadlessTask(PLAYBACK_TASK_KEY, () => () => new Promise(() => {}));
+
+  return {
+    setDelegate,
+    setState: (state) => mediaSessionModule.setState(state),
+    notifyLibraryChanged: () => mediaSessionModule.notifyLibraryChanged(),
+    showMessage: (message) => mediaSessionModule.showMessage(message),
+  };
+}

@@ -1,0 +1,53 @@
+/** A row of a car's browse tree or of its queue. */
+export interface MediaItem {
+  mediaId: string;
+  title: string;
+  subtitle: string;
+  artworkUrl: string | null;
+  /** True if selecting the item lists its children, and false if that plays it. */
+  isBrowsable: boolean;
+}
+
+/** What the lock screen and the car show. It describes a whole queue item, never one clip. */
+export interface SessionState {
+  /** `interrupted` lasts for a call, and keeps Android's foreground service running. */
+  status: 'idle' | 'buffering' | 'playing' | 'paused' | 'interrupted';
+  /** The current item, then those that follow it. Empty when `status` is `idle`. */
+  queue: MediaItem[];
+  positionSec: number;
+  /** Zero while unknown. */
+  durationSec: number;
+  /** How far `positionSec` advances in one second of playback. */
+  positionRate: number;
+  speed: number;
+  /** Offers the scrubber and the 15-second buttons. */
+  isEpisode: boolean;
+  /** Null for an item that cannot be saved. */
+  isSaved: boolean | null;
+}
+
+export type TransportCommand =
+  | { type: 'play' | 'pause' | 'skipToNext' | 'skipToPrevious' | 'toggleSaved' | 'cycleSpeed' }
+  | { type: 'seekTo'; positionSec: number }
+  | { type: 'seekBy'; offsetSec: number }
+  | { type: 'setSpeed'; speed: number }
+  | { type: 'playFromMediaId'; mediaId: string }
+  | { type: 'playFromSearch'; query: string };
+
+/** Answers the lock screen, a headset or a car. None of its promises rejects. */
+export interface SessionDelegate {
+  handleCommand(command: TransportCommand): Promise<void>;
+  listChildren(parentId: string): Promise<MediaItem[]>;
+  searchItems(query: string): Promise<MediaItem[]>;
+}
+
+/** The system's media controls: the lock screen, headsets, Android Auto and CarPlay. */
+export interface MediaSession {
+  /** Commands and requests from before this call are delivered after it. */
+  setDelegate(delegate: SessionDelegate): void;
+  setState(state: SessionState): void;
+  /** Makes a connected car reload the lists that it shows. */
+  notifyLibraryChanged(): void;
+  /** Shows `message` on a connected car's display. */
+  showMessage(message: string): void;
+}
