@@ -113,6 +113,14 @@ CREATE TABLE `show_prefs` (
 	FOREIGN KEY (`feed_id`) REFERENCES `feeds`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `narration_positions` (
+	`queue_item_id` integer PRIMARY KEY NOT NULL,
+	`utterance_index` integer NOT NULL,
+	`utterance_text` text NOT NULL,
+	`position_sec` integer NOT NULL,
+	FOREIGN KEY (`queue_item_id`) REFERENCES `queue_items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `queue_items` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`ref_type` text NOT NULL,

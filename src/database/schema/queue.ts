@@ -1,7 +1,10 @@
 import { integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import { columnTypes } from './columns';
 
-/** Triggers delete an item together with the article, episode or summary that it refers to. */
+/**
+ * The first `queued` item by `order` is the current one, so no change can leave two or none.
+ * Triggers delete an item together with the article, episode or summary that it refers to.
+ */
 export const queueItems = sqliteTable(
   'queue_items',
   {
@@ -9,9 +12,20 @@ export const queueItems = sqliteTable(
     refType: text({ enum: ['article', 'episode', 'summary'] }).notNull(),
     refId: integer().notNull(),
     order: integer().notNull(),
-    state: text({ enum: ['queued', 'playing', 'done'] })
+    state: text({ enum: ['queued', 'done'] })
       .notNull()
       .default('queued'),
   },
   (table) => [uniqueIndex('queue_items_by_ref').on(table.refType, table.refId)],
 );
+
+/** Separate from `queue_items`, so that a save after each sentence refreshes no list. */
+export const narrationPositions = sqliteTable('narration_positions', {
+  queueItemId: integer()
+    .primaryKey()
+    .references(() => queueItems.id, { onDelete: 'cascade' }),
+  utteranceIndex: integer().notNull(),
+  /** Identifies the sentence after the article's text has changed. */
+  utteranceText: text().notNull(),
+  positionSec: integer().notNull(),
+});

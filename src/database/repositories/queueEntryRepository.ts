@@ -1,0 +1,101 @@
+import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { QueueItem, QueueRef } from '../../types';
+import { countWords } from '../../utils/countWords';
+import { estimateSpeechSeconds } from '../../utils/estimateSpeechSeconds';
+import type { Database } from '../createDatabase';
+import {
+  articles,
+  episodes,
+  feeds,
+  narrationPositions,
+  queueItems,
+  showPrefs,
+  summaries,
+} from '../schema';
+
+/** A queue item with what a list shows of its article, episode or summary. */
+export interface QueueEntry extends QueueRef {
+  id: number;
+  /** `playing` marks the current item, even while it is paused. */
+  state: QueueItem['state'] | 'playing';
+  title: string;
+  /** Null for a summary. */
+  feedId: number | null;
+  sourceTitle: string;
+  /** The item's own image, or else its feed's. */
+  imageUrl: string | null;
+  saved: boolean;
+  /** At speed 1, like `positionSec`. It is 0 for an episode of unknown length. */
+  durationSec: number;
+  positionSec: number;
+  /** Null unless the item is an episode. */
+  showSpeed: number | null;
+}
+
+/** The tables that a query for queue entries reads. */
+export const QUEUE_ENTRY_TABLES = [
+  queueItems,
+  narrationPositions,
+  articles,
+  episodes,
+  summaries,
+  feeds,
+  showPrefs,
+];
+
+/** Lists the current item, the upcoming ones in order, and then the played ones, oldest first. */
+export async function listQueueEntries(database: Database, limit = -1): Promise<QueueEntry[]> {
+  const title = sql<string>`coalesce(${articles.title}, ${episodes.title}, ${summaries.title})`;
+  const rows = await database
+    .select({
+      id: queueItems.id,
+      refType: queueItems.refType,
+      refId: queueItems.refId,
+      state: queueItems.state,
+      title,
+      feedId: feeds.id,
+      sourceTitle: sql<string>`coalesce(${feeds.title}, 'Summary')`,
+      imageUrl: sql<string | null>`
+        coalesce(${articles.imageUrl}, ${episodes.imageUrl}, ${feeds.imageUrl})`,
+      saved: sql`coalesce(${articles.saved}, ${summaries.saved}, 0)`.mapWith(Boolean),
+      positionSec: sql<number>`
+        coalesce(${episodes.positionSec}, ${narrationPositions.positionSec}, 0)`,
+      durationSec: episodes.durationSec,
+      showSpeed: showPrefs.speed,
+      wordCount: articles.wordCount,
+      summaryText: summaries.text,
+    })
+    .from(queueItems)
+    .leftJoin(articles, refersTo('article', articles.id))
+    .leftJoin(episodes, refersTo('episode', episodes.id))
+    .leftJoin(summaries, refersTo('summary', summaries.id))
+    .leftJoin(feeds, eq(feeds.id, sql`coalesce(${articles.feedId}, ${episodes.feedId})`))
+    .leftJoin(showPrefs, eq(showPrefs.feedId, episodes.feedId))
+    // Undo can restore an item whose article was deleted in the meantime.
+    .where(sql`${title} is not null`)
+    .orderBy(eq(queueItems.state, 'done'), queueItems.order, queueItems.id)
+    .limit(limit);
+
+  return rows.map(({ wordCount, summaryText, ...row }, index) => ({
+    ...row,
+    state: index === 0 && row.state === 'queued' ? 'playing' : row.state,
+    durationSec:
+      row.durationSec ?? estimateSpeechSeconds(wordCount ?? countWords(summaryText ?? ''), 1),
+    showSpeed: row.refType === 'episode' ? (row.showSpeed ?? 1) : null,
+  }));
+}
+
+export async function getCurrentEntry(database: Database): Promise<QueueEntry | null> {
+  const [entry] = await listQueueEntries(database, 1);
+  return entry?.state === 'playing' ? entry : null;
+}
+
+export async function getNextEntry(database: Database): Promise<QueueEntry | null> {
+  const [, entry] = await listQueueEntries(database, 2);
+  return entry?.state === 'queued' ? entry : null;
+}
+
+/** Matches the queue items that refer to the row whose id is in `idColumn`. */
+export function refersTo(refType: QueueRef['refType'], idColumn: SQLWrapper): SQL | undefined {
+  return and(eq(queueItems.refType, refType), eq(queueItems.refId, idColumn));
+}

@@ -1,0 +1,115 @@
+import { desc, eq, inArray, max, min, type SQL, sql } from 'drizzle-orm';
+import type { QueueItem, QueueRef } from '../../types';
+import { isAnyOf } from '../conditions';
+import type { Database } from '../createDatabase';
+import { articles, narrationPositions, queueItems } from '../schema';
+
+export interface RemovedItem {
+  item: QueueItem;
+  position: typeof narrationPositions.$inferSelect | null;
+}
+
+/** Played items protect their articles from retention, so their count is limited. */
+const MAX_PLAYED_ITEM_COUNT = 50;
+
+/** Queues `refs` in order at one end of the queue. An item that already exists moves there. */
+export async function upsertQueueItems(
+  database: Database,
+  refs: QueueRef[],
+  end: 'front' | 'back',
+): Promise<void> {
+  if (refs.length === 0) return;
+  const { minimum, maximum } = await getOrderRange(database);
+  const firstOrder = end === 'front' ? minimum - refs.length : maximum + 1;
+  await database
+    .insert(queueItems)
+    .values(
+      refs.map(({ refType, refId }, index) => ({ refType, refId, order: firstOrder + index })),
+    )
+    .onConflictDoUpdate({
+      target: [queueItems.refType, queueItems.refId],
+      set: { state: 'queued', order: sql`excluded."order"` },
+    });
+}
+
+/** Makes the item the most recently played one. Played again, it starts from its beginning. */
+export function markQueueItemDone(database: Database, id: number): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const { maximum } = await getOrderRange(transaction);
+    await transaction
+      .update(queueItems)
+      .set({ state: 'done', order: maximum + 1 })
+      .where(eq(queueItems.id, id));
+    await transaction.delete(narrationPositions).where(eq(narrationPositions.queueItemId, id));
+    const excessItems = (await listPlayedItems(transaction)).slice(MAX_PLAYED_ITEM_COUNT);
+    const excessIds = excessItems.map((item) => item.id);
+    await transaction.delete(queueItems).where(inArray(queueItems.id, excessIds));
+  });
+}
+
+/** Lists the played items, the most recent first. */
+export function listPlayedItems(database: Database): Promise<QueueItem[]> {
+  return database
+    .select()
+    .from(queueItems)
+    .where(eq(queueItems.state, 'done'))
+    .orderBy(desc(queueItems.order));
+}
+
+export function deleteQueueItems(database: Database, ids: number[]): Promise<RemovedItem[]> {
+  return deleteMatchingItems(database, isAnyOf(queueItems.id, ids));
+}
+
+export function deletePlayedItems(database: Database): Promise<RemovedItem[]> {
+  return deleteMatchingItems(database, eq(queueItems.state, 'done'));
+}
+
+export function deleteAllQueueItems(database: Database): Promise<RemovedItem[]> {
+  return deleteMatchingItems(database);
+}
+
+/** Undoes a deletion. An item that was queued again in the meantime stays where it is now. */
+export function restoreQueueItems(database: Database, removedItems: RemovedItem[]): Promise<void> {
+  return database.transaction(async (transaction) => {
+    for (const { item, position } of removedItems) {
+      const [restoredItem] = await transaction
+        .insert(queueItems)
+        .values(item)
+        .onConflictDoNothing()
+        .returning();
+      if (restoredItem && position) await transaction.insert(narrationPositions).values(position);
+    }
+  });
+}
+
+/** Returns the URL of each article in `refs` that has one, by article id. */
+export async function getArticleUrls(
+  database: Database,
+  refs: QueueRef[],
+): Promise<Map<number, string | null>> {
+  const ids = refs.filter((ref) => ref.refType === 'article').map((ref) => ref.refId);
+  const rows = await database
+    .select({ id: articles.id, url: articles.url })
+    .from(articles)
+    .where(isAnyOf(articles.id, ids));
+  return new Map(rows.map(({ id, url }) => [id, url]));
+}
+
+function deleteMatchingItems(database: Database, condition?: SQL): Promise<RemovedItem[]> {
+  return database.transaction(async (transaction) => {
+    const removedItems = await transaction
+      .select({ item: queueItems, position: narrationPositions })
+      .from(queueItems)
+      .leftJoin(narrationPositions, eq(narrationPositions.queueItemId, queueItems.id))
+      .where(condition);
+    await transaction.delete(queueItems).where(condition);
+    return removedItems;
+  });
+}
+
+async function getOrderRange(database: Database): Promise<{ minimum: number; maximum: number }> {
+  const [range] = await database
+    .select({ minimum: min(queueItems.order), maximum: max(queueItems.order) })
+    .from(queueItems);
+  return { minimum: range?.minimum ?? 0, maximum: range?.maximum ?? 0 };
+}

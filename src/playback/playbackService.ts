@@ -1,0 +1,64 @@
+import type { RemovedItem } from '../database/repositories/queueRepository';
+import type { VoiceOption } from '../speech/voice';
+import type { ReadonlyStore } from '../stores/createPersistedStore';
+import type { PlaybackState, SleepTimer } from '../stores/playbackStore';
+import type { QueueRef } from '../types';
+import type { TextPosition, Utterance } from './narration';
+
+/** Speech outside the queue. */
+export interface Passage {
+  /** Lets the caller recognize its passage in the store. */
+  id: string;
+  language: string;
+  utterances: Utterance[];
+}
+
+/** Each command resolves when the queue and the store have changed. */
+export interface QueueCommands {
+  /** Puts `refs` ahead of the queue and plays the first. A queued item keeps its position. */
+  playItems(refs: QueueRef[]): Promise<void>;
+  /** Like `playItems`, from the sentence that contains `position`. */
+  playItemFrom(ref: QueueRef, position: TextPosition): Promise<void>;
+  /** Puts `refs` directly after the current item. */
+  insertItemsNext(refs: QueueRef[]): Promise<void>;
+  /** Returns the count of appended items, which omits those that were already queued. */
+  appendItems(refs: QueueRef[]): Promise<number>;
+  /** `toIndex` counts the items after the current one, from 0. */
+  moveItem(itemId: number, toIndex: number): Promise<void>;
+  /** Like the two `clear` commands, returns what `restoreItems` needs to undo it. */
+  removeItem(itemId: number): Promise<RemovedItem[]>;
+  clearPlayedItems(): Promise<RemovedItem[]>;
+  clearQueue(): Promise<RemovedItem[]>;
+  restoreItems(items: RemovedItem[]): Promise<void>;
+}
+
+/** These commands show their own failures, so none of them rejects. */
+export interface TransportCommands {
+  startPlayback(): void;
+  /** Also ends a passage or a preview. */
+  pausePlayback(): void;
+  togglePlayback(): void;
+  /** Finishes the current item, which marks an article read. */
+  skipToNext(): void;
+  /** Restarts the current item or, near its start, returns to the item played before it. */
+  skipToPrevious(): void;
+  /** Moves by one sentence in a narration and by `SEEK_STEP_SEC` in an episode. */
+  seekByStep(direction: 1 | -1): void;
+  /** `positionSec` is at speed 1. A narration moves to the start of the sentence at that time. */
+  seekToTime(positionSec: number): void;
+  /** Sets the show's speed during an episode, and the voice's otherwise. */
+  setSpeed(speed: number): void;
+}
+
+export interface PlaybackService extends QueueCommands, TransportCommands {
+  store: ReadonlyStore<PlaybackState>;
+  /** Resolves when the store holds the stored queue's current item. Commands need not await it. */
+  ready: Promise<void>;
+  setSleepTimer(sleepTimer: SleepTimer | null): void;
+  /** Pauses the queue, leaving it as it is, and speaks `passage`. */
+  playPassage(passage: Passage): void;
+  /** Speaks a sample, as a passage whose id is `voice.id`, and then resumes a playing queue. */
+  previewVoice(voice: VoiceOption): void;
+}
+
+export const SEEK_STEP_SEC = 15;

@@ -1,0 +1,45 @@
+export const VOICE_SOURCES = ['online', 'device'] as const;
+
+export type VoiceSource = (typeof VOICE_SOURCES)[number];
+
+/** A voice as its engine describes it. */
+export interface VoiceDescriptor {
+  id: string;
+  /** Null if the engine gives only an identifier. */
+  name: string | null;
+  /** A BCP 47 tag, such as `en-GB`. */
+  locale: string;
+}
+
+/** A voice as the user sees and selects it. */
+export interface VoiceOption extends VoiceDescriptor {
+  name: string;
+  source: VoiceSource;
+}
+
+export interface SynthesisRequest {
+  text: string;
+  voiceId: string;
+  pitch: number;
+}
+
+export interface SpeechRequest extends SynthesisRequest {
+  speed: number;
+}
+
+/** A source of speech: the device's engine or the server's. */
+export interface Voice {
+  /** Lists the voices, the best of each locale first. */
+  listVoices(): Promise<VoiceDescriptor[]>;
+  /** Resolves when `speakText` can start `request` with no delay. */
+  prepareSpeech(request: SynthesisRequest): Promise<void>;
+  isPrepared(request: SynthesisRequest): boolean;
+  /** Resolves when the speech has ended or `signal` has stopped it. */
+  speakText(request: SpeechRequest, signal: AbortSignal): Promise<void>;
+}
+
+/** An engine that renders speech to audio instead of playing it. */
+export interface SpeechSynthesizer extends Pick<Voice, 'listVoices'> {
+  /** Returns a WAV file of the speech at speed 1. */
+  synthesizeSpeech(request: SynthesisRequest): Promise<Uint8Array<ArrayBuffer>>;
+}

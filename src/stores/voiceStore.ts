@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { VOICE_SOURCES } from '../speech/voice';
+import {
+  createPersistedStore,
+  type PersistedStore,
+  type SettingsStorage,
+} from './createPersistedStore';
+
+export const VOICE_PREF_RANGES = {
+  speed: { minimum: 0.5, maximum: 3, step: 0.1, default: 1 },
+  pitch: { minimum: 0.5, maximum: 2, step: 0.1, default: 1 },
+  sentencePauseMs: { minimum: 0, maximum: 2000, step: 50, default: 250 },
+  paragraphPauseMs: { minimum: 0, maximum: 3000, step: 100, default: 700 },
+};
+
+export type NumericVoicePref = keyof typeof VOICE_PREF_RANGES;
+
+function createRangeSchema(name: NumericVoicePref): z.ZodCatch<z.ZodNumber> {
+  const range = VOICE_PREF_RANGES[name];
+  return z.number().min(range.minimum).max(range.maximum).catch(range.default);
+}
+
+const voiceOptionSchema = z.object({
+  id: z.string(),
+  source: z.enum(VOICE_SOURCES),
+  name: z.string(),
+  locale: z.string(),
+});
+
+export const voicePrefsSchema = z.object({
+  /** The selected voice of each language, by ISO 639 code. */
+  voiceByLanguage: z.record(z.string(), voiceOptionSchema).catch({}),
+  speed: createRangeSchema('speed'),
+  pitch: createRangeSchema('pitch'),
+  sentencePauseMs: createRangeSchema('sentencePauseMs'),
+  paragraphPauseMs: createRangeSchema('paragraphPauseMs'),
+});
+
+export type VoicePrefs = z.infer<typeof voicePrefsSchema>;
+
+export function createVoiceStore(storage: SettingsStorage): PersistedStore<VoicePrefs> {
+  return createPersistedStore(storage, 'voicePrefs', voicePrefsSchema);
+}
