@@ -1,8 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ArticleFilter } from '../database/repositories/articleListRepository';
 
 export type TabParams = {
-  Home: undefined;
+  Home: { filter: ArticleFilter } | undefined;
   Sources: undefined;
   Podcasts: undefined;
   Playlist: undefined;

@@ -1,0 +1,1 @@
+export { ArticleTagSheet } from './ArticleTagSheet';

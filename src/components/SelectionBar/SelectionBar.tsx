@@ -1,0 +1,27 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useBackButton } from '../../hooks/useBackButton';
+import { AppBar } from '../AppBar';
+import type { Action } from '../Button';
+import { IconButton } from '../IconButton';
+
+interface SelectionBarProps {
+  selectedCount: number;
+  actions: Required<Action>[];
+  onClose: () => void;
+}
+
+/** Replaces a list's header while the user selects rows. */
+export function SelectionBar({ selectedCount, actions, onClose }: SelectionBarProps): ReactNode {
+  useBackButton(onClose);
+  return (
+    <AppBar
+      title={`${selectedCount} selected`}
+      leading={<IconButton icon={X} label="Cancel selection" onPress={onClose} />}
+    >
+      {actions.map((action) => (
+        <IconButton key={action.label} {...action} isDisabled={selectedCount === 0} />
+      ))}
+    </AppBar>
+  );
+}

@@ -1,0 +1,1 @@
+export { TagSwatch } from './TagSwatch';

@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import { toggleListItem } from '../utils/toggleListItem';
+
+export interface MultiSelection {
+  /** Null outside selection mode. */
+  selectedIds: number[] | null;
+  startSelection: () => void;
+  endSelection: () => void;
+  toggleId: (id: number) => void;
+}
+
+export function useMultiSelection(): MultiSelection {
+  const [selectedIds, setSelectedIds] = useState<number[] | null>(null);
+  return {
+    selectedIds,
+    startSelection: () => setSelectedIds([]),
+    endSelection: () => setSelectedIds(null),
+    toggleId: (id) => setSelectedIds((ids) => toggleListItem(ids ?? [], id)),
+  };
+}

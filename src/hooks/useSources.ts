@@ -1,0 +1,12 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { articles, feeds, folders } from '../database/schema';
+import { loadSources, type Sources } from '../library/sourceTree';
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+export function useSources(): UseQueryResult<Sources> {
+  return useDatabaseQuery({
+    key: ['sources'],
+    tables: [folders, feeds, articles],
+    query: loadSources,
+  });
+}
