@@ -71,6 +71,7 @@ export async function listQueueEntries(database: Database, limit = -1): Promise<
     .leftJoin(summaries, refersTo('summary', summaries.id))
     .leftJoin(feeds, eq(feeds.id, sql`coalesce(${articles.feedId}, ${episodes.feedId})`))
     .leftJoin(showPrefs, eq(showPrefs.feedId, episodes.feedId))
+    .leftJoin(narrationPositions, eq(narrationPositions.queueItemId, queueItems.id))
     // Undo can restore an item whose article was deleted in the meantime.
     .where(sql`${title} is not null`)
     .orderBy(eq(queueItems.state, 'done'), queueItems.order, queueItems.id)
