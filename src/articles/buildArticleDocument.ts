@@ -1,0 +1,43 @@
+import type { ArticleDetail } from '../database/repositories/articleRepository';
+import { getDisplayHost } from '../utils/urls';
+import type { Block } from './blocks';
+import { parseBlocks } from './parseBlocks';
+import { createMediaBlock } from './parsing/convertMedia';
+
+/** What the Reader shows and the voice speaks. */
+export interface ArticleDocument {
+  title: string;
+  sourceName: string;
+  blocks: Block[];
+  /** Whether the blocks are a feed's short text and the article's page may have more. */
+  isExcerpt: boolean;
+  /** Set if `title` and `blocks` are a translation. */
+  translatedLanguage: string | null;
+}
+
+/** A feed that carries more words than this is taken to carry whole articles. */
+const MAX_EXCERPT_WORD_COUNT = 300;
+
+/** Whether the article has a page whose text has not been extracted. */
+export function needsExtraction(
+  article: ArticleDetail,
+): article is ArticleDetail & { url: string } {
+  return article.extractState !== 'ok' && article.url !== null && !article.videoOnly;
+}
+
+export function buildArticleDocument(article: ArticleDetail): ArticleDocument {
+  const { content, feed, url } = article;
+  const translation = content.translationActive && content.translatedHtml !== null ? content : null;
+  const html = translation?.translatedHtml ?? content.fullHtml ?? content.excerptHtml;
+  const blocks = parseBlocks(html, url ?? feed.siteUrl);
+  const lacksVideo = article.videoOnly && !blocks.some((block) => block.type === 'media');
+  const video = lacksVideo ? createMediaBlock(url) : null;
+
+  return {
+    title: translation?.translatedTitle ?? article.title,
+    sourceName: feed.kind === 'manual' && url ? getDisplayHost(url) : feed.title,
+    blocks: video ? [video, ...blocks] : blocks,
+    isExcerpt: needsExtraction(article) && article.wordCount <= MAX_EXCERPT_WORD_COUNT,
+    translatedLanguage: translation?.translatedLang ?? null,
+  };
+}

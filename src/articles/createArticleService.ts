@@ -1,0 +1,55 @@
+import type { CoreServices } from '../core/createCoreServices';
+import { setArticlesSaved } from '../database/repositories/articleStateRepository';
+import { listDueExtractionIds } from '../database/repositories/extractionRepository';
+import { splitIntoBatches } from '../utils/splitIntoBatches';
+import { createScheduler } from './createScheduler';
+import { extractFullText, type ExtractionDependencies } from './extractFullText';
+
+export interface ArticleService {
+  /**
+   * Fetches full text that the user is waiting for, unless it is stored. A failed extraction is
+   * recorded on the article and does not reject.
+   */
+  fetchFullText(id: number): Promise<void>;
+  /** Starts fetching full text in the background. */
+  prefetchFullText(ids: number[]): void;
+  /** Retries failed extractions and fetches the text of saved, queued and manual articles. */
+  fetchMissingFullText(): Promise<void>;
+  /** Saving also starts fetching the full text. */
+  setSaved(ids: number[], saved: boolean): Promise<void>;
+}
+
+type Dependencies = ExtractionDependencies & Pick<CoreServices, 'notices'>;
+
+/** An outage ends a bulk fetch after at most this many requests. */
+const BATCH_SIZE = 6;
+
+export function createArticleService(dependencies: Dependencies): ArticleService {
+  const { database, notices } = dependencies;
+  const scheduleExtraction = createScheduler((id) => extractFullText(dependencies, id));
+
+  async function fetchUntilOutage(ids: number[]): Promise<void> {
+    for (const batch of splitIntoBatches(ids, BATCH_SIZE)) {
+      const outcomes = await Promise.all(batch.map((id) => scheduleExtraction(id, 'background')));
+      if (outcomes.includes('outage')) return;
+    }
+  }
+
+  function prefetchFullText(ids: number[]): void {
+    fetchUntilOutage(ids).catch(notices.showError);
+  }
+
+  return {
+    prefetchFullText,
+    async fetchFullText(id) {
+      await scheduleExtraction(id, 'foreground');
+    },
+    async fetchMissingFullText() {
+      await fetchUntilOutage(await listDueExtractionIds(database));
+    },
+    async setSaved(ids, saved) {
+      await setArticlesSaved(database, ids, saved);
+      if (saved) prefetchFullText(ids);
+    },
+  };
+}

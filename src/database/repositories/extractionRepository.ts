@@ -1,0 +1,71 @@
+import { and, desc, eq, isNotNull, lt, ne, or, sql } from 'drizzle-orm';
+import type { Database } from '../createDatabase';
+import { articleContents, articles, feeds } from '../schema';
+import { type FullText, storeFullText } from './articleRepository';
+import { isInQueue } from './feedRepository';
+
+/** After this many failures that its page caused, an article is retried only on request. */
+const MAX_FAILURE_COUNT = 4;
+
+const NO_TRANSLATION = {
+  translatedTitle: null,
+  translatedHtml: null,
+  translatedLang: null,
+  translationActive: false,
+};
+
+/** Stores `fullText`. If it replaces the excerpt, the excerpt's translation is deleted. */
+export function recordExtraction(
+  database: Database,
+  id: number,
+  fullText: FullText,
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await storeFullText(transaction, id, fullText);
+    if (fullText.fullHtml === null) return;
+    await transaction
+      .update(articleContents)
+      .set(NO_TRANSLATION)
+      .where(eq(articleContents.articleId, id));
+  });
+}
+
+export async function recordExtractionFailure(
+  database: Database,
+  id: number,
+  { errorCode, isOutage }: { errorCode: string; isOutage: boolean },
+): Promise<void> {
+  await database
+    .update(articles)
+    .set({
+      extractState: 'failed',
+      extractErrorCode: errorCode,
+      extractFailureCount: isOutage ? undefined : sql`${articles.extractFailureCount} + 1`,
+    })
+    .where(eq(articles.id, id));
+}
+
+/** Lists failed extractions and the pending ones of saved, queued or manual articles, queued first. */
+export async function listDueExtractionIds(database: Database): Promise<number[]> {
+  const isQueued = isInQueue('article', articles.id);
+  const rows = await database
+    .select({ id: articles.id })
+    .from(articles)
+    .innerJoin(feeds, eq(feeds.id, articles.feedId))
+    .where(
+      and(
+        ne(articles.extractState, 'ok'),
+        isNotNull(articles.url),
+        eq(articles.videoOnly, false),
+        lt(articles.extractFailureCount, MAX_FAILURE_COUNT),
+        or(
+          eq(articles.extractState, 'failed'),
+          eq(articles.saved, true),
+          eq(feeds.kind, 'manual'),
+          isQueued,
+        ),
+      ),
+    )
+    .orderBy(desc(isQueued), desc(articles.id));
+  return rows.map(({ id }) => id);
+}
