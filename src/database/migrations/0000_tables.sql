@@ -142,6 +142,14 @@ CREATE TABLE `summaries` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `downloaded_items` (
+	`account_id` integer NOT NULL,
+	`remote_id` text NOT NULL,
+	`remote_feed_id` text NOT NULL,
+	PRIMARY KEY(`account_id`, `remote_id`),
+	FOREIGN KEY (`account_id`) REFERENCES `sync_accounts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `outbox_changes` (
 	`article_id` integer NOT NULL,
 	`field` text NOT NULL,
@@ -151,6 +159,27 @@ CREATE TABLE `outbox_changes` (
 	FOREIGN KEY (`article_id`) REFERENCES `articles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `pending_subscriptions` (
+	`feed_id` integer PRIMARY KEY NOT NULL,
+	`account_id` integer NOT NULL,
+	FOREIGN KEY (`feed_id`) REFERENCES `feeds`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`account_id`) REFERENCES `sync_accounts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `pending_unsubscriptions` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`account_id` integer NOT NULL,
+	`remote_id` text NOT NULL,
+	`feed_url` text NOT NULL,
+	FOREIGN KEY (`account_id`) REFERENCES `sync_accounts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `sync_snapshots` (
+	`account_id` integer PRIMARY KEY NOT NULL,
+	`state` text NOT NULL,
+	FOREIGN KEY (`account_id`) REFERENCES `sync_accounts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `sync_accounts` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`type` text NOT NULL,
@@ -158,9 +187,11 @@ CREATE TABLE `sync_accounts` (
 	`username` text NOT NULL,
 	`secret_ref` text NOT NULL,
 	`last_sync` integer,
-	`status` text DEFAULT 'ok' NOT NULL
+	`status` text DEFAULT 'ok' NOT NULL,
+	`error_code` text
 );
 --> statement-breakpoint
+CREATE UNIQUE INDEX `sync_accounts_secretRef_unique` ON `sync_accounts` (`secret_ref`);--> statement-breakpoint
 CREATE TABLE `article_tags` (
 	`article_id` integer NOT NULL,
 	`tag_id` integer NOT NULL,

@@ -1,6 +1,27 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { articles } from './articles';
 import { columnTypes } from './columns';
+import { feeds } from './feeds';
+import { syncAccounts } from './syncAccounts';
+
+export interface RemoteFeed {
+  remoteId: string;
+  url: string;
+  title: string;
+  siteUrl: string | null;
+  folderName: string | null;
+}
+
+/** An account's content on its service, without the article bodies. */
+export interface RemoteState {
+  feeds: RemoteFeed[];
+  unreadIds: string[];
+  savedIds: string[];
+  /** Feeds whose part of `unreadIds` is incomplete, so that absence does not imply read. */
+  truncatedFeedIds?: string[];
+  /** Issued by a server that reports changes instead of id sets. */
+  cursor?: number;
+}
 
 /** Local changes that the sync service has not acknowledged: one row per article and field. */
 export const outboxChanges = sqliteTable(
@@ -15,3 +36,47 @@ export const outboxChanges = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.articleId, table.field] })],
 );
+
+/** Local feeds that the account's service has yet to subscribe to. */
+export const pendingSubscriptions = sqliteTable('pending_subscriptions', {
+  feedId: integer()
+    .primaryKey()
+    .references(() => feeds.id, { onDelete: 'cascade' }),
+  accountId: integer()
+    .notNull()
+    .references(() => syncAccounts.id, { onDelete: 'cascade' }),
+});
+
+/**
+ * Deleted feeds that the service still lists, and that a pull therefore ignores. With a protocol
+ * that cannot unsubscribe, a row stays until the user follows `feedUrl` again.
+ */
+export const pendingUnsubscriptions = sqliteTable('pending_unsubscriptions', {
+  id: columnTypes.id(),
+  accountId: integer()
+    .notNull()
+    .references(() => syncAccounts.id, { onDelete: 'cascade' }),
+  remoteId: text().notNull(),
+  feedUrl: text().notNull(),
+});
+
+/** A row outlives its article, so that a pruned or skipped item is not downloaded again. */
+export const downloadedItems = sqliteTable(
+  'downloaded_items',
+  {
+    accountId: integer()
+      .notNull()
+      .references(() => syncAccounts.id, { onDelete: 'cascade' }),
+    remoteId: text().notNull(),
+    remoteFeedId: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.accountId, table.remoteId] })],
+);
+
+/** The result of each account's last complete pull. */
+export const syncSnapshots = sqliteTable('sync_snapshots', {
+  accountId: integer()
+    .primaryKey()
+    .references(() => syncAccounts.id, { onDelete: 'cascade' }),
+  state: text({ mode: 'json' }).$type<RemoteState>().notNull(),
+});
