@@ -1,3 +1,4 @@
+import { type ArticleService, createArticleService } from './articles/createArticleService';
 import {
   type CoreAdapters,
   type CoreServices,
@@ -6,9 +7,14 @@ import {
 
 export type Adapters = CoreAdapters;
 
-export type Services = CoreServices;
+export interface Services extends CoreServices {
+  articles: ArticleService;
+}
 
 /** Builds the app's object graph. Each entry point calls it once, at module scope. */
 export function createServices(adapters: Adapters): Services {
-  return createCoreServices(adapters);
+  const core = { ...adapters, ...createCoreServices(adapters) };
+  const articles = createArticleService(core);
+
+  return { ...core, articles };
 }
