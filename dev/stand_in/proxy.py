@@ -42,7 +42,6 @@ router = APIRouter(dependencies=[Depends(require_loopback_caller)])
 async def open_client() -> AsyncIterator[httpx.AsyncClient]:
     """Yield a client per request, so that no cookie passes from one request to another."""
     async with httpx.AsyncClient(
-        follow_redirects=True,
         headers={"user-agent": "Earshot"},
         timeout=TIMEOUT_SECONDS,
         trust_env=False,
@@ -57,20 +56,28 @@ def build_response_headers(upstream: httpx.Response) -> dict[str, str]:
         for name, value in upstream.headers.items()
         if not name.startswith(OMITTED_RESPONSE_HEADER_PREFIXES) and value.isascii()
     }
+    # The browser would follow a Location header itself, and leave the proxy.
+    if "location" in headers:
+        headers["x-proxy-location"] = headers.pop("location")
     # Without no-store the browser's cache would answer refreshes that a phone sends upstream.
-    return headers | {"cache-control": "no-store", "x-final-url": str(upstream.url)}
+    return headers | {"cache-control": "no-store"}
 
 
 @router.api_route("/proxy", methods=METHODS, include_in_schema=False)
 async def forward_request(
-    url: HttpUrl, request: Request, client: Annotated[httpx.AsyncClient, Depends(open_client)]
+    url: HttpUrl,
+    request: Request,
+    client: Annotated[httpx.AsyncClient, Depends(open_client)],
+    follow_redirects: bool = True,
 ) -> Response:
     headers = [item for item in request.headers.items() if item[0] in FORWARDED_REQUEST_HEADERS]
     upstream_request = client.build_request(
         request.method, str(url), headers=headers, content=await request.body()
     )
     try:
-        upstream = await client.send(upstream_request, stream=True)
+        upstream = await client.send(
+            upstream_request, stream=True, follow_redirects=follow_redirects
+        )
     except httpx.RequestError as error:
         return Response(repr(error), status.HTTP_502_BAD_GATEWAY, {"x-proxy-error": "unreachable"})
     return StreamingResponse(

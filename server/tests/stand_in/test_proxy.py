@@ -40,14 +40,24 @@ async def test_forwards_the_method_body_and_authorization(stand_in, respx_mock):
     assert response.text == "updated"
 
 
-async def test_reports_the_final_url_after_a_redirect(stand_in, respx_mock):
+async def test_follows_a_redirect(stand_in, respx_mock):
     final_url = "https://publisher.test/moved"
     respx_mock.get(FEED_URL).respond(301, headers={"location": final_url})
-    respx_mock.get(final_url).respond()
+    respx_mock.get(final_url).respond(text="moved feed")
 
     response = await stand_in.get(PROXY_URL, headers=PREVIEW_HEADERS)
 
-    assert response.headers["x-final-url"] == final_url
+    assert response.text == "moved feed"
+
+
+async def test_returns_a_redirect_that_a_browser_does_not_follow(stand_in, respx_mock):
+    respx_mock.get(FEED_URL).respond(301, headers={"location": "/moved"})
+
+    response = await stand_in.get(f"{PROXY_URL}&follow_redirects=false", headers=PREVIEW_HEADERS)
+
+    assert response.status_code == 301
+    assert response.headers["x-proxy-location"] == "/moved"
+    assert "location" not in response.headers
 
 
 async def test_reports_an_unreachable_upstream(stand_in, respx_mock):

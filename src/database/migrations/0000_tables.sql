@@ -67,6 +67,7 @@ CREATE TABLE `feeds` (
 	`retry_after` integer,
 	`error_code` text,
 	`failing_since` integer,
+	`pruned_through` integer,
 	FOREIGN KEY (`folder_id`) REFERENCES `folders`(`id`) ON UPDATE no action ON DELETE set null,
 	FOREIGN KEY (`account_id`) REFERENCES `sync_accounts`(`id`) ON UPDATE no action ON DELETE set null
 );
@@ -76,6 +77,15 @@ CREATE TABLE `folders` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`name` text NOT NULL,
 	`sort` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `pruned_articles` (
+	`feed_id` integer NOT NULL,
+	`guid` text NOT NULL,
+	`url` text,
+	`title` text NOT NULL,
+	PRIMARY KEY(`feed_id`, `guid`),
+	FOREIGN KEY (`feed_id`) REFERENCES `feeds`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `filter_rules` (

@@ -1,6 +1,18 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { columnTypes } from './columns';
 import { syncAccounts } from './syncAccounts';
+
+export type FeedErrorCode =
+  | 'unreachable'
+  | 'timeout'
+  | 'notFound'
+  | 'forbidden'
+  | 'rateLimited'
+  | 'serverError'
+  | 'invalidRedirect'
+  | 'tooLarge'
+  | 'notAFeed'
+  | 'malformed';
 
 export const folders = sqliteTable('folders', {
   id: columnTypes.id(),
@@ -34,6 +46,22 @@ export const feeds = sqliteTable('feeds', {
   lastModified: text(),
   contentHash: text(),
   retryAfter: columnTypes.timestamp(),
-  errorCode: text(),
+  errorCode: text().$type<FeedErrorCode>(),
   failingSince: columnTypes.timestamp(),
+  /** The publication time of the newest article that retention has deleted. */
+  prunedThrough: columnTypes.timestamp(),
 });
+
+/** The articles that retention has deleted, recorded for as long as their feed lists them. */
+export const prunedArticles = sqliteTable(
+  'pruned_articles',
+  {
+    feedId: integer()
+      .notNull()
+      .references(() => feeds.id, { onDelete: 'cascade' }),
+    guid: text().notNull(),
+    url: text(),
+    title: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.feedId, table.guid] })],
+);

@@ -1,0 +1,68 @@
+import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import type { Article, Episode } from '../../types';
+import { splitIntoBatches } from '../../utils/splitIntoBatches';
+import { isAnyOf } from '../conditions';
+import type { Database } from '../createDatabase';
+import { articles, episodes, prunedArticles } from '../schema';
+
+export type ArticleIdentity = Pick<Article, 'guid' | 'url' | 'title'>;
+export type EpisodeIdentity = Pick<Episode, 'guid' | 'title' | 'audioUrl' | 'publishedAt'>;
+export type NewEpisode = typeof episodes.$inferInsert;
+
+type IdentityTable = typeof articles | typeof prunedArticles;
+
+/** Keeps an INSERT below SQLite's limit of 32,766 bound parameters. */
+const INSERT_BATCH_SIZE = 500;
+
+/** Matches the rows that have the guid or the URL of one of `items`. */
+function isListed(table: IdentityTable, items: ArticleIdentity[]): SQL {
+  const guids = items.map(({ guid }) => guid);
+  const urls = items.flatMap(({ url }) => url ?? []);
+  return sql`(${isAnyOf(table.guid, guids)} or ${isAnyOf(sql`ifnull(${table.url}, '')`, urls)})`;
+}
+
+/** Lists the feed's stored and pruned articles that have the guid or the URL of one of `items`. */
+export async function listKnownArticles(
+  database: Database,
+  feedId: number,
+  items: ArticleIdentity[],
+): Promise<ArticleIdentity[]> {
+  const selectFrom = (table: IdentityTable): Promise<ArticleIdentity[]> =>
+    database
+      .select({ guid: table.guid, url: table.url, title: table.title })
+      .from(table)
+      .where(and(eq(table.feedId, feedId), isListed(table, items)));
+  return [...(await selectFrom(articles)), ...(await selectFrom(prunedArticles))];
+}
+
+/** Deletes the records of the feed's pruned articles that are not among `listedItems`. */
+export async function releasePrunedArticles(
+  database: Database,
+  feedId: number,
+  listedItems: ArticleIdentity[],
+): Promise<void> {
+  await database
+    .delete(prunedArticles)
+    .where(and(eq(prunedArticles.feedId, feedId), not(isListed(prunedArticles, listedItems))));
+}
+
+export function listKnownEpisodes(database: Database, feedId: number): Promise<EpisodeIdentity[]> {
+  const { guid, title, audioUrl, publishedAt } = episodes;
+  return database
+    .select({ guid, title, audioUrl, publishedAt })
+    .from(episodes)
+    .where(eq(episodes.feedId, feedId));
+}
+
+/** Inserts `newEpisodes`. Of an episode that is already stored, only the audio URL changes. */
+export async function upsertEpisodes(database: Database, newEpisodes: NewEpisode[]): Promise<void> {
+  for (const batch of splitIntoBatches(newEpisodes, INSERT_BATCH_SIZE)) {
+    await database
+      .insert(episodes)
+      .values(batch)
+      .onConflictDoUpdate({
+        target: [episodes.feedId, episodes.guid],
+        set: { audioUrl: sql`excluded.audio_url` },
+      });
+  }
+}

@@ -1,0 +1,93 @@
+import { subDays } from 'date-fns/subDays';
+import type { CoreServices } from '../core/createCoreServices';
+import type { PickedFile } from '../core/fileExchange';
+import { deleteExpiredArticles } from '../database/repositories/retentionRepository';
+import type { ReadonlyStore } from '../stores/createPersistedStore';
+import type { Feed } from '../types';
+import { createEmitter, type Emitter } from '../utils/createEmitter';
+import { UserError } from '../utils/userError';
+import { addSiteIcon } from './discovery/addSiteIcon';
+import { discoverFeed, type FeedPreview } from './discovery/discoverFeed';
+import { exportOpml } from './exportOpml';
+import type { FetchedFeed } from './fetching/fetchFeed';
+import { identifyFeeds } from './identifyFeeds';
+import { importOpml, type ImportReport } from './importOpml';
+import { assertOpmlSize } from './parseOpml';
+import { createProgressStore, type Progress } from './progressStore';
+import { refreshFeeds } from './refreshFeeds';
+import { addSubscription, type SubscriptionOptions } from './storing/storeFeed';
+
+export interface FeedService {
+  refreshStore: ReadonlyStore<{ progress: Progress | null }>;
+  importStore: ReadonlyStore<{ progress: Progress | null }>;
+  /** Emits the ids of the feeds that the user has just followed or imported. */
+  subscriptionsAdded: Emitter<number[]>;
+  /** Finds and fetches the feed for an address as the user types it. Stores nothing. */
+  previewFeed(address: string): Promise<FeedPreview>;
+  /** Follows the `feed` of a preview. Throws a `UserError` if the user already follows it. */
+  subscribeToFeed(feed: FetchedFeed, options?: SubscriptionOptions): Promise<Feed>;
+  /** Joins a refresh that is already running. Does nothing offline. */
+  refreshFeeds(): Promise<void>;
+  identifyFeeds(feeds: Feed[]): Promise<void>;
+  /** Deletes the articles that are older than the retention setting. */
+  pruneArticles(): Promise<void>;
+  importOpml(file: Pick<PickedFile, 'byteCount' | 'readBytes'>): Promise<ImportReport>;
+  exportOpml(): Promise<void>;
+}
+
+type Dependencies = Pick<
+  CoreServices,
+  'database' | 'httpClient' | 'networkMonitor' | 'settingsStore' | 'fileStore' | 'fileExchange'
+>;
+
+export function createFeedService(dependencies: Dependencies): FeedService {
+  const { database, httpClient, networkMonitor, settingsStore } = dependencies;
+  const refreshStore = createProgressStore();
+  const importStore = createProgressStore();
+  const subscriptionsAdded = createEmitter<number[]>();
+  let runningRefresh: Promise<void> | null = null;
+
+  return {
+    refreshStore,
+    importStore,
+    subscriptionsAdded,
+
+    async previewFeed(address) {
+      if (!networkMonitor.getState().isOnline) {
+        throw new UserError('You’re offline. Connect and try again.');
+      }
+      const { feed, otherFeeds } = await discoverFeed(httpClient, address);
+      return { feed: await addSiteIcon(httpClient, feed), otherFeeds };
+    },
+
+    async subscribeToFeed(fetched, options = {}) {
+      const feed = await addSubscription(database, fetched, options);
+      if (!feed) throw new UserError('You already follow this source.');
+      subscriptionsAdded.emit([feed.id]);
+      return feed;
+    },
+
+    refreshFeeds() {
+      runningRefresh ??= refreshFeeds(dependencies, refreshStore).finally(() => {
+        runningRefresh = null;
+      });
+      return runningRefresh;
+    },
+
+    identifyFeeds: (feeds) => identifyFeeds(dependencies, feeds),
+
+    async pruneArticles() {
+      const { retentionDays } = settingsStore.getState();
+      if (retentionDays) await deleteExpiredArticles(database, subDays(new Date(), retentionDays));
+    },
+
+    async importOpml(file) {
+      assertOpmlSize(file.byteCount);
+      const report = await importOpml(dependencies, await file.readBytes(), importStore);
+      subscriptionsAdded.emit(report.addedFeeds.map(({ id }) => id));
+      return report;
+    },
+
+    exportOpml: () => exportOpml(dependencies),
+  };
+}

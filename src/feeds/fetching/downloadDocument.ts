@@ -1,0 +1,127 @@
+import { AxiosError, type AxiosInstance, type AxiosResponse, isAxiosError } from 'axios';
+import { addHours } from 'date-fns/addHours';
+import { addSeconds } from 'date-fns/addSeconds';
+import { min } from 'date-fns/min';
+import type { FeedErrorCode } from '../../database/schema';
+import type { Feed } from '../../types';
+import { resolveHttpUrl } from '../../utils/urls';
+import { FeedError } from '../feedError';
+import { MAX_FEED_BYTES } from '../limits';
+import { parseFeedDate } from '../parsing/parseFeedDate';
+
+export type Validators = Pick<Feed, 'etag' | 'lastModified'>;
+
+export interface Download {
+  /** The URL that answered, after all redirects. */
+  finalUrl: string;
+  /** The URL to request from now on: the last one reached through permanent redirects only. */
+  permanentUrl: string;
+  isNotModified: boolean;
+  bytes: Uint8Array;
+  charset?: string;
+  validators: Validators;
+}
+
+interface DownloadOptions {
+  validators?: Validators;
+  timeoutMs?: number;
+}
+
+const DEFAULT_TIMEOUT_MS = 20_000;
+const MAX_REDIRECT_COUNT = 8;
+const MAX_RETRY_AFTER_HOURS = 24;
+const PERMANENT_REDIRECT_STATUSES = [301, 308];
+const REDIRECT_STATUSES = [...PERMANENT_REDIRECT_STATUSES, 302, 303, 307];
+const ACCEPTED_TYPES =
+  'application/rss+xml, application/atom+xml, application/feed+json, */*;q=0.8';
+const ERROR_CODES_BY_STATUS: Record<number, FeedErrorCode> = {
+  401: 'forbidden',
+  403: 'forbidden',
+  404: 'notFound',
+  410: 'notFound',
+  429: 'rateLimited',
+};
+
+/** Downloads a feed or a page. Every failure of the network or the publisher is a `FeedError`. */
+export async function downloadDocument(
+  httpClient: AxiosInstance,
+  url: string,
+  options: DownloadOptions = {},
+): Promise<Download> {
+  if (!/^https?:/i.test(url)) throw new FeedError('notAFeed');
+  let finalUrl = url;
+  let permanentUrl = url;
+  for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount += 1) {
+    const response = await sendRequest(httpClient, finalUrl, options);
+    if (!REDIRECT_STATUSES.includes(response.status)) {
+      return { finalUrl, permanentUrl, ...readResponse(response) };
+    }
+    const targetUrl = resolveHttpUrl(getHeader(response, 'location'), finalUrl);
+    if (!targetUrl) break;
+    if (permanentUrl === finalUrl && PERMANENT_REDIRECT_STATUSES.includes(response.status)) {
+      permanentUrl = targetUrl;
+    }
+    finalUrl = targetUrl;
+  }
+  throw new FeedError('invalidRedirect');
+}
+
+async function sendRequest(
+  httpClient: AxiosInstance,
+  url: string,
+  { validators, timeoutMs = DEFAULT_TIMEOUT_MS }: DownloadOptions,
+): Promise<AxiosResponse<ArrayBuffer>> {
+  try {
+    return await httpClient.get(url, {
+      headers: {
+        Accept: ACCEPTED_TYPES,
+        'If-None-Match': validators?.etag,
+        'If-Modified-Since': validators?.lastModified,
+      },
+      responseType: 'arraybuffer',
+      timeout: timeoutMs,
+      maxContentLength: MAX_FEED_BYTES,
+      maxRedirects: 0,
+      validateStatus: null,
+    });
+  } catch (error) {
+    if (!isAxiosError(error)) throw error;
+    throw new FeedError(classifyRequestError(error), { cause: error });
+  }
+}
+
+function classifyRequestError({ code, message }: AxiosError): FeedErrorCode {
+  if (code === AxiosError.ETIMEDOUT || code === AxiosError.ECONNABORTED) return 'timeout';
+  // axios has no error code for this limit.
+  return message.startsWith('maxContentLength') ? 'tooLarge' : 'unreachable';
+}
+
+function readResponse(
+  response: AxiosResponse<ArrayBuffer>,
+): Omit<Download, 'finalUrl' | 'permanentUrl'> {
+  if (response.status >= 400) {
+    const retryAfter = parseRetryAfter(getHeader(response, 'retry-after') ?? '');
+    throw new FeedError(ERROR_CODES_BY_STATUS[response.status] ?? 'serverError', { retryAfter });
+  }
+  return {
+    isNotModified: response.status === 304,
+    bytes: new Uint8Array(response.data),
+    charset: /charset=["']?([\w:.-]+)/i.exec(getHeader(response, 'content-type') ?? '')?.[1],
+    validators: {
+      etag: getHeader(response, 'etag'),
+      lastModified: getHeader(response, 'last-modified'),
+    },
+  };
+}
+
+/** `value` is a count of seconds or a date. The cap keeps a wrong value from ending a feed. */
+function parseRetryAfter(value: string): Date | null {
+  const now = new Date();
+  const date = /^\d{1,10}$/.test(value) ? addSeconds(now, Number(value)) : parseFeedDate(value);
+  return date && min([date, addHours(now, MAX_RETRY_AFTER_HOURS)]);
+}
+
+function getHeader({ headers }: AxiosResponse, name: string): string | null {
+  const value: unknown = headers[name];
+  return typeof value === 'string' ? value : null;
+}

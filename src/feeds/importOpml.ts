@@ -1,0 +1,111 @@
+import type { CoreServices } from '../core/createCoreServices';
+import type { Database } from '../database/createDatabase';
+import { listSubscribedFeeds } from '../database/repositories/feedRepository';
+import { getOrCreateFolder } from '../database/repositories/folderRepository';
+import type { Feed } from '../types';
+import { getDisplayHost } from '../utils/urls';
+import { addSiteIcon } from './discovery/addSiteIcon';
+import { FeedError, returnFeedError } from './feedError';
+import { createRequestLimiter } from './fetching/createRequestLimiter';
+import { fetchFeed } from './fetching/fetchFeed';
+import { getFeedUrlKey } from './getFeedUrlKey';
+import { type OpmlFeed, parseOpml } from './parseOpml';
+import { type ProgressStore, trackProgress } from './progressStore';
+import { addPendingSubscription, addSubscription } from './storing/storeFeed';
+
+type Dependencies = Pick<CoreServices, 'database' | 'httpClient'>;
+
+interface ImportError {
+  title: string;
+  message: string;
+}
+
+export interface ImportReport {
+  /** A feed with an `errorCode` could not be fetched yet, and the next refresh tries it again. */
+  addedFeeds: Feed[];
+  /** The entries that the file repeats or that the user already follows. */
+  skippedCount: number;
+  errors: ImportError[];
+}
+
+interface Outcome {
+  addedFeed?: Feed | null;
+  error?: ImportError;
+}
+
+const INVALID_URL_MESSAGE = 'It has no http or https address.';
+
+export async function importOpml(
+  dependencies: Dependencies,
+  bytes: Uint8Array,
+  progressStore: ProgressStore,
+): Promise<ImportReport> {
+  const { feeds, invalidTitles } = parseOpml(bytes);
+  const entries = await selectNewEntries(dependencies.database, feeds);
+  const folderIds = await createFolders(dependencies.database, entries);
+  const limitRequest = createRequestLimiter();
+  const tasks = entries.map((entry) =>
+    limitRequest(entry.url, () =>
+      importEntry(dependencies, entry, folderIds.get(entry.folderName)),
+    ),
+  );
+  const outcomes = await trackProgress(progressStore, tasks);
+
+  const addedFeeds = outcomes.flatMap(({ addedFeed }) => addedFeed ?? []);
+  const fetchErrors = outcomes.flatMap(({ error }) => error ?? []);
+  const urlErrors = invalidTitles.map((title) => ({ title, message: INVALID_URL_MESSAGE }));
+  return {
+    addedFeeds,
+    skippedCount: feeds.length - addedFeeds.length - fetchErrors.length,
+    errors: [...urlErrors, ...fetchErrors],
+  };
+}
+
+async function selectNewEntries(database: Database, entries: OpmlFeed[]): Promise<OpmlFeed[]> {
+  const entriesByKey = new Map<string, OpmlFeed>();
+  for (const entry of entries) {
+    const url = new URL(entry.url).href;
+    const key = getFeedUrlKey(url);
+    // Of a repeated feed, the first entry that is in a folder is kept.
+    if (!entriesByKey.get(key)?.folderName) entriesByKey.set(key, { ...entry, url });
+  }
+  for (const { url } of await listSubscribedFeeds(database))
+    {entriesByKey.delete(getFeedUrlKey(url));}
+  return [...entriesByKey.values()];
+}
+
+/** Creates the folders of `entries` in document order, and returns their ids by name. */
+async function createFolders(
+  database: Database,
+  entries: OpmlFeed[],
+): Promise<Map<string | null, number>> {
+  const folderIds = new Map<string | null, number>();
+  for (const name of new Set(entries.map((entry) => entry.folderName))) {
+    if (name) folderIds.set(name, (await getOrCreateFolder(database, name)).id);
+  }
+  return folderIds;
+}
+
+async function importEntry(
+  { database, httpClient }: Dependencies,
+  entry: OpmlFeed,
+  folderId: number | undefined,
+): Promise<Outcome> {
+  const result = await fetchFeed(httpClient, entry.url).catch(returnFeedError);
+  if (!(result instanceof FeedError)) {
+    const fetched = await addSiteIcon(httpClient, result);
+    const options = { title: entry.title, folderId };
+    return { addedFeed: await addSubscription(database, fetched, options) };
+  }
+
+  const title = entry.title ?? getDisplayHost(entry.url);
+  if (isPermanentFailure(result, entry.url)) return { error: { title, message: result.message } };
+  const pendingFeed = { url: entry.url, title, folderId };
+  return { addedFeed: await addPendingSubscription(database, pendingFeed, result) };
+}
+
+function isPermanentFailure({ code }: FeedError, url: string): boolean {
+  // YouTube answers 404 for valid feeds, sometimes for days.
+  if (code === 'notFound') return getDisplayHost(url) !== 'youtube.com';
+  return code === 'notAFeed' || code === 'tooLarge';
+}

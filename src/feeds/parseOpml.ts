@@ -1,0 +1,55 @@
+import { type Opml, parseOpml as parseOpmlDocument } from 'feedsmith';
+import { resolveHttpUrl } from '../utils/urls';
+import { UserError } from '../utils/userError';
+import { BYTES_PER_MEGABYTE, MAX_OPML_BYTES } from './limits';
+import { decodeText } from './parsing/decodeText';
+import { convertToPlainText } from './parsing/feedText';
+
+export interface OpmlFeed {
+  url: string;
+  title: string | null;
+  /** The innermost folder, because the library's folders do not nest. */
+  folderName: string | null;
+}
+
+interface ParsedOpml {
+  /** In document order, before deduplication. */
+  feeds: OpmlFeed[];
+  invalidCount: number;
+  /** The names of the entries that have no http(s) URL. */
+  invalidTitles: string[];
+}
+
+export function assertOpmlSize(byteCount: number): void {
+  if (byteCount > MAX_OPML_BYTES) {
+    const limit = `${MAX_OPML_BYTES / BYTES_PER_MEGABYTE} MB`;
+    throw new UserError(`This file is too large. An OPML file can be up to ${limit}.`);
+  }
+}
+
+/** Throws a `UserError` if `bytes` is too large or has no OPML structure. */
+export function parseOpml(bytes: Uint8Array): ParsedOpml {
+  assertOpmlSize(bytes.length);
+  const feeds: OpmlFeed[] = [];
+  const invalidTitles: string[] = [];
+
+  function visitOutline(outline: Opml.Outline<string>, folderName: string | null): void {
+    const title = convertToPlainText(outline.title ?? outline.text);
+    const url = outline.xmlUrl;
+    const isFeed = url !== undefined || (outline.type === 'rss' && !outline.outlines);
+    if (url && resolveHttpUrl(url)) feeds.push({ url, title, folderName });
+    else if (isFeed) invalidTitles.push(title ?? 'Unnamed entry');
+    outline.outlines?.forEach((child) => visitOutline(child, isFeed ? folderName : title));
+  }
+
+  parseOutlines(bytes).forEach((outline) => visitOutline(outline, null));
+  return { feeds, invalidCount: invalidTitles.length, invalidTitles };
+}
+
+function parseOutlines(bytes: Uint8Array): Opml.Outline<string>[] {
+  try {
+    return parseOpmlDocument(decodeText(bytes)).body?.outlines ?? [];
+  } catch (error) {
+    throw new UserError('Not a valid OPML file', { cause: error });
+  }
+}

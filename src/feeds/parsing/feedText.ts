@@ -1,0 +1,26 @@
+import { decodeHTMLStrict, escapeText } from 'entities';
+import { convertHtmlToText } from '../../utils/convertHtmlToText';
+
+/** A closing or void tag. An opening tag alone may be text, as in "Vec<T>". */
+const MARKUP_PATTERN = /<\/[a-z][a-z\d]*>|<(?:br|img)[\s/>]/i;
+
+/** Converts a title or name, which publishers send as text or as HTML, to one line of text. */
+export function convertToPlainText(value: string | undefined): string | null {
+  if (!value) return null;
+  const text = MARKUP_PATTERN.test(value) ? convertHtmlToText(value) : decodeHTMLStrict(value);
+  return text.replace(/\s+/g, ' ').trim() || null;
+}
+
+/** Makes a paragraph of each line of `text`. */
+export function convertTextToHtml(text: string | undefined): string | undefined {
+  return text
+    ?.split('\n')
+    .filter((line) => line.trim())
+    .map((line) => `<p>${escapeText(line.trim())}</p>`)
+    .join('');
+}
+
+/** For a field that is specified as text, but that publishers also fill with HTML. */
+export function convertToHtml(value: string | undefined): string | undefined {
+  return value && MARKUP_PATTERN.test(value) ? value : convertTextToHtml(value);
+}

@@ -1,0 +1,39 @@
+export interface RawEnclosure {
+  url?: string;
+  /** A MIME type, or only its first part. */
+  type?: string;
+  durationSec?: number;
+}
+
+/** An item in a shape common to all formats, with its values as the publisher wrote them. */
+export interface RawItem {
+  guid?: string;
+  title?: string;
+  url?: string;
+  /** The value of `xml:base`. */
+  baseUrl?: string;
+  author?: string;
+  /** In order of preference. */
+  dates: (string | undefined)[];
+  contentHtml?: string;
+  imageUrl?: string;
+  enclosures: RawEnclosure[];
+  /** The `media:content` elements. */
+  mediaContents?: RawEnclosure[];
+  videoId?: string;
+  durationSec?: number;
+  chapters?: { start?: string; title?: string }[];
+  chaptersUrl?: string;
+}
+
+export interface RawFeed {
+  title?: string;
+  description?: string;
+  siteUrl?: string;
+  /** The value of `xml:base`. */
+  baseUrl?: string;
+  imageUrl?: string;
+  language?: string;
+  hasPodcastCategory?: boolean;
+  items: RawItem[];
+}

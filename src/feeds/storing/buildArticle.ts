@@ -1,0 +1,35 @@
+import { escapeAttribute } from 'entities';
+import type { NewArticle } from '../../database/repositories/articleRepository';
+import { convertHtmlToText } from '../../utils/convertHtmlToText';
+import { isVideoPageUrl } from '../parsing/normalizeItem';
+import { findContentImage } from './findContentImage';
+import type { IdentifiedItem } from './identifyItems';
+
+type ArticleSource = Partial<IdentifiedItem> &
+  Pick<IdentifiedItem, 'guid' | 'title' | 'url' | 'publishedAt'>;
+
+/** Builds an article from a feed's item or a sync service's entry. */
+export function buildArticle(item: ArticleSource): NewArticle {
+  const { guid, title, url, author, publishedAt, isVideoPage = isVideoPageUrl(url) } = item;
+  const contentHtml = item.contentHtml ?? '';
+  const bodyText = convertHtmlToText(contentHtml);
+  return {
+    guid,
+    title,
+    url,
+    author,
+    publishedAt,
+    bodyText,
+    excerptHtml: isVideoPage ? contentHtml : buildPlayerHtml(item) + contentHtml,
+    imageUrl: item.imageUrl ?? findContentImage(contentHtml, url ?? undefined),
+    videoOnly: isVideoPage || (Boolean(item.videoUrl) && bodyText === ''),
+  };
+}
+
+/** Keeps an audio or video enclosure reachable from the article, unless its content has it. */
+function buildPlayerHtml({ audioUrl, videoUrl, contentHtml }: ArticleSource): string {
+  const mediaUrl = videoUrl ?? audioUrl;
+  if (!mediaUrl || contentHtml?.includes(mediaUrl)) return '';
+  const tagName = videoUrl ? 'video' : 'audio';
+  return `<${tagName} src="${escapeAttribute(mediaUrl)}" controls></${tagName}>`;
+}

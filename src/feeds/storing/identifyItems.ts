@@ -1,0 +1,43 @@
+import { convertHtmlToText } from '../../utils/convertHtmlToText';
+import type { ParsedItem } from '../parsing/normalizeItem';
+
+/** An item with the values that storage requires and that a publisher may omit. */
+export type IdentifiedItem = ParsedItem & { guid: string; title: string; publishedAt: Date };
+
+const MAX_DERIVED_TITLE_LENGTH = 80;
+
+/** Fills in each item's missing guid, title and date, and drops an item whose guid repeats. */
+export function identifyItems(items: ParsedItem[]): IdentifiedItem[] {
+  const now = Date.now();
+  const sharedUrls = findSharedUrls(items);
+  const itemsByGuid = new Map<string, IdentifiedItem>();
+  items.forEach((item, index) => {
+    const title = item.title ?? deriveTitle(item.contentHtml ?? '');
+    const ownUrl = sharedUrls.has(item.url) ? null : item.url;
+    const guid =
+      item.guid ?? ownUrl ?? item.audioUrl ?? `${item.publishedAt?.getTime() ?? ''}:${title}`;
+    // A future date would pin the item to the top. The offset keeps undated items in order.
+    const publishedAt = new Date(Math.min(item.publishedAt?.getTime() ?? now, now - index));
+    if (!itemsByGuid.has(guid)) itemsByGuid.set(guid, { ...item, guid, title, publishedAt });
+  });
+  return [...itemsByGuid.values()];
+}
+
+/** Some feeds link every item to the same page, so that the URL identifies none of them. */
+function findSharedUrls(items: ParsedItem[]): Set<string | null> {
+  const seenUrls = new Set<string | null>();
+  const sharedUrls = new Set<string | null>();
+  for (const { url } of items) {
+    if (seenUrls.has(url)) sharedUrls.add(url);
+    seenUrls.add(url);
+  }
+  return sharedUrls;
+}
+
+/** Titles an untitled item, such as a microblog post, with the start of its text. */
+export function deriveTitle(contentHtml: string): string {
+  const text = convertHtmlToText(contentHtml);
+  if (text.length <= MAX_DERIVED_TITLE_LENGTH) return text || 'Untitled';
+  // Removes a cut word or, in text without spaces, a cut surrogate pair.
+  return `${text.slice(0, MAX_DERIVED_TITLE_LENGTH).replace(/\s\S{0,20}$|[\ud800-\udbff]$/, '')}…`;
+}
