@@ -2,6 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.earshot.reader';
+const BRAND_COLOR = '#A5501C';
+
+const isCarPlayEnabled = process.env.EARSHOT_CARPLAY === '1';
 
 const config: ExpoConfig = {
   name: 'Earshot',
@@ -16,11 +19,54 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
-      backgroundColor: '#A5501C',
+      backgroundColor: BRAND_COLOR,
+    },
+    // Expo's template or its packages request these, and Earshot uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    infoPlist: {
+      // Many feeds and episodes are http only. iOS ignores this key if a narrower one is present.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
+      NSLocalNetworkUsageDescription:
+        'Earshot connects to feeds and servers that you host on your own network.',
+      UIBackgroundModes: ['audio'],
     },
   },
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
   plugins: [
+    // Mods run in reverse order, so these come first in order to edit the packages' output.
+    ...(isCarPlayEnabled ? ['./plugins/withCarPlay'] : []),
+    './plugins/withHeadlessLaunch',
+    './plugins/withPlaybackAppLoader',
+    './plugins/withoutPushEntitlement',
+    [
+      'expo-audio',
+      // The media-session module provides the playback service.
+      { enableBackgroundPlayback: false, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    'expo-background-task',
+    [
+      'expo-build-properties',
+      { android: { usesCleartextTraffic: true }, ios: { enableSceneSupport: true } },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-sharing',
+      {
+        android: { enabled: true, singleShareMimeTypes: ['text/plain'] },
+        ios: {
+          enabled: true,
+          activationRule: { supportsText: true, supportsWebUrlWithMaxCount: 1 },
+        },
+      },
+    ],
     [
       'expo-splash-screen',
       {

@@ -14,22 +14,21 @@ export interface SessionState {
   status: 'idle' | 'buffering' | 'playing' | 'paused' | 'interrupted';
   /** The current item, then those that follow it. Empty when `status` is `idle`. */
   queue: MediaItem[];
+  /** At speed 1. While `status` is `playing`, the system advances it by `speed` each second. */
   positionSec: number;
   /** Zero while unknown. */
   durationSec: number;
-  /** How far `positionSec` advances in one second of playback. */
-  positionRate: number;
   speed: number;
-  /** Offers the scrubber and the 15-second buttons. */
+  /** Offers the 15-second buttons. */
   isEpisode: boolean;
   /** Null for an item that cannot be saved. */
   isSaved: boolean | null;
 }
 
 export type TransportCommand =
-  | { type: 'play' | 'pause' | 'skipToNext' | 'skipToPrevious' | 'toggleSaved' | 'cycleSpeed' }
+  | { type: 'play' | 'pause' | 'togglePlayback' | 'skipToNext' | 'skipToPrevious' }
+  | { type: 'seekBack' | 'seekForward' | 'toggleSaved' | 'cycleSpeed' }
   | { type: 'seekTo'; positionSec: number }
-  | { type: 'seekBy'; offsetSec: number }
   | { type: 'setSpeed'; speed: number }
   | { type: 'playFromMediaId'; mediaId: string }
   | { type: 'playFromSearch'; query: string };
