@@ -48,6 +48,8 @@ export interface TransportCommands {
   seekToTime(positionSec: number): void;
   /** Sets the show's speed during an episode, and the voice's otherwise. */
   setSpeed(speed: number): void;
+  /** Saves or unsaves the current article or summary. */
+  toggleSaved(): void;
 }
 
 export interface PlaybackService extends QueueCommands, TransportCommands {
@@ -57,7 +59,7 @@ export interface PlaybackService extends QueueCommands, TransportCommands {
   setSleepTimer(sleepTimer: SleepTimer | null): void;
   /** Pauses the queue, leaving it as it is, and speaks `passage`. */
   playPassage(passage: Passage): void;
-  /** Speaks a sample, as a passage whose id is `voice.id`, and then resumes a playing queue. */
+  /** Speaks a sample in `voice`, and then resumes the queue if it was playing. */
   previewVoice(voice: VoiceOption): void;
 }
 

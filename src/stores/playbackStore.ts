@@ -2,14 +2,15 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { QueueEntry } from '../database/repositories/queueEntryRepository';
 import type { Chapter } from '../database/schema';
 import type { Narration, Utterance } from '../playback/narration';
+import type { VoiceOption } from '../speech/voice';
 
 /** `interrupted` is a pause that ends by itself, with the call or the prompt that caused it. */
 export type PlaybackStatus = 'paused' | 'buffering' | 'playing' | 'interrupted';
 
 export type SleepTimer = { type: 'deadline'; endsAt: Date } | { type: 'endOfItem' };
 
-export interface PlaybackState {
-  status: PlaybackStatus;
+/** The part of the state that is replaced together with the current item. */
+export interface ItemState {
   /** The first unfinished item of the queue. */
   currentItem: QueueEntry | null;
   /** Why `currentItem` could not play, in the user's words. */
@@ -17,31 +18,42 @@ export interface PlaybackState {
   /** At speed 1, like `durationSec`. Both are estimates for a narration. */
   positionSec: number;
   durationSec: number;
-  /** The show's speed for an episode, and the voice's otherwise. */
-  speed: number;
   /** Null unless `currentItem` is an article or a summary. */
   narration: Narration | null;
   utteranceIndex: number;
   chapters: Chapter[];
-  /** A selection or a voice preview that is being spoken while the queue is paused. */
+}
+
+export interface PlaybackState extends ItemState {
+  status: PlaybackStatus;
+  /** The show's speed for an episode, and the voice's otherwise. */
+  speed: number;
+  /** The selection that is being spoken while the queue is paused. */
   passage: { id: string; utterance: Utterance } | null;
+  /** The voice whose sample is being spoken while the queue is paused. */
+  previewedVoice: VoiceOption | null;
   sleepTimer: SleepTimer | null;
 }
 
 export type PlaybackStore = StoreApi<PlaybackState>;
 
+export const EMPTY_ITEM_STATE: ItemState = {
+  currentItem: null,
+  errorMessage: null,
+  positionSec: 0,
+  durationSec: 0,
+  narration: null,
+  utteranceIndex: 0,
+  chapters: [],
+};
+
 export function createPlaybackStore(): PlaybackStore {
   return createStore<PlaybackState>(() => ({
+    ...EMPTY_ITEM_STATE,
     status: 'paused',
-    currentItem: null,
-    errorMessage: null,
-    positionSec: 0,
-    durationSec: 0,
     speed: 1,
-    narration: null,
-    utteranceIndex: 0,
-    chapters: [],
     passage: null,
+    previewedVoice: null,
     sleepTimer: null,
   }));
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { VOICE_SOURCES } from '../speech/voice';
+import { clampNumber } from '../utils/clampNumber';
 import {
   createPersistedStore,
   type PersistedStore,
@@ -40,4 +41,10 @@ export type VoicePrefs = z.infer<typeof voicePrefsSchema>;
 
 export function createVoiceStore(storage: SettingsStorage): PersistedStore<VoicePrefs> {
   return createPersistedStore(storage, 'voicePrefs', voicePrefsSchema);
+}
+
+/** Limits `value` to the preference's range and removes a slider's floating-point error. */
+export function normalizeVoicePref(name: NumericVoicePref, value: number): number {
+  const { minimum, maximum } = VOICE_PREF_RANGES[name];
+  return clampNumber(Number(value.toFixed(2)), minimum, maximum);
 }

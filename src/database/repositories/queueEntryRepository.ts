@@ -97,6 +97,6 @@ export async function getNextEntry(database: Database): Promise<QueueEntry | nul
 }
 
 /** Matches the queue items that refer to the row whose id is in `idColumn`. */
-export function refersTo(refType: QueueRef['refType'], idColumn: SQLWrapper): SQL | undefined {
+function refersTo(refType: QueueRef['refType'], idColumn: SQLWrapper): SQL | undefined {
   return and(eq(queueItems.refType, refType), eq(queueItems.refId, idColumn));
 }

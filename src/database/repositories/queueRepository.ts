@@ -1,12 +1,13 @@
-import { desc, eq, inArray, max, min, type SQL, sql } from 'drizzle-orm';
+import { desc, eq, max, min, type SQL, sql } from 'drizzle-orm';
 import type { QueueItem, QueueRef } from '../../types';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
 import { articles, narrationPositions, queueItems } from '../schema';
+import type { NarrationPosition } from './narrationPositionRepository';
 
 export interface RemovedItem {
   item: QueueItem;
-  position: typeof narrationPositions.$inferSelect | null;
+  position: NarrationPosition | null;
 }
 
 /** Played items protect their articles from retention, so their count is limited. */
@@ -43,8 +44,17 @@ export function markQueueItemDone(database: Database, id: number): Promise<void>
     await transaction.delete(narrationPositions).where(eq(narrationPositions.queueItemId, id));
     const excessItems = (await listPlayedItems(transaction)).slice(MAX_PLAYED_ITEM_COUNT);
     const excessIds = excessItems.map((item) => item.id);
-    await transaction.delete(queueItems).where(inArray(queueItems.id, excessIds));
+    await transaction.delete(queueItems).where(isAnyOf(queueItems.id, excessIds));
   });
+}
+
+/** Lists the current item and then the upcoming ones. */
+export function listUnfinishedItems(database: Database): Promise<QueueItem[]> {
+  return database
+    .select()
+    .from(queueItems)
+    .where(eq(queueItems.state, 'queued'))
+    .orderBy(queueItems.order, queueItems.id);
 }
 
 /** Lists the played items, the most recent first. */
@@ -82,7 +92,7 @@ export function restoreQueueItems(database: Database, removedItems: RemovedItem[
   });
 }
 
-/** Returns the URL of each article in `refs` that has one, by article id. */
+/** Returns the URL of each article in `refs`, by article id. */
 export async function getArticleUrls(
   database: Database,
   refs: QueueRef[],

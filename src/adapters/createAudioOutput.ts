@@ -1,0 +1,102 @@
+import type {
+  AudioPlayer as ExpoAudioPlayer,
+  AudioStatus,
+  PitchCorrectionQuality,
+} from 'expo-audio';
+import type { AudioPlayer, AudioProgress, AudioRequest } from '../speech/audioPlayer';
+
+interface OutputOptions {
+  pitchCorrection: PitchCorrectionQuality;
+  /**
+   * Whether the player starts a new source by itself after one has ended. Calling `play` then would
+   * override a loss of audio focus between two clips.
+   */
+  continuesAfterEnd: boolean;
+}
+
+const DURATION_TOLERANCE_SEC = 0.05;
+
+/** Implements `playAudio` on an expo-audio player. */
+export function createAudioOutput(
+  player: ExpoAudioPlayer,
+  { pitchCorrection, continuesAfterEnd }: OutputOptions,
+): AudioPlayer['playAudio'] {
+  /** A source that was stopped before its end keeps its buffer for a resume or a seek. */
+  let unfinishedUri: string | null = null;
+  let isPaused = true;
+
+  function pausePlayer(): void {
+    isPaused = true;
+    player.pause();
+  }
+
+  async function loadSource(
+    { uri, startSec = 0 }: AudioRequest,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const isLoaded = uri === unfinishedUri && player.isLoaded;
+    unfinishedUri = uri;
+    if (!isLoaded) {
+      if (startSec > 0) pausePlayer();
+      player.replace({ uri });
+      if (startSec === 0) return;
+      await waitForStatus(player, signal, () => player.isLoaded);
+    }
+    // Without the two tolerances, iOS may seek to any nearby position.
+    if (!signal.aborted) await player.seekTo(startSec, 0, 0);
+  }
+
+  async function playToEnd(
+    { speed, onProgress }: AudioRequest,
+    signal: AbortSignal,
+  ): Promise<void> {
+    player.setPlaybackRate(speed, pitchCorrection);
+    if (isPaused || !continuesAfterEnd) player.play();
+    isPaused = false;
+    await waitForStatus(player, signal, (status) => {
+      // Events are queued, so one may describe the source that this one has replaced.
+      if (Math.abs(status.duration - player.duration) > DURATION_TOLERANCE_SEC) return false;
+      if (!status.didJustFinish) onProgress?.(convertStatus(status));
+      return status.didJustFinish;
+    });
+  }
+
+  return async (request, signal) => {
+    if (signal.aborted) return;
+    signal.addEventListener('abort', pausePlayer);
+    try {
+      await loadSource(request, signal);
+      if (!signal.aborted) await playToEnd(request, signal);
+    } finally {
+      signal.removeEventListener('abort', pausePlayer);
+      if (!signal.aborted) unfinishedUri = null;
+    }
+  };
+}
+
+/** Resolves at the first status that satisfies `isAwaited`, or on abort. Rejects on an error. */
+function waitForStatus(
+  player: ExpoAudioPlayer,
+  signal: AbortSignal,
+  isAwaited: (status: AudioStatus) => boolean,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const subscription = player.addListener('playbackStatusUpdate', (status) => {
+      if (status.error) reject(new Error(`Audio playback failed: ${status.error}`));
+      if (status.error || isAwaited(status)) stopWaiting();
+    });
+    signal.addEventListener('abort', stopWaiting);
+
+    function stopWaiting(): void {
+      subscription.remove();
+      signal.removeEventListener('abort', stopWaiting);
+      resolve();
+    }
+  });
+}
+
+function convertStatus({ currentTime, duration, isBuffering }: AudioStatus): AudioProgress {
+  const durationSec = duration > 0 ? duration : null;
+  const hasStarted = durationSec !== null || currentTime > 0;
+  return { positionSec: currentTime, durationSec, isBuffering: isBuffering || !hasStarted };
+}

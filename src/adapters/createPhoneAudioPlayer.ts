@@ -1,0 +1,35 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
+import { mediaSessionModule } from '../../modules/media-session';
+import type { AudioPlayer } from '../speech/audioPlayer';
+import { createAudioOutput } from './createAudioOutput';
+
+export function createPhoneAudioPlayer(): AudioPlayer {
+  const isAndroid = Platform.OS === 'android';
+  // Without the option, iOS deactivates the audio session between two clips.
+  const player = createAudioPlayer(null, { keepAudioSessionActive: true });
+  const configuration = Promise.all([
+    setAudioModeAsync({
+      shouldPlayInBackground: true,
+      playsInSilentMode: true,
+      // On Android this disables expo-audio's transient audio focus; `attachPlayer` replaces it.
+      interruptionMode: isAndroid ? 'mixWithOthers' : 'doNotMix',
+    }),
+    isAndroid && mediaSessionModule.attachPlayer(player),
+  ]);
+
+  return {
+    // `medium` selects the iOS algorithm that is meant for speech.
+    playAudio: createAudioOutput(player, {
+      pitchCorrection: 'medium',
+      continuesAfterEnd: isAndroid,
+    }),
+    async activateSession() {
+      await configuration;
+      await mediaSessionModule.ensureForeground();
+    },
+    addInterruptionListener(listener) {
+      mediaSessionModule.addListener('interruption', ({ type }) => listener(type));
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import * as Speech from 'expo-speech';
+import type { Voice } from '../speech/voice';
+
+/** Creates a voice that speaks through expo-speech. `convertSpeed` returns its `rate` option. */
+export function createSystemVoice(convertSpeed: (speed: number) => number): Voice {
+  return {
+    async listVoices() {
+      const voices = await Speech.getAvailableVoicesAsync();
+      return voices
+        .sort((first, second) => scoreVoice(second) - scoreVoice(first))
+        .map(({ identifier, name, language }) => ({ id: identifier, name, locale: language }));
+    },
+
+    isPrepared: () => true,
+    prepareSpeech: () => Promise.resolve(),
+
+    async speakText({ text, voiceId, pitch, speed }, signal) {
+      if (signal.aborted) return;
+      signal.addEventListener('abort', Speech.stop);
+      await new Promise<void>((resolve, reject) => {
+        const callbacks = { onDone: resolve, onStopped: resolve, onError: reject };
+        Speech.speak(text, { voice: voiceId, pitch, rate: convertSpeed(speed), ...callbacks });
+      })
+        .catch((error: unknown) => {
+          // Some engines report a stop as an error.
+          if (!signal.aborted) throw error;
+        })
+        .finally(() => signal.removeEventListener('abort', Speech.stop));
+    },
+  };
+}
+
+/** Apple's novelty and Eloquence voices sound robotic, so they must not become the default. */
+function scoreVoice({ identifier, quality }: Speech.Voice): number {
+  if (/speech\.synthesis|eloquence/.test(identifier)) return 0;
+  return quality === Speech.VoiceQuality.Enhanced || identifier.includes('premium') ? 2 : 1;
+}

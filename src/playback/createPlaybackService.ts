@@ -1,0 +1,33 @@
+import { createPlaybackStore } from '../stores/playbackStore';
+import { createNarrationLoader } from './createNarrationLoader';
+import { createPassageCommands } from './createPassageCommands';
+import { createPlaybackEngine } from './createPlaybackEngine';
+import { createQueueCommands } from './createQueueCommands';
+import { createQueueTracker } from './createQueueTracker';
+import { createTransportCommands } from './createTransportCommands';
+import { pauseAtSleepDeadline, pauseOnInterruptions, restartOnChanges } from './engineTriggers';
+import { persistPositions } from './persistPositions';
+import type { PlaybackDependencies } from './playbackContext';
+import type { PlaybackService } from './playbackService';
+
+export function createPlaybackService(dependencies: PlaybackDependencies): PlaybackService {
+  const store = createPlaybackStore();
+  const loadNarration = createNarrationLoader(dependencies.database);
+  const context = { ...dependencies, store, loadNarration };
+  const tracker = createQueueTracker(context);
+  const engine = createPlaybackEngine(context, tracker);
+
+  persistPositions(context);
+  restartOnChanges(context, engine);
+  pauseOnInterruptions(context, engine);
+  pauseAtSleepDeadline(context, engine);
+
+  return {
+    store,
+    ready: tracker.waitUntilCurrent().catch(dependencies.notices.showError),
+    setSleepTimer: (sleepTimer) => store.setState({ sleepTimer }),
+    ...createQueueCommands(context, tracker, engine),
+    ...createTransportCommands(context, tracker, engine),
+    ...createPassageCommands(context, engine),
+  };
+}

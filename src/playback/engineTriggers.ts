@@ -1,0 +1,50 @@
+import { type PlaybackState, selectCurrentUtterance } from '../stores/playbackStore';
+import type { PlaybackEngine } from './createPlaybackEngine';
+import { isSameRef } from './isSameRef';
+import type { PlaybackContext } from './playbackContext';
+
+/** Makes a change of item, text, speed, pitch or voice audible at once. */
+export function restartOnChanges({ speech, store }: PlaybackContext, engine: PlaybackEngine): void {
+  store.subscribe((state, previous) => {
+    if (isSoundOutdated(state, previous)) engine.restartIfPlaying();
+  });
+  speech.voiceStore.subscribe((prefs, previous) => {
+    const isVoiceChanged =
+      prefs.pitch !== previous.pitch || prefs.voiceByLanguage !== previous.voiceByLanguage;
+    if (isVoiceChanged && store.getState().narration) engine.restartIfPlaying();
+  });
+}
+
+function isSoundOutdated(state: PlaybackState, previous: PlaybackState): boolean {
+  const isSentenceReplaced =
+    state.narration !== previous.narration &&
+    selectCurrentUtterance(state)?.text !== selectCurrentUtterance(previous)?.text;
+  const isItemReplaced = !isSameRef(state.currentItem, previous.currentItem);
+  return isItemReplaced || isSentenceReplaced || state.speed !== previous.speed;
+}
+
+/** Pauses for a call and resumes after it, unless the user has paused in the meantime. */
+export function pauseOnInterruptions(
+  { audioPlayer, store }: PlaybackContext,
+  engine: PlaybackEngine,
+): void {
+  audioPlayer.addInterruptionListener((interruption) => {
+    const { status } = store.getState();
+    if (interruption === 'ended') {
+      if (status === 'interrupted') engine.startPlayback();
+    } else {
+      const isResumable = interruption === 'began' && status !== 'paused';
+      engine.enterStatus(isResumable ? 'interrupted' : 'paused');
+    }
+  });
+}
+
+/** Checks the deadline on each player event, so that a narration stops between two sentences. */
+export function pauseAtSleepDeadline({ store }: PlaybackContext, engine: PlaybackEngine): void {
+  store.subscribe(({ sleepTimer }, previous) => {
+    if (sleepTimer?.type !== 'deadline' || Date.now() < sleepTimer.endsAt.getTime()) return;
+    store.setState({ sleepTimer: null });
+    // A deadline that passed during a pause must not stop the playback that is now starting.
+    if (previous.status !== 'paused') engine.enterStatus('paused');
+  });
+}

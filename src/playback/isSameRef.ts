@@ -1,0 +1,5 @@
+import type { QueueRef } from '../types';
+
+export function isSameRef(first: QueueRef | null, second: QueueRef | null): boolean {
+  return first?.refType === second?.refType && first?.refId === second?.refId;
+}

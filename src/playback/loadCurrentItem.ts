@@ -1,0 +1,64 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { getNarrationPosition } from '../database/repositories/narrationPositionRepository';
+import { getCurrentEntry, type QueueEntry } from '../database/repositories/queueEntryRepository';
+import { EMPTY_ITEM_STATE, type ItemState, selectCurrentUtterance } from '../stores/playbackStore';
+import { isSameRef } from './isSameRef';
+import { buildNarrationState, findSameUtteranceIndex } from './narrationPositions';
+import type { PlaybackContext } from './playbackContext';
+
+/** Brings the store up to date with the first unfinished item of the stored queue. */
+export async function loadCurrentItem(context: PlaybackContext): Promise<void> {
+  const { database, notices, speech, store } = context;
+  const item = await getCurrentEntry(database);
+  const loadedItem = store.getState().currentItem;
+  const speed = item?.showSpeed ?? speech.voiceStore.getState().speed;
+
+  if (!item) {
+    store.setState({ ...EMPTY_ITEM_STATE, speed });
+  } else if (isSameRef(item, loadedItem)) {
+    store.setState({ currentItem: shallow(item, loadedItem) ? loadedItem : item, speed });
+    await refreshNarration(context, item);
+  } else {
+    const position = await loadPosition(context, item);
+    store.setState({ ...EMPTY_ITEM_STATE, ...position, currentItem: item, speed });
+    if (item.refType === 'episode') loadChapters(context, item).catch(notices.showError);
+  }
+}
+
+async function loadPosition(
+  { database, loadNarration }: PlaybackContext,
+  item: QueueEntry,
+): Promise<Partial<ItemState>> {
+  const narration = await loadNarration(item);
+  if (!narration) return { positionSec: item.positionSec, durationSec: item.durationSec };
+
+  const saved = await getNarrationPosition(database, item.id);
+  const index = findSameUtteranceIndex(narration, saved?.utteranceIndex ?? 0, saved?.utteranceText);
+  return buildNarrationState(narration, index);
+}
+
+/**
+ * Adopts a changed text at the sentence being spoken. A text without that sentence starts from its
+ * title, which during playback is right only for a translation that the user has switched.
+ */
+async function refreshNarration(
+  { loadNarration, store }: PlaybackContext,
+  item: QueueEntry,
+): Promise<void> {
+  const narration = await loadNarration(item);
+  const state = store.getState();
+  if (!narration || narration === state.narration) return;
+
+  const spokenText = selectCurrentUtterance(state)?.text;
+  const index = findSameUtteranceIndex(narration, state.utteranceIndex, spokenText);
+  const isTranslationSwitched =
+    narration.document.translatedLanguage !== state.narration?.document.translatedLanguage;
+  if (index >= 0 || isTranslationSwitched || state.status === 'paused') {
+    store.setState(buildNarrationState(narration, index));
+  }
+}
+
+async function loadChapters({ podcasts, store }: PlaybackContext, item: QueueEntry): Promise<void> {
+  const chapters = await podcasts.loadChapters(item.refId);
+  if (isSameRef(item, store.getState().currentItem)) store.setState({ chapters });
+}

@@ -1,0 +1,39 @@
+import type { ItemState } from '../stores/playbackStore';
+import { clampNumber } from '../utils/clampNumber';
+import type { Narration, TextPosition } from './narration';
+
+type NarrationState = Pick<
+  ItemState,
+  'narration' | 'utteranceIndex' | 'positionSec' | 'durationSec'
+>;
+
+/** Returns the state of `narration` at `index`, which is clamped to its utterances. */
+export function buildNarrationState(narration: Narration, index: number): NarrationState {
+  const { utterances, durationSec } = narration;
+  const utteranceIndex = clampNumber(index, 0, utterances.length - 1);
+  const positionSec = utterances[utteranceIndex]?.startSec ?? 0;
+  return { narration, utteranceIndex, positionSec, durationSec };
+}
+
+export function findIndexAtTime({ utterances }: Narration, positionSec: number): number {
+  return utterances.findLastIndex((utterance) => utterance.startSec <= positionSec);
+}
+
+export function findIndexAtPosition({ utterances }: Narration, position: TextPosition): number {
+  return utterances.findLastIndex(
+    ({ blockIndex, startOffset }) =>
+      blockIndex < position.blockIndex ||
+      (blockIndex === position.blockIndex && startOffset <= position.startOffset),
+  );
+}
+
+/** Finds a sentence of an earlier version of the text. Returns -1 if this version lacks it. */
+export function findSameUtteranceIndex(
+  { utterances }: Narration,
+  earlierIndex: number,
+  text: string | undefined,
+): number {
+  const isAnnouncement = earlierIndex === 0;
+  if (isAnnouncement || utterances[earlierIndex]?.text === text) return earlierIndex;
+  return utterances.findIndex((utterance) => utterance.text === text);
+}

@@ -1,0 +1,48 @@
+import {
+  getEpisode,
+  saveEpisodeProgress,
+} from '../database/repositories/episodeProgressRepository';
+import type { AudioProgress } from '../speech/audioPlayer';
+import { UserError } from '../utils/userError';
+import type { PlaybackContext } from './playbackContext';
+
+/** Plays the episode from the store's position until it ends or `signal` stops it. */
+export async function playEpisode(
+  context: PlaybackContext,
+  episodeId: number,
+  signal: AbortSignal,
+): Promise<void> {
+  const { audioPlayer, database, networkMonitor, store } = context;
+
+  function onProgress({ positionSec, durationSec, isBuffering }: AudioProgress): void {
+    store.setState((state) => ({
+      status: isBuffering ? 'buffering' : 'playing',
+      positionSec,
+      durationSec: durationSec ?? state.durationSec,
+    }));
+  }
+
+  const uri = await getAudioUri(context, episodeId);
+  const { positionSec: startSec, speed } = store.getState();
+  try {
+    await audioPlayer.playAudio({ uri, speed, startSec, onProgress }, signal);
+  } catch (cause) {
+    const message = networkMonitor.getState().isOnline
+      ? 'The episode’s audio couldn’t be loaded.'
+      : 'You’re offline and the episode isn’t downloaded.';
+    throw new UserError(message, { cause });
+  }
+  if (signal.aborted) return;
+
+  store.setState({ positionSec: 0 });
+  await saveEpisodeProgress(database, episodeId, { positionSec: 0, played: true });
+}
+
+async function getAudioUri(
+  { database, podcasts }: PlaybackContext,
+  episodeId: number,
+): Promise<string> {
+  const episode = await getEpisode(database, episodeId);
+  if (!episode) throw new UserError('The episode is no longer available.');
+  return (await podcasts.getDownloadedUri(episodeId)) ?? episode.audioUrl;
+}

@@ -1,0 +1,78 @@
+import { getNextEntry } from '../database/repositories/queueEntryRepository';
+import type { Phrase } from '../speech/createSpeaker';
+import type { QueueTracker } from './createQueueTracker';
+import { buildNarrationState } from './narrationPositions';
+import type { PlaybackContext } from './playbackContext';
+import { listPhrasesAhead, PREPARED_PHRASE_COUNT, speakUtterance } from './speakUtterance';
+
+const FULL_TEXT_TIMEOUT_MS = 6000;
+
+const EXCERPT_NOTE: Phrase = {
+  text: 'That was an excerpt. The full story isn’t available.',
+  language: 'en',
+};
+
+/** Speaks the store's narration from its current sentence until it ends or `signal` stops it. */
+export async function playNarration(
+  context: PlaybackContext,
+  tracker: QueueTracker,
+  signal: AbortSignal,
+): Promise<void> {
+  const { speech, store } = context;
+  await waitForFullText(context, signal);
+  await tracker.waitUntilCurrent();
+
+  let hasUtterance = true;
+  while (hasUtterance && !signal.aborted) {
+    await speakCurrentUtterance(context, signal);
+    hasUtterance = !signal.aborted && advanceUtterance(context);
+  }
+
+  const isExcerpt = store.getState().narration?.document.isExcerpt;
+  if (isExcerpt && (await speech.findVoice(EXCERPT_NOTE.language))) {
+    await speech.speakPhrase(EXCERPT_NOTE, { signal });
+  }
+}
+
+/** Waits briefly for the full text of an article that is about to start with only its excerpt. */
+async function waitForFullText(context: PlaybackContext, signal: AbortSignal): Promise<void> {
+  const { articles, notices, speech, store } = context;
+  const { currentItem, narration, utteranceIndex } = store.getState();
+  if (!currentItem || !narration?.document.isExcerpt || utteranceIndex > 0) return;
+  const extraction = articles.fetchFullText(currentItem.refId).catch(notices.showError);
+  await speech.waitInSilence(extraction, FULL_TEXT_TIMEOUT_MS, signal);
+}
+
+async function speakCurrentUtterance(context: PlaybackContext, signal: AbortSignal): Promise<void> {
+  const { notices, speech, store } = context;
+  const { narration, utteranceIndex } = store.getState();
+  if (!narration) return;
+
+  function onBufferingChange(isBuffering: boolean): void {
+    store.setState({ status: isBuffering ? 'buffering' : 'playing' });
+    if (!isBuffering) prepareUpcomingPhrases(context).catch(notices.showError);
+  }
+
+  await speakUtterance(speech, narration, utteranceIndex, { signal, onBufferingChange });
+}
+
+/** Reads the store again, because the full text may have arrived during the sentence. */
+function advanceUtterance({ store }: PlaybackContext): boolean {
+  const { narration, utteranceIndex } = store.getState();
+  if (!narration?.utterances[utteranceIndex + 1]) return false;
+  store.setState(buildNarrationState(narration, utteranceIndex + 1));
+  return true;
+}
+
+/** Near the end of the narration, the upcoming phrases include the start of the next item. */
+async function prepareUpcomingPhrases(context: PlaybackContext): Promise<void> {
+  const { database, loadNarration, speech, store } = context;
+  const { narration, utteranceIndex } = store.getState();
+  const phrases = narration ? listPhrasesAhead(narration, utteranceIndex + 1) : [];
+  if (phrases.length < PREPARED_PHRASE_COUNT) {
+    const nextItem = await getNextEntry(database);
+    const nextNarration = nextItem && (await loadNarration(nextItem));
+    if (nextNarration) phrases.push(...listPhrasesAhead(nextNarration, 0));
+  }
+  speech.preparePhrases(phrases.slice(0, PREPARED_PHRASE_COUNT));
+}

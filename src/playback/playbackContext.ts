@@ -1,0 +1,26 @@
+import type { ArticleService } from '../articles/createArticleService';
+import type { CoreServices } from '../core/createCoreServices';
+import type { Chapter } from '../database/schema';
+import type { AudioPlayer } from '../speech/audioPlayer';
+import type { SpeechService } from '../speech/createSpeechService';
+import type { PlaybackStore } from '../stores/playbackStore';
+import type { NarrationLoader } from './createNarrationLoader';
+
+export interface PlaybackDependencies extends Pick<
+  CoreServices,
+  'database' | 'networkMonitor' | 'notices' | 'tableChanges'
+> {
+  audioPlayer: AudioPlayer;
+  speech: SpeechService;
+  articles: Pick<ArticleService, 'fetchFullText' | 'prefetchFullText' | 'setSaved'>;
+  podcasts: {
+    getDownloadedUri(episodeId: number): Promise<string | null>;
+    loadChapters(episodeId: number): Promise<Chapter[]>;
+  };
+}
+
+/** What the modules of the playback service share. */
+export interface PlaybackContext extends PlaybackDependencies {
+  store: PlaybackStore;
+  loadNarration: NarrationLoader;
+}

@@ -1,0 +1,61 @@
+import type { Database } from '../database/createDatabase';
+import { setArticlesRead } from '../database/repositories/articleStateRepository';
+import type { QueueEntry } from '../database/repositories/queueEntryRepository';
+import {
+  deleteQueueItems,
+  listUnfinishedItems,
+  markQueueItemDone,
+  upsertQueueItems,
+} from '../database/repositories/queueRepository';
+import type { QueueRef } from '../types';
+import { isSameRef } from './isSameRef';
+import { matchQueuedItems } from './matchQueuedItems';
+
+/** Puts `refs` first. Each replaces a queued copy of its story that came from another feed. */
+export function prependItems(database: Database, refs: QueueRef[]): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const matches = await matchQueuedItems(transaction, refs);
+    const copyIds = matches.flatMap(({ ref, queuedItem }) =>
+      queuedItem && !isSameRef(queuedItem, ref) ? queuedItem.id : [],
+    );
+    const distinctRefs = matches.map(({ ref }) => ref);
+    if (copyIds.length > 0) await deleteQueueItems(transaction, copyIds);
+    await upsertQueueItems(transaction, distinctRefs, 'front');
+  });
+}
+
+export function insertItemsNext(database: Database, refs: QueueRef[]): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const currentItems = (await listUnfinishedItems(transaction)).slice(0, 1);
+    await prependItems(transaction, [...currentItems, ...refs]);
+  });
+}
+
+/** Returns the count of appended items. */
+export function appendItems(database: Database, refs: QueueRef[]): Promise<number> {
+  return database.transaction(async (transaction) => {
+    const matches = await matchQueuedItems(transaction, refs);
+    const newRefs = matches.flatMap(({ ref, queuedItem }) => (queuedItem ? [] : ref));
+    await upsertQueueItems(transaction, newRefs, 'back');
+    return newRefs.length;
+  });
+}
+
+/** `toIndex` counts the items after the current one, which cannot be moved or displaced. */
+export function moveItem(database: Database, itemId: number, toIndex: number): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const upcomingItems = (await listUnfinishedItems(transaction)).slice(1);
+    const fromIndex = upcomingItems.findIndex((item) => item.id === itemId);
+    if (fromIndex < 0) return;
+    upcomingItems.splice(toIndex, 0, ...upcomingItems.splice(fromIndex, 1));
+    await upsertQueueItems(transaction, upcomingItems, 'back');
+  });
+}
+
+/** Moves `item` to the played items, and marks its article read. */
+export function finishItem(database: Database, item: QueueEntry): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await markQueueItemDone(transaction, item.id);
+    if (item.refType === 'article') await setArticlesRead(transaction, [item.refId], true);
+  });
+}

@@ -1,0 +1,43 @@
+import type { CoreServices } from '../core/createCoreServices';
+import type { PersistedStore } from '../stores/createPersistedStore';
+import { createVoiceStore, type VoicePrefs } from '../stores/voiceStore';
+import type { AudioPlayer } from './audioPlayer';
+import { createClipCache } from './createClipCache';
+import { type ClipOutput, createClipVoice } from './createClipVoice';
+import { createOnlineSynthesizer } from './createOnlineSynthesizer';
+import { createSilencePlayer, type SilencePlayer } from './createSilencePlayer';
+import { createSpeaker, type Speaker } from './createSpeaker';
+import { createVoiceCatalog, type VoiceCatalog } from './createVoiceCatalog';
+import { createVoiceResolver } from './createVoiceResolver';
+import type { Voice } from './voice';
+
+export interface SpeechAdapters {
+  audioPlayer: AudioPlayer;
+  /** A device whose engine renders clips plays them through `output`. */
+  createDeviceVoice(output: ClipOutput): Voice;
+}
+
+export interface SpeechService extends VoiceCatalog, Speaker, SilencePlayer {
+  voiceStore: PersistedStore<VoicePrefs>;
+}
+
+type Dependencies = SpeechAdapters &
+  Pick<
+    CoreServices,
+    'apiClient' | 'fileStore' | 'locale' | 'networkMonitor' | 'notices' | 'settingsStorage'
+  >;
+
+export function createSpeechService(dependencies: Dependencies): SpeechService {
+  const { audioPlayer, locale, notices } = dependencies;
+  const output = { audioPlayer, clipCache: createClipCache(dependencies.fileStore) };
+  const voices = {
+    device: dependencies.createDeviceVoice(output),
+    online: createClipVoice(createOnlineSynthesizer(dependencies.apiClient), output),
+  };
+  const voiceStore = createVoiceStore(dependencies.settingsStorage);
+  const catalog = createVoiceCatalog({ voices, voiceStore, locale });
+  const voiceResolver = createVoiceResolver(catalog, dependencies.networkMonitor);
+  const silencePlayer = createSilencePlayer(output);
+  const speaker = createSpeaker({ voices, voiceStore, voiceResolver, silencePlayer, notices });
+  return { voiceStore, ...catalog, ...speaker, ...silencePlayer };
+}

@@ -1,0 +1,52 @@
+import { joinMetadata } from '../utils/formatting';
+import { getLanguageName, getRegionName, type Locale, parseLocale } from '../utils/locales';
+import { normalizeForMatching } from '../utils/normalizeForMatching';
+import type { VoiceDescriptor, VoiceOption, VoiceSource } from './voice';
+
+/** Gives each unnamed voice a name such as "English (UK) 2". */
+export function nameVoices(descriptors: VoiceDescriptor[], source: VoiceSource): VoiceOption[] {
+  const countByLabel = new Map<string, number>();
+  return descriptors.map(({ id, name, locale }) => {
+    const label = formatShortLocale(locale);
+    const count = (countByLabel.get(label) ?? 0) + 1;
+    countByLabel.set(label, count);
+    return { id, source, locale, name: name ?? `${label} ${count}` };
+  });
+}
+
+/** Orders by the user's country, the user's language, and then the locale's name. It is stable. */
+export function sortVoices(voices: VoiceOption[], userLocale: Locale): VoiceOption[] {
+  const userLanguage = parseLocale(userLocale.languageCode).languageCode;
+  return voices
+    .map((voice) => {
+      const { languageCode, regionCode } = parseLocale(voice.locale);
+      const isUserRegion = regionCode !== null && regionCode === userLocale.regionCode;
+      const score = 2 * Number(isUserRegion) + Number(languageCode === userLanguage);
+      return { voice, score, label: describeVoiceLocale(voice) };
+    })
+    .sort((first, second) => second.score - first.score || first.label.localeCompare(second.label))
+    .map(({ voice }) => voice);
+}
+
+/** Keeps the voices whose name, language or country contains every word of `query`. */
+export function filterVoices(voices: VoiceOption[], query: string): VoiceOption[] {
+  const words = normalizeForMatching(query).split(' ');
+  return voices.filter((voice) => {
+    const description = normalizeForMatching(`${voice.name} ${describeVoiceLocale(voice)}`);
+    return words.every((word) => description.includes(word));
+  });
+}
+
+/** "English · United Kingdom". */
+export function describeVoiceLocale({ locale }: VoiceOption): string {
+  return joinMetadata(getLanguageName(locale), getRegionName(locale));
+}
+
+export function getVoiceLanguage({ locale }: VoiceOption): string {
+  return parseLocale(locale).languageCode;
+}
+
+function formatShortLocale(locale: string): string {
+  const region = parseLocale(locale).regionCode?.replace('GB', 'UK');
+  return region ? `${getLanguageName(locale)} (${region})` : getLanguageName(locale);
+}
