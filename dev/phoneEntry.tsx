@@ -2,10 +2,12 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { App } from '../App';
 import { createPhoneAdapters } from '../src/adapters/createPhoneAdapters';
+import { scheduleRefreshes } from '../src/adapters/scheduleRefreshes';
 import { createServices } from '../src/createServices';
 import { getDevelopmentAddresses } from './addresses';
 
 const { serverUrl } = getDevelopmentAddresses(`http://${Constants.expoConfig?.hostUri}`);
 const services = createServices(createPhoneAdapters(serverUrl));
 
+scheduleRefreshes(services);
 registerRootComponent(() => <App services={services} />);

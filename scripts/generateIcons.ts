@@ -22,3 +22,5 @@ writeIcon('icon.png', '0 0 100 100', drawBackground(0) + GLYPH);
 writeIcon('logo.png', '0 0 100 100', drawBackground(24) + GLYPH);
 // Android masks an adaptive icon to its central two thirds.
 writeIcon('adaptive-icon.png', '-30 -30 160 160', GLYPH);
+// Android draws a notification icon's alpha channel only, at 24 dp.
+writeIcon('notification-icon.png', '12 12 76 76', GLYPH);

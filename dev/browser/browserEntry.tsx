@@ -2,10 +2,26 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { App } from '../../App';
 import { createServices } from '../../src/createServices';
+import { startForegroundRefresh } from '../../src/library/startForegroundRefresh';
 import { getDevelopmentAddresses } from '../addresses';
+import { loadSampleLibrary } from '../scenarios/loadSampleLibrary';
 import { createBrowserAdapters } from './createBrowserAdapters';
 
-const addresses = getDevelopmentAddresses(window.location.href);
-const services = createServices(createBrowserAdapters(addresses));
+const SAMPLE_LOADED_KEY = 'isSampleLoaded';
 
-registerRootComponent(() => <App services={services} />);
+const parameters = new URLSearchParams(window.location.search);
+const addresses = getDevelopmentAddresses(window.location.href);
+const adapters = createBrowserAdapters(addresses);
+const services = createServices(adapters);
+
+/** Loads the sample library once, so that a reload behaves like a restart. */
+async function loadScenario(): Promise<void> {
+  if (parameters.get('scenario') !== 'sample' || localStorage.getItem(SAMPLE_LOADED_KEY)) return;
+  await loadSampleLibrary(services, addresses.standInUrl);
+  localStorage.setItem(SAMPLE_LOADED_KEY, 'true');
+}
+
+const previewServices = { ...services, ready: services.ready.then(loadScenario) };
+
+startForegroundRefresh(services);
+registerRootComponent(() => <App services={previewServices} />);

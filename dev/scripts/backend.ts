@@ -28,16 +28,21 @@ const STAND_IN_VOICES = [
 function runPython(databaseUrl: string, pythonArguments: string[]): void {
   const { status, error } = spawnSync(PYTHON_PATH, pythonArguments, {
     cwd: SERVER_DIRECTORY,
-    env: { ...process.env, DATABASE_URL: databaseUrl },
+    env: {
+      ...process.env,
+      DATABASE_URL: databaseUrl,
+      PYTHONPATH: [SERVER_DIRECTORY, DEV_DIRECTORY].join(path.delimiter),
+    },
     stdio: 'inherit',
   });
   if (error) console.error(`Cannot run ${PYTHON_PATH}: install the server's packages (README.md).`);
   if (status !== 0) process.exit(1);
 }
 
-export function prepareDatabase({ databaseUrl }: BackendOptions): void {
+export function prepareDatabase({ databaseUrl, standInUrl }: BackendOptions): void {
   runPython(databaseUrl, [DATABASE_SCRIPT_PATH, 'create']);
   runPython(databaseUrl, ['-m', 'alembic', 'upgrade', 'head']);
+  runPython(databaseUrl, [path.join(__dirname, 'seed_catalog.py'), standInUrl]);
 }
 
 export function dropDatabase({ databaseUrl }: BackendOptions): void {

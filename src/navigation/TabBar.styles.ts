@@ -1,4 +1,4 @@
-import { createStyleHook, SPACING } from '../theme';
+import { createStyleHook, LAYOUT, SPACING } from '../theme';
 
 export const useStyles = createStyleHook((colors) => ({
   bar: {
@@ -15,5 +15,5 @@ export const useStyles = createStyleHook((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  railTab: { width: 84 },
+  railTab: { width: LAYOUT.railWidth },
 }));

@@ -8,6 +8,12 @@ import {
 /** The font size of an article's body, in dp. */
 export const TEXT_SIZE_RANGE = { minimum: 15, maximum: 28, default: 19 };
 
+export const COMMUTE_MINUTE_RANGE = { minimum: 5, maximum: 180, default: 30 };
+
+function createRangeSchema(range: typeof TEXT_SIZE_RANGE): z.ZodCatch<z.ZodInt> {
+  return z.int().min(range.minimum).max(range.maximum).catch(range.default);
+}
+
 const minuteOfDaySchema = z
   .int()
   .min(0)
@@ -16,11 +22,8 @@ const minuteOfDaySchema = z
 export const settingsSchema = z.object({
   hasCompletedOnboarding: z.boolean().catch(false),
   theme: z.enum(['system', 'light', 'dark', 'amoled']).catch('system'),
-  textSize: z
-    .int()
-    .min(TEXT_SIZE_RANGE.minimum)
-    .max(TEXT_SIZE_RANGE.maximum)
-    .catch(TEXT_SIZE_RANGE.default),
+  textSize: createRangeSchema(TEXT_SIZE_RANGE),
+  commuteMinutes: createRangeSchema(COMMUTE_MINUTE_RANGE),
   /** Null keeps articles indefinitely. */
   retentionDays: z.int().positive().nullable().catch(90),
   /** Null uses the address that the app was built with. */

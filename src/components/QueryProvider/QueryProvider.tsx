@@ -13,7 +13,7 @@ declare module '@tanstack/react-query' {
 }
 
 /** A refresh writes once per feed; this merges those writes into few query reloads. */
-const INVALIDATION_DELAY_MS = 30;
+const MIN_INVALIDATION_GAP_MS = 200;
 
 function createQueryClient({ notices }: Services): QueryClient {
   return new QueryClient({
@@ -32,8 +32,10 @@ function createQueryClient({ notices }: Services): QueryClient {
 
 function subscribeToTableChanges({ tableChanges }: Services, client: QueryClient): () => void {
   const changedTableNames = new Set<string>();
+  let nextAllowedTime = 0;
 
   function invalidateQueries(): void {
+    nextAllowedTime = performance.now() + MIN_INVALIDATION_GAP_MS;
     const tableNames = [...changedTableNames];
     changedTableNames.clear();
     void client.invalidateQueries({
@@ -43,7 +45,8 @@ function subscribeToTableChanges({ tableChanges }: Services, client: QueryClient
   }
 
   return tableChanges.subscribe((tableNames) => {
-    if (changedTableNames.size === 0) setTimeout(invalidateQueries, INVALIDATION_DELAY_MS);
+    if (changedTableNames.size === 0)
+      setTimeout(invalidateQueries, nextAllowedTime - performance.now());
     tableNames.forEach((tableName) => changedTableNames.add(tableName));
   });
 }

@@ -1,1 +1,2 @@
 export { SwipeableRow } from './SwipeableRow';
+export type { SwipeAction } from './SwipeActionPanel';

@@ -10,6 +10,7 @@ export interface ArticleFilter {
   feedId?: number;
   /** An article must have all of these tags. */
   tagIds?: number[];
+  excludesVideos?: boolean;
 }
 
 export type ArticleCursor = Pick<Article, 'publishedAt' | 'id'>;
@@ -68,6 +69,11 @@ export function listArticles(
     .limit(limit);
 }
 
+export async function hasAnyArticle(database: Database): Promise<boolean> {
+  const rows = await database.select({ id: articles.id }).from(articles).limit(1);
+  return rows.length > 0;
+}
+
 export async function countArticles(database: Database, filter: ArticleFilter): Promise<number> {
   const [row] = await database
     .select({ articleCount: count() })
@@ -89,7 +95,7 @@ export async function listUnreadArticleIds(
 
 function buildFilterCondition(
   database: Database,
-  { view, folderId, feedId, tagIds = [] }: ArticleFilter,
+  { view, folderId, feedId, tagIds = [], excludesVideos }: ArticleFilter,
   readSince?: Date,
 ): SQL | undefined {
   const viewConditions = {
@@ -101,6 +107,7 @@ function buildFilterCondition(
 
   // A filter rule never hides an article from Saved.
   if (view !== 'saved') conditions.push(eq(articles.hidden, false));
+  if (excludesVideos) conditions.push(eq(articles.videoOnly, false));
   if (feedId !== undefined) conditions.push(eq(unindexedFeedId, feedId));
   if (folderId !== undefined) {
     const feedIds = database

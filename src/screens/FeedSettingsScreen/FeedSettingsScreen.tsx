@@ -1,11 +1,36 @@
 import type { ReactNode } from 'react';
 import { AppBar } from '../../components/AppBar';
+import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
+import { ScrollColumn } from '../../components/ScrollColumn';
+import { getFeed } from '../../database/repositories/feedRepository';
+import { feeds, folders } from '../../database/schema';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import type { ScreenProps } from '../../navigation/routes';
+import { DeleteFeedCard } from './DeleteFeedCard';
+import { FeedDetailsCard } from './FeedDetailsCard';
 
-export function FeedSettingsScreen(): ReactNode {
+export function FeedSettingsScreen({ route, navigation }: ScreenProps<'FeedSettings'>): ReactNode {
+  const { feedId } = route.params;
+  const feedQuery = useDatabaseQuery({
+    key: ['feed', feedId],
+    tables: [feeds, folders],
+    query: (database) => getFeed(database, feedId),
+  });
+
   return (
     <Screen>
-      <AppBar title="FeedSettings" />
+      <AppBar title="Feed settings" />
+      <QueryContent query={feedQuery}>
+        {(feed) =>
+          feed && (
+            <ScrollColumn>
+              <FeedDetailsCard feed={feed} />
+              <DeleteFeedCard feed={feed} onDeleted={navigation.goBack} />
+            </ScrollColumn>
+          )
+        }
+      </QueryContent>
     </Screen>
   );
 }

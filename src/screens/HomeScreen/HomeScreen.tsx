@@ -1,11 +1,80 @@
-import type { ReactNode } from 'react';
-import { AppBar } from '../../components/AppBar';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { ReaderSplitView } from '../../components/ReaderSplitView';
 import { Screen } from '../../components/Screen';
+import type { ArticleFilter } from '../../database/repositories/articleListRepository';
+import { useMultiSelection } from '../../hooks/useMultiSelection';
+import { useOpenArticle } from '../../hooks/useOpenArticle';
+import { useServices } from '../../hooks/useServices';
+import { ArticleList } from './ArticleList';
+import { ArticleSelectionBar } from './ArticleSelectionBar';
+import { FilterChips } from './FilterChips';
+import { HomeArticleRow } from './HomeArticleRow';
+import { HomeBanners } from './HomeBanners';
+import { HomeEmptyState } from './HomeEmptyState';
+import { HomeHeader } from './HomeHeader';
+import { useArticleList } from './useArticleList';
+import { useHomeFilter } from './useHomeFilter';
+import { useIsLibraryEmpty } from './useIsLibraryEmpty';
 
 export function HomeScreen(): ReactNode {
+  const { library } = useServices();
+  const [filter, setFilter] = useHomeFilter();
+  const [loadedAt, setLoadedAt] = useState(() => new Date());
+  const listQuery = useArticleList(filter, loadedAt);
+  const isLibraryEmpty = useIsLibraryEmpty();
+  const selection = useMultiSelection();
+  const { paneArticleId, openArticle } = useOpenArticle();
+  const refresh = useMutation({
+    mutationFn: () => library.refreshOnRequest(),
+    onMutate: reloadList,
+  });
+
+  /** Removes from the Unread view the articles that were read since the last reload. */
+  function reloadList(): void {
+    setLoadedAt(new Date());
+  }
+
+  function changeFilter(nextFilter: ArticleFilter): void {
+    setFilter(nextFilter);
+    reloadList();
+  }
+
   return (
     <Screen>
-      <AppBar title="Home" />
+      <ReaderSplitView articleId={paneArticleId}>
+        {selection.selectedIds ? (
+          <ArticleSelectionBar
+            articleIds={selection.selectedIds}
+            onClose={selection.endSelection}
+          />
+        ) : (
+          <HomeHeader
+            filter={filter}
+            hasArticles={Boolean(listQuery.data?.length)}
+            onRefresh={refresh.mutate}
+            onMarkedAllRead={reloadList}
+            onSelect={selection.startSelection}
+          />
+        )}
+        <HomeBanners onRetry={refresh.mutate} />
+        {!isLibraryEmpty && <FilterChips filter={filter} onChange={changeFilter} />}
+        <ArticleList
+          key={JSON.stringify(filter)}
+          query={listQuery}
+          isRefreshing={refresh.isPending}
+          onRefresh={refresh.mutate}
+          emptyState={<HomeEmptyState filter={filter} onChangeFilter={changeFilter} />}
+          renderArticle={(article) => (
+            <HomeArticleRow
+              article={article}
+              isOpen={article.id === paneArticleId}
+              selection={selection}
+              onOpen={openArticle}
+            />
+          )}
+        />
+      </ReaderSplitView>
     </Screen>
   );
 }

@@ -1,0 +1,39 @@
+import type { Services } from '../../src/createServices';
+import { listArticles } from '../../src/database/repositories/articleListRepository';
+import { addArticleTag } from '../../src/database/repositories/tagRepository';
+import { saveTag } from '../../src/library/naming';
+import { ACCENT_COLORS } from '../../src/theme';
+
+/** Articles are identified by the first words of their titles. */
+const SAMPLE_TAGS = [
+  {
+    name: 'Transport',
+    color: ACCENT_COLORS.Slate,
+    titles: ['Night trains', 'Ferry fares', 'The small battery', 'Ice road'],
+  },
+  { name: 'Energy', color: ACCENT_COLORS.Moss, titles: ['The small battery', 'The town that'] },
+  { name: 'Weekend', color: ACCENT_COLORS.Brick, titles: ['A slower loaf', 'One pot of beans'] },
+];
+const SAVED_TITLES = ['The small battery', 'One pot of beans'];
+
+/** Fills a fresh install through the same services that the screens call. */
+export async function loadSampleLibrary(services: Services, standInUrl: string): Promise<void> {
+  const { database, feeds, articles, settingsStore } = services;
+  const response = await fetch(`${standInUrl}/opml/subscriptions.opml`);
+  const opmlBytes = new Uint8Array(await response.arrayBuffer());
+  await feeds.importOpml({ byteCount: opmlBytes.length, readBytes: async () => opmlBytes });
+
+  const storedArticles = await listArticles(database, { view: 'all' }, { limit: 100 });
+  const findArticleIds = (titles: string[]): number[] =>
+    titles.flatMap(
+      (prefix) => storedArticles.find(({ title }) => title.startsWith(prefix))?.id ?? [],
+    );
+
+  await Promise.all(storedArticles.map(({ id }) => articles.fetchFullText(id)));
+  await articles.setSaved(findArticleIds(SAVED_TITLES), true);
+  for (const { titles, ...sampleTag } of SAMPLE_TAGS) {
+    const tag = await saveTag(database, sampleTag);
+    await Promise.all(findArticleIds(titles).map((id) => addArticleTag(database, id, tag.id)));
+  }
+  settingsStore.setState({ hasCompletedOnboarding: true });
+}

@@ -1,0 +1,32 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Headphones from 'lucide-react-native/icons/headphones';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ArticleListItem } from '../../database/repositories/articleListRepository';
+import { estimateSpeechSeconds } from '../../utils/estimateSpeechSeconds';
+import { formatDuration } from '../../utils/formatting';
+import { Icon } from '../Icon';
+import { IconLabel } from '../IconLabel';
+import { useStyles } from './ArticleRow.styles';
+
+/** Shorter feed text is probably an excerpt, whose duration says nothing about the article's. */
+const MIN_COMPLETE_WORD_COUNT = 200;
+
+export function ArticleStatus({ article }: { article: ArticleListItem }): ReactNode {
+  const styles = useStyles();
+  const speed = 1;
+  const isLengthKnown =
+    article.extractState === 'ok' || article.wordCount >= MIN_COMPLETE_WORD_COUNT;
+  const duration = formatDuration(estimateSpeechSeconds(article.wordCount, speed));
+
+  return (
+    <View style={styles.status}>
+      {article.videoOnly && <IconLabel icon={Video} label="Video" />}
+      {!article.videoOnly && isLengthKnown && <IconLabel icon={Headphones} label={duration} />}
+      {article.isQueued && <IconLabel icon={ListMusic} label="In Playlist" />}
+      {article.saved && <Icon icon={Bookmark} size={13} color="primary" isFilled />}
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { DeleteFeedsDialog } from './DeleteFeedsDialog';

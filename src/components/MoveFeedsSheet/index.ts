@@ -1,0 +1,1 @@
+export { MoveFeedsSheet } from './MoveFeedsSheet';

@@ -1,0 +1,27 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { EmptyState } from '../EmptyState';
+import { useStyles } from './ReaderSplitView.styles';
+
+interface ReaderSplitViewProps extends PropsWithChildren {
+  articleId: number | null;
+}
+
+/** Shows `children`, a list, alone on a phone and beside the Reader on a tablet. */
+export function ReaderSplitView({ articleId, children }: ReaderSplitViewProps): ReactNode {
+  const styles = useStyles();
+  const isTablet = useIsTablet();
+  return (
+    <View style={styles.panes}>
+      <View style={isTablet ? styles.listPane : styles.fillingPane}>{children}</View>
+      {isTablet && (
+        <View style={styles.fillingPane}>
+          {articleId === null ? (
+            <EmptyState title="Choose a story" message="It opens here, to read or to hear." />
+          ) : null}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { ReaderSplitView } from './ReaderSplitView';

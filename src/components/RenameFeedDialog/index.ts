@@ -1,0 +1,1 @@
+export { RenameFeedDialog } from './RenameFeedDialog';

@@ -1,0 +1,45 @@
+import type { ArticleService } from '../articles/createArticleService';
+import type { CoreServices } from '../core/createCoreServices';
+import type { FeedService } from '../feeds/createFeedService';
+import { UserError } from '../utils/userError';
+
+export interface LibraryService {
+  /** Fetches new articles and does all the work that follows from them. */
+  refreshLibrary(): Promise<void>;
+  /** Like `refreshLibrary`, but resolves once the articles are listed, and rejects offline. */
+  refreshOnRequest(): Promise<void>;
+}
+
+interface Dependencies extends Pick<CoreServices, 'ready' | 'networkMonitor'> {
+  feeds: FeedService;
+  articles: ArticleService;
+}
+
+/** Finds its own work in the database, so it can run at any time and more than once. */
+type RefreshStep = () => Promise<unknown>;
+
+/** Runs `steps` in order. A failed step is logged, and the next refresh repeats it. */
+async function runSteps(steps: RefreshStep[]): Promise<void> {
+  for (const step of steps) await step().catch(console.error);
+}
+
+export function createLibraryService(dependencies: Dependencies): LibraryService {
+  const { ready, networkMonitor, feeds, articles } = dependencies;
+  const followUpSteps: RefreshStep[] = [articles.fetchMissingFullText, feeds.pruneArticles];
+
+  async function fetchArticles(): Promise<void> {
+    await ready;
+    await feeds.refreshFeeds();
+  }
+
+  return {
+    async refreshLibrary() {
+      await runSteps([fetchArticles, ...followUpSteps]);
+    },
+    async refreshOnRequest() {
+      if (!networkMonitor.getState().isOnline) throw new UserError('Offline');
+      await fetchArticles();
+      void runSteps(followUpSteps);
+    },
+  };
+}

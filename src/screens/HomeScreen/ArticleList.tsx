@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { RefreshControl, ScrollView } from 'react-native';
+import { QueryContent } from '../../components/QueryContent';
+import type { ArticleListItem } from '../../database/repositories/articleListRepository';
+import { useColors } from '../../theme';
+import { useStyles } from './HomeScreen.styles';
+import type { ArticleListQuery } from './useArticleList';
+
+interface ArticleListProps {
+  query: ArticleListQuery;
+  renderArticle: (article: ArticleListItem) => ReactElement;
+  emptyState: ReactNode;
+  isRefreshing: boolean;
+  onRefresh: () => void;
+}
+
+/** New articles push a list that is at its top, and leave a scrolled one where it is. */
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: 1 };
+
+export function ArticleList({
+  query,
+  renderArticle,
+  emptyState,
+  isRefreshing,
+  onRefresh,
+}: ArticleListProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const refreshControl = (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
+      colors={[colors.primary]}
+      tintColor={colors.primary}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  return (
+    <QueryContent query={query}>
+      {(articles) =>
+        articles.length === 0 ? (
+          <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.emptyList}>
+            {emptyState}
+          </ScrollView>
+        ) : (
+          <FlashList
+            data={articles}
+            keyExtractor={(article) => String(article.id)}
+            renderItem={({ item }) => renderArticle(item)}
+            onEndReached={loadNextPage}
+            onEndReachedThreshold={2}
+            refreshControl={refreshControl}
+            maintainVisibleContentPosition={SCROLL_ANCHORING}
+            contentContainerStyle={styles.list}
+          />
+        )
+      }
+    </QueryContent>
+  );
+}

@@ -1,0 +1,93 @@
+import { RefreshProgress } from './RefreshProgress';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Artwork } from '../../components/Artwork';
+import { Chip } from '../../components/Chip';
+import { TagSheet } from '../../components/TagSheet';
+import type { ArticleFilter } from '../../database/repositories/articleListRepository';
+import { useSources } from '../../hooks/useSources';
+import { useTags } from '../../hooks/useTags';
+import { toggleListItem } from '../../utils/toggleListItem';
+import { useStyles } from './HomeScreen.styles';
+import { OptionChip } from './OptionChip';
+
+interface FilterChipsProps {
+  filter: ArticleFilter;
+  onChange: (filter: ArticleFilter) => void;
+}
+
+const VIEWS = [
+  { view: 'unread', label: 'Unread' },
+  { view: 'saved', label: 'Saved' },
+  { view: 'all', label: 'All' },
+] as const;
+
+export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
+  const styles = useStyles();
+  const { folders = [], feeds = [] } = useSources().data ?? {};
+  const tags = useTags().data ?? [];
+  const [isChoosingTags, setIsChoosingTags] = useState(false);
+  const { tagIds = [] } = filter;
+
+  const selectedTagNames = tags.filter(({ id }) => tagIds.includes(id)).map(({ name }) => name);
+  const folderOptions = folders.map(({ id, name }) => ({ value: id, label: name }));
+  const feedOptions = feeds
+    .filter((feed) => feed.kind !== 'podcast')
+    .filter((feed) => filter.folderId === undefined || feed.folderId === filter.folderId)
+    .map(({ id, title, imageUrl }) => ({
+      value: id,
+      label: title,
+      leading: <Artwork name={title} imageUrl={imageUrl} size={28} />,
+    }));
+
+  return (
+    <View style={styles.chipBar}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {VIEWS.map(({ view, label }) => (
+          <Chip
+            key={view}
+            role="radio"
+            label={label}
+            isSelected={view === filter.view}
+            onPress={() => onChange({ ...filter, view })}
+          />
+        ))}
+        <OptionChip
+          name="Folder"
+          allLabel="All folders"
+          options={folderOptions}
+          selectedId={filter.folderId}
+          onSelect={(folderId) => onChange({ ...filter, folderId, feedId: undefined })}
+        />
+        <OptionChip
+          name="Feed"
+          allLabel="All feeds"
+          options={feedOptions}
+          selectedId={filter.feedId}
+          onSelect={(feedId) => onChange({ ...filter, feedId })}
+        />
+        {tags.length > 0 && (
+          <Chip
+            label={selectedTagNames.join(' + ') || 'Tags'}
+            isSelected={tagIds.length > 0}
+            hasDropdown
+            onPress={() => setIsChoosingTags(true)}
+          />
+        )}
+      </ScrollView>
+      <RefreshProgress />
+      {isChoosingTags && (
+        <TagSheet
+          title="Stories with all of these tags"
+          selectedTagIds={tagIds}
+          onToggleTag={(tagId) => onChange({ ...filter, tagIds: toggleListItem(tagIds, tagId) })}
+          onClose={() => setIsChoosingTags(false)}
+        />
+      )}
+    </View>
+  );
+}

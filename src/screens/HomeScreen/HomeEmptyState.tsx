@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Funnel from 'lucide-react-native/icons/funnel';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import type { ArticleFilter } from '../../database/repositories/articleListRepository';
+import { useIsLibraryEmpty } from './useIsLibraryEmpty';
+
+interface HomeEmptyStateProps {
+  filter: ArticleFilter;
+  onChangeFilter: (filter: ArticleFilter) => void;
+}
+
+export function HomeEmptyState({ filter, onChangeFilter }: HomeEmptyStateProps): ReactNode {
+  const navigation = useNavigation();
+  const isLibraryEmpty = useIsLibraryEmpty();
+  const isNarrowed = Boolean(filter.folderId ?? filter.feedId ?? filter.tagIds?.length);
+
+  if (isLibraryEmpty || (filter.view === 'all' && !isNarrowed)) {
+    return (
+      <EmptyState
+        title="No stories yet — add a source."
+        message="Follow a site, a channel or a topic and its stories appear here."
+        action={{
+          label: 'Add source',
+          icon: Plus,
+          onPress: () => navigation.navigate('AddSource'),
+        }}
+      />
+    );
+  }
+  if (isNarrowed) {
+    return (
+      <EmptyState
+        icon={Funnel}
+        title="No matching stories"
+        message="No story fits all of the filters you chose."
+        action={{ label: 'Clear filters', onPress: () => onChangeFilter({ view: filter.view }) }}
+      />
+    );
+  }
+  if (filter.view === 'saved') {
+    return (
+      <EmptyState
+        icon={Bookmark}
+        title="Nothing saved yet"
+        message="Swipe a story to the left to keep it here, ready to hear offline."
+        action={{ label: 'Show unread stories', onPress: () => onChangeFilter({ view: 'unread' }) }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={CheckCheck}
+      title="You’re all caught up"
+      message="New stories appear here as your sources publish them."
+      action={{ label: 'Show all stories', onPress: () => onChangeFilter({ view: 'all' }) }}
+    />
+  );
+}

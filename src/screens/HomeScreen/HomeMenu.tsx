@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import { OverflowMenu } from '../../components/OverflowMenu';
+import type { ArticleFilter } from '../../database/repositories/articleListRepository';
+import { useServices } from '../../hooks/useServices';
+import { markAllRead } from '../../library/markAllRead';
+
+export interface HomeMenuProps {
+  filter: ArticleFilter;
+  hasArticles: boolean;
+  onRefresh: () => void;
+  onMarkedAllRead: () => void;
+  onSelect: () => void;
+}
+
+export function HomeMenu({
+  filter,
+  hasArticles,
+  onRefresh,
+  onMarkedAllRead,
+  onSelect,
+}: HomeMenuProps): ReactNode {
+  const services = useServices();
+  const navigation = useNavigation();
+  const { mutate: markListRead } = useMutation({
+    mutationFn: () => markAllRead(services, filter),
+    onSuccess: onMarkedAllRead,
+  });
+  const isDisabled = !hasArticles;
+
+  return (
+    <>
+      <OverflowMenu
+        items={[
+          { label: 'Refresh', icon: RotateCw, onPress: onRefresh },
+          { label: 'Mark all read', icon: CheckCheck, isDisabled, onPress: markListRead },
+          { label: 'Select', icon: ListChecks, isDisabled, onPress: onSelect },
+          { label: 'Summaries', icon: Sparkles, onPress: () => navigation.navigate('Summaries') },
+        ]}
+      />
+    </>
+  );
+}

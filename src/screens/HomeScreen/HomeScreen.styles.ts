@@ -1,0 +1,10 @@
+import { createStyleHook, LAYOUT, SPACING } from '../../theme';
+
+export const useStyles = createStyleHook((colors) => ({
+  banner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+  chipBar: { borderBottomWidth: 1, borderColor: colors.outline },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
+  refreshProgress: { position: 'absolute', left: 0, right: 0, bottom: -1, height: 2 },
+  list: { paddingBottom: LAYOUT.miniPlayerClearance },
+  emptyList: { flexGrow: 1, paddingBottom: LAYOUT.miniPlayerClearance },
+}));

@@ -1,0 +1,12 @@
+import { hasAnyArticle } from '../../database/repositories/articleListRepository';
+import { articles } from '../../database/schema';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+
+export function useIsLibraryEmpty(): boolean {
+  const query = useDatabaseQuery({
+    key: ['hasAnyArticle'],
+    tables: [articles],
+    query: hasAnyArticle,
+  });
+  return query.data === false;
+}

@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useState } from 'react';
+import { ArticleRow } from '../../components/ArticleRow';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryContent } from '../../components/QueryContent';
+import { ScrollColumn } from '../../components/ScrollColumn';
+import { ARTICLE_LIST_TABLES } from '../../database/repositories/articleListRepository';
+import { searchArticles } from '../../database/repositories/articleSearchRepository';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useQueueArticles } from '../../hooks/useQueueArticles';
+import { Snippet } from './Snippet';
+
+interface SearchResultsProps {
+  query: string;
+  openArticleId: number | null;
+  onOpen: (articleId: number) => void;
+}
+
+const PAGE_SIZE = 50;
+
+export function SearchResults({ query, openArticleId, onOpen }: SearchResultsProps): ReactNode {
+  const queueArticles = useQueueArticles();
+  const [paging, setPaging] = useState({ query, limit: PAGE_SIZE });
+  const limit = paging.query === query ? paging.limit : PAGE_SIZE;
+  const resultsQuery = useDatabaseQuery({
+    key: ['search', query, limit],
+    tables: ARTICLE_LIST_TABLES,
+    query: (database) => searchArticles(database, query, limit),
+    keepsPreviousResult: true,
+  });
+
+  return (
+    <QueryContent query={resultsQuery}>
+      {(results) =>
+        results.length === 0 ? (
+          <ScrollColumn>
+            <EmptyState
+              icon={SearchX}
+              title="No stories found"
+              message={`Nothing mentions “${query}”. Try fewer or different words.`}
+            />
+          </ScrollColumn>
+        ) : (
+          <FlashList
+            data={results}
+            keyExtractor={(article) => String(article.id)}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            maintainVisibleContentPosition={{ disabled: true }}
+            onEndReached={() =>
+              results.length === limit && setPaging({ query, limit: limit + PAGE_SIZE })
+            }
+            renderItem={({ item: article }) => {
+              const queueAction = {
+                label: 'Add to Playlist',
+                onPress: () => queueArticles([article.id]),
+              };
+              return (
+                <ArticleRow
+                  article={article}
+                  isActive={article.id === openArticleId}
+                  onPress={() => onOpen(article.id)}
+                  onLongPress={queueAction.onPress}
+                  screenReaderActions={[queueAction]}
+                >
+                  <Snippet parts={article.snippetParts} />
+                </ArticleRow>
+              );
+            }}
+          />
+        )
+      }
+    </QueryContent>
+  );
+}

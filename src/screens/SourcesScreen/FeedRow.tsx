@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Artwork } from '../../components/Artwork';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import { ListRow } from '../../components/ListRow';
+import type { RowLayoutProps } from '../../components/RowLayout';
+import { Text } from '../../components/Text';
+import { describeFeedError } from '../../feeds/feedError';
+import type { MultiSelection } from '../../hooks/useMultiSelection';
+import { useShowArticles } from '../../hooks/useShowArticles';
+import type { FeedWithCount } from '../../library/sourceTree';
+import { FeedMenu } from './FeedMenu';
+
+interface FeedRowProps {
+  feed: FeedWithCount;
+  selection: MultiSelection;
+}
+
+export function FeedRow({ feed, selection }: FeedRowProps): ReactNode {
+  const navigation = useNavigation();
+  const showArticles = useShowArticles();
+  const content: RowLayoutProps = {
+    title: feed.title,
+    subtitle: describeFeedError(feed) ?? undefined,
+    subtitleColor: 'error',
+    leading: <Artwork name={feed.title} imageUrl={feed.imageUrl} size={28} />,
+    trailing: feed.unreadCount > 0 && (
+      <Text variant="numeric" color="onSurfaceVariant">
+        {feed.unreadCount}
+      </Text>
+    ),
+  };
+
+  function openFeed(): void {
+    if (feed.kind === 'podcast') navigation.navigate('ShowDetail', { feedUrl: feed.url });
+    else showArticles({ view: feed.unreadCount > 0 ? 'unread' : 'all', feedId: feed.id });
+  }
+
+  if (selection.selectedIds) {
+    return (
+      <ChoiceRow
+        {...content}
+        role="checkbox"
+        isSelected={selection.selectedIds.includes(feed.id)}
+        onPress={() => selection.toggleId(feed.id)}
+      />
+    );
+  }
+  // The key closes the menu's dialogs if the list recycles this row for another feed.
+  return (
+    <ListRow {...content} onPress={openFeed} accessory={<FeedMenu key={feed.id} feed={feed} />} />
+  );
+}

@@ -1,0 +1,59 @@
+import { useMutation } from '@tanstack/react-query';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { FolderDialog } from '../../components/FolderDialog';
+import { OverflowMenu } from '../../components/OverflowMenu';
+import { deleteFolder, swapFolders } from '../../database/repositories/folderRepository';
+import { useServices } from '../../hooks/useServices';
+import { useShowArticles } from '../../hooks/useShowArticles';
+import type { Folder } from '../../types';
+
+interface FolderMenuProps {
+  folder: Folder;
+  /** All folders, in order. */
+  folders: Folder[];
+}
+
+export function FolderMenu({ folder, folders }: FolderMenuProps): ReactNode {
+  const { database } = useServices();
+  const showArticles = useShowArticles();
+  const [openDialog, setOpenDialog] = useState<'rename' | 'delete' | null>(null);
+  const closeDialog = (): void => setOpenDialog(null);
+  const { mutate: swapWithFolder } = useMutation({
+    mutationFn: (other: Folder) => swapFolders(database, folder, other),
+  });
+  const previous = folders[folders.indexOf(folder) - 1];
+  const next = folders[folders.indexOf(folder) + 1];
+  const items = [
+    {
+      label: 'Show stories',
+      icon: Newspaper,
+      onPress: () => showArticles({ view: 'unread', folderId: folder.id }),
+    },
+    { label: 'Rename', icon: Pencil, onPress: () => setOpenDialog('rename') },
+    previous && { label: 'Move up', icon: ArrowUp, onPress: () => swapWithFolder(previous) },
+    next && { label: 'Move down', icon: ArrowDown, onPress: () => swapWithFolder(next) },
+    { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => setOpenDialog('delete') },
+  ].filter((item) => item !== undefined);
+
+  return (
+    <>
+      <OverflowMenu label={`Options for ${folder.name}`} color="onSurfaceVariant" items={items} />
+      {openDialog === 'rename' && <FolderDialog folder={folder} onClose={closeDialog} />}
+      {openDialog === 'delete' && (
+        <ConfirmDialog
+          title={`Delete “${folder.name}”?`}
+          message="Its sources stay, outside any folder."
+          confirmLabel="Delete"
+          onConfirm={() => deleteFolder(database, folder.id)}
+          onClose={closeDialog}
+        />
+      )}
+    </>
+  );
+}

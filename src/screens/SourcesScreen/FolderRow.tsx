@@ -1,0 +1,36 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { FolderNode } from '../../library/sourceTree';
+import type { Folder } from '../../types';
+import { FolderMenu } from './FolderMenu';
+import { useStyles } from './SourcesScreen.styles';
+
+interface FolderRowProps {
+  node: FolderNode;
+  /** All folders, in order. */
+  folders: Folder[];
+  onToggle: () => void;
+}
+
+export function FolderRow({ node, folders, onToggle }: FolderRowProps): ReactNode {
+  const styles = useStyles();
+  const { folder, unreadCount, isExpanded } = node;
+  return (
+    <View style={styles.folderRow}>
+      <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.folderToggle}>
+        <Icon icon={isExpanded ? ChevronDown : ChevronRight} size={18} color="onSurfaceVariant" />
+        <Text variant="bodyBold" numberOfLines={2} style={styles.folderName}>
+          {folder.name}
+        </Text>
+        {unreadCount > 0 && <Badge value={unreadCount} />}
+      </Touchable>
+      <FolderMenu key={folder.id} folder={folder} folders={folders} />
+    </View>
+  );
+}

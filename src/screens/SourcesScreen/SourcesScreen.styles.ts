@@ -1,0 +1,31 @@
+import { createStyleHook, LAYOUT, RADII, SPACING } from '../../theme';
+
+export const useStyles = createStyleHook((colors) => ({
+  column: { flex: 1, width: '100%', maxWidth: LAYOUT.columnWidth, alignSelf: 'center' },
+  filter: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  list: { paddingHorizontal: SPACING.lg, paddingBottom: LAYOUT.miniPlayerClearance },
+  row: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  firstRow: {
+    marginTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
+  lastRow: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+  folderRow: { flexDirection: 'row', alignItems: 'center' },
+  folderToggle: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingStart: SPACING.lg,
+    paddingVertical: SPACING.lg,
+  },
+  folderName: { flex: 1 },
+}));
