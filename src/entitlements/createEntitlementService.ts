@@ -1,0 +1,56 @@
+import { createStore } from 'zustand/vanilla';
+import type { CoreServices } from '../core/createCoreServices';
+import { getEntitlement, saveEntitlement } from '../database/repositories/entitlementRepository';
+import type { ReadonlyStore } from '../stores/createPersistedStore';
+import { createEmitter, type Emitter } from '../utils/createEmitter';
+import type { Billing, BillingResult } from './billing';
+import { type Entitlement, FREE_ENTITLEMENT, getRemainingMs } from './entitlement';
+
+type Dependencies = Pick<CoreServices, 'database'> & { billing: Billing };
+
+/** Its `Billing` methods also store the entitlement of a completed call. */
+export interface EntitlementService extends Billing {
+  /** The longest entitlement granted so far, which may have expired. */
+  store: ReadonlyStore<Entitlement>;
+  /** Resolves when `store` is hydrated. */
+  ready: Promise<void>;
+  /** Emits when PRO work on stored articles is due: after an unlock, or a feed's option is enabled. */
+  catchUpRequests: Emitter<void>;
+  /** Decides whether PRO features are unlocked, for screens and background work alike. */
+  isProUnlocked(): boolean;
+}
+
+export function createEntitlementService({ database, billing }: Dependencies): EntitlementService {
+  const store = createStore(() => FREE_ENTITLEMENT);
+  const catchUpRequests = createEmitter<void>();
+  const ready = hydrateStore();
+
+  async function hydrateStore(): Promise<void> {
+    store.setState((await getEntitlement(database)) ?? FREE_ENTITLEMENT);
+  }
+
+  function extendsCurrentEntitlement(entitlement: Entitlement): boolean {
+    return Math.max(0, getRemainingMs(store.getState())) < getRemainingMs(entitlement);
+  }
+
+  async function applyResult(result: BillingResult): Promise<BillingResult> {
+    await ready;
+    if (result.status === 'completed' && extendsCurrentEntitlement(result.entitlement)) {
+      await saveEntitlement(database, result.entitlement);
+      store.setState(result.entitlement);
+      catchUpRequests.emit();
+    }
+    return result;
+  }
+
+  return {
+    store,
+    ready,
+    catchUpRequests,
+    isProUnlocked: () => getRemainingMs(store.getState()) > 0,
+    isStoreConnected: billing.isStoreConnected,
+    purchaseTier: (tier) => billing.purchaseTier(tier).then(applyResult),
+    restorePurchases: () => billing.restorePurchases().then(applyResult),
+    watchRewardedVideo: (playTour) => billing.watchRewardedVideo(playTour).then(applyResult),
+  };
+}
