@@ -6,6 +6,7 @@ import { startForegroundRefresh } from '../../src/library/startForegroundRefresh
 import { getDevelopmentAddresses } from '../addresses';
 import { loadSampleLibrary } from '../scenarios/loadSampleLibrary';
 import { createBrowserAdapters } from './createBrowserAdapters';
+import { hasBrowserVoices } from './createBrowserVoice';
 
 const SAMPLE_LOADED_KEY = 'isSampleLoaded';
 
@@ -18,6 +19,11 @@ const services = createServices(adapters);
 async function loadScenario(): Promise<void> {
   if (parameters.get('scenario') !== 'sample' || localStorage.getItem(SAMPLE_LOADED_KEY)) return;
   await loadSampleLibrary(services, addresses.standInUrl);
+  if (!hasBrowserVoices()) {
+    const onlineVoices = await services.speech.listVoices('online');
+    // The last selection for a language stands, so the list's first voice is selected last.
+    onlineVoices.reverse().forEach(services.speech.selectVoice);
+  }
   localStorage.setItem(SAMPLE_LOADED_KEY, 'true');
 }
 

@@ -1,3 +1,5 @@
+import { createBrowserAudioPlayer } from './createBrowserAudioPlayer';
+import { createBrowserVoice } from './createBrowserVoice';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAppLifecycle } from '../../src/adapters/createAppLifecycle';
 import { getDeviceLocale } from '../../src/adapters/getDeviceLocale';
@@ -22,5 +24,7 @@ export function createBrowserAdapters({ serverUrl, standInUrl }: DevelopmentAddr
     fileExchange: browserFileExchange,
     networkMonitor: createStandInNetworkMonitor(standInUrl),
     appLifecycle: createAppLifecycle(),
+    audioPlayer: createBrowserAudioPlayer(),
+    createDeviceVoice: createBrowserVoice,
   };
 }

@@ -1,3 +1,5 @@
+import { createPhoneAudioPlayer } from './createPhoneAudioPlayer';
+import { createDeviceVoice } from './createDeviceVoice';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Adapters } from '../createServices';
 import { createAppLifecycle } from './createAppLifecycle';
@@ -21,5 +23,7 @@ export function createPhoneAdapters(serverUrl: string | null): Adapters {
     fileExchange: systemFileExchange,
     networkMonitor: createNetworkMonitor(),
     appLifecycle: createAppLifecycle(),
+    audioPlayer: createPhoneAudioPlayer(),
+    createDeviceVoice,
   };
 }

@@ -1,15 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
-import { queueItems } from '../database/schema';
 import { useServices } from './useServices';
 
+/** Returns a function that appends articles to the queue and confirms it with a toast. */
 export function useQueueArticles(): (articleIds: number[]) => void {
-  const { database } = useServices();
+  const { playback, notices } = useServices();
   const { mutate } = useMutation({
     mutationFn: (articleIds: number[]) =>
-      database
-        .insert(queueItems)
-        .values(articleIds.map((refId, order) => ({ refType: 'article' as const, refId, order })))
-        .onConflictDoNothing(),
+      playback.appendItems(articleIds.map((refId) => ({ refType: 'article', refId }))),
+    onSuccess: (addedCount) =>
+      notices.showNotice(addedCount > 0 ? 'Added to Playlist' : 'Already in Playlist'),
   });
   return mutate;
 }

@@ -1,3 +1,7 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import { usePlayback } from '../../hooks/usePlayback';
+import { useVoicePrefs } from '../../hooks/useVoicePrefs';
+import { selectIsPlaying } from '../../stores/playbackStore';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Headphones from 'lucide-react-native/icons/headphones';
 import ListMusic from 'lucide-react-native/icons/list-music';
@@ -16,16 +20,28 @@ const MIN_COMPLETE_WORD_COUNT = 200;
 
 export function ArticleStatus({ article }: { article: ArticleListItem }): ReactNode {
   const styles = useStyles();
-  const speed = 1;
+  const speed = useVoicePrefs((prefs) => prefs.speed);
+  const isPlaying = usePlayback(
+    (state) =>
+      selectIsPlaying(state) &&
+      state.currentItem?.refType === 'article' &&
+      state.currentItem.refId === article.id,
+  );
   const isLengthKnown =
     article.extractState === 'ok' || article.wordCount >= MIN_COMPLETE_WORD_COUNT;
   const duration = formatDuration(estimateSpeechSeconds(article.wordCount, speed));
 
   return (
     <View style={styles.status}>
-      {article.videoOnly && <IconLabel icon={Video} label="Video" />}
-      {!article.videoOnly && isLengthKnown && <IconLabel icon={Headphones} label={duration} />}
-      {article.isQueued && <IconLabel icon={ListMusic} label="In Playlist" />}
+      {isPlaying ? (
+        <IconLabel icon={AudioLines} label="Playing" color="primary" />
+      ) : (
+        <>
+          {article.videoOnly && <IconLabel icon={Video} label="Video" />}
+          {!article.videoOnly && isLengthKnown && <IconLabel icon={Headphones} label={duration} />}
+          {article.isQueued && <IconLabel icon={ListMusic} label="In Playlist" />}
+        </>
+      )}
       {article.saved && <Icon icon={Bookmark} size={13} color="primary" isFilled />}
     </View>
   );

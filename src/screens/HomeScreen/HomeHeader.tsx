@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import Play from 'lucide-react-native/icons/play';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { TabHeader } from '../../components/TabHeader';
 import {
@@ -10,7 +13,9 @@ import {
 } from '../../database/repositories/articleListRepository';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useServices } from '../../hooks/useServices';
+import { listPlayableArticles } from '../../library/listPlayableArticles';
 import { formatCount } from '../../utils/formatting';
+import { UserError } from '../../utils/userError';
 import { HomeMenu, type HomeMenuProps } from './HomeMenu';
 import { useIsLibraryEmpty } from './useIsLibraryEmpty';
 
@@ -19,8 +24,8 @@ function describeCount(count: number, view: ArticleFilter['view']): string {
 }
 
 export function HomeHeader(props: HomeMenuProps): ReactNode {
-  const { filter } = props;
-  const { database } = useServices();
+  const { filter, hasArticles } = props;
+  const { database, playback } = useServices();
   const navigation = useNavigation();
   const isLibraryEmpty = useIsLibraryEmpty();
   const { data: subtitle } = useDatabaseQuery({
@@ -29,9 +34,17 @@ export function HomeHeader(props: HomeMenuProps): ReactNode {
     query: async () => describeCount(await countArticles(database, filter), filter.view),
     keepsPreviousResult: true,
   });
+  const { mutate: playAll } = useMutation({
+    async mutationFn() {
+      const refs = await listPlayableArticles(database, filter);
+      if (refs.length === 0) throw new UserError('Nothing here to read aloud');
+      await playback.playItems(refs);
+    },
+  });
 
   return (
     <TabHeader title="Home" subtitle={isLibraryEmpty ? undefined : subtitle}>
+      {hasArticles && <Button label="Play all" icon={Play} isIconFilled onPress={playAll} />}
       {!isLibraryEmpty && (
         <IconButton icon={Search} label="Search" onPress={() => navigation.navigate('Search')} />
       )}

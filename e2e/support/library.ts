@@ -1,0 +1,17 @@
+import type { Page } from '@playwright/test';
+
+export const TITLES = {
+  nightTrains: 'Night trains return to the coast after thirty years',
+  soilSamples: 'What a decade of soil samples says about city gardens',
+  battery: 'The small battery change that doubled winter range',
+  observatory: 'Observatory opens its archive of 80,000 glass plates',
+};
+
+/** A row's accessible name is its title, then its source, age and state, separated by commas. */
+export function getArticleRow(page: Page, title: string) {
+  return page.getByRole('button', { name: new RegExp(`^${title}, .*read`) });
+}
+
+export function getArticleRows(page: Page) {
+  return page.getByRole('button', { name: /, (un)?read/ });
+}

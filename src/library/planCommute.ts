@@ -1,0 +1,98 @@
+import type { ArticleService } from '../articles/createArticleService';
+import type { Database } from '../database/createDatabase';
+import { getArticle } from '../database/repositories/articleRepository';
+import {
+  listCommuteArticles,
+  listCommuteEpisodes,
+} from '../database/repositories/commuteRepository';
+import type { QueueRef } from '../types';
+import { estimateSpeechSeconds } from '../utils/estimateSpeechSeconds';
+import { splitIntoBatches } from '../utils/splitIntoBatches';
+
+interface Dependencies {
+  database: Database;
+  articles: Pick<ArticleService, 'fetchFullText'>;
+}
+
+interface CommuteRequest {
+  durationSec: number;
+  voiceSpeed: number;
+  includesEpisodes: boolean;
+}
+
+type TimedRef = QueueRef & { durationSec: number };
+
+/** Episodes take at most this share of a commute, which leaves the rest for articles. */
+const MAX_EPISODE_SHARE = 0.8;
+const MAX_CANDIDATE_COUNT = 100;
+const EXTRACTION_BATCH_SIZE = 4;
+
+export function sumDurations(items: { durationSec: number }[]): number {
+  return items.reduce((sum, item) => sum + item.durationSec, 0);
+}
+
+/** Chooses unread articles, and then episodes, from varied feeds that fit in `durationSec`. */
+export async function planCommute(
+  dependencies: Dependencies,
+  request: CommuteRequest,
+): Promise<TimedRef[]> {
+  const episodes = request.includesEpisodes
+    ? await chooseEpisodes(dependencies.database, request.durationSec * MAX_EPISODE_SHARE)
+    : [];
+  const articleBudgetSec = request.durationSec - sumDurations(episodes);
+  const articles = await chooseArticles(dependencies, articleBudgetSec, request.voiceSpeed);
+  return [...articles, ...episodes];
+}
+
+async function chooseEpisodes(database: Database, budgetSec: number): Promise<TimedRef[]> {
+  const episodes = await listCommuteEpisodes(database);
+  const candidates = episodes.map(({ id, remainingSec }): TimedRef => ({
+    refType: 'episode',
+    refId: id,
+    durationSec: remainingSec,
+  }));
+  return selectFittingItems(candidates, budgetSec);
+}
+
+async function chooseArticles(
+  dependencies: Dependencies,
+  budgetSec: number,
+  voiceSpeed: number,
+): Promise<TimedRef[]> {
+  const articles = await listCommuteArticles(dependencies.database, MAX_CANDIDATE_COUNT);
+  const distinctArticles = articles.filter(
+    ({ url }, index) => url === null || articles.findIndex((other) => other.url === url) === index,
+  );
+
+  const chosenItems: TimedRef[] = [];
+  for (const batch of splitIntoBatches(distinctArticles, EXTRACTION_BATCH_SIZE)) {
+    const candidates = await Promise.all(
+      batch.map(({ id }) => measureArticle(dependencies, id, voiceSpeed)),
+    );
+    const fittingItems = selectFittingItems(candidates, budgetSec - sumDurations(chosenItems));
+    if (fittingItems.length === 0 && chosenItems.length > 0) break;
+    chosenItems.push(...fittingItems);
+  }
+  return chosenItems;
+}
+
+/** Fetches the full text first, because an excerpt's length says nothing about the article's. */
+async function measureArticle(
+  { database, articles }: Dependencies,
+  id: number,
+  voiceSpeed: number,
+): Promise<TimedRef> {
+  await articles.fetchFullText(id);
+  const article = await getArticle(database, id);
+  const durationSec = article ? estimateSpeechSeconds(article.wordCount, voiceSpeed) : Infinity;
+  return { refType: 'article', refId: id, durationSec };
+}
+
+function selectFittingItems(candidates: TimedRef[], budgetSec: number): TimedRef[] {
+  const fittingItems: TimedRef[] = [];
+  for (const candidate of candidates) {
+    if (sumDurations(fittingItems) + candidate.durationSec <= budgetSec)
+      fittingItems.push(candidate);
+  }
+  return fittingItems;
+}
