@@ -1,6 +1,6 @@
 import type { ArticleDetail } from '../database/repositories/articleRepository';
 import { getDisplayHost } from '../utils/urls';
-import type { Block } from './blocks';
+import { type ArticleImage, type Block, listImages } from './blocks';
 import { parseBlocks } from './parseBlocks';
 import { createMediaBlock } from './parsing/convertMedia';
 
@@ -31,7 +31,7 @@ export function buildArticleDocument(article: ArticleDetail): ArticleDocument {
   const html = translation?.translatedHtml ?? content.fullHtml ?? content.excerptHtml;
   const blocks = parseBlocks(html, url ?? feed.siteUrl);
   const lacksVideo = article.videoOnly && !blocks.some((block) => block.type === 'media');
-  const video = lacksVideo ? createMediaBlock(url) : null;
+  const video = lacksVideo ? createMediaBlock(url, { posterUrl: article.imageUrl }) : null;
 
   return {
     title: translation?.translatedTitle ?? article.title,
@@ -40,4 +40,13 @@ export function buildArticleDocument(article: ArticleDetail): ArticleDocument {
     isExcerpt: needsExtraction(article) && article.wordCount <= MAX_EXCERPT_WORD_COUNT,
     translatedLanguage: translation?.translatedLang ?? null,
   };
+}
+
+/** Returns the article's thumbnail, to be shown above `blocks` if they have no picture. */
+export function getLeadImage(
+  { imageUrl, videoOnly }: ArticleDetail,
+  blocks: Block[],
+): ArticleImage | null {
+  if (!imageUrl || videoOnly || listImages(blocks).length > 0) return null;
+  return { url: imageUrl, imageId: null, width: null, height: null, alt: '', caption: '' };
 }

@@ -2,10 +2,11 @@ import type { CoreServices } from '../core/createCoreServices';
 import { setArticlesSaved } from '../database/repositories/articleStateRepository';
 import { listDueExtractionIds } from '../database/repositories/extractionRepository';
 import { splitIntoBatches } from '../utils/splitIntoBatches';
+import { type ArticleImages, createArticleImages } from './createArticleImages';
 import { createScheduler } from './createScheduler';
 import { extractFullText, type ExtractionDependencies } from './extractFullText';
 
-export interface ArticleService {
+export interface ArticleService extends ArticleImages {
   /**
    * Fetches full text that the user is waiting for, unless it is stored. A failed extraction is
    * recorded on the article and does not reject.
@@ -19,7 +20,8 @@ export interface ArticleService {
   setSaved(ids: number[], saved: boolean): Promise<void>;
 }
 
-type Dependencies = ExtractionDependencies & Pick<CoreServices, 'notices'>;
+type Dependencies = ExtractionDependencies &
+  Pick<CoreServices, 'fileStore' | 'getServerUrl' | 'notices'>;
 
 /** An outage ends a bulk fetch after at most this many requests. */
 const BATCH_SIZE = 6;
@@ -40,6 +42,7 @@ export function createArticleService(dependencies: Dependencies): ArticleService
   }
 
   return {
+    ...createArticleImages(dependencies),
     prefetchFullText,
     async fetchFullText(id) {
       await scheduleExtraction(id, 'foreground');

@@ -1,0 +1,101 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import pLimit from 'p-limit';
+import type { CoreServices } from '../core/createCoreServices';
+import type { FileLocation } from '../core/fileStore';
+import { listExistingArticleIds } from '../database/repositories/articleLookupRepository';
+import { getArticle } from '../database/repositories/articleRepository';
+import { type ArticleImage, listImages } from './blocks';
+import { buildArticleDocument, getLeadImage } from './buildArticleDocument';
+
+export interface ArticleImages {
+  /** Lists the URIs to try, in order: the saved file, the server's cache and the publisher. */
+  listImageUris(image: ArticleImage, articleId?: number): Promise<string[]>;
+  /** Downloads the article's images that are not saved yet. Returns whether all are now saved. */
+  saveImages(articleId: number): Promise<boolean>;
+  /** Deletes the saved images of articles that no longer exist. */
+  deleteOrphanedImages(): Promise<void>;
+}
+
+type Dependencies = Pick<CoreServices, 'database' | 'fileStore' | 'getServerUrl'>;
+
+/** In pixels: a phone's width at 3x density, and a tablet's column at 2x. */
+const CACHED_IMAGE_WIDTH = 1280;
+const MAX_SAVED_IMAGE_COUNT = 60;
+const MAX_IMAGE_BYTES = 10_000_000;
+const DOWNLOAD_CONCURRENCY = 3;
+
+function getLocation(articleId: number, image: ArticleImage): FileLocation {
+  return {
+    directory: 'images',
+    name: `${articleId}-${bytesToHex(sha256(utf8ToBytes(image.url)))}`,
+  };
+}
+
+function parseArticleId(fileName: string): number {
+  return Number.parseInt(fileName, 10);
+}
+
+export function createArticleImages({
+  database,
+  fileStore,
+  getServerUrl,
+}: Dependencies): ArticleImages {
+  const limitConcurrency = pLimit(DOWNLOAD_CONCURRENCY);
+
+  function getCacheUrl({ imageId }: ArticleImage): string | null {
+    const serverUrl = getServerUrl()?.replace(/\/$/, '');
+    if (!serverUrl || !imageId) return null;
+    return `${serverUrl}/images/${encodeURIComponent(imageId)}?width=${CACHED_IMAGE_WIDTH}`;
+  }
+
+  function downloadImage(location: FileLocation, url: string): Promise<string> {
+    const controller = new AbortController();
+    return fileStore.downloadFile(location, url, {
+      signal: controller.signal,
+      onProgress({ bytesWritten }) {
+        if (bytesWritten > MAX_IMAGE_BYTES) controller.abort();
+      },
+    });
+  }
+
+  async function saveImage(articleId: number, image: ArticleImage): Promise<string> {
+    const location = getLocation(articleId, image);
+    const savedUri = await fileStore.getFileUri(location);
+    if (savedUri) return savedUri;
+    const cacheUrl = getCacheUrl(image);
+    if (!cacheUrl) return downloadImage(location, image.url);
+    return downloadImage(location, cacheUrl).catch(() => downloadImage(location, image.url));
+  }
+
+  return {
+    async listImageUris(image, articleId) {
+      const savedUri = articleId ? await fileStore.getFileUri(getLocation(articleId, image)) : null;
+      return [savedUri, getCacheUrl(image), image.url].filter((uri) => uri !== null);
+    },
+
+    async saveImages(articleId) {
+      const article = await getArticle(database, articleId);
+      if (!article) return true;
+      const { blocks } = buildArticleDocument(article);
+      const leadImage = getLeadImage(article, blocks);
+      const images = leadImage ? [leadImage] : listImages(blocks).slice(0, MAX_SAVED_IMAGE_COUNT);
+      const uniqueImages = new Map(images.map((image) => [image.url, image])).values();
+      const results = await Promise.allSettled(
+        [...uniqueImages].map((image) => limitConcurrency(saveImage, articleId, image)),
+      );
+      return results.every((result) => result.status === 'fulfilled');
+    },
+
+    async deleteOrphanedImages() {
+      const fileNames = (await fileStore.listFiles('images')).map((file) => file.name);
+      const existingIds = new Set(
+        await listExistingArticleIds(database, fileNames.map(parseArticleId)),
+      );
+      for (const name of fileNames) {
+        if (!existingIds.has(parseArticleId(name)))
+          {await fileStore.deleteFile({ directory: 'images', name });}
+      }
+    },
+  };
+}

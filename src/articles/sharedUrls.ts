@@ -1,0 +1,22 @@
+import { resolveHttpUrl } from '../utils/urls';
+
+/** Parentheses are part of a URL only as a pair, as in `/wiki/Mercury_(planet)`. */
+const URL_PATTERN = /https?:\/\/(?:[^\s<>"“”«»()（）「」。，]|\([^\s()]*\))+/i;
+const TRAILING_PUNCTUATION_PATTERN = /[.,;:!?'’…\]]{1,5}$/;
+const TRACKING_PARAMETER_PATTERN = /^(?:utm_\w+|fbclid|gclid)=/;
+
+/** Returns the first http(s) URL in `text`, without the punctuation of the sentence around it. */
+export function findFirstUrl(text: string): string | null {
+  const match = URL_PATTERN.exec(text)?.[0];
+  const isWholeText = match === text.trim();
+  return resolveHttpUrl(isWholeText ? match : match?.replace(TRAILING_PUNCTUATION_PATTERN, ''));
+}
+
+/** Removes the fragment and the tracking parameters, which differ between links to one page. */
+export function normalizePageUrl(pageUrl: string): string {
+  const url = new URL(pageUrl);
+  const parameters = url.search.slice(1).split('&');
+  url.search = parameters.filter((pair) => !TRACKING_PARAMETER_PATTERN.test(pair)).join('&');
+  url.hash = '';
+  return url.href;
+}

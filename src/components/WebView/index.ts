@@ -1,0 +1,1 @@
+export { WebView, WebViewContext, type WebViewProps } from './WebView';
