@@ -1,3 +1,4 @@
+import { createDevMenuBilling } from './billing/createDevMenuBilling';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { App } from '../App';
@@ -7,7 +8,10 @@ import { createServices } from '../src/createServices';
 import { getDevelopmentAddresses } from './addresses';
 
 const { serverUrl } = getDevelopmentAddresses(`http://${Constants.expoConfig?.hostUri}`);
-const services = createServices(createPhoneAdapters(serverUrl));
+const services = createServices({
+  ...createPhoneAdapters(serverUrl),
+  billing: createDevMenuBilling(),
+});
 
 scheduleRefreshes(services);
 registerRootComponent(() => <App services={services} />);

@@ -1,19 +1,31 @@
-import { createPlaybackService } from './playback/createPlaybackService';
-import type { PlaybackService } from './playback/playbackService';
-import { createSpeechService, type SpeechAdapters } from './speech/createSpeechService';
-import type { SpeechService } from './speech/speechService';
 import { type ArticleService, createArticleService } from './articles/createArticleService';
 import {
   type CoreAdapters,
   type CoreServices,
   createCoreServices,
 } from './core/createCoreServices';
+import type { Billing } from './entitlements/billing';
+import {
+  createEntitlementService,
+  type EntitlementService,
+} from './entitlements/createEntitlementService';
 import { createFeedService, type FeedService } from './feeds/createFeedService';
 import { createLibraryService, type LibraryService } from './library/createLibraryService';
+import { createPlaybackService } from './playback/createPlaybackService';
+import type { PlaybackService } from './playback/playbackService';
+import {
+  createSpeechService,
+  type SpeechAdapters,
+  type SpeechService,
+} from './speech/createSpeechService';
 
-export type Adapters = CoreAdapters & SpeechAdapters;
+/** Everything that differs between a phone, the preview and a test. */
+export interface Adapters extends CoreAdapters, SpeechAdapters {
+  billing: Billing;
+}
 
 export interface Services extends CoreServices {
+  entitlements: EntitlementService;
   articles: ArticleService;
   feeds: FeedService;
   speech: SpeechService;
@@ -23,13 +35,19 @@ export interface Services extends CoreServices {
 
 /** Builds the app's object graph. Each entry point calls it once, at module scope. */
 export function createServices(adapters: Adapters): Services {
-  const core = { ...adapters, ...createCoreServices(adapters) };
+  const base = { ...adapters, ...createCoreServices(adapters) };
+  const entitlements = createEntitlementService(base);
+  const core = { ...base, entitlements, ready: Promise.all([base.ready, entitlements.ready]) };
+
   const articles = createArticleService(core);
   const feeds = createFeedService(core);
   const podcasts = { getDownloadedUri: async () => null, loadChapters: async () => [] };
   const speech = createSpeechService(core);
   const playback = createPlaybackService({ ...core, articles, podcasts, speech });
-  const library = createLibraryService({ ...core, articles, feeds });
+  const listening = { ...core, articles, feeds, speech, playback };
 
-  return { ...core, articles, feeds, speech, playback, library };
+  const features = {
+    ...listening,
+  };
+  return { ...features, library: createLibraryService(features) };
 }

@@ -1,3 +1,4 @@
+import { createBrowserBilling } from '../billing/createBrowserBilling';
 import { createBrowserAudioPlayer } from './createBrowserAudioPlayer';
 import { createBrowserVoice } from './createBrowserVoice';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -26,5 +27,6 @@ export function createBrowserAdapters({ serverUrl, standInUrl }: DevelopmentAddr
     appLifecycle: createAppLifecycle(),
     audioPlayer: createBrowserAudioPlayer(),
     createDeviceVoice: createBrowserVoice,
+    billing: createBrowserBilling(),
   };
 }

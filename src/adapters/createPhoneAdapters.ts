@@ -1,3 +1,4 @@
+import { tourOnlyBilling } from '../entitlements/tourOnlyBilling';
 import { createPhoneAudioPlayer } from './createPhoneAudioPlayer';
 import { createDeviceVoice } from './createDeviceVoice';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -25,5 +26,6 @@ export function createPhoneAdapters(serverUrl: string | null): Adapters {
     appLifecycle: createAppLifecycle(),
     audioPlayer: createPhoneAudioPlayer(),
     createDeviceVoice,
+    billing: tourOnlyBilling,
   };
 }

@@ -11,7 +11,6 @@ import { BackupScreen } from '../screens/BackupScreen';
 import { FeedSettingsScreen } from '../screens/FeedSettingsScreen';
 import { FilterRuleScreen } from '../screens/FilterRuleScreen';
 import { LicensesScreen } from '../screens/LicensesScreen';
-import { NotificationSettingsScreen } from '../screens/NotificationSettingsScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PodcastCategoriesScreen } from '../screens/PodcastCategoriesScreen';
 import { PodcastSettingsScreen } from '../screens/PodcastSettingsScreen';
@@ -61,7 +60,6 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Accounts" component={AccountsScreen} />
           <Stack.Screen name="AccountForm" component={AccountFormScreen} />
           <Stack.Screen name="Pro" component={ProScreen} />
-          <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
           <Stack.Screen name="Summaries" component={SummariesScreen} />
           <Stack.Screen name="AiKeys" component={AiKeysScreen} />
           <Stack.Screen name="TranslationSettings" component={TranslationSettingsScreen} />

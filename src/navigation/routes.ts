@@ -27,7 +27,6 @@ export type StackParams = {
   Accounts: undefined;
   AccountForm: { accountId: number } | undefined;
   Pro: undefined;
-  NotificationSettings: undefined;
   Summaries: { articleIds: number[]; passage?: string } | undefined;
   AiKeys: undefined;
   TranslationSettings: undefined;

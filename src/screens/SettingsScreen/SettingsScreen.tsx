@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Bell from 'lucide-react-native/icons/bell';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
@@ -50,11 +49,6 @@ export function SettingsScreen(): ReactNode {
         </Section>
         <Section title="Your data">
           <Card>
-            <ListRow
-              icon={Bell}
-              title="Notifications"
-              onPress={() => navigate('NotificationSettings')}
-            />
             <ListRow icon={RefreshCw} title="Accounts" onPress={() => navigate('Accounts')} />
             <ListRow
               icon={KeyRound}
