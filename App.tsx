@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
+import { WebViewContext, type WebViewProps } from './src/components/WebView';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
@@ -12,9 +13,10 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 
 interface AppProps {
   services: Services;
+  webView: ComponentType<WebViewProps>;
 }
 
-export function App({ services }: AppProps): ReactNode {
+export function App({ services, webView }: AppProps): ReactNode {
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
@@ -23,7 +25,9 @@ export function App({ services }: AppProps): ReactNode {
             <ThemeProvider>
               <ErrorBoundary>
                 <StartupGate>
-                  <RootNavigator />
+                  <WebViewContext value={webView}>
+                    <RootNavigator />
+                  </WebViewContext>
                 </StartupGate>
               </ErrorBoundary>
               <ToastHost />

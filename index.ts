@@ -1,3 +1,4 @@
+import { PhoneWebView } from './src/adapters/PhoneWebView';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './App';
@@ -8,4 +9,4 @@ import { createServices } from './src/createServices';
 const services = createServices(createPhoneAdapters(process.env.EXPO_PUBLIC_SERVER_URL ?? null));
 
 scheduleRefreshes(services);
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(App, { services, webView: PhoneWebView }));

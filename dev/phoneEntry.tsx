@@ -1,3 +1,4 @@
+import { PhoneWebView } from '../src/adapters/PhoneWebView';
 import { createDevMenuBilling } from './billing/createDevMenuBilling';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
@@ -14,4 +15,4 @@ const services = createServices({
 });
 
 scheduleRefreshes(services);
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => <App services={services} webView={PhoneWebView} />);

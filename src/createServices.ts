@@ -1,3 +1,8 @@
+import {
+  createImportService,
+  type ImportService,
+  type SharingAdapters,
+} from './articles/createImportService';
 import { type ArticleService, createArticleService } from './articles/createArticleService';
 import {
   type CoreAdapters,
@@ -20,7 +25,7 @@ import {
 } from './speech/createSpeechService';
 
 /** Everything that differs between a phone, the preview and a test. */
-export interface Adapters extends CoreAdapters, SpeechAdapters {
+export interface Adapters extends CoreAdapters, SharingAdapters, SpeechAdapters {
   billing: Billing;
 }
 
@@ -30,6 +35,7 @@ export interface Services extends CoreServices {
   feeds: FeedService;
   speech: SpeechService;
   playback: PlaybackService;
+  imports: ImportService;
   library: LibraryService;
 }
 
@@ -48,6 +54,7 @@ export function createServices(adapters: Adapters): Services {
 
   const features = {
     ...listening,
+    imports: createImportService(listening),
   };
   return { ...features, library: createLibraryService(features) };
 }

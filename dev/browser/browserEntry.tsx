@@ -5,6 +5,7 @@ import { createServices } from '../../src/createServices';
 import { startForegroundRefresh } from '../../src/library/startForegroundRefresh';
 import { getDevelopmentAddresses } from '../addresses';
 import { loadSampleLibrary } from '../scenarios/loadSampleLibrary';
+import { BrowserWebView } from './BrowserWebView';
 import { createBrowserAdapters } from './createBrowserAdapters';
 import { hasBrowserVoices } from './createBrowserVoice';
 
@@ -30,4 +31,4 @@ async function loadScenario(): Promise<void> {
 const previewServices = { ...services, ready: services.ready.then(loadScenario) };
 
 startForegroundRefresh(services);
-registerRootComponent(() => <App services={previewServices} />);
+registerRootComponent(() => <App services={previewServices} webView={BrowserWebView} />);

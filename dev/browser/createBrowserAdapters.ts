@@ -1,3 +1,4 @@
+import { browserSharing } from './browserSharing';
 import { createBrowserBilling } from '../billing/createBrowserBilling';
 import { createBrowserAudioPlayer } from './createBrowserAudioPlayer';
 import { createBrowserVoice } from './createBrowserVoice';
@@ -27,6 +28,7 @@ export function createBrowserAdapters({ serverUrl, standInUrl }: DevelopmentAddr
     appLifecycle: createAppLifecycle(),
     audioPlayer: createBrowserAudioPlayer(),
     createDeviceVoice: createBrowserVoice,
+    ...browserSharing,
     billing: createBrowserBilling(),
   };
 }

@@ -1,3 +1,4 @@
+import { systemSharing } from './systemSharing';
 import { tourOnlyBilling } from '../entitlements/tourOnlyBilling';
 import { createPhoneAudioPlayer } from './createPhoneAudioPlayer';
 import { createDeviceVoice } from './createDeviceVoice';
@@ -26,6 +27,7 @@ export function createPhoneAdapters(serverUrl: string | null): Adapters {
     appLifecycle: createAppLifecycle(),
     audioPlayer: createPhoneAudioPlayer(),
     createDeviceVoice,
+    ...systemSharing,
     billing: tourOnlyBilling,
   };
 }

@@ -25,7 +25,11 @@ async function runSteps(steps: RefreshStep[]): Promise<void> {
 
 export function createLibraryService(dependencies: Dependencies): LibraryService {
   const { ready, networkMonitor, feeds, articles } = dependencies;
-  const followUpSteps: RefreshStep[] = [articles.fetchMissingFullText, feeds.pruneArticles];
+  const followUpSteps: RefreshStep[] = [
+    articles.fetchMissingFullText,
+    feeds.pruneArticles,
+    articles.deleteOrphanedImages,
+  ];
 
   async function fetchArticles(): Promise<void> {
     await ready;

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { useServices } from '../hooks/useServices';
 import { Portal } from 'react-native-paper';
 import { useSetting } from '../hooks/useSetting';
 import { AccountFormScreen } from '../screens/AccountFormScreen';
@@ -36,6 +37,9 @@ const Stack = createNativeStackNavigator<StackParams>();
 export function RootNavigator(): ReactNode {
   const colors = useColors();
   const [hasCompletedOnboarding] = useSetting('hasCompletedOnboarding');
+  const { imports } = useServices();
+  useEffect(() => imports.receiveSharedLinks(), [imports]);
+
   return (
     <NavigationContainer theme={createNavigationTheme(colors)}>
       {/* Sheets and dialogs render in this host, where they can use the navigation context. */}

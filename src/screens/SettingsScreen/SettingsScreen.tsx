@@ -1,3 +1,4 @@
+import { TextSizeControl } from '../../components/TextSizeControl';
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
@@ -31,6 +32,9 @@ export function SettingsScreen(): ReactNode {
         <Section title="Appearance">
           <ThemePicker />
         </Section>
+        <Card layout="padded">
+          <TextSizeControl />
+        </Card>
         <Section title="Listening">
           <Card>
             <ListRow icon={MicVocal} title="Voice" onPress={() => navigate('VoiceSettings')} />
