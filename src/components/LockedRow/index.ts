@@ -1,0 +1,1 @@
+export { LockedRow } from './LockedRow';

@@ -1,0 +1,1 @@
+export { ProSwitchRow } from './ProSwitchRow';
