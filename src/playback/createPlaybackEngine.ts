@@ -82,7 +82,7 @@ export function createPlaybackEngine(
 
   async function advanceQueue(item: QueueEntry, signal: AbortSignal): Promise<void> {
     if (signal.aborted) return;
-    if (store.getState().sleepTimer?.type === 'endOfItem') {
+    if (store.getState().sleepTimer?.duration === 'endOfItem') {
       enterStatus('paused');
       store.setState({ sleepTimer: null });
     }

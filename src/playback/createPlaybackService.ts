@@ -9,6 +9,7 @@ import { pauseAtSleepDeadline, pauseOnInterruptions, restartOnChanges } from './
 import { persistPositions } from './persistPositions';
 import type { PlaybackDependencies } from './playbackContext';
 import type { PlaybackService } from './playbackService';
+import { createSleepTimer } from './sleepTimer';
 
 export function createPlaybackService(dependencies: PlaybackDependencies): PlaybackService {
   const store = createPlaybackStore();
@@ -25,7 +26,7 @@ export function createPlaybackService(dependencies: PlaybackDependencies): Playb
   return {
     store,
     ready: tracker.waitUntilCurrent().catch(dependencies.notices.showError),
-    setSleepTimer: (sleepTimer) => store.setState({ sleepTimer }),
+    setSleepTimer: (duration) => store.setState({ sleepTimer: createSleepTimer(duration) }),
     ...createQueueCommands(context, tracker, engine),
     ...createTransportCommands(context, tracker, engine),
     ...createPassageCommands(context, engine),

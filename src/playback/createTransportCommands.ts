@@ -3,7 +3,7 @@ import type { QueueEntry } from '../database/repositories/queueEntryRepository';
 import { listPlayedItems } from '../database/repositories/queueRepository';
 import { setSummarySaved } from '../database/repositories/summaryRepository';
 import { type ItemState, selectIsPlaying } from '../stores/playbackStore';
-import { normalizeVoicePref } from '../stores/voiceStore';
+import { normalizeSpeed } from '../stores/voiceStore';
 import { clampNumber } from '../utils/clampNumber';
 import type { PlaybackEngine } from './createPlaybackEngine';
 import type { QueueTracker } from './createQueueTracker';
@@ -77,7 +77,7 @@ export function createTransportCommands(
       else seekToTime(positionSec + direction * SEEK_STEP_SEC);
     },
     setSpeed(requestedSpeed) {
-      const speed = normalizeVoicePref('speed', requestedSpeed);
+      const speed = normalizeSpeed(requestedSpeed);
       const { currentItem } = store.getState();
       const showId = currentItem?.refType === 'episode' ? currentItem.feedId : null;
       if (showId === null) speech.voiceStore.setState({ speed });

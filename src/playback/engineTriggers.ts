@@ -2,6 +2,7 @@ import { type PlaybackState, selectCurrentUtterance } from '../stores/playbackSt
 import type { PlaybackEngine } from './createPlaybackEngine';
 import { isSameRef } from './isSameRef';
 import type { PlaybackContext } from './playbackContext';
+import { isExpired } from './sleepTimer';
 
 /** Makes a change of item, text, speed, pitch or voice audible at once. */
 export function restartOnChanges({ speech, store }: PlaybackContext, engine: PlaybackEngine): void {
@@ -42,7 +43,7 @@ export function pauseOnInterruptions(
 /** Checks the deadline on each player event, so that a narration stops between two sentences. */
 export function pauseAtSleepDeadline({ store }: PlaybackContext, engine: PlaybackEngine): void {
   store.subscribe(({ sleepTimer }, previous) => {
-    if (sleepTimer?.type !== 'deadline' || Date.now() < sleepTimer.endsAt.getTime()) return;
+    if (!sleepTimer || !isExpired(sleepTimer)) return;
     store.setState({ sleepTimer: null });
     // A deadline that passed during a pause must not stop the playback that is now starting.
     if (previous.status !== 'paused') engine.enterStatus('paused');

@@ -1,9 +1,10 @@
 import type { RemovedItem } from '../database/repositories/queueRepository';
 import type { VoiceOption } from '../speech/voice';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
-import type { PlaybackState, SleepTimer } from '../stores/playbackStore';
+import type { PlaybackState } from '../stores/playbackStore';
 import type { QueueRef } from '../types';
 import type { TextPosition, Utterance } from './narration';
+import type { SleepDuration } from './sleepTimer';
 
 /** Speech outside the queue. */
 export interface Passage {
@@ -56,7 +57,7 @@ export interface PlaybackService extends QueueCommands, TransportCommands {
   store: ReadonlyStore<PlaybackState>;
   /** Resolves when the store holds the stored queue's current item. Commands need not await it. */
   ready: Promise<void>;
-  setSleepTimer(sleepTimer: SleepTimer | null): void;
+  setSleepTimer(duration: SleepDuration | null): void;
   /** Pauses the queue, leaving it as it is, and speaks `passage`. */
   playPassage(passage: Passage): void;
   /** Speaks a sample in `voice`, and then resumes the queue if it was playing. */

@@ -46,6 +46,10 @@ export function getVoiceLanguage({ locale }: VoiceOption): string {
   return parseLocale(locale).languageCode;
 }
 
+export function isSameVoice(voice: VoiceOption, other: VoiceOption | null | undefined): boolean {
+  return voice.source === other?.source && voice.id === other.id;
+}
+
 function formatShortLocale(locale: string): string {
   const region = parseLocale(locale).regionCode?.replace('GB', 'UK');
   return region ? `${getLanguageName(locale)} (${region})` : getLanguageName(locale);

@@ -2,12 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { QueueEntry } from '../database/repositories/queueEntryRepository';
 import type { Chapter } from '../database/schema';
 import type { Narration, Utterance } from '../playback/narration';
+import type { SleepTimer } from '../playback/sleepTimer';
 import type { VoiceOption } from '../speech/voice';
 
 /** `interrupted` is a pause that ends by itself, with the call or the prompt that caused it. */
 export type PlaybackStatus = 'paused' | 'buffering' | 'playing' | 'interrupted';
-
-export type SleepTimer = { type: 'deadline'; endsAt: Date } | { type: 'endOfItem' };
 
 /** The part of the state that is replaced together with the current item. */
 export interface ItemState {
@@ -75,4 +74,9 @@ export function selectProgress({ positionSec, durationSec }: PlaybackState): num
 /** The listening time that is left at the current speed. */
 export function selectRemainingSeconds({ positionSec, durationSec, speed }: PlaybackState): number {
   return Math.max(0, durationSec - positionSec) / speed;
+}
+
+/** Returns -1 before the first chapter. */
+export function selectChapterIndex({ chapters, positionSec }: PlaybackState): number {
+  return chapters.findLastIndex((chapter) => chapter.startSec <= positionSec);
 }

@@ -43,8 +43,8 @@ export function createVoiceStore(storage: SettingsStorage): PersistedStore<Voice
   return createPersistedStore(storage, 'voicePrefs', voicePrefsSchema);
 }
 
-/** Limits `value` to the preference's range and removes a slider's floating-point error. */
-export function normalizeVoicePref(name: NumericVoicePref, value: number): number {
-  const { minimum, maximum } = VOICE_PREF_RANGES[name];
-  return clampNumber(Number(value.toFixed(2)), minimum, maximum);
+/** Limits `speed` to its range and removes the floating-point error of repeated steps. */
+export function normalizeSpeed(speed: number): number {
+  const { minimum, maximum } = VOICE_PREF_RANGES.speed;
+  return clampNumber(Number(speed.toFixed(2)), minimum, maximum);
 }

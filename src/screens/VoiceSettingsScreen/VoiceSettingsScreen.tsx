@@ -1,11 +1,28 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { AppBar } from '../../components/AppBar';
 import { Screen } from '../../components/Screen';
+import { ScrollColumn } from '../../components/ScrollColumn';
+import { SearchField } from '../../components/SearchField';
+import { useCurrentVoice } from '../../hooks/useCurrentVoice';
+import { VOICE_SOURCES } from '../../speech/voice';
+import { PreviewButton } from './PreviewButton';
+import { VoiceGroup } from './VoiceGroup';
+import { VoiceSliders } from './VoiceSliders';
 
 export function VoiceSettingsScreen(): ReactNode {
+  const currentVoice = useCurrentVoice();
+  const [query, setQuery] = useState('');
   return (
     <Screen>
-      <AppBar title="VoiceSettings" />
+      <AppBar title="Voice">{currentVoice && <PreviewButton voice={currentVoice} />}</AppBar>
+      <ScrollColumn>
+        {/* Without the sliders, the filter's results fit above the keyboard. */}
+        {query === '' && <VoiceSliders />}
+        <SearchField label="Filter voices" value={query} onChangeText={setQuery} />
+        {VOICE_SOURCES.map((source) => (
+          <VoiceGroup key={source} source={source} query={query} currentVoice={currentVoice} />
+        ))}
+      </ScrollColumn>
     </Screen>
   );
 }

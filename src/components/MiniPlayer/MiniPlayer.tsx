@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import { usePlayback } from '../../hooks/usePlayback';
+import { Artwork } from '../Artwork';
+import { NextButton } from '../NextButton';
+import { PlaybackProgress } from '../PlaybackProgress';
+import { PlayButton } from '../PlayButton';
+import { PlayerSheet } from '../PlayerSheet';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { useStyles } from './MiniPlayer.styles';
+import { StatusLine } from './StatusLine';
+
+/** Floats at the bottom of its parent while the queue has a current item. */
+export function MiniPlayer(): ReactNode {
+  const item = usePlayback((state) => state.currentItem);
+  return item && <MiniPlayerCard item={item} />;
+}
+
+function MiniPlayerCard({ item }: { item: QueueEntry }): ReactNode {
+  const styles = useStyles();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <View style={styles.overlay}>
+      <View role="group" aria-label="Mini player" style={styles.card}>
+        <Touchable
+          accessibilityHint="Opens the player"
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.summary}
+        >
+          <Artwork name={item.sourceTitle} imageUrl={item.imageUrl} size={44} />
+          <View style={styles.text}>
+            <Text variant="bodyBold" numberOfLines={1}>
+              {item.title}
+            </Text>
+            <StatusLine sourceTitle={item.sourceTitle} />
+          </View>
+        </Touchable>
+        <PlayButton size="small" />
+        <NextButton />
+        <PlaybackProgress style={styles.progress} />
+      </View>
+      {isSheetOpen && <PlayerSheet onClose={() => setIsSheetOpen(false)} />}
+    </View>
+  );
+}

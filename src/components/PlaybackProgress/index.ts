@@ -1,0 +1,1 @@
+export { PlaybackProgress } from './PlaybackProgress';

@@ -1,0 +1,36 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import { usePlayback } from '../../hooks/usePlayback';
+import { useServices } from '../../hooks/useServices';
+import { Artwork } from '../Artwork';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { useStyles } from './PlayerSheet.styles';
+
+export function NarrationHeader({ item }: { item: QueueEntry }): ReactNode {
+  const styles = useStyles();
+  const { playback } = useServices();
+  const document = usePlayback((state) => state.narration?.document);
+  return (
+    <View style={styles.header}>
+      <Artwork name={item.sourceTitle} imageUrl={item.imageUrl} size={56} />
+      <View style={styles.titles}>
+        <Text variant="headline" role="heading" numberOfLines={2}>
+          {document?.title}
+        </Text>
+        <Text variant="metadata" color="onSurfaceVariant" numberOfLines={1}>
+          {document?.sourceName}
+        </Text>
+      </View>
+      <IconButton
+        icon={Bookmark}
+        label={item.saved ? 'Remove from Saved' : 'Save'}
+        color={item.saved ? 'primary' : 'onSurface'}
+        isFilled={item.saved}
+        onPress={playback.toggleSaved}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePlayback } from '../../hooks/usePlayback';
+import { SheetFrame } from '../SheetFrame';
+import { SpeedControl } from '../SpeedControl';
+import { ChapterControl } from './ChapterControl';
+import { EpisodeCover } from './EpisodeCover';
+import { NarrationHeader } from './NarrationHeader';
+import { PlaybackErrorBanner } from './PlaybackErrorBanner';
+import { useStyles } from './PlayerSheet.styles';
+import { Scrubber } from './Scrubber';
+import { SleepTimerControl } from './SleepTimerControl';
+import { TransportControls } from './TransportControls';
+import { UpNextCard } from './UpNextCard';
+import { VoiceChip } from './VoiceChip';
+
+/** The full player of the current item. It is open while it is mounted. */
+export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const item = usePlayback((state) => state.currentItem);
+  if (!item) return null;
+  const isEpisode = item.refType === 'episode';
+
+  function openVoiceSettings(): void {
+    onClose();
+    navigation.navigate('VoiceSettings');
+  }
+
+  function openPlaylist(): void {
+    onClose();
+    navigation.navigate('Tabs', { screen: 'Playlist' }, { pop: true });
+  }
+
+  return (
+    <SheetFrame label="Player" isFullHeight onClose={onClose}>
+      <View style={styles.content}>
+        {isEpisode ? (
+          <EpisodeCover item={item} />
+        ) : (
+          <>
+            <NarrationHeader item={item} />
+          </>
+        )}
+      </View>
+      <View style={[styles.controls, { marginBottom: insets.bottom }]}>
+        <PlaybackErrorBanner />
+        <Scrubber key={item.id} />
+        <TransportControls />
+        <View style={styles.chips}>
+          <SpeedControl hasIcon />
+          {isEpisode ? <ChapterControl /> : <VoiceChip onPress={openVoiceSettings} />}
+          <SleepTimerControl />
+        </View>
+        <UpNextCard onPress={openPlaylist} />
+      </View>
+    </SheetFrame>
+  );
+}

@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { usePlayback } from '../../hooks/usePlayback';
+import { useServices } from '../../hooks/useServices';
+import { formatTimecode } from '../../playback/formatPlayback';
+import { Slider } from '../Slider';
+import { Text } from '../Text';
+import { useStyles } from './PlayerSheet.styles';
+
+export function Scrubber(): ReactNode {
+  const styles = useStyles();
+  const { playback } = useServices();
+  const positionSec = usePlayback((state) => Math.floor(state.positionSec));
+  const durationSec = usePlayback((state) => state.durationSec);
+  // An episode keeps its own timeline, which its chapters and show notes refer to.
+  const timeScale = usePlayback((state) => (state.narration ? 1 / state.speed : 1));
+  const [drag, setDrag] = useState<{ startSec: number; currentSec: number } | null>(null);
+  const shownSec = drag?.currentSec ?? positionSec;
+
+  function finishDrag(targetSec: number): void {
+    playback.seekToTime(targetSec);
+    setDrag(null);
+  }
+
+  return (
+    <View>
+      <Slider
+        label="Position"
+        // A value that followed playback during a drag would pull the thumb from under the finger.
+        value={drag?.startSec ?? positionSec}
+        minimumValue={0}
+        maximumValue={Math.max(durationSec, positionSec, 1)}
+        onSlidingStart={() => setDrag({ startSec: positionSec, currentSec: positionSec })}
+        onValueChange={(currentSec) => setDrag((current) => current && { ...current, currentSec })}
+        onSlidingComplete={finishDrag}
+      />
+      <View style={styles.spreadRow}>
+        <Text variant="numeric" color="onSurfaceVariant">
+          {formatTimecode(shownSec * timeScale)}
+        </Text>
+        {durationSec > 0 && (
+          <Text variant="numeric" color="onSurfaceVariant">
+            −{formatTimecode(Math.max(0, durationSec - shownSec) * timeScale)}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import Moon from 'lucide-react-native/icons/moon';
+import { type ReactNode, useState, useSyncExternalStore } from 'react';
+import { usePlayback } from '../../hooks/usePlayback';
+import { useServices } from '../../hooks/useServices';
+import { isExpired, type SleepDuration, type SleepTimer } from '../../playback/sleepTimer';
+import { formatDuration } from '../../utils/formatting';
+import { Chip } from '../Chip';
+import { OptionSheet } from '../OptionSheet';
+
+const OPTIONS: { value: SleepDuration | null; label: string }[] = [
+  { value: null, label: 'Off' },
+  ...[5, 15, 30, 45, 60].map((minutes) => ({ value: minutes, label: `${minutes} minutes` })),
+  { value: 'endOfItem', label: 'When this one ends' },
+];
+
+const CLOCK_INTERVAL_MS = 10_000;
+
+export function SleepTimerControl(): ReactNode {
+  const { playback } = useServices();
+  const sleepTimer = usePlayback((state) => state.sleepTimer);
+  const timeLeft = useSyncExternalStore(subscribeToClock, () => formatTimeLeft(sleepTimer));
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <Chip
+        icon={Moon}
+        label={timeLeft ?? 'Sleep'}
+        accessibilityLabel={`Sleep timer, ${timeLeft ?? 'off'}`}
+        isSelected={timeLeft !== null}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <OptionSheet
+          title="Sleep timer"
+          options={OPTIONS}
+          selectedValue={timeLeft === null ? null : sleepTimer?.duration}
+          onSelect={playback.setSleepTimer}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function subscribeToClock(onTick: () => void): () => void {
+  const interval = setInterval(onTick, CLOCK_INTERVAL_MS);
+  return () => clearInterval(interval);
+}
+
+/** Returns null if there is no timer or its deadline has passed. */
+function formatTimeLeft(sleepTimer: SleepTimer | null): string | null {
+  if (!sleepTimer || isExpired(sleepTimer)) return null;
+  if (sleepTimer.duration === 'endOfItem') return 'At end';
+  return formatDuration((sleepTimer.deadlineTime - Date.now()) / 1000);
+}

@@ -1,0 +1,33 @@
+import ListMusic from 'lucide-react-native/icons/list-music';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { getNextEntry, QUEUE_ENTRY_TABLES } from '../../database/repositories/queueEntryRepository';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { Artwork } from '../Artwork';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { useStyles } from './PlayerSheet.styles';
+
+export function UpNextCard({ onPress }: { onPress: () => void }): ReactNode {
+  const styles = useStyles();
+  const { data: entry } = useDatabaseQuery({
+    key: ['nextQueueEntry'],
+    tables: QUEUE_ENTRY_TABLES,
+    query: getNextEntry,
+  });
+  return (
+    <Touchable accessibilityHint="Opens the Playlist" onPress={onPress} style={styles.upNext}>
+      {entry && <Artwork name={entry.sourceTitle} imageUrl={entry.imageUrl} size={36} />}
+      <View style={styles.titles}>
+        <Text variant="sectionLabel" color="onSurfaceVariant">
+          Up next
+        </Text>
+        <Text variant="bodyMedium" numberOfLines={1}>
+          {entry === null ? 'Nothing else in your Playlist' : entry?.title}
+        </Text>
+      </View>
+      <Icon icon={ListMusic} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,1 @@
+export { PlayerSheet } from './PlayerSheet';

@@ -1,0 +1,1 @@
+export { SeekButton } from './SeekButton';

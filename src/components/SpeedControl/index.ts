@@ -1,0 +1,1 @@
+export { SpeedControl } from './SpeedControl';

@@ -1,0 +1,56 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatSpeed } from '../../playback/formatPlayback';
+import { normalizeSpeed, VOICE_PREF_RANGES } from '../../stores/voiceStore';
+import { Chip } from '../Chip';
+import { IconButton } from '../IconButton';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { styles } from './SpeedSheet.styles';
+
+interface SpeedSheetProps {
+  title: string;
+  speed: number;
+  onChange: (speed: number) => void;
+  onClose: () => void;
+}
+
+const PRESET_SPEEDS = [0.8, 1, 1.2, 1.5, 2];
+
+export function SpeedSheet({ title, speed, onChange, onClose }: SpeedSheetProps): ReactNode {
+  const { minimum, maximum, step } = VOICE_PREF_RANGES.speed;
+  return (
+    <Sheet title={title} layout="padded" onClose={onClose}>
+      <View style={styles.row}>
+        <IconButton
+          icon={Minus}
+          label="Slower"
+          isDisabled={speed <= minimum}
+          onPress={() => onChange(normalizeSpeed(speed - step))}
+        />
+        <Text variant="display" aria-live="polite" style={styles.speed}>
+          {formatSpeed(speed)}
+        </Text>
+        <IconButton
+          icon={Plus}
+          label="Faster"
+          isDisabled={speed >= maximum}
+          onPress={() => onChange(normalizeSpeed(speed + step))}
+        />
+      </View>
+      <View role="radiogroup" aria-label="Common speeds" style={styles.row}>
+        {PRESET_SPEEDS.map((preset) => (
+          <Chip
+            key={preset}
+            role="radio"
+            label={formatSpeed(preset)}
+            isSelected={preset === speed}
+            onPress={() => onChange(preset)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

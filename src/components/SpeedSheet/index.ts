@@ -1,0 +1,1 @@
+export { SpeedSheet } from './SpeedSheet';

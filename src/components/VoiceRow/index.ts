@@ -1,0 +1,1 @@
+export { VoiceRow } from './VoiceRow';

@@ -1,0 +1,18 @@
+import { usePlayback } from '../../hooks/usePlayback';
+import { useServices } from '../../hooks/useServices';
+import type { VoiceOption } from '../../speech/voice';
+import { isSameVoice } from '../../speech/voiceOptions';
+
+interface VoicePreview {
+  isPreviewing: boolean;
+  togglePreview: () => void;
+}
+
+export function useVoicePreview(voice: VoiceOption): VoicePreview {
+  const { playback } = useServices();
+  const isPreviewing = usePlayback((state) => isSameVoice(voice, state.previewedVoice));
+  return {
+    isPreviewing,
+    togglePreview: isPreviewing ? playback.pausePlayback : () => playback.previewVoice(voice),
+  };
+}
