@@ -20,7 +20,6 @@ interface DatabaseConnection {
   migrated: Promise<void>;
 }
 
-const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 const WRITTEN_TABLE_PATTERN = /^\s*(?:insert(?: or \w+)? into|update|delete from)\s+"?(\w+)/i;
 
 export function createDatabase(driver: SqlDriver): DatabaseConnection {
@@ -48,15 +47,17 @@ export function createDatabase(driver: SqlDriver): DatabaseConnection {
     return mutex(() => migrated.then(operation).finally(publishChanges));
   }
 
-  const unguardedDatabase = drizzle(executeQuery, DRIZZLE_CONFIG);
-  const database = drizzle(
-    (...query) => runExclusively(() => executeQuery(...query)),
-    DRIZZLE_CONFIG,
-  );
+  const unguardedDatabase = createQueryBuilder(executeQuery);
+  const database = createQueryBuilder((...query) => runExclusively(() => executeQuery(...query)));
   database.transaction = (operation) =>
     runExclusively(() => unguardedDatabase.transaction(operation));
 
   return { database, tableChanges, migrated };
+}
+
+function createQueryBuilder(executeQuery: RemoteCallback): Database {
+  // Drizzle's proxy driver ignores `casing` unless the configuration is its third argument.
+  return drizzle(executeQuery, undefined, { casing: 'snake_case' });
 }
 
 async function prepareConnection(driver: SqlDriver): Promise<void> {
