@@ -1,4 +1,5 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { longPressElement } from './gestures';
 
 export const TITLES = {
   nightTrains: 'Night trains return to the coast after thirty years',
@@ -10,6 +11,14 @@ export const TITLES = {
 /** A row's accessible name is its title, then its source, age and state, separated by commas. */
 export function getArticleRow(page: Page, title: string) {
   return page.getByRole('button', { name: new RegExp(`^${title}, .*read`) });
+}
+
+export async function queueArticles(page: Page, titles: string[]) {
+  for (const title of titles) {
+    const row = getArticleRow(page, title);
+    await longPressElement(row);
+    await expect(row).toHaveAccessibleName(/in Playlist/);
+  }
 }
 
 export function getArticleRows(page: Page) {

@@ -16,4 +16,13 @@ export const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
   },
   railTab: { width: LAYOUT.railWidth },
+  dock: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    width: '100%',
+    zIndex: 1,
+    pointerEvents: 'box-none',
+  },
+  listPaneDock: { start: LAYOUT.railWidth, width: LAYOUT.listPaneWidth },
 }));

@@ -5,7 +5,9 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import Podcast from 'lucide-react-native/icons/podcast';
 import Rss from 'lucide-react-native/icons/rss';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { MiniPlayer } from '../components/MiniPlayer';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { TabButton } from '../components/TabButton';
 import { useIsTablet } from '../hooks/useIsTablet';
@@ -20,26 +22,37 @@ const TABS: { name: keyof TabParams; icon: LucideIcon }[] = [
   { name: 'Settings', icon: Settings },
 ];
 
-/** A bar along the bottom of a phone, and a rail along the side of a tablet. */
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+/** A bottom bar on a phone and a side rail on a tablet, with the mini player floating next to it. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const isTablet = useIsTablet();
+  const [barHeight, setBarHeight] = useState(0);
+  const dockStyle = isTablet
+    ? [styles.listPaneDock, { bottom: insets.bottom }]
+    : { bottom: barHeight };
+
   return (
-    <SafeAreaView
-      role="tablist"
-      edges={isTablet ? ['top', 'left'] : ['bottom', 'left', 'right']}
-      style={isTablet ? styles.rail : styles.bar}
-    >
-      {TABS.map(({ name, icon }) => (
-        <TabButton
-          key={name}
-          icon={icon}
-          label={name}
-          isSelected={state.routes[state.index]?.name === name}
-          onPress={() => navigation.navigate(name)}
-          style={isTablet ? styles.railTab : styles.barTab}
-        />
-      ))}
-    </SafeAreaView>
+    <>
+      <SafeAreaView
+        onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
+        role="tablist"
+        edges={isTablet ? ['top', 'left'] : ['bottom', 'left', 'right']}
+        style={isTablet ? styles.rail : styles.bar}
+      >
+        {TABS.map(({ name, icon }) => (
+          <TabButton
+            key={name}
+            icon={icon}
+            label={name}
+            isSelected={state.routes[state.index]?.name === name}
+            onPress={() => navigation.navigate(name)}
+            style={isTablet ? styles.railTab : styles.barTab}
+          />
+        ))}
+      </SafeAreaView>
+      <View style={[styles.dock, dockStyle]}>
+        <MiniPlayer />
+      </View>
+    </>
   );
 }

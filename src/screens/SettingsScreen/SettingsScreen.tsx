@@ -5,7 +5,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
-import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import { VoiceRow } from '../../components/VoiceRow';
 import Podcast from 'lucide-react-native/icons/podcast';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Scale from 'lucide-react-native/icons/scale';
@@ -37,7 +37,7 @@ export function SettingsScreen(): ReactNode {
         </Card>
         <Section title="Listening">
           <Card>
-            <ListRow icon={MicVocal} title="Voice" onPress={() => navigate('VoiceSettings')} />
+            <VoiceRow />
             <ListRow
               icon={Languages}
               title="Translation"

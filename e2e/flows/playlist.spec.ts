@@ -1,0 +1,50 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from '../support/fixtures';
+import { dragElement, swipeRow } from '../support/gestures';
+import { queueArticles, TITLES } from '../support/library';
+import { launchApp, openTab, pressButton } from '../support/navigation';
+
+function getUpcomingEntries(page: Page) {
+  return page.getByTestId('queue-entry-queued');
+}
+
+test.beforeEach(({ page }) => launchApp(page, { scenario: 'sample' }));
+
+test('fills a commute with stories that fit its length', async ({ page }) => {
+  await openTab(page, 'Playlist');
+
+  await pressButton(page, 'Fill my commute');
+  await pressButton(page, 'Fill');
+
+  await expect(page.getByText(/to play · (2[7-9]|30) min/)).toBeVisible();
+});
+
+test.describe('with three queued stories', () => {
+  test.beforeEach(async ({ page }) => {
+    await queueArticles(page, [TITLES.nightTrains, TITLES.soilSamples, TITLES.battery]);
+    await openTab(page, 'Playlist');
+  });
+
+  test('a drag reorders the queue', async ({ page }) => {
+    const handle = page.getByRole('button', { name: `Reorder ${TITLES.soilSamples}` });
+
+    await dragElement(handle, { y: 80 });
+
+    await expect(getUpcomingEntries(page)).toContainText([TITLES.battery, TITLES.soilSamples]);
+  });
+
+  test('a right swipe plays a story next', async ({ page }) => {
+    await swipeRow(getUpcomingEntries(page).nth(1), 'right');
+
+    await expect(getUpcomingEntries(page)).toContainText([TITLES.battery, TITLES.soilSamples]);
+  });
+
+  test('Undo restores a story that a left swipe removed', async ({ page }) => {
+    await swipeRow(getUpcomingEntries(page).first(), 'left');
+    await expect(getUpcomingEntries(page)).toHaveCount(1);
+
+    await pressButton(page, 'Undo');
+
+    await expect(getUpcomingEntries(page)).toContainText([TITLES.soilSamples, TITLES.battery]);
+  });
+});

@@ -1,0 +1,61 @@
+import { expect, test } from '../support/fixtures';
+import { getArticleRows } from '../support/library';
+import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navigation';
+
+test.beforeEach(async ({ page }) => {
+  await launchApp(page, { scenario: 'sample' });
+  await openTab(page, 'Sources');
+});
+
+test('a tap on a feed shows its stories', async ({ page }) => {
+  await page.getByRole('searchbox').fill('kusten');
+
+  await pressButton(page, /^Küstenblatt/);
+
+  await expect(getArticleRows(page)).toHaveText([/Küstenblatt/, /Küstenblatt/]);
+});
+
+test('moves several feeds to a new folder', async ({ page }) => {
+  await page.getByRole('searchbox').fill('ou');
+  await chooseMenuItem(page, 'More options', 'Select');
+  await page.getByRole('checkbox', { name: 'Valley Courier' }).click();
+  await page.getByRole('checkbox', { name: 'Green Hour' }).click();
+
+  await pressButton(page, 'Move selected');
+  await pressButton(page, 'New folder');
+  await page.getByRole('textbox').fill('Countryside');
+  await pressButton(page, 'Create');
+
+  await expect(page.getByRole('button', { expanded: true })).toHaveText([/Countryside/]);
+});
+
+test('renames a feed in its settings', async ({ page }) => {
+  await page.getByRole('searchbox').fill('harbor');
+  await chooseMenuItem(page, 'Options for Harbor Post', 'Feed settings');
+
+  await pressButton(page, 'Rename');
+  await page.getByRole('textbox').fill('Harbor Times');
+  await page.keyboard.press('Enter');
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: /^Harbor Times/ })).toBeVisible();
+});
+
+test('deleting a feed keeps only its saved story', async ({ page }) => {
+  await page.getByRole('searchbox').fill('circuit');
+
+  await chooseMenuItem(page, 'Options for Circuit Weekly', 'Delete');
+  await pressButton(page, 'Delete');
+
+  await openTab(page, 'Home');
+  await expect(page.getByText('18 unread')).toBeVisible();
+});
+
+test('deletes a tag after confirmation', async ({ page }) => {
+  await pressButton(page, 'Tags');
+
+  await chooseMenuItem(page, 'Options for Energy', 'Delete');
+  await pressButton(page, 'Delete');
+
+  await expect(page.getByRole('button', { name: /stories$/ })).toHaveText([/Transport/, /Weekend/]);
+});

@@ -1,0 +1,15 @@
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { launchApp, openTab, pressButton } from '../support/navigation';
+
+test('Playlist', async ({ page }) => {
+  await launchApp(page, { scenario: 'sample', settings: { commuteMinutes: 20 } });
+  await openTab(page, 'Playlist');
+  await captureScreen(page, 'playlist-empty');
+  await pressButton(page, 'Fill my commute');
+  await captureScreen(page, 'playlist-commute');
+  await pressButton(page, 'Fill');
+  await pressButton(page, /^Next/);
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'playlist');
+});

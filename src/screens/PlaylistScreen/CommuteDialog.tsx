@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { Card } from '../../components/Card';
+import { Dialog } from '../../components/Dialog';
+import { LabeledSlider } from '../../components/LabeledSlider';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useServices } from '../../hooks/useServices';
+import { useSetting } from '../../hooks/useSetting';
+import { useVoicePrefs } from '../../hooks/useVoicePrefs';
+import { planCommute, sumDurations } from '../../library/planCommute';
+import { COMMUTE_MINUTE_RANGE } from '../../stores/settingsStore';
+import { formatDuration } from '../../utils/formatting';
+
+export function CommuteDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const services = useServices();
+  const voiceSpeed = useVoicePrefs((prefs) => prefs.speed);
+  const [minutes, setMinutes] = useSetting('commuteMinutes');
+  const [includesEpisodes, setIncludesEpisodes] = useState(false);
+  const filling = useMutation({ mutationFn: fillQueue, onSuccess: onClose });
+
+  async function fillQueue(): Promise<void> {
+    const items = await planCommute(services, {
+      durationSec: minutes * 60,
+      voiceSpeed,
+      includesEpisodes,
+    });
+    await services.playback.appendItems(items);
+    services.notices.showNotice(
+      items.length > 0
+        ? `${items.length} added · ${formatDuration(sumDurations(items))}`
+        : 'Nothing unread fits that time',
+    );
+  }
+
+  return (
+    <Dialog
+      title="Fill my commute"
+      message="Queues unread stories from a mix of your sources, timed at your listening speed."
+      confirmLabel="Fill"
+      isConfirming={filling.isPending}
+      onConfirm={filling.mutate}
+      onClose={onClose}
+    >
+      <LabeledSlider
+        label="Journey time"
+        value={minutes}
+        minimumValue={COMMUTE_MINUTE_RANGE.minimum}
+        maximumValue={COMMUTE_MINUTE_RANGE.maximum}
+        step={5}
+        formatValue={(value) => formatDuration(value * 60)}
+        onChange={setMinutes}
+      />
+      <Card>
+        <SwitchRow
+          title="Include podcasts"
+          value={includesEpisodes}
+          onChange={setIncludesEpisodes}
+        />
+      </Card>
+    </Dialog>
+  );
+}

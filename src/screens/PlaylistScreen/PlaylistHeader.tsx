@@ -1,0 +1,42 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { OverflowMenu } from '../../components/OverflowMenu';
+import { TabHeader } from '../../components/TabHeader';
+import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import { useVoicePrefs } from '../../hooks/useVoicePrefs';
+import { getRemainingSeconds } from '../../playback/getRemainingSeconds';
+import { formatDuration, joinMetadata } from '../../utils/formatting';
+import { useQueueEdits } from './useQueueEdits';
+
+export function PlaylistHeader({ entries }: { entries: QueueEntry[] }): ReactNode {
+  const voiceSpeed = useVoicePrefs((prefs) => prefs.speed);
+  const { clearPlayed, clearAll } = useQueueEdits();
+  if (entries.length === 0) return <TabHeader title="Playlist" />;
+
+  const unplayedEntries = entries.filter((entry) => entry.state !== 'done');
+  const totalSec = unplayedEntries.reduce(
+    (sum, entry) => sum + getRemainingSeconds(entry, voiceSpeed),
+    0,
+  );
+  const subtitle =
+    unplayedEntries.length > 0
+      ? joinMetadata(`${unplayedEntries.length} to play`, formatDuration(totalSec))
+      : 'All played';
+
+  return (
+    <TabHeader title="Playlist" subtitle={subtitle}>
+      <OverflowMenu
+        items={[
+          {
+            label: 'Clear played',
+            icon: CheckCheck,
+            isDisabled: unplayedEntries.length === entries.length,
+            onPress: clearPlayed,
+          },
+          { label: 'Clear all', icon: Trash, isDestructive: true, onPress: clearAll },
+        ]}
+      />
+    </TabHeader>
+  );
+}

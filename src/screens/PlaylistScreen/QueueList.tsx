@@ -1,0 +1,76 @@
+import { impactAsync, selectionAsync } from 'expo-haptics';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import DraggableFlatList, { type DragEndParams } from 'react-native-draggable-flatlist';
+import type { Action } from '../../components/Button';
+import { Section } from '../../components/Section';
+import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import { CurrentEntryCard } from './CurrentEntryCard';
+import { PlayedEntries } from './PlayedEntries';
+import { useStyles } from './PlaylistScreen.styles';
+import { UpcomingEntryRow } from './UpcomingEntryRow';
+import { useQueueEdits } from './useQueueEdits';
+
+interface QueueListProps {
+  entries: QueueEntry[];
+  commuteAction: Action;
+}
+
+export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode {
+  const styles = useStyles();
+  const { moveEntry } = useQueueEdits();
+  // Shows the dropped order until the query returns new `entries`, so the row does not jump back.
+  const [drop, setDrop] = useState<{ entries: QueueEntry[]; upcomingEntries: QueueEntry[] }>();
+  const currentEntry = entries.find((entry) => entry.state === 'playing');
+  const upcomingEntries =
+    drop?.entries === entries
+      ? drop.upcomingEntries
+      : entries.filter((entry) => entry.state === 'queued');
+
+  function finishDrag({ data, from, to }: DragEndParams<QueueEntry>): void {
+    const movedEntry = data[to];
+    if (!movedEntry || from === to) return;
+    setDrop({ entries, upcomingEntries: data });
+    moveEntry(movedEntry, to);
+  }
+
+  return (
+    <DraggableFlatList
+      data={upcomingEntries}
+      keyExtractor={(entry) => String(entry.id)}
+      activationDistance={5}
+      onDragBegin={() => impactAsync().catch(console.error)}
+      onPlaceholderIndexChange={() => selectionAsync().catch(console.error)}
+      onDragEnd={finishDrag}
+      containerStyle={styles.column}
+      contentContainerStyle={styles.list}
+      renderItem={({ item, getIndex, drag, isActive }) => (
+        <UpcomingEntryRow
+          entry={item}
+          getIndex={getIndex}
+          isDragged={isActive}
+          onDragStart={drag}
+        />
+      )}
+      ListHeaderComponent={
+        <>
+          {currentEntry && <CurrentEntryCard entry={currentEntry} />}
+          <View style={styles.sectionHeader}>
+            <Section
+              title="Up next"
+              action={commuteAction}
+              note={
+                upcomingEntries.length === 0
+                  ? 'Press and hold a story on Home to add it.'
+                  : undefined
+              }
+            />
+          </View>
+        </>
+      }
+      ListFooterComponent={
+        <PlayedEntries entries={entries.filter((entry) => entry.state === 'done')} />
+      }
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { Artwork } from '../../components/Artwork';
+import type { Action } from '../../components/Button';
+import { type SwipeAction, SwipeableRow } from '../../components/SwipeableRow';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import { useStyles } from './PlaylistScreen.styles';
+import { useQueueEdits } from './useQueueEdits';
+
+interface RemovableRowProps extends PropsWithChildren {
+  entry: QueueEntry;
+  accessory: ReactNode;
+  rightSwipeAction?: SwipeAction;
+  screenReaderActions?: Action[];
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A queue entry that a tap plays and a left swipe removes. `children` appear under its title. */
+export function RemovableRow({
+  entry,
+  accessory,
+  rightSwipeAction,
+  screenReaderActions = [],
+  style,
+  children,
+}: RemovableRowProps): ReactNode {
+  const styles = useStyles();
+  const { playEntry, removeEntry } = useQueueEdits();
+  const removeAction: SwipeAction = {
+    label: 'Remove',
+    icon: Trash,
+    color: 'error',
+    onPress: () => removeEntry(entry),
+  };
+
+  return (
+    <SwipeableRow leftSwipeAction={removeAction} rightSwipeAction={rightSwipeAction}>
+      <View testID={`queue-entry-${entry.state}`} style={[styles.row, style]}>
+        <Touchable
+          onPress={() => playEntry(entry)}
+          screenReaderActions={[...screenReaderActions, removeAction]}
+          style={styles.rowContent}
+        >
+          <Artwork name={entry.sourceTitle} imageUrl={entry.imageUrl} size={52} />
+          <View style={styles.rowText}>
+            <Text
+              variant="headline"
+              color={entry.state === 'done' ? 'onSurfaceVariant' : 'onSurface'}
+              numberOfLines={1}
+            >
+              {entry.title}
+            </Text>
+            {children}
+          </View>
+        </Touchable>
+        {accessory}
+      </View>
+    </SwipeableRow>
+  );
+}

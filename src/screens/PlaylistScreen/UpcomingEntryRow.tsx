@@ -1,0 +1,74 @@
+import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
+import ListStart from 'lucide-react-native/icons/list-start';
+import type { ReactNode } from 'react';
+import { Icon } from '../../components/Icon';
+import { IconLabel } from '../../components/IconLabel';
+import type { SwipeAction } from '../../components/SwipeableRow';
+import { Touchable } from '../../components/Touchable';
+import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import { useVoicePrefs } from '../../hooks/useVoicePrefs';
+import { getRemainingSeconds } from '../../playback/getRemainingSeconds';
+import { formatDuration, joinMetadata } from '../../utils/formatting';
+import { ENTRY_ICONS } from './entryIcons';
+import { useStyles } from './PlaylistScreen.styles';
+import { RemovableRow } from './RemovableRow';
+import { useQueueEdits } from './useQueueEdits';
+
+interface UpcomingEntryRowProps {
+  entry: QueueEntry;
+  /** The list does not re-render a row when its index changes. */
+  getIndex: () => number | undefined;
+  isDragged: boolean;
+  onDragStart: () => void;
+}
+
+export function UpcomingEntryRow({
+  entry,
+  getIndex,
+  isDragged,
+  onDragStart,
+}: UpcomingEntryRowProps): ReactNode {
+  const styles = useStyles();
+  const voiceSpeed = useVoicePrefs((prefs) => prefs.speed);
+  const { moveEntry } = useQueueEdits();
+  const duration = formatDuration(getRemainingSeconds(entry, voiceSpeed));
+  const timeLabel = entry.positionSec > 0 ? `${duration} left` : duration;
+
+  const moveByOffset = (offset: number): void =>
+    moveEntry(entry, Math.max(0, (getIndex() ?? 0) + offset));
+  const playNextAction: SwipeAction = {
+    label: 'Play next',
+    icon: ListStart,
+    color: 'primary',
+    onPress: () => moveEntry(entry, 0),
+  };
+  const moveActions = [
+    playNextAction,
+    { label: 'Move up', onPress: () => moveByOffset(-1) },
+    { label: 'Move down', onPress: () => moveByOffset(1) },
+  ];
+
+  return (
+    <RemovableRow
+      entry={entry}
+      rightSwipeAction={playNextAction}
+      screenReaderActions={moveActions}
+      style={isDragged && styles.draggedRow}
+      accessory={
+        <Touchable
+          aria-label={`Reorder ${entry.title}`}
+          onPressIn={onDragStart}
+          screenReaderActions={moveActions}
+          style={styles.accessory}
+        >
+          <Icon icon={GripHorizontal} color="onSurfaceVariant" />
+        </Touchable>
+      }
+    >
+      <IconLabel
+        icon={ENTRY_ICONS[entry.refType]}
+        label={joinMetadata(entry.sourceTitle, entry.durationSec > 0 && timeLabel)}
+      />
+    </RemovableRow>
+  );
+}

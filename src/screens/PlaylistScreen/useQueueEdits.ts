@@ -1,0 +1,37 @@
+import { useMutation } from '@tanstack/react-query';
+import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import type { RemovedItem } from '../../database/repositories/queueRepository';
+import { useServices } from '../../hooks/useServices';
+
+interface QueueEdits {
+  playEntry: (entry: QueueEntry) => void;
+  moveEntry: (entry: QueueEntry, toIndex: number) => void;
+  removeEntry: (entry: QueueEntry) => void;
+  clearPlayed: () => void;
+  clearAll: () => void;
+}
+
+/** The queue's commands, with a toast for a failure and Undo for a removal. */
+export function useQueueEdits(): QueueEdits {
+  const { playback, notices } = useServices();
+  const { mutate: runEdit } = useMutation({ mutationFn: (edit: () => Promise<void>) => edit() });
+
+  function runRemoval(message: string, removeItems: () => Promise<RemovedItem[]>): void {
+    runEdit(async () => {
+      const removedItems = await removeItems();
+      notices.showNotice(message, {
+        label: 'Undo',
+        onPress: () => playback.restoreItems(removedItems),
+      });
+    });
+  }
+
+  return {
+    playEntry: (entry) => runEdit(() => playback.playItems([entry])),
+    moveEntry: (entry, toIndex) => runEdit(() => playback.moveItem(entry.id, toIndex)),
+    removeEntry: (entry) =>
+      runRemoval('Removed from Playlist', () => playback.removeItem(entry.id)),
+    clearPlayed: () => runRemoval('Played items cleared', playback.clearPlayedItems),
+    clearAll: () => runRemoval('Playlist cleared', playback.clearQueue),
+  };
+}

@@ -1,0 +1,93 @@
+import type { Database } from '../../src/database/createDatabase';
+import {
+  type ArticleFilter,
+  listArticles,
+} from '../../src/database/repositories/articleListRepository';
+import { setArticlesRead } from '../../src/database/repositories/articleStateRepository';
+import { getOrCreateFolder } from '../../src/database/repositories/folderRepository';
+import { addArticleTag, upsertTag } from '../../src/database/repositories/tagRepository';
+import { getUnreadCountsByFeedId } from '../../src/database/repositories/unreadCountRepository';
+import { createTestCore } from '../support/createTestCore';
+import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
+
+let database: Database;
+let feedId: number;
+
+beforeEach(async () => {
+  ({ database } = await createTestCore());
+  feedId = (await insertTestFeed(database)).id;
+});
+
+async function listIds(filter: ArticleFilter, options = {}) {
+  const articles = await listArticles(database, filter, { limit: 10, ...options });
+  return articles.map(({ id }) => id);
+}
+
+test('lists the newest article first', async () => {
+  const newerId = await insertTestArticle(database, feedId, { publishedAt: new Date(2000) });
+  const olderId = await insertTestArticle(database, feedId, { publishedAt: new Date(1000) });
+
+  expect(await listIds({ view: 'all' })).toEqual([newerId, olderId]);
+});
+
+test('continues after a cursor among articles with the same date', async () => {
+  const publishedAt = new Date(1000);
+  const firstId = await insertTestArticle(database, feedId, { publishedAt });
+  const secondId = await insertTestArticle(database, feedId, { publishedAt });
+
+  const ids = await listIds({ view: 'all' }, { cursor: { publishedAt, id: secondId } });
+
+  expect(ids).toEqual([firstId]);
+});
+
+test.each([
+  ['unread', { read: true }],
+  ['unread', { hidden: true }],
+  ['saved', { saved: false }],
+  ['all', { hidden: true }],
+] as const)('the %s view omits an article with %j', async (view, state) => {
+  await insertTestArticle(database, feedId, state);
+
+  expect(await listIds({ view })).toEqual([]);
+});
+
+test('keeps an article that was read after the list was loaded', async () => {
+  const articleId = await insertTestArticle(database, feedId);
+  const readSince = new Date();
+
+  await setArticlesRead(database, [articleId], true);
+
+  expect(await listIds({ view: 'unread' }, { readSince })).toEqual([articleId]);
+});
+
+test('filters by folder', async () => {
+  const folder = await getOrCreateFolder(database, 'Science');
+  const folderFeed = await insertTestFeed(database, { folderId: folder.id });
+  const articleId = await insertTestArticle(database, folderFeed.id);
+  await insertTestArticle(database, feedId);
+
+  expect(await listIds({ view: 'all', folderId: folder.id })).toEqual([articleId]);
+});
+
+test('requires all of the chosen tags', async () => {
+  const travel = await upsertTag(database, { name: 'Travel', color: 'blue' });
+  const rail = await upsertTag(database, { name: 'Rail', color: 'red' });
+  const oneTagId = await insertTestArticle(database, feedId);
+  const bothTagsId = await insertTestArticle(database, feedId);
+  await addArticleTag(database, oneTagId, travel.id);
+  await addArticleTag(database, bothTagsId, travel.id);
+  await addArticleTag(database, bothTagsId, rail.id);
+
+  expect(await listIds({ view: 'all', tagIds: [travel.id, rail.id] })).toEqual([bothTagsId]);
+});
+
+test('counts the visible unread articles of each feed', async () => {
+  const emptyFeed = await insertTestFeed(database);
+  await insertTestArticle(database, feedId);
+  await insertTestArticle(database, feedId, { read: true });
+  await insertTestArticle(database, feedId, { hidden: true });
+
+  const counts = await getUnreadCountsByFeedId(database);
+
+  expect(Object.fromEntries(counts)).toEqual({ [feedId]: 1, [emptyFeed.id]: 0 });
+});
