@@ -95,7 +95,28 @@ CREATE TABLE `filter_rules` (
 	`op` text NOT NULL,
 	`value` text NOT NULL,
 	`action` text NOT NULL,
+	`applied_through_id` integer DEFAULT 0 NOT NULL,
 	FOREIGN KEY (`feed_id`) REFERENCES `feeds`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `hide_rule_matches` (
+	`article_id` integer NOT NULL,
+	`rule_id` integer NOT NULL,
+	PRIMARY KEY(`article_id`, `rule_id`),
+	FOREIGN KEY (`article_id`) REFERENCES `articles`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`rule_id`) REFERENCES `filter_rules`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `mark_read_rule_matches` (
+	`article_id` integer PRIMARY KEY NOT NULL,
+	FOREIGN KEY (`article_id`) REFERENCES `articles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `offline_saves` (
+	`article_id` integer PRIMARY KEY NOT NULL,
+	`complete` integer DEFAULT false NOT NULL,
+	`attempt_count` integer NOT NULL,
+	FOREIGN KEY (`article_id`) REFERENCES `articles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `episodes` (

@@ -2,6 +2,7 @@ export * from './articles';
 export * from './entitlements';
 export * from './feeds';
 export * from './filterRules';
+export * from './offlineSaves';
 export * from './podcasts';
 export * from './queue';
 export * from './summaries';

@@ -1,0 +1,73 @@
+import type * as Re2js from 're2js';
+import type { FilterRule } from '../types';
+import { convertHtmlToText } from '../utils/convertHtmlToText';
+import { normalizeForMatching } from '../utils/normalizeForMatching';
+import { UserError } from '../utils/userError';
+
+export type FilterCondition = Pick<FilterRule, 'field' | 'op' | 'value'>;
+
+type TextPredicate = (text: string) => boolean;
+
+const MAX_VALUE_LENGTH = 200;
+/** Matching time is proportional to the program's size, which counted repetition multiplies. */
+const MAX_PROGRAM_SIZE = 500;
+
+/**
+ * Returns a predicate for the stored value of `condition.field`. Throws a `UserError` that names
+ * the fault if `condition.value` is invalid.
+ */
+export function compileCondition({
+  field,
+  op,
+  value,
+}: FilterCondition): (fieldValue: string | null) => boolean {
+  if (value.trim() === '') throw new UserError('Enter the text to look for.');
+  if (value.length > MAX_VALUE_LENGTH) {
+    throw new UserError(`Use at most ${MAX_VALUE_LENGTH} characters.`);
+  }
+  const isFoundIn = op === 'regex' ? compileRegex(value) : compileSubstring(value);
+
+  return (fieldValue) => {
+    const storedText = fieldValue ?? '';
+    const isFound = isFoundIn(field === 'content' ? convertHtmlToText(storedText) : storedText);
+    return op === 'notContains' ? !isFound : isFound;
+  };
+}
+
+/** Publishers and phone keyboards each choose between straight and typographic quotation marks. */
+function normalizeText(text: string): string {
+  return normalizeForMatching(text)
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/\s+/g, ' ');
+}
+
+function compileSubstring(value: string): TextPredicate {
+  const substring = normalizeText(value);
+  return (text) => normalizeText(text).includes(substring);
+}
+
+function compileRegex(pattern: string): TextPredicate {
+  const regex = parseRegex(pattern);
+  if (regex.programSize() > MAX_PROGRAM_SIZE) {
+    throw new UserError('This pattern is too complex. Use smaller repeat counts.');
+  }
+  // `regex.test` gives wrong results on Hermes.
+  return (text) => regex.matcher(text).find();
+}
+
+function parseRegex(pattern: string): Re2js.RE2JS {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Its 290 kB would delay startup.
+  const { RE2JS, RE2JSSyntaxException }: typeof Re2js = require('re2js');
+  try {
+    return RE2JS.compile(pattern, RE2JS.CASE_INSENSITIVE);
+  } catch (error) {
+    if (!(error instanceof RE2JSSyntaxException)) throw error;
+    const isUnsupported = /\(\?<?[=!]|\\[1-9]/.test(pattern);
+    throw new UserError(
+      isUnsupported
+        ? 'Lookahead, lookbehind and backreferences are not supported.'
+        : `Not a valid pattern: ${error.getDescription()}`,
+    );
+  }
+}

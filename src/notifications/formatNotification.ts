@@ -1,0 +1,43 @@
+import { formatCount } from '../utils/formatting';
+import type { ArticleGroup } from './notifier';
+
+interface NotificationContent {
+  title: string;
+  body: string;
+  /** Set if every article belongs to one named feed. */
+  feedId?: number;
+}
+
+/** An expanded notification shows about this many lines. */
+const MAX_LINE_COUNT = 5;
+const DEFAULT_BODY = 'Tap to read or listen.';
+
+export function formatNotification(groups: ArticleGroup[]): NotificationContent {
+  const title = formatArticleCount(groups.reduce((sum, group) => sum + group.articleCount, 0));
+  const [firstGroup] = groups;
+  if (!firstGroup?.feed) return { title, body: DEFAULT_BODY };
+  if (groups.length > 1) {
+    return { title, body: joinLines(groups.map(describeGroup), 'more source') };
+  }
+  return {
+    title: `${title} from ${firstGroup.feed.title}`,
+    body: joinLines(firstGroup.headlines, 'more headline') || DEFAULT_BODY,
+    feedId: firstGroup.feed.id,
+  };
+}
+
+function formatArticleCount(articleCount: number): string {
+  return formatCount(articleCount, 'new story', 'new stories');
+}
+
+function describeGroup({ feed, articleCount, headlines: [headline] }: ArticleGroup): string {
+  if (!headline) return `${feed?.title}: ${formatArticleCount(articleCount)}`;
+  return `${feed?.title}: ${headline}${articleCount > 1 ? ` (+${articleCount - 1})` : ''}`;
+}
+
+function joinLines(lines: string[], overflowNoun: string): string {
+  const shownLines = lines.slice(0, MAX_LINE_COUNT);
+  const omittedCount = lines.length - shownLines.length;
+  if (omittedCount > 0) shownLines.push(`and ${formatCount(omittedCount, overflowNoun)}`);
+  return shownLines.join('\n');
+}

@@ -1,0 +1,20 @@
+import type { Settings } from '../stores/settingsStore';
+
+type QuietHours = Pick<Settings, 'quietHoursEnabled' | 'quietStartMinute' | 'quietEndMinute'>;
+
+/** In local time. The start is inclusive and the end exclusive; the range may cross midnight. */
+export function isWithinQuietHours(date: Date, quietHours: QuietHours): boolean {
+  const { quietHoursEnabled, quietStartMinute, quietEndMinute } = quietHours;
+  if (!quietHoursEnabled) return false;
+  const minuteOfDay = date.getHours() * 60 + date.getMinutes();
+  const isAfterStart = minuteOfDay >= quietStartMinute;
+  const isBeforeEnd = minuteOfDay < quietEndMinute;
+  const crossesMidnight = quietStartMinute > quietEndMinute;
+  return crossesMidnight ? isAfterStart || isBeforeEnd : isAfterStart && isBeforeEnd;
+}
+
+/** "07:00". */
+export function formatMinuteOfDay(minuteOfDay: number): string {
+  const parts = [Math.floor(minuteOfDay / 60), minuteOfDay % 60];
+  return parts.map((part) => String(part).padStart(2, '0')).join(':');
+}
