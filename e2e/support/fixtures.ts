@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { restrictServerToLoopback } from './restrictServerToLoopback';
 
 /** Chromium logs this for each failed request, and several flows cause one on purpose. */
 const FAILED_REQUEST_PREFIX = 'Failed to load resource';
@@ -6,6 +7,7 @@ const FAILED_REQUEST_PREFIX = 'Failed to load resource';
 /** Fails a test whose page throws or logs an error. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
+    await restrictServerToLoopback(page.context());
     const errorMessages: string[] = [];
     page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
     page.on('console', (message) => {
