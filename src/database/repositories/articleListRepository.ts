@@ -60,13 +60,20 @@ export function listArticles(
   const isAfterCursor =
     cursor &&
     sql`(${articles.publishedAt}, ${articles.id}) < (${cursor.publishedAt.getTime()}, ${cursor.id})`;
+  const newestFirst = [desc(articles.publishedAt), desc(articles.id)];
+  // Choosing the ids first computes the other columns only for the rows of the page.
+  const pageIds = database
+    .select({ id: articles.id })
+    .from(articles)
+    .where(and(buildFilterCondition(database, filter, readSince), isAfterCursor))
+    .orderBy(...newestFirst)
+    .limit(limit);
   return database
     .select(ARTICLE_LIST_COLUMNS)
     .from(articles)
     .innerJoin(feeds, eq(feeds.id, unindexedFeedId))
-    .where(and(buildFilterCondition(database, filter, readSince), isAfterCursor))
-    .orderBy(desc(articles.publishedAt), desc(articles.id))
-    .limit(limit);
+    .where(inArray(articles.id, pageIds))
+    .orderBy(...newestFirst);
 }
 
 export async function hasAnyArticle(database: Database): Promise<boolean> {

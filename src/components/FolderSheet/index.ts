@@ -1,0 +1,1 @@
+export { FolderSheet } from './FolderSheet';
