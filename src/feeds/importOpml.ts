@@ -3,6 +3,7 @@ import type { Database } from '../database/createDatabase';
 import { listSubscribedFeeds } from '../database/repositories/feedRepository';
 import { getOrCreateFolder } from '../database/repositories/folderRepository';
 import type { Feed } from '../types';
+import { formatCount } from '../utils/formatting';
 import { getDisplayHost } from '../utils/urls';
 import { addSiteIcon } from './discovery/addSiteIcon';
 import { FeedError, returnFeedError } from './feedError';
@@ -59,6 +60,12 @@ export async function importOpml(
     skippedCount: feeds.length - addedFeeds.length - fetchErrors.length,
     errors: [...urlErrors, ...fetchErrors],
   };
+}
+
+/** "12 added, 3 skipped, 1 error". */
+export function summarizeImport({ addedFeeds, skippedCount, errors }: ImportReport): string {
+  const summary = `${addedFeeds.length} added, ${skippedCount} skipped`;
+  return errors.length > 0 ? `${summary}, ${formatCount(errors.length, 'error')}` : summary;
 }
 
 async function selectNewEntries(database: Database, entries: OpmlFeed[]): Promise<OpmlFeed[]> {

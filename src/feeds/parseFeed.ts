@@ -10,7 +10,10 @@ export interface ParsedFeed {
   title: string | null;
   description: string | null;
   siteUrl: string | null;
+  /** A square icon or cover. */
   imageUrl: string | null;
+  /** An image of any shape, often a wide banner. */
+  logoUrl: string | null;
   language: string | null;
   /** In document order, before deduplication. */
   items: ParsedItem[];
@@ -39,6 +42,7 @@ export function parseFeed({ bytes, feedUrl, charset }: FeedSource): ParsedFeed {
     description: convertToPlainText(feed.description),
     siteUrl: resolveHttpUrl(feed.siteUrl, baseUrl),
     imageUrl: resolveHttpUrl(feed.imageUrl, baseUrl),
+    logoUrl: resolveHttpUrl(feed.logoUrl, baseUrl),
     language: feed.language ?? null,
     items,
   };

@@ -12,7 +12,7 @@ export interface OpmlFeed {
   folderName: string | null;
 }
 
-interface ParsedOpml {
+export interface ParsedOpml {
   /** In document order, before deduplication. */
   feeds: OpmlFeed[];
   invalidCount: number;
@@ -23,7 +23,7 @@ interface ParsedOpml {
 export function assertOpmlSize(byteCount: number): void {
   if (byteCount > MAX_OPML_BYTES) {
     const limit = `${MAX_OPML_BYTES / BYTES_PER_MEGABYTE} MB`;
-    throw new UserError(`This file is too large. An OPML file can be up to ${limit}.`);
+    throw new UserError(`This file is over the ${limit} limit`);
   }
 }
 

@@ -18,6 +18,7 @@ export async function trackProgress<Result>(
   tasks: Promise<Result>[],
 ): Promise<Result[]> {
   const totalCount = tasks.length;
+  if (totalCount === 0) return [];
   let completedCount = 0;
 
   function countCompletion(): void {

@@ -33,6 +33,7 @@ export interface RawFeed {
   /** The value of `xml:base`. */
   baseUrl?: string;
   imageUrl?: string;
+  logoUrl?: string;
   language?: string;
   hasPodcastCategory?: boolean;
   items: RawItem[];

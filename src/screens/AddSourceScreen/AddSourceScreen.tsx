@@ -1,11 +1,45 @@
 import type { ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 import { AppBar } from '../../components/AppBar';
 import { Screen } from '../../components/Screen';
+import { ScrollColumn } from '../../components/ScrollColumn';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import type { ScreenProps } from '../../navigation/routes';
+import { styles } from './AddSourceScreen.styles';
+import { ChannelTab } from './ChannelTab';
+import { OpmlTab } from './OpmlTab';
+import { SearchTab } from './SearchTab';
+import { UrlTab } from './UrlTab';
 
-export function AddSourceScreen(): ReactNode {
+const TABS = [
+  { value: 'search', label: 'Search', Content: SearchTab },
+  { value: 'url', label: 'URL', Content: UrlTab },
+  { value: 'opml', label: 'OPML', Content: OpmlTab },
+  { value: 'channel', label: 'Channel or topic', Content: ChannelTab },
+] as const;
+
+export function AddSourceScreen({ navigation, route }: ScreenProps<'AddSource'>): ReactNode {
+  const selectedTab = route.params?.tab ?? 'search';
+
+  function selectTab(tab: typeof selectedTab): void {
+    Keyboard.dismiss();
+    navigation.setParams({ tab });
+  }
+
   return (
     <Screen>
-      <AppBar title="AddSource" />
+      <AppBar title="Add source" />
+      <View style={styles.tabBar}>
+        <SegmentedControl segments={TABS} value={selectedTab} onChange={selectTab} />
+      </View>
+      {/* Every tab stays mounted, so that typed text and a running import survive a switch. */}
+      {TABS.map(({ value, Content }) => (
+        <View key={value} style={value === selectedTab ? styles.selectedTab : styles.hiddenTab}>
+          <ScrollColumn>
+            <Content />
+          </ScrollColumn>
+        </View>
+      ))}
     </Screen>
   );
 }

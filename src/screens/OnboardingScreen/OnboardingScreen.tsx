@@ -1,11 +1,70 @@
+import { Image } from 'expo-image';
+import FileUp from 'lucide-react-native/icons/file-up';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { AppBar } from '../../components/AppBar';
+import { ScrollView, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useSetting } from '../../hooks/useSetting';
+import type { ScreenProps } from '../../navigation/routes';
+import { useStyles } from './OnboardingScreen.styles';
+import { Tagline } from './Tagline';
 
-export function OnboardingScreen(): ReactNode {
+const CHOICES = [
+  {
+    icon: Search,
+    title: 'Search sites',
+    subtitle: 'Find a publication by name',
+    route: { name: 'AddSource', params: { tab: 'search' } },
+  },
+  {
+    icon: FileUp,
+    title: 'Import OPML',
+    subtitle: 'Bring your feeds from another reader',
+    route: { name: 'AddSource', params: { tab: 'opml' } },
+  },
+  {
+    icon: RefreshCw,
+    title: 'Connect service',
+    subtitle: 'Feedbin, FreshRSS, Miniflux and more',
+    route: { name: 'AccountForm' },
+  },
+] as const;
+
+export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactNode {
+  const styles = useStyles();
+  const [, setHasCompletedOnboarding] = useSetting('hasCompletedOnboarding');
+
+  /** Replaces this screen with Home, so that Back from `nextRoute` leads there. */
+  function completeOnboarding(nextRoute?: (typeof CHOICES)[number]['route']): void {
+    setHasCompletedOnboarding(true);
+    navigation.reset({ routes: [{ name: 'Tabs' }, ...(nextRoute ? [nextRoute] : [])] });
+  }
+
   return (
     <Screen>
-      <AppBar title="Onboarding" />
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.brand}>
+          <Image source={require('../../../assets/logo.png')} accessibilityLabel="" style={styles.logo} />
+          <Text variant="sheetTitle">Earshot</Text>
+        </View>
+        <View style={styles.introduction}>
+          <Tagline />
+          <Text color="onSurfaceVariant">
+            Stories and podcasts in one playlist, on foot or in the car. No account needed.
+          </Text>
+        </View>
+        <Card>
+          {CHOICES.map(({ route, ...row }) => (
+            <ListRow key={row.title} {...row} onPress={() => completeOnboarding(route)} />
+          ))}
+        </Card>
+        <Button variant="text" label="Skip for now" onPress={completeOnboarding} />
+      </ScrollView>
     </Screen>
   );
 }

@@ -1,0 +1,18 @@
+import { listSubscribedFeeds } from '../database/repositories/feedRepository';
+import { feeds } from '../database/schema';
+import { getFeedUrlKey } from '../feeds/getFeedUrlKey';
+import type { Feed } from '../types';
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+/** Returns a function that finds the followed feed or show at a URL. */
+export function useSubscribedFeedLookup(): (url: string) => Feed | undefined {
+  const { data: feedsByKey } = useDatabaseQuery({
+    key: ['subscribedFeedsByUrlKey'],
+    tables: [feeds],
+    query: async (database) => {
+      const subscribedFeeds = await listSubscribedFeeds(database);
+      return new Map(subscribedFeeds.map((feed) => [getFeedUrlKey(feed.url), feed]));
+    },
+  });
+  return (url) => feedsByKey?.get(getFeedUrlKey(url));
+}

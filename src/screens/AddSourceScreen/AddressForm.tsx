@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Button } from '../../components/Button';
+import { TextField } from '../../components/TextField';
+import { useFeedPreview } from '../../hooks/useFeedPreview';
+import { useServices } from '../../hooks/useServices';
+import type { Feed } from '../../types';
+import { getUserMessage } from '../../utils/userError';
+import { FeedPreviewSheet } from './FeedPreviewSheet';
+import { useOpenFeed } from './useOpenFeed';
+
+interface AddressFormProps {
+  label: string;
+  placeholder: string;
+  hint: string;
+  inputMode: 'url' | 'text';
+  submitLabel: string;
+}
+
+/** Finds the feed at a typed address and previews it. Subscribing leaves the screen. */
+export function AddressForm({ submitLabel, ...fieldProps }: AddressFormProps): ReactNode {
+  const { notices } = useServices();
+  const navigation = useNavigation();
+  const openFeed = useOpenFeed();
+  const [address, setAddress] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const preview = useFeedPreview(isSubmitted ? address : null);
+
+  function changeAddress(text: string): void {
+    setAddress(text);
+    setIsSubmitted(false);
+  }
+
+  function submitAddress(): void {
+    Keyboard.dismiss();
+    setIsSubmitted(true);
+    if (preview.isError) void preview.refetch();
+  }
+
+  function leaveScreen(feed: Feed): void {
+    notices.showNotice(`Subscribed to ${feed.title}`);
+    // Home lists no episodes, so going back would show nothing new.
+    if (feed.kind === 'podcast') openFeed(feed);
+    else navigation.goBack();
+  }
+
+  return (
+    <>
+      <TextField
+        {...fieldProps}
+        value={address}
+        onChangeText={changeAddress}
+        onSubmitEditing={submitAddress}
+        errorMessage={preview.error && getUserMessage(preview.error)}
+        returnKeyType="go"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <Button label={submitLabel} isLoading={preview.isFetching} onPress={submitAddress} />
+      {preview.isSuccess && (
+        <FeedPreviewSheet
+          target={{ address }}
+          onSubscribed={leaveScreen}
+          onClose={() => setIsSubmitted(false)}
+        />
+      )}
+    </>
+  );
+}

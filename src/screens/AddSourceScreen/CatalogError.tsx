@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Link from 'lucide-react-native/icons/link';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { styles } from './AddSourceScreen.styles';
+
+interface CatalogErrorProps {
+  title: string;
+  onRetry: () => void;
+}
+
+export function CatalogError({ title, onRetry }: CatalogErrorProps): ReactNode {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  if (!isOnline) {
+    return <EmptyState icon={CloudOff} title="Offline" message="Connect to find new sources." />;
+  }
+
+  return (
+    <EmptyState
+      icon={CloudOff}
+      title={title}
+      message="Earshot’s server can’t be reached. You can still add a site by its address or import a file."
+    >
+      <View style={styles.alternatives}>
+        <Button variant="tonal" icon={Link} label="Add by URL" onPress={() => navigation.navigate('AddSource', { tab: 'url' })} />
+        <Button variant="tonal" icon={FileUp} label="Import OPML" onPress={() => navigation.navigate('AddSource', { tab: 'opml' })} />
+      </View>
+      <Button variant="text" label="Retry" onPress={onRetry} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,47 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { type CatalogEntry, getCatalogArtworkUrl } from '../../api/catalogApi';
+import { Card } from '../../components/Card';
+import { ListSkeleton } from '../../components/ListSkeleton';
+import { useServices } from '../../hooks/useServices';
+import { joinMetadata } from '../../utils/formatting';
+import { getDisplayHost } from '../../utils/urls';
+import { CatalogError } from './CatalogError';
+import { type Suggestion, SuggestionList } from './SuggestionList';
+
+interface CatalogListProps {
+  entries: UseQueryResult<CatalogEntry[]>;
+  errorTitle: string;
+  /** Called when the user retries, besides refetching `entries`. */
+  onRetry?: () => unknown;
+}
+
+function buildSuggestion(entry: CatalogEntry, serverUrl: string | null): Suggestion {
+  const isPodcast = entry.kind === 'podcast';
+  const origin = isPodcast ? 'Podcast' : getDisplayHost(entry.siteUrl ?? entry.feedUrl);
+  return {
+    address: entry.feedUrl,
+    feedUrl: entry.feedUrl,
+    title: entry.title,
+    subtitle: joinMetadata(origin, entry.category),
+    // The image in a site's feed is usually a wide banner, which a square would crop.
+    imageUrl: isPodcast ? getCatalogArtworkUrl(serverUrl, entry.id) : null,
+    isTopic: entry.kind === 'topic',
+  };
+}
+
+export function CatalogList({ entries, errorTitle, onRetry }: CatalogListProps): ReactNode {
+  const serverUrl = useServices().getServerUrl();
+  if (entries.isPending) {
+    return (
+      <Card>
+        <ListSkeleton />
+      </Card>
+    );
+  }
+  if (entries.isError) {
+    return <CatalogError title={errorTitle} onRetry={() => Promise.all([entries.refetch(), onRetry?.()])} />;
+  }
+  if (entries.data.length === 0) return null;
+  return <SuggestionList suggestions={entries.data.map((entry) => buildSuggestion(entry, serverUrl))} />;
+}

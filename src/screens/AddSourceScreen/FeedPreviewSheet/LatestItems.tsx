@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { RowLayout } from '../../../components/RowLayout';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import type { ParsedFeed } from '../../../feeds/parseFeed';
+import { deriveTitle } from '../../../feeds/storing/identifyItems';
+import { formatDay, formatDuration, joinMetadata } from '../../../utils/formatting';
+import { styles } from './FeedPreviewSheet.styles';
+import { ITEM_NOUNS } from './itemNouns';
+
+const ITEM_COUNT = 4;
+
+export function LatestItems({ feed }: { feed: ParsedFeed }): ReactNode {
+  const latestItems = [...feed.items]
+    .sort((first, second) => Number(second.publishedAt) - Number(first.publishedAt))
+    .slice(0, ITEM_COUNT);
+  return (
+    <Section title={`Latest ${ITEM_NOUNS[feed.kind].plural}`}>
+      <Card>
+        {latestItems.length === 0 && <RowLayout title="Nothing published yet" />}
+        {latestItems.map(({ title, contentHtml, publishedAt, durationSec }, index) => (
+          <View key={index} style={styles.item}>
+            <Text variant="headline" numberOfLines={2}>
+              {title ?? deriveTitle(contentHtml ?? '')}
+            </Text>
+            {publishedAt && (
+              <Text variant="metadata" color="onSurfaceVariant">
+                {joinMetadata(formatDay(publishedAt), durationSec !== null && formatDuration(durationSec))}
+              </Text>
+            )}
+          </View>
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,54 @@
+import { useMutation } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import type { FetchedFeed } from '../../../feeds/fetching/fetchFeed';
+import type { SubscriptionOptions } from '../../../feeds/storing/storeFeed';
+import { useServices } from '../../../hooks/useServices';
+import { useSubscribedFeedLookup } from '../../../hooks/useSubscribedFeedLookup';
+import type { Feed } from '../../../types';
+import { useOpenFeed } from '../useOpenFeed';
+import { FolderChip } from './FolderChip';
+import { styles } from './FeedPreviewSheet.styles';
+
+interface SubscriptionControlsProps {
+  feed: FetchedFeed;
+  options: SubscriptionOptions;
+  onSubscribed: (feed: Feed) => void;
+  onClose: () => void;
+}
+
+export function SubscriptionControls({ feed, options, onSubscribed, onClose }: SubscriptionControlsProps): ReactNode {
+  const { feeds } = useServices();
+  const openFeed = useOpenFeed();
+  const findSubscribedFeed = useSubscribedFeedLookup();
+  const [folderId, setFolderId] = useState<number | null>(null);
+  const subscription = useMutation({
+    mutationFn: () => feeds.subscribeToFeed(feed, { ...options, folderId }),
+    onSuccess(addedFeed) {
+      onClose();
+      onSubscribed(addedFeed);
+    },
+  });
+
+  const subscribedFeed = findSubscribedFeed(feed.url);
+  if (subscribedFeed) {
+    const onPress = (): void => {
+      onClose();
+      openFeed(subscribedFeed);
+    };
+    return <Banner icon={Check} title="You already follow this source" action={{ label: 'Open', onPress }} />;
+  }
+
+  return (
+    <View style={styles.controls}>
+      <View style={styles.mainControl}>
+        <Button icon={Plus} label="Subscribe" isLoading={subscription.isPending} onPress={subscription.mutate} />
+      </View>
+      <FolderChip folderId={folderId} onChange={setFolderId} />
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { FeedPreviewSheet } from './FeedPreviewSheet';

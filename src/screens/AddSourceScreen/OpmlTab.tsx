@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import FileUp from 'lucide-react-native/icons/file-up';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { EmptyState } from '../../components/EmptyState';
+import { summarizeImport } from '../../feeds/importOpml';
+import { assertOpmlSize, parseOpml } from '../../feeds/parseOpml';
+import { useServices } from '../../hooks/useServices';
+import { getUserMessage } from '../../utils/userError';
+import { OpmlPreview } from './OpmlPreview';
+import { OpmlProgress } from './OpmlProgress';
+import { OpmlReport } from './OpmlReport';
+
+export function OpmlTab(): ReactNode {
+  const { feeds, fileExchange, notices } = useServices();
+  const navigation = useNavigation();
+  const progress = useStore(feeds.importStore, (state) => state.progress);
+  const fileImport = useMutation({
+    mutationFn: feeds.importOpml,
+    onSuccess(report) {
+      if (!navigation.isFocused()) notices.showNotice(summarizeImport(report));
+    },
+  });
+  const selection = useMutation({
+    async mutationFn() {
+      const file = await fileExchange.pickFile();
+      if (!file) return null;
+      assertOpmlSize(file.byteCount);
+      return { file, opml: parseOpml(await file.readBytes()) };
+    },
+    onSettled: () => fileImport.reset(),
+    meta: { rendersError: true },
+  });
+
+  if (progress) return <OpmlProgress progress={progress} />;
+  if (fileImport.data) return <OpmlReport report={fileImport.data} onChooseFile={selection.mutate} />;
+  if (selection.data) {
+    const { file, opml } = selection.data;
+    return (
+      <OpmlPreview
+        fileName={file.name}
+        opml={opml}
+        isImporting={fileImport.isPending}
+        onImport={() => fileImport.mutate(file)}
+        onChooseFile={selection.mutate}
+      />
+    );
+  }
+
+  return (
+    <EmptyState
+      icon={selection.isError ? TriangleAlert : FileUp}
+      title={selection.isError ? getUserMessage(selection.error) : 'Bring your feeds with you'}
+      message="Export your subscriptions from another reader or podcast app as OPML, then choose that file."
+      action={{ label: 'Choose file', onPress: selection.mutate }}
+    />
+  );
+}

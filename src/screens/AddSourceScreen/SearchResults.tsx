@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import Link from 'lucide-react-native/icons/link';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { useCatalogSearch } from '../../hooks/useCatalog';
+import { CatalogList } from './CatalogList';
+import { DiscoveredFeed } from './DiscoveredFeed';
+
+const ADDRESS_PATTERN = /^(?:https?:\/\/\S+|[^\s/]+(?:\.\p{L}{2,}|:\d+)(?:\/\S*)?)$/iu;
+
+export function SearchResults({ query }: { query: string }): ReactNode {
+  const navigation = useNavigation();
+  const entries = useCatalogSearch(query);
+  const isAddress = ADDRESS_PATTERN.test(query);
+  return (
+    <>
+      {isAddress && <DiscoveredFeed address={query} />}
+      <CatalogList entries={entries} errorTitle="Search is unavailable" />
+      {!isAddress && entries.data?.length === 0 && (
+        <EmptyState
+          icon={Search}
+          title="No sources found"
+          message="Try another name, or add the site by its address."
+          action={{
+            label: 'Add by URL',
+            icon: Link,
+            onPress: () => navigation.navigate('AddSource', { tab: 'url' }),
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import Check from 'lucide-react-native/icons/check';
+import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Artwork } from '../../components/Artwork';
+import { Card } from '../../components/Card';
+import { IconLabel } from '../../components/IconLabel';
+import { ListRow } from '../../components/ListRow';
+import { useServices } from '../../hooks/useServices';
+import { useSubscribedFeedLookup } from '../../hooks/useSubscribedFeedLookup';
+import type { Feed } from '../../types';
+import { FeedPreviewSheet } from './FeedPreviewSheet';
+import { useOpenFeed } from './useOpenFeed';
+
+export interface Suggestion {
+  /** What to preview: the feed's URL, or the typed address at which it was found. */
+  address: string;
+  feedUrl: string;
+  title: string;
+  subtitle: string;
+  imageUrl: string | null;
+  isTopic?: boolean;
+}
+
+/** Feeds to preview and follow. The list stays after a subscription, so that more can follow. */
+export function SuggestionList({ suggestions }: { suggestions: Suggestion[] }): ReactNode {
+  const { notices } = useServices();
+  const findSubscribedFeed = useSubscribedFeedLookup();
+  const openFeed = useOpenFeed();
+  const [previewed, setPreviewed] = useState<Suggestion | null>(null);
+
+  function openPreview(suggestion: Suggestion): void {
+    Keyboard.dismiss();
+    setPreviewed(suggestion);
+  }
+
+  function confirmSubscription(feed: Feed): void {
+    notices.showNotice(`Subscribed to ${feed.title}`, { label: 'Open', onPress: () => openFeed(feed) });
+  }
+
+  return (
+    <>
+      <Card>
+        {suggestions.map((suggestion) => (
+          <ListRow
+            key={suggestion.feedUrl}
+            title={suggestion.title}
+            subtitle={suggestion.subtitle}
+            leading={<Artwork name={suggestion.title} imageUrl={suggestion.imageUrl} size={40} />}
+            trailing={
+              findSubscribedFeed(suggestion.feedUrl) && (
+                <IconLabel icon={Check} label="Subscribed" color="primary" />
+              )
+            }
+            onPress={() => openPreview(suggestion)}
+          />
+        ))}
+      </Card>
+      {previewed && (
+        <FeedPreviewSheet
+          target={previewed}
+          onSubscribed={confirmSubscription}
+          onClose={() => setPreviewed(null)}
+        />
+      )}
+    </>
+  );
+}
