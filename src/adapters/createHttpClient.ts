@@ -2,6 +2,8 @@ import axios, { type AxiosInstance } from 'axios';
 import { version } from '../../package.json';
 import { MAX_FEED_BYTES } from '../feeds/limits';
 
+const BODILESS_STATUSES = [204, 205, 304];
+
 export function createHttpClient(): AxiosInstance {
   const client = axios.create({
     headers: { 'User-Agent': `Earshot/${version} (feed reader)` },
@@ -18,16 +20,32 @@ export function createHttpClient(): AxiosInstance {
  * Stops reading once the body exceeds `MAX_FEED_BYTES`. React Native's `Response` has no stream,
  * so axios checks `maxContentLength` only after the body ends, which an endless one never does.
  */
-async function fetchWithSizeLimit(input: URL | RequestInfo, init?: RequestInit): Promise<Response> {
-  const { body, status, headers } = await fetch(input, init);
+async function fetchWithSizeLimit(input: URL | RequestInfo): Promise<Response> {
+  const request = new Request(input);
+  const controller = new AbortController();
+  const signal = AbortSignal.any([request.signal, controller.signal]);
+  // React Native's `Request` drops the `redirect` option that axios gives it.
+  const response = await fetch(request, { signal, redirect: 'manual' });
+  const { status, headers } = response;
+  if (BODILESS_STATUSES.includes(status) || !response.body) return response;
+
+  const body = await readUpToLimit(response.body.getReader());
+  if (body.byteLength > MAX_FEED_BYTES) controller.abort();
+  return new Response(body, { status, headers });
+}
+
+async function readUpToLimit(
+  reader: ReadableStreamDefaultReader<Uint8Array>,
+): Promise<ArrayBuffer> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
-  for await (const chunk of body ?? []) {
-    chunks.push(chunk);
-    byteCount += chunk.length;
-    if (byteCount > MAX_FEED_BYTES) break;
+  while (byteCount <= MAX_FEED_BYTES) {
+    const { done, value } = await reader.read();
+    if (done) break;
+    chunks.push(value);
+    byteCount += value.length;
   }
-  return new Response(byteCount > 0 ? joinChunks(chunks, byteCount) : null, { status, headers });
+  return joinChunks(chunks, byteCount);
 }
 
 function joinChunks(chunks: Uint8Array[], byteCount: number): ArrayBuffer {

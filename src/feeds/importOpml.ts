@@ -6,6 +6,7 @@ import type { Feed } from '../types';
 import { formatCount } from '../utils/formatting';
 import { getDisplayHost } from '../utils/urls';
 import { addSiteIcon } from './discovery/addSiteIcon';
+import { isYoutubeUrl } from './discovery/youtubeUrls';
 import { FeedError, returnFeedError } from './feedError';
 import { createRequestLimiter } from './fetching/createRequestLimiter';
 import { fetchFeed } from './fetching/fetchFeed';
@@ -76,8 +77,9 @@ async function selectNewEntries(database: Database, entries: OpmlFeed[]): Promis
     // Of a repeated feed, the first entry that is in a folder is kept.
     if (!entriesByKey.get(key)?.folderName) entriesByKey.set(key, { ...entry, url });
   }
-  for (const { url } of await listSubscribedFeeds(database))
-    {entriesByKey.delete(getFeedUrlKey(url));}
+  for (const { url } of await listSubscribedFeeds(database)) {
+    entriesByKey.delete(getFeedUrlKey(url));
+  }
   return [...entriesByKey.values()];
 }
 
@@ -113,6 +115,6 @@ async function importEntry(
 
 function isPermanentFailure({ code }: FeedError, url: string): boolean {
   // YouTube answers 404 for valid feeds, sometimes for days.
-  if (code === 'notFound') return getDisplayHost(url) !== 'youtube.com';
+  if (code === 'notFound') return !isYoutubeUrl(url);
   return code === 'notAFeed' || code === 'tooLarge';
 }

@@ -3,4 +3,7 @@ export const BYTES_PER_MEGABYTE = 1024 * 1024;
 /** Parsing is synchronous and needs many times the document's size in memory. */
 export const MAX_FEED_BYTES = 20 * BYTES_PER_MEGABYTE;
 
+/** Parsing time depends on the count of XML tags more than on the document's size. */
+export const MAX_FEED_TAG_COUNT = 300_000;
+
 export const MAX_OPML_BYTES = 2 * BYTES_PER_MEGABYTE;

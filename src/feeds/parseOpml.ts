@@ -37,7 +37,8 @@ export function parseOpml(bytes: Uint8Array): ParsedOpml {
     const title = convertToPlainText(outline.title ?? outline.text);
     const url = outline.xmlUrl;
     const isFeed = url !== undefined || (outline.type === 'rss' && !outline.outlines);
-    if (url && resolveHttpUrl(url)) feeds.push({ url, title, folderName });
+    if (url && resolveHttpUrl(url))
+      {feeds.push({ url, title: title === url ? null : title, folderName });}
     else if (isFeed) invalidTitles.push(title ?? 'Unnamed entry');
     outline.outlines?.forEach((child) => visitOutline(child, isFeed ? folderName : title));
   }
@@ -48,7 +49,10 @@ export function parseOpml(bytes: Uint8Array): ParsedOpml {
 
 function parseOutlines(bytes: Uint8Array): Opml.Outline<string>[] {
   try {
-    return parseOpmlDocument(decodeText(bytes)).body?.outlines ?? [];
+    const text = decodeText(bytes);
+    // feedsmith rejects an export that has no outline.
+    if (/<\/opml>/i.test(text) && !/<outline/i.test(text)) return [];
+    return parseOpmlDocument(text).body?.outlines ?? [];
   } catch (error) {
     throw new UserError('Not a valid OPML file', { cause: error });
   }

@@ -17,10 +17,18 @@ function useCatalogQuery<Result>(
 ): UseQueryResult<Result> {
   // The connection is part of the key, so that a failed query runs again once it returns.
   const queryKey = ['catalog', useIsOnline(), ...key];
-  return useQuery({ queryKey, queryFn, staleTime: STALE_TIME_MS, placeholderData: keepPreviousData });
+  return useQuery({
+    queryKey,
+    queryFn,
+    staleTime: STALE_TIME_MS,
+    placeholderData: keepPreviousData,
+  });
 }
 
-export function useCatalogSearch(query: string, kind?: CatalogKind): UseQueryResult<CatalogEntry[]> {
+export function useCatalogSearch(
+  query: string,
+  kind?: CatalogKind,
+): UseQueryResult<CatalogEntry[]> {
   const { apiClient } = useServices();
   return useCatalogQuery(['search', query, kind], () => searchCatalog(apiClient, { query, kind }));
 }

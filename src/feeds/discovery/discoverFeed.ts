@@ -5,7 +5,7 @@ import { FeedError, returnFeedError } from '../feedError';
 import { type Download, downloadDocument } from '../fetching/downloadDocument';
 import { type FetchedFeed, fetchFeed, parseDownload } from '../fetching/fetchFeed';
 import { type FeedLink, findFeedCandidates } from './findFeedCandidates';
-import { expandYoutubeName, getYoutubeFeedUrl } from './youtubeUrls';
+import { expandYoutubeName, getYoutubeFeedUrl, isYoutubeUrl } from './youtubeUrls';
 
 export interface FeedPreview {
   feed: FetchedFeed;
@@ -41,6 +41,7 @@ async function downloadAddress(httpClient: AxiosInstance, address: string): Prom
 }
 
 function parseAddress(address: string): string {
+  if (address === '') throw new UserError('Enter an address first.');
   const url = parseTypedUrl(address);
   if (url) return url.replace(/#.*/, '');
   throw new UserError(
@@ -59,10 +60,17 @@ async function discoverFromPage(httpClient: AxiosInstance, page: Download): Prom
     declaredFeedError ??= feed;
   }
   if (declaredFeedError) throw declaredFeedError;
+  // A video's page names no feed, and in the EU YouTube may answer with a consent page.
+  if (isYoutubeUrl(page.finalUrl)) {
+    throw new UserError('YouTube didn’t say which channel this is. Paste its channel ID instead.');
+  }
+  return { feed: await fetchFirstFeed(httpClient, guessedUrls), otherFeeds: [] };
+}
 
-  for (const url of guessedUrls) {
+async function fetchFirstFeed(httpClient: AxiosInstance, urls: string[]): Promise<FetchedFeed> {
+  for (const url of urls) {
     const feed = await fetchFeed(httpClient, url).catch(returnFeedError);
-    if (!(feed instanceof FeedError)) return { feed, otherFeeds: [] };
+    if (!(feed instanceof FeedError)) return feed;
     if (feed.code === 'timeout') break;
   }
   throw new FeedError('notAFeed');

@@ -1,6 +1,10 @@
 const YOUTUBE_ORIGIN = 'https://www.youtube.com';
 const FEED_URL = `${YOUTUBE_ORIGIN}/feeds/videos.xml`;
 
+export function isYoutubeUrl(url: string): boolean {
+  return /(?:^|\.)(?:youtube\.com|youtu\.be)$/.test(new URL(url).hostname);
+}
+
 /** Expands a bare `@handle`, channel id or playlist id to its page's URL. */
 export function expandYoutubeName(name: string): string | null {
   if (/^@[^\s@/?#]+$/.test(name)) return `${YOUTUBE_ORIGIN}/${name}`;
@@ -11,8 +15,8 @@ export function expandYoutubeName(name: string): string | null {
 
 /** Returns the feed of a YouTube URL that contains a channel id or a playlist id. */
 export function getYoutubeFeedUrl(pageUrl: string): string | null {
-  const { hostname, pathname, searchParams } = new URL(pageUrl);
-  if (!/(?:^|\.)(?:youtube\.com|youtu\.be)$/.test(hostname)) return null;
+  if (!isYoutubeUrl(pageUrl)) return null;
+  const { pathname, searchParams } = new URL(pageUrl);
   const playlistId = searchParams.get('list');
   if (playlistId) return `${FEED_URL}?playlist_id=${encodeURIComponent(playlistId)}`;
   const channelId = /^\/channel\/(UC[\w-]+)/.exec(pathname)?.[1];

@@ -14,5 +14,10 @@ export const styles = StyleSheet.create({
   // The margins extend the row to the screen's edges and over its chips' touch targets.
   chipScroller: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginVertical: -SPACING.sm },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  alternatives: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+  alternatives: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
 });

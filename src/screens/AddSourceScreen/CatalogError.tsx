@@ -28,8 +28,18 @@ export function CatalogError({ title, onRetry }: CatalogErrorProps): ReactNode {
       message="Earshot’s server can’t be reached. You can still add a site by its address or import a file."
     >
       <View style={styles.alternatives}>
-        <Button variant="tonal" icon={Link} label="Add by URL" onPress={() => navigation.navigate('AddSource', { tab: 'url' })} />
-        <Button variant="tonal" icon={FileUp} label="Import OPML" onPress={() => navigation.navigate('AddSource', { tab: 'opml' })} />
+        <Button
+          variant="tonal"
+          icon={Link}
+          label="Add by URL"
+          onPress={() => navigation.navigate('AddSource', { tab: 'url' })}
+        />
+        <Button
+          variant="tonal"
+          icon={FileUp}
+          label="Import OPML"
+          onPress={() => navigation.navigate('AddSource', { tab: 'opml' })}
+        />
       </View>
       <Button variant="text" label="Retry" onPress={onRetry} />
     </EmptyState>

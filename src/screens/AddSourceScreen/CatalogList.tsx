@@ -40,8 +40,15 @@ export function CatalogList({ entries, errorTitle, onRetry }: CatalogListProps):
     );
   }
   if (entries.isError) {
-    return <CatalogError title={errorTitle} onRetry={() => Promise.all([entries.refetch(), onRetry?.()])} />;
+    return (
+      <CatalogError
+        title={errorTitle}
+        onRetry={() => Promise.all([entries.refetch(), onRetry?.()])}
+      />
+    );
   }
   if (entries.data.length === 0) return null;
-  return <SuggestionList suggestions={entries.data.map((entry) => buildSuggestion(entry, serverUrl))} />;
+  return (
+    <SuggestionList suggestions={entries.data.map((entry) => buildSuggestion(entry, serverUrl))} />
+  );
 }

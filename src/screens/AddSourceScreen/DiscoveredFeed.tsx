@@ -16,6 +16,12 @@ export function DiscoveredFeed({ address }: { address: string }): ReactNode {
 
   const { url, title, imageUrl } = preview.data.feed;
   const host = getDisplayHost(url);
-  const suggestion = { address, feedUrl: url, title: title ?? host, subtitle: `Found on ${host}`, imageUrl };
+  const suggestion = {
+    address,
+    feedUrl: url,
+    title: title ?? host,
+    subtitle: `Found on ${host}`,
+    imageUrl,
+  };
   return <SuggestionList suggestions={[suggestion]} />;
 }

@@ -22,14 +22,23 @@ const NAMED_FEED_COUNT = 4;
 
 /** "Harbor Post, Field Notes, Map Room, Green Hour and 8 more". */
 function summarizeFeeds(feeds: OpmlFeed[]): string {
-  const names = feeds.slice(0, NAMED_FEED_COUNT).map(({ title, url }) => title ?? getDisplayHost(url));
+  const names = feeds
+    .slice(0, NAMED_FEED_COUNT)
+    .map(({ title, url }) => title ?? getDisplayHost(url));
   const remainingCount = feeds.length - names.length;
   return names.join(', ') + (remainingCount > 0 ? ` and ${remainingCount} more` : '');
 }
 
-export function OpmlPreview({ fileName, opml: { feeds, invalidCount }, isImporting, onImport, onChooseFile }: OpmlPreviewProps): ReactNode {
+export function OpmlPreview({
+  fileName,
+  opml: { feeds, invalidCount },
+  isImporting,
+  onImport,
+  onChooseFile,
+}: OpmlPreviewProps): ReactNode {
   const folderNames = [...new Set(feeds.map((feed) => feed.folderName))];
-  const invalidNote = invalidCount > 0 && formatCount(invalidCount, 'invalid entry', 'invalid entries');
+  const invalidNote =
+    invalidCount > 0 && formatCount(invalidCount, 'invalid entry', 'invalid entries');
   return (
     <>
       <Card layout="padded">
@@ -39,7 +48,12 @@ export function OpmlPreview({ fileName, opml: { feeds, invalidCount }, isImporti
         <Text variant="secondary" color="onSurfaceVariant">
           {joinMetadata(fileName, invalidNote)}
         </Text>
-        <Button label="Import" isDisabled={feeds.length === 0} isLoading={isImporting} onPress={onImport} />
+        <Button
+          label="Import"
+          isDisabled={feeds.length === 0}
+          isLoading={isImporting}
+          onPress={onImport}
+        />
         <Button variant="text" label="Choose another file" onPress={onChooseFile} />
       </Card>
       {feeds.length > 0 && (

@@ -29,8 +29,8 @@ export function OpmlReport({ report, onChooseFile }: OpmlReportProps): ReactNode
         )}
         {pendingCount > 0 && (
           <Text variant="secondary" color="onSurfaceVariant">
-            {formatCount(pendingCount, 'added source')} couldn’t be loaded yet. Earshot tries again at
-            the next refresh.
+            {formatCount(pendingCount, 'added source')} couldn’t be loaded yet. Earshot tries again
+            at the next refresh.
           </Text>
         )}
         <Button label="Done" onPress={() => navigation.goBack()} />

@@ -34,7 +34,10 @@ export function SuggestionList({ suggestions }: { suggestions: Suggestion[] }): 
   }
 
   function confirmSubscription(feed: Feed): void {
-    notices.showNotice(`Subscribed to ${feed.title}`, { label: 'Open', onPress: () => openFeed(feed) });
+    notices.showNotice(`Subscribed to ${feed.title}`, {
+      label: 'Open',
+      onPress: () => openFeed(feed),
+    });
   }
 
   return (

@@ -19,7 +19,11 @@ export function UrlTab(): ReactNode {
       />
       <Section title="What you can add">
         <Card>
-          <RowLayout icon={Globe} title="A site or blog" subtitle="Earshot finds its feed for you" />
+          <RowLayout
+            icon={Globe}
+            title="A site or blog"
+            subtitle="Earshot finds its feed for you"
+          />
           <RowLayout icon={Rss} title="A feed" subtitle="RSS, Atom or JSON Feed" />
           <RowLayout icon={Podcast} title="A podcast" subtitle="Its episodes appear in Podcasts" />
         </Card>

@@ -49,7 +49,11 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
     <Screen>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.brand}>
-          <Image source={require('../../../assets/logo.png')} accessibilityLabel="" style={styles.logo} />
+          <Image
+            source={require('../../../assets/logo.png')}
+            accessibilityLabel=""
+            style={styles.logo}
+          />
           <Text variant="sheetTitle">Earshot</Text>
         </View>
         <View style={styles.introduction}>

@@ -18,7 +18,11 @@ interface FeedPreviewSheetProps {
   onClose: () => void;
 }
 
-export function FeedPreviewSheet({ target, onSubscribed, onClose }: FeedPreviewSheetProps): ReactNode {
+export function FeedPreviewSheet({
+  target,
+  onSubscribed,
+  onClose,
+}: FeedPreviewSheetProps): ReactNode {
   const [{ address, title, isTopic }, setTarget] = useState(target);
   const preview = useFeedPreview(address);
   return (

@@ -27,7 +27,10 @@ export function LatestItems({ feed }: { feed: ParsedFeed }): ReactNode {
             </Text>
             {publishedAt && (
               <Text variant="metadata" color="onSurfaceVariant">
-                {joinMetadata(formatDay(publishedAt), durationSec !== null && formatDuration(durationSec))}
+                {joinMetadata(
+                  formatDay(publishedAt),
+                  durationSec !== null && formatDuration(durationSec),
+                )}
               </Text>
             )}
           </View>

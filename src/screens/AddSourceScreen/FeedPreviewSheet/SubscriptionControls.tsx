@@ -11,8 +11,8 @@ import { useServices } from '../../../hooks/useServices';
 import { useSubscribedFeedLookup } from '../../../hooks/useSubscribedFeedLookup';
 import type { Feed } from '../../../types';
 import { useOpenFeed } from '../useOpenFeed';
-import { FolderChip } from './FolderChip';
 import { styles } from './FeedPreviewSheet.styles';
+import { FolderChip } from './FolderChip';
 
 interface SubscriptionControlsProps {
   feed: FetchedFeed;
@@ -21,7 +21,12 @@ interface SubscriptionControlsProps {
   onClose: () => void;
 }
 
-export function SubscriptionControls({ feed, options, onSubscribed, onClose }: SubscriptionControlsProps): ReactNode {
+export function SubscriptionControls({
+  feed,
+  options,
+  onSubscribed,
+  onClose,
+}: SubscriptionControlsProps): ReactNode {
   const { feeds } = useServices();
   const openFeed = useOpenFeed();
   const findSubscribedFeed = useSubscribedFeedLookup();
@@ -40,13 +45,24 @@ export function SubscriptionControls({ feed, options, onSubscribed, onClose }: S
       onClose();
       openFeed(subscribedFeed);
     };
-    return <Banner icon={Check} title="You already follow this source" action={{ label: 'Open', onPress }} />;
+    return (
+      <Banner
+        icon={Check}
+        title="You already follow this source"
+        action={{ label: 'Open', onPress }}
+      />
+    );
   }
 
   return (
     <View style={styles.controls}>
       <View style={styles.mainControl}>
-        <Button icon={Plus} label="Subscribe" isLoading={subscription.isPending} onPress={subscription.mutate} />
+        <Button
+          icon={Plus}
+          label="Subscribe"
+          isLoading={subscription.isPending}
+          onPress={subscription.mutate}
+        />
       </View>
       <FolderChip folderId={folderId} onChange={setFolderId} />
     </View>

@@ -1,0 +1,99 @@
+import { addresses } from '../support/addresses';
+import { chooseFile, HARBOR_POST_URL, openAddSource, submitAddress } from '../support/addSource';
+import { expect, test } from '../support/fixtures';
+import { getArticleRow, TITLES } from '../support/library';
+import { openTab, pressButton } from '../support/navigation';
+
+test('lists a feed added by URL in Sources, and its stories in Home', async ({ page }) => {
+  await openAddSource(page, 'URL');
+
+  await submitAddress(page, `${HARBOR_POST_URL}/feed`);
+  await pressButton(page, 'Subscribe');
+
+  await expect(getArticleRow(page, TITLES.nightTrains)).toBeVisible();
+  await openTab(page, 'Sources');
+  await expect(page.getByRole('button', { name: 'Options for Harbor Post' })).toBeVisible();
+});
+
+test('previews the feed of a site typed without a scheme', async ({ page }) => {
+  await openAddSource(page, 'URL');
+
+  await submitAddress(page, HARBOR_POST_URL.replace('http://', ''));
+
+  await expect(page.getByRole('dialog')).toContainText(TITLES.nightTrains);
+});
+
+test('says that an address has no feed', async ({ page }) => {
+  await openAddSource(page, 'URL');
+
+  await submitAddress(page, `${addresses.standInUrl}/health`);
+
+  await expect(page.getByText('No feed was found at this address.')).toBeVisible();
+});
+
+test('imports nine feeds and reports one error', async ({ page }) => {
+  await openAddSource(page, 'OPML');
+  await chooseFile(page, '/opml/one-invalid.opml');
+
+  await pressButton(page, 'Import');
+
+  await expect(page.getByText('9 added, 0 skipped, 1 error')).toBeVisible();
+});
+
+test('refuses a file that is not OPML', async ({ page }) => {
+  await openAddSource(page, 'OPML');
+
+  await chooseFile(page, '/health');
+
+  await expect(page.getByText('Not a valid OPML file')).toBeVisible();
+});
+
+test('subscribes to a site found by a misspelled name', async ({ page }) => {
+  await openAddSource(page, 'Search');
+  await page.getByRole('searchbox').fill('harbr post');
+  await page.getByRole('radio', { name: 'Popular' }).waitFor({ state: 'hidden' });
+
+  await pressButton(page, /^Harbor Post/);
+  await pressButton(page, 'Subscribe');
+
+  await expect(page.getByRole('button', { name: /^Harbor Post.*Subscribed/ })).toBeVisible();
+});
+
+test('discovers the feed when a search query is an address', async ({ page }) => {
+  await openAddSource(page, 'Search');
+
+  await page.getByRole('searchbox').fill(`${addresses.standInUrl}/publishers/daily-brief/`);
+
+  await expect(page.getByRole('button', { name: /^Daily Brief.*Found on/ })).toBeVisible();
+});
+
+test('offers the URL tab when the server is unreachable', async ({ page }) => {
+  await page.route('**/catalog/**', (route) => route.abort());
+  await openAddSource(page, 'Search');
+
+  await pressButton(page, 'Add by URL');
+
+  await expect(page.getByRole('textbox', { name: 'Site or feed address' })).toBeVisible();
+});
+
+test('lists the videos of a followed channel in Home', async ({ page }) => {
+  await openAddSource(page, 'Channel or topic');
+
+  await submitAddress(page, `${addresses.standInUrl}/channels/workshop-hours/feed`);
+  await pressButton(page, 'Subscribe');
+
+  await expect(getArticleRow(page, 'Restoring a rusty hand plane')).toBeVisible();
+});
+
+test('follows a topic through a publisher’s section feed', async ({ page }) => {
+  // The starter catalog lists real publishers, so the stand-in's feed answers for them.
+  const url = `${addresses.standInUrl}/proxy?url=${HARBOR_POST_URL}/feed`;
+  await page.route('**/proxy?*', (route) => route.continue({ url }));
+  await openAddSource(page, 'Channel or topic');
+  await page.getByRole('radio', { name: 'Business' }).click();
+
+  await pressButton(page, /^BBC News: Business/);
+  await pressButton(page, 'Subscribe');
+
+  await expect(page.getByText('Subscribed to BBC News: Business')).toBeVisible();
+});

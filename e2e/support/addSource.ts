@@ -1,0 +1,32 @@
+import type { Page } from '@playwright/test';
+import { addresses } from './addresses';
+import { launchApp, openTab, pressButton } from './navigation';
+
+export const HARBOR_POST_URL = `${addresses.standInUrl}/publishers/harbor-post`;
+
+/** Launches a fresh install, which shows Onboarding. */
+export async function launchOnboarding(page: Page) {
+  // The server would find a catalog show's artwork by fetching its feed, outside loopback.
+  await page.route('**/catalog/entries/*/artwork*', (route) => route.fulfill({ status: 404 }));
+  await launchApp(page, { settings: { hasCompletedOnboarding: false } });
+}
+
+export async function openAddSource(page: Page, tabName: string) {
+  await launchOnboarding(page);
+  await pressButton(page, /^Search sites/);
+  await openTab(page, tabName);
+}
+
+export async function submitAddress(page: Page, address: string) {
+  await page.getByRole('textbox').fill(address);
+  await pressButton(page, /^Find (feed|channel)$/);
+}
+
+/** Answers the file picker with the stand-in's document at `path`. */
+export async function chooseFile(page: Page, path: string) {
+  const response = await page.request.get(addresses.standInUrl + path);
+  const file = { name: 'subscriptions.opml', mimeType: 'text/xml', buffer: await response.body() };
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose file');
+  await (await fileChooser).setFiles(file);
+}

@@ -1,0 +1,76 @@
+import { listSubscribedFeeds } from '../../src/database/repositories/feedRepository';
+import { articles, episodes } from '../../src/database/schema';
+import { createFeedService } from '../../src/feeds/createFeedService';
+import { parseFeed } from '../../src/feeds/parseFeed';
+import { createTestCore } from '../support/createTestCore';
+
+export const FEED_URL = 'https://harbor.test/feed';
+
+/** The ways in which editors and servers save the same document. */
+export const FILE_VARIANTS: [string, (text: string) => Uint8Array][] = [
+  ['a byte order mark', (text) => Buffer.from(`\ufeff${text}`)],
+  ['UTF-16LE', (text) => Buffer.from(`\ufeff${text}`, 'utf16le')],
+  ['UTF-16BE', (text) => Buffer.from(`\ufeff${text}`, 'utf16le').swap16()],
+  ['CRLF line ends', (text) => Buffer.from(text.replaceAll('\n', '\r\n'))],
+  ['leading blank lines', (text) => Buffer.from(`\n\n  ${text}`)],
+  [
+    'upper-case attributes',
+    (text) => Buffer.from(text.replace(/ (xmlUrl|text|url|type)=/g, (name) => name.toUpperCase())),
+  ],
+];
+
+export function buildRss(items: string[], channelElements = '') {
+  return `<?xml version="1.0"?>
+    <rss version="2.0" xmlns:itunes="http://www.itunes.com/dtds/podcast-1.0.dtd"
+      xmlns:media="http://search.yahoo.com/mrss/" xmlns:psc="http://podlove.org/simple-chapters"
+      xmlns:podcast="https://podcastindex.org/namespace/1.0">
+      <channel><title>Harbor Post</title>${channelElements}
+        ${items.map((item) => `<item>${item}</item>`).join('\n')}
+      </channel>
+    </rss>`;
+}
+
+export function buildArticleItem(title: string, guid = title) {
+  return `<title>${title}</title><guid>${guid}</guid><link>/stories/${title}</link>`;
+}
+
+export function buildEpisodeItem(title: string, host = 'audio.test') {
+  return `<title>${title}</title><guid>${host}/${title}</guid><pubDate>2024-03-05</pubDate>
+    <enclosure url="https://${host}/${title}.mp3" type="audio/mpeg"/>`;
+}
+
+export function buildOpml(outlines: string) {
+  return `<?xml version="1.0"?>\n<opml version="2.0">\n<body>${outlines}</body>\n</opml>`;
+}
+
+export function parseFeedText(text: string) {
+  return parseFeed({ bytes: Buffer.from(text), feedUrl: FEED_URL });
+}
+
+export function parseRssItem(item: string) {
+  return parseFeedText(buildRss([item])).items[0];
+}
+
+export async function createFeedFixture() {
+  const core = await createTestCore();
+  const service = createFeedService(core);
+
+  function publishItems(items: string[], url = FEED_URL) {
+    core.httpServer.setRoute(url, { body: buildRss(items) });
+  }
+
+  async function subscribeToItems(items: string[], url = FEED_URL) {
+    publishItems(items, url);
+    return service.subscribeToFeed((await service.previewFeed(url)).feed);
+  }
+
+  return {
+    ...core,
+    service,
+    publishItems,
+    subscribeToItems,
+    listFeeds: () => listSubscribedFeeds(core.database),
+    listArticles: () => core.database.select().from(articles).orderBy(articles.id),
+    listEpisodes: () => core.database.select().from(episodes).orderBy(episodes.id),
+  };
+}

@@ -1,0 +1,64 @@
+import { MAX_OPML_BYTES } from '../../src/feeds/limits';
+import { parseOpml } from '../../src/feeds/parseOpml';
+import { buildOpml, buildRss, FEED_URL, FILE_VARIANTS } from './feedFixtures';
+
+const NESTED_OPML = buildOpml(`
+  <outline text="News">
+    <outline text="Local"><outline text="Küstenblatt" xmlUrl="https://coast.test/feed"/></outline>
+  </outline>
+  <outline xmlUrl="${FEED_URL}"/>`);
+
+function parseOutlines(outlines: string) {
+  return parseOpml(Buffer.from(buildOpml(outlines)));
+}
+
+test('gives each feed its innermost folder', () => {
+  expect(parseOpml(Buffer.from(NESTED_OPML)).feeds).toEqual([
+    { url: 'https://coast.test/feed', title: 'Küstenblatt', folderName: 'Local' },
+    { url: FEED_URL, title: null, folderName: null },
+  ]);
+});
+
+test.each(FILE_VARIANTS)('gives the same result with %s', (_variant, encodeText) => {
+  expect(parseOpml(encodeText(NESTED_OPML))).toEqual(parseOpml(Buffer.from(NESTED_OPML)));
+});
+
+test('accepts a bare ampersand', () => {
+  const { feeds } = parseOutlines(`<outline text="Salt & Tide" xmlUrl="${FEED_URL}?a=1&copy=2"/>`);
+
+  expect(feeds).toMatchObject([{ title: 'Salt & Tide', url: `${FEED_URL}?a=1&copy=2` }]);
+});
+
+test('ignores a title that only repeats the URL', () => {
+  const { feeds } = parseOutlines(`<outline text="${FEED_URL}" xmlUrl="${FEED_URL}"/>`);
+
+  expect(feeds).toMatchObject([{ title: null }]);
+});
+
+test.each(['xmlUrl="ftp://harbor.test/feed"', 'xmlUrl="not a url"', 'type="rss"'])(
+  'counts an entry with %s as invalid',
+  (attribute) => {
+    expect(parseOutlines(`<outline text="Gazette" ${attribute}/>`)).toMatchObject({
+      feeds: [],
+      invalidCount: 1,
+    });
+  },
+);
+
+test('accepts an export with no feeds', () => {
+  expect(parseOutlines('')).toMatchObject({ feeds: [], invalidCount: 0 });
+});
+
+test.each([
+  ['an empty file', ''],
+  ['plain text', 'Harbor Post, Field Notes'],
+  ['a feed', buildRss([])],
+  ['a file that ends inside a tag', NESTED_OPML.slice(0, NESTED_OPML.indexOf('coast'))],
+  ['deep nesting', buildOpml('<outline text="a">'.repeat(50_000))],
+])('rejects %s', (_input, text) => {
+  expect(() => parseOpml(Buffer.from(text))).toThrow('Not a valid OPML file');
+});
+
+test('rejects a file over the size limit', () => {
+  expect(() => parseOpml(new Uint8Array(MAX_OPML_BYTES + 1))).toThrow('2 MB limit');
+});

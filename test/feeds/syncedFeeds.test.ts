@@ -1,0 +1,61 @@
+import { syncAccounts } from '../../src/database/schema';
+import { insertTestFeed } from '../support/libraryFixtures';
+import {
+  buildArticleItem,
+  buildEpisodeItem,
+  buildRss,
+  createFeedFixture,
+  FEED_URL,
+} from './feedFixtures';
+
+async function createSyncedFeedFixture(url = FEED_URL) {
+  const fixture = await createFeedFixture();
+  const [account] = await fixture.database
+    .insert(syncAccounts)
+    .values({ type: 'fever', username: 'ada', secretRef: 'secret' })
+    .returning();
+  const feed = await insertTestFeed(fixture.database, { url, accountId: account.id });
+  return { ...fixture, feed };
+}
+
+test('a refresh skips a feed whose articles a sync service supplies', async () => {
+  const { service, httpServer } = await createSyncedFeedFixture();
+
+  await service.refreshFeeds();
+
+  expect(httpServer.requests).toEqual([]);
+});
+
+test('identifying a feed stores its language but no articles', async () => {
+  const { service, feed, httpServer, listFeeds, listArticles } = await createSyncedFeedFixture();
+  httpServer.setRoute(FEED_URL, {
+    body: buildRss([buildArticleItem('Ferry')], '<language>de</language>'),
+  });
+
+  await service.identifyFeeds([feed]);
+
+  expect(await listFeeds()).toMatchObject([{ language: 'de' }]);
+  expect(await listArticles()).toEqual([]);
+});
+
+test('a feed that is identified as a show gets its episodes from refreshes', async () => {
+  const { service, feed, publishItems, listEpisodes } = await createSyncedFeedFixture();
+  publishItems([buildEpisodeItem('Glacier')]);
+  await service.identifyFeeds([feed]);
+  publishItems([buildEpisodeItem('Vault')]);
+
+  await service.refreshFeeds();
+
+  expect(await listEpisodes()).toMatchObject([{ title: 'Glacier' }, { title: 'Vault' }]);
+});
+
+test.each([FEED_URL, 'weekly newsletter'])(
+  'failing to identify %s records no error',
+  async (url) => {
+    const { service, feed, listFeeds } = await createSyncedFeedFixture(url);
+
+    await service.identifyFeeds([feed]);
+
+    expect(await listFeeds()).toMatchObject([{ errorCode: null, retryAfter: expect.any(Date) }]);
+  },
+);
