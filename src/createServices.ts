@@ -1,3 +1,9 @@
+import { createFilterService, type FilterService } from './filters/createFilterService';
+import {
+  createNotificationService,
+  type NotificationService,
+} from './notifications/createNotificationService';
+import type { Notifier } from './notifications/notifier';
 import {
   createImportService,
   type ImportService,
@@ -27,6 +33,7 @@ import {
 /** Everything that differs between a phone, the preview and a test. */
 export interface Adapters extends CoreAdapters, SharingAdapters, SpeechAdapters {
   billing: Billing;
+  notifier: Notifier;
 }
 
 export interface Services extends CoreServices {
@@ -36,6 +43,9 @@ export interface Services extends CoreServices {
   speech: SpeechService;
   playback: PlaybackService;
   imports: ImportService;
+  filters: FilterService;
+  notifier: Notifier;
+  notifications: NotificationService;
   library: LibraryService;
 }
 
@@ -55,6 +65,8 @@ export function createServices(adapters: Adapters): Services {
   const features = {
     ...listening,
     imports: createImportService(listening),
+    filters: createFilterService(listening),
+    notifications: createNotificationService(listening),
   };
   return { ...features, library: createLibraryService(features) };
 }

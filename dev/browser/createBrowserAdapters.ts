@@ -1,3 +1,4 @@
+import { browserNotifier } from './browserNotifier';
 import { browserSharing } from './browserSharing';
 import { createBrowserBilling } from '../billing/createBrowserBilling';
 import { createBrowserAudioPlayer } from './createBrowserAudioPlayer';
@@ -29,6 +30,7 @@ export function createBrowserAdapters({ serverUrl, standInUrl }: DevelopmentAddr
     audioPlayer: createBrowserAudioPlayer(),
     createDeviceVoice: createBrowserVoice,
     ...browserSharing,
+    notifier: browserNotifier,
     billing: createBrowserBilling(),
   };
 }

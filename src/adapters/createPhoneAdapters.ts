@@ -1,3 +1,4 @@
+import { systemNotifier } from './systemNotifier';
 import { systemSharing } from './systemSharing';
 import { tourOnlyBilling } from '../entitlements/tourOnlyBilling';
 import { createPhoneAudioPlayer } from './createPhoneAudioPlayer';
@@ -28,6 +29,7 @@ export function createPhoneAdapters(serverUrl: string | null): Adapters {
     audioPlayer: createPhoneAudioPlayer(),
     createDeviceVoice,
     ...systemSharing,
+    notifier: systemNotifier,
     billing: tourOnlyBilling,
   };
 }

@@ -1,3 +1,6 @@
+import type { EntitlementService } from '../entitlements/createEntitlementService';
+import type { FilterService } from '../filters/createFilterService';
+import type { NotificationService } from '../notifications/createNotificationService';
 import type { ArticleService } from '../articles/createArticleService';
 import type { CoreServices } from '../core/createCoreServices';
 import type { FeedService } from '../feeds/createFeedService';
@@ -13,6 +16,9 @@ export interface LibraryService {
 interface Dependencies extends Pick<CoreServices, 'ready' | 'networkMonitor'> {
   feeds: FeedService;
   articles: ArticleService;
+  entitlements: EntitlementService;
+  filters: FilterService;
+  notifications: NotificationService;
 }
 
 /** Finds its own work in the database, so it can run at any time and more than once. */
@@ -24,7 +30,8 @@ async function runSteps(steps: RefreshStep[]): Promise<void> {
 }
 
 export function createLibraryService(dependencies: Dependencies): LibraryService {
-  const { ready, networkMonitor, feeds, articles } = dependencies;
+  const { ready, networkMonitor, feeds, articles, entitlements, filters, notifications } =
+    dependencies;
   const followUpSteps: RefreshStep[] = [
     articles.fetchMissingFullText,
     feeds.pruneArticles,
@@ -33,12 +40,14 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
 
   async function fetchArticles(): Promise<void> {
     await ready;
-    await feeds.refreshFeeds();
+    await feeds.refreshFeeds().finally(filters.applyRules);
   }
+
+  entitlements.catchUpRequests.subscribe(() => runSteps([filters.applyRules, ...followUpSteps]));
 
   return {
     async refreshLibrary() {
-      await runSteps([fetchArticles, ...followUpSteps]);
+      await runSteps([() => notifications.refreshAndNotify(fetchArticles), ...followUpSteps]);
     },
     async refreshOnRequest() {
       if (!networkMonitor.getState().isOnline) throw new UserError('Offline');
