@@ -4,6 +4,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from stand_in import channels, faults, health, opml, proxy
+from stand_in.fever.router import router as fever_router
 from stand_in.illustrations.router import router as illustrations_router
 from stand_in.loopback import LOOPBACK_ORIGIN_PATTERN
 from stand_in.podcasts.router import router as podcasts_router
@@ -35,3 +36,4 @@ app.include_router(opml.router)
 app.include_router(speech_router)
 app.include_router(translation_router)
 app.include_router(providers_router)
+app.include_router(fever_router)

@@ -1,0 +1,66 @@
+import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import { isAnyOf } from '../conditions';
+import type { Database } from '../createDatabase';
+import { articles, downloadedItems } from '../schema';
+import { isSyncedArticle } from './syncedArticleRepository';
+
+type DownloadedItem = Omit<typeof downloadedItems.$inferInsert, 'accountId'>;
+
+function selectStoredIds(accountId: number): SQL {
+  return sql`(select ${articles.remoteId} from ${articles} where ${isSyncedArticle(accountId)})`;
+}
+
+/** Returns those of `remoteIds` that are neither stored nor recorded as downloaded. */
+export async function listMissingIds(
+  database: Database,
+  accountId: number,
+  remoteIds: string[],
+): Promise<string[]> {
+  const rows = await database.values<[string]>(sql`
+    select distinct value from json_each(${JSON.stringify(remoteIds)})
+    where value not in (select ${downloadedItems.remoteId} from ${downloadedItems}
+                        where ${eq(downloadedItems.accountId, accountId)})
+      and value not in ${selectStoredIds(accountId)}`);
+  return rows.flat();
+}
+
+export async function insertDownloadedItems(
+  database: Database,
+  accountId: number,
+  items: DownloadedItem[],
+): Promise<void> {
+  if (items.length === 0) return;
+  await database
+    .insert(downloadedItems)
+    .values(items.map(({ remoteId, remoteFeedId }) => ({ accountId, remoteId, remoteFeedId })))
+    .onConflictDoNothing();
+}
+
+/** Makes the items whose `column` is one of `ids` eligible for download again. */
+export async function deleteDownloadedItems(
+  database: Database,
+  accountId: number,
+  column: keyof DownloadedItem,
+  ids: string[],
+): Promise<void> {
+  await database
+    .delete(downloadedItems)
+    .where(and(eq(downloadedItems.accountId, accountId), isAnyOf(downloadedItems[column], ids)));
+}
+
+/** Deletes the records of items that are neither in `listedIds` nor stored. */
+export async function pruneDownloadedItems(
+  database: Database,
+  accountId: number,
+  listedIds: string[],
+): Promise<void> {
+  await database
+    .delete(downloadedItems)
+    .where(
+      and(
+        eq(downloadedItems.accountId, accountId),
+        not(isAnyOf(downloadedItems.remoteId, listedIds)),
+        sql`${downloadedItems.remoteId} not in ${selectStoredIds(accountId)}`,
+      ),
+    );
+}

@@ -1,0 +1,40 @@
+import { and, count, eq, getTableColumns, sql } from 'drizzle-orm';
+import { isAnyOf } from '../conditions';
+import type { Database } from '../createDatabase';
+import { articles, feeds, outboxChanges } from '../schema';
+
+export type OutboxChange = typeof outboxChanges.$inferSelect & { remoteId: string };
+
+export function listOutboxChanges(database: Database, accountId: number): Promise<OutboxChange[]> {
+  return database
+    .select({ ...getTableColumns(outboxChanges), remoteId: sql<string>`${articles.remoteId}` })
+    .from(outboxChanges)
+    .innerJoin(articles, eq(articles.id, outboxChanges.articleId))
+    .innerJoin(feeds, eq(feeds.id, articles.feedId))
+    .where(eq(feeds.accountId, accountId));
+}
+
+export async function countOutboxChanges(database: Database, accountId: number): Promise<number> {
+  const [row] = await database
+    .select({ changeCount: count() })
+    .from(outboxChanges)
+    .innerJoin(articles, eq(articles.id, outboxChanges.articleId))
+    .innerJoin(feeds, and(eq(feeds.id, articles.feedId), eq(feeds.accountId, accountId)));
+  return row?.changeCount ?? 0;
+}
+
+/** Deletes the rows of `changes`, except those that were edited after they were listed. */
+export async function deleteOutboxChanges(
+  database: Database,
+  changes: OutboxChange[],
+): Promise<void> {
+  const { articleId, field, value, changedAt } = outboxChanges;
+  const articleIds = changes.map((change) => change.articleId);
+  const rowKey = sql`${articleId} || ',' || ${field} || ',' || ${value} || ',' || ${changedAt}`;
+  const listedKeys = changes.map((change) =>
+    [change.articleId, change.field, Number(change.value), change.changedAt.getTime()].join(),
+  );
+  await database
+    .delete(outboxChanges)
+    .where(and(isAnyOf(articleId, articleIds), isAnyOf(rowKey, listedKeys)));
+}

@@ -1,0 +1,100 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Feed } from '../../types';
+import { isAnyOf } from '../conditions';
+import type { Database } from '../createDatabase';
+import {
+  articles,
+  feeds,
+  folders,
+  outboxChanges,
+  pendingSubscriptions,
+  pendingUnsubscriptions,
+} from '../schema';
+import { updateFeeds } from './feedRepository';
+
+type Unsubscription = typeof pendingUnsubscriptions.$inferSelect;
+
+/** Includes the unsubscribed feeds that remain for their protected articles. */
+export function listAllFeeds(database: Database): Promise<Feed[]> {
+  return database.select().from(feeds);
+}
+
+export function listAccountFeeds(
+  database: Database,
+  accountId: number,
+  remoteIds?: string[],
+): Promise<Feed[]> {
+  return database
+    .select()
+    .from(feeds)
+    .where(and(eq(feeds.accountId, accountId), remoteIds && isAnyOf(feeds.remoteId, remoteIds)));
+}
+
+/** Makes feeds and their articles local, with their current read and saved state. */
+export async function unlinkFeeds(database: Database, feedIds: number[]): Promise<void> {
+  const isInFeeds = isAnyOf(articles.feedId, feedIds);
+  const articleIds = database.select({ id: articles.id }).from(articles).where(isInFeeds);
+  await database.delete(outboxChanges).where(inArray(outboxChanges.articleId, articleIds));
+  await database.update(articles).set({ remoteId: null }).where(isInFeeds);
+  await deletePendingSubscriptions(database, feedIds);
+  await updateFeeds(database, feedIds, { accountId: null, remoteId: null });
+}
+
+export function listPendingSubscriptions(database: Database, accountId: number): Promise<{ feed: Feed; folderName: string | null }[]> {
+  return database
+    .select({ feed: feeds, folderName: folders.name })
+    .from(pendingSubscriptions)
+    .innerJoin(feeds, eq(feeds.id, pendingSubscriptions.feedId))
+    .leftJoin(folders, eq(folders.id, feeds.folderId))
+    .where(and(eq(pendingSubscriptions.accountId, accountId), eq(feeds.subscribed, true)));
+}
+
+export function getPendingSubscription(
+  database: Database,
+  feedId: number,
+): Promise<{ accountId: number } | undefined> {
+  return database
+    .select()
+    .from(pendingSubscriptions)
+    .where(eq(pendingSubscriptions.feedId, feedId))
+    .get();
+}
+
+export async function insertPendingSubscriptions(
+  database: Database,
+  accountId: number,
+  feedIds: number[],
+): Promise<void> {
+  await database
+    .insert(pendingSubscriptions)
+    .values(feedIds.map((feedId) => ({ feedId, accountId })))
+    .onConflictDoUpdate({ target: pendingSubscriptions.feedId, set: { accountId } });
+}
+
+export async function deletePendingSubscriptions(
+  database: Database,
+  feedIds: number[],
+): Promise<void> {
+  await database.delete(pendingSubscriptions).where(isAnyOf(pendingSubscriptions.feedId, feedIds));
+}
+
+export function listPendingUnsubscriptions(
+  database: Database,
+  accountId: number,
+): Promise<Unsubscription[]> {
+  return database
+    .select()
+    .from(pendingUnsubscriptions)
+    .where(eq(pendingUnsubscriptions.accountId, accountId));
+}
+
+export async function insertPendingUnsubscription(
+  database: Database,
+  unsubscription: Omit<Unsubscription, 'id'>,
+): Promise<void> {
+  await database.insert(pendingUnsubscriptions).values(unsubscription);
+}
+
+export async function deletePendingUnsubscription(database: Database, id: number): Promise<void> {
+  await database.delete(pendingUnsubscriptions).where(eq(pendingUnsubscriptions.id, id));
+}

@@ -1,0 +1,98 @@
+import { parseISO } from 'date-fns/parseISO';
+import { z } from 'zod';
+import type { RemoteFeed } from '../../database/schema';
+import type { RemoteArticle, SyncClient } from '../syncClient';
+import { addsToIdSet } from './idSets';
+import { assertSuccess, type ClientOptions, createBasicAuthSender, parseBody, parseResponse } from './transport';
+import { idSchema, optionalTextSchema, titleSchema } from './wireSchemas';
+
+const ID_SET_NAMES = { read: 'unread_entries', saved: 'starred_entries' };
+const STATUS_ALREADY_SUBSCRIBED = 302;
+
+const idsSchema = z.array(idSchema);
+const subscriptionSchema = z.object({
+  id: idSchema,
+  feed_id: idSchema,
+  title: titleSchema,
+  feed_url: z.string(),
+  site_url: optionalTextSchema,
+});
+const subscriptionsSchema = z.array(subscriptionSchema);
+const taggingsSchema = z.array(z.object({ feed_id: idSchema, name: z.string() }));
+const entrySchema = z
+  .object({
+    id: idSchema,
+    feed_id: idSchema,
+    title: optionalTextSchema,
+    url: optionalTextSchema,
+    author: optionalTextSchema,
+    content: optionalTextSchema,
+    published: z.iso.datetime({ offset: true }).nullable().catch(null),
+  })
+  .transform(({ id, feed_id, content, published, ...fields }): RemoteArticle => ({
+    ...fields,
+    remoteId: id,
+    remoteFeedId: feed_id,
+    html: content,
+    publishedAt: published ? parseISO(published) : null,
+  }));
+
+export function createFeedbinClient(options: ClientOptions): SyncClient {
+  const callApi = createBasicAuthSender(options, `${options.serverUrl}/v2`);
+
+  async function fetchFeeds(): Promise<RemoteFeed[]> {
+    const subscriptions = parseResponse(await callApi('subscriptions.json'), subscriptionsSchema);
+    const taggings = parseResponse(await callApi('taggings.json'), taggingsSchema);
+    return subscriptions.map(({ feed_id, title, feed_url, site_url }) => ({
+      remoteId: feed_id,
+      title,
+      url: feed_url,
+      siteUrl: site_url,
+      folderName: taggings.find((tagging) => tagging.feed_id === feed_id)?.name ?? null,
+    }));
+  }
+
+  return {
+    login: async () => assertSuccess(await callApi('authentication.json')),
+
+    async pushDirty(change) {
+      const name = ID_SET_NAMES[change.field];
+      const path = addsToIdSet(change) ? `${name}.json` : `${name}/delete.json`;
+      const data = { [name]: change.remoteIds.map(Number) };
+      assertSuccess(await callApi(path, { method: 'POST', data }));
+    },
+
+    pullChanges: async () => ({
+      unreadIds: parseResponse(await callApi('unread_entries.json'), idsSchema),
+      savedIds: parseResponse(await callApi('starred_entries.json'), idsSchema),
+      feeds: await fetchFeeds(),
+    }),
+
+    async fetchArticles(remoteIds) {
+      const response = await callApi('entries.json', { params: { ids: remoteIds.join() } });
+      return parseResponse(response, z.array(entrySchema));
+    },
+
+    subscriptions: {
+      async addFeed(feedUrl, folderName) {
+        const data = { feed_url: feedUrl };
+        const response = await callApi('subscriptions.json', { method: 'POST', data });
+        if (response.status === STATUS_ALREADY_SUBSCRIBED) return null;
+        assertSuccess(response, { 300: 'rejected', 404: 'rejected' });
+        const { feed_id } = parseBody(response.data, subscriptionSchema);
+        if (folderName) {
+          const tagging = { feed_id: Number(feed_id), name: folderName };
+          assertSuccess(await callApi('taggings.json', { method: 'POST', data: tagging }));
+        }
+        return feed_id;
+      },
+
+      async removeFeed(remoteFeedId) {
+        const subscriptions = parseResponse(await callApi('subscriptions.json'), subscriptionsSchema);
+        const subscription = subscriptions.find(({ feed_id }) => feed_id === remoteFeedId);
+        if (!subscription) return;
+        assertSuccess(await callApi(`subscriptions/${subscription.id}.json`, { method: 'DELETE' }));
+      },
+    },
+  };
+}

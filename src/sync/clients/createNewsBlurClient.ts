@@ -1,0 +1,104 @@
+import type { AxiosResponse } from 'axios';
+import type { RemoteArticle, SyncClient } from '../syncClient';
+import { SyncError } from '../syncError';
+import { addedFeedSchema, envelopeSchema, feedsSchema, loginSchema, savedTimesSchema, storiesSchema, unreadHashesSchema } from './newsBlurSchemas';
+import { assertSuccess, buildFormRequest, type ClientOptions, encodeForm, type FormFields, parseBody, parseResponse } from './transport';
+
+const MAX_UNREAD_HASHES_PER_FEED = 500;
+const SESSION_COOKIE_PATTERN = /newsblur_sessionid=[^;,\s]+/;
+const WRITE_PATHS = {
+  read: { set: 'mark_story_hashes_as_read', clear: 'mark_story_hash_as_unread' },
+  saved: { set: 'mark_story_hash_as_starred', clear: 'mark_story_hash_as_unstarred' },
+};
+
+/** Without a valid session NewsBlur answers 200, with the data of its public demo account. */
+function unwrapResponse(response: AxiosResponse): unknown {
+  assertSuccess(response, { 403: 'authentication' });
+  const { authenticated, code } = parseBody(response.data, envelopeSchema);
+  if (!authenticated) throw new SyncError('authentication', 'The response is not authenticated');
+  if (code < 0) throw new SyncError('rejected', `The response has code ${code}`);
+  return response.data;
+}
+
+export function createNewsBlurClient(options: ClientOptions): SyncClient {
+  const { serverUrl, username, password, sendRequest } = options;
+  let headers = {};
+  let savedTimes = new Map<string, Date | null>();
+
+  async function sendGet(path: string, query: FormFields = {}): Promise<unknown> {
+    const url = `${serverUrl}/reader/${path}?${encodeForm(query)}`;
+    return unwrapResponse(await sendRequest({ url, headers }));
+  }
+
+  async function sendPost(path: string, fields: FormFields): Promise<unknown> {
+    const request = buildFormRequest(`${serverUrl}/reader/${path}`, fields, headers);
+    return unwrapResponse(await sendRequest(request));
+  }
+
+  async function fetchSavedTimes(): Promise<typeof savedTimes> {
+    const body = await sendGet('starred_story_hashes', { include_timestamps: 'true' });
+    return parseBody(body, savedTimesSchema);
+  }
+
+  async function fetchStories(path: string, hashes: string[]): Promise<RemoteArticle[]> {
+    if (hashes.length === 0) return [];
+    const body = await sendGet(path, { h: hashes, include_hidden: 'true' });
+    return parseBody(body, storiesSchema).stories;
+  }
+
+  return {
+    fetchSavedTimes,
+
+    async login() {
+      const request = buildFormRequest(`${serverUrl}/api/login`, { username, password });
+      const response = await sendRequest(request);
+      const { code } = parseResponse(response, loginSchema);
+      if (code < 0) throw new SyncError('authentication', `The login response has code ${code}`);
+      const cookie = SESSION_COOKIE_PATTERN.exec(String(response.headers['set-cookie']))?.[0];
+      if (!cookie) throw new SyncError('invalidResponse', 'The login response sets no session');
+      headers = { Cookie: cookie };
+    },
+
+    async pushDirty({ field, value, remoteIds }) {
+      const path = WRITE_PATHS[field][value ? 'set' : 'clear'];
+      // For several hashes the other writes return an array, which has no `authenticated` field.
+      const batches = path === WRITE_PATHS.read.set ? [remoteIds] : remoteIds;
+      for (const hashes of batches) await sendPost(path, { story_hash: hashes });
+    },
+
+    async pullChanges() {
+      const hashesByFeed = parseBody(await sendGet('unread_story_hashes'), unreadHashesSchema);
+      savedTimes = await fetchSavedTimes();
+      return {
+        unreadIds: hashesByFeed.flatMap(([, hashes]) => hashes),
+        savedIds: [...savedTimes.keys()],
+        truncatedFeedIds: hashesByFeed
+          .filter(([, hashes]) => hashes.length >= MAX_UNREAD_HASHES_PER_FEED)
+          .map(([feedId]) => feedId),
+        feeds: parseBody(await sendGet('feeds', { flat: 'true' }), feedsSchema),
+      };
+    },
+
+    async fetchArticles(remoteIds) {
+      // A starred story is a copy, which remains after the original has left the river.
+      const savedHashes = remoteIds.filter((hash) => savedTimes.has(hash));
+      const otherHashes = remoteIds.filter((hash) => !savedTimes.has(hash));
+      return [
+        ...(await fetchStories('starred_stories', savedHashes)),
+        ...(await fetchStories('river_stories', otherHashes)),
+      ];
+    },
+
+    subscriptions: {
+      async addFeed(feedUrl) {
+        const body = await sendPost('add_url', { url: feedUrl, folder: '' });
+        return parseBody(body, addedFeedSchema).feed?.id ?? null;
+      },
+
+      async removeFeed(remoteFeedId) {
+        // `in_folder` is matched as a substring, so the empty string matches any folder.
+        await sendPost('delete_feed', { feed_id: remoteFeedId, in_folder: '' });
+      },
+    },
+  };
+}

@@ -1,0 +1,111 @@
+import type { RemoteFeed } from '../../database/schema';
+import type { SyncClient } from '../syncClient';
+import { getSiteRoot } from './endpoints';
+import { feedsSchema, foldersSchema, itemsSchema, type NextcloudItem, versionSchema } from './nextcloudSchemas';
+import { assertSuccess, type ClientOptions, createBasicAuthSender, parseBody, parseResponse } from './transport';
+
+const ITEMS_PER_PAGE = 200;
+const QUERY_TYPES = { starred: 2, all: 3 };
+const STATUS_ALREADY_SUBSCRIBED = 409;
+const WRITE_ACTIONS = { read: 'read', saved: 'star' };
+
+/** The API has no id lists, so this client derives them from the items changed since its cursor. */
+export function createNextcloudClient(options: ClientOptions): SyncClient {
+  const baseUrl = `${getSiteRoot(options.serverUrl)}/index.php/apps/news/api/v1-3`;
+  const callApi = createBasicAuthSender(options, baseUrl);
+  let changedItems = new Map<string, NextcloudItem>();
+
+  /** Returns the server's clock in seconds, or undefined if the response has no `Date` header. */
+  async function fetchServerTime(): Promise<number | undefined> {
+    const response = await callApi('version');
+    parseResponse(response, versionSchema);
+    return Date.parse(String(response.headers.date)) / 1000 || undefined;
+  }
+
+  async function fetchAllPages(query: { type: number; getRead: boolean }): Promise<NextcloudItem[]> {
+    const items: NextcloudItem[] = [];
+    for (;;) {
+      // `offset` is an exclusive item id, not a count.
+      const params = { ...query, batchSize: ITEMS_PER_PAGE, offset: items.at(-1)?.remoteId ?? 0 };
+      const page = parseResponse(await callApi('items', { params }), itemsSchema).items;
+      items.push(...page);
+      if (page.length !== ITEMS_PER_PAGE) return items;
+    }
+  }
+
+  async function fetchChangedItems(cursor: number | undefined): Promise<NextcloudItem[]> {
+    if (cursor) {
+      const params = { type: QUERY_TYPES.all, lastModified: cursor };
+      return parseResponse(await callApi('items/updated', { params }), itemsSchema).items;
+    }
+    return [
+      ...(await fetchAllPages({ type: QUERY_TYPES.all, getRead: false })),
+      ...(await fetchAllPages({ type: QUERY_TYPES.starred, getRead: true })),
+    ];
+  }
+
+  function updateIdSet(flag: 'unread' | 'starred', previousIds: string[] = []): string[] {
+    const flaggedItems = [...changedItems.values()].filter((item) => item[flag]);
+    return [
+      ...flaggedItems.map((item) => item.remoteId),
+      ...previousIds.filter((remoteId) => !changedItems.has(remoteId)),
+    ];
+  }
+
+  async function fetchFeeds(): Promise<RemoteFeed[]> {
+    const { feeds } = parseResponse(await callApi('feeds'), feedsSchema);
+    const { folders } = parseResponse(await callApi('folders'), foldersSchema);
+    return feeds.map(({ id, url, title, link, folderId }) => ({
+      remoteId: id,
+      url,
+      title,
+      siteUrl: link,
+      folderName: folders.find((folder) => folder.id === folderId)?.name ?? null,
+    }));
+  }
+
+  return {
+    async login() {
+      parseResponse(await callApi('version'), versionSchema);
+    },
+
+    async pushDirty({ field, value, remoteIds }) {
+      const action = value ? WRITE_ACTIONS[field] : `un${WRITE_ACTIONS[field]}`;
+      const data = { itemIds: remoteIds.map(Number) };
+      assertSuccess(await callApi(`items/${action}/multiple`, { method: 'POST', data }));
+    },
+
+    async pullChanges(previousState) {
+      const startTime = await fetchServerTime();
+      const items = await fetchChangedItems(previousState?.cursor);
+      changedItems = new Map(items.map((item) => [item.remoteId, item]));
+      const newestTime = items.reduce((time, item) => Math.max(time, item.lastModified), 0);
+      // The filter is inclusive. The cursor passes a second only if it ended before this pull.
+      const nextCursor = Math.min(newestTime + 1, startTime ?? newestTime);
+      return {
+        unreadIds: updateIdSet('unread', previousState?.unreadIds),
+        savedIds: updateIdSet('starred', previousState?.savedIds),
+        cursor: items.length > 0 ? nextCursor : previousState?.cursor,
+        feeds: await fetchFeeds(),
+      };
+    },
+
+    fetchArticles: async (remoteIds) => remoteIds.flatMap((id) => changedItems.get(id) ?? []),
+
+    subscriptions: {
+      async addFeed(url, folderName) {
+        const { folders } = parseResponse(await callApi('folders'), foldersSchema);
+        const folderId = folders.find((folder) => folder.name === folderName)?.id ?? null;
+        const response = await callApi('feeds', { method: 'POST', data: { url, folderId } });
+        if (response.status === STATUS_ALREADY_SUBSCRIBED) return null;
+        assertSuccess(response, { 404: 'rejected' });
+        return parseBody(response.data, feedsSchema).feeds[0]?.id ?? null;
+      },
+
+      async removeFeed(remoteFeedId) {
+        const response = await callApi(`feeds/${remoteFeedId}`, { method: 'DELETE' });
+        assertSuccess(response, { 404: 'rejected' });
+      },
+    },
+  };
+}

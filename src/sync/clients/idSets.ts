@@ -1,0 +1,15 @@
+import type { StateChange } from '../syncClient';
+
+/** Whether `change` adds its items to the unread or saved id set, rather than removing them. */
+export function addsToIdSet({ field, value }: StateChange): boolean {
+  return field === 'read' ? !value : value;
+}
+
+/**
+ * Returns the ids that `change` would alter, given the current unread or saved `idSet`. Miniflux
+ * before 2.3.5 toggles the state on a repeated write, so only these may be sent.
+ */
+export function selectDifferingIds(change: StateChange, idSet: string[]): string[] {
+  const currentIds = new Set(idSet);
+  return change.remoteIds.filter((remoteId) => currentIds.has(remoteId) !== addsToIdSet(change));
+}

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import type { RemoteFeed } from '../../database/schema';
+import type { RemoteArticle } from '../syncClient';
+import { idSchema, optionalTextSchema, titleSchema, unixTimeSchema } from './wireSchemas';
+
+/** `result` is "ok" on failures too; a failure has a negative `code`. */
+export const envelopeSchema = z.object({ authenticated: z.boolean(), code: z.number().catch(0) });
+
+export const loginSchema = z.object({ code: z.number() });
+
+export const unreadHashesSchema = z
+  .object({ unread_feed_story_hashes: z.record(z.string(), z.array(z.string())) })
+  .transform((body) => Object.entries(body.unread_feed_story_hashes));
+
+export const savedTimesSchema = z
+  .object({ starred_story_hashes: z.array(z.tuple([z.string(), unixTimeSchema])) })
+  .transform((body) => new Map(body.starred_story_hashes));
+
+const feedSchema = z.object({
+  id: idSchema,
+  feed_title: titleSchema,
+  feed_address: z.string(),
+  feed_link: optionalTextSchema,
+});
+
+export const feedsSchema = z
+  .object({
+    feeds: z.record(z.string(), feedSchema),
+    // An account without folders has an array here. The top level is named " ".
+    flat_folders: z.record(z.string(), z.array(idSchema)).catch({}),
+  })
+  .transform(({ feeds, flat_folders }) => {
+    const folders = Object.entries(flat_folders);
+    return Object.values(feeds).map((feed): RemoteFeed => ({
+      remoteId: feed.id,
+      title: feed.feed_title,
+      url: feed.feed_address,
+      siteUrl: feed.feed_link,
+      folderName: folders.find(([, feedIds]) => feedIds.includes(feed.id))?.[0].trim() || null,
+    }));
+  });
+
+const storySchema = z
+  .object({
+    story_hash: z.string(),
+    story_feed_id: idSchema,
+    story_title: optionalTextSchema,
+    story_permalink: optionalTextSchema,
+    story_authors: optionalTextSchema,
+    story_content: optionalTextSchema,
+    story_timestamp: unixTimeSchema,
+  })
+  .transform((story): RemoteArticle => ({
+    remoteId: story.story_hash,
+    remoteFeedId: story.story_feed_id,
+    title: story.story_title,
+    url: story.story_permalink,
+    author: story.story_authors,
+    html: story.story_content,
+    publishedAt: story.story_timestamp,
+  }));
+
+export const storiesSchema = z.object({ stories: z.array(storySchema) });
+
+export const addedFeedSchema = z.object({ feed: z.object({ id: idSchema }).nullish() });

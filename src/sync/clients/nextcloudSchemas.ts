@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { idSchema, optionalTextSchema, titleSchema, unixTimeSchema } from './wireSchemas';
+
+export const versionSchema = z.object({ version: z.string() });
+
+export const foldersSchema = z.object({
+  folders: z.array(z.object({ id: z.int(), name: z.string() })),
+});
+
+export const feedsSchema = z.object({
+  feeds: z.array(
+    z.object({
+      id: idSchema,
+      url: z.string(),
+      title: titleSchema,
+      link: optionalTextSchema,
+      folderId: z.int().nullish(),
+    }),
+  ),
+});
+
+const itemSchema = z
+  .object({
+    id: idSchema,
+    feedId: idSchema,
+    title: optionalTextSchema,
+    url: optionalTextSchema,
+    author: optionalTextSchema,
+    body: optionalTextSchema,
+    pubDate: unixTimeSchema,
+    unread: z.boolean(),
+    starred: z.boolean(),
+    /** In seconds. */
+    lastModified: z.coerce.number(),
+  })
+  .transform(({ id, feedId, body, pubDate, ...fields }) => ({
+    ...fields,
+    remoteId: id,
+    remoteFeedId: feedId,
+    html: body,
+    publishedAt: pubDate,
+  }));
+
+export type NextcloudItem = z.infer<typeof itemSchema>;
+
+export const itemsSchema = z.object({ items: z.array(itemSchema) });

@@ -1,0 +1,107 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import {
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  isAxiosError,
+} from 'axios';
+import { z } from 'zod';
+import { SyncError, type SyncErrorCode } from '../syncError';
+
+/** Resolves with a response of any status, and rejects with `unreachable` if there is none. */
+type SendRequest = (request: AxiosRequestConfig) => Promise<AxiosResponse<unknown>>;
+
+export interface ClientOptions {
+  /** Has no trailing slash. */
+  serverUrl: string;
+  username: string;
+  password: string;
+  sendRequest: SendRequest;
+}
+
+/** An array value repeats its field. */
+export type FormFields = Record<string, string | string[]>;
+
+/** Subscribing waits for the service to fetch the feed. */
+const TIMEOUT_MS = 60_000;
+
+// 404 is not `rejected`: a reverse proxy answers it while the service behind it is down.
+const ERROR_CODES_BY_STATUS: Record<number, SyncErrorCode> = {
+  400: 'rejected',
+  401: 'authentication',
+  402: 'forbidden',
+  403: 'forbidden',
+  408: 'unreachable',
+  422: 'rejected',
+  429: 'rateLimited',
+};
+
+export function createRequestSender(httpClient: AxiosInstance, signal?: AbortSignal): SendRequest {
+  return async (request) => {
+    try {
+      return await httpClient.request({
+        ...request,
+        signal,
+        timeout: TIMEOUT_MS,
+        validateStatus: null,
+        // The platform's cookie store is shared, and would mix the sessions of two accounts.
+        withCredentials: false,
+      });
+    } catch (error) {
+      // The axios error is not kept as the cause because it holds the credentials.
+      throw isAxiosError(error) ? new SyncError('unreachable', error.message) : error;
+    }
+  };
+}
+
+/** Throws unless the status is 2xx. `errorCodes` overrides the meaning of a status. */
+export function assertSuccess(
+  { status }: AxiosResponse,
+  errorCodes: Record<number, SyncErrorCode> = {},
+): void {
+  if (status >= 200 && status < 300) return;
+  const defaultCode = status >= 500 ? 'unreachable' : 'invalidResponse';
+  const code = errorCodes[status] ?? ERROR_CODES_BY_STATUS[status] ?? defaultCode;
+  throw new SyncError(code, `The response has status ${status}`);
+}
+
+export function parseBody<Body>(body: unknown, schema: z.ZodType<Body>): Body {
+  const result = schema.safeParse(body);
+  if (!result.success) throw new SyncError('invalidResponse', z.prettifyError(result.error));
+  return result.data;
+}
+
+export function parseResponse<Body>(response: AxiosResponse, schema: z.ZodType<Body>): Body {
+  assertSuccess(response);
+  return parseBody(response.data, schema);
+}
+
+export function encodeForm(fields: FormFields): string {
+  const pairs = Object.entries(fields).flatMap(([name, values]) =>
+    [values].flat().map((value) => [name, value]),
+  );
+  return new URLSearchParams(pairs).toString();
+}
+
+export function buildFormRequest(
+  url: string,
+  fields: FormFields,
+  headers: Record<string, string> = {},
+): AxiosRequestConfig {
+  return {
+    method: 'POST',
+    url,
+    headers: { ...headers, 'Content-Type': 'application/x-www-form-urlencoded' },
+    data: encodeForm(fields),
+  };
+}
+
+/** Returns a sender for paths under `baseUrl` that authenticates with HTTP Basic in UTF-8. */
+export function createBasicAuthSender(
+  { username, password, sendRequest }: ClientOptions,
+  baseUrl: string,
+): (path: string, request?: AxiosRequestConfig) => ReturnType<SendRequest> {
+  const token = toBase64(new TextEncoder().encode(`${username}:${password}`));
+  const headers = { Authorization: `Basic ${token}` };
+  return (path, request) => sendRequest({ ...request, url: `${baseUrl}/${path}`, headers });
+}

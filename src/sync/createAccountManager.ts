@@ -1,0 +1,78 @@
+import { deleteFeeds } from '../database/repositories/feedRepository';
+import { deleteAccount, insertAccount, listAccounts, updateAccount } from '../database/repositories/syncAccountRepository';
+import { listAccountFeeds, unlinkFeeds } from '../database/repositories/syncedFeedRepository';
+import type { SyncAccount } from '../types';
+import { UserError } from '../utils/userError';
+import type { SyncDependencies, SyncScheduler } from './createSyncScheduler';
+import { buildSecretRef, type Credentials } from './credentials';
+import { isSyntheticUrl } from './syntheticUrls';
+
+export interface AccountManager {
+  /** Logs in and stores nothing. Rejects with a `UserError` that names the cause. */
+  testCredentials(credentials: Credentials): Promise<void>;
+  /** Resolves after the login; the first sync continues in the background. */
+  addAccount(credentials: Credentials): Promise<SyncAccount>;
+  /** Resolves after the login; the sync that sends the outbox continues in the background. */
+  updatePassword(account: SyncAccount, password: string): Promise<void>;
+  /** Changes nothing on the service. Saved, tagged and queued articles always stay. */
+  removeAccount(account: SyncAccount, options: { keepsFeeds: boolean }): Promise<void>;
+}
+
+export function createAccountManager(
+  dependencies: SyncDependencies,
+  scheduler: SyncScheduler,
+): AccountManager {
+  const { database, httpClient, secretStore, networkMonitor, notices, entitlements } = dependencies;
+
+  async function testCredentials(credentials: Credentials): Promise<void> {
+    if (!networkMonitor.getState().isOnline) {
+      throw new UserError('You’re offline. Connect and try again.');
+    }
+    await dependencies.createClient(credentials, httpClient).login();
+  }
+
+  async function assertCanAdd(secretRef: string): Promise<void> {
+    const accounts = await listAccounts(database);
+    if (accounts.some((account) => account.secretRef === secretRef)) {
+      throw new UserError('This account is already connected.');
+    }
+    if (accounts.length > 0 && !(await entitlements.isFeatureUnlocked('multipleAccounts'))) {
+      throw new UserError('A second account needs Earshot PRO.');
+    }
+  }
+
+  return {
+    testCredentials,
+
+    async addAccount(credentials) {
+      const { password, ...identity } = credentials;
+      const secretRef = buildSecretRef(identity);
+      await assertCanAdd(secretRef);
+      await testCredentials(credentials);
+      await secretStore.setSecret(secretRef, password);
+      const account = await insertAccount(database, { ...identity, secretRef });
+      scheduler.syncAccount(account).catch(notices.showError);
+      return account;
+    },
+
+    async updatePassword(account, password) {
+      await testCredentials({ ...account, password });
+      await secretStore.setSecret(account.secretRef, password);
+      await updateAccount(database, account.id, { status: 'ok', errorCode: null });
+      scheduler.syncAccount(account).catch(notices.showError);
+    },
+
+    async removeAccount(account, { keepsFeeds }) {
+      // Without the password, a sync that starts before the row is deleted cannot log in.
+      await secretStore.deleteSecret(account.secretRef);
+      await scheduler.stopAccount(account);
+      await database.transaction(async (transaction) => {
+        const feeds = await listAccountFeeds(transaction, account.id);
+        const deletedFeeds = feeds.filter((feed) => !keepsFeeds || isSyntheticUrl(feed.url));
+        await unlinkFeeds(transaction, feeds.map((feed) => feed.id));
+        await deleteFeeds(transaction, deletedFeeds.map((feed) => feed.id));
+        await deleteAccount(transaction, account.id);
+      });
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import { createSyncClient } from './clients/createSyncClient';
+import { type AccountManager, createAccountManager } from './createAccountManager';
+import { createSubscriptionManager, type SubscriptionManager } from './createSubscriptionManager';
+import { createSyncScheduler, type SyncDependencies, type SyncScheduler } from './createSyncScheduler';
+
+export type SyncService = AccountManager &
+  SubscriptionManager &
+  Pick<SyncScheduler, 'progressStore' | 'syncAccount' | 'syncAccounts'>;
+
+export function createSyncService(
+  services: Omit<SyncDependencies, 'createClient'>,
+  createClient = createSyncClient,
+): SyncService {
+  const dependencies = { ...services, createClient };
+  const scheduler = createSyncScheduler(dependencies);
+  return {
+    ...scheduler,
+    ...createAccountManager(dependencies, scheduler),
+    ...createSubscriptionManager(dependencies, scheduler),
+  };
+}

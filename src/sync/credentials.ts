@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import type { SecretStore } from '../core/createCoreServices';
+import type { SyncAccount } from '../types';
+import { parseTypedUrl } from '../utils/urls';
+import { computeMd5 } from './computeMd5';
+import { SERVICES, type ServiceType } from './serviceTypes';
+import { SyncError } from './syncError';
+
+type AccountIdentity = Pick<SyncAccount, 'type' | 'serverUrl' | 'username'>;
+
+export type Credentials = AccountIdentity & { password: string };
+
+/** The account form's fields, as typed. */
+export type CredentialFields = Record<'serverUrl' | 'username' | 'password', string>;
+
+/** Drops the query, the fragment, trailing slashes and any login that the address contains. */
+function normalizeServerUrl(url: string): string {
+  const { origin, pathname } = new URL(url);
+  return origin + pathname.replace(/\/+$/, '');
+}
+
+const serverUrlSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter your server’s address.')
+  .transform(parseTypedUrl)
+  .pipe(z.string('Enter a web address, such as https://reader.example.com.'))
+  .transform(normalizeServerUrl);
+
+export function parseCredentials(
+  type: ServiceType,
+  fields: CredentialFields,
+): z.ZodSafeParseResult<Credentials> {
+  const { hostedUrl, usernameLabel } = SERVICES[type];
+  return z
+    .object({
+      serverUrl: hostedUrl ? z.string().transform(() => null) : serverUrlSchema,
+      username: z.string().trim().min(1, `Enter your ${usernameLabel.toLowerCase()}.`),
+      password: z.string().min(1, 'Enter your password.'),
+    })
+    .transform((parsedFields) => ({ type, ...parsedFields }))
+    .safeParse(fields);
+}
+
+export function buildSecretRef({ type, serverUrl, username }: AccountIdentity): string {
+  return `sync.${computeMd5(JSON.stringify([type, serverUrl, username]))}`;
+}
+
+export async function loadCredentials(
+  secretStore: SecretStore,
+  account: SyncAccount,
+): Promise<Credentials> {
+  // An edited backup could otherwise direct another account's password to its own server.
+  const ownsSecret = account.secretRef === buildSecretRef(account);
+  const password = ownsSecret ? await secretStore.getSecret(account.secretRef) : null;
+  if (password === null) {
+    throw new SyncError('authentication', `The keystore has no password for account ${account.id}`);
+  }
+  return { ...account, password };
+}

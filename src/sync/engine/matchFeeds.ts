@@ -1,0 +1,56 @@
+import type { RemoteFeed } from '../../database/schema';
+import { getFeedUrlKey } from '../../feeds/getFeedUrlKey';
+import type { Feed } from '../../types';
+
+export interface FeedMatch {
+  remoteFeed: RemoteFeed;
+  /** The feed that had this remote id in the previous pull. */
+  previousFeed: RemoteFeed | undefined;
+  localFeed: Feed | undefined;
+}
+
+interface FeedLists {
+  remoteFeeds: RemoteFeed[];
+  previousFeeds: RemoteFeed[];
+  localFeeds: Feed[];
+}
+
+/**
+ * Pairs each remote feed with a local one, by remote id and otherwise by URL. Omits a remote feed
+ * whose URL is taken by another account or another remote feed, so that no feed appears twice.
+ */
+export function matchFeeds(accountId: number, lists: FeedLists): FeedMatch[] {
+  const matches = matchByRemoteId(accountId, lists);
+  const localFeedsByUrl = new Map(lists.localFeeds.map((feed) => [getFeedUrlKey(feed.url), feed]));
+  const takenFeeds = [
+    ...matches.flatMap((match) => match.localFeed ?? []),
+    ...lists.localFeeds.filter((feed) => feed.accountId !== null && feed.accountId !== accountId),
+  ];
+  const takenUrlKeys = new Set(takenFeeds.map((feed) => getFeedUrlKey(feed.url)));
+
+  return matches.flatMap((match) => {
+    if (match.localFeed) return match;
+    const urlKey = getFeedUrlKey(match.remoteFeed.url);
+    if (takenUrlKeys.has(urlKey)) return [];
+    takenUrlKeys.add(urlKey);
+    return { ...match, localFeed: localFeedsByUrl.get(urlKey) };
+  });
+}
+
+function matchByRemoteId(accountId: number, lists: FeedLists): FeedMatch[] {
+  const previousFeedsById = new Map(lists.previousFeeds.map((feed) => [feed.remoteId, feed]));
+  const accountFeeds = lists.localFeeds.filter((feed) => feed.accountId === accountId);
+  const localFeedsById = new Map(accountFeeds.map((feed) => [feed.remoteId, feed]));
+
+  return lists.remoteFeeds.map((remoteFeed) => {
+    const previousFeed = previousFeedsById.get(remoteFeed.remoteId);
+    return previousFeed && isIdReused(previousFeed, remoteFeed)
+      ? { remoteFeed, previousFeed: undefined, localFeed: undefined }
+      : { remoteFeed, previousFeed, localFeed: localFeedsById.get(remoteFeed.remoteId) };
+  });
+}
+
+/** A server can give a new feed the id of a deleted one. */
+function isIdReused(previousFeed: RemoteFeed, remoteFeed: RemoteFeed): boolean {
+  return previousFeed.url !== remoteFeed.url && previousFeed.title !== remoteFeed.title;
+}

@@ -1,0 +1,62 @@
+import { deleteDownloadedItems, listMissingIds, pruneDownloadedItems } from '../../database/repositories/downloadedItemRepository';
+import { getSnapshot, storeSnapshot, updateAccount } from '../../database/repositories/syncAccountRepository';
+import { reconcileArticleStates } from '../../database/repositories/syncedArticleRepository';
+import type { RemoteState } from '../../database/schema';
+import { splitIntoBatches } from '../../utils/splitIntoBatches';
+import { reconcileFeeds } from './reconcileFeeds';
+import { type LocalOnlyState, storeRemoteArticles } from './storeRemoteArticles';
+import { IDS_PER_REQUEST, type SyncContext } from './syncContext';
+
+/** Brings the device up to date with the service. It sends no change and adds no outbox row. */
+export async function pullAccount(context: SyncContext): Promise<LocalOnlyState[]> {
+  const { database, account, client } = context;
+  const previousState = await getSnapshot(database, account.id);
+  const state = await client.pullChanges(previousState);
+  const listedIds = [...state.unreadIds, ...state.savedIds];
+
+  await database.transaction(async (transaction) => {
+    await reconcileFeeds(transaction, account.id, state.feeds, previousState?.feeds ?? []);
+    if (!previousState) return;
+    // A pruned article comes back when it is saved on another device.
+    const previouslySavedIds = new Set(previousState.savedIds);
+    const newlySavedIds = state.savedIds.filter((remoteId) => !previouslySavedIds.has(remoteId));
+    await deleteDownloadedItems(transaction, account.id, 'remoteId', newlySavedIds);
+  });
+
+  const missingIds = await listMissingIds(database, account.id, listedIds);
+  const localOnlyStates = await downloadArticles(context, state, missingIds);
+
+  await database.transaction(async (transaction) => {
+    await reconcileArticleStates(transaction, account.id, state);
+    await pruneDownloadedItems(transaction, account.id, listedIds);
+    await storeSnapshot(transaction, account.id, state);
+    await updateAccount(transaction, account.id, { lastSync: new Date() });
+  });
+  return localOnlyStates;
+}
+
+/** Commits each batch, so that an interrupted download resumes with the next one. */
+async function downloadArticles(
+  { database, account, client, reportProgress }: SyncContext,
+  state: RemoteState,
+  remoteIds: string[],
+): Promise<LocalOnlyState[]> {
+  const unreadIds = new Set(state.unreadIds);
+  const savedIds = new Set(state.savedIds);
+  const listedFeedIds = new Set(state.feeds.map((feed) => feed.remoteId));
+  const localOnlyStates: LocalOnlyState[] = [];
+
+  for (const [batchIndex, batch] of splitIntoBatches(remoteIds, IDS_PER_REQUEST).entries()) {
+    reportProgress({ completedCount: batchIndex * IDS_PER_REQUEST, totalCount: remoteIds.length });
+    const items = (await client.fetchArticles(batch)).map((article) => ({
+      ...article,
+      read: !unreadIds.has(article.remoteId),
+      saved: savedIds.has(article.remoteId),
+    }));
+    const batchStates = await database.transaction((transaction) =>
+      storeRemoteArticles(transaction, account, items, listedFeedIds),
+    );
+    localOnlyStates.push(...batchStates);
+  }
+  return localOnlyStates;
+}

@@ -1,0 +1,60 @@
+import { getFeed, listSubscribedFeeds, updateFeeds } from '../../database/repositories/feedRepository';
+import { deletePendingSubscriptions, deletePendingUnsubscription, insertPendingUnsubscription, listPendingSubscriptions, listPendingUnsubscriptions } from '../../database/repositories/syncedFeedRepository';
+import { getFeedUrlKey } from '../../feeds/getFeedUrlKey';
+import type { Feed } from '../../types';
+import { SERVICES } from '../serviceTypes';
+import { hasErrorCode } from '../syncError';
+import type { SyncContext } from './syncContext';
+
+export async function pushUnsubscriptions(context: SyncContext): Promise<void> {
+  const { database, account, client } = context;
+  const unsubscriptions = await listPendingUnsubscriptions(database, account.id);
+  if (unsubscriptions.length === 0) return;
+  const followedFeeds = await listSubscribedFeeds(database);
+  const localUrlKeys = new Set(
+    followedFeeds.filter((feed) => feed.accountId === null).map((feed) => getFeedUrlKey(feed.url)),
+  );
+
+  for (const { id, remoteId, feedUrl } of unsubscriptions) {
+    const isFollowedAgain = localUrlKeys.has(getFeedUrlKey(feedUrl));
+    if (!isFollowedAgain) {
+      if (!client.subscriptions) continue;
+      await client.subscriptions.removeFeed(remoteId).catch((error: unknown) => {
+        // Services reject the removal of a feed that is already gone.
+        if (!hasErrorCode(error, 'rejected')) throw error;
+      });
+    }
+    await deletePendingUnsubscription(database, id);
+  }
+}
+
+export async function pushSubscriptions(context: SyncContext): Promise<void> {
+  const { database, account, client, notices } = context;
+  if (!client.subscriptions) return;
+
+  for (const { feed, folderName } of await listPendingSubscriptions(database, account.id)) {
+    try {
+      const remoteId = await client.subscriptions.addFeed(feed.url, folderName);
+      if (remoteId) await linkSubscription(context, feed, remoteId);
+    } catch (error) {
+      if (!hasErrorCode(error, 'rejected', 'forbidden')) throw error;
+      const { name } = SERVICES[account.type];
+      notices.showNotice(`${name} couldn’t add ${feed.title}. It stays on this device.`);
+    }
+    await deletePendingSubscriptions(database, [feed.id]);
+  }
+}
+
+/** Links by id, because the service may list the feed under the URL that it redirects to. */
+function linkSubscription(
+  { database, account }: SyncContext,
+  feed: Feed,
+  remoteId: string,
+): Promise<void> {
+  const link = { accountId: account.id, remoteId };
+  return database.transaction(async (transaction) => {
+    const currentFeed = await getFeed(transaction, feed.id);
+    if (currentFeed?.subscribed) await updateFeeds(transaction, [feed.id], link);
+    else await insertPendingUnsubscription(transaction, { ...link, feedUrl: feed.url });
+  });
+}

@@ -1,0 +1,77 @@
+import type { Database } from '../../database/createDatabase';
+import { deleteDownloadedItems } from '../../database/repositories/downloadedItemRepository';
+import { deleteFeeds, upsertFeed } from '../../database/repositories/feedRepository';
+import { getOrCreateFolder } from '../../database/repositories/folderRepository';
+import { listAllFeeds, listPendingUnsubscriptions, unlinkFeeds } from '../../database/repositories/syncedFeedRepository';
+import type { RemoteFeed } from '../../database/schema';
+import { convertToPlainText } from '../../feeds/parsing/feedText';
+import { getDisplayHost, resolveHttpUrl } from '../../utils/urls';
+import { buildSyntheticUrl } from '../syntheticUrls';
+import { type FeedMatch, matchFeeds } from './matchFeeds';
+
+/** Makes the account's local feeds those of `listedFeeds`, less the ones that the user deleted. */
+export async function reconcileFeeds(
+  database: Database,
+  accountId: number,
+  listedFeeds: RemoteFeed[],
+  previousFeeds: RemoteFeed[],
+): Promise<void> {
+  const unsubscriptions = await listPendingUnsubscriptions(database, accountId);
+  const deletedIds = new Set(unsubscriptions.map(({ remoteId }) => remoteId));
+  const remoteFeeds = listedFeeds
+    .filter((feed) => !deletedIds.has(feed.remoteId))
+    .map((feed) => normalizeUrls(accountId, feed));
+  const localFeeds = await listAllFeeds(database);
+  const matches = matchFeeds(accountId, {
+    remoteFeeds,
+    previousFeeds: previousFeeds.map((feed) => normalizeUrls(accountId, feed)),
+    localFeeds,
+  });
+
+  const matchedFeeds = new Set(matches.map((match) => match.localFeed));
+  const removedIds = localFeeds
+    .filter((feed) => feed.accountId === accountId && feed.subscribed && !matchedFeeds.has(feed))
+    .map((feed) => feed.id);
+  if (removedIds.length > 0) {
+    await unlinkFeeds(database, removedIds);
+    await deleteFeeds(database, removedIds);
+  }
+  for (const match of matches) await storeFeed(database, accountId, match);
+}
+
+/** A newsletter's address, for one, is not an http(s) URL. */
+function normalizeUrls(accountId: number, feed: RemoteFeed): RemoteFeed {
+  const url = resolveHttpUrl(feed.url) ?? buildSyntheticUrl(accountId, feed.remoteId);
+  return { ...feed, url, siteUrl: resolveHttpUrl(feed.siteUrl) };
+}
+
+/** A title or folder that the user set on this device stays until it changes on the service. */
+async function storeFeed(database: Database, accountId: number, match: FeedMatch): Promise<void> {
+  const { remoteFeed, previousFeed = remoteFeed, localFeed } = match;
+  const { remoteId, url, siteUrl, folderName } = remoteFeed;
+  const isNewLink = localFeed?.accountId !== accountId || localFeed.remoteId !== remoteId;
+  const hasNewTitle = remoteFeed.title !== previousFeed.title;
+  const hasNewFolder = folderName !== previousFeed.folderName || (isNewLink && !localFeed?.folderId);
+  if (!isNewLink && !hasNewTitle && !hasNewFolder) return;
+
+  if (isNewLink) {
+    // A feed that was deleted and added again on the service has new item ids too.
+    if (localFeed) await unlinkFeeds(database, [localFeed.id]);
+    await deleteDownloadedItems(database, accountId, 'remoteFeedId', [remoteId]);
+  }
+  const remoteTitle = convertToPlainText(remoteFeed.title) ?? getDisplayHost(url);
+  await upsertFeed(database, {
+    accountId,
+    remoteId,
+    kind: localFeed?.kind ?? 'rss',
+    url: localFeed?.url ?? url,
+    siteUrl: localFeed?.siteUrl ?? siteUrl,
+    title: localFeed && !hasNewTitle ? localFeed.title : remoteTitle,
+    folderId: hasNewFolder ? await getFolderId(database, folderName) : localFeed?.folderId,
+  });
+}
+
+async function getFolderId(database: Database, folderName: string | null): Promise<number | null> {
+  const name = convertToPlainText(folderName ?? '');
+  return name ? (await getOrCreateFolder(database, name)).id : null;
+}
