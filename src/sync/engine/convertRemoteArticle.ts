@@ -3,6 +3,7 @@ import type { NewArticle } from '../../database/repositories/articleRepository';
 import { convertToPlainText } from '../../feeds/parsing/feedText';
 import { buildArticle } from '../../feeds/storing/buildArticle';
 import { deriveTitle } from '../../feeds/storing/identifyItems';
+import { SYNC_GUID_PREFIX } from '../../feeds/storing/storeArticles';
 import type { Article, Feed } from '../../types';
 import { resolveHttpUrl } from '../../utils/urls';
 import type { RemoteArticle } from '../syncClient';
@@ -15,7 +16,7 @@ export function convertRemoteArticle(item: ListedArticle, feed: Feed): SyncedArt
   const { remoteId, read, saved } = item;
   const now = new Date();
   const article = buildArticle({
-    guid: `sync:${feed.accountId}:${item.remoteFeedId}:${remoteId}`,
+    guid: `${SYNC_GUID_PREFIX}${feed.accountId}:${item.remoteFeedId}:${remoteId}`,
     title: convertToPlainText(item.title ?? '') ?? deriveTitle(item.html ?? ''),
     url: resolveHttpUrl(item.url, feed.siteUrl ?? undefined),
     author: convertToPlainText(item.author ?? ''),

@@ -1,0 +1,126 @@
+import { listAccounts } from '../../src/database/repositories/syncAccountRepository';
+import { installFakeTimers } from './installFakeTimers';
+import { createAccountFixture, createSyncedFixture, createSyncFixture, CREDENTIALS } from './syncFixture';
+
+installFakeTimers();
+
+const SECOND_CREDENTIALS = { ...CREDENTIALS, username: 'grace' };
+
+describe('adding an account', () => {
+  test('puts the password in the keystore only', async () => {
+    const { sync, secrets, getAccount } = await createSyncFixture();
+
+    const { secretRef } = await sync.addAccount(CREDENTIALS);
+
+    expect(secrets.get(secretRef)).toBe(CREDENTIALS.password);
+    expect(Object.values(await getAccount())).not.toContain(CREDENTIALS.password);
+  });
+
+  test('starts the first sync', async () => {
+    const { sync, server, listArticles } = await createSyncFixture();
+    server.addItem(server.addFeed());
+
+    await sync.addAccount(CREDENTIALS);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await listArticles()).toHaveLength(1);
+  });
+
+  test('stores nothing when the login fails', async () => {
+    const { sync, database, secrets } = await createSyncFixture();
+
+    const result = sync.addAccount({ ...CREDENTIALS, password: 'wrong' });
+
+    await expect(result).rejects.toThrow('wasn’t accepted');
+    expect([...(await listAccounts(database)), ...secrets]).toEqual([]);
+  });
+
+  test('refuses an account that is already connected', async () => {
+    const { sync } = await createAccountFixture();
+
+    await expect(sync.addAccount(CREDENTIALS)).rejects.toThrow('already connected');
+  });
+
+  test('refuses a second account on the free tier', async () => {
+    const { sync } = await createAccountFixture();
+
+    await expect(sync.addAccount(SECOND_CREDENTIALS)).rejects.toThrow('needs Earshot PRO');
+  });
+});
+
+describe('with two accounts', () => {
+  test.each([
+    { isPro: true, expectedSynced: [true, true] },
+    { isPro: false, expectedSynced: [true, false] },
+  ])('syncs $expectedSynced when isPro is $isPro', async ({ isPro, expectedSynced }) => {
+    const { sync, database, tier, storeAccount } = await createAccountFixture();
+    await storeAccount(SECOND_CREDENTIALS);
+    tier.isPro = isPro;
+
+    await sync.syncAccounts();
+
+    const accounts = await listAccounts(database);
+    expect(accounts.map((account) => account.lastSync !== null)).toEqual(expectedSynced);
+  });
+
+  test('stores a feed that both follow once', async () => {
+    const { sync, tier, storeAccount, listFeeds, listArticles } = await createAccountFixture();
+    await storeAccount(SECOND_CREDENTIALS);
+    tier.isPro = true;
+
+    await sync.syncAccounts();
+
+    expect(await listFeeds()).toHaveLength(1);
+    expect(await listArticles()).toHaveLength(1);
+  });
+});
+
+describe('removing an account', () => {
+  test('deletes its password', async () => {
+    const { sync, account, secrets } = await createSyncedFixture();
+
+    await sync.removeAccount(account, { keepsFeeds: false });
+
+    expect(secrets.size).toBe(0);
+  });
+
+  test('changes nothing on the service', async () => {
+    const { sync, server, account } = await createSyncedFixture();
+
+    await sync.removeAccount(account, { keepsFeeds: false });
+    await jest.runOnlyPendingTimersAsync();
+
+    expect(server.calls).toEqual([]);
+  });
+
+  test('keeps a saved story when the feeds are deleted', async () => {
+    const { sync, account, setSaved, listFeeds, listArticles } = await createSyncedFixture();
+    await setSaved('Ferry');
+
+    await sync.removeAccount(account, { keepsFeeds: false });
+
+    expect(await listFeeds()).toEqual([]);
+    expect(await listArticles()).toMatchObject([{ saved: true, remoteId: null }]);
+  });
+
+  test('can keep its feeds as local ones', async () => {
+    const { sync, account, listFeeds } = await createSyncedFixture();
+
+    await sync.removeAccount(account, { keepsFeeds: true });
+
+    expect(await listFeeds()).toMatchObject([{ accountId: null, remoteId: null }]);
+  });
+
+  test('leaves no feed behind when a sync is running', async () => {
+    const { sync, server, account, listFeeds } = await createAccountFixture();
+    let removal;
+    server.beforeResponse = () => {
+      removal ??= sync.removeAccount(account, { keepsFeeds: false });
+    };
+
+    await sync.syncAccounts();
+    await removal;
+
+    expect(await listFeeds()).toEqual([]);
+  });
+});

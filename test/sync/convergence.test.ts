@@ -1,0 +1,94 @@
+import fc from 'fast-check';
+import { SyncError } from '../../src/sync/syncError';
+import { installFakeTimers } from './installFakeTimers';
+import { createSyncedFixture, createSyncFixture } from './syncFixture';
+
+installFakeTimers();
+
+const TITLES = ['Ferry', 'Bridge', 'Otters'];
+
+const changeArbitrary = fc.record({
+  title: fc.constantFrom(...TITLES),
+  field: fc.constantFrom('read', 'saved'),
+});
+const methodArbitrary = fc.constantFrom('pushDirty', 'pullChanges');
+const stepArbitrary = fc.oneof(
+  fc.record({ kind: fc.constantFrom('toggleLocally', 'toggleRemotely'), change: changeArbitrary }),
+  fc.record({ kind: fc.constant('toggleLocally'), change: changeArbitrary }),
+  fc.record({ kind: fc.constantFrom('restartApp', 'publishStory') }),
+  fc.record({
+    kind: fc.constant('runSync'),
+    droppedMethod: fc.option(methodArbitrary, { freq: 2 }),
+    concurrentEdit: fc.option(fc.record({ method: methodArbitrary, change: changeArbitrary })),
+  }),
+);
+
+/**
+ * Runs steps against the engine and records the expected state: the last change of a field wins,
+ * except that a remote change loses to a local one that is still in the outbox.
+ */
+async function createSimulation() {
+  let fixture = await createSyncedFixture();
+  const { server, remoteFeed } = fixture;
+  TITLES.slice(1).forEach((title) => server.addItem(remoteFeed, { title }));
+  await fixture.sync.syncAccounts();
+  const expectedStates = selectStates([...server.items.values()]);
+
+  async function toggleLocally({ change: { title, field } }) {
+    const value = !(await fixture.getArticle(title))[field];
+    await (field === 'read' ? fixture.setRead : fixture.setSaved)(title, value);
+    expectedStates[title][field] = value;
+  }
+
+  async function toggleRemotely({ change: { title, field } }) {
+    const item = [...server.items.values()].find((candidate) => candidate.title === title);
+    item[field] = !item[field];
+    const { id } = await fixture.getArticle(title);
+    const outbox = await fixture.listOutbox();
+    const isPending = outbox.some((row) => row.articleId === id && row.field === field);
+    if (!isPending) expectedStates[title][field] = item[field];
+  }
+
+  async function runSync({ droppedMethod, concurrentEdit }) {
+    server.beforeResponse = async (method) => {
+      if (method === concurrentEdit?.method) await toggleLocally(concurrentEdit);
+      if (method === droppedMethod) throw new SyncError('unreachable', 'Dropped response');
+    };
+    await fixture.sync.syncAccounts();
+  }
+
+  return {
+    server,
+    expectedStates,
+    listArticles: fixture.listArticles,
+    listOutbox: fixture.listOutbox,
+    toggleLocally,
+    toggleRemotely,
+    runSync,
+    restartApp: async () => (fixture = await createSyncFixture(fixture)),
+    publishStory: () => Object.assign(expectedStates, selectStates([server.addItem(remoteFeed)])),
+  };
+}
+
+function selectStates(stories) {
+  return Object.fromEntries(stories.map(({ title, read, saved }) => [title, { read, saved }]));
+}
+
+test('converges and loses no change under any order of edits, lost responses and restarts', async () => {
+  const stepsArbitrary = fc.array(stepArbitrary, { minLength: 5, maxLength: 30 });
+  const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
+    const simulation = await createSimulation();
+
+    for (const step of steps) {
+      await simulation[step.kind](step);
+      jest.clearAllTimers();
+    }
+    await simulation.runSync({});
+
+    expect(selectStates(await simulation.listArticles())).toEqual(simulation.expectedStates);
+    expect(selectStates([...simulation.server.items.values()])).toEqual(simulation.expectedStates);
+    expect(await simulation.listOutbox()).toEqual([]);
+  });
+
+  await fc.assert(property, { seed: 7, numRuns: 100 });
+});

@@ -1,0 +1,119 @@
+import { updateFeeds } from '../../src/database/repositories/feedRepository';
+import { listFolders } from '../../src/database/repositories/folderRepository';
+import { episodes } from '../../src/database/schema';
+import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
+import { installFakeTimers } from './installFakeTimers';
+import { createAccountFixture, createSyncedFixture } from './syncFixture';
+
+installFakeTimers();
+
+const PODCAST_XML = `<rss version="2.0" xmlns:itunes="http://www.itunes.com/dtds/podcast-1.0.dtd">
+  <channel><title>Green Hour</title><itunes:category text="Nature"/>
+    <item><title>Owls</title><enclosure url="https://green.test/owls.mp3" type="audio/mpeg"/></item>
+  </channel></rss>`;
+
+test('applies a remote rename and move', async () => {
+  const { sync, database, remoteFeed, listFeeds } = await createSyncedFixture();
+  Object.assign(remoteFeed, { title: 'Harbor Times', folderName: 'News' });
+
+  await sync.syncAccounts();
+
+  const [folder] = await listFolders(database);
+  expect(folder.name).toBe('News');
+  expect(await listFeeds()).toMatchObject([{ title: 'Harbor Times', folderId: folder.id }]);
+});
+
+test('keeps a title that the user set on the device', async () => {
+  const { sync, database, listFeeds } = await createSyncedFixture();
+  await updateFeeds(database, [(await listFeeds())[0].id], { title: 'My paper' });
+
+  await sync.syncAccounts();
+
+  expect(await listFeeds()).toMatchObject([{ title: 'My paper' }]);
+});
+
+test('keeps only the saved stories after a remote unsubscribe', async () => {
+  const { sync, server, remoteFeed, listFeeds, listArticles } = await createAccountFixture();
+  server.addItem(remoteFeed, { title: 'Keeper', saved: true });
+  await sync.syncAccounts();
+  server.removeFeed(remoteFeed.remoteId);
+
+  await sync.syncAccounts();
+
+  expect(await listFeeds()).toEqual([]);
+  expect(await listArticles()).toMatchObject([{ title: 'Keeper', saved: true }]);
+});
+
+test('keeps one feed and its saved story when the same URL gets a new remote id', async () => {
+  const { sync, server, remoteFeed, item, setSaved, listFeeds, listArticles } = await createSyncedFixture();
+  await setSaved('Ferry');
+  await sync.syncAccounts();
+  server.removeFeed(remoteFeed.remoteId);
+  const newFeed = server.addFeed({ url: remoteFeed.url });
+  const newItem = server.addItem(newFeed, { title: 'Ferry', url: item.url });
+
+  await sync.syncAccounts();
+
+  expect(await listFeeds()).toMatchObject([{ remoteId: newFeed.remoteId }]);
+  expect(await listArticles()).toMatchObject([{ remoteId: newItem.remoteId, saved: true }]);
+});
+
+test('does not mix two feeds when the service reuses a feed id', async () => {
+  const { sync, server, remoteFeed, listFeeds, listArticles } = await createSyncedFixture();
+  server.removeFeed(remoteFeed.remoteId);
+  const newFeed = server.addFeed({ remoteId: remoteFeed.remoteId, title: 'Field Notes' });
+  server.addItem(newFeed, { title: 'Pond' });
+
+  await sync.syncAccounts();
+
+  expect(await listFeeds()).toMatchObject([{ title: 'Field Notes', url: newFeed.url }]);
+  expect(await listArticles()).toMatchObject([{ title: 'Pond' }]);
+});
+
+test('downloads a newsletter, whose feed has no web address', async () => {
+  const { sync, remoteFeed, listArticles } = await createAccountFixture();
+  remoteFeed.url = 'newsletter:7:editor@harbor.test';
+
+  await sync.syncAccounts();
+
+  expect(await listArticles()).toHaveLength(1);
+});
+
+test('turns a podcast into a show with episodes and no stories', async () => {
+  const { sync, database, httpServer, remoteFeed, listFeeds, listArticles } = await createAccountFixture();
+  httpServer.setRoute(remoteFeed.url, { body: PODCAST_XML });
+
+  await sync.syncAccounts();
+
+  expect(await listFeeds()).toMatchObject([{ kind: 'podcast' }]);
+  expect(await database.select().from(episodes)).toMatchObject([{ title: 'Owls' }]);
+  expect(await listArticles()).toEqual([]);
+});
+
+describe('a feed that the user already follows', () => {
+  async function createOverlapFixture(localState = {}) {
+    const fixture = await createAccountFixture();
+    const { database, remoteFeed, item } = fixture;
+    const feed = await insertTestFeed(database, { url: remoteFeed.url.replace('https', 'http') });
+    await insertTestArticle(database, feed.id, { title: 'Ferry', url: item.url, ...localState });
+    return fixture;
+  }
+
+  test('appears once, as do its stories', async () => {
+    const { sync, account, item, listFeeds, listArticles } = await createOverlapFixture();
+
+    await sync.syncAccounts();
+
+    expect(await listFeeds()).toMatchObject([{ accountId: account.id }]);
+    expect(await listArticles()).toMatchObject([{ remoteId: item.remoteId }]);
+  });
+
+  test.each(['read', 'saved'])('keeps a story %s and tells the service', async (field) => {
+    const { sync, item, listArticles } = await createOverlapFixture({ [field]: true });
+
+    await sync.syncAccounts();
+
+    expect(await listArticles()).toMatchObject([{ [field]: true, remoteId: item.remoteId }]);
+    expect(item[field]).toBe(true);
+  });
+});
