@@ -1,5 +1,10 @@
 import { deleteFeeds } from '../database/repositories/feedRepository';
-import { deleteAccount, insertAccount, listAccounts, updateAccount } from '../database/repositories/syncAccountRepository';
+import {
+  deleteAccount,
+  insertAccount,
+  listAccounts,
+  updateAccount,
+} from '../database/repositories/syncAccountRepository';
 import { listAccountFeeds, unlinkFeeds } from '../database/repositories/syncedFeedRepository';
 import type { SyncAccount } from '../types';
 import { UserError } from '../utils/userError';
@@ -36,7 +41,7 @@ export function createAccountManager(
     if (accounts.some((account) => account.secretRef === secretRef)) {
       throw new UserError('This account is already connected.');
     }
-    if (accounts.length > 0 && !(await entitlements.isFeatureUnlocked('multipleAccounts'))) {
+    if (accounts.length > 0 && !entitlements.isProUnlocked()) {
       throw new UserError('A second account needs Earshot PRO.');
     }
   }
@@ -69,8 +74,14 @@ export function createAccountManager(
       await database.transaction(async (transaction) => {
         const feeds = await listAccountFeeds(transaction, account.id);
         const deletedFeeds = feeds.filter((feed) => !keepsFeeds || isSyntheticUrl(feed.url));
-        await unlinkFeeds(transaction, feeds.map((feed) => feed.id));
-        await deleteFeeds(transaction, deletedFeeds.map((feed) => feed.id));
+        await unlinkFeeds(
+          transaction,
+          feeds.map((feed) => feed.id),
+        );
+        await deleteFeeds(
+          transaction,
+          deletedFeeds.map((feed) => feed.id),
+        );
         await deleteAccount(transaction, account.id);
       });
     },

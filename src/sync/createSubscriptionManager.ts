@@ -1,5 +1,9 @@
 import { deleteFeeds, listSubscribedFeeds } from '../database/repositories/feedRepository';
-import { insertPendingSubscriptions, insertPendingUnsubscription, unlinkFeeds } from '../database/repositories/syncedFeedRepository';
+import {
+  insertPendingSubscriptions,
+  insertPendingUnsubscription,
+  unlinkFeeds,
+} from '../database/repositories/syncedFeedRepository';
 import type { SyncDependencies, SyncScheduler } from './createSyncScheduler';
 import { SERVICES } from './serviceTypes';
 

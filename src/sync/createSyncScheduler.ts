@@ -5,18 +5,19 @@ import { countOutboxChanges } from '../database/repositories/outboxRepository';
 import { listAccounts } from '../database/repositories/syncAccountRepository';
 import { deleteShowArticles } from '../database/repositories/syncedArticleRepository';
 import { listAccountFeeds } from '../database/repositories/syncedFeedRepository';
+import type { EntitlementService } from '../entitlements/createEntitlementService';
 import type { FeedService } from '../feeds/createFeedService';
 import type { Progress } from '../feeds/progressStore';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import type { SyncAccount } from '../types';
 import type { Credentials } from './credentials';
 import { type AccountWorker, createAccountWorker } from './engine/createAccountWorker';
+import { selectUnlockedAccounts } from './selectUnlockedAccounts';
 import type { SyncClient } from './syncClient';
 
 export interface SyncScheduler {
   /** By account id. An account has an entry while it syncs; `totalCount` is 0 until it downloads. */
   progressStore: ReadonlyStore<Record<number, Progress | undefined>>;
-  /** Lists the accounts that the current tier syncs: the oldest on the free tier, all on PRO. */
   listUnlockedAccounts(): Promise<SyncAccount[]>;
   syncAccount(account: SyncAccount): Promise<void>;
   /** Skips accounts that need a sign-in. Does nothing offline. */
@@ -29,8 +30,12 @@ export interface SyncDependencies extends Pick<
   'database' | 'tableChanges' | 'httpClient' | 'secretStore' | 'networkMonitor' | 'notices'
 > {
   feeds: Pick<FeedService, 'identifyFeeds' | 'subscriptionsAdded'>;
-  entitlements: { isFeatureUnlocked(feature: 'multipleAccounts'): Promise<boolean> };
-  createClient(credentials: Credentials, httpClient: AxiosInstance, signal?: AbortSignal): SyncClient;
+  entitlements: Pick<EntitlementService, 'isProUnlocked'>;
+  createClient(
+    credentials: Credentials,
+    httpClient: AxiosInstance,
+    signal?: AbortSignal,
+  ): SyncClient;
 }
 
 /** Merges a run of swipes into one push. */
@@ -38,15 +43,15 @@ const PUSH_DELAY_MS = 2000;
 
 /** Decides when each account syncs: on request, on reconnect, and soon after a local change. */
 export function createSyncScheduler(dependencies: SyncDependencies): SyncScheduler {
-  const { database, tableChanges, httpClient, networkMonitor, notices, feeds, entitlements } = dependencies;
+  const { database, tableChanges, httpClient, networkMonitor, notices, feeds, entitlements } =
+    dependencies;
   const progressStore = createStore<Record<number, Progress | undefined>>(() => ({}));
   // Not keyed by id, because restoring a backup can give an id to a different account.
   const workersBySecretRef = new Map<string, AccountWorker>();
   let isPushScheduled = false;
 
   async function listUnlockedAccounts(): Promise<SyncAccount[]> {
-    const accounts = await listAccounts(database);
-    return (await entitlements.isFeatureUnlocked('multipleAccounts')) ? accounts : accounts.slice(0, 1);
+    return selectUnlockedAccounts(await listAccounts(database), entitlements.isProUnlocked());
   }
 
   function getWorker({ secretRef }: SyncAccount): AccountWorker {
@@ -54,7 +59,8 @@ export function createSyncScheduler(dependencies: SyncDependencies): SyncSchedul
       workersBySecretRef.get(secretRef) ??
       createAccountWorker({
         ...dependencies,
-        createClient: (credentials, signal) => dependencies.createClient(credentials, httpClient, signal),
+        createClient: (credentials, signal) =>
+          dependencies.createClient(credentials, httpClient, signal),
         setProgress: (accountId, progress) => progressStore.setState({ [accountId]: progress }),
         async loadAccount() {
           if (!networkMonitor.getState().isOnline) return undefined;
@@ -70,7 +76,10 @@ export function createSyncScheduler(dependencies: SyncDependencies): SyncSchedul
     const newFeeds = accountFeeds.filter((feed) => feed.subscribed && feed.lastFetched === null);
     if (newFeeds.length === 0 || !networkMonitor.getState().isOnline) return;
     await feeds.identifyFeeds(newFeeds);
-    await deleteShowArticles(database, newFeeds.map((feed) => feed.id));
+    await deleteShowArticles(
+      database,
+      newFeeds.map((feed) => feed.id),
+    );
   }
 
   async function syncAccount(account: SyncAccount): Promise<void> {

@@ -1,7 +1,11 @@
 import { createSyncClient } from './clients/createSyncClient';
 import { type AccountManager, createAccountManager } from './createAccountManager';
 import { createSubscriptionManager, type SubscriptionManager } from './createSubscriptionManager';
-import { createSyncScheduler, type SyncDependencies, type SyncScheduler } from './createSyncScheduler';
+import {
+  createSyncScheduler,
+  type SyncDependencies,
+  type SyncScheduler,
+} from './createSyncScheduler';
 
 export type SyncService = AccountManager &
   SubscriptionManager &

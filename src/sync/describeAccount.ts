@@ -6,16 +6,19 @@ import { formatCount, joinMetadata } from '../utils/formatting';
 import { getDisplayHost } from '../utils/urls';
 import { SYNC_ERROR_MESSAGES } from './syncError';
 
-export interface AccountConditions {
+interface AccountConditions {
   isLocked: boolean;
   isOnline: boolean;
   progress: Progress | undefined;
+  now: Date;
 }
 
 export interface AccountStatus {
-  kind: 'locked' | 'syncing' | 'authError' | 'offline' | 'unreachable' | 'ok';
+  kind: 'locked' | 'syncing' | 'offline' | SyncAccount['status'];
   label: string;
   detail?: string;
+  /** From 0 to 1, while articles are downloading. */
+  fraction?: number;
 }
 
 /** "ada · reader.example.com". */
@@ -24,30 +27,27 @@ export function describeLogin({ username, serverUrl }: SyncAccount): string {
 }
 
 export function describeStatus(account: SyncAccount, conditions: AccountConditions): AccountStatus {
-  const { isLocked, isOnline, progress } = conditions;
-  const errorMessage = account.errorCode ? SYNC_ERROR_MESSAGES[account.errorCode] : undefined;
-  if (isLocked) {
-    return { kind: 'locked', label: 'Paused', detail: 'Syncing several accounts needs PRO.' };
-  }
-  if (progress) return { kind: 'syncing', label: 'Syncing…', detail: describeProgress(progress) };
-  if (account.status === 'authError') {
-    return { kind: 'authError', label: 'Signed out', detail: errorMessage };
-  }
+  const { isLocked, isOnline, progress, now } = conditions;
+  const { status, errorCode, lastSync } = account;
+  const detail = errorCode ? SYNC_ERROR_MESSAGES[errorCode] : undefined;
+  if (isLocked) return { kind: 'locked', label: 'Paused', detail: 'A second account needs PRO.' };
+  if (progress) return describeProgress(progress);
+  if (status === 'authError') return { kind: status, label: 'Signed out', detail };
   if (!isOnline) return { kind: 'offline', label: 'Offline', detail: 'Syncs when you reconnect.' };
-  if (account.status === 'unreachable') {
-    return { kind: 'unreachable', label: 'Can’t sync', detail: errorMessage };
-  }
-  return { kind: 'ok', label: describeLastSync(account) };
+  if (status === 'unreachable') return { kind: status, label: 'Can’t sync', detail };
+  return { kind: status, label: describeLastSync(lastSync, now) };
 }
 
-export function describeLastSync({ lastSync }: SyncAccount): string {
+export function describeLastSync(lastSync: Date | null, now = new Date()): string {
   if (!lastSync) return 'Not synced yet';
-  const now = new Date();
   if (differenceInMinutes(now, lastSync) < 1) return 'Synced just now';
   return `Synced ${formatDistanceStrict(lastSync, now)} ago`;
 }
 
-function describeProgress({ completedCount, totalCount }: Progress): string | undefined {
-  if (totalCount === 0) return undefined;
-  return `${completedCount.toLocaleString('en')} of ${formatCount(totalCount, 'story', 'stories')}`;
+function describeProgress({ completedCount, totalCount }: Progress): AccountStatus {
+  const status = { kind: 'syncing', label: 'Syncing…' } as const;
+  if (totalCount === 0) return status;
+  const total = formatCount(totalCount, 'story', 'stories');
+  const detail = `${completedCount.toLocaleString('en')} of ${total}`;
+  return { ...status, detail, fraction: completedCount / totalCount };
 }

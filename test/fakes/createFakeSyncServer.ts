@@ -4,7 +4,8 @@ import type { RemoteArticle, SyncClient } from '../../src/sync/syncClient';
 import { SyncError, type SyncErrorCode } from '../../src/sync/syncError';
 
 type FakeItem = RemoteArticle & { read: boolean; saved: boolean };
-type MethodName = 'login' | 'pushDirty' | 'pullChanges' | 'fetchArticles' | 'addFeed' | 'removeFeed';
+type MethodName =
+  'login' | 'pushDirty' | 'pullChanges' | 'fetchArticles' | 'addFeed' | 'removeFeed';
 
 /** A sync service in memory. `createFakeSyncClient` is its `SyncClient`. */
 export function createFakeSyncServer() {
@@ -84,7 +85,8 @@ export function createFakeSyncClient(server: FakeSyncServer, credentials: Creden
   }
 
   function assertAccepted(keys: string[]): void {
-    if (keys.some((key) => server.rejectedKeys.has(key))) throw new SyncError('rejected', 'Injected fault');
+    if (keys.some((key) => server.rejectedKeys.has(key)))
+      {throw new SyncError('rejected', 'Injected fault');}
   }
 
   const subscriptions: SyncClient['subscriptions'] = {
@@ -104,7 +106,8 @@ export function createFakeSyncClient(server: FakeSyncServer, credentials: Creden
     pushDirty: ({ field, value, remoteIds }) =>
       handleCall('pushDirty', () => {
         assertAccepted(remoteIds);
-        for (const item of remoteIds.flatMap((id) => server.items.get(id) ?? [])) item[field] = value;
+        for (const item of remoteIds.flatMap((id) => server.items.get(id) ?? []))
+          {item[field] = value;}
       }),
 
     pullChanges: () =>

@@ -1,6 +1,11 @@
 import { listAccounts } from '../../src/database/repositories/syncAccountRepository';
 import { installFakeTimers } from './installFakeTimers';
-import { createAccountFixture, createSyncedFixture, createSyncFixture, CREDENTIALS } from './syncFixture';
+import {
+  createAccountFixture,
+  createSyncedFixture,
+  createSyncFixture,
+  CREDENTIALS,
+} from './syncFixture';
 
 installFakeTimers();
 

@@ -38,7 +38,7 @@ describe('first sync', () => {
   test('indexes a story for search', async () => {
     const { database } = await createSyncedFixture();
 
-    expect(await searchArticles(database, 'left on time')).toHaveLength(1);
+    expect(await searchArticles(database, 'left on time', 10)).toHaveLength(1);
   });
 
   test('derives a title for a story that has none', async () => {

@@ -45,7 +45,8 @@ test('keeps only the saved stories after a remote unsubscribe', async () => {
 });
 
 test('keeps one feed and its saved story when the same URL gets a new remote id', async () => {
-  const { sync, server, remoteFeed, item, setSaved, listFeeds, listArticles } = await createSyncedFixture();
+  const { sync, server, remoteFeed, item, setSaved, listFeeds, listArticles } =
+    await createSyncedFixture();
   await setSaved('Ferry');
   await sync.syncAccounts();
   server.removeFeed(remoteFeed.remoteId);
@@ -80,7 +81,8 @@ test('downloads a newsletter, whose feed has no web address', async () => {
 });
 
 test('turns a podcast into a show with episodes and no stories', async () => {
-  const { sync, database, httpServer, remoteFeed, listFeeds, listArticles } = await createAccountFixture();
+  const { sync, database, httpServer, remoteFeed, listFeeds, listArticles } =
+    await createAccountFixture();
   httpServer.setRoute(remoteFeed.url, { body: PODCAST_XML });
 
   await sync.syncAccounts();

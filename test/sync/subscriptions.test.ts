@@ -20,15 +20,18 @@ describe('subscribing', () => {
   test.each([
     { kind: 'rss', expectedCount: 2 },
     { kind: 'podcast', expectedCount: 1 },
-  ])('leaves $expectedCount remote feeds after a new $kind subscription', async ({ kind, expectedCount }) => {
-    const { feeds, server, database } = await createSyncedFixture();
-    const feed = await insertTestFeed(database, { kind });
+  ])(
+    'leaves $expectedCount remote feeds after a new $kind subscription',
+    async ({ kind, expectedCount }) => {
+      const { feeds, server, database } = await createSyncedFixture();
+      const feed = await insertTestFeed(database, { kind });
 
-    feeds.subscriptionsAdded.emit([feed.id]);
-    await jest.advanceTimersByTimeAsync(0);
+      feeds.subscriptionsAdded.emit([feed.id]);
+      await jest.advanceTimersByTimeAsync(0);
 
-    expect(server.feeds.size).toBe(expectedCount);
-  });
+      expect(server.feeds.size).toBe(expectedCount);
+    },
+  );
 
   test('keeps one feed when the service lists it under another URL', async () => {
     const { sync, server, database, account, listFeeds } = await createSyncedFixture();
@@ -49,7 +52,9 @@ describe('subscribing', () => {
     await sync.addFeedToAccount(feed.id, account.id);
     await sync.syncAccounts();
 
-    expect(shownNotices).toEqual([{ message: 'FreshRSS couldn’t add Intranet. It stays on this device.' }]);
+    expect(shownNotices).toEqual([
+      { message: 'FreshRSS couldn’t add Intranet. It stays on this device.' },
+    ]);
   });
 
   test('unsubscribes from a feed that is deleted during the request', async () => {

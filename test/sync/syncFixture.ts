@@ -1,5 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { setArticlesRead, setArticlesSaved } from '../../src/database/repositories/articleStateRepository';
+import {
+  setArticlesRead,
+  setArticlesSaved,
+} from '../../src/database/repositories/articleStateRepository';
 import { listSubscribedFeeds } from '../../src/database/repositories/feedRepository';
 import { insertAccount, listAccounts } from '../../src/database/repositories/syncAccountRepository';
 import { articles, outboxChanges } from '../../src/database/schema';
@@ -22,7 +25,7 @@ export function createSyncDevice(core: TestCore, createClient?: typeof createSyn
   const { database } = core;
   const tier = { isPro: false };
   const feeds = createFeedService(core);
-  const entitlements = { isFeatureUnlocked: async () => tier.isPro };
+  const entitlements = { isProUnlocked: () => tier.isPro };
 
   async function getArticle(title: string) {
     const article = await database.select().from(articles).where(eq(articles.title, title)).get();
@@ -55,7 +58,9 @@ export function createSyncDevice(core: TestCore, createClient?: typeof createSyn
 }
 
 /** A device with no account, and a fake service. Pass an earlier fixture to simulate a restart. */
-export async function createSyncFixture(earlier?: TestCore & { server: ReturnType<typeof createFakeSyncServer> }) {
+export async function createSyncFixture(
+  earlier?: TestCore & { server: ReturnType<typeof createFakeSyncServer> },
+) {
   const server = earlier?.server ?? createFakeSyncServer();
   const core = await createTestCore(earlier);
   const device = createSyncDevice(core, (credentials) => createFakeSyncClient(server, credentials));

@@ -44,14 +44,26 @@ export async function reconcileArticleStates(
 }
 
 /** Lists the feed's articles at any of `urls` that are linked to no remote item. */
-export async function listUnlinkedArticles(database: Database, feedId: number, urls: string[]): Promise<Article[]> {
+export async function listUnlinkedArticles(
+  database: Database,
+  feedId: number,
+  urls: string[],
+): Promise<Article[]> {
   // With the other conditions in SQL, SQLite may choose an index that scans the whole feed.
   const rows = await database.select().from(articles).where(isAnyOf(articles.url, urls));
   return rows.filter((row) => row.feedId === feedId && row.remoteId === null);
 }
 
-export async function linkArticle(database: Database, id: number, remoteId: string): Promise<void> {
-  await database.update(articles).set({ remoteId }).where(eq(articles.id, id));
+/** Does nothing if the state changed after the article was loaded, as no outbox row records that. */
+export async function linkArticle(
+  database: Database,
+  { id, read, saved }: Article,
+  remoteId: string,
+): Promise<void> {
+  await database
+    .update(articles)
+    .set({ remoteId })
+    .where(and(eq(articles.id, id), eq(articles.read, read), eq(articles.saved, saved)));
 }
 
 /** Deletes the items that were stored as articles before their feed was identified as a show. */

@@ -40,7 +40,10 @@ export async function unlinkFeeds(database: Database, feedIds: number[]): Promis
   await updateFeeds(database, feedIds, { accountId: null, remoteId: null });
 }
 
-export function listPendingSubscriptions(database: Database, accountId: number): Promise<{ feed: Feed; folderName: string | null }[]> {
+export function listPendingSubscriptions(
+  database: Database,
+  accountId: number,
+): Promise<{ feed: Feed; folderName: string | null }[]> {
   return database
     .select({ feed: feeds, folderName: folders.name })
     .from(pendingSubscriptions)

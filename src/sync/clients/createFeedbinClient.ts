@@ -3,7 +3,13 @@ import { z } from 'zod';
 import type { RemoteFeed } from '../../database/schema';
 import type { RemoteArticle, SyncClient } from '../syncClient';
 import { addsToIdSet } from './idSets';
-import { assertSuccess, type ClientOptions, createBasicAuthSender, parseBody, parseResponse } from './transport';
+import {
+  assertSuccess,
+  type ClientOptions,
+  createBasicAuthSender,
+  parseBody,
+  parseResponse,
+} from './transport';
 import { idSchema, optionalTextSchema, titleSchema } from './wireSchemas';
 
 const ID_SET_NAMES = { read: 'unread_entries', saved: 'starred_entries' };
@@ -88,7 +94,10 @@ export function createFeedbinClient(options: ClientOptions): SyncClient {
       },
 
       async removeFeed(remoteFeedId) {
-        const subscriptions = parseResponse(await callApi('subscriptions.json'), subscriptionsSchema);
+        const subscriptions = parseResponse(
+          await callApi('subscriptions.json'),
+          subscriptionsSchema,
+        );
         const subscription = subscriptions.find(({ feed_id }) => feed_id === remoteFeedId);
         if (!subscription) return;
         assertSuccess(await callApi(`subscriptions/${subscription.id}.json`, { method: 'DELETE' }));

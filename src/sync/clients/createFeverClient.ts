@@ -6,7 +6,13 @@ import type { RemoteArticle, StateChange, SyncClient } from '../syncClient';
 import { SyncError } from '../syncError';
 import { assertApiEnabled, getSiteRoot, loginAtFirstEndpoint } from './endpoints';
 import { selectDifferingIds } from './idSets';
-import { buildFormRequest, type ClientOptions, type FormFields, parseBody, parseResponse } from './transport';
+import {
+  buildFormRequest,
+  type ClientOptions,
+  type FormFields,
+  parseBody,
+  parseResponse,
+} from './transport';
 import { idSchema, optionalTextSchema, titleSchema, unixTimeSchema } from './wireSchemas';
 
 /** Servers silently truncate a longer `with_ids`. */

@@ -1,9 +1,22 @@
 import type { StateChange, SyncClient } from '../syncClient';
 import { SyncError } from '../syncError';
 import { createGoogleReaderSession } from './createGoogleReaderSession';
-import { acknowledgementSchema, idPageSchema, ITEM_ID_PREFIX, itemsSchema, quickAddSchema, subscriptionsSchema } from './googleReaderSchemas';
+import {
+  acknowledgementSchema,
+  idPageSchema,
+  ITEM_ID_PREFIX,
+  itemsSchema,
+  quickAddSchema,
+  subscriptionsSchema,
+} from './googleReaderSchemas';
 import { selectDifferingIds } from './idSets';
-import { assertSuccess, type ClientOptions, type FormFields, parseBody, parseResponse } from './transport';
+import {
+  assertSuccess,
+  type ClientOptions,
+  type FormFields,
+  parseBody,
+  parseResponse,
+} from './transport';
 
 const STATE_TAGS = {
   read: 'user/-/state/com.google/read',
@@ -77,7 +90,11 @@ export function createGoogleReaderClient(options: ClientOptions): SyncClient {
         const { streamId } = parseBody(body, quickAddSchema);
         if (!streamId) throw new SyncError('rejected', `quickadd found no feed at ${feedUrl}`);
         if (folderName) {
-          await editSubscription('edit', { ac: 'edit', s: streamId, a: `user/-/label/${folderName}` });
+          await editSubscription('edit', {
+            ac: 'edit',
+            s: streamId,
+            a: `user/-/label/${folderName}`,
+          });
         }
         return streamId;
       },

@@ -2,7 +2,15 @@ import type { AxiosResponse } from 'axios';
 import { z } from 'zod';
 import { SyncError } from '../syncError';
 import { assertApiEnabled, getSiteRoot, loginAtFirstEndpoint } from './endpoints';
-import { assertSuccess, buildFormRequest, type ClientOptions, encodeForm, type FormFields, parseBody, parseResponse } from './transport';
+import {
+  assertSuccess,
+  buildFormRequest,
+  type ClientOptions,
+  encodeForm,
+  type FormFields,
+  parseBody,
+  parseResponse,
+} from './transport';
 
 /** Sends authenticated requests to paths under `reader/api/0/`. */
 interface GoogleReaderSession {

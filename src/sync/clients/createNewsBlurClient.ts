@@ -1,8 +1,24 @@
 import type { AxiosResponse } from 'axios';
 import type { RemoteArticle, SyncClient } from '../syncClient';
 import { SyncError } from '../syncError';
-import { addedFeedSchema, envelopeSchema, feedsSchema, loginSchema, savedTimesSchema, storiesSchema, unreadHashesSchema } from './newsBlurSchemas';
-import { assertSuccess, buildFormRequest, type ClientOptions, encodeForm, type FormFields, parseBody, parseResponse } from './transport';
+import {
+  addedFeedSchema,
+  envelopeSchema,
+  feedsSchema,
+  loginSchema,
+  savedTimesSchema,
+  storiesSchema,
+  unreadHashesSchema,
+} from './newsBlurSchemas';
+import {
+  assertSuccess,
+  buildFormRequest,
+  type ClientOptions,
+  encodeForm,
+  type FormFields,
+  parseBody,
+  parseResponse,
+} from './transport';
 
 const MAX_UNREAD_HASHES_PER_FEED = 500;
 const SESSION_COOKIE_PATTERN = /newsblur_sessionid=[^;,\s]+/;

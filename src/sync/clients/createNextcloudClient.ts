@@ -1,8 +1,20 @@
 import type { RemoteFeed } from '../../database/schema';
 import type { SyncClient } from '../syncClient';
 import { getSiteRoot } from './endpoints';
-import { feedsSchema, foldersSchema, itemsSchema, type NextcloudItem, versionSchema } from './nextcloudSchemas';
-import { assertSuccess, type ClientOptions, createBasicAuthSender, parseBody, parseResponse } from './transport';
+import {
+  feedsSchema,
+  foldersSchema,
+  itemsSchema,
+  type NextcloudItem,
+  versionSchema,
+} from './nextcloudSchemas';
+import {
+  assertSuccess,
+  type ClientOptions,
+  createBasicAuthSender,
+  parseBody,
+  parseResponse,
+} from './transport';
 
 const ITEMS_PER_PAGE = 200;
 const QUERY_TYPES = { starred: 2, all: 3 };
@@ -22,7 +34,10 @@ export function createNextcloudClient(options: ClientOptions): SyncClient {
     return Date.parse(String(response.headers.date)) / 1000 || undefined;
   }
 
-  async function fetchAllPages(query: { type: number; getRead: boolean }): Promise<NextcloudItem[]> {
+  async function fetchAllPages(query: {
+    type: number;
+    getRead: boolean;
+  }): Promise<NextcloudItem[]> {
     const items: NextcloudItem[] = [];
     for (;;) {
       // `offset` is an exclusive item id, not a count.

@@ -3,7 +3,16 @@ import type { SyncClient } from '../syncClient';
 import { SyncError, type SyncErrorCode } from '../syncError';
 import { getSiteRoot } from './endpoints';
 import { addsToIdSet } from './idSets';
-import { articlesSchema, categoriesSchema, envelopeSchema, errorSchema, feedsSchema, headlinesSchema, loginSchema, subscribeResultSchema } from './tinyTinyRssSchemas';
+import {
+  articlesSchema,
+  categoriesSchema,
+  envelopeSchema,
+  errorSchema,
+  feedsSchema,
+  headlinesSchema,
+  loginSchema,
+  subscribeResultSchema,
+} from './tinyTinyRssSchemas';
 import { type ClientOptions, parseBody, parseResponse } from './transport';
 
 const HEADLINES_PER_PAGE = 200;

@@ -1,14 +1,22 @@
-import { deleteDownloadedItems, listMissingIds, pruneDownloadedItems } from '../../database/repositories/downloadedItemRepository';
-import { getSnapshot, storeSnapshot, updateAccount } from '../../database/repositories/syncAccountRepository';
+import {
+  deleteDownloadedItems,
+  listMissingIds,
+  pruneDownloadedItems,
+} from '../../database/repositories/downloadedItemRepository';
+import {
+  getSnapshot,
+  storeSnapshot,
+  updateAccount,
+} from '../../database/repositories/syncAccountRepository';
 import { reconcileArticleStates } from '../../database/repositories/syncedArticleRepository';
 import type { RemoteState } from '../../database/schema';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { reconcileFeeds } from './reconcileFeeds';
-import { type LocalOnlyState, storeRemoteArticles } from './storeRemoteArticles';
+import { type DivergentArticle, storeRemoteArticles } from './storeRemoteArticles';
 import { IDS_PER_REQUEST, type SyncContext } from './syncContext';
 
 /** Brings the device up to date with the service. It sends no change and adds no outbox row. */
-export async function pullAccount(context: SyncContext): Promise<LocalOnlyState[]> {
+export async function pullAccount(context: SyncContext): Promise<DivergentArticle[]> {
   const { database, account, client } = context;
   const previousState = await getSnapshot(database, account.id);
   const state = await client.pullChanges(previousState);
@@ -24,7 +32,7 @@ export async function pullAccount(context: SyncContext): Promise<LocalOnlyState[
   });
 
   const missingIds = await listMissingIds(database, account.id, listedIds);
-  const localOnlyStates = await downloadArticles(context, state, missingIds);
+  const divergentArticles = await downloadArticles(context, state, missingIds);
 
   await database.transaction(async (transaction) => {
     await reconcileArticleStates(transaction, account.id, state);
@@ -32,7 +40,7 @@ export async function pullAccount(context: SyncContext): Promise<LocalOnlyState[
     await storeSnapshot(transaction, account.id, state);
     await updateAccount(transaction, account.id, { lastSync: new Date() });
   });
-  return localOnlyStates;
+  return divergentArticles;
 }
 
 /** Commits each batch, so that an interrupted download resumes with the next one. */
@@ -40,11 +48,11 @@ async function downloadArticles(
   { database, account, client, reportProgress }: SyncContext,
   state: RemoteState,
   remoteIds: string[],
-): Promise<LocalOnlyState[]> {
+): Promise<DivergentArticle[]> {
   const unreadIds = new Set(state.unreadIds);
   const savedIds = new Set(state.savedIds);
   const listedFeedIds = new Set(state.feeds.map((feed) => feed.remoteId));
-  const localOnlyStates: LocalOnlyState[] = [];
+  const divergentArticles: DivergentArticle[] = [];
 
   for (const [batchIndex, batch] of splitIntoBatches(remoteIds, IDS_PER_REQUEST).entries()) {
     reportProgress({ completedCount: batchIndex * IDS_PER_REQUEST, totalCount: remoteIds.length });
@@ -53,10 +61,10 @@ async function downloadArticles(
       read: !unreadIds.has(article.remoteId),
       saved: savedIds.has(article.remoteId),
     }));
-    const batchStates = await database.transaction((transaction) =>
+    const unlinkedArticles = await database.transaction((transaction) =>
       storeRemoteArticles(transaction, account, items, listedFeedIds),
     );
-    localOnlyStates.push(...batchStates);
+    divergentArticles.push(...unlinkedArticles);
   }
-  return localOnlyStates;
+  return divergentArticles;
 }

@@ -1,5 +1,9 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { deleteOutboxChanges, listOutboxChanges, type OutboxChange } from '../../database/repositories/outboxRepository';
+import {
+  deleteOutboxChanges,
+  listOutboxChanges,
+  type OutboxChange,
+} from '../../database/repositories/outboxRepository';
 import { formatCount } from '../../utils/formatting';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { SERVICES } from '../serviceTypes';

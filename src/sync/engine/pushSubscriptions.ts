@@ -1,5 +1,15 @@
-import { getFeed, listSubscribedFeeds, updateFeeds } from '../../database/repositories/feedRepository';
-import { deletePendingSubscriptions, deletePendingUnsubscription, insertPendingUnsubscription, listPendingSubscriptions, listPendingUnsubscriptions } from '../../database/repositories/syncedFeedRepository';
+import {
+  getFeed,
+  listSubscribedFeeds,
+  updateFeeds,
+} from '../../database/repositories/feedRepository';
+import {
+  deletePendingSubscriptions,
+  deletePendingUnsubscription,
+  insertPendingUnsubscription,
+  listPendingSubscriptions,
+  listPendingUnsubscriptions,
+} from '../../database/repositories/syncedFeedRepository';
 import { getFeedUrlKey } from '../../feeds/getFeedUrlKey';
 import type { Feed } from '../../types';
 import { SERVICES } from '../serviceTypes';

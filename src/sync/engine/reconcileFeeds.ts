@@ -2,7 +2,11 @@ import type { Database } from '../../database/createDatabase';
 import { deleteDownloadedItems } from '../../database/repositories/downloadedItemRepository';
 import { deleteFeeds, upsertFeed } from '../../database/repositories/feedRepository';
 import { getOrCreateFolder } from '../../database/repositories/folderRepository';
-import { listAllFeeds, listPendingUnsubscriptions, unlinkFeeds } from '../../database/repositories/syncedFeedRepository';
+import {
+  listAllFeeds,
+  listPendingUnsubscriptions,
+  unlinkFeeds,
+} from '../../database/repositories/syncedFeedRepository';
 import type { RemoteFeed } from '../../database/schema';
 import { convertToPlainText } from '../../feeds/parsing/feedText';
 import { getDisplayHost, resolveHttpUrl } from '../../utils/urls';
@@ -51,7 +55,8 @@ async function storeFeed(database: Database, accountId: number, match: FeedMatch
   const { remoteId, url, siteUrl, folderName } = remoteFeed;
   const isNewLink = localFeed?.accountId !== accountId || localFeed.remoteId !== remoteId;
   const hasNewTitle = remoteFeed.title !== previousFeed.title;
-  const hasNewFolder = folderName !== previousFeed.folderName || (isNewLink && !localFeed?.folderId);
+  const hasNewFolder =
+    folderName !== previousFeed.folderName || (isNewLink && !localFeed?.folderId);
   if (!isNewLink && !hasNewTitle && !hasNewFolder) return;
 
   if (isNewLink) {

@@ -2,39 +2,44 @@ import type { Database } from '../../database/createDatabase';
 import { insertArticles } from '../../database/repositories/articleRepository';
 import { insertDownloadedItems } from '../../database/repositories/downloadedItemRepository';
 import { upsertFeed } from '../../database/repositories/feedRepository';
-import { linkArticle, listUnlinkedArticles } from '../../database/repositories/syncedArticleRepository';
+import {
+  linkArticle,
+  listUnlinkedArticles,
+} from '../../database/repositories/syncedArticleRepository';
 import { listAccountFeeds } from '../../database/repositories/syncedFeedRepository';
 import type { Article, Feed, SyncAccount } from '../../types';
 import { SERVICES } from '../serviceTypes';
-import type { StateChange } from '../syncClient';
-import { convertRemoteArticle, type ListedArticle, type SyncedArticle } from './convertRemoteArticle';
 import { buildSyntheticUrl } from '../syntheticUrls';
-import { STATE_FIELDS } from './syncContext';
+import {
+  convertRemoteArticle,
+  type ListedArticle,
+  type SyncedArticle,
+} from './convertRemoteArticle';
 
-/** A field that is true on an article from before its feed was synced, and false on the service. */
-export interface LocalOnlyState {
+/** An article that was read or saved before its feed was synced, unknown to the service. */
+export interface DivergentArticle {
+  article: Article;
   remoteId: string;
-  field: StateChange['field'];
 }
 
 /**
- * Inserts `items`, or links them to the articles that the device already has. An article with
- * local-only state is returned and left unlinked, because reconciliation would clear that state.
+ * Inserts `items`, or links them to the articles that the device already has. A divergent article
+ * is returned and left unlinked, because reconciliation would clear its state.
  */
 export async function storeRemoteArticles(
   database: Database,
   account: SyncAccount,
   items: ListedArticle[],
   listedFeedIds: Set<string>,
-): Promise<LocalOnlyState[]> {
+): Promise<DivergentArticle[]> {
   const remoteFeedIds = items.map((item) => item.remoteFeedId);
-  const localOnlyStates: LocalOnlyState[] = [];
+  const divergentArticles: DivergentArticle[] = [];
   for (const feed of await listAccountFeeds(database, account.id, remoteFeedIds)) {
     // A show's episodes come from its own feed, which has their audio and chapters.
     const feedItems = items.filter(
       (item) => item.remoteFeedId === feed.remoteId && (feed.kind !== 'podcast' || item.saved),
     );
-    localOnlyStates.push(...(await storeFeedItems(database, feed, feedItems)));
+    divergentArticles.push(...(await storeFeedItems(database, feed, feedItems)));
   }
 
   const orphans = items.filter((item) => item.saved && !listedFeedIds.has(item.remoteFeedId));
@@ -42,22 +47,22 @@ export async function storeRemoteArticles(
     await storeFeedItems(database, await getOrphanFeed(database, account), orphans);
   }
 
-  const unlinkedIds = new Set(localOnlyStates.map(({ remoteId }) => remoteId));
+  const unlinkedIds = new Set(divergentArticles.map(({ remoteId }) => remoteId));
   const storedItems = items.filter((item) => !unlinkedIds.has(item.remoteId));
   await insertDownloadedItems(database, account.id, storedItems);
-  return localOnlyStates;
+  return divergentArticles;
 }
 
 async function storeFeedItems(
   database: Database,
   feed: Feed,
   items: ListedArticle[],
-): Promise<LocalOnlyState[]> {
+): Promise<DivergentArticle[]> {
   const articles = items.map((item) => convertRemoteArticle(item, feed));
   const urls = articles.flatMap((article) => article.url ?? []);
   let candidates = await listUnlinkedArticles(database, feed.id, urls);
   const newArticles: SyncedArticle[] = [];
-  const localOnlyStates: LocalOnlyState[] = [];
+  const divergentArticles: DivergentArticle[] = [];
 
   for (const article of articles) {
     const { remoteId } = article;
@@ -67,12 +72,12 @@ async function storeFeedItems(
       continue;
     }
     candidates = candidates.filter((candidate) => candidate !== localCopy);
-    const fields = STATE_FIELDS.filter((field) => localCopy[field] && !article[field]);
-    localOnlyStates.push(...fields.map((field) => ({ remoteId, field })));
-    if (fields.length === 0) await linkArticle(database, localCopy.id, remoteId);
+    const isDivergent = (localCopy.read && !article.read) || (localCopy.saved && !article.saved);
+    if (isDivergent) divergentArticles.push({ article: localCopy, remoteId });
+    else await linkArticle(database, localCopy, remoteId);
   }
   await insertArticles(database, feed.id, newArticles);
-  return localOnlyStates;
+  return divergentArticles;
 }
 
 /** Services send no guid, and some feeds give every item the same URL. */

@@ -1,8 +1,10 @@
+import { linkArticle } from '../../database/repositories/syncedArticleRepository';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { pullAccount } from './pullAccount';
 import { pushChange, pushOutbox } from './pushOutbox';
 import { pushSubscriptions, pushUnsubscriptions } from './pushSubscriptions';
-import { IDS_PER_REQUEST, STATE_FIELDS, type SyncContext } from './syncContext';
+import type { DivergentArticle } from './storeRemoteArticles';
+import { IDS_PER_REQUEST, type SyncContext } from './syncContext';
 
 export async function pushAccount(context: SyncContext): Promise<void> {
   await pushOutbox(context);
@@ -12,16 +14,27 @@ export async function pushAccount(context: SyncContext): Promise<void> {
 
 export async function syncAccount(context: SyncContext): Promise<void> {
   await pushAccount(context);
-  const localOnlyStates = await pullAccount(context);
-  if (localOnlyStates.length === 0) return;
+  await pushDivergentArticles(context, await pullAccount(context));
+}
 
-  // What the user read or saved before a feed was synced goes up, and a second pull links it.
-  for (const field of STATE_FIELDS) {
-    const states = localOnlyStates.filter((state) => state.field === field);
-    for (const batch of splitIntoBatches(states, IDS_PER_REQUEST)) {
-      const remoteIds = batch.map((state) => state.remoteId);
-      await pushChange(context.client, { field, value: true, remoteIds });
+/** Sends what the user read or saved before a feed was synced, and then links those articles. */
+async function pushDivergentArticles(
+  { database, client }: SyncContext,
+  divergentArticles: DivergentArticle[],
+): Promise<void> {
+  for (const batch of splitIntoBatches(divergentArticles, IDS_PER_REQUEST)) {
+    let rejectedCount = 0;
+    // `read` goes last: an item that is read and not saved is not listed by the next pull.
+    for (const field of ['saved', 'read'] as const) {
+      const remoteIds = batch
+        .filter(({ article }) => article[field])
+        .map(({ remoteId }) => remoteId);
+      if (remoteIds.length === 0) continue;
+      rejectedCount += await pushChange(client, { field, value: true, remoteIds });
     }
+    if (rejectedCount > 0) continue;
+    await database.transaction(async (transaction) => {
+      for (const { article, remoteId } of batch) await linkArticle(transaction, article, remoteId);
+    });
   }
-  await pullAccount(context);
 }

@@ -12,5 +12,3 @@ export interface SyncContext extends Pick<CoreServices, 'database' | 'notices'> 
 
 /** The smallest limit of any service on the ids in one request. Fever's client splits further. */
 export const IDS_PER_REQUEST = 100;
-
-export const STATE_FIELDS = ['read', 'saved'] as const;

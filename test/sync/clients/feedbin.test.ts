@@ -1,7 +1,13 @@
 import { createClientFixture, EXPECTED_ARTICLE, EXPECTED_FEED } from './clientFixture';
 
 const API_URL = 'https://api.feedbin.com/v2';
-const SUBSCRIPTION = { id: 525, feed_id: 4, title: 'Harbor Post', feed_url: EXPECTED_FEED.url, site_url: EXPECTED_FEED.siteUrl };
+const SUBSCRIPTION = {
+  id: 525,
+  feed_id: 4,
+  title: 'Harbor Post',
+  feed_url: EXPECTED_FEED.url,
+  site_url: EXPECTED_FEED.siteUrl,
+};
 const ENTRY = {
   id: 7,
   feed_id: 4,
@@ -52,7 +58,9 @@ test('reads an entry', async () => {
 
 test('accepts an entry whose title, author and content are null', async () => {
   const { client, setRoute } = createFeedbinFixture();
-  setRoute(`${API_URL}/entries.json`, { body: [{ ...ENTRY, title: null, author: null, content: null }] });
+  setRoute(`${API_URL}/entries.json`, {
+    body: [{ ...ENTRY, title: null, author: null, content: null }],
+  });
 
   expect(await client.fetchArticles(['7'])).toMatchObject([{ title: null, html: null }]);
 });

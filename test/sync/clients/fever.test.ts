@@ -10,7 +10,11 @@ const ITEM = {
   created_on_time: 1_700_000_000,
 };
 const SECTIONS = {
-  feeds: { feeds: [{ id: 4, title: 'Harbor Post', url: EXPECTED_FEED.url, site_url: EXPECTED_FEED.siteUrl }] },
+  feeds: {
+    feeds: [
+      { id: 4, title: 'Harbor Post', url: EXPECTED_FEED.url, site_url: EXPECTED_FEED.siteUrl },
+    ],
+  },
   groups: { groups: [{ id: 2, title: 'News' }], feeds_groups: [{ group_id: 2, feed_ids: '14,4' }] },
   unread_item_ids: { unread_item_ids: '7,1800000000123456' },
   saved_item_ids: { saved_item_ids: '' },
@@ -95,7 +99,14 @@ test('fetches 1,500 items although a response holds 50', async () => {
 test.each([
   ['read', true, [{ mark: 'item', as: 'read', id: '7' }]],
   ['read', false, [{ as: 'unread', id: '8' }]],
-  ['saved', true, [{ as: 'saved', id: '7' }, { as: 'saved', id: '8' }]],
+  [
+    'saved',
+    true,
+    [
+      { as: 'saved', id: '7' },
+      { as: 'saved', id: '8' },
+    ],
+  ],
   ['saved', false, []],
 ])('sets %s to %s only on the items that differ', async (field, value, expectedWrites) => {
   const { client, requests } = await logIn();

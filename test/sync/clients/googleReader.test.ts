@@ -81,7 +81,9 @@ test.each([
 test('follows the continuation to the last page', async () => {
   const { client, setRoute } = await logIn();
   const pages = [{ itemRefs: [{ id: '1' }], continuation: '1' }, { itemRefs: [{ id: '2' }] }];
-  setRoute(`${API_URL}/stream/items/ids`, ({ url }) => ({ body: pages[Number(url.searchParams.get('c'))] }));
+  setRoute(`${API_URL}/stream/items/ids`, ({ url }) => ({
+    body: pages[Number(url.searchParams.get('c'))],
+  }));
 
   expect((await client.pullChanges(null)).unreadIds).toHaveLength(2);
 });
@@ -116,7 +118,11 @@ test('writes with the long id and the token', async () => {
 
   await client.pushDirty({ field: 'saved', value: true, remoteIds: [ITEM_ID] });
 
-  expect(parseForm(getLastRequest())).toEqual({ i: LONG_ITEM_ID, a: 'user/-/state/com.google/starred', T: 'write-token' });
+  expect(parseForm(getLastRequest())).toEqual({
+    i: LONG_ITEM_ID,
+    a: 'user/-/state/com.google/starred',
+    T: 'write-token',
+  });
 });
 
 test('does not star an item that is already starred', async () => {

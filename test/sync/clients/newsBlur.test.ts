@@ -8,12 +8,19 @@ const STORY = {
   story_content: EXPECTED_ARTICLE.html,
   story_timestamp: '1700000000',
 };
-const FEED = { id: 4, feed_title: 'Harbor Post', feed_address: EXPECTED_FEED.url, feed_link: EXPECTED_FEED.siteUrl };
+const FEED = {
+  id: 4,
+  feed_title: 'Harbor Post',
+  feed_address: EXPECTED_FEED.url,
+  feed_link: EXPECTED_FEED.siteUrl,
+};
 
 async function logIn() {
   const fixture = createClientFixture({ type: 'newsBlur' });
   function setBody(path, body) {
-    fixture.setRoute(`https://newsblur.com/reader/${path}`, { body: { authenticated: true, result: 'ok', ...body } });
+    fixture.setRoute(`https://newsblur.com/reader/${path}`, {
+      body: { authenticated: true, result: 'ok', ...body },
+    });
   }
   fixture.setRoute('https://newsblur.com/api/login', {
     headers: { 'set-cookie': 'newsblur_sessionid=k3y; Domain=.newsblur.com; HttpOnly' },
@@ -70,12 +77,17 @@ test('reports a feed with 500 unread hashes as truncated', async () => {
 test('reports when each story was saved', async () => {
   const { client } = await logIn();
 
-  expect([...(await client.fetchSavedTimes())]).toEqual([['4:bbbbbb', new Date(1_700_000_000_000)]]);
+  expect([...(await client.fetchSavedTimes())]).toEqual([
+    ['4:bbbbbb', new Date(1_700_000_000_000)],
+  ]);
 });
 
 test('fetches starred and other stories from their own lists', async () => {
   const { client, setBody } = await logIn();
-  for (const [path, hash] of [['river_stories', '4:aaaaaa'], ['starred_stories', '4:bbbbbb']]) {
+  for (const [path, hash] of [
+    ['river_stories', '4:aaaaaa'],
+    ['starred_stories', '4:bbbbbb'],
+  ]) {
     const stories = [{ ...STORY, story_hash: hash }];
     setBody(`${path}?h=${encodeURIComponent(hash)}&include_hidden=true`, { code: 0, stories });
   }

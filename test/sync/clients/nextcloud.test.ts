@@ -14,7 +14,13 @@ const ITEM = {
   starred: false,
   lastModified: MODIFIED_TIME,
 };
-const FEED = { id: 4, url: EXPECTED_FEED.url, title: 'Harbor Post', link: EXPECTED_FEED.siteUrl, folderId: 2 };
+const FEED = {
+  id: 4,
+  url: EXPECTED_FEED.url,
+  title: 'Harbor Post',
+  link: EXPECTED_FEED.siteUrl,
+  folderId: 2,
+};
 
 function createNextcloudFixture(serverTime = MODIFIED_TIME + 60) {
   const fixture = createClientFixture({ type: 'nextcloudNews' });

@@ -18,7 +18,8 @@ const OPERATIONS = {
     { id: '2', title: 'News' },
     { id: 0, title: 'Uncategorized' },
   ],
-  getHeadlines: ({ feed_id, skip }) => feed_id === -1 ? [{ id: 7 }] : UNREAD_HEADLINES.slice(skip, skip + 200),
+  getHeadlines: ({ feed_id, skip }) =>
+    feed_id === -1 ? [{ id: 7 }] : UNREAD_HEADLINES.slice(skip, skip + 200),
   getArticle: () => [ARTICLE],
   updateArticle: () => ({ status: 'OK', updated: 1 }),
 };
@@ -80,7 +81,12 @@ test.each([
 
   await client.pushDirty({ field, value, remoteIds: ['7', '8'] });
 
-  expect(JSON.parse(getLastRequest().body)).toEqual({ op: 'updateArticle', sid: 'k3y', article_ids: '7,8', ...expectedFields });
+  expect(JSON.parse(getLastRequest().body)).toEqual({
+    op: 'updateArticle',
+    sid: 'k3y',
+    article_ids: '7,8',
+    ...expectedFields,
+  });
 });
 
 test('returns the id of a new subscription', async () => {
