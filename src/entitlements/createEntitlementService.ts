@@ -4,7 +4,12 @@ import { getEntitlement, saveEntitlement } from '../database/repositories/entitl
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import { createEmitter, type Emitter } from '../utils/createEmitter';
 import type { Billing, BillingResult } from './billing';
-import { type Entitlement, FREE_ENTITLEMENT, getRemainingMs } from './entitlement';
+import {
+  type Entitlement,
+  extendsEntitlement,
+  FREE_ENTITLEMENT,
+  getRemainingMs,
+} from './entitlement';
 
 type Dependencies = Pick<CoreServices, 'database'> & { billing: Billing };
 
@@ -29,13 +34,9 @@ export function createEntitlementService({ database, billing }: Dependencies): E
     store.setState((await getEntitlement(database)) ?? FREE_ENTITLEMENT);
   }
 
-  function extendsCurrentEntitlement(entitlement: Entitlement): boolean {
-    return Math.max(0, getRemainingMs(store.getState())) < getRemainingMs(entitlement);
-  }
-
   async function applyResult(result: BillingResult): Promise<BillingResult> {
     await ready;
-    if (result.status === 'completed' && extendsCurrentEntitlement(result.entitlement)) {
+    if (result.status === 'completed' && extendsEntitlement(result.entitlement, store.getState())) {
       await saveEntitlement(database, result.entitlement);
       store.setState(result.entitlement);
       catchUpRequests.emit();

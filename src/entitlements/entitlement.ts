@@ -19,3 +19,8 @@ export function getRemainingMs({ tier, expiresAt }: Entitlement): number {
   if (tier === 'forever') return Infinity;
   return expiresAt ? expiresAt.getTime() - Date.now() : 0;
 }
+
+/** Whether `candidate` is unexpired and ends later than `current`. */
+export function extendsEntitlement(candidate: Entitlement, current: Entitlement): boolean {
+  return Math.max(0, getRemainingMs(current)) < getRemainingMs(candidate);
+}

@@ -18,3 +18,10 @@ export function formatMinuteOfDay(minuteOfDay: number): string {
   const parts = [Math.floor(minuteOfDay / 60), minuteOfDay % 60];
   return parts.map((part) => String(part).padStart(2, '0')).join(':');
 }
+
+/** "22:00 to 07:00", or "Off". */
+export function describeQuietHours(quietHours: QuietHours): string {
+  const { quietHoursEnabled, quietStartMinute, quietEndMinute } = quietHours;
+  if (!quietHoursEnabled || quietStartMinute === quietEndMinute) return 'Off';
+  return `${formatMinuteOfDay(quietStartMinute)} to ${formatMinuteOfDay(quietEndMinute)}`;
+}

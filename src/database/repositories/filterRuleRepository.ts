@@ -9,10 +9,6 @@ export type FilterRuleDraft = Omit<typeof filterRules.$inferInsert, 'appliedThro
 
 export type FilterRuleListItem = FilterRule & { hiddenCount: number };
 
-export function getFilterRule(database: Database, id: number): Promise<FilterRule | undefined> {
-  return database.select().from(filterRules).where(eq(filterRules.id, id)).get();
-}
-
 export function listAllFilterRules(database: Database): Promise<FilterRule[]> {
   return database.select().from(filterRules);
 }

@@ -1,11 +1,26 @@
 import type { ReactNode } from 'react';
 import { AppBar } from '../../components/AppBar';
+import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
+import { useFilterRules } from '../../hooks/useFilterRules';
+import type { ScreenProps } from '../../navigation/routes';
+import { RuleForm } from './RuleForm';
 
-export function FilterRuleScreen(): ReactNode {
+const NEW_RULE = { field: 'title', op: 'contains', value: '', action: 'hide' } as const;
+
+export function FilterRuleScreen({ route }: ScreenProps<'FilterRule'>): ReactNode {
+  const { feedId, ruleId } = route.params;
+  const rulesQuery = useFilterRules(feedId);
   return (
     <Screen>
-      <AppBar title="FilterRule" />
+      {!rulesQuery.isSuccess && <AppBar />}
+      <QueryContent query={rulesQuery}>
+        {(rules) => (
+          <RuleForm
+            initialRule={rules.find(({ id }) => id === ruleId) ?? { ...NEW_RULE, feedId }}
+          />
+        )}
+      </QueryContent>
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { DiscardGuard } from './DiscardGuard';

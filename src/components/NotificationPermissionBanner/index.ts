@@ -1,0 +1,1 @@
+export { NotificationPermissionBanner } from './NotificationPermissionBanner';

@@ -1,0 +1,1 @@
+export { ProBanner } from './ProBanner';

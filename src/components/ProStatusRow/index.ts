@@ -1,0 +1,1 @@
+export { ProStatusRow } from './ProStatusRow';

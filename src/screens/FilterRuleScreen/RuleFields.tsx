@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { Section } from '../../components/Section';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { TextField } from '../../components/TextField';
+import type { FilterRuleDraft } from '../../database/repositories/filterRuleRepository';
+import { filterRules } from '../../database/schema';
+import { ACTION_LABELS, FIELD_LABELS, OPERATOR_LABELS } from '../../filters/ruleLabels';
+
+interface RuleFieldsProps {
+  rule: FilterRuleDraft;
+  errorMessage: string | null;
+  onChange: (changes: Partial<FilterRuleDraft>) => void;
+}
+
+const FIELD_SEGMENTS = filterRules.field.enumValues.map((value) => ({
+  value,
+  label: FIELD_LABELS[value],
+}));
+const OPERATOR_SEGMENTS = filterRules.op.enumValues.map((value) => ({
+  value,
+  label: OPERATOR_LABELS[value],
+}));
+const ACTION_SEGMENTS = filterRules.action.enumValues.map((value) => ({
+  value,
+  label: ACTION_LABELS[value],
+}));
+
+const ACTION_NOTES = {
+  hide: 'Hidden stories return if you delete the rule.',
+  markRead: 'A story that you mark unread again stays unread.',
+};
+
+function getHint({ field, op }: FilterRuleDraft): string {
+  const hint = op === 'regex' ? 'Capitals are ignored.' : 'Capitals and accents are ignored.';
+  return field === 'content'
+    ? `${hint} Content is the text in the feed, which may be an excerpt.`
+    : hint;
+}
+
+export function RuleFields({ rule, errorMessage, onChange }: RuleFieldsProps): ReactNode {
+  const isRegex = rule.op === 'regex';
+  return (
+    <>
+      <Section title="If a story’s">
+        <SegmentedControl
+          segments={FIELD_SEGMENTS}
+          value={rule.field}
+          onChange={(field) => onChange({ field })}
+        />
+        <SegmentedControl
+          segments={OPERATOR_SEGMENTS}
+          value={rule.op}
+          onChange={(op) => onChange({ op })}
+        />
+      </Section>
+      <TextField
+        label={isRegex ? 'Pattern' : 'Word or phrase'}
+        placeholder={isRegex ? '^(live|video):' : 'sponsored'}
+        value={rule.value}
+        hint={getHint(rule)}
+        errorMessage={errorMessage}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+        onChangeText={(value) => onChange({ value })}
+      />
+      <Section title="Then" note={ACTION_NOTES[rule.action]}>
+        <SegmentedControl
+          segments={ACTION_SEGMENTS}
+          value={rule.action}
+          onChange={(action) => onChange({ action })}
+        />
+      </Section>
+    </>
+  );
+}

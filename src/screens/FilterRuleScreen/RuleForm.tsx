@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import Lock from 'lucide-react-native/icons/lock';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AppBar } from '../../components/AppBar';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { ScrollColumn } from '../../components/ScrollColumn';
+import type { FilterRuleDraft } from '../../database/repositories/filterRuleRepository';
+import { validateCondition } from '../../filters/validateCondition';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsProUnlocked } from '../../hooks/useIsProUnlocked';
+import { useServices } from '../../hooks/useServices';
+import { RuleFields } from './RuleFields';
+import { RulePreview } from './RulePreview';
+
+const PREVIEW_DELAY_MS = 250;
+
+export function RuleForm({ initialRule }: { initialRule: FilterRuleDraft }): ReactNode {
+  const { filters } = useServices();
+  const navigation = useNavigation();
+  const isProUnlocked = useIsProUnlocked();
+  const [rule, setRule] = useState(initialRule);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const debouncedRule = useDebouncedValue(rule, PREVIEW_DELAY_MS);
+  const errorMessage = validateCondition(debouncedRule);
+  const save = useMutation({ mutationFn: () => filters.saveRule(rule) });
+
+  // An effect, so that `DiscardGuard` is inactive by the time the screen closes.
+  useEffect(() => {
+    if (save.isSuccess) navigation.goBack();
+  }, [save.isSuccess, navigation]);
+
+  function submitRule(): void {
+    setIsSubmitted(true);
+    if (validateCondition(rule) === null) save.mutate();
+  }
+
+  const isChanged = (['field', 'op', 'value', 'action'] as const).some(
+    (key) => rule[key] !== initialRule[key],
+  );
+  return (
+    <>
+      <AppBar title={rule.id === undefined ? 'New rule' : 'Edit rule'}>
+        <Button
+          label="Save"
+          isDisabled={!isProUnlocked}
+          isLoading={save.isPending}
+          onPress={submitRule}
+        />
+      </AppBar>
+      <ScrollColumn>
+        {!isProUnlocked && (
+          <Banner
+            icon={Lock}
+            title="Filter rules need PRO"
+            action={{ label: 'Unlock', onPress: () => navigation.navigate('Pro') }}
+          />
+        )}
+        <RuleFields
+          rule={rule}
+          errorMessage={isSubmitted || debouncedRule.value !== '' ? errorMessage : null}
+          onChange={(changes) => setRule({ ...rule, ...changes })}
+        />
+        <RulePreview rule={errorMessage === null ? debouncedRule : null} />
+      </ScrollColumn>
+      <DiscardGuard isActive={isChanged && rule.value !== '' && !save.isSuccess} />
+    </>
+  );
+}

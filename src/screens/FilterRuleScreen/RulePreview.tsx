@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { QueryContent } from '../../components/QueryContent';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import type { FilterRuleDraft } from '../../database/repositories/filterRuleRepository';
+import { articles } from '../../database/schema';
+import { type FilterPreview, previewCondition } from '../../filters/previewCondition';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { formatCount, formatDay, joinMetadata } from '../../utils/formatting';
+import { styles } from './RulePreview.styles';
+
+const MAX_LISTED_MATCH_COUNT = 20;
+
+function describePreview(preview: FilterPreview | null): string {
+  if (!preview) return 'Matching stories appear here as you type.';
+  if (preview.testedCount === 0) return 'This feed has no stories to try the rule on yet.';
+  const testedArticles = formatCount(preview.testedCount, 'recent story', 'recent stories');
+  return `Matches ${preview.matches.length} of ${testedArticles}`;
+}
+
+/** `rule` is null while it is invalid. */
+export function RulePreview({ rule }: { rule: FilterRuleDraft | null }): ReactNode {
+  const previewQuery = useDatabaseQuery({
+    key: ['filterPreview', rule],
+    tables: [articles],
+    query: async (database) => rule && previewCondition(database, rule.feedId, rule),
+    keepsPreviousResult: true,
+  });
+  const matches = previewQuery.data?.matches ?? [];
+  const unlistedCount = matches.length - MAX_LISTED_MATCH_COUNT;
+
+  return (
+    <Section title="Preview" note={unlistedCount > 0 ? `And ${unlistedCount} more` : undefined}>
+      <QueryContent query={previewQuery} skeleton={null}>
+        {(preview) => (
+          <Card>
+            <Text
+              variant="secondary"
+              color="onSurfaceVariant"
+              aria-live="polite"
+              style={styles.row}
+            >
+              {describePreview(preview)}
+            </Text>
+            {matches.slice(0, MAX_LISTED_MATCH_COUNT).map(({ id, title, author, publishedAt }) => (
+              <View key={id} style={styles.row}>
+                <Text variant="headline" numberOfLines={2}>
+                  {title}
+                </Text>
+                <Text variant="metadata" color="onSurfaceVariant" numberOfLines={1}>
+                  {joinMetadata(author, formatDay(publishedAt))}
+                </Text>
+              </View>
+            ))}
+          </Card>
+        )}
+      </QueryContent>
+    </Section>
+  );
+}

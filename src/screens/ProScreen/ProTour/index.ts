@@ -1,0 +1,1 @@
+export { ProTour, type ProTourProps } from './ProTour';

@@ -1,0 +1,25 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactNode } from 'react';
+import { Card } from '../../components/Card';
+import { RowLayout } from '../../components/RowLayout';
+import { describeEntitlement } from '../../entitlements/describeEntitlement';
+import { useEntitlement } from '../../hooks/useEntitlement';
+
+export function StatusCard(): ReactNode {
+  const entitlement = useEntitlement();
+  const { title, subtitle } = describeEntitlement(entitlement);
+  return (
+    <Card>
+      {entitlement.isProUnlocked ? (
+        <RowLayout icon={BadgeCheck} title={title} subtitle={subtitle} />
+      ) : (
+        <RowLayout
+          icon={Hourglass}
+          title={title}
+          subtitle={`${subtitle}. Your rules, accounts and summaries are kept.`}
+        />
+      )}
+    </Card>
+  );
+}
