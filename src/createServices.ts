@@ -1,3 +1,4 @@
+import { createSyncService, type SyncService } from './sync/createSyncService';
 import { createFilterService, type FilterService } from './filters/createFilterService';
 import {
   createNotificationService,
@@ -43,6 +44,7 @@ export interface Services extends CoreServices {
   speech: SpeechService;
   playback: PlaybackService;
   imports: ImportService;
+  sync: SyncService;
   filters: FilterService;
   notifier: Notifier;
   notifications: NotificationService;
@@ -65,6 +67,7 @@ export function createServices(adapters: Adapters): Services {
   const features = {
     ...listening,
     imports: createImportService(listening),
+    sync: createSyncService(listening),
     filters: createFilterService(listening),
     notifications: createNotificationService(listening),
   };

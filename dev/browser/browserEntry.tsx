@@ -8,6 +8,7 @@ import { loadSampleLibrary } from '../scenarios/loadSampleLibrary';
 import { BrowserWebView } from './BrowserWebView';
 import { createBrowserAdapters } from './createBrowserAdapters';
 import { hasBrowserVoices } from './createBrowserVoice';
+import { emulateTouchPresses } from './emulateTouchPresses';
 
 const SAMPLE_LOADED_KEY = 'isSampleLoaded';
 
@@ -30,5 +31,6 @@ async function loadScenario(): Promise<void> {
 
 const previewServices = { ...services, ready: services.ready.then(loadScenario) };
 
+emulateTouchPresses();
 startForegroundRefresh(services);
 registerRootComponent(() => <App services={previewServices} webView={BrowserWebView} />);

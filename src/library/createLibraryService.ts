@@ -1,3 +1,4 @@
+import type { SyncService } from '../sync/createSyncService';
 import type { EntitlementService } from '../entitlements/createEntitlementService';
 import type { FilterService } from '../filters/createFilterService';
 import type { NotificationService } from '../notifications/createNotificationService';
@@ -16,6 +17,7 @@ export interface LibraryService {
 interface Dependencies extends Pick<CoreServices, 'ready' | 'networkMonitor'> {
   feeds: FeedService;
   articles: ArticleService;
+  sync: SyncService;
   entitlements: EntitlementService;
   filters: FilterService;
   notifications: NotificationService;
@@ -30,7 +32,7 @@ async function runSteps(steps: RefreshStep[]): Promise<void> {
 }
 
 export function createLibraryService(dependencies: Dependencies): LibraryService {
-  const { ready, networkMonitor, feeds, articles, entitlements, filters, notifications } =
+  const { ready, networkMonitor, feeds, articles, sync, entitlements, filters, notifications } =
     dependencies;
   const followUpSteps: RefreshStep[] = [
     articles.fetchMissingFullText,
@@ -40,7 +42,7 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
 
   async function fetchArticles(): Promise<void> {
     await ready;
-    await feeds.refreshFeeds().finally(filters.applyRules);
+    await Promise.all([feeds.refreshFeeds(), sync.syncAccounts()]).finally(filters.applyRules);
   }
 
   entitlements.catchUpRequests.subscribe(() => runSteps([filters.applyRules, ...followUpSteps]));

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { deleteFeeds } from '../../database/repositories/feedRepository';
 import { useServices } from '../../hooks/useServices';
 import type { Feed } from '../../types';
 import { ConfirmDialog } from '../ConfirmDialog';
@@ -15,18 +14,18 @@ export function DeleteFeedsDialog({
   onDeleted,
   onClose,
 }: DeleteFeedsDialogProps): ReactNode {
-  const { database } = useServices();
+  const { sync } = useServices();
   const feedIds = feeds.map((feed) => feed.id);
   const subject = feeds.length === 1 ? feeds[0]?.title : `${feeds.length} sources`;
   const isSynced = feeds.some((feed) => feed.accountId !== null);
-  const syncWarning = isSynced ? ' Your sync service is asked to unsubscribe too.' : '';
+  const syncWarning = isSynced ? ' Your sync service unsubscribes too, if it can.' : '';
 
   return (
     <ConfirmDialog
       title={`Delete ${subject}?`}
       message={`Stories that you saved, tagged or queued stay. The rest are removed.${syncWarning}`}
       confirmLabel="Delete"
-      onConfirm={() => deleteFeeds(database, feedIds).then(onDeleted)}
+      onConfirm={() => sync.deleteFeeds(feedIds).then(onDeleted)}
       onClose={onClose}
     />
   );
