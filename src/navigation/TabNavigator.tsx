@@ -1,3 +1,4 @@
+import { useNotificationTaps } from '../hooks/useNotificationTaps';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useIsTablet } from '../hooks/useIsTablet';
@@ -13,6 +14,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactNode {
   const isTablet = useIsTablet();
+  useNotificationTaps();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

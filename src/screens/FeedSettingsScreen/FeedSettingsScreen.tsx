@@ -1,3 +1,4 @@
+import { FeedProSettings } from '../../components/FeedProSettings';
 import type { ReactNode } from 'react';
 import { AppBar } from '../../components/AppBar';
 import { QueryContent } from '../../components/QueryContent';
@@ -26,6 +27,7 @@ export function FeedSettingsScreen({ route, navigation }: ScreenProps<'FeedSetti
           feed && (
             <ScrollColumn>
               <FeedDetailsCard feed={feed} />
+              <FeedProSettings feed={feed} />
               <DeleteFeedCard feed={feed} onDeleted={navigation.goBack} />
             </ScrollColumn>
           )

@@ -1,3 +1,4 @@
+import { ProBanner } from '../../components/ProBanner';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
@@ -53,6 +54,7 @@ export function ArticleList({
             data={articles}
             keyExtractor={(article) => String(article.id)}
             renderItem={({ item }) => renderArticle(item)}
+            ListHeaderComponent={<ProBanner />}
             onEndReached={loadNextPage}
             onEndReachedThreshold={2}
             refreshControl={refreshControl}

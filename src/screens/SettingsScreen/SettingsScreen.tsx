@@ -1,7 +1,8 @@
 import { TextSizeControl } from '../../components/TextSizeControl';
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { ProStatusRow } from '../../components/ProStatusRow';
+import { NotificationSettingsSection } from '../../components/NotificationSettingsSection';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
@@ -27,7 +28,7 @@ export function SettingsScreen(): ReactNode {
       <TabHeader title="Settings" />
       <ScrollColumn>
         <Card>
-          <ListRow icon={BadgeCheck} title="Earshot PRO" onPress={() => navigate('Pro')} />
+          <ProStatusRow />
         </Card>
         <Section title="Appearance">
           <ThemePicker />
@@ -51,6 +52,7 @@ export function SettingsScreen(): ReactNode {
             />
           </Card>
         </Section>
+        <NotificationSettingsSection />
         <Section title="Your data">
           <Card>
             <ListRow icon={RefreshCw} title="Accounts" onPress={() => navigate('Accounts')} />
