@@ -20,7 +20,7 @@ export function createSystemMediaSession(): MediaSession {
   return {
     setDelegate,
     setState: (state) => mediaSessionModule.setState(state),
-    notifyLibraryChanged: () => mediaSessionModule.notifyLibraryChanged(),
+    notifyChildrenChanged: (parentId) => mediaSessionModule.notifyChildrenChanged(parentId),
     showMessage: (message) => mediaSessionModule.showMessage(message),
   };
 }

@@ -45,8 +45,8 @@ export interface MediaSession {
   /** Commands and requests from before this call are delivered after it. */
   setDelegate(delegate: SessionDelegate): void;
   setState(state: SessionState): void;
-  /** Makes a connected car reload the lists that it shows. */
-  notifyLibraryChanged(): void;
+  /** Makes a connected car reload the list of `parentId`, if it is showing it. */
+  notifyChildrenChanged(parentId: string): void;
   /** Shows `message` on a connected car's display. */
   showMessage(message: string): void;
 }

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { QueryProvider } from '../../src/components/QueryProvider';
+import { StartupGate } from '../../src/components/StartupGate';
+import { Text } from '../../src/components/Text';
+import type { Services } from '../../src/createServices';
+import { ServicesContext } from '../../src/hooks/useServices';
+import { ThemeContext } from '../../src/theme';
+import { BrowsePane } from './BrowsePane';
+import { styles } from './CarSimulator.styles';
+import { CAR_COLORS } from './carTheme';
+import { NowPlayingPane } from './NowPlayingPane';
+import { simulatedCar } from './simulatedCar';
+import { SystemBar } from './SystemBar';
+
+/** Stands in for a car's display. None of the app's screens is mounted, as when a car starts it. */
+export function CarSimulator({ services }: { services: Services }): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <QueryProvider>
+        <ThemeContext value={CAR_COLORS}>
+          <View style={styles.dashboard}>
+            <StartupGate>
+              <CarDisplay />
+            </StartupGate>
+          </View>
+        </ThemeContext>
+      </QueryProvider>
+    </ServicesContext>
+  );
+}
+
+function CarDisplay(): ReactNode {
+  const message = useStore(simulatedCar.store, (state) => state.message);
+  return (
+    <View style={styles.display}>
+      <View style={styles.panes}>
+        <View role="region" aria-label="Browse" style={[styles.pane, styles.browsePane]}>
+          <BrowsePane />
+        </View>
+        <View role="region" aria-label="Now playing" style={[styles.pane, styles.nowPlayingPane]}>
+          <NowPlayingPane />
+        </View>
+      </View>
+      <SystemBar />
+      {message !== null && (
+        <Text role="alert" color="background" style={styles.message}>
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}

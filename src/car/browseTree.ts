@@ -1,0 +1,112 @@
+import type { Database } from '../database/createDatabase';
+import { listNewestEpisodes } from '../database/repositories/carEpisodeRepository';
+import { listSubscribedFeeds } from '../database/repositories/feedRepository';
+import { type FeedWithCount, loadSources } from '../library/sourceTree';
+import type { Feed } from '../types';
+import { formatCount, joinMetadata } from '../utils/formatting';
+import { type MediaNode, parseMediaId } from './mediaIds';
+import {
+  buildArticleItem,
+  buildBrowsableItem,
+  buildEpisodeItem,
+  buildPlayableItem,
+  buildQueueItem,
+} from './mediaItems';
+import type { MediaItem } from './mediaSession';
+import { listNodeArticles, listUnfinishedEntries, MAX_LIST_LENGTH } from './nodeQueries';
+
+const TABS = [
+  buildBrowsableItem({ type: 'feeds' }, { title: 'Feeds' }),
+  buildBrowsableItem({ type: 'folders' }, { title: 'Folders' }),
+  buildBrowsableItem({ type: 'queue' }, { title: 'Playlist' }),
+  buildBrowsableItem({ type: 'podcasts' }, { title: 'Podcasts' }),
+];
+
+/** Returns no rows for an unknown `parentId`. */
+export async function listChildren(database: Database, parentId: string): Promise<MediaItem[]> {
+  const node = parseMediaId(parentId);
+  switch (node?.type) {
+    case 'root':
+      return TABS;
+    case 'feeds':
+      return listFeedItems(database);
+    case 'folders':
+      return listFolderItems(database);
+    case 'queue':
+      return (await listUnfinishedEntries(database)).map(buildQueueItem);
+    case 'podcasts':
+      return listShowItems(database);
+    case 'unread':
+    case 'saved':
+    case 'feed':
+      return listArticleItems(database, node);
+    case 'folder':
+      return (await listShowItems(database, node.id)).concat(
+        await listArticleItems(database, node),
+      );
+    case 'show':
+      return (await listNewestEpisodes(database, node.id, MAX_LIST_LENGTH)).map(buildEpisodeItem);
+    default:
+      return [];
+  }
+}
+
+function isShow(feed: Feed): boolean {
+  return feed.kind === 'podcast';
+}
+
+/** A video channel has nothing to read aloud. */
+function isTextFeed(feed: Feed): boolean {
+  return !isShow(feed) && feed.kind !== 'channel';
+}
+
+function describeContents(feeds: FeedWithCount[]): string {
+  const unreadCount = feeds.filter(isTextFeed).reduce((sum, feed) => sum + feed.unreadCount, 0);
+  const showCount = feeds.filter(isShow).length;
+  const description = joinMetadata(
+    unreadCount > 0 && formatCount(unreadCount, 'unread story', 'unread stories'),
+    showCount > 0 && formatCount(showCount, 'podcast'),
+  );
+  return description || 'All caught up';
+}
+
+async function listFeedItems(database: Database): Promise<MediaItem[]> {
+  const feeds = (await loadSources(database)).feeds.filter(isTextFeed);
+  // A moving car truncates its lists, so feeds with something to play come first.
+  feeds.sort((first, second) => Math.sign(second.unreadCount) - Math.sign(first.unreadCount));
+  const subtitle = describeContents(feeds);
+  return [
+    buildBrowsableItem({ type: 'unread' }, { title: 'All sources', subtitle }),
+    buildBrowsableItem({ type: 'saved' }, { title: 'Saved' }),
+    ...feeds.map((feed) =>
+      buildBrowsableItem(
+        { type: 'feed', id: feed.id },
+        { title: feed.title, subtitle: describeContents([feed]), artworkUrl: feed.imageUrl },
+      ),
+    ),
+  ];
+}
+
+async function listFolderItems(database: Database): Promise<MediaItem[]> {
+  const { folders, feeds } = await loadSources(database);
+  return folders.map(({ id, name }) => {
+    const subtitle = describeContents(feeds.filter((feed) => feed.folderId === id));
+    return buildBrowsableItem({ type: 'folder', id }, { title: name, subtitle });
+  });
+}
+
+async function listShowItems(database: Database, folderId?: number): Promise<MediaItem[]> {
+  const shows = (await listSubscribedFeeds(database)).filter(isShow);
+  return shows
+    .filter((show) => folderId === undefined || show.folderId === folderId)
+    .map(({ id, title, imageUrl }) =>
+      buildBrowsableItem({ type: 'show', id }, { title, artworkUrl: imageUrl }),
+    );
+}
+
+async function listArticleItems(database: Database, node: MediaNode): Promise<MediaItem[]> {
+  const items = (await listNodeArticles(database, node)).map(buildArticleItem);
+  if (items.length < 2) return items;
+  const subtitle = formatCount(items.length, 'story', 'stories');
+  return [buildPlayableItem(node, { title: 'Play all', subtitle }), ...items];
+}

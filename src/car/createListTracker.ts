@@ -1,0 +1,52 @@
+import pLimit from 'p-limit';
+import { articles, episodes, feeds, folders, queueItems, summaries } from '../database/schema';
+import { subscribeToTables } from '../database/subscribeToTables';
+import { listChildren } from './browseTree';
+import type { CarDependencies } from './carDependencies';
+import type { MediaItem, SessionDelegate } from './mediaSession';
+
+const LISTED_TABLES = [articles, episodes, feeds, folders, queueItems, summaries];
+
+/** More lists than a car keeps open: four tabs and the screens above them. */
+const MAX_TRACKED_LIST_COUNT = 16;
+
+/**
+ * Serves a car's lists and reports those that change. A reload can reset the driver's scroll
+ * position, so a write that leaves a list as it was, such as a saved position, is not reported.
+ */
+export function createListTracker({
+  database,
+  mediaSession,
+  notices,
+  tableChanges,
+}: CarDependencies): Pick<SessionDelegate, 'listChildren'> {
+  const snapshotsByParentId = new Map<string, string>();
+  const mutex = pLimit(1);
+  let isComparisonPending = false;
+
+  async function reportChangedLists(): Promise<void> {
+    isComparisonPending = false;
+    const isOverLimit = snapshotsByParentId.size > MAX_TRACKED_LIST_COUNT;
+    for (const [parentId, snapshot] of snapshotsByParentId) {
+      if (isOverLimit || snapshot !== JSON.stringify(await listChildren(database, parentId))) {
+        // A car that still shows the list requests it again, which resumes its tracking.
+        snapshotsByParentId.delete(parentId);
+        mediaSession.notifyChildrenChanged(parentId);
+      }
+    }
+  }
+
+  async function listAndTrack(parentId: string): Promise<MediaItem[]> {
+    const items = await listChildren(database, parentId);
+    snapshotsByParentId.set(parentId, JSON.stringify(items));
+    return items;
+  }
+
+  subscribeToTables(tableChanges, LISTED_TABLES, () => {
+    if (isComparisonPending) return;
+    isComparisonPending = true;
+    mutex(reportChangedLists).catch(notices.showError);
+  });
+
+  return { listChildren: (parentId) => mutex(listAndTrack, parentId) };
+}

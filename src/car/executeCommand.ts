@@ -1,0 +1,53 @@
+import { UserError } from '../utils/userError';
+import type { CarDependencies } from './carDependencies';
+import type { TransportCommand } from './mediaSession';
+import { playMediaId, resumeQueue } from './playMediaId';
+import { searchSpokenRequest } from './searchSpokenRequest';
+
+/** Android Auto shows the speed as an icon, and Media3 has one for each of these. */
+const SPEED_CYCLE = [0.8, 1, 1.2, 1.5, 1.8, 2] as const;
+
+export async function executeCommand(
+  dependencies: CarDependencies,
+  command: TransportCommand,
+): Promise<void> {
+  const { playback, settingsStore } = dependencies;
+  const { currentItem, speed } = playback.store.getState();
+  const seeksOnSkip =
+    settingsStore.getState().skipButtonsSeek && currentItem?.refType === 'episode';
+
+  switch (command.type) {
+    case 'play':
+      return resumeQueue(playback);
+    case 'pause':
+      return playback.pausePlayback();
+    case 'togglePlayback':
+      return playback.togglePlayback();
+    case 'skipToNext':
+      return seeksOnSkip ? playback.seekByStep(1) : playback.skipToNext();
+    case 'skipToPrevious':
+      return seeksOnSkip ? playback.seekByStep(-1) : playback.skipToPrevious();
+    case 'seekForward':
+      return playback.seekByStep(1);
+    case 'seekBack':
+      return playback.seekByStep(-1);
+    case 'seekTo':
+      return playback.seekToTime(command.positionSec);
+    case 'toggleSaved':
+      return playback.toggleSaved();
+    case 'cycleSpeed':
+      return playback.setSpeed(SPEED_CYCLE.find((step) => step > speed) ?? SPEED_CYCLE[0]);
+    case 'setSpeed':
+      return playback.setSpeed(command.speed);
+    case 'playFromMediaId':
+      return playMediaId(dependencies, command.mediaId);
+    case 'playFromSearch':
+      return playSpokenRequest(dependencies, command.query);
+  }
+}
+
+async function playSpokenRequest(dependencies: CarDependencies, query: string): Promise<void> {
+  const [bestMatch] = await searchSpokenRequest(dependencies.database, query);
+  if (!bestMatch) throw new UserError('That isn’t one of your sources.');
+  await playMediaId(dependencies, bestMatch.mediaId);
+}

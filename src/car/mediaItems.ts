@@ -1,0 +1,56 @@
+import type { ArticleListItem } from '../database/repositories/articleListRepository';
+import type { CarEpisode } from '../database/repositories/carEpisodeRepository';
+import type { QueueEntry } from '../database/repositories/queueEntryRepository';
+import { formatDay, formatDuration, joinMetadata } from '../utils/formatting';
+import { formatMediaId, formatPlayableId, type MediaNode } from './mediaIds';
+import type { MediaItem } from './mediaSession';
+
+type ItemDetails = Pick<MediaItem, 'title'> & Partial<Pick<MediaItem, 'subtitle' | 'artworkUrl'>>;
+
+export function buildBrowsableItem(
+  node: MediaNode,
+  { title, subtitle = '', artworkUrl = null }: ItemDetails,
+): MediaItem {
+  return { mediaId: formatMediaId(node), title, subtitle, artworkUrl, isBrowsable: true };
+}
+
+export function buildPlayableItem(node: MediaNode, details: ItemDetails): MediaItem {
+  const mediaId = formatPlayableId(node);
+  return { ...buildBrowsableItem(node, details), mediaId, isBrowsable: false };
+}
+
+export function buildArticleItem(article: ArticleListItem): MediaItem {
+  return buildPlayableItem(
+    { type: 'article', id: article.id },
+    {
+      title: article.title,
+      subtitle: joinMetadata(article.feedTitle, formatDay(article.publishedAt)),
+      artworkUrl: article.imageUrl ?? article.feedImageUrl,
+    },
+  );
+}
+
+export function buildEpisodeItem(episode: CarEpisode): MediaItem {
+  return buildPlayableItem(
+    { type: 'episode', id: episode.id },
+    {
+      title: episode.title,
+      subtitle: joinMetadata(formatDay(episode.publishedAt), describeProgress(episode)),
+      artworkUrl: episode.imageUrl ?? episode.showImageUrl,
+    },
+  );
+}
+
+export function buildQueueItem(entry: QueueEntry): MediaItem {
+  return buildPlayableItem(
+    { type: entry.refType, id: entry.refId },
+    { title: entry.title, subtitle: entry.sourceTitle, artworkUrl: entry.imageUrl },
+  );
+}
+
+function describeProgress({ played, durationSec, positionSec }: CarEpisode): string | null {
+  if (played) return 'Played';
+  if (!durationSec) return null;
+  const remainingTime = formatDuration(durationSec - positionSec);
+  return positionSec > 0 ? `${remainingTime} left` : remainingTime;
+}

@@ -1,0 +1,27 @@
+import type { Database } from '../database/createDatabase';
+import {
+  type ArticleFilter,
+  type ArticleListItem,
+  listArticles,
+} from '../database/repositories/articleListRepository';
+import { listQueueEntries, type QueueEntry } from '../database/repositories/queueEntryRepository';
+import type { MediaNode } from './mediaIds';
+
+/** The most stories, episodes or queue items that a car lists or queues at once. */
+export const MAX_LIST_LENGTH = 50;
+
+/** Lists the newest articles of an `unread`, `saved`, `feed` or `folder` node that have text. */
+export function listNodeArticles(database: Database, node: MediaNode): Promise<ArticleListItem[]> {
+  const filter: ArticleFilter = {
+    view: node.type === 'saved' ? 'saved' : 'unread',
+    feedId: node.type === 'feed' ? node.id : undefined,
+    folderId: node.type === 'folder' ? node.id : undefined,
+    excludesVideos: true,
+  };
+  return listArticles(database, filter, { limit: MAX_LIST_LENGTH });
+}
+
+export async function listUnfinishedEntries(database: Database): Promise<QueueEntry[]> {
+  const entries = await listQueueEntries(database, MAX_LIST_LENGTH);
+  return entries.filter((entry) => entry.state !== 'done');
+}

@@ -1,0 +1,40 @@
+import type { QueueEntry } from '../database/repositories/queueEntryRepository';
+import type { PlaybackState } from '../stores/playbackStore';
+import { buildQueueItem } from './mediaItems';
+import type { SessionState } from './mediaSession';
+
+export const IDLE_STATE: SessionState = {
+  status: 'idle',
+  queue: [],
+  positionSec: 0,
+  durationSec: 0,
+  speed: 1,
+  isEpisode: false,
+  isSaved: null,
+};
+
+export function buildSessionState(
+  { currentItem, status, positionSec, durationSec, speed }: PlaybackState,
+  unfinishedEntries: QueueEntry[],
+): SessionState {
+  // The first item of an empty queue is buffering before it is known.
+  if (!currentItem) return status === 'buffering' ? { ...IDLE_STATE, status } : IDLE_STATE;
+
+  const upcomingEntries = unfinishedEntries.filter((entry) => entry.id !== currentItem.id);
+  const isEpisode = currentItem.refType === 'episode';
+  return {
+    status,
+    queue: [currentItem, ...upcomingEntries].map(buildQueueItem),
+    positionSec,
+    durationSec,
+    speed,
+    isEpisode,
+    isSaved: isEpisode ? null : currentItem.saved,
+  };
+}
+
+/** Returns the position that a display shows `elapsedMs` after it received `state`. */
+export function extrapolatePosition(state: SessionState, elapsedMs: number): number {
+  const rate = state.status === 'playing' ? state.speed : 0;
+  return state.positionSec + (rate * elapsedMs) / 1000;
+}
