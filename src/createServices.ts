@@ -11,6 +11,8 @@ import {
   type SharingAdapters,
 } from './articles/createImportService';
 import { type ArticleService, createArticleService } from './articles/createArticleService';
+import type { CarAdapters } from './car/carDependencies';
+import { connectMediaSession } from './car/connectMediaSession';
 import {
   type CoreAdapters,
   type CoreServices,
@@ -32,7 +34,7 @@ import {
 } from './speech/createSpeechService';
 
 /** Everything that differs between a phone, the preview and a test. */
-export interface Adapters extends CoreAdapters, SharingAdapters, SpeechAdapters {
+export interface Adapters extends CarAdapters, CoreAdapters, SharingAdapters, SpeechAdapters {
   billing: Billing;
   notifier: Notifier;
 }
@@ -63,6 +65,7 @@ export function createServices(adapters: Adapters): Services {
   const speech = createSpeechService(core);
   const playback = createPlaybackService({ ...core, articles, podcasts, speech });
   const listening = { ...core, articles, feeds, speech, playback };
+  connectMediaSession(listening);
 
   const features = {
     ...listening,

@@ -4,6 +4,7 @@ import { App } from '../../App';
 import { createServices } from '../../src/createServices';
 import { startForegroundRefresh } from '../../src/library/startForegroundRefresh';
 import { getDevelopmentAddresses } from '../addresses';
+import { CarSimulator } from '../car/CarSimulator';
 import { loadSampleLibrary } from '../scenarios/loadSampleLibrary';
 import { BrowserWebView } from './BrowserWebView';
 import { createBrowserAdapters } from './createBrowserAdapters';
@@ -33,4 +34,10 @@ const previewServices = { ...services, ready: services.ready.then(loadScenario) 
 
 emulateTouchPresses();
 startForegroundRefresh(services);
-registerRootComponent(() => <App services={previewServices} webView={BrowserWebView} />);
+registerRootComponent(() =>
+  parameters.get('display') === 'car' ? (
+    <CarSimulator services={previewServices} />
+  ) : (
+    <App services={previewServices} webView={BrowserWebView} />
+  ),
+);

@@ -8,6 +8,7 @@ import { createAppLifecycle } from '../../src/adapters/createAppLifecycle';
 import { getDeviceLocale } from '../../src/adapters/getDeviceLocale';
 import type { Adapters } from '../../src/createServices';
 import type { DevelopmentAddresses } from '../addresses';
+import { simulatedCar } from '../car/simulatedCar';
 import { browserFileExchange } from './browserFileExchange';
 import { browserFileStore } from './browserFileStore';
 import { browserSecretStore } from './browserSecretStore';
@@ -19,6 +20,7 @@ export function createBrowserAdapters({ serverUrl, standInUrl }: DevelopmentAddr
   return {
     serverUrl,
     locale: getDeviceLocale(),
+    mediaSession: simulatedCar.mediaSession,
     sqlDriver: createWasmSqlDriver(),
     httpClient: createProxyHttpClient(standInUrl),
     settingsStorage: AsyncStorage,

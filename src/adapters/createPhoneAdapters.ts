@@ -9,6 +9,7 @@ import { createAppLifecycle } from './createAppLifecycle';
 import { createHttpClient } from './createHttpClient';
 import { createNetworkMonitor } from './createNetworkMonitor';
 import { createSqliteDriver } from './createSqliteDriver';
+import { createSystemMediaSession } from './createSystemMediaSession';
 import { deviceFileStore } from './deviceFileStore';
 import { getDeviceLocale } from './getDeviceLocale';
 import { keystore } from './keystore';
@@ -18,6 +19,7 @@ export function createPhoneAdapters(serverUrl: string | null): Adapters {
   return {
     serverUrl,
     locale: getDeviceLocale(),
+    mediaSession: createSystemMediaSession(),
     sqlDriver: createSqliteDriver(),
     httpClient: createHttpClient(),
     settingsStorage: AsyncStorage,
