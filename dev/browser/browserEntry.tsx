@@ -18,15 +18,20 @@ const addresses = getDevelopmentAddresses(window.location.href);
 const adapters = createBrowserAdapters(addresses);
 const services = createServices(adapters);
 
+/** Makes the preview audible, unless the user has already chosen a voice. */
+async function selectOnlineVoices(): Promise<void> {
+  const { voiceStore, listVoices, selectVoice } = services.speech;
+  if (Object.keys(voiceStore.getState().voiceByLanguage).length > 0) return;
+  const onlineVoices = await listVoices('online');
+  // The last selection for a language stands, so the list's first voice is selected last.
+  onlineVoices.reverse().forEach(selectVoice);
+}
+
 /** Loads the sample library once, so that a reload behaves like a restart. */
 async function loadScenario(): Promise<void> {
   if (parameters.get('scenario') !== 'sample' || localStorage.getItem(SAMPLE_LOADED_KEY)) return;
   await loadSampleLibrary(services, addresses.standInUrl);
-  if (!hasBrowserVoices()) {
-    const onlineVoices = await services.speech.listVoices('online');
-    // The last selection for a language stands, so the list's first voice is selected last.
-    onlineVoices.reverse().forEach(services.speech.selectVoice);
-  }
+  if (!hasBrowserVoices()) await selectOnlineVoices();
   localStorage.setItem(SAMPLE_LOADED_KEY, 'true');
 }
 
