@@ -10,6 +10,7 @@ import type { FeedService } from '../feeds/createFeedService';
 import type { Progress } from '../feeds/progressStore';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import type { SyncAccount } from '../types';
+import { createEmitter, type Emitter } from '../utils/createEmitter';
 import type { Credentials } from './credentials';
 import { type AccountWorker, createAccountWorker } from './engine/createAccountWorker';
 import { selectUnlockedAccounts } from './selectUnlockedAccounts';
@@ -18,6 +19,8 @@ import type { SyncClient } from './syncClient';
 export interface SyncScheduler {
   /** By account id. An account has an entry while it syncs; `totalCount` is 0 until it downloads. */
   progressStore: ReadonlyStore<Record<number, Progress | undefined>>;
+  /** Emits after each sync that downloaded articles, also if it then failed. */
+  syncCompletions: Emitter<void>;
   listUnlockedAccounts(): Promise<SyncAccount[]>;
   syncAccount(account: SyncAccount): Promise<void>;
   /** Skips accounts that need a sign-in. Does nothing offline. */
@@ -46,12 +49,19 @@ export function createSyncScheduler(dependencies: SyncDependencies): SyncSchedul
   const { database, tableChanges, httpClient, networkMonitor, notices, feeds, entitlements } =
     dependencies;
   const progressStore = createStore<Record<number, Progress | undefined>>(() => ({}));
+  const syncCompletions = createEmitter<void>();
   // Not keyed by id, because restoring a backup can give an id to a different account.
   const workersBySecretRef = new Map<string, AccountWorker>();
   let isPushScheduled = false;
 
   async function listUnlockedAccounts(): Promise<SyncAccount[]> {
     return selectUnlockedAccounts(await listAccounts(database), entitlements.isProUnlocked());
+  }
+
+  function setProgress(accountId: number, progress: Progress | undefined): void {
+    const hasDownloaded = Boolean(progressStore.getState()[accountId]?.totalCount);
+    progressStore.setState({ [accountId]: progress });
+    if (!progress && hasDownloaded) syncCompletions.emit();
   }
 
   function getWorker({ secretRef }: SyncAccount): AccountWorker {
@@ -61,7 +71,7 @@ export function createSyncScheduler(dependencies: SyncDependencies): SyncSchedul
         ...dependencies,
         createClient: (credentials, signal) =>
           dependencies.createClient(credentials, httpClient, signal),
-        setProgress: (accountId, progress) => progressStore.setState({ [accountId]: progress }),
+        setProgress,
         async loadAccount() {
           if (!networkMonitor.getState().isOnline) return undefined;
           return (await listUnlockedAccounts()).find((account) => account.secretRef === secretRef);
@@ -112,6 +122,7 @@ export function createSyncScheduler(dependencies: SyncDependencies): SyncSchedul
 
   return {
     progressStore,
+    syncCompletions,
     listUnlockedAccounts,
     syncAccount,
     syncAccounts,

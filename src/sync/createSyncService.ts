@@ -9,7 +9,7 @@ import {
 
 export type SyncService = AccountManager &
   SubscriptionManager &
-  Pick<SyncScheduler, 'progressStore' | 'syncAccount' | 'syncAccounts'>;
+  Pick<SyncScheduler, 'progressStore' | 'syncCompletions' | 'syncAccount' | 'syncAccounts'>;
 
 export function createSyncService(
   services: Omit<SyncDependencies, 'createClient'>,

@@ -92,6 +92,17 @@ describe('first sync', () => {
   });
 });
 
+test('emits a completion only for a sync that downloaded a story', async () => {
+  const { sync } = await createAccountFixture();
+  const listener = jest.fn();
+  sync.syncCompletions.subscribe(listener);
+
+  await sync.syncAccounts();
+  await sync.syncAccounts();
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 describe('later syncs', () => {
   test('download no body when nothing changed', async () => {
     const { sync, server } = await createSyncedFixture();

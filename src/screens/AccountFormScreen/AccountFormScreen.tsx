@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { AppBar } from '../../components/AppBar';
 import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { NewAccountForm } from './NewAccountForm';
+import { SignInForm } from './SignInForm';
 
-export function AccountFormScreen(): ReactNode {
+export function AccountFormScreen({ route: { params } }: ScreenProps<'AccountForm'>): ReactNode {
   return (
     <Screen>
-      <AppBar title="AccountForm" />
+      <AppBar title={params ? 'Sign in again' : 'Add account'} />
+      {params ? <SignInForm accountId={params.accountId} /> : <NewAccountForm />}
     </Screen>
   );
 }

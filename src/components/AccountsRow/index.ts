@@ -1,0 +1,1 @@
+export { AccountsRow } from './AccountsRow';

@@ -1,0 +1,1 @@
+export { FeedAccountSection } from './FeedAccountSection';

@@ -1,0 +1,1 @@
+export { ServiceArtwork } from './ServiceArtwork';

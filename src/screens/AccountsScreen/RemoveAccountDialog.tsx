@@ -1,0 +1,45 @@
+import { type ReactNode, useState } from 'react';
+import { Card } from '../../components/Card';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { SwitchRow } from '../../components/SwitchRow';
+import { Text } from '../../components/Text';
+import { useServices } from '../../hooks/useServices';
+import { SERVICES } from '../../sync/serviceTypes';
+import type { SyncAccount } from '../../types';
+import { formatCount } from '../../utils/formatting';
+
+interface RemoveAccountDialogProps {
+  account: SyncAccount;
+  outboxCount: number;
+  onClose: () => void;
+}
+
+export function RemoveAccountDialog({
+  account,
+  outboxCount,
+  onClose,
+}: RemoveAccountDialogProps): ReactNode {
+  const { sync } = useServices();
+  const [keepsFeeds, setKeepsFeeds] = useState(true);
+  return (
+    <ConfirmDialog
+      title={`Remove ${SERVICES[account.type].name}?`}
+      message="Nothing changes on the service. Stories that you saved, tagged or put in the Playlist stay here."
+      confirmLabel="Remove"
+      onConfirm={() => sync.removeAccount(account, { keepsFeeds })}
+      onClose={onClose}
+    >
+      {outboxCount > 0 && (
+        <Text color="error">{formatCount(outboxCount, 'waiting change')} won’t be sent.</Text>
+      )}
+      <Card>
+        <SwitchRow
+          title="Keep its sources"
+          subtitle="Follow them on this device"
+          value={keepsFeeds}
+          onChange={setKeepsFeeds}
+        />
+      </Card>
+    </ConfirmDialog>
+  );
+}
