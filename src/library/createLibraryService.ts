@@ -45,6 +45,7 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
     await Promise.all([feeds.refreshFeeds(), sync.syncAccounts()]).finally(filters.applyRules);
   }
 
+  sync.syncCompletions.subscribe(() => runSteps([filters.applyRules]));
   entitlements.catchUpRequests.subscribe(() => runSteps([filters.applyRules, ...followUpSteps]));
 
   return {

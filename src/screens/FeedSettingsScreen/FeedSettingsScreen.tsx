@@ -1,3 +1,4 @@
+import { FeedAccountSection } from '../../components/FeedAccountSection';
 import { FeedProSettings } from '../../components/FeedProSettings';
 import type { ReactNode } from 'react';
 import { AppBar } from '../../components/AppBar';
@@ -27,6 +28,7 @@ export function FeedSettingsScreen({ route, navigation }: ScreenProps<'FeedSetti
           feed && (
             <ScrollColumn>
               <FeedDetailsCard feed={feed} />
+              <FeedAccountSection feed={feed} />
               <FeedProSettings feed={feed} />
               <DeleteFeedCard feed={feed} onDeleted={navigation.goBack} />
             </ScrollColumn>

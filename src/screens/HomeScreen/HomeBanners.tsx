@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { SignInBanner } from '../../components/SignInBanner';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStyles } from './HomeScreen.styles';
 
@@ -9,17 +10,18 @@ export function HomeBanners({ onRetry }: { onRetry: () => void }): ReactNode {
   const styles = useStyles();
   const isOnline = useIsOnline();
   return (
-    <>
+    <View style={styles.banners}>
       {!isOnline && (
-        <View style={styles.banner}>
-          <Banner
-            icon={CloudOff}
-            title="Offline"
-            detail="saved stories still play"
-            action={{ label: 'Retry', onPress: onRetry }}
-          />
-        </View>
+        <Banner
+          icon={CloudOff}
+          title="Offline"
+          detail="saved stories still play"
+          action={{ label: 'Retry', onPress: onRetry }}
+        />
       )}
-    </>
+      <SignInBanner />
+      {/* Adds the gap below the last banner, and none when there is no banner. */}
+      <View />
+    </View>
   );
 }

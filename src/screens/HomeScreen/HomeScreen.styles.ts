@@ -1,7 +1,7 @@
 import { createStyleHook, LAYOUT, SPACING } from '../../theme';
 
 export const useStyles = createStyleHook((colors) => ({
-  banner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+  banners: { gap: SPACING.md, marginHorizontal: SPACING.lg },
   chipBar: { borderBottomWidth: 1, borderColor: colors.outline },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
   refreshProgress: { position: 'absolute', left: 0, right: 0, bottom: -1, height: 2 },

@@ -8,7 +8,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
 import { VoiceRow } from '../../components/VoiceRow';
 import Podcast from 'lucide-react-native/icons/podcast';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { AccountsRow } from '../../components/AccountsRow';
 import Scale from 'lucide-react-native/icons/scale';
 import Server from 'lucide-react-native/icons/server';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -55,7 +55,7 @@ export function SettingsScreen(): ReactNode {
         <NotificationSettingsSection />
         <Section title="Your data">
           <Card>
-            <ListRow icon={RefreshCw} title="Accounts" onPress={() => navigate('Accounts')} />
+            <AccountsRow />
             <ListRow
               icon={KeyRound}
               title="AI keys"
