@@ -1,15 +1,19 @@
 """A loopback HTTP server that can also misbehave in ways that a web framework would prevent."""
 
 import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable, Mapping
 from contextlib import asynccontextmanager, closing, suppress
 from io import BytesIO
 
 from PIL import Image
 
+Headers = Mapping[str, str] | None
+Handler = Callable[[asyncio.StreamWriter], Awaitable[None]]
+
 PARAGRAPH = "The harbor ferry returns on Monday, after a winter of repairs to its hull and engine."
 
 
-def build_page(title="Ferry returns", extra_html=""):
+def build_page(title: str = "Ferry returns", extra_html: str = "") -> str:
     paragraphs = "".join(f"<p>{PARAGRAPH} Crossing {index} is full.</p>" for index in range(3))
     return (
         f'<html lang="en"><head><title>{title}</title></head><body><article><h1>{title}</h1>'
@@ -17,45 +21,60 @@ def build_page(title="Ferry returns", extra_html=""):
     )
 
 
-def build_image(size=(800, 400), image_format="JPEG", mode="RGB", **save_options):
+def build_image(
+    size: tuple[int, int] = (800, 400),
+    image_format: str = "JPEG",
+    mode: str = "RGB",
+    **save_options: object,
+) -> bytes:
     output = BytesIO()
     Image.new(mode, size).save(output, image_format, **save_options)
     return output.getvalue()
 
 
-def format_head(status=200, headers=None):
+def format_head(status: int, headers: Headers) -> bytes:
     header_lines = "".join(f"{name}: {value}\r\n" for name, value in (headers or {}).items())
     return f"HTTP/1.1 {status} Status\r\nConnection: close\r\n{header_lines}\r\n".encode()
 
 
 class Publisher:
-    def __init__(self):
-        self.port = None
-        self.request_heads = []
-        self._handler_by_path = {}
+    def __init__(self) -> None:
+        self.port = 0
+        self.request_heads: list[str] = []
+        self._handler_by_path: dict[str, Handler] = {}
 
     @property
-    def host(self):
+    def host(self) -> str:
         return f"127.0.0.1:{self.port}"
 
-    def add_response(self, path, body=b"", *, status=200, headers=None):
+    def add_response(
+        self, path: str, body: bytes = b"", *, status: int = 200, headers: Headers = None
+    ) -> str:
         """Serve `body` at `path` and return its URL."""
 
-        async def write_response(writer):
+        async def write_response(writer: asyncio.StreamWriter) -> None:
             writer.write(format_head(status, headers) + body)
             await writer.drain()
 
         return self._add_handler(path, write_response)
 
-    def add_page(self, path, html):
+    def add_page(self, path: str, html: str) -> str:
         headers = {"Content-Type": "text/html; charset=utf-8"}
         return self.add_response(path, html.encode(), headers=headers)
 
-    def add_redirect(self, path, location):
+    def add_redirect(self, path: str, location: str) -> str:
         return self.add_response(path, status=302, headers={"Location": location})
 
-    def add_endless_response(self, path, chunk, *, interval_seconds=0, status=200, headers=None):
-        async def write_response(writer):
+    def add_endless_response(
+        self,
+        path: str,
+        chunk: bytes,
+        *,
+        interval_seconds: float = 0,
+        status: int = 200,
+        headers: Headers = None,
+    ) -> str:
+        async def write_response(writer: asyncio.StreamWriter) -> None:
             writer.write(format_head(status, headers))
             while True:
                 writer.write(chunk)
@@ -64,11 +83,13 @@ class Publisher:
 
         return self._add_handler(path, write_response)
 
-    def _add_handler(self, path, handler):
+    def _add_handler(self, path: str, handler: Handler) -> str:
         self._handler_by_path[path] = handler
         return f"http://{self.host}{path}"
 
-    async def handle_connection(self, reader, writer):
+    async def handle_connection(
+        self, reader: asyncio.StreamReader, writer: asyncio.StreamWriter
+    ) -> None:
         with closing(writer), suppress(ConnectionError, asyncio.IncompleteReadError):
             head = (await reader.readuntil(b"\r\n\r\n")).decode()
             self.request_heads.append(head)
@@ -76,7 +97,7 @@ class Publisher:
 
 
 @asynccontextmanager
-async def serve_publisher():
+async def serve_publisher() -> AsyncIterator[Publisher]:
     publisher = Publisher()
     with closing(await asyncio.start_server(publisher.handle_connection, "127.0.0.1", 0)) as server:
         publisher.port = server.sockets[0].getsockname()[1]
