@@ -2,38 +2,56 @@
 
 from collections.abc import Mapping, Sequence
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from typing import Annotated, TypeVar
 
 from fastapi import Depends, Request
-from sqlalchemy import Engine, delete, func
+from sqlalchemy import Engine, Executable, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from earshot.database import ExpiringRow, SessionFactory
+from earshot.autocommit import AutocommitDatabase
+from earshot.database import Base, ExpiringRow
 
 RowT = TypeVar("RowT", bound=ExpiringRow)
 
 
+@cache
+def build_lookup(table_name: str) -> Executable:
+    table = Base.metadata.tables[table_name]
+    [key_column] = table.primary_key
+    return select(table).where(
+        key_column == bindparam("primary_key"), table.c.expires_at > func.now()
+    )
+
+
+@cache
+def build_upsert(table_name: str) -> Executable:
+    table = Base.metadata.tables[table_name]
+    statement = insert(table)
+    return statement.on_conflict_do_update(
+        index_elements=table.primary_key, set_=statement.excluded
+    )
+
+
 class DatabaseCache:
-    def __init__(self, session_factory: SessionFactory) -> None:
-        self._session_factory = session_factory
+    def __init__(self, database: AutocommitDatabase) -> None:
+        self._database = database
 
     async def find_row(self, model: type[RowT], primary_key: str) -> RowT | None:
         """Return the row with `primary_key`, unless it is missing or has expired."""
-        async with self._session_factory() as session:
-            row = await session.get(model, primary_key)
-        return row if row and row.expires_at > datetime.now(UTC) else None
+        statement = build_lookup(model.__tablename__)
+        result = await self._database.execute_statement(statement, {"primary_key": primary_key})
+        row = result.mappings().one_or_none()
+        return model(**row) if row else None
 
     async def upsert_rows(
         self, model: type[ExpiringRow], rows: Sequence[Mapping[str, object]], lifetime: timedelta
     ) -> None:
         if not rows:
             return
-        statement = insert(model).values(expires_at=datetime.now(UTC) + lifetime)
-        statement = statement.on_conflict_do_update(
-            index_elements=model.__mapper__.primary_key, set_=statement.excluded
-        )
-        async with self._session_factory.begin() as session:
-            await session.execute(statement, rows)
+        expires_at = datetime.now(UTC) + lifetime
+        parameters = [{**row, "expires_at": expires_at} for row in rows]
+        await self._database.execute_statement(build_upsert(model.__tablename__), parameters)
 
 
 def delete_expired_rows(engine: Engine) -> int:

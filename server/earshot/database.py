@@ -15,6 +15,9 @@ from sqlalchemy.orm import DeclarativeBase, Mapped
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
+POOL_SIZE = 8
+CONNECT_TIMEOUT_SECONDS = 5
+
 
 class Base(DeclarativeBase):
     type_annotation_map: ClassVar[dict[Any, Any]] = {datetime: DateTime(timezone=True), str: Text}
@@ -33,9 +36,21 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
-    # `pool_pre_ping` replaces the connections that a PostgreSQL restart closed.
-    return create_async_engine(build_driver_url(database_url), pool_pre_ping=True)
+def create_database_engine(
+    database_url: str, *, isolation_level: str | None = None, pool_pre_ping: bool = True
+) -> AsyncEngine:
+    return create_async_engine(
+        build_driver_url(database_url),
+        isolation_level=isolation_level,
+        # Replaces the connections that a PostgreSQL restart closed.
+        pool_pre_ping=pool_pre_ping,
+        pool_size=POOL_SIZE,
+        # An overflow connection is closed on return, so sustained load would keep reconnecting.
+        max_overflow=0,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        # Keeps article text and client addresses out of logged errors.
+        hide_parameters=True,
+    )
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

@@ -1,5 +1,6 @@
 """Resource limits of a parser process, which imports this module and so needs it to be light."""
 
+import os
 import signal
 import sys
 from collections.abc import Callable
@@ -9,6 +10,8 @@ ResultT = TypeVar("ResultT")
 
 MAX_CPU_SECONDS = 3
 MAX_MEMORY_BYTES = 768 * 1024**2
+# Lets the server's own process answer cached requests first when every core is busy.
+NICENESS = 10
 
 
 def call_with_limits(function: Callable[[], ResultT]) -> ResultT:
@@ -16,6 +19,7 @@ def call_with_limits(function: Callable[[], ResultT]) -> ResultT:
         return function()
     import resource  # Windows lacks this module.
 
+    os.nice(max(NICENESS - os.nice(0), 0))
     _, hard_limit = resource.getrlimit(resource.RLIMIT_DATA)
     if hard_limit == resource.RLIM_INFINITY or hard_limit > MAX_MEMORY_BYTES:
         resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, hard_limit))

@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from earshot.articles.service import ArticleService
+from earshot.autocommit import AutocommitDatabase
 from earshot.cache import DatabaseCache
 from earshot.database import create_database_engine, create_session_factory
 from earshot.fetching.addresses import AddressPolicy
@@ -21,17 +22,15 @@ from earshot.upstream import create_upstream_client
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     engine = create_database_engine(settings.database_url)
-    # Counters and caches use single statements. Without a transaction they need fewer round trips
-    # and hold no row lock while the event loop is busy.
-    autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
-    cache = DatabaseCache(create_session_factory(autocommit_engine))
+    autocommit_database = AutocommitDatabase(settings.database_url)
+    cache = DatabaseCache(autocommit_database)
     fetcher = Fetcher(AddressPolicy(settings.allowed_private_hosts), settings.fetch_timeout_seconds)
     # Separate pools keep a burst of images from delaying article text.
     html_process_pool = ProcessPool(settings.parser_process_count)
     image_process_pool = ProcessPool(settings.parser_process_count)
 
     app.state.session_factory = create_session_factory(engine)
-    app.state.rate_limiter = RateLimiter(autocommit_engine, settings.rate_limit_per_minute)
+    app.state.rate_limiter = RateLimiter(autocommit_database, settings.rate_limit_per_minute)
     app.state.cache = cache
     app.state.fetcher = fetcher
     app.state.html_process_pool = html_process_pool
@@ -40,3 +39,4 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     async with create_upstream_client() as app.state.upstream_client:
         yield
     await engine.dispose()
+    await autocommit_database.close_connections()

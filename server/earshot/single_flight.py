@@ -1,5 +1,6 @@
 import asyncio
 from collections.abc import Callable, Coroutine, Hashable
+from traceback import clear_frames
 from typing import Generic, TypeVar
 
 ResultT = TypeVar("ResultT")
@@ -18,5 +19,20 @@ class SingleFlight(Generic[ResultT]):
         if task is None:
             task = self._task_by_key[key] = asyncio.create_task(operation())
             task.add_done_callback(lambda _task: self._task_by_key.pop(key))
-        # One caller's cancellation must not cancel the operation for the others.
-        return await asyncio.shield(task)
+        try:
+            # One caller's cancellation must not cancel the operation for the others.
+            return await asyncio.shield(task)
+        except Exception as error:
+            release_frame_variables(error)
+            raise
+
+
+def release_frame_variables(error: BaseException | None) -> None:
+    """Free what a failed operation downloaded.
+
+    A task and its exception form a reference cycle, which would keep the variables of every frame
+    in the traceback alive until the next full garbage collection.
+    """
+    while error is not None:
+        clear_frames(error.__traceback__)
+        error = error.__context__

@@ -25,7 +25,7 @@ def create_temporary_database(template_name: str) -> Iterator[URL]:
         try:
             yield CLUSTER_URL.set(database=name)
         finally:
-            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+            connection.execute(text(f"DROP DATABASE {name}"))
 
 
 def create_alembic_config(database_url: str) -> Config:

@@ -1,4 +1,8 @@
 import asyncio
+import weakref
+from io import BytesIO
+
+import pytest
 
 from earshot.single_flight import SingleFlight
 
@@ -22,3 +26,17 @@ async def test_a_cancelled_caller_leaves_the_operation_running_for_the_next():
     released.set()
 
     assert await single_flight.run_operation("key", count_run) == 1
+
+
+async def test_a_failure_keeps_no_variable_of_the_operation_alive():
+    references = []
+
+    async def fail_after_download():
+        content = BytesIO(b"large page")
+        references.append(weakref.ref(content))
+        raise ValueError("refused")
+
+    with pytest.raises(ValueError, match="refused"):
+        await SingleFlight().run_operation("key", fail_after_download)
+
+    assert references[0]() is None

@@ -1,6 +1,7 @@
 """Reads a response body in bounded memory."""
 
 import zlib
+from io import BytesIO
 
 import httpx
 
@@ -19,15 +20,13 @@ async def read_body_prefix(response: httpx.Response, max_bytes: int) -> bytes:
     if encoding not in ("identity", "gzip", "deflate"):
         raise ApiError(ErrorCode.UNSUPPORTED_CONTENT, f"Unsupported Content-Encoding {encoding}.")
     decompressor = zlib.decompressobj(AUTO_DETECT_WINDOW_BITS)
-    chunks: list[bytes] = []
-    remaining_bytes = max_bytes
-    async for raw_chunk in response.aiter_raw():
-        if encoding == "identity":
-            chunk = raw_chunk[:remaining_bytes]
-        else:
-            chunk = decompressor.decompress(raw_chunk, remaining_bytes)
-        chunks.append(chunk)
-        remaining_bytes -= len(chunk)
-        if remaining_bytes == 0 or decompressor.eof:
-            break
-    return b"".join(chunks)
+    with BytesIO() as body:
+        async for chunk in response.aiter_raw():
+            remaining_bytes = max_bytes - body.tell()
+            if encoding == "identity":
+                body.write(chunk[:remaining_bytes])
+            else:
+                body.write(decompressor.decompress(chunk, remaining_bytes))
+            if body.tell() == max_bytes or decompressor.eof:
+                break
+        return body.getvalue()

@@ -16,7 +16,7 @@ from earshot.single_flight import SingleFlight
 
 logger = logging.getLogger(__name__)
 
-MAX_IMAGE_BYTES = 15 * 1024**2
+MAX_IMAGE_BYTES = 10 * 1024**2
 # Bounds the memory that downloaded images occupy.
 MAX_CONCURRENT_IMAGES = 24
 # A few fixed widths keep the number of files per image small.

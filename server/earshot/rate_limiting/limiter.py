@@ -7,8 +7,8 @@ from math import ceil
 from fastapi import Request
 from sqlalchemy import case, extract, func
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncEngine
 
+from earshot.autocommit import AutocommitDatabase
 from earshot.errors import ApiError, ErrorCode
 from earshot.rate_limiting.models import RateLimitCounter
 
@@ -30,16 +30,15 @@ INCREMENT_COUNTER = (
 
 
 class RateLimiter:
-    def __init__(self, engine: AsyncEngine, requests_per_minute: int) -> None:
-        self._engine = engine
+    def __init__(self, database: AutocommitDatabase, requests_per_minute: int) -> None:
+        self._database = database
         self._requests_per_minute = requests_per_minute
 
     async def count_request(self, client_key: str, route_name: str) -> None:
         """Raise `rateLimited` if this request exceeds the limit of the current window."""
-        async with self._engine.begin() as connection:
-            result = await connection.execute(
-                INCREMENT_COUNTER, {"client_key": client_key, "route_name": route_name}
-            )
+        result = await self._database.execute_statement(
+            INCREMENT_COUNTER, {"client_key": client_key, "route_name": route_name}
+        )
         request_count, remaining_seconds = result.one()
         if request_count > self._requests_per_minute:
             raise ApiError(
