@@ -1,5 +1,5 @@
 import asyncio
-from collections.abc import Callable, Coroutine, Hashable
+from collections.abc import Awaitable, Callable, Hashable
 from traceback import clear_frames
 from typing import Generic, TypeVar
 
@@ -13,26 +13,29 @@ class SingleFlight(Generic[ResultT]):
         self._task_by_key: dict[Hashable, asyncio.Task[ResultT]] = {}
 
     async def run_operation(
-        self, key: Hashable, operation: Callable[[], Coroutine[None, None, ResultT]]
+        self, key: Hashable, operation: Callable[[], Awaitable[ResultT]]
     ) -> ResultT:
         task = self._task_by_key.get(key)
         if task is None:
-            task = self._task_by_key[key] = asyncio.create_task(operation())
+            task = self._task_by_key[key] = asyncio.create_task(
+                release_frames_on_failure(operation())
+            )
             task.add_done_callback(lambda _task: self._task_by_key.pop(key))
-        try:
-            # One caller's cancellation must not cancel the operation for the others.
-            return await asyncio.shield(task)
-        except Exception as error:
-            release_frame_variables(error)
-            raise
+        # One caller's cancellation must not cancel the operation for the others.
+        return await asyncio.shield(task)
 
 
-def release_frame_variables(error: BaseException | None) -> None:
+async def release_frames_on_failure(operation: Awaitable[ResultT]) -> ResultT:
     """Free what a failed operation downloaded.
 
     A task and its exception form a reference cycle, which would keep the variables of every frame
     in the traceback alive until the next full garbage collection.
     """
-    while error is not None:
-        clear_frames(error.__traceback__)
-        error = error.__context__
+    try:
+        return await operation
+    except Exception as error:
+        chained_error: BaseException | None = error
+        while chained_error is not None:
+            clear_frames(chained_error.__traceback__)
+            chained_error = chained_error.__context__
+        raise

@@ -1,6 +1,5 @@
 """Each test gets its own PostgreSQL database, copied from one migrated template."""
 
-
 import pytest
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import NullPool, create_engine, text
