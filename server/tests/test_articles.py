@@ -1,8 +1,10 @@
 import asyncio
 import codecs
+from datetime import UTC, datetime
 
 import pytest
 
+from earshot.articles.schemas import ExtractResponse
 from tests.publisher import PARAGRAPH, build_page
 from tests.responses import get_error
 
@@ -56,6 +58,24 @@ async def test_serves_a_repeated_request_from_the_cache(client, publisher, fragm
 
     assert second_response.json() == first_response.json()
     assert len(publisher.request_heads) == 1
+
+
+@pytest.mark.parametrize(
+    ("timestamp", "expected_timestamp"),
+    [
+        ("2026-03-02T09:00:00+01:00", datetime(2026, 3, 2, 8, tzinfo=UTC)),
+        ("0001-01-01T00:00:00+01:00", None),
+        ("9999-12-31T23:59:59-05:00", None),
+    ],
+)
+async def test_caches_the_publication_time(client, publisher, timestamp, expected_timestamp):
+    meta = f'<meta property="article:published_time" content="{timestamp}">'
+    url = publisher.add_page("/story", build_page().replace("<head>", f"<head>{meta}"))
+    await client.post("/extract", json={"url": url})
+
+    response = await client.post("/extract", json={"url": url})
+
+    assert ExtractResponse.model_validate(response.json()).published_at == expected_timestamp
 
 
 async def test_replaces_an_expired_article(client, publisher, execute_sql):

@@ -1,6 +1,7 @@
 """The CPU-bound part of an extraction, which runs in the process pool."""
 
 from dataclasses import dataclass, replace
+from datetime import MAXYEAR, MINYEAR, UTC, datetime
 
 import lxml.html
 from bs4 import UnicodeDammit
@@ -22,7 +23,15 @@ def parse_page(content: bytes, charset: str | None, url: str) -> ParsedPage:
     except NoArticleError as error:
         raise ApiError(ErrorCode.NO_ARTICLE, str(error)) from error
     html, image_urls = add_image_ids(article.html)
-    return ParsedPage(replace(article, html=html), image_urls)
+    published_at = convert_to_utc(article.published_at)
+    return ParsedPage(replace(article, html=html, published_at=published_at), image_urls)
+
+
+def convert_to_utc(timestamp: datetime | None) -> datetime | None:
+    # Some publishing systems write these years for "no date", and in UTC they can overflow.
+    if timestamp is None or timestamp.year in (MINYEAR, MAXYEAR):
+        return None
+    return timestamp.astimezone(UTC)
 
 
 def decode_page(content: bytes, charset: str | None) -> str:
