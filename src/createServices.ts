@@ -39,7 +39,7 @@ export interface Adapters extends CarAdapters, CoreAdapters, SharingAdapters, Sp
   notifier: Notifier;
 }
 
-export interface Services extends CoreServices {
+export interface Services extends CoreServices, Pick<Adapters, 'notifier' | 'shareText'> {
   entitlements: EntitlementService;
   articles: ArticleService;
   feeds: FeedService;
@@ -48,7 +48,6 @@ export interface Services extends CoreServices {
   imports: ImportService;
   sync: SyncService;
   filters: FilterService;
-  notifier: Notifier;
   notifications: NotificationService;
   library: LibraryService;
 }
