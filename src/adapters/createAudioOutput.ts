@@ -23,17 +23,15 @@ export function createAudioOutput(
 ): AudioPlayer['playAudio'] {
   /** A source that was stopped before its end keeps its buffer for a resume or a seek. */
   let unfinishedUri: string | null = null;
-  let isPaused = true;
+  /** The signal of the last call to `play`, until a pause. */
+  let playSignal: AbortSignal | null = null;
 
   function pausePlayer(): void {
-    isPaused = true;
+    playSignal = null;
     player.pause();
   }
 
-  async function loadSource(
-    { uri, startSec = 0 }: AudioRequest,
-    signal: AbortSignal,
-  ): Promise<void> {
+  async function loadSource({ uri, startSec = 0 }: AudioRequest, signal: AbortSignal): Promise<void> {
     const isLoaded = uri === unfinishedUri && player.isLoaded;
     unfinishedUri = uri;
     if (!isLoaded) {
@@ -46,13 +44,14 @@ export function createAudioOutput(
     if (!signal.aborted) await player.seekTo(startSec, 0, 0);
   }
 
-  async function playToEnd(
-    { speed, onProgress }: AudioRequest,
-    signal: AbortSignal,
-  ): Promise<void> {
+  async function playToEnd(request: AudioRequest, signal: AbortSignal): Promise<void> {
+    const { speed, startSec = 0, onProgress } = request;
+    // Started at its end, a player restarts or stays idle instead of reporting that it finished.
+    if (startSec > 0 && player.duration > 0 && startSec >= player.duration) return;
+
     player.setPlaybackRate(speed, pitchCorrection);
-    if (isPaused || !continuesAfterEnd) player.play();
-    isPaused = false;
+    if (!continuesAfterEnd || signal !== playSignal) player.play();
+    playSignal = signal;
     await waitForStatus(player, signal, (status) => {
       // Events are queued, so one may describe the source that this one has replaced.
       if (Math.abs(status.duration - player.duration) > DURATION_TOLERANCE_SEC) return false;

@@ -1,0 +1,89 @@
+import { storeFullText } from '../../src/database/repositories/articleRepository';
+import { articleContents } from '../../src/database/schema';
+import { SERVER_URL } from '../fakes/createFakeCoreAdapters';
+import { flushPromises } from '../support/createListener';
+import { createPlaybackFixture } from '../support/createPlaybackFixture';
+
+const FULL_HTML = '<p>The dawn was cold. Ferry begins. The crew cheered. Ferry ends.</p>';
+const REWRITTEN_HTML = '<p>The whole text is different. It shares no sentence.</p>';
+
+/** Starts an article whose extraction stays pending until `finishExtraction` is called. */
+async function playPendingArticle() {
+  const fixture = await createPlaybackFixture();
+  let finishExtraction = () => {};
+  const extraction = new Promise<void>((resolve) => (finishExtraction = resolve));
+  fixture.core.httpServer.setRoute(`${SERVER_URL}/extract`, async () => {
+    await extraction;
+    return { body: { title: 'Ferry', html: FULL_HTML, relatedCount: 0 } };
+  });
+  const article = await fixture.addArticle('Ferry', { extractState: 'pending' });
+  await fixture.playback.playItems([article]);
+  await flushPromises();
+  const storeHtml = (fullHtml: string) =>
+    storeFullText(fixture.database, article.refId, { fullHtml, bodyText: fullHtml });
+  return { ...fixture, finishExtraction, storeHtml };
+}
+
+test('waits for pending full text instead of reading the excerpt', async () => {
+  const { listener, finishExtraction } = await playPendingArticle();
+
+  finishExtraction();
+
+  expect(await listener.listenToEnd()).toContain('The dawn was cold.');
+});
+
+test('reads the excerpt and says so when the wait times out', async () => {
+  const { listener } = await playPendingArticle();
+
+  const texts = await listener.listenToEnd();
+
+  expect(texts.slice(1)).toEqual(['Ferry begins.', 'Ferry ends.', expect.stringMatching('excerpt')]);
+});
+
+test('continues from the same sentence in full text that arrives during narration', async () => {
+  const { listener, finishExtraction } = await playPendingArticle();
+  await listener.listenUntil('Ferry begins.');
+
+  finishExtraction();
+
+  expect(await listener.listenToEnd()).toEqual(['Ferry begins.', 'The crew cheered.', 'Ferry ends.']);
+});
+
+test('keeps narrating the excerpt if the full text lacks the current sentence', async () => {
+  const { listener, storeHtml } = await playPendingArticle();
+  await listener.listenUntil('Ferry begins.');
+
+  await storeHtml(REWRITTEN_HTML);
+
+  expect(await listener.listenUntil('Ferry ends.')).toEqual(['Ferry begins.']);
+});
+
+test('adopts a full text that lacks the current sentence while paused', async () => {
+  const { playback, listener, storeHtml } = await playPendingArticle();
+  await listener.listenUntil('Ferry begins.');
+  playback.pausePlayback();
+
+  await storeHtml(REWRITTEN_HTML);
+  await flushPromises();
+  playback.startPlayback();
+
+  expect(await listener.listenToEnd()).toContain('The whole text is different.');
+});
+
+test('switches to a translation, in a voice of its language', async () => {
+  const { database, playback, listener, addArticles } = await createPlaybackFixture();
+  await playback.playItems(await addArticles('Ferry'));
+  await listener.listenUntil('Ferry begins.');
+
+  await database.update(articleContents).set({
+    translatedTitle: 'Die Fähre',
+    translatedHtml: '<p>Die Fähre legt heute pünktlich ab und fährt über die Bucht.</p>',
+    translatedLang: 'de',
+    translationActive: true,
+  });
+
+  expect(await listener.getSound()).toMatchObject({
+    text: 'Harbor Post. Die Fähre',
+    voiceId: 'device-de',
+  });
+});

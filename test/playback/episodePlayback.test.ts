@@ -1,0 +1,157 @@
+import { getEpisode } from '../../src/database/repositories/episodeProgressRepository';
+import { selectChapterIndex } from '../../src/stores/playbackStore';
+import { flushPromises } from '../support/createListener';
+import { createPlaybackFixture, type PlaybackFixture } from '../support/createPlaybackFixture';
+
+/** Plays the episode Glacier, with the article Ferry after it. */
+async function playEpisode(podcasts: Partial<PlaybackFixture['podcasts']> = {}) {
+  const fixture = await createPlaybackFixture();
+  Object.assign(fixture.podcasts, podcasts);
+  const episode = await fixture.addEpisode('Glacier');
+  await fixture.playback.playItems([episode, await fixture.addArticle('Ferry')]);
+
+  async function getStoredEpisode() {
+    await flushPromises();
+    return getEpisode(fixture.database, episode.refId);
+  }
+  return { ...fixture, getStoredEpisode };
+}
+
+test('streams an episode that is not downloaded', async () => {
+  const { listener } = await playEpisode();
+
+  expect(await listener.getSound()).toMatchObject({ uri: 'https://audio.test/Glacier.mp3' });
+});
+
+test('prefers the downloaded file', async () => {
+  const { listener } = await playEpisode({ getDownloadedUri: async () => 'file:///episodes/1' });
+
+  expect(await listener.getSound()).toMatchObject({ uri: 'file:///episodes/1' });
+});
+
+test('reports buffering', async () => {
+  const { playback, listener } = await playEpisode();
+  await listener.reportProgress(1);
+
+  await listener.reportProgress(2, { isBuffering: true });
+
+  expect(playback.store.getState().status).toBe('buffering');
+});
+
+test('saves the position every 5 s', async () => {
+  const { listener, getStoredEpisode } = await playEpisode();
+
+  for (const positionSec of [2, 5, 9]) await listener.reportProgress(positionSec);
+
+  expect(await getStoredEpisode()).toMatchObject({ positionSec: 5 });
+});
+
+test.each<[string, (fixture: PlaybackFixture) => unknown]>([
+  ['a pause', ({ playback }) => playback.pausePlayback()],
+  ['a skip', ({ playback }) => playback.skipToNext()],
+  ['a call', ({ audioPlayer }) => audioPlayer.emitInterruption('began')],
+  ['clearing the queue', ({ playback }) => playback.clearQueue()],
+])('saves the position on %s', async (_name, stopEpisode) => {
+  const fixture = await playEpisode();
+  await fixture.listener.reportProgress(3);
+
+  await stopEpisode(fixture);
+
+  expect(await fixture.getStoredEpisode()).toMatchObject({ positionSec: 3, played: false });
+});
+
+test.each([
+  { positionSec: 949, played: false },
+  { positionSec: 950, played: true },
+])('played is $played at $positionSec of 1000 s', async ({ positionSec, played }) => {
+  const { listener, getStoredEpisode } = await playEpisode();
+
+  await listener.reportProgress(positionSec);
+
+  expect(await getStoredEpisode()).toMatchObject({ played });
+});
+
+test('a finished episode is played and rewound', async () => {
+  const { listener, getStoredEpisode } = await playEpisode();
+  await listener.reportProgress(900);
+
+  await listener.listenToEnd();
+
+  expect(await getStoredEpisode()).toMatchObject({ played: true, positionSec: 0 });
+});
+
+test('resumes at its position and its show’s speed after a restart', async () => {
+  const { core, playback, listener } = await playEpisode();
+  playback.setSpeed(1.5);
+  await listener.reportProgress(600);
+
+  const restarted = await createPlaybackFixture(core);
+  restarted.playback.startPlayback();
+
+  expect(await restarted.listener.getSound()).toMatchObject({ startSec: 600, speed: 1.5 });
+});
+
+test('the voice’s speed returns for the next story', async () => {
+  const { playback, speech, listener } = await playEpisode();
+  speech.voiceStore.setState({ speed: 1.2 });
+  playback.setSpeed(2);
+
+  await listener.listenUntil('Ferry begins.');
+
+  expect(await listener.getSound()).toMatchObject({ speed: 1.2 });
+  expect(playback.store.getState().speed).toBe(1.2);
+});
+
+test.each([
+  { positionSec: 100, direction: 1, expectedSec: 115 },
+  { positionSec: 100, direction: -1, expectedSec: 85 },
+  { positionSec: 10, direction: -1, expectedSec: 0 },
+] as const)('a step of $direction from $positionSec s plays from $expectedSec s', async (step) => {
+  const { playback, listener } = await playEpisode();
+  await listener.reportProgress(step.positionSec);
+
+  playback.seekByStep(step.direction);
+
+  expect(await listener.getSound()).toMatchObject({ startSec: step.expectedSec });
+});
+
+test('"previous" restarts an item that is past its start', async () => {
+  const { playback, listener } = await playEpisode();
+  await listener.reportProgress(100);
+
+  playback.skipToPrevious();
+
+  expect(await listener.getSound()).toMatchObject({ startSec: 0 });
+});
+
+test('follows the chapters', async () => {
+  const chapters = [0, 450, 900].map((startSec) => ({ title: `From ${startSec}`, startSec }));
+  const { playback, listener } = await playEpisode({ loadChapters: async () => chapters });
+
+  await listener.reportProgress(600);
+
+  expect(selectChapterIndex(playback.store.getState())).toBe(1);
+});
+
+test('an item that cannot play moves to the end, with a notice', async () => {
+  const { listener, listUnfinishedTitles, listNoticeMessages } = await playEpisode();
+
+  await listener.failSound();
+
+  expect(await listUnfinishedTitles()).toEqual(['Ferry', 'Glacier']);
+  expect(listNoticeMessages()).toEqual([expect.stringContaining('Skipped “Glacier”')]);
+});
+
+test('a queue of items that cannot play stops with the cause', async () => {
+  const { core, playback, listener, addEpisode } = await createPlaybackFixture();
+  core.networkMonitor.setState({ isOnline: false });
+  await playback.playItems([await addEpisode('Glacier'), await addEpisode('Vault')]);
+
+  await listener.failSound();
+  await listener.failSound();
+
+  expect(playback.store.getState()).toMatchObject({
+    status: 'paused',
+    errorMessage: 'You’re offline and the episode isn’t downloaded.',
+  });
+});

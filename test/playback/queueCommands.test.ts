@@ -1,0 +1,135 @@
+import { eq } from 'drizzle-orm';
+import { articles } from '../../src/database/schema';
+import { SERVER_URL } from '../fakes/createFakeCoreAdapters';
+import { createPlaybackFixture } from '../support/createPlaybackFixture';
+
+async function createQueue(...titles: string[]) {
+  const fixture = await createPlaybackFixture();
+  await fixture.playback.appendItems(await fixture.addArticles(...titles));
+  return { ...fixture, entries: await fixture.listEntries() };
+}
+
+test('appending to an empty queue makes the item current without playing it', async () => {
+  const { playback, listener } = await createQueue('First');
+
+  expect(playback.store.getState().currentItem?.title).toBe('First');
+  expect(await listener.getSound()).toBeNull();
+});
+
+test.each([
+  { command: 'playItems', expectedTitles: ['New', 'Newer', 'First', 'Second'] },
+  { command: 'insertItemsNext', expectedTitles: ['First', 'New', 'Newer', 'Second'] },
+  { command: 'appendItems', expectedTitles: ['First', 'Second', 'New', 'Newer'] },
+] as const)('$command yields $expectedTitles', async ({ command, expectedTitles }) => {
+  const { playback, addArticles, listUnfinishedTitles } = await createQueue('First', 'Second');
+
+  await playback[command](await addArticles('New', 'Newer'));
+
+  expect(await listUnfinishedTitles()).toEqual(expectedTitles);
+});
+
+test('appending a queued item neither moves nor counts it', async () => {
+  const { playback, entries, listUnfinishedTitles } = await createQueue('First', 'Second');
+
+  const appendedCount = await playback.appendItems([entries[0]!]);
+
+  expect(appendedCount).toBe(0);
+  expect(await listUnfinishedTitles()).toEqual(['First', 'Second']);
+});
+
+test.each([
+  { command: 'appendItems', expectedTitles: ['Original'] },
+  { command: 'playItems', expectedTitles: ['Copy'] },
+] as const)('$command queues a story from two feeds once', async ({ command, expectedTitles }) => {
+  const { playback, addArticle, listUnfinishedTitles } = await createPlaybackFixture();
+  const url = 'https://harbor.test/ferry';
+  await playback.appendItems([await addArticle('Original', { url })]);
+
+  await playback[command]([await addArticle('Copy', { url: `${url}?utm_source=rss` })]);
+
+  expect(await listUnfinishedTitles()).toEqual(expectedTitles);
+});
+
+test('queueing fetches the full text, and the duration follows it', async () => {
+  const { core, playback, addArticle, listEntries } = await createPlaybackFixture();
+  const body = { title: 'Ferry', html: `<p>${'word '.repeat(320)}</p>`, relatedCount: 0 };
+  core.httpServer.setRoute(`${SERVER_URL}/extract`, { body });
+
+  await playback.appendItems([await addArticle('Ferry', { extractState: 'pending' })]);
+
+  expect(await listEntries()).toMatchObject([{ durationSec: 120 }]);
+});
+
+test('moves an upcoming item', async () => {
+  const { playback, entries, listUnfinishedTitles } = await createQueue('First', 'Second', 'Third');
+
+  await playback.moveItem(entries[2]!.id, 0);
+
+  expect(await listUnfinishedTitles()).toEqual(['First', 'Third', 'Second']);
+});
+
+test('a displaced item keeps its sentence', async () => {
+  const { playback, listener, entries } = await createQueue('First', 'Second');
+  playback.startPlayback();
+  await listener.listenUntil('First ends.');
+
+  await playback.playItems([entries[1]!]);
+
+  expect((await listener.listenToEnd()).slice(-2)).toEqual(['Second ends.', 'First ends.']);
+});
+
+test('removing the playing item starts the next one', async () => {
+  const { playback, listener, entries } = await createQueue('First', 'Second');
+  playback.startPlayback();
+
+  await playback.removeItem(entries[0]!.id);
+
+  expect(await listener.getSpokenText()).toBe('Harbor Post. Second');
+});
+
+test('deleting the playing article starts the next item', async () => {
+  const { database, playback, listener } = await createQueue('First', 'Second');
+  playback.startPlayback();
+  await listener.listenUntil('First begins.');
+
+  await database.delete(articles).where(eq(articles.title, 'First'));
+
+  expect(await listener.getSpokenText()).toBe('Harbor Post. Second');
+});
+
+test('undo returns a removed item to its index', async () => {
+  const { playback, entries, listUnfinishedTitles } = await createQueue('First', 'Second', 'Third');
+
+  await playback.restoreItems(await playback.removeItem(entries[1]!.id));
+
+  expect(await listUnfinishedTitles()).toEqual(['First', 'Second', 'Third']);
+});
+
+test('undo after clearing the queue restores the sentence', async () => {
+  const { playback, listener } = await createQueue('First', 'Second');
+  playback.startPlayback();
+  await listener.listenUntil('First ends.');
+
+  await playback.restoreItems(await playback.clearQueue());
+  playback.startPlayback();
+
+  expect(await listener.getSpokenText()).toBe('First ends.');
+});
+
+test('clearing the played items keeps the others', async () => {
+  const { playback, listEntries } = await createQueue('First', 'Second');
+  playback.skipToNext();
+
+  await playback.clearPlayedItems();
+
+  expect(await listEntries()).toMatchObject([{ title: 'Second', state: 'playing' }]);
+});
+
+test('keeps only the 50 most recently played items', async () => {
+  const titles = Array.from({ length: 52 }, (_, index) => `Story ${index}`);
+  const { playback, listEntries } = await createQueue(...titles);
+
+  titles.forEach(() => playback.skipToNext());
+
+  expect((await listEntries()).map(({ title }) => title)).toEqual(titles.slice(2));
+});

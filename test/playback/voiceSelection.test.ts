@@ -1,0 +1,99 @@
+import type { VoiceOption } from '../../src/speech/voice';
+import { SERVER_URL } from '../fakes/createFakeCoreAdapters';
+import type { FakeResponse } from '../fakes/createFakeHttpServer';
+import { encodeClip } from '../fakes/createFakeSynthesizer';
+import { createPlaybackFixture } from '../support/createPlaybackFixture';
+
+const ONLINE_VOICE: VoiceOption = { id: 'alder', name: 'Alder', locale: 'en-GB', source: 'online' };
+const GERMAN_HTML = '<p>Der alte Leuchtturm wird nach vielen Jahren zu einer Bücherei.</p>';
+const FRENCH_HTML = '<p>Le vieux phare devient une bibliothèque après des années de travaux.</p>';
+
+/** Selects an online voice. The server answers "First ends." with `lastResponse`, if given. */
+async function createOnlineFixture(lastResponse?: FakeResponse | Promise<FakeResponse>) {
+  const fixture = await createPlaybackFixture();
+  fixture.speech.selectVoice(ONLINE_VOICE);
+  fixture.core.httpServer.setRoute(`${SERVER_URL}/speech`, ({ body }) => {
+    const request = JSON.parse(body!);
+    return (request.text === 'First ends.' && lastResponse) || { body: encodeClip(request).buffer };
+  });
+  await fixture.playback.appendItems(await fixture.addArticles('First'));
+  return fixture;
+}
+
+test('defaults to a device voice of the user’s country', async () => {
+  const { playback, listener, addArticles } = await createPlaybackFixture();
+
+  await playback.playItems(await addArticles('First'));
+
+  expect(await listener.getSound()).toMatchObject({ voiceId: 'device-gb' });
+});
+
+test('replaces a selected device voice that is not installed', async () => {
+  const { playback, speech, listener, addArticles } = await createPlaybackFixture();
+  speech.selectVoice({ ...ONLINE_VOICE, id: 'uninstalled', source: 'device' });
+
+  await playback.playItems(await addArticles('First'));
+
+  expect(await listener.getSound()).toMatchObject({ voiceId: 'device-gb' });
+});
+
+test('a newly selected voice takes over the current sentence', async () => {
+  const { playback, speech, listener } = await createOnlineFixture();
+  playback.startPlayback();
+  await listener.listenUntil('First ends.');
+
+  speech.selectVoice((await speech.listVoices('device'))[1]!);
+
+  expect(await listener.getSound()).toMatchObject({ text: 'First ends.', voiceId: 'device-us' });
+});
+
+test('reads a story in its own language', async () => {
+  const { playback, listener, addArticle } = await createOnlineFixture();
+
+  await playback.playItems([await addArticle('Leuchtturm', { excerptHtml: GERMAN_HTML })]);
+
+  expect(await listener.getSound()).toMatchObject({ voiceId: 'device-de' });
+});
+
+test('skips a story whose language has no voice', async () => {
+  const { playback, listener, addArticle, listNoticeMessages } = await createOnlineFixture();
+
+  await playback.playItems([await addArticle('Phare', { excerptHtml: FRENCH_HTML })]);
+
+  expect(await listener.getSpokenText()).toBe('Harbor Post. First');
+  expect(listNoticeMessages()).toEqual(['Skipped “Phare”. This device has no French voice.']);
+});
+
+test('offline, a device voice reads the whole story, with one notice', async () => {
+  const { core, playback, synthesizer, listener, listNoticeMessages } = await createOnlineFixture();
+  core.networkMonitor.setState({ isOnline: false });
+
+  playback.startPlayback();
+
+  expect(await listener.listenToEnd()).toEqual(synthesizer.synthesizedTexts);
+  expect(listNoticeMessages()).toEqual(['Using offline voice']);
+});
+
+test.each([
+  { fault: 'fails', response: { status: 503 } },
+  { fault: 'never answers', response: new Promise<FakeResponse>(() => {}) },
+])('a device voice speaks the sentence for which the server $fault', async ({ response }) => {
+  const { playback, listener } = await createOnlineFixture(response);
+
+  playback.startPlayback();
+  await listener.listenUntil('First ends.');
+
+  expect(await listener.getSound()).toMatchObject({ text: 'First ends.', voiceId: 'device-gb' });
+});
+
+test('the online voice returns with the network', async () => {
+  const { core, playback, listener } = await createOnlineFixture();
+  core.networkMonitor.setState({ isOnline: false });
+  playback.startPlayback();
+  await listener.listenUntil('First begins.');
+
+  core.networkMonitor.setState({ isOnline: true });
+  await listener.listenUntil('First ends.');
+
+  expect(await listener.getSound()).toMatchObject({ voiceId: 'alder' });
+});
