@@ -8,6 +8,13 @@ import { parseLocale } from '../utils/locales';
  */
 const WINDOW_LENGTH = 1000;
 
+/** sentencex never ends a sentence at a closing quotation mark. */
+const SPACE_AFTER_QUOTE_PATTERN = /(?<=\.["”’])\s+(?=["“‘]?\p{Lu})/u;
+
+/** It also takes "May.", "man." and "Co." for abbreviations, whichever word follows them. */
+const SPACE_BEFORE_OPENING_WORD_PATTERN =
+  /(?<=\.)(?<!\b(?:e\.g|i\.e|vs?)\.)\s+(?=(?:And|But|Did|He|How|If|In|It|She|That|The|There|They|This|We|What|When|Why|You) )/;
+
 /** Returns the ranges of the sentences in `text`. Only whitespace lies outside them. */
 export function segmentSentences(text: string, language: string): OffsetRange[] {
   const { languageCode } = parseLocale(language);
@@ -37,6 +44,8 @@ function findWindowEnd(text: string, startOffset: number): number {
 function segmentWindow(text: string, window: OffsetRange, languageCode: string): OffsetRange[] {
   let endOffset = window.startOffset;
   return segment(languageCode, text.slice(window.startOffset, window.endOffset))
+    .flatMap((sentence) => sentence.split(SPACE_AFTER_QUOTE_PATTERN))
+    .flatMap((sentence) => sentence.split(SPACE_BEFORE_OPENING_WORD_PATTERN))
     .map((sentence) => sentence.trim())
     .filter(Boolean)
     .map((sentence) => {

@@ -1,0 +1,52 @@
+import type { Page } from '@playwright/test';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import { TITLES } from '../support/library';
+import { launchApp, openTab, pressButton } from '../support/navigation';
+import { launchWithQueue, openPlayer, pressMiniPlayerButton } from '../support/playback';
+
+async function openVoiceSettings(page: Page) {
+  await launchApp(page);
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Voice/);
+}
+
+test('player with a story', async ({ page }) => {
+  await launchWithQueue(page, [TITLES.nightTrains, TITLES.soilSamples]);
+  await pressMiniPlayerButton(page, 'Play');
+  await expect(page.getByText(/Added to/)).toBeHidden();
+  await captureScreen(page, 'mini-player');
+
+  await openPlayer(page);
+  await pressButton(page, /^Speed/);
+  await page.getByRole('radio', { name: '1.2×' }).click();
+  await captureScreen(page, 'player-speed');
+  await page.mouse.click(195, 200);
+
+  await pressButton(page, /^Sleep timer/);
+  await captureScreen(page, 'player-sleep-timer');
+  await page.getByRole('radio', { name: '30 minutes' }).click();
+  await captureScreen(page, 'player-story');
+});
+
+test('voice settings', async ({ page, context }) => {
+  await openVoiceSettings(page);
+  await page.getByRole('radio', { name: /Alder/ }).waitFor();
+  await captureScreen(page, 'voice-settings');
+
+  await page.getByRole('searchbox').fill('english');
+  await pressButton(page, 'Preview Alder');
+  await captureScreen(page, 'voice-settings-filtered');
+
+  await page.getByRole('searchbox').fill('klingon');
+  await context.setOffline(true);
+  await page.getByText('A device voice reads').waitFor();
+  await captureScreen(page, 'voice-settings-offline');
+});
+
+test('voice settings when the server fails', async ({ page }) => {
+  await page.route('**/voices', (route) => route.abort());
+  await openVoiceSettings(page);
+  await page.getByText('can’t be reached').waitFor();
+  await captureScreen(page, 'voice-settings-failed');
+});

@@ -1,0 +1,54 @@
+import { expect, type Page } from '@playwright/test';
+import type { VoicePrefs } from '../../src/stores/voiceStore';
+import { queueArticles } from './library';
+import { launchApp } from './navigation';
+
+export const ONLINE_VOICE_PREFS: Partial<VoicePrefs> = {
+  voiceByLanguage: { en: { id: 'alder', name: 'Alder', locale: 'en-GB', source: 'online' } },
+};
+
+export const DEVICE_VOICE_PREFS: Partial<VoicePrefs> = {
+  voiceByLanguage: { en: { id: 'silent-0', name: 'English (UK) 1', locale: 'en-GB', source: 'device' } },
+};
+
+/** Sets the voice preferences of the first launch. */
+export async function presetVoicePrefs(page: Page, state: Partial<VoicePrefs>) {
+  await page.addInitScript(
+    (serializedPrefs) => {
+      if (window === window.top) localStorage.voicePrefs ??= serializedPrefs;
+    },
+    JSON.stringify({ state, version: 0 }),
+  );
+}
+
+/** Returns an array that receives each text given to the device voice. Call it before the launch. */
+export async function recordDeviceSpeech(page: Page) {
+  const spokenTexts: string[] = [];
+  await page.exposeFunction('recordSpokenText', (text: string) => spokenTexts.push(text));
+  await page.addInitScript(
+    `addEventListener('devicespeech', (event) => recordSpokenText(event.detail.text))`,
+  );
+  return spokenTexts;
+}
+
+/** Launches the sample library with the articles `titles` queued and paused. */
+export async function launchWithQueue(page: Page, titles: string[], prefs = DEVICE_VOICE_PREFS) {
+  await presetVoicePrefs(page, prefs);
+  await launchApp(page, { scenario: 'sample' });
+  await queueArticles(page, titles);
+}
+
+export function getMiniPlayer(page: Page) {
+  return page.getByRole('group', { name: 'Mini player' });
+}
+
+export async function pressMiniPlayerButton(page: Page, name: 'Play' | 'Pause' | 'Next') {
+  await getMiniPlayer(page).getByRole('button', { name, exact: true }).click();
+}
+
+export async function openPlayer(page: Page) {
+  await getMiniPlayer(page).getByRole('button').first().click();
+  const player = page.getByRole('dialog', { name: 'Player' });
+  await expect(player.getByRole('button', { name: /^Up next/i })).toBeInViewport({ ratio: 1 });
+  return player;
+}
