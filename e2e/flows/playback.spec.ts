@@ -23,7 +23,10 @@ test('an online voice reads with the server’s clips', async ({ page }) => {
   expect(deviceTexts).toEqual([]);
 });
 
-test('offline, a device voice replaces the online voice, with a notice', async ({ page, context }) => {
+test('offline, a device voice replaces the online voice, with a notice', async ({
+  page,
+  context,
+}) => {
   const deviceTexts = await recordDeviceSpeech(page);
   await launchWithQueue(page, [TITLES.nightTrains], ONLINE_VOICE_PREFS);
   await context.setOffline(true);

@@ -19,8 +19,8 @@ test('player with a story', async ({ page }) => {
 
   await openPlayer(page);
   await pressButton(page, /^Speed/);
-  await page.getByRole('radio', { name: '1.2×' }).click();
   await captureScreen(page, 'player-speed');
+  await page.getByRole('radio', { name: '1.2×' }).click();
   await page.mouse.click(195, 200);
 
   await pressButton(page, /^Sleep timer/);

@@ -8,7 +8,9 @@ export const ONLINE_VOICE_PREFS: Partial<VoicePrefs> = {
 };
 
 export const DEVICE_VOICE_PREFS: Partial<VoicePrefs> = {
-  voiceByLanguage: { en: { id: 'silent-0', name: 'English (UK) 1', locale: 'en-GB', source: 'device' } },
+  voiceByLanguage: {
+    en: { id: 'silent-0', name: 'English (UK) 1', locale: 'en-GB', source: 'device' },
+  },
 };
 
 /** Sets the voice preferences of the first launch. */

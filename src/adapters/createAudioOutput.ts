@@ -31,7 +31,10 @@ export function createAudioOutput(
     player.pause();
   }
 
-  async function loadSource({ uri, startSec = 0 }: AudioRequest, signal: AbortSignal): Promise<void> {
+  async function loadSource(
+    { uri, startSec = 0 }: AudioRequest,
+    signal: AbortSignal,
+  ): Promise<void> {
     const isLoaded = uri === unfinishedUri && player.isLoaded;
     unfinishedUri = uri;
     if (!isLoaded) {

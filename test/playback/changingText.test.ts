@@ -37,7 +37,11 @@ test('reads the excerpt and says so when the wait times out', async () => {
 
   const texts = await listener.listenToEnd();
 
-  expect(texts.slice(1)).toEqual(['Ferry begins.', 'Ferry ends.', expect.stringMatching('excerpt')]);
+  expect(texts.slice(1)).toEqual([
+    'Ferry begins.',
+    'Ferry ends.',
+    expect.stringMatching('excerpt'),
+  ]);
 });
 
 test('continues from the same sentence in full text that arrives during narration', async () => {
@@ -46,7 +50,11 @@ test('continues from the same sentence in full text that arrives during narratio
 
   finishExtraction();
 
-  expect(await listener.listenToEnd()).toEqual(['Ferry begins.', 'The crew cheered.', 'Ferry ends.']);
+  expect(await listener.listenToEnd()).toEqual([
+    'Ferry begins.',
+    'The crew cheered.',
+    'Ferry ends.',
+  ]);
 });
 
 test('keeps narrating the excerpt if the full text lacks the current sentence', async () => {

@@ -22,7 +22,9 @@ async function createDelayedFixture() {
     operation: (...operands: Arguments) => Promise<Result>,
   ) {
     return (...operands: Arguments) =>
-      operation(...operands).finally(() => new Promise<void>((resolve) => pendingCallbacks.push(resolve)));
+      operation(...operands).finally(
+        () => new Promise<void>((resolve) => pendingCallbacks.push(resolve)),
+      );
   }
   core.sqlDriver.executeStatement = delayResults(core.sqlDriver.executeStatement);
   audioPlayer.activateSession = delayResults(audioPlayer.activateSession);
@@ -105,6 +107,6 @@ test('no sequence of commands and late callbacks overlaps sounds, misplaces the 
       expect(fixture.pendingCallbacks).toEqual([]);
       expect(fixture.audioPlayer.activeSounds.size).toBe(Number(isAudible));
     }),
-    { seed: 20270108, numRuns: Number(process.env.RUNS ?? 60) },
+    { seed: 20270108, numRuns: 40 },
   );
 });

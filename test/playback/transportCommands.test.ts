@@ -50,13 +50,16 @@ describe('transport', () => {
   test.each([
     { direction: 1, expectedText: 'First ends.' },
     { direction: -1, expectedText: 'Harbor Post. First' },
-  ] as const)('a step of $direction speaks "$expectedText"', async ({ direction, expectedText }) => {
-    const { playback, listener } = await playUntil('First begins.');
+  ] as const)(
+    'a step of $direction speaks "$expectedText"',
+    async ({ direction, expectedText }) => {
+      const { playback, listener } = await playUntil('First begins.');
 
-    playback.seekByStep(direction);
+      playback.seekByStep(direction);
 
-    expect(await listener.getSpokenText()).toBe(expectedText);
-  });
+      expect(await listener.getSpokenText()).toBe(expectedText);
+    },
+  );
 
   test('a seek to the end of a narration speaks its last sentence', async () => {
     const { playback, listener } = await playUntil('First begins.');
@@ -66,13 +69,16 @@ describe('transport', () => {
     expect(await listener.getSpokenText()).toBe('First ends.');
   });
 
-  test.each([{ speed: 1.5 }, { pitch: 1.2 }])('%j applies to the current sentence', async (prefs) => {
-    const { speech, listener } = await playUntil('First ends.');
+  test.each([{ speed: 1.5 }, { pitch: 1.2 }])(
+    '%j applies to the current sentence',
+    async (prefs) => {
+      const { speech, listener } = await playUntil('First ends.');
 
-    speech.voiceStore.setState(prefs);
+      speech.voiceStore.setState(prefs);
 
-    expect(await listener.getSound()).toMatchObject({ text: 'First ends.', ...prefs });
-  });
+      expect(await listener.getSound()).toMatchObject({ text: 'First ends.', ...prefs });
+    },
+  );
 
   test('saves the current article', async () => {
     const { playback, listEntries } = await playUntil('First begins.');
@@ -149,7 +155,13 @@ describe('sleep timer', () => {
 describe('speech outside the queue', () => {
   test('a passage plays alone and leaves the queue at its sentence', async () => {
     const { playback, listener } = await playUntil('First ends.');
-    const utterance = { blockIndex: 3, startOffset: 0, endOffset: 9, text: 'Selected.', startSec: 0 };
+    const utterance = {
+      blockIndex: 3,
+      startOffset: 0,
+      endOffset: 9,
+      text: 'Selected.',
+      startSec: 0,
+    };
 
     playback.playPassage({ id: 'selection', language: 'en', utterances: [utterance] });
     const texts = await listener.listenToEnd();

@@ -91,7 +91,9 @@ test('leaves the start of the next clip to a player that continues by itself', a
 });
 
 test('starts the player again after playback was paused between two clips', async () => {
-  const { player, controller, emitStatus, playAgain } = await startAudio({ continuesAfterEnd: true });
+  const { player, controller, emitStatus, playAgain } = await startAudio({
+    continuesAfterEnd: true,
+  });
   await emitStatus({ didJustFinish: true });
   controller.abort();
 

@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import { segmentSentences } from '../../src/speech/segmentSentences';
 
 function listSentences(text: string, language = 'en') {
-  return segmentSentences(text, language).map((range) => text.slice(range.startOffset, range.endOffset));
+  return segmentSentences(text, language).map((range) =>
+    text.slice(range.startOffset, range.endOffset),
+  );
 }
 
 test.each([
@@ -15,7 +17,10 @@ test.each([
 });
 
 test('keeps sentences whole in a paragraph of many windows', () => {
-  const expectedSentences = Array.from({ length: 200 }, (_, index) => `Dr. Ames saw ${index} ships.`);
+  const expectedSentences = Array.from(
+    { length: 200 },
+    (_, index) => `Dr. Ames saw ${index} ships.`,
+  );
 
   expect(listSentences(expectedSentences.join(' '))).toEqual(expectedSentences);
 });
@@ -32,7 +37,9 @@ test('loses and repeats no text', () => {
     fc.string({ unit: 'grapheme' }),
     fc.constantFrom('a'.repeat(999), '😀'.repeat(600)),
   );
-  const textArbitrary = fc.array(fragmentArbitrary, { size: 'medium' }).map((parts) => parts.join(''));
+  const textArbitrary = fc
+    .array(fragmentArbitrary, { size: 'medium' })
+    .map((parts) => parts.join(''));
   const languageArbitrary = fc.constantFrom('en', 'de', 'ja', 'ar', 'el', 'hy', 'xx');
 
   fc.assert(

@@ -37,7 +37,10 @@ test.each([
 
 test('a server without a speech engine has no voices', async () => {
   const { apiClient, httpServer } = await createTestCore();
-  httpServer.setRoute(`${SERVER_URL}/voices`, { status: 503, body: { code: 'speechNotConfigured' } });
+  httpServer.setRoute(`${SERVER_URL}/voices`, {
+    status: 503,
+    body: { code: 'speechNotConfigured' },
+  });
 
   expect(await createOnlineSynthesizer(apiClient).listVoices()).toEqual([]);
 });

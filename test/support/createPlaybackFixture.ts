@@ -58,7 +58,14 @@ export async function createPlaybackFixture(adapters?: Parameters<typeof createT
   }
 
   return {
-    core, database, audioPlayer, synthesizer, podcasts, articles, speech, playback,
+    core,
+    database,
+    audioPlayer,
+    synthesizer,
+    podcasts,
+    articles,
+    speech,
+    playback,
     listener: createListener(audioPlayer, core.fileStore),
     addArticle,
     addArticles: (...titles: string[]) => Promise.all(titles.map((title) => addArticle(title))),

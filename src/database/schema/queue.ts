@@ -19,7 +19,7 @@ export const queueItems = sqliteTable(
   (table) => [uniqueIndex('queue_items_by_ref').on(table.refType, table.refId)],
 );
 
-/** Separate from `queue_items`, so that a save after each sentence refreshes no list. */
+/** Separate from `queue_items`, so that a save after each sentence reloads no article list. */
 export const narrationPositions = sqliteTable('narration_positions', {
   queueItemId: integer()
     .primaryKey()
