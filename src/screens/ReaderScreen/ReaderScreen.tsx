@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { AppBar } from '../../components/AppBar';
+import { Reader } from '../../components/Reader';
 import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function ReaderScreen(): ReactNode {
+export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): ReactNode {
   return (
-    <Screen>
-      <AppBar title="Reader" />
+    <Screen hasBottomBar>
+      <Reader articleId={route.params.articleId} onOpenArticle={(articleId) => navigation.setParams({ articleId })} hasBackButton />
     </Screen>
   );
 }

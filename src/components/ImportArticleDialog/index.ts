@@ -1,0 +1,1 @@
+export { ImportArticleDialog } from './ImportArticleDialog';

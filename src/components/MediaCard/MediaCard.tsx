@@ -1,0 +1,83 @@
+import { Image } from 'expo-image';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
+import Play from 'lucide-react-native/icons/play';
+import Video from 'lucide-react-native/icons/video';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { MediaBlock } from '../../articles/blocks';
+import { resolvePlayer } from '../../articles/resolvePlayer';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { useServices } from '../../hooks/useServices';
+import { Caption } from '../Caption';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { TextLink } from '../TextLink';
+import { Touchable } from '../Touchable';
+import { WebView } from '../WebView';
+import { buildPlayerPage } from './buildPlayerPage';
+import { useStyles } from './MediaCard.styles';
+
+const ICONS_BY_FORMAT = { video: Video, audio: AudioLines, post: MessageSquareQuote };
+
+/** An embed, a video or an audio file. Its player is not loaded until the user asks for it. */
+export function MediaCard({ block }: { block: MediaBlock }): ReactNode {
+  const styles = useStyles();
+  const { notices, playback } = useServices();
+  const isOnline = useIsOnline();
+  const openLink = useOpenLink();
+  const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
+  const { providerName, format, sourceUrl } = resolvePlayer(block);
+  const isLoaded = sourceUrl !== null && sourceUrl === loadedUrl;
+
+  function loadPlayer(): void {
+    if (!isOnline) return notices.showNotice(`Offline. This ${format} needs a connection.`);
+    if (format !== 'post') playback.pausePlayback();
+    setLoadedUrl(sourceUrl);
+  }
+
+  return (
+    <>
+      <Card>
+        {isLoaded && (
+          <View style={block.kind === 'audio' ? styles.audioFile : styles[format]}>
+            <WebView
+              label={`${providerName} ${format}`}
+              html={buildPlayerPage(block.kind, sourceUrl)}
+              hasOrigin={block.kind === 'embed'}
+            />
+          </View>
+        )}
+        {!isLoaded && format === 'video' && (
+          <Touchable
+            aria-label={`Watch video from ${providerName}`}
+            onPress={loadPlayer}
+            style={[styles.video, styles.poster]}
+          >
+            <Image source={block.posterUrl} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+            <View style={styles.playBadge}>
+              <Icon icon={Play} color="background" isFilled />
+            </View>
+          </Touchable>
+        )}
+        {!isLoaded && block.postText !== '' && (
+          <Text style={styles.postText}>{block.postText}</Text>
+        )}
+        <View style={styles.footer}>
+          <Icon icon={ICONS_BY_FORMAT[format]} size={18} color="onSurfaceVariant" />
+          <Text variant="label" color="onSurfaceVariant" numberOfLines={1} style={styles.provider}>
+            {providerName}
+          </Text>
+          {sourceUrl && !isLoaded ? (
+            <TextLink label={`Load ${format}`} onPress={loadPlayer} />
+          ) : (
+            <TextLink label="Open in browser" onPress={() => openLink(block.url)} />
+          )}
+        </View>
+      </Card>
+      <Caption text={block.caption} />
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { createStyleHook, FLOATING_SHADOW, LAYOUT, RADII, SPACING } from '../../theme';
+
+export const useStyles = createStyleHook((colors) => ({
+  container: { flex: 1 },
+  row: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: LAYOUT.columnWidth + 2 * SPACING.gutter,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.lg,
+  },
+  paragraph: { userSelect: 'none' },
+  readText: { color: colors.onSurfaceVariant },
+  selectedText: { color: colors.onSurface, backgroundColor: colors.primaryContainer },
+  followBar: { position: 'absolute', bottom: SPACING.lg, alignSelf: 'center', borderRadius: RADII.pill, ...FLOATING_SHADOW },
+}));

@@ -1,0 +1,105 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { type ReactNode, useCallback, useMemo } from 'react';
+import { View } from 'react-native';
+import type { Block } from '../../articles/blocks';
+import { getPassageRange } from '../../articles/passages';
+import { usePlayback } from '../../hooks/usePlayback';
+import type { Utterance } from '../../playback/narration';
+import { BlockView } from '../BlockView';
+import { Button } from '../Button';
+import { useStyles } from './NarratedList.styles';
+import { NarratedParagraph, type SentenceHandlers } from './NarratedParagraph';
+import { useFollowScroll } from './useFollowScroll';
+
+/** Every prop but `header` and `footer` must keep its identity, or all visible blocks re-render. */
+interface NarratedListProps extends SentenceHandlers {
+  blocks: Block[];
+  /** Until they are given, the text is shown but does not respond to presses. */
+  sentences: Utterance[] | undefined;
+  selectedSentences?: Utterance[];
+  fontSize: number;
+  /** Omits the blocks that are not spoken. */
+  isTextOnly?: boolean;
+  /** The article whose saved images are used. */
+  articleId?: number;
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+function groupByBlock(sentences: Utterance[] = []): Record<number, Utterance[]> {
+  const groups: Record<number, Utterance[]> = {};
+  for (const sentence of sentences) (groups[sentence.blockIndex] ??= []).push(sentence);
+  return groups;
+}
+
+/** A player has a type of its own, so that it is not recycled while it plays out of view. */
+function getRecyclingType(block: Block, index: number): string {
+  return block.type === 'media' ? `media-${index}` : block.type;
+}
+
+/** A document that highlights the spoken sentence, dims what was read and scrolls with the voice. */
+export function NarratedList({
+  blocks,
+  sentences,
+  selectedSentences,
+  fontSize,
+  isTextOnly = false,
+  articleId,
+  header,
+  footer,
+  selectSpokenRange,
+  onPressSentence,
+  onLongPressSentence,
+}: NarratedListProps): ReactNode {
+  const styles = useStyles();
+  const sentencesByBlock = useMemo(() => groupByBlock(sentences), [sentences]);
+  const { listRef, listHandlers, offscreenDirection, resumeFollowing } = useFollowScroll(usePlayback(selectSpokenRange));
+
+  const renderBlock = useCallback<ListRenderItem<Block>>(
+    ({ item: block, index }) => {
+      if (block.type !== 'text' && isTextOnly) return null;
+      return (
+        <View style={styles.row}>
+          {block.type === 'text' ? (
+            <NarratedParagraph
+              block={block}
+              blockIndex={index}
+              fontSize={fontSize}
+              sentences={sentencesByBlock[index]}
+              selectedRange={getPassageRange(selectedSentences ?? [], index)}
+              selectSpokenRange={selectSpokenRange}
+              onPressSentence={onPressSentence}
+              onLongPressSentence={onLongPressSentence}
+            />
+          ) : (
+            // The key resets the block's state when the list recycles its row.
+            <BlockView key={index} block={block} fontSize={fontSize} articleId={articleId} />
+          )}
+        </View>
+      );
+    },
+    [articleId, fontSize, isTextOnly, onLongPressSentence, onPressSentence, selectSpokenRange, selectedSentences, sentencesByBlock, styles],
+  );
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        {...listHandlers}
+        data={blocks}
+        renderItem={renderBlock}
+        keyExtractor={(_, index) => String(index)}
+        getItemType={getRecyclingType}
+        ListHeaderComponent={<View style={styles.row}>{header}</View>}
+        ListFooterComponent={<View style={styles.row}>{footer}</View>}
+      />
+      {offscreenDirection && (
+        <View style={styles.followBar}>
+          <Button variant="inverse" label="Follow along" icon={offscreenDirection === 'up' ? ArrowUp : ArrowDown} onPress={resumeFollowing} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,101 @@
+import { memo, type ReactNode, useMemo, useRef } from 'react';
+import { type GestureResponderHandlers, Pressable, Text } from 'react-native';
+import type { OffsetRange, TextBlock, TextRange } from '../../articles/blocks';
+import { splitIntoRuns, type TextRun } from '../../articles/splitIntoRuns';
+import { usePlayback } from '../../hooks/usePlayback';
+import type { Utterance } from '../../playback/narration';
+import type { PlaybackState } from '../../stores/playbackStore';
+import { Paragraph } from '../Paragraph';
+import { SpokenText } from '../SpokenText';
+import { TextSpans } from '../TextSpans';
+import { useStyles } from './NarratedList.styles';
+
+export interface SentenceHandlers {
+  selectSpokenRange: (state: PlaybackState) => TextRange | null;
+  onPressSentence: (sentence: Utterance) => void;
+  onLongPressSentence?: (sentence: Utterance) => void;
+}
+
+interface NarratedParagraphProps extends SentenceHandlers {
+  block: TextBlock;
+  blockIndex: number;
+  fontSize: number;
+  sentences: Utterance[] | undefined;
+  selectedRange: OffsetRange | null;
+}
+
+const SELECT_ACTION = { name: 'longpress', label: 'Select text' };
+const ACTIVATE_ACTION = { name: 'activate' };
+
+function isInRange({ startOffset }: TextRun, range: OffsetRange | null): boolean {
+  return range !== null && startOffset >= range.startOffset && startOffset < range.endOffset;
+}
+
+/** A text block that subscribes to its own part of the playback state, so that no other re-renders. */
+export const NarratedParagraph = memo(function NarratedParagraph({
+  block,
+  blockIndex,
+  fontSize,
+  sentences,
+  selectedRange,
+  selectSpokenRange,
+  onPressSentence,
+  onLongPressSentence,
+}: NarratedParagraphProps): ReactNode {
+  const styles = useStyles();
+  const runs = useMemo(() => splitIntoRuns(block, sentences ?? []), [block, sentences]);
+  const touchedOffsetRef = useRef(0);
+  const isBlockRead = usePlayback((state) => (selectSpokenRange(state)?.blockIndex ?? 0) > blockIndex);
+  const spokenRange = usePlayback((state) => {
+    const range = selectSpokenRange(state);
+    return range?.blockIndex === blockIndex ? range : null;
+  });
+
+  function reportPress(offset: number, isLongPress: boolean): void {
+    const sentence = sentences?.findLast(({ startOffset }) => startOffset <= offset) ?? sentences?.[0];
+    const handler = isLongPress ? onLongPressSentence : onPressSentence;
+    if (sentence) handler?.(sentence);
+  }
+
+  function renderRun(run: TextRun): ReactNode {
+    const content = <TextSpans text={block.text} spans={run.spans} fontSize={fontSize} />;
+    const isRead = isBlockRead || run.endOffset <= (spokenRange?.startOffset ?? 0);
+    // A run only records that it was touched, and leaves the gesture to the paragraph's Pressable.
+    const touchHandlers: GestureResponderHandlers = {
+      onStartShouldSetResponder() {
+        touchedOffsetRef.current = run.startOffset;
+        return false;
+      },
+    };
+    return (
+      <Text
+        key={run.startOffset}
+        {...touchHandlers}
+        // React Native would otherwise announce each touchable run as a link.
+        role="none"
+        style={[isRead && styles.readText, isInRange(run, selectedRange) && styles.selectedText]}
+      >
+        {isInRange(run, spokenRange) ? <SpokenText>{content}</SpokenText> : content}
+      </Text>
+    );
+  }
+
+  return (
+    <Pressable
+      accessible={false}
+      onPress={() => reportPress(touchedOffsetRef.current, false)}
+      onLongPress={() => reportPress(touchedOffsetRef.current, true)}
+      style={styles.paragraph}
+    >
+      <Paragraph
+        block={block}
+        fontSize={fontSize}
+        accessible
+        accessibilityActions={onLongPressSentence ? [ACTIVATE_ACTION, SELECT_ACTION] : [ACTIVATE_ACTION]}
+        onAccessibilityAction={({ nativeEvent }) => reportPress(0, nativeEvent.actionName === SELECT_ACTION.name)}
+      >
+        {runs.map(renderRun)}
+      </Paragraph>
+    </Pressable>
+  );
+});

@@ -1,0 +1,1 @@
+export { NarratedList } from './NarratedList';

@@ -1,0 +1,43 @@
+import { useMutation } from '@tanstack/react-query';
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactNode } from 'react';
+import { getPassageText } from '../../articles/passages';
+import { useServices } from '../../hooks/useServices';
+import type { Article } from '../../types';
+import { SelectionBar } from '../SelectionBar';
+import type { Selection } from './useSelection';
+
+interface PassageAppBarProps {
+  article: Article;
+  selection: Selection;
+  onClose: () => void;
+}
+
+/** Replaces the Reader's app bar while sentences are selected. */
+export function PassageAppBar({ article, selection, onClose }: PassageAppBarProps): ReactNode {
+  const { notices, shareText } = useServices();
+  const passage = getPassageText(selection.sentences, selection.narration.document.blocks);
+  const { mutate: copyPassage } = useMutation({
+    mutationFn: () => setStringAsync(passage),
+    onSuccess() {
+      notices.showNotice('Copied');
+      onClose();
+    },
+  });
+  const { mutate: sharePassage } = useMutation({
+    mutationFn: () => shareText(`“${passage}”\n${article.url ?? article.title}`),
+  });
+
+  return (
+    <SelectionBar
+      selectedCount={selection.sentences.length}
+      actions={[
+        { label: 'Copy', icon: Copy, onPress: copyPassage },
+        { label: 'Share', icon: Share2, onPress: sharePassage },
+      ]}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { usePlayback } from '../../hooks/usePlayback';
+import { useServices } from '../../hooks/useServices';
+import { Button } from '../Button';
+import { Text } from '../Text';
+import { getPassageId } from './articleSelectors';
+import { useStyles } from './Reader.styles';
+import type { Selection } from './useSelection';
+
+interface PassageControlsProps {
+  articleId: number;
+  selection: Selection;
+}
+
+/** Replaces the Reader's playback controls while sentences are selected. */
+export function PassageControls({ articleId, selection }: PassageControlsProps): ReactNode {
+  const styles = useStyles();
+  const { playback } = useServices();
+  const id = getPassageId(articleId);
+  const isSpeaking = usePlayback((state) => state.passage?.id === id);
+
+  // No other screen has a control for the passage, so it ends with the selection.
+  useEffect(
+    () => () => {
+      if (playback.store.getState().passage?.id === id) playback.pausePlayback();
+    },
+    [playback, id],
+  );
+
+  function playSelection(): void {
+    playback.playPassage({ id, language: selection.narration.language, utterances: selection.sentences });
+  }
+
+  return (
+    <SafeAreaView edges={['bottom']} style={[styles.bar, styles.passageBar]}>
+      <View style={[styles.controls, styles.passageControls]}>
+        <Text variant="secondary" color="onSurfaceVariant" style={styles.fill}>
+          Tap another sentence to select up to it.
+        </Text>
+        {isSpeaking ? (
+          <Button label="Stop reading" icon={Square} isIconFilled onPress={playback.pausePlayback} />
+        ) : (
+          <Button label="Read selection" icon={Play} isIconFilled onPress={playSelection} />
+        )}
+      </View>
+    </SafeAreaView>
+  );
+}

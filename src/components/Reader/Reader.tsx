@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import FileX from 'lucide-react-native/icons/file-x';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
+import { getArticle } from '../../database/repositories/articleRepository';
+import { setArticlesRead } from '../../database/repositories/articleStateRepository';
+import { articleContents, articles, feeds } from '../../database/schema';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useServices } from '../../hooks/useServices';
+import type { PlaybackState } from '../../stores/playbackStore';
+import { AppBar } from '../AppBar';
+import { EmptyState } from '../EmptyState';
+import { QueryContent } from '../QueryContent';
+import { selectCurrentArticleId } from './articleSelectors';
+import { useStyles } from './Reader.styles';
+import { ReaderContent } from './ReaderContent';
+import { TextSkeleton } from './TextSkeleton';
+
+interface ReaderProps {
+  articleId: number;
+  /** Called when the queue moves on from this article to another, so that the Reader follows it. */
+  onOpenArticle: (articleId: number) => void;
+  hasBackButton?: boolean;
+}
+
+/** An article with its app bar and playback controls. Showing it marks it read. */
+export function Reader({ articleId, onOpenArticle, hasBackButton = false }: ReaderProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { database, notices, playback } = useServices();
+  const query = useDatabaseQuery({
+    key: ['article', articleId],
+    tables: [articles, articleContents, feeds],
+    query: () => getArticle(database, articleId),
+  });
+
+  useEffect(() => {
+    setArticlesRead(database, [articleId], true).catch(notices.showError);
+  }, [articleId, database, notices]);
+
+  const followQueue = useEffectEvent((state: PlaybackState, previousState: PlaybackState) => {
+    const currentId = selectCurrentArticleId(state);
+    const hasMovedOn = selectCurrentArticleId(previousState) === articleId && currentId !== articleId;
+    if (hasMovedOn && currentId !== null && navigation.isFocused()) onOpenArticle(currentId);
+  });
+  useEffect(() => playback.store.subscribe(followQueue), [playback]);
+
+  if (query.data) {
+    return <ReaderContent key={articleId} article={query.data} hasBackButton={hasBackButton} />;
+  }
+  return (
+    <View style={styles.fill}>
+      <AppBar leading={hasBackButton ? undefined : null} />
+      <QueryContent query={query} skeleton={<View style={styles.paddedSkeleton}><TextSkeleton label="Loading" /></View>}>
+        {() => <EmptyState icon={FileX} title="This story is gone" message="It was removed from your library." />}
+      </QueryContent>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactNode } from 'react';
+import { useServices } from '../../hooks/useServices';
+import { AppBar } from '../AppBar';
+import { IconButton } from '../IconButton';
+import { ReaderMenu, type ReaderMenuProps } from './ReaderMenu';
+
+interface ReaderAppBarProps extends ReaderMenuProps {
+  hasBackButton: boolean;
+}
+
+export function ReaderAppBar({ hasBackButton, ...menuProps }: ReaderAppBarProps): ReactNode {
+  const { id, saved, title, url } = menuProps.article;
+  const { articles, shareText } = useServices();
+  const { mutate: toggleSaved } = useMutation({ mutationFn: () => articles.setSaved([id], !saved) });
+  const { mutate: shareArticle } = useMutation({ mutationFn: () => shareText(`${title}\n${url}`) });
+
+  return (
+    <AppBar leading={hasBackButton ? undefined : null}>
+      <IconButton
+        icon={Bookmark}
+        label={saved ? 'Remove from Saved' : 'Save'}
+        color={saved ? 'primary' : undefined}
+        isFilled={saved}
+        onPress={toggleSaved}
+      />
+      {url !== null && <IconButton icon={Share2} label="Share" onPress={shareArticle} />}
+      <ReaderMenu {...menuProps} />
+    </AppBar>
+  );
+}

@@ -1,0 +1,80 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useCallback, useState } from 'react';
+import { View } from 'react-native';
+import type { ArticleDetail } from '../../database/repositories/articleRepository';
+import { useServices } from '../../hooks/useServices';
+import { useSetting } from '../../hooks/useSetting';
+import type { Utterance } from '../../playback/narration';
+import type { PlaybackState } from '../../stores/playbackStore';
+import { NarratedList } from '../NarratedList';
+import { StandardView } from '../StandardView';
+import { ArticleHeader } from './ArticleHeader';
+import { selectArticleSpokenRange } from './articleSelectors';
+import { ExtractionBanner } from './ExtractionBanner';
+import { PassageAppBar } from './PassageAppBar';
+import { PassageControls } from './PassageControls';
+import { useStyles } from './Reader.styles';
+import { ReaderAppBar } from './ReaderAppBar';
+import { ReaderControls } from './ReaderControls';
+import { TextSkeleton } from './TextSkeleton';
+import { useArticleText } from './useArticleText';
+import { useByline } from './useByline';
+import { useFullText } from './useFullText';
+import { useSelection } from './useSelection';
+
+interface ReaderContentProps {
+  article: ArticleDetail;
+  hasBackButton: boolean;
+}
+
+export function ReaderContent({ article, hasBackButton }: ReaderContentProps): ReactNode {
+  const styles = useStyles();
+  const { playback } = useServices();
+  const [textSize] = useSetting('textSize');
+  const [isStandardView, setIsStandardView] = useState(false);
+  const byline = useByline(article);
+  const fullText = useFullText(article);
+  const articleText = useArticleText(article);
+  const { selection, startSelection, extendSelection, clearSelection } = useSelection(articleText.narration);
+  const narration = selection?.narration ?? articleText.narration;
+  const document = narration?.document ?? articleText.document;
+  const articleId = article.id;
+
+  const selectSpokenRange = useCallback((state: PlaybackState) => selectArticleSpokenRange(state, articleId), [articleId]);
+  const { mutate: playFrom } = useMutation({
+    mutationFn: (sentence: Utterance) => playback.playItemFrom({ refType: 'article', refId: articleId }, sentence),
+  });
+
+  return (
+    <View style={styles.fill}>
+      {selection ? (
+        <PassageAppBar article={article} selection={selection} onClose={clearSelection} />
+      ) : (
+        <ReaderAppBar
+          article={article}
+          hasBackButton={hasBackButton}
+          isStandardView={isStandardView}
+          onToggleView={() => setIsStandardView(!isStandardView)}
+        />
+      )}
+      {fullText.hasFailed && <ExtractionBanner errorCode={article.extractErrorCode} onRetry={fullText.retryFetch} />}
+      {isStandardView ? (
+        <StandardView document={document} byline={byline} fontSize={textSize} selectSpokenRange={selectSpokenRange} />
+      ) : (
+        <NarratedList
+          articleId={articleId}
+          blocks={document.blocks}
+          sentences={narration?.utterances}
+          selectedSentences={selection?.sentences}
+          fontSize={textSize}
+          header={<ArticleHeader article={article} document={document} byline={byline} />}
+          footer={fullText.isFetching && <TextSkeleton label="Loading the full text" />}
+          selectSpokenRange={selectSpokenRange}
+          onPressSentence={selection ? extendSelection : playFrom}
+          onLongPressSentence={startSelection}
+        />
+      )}
+      {selection ? <PassageControls articleId={articleId} selection={selection} /> : <ReaderControls articleId={articleId} />}
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import Check from 'lucide-react-native/icons/check';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import FileText from 'lucide-react-native/icons/file-text';
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import type { ArticleDetail } from '../../database/repositories/articleRepository';
+import { setArticlesRead } from '../../database/repositories/articleStateRepository';
+import { deleteManualArticle } from '../../database/repositories/manualArticleRepository';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { useServices } from '../../hooks/useServices';
+import { ArticleTagSheet } from '../ArticleTagSheet';
+import { ConfirmDialog } from '../ConfirmDialog';
+import { type MenuItem, OverflowMenu } from '../OverflowMenu';
+import { Sheet } from '../Sheet';
+import { TextSizeControl } from '../TextSizeControl';
+
+export interface ReaderMenuProps {
+  article: ArticleDetail;
+  isStandardView: boolean;
+  onToggleView: () => void;
+}
+
+export function ReaderMenu({ article, isStandardView, onToggleView }: ReaderMenuProps): ReactNode {
+  const { id, feed, read, url } = article;
+  const navigation = useNavigation();
+  const route = useRoute();
+  const { database } = useServices();
+  const openLink = useOpenLink();
+  const [overlay, setOverlay] = useState<'textSize' | 'tags' | 'deletion' | null>(null);
+  const { mutate: toggleRead } = useMutation({ mutationFn: () => setArticlesRead(database, [id], !read) });
+
+  function closeOverlay(): void {
+    setOverlay(null);
+  }
+
+  async function deleteArticle(): Promise<void> {
+    if (route.name === 'Reader') navigation.goBack();
+    await deleteManualArticle(database, id);
+  }
+
+  const items: (MenuItem | false)[] = [
+    isStandardView
+      ? { label: 'Enhanced view', icon: Newspaper, onPress: onToggleView }
+      : { label: 'Standard view', icon: FileText, onPress: onToggleView },
+    url !== null && { label: 'Open original', icon: ExternalLink, onPress: () => openLink(url) },
+    { label: 'Text size', icon: ALargeSmall, onPress: () => setOverlay('textSize') },
+    { label: 'Voice settings', icon: MicVocal, onPress: () => navigation.navigate('VoiceSettings') },
+    { label: 'Tags', icon: Tag, onPress: () => setOverlay('tags') },
+    read
+      ? { label: 'Mark as unread', icon: CircleDot, onPress: toggleRead }
+      : { label: 'Mark as read', icon: Check, onPress: toggleRead },
+    feed.kind === 'manual' && { label: 'Delete story', icon: Trash, isDestructive: true, onPress: () => setOverlay('deletion') },
+  ];
+
+  return (
+    <>
+      <OverflowMenu label="Story options" items={items.filter((item) => item !== false)} />
+      {overlay === 'textSize' && (
+        <Sheet title="Reading" layout="padded" onClose={closeOverlay}>
+          <TextSizeControl />
+        </Sheet>
+      )}
+      {overlay === 'tags' && <ArticleTagSheet articleId={id} onClose={closeOverlay} />}
+      {overlay === 'deletion' && (
+        <ConfirmDialog
+          title="Delete this story?"
+          message="It will also leave Saved and your Playlist."
+          confirmLabel="Delete"
+          onConfirm={deleteArticle}
+          onClose={closeOverlay}
+        />
+      )}
+    </>
+  );
+}

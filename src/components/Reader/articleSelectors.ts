@@ -1,0 +1,17 @@
+import type { TextRange } from '../../articles/blocks';
+import { type PlaybackState, selectCurrentUtterance, selectIsPlaying } from '../../stores/playbackStore';
+
+export function getPassageId(articleId: number): string {
+  return `article-${articleId}`;
+}
+
+export function selectCurrentArticleId({ currentItem }: PlaybackState): number | null {
+  return currentItem?.refType === 'article' ? currentItem.refId : null;
+}
+
+/** Returns the sentence to highlight in an article, from its selection or from the queue. */
+export function selectArticleSpokenRange(state: PlaybackState, articleId: number): TextRange | null {
+  if (state.passage?.id === getPassageId(articleId)) return state.passage.utterance;
+  const hasStarted = selectIsPlaying(state) || state.utteranceIndex > 0;
+  return hasStarted && selectCurrentArticleId(state) === articleId ? selectCurrentUtterance(state) : null;
+}

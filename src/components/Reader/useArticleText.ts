@@ -1,0 +1,29 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { type ArticleDocument, buildArticleDocument } from '../../articles/buildArticleDocument';
+import type { ArticleDetail } from '../../database/repositories/articleRepository';
+import { usePlayback } from '../../hooks/usePlayback';
+import { buildNarration, type Narration } from '../../playback/narration';
+import { selectCurrentArticleId } from './articleSelectors';
+
+interface ArticleText {
+  document: ArticleDocument;
+  /** Null in a document's first render, so that a long one is shown before it is segmented. */
+  narration: Narration | null;
+}
+
+/** Returns the engine's own text while it narrates `article`, so that the highlight cannot drift. */
+export function useArticleText(article: ArticleDetail): ArticleText {
+  const engineNarration = usePlayback((state) => (selectCurrentArticleId(state) === article.id ? state.narration : null));
+
+  // Each reload of the query yields a new `article`, but its `content` is new only if it changed.
+  const [source, setSource] = useState(article);
+  if (source.content !== article.content || source.title !== article.title) setSource(article);
+  const document = useMemo(() => buildArticleDocument(source), [source]);
+
+  const isShown = useDeferredValue<ArticleDocument | null>(document, null) === document;
+  const narration = useMemo(
+    () => engineNarration ?? (isShown ? buildNarration(document, source.feed.language) : null),
+    [engineNarration, isShown, document, source],
+  );
+  return { document: narration?.document ?? document, narration };
+}

@@ -1,0 +1,34 @@
+import { type Colors, LAYOUT, SPACING } from '../../theme';
+
+export function buildStyleSheet(colors: Colors, fontSize: number): string {
+  return `
+html { background: ${colors.background}; -webkit-text-size-adjust: none; }
+body {
+  max-width: ${LAYOUT.columnWidth}px; margin: 0 auto; padding: 0 ${SPACING.gutter}px ${SPACING.xxl}px;
+  color: ${colors.onSurface}; font: ${fontSize * 0.9}px/1.6 Georgia, serif; overflow-wrap: break-word;
+}
+h1, h2, h3, h4 { line-height: 1.25; }
+h1 { margin: 0.3em 0; font-size: 1.5em; }
+h2 { font-size: 1.2em; }
+h3, h4 { font-size: 1em; }
+header { padding-bottom: 1em; border-bottom: 1px solid ${colors.outline}; }
+header p, figcaption, caption {
+  margin: 0.4em 0 0; color: ${colors.onSurfaceVariant}; font: 0.76em/1.4 system-ui, sans-serif;
+  text-align: start;
+}
+a { color: ${colors.primary}; }
+mark { color: ${colors.onHighlight}; background: ${colors.highlight}; }
+figure, section, aside { margin: 1.2em 0; }
+img, video, audio { display: block; max-width: 100%; }
+img { height: auto; }
+blockquote { margin: 1em 0; padding-inline-start: 1em; border-inline-start: 3px solid ${colors.outline}; }
+hr { border: 0; border-top: 1px solid ${colors.outline}; }
+pre, table { display: block; overflow-x: auto; font-size: 0.85em; }
+pre, aside, section, [data-block='embed'] { padding: 0.8em 1em; background: ${colors.surfaceVariant}; }
+section > *, aside ul, [data-block='embed'] p { margin: 0.3em 0; }
+section img { max-width: 8em; }
+aside::before { content: 'Related stories'; font-weight: bold; }
+[data-block='embed'] a::before { content: 'View on '; }
+table { border-collapse: collapse; }
+th, td { padding: 0.4em 0.8em; border: 1px solid ${colors.outline}; text-align: start; }`;
+}

@@ -1,0 +1,1 @@
+export { StandardView } from './StandardView';

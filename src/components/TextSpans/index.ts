@@ -1,0 +1,1 @@
+export { TextSpans } from './TextSpans';

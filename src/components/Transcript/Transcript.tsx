@@ -1,0 +1,31 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { usePlayback } from '../../hooks/usePlayback';
+import { useServices } from '../../hooks/useServices';
+import type { Utterance } from '../../playback/narration';
+import { selectCurrentUtterance } from '../../stores/playbackStore';
+import { TYPOGRAPHY } from '../../theme';
+import { NarratedList } from '../NarratedList';
+
+/** The spoken text of the queue's current item, in large type. It fills its parent. */
+export function Transcript(): ReactNode {
+  const { playback } = useServices();
+  const narration = usePlayback((state) => state.narration);
+  const currentItem = usePlayback((state) => state.currentItem);
+  const { mutate: playFrom } = useMutation({
+    mutationFn: async (sentence: Utterance) => currentItem && playback.playItemFrom(currentItem, sentence),
+  });
+  if (!narration) return null;
+
+  return (
+    <NarratedList
+      key={currentItem?.id}
+      blocks={narration.document.blocks}
+      sentences={narration.utterances}
+      fontSize={TYPOGRAPHY.transcript.fontSize}
+      isTextOnly
+      selectSpokenRange={selectCurrentUtterance}
+      onPressSentence={playFrom}
+    />
+  );
+}
