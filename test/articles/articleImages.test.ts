@@ -1,0 +1,50 @@
+import { eq } from 'drizzle-orm';
+import { listImages } from '../../src/articles/blocks';
+import { articles as articleTable } from '../../src/database/schema';
+import { SERVER_URL } from '../fakes/createFakeCoreAdapters';
+import { createArticleFixture } from './articleFixture';
+
+const PUBLISHER_URL = 'https://harbor.test/dawn.jpg';
+const CACHE_URL = `${SERVER_URL}/images/dawn?width=1280`;
+const IMAGE_HTML = `<img src="${PUBLISHER_URL}" data-image-id="dawn">`;
+
+test.each([CACHE_URL, PUBLISHER_URL])('prefers an image that was saved from %s', async (url) => {
+  const { articles, httpServer, insertArticle, loadDocument } = await createArticleFixture();
+  const id = await insertArticle({ excerptHtml: IMAGE_HTML });
+  const [image] = listImages((await loadDocument(id)).blocks);
+  httpServer.setRoute(url, { body: 'pixels' });
+
+  await articles.saveImages(id);
+
+  expect(await articles.listImageUris(image!, id)).toEqual([expect.stringMatching(/^file:/), CACHE_URL, PUBLISHER_URL]);
+});
+
+test('downloads a repeated or already saved image once', async () => {
+  const { articles, httpServer, insertArticle } = await createArticleFixture();
+  const id = await insertArticle({ excerptHtml: `${IMAGE_HTML}Text${IMAGE_HTML}` });
+  httpServer.setRoute(CACHE_URL, { body: 'pixels' });
+
+  await articles.saveImages(id);
+  await articles.saveImages(id);
+
+  expect(httpServer.requests).toHaveLength(1);
+});
+
+test('reports that an unreachable image was not saved', async () => {
+  const { articles, insertArticle } = await createArticleFixture();
+
+  expect(await articles.saveImages(await insertArticle({ excerptHtml: IMAGE_HTML }))).toBe(false);
+});
+
+test('deletes only the images of deleted articles', async () => {
+  const { articles, database, fileStore, httpServer, insertArticle } = await createArticleFixture();
+  const deletedId = await insertArticle({ excerptHtml: IMAGE_HTML });
+  const keptId = await insertArticle({ excerptHtml: IMAGE_HTML });
+  httpServer.setRoute(CACHE_URL, { body: 'pixels' });
+  await Promise.all([deletedId, keptId].map(articles.saveImages));
+  await database.delete(articleTable).where(eq(articleTable.id, deletedId));
+
+  await articles.deleteOrphanedImages();
+
+  expect(await fileStore.listFiles('images')).toMatchObject([{ name: expect.stringMatching(`^${keptId}-`) }]);
+});

@@ -1,0 +1,34 @@
+import { articleContents } from '../../src/database/schema';
+import { createArticleFixture } from './articleFixture';
+
+test.each([
+  ['short feed text', {}, true],
+  ['long feed text', { excerptHtml: 'word '.repeat(400) }, false],
+  ['short feed text without a page', { url: null }, false],
+])('for %s, isExcerpt is as expected', async (_condition, overrides, isExcerpt) => {
+  const { insertArticle, loadDocument } = await createArticleFixture();
+
+  expect(await loadDocument(await insertArticle(overrides))).toMatchObject({ isExcerpt });
+});
+
+test.each([
+  [true, { title: 'Fähre', blocks: [{ text: 'Pünktlich.' }], translatedLanguage: 'de' }],
+  [false, { title: 'Ferry', blocks: [{ text: 'On time.' }], translatedLanguage: null }],
+])('follows translationActive=%s', async (translationActive, expectedDocument) => {
+  const { database, insertArticle, loadDocument } = await createArticleFixture();
+  const id = await insertArticle({ title: 'Ferry', excerptHtml: 'On time.' });
+  await database
+    .update(articleContents)
+    .set({ translatedTitle: 'Fähre', translatedHtml: 'Pünktlich.', translatedLang: 'de', translationActive });
+
+  expect(await loadDocument(id)).toMatchObject(expectedDocument);
+});
+
+test('puts the player of a video above its description', async () => {
+  const { insertArticle, loadDocument } = await createArticleFixture();
+  const url = 'https://www.youtube.com/watch?v=plane';
+
+  const { blocks } = await loadDocument(await insertArticle({ url, videoOnly: true }));
+
+  expect(blocks).toMatchObject([{ type: 'media', url }, { type: 'text' }]);
+});

@@ -1,0 +1,41 @@
+import { createScheduler } from '../../src/articles/createScheduler';
+
+function createSchedulerFixture() {
+  const resolversById = new Map<number, () => void>();
+  const scheduleTask = createScheduler((id) => new Promise<void>((resolve) => resolversById.set(id, resolve)));
+  return {
+    scheduleTask,
+    finishTask: (id: number) => resolversById.get(id)!(),
+    async listStartedIds() {
+      await new Promise(setImmediate);
+      return [...resolversById.keys()];
+    },
+  };
+}
+
+test('runs three background tasks at a time', async () => {
+  const { scheduleTask, finishTask, listStartedIds } = createSchedulerFixture();
+  [1, 2, 3, 4, 5].forEach((id) => scheduleTask(id, 'background'));
+  expect(await listStartedIds()).toEqual([1, 2, 3]);
+
+  finishTask(2);
+
+  expect(await listStartedIds()).toEqual([1, 2, 3, 4]);
+});
+
+test('starts a waiting task at once when it is requested in the foreground', async () => {
+  const { scheduleTask, listStartedIds } = createSchedulerFixture();
+  [1, 2, 3, 4, 5].forEach((id) => scheduleTask(id, 'background'));
+
+  scheduleTask(5, 'foreground');
+
+  expect(await listStartedIds()).toEqual([1, 2, 3, 5]);
+});
+
+test('frees the slot of a task that rejects', async () => {
+  const scheduleTask = createScheduler((id) => Promise.reject(new Error(`Task ${id} failed`)));
+
+  const results = await Promise.allSettled([1, 2, 3, 4].map((id) => scheduleTask(id, 'background')));
+
+  expect(results.at(-1)).toMatchObject({ reason: { message: 'Task 4 failed' } });
+});
