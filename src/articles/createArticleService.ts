@@ -4,7 +4,11 @@ import { listDueExtractionIds } from '../database/repositories/extractionReposit
 import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { type ArticleImages, createArticleImages } from './createArticleImages';
 import { createScheduler } from './createScheduler';
-import { extractFullText, type ExtractionDependencies } from './extractFullText';
+import {
+  extractFullText,
+  type ExtractionDependencies,
+  type ExtractionOutcome,
+} from './extractFullText';
 
 export interface ArticleService extends ArticleImages {
   /**
@@ -12,6 +16,8 @@ export interface ArticleService extends ArticleImages {
    * recorded on the article and does not reject.
    */
   fetchFullText(id: number): Promise<void>;
+  /** Fetches full text behind any that the user is waiting for. */
+  fetchFullTextInBackground(id: number): Promise<ExtractionOutcome>;
   /** Starts fetching full text in the background. */
   prefetchFullText(ids: number[]): void;
   /** Retries failed extractions and fetches the text of saved, queued and manual articles. */
@@ -30,9 +36,13 @@ export function createArticleService(dependencies: Dependencies): ArticleService
   const { database, notices } = dependencies;
   const scheduleExtraction = createScheduler((id) => extractFullText(dependencies, id));
 
+  function fetchFullTextInBackground(id: number): Promise<ExtractionOutcome> {
+    return scheduleExtraction(id, 'background');
+  }
+
   async function fetchUntilOutage(ids: number[]): Promise<void> {
     for (const batch of splitIntoBatches(ids, BATCH_SIZE)) {
-      const outcomes = await Promise.all(batch.map((id) => scheduleExtraction(id, 'background')));
+      const outcomes = await Promise.all(batch.map(fetchFullTextInBackground));
       if (outcomes.includes('outage')) return;
     }
   }
@@ -43,6 +53,7 @@ export function createArticleService(dependencies: Dependencies): ArticleService
 
   return {
     ...createArticleImages(dependencies),
+    fetchFullTextInBackground,
     prefetchFullText,
     async fetchFullText(id) {
       await scheduleExtraction(id, 'foreground');

@@ -19,7 +19,7 @@ export type ExtractionDependencies = Pick<
 >;
 
 /** An `outage` is a failure of the network or of Earshot's server, whatever the page. */
-type ExtractionOutcome = 'complete' | 'pageFailure' | 'outage';
+export type ExtractionOutcome = 'complete' | 'pageFailure' | 'outage';
 
 /** Exceeds the server's 15 s deadline, so that a slow page is not mistaken for an outage. */
 const REQUEST_TIMEOUT_MS = 16_000;

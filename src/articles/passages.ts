@@ -15,7 +15,9 @@ export function getPassageRange(sentences: TextRange[], blockIndex: number): Off
 export function getPassageText(sentences: TextRange[], blocks: Block[]): string {
   const paragraphs = blocks.flatMap((block, blockIndex) => {
     const range = getPassageRange(sentences, blockIndex);
-    return range && block.type === 'text' ? block.text.slice(range.startOffset, range.endOffset) : [];
+    return range && block.type === 'text'
+      ? block.text.slice(range.startOffset, range.endOffset)
+      : [];
   });
   return paragraphs.join('\n\n');
 }

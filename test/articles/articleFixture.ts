@@ -29,7 +29,8 @@ export async function createArticleFixture() {
     articles: createArticleService(core),
     loadArticle,
     loadDocument: async (id: number) => buildArticleDocument(await loadArticle(id)),
-    insertArticle: (overrides?: Partial<NewArticle>) => insertTestArticle(database, feed.id, overrides),
+    insertArticle: (overrides?: Partial<NewArticle>) =>
+      insertTestArticle(database, feed.id, overrides),
     failExtractions(code: string) {
       httpServer.setRoute(EXTRACT_URL, { status: 502, body: { code, message: code } });
     },

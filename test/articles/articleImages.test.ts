@@ -16,7 +16,11 @@ test.each([CACHE_URL, PUBLISHER_URL])('prefers an image that was saved from %s',
 
   await articles.saveImages(id);
 
-  expect(await articles.listImageUris(image!, id)).toEqual([expect.stringMatching(/^file:/), CACHE_URL, PUBLISHER_URL]);
+  expect(await articles.listImageUris(image!, id)).toEqual([
+    expect.stringMatching(/^file:/),
+    CACHE_URL,
+    PUBLISHER_URL,
+  ]);
 });
 
 test('downloads a repeated or already saved image once', async () => {
@@ -46,5 +50,7 @@ test('deletes only the images of deleted articles', async () => {
 
   await articles.deleteOrphanedImages();
 
-  expect(await fileStore.listFiles('images')).toMatchObject([{ name: expect.stringMatching(`^${keptId}-`) }]);
+  expect(await fileStore.listFiles('images')).toMatchObject([
+    { name: expect.stringMatching(`^${keptId}-`) },
+  ]);
 });

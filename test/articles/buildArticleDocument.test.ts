@@ -19,7 +19,12 @@ test.each([
   const id = await insertArticle({ title: 'Ferry', excerptHtml: 'On time.' });
   await database
     .update(articleContents)
-    .set({ translatedTitle: 'Fähre', translatedHtml: 'Pünktlich.', translatedLang: 'de', translationActive });
+    .set({
+      translatedTitle: 'Fähre',
+      translatedHtml: 'Pünktlich.',
+      translatedLang: 'de',
+      translationActive,
+    });
 
   expect(await loadDocument(id)).toMatchObject(expectedDocument);
 });

@@ -2,7 +2,9 @@ import { createScheduler } from '../../src/articles/createScheduler';
 
 function createSchedulerFixture() {
   const resolversById = new Map<number, () => void>();
-  const scheduleTask = createScheduler((id) => new Promise<void>((resolve) => resolversById.set(id, resolve)));
+  const scheduleTask = createScheduler(
+    (id) => new Promise<void>((resolve) => resolversById.set(id, resolve)),
+  );
   return {
     scheduleTask,
     finishTask: (id: number) => resolversById.get(id)!(),
@@ -35,7 +37,9 @@ test('starts a waiting task at once when it is requested in the foreground', asy
 test('frees the slot of a task that rejects', async () => {
   const scheduleTask = createScheduler((id) => Promise.reject(new Error(`Task ${id} failed`)));
 
-  const results = await Promise.allSettled([1, 2, 3, 4].map((id) => scheduleTask(id, 'background')));
+  const results = await Promise.allSettled(
+    [1, 2, 3, 4].map((id) => scheduleTask(id, 'background')),
+  );
 
   expect(results.at(-1)).toMatchObject({ reason: { message: 'Task 4 failed' } });
 });

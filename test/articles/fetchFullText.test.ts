@@ -62,11 +62,15 @@ test.each([
 test('replaces the translation of an excerpt with the full text', async () => {
   const { articles, database, insertArticle, loadDocument } = await createArticleFixture();
   const id = await insertArticle();
-  await database.update(articleContents).set({ translatedHtml: 'Die Fähre', translatedLang: 'de', translationActive: true });
+  await database
+    .update(articleContents)
+    .set({ translatedHtml: 'Die Fähre', translatedLang: 'de', translationActive: true });
 
   await articles.fetchFullText(id);
 
-  expect((await loadDocument(id)).blocks).toMatchObject([{ text: expect.stringContaining('at noon') }]);
+  expect((await loadDocument(id)).blocks).toMatchObject([
+    { text: expect.stringContaining('at noon') },
+  ]);
 });
 
 test('saving an article requests its full text', async () => {

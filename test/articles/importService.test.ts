@@ -37,11 +37,14 @@ test('reuses the article that the library has for a link with tracking parameter
   expect(await imports.importArticle(`${PAGE_URL}?utm_source=mail#top`)).toBe(id);
 });
 
-test.each(['', 'ftp://courier.test/ferry', 'two words'])('rejects the address %j', async (input) => {
-  const { imports } = await createImportFixture();
+test.each(['', 'ftp://courier.test/ferry', 'two words'])(
+  'rejects the address %j',
+  async (input) => {
+    const { imports } = await createImportFixture();
 
-  await expect(imports.importArticle(input)).rejects.toThrow('starts with http or https');
-});
+    await expect(imports.importArticle(input)).rejects.toThrow('starts with http or https');
+  },
+);
 
 test('keeps nothing of a page that has no article', async () => {
   const { database, failExtractions, imports } = await createImportFixture();
@@ -72,7 +75,8 @@ test('imports a share that causes two events once', async () => {
 });
 
 test('extracts a link that was shared offline on the next refresh', async () => {
-  const { articles, deliverSharedText, imports, listQueuedArticles, networkMonitor } = await createImportFixture();
+  const { articles, deliverSharedText, imports, listQueuedArticles, networkMonitor } =
+    await createImportFixture();
   networkMonitor.setState({ isOnline: false });
   deliverSharedText(PAGE_URL);
   imports.receiveSharedLinks();
@@ -85,7 +89,8 @@ test('extracts a link that was shared offline on the next refresh', async () => 
 });
 
 test('says that shared text has no link', async () => {
-  const { deliverSharedText, imports, listQueuedArticles, shownNotices } = await createImportFixture();
+  const { deliverSharedText, imports, listQueuedArticles, shownNotices } =
+    await createImportFixture();
   imports.receiveSharedLinks();
 
   deliverSharedText('Only words');

@@ -16,7 +16,9 @@ test.each([
 });
 
 test('finds the columns that hold amounts', () => {
-  const { columns } = layOutRows('<tr><th>Class<th>Fare<th>Limit<tr><td>Cabin 2<td>€1,190<td>20 kg');
+  const { columns } = layOutRows(
+    '<tr><th>Class<th>Fare<th>Limit<tr><td>Cabin 2<td>€1,190<td>20 kg',
+  );
 
   expect(columns.map((column) => column.isNumeric)).toEqual([false, true, true]);
 });

@@ -6,7 +6,10 @@ test.each([
   [
     'a captioned photo',
     '<figure><img src="a.jpg" data-image-id="a1" width="800" height="600"><figcaption>At <b>dawn</b></figcaption></figure>',
-    { type: 'image', image: { url: `${BASE_URL}a.jpg`, imageId: 'a1', width: 800, caption: 'At dawn' } },
+    {
+      type: 'image',
+      image: { url: `${BASE_URL}a.jpg`, imageId: 'a1', width: 800, caption: 'At dawn' },
+    },
   ],
   [
     'a lazy-loaded image and its noscript copy',
@@ -28,7 +31,11 @@ test.each([
     '<blockquote class="twitter-tweet">Hello <a href="https://x.com/a/status/1">May 1</a></blockquote>',
     { type: 'media', kind: 'embed', url: 'https://x.com/a/status/1' },
   ],
-  ['a frame', '<iframe src="//player.test/1"></iframe>', { type: 'media', kind: 'embed', url: 'https://player.test/1' }],
+  [
+    'a frame',
+    '<iframe src="//player.test/1"></iframe>',
+    { type: 'media', kind: 'embed', url: 'https://player.test/1' },
+  ],
   [
     'a captioned video',
     '<figure><video poster="p.jpg"><source src="v.mp4"></video><figcaption>On deck</figcaption></figure>',
@@ -37,7 +44,14 @@ test.each([
   [
     'a data table',
     '<table><caption>Fares</caption><tr><th colspan="2">Cabin<tr><td>One way<td>€49</table>',
-    { type: 'table', caption: 'Fares', rows: [[{ text: 'Cabin', isHeader: true, columnSpan: 2 }], [{ text: 'One way' }, { text: '€49' }]] },
+    {
+      type: 'table',
+      caption: 'Fares',
+      rows: [
+        [{ text: 'Cabin', isHeader: true, columnSpan: 2 }],
+        [{ text: 'One way' }, { text: '€49' }],
+      ],
+    },
   ],
   [
     'a product card',
@@ -49,7 +63,11 @@ test.each([
     '<aside data-block="related" data-skip-tts><ul><li><a href="/roof">Roof restored</a></ul></aside>',
     { type: 'related', links: [{ title: 'Roof restored', url: `${BASE_URL}roof` }] },
   ],
-  ['indented code', '<pre><code>\n  if (a &lt; b)\n    run();\n</code></pre>', { type: 'code', code: '  if (a < b)\n    run();' }],
+  [
+    'indented code',
+    '<pre><code>\n  if (a &lt; b)\n    run();\n</code></pre>',
+    { type: 'code', code: '  if (a < b)\n    run();' },
+  ],
 ])('converts %s to one block', (_condition, html, expectedBlock) => {
   expect(parseBlocks(html, BASE_URL)).toMatchObject([expectedBlock]);
 });

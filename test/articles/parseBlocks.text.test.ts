@@ -12,14 +12,26 @@ test.each([
   ['one line break', 'First line <br> second line<br>', ['First line\nsecond line']],
   ['two line breaks', 'First<br> <br>Second', ['First', 'Second']],
   ['unclosed paragraphs', '<p>First<p>Second', ['First', 'Second']],
-  ['text around a nested block', '<div>Before<p>Inside</p>After</div>', ['Before', 'Inside', 'After']],
+  [
+    'text around a nested block',
+    '<div>Before<p>Inside</p>After</div>',
+    ['Before', 'Inside', 'After'],
+  ],
   ['a paragraph of no-break spaces', '<p>&nbsp;</p>', []],
   ['scripts and styles', '<style>p{}</style>Text<script>alert(1)</script>', ['Text']],
   ['hidden elements', '<p hidden>A</p><p style="display: none"><b>B</b></p>C', ['C']],
   ['an emoji image', 'Hello <img class="wp-smiley" src="/wave.png" alt="👋">', ['Hello 👋']],
-  ['a layout table', '<table><tr><td><p>First</p><p>Second</p></td></tr></table>', ['First', 'Second']],
+  [
+    'a layout table',
+    '<table><tr><td><p>First</p><p>Second</p></td></tr></table>',
+    ['First', 'Second'],
+  ],
   ['the fallback text of a player', '<video>Your browser is too old.</video>', []],
-  ['the attribution of a quote', '<figure><blockquote>Go.</blockquote><figcaption>Ada</figcaption></figure>', ['Go.', 'Ada']],
+  [
+    'the attribution of a quote',
+    '<figure><blockquote>Go.</blockquote><figcaption>Ada</figcaption></figure>',
+    ['Go.', 'Ada'],
+  ],
 ])('reads %s', (_condition, html, expectedTexts) => {
   expect(parseTextBlocks(html).map((block) => block.text)).toEqual(expectedTexts);
 });

@@ -13,7 +13,11 @@ const TAG_NAMES = [
   'img', 'li', 'ol', 'p', 'pre', 'script', 'sup', 'svg', 'table', 'td', 'th', 'tr', 'ul', 'video',
 ];
 const tagNameArbitrary = fc.constantFrom(...TAG_NAMES);
-const urlArbitrary = fc.constantFrom('https://harbor.test/?a=&quot;&gt;', ' javascript:alert(1)', 'data:text/html,a');
+const urlArbitrary = fc.constantFrom(
+  'https://harbor.test/?a=&quot;&gt;',
+  ' javascript:alert(1)',
+  'data:text/html,a',
+);
 const htmlArbitrary = fc
   .array(
     fc.oneof(
@@ -22,14 +26,19 @@ const htmlArbitrary = fc
       tagNameArbitrary.map((name) => `</${name}>`),
       fc
         .tuple(tagNameArbitrary, urlArbitrary)
-        .map(([name, url]) => `<${name} href="${url}" src="${url}" poster="${url}" alt='" onload="a' onclick="a">`),
+        .map(
+          ([name, url]) =>
+            `<${name} href="${url}" src="${url}" poster="${url}" alt='" onload="a' onclick="a">`,
+        ),
     ),
     { maxLength: 40, size: 'max' },
   )
   .map((tokens) => tokens.join(''));
 
 function listTextContent(blocks: Block[]) {
-  return blocks.flatMap((block) => (block.type === 'text' ? { text: block.text, spans: block.spans } : []));
+  return blocks.flatMap((block) =>
+    block.type === 'text' ? { text: block.text, spans: block.spans } : [],
+  );
 }
 
 test('the spans of a block cover its text exactly once', () => {

@@ -11,9 +11,7 @@ test('divides a span that crosses a sentence boundary', () => {
 
   const runs = splitIntoRuns(block, sentences);
 
-  expect(runs.map((run) => run.spans.map((span) => block.text.slice(span.startOffset, span.endOffset)))).toEqual([
-    ['It ', 'left.'],
-    [' '],
-    ['We', ' waved.'],
-  ]);
+  expect(
+    runs.map((run) => run.spans.map((span) => block.text.slice(span.startOffset, span.endOffset))),
+  ).toEqual([['It ', 'left.'], [' '], ['We', ' waved.']]);
 });

@@ -12,5 +12,11 @@ export const useStyles = createStyleHook((colors) => ({
   paragraph: { userSelect: 'none' },
   readText: { color: colors.onSurfaceVariant },
   selectedText: { color: colors.onSurface, backgroundColor: colors.primaryContainer },
-  followBar: { position: 'absolute', bottom: SPACING.lg, alignSelf: 'center', borderRadius: RADII.pill, ...FLOATING_SHADOW },
+  followBar: {
+    position: 'absolute',
+    bottom: SPACING.lg,
+    alignSelf: 'center',
+    borderRadius: RADII.pill,
+    ...FLOATING_SHADOW,
+  },
 }));

@@ -55,7 +55,9 @@ export function NarratedList({
 }: NarratedListProps): ReactNode {
   const styles = useStyles();
   const sentencesByBlock = useMemo(() => groupByBlock(sentences), [sentences]);
-  const { listRef, listHandlers, offscreenDirection, resumeFollowing } = useFollowScroll(usePlayback(selectSpokenRange));
+  const { listRef, listHandlers, offscreenDirection, resumeFollowing } = useFollowScroll(
+    usePlayback(selectSpokenRange),
+  );
 
   const renderBlock = useCallback<ListRenderItem<Block>>(
     ({ item: block, index }) => {
@@ -80,7 +82,17 @@ export function NarratedList({
         </View>
       );
     },
-    [articleId, fontSize, isTextOnly, onLongPressSentence, onPressSentence, selectSpokenRange, selectedSentences, sentencesByBlock, styles],
+    [
+      articleId,
+      fontSize,
+      isTextOnly,
+      onLongPressSentence,
+      onPressSentence,
+      selectSpokenRange,
+      selectedSentences,
+      sentencesByBlock,
+      styles,
+    ],
   );
 
   return (
@@ -97,7 +109,12 @@ export function NarratedList({
       />
       {offscreenDirection && (
         <View style={styles.followBar}>
-          <Button variant="inverse" label="Follow along" icon={offscreenDirection === 'up' ? ArrowUp : ArrowDown} onPress={resumeFollowing} />
+          <Button
+            variant="inverse"
+            label="Follow along"
+            icon={offscreenDirection === 'up' ? ArrowUp : ArrowDown}
+            onPress={resumeFollowing}
+          />
         </View>
       )}
     </View>

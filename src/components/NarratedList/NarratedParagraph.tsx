@@ -45,14 +45,17 @@ export const NarratedParagraph = memo(function NarratedParagraph({
   const styles = useStyles();
   const runs = useMemo(() => splitIntoRuns(block, sentences ?? []), [block, sentences]);
   const touchedOffsetRef = useRef(0);
-  const isBlockRead = usePlayback((state) => (selectSpokenRange(state)?.blockIndex ?? 0) > blockIndex);
+  const isBlockRead = usePlayback(
+    (state) => (selectSpokenRange(state)?.blockIndex ?? 0) > blockIndex,
+  );
   const spokenRange = usePlayback((state) => {
     const range = selectSpokenRange(state);
     return range?.blockIndex === blockIndex ? range : null;
   });
 
   function reportPress(offset: number, isLongPress: boolean): void {
-    const sentence = sentences?.findLast(({ startOffset }) => startOffset <= offset) ?? sentences?.[0];
+    const sentence =
+      sentences?.findLast(({ startOffset }) => startOffset <= offset) ?? sentences?.[0];
     const handler = isLongPress ? onLongPressSentence : onPressSentence;
     if (sentence) handler?.(sentence);
   }
@@ -91,8 +94,12 @@ export const NarratedParagraph = memo(function NarratedParagraph({
         block={block}
         fontSize={fontSize}
         accessible
-        accessibilityActions={onLongPressSentence ? [ACTIVATE_ACTION, SELECT_ACTION] : [ACTIVATE_ACTION]}
-        onAccessibilityAction={({ nativeEvent }) => reportPress(0, nativeEvent.actionName === SELECT_ACTION.name)}
+        accessibilityActions={
+          onLongPressSentence ? [ACTIVATE_ACTION, SELECT_ACTION] : [ACTIVATE_ACTION]
+        }
+        onAccessibilityAction={({ nativeEvent }) =>
+          reportPress(0, nativeEvent.actionName === SELECT_ACTION.name)
+        }
       >
         {runs.map(renderRun)}
       </Paragraph>

@@ -30,7 +30,11 @@ function estimateSentenceTop(list: BlockList, { blockIndex, startOffset }: TextR
   return list.getFirstItemOffset() + layout.y + (layout.height * startOffset) / block.text.length;
 }
 
-async function scrollToSentence(list: BlockList, range: TextRange, animated: boolean): Promise<void> {
+async function scrollToSentence(
+  list: BlockList,
+  range: TextRange,
+  animated: boolean,
+): Promise<void> {
   const { startIndex, endIndex } = list.computeVisibleIndices();
   // A distant block has only an estimated layout until `scrollToIndex` has rendered it.
   if (range.blockIndex < startIndex - 2 || range.blockIndex > endIndex + 2) {
@@ -53,7 +57,10 @@ export function useFollowScroll(spokenRange: TextRange | null): FollowScroll {
   function getSentencePosition(): number {
     const list = listRef.current;
     if (!list || !spokenRange) return TARGET_POSITION;
-    return (estimateSentenceTop(list, spokenRange) - scrollRef.current.offset) / list.getWindowSize().height;
+    return (
+      (estimateSentenceTop(list, spokenRange) - scrollRef.current.offset) /
+      list.getWindowSize().height
+    );
   }
 
   function revealSentence(): void {

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlayback } from '../../hooks/usePlayback';
 import { SheetFrame } from '../SheetFrame';
 import { SpeedControl } from '../SpeedControl';
+import { Transcript } from '../Transcript';
 import { ChapterControl } from './ChapterControl';
 import { EpisodeCover } from './EpisodeCover';
 import { NarrationHeader } from './NarrationHeader';
@@ -43,6 +44,7 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
         ) : (
           <>
             <NarrationHeader item={item} />
+            <Transcript />
           </>
         )}
       </View>

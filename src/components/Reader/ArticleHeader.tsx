@@ -19,7 +19,9 @@ interface ArticleHeaderProps {
 
 export function ArticleHeader({ article, document, byline }: ArticleHeaderProps): ReactNode {
   const styles = useStyles();
-  const isTitleSpoken = usePlayback((state) => selectArticleSpokenRange(state, article.id)?.blockIndex === TITLE_BLOCK_INDEX);
+  const isTitleSpoken = usePlayback(
+    (state) => selectArticleSpokenRange(state, article.id)?.blockIndex === TITLE_BLOCK_INDEX,
+  );
   const leadImage = getLeadImage(article, document.blocks);
 
   return (

@@ -32,7 +32,11 @@ export function PassageControls({ articleId, selection }: PassageControlsProps):
   );
 
   function playSelection(): void {
-    playback.playPassage({ id, language: selection.narration.language, utterances: selection.sentences });
+    playback.playPassage({
+      id,
+      language: selection.narration.language,
+      utterances: selection.sentences,
+    });
   }
 
   return (
@@ -42,7 +46,12 @@ export function PassageControls({ articleId, selection }: PassageControlsProps):
           Tap another sentence to select up to it.
         </Text>
         {isSpeaking ? (
-          <Button label="Stop reading" icon={Square} isIconFilled onPress={playback.pausePlayback} />
+          <Button
+            label="Stop reading"
+            icon={Square}
+            isIconFilled
+            onPress={playback.pausePlayback}
+          />
         ) : (
           <Button label="Read selection" icon={Play} isIconFilled onPress={playSelection} />
         )}

@@ -24,7 +24,11 @@ interface ReaderProps {
 }
 
 /** An article with its app bar and playback controls. Showing it marks it read. */
-export function Reader({ articleId, onOpenArticle, hasBackButton = false }: ReaderProps): ReactNode {
+export function Reader({
+  articleId,
+  onOpenArticle,
+  hasBackButton = false,
+}: ReaderProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { database, notices, playback } = useServices();
@@ -40,7 +44,8 @@ export function Reader({ articleId, onOpenArticle, hasBackButton = false }: Read
 
   const followQueue = useEffectEvent((state: PlaybackState, previousState: PlaybackState) => {
     const currentId = selectCurrentArticleId(state);
-    const hasMovedOn = selectCurrentArticleId(previousState) === articleId && currentId !== articleId;
+    const hasMovedOn =
+      selectCurrentArticleId(previousState) === articleId && currentId !== articleId;
     if (hasMovedOn && currentId !== null && navigation.isFocused()) onOpenArticle(currentId);
   });
   useEffect(() => playback.store.subscribe(followQueue), [playback]);
@@ -51,8 +56,21 @@ export function Reader({ articleId, onOpenArticle, hasBackButton = false }: Read
   return (
     <View style={styles.fill}>
       <AppBar leading={hasBackButton ? undefined : null} />
-      <QueryContent query={query} skeleton={<View style={styles.paddedSkeleton}><TextSkeleton label="Loading" /></View>}>
-        {() => <EmptyState icon={FileX} title="This story is gone" message="It was removed from your library." />}
+      <QueryContent
+        query={query}
+        skeleton={
+          <View style={styles.paddedSkeleton}>
+            <TextSkeleton label="Loading" />
+          </View>
+        }
+      >
+        {() => (
+          <EmptyState
+            icon={FileX}
+            title="This story is gone"
+            message="It was removed from your library."
+          />
+        )}
       </QueryContent>
     </View>
   );

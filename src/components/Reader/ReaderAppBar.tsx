@@ -14,7 +14,9 @@ interface ReaderAppBarProps extends ReaderMenuProps {
 export function ReaderAppBar({ hasBackButton, ...menuProps }: ReaderAppBarProps): ReactNode {
   const { id, saved, title, url } = menuProps.article;
   const { articles, shareText } = useServices();
-  const { mutate: toggleSaved } = useMutation({ mutationFn: () => articles.setSaved([id], !saved) });
+  const { mutate: toggleSaved } = useMutation({
+    mutationFn: () => articles.setSaved([id], !saved),
+  });
   const { mutate: shareArticle } = useMutation({ mutationFn: () => shareText(`${title}\n${url}`) });
 
   return (

@@ -35,14 +35,20 @@ export function ReaderContent({ article, hasBackButton }: ReaderContentProps): R
   const byline = useByline(article);
   const fullText = useFullText(article);
   const articleText = useArticleText(article);
-  const { selection, startSelection, extendSelection, clearSelection } = useSelection(articleText.narration);
+  const { selection, startSelection, extendSelection, clearSelection } = useSelection(
+    articleText.narration,
+  );
   const narration = selection?.narration ?? articleText.narration;
   const document = narration?.document ?? articleText.document;
   const articleId = article.id;
 
-  const selectSpokenRange = useCallback((state: PlaybackState) => selectArticleSpokenRange(state, articleId), [articleId]);
+  const selectSpokenRange = useCallback(
+    (state: PlaybackState) => selectArticleSpokenRange(state, articleId),
+    [articleId],
+  );
   const { mutate: playFrom } = useMutation({
-    mutationFn: (sentence: Utterance) => playback.playItemFrom({ refType: 'article', refId: articleId }, sentence),
+    mutationFn: (sentence: Utterance) =>
+      playback.playItemFrom({ refType: 'article', refId: articleId }, sentence),
   });
 
   return (
@@ -57,9 +63,16 @@ export function ReaderContent({ article, hasBackButton }: ReaderContentProps): R
           onToggleView={() => setIsStandardView(!isStandardView)}
         />
       )}
-      {fullText.hasFailed && <ExtractionBanner errorCode={article.extractErrorCode} onRetry={fullText.retryFetch} />}
+      {fullText.hasFailed && (
+        <ExtractionBanner errorCode={article.extractErrorCode} onRetry={fullText.retryFetch} />
+      )}
       {isStandardView ? (
-        <StandardView document={document} byline={byline} fontSize={textSize} selectSpokenRange={selectSpokenRange} />
+        <StandardView
+          document={document}
+          byline={byline}
+          fontSize={textSize}
+          selectSpokenRange={selectSpokenRange}
+        />
       ) : (
         <NarratedList
           articleId={articleId}
@@ -74,7 +87,11 @@ export function ReaderContent({ article, hasBackButton }: ReaderContentProps): R
           onLongPressSentence={startSelection}
         />
       )}
-      {selection ? <PassageControls articleId={articleId} selection={selection} /> : <ReaderControls articleId={articleId} />}
+      {selection ? (
+        <PassageControls articleId={articleId} selection={selection} />
+      ) : (
+        <ReaderControls articleId={articleId} />
+      )}
     </View>
   );
 }

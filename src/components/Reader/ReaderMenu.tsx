@@ -34,7 +34,9 @@ export function ReaderMenu({ article, isStandardView, onToggleView }: ReaderMenu
   const { database } = useServices();
   const openLink = useOpenLink();
   const [overlay, setOverlay] = useState<'textSize' | 'tags' | 'deletion' | null>(null);
-  const { mutate: toggleRead } = useMutation({ mutationFn: () => setArticlesRead(database, [id], !read) });
+  const { mutate: toggleRead } = useMutation({
+    mutationFn: () => setArticlesRead(database, [id], !read),
+  });
 
   function closeOverlay(): void {
     setOverlay(null);
@@ -51,12 +53,21 @@ export function ReaderMenu({ article, isStandardView, onToggleView }: ReaderMenu
       : { label: 'Standard view', icon: FileText, onPress: onToggleView },
     url !== null && { label: 'Open original', icon: ExternalLink, onPress: () => openLink(url) },
     { label: 'Text size', icon: ALargeSmall, onPress: () => setOverlay('textSize') },
-    { label: 'Voice settings', icon: MicVocal, onPress: () => navigation.navigate('VoiceSettings') },
+    {
+      label: 'Voice settings',
+      icon: MicVocal,
+      onPress: () => navigation.navigate('VoiceSettings'),
+    },
     { label: 'Tags', icon: Tag, onPress: () => setOverlay('tags') },
     read
       ? { label: 'Mark as unread', icon: CircleDot, onPress: toggleRead }
       : { label: 'Mark as read', icon: Check, onPress: toggleRead },
-    feed.kind === 'manual' && { label: 'Delete story', icon: Trash, isDestructive: true, onPress: () => setOverlay('deletion') },
+    feed.kind === 'manual' && {
+      label: 'Delete story',
+      icon: Trash,
+      isDestructive: true,
+      onPress: () => setOverlay('deletion'),
+    },
   ];
 
   return (

@@ -1,5 +1,9 @@
 import type { TextRange } from '../../articles/blocks';
-import { type PlaybackState, selectCurrentUtterance, selectIsPlaying } from '../../stores/playbackStore';
+import {
+  type PlaybackState,
+  selectCurrentUtterance,
+  selectIsPlaying,
+} from '../../stores/playbackStore';
 
 export function getPassageId(articleId: number): string {
   return `article-${articleId}`;
@@ -10,8 +14,13 @@ export function selectCurrentArticleId({ currentItem }: PlaybackState): number |
 }
 
 /** Returns the sentence to highlight in an article, from its selection or from the queue. */
-export function selectArticleSpokenRange(state: PlaybackState, articleId: number): TextRange | null {
+export function selectArticleSpokenRange(
+  state: PlaybackState,
+  articleId: number,
+): TextRange | null {
   if (state.passage?.id === getPassageId(articleId)) return state.passage.utterance;
   const hasStarted = selectIsPlaying(state) || state.utteranceIndex > 0;
-  return hasStarted && selectCurrentArticleId(state) === articleId ? selectCurrentUtterance(state) : null;
+  return hasStarted && selectCurrentArticleId(state) === articleId
+    ? selectCurrentUtterance(state)
+    : null;
 }

@@ -13,7 +13,9 @@ interface ArticleText {
 
 /** Returns the engine's own text while it narrates `article`, so that the highlight cannot drift. */
 export function useArticleText(article: ArticleDetail): ArticleText {
-  const engineNarration = usePlayback((state) => (selectCurrentArticleId(state) === article.id ? state.narration : null));
+  const engineNarration = usePlayback((state) =>
+    selectCurrentArticleId(state) === article.id ? state.narration : null,
+  );
 
   // Each reload of the query yields a new `article`, but its `content` is new only if it changed.
   const [source, setSource] = useState(article);

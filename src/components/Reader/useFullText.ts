@@ -15,7 +15,11 @@ interface FullTextState {
 export function useFullText(article: ArticleDetail): FullTextState {
   const { articles } = useServices();
   const isOnline = useIsOnline();
-  const { mutate: fetchFullText, isIdle, isPending } = useMutation({ mutationFn: () => articles.fetchFullText(article.id) });
+  const {
+    mutate: fetchFullText,
+    isIdle,
+    isPending,
+  } = useMutation({ mutationFn: () => articles.fetchFullText(article.id) });
 
   useEffect(() => fetchFullText(), [fetchFullText, isOnline]);
 

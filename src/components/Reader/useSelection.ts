@@ -20,7 +20,10 @@ export interface SelectionControls {
 function extendTo(selection: Selection, sentence: Utterance): Selection {
   const { utterances } = selection.narration;
   const endIndices = [utterances.indexOf(selection.anchor), utterances.indexOf(sentence)];
-  return { ...selection, sentences: utterances.slice(Math.min(...endIndices), Math.max(...endIndices) + 1) };
+  return {
+    ...selection,
+    sentences: utterances.slice(Math.min(...endIndices), Math.max(...endIndices) + 1),
+  };
 }
 
 export function useSelection(currentNarration: Narration | null): SelectionControls {

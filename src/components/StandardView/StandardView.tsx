@@ -17,9 +17,17 @@ interface StandardViewProps {
 }
 
 /** The article as a classic web page. */
-export function StandardView({ document, byline, fontSize, selectSpokenRange }: StandardViewProps): ReactNode {
+export function StandardView({
+  document,
+  byline,
+  fontSize,
+  selectSpokenRange,
+}: StandardViewProps): ReactNode {
   const styleSheet = buildStyleSheet(useColors(), fontSize * useWindowDimensions().fontScale);
-  const html = useMemo(() => buildStandardPage(document, byline, styleSheet), [document, byline, styleSheet]);
+  const html = useMemo(
+    () => buildStandardPage(document, byline, styleSheet),
+    [document, byline, styleSheet],
+  );
   const spokenRange = usePlayback(selectSpokenRange);
   return <WebView label="Standard view" html={html} message={JSON.stringify(spokenRange)} />;
 }

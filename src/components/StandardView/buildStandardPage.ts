@@ -18,7 +18,11 @@ function buildContentSecurityPolicy(): string {
   ].join('; ');
 }
 
-export function buildStandardPage(document: ArticleDocument, byline: string, styleSheet: string): string {
+export function buildStandardPage(
+  document: ArticleDocument,
+  byline: string,
+  styleSheet: string,
+): string {
   return `<!doctype html>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${buildContentSecurityPolicy()}">

@@ -13,7 +13,8 @@ export function Transcript(): ReactNode {
   const narration = usePlayback((state) => state.narration);
   const currentItem = usePlayback((state) => state.currentItem);
   const { mutate: playFrom } = useMutation({
-    mutationFn: async (sentence: Utterance) => currentItem && playback.playItemFrom(currentItem, sentence),
+    mutationFn: async (sentence: Utterance) =>
+      currentItem && playback.playItemFrom(currentItem, sentence),
   });
   if (!narration) return null;
 

@@ -6,7 +6,11 @@ import type { ScreenProps } from '../../navigation/routes';
 export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): ReactNode {
   return (
     <Screen hasBottomBar>
-      <Reader articleId={route.params.articleId} onOpenArticle={(articleId) => navigation.setParams({ articleId })} hasBackButton />
+      <Reader
+        articleId={route.params.articleId}
+        onOpenArticle={(articleId) => navigation.setParams({ articleId })}
+        hasBackButton
+      />
     </Screen>
   );
 }

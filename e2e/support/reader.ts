@@ -1,0 +1,40 @@
+import type { Locator, Page } from '@playwright/test';
+import { expect } from './fixtures';
+import { getArticleRow, TITLES } from './library';
+import { launchApp } from './navigation';
+
+export const EXTRACT_ROUTE = '**/extract';
+
+/** The first sentences of the article that `openArticle` opens by default. */
+export const SENTENCES = {
+  first: 'The platform was full an hour before departure.',
+  second: 'At 22:14 the first sleeper in three decades pulled out, every berth sold.',
+  third: 'It reached the coast in time for breakfast.',
+  nextParagraph: /^The operator plans four departures[^.]*\.$/,
+};
+
+export async function openArticle(page: Page, title = TITLES.nightTrains) {
+  await getArticleRow(page, title).click();
+  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+}
+
+/** Loads the sample library while extraction fails, as it does until the route is removed. */
+export async function launchWithoutFullText(page: Page) {
+  await page.route(EXTRACT_ROUTE, (route) => route.abort());
+  await launchApp(page, { scenario: 'sample' });
+}
+
+export function getSentence(page: Page, text: string | RegExp) {
+  return page.getByText(text, { exact: true });
+}
+
+/** The Reader renders only the blocks near the viewport, so `target` may not exist yet. */
+export async function scrollReaderTo(target: Locator) {
+  const { mouse } = target.page();
+  await mouse.move(8, 400);
+  await expect(async () => {
+    await mouse.wheel(0, 300);
+    await expect(target).toBeAttached({ timeout: 200 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+  await target.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
