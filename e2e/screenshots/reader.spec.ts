@@ -48,9 +48,9 @@ test('Reader blocks', async ({ page }) => {
   await scrollReaderTo(page.getByRole('table'));
   await captureScreen(page, 'reader-table');
   await scrollReaderTo(page.getByRole('button', { name: 'Load video' }));
-  await captureScreen(page, 'reader-embeds');
-  await scrollReaderTo(page.getByRole('link', { name: /travel pillow/ }));
-  await captureScreen(page, 'reader-product');
+  await captureScreen(page, 'reader-video');
+  await scrollReaderTo(page.getByRole('button', { name: 'Load post' }));
+  await captureScreen(page, 'reader-post');
   await scrollReaderTo(page.getByText('Related stories'));
   await captureScreen(page, 'reader-related');
 });

@@ -10,7 +10,8 @@ export const SENTENCES = {
   first: 'The platform was full an hour before departure.',
   second: 'At 22:14 the first sleeper in three decades pulled out, every berth sold.',
   third: 'It reached the coast in time for breakfast.',
-  nextParagraph: /^The operator plans four departures[^.]*\.$/,
+  nextParagraph:
+    'The operator plans four departures a week until June, then a nightly service if demand holds.',
 };
 
 export async function openArticle(page: Page, title = TITLES.nightTrains) {

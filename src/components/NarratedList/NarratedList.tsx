@@ -105,7 +105,7 @@ export function NarratedList({
         keyExtractor={(_, index) => String(index)}
         getItemType={getRecyclingType}
         ListHeaderComponent={<View style={styles.row}>{header}</View>}
-        ListFooterComponent={<View style={styles.row}>{footer}</View>}
+        ListFooterComponent={<View style={[styles.row, styles.footer]}>{footer}</View>}
       />
       {offscreenDirection && (
         <View style={styles.followBar}>

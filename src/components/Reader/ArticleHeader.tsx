@@ -38,7 +38,11 @@ export function ArticleHeader({ article, document, byline }: ArticleHeaderProps)
       <Text variant="secondary" color="onSurfaceVariant">
         {byline}
       </Text>
-      {leadImage && <Gallery images={[leadImage]} articleId={article.id} />}
+      {leadImage && (
+        <View style={styles.leadImage}>
+          <Gallery images={[leadImage]} articleId={article.id} />
+        </View>
+      )}
     </View>
   );
 }

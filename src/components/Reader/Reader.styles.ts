@@ -13,6 +13,7 @@ export const useStyles = createStyleHook((colors) => ({
     paddingBottom: SPACING.md,
   },
   header: { gap: SPACING.sm },
+  leadImage: { marginTop: SPACING.sm },
   source: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 
   skeleton: { gap: SPACING.lg },
