@@ -2,13 +2,14 @@
 
 import re
 from collections.abc import Iterable, Mapping
-from dataclasses import dataclass, field, replace
 from html import escape
+from types import MappingProxyType
 from typing import NamedTuple
 
 from earshot.extraction.text import measure_text
 
 ITALIC_TEXT_OR_TAG = re.compile(r"<em>.*?</em>|<[^>]*>")
+NO_ATTRIBUTES: Mapping[str, str | None] = MappingProxyType({})
 VOID_TAGS = {"hr", "img"}
 
 
@@ -17,15 +18,14 @@ class Link(NamedTuple):
     url: str
 
 
-@dataclass(frozen=True, slots=True)
-class Block:
+class Block(NamedTuple):
     """One output element. `text` and `links` cover its prose, so they are empty for media."""
 
     tag: str
     inner_html: str = ""
     text: str = ""
     links: tuple[Link, ...] = ()
-    attributes: Mapping[str, str | None] = field(default_factory=dict)
+    attributes: Mapping[str, str | None] = NO_ATTRIBUTES
     # Equal for all copies and sizes of one image, player or embed.
     media_key: str | None = None
 
@@ -60,22 +60,22 @@ class Block:
 
 
 def wrap_blocks(
-    tag: str, children: list[Block], attributes: Mapping[str, str | None] | None = None
+    tag: str, children: list[Block], attributes: Mapping[str, str | None] = NO_ATTRIBUTES
 ) -> Block:
     text = " ".join(child.text for child in children if child.text)
     links = tuple(link for child in children for link in child.links)
-    return Block(tag, render_blocks(children), text, links, attributes or {})
+    return Block(tag, render_blocks(children), text, links, attributes)
 
 
 def wrap_inline(
-    tag: str, children: list[Block], attributes: Mapping[str, str | None] | None = None
+    tag: str, children: list[Block], attributes: Mapping[str, str | None] = NO_ATTRIBUTES
 ) -> Block:
     """Wrap `children` as a list item or table cell, whose first paragraph needs no `p` tag."""
     block = wrap_blocks(tag, children, attributes)
     if not children or children[0].tag != "p":
         return block
     html = f"{children[0].inner_html}\n{render_blocks(children[1:])}"
-    return replace(block, inner_html=html.rstrip())
+    return block._replace(inner_html=html.rstrip())
 
 
 def render_link(link: Link) -> str:

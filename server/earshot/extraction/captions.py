@@ -1,59 +1,80 @@
 """Moves captions and credits out of the running text and into their figures."""
 
 from collections import defaultdict
-from dataclasses import replace
+from collections.abc import Iterator
 from html import escape
 from itertools import islice
 
 from earshot.extraction.blocks import Block
 from earshot.extraction.conversion import convert_children
-from earshot.extraction.document import Element, remove_text
+from earshot.extraction.document import Element, get_text, remove_text
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.media import MediaIndex
+from earshot.extraction.text_patterns import TRAILING_CREDIT
 
 MAX_CAPTION_SIZE = 800
 MAX_UNLABELLED_CAPTION_SIZE = 300
 MAX_ITALIC_CAPTION_LENGTH = 140
+MAX_CONTROLS_LENGTH = 60
+MAX_FIGURE_ELEMENT_COUNT = 100
 MAX_ANCESTOR_COUNT = 3
 STRUCTURE_TAGS = ("table", "pre", "blockquote", "h1", "h2", "h3")
 
 
 def attach_captions(root: Element, nodes: NodeIndex, media: MediaIndex) -> None:
     """Add a `figcaption` to the figures in `media`, and remove the caption text from `root`."""
-    texts_by_figure: dict[Element, list[str]] = defaultdict(list)
-    for element in root.iterdescendants():
-        if not _is_caption(nodes[element], nodes, media):
-            continue
+    captions: dict[Element, str] = defaultdict(str)
+    for element in _find_captions(root, nodes, media):
         text = " ".join(block.text for block in convert_children(element, {}, ""))
-        figure = _find_figure(element, media)
-        if figure is not None and text not in " ".join(texts_by_figure[figure]):
-            texts_by_figure[figure].append(text)
+        figure = _find_figure(element, media) if text else None
+        if figure is not None and text not in captions[figure]:
+            captions[figure] = f"{captions[figure]} {text}".lstrip()[: 2 * MAX_CAPTION_SIZE]
         remove_text(element)
-    for figure, texts in texts_by_figure.items():
-        if texts and media[figure].tag == "figure":
-            media[figure] = _add_caption(media[figure], " ".join(texts))
+    _remove_figure_controls(root)
+    for figure, text in captions.items():
+        if media[figure].tag == "figure":
+            media[figure] = _add_caption(media[figure], text)
 
 
-def attach_italic_captions(blocks: list[Block]) -> list[Block]:
-    """Turn a short italic line directly below an image into its caption."""
+def attach_caption_paragraphs(blocks: list[Block]) -> list[Block]:
+    """Turn a short italic or credited paragraph directly below an image into its caption."""
     result: list[Block] = []
     for block in blocks:
-        if result and _is_italic_caption(block, result[-1]):
+        if result and _is_caption_paragraph(block, result[-1]):
             result[-1] = _add_caption(result[-1], block.text)
         else:
             result.append(block)
     return result
 
 
+def _find_captions(parent: Element, nodes: NodeIndex, media: MediaIndex) -> Iterator[Element]:
+    for element in parent:
+        if _is_caption(nodes[element], nodes, media):
+            yield element
+        elif nodes[element].text_size:
+            yield from _find_captions(element, nodes, media)
+
+
+def _remove_figure_controls(root: Element) -> None:
+    """Remove the labels beside a `figcaption`, such as a counter or a player's status."""
+    for figure in root.iterfind(".//figure[figcaption]"):
+        has_structure = next(figure.iter(*STRUCTURE_TAGS), None) is not None
+        if not has_structure and len(get_text(figure)) <= MAX_CONTROLS_LENGTH:
+            remove_text(figure)
+
+
 def _add_caption(figure: Block, text: str) -> Block:
-    return replace(figure, inner_html=f"{figure.inner_html}<figcaption>{escape(text)}</figcaption>")
+    return figure._replace(inner_html=f"{figure.inner_html}<figcaption>{escape(text)}</figcaption>")
 
 
-def _is_italic_caption(block: Block, previous_block: Block) -> bool:
+def _is_caption_paragraph(block: Block, previous_block: Block) -> bool:
     if not previous_block.is_image or previous_block.has_caption:
         return False
-    return block.tag == "p" and len(block.text) <= MAX_ITALIC_CAPTION_LENGTH and block.is_italic
+    if block.tag != "p" or len(block.text) > MAX_UNLABELLED_CAPTION_SIZE:
+        return False
+    is_italic_line = len(block.text) <= MAX_ITALIC_CAPTION_LENGTH and block.is_italic
+    return is_italic_line or TRAILING_CREDIT.search(block.text.lower()) is not None
 
 
 def _is_caption(node: Node, nodes: NodeIndex, media: MediaIndex) -> bool:
@@ -72,7 +93,11 @@ def _find_figure(caption: Element, media: MediaIndex) -> Element | None:
     """Return the media element inside `caption`, just before it, or else just after it."""
     for element in (caption, *islice(caption.iterancestors(), MAX_ANCESTOR_COUNT)):
         for container in (caption, *_get_adjacent_siblings(element)):
-            if figures := [child for child in container.iter() if child in media]:
+            if figures := [
+                child
+                for child in islice(container.iter(), MAX_FIGURE_ELEMENT_COUNT)
+                if child in media
+            ]:
                 return figures[-1]
     return None
 

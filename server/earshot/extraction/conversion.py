@@ -6,6 +6,7 @@ from html import escape
 from earshot.extraction.blocks import Block, wrap_blocks, wrap_inline
 from earshot.extraction.document import BLOCK_TAGS, Element
 from earshot.extraction.paragraphs import LINE_BREAK, TextRun, TextStyle, build_paragraphs
+from earshot.extraction.parsing import parse_document, strip_non_content
 from earshot.extraction.tables import convert_table, is_data_table
 from earshot.extraction.urls import resolve_url
 
@@ -23,6 +24,13 @@ def convert_children(
 ) -> list[Block]:
     """Return the content of `element` as blocks, with those of `media` at their positions."""
     return _Converter(media, base_url).convert(element)
+
+
+def convert_text(text: str, base_url: str) -> list[Block]:
+    """Return the blocks of `text`, which has one paragraph per line and may contain markup."""
+    document = parse_document("<div>" + text.replace("\n", "<br><br>"))
+    strip_non_content(document)
+    return convert_children(document, {}, base_url)
 
 
 class _Converter:

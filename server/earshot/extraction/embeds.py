@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from urllib.parse import unquote
 
 from earshot.extraction.document import Element
-from earshot.extraction.urls import resolve_url
+from earshot.extraction.urls import MAX_URL_LENGTH, resolve_url
 
 # A pattern for a player's or post's URL, and the template of its canonical URL. First match wins.
 CANONICAL_URL_TEMPLATES = {
@@ -40,7 +40,7 @@ CANONICAL_URL_TEMPLATES = {
 }
 PROVIDERS = [(re.compile(source), template) for source, template in CANONICAL_URL_TEMPLATES.items()]
 OTHER_PLAYER_URL = re.compile(
-    r"//(?:players?|embed)\.|/(?:embed(?:ded)?|player|embeddedplayer)[/?]\w|//datawrapper\.", re.I
+    r"^[^?]*(?:player|//embed\.|/embed(?:ded)?[/?]\w|/videos?[/.]|//datawrapper\.)", re.I
 )
 
 # Attributes that hold only an id, by element, and the URL that the id belongs in.
@@ -59,13 +59,10 @@ POST_CLASS = re.compile(
     r"|(?:tiktok|reddit|bluesky|mastodon)-(?:embed|card)"
 )
 PLACEHOLDER_CLASS = re.compile(r"youtube|vimeo|video|embed|player|consent", re.I)
-MAX_URL_LENGTH = 2000
 
 
 def find_embed_url(element: Element, base_url: str) -> str | None:
     """Return the canonical URL of the player or post that `element` embeds, if it embeds one."""
-    if element.tag not in CARRIER_TAGS:
-        return None
     for reference in _iterate_references(element):
         for pattern, template in PROVIDERS:
             if "/" in reference and (match := pattern.search(reference, 0, MAX_URL_LENGTH)):

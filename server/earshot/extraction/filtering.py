@@ -44,7 +44,7 @@ def _is_boilerplate(block: Block) -> bool:
     if not 0 < len(block.text) <= MAX_NOTICE_LENGTH or block.tag in ("pre", "table"):
         return False
     text = block.text.lower()
-    if text.startswith(OPENING_QUOTES):
+    if text.startswith(OPENING_QUOTES) and len(text) > 1:
         return False
     return _is_label(text) or _is_site_line(text) or _is_consent_notice(text)
 

@@ -1,28 +1,40 @@
-"""Converts `img` elements, including lazy-loaded and responsive ones, into figures."""
+"""Converts images, including lazy-loaded and responsive ones, into figures."""
 
 import re
 from collections.abc import Iterator
+from itertools import islice
 
 from earshot.extraction.blocks import Block, render_tag
 from earshot.extraction.document import Element
-from earshot.extraction.urls import resolve_url
+from earshot.extraction.urls import MAX_URL_LENGTH, resolve_url
 
-SRCSET_ATTRIBUTES = ("data-srcset", "data-lazy-srcset", "srcset")
-SOURCE_ATTRIBUTES = (
-    *("data-src", "data-lazy-src", "data-original", "data-lazy", "data-orig-src", "data-img-src"),
-    "src",
-)
-SRCSET_CANDIDATE = re.compile(r"([^\s,]\S*?)(?:\s+(\d+(?:\.\d+)?)([wx])\s*(?:,|$)|,\s|\s*$|\s)")
+IMAGE_URL = re.compile(r"[^\s\"{<]+\.(?:jpe?g|png|gif|webp|avif)(?:[?/]\S*)?$", re.IGNORECASE)
+LAZY_SOURCE_ATTRIBUTE = re.compile(r"data-(?:(?:[a-z]+-){0,2}src|original|lazy|lazyload)")
+SRCSET_CANDIDATE = re.compile(r"([^\s,]\S*?)(?:\s+(\d+(?:\.\d+)?)([wx])\s*(?:,|$)|,\s|\s|$)")
 DECORATIVE_URL = re.compile(
     r"gravatar\.|/emoji/|smil(?:ey|ie)s?/|/icons?/|/avatars?/|doubleclick\.|feedburner\.|vgwort\."
     r"|[/_-](?:spacer|blank|pixel|1x1|placeholder|transparent|loading|loader|lazy)\.(?:gif|png|svg)"
 )
-SIZE_VARIANT = re.compile(r"-\d+x\d+(?=\.)|(?:(?<=\.jpg|\.png)|(?<=\.jpeg|\.webp))\?.*")
+SIZE_VARIANT = re.compile(r"-\d+x\d+(?=\.)|\?(?:(?<=\.jpg\?|\.png\?)|(?<=\.jpeg\?|\.webp\?)).*")
 PIXEL_COUNT = re.compile(r"([0-9]{1,5})(?:px)?")
-MIN_DIMENSION = 50
+MIN_DIMENSION = 40
 TARGET_WIDTH = 1200
 # The layout width assumed for a density descriptor such as `2x`.
 DENSITY_UNIT_WIDTH = 600
+MAX_SOURCE_COUNT = 5
+
+
+def is_image(element: Element) -> bool:
+    """Match an image, or an empty placeholder that a script would replace with one."""
+    if element.tag in ("div", "span"):
+        return not len(element) and not element.text and is_image_url(element.get("data-src", ""))
+    if element.tag == "picture":
+        return next(element.iter("img"), None) is None
+    return element.tag in ("img", "amp-img")
+
+
+def is_image_url(reference: str) -> bool:
+    return len(reference) <= MAX_URL_LENGTH and IMAGE_URL.match(reference) is not None
 
 
 def convert_image(image: Element, base_url: str) -> Block | None:
@@ -44,12 +56,30 @@ def _get_dimension(image: Element, attribute: str) -> str | None:
 
 
 def _iterate_sources(image: Element) -> Iterator[str | None]:
-    """Yield the URL references of `image`, best first."""
-    for element in (image, *image.itersiblings("source", preceding=True)):
-        for attribute in SRCSET_ATTRIBUTES:
-            if srcset := element.get(attribute):
-                yield _select_candidate(srcset)
-        yield from map(element.get, SOURCE_ATTRIBUTES)
+    """Yield the URL references of `image` and of its `picture`, best first."""
+    yield from _iterate_attribute_sources(image)
+    picture = next(image.iterancestors("picture"), image)
+    for source in islice(picture.iter("source"), MAX_SOURCE_COUNT):
+        yield from _iterate_attribute_sources(source)
+
+
+def _iterate_attribute_sources(element: Element) -> Iterator[str | None]:
+    attributes = element.items()
+    yield from (_select_candidate(value) for name, value in attributes if name.endswith("srcset"))
+    yield from (
+        value
+        for name, value in attributes
+        if LAZY_SOURCE_ATTRIBUTE.fullmatch(name) and _is_reference(value)
+    )
+    yield element.get("src")
+    yield from (
+        value for name, value in attributes if name.startswith("data-") and is_image_url(value)
+    )
+
+
+def _is_reference(value: str) -> bool:
+    """Exclude a flag such as `true`, JSON, and a template with a `{width}` placeholder."""
+    return ("/" in value or "." in value) and "{" not in value
 
 
 def _select_candidate(srcset: str) -> str | None:

@@ -58,8 +58,7 @@ ROLE_KEYWORDS = {
         masthead pagination pager toolbar* skip login search rail toc ofcontents dialog alertdialog
         newsletter* subscribe subscription signup* mailchimp mc4wp optin cta toaction donat* spenden
         ad ads advert* adsense* adsby* adslot* dfp* sponsor* werbung* anzeige publicid* outbrain*
-        taboola* share shares sharing* sharebar sharebox sharedaddy sharethis shariff addthis*
-        addtoany byline* author authors authorbox autor autoren bio avatar* tags taglist tagcloud
+        taboola* byline* author authors authorbox autor autoren bio avatar* tags taglist tagcloud
         categories postmeta* logo rating ratings like likes reactions feedback* helpful
     """,
     Role.TEASER: """
@@ -74,7 +73,8 @@ ROLE_KEYWORDS = {
     Role.WIDGET: """
         cookie* consent* gdpr* onetrust didomi borlabs privacy modal popup* popover overlay*
         social* widget* follow meta metadata date timestamp readingtime btn button buttons print
-        disclaimer* disclosure* editsection banner tools tooltip*
+        disclaimer* disclosure* editsection banner tools tooltip* share shares sharing* sharebar
+        sharebox sharedaddy sharethis shariff addthis* addtoany
     """,
     Role.HIDDEN: "sronly screenreader* visuallyhidden noprint offscreen elementinvisible",
     Role.GALLERY: "galler* galeri* slideshow* carousel* slider* swiper",
@@ -86,7 +86,8 @@ BODY_NAME = compile_alternatives("(?:article|entry|post|story|news)_?(?:body|con
 
 # Names that describe a state, a taxonomy term or a page builder's grid, not the element itself.
 NEUTRAL_NAME = compile_alternatives(r"""
-    ^(?:tag|category|format|topic|type|status|series)_  \b(?:has|with|without|no|not|non|is|and)_
+    ^(?:tag|category|format|topic|type|status|series)_
+    \b(?:has|with|without|no|not|non|is|and|for)_
     ^elementor_widget(?:_wrap|_container|_text_editor|_image|_heading|_theme_post_content)?$
     ^hs_cos  ^so_widget  ^siteorigin  \b(?:enabled|disabled|free)$  commentary
 """)

@@ -5,8 +5,8 @@ from typing import TypeAlias
 from earshot.extraction.blocks import Block, render_blocks, wrap_blocks
 from earshot.extraction.conversion import convert_children
 from earshot.extraction.document import Element, get_text, remove_element
-from earshot.extraction.embeds import find_embed_url
-from earshot.extraction.images import convert_image
+from earshot.extraction.embeds import CARRIER_TAGS, find_embed_url
+from earshot.extraction.images import convert_image, is_image
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.products import convert_product
@@ -14,6 +14,7 @@ from earshot.extraction.urls import resolve_url
 
 MediaIndex: TypeAlias = dict[Element, Block]
 
+MAX_PLACEHOLDER_SIZE = 600
 # Allows for a slide's counter and buttons. More text than this is part of the article.
 MAX_TEXT_LENGTH_PER_SLIDE = 60
 
@@ -37,9 +38,8 @@ def group_galleries(root: Element, nodes: NodeIndex, media: MediaIndex) -> None:
     for element in list(root.iterdescendants()):
         if element.tag != "figure" and nodes[element].role is not Role.GALLERY:
             continue
-        blocks = filter(None, map(media.get, element.iter()))
-        figures = remove_duplicate_media([block for block in blocks if block.is_image])
-        if len(figures) > 1 and len(get_text(element)) <= MAX_TEXT_LENGTH_PER_SLIDE * len(figures):
+        figures = remove_duplicate_media(list(filter(None, map(media.get, element.iter()))))
+        if _is_gallery(element, figures):
             html = render_blocks(figures)
             media[element] = Block("figure", html, attributes={"data-block": "gallery"})
             remove_element(element)
@@ -55,14 +55,25 @@ def remove_duplicate_media(blocks: list[Block]) -> list[Block]:
     return list(unique_blocks.values())
 
 
+def _is_gallery(element: Element, figures: list[Block]) -> bool:
+    if len(figures) < 2 or not all(figure.is_image for figure in figures):
+        return False
+    return len(get_text(element)) <= MAX_TEXT_LENGTH_PER_SLIDE * len(figures)
+
+
 def _convert_node(node: Node, base_url: str) -> Block | None:
-    if node.tag in ("img", "amp-img"):
+    if not node.text_size and is_image(node.element):
         return convert_image(node.element, base_url)
     if node.tag in ("video", "audio"):
         return _convert_player(node.element, base_url)
     if node.link_size and node.role is Role.PRODUCT:
-        return convert_product(node.element, base_url)
-    return _convert_embed(node.element, base_url)
+        return convert_product(node, base_url)
+    is_container = node.tag == "div" and node.prose_size > MAX_PLACEHOLDER_SIZE
+    return (
+        _convert_embed(node.element, base_url)
+        if node.tag in CARRIER_TAGS and not is_container
+        else None
+    )
 
 
 def _convert_player(player: Element, base_url: str) -> Block | None:

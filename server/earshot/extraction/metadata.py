@@ -1,15 +1,14 @@
 """Reads an article's title, author, date, language and lead image."""
 
-import json
 import re
 from dataclasses import dataclass
 from datetime import UTC, datetime
-from html import unescape
 
-from earshot.extraction.document import Element, get_text
+from earshot.extraction.document import Element
+from earshot.extraction.linked_data import read_linked_data
 from earshot.extraction.text import collapse_whitespace
-from earshot.extraction.titles import find_headline, remove_site_name
-from earshot.extraction.urls import resolve_url
+from earshot.extraction.titles import find_headline, remove_site_name, select_title
+from earshot.extraction.urls import get_site_name, resolve_url
 
 TITLE_KEYS = ("og:title", "ld:headline", "twitter:title", "html:title")
 AUTHOR_KEYS = ("ld:author", "author", "article:author", "dc.creator", "html:author")
@@ -24,15 +23,6 @@ MARKUP_XPATHS = {
     "html:time": "descendant::time[1]/@datetime",
     "html:author": "descendant::a[@rel = 'author'][1]",
 }
-# Each JSON-LD property, and the key that holds its text when its value is an object.
-LINKED_DATA_PROPERTIES = {
-    "headline": "@value",
-    "author": "name",
-    "datePublished": "@value",
-    "inLanguage": "alternateName",
-    "image": "url",
-}
-LINKED_DATA_ARTICLE_TYPE = re.compile(r"Article|Posting|Report|Review|Recipe")
 LANGUAGE_TAG = re.compile(r"[A-Za-z]{2,3}(?:[-_][A-Za-z0-9]{2,8})*")
 
 
@@ -42,6 +32,9 @@ class Metadata:
     headline: Element | None
     # The headline and its ancestors.
     headline_path: frozenset[Element]
+    # The innermost `article` element around the headline.
+    article: Element | None
+    declared_body: str
     author: str | None
     published_at: datetime | None
     language: str | None
@@ -51,23 +44,26 @@ class Metadata:
 
 
 def read_metadata(document: Element, url: str) -> Metadata:
-    fields = _read_meta_tags(document) | _read_linked_data(document) | _read_markup(document)
+    fields = _read_meta_tags(document) | read_linked_data(document) | _read_markup(document)
 
     def get_values(keys: tuple[str, ...]) -> list[str]:
         return [value for key in keys if (value := collapse_whitespace(fields.get(key, "")))]
 
     base_url = resolve_url(fields.get("html:base"), url) or url
     titles = get_values(TITLE_KEYS)
-    site_name = fields.get("og:site_name", "")
-    headline = find_headline(document, titles, site_name)
-    title = remove_site_name(next(iter(titles), ""), site_name, url)
+    site_names = (fields.get("og:site_name", ""), get_site_name(url))
+    headline = find_headline(document, titles, site_names)
+    headline_path = [] if headline is None else [headline, *headline.iterancestors()]
+    title = remove_site_name(next(iter(titles), ""), site_names)
     authors = (name for name in get_values(AUTHOR_KEYS) if "://" not in name)
     languages = filter(LANGUAGE_TAG.fullmatch, get_values(LANGUAGE_KEYS))
     image_urls = (resolve_url(reference, base_url) for reference in get_values(IMAGE_KEYS))
     return Metadata(
-        title=title if headline is None else get_text(headline),
+        title=select_title(title, headline),
         headline=headline,
-        headline_path=frozenset(() if headline is None else (headline, *headline.iterancestors())),
+        headline_path=frozenset(headline_path),
+        article=next((element for element in headline_path if element.tag == "article"), None),
+        declared_body=fields.get("ld:articleBody", ""),
         author=next(authors, None),
         published_at=next(filter(None, map(_parse_date, get_values(DATE_KEYS))), None),
         language=next((tag.replace("_", "-") for tag in languages), None),
@@ -88,39 +84,6 @@ def _read_meta_tags(document: Element) -> dict[str, str]:
 
 def _read_markup(document: Element) -> dict[str, str]:
     return {key: document.xpath(f"string({path})") for key, path in MARKUP_XPATHS.items()}
-
-
-def _read_linked_data(document: Element) -> dict[str, str]:
-    for script in document.iterfind(".//script[@type='application/ld+json']"):
-        for entity in _parse_entities(script.text or ""):
-            if LINKED_DATA_ARTICLE_TYPE.search(str(entity.get("@type"))):
-                return {
-                    f"ld:{name}": _get_property_text(entity.get(name), text_key)
-                    for name, text_key in LINKED_DATA_PROPERTIES.items()
-                }
-    return {}
-
-
-def _parse_entities(source: str) -> list[dict[str, object]]:
-    try:
-        value = json.loads(source, strict=False)
-    except (ValueError, RecursionError):
-        return []
-    if isinstance(value, dict):
-        value = value.get("@graph", value)
-    entities = value if isinstance(value, list) else [value]
-    return [entity for entity in entities if isinstance(entity, dict)]
-
-
-def _get_property_text(value: object, text_key: str) -> str:
-    if isinstance(value, list) and value:
-        value = value[0]
-    if isinstance(value, dict):
-        value = value.get(text_key)
-    if not isinstance(value, str):
-        return ""
-    # JSON escapes can encode NUL and lone surrogates, which neither UTF-8 nor PostgreSQL accepts.
-    return "".join(filter(str.isprintable, collapse_whitespace(unescape(value))))
 
 
 def _parse_date(text: str) -> datetime | None:

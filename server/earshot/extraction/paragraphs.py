@@ -1,6 +1,5 @@
 """Assembles styled text runs into paragraphs and headings."""
 
-from dataclasses import replace
 from html import escape
 from itertools import groupby
 from typing import NamedTuple
@@ -59,7 +58,7 @@ def _join_lines(lines: list[Block]) -> Block:
     if len(lines) == 1:
         return lines[0]
     html = "<br>\n".join(line.inner_html for line in lines)
-    return replace(wrap_blocks(lines[0].tag, lines), inner_html=html)
+    return wrap_blocks(lines[0].tag, lines)._replace(inner_html=html)
 
 
 def _join_text(runs: list[TextRun]) -> str:

@@ -4,17 +4,19 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from earshot.extraction.blocks import Block, render_blocks
-from earshot.extraction.captions import attach_captions, attach_italic_captions
-from earshot.extraction.conversion import convert_children
-from earshot.extraction.document import Element, parse_document, strip_non_content
+from earshot.extraction.captions import attach_caption_paragraphs, attach_captions
+from earshot.extraction.conversion import convert_children, convert_text
+from earshot.extraction.document import Element
+from earshot.extraction.errors import NoArticleError
 from earshot.extraction.filtering import remove_boilerplate_text, remove_pull_quotes
-from earshot.extraction.measurement import NodeIndex, measure_document
+from earshot.extraction.link_collection import collect_story_links
+from earshot.extraction.measurement import NodeIndex, classify_descendants, measure_document
 from earshot.extraction.media import convert_media, group_galleries, remove_duplicate_media
 from earshot.extraction.metadata import read_metadata
+from earshot.extraction.parsing import parse_document, strip_non_content
 from earshot.extraction.pruning import prune_boilerplate
 from earshot.extraction.related import (
     build_related_box,
-    collect_boxed_links,
     deduplicate_links,
     separate_link_blocks,
 )
@@ -23,11 +25,7 @@ from earshot.extraction.scoring import score_nodes
 from earshot.extraction.selection import select_content
 from earshot.extraction.teasers import mark_teasers
 from earshot.extraction.trimming import remove_title, trim_edges
-from earshot.extraction.validation import is_article
-
-
-class NoArticleError(Exception):
-    """The page contains no article."""
+from earshot.extraction.validation import is_article, is_rendered_by_script
 
 
 @dataclass(frozen=True)
@@ -50,8 +48,11 @@ def extract_article(html: str, url: str) -> ExtractedArticle:
     mark_teasers(document, nodes, metadata)
     score_nodes(nodes, metadata)
     root = select_content(nodes, metadata)
-    boxed_links = collect_boxed_links(root, nodes, metadata)
+    classify_descendants(root, nodes)
+    boxed_links = collect_story_links(root, nodes, metadata)
     blocks = _convert_content(root, nodes, metadata.base_url)
+    if is_rendered_by_script(blocks, metadata):
+        blocks = convert_text(metadata.declared_body, metadata.base_url)
     blocks, standalone_links = separate_link_blocks(blocks, url)
     blocks = _clean_blocks(blocks, metadata.title)
     if not is_article(blocks, nodes[root], metadata):
@@ -79,7 +80,7 @@ def _convert_content(root: Element, nodes: NodeIndex, base_url: str) -> list[Blo
 
 def _clean_blocks(blocks: list[Block], title: str) -> list[Block]:
     blocks = remove_title(blocks, title)
-    blocks = attach_italic_captions(blocks)
+    blocks = attach_caption_paragraphs(blocks)
     blocks = remove_boilerplate_text(blocks)
     blocks = remove_pull_quotes(blocks)
     return trim_edges(blocks)

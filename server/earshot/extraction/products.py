@@ -4,8 +4,9 @@ import re
 from html import escape
 
 from earshot.extraction.blocks import Block, render_blocks, render_link
-from earshot.extraction.document import Element, get_text, iterate_links
+from earshot.extraction.document import get_text, iterate_links
 from earshot.extraction.images import convert_image
+from earshot.extraction.measurement import Node
 
 CURRENCY = r"(?:(?:US|CA|AU|[RAC])?\$|[€£¥₹₩円元]|USD|EUR|GBP|CHF|zł|kr\b)"
 AMOUNT = r"\d{1,7}(?:[.,]\d{2,3}){0,3}"
@@ -17,15 +18,19 @@ NAME_XPATH = (
 PRICE_XPATH = ".//*[@itemprop='price' or contains(@class, 'price')]"
 PURCHASE_LABEL = re.compile(r"\b(?:buy|shop|price|deal|kaufen|angebot|acheter|comprar)", re.I)
 # A longer element is a review with its own prose, which a card would discard.
-MAX_CARD_LENGTH = 400
+MAX_CARD_SIZE = 500
+MAX_CARD_PROSE_SIZE = 140
 
 
-def convert_product(element: Element, base_url: str) -> Block | None:
-    """Return a card if `element` names one product and has a link with a price or a buy label."""
+def convert_product(node: Node, base_url: str) -> Block | None:
+    """Return a card if `node` names one product and has a link with a price or a buy label."""
+    if not _is_single_card(node):
+        return None
+    element = node.element
     text = " ".join(element.itertext())
     links = [link for link in iterate_links(element, base_url) if link.text]
     name = next(filter(None, map(get_text, element.xpath(NAME_XPATH))), None)
-    if not name or not links or not _is_single_card(element):
+    if not name or not links:
         return None
     price_texts = [*map(get_text, element.xpath(PRICE_XPATH)), text]
     price = next(filter(None, map(PRICE.search, price_texts)), None)
@@ -43,8 +48,10 @@ def convert_product(element: Element, base_url: str) -> Block | None:
     return Block("section", html, attributes={"data-block": "product"})
 
 
-def _is_single_card(element: Element) -> bool:
-    return len(get_text(element)) <= MAX_CARD_LENGTH and all(
-        len(element.xpath(f".//{tag}[not(parent::noscript)]")) <= 1
+def _is_single_card(node: Node) -> bool:
+    if node.text_size > MAX_CARD_SIZE or node.prose_size > MAX_CARD_PROSE_SIZE:
+        return False
+    return all(
+        node.element.xpath(f"count(descendant::{tag}[not(parent::noscript)]) <= 1")
         for tag in ("h2", "h3", "h4", "img")
     )

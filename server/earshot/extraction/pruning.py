@@ -1,6 +1,9 @@
 """Removes boilerplate elements from the article's container."""
 
-from earshot.extraction.document import BLOCK_TAGS, Element, remove_element, remove_text
+import re
+
+from earshot.extraction.document import BLOCK_TAGS, Element, get_text, remove_element, remove_text
+from earshot.extraction.images import is_image_url
 from earshot.extraction.markup_patterns import BOILERPLATE_ROLES, Role
 from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.media import MediaIndex
@@ -9,6 +12,9 @@ from earshot.extraction.media import MediaIndex
 MAX_REMOVED_SHARE = 0.4
 MAX_PHRASE_SIZE = 100
 MIN_SENTENCE_SIZE = 40
+MAX_MARKER_SIZE = 8
+# The text of a footnote reference, of its back link or of a heading's permalink.
+MARKER_TEXT = re.compile(r"\W*\d*\W*")
 
 
 def prune_boilerplate(root: Element, nodes: NodeIndex, media: MediaIndex) -> None:
@@ -29,7 +35,19 @@ def prune_boilerplate(root: Element, nodes: NodeIndex, media: MediaIndex) -> Non
 
 
 def _is_boilerplate(node: Node) -> bool:
-    return node.tag == "form" or (node.role in BOILERPLATE_ROLES and not _is_part_of_text(node))
+    if node.role in BOILERPLATE_ROLES:
+        return not _is_part_of_text(node)
+    return node.tag == "form" or (node.tag == "a" and _is_marker_link(node))
+
+
+def _is_marker_link(node: Node) -> bool:
+    if not 0 < node.text_size <= MAX_MARKER_SIZE or not node.element.get("href", "").startswith(
+        "#"
+    ):
+        return False
+    text = get_text(node.element)
+    is_plain_number = text.isdigit() and not node.element.xpath("sup | parent::sup")
+    return not is_plain_number and MARKER_TEXT.fullmatch(text) is not None
 
 
 def _is_part_of_text(node: Node) -> bool:
@@ -39,17 +57,24 @@ def _is_part_of_text(node: Node) -> bool:
     block = node
     while block.tag not in BLOCK_TAGS and block.parent:
         block = block.parent
-    is_in_sentence = (
-        block.own_text_size - max(block.own_link_size, node.text_size) >= MIN_SENTENCE_SIZE
-    )
-    return is_in_sentence or node.tag in ("td", "th")
+    surrounding_size = block.own_text_size - max(block.own_link_size, node.text_size)
+    return surrounding_size >= MIN_SENTENCE_SIZE or block.tag in ("td", "th")
 
 
 def _holds_article_media(node: Node, media: MediaIndex) -> bool:
-    """Lazy loaders hide images, and consent managers wrap embeds in their own notices."""
-    blocks = filter(None, map(media.get, node.element.iter()))
-    if node.tag in ("noscript", "img", "button"):
-        return node.role in (Role.HIDDEN, Role.WIDGET) and any(blocks)
-    return node.role in (Role.HIDDEN, Role.WIDGET, Role.TEASER) and any(
-        block.has_caption or not block.is_image for block in blocks
+    """Lazy loaders, lightboxes and consent managers wrap the article's media in their markup."""
+    if node.role not in (Role.HIDDEN, Role.WIDGET, Role.TEASER):
+        return False
+    return any(
+        not block.is_image
+        or node.tag == "noscript"
+        or ((block.has_caption or not node.prose_size) and not _links_to_page(element))
+        for element in node.element.iter()
+        if (block := media.get(element))
     )
+
+
+def _links_to_page(image: Element) -> bool:
+    """Match a banner or a thumbnail, but not a photo that links to its full-size version."""
+    references = (anchor.get("href", "") for anchor in image.iterancestors("a"))
+    return any("/" in reference and not is_image_url(reference) for reference in references)

@@ -22,6 +22,8 @@ INFIX_KEYWORD = re.compile("|".join(entry[:-1] for entry, _ in KEYWORD_ENTRIES i
 NAME_ATTRIBUTES = {"class", "role", "itemprop", "itemtype", "data-component", "data-testid"}
 NAME_WORD = re.compile(r"[A-Z]?[a-z]+(?:\d[a-z]+)?|[A-Z]+(?![a-z])")
 HIDING_STYLE = re.compile(r"display:\s*none|visibility:\s*hidden")
+# A utility class such as `md:block` overrides `hidden` at some screen widths.
+BREAKPOINT_DISPLAY = re.compile(r"\b(?:sm|md|lg|xl):(?:block|flex|grid|inline)")
 # Bounds the size of the cache keys.
 MAX_ATTRIBUTE_LENGTH = 300
 
@@ -50,7 +52,9 @@ def _is_anchor(element: Element, element_id: str) -> bool:
 def _classify_markup(tag: str, names: str) -> Role | None:
     if tag in ("html", "body", "main"):
         return None
-    roles = (TAG_ROLES.get(tag), *map(_classify_name, names.split()))
+    roles = {TAG_ROLES.get(tag), *map(_classify_name, names.split())}
+    if Role.HIDDEN in roles and BREAKPOINT_DISPLAY.search(names):
+        roles.remove(Role.HIDDEN)
     return min(filter(None, roles), default=None)
 
 

@@ -1,6 +1,7 @@
 """Scores each element by how likely it is to be the article's container."""
 
 from collections.abc import Iterator
+from itertools import takewhile
 
 from earshot.extraction.document import BLOCK_TAGS, HEADING_TAGS, Element
 from earshot.extraction.markup_patterns import BOILERPLATE_ROLES, Role
@@ -13,6 +14,7 @@ ROLE_WEIGHTS: dict[Role | None, float] = {
     Role.COMMENTS: 0.04,
 }
 WRAPPER_SHARE = 0.75
+NON_WRAPPER_ROLES = (Role.COMMENTS, Role.RELATED)
 # A node with this share of its region's text is the same region, so the two roles count once.
 SAME_REGION_SHARE = 0.7
 BEFORE_HEADLINE_WEIGHT = 0.3
@@ -28,8 +30,12 @@ TEXT_TAGS = {
 
 def score_nodes(nodes: NodeIndex, metadata: Metadata) -> None:
     """Set the weight, the weighted sizes and the score of each of `nodes`."""
-    text_nodes = [node for node in nodes.values() if _affects_score(node)]
-    for node in _find_wrappers(nodes, metadata.headline_path):
+    text_nodes = [
+        node
+        for node in nodes.values()
+        if node.prose_size or (node.text_size and node.tag in BLOCK_TAGS)
+    ]
+    for node in _find_wrappers(nodes, metadata):
         if node.role in ROLE_WEIGHTS:
             node.role = None
     _weigh_by_role(text_nodes)
@@ -37,28 +43,21 @@ def score_nodes(nodes: NodeIndex, metadata: Metadata) -> None:
     _propagate_scores(text_nodes)
 
 
-def _affects_score(node: Node) -> bool:
-    """Exclude empty nodes and inline text, which is counted by its block."""
-    return node.prose_size > 0 or (node.text_size > 0 and node.tag not in ("a", "span"))
-
-
-def _find_wrappers(nodes: NodeIndex, headline_path: frozenset[Element]) -> Iterator[Node]:
+def _find_wrappers(nodes: NodeIndex, metadata: Metadata) -> Iterator[Node]:
     """Yield the nodes that wrap the article, even with a class such as `content-sidebar`."""
-    yield from map(nodes.__getitem__, headline_path)
-    articles = (nodes[element] for element in headline_path if element.tag == "article")
-    if article := min(articles, key=lambda node: node.text_size, default=None):
-        for node in map(nodes.__getitem__, article.element.iter("div", "section")):
-            if node.prose_size > article.prose_size * WRAPPER_SHARE:
-                if node.role in (Role.COMMENTS, Role.RELATED):
-                    return
-                yield node
+    yield from (nodes[element] for element in metadata.headline_path)
+    if metadata.article is not None:
+        min_size = nodes[metadata.article].prose_size * WRAPPER_SHARE
+        containers = (nodes[element] for element in metadata.article.iter("div", "section"))
+        dominant_nodes = (node for node in containers if node.prose_size > min_size)
+        yield from takewhile(lambda node: node.role not in NON_WRAPPER_ROLES, dominant_nodes)
 
 
 def _weigh_by_role(nodes: list[Node]) -> None:
     for node in nodes:
         if parent := node.parent:
             node.weight, node.region_size = parent.weight, parent.region_size
-            if node.prose_size or (parent.prose_size and node.tag in BLOCK_TAGS):
+            if node.role or node.tag == "a":
                 _apply_role_weight(node)
 
 

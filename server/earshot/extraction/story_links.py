@@ -5,18 +5,20 @@ from urllib.parse import urlsplit
 
 from earshot.extraction.blocks import Link
 from earshot.extraction.text import measure_text
-from earshot.extraction.text_patterns import ACTION_LINK, SOLICITATION
+from earshot.extraction.text_patterns import ACTION_LINK, RELATED_PREFIX, SOLICITATION
 from earshot.extraction.urls import get_site_name
 
 NON_STORY_URL = re.compile(
     r"/(?:tags?|topics?|them(?:a|en)|categor(?:y|ies)|kategorie|authors?|autor(?:en)?|profiles?"
     r"|users?|search|share|sharer|intent|login|register|account|subscri\w+|newsletters?|abo|shop"
-    r"|store|products?|dp|cart|about|contact|privacy[\w-]*|terms[\w-]*)(?:[/?.]|$)"
+    r"|store|products?|dp|cart|download|about|contact|(?:privacy|terms)[\w-]*)(?:[/?.]|$)"
     r"|\.(?:jpe?g|png|gif|webp|pdf|zip|mp3|docx?)\b|[?&](?:share|replytocom|tag|s)=|#comment",
     re.IGNORECASE,
 )
 # An id, a slug of several words, a document name or non-Latin text.
 STORY_PATH = re.compile(r"\d\d|\w[-_]\w|\.s?html?|%|[^\x00-\x7f]")
+LEADING_LABEL = re.compile(r"[^:：|]{0,30}[:：|]\s*")
+LEADING_ARROWS = ">→➤►▶• "
 MIN_HEADLINE_SIZE = 16
 MAX_HEADLINE_LENGTH = 200
 
@@ -31,6 +33,13 @@ def is_story_link(link: Link, page_url: str) -> bool:
 
 def is_internal_story_link(link: Link, page_url: str) -> bool:
     return is_story_link(link, page_url) and get_site_name(link.url) == get_site_name(page_url)
+
+
+def remove_link_label(link: Link) -> Link:
+    label = LEADING_LABEL.match(link.text)
+    if label and RELATED_PREFIX.match(label[0].lower()):
+        return Link(link.text[label.end() :], link.url)
+    return Link(link.text.lstrip(LEADING_ARROWS), link.url)
 
 
 def _is_headline(text: str) -> bool:

@@ -1,5 +1,9 @@
 """Finds cards that advertise another story by their structure, whatever their class."""
 
+from collections import Counter
+from collections.abc import Iterator
+from itertools import islice
+
 from earshot.extraction.document import HEADING_TAGS, Element, iterate_links
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import Node, NodeIndex
@@ -7,25 +11,39 @@ from earshot.extraction.metadata import Metadata
 from earshot.extraction.story_links import is_internal_story_link
 
 MAX_CARD_SIZE = 600
+# This many cards directly in the article body are the article, such as a list of best recipes.
+MIN_LISTICLE_ITEM_COUNT = 4
 MIN_LINK_DENSITY = 0.9
 
 
 def mark_teasers(document: Element, nodes: NodeIndex, metadata: Metadata) -> None:
-    _mark_cards(document, nodes, metadata)
+    cards = set(_find_cards(document, nodes, metadata))
+    card_counts = Counter(card.parent for card in cards)
+    for card in cards:
+        is_listicle_item = card_counts[card.parent] >= MIN_LISTICLE_ITEM_COUNT and _is_in_body(
+            card, nodes
+        )
+        if not is_listicle_item and card.role is not Role.RELATED:
+            card.role = Role.TEASER
     _mark_article_lists(document, nodes, metadata.headline_path)
 
 
-def _mark_cards(document: Element, nodes: NodeIndex, metadata: Metadata) -> None:
-    """Mark each small container of a heading that links to another story."""
+def _find_cards(document: Element, nodes: NodeIndex, metadata: Metadata) -> Iterator[Node]:
+    """Yield each small container of an excerpt and a heading that links to another story."""
     for heading in document.iter(*HEADING_TAGS):
         title = nodes[next(heading.iterancestors("a"), heading)]
         if title.link_size <= title.text_size * MIN_LINK_DENSITY or heading is metadata.headline:
             continue
         card = _find_card(title, metadata.headline_path)
-        if card.prose_size and card.role is not Role.RELATED:
-            links = iterate_links(title.element, metadata.base_url)
-            if any(is_internal_story_link(link, metadata.url) for link in links):
-                card.role = Role.TEASER
+        links = iterate_links(title.element, metadata.base_url)
+        if card.prose_size and any(is_internal_story_link(link, metadata.url) for link in links):
+            yield card
+
+
+def _is_in_body(card: Node, nodes: NodeIndex) -> bool:
+    return any(
+        nodes[ancestor].role is Role.BODY for ancestor in islice(card.element.iterancestors(), 2)
+    )
 
 
 def _mark_article_lists(

@@ -2,6 +2,8 @@
 
 import re
 
+# Control characters and lone surrogates, which XML, UTF-8 or PostgreSQL reject.
+INVALID_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]")
 NON_WORD_CHARACTERS = re.compile(r"\W+")
 # Informal writing ends sentences with an emoji or an emoticon.
 SENTENCE_END = re.compile(r"(?:[.!?…。！？؟।☀-➿🌀-🫿]|[:;=]-?[)D])[\"'”’“»«)\]」』）]*$")
@@ -9,6 +11,10 @@ SENTENCE_END = re.compile(r"(?:[.!?…。！？؟।☀-➿🌀-🫿]|[:;=]-?[)D
 
 def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
+
+
+def remove_invalid_characters(text: str) -> str:
+    return INVALID_CHARACTERS.sub("", text)
 
 
 def measure_text(text: str) -> int:

@@ -14,7 +14,7 @@ _RELATED_LABELS = r"""
     das_könnte_(?:sie|dich|dir|ihnen|euch)(?:_auch)?  (?:[àa]_)?(?:lire|voir)_(?:aussi|également)
     sur_le_même_sujet  le[ae]r?_(?:también|más)  (?:también_)?te_puede_interesar
     (?:notas|noticias)_relacionadas  (?:leia|veja)_(?:também|mais)  leggi_anche  lees_ook
-    (?:czytaj|zobacz)_(?:też|także|również|więcej)  читайте_также  baca_juga
+    (?:czytaj|zobacz)_(?:też|także|również|więcej)  читайте_также  baca_juga  dowiedz_się_więcej
     関連記事  相关(?:阅读|文章|新闻)  延伸阅读  관련_?기사
 """
 RELATED_PREFIX = compile_alternatives(_RELATED_LABELS, r"\W*{}")
@@ -29,12 +29,12 @@ ACTION_LINK = compile_alternatives(
     sign_(?:up|in)  log_?in  share_(?:on|this|via)  (?:view|see|show|browse)_(?:all|more)  leave_a
     (?:more|all)_(?:posts|articles|stories|from)  learn_more  continue_reading  back_to
     read_(?:the_)?(?:full|rest|more)  \d+_comments  weiterlesen  mehr_(?:erfahren|info)
-    alle_(?:artikel|beiträge)
+    alle_(?:artikel|beiträge)  check_out_our  (?:previous|next)(?:_\w+){1,2}\W*$
     """,
     r"\W*{}",
 )
 
-# The whole text of a block.
+# The whole text of a block. Bare punctuation matches too.
 INTERFACE_LABEL = compile_alternatives(
     r"""
     advert(?:isement|ising)?s?  ads?  sponsored(?:_\w+)?  anzeige  werbung  publicité  publicidade?
@@ -49,13 +49,18 @@ INTERFACE_LABEL = compile_alternatives(
     \d+.min(?:ute)?s?_read  (?:reading_time|lesezeit|lesedauer).{0,20}  listen_to_this_\w+
     (?:click|tap)_(?:\w+_)?to_(?:enlarge|expand|zoom)  (?:show|load)_(?:more|less)
     """,
-    r"\W*{}\W*$",
+    r"\W*{}?\W*$",
+)
+
+# A photo credit at the end of a caption.
+TRAILING_CREDIT = compile_alternatives(
+    r"credits?:  (?:photo|image|foto|bild)s?(?::|_(?:by|via|courtesy)\b)  ©", r"(?<!\w){}.{2,60}$"
 )
 
 # The start of a short line about the article.
 METADATA_LINE = compile_alternatives(
     r"""
-    (?:last_|first_|originally_)?(?:published|updated|posted|modified)(?::|_(?:on|at|in|by)\b)
+    (?:last_|first_|originally_)?(?:published|updated|posted|modified)_(?:on|at|in|by)\b
     (?:last_)?(?:published|updated|posted).{0,12}\d  filed_(?:under|in)  tagged\b
     (?:veröffentlicht|aktualisiert|geschrieben|gepostet|erstellt)(?::|_(?:am|in|von)\b)
     """,
@@ -70,7 +75,8 @@ CREDIT_LINE = compile_alternatives(
     (?:featured_|header_|lead_|cover_|top_)?(?:photo|image)s?(?:_credits?|_source)?_?:
     (?:featured_|header_|lead_|cover_|top_)?(?:photo|image)s?_(?:by|via|courtesy)\b
     (?:fotos?|bild(?:er|quelle|nachweis)?|titelbild|beitragsbild)_?:
-    (?:additional_reporting|reporting|editing)_by  ©  copyright_(?:©|\(c\)|\d{4})
+    (?:additional_reporting|reporting|editing)_by  ©
+    (?:published|posted):  copyright_(?:©|\(c\)|\d{4})
     """,
     r"\W*?{}",
 )
@@ -78,7 +84,7 @@ CREDIT_LINE = compile_alternatives(
 # An appeal to the visitor, anywhere in a short paragraph.
 SOLICITATION = compile_alternatives(
     r"""
-    (?:sign_up|subscribe)\b.{0,60}\b(?:newsletters?|inbox|our|here)\b  ^subscribe_(?:to|now|today)
+    (?:sign_up|subscribe)\b.{0,60}\bnewsletter  ^(?:sign_up|subscribe)_(?:to|for|now|today|here)\b
     (?:to|in)_your_inbox  (?:our|unsere[nm]?|notre|nuestr[oa])_(?:\S+_){0,3}\S*newsletter
     newsletter_(?:abonnieren|anmelden)  like_us_on  folgen?_(?:sie_)?uns_(?:auf|bei)  suivez-nous
     follow_(?:\S+_){1,4}on_(?:twitter|facebook|instagram|x\b)  follow_(?:\S+_){0,3}@  síguenos
@@ -88,6 +94,8 @@ SOLICITATION = compile_alternatives(
     (?:may|might|we)_(?:earn|receive|get)_(?:\w+_){0,3}commission  affiliate.links
     share_this_(?:article|story|post)  support_(?:our|independent)_journalism
     already_a_subscriber  (?:can|may)_be_reached_(?:at|by|via)_.{0,40}@  got_a_(?:news_)?tip
+    to_(?:reach|contact)_the_(?:reporter|author|editor)  contributed_(?:reporting|to_this_report)
+    (?:donate|subscribe)_(?:now|today)  jetzt_(?:\w+_){0,2}(?:spenden|abonnieren)  spenden_sie
     """,
     r"\b{}",
 )

@@ -1,38 +1,51 @@
 """Matches a page's declared titles with its visible headline."""
 
 import re
+from collections.abc import Iterable
 from itertools import islice
 
 from earshot.extraction.document import Element, get_text
-from earshot.extraction.text import normalize_text
-from earshot.extraction.urls import get_site_name
+from earshot.extraction.parsing import NON_CONTENT_TAGS
+from earshot.extraction.text import collapse_whitespace, normalize_text
 
 TITLE_SEPARATOR = re.compile(r"( [-|–—·•»›/:]+ |｜)")
+SOFT_HYPHEN = "\u00ad"
 MAX_HEADING_COUNT = 60
+MAX_TITLE_LENGTH = 500
+MAIN_HEADING_BONUS = 2
+MIN_SITE_NAME_OVERLAP = 0.65
 MIN_TITLE_OVERLAP = 0.4
 
 
-def find_headline(document: Element, titles: list[str], site_name: str) -> Element | None:
+def find_headline(
+    document: Element, titles: list[str], site_names: Iterable[str]
+) -> Element | None:
     """Return the heading that best matches one of `titles`, or else the page's only `h1`."""
     title_keys = {normalize_text(title) for title in titles}
-    site_key = normalize_text(site_name)
-    best_heading, best_score = None, 0.0
+    scores: dict[Element, float] = {}
     for heading in islice(document.iter("h1", "h2", "h3"), MAX_HEADING_COUNT):
-        key = normalize_text(get_text(heading))
+        text = get_text(heading)[:MAX_TITLE_LENGTH]
+        key = normalize_text(text)
         overlap = max((measure_overlap(key, title_key) for title_key in title_keys), default=0)
-        score = overlap * (2 if heading.tag == "h1" else 1)
-        if key != site_key and overlap >= MIN_TITLE_OVERLAP and score > best_score:
-            best_heading, best_score = heading, score
-    return _find_only_main_heading(document, site_key) if best_heading is None else best_heading
+        score = overlap if overlap >= MIN_TITLE_OVERLAP else 0
+        if (
+            key
+            and (score or heading.tag == "h1")
+            and _is_headline_candidate(heading, text, site_names)
+        ):
+            scores[heading] = score * MAIN_HEADING_BONUS if heading.tag == "h1" else score
+    if any(scores.values()):
+        return max(scores, key=scores.__getitem__)
+    unlinked_headings = [heading for heading in scores if heading.find(".//a") is None]
+    return unlinked_headings[0] if len(unlinked_headings) == 1 else None
 
 
-def _find_only_main_heading(document: Element, site_key: str) -> Element | None:
-    headings = [
-        heading
-        for heading in islice(document.iter("h1"), MAX_HEADING_COUNT)
-        if heading.find(".//a") is None and normalize_text(get_text(heading)) not in site_key
-    ]
-    return headings[0] if len(headings) == 1 else None
+def select_title(declared_title: str, headline: Element | None) -> str:
+    """Prefer the visible headline, unless it adds a kicker or a byline to `declared_title`."""
+    text = declared_title if headline is None else get_text(headline)
+    if headline is not None and declared_title in map(collapse_whitespace, headline.itertext()):
+        text = declared_title or text
+    return text.replace(SOFT_HYPHEN, "").removesuffix(" #").rstrip(" ¶")
 
 
 def measure_overlap(first_key: str, second_key: str) -> float:
@@ -41,18 +54,23 @@ def measure_overlap(first_key: str, second_key: str) -> float:
     return len(shorter) / len(longer) if shorter and shorter in longer else 0.0
 
 
-def remove_site_name(title: str, site_name: str, url: str) -> str:
+def remove_site_name(title: str, site_names: Iterable[str]) -> str:
     """Return `title` without a first or last segment that names the site."""
-    parts = TITLE_SEPARATOR.split(title)
-    site_keys = {normalize_text(site_name), normalize_text(get_site_name(url))}
-
-    def is_site_name(segment: str) -> bool:
-        return any(measure_overlap(normalize_text(segment), key) > 0.3 for key in site_keys)
-
+    parts = TITLE_SEPARATOR.split(title[:MAX_TITLE_LENGTH])
     if len(parts) == 1:
-        return title
-    if is_site_name(parts[0]):
-        return "".join(parts[2:])
-    if is_site_name(parts[-1]) or parts[-2].strip() in "|｜":
+        return parts[0]
+    if _is_site_name(parts[-1], site_names):
         return "".join(parts[:-2])
-    return title
+    if _is_site_name(parts[0], site_names):
+        return "".join(parts[2:])
+    return "".join(parts[:-2] if parts[-2].strip() in "|｜" else parts)
+
+
+def _is_headline_candidate(heading: Element, text: str, site_names: Iterable[str]) -> bool:
+    is_rendered = next(heading.iterancestors(*NON_CONTENT_TAGS), None) is None
+    return is_rendered and not _is_site_name(text, site_names)
+
+
+def _is_site_name(text: str, site_names: Iterable[str]) -> bool:
+    overlaps = (measure_overlap(normalize_text(text), normalize_text(name)) for name in site_names)
+    return max(overlaps) >= MIN_SITE_NAME_OVERLAP

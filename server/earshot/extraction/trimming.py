@@ -1,5 +1,7 @@
 """Removes the title, bylines and stray labels that surround an article's prose."""
 
+from itertools import zip_longest
+
 from earshot.extraction.blocks import Block
 from earshot.extraction.text import has_sentence_end, normalize_text
 from earshot.extraction.titles import measure_overlap
@@ -37,7 +39,11 @@ def trim_edges(blocks: list[Block]) -> list[Block]:
     if _is_marginal(head, blocks):
         head = [block for block in head if block.is_media or _is_introduction(block, head)]
     if _is_marginal(tail, blocks):
-        tail = [block for block in tail if block.is_media]
+        tail = [
+            block
+            for block, next_block in zip_longest(tail, tail[1:])
+            if block.is_media or _introduces_media(block, next_block)
+        ]
     return head + body + tail
 
 
@@ -62,6 +68,10 @@ def _is_introduction(block: Block, head: list[Block]) -> bool:
     """Match a heading, or a salutation or lead-in directly above the prose."""
     is_lead_in = block is head[-1] and block.text.endswith((",", ":", "："))
     return is_lead_in or (block.is_heading and not block.links)
+
+
+def _introduces_media(block: Block, next_block: Block | None) -> bool:
+    return block.tag == "p" and not block.links and next_block is not None and next_block.is_media
 
 
 def _is_marginal(edge: list[Block], blocks: list[Block]) -> bool:

@@ -3,6 +3,7 @@
 import re
 from urllib.parse import urljoin, urlsplit
 
+MAX_URL_LENGTH = 2048
 PLAIN_ABSOLUTE_URL = re.compile(r"https?://[a-z0-9.-]+/\S*")
 # Labels that precede a country code in a public suffix, as in `co.uk`.
 SECOND_LEVEL_LABELS = {"ac", "co", "com", "edu", "go", "gov", "ne", "net", "or", "org"}
@@ -11,7 +12,7 @@ SECOND_LEVEL_LABELS = {"ac", "co", "com", "edu", "go", "gov", "ne", "net", "or",
 def resolve_url(reference: str | None, base_url: str) -> str | None:
     """Return `reference` as an absolute http(s) URL, or None if it is a fragment or invalid."""
     reference = (reference or "").strip()
-    if not reference or reference.startswith("#"):
+    if not 0 < len(reference) <= MAX_URL_LENGTH or reference.startswith("#"):
         return None
     if PLAIN_ABSOLUTE_URL.fullmatch(reference):
         return reference

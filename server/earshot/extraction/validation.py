@@ -1,8 +1,9 @@
-"""Tells an article from an index page, an error page or an interstitial."""
+"""Decides whether the extracted blocks are the page's article."""
 
 from earshot.extraction.blocks import Block
 from earshot.extraction.measurement import Node
 from earshot.extraction.metadata import Metadata
+from earshot.extraction.text import measure_text
 from earshot.extraction.text_patterns import ERROR_TITLE
 
 MIN_SIZE_WITH_HEADLINE = 30
@@ -12,7 +13,8 @@ CONCLUSIVE_SIZE = 600
 
 
 def is_article(blocks: list[Block], root: Node, metadata: Metadata) -> bool:
-    size = sum(block.unlinked_size for block in blocks if not block.is_heading)
+    """Reject an index page, an error page and an interstitial."""
+    size = _measure_body(blocks)
     if size >= CONCLUSIVE_SIZE:
         return True
     if ERROR_TITLE.match(metadata.title.lower()):
@@ -20,3 +22,13 @@ def is_article(blocks: list[Block], root: Node, metadata: Metadata) -> bool:
     if metadata.headline is None:
         return size >= MIN_SIZE_WITHOUT_HEADLINE and root.weight == 1
     return size >= MIN_SIZE_WITH_HEADLINE
+
+
+def is_rendered_by_script(blocks: list[Block], metadata: Metadata) -> bool:
+    """Match a page whose markup has at most a summary of the text that its metadata declares."""
+    declares_article = measure_text(metadata.declared_body) >= 2 * CONCLUSIVE_SIZE
+    return declares_article and _measure_body(blocks) < CONCLUSIVE_SIZE
+
+
+def _measure_body(blocks: list[Block]) -> float:
+    return sum(block.unlinked_size for block in blocks if not block.is_heading)

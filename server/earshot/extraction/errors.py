@@ -1,0 +1,5 @@
+"""The failure that extraction reports."""
+
+
+class NoArticleError(Exception):
+    """The page contains no article."""

@@ -1,0 +1,48 @@
+"""Collects the story links of a page's boxes and lists, before pruning removes them."""
+
+from collections.abc import Iterable, Iterator
+from itertools import islice
+
+from earshot.extraction.blocks import Link
+from earshot.extraction.document import BLOCK_TAGS, Element, iterate_links
+from earshot.extraction.markup_patterns import Role
+from earshot.extraction.measurement import NodeIndex
+from earshot.extraction.metadata import Metadata
+from earshot.extraction.story_links import is_internal_story_link, remove_link_label
+
+BOX_ROLES = (Role.RELATED, Role.TEASER)
+# Outside a box, only its length marks a link as a headline.
+MIN_UNBOXED_HEADLINE_SIZE = 35
+# Lists around the article can be long, so only their first links are taken.
+MAX_SURROUNDING_LINK_COUNT = 6
+
+
+def collect_story_links(root: Element, nodes: NodeIndex, metadata: Metadata) -> list[Link]:
+    """Return the story links outside the sentences of `root`, then those of related lists."""
+    inner_boxes = (
+        element
+        for element in root.iterdescendants()
+        if nodes[element].role in BOX_ROLES or _is_unboxed_headline(element, nodes)
+    )
+    page_boxes = (node.element for node in nodes.values() if node.role is Role.RELATED)
+    return [
+        *_iterate_story_links(inner_boxes, metadata),
+        *islice(_iterate_story_links(page_boxes, metadata), MAX_SURROUNDING_LINK_COUNT),
+    ]
+
+
+def _is_unboxed_headline(element: Element, nodes: NodeIndex) -> bool:
+    if element.tag != "a" or nodes[element].link_size < MIN_UNBOXED_HEADLINE_SIZE:
+        return False
+    blocks = [nodes[ancestor] for ancestor in element.iterancestors() if ancestor.tag in BLOCK_TAGS]
+    is_excluded = any(block.role is Role.COMMENTS or block.tag == "table" for block in blocks)
+    return not blocks[0].own_prose_size and not is_excluded
+
+
+def _iterate_story_links(boxes: Iterable[Element], metadata: Metadata) -> Iterator[Link]:
+    visited_elements: set[Element] = set()
+    for box in boxes:
+        if box not in visited_elements:
+            visited_elements.update(box.iter())
+            links = map(remove_link_label, iterate_links(box, metadata.base_url))
+            yield from (link for link in links if is_internal_story_link(link, metadata.url))

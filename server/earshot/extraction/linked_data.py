@@ -1,0 +1,55 @@
+"""Reads the schema.org article that a page declares as JSON-LD."""
+
+import json
+import re
+from html import unescape
+
+from earshot.extraction.document import Element
+from earshot.extraction.text import remove_invalid_characters
+
+# Each property, and the key that holds its text when its value is an object.
+PROPERTY_TEXT_KEYS = {
+    "headline": "@value",
+    "articleBody": "@value",
+    "author": "name",
+    "datePublished": "@value",
+    "inLanguage": "alternateName",
+    "image": "url",
+}
+ARTICLE_TYPE = re.compile(r"Article|Posting|Report|Review|Recipe")
+
+
+def read_linked_data(document: Element) -> dict[str, str]:
+    """Return the properties of the first article entity, with the key prefix `ld:`."""
+    scripts = document.iterfind(".//script[@type='application/ld+json']")
+    return next(filter(None, (_read_script(script.text or "") for script in scripts)), {})
+
+
+def _read_script(source: str) -> dict[str, str]:
+    """Return no properties if `source` is malformed, since the page has other metadata."""
+    try:
+        entities = _parse_entities(source)
+        articles = [entity for entity in entities if ARTICLE_TYPE.search(str(entity.get("@type")))]
+        return {
+            f"ld:{name}": _get_property_text(article.get(name), text_key)
+            for article in articles[:1]
+            for name, text_key in PROPERTY_TEXT_KEYS.items()
+        }
+    except (ValueError, RecursionError):
+        return {}
+
+
+def _parse_entities(source: str) -> list[dict[str, object]]:
+    value = json.loads(source, strict=False)
+    if isinstance(value, dict):
+        value = value.get("@graph", value)
+    entities = value if isinstance(value, list) else [value]
+    return [entity for entity in entities if isinstance(entity, dict)]
+
+
+def _get_property_text(value: object, text_key: str) -> str:
+    if isinstance(value, list) and value:
+        value = value[0]
+    if isinstance(value, dict):
+        value = value.get(text_key)
+    return remove_invalid_characters(unescape(value)) if isinstance(value, str) else ""

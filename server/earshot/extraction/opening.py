@@ -1,0 +1,50 @@
+"""Recovers the lead and the opening photo, which many pages place outside the article's body."""
+
+from itertools import dropwhile, islice, takewhile
+
+from earshot.extraction.document import Element, get_text
+from earshot.extraction.markup_patterns import BOILERPLATE_ROLES
+from earshot.extraction.measurement import Node, NodeIndex
+from earshot.extraction.roles import classify_element
+from earshot.extraction.text import has_sentence_end, remove_invalid_characters
+
+# A shorter text is a subtitle, which restates the headline.
+MIN_LEAD_SIZE = 130
+MAX_LEAD_COUNT = 2
+MAX_FIGURE_COUNT = 5
+
+
+def move_opening_elements(root: Element, nodes: NodeIndex, headline: Element | None) -> None:
+    """Move the first photo and the paragraphs between `headline` and `root` into `root`."""
+    preceding_nodes = takewhile(lambda node: node.element is not root, nodes.values())
+    wrappers = set(root.iterancestors())
+    candidates = [
+        node
+        for node in dropwhile(lambda node: node.element is not headline, preceding_nodes)
+        if node.element not in wrappers
+    ]
+    figures = islice((node for node in candidates if node.tag == "figure"), MAX_FIGURE_COUNT)
+    photo = next((node for node in figures if _is_photo(node, wrappers)), None)
+    leads = list(filter(_is_lead, candidates))
+    for lead in reversed(leads) if len(leads) <= MAX_LEAD_COUNT else ():
+        _prepend_element(root, lead.element)
+    if photo:
+        _prepend_element(root, photo.element)
+
+
+def _is_lead(node: Node) -> bool:
+    is_long = node.own_prose_size >= MIN_LEAD_SIZE
+    return is_long and node.weight == 1 and has_sentence_end(get_text(node.element))
+
+
+def _is_photo(figure: Node, wrappers: set[Element]) -> bool:
+    ancestors = takewhile(lambda element: element not in wrappers, figure.element.iterancestors())
+    has_caption_only = not figure.text_size or figure.element.find(".//figcaption") is not None
+    return has_caption_only and BOILERPLATE_ROLES.isdisjoint(map(classify_element, ancestors))
+
+
+def _prepend_element(parent: Element, child: Element) -> None:
+    # lxml parses control characters, but raises ValueError when they are assigned.
+    child.tail = remove_invalid_characters(parent.text or "")
+    parent.text = None
+    parent.insert(0, child)

@@ -1,0 +1,55 @@
+"""Parses a page into an element tree of bounded size and depth."""
+
+import re
+
+from lxml import etree
+
+from earshot.extraction.document import BLOCK_TAGS, Element, remove_element
+from earshot.extraction.errors import NoArticleError
+
+NON_CONTENT_TAGS = (
+    *("title", "script", "style", "template", "svg", "canvas", "link", "meta", "map"),
+    *("input", "select", "textarea", "dialog", "noframes", "noembed", "rt", "rp", "annotation"),
+)
+# Allows for a server's warning before the first tag, but not for JSON that quotes markup.
+MARKUP_START = re.compile(r"[^<{]{0,2000}<[a-z!?]", re.IGNORECASE)
+MAX_ELEMENT_COUNT = 60_000
+# Keeps the recursive conversion into blocks within Python's recursion limit.
+MAX_DEPTH = 100
+
+
+def parse_document(html: str) -> Element:
+    """Return the root element of `html`, or raise `NoArticleError` if it is not a web page."""
+    if not MARKUP_START.match(html):
+        raise NoArticleError("html does not start with markup")
+    # Without `huge_tree`, libxml2 silently drops content nested deeper than 256 elements.
+    parser = etree.HTMLParser(
+        encoding="utf-8", remove_comments=True, remove_pis=True, huge_tree=True, collect_ids=False
+    )
+    document = etree.fromstring(html.encode(errors="replace"), parser)
+    element_count = 0 if document is None else int(document.xpath("count(descendant::*)"))
+    if not 0 < element_count <= MAX_ELEMENT_COUNT:
+        raise NoArticleError(f"html has {element_count} elements, not 1 to {MAX_ELEMENT_COUNT}")
+    for element in document.xpath("/".join("*" * MAX_DEPTH)):
+        _flatten_descendants(element)
+    return document
+
+
+def strip_non_content(root: Element) -> None:
+    etree.strip_elements(root, *NON_CONTENT_TAGS, with_tail=False)
+    # Menus hold a large share of a page's elements. An unclosed `nav` can hold the article too.
+    for menu in list(root.iter("nav")):
+        if next(menu.iter("p", "br", "h1", "h2", "h3"), None) is None:
+            remove_element(menu)
+
+
+def _flatten_descendants(root: Element) -> None:
+    """Reduce the content of `root` to text, images and a blank line before each former block."""
+    strip_non_content(root)
+    for element in list(root.iterdescendants()):
+        if element.tag in BLOCK_TAGS:
+            element.addprevious(etree.Element("br"))
+            element.addprevious(etree.Element("br"))
+        if element.tag not in ("br", "img"):
+            element.tag = "span"
+    etree.strip_tags(root, "span")

@@ -1,0 +1,114 @@
+import pytest
+
+from tests.extraction.pages import (
+    BODY,
+    CLOSING,
+    FILLER,
+    OPENING,
+    extract_between_paragraphs,
+    extract_content,
+    get_block_texts,
+)
+
+
+@pytest.mark.parametrize(
+    "attribute",
+    [
+        'class="cookie-consent"',
+        'role="dialog"',
+        'class="ShareBar"',
+        'class="newsletterbox"',
+        'id="ad_slot_2"',
+        'class="comments"',
+        'style="display: none"',
+        "hidden",
+    ],
+)
+def test_removes_an_element_marked_as_boilerplate(attribute):
+    article = extract_between_paragraphs(f"<div {attribute}><p>{FILLER}</p></div>")
+
+    assert get_block_texts(article) == [OPENING, CLOSING]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Advertisement",
+        "- Anzeige -",
+        "Story continues below advertisement",
+        "Share this:",
+        "Facebook | Twitter | Email",
+        "4 min read",
+        "* * *",
+        "Photo: Edda Quill",
+        "Sign up for our morning newsletter.",
+        "Follow Edda Quill on Twitter.",
+        "We use cookies to improve your visit.",
+    ],
+)
+def test_removes_an_unmarked_boilerplate_line(text):
+    assert get_block_texts(extract_between_paragraphs(f"<p>{text}</p>")) == [OPENING, CLOSING]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Advertisements paid for the first wheel.",
+        "Published in 1921, the drawings were lost for decades.",
+        "“Sign up for our newsletter,” the miller told everyone.",
+        "Residents who sign up will get a loaf, said our guide.",
+        "The bakery sells cookies too.",
+    ],
+)
+def test_keeps_a_sentence_that_resembles_boilerplate(text):
+    assert text in get_block_texts(extract_between_paragraphs(f"<p>{text}</p>"))
+
+
+def test_keeps_a_marked_phrase_inside_a_sentence():
+    article = extract_between_paragraphs(
+        '<p>The last miller left on <span class="date">3 May</span> and he never returned.</p>'
+    )
+
+    assert "on 3 May and" in article.html
+
+
+def test_keeps_a_section_whose_id_comes_from_its_heading():
+    article = extract_between_paragraphs(
+        f'<section id="social-life"><h2>Social life</h2><p>{FILLER}</p></section>'
+    )
+
+    assert get_block_texts(article)[1:3] == ["Social life", FILLER.strip()]
+
+
+def test_starts_after_the_title_and_the_byline():
+    article = extract_content(f"<p>By Edda Quill</p><p>3 May 2026</p>{BODY}")
+
+    assert get_block_texts(article) == [OPENING, CLOSING]
+
+
+def test_keeps_a_salutation():
+    assert get_block_texts(extract_content(f"<p>Dear friends,</p>{BODY}"))[0] == "Dear friends,"
+
+
+def test_removes_a_heading_left_without_content():
+    assert get_block_texts(extract_content(f"{BODY}<h2>Discussion</h2>")) == [OPENING, CLOSING]
+
+
+def test_keeps_the_short_lines_of_a_closing_poem():
+    article = extract_content(BODY + "<p>the wheel goes round</p>" * 8)
+
+    assert get_block_texts(article).count("the wheel goes round") == 8
+
+
+def test_removes_a_pull_quote():
+    article = extract_between_paragraphs(
+        "<blockquote>“Volunteers spent four winters rebuilding its wheel”</blockquote>"
+    )
+
+    assert get_block_texts(article) == [OPENING, CLOSING]
+
+
+def test_removes_a_footnote_marker():
+    article = extract_between_paragraphs('<p>It is oak.<sup><a href="#note-1">[1]</a></sup></p>')
+
+    assert get_block_texts(article)[1] == "It is oak."

@@ -1,0 +1,99 @@
+import pytest
+
+from tests.extraction.pages import (
+    CLOSING,
+    OPENING,
+    SITE_URL,
+    extract_between_paragraphs,
+    get_block_texts,
+    select_all,
+)
+
+EMBED_URL_XPATH = "figure[@data-block='embed']/@data-url"
+VIDEO_URL = "https://www.youtube.com/watch?v=mill-000001"
+CONSENT_WRAPPER = (
+    '<div class="consent-gate"><p>This video needs your permission before it can load.</p>'
+    '<iframe data-src="https://www.youtube.com/embed/mill-000001"></iframe></div>'
+)
+
+
+@pytest.mark.parametrize(
+    ("source", "expected"),
+    [
+        ("//www.youtube-nocookie.com/embed/mill-000001?rel=0", VIDEO_URL),
+        ("https://player.vimeo.com/video/42", "https://vimeo.com/42"),
+        ("https://platform.twitter.com/embed/Tweet.html?id=42", "https://x.com/i/status/42"),
+        ("https://www.instagram.com/p/Mill/embed/", "https://www.instagram.com/p/Mill/"),
+        (
+            "https://www.facebook.com/plugins/post.php?href=https%3A%2F%2Ffacebook.com%2Fmill&w=5",
+            "https://facebook.com/mill",
+        ),
+        ("https://social.example/@mill/42/embed", "https://social.example/@mill/42"),
+        ("https://open.spotify.com/embed/episode/4a", "https://open.spotify.com/episode/4a"),
+        (
+            "https://w.soundcloud.com/player/?url=https%3A//soundcloud.com/mill/wheel&color=0",
+            "https://soundcloud.com/mill/wheel",
+        ),
+        (
+            "https://embed.podcasts.apple.com/us/podcast/id42",
+            "https://podcasts.apple.com/us/podcast/id42",
+        ),
+        ("https://films.example/embed/42", "https://films.example/embed/42"),
+    ],
+)
+def test_derives_the_canonical_url_of_a_frame(source, expected):
+    article = extract_between_paragraphs(f'<iframe src="{source}"></iframe>')
+
+    assert select_all(article, EMBED_URL_XPATH) == [expected]
+
+
+@pytest.mark.parametrize(
+    ("class_name", "url"),
+    [
+        ("twitter-tweet", "https://x.com/mill/status/42"),
+        ("instagram-media", "https://www.instagram.com/reel/Mill/"),
+        ("tiktok-embed", "https://www.tiktok.com/@mill/video/42"),
+        ("fb-xfbml-parse-ignore", "https://www.facebook.com/mill/posts/42"),
+        ("reddit-embed-bq", "https://www.reddit.com/r/mills/comments/4a/wheel/"),
+        ("bluesky-embed", "https://bsky.app/profile/mill.example/post/4a"),
+        ("mastodon-embed", "https://social.example/@mill/42"),
+    ],
+)
+def test_keeps_a_quoted_post_with_its_text(class_name, url):
+    article = extract_between_paragraphs(
+        f'<blockquote class="{class_name}"><p>It turns!</p><a href="{url}">3 May</a></blockquote>'
+    )
+
+    assert select_all(article, f"figure[@data-url='{url}']/blockquote/p[1]/text()") == ["It turns!"]
+
+
+@pytest.mark.parametrize(
+    "markup",
+    [
+        CONSENT_WRAPPER,
+        '<lite-youtube videoid="mill-000001"></lite-youtube>',
+        f'<div class="video-placeholder" data-url="{VIDEO_URL}"></div>',
+    ],
+)
+def test_keeps_a_deferred_player(markup):
+    assert select_all(extract_between_paragraphs(markup), EMBED_URL_XPATH) == [VIDEO_URL]
+
+
+def test_removes_the_consent_notice_around_a_player():
+    assert get_block_texts(extract_between_paragraphs(CONSENT_WRAPPER)) == [OPENING, CLOSING]
+
+
+@pytest.mark.parametrize(
+    "source", ["https://ads.example/slot?id=4", "https://www.facebook.com/plugins/like.php"]
+)
+def test_removes_a_frame_that_is_not_a_player(source):
+    article = extract_between_paragraphs(f'<iframe src="{source}"></iframe>')
+
+    assert select_all(article, "figure") == []
+
+
+@pytest.mark.parametrize("tag", ["video", "audio"])
+def test_keeps_a_native_player_without_its_fallback_text(tag):
+    article = extract_between_paragraphs(f'<{tag}><source src="/wheel.mp4">Unsupported</{tag}>')
+
+    assert f'<{tag} src="{SITE_URL}/wheel.mp4"></{tag}>' in article.html

@@ -1,0 +1,67 @@
+import pytest
+
+from tests.extraction.pages import SITE_URL, extract_between_paragraphs, select_all
+
+IMAGE = '<img src="/mill.jpg">'
+
+
+@pytest.mark.parametrize(
+    "markup",
+    [
+        IMAGE,
+        '<img src="data:image/gif;base64,R0lG" data-src="/mill.jpg">',
+        '<img src="/placeholder.png" data-large="/mill.jpg">',
+        '<img src="/small.jpg" srcset="/small.jpg 400w,/mill.jpg 1200w, /huge.jpg 4000w">',
+        '<picture><source srcset="/small.jpg, /mill.jpg 2x"><img></picture>',
+        f'<img data-src="/mill.jpg"><noscript>{IMAGE}</noscript>',
+        f"<noscript>{IMAGE}</noscript>",
+        '<div data-src="/mill.jpg"></div>',
+        f'<a class="popup" href="/mill-full.jpg">{IMAGE}</a>',
+        f"<button>{IMAGE}Enlarge</button>",
+    ],
+)
+def test_keeps_an_image_once_and_in_position(markup):
+    article = extract_between_paragraphs(markup)
+
+    assert select_all(article, "p[1]/following::img/@src") == [f"{SITE_URL}/mill.jpg"]
+
+
+@pytest.mark.parametrize(
+    "markup",
+    [
+        '<img src="/count.gif" width="1" height="1">',
+        '<img src="/emoji/smile.png">',
+        f'<div class="banner"><a href="https://shop.example/sale">{IMAGE}</a></div>',
+        f'<div class="author-box">{IMAGE}</div>',
+    ],
+)
+def test_removes_a_decorative_image(markup):
+    assert select_all(extract_between_paragraphs(markup), ".//img") == []
+
+
+@pytest.mark.parametrize(
+    "markup",
+    [
+        f"<figure>{IMAGE}<figcaption>The mill pond</figcaption></figure>",
+        f'<div class="wp-caption">{IMAGE}<p class="wp-caption-text">The mill pond</p></div>',
+        f'<p>{IMAGE}</p><p class="imageCaption">The mill pond</p>',
+        f'<div class="photo">{IMAGE}<span>The mill pond</span></div>',
+        f"<p>{IMAGE}</p><p><em>The mill pond</em></p>",
+    ],
+)
+def test_moves_a_caption_into_its_figure(markup):
+    article = extract_between_paragraphs(markup)
+
+    assert [element.tag for element in select_all(article, ".//*[text()='The mill pond']")] == [
+        "figcaption"
+    ]
+
+
+def test_groups_the_slides_of_a_gallery():
+    article = extract_between_paragraphs(
+        '<ul class="slideshow"><li><img src="/wheel.jpg"><p class="caption">Wheel</p>1 of 2</li>'
+        '<li hidden><img src="/stones.jpg"><p class="caption">Stones</p>2 of 2</li></ul>'
+    )
+
+    captions = select_all(article, "figure[@data-block='gallery']/figure/figcaption/text()")
+    assert captions == ["Wheel", "Stones"]

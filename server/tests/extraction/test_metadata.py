@@ -1,0 +1,83 @@
+import json
+from datetime import UTC, datetime
+
+import pytest
+
+from tests.extraction.pages import BODY, SITE_URL, TITLE, extract_page
+
+EXPECTED_METADATA = (
+    TITLE,
+    "Edda Quill",
+    datetime(2026, 5, 3, 8, tzinfo=UTC),
+    "en-GB",
+    f"{SITE_URL}/mill.jpg",
+)
+
+
+def get_metadata(article):
+    return (
+        article.title,
+        article.author,
+        article.published_at,
+        article.language,
+        article.lead_image_url,
+    )
+
+
+def test_reads_meta_tags():
+    head = (
+        f'<meta property="og:title" content="{TITLE}"><meta name="author" content="Edda Quill">'
+        '<meta property="article:published_time" content="2026-05-03T09:00:00+01:00">'
+        '<meta property="og:locale" content="en_GB"><meta property="og:image" content="/mill.jpg">'
+    )
+
+    assert get_metadata(extract_page(BODY, head=head)) == EXPECTED_METADATA
+
+
+def test_reads_linked_data():
+    entity = {
+        "@type": "NewsArticle",
+        "headline": TITLE,
+        "author": [{"name": "Edda Quill"}],
+        "datePublished": "2026-05-03T08:00:00",
+        "inLanguage": "en-GB",
+        "image": {"url": "/mill.jpg"},
+    }
+    head = f'<script type="application/ld+json">{json.dumps({"@graph": [entity]})}</script>'
+
+    assert get_metadata(extract_page(BODY, head=head)) == EXPECTED_METADATA
+
+
+def test_ignores_malformed_metadata():
+    head = (
+        '<script type="application/ld+json">{"@type":</script><meta name="date" content="soon">'
+        '<meta property="og:locale" content="{{locale}}">'
+        '<meta property="og:image" content="javascript:go()">'
+    )
+
+    assert get_metadata(extract_page(BODY, head=head)) == ("", None, None, None, None)
+
+
+@pytest.mark.parametrize(
+    "title", [f"{TITLE} | Creek News", f"{TITLE} - The Gazette", f"Gazette » {TITLE}"]
+)
+def test_removes_the_site_name_from_the_title(title):
+    assert extract_page(BODY, head=f"<title>{title}</title>").title == TITLE
+
+
+def test_keeps_a_dash_that_is_part_of_the_title():
+    title = f"{TITLE} - and it is loud"
+
+    assert extract_page(BODY, head=f"<title>{title}</title>").title == title
+
+
+@pytest.mark.parametrize(
+    "header",
+    [
+        f"<h1>Creek News</h1><h2>{TITLE}</h2>",
+        f"<h1><span>Heritage</span>{TITLE}</h1>",
+        "<h1>The Gazette</h1>",
+    ],
+)
+def test_excludes_a_masthead_or_kicker_from_the_title(header):
+    assert extract_page(header + BODY).title == TITLE

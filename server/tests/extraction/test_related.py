@@ -1,0 +1,89 @@
+import pytest
+
+from tests.extraction.pages import (
+    BODY,
+    CLOSING,
+    FILLER,
+    OPENING,
+    PAGE_URL,
+    SITE_URL,
+    TITLE,
+    extract_between_paragraphs,
+    extract_page,
+    get_block_texts,
+    select_all,
+)
+
+HEADLINE = "Ferry returns to the creek"
+LINK = f'<a href="{SITE_URL}/news/ferry-returns">{HEADLINE}</a>'
+RELATED_BOX = f'<aside data-block="related" data-skip-tts=""><ul><li>{LINK}</li></ul></aside>'
+
+
+@pytest.mark.parametrize(
+    "markup",
+    [
+        f"<p>{LINK}</p>",
+        f"<p><b>Read more:</b> {LINK}</p>",
+        f"<p>Lesen Sie auch: {LINK}</p>",
+        f'<p><a href="ferry-returns">RELATED: {HEADLINE}</a></p>',
+        f"<h3>More on this story</h3><ul><li>{LINK}</li></ul>",
+        f'<div class="related-posts"><h3>Elsewhere</h3>{LINK}</div>',
+        f"<div><h3>{LINK}</h3><p>{FILLER}</p></div>",
+        f'<aside><a href="ferry-returns"><h3>{HEADLINE}</h3><p>{FILLER}</p></a></aside>',
+    ],
+)
+def test_moves_a_story_link_to_the_box_at_the_end(markup):
+    article = extract_between_paragraphs(markup)
+
+    assert article.html == f"<p>{OPENING}</p>\n<p>{CLOSING}</p>\n{RELATED_BOX}"
+
+
+def test_collects_a_related_list_after_the_article():
+    article = extract_page(
+        f'<article><h1>{TITLE}</h1>{BODY}</article><div id="related">{LINK}</div>'
+    )
+
+    assert article.html.endswith(RELATED_BOX)
+
+
+def test_counts_a_repeated_link_once():
+    assert extract_between_paragraphs(f"<p>{LINK}</p><aside>{LINK}</aside>").related_count == 1
+
+
+@pytest.mark.parametrize(
+    "sentence", [f"As we wrote in {LINK}, trade is up.", f"Read more about it in {LINK}."]
+)
+def test_keeps_a_link_inside_a_sentence(sentence):
+    article = extract_between_paragraphs(f"<p>{sentence}</p>")
+
+    assert article.html == f"<p>{OPENING}</p>\n<p>{sentence}</p>\n<p>{CLOSING}</p>"
+
+
+def test_keeps_a_link_to_an_external_source_in_the_text():
+    article = extract_between_paragraphs(
+        '<p><a href="https://archive.example/mill-survey">Survey of tide mills</a></p>'
+    )
+
+    assert get_block_texts(article) == [OPENING, "Survey of tide mills", CLOSING]
+
+
+@pytest.mark.parametrize(
+    ("url", "text"),
+    [
+        ("/tag/tide-mills", "Everything about tide mills"),
+        ("/author/edda-quill", "Edda Quill, rural editor"),
+        ("https://shop.example/rye-flour", "Stone-ground rye flour"),
+        ("/news/all-stories", "View all stories from the creek"),
+        (PAGE_URL, TITLE),
+    ],
+)
+def test_excludes_a_link_that_is_not_another_story(url, text):
+    article = extract_between_paragraphs(f'<div class="related"><a href="{url}">{text}</a></div>')
+
+    assert select_all(article, "aside") == []
+
+
+def test_collects_a_headline_from_removed_boilerplate():
+    link = '<a href="/news/ferry-returns">Ferry returns to the creek after a long winter</a>'
+
+    assert extract_between_paragraphs(f'<div class="widget">{link}</div>').related_count == 1

@@ -1,0 +1,111 @@
+import json
+
+import pytest
+
+from earshot.extraction import NoArticleError
+from tests.extraction.pages import (
+    BODY,
+    CLOSING,
+    FILLER,
+    OPENING,
+    TITLE,
+    extract_content,
+    extract_page,
+    get_block_texts,
+    select_all,
+)
+
+
+@pytest.mark.parametrize("attribute", ['id="comments"', 'class="sidebar"', 'class="cookie-wall"'])
+def test_prefers_the_article_to_longer_boilerplate(attribute):
+    article = extract_page(
+        f"<div><h1>{TITLE}</h1>{BODY}</div><div {attribute}><p>{FILLER * 10}</p></div>"
+    )
+
+    assert get_block_texts(article) == [OPENING, CLOSING]
+
+
+@pytest.mark.parametrize("class_name", ["content-sidebar", "has-comments", "tag-advertising"])
+def test_keeps_a_body_whose_wrapper_has_a_boilerplate_word(class_name):
+    article = extract_content(f'<div class="{class_name}">{BODY}</div>')
+
+    assert get_block_texts(article) == [OPENING, CLOSING]
+
+
+def test_joins_a_body_split_across_containers():
+    article = extract_content(
+        f'<div class="chunk">{BODY * 5}</div><div class="chunk"><p>{FILLER}</p></div>'
+    )
+
+    assert get_block_texts(article) == [OPENING, CLOSING] * 5 + [FILLER.strip()]
+
+
+def test_stops_before_the_next_article_of_an_infinite_scroll():
+    article = extract_page(
+        f"<article><h1>{TITLE}</h1>{BODY}</article><article><p>{FILLER * 3}</p></article>"
+    )
+
+    assert get_block_texts(article) == [OPENING, CLOSING]
+
+
+def test_includes_a_lead_outside_the_body():
+    article = extract_content(f"<p>{FILLER * 2}</p><div>{BODY * 5}</div>")
+
+    assert get_block_texts(article)[0] == (FILLER * 2).strip()
+
+
+def test_includes_an_opening_photo_outside_the_body():
+    article = extract_content(
+        f'<figure><img src="/mill.jpg"><figcaption>The mill</figcaption></figure><div>{BODY}</div>'
+    )
+
+    assert select_all(article, "*[1]/figcaption/text()") == ["The mill"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "The wheel turned at noon. Flour follows on Monday.",
+        "水車が六十年ぶりに回った。",
+        "潮汐磨坊六十年来首次转动。",
+    ],
+)
+def test_extracts_a_short_post(text):
+    assert get_block_texts(extract_content(f"<p>{text}</p>")) == [text]
+
+
+def test_uses_the_declared_body_of_a_page_rendered_by_script():
+    entity = {"@type": "NewsArticle", "articleBody": "\n".join([OPENING, CLOSING] * 4)}
+
+    article = extract_page(
+        '<div id="app"></div>',
+        head=f'<script type="application/ld+json">{json.dumps(entity)}</script>',
+    )
+
+    assert get_block_texts(article) == [OPENING, CLOSING] * 4
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        pytest.param(f"<h1>Page not found</h1><p>{FILLER}</p>", id="error page"),
+        pytest.param(
+            f'<div id="app"></div><footer><p>{FILLER * 2}</p></footer>', id="only a footer"
+        ),
+        pytest.param(
+            "<noscript>You need to enable JavaScript to run this app.</noscript>", id="script shell"
+        ),
+        pytest.param(
+            f"<h1>Your privacy</h1><p>We use cookies. {FILLER * 3}</p>", id="consent wall"
+        ),
+        pytest.param(
+            "<h1>Latest news</h1>"
+            + f'<div><h2><a href="/news/ferry-returns">The ferry is back</a></h2>{FILLER}</div>'
+            * 9,
+            id="index page",
+        ),
+    ],
+)
+def test_rejects_a_page_without_an_article(body):
+    with pytest.raises(NoArticleError):
+        extract_page(body)

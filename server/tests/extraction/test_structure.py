@@ -1,0 +1,78 @@
+import pytest
+
+from tests.extraction.pages import (
+    CLOSING,
+    FILLER,
+    OPENING,
+    SITE_URL,
+    extract_between_paragraphs,
+    select_all,
+)
+
+
+def convert_markup(markup):
+    html = extract_between_paragraphs(markup).html.replace("\n<", "<").replace(">\n", ">")
+    return html.removeprefix(f"<p>{OPENING}</p>").removesuffix(f"<p>{CLOSING}</p>")
+
+
+@pytest.mark.parametrize(
+    "markup",
+    [
+        "<h3>The wheel</h3>",
+        "<ul><li>Oak<ul><li>Green oak</li></ul></li><li>Elm</li></ul>",
+        '<ol start="3"><li>Open the sluice.</li></ol>',
+        "<blockquote><p>It sings.</p></blockquote>",
+        "<pre>if tide &gt; 2:\n    grind()</pre>",
+        "<hr>",
+        "<p>H<sub>2</sub>O covers 9 m<sup>2</sup>,<br>says <code>gauge</code>.</p>",
+        '<table><caption>Tides</caption><thead><tr><th colspan="2">Monday</th></tr></thead>'
+        "<tbody><tr><td>High</td><td>06:10</td></tr></tbody></table>",
+    ],
+)
+def test_preserves_allowed_markup(markup):
+    assert convert_markup(markup) == markup
+
+
+@pytest.mark.parametrize(
+    ("markup", "expected"),
+    [
+        ("<h6>The wheel</h6>", "<h4>The wheel</h4>"),
+        ("<div><b>Oak</b> and <i>elm</i></div>", "<p><strong>Oak</strong> and <em>elm</em></p>"),
+        ("High tide.<br> <br>Low tide.", "<p>High tide.</p><p>Low tide.</p>"),
+        ('<p>A <a href="../map">map</a>.</p>', f'<p>A <a href="{SITE_URL}/map">map</a>.</p>'),
+        ('<p>A <a href="javascript:go()">map</a>.</p>', "<p>A map.</p>"),
+        ('<p>A <a href="http://[">map</a>.</p>', "<p>A map.</p>"),
+        ('<pre><span class="comment"># ebb</span></pre>', "<pre># ebb</pre>"),
+    ],
+)
+def test_normalizes_other_markup(markup, expected):
+    assert convert_markup(markup) == expected
+
+
+def test_reads_a_layout_table_as_paragraphs():
+    row = f"<tr><td>{FILLER * 5}</td><td></td></tr>"
+
+    article = extract_between_paragraphs(f"<table>{row * 2}</table>")
+
+    assert select_all(article, "p/text()").count((FILLER * 5).strip()) == 2
+
+
+def test_converts_a_product_card():
+    html = convert_markup(
+        '<div class="product-card"><img src="/flour.jpg"><h4>Rye flour</h4><span>$4.50</span>'
+        '<a class="button" href="https://shop.example/rye">Buy</a></div>'
+    )
+
+    assert html == (
+        f'<section data-block="product"><figure><img src="{SITE_URL}/flour.jpg"></figure>'
+        '<h3>Rye flour</h3><p data-field="price">$4.50</p>'
+        '<p><a href="https://shop.example/rye">Buy</a></p></section>'
+    )
+
+
+def test_keeps_the_prose_of_a_product_review():
+    html = convert_markup(
+        f'<div class="product"><h3>Rye flour</h3><p>{FILLER * 2}</p><a href="/rye">$4.50</a></div>'
+    )
+
+    assert FILLER in html
