@@ -2,7 +2,7 @@
 <opml version="2.0">
   <head><title>Sample subscriptions</title></head>
   <body>
-    % for folder, outlines in sorted(outlines_by_folder.items(), key=lambda item: -len(item[1])):
+    % for folder, outlines in outlines_by_folder.items():
     <outline text="${folder}">
       % for outline in outlines:
       <outline type="rss" text="${outline.title}" xmlUrl="${outline.feed_url}"\

@@ -48,6 +48,8 @@ export type ArticleListItem = SelectResultFields<typeof ARTICLE_LIST_COLUMNS>;
 /** The tables that an article list depends on. */
 export const ARTICLE_LIST_TABLES = [articles, articleTags, feeds, queueItems];
 
+export const NEWEST_FIRST = [desc(articles.publishedAt), desc(articles.id)];
+
 /** The unary plus stops SQLite from reading by feed, which would sort every matching article. */
 const unindexedFeedId = sql`+${articles.feedId}`;
 
@@ -60,20 +62,19 @@ export function listArticles(
   const isAfterCursor =
     cursor &&
     sql`(${articles.publishedAt}, ${articles.id}) < (${cursor.publishedAt.getTime()}, ${cursor.id})`;
-  const newestFirst = [desc(articles.publishedAt), desc(articles.id)];
   // Choosing the ids first computes the other columns only for the rows of the page.
   const pageIds = database
     .select({ id: articles.id })
     .from(articles)
     .where(and(buildFilterCondition(database, filter, readSince), isAfterCursor))
-    .orderBy(...newestFirst)
+    .orderBy(...NEWEST_FIRST)
     .limit(limit);
   return database
     .select(ARTICLE_LIST_COLUMNS)
     .from(articles)
     .innerJoin(feeds, eq(feeds.id, unindexedFeedId))
     .where(inArray(articles.id, pageIds))
-    .orderBy(...newestFirst);
+    .orderBy(...NEWEST_FIRST);
 }
 
 export async function hasAnyArticle(database: Database): Promise<boolean> {

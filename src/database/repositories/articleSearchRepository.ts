@@ -1,8 +1,9 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, sql } from 'drizzle-orm';
+import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
 import { articles, feeds } from '../schema';
 import { articleSearch, buildMatchExpression, removeTokenSeparators } from '../searchIndex';
-import { ARTICLE_LIST_COLUMNS, type ArticleListItem } from './articleListRepository';
+import { ARTICLE_LIST_COLUMNS, type ArticleListItem, NEWEST_FIRST } from './articleListRepository';
 
 export type ArticleSearchResult = ArticleListItem & {
   /** A passage of the body, split so that the parts at odd indexes are the matches. */
@@ -11,8 +12,14 @@ export type ArticleSearchResult = ArticleListItem & {
 
 const MATCH_DELIMITER = '\u001f';
 const SNIPPET_TOKEN_COUNT = 16;
+/** FTS5 streams matches in rowid order, so only the most recently stored are sorted by date. */
+const MAX_MATCH_COUNT = 2000;
 
-/** Finds the articles whose title or body has every term of `query`, most recently stored first. */
+function splitSnippet(snippet: string): string[] {
+  return removeTokenSeparators(snippet).replace(/\s+/g, ' ').split(MATCH_DELIMITER);
+}
+
+/** Finds the articles whose title or body has every term of `query`, newest first. */
 export async function searchArticles(
   database: Database,
   query: string,
@@ -21,18 +28,32 @@ export async function searchArticles(
   const matchExpression = buildMatchExpression(query);
   if (matchExpression === '') return [];
 
-  const snippet = sql`snippet(${articleSearch}, 1, ${MATCH_DELIMITER}, ${MATCH_DELIMITER}, '…', ${SNIPPET_TOKEN_COUNT})`;
-  const snippetParts = snippet.mapWith((text: string) =>
-    removeTokenSeparators(text).split(MATCH_DELIMITER),
-  );
-
-  // FTS5 streams matches in rowid order; any other order has to read all of them first.
-  return database
-    .select({ ...ARTICLE_LIST_COLUMNS, snippetParts })
+  const { rowid } = articleSearch;
+  const isMatch = sql`${articleSearch} match ${matchExpression}`;
+  const matchIds = database
+    .select({ rowid })
     .from(articleSearch)
-    .innerJoin(articles, eq(articles.id, articleSearch.rowid))
-    .innerJoin(feeds, eq(feeds.id, articles.feedId))
-    .where(and(sql`${articleSearch} match ${matchExpression}`, eq(articles.hidden, false)))
-    .orderBy(desc(articleSearch.rowid))
+    .where(isMatch)
+    .orderBy(desc(rowid))
+    .limit(MAX_MATCH_COUNT);
+  const pageRows = await database
+    .select({ id: articles.id })
+    .from(articles)
+    .where(and(inArray(articles.id, matchIds), eq(articles.hidden, false)))
+    .orderBy(...NEWEST_FIRST)
     .limit(limit);
+  const pageIds = pageRows.map(({ id }) => id);
+  if (pageIds.length === 0) return [];
+
+  const snippet = sql`snippet(${articleSearch}, 1, ${MATCH_DELIMITER}, ${MATCH_DELIMITER}, '…',
+    ${SNIPPET_TOKEN_COUNT})`;
+  // The unary plus makes FTS5 run the match once, instead of once for each id.
+  const isOnPage = and(gte(rowid, Math.min(...pageIds)), isAnyOf(sql`+${rowid}`, pageIds));
+  return database
+    .select({ ...ARTICLE_LIST_COLUMNS, snippetParts: snippet.mapWith(splitSnippet) })
+    .from(articleSearch)
+    .innerJoin(articles, eq(articles.id, sql`+${rowid}`))
+    .innerJoin(feeds, eq(feeds.id, articles.feedId))
+    .where(and(isMatch, isOnPage))
+    .orderBy(...NEWEST_FIRST);
 }
