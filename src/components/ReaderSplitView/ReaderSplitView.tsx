@@ -2,14 +2,20 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { EmptyState } from '../EmptyState';
+import { Reader } from '../Reader';
 import { useStyles } from './ReaderSplitView.styles';
 
 interface ReaderSplitViewProps extends PropsWithChildren {
   articleId: number | null;
+  onOpenArticle: (articleId: number) => void;
 }
 
 /** Shows `children`, a list, alone on a phone and beside the Reader on a tablet. */
-export function ReaderSplitView({ articleId, children }: ReaderSplitViewProps): ReactNode {
+export function ReaderSplitView({
+  articleId,
+  onOpenArticle,
+  children,
+}: ReaderSplitViewProps): ReactNode {
   const styles = useStyles();
   const isTablet = useIsTablet();
   return (
@@ -19,7 +25,9 @@ export function ReaderSplitView({ articleId, children }: ReaderSplitViewProps): 
         <View style={styles.fillingPane}>
           {articleId === null ? (
             <EmptyState title="Choose a story" message="It opens here, to read or to hear." />
-          ) : null}
+          ) : (
+            <Reader articleId={articleId} onOpenArticle={onOpenArticle} />
+          )}
         </View>
       )}
     </View>

@@ -4,7 +4,9 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { ReactNode } from 'react';
+import Link from 'lucide-react-native/icons/link';
+import { type ReactNode, useState } from 'react';
+import { ImportArticleDialog } from '../../components/ImportArticleDialog';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import type { ArticleFilter } from '../../database/repositories/articleListRepository';
 import { useServices } from '../../hooks/useServices';
@@ -16,6 +18,7 @@ export interface HomeMenuProps {
   onRefresh: () => void;
   onMarkedAllRead: () => void;
   onSelect: () => void;
+  onImported: (articleId: number) => void;
 }
 
 export function HomeMenu({
@@ -24,9 +27,11 @@ export function HomeMenu({
   onRefresh,
   onMarkedAllRead,
   onSelect,
+  onImported,
 }: HomeMenuProps): ReactNode {
   const services = useServices();
   const navigation = useNavigation();
+  const [isImporting, setIsImporting] = useState(false);
   const { mutate: markListRead } = useMutation({
     mutationFn: () => markAllRead(services, filter),
     onSuccess: onMarkedAllRead,
@@ -41,8 +46,12 @@ export function HomeMenu({
           { label: 'Mark all read', icon: CheckCheck, isDisabled, onPress: markListRead },
           { label: 'Select', icon: ListChecks, isDisabled, onPress: onSelect },
           { label: 'Summaries', icon: Sparkles, onPress: () => navigation.navigate('Summaries') },
+          { label: 'Import article by URL', icon: Link, onPress: () => setIsImporting(true) },
         ]}
       />
+      {isImporting && (
+        <ImportArticleDialog onImport={onImported} onClose={() => setIsImporting(false)} />
+      )}
     </>
   );
 }

@@ -42,7 +42,7 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Screen>
-      <ReaderSplitView articleId={paneArticleId}>
+      <ReaderSplitView articleId={paneArticleId} onOpenArticle={openArticle}>
         {selection.selectedIds ? (
           <ArticleSelectionBar
             articleIds={selection.selectedIds}
@@ -53,6 +53,7 @@ export function HomeScreen(): ReactNode {
             filter={filter}
             hasArticles={Boolean(listQuery.data?.length)}
             onRefresh={refresh.mutate}
+            onImported={openArticle}
             onMarkedAllRead={reloadList}
             onSelect={selection.startSelection}
           />

@@ -19,7 +19,7 @@ export function SearchScreen(): ReactNode {
 
   return (
     <Screen>
-      <ReaderSplitView articleId={paneArticleId}>
+      <ReaderSplitView articleId={paneArticleId} onOpenArticle={openArticle}>
         <AppBar
           title={
             <SearchField label="Search stories" value={input} onChangeText={setInput} autoFocus />
