@@ -15,6 +15,20 @@ test('lists a feed added by URL in Sources, and its stories in Home', async ({ p
   await expect(page.getByRole('button', { name: 'Options for Harbor Post' })).toBeVisible();
 });
 
+test('files a new feed in a folder created from its preview', async ({ page }) => {
+  await openAddSource(page, 'URL');
+  await submitAddress(page, `${HARBOR_POST_URL}/feed`);
+
+  await pressButton(page, 'Folder: No folder');
+  await pressButton(page, 'New folder');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Coast');
+  await pressButton(page, 'Create');
+  await pressButton(page, 'Subscribe');
+
+  await openTab(page, 'Sources');
+  await expect(page.getByRole('button', { name: /^Coast.*4/ })).toBeVisible();
+});
+
 test('previews the feed of a site typed without a scheme', async ({ page }) => {
   await openAddSource(page, 'URL');
 

@@ -6,8 +6,6 @@ export const HARBOR_POST_URL = `${addresses.standInUrl}/publishers/harbor-post`;
 
 /** Launches a fresh install, which shows Onboarding. */
 export async function launchOnboarding(page: Page) {
-  // The server would find a catalog show's artwork by fetching its feed, outside loopback.
-  await page.route('**/catalog/entries/*/artwork*', (route) => route.fulfill({ status: 404 }));
   await launchApp(page, { settings: { hasCompletedOnboarding: false } });
 }
 

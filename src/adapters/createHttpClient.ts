@@ -25,7 +25,7 @@ async function fetchWithSizeLimit(input: URL | RequestInfo): Promise<Response> {
   const controller = new AbortController();
   const signal = AbortSignal.any([request.signal, controller.signal]);
   // React Native's `Request` drops the `redirect` option that axios gives it.
-  const response = await fetch(request, { signal, redirect: 'manual' });
+  const response = await fetch(request, { signal, redirect: 'manual', credentials: 'omit' });
   const { status, headers } = response;
   if (BODILESS_STATUSES.includes(status) || !response.body) return response;
 

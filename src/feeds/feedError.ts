@@ -4,12 +4,11 @@ import type { FeedErrorCode } from '../database/schema';
 import type { Feed } from '../types';
 import { formatDay } from '../utils/formatting';
 import { UserError } from '../utils/userError';
-import { BYTES_PER_MEGABYTE, MAX_FEED_BYTES } from './limits';
 
 /** `message` explains a failure to add a feed; `status` labels a followed feed that is failing. */
 const ERROR_TEXTS: Record<FeedErrorCode, { message: string; status: string }> = {
   unreachable: {
-    message: 'This site can’t be reached. Check the address and try again.',
+    message: 'This site can’t be reached. It may be down, or the address may be wrong.',
     status: 'Not reachable',
   },
   timeout: { message: 'This site took too long to answer.', status: 'Not answering' },
@@ -28,7 +27,7 @@ const ERROR_TEXTS: Record<FeedErrorCode, { message: string; status: string }> = 
     status: 'Broken redirect',
   },
   tooLarge: {
-    message: `This feed is too large. The limit is ${MAX_FEED_BYTES / BYTES_PER_MEGABYTE} MB.`,
+    message: 'This feed is too large for Earshot to read.',
     status: 'Feed too large',
   },
   notAFeed: { message: 'No feed was found at this address.', status: 'No feed at this address' },

@@ -6,4 +6,8 @@ export const MAX_FEED_BYTES = 20 * BYTES_PER_MEGABYTE;
 /** Parsing time depends on the count of XML tags more than on the document's size. */
 export const MAX_FEED_TAG_COUNT = 300_000;
 
+export const MAX_FEED_ITEM_COUNT = 10_000;
+
 export const MAX_OPML_BYTES = 2 * BYTES_PER_MEGABYTE;
+
+export const MAX_OPML_ENTRY_COUNT = 5000;

@@ -1,6 +1,6 @@
 import { resolveHttpUrl } from '../utils/urls';
 import { FeedError } from './feedError';
-import { MAX_FEED_BYTES } from './limits';
+import { MAX_FEED_BYTES, MAX_FEED_ITEM_COUNT } from './limits';
 import { convertToPlainText } from './parsing/feedText';
 import { normalizeItem, type ParsedItem } from './parsing/normalizeItem';
 import { parseRawFeed } from './parsing/parseRawFeed';
@@ -33,6 +33,8 @@ const MIN_AUDIO_SHARE = { withPodcastCategory: 0.5, withoutPodcastCategory: 0.9 
 export function parseFeed({ bytes, feedUrl, charset }: FeedSource): ParsedFeed {
   if (bytes.length > MAX_FEED_BYTES) throw new FeedError('tooLarge');
   const feed = parseRawFeed(bytes, charset);
+  if (feed.items.length > MAX_FEED_ITEM_COUNT) throw new FeedError('tooLarge');
+
   const documentUrl = removeCredentials(feedUrl);
   const baseUrl = resolveHttpUrl(feed.baseUrl, documentUrl) ?? documentUrl;
   const items = feed.items.map((item) => normalizeItem(item, baseUrl));

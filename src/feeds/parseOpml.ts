@@ -1,7 +1,8 @@
 import { type Opml, parseOpml as parseOpmlDocument } from 'feedsmith';
+import { formatCount } from '../utils/formatting';
 import { resolveHttpUrl } from '../utils/urls';
 import { UserError } from '../utils/userError';
-import { BYTES_PER_MEGABYTE, MAX_OPML_BYTES } from './limits';
+import { BYTES_PER_MEGABYTE, MAX_OPML_BYTES, MAX_OPML_ENTRY_COUNT } from './limits';
 import { decodeText } from './parsing/decodeText';
 import { convertToPlainText } from './parsing/feedText';
 
@@ -44,14 +45,18 @@ export function parseOpml(bytes: Uint8Array): ParsedOpml {
   }
 
   parseOutlines(bytes).forEach((outline) => visitOutline(outline, null));
+  if (feeds.length + invalidTitles.length > MAX_OPML_ENTRY_COUNT) {
+    throw new UserError(`This file has more than ${formatCount(MAX_OPML_ENTRY_COUNT, 'source')}`);
+  }
   return { feeds, invalidCount: invalidTitles.length, invalidTitles };
 }
 
 function parseOutlines(bytes: Uint8Array): Opml.Outline<string>[] {
   try {
     const text = decodeText(bytes);
-    // feedsmith rejects an export that has no outline.
-    if (/<\/opml>/i.test(text) && !/<outline/i.test(text)) return [];
+    // feedsmith accepts a file that is cut between two tags, and rejects one with no outline.
+    if (!/<\/opml\s*>/i.test(text)) throw new Error('The opml element has no end tag');
+    if (!/<outline/i.test(text)) return [];
     return parseOpmlDocument(text).body?.outlines ?? [];
   } catch (error) {
     throw new UserError('Not a valid OPML file', { cause: error });

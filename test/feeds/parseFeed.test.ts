@@ -1,4 +1,4 @@
-import { MAX_FEED_BYTES } from '../../src/feeds/limits';
+import { MAX_FEED_BYTES, MAX_FEED_ITEM_COUNT } from '../../src/feeds/limits';
 import { parseFeed } from '../../src/feeds/parseFeed';
 import {
   buildArticleItem,
@@ -58,8 +58,8 @@ test('ignores a server warning before the XML', () => {
   );
 });
 
-test('decodes the declared encoding', () => {
-  const bytes = Buffer.from(RSS.replace('?>', ' encoding="ISO-8859-1"?>'), 'latin1');
+test.each(['', '\r\n\r\n'])('decodes the encoding that is declared after %j', (prefix) => {
+  const bytes = Buffer.from(prefix + RSS.replace('?>', ' encoding="ISO-8859-1"?>'), 'latin1');
 
   expect(parseFeed({ bytes, feedUrl: FEED_URL }).items[0].title).toBe('Café opens');
 });
@@ -97,6 +97,12 @@ test('resolves a link against xml:base', () => {
 
 test('drops a link that is not http(s)', () => {
   expect(parseRssItem('<title>A</title><link>javascript:alert(1)</link>').url).toBeNull();
+});
+
+test('unwraps a Bing News link', () => {
+  const link = 'https://www.bing.com/news/apiclick.aspx?tid=1&amp;url=https%3a%2f%2fquay.test%2fa';
+
+  expect(parseRssItem(`<link>${link}</link>`).url).toBe('https://quay.test/a');
 });
 
 test('keeps the password of a private feed out of its links', () => {
@@ -181,6 +187,7 @@ test.each([
   ['a truncated feed', RSS.slice(0, RSS.indexOf('Second')), 'malformed'],
   ['deep nesting', buildRss(['<a>'.repeat(50_000)]), 'malformed'],
   ['too many elements', buildRss(['<a/>'.repeat(1_000_000)]), 'tooLarge'],
+  ['too many items', buildRss(Array(MAX_FEED_ITEM_COUNT + 1).fill('<title>A</title>')), 'tooLarge'],
   ['too many bytes', RSS.padEnd(MAX_FEED_BYTES + 1), 'tooLarge'],
 ])('rejects %s', (_input, text, code) => {
   expect(() => parseFeedText(text)).toThrow(expect.objectContaining({ code }));

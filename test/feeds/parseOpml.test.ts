@@ -1,4 +1,4 @@
-import { MAX_OPML_BYTES } from '../../src/feeds/limits';
+import { MAX_OPML_BYTES, MAX_OPML_ENTRY_COUNT } from '../../src/feeds/limits';
 import { parseOpml } from '../../src/feeds/parseOpml';
 import { buildOpml, buildRss, FEED_URL, FILE_VARIANTS } from './feedFixtures';
 
@@ -54,9 +54,16 @@ test.each([
   ['plain text', 'Harbor Post, Field Notes'],
   ['a feed', buildRss([])],
   ['a file that ends inside a tag', NESTED_OPML.slice(0, NESTED_OPML.indexOf('coast'))],
+  ['a file that ends between tags', NESTED_OPML.slice(0, NESTED_OPML.indexOf('</outline>'))],
   ['deep nesting', buildOpml('<outline text="a">'.repeat(50_000))],
 ])('rejects %s', (_input, text) => {
   expect(() => parseOpml(Buffer.from(text))).toThrow('Not a valid OPML file');
+});
+
+test('rejects a file over the entry limit', () => {
+  const outlines = `<outline xmlUrl="${FEED_URL}"/>`.repeat(MAX_OPML_ENTRY_COUNT + 1);
+
+  expect(() => parseOutlines(outlines)).toThrow('more than 5,000 sources');
 });
 
 test('rejects a file over the size limit', () => {

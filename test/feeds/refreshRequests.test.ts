@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { MAX_FEED_BYTES } from '../../src/feeds/limits';
 import { insertTestFeed } from '../support/libraryFixtures';
 import { buildArticleItem, buildRss, createFeedFixture, FEED_URL } from './feedFixtures';
 
@@ -76,6 +77,16 @@ test.each([
   await service.refreshFeeds();
 
   expect(httpServer.requests).toHaveLength(requestCount);
+});
+
+test('does not download an oversized feed again at the next refresh', async () => {
+  const { service, httpServer } = await createRefreshFixture();
+  httpServer.setRoute(FEED_URL, { body: new ArrayBuffer(MAX_FEED_BYTES + 1) });
+
+  await service.refreshFeeds();
+  await service.refreshFeeds();
+
+  expect(httpServer.requests).toHaveLength(1);
 });
 
 test('keeps a feed that answers 404, and records the error', async () => {

@@ -27,7 +27,7 @@ interface DownloadOptions {
   timeoutMs?: number;
 }
 
-const DEFAULT_TIMEOUT_MS = 20_000;
+const DEFAULT_TIMEOUT_MS = 30_000;
 const MAX_REDIRECT_COUNT = 8;
 const MAX_RETRY_AFTER_HOURS = 24;
 const PERMANENT_REDIRECT_STATUSES = [301, 308];

@@ -1,5 +1,6 @@
 import { type AnyFeed, DetectError, parseFeed as parseAnyFeed } from 'feedsmith';
 import { FeedError } from '../feedError';
+import { MAX_FEED_ITEM_COUNT } from '../limits';
 import { decodeText } from './decodeText';
 import { mapAtomFeed } from './mapAtomFeed';
 import { mapJsonFeed } from './mapJsonFeed';
@@ -17,7 +18,9 @@ export function parseRawFeed(bytes: Uint8Array, charset: string | undefined): Ra
 function parseDocument(bytes: Uint8Array, charset: string | undefined): AnyFeed {
   try {
     const text = decodeText(bytes, charset).trim();
-    return parseAnyFeed(text.startsWith('{') ? text : prepareXml(text));
+    // One item over the limit is enough for the caller to refuse the feed.
+    const options = { maxItems: MAX_FEED_ITEM_COUNT + 1 };
+    return parseAnyFeed(text.startsWith('{') ? text : prepareXml(text), options);
   } catch (error) {
     if (error instanceof FeedError) throw error;
     throw new FeedError(error instanceof DetectError ? 'notAFeed' : 'malformed', { cause: error });

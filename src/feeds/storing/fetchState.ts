@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { isFuture } from 'date-fns/isFuture';
 import type { Feed } from '../../types';
 import type { FeedError } from '../feedError';
@@ -17,6 +18,7 @@ export function getFailureState(error: FeedError, failingSince: Date | null): Fe
   return {
     errorCode: error.code,
     failingSince: failingSince ?? new Date(),
-    retryAfter: error.retryAfter,
+    // Downloading an oversized feed at every refresh would use up a data plan.
+    retryAfter: error.code === 'tooLarge' ? addDays(new Date(), 1) : error.retryAfter,
   };
 }

@@ -4,6 +4,7 @@ import type { ParsedItem } from '../parsing/normalizeItem';
 /** An item with the values that storage requires and that a publisher may omit. */
 export type IdentifiedItem = ParsedItem & { guid: string; title: string; publishedAt: Date };
 
+const MAX_TITLE_LENGTH = 500;
 const MAX_DERIVED_TITLE_LENGTH = 80;
 
 /** Fills in each item's missing guid, title and date, and drops an item whose guid repeats. */
@@ -12,7 +13,7 @@ export function identifyItems(items: ParsedItem[]): IdentifiedItem[] {
   const sharedUrls = findSharedUrls(items);
   const itemsByGuid = new Map<string, IdentifiedItem>();
   items.forEach((item, index) => {
-    const title = item.title ?? deriveTitle(item.contentHtml ?? '');
+    const title = truncateText(item.title ?? deriveTitle(item.contentHtml ?? ''), MAX_TITLE_LENGTH);
     const ownUrl = sharedUrls.has(item.url) ? null : item.url;
     const guid =
       item.guid ?? ownUrl ?? item.audioUrl ?? `${item.publishedAt?.getTime() ?? ''}:${title}`;
@@ -36,8 +37,11 @@ function findSharedUrls(items: ParsedItem[]): Set<string | null> {
 
 /** Titles an untitled item, such as a microblog post, with the start of its text. */
 export function deriveTitle(contentHtml: string): string {
-  const text = convertHtmlToText(contentHtml);
-  if (text.length <= MAX_DERIVED_TITLE_LENGTH) return text || 'Untitled';
+  return truncateText(convertHtmlToText(contentHtml), MAX_DERIVED_TITLE_LENGTH) || 'Untitled';
+}
+
+function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
   // Removes a cut word or, in text without spaces, a cut surrogate pair.
-  return `${text.slice(0, MAX_DERIVED_TITLE_LENGTH).replace(/\s\S{0,20}$|[\ud800-\udbff]$/, '')}…`;
+  return `${text.slice(0, maxLength).replace(/\s\S{0,20}$|[\ud800-\udbff]$/, '')}…`;
 }

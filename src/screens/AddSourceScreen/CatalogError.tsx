@@ -18,14 +18,14 @@ export function CatalogError({ title, onRetry }: CatalogErrorProps): ReactNode {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   if (!isOnline) {
-    return <EmptyState icon={CloudOff} title="Offline" message="Connect to find new sources." />;
+    return <EmptyState icon={CloudOff} title="Offline" message="Connect to find new sources." action={{ label: 'Retry', onPress: onRetry }} />;
   }
 
   return (
     <EmptyState
       icon={CloudOff}
       title={title}
-      message="Earshot’s server can’t be reached. You can still add a site by its address or import a file."
+      message="Earshot’s server can’t be reached. You can still add sources yourself."
     >
       <View style={styles.alternatives}>
         <Button
