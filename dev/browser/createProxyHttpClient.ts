@@ -1,4 +1,5 @@
 import axios, { AxiosError, type AxiosInstance } from 'axios';
+import { BODILESS_STATUSES } from '../../src/adapters/createHttpClient';
 
 /** Publishers send no CORS headers, so the preview reaches them through the stand-in's proxy. */
 export function createProxyHttpClient(standInUrl: string): AxiosInstance {
@@ -18,7 +19,8 @@ export function createProxyHttpClient(standInUrl: string): AxiosInstance {
     }
     const location = response.headers.get('x-proxy-location');
     if (location) return new Response(null, { status: response.status, headers: { location } });
-    return response;
+    // Chromium gives these an empty stream, and axios fails when it wraps one to limit its size.
+    return BODILESS_STATUSES.includes(response.status) ? new Response(null, response) : response;
   }
 
   return axios.create({ adapter: 'fetch', env: { fetch: fetchThroughProxy } });

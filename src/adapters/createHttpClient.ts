@@ -2,7 +2,7 @@ import axios, { type AxiosInstance } from 'axios';
 import { version } from '../../package.json';
 import { MAX_FEED_BYTES } from '../feeds/limits';
 
-const BODILESS_STATUSES = [204, 205, 304];
+export const BODILESS_STATUSES = [204, 205, 304];
 
 export function createHttpClient(): AxiosInstance {
   const client = axios.create({

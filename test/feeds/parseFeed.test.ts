@@ -185,6 +185,8 @@ test.each([
   ],
   ['other JSON', '{"status":"ok"}', 'notAFeed'],
   ['a truncated feed', RSS.slice(0, RSS.indexOf('Second')), 'malformed'],
+  ['a truncated JSON Feed', JSON_FEED.slice(0, -5), 'malformed'],
+  ['an unsupported encoding', RSS.replace('?>', ' encoding="ISO-2022-KR"?>'), 'notAFeed'],
   ['deep nesting', buildRss(['<a>'.repeat(50_000)]), 'malformed'],
   ['too many elements', buildRss(['<a/>'.repeat(1_000_000)]), 'tooLarge'],
   ['too many items', buildRss(Array(MAX_FEED_ITEM_COUNT + 1).fill('<title>A</title>')), 'tooLarge'],

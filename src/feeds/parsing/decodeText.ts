@@ -1,4 +1,4 @@
-import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 
 const WHITESPACE_BYTES = [0x09, 0x0a, 0x0d, 0x20];
@@ -11,5 +11,5 @@ export function decodeText(bytes: Uint8Array, charset?: string): string {
     transportLayerEncodingLabel: charset,
     defaultEncoding: 'utf-8',
   });
-  return new TextDecoder(encoding).decode(bytes);
+  return legacyHookDecode(bytes, encoding);
 }

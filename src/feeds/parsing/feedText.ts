@@ -8,7 +8,7 @@ const MARKUP_PATTERN = /<\/[a-z][a-z\d]*>|<(?:br|img)[\s/>]/i;
 export function convertToPlainText(value: string | undefined): string | null {
   if (!value) return null;
   const text = MARKUP_PATTERN.test(value) ? convertHtmlToText(value) : decodeHTMLStrict(value);
-  return text.replace(/\s+/g, ' ').trim() || null;
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim() || null;
 }
 
 /** Makes a paragraph of each line of `text`. */

@@ -1,4 +1,4 @@
-import { type AnyFeed, DetectError, parseFeed as parseAnyFeed } from 'feedsmith';
+import { type AnyFeed, parseFeed as parseAnyFeed } from 'feedsmith';
 import { FeedError } from '../feedError';
 import { MAX_FEED_ITEM_COUNT } from '../limits';
 import { decodeText } from './decodeText';
@@ -9,20 +9,20 @@ import { prepareXml } from './prepareXml';
 import type { RawFeed } from './rawFeed';
 
 export function parseRawFeed(bytes: Uint8Array, charset: string | undefined): RawFeed {
-  const { format, feed } = parseDocument(bytes, charset);
+  const { format, feed } = parseDocument(decodeText(bytes, charset).trim());
   if (format === 'atom') return mapAtomFeed(feed);
   if (format === 'json') return mapJsonFeed(feed);
   return mapRssFeed(feed);
 }
 
-function parseDocument(bytes: Uint8Array, charset: string | undefined): AnyFeed {
+function parseDocument(text: string): AnyFeed {
+  const isJson = text.startsWith('{');
+  const document = isJson ? text : prepareXml(text);
   try {
-    const text = decodeText(bytes, charset).trim();
     // One item over the limit is enough for the caller to refuse the feed.
-    const options = { maxItems: MAX_FEED_ITEM_COUNT + 1 };
-    return parseAnyFeed(text.startsWith('{') ? text : prepareXml(text), options);
+    return parseAnyFeed(document, { maxItems: MAX_FEED_ITEM_COUNT + 1 });
   } catch (error) {
-    if (error instanceof FeedError) throw error;
-    throw new FeedError(error instanceof DetectError ? 'notAFeed' : 'malformed', { cause: error });
+    const isOtherJson = isJson && !text.includes('jsonfeed.org');
+    throw new FeedError(isOtherJson ? 'notAFeed' : 'malformed', { cause: error });
   }
 }
