@@ -38,9 +38,9 @@ export function parseOpml(bytes: Uint8Array): ParsedOpml {
     const title = convertToPlainText(outline.title ?? outline.text);
     const url = outline.xmlUrl;
     const isFeed = url !== undefined || (outline.type === 'rss' && !outline.outlines);
-    if (url && resolveHttpUrl(url))
-      {feeds.push({ url, title: title === url ? null : title, folderName });}
-    else if (isFeed) invalidTitles.push(title ?? 'Unnamed entry');
+    if (url && resolveHttpUrl(url)) {
+      feeds.push({ url, title: title === url ? null : title, folderName });
+    } else if (isFeed) invalidTitles.push(title ?? 'Unnamed entry');
     outline.outlines?.forEach((child) => visitOutline(child, isFeed ? folderName : title));
   }
 

@@ -18,7 +18,14 @@ export function CatalogError({ title, onRetry }: CatalogErrorProps): ReactNode {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   if (!isOnline) {
-    return <EmptyState icon={CloudOff} title="Offline" message="Connect to find new sources." action={{ label: 'Retry', onPress: onRetry }} />;
+    return (
+      <EmptyState
+        icon={CloudOff}
+        title="Offline"
+        message="Connect to find new sources."
+        action={{ label: 'Retry', onPress: onRetry }}
+      />
+    );
   }
 
   return (

@@ -1,0 +1,35 @@
+import { HARBOR_POST_URL, openAddSource, submitAddress } from '../support/addSource';
+import { expect, test } from '../support/fixtures';
+import { getArticleRow, TITLES } from '../support/library';
+import { chooseMenuItem, openTab, pressButton } from '../support/navigation';
+
+const FEED_REQUEST_PATTERN = /proxy.*harbor-post/;
+
+test.beforeEach(async ({ page }) => {
+  await openAddSource(page, 'URL');
+  await submitAddress(page, `${HARBOR_POST_URL}/feed`);
+  await pressButton(page, 'Subscribe');
+  await getArticleRow(page, TITLES.nightTrains).waitFor();
+});
+
+test('a refresh lists a newly published story', async ({ page }) => {
+  const body = '<rss><channel><item><title>Tide tables go online</title></item></channel></rss>';
+  await page.route(FEED_REQUEST_PATTERN, (route) => route.fulfill({ body }));
+
+  await chooseMenuItem(page, 'More options', 'Refresh');
+
+  await expect(getArticleRow(page, 'Tide tables go online')).toBeVisible();
+});
+
+test('a 304 response clears the error that Sources shows for a feed', async ({ page }) => {
+  await page.route(FEED_REQUEST_PATTERN, (route) => route.abort(), { times: 1 });
+  await chooseMenuItem(page, 'More options', 'Refresh');
+  await openTab(page, 'Sources');
+  await page.getByText('Not reachable since').waitFor();
+
+  await openTab(page, 'Home');
+  await chooseMenuItem(page, 'More options', 'Refresh');
+
+  await openTab(page, 'Sources');
+  await expect(page.getByText('Not reachable since')).toHaveCount(0);
+});
