@@ -4,9 +4,9 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/useBackButton';
 import { LAYOUT, SPACING } from '../../theme';
 import { useStyles } from './SheetFrame.styles';
@@ -49,7 +49,7 @@ export function SheetFrame({
   children,
 }: SheetFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const marginHorizontal = Math.max(0, (useSafeAreaFrame().width - LAYOUT.columnWidth) / 2);
+  const marginHorizontal = Math.max(0, (useWindowDimensions().width - LAYOUT.columnWidth) / 2);
   useBackButton(onClose);
 
   return (
