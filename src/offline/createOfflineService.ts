@@ -1,0 +1,55 @@
+import pLimit from 'p-limit';
+import type { ArticleService } from '../articles/createArticleService';
+import type { CoreServices } from '../core/createCoreServices';
+import {
+  listDueOfflineSaveIds,
+  recordOfflineSaveAttempt,
+} from '../database/repositories/offlineSaveRepository';
+import type { EntitlementService } from '../entitlements/createEntitlementService';
+
+export interface OfflineService {
+  /** Stores the full text and images of feeds with `offlineSave`. The next run does what is left. */
+  saveArticles(): Promise<void>;
+}
+
+interface Dependencies extends Pick<CoreServices, 'database' | 'networkMonitor'> {
+  articles: Pick<ArticleService, 'fetchFullTextInBackground' | 'saveImages'>;
+  entitlements: Pick<EntitlementService, 'isProUnlocked'>;
+}
+
+const MAX_ARTICLES_PER_RUN = 60;
+const BATCH_SIZE = 3;
+
+export function createOfflineService(dependencies: Dependencies): OfflineService {
+  const { database, networkMonitor, articles, entitlements } = dependencies;
+  const mutex = pLimit(1);
+
+  /** An outage of the network or the server does not count as an attempt. */
+  async function saveArticle(id: number): Promise<'attempted' | 'outage'> {
+    const extractionOutcome = await articles.fetchFullTextInBackground(id);
+    if (extractionOutcome === 'outage') return 'outage';
+    const hasAllImages = await articles.saveImages(id);
+    if (!networkMonitor.getState().isOnline) return 'outage';
+    await recordOfflineSaveAttempt(database, id, extractionOutcome === 'complete' && hasAllImages);
+    return 'attempted';
+  }
+
+  function canSave(): boolean {
+    return entitlements.isProUnlocked() && networkMonitor.getState().isOnline;
+  }
+
+  async function saveDueArticles(): Promise<void> {
+    const attemptedIds: number[] = [];
+    while (canSave() && attemptedIds.length < MAX_ARTICLES_PER_RUN) {
+      const ids = await listDueOfflineSaveIds(database, {
+        excludedIds: attemptedIds,
+        limit: BATCH_SIZE,
+      });
+      const outcomes = await Promise.all(ids.map(saveArticle));
+      if (ids.length === 0 || outcomes.includes('outage')) return;
+      attemptedIds.push(...ids);
+    }
+  }
+
+  return { saveArticles: () => mutex(saveDueArticles) };
+}

@@ -1,0 +1,148 @@
+import { createArticleService } from '../../src/articles/createArticleService';
+import { getArticle, type NewArticle } from '../../src/database/repositories/articleRepository';
+import { deleteFeeds, updateFeeds } from '../../src/database/repositories/feedRepository';
+import { countOfflineArticles } from '../../src/database/repositories/offlineSaveRepository';
+import { createOfflineService } from '../../src/offline/createOfflineService';
+import { SERVER_URL } from '../fakes/createFakeCoreAdapters';
+import { createFakeEntitlements } from '../fakes/createFakeEntitlements';
+import { createTestCore } from '../support/createTestCore';
+import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
+
+const EXTRACT_URL = `${SERVER_URL}/extract`;
+const IMAGE_URL = 'https://harbor.test/ferry.png';
+const PAGE = {
+  title: 'Ferry',
+  html: `<p>The ferry left on time and arrived early.</p><figure><img src="${IMAGE_URL}"></figure>`,
+  relatedCount: 0,
+};
+
+async function createFixture() {
+  const core = await createTestCore();
+  const { database, httpServer } = core;
+  const entitlements = createFakeEntitlements();
+  const service = createOfflineService({
+    ...core,
+    entitlements,
+    articles: createArticleService(core),
+  });
+  const feed = await insertTestFeed(database, { offlineSave: true });
+  httpServer.setRoute(EXTRACT_URL, { body: PAGE });
+  httpServer.setRoute(IMAGE_URL, { body: 'image' });
+
+  async function runRepeatedly(runCount: number) {
+    for (let runIndex = 0; runIndex < runCount; runIndex += 1) await service.saveArticles();
+  }
+
+  return {
+    ...core,
+    entitlements,
+    service,
+    feed,
+    runRepeatedly,
+    addArticle: (article: Partial<NewArticle> = {}) =>
+      insertTestArticle(database, feed.id, article),
+    countSavedArticles: () => countOfflineArticles(database, feed.id),
+    countRequests: (href: string) =>
+      httpServer.requests.filter(({ url }) => url.href === href).length,
+  };
+}
+
+test('stores the full text and the images', async () => {
+  const { database, fileStore, service, addArticle } = await createFixture();
+  const articleId = await addArticle();
+
+  await service.saveArticles();
+
+  expect((await getArticle(database, articleId))?.content.fullHtml).toBe(PAGE.html);
+  expect(await fileStore.listFiles('images')).toHaveLength(1);
+});
+
+test('requests nothing twice in overlapping runs', async () => {
+  const { httpServer, service, addArticle } = await createFixture();
+  await addArticle();
+
+  await Promise.all([service.saveArticles(), service.saveArticles()]);
+
+  expect(httpServer.requests.map(({ url }) => url.href)).toEqual([EXTRACT_URL, IMAGE_URL]);
+});
+
+test.each([
+  [{ read: true }, 0],
+  [{ hidden: true }, 0],
+  [{ read: true, saved: true }, 1],
+])('of an article that is %j, stores %i', async (article, expectedCount) => {
+  const { service, addArticle, countSavedArticles } = await createFixture();
+  await addArticle(article);
+
+  await service.saveArticles();
+
+  expect(await countSavedArticles()).toBe(expectedCount);
+});
+
+test('skips a feed without offlineSave', async () => {
+  const { database, httpServer, service, feed, addArticle } = await createFixture();
+  await addArticle();
+  await updateFeeds(database, [feed.id], { offlineSave: false });
+
+  await service.saveArticles();
+
+  expect(httpServer.requests).toEqual([]);
+});
+
+test('does nothing while PRO is locked', async () => {
+  const { entitlements, httpServer, service, addArticle } = await createFixture();
+  await addArticle();
+  entitlements.lockPro();
+
+  await service.saveArticles();
+
+  expect(httpServer.requests).toEqual([]);
+});
+
+test('stores 60 articles in one run and the rest in the next', async () => {
+  const { service, addArticle, countSavedArticles } = await createFixture();
+  for (let index = 0; index < 62; index += 1) await addArticle();
+
+  await service.saveArticles();
+  const firstRunCount = await countSavedArticles();
+  await service.saveArticles();
+
+  expect([firstRunCount, await countSavedArticles()]).toEqual([60, 62]);
+});
+
+test('resumes after a long outage of the server', async () => {
+  const { httpServer, service, addArticle, runRepeatedly, countSavedArticles } =
+    await createFixture();
+  await addArticle();
+  httpServer.setRoute(EXTRACT_URL, {
+    status: 503,
+    body: { code: 'databaseUnavailable', message: '' },
+  });
+  await runRepeatedly(5);
+
+  httpServer.setRoute(EXTRACT_URL, { body: PAGE });
+  await service.saveArticles();
+
+  expect(await countSavedArticles()).toBe(1);
+});
+
+test('requests a missing image in three runs only', async () => {
+  const { httpServer, addArticle, runRepeatedly, countRequests } = await createFixture();
+  await addArticle();
+  httpServer.setRoute(IMAGE_URL, { status: 404 });
+
+  await runRepeatedly(5);
+
+  expect(countRequests(IMAGE_URL)).toBe(3);
+});
+
+test('finishes when the feed is deleted during a run', async () => {
+  const { database, httpServer, service, feed, addArticle } = await createFixture();
+  await addArticle();
+  httpServer.setRoute(EXTRACT_URL, async () => {
+    await deleteFeeds(database, [feed.id]);
+    return { body: PAGE };
+  });
+
+  await expect(service.saveArticles()).resolves.toBeUndefined();
+});
