@@ -3,13 +3,18 @@ import type { NotificationPermission, Notifier } from '../../src/notifications/n
 
 const PERMISSION_KEY = 'notificationPermission';
 
+function getQueryParameter(name: string): string | null {
+  return new URLSearchParams(window.location.search).get(name);
+}
+
 function storePermission(permission: NotificationPermission): void {
   localStorage.setItem(PERMISSION_KEY, permission);
 }
 
 /**
  * Logs notifications to the console. The permission prompt is accepted unless the page has the query
- * `notifications=denied`, and opening the system's settings grants the permission.
+ * `notifications=denied`, and opening the system's settings grants the permission. The query
+ * `tappedFeedId` simulates a launch by a tap on that feed's notification.
  */
 export const browserNotifier: Notifier = {
   async getPermission() {
@@ -17,10 +22,13 @@ export const browserNotifier: Notifier = {
     return permission === 'granted' || permission === 'denied' ? permission : 'undetermined';
   },
   async requestPermission() {
-    const isDenied = new URLSearchParams(window.location.search).get('notifications') === 'denied';
-    storePermission(isDenied ? 'denied' : 'granted');
+    storePermission(getQueryParameter('notifications') === 'denied' ? 'denied' : 'granted');
   },
   openSystemSettings: async () => storePermission('granted'),
   notifyNewStories: async (groups) => console.info('Notification', formatNotification(groups)),
-  subscribeToTaps: () => () => undefined,
+  subscribeToTaps(listener) {
+    const feedId = getQueryParameter('tappedFeedId');
+    if (feedId) listener(Number(feedId));
+    return () => undefined;
+  },
 };

@@ -11,7 +11,7 @@ import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { compileCondition } from './compileCondition';
 
 /** Each batch is one transaction, during which every other query waits. */
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 25;
 
 /** Applies `rule` to the articles that it has not been applied to. An interrupted run resumes. */
 export async function applyRule(database: Database, rule: FilterRule): Promise<void> {

@@ -11,7 +11,8 @@ export interface FilterPreview {
   matches: FilterCandidate[];
 }
 
-const PREVIEW_ARTICLE_COUNT = 100;
+/** The preview runs while the user types, and one article's content can take milliseconds. */
+const ARTICLE_COUNTS_BY_FIELD = { title: 100, author: 100, content: 20 };
 
 /** Tests `condition` on the feed's newest articles, and changes nothing. */
 export async function previewCondition(
@@ -20,7 +21,8 @@ export async function previewCondition(
   condition: FilterCondition,
 ): Promise<FilterPreview> {
   const isMatch = compileCondition(condition);
-  const articleIds = await listNewestArticleIds(database, feedId, PREVIEW_ARTICLE_COUNT);
+  const articleCount = ARTICLE_COUNTS_BY_FIELD[condition.field];
+  const articleIds = await listNewestArticleIds(database, feedId, articleCount);
   const candidates = await listFilterCandidates(database, articleIds, condition.field);
   return {
     testedCount: candidates.length,

@@ -11,7 +11,7 @@ import { Section } from '../Section';
 import { FilterRuleRow } from './FilterRuleRow';
 
 const ADD_ROW = { icon: Plus, title: 'Add a rule', subtitle: 'Hide stories or mark them read' };
-const LOCKED_NOTE = 'These rules are paused. They catch up when you unlock PRO.';
+const LOCKED_NOTE = 'Rules are paused, and catch up when you unlock PRO.';
 
 export function FilterRulesSection({ feedId }: { feedId: number }): ReactNode {
   const navigation = useNavigation();

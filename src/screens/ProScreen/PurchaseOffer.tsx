@@ -49,28 +49,26 @@ export function PurchaseOffer(): ReactNode {
   return (
     <>
       <TierPicker selectedTier={selectedTier} isAvailable={isAvailable} onSelect={setChosenTier} />
-      {!entitlements.isStoreConnected && (
-        <Text variant="secondary" color="onSurfaceVariant" style={styles.note}>
-          Purchases are not available in this version. The 20-second video unlocks all of PRO, as
-          often as you like.
-        </Text>
-      )}
-      <View style={styles.purchaseActions}>
-        {entitlements.isStoreConnected && (
+      {entitlements.isStoreConnected ? (
+        <View style={styles.purchaseActions}>
           <Button
             label={`Unlock ${TIER_DURATIONS[selectedTier]}`}
             isLoading={purchase.isPending}
             onPress={() => purchase.mutate(selectedTier)}
           />
-        )}
-        <Button
-          variant="text"
-          label="Restore purchases"
-          isDisabled={!entitlements.isStoreConnected}
-          isLoading={restore.isPending}
-          onPress={restore.mutate}
-        />
-      </View>
+          <Button
+            variant="text"
+            label="Restore purchases"
+            isLoading={restore.isPending}
+            onPress={restore.mutate}
+          />
+        </View>
+      ) : (
+        <Text variant="secondary" color="onSurfaceVariant" style={styles.note}>
+          Purchases cannot be made or restored in this version. The 20-second video unlocks all of
+          PRO, as often as you like.
+        </Text>
+      )}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { createStyleHook, RADII, SPACING } from '../../../theme';
 export const useStyles = createStyleHook((colors) => ({
   progressBars: { flexDirection: 'row', gap: SPACING.xs, marginStart: SPACING.sm },
   progressBar: { flex: 1 },
-  countdown: { textAlign: 'center', padding: SPACING.gutter },
+  countdown: { textAlign: 'center', fontVariant: ['tabular-nums'], padding: SPACING.gutter },
   scene: {
     flexGrow: 1,
     width: '100%',

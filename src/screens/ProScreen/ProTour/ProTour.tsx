@@ -75,7 +75,7 @@ function TourPlayer({ onEnd }: ProTourProps): ReactNode {
       </AppBar>
       {scene && <TourScene key={sceneIndex} scene={scene} fraction={elapsedScenes - sceneIndex} />}
       <Text variant="secondary" color="onSurfaceVariant" role="timer" style={styles.countdown}>
-        Your 8 hours of PRO start in <Text variant="numeric">{remainingSeconds} s</Text>
+        Your 8 hours of PRO start in <Text variant="label">{remainingSeconds} s</Text>
       </Text>
     </Screen>
   );
