@@ -1,0 +1,190 @@
+import { listArticles } from '../../src/database/repositories/articleListRepository';
+import { setArticlesRead } from '../../src/database/repositories/articleStateRepository';
+import {
+  type FilterRuleDraft,
+  listFeedFilterRules,
+} from '../../src/database/repositories/filterRuleRepository';
+import { outboxChanges } from '../../src/database/schema';
+import { createFilterService } from '../../src/filters/createFilterService';
+import { previewCondition } from '../../src/filters/previewCondition';
+import { createFakeEntitlements } from '../fakes/createFakeEntitlements';
+import { createTestCore } from '../support/createTestCore';
+import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
+
+const FERRY_CONDITION = { field: 'title', op: 'contains', value: 'ferry' } as const;
+
+/** Creates a feed with the articles "Ferry fares" and "Night trains". */
+async function createFixture() {
+  const { database } = await createTestCore();
+  const entitlements = createFakeEntitlements();
+  const service = createFilterService({ database, entitlements });
+  const { id: feedId } = await insertTestFeed(database);
+  const addArticle = (title: string) => insertTestArticle(database, feedId, { title });
+  const ferryId = await addArticle('Ferry fares');
+  await addArticle('Night trains');
+
+  /** Saves a rule, which by default hides "ferry" titles, and returns the feed's last rule. */
+  async function saveRule(overrides: Partial<FilterRuleDraft> = {}) {
+    await service.saveRule({ feedId, ...FERRY_CONDITION, action: 'hide', ...overrides });
+    return (await listFeedFilterRules(database, feedId)).at(-1)!;
+  }
+
+  async function listTitles(view: 'all' | 'unread' = 'all') {
+    return (await listArticles(database, { view }, { limit: 500 })).map(({ title }) => title);
+  }
+
+  return { database, entitlements, service, feedId, ferryId, addArticle, saveRule, listTitles };
+}
+
+describe('a hide rule', () => {
+  test('hides stored articles, in several batches', async () => {
+    const { addArticle, saveRule, listTitles } = await createFixture();
+    for (let index = 0; index < 120; index += 1) await addArticle(`Ferry ${index}`);
+
+    const rule = await saveRule();
+
+    expect(await listTitles()).toEqual(['Night trains']);
+    expect(rule.hiddenCount).toBe(121);
+  });
+
+  test('hides new articles', async () => {
+    const { service, addArticle, saveRule, listTitles } = await createFixture();
+    await saveRule();
+    await addArticle('Ferry delayed');
+
+    await service.applyRules();
+
+    expect(await listTitles()).toEqual(['Night trains']);
+  });
+
+  test('leaves other feeds alone', async () => {
+    const { database, saveRule, listTitles } = await createFixture();
+    const otherFeed = await insertTestFeed(database);
+    await insertTestArticle(database, otherFeed.id, { title: 'Ferry delayed' });
+
+    await saveRule();
+
+    expect(await listTitles()).toContain('Ferry delayed');
+  });
+
+  test('unhides what it no longer matches after an edit', async () => {
+    const { saveRule, listTitles } = await createFixture();
+    const rule = await saveRule();
+
+    await saveRule({ ...rule, value: 'trains' });
+
+    expect(await listTitles()).toEqual(['Ferry fares']);
+  });
+
+  test('unhides, when deleted, only what no other rule hides', async () => {
+    const { service, saveRule, listTitles } = await createFixture();
+    await saveRule();
+    const catchAllRule = await saveRule({ op: 'regex', value: '.' });
+
+    await service.deleteRule(catchAllRule);
+
+    expect(await listTitles()).toEqual(['Night trains']);
+  });
+
+  test('hides again when its deletion is undone', async () => {
+    const { service, saveRule, listTitles } = await createFixture();
+    const undoDeletion = await service.deleteRule(await saveRule());
+
+    await undoDeletion();
+
+    expect(await listTitles()).toEqual(['Night trains']);
+  });
+});
+
+describe('a mark-read rule', () => {
+  test('marks matching articles read', async () => {
+    const { saveRule, listTitles } = await createFixture();
+
+    await saveRule({ action: 'markRead' });
+
+    expect(await listTitles('unread')).toEqual(['Night trains']);
+    expect(await listTitles('all')).toContain('Ferry fares');
+  });
+
+  test('queues the change for a sync account', async () => {
+    const { database, feedId, saveRule } = await createFixture();
+    const articleId = await insertTestArticle(database, feedId, { title: 'Ferry', remoteId: '7' });
+
+    await saveRule({ action: 'markRead' });
+
+    expect(await database.select().from(outboxChanges)).toMatchObject([{ articleId, value: true }]);
+  });
+
+  test('keeps unread an article that the user marked unread, even after an edit', async () => {
+    const { database, service, ferryId, saveRule, listTitles } = await createFixture();
+    const rule = await saveRule({ action: 'markRead' });
+    await setArticlesRead(database, [ferryId], false);
+
+    await service.applyRules();
+    await saveRule({ ...rule, value: 'fares' });
+
+    expect(await listTitles('unread')).toContain('Ferry fares');
+  });
+});
+
+describe('after PRO expires', () => {
+  async function createExpiredFixture() {
+    const fixture = await createFixture();
+    const rule = await fixture.saveRule();
+    fixture.entitlements.lockPro();
+    await fixture.addArticle('Ferry delayed');
+    await fixture.service.applyRules();
+    return { ...fixture, rule };
+  }
+
+  test('new articles are not filtered', async () => {
+    const { listTitles } = await createExpiredFixture();
+
+    expect(await listTitles()).toEqual(['Ferry delayed', 'Night trains']);
+  });
+
+  test('an unlock filters the articles that arrived meanwhile', async () => {
+    const { entitlements, service, listTitles } = await createExpiredFixture();
+
+    entitlements.unlockPro();
+    await service.applyRules();
+
+    expect(await listTitles()).toEqual(['Night trains']);
+  });
+
+  test('a rule cannot be saved', async () => {
+    const { saveRule } = await createExpiredFixture();
+
+    await expect(saveRule()).rejects.toThrow('Filter rules need PRO.');
+  });
+
+  test('deleting a rule still unhides its articles', async () => {
+    const { service, rule, listTitles } = await createExpiredFixture();
+
+    await service.deleteRule(rule);
+
+    expect(await listTitles()).toContain('Ferry fares');
+  });
+});
+
+test('stores no rule with an invalid pattern', async () => {
+  const { database, feedId, saveRule } = await createFixture();
+
+  await expect(saveRule({ op: 'regex', value: '(' })).rejects.toThrow('Not a valid pattern');
+
+  expect(await listFeedFilterRules(database, feedId)).toEqual([]);
+});
+
+test.each([
+  ['title', 'otters'],
+  ['content', 'weir'],
+  ['author', 'ada'],
+] as const)('previews the matches of a condition on the %s', async (field, value) => {
+  const { database, feedId } = await createFixture();
+  const article = { title: 'Otters', author: 'Ada Quill', excerptHtml: '<p>Below the weir.</p>' };
+  await insertTestArticle(database, feedId, article);
+
+  const preview = await previewCondition(database, feedId, { field, op: 'contains', value });
+
+  expect(preview).toMatchObject({ testedCount: 3, matches: [{ title: 'Otters' }] });
+});
