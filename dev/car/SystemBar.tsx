@@ -22,7 +22,11 @@ export function SystemBar(): ReactNode {
 
   return (
     <View style={styles.bar}>
-      <Image source={require('../../assets/logo.png')} alt="Earshot" style={styles.logo} />
+      <Image
+        source={require('../../assets/logo.png')}
+        accessibilityLabel="Earshot"
+        style={styles.logo}
+      />
       <View style={styles.assistant}>
         <Icon icon={Mic} size={26} color="primary" />
         <TextInput

@@ -1,0 +1,52 @@
+import {
+  CAR_VIEWPORT,
+  getBrowseRow,
+  getNowPlaying,
+  launchCarDisplay,
+  submitSpokenRequest,
+} from '../support/carDisplay';
+import { expect, test } from '../support/fixtures';
+import { openTab, pressButton } from '../support/navigation';
+
+test.use({ viewport: CAR_VIEWPORT });
+
+test.beforeEach(({ page }) => launchCarDisplay(page, { scenario: 'sample' }));
+
+test('plays a feed, skips, goes back and changes the speed', async ({ page }) => {
+  await getBrowseRow(page, 'Harbor Post').click();
+  await getBrowseRow(page, 'Play all').click();
+  await expect(getNowPlaying(page)).toContainText('Night trains return');
+  await expect(page.getByRole('timer')).not.toHaveText('0:00');
+
+  await pressButton(page, 'Pause');
+  await pressButton(page, 'Next');
+  await expect(getNowPlaying(page)).toContainText('Ferry fares frozen');
+  await expect(getBrowseRow(page, 'Night trains return')).toBeHidden();
+
+  await pressButton(page, 'Previous');
+  await expect(getNowPlaying(page)).toContainText('Night trains return');
+
+  await pressButton(page, /^Speed/);
+  await expect(getNowPlaying(page)).toContainText('1.2×');
+});
+
+test('lists a story that was saved while driving', async ({ page }) => {
+  await getBrowseRow(page, 'Saved').click();
+  await submitSpokenRequest(page, 'news from harbour post');
+
+  await pressButton(page, 'Save');
+
+  await expect(getBrowseRow(page, 'Night trains return')).toBeVisible();
+});
+
+test('returns to the stories after a requested podcast ends', async ({ page }) => {
+  await submitSpokenRequest(page, 'Field Notes');
+  await expect(getNowPlaying(page)).toContainText('What a decade of soil samples');
+  await openTab(page, 'Playlist');
+
+  await submitSpokenRequest(page, 'play the podcast Morning Tide');
+
+  await expect(getNowPlaying(page)).toContainText('The six-second forecast');
+  await expect(getNowPlaying(page)).toContainText('What a decade of soil samples');
+  await expect(getBrowseRow(page, 'The six-second forecast')).toBeHidden();
+});
