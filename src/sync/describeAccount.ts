@@ -35,13 +35,13 @@ export function describeStatus(account: SyncAccount, conditions: AccountConditio
   if (status === 'authError') return { kind: status, label: 'Signed out', detail };
   if (!isOnline) return { kind: 'offline', label: 'Offline', detail: 'Syncs when you reconnect.' };
   if (status === 'unreachable') return { kind: status, label: 'Can’t sync', detail };
-  return { kind: status, label: describeLastSync(lastSync, now) };
+  const label = lastSync ? `Synced ${formatTimeSince(lastSync, now)}` : 'Not synced yet';
+  return { kind: status, label };
 }
 
-export function describeLastSync(lastSync: Date | null, now = new Date()): string {
-  if (!lastSync) return 'Not synced yet';
-  if (differenceInMinutes(now, lastSync) < 1) return 'Synced just now';
-  return `Synced ${formatDistanceStrict(lastSync, now)} ago`;
+/** "just now", "2 minutes ago". */
+export function formatTimeSince(date: Date, now = new Date()): string {
+  return differenceInMinutes(now, date) < 1 ? 'just now' : `${formatDistanceStrict(date, now)} ago`;
 }
 
 function describeProgress({ completedCount, totalCount }: Progress): AccountStatus {

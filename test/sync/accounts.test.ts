@@ -116,6 +116,21 @@ describe('removing an account', () => {
     expect(await listFeeds()).toMatchObject([{ accountId: null, remoteId: null }]);
   });
 
+  test('does not duplicate a kept story at the next refresh', async () => {
+    const { sync, feeds, httpServer, account, remoteFeed, item, listArticles } =
+      await createSyncedFixture();
+    await sync.removeAccount(account, { keepsFeeds: true });
+    httpServer.setRoute(remoteFeed.url, {
+      body: `<rss version="2.0"><channel><title>Harbor Post</title>
+        <item><guid>1</guid><title>Ferry</title><link>${item.url}</link></item>
+        <item><guid>2</guid><title>Bridge</title></item></channel></rss>`,
+    });
+
+    await feeds.refreshFeeds();
+
+    expect(await listArticles()).toMatchObject([{ title: 'Ferry' }, { title: 'Bridge' }]);
+  });
+
   test('leaves no feed behind when a sync is running', async () => {
     const { sync, server, account, listFeeds } = await createAccountFixture();
     let removal;

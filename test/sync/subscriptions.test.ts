@@ -44,6 +44,17 @@ describe('subscribing', () => {
     expect(await listFeeds()).toHaveLength(2);
   });
 
+  test('keeps one feed when the account already has it under another URL', async () => {
+    const { sync, server, database, account, remoteFeed, listFeeds } = await createSyncedFixture();
+    const feed = await insertTestFeed(database);
+    server.addFeed = () => remoteFeed;
+
+    await sync.addFeedToAccount(feed.id, account.id);
+    await sync.syncAccounts();
+
+    expect(await listFeeds()).toMatchObject([{ url: remoteFeed.url }]);
+  });
+
   test('says so when the service rejects a feed', async () => {
     const { sync, server, database, account, shownNotices } = await createSyncedFixture();
     const feed = await insertTestFeed(database, { title: 'Intranet' });
@@ -79,6 +90,18 @@ test('unsubscribes after a deletion that preceded an outage and a restart', asyn
   await (await createSyncFixture(fixture)).sync.syncAccounts();
 
   expect(fixture.server.feeds.size).toBe(0);
+});
+
+test('keeps a saved story once when the service keeps it after an unsubscribe', async () => {
+  const { sync, server, setSaved, listFeeds, listArticles } = await createSyncedFixture();
+  server.removeFeed = (remoteFeedId) => server.feeds.delete(remoteFeedId);
+  await setSaved('Ferry');
+  await jest.runOnlyPendingTimersAsync();
+
+  await sync.deleteFeeds([(await listFeeds())[0].id]);
+  await sync.syncAccounts();
+
+  expect(await listArticles()).toMatchObject([{ title: 'Ferry', saved: true }]);
 });
 
 describe('with a protocol that cannot unsubscribe', () => {

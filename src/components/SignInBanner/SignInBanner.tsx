@@ -16,7 +16,6 @@ export function SignInBanner(): ReactNode {
       isError
       icon={KeyRound}
       title={`Signed out of ${SERVICES[account.type].name}`}
-      detail="your changes are kept"
       action={{
         label: 'Sign in',
         onPress: () => navigate('AccountForm', { accountId: account.id }),

@@ -43,15 +43,11 @@ export async function reconcileArticleStates(
   await setField('saved', false, not(isSaved));
 }
 
-/** Lists the feed's articles at any of `urls` that are linked to no remote item. */
-export async function listUnlinkedArticles(
-  database: Database,
-  feedId: number,
-  urls: string[],
-): Promise<Article[]> {
-  // With the other conditions in SQL, SQLite may choose an index that scans the whole feed.
+/** Lists the articles at any of `urls` that are linked to no remote item. */
+export async function listUnlinkedArticles(database: Database, urls: string[]): Promise<Article[]> {
+  // With both conditions in SQL, SQLite may scan every local article through the remote id index.
   const rows = await database.select().from(articles).where(isAnyOf(articles.url, urls));
-  return rows.filter((row) => row.feedId === feedId && row.remoteId === null);
+  return rows.filter((row) => row.remoteId === null);
 }
 
 /** Does nothing if the state changed after the article was loaded, as no outbox row records that. */

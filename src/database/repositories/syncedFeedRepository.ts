@@ -37,7 +37,7 @@ export async function unlinkFeeds(database: Database, feedIds: number[]): Promis
   await database.delete(outboxChanges).where(inArray(outboxChanges.articleId, articleIds));
   await database.update(articles).set({ remoteId: null }).where(isInFeeds);
   await deletePendingSubscriptions(database, feedIds);
-  await updateFeeds(database, feedIds, { accountId: null, remoteId: null });
+  await updateFeeds(database, feedIds, { accountId: null, remoteId: null, retryAfter: null });
 }
 
 export function listPendingSubscriptions(

@@ -13,7 +13,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
 import { useAccountStatus } from '../../hooks/useAccountStatus';
-import { type AccountStatus, describeLastSync } from '../../sync/describeAccount';
+import { type AccountStatus, formatTimeSince } from '../../sync/describeAccount';
 import type { ColorName } from '../../theme';
 import type { SyncAccount } from '../../types';
 import { formatCount, joinMetadata } from '../../utils/formatting';
@@ -42,8 +42,9 @@ export function AccountStatusRow({
   const { kind, label, detail, fraction } = useAccountStatus(account);
   const { icon, color } = APPEARANCES[kind];
   const action = actionsByKind[kind];
+  const isStalled = kind !== 'ok' && kind !== 'syncing';
   const metadata = joinMetadata(
-    kind !== 'ok' && kind !== 'syncing' && describeLastSync(account.lastSync),
+    isStalled && account.lastSync && `Last synced ${formatTimeSince(account.lastSync)}`,
     outboxCount > 0 && `${formatCount(outboxCount, 'change')} waiting`,
   );
 

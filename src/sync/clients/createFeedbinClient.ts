@@ -84,7 +84,7 @@ export function createFeedbinClient(options: ClientOptions): SyncClient {
         const data = { feed_url: feedUrl };
         const response = await callApi('subscriptions.json', { method: 'POST', data });
         if (response.status === STATUS_ALREADY_SUBSCRIBED) return null;
-        assertSuccess(response, { 300: 'rejected', 404: 'rejected' });
+        assertSuccess(response, { 300: 'rejected', 404: 'rejected', 500: 'rejected' });
         const { feed_id } = parseBody(response.data, subscriptionSchema);
         if (folderName) {
           const tagging = { feed_id: Number(feed_id), name: folderName };

@@ -113,7 +113,7 @@ export function createNextcloudClient(options: ClientOptions): SyncClient {
         const folderId = folders.find((folder) => folder.name === folderName)?.id ?? null;
         const response = await callApi('feeds', { method: 'POST', data: { url, folderId } });
         if (response.status === STATUS_ALREADY_SUBSCRIBED) return null;
-        assertSuccess(response, { 404: 'rejected' });
+        assertSuccess(response, { 404: 'rejected', 500: 'rejected' });
         return parseBody(response.data, feedsSchema).feeds[0]?.id ?? null;
       },
 

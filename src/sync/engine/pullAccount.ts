@@ -11,6 +11,7 @@ import {
 import { reconcileArticleStates } from '../../database/repositories/syncedArticleRepository';
 import type { RemoteState } from '../../database/schema';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
+import { convertRemoteArticle } from './convertRemoteArticle';
 import { reconcileFeeds } from './reconcileFeeds';
 import { type DivergentArticle, storeRemoteArticles } from './storeRemoteArticles';
 import { IDS_PER_REQUEST, type SyncContext } from './syncContext';
@@ -57,7 +58,7 @@ async function downloadArticles(
   for (const [batchIndex, batch] of splitIntoBatches(remoteIds, IDS_PER_REQUEST).entries()) {
     reportProgress({ completedCount: batchIndex * IDS_PER_REQUEST, totalCount: remoteIds.length });
     const items = (await client.fetchArticles(batch)).map((article) => ({
-      ...article,
+      ...convertRemoteArticle(article, account.id),
       read: !unreadIds.has(article.remoteId),
       saved: savedIds.has(article.remoteId),
     }));

@@ -1,4 +1,6 @@
+import { deleteDownloadedItems } from '../../database/repositories/downloadedItemRepository';
 import {
+  deleteFeeds,
   getFeed,
   listSubscribedFeeds,
   updateFeeds,
@@ -7,6 +9,7 @@ import {
   deletePendingSubscriptions,
   deletePendingUnsubscription,
   insertPendingUnsubscription,
+  listAccountFeeds,
   listPendingSubscriptions,
   listPendingUnsubscriptions,
 } from '../../database/repositories/syncedFeedRepository';
@@ -20,21 +23,22 @@ export async function pushUnsubscriptions(context: SyncContext): Promise<void> {
   const { database, account, client } = context;
   const unsubscriptions = await listPendingUnsubscriptions(database, account.id);
   if (unsubscriptions.length === 0) return;
-  const followedFeeds = await listSubscribedFeeds(database);
-  const localUrlKeys = new Set(
-    followedFeeds.filter((feed) => feed.accountId === null).map((feed) => getFeedUrlKey(feed.url)),
-  );
+  const localFeeds = (await listSubscribedFeeds(database)).filter((feed) => !feed.accountId);
+  const localFeedsByUrl = new Map(localFeeds.map((feed) => [getFeedUrlKey(feed.url), feed]));
 
   for (const { id, remoteId, feedUrl } of unsubscriptions) {
-    const isFollowedAgain = localUrlKeys.has(getFeedUrlKey(feedUrl));
-    if (!isFollowedAgain) {
-      if (!client.subscriptions) continue;
+    const resubscribedFeed = localFeedsByUrl.get(getFeedUrlKey(feedUrl));
+    if (resubscribedFeed) {
+      // The two changes cancel out, and the pull links the feed again.
+      await deletePendingSubscriptions(database, [resubscribedFeed.id]);
+      await deletePendingUnsubscription(database, id);
+    } else if (client.subscriptions) {
       await client.subscriptions.removeFeed(remoteId).catch((error: unknown) => {
         // Services reject the removal of a feed that is already gone.
         if (!hasErrorCode(error, 'rejected')) throw error;
       });
+      await deletePendingUnsubscription(database, id);
     }
-    await deletePendingUnsubscription(database, id);
   }
 }
 
@@ -64,7 +68,15 @@ function linkSubscription(
   const link = { accountId: account.id, remoteId };
   return database.transaction(async (transaction) => {
     const currentFeed = await getFeed(transaction, feed.id);
-    if (currentFeed?.subscribed) await updateFeeds(transaction, [feed.id], link);
-    else await insertPendingUnsubscription(transaction, { ...link, feedUrl: feed.url });
+    const [linkedFeed] = await listAccountFeeds(transaction, account.id, [remoteId]);
+    if (linkedFeed && linkedFeed.id !== feed.id) {
+      // The account already has this feed, under another URL.
+      await deleteFeeds(transaction, [feed.id]);
+    } else if (currentFeed?.subscribed) {
+      await updateFeeds(transaction, [feed.id], link);
+      await deleteDownloadedItems(transaction, account.id, 'remoteFeedId', [remoteId]);
+    } else {
+      await insertPendingUnsubscription(transaction, { ...link, feedUrl: feed.url });
+    }
   });
 }

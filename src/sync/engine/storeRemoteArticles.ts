@@ -10,11 +10,7 @@ import { listAccountFeeds } from '../../database/repositories/syncedFeedReposito
 import type { Article, Feed, SyncAccount } from '../../types';
 import { SERVICES } from '../serviceTypes';
 import { buildSyntheticUrl } from '../syntheticUrls';
-import {
-  convertRemoteArticle,
-  type ListedArticle,
-  type SyncedArticle,
-} from './convertRemoteArticle';
+import type { SyncedArticle } from './convertRemoteArticle';
 
 /** An article that was read or saved before its feed was synced, unknown to the service. */
 export interface DivergentArticle {
@@ -29,70 +25,76 @@ export interface DivergentArticle {
 export async function storeRemoteArticles(
   database: Database,
   account: SyncAccount,
-  items: ListedArticle[],
+  items: SyncedArticle[],
   listedFeedIds: Set<string>,
 ): Promise<DivergentArticle[]> {
+  const urls = items.flatMap((item) => item.url ?? []);
+  const localArticles = await listUnlinkedArticles(database, urls);
   const remoteFeedIds = items.map((item) => item.remoteFeedId);
+
   const divergentArticles: DivergentArticle[] = [];
   for (const feed of await listAccountFeeds(database, account.id, remoteFeedIds)) {
     // A show's episodes come from its own feed, which has their audio and chapters.
     const feedItems = items.filter(
       (item) => item.remoteFeedId === feed.remoteId && (feed.kind !== 'podcast' || item.saved),
     );
-    divergentArticles.push(...(await storeFeedItems(database, feed, feedItems)));
+    divergentArticles.push(...(await storeFeedItems(database, feed, feedItems, localArticles)));
   }
 
-  const orphans = items.filter((item) => item.saved && !listedFeedIds.has(item.remoteFeedId));
-  if (orphans.length > 0) {
-    await storeFeedItems(database, await getOrphanFeed(database, account), orphans);
-  }
+  const orphans = items
+    .filter((item) => item.saved && !listedFeedIds.has(item.remoteFeedId))
+    .filter((item) => !localArticles.some((local) => local.saved && isSameArticle(local, item)));
+  if (orphans.length > 0) await storeOrphans(database, account, orphans);
 
   const unlinkedIds = new Set(divergentArticles.map(({ remoteId }) => remoteId));
-  const storedItems = items.filter((item) => !unlinkedIds.has(item.remoteId));
-  await insertDownloadedItems(database, account.id, storedItems);
+  const handledItems = items.filter((item) => !unlinkedIds.has(item.remoteId));
+  await insertDownloadedItems(database, account.id, handledItems);
   return divergentArticles;
 }
 
 async function storeFeedItems(
   database: Database,
   feed: Feed,
-  items: ListedArticle[],
+  items: SyncedArticle[],
+  localArticles: Article[],
 ): Promise<DivergentArticle[]> {
-  const articles = items.map((item) => convertRemoteArticle(item, feed));
-  const urls = articles.flatMap((article) => article.url ?? []);
-  let candidates = await listUnlinkedArticles(database, feed.id, urls);
-  const newArticles: SyncedArticle[] = [];
+  let candidates = localArticles.filter((article) => article.feedId === feed.id);
+  const newItems: SyncedArticle[] = [];
   const divergentArticles: DivergentArticle[] = [];
 
-  for (const article of articles) {
-    const { remoteId } = article;
-    const localCopy = candidates.find((candidate) => isSameArticle(candidate, article));
-    if (!localCopy) {
-      newArticles.push(article);
-      continue;
+  for (const item of items) {
+    const article = candidates.find((candidate) => isSameArticle(candidate, item));
+    candidates = candidates.filter((candidate) => candidate !== article);
+    if (!article) {
+      newItems.push(item);
+    } else if ((article.read && !item.read) || (article.saved && !item.saved)) {
+      divergentArticles.push({ article, remoteId: item.remoteId });
+    } else {
+      await linkArticle(database, article, item.remoteId);
     }
-    candidates = candidates.filter((candidate) => candidate !== localCopy);
-    const isDivergent = (localCopy.read && !article.read) || (localCopy.saved && !article.saved);
-    if (isDivergent) divergentArticles.push({ article: localCopy, remoteId });
-    else await linkArticle(database, localCopy, remoteId);
   }
-  await insertArticles(database, feed.id, newArticles);
+  await insertArticles(database, feed.id, newItems);
   return divergentArticles;
 }
 
 /** Services send no guid, and some feeds give every item the same URL. */
-function isSameArticle(stored: Article, remote: SyncedArticle): boolean {
-  const hasSameDate = stored.publishedAt.getTime() === remote.publishedAt.getTime();
-  return stored.url === remote.url && (stored.title === remote.title || hasSameDate);
+function isSameArticle(article: Article, item: SyncedArticle): boolean {
+  const hasSameDate = article.publishedAt.getTime() === item.publishedAt.getTime();
+  return article.url === item.url && (article.title === item.title || hasSameDate);
 }
 
-/** Holds the saved items that a service keeps after their feed is unsubscribed. */
-function getOrphanFeed(database: Database, account: SyncAccount): Promise<Feed> {
-  return upsertFeed(database, {
+/** Stores the saved items that a service keeps after their feed is unsubscribed. */
+async function storeOrphans(
+  database: Database,
+  account: SyncAccount,
+  items: SyncedArticle[],
+): Promise<void> {
+  const feed = await upsertFeed(database, {
     accountId: account.id,
     kind: 'rss',
     subscribed: false,
     title: SERVICES[account.type].name,
     url: buildSyntheticUrl(account.id, 'saved'),
   });
+  await insertArticles(database, feed.id, items);
 }
