@@ -11,6 +11,7 @@ const ESM_ONLY_PACKAGES = [
   'feedsmith',
   'htmlparser2',
   'p-limit',
+  'pretty-bytes',
   'sentencex',
   'trousse',
   'yocto-queue',

@@ -1,3 +1,4 @@
+import { createOfflineService } from './offline/createOfflineService';
 import { createSyncService, type SyncService } from './sync/createSyncService';
 import { createFilterService, type FilterService } from './filters/createFilterService';
 import {
@@ -70,6 +71,7 @@ export function createServices(adapters: Adapters): Services {
     ...listening,
     imports: createImportService(listening),
     sync: createSyncService(listening),
+    offline: createOfflineService(listening),
     filters: createFilterService(listening),
     notifications: createNotificationService(listening),
   };

@@ -1,3 +1,4 @@
+import type { OfflineService } from '../offline/createOfflineService';
 import type { SyncService } from '../sync/createSyncService';
 import type { EntitlementService } from '../entitlements/createEntitlementService';
 import type { FilterService } from '../filters/createFilterService';
@@ -17,6 +18,7 @@ export interface LibraryService {
 interface Dependencies extends Pick<CoreServices, 'ready' | 'networkMonitor'> {
   feeds: FeedService;
   articles: ArticleService;
+  offline: OfflineService;
   sync: SyncService;
   entitlements: EntitlementService;
   filters: FilterService;
@@ -36,6 +38,7 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
     dependencies;
   const followUpSteps: RefreshStep[] = [
     articles.fetchMissingFullText,
+    dependencies.offline.saveArticles,
     feeds.pruneArticles,
     articles.deleteOrphanedImages,
   ];
