@@ -48,6 +48,9 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
     await Promise.all([feeds.refreshFeeds(), sync.syncAccounts()]).finally(filters.applyRules);
   }
 
+  networkMonitor.subscribe((network, previousNetwork) => {
+    if (network.isOnline && !previousNetwork.isOnline) void runSteps(followUpSteps);
+  });
   sync.syncCompletions.subscribe(() => runSteps([filters.applyRules]));
   entitlements.catchUpRequests.subscribe(() => runSteps([filters.applyRules, ...followUpSteps]));
 
