@@ -1,7 +1,7 @@
-import { getTableName } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { QUEUE_ENTRY_TABLES } from '../database/repositories/queueEntryRepository';
 import { articleContents, narrationPositions } from '../database/schema';
+import { subscribeToTables } from '../database/subscribeToTables';
 import { loadCurrentItem } from './loadCurrentItem';
 import type { PlaybackContext } from './playbackContext';
 
@@ -13,9 +13,8 @@ export interface QueueTracker {
   waitUntilCurrent(): Promise<void>;
 }
 
-const TRACKED_TABLE_NAMES: string[] = [...QUEUE_ENTRY_TABLES, articleContents]
-  .filter((table) => table !== narrationPositions)
-  .map(getTableName);
+/** Positions flow only from the store to the database. */
+const TRACKED_TABLES = [...QUEUE_ENTRY_TABLES, articleContents].filter((table) => table !== narrationPositions);
 
 export function createQueueTracker(context: PlaybackContext): QueueTracker {
   const { notices, speech, tableChanges } = context;
@@ -35,9 +34,7 @@ export function createQueueTracker(context: PlaybackContext): QueueTracker {
   }
 
   speech.voiceStore.subscribe(invalidateStore);
-  tableChanges.subscribe((tableNames) => {
-    if (tableNames.some((name) => TRACKED_TABLE_NAMES.includes(name))) invalidateStore();
-  });
+  subscribeToTables(tableChanges, TRACKED_TABLES, invalidateStore);
 
   return {
     waitUntilCurrent: () => mutex(updateStore),

@@ -32,10 +32,7 @@ export async function playEpisode(
       : 'You’re offline and the episode isn’t downloaded.';
     throw new UserError(message, { cause });
   }
-  if (signal.aborted) return;
-
-  store.setState({ positionSec: 0 });
-  await saveEpisodeProgress(database, episodeId, { positionSec: 0, played: true });
+  if (!signal.aborted) await saveEpisodeProgress(database, episodeId, { played: true });
 }
 
 async function getAudioUri(

@@ -7,8 +7,7 @@ import { listPhrasesAhead, PREPARED_PHRASE_COUNT, speakUtterance } from './speak
 
 const FULL_TEXT_TIMEOUT_MS = 6000;
 
-const EXCERPT_NOTE: Phrase = {
-  text: 'That was an excerpt. The full story isn’t available.',
+const EXCERPT_NOTE: Phrase = { text: 'That was only an excerpt of the story.',
   language: 'en',
 };
 

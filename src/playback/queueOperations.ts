@@ -1,5 +1,6 @@
 import type { Database } from '../database/createDatabase';
 import { setArticlesRead } from '../database/repositories/articleStateRepository';
+import { rewindPlayedEpisode } from '../database/repositories/episodeProgressRepository';
 import type { QueueEntry } from '../database/repositories/queueEntryRepository';
 import {
   deleteQueueItems,
@@ -52,10 +53,11 @@ export function moveItem(database: Database, itemId: number, toIndex: number): P
   });
 }
 
-/** Moves `item` to the played items, and marks its article read. */
+/** Moves `item` to the played items, whether it ended or was skipped. */
 export function finishItem(database: Database, item: QueueEntry): Promise<void> {
   return database.transaction(async (transaction) => {
     await markQueueItemDone(transaction, item.id);
     if (item.refType === 'article') await setArticlesRead(transaction, [item.refId], true);
+    if (item.refType === 'episode') await rewindPlayedEpisode(transaction, item.refId);
   });
 }

@@ -7,23 +7,37 @@ import { useServices } from '../../hooks/useServices';
 import { Artwork } from '../Artwork';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { useStyles } from './PlayerSheet.styles';
 
-export function NarrationHeader({ item }: { item: QueueEntry }): ReactNode {
+interface NarrationHeaderProps {
+  item: QueueEntry;
+  onOpenArticle: (articleId: number) => void;
+}
+
+export function NarrationHeader({ item, onOpenArticle }: NarrationHeaderProps): ReactNode {
   const styles = useStyles();
   const { playback } = useServices();
   const document = usePlayback((state) => state.narration?.document);
-  return (
-    <View style={styles.header}>
+  const identity = (<>
       <Artwork name={item.sourceTitle} imageUrl={item.imageUrl} size={56} />
       <View style={styles.titles}>
-        <Text variant="headline" role="heading" numberOfLines={2}>
+        <Text variant="headline" numberOfLines={2}>
           {document?.title}
         </Text>
         <Text variant="metadata" color="onSurfaceVariant" numberOfLines={1}>
           {document?.sourceName}
         </Text>
       </View>
+</>);
+
+  return (
+    <View style={styles.header}>
+      {item.refType === 'article' ? (
+        <Touchable accessibilityHint="Opens the story" onPress={() => onOpenArticle(item.refId)} style={styles.identity}>{identity}</Touchable>
+      ) : (
+        <View style={styles.identity}>{identity}</View>
+      )}
       <IconButton
         icon={Bookmark}
         label={item.saved ? 'Remove from Saved' : 'Save'}

@@ -8,11 +8,11 @@ export const useStyles = createStyleHook((colors) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
     paddingStart: SPACING.gutter,
     paddingEnd: SPACING.sm,
     paddingBottom: SPACING.md,
   },
+  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1, gap: SPACING.xxs },
   cover: { flex: 1, gap: SPACING.xxs, paddingHorizontal: SPACING.xxl, paddingBottom: SPACING.lg },
   artworkArea: {

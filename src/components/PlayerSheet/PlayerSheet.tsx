@@ -26,6 +26,11 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
   if (!item) return null;
   const isEpisode = item.refType === 'episode';
 
+  function openArticle(articleId: number): void {
+    onClose();
+    navigation.navigate('Reader', { articleId });
+  }
+
   function openVoiceSettings(): void {
     onClose();
     navigation.navigate('VoiceSettings');
@@ -43,7 +48,7 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
           <EpisodeCover item={item} />
         ) : (
           <>
-            <NarrationHeader item={item} />
+            <NarrationHeader item={item} onOpenArticle={openArticle} />
             <Transcript />
           </>
         )}

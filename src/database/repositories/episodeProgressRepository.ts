@@ -1,10 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Episode } from '../../types';
 import type { Database } from '../createDatabase';
 import { episodes, showPrefs } from '../schema';
 
-type EpisodeProgress = Pick<Episode, 'positionSec'> &
-  Partial<Pick<Episode, 'durationSec' | 'played'>>;
+type EpisodeProgress = Partial<Pick<Episode, 'positionSec' | 'durationSec' | 'played'>>;
 
 export function getEpisode(database: Database, id: number): Promise<Episode | undefined> {
   return database.select().from(episodes).where(eq(episodes.id, id)).get();
@@ -16,6 +15,11 @@ export async function saveEpisodeProgress(
   progress: EpisodeProgress,
 ): Promise<void> {
   await database.update(episodes).set(progress).where(eq(episodes.id, id));
+}
+
+/** Makes a played episode start from its beginning. An unplayed one keeps its position. */
+export async function rewindPlayedEpisode(database: Database, id: number): Promise<void> {
+  await database.update(episodes).set({ positionSec: 0 }).where(and(eq(episodes.id, id), eq(episodes.played, true)));
 }
 
 export async function setShowSpeed(
