@@ -1,9 +1,9 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { TITLES } from '../support/library';
+import { queueArticles, TITLES } from '../support/library';
 import { launchApp, openTab, pressButton } from '../support/navigation';
-import { launchWithQueue, openPlayer, pressMiniPlayerButton } from '../support/playback';
+import { EPISODE_AUDIO_ROUTE, launchWithEpisode, launchWithQueue, openPlayer, pressMiniPlayerButton } from '../support/playback';
 
 async function openVoiceSettings(page: Page) {
   await launchApp(page);
@@ -27,6 +27,32 @@ test('player with a story', async ({ page }) => {
   await captureScreen(page, 'player-sleep-timer');
   await page.getByRole('radio', { name: '30 minutes' }).click();
   await captureScreen(page, 'player-story');
+});
+
+test('player with an episode', async ({ page }) => {
+  await launchWithEpisode(page);
+  await queueArticles(page, [TITLES.soilSamples]);
+  await pressMiniPlayerButton(page, 'Play');
+  await expect(page.getByText(/Added to/)).toBeHidden();
+  await openPlayer(page);
+
+  await pressButton(page, 'Chapters');
+  await captureScreen(page, 'player-chapters');
+  await page.getByRole('radio', { name: /Radar on a sledge/ }).click();
+  await captureScreen(page, 'player-episode');
+});
+
+test('player while an episode loads and after it fails', async ({ page }) => {
+  await launchWithEpisode(page);
+  const pendingRoute = new Promise<Route>((resolve) => page.route(EPISODE_AUDIO_ROUTE, resolve));
+  await pressMiniPlayerButton(page, 'Play');
+  const player = await openPlayer(page);
+  await captureScreen(page, 'player-loading');
+
+  await (await pendingRoute).fulfill({ status: 404 });
+  await player.getByText('Retry').waitFor();
+  await expect(page.getByText('couldn’t be loaded')).toHaveCount(1);
+  await captureScreen(page, 'player-failed');
 });
 
 test('voice settings', async ({ page, context }) => {

@@ -1,7 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import type { VoicePrefs } from '../../src/stores/voiceStore';
+import { getNowPlaying, launchCarDisplay, submitSpokenRequest } from './carDisplay';
 import { queueArticles } from './library';
 import { launchApp } from './navigation';
+
+export const EPISODE_AUDIO_ROUTE = '**/episodes/*.wav';
 
 export const ONLINE_VOICE_PREFS: Partial<VoicePrefs> = {
   voiceByLanguage: { en: { id: 'alder', name: 'Alder', locale: 'en-GB', source: 'online' } },
@@ -38,6 +41,14 @@ export async function launchWithQueue(page: Page, titles: string[], prefs = DEVI
   await presetVoicePrefs(page, prefs);
   await launchApp(page, { scenario: 'sample' });
   await queueArticles(page, titles);
+}
+
+/** Launches the sample library with an episode that has chapters queued and paused. */
+export async function launchWithEpisode(page: Page) {
+  await launchCarDisplay(page, { scenario: 'sample' });
+  await submitSpokenRequest(page, 'play the podcast Slow Science');
+  await expect(getNowPlaying(page)).toContainText('How to weigh a glacier');
+  await launchApp(page);
 }
 
 export function getMiniPlayer(page: Page) {
