@@ -12,6 +12,8 @@ export interface ClipCache {
   hasClip(key: string): boolean;
   /** Returns the clip's URI. `renderClip` runs unless the clip is stored or being rendered. */
   loadClip(key: string, renderClip: ClipRenderer): Promise<string>;
+  /** Deletes every clip. One that is playing stays open, and the next is rendered again. */
+  clearClips(): Promise<void>;
 }
 
 /** About ten minutes of speech. */
@@ -67,6 +69,10 @@ export function createClipCache(
 
   return {
     hasClip: (key) => clips.has(key),
+    async clearClips() {
+      await (cleanup ??= deleteFilesOfEarlierRuns());
+      await evictClips(0);
+    },
     loadClip(key, renderClip) {
       const uri =
         pendingUris.get(key) ??

@@ -2,7 +2,7 @@ import type { CoreServices } from '../core/createCoreServices';
 import type { PersistedStore } from '../stores/createPersistedStore';
 import { createVoiceStore, type VoicePrefs } from '../stores/voiceStore';
 import type { AudioPlayer } from './audioPlayer';
-import { createClipCache } from './createClipCache';
+import { type ClipCache, createClipCache } from './createClipCache';
 import { type ClipOutput, createClipVoice } from './createClipVoice';
 import { createOnlineSynthesizer } from './createOnlineSynthesizer';
 import { createSilencePlayer, type SilencePlayer } from './createSilencePlayer';
@@ -19,6 +19,7 @@ export interface SpeechAdapters {
 
 export interface SpeechService extends VoiceCatalog, Speaker, SilencePlayer {
   voiceStore: PersistedStore<VoicePrefs>;
+  clearClips: ClipCache['clearClips'];
 }
 
 type Dependencies = SpeechAdapters &
@@ -39,5 +40,6 @@ export function createSpeechService(dependencies: Dependencies): SpeechService {
   const voiceResolver = createVoiceResolver(catalog, dependencies.networkMonitor);
   const silencePlayer = createSilencePlayer(output);
   const speaker = createSpeaker({ voices, voiceStore, voiceResolver, silencePlayer, notices });
-  return { voiceStore, ...catalog, ...speaker, ...silencePlayer };
+  const { clearClips } = output.clipCache;
+  return { voiceStore, clearClips, ...catalog, ...speaker, ...silencePlayer };
 }

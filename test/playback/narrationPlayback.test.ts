@@ -110,3 +110,14 @@ test('narrates a summary like a story', async () => {
     'Fares were frozen.',
   ]);
 });
+
+test('narration continues after its clips are cleared', async () => {
+  const { core, playback, speech, listener, addArticles } = await createPlaybackFixture();
+  await playback.playItems(await addArticles('First'));
+  await listener.listenUntil('First begins.');
+
+  await speech.clearClips();
+
+  expect(await core.fileStore.listFiles('clips')).toEqual([]);
+  expect(await listener.listenToEnd()).toEqual(['First ends.']);
+});
