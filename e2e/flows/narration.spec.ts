@@ -50,7 +50,9 @@ async function lockScreen(page: Page) {
   return () => unlockHandle.evaluate((unlockScreen) => unlockScreen());
 }
 
-test('narration continues while locked, and its sentence is highlighted after', async ({ page }) => {
+test('narration continues while locked, and its sentence is highlighted after', async ({
+  page,
+}) => {
   const spokenTexts = await playShortArticle(page);
 
   const unlockScreen = await lockScreen(page);

@@ -3,7 +3,13 @@ import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { queueArticles, TITLES } from '../support/library';
 import { launchApp, openTab, pressButton } from '../support/navigation';
-import { EPISODE_AUDIO_ROUTE, launchWithEpisode, launchWithQueue, openPlayer, pressMiniPlayerButton } from '../support/playback';
+import {
+  EPISODE_AUDIO_ROUTE,
+  launchWithEpisode,
+  launchWithQueue,
+  openPlayer,
+  pressMiniPlayerButton,
+} from '../support/playback';
 
 async function openVoiceSettings(page: Page) {
   await launchApp(page);

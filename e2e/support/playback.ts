@@ -10,12 +10,6 @@ export const ONLINE_VOICE_PREFS: Partial<VoicePrefs> = {
   voiceByLanguage: { en: { id: 'alder', name: 'Alder', locale: 'en-GB', source: 'online' } },
 };
 
-export const DEVICE_VOICE_PREFS: Partial<VoicePrefs> = {
-  voiceByLanguage: {
-    en: { id: 'silent-0', name: 'English (UK) 1', locale: 'en-GB', source: 'device' },
-  },
-};
-
 /** Sets the voice preferences of the first launch. */
 export async function presetVoicePrefs(page: Page, state: Partial<VoicePrefs>) {
   await page.addInitScript(
@@ -37,9 +31,16 @@ export async function recordDeviceSpeech(page: Page) {
 }
 
 /** Launches the sample library with the articles `titles` queued and paused. */
-export async function launchWithQueue(page: Page, titles: string[], prefs = DEVICE_VOICE_PREFS) {
+export async function launchWithQueue(
+  page: Page,
+  titles: string[],
+  prefs: Partial<VoicePrefs> = {},
+) {
   await presetVoicePrefs(page, prefs);
+  // The sample would otherwise select an online voice.
+  await page.route('**/voices', (route) => route.fulfill({ json: [] }));
   await launchApp(page, { scenario: 'sample' });
+  await page.unroute('**/voices');
   await queueArticles(page, titles);
 }
 

@@ -14,7 +14,9 @@ export interface QueueTracker {
 }
 
 /** Positions flow only from the store to the database. */
-const TRACKED_TABLES = [...QUEUE_ENTRY_TABLES, articleContents].filter((table) => table !== narrationPositions);
+const TRACKED_TABLES = [...QUEUE_ENTRY_TABLES, articleContents].filter(
+  (table) => table !== narrationPositions,
+);
 
 export function createQueueTracker(context: PlaybackContext): QueueTracker {
   const { notices, speech, tableChanges } = context;

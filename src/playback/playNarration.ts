@@ -7,9 +7,7 @@ import { listPhrasesAhead, PREPARED_PHRASE_COUNT, speakUtterance } from './speak
 
 const FULL_TEXT_TIMEOUT_MS = 6000;
 
-const EXCERPT_NOTE: Phrase = { text: 'That was only an excerpt of the story.',
-  language: 'en',
-};
+const EXCERPT_NOTE: Phrase = { text: 'That was only an excerpt of the story.', language: 'en' };
 
 /** Speaks the store's narration from its current sentence until it ends or `signal` stops it. */
 export async function playNarration(

@@ -22,7 +22,8 @@ export function segmentSentences(text: string, language: string): OffsetRange[] 
   let startOffset = 0;
   while (startOffset < text.length) {
     const endOffset = findWindowEnd(text, startOffset);
-    const ranges = segmentWindow(text, { startOffset, endOffset }, languageCode);
+    const fragments = segmentWindow(text, { startOffset, endOffset }, languageCode);
+    const ranges = joinAtAbbreviations(text, fragments);
     // The window may end inside its last sentence, so the next window starts with that sentence.
     const openSentence = endOffset < text.length && ranges.length > 1 ? ranges.pop() : undefined;
     sentences.push(...ranges);
@@ -53,4 +54,20 @@ function segmentWindow(text: string, window: OffsetRange, languageCode: string):
       endOffset = startOffset + sentence.length;
       return { startOffset, endOffset };
     });
+}
+
+/** A short word with a full stop before a lower-case word is an abbreviation in any language. */
+function joinAtAbbreviations(text: string, fragments: OffsetRange[]): OffsetRange[] {
+  const sliceText = (range: OffsetRange): string => text.slice(range.startOffset, range.endOffset);
+  const sentences: OffsetRange[] = [];
+  for (const fragment of fragments) {
+    const previous = sentences.at(-1);
+    const isLowerCase = /^\p{Ll}(?!\p{Lu})/u.test(sliceText(fragment));
+    if (previous && isLowerCase && /(^|\s)\S{1,4}\.$/.test(sliceText(previous))) {
+      previous.endOffset = fragment.endOffset;
+    } else {
+      sentences.push(fragment);
+    }
+  }
+  return sentences;
 }

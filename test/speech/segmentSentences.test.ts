@@ -11,6 +11,7 @@ test.each([
   ['en', ['Dr. Ames left the U.S. in May.', 'Did she return?', 'Yes!']],
   ['en', ['Fares rose 2.5 per cent.', '“It is too much.”', 'Nobody disagreed.']],
   ['de-DE', ['Sie kommt am 3. Oktober zurück.', 'Das freut uns.']],
+  ['pl', ['Ceny wzrosły o 3 proc. w marcu.', 'To mniej niż rok temu.']],
   ['ja', ['電車が戻った。', '満席だった。']],
 ])('splits %s text into %j', (language, expectedSentences) => {
   expect(listSentences(expectedSentences.join(' '), language)).toEqual(expectedSentences);

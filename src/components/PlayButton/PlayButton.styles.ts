@@ -13,4 +13,5 @@ export const useStyles = createStyleHook((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.primary,
   },
+  tonalCircle: { backgroundColor: colors.primaryContainer },
 }));

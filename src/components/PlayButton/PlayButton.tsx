@@ -22,28 +22,46 @@ interface PlayButtonProps {
   /** With `onPress`, makes the button control one item. By default it controls the queue. */
   isPlaying?: boolean;
   onPress?: () => void;
+  /** Tells screen readers which item of a list the button plays. */
+  itemTitle?: string;
+  isTonal?: boolean;
 }
 
-export function PlayButton({ size, isPlaying, onPress }: PlayButtonProps): ReactNode {
+export function PlayButton({
+  size,
+  isPlaying,
+  onPress,
+  itemTitle,
+  isTonal = false,
+}: PlayButtonProps): ReactNode {
   const styles = useStyles();
   const { playback } = useServices();
   const isQueuePlaying = usePlayback(selectIsPlaying);
   const isBuffering = useIsBuffering();
   const showsPause = isPlaying ?? isQueuePlaying;
   const { diameter, iconSize } = SIZES[size];
+  const actionName = showsPause ? 'Pause' : 'Play';
+  const color = isTonal ? 'primary' : 'onPrimary';
 
   return (
     <Touchable
-      aria-label={showsPause ? 'Pause' : 'Play'}
+      aria-label={itemTitle ? `${actionName} ${itemTitle}` : actionName}
       aria-busy={showsPause && isBuffering}
       onPress={() => (onPress ?? playback.togglePlayback)()}
       style={styles.target}
     >
-      <View aria-hidden style={[styles.circle, { width: diameter, height: diameter }]}>
+      <View
+        aria-hidden
+        style={[
+          styles.circle,
+          isTonal && styles.tonalCircle,
+          { width: diameter, height: diameter },
+        ]}
+      >
         {showsPause && isBuffering ? (
-          <Spinner label="Loading" color="onPrimary" />
+          <Spinner label="Loading" color={color} />
         ) : (
-          <Icon icon={showsPause ? Pause : Play} size={iconSize} color="onPrimary" isFilled />
+          <Icon icon={showsPause ? Pause : Play} size={iconSize} color={color} isFilled />
         )}
       </View>
     </Touchable>

@@ -19,7 +19,8 @@ export function NarrationHeader({ item, onOpenArticle }: NarrationHeaderProps): 
   const styles = useStyles();
   const { playback } = useServices();
   const document = usePlayback((state) => state.narration?.document);
-  const identity = (<>
+  const identity = (
+    <>
       <Artwork name={item.sourceTitle} imageUrl={item.imageUrl} size={56} />
       <View style={styles.titles}>
         <Text variant="headline" numberOfLines={2}>
@@ -29,12 +30,19 @@ export function NarrationHeader({ item, onOpenArticle }: NarrationHeaderProps): 
           {document?.sourceName}
         </Text>
       </View>
-</>);
+    </>
+  );
 
   return (
     <View style={styles.header}>
       {item.refType === 'article' ? (
-        <Touchable accessibilityHint="Opens the story" onPress={() => onOpenArticle(item.refId)} style={styles.identity}>{identity}</Touchable>
+        <Touchable
+          accessibilityHint="Opens the story"
+          onPress={() => onOpenArticle(item.refId)}
+          style={styles.identity}
+        >
+          {identity}
+        </Touchable>
       ) : (
         <View style={styles.identity}>{identity}</View>
       )}

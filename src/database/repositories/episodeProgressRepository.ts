@@ -19,7 +19,10 @@ export async function saveEpisodeProgress(
 
 /** Makes a played episode start from its beginning. An unplayed one keeps its position. */
 export async function rewindPlayedEpisode(database: Database, id: number): Promise<void> {
-  await database.update(episodes).set({ positionSec: 0 }).where(and(eq(episodes.id, id), eq(episodes.played, true)));
+  await database
+    .update(episodes)
+    .set({ positionSec: 0 })
+    .where(and(eq(episodes.id, id), eq(episodes.played, true)));
 }
 
 export async function setShowSpeed(
