@@ -18,10 +18,9 @@ const addresses = getDevelopmentAddresses(window.location.href);
 const adapters = createBrowserAdapters(addresses);
 const services = createServices(adapters);
 
-/** Makes the preview audible, unless the user has already chosen a voice. */
+/** Makes the preview audible in a browser that has no voice of its own. */
 async function selectOnlineVoices(): Promise<void> {
-  const { voiceStore, listVoices, selectVoice } = services.speech;
-  if (Object.keys(voiceStore.getState().voiceByLanguage).length > 0) return;
+  const { listVoices, selectVoice } = services.speech;
   const onlineVoices = await listVoices('online');
   // The last selection for a language stands, so the list's first voice is selected last.
   onlineVoices.reverse().forEach(selectVoice);
