@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView } from 'react-native';
-import { Chip } from '../../components/Chip';
+import { CategoryChips } from '../../components/CategoryChips';
 import { useCatalogCategories, usePopularEntries } from '../../hooks/useCatalog';
-import { styles } from './AddSourceScreen.styles';
 import { CatalogList } from './CatalogList';
 
 const ERROR_TITLES = { site: 'Search is unavailable', topic: 'Topics are unavailable' };
@@ -15,23 +13,11 @@ export function CatalogBrowser({ kind }: { kind: 'site' | 'topic' }): ReactNode 
   return (
     <>
       {categories.data && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.chipScroller}
-          contentContainerStyle={styles.chips}
-        >
-          {[null, ...categories.data].map((category) => (
-            <Chip
-              key={category}
-              role="radio"
-              label={category ?? 'Popular'}
-              isSelected={category === selectedCategory}
-              onPress={() => setSelectedCategory(category)}
-            />
-          ))}
-        </ScrollView>
+        <CategoryChips
+          categories={categories.data}
+          selectedCategory={selectedCategory}
+          onSelect={setSelectedCategory}
+        />
       )}
       <CatalogList entries={entries} errorTitle={ERROR_TITLES[kind]} onRetry={categories.refetch} />
     </>

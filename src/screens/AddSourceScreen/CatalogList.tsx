@@ -2,11 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { type CatalogEntry, getCatalogArtworkUrl } from '../../api/catalogApi';
 import { Card } from '../../components/Card';
+import { CatalogError } from '../../components/CatalogError';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { useServices } from '../../hooks/useServices';
 import { joinMetadata } from '../../utils/formatting';
 import { getDisplayHost } from '../../utils/urls';
-import { CatalogError } from './CatalogError';
 import { type Suggestion, SuggestionList } from './SuggestionList';
 
 interface CatalogListProps {

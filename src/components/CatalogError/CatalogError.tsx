@@ -4,10 +4,10 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { styles } from './AddSourceScreen.styles';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { styles } from './CatalogError.styles';
 
 interface CatalogErrorProps {
   title: string;

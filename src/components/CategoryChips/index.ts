@@ -1,0 +1,1 @@
+export { CategoryChips } from './CategoryChips';
