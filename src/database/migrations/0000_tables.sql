@@ -119,6 +119,17 @@ CREATE TABLE `offline_saves` (
 	FOREIGN KEY (`article_id`) REFERENCES `articles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `episode_downloads` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`episode_id` integer NOT NULL,
+	`file_name` text NOT NULL,
+	`state` text DEFAULT 'pending' NOT NULL,
+	`allows_mobile_data` integer DEFAULT false NOT NULL,
+	`was_played` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`episode_id`) REFERENCES `episodes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `episode_downloads_episodeId_unique` ON `episode_downloads` (`episode_id`);--> statement-breakpoint
 CREATE TABLE `episodes` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`feed_id` integer NOT NULL,
@@ -130,6 +141,7 @@ CREATE TABLE `episodes` (
 	`duration_sec` integer,
 	`position_sec` integer DEFAULT 0 NOT NULL,
 	`played` integer DEFAULT false NOT NULL,
+	`last_played_at` integer,
 	`chapters_url` text,
 	`chapters` text,
 	`notes_html` text NOT NULL,
@@ -138,9 +150,12 @@ CREATE TABLE `episodes` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `episodes_by_guid` ON `episodes` (`feed_id`,`guid`);--> statement-breakpoint
 CREATE INDEX `episodes_by_date` ON `episodes` (`feed_id`,`published_at`);--> statement-breakpoint
+CREATE INDEX `episodes_by_last_play` ON `episodes` (`last_played_at`);--> statement-breakpoint
 CREATE TABLE `show_prefs` (
 	`feed_id` integer PRIMARY KEY NOT NULL,
 	`speed` real DEFAULT 1 NOT NULL,
+	`oldest_first` integer DEFAULT false NOT NULL,
+	`queued_through` integer,
 	FOREIGN KEY (`feed_id`) REFERENCES `feeds`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

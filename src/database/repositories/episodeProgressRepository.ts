@@ -1,7 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import type { Episode } from '../../types';
 import type { Database } from '../createDatabase';
-import { episodes, showPrefs } from '../schema';
+import { episodes } from '../schema';
+import { updateShowPrefs } from './showRepository';
 
 type EpisodeProgress = Partial<Pick<Episode, 'positionSec' | 'durationSec' | 'played'>>;
 
@@ -14,7 +15,10 @@ export async function saveEpisodeProgress(
   id: number,
   progress: EpisodeProgress,
 ): Promise<void> {
-  await database.update(episodes).set(progress).where(eq(episodes.id, id));
+  await database
+    .update(episodes)
+    .set({ ...progress, lastPlayedAt: new Date() })
+    .where(eq(episodes.id, id));
 }
 
 /** Makes a played episode start from its beginning. An unplayed one keeps its position. */
@@ -25,13 +29,6 @@ export async function rewindPlayedEpisode(database: Database, id: number): Promi
     .where(and(eq(episodes.id, id), eq(episodes.played, true)));
 }
 
-export async function setShowSpeed(
-  database: Database,
-  feedId: number,
-  speed: number,
-): Promise<void> {
-  await database
-    .insert(showPrefs)
-    .values({ feedId, speed })
-    .onConflictDoUpdate({ target: showPrefs.feedId, set: { speed } });
+export function setShowSpeed(database: Database, feedId: number, speed: number): Promise<void> {
+  return updateShowPrefs(database, feedId, { speed });
 }

@@ -22,6 +22,7 @@ export const episodes = sqliteTable(
     durationSec: integer(),
     positionSec: integer().notNull().default(0),
     played: columnTypes.boolean(),
+    lastPlayedAt: columnTypes.timestamp(),
     chaptersUrl: text(),
     chapters: text({ mode: 'json' }).$type<Chapter[]>(),
     notesHtml: text().notNull(),
@@ -29,6 +30,7 @@ export const episodes = sqliteTable(
   (table) => [
     uniqueIndex('episodes_by_guid').on(table.feedId, table.guid),
     index('episodes_by_date').on(table.feedId, table.publishedAt),
+    index('episodes_by_last_play').on(table.lastPlayedAt),
   ],
 );
 
@@ -37,4 +39,25 @@ export const showPrefs = sqliteTable('show_prefs', {
     .primaryKey()
     .references(() => feeds.id, { onDelete: 'cascade' }),
   speed: real().notNull().default(1),
+  oldestFirst: columnTypes.boolean(),
+  /** A refresh queues the episodes published after this time. Null turns that off. */
+  queuedThrough: columnTypes.timestamp(),
+});
+
+/** The episodes that the user wants on this device. A file without a row here is deleted. */
+export const episodeDownloads = sqliteTable('episode_downloads', {
+  id: columnTypes.id(),
+  episodeId: integer()
+    .notNull()
+    .unique()
+    .references(() => episodes.id, { onDelete: 'cascade' }),
+  fileName: text().notNull(),
+  /** A running transfer is `pending` too, so that it starts again after a restart. */
+  state: text({ enum: ['pending', 'complete', 'failed', 'storageFull'] })
+    .notNull()
+    .default('pending'),
+  /** Overrides the Wi-Fi-only setting. */
+  allowsMobileData: columnTypes.boolean(),
+  /** Whether the episode was already played at the request, which exempts it from deletion. */
+  wasPlayed: columnTypes.boolean(),
 });

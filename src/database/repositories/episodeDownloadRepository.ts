@@ -1,0 +1,70 @@
+import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import type { Episode } from '../../types';
+import { isAnyOf } from '../conditions';
+import type { Database } from '../createDatabase';
+import { episodeDownloads, episodes, queueItems } from '../schema';
+
+type DownloadRow = typeof episodeDownloads.$inferSelect;
+
+export type DownloadState = DownloadRow['state'];
+
+export interface EpisodeDownload extends DownloadRow {
+  episode: Pick<Episode, 'id' | 'guid' | 'title' | 'audioUrl' | 'played'>;
+  /** Whether the episode is the current or an upcoming item of the queue. */
+  isQueued: boolean;
+}
+
+/** Lists the downloads in the order of their requests. */
+export function listDownloads(database: Database): Promise<EpisodeDownload[]> {
+  const { id, guid, title, audioUrl, played } = episodes;
+  return database
+    .select({
+      ...getTableColumns(episodeDownloads),
+      episode: { id, guid, title, audioUrl, played },
+      isQueued: sql`${queueItems.state} is 'queued'`.mapWith(Boolean),
+    })
+    .from(episodeDownloads)
+    .innerJoin(episodes, eq(episodes.id, episodeDownloads.episodeId))
+    .leftJoin(queueItems, and(eq(queueItems.refType, 'episode'), eq(queueItems.refId, episodes.id)))
+    .orderBy(episodeDownloads.id);
+}
+
+/** Makes the episode's download pending, unless it is complete. */
+export async function upsertDownload(
+  database: Database,
+  download: Omit<DownloadRow, 'id' | 'state'>,
+): Promise<void> {
+  await database
+    .insert(episodeDownloads)
+    .values(download)
+    .onConflictDoUpdate({
+      target: episodeDownloads.episodeId,
+      set: {
+        state: 'pending',
+        allowsMobileData: sql`${episodeDownloads.allowsMobileData} or excluded.allows_mobile_data`,
+      },
+      setWhere: ne(episodeDownloads.state, 'complete'),
+    });
+}
+
+export async function setDownloadState(
+  database: Database,
+  fileName: string,
+  state: DownloadState,
+): Promise<void> {
+  await database
+    .update(episodeDownloads)
+    .set({ state })
+    .where(eq(episodeDownloads.fileName, fileName));
+}
+
+export async function retryFailedDownloads(database: Database): Promise<void> {
+  await database
+    .update(episodeDownloads)
+    .set({ state: 'pending' })
+    .where(eq(episodeDownloads.state, 'failed'));
+}
+
+export async function deleteDownloads(database: Database, episodeIds: number[]): Promise<void> {
+  await database.delete(episodeDownloads).where(isAnyOf(episodeDownloads.episodeId, episodeIds));
+}

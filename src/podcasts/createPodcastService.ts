@@ -1,0 +1,69 @@
+import { deleteDownloads, listDownloads } from '../database/repositories/episodeDownloadRepository';
+import type { Chapter } from '../database/schema';
+import { queueNewEpisodes } from './automaticQueueing';
+import {
+  createDownloadWorker,
+  type DownloadWorker,
+  type WorkerDependencies,
+} from './createDownloadWorker';
+import { getFileLocation, matchesEpisode } from './episodeFiles';
+import { loadChapters } from './loadChapters';
+import {
+  downloadQueue,
+  type DownloadRequestOptions,
+  type QueueDownloadDependencies,
+  requestDownloads,
+} from './requestDownloads';
+import {
+  deleteUnusedShows,
+  loadShow,
+  type ShowDependencies,
+  subscribeToShow,
+} from './showSubscriptions';
+import { type TriggerDependencies, watchDownloadTriggers } from './watchDownloadTriggers';
+
+export interface PodcastService extends DownloadWorker {
+  /** Returns the feed id of the show at `feedUrl`, which is fetched unless the user follows it. */
+  loadShow(feedUrl: string): Promise<number>;
+  subscribeToShow(feedId: number): Promise<void>;
+  /** Appends, once each, the new episodes of the shows that have automatic queueing. */
+  queueNewEpisodes(): Promise<void>;
+  loadChapters(episodeId: number): Promise<Chapter[]>;
+  /** Returns null unless the episode's download is complete. */
+  getDownloadedUri(episodeId: number): Promise<string | null>;
+  /** Also retries a failed download. Resolves when the request is stored. */
+  requestDownloads(episodeIds: number[], options?: DownloadRequestOptions): Promise<void>;
+  /** Cancels the episodes' transfers and deletes their files. */
+  removeDownloads(episodeIds: number[]): Promise<void>;
+  /** Requests the queue's episodes, and resolves when its articles' full text is fetched. */
+  downloadQueue(options?: DownloadRequestOptions): Promise<{ failedArticleCount: number }>;
+}
+
+type Dependencies = QueueDownloadDependencies &
+  ShowDependencies &
+  TriggerDependencies &
+  WorkerDependencies;
+
+export function createPodcastService(dependencies: Dependencies): PodcastService {
+  const { database, fileStore, notices } = dependencies;
+  const worker = createDownloadWorker(dependencies);
+  watchDownloadTriggers(dependencies, worker);
+  // Only at launch is it certain that no screen shows a preview.
+  deleteUnusedShows(database).catch(notices.showError);
+
+  return {
+    ...worker,
+    loadShow: (feedUrl) => loadShow(dependencies, feedUrl),
+    subscribeToShow: (feedId) => subscribeToShow(dependencies, feedId),
+    queueNewEpisodes: () => queueNewEpisodes(database),
+    loadChapters: (episodeId) => loadChapters(dependencies, episodeId),
+    requestDownloads: (episodeIds, options) => requestDownloads(database, episodeIds, options),
+    removeDownloads: (episodeIds) => deleteDownloads(database, episodeIds),
+    downloadQueue: (options) => downloadQueue(dependencies, options),
+    async getDownloadedUri(episodeId) {
+      const download = (await listDownloads(database)).find((row) => row.episodeId === episodeId);
+      if (download?.state !== 'complete' || !matchesEpisode(download)) return null;
+      return fileStore.getFileUri(getFileLocation(download.fileName));
+    },
+  };
+}

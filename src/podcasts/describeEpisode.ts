@@ -1,0 +1,62 @@
+import type { DownloadState } from '../database/repositories/episodeDownloadRepository';
+import type { Episode } from '../types';
+import { formatDuration } from '../utils/formatting';
+import type { NetworkRestriction } from './networkRestriction';
+
+type EpisodeProgress = Pick<Episode, 'durationSec' | 'positionSec' | 'played'>;
+
+export interface DownloadStatus {
+  state: DownloadState | null;
+  /** Undefined unless the transfer is running. */
+  percentage: number | undefined;
+  restriction: NetworkRestriction;
+}
+
+export const RESTRICTION_LABELS = {
+  offline: 'Waiting for a connection',
+  wifiOnly: 'Waiting for Wi-Fi',
+};
+
+const STATE_LABELS: Record<DownloadState, string> = {
+  pending: 'Waiting to download',
+  complete: 'Downloaded',
+  failed: 'Download failed',
+  storageFull: 'Not enough storage',
+};
+
+export function isFailedDownload(state: DownloadState | null): boolean {
+  return state === 'failed' || state === 'storageFull';
+}
+
+/** From 0 to 1, or null unless the episode is started, unplayed and of known length. */
+export function getHeardFraction({
+  durationSec,
+  positionSec,
+  played,
+}: EpisodeProgress): number | null {
+  return durationSec && positionSec > 0 && !played ? positionSec / durationSec : null;
+}
+
+/** "44 min", "31 min left" or "Played"; null for an unplayed episode of unknown length. */
+export function describeProgress({
+  durationSec,
+  positionSec,
+  played,
+}: EpisodeProgress): string | null {
+  if (played) return 'Played';
+  if (!durationSec) return null;
+  const remainingTime = formatDuration(durationSec - positionSec);
+  return positionSec > 0 ? `${remainingTime} left` : remainingTime;
+}
+
+export function describeDownload({
+  state,
+  percentage,
+  restriction,
+}: DownloadStatus): string | null {
+  if (state !== 'pending') return state && STATE_LABELS[state];
+  if (percentage !== undefined) {
+    return percentage > 0 ? `Downloading ${percentage}%` : 'Downloading';
+  }
+  return restriction ? RESTRICTION_LABELS[restriction] : STATE_LABELS.pending;
+}

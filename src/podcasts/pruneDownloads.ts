@@ -1,0 +1,42 @@
+import type { CoreServices } from '../core/createCoreServices';
+import {
+  deleteDownloads,
+  type EpisodeDownload,
+  listDownloads,
+} from '../database/repositories/episodeDownloadRepository';
+import { getFileLocation, matchesEpisode } from './episodeFiles';
+
+type Dependencies = Pick<CoreServices, 'database' | 'fileStore' | 'settingsStore'>;
+
+/** Deletes the obsolete downloads and every file without a download. Returns the downloads left. */
+export async function pruneDownloads({
+  database,
+  fileStore,
+  settingsStore,
+}: Dependencies): Promise<EpisodeDownload[]> {
+  const downloads = await listDownloads(database);
+  const fileNames = new Set((await fileStore.listFiles('episodes')).map(({ name }) => name));
+  const { deletePlayedDownloads } = settingsStore.getState();
+
+  function isObsolete(download: EpisodeDownload): boolean {
+    const isFileMissing = download.state === 'complete' && !fileNames.has(download.fileName);
+    return (
+      isFileMissing || !matchesEpisode(download) || (deletePlayedDownloads && isFinished(download))
+    );
+  }
+
+  const obsoleteIds = downloads.filter(isObsolete).map(({ episodeId }) => episodeId);
+  if (obsoleteIds.length > 0) await deleteDownloads(database, obsoleteIds);
+
+  const remainingDownloads = downloads.filter(({ episodeId }) => !obsoleteIds.includes(episodeId));
+  const referencedNames = new Set(remainingDownloads.map(({ fileName }) => fileName));
+  for (const fileName of fileNames) {
+    if (!referencedNames.has(fileName)) await fileStore.deleteFile(getFileLocation(fileName));
+  }
+  return remainingDownloads;
+}
+
+/** `played` is set at 95%, while the player still reads the file, so the queue must be past it. */
+function isFinished({ episode, isQueued, wasPlayed }: EpisodeDownload): boolean {
+  return episode.played && !isQueued && !wasPlayed;
+}

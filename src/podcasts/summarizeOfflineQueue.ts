@@ -1,0 +1,33 @@
+import type { OfflineQueueItem } from '../database/repositories/offlineQueueRepository';
+import type { DownloadPercentages } from './createDownloadWorker';
+import { isFailedDownload } from './describeEpisode';
+
+export interface OfflineQueueSummary {
+  totalCount: number;
+  storedCount: number;
+  failedCount: number;
+  pendingEpisodeIds: number[];
+  isTransferring: boolean;
+  /** From 0 to 1. A running transfer counts in part. */
+  fraction: number;
+}
+
+export function summarizeOfflineQueue(
+  items: OfflineQueueItem[],
+  percentages: DownloadPercentages,
+): OfflineQueueSummary {
+  const storedCount = items.filter(({ isStored }) => isStored).length;
+  const pendingEpisodeIds = items
+    .filter(({ downloadState }) => downloadState === 'pending')
+    .map(({ refId }) => refId);
+  const runningPercentages = pendingEpisodeIds.flatMap((id) => percentages[id] ?? []);
+  const partialCount = runningPercentages.reduce((sum, percentage) => sum + percentage / 100, 0);
+  return {
+    totalCount: items.length,
+    storedCount,
+    failedCount: items.filter(({ downloadState }) => isFailedDownload(downloadState)).length,
+    pendingEpisodeIds,
+    isTransferring: runningPercentages.length > 0,
+    fraction: (storedCount + partialCount) / Math.max(1, items.length),
+  };
+}
