@@ -18,7 +18,8 @@ MAX_UNLABELLED_CAPTION_SIZE = 300
 MAX_ITALIC_CAPTION_LENGTH = 140
 MAX_CONTROLS_LENGTH = 60
 MAX_FIGURE_ELEMENT_COUNT = 100
-MAX_ANCESTOR_COUNT = 3
+MAX_DISTANCE = 3
+CAPTION_ROLES = {Role.CAPTION, Role.FIGURE}
 STRUCTURE_TAGS = ("table", "pre", "blockquote", "h1", "h2", "h3")
 
 
@@ -52,7 +53,7 @@ def _find_captions(parent: Element, nodes: NodeIndex, media: MediaIndex) -> Iter
     for element in parent:
         if _is_caption(nodes[element], nodes, media):
             yield element
-        elif nodes[element].text_size:
+        elif nodes[element].text_size and len(element):
             yield from _find_captions(element, nodes, media)
 
 
@@ -78,7 +79,7 @@ def _is_caption_paragraph(block: Block, previous_block: Block) -> bool:
 
 
 def _is_caption(node: Node, nodes: NodeIndex, media: MediaIndex) -> bool:
-    if node.role not in (Role.CAPTION, Role.FIGURE) or not 0 < node.text_size <= MAX_CAPTION_SIZE:
+    if node.role not in CAPTION_ROLES or not 0 < node.text_size <= MAX_CAPTION_SIZE:
         return False
     if next(node.element.iterdescendants(*STRUCTURE_TAGS), None) is not None:
         return node.tag == "figcaption"
@@ -90,17 +91,16 @@ def _is_caption(node: Node, nodes: NodeIndex, media: MediaIndex) -> bool:
 
 
 def _find_figure(caption: Element, media: MediaIndex) -> Element | None:
-    """Return the media element inside `caption`, just before it, or else just after it."""
-    for element in (caption, *islice(caption.iterancestors(), MAX_ANCESTOR_COUNT)):
-        for container in (caption, *_get_adjacent_siblings(element)):
-            if figures := [
-                child
-                for child in islice(container.iter(), MAX_FIGURE_ELEMENT_COUNT)
-                if child in media
-            ]:
-                return figures[-1]
+    for container in _iterate_nearby_elements(caption):
+        elements = islice(container.iter(), MAX_FIGURE_ELEMENT_COUNT)
+        if figures := [element for element in elements if element in media]:
+            return figures[-1]
     return None
 
 
-def _get_adjacent_siblings(element: Element) -> list[Element]:
-    return [*islice(element.itersiblings(preceding=True), 3), *islice(element.itersiblings(), 1)]
+def _iterate_nearby_elements(caption: Element) -> Iterator[Element]:
+    """Yield `caption`, then the siblings before and after it and its ancestors, nearest first."""
+    yield caption
+    for element in (caption, *islice(caption.iterancestors(), MAX_DISTANCE)):
+        yield from islice(element.itersiblings(preceding=True), MAX_DISTANCE)
+        yield from islice(element.itersiblings(), 1)

@@ -5,7 +5,13 @@ from html import escape
 
 from earshot.extraction.blocks import Block, wrap_blocks, wrap_inline
 from earshot.extraction.document import BLOCK_TAGS, Element
-from earshot.extraction.paragraphs import LINE_BREAK, TextRun, TextStyle, build_paragraphs
+from earshot.extraction.paragraphs import (
+    LINE_BREAK,
+    PLAIN_STYLE,
+    TextRun,
+    TextStyle,
+    build_paragraphs,
+)
 from earshot.extraction.parsing import parse_document, strip_non_content
 from earshot.extraction.tables import convert_table, is_data_table
 from earshot.extraction.urls import resolve_url
@@ -13,7 +19,7 @@ from earshot.extraction.urls import resolve_url
 OUTPUT_HEADING_TAGS = {"h1": "h2", "h2": "h2", "h3": "h3", "h4": "h4", "h5": "h4", "h6": "h4"}
 STYLE_TAGS = {
     **{tag: tag for tag in ("strong", "em", "code", "sub", "sup")},
-    **{"b": "strong", "dt": "strong", "i": "em", "kbd": "code", "samp": "code", "tt": "code"},
+    **{"b": "strong", "i": "em", "kbd": "code", "samp": "code", "tt": "code"},
 }
 # The content of these is a fallback that browsers do not display.
 FALLBACK_TAGS = {"audio", "iframe", "video"}
@@ -41,7 +47,7 @@ class _Converter:
         self._runs: list[TextRun] = []
 
     def convert(self, element: Element) -> list[Block]:
-        self._visit_children(element, TextStyle(), "p")
+        self._visit_children(element, PLAIN_STYLE, "p")
         self._end_paragraph("p")
         return self._blocks
 
@@ -51,12 +57,14 @@ class _Converter:
         return convert_children(element, self._media, self._base_url)
 
     def _visit_children(self, element: Element, style: TextStyle, block_tag: str) -> None:
-        if text := element.text:
+        self._add_text(element.text, style)
+        for child in element[:]:
+            self._visit_element(child, style, block_tag)
+            self._add_text(child.tail, style)
+
+    def _add_text(self, text: str | None, style: TextStyle) -> None:
+        if text and (self._runs or not text.isspace()):
             self._runs.append(TextRun(text, style))
-        for child in element:
-            self._visit_element(child, self._extend_style(style, child), block_tag)
-            if tail := child.tail:
-                self._runs.append(TextRun(tail, style))
 
     def _visit_element(self, element: Element, style: TextStyle, block_tag: str) -> None:
         tag = element.tag
@@ -71,7 +79,7 @@ class _Converter:
         elif tag == "br":
             self._runs.append(LINE_BREAK)
         elif tag not in FALLBACK_TAGS:
-            self._visit_children(element, style, block_tag)
+            self._visit_children(element, self._extend_style(style, element), block_tag)
 
     def _extend_style(self, style: TextStyle, element: Element) -> TextStyle:
         if element.tag == "a":

@@ -15,7 +15,13 @@ DECORATIVE_URL = re.compile(
     r"gravatar\.|/emoji/|smil(?:ey|ie)s?/|/icons?/|/avatars?/|doubleclick\.|feedburner\.|vgwort\."
     r"|[/_-](?:spacer|blank|pixel|1x1|placeholder|transparent|loading|loader|lazy)\.(?:gif|png|svg)"
 )
-SIZE_VARIANT = re.compile(r"-\d+x\d+(?=\.)|\?(?:(?<=\.jpg\?|\.png\?)|(?<=\.jpeg\?|\.webp\?)).*")
+PLACEHOLDER_URL = re.compile(r"^data:|\.(?:gif|svg)\b|placeholder|lazy|blank|dummy")
+# Excludes a flag such as `true`, and JSON.
+PATH_START = re.compile(r"[^{\[./]*[./]")
+TEMPLATE_FIELD = re.compile(r"\{\{?\w+\}\}?")
+SIZE_VARIANT = re.compile(
+    r"-\d+x\d+(?=\.)|[?&](?:w|h|q|width|height|quality|resize|fit|crop|format|auto|ssl)=[^&]*"
+)
 PIXEL_COUNT = re.compile(r"([0-9]{1,5})(?:px)?")
 MIN_DIMENSION = 40
 TARGET_WIDTH = 1200
@@ -42,7 +48,9 @@ def convert_image(image: Element, base_url: str) -> Block | None:
     width, height = _get_dimension(image, "width"), _get_dimension(image, "height")
     if any(size and int(size) < MIN_DIMENSION for size in (width, height)):
         return None
-    urls = (resolve_url(reference, base_url) for reference in _iterate_sources(image))
+    urls = (
+        resolve_url(_fill_template(reference), base_url) for reference in _iterate_sources(image)
+    )
     url = next((url for url in urls if url and not DECORATIVE_URL.search(url)), None)
     if url is None:
         return None
@@ -55,7 +63,7 @@ def _get_dimension(image: Element, attribute: str) -> str | None:
     return match[1] if match else None
 
 
-def _iterate_sources(image: Element) -> Iterator[str | None]:
+def _iterate_sources(image: Element) -> Iterator[str]:
     """Yield the URL references of `image` and of its `picture`, best first."""
     yield from _iterate_attribute_sources(image)
     picture = next(image.iterancestors("picture"), image)
@@ -63,30 +71,36 @@ def _iterate_sources(image: Element) -> Iterator[str | None]:
         yield from _iterate_attribute_sources(source)
 
 
-def _iterate_attribute_sources(element: Element) -> Iterator[str | None]:
-    attributes = element.items()
+def _iterate_attribute_sources(element: Element) -> Iterator[str]:
+    # Sorting puts a lazy loader's `data-srcset` before the `srcset` that holds its placeholder.
+    attributes = sorted(element.items())
     yield from (_select_candidate(value) for name, value in attributes if name.endswith("srcset"))
     yield from (
         value
         for name, value in attributes
-        if LAZY_SOURCE_ATTRIBUTE.fullmatch(name) and _is_reference(value)
+        if LAZY_SOURCE_ATTRIBUTE.fullmatch(name) and PATH_START.match(value)
     )
-    yield element.get("src")
+    source = element.get("src", "")
+    if not PLACEHOLDER_URL.search(source):
+        yield source
     yield from (
         value for name, value in attributes if name.startswith("data-") and is_image_url(value)
     )
+    yield source
 
 
-def _is_reference(value: str) -> bool:
-    """Exclude a flag such as `true`, JSON, and a template with a `{width}` placeholder."""
-    return ("/" in value or "." in value) and "{" not in value
+def _fill_template(reference: str) -> str:
+    """Request `TARGET_WIDTH` from a URL template such as `/{width}{suffix}/photo.jpg`."""
+    return TEMPLATE_FIELD.sub(
+        lambda field: str(TARGET_WIDTH) if "width" in field[0] else "", reference
+    )
 
 
-def _select_candidate(srcset: str) -> str | None:
+def _select_candidate(srcset: str) -> str:
     """Return the narrowest candidate that reaches `TARGET_WIDTH`, or else the widest."""
     references: dict[float, str] = {
         float(size or 1) * (1 if unit == "w" else DENSITY_UNIT_WIDTH): reference
         for reference, size, unit in SRCSET_CANDIDATE.findall(srcset)
     }
     sufficient_widths = [width for width in references if width >= TARGET_WIDTH]
-    return references.get(min(sufficient_widths, default=max(references, default=0)))
+    return references.get(min(sufficient_widths, default=max(references, default=0)), "")

@@ -29,7 +29,7 @@ def convert_media(root: Element, nodes: NodeIndex, base_url: str) -> MediaIndex:
             media[element] = block
             remove_element(element)
         else:
-            pending.extend(reversed(element))
+            pending += element[::-1]
     return media
 
 

@@ -1,6 +1,7 @@
 """Reads an article's title, author, date, language and lead image."""
 
 import re
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
@@ -44,20 +45,24 @@ class Metadata:
 
 
 def read_metadata(document: Element, url: str) -> Metadata:
-    fields = _read_meta_tags(document) | read_linked_data(document) | _read_markup(document)
+    fields = _read_meta_tags(document) | read_linked_data(document)
 
-    def get_values(keys: tuple[str, ...]) -> list[str]:
-        return [value for key in keys if (value := collapse_whitespace(fields.get(key, "")))]
+    def iterate_values(keys: tuple[str, ...]) -> Iterator[str]:
+        for key in keys:
+            xpath = MARKUP_XPATHS.get(key)
+            text = document.xpath(f"string({xpath})") if xpath else fields.get(key, "")
+            if value := collapse_whitespace(text):
+                yield value
 
-    base_url = resolve_url(fields.get("html:base"), url) or url
-    titles = get_values(TITLE_KEYS)
+    base_url = resolve_url(next(iterate_values(("html:base",)), None), url) or url
+    titles = list(iterate_values(TITLE_KEYS))
     site_names = (fields.get("og:site_name", ""), get_site_name(url))
     headline = find_headline(document, titles, site_names)
     headline_path = [] if headline is None else [headline, *headline.iterancestors()]
     title = remove_site_name(next(iter(titles), ""), site_names)
-    authors = (name for name in get_values(AUTHOR_KEYS) if "://" not in name)
-    languages = filter(LANGUAGE_TAG.fullmatch, get_values(LANGUAGE_KEYS))
-    image_urls = (resolve_url(reference, base_url) for reference in get_values(IMAGE_KEYS))
+    authors = (name for name in iterate_values(AUTHOR_KEYS) if "://" not in name)
+    languages = filter(LANGUAGE_TAG.fullmatch, iterate_values(LANGUAGE_KEYS))
+    image_urls = (resolve_url(reference, base_url) for reference in iterate_values(IMAGE_KEYS))
     return Metadata(
         title=select_title(title, headline),
         headline=headline,
@@ -65,7 +70,7 @@ def read_metadata(document: Element, url: str) -> Metadata:
         article=next((element for element in headline_path if element.tag == "article"), None),
         declared_body=fields.get("ld:articleBody", ""),
         author=next(authors, None),
-        published_at=next(filter(None, map(_parse_date, get_values(DATE_KEYS))), None),
+        published_at=next(filter(None, map(_parse_date, iterate_values(DATE_KEYS))), None),
         language=next((tag.replace("_", "-") for tag in languages), None),
         lead_image_url=next(filter(None, image_urls), None),
         url=url,
@@ -80,10 +85,6 @@ def _read_meta_tags(document: Element) -> dict[str, str]:
         if key and (content := tag.get("content")):
             fields.setdefault(key.lower(), content)
     return fields
-
-
-def _read_markup(document: Element) -> dict[str, str]:
-    return {key: document.xpath(f"string({path})") for key, path in MARKUP_XPATHS.items()}
 
 
 def _parse_date(text: str) -> datetime | None:

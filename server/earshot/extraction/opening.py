@@ -11,6 +11,7 @@ from earshot.extraction.text import has_sentence_end, remove_invalid_characters
 # A shorter text is a subtitle, which restates the headline.
 MIN_LEAD_SIZE = 130
 MAX_LEAD_COUNT = 2
+MAX_FIGURE_TEXT_SIZE = 600
 MAX_FIGURE_COUNT = 5
 
 
@@ -39,8 +40,9 @@ def _is_lead(node: Node) -> bool:
 
 def _is_photo(figure: Node, wrappers: set[Element]) -> bool:
     ancestors = takewhile(lambda element: element not in wrappers, figure.element.iterancestors())
-    has_caption_only = not figure.text_size or figure.element.find(".//figcaption") is not None
-    return has_caption_only and BOILERPLATE_ROLES.isdisjoint(map(classify_element, ancestors))
+    has_image = next(figure.element.iter("img"), None) is not None
+    is_photo = has_image and figure.text_size <= MAX_FIGURE_TEXT_SIZE
+    return is_photo and BOILERPLATE_ROLES.isdisjoint(map(classify_element, ancestors))
 
 
 def _prepend_element(parent: Element, child: Element) -> None:

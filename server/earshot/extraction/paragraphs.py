@@ -1,10 +1,12 @@
 """Assembles styled text runs into paragraphs and headings."""
 
+from collections.abc import Iterator
 from html import escape
 from itertools import groupby
+from operator import attrgetter
 from typing import NamedTuple
 
-from earshot.extraction.blocks import Block, Link, render_tag, wrap_blocks
+from earshot.extraction.blocks import Block, Link
 from earshot.extraction.text import collapse_whitespace
 
 INVISIBLE_CHARACTERS = " \u200b\u200c\u200d\u2060\ufeff"
@@ -20,57 +22,55 @@ class TextRun(NamedTuple):
     style: TextStyle
 
 
-LINE_BREAK = TextRun("", TextStyle())
+PLAIN_STYLE = TextStyle()
+LINE_BREAK = TextRun(" ", TextStyle(("br",)))
 
 
-def build_paragraphs(tag: str, runs: list[TextRun]) -> list[Block]:
-    """Return `runs` as `tag` blocks, starting a new block after each blank line."""
-    if not any(run.text.strip() for run in runs):
-        return []
-    lines = [_build_line(tag, line_runs) for line_runs in _split_lines(runs)]
-    groups = groupby(lines, key=lambda line: bool(line.text.strip(INVISIBLE_CHARACTERS)))
-    return [_join_lines(list(group)) for has_text, group in groups if has_text]
+def build_paragraphs(tag: str, runs: list[TextRun]) -> Iterator[Block]:
+    """Yield `runs` as `tag` blocks, starting a new block after each blank line."""
+    for paragraph_runs in _split_at_blank_lines(runs) if LINE_BREAK in runs else [runs]:
+        text = _join_text(paragraph_runs)
+        if text.strip(INVISIBLE_CHARACTERS):
+            yield _build_paragraph(tag, paragraph_runs, text)
 
 
-def _split_lines(runs: list[TextRun]) -> list[list[TextRun]]:
-    lines: list[list[TextRun]] = [[]]
+def _split_at_blank_lines(runs: list[TextRun]) -> Iterator[list[TextRun]]:
+    paragraph_runs: list[TextRun] = []
+    break_count = 0
     for run in runs:
         if run is LINE_BREAK:
-            lines.append([])
-        else:
-            lines[-1].append(run)
-    return lines
+            break_count += 1
+        elif not (break_count and run.text.isspace()):
+            if break_count > 1:
+                yield paragraph_runs
+                paragraph_runs = []
+            paragraph_runs += [LINE_BREAK, run] if break_count and paragraph_runs else [run]
+            break_count = 0
+    yield paragraph_runs
 
 
-def _build_line(tag: str, runs: list[TextRun]) -> Block:
+def _build_paragraph(tag: str, runs: list[TextRun], text: str) -> Block:
+    if all(run.style is PLAIN_STYLE for run in runs):
+        return Block(tag, escape(text, quote=False), text)
     fragments, links = [], []
-    for url, group in groupby(runs, key=lambda run: run.style.url):
+    for url, group in groupby(runs, key=attrgetter("style.url")):
         group_runs = list(group)
-        fragment = _render_runs(group_runs)
+        fragment = "".join(map(_render_run, group_runs))
         if url and (link_text := _join_text(group_runs)):
             links.append(Link(link_text, url))
-            fragment = render_tag("a", fragment, {"href": url})
+            fragment = f'<a href="{escape(url)}">{fragment}</a>'
         fragments.append(fragment)
-    return Block(tag, collapse_whitespace("".join(fragments)), _join_text(runs), tuple(links))
-
-
-def _join_lines(lines: list[Block]) -> Block:
-    if len(lines) == 1:
-        return lines[0]
-    html = "<br>\n".join(line.inner_html for line in lines)
-    return wrap_blocks(lines[0].tag, lines)._replace(inner_html=html)
+    return Block(tag, collapse_whitespace("".join(fragments)), text, tuple(links))
 
 
 def _join_text(runs: list[TextRun]) -> str:
     return collapse_whitespace("".join([run.text for run in runs]))
 
 
-def _render_runs(runs: list[TextRun]) -> str:
-    fragments = []
-    for tags, group in groupby(runs, key=lambda run: run.style.tags):
-        fragment = escape("".join([run.text for run in group]), quote=False)
-        if not fragment.isspace():
-            for tag in reversed(tags):
-                fragment = f"<{tag}>{fragment}</{tag}>"
-        fragments.append(fragment)
-    return "".join(fragments)
+def _render_run(run: TextRun) -> str:
+    if run is LINE_BREAK:
+        return "<br> "
+    html = escape(run.text, quote=False)
+    for tag in () if html.isspace() else reversed(run.style.tags):
+        html = f"<{tag}>{html}</{tag}>"
+    return html

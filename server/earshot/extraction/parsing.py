@@ -1,6 +1,7 @@
 """Parses a page into an element tree of bounded size and depth."""
 
 import re
+from itertools import chain
 
 from lxml import etree
 
@@ -37,10 +38,18 @@ def parse_document(html: str) -> Element:
 
 def strip_non_content(root: Element) -> None:
     etree.strip_elements(root, *NON_CONTENT_TAGS, with_tail=False)
-    # Menus hold a large share of a page's elements. An unclosed `nav` can hold the article too.
-    for menu in list(root.iter("nav")):
-        if next(menu.iter("p", "br", "h1", "h2", "h3"), None) is None:
-            remove_element(menu)
+    # Menus hold a large share of a page's elements, so they are removed before measurement.
+    for element in list(root.iter("nav", "footer")):
+        if not _may_hold_content(element):
+            remove_element(element)
+
+
+def _may_hold_content(element: Element) -> bool:
+    """An unclosed `nav` can hold the article, and an article's `footer` its related links."""
+    if element.tag == "nav":
+        return next(element.iter("p", "br", "h1", "h2", "h3"), None) is not None
+    landmarks = chain(element.iterancestors("article", "main"), element.iter("h1", "h2", "h3"))
+    return next(landmarks, None) is not None
 
 
 def _flatten_descendants(root: Element) -> None:

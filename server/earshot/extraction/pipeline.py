@@ -49,7 +49,7 @@ def extract_article(html: str, url: str) -> ExtractedArticle:
     score_nodes(nodes, metadata)
     root = select_content(nodes, metadata)
     classify_descendants(root, nodes)
-    boxed_links = collect_story_links(root, nodes, metadata)
+    collected_links = collect_story_links(root, nodes, metadata)
     blocks = _convert_content(root, nodes, metadata.base_url)
     if is_rendered_by_script(blocks, metadata):
         blocks = convert_text(metadata.declared_body, metadata.base_url)
@@ -57,7 +57,7 @@ def extract_article(html: str, url: str) -> ExtractedArticle:
     blocks = _clean_blocks(blocks, metadata.title)
     if not is_article(blocks, nodes[root], metadata):
         raise NoArticleError(f"No article text found at url={url!r}")
-    if related_links := deduplicate_links(standalone_links + boxed_links):
+    if related_links := deduplicate_links(standalone_links + collected_links):
         blocks.append(build_related_box(related_links))
     return ExtractedArticle(
         title=metadata.title,

@@ -67,8 +67,9 @@ def _holds_article_media(node: Node, media: MediaIndex) -> bool:
         return False
     return any(
         not block.is_image
-        or node.tag == "noscript"
-        or ((block.has_caption or not node.prose_size) and not _links_to_page(element))
+        or node.tag in ("noscript", "img")
+        or block.has_caption
+        or not (node.prose_size or _links_to_page(element))
         for element in node.element.iter()
         if (block := media.get(element))
     )

@@ -12,7 +12,6 @@ TITLE_SEPARATOR = re.compile(r"( [-|–—·•»›/:]+ |｜)")
 SOFT_HYPHEN = "\u00ad"
 MAX_HEADING_COUNT = 60
 MAX_TITLE_LENGTH = 500
-MAIN_HEADING_BONUS = 2
 MIN_SITE_NAME_OVERLAP = 0.65
 MIN_TITLE_OVERLAP = 0.4
 
@@ -21,22 +20,13 @@ def find_headline(
     document: Element, titles: list[str], site_names: Iterable[str]
 ) -> Element | None:
     """Return the heading that best matches one of `titles`, or else the page's only `h1`."""
-    title_keys = {normalize_text(title) for title in titles}
-    scores: dict[Element, float] = {}
-    for heading in islice(document.iter("h1", "h2", "h3"), MAX_HEADING_COUNT):
-        text = get_text(heading)[:MAX_TITLE_LENGTH]
-        key = normalize_text(text)
-        overlap = max((measure_overlap(key, title_key) for title_key in title_keys), default=0)
-        score = overlap if overlap >= MIN_TITLE_OVERLAP else 0
-        if (
-            key
-            and (score or heading.tag == "h1")
-            and _is_headline_candidate(heading, text, site_names)
-        ):
-            scores[heading] = score * MAIN_HEADING_BONUS if heading.tag == "h1" else score
-    if any(scores.values()):
-        return max(scores, key=scores.__getitem__)
-    unlinked_headings = [heading for heading in scores if heading.find(".//a") is None]
+    main_headings = _find_candidates(document.iter("h1"), site_names)
+    headline = _match_title(main_headings, titles)
+    if headline is None:
+        headline = _match_title(_find_candidates(document.iter("h2", "h3"), site_names), titles)
+    if headline is not None:
+        return headline
+    unlinked_headings = [heading for heading in main_headings if heading.find(".//a") is None]
     return unlinked_headings[0] if len(unlinked_headings) == 1 else None
 
 
@@ -66,11 +56,28 @@ def remove_site_name(title: str, site_names: Iterable[str]) -> str:
     return "".join(parts[:-2] if parts[-2].strip() in "|｜" else parts)
 
 
-def _is_headline_candidate(heading: Element, text: str, site_names: Iterable[str]) -> bool:
-    is_rendered = next(heading.iterancestors(*NON_CONTENT_TAGS), None) is None
-    return is_rendered and not _is_site_name(text, site_names)
+def _find_candidates(headings: Iterable[Element], site_names: Iterable[str]) -> dict[Element, str]:
+    """Return the comparison key of each rendered heading that does not name the site."""
+    return {
+        heading: key
+        for heading in islice(headings, MAX_HEADING_COUNT)
+        if (key := normalize_text(get_text(heading)[:MAX_TITLE_LENGTH]))
+        and not _is_site_name(key, site_names)
+        and next(heading.iterancestors(*NON_CONTENT_TAGS), None) is None
+    }
+
+
+def _match_title(keys: dict[Element, str], titles: list[str]) -> Element | None:
+    title_keys = {normalize_text(title) for title in titles}
+    overlaps = {
+        heading: max((measure_overlap(key, title_key) for title_key in title_keys), default=0)
+        for heading, key in keys.items()
+    }
+    matches = (heading for heading, overlap in overlaps.items() if overlap >= MIN_TITLE_OVERLAP)
+    return max(matches, key=overlaps.__getitem__, default=None)
 
 
 def _is_site_name(text: str, site_names: Iterable[str]) -> bool:
-    overlaps = (measure_overlap(normalize_text(text), normalize_text(name)) for name in site_names)
+    key = normalize_text(text)
+    overlaps = (measure_overlap(key, normalize_text(name)) for name in site_names)
     return max(overlaps) >= MIN_SITE_NAME_OVERLAP

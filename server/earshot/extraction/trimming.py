@@ -22,23 +22,23 @@ def remove_title(blocks: list[Block], title: str) -> list[Block]:
     for index, block in enumerate(blocks[:TITLE_SEARCH_BLOCK_COUNT]):
         text_key = normalize_text(block.text[: 2 * len(title)])
         if measure_overlap(text_key, title_key) >= MIN_TITLE_OVERLAP:
-            content = [other for other in blocks[:index] if other.is_media or is_prose(other)]
+            content = [other for other in blocks[:index] if other.is_media or _is_prose(other)]
             return content + blocks[index + 1 :]
     return blocks
 
 
 def trim_edges(blocks: list[Block]) -> list[Block]:
     """Remove the text fragments before the first block of prose and after the last."""
-    prose_indexes = [index for index, block in enumerate(blocks) if is_prose(block)]
+    prose_indexes = [index for index, block in enumerate(blocks) if _is_prose(block)]
     while len(prose_indexes) > 2 and _is_site_note(blocks[prose_indexes[-1]]):
         prose_indexes.pop()
     if not prose_indexes:
         return blocks
     start, end = prose_indexes[0], prose_indexes[-1] + 1
     head, body, tail = blocks[:start], blocks[start:end], blocks[end:]
-    if _is_marginal(head, blocks):
+    if head and _is_marginal(head, blocks):
         head = [block for block in head if block.is_media or _is_introduction(block, head)]
-    if _is_marginal(tail, blocks):
+    if tail and _is_marginal(tail, blocks):
         tail = [
             block
             for block, next_block in zip_longest(tail, tail[1:])
@@ -47,7 +47,7 @@ def trim_edges(blocks: list[Block]) -> list[Block]:
     return head + body + tail
 
 
-def is_prose(block: Block) -> bool:
+def _is_prose(block: Block) -> bool:
     if block.is_heading or not block.text:
         return False
     size = block.unlinked_size

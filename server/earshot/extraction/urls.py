@@ -1,6 +1,7 @@
 """URL resolution and comparison."""
 
 import re
+from functools import lru_cache
 from urllib.parse import urljoin, urlsplit
 
 MAX_URL_LENGTH = 2048
@@ -24,6 +25,7 @@ def resolve_url(reference: str | None, base_url: str) -> str | None:
     return url.replace(" ", "%20") if parts.scheme in ("http", "https") and parts.netloc else None
 
 
+@lru_cache(maxsize=256)
 def get_site_name(url: str) -> str:
     """Return the registered label of the host: `example` for `news.example.co.uk`."""
     host = urlsplit(url).hostname or ""

@@ -15,6 +15,7 @@ IMAGE = '<img src="/mill.jpg">'
         '<picture><source srcset="/small.jpg, /mill.jpg 2x"><img></picture>',
         f'<img data-src="/mill.jpg"><noscript>{IMAGE}</noscript>',
         f"<noscript>{IMAGE}</noscript>",
+        '<img srcset="/dot.gif" data-srcset="/mill.jpg 900w">',
         '<div data-src="/mill.jpg"></div>',
         f'<a class="popup" href="/mill-full.jpg">{IMAGE}</a>',
         f"<button>{IMAGE}Enlarge</button>",
@@ -65,3 +66,15 @@ def test_groups_the_slides_of_a_gallery():
 
     captions = select_all(article, "figure[@data-block='gallery']/figure/figcaption/text()")
     assert captions == ["Wheel", "Stones"]
+
+
+def test_fills_the_width_of_a_url_template():
+    article = extract_between_paragraphs('<img data-src="/{width}{density}/mill.jpg">')
+
+    assert select_all(article, ".//img/@src") == [f"{SITE_URL}/1200/mill.jpg"]
+
+
+def test_keeps_images_that_differ_only_in_their_query():
+    article = extract_between_paragraphs('<img src="/photo.jpg?id=1"><img src="/photo.jpg?id=2">')
+
+    assert len(select_all(article, ".//img")) == 2

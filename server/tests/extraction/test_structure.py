@@ -24,7 +24,7 @@ def convert_markup(markup):
         "<blockquote><p>It sings.</p></blockquote>",
         "<pre>if tide &gt; 2:\n    grind()</pre>",
         "<hr>",
-        "<p>H<sub>2</sub>O covers 9 m<sup>2</sup>,<br>says <code>gauge</code>.</p>",
+        "<p>H<sub>2</sub>O covers 9 m<sup>2</sup>,<br> says <code>gauge</code>.</p>",
         '<table><caption>Tides</caption><thead><tr><th colspan="2">Monday</th></tr></thead>'
         "<tbody><tr><td>High</td><td>06:10</td></tr></tbody></table>",
     ],
