@@ -1,0 +1,61 @@
+import { and, desc, eq, sql } from 'drizzle-orm';
+import type { ArticleContent } from '../../types';
+import type { Database } from '../createDatabase';
+import { articleContents, articles } from '../schema';
+
+/** The title and the HTML are null if the original is already in `translatedLang`. */
+type Translation = Pick<ArticleContent, 'translatedTitle' | 'translatedHtml' | 'translatedLang'>;
+
+/** The title that the Reader shows, for a query that joins `articles` to another table. */
+export const displayedArticleTitle = sql<string>`coalesce(
+  (select ${articleContents.translatedTitle} from ${articleContents}
+    where ${articleContents.articleId} = ${articles.id} and ${articleContents.translationActive}),
+  ${articles.title})`;
+
+/** Returns false, and stores nothing, if the article's text is no longer that of `original`. */
+export async function storeTranslation(
+  database: Database,
+  original: ArticleContent,
+  translation: Translation,
+): Promise<boolean> {
+  const { articleId, fullHtml } = articleContents;
+  const updatedRows = await database
+    .update(articleContents)
+    .set({ ...translation, translationActive: translation.translatedHtml !== null })
+    .where(and(eq(articleId, original.articleId), sql`${fullHtml} is ${original.fullHtml}`))
+    .returning({ articleId });
+  return updatedRows.length > 0;
+}
+
+export async function setTranslationActive(
+  database: Database,
+  articleId: number,
+  translationActive: boolean,
+): Promise<void> {
+  await database
+    .update(articleContents)
+    .set({ translationActive })
+    .where(eq(articleContents.articleId, articleId));
+}
+
+/** Lists a feed's unread articles that are not known to be available in `language`, newest first. */
+export async function listUntranslatedIds(
+  database: Database,
+  { feedId, language, limit }: { feedId: number; language: string; limit: number },
+): Promise<number[]> {
+  const rows = await database
+    .select({ id: articles.id })
+    .from(articles)
+    .innerJoin(articleContents, eq(articleContents.articleId, articles.id))
+    .where(
+      and(
+        eq(articles.feedId, feedId),
+        eq(articles.read, false),
+        eq(articles.hidden, false),
+        sql`${articleContents.translatedLang} is not ${language}`,
+      ),
+    )
+    .orderBy(desc(articles.publishedAt))
+    .limit(limit);
+  return rows.map(({ id }) => id);
+}

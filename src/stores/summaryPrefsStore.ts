@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import {
+  createPersistedStore,
+  type PersistedStore,
+  type SettingsStorage,
+} from './createPersistedStore';
+
+const summaryPrefsSchema = z.object({
+  provider: z.string().nullable().catch(null),
+  modelByProvider: z.record(z.string(), z.string()).catch({}),
+  /** The feeds of the week scope. Null selects all, including those that are added later. */
+  weekFeedIds: z.array(z.int()).nullable().catch(null),
+});
+
+export type SummaryPrefs = z.infer<typeof summaryPrefsSchema>;
+
+export function createSummaryPrefsStore(storage: SettingsStorage): PersistedStore<SummaryPrefs> {
+  return createPersistedStore(storage, 'summaryPrefs', summaryPrefsSchema);
+}

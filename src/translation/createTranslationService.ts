@@ -1,0 +1,46 @@
+import type { CoreServices } from '../core/createCoreServices';
+import { setTranslationActive } from '../database/repositories/translationRepository';
+import {
+  createFeedTranslator,
+  type FeedTranslator,
+  type FeedTranslatorDependencies,
+} from './createFeedTranslator';
+import { createModelRegistry, type ModelRegistry } from './createModelRegistry';
+import { resolveTranslationSettings, type TranslationAdapters } from './resolveTranslationSettings';
+import {
+  translateArticle,
+  type TranslationContext,
+  type TranslationResult,
+} from './translateArticle';
+import type { OnlineDependencies } from './translateOnline';
+
+export interface TranslationService extends FeedTranslator, Pick<ModelRegistry, 'downloadModel'> {
+  /** Switches the Reader and the voice to the translation, if the result is `translated`. */
+  showTranslation(articleId: number): Promise<TranslationResult>;
+  showOriginal(articleId: number): Promise<void>;
+}
+
+type Dependencies = FeedTranslatorDependencies &
+  OnlineDependencies &
+  TranslationAdapters &
+  Pick<CoreServices, 'settingsStorage' | 'settingsStore'>;
+
+export function createTranslationService(dependencies: Dependencies): TranslationService {
+  const { articles, database, settingsStore } = dependencies;
+  const models = createModelRegistry(dependencies);
+
+  function getContext(): TranslationContext {
+    const settings = resolveTranslationSettings(settingsStore.getState(), dependencies);
+    return { ...dependencies, ...settings, models };
+  }
+
+  return {
+    ...createFeedTranslator(dependencies, getContext),
+    downloadModel: models.downloadModel,
+    async showTranslation(articleId) {
+      await articles.fetchFullText(articleId);
+      return translateArticle(getContext(), articleId);
+    },
+    showOriginal: (articleId) => setTranslationActive(database, articleId, false),
+  };
+}

@@ -1,0 +1,85 @@
+import type { TextFormat, TextSpan } from '../articles/blocks';
+import type { DeviceTranslator } from './deviceTranslator';
+import type { LanguagePair } from './languages';
+import type { RichText } from './translateDocument';
+
+type Fragment = TextFormat & { text: string };
+
+const NO_FORMAT: TextFormat = { marks: [], href: null };
+
+/**
+ * The engine takes no markup, so each text is translated both whole and fragment by fragment. The
+ * whole translation reads better, and is used if it contains each formatted fragment.
+ */
+export async function translateOnDevice(
+  translator: DeviceTranslator,
+  originals: RichText[],
+  languages: LanguagePair,
+): Promise<RichText[]> {
+  const phrases = [...new Set(originals.flatMap(listPhrases))];
+  const results = await translator.translateTexts(phrases, languages);
+  const translations = new Map(phrases.map((phrase, index) => [phrase, results[index]]));
+
+  /** Keeps the whitespace around `text`. */
+  function getTranslation(text: string): string {
+    return text.replace(text.trim(), (phrase) => translations.get(phrase) || phrase);
+  }
+
+  return originals.map((original) => {
+    const fragments = splitIntoFragments(original).map((fragment) =>
+      isTranslatable(fragment) ? { ...fragment, text: getTranslation(fragment.text) } : fragment,
+    );
+    return applyFormats(getTranslation(original.text), fragments) ?? joinFragments(fragments);
+  });
+}
+
+function listPhrases(original: RichText): string[] {
+  const fragments = splitIntoFragments(original).filter(isTranslatable);
+  return [original, ...fragments].map(({ text }) => text.trim());
+}
+
+function isTranslatable({ text, marks }: Fragment): boolean {
+  return !marks.includes('code') && /\p{L}/u.test(text);
+}
+
+function splitIntoFragments({ text, spans }: RichText): Fragment[] {
+  return spans.map(({ startOffset, endOffset, ...format }) => ({
+    ...format,
+    text: text.slice(startOffset, endOffset),
+  }));
+}
+
+function joinFragments(fragments: Fragment[]): RichText {
+  const joined: RichText = { text: '', spans: [] };
+  for (const { text, ...format } of fragments) {
+    const startOffset = joined.text.length;
+    joined.spans.push({ ...format, startOffset, endOffset: startOffset + text.length });
+    joined.text += text;
+  }
+  return joined;
+}
+
+/** Returns null unless `text` contains each formatted fragment once, and none overlaps another. */
+function applyFormats(text: string, fragments: Fragment[]): RichText | null {
+  const matches = fragments
+    .filter(({ marks, href }) => marks.length > 0 || href !== null)
+    .map((fragment) => findUniqueSpan(text, fragment));
+  if (!matches.every((match) => match !== null)) return null;
+
+  const spans: TextSpan[] = [];
+  let startOffset = 0;
+  for (const match of matches.sort((first, second) => first.startOffset - second.startOffset)) {
+    if (match.startOffset < startOffset) return null;
+    spans.push({ ...NO_FORMAT, startOffset, endOffset: match.startOffset }, match);
+    startOffset = match.endOffset;
+  }
+  return { text, spans: [...spans, { ...NO_FORMAT, startOffset, endOffset: text.length }] };
+}
+
+/** Ignores case, because an engine may capitalize a fragment as if it were a sentence. */
+function findUniqueSpan(text: string, { text: phrase, ...format }: Fragment): TextSpan | null {
+  const escapedPhrase = phrase.trim().replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
+  const [match, secondMatch] = text.matchAll(new RegExp(escapedPhrase, 'gi'));
+  if (!match || secondMatch) return null;
+  return { ...format, startOffset: match.index, endOffset: match.index + match[0].length };
+}

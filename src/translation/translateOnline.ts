@@ -1,0 +1,76 @@
+import { ApiError, type ApiErrorCode, type ApiSchemas } from '../api/apiClient';
+import { createTextBlock } from '../articles/blocks';
+import { parseBlocks } from '../articles/parseBlocks';
+import { serializeBlocks } from '../articles/serializeBlocks';
+import type { CoreServices } from '../core/createCoreServices';
+import { UserError } from '../utils/userError';
+import { formatLanguagePair, type LanguagePair } from './languages';
+import type { RichText } from './translateDocument';
+
+export type OnlineDependencies = Pick<CoreServices, 'apiClient' | 'networkMonitor'>;
+
+/** A failure that any other article would meet too. */
+export class TranslationOutageError extends UserError {}
+
+/** Exceeds the server's 90 s deadline for its engine. */
+const REQUEST_TIMEOUT_MS = 95_000;
+const MAX_HTML_LENGTH = 500_000;
+
+/** The engine unescapes its output, so a `<` in the text would come back as the start of a tag. */
+const LESS_THAN_SUBSTITUTE = '\uff1c';
+
+const FAILURE_MESSAGE = 'This story couldn’t be translated';
+const OUTAGE_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
+  serverUnreachable: 'Can’t reach the server',
+  rateLimited: 'Rate limited, try later',
+  databaseUnavailable: 'Online translation is unavailable, try later',
+  translationUnavailable: 'Online translation is unavailable, try later',
+  translationNotConfigured: 'This server doesn’t offer translation',
+};
+
+/** Sends each text as one paragraph of HTML, in which the engine keeps links and emphasis. */
+export async function translateOnline(
+  dependencies: OnlineDependencies,
+  originals: RichText[],
+  languages: LanguagePair,
+): Promise<RichText[]> {
+  const blocks = originals.map(({ text, spans }) => ({ ...createTextBlock(text), spans }));
+  const html = serializeBlocks(blocks).replaceAll('&lt;', LESS_THAN_SUBSTITUTE);
+  const translatedHtml = await requestTranslation(dependencies, html, languages);
+
+  const paragraphs = translatedHtml
+    .replaceAll(LESS_THAN_SUBSTITUTE, '&lt;')
+    .split('</p>')
+    .slice(0, -1);
+  if (paragraphs.length !== originals.length) throw new UserError(FAILURE_MESSAGE);
+  return paragraphs.map(
+    (paragraph) =>
+      parseBlocks(paragraph).find((block) => block.type === 'text') ?? createTextBlock(''),
+  );
+}
+
+async function requestTranslation(
+  { apiClient, networkMonitor }: OnlineDependencies,
+  html: string,
+  languages: LanguagePair,
+): Promise<string> {
+  if (!networkMonitor.getState().isOnline) throw new TranslationOutageError('Offline');
+  if (html.length > MAX_HTML_LENGTH) throw new UserError('Too long to translate online');
+  const request: ApiSchemas['TranslateRequest'] = { html, ...languages };
+  try {
+    const response = await apiClient.post<ApiSchemas['TranslateResponse']>('/translate', request, {
+      timeout: REQUEST_TIMEOUT_MS,
+    });
+    return response.data.html;
+  } catch (error) {
+    throw error instanceof ApiError ? convertApiError(error, languages) : error;
+  }
+}
+
+function convertApiError({ code }: ApiError, languages: LanguagePair): UserError {
+  if (code === 'unsupportedLanguage') {
+    return new UserError(`${formatLanguagePair(languages)} isn’t available online`);
+  }
+  const outageMessage = OUTAGE_MESSAGES[code];
+  return outageMessage ? new TranslationOutageError(outageMessage) : new UserError(FAILURE_MESSAGE);
+}

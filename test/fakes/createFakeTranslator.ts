@@ -1,0 +1,13 @@
+import type { DeviceTranslator } from '../../src/translation/deviceTranslator';
+
+/** Translates the texts in `dictionary` as given, and any other text to upper case. */
+export function createFakeTranslator(dictionary: Record<string, string> = {}) {
+  const capabilities = { isAvailable: true, requiresForeground: false };
+  return {
+    ...capabilities,
+    downloadModel: jest.fn(async (): Promise<boolean> => true),
+    translateTexts: jest.fn(async (texts: string[]) =>
+      texts.map((text) => dictionary[text] ?? text.toUpperCase()),
+    ),
+  } satisfies DeviceTranslator;
+}
