@@ -1,6 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { longPressElement } from '../support/gestures';
+import { TITLES } from '../support/library';
 import { chooseMenuItem, launchApp, pressButton } from '../support/navigation';
 import {
   EXTRACT_ROUTE,
@@ -69,4 +70,11 @@ test('Reader without full text', async ({ page, context }) => {
   await context.setOffline(false);
   await expect(page.getByLabel('Loading the full text')).toBeVisible();
   await captureScreen(page, 'reader-loading');
+});
+
+test('Reader while another story plays', async ({ page }) => {
+  await launchApp(page, { scenario: 'sample' });
+  await pressButton(page, 'Play all');
+  await openArticle(page, TITLES.battery);
+  await captureScreen(page, 'reader-mini-player');
 });

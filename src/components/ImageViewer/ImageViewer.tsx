@@ -33,6 +33,7 @@ export function ImageViewer({
   const { width } = useWindowDimensions();
   const listRef = useRef<FlatList>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const [height, setHeight] = useState(0);
   const [isZoomed, setIsZoomed] = useState(false);
   const hasSeveralImages = images.length > 1;
   useBackButton(onClose);
@@ -80,11 +81,12 @@ export function ImageViewer({
             initialNumToRender={1}
             windowSize={3}
             getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
+            onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
             onScroll={({ nativeEvent }) =>
               setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))
             }
             renderItem={({ item: image }) => (
-              <View style={[styles.page, { width }]}>
+              <View style={[styles.page, { width, height }]}>
                 <Zoomable isZoomed={isZoomed} onZoomChange={setIsZoomed}>
                   <ArticlePicture
                     image={image}

@@ -9,8 +9,8 @@ export const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.gutter,
     paddingBottom: SPACING.lg,
   },
-  // Lets the last block scroll clear of the button.
-  footer: { minHeight: LAYOUT.touchTarget + SPACING.lg },
+  // Lets the last block scroll clear of the floating controls.
+  footer: { minHeight: LAYOUT.miniPlayerClearance },
   paragraph: { userSelect: 'none' },
   readText: { color: colors.onSurfaceVariant },
   selectedText: { color: colors.onSurface, backgroundColor: colors.primaryContainer },

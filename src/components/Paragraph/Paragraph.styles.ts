@@ -25,7 +25,7 @@ export const useStyles = createStyleHook((colors) => ({
   quoteIndent: { width: SPACING.gutter },
   quoteBar: { width: 3, borderRadius: RADII.pill, backgroundColor: colors.primary },
   marker: { color: colors.onSurfaceVariant, textAlign: 'right', paddingHorizontal: SPACING.sm },
-  text: { flex: 1, color: colors.onSurface },
+  text: { flex: 1, minWidth: 0, color: colors.onSurface },
   quotedText: { fontFamily: FONTS.serifItalic },
   rightToLeftText: { writingDirection: 'rtl', textAlign: 'right' },
 }));

@@ -20,15 +20,12 @@ interface ReaderProps {
   articleId: number;
   /** Called when the queue moves on from this article to another, so that the Reader follows it. */
   onOpenArticle: (articleId: number) => void;
-  hasBackButton?: boolean;
+  /** Adds the back button and the mini player, which a tablet's second pane does not need. */
+  isFullScreen?: boolean;
 }
 
 /** An article with its app bar and playback controls. Showing it marks it read. */
-export function Reader({
-  articleId,
-  onOpenArticle,
-  hasBackButton = false,
-}: ReaderProps): ReactNode {
+export function Reader({ articleId, onOpenArticle, isFullScreen = false }: ReaderProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { database, notices, playback } = useServices();
@@ -51,11 +48,11 @@ export function Reader({
   useEffect(() => playback.store.subscribe(followQueue), [playback]);
 
   if (query.data) {
-    return <ReaderContent key={articleId} article={query.data} hasBackButton={hasBackButton} />;
+    return <ReaderContent key={articleId} article={query.data} isFullScreen={isFullScreen} />;
   }
   return (
     <View style={styles.fill}>
-      <AppBar leading={hasBackButton ? undefined : null} />
+      <AppBar leading={isFullScreen ? undefined : null} />
       <QueryContent
         query={query}
         skeleton={

@@ -8,6 +8,7 @@ import type { Utterance } from '../../playback/narration';
 import type { PlaybackState } from '../../stores/playbackStore';
 import { NarratedList } from '../NarratedList';
 import { StandardView } from '../StandardView';
+import { ArticleFooter } from './ArticleFooter';
 import { ArticleHeader } from './ArticleHeader';
 import { selectArticleSpokenRange } from './articleSelectors';
 import { ExtractionBanner } from './ExtractionBanner';
@@ -16,7 +17,7 @@ import { PassageControls } from './PassageControls';
 import { useStyles } from './Reader.styles';
 import { ReaderAppBar } from './ReaderAppBar';
 import { ReaderControls } from './ReaderControls';
-import { TextSkeleton } from './TextSkeleton';
+import { ReaderMiniPlayer } from './ReaderMiniPlayer';
 import { useArticleText } from './useArticleText';
 import { useByline } from './useByline';
 import { useFullText } from './useFullText';
@@ -24,10 +25,10 @@ import { useSelection } from './useSelection';
 
 interface ReaderContentProps {
   article: ArticleDetail;
-  hasBackButton: boolean;
+  isFullScreen: boolean;
 }
 
-export function ReaderContent({ article, hasBackButton }: ReaderContentProps): ReactNode {
+export function ReaderContent({ article, isFullScreen }: ReaderContentProps): ReactNode {
   const styles = useStyles();
   const { playback } = useServices();
   const [textSize] = useSetting('textSize');
@@ -58,7 +59,7 @@ export function ReaderContent({ article, hasBackButton }: ReaderContentProps): R
       ) : (
         <ReaderAppBar
           article={article}
-          hasBackButton={hasBackButton}
+          hasBackButton={isFullScreen}
           isStandardView={isStandardView}
           onToggleView={() => setIsStandardView(!isStandardView)}
         />
@@ -66,27 +67,35 @@ export function ReaderContent({ article, hasBackButton }: ReaderContentProps): R
       {fullText.hasFailed && (
         <ExtractionBanner errorCode={article.extractErrorCode} onRetry={fullText.retryFetch} />
       )}
-      {isStandardView ? (
-        <StandardView
-          document={document}
-          byline={byline}
-          fontSize={textSize}
-          selectSpokenRange={selectSpokenRange}
-        />
-      ) : (
-        <NarratedList
-          articleId={articleId}
-          blocks={document.blocks}
-          sentences={narration?.utterances}
-          selectedSentences={selection?.sentences}
-          fontSize={textSize}
-          header={<ArticleHeader article={article} document={document} byline={byline} />}
-          footer={fullText.isFetching && <TextSkeleton label="Loading the full text" />}
-          selectSpokenRange={selectSpokenRange}
-          onPressSentence={selection ? extendSelection : playFrom}
-          onLongPressSentence={startSelection}
-        />
-      )}
+      <View style={styles.fill}>
+        {isStandardView ? (
+          <StandardView
+            document={document}
+            byline={byline}
+            fontSize={textSize}
+            selectSpokenRange={selectSpokenRange}
+          />
+        ) : (
+          <NarratedList
+            articleId={articleId}
+            blocks={document.blocks}
+            sentences={narration?.utterances}
+            selectedSentences={selection?.sentences}
+            fontSize={textSize}
+            header={<ArticleHeader article={article} document={document} byline={byline} />}
+            footer={
+              <ArticleFooter
+                isFetching={fullText.isFetching}
+                isEmpty={document.blocks.length === 0}
+              />
+            }
+            selectSpokenRange={selectSpokenRange}
+            onPressSentence={selection ? extendSelection : playFrom}
+            onLongPressSentence={startSelection}
+          />
+        )}
+        {isFullScreen && <ReaderMiniPlayer articleId={articleId} />}
+      </View>
       {selection ? (
         <PassageControls articleId={articleId} selection={selection} />
       ) : (

@@ -7,6 +7,7 @@ body {
   max-width: ${LAYOUT.columnWidth}px; margin: 0 auto; padding: 0 ${SPACING.gutter}px ${SPACING.xxl}px;
   color: ${colors.onSurface}; font: ${fontSize * 0.9}px/1.6 Georgia, serif; overflow-wrap: break-word;
 }
+p, h2, h3, h4, pre, blockquote { unicode-bidi: plaintext; }
 h1, h2, h3, h4 { line-height: 1.25; }
 h1 { margin: 0.3em 0; font-size: 1.5em; }
 h2 { font-size: 1.2em; }

@@ -18,7 +18,8 @@ const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
 
 function getSpanText(text: string, { startOffset, endOffset, marks }: TextSpan): string {
   const spanText = text.slice(startOffset, endOffset);
-  if (!marks.includes('sup') && !marks.includes('sub')) return spanText;
+  const isShifted = marks.includes('sup') || marks.includes('sub');
+  if (!isShifted || /[^\d, ]/.test(spanText)) return spanText;
   const digits = marks.includes('sup') ? SUPERSCRIPT_DIGITS : SUBSCRIPT_DIGITS;
   return spanText.replace(/\d/g, (digit) => digits.charAt(Number(digit)));
 }

@@ -9,7 +9,7 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
       <Reader
         articleId={route.params.articleId}
         onOpenArticle={(articleId) => navigation.setParams({ articleId })}
-        hasBackButton
+        isFullScreen
       />
     </Screen>
   );

@@ -1,0 +1,120 @@
+import { expect, test } from '../support/fixtures';
+import { getArticleRow, TITLES } from '../support/library';
+import { chooseMenuItem, launchApp, pressButton } from '../support/navigation';
+import {
+  EXTRACT_ROUTE,
+  getSentence,
+  launchWithoutFullText,
+  openArticle,
+  scrollReaderTo,
+  SENTENCES,
+} from '../support/reader';
+
+test('opening a story marks it read', async ({ page }) => {
+  await launchApp(page, { scenario: 'sample' });
+  await openArticle(page);
+
+  await pressButton(page, 'Back');
+
+  await expect(getArticleRow(page, TITLES.nightTrains)).toHaveAccessibleName(/, read/);
+});
+
+test('shows the feed text until Retry fetches the full text', async ({ page }) => {
+  await launchWithoutFullText(page);
+  await openArticle(page);
+  await expect(page.getByText('Full text unavailable')).toBeVisible();
+  await expect(getSentence(page, SENTENCES.first)).toBeVisible();
+  await page.unroute(EXTRACT_ROUTE);
+
+  await pressButton(page, 'Retry');
+
+  await expect(getSentence(page, SENTENCES.nextParagraph)).toBeVisible();
+  await expect(page.getByText('Full text unavailable')).toBeHidden();
+});
+
+test('stored full text opens offline', async ({ page, context }) => {
+  await launchApp(page, { scenario: 'sample' });
+  await context.setOffline(true);
+
+  await openArticle(page);
+
+  await expect(getSentence(page, SENTENCES.nextParagraph)).toBeVisible();
+});
+
+test('a photo loads from its publisher when the image cache fails', async ({ page }) => {
+  await page.route('**/images/*', (route) => route.abort());
+  await launchApp(page, { scenario: 'sample' });
+
+  await openArticle(page);
+
+  const photo = page
+    .getByRole('button', { name: /^View photo/ })
+    .first()
+    .locator('img');
+  await expect(photo).toHaveAttribute('src', /estuary\.png$/);
+});
+
+test('the photo viewer opens at the pressed photo and steps through the gallery', async ({
+  page,
+}) => {
+  await launchApp(page, { scenario: 'sample' });
+  await openArticle(page);
+  await scrollReaderTo(page.getByRole('button', { name: 'View photo 1 of 6' }));
+
+  await pressButton(page, 'View photo 2 of 6');
+  await pressButton(page, 'Next photo');
+
+  const photo = page.getByRole('dialog').getByAltText('Red cliffs');
+  await expect(photo).toBeVisible();
+  await expect(photo).toBeInViewport({ ratio: 1 });
+});
+
+test('an embed contacts its provider only after a press', async ({ page }) => {
+  const playerUrls: string[] = [];
+  await page.route(/youtube/, (route) => {
+    playerUrls.push(route.request().url());
+    return route.fulfill({ body: 'Player' });
+  });
+  await launchApp(page, { scenario: 'sample' });
+  await openArticle(page);
+  await scrollReaderTo(page.getByRole('button', { name: 'Load video' }));
+  expect(playerUrls).toEqual([]);
+
+  await pressButton(page, 'Load video');
+
+  await expect.poll(() => playerUrls).toEqual([expect.stringContaining('/embed/earshot-001')]);
+});
+
+test('a related story that is in the library opens in the Reader', async ({ page }) => {
+  const title = 'Station roof restored after storm';
+  await launchApp(page, { scenario: 'sample' });
+  await openArticle(page);
+  await scrollReaderTo(page.getByText('Related stories'));
+
+  await page.getByRole('link', { name: title }).click();
+
+  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+});
+
+test('the Standard view highlights the spoken sentence', async ({ page }) => {
+  await launchApp(page, { scenario: 'sample' });
+  await openArticle(page);
+  await chooseMenuItem(page, 'Story options', 'Standard view');
+
+  await pressButton(page, 'Play');
+
+  await expect(page.frameLocator('iframe').locator('mark')).toHaveText(SENTENCES.second);
+});
+
+test('full text that arrives during narration keeps the position', async ({ page }) => {
+  await launchWithoutFullText(page);
+  await openArticle(page);
+  await getSentence(page, SENTENCES.second).click();
+  await pressButton(page, 'Pause');
+  await page.unroute(EXTRACT_ROUTE);
+
+  await pressButton(page, 'Retry');
+
+  await expect(getSentence(page, SENTENCES.nextParagraph)).toBeVisible();
+  await expect(page.getByTestId('spoken-sentence')).toHaveText(SENTENCES.second);
+});

@@ -1,0 +1,26 @@
+import { addresses } from '../support/addresses';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import { chooseMenuItem, launchApp, pressButton } from '../support/navigation';
+
+test('Import an article', async ({ page, context }) => {
+  const publisherUrl = `${addresses.standInUrl}/publishers/harbor-post`;
+  const field = page.getByRole('textbox', { name: 'Article URL' });
+  await launchApp(page);
+  await chooseMenuItem(page, 'More options', 'Import article by URL');
+  await captureScreen(page, 'import-article');
+
+  await field.fill(`${publisherUrl}/icon.png`);
+  await pressButton(page, 'Import');
+  await expect(page.getByText('The link is to a file')).toBeVisible();
+  await captureScreen(page, 'import-article-failed');
+
+  await context.setOffline(true);
+  await field.fill(`${publisherUrl}/stories/ferry-fares-frozen`);
+  await pressButton(page, 'Import');
+  await expect(page.getByText('Full text unavailable')).toBeVisible();
+  await captureScreen(page, 'import-article-offline');
+
+  await chooseMenuItem(page, 'Story options', 'Delete story');
+  await captureScreen(page, 'import-article-deletion');
+});
