@@ -1,3 +1,4 @@
+import { createPodcastService, type PodcastService } from './podcasts/createPodcastService';
 import { createOfflineService } from './offline/createOfflineService';
 import { createSyncService, type SyncService } from './sync/createSyncService';
 import { createFilterService, type FilterService } from './filters/createFilterService';
@@ -44,6 +45,7 @@ export interface Services extends CoreServices, Pick<Adapters, 'notifier' | 'sha
   entitlements: EntitlementService;
   articles: ArticleService;
   feeds: FeedService;
+  podcasts: PodcastService;
   speech: SpeechService;
   playback: PlaybackService;
   imports: ImportService;
@@ -61,10 +63,10 @@ export function createServices(adapters: Adapters): Services {
 
   const articles = createArticleService(core);
   const feeds = createFeedService(core);
-  const podcasts = { getDownloadedUri: async () => null, loadChapters: async () => [] };
+  const podcasts = createPodcastService({ ...core, articles, feeds });
   const speech = createSpeechService(core);
   const playback = createPlaybackService({ ...core, articles, podcasts, speech });
-  const listening = { ...core, articles, feeds, speech, playback };
+  const listening = { ...core, articles, feeds, podcasts, speech, playback };
   connectMediaSession(listening);
 
   const features = {

@@ -1,3 +1,5 @@
+import { listShowEpisodes } from '../../src/database/repositories/episodeListRepository';
+import { saveEpisodeProgress } from '../../src/database/repositories/episodeProgressRepository';
 import type { Services } from '../../src/createServices';
 import { listArticles } from '../../src/database/repositories/articleListRepository';
 import { addArticleTag } from '../../src/database/repositories/tagRepository';
@@ -35,5 +37,15 @@ export async function loadSampleLibrary(services: Services, standInUrl: string):
     const tag = await saveTag(database, sampleTag);
     await Promise.all(findArticleIds(titles).map((id) => addArticleTag(database, id, tag.id)));
   }
+  await startSampleEpisode(services, `${standInUrl}/podcasts/map-room/feed`);
   settingsStore.setState({ hasCompletedOnboarding: true });
+}
+
+async function startSampleEpisode(
+  { database, podcasts }: Services,
+  feedUrl: string,
+): Promise<void> {
+  const showId = await podcasts.loadShow(feedUrl);
+  const [episode] = await listShowEpisodes(database, showId, { oldestFirst: false });
+  if (episode) await saveEpisodeProgress(database, episode.id, { positionSec: 12 * 60 });
 }

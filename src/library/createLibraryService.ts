@@ -1,3 +1,4 @@
+import type { PodcastService } from '../podcasts/createPodcastService';
 import type { OfflineService } from '../offline/createOfflineService';
 import type { SyncService } from '../sync/createSyncService';
 import type { EntitlementService } from '../entitlements/createEntitlementService';
@@ -18,6 +19,7 @@ export interface LibraryService {
 interface Dependencies extends Pick<CoreServices, 'ready' | 'networkMonitor'> {
   feeds: FeedService;
   articles: ArticleService;
+  podcasts: PodcastService;
   offline: OfflineService;
   sync: SyncService;
   entitlements: EntitlementService;
@@ -37,10 +39,12 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
   const { ready, networkMonitor, feeds, articles, sync, entitlements, filters, notifications } =
     dependencies;
   const followUpSteps: RefreshStep[] = [
+    dependencies.podcasts.queueNewEpisodes,
     articles.fetchMissingFullText,
     dependencies.offline.saveArticles,
     feeds.pruneArticles,
     articles.deleteOrphanedImages,
+    dependencies.podcasts.reconcileDownloads,
   ];
 
   async function fetchArticles(): Promise<void> {
