@@ -1,18 +1,11 @@
-import { createPodcastService, type PodcastService } from './podcasts/createPodcastService';
-import { createOfflineService } from './offline/createOfflineService';
-import { createSyncService, type SyncService } from './sync/createSyncService';
-import { createFilterService, type FilterService } from './filters/createFilterService';
-import {
-  createNotificationService,
-  type NotificationService,
-} from './notifications/createNotificationService';
-import type { Notifier } from './notifications/notifier';
+import { type ArticleService, createArticleService } from './articles/createArticleService';
 import {
   createImportService,
   type ImportService,
   type SharingAdapters,
 } from './articles/createImportService';
-import { type ArticleService, createArticleService } from './articles/createArticleService';
+import { type BackupService, createBackupService } from './backup/createBackupService';
+import type { DatabaseFileStore } from './backup/databaseFileStore';
 import type { CarAdapters } from './car/carDependencies';
 import { connectMediaSession } from './car/connectMediaSession';
 import {
@@ -26,18 +19,28 @@ import {
   type EntitlementService,
 } from './entitlements/createEntitlementService';
 import { createFeedService, type FeedService } from './feeds/createFeedService';
+import { createFilterService, type FilterService } from './filters/createFilterService';
 import { createLibraryService, type LibraryService } from './library/createLibraryService';
+import {
+  createNotificationService,
+  type NotificationService,
+} from './notifications/createNotificationService';
+import type { Notifier } from './notifications/notifier';
+import { createOfflineService } from './offline/createOfflineService';
 import { createPlaybackService } from './playback/createPlaybackService';
 import type { PlaybackService } from './playback/playbackService';
+import { createPodcastService, type PodcastService } from './podcasts/createPodcastService';
 import {
   createSpeechService,
   type SpeechAdapters,
   type SpeechService,
 } from './speech/createSpeechService';
+import { createSyncService, type SyncService } from './sync/createSyncService';
 
 /** Everything that differs between a phone, the preview and a test. */
 export interface Adapters extends CarAdapters, CoreAdapters, SharingAdapters, SpeechAdapters {
   billing: Billing;
+  databaseFileStore: DatabaseFileStore;
   notifier: Notifier;
 }
 
@@ -52,6 +55,7 @@ export interface Services extends CoreServices, Pick<Adapters, 'notifier' | 'sha
   sync: SyncService;
   filters: FilterService;
   notifications: NotificationService;
+  backup: BackupService;
   library: LibraryService;
 }
 
@@ -76,6 +80,7 @@ export function createServices(adapters: Adapters): Services {
     offline: createOfflineService(listening),
     filters: createFilterService(listening),
     notifications: createNotificationService(listening),
+    backup: createBackupService(listening),
   };
   return { ...features, library: createLibraryService(features) };
 }

@@ -1,27 +1,28 @@
-import { browserNotifier } from './browserNotifier';
-import { browserSharing } from './browserSharing';
-import { createBrowserBilling } from '../billing/createBrowserBilling';
-import { createBrowserAudioPlayer } from './createBrowserAudioPlayer';
-import { createBrowserVoice } from './createBrowserVoice';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAppLifecycle } from '../../src/adapters/createAppLifecycle';
 import { getDeviceLocale } from '../../src/adapters/getDeviceLocale';
 import type { Adapters } from '../../src/createServices';
 import type { DevelopmentAddresses } from '../addresses';
+import { createBrowserBilling } from '../billing/createBrowserBilling';
 import { simulatedCar } from '../car/simulatedCar';
 import { browserFileExchange } from './browserFileExchange';
 import { browserFileStore } from './browserFileStore';
+import { browserNotifier } from './browserNotifier';
 import { browserSecretStore } from './browserSecretStore';
+import { browserSharing } from './browserSharing';
+import { createBrowserAudioPlayer } from './createBrowserAudioPlayer';
+import { createBrowserVoice } from './createBrowserVoice';
 import { createProxyHttpClient } from './createProxyHttpClient';
 import { createStandInNetworkMonitor } from './createStandInNetworkMonitor';
-import { createWasmSqlDriver } from './createWasmSqlDriver';
+import { wasmDatabaseFileStore, wasmSqlDriver } from './sqliteWorkerAdapters';
 
 export function createBrowserAdapters({ serverUrl, standInUrl }: DevelopmentAddresses): Adapters {
   return {
     serverUrl,
     locale: getDeviceLocale(),
     mediaSession: simulatedCar.mediaSession,
-    sqlDriver: createWasmSqlDriver(),
+    sqlDriver: wasmSqlDriver,
+    databaseFileStore: wasmDatabaseFileStore,
     httpClient: createProxyHttpClient(standInUrl),
     settingsStorage: AsyncStorage,
     secretStore: browserSecretStore,

@@ -1,19 +1,37 @@
 // Metro cannot bundle sqlite-wasm, and its persistent storage is available only in a worker.
-import initializeSqlite from './sqlite/sqlite3.mjs'; // eslint-disable-line import/no-unresolved
+import initializeSqlite from './sqlite/sqlite3.mjs'; // eslint-disable-line import/no-unresolved -- Copied at start.
 
-async function openDatabase() {
+async function createOperations() {
   const sqlite = await initializeSqlite();
-  const pool = await sqlite.installOpfsSAHPoolVfs({ initialCapacity: 12 });
-  return new pool.OpfsSAHPoolDb('/earshot.db');
+  const pool = await sqlite.installOpfsSAHPoolVfs();
+  const database = new pool.OpfsSAHPoolDb('/earshot.db');
+  const filePaths = new Set();
+
+  function writeFile(path, bytes) {
+    filePaths.add(path);
+    sqlite.capi.sqlite3_js_posix_create_file(path, bytes);
+  }
+
+  return {
+    writeFile,
+    executeStatement: (sql, parameters) =>
+      database.selectArrays(sql, parameters.length > 0 ? parameters : undefined),
+    readFile(path) {
+      filePaths.add(path);
+      const fileDatabase = new sqlite.oo1.DB(path, 'r', 'unix-none');
+      const bytes = sqlite.capi.sqlite3_js_db_export(fileDatabase);
+      fileDatabase.close();
+      return bytes;
+    },
+    truncateFiles: () => filePaths.forEach((path) => writeFile(path, new Uint8Array())),
+  };
 }
 
-const connection = openDatabase();
+const operations = createOperations();
 
-self.onmessage = async ({ data: { sql, parameters }, ports: [responsePort] }) => {
+self.onmessage = async ({ data: { name, operands }, ports: [responsePort] }) => {
   try {
-    const database = await connection;
-    const bind = parameters.length > 0 ? parameters : undefined;
-    responsePort.postMessage({ rows: database.selectArrays(sql, bind) });
+    responsePort.postMessage({ result: (await operations)[name](...operands) });
   } catch (error) {
     responsePort.postMessage({ errorMessage: error.message });
   }

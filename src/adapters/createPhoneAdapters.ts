@@ -1,19 +1,20 @@
-import { systemNotifier } from './systemNotifier';
-import { systemSharing } from './systemSharing';
-import { tourOnlyBilling } from '../entitlements/tourOnlyBilling';
-import { createPhoneAudioPlayer } from './createPhoneAudioPlayer';
-import { createDeviceVoice } from './createDeviceVoice';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Adapters } from '../createServices';
+import { tourOnlyBilling } from '../entitlements/tourOnlyBilling';
 import { createAppLifecycle } from './createAppLifecycle';
+import { createDeviceVoice } from './createDeviceVoice';
 import { createHttpClient } from './createHttpClient';
 import { createNetworkMonitor } from './createNetworkMonitor';
+import { createPhoneAudioPlayer } from './createPhoneAudioPlayer';
 import { createSqliteDriver } from './createSqliteDriver';
 import { createSystemMediaSession } from './createSystemMediaSession';
+import { deviceDatabaseFileStore } from './deviceDatabaseFileStore';
 import { deviceFileStore } from './deviceFileStore';
 import { getDeviceLocale } from './getDeviceLocale';
 import { keystore } from './keystore';
 import { systemFileExchange } from './systemFileExchange';
+import { systemNotifier } from './systemNotifier';
+import { systemSharing } from './systemSharing';
 
 export function createPhoneAdapters(serverUrl: string | null): Adapters {
   return {
@@ -21,6 +22,7 @@ export function createPhoneAdapters(serverUrl: string | null): Adapters {
     locale: getDeviceLocale(),
     mediaSession: createSystemMediaSession(),
     sqlDriver: createSqliteDriver(),
+    databaseFileStore: deviceDatabaseFileStore,
     httpClient: createHttpClient(),
     settingsStorage: AsyncStorage,
     secretStore: keystore,

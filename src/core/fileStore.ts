@@ -29,3 +29,12 @@ export interface FileStore {
   deleteFile(location: FileLocation): Promise<void>;
   listFiles(directory: DirectoryName): Promise<StoredFile[]>;
 }
+
+export async function deleteAllFiles(
+  fileStore: FileStore,
+  directory: DirectoryName,
+): Promise<void> {
+  for (const { name } of await fileStore.listFiles(directory)) {
+    await fileStore.deleteFile({ directory, name });
+  }
+}

@@ -1,11 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { AppBar } from '../../components/AppBar';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
+import { ScrollColumn } from '../../components/ScrollColumn';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useServices } from '../../hooks/useServices';
+import { getUserMessage } from '../../utils/userError';
+import { RestoreDialog } from './RestoreDialog';
 
 export function BackupScreen(): ReactNode {
+  const { backup } = useServices();
+  const exporting = useMutation({ mutationFn: backup.exportBackup });
+  const picking = useMutation({ mutationFn: backup.pickBackup, meta: { rendersError: true } });
+
   return (
     <Screen>
-      <AppBar title="Backup" />
+      <AppBar title="Backup and restore" />
+      <ScrollColumn>
+        <Section
+          title="Backup"
+          note="Passwords, AI keys, PRO and downloaded files stay out of the backup."
+        >
+          <Card layout="padded">
+            <Text variant="sheetTitle">Your library in one file</Text>
+            <Text color="onSurfaceVariant">
+              Sources, folders, tags, rules, stories, your Playlist, listening positions, summaries
+              and settings.
+            </Text>
+            <Button
+              label="Back up now"
+              icon={Archive}
+              isLoading={exporting.isPending}
+              onPress={exporting.mutate}
+            />
+          </Card>
+        </Section>
+        <Section title="Restore">
+          <Card layout="padded">
+            <Text color="onSurfaceVariant">
+              A backup replaces what’s on this device. You see what it holds before anything
+              changes.
+            </Text>
+            {picking.isError && (
+              <Banner isError icon={TriangleAlert} title={getUserMessage(picking.error)} />
+            )}
+            <Button
+              variant="tonal"
+              label="Choose a backup"
+              icon={ArchiveRestore}
+              isLoading={picking.isPending}
+              onPress={picking.mutate}
+            />
+          </Card>
+        </Section>
+      </ScrollColumn>
+      {picking.data && <RestoreDialog manifest={picking.data} onClose={picking.reset} />}
     </Screen>
   );
 }

@@ -1,11 +1,79 @@
-import type { ReactNode } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactNode, useState } from 'react';
+import { checkServerHealth } from '../../api/checkServerHealth';
 import { AppBar } from '../../components/AppBar';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { ScrollColumn } from '../../components/ScrollColumn';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { useServices } from '../../hooks/useServices';
+import { useSetting } from '../../hooks/useSetting';
+import { parseTypedUrl } from '../../utils/urls';
+import { getUserMessage, UserError } from '../../utils/userError';
 
 export function ServerSettingsScreen(): ReactNode {
+  const defaultUrl = useServices().serverUrl;
+  const [customUrl, setCustomUrl] = useSetting('serverUrl');
+  const [address, setAddress] = useState(customUrl ?? defaultUrl ?? '');
+  const connection = useMutation({ mutationFn: testAndSave, meta: { rendersError: true } });
+
+  async function testAndSave(): Promise<void> {
+    const url = parseTypedUrl(address)?.replace(/\/$/, '');
+    if (!url) throw new UserError('Enter an address that starts with http or https.');
+    await checkServerHealth(url);
+    setCustomUrl(url === defaultUrl ? null : url);
+    setAddress(url);
+  }
+
+  function changeAddress(value: string): void {
+    setAddress(value);
+    connection.reset();
+  }
+
+  function restoreDefault(): void {
+    setCustomUrl(null);
+    changeAddress(defaultUrl ?? '');
+  }
+
   return (
     <Screen>
-      <AppBar title="ServerSettings" />
+      <AppBar title="Server" />
+      <ScrollColumn>
+        <Text color="onSurfaceVariant">
+          The server fetches full text, and provides search, online voices, online translation and
+          summaries. Without it, Earshot still refreshes your feeds and reads them aloud.
+        </Text>
+        <TextField
+          label="Server address"
+          placeholder="https://earshot.example.com"
+          hint={
+            address.startsWith('http:')
+              ? 'This address isn’t encrypted. Summaries need https.'
+              : undefined
+          }
+          errorMessage={connection.error && getUserMessage(connection.error)}
+          value={address}
+          onChangeText={changeAddress}
+          onSubmitEditing={() => connection.mutate()}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        {connection.isSuccess && (
+          <Banner icon={CircleCheck} title="Connected" detail="Earshot uses this server" />
+        )}
+        <Button
+          label="Test and save"
+          isLoading={connection.isPending}
+          onPress={connection.mutate}
+        />
+        {customUrl !== null && (
+          <Button variant="text" label="Reset to default" onPress={restoreDefault} />
+        )}
+      </ScrollColumn>
     </Screen>
   );
 }

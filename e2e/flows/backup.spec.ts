@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test';
+import { exportBackup, openBackupScreen, pickBackup } from '../support/backup';
+import { expect, test } from '../support/fixtures';
+import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navigation';
+
+// Tall enough for the list to render all twelve feeds.
+test.use({ viewport: { width: 390, height: 1300 } });
+
+async function eraseLibrary(page: Page) {
+  await page.getByRole('radio', { name: 'Light' }).click();
+  await openTab(page, 'Sources');
+  await chooseMenuItem(page, 'More options', 'Select');
+  await expect(page.getByRole('checkbox')).toHaveCount(12);
+  for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
+  await pressButton(page, 'Delete selected');
+  await pressButton(page, 'Delete');
+  await expect(page.getByText('No sources yet')).toBeVisible();
+  await pressButton(page, 'Tags');
+  await chooseMenuItem(page, 'Options for Energy', 'Delete');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Back');
+}
+
+test('a restore brings back the feeds, tags and settings', async ({ page }) => {
+  await launchApp(page, { scenario: 'sample', settings: { theme: 'dark' } });
+  await openBackupScreen(page);
+  const backupPath = await exportBackup(page);
+  await pressButton(page, 'Back');
+  await eraseLibrary(page);
+
+  await openBackupScreen(page);
+  await pickBackup(page, backupPath);
+  await pressButton(page, 'Restore');
+
+  await expect(page.getByText('Backup restored')).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  await openTab(page, 'Sources');
+  await expect(page.getByText('12 feeds in 4 folders')).toBeVisible();
+  await pressButton(page, 'Tags');
+  await expect(page.getByRole('button', { name: 'Energy 2 stories' })).toBeVisible();
+});

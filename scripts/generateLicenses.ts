@@ -1,0 +1,21 @@
+/** Collects the licence of each dependency, for the Licences screen. Runs after each install. */
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { dependencies } from '../package.json';
+
+const licenses = Object.keys(dependencies).map((name) => {
+  const readPackageFile = (fileName: string): string =>
+    readFileSync(path.join('node_modules', name, fileName), 'utf8');
+  const { license, version } = JSON.parse(readPackageFile('package.json'));
+  const text = readdirSync(path.join('node_modules', name))
+    .filter((fileName) => /^licen[cs]e/i.test(fileName))
+    .map(readPackageFile)
+    .join('\n\n');
+  // The files are wrapped for a terminal, which is wider than a phone.
+  const paragraphs = text
+    .split(/\n\s*\n/)
+    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim());
+  return { name, version, license, text: paragraphs.join('\n\n').trim() };
+});
+
+writeFileSync('src/screens/LicensesScreen/licenses.generated.json', JSON.stringify(licenses));

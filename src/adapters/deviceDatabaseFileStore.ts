@@ -1,0 +1,20 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { DatabaseFileStore } from '../backup/databaseFileStore';
+
+function openDirectory(): Directory {
+  const directory = new Directory(Paths.cache, 'backups');
+  directory.create({ idempotent: true });
+  return directory;
+}
+
+function resolveFile(name: string): File {
+  return new File(openDirectory(), name);
+}
+
+export const deviceDatabaseFileStore: DatabaseFileStore = {
+  getPath: (name) => decodeURIComponent(new URL(resolveFile(name).uri).pathname),
+  // The picker hands over a copy in the app's cache, so moving it leaves the original in place.
+  importFile: (name, file) => new File(file.uri).move(resolveFile(name), { overwrite: true }),
+  exportFile: async (name) => resolveFile(name).uri,
+  deleteAllFiles: async () => openDirectory().delete(),
+};

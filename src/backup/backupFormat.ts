@@ -1,0 +1,45 @@
+import { sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Database } from '../database/createDatabase';
+import { settingsSchema } from '../stores/settingsStore';
+import { voicePrefsSchema } from '../stores/voiceStore';
+
+/** Increase it whenever a backup gains a table, a column or a setting. */
+export const BACKUP_FORMAT_VERSION = 1;
+
+/** The fields that every version of the manifest has. */
+export const manifestHeaderSchema = z.object({
+  application: z.literal('earshot'),
+  formatVersion: z.int(),
+});
+
+export const manifestSchema = manifestHeaderSchema.extend({
+  createdAt: z.coerce.date(),
+  rowCounts: z.record(z.string(), z.int()),
+  // A shared file must not redirect the app, and with it the provider keys, to another server.
+  settings: settingsSchema.omit({ serverUrl: true, hasCompletedOnboarding: true }),
+  voicePrefs: voicePrefsSchema,
+});
+
+export type BackupManifest = z.infer<typeof manifestSchema>;
+
+/** Runs `operation` while the SQLite file at `path` is attached as the schema `backup`. */
+export async function runWithAttachedBackup<Result>(
+  database: Database,
+  path: string,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  await database.run(sql`attach ${path} as backup`);
+  try {
+    return await operation();
+  } finally {
+    await database.run(sql`detach backup`);
+  }
+}
+
+export async function countBackupRows(database: Database, tableName: string): Promise<number> {
+  const [rowCount] = await database.get<[number]>(
+    sql`select count(*) from backup.${sql.identifier(tableName)}`,
+  );
+  return rowCount;
+}

@@ -1,0 +1,77 @@
+import { format } from 'date-fns/format';
+import pLimit from 'p-limit';
+import type { CoreServices } from '../core/createCoreServices';
+import { syncAccounts } from '../database/schema';
+import type { PlaybackService } from '../playback/playbackService';
+import type { SpeechService } from '../speech/createSpeechService';
+import { UserError } from '../utils/userError';
+import type { BackupManifest } from './backupFormat';
+import type { DatabaseFileStore } from './databaseFileStore';
+import { replaceLibrary } from './replaceLibrary';
+import { validateBackup } from './validateBackup';
+import { writeBackup } from './writeBackup';
+
+export interface BackupService {
+  /** Writes a backup and offers it in the system's share sheet. */
+  exportBackup(): Promise<void>;
+  /** Lets the user pick a file, and validates it. Returns null if the user cancels. */
+  pickBackup(): Promise<BackupManifest | null>;
+  /** Replaces the library and the settings with those of the file that `pickBackup` validated. */
+  restoreBackup(manifest: BackupManifest): Promise<void>;
+}
+
+interface Dependencies extends Pick<
+  CoreServices,
+  'database' | 'fileExchange' | 'secretStore' | 'settingsStore'
+> {
+  databaseFileStore: DatabaseFileStore;
+  speech: Pick<SpeechService, 'voiceStore'>;
+  playback: Pick<PlaybackService, 'pausePlayback'>;
+}
+
+const PICKED_FILE_NAME = 'picked.earshot';
+const MAX_BACKUP_BYTES = 4 * 1024 ** 3;
+
+export function createBackupService(dependencies: Dependencies): BackupService {
+  // The operations share one attached schema and one directory.
+  const mutex = pLimit(1);
+  return {
+    exportBackup: () => mutex(exportBackup, dependencies),
+    pickBackup: () => mutex(pickBackup, dependencies),
+    restoreBackup: (manifest) => mutex(restoreBackup, dependencies, manifest),
+  };
+}
+
+async function exportBackup(dependencies: Dependencies): Promise<void> {
+  const { database, databaseFileStore, fileExchange, settingsStore, speech } = dependencies;
+  const name = `backup-${format(new Date(), 'yyyy-MM-dd')}.earshot`;
+  await databaseFileStore.deleteAllFiles();
+  await writeBackup(database, databaseFileStore.getPath(name), {
+    settings: settingsStore.getState(),
+    voicePrefs: speech.voiceStore.getState(),
+  });
+  const uri = await databaseFileStore.exportFile(name);
+  await fileExchange.shareFile({ name, uri, mimeType: 'application/octet-stream' });
+}
+
+async function pickBackup(dependencies: Dependencies): Promise<BackupManifest | null> {
+  const { database, databaseFileStore, fileExchange } = dependencies;
+  const file = await fileExchange.pickFile();
+  if (!file) return null;
+  if (file.byteCount > MAX_BACKUP_BYTES) throw new UserError('This file is larger than 4 GB.');
+  await databaseFileStore.importFile(PICKED_FILE_NAME, file);
+  return validateBackup(database, databaseFileStore.getPath(PICKED_FILE_NAME));
+}
+
+async function restoreBackup(dependencies: Dependencies, manifest: BackupManifest): Promise<void> {
+  const { database, databaseFileStore, playback, secretStore, settingsStore, speech } =
+    dependencies;
+  playback.pausePlayback();
+  const replacedAccounts = await database.select().from(syncAccounts);
+  await replaceLibrary(database, databaseFileStore.getPath(PICKED_FILE_NAME));
+
+  settingsStore.setState(manifest.settings);
+  speech.voiceStore.setState(manifest.voicePrefs);
+  await Promise.all(replacedAccounts.map(({ secretRef }) => secretStore.deleteSecret(secretRef)));
+  await databaseFileStore.deleteAllFiles();
+}

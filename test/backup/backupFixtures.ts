@@ -1,0 +1,54 @@
+import { copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createBackupService } from '../../src/backup/createBackupService';
+import type { DatabaseFileStore } from '../../src/backup/databaseFileStore';
+import { createVoiceStore } from '../../src/stores/voiceStore';
+import { createTestCore } from '../support/createTestCore';
+
+const rootDirectory = mkdtempSync(path.join(tmpdir(), 'earshot-backup-'));
+
+afterAll(() => rmSync(rootDirectory, { recursive: true }));
+
+function createNodeDatabaseFileStore(): DatabaseFileStore {
+  const directory = mkdtempSync(path.join(rootDirectory, 'device-'));
+  const getPath = (name: string) => path.join(directory, name);
+  return {
+    getPath,
+    importFile: async (name, file) => copyFileSync(file.uri, getPath(name)),
+    exportFile: async (name) => getPath(name),
+    deleteAllFiles: async () => readdirSync(directory).forEach((name) => rmSync(getPath(name))),
+  };
+}
+
+/** Creates a device with an empty library. */
+export async function createDevice() {
+  const core = await createTestCore();
+  const voiceStore = createVoiceStore(core.settingsStorage);
+  await voiceStore.hydrated;
+  const fileExchange = { pickFile: jest.fn(), shareFile: jest.fn() };
+  const backup = createBackupService({
+    ...core,
+    fileExchange,
+    databaseFileStore: createNodeDatabaseFileStore(),
+    speech: { voiceStore },
+    playback: { pausePlayback: jest.fn() },
+  });
+
+  /** Returns the path of the backup file. */
+  async function exportBackup(): Promise<string> {
+    await backup.exportBackup();
+    return fileExchange.shareFile.mock.lastCall[0].uri;
+  }
+
+  async function restoreBackup(filePath: string) {
+    fileExchange.pickFile.mockResolvedValue({
+      uri: filePath,
+      byteCount: statSync(filePath).size,
+      readBytes: async () => readFileSync(filePath),
+    });
+    await backup.restoreBackup((await backup.pickBackup())!);
+  }
+
+  return { ...core, voiceStore, exportBackup, restoreBackup };
+}
