@@ -21,6 +21,14 @@ export function TourScene({ scene, fraction }: TourSceneProps): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView contentContainerStyle={styles.scene}>
+      <Animated.View entering={FadeIn} aria-live="polite" style={styles.caption}>
+        <Text variant="articleTitle" role="heading" style={styles.centeredText}>
+          {scene.title}
+        </Text>
+        <Text color="onSurfaceVariant" style={styles.centeredText}>
+          {scene.message}
+        </Text>
+      </Animated.View>
       <View aria-hidden style={styles.illustration}>
         <View style={styles.sceneIcon}>
           <Icon icon={scene.icon} size={26} color="onPrimary" />
@@ -34,14 +42,6 @@ export function TourScene({ scene, fraction }: TourSceneProps): ReactNode {
           </Animated.View>
         ))}
       </View>
-      <Animated.View entering={FadeIn} aria-live="polite" style={styles.caption}>
-        <Text variant="articleTitle" role="heading" style={styles.centeredText}>
-          {scene.title}
-        </Text>
-        <Text color="onSurfaceVariant" style={styles.centeredText}>
-          {scene.message}
-        </Text>
-      </Animated.View>
     </ScrollView>
   );
 }
