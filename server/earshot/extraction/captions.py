@@ -9,7 +9,7 @@ from earshot.extraction.blocks import Block
 from earshot.extraction.conversion import convert_children
 from earshot.extraction.document import Element, get_text, remove_text
 from earshot.extraction.markup_patterns import Role
-from earshot.extraction.measurement import Node, NodeIndex
+from earshot.extraction.measurement import LABEL_SIZE, Node, NodeIndex
 from earshot.extraction.media import MediaIndex
 from earshot.extraction.text_patterns import TRAILING_CREDIT
 
@@ -27,7 +27,7 @@ def attach_captions(root: Element, nodes: NodeIndex, media: MediaIndex) -> None:
     """Add a `figcaption` to the figures in `media`, and remove the caption text from `root`."""
     captions: dict[Element, str] = defaultdict(str)
     for element in _find_captions(root, nodes, media):
-        text = " ".join(block.text for block in convert_children(element, {}, ""))
+        text = _read_caption(element, nodes)
         figure = _find_figure(element, media) if text else None
         if figure is not None and text not in captions[figure]:
             captions[figure] = f"{captions[figure]} {text}".lstrip()[: 2 * MAX_CAPTION_SIZE]
@@ -39,7 +39,7 @@ def attach_captions(root: Element, nodes: NodeIndex, media: MediaIndex) -> None:
 
 
 def attach_caption_paragraphs(blocks: list[Block]) -> list[Block]:
-    """Turn a short italic or credited paragraph directly below an image into its caption."""
+    """Turn a paragraph below an image into its caption if it is italic, credited or the `alt`."""
     result: list[Block] = []
     for block in blocks:
         if result and _is_caption_paragraph(block, result[-1]):
@@ -55,6 +55,22 @@ def _find_captions(parent: Element, nodes: NodeIndex, media: MediaIndex) -> Iter
             yield element
         elif nodes[element].text_size and len(element):
             yield from _find_captions(element, nodes, media)
+
+
+def _read_caption(caption: Element, nodes: NodeIndex) -> str:
+    """Return the text of `caption` without screen-reader labels and truncated variants."""
+    for element in list(caption.iterdescendants()):
+        if nodes[element].role is Role.HIDDEN and nodes[element].text_size <= LABEL_SIZE:
+            remove_text(element)
+            element.text = " "
+    texts = dict.fromkeys(block.text for block in convert_children(caption, {}, ""))
+    return " ".join(
+        text
+        for text in texts
+        if not any(
+            len(other) > len(text) and other.startswith(text.rstrip(".… ")) for other in texts
+        )
+    )
 
 
 def _remove_figure_controls(root: Element) -> None:
@@ -75,7 +91,10 @@ def _is_caption_paragraph(block: Block, previous_block: Block) -> bool:
     if block.tag != "p" or len(block.text) > MAX_UNLABELLED_CAPTION_SIZE:
         return False
     is_italic_line = len(block.text) <= MAX_ITALIC_CAPTION_LENGTH and block.is_italic
-    return is_italic_line or TRAILING_CREDIT.search(block.text.lower()) is not None
+    repeats_alt_text = f' alt="{escape(block.text)}"' in previous_block.inner_html
+    return (
+        is_italic_line or repeats_alt_text or TRAILING_CREDIT.search(block.text.lower()) is not None
+    )
 
 
 def _is_caption(node: Node, nodes: NodeIndex, media: MediaIndex) -> bool:

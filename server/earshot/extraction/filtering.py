@@ -3,6 +3,7 @@
 from earshot.extraction.blocks import Block
 from earshot.extraction.text import has_sentence_end, normalize_text
 from earshot.extraction.text_patterns import (
+    CALL_TO_ACTION,
     CONSENT_NOTICE,
     CREDIT_LINE,
     INTERFACE_LABEL,
@@ -14,6 +15,7 @@ from earshot.extraction.text_patterns import (
 MAX_LABEL_LENGTH = 60
 MAX_LINE_LENGTH = 300
 MAX_NOTICE_LENGTH = 800
+MIN_BUTTON_LINK_DENSITY = 0.9
 MIN_PULL_QUOTE_LENGTH = 25
 PULL_QUOTE_DISTANCE = 10
 OPENING_QUOTES = ('"', "“", "„", "«")
@@ -46,6 +48,8 @@ def _is_boilerplate(block: Block) -> bool:
     text = block.text.lower()
     if text.startswith(OPENING_QUOTES) and len(text) > 1:
         return False
+    if block.link_density > MIN_BUTTON_LINK_DENSITY and CALL_TO_ACTION.search(text):
+        return True
     return _is_label(text) or _is_site_line(text) or _is_consent_notice(text)
 
 

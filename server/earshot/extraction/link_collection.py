@@ -1,7 +1,7 @@
 """Collects the story links of a page's boxes and lists, before pruning removes them."""
 
 from collections.abc import Iterable, Iterator
-from itertools import islice
+from itertools import islice, takewhile
 
 from earshot.extraction.blocks import Link
 from earshot.extraction.document import BLOCK_TAGS, Element, iterate_links
@@ -11,6 +11,7 @@ from earshot.extraction.metadata import Metadata
 from earshot.extraction.story_links import is_internal_story_link, remove_link_label
 
 BOX_ROLES = (Role.RELATED, Role.TEASER)
+EXCLUDED_ROLES = (Role.COMMENTS, Role.PRODUCT)
 # Outside a box, only its length marks a link as a headline.
 MIN_UNBOXED_HEADLINE_SIZE = 35
 # Lists around the article can be long, so only their first links are taken.
@@ -22,7 +23,8 @@ def collect_story_links(root: Element, nodes: NodeIndex, metadata: Metadata) -> 
     inner_boxes = (
         element
         for element in root.iterdescendants()
-        if nodes[element].role in BOX_ROLES or _is_unboxed_headline(element, nodes)
+        if (nodes[element].role in BOX_ROLES or _is_unboxed_headline(element, nodes))
+        and not _is_in_excluded_region(element, root, nodes)
     )
     page_boxes = (node.element for node in nodes.values() if node.role is Role.RELATED)
     return [
@@ -34,9 +36,14 @@ def collect_story_links(root: Element, nodes: NodeIndex, metadata: Metadata) -> 
 def _is_unboxed_headline(element: Element, nodes: NodeIndex) -> bool:
     if element.tag != "a" or nodes[element].link_size < MIN_UNBOXED_HEADLINE_SIZE:
         return False
-    blocks = [nodes[ancestor] for ancestor in element.iterancestors() if ancestor.tag in BLOCK_TAGS]
-    is_excluded = any(block.role is Role.COMMENTS or block.tag == "table" for block in blocks)
-    return not blocks[0].own_prose_size and not is_excluded
+    return not nodes[next(element.iterancestors(*BLOCK_TAGS))].own_prose_size
+
+
+def _is_in_excluded_region(element: Element, root: Element, nodes: NodeIndex) -> bool:
+    ancestors = takewhile(lambda ancestor: ancestor is not root, element.iterancestors())
+    return any(
+        nodes[parent].role in EXCLUDED_ROLES or parent.tag == "table" for parent in ancestors
+    )
 
 
 def _iterate_story_links(boxes: Iterable[Element], metadata: Metadata) -> Iterator[Link]:

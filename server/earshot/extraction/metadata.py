@@ -24,6 +24,7 @@ MARKUP_XPATHS = {
     "html:time": "descendant::time[1]/@datetime",
     "html:author": "descendant::a[@rel = 'author'][1]",
 }
+BYLINE_PREFIX = re.compile(r"^(?:[Bb]y|BY|Von|Par|Por):? ")
 LANGUAGE_TAG = re.compile(r"[A-Za-z]{2,3}(?:[-_][A-Za-z0-9]{2,8})*")
 
 
@@ -60,7 +61,9 @@ def read_metadata(document: Element, url: str) -> Metadata:
     headline = find_headline(document, titles, site_names)
     headline_path = [] if headline is None else [headline, *headline.iterancestors()]
     title = remove_site_name(next(iter(titles), ""), site_names)
-    authors = (name for name in iterate_values(AUTHOR_KEYS) if "://" not in name)
+    authors = (
+        BYLINE_PREFIX.sub("", name) for name in iterate_values(AUTHOR_KEYS) if "://" not in name
+    )
     languages = filter(LANGUAGE_TAG.fullmatch, iterate_values(LANGUAGE_KEYS))
     image_urls = (resolve_url(reference, base_url) for reference in iterate_values(IMAGE_KEYS))
     return Metadata(

@@ -1,22 +1,37 @@
 """Tells a link to another story from tag, share, shop and other links."""
 
 import re
+from pathlib import PurePosixPath
 from urllib.parse import urlsplit
 
 from earshot.extraction.blocks import Link
-from earshot.extraction.text import measure_text
-from earshot.extraction.text_patterns import ACTION_LINK, RELATED_PREFIX, SOLICITATION
+from earshot.extraction.text import compile_alternatives, measure_text
+from earshot.extraction.text_patterns import (
+    CALL_TO_ACTION,
+    CATEGORY_LABEL,
+    NON_HEADLINE,
+    RELATED_PREFIX,
+    SOLICITATION,
+)
 from earshot.extraction.urls import get_site_name
 
-NON_STORY_URL = re.compile(
-    r"/(?:tags?|topics?|them(?:a|en)|categor(?:y|ies)|kategorie|authors?|autor(?:en)?|profiles?"
-    r"|users?|search|share|sharer|intent|login|register|account|subscri\w+|newsletters?|abo|shop"
-    r"|store|products?|dp|cart|download|about|contact|(?:privacy|terms)[\w-]*)(?:[/?.]|$)"
-    r"|\.(?:jpe?g|png|gif|webp|pdf|zip|mp3|docx?)\b|[?&](?:share|replytocom|tag|s)=|#comment",
-    re.IGNORECASE,
+NON_STORY_DIRECTORY = compile_alternatives(
+    r"""
+    tags?  topics?  them(?:a|en)  categor(?:y|ies)  kategorie  authors?  autor(?:en)?  profiles?
+    users?  search  sharer?  intent  login  register  account  subscri\w+  newsletters?  abo  shop
+    store  produ[ck]t[es]?  dp  cart  warenkorb  tickets  donate  spenden  download  about
+    ueber-uns  contact  (?:privacy|terms)[\w-]*
+    """,
+    r"/{}(?:[/?.]|$)",
 )
-# An id, a slug of several words, a document name or non-Latin text.
-STORY_PATH = re.compile(r"\d\d|\w[-_]\w|\.s?html?|%|[^\x00-\x7f]")
+# A file, a date archive, a search, a share action, a redirect or a comment.
+NON_STORY_URL = re.compile(
+    r"\.(?:jpe?g|png|gif|webp|pdf|zip|mp3|docx?)\b|/\d{4}(?:/\d\d){1,2}/?$"
+    r"|[?&](?:share|replytocom|tag|s|url)=|#comment"
+)
+# An id, a slug of three words (or two, in a directory), or non-Latin text.
+STORY_PATH = re.compile(r"\d{3}|=\d|[-_][^-_/]+[-_]|\w/[a-z]+[-_][a-z]+/?$|%|[^\x00-\x7f]")
+SLUG_WORD = re.compile(r"[a-z]{4,}")
 LEADING_LABEL = re.compile(r"[^:：|]{0,30}[:：|]\s*")
 LEADING_ARROWS = ">→➤►▶• "
 MIN_HEADLINE_SIZE = 16
@@ -24,11 +39,9 @@ MAX_HEADLINE_LENGTH = 200
 
 
 def is_story_link(link: Link, page_url: str) -> bool:
-    if not _is_headline(link.text) or NON_STORY_URL.search(link.url):
-        return False
-    target, page = urlsplit(link.url), urlsplit(page_url)
-    is_same_page = (target.path.rstrip("/"), target.query) == (page.path.rstrip("/"), page.query)
-    return not is_same_page and STORY_PATH.search(target.path + target.query) is not None
+    return (
+        _is_headline(link.text) and _has_story_url(link) and not _is_same_page(link.url, page_url)
+    )
 
 
 def is_internal_story_link(link: Link, page_url: str) -> bool:
@@ -42,11 +55,26 @@ def remove_link_label(link: Link) -> Link:
     return Link(link.text.lstrip(LEADING_ARROWS), link.url)
 
 
+def _has_story_url(link: Link) -> bool:
+    url = link.url.lower()
+    if NON_STORY_DIRECTORY.search(url) or NON_STORY_URL.search(url):
+        return False
+    parts = urlsplit(link.url)
+    if STORY_PATH.search(parts.path + parts.query):
+        return True
+    slug_words = SLUG_WORD.findall(PurePosixPath(parts.path).stem.lower())
+    return any(word in link.text.lower() for word in slug_words)
+
+
+def _is_same_page(url: str, page_url: str) -> bool:
+    target, page = urlsplit(url), urlsplit(page_url)
+    return target.path.rstrip("/") == page.path.rstrip("/") and target.query == page.query
+
+
 def _is_headline(text: str) -> bool:
     if measure_text(text) < MIN_HEADLINE_SIZE or len(text) > MAX_HEADLINE_LENGTH:
         return False
     # Scripts that are written without spaces take three bytes per character.
     has_several_words = text.count(" ") >= 2 or measure_text(text) > 2 * len(text)
-    lowercase_text = text.lower()
-    is_action = ACTION_LINK.match(lowercase_text) or SOLICITATION.search(lowercase_text)
-    return has_several_words and not is_action
+    patterns = (NON_HEADLINE, CATEGORY_LABEL, CALL_TO_ACTION, SOLICITATION)
+    return has_several_words and not any(pattern.search(text.lower()) for pattern in patterns)

@@ -22,16 +22,30 @@ RELATED_LABEL = compile_alternatives(
     _RELATED_LABELS, r"\W*{}(?: (?:stor|article|post|link|news|content|cover|read|inter)\w*)?\W*$"
 )
 
-# The start of a link's text that is a command or an address, not a headline.
-ACTION_LINK = compile_alternatives(
+# The start of a link's text that is a command, an address, a credit or a date.
+NON_HEADLINE = compile_alternatives(
     r"""
-    https?://  www\.  (?:click|buy|shop|order|download|subscribe|follow|hier|jetzt|zurück)\b
+    https?://  www\.  (?:buy|shop|order|download|subscribe|follow|join|visit|hier|jetzt|zurück)\b
     sign_(?:up|in)  log_?in  share_(?:on|this|via)  (?:view|see|show|browse)_(?:all|more)  leave_a
-    (?:more|all)_(?:posts|articles|stories|from)  learn_more  continue_reading  back_to
-    read_(?:the_)?(?:full|rest|more)  \d+_comments  weiterlesen  mehr_(?:erfahren|info)
-    alle_(?:artikel|beiträge)  check_out_our  (?:previous|next)(?:_\w+){1,2}\W*$
+    (?:more|all)_(?:posts|articles|stories|from|info)  learn_more  continue_reading  back_to
+    read_(?:the_)?(?:full|rest|more)  \d+_comments  check_out_our  weiterlesen  mehr_erfahren
+    (?:mehr|weitere?)_info  alle_(?:artikel|beiträge)  zur_(?:\w+_)?\w*übersicht
+    (?:previous|next|vorherige\w?|nächste\w?)(?:_\w+){1,2}\W*$
+    ©  (?:\d\d?\.?_\w+|\w+_\d\d?,)_\d{4}(?:$|_\d)
     """,
-    r"\W*{}",
+    r"^\W*{}",
+)
+
+# A breadcrumb trail, or a name followed by its item count.
+CATEGORY_LABEL = compile_alternatives(r"\w_(?:-?>|›)_\w  _\(\d{1,3}\)$")
+
+# A phrase anywhere in a link's text that makes the link a button.
+CALL_TO_ACTION = compile_alternatives(
+    r"""
+    (?:click|tap)(?:p?ing)?_here  ^click_to  hier_klicken  (?:sie|ihr|du|es)_hier\W*$
+    (?:bestellen|spenden|unterstützen|sichern)[.!]
+    """,
+    r"\b{}",
 )
 
 # The whole text of a block. Bare punctuation matches too.

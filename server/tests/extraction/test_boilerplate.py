@@ -39,6 +39,7 @@ def test_removes_an_element_marked_as_boilerplate(attribute):
         "Share this:",
         "Facebook | Twitter | Email",
         "4 min read",
+        '<a href="/apps">GET THE GAZETTE BY CLICKING HERE</a>',
         "* * *",
         "Photo: Edda Quill",
         "Sign up for our morning newsletter.",

@@ -47,6 +47,9 @@ def test_removes_a_decorative_image(markup):
         f'<div class="wp-caption">{IMAGE}<p class="wp-caption-text">The mill pond</p></div>',
         f'<p>{IMAGE}</p><p class="imageCaption">The mill pond</p>',
         f'<div class="photo">{IMAGE}<span>The mill pond</span></div>',
+        '<img src="/mill.jpg" alt="The mill pond"><p>The mill pond</p>',
+        f'{IMAGE}<p class="caption"><span class="sr-only">Caption</span>The mill pond</p>',
+        f'{IMAGE}<div class="caption"><p>The mill…</p><p>The mill pond</p></div>',
         f"<p>{IMAGE}</p><p><em>The mill pond</em></p>",
     ],
 )

@@ -81,3 +81,10 @@ def test_keeps_a_dash_that_is_part_of_the_title():
 )
 def test_excludes_a_masthead_or_kicker_from_the_title(header):
     assert extract_page(header + BODY).title == TITLE
+
+
+def test_removes_the_byline_prefix_from_the_author():
+    assert (
+        extract_page(BODY, head='<meta name="author" content="By Edda Quill">').author
+        == "Edda Quill"
+    )

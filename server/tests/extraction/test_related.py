@@ -74,6 +74,11 @@ def test_keeps_a_link_to_an_external_source_in_the_text():
         ("/author/edda-quill", "Edda Quill, rural editor"),
         ("https://shop.example/rye-flour", "Stone-ground rye flour"),
         ("/news/all-stories", "View all stories from the creek"),
+        ("/2026/05/", "Stories from this month"),
+        ("/news/1234", "May 13, 2026 09:30"),
+        ("/apps", "Take the Gazette with you"),
+        ("/out?url=https%3A%2F%2Fshop.example", "Stone-ground rye flour"),
+        ("/mills-and-weirs", "Mills and weirs (12)"),
         (PAGE_URL, TITLE),
     ],
 )
