@@ -26,14 +26,15 @@ export type WorkerDependencies = TransferDependencies &
 const MAX_TRANSFER_COUNT = 2;
 
 export function createDownloadWorker(dependencies: WorkerDependencies): DownloadWorker {
-  const { database, notices, ready } = dependencies;
+  const { database, networkMonitor, notices, ready, settingsStore } = dependencies;
   const percentageStore = createStore<DownloadPercentages>(() => ({}));
   const controllersByFileName = new Map<string, AbortController>();
   // A transfer that ended during a reconciliation would otherwise look pending and start again.
   const mutex = pLimit(1);
 
   function canTransfer({ state, allowsMobileData }: EpisodeDownload): boolean {
-    const restriction = getNetworkRestriction(dependencies);
+    const { downloadOnWifiOnly } = settingsStore.getState();
+    const restriction = getNetworkRestriction(networkMonitor.getState(), downloadOnWifiOnly);
     return (
       state === 'pending' && (!restriction || (restriction === 'wifiOnly' && allowsMobileData))
     );

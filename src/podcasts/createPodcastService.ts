@@ -1,4 +1,8 @@
-import { deleteDownloads, listDownloads } from '../database/repositories/episodeDownloadRepository';
+import {
+  deleteAllDownloads,
+  deleteDownloads,
+  listDownloads,
+} from '../database/repositories/episodeDownloadRepository';
 import type { Chapter } from '../database/schema';
 import { queueNewEpisodes } from './automaticQueueing';
 import {
@@ -8,12 +12,7 @@ import {
 } from './createDownloadWorker';
 import { getFileLocation, matchesEpisode } from './episodeFiles';
 import { loadChapters } from './loadChapters';
-import {
-  downloadQueue,
-  type DownloadRequestOptions,
-  type QueueDownloadDependencies,
-  requestDownloads,
-} from './requestDownloads';
+import { downloadQueue, type RequestDependencies, requestDownloads } from './requestDownloads';
 import {
   deleteUnusedShows,
   loadShow,
@@ -32,14 +31,16 @@ export interface PodcastService extends DownloadWorker {
   /** Returns null unless the episode's download is complete. */
   getDownloadedUri(episodeId: number): Promise<string | null>;
   /** Also retries a failed download. Resolves when the request is stored. */
-  requestDownloads(episodeIds: number[], options?: DownloadRequestOptions): Promise<void>;
+  requestDownloads(episodeIds: number[]): Promise<void>;
   /** Cancels the episodes' transfers and deletes their files. */
   removeDownloads(episodeIds: number[]): Promise<void>;
-  /** Requests the queue's episodes, and resolves when its articles' full text is fetched. */
-  downloadQueue(options?: DownloadRequestOptions): Promise<{ failedArticleCount: number }>;
+  /** Also cancels every transfer. Resolves when the files are gone. */
+  deleteAllDownloads(): Promise<void>;
+  /** Requests the queue's episodes and fetches its full text. Rejects if any text is unavailable. */
+  downloadQueue(): Promise<void>;
 }
 
-type Dependencies = QueueDownloadDependencies &
+type Dependencies = RequestDependencies &
   ShowDependencies &
   TriggerDependencies &
   WorkerDependencies;
@@ -57,9 +58,10 @@ export function createPodcastService(dependencies: Dependencies): PodcastService
     subscribeToShow: (feedId) => subscribeToShow(dependencies, feedId),
     queueNewEpisodes: () => queueNewEpisodes(database),
     loadChapters: (episodeId) => loadChapters(dependencies, episodeId),
-    requestDownloads: (episodeIds, options) => requestDownloads(database, episodeIds, options),
+    requestDownloads: (episodeIds) => requestDownloads(dependencies, episodeIds),
     removeDownloads: (episodeIds) => deleteDownloads(database, episodeIds),
-    downloadQueue: (options) => downloadQueue(dependencies, options),
+    deleteAllDownloads: () => deleteAllDownloads(database).then(worker.reconcileDownloads),
+    downloadQueue: () => downloadQueue(dependencies),
     async getDownloadedUri(episodeId) {
       const download = (await listDownloads(database)).find((row) => row.episodeId === episodeId);
       if (download?.state !== 'complete' || !matchesEpisode(download)) return null;

@@ -68,3 +68,7 @@ export async function retryFailedDownloads(database: Database): Promise<void> {
 export async function deleteDownloads(database: Database, episodeIds: number[]): Promise<void> {
   await database.delete(episodeDownloads).where(isAnyOf(episodeDownloads.episodeId, episodeIds));
 }
+
+export async function deleteAllDownloads(database: Database): Promise<void> {
+  await database.delete(episodeDownloads);
+}

@@ -16,6 +16,12 @@ export interface EpisodeListItem extends Pick<
   downloadState: DownloadState | null;
 }
 
+export interface EpisodeDetail extends EpisodeListItem {
+  notesHtml: string;
+  feedUrl: string;
+  siteUrl: string | null;
+}
+
 export type EpisodeCursor = Pick<Episode, 'id' | 'publishedAt'>;
 
 interface EpisodeSelection {
@@ -62,16 +68,19 @@ function selectEpisodes(
     .limit(limit);
 }
 
-export async function getEpisodeListItem(
+export async function getEpisodeDetail(
   database: Database,
   id: number,
-): Promise<EpisodeListItem | undefined> {
-  const [episode] = await selectEpisodes(database, {
-    condition: eq(episodes.id, id),
-    order: [],
-    limit: 1,
-  });
-  return episode;
+): Promise<EpisodeDetail | undefined> {
+  const condition = eq(episodes.id, id);
+  const [listItem] = await selectEpisodes(database, { condition, order: [], limit: 1 });
+  const details = await database
+    .select({ notesHtml: episodes.notesHtml, feedUrl: feeds.url, siteUrl: feeds.siteUrl })
+    .from(episodes)
+    .innerJoin(feeds, eq(feeds.id, episodes.feedId))
+    .where(condition)
+    .get();
+  return listItem && details && { ...listItem, ...details };
 }
 
 /** Lists one page of a show. `cursor` is the last episode of the previous page. */

@@ -1,4 +1,5 @@
 import { convertHtmlToText } from '../../utils/convertHtmlToText';
+import { truncateText } from '../../utils/truncateText';
 import type { ParsedItem } from '../parsing/normalizeItem';
 
 /** An item with the values that storage requires and that a publisher may omit. */
@@ -38,10 +39,4 @@ function findSharedUrls(items: ParsedItem[]): Set<string | null> {
 /** Titles an untitled item, such as a microblog post, with the start of its text. */
 export function deriveTitle(contentHtml: string): string {
   return truncateText(convertHtmlToText(contentHtml), MAX_DERIVED_TITLE_LENGTH) || 'Untitled';
-}
-
-function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  // Removes a cut word or, in text without spaces, a cut surrogate pair.
-  return `${text.slice(0, maxLength).replace(/\s\S{0,20}$|[\ud800-\udbff]$/, '')}…`;
 }

@@ -1,10 +1,10 @@
-import { ProBanner } from '../../components/ProBanner';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
+import { ProBanner } from '../../components/ProBanner';
 import { QueryContent } from '../../components/QueryContent';
+import { RefreshControl } from '../../components/RefreshControl';
 import type { ArticleListItem } from '../../database/repositories/articleListRepository';
-import { useColors } from '../../theme';
 import { useStyles } from './HomeScreen.styles';
 import type { ArticleListQuery } from './useArticleList';
 
@@ -27,16 +27,7 @@ export function ArticleList({
   onRefresh,
 }: ArticleListProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
-  const refreshControl = (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={onRefresh}
-      colors={[colors.primary]}
-      tintColor={colors.primary}
-      progressBackgroundColor={colors.surface}
-    />
-  );
+  const refreshControl = <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />;
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();

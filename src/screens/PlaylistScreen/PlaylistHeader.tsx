@@ -7,6 +7,7 @@ import type { QueueEntry } from '../../database/repositories/queueEntryRepositor
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
 import { getRemainingSeconds } from '../../playback/getRemainingSeconds';
 import { formatDuration, joinMetadata } from '../../utils/formatting';
+import { QueueDownloadButton } from './QueueDownloadButton';
 import { useQueueEdits } from './useQueueEdits';
 
 export function PlaylistHeader({ entries }: { entries: QueueEntry[] }): ReactNode {
@@ -26,6 +27,7 @@ export function PlaylistHeader({ entries }: { entries: QueueEntry[] }): ReactNod
 
   return (
     <TabHeader title="Playlist" subtitle={subtitle}>
+      <QueueDownloadButton />
       <OverflowMenu
         items={[
           {

@@ -1,11 +1,33 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { AppBar } from '../../components/AppBar';
+import { CatalogShowList } from '../../components/CatalogShowList';
+import { CategoryChips } from '../../components/CategoryChips';
 import { Screen } from '../../components/Screen';
+import { ScrollColumn } from '../../components/ScrollColumn';
+import { useCatalogCategories, usePopularEntries } from '../../hooks/useCatalog';
 
 export function PodcastCategoriesScreen(): ReactNode {
+  const [category, setCategory] = useState<string | null>(null);
+  const categories = useCatalogCategories('podcast');
+  const entries = usePopularEntries('podcast', category);
   return (
     <Screen>
-      <AppBar title="PodcastCategories" />
+      <AppBar title="Popular podcasts" />
+      <ScrollColumn>
+        {categories.data && (
+          <CategoryChips
+            categories={categories.data}
+            selectedCategory={category}
+            onSelect={setCategory}
+          />
+        )}
+        <CatalogShowList
+          entries={entries}
+          errorTitle="Popular shows are unavailable"
+          isRanked
+          onRetry={() => Promise.all([entries.refetch(), categories.refetch()])}
+        />
+      </ScrollColumn>
     </Screen>
   );
 }

@@ -1,11 +1,54 @@
+import Headphones from 'lucide-react-native/icons/headphones';
+import Trash from 'lucide-react-native/icons/trash';
+import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 import { AppBar } from '../../components/AppBar';
+import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
+import { ScrollColumn } from '../../components/ScrollColumn';
+import { Section } from '../../components/Section';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useSetting } from '../../hooks/useSetting';
+import { SEEK_STEP_SEC } from '../../playback/playbackService';
 
 export function PodcastSettingsScreen(): ReactNode {
+  const [isWifiOnly, setIsWifiOnly] = useSetting('downloadOnWifiOnly');
+  const [deletesPlayed, setDeletesPlayed] = useSetting('deletePlayedDownloads');
+  const [skipButtonsSeek, setSkipButtonsSeek] = useSetting('skipButtonsSeek');
   return (
     <Screen>
-      <AppBar title="PodcastSettings" />
+      <AppBar title="Podcast settings" />
+      <ScrollColumn>
+        <Section title="Downloads">
+          <Card>
+            <SwitchRow
+              icon={Wifi}
+              title="Download on Wi-Fi only"
+              subtitle="Episodes still stream on mobile data"
+              value={isWifiOnly}
+              onChange={setIsWifiOnly}
+            />
+            <SwitchRow
+              icon={Trash}
+              title="Delete after playing"
+              subtitle="Frees the space of played episodes"
+              value={deletesPlayed}
+              onChange={setDeletesPlayed}
+            />
+          </Card>
+        </Section>
+        <Section title="Headset and steering wheel">
+          <Card>
+            <SwitchRow
+              icon={Headphones}
+              title={`Skip buttons jump ${SEEK_STEP_SEC} seconds`}
+              subtitle="Next and previous move within an episode instead of leaving it"
+              value={skipButtonsSeek}
+              onChange={setSkipButtonsSeek}
+            />
+          </Card>
+        </Section>
+      </ScrollColumn>
     </Screen>
   );
 }

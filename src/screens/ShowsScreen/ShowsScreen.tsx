@@ -1,11 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import Podcast from 'lucide-react-native/icons/podcast';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { AppBar } from '../../components/AppBar';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
+import { ScrollColumn } from '../../components/ScrollColumn';
+import { ShowRow } from '../../components/ShowRow';
+import type { ShowListItem } from '../../database/repositories/showRepository';
+import { describeFeedError } from '../../feeds/feedError';
+import { useShows } from '../../hooks/useShows';
+import { formatDay } from '../../utils/formatting';
 
 export function ShowsScreen(): ReactNode {
   return (
     <Screen>
-      <AppBar title="Shows" />
+      <AppBar title="Your shows" />
+      <ScrollColumn>
+        <QueryContent query={useShows()}>{(shows) => <ShowList shows={shows} />}</QueryContent>
+      </ScrollColumn>
     </Screen>
+  );
+}
+
+function describeShow({ feed, lastPublishedAt }: ShowListItem): string {
+  const latestEpisode = lastPublishedAt
+    ? `Latest episode: ${formatDay(lastPublishedAt)}`
+    : 'No episodes yet';
+  return describeFeedError(feed) ?? latestEpisode;
+}
+
+function ShowList({ shows }: { shows: ShowListItem[] }): ReactNode {
+  const { navigate } = useNavigation();
+  if (shows.length === 0) {
+    return (
+      <EmptyState
+        icon={Podcast}
+        title="No shows yet"
+        message="The shows that you subscribe to are listed here."
+        action={{ label: 'Browse popular podcasts', onPress: () => navigate('PodcastCategories') }}
+      />
+    );
+  }
+
+  return (
+    <View>
+      {shows.map((show) => (
+        <ShowRow
+          key={show.feed.id}
+          show={show.feed}
+          subtitle={describeShow(show)}
+          subtitleColor={show.feed.errorCode ? 'error' : undefined}
+        />
+      ))}
+    </View>
   );
 }

@@ -49,9 +49,7 @@ export function StorageScreen(): ReactNode {
               icon={Podcast}
               title="Downloaded episodes"
               directory="episodes"
-              onClear={() =>
-                deleteAllFiles(fileStore, 'episodes').then(podcasts.reconcileDownloads)
-              }
+              onClear={podcasts.deleteAllDownloads}
             />
             <DirectoryUsageRow
               icon={Image}

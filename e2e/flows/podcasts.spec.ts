@@ -1,0 +1,120 @@
+import type { Page } from '@playwright/test';
+import { addresses } from '../support/addresses';
+import { submitAddress } from '../support/addSource';
+import { expect, test } from '../support/fixtures';
+import { queueArticles } from '../support/library';
+import { launchApp, openTab, pressButton } from '../support/navigation';
+import {
+  getMiniPlayer,
+  openPlayer,
+  presetVoicePrefs,
+  pressMiniPlayerButton,
+  recordDeviceSpeech,
+} from '../support/playback';
+import {
+  EPISODE_TITLES,
+  getEpisodeRow,
+  launchWithShow,
+  openShow,
+  searchPodcasts,
+} from '../support/podcasts';
+
+const { glacier, forecast } = EPISODE_TITLES;
+
+interface AudioEvent {
+  type: 'playing' | 'ended';
+  positionSec: number;
+  speed: number;
+}
+
+/** Reports the events of the audio element that plays an episode, from the next page load on. */
+async function observeEpisodeAudio(page: Page, listener: (event: AudioEvent) => unknown) {
+  await page.exposeFunction('reportAudioEvent', listener);
+  await page.addInitScript(`{
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      const reportEvent = ({ type }) => this.src.includes('/episodes/') &&
+        reportAudioEvent({ type, positionSec: this.currentTime, speed: this.playbackRate });
+      this.addEventListener('playing', reportEvent, { once: true });
+      this.addEventListener('ended', reportEvent, { once: true, capture: true });
+      return play.call(this);
+    };
+  }`);
+}
+
+test('an episode paused at 10:00 resumes there at the show’s speed after a restart', async ({
+  page,
+}) => {
+  await launchWithShow(page);
+  await pressButton(page, /^Speed for this show/);
+  await page.getByRole('radio', { name: '1.5×' }).click();
+  await page.mouse.click(200, 20);
+  await pressButton(page, `Add ${glacier} to Playlist`);
+  const player = await openPlayer(page);
+  await pressButton(page, 'Chapters');
+  await page.getByRole('radio', { name: /7:30/ }).click();
+  for (let stepCount = 0; stepCount < 10; stepCount += 1)
+    {await pressButton(page, 'Forward 15 seconds');}
+  await player.getByRole('button', { name: 'Play', exact: true }).click();
+  await player.getByRole('button', { name: 'Pause' }).click();
+  await expect(getEpisodeRow(page, glacier)).toContainText('31 min left');
+  const events: AudioEvent[] = [];
+  await observeEpisodeAudio(page, (event) => events.push(event));
+
+  await page.reload();
+  await pressMiniPlayerButton(page, 'Play');
+
+  await expect.poll(() => events[0]).toMatchObject({ type: 'playing', speed: 1.5 });
+  expect(events[0]!.positionSec).toBeGreaterThanOrEqual(600);
+  expect(events[0]!.positionSec).toBeLessThan(605);
+});
+
+test('an article, an episode and an article play through in order', async ({ page }) => {
+  const heardTexts = await recordDeviceSpeech(page);
+  await observeEpisodeAudio(page, ({ type }) => heardTexts.push(`Episode ${type}`));
+  await presetVoicePrefs(page, { speed: 3, sentencePauseMs: 0, paragraphPauseMs: 0 });
+  await launchApp(page);
+  await openTab(page, 'Podcasts');
+  await pressButton(page, 'Subscribe to Morning Tide');
+  await pressButton(page, 'Add podcast by URL');
+  await submitAddress(page, `${addresses.standInUrl}/publishers/daily-brief/feed`);
+  await pressButton(page, 'Subscribe');
+  await openTab(page, 'Home');
+  await queueArticles(page, ['Bridge reopens to cyclists']);
+  await openTab(page, 'Podcasts');
+  await pressButton(page, `Add ${forecast} to Playlist`);
+  await openTab(page, 'Home');
+  await queueArticles(page, ['Library extends its hours']);
+
+  await pressMiniPlayerButton(page, 'Play');
+
+  await expect(getMiniPlayer(page)).toBeHidden({ timeout: 45_000 });
+  expect(heardTexts.join(' ')).toMatch(
+    /Bridge reopens.*paint has dried.*Episode playing Episode ended.*Library extends.*will vote/,
+  );
+});
+
+test('a show found by search is previewed and then followed', async ({ page }) => {
+  await launchApp(page);
+  await openTab(page, 'Podcasts');
+  await searchPodcasts(page, 'slow scien');
+  await pressButton(page, /^Slow Science/);
+  await expect(getEpisodeRow(page, glacier)).toContainText('41 min');
+
+  await pressButton(page, 'Subscribe');
+  await pressButton(page, 'Back');
+
+  await searchPodcasts(page, '');
+  await openShow(page, 'Slow Science');
+  await expect(page.getByRole('button', { name: 'Subscribed' })).toBeVisible();
+});
+
+test('unsubscribing removes a show from the tab', async ({ page }) => {
+  await launchWithShow(page);
+
+  await pressButton(page, 'Subscribed');
+  await pressButton(page, 'Unsubscribe');
+
+  await expect(page.getByRole('button', { name: 'Subscribe to Slow Science' })).toBeVisible();
+  await expect(getEpisodeRow(page, glacier)).toBeHidden();
+});

@@ -1,0 +1,114 @@
+import { addresses } from '../support/addresses';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navigation';
+import { EPISODE_AUDIO_ROUTE } from '../support/playback';
+import {
+  EPISODE_TITLES,
+  getEpisodeRow,
+  launchWithShow,
+  openShow,
+  searchPodcasts,
+} from '../support/podcasts';
+
+const { glacier, seedVault, pitch } = EPISODE_TITLES;
+const FEED_ROUTE = '**/proxy?*';
+const EMPTY_SHOW_XML = `<rss xmlns:itunes="http://www.itunes.com/dtds/podcast-1.0.dtd"><channel>
+  <title>The Very Long Night Shift at the Harbor Weather Station</title><itunes:category text="News"/>
+  <description>${'Two forecasters talk until the morning boats leave. '.repeat(5)}</description>
+  </channel></rss>`;
+
+test('the Podcasts tab and its lists', async ({ page }) => {
+  await launchApp(page, { scenario: 'sample' });
+  await openTab(page, 'Podcasts');
+  await captureScreen(page, 'podcasts-filled');
+  await getEpisodeRow(page, glacier).click();
+  await captureScreen(page, 'podcasts-episode-sheet');
+  await pressButton(page, 'Go to show');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'See all');
+  await captureScreen(page, 'podcasts-shows');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'All categories');
+  await captureScreen(page, 'podcasts-categories');
+});
+
+test('finding a show', async ({ page, context }) => {
+  await launchApp(page);
+  await openTab(page, 'Podcasts');
+  await page.getByRole('button', { name: 'Subscribe to Slow Science' }).waitFor();
+  await captureScreen(page, 'podcasts-empty');
+  await searchPodcasts(page, 'qqqzzz');
+  await page.getByText('No podcasts found').waitFor();
+  await captureScreen(page, 'podcasts-search-empty');
+  await searchPodcasts(page, 'science');
+  await page.getByRole('button', { name: /^Slow Science/ }).waitFor();
+  await captureScreen(page, 'podcasts-search');
+  await pressButton(page, /^Slow Science/);
+  await captureScreen(page, 'show-preview');
+  await pressButton(page, 'Back');
+  await context.setOffline(true);
+  await captureScreen(page, 'podcasts-search-offline');
+});
+
+test('a show that loads, fails or is empty', async ({ page }) => {
+  await launchApp(page);
+  await openTab(page, 'Podcasts');
+  await searchPodcasts(page, `${addresses.standInUrl}/podcasts/night-shift/feed`);
+  await captureScreen(page, 'podcasts-search-url');
+  await page.route(FEED_ROUTE, (route) => route.abort());
+  await pressButton(page, /^Open this podcast/);
+  await captureScreen(page, 'show-failed');
+  await page.route(
+    FEED_ROUTE,
+    async (route) => {
+      await captureScreen(page, 'show-loading');
+      await route.fulfill({ body: EMPTY_SHOW_XML });
+    },
+    { times: 1 },
+  );
+  await pressButton(page, 'Retry');
+  await page.getByText('No episodes yet').waitFor();
+  await captureScreen(page, 'show-empty');
+});
+
+test('a followed show and its dialogs', async ({ page }) => {
+  await launchWithShow(page);
+  await captureScreen(page, 'show-filled');
+  await pressButton(page, 'Subscribed');
+  await captureScreen(page, 'show-unsubscribe');
+  await pressButton(page, 'Cancel');
+  await chooseMenuItem(page, 'More options', 'Mark all played');
+  await captureScreen(page, 'show-mark-all-played');
+  await pressButton(page, 'Mark played');
+  await chooseMenuItem(page, 'More options', 'Podcast settings');
+  await captureScreen(page, 'podcasts-settings');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Speed for this show/);
+  await captureScreen(page, 'show-speed');
+});
+
+test('downloads', async ({ page, context }) => {
+  await launchWithShow(page);
+  await pressButton(page, `Download ${glacier}`);
+  await expect(getEpisodeRow(page, glacier)).toContainText('Downloaded');
+  await pressButton(page, `Play ${glacier}`);
+  await page.route(EPISODE_AUDIO_ROUTE, () => {});
+  await page.route('**/seed-vault.wav', (route) => route.abort());
+  await pressButton(page, `Download ${seedVault}`);
+  await pressButton(page, `Download ${pitch}`);
+  await captureScreen(page, 'show-downloads');
+  await pressButton(page, `Delete download of ${glacier}`);
+  await captureScreen(page, 'show-delete-download');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, `Add ${pitch} to Playlist`);
+  await pressButton(page, 'Back');
+  await getEpisodeRow(page, pitch).evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'podcasts-downloads');
+  await openTab(page, 'Playlist');
+  await captureScreen(page, 'playlist-downloading');
+  await context.setOffline(true);
+  await captureScreen(page, 'playlist-download-waiting');
+  await openShow(page, 'Slow Science');
+  await captureScreen(page, 'show-offline');
+});

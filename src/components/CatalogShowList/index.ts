@@ -1,0 +1,1 @@
+export { CatalogShowList } from './CatalogShowList';

@@ -1,0 +1,1 @@
+export { type EpisodeButtonName, EpisodeControls } from './EpisodeControls';

@@ -1,0 +1,1 @@
+export { EpisodeRow } from './EpisodeRow';

@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
+import ListStart from 'lucide-react-native/icons/list-start';
+import Podcast from 'lucide-react-native/icons/podcast';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { EpisodeDetail } from '../../database/repositories/episodeListRepository';
+import {
+  markEpisodePlayed,
+  markEpisodeUnplayed,
+} from '../../database/repositories/episodeStateRepository';
+import { useServices } from '../../hooks/useServices';
+import { Chip } from '../Chip';
+import { styles } from './EpisodeSheet.styles';
+
+interface EpisodeChipsProps {
+  episode: EpisodeDetail;
+  onOpenShow?: (feedUrl: string) => void;
+}
+
+export function EpisodeChips({ episode, onOpenShow }: EpisodeChipsProps): ReactNode {
+  const { database, notices, playback } = useServices();
+  const { id, played, feedUrl } = episode;
+  const { mutate: togglePlayed } = useMutation({
+    mutationFn: () =>
+      played ? markEpisodeUnplayed(database, id) : markEpisodePlayed(database, id),
+  });
+  const { mutate: insertNext } = useMutation({
+    mutationFn: () => playback.insertItemsNext([{ refType: 'episode', refId: id }]),
+    onSuccess: () => notices.showNotice('Plays next'),
+  });
+
+  return (
+    <View style={styles.chips}>
+      <Chip icon={ListStart} label="Play next" onPress={insertNext} />
+      <Chip
+        icon={played ? Undo2 : Check}
+        label={played ? 'Mark unplayed' : 'Mark played'}
+        onPress={togglePlayed}
+      />
+      {onOpenShow && (
+        <Chip
+          icon={Podcast}
+          label="Show"
+          accessibilityLabel="Go to show"
+          onPress={() => onOpenShow(feedUrl)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  EPISODE_LIST_TABLES,
+  getEpisodeDetail,
+} from '../../database/repositories/episodeListRepository';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { formatDay } from '../../utils/formatting';
+import { Artwork } from '../Artwork';
+import { EpisodeControls } from '../EpisodeControls';
+import { EpisodeStatus } from '../EpisodeStatus';
+import { HtmlContent } from '../HtmlContent';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { EpisodeChips } from './EpisodeChips';
+import { styles } from './EpisodeSheet.styles';
+
+interface EpisodeSheetProps {
+  episodeId: number;
+  /** Adds "Go to show". */
+  onOpenShow?: (feedUrl: string) => void;
+  onClose: () => void;
+}
+
+/** An episode's show notes and all of its actions. */
+export function EpisodeSheet({ episodeId, onOpenShow, onClose }: EpisodeSheetProps): ReactNode {
+  const { data: episode } = useDatabaseQuery({
+    key: ['episodeDetail', episodeId],
+    tables: EPISODE_LIST_TABLES,
+    query: (database) => getEpisodeDetail(database, episodeId),
+  });
+  if (!episode) return null;
+
+  return (
+    <Sheet title={episode.title} layout="padded" onClose={onClose}>
+      <View style={styles.header}>
+        <Artwork name={episode.showTitle} imageUrl={episode.imageUrl} size={56} />
+        <View style={styles.details}>
+          <Text variant="label" numberOfLines={2}>
+            {episode.showTitle}
+          </Text>
+          <Text variant="metadata" color="onSurfaceVariant">
+            {formatDay(episode.publishedAt)}
+          </Text>
+          <EpisodeStatus episode={episode} />
+        </View>
+        <EpisodeControls episode={episode} />
+      </View>
+      <EpisodeChips episode={episode} onOpenShow={onOpenShow} />
+      {episode.notesHtml === '' ? (
+        <Text color="onSurfaceVariant">This episode has no show notes.</Text>
+      ) : (
+        <HtmlContent html={episode.notesHtml} baseUrl={episode.siteUrl} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,1 @@
+export { EpisodeSheet } from './EpisodeSheet';

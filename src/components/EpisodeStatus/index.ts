@@ -1,0 +1,1 @@
+export { EpisodeStatus } from './EpisodeStatus';

@@ -1,0 +1,1 @@
+export { ShowRow } from './ShowRow';

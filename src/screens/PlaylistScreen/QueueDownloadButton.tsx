@@ -1,0 +1,64 @@
+import { useMutation } from '@tanstack/react-query';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Download from 'lucide-react-native/icons/download';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { IconButton } from '../../components/IconButton';
+import { ProgressButton } from '../../components/ProgressButton';
+import { Text } from '../../components/Text';
+import { useNetworkRestriction } from '../../hooks/useNetworkRestriction';
+import { useServices } from '../../hooks/useServices';
+import { RESTRICTION_LABELS } from '../../podcasts/describeEpisode';
+import { useOfflineQueueSummary } from './useOfflineQueueSummary';
+
+const READY_MESSAGE = 'Playlist is ready offline';
+
+/** A header action that makes the whole queue playable offline, and shows its progress. */
+export function QueueDownloadButton(): ReactNode {
+  const { notices, podcasts } = useServices();
+  const restriction = useNetworkRestriction();
+  const { totalCount, storedCount, failedCount, pendingEpisodeIds, isTransferring, fraction } =
+    useOfflineQueueSummary();
+  const download = useMutation({ mutationFn: () => podcasts.downloadQueue() });
+  const { mutate: cancelDownload } = useMutation({
+    mutationFn: () => podcasts.removeDownloads(pendingEpisodeIds),
+    onSuccess: () => download.reset(),
+  });
+
+  if (totalCount === 0) return null;
+  if (storedCount === totalCount) {
+    return (
+      <IconButton
+        icon={CircleCheck}
+        label={READY_MESSAGE}
+        color="success"
+        onPress={() => notices.showNotice(READY_MESSAGE)}
+      />
+    );
+  }
+  if (download.isPending || pendingEpisodeIds.length > 0) {
+    const isWaiting = restriction && !isTransferring && !download.isPending;
+    return (
+      <>
+        <Text variant="metadata" color="onSurfaceVariant" aria-live="polite">
+          {isWaiting ? RESTRICTION_LABELS[restriction] : `${storedCount} of ${totalCount}`}
+        </Text>
+        <ProgressButton label="Cancel download" fraction={fraction} onPress={cancelDownload} />
+      </>
+    );
+  }
+  if (failedCount > 0) {
+    return (
+      <>
+        <Text variant="metadata" color="error" aria-live="polite">{`${failedCount} failed`}</Text>
+        <IconButton
+          icon={RotateCw}
+          label="Retry download"
+          color="error"
+          onPress={download.mutate}
+        />
+      </>
+    );
+  }
+  return <IconButton icon={Download} label="Download Playlist" onPress={download.mutate} />;
+}

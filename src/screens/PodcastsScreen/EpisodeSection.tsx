@@ -1,0 +1,69 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Artwork } from '../../components/Artwork';
+import type { EpisodeButtonName } from '../../components/EpisodeControls';
+import { EpisodeRow } from '../../components/EpisodeRow';
+import { ErrorState } from '../../components/ErrorState';
+import { Section } from '../../components/Section';
+import type { Database } from '../../database/createDatabase';
+import {
+  EPISODE_LIST_TABLES,
+  type EpisodeListItem,
+} from '../../database/repositories/episodeListRepository';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { formatAge, joinMetadata } from '../../utils/formatting';
+import { styles } from './PodcastsScreen.styles';
+
+export interface SectionDefinition {
+  title: string;
+  /** Beside its artwork, a row has room for Play and one other button. */
+  buttonName: EpisodeButtonName;
+  query: (database: Database) => Promise<EpisodeListItem[]>;
+}
+
+interface EpisodeSectionProps extends SectionDefinition {
+  onOpenEpisode: (episodeId: number) => void;
+}
+
+const COLLAPSED_ROW_COUNT = 3;
+
+/** Episodes from several shows. A section without any is hidden. */
+export function EpisodeSection({
+  title,
+  buttonName,
+  query,
+  onOpenEpisode,
+}: EpisodeSectionProps): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const {
+    data: episodes = [],
+    error,
+    refetch,
+  } = useDatabaseQuery({ key: ['episodeSection', title], tables: EPISODE_LIST_TABLES, query });
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (episodes.length === 0) return null;
+
+  const expansionAction = {
+    label: isExpanded ? 'Show fewer' : `Show all ${episodes.length}`,
+    onPress: () => setIsExpanded(!isExpanded),
+  };
+  return (
+    <Section
+      title={title}
+      action={episodes.length > COLLAPSED_ROW_COUNT ? expansionAction : undefined}
+    >
+      <View style={styles.episodes}>
+        {(isExpanded ? episodes : episodes.slice(0, COLLAPSED_ROW_COUNT)).map((episode) => (
+          <EpisodeRow
+            key={episode.id}
+            episode={episode}
+            overline={joinMetadata(episode.showTitle, formatAge(episode.publishedAt))}
+            leading={<Artwork name={episode.showTitle} imageUrl={episode.imageUrl} size={52} />}
+            buttonNames={[buttonName]}
+            onPress={() => onOpenEpisode(episode.id)}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}

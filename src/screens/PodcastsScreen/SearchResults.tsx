@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import Rss from 'lucide-react-native/icons/rss';
+import type { ReactNode } from 'react';
+import { Card } from '../../components/Card';
+import { CatalogShowList } from '../../components/CatalogShowList';
+import { ListRow } from '../../components/ListRow';
+import { useCatalogSearch } from '../../hooks/useCatalog';
+import { getDisplayHost, resolveHttpUrl } from '../../utils/urls';
+
+export function SearchResults({ query }: { query: string }): ReactNode {
+  const navigation = useNavigation();
+  // A pasted URL can hold a private feed's token, so it is not sent to the catalog.
+  const feedUrl = resolveHttpUrl(query);
+  if (!feedUrl) return <CatalogResults query={query} />;
+
+  return (
+    <Card>
+      <ListRow
+        icon={Rss}
+        title="Open this podcast"
+        subtitle={getDisplayHost(feedUrl)}
+        onPress={() => navigation.navigate('ShowDetail', { feedUrl })}
+      />
+    </Card>
+  );
+}
+
+function CatalogResults({ query }: { query: string }): ReactNode {
+  const entries = useCatalogSearch(query, 'podcast');
+  return <CatalogShowList entries={entries} errorTitle="Search is unavailable" />;
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Globe from 'lucide-react-native/icons/globe';
+import Settings from 'lucide-react-native/icons/settings';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { type ReactNode, useState } from 'react';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { IconButton } from '../../components/IconButton';
+import { type MenuItem, OverflowMenu } from '../../components/OverflowMenu';
+import { markShowPlayed } from '../../database/repositories/episodeStateRepository';
+import type { Show } from '../../database/repositories/showRepository';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { useServices } from '../../hooks/useServices';
+
+export function ShowActions({ show }: { show: Show }): ReactNode {
+  const { navigate } = useNavigation();
+  const { database, shareText } = useServices();
+  const openLink = useOpenLink();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { id, title, siteUrl } = show;
+  // The feed's own URL is never shared, because that of a paid show contains the user's token.
+  const { mutate: shareShow } = useMutation({
+    mutationFn: () => shareText(`${title}\n${siteUrl}`),
+  });
+
+  const menuItems: MenuItem[] = [
+    { label: 'Mark all played', icon: CheckCheck, onPress: () => setIsConfirming(true) },
+    ...(siteUrl ? [{ label: 'Open website', icon: Globe, onPress: () => openLink(siteUrl) }] : []),
+    { label: 'Podcast settings', icon: Settings, onPress: () => navigate('PodcastSettings') },
+  ];
+  return (
+    <>
+      {siteUrl !== null && <IconButton icon={Share2} label="Share" onPress={shareShow} />}
+      <OverflowMenu items={menuItems} />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Mark all episodes played?"
+          message="They leave your Playlist, and your progress in them is reset."
+          confirmLabel="Mark played"
+          onConfirm={() => markShowPlayed(database, id)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

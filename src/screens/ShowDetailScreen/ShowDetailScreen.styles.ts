@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+import { LAYOUT, SPACING } from '../../theme';
+
+export const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: LAYOUT.columnWidth, alignSelf: 'center' },
+  list: { paddingBottom: LAYOUT.miniPlayerClearance },
+  header: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  details: { flex: 1, gap: SPACING.xs },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+  },
+  sectionHeader: { paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,75 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Artwork } from '../../components/Artwork';
+import { Card } from '../../components/Card';
+import { Section } from '../../components/Section';
+import { SwitchRow } from '../../components/SwitchRow';
+import { Text } from '../../components/Text';
+import { type Show, updateShowPrefs } from '../../database/repositories/showRepository';
+import { useServices } from '../../hooks/useServices';
+import { setAutomaticQueueing } from '../../podcasts/automaticQueueing';
+import { formatCount } from '../../utils/formatting';
+import { ShowBanner } from './ShowBanner';
+import { ShowDescription } from './ShowDescription';
+import { styles } from './ShowDetailScreen.styles';
+import { ShowSpeedChip } from './ShowSpeedChip';
+import { SubscriptionControl } from './SubscriptionControl';
+
+export function ShowHeader({ show }: { show: Show }): ReactNode {
+  const { database } = useServices();
+  const { mutate: setQueueing } = useMutation({
+    mutationFn: (isEnabled: boolean) => setAutomaticQueueing(database, show.id, isEnabled),
+  });
+  const { mutate: reverseOrder } = useMutation({
+    mutationFn: () => updateShowPrefs(database, show.id, { oldestFirst: !show.oldestFirst }),
+  });
+
+  return (
+    <>
+      <View style={styles.header}>
+        <View style={styles.identity}>
+          <Artwork name={show.title} imageUrl={show.imageUrl} size={128} />
+          <View style={styles.details}>
+            <Text
+              variant="articleTitle"
+              role="heading"
+              numberOfLines={3}
+              adjustsFontSizeToFit
+              minimumFontScale={0.7}
+            >
+              {show.title}
+            </Text>
+            <Text variant="metadata" color="onSurfaceVariant">
+              {formatCount(show.episodeCount, 'episode')}
+            </Text>
+            <View style={styles.chips}>
+              <SubscriptionControl show={show} />
+              <ShowSpeedChip show={show} />
+            </View>
+          </View>
+        </View>
+        {show.description !== null && <ShowDescription description={show.description} />}
+        <ShowBanner show={show} />
+        {show.subscribed && (
+          <Card>
+            <SwitchRow
+              title="Add new episodes to Playlist"
+              value={show.queuedThrough !== null}
+              onChange={setQueueing}
+            />
+          </Card>
+        )}
+      </View>
+      <View style={styles.sectionHeader}>
+        <Section
+          title="Episodes"
+          action={{
+            label: show.oldestFirst ? 'Oldest first' : 'Newest first',
+            onPress: reverseOrder,
+          }}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import type { Show } from '../../database/repositories/showRepository';
+import { useServices } from '../../hooks/useServices';
+
+export function SubscriptionControl({ show }: { show: Show }): ReactNode {
+  const navigation = useNavigation();
+  const { podcasts, sync } = useServices();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const subscription = useMutation({ mutationFn: () => podcasts.subscribeToShow(show.id) });
+  if (!show.subscribed)
+    {return <Button icon={Plus} label="Subscribe" onPress={subscription.mutate} />;}
+
+  async function unsubscribeFromShow(): Promise<void> {
+    await sync.deleteFeeds([show.id]);
+    navigation.goBack();
+    await podcasts.reconcileDownloads();
+  }
+
+  return (
+    <>
+      <Chip icon={Check} label="Subscribed" isSelected onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmDialog
+          title={`Unsubscribe from ${show.title}?`}
+          message="Episodes in your Playlist stay. The rest are removed, with their downloads and progress."
+          confirmLabel="Unsubscribe"
+          onConfirm={unsubscribeFromShow}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

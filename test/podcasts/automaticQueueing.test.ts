@@ -1,0 +1,54 @@
+import { deleteAllQueueItems } from '../../src/database/repositories/queueRepository';
+import { setAutomaticQueueing } from '../../src/podcasts/automaticQueueing';
+import { createShowFixture, EPISODES } from './podcastFixture';
+
+const NEW_EPISODES = [
+  { title: 'Forest', day: 5 },
+  { title: 'Clock', day: 4 },
+];
+
+async function createQueueingFixture({ isEnabled = true } = {}) {
+  const fixture = await createShowFixture();
+  await setAutomaticQueueing(fixture.database, fixture.showId, isEnabled);
+
+  async function refreshShow(addedEpisodes: typeof EPISODES) {
+    fixture.publishEpisodes([...addedEpisodes, ...EPISODES]);
+    await fixture.feeds.refreshFeeds();
+    await fixture.podcasts.queueNewEpisodes();
+  }
+  return { ...fixture, refreshShow };
+}
+
+test('queues only the episodes published after it was enabled, oldest first', async () => {
+  const { refreshShow, listQueuedTitles } = await createQueueingFixture();
+
+  await refreshShow(NEW_EPISODES);
+
+  expect(await listQueuedTitles()).toEqual(['Clock', 'Forest']);
+});
+
+test('does not queue an episode again after the user removed it', async () => {
+  const { database, refreshShow, listQueuedTitles } = await createQueueingFixture();
+  await refreshShow(NEW_EPISODES);
+  await deleteAllQueueItems(database);
+
+  await refreshShow(NEW_EPISODES);
+
+  expect(await listQueuedTitles()).toEqual([]);
+});
+
+test('does not queue an old episode that the publisher adds to the feed', async () => {
+  const { refreshShow, listQueuedTitles } = await createQueueingFixture();
+
+  await refreshShow([{ title: 'Archive', day: -100 }]);
+
+  expect(await listQueuedTitles()).toEqual([]);
+});
+
+test('queues nothing when it is disabled', async () => {
+  const { refreshShow, listQueuedTitles } = await createQueueingFixture({ isEnabled: false });
+
+  await refreshShow(NEW_EPISODES);
+
+  expect(await listQueuedTitles()).toEqual([]);
+});

@@ -1,0 +1,129 @@
+import { flushPromises } from '../support/createListener';
+import type { TestCore } from '../support/createTestCore';
+import { createDownloadFixture, createPodcastFixture, createShowFixture } from './podcastFixture';
+
+test('a complete download has a local URI with the extension of its audio', async () => {
+  const { podcasts, episodeId } = await createDownloadFixture();
+
+  expect(await podcasts.getDownloadedUri(episodeId)).toMatch(/^file:.*\.m4a$/);
+});
+
+test('a running download reports its percentage and has no URI', async () => {
+  const { podcasts, episodeId, requestDownloads, transfers } = await createShowFixture();
+  await requestDownloads(episodeId);
+
+  transfers[0]!.onProgress!({ bytesWritten: 250, totalBytes: 1000 });
+
+  expect(podcasts.percentageStore.getState()[episodeId]).toBe(25);
+  expect(await podcasts.getDownloadedUri(episodeId)).toBeNull();
+});
+
+test('a third download starts when one of the first two ends', async () => {
+  const { episodeIds, requestDownloads, transfers } = await createShowFixture();
+  await requestDownloads(...episodeIds);
+  expect(transfers).toHaveLength(2);
+
+  await transfers[0]!.finish();
+
+  expect(transfers).toHaveLength(3);
+  expect(transfers[2]!.url).toContain('Pitch');
+});
+
+test('a downloaded episode is not transferred again', async () => {
+  const { episodeId, requestDownloads, transfers } = await createDownloadFixture();
+
+  await requestDownloads(episodeId);
+
+  expect(transfers).toHaveLength(1);
+});
+
+test('cancelling aborts the transfer', async () => {
+  const { podcasts, episodeId, requestDownloads, transfers, getDownloadState } =
+    await createShowFixture();
+  await requestDownloads(episodeId);
+
+  await podcasts.removeDownloads([episodeId]);
+
+  expect(await getDownloadState(episodeId)).toBeNull();
+  expect(transfers[0]!.signal!.aborted).toBe(true);
+});
+
+test.each([
+  ['Connection reset', 'failed'],
+  ['write failed: ENOSPC (No space left on device)', 'storageFull'],
+  ['The file couldn’t be saved because there isn’t enough space.', 'storageFull'],
+])('the error "%s" leaves the state %s', async (message, expectedState) => {
+  const { episodeId, requestDownloads, transfers, getDownloadState } = await createShowFixture();
+  await requestDownloads(episodeId);
+
+  await transfers[0]!.fail(message);
+
+  expect(await getDownloadState(episodeId)).toBe(expectedState);
+});
+
+test('requesting a failed download retries it', async () => {
+  const { episodeId, requestDownloads, transfers, getDownloadState } = await createShowFixture();
+  await requestDownloads(episodeId);
+  await transfers[0]!.fail('ENOSPC');
+
+  await requestDownloads(episodeId);
+  await transfers[1]!.finish();
+
+  expect(await getDownloadState(episodeId)).toBe('complete');
+});
+
+test('a download that lost its connection starts again when the connection returns', async () => {
+  const { core, episodeId, requestDownloads, transfers } = await createShowFixture();
+  await requestDownloads(episodeId);
+  await transfers[0]!.fail('Connection reset');
+  core.networkMonitor.setState({ isOnline: false });
+  await flushPromises();
+  expect(transfers).toHaveLength(1);
+
+  core.networkMonitor.setState({ isOnline: true });
+  await flushPromises();
+
+  expect(transfers).toHaveLength(2);
+});
+
+test('an unfinished download starts again after a restart', async () => {
+  const { core, episodeId, requestDownloads } = await createShowFixture();
+  await requestDownloads(episodeId);
+
+  const restarted = await createPodcastFixture(core);
+  await restarted.transfers[0]!.finish();
+
+  expect(await restarted.getDownloadState(episodeId)).toBe('complete');
+});
+
+test('leaving Wi-Fi stops a transfer and keeps it pending', async () => {
+  const { core, episodeId, requestDownloads, transfers, getDownloadState } =
+    await createShowFixture();
+  await requestDownloads(episodeId);
+
+  core.networkMonitor.setState({ isWifi: false });
+
+  expect(await getDownloadState(episodeId)).toBe('pending');
+  expect(transfers.map(({ signal }) => signal!.aborted)).toEqual([true]);
+});
+
+describe('a download requested on mobile data', () => {
+  test.each<[string, (core: TestCore) => unknown]>([
+    ['Wi-Fi connects', (core) => core.networkMonitor.setState({ isWifi: true })],
+    [
+      'the setting is turned off',
+      (core) => core.settingsStore.setState({ downloadOnWifiOnly: false }),
+    ],
+    ['the user allows mobile data', (core) => core.shownNotices[0]!.action!.onPress()],
+  ])('waits until %s', async (_name, removeRestriction) => {
+    const { core, episodeId, requestDownloads, transfers } = await createShowFixture();
+    core.networkMonitor.setState({ isWifi: false });
+    await requestDownloads(episodeId);
+    expect(transfers).toHaveLength(0);
+
+    await removeRestriction(core);
+    await flushPromises();
+
+    expect(transfers).toHaveLength(1);
+  });
+});

@@ -1,0 +1,115 @@
+import { createArticleService } from '../../src/articles/createArticleService';
+import type { DownloadOptions } from '../../src/core/fileStore';
+import {
+  getEpisodeDetail,
+  listShowEpisodes,
+} from '../../src/database/repositories/episodeListRepository';
+import { listQueueEntries } from '../../src/database/repositories/queueEntryRepository';
+import { createFeedService } from '../../src/feeds/createFeedService';
+import { createPodcastService } from '../../src/podcasts/createPodcastService';
+import { flushPromises } from '../support/createListener';
+import { createTestCore, type TestCore } from '../support/createTestCore';
+
+export const SHOW_URL = 'https://slow.test/feed';
+
+interface TestEpisode {
+  title: string;
+  /** Days since 1 January 2024. */
+  day: number;
+  extraXml?: string;
+}
+
+interface Transfer extends DownloadOptions {
+  url: string;
+  finish(): Promise<unknown>;
+  fail(message: string): Promise<unknown>;
+}
+
+export const EPISODES: TestEpisode[] = [
+  { title: 'Glacier', day: 3 },
+  { title: 'Vault', day: 2 },
+  { title: 'Pitch', day: 1 },
+];
+
+function buildShowXml(episodes: TestEpisode[]) {
+  const items = episodes.map(
+    ({ title, day, extraXml = '' }) => `<item><title>${title}</title><guid>${title}</guid>
+      <pubDate>${new Date(Date.UTC(2024, 0, day)).toUTCString()}</pubDate>
+      <enclosure url="https://slow.test/${title}.m4a?from=feed" type="audio/mp4"/>${extraXml}</item>`,
+  );
+  return `<rss version="2.0" xmlns:itunes="http://www.itunes.com/dtds/podcast-1.0.dtd"
+    xmlns:podcast="https://podcastindex.org/namespace/1.0"><channel><title>Slow Science</title>
+    <itunes:category text="Science"/><itunes:image href="https://slow.test/cover.png"/>
+    ${items.join('')}</channel></rss>`;
+}
+
+/** Makes each download wait until the test finishes or fails it. */
+function interceptTransfers({ fileStore }: TestCore) {
+  const transfers: Transfer[] = [];
+  fileStore.downloadFile = (location, url, options) =>
+    new Promise((resolve, reject) => {
+      options?.signal?.addEventListener('abort', () => reject(new Error('Aborted')));
+      transfers.push({
+        ...options,
+        url,
+        finish() {
+          resolve(fileStore.writeFile(location, url));
+          return flushPromises();
+        },
+        fail(message) {
+          reject(new Error(message));
+          return flushPromises();
+        },
+      });
+    });
+  return transfers;
+}
+
+/** Creates the podcast service. To simulate a restart, pass an earlier `core`. */
+export async function createPodcastFixture(previousCore?: TestCore) {
+  const core = await createTestCore(previousCore);
+  const { database, httpServer } = core;
+  const transfers = interceptTransfers(core);
+  const feeds = createFeedService(core);
+  const podcasts = createPodcastService({ ...core, feeds, articles: createArticleService(core) });
+  await flushPromises();
+
+  return {
+    core,
+    database,
+    feeds,
+    podcasts,
+    transfers,
+    publishEpisodes: (episodes: TestEpisode[]) =>
+      httpServer.setRoute(SHOW_URL, { body: buildShowXml(episodes) }),
+    requestDownloads: (...ids: number[]) => podcasts.requestDownloads(ids).then(flushPromises),
+    listQueuedTitles: async () => (await listQueueEntries(database)).map(({ title }) => title),
+    async getDownloadState(id: number) {
+      await flushPromises();
+      return (await getEpisodeDetail(database, id))?.downloadState;
+    },
+    async countFiles() {
+      await flushPromises();
+      return (await core.fileStore.listFiles('episodes')).length;
+    },
+  };
+}
+
+/** Also subscribes to a show. `episodeId` is that of its newest episode. */
+export async function createShowFixture(episodes = EPISODES) {
+  const fixture = await createPodcastFixture();
+  fixture.publishEpisodes(episodes);
+  const showId = await fixture.podcasts.loadShow(SHOW_URL);
+  await fixture.podcasts.subscribeToShow(showId);
+  const firstPage = await listShowEpisodes(fixture.database, showId, { oldestFirst: false });
+  const episodeIds = firstPage.map(({ id }) => id);
+  return { ...fixture, showId, episodeIds, episodeId: episodeIds[0]! };
+}
+
+/** Also completes the download of `episodeId`. */
+export async function createDownloadFixture() {
+  const fixture = await createShowFixture();
+  await fixture.requestDownloads(fixture.episodeId);
+  await fixture.transfers[0]!.finish();
+  return fixture;
+}

@@ -1,0 +1,82 @@
+import { listShowEpisodes } from '../../src/database/repositories/episodeListRepository';
+import { getShow, listSubscribedShows } from '../../src/database/repositories/showRepository';
+import { appendItems } from '../../src/playback/queueOperations';
+import { createPodcastFixture, createShowFixture, EPISODES, SHOW_URL } from './podcastFixture';
+
+async function createPreviewFixture() {
+  const fixture = await createPodcastFixture();
+  fixture.publishEpisodes(EPISODES);
+  const showId = await fixture.podcasts.loadShow(SHOW_URL);
+  const [episode] = await listShowEpisodes(fixture.database, showId, { oldestFirst: false });
+  return { ...fixture, showId, episodeId: episode!.id };
+}
+
+test('a preview has its episodes but is not followed', async () => {
+  const { database, showId } = await createPreviewFixture();
+
+  expect(await getShow(database, showId)).toMatchObject({ episodeCount: 3, subscribed: false });
+});
+
+test('subscribing lists the show with the date of its newest episode', async () => {
+  const { database, podcasts, showId } = await createPreviewFixture();
+
+  await podcasts.subscribeToShow(showId);
+
+  expect(await listSubscribedShows(database)).toMatchObject([
+    { feed: { title: 'Slow Science' }, lastPublishedAt: new Date('2024-01-03') },
+  ]);
+});
+
+test('a followed show loads offline', async () => {
+  const { core, podcasts, showId } = await createShowFixture();
+  core.networkMonitor.setState({ isOnline: false });
+
+  expect(await podcasts.loadShow(SHOW_URL)).toBe(showId);
+});
+
+test('a URL that redirects to a followed show leaves it followed', async () => {
+  const { core, database, podcasts, showId } = await createShowFixture();
+  core.httpServer.setRoute('https://old.test/feed', {
+    status: 301,
+    headers: { location: SHOW_URL },
+  });
+
+  const loadedId = await podcasts.loadShow('https://old.test/feed');
+
+  expect(await getShow(database, loadedId)).toMatchObject({ id: showId, subscribed: true });
+});
+
+test('a feed without audio is refused', async () => {
+  const { core, podcasts } = await createPodcastFixture();
+  const body = '<rss><channel><title>News</title><item><title>Text</title></item></channel></rss>';
+  core.httpServer.setRoute(SHOW_URL, { body });
+
+  await expect(podcasts.loadShow(SHOW_URL)).rejects.toThrow('This feed has no audio episodes.');
+});
+
+test('a restart deletes a preview', async () => {
+  const { core, showId } = await createPreviewFixture();
+
+  const { database } = await createPodcastFixture(core);
+
+  expect(await getShow(database, showId)).toBeUndefined();
+});
+
+test('a restart keeps a queued episode of a preview', async () => {
+  const { core, database, episodeId } = await createPreviewFixture();
+  await appendItems(database, [{ refType: 'episode', refId: episodeId }]);
+
+  const { listQueuedTitles } = await createPodcastFixture(core);
+
+  expect(await listQueuedTitles()).toEqual(['Glacier']);
+});
+
+test('a restart keeps a downloaded episode of a preview', async () => {
+  const { core, episodeId, requestDownloads, transfers } = await createPreviewFixture();
+  await requestDownloads(episodeId);
+  await transfers[0]!.finish();
+
+  const { getDownloadState } = await createPodcastFixture(core);
+
+  expect(await getDownloadState(episodeId)).toBe('complete');
+});
