@@ -1,16 +1,17 @@
-import { PhoneWebView } from '../src/adapters/PhoneWebView';
-import { createDevMenuBilling } from './billing/createDevMenuBilling';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { App } from '../App';
 import { createPhoneAdapters } from '../src/adapters/createPhoneAdapters';
+import { PhoneWebView } from '../src/adapters/PhoneWebView';
 import { scheduleRefreshes } from '../src/adapters/scheduleRefreshes';
 import { createServices } from '../src/createServices';
 import { getDevelopmentAddresses } from './addresses';
+import { createDevMenuBilling } from './billing/createDevMenuBilling';
 
 const { serverUrl } = getDevelopmentAddresses(`http://${Constants.expoConfig?.hostUri}`);
 const services = createServices({
   ...createPhoneAdapters(serverUrl),
+  allowsInsecureServer: true,
   billing: createDevMenuBilling(),
 });
 

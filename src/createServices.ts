@@ -35,16 +35,31 @@ import {
   type SpeechAdapters,
   type SpeechService,
 } from './speech/createSpeechService';
+import { createSummaryService, type SummaryService } from './summaries/createSummaryService';
+import type { SummaryAdapters } from './summaries/providerKeys';
 import { createSyncService, type SyncService } from './sync/createSyncService';
+import {
+  createTranslationService,
+  type TranslationService,
+} from './translation/createTranslationService';
+import type { TranslationAdapters } from './translation/resolveTranslationSettings';
 
 /** Everything that differs between a phone, the preview and a test. */
-export interface Adapters extends CarAdapters, CoreAdapters, SharingAdapters, SpeechAdapters {
+export interface Adapters
+  extends
+    CarAdapters,
+    CoreAdapters,
+    SharingAdapters,
+    SpeechAdapters,
+    SummaryAdapters,
+    TranslationAdapters {
   billing: Billing;
   databaseFileStore: DatabaseFileStore;
   notifier: Notifier;
 }
 
-export interface Services extends CoreServices, Pick<Adapters, 'notifier' | 'shareText'> {
+export interface Services
+  extends CoreServices, Pick<Adapters, 'deviceTranslator' | 'notifier' | 'shareText'> {
   entitlements: EntitlementService;
   articles: ArticleService;
   feeds: FeedService;
@@ -56,6 +71,8 @@ export interface Services extends CoreServices, Pick<Adapters, 'notifier' | 'sha
   filters: FilterService;
   notifications: NotificationService;
   backup: BackupService;
+  summaries: SummaryService;
+  translation: TranslationService;
   library: LibraryService;
 }
 
@@ -80,6 +97,8 @@ export function createServices(adapters: Adapters): Services {
     offline: createOfflineService(listening),
     filters: createFilterService(listening),
     notifications: createNotificationService(listening),
+    summaries: createSummaryService(listening),
+    translation: createTranslationService(listening),
     backup: createBackupService(listening),
   };
   return { ...features, library: createLibraryService(features) };

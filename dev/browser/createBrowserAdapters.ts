@@ -14,11 +14,13 @@ import { createBrowserAudioPlayer } from './createBrowserAudioPlayer';
 import { createBrowserVoice } from './createBrowserVoice';
 import { createProxyHttpClient } from './createProxyHttpClient';
 import { createStandInNetworkMonitor } from './createStandInNetworkMonitor';
+import { createStandInTranslator } from './createStandInTranslator';
 import { wasmDatabaseFileStore, wasmSqlDriver } from './sqliteWorkerAdapters';
 
 export function createBrowserAdapters({ serverUrl, standInUrl }: DevelopmentAddresses): Adapters {
   return {
     serverUrl,
+    allowsInsecureServer: true,
     locale: getDeviceLocale(),
     mediaSession: simulatedCar.mediaSession,
     sqlDriver: wasmSqlDriver,
@@ -34,6 +36,7 @@ export function createBrowserAdapters({ serverUrl, standInUrl }: DevelopmentAddr
     createDeviceVoice: createBrowserVoice,
     ...browserSharing,
     notifier: browserNotifier,
+    deviceTranslator: createStandInTranslator(standInUrl),
     billing: createBrowserBilling(),
   };
 }

@@ -15,6 +15,7 @@ import { keystore } from './keystore';
 import { systemFileExchange } from './systemFileExchange';
 import { systemNotifier } from './systemNotifier';
 import { systemSharing } from './systemSharing';
+import { systemTranslator } from './systemTranslator';
 
 export function createPhoneAdapters(serverUrl: string | null): Adapters {
   return {
@@ -34,6 +35,7 @@ export function createPhoneAdapters(serverUrl: string | null): Adapters {
     createDeviceVoice,
     ...systemSharing,
     notifier: systemNotifier,
+    deviceTranslator: systemTranslator,
     billing: tourOnlyBilling,
   };
 }

@@ -1,12 +1,13 @@
-import type { PodcastService } from '../podcasts/createPodcastService';
-import type { OfflineService } from '../offline/createOfflineService';
-import type { SyncService } from '../sync/createSyncService';
-import type { EntitlementService } from '../entitlements/createEntitlementService';
-import type { FilterService } from '../filters/createFilterService';
-import type { NotificationService } from '../notifications/createNotificationService';
 import type { ArticleService } from '../articles/createArticleService';
 import type { CoreServices } from '../core/createCoreServices';
+import type { EntitlementService } from '../entitlements/createEntitlementService';
 import type { FeedService } from '../feeds/createFeedService';
+import type { FilterService } from '../filters/createFilterService';
+import type { NotificationService } from '../notifications/createNotificationService';
+import type { OfflineService } from '../offline/createOfflineService';
+import type { PodcastService } from '../podcasts/createPodcastService';
+import type { SyncService } from '../sync/createSyncService';
+import type { TranslationService } from '../translation/createTranslationService';
 import { UserError } from '../utils/userError';
 
 export interface LibraryService {
@@ -25,6 +26,7 @@ interface Dependencies extends Pick<CoreServices, 'ready' | 'networkMonitor'> {
   entitlements: EntitlementService;
   filters: FilterService;
   notifications: NotificationService;
+  translation: TranslationService;
 }
 
 /** Finds its own work in the database, so it can run at any time and more than once. */
@@ -42,6 +44,7 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
     dependencies.podcasts.queueNewEpisodes,
     articles.fetchMissingFullText,
     dependencies.offline.saveArticles,
+    dependencies.translation.translateFeeds,
     feeds.pruneArticles,
     articles.deleteOrphanedImages,
     dependencies.podcasts.reconcileDownloads,

@@ -1,8 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useEffect } from 'react';
-import { useServices } from '../hooks/useServices';
 import { Portal } from 'react-native-paper';
+import { useServices } from '../hooks/useServices';
 import { useSetting } from '../hooks/useSetting';
 import { AccountFormScreen } from '../screens/AccountFormScreen';
 import { AccountsScreen } from '../screens/AccountsScreen';
@@ -24,6 +24,7 @@ import { ShowDetailScreen } from '../screens/ShowDetailScreen';
 import { ShowsScreen } from '../screens/ShowsScreen';
 import { StorageScreen } from '../screens/StorageScreen';
 import { SummariesScreen } from '../screens/SummariesScreen';
+import { SummaryScreen } from '../screens/SummaryScreen';
 import { TagsScreen } from '../screens/TagsScreen';
 import { TranslationSettingsScreen } from '../screens/TranslationSettingsScreen';
 import { VoiceSettingsScreen } from '../screens/VoiceSettingsScreen';
@@ -65,6 +66,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="AccountForm" component={AccountFormScreen} />
           <Stack.Screen name="Pro" component={ProScreen} />
           <Stack.Screen name="Summaries" component={SummariesScreen} />
+          <Stack.Screen name="Summary" component={SummaryScreen} />
           <Stack.Screen name="AiKeys" component={AiKeysScreen} />
           <Stack.Screen name="TranslationSettings" component={TranslationSettingsScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />

@@ -28,6 +28,7 @@ export type StackParams = {
   AccountForm: { accountId: number } | undefined;
   Pro: undefined;
   Summaries: { articleIds: number[]; passage?: string } | undefined;
+  Summary: { summaryId: number };
   AiKeys: undefined;
   TranslationSettings: undefined;
   Backup: undefined;

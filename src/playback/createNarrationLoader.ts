@@ -48,7 +48,7 @@ export function createNarrationLoader(database: Database): NarrationLoader {
   };
 }
 
-function buildSummaryDocument({ title, text }: Summary): ArticleDocument {
+export function buildSummaryDocument({ title, text }: Summary): ArticleDocument {
   const paragraphs = text.split(/\n\s*\n/).map((paragraph) => paragraph.trim());
   const blocks = paragraphs.filter(Boolean).map(createTextBlock);
   return { title, sourceName: 'Summary', blocks, isExcerpt: false, translatedLanguage: null };

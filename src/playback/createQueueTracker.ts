@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { QUEUE_ENTRY_TABLES } from '../database/repositories/queueEntryRepository';
-import { articleContents, narrationPositions } from '../database/schema';
+import { narrationPositions } from '../database/schema';
 import { subscribeToTables } from '../database/subscribeToTables';
 import { loadCurrentItem } from './loadCurrentItem';
 import type { PlaybackContext } from './playbackContext';
@@ -14,9 +14,7 @@ export interface QueueTracker {
 }
 
 /** Positions flow only from the store to the database. */
-const TRACKED_TABLES = [...QUEUE_ENTRY_TABLES, articleContents].filter(
-  (table) => table !== narrationPositions,
-);
+const TRACKED_TABLES = QUEUE_ENTRY_TABLES.filter((table) => table !== narrationPositions);
 
 export function createQueueTracker(context: PlaybackContext): QueueTracker {
   const { notices, speech, tableChanges } = context;

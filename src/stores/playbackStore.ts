@@ -1,9 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { QueueEntry } from '../database/repositories/queueEntryRepository';
 import type { Chapter } from '../database/schema';
+import { isSameRef } from '../playback/isSameRef';
 import type { Narration, Utterance } from '../playback/narration';
 import type { SleepTimer } from '../playback/sleepTimer';
 import type { VoiceOption } from '../speech/voice';
+import type { QueueRef } from '../types';
 
 /** `interrupted` is a pause that ends by itself, with the call or the prompt that caused it. */
 export type PlaybackStatus = 'paused' | 'buffering' | 'playing' | 'interrupted';
@@ -64,6 +66,12 @@ export function selectIsPlaying({ status }: PlaybackState): boolean {
 
 export function selectCurrentUtterance(state: PlaybackState): Utterance | null {
   return state.narration?.utterances[state.utteranceIndex] ?? null;
+}
+
+/** Returns null unless `ref` is the current item and has started. */
+export function selectItemUtterance(state: PlaybackState, ref: QueueRef): Utterance | null {
+  const hasStarted = selectIsPlaying(state) || state.utteranceIndex > 0;
+  return hasStarted && isSameRef(state.currentItem, ref) ? selectCurrentUtterance(state) : null;
 }
 
 /** From 0 to 1. */

@@ -29,8 +29,9 @@ export interface SourceDependencies extends Pick<CoreServices, 'database'> {
 /** Returns the texts to summarize, and the title of their summary. */
 export async function loadSummarySource(
   { articles, database }: SourceDependencies,
-  { scope, articleIds, passage }: SummarySubject,
+  subject: SummarySubject,
 ): Promise<{ title: string; texts: SourceText[] }> {
+  const { articleIds, passage } = subject;
   if (articleIds.length > MAX_SUMMARY_ARTICLE_COUNT) {
     throw new UserError(`Select at most ${MAX_SUMMARY_ARTICLE_COUNT} stories`);
   }
@@ -38,14 +39,22 @@ export async function loadSummarySource(
     await Promise.all(articleIds.slice(0, MAX_EXTRACTION_COUNT).map(articles.fetchFullText));
   }
   const texts = await loadTexts(database, articleIds);
-  const [first, ...others] = texts;
+  const [first] = texts;
   if (!first) throw new UserError('No stories to summarize');
+  return {
+    title: formatSummaryTitle(subject, first.title),
+    texts: passage ? [{ ...first, body: passage }] : texts,
+  };
+}
 
-  if (passage) return { title: `From “${first.title}”`, texts: [{ ...first, body: passage }] };
-  if (scope === 'week') return { title: `Your week to ${format(new Date(), 'd MMMM')}`, texts };
-  if (others.length === 0) return { title: first.title, texts };
-  const remainder = formatCount(others.length, 'more story', 'more stories');
-  return { title: `${first.title}, and ${remainder}`, texts };
+export function formatSummaryTitle(
+  { scope, articleIds, passage }: SummarySubject,
+  firstTitle: string,
+): string {
+  if (passage) return `From “${firstTitle}”`;
+  if (scope === 'single') return firstTitle;
+  if (scope === 'week') return `Your week to ${format(new Date(), 'd MMMM')}`;
+  return `“${firstTitle}” and ${formatCount(articleIds.length - 1, 'more story', 'more stories')}`;
 }
 
 async function loadTexts(database: Database, articleIds: number[]): Promise<SourceText[]> {

@@ -76,10 +76,11 @@ function applyFormats(text: string, fragments: Fragment[]): RichText | null {
   return { text, spans: [...spans, { ...NO_FORMAT, startOffset, endOffset: text.length }] };
 }
 
-/** Ignores case, because an engine may capitalize a fragment as if it were a sentence. */
+/** Ignores case outside code, because an engine may capitalize a fragment like a sentence. */
 function findUniqueSpan(text: string, { text: phrase, ...format }: Fragment): TextSpan | null {
   const escapedPhrase = phrase.trim().replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
-  const [match, secondMatch] = text.matchAll(new RegExp(escapedPhrase, 'gi'));
+  const flags = format.marks.includes('code') ? 'g' : 'gi';
+  const [match, secondMatch] = text.matchAll(new RegExp(escapedPhrase, flags));
   if (!match || secondMatch) return null;
   return { ...format, startOffset: match.index, endOffset: match.index + match[0].length };
 }

@@ -7,6 +7,7 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import type { Feed } from '../../types';
 import { formatCount } from '../../utils/formatting';
 import { Card } from '../Card';
+import { MissingModelBanner } from '../MissingModelBanner';
 import { ProSwitchRow } from '../ProSwitchRow';
 import { Section } from '../Section';
 import { useUpdateFeed } from './useUpdateFeed';
@@ -40,6 +41,7 @@ export function NewArticlesSection({ feed }: { feed: Feed }): ReactNode {
           onChange={(offlineSave) => updateFeed({ offlineSave })}
         />
       </Card>
+      {feed.translateAll && <MissingModelBanner feedId={feed.id} />}
     </Section>
   );
 }

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { getPassageText } from '../../articles/passages';
 import { useServices } from '../../hooks/useServices';
@@ -17,6 +19,7 @@ interface PassageAppBarProps {
 
 /** Replaces the Reader's app bar while sentences are selected. */
 export function PassageAppBar({ article, selection, onClose }: PassageAppBarProps): ReactNode {
+  const navigation = useNavigation();
   const { notices, shareText } = useServices();
   const passage = getPassageText(selection.sentences, selection.narration.document.blocks);
   const { mutate: copyPassage } = useMutation({
@@ -34,6 +37,11 @@ export function PassageAppBar({ article, selection, onClose }: PassageAppBarProp
     <SelectionBar
       selectedCount={selection.sentences.length}
       actions={[
+        {
+          label: 'Summarize',
+          icon: Sparkles,
+          onPress: () => navigation.navigate('Summaries', { articleIds: [article.id], passage }),
+        },
         { label: 'Copy', icon: Copy, onPress: copyPassage },
         { label: 'Share', icon: Share2, onPress: sharePassage },
       ]}

@@ -2,10 +2,10 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../Button';
+import { ControlBar } from '../ControlBar';
 import { Text } from '../Text';
 import { getPassageId } from './articleSelectors';
 import { useStyles } from './Reader.styles';
@@ -40,22 +40,15 @@ export function PassageControls({ articleId, selection }: PassageControlsProps):
   }
 
   return (
-    <SafeAreaView edges={['bottom']} style={[styles.bar, styles.passageBar]}>
-      <View style={[styles.controls, styles.passageControls]}>
-        <Text variant="secondary" color="onSurfaceVariant" style={styles.fill}>
-          Tap another sentence to select up to it.
-        </Text>
-        {isSpeaking ? (
-          <Button
-            label="Stop reading"
-            icon={Square}
-            isIconFilled
-            onPress={playback.pausePlayback}
-          />
-        ) : (
-          <Button label="Read selection" icon={Play} isIconFilled onPress={playSelection} />
-        )}
-      </View>
-    </SafeAreaView>
+    <ControlBar divider={<View style={styles.divider} />} rowStyle={styles.passageControls}>
+      <Text variant="secondary" color="onSurfaceVariant" style={styles.fill}>
+        Tap another sentence to select up to it.
+      </Text>
+      {isSpeaking ? (
+        <Button label="Stop reading" icon={Square} isIconFilled onPress={playback.pausePlayback} />
+      ) : (
+        <Button label="Read selection" icon={Play} isIconFilled onPress={playSelection} />
+      )}
+    </ControlBar>
   );
 }

@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Share2 from 'lucide-react-native/icons/share-2';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { AppBar } from '../AppBar';
 import { IconButton } from '../IconButton';
+import { TranslateButton } from '../TranslateButton';
 import { ReaderMenu, type ReaderMenuProps } from './ReaderMenu';
 
 interface ReaderAppBarProps extends ReaderMenuProps {
@@ -13,6 +16,7 @@ interface ReaderAppBarProps extends ReaderMenuProps {
 
 export function ReaderAppBar({ hasBackButton, ...menuProps }: ReaderAppBarProps): ReactNode {
   const { id, saved, title, url } = menuProps.article;
+  const navigation = useNavigation();
   const { articles, shareText } = useServices();
   const { mutate: toggleSaved } = useMutation({
     mutationFn: () => articles.setSaved([id], !saved),
@@ -21,6 +25,12 @@ export function ReaderAppBar({ hasBackButton, ...menuProps }: ReaderAppBarProps)
 
   return (
     <AppBar leading={hasBackButton ? undefined : null}>
+      <TranslateButton article={menuProps.article} />
+      <IconButton
+        icon={Sparkles}
+        label="Summarize"
+        onPress={() => navigation.navigate('Summaries', { articleIds: [id] })}
+      />
       <IconButton
         icon={Bookmark}
         label={saved ? 'Remove from Saved' : 'Save'}

@@ -7,6 +7,7 @@ import { useSetting } from '../../hooks/useSetting';
 import type { Utterance } from '../../playback/narration';
 import type { PlaybackState } from '../../stores/playbackStore';
 import { NarratedList } from '../NarratedList';
+import { NarrationControls } from '../NarrationControls';
 import { StandardView } from '../StandardView';
 import { ArticleFooter } from './ArticleFooter';
 import { ArticleHeader } from './ArticleHeader';
@@ -16,7 +17,6 @@ import { PassageAppBar } from './PassageAppBar';
 import { PassageControls } from './PassageControls';
 import { useStyles } from './Reader.styles';
 import { ReaderAppBar } from './ReaderAppBar';
-import { ReaderControls } from './ReaderControls';
 import { ReaderMiniPlayer } from './ReaderMiniPlayer';
 import { useArticleText } from './useArticleText';
 import { useByline } from './useByline';
@@ -99,7 +99,7 @@ export function ReaderContent({ article, isFullScreen }: ReaderContentProps): Re
       {selection ? (
         <PassageControls articleId={articleId} selection={selection} />
       ) : (
-        <ReaderControls articleId={articleId} />
+        <NarrationControls itemRef={{ refType: 'article', refId: articleId }} />
       )}
     </View>
   );

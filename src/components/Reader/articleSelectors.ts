@@ -1,9 +1,5 @@
 import type { TextRange } from '../../articles/blocks';
-import {
-  type PlaybackState,
-  selectCurrentUtterance,
-  selectIsPlaying,
-} from '../../stores/playbackStore';
+import { type PlaybackState, selectItemUtterance } from '../../stores/playbackStore';
 
 export function getPassageId(articleId: number): string {
   return `article-${articleId}`;
@@ -19,8 +15,5 @@ export function selectArticleSpokenRange(
   articleId: number,
 ): TextRange | null {
   if (state.passage?.id === getPassageId(articleId)) return state.passage.utterance;
-  const hasStarted = selectIsPlaying(state) || state.utteranceIndex > 0;
-  return hasStarted && selectCurrentArticleId(state) === articleId
-    ? selectCurrentUtterance(state)
-    : null;
+  return selectItemUtterance(state, { refType: 'article', refId: articleId });
 }

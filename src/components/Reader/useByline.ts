@@ -14,5 +14,6 @@ export function useByline(article: ArticleDetail): string {
     author,
     `${formatDay(publishedAt)}, ${format(publishedAt, 'HH:mm')}`,
     hasFullText && `${formatDuration(estimateSpeechSeconds(wordCount, speed))} listen`,
+    article.content.translationActive && 'Translated',
   );
 }

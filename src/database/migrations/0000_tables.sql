@@ -1,11 +1,11 @@
 CREATE TABLE `article_contents` (
 	`article_id` integer PRIMARY KEY NOT NULL,
-	`excerpt_html` text NOT NULL,
-	`full_html` text,
 	`translated_title` text,
-	`translated_html` text,
 	`translated_lang` text,
 	`translation_active` integer DEFAULT false NOT NULL,
+	`excerpt_html` text NOT NULL,
+	`full_html` text,
+	`translated_html` text,
 	FOREIGN KEY (`article_id`) REFERENCES `articles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

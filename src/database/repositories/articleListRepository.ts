@@ -2,7 +2,8 @@ import { and, count, desc, eq, gte, inArray, ne, or, type SQL, sql } from 'drizz
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Article } from '../../types';
 import type { Database } from '../createDatabase';
-import { articles, articleTags, feeds, queueItems } from '../schema';
+import { articleContents, articles, articleTags, feeds, queueItems } from '../schema';
+import { displayedArticleTitle } from './translationRepository';
 
 export interface ArticleFilter {
   view: 'unread' | 'saved' | 'all';
@@ -26,7 +27,7 @@ interface PageOptions {
 export const ARTICLE_LIST_COLUMNS = {
   id: articles.id,
   feedId: articles.feedId,
-  title: articles.title,
+  title: displayedArticleTitle,
   imageUrl: articles.imageUrl,
   publishedAt: articles.publishedAt,
   wordCount: articles.wordCount,
@@ -46,7 +47,7 @@ export const ARTICLE_LIST_COLUMNS = {
 export type ArticleListItem = SelectResultFields<typeof ARTICLE_LIST_COLUMNS>;
 
 /** The tables that an article list depends on. */
-export const ARTICLE_LIST_TABLES = [articles, articleTags, feeds, queueItems];
+export const ARTICLE_LIST_TABLES = [articles, articleContents, articleTags, feeds, queueItems];
 
 export const NEWEST_FIRST = [desc(articles.publishedAt), desc(articles.id)];
 

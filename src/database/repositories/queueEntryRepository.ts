@@ -4,6 +4,7 @@ import { countWords } from '../../utils/countWords';
 import { estimateSpeechSeconds } from '../../utils/estimateSpeechSeconds';
 import type { Database } from '../createDatabase';
 import {
+  articleContents,
   articles,
   episodes,
   feeds,
@@ -12,6 +13,7 @@ import {
   showPrefs,
   summaries,
 } from '../schema';
+import { displayedArticleTitle } from './translationRepository';
 
 /** A queue item with what a list shows of its article, episode or summary. */
 export interface QueueEntry extends QueueRef {
@@ -34,6 +36,7 @@ export interface QueueEntry extends QueueRef {
 
 /** The tables that a query for queue entries reads. */
 export const QUEUE_ENTRY_TABLES = [
+  articleContents,
   queueItems,
   narrationPositions,
   articles,
@@ -45,7 +48,7 @@ export const QUEUE_ENTRY_TABLES = [
 
 /** Lists the current item, the upcoming ones in order, and then the played ones, oldest first. */
 export async function listQueueEntries(database: Database, limit = -1): Promise<QueueEntry[]> {
-  const title = sql<string>`coalesce(${articles.title}, ${episodes.title}, ${summaries.title})`;
+  const title = sql<string>`coalesce(${displayedArticleTitle}, ${episodes.title}, ${summaries.title})`;
   const rows = await database
     .select({
       id: queueItems.id,

@@ -57,11 +57,12 @@ export const articleContents = sqliteTable('article_contents', {
   articleId: integer()
     .primaryKey()
     .references(() => articles.id, { onDelete: 'cascade' }),
-  excerptHtml: text().notNull(),
-  fullHtml: text(),
   translatedTitle: text(),
-  translatedHtml: text(),
   translatedLang: text(),
   /** Whether the Reader and the voice use the translation instead of the original. */
   translationActive: columnTypes.boolean(),
+  // The bodies come last, so that a list reads the columns above without traversing them.
+  excerptHtml: text().notNull(),
+  fullHtml: text(),
+  translatedHtml: text(),
 });

@@ -1,25 +1,25 @@
-import { TextSizeControl } from '../../components/TextSizeControl';
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
-import { ProStatusRow } from '../../components/ProStatusRow';
-import { NotificationSettingsSection } from '../../components/NotificationSettingsSection';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Languages from 'lucide-react-native/icons/languages';
-import { VoiceRow } from '../../components/VoiceRow';
 import Podcast from 'lucide-react-native/icons/podcast';
-import { AccountsRow } from '../../components/AccountsRow';
 import Scale from 'lucide-react-native/icons/scale';
 import Server from 'lucide-react-native/icons/server';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { AccountsRow } from '../../components/AccountsRow';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { NotificationSettingsSection } from '../../components/NotificationSettingsSection';
+import { ProStatusRow } from '../../components/ProStatusRow';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { Section } from '../../components/Section';
 import { TabHeader } from '../../components/TabHeader';
+import { TextSizeControl } from '../../components/TextSizeControl';
 import { ThemePicker } from '../../components/ThemePicker';
+import { TranslationRow } from '../../components/TranslationRow';
+import { VoiceRow } from '../../components/VoiceRow';
 
 export function SettingsScreen(): ReactNode {
   const { navigate } = useNavigation();
@@ -39,11 +39,7 @@ export function SettingsScreen(): ReactNode {
         <Section title="Listening">
           <Card>
             <VoiceRow />
-            <ListRow
-              icon={Languages}
-              title="Translation"
-              onPress={() => navigate('TranslationSettings')}
-            />
+            <TranslationRow />
             <ListRow
               icon={Podcast}
               title="Podcasts"

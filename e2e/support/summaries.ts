@@ -1,0 +1,33 @@
+import { expect, type Page } from '@playwright/test';
+import { chooseMenuItem, launchApp, openTab, pressButton } from './navigation';
+import { unlockPro } from './pro';
+
+/** Starts and ends on the AI keys screen. */
+export async function saveApiKey(page: Page, providerName: string, key: string) {
+  await pressButton(page, new RegExp(`${providerName} (Add a key|Key )`));
+  await page.getByLabel('API key').fill(key);
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Launches the sample library with PRO and one saved key, and ends on Home. */
+export async function launchWithApiKey(page: Page, key: string, providerName = 'OpenAI') {
+  await launchApp(page, { scenario: 'sample' });
+  await unlockPro(page);
+  await pressButton(page, /^AI keys/);
+  await saveApiKey(page, providerName, key);
+  await pressButton(page, 'Back');
+  await openTab(page, 'Home');
+}
+
+export async function openSummaries(page: Page) {
+  await chooseMenuItem(page, 'More options', 'Summaries');
+}
+
+/** Starts and ends on the Summaries screen. */
+export async function generateSavedSummary(page: Page) {
+  await pressButton(page, 'Generate');
+  await pressButton(page, 'Save summary');
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'Saved', exact: true })).toBeVisible();
+}

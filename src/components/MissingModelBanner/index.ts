@@ -1,0 +1,1 @@
+export { MissingModelBanner } from './MissingModelBanner';

@@ -1,0 +1,1 @@
+export { NarrationControls } from './NarrationControls';

@@ -1,0 +1,1 @@
+export { TranslateButton } from './TranslateButton';

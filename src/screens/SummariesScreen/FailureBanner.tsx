@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { Banner } from '../../components/Banner';
+import { ProviderError } from '../../summaries/providerError';
+import { getUserMessage } from '../../utils/userError';
+
+export function FailureBanner({ error }: { error: Error }): ReactNode {
+  const navigation = useNavigation();
+  const providerError = error instanceof ProviderError ? error : undefined;
+  const isOffline = providerError?.code === 'offline';
+  const keysAction = { label: 'AI keys', onPress: () => navigation.navigate('AiKeys') };
+  return (
+    <Banner
+      icon={isOffline ? WifiOff : TriangleAlert}
+      isError={!isOffline}
+      title={getUserMessage(error)}
+      detail={providerError?.advice}
+      action={providerError?.code === 'keyRejected' ? keysAction : undefined}
+    />
+  );
+}

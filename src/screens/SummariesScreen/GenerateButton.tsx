@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import type { ProviderId } from '../../api/summaryApi';
+import { Button } from '../../components/Button';
+import { useProviderModels } from '../../hooks/useProviders';
+import { useServices } from '../../hooks/useServices';
+import type { SummarySubject } from '../../summaries/loadSummarySource';
+import { FailureBanner } from './FailureBanner';
+
+interface GenerateButtonProps {
+  provider: ProviderId;
+  subject: SummarySubject;
+}
+
+/** Opens the new summary, or shows why there is none. */
+export function GenerateButton({ provider, subject }: GenerateButtonProps): ReactNode {
+  const navigation = useNavigation();
+  const { summaries } = useServices();
+  const modelsQuery = useProviderModels(provider);
+  const generation = useMutation({
+    mutationFn: () => summaries.generateSummary(provider, subject),
+    onSuccess(summaryId) {
+      if (navigation.isFocused()) navigation.navigate('Summary', { summaryId });
+    },
+    meta: { rendersError: true },
+  });
+  const error = generation.isIdle ? modelsQuery.error : generation.error;
+
+  function generateSummary(): void {
+    if (modelsQuery.isError) void modelsQuery.refetch();
+    generation.mutate();
+  }
+
+  return (
+    <>
+      {error && <FailureBanner error={error} />}
+      <Button
+        icon={Sparkles}
+        label={generation.isPending ? 'Writing your summary…' : 'Generate'}
+        isLoading={generation.isPending}
+        isDisabled={subject.articleIds.length === 0}
+        onPress={generateSummary}
+      />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { QueryContent } from '../../components/QueryContent';
+import { articles, feeds } from '../../database/schema';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useServices } from '../../hooks/useServices';
+import { loadWeekScope } from '../../summaries/loadWeekScope';
+import { formatCount } from '../../utils/formatting';
+import { GenerationControls } from './GenerationControls';
+import { SourcesSheet } from './SourcesSheet';
+
+/** Summarizes the last 7 days of the feeds that the user chooses. */
+export function WeekForm(): ReactNode {
+  const { prefsStore } = useServices().summaries;
+  const weekFeedIds = useStore(prefsStore, (prefs) => prefs.weekFeedIds);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const scopeQuery = useDatabaseQuery({
+    key: ['weekScope', weekFeedIds],
+    tables: [articles, feeds],
+    query: (database) => loadWeekScope(database, weekFeedIds),
+    keepsPreviousResult: true,
+  });
+
+  return (
+    <QueryContent query={scopeQuery}>
+      {({ availableFeeds, selectedFeedCount, articleIds }) => (
+        <>
+          <Card>
+            <ListRow
+              icon={CalendarDays}
+              title="Last 7 days"
+              subtitle={`${formatCount(articleIds.length, 'story', 'stories')} from ${formatCount(selectedFeedCount, 'source')}`}
+              isDisabled={availableFeeds.length === 0}
+              onPress={() => setIsSheetOpen(true)}
+            />
+          </Card>
+          <GenerationControls subject={{ scope: 'week', articleIds }} />
+          {isSheetOpen && (
+            <SourcesSheet
+              feeds={availableFeeds}
+              selectedIds={weekFeedIds}
+              onChange={(selectedIds) => prefsStore.setState({ weekFeedIds: selectedIds })}
+              onClose={() => setIsSheetOpen(false)}
+            />
+          )}
+        </>
+      )}
+    </QueryContent>
+  );
+}

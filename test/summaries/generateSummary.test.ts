@@ -1,0 +1,117 @@
+import { getSummary, setSummarySaved } from '../../src/database/repositories/summaryRepository';
+import { queueItems } from '../../src/database/schema';
+import { createSummaryFixture, SUMMARIZE_URL } from './summaryFixture';
+
+test('stores the summary unsaved', async () => {
+  const { articleId, database, generateSummary } = await createSummaryFixture();
+
+  const id = await generateSummary();
+
+  expect(await getSummary(database, id)).toMatchObject({
+    title: 'Ferry',
+    text: 'Harbor Post reports no delay.',
+    articleIds: [articleId],
+    provider: 'openai',
+    model: 'large',
+    saved: false,
+  });
+});
+
+test('sends the full text with its source and title', async () => {
+  const { generateSummary, getLastRequestBody } = await createSummaryFixture();
+
+  await generateSummary();
+
+  expect(getLastRequestBody().text).toBe(
+    'Source: Harbor Post\nTitle: Ferry\n\nThe ferry left on time. It reached the island at noon.',
+  );
+});
+
+test('sends only the selected passage', async () => {
+  const { generateSummary, getLastRequestBody } = await createSummaryFixture();
+
+  await generateSummary({ passage: 'It rained.' });
+
+  expect(getLastRequestBody().text).toBe('Source: Harbor Post\nTitle: Ferry\n\nIt rained.');
+});
+
+test('truncates the text to the limit of the preferred model', async () => {
+  const { summaries, generateSummary, getLastRequestBody } = await createSummaryFixture();
+  summaries.prefsStore.setState({ modelByProvider: { openai: 'small' } });
+
+  await generateSummary();
+
+  expect(getLastRequestBody().model).toBe('small');
+  expect(getLastRequestBody().text).toHaveLength(50);
+});
+
+test('uses the first model when the preferred one is no longer listed', async () => {
+  const { summaries, generateSummary, getLastRequestBody } = await createSummaryFixture();
+  summaries.prefsStore.setState({ modelByProvider: { openai: 'retired' } });
+
+  await generateSummary();
+
+  expect(getLastRequestBody().model).toBe('large');
+});
+
+test.each([
+  ['keyRejected', 401, 'Key rejected'],
+  ['providerRateLimited', 429, 'Rate limited, try later'],
+  ['outOfCredit', 402, 'Out of credit'],
+  ['providerUnavailable', 502, 'Provider unavailable'],
+  ['summaryFailed', 502, 'No summary came back'],
+])('reports %s and stores nothing', async (code, status, expectedMessage) => {
+  const { httpServer, generateSummary, listSummaryIds } = await createSummaryFixture();
+  httpServer.setRoute(SUMMARIZE_URL, { status, body: { code, message: code } });
+
+  await expect(generateSummary()).rejects.toMatchObject({ message: expectedMessage });
+
+  expect(await listSummaryIds()).toEqual([]);
+});
+
+test('sends no request on the free tier', async () => {
+  const { entitlements, httpServer, generateSummary } = await createSummaryFixture();
+  entitlements.lockPro();
+
+  await expect(generateSummary()).rejects.toThrow('Summaries need PRO');
+
+  expect(httpServer.requests).toEqual([]);
+});
+
+test('rejects more than 100 articles', async () => {
+  const { generateSummary } = await createSummaryFixture();
+  const articleIds = Array.from({ length: 101 }, (_, index) => index);
+
+  await expect(generateSummary({ scope: 'batch', articleIds })).rejects.toThrow(
+    'Select at most 100 stories',
+  );
+});
+
+test('replaces a summary that is neither saved nor queued', async () => {
+  const { generateSummary, listSummaryIds } = await createSummaryFixture();
+  await generateSummary();
+
+  const newId = await generateSummary();
+
+  expect(await listSummaryIds()).toEqual([newId]);
+});
+
+test('keeps a saved summary', async () => {
+  const { database, generateSummary, listSummaryIds } = await createSummaryFixture();
+  const savedId = await generateSummary();
+  await setSummarySaved(database, savedId, true);
+
+  await generateSummary();
+
+  expect(await listSummaryIds()).toContain(savedId);
+});
+
+test('keeps a queued summary', async () => {
+  const { database, generateSummary, listSummaryIds } = await createSummaryFixture();
+  const queuedId = await generateSummary();
+  await database.insert(queueItems).values({ refType: 'summary', refId: queuedId, order: 0 });
+
+  await generateSummary();
+
+  expect(await listSummaryIds()).toContain(queuedId);
+});

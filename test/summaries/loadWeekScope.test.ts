@@ -1,0 +1,42 @@
+import { subDays } from 'date-fns/subDays';
+import { loadWeekScope } from '../../src/summaries/loadWeekScope';
+import { createTestCore } from '../support/createTestCore';
+import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
+
+async function createWeekFixture() {
+  const { database } = await createTestCore();
+  const feed = await insertTestFeed(database);
+  const otherFeed = await insertTestFeed(database);
+  const articleId = await insertTestArticle(database, feed.id, {
+    publishedAt: subDays(new Date(), 6),
+  });
+  return { database, feed, otherFeed, articleId };
+}
+
+test('omits articles older than 7 days', async () => {
+  const { database, feed, articleId } = await createWeekFixture();
+  await insertTestArticle(database, feed.id, { publishedAt: subDays(new Date(), 8) });
+
+  const { articleIds } = await loadWeekScope(database, null);
+
+  expect(articleIds).toEqual([articleId]);
+});
+
+test('omits feeds that are not selected', async () => {
+  const { database, feed, otherFeed, articleId } = await createWeekFixture();
+  await insertTestArticle(database, otherFeed.id);
+
+  const { articleIds } = await loadWeekScope(database, [feed.id]);
+
+  expect(articleIds).toEqual([articleId]);
+});
+
+test('shares the limit of 100 articles between feeds', async () => {
+  const { database, otherFeed, articleId } = await createWeekFixture();
+  await Promise.all(Array.from({ length: 110 }, () => insertTestArticle(database, otherFeed.id)));
+
+  const { articleIds } = await loadWeekScope(database, null);
+
+  expect(articleIds).toHaveLength(100);
+  expect(articleIds).toContain(articleId);
+});

@@ -1,0 +1,104 @@
+import { listArticles } from '../../src/database/repositories/articleListRepository';
+import type { Settings } from '../../src/stores/settingsStore';
+import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
+import { createTranslationFixture, ENGLISH_TO_GERMAN, TRANSLATE_URL } from './translationFixture';
+
+async function createFeedFixture(mode: Settings['translateMode'], articleCount = 1) {
+  const fixture = await createTranslationFixture(mode);
+  const { database } = fixture;
+  const feed = await insertTestFeed(database, { translateAll: true });
+  const articleIds = await Promise.all(
+    Array.from({ length: articleCount }, () =>
+      insertTestArticle(database, feed.id, { title: 'Ferry' }),
+    ),
+  );
+
+  async function listTitles() {
+    const articles = await listArticles(database, { view: 'all' }, { limit: 100 });
+    return articles.map(({ title }) => title);
+  }
+
+  return { ...fixture, feed, articleIds, listTitles };
+}
+
+test('lists translated headlines only for feeds with translateAll', async () => {
+  const { translation, insertArticle, listTitles } = await createFeedFixture('online');
+  await insertArticle({ title: 'Tide' });
+
+  await translation.translateFeeds();
+
+  expect(await listTitles()).toEqual(['Tide', 'FERRY']);
+});
+
+test('translates nothing on the free tier', async () => {
+  const { entitlements, translation, listTitles } = await createFeedFixture('online');
+  entitlements.lockPro();
+
+  await translation.translateFeeds();
+
+  expect(await listTitles()).toEqual(['Ferry']);
+});
+
+test.each([
+  [1, 20],
+  [2, 25],
+])('after %i runs, has translated %i of 25 articles', async (runCount, expectedCount) => {
+  const { translation, countTranslationRequests } = await createFeedFixture('online', 25);
+
+  await Promise.all(Array.from({ length: runCount }, translation.translateFeeds));
+
+  expect(countTranslationRequests()).toBe(expectedCount);
+});
+
+test('keeps the original that the user switched back to', async () => {
+  const { articleIds, translation, listTitles } = await createFeedFixture('online');
+  await translation.translateFeeds();
+  await translation.showOriginal(articleIds[0]!);
+
+  await translation.translateFeeds();
+
+  expect(await listTitles()).toEqual(['Ferry']);
+});
+
+test('reports a missing model instead of downloading it', async () => {
+  const { deviceTranslator, feed, translation } = await createFeedFixture('device');
+
+  await translation.translateFeeds();
+
+  expect(deviceTranslator.downloadModel).not.toHaveBeenCalled();
+  expect(deviceTranslator.translateTexts).not.toHaveBeenCalled();
+  expect(await translation.findMissingModel(feed.id)).toEqual(ENGLISH_TO_GERMAN);
+});
+
+test.each([
+  [true, 'Ferry'],
+  [false, 'FERRY'],
+])(
+  'in the background, follows requiresForeground=%s',
+  async (requiresForeground, expectedTitle) => {
+    const { appLifecycle, deviceTranslator, translation, listTitles } =
+      await createFeedFixture('device');
+    await translation.downloadModel(ENGLISH_TO_GERMAN);
+    deviceTranslator.requiresForeground = requiresForeground;
+    appLifecycle.setState({ isForeground: false });
+
+    await translation.translateFeeds();
+
+    expect(await listTitles()).toEqual([expectedTitle]);
+  },
+);
+
+test.each([
+  ['translationUnavailable', 1],
+  ['unsupportedLanguage', 3],
+])('after %s, attempts %i of 3 articles', async (code, expectedCount) => {
+  const { httpServer, translation, countTranslationRequests } = await createFeedFixture(
+    'online',
+    3,
+  );
+  httpServer.setRoute(TRANSLATE_URL, { status: 502, body: { code } });
+
+  await translation.translateFeeds();
+
+  expect(countTranslationRequests()).toBe(expectedCount);
+});
