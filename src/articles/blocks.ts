@@ -53,12 +53,12 @@ export interface ArticleImage {
   caption: string;
 }
 
-export interface ImageBlock {
+interface ImageBlock {
   type: 'image';
   image: ArticleImage;
 }
 
-export interface GalleryBlock {
+interface GalleryBlock {
   type: 'gallery';
   images: ArticleImage[];
 }

@@ -14,7 +14,7 @@ import { describeExtractionFailure } from './describeExtractionFailure';
 import { findFirstUrl, normalizePageUrl } from './sharedUrls';
 
 /** Holds the text that another app shared with Earshot until it is cleared. */
-export interface ShareReceiver {
+interface ShareReceiver {
   getSharedText(): string | null;
   clearSharedText(): void;
   /** Calls `listener` when new text may have arrived. Returns a function that removes it. */

@@ -9,9 +9,10 @@ import {
   recordExtraction,
   recordExtractionFailure,
 } from '../database/repositories/extractionRepository';
-import { getBodyText } from './blocks';
+import { type Block, getBodyText } from './blocks';
 import { needsExtraction } from './buildArticleDocument';
 import { parseBlocks } from './parseBlocks';
+import { serializeBlocks } from './serializeBlocks';
 
 export type ExtractionDependencies = Pick<
   CoreServices,
@@ -65,12 +66,21 @@ async function requestExtraction(
   return response.data;
 }
 
+function isMediaFile(block: Block): boolean {
+  return block.type === 'media' && block.kind !== 'embed';
+}
+
 function chooseFullText(article: ArticleDetail, page: ApiSchemas['ExtractResponse']): FullText {
-  const feedText = getBodyText(parseBlocks(article.content.excerptHtml, article.url));
-  const pageText = getBodyText(parseBlocks(page.html, article.url));
+  const feedBlocks = parseBlocks(article.content.excerptHtml, article.url);
+  const pageBlocks = parseBlocks(page.html, article.url);
+  const feedText = getBodyText(feedBlocks);
+  const pageText = getBodyText(pageBlocks);
   if (pageText.length < feedText.length) return { fullHtml: null, bodyText: feedText };
+
+  // A page often plays the feed's enclosure through a script, which extraction cannot keep.
+  const enclosures = pageBlocks.some(isMediaFile) ? [] : feedBlocks.filter(isMediaFile);
   return {
-    fullHtml: page.html,
+    fullHtml: serializeBlocks(enclosures) + page.html,
     bodyText: pageText,
     title: article.feed.kind === 'manual' && page.title ? page.title : article.title,
     author: article.author ?? page.author,

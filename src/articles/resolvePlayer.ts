@@ -3,7 +3,7 @@ import type { MediaBlock } from './blocks';
 
 export interface Player {
   providerName: string;
-  format: 'video' | 'audio' | 'post';
+  format: 'video' | 'audio' | 'post' | 'content';
   /** The page or file to load. Null if the provider cannot embed this URL. */
   sourceUrl: string | null;
 }
@@ -51,11 +51,14 @@ const PLAYER_RULES: PlayerRule[] = [
     'https://w.soundcloud.com/player/?url={url}'],
   ['Apple Podcasts', 'audio', /podcasts\.apple\.com\/(.+)/,
     'https://embed.podcasts.apple.com/$1'],
-  // Mastodon runs on any host, so only the form of the path identifies it.
+  // These run on any host, so only the form of the path identifies them.
+  ['PeerTube', 'video', /([\w.-]+)\/(?:w|videos\/(?:watch|embed))\/(\w{22}|[\da-f-]{36})(?![\w-])/,
+    'https://$1/videos/embed/$2'],
   ['Mastodon', 'post', /([\w.-]+\/@[\w.@-]+\/\d+)(?:\/embed)?\/?$/,
     'https://$1/embed'],
 ];
 
+const VIDEO_URL_PATTERN = /video|player/i;
 const SCHEME_AND_SUBDOMAINS = /^https?:\/\/(?:[\w-]+\.){0,3}?/;
 
 /** Identifies who serves `block` and how to play it. An unknown embed is its own player. */
@@ -74,7 +77,7 @@ export function resolvePlayer({ kind, url, postText }: MediaBlock): Player {
       };
     }
   }
-  return postText
-    ? { providerName: host, format: 'post', sourceUrl: null }
-    : { providerName: host, format: 'video', sourceUrl: url };
+  if (postText) return { providerName: host, format: 'post', sourceUrl: null };
+  const format = VIDEO_URL_PATTERN.test(url) ? 'video' : 'content';
+  return { providerName: host, format, sourceUrl: url };
 }

@@ -5,7 +5,7 @@ test.each([
   ['short feed text', {}, true],
   ['long feed text', { excerptHtml: 'word '.repeat(400) }, false],
   ['short feed text without a page', { url: null }, false],
-])('for %s, isExcerpt is as expected', async (_condition, overrides, isExcerpt) => {
+])('decides whether %s is an excerpt', async (_condition, overrides, isExcerpt) => {
   const { insertArticle, loadDocument } = await createArticleFixture();
 
   expect(await loadDocument(await insertArticle(overrides))).toMatchObject({ isExcerpt });
@@ -17,14 +17,12 @@ test.each([
 ])('follows translationActive=%s', async (translationActive, expectedDocument) => {
   const { database, insertArticle, loadDocument } = await createArticleFixture();
   const id = await insertArticle({ title: 'Ferry', excerptHtml: 'On time.' });
-  await database
-    .update(articleContents)
-    .set({
-      translatedTitle: 'Fähre',
-      translatedHtml: 'Pünktlich.',
-      translatedLang: 'de',
-      translationActive,
-    });
+  await database.update(articleContents).set({
+    translatedTitle: 'Fähre',
+    translatedHtml: 'Pünktlich.',
+    translatedLang: 'de',
+    translationActive,
+  });
 
   expect(await loadDocument(id)).toMatchObject(expectedDocument);
 });

@@ -24,6 +24,20 @@ test('keeps the text of a feed that is longer than the extraction', async () => 
   expect(await loadArticle(id)).toMatchObject({ extractState: 'ok', content: { fullHtml: null } });
 });
 
+test('keeps the audio of the feed when the page has none', async () => {
+  const { articles, insertArticle, loadDocument } = await createArticleFixture();
+  const id = await insertArticle({
+    excerptHtml: '<audio src="/ferry.mp3"></audio>The ferry left.',
+  });
+
+  await articles.fetchFullText(id);
+
+  expect((await loadDocument(id)).blocks).toMatchObject([
+    { kind: 'audio' },
+    { text: expect.stringContaining('at noon') },
+  ]);
+});
+
 test('sends one request for simultaneous and repeated calls', async () => {
   const { articles, httpServer, insertArticle } = await createArticleFixture();
   const id = await insertArticle();

@@ -13,6 +13,7 @@ test.each([
   ['Bluesky', 'https://bsky.app/profile/did:plc:a/post/b', 'https://embed.bsky.app/embed/did:plc:a/app.bsky.feed.post/b'],
   ['Bluesky', 'https://bsky.app/profile/ada.test/post/b', null],
   ['Mastodon', 'https://social.harbor.test/@ada/12', 'https://social.harbor.test/@ada/12/embed'],
+  ['PeerTube', 'https://tube.harbor.test/w/abcdefghijklmnopqrstuv', 'https://tube.harbor.test/videos/embed/abcdefghijklmnopqrstuv'],
   ['Spotify', 'https://open.spotify.com/episode/ab', 'https://open.spotify.com/embed/episode/ab'],
   ['SoundCloud', 'https://soundcloud.com/a/b', 'https://w.soundcloud.com/player/?url=https%3A%2F%2Fsoundcloud.com%2Fa%2Fb'],
   ['Apple Podcasts', 'https://podcasts.apple.com/gb/id1?i=2', 'https://embed.podcasts.apple.com/gb/id1?i=2'],

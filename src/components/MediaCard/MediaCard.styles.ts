@@ -5,6 +5,7 @@ export const useStyles = createStyleHook((colors) => ({
   audio: { height: 176 },
   audioFile: { height: 72 },
   post: { height: 480 },
+  content: { height: 400 },
   poster: {
     alignItems: 'center',
     justifyContent: 'center',

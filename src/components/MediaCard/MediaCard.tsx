@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Globe from 'lucide-react-native/icons/globe';
 import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
 import Play from 'lucide-react-native/icons/play';
 import Video from 'lucide-react-native/icons/video';
@@ -20,7 +21,12 @@ import { WebView } from '../WebView';
 import { buildPlayerPage } from './buildPlayerPage';
 import { useStyles } from './MediaCard.styles';
 
-const ICONS_BY_FORMAT = { video: Video, audio: AudioLines, post: MessageSquareQuote };
+const ICONS_BY_FORMAT = {
+  video: Video,
+  audio: AudioLines,
+  post: MessageSquareQuote,
+  content: Globe,
+};
 
 /** An embed, a video or an audio file. Its player is not loaded until the user asks for it. */
 export function MediaCard({ block }: { block: MediaBlock }): ReactNode {
@@ -34,7 +40,7 @@ export function MediaCard({ block }: { block: MediaBlock }): ReactNode {
 
   function loadPlayer(): void {
     if (!isOnline) return notices.showNotice(`Offline. This ${format} needs a connection.`);
-    if (format !== 'post') playback.pausePlayback();
+    if (format === 'video' || format === 'audio') playback.pausePlayback();
     setLoadedUrl(sourceUrl);
   }
 

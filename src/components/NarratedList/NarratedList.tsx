@@ -13,7 +13,7 @@ import { useStyles } from './NarratedList.styles';
 import { NarratedParagraph, type SentenceHandlers } from './NarratedParagraph';
 import { useFollowScroll } from './useFollowScroll';
 
-/** Every prop but `header` and `footer` must keep its identity, or all visible blocks re-render. */
+/** The arrays and functions must keep their identity, or all visible blocks re-render. */
 interface NarratedListProps extends SentenceHandlers {
   blocks: Block[];
   /** Until they are given, the text is shown but does not respond to presses. */
@@ -26,6 +26,7 @@ interface NarratedListProps extends SentenceHandlers {
   articleId?: number;
   header?: ReactNode;
   footer?: ReactNode;
+  overlay?: ReactNode;
 }
 
 function groupByBlock(sentences: Utterance[] = []): Record<number, Utterance[]> {
@@ -49,6 +50,7 @@ export function NarratedList({
   articleId,
   header,
   footer,
+  overlay,
   selectSpokenRange,
   onPressSentence,
   onLongPressSentence,
@@ -107,6 +109,7 @@ export function NarratedList({
         ListHeaderComponent={<View style={styles.row}>{header}</View>}
         ListFooterComponent={<View style={[styles.row, styles.footer]}>{footer}</View>}
       />
+      {overlay}
       {offscreenDirection && (
         <View style={styles.followBar}>
           <Button

@@ -10,7 +10,7 @@ export interface Selection {
   sentences: Utterance[];
 }
 
-export interface SelectionControls {
+interface SelectionControls {
   selection: Selection | null;
   startSelection: (sentence: Utterance) => void;
   extendSelection: (sentence: Utterance) => void;

@@ -6,6 +6,7 @@ import type { Utterance } from '../../playback/narration';
 import { selectCurrentUtterance } from '../../stores/playbackStore';
 import { TYPOGRAPHY } from '../../theme';
 import { NarratedList } from '../NarratedList';
+import { BottomFade } from './BottomFade';
 
 /** The spoken text of the queue's current item, in large type. It fills its parent. */
 export function Transcript(): ReactNode {
@@ -25,6 +26,7 @@ export function Transcript(): ReactNode {
       sentences={narration.utterances}
       fontSize={TYPOGRAPHY.transcript.fontSize}
       isTextOnly
+      overlay={<BottomFade />}
       selectSpokenRange={selectCurrentUtterance}
       onPressSentence={playFrom}
     />
