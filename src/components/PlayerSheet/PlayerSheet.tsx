@@ -13,6 +13,7 @@ import { PlaybackErrorBanner } from './PlaybackErrorBanner';
 import { useStyles } from './PlayerSheet.styles';
 import { Scrubber } from './Scrubber';
 import { SleepTimerControl } from './SleepTimerControl';
+import { TranscriptFade } from './TranscriptFade';
 import { TransportControls } from './TransportControls';
 import { UpNextCard } from './UpNextCard';
 import { VoiceChip } from './VoiceChip';
@@ -50,6 +51,7 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
           <>
             <NarrationHeader item={item} onOpenArticle={openArticle} />
             <Transcript />
+            <TranscriptFade />
           </>
         )}
       </View>
