@@ -65,6 +65,13 @@ export async function pressMiniPlayerButton(page: Page, name: 'Play' | 'Pause' |
 export async function openPlayer(page: Page) {
   await getMiniPlayer(page).getByRole('button').first().click();
   const player = page.getByRole('dialog', { name: 'Player' });
-  await expect(player.getByRole('button', { name: /^Up next/i })).toBeInViewport({ ratio: 1 });
+  const lastControl = player.getByRole('button', { name: /^Up next/i });
+  await expect(lastControl).toBeInViewport({ ratio: 1 });
+  // To press a control that is still moving, Playwright scrolls the sheet's clipped container.
+  await expect(async () => {
+    const box = await lastControl.boundingBox();
+    await page.waitForTimeout(300);
+    expect(await lastControl.boundingBox()).toEqual(box);
+  }).toPass();
   return player;
 }

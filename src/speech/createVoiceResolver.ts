@@ -4,7 +4,7 @@ import { UserError } from '../utils/userError';
 import type { VoiceCatalog } from './createVoiceCatalog';
 import type { VoiceOption } from './voice';
 
-export interface ResolvedVoice {
+interface ResolvedVoice {
   voice: VoiceOption;
   /** Whether `voice` replaces the online voice that the user selected. */
   isFallback: boolean;
