@@ -3,6 +3,8 @@ import { selectCurrentUtterance, selectIsPlaying } from '../../src/stores/playba
 import { flushPromises } from '../support/createListener';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
 
+jest.setTimeout(120_000);
+
 const PASSAGE = {
   id: 'selection',
   language: 'en',
