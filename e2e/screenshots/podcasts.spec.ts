@@ -88,7 +88,7 @@ test('a followed show and its dialogs', async ({ page }) => {
   await captureScreen(page, 'show-speed');
 });
 
-test('downloads', async ({ page, context }) => {
+test('the downloads of a show', async ({ page }) => {
   await launchWithShow(page);
   await pressButton(page, `Download ${glacier}`);
   await expect(getEpisodeRow(page, glacier)).toContainText('Downloaded');
@@ -97,10 +97,17 @@ test('downloads', async ({ page, context }) => {
   await page.route('**/seed-vault.wav', (route) => route.abort());
   await pressButton(page, `Download ${seedVault}`);
   await pressButton(page, `Download ${pitch}`);
+  await expect(getEpisodeRow(page, seedVault)).toContainText('Download failed');
+  await expect(getEpisodeRow(page, pitch)).toContainText('Downloading');
   await captureScreen(page, 'show-downloads');
   await pressButton(page, `Delete download of ${glacier}`);
   await captureScreen(page, 'show-delete-download');
-  await pressButton(page, 'Cancel');
+});
+
+test('a download that loses its connection', async ({ page, context }) => {
+  await launchWithShow(page);
+  await page.route(EPISODE_AUDIO_ROUTE, () => {});
+  await pressButton(page, `Download ${pitch}`);
   await pressButton(page, `Add ${pitch} to Playlist`);
   await pressButton(page, 'Back');
   await getEpisodeRow(page, pitch).evaluate((row) => row.scrollIntoView({ block: 'center' }));
@@ -109,6 +116,9 @@ test('downloads', async ({ page, context }) => {
   await captureScreen(page, 'playlist-downloading');
   await context.setOffline(true);
   await captureScreen(page, 'playlist-download-waiting');
+  await openTab(page, 'Podcasts');
+  await page.getByText('Connect to find new sources.').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'podcasts-offline');
   await openShow(page, 'Slow Science');
   await captureScreen(page, 'show-offline');
 });

@@ -2,7 +2,13 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  progress: { width: 56 },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  progress: { width: 48 },
   label: { flexShrink: 1 },
 });

@@ -24,7 +24,7 @@ export function PodcastSettingsScreen(): ReactNode {
             <SwitchRow
               icon={Wifi}
               title="Download on Wi-Fi only"
-              subtitle="Episodes still stream on mobile data"
+              subtitle="Streaming works on any network"
               value={isWifiOnly}
               onChange={setIsWifiOnly}
             />
@@ -41,7 +41,7 @@ export function PodcastSettingsScreen(): ReactNode {
           <Card>
             <SwitchRow
               icon={Headphones}
-              title={`Skip buttons jump ${SEEK_STEP_SEC} seconds`}
+              title={`Skip buttons jump ${SEEK_STEP_SEC} s`}
               subtitle="Next and previous move within an episode instead of leaving it"
               value={skipButtonsSeek}
               onChange={setSkipButtonsSeek}

@@ -16,6 +16,8 @@ import { styles } from './ShowDetailScreen.styles';
 import { ShowSpeedChip } from './ShowSpeedChip';
 import { SubscriptionControl } from './SubscriptionControl';
 
+const MAX_LARGE_TITLE_LENGTH = 26;
+
 export function ShowHeader({ show }: { show: Show }): ReactNode {
   const { database } = useServices();
   const { mutate: setQueueing } = useMutation({
@@ -24,6 +26,7 @@ export function ShowHeader({ show }: { show: Show }): ReactNode {
   const { mutate: reverseOrder } = useMutation({
     mutationFn: () => updateShowPrefs(database, show.id, { oldestFirst: !show.oldestFirst }),
   });
+  const titleVariant = show.title.length > MAX_LARGE_TITLE_LENGTH ? 'sheetTitle' : 'articleTitle';
 
   return (
     <>
@@ -31,13 +34,7 @@ export function ShowHeader({ show }: { show: Show }): ReactNode {
         <View style={styles.identity}>
           <Artwork name={show.title} imageUrl={show.imageUrl} size={128} />
           <View style={styles.details}>
-            <Text
-              variant="articleTitle"
-              role="heading"
-              numberOfLines={3}
-              adjustsFontSizeToFit
-              minimumFontScale={0.7}
-            >
+            <Text variant={titleVariant} role="heading" numberOfLines={4}>
               {show.title}
             </Text>
             <Text variant="metadata" color="onSurfaceVariant">
@@ -61,15 +58,17 @@ export function ShowHeader({ show }: { show: Show }): ReactNode {
           </Card>
         )}
       </View>
-      <View style={styles.sectionHeader}>
-        <Section
-          title="Episodes"
-          action={{
-            label: show.oldestFirst ? 'Oldest first' : 'Newest first',
-            onPress: reverseOrder,
-          }}
-        />
-      </View>
+      {show.episodeCount > 0 && (
+        <View style={styles.sectionHeader}>
+          <Section
+            title="Episodes"
+            action={{
+              label: show.oldestFirst ? 'Oldest first' : 'Newest first',
+              onPress: reverseOrder,
+            }}
+          />
+        </View>
+      )}
     </>
   );
 }

@@ -14,8 +14,9 @@ export function SubscriptionControl({ show }: { show: Show }): ReactNode {
   const { podcasts, sync } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
   const subscription = useMutation({ mutationFn: () => podcasts.subscribeToShow(show.id) });
-  if (!show.subscribed)
-    {return <Button icon={Plus} label="Subscribe" onPress={subscription.mutate} />;}
+  if (!show.subscribed) {
+    return <Button icon={Plus} label="Subscribe" onPress={subscription.mutate} />;
+  }
 
   async function unsubscribeFromShow(): Promise<void> {
     await sync.deleteFeeds([show.id]);
@@ -23,13 +24,15 @@ export function SubscriptionControl({ show }: { show: Show }): ReactNode {
     await podcasts.reconcileDownloads();
   }
 
+  const syncWarning =
+    show.accountId === null ? '' : ' Your sync service unsubscribes too, if it can.';
   return (
     <>
       <Chip icon={Check} label="Subscribed" isSelected onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmDialog
           title={`Unsubscribe from ${show.title}?`}
-          message="Episodes in your Playlist stay. The rest are removed, with their downloads and progress."
+          message={`Episodes in your Playlist stay. The rest are removed, with their downloads and progress.${syncWarning}`}
           confirmLabel="Unsubscribe"
           onConfirm={unsubscribeFromShow}
           onClose={() => setIsConfirming(false)}
