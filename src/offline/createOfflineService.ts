@@ -1,7 +1,9 @@
 import pLimit from 'p-limit';
 import type { ArticleService } from '../articles/createArticleService';
 import type { CoreServices } from '../core/createCoreServices';
+import { deleteAllFiles } from '../core/fileStore';
 import {
+  deleteOfflineSaves,
   listDueOfflineSaveIds,
   recordOfflineSaveAttempt,
 } from '../database/repositories/offlineSaveRepository';
@@ -10,9 +12,11 @@ import type { EntitlementService } from '../entitlements/createEntitlementServic
 export interface OfflineService {
   /** Stores the full text and images of feeds with `offlineSave`. The next run does what is left. */
   saveArticles(): Promise<void>;
+  /** Deletes every stored image, so that no article counts as saved offline. */
+  clearImages(): Promise<void>;
 }
 
-interface Dependencies extends Pick<CoreServices, 'database' | 'networkMonitor'> {
+interface Dependencies extends Pick<CoreServices, 'database' | 'fileStore' | 'networkMonitor'> {
   articles: Pick<ArticleService, 'fetchFullTextInBackground' | 'saveImages'>;
   entitlements: Pick<EntitlementService, 'isProUnlocked'>;
 }
@@ -21,7 +25,7 @@ const MAX_ARTICLES_PER_RUN = 60;
 const BATCH_SIZE = 3;
 
 export function createOfflineService(dependencies: Dependencies): OfflineService {
-  const { database, networkMonitor, articles, entitlements } = dependencies;
+  const { database, fileStore, networkMonitor, articles, entitlements } = dependencies;
   const mutex = pLimit(1);
 
   /** An outage of the network or the server does not count as an attempt. */
@@ -51,5 +55,11 @@ export function createOfflineService(dependencies: Dependencies): OfflineService
     }
   }
 
-  return { saveArticles: () => mutex(saveDueArticles) };
+  return {
+    saveArticles: () => mutex(saveDueArticles),
+    async clearImages() {
+      await deleteAllFiles(fileStore, 'images');
+      await deleteOfflineSaves(database);
+    },
+  };
 }

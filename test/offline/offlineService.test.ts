@@ -57,6 +57,17 @@ test('stores the full text and the images', async () => {
   expect(await fileStore.listFiles('images')).toHaveLength(1);
 });
 
+test('stores the images again after they are cleared', async () => {
+  const { service, addArticle, countRequests } = await createFixture();
+  await addArticle();
+  await service.saveArticles();
+
+  await service.clearImages();
+  await service.saveArticles();
+
+  expect(countRequests(IMAGE_URL)).toBe(2);
+});
+
 test('requests nothing twice in overlapping runs', async () => {
   const { httpServer, service, addArticle } = await createFixture();
   await addArticle();

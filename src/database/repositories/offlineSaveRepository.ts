@@ -51,6 +51,10 @@ export async function recordOfflineSaveAttempt(
     });
 }
 
+export async function deleteOfflineSaves(database: Database): Promise<void> {
+  await database.delete(offlineSaves);
+}
+
 export async function countOfflineArticles(database: Database, feedId: number): Promise<number> {
   const articleIds = database
     .select({ id: articles.id })
