@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import pLimit from 'p-limit';
 import type { CoreServices } from '../core/createCoreServices';
-import { syncAccounts } from '../database/schema';
+import { listAccounts } from '../database/repositories/syncAccountRepository';
 import type { PlaybackService } from '../playback/playbackService';
 import type { SpeechService } from '../speech/createSpeechService';
 import { UserError } from '../utils/userError';
@@ -30,6 +30,8 @@ interface Dependencies extends Pick<
 }
 
 const PICKED_FILE_NAME = 'picked.earshot';
+const RESTORE_FAILURE_MESSAGE =
+  'The backup is damaged, or this device is out of space. Your library is unchanged.';
 const MAX_BACKUP_BYTES = 4 * 1024 ** 3;
 
 export function createBackupService(dependencies: Dependencies): BackupService {
@@ -67,8 +69,12 @@ async function restoreBackup(dependencies: Dependencies, manifest: BackupManifes
   const { database, databaseFileStore, playback, secretStore, settingsStore, speech } =
     dependencies;
   playback.pausePlayback();
-  const replacedAccounts = await database.select().from(syncAccounts);
-  await replaceLibrary(database, databaseFileStore.getPath(PICKED_FILE_NAME));
+  const replacedAccounts = await listAccounts(database);
+  try {
+    await replaceLibrary(database, databaseFileStore.getPath(PICKED_FILE_NAME));
+  } catch (error) {
+    throw new UserError(RESTORE_FAILURE_MESSAGE, { cause: error });
+  }
 
   settingsStore.setState(manifest.settings);
   speech.voiceStore.setState(manifest.voicePrefs);

@@ -1,8 +1,10 @@
 import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from '../database/createDatabase';
-import { summaries, syncAccounts } from '../database/schema';
+import { listAccounts, updateAccount } from '../database/repositories/syncAccountRepository';
+import { summaries } from '../database/schema';
 import { articleSearch } from '../database/searchIndex';
+import { buildSecretRef } from '../sync/credentials';
 import { runWithAttachedBackup } from './backupFormat';
 import { BACKUP_TABLES } from './backupTables';
 
@@ -72,11 +74,13 @@ async function restoreIdDependents(database: Database, idOffset: number): Promis
   );
 }
 
-/** Without a new `secretRef`, an edited file could send a stored secret to its own server. */
+/** With the file's own `secretRef`, an edited backup could send a stored secret to its server. */
 async function signOutAccounts(database: Database): Promise<void> {
-  await database.update(syncAccounts).set({
-    secretRef: sql`'account.' || hex(randomblob(16))`,
-    status: 'authError',
-    errorCode: 'authentication',
-  });
+  for (const account of await listAccounts(database)) {
+    await updateAccount(database, account.id, {
+      secretRef: buildSecretRef(account),
+      status: 'authError',
+      errorCode: 'authentication',
+    });
+  }
 }

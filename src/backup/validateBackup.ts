@@ -10,6 +10,8 @@ import {
   runWithAttachedBackup,
 } from './backupFormat';
 
+/** A longer manifest is truncated, and so fails to parse. */
+const MAX_MANIFEST_LENGTH = 100_000;
 const FOREIGN_MESSAGE = 'This file isn’t an Earshot backup.';
 const DAMAGED_MESSAGE = 'This backup is incomplete or damaged.';
 const NEWER_MESSAGE = 'This backup is from a newer Earshot. Update the app to restore it.';
@@ -42,7 +44,9 @@ async function validateSchema(database: Database): Promise<void> {
 }
 
 async function readManifest(database: Database): Promise<BackupManifest> {
-  const [json] = await database.get<[string]>(sql`select json from backup.manifest limit 1`);
+  const [json] = await database.get<[string]>(
+    sql`select substr(json, 1, ${MAX_MANIFEST_LENGTH}) from backup.manifest limit 1`,
+  );
   const manifest: unknown = JSON.parse(json);
   const header = manifestHeaderSchema.safeParse(manifest).data;
   if (!header) throw new UserError(FOREIGN_MESSAGE);

@@ -9,6 +9,7 @@ import {
   runWithAttachedBackup,
 } from './backupFormat';
 import { BACKUP_TABLES } from './backupTables';
+import { removeBackupLogins } from './removeBackupLogins';
 
 type Preferences = Pick<BackupManifest, 'settings' | 'voicePrefs'>;
 
@@ -20,14 +21,14 @@ const QUERY_BY_TABLE_NAME: Record<string, SQL> = {
   id_sequences: sql`select name, seq from main.sqlite_sequence`,
 };
 
-/** Copies the library to a new SQLite file at `path`. No row passes through JavaScript. */
+/** Copies the library to a new SQLite file at `path`. No article passes through JavaScript. */
 export function writeBackup(
   database: Database,
   path: string,
   preferences: Preferences,
 ): Promise<void> {
-  return runWithAttachedBackup(database, path, () =>
-    database.transaction(async (transaction) => {
+  return runWithAttachedBackup(database, path, async () => {
+    await database.transaction(async (transaction) => {
       const manifest = manifestSchema.parse({
         application: 'earshot',
         formatVersion: BACKUP_FORMAT_VERSION,
@@ -38,8 +39,9 @@ export function writeBackup(
       await transaction.run(
         sql`create table backup.manifest as select ${JSON.stringify(manifest)} as json`,
       );
-    }),
-  );
+    });
+    await removeBackupLogins(database);
+  });
 }
 
 /** Returns the row count of each table. */

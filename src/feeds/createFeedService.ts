@@ -5,6 +5,7 @@ import { deleteExpiredArticles } from '../database/repositories/retentionReposit
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import type { Feed } from '../types';
 import { createEmitter, type Emitter } from '../utils/createEmitter';
+import { assertOnline } from '../utils/network';
 import { UserError } from '../utils/userError';
 import { addSiteIcon } from './discovery/addSiteIcon';
 import { discoverFeed, type FeedPreview } from './discovery/discoverFeed';
@@ -53,9 +54,7 @@ export function createFeedService(dependencies: Dependencies): FeedService {
     subscriptionsAdded,
 
     async previewFeed(address) {
-      if (!networkMonitor.getState().isOnline) {
-        throw new UserError('You’re offline. Connect and try again.');
-      }
+      assertOnline(networkMonitor);
       const { feed, otherFeeds } = await discoverFeed(httpClient, address);
       return { feed: await addSiteIcon(httpClient, feed), otherFeeds };
     },
@@ -83,9 +82,11 @@ export function createFeedService(dependencies: Dependencies): FeedService {
 
     async importOpml(file) {
       assertOpmlSize(file.byteCount);
-      const report = await importOpml(dependencies, await file.readBytes(), importStore);
-      subscriptionsAdded.emit(report.addedFeeds.map(({ id }) => id));
-      return report;
+      return importOpml(
+        { ...dependencies, subscriptionsAdded },
+        await file.readBytes(),
+        importStore,
+      );
     },
 
     exportOpml: () => exportOpml(dependencies),

@@ -2,8 +2,10 @@ import { generateOpml, type Opml } from 'feedsmith';
 import type { CoreServices } from '../core/createCoreServices';
 import { listSubscribedFeeds } from '../database/repositories/feedRepository';
 import { listFolders } from '../database/repositories/folderRepository';
+import { isSyntheticUrl } from '../sync/syntheticUrls';
 import type { Feed, Folder } from '../types';
 import { UserError } from '../utils/userError';
+import { removeLogins } from './urlLogins';
 
 const FILE_NAME = 'Earshot sources.opml';
 
@@ -13,7 +15,7 @@ export async function exportOpml({
   fileStore,
   fileExchange,
 }: Pick<CoreServices, 'database' | 'fileStore' | 'fileExchange'>): Promise<void> {
-  const feeds = await listSubscribedFeeds(database);
+  const feeds = (await listSubscribedFeeds(database)).filter(({ url }) => !isSyntheticUrl(url));
   if (feeds.length === 0) throw new UserError('There are no sources to export yet.');
   const opml = buildOpml(feeds, await listFolders(database));
   const uri = await fileStore.writeFile({ directory: 'exports', name: FILE_NAME }, opml);
@@ -35,5 +37,11 @@ function buildOpml(feeds: Feed[], folders: Folder[]): string {
 }
 
 function buildFeedOutline({ title, url, siteUrl }: Feed): Opml.Outline<Date> {
-  return { type: 'rss', text: title, title, xmlUrl: url, htmlUrl: siteUrl ?? undefined };
+  return {
+    type: 'rss',
+    text: title,
+    title,
+    xmlUrl: removeLogins(url),
+    htmlUrl: siteUrl ?? undefined,
+  };
 }

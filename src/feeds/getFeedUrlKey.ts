@@ -1,4 +1,8 @@
-/** Equal for URLs that differ only in their scheme, a `www.` prefix or a trailing slash. */
+import { removeLogins } from './urlLogins';
+
+/** Equal for URLs that differ only in their scheme, login, `www.` prefix or trailing slash. */
 export function getFeedUrlKey(url: string): string {
-  return url.replace(/^https?:\/\/(?:www\.)?/, '').replace(/\/$/, '');
+  return removeLogins(url)
+    .replace(/^https?:\/\/(?:www\.)?/, '')
+    .replace(/\/$/, '');
 }

@@ -9,7 +9,7 @@ import { fetchFeed } from './fetching/fetchFeed';
 import { getSuccessState, isWaitingForRetry } from './storing/fetchState';
 import { reloadSubscribedFeed, updateSubscription } from './storing/storeFeed';
 
-type Dependencies = Pick<CoreServices, 'database' | 'httpClient'>;
+type Dependencies = Pick<CoreServices, 'database' | 'httpClient' | 'networkMonitor'>;
 
 /** Fetches what a sync service does not report of its `feeds`: kind, image, language, episodes. */
 export async function identifyFeeds(dependencies: Dependencies, feeds: Feed[]): Promise<void> {
@@ -21,9 +21,11 @@ export async function identifyFeeds(dependencies: Dependencies, feeds: Feed[]): 
   );
 }
 
-async function identifyFeed({ database, httpClient }: Dependencies, feed: Feed): Promise<void> {
+async function identifyFeed(dependencies: Dependencies, feed: Feed): Promise<void> {
+  const { database, httpClient, networkMonitor } = dependencies;
   const result = await fetchFeed(httpClient, feed.url).catch(returnFeedError);
   if (result instanceof FeedError) {
+    if (!networkMonitor.getState().isOnline) return;
     // No error is recorded, because the service may reach a feed that the phone cannot.
     return updateFeeds(database, [feed.id], { retryAfter: addDays(new Date(), 1) });
   }

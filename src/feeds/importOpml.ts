@@ -3,6 +3,7 @@ import type { Database } from '../database/createDatabase';
 import { listSubscribedFeeds } from '../database/repositories/feedRepository';
 import { getOrCreateFolder } from '../database/repositories/folderRepository';
 import type { Feed } from '../types';
+import type { Emitter } from '../utils/createEmitter';
 import { formatCount } from '../utils/formatting';
 import { getDisplayHost } from '../utils/urls';
 import { addSiteIcon } from './discovery/addSiteIcon';
@@ -15,7 +16,9 @@ import { type OpmlFeed, parseOpml } from './parseOpml';
 import { type ProgressStore, trackProgress } from './progressStore';
 import { addPendingSubscription, addSubscription } from './storing/storeFeed';
 
-type Dependencies = Pick<CoreServices, 'database' | 'httpClient'>;
+interface Dependencies extends Pick<CoreServices, 'database' | 'httpClient'> {
+  subscriptionsAdded: Emitter<number[]>;
+}
 
 interface ImportError {
   title: string;
@@ -46,11 +49,13 @@ export async function importOpml(
   const entries = await selectNewEntries(dependencies.database, feeds);
   const folderIds = await createFolders(dependencies.database, entries);
   const limitRequest = createRequestLimiter();
-  const tasks = entries.map((entry) =>
-    limitRequest(entry.url, () =>
-      importEntry(dependencies, entry, folderIds.get(entry.folderName)),
-    ),
-  );
+  const tasks = entries.map(async (entry) => {
+    const folderId = folderIds.get(entry.folderName);
+    const outcome = await limitRequest(entry.url, () => importEntry(dependencies, entry, folderId));
+    // Emitted for each feed, because repeating an interrupted import skips the stored ones.
+    if (outcome.addedFeed) dependencies.subscriptionsAdded.emit([outcome.addedFeed.id]);
+    return outcome;
+  });
   const outcomes = await trackProgress(progressStore, tasks);
 
   const addedFeeds = outcomes.flatMap(({ addedFeed }) => addedFeed ?? []);

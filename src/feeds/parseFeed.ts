@@ -4,6 +4,7 @@ import { MAX_FEED_BYTES, MAX_FEED_ITEM_COUNT } from './limits';
 import { convertToPlainText } from './parsing/feedText';
 import { normalizeItem, type ParsedItem } from './parsing/normalizeItem';
 import { parseRawFeed } from './parsing/parseRawFeed';
+import { removeLogins } from './urlLogins';
 
 export interface ParsedFeed {
   kind: 'rss' | 'channel' | 'podcast';
@@ -35,7 +36,8 @@ export function parseFeed({ bytes, feedUrl, charset }: FeedSource): ParsedFeed {
   const feed = parseRawFeed(bytes, charset);
   if (feed.items.length > MAX_FEED_ITEM_COUNT) throw new FeedError('tooLarge');
 
-  const documentUrl = removeCredentials(feedUrl);
+  // A relative link would otherwise inherit a private feed's login or token, and be shared with it.
+  const documentUrl = removeLogins(feedUrl).replace(/\?.*/, '');
   const baseUrl = resolveHttpUrl(feed.baseUrl, documentUrl) ?? documentUrl;
   const items = feed.items.map((item) => normalizeItem(item, baseUrl));
   return {
@@ -48,12 +50,6 @@ export function parseFeed({ bytes, feedUrl, charset }: FeedSource): ParsedFeed {
     language: feed.language ?? null,
     items,
   };
-}
-
-/** A relative link would otherwise inherit a private feed's password, and be shared with it. */
-function removeCredentials(feedUrl: string): string {
-  const { origin, pathname } = new URL(feedUrl);
-  return origin + pathname;
 }
 
 function classifyFeed(items: ParsedItem[], hasPodcastCategory = false): ParsedFeed['kind'] {

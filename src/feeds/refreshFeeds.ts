@@ -1,10 +1,6 @@
 import type { CoreServices } from '../core/createCoreServices';
 import type { Database } from '../database/createDatabase';
-import {
-  getFeedByUrl,
-  listSubscribedFeeds,
-  updateFeeds,
-} from '../database/repositories/feedRepository';
+import { listSubscribedFeeds, updateFeeds } from '../database/repositories/feedRepository';
 import type { Feed } from '../types';
 import { addSiteIcon } from './discovery/addSiteIcon';
 import { returnFeedError } from './feedError';
@@ -14,6 +10,7 @@ import { type FetchedFeed, parseDownload } from './fetching/fetchFeed';
 import { hashBytes } from './fetching/hashBytes';
 import { type ProgressStore, trackProgress } from './progressStore';
 import { getFailureState, getSuccessState, isWaitingForRetry } from './storing/fetchState';
+import { findStoredFeed } from './storing/findFeed';
 import { isSuppliedBySync, reloadSubscribedFeed, updateSubscription } from './storing/storeFeed';
 
 type Dependencies = Pick<CoreServices, 'database' | 'httpClient' | 'networkMonitor'>;
@@ -68,5 +65,6 @@ async function storeRefresh(
 /** Adopts a permanent redirect, unless an account owns the URL or another feed has the target. */
 async function chooseFeedUrl(database: Database, feed: Feed, targetUrl: string): Promise<string> {
   if (targetUrl === feed.url || feed.accountId !== null) return feed.url;
-  return (await getFeedByUrl(database, targetUrl)) ? feed.url : targetUrl;
+  const targetFeed = await findStoredFeed(database, targetUrl);
+  return targetFeed && targetFeed.id !== feed.id ? feed.url : targetUrl;
 }

@@ -1,4 +1,5 @@
 import type { CoreServices } from '../core/createCoreServices';
+import { subscribeToReconnection } from '../utils/network';
 import type { LibraryService } from './createLibraryService';
 
 export const REFRESH_INTERVAL_MINUTES = 30;
@@ -30,9 +31,7 @@ export function startForegroundRefresh({
   }
 
   appLifecycle.subscribe(refreshIfDue);
-  networkMonitor.subscribe((network, previousNetwork) => {
-    if (network.isOnline && !previousNetwork.isOnline) refreshIfDue();
-  });
+  subscribeToReconnection(networkMonitor, refreshIfDue);
   setInterval(refreshIfDue, REFRESH_INTERVAL_MINUTES * 60_000);
   // Parsing feeds would compete with the first render.
   setTimeout(refreshIfDue, LAUNCH_DELAY_MS);

@@ -1,16 +1,15 @@
-import { deleteFeeds } from '../database/repositories/feedRepository';
 import {
   deleteAccount,
   insertAccount,
   listAccounts,
   updateAccount,
 } from '../database/repositories/syncAccountRepository';
-import { listAccountFeeds, unlinkFeeds } from '../database/repositories/syncedFeedRepository';
 import type { SyncAccount } from '../types';
+import { assertOnline } from '../utils/network';
 import { UserError } from '../utils/userError';
 import type { SyncDependencies, SyncScheduler } from './createSyncScheduler';
 import { buildSecretRef, type Credentials } from './credentials';
-import { isSyntheticUrl } from './syntheticUrls';
+import { unlinkAccountFeeds } from './engine/unlinkAccountFeeds';
 
 export interface AccountManager {
   /** Logs in and stores nothing. Rejects with a `UserError` that names the cause. */
@@ -30,9 +29,7 @@ export function createAccountManager(
   const { database, httpClient, secretStore, networkMonitor, notices, entitlements } = dependencies;
 
   async function testCredentials(credentials: Credentials): Promise<void> {
-    if (!networkMonitor.getState().isOnline) {
-      throw new UserError('You’re offline. Connect and try again.');
-    }
+    assertOnline(networkMonitor);
     await dependencies.createClient(credentials, httpClient).login();
   }
 
@@ -67,21 +64,12 @@ export function createAccountManager(
       scheduler.syncAccount(account).catch(notices.showError);
     },
 
-    async removeAccount(account, { keepsFeeds }) {
+    async removeAccount(account, options) {
       // Without the password, a sync that starts before the row is deleted cannot log in.
       await secretStore.deleteSecret(account.secretRef);
       await scheduler.stopAccount(account);
       await database.transaction(async (transaction) => {
-        const feeds = await listAccountFeeds(transaction, account.id);
-        const deletedFeeds = feeds.filter((feed) => !keepsFeeds || isSyntheticUrl(feed.url));
-        await unlinkFeeds(
-          transaction,
-          feeds.map((feed) => feed.id),
-        );
-        await deleteFeeds(
-          transaction,
-          deletedFeeds.map((feed) => feed.id),
-        );
+        await unlinkAccountFeeds(transaction, account.id, options);
         await deleteAccount(transaction, account.id);
       });
     },

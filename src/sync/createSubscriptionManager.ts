@@ -1,9 +1,10 @@
-import { deleteFeeds, listSubscribedFeeds } from '../database/repositories/feedRepository';
+import { deleteFeeds, getFeed, listSubscribedFeeds } from '../database/repositories/feedRepository';
 import {
-  insertPendingSubscriptions,
+  insertPendingSubscription,
   insertPendingUnsubscription,
   unlinkFeeds,
 } from '../database/repositories/syncedFeedRepository';
+import { hasLogin } from '../feeds/urlLogins';
 import type { SyncDependencies, SyncScheduler } from './createSyncScheduler';
 import { SERVICES } from './serviceTypes';
 
@@ -18,28 +19,26 @@ export function createSubscriptionManager(
   { database, notices, feeds }: SyncDependencies,
   scheduler: SyncScheduler,
 ): SubscriptionManager {
-  async function addFeedsToAccount(feedIds: number[], accountId: number): Promise<void> {
-    await insertPendingSubscriptions(database, accountId, feedIds);
-    scheduler.syncAccounts().catch(notices.showError);
+  async function addFeedToAccount(feedId: number, accountId: number): Promise<void> {
+    await insertPendingSubscription(database, accountId, feedId);
+    scheduler.requestSync();
   }
 
-  /** A new subscription joins the oldest account that can subscribe. A show stays on the device. */
-  async function addFeedsToDefaultAccount(feedIds: number[]): Promise<void> {
+  /** Uses the oldest account that can subscribe. A show or a private feed stays on the device. */
+  async function addFeedToDefaultAccount(feedId: number): Promise<void> {
+    const feed = await getFeed(database, feedId);
+    if (!feed || feed.kind === 'podcast' || hasLogin(feed.url)) return;
     const accounts = await scheduler.listUnlockedAccounts();
     const account = accounts.find(({ type }) => SERVICES[type].canEditSubscriptions);
-    if (!account) return;
-    const newsFeedIds = (await listSubscribedFeeds(database))
-      .filter((feed) => feed.kind !== 'podcast' && feedIds.includes(feed.id))
-      .map((feed) => feed.id);
-    if (newsFeedIds.length > 0) await addFeedsToAccount(newsFeedIds, account.id);
+    if (account) await addFeedToAccount(feedId, account.id);
   }
 
   feeds.subscriptionsAdded.subscribe((feedIds) => {
-    addFeedsToDefaultAccount(feedIds).catch(notices.showError);
+    Promise.all(feedIds.map(addFeedToDefaultAccount)).catch(notices.showError);
   });
 
   return {
-    addFeedToAccount: (feedId, accountId) => addFeedsToAccount([feedId], accountId),
+    addFeedToAccount,
 
     async deleteFeeds(feedIds) {
       let hasSyncedFeed = false;
@@ -52,7 +51,7 @@ export function createSubscriptionManager(
         await unlinkFeeds(transaction, feedIds);
         await deleteFeeds(transaction, feedIds);
       });
-      if (hasSyncedFeed) scheduler.syncAccounts().catch(notices.showError);
+      if (hasSyncedFeed) scheduler.requestSync();
     },
   };
 }

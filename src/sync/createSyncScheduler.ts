@@ -1,18 +1,21 @@
 import type { AxiosInstance } from 'axios';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { CoreServices } from '../core/createCoreServices';
 import { countOutboxChanges } from '../database/repositories/outboxRepository';
 import { listAccounts } from '../database/repositories/syncAccountRepository';
-import { deleteShowArticles } from '../database/repositories/syncedArticleRepository';
-import { listAccountFeeds } from '../database/repositories/syncedFeedRepository';
+import { outboxChanges } from '../database/schema';
+import { subscribeToTables } from '../database/subscribeToTables';
 import type { EntitlementService } from '../entitlements/createEntitlementService';
 import type { FeedService } from '../feeds/createFeedService';
 import type { Progress } from '../feeds/progressStore';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import type { SyncAccount } from '../types';
 import { createEmitter, type Emitter } from '../utils/createEmitter';
+import { subscribeToReconnection } from '../utils/network';
 import type { Credentials } from './credentials';
 import { type AccountWorker, createAccountWorker } from './engine/createAccountWorker';
+import { identifyAccountFeeds } from './identifyAccountFeeds';
 import { selectUnlockedAccounts } from './selectUnlockedAccounts';
 import type { SyncClient } from './syncClient';
 
@@ -25,6 +28,8 @@ export interface SyncScheduler {
   syncAccount(account: SyncAccount): Promise<void>;
   /** Skips accounts that need a sign-in. Does nothing offline. */
   syncAccounts(): Promise<void>;
+  /** Starts `syncAccounts` in the background. Requests made while it runs share one further run. */
+  requestSync(): void;
   stopAccount(account: SyncAccount): Promise<void>;
 }
 
@@ -33,7 +38,7 @@ export interface SyncDependencies extends Pick<
   'database' | 'tableChanges' | 'httpClient' | 'secretStore' | 'networkMonitor' | 'notices'
 > {
   feeds: Pick<FeedService, 'identifyFeeds' | 'subscriptionsAdded'>;
-  entitlements: Pick<EntitlementService, 'isProUnlocked'>;
+  entitlements: Pick<EntitlementService, 'isProUnlocked' | 'catchUpRequests'>;
   createClient(
     credentials: Credentials,
     httpClient: AxiosInstance,
@@ -46,12 +51,12 @@ const PUSH_DELAY_MS = 2000;
 
 /** Decides when each account syncs: on request, on reconnect, and soon after a local change. */
 export function createSyncScheduler(dependencies: SyncDependencies): SyncScheduler {
-  const { database, tableChanges, httpClient, networkMonitor, notices, feeds, entitlements } =
+  const { database, tableChanges, httpClient, networkMonitor, notices, entitlements } =
     dependencies;
   const progressStore = createStore<Record<number, Progress | undefined>>(() => ({}));
   const syncCompletions = createEmitter<void>();
-  // Not keyed by id, because restoring a backup can give an id to a different account.
-  const workersBySecretRef = new Map<string, AccountWorker>();
+  const workersByAccountId = new Map<number, AccountWorker>();
+  const requestMutex = pLimit(1);
   let isPushScheduled = false;
 
   async function listUnlockedAccounts(): Promise<SyncAccount[]> {
@@ -64,9 +69,9 @@ export function createSyncScheduler(dependencies: SyncDependencies): SyncSchedul
     if (!progress && hasDownloaded) syncCompletions.emit();
   }
 
-  function getWorker({ secretRef }: SyncAccount): AccountWorker {
+  function getWorker({ id }: SyncAccount): AccountWorker {
     const worker =
-      workersBySecretRef.get(secretRef) ??
+      workersByAccountId.get(id) ??
       createAccountWorker({
         ...dependencies,
         createClient: (credentials, signal) =>
@@ -74,32 +79,25 @@ export function createSyncScheduler(dependencies: SyncDependencies): SyncSchedul
         setProgress,
         async loadAccount() {
           if (!networkMonitor.getState().isOnline) return undefined;
-          return (await listUnlockedAccounts()).find((account) => account.secretRef === secretRef);
+          return (await listUnlockedAccounts()).find((account) => account.id === id);
         },
       });
-    workersBySecretRef.set(secretRef, worker);
+    workersByAccountId.set(id, worker);
     return worker;
-  }
-
-  async function identifyNewFeeds(account: SyncAccount): Promise<void> {
-    const accountFeeds = await listAccountFeeds(database, account.id);
-    const newFeeds = accountFeeds.filter((feed) => feed.subscribed && feed.lastFetched === null);
-    if (newFeeds.length === 0 || !networkMonitor.getState().isOnline) return;
-    await feeds.identifyFeeds(newFeeds);
-    await deleteShowArticles(
-      database,
-      newFeeds.map((feed) => feed.id),
-    );
   }
 
   async function syncAccount(account: SyncAccount): Promise<void> {
     await getWorker(account).runSync();
-    await identifyNewFeeds(account);
+    await identifyAccountFeeds(dependencies, account.id);
   }
 
   async function syncAccounts(): Promise<void> {
     const accounts = await listUnlockedAccounts();
     await Promise.all(accounts.filter(({ status }) => status !== 'authError').map(syncAccount));
+  }
+
+  function requestSync(): void {
+    if (requestMutex.pendingCount === 0) requestMutex(syncAccounts).catch(notices.showError);
   }
 
   async function pushAccounts(): Promise<void> {
@@ -110,15 +108,14 @@ export function createSyncScheduler(dependencies: SyncDependencies): SyncSchedul
     await Promise.all(pushes);
   }
 
-  tableChanges.subscribe((tableNames) => {
-    if (isPushScheduled || !tableNames.includes('outbox_changes')) return;
+  subscribeToTables(tableChanges, [outboxChanges], () => {
+    if (isPushScheduled) return;
     isPushScheduled = true;
     setTimeout(() => pushAccounts().catch(notices.showError), PUSH_DELAY_MS);
   });
 
-  networkMonitor.subscribe(({ isOnline }, { isOnline: wasOnline }) => {
-    if (isOnline && !wasOnline) syncAccounts().catch(notices.showError);
-  });
+  subscribeToReconnection(networkMonitor, requestSync);
+  entitlements.catchUpRequests.subscribe(requestSync);
 
   return {
     progressStore,
@@ -126,9 +123,10 @@ export function createSyncScheduler(dependencies: SyncDependencies): SyncSchedul
     listUnlockedAccounts,
     syncAccount,
     syncAccounts,
+    requestSync,
     async stopAccount(account) {
       await getWorker(account).stop();
-      workersBySecretRef.delete(account.secretRef);
+      workersByAccountId.delete(account.id);
     },
   };
 }

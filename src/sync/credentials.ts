@@ -50,9 +50,7 @@ export async function loadCredentials(
   secretStore: SecretStore,
   account: SyncAccount,
 ): Promise<Credentials> {
-  // An edited backup could otherwise direct another account's password to its own server.
-  const ownsSecret = account.secretRef === buildSecretRef(account);
-  const password = ownsSecret ? await secretStore.getSecret(account.secretRef) : null;
+  const password = await secretStore.getSecret(account.secretRef);
   if (password === null) {
     throw new SyncError('authentication', `The keystore has no password for account ${account.id}`);
   }

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { createBackupService } from '../../src/backup/createBackupService';
 import type { DatabaseFileStore } from '../../src/backup/databaseFileStore';
 import { createVoiceStore } from '../../src/stores/voiceStore';
-import { createTestCore } from '../support/createTestCore';
+import { createTestCore, type TestCore } from '../support/createTestCore';
 
 const rootDirectory = mkdtempSync(path.join(tmpdir(), 'earshot-backup-'));
 
@@ -23,7 +23,10 @@ function createNodeDatabaseFileStore(): DatabaseFileStore {
 
 /** Creates a device with an empty library. */
 export async function createDevice() {
-  const core = await createTestCore();
+  return addBackupService(await createTestCore());
+}
+
+export async function addBackupService<Core extends TestCore>(core: Core) {
   const voiceStore = createVoiceStore(core.settingsStorage);
   await voiceStore.hydrated;
   const fileExchange = { pickFile: jest.fn(), shareFile: jest.fn() };

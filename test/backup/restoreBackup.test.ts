@@ -111,7 +111,12 @@ test.each([
   [
     'a backup that fails midway',
     editFile('UPDATE articles SET feed_id = 99'),
-    'insert into "articles"',
+    'library is unchanged',
+  ],
+  [
+    'an oversized manifest',
+    editFile("UPDATE manifest SET json = json_set(json, '$.extra', hex(zeroblob(100000)))"),
+    'incomplete',
   ],
 ])('leaves the library whole for %s', async (_description, damageFile, expectedMessage) => {
   const [source, target] = [await createDeviceWithArticle(), await createDeviceWithArticle()];

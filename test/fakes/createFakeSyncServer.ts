@@ -85,8 +85,9 @@ export function createFakeSyncClient(server: FakeSyncServer, credentials: Creden
   }
 
   function assertAccepted(keys: string[]): void {
-    if (keys.some((key) => server.rejectedKeys.has(key)))
-      {throw new SyncError('rejected', 'Injected fault');}
+    if (keys.some((key) => server.rejectedKeys.has(key))) {
+      throw new SyncError('rejected', 'Injected fault');
+    }
   }
 
   const subscriptions: SyncClient['subscriptions'] = {
@@ -106,8 +107,9 @@ export function createFakeSyncClient(server: FakeSyncServer, credentials: Creden
     pushDirty: ({ field, value, remoteIds }) =>
       handleCall('pushDirty', () => {
         assertAccepted(remoteIds);
-        for (const item of remoteIds.flatMap((id) => server.items.get(id) ?? []))
-          {item[field] = value;}
+        for (const item of remoteIds.flatMap((id) => server.items.get(id) ?? [])) {
+          item[field] = value;
+        }
       }),
 
     pullChanges: () =>
@@ -118,6 +120,7 @@ export function createFakeSyncClient(server: FakeSyncServer, credentials: Creden
           unreadIds: items.filter((item) => !item.read).map((item) => item.remoteId),
           savedIds: items.filter((item) => item.saved).map((item) => item.remoteId),
           truncatedFeedIds: server.truncatedFeedIds,
+          cursor: server.calls.length,
         };
       }),
 

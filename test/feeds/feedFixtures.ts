@@ -64,9 +64,16 @@ export async function createFeedFixture() {
     return service.subscribeToFeed((await service.previewFeed(url)).feed);
   }
 
+  async function exportOpmlText() {
+    const shareFile = jest.spyOn(core.fileExchange, 'shareFile');
+    await service.exportOpml();
+    return String(core.fileStore.contentByUri.get(shareFile.mock.lastCall![0].uri));
+  }
+
   return {
     ...core,
     service,
+    exportOpmlText,
     publishItems,
     subscribeToItems,
     listFeeds: () => listSubscribedFeeds(core.database),

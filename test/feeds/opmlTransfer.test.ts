@@ -1,6 +1,8 @@
 import { listFolders } from '../../src/database/repositories/folderRepository';
 import { summarizeImport } from '../../src/feeds/importOpml';
 import { parseOpml } from '../../src/feeds/parseOpml';
+import { buildSyntheticUrl } from '../../src/sync/syntheticUrls';
+import { insertTestFeed } from '../support/libraryFixtures';
 import {
   buildArticleItem,
   buildEpisodeItem,
@@ -94,18 +96,24 @@ test('completes a feed that was down during the import at the next refresh', asy
 });
 
 test('exports the titles, URLs and folders that it imported', async () => {
-  const { service, fileStore, fileExchange, importOutlines } = await createOpmlFixture();
-  const shareFile = jest.spyOn(fileExchange, 'shareFile');
+  const { importOutlines, exportOpmlText } = await createOpmlFixture();
   const outlines = `<outline text="R&amp;D">
       <outline text="&quot;Tide&quot; &lt;3" xmlUrl="${FEED_URL}?a=1&amp;b=2"/>
     </outline>
     <outline text="Küstenblatt" xmlUrl="https://coast.test/feed"/>`;
   await importOutlines(outlines);
 
-  await service.exportOpml();
+  const exported = await exportOpmlText();
 
-  const exported = fileStore.contentByUri.get(shareFile.mock.calls[0][0].uri)!;
   expect(parseOpml(Buffer.from(exported))).toEqual(parseOpml(Buffer.from(buildOpml(outlines))));
+});
+
+test('does not export a feed that exists only on a sync service', async () => {
+  const { database, importOutlines, exportOpmlText } = await createOpmlFixture();
+  await importOutlines(FEED_OUTLINE);
+  await insertTestFeed(database, { title: 'Newsletter', url: buildSyntheticUrl(1, '7') });
+
+  expect(await exportOpmlText()).not.toContain('Newsletter');
 });
 
 test('refuses to export an empty library', async () => {

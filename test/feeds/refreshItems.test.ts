@@ -1,7 +1,7 @@
 import { deleteFeeds, updateFeeds } from '../../src/database/repositories/feedRepository';
-import { episodes } from '../../src/database/schema';
+import { articles, episodes } from '../../src/database/schema';
 import { hashBytes } from '../../src/feeds/fetching/hashBytes';
-import { SYNC_GUID_PREFIX } from '../../src/feeds/storing/storeArticles';
+import { SYNC_GUID_PREFIX } from '../../src/feeds/storing/selectNewItems';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 import {
   buildArticleItem,
@@ -105,4 +105,39 @@ test('stores nothing for a feed that is deleted during its download', async () =
   await service.refreshFeeds();
 
   expect(await listArticles()).toEqual([]);
+});
+
+describe('items that share a URL', () => {
+  function buildBulletin(guid: string, day: number, title = 'Forecast') {
+    return `<title>${title}</title><guid>${guid}</guid><link>/weather</link>
+      <pubDate>2024-03-0${day}</pubDate>`;
+  }
+
+  test.each([
+    { day: 2, expectedCount: 2 },
+    { day: 1, expectedCount: 1 },
+  ])(
+    'and a title are $expectedCount articles for days 1 and $day',
+    async ({ day, expectedCount }) => {
+      const { service, subscribeToItems, publishItems, listArticles } = await createFeedFixture();
+      await subscribeToItems([buildBulletin('first', 1)]);
+      publishItems([buildBulletin('second', day), buildBulletin('first', 1)]);
+
+      await service.refreshFeeds();
+
+      expect(await listArticles()).toHaveLength(expectedCount);
+    },
+  );
+
+  test('are not taken for an article that a sync service supplied', async () => {
+    const { service, database, subscribeToItems, publishItems, listArticles } =
+      await createFeedFixture();
+    await subscribeToItems([buildBulletin('first', 1)]);
+    await database.update(articles).set({ guid: `${SYNC_GUID_PREFIX}1` });
+    publishItems([buildBulletin('second', 2, 'Gale'), buildBulletin('first', 1)]);
+
+    await service.refreshFeeds();
+
+    expect(await listArticles()).toMatchObject([{ title: 'Forecast' }, { title: 'Gale' }]);
+  });
 });

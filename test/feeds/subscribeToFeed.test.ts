@@ -1,7 +1,8 @@
 import { getArticle } from '../../src/database/repositories/articleRepository';
 import { setArticlesSaved } from '../../src/database/repositories/articleStateRepository';
 import { deleteFeeds } from '../../src/database/repositories/feedRepository';
-import { buildArticleItem, buildEpisodeItem, createFeedFixture } from './feedFixtures';
+import { articles } from '../../src/database/schema';
+import { buildArticleItem, buildEpisodeItem, createFeedFixture, FEED_URL } from './feedFixtures';
 
 async function storeItem(item: string) {
   const { database, subscribeToItems, listArticles } = await createFeedFixture();
@@ -116,4 +117,15 @@ test('puts a video enclosure into the content', async () => {
   const article = await storeItem('<enclosure url="/a.mp4" type="video/mp4"/>');
 
   expect(article?.content.excerptHtml).toContain('<video src="https://harbor.test/a.mp4"');
+});
+
+test('does not duplicate a saved article when its deleted feed returns under a URL variant', async () => {
+  const { database, subscribeToItems, listArticles } = await createFeedFixture();
+  const feed = await subscribeToItems([buildArticleItem('Ferry')]);
+  await database.update(articles).set({ saved: true });
+  await deleteFeeds(database, [feed.id]);
+
+  await subscribeToItems([buildArticleItem('Ferry')], `${FEED_URL}/`);
+
+  expect(await listArticles()).toMatchObject([{ title: 'Ferry', saved: true }]);
 });

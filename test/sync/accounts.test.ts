@@ -1,4 +1,5 @@
 import { listAccounts } from '../../src/database/repositories/syncAccountRepository';
+import { buildArticleItem, buildRss } from '../feeds/feedFixtures';
 import { installFakeTimers } from './installFakeTimers';
 import {
   createAccountFixture,
@@ -68,6 +69,17 @@ describe('with two accounts', () => {
     expect(accounts.map((account) => account.lastSync !== null)).toEqual(expectedSynced);
   });
 
+  test('syncs the paused one at an unlock', async () => {
+    const { database, tier, entitlements, storeAccount } = await createAccountFixture();
+    await storeAccount(SECOND_CREDENTIALS);
+    tier.isPro = true;
+
+    entitlements.catchUpRequests.emit();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await listAccounts(database)).toMatchObject([{}, { lastSync: expect.any(Date) }]);
+  });
+
   test('stores a feed that both follow once', async () => {
     const { sync, tier, storeAccount, listFeeds, listArticles } = await createAccountFixture();
     await storeAccount(SECOND_CREDENTIALS);
@@ -129,6 +141,19 @@ describe('removing an account', () => {
     await feeds.refreshFeeds();
 
     expect(await listArticles()).toMatchObject([{ title: 'Ferry' }, { title: 'Bridge' }]);
+  });
+
+  test('does not bring back as unread what was read on the service', async () => {
+    const { sync, feeds, httpServer, account, remoteFeed, getArticle } =
+      await createSyncedFixture();
+    await sync.removeAccount(account, { keepsFeeds: true });
+    httpServer.setRoute(remoteFeed.url, {
+      body: buildRss([`${buildArticleItem('Bridge')}<pubDate>2020-01-01</pubDate>`]),
+    });
+
+    await feeds.refreshFeeds();
+
+    expect(await getArticle('Bridge')).toMatchObject({ read: true });
   });
 
   test('leaves no feed behind when a sync is running', async () => {

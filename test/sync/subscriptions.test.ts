@@ -1,4 +1,5 @@
 import { getOrCreateFolder } from '../../src/database/repositories/folderRepository';
+import { SyncError } from '../../src/sync/syncError';
 import { insertTestFeed } from '../support/libraryFixtures';
 import { installFakeTimers } from './installFakeTimers';
 import { createAccountFixture, createSyncedFixture, createSyncFixture } from './syncFixture';
@@ -66,6 +67,30 @@ describe('subscribing', () => {
     expect(shownNotices).toEqual([
       { message: 'FreshRSS couldn’t add Intranet. It stays on this device.' },
     ]);
+  });
+
+  test('still pulls when the service always fails on one feed', async () => {
+    const { sync, server, database, account, listArticles } = await createAccountFixture();
+    server.addFeed = () => {
+      throw new SyncError('unreachable', 'The response has status 504');
+    };
+
+    await sync.addFeedToAccount((await insertTestFeed(database)).id, account.id);
+    await sync.syncAccounts();
+
+    expect(await listArticles()).toMatchObject([{ title: 'Ferry' }]);
+  });
+
+  test('keeps a subscription pending through an outage', async () => {
+    const { sync, server, database, account } = await createSyncedFixture();
+    server.errorCode = 'unreachable';
+    await sync.addFeedToAccount((await insertTestFeed(database)).id, account.id);
+    await sync.syncAccounts();
+    server.errorCode = null;
+
+    await sync.syncAccounts();
+
+    expect(server.feeds.size).toBe(2);
   });
 
   test('unsubscribes from a feed that is deleted during the request', async () => {

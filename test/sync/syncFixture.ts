@@ -10,6 +10,7 @@ import { createFeedService } from '../../src/feeds/createFeedService';
 import type { createSyncClient } from '../../src/sync/clients/createSyncClient';
 import { createSyncService } from '../../src/sync/createSyncService';
 import { buildSecretRef, type Credentials } from '../../src/sync/credentials';
+import { createEmitter } from '../../src/utils/createEmitter';
 import { createFakeSyncClient, createFakeSyncServer } from '../fakes/createFakeSyncServer';
 import { createTestCore, type TestCore } from '../support/createTestCore';
 
@@ -25,7 +26,7 @@ export function createSyncDevice(core: TestCore, createClient?: typeof createSyn
   const { database } = core;
   const tier = { isPro: false };
   const feeds = createFeedService(core);
-  const entitlements = { isProUnlocked: () => tier.isPro };
+  const entitlements = { isProUnlocked: () => tier.isPro, catchUpRequests: createEmitter<void>() };
 
   async function getArticle(title: string) {
     const article = await database.select().from(articles).where(eq(articles.title, title)).get();
@@ -36,6 +37,7 @@ export function createSyncDevice(core: TestCore, createClient?: typeof createSyn
   return {
     ...core,
     tier,
+    entitlements,
     feeds,
     sync: createSyncService({ ...core, feeds, entitlements }, createClient),
     getArticle,

@@ -35,6 +35,10 @@ export async function listKnownArticles(
   return [...(await selectFrom(articles)), ...(await selectFrom(prunedArticles))];
 }
 
+export function listPrunedArticles(database: Database, feedId: number): Promise<ArticleIdentity[]> {
+  return database.select().from(prunedArticles).where(eq(prunedArticles.feedId, feedId));
+}
+
 /** Deletes the records of the feed's pruned articles that are not among `listedItems`. */
 export async function releasePrunedArticles(
   database: Database,

@@ -6,6 +6,14 @@ import { articles, articleTags, episodes, feeds, queueItems } from '../schema';
 
 export type NewFeed = Omit<typeof feeds.$inferInsert, 'id'>;
 
+/** Makes the next refresh download and parse a feed, whether or not it has changed. */
+export const UNFETCHED_STATE = {
+  lastFetched: null,
+  etag: null,
+  lastModified: null,
+  contentHash: null,
+};
+
 /** Matches the rows whose id, in `idColumn`, is in the queue as `refType`. */
 export function isInQueue(refType: QueueRef['refType'], idColumn: SQLWrapper): SQL {
   return sql`${idColumn} in
@@ -30,8 +38,12 @@ export function getFeed(database: Database, id: number): Promise<Feed | undefine
   return database.select().from(feeds).where(eq(feeds.id, id)).get();
 }
 
-export function getFeedByUrl(database: Database, url: string): Promise<Feed | undefined> {
-  return database.select().from(feeds).where(eq(feeds.url, url)).get();
+/** Includes unsubscribed feeds. */
+export function listFeedsByUrlSubstring(database: Database, substring: string): Promise<Feed[]> {
+  return database
+    .select()
+    .from(feeds)
+    .where(sql`instr(${feeds.url}, ${substring}) > 0`);
 }
 
 /** Inserts `feed`, or updates and resubscribes the feed that has its URL. */
@@ -61,7 +73,7 @@ export function deleteFeeds(database: Database, ids: number[]): Promise<void> {
     await transaction
       .delete(episodes)
       .where(and(isAnyOf(episodes.feedId, ids), not(isInQueue('episode', episodes.id))));
-    await updateFeeds(transaction, ids, { subscribed: false, folderId: null });
+    await updateFeeds(transaction, ids, { ...UNFETCHED_STATE, subscribed: false, folderId: null });
     await transaction
       .delete(feeds)
       .where(

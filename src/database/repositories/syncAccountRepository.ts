@@ -10,6 +10,10 @@ export function listAccounts(database: Database): Promise<SyncAccount[]> {
   return database.select().from(syncAccounts).orderBy(syncAccounts.id);
 }
 
+export function getAccount(database: Database, id: number): Promise<SyncAccount | undefined> {
+  return database.select().from(syncAccounts).where(eq(syncAccounts.id, id)).get();
+}
+
 export function insertAccount(database: Database, account: NewAccount): Promise<SyncAccount> {
   return database.insert(syncAccounts).values(account).returning().get();
 }

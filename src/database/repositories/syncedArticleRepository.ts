@@ -1,8 +1,9 @@
-import { and, eq, inArray, isNotNull, not, notInArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, not, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import type { Article } from '../../types';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
 import { articles, feeds, outboxChanges, type RemoteState } from '../schema';
+import type { NewArticle } from './articleRepository';
 import { isProtectedArticle } from './feedRepository';
 
 /** Matches the articles that are linked to an item of the account. */
@@ -43,10 +44,57 @@ export async function reconcileArticleStates(
   await setField('saved', false, not(isSaved));
 }
 
-/** Lists the articles at any of `urls` that are linked to no remote item. */
-export async function listUnlinkedArticles(database: Database, urls: string[]): Promise<Article[]> {
-  // With both conditions in SQL, SQLite may scan every local article through the remote id index.
-  const rows = await database.select().from(articles).where(isAnyOf(articles.url, urls));
+/** Lists the remote ids of the saves that were pushed and are not among `confirmedIds`. */
+export async function listUnconfirmedSaveIds(
+  database: Database,
+  accountId: number,
+  confirmedIds: string[],
+): Promise<string[]> {
+  const rows = await database
+    .select({ remoteId: articles.remoteId })
+    .from(articles)
+    .where(
+      and(
+        isSyncedArticle(accountId),
+        eq(articles.saved, true),
+        hasNoOutboxChange('saved'),
+        not(isAnyOf(articles.remoteId, confirmedIds)),
+      ),
+    );
+  return rows.flatMap(({ remoteId }) => remoteId ?? []);
+}
+
+/** Makes the articles that match `condition` local, with their current read and saved state. */
+export async function unlinkArticles(
+  database: Database,
+  condition: SQL | undefined,
+): Promise<void> {
+  const articleIds = database.select({ id: articles.id }).from(articles).where(condition);
+  await database.delete(outboxChanges).where(inArray(outboxChanges.articleId, articleIds));
+  await database.update(articles).set({ remoteId: null }).where(condition);
+}
+
+export function unlinkRemoteIds(
+  database: Database,
+  accountId: number,
+  remoteIds: string[],
+): Promise<void> {
+  const condition = and(isSyncedArticle(accountId), isAnyOf(articles.remoteId, remoteIds));
+  return database.transaction((transaction) => unlinkArticles(transaction, condition));
+}
+
+/** Lists the articles with no remote id that have the URL or the date of one of `items`. */
+export async function listUnlinkedArticles(
+  database: Database,
+  items: Pick<NewArticle, 'url' | 'publishedAt'>[],
+): Promise<Article[]> {
+  const urls = items.flatMap(({ url }) => url ?? []);
+  const times = items.map(({ publishedAt }) => publishedAt.getTime());
+  // With a condition on the remote id, SQLite may scan every local article through that index.
+  const rows = await database
+    .select()
+    .from(articles)
+    .where(or(isAnyOf(articles.url, urls), isAnyOf(articles.publishedAt, times)));
   return rows.filter((row) => row.remoteId === null);
 }
 
@@ -63,11 +111,11 @@ export async function linkArticle(
 }
 
 /** Deletes the items that were stored as articles before their feed was identified as a show. */
-export async function deleteShowArticles(database: Database, feedIds: number[]): Promise<void> {
+export async function deleteShowArticles(database: Database, accountId: number): Promise<void> {
   const shows = database
     .select({ id: feeds.id })
     .from(feeds)
-    .where(and(isAnyOf(feeds.id, feedIds), eq(feeds.kind, 'podcast')));
+    .where(and(eq(feeds.accountId, accountId), eq(feeds.kind, 'podcast')));
   await database
     .delete(articles)
     .where(

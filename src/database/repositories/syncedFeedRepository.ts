@@ -1,16 +1,10 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Feed } from '../../types';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
-import {
-  articles,
-  feeds,
-  folders,
-  outboxChanges,
-  pendingSubscriptions,
-  pendingUnsubscriptions,
-} from '../schema';
+import { articles, feeds, folders, pendingSubscriptions, pendingUnsubscriptions } from '../schema';
 import { updateFeeds } from './feedRepository';
+import { unlinkArticles } from './syncedArticleRepository';
 
 type Unsubscription = typeof pendingUnsubscriptions.$inferSelect;
 
@@ -32,10 +26,7 @@ export function listAccountFeeds(
 
 /** Makes feeds and their articles local, with their current read and saved state. */
 export async function unlinkFeeds(database: Database, feedIds: number[]): Promise<void> {
-  const isInFeeds = isAnyOf(articles.feedId, feedIds);
-  const articleIds = database.select({ id: articles.id }).from(articles).where(isInFeeds);
-  await database.delete(outboxChanges).where(inArray(outboxChanges.articleId, articleIds));
-  await database.update(articles).set({ remoteId: null }).where(isInFeeds);
+  await unlinkArticles(database, isAnyOf(articles.feedId, feedIds));
   await deletePendingSubscriptions(database, feedIds);
   await updateFeeds(database, feedIds, { accountId: null, remoteId: null, retryAfter: null });
 }
@@ -63,14 +54,14 @@ export function getPendingSubscription(
     .get();
 }
 
-export async function insertPendingSubscriptions(
+export async function insertPendingSubscription(
   database: Database,
   accountId: number,
-  feedIds: number[],
+  feedId: number,
 ): Promise<void> {
   await database
     .insert(pendingSubscriptions)
-    .values(feedIds.map((feedId) => ({ feedId, accountId })))
+    .values({ feedId, accountId })
     .onConflictDoUpdate({ target: pendingSubscriptions.feedId, set: { accountId } });
 }
 

@@ -48,7 +48,7 @@ export const feeds = sqliteTable('feeds', {
   retryAfter: columnTypes.timestamp(),
   errorCode: text().$type<FeedErrorCode>(),
   failingSince: columnTypes.timestamp(),
-  /** The publication time of the newest article that retention has deleted. */
+  /** An item published by this time arrives as read: retention deleted it, or a service had it. */
   prunedThrough: columnTypes.timestamp(),
 });
 

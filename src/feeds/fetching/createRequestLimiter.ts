@@ -10,8 +10,7 @@ export function createRequestLimiter(): RequestLimiter {
   const limitOverall = pLimit(MAX_CONCURRENCY);
   const limitsByHost = new Map<string, LimitFunction>();
   return (url, task) => {
-    // A sync service may list a feed, such as a newsletter, under a name that is no URL.
-    const host = URL.canParse(url) ? new URL(url).host : '';
+    const { host } = new URL(url);
     const limitHost = limitsByHost.get(host) ?? pLimit(MAX_CONCURRENCY_PER_HOST);
     limitsByHost.set(host, limitHost);
     return limitHost(() => limitOverall(task));

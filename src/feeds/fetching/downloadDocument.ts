@@ -8,6 +8,7 @@ import { resolveHttpUrl } from '../../utils/urls';
 import { FeedError } from '../feedError';
 import { MAX_FEED_BYTES } from '../limits';
 import { parseFeedDate } from '../parsing/parseFeedDate';
+import { inheritLogin } from '../urlLogins';
 
 export type Validators = Pick<Feed, 'etag' | 'lastModified'>;
 
@@ -48,7 +49,6 @@ export async function downloadDocument(
   url: string,
   options: DownloadOptions = {},
 ): Promise<Download> {
-  if (!/^https?:/i.test(url)) throw new FeedError('notAFeed');
   let finalUrl = url;
   let permanentUrl = url;
   for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount += 1) {
@@ -56,8 +56,9 @@ export async function downloadDocument(
     if (!REDIRECT_STATUSES.includes(response.status)) {
       return { finalUrl, permanentUrl, ...readResponse(response) };
     }
-    const targetUrl = resolveHttpUrl(getHeader(response, 'location'), finalUrl);
-    if (!targetUrl) break;
+    const location = resolveHttpUrl(getHeader(response, 'location'), finalUrl);
+    if (!location) break;
+    const targetUrl = inheritLogin(location, finalUrl);
     if (permanentUrl === finalUrl && PERMANENT_REDIRECT_STATUSES.includes(response.status)) {
       permanentUrl = targetUrl;
     }
@@ -86,7 +87,8 @@ async function sendRequest(
     });
   } catch (error) {
     if (!isAxiosError(error)) throw error;
-    throw new FeedError(classifyRequestError(error), { cause: error });
+    // The axios error is not kept as the cause because it holds a private feed's login.
+    throw new FeedError(classifyRequestError(error), { cause: error.message });
   }
 }
 

@@ -26,7 +26,7 @@ export function identifyItems(items: ParsedItem[]): IdentifiedItem[] {
 }
 
 /** Some feeds link every item to the same page, so that the URL identifies none of them. */
-function findSharedUrls(items: ParsedItem[]): Set<string | null> {
+export function findSharedUrls(items: ParsedItem[]): Set<string | null> {
   const seenUrls = new Set<string | null>();
   const sharedUrls = new Set<string | null>();
   for (const { url } of items) {

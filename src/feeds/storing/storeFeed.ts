@@ -2,16 +2,16 @@ import type { Database } from '../../database/createDatabase';
 import {
   getFeed,
   type NewFeed,
+  UNFETCHED_STATE,
   updateFeeds,
   upsertFeed,
 } from '../../database/repositories/feedRepository';
-import { getSubscribedFeedByUrls } from '../../database/repositories/subscriptionRepository';
 import type { Feed } from '../../types';
 import { getDisplayHost } from '../../utils/urls';
 import type { FeedError } from '../feedError';
 import type { FetchedFeed } from '../fetching/fetchFeed';
-import { getFeedUrlKey } from '../getFeedUrlKey';
 import { getFailureState, getSuccessState } from './fetchState';
+import { findStoredFeed, hasNewLogin } from './findFeed';
 import { identifyItems } from './identifyItems';
 import { storeArticles } from './storeArticles';
 import { storeEpisodes } from './storeEpisodes';
@@ -24,24 +24,12 @@ export interface SubscriptionOptions {
   isTopic?: boolean;
 }
 
-/** Resets what the remaining row of a deleted feed may hold from its earlier subscription. */
-const INITIAL_STATE = {
-  accountId: null,
-  remoteId: null,
-  lastFetched: null,
-  etag: null,
-  lastModified: null,
-  contentHash: null,
-};
-
-/** Finds the followed feed at `url`, however its scheme, `www.` and trailing slash are written. */
-export function findSubscribedFeed(database: Database, url: string): Promise<Feed | undefined> {
-  const key = getFeedUrlKey(url);
-  const urls = ['http://', 'https://', 'http://www.', 'https://www.'].flatMap((prefix) => [
-    `${prefix}${key}`,
-    `${prefix}${key}/`,
-  ]);
-  return getSubscribedFeedByUrls(database, urls);
+export async function findSubscribedFeed(
+  database: Database,
+  url: string,
+): Promise<Feed | undefined> {
+  const feed = await findStoredFeed(database, url);
+  return feed?.subscribed ? feed : undefined;
 }
 
 /** Returns null if `feed` was deleted, or replaced by a restore, since it was read. */
@@ -62,17 +50,15 @@ export function addSubscription(
   { title, folderId, isTopic }: SubscriptionOptions,
 ): Promise<Feed | null> {
   return database.transaction(async (transaction) => {
-    if (await findSubscribedFeed(transaction, fetched.url)) return null;
     const { items, ...metadata } = fetched;
-    const feed = await upsertFeed(transaction, {
-      ...INITIAL_STATE,
+    const feed = await storeSubscription(transaction, {
       ...metadata,
       ...getSuccessState(),
       kind: isTopic && fetched.kind === 'rss' ? 'topic' : fetched.kind,
       title: title ?? fetched.title ?? getDisplayHost(fetched.url),
       folderId,
     });
-    await storeItems(transaction, feed, items);
+    if (feed) await storeItems(transaction, feed, items);
     return feed;
   });
 }
@@ -82,9 +68,22 @@ export function addPendingSubscription(
   database: Database,
   feed: Pick<NewFeed, 'url' | 'title' | 'folderId'>,
   error: FeedError,
-): Promise<Feed> {
-  const failureState = getFailureState(error, null);
-  return upsertFeed(database, { ...INITIAL_STATE, ...failureState, ...feed, kind: 'rss' });
+): Promise<Feed | null> {
+  const fetchState = { ...UNFETCHED_STATE, ...getFailureState(error, null) };
+  return database.transaction((transaction) =>
+    storeSubscription(transaction, { ...feed, ...fetchState, kind: 'rss' }),
+  );
+}
+
+/** Reuses the row of any variant of the URL, so that its remaining articles are not duplicated. */
+async function storeSubscription(database: Database, newFeed: NewFeed): Promise<Feed | null> {
+  const storedFeed = await findStoredFeed(database, newFeed.url);
+  if (!storedFeed) return upsertFeed(database, newFeed);
+  const { id, subscribed, kind, title, folderId } = storedFeed;
+  if (subscribed && !hasNewLogin(newFeed.url, storedFeed)) return null;
+
+  await updateFeeds(database, [id], { url: newFeed.url });
+  return upsertFeed(database, subscribed ? { ...newFeed, kind, title, folderId } : newFeed);
 }
 
 /** Stores the new items and metadata of a followed feed. The user's title for it is kept. */

@@ -6,6 +6,7 @@ import {
   idPageSchema,
   ITEM_ID_PREFIX,
   itemsSchema,
+  noItemsErrorSchema,
   quickAddSchema,
   subscriptionsSchema,
 } from './googleReaderSchemas';
@@ -81,6 +82,7 @@ export function createGoogleReaderClient(options: ClientOptions): SyncClient {
 
     async fetchArticles(remoteIds) {
       const response = await sendPost('stream/items/contents', { i: formatLongIds(remoteIds) });
+      if (noItemsErrorSchema.safeParse(response.data).success) return [];
       return parseResponse(response, itemsSchema).items;
     },
 
@@ -88,7 +90,7 @@ export function createGoogleReaderClient(options: ClientOptions): SyncClient {
       async addFeed(feedUrl, folderName) {
         const body = await editSubscription('quickadd', { quickadd: feedUrl });
         const { streamId } = parseBody(body, quickAddSchema);
-        if (!streamId) throw new SyncError('rejected', `quickadd found no feed at ${feedUrl}`);
+        if (!streamId) throw new SyncError('rejected', 'The quickadd response has no streamId');
         if (folderName) {
           await editSubscription('edit', {
             ac: 'edit',

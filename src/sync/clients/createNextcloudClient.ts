@@ -1,4 +1,5 @@
 import type { RemoteFeed } from '../../database/schema';
+import { clampNumber } from '../../utils/clampNumber';
 import type { SyncClient } from '../syncClient';
 import { getSiteRoot } from './endpoints';
 import {
@@ -20,6 +21,17 @@ const ITEMS_PER_PAGE = 200;
 const QUERY_TYPES = { starred: 2, all: 3 };
 const STATUS_ALREADY_SUBSCRIBED = 409;
 const WRITE_ACTIONS = { read: 'read', saved: 'star' };
+
+/** A reverse proxy may set the `Date` header from a clock of its own. */
+const CLOCK_TOLERANCE_SEC = 3600;
+
+/** The filter is inclusive, so the cursor passes a second only if it ended before `startTime`. */
+function computeCursor(items: NextcloudItem[], startTime: number | undefined): number {
+  const newestTime = items.reduce((time, item) => Math.max(time, item.lastModified), 0);
+  if (!startTime) return newestTime;
+  // A full pull may find only old items, and every read item since would come in one response.
+  return clampNumber(newestTime + 1, startTime - CLOCK_TOLERANCE_SEC, startTime);
+}
 
 /** The API has no id lists, so this client derives them from the items changed since its cursor. */
 export function createNextcloudClient(options: ClientOptions): SyncClient {
@@ -94,13 +106,11 @@ export function createNextcloudClient(options: ClientOptions): SyncClient {
       const startTime = await fetchServerTime();
       const items = await fetchChangedItems(previousState?.cursor);
       changedItems = new Map(items.map((item) => [item.remoteId, item]));
-      const newestTime = items.reduce((time, item) => Math.max(time, item.lastModified), 0);
-      // The filter is inclusive. The cursor passes a second only if it ended before this pull.
-      const nextCursor = Math.min(newestTime + 1, startTime ?? newestTime);
+      const baseState = previousState?.cursor ? previousState : undefined;
       return {
-        unreadIds: updateIdSet('unread', previousState?.unreadIds),
-        savedIds: updateIdSet('starred', previousState?.savedIds),
-        cursor: items.length > 0 ? nextCursor : previousState?.cursor,
+        unreadIds: updateIdSet('unread', baseState?.unreadIds),
+        savedIds: updateIdSet('starred', baseState?.savedIds),
+        cursor: items.length > 0 ? computeCursor(items, startTime) : previousState?.cursor,
         feeds: await fetchFeeds(),
       };
     },

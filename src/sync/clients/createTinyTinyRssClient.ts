@@ -54,9 +54,13 @@ export function createTinyTinyRssClient(options: ClientOptions): SyncClient {
     }
   }
 
+  async function fetchCategories(): Promise<{ id: number; title: string }[]> {
+    return parseBody(await callApi('getCategories', { include_empty: true }), categoriesSchema);
+  }
+
   async function fetchFeeds(): Promise<RemoteFeed[]> {
     const content = await callApi('getFeeds', { cat_id: ALL_FEEDS_CATEGORY_ID });
-    const categories = parseBody(await callApi('getCategories'), categoriesSchema);
+    const categories = await fetchCategories();
     return parseBody(content, feedsSchema).map(({ id, title, feed_url, cat_id }) => ({
       remoteId: id,
       title,
@@ -91,7 +95,7 @@ export function createTinyTinyRssClient(options: ClientOptions): SyncClient {
 
     subscriptions: {
       async addFeed(feedUrl, folderName) {
-        const categories = parseBody(await callApi('getCategories'), categoriesSchema);
+        const categories = await fetchCategories();
         const content = await callApi('subscribeToFeed', {
           feed_url: feedUrl,
           category_id: categories.find((category) => category.title === folderName)?.id ?? 0,

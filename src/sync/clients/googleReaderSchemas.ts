@@ -51,6 +51,11 @@ const itemSchema = z
 
 export const itemsSchema = z.object({ items: z.array(itemSchema) });
 
+/** Older versions of Miniflux answer with this error if none of the requested items exists. */
+export const noItemsErrorSchema = z.object({
+  error_message: z.string().includes('no items returned'),
+});
+
 const subscriptionSchema = z
   .object({
     id: z.string(),

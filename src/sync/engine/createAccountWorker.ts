@@ -1,7 +1,7 @@
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import pLimit from 'p-limit';
 import type { CoreServices } from '../../core/createCoreServices';
-import { updateAccount } from '../../database/repositories/syncAccountRepository';
+import { getAccount, updateAccount } from '../../database/repositories/syncAccountRepository';
 import type { Progress } from '../../feeds/progressStore';
 import type { SyncAccount } from '../../types';
 import { type Credentials, loadCredentials } from '../credentials';
@@ -59,6 +59,8 @@ export function createAccountWorker(dependencies: Dependencies): AccountWorker {
   }
 
   async function recordFailure(account: SyncAccount, error: unknown): Promise<void> {
+    // A restore replaces the account, which fails the writes of a running operation.
+    if (!(await getAccount(database, account.id))) return;
     const errorCode = error instanceof SyncError ? error.code : null;
     if (!errorCode) notices.showError(error);
     const status = errorCode === 'authentication' ? 'authError' : 'unreachable';

@@ -8,7 +8,11 @@ import {
   storeSnapshot,
   updateAccount,
 } from '../../database/repositories/syncAccountRepository';
-import { reconcileArticleStates } from '../../database/repositories/syncedArticleRepository';
+import {
+  listUnconfirmedSaveIds,
+  reconcileArticleStates,
+  unlinkRemoteIds,
+} from '../../database/repositories/syncedArticleRepository';
 import type { RemoteState } from '../../database/schema';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { convertRemoteArticle } from './convertRemoteArticle';
@@ -34,11 +38,15 @@ export async function pullAccount(context: SyncContext): Promise<DivergentArticl
 
   const missingIds = await listMissingIds(database, account.id, listedIds);
   const divergentArticles = await downloadArticles(context, state, missingIds);
+  await unlinkPurgedSaves(context, [...state.savedIds, ...(previousState?.savedIds ?? [])]);
+  // A pull from a cursor delivers only changed items, so a missing one needs a full pull.
+  const undeliveredIds = await listMissingIds(database, account.id, missingIds);
+  const cursor = undeliveredIds.length === 0 ? state.cursor : undefined;
 
   await database.transaction(async (transaction) => {
     await reconcileArticleStates(transaction, account.id, state);
     await pruneDownloadedItems(transaction, account.id, listedIds);
-    await storeSnapshot(transaction, account.id, state);
+    await storeSnapshot(transaction, account.id, { ...state, cursor });
     await updateAccount(transaction, account.id, { lastSync: new Date() });
   });
   return divergentArticles;
@@ -68,4 +76,20 @@ async function downloadArticles(
     divergentArticles.push(...unlinkedArticles);
   }
   return divergentArticles;
+}
+
+/**
+ * A service acknowledges a save of an item that it has purged, but never lists it. Unlinking the
+ * article keeps it saved. `confirmedIds` are the saves that the service has listed.
+ */
+async function unlinkPurgedSaves(
+  { database, account, client }: SyncContext,
+  confirmedIds: string[],
+): Promise<void> {
+  const unconfirmedIds = await listUnconfirmedSaveIds(database, account.id, confirmedIds);
+  for (const batch of splitIntoBatches(unconfirmedIds, IDS_PER_REQUEST)) {
+    const existingIds = (await client.fetchArticles(batch)).map(({ remoteId }) => remoteId);
+    const purgedIds = batch.filter((remoteId) => !existingIds.includes(remoteId));
+    await unlinkRemoteIds(database, account.id, purgedIds);
+  }
 }

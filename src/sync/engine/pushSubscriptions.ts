@@ -16,6 +16,7 @@ import {
 import { getFeedUrlKey } from '../../feeds/getFeedUrlKey';
 import type { Feed } from '../../types';
 import { SERVICES } from '../serviceTypes';
+import type { SyncClient } from '../syncClient';
 import { hasErrorCode } from '../syncError';
 import type { SyncContext } from './syncContext';
 
@@ -51,12 +52,20 @@ export async function pushSubscriptions(context: SyncContext): Promise<void> {
       const remoteId = await client.subscriptions.addFeed(feed.url, folderName);
       if (remoteId) await linkSubscription(context, feed, remoteId);
     } catch (error) {
-      if (!hasErrorCode(error, 'rejected', 'forbidden')) throw error;
+      await assertFeedSpecificFailure(client, error);
       const { name } = SERVICES[account.type];
       notices.showNotice(`${name} couldn’t add ${feed.title}. It stays on this device.`);
     }
     await deletePendingSubscriptions(database, [feed.id]);
   }
+}
+
+/** A service can time out or crash on one feed, whose retries would block every pull. */
+async function assertFeedSpecificFailure(client: SyncClient, error: unknown): Promise<void> {
+  if (hasErrorCode(error, 'rejected', 'forbidden')) return;
+  if (!hasErrorCode(error, 'unreachable', 'invalidResponse')) throw error;
+  // During an outage the login fails too, and the subscription stays pending.
+  await client.login();
 }
 
 /** Links by id, because the service may list the feed under the URL that it redirects to. */

@@ -1,6 +1,7 @@
 import type { Database } from '../../database/createDatabase';
 import { insertArticles } from '../../database/repositories/articleRepository';
 import { insertDownloadedItems } from '../../database/repositories/downloadedItemRepository';
+import { listPrunedArticles } from '../../database/repositories/feedItemRepository';
 import { upsertFeed } from '../../database/repositories/feedRepository';
 import {
   linkArticle,
@@ -28,8 +29,7 @@ export async function storeRemoteArticles(
   items: SyncedArticle[],
   listedFeedIds: Set<string>,
 ): Promise<DivergentArticle[]> {
-  const urls = items.flatMap((item) => item.url ?? []);
-  const localArticles = await listUnlinkedArticles(database, urls);
+  const localArticles = await listUnlinkedArticles(database, items);
   const remoteFeedIds = items.map((item) => item.remoteFeedId);
 
   const divergentArticles: DivergentArticle[] = [];
@@ -73,14 +73,29 @@ async function storeFeedItems(
       await linkArticle(database, article, item.remoteId);
     }
   }
-  await insertArticles(database, feed.id, newItems);
+  await insertArticles(database, feed.id, await omitPrunedItems(database, feed, newItems));
   return divergentArticles;
 }
 
-/** Services send no guid, and some feeds give every item the same URL. */
+/** Services send no guid and may rewrite a URL, a title or a date, so two of the three suffice. */
 function isSameArticle(article: Article, item: SyncedArticle): boolean {
+  const hasSameUrl = article.url !== null && article.url === item.url;
+  const hasSameTitle = article.title === item.title;
   const hasSameDate = article.publishedAt.getTime() === item.publishedAt.getTime();
-  return article.url === item.url && (article.title === item.title || hasSameDate);
+  return hasSameUrl ? hasSameTitle || hasSameDate : hasSameTitle && hasSameDate;
+}
+
+/** Omits the unsaved items that retention deleted before `feed` joined the account. */
+async function omitPrunedItems(
+  database: Database,
+  feed: Feed,
+  items: SyncedArticle[],
+): Promise<SyncedArticle[]> {
+  if (feed.prunedThrough === null) return items;
+  const prunedArticles = await listPrunedArticles(database, feed.id);
+  const isPruned = (item: SyncedArticle): boolean =>
+    prunedArticles.some(({ url, title }) => url === item.url && title === item.title);
+  return items.filter((item) => item.saved || !isPruned(item));
 }
 
 /** Stores the saved items that a service keeps after their feed is unsubscribed. */

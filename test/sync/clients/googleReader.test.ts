@@ -154,3 +154,14 @@ test.each([
 
   await expect(result).rejects.toMatchObject({ code: 'rejected' });
 });
+
+test.each([400, 500])(
+  'reads the status %i that Miniflux gives for no items as none',
+  async (status) => {
+    const { client, setRoute } = await logIn();
+    const body = { error_message: 'googlereader: no items returned from the database' };
+    setRoute(`${API_URL}/stream/items/contents`, { status, body });
+
+    expect(await client.fetchArticles([ITEM_ID])).toEqual([]);
+  },
+);

@@ -52,6 +52,21 @@ test('keeps the cursor within a second that has not ended', async () => {
   expect((await client.pullChanges(null)).cursor).toBe(MODIFIED_TIME);
 });
 
+test('keeps the cursor recent when every unread or starred item is old', async () => {
+  const serverTime = MODIFIED_TIME + 1_000_000;
+  const { client } = createNextcloudFixture(serverTime);
+
+  expect((await client.pullChanges(null)).cursor).toBe(serverTime - 3600);
+});
+
+test('replaces the previous id sets when it has no cursor', async () => {
+  const { client } = createNextcloudFixture();
+
+  const state = await client.pullChanges({ feeds: [], unreadIds: ['8'], savedIds: ['9'] });
+
+  expect(state).toMatchObject({ unreadIds: ['7'], savedIds: ['3'] });
+});
+
 test('pages by item id', async () => {
   const { client, setRoute } = createNextcloudFixture();
   const items = Array.from({ length: 450 }, (_, index) => ({ ...ITEM, id: 9000 - index }));

@@ -95,6 +95,17 @@ test('returns the id of a new subscription', async () => {
   expect(await client.subscriptions.addFeed(EXPECTED_FEED.url, 'News')).toBe('5');
 });
 
+test('subscribes in a category that has no feeds yet', async () => {
+  const { client, getLastRequest } = await logIn({
+    getCategories: ({ include_empty }) => (include_empty ? [{ id: 3, title: 'Boats' }] : []),
+    subscribeToFeed: () => ({ status: { code: 1 } }),
+  });
+
+  await client.subscriptions.addFeed(EXPECTED_FEED.url, 'Boats');
+
+  expect(JSON.parse(getLastRequest().body).category_id).toBe(3);
+});
+
 test('treats a subscription code above 1 as a rejection', async () => {
   const { client } = await logIn({ subscribeToFeed: () => ({ status: { code: 5 } }) });
 

@@ -1,0 +1,22 @@
+import type { CoreServices } from '../core/createCoreServices';
+import { deleteShowArticles } from '../database/repositories/syncedArticleRepository';
+import { listAccountFeeds } from '../database/repositories/syncedFeedRepository';
+import type { FeedService } from '../feeds/createFeedService';
+import { isSyntheticUrl } from './syntheticUrls';
+
+interface Dependencies extends Pick<CoreServices, 'database' | 'networkMonitor'> {
+  feeds: Pick<FeedService, 'identifyFeeds'>;
+}
+
+/** Fetches each new feed of the account once, which turns a podcast into a show. */
+export async function identifyAccountFeeds(
+  { database, networkMonitor, feeds }: Dependencies,
+  accountId: number,
+): Promise<void> {
+  if (!networkMonitor.getState().isOnline) return;
+  const newFeeds = (await listAccountFeeds(database, accountId)).filter(
+    ({ lastFetched, url }) => lastFetched === null && !isSyntheticUrl(url),
+  );
+  await feeds.identifyFeeds(newFeeds);
+  await deleteShowArticles(database, accountId);
+}

@@ -1,0 +1,50 @@
+import Sqlite from 'better-sqlite3';
+import { installFakeTimers } from '../sync/installFakeTimers';
+import { createSyncedFixture, CREDENTIALS } from '../sync/syncFixture';
+import { addBackupService } from './backupFixtures';
+
+installFakeTimers();
+
+async function createSyncedDevice() {
+  return addBackupService(await createSyncedFixture());
+}
+
+test('a restored account sends its outbox after a sign-in', async () => {
+  const { sync, item, setSaved, getAccount, exportBackup, restoreBackup } =
+    await createSyncedDevice();
+  await setSaved('Ferry');
+  await restoreBackup(await exportBackup());
+
+  await sync.updatePassword(await getAccount(), CREDENTIALS.password);
+  await sync.syncAccounts();
+
+  expect(item.saved).toBe(true);
+});
+
+test('a restored account cannot be added again', async () => {
+  const { sync, exportBackup, restoreBackup } = await createSyncedDevice();
+
+  await restoreBackup(await exportBackup());
+
+  await expect(sync.addAccount(CREDENTIALS)).rejects.toThrow('already connected');
+});
+
+test('an account with an edited address does not refer to the stored password', async () => {
+  const { account, getAccount, exportBackup, restoreBackup } = await createSyncedDevice();
+  const filePath = await exportBackup();
+  new Sqlite(filePath).exec("UPDATE sync_accounts SET server_url = 'https://other.test'").close();
+
+  await restoreBackup(filePath);
+
+  expect((await getAccount()).secretRef).not.toBe(account.secretRef);
+});
+
+test('a sync that is running during a restore ends without an error', async () => {
+  const { sync, server, shownNotices, exportBackup, restoreBackup } = await createSyncedDevice();
+  const filePath = await exportBackup();
+  server.beforeResponse = (method) => method === 'pullChanges' && restoreBackup(filePath);
+
+  await sync.syncAccounts();
+
+  expect(shownNotices).toEqual([]);
+});
