@@ -59,7 +59,10 @@ test('a summary, and the list', async ({ page }) => {
   await page.goto('/');
   await openSummaries(page);
   await pressButton(page, 'Generate');
-  await page.getByText(/^Field Notes reports/).click();
+  await page
+    .getByText(/^Field Notes reports/)
+    .first()
+    .click();
   await captureScreen(page, 'summary-playing');
   await pressButton(page, 'Back');
   await captureScreen(page, 'summaries');

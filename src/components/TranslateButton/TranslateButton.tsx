@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ArticleDetail } from '../../database/repositories/articleRepository';
 import { useServices } from '../../hooks/useServices';
+import { formatLanguagePair } from '../../translation/languages';
 import { getLanguageName } from '../../utils/locales';
 import { IconButton } from '../IconButton';
 import { ModelDownloadDialog } from '../ModelDownloadDialog';
@@ -30,6 +31,7 @@ export function TranslateButton({ article }: { article: ArticleDetail }): ReactN
   });
   const download = useMutation({
     mutationFn: translation.downloadModel,
+    onMutate: (languages) => notices.showNotice(`Downloading ${formatLanguagePair(languages)}…`),
     onSuccess(isDownloaded) {
       if (isDownloaded) request.mutate();
     },

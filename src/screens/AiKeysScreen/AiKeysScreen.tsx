@@ -19,8 +19,7 @@ export function AiKeysScreen(): ReactNode {
         {(providersWithKey) => (
           <ScrollColumn>
             <Text color="onSurfaceVariant">
-              Summaries use your own account with an AI provider, which bills you directly. One key
-              is enough.
+              Summaries use your own account with an AI provider, which bills you directly.
             </Text>
             <Section
               title="Providers"
