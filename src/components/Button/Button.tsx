@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button as PaperButton } from 'react-native-paper';
 import { type ColorName, SPACING, useColors } from '../../theme';
 import { Icon } from '../Icon';
+import { Spinner } from '../Spinner';
 import { styles } from './Button.styles';
 
 /** Something that the user can do, as buttons, menus, banners and empty states describe it. */
@@ -27,6 +28,11 @@ interface ButtonProps extends Action {
   isLoading?: boolean;
 }
 
+/** Paper's own spinner has no accessibility label. */
+function renderSpinner(): ReactNode {
+  return <Spinner label="Working" color="onSurfaceVariant" />;
+}
+
 export function Button({
   label,
   onPress,
@@ -39,15 +45,15 @@ export function Button({
   const colors = useColors();
   const { background, foreground } = VARIANT_COLORS[variant];
   const iconColor = isDisabled ? 'onSurfaceVariant' : foreground;
+  const renderIcon =
+    icon &&
+    ((): ReactNode => <Icon icon={icon} size={16} color={iconColor} isFilled={isIconFilled} />);
   return (
     <PaperButton
       mode={background ? 'contained' : 'text'}
       buttonColor={background ? colors[background] : undefined}
       textColor={colors[foreground]}
-      icon={
-        icon && (() => <Icon icon={icon} size={16} color={iconColor} isFilled={isIconFilled} />)
-      }
-      loading={isLoading}
+      icon={isLoading ? renderSpinner : renderIcon}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       accessibilityLabel={label}
