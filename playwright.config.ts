@@ -1,9 +1,12 @@
 import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 import { addresses } from './e2e/support/addresses';
+import { VIEWPORTS } from './e2e/support/viewports';
 
+/** The headless shell is preferred because it starts faster. */
+const FIND_CHROMIUM_COMMAND = 'command -v chromium-headless-shell || command -v chromium';
 const chromiumPath =
-  process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
+  process.env.CHROMIUM_PATH ?? execSync(FIND_CHROMIUM_COMMAND, { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
@@ -15,7 +18,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: addresses.appUrl,
-    viewport: { width: 390, height: 844 },
+    viewport: VIEWPORTS.phone,
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
@@ -33,7 +36,13 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'phone', testDir: 'e2e/flows' },
+    {
+      name: 'tablet',
+      testDir: 'e2e/flows',
+      testMatch: '{addSource,home,onboarding,sources}.spec.ts',
+      use: { viewport: VIEWPORTS.tablet },
+    },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
   ],
 });

@@ -53,8 +53,9 @@ test('an episode paused at 10:00 resumes there at the show’s speed after a res
   const player = await openPlayer(page);
   await pressButton(page, 'Chapters');
   await page.getByRole('radio', { name: /7:30/ }).click();
-  for (let stepCount = 0; stepCount < 10; stepCount += 1)
-    {await pressButton(page, 'Forward 15 seconds');}
+  for (let stepCount = 0; stepCount < 10; stepCount += 1) {
+    await pressButton(page, 'Forward 15 seconds');
+  }
   await player.getByRole('button', { name: 'Play', exact: true }).click();
   await player.getByRole('button', { name: 'Pause' }).click();
   await expect(getEpisodeRow(page, glacier)).toContainText('31 min left');

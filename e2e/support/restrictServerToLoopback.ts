@@ -13,11 +13,16 @@ async function listStandInArtworkPaths(): Promise<string[]> {
     .map(({ id }) => `/catalog/entries/${id}/artwork`);
 }
 
-/** Blocks the requests that would make the server contact a real publisher. */
+/** Blocks the requests that would make the server or the proxy contact a real publisher. */
 export async function restrictServerToLoopback(context: BrowserContext) {
   const allowedPaths = await listStandInArtworkPaths();
   await context.route(
     ({ pathname }) => pathname.startsWith('/catalog/entries/') && !allowedPaths.includes(pathname),
+    (route) => route.abort(),
+  );
+  await context.route(
+    ({ pathname, searchParams }) =>
+      pathname === '/proxy' && !isLoopbackUrl(searchParams.get('url')!),
     (route) => route.abort(),
   );
   await context.route(`${addresses.serverUrl}/extract`, (route) =>
