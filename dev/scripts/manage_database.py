@@ -4,18 +4,16 @@ import os
 
 import click
 import psycopg
-from psycopg import sql
-from psycopg.conninfo import conninfo_to_dict
+from psycopg.sql import SQL, Identifier
+from tests.databases import connect_to_cluster, drop_database, get_database_name
 
 DATABASE_URL = os.environ["DATABASE_URL"]
-DATABASE_NAME = str(conninfo_to_dict(DATABASE_URL)["dbname"])
-
-cli = click.Group()
 
 
-def connect_to_cluster() -> psycopg.Connection:
+@click.group()
+def cli() -> None:
     try:
-        return psycopg.connect(DATABASE_URL, dbname="postgres", autocommit=True)
+        connect_to_cluster().close()
     except psycopg.OperationalError as error:
         cause = str(error).splitlines()[0]
         remedy = (
@@ -27,20 +25,21 @@ def connect_to_cluster() -> psycopg.Connection:
 
 
 @cli.command("create")
-def create_database() -> None:
+def create_configured_database() -> None:
     """Create the database unless it exists."""
+    name = get_database_name(DATABASE_URL)
     with connect_to_cluster() as connection:
         query = "SELECT 1 FROM pg_database WHERE datname = %s"
-        if connection.execute(query, [DATABASE_NAME]).fetchone() is None:
-            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(DATABASE_NAME)))
+        if connection.execute(query, [name]).fetchone() is None:
+            # A cluster that was initialized without a locale defaults to SQL_ASCII.
+            statement = SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING UTF8")
+            connection.execute(statement.format(Identifier(name)))
 
 
 @cli.command("drop")
-def drop_database() -> None:
-    """Drop the database and close its connections."""
-    statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
-    with connect_to_cluster() as connection:
-        connection.execute(statement.format(sql.Identifier(DATABASE_NAME)))
+def drop_configured_database() -> None:
+    """Close the database's connections and drop it."""
+    drop_database(DATABASE_URL)
 
 
 if __name__ == "__main__":

@@ -4,12 +4,11 @@ import json
 from pathlib import Path
 
 import click
-from sqlalchemy import NullPool, create_engine
 
 from earshot.application import create_app
 from earshot.cache import delete_expired_rows
 from earshot.catalog.commands import catalog_commands
-from earshot.database import build_driver_url
+from earshot.database import create_sync_engine
 from earshot.images.files import prune_image_files
 from earshot.settings import Settings
 
@@ -30,7 +29,7 @@ def export_openapi(output_path: Path) -> None:
 def prune_caches() -> None:
     """Delete expired rows, and image files that are expired or beyond IMAGE_CACHE_MEGABYTES."""
     settings = Settings()
-    engine = create_engine(build_driver_url(settings.database_url), poolclass=NullPool)
+    engine = create_sync_engine(settings.database_url)
     row_count = delete_expired_rows(engine)
     max_total_bytes = settings.image_cache_megabytes * 1024**2
     file_count = prune_image_files(settings.image_cache_directory, max_total_bytes)

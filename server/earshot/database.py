@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Annotated, Any, ClassVar
 
 from fastapi import Depends, Request
-from sqlalchemy import URL, DateTime, Text, make_url
+from sqlalchemy import URL, DateTime, Engine, NullPool, Text, create_engine, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -31,7 +31,7 @@ class ExpiringRow(Base):
     expires_at: Mapped[datetime]
 
 
-def build_driver_url(database_url: str) -> URL:
+def build_driver_url(database_url: str | URL) -> URL:
     """Select the psycopg driver for a plain `postgresql://` URL."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
@@ -51,6 +51,11 @@ def create_database_engine(
         # Keeps article text and client addresses out of logged errors.
         hide_parameters=True,
     )
+
+
+def create_sync_engine(database_url: str | URL) -> Engine:
+    """Return an unpooled engine for commands and migrations."""
+    return create_engine(build_driver_url(database_url), poolclass=NullPool)
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

@@ -1,7 +1,7 @@
 """Creates the objects that live as long as the application."""
 
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 
 from fastapi import FastAPI
 
@@ -36,7 +36,8 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     app.state.html_process_pool = html_process_pool
     app.state.article_service = ArticleService(cache, fetcher, html_process_pool, settings)
     app.state.image_service = ImageService(cache, fetcher, image_process_pool, settings)
-    async with create_upstream_client() as app.state.upstream_client:
+    async with AsyncExitStack() as stack:
+        stack.push_async_callback(engine.dispose)
+        stack.push_async_callback(autocommit_database.close_connections)
+        app.state.upstream_client = await stack.enter_async_context(create_upstream_client())
         yield
-    await engine.dispose()
-    await autocommit_database.close_connections()

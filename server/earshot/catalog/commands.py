@@ -7,14 +7,13 @@ from contextlib import closing
 from pathlib import Path
 
 import click
-from sqlalchemy import NullPool, create_engine
 
 from earshot.catalog.importing import ImportedEntry, import_entries
 from earshot.catalog.models import CatalogKind
 from earshot.catalog.opml import InvalidOpmlError, parse_opml
 from earshot.catalog.podcast_index import count_shows, open_dump, read_shows
 from earshot.catalog.ranks import DEFAULT_OPML_RANK, FEATURED_RANK, MAX_PODCAST_INDEX_RANK
-from earshot.database import build_driver_url
+from earshot.database import create_sync_engine
 from earshot.settings import Settings
 
 PROGRESS_INTERVAL = 50_000
@@ -92,7 +91,7 @@ def report_progress(entries: Iterable[ImportedEntry], total_count: int) -> Itera
 
 
 def run_import(entries: Iterable[ImportedEntry], max_replaced_rank: int) -> None:
-    engine = create_engine(build_driver_url(Settings().database_url), poolclass=NullPool)
+    engine = create_sync_engine(Settings().database_url)
     with engine.connect() as connection:
         report = import_entries(connection, entries, max_replaced_rank)
     click.echo(

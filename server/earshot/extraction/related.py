@@ -1,6 +1,5 @@
 """Gathers the links to other stories into the related box."""
 
-
 from earshot.extraction.blocks import Block, Link, render_link, wrap_blocks
 from earshot.extraction.story_links import (
     LEADING_LABEL,

@@ -1,17 +1,17 @@
 import pytest
 from click.testing import CliRunner
-from sqlalchemy import NullPool, create_engine, delete, select
+from sqlalchemy import delete, select
 
 from earshot.catalog.importing import ImportedEntry, import_entries
 from earshot.catalog.models import CatalogKind, CatalogRecord
 from earshot.cli import cli
-from earshot.database import build_driver_url
+from earshot.database import create_sync_engine
 
 
 @pytest.fixture
 def connection(database_url):
     """A connection to a catalog without the starter entries."""
-    with create_engine(build_driver_url(database_url), poolclass=NullPool).connect() as connection:
+    with create_sync_engine(database_url).connect() as connection:
         connection.execute(delete(CatalogRecord))
         connection.commit()
         yield connection
