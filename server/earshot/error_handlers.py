@@ -1,5 +1,6 @@
 """Converts exceptions to the error model's responses."""
 
+import logging
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request
@@ -10,6 +11,8 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from earshot.errors import STATUS_BY_CODE, ApiError, ErrorCode, ErrorResponse
+
+logger = logging.getLogger(__name__)
 
 CODE_BY_HTTP_STATUS: dict[int, ErrorCode] = {
     HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
@@ -44,7 +47,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
-    async def handle_database_error(_request: Request, _error: Exception) -> JSONResponse:
+    async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
+        logger.error("A database operation failed: %s", error)
         return build_error_response(
             ApiError(ErrorCode.DATABASE_UNAVAILABLE, "The database is unreachable.")
         )

@@ -89,6 +89,21 @@ async def test_reports_a_truncated_body(fetcher, publisher):
     assert await get_error_code(fetcher, url) == "fetchFailed"
 
 
+async def test_reports_a_truncated_compressed_body(fetcher, publisher):
+    url = publisher.add_response("/", gzip.compress(bytes(range(256)))[:100], headers=GZIP_HEADERS)
+
+    assert await get_error_code(fetcher, url) == "fetchFailed"
+
+
+async def test_omits_credentials_from_the_final_url(fetcher, publisher):
+    url = publisher.add_response("/article")
+    url_with_credentials = url.replace("//", "//reader:secret@")
+
+    resource = await fetcher.fetch_resource(url_with_credentials, max_bytes=MAX_BYTES)
+
+    assert resource.final_url == url
+
+
 async def test_applies_one_deadline_to_a_body_that_keeps_arriving(publisher):
     fetcher = create_fetcher(publisher.host, timeout_seconds=0.1)
     url = publisher.add_endless_response("/", b"a", interval_seconds=0.01)

@@ -1,6 +1,9 @@
 import pytest
 
 from earshot.settings import Settings
+from tests.responses import get_error
+
+UNREACHABLE_SETTINGS = Settings(database_url="postgresql:///?host=/nonexistent")
 
 
 async def test_reports_a_reachable_database(client):
@@ -9,11 +12,18 @@ async def test_reports_a_reachable_database(client):
     assert response.json() == {"status": "ok", "database": "ok"}
 
 
-@pytest.mark.parametrize("settings", [Settings(database_url="postgresql:///?host=/nonexistent")])
+@pytest.mark.parametrize("settings", [UNREACHABLE_SETTINGS])
 async def test_reports_an_unreachable_database(client):
     response = await client.get("/health")
 
-    assert (response.status_code, response.json()["code"]) == (503, "databaseUnavailable")
+    assert get_error(response) == (503, "databaseUnavailable")
+
+
+@pytest.mark.parametrize("settings", [UNREACHABLE_SETTINGS])
+async def test_logs_the_cause_of_a_database_failure(client, caplog):
+    await client.get("/health")
+
+    assert "/nonexistent" in caplog.text
 
 
 async def test_returns_the_error_model_for_an_unknown_route(client):

@@ -1,4 +1,5 @@
 import json
+from html import unescape
 
 import httpx
 import pytest
@@ -18,7 +19,7 @@ def setting_overrides():
 @pytest.fixture(autouse=True)
 def engine(respx_mock):
     def translate_word(request):
-        html = json.loads(request.content)["q"]
+        html = unescape(json.loads(request.content)["q"])
         return httpx.Response(200, json={"translatedText": html.replace("Ferry", "Fähre")})
 
     return respx_mock.post("http://translation.test/translate").mock(side_effect=translate_word)
@@ -51,6 +52,18 @@ async def test_sends_no_comment_and_protects_preformatted_text(client, engine):
         "format": "html",
         "api_key": "engine-key",
     }
+
+
+@pytest.mark.parametrize(
+    "html",
+    [
+        "<pre>List&lt;String&gt; names</pre>",
+        "<p>Remove the &lt;script&gt; element first.</p>",
+        '<img alt="The &quot;Gull&quot; at sea" src="https://harborpost.test/a.jpg">',
+    ],
+)
+async def test_keeps_escaped_text_that_resembles_markup(client, html):
+    assert (await request_translation(client, html=html)).json() == {"html": html}
 
 
 async def test_sanitizes_the_output_of_the_engine(client, engine):

@@ -28,5 +28,7 @@ async def read_body_prefix(response: httpx.Response, max_bytes: int) -> bytes:
             else:
                 body.write(decompressor.decompress(chunk, remaining_bytes))
             if body.tell() == max_bytes or decompressor.eof:
-                break
+                return body.getvalue()
+        if encoding != "identity":
+            raise ApiError(ErrorCode.FETCH_FAILED, f"The {encoding} body is truncated.")
         return body.getvalue()

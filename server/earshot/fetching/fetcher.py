@@ -83,7 +83,8 @@ async def read_resource(response: httpx.Response, max_bytes: int) -> FetchedReso
         raise ApiError(ErrorCode.FETCH_FAILED, message)
     media_type = response.headers.get("Content-Type", "").partition(";")[0].strip().lower()
     return FetchedResource(
-        final_url=str(response.url),
+        # Relative references would inherit the credentials, and their URLs are stored.
+        final_url=str(response.url.copy_with(userinfo=b"")),
         content=await read_body_prefix(response, max_bytes),
         media_type=media_type or None,
         charset=response.charset_encoding,

@@ -1,3 +1,4 @@
+import re
 from http import HTTPStatus
 from typing import Annotated
 
@@ -11,6 +12,8 @@ from earshot.upstream import Upstream, UpstreamClientDep
 TIMEOUT_SECONDS = 90
 # The engine answers 400 to several errors and tells them apart only by these messages.
 UNSUPPORTED_LANGUAGE_MARKERS = ("is not supported", "is not available as a target")
+# The engine unescapes its output once, which would turn these into a tag or end an attribute.
+MARKUP_ENTITY = re.compile(r"&(lt;(?=[A-Za-z/!?])|quot;)")
 
 
 class EngineTranslation(BaseModel):
@@ -24,7 +27,8 @@ class TranslationEngine:
 
     async def translate_html(self, html: str, source: str, target: str) -> str:
         """Return the engine's output, which is not sanitized."""
-        body = {"q": html, "source": source, "target": target, "format": "html"}
+        escaped_html = MARKUP_ENTITY.sub(r"&amp;\1", html)
+        body = {"q": escaped_html, "source": source, "target": target, "format": "html"}
         if self._api_key:
             body["api_key"] = self._api_key.get_secret_value()
         response = await self._upstream.send_request("POST", "/translate", json=body)

@@ -43,7 +43,6 @@ class TranslationService:
             return ""
         source_html = source_html.replace("<pre>", '<pre translate="no">')
         translated_html = await self._engine.translate_html(source_html, source_code, target_code)
-        # The engine unescapes its output, so text can come back as markup.
         return await self._process_pool.run_function(sanitize_html, translated_html)
 
 
