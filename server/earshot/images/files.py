@@ -6,8 +6,7 @@ from contextlib import suppress
 from pathlib import Path
 from uuid import uuid4
 
-import aiofiles
-import aiofiles.os
+import anyio
 
 from earshot.digests import DIGEST_LENGTH, compute_digest
 from earshot.images.records import IMAGE_LIFETIME
@@ -22,20 +21,17 @@ def get_image_path(directory: Path, url: str, width: int) -> Path:
 
 async def read_image_file(path: Path) -> bytes | None:
     try:
-        async with aiofiles.open(path, "rb") as file:
-            content: bytes = await file.read()
+        return await anyio.Path(path).read_bytes()
     except FileNotFoundError:
         return None
-    return content
 
 
 async def write_image_file(path: Path, content: bytes) -> None:
     """Write atomically, so that no other worker reads a partial file."""
-    partial_path = path.with_suffix(f".{uuid4().hex}.partial")
-    await aiofiles.os.makedirs(path.parent, exist_ok=True)
-    async with aiofiles.open(partial_path, "wb") as file:
-        await file.write(content)
-    await aiofiles.os.replace(partial_path, path)
+    partial_path = anyio.Path(path).with_suffix(f".{uuid4().hex}.partial")
+    await partial_path.parent.mkdir(parents=True, exist_ok=True)
+    await partial_path.write_bytes(content)
+    await partial_path.replace(path)
 
 
 def prune_image_files(directory: Path, max_total_bytes: int) -> int:
