@@ -11,7 +11,7 @@ from earshot.extraction.document import Element, get_text, remove_text
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import LABEL_SIZE, Node, NodeIndex
 from earshot.extraction.media import MediaIndex
-from earshot.extraction.text_patterns import TRAILING_CREDIT
+from earshot.extraction.text_patterns import CAPTION_LABEL, TRAILING_CREDIT
 
 MAX_CAPTION_SIZE = 800
 MAX_UNLABELLED_CAPTION_SIZE = 300
@@ -58,9 +58,9 @@ def _find_captions(parent: Element, nodes: NodeIndex, media: MediaIndex) -> Iter
 
 
 def _read_caption(caption: Element, nodes: NodeIndex) -> str:
-    """Return the text of `caption` without screen-reader labels and truncated variants."""
+    """Return the text of `caption` without interface labels and truncated variants."""
     for element in list(caption.iterdescendants()):
-        if nodes[element].role is Role.HIDDEN and nodes[element].text_size <= LABEL_SIZE:
+        if _is_caption_label(nodes[element]):
             remove_text(element)
             element.text = " "
     texts = dict.fromkeys(block.text for block in convert_children(caption, {}, ""))
@@ -71,6 +71,16 @@ def _read_caption(caption: Element, nodes: NodeIndex) -> str:
             len(other) > len(text) and other.startswith(text.rstrip(".… ")) for other in texts
         )
     )
+
+
+def _is_caption_label(node: Node) -> bool:
+    """Match a screen-reader label by its role or, as a style sheet can hide it, by its text."""
+    if node.text_size > LABEL_SIZE:
+        return False
+    if node.role is Role.HIDDEN:
+        return True
+    is_in_sentence = bool((node.element.tail or "").strip())
+    return not is_in_sentence and CAPTION_LABEL.match(get_text(node.element).lower()) is not None
 
 
 def _remove_figure_controls(root: Element) -> None:

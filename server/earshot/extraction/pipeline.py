@@ -5,6 +5,7 @@ from datetime import datetime
 
 from earshot.extraction.blocks import Block, render_blocks
 from earshot.extraction.captions import attach_caption_paragraphs, attach_captions
+from earshot.extraction.closing_notes import remove_closing_notes
 from earshot.extraction.conversion import convert_children, convert_text
 from earshot.extraction.document import Element
 from earshot.extraction.errors import NoArticleError
@@ -83,4 +84,5 @@ def _clean_blocks(blocks: list[Block], title: str) -> list[Block]:
     blocks = attach_caption_paragraphs(blocks)
     blocks = remove_boilerplate_text(blocks)
     blocks = remove_pull_quotes(blocks)
+    blocks = remove_closing_notes(blocks)
     return trim_edges(blocks)

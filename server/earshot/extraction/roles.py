@@ -31,21 +31,23 @@ MAX_ATTRIBUTE_LENGTH = 300
 def classify_element(element: Element) -> Role | None:
     names = ""
     for attribute, value in element.items():
-        if attribute in NAME_ATTRIBUTES or (attribute == "id" and not _is_anchor(element, value)):
+        if attribute in NAME_ATTRIBUTES or (
+            attribute == "id" and not _is_generated_id(element, value)
+        ):
             names += " " + value
         elif attribute == "hidden" or (attribute == "style" and HIDING_STYLE.search(value)):
             names = " hidden" + names
     return _classify_markup(element.tag, names[:MAX_ATTRIBUTE_LENGTH])
 
 
-def _is_anchor(element: Element, element_id: str) -> bool:
-    """Match an id that is generated from a heading's text, and so says nothing of a role."""
+def _is_generated_id(element: Element, element_id: str) -> bool:
+    """Match an id that a heading's text or an image's name determines, and so implies no role."""
     if element.tag == "span":
         return element.getparent().tag in HEADING_TAGS
     if element.tag == "section" and "-" in element_id and len(element):
         is_heading = element[0].tag in HEADING_TAGS
         return is_heading and normalize_text(get_text(element[0])) == normalize_text(element_id)
-    return element.tag in HEADING_TAGS
+    return element.tag in (*HEADING_TAGS, "img")
 
 
 @lru_cache(maxsize=4096)

@@ -1,5 +1,7 @@
 """Selects the element that contains the article."""
 
+from itertools import chain
+
 from earshot.extraction.document import Element
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import Node, NodeIndex
@@ -13,9 +15,6 @@ OWN_ARTICLE_BONUS = 2
 MIN_GAIN_SHARE = 0.3
 MIN_GAIN_SHARE_ABOVE_HEADLINE = 1.0
 MIN_GAIN_DENSITY = 0.3
-CONTINUATION_XPATH = (
-    "(preceding-sibling::* | following-sibling::*)/descendant-or-self::*[@class = $name][.//p]"
-)
 
 
 def select_content(nodes: NodeIndex, metadata: Metadata) -> Element:
@@ -58,6 +57,11 @@ def _expand_to_split_body(body: Node, metadata: Metadata) -> Node:
 
 
 def _has_continuation(branch: Node, body: Node) -> bool:
-    """Tell whether a sibling of `branch` holds paragraphs in an element of the class of `body`."""
+    """Match a `branch` whose sibling has paragraphs in an element with the class of `body`."""
     class_name = body.element.get("class")
-    return bool(class_name and branch.element.xpath(CONTINUATION_XPATH, name=class_name))
+    siblings = chain(branch.element.itersiblings(preceding=True), branch.element.itersiblings())
+    return bool(class_name) and any(
+        element.get("class") == class_name and element.find(".//p") is not None
+        for sibling in siblings
+        for element in sibling.iter()
+    )

@@ -66,6 +66,12 @@ INTERFACE_LABEL = compile_alternatives(
     r"\W*{}?\W*$",
 )
 
+# The whole text of an element inside a caption.
+CAPTION_LABEL = compile_alternatives(
+    r"(?:image_|photo_|media_)?(?:credits?|caption)  (?:show|hide|toggle)_caption  image_source",
+    r"{}[.,…]*$",
+)
+
 # A photo credit at the end of a caption.
 TRAILING_CREDIT = compile_alternatives(
     r"credits?:  (?:photo|image|foto|bild)s?(?::|_(?:by|via|courtesy)\b)  ©", r"(?<!\w){}.{2,60}$"

@@ -19,6 +19,7 @@ IMAGE = '<img src="/mill.jpg">'
         '<div data-src="/mill.jpg"></div>',
         f'<a class="popup" href="/mill-full.jpg">{IMAGE}</a>',
         f"<button>{IMAGE}Enlarge</button>",
+        '<img id="search-for-the-drawings" src="/mill.jpg">',
     ],
 )
 def test_keeps_an_image_once_and_in_position(markup):
@@ -59,6 +60,16 @@ def test_moves_a_caption_into_its_figure(markup):
     assert [element.tag for element in select_all(article, ".//*[text()='The mill pond']")] == [
         "figcaption"
     ]
+
+
+@pytest.mark.parametrize("label", ["Credit...", "Image source,", "hide caption"])
+def test_removes_an_interface_label_from_a_caption(label):
+    article = extract_between_paragraphs(
+        f'<figure>{IMAGE}<figcaption>The pond.<span class="css-1a">{label}</span>'
+        "<span>Edda Quill</span></figcaption></figure>"
+    )
+
+    assert select_all(article, ".//figcaption/text()") == ["The pond. Edda Quill"]
 
 
 def test_groups_the_slides_of_a_gallery():

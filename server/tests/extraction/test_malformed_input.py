@@ -63,3 +63,9 @@ def test_ignores_a_headline_inside_a_template():
 def test_rejects_a_page_over_the_element_limit():
     with pytest.raises(NoArticleError, match="elements"):
         extract_content(BODY + "<br>" * MAX_ELEMENT_COUNT)
+
+
+def test_accepts_a_control_character_in_the_class_of_the_body():
+    article = extract_content(f'<div class="a\x01">{BODY * 5}</div><div><p>{FILLER}</p></div>')
+
+    assert get_block_texts(article) == [OPENING, CLOSING] * 5
