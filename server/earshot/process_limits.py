@@ -1,4 +1,4 @@
-"""Resource limits of a parser process, which imports this module and so needs it to be light."""
+"""Resource limits of a parser process, which imports this module. Keep its imports few."""
 
 import os
 import signal

@@ -8,6 +8,8 @@ from earshot.articles.schemas import ExtractResponse
 from tests.publisher import PARAGRAPH, build_page
 from tests.responses import get_error
 
+EXPIRE_ARTICLES = "UPDATE cached_articles SET expires_at = now() - interval '1 minute'"
+
 
 async def test_returns_the_article_of_a_page(client, publisher):
     url = publisher.add_page("/story", build_page())
@@ -82,14 +84,21 @@ async def test_replaces_an_expired_article(client, publisher, execute_sql):
     url = publisher.add_page("/story", build_page())
     await client.post("/extract", json={"url": url})
     publisher.add_page("/story", build_page("Ferry delayed"))
-    execute_sql("UPDATE cached_articles SET expires_at = now() - interval '1 minute'")
+    execute_sql(EXPIRE_ARTICLES)
 
     response = await client.post("/extract", json={"url": url})
 
     assert response.json()["title"] == "Ferry delayed"
-    assert execute_sql("SELECT title FROM cached_articles WHERE expires_at > now()") == [
-        ("Ferry delayed",)
-    ]
+
+
+async def test_caches_the_replacement_of_an_expired_article(client, publisher, execute_sql):
+    url = publisher.add_page("/story", build_page())
+    await client.post("/extract", json={"url": url})
+    execute_sql(EXPIRE_ARTICLES)
+
+    await client.post("/extract", json={"url": url})
+
+    assert execute_sql("SELECT expires_at > now() FROM cached_articles") == [(True,)]
 
 
 async def test_simultaneous_requests_share_one_fetch(client, publisher):

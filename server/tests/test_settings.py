@@ -6,12 +6,12 @@ from earshot.settings import Settings
 
 @pytest.fixture
 def load_settings(monkeypatch):
-    def load(**environment):
+    def load_settings(**environment):
         for name, value in environment.items():
             monkeypatch.setenv(name, value)
         return Settings(database_url="postgresql://")
 
-    return load
+    return load_settings
 
 
 def test_splits_the_allowed_private_hosts(load_settings):

@@ -40,13 +40,13 @@ def attach_captions(root: Element, nodes: NodeIndex, media: MediaIndex) -> None:
 
 def attach_caption_paragraphs(blocks: list[Block]) -> list[Block]:
     """Turn a paragraph below an image into its caption if it is italic, credited or the `alt`."""
-    result: list[Block] = []
+    merged_blocks: list[Block] = []
     for block in blocks:
-        if result and _is_caption_paragraph(block, result[-1]):
-            result[-1] = _add_caption(result[-1], block.text)
+        if merged_blocks and _is_caption_paragraph(block, merged_blocks[-1]):
+            merged_blocks[-1] = _add_caption(merged_blocks[-1], block.text)
         else:
-            result.append(block)
-    return result
+            merged_blocks.append(block)
+    return merged_blocks
 
 
 def _find_captions(parent: Element, nodes: NodeIndex, media: MediaIndex) -> Iterator[Element]:

@@ -1,4 +1,4 @@
-"""Removes the blocks whose text is not part of the story."""
+"""Removes the blocks whose text is not part of the article."""
 
 from earshot.extraction.blocks import Block
 from earshot.extraction.text import has_sentence_end, normalize_text

@@ -1,14 +1,14 @@
-"""Collects the story links of a page's boxes and lists, before pruning removes them."""
+"""Collects the article links of a page's boxes and lists, before pruning removes them."""
 
 from collections.abc import Iterable, Iterator
 from itertools import islice, takewhile
 
+from earshot.extraction.article_links import is_internal_article_link, remove_link_label
 from earshot.extraction.blocks import Link
 from earshot.extraction.document import BLOCK_TAGS, Element, iterate_links
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import NodeIndex
 from earshot.extraction.metadata import Metadata
-from earshot.extraction.story_links import is_internal_story_link, remove_link_label
 
 BOX_ROLES = (Role.RELATED, Role.TEASER)
 EXCLUDED_ROLES = (Role.COMMENTS, Role.PRODUCT)
@@ -18,8 +18,8 @@ MIN_UNBOXED_HEADLINE_SIZE = 35
 MAX_SURROUNDING_LINK_COUNT = 6
 
 
-def collect_story_links(root: Element, nodes: NodeIndex, metadata: Metadata) -> list[Link]:
-    """Return the story links outside the sentences of `root`, then those of related lists."""
+def collect_article_links(root: Element, nodes: NodeIndex, metadata: Metadata) -> list[Link]:
+    """Return the article links outside the sentences of `root`, then those of related lists."""
     inner_boxes = (
         element
         for element in root.iterdescendants()
@@ -28,8 +28,8 @@ def collect_story_links(root: Element, nodes: NodeIndex, metadata: Metadata) -> 
     )
     page_boxes = (node.element for node in nodes.values() if node.role is Role.RELATED)
     return [
-        *_iterate_story_links(inner_boxes, metadata),
-        *islice(_iterate_story_links(page_boxes, metadata), MAX_SURROUNDING_LINK_COUNT),
+        *_iterate_article_links(inner_boxes, metadata),
+        *islice(_iterate_article_links(page_boxes, metadata), MAX_SURROUNDING_LINK_COUNT),
     ]
 
 
@@ -46,10 +46,10 @@ def _is_in_excluded_region(element: Element, root: Element, nodes: NodeIndex) ->
     )
 
 
-def _iterate_story_links(boxes: Iterable[Element], metadata: Metadata) -> Iterator[Link]:
+def _iterate_article_links(boxes: Iterable[Element], metadata: Metadata) -> Iterator[Link]:
     visited_elements: set[Element] = set()
     for box in boxes:
         if box not in visited_elements:
             visited_elements.update(box.iter())
             links = map(remove_link_label, iterate_links(box, metadata.base_url))
-            yield from (link for link in links if is_internal_story_link(link, metadata.url))
+            yield from (link for link in links if is_internal_article_link(link, metadata.url))

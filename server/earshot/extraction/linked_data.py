@@ -30,13 +30,14 @@ def _read_script(source: str) -> dict[str, str]:
     try:
         entities = _parse_entities(source)
         articles = [entity for entity in entities if ARTICLE_TYPE.search(str(entity.get("@type")))]
-        return {
-            f"ld:{name}": _get_property_text(article.get(name), text_key)
-            for article in articles[:1]
-            for name, text_key in PROPERTY_TEXT_KEYS.items()
-        }
     except (ValueError, RecursionError):
         return {}
+    if not articles:
+        return {}
+    return {
+        f"ld:{name}": _get_property_text(articles[0].get(name), text_key)
+        for name, text_key in PROPERTY_TEXT_KEYS.items()
+    }
 
 
 def _parse_entities(source: str) -> list[dict[str, object]]:

@@ -1,4 +1,4 @@
-"""What tags, ARIA roles, classes and ids say about an element."""
+"""The roles that tags, ARIA roles, classes and ids imply."""
 
 from enum import IntEnum, auto
 
@@ -10,9 +10,9 @@ class Role(IntEnum):
 
     COMMENTS = auto()
     BODY = auto()
-    RELATED = auto()  # Stories that the publisher associates with this article.
+    RELATED = auto()  # Articles that the publisher associates with this one.
     CHROME = auto()  # Navigation, sharing, sign-up and advertising.
-    TEASER = auto()  # Any other presentation of other stories.
+    TEASER = auto()  # Any other presentation of other articles.
     CAPTION = auto()
     WIDGET = auto()  # Boilerplate text, which may surround one of the article's embeds.
     HIDDEN = auto()

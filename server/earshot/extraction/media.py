@@ -38,7 +38,8 @@ def group_galleries(root: Element, nodes: NodeIndex, media: MediaIndex) -> None:
     for element in list(root.iterdescendants()):
         if element.tag != "figure" and nodes[element].role is not Role.GALLERY:
             continue
-        figures = remove_duplicate_media(list(filter(None, map(media.get, element.iter()))))
+        blocks = [media[descendant] for descendant in element.iter() if descendant in media]
+        figures = remove_duplicate_media(blocks)
         if _is_gallery(element, figures):
             html = render_blocks(figures)
             media[element] = Block("figure", html, attributes={"data-block": "gallery"})

@@ -27,8 +27,9 @@ def move_opening_elements(root: Element, nodes: NodeIndex, headline: Element | N
     figures = islice((node for node in candidates if node.tag == "figure"), MAX_FIGURE_COUNT)
     photo = next((node for node in figures if _is_photo(node, wrappers)), None)
     leads = list(filter(_is_lead, candidates))
-    for lead in reversed(leads) if len(leads) <= MAX_LEAD_COUNT else ():
-        _prepend_element(root, lead.element)
+    if len(leads) <= MAX_LEAD_COUNT:
+        for lead in reversed(leads):
+            _prepend_element(root, lead.element)
     if photo:
         _prepend_element(root, photo.element)
 

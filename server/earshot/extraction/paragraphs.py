@@ -28,7 +28,8 @@ LINE_BREAK = TextRun(" ", TextStyle(("br",)))
 
 def build_paragraphs(tag: str, runs: list[TextRun]) -> Iterator[Block]:
     """Yield `runs` as `tag` blocks, starting a new block after each blank line."""
-    for paragraph_runs in _split_at_blank_lines(runs) if LINE_BREAK in runs else [runs]:
+    run_groups = _split_at_blank_lines(runs) if LINE_BREAK in runs else [runs]
+    for paragraph_runs in run_groups:
         text = _join_text(paragraph_runs)
         if text.strip(INVISIBLE_CHARACTERS):
             yield _build_paragraph(tag, paragraph_runs, text)
@@ -71,6 +72,8 @@ def _render_run(run: TextRun) -> str:
     if run is LINE_BREAK:
         return "<br> "
     html = escape(run.text, quote=False)
-    for tag in () if html.isspace() else reversed(run.style.tags):
+    if html.isspace():
+        return html
+    for tag in reversed(run.style.tags):
         html = f"<{tag}>{html}</{tag}>"
     return html

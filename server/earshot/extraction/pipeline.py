@@ -10,7 +10,7 @@ from earshot.extraction.conversion import convert_children, convert_text
 from earshot.extraction.document import Element
 from earshot.extraction.errors import NoArticleError
 from earshot.extraction.filtering import remove_boilerplate_text, remove_pull_quotes
-from earshot.extraction.link_collection import collect_story_links
+from earshot.extraction.link_collection import collect_article_links
 from earshot.extraction.measurement import NodeIndex, classify_descendants, measure_document
 from earshot.extraction.media import convert_media, group_galleries, remove_duplicate_media
 from earshot.extraction.metadata import read_metadata
@@ -50,7 +50,7 @@ def extract_article(html: str, url: str) -> ExtractedArticle:
     score_nodes(nodes, metadata)
     root = select_content(nodes, metadata)
     classify_descendants(root, nodes)
-    collected_links = collect_story_links(root, nodes, metadata)
+    collected_links = collect_article_links(root, nodes, metadata)
     blocks = _convert_content(root, nodes, metadata.base_url)
     if is_rendered_by_script(blocks, metadata):
         blocks = convert_text(metadata.declared_body, metadata.base_url)

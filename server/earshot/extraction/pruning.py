@@ -41,9 +41,8 @@ def _is_boilerplate(node: Node) -> bool:
 
 
 def _is_marker_link(node: Node) -> bool:
-    if not 0 < node.text_size <= MAX_MARKER_SIZE or not node.element.get("href", "").startswith(
-        "#"
-    ):
+    is_fragment_link = node.element.get("href", "").startswith("#")
+    if not is_fragment_link or not 0 < node.text_size <= MAX_MARKER_SIZE:
         return False
     text = get_text(node.element)
     is_plain_number = text.isdigit() and not node.element.xpath("sup | parent::sup")

@@ -1,12 +1,12 @@
-"""Gathers the links to other stories into the related box."""
+"""Gathers the links to other articles into the related box."""
 
-from earshot.extraction.blocks import Block, Link, render_link, wrap_blocks
-from earshot.extraction.story_links import (
+from earshot.extraction.article_links import (
     LEADING_LABEL,
-    is_internal_story_link,
-    is_story_link,
+    is_article_link,
+    is_internal_article_link,
     remove_link_label,
 )
+from earshot.extraction.blocks import Block, Link, render_link, wrap_blocks
 from earshot.extraction.text_patterns import RELATED_PREFIX
 
 MAX_LABEL_LENGTH = 60
@@ -15,13 +15,13 @@ MAX_LINK_COUNT = 30
 
 
 def separate_link_blocks(blocks: list[Block], page_url: str) -> tuple[list[Block], list[Link]]:
-    """Return `blocks` without those that only point to other stories, and the links of those."""
+    """Return `blocks` without those that only point to other articles, and the links of those."""
     kept_blocks: list[Block] = []
     links: list[Link] = []
     follows_label = False
     for block in blocks:
-        if story_links := _get_story_links(block, page_url, follows_label):
-            links += story_links
+        if article_links := _get_article_links(block, page_url, follows_label):
+            links += article_links
             if kept_blocks and _is_label(kept_blocks[-1]):
                 kept_blocks.pop()
         else:
@@ -34,7 +34,8 @@ def deduplicate_links(links: list[Link]) -> list[Link]:
     links_by_url: dict[str, Link] = {}
     for link in links:
         links_by_url.setdefault(link.url, link)
-    return list({link.text: link for link in links_by_url.values()}.values())[:MAX_LINK_COUNT]
+    links_by_text = {link.text: link for link in links_by_url.values()}
+    return list(links_by_text.values())[:MAX_LINK_COUNT]
 
 
 def build_related_box(links: list[Link]) -> Block:
@@ -42,14 +43,14 @@ def build_related_box(links: list[Link]) -> Block:
     return wrap_blocks("aside", [items], {"data-block": "related", "data-skip-tts": ""})
 
 
-def _get_story_links(block: Block, page_url: str, follows_label: bool) -> list[Link]:
+def _get_article_links(block: Block, page_url: str, follows_label: bool) -> list[Link]:
     if not block.links or block.tag == "table":
         return []
     links = map(remove_link_label, block.links)
     is_link_only = block.link_density >= MIN_LINK_DENSITY and not _is_sentence(block)
     if _is_labelled_line(block) or (follows_label and (is_link_only or block.tag == "ul")):
-        return [link for link in links if is_story_link(link, page_url)]
-    return [link for link in links if is_link_only and is_internal_story_link(link, page_url)]
+        return [link for link in links if is_article_link(link, page_url)]
+    return [link for link in links if is_link_only and is_internal_article_link(link, page_url)]
 
 
 def _is_sentence(block: Block) -> bool:

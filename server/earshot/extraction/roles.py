@@ -2,7 +2,7 @@
 
 import re
 from functools import lru_cache
-from operator import add
+from itertools import pairwise
 
 from earshot.extraction.document import HEADING_TAGS, Element, get_text
 from earshot.extraction.markup_patterns import (
@@ -66,7 +66,8 @@ def _classify_name(name: str) -> Role | None:
         return Role.HIDDEN
     phrase = " ".join(NAME_WORD.findall(name)).lower()
     words = phrase.split()
-    roles = (*map(_classify_word, words), *map(KEYWORD_ROLES.get, map(add, words, words[1:])))
+    roles = [_classify_word(word) for word in words]
+    roles += [KEYWORD_ROLES.get(first + second) for first, second in pairwise(words)]
     if not any(roles):
         return Role.BODY if BODY_NAME.search(phrase) else None
     return None if NEUTRAL_NAME.search(phrase) else min(filter(None, roles))

@@ -62,7 +62,8 @@ def _weigh_by_role(nodes: list[Node]) -> None:
 
 
 def _apply_role_weight(node: Node) -> None:
-    if factor := BOILERPLATE_WEIGHT if node.tag == "a" else ROLE_WEIGHTS.get(node.role):
+    factor = BOILERPLATE_WEIGHT if node.tag == "a" else ROLE_WEIGHTS.get(node.role)
+    if factor is not None:
         is_same_region = node.text_size >= node.region_size * SAME_REGION_SHARE
         node.weight = min(node.weight, factor) if is_same_region else node.weight * factor
         node.region_size = node.text_size

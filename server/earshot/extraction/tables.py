@@ -1,11 +1,11 @@
-"""Tells data tables from layout tables, and converts the former."""
+"""Distinguishes data tables from layout tables, and converts the former."""
 
 from collections.abc import Callable
 
 from earshot.extraction.blocks import Block, wrap_blocks, wrap_inline
 from earshot.extraction.document import Element, get_text
 
-# The voice skips tables, so a table that holds prose has to be read as paragraphs.
+# Narration skips tables, so a table that holds prose has to be read as paragraphs.
 MAX_CELL_LENGTH = 400
 SPAN_ATTRIBUTES = ("colspan", "rowspan")
 

@@ -1,14 +1,14 @@
-"""Finds cards that advertise another story by their structure, whatever their class."""
+"""Finds cards that advertise another article by their structure, whatever their class."""
 
 from collections import Counter
 from collections.abc import Iterator
 from itertools import islice
 
+from earshot.extraction.article_links import is_internal_article_link
 from earshot.extraction.document import HEADING_TAGS, Element, iterate_links
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.metadata import Metadata
-from earshot.extraction.story_links import is_internal_story_link
 
 MAX_CARD_SIZE = 600
 # This many cards directly in the article body are the article, such as a list of best recipes.
@@ -20,23 +20,22 @@ def mark_teasers(document: Element, nodes: NodeIndex, metadata: Metadata) -> Non
     cards = set(_find_cards(document, nodes, metadata))
     card_counts = Counter(card.parent for card in cards)
     for card in cards:
-        is_listicle_item = card_counts[card.parent] >= MIN_LISTICLE_ITEM_COUNT and _is_in_body(
-            card, nodes
-        )
+        has_many_siblings = card_counts[card.parent] >= MIN_LISTICLE_ITEM_COUNT
+        is_listicle_item = has_many_siblings and _is_in_body(card, nodes)
         if not is_listicle_item and card.role is not Role.RELATED:
             card.role = Role.TEASER
     _mark_article_lists(document, nodes, metadata.headline_path)
 
 
 def _find_cards(document: Element, nodes: NodeIndex, metadata: Metadata) -> Iterator[Node]:
-    """Yield each small container of an excerpt and a heading that links to another story."""
+    """Yield each small container of an excerpt and a heading that links to another article."""
     for heading in document.iter(*HEADING_TAGS):
         title = nodes[next(heading.iterancestors("a"), heading)]
         if title.link_size <= title.text_size * MIN_LINK_DENSITY or heading is metadata.headline:
             continue
         card = _find_card(title, metadata.headline_path)
         links = iterate_links(title.element, metadata.base_url)
-        if card.prose_size and any(is_internal_story_link(link, metadata.url) for link in links):
+        if card.prose_size and any(is_internal_article_link(link, metadata.url) for link in links):
             yield card
 
 
@@ -51,7 +50,9 @@ def _mark_article_lists(
 ) -> None:
     """Mark the runs of `article` elements outside the one that has the headline."""
     own_articles = {element for element in headline_path if element.tag == "article"}
-    for article in document.iter("article") if own_articles else ():
+    if not own_articles:
+        return
+    for article in document.iter("article"):
         neighbours = (article.getprevious(), article.getnext())
         is_listed = any(other is not None and other.tag == "article" for other in neighbours)
         if is_listed and own_articles.isdisjoint((article, *neighbours, *article.iterancestors())):

@@ -1,4 +1,4 @@
-"""Removes the title, bylines and stray labels that surround an article's prose."""
+"""Removes the title, bylines and interface labels that surround an article's prose."""
 
 from itertools import zip_longest
 
@@ -60,7 +60,7 @@ def _is_prose(block: Block) -> bool:
 
 
 def _is_site_note(block: Block) -> bool:
-    """Match a linked paragraph in italics, the convention for a closing plug or biography."""
+    """Match a linked paragraph in italics, the convention for a closing promotion or biography."""
     return block.is_italic and bool(block.links)
 
 

@@ -4,7 +4,7 @@ from earshot.database import ExpiringRow
 
 
 class ImageRecord(ExpiringRow):
-    """An image URL that the server found in an article and therefore agrees to fetch."""
+    """An image URL from an extracted article, which `GET /images` may fetch."""
 
     __tablename__ = "image_records"
 

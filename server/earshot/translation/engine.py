@@ -10,7 +10,7 @@ from earshot.settings import SettingsDep
 from earshot.upstream import Upstream, UpstreamClientDep
 
 TIMEOUT_SECONDS = 90
-# The engine answers 400 to several errors and tells them apart only by these messages.
+# The engine returns 400 for several errors and distinguishes them only by these messages.
 UNSUPPORTED_LANGUAGE_MARKERS = ("is not supported", "is not available as a target")
 # The engine unescapes its output once, which would turn these into a tag or end an attribute.
 MARKUP_ENTITY = re.compile(r"&(lt;(?=[A-Za-z/!?])|quot;)")

@@ -32,7 +32,7 @@ RELATED_BOX = f'<aside data-block="related" data-skip-tts=""><ul><li>{LINK}</li>
         f'<aside><a href="ferry-returns"><h3>{HEADLINE}</h3><p>{FILLER}</p></a></aside>',
     ],
 )
-def test_moves_a_story_link_to_the_box_at_the_end(markup):
+def test_moves_an_article_link_to_the_box_at_the_end(markup):
     article = extract_between_paragraphs(markup)
 
     assert article.html == f"<p>{OPENING}</p>\n<p>{CLOSING}</p>\n{RELATED_BOX}"
@@ -82,7 +82,7 @@ def test_keeps_a_link_to_an_external_source_in_the_text():
         (PAGE_URL, TITLE),
     ],
 )
-def test_excludes_a_link_that_is_not_another_story(url, text):
+def test_excludes_a_link_that_is_not_another_article(url, text):
     article = extract_between_paragraphs(f'<div class="related"><a href="{url}">{text}</a></div>')
 
     assert select_all(article, "aside") == []

@@ -1,4 +1,4 @@
-"""Tells a link to another story from tag, share, shop and other links."""
+"""Distinguishes a link to another article from tag, share, shop and other links."""
 
 import re
 from pathlib import PurePosixPath
@@ -15,7 +15,7 @@ from earshot.extraction.text_patterns import (
 )
 from earshot.extraction.urls import get_site_name
 
-NON_STORY_DIRECTORY = compile_alternatives(
+NON_ARTICLE_DIRECTORY = compile_alternatives(
     r"""
     tags?  topics?  them(?:a|en)  categor(?:y|ies)  kategorie  authors?  autor(?:en)?  profiles?
     users?  search  sharer?  intent  login  register  account  subscri\w+  newsletters?  abo  shop
@@ -25,12 +25,12 @@ NON_STORY_DIRECTORY = compile_alternatives(
     r"/{}(?:[/?.]|$)",
 )
 # A file, a date archive, a search, a share action, a redirect or a comment.
-NON_STORY_URL = re.compile(
+NON_ARTICLE_URL = re.compile(
     r"\.(?:jpe?g|png|gif|webp|pdf|zip|mp3|docx?)\b|/\d{4}(?:/\d\d){1,2}/?$"
     r"|[?&](?:share|replytocom|tag|s|url)=|#comment"
 )
 # An id, a slug of three words (or two, in a directory), or non-Latin text.
-STORY_PATH = re.compile(r"\d{3}|=\d|[-_][^-_/]+[-_]|\w/[a-z]+[-_][a-z]+/?$|%|[^\x00-\x7f]")
+ARTICLE_PATH = re.compile(r"\d{3}|=\d|[-_][^-_/]+[-_]|\w/[a-z]+[-_][a-z]+/?$|%|[^\x00-\x7f]")
 SLUG_WORD = re.compile(r"[a-z]{4,}")
 LEADING_LABEL = re.compile(r"[^:：|]{0,30}[:：|]\s*")
 LEADING_ARROWS = ">→➤►▶• "
@@ -38,14 +38,14 @@ MIN_HEADLINE_SIZE = 16
 MAX_HEADLINE_LENGTH = 200
 
 
-def is_story_link(link: Link, page_url: str) -> bool:
+def is_article_link(link: Link, page_url: str) -> bool:
     return (
-        _is_headline(link.text) and _has_story_url(link) and not _is_same_page(link.url, page_url)
+        _is_headline(link.text) and _has_article_url(link) and not _is_same_page(link.url, page_url)
     )
 
 
-def is_internal_story_link(link: Link, page_url: str) -> bool:
-    return is_story_link(link, page_url) and get_site_name(link.url) == get_site_name(page_url)
+def is_internal_article_link(link: Link, page_url: str) -> bool:
+    return is_article_link(link, page_url) and get_site_name(link.url) == get_site_name(page_url)
 
 
 def remove_link_label(link: Link) -> Link:
@@ -55,12 +55,12 @@ def remove_link_label(link: Link) -> Link:
     return Link(link.text.lstrip(LEADING_ARROWS), link.url)
 
 
-def _has_story_url(link: Link) -> bool:
+def _has_article_url(link: Link) -> bool:
     url = link.url.lower()
-    if NON_STORY_DIRECTORY.search(url) or NON_STORY_URL.search(url):
+    if NON_ARTICLE_DIRECTORY.search(url) or NON_ARTICLE_URL.search(url):
         return False
     parts = urlsplit(link.url)
-    if STORY_PATH.search(parts.path + parts.query):
+    if ARTICLE_PATH.search(parts.path + parts.query):
         return True
     slug_words = SLUG_WORD.findall(PurePosixPath(parts.path).stem.lower())
     return any(word in link.text.lower() for word in slug_words)
