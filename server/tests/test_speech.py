@@ -96,6 +96,17 @@ async def test_reports_an_engine_failure(client, engine, outcome):
     assert get_error(response) == (502, "speechUnavailable")
 
 
+@pytest.mark.parametrize("offset", [17, 27], ids=["chunk size", "sample rate"])
+async def test_reports_a_corrupted_header(client, engine, offset):
+    content = bytearray(build_wav(1))
+    content[offset] = 255
+    engine.mock(return_value=httpx.Response(200, content=bytes(content)))
+
+    response = await client.post("/speech", json=SPEECH_REQUEST)
+
+    assert get_error(response) == (502, "speechUnavailable")
+
+
 async def test_rejects_an_unknown_voice(client):
     response = await client.post("/speech", json={**SPEECH_REQUEST, "voiceId": "birch"})
 

@@ -1,3 +1,4 @@
+import struct
 import wave
 from io import BytesIO
 
@@ -16,7 +17,7 @@ def scale_sample_rate(content: bytes, factor: float) -> bytes:
             writer.setsampwidth(reader.getsampwidth())
             writer.setframerate(reader.getframerate() * factor)
             writer.writeframes(reader.readframes(reader.getnframes()))
-    except (wave.Error, EOFError) as error:
+    except (wave.Error, struct.error, EOFError, RuntimeError) as error:
         message = "The speech engine's response is not a PCM WAV file."
         raise ApiError(ErrorCode.SPEECH_UNAVAILABLE, message) from error
     return output.getvalue()
