@@ -11,7 +11,7 @@ class ExtractRequest(ApiModel):
 
 class ExtractResponse(ApiModel):
     title: str
-    html: str = Field(description="Sanitized HTML. Each `img` has a `data-image-id`.")
+    html: str = Field(description="Sanitized HTML. The first 500 images have a `data-image-id`.")
     related_count: int
     author: str | None
     published_at: datetime | None
