@@ -2,6 +2,7 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 import { mediaSessionModule } from '../../modules/media-session';
 import type { AudioPlayer } from '../speech/audioPlayer';
+import { UserError } from '../utils/userError';
 import { createAudioOutput } from './createAudioOutput';
 
 export function createPhoneAudioPlayer(): AudioPlayer {
@@ -26,7 +27,11 @@ export function createPhoneAudioPlayer(): AudioPlayer {
     }),
     async activateSession() {
       await configuration;
-      await mediaSessionModule.ensureForeground();
+      await mediaSessionModule.ensureForeground().catch((cause: unknown) => {
+        throw new UserError('Earshot can’t play while a call or another app is using the audio.', {
+          cause,
+        });
+      });
     },
     addInterruptionListener(listener) {
       mediaSessionModule.addListener('interruption', ({ type }) => listener(type));
