@@ -32,7 +32,7 @@ export function PhoneWebView({ label, html, message, hasOrigin }: WebViewProps):
       onContentProcessDidTerminate={() => setTerminationCount((count) => count + 1)}
       onRenderProcessGone={() => setTerminationCount((count) => count + 1)}
       ref={webViewRef}
-      aria-label={label}
+      accessibilityLabel={label}
       source={{ html, baseUrl: hasOrigin ? APP_ORIGIN : undefined }}
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => LOADABLE_URL_PATTERN.test(url)}

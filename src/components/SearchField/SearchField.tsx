@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { useColors } from '../../theme';
+import { isDarkPalette } from '../../theme/libraryThemes';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useStyles } from './SearchField.styles';
@@ -34,6 +35,7 @@ export function SearchField({
         placeholder={label}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
+        keyboardAppearance={isDarkPalette(colors) ? 'dark' : 'light'}
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_QUERY_LENGTH}

@@ -9,5 +9,5 @@ interface SpinnerProps {
 }
 
 export function Spinner({ label, color = 'primary' }: SpinnerProps): ReactNode {
-  return <ActivityIndicator aria-label={label} color={useColors()[color]} />;
+  return <ActivityIndicator accessible accessibilityLabel={label} color={useColors()[color]} />;
 }

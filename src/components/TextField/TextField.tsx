@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
+import { useColors } from '../../theme';
+import { isDarkPalette } from '../../theme/libraryThemes';
 import { Text } from '../Text';
 import { useStyles } from './TextField.styles';
 
@@ -13,6 +15,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'style
 
 export function TextField({ label, hint, errorMessage, ...inputProps }: TextFieldProps): ReactNode {
   const styles = useStyles();
+  const colors = useColors();
   const supportingText = errorMessage ?? hint;
   return (
     <View style={styles.field}>
@@ -22,6 +25,7 @@ export function TextField({ label, hint, errorMessage, ...inputProps }: TextFiel
       <TextInput
         {...inputProps}
         mode="outlined"
+        keyboardAppearance={isDarkPalette(colors) ? 'dark' : 'light'}
         aria-label={label}
         error={Boolean(errorMessage)}
         style={styles.input}
