@@ -4,12 +4,12 @@ import { tourOnlyBilling } from '../entitlements/tourOnlyBilling';
 import { createAppLifecycle } from './createAppLifecycle';
 import { createDeviceVoice } from './createDeviceVoice';
 import { createHttpClient } from './createHttpClient';
-import { createNetworkMonitor } from './createNetworkMonitor';
 import { createPhoneAudioPlayer } from './createPhoneAudioPlayer';
 import { createSqliteDriver } from './createSqliteDriver';
 import { createSystemMediaSession } from './createSystemMediaSession';
 import { deviceDatabaseFileStore } from './deviceDatabaseFileStore';
 import { deviceFileStore } from './deviceFileStore';
+import { startNetworkMonitor } from './deviceNetworkMonitor';
 import { getDeviceLocale } from './getDeviceLocale';
 import { keystore } from './keystore';
 import { systemFileExchange } from './systemFileExchange';
@@ -29,7 +29,7 @@ export function createPhoneAdapters(serverUrl: string | null): Adapters {
     secretStore: keystore,
     fileStore: deviceFileStore,
     fileExchange: systemFileExchange,
-    networkMonitor: createNetworkMonitor(),
+    networkMonitor: startNetworkMonitor(),
     appLifecycle: createAppLifecycle(),
     audioPlayer: createPhoneAudioPlayer(),
     createDeviceVoice,
