@@ -1,8 +1,18 @@
 import { StyleSheet } from 'react-native';
-import { RADII, TYPOGRAPHY } from '../../theme';
+import { RADII, SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
-  button: { borderRadius: RADII.pill },
-  content: { minHeight: 44 },
-  label: TYPOGRAPHY.bodyBold,
+  button: { minWidth: 64, maxWidth: '100%', borderRadius: RADII.pill },
+  content: {
+    minHeight: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  filledContent: { paddingHorizontal: SPACING.xl },
+  contentWithIcon: { paddingStart: SPACING.lg },
+  label: { flexShrink: 1, textAlign: 'center' },
 });

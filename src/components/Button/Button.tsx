@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Button as PaperButton } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { type ColorName, SPACING, useColors } from '../../theme';
 import { Icon } from '../Icon';
-import { Spinner } from '../Spinner';
+import { Text } from '../Text';
 import { styles } from './Button.styles';
 
 /** Something that the user can do, as buttons, menus, banners and empty states describe it. */
@@ -28,11 +29,7 @@ interface ButtonProps extends Action {
   isLoading?: boolean;
 }
 
-/** Paper's own spinner has no accessibility label. */
-function renderSpinner(): ReactNode {
-  return <Spinner label="Working" color="onSurfaceVariant" />;
-}
-
+/** Unlike that of Paper's button, the label wraps at a large font scale. */
 export function Button({
   label,
   onPress,
@@ -44,25 +41,31 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const { background, foreground } = VARIANT_COLORS[variant];
-  const iconColor = isDisabled ? 'onSurfaceVariant' : foreground;
-  const renderIcon =
-    icon &&
-    ((): ReactNode => <Icon icon={icon} size={16} color={iconColor} isFilled={isIconFilled} />);
+  const isInactive = isDisabled || isLoading;
+  const color = isInactive ? 'onSurfaceVariant' : foreground;
+  const backgroundColor = background && colors[isInactive ? 'surfaceVariant' : background];
+
   return (
-    <PaperButton
-      mode={background ? 'contained' : 'text'}
-      buttonColor={background ? colors[background] : undefined}
-      textColor={colors[foreground]}
-      icon={isLoading ? renderSpinner : renderIcon}
-      disabled={isDisabled || isLoading}
+    <TouchableRipple
+      role="button"
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isInactive}
       onPress={() => onPress()}
-      accessibilityLabel={label}
       hitSlop={SPACING.xs}
-      style={styles.button}
-      contentStyle={styles.content}
-      labelStyle={styles.label}
+      borderless
+      style={[styles.button, backgroundColor !== null && { backgroundColor }]}
     >
-      {label}
-    </PaperButton>
+      <View
+        aria-hidden
+        style={[styles.content, background && styles.filledContent, icon && styles.contentWithIcon]}
+      >
+        {isLoading && <ActivityIndicator color={colors[color]} />}
+        {!isLoading && icon && <Icon icon={icon} size={16} color={color} isFilled={isIconFilled} />}
+        <Text variant="bodyBold" color={color} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
   );
 }
