@@ -1,5 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
 import type { ColorName } from '../../theme';
@@ -29,6 +29,8 @@ export function OverflowMenu({
 }: OverflowMenuProps): ReactNode {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+  // Paper removes its back-button listener for good when `onDismiss` changes.
+  const closeMenu = useCallback(() => setIsOpen(false), []);
   const anchor = (
     <IconButton
       icon={EllipsisVertical}
@@ -41,7 +43,7 @@ export function OverflowMenu({
   if (!isOpen) return anchor;
 
   function selectItem(item: MenuItem): void {
-    setIsOpen(false);
+    closeMenu();
     item.onPress();
   }
 
@@ -50,7 +52,9 @@ export function OverflowMenu({
       visible
       anchor={anchor}
       anchorPosition="bottom"
-      onDismiss={() => setIsOpen(false)}
+      // On Android, Paper adds this to a position that already includes the status bar.
+      statusBarHeight={0}
+      onDismiss={closeMenu}
       contentStyle={styles.menu}
     >
       <View role="menu">
