@@ -1,12 +1,13 @@
-import { createStyleHook, RADII, SPACING } from '../../theme';
+import { createStyleHook, FIXED_COLORS, RADII, SPACING } from '../../theme';
 
 export const useStyles = createStyleHook((colors) => ({
-  fill: { flex: 1 },
+  scrim: { flex: 1, backgroundColor: FIXED_COLORS.scrim },
+  safeArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   dialog: {
     width: '88%',
     maxWidth: 420,
     maxHeight: '90%',
-    alignSelf: 'center',
+    overflow: 'hidden',
     borderRadius: RADII.sheet,
     borderWidth: 1,
     borderColor: colors.outline,

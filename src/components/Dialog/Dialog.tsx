@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../Button';
+import { ModalLayer } from '../ModalLayer';
 import { Text } from '../Text';
 import { useStyles } from './Dialog.styles';
 
@@ -27,20 +28,24 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const styles = useStyles();
+
+  function dismissDialog(): void {
+    if (!isConfirming) onClose();
+  }
+
   return (
-    <Portal>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.fill}>
-          <Modal
-            visible
-            dismissable={!isConfirming}
-            onDismiss={onClose}
-            overlayAccessibilityLabel="Close dialog"
-            contentContainerStyle={styles.dialog}
-          >
+    <ModalLayer label={title} onClose={dismissDialog}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <SafeAreaView style={styles.safeArea}>
+          <Pressable
+            role="button"
+            aria-label="Close dialog"
+            onPress={dismissDialog}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={styles.dialog}>
             <ScrollView
-              role="dialog"
-              aria-label={title}
+              alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
@@ -59,9 +64,9 @@ export function Dialog({
                 />
               </View>
             </ScrollView>
-          </Modal>
-        </View>
+          </View>
+        </SafeAreaView>
       </KeyboardAvoidingView>
-    </Portal>
+    </ModalLayer>
   );
 }

@@ -4,11 +4,10 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackButton } from '../../hooks/useBackButton';
 import { LAYOUT, SPACING } from '../../theme';
+import { ModalLayer } from '../ModalLayer';
 import { useStyles } from './SheetFrame.styles';
 
 interface SheetFrameProps {
@@ -21,6 +20,8 @@ interface SheetFrameProps {
 }
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+/** Without it, the sheet also takes the sideways drags of a slider or a gallery. */
+const VERTICAL_ACTIVATION_RANGE: [number, number] = [-8, 8];
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return (
@@ -50,36 +51,28 @@ export function SheetFrame({
 }: SheetFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - LAYOUT.columnWidth) / 2);
-  useBackButton(onClose);
 
   return (
-    <Portal>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={label}
-        onAccessibilityEscape={onClose}
-        style={StyleSheet.absoluteFill}
+    <ModalLayer label={label} onClose={onClose}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        enableDynamicSizing={!isFullHeight}
+        // A full-height sheet holds sliders and its own scrolling, so only its handle drags it.
+        enableContentPanningGesture={!isFullHeight}
+        enablePanDownToClose
+        activeOffsetY={VERTICAL_ACTIVATION_RANGE}
+        topInset={insets.top + SPACING.xl}
+        onClose={onClose}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        style={{ marginHorizontal }}
       >
-        <BottomSheet
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-          enableDynamicSizing={!isFullHeight}
-          // A full-height sheet holds sliders and its own scrolling, so only its handle drags it.
-          enableContentPanningGesture={!isFullHeight}
-          enablePanDownToClose
-          topInset={insets.top + SPACING.xl}
-          onClose={onClose}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          style={{ marginHorizontal }}
-        >
-          {children}
-        </BottomSheet>
-      </View>
-    </Portal>
+        {children}
+      </BottomSheet>
+    </ModalLayer>
   );
 }

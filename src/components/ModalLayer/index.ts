@@ -1,0 +1,2 @@
+export { ModalHost } from './ModalHost';
+export { ModalLayer } from './ModalLayer';
