@@ -1,8 +1,8 @@
-import { PhoneWebView } from './src/adapters/PhoneWebView';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './App';
 import { createPhoneAdapters } from './src/adapters/createPhoneAdapters';
+import { PhoneWebView } from './src/adapters/PhoneWebView';
 import { scheduleRefreshes } from './src/adapters/scheduleRefreshes';
 import { createServices } from './src/createServices';
 
