@@ -35,6 +35,7 @@ console.log(`
   An OPML file to import         ${options.standInUrl}/opml/subscriptions.opml
   Test logins and keys           dev/test-logins.md
 `);
+if (isLanEnabled) console.log(`  In a phone's development build  ${options.appUrl}\n`);
 
 const metroCommand = {
   name: 'metro',
