@@ -19,7 +19,7 @@ IMAGE = '<img src="/mill.jpg">'
         '<div data-src="/mill.jpg"></div>',
         f'<a class="popup" href="/mill-full.jpg">{IMAGE}</a>',
         f"<button>{IMAGE}Enlarge</button>",
-        '<img id="search-for-the-drawings" src="/mill.jpg">',
+        '<img id="archive-search-photo" src="/mill.jpg">',
     ],
 )
 def test_keeps_an_image_once_and_in_position(markup):
