@@ -6,8 +6,8 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import httpx
-
 from earshot.cli import cli
+
 from stand_in.main import app
 
 TOP_RANK = "1000"
