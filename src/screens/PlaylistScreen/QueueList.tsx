@@ -5,6 +5,7 @@ import DraggableFlatList, { type DragEndParams } from 'react-native-draggable-fl
 import type { Action } from '../../components/Button';
 import { Section } from '../../components/Section';
 import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import { LAYOUT, SPACING } from '../../theme';
 import { CurrentEntryCard } from './CurrentEntryCard';
 import { PlayedEntries } from './PlayedEntries';
 import { useStyles } from './PlaylistScreen.styles';
@@ -15,6 +16,9 @@ interface QueueListProps {
   entries: QueueEntry[];
   commuteAction: Action;
 }
+
+/** The drag gesture activates before the scroll view does, so it is limited to the handles. */
+const HANDLE_COLUMN = { right: 0, width: LAYOUT.touchTarget + SPACING.sm };
 
 export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode {
   const styles = useStyles();
@@ -39,6 +43,7 @@ export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode
       data={upcomingEntries}
       keyExtractor={(entry) => String(entry.id)}
       activationDistance={5}
+      dragHitSlop={HANDLE_COLUMN}
       onDragBegin={() => impactAsync().catch(console.error)}
       onPlaceholderIndexChange={() => selectionAsync().catch(console.error)}
       onDragEnd={finishDrag}
