@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useEffect } from 'react';
-import { Portal } from 'react-native-paper';
+import { ModalHost } from '../components/ModalLayer';
 import { useServices } from '../hooks/useServices';
 import { useSetting } from '../hooks/useSetting';
 import { AccountFormScreen } from '../screens/AccountFormScreen';
@@ -44,7 +44,7 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer theme={createNavigationTheme(colors)}>
       {/* Sheets and dialogs render in this host, where they can use the navigation context. */}
-      <Portal.Host>
+      <ModalHost>
         <Stack.Navigator
           initialRouteName={hasCompletedOnboarding ? 'Tabs' : 'Onboarding'}
           screenOptions={{ headerShown: false }}
@@ -75,7 +75,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="Licenses" component={LicensesScreen} />
         </Stack.Navigator>
-      </Portal.Host>
+      </ModalHost>
     </NavigationContainer>
   );
 }

@@ -4,14 +4,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useRef, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { ArticleImage } from '../../articles/blocks';
-import { useBackButton } from '../../hooks/useBackButton';
 import { PALETTES, ThemeContext } from '../../theme';
 import { AppBar } from '../AppBar';
 import { ArticlePicture } from '../ArticlePicture';
 import { IconButton } from '../IconButton';
+import { ModalLayer } from '../ModalLayer';
 import { Text } from '../Text';
 import { styles } from './ImageViewer.styles';
 import { Zoomable } from './Zoomable';
@@ -36,7 +35,6 @@ export function ImageViewer({
   const [height, setHeight] = useState(0);
   const [isZoomed, setIsZoomed] = useState(false);
   const hasSeveralImages = images.length > 1;
-  useBackButton(onClose);
 
   function renderStepButton(icon: typeof X, label: string, index: number): ReactNode {
     return (
@@ -50,17 +48,10 @@ export function ImageViewer({
   }
 
   return (
-    <Portal>
+    <ModalLayer label="Photo viewer" onClose={onClose}>
       <ThemeContext value={PALETTES.amoled}>
         <StatusBar style="light" />
-        <SafeAreaView
-          role="dialog"
-          aria-modal
-          aria-label="Photo viewer"
-          onAccessibilityEscape={onClose}
-          edges={['top', 'bottom']}
-          style={styles.viewer}
-        >
+        <SafeAreaView edges={['top', 'bottom']} style={styles.viewer}>
           <AppBar
             title={hasSeveralImages && `${currentIndex + 1} of ${images.length}`}
             leading={<IconButton icon={X} label="Close photo" onPress={onClose} />}
@@ -103,6 +94,6 @@ export function ImageViewer({
           </Text>
         </SafeAreaView>
       </ThemeContext>
-    </Portal>
+    </ModalLayer>
   );
 }

@@ -2,15 +2,14 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppBar } from '../../../components/AppBar';
 import { IconButton } from '../../../components/IconButton';
+import { ModalLayer } from '../../../components/ModalLayer';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { useBackButton } from '../../../hooks/useBackButton';
 import { useServices } from '../../../hooks/useServices';
 import { useStyles } from './ProTour.styles';
 import { SCENES } from './scenes';
@@ -26,13 +25,10 @@ const TOUR_DURATION_MS = 20_000;
 
 /** Earshot's own rewarded video. It covers the screen while it is mounted. */
 export function ProTour({ onEnd }: ProTourProps): ReactNode {
-  useBackButton(() => onEnd(false));
   return (
-    <Portal>
-      <View role="dialog" aria-modal aria-label="PRO video" style={StyleSheet.absoluteFill}>
-        <TourPlayer onEnd={onEnd} />
-      </View>
-    </Portal>
+    <ModalLayer label="PRO video" onClose={() => onEnd(false)}>
+      <TourPlayer onEnd={onEnd} />
+    </ModalLayer>
   );
 }
 
