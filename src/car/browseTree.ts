@@ -1,5 +1,5 @@
 import type { Database } from '../database/createDatabase';
-import { listNewestEpisodes } from '../database/repositories/carEpisodeRepository';
+import { listShowEpisodes } from '../database/repositories/episodeListRepository';
 import { listSubscribedFeeds } from '../database/repositories/feedRepository';
 import { type FeedWithCount, loadSources } from '../library/sourceTree';
 import type { Feed } from '../types';
@@ -13,7 +13,7 @@ import {
   buildQueueItem,
 } from './mediaItems';
 import type { MediaItem } from './mediaSession';
-import { listNodeArticles, listUnfinishedEntries, MAX_LIST_LENGTH } from './nodeQueries';
+import { listNodeArticles, listUnfinishedEntries } from './nodeQueries';
 
 const TABS = [
   buildBrowsableItem({ type: 'feeds' }, { title: 'Feeds' }),
@@ -45,7 +45,9 @@ export async function listChildren(database: Database, parentId: string): Promis
         await listArticleItems(database, node),
       );
     case 'show':
-      return (await listNewestEpisodes(database, node.id, MAX_LIST_LENGTH)).map(buildEpisodeItem);
+      return (await listShowEpisodes(database, node.id, { oldestFirst: false })).map(
+        buildEpisodeItem,
+      );
     default:
       return [];
   }

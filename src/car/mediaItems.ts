@@ -1,5 +1,5 @@
 import type { ArticleListItem } from '../database/repositories/articleListRepository';
-import type { CarEpisode } from '../database/repositories/carEpisodeRepository';
+import type { EpisodeListItem } from '../database/repositories/episodeListRepository';
 import type { QueueEntry } from '../database/repositories/queueEntryRepository';
 import { formatDay, formatDuration, joinMetadata } from '../utils/formatting';
 import { formatMediaId, formatPlayableId, type MediaNode } from './mediaIds';
@@ -30,13 +30,13 @@ export function buildArticleItem(article: ArticleListItem): MediaItem {
   );
 }
 
-export function buildEpisodeItem(episode: CarEpisode): MediaItem {
+export function buildEpisodeItem(episode: EpisodeListItem): MediaItem {
   return buildPlayableItem(
     { type: 'episode', id: episode.id },
     {
       title: episode.title,
       subtitle: joinMetadata(formatDay(episode.publishedAt), describeProgress(episode)),
-      artworkUrl: episode.imageUrl ?? episode.showImageUrl,
+      artworkUrl: episode.imageUrl,
     },
   );
 }
@@ -48,7 +48,7 @@ export function buildQueueItem(entry: QueueEntry): MediaItem {
   );
 }
 
-function describeProgress({ played, durationSec, positionSec }: CarEpisode): string | null {
+function describeProgress({ played, durationSec, positionSec }: EpisodeListItem): string | null {
   if (played) return 'Played';
   if (!durationSec) return null;
   const remainingTime = formatDuration(durationSec - positionSec);

@@ -8,7 +8,7 @@ import { listQueueEntries, type QueueEntry } from '../database/repositories/queu
 import type { MediaNode } from './mediaIds';
 
 /** The most stories, episodes or queue items that a car lists or queues at once. */
-export const MAX_LIST_LENGTH = 50;
+const MAX_LIST_LENGTH = 50;
 
 /** Lists the newest articles of an `unread`, `saved`, `feed` or `folder` node that have text. */
 export function listNodeArticles(database: Database, node: MediaNode): Promise<ArticleListItem[]> {
