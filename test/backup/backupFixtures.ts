@@ -1,6 +1,7 @@
 import { copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import Sqlite from 'better-sqlite3';
 import { createBackupService } from '../../src/backup/createBackupService';
 import type { DatabaseFileStore } from '../../src/backup/databaseFileStore';
 import { createVoiceStore } from '../../src/stores/voiceStore';
@@ -19,6 +20,13 @@ function createNodeDatabaseFileStore(): DatabaseFileStore {
     exportFile: async (name) => getPath(name),
     deleteAllFiles: async () => readdirSync(directory).forEach((name) => rmSync(getPath(name))),
   };
+}
+
+/** Runs `statements` on a new SQLite file, and returns its path. */
+export function createDatabaseFile(statements: string) {
+  const filePath = createNodeDatabaseFileStore().getPath('backup.earshot');
+  new Sqlite(filePath).exec(statements).close();
+  return filePath;
 }
 
 /** Creates a device with an empty library. */

@@ -77,13 +77,21 @@ test('keeps a queue item attached to its article', async () => {
 test('signs a restored account out', async () => {
   const device = await createDevice();
   await device.database.insert(syncAccounts).values(ACCOUNT);
-  await device.secretStore.setSecret(ACCOUNT.secretRef, 'stored-password');
 
   await device.restoreBackup(await device.exportBackup());
 
   expect(await device.database.select().from(syncAccounts)).toMatchObject([
     { status: 'authError' },
   ]);
+});
+
+test('deletes the password of a replaced account', async () => {
+  const device = await createDevice();
+  await device.database.insert(syncAccounts).values(ACCOUNT);
+  await device.secretStore.setSecret(ACCOUNT.secretRef, 'stored-password');
+
+  await device.restoreBackup(await device.exportBackup());
+
   expect(device.secrets.size).toBe(0);
 });
 
@@ -118,7 +126,7 @@ test.each([
     editFile("UPDATE manifest SET json = json_set(json, '$.extra', hex(zeroblob(100000)))"),
     'incomplete',
   ],
-])('leaves the library whole for %s', async (_description, damageFile, expectedMessage) => {
+])('leaves the library unchanged for %s', async (_description, damageFile, expectedMessage) => {
   const [source, target] = [await createDeviceWithArticle(), await createDeviceWithArticle()];
   const filePath = await source.exportBackup();
   damageFile(filePath);
