@@ -8,7 +8,7 @@ export type BillingResult =
   | { status: 'failed' };
 
 /** Plays Earshot's own PRO tour. Resolves to whether the user watched it to the end. */
-export type PlayTour = () => Promise<boolean>;
+type PlayTour = () => Promise<boolean>;
 
 export interface Billing {
   /** Without a store, purchases and restores fail, and the PRO screen disables them. */

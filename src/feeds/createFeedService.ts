@@ -11,7 +11,7 @@ import { addSiteIcon } from './discovery/addSiteIcon';
 import { discoverFeed, type FeedPreview } from './discovery/discoverFeed';
 import { exportOpml } from './exportOpml';
 import type { FetchedFeed } from './fetching/fetchFeed';
-import { identifyFeeds } from './identifyFeeds';
+import { type FeedRedirect, identifyFeeds } from './identifyFeeds';
 import { importOpml, type ImportReport } from './importOpml';
 import { assertOpmlSize } from './parseOpml';
 import { createProgressStore, type Progress } from './progressStore';
@@ -29,7 +29,7 @@ export interface FeedService {
   subscribeToFeed(feed: FetchedFeed, options?: SubscriptionOptions): Promise<Feed>;
   /** Joins a refresh that is already running. Does nothing offline. */
   refreshFeeds(): Promise<void>;
-  identifyFeeds(feeds: Feed[]): Promise<void>;
+  identifyFeeds(feeds: Feed[]): Promise<FeedRedirect[]>;
   /** Deletes the articles that are older than the retention setting. */
   pruneArticles(): Promise<void>;
   importOpml(file: Pick<PickedFile, 'byteCount' | 'readBytes'>): Promise<ImportReport>;

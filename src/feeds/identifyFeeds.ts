@@ -11,23 +11,38 @@ import { reloadSubscribedFeed, updateSubscription } from './storing/storeFeed';
 
 type Dependencies = Pick<CoreServices, 'database' | 'httpClient' | 'networkMonitor'>;
 
-/** Fetches what a sync service does not report of its `feeds`: kind, image, language, episodes. */
-export async function identifyFeeds(dependencies: Dependencies, feeds: Feed[]): Promise<void> {
-  const limitRequest = createRequestLimiter();
-  await Promise.all(
-    feeds
-      .filter((feed) => !isWaitingForRetry(feed))
-      .map((feed) => limitRequest(feed.url, () => identifyFeed(dependencies, feed))),
-  );
+export interface FeedRedirect {
+  feed: Feed;
+  targetUrl: string;
 }
 
-async function identifyFeed(dependencies: Dependencies, feed: Feed): Promise<void> {
+/**
+ * Fetches what a sync service does not report of its `feeds`: kind, image, language and episodes.
+ * Returns the permanent redirects among them.
+ */
+export async function identifyFeeds(
+  dependencies: Dependencies,
+  feeds: Feed[],
+): Promise<FeedRedirect[]> {
+  const limitRequest = createRequestLimiter();
+  const tasks = feeds
+    .filter((feed) => !isWaitingForRetry(feed))
+    .map(async (feed) => ({
+      feed,
+      targetUrl: await limitRequest(feed.url, () => identifyFeed(dependencies, feed)),
+    }));
+  return (await Promise.all(tasks)).filter(({ feed, targetUrl }) => targetUrl !== feed.url);
+}
+
+/** Returns the feed's URL after any permanent redirect. */
+async function identifyFeed(dependencies: Dependencies, feed: Feed): Promise<string> {
   const { database, httpClient, networkMonitor } = dependencies;
   const result = await fetchFeed(httpClient, feed.url).catch(returnFeedError);
   if (result instanceof FeedError) {
-    if (!networkMonitor.getState().isOnline) return;
     // No error is recorded, because the service may reach a feed that the phone cannot.
-    return updateFeeds(database, [feed.id], { retryAfter: addDays(new Date(), 1) });
+    const retryAfter = networkMonitor.getState().isOnline ? addDays(new Date(), 1) : null;
+    await updateFeeds(database, [feed.id], { retryAfter });
+    return feed.url;
   }
   const fetched = await addSiteIcon(httpClient, result);
   await database.transaction(async (transaction) => {
@@ -36,4 +51,5 @@ async function identifyFeed(dependencies: Dependencies, feed: Feed): Promise<voi
     await updateSubscription(transaction, currentFeed, fetched);
     await updateFeeds(transaction, [feed.id], getSuccessState());
   });
+  return fetched.url;
 }

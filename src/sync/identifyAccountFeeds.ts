@@ -2,6 +2,7 @@ import type { CoreServices } from '../core/createCoreServices';
 import { deleteShowArticles } from '../database/repositories/syncedArticleRepository';
 import { listAccountFeeds } from '../database/repositories/syncedFeedRepository';
 import type { FeedService } from '../feeds/createFeedService';
+import { mergeRedirectedFeed } from './engine/mergeRedirectedFeed';
 import { isSyntheticUrl } from './syntheticUrls';
 
 interface Dependencies extends Pick<CoreServices, 'database' | 'networkMonitor'> {
@@ -17,6 +18,8 @@ export async function identifyAccountFeeds(
   const newFeeds = (await listAccountFeeds(database, accountId)).filter(
     ({ lastFetched, url }) => lastFetched === null && !isSyntheticUrl(url),
   );
-  await feeds.identifyFeeds(newFeeds);
+  for (const redirect of await feeds.identifyFeeds(newFeeds)) {
+    await database.transaction((transaction) => mergeRedirectedFeed(transaction, redirect));
+  }
   await deleteShowArticles(database, accountId);
 }

@@ -76,7 +76,6 @@ test('gives null for a missing value', () => {
     title: null,
     url: null,
     publishedAt: null,
-    enclosureUrl: null,
   });
 });
 
@@ -188,6 +187,7 @@ test.each([
   ['a truncated JSON Feed', JSON_FEED.slice(0, -5), 'malformed'],
   ['an unsupported encoding', RSS.replace('?>', ' encoding="ISO-2022-KR"?>'), 'notAFeed'],
   ['deep nesting', buildRss(['<a>'.repeat(50_000)]), 'malformed'],
+  ['deeply nested JSON', `{"items":${'['.repeat(1_000_000)}`, 'tooLarge'],
   ['too many elements', buildRss(['<a/>'.repeat(1_000_000)]), 'tooLarge'],
   ['too many items', buildRss(Array(MAX_FEED_ITEM_COUNT + 1).fill('<title>A</title>')), 'tooLarge'],
   ['too many bytes', RSS.padEnd(MAX_FEED_BYTES + 1), 'tooLarge'],

@@ -26,8 +26,8 @@ test('a refresh skips a feed whose articles a sync service supplies', async () =
   expect(httpServer.requests).toEqual([]);
 });
 
-test('identifying a feed stores its language but no articles', async () => {
-  const { service, feed, httpServer, listFeeds, listArticles } = await createSyncedFeedFixture();
+test('identifying a feed stores its language', async () => {
+  const { service, feed, httpServer, listFeeds } = await createSyncedFeedFixture();
   httpServer.setRoute(FEED_URL, {
     body: buildRss([buildArticleItem('Ferry')], '<language>de</language>'),
   });
@@ -35,6 +35,14 @@ test('identifying a feed stores its language but no articles', async () => {
   await service.identifyFeeds([feed]);
 
   expect(await listFeeds()).toMatchObject([{ language: 'de' }]);
+});
+
+test('identifying a feed stores no articles', async () => {
+  const { service, feed, publishItems, listArticles } = await createSyncedFeedFixture();
+  publishItems([buildArticleItem('Ferry')]);
+
+  await service.identifyFeeds([feed]);
+
   expect(await listArticles()).toEqual([]);
 });
 

@@ -8,12 +8,12 @@ import { createSyncDevice } from '../sync/syncFixture';
 import { startLoopbackServer } from './startLoopbackServer';
 import { PASSWORD, startMiniflux } from './startMiniflux';
 
-const STORY_COUNT = 120;
+const ARTICLE_COUNT = 120;
 const httpClient = axios.create({ proxy: false });
 let miniflux;
 let publisher;
 
-/** Serves `/N` as a feed of N stories. Miniflux requests its links too, so they stay on loopback. */
+/** Serves `/N` as a feed of N articles. Miniflux requests its links too, so they stay on loopback. */
 function serveFeed(request, response) {
   const items = Array.from(
     { length: Number(request.url.slice(1)) },
@@ -41,11 +41,11 @@ afterAll(async () => {
 });
 
 /** Creates a Miniflux user with one feed, and a device that has synced with it once. */
-async function connectDevice(type, storyCount = STORY_COUNT) {
+async function connectDevice(type, articleCount = ARTICLE_COUNT) {
   const { username, api } = await miniflux.createUser();
   const { data: category } = await api.post('/v1/categories', { title: 'News' });
   await api.post('/v1/feeds', {
-    feed_url: `${publisher.url}/${storyCount}`,
+    feed_url: `${publisher.url}/${articleCount}`,
     category_id: category.id,
   });
   const credentials = { type, serverUrl: miniflux.url, username, password: PASSWORD };
@@ -54,7 +54,7 @@ async function connectDevice(type, storyCount = STORY_COUNT) {
   await device.sync.syncAccounts();
 
   async function listEntries(params = {}) {
-    return (await api.get('/v1/entries', { params: { limit: storyCount, ...params } })).data
+    return (await api.get('/v1/entries', { params: { limit: articleCount, ...params } })).data
       .entries;
   }
   const getEntry = async (title) => (await listEntries()).find((entry) => entry.title === title);
@@ -73,7 +73,7 @@ describe.each([
     await expect(result).rejects.toMatchObject({ code: 'authentication' });
   });
 
-  test('downloads a feed, its folder and 1,500 stories', async () => {
+  test('downloads a feed, its folder and 1,500 articles', async () => {
     const { database, listFeeds, listArticles } = await connectDevice(type, 1500);
 
     expect(await listFeeds()).toMatchObject([{ title: 'Harbor Post' }]);
@@ -81,7 +81,7 @@ describe.each([
     expect(await listArticles()).toHaveLength(1500);
   });
 
-  test('changes exactly the stories that were read and saved', async () => {
+  test('changes exactly the articles that were read and saved', async () => {
     const { sync, setRead, setSaved, listEntries } = await connectDevice(type);
     await setRead('Story 20');
     await setSaved('Story 32');
@@ -126,6 +126,20 @@ describe.each([
     }
 
     expect(await getEntry('Story 20')).toMatchObject({ status: 'read', starred: true });
+  });
+
+  test('keeps an article saved that the server has purged', async () => {
+    const { sync, api, setSaved, getEntry, getAccount, getArticle } = await connectDevice(type, 2);
+    await api.put('/v1/entries', {
+      entry_ids: [(await getEntry('Story 0')).id],
+      status: 'removed',
+    });
+    await setSaved('Story 0');
+
+    await sync.syncAccounts();
+
+    expect(await getAccount()).toMatchObject({ status: 'ok' });
+    expect(await getArticle('Story 0')).toMatchObject({ saved: true });
   });
 
   test('removes the last feed after a remote unsubscribe', async () => {

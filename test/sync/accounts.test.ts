@@ -110,7 +110,7 @@ describe('removing an account', () => {
     expect(server.calls).toEqual([]);
   });
 
-  test('keeps a saved story when the feeds are deleted', async () => {
+  test('keeps a saved article when the feeds are deleted', async () => {
     const { sync, account, setSaved, listFeeds, listArticles } = await createSyncedFixture();
     await setSaved('Ferry');
 
@@ -128,7 +128,7 @@ describe('removing an account', () => {
     expect(await listFeeds()).toMatchObject([{ accountId: null, remoteId: null }]);
   });
 
-  test('does not duplicate a kept story at the next refresh', async () => {
+  test('does not duplicate a kept article at the next refresh', async () => {
     const { sync, feeds, httpServer, account, remoteFeed, item, listArticles } =
       await createSyncedFixture();
     await sync.removeAccount(account, { keepsFeeds: true });

@@ -78,8 +78,8 @@ async function createSimulation() {
   };
 }
 
-function selectStates(stories) {
-  return Object.fromEntries(stories.map(({ title, read, saved }) => [title, { read, saved }]));
+function selectStates(articles) {
+  return Object.fromEntries(articles.map(({ title, read, saved }) => [title, { read, saved }]));
 }
 
 test('converges and loses no change under any order of edits, lost responses and restarts', async () => {

@@ -23,10 +23,15 @@ describe('after the password changed on the service', () => {
     return fixture;
   }
 
-  test('sets authError and keeps the outbox', async () => {
-    const { getAccount, listOutbox } = await createSignedOutFixture();
+  test('sets authError', async () => {
+    const { getAccount } = await createSignedOutFixture();
 
     expect(await getAccount()).toMatchObject({ status: 'authError' });
+  });
+
+  test('keeps the outbox', async () => {
+    const { listOutbox } = await createSignedOutFixture();
+
     expect(await listOutbox()).toHaveLength(1);
   });
 

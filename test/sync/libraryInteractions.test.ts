@@ -28,7 +28,7 @@ async function createLocalCopyFixture() {
   return fixture;
 }
 
-test('an article that was pruned before its feed joined the account stays away', async () => {
+test('an article that was pruned before its feed joined the account is not stored', async () => {
   const { sync, feeds, database, listArticles } = await createLocalCopyFixture();
   await database.update(articles).set({ fetchedAt: OLD_DATE });
   await feeds.pruneArticles();
@@ -88,6 +88,33 @@ test('an imported feed joins the account although the import never ends', async 
   await jest.advanceTimersByTimeAsync(0);
 
   expect([...server.feeds.values()]).toMatchObject([{}, { url: FEED_URL }]);
+});
+
+describe('a local feed that the service lists under its former URL', () => {
+  async function syncMovedFeed() {
+    const fixture = await createLocalCopyFixture();
+    const { sync, httpServer, remoteFeed, item, listFeeds } = fixture;
+    const [localFeed] = await listFeeds();
+    remoteFeed.url = 'https://former.test/feed';
+    httpServer.setRoute(remoteFeed.url, { status: 301, headers: { location: localFeed.url } });
+    item.saved = true;
+    await sync.syncAccounts();
+    return { ...fixture, localFeed };
+  }
+
+  test('appears once', async () => {
+    const { localFeed, account, listFeeds } = await syncMovedFeed();
+
+    expect(await listFeeds()).toMatchObject([{ id: localFeed.id, accountId: account.id }]);
+  });
+
+  test('has its saved article once after the next sync', async () => {
+    const { sync, item, listArticles } = await syncMovedFeed();
+
+    await sync.syncAccounts();
+
+    expect(await listArticles()).toMatchObject([{ remoteId: item.remoteId, saved: true }]);
+  });
 });
 
 describe('a podcast', () => {

@@ -7,7 +7,7 @@ import { createAccountFixture, createSyncedFixture, createSyncFixture } from './
 installFakeTimers();
 
 describe('first sync', () => {
-  test('downloads an unread story of any age', async () => {
+  test('downloads an unread article of any age', async () => {
     const { sync, item, getArticle } = await createAccountFixture();
     item.publishedAt = new Date('2009-03-01');
 
@@ -16,7 +16,7 @@ describe('first sync', () => {
     expect(await getArticle('Ferry')).toMatchObject({ read: false, publishedAt: item.publishedAt });
   });
 
-  test('stores an old saved story as read', async () => {
+  test('stores an old saved article as read', async () => {
     const { sync, item, getArticle } = await createAccountFixture();
     Object.assign(item, { read: true, saved: true });
 
@@ -25,7 +25,7 @@ describe('first sync', () => {
     expect(await getArticle('Ferry')).toMatchObject({ read: true, saved: true });
   });
 
-  test('stores a saved story whose feed is no longer subscribed', async () => {
+  test('stores a saved article whose feed is no longer subscribed', async () => {
     const { sync, server, getArticle, listFeeds } = await createAccountFixture();
     server.addItem({ remoteId: '0' }, { title: 'Orphan', saved: true });
 
@@ -35,13 +35,13 @@ describe('first sync', () => {
     expect(await listFeeds()).toHaveLength(1);
   });
 
-  test('indexes a story for search', async () => {
+  test('indexes an article for search', async () => {
     const { database } = await createSyncedFixture();
 
     expect(await searchArticles(database, 'left on time', 10)).toHaveLength(1);
   });
 
-  test('derives a title for a story that has none', async () => {
+  test('derives a title for an article that has none', async () => {
     const { sync, item, listArticles } = await createAccountFixture();
     item.title = null;
 
@@ -92,7 +92,7 @@ describe('first sync', () => {
   });
 });
 
-test('emits a completion only for a sync that downloaded a story', async () => {
+test('emits a completion only for a sync that downloaded an article', async () => {
   const { sync } = await createAccountFixture();
   const listener = jest.fn();
   sync.syncCompletions.subscribe(listener);
@@ -137,7 +137,7 @@ describe('later syncs', () => {
     expect(await listOutbox()).toEqual([]);
   });
 
-  test('leave a story unread when its feed has an incomplete id set', async () => {
+  test('leave an article unread when its feed has an incomplete id set', async () => {
     const { sync, server, item, remoteFeed, getArticle } = await createSyncedFixture();
     server.items.delete(item.remoteId);
     server.truncatedFeedIds = [remoteFeed.remoteId];
@@ -147,7 +147,7 @@ describe('later syncs', () => {
     expect(await getArticle('Ferry')).toMatchObject({ read: false });
   });
 
-  test('request a story again that the service listed but did not send', async () => {
+  test('request an article again that the service listed but did not send', async () => {
     const { sync, server, item, listArticles } = await createAccountFixture();
     server.beforeResponse = (method) => method === 'pullChanges' && server.items.clear();
     await sync.syncAccounts();
@@ -160,7 +160,7 @@ describe('later syncs', () => {
   });
 });
 
-describe('a pruned story', () => {
+describe('a pruned article', () => {
   async function createPrunedFixture() {
     const now = new Date();
     jest.setSystemTime(subDays(now, 400));

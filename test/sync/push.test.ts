@@ -131,7 +131,7 @@ describe('a rejected change', () => {
   });
 });
 
-test('writes no outbox row for a local story', async () => {
+test('writes no outbox row for a local article', async () => {
   const { database, setRead, listOutbox } = await createSyncedFixture();
   await insertTestArticle(database, (await insertTestFeed(database)).id, { title: 'Local' });
 

@@ -32,7 +32,7 @@ test('keeps a title that the user set on the device', async () => {
   expect(await listFeeds()).toMatchObject([{ title: 'My paper' }]);
 });
 
-test('keeps only the saved stories after a remote unsubscribe', async () => {
+test('keeps only the saved articles after a remote unsubscribe', async () => {
   const { sync, server, remoteFeed, listFeeds, listArticles } = await createAccountFixture();
   server.addItem(remoteFeed, { title: 'Keeper', saved: true });
   await sync.syncAccounts();
@@ -44,7 +44,7 @@ test('keeps only the saved stories after a remote unsubscribe', async () => {
   expect(await listArticles()).toMatchObject([{ title: 'Keeper', saved: true }]);
 });
 
-test('keeps one feed and its saved story when the same URL gets a new remote id', async () => {
+test('keeps one feed and its saved article when the same URL gets a new remote id', async () => {
   const { sync, server, remoteFeed, item, setSaved, listFeeds, listArticles } =
     await createSyncedFixture();
   await setSaved('Ferry');
@@ -80,7 +80,7 @@ test('downloads a newsletter, whose feed has no web address', async () => {
   expect(await listArticles()).toHaveLength(1);
 });
 
-test('turns a podcast into a show with episodes and no stories', async () => {
+test('turns a podcast into a show with episodes and no articles', async () => {
   const { sync, database, httpServer, remoteFeed, listFeeds, listArticles } =
     await createAccountFixture();
   httpServer.setRoute(remoteFeed.url, { body: PODCAST_XML });
@@ -101,7 +101,7 @@ describe('a feed that the user already follows', () => {
     return fixture;
   }
 
-  test('appears once, as do its stories', async () => {
+  test('appears once, as do its articles', async () => {
     const { sync, account, item, listFeeds, listArticles } = await createOverlapFixture();
 
     await sync.syncAccounts();
@@ -110,7 +110,7 @@ describe('a feed that the user already follows', () => {
     expect(await listArticles()).toMatchObject([{ remoteId: item.remoteId }]);
   });
 
-  test.each(['read', 'saved'])('keeps a story %s and tells the service', async (field) => {
+  test.each(['read', 'saved'])('keeps an article %s and tells the service', async (field) => {
     const { sync, item, listArticles } = await createOverlapFixture({ [field]: true });
 
     await sync.syncAccounts();

@@ -117,7 +117,7 @@ test('unsubscribes after a deletion that preceded an outage and a restart', asyn
   expect(fixture.server.feeds.size).toBe(0);
 });
 
-test('keeps a saved story once when the service keeps it after an unsubscribe', async () => {
+test('keeps a saved article once when the service keeps it after an unsubscribe', async () => {
   const { sync, server, setSaved, listFeeds, listArticles } = await createSyncedFixture();
   server.removeFeed = (remoteFeedId) => server.feeds.delete(remoteFeedId);
   await setSaved('Ferry');
@@ -145,7 +145,7 @@ describe('with a protocol that cannot unsubscribe', () => {
     expect(await listFeeds()).toEqual([]);
   });
 
-  test('following the feed again restores its stories', async () => {
+  test('following the feed again restores its articles', async () => {
     const { sync, database, remoteFeed, item, listArticles } = await createDeletedFeedFixture();
     await insertTestFeed(database, { url: remoteFeed.url });
 

@@ -69,7 +69,7 @@ export async function createSyncFixture(
   return { ...device, server };
 }
 
-/** An account that has not synced yet. Its service has one feed with the unread story "Ferry". */
+/** An account that has not synced yet. Its service has one feed with the unread article "Ferry". */
 export async function createAccountFixture() {
   const fixture = await createSyncFixture();
   const remoteFeed = fixture.server.addFeed();

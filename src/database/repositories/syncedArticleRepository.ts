@@ -64,6 +64,16 @@ export async function listUnconfirmedSaveIds(
   return rows.flatMap(({ remoteId }) => remoteId ?? []);
 }
 
+/** Unsaves the feed's articles on this device only, except those with an unsent save. */
+export async function clearPushedSaves(database: Database, feedId: number): Promise<void> {
+  await database
+    .update(articles)
+    .set({ saved: false })
+    .where(
+      and(eq(articles.feedId, feedId), isNotNull(articles.remoteId), hasNoOutboxChange('saved')),
+    );
+}
+
 /** Makes the articles that match `condition` local, with their current read and saved state. */
 export async function unlinkArticles(
   database: Database,

@@ -13,8 +13,6 @@ export interface ParsedItem {
   publishedAt: Date | null;
   contentHtml: string | null;
   imageUrl: string | null;
-  /** The first enclosure, of any type. */
-  enclosureUrl: string | null;
   audioUrl: string | null;
   videoUrl: string | null;
   /** Whether `url` is a video's page, which has no article to extract. */
@@ -46,7 +44,6 @@ export function normalizeItem(item: RawItem, feedBaseUrl: string): ParsedItem {
     publishedAt: item.dates.reduce<Date | null>((date, text) => date ?? parseFeedDate(text), null),
     contentHtml: item.contentHtml ?? null,
     imageUrl: resolveHttpUrl(item.imageUrl ?? findMedium(media, 'image')?.url, baseUrl),
-    enclosureUrl: resolveHttpUrl(item.enclosures[0]?.url, baseUrl),
     audioUrl: resolveHttpUrl(audio?.url, baseUrl),
     videoUrl: resolveHttpUrl(findMedium(media, 'video')?.url, baseUrl),
     isVideoPage: item.videoId !== undefined || isVideoPageUrl(url),

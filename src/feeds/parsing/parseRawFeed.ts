@@ -1,6 +1,6 @@
 import { type AnyFeed, parseFeed as parseAnyFeed } from 'feedsmith';
 import { FeedError } from '../feedError';
-import { MAX_FEED_ITEM_COUNT } from '../limits';
+import { MAX_FEED_ITEM_COUNT, MAX_FEED_TAG_COUNT } from '../limits';
 import { decodeText } from './decodeText';
 import { mapAtomFeed } from './mapAtomFeed';
 import { mapJsonFeed } from './mapJsonFeed';
@@ -17,6 +17,7 @@ export function parseRawFeed(bytes: Uint8Array, charset: string | undefined): Ra
 
 function parseDocument(text: string): AnyFeed {
   const isJson = text.startsWith('{');
+  if (isJson) assertBracketCount(text);
   const document = isJson ? text : prepareXml(text);
   try {
     // One item over the limit is enough for the caller to refuse the feed.
@@ -25,4 +26,9 @@ function parseDocument(text: string): AnyFeed {
     const isOtherJson = isJson && !text.includes('jsonfeed.org');
     throw new FeedError(isOtherJson ? 'notAFeed' : 'malformed', { cause: error });
   }
+}
+
+function assertBracketCount(json: string): void {
+  const segments = json.split(/[[{]/, MAX_FEED_TAG_COUNT + 1);
+  if (segments.length > MAX_FEED_TAG_COUNT) throw new FeedError('tooLarge');
 }

@@ -17,7 +17,7 @@ export function parseForm(request: FakeRequest) {
   return Object.fromEntries(new URLSearchParams(request.body));
 }
 
-/** What each client returns for its protocol's form of the sample feed and story. */
+/** What each client returns for its protocol's form of the sample feed and article. */
 export const EXPECTED_FEED = {
   url: 'https://harbor.test/feed',
   title: 'Harbor Post',
