@@ -26,7 +26,7 @@ import {
   type NotificationService,
 } from './notifications/createNotificationService';
 import type { Notifier } from './notifications/notifier';
-import { createOfflineService } from './offline/createOfflineService';
+import { createOfflineService, type OfflineService } from './offline/createOfflineService';
 import { createPlaybackService } from './playback/createPlaybackService';
 import type { PlaybackService } from './playback/playbackService';
 import { createPodcastService, type PodcastService } from './podcasts/createPodcastService';
@@ -68,6 +68,7 @@ export interface Services
   playback: PlaybackService;
   imports: ImportService;
   sync: SyncService;
+  offline: OfflineService;
   filters: FilterService;
   notifications: NotificationService;
   backup: BackupService;

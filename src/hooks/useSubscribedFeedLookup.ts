@@ -1,6 +1,7 @@
 import { listSubscribedFeeds } from '../database/repositories/feedRepository';
 import { feeds } from '../database/schema';
 import { getFeedUrlKey } from '../feeds/getFeedUrlKey';
+import { hasNewLogin } from '../feeds/storing/findFeed';
 import type { Feed } from '../types';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
@@ -14,5 +15,9 @@ export function useSubscribedFeedLookup(): (url: string) => Feed | undefined {
       return new Map(subscribedFeeds.map((feed) => [getFeedUrlKey(feed.url), feed]));
     },
   });
-  return (url) => feedsByKey?.get(getFeedUrlKey(url));
+  return (url) => {
+    const feed = feedsByKey?.get(getFeedUrlKey(url));
+    // Following a private feed again is how the user replaces its login.
+    return feed && !hasNewLogin(url, feed) ? feed : undefined;
+  };
 }

@@ -8,6 +8,7 @@ import type { OfflineService } from '../offline/createOfflineService';
 import type { PodcastService } from '../podcasts/createPodcastService';
 import type { SyncService } from '../sync/createSyncService';
 import type { TranslationService } from '../translation/createTranslationService';
+import { subscribeToReconnection } from '../utils/network';
 import { UserError } from '../utils/userError';
 
 export interface LibraryService {
@@ -18,15 +19,15 @@ export interface LibraryService {
 }
 
 interface Dependencies extends Pick<CoreServices, 'ready' | 'networkMonitor'> {
-  feeds: FeedService;
-  articles: ArticleService;
-  podcasts: PodcastService;
-  offline: OfflineService;
-  sync: SyncService;
-  entitlements: EntitlementService;
-  filters: FilterService;
+  feeds: Pick<FeedService, 'refreshFeeds' | 'pruneArticles'>;
+  articles: Pick<ArticleService, 'fetchMissingFullText' | 'deleteOrphanedImages'>;
+  podcasts: Pick<PodcastService, 'queueNewEpisodes' | 'reconcileDownloads'>;
+  offline: Pick<OfflineService, 'saveArticles'>;
+  sync: Pick<SyncService, 'syncAccounts' | 'syncCompletions'>;
+  entitlements: Pick<EntitlementService, 'catchUpRequests'>;
+  filters: Pick<FilterService, 'applyRules'>;
   notifications: NotificationService;
-  translation: TranslationService;
+  translation: Pick<TranslationService, 'translateFeeds'>;
 }
 
 /** Finds its own work in the database, so it can run at any time and more than once. */
@@ -55,9 +56,7 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
     await Promise.all([feeds.refreshFeeds(), sync.syncAccounts()]).finally(filters.applyRules);
   }
 
-  networkMonitor.subscribe((network, previousNetwork) => {
-    if (network.isOnline && !previousNetwork.isOnline) void runSteps(followUpSteps);
-  });
+  subscribeToReconnection(networkMonitor, () => runSteps(followUpSteps));
   sync.syncCompletions.subscribe(() => runSteps([filters.applyRules]));
   entitlements.catchUpRequests.subscribe(() => runSteps([filters.applyRules, ...followUpSteps]));
 

@@ -6,6 +6,7 @@ import { getEpisode } from '../database/repositories/episodeProgressRepository';
 import { listOfflineQueueItems } from '../database/repositories/offlineQueueRepository';
 import type { QueueRef } from '../types';
 import { formatCount } from '../utils/formatting';
+import { assertOnline } from '../utils/network';
 import { UserError } from '../utils/userError';
 import { buildFileName } from './episodeFiles';
 import { getNetworkRestriction } from './networkRestriction';
@@ -35,8 +36,7 @@ export async function requestDownloads(
 
 export async function downloadQueue(dependencies: RequestDependencies): Promise<void> {
   const { articles, database, networkMonitor } = dependencies;
-  if (!networkMonitor.getState().isOnline)
-    {throw new UserError('You’re offline. Connect and try again.');}
+  assertOnline(networkMonitor);
   const missingItems = (await listOfflineQueueItems(database)).filter(({ isStored }) => !isStored);
   const listMissingIds = (refType: QueueRef['refType']): number[] =>
     missingItems.filter((item) => item.refType === refType).map(({ refId }) => refId);

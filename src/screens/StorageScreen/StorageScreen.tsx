@@ -10,7 +10,6 @@ import { RowLayout } from '../../components/RowLayout';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { Section } from '../../components/Section';
-import { deleteAllFiles } from '../../core/fileStore';
 import { getLibraryUsage } from '../../database/repositories/storageRepository';
 import { articles } from '../../database/schema';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
@@ -20,7 +19,7 @@ import { DirectoryUsageRow } from './DirectoryUsageRow';
 import { RetentionRow } from './RetentionRow';
 
 export function StorageScreen(): ReactNode {
-  const { fileStore, podcasts, speech } = useServices();
+  const { offline, podcasts, speech } = useServices();
   const { data: usage } = useDatabaseQuery({
     key: ['libraryUsage'],
     tables: [articles],
@@ -55,7 +54,7 @@ export function StorageScreen(): ReactNode {
               icon={Image}
               title="Offline pictures"
               directory="images"
-              onClear={() => deleteAllFiles(fileStore, 'images')}
+              onClear={offline.clearImages}
             />
             <DirectoryUsageRow
               icon={AudioLines}
