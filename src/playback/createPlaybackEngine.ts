@@ -28,6 +28,7 @@ export function createPlaybackEngine(
   tracker: QueueTracker,
 ): PlaybackEngine {
   const { audioPlayer, database, notices, store } = context;
+  /** The items that have failed since playback started or an item last ended. */
   const failedItemIds = new Set<number>();
   let controller = new AbortController();
 
@@ -86,7 +87,8 @@ export function createPlaybackEngine(
       enterStatus('paused');
       store.setState({ sleepTimer: null });
     }
-    await switchItem(() => finishItem(database, item));
+    failedItemIds.clear();
+    await switchItem(() => finishItem(database, item, 'ended'));
   }
 
   /** Moves `item`, still unplayed, to the end. Rethrows `error` if nothing else can play. */

@@ -65,7 +65,7 @@ export function createTransportCommands(
       else engine.startPlayback();
     },
     skipToNext() {
-      const finishCurrentItem = bindCurrentItem((item) => finishItem(database, item));
+      const finishCurrentItem = bindCurrentItem((item) => finishItem(database, item, 'skipped'));
       engine.switchItem(finishCurrentItem).catch(notices.showError);
     },
     skipToPrevious() {

@@ -1,4 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import type { ArticleDocument } from '../articles/buildArticleDocument';
 import { getNarrationPosition } from '../database/repositories/narrationPositionRepository';
 import { getCurrentEntry, type QueueEntry } from '../database/repositories/queueEntryRepository';
 import { EMPTY_ITEM_STATE, type ItemState, selectCurrentUtterance } from '../stores/playbackStore';
@@ -51,11 +52,16 @@ async function refreshNarration(
 
   const spokenText = selectCurrentUtterance(state)?.text;
   const index = findSameUtteranceIndex(narration, state.utteranceIndex, spokenText);
-  const isTranslationSwitched =
-    narration.document.translatedLanguage !== state.narration?.document.translatedLanguage;
-  if (index >= 0 || isTranslationSwitched || state.status === 'paused') {
-    store.setState(buildNarrationState(narration, index));
-  }
+  const canRestart =
+    state.status === 'paused' ||
+    isTranslationSwitched(narration.document, state.narration?.document);
+  if (index >= 0 || canRestart) store.setState(buildNarrationState(narration, index));
+}
+
+/** The arrival of the full text also deletes the excerpt's translation, which is not a switch. */
+function isTranslationSwitched(document: ArticleDocument, previous?: ArticleDocument): boolean {
+  if (document.translatedLanguage === previous?.translatedLanguage) return false;
+  return document.translatedLanguage !== null || document.isExcerpt === previous?.isExcerpt;
 }
 
 async function loadChapters({ podcasts, store }: PlaybackContext, item: QueueEntry): Promise<void> {

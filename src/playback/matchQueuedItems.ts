@@ -1,5 +1,10 @@
+import { removeTrackingParameters } from '../articles/sharedUrls';
 import type { Database } from '../database/createDatabase';
-import { getArticleUrls, listUnfinishedItems } from '../database/repositories/queueRepository';
+import {
+  type ArticleLink,
+  listArticleLinks,
+  listUnfinishedItems,
+} from '../database/repositories/queueRepository';
 import type { QueueItem, QueueRef } from '../types';
 
 interface QueueMatch {
@@ -8,20 +13,17 @@ interface QueueMatch {
   queuedItem: QueueItem | undefined;
 }
 
-/** Each feed that carries a story may add its own campaign parameters to the story's URL. */
-const CAMPAIGN_PARAMETER_PATTERN = /[?&]utm_[^&#]*/g;
-
-/** Returns one match for each distinct content in `refs`. Articles with one URL are one story. */
+/** Returns one match for each distinct content in `refs`. */
 export async function matchQueuedItems(
   database: Database,
   refs: QueueRef[],
 ): Promise<QueueMatch[]> {
   const items = await listUnfinishedItems(database);
-  const urlByArticleId = await getArticleUrls(database, [...items, ...refs]);
+  const originalIds = mapCopiesToOriginals(await listArticleLinks(database, [...items, ...refs]));
 
   function getContentKey({ refType, refId }: QueueRef): string {
-    const url = refType === 'article' ? urlByArticleId.get(refId) : null;
-    return url?.replace(CAMPAIGN_PARAMETER_PATTERN, '') ?? `${refType}:${refId}`;
+    const originalId = refType === 'article' ? originalIds.get(refId) : undefined;
+    return `${refType}:${originalId ?? refId}`;
   }
 
   const itemByKey = new Map(items.map((item) => [getContentKey(item), item]));
@@ -31,4 +33,20 @@ export async function matchQueuedItems(
     if (!matchByKey.has(key)) matchByKey.set(key, { ref, queuedItem: itemByKey.get(key) });
   }
   return [...matchByKey.values()];
+}
+
+/**
+ * Maps the id of each article to that of the first one with its URL, if that is in another feed.
+ * Articles of one feed are never copies, because some feeds link all their items to one page.
+ */
+function mapCopiesToOriginals(links: ArticleLink[]): Map<number, number> {
+  const originalByUrl = new Map<string, ArticleLink>();
+  const originalIds = new Map<number, number>();
+  for (const link of links) {
+    const url = removeTrackingParameters(link.url);
+    const original = originalByUrl.get(url);
+    if (!original) originalByUrl.set(url, link);
+    else if (original.feedId !== link.feedId) originalIds.set(link.id, original.id);
+  }
+  return originalIds;
 }

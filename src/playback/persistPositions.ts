@@ -48,8 +48,8 @@ async function savePosition({ database }: PlaybackContext, state: PlaybackState)
   } else if (currentItem.refType === 'episode') {
     await saveEpisodeProgress(database, currentItem.refId, {
       positionSec,
-      ...(state.durationSec > 0 && { durationSec: Math.round(state.durationSec) }),
-      ...(selectProgress(state) >= PLAYED_PROGRESS && { played: true }),
+      durationSec: Math.round(state.durationSec) || null,
+      played: selectProgress(state) >= PLAYED_PROGRESS,
     });
   }
 }

@@ -1,7 +1,4 @@
-import {
-  getEpisode,
-  saveEpisodeProgress,
-} from '../database/repositories/episodeProgressRepository';
+import { getEpisode } from '../database/repositories/episodeProgressRepository';
 import type { AudioProgress } from '../speech/audioPlayer';
 import { UserError } from '../utils/userError';
 import type { PlaybackContext } from './playbackContext';
@@ -12,7 +9,7 @@ export async function playEpisode(
   episodeId: number,
   signal: AbortSignal,
 ): Promise<void> {
-  const { audioPlayer, database, networkMonitor, store } = context;
+  const { audioPlayer, networkMonitor, store } = context;
 
   function onProgress({ positionSec, durationSec, isBuffering }: AudioProgress): void {
     store.setState((state) => ({
@@ -32,7 +29,6 @@ export async function playEpisode(
       : 'You’re offline and the episode isn’t downloaded.';
     throw new UserError(message, { cause });
   }
-  if (!signal.aborted) await saveEpisodeProgress(database, episodeId, { played: true });
 }
 
 async function getAudioUri(

@@ -1,6 +1,8 @@
 import { getNextEntry } from '../database/repositories/queueEntryRepository';
 import type { Phrase } from '../speech/createSpeaker';
+import { UserError } from '../utils/userError';
 import type { QueueTracker } from './createQueueTracker';
+import type { Narration } from './narration';
 import { buildNarrationState } from './narrationPositions';
 import type { PlaybackContext } from './playbackContext';
 import { listPhrasesAhead, PREPARED_PHRASE_COUNT, speakUtterance } from './speakUtterance';
@@ -8,6 +10,7 @@ import { listPhrasesAhead, PREPARED_PHRASE_COUNT, speakUtterance } from './speak
 const FULL_TEXT_TIMEOUT_MS = 6000;
 
 const EXCERPT_NOTE: Phrase = { text: 'That was only an excerpt of the story.', language: 'en' };
+const NO_TEXT_NOTE: Phrase = { text: 'This story has no text to read.', language: 'en' };
 
 /** Speaks the store's narration from its current sentence until it ends or `signal` stops it. */
 export async function playNarration(
@@ -18,6 +21,7 @@ export async function playNarration(
   const { speech, store } = context;
   await waitForFullText(context, signal);
   await tracker.waitUntilCurrent();
+  assertTextFetched(store.getState().narration);
 
   let hasUtterance = true;
   while (hasUtterance && !signal.aborted) {
@@ -25,10 +29,25 @@ export async function playNarration(
     hasUtterance = !signal.aborted && advanceUtterance(context);
   }
 
-  const isExcerpt = store.getState().narration?.document.isExcerpt;
-  if (isExcerpt && (await speech.findVoice(EXCERPT_NOTE.language))) {
-    await speech.speakPhrase(EXCERPT_NOTE, { signal });
+  const note = getClosingNote(store.getState().narration);
+  if (note && (await speech.findVoice(note.language))) await speech.speakPhrase(note, { signal });
+}
+
+function hasBodyText({ utterances }: Narration): boolean {
+  return utterances.length > 1;
+}
+
+/** Speaking only the title would mark the article read and remove it from the queue. */
+function assertTextFetched(narration: Narration | null): void {
+  if (narration?.document.isExcerpt && !hasBodyText(narration)) {
+    throw new UserError('The story’s text couldn’t be fetched.');
   }
+}
+
+function getClosingNote(narration: Narration | null): Phrase | null {
+  if (!narration) return null;
+  if (!hasBodyText(narration)) return NO_TEXT_NOTE;
+  return narration.document.isExcerpt ? EXCERPT_NOTE : null;
 }
 
 /** Waits briefly for the full text of an article that is about to start with only its excerpt. */

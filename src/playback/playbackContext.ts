@@ -1,6 +1,6 @@
 import type { ArticleService } from '../articles/createArticleService';
 import type { CoreServices } from '../core/createCoreServices';
-import type { Chapter } from '../database/schema';
+import type { PodcastService } from '../podcasts/createPodcastService';
 import type { AudioPlayer } from '../speech/audioPlayer';
 import type { SpeechService } from '../speech/createSpeechService';
 import type { PlaybackStore } from '../stores/playbackStore';
@@ -13,10 +13,7 @@ export interface PlaybackDependencies extends Pick<
   audioPlayer: AudioPlayer;
   speech: SpeechService;
   articles: Pick<ArticleService, 'fetchFullText' | 'prefetchFullText' | 'setSaved'>;
-  podcasts: {
-    getDownloadedUri(episodeId: number): Promise<string | null>;
-    loadChapters(episodeId: number): Promise<Chapter[]>;
-  };
+  podcasts: Pick<PodcastService, 'getDownloadedUri' | 'loadChapters'>;
 }
 
 /** What the modules of the playback service share. */

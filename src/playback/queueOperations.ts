@@ -1,6 +1,9 @@
 import type { Database } from '../database/createDatabase';
 import { setArticlesRead } from '../database/repositories/articleStateRepository';
-import { rewindPlayedEpisode } from '../database/repositories/episodeProgressRepository';
+import {
+  rewindPlayedEpisode,
+  saveEpisodeProgress,
+} from '../database/repositories/episodeProgressRepository';
 import type { QueueEntry } from '../database/repositories/queueEntryRepository';
 import {
   deleteQueueItems,
@@ -53,11 +56,18 @@ export function moveItem(database: Database, itemId: number, toIndex: number): P
   });
 }
 
-/** Moves `item` to the played items, whether it ended or was skipped. */
-export function finishItem(database: Database, item: QueueEntry): Promise<void> {
+/** Moves `item` to the played items. A skipped episode keeps its position unless it is played. */
+export function finishItem(
+  database: Database,
+  { id, refType, refId }: QueueEntry,
+  reason: 'ended' | 'skipped',
+): Promise<void> {
   return database.transaction(async (transaction) => {
-    await markQueueItemDone(transaction, item.id);
-    if (item.refType === 'article') await setArticlesRead(transaction, [item.refId], true);
-    if (item.refType === 'episode') await rewindPlayedEpisode(transaction, item.refId);
+    if (refType === 'article') await setArticlesRead(transaction, [refId], true);
+    if (refType === 'episode') {
+      if (reason === 'ended') await saveEpisodeProgress(transaction, refId, { played: true });
+      await rewindPlayedEpisode(transaction, refId);
+    }
+    await markQueueItemDone(transaction, id);
   });
 }

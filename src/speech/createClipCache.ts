@@ -1,4 +1,4 @@
-import type { FileLocation, FileStore } from '../core/fileStore';
+import { deleteAllFiles, type FileLocation, type FileStore } from '../core/fileStore';
 
 type ClipRenderer = () => Promise<Uint8Array<ArrayBuffer>>;
 
@@ -29,10 +29,9 @@ export function createClipCache(
   let fileCount = 0;
   let cleanup: Promise<void> | undefined;
 
-  async function deleteFilesOfEarlierRuns(): Promise<void> {
-    for (const { name } of await fileStore.listFiles('clips')) {
-      await fileStore.deleteFile({ directory: 'clips', name });
-    }
+  function deleteFilesOfEarlierRuns(): Promise<void> {
+    cleanup ??= deleteAllFiles(fileStore, 'clips');
+    return cleanup;
   }
 
   async function findStoredUri(key: string): Promise<string | null> {
@@ -44,7 +43,7 @@ export function createClipCache(
   }
 
   async function storeClip(key: string, bytes: Uint8Array<ArrayBuffer>): Promise<string> {
-    await (cleanup ??= deleteFilesOfEarlierRuns());
+    await deleteFilesOfEarlierRuns();
     fileCount += 1;
     const location: FileLocation = { directory: 'clips', name: `${fileCount}.wav` };
     const uri = await fileStore.writeFile(location, bytes);
@@ -70,7 +69,7 @@ export function createClipCache(
   return {
     hasClip: (key) => clips.has(key),
     async clearClips() {
-      await (cleanup ??= deleteFilesOfEarlierRuns());
+      await deleteFilesOfEarlierRuns();
       await evictClips(0);
     },
     loadClip(key, renderClip) {

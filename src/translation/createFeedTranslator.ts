@@ -58,15 +58,12 @@ export function createFeedTranslator(
     }
   }
 
-  async function translateFeed(feedId: number): Promise<void> {
-    for (const id of await listDueIds(feedId)) {
-      if (!canTranslate() || (await translateDueArticle(id)) === 'outage') return;
-    }
-  }
-
   async function translateFeeds(): Promise<void> {
-    for (const feed of await listSubscribedFeeds(database)) {
-      if (feed.translateAll) await translateFeed(feed.id);
+    const feeds = await listSubscribedFeeds(database);
+    for (const feed of feeds.filter(({ translateAll }) => translateAll)) {
+      for (const id of await listDueIds(feed.id)) {
+        if (!canTranslate() || (await translateDueArticle(id)) === 'outage') return;
+      }
     }
   }
 

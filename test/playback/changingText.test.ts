@@ -6,6 +6,13 @@ import { createPlaybackFixture } from '../support/createPlaybackFixture';
 
 const FULL_HTML = '<p>The dawn was cold. Ferry begins. The crew cheered. Ferry ends.</p>';
 const REWRITTEN_HTML = '<p>The whole text is different. It shares no sentence.</p>';
+const TRANSLATED_SENTENCE = 'Die Fähre legt heute pünktlich ab und fährt über die Bucht.';
+const TRANSLATION = {
+  translatedTitle: 'Die Fähre',
+  translatedHtml: `<p>${TRANSLATED_SENTENCE}</p>`,
+  translatedLang: 'de',
+  translationActive: true,
+};
 
 /** Starts an article whose extraction stays pending until `finishExtraction` is called. */
 async function playPendingArticle() {
@@ -83,15 +90,20 @@ test('switches to a translation, in a voice of its language', async () => {
   await playback.playItems(await addArticles('Ferry'));
   await listener.listenUntil('Ferry begins.');
 
-  await database.update(articleContents).set({
-    translatedTitle: 'Die Fähre',
-    translatedHtml: '<p>Die Fähre legt heute pünktlich ab und fährt über die Bucht.</p>',
-    translatedLang: 'de',
-    translationActive: true,
-  });
+  await database.update(articleContents).set(TRANSLATION);
 
   expect(await listener.getSound()).toMatchObject({
     text: 'Harbor Post. Die Fähre',
     voiceId: 'device-de',
   });
+});
+
+test('keeps narrating a translated excerpt when the full text arrives', async () => {
+  const { database, listener, finishExtraction } = await playPendingArticle();
+  await database.update(articleContents).set(TRANSLATION);
+  await listener.listenUntil(TRANSLATED_SENTENCE);
+
+  finishExtraction();
+
+  expect(await listener.getSpokenText()).toBe(TRANSLATED_SENTENCE);
 });

@@ -1,21 +1,6 @@
-import { getEpisode } from '../../src/database/repositories/episodeProgressRepository';
 import { selectChapterIndex } from '../../src/stores/playbackStore';
-import { flushPromises } from '../support/createListener';
-import { createPlaybackFixture, type PlaybackFixture } from '../support/createPlaybackFixture';
-
-/** Plays the episode Glacier, with the article Ferry after it. */
-async function playEpisode(podcasts: Partial<PlaybackFixture['podcasts']> = {}) {
-  const fixture = await createPlaybackFixture();
-  Object.assign(fixture.podcasts, podcasts);
-  const episode = await fixture.addEpisode('Glacier');
-  await fixture.playback.playItems([episode, await fixture.addArticle('Ferry')]);
-
-  async function getStoredEpisode() {
-    await flushPromises();
-    return getEpisode(fixture.database, episode.refId);
-  }
-  return { ...fixture, getStoredEpisode };
-}
+import { createPlaybackFixture } from '../support/createPlaybackFixture';
+import { playEpisode } from './playEpisode';
 
 test('streams an episode that is not downloaded', async () => {
   const { listener } = await playEpisode();
@@ -36,59 +21,6 @@ test('reports buffering', async () => {
   await listener.reportProgress(2, { isBuffering: true });
 
   expect(playback.store.getState().status).toBe('buffering');
-});
-
-test('saves the position every 5 s', async () => {
-  const { listener, getStoredEpisode } = await playEpisode();
-
-  for (const positionSec of [2, 5, 9]) await listener.reportProgress(positionSec);
-
-  expect(await getStoredEpisode()).toMatchObject({ positionSec: 5 });
-});
-
-test.each<[string, (fixture: PlaybackFixture) => unknown]>([
-  ['a pause', ({ playback }) => playback.pausePlayback()],
-  ['a skip', ({ playback }) => playback.skipToNext()],
-  ['a call', ({ audioPlayer }) => audioPlayer.emitInterruption('began')],
-  ['clearing the queue', ({ playback }) => playback.clearQueue()],
-])('saves the position on %s', async (_name, stopEpisode) => {
-  const fixture = await playEpisode();
-  await fixture.listener.reportProgress(3);
-
-  await stopEpisode(fixture);
-
-  expect(await fixture.getStoredEpisode()).toMatchObject({ positionSec: 3, played: false });
-});
-
-test.each([
-  { positionSec: 949, played: false },
-  { positionSec: 950, played: true },
-])('played is $played at $positionSec of 1000 s', async ({ positionSec, played }) => {
-  const { listener, getStoredEpisode } = await playEpisode();
-
-  await listener.reportProgress(positionSec);
-
-  expect(await getStoredEpisode()).toMatchObject({ played });
-});
-
-test('a finished episode is played and rewound', async () => {
-  const { listener, getStoredEpisode } = await playEpisode();
-  await listener.reportProgress(900);
-
-  await listener.listenToEnd();
-
-  expect(await getStoredEpisode()).toMatchObject({ played: true, positionSec: 0 });
-});
-
-test('resumes at its position and its show’s speed after a restart', async () => {
-  const { core, playback, listener } = await playEpisode();
-  playback.setSpeed(1.5);
-  await listener.reportProgress(600);
-
-  const restarted = await createPlaybackFixture(core);
-  restarted.playback.startPlayback();
-
-  expect(await restarted.listener.getSound()).toMatchObject({ startSec: 600, speed: 1.5 });
 });
 
 test('the voice’s speed returns for the next story', async () => {
@@ -154,4 +86,15 @@ test('a queue of items that cannot play stops with the cause', async () => {
     status: 'paused',
     errorMessage: 'You’re offline and the episode isn’t downloaded.',
   });
+});
+
+test('a failed item is tried again once another item has played', async () => {
+  const { playback, listener, addEpisode } = await playEpisode();
+  await playback.appendItems([await addEpisode('Vault')]);
+  await listener.failSound();
+  await listener.listenUntil('https://audio.test/Vault.mp3');
+
+  await listener.failSound();
+
+  expect(await listener.getSound()).toMatchObject({ uri: 'https://audio.test/Glacier.mp3' });
 });

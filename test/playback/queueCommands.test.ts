@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { articles } from '../../src/database/schema';
 import { SERVER_URL } from '../fakes/createFakeCoreAdapters';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
+import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
 async function createQueue(...titles: string[]) {
   const fixture = await createPlaybackFixture();
@@ -48,6 +49,30 @@ test.each([
   await playback[command]([await addArticle('Copy', { url: `${url}?utm_source=rss` })]);
 
   expect(await listUnfinishedTitles()).toEqual(expectedTitles);
+});
+
+test('a tracking parameter before another parameter does not distinguish two copies', async () => {
+  const { playback, addArticle, listUnfinishedTitles } = await createPlaybackFixture();
+
+  await playback.appendItems([
+    await addArticle('Original', { url: 'https://harbor.test/?id=7' }),
+    await addArticle('Copy', { url: 'https://harbor.test/?utm_source=rss&id=7' }),
+  ]);
+
+  expect(await listUnfinishedTitles()).toEqual(['Original']);
+});
+
+test('queues each article of a feed whose articles share one URL', async () => {
+  const { database, playback, listUnfinishedTitles } = await createPlaybackFixture();
+  const feed = await insertTestFeed(database);
+  const url = 'https://harbor.test/notices';
+  const ids = await Promise.all(
+    ['Fog', 'Gale'].map((title) => insertTestArticle(database, feed.id, { title, url })),
+  );
+
+  await playback.appendItems(ids.map((refId) => ({ refType: 'article', refId })));
+
+  expect(await listUnfinishedTitles()).toEqual(['Fog', 'Gale']);
 });
 
 test('queueing fetches the full text, and the duration follows it', async () => {

@@ -171,6 +171,16 @@ describe('speech outside the queue', () => {
     expect(await listener.getSpokenText()).toBe('First ends.');
   });
 
+  test('a voice preview activates the audio session', async () => {
+    const { audioPlayer, playback, speech, listener } = await createPlaybackFixture();
+    const activateSession = jest.spyOn(audioPlayer, 'activateSession');
+
+    playback.previewVoice((await speech.listVoices('device'))[0]!);
+    await listener.getSound();
+
+    expect(activateSession).toHaveBeenCalled();
+  });
+
   test('the queue resumes after consecutive voice previews', async () => {
     const { playback, speech, listener } = await playUntil('First ends.');
 

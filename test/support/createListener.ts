@@ -22,12 +22,12 @@ export function createListener(
     return { ...sound, ...(typeof content === 'object' ? decodeClip(content) : null) };
   }
 
-  /** Finishes sounds until `stopText` is being spoken or nothing plays. Returns the texts heard. */
-  async function listenUntil(stopText?: string) {
+  /** Finishes sounds until one has `textOrUri` or nothing plays. Returns the spoken texts. */
+  async function listenUntil(textOrUri?: string) {
     const texts: string[] = [];
     for (let soundCount = 0; soundCount < MAX_SOUND_COUNT; soundCount += 1) {
       const sound = await getSound();
-      if (!sound || (stopText && sound.text === stopText)) return texts;
+      if (!sound || (sound.text ?? sound.uri) === textOrUri) return texts;
       if (sound.text) texts.push(sound.text);
       sound.finish();
     }

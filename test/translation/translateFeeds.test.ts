@@ -1,4 +1,5 @@
 import { listArticles } from '../../src/database/repositories/articleListRepository';
+import { narrationPositions, queueItems } from '../../src/database/schema';
 import type { Settings } from '../../src/stores/settingsStore';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 import { createTranslationFixture, ENGLISH_TO_GERMAN, TRANSLATE_URL } from './translationFixture';
@@ -101,4 +102,29 @@ test.each([
   await translation.translateFeeds();
 
   expect(countTranslationRequests()).toBe(expectedCount);
+});
+
+test('an outage also ends the run for the other feeds', async () => {
+  const { database, httpServer, translation, countTranslationRequests } =
+    await createFeedFixture('online');
+  const otherFeed = await insertTestFeed(database, { translateAll: true });
+  await insertTestArticle(database, otherFeed.id);
+  httpServer.setRoute(TRANSLATE_URL, { status: 502, body: { code: 'translationUnavailable' } });
+
+  await translation.translateFeeds();
+
+  expect(countTranslationRequests()).toBe(1);
+});
+
+test('leaves a partly narrated article in its language', async () => {
+  const { articleIds, database, translation, listTitles } = await createFeedFixture('online');
+  await database
+    .insert(queueItems)
+    .values({ id: 1, refType: 'article', refId: articleIds[0]!, order: 0 });
+  const position = { utteranceIndex: 1, utteranceText: 'The ferry left on time.', positionSec: 1 };
+  await database.insert(narrationPositions).values({ queueItemId: 1, ...position });
+
+  await translation.translateFeeds();
+
+  expect(await listTitles()).toEqual(['Ferry']);
 });

@@ -1,8 +1,9 @@
-import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import type { Episode } from '../../types';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
-import { episodeDownloads, episodes, queueItems } from '../schema';
+import { isUnfinishedItem } from '../queueConditions';
+import { episodeDownloads, episodes } from '../schema';
 
 type DownloadRow = typeof episodeDownloads.$inferSelect;
 
@@ -21,11 +22,10 @@ export function listDownloads(database: Database): Promise<EpisodeDownload[]> {
     .select({
       ...getTableColumns(episodeDownloads),
       episode: { id, guid, title, audioUrl, played },
-      isQueued: sql`${queueItems.state} is 'queued'`.mapWith(Boolean),
+      isQueued: isUnfinishedItem('episode', episodes.id).mapWith(Boolean),
     })
     .from(episodeDownloads)
     .innerJoin(episodes, eq(episodes.id, episodeDownloads.episodeId))
-    .leftJoin(queueItems, and(eq(queueItems.refType, 'episode'), eq(queueItems.refId, episodes.id)))
     .orderBy(episodeDownloads.id);
 }
 

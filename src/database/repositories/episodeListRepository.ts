@@ -1,6 +1,7 @@
 import { and, asc, desc, eq, gt, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { Episode } from '../../types';
 import type { Database } from '../createDatabase';
+import { refersToRow } from '../queueConditions';
 import { episodeDownloads, episodes, feeds, queueItems } from '../schema';
 import type { DownloadState } from './episodeDownloadRepository';
 
@@ -54,14 +55,7 @@ function selectEpisodes(
     })
     .from(episodes)
     .innerJoin(feeds, eq(feeds.id, episodes.feedId))
-    .leftJoin(
-      queueItems,
-      and(
-        eq(queueItems.refType, 'episode'),
-        eq(queueItems.refId, episodes.id),
-        eq(queueItems.state, 'queued'),
-      ),
-    )
+    .leftJoin(queueItems, and(refersToRow('episode', episodes.id), eq(queueItems.state, 'queued')))
     .leftJoin(episodeDownloads, eq(episodeDownloads.episodeId, episodes.id))
     .where(condition)
     .orderBy(...order)
@@ -102,7 +96,7 @@ export function listShowEpisodes(
   });
 }
 
-/** Lists the started, unplayed episodes, the most recently heard first. */
+/** Lists the started, unplayed episodes, the most recently played first. */
 export function listStartedEpisodes(database: Database): Promise<EpisodeListItem[]> {
   return selectEpisodes(database, {
     condition: and(

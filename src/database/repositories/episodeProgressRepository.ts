@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, not, or } from 'drizzle-orm';
 import type { Episode } from '../../types';
 import type { Database } from '../createDatabase';
+import { isUnfinishedItem } from '../queueConditions';
 import { episodes } from '../schema';
 import { updateShowPrefs } from './showRepository';
 
@@ -10,15 +11,17 @@ export function getEpisode(database: Database, id: number): Promise<Episode | un
   return database.select().from(episodes).where(eq(episodes.id, id)).get();
 }
 
+/** Does nothing if the episode is played and has left the queue, so a late save cannot undo that. */
 export async function saveEpisodeProgress(
   database: Database,
   id: number,
   progress: EpisodeProgress,
 ): Promise<void> {
+  const isInProgress = or(not(episodes.played), isUnfinishedItem('episode', episodes.id));
   await database
     .update(episodes)
     .set({ ...progress, lastPlayedAt: new Date() })
-    .where(eq(episodes.id, id));
+    .where(and(eq(episodes.id, id), isInProgress));
 }
 
 /** Makes a played episode start from its beginning. An unplayed one keeps its position. */

@@ -1,6 +1,7 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { QueueRef } from '../../types';
 import type { Database } from '../createDatabase';
+import { refersToRow } from '../queueConditions';
 import { articles, episodeDownloads, queueItems } from '../schema';
 import type { DownloadState } from './episodeDownloadRepository';
 
@@ -24,8 +25,8 @@ export function listOfflineQueueItems(database: Database): Promise<OfflineQueueI
   return database
     .select({ refType, refId, isStored, downloadState: episodeDownloads.state })
     .from(queueItems)
-    .leftJoin(articles, and(eq(refType, 'article'), eq(refId, articles.id)))
-    .leftJoin(episodeDownloads, and(eq(refType, 'episode'), eq(refId, episodeDownloads.episodeId)))
+    .leftJoin(articles, refersToRow('article', articles.id))
+    .leftJoin(episodeDownloads, refersToRow('episode', episodeDownloads.episodeId))
     .where(eq(queueItems.state, 'queued'))
     .orderBy(queueItems.order, queueItems.id);
 }

@@ -1,8 +1,9 @@
-import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { QueueItem, QueueRef } from '../../types';
 import { countWords } from '../../utils/countWords';
 import { estimateSpeechSeconds } from '../../utils/estimateSpeechSeconds';
 import type { Database } from '../createDatabase';
+import { refersToRow } from '../queueConditions';
 import {
   articleContents,
   articles,
@@ -69,9 +70,9 @@ export async function listQueueEntries(database: Database, limit = -1): Promise<
       summaryText: summaries.text,
     })
     .from(queueItems)
-    .leftJoin(articles, refersTo('article', articles.id))
-    .leftJoin(episodes, refersTo('episode', episodes.id))
-    .leftJoin(summaries, refersTo('summary', summaries.id))
+    .leftJoin(articles, refersToRow('article', articles.id))
+    .leftJoin(episodes, refersToRow('episode', episodes.id))
+    .leftJoin(summaries, refersToRow('summary', summaries.id))
     .leftJoin(feeds, eq(feeds.id, sql`coalesce(${articles.feedId}, ${episodes.feedId})`))
     .leftJoin(showPrefs, eq(showPrefs.feedId, episodes.feedId))
     .leftJoin(narrationPositions, eq(narrationPositions.queueItemId, queueItems.id))
@@ -97,9 +98,4 @@ export async function getCurrentEntry(database: Database): Promise<QueueEntry | 
 export async function getNextEntry(database: Database): Promise<QueueEntry | null> {
   const [, entry] = await listQueueEntries(database, 2);
   return entry?.state === 'queued' ? entry : null;
-}
-
-/** Matches the queue items that refer to the row whose id is in `idColumn`. */
-function refersTo(refType: QueueRef['refType'], idColumn: SQLWrapper): SQL | undefined {
-  return and(eq(queueItems.refType, refType), eq(queueItems.refId, idColumn));
 }

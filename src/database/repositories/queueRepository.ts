@@ -1,4 +1,4 @@
-import { desc, eq, max, min, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, max, min, type SQL, sql } from 'drizzle-orm';
 import type { QueueItem, QueueRef } from '../../types';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
@@ -92,17 +92,20 @@ export function restoreQueueItems(database: Database, removedItems: RemovedItem[
   });
 }
 
-/** Returns the URL of each article in `refs`, by article id. */
-export async function getArticleUrls(
-  database: Database,
-  refs: QueueRef[],
-): Promise<Map<number, string | null>> {
+export interface ArticleLink {
+  id: number;
+  feedId: number;
+  url: string;
+}
+
+/** Lists the articles of `refs` that have a URL, in the order of their ids. */
+export function listArticleLinks(database: Database, refs: QueueRef[]): Promise<ArticleLink[]> {
   const ids = refs.filter((ref) => ref.refType === 'article').map((ref) => ref.refId);
-  const rows = await database
-    .select({ id: articles.id, url: articles.url })
+  return database
+    .select({ id: articles.id, feedId: articles.feedId, url: sql<string>`${articles.url}` })
     .from(articles)
-    .where(isAnyOf(articles.id, ids));
-  return new Map(rows.map(({ id, url }) => [id, url]));
+    .where(and(isAnyOf(articles.id, ids), isNotNull(articles.url)))
+    .orderBy(articles.id);
 }
 
 function deleteMatchingItems(database: Database, condition?: SQL): Promise<RemovedItem[]> {

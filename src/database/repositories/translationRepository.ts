@@ -1,7 +1,8 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, notExists, sql } from 'drizzle-orm';
 import type { ArticleContent } from '../../types';
 import type { Database } from '../createDatabase';
-import { articleContents, articles } from '../schema';
+import { refersToRow } from '../queueConditions';
+import { articleContents, articles, narrationPositions, queueItems } from '../schema';
 
 /** The title and the HTML are null if the original is already in `translatedLang`. */
 type Translation = Pick<ArticleContent, 'translatedTitle' | 'translatedHtml' | 'translatedLang'>;
@@ -38,11 +39,19 @@ export async function setTranslationActive(
     .where(eq(articleContents.articleId, articleId));
 }
 
-/** Lists a feed's unread articles that are not known to be available in `language`, newest first. */
+/**
+ * Lists a feed's unread articles that are not known to be available in `language`, newest first.
+ * It omits the partly narrated ones, whose position a translation would reset.
+ */
 export async function listUntranslatedIds(
   database: Database,
   { feedId, language, limit }: { feedId: number; language: string; limit: number },
 ): Promise<number[]> {
+  const narrationPosition = database
+    .select({ id: queueItems.id })
+    .from(queueItems)
+    .innerJoin(narrationPositions, eq(narrationPositions.queueItemId, queueItems.id))
+    .where(refersToRow('article', articles.id));
   const rows = await database
     .select({ id: articles.id })
     .from(articles)
@@ -53,6 +62,7 @@ export async function listUntranslatedIds(
         eq(articles.read, false),
         eq(articles.hidden, false),
         sql`${articleContents.translatedLang} is not ${language}`,
+        notExists(narrationPosition),
       ),
     )
     .orderBy(desc(articles.publishedAt))

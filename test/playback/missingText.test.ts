@@ -1,0 +1,25 @@
+import { createPlaybackFixture } from '../support/createPlaybackFixture';
+
+test('says that an article has no text', async () => {
+  const { playback, listener, addArticle } = await createPlaybackFixture();
+  const article = await addArticle('Comic', { excerptHtml: '<img src="/strip.png">' });
+
+  await playback.playItems([article]);
+
+  expect(await listener.listenToEnd()).toEqual([
+    'Harbor Post. Comic',
+    'This story has no text to read.',
+  ]);
+});
+
+test('offline, an article whose text is not fetched yet stays queued', async () => {
+  const { core, playback, listener, addArticle, listUnfinishedTitles } =
+    await createPlaybackFixture();
+  core.networkMonitor.setState({ isOnline: false });
+  const link = await addArticle('Shared link', { excerptHtml: '', extractState: 'pending' });
+
+  await playback.playItems([link, await addArticle('Ferry')]);
+  await listener.listenToEnd();
+
+  expect(await listUnfinishedTitles()).toEqual(['Shared link']);
+});
