@@ -52,7 +52,7 @@ test('reports a failed purchase and stays on the free tier', async ({ page }) =>
 
   await pressButton(page, 'Unlock forever');
 
-  await expect(page.getByText('The purchase did not go through')).toBeVisible();
+  await expect(page.getByText('The purchase didn’t go through')).toBeVisible();
   await expect(page.getByText('PRO is active')).toBeHidden();
 });
 

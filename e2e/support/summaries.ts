@@ -27,7 +27,7 @@ export async function openSummaries(page: Page) {
 /** Starts and ends on the Summaries screen. */
 export async function generateSavedSummary(page: Page) {
   await pressButton(page, 'Generate');
-  await pressButton(page, 'Save summary');
+  await pressButton(page, 'Save');
   await pressButton(page, 'Back');
   await expect(page.getByRole('heading', { name: 'Saved', exact: true })).toBeVisible();
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { toggleListItem } from '../utils/toggleListItem';
 
 export interface MultiSelection {
@@ -11,10 +11,13 @@ export interface MultiSelection {
 
 export function useMultiSelection(): MultiSelection {
   const [selectedIds, setSelectedIds] = useState<number[] | null>(null);
-  return {
-    selectedIds,
-    startSelection: () => setSelectedIds([]),
-    endSelection: () => setSelectedIds(null),
-    toggleId: (id) => setSelectedIds((ids) => toggleListItem(ids ?? [], id)),
-  };
+  return useMemo(
+    () => ({
+      selectedIds,
+      startSelection: () => setSelectedIds([]),
+      endSelection: () => setSelectedIds(null),
+      toggleId: (id) => setSelectedIds((ids) => toggleListItem(ids ?? [], id)),
+    }),
+    [selectedIds],
+  );
 }

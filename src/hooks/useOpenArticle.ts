@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useIsTablet } from './useIsTablet';
 
 interface OpenArticle {
@@ -21,10 +21,13 @@ export function useOpenArticle(): OpenArticle {
     }
   }, [isTablet, articleId, navigation]);
 
-  function openArticle(openedId: number): void {
-    setArticleId(isTablet ? openedId : null);
-    if (!isTablet) navigation.navigate('Reader', { articleId: openedId });
-  }
+  const openArticle = useCallback(
+    (openedId: number) => {
+      setArticleId(isTablet ? openedId : null);
+      if (!isTablet) navigation.navigate('Reader', { articleId: openedId });
+    },
+    [isTablet, navigation],
+  );
 
   return { paneArticleId: isTablet ? articleId : null, openArticle };
 }

@@ -16,13 +16,13 @@ export const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
   },
   railTab: { width: LAYOUT.railWidth },
-  dock: {
+  playerArea: {
     position: 'absolute',
     top: 0,
     start: 0,
-    width: '100%',
+    end: 0,
     zIndex: 1,
     pointerEvents: 'box-none',
   },
-  listPaneDock: { start: LAYOUT.railWidth, width: LAYOUT.listPaneWidth },
+  listPanePlayerArea: { maxWidth: LAYOUT.listPaneWidth },
 }));

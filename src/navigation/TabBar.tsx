@@ -7,8 +7,8 @@ import Rss from 'lucide-react-native/icons/rss';
 import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { MiniPlayer } from '../components/MiniPlayer';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { MiniPlayer } from '../components/MiniPlayer';
 import { TabButton } from '../components/TabButton';
 import { useIsTablet } from '../hooks/useIsTablet';
 import type { TabParams } from './routes';
@@ -26,15 +26,19 @@ const TABS: { name: keyof TabParams; icon: LucideIcon }[] = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const isTablet = useIsTablet();
-  const [barHeight, setBarHeight] = useState(0);
-  const dockStyle = isTablet
-    ? [styles.listPaneDock, { bottom: insets.bottom }]
-    : { bottom: barHeight };
+  const [barSize, setBarSize] = useState({ width: 0, height: 0 });
+  const selectedTab = state.routes[state.index]?.name;
+  const playerAreaStyle = isTablet
+    ? [
+        { start: barSize.width, bottom: insets.bottom },
+        selectedTab === 'Home' && styles.listPanePlayerArea,
+      ]
+    : { bottom: barSize.height };
 
   return (
     <>
       <SafeAreaView
-        onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => setBarSize(nativeEvent.layout)}
         role="tablist"
         edges={isTablet ? ['top', 'left'] : ['bottom', 'left', 'right']}
         style={isTablet ? styles.rail : styles.bar}
@@ -44,13 +48,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             key={name}
             icon={icon}
             label={name}
-            isSelected={state.routes[state.index]?.name === name}
+            isSelected={name === selectedTab}
             onPress={() => navigation.navigate(name)}
             style={isTablet ? styles.railTab : styles.barTab}
           />
         ))}
       </SafeAreaView>
-      <View style={[styles.dock, dockStyle]}>
+      <View style={[styles.playerArea, playerAreaStyle]}>
         <MiniPlayer />
       </View>
     </>

@@ -1,5 +1,13 @@
 export { createStyleHook } from './createStyleHook';
-export { FLOATING_SHADOW, LAYOUT, OPACITY, RADII, SPACING } from './metrics';
+export {
+  ARTICLE_COLUMN,
+  CENTERED_COLUMN,
+  FLOATING_SHADOW,
+  LAYOUT,
+  OPACITY,
+  RADII,
+  SPACING,
+} from './metrics';
 export { ACCENT_COLORS, type ColorName, type Colors, FIXED_COLORS, PALETTES } from './palettes';
 export { ThemeContext, useColors } from './themeContext';
 export { FONT_ASSETS, FONTS, type TextVariant, TYPOGRAPHY } from './typography';

@@ -16,5 +16,18 @@ export const LAYOUT = {
   miniPlayerClearance: 96,
 };
 
+export const CENTERED_COLUMN = {
+  width: '100%',
+  maxWidth: LAYOUT.columnWidth,
+  alignSelf: 'center',
+} as const;
+
+/** The gutters are added to the column's width, so that an article's text spans all of it. */
+export const ARTICLE_COLUMN = {
+  ...CENTERED_COLUMN,
+  maxWidth: LAYOUT.columnWidth + 2 * SPACING.gutter,
+  paddingHorizontal: SPACING.gutter,
+};
+
 /** Only floating elements have a shadow. */
 export const FLOATING_SHADOW = { boxShadow: '0 4px 16px rgba(28, 25, 21, 0.16)' };

@@ -1,7 +1,4 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
-import { usePlayback } from '../../hooks/usePlayback';
-import { useVoicePrefs } from '../../hooks/useVoicePrefs';
-import { selectIsPlaying } from '../../stores/playbackStore';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Headphones from 'lucide-react-native/icons/headphones';
 import ListMusic from 'lucide-react-native/icons/list-music';
@@ -9,8 +6,10 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ArticleListItem } from '../../database/repositories/articleListRepository';
-import { estimateSpeechSeconds } from '../../utils/estimateSpeechSeconds';
-import { formatDuration } from '../../utils/formatting';
+import { useIsCurrentItem } from '../../hooks/useIsCurrentItem';
+import { usePlayback } from '../../hooks/usePlayback';
+import { useSpeechDuration } from '../../hooks/useSpeechDuration';
+import { selectIsPlaying } from '../../stores/playbackStore';
 import { Icon } from '../Icon';
 import { IconLabel } from '../IconLabel';
 import { useStyles } from './ArticleRow.styles';
@@ -20,16 +19,11 @@ const MIN_COMPLETE_WORD_COUNT = 200;
 
 export function ArticleStatus({ article }: { article: ArticleListItem }): ReactNode {
   const styles = useStyles();
-  const speed = useVoicePrefs((prefs) => prefs.speed);
-  const isPlaying = usePlayback(
-    (state) =>
-      selectIsPlaying(state) &&
-      state.currentItem?.refType === 'article' &&
-      state.currentItem.refId === article.id,
-  );
+  const duration = useSpeechDuration(article.wordCount);
+  const isCurrent = useIsCurrentItem({ refType: 'article', refId: article.id });
+  const isPlaying = usePlayback((state) => isCurrent && selectIsPlaying(state));
   const isLengthKnown =
     article.extractState === 'ok' || article.wordCount >= MIN_COMPLETE_WORD_COUNT;
-  const duration = formatDuration(estimateSpeechSeconds(article.wordCount, speed));
 
   return (
     <View style={styles.status}>

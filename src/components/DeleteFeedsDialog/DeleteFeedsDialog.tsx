@@ -16,14 +16,14 @@ export function DeleteFeedsDialog({
 }: DeleteFeedsDialogProps): ReactNode {
   const { sync } = useServices();
   const feedIds = feeds.map((feed) => feed.id);
-  const subject = feeds.length === 1 ? feeds[0]?.title : `${feeds.length} sources`;
+  const subject = feeds.length === 1 ? `“${feeds[0]?.title}”` : `${feeds.length} sources`;
   const isSynced = feeds.some((feed) => feed.accountId !== null);
   const syncWarning = isSynced ? ' Your sync service unsubscribes too, if it can.' : '';
 
   return (
     <ConfirmDialog
       title={`Delete ${subject}?`}
-      message={`Stories that you saved, tagged or queued stay. The rest are removed.${syncWarning}`}
+      message={`Stories that you saved, tagged or added to your Playlist stay. The rest are removed.${syncWarning}`}
       confirmLabel="Delete"
       onConfirm={() => sync.deleteFeeds(feedIds).then(onDeleted)}
       onClose={onClose}

@@ -12,7 +12,7 @@ export function DiscardGuard({ isActive }: { isActive: boolean }): ReactNode {
   return (
     <Dialog
       title="Discard changes?"
-      message="What you entered has not been saved."
+      message="What you entered hasn’t been saved."
       confirmLabel="Discard"
       isDestructive
       onConfirm={() => navigation.dispatch(blockedAction)}

@@ -12,7 +12,7 @@ export const useStyles = createStyleHook((colors) => ({
   card: {
     ...FLOATING_SHADOW,
     width: '100%',
-    maxWidth: LAYOUT.columnWidth,
+    maxWidth: LAYOUT.columnWidth - 2 * SPACING.md,
     flexDirection: 'row',
     alignItems: 'center',
     overflow: 'hidden',

@@ -36,7 +36,7 @@ export function MissingModelBanner({ feedId }: { feedId: number }): ReactNode {
       <Banner
         icon={Download}
         title={title}
-        detail="Translation starts once it’s on your phone."
+        detail="Translation starts once this language is downloaded."
         action={{ label: 'Get it', onPress: () => setIsDialogOpen(true) }}
       />
       {isDialogOpen && (

@@ -17,7 +17,7 @@ export function ModelDownloadDialog({
   return (
     <Dialog
       title={`Download ${formatLanguagePair(languages)}?`}
-      message="Your phone needs this language model, a one-time download of 30 MB or more. After that it translates even when you’re offline."
+      message="Your device needs this language model, a one-time download of 30 MB or more. After that it translates even when you’re offline."
       confirmLabel="Download"
       onConfirm={() => {
         onClose();

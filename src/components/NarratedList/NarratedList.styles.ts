@@ -1,14 +1,15 @@
-import { createStyleHook, FLOATING_SHADOW, LAYOUT, RADII, SPACING } from '../../theme';
+import {
+  ARTICLE_COLUMN,
+  createStyleHook,
+  FLOATING_SHADOW,
+  LAYOUT,
+  RADII,
+  SPACING,
+} from '../../theme';
 
 export const useStyles = createStyleHook((colors) => ({
   container: { flex: 1 },
-  row: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: LAYOUT.columnWidth + 2 * SPACING.gutter,
-    paddingHorizontal: SPACING.gutter,
-    paddingBottom: SPACING.lg,
-  },
+  row: { ...ARTICLE_COLUMN, paddingBottom: SPACING.lg },
   // Lets the last block scroll clear of the floating controls.
   footer: { minHeight: LAYOUT.miniPlayerClearance },
   paragraph: { userSelect: 'none' },

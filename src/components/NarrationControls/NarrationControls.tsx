@@ -1,48 +1,39 @@
-import { useMutation } from '@tanstack/react-query';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { usePlayback } from '../../hooks/usePlayback';
+import { useIsCurrentItem } from '../../hooks/useIsCurrentItem';
 import { useQueueItems } from '../../hooks/useQueueItems';
 import { useServices } from '../../hooks/useServices';
-import { isSameRef } from '../../playback/isSameRef';
-import { selectProgress } from '../../stores/playbackStore';
+import { useVoicePrefs } from '../../hooks/useVoicePrefs';
 import type { QueueRef } from '../../types';
 import { ControlBar } from '../ControlBar';
 import { IconButton } from '../IconButton';
 import { NextButton } from '../NextButton';
+import { PlaybackProgress } from '../PlaybackProgress';
 import { PlayButton } from '../PlayButton';
-import { ProgressBar } from '../ProgressBar';
 import { SeekButton } from '../SeekButton';
 import { SpeedControl } from '../SpeedControl';
 import { styles } from './NarrationControls.styles';
 
 /** The transport while `itemRef` is the queue's current item; otherwise Play and queueing. */
 export function NarrationControls({ itemRef }: { itemRef: QueueRef }): ReactNode {
-  const { playback } = useServices();
-  const isCurrent = usePlayback((state) => isSameRef(state.currentItem, itemRef));
-  const progress = usePlayback((state) => (isCurrent ? selectProgress(state) : 0));
+  const { speech } = useServices();
+  const isCurrent = useIsCurrentItem(itemRef);
+  const voiceSpeed = useVoicePrefs((prefs) => prefs.speed);
   const queueItems = useQueueItems();
-  const { mutate: playItem } = useMutation({
-    mutationFn: () => playback.playItems([itemRef]),
-  });
 
   return (
-    <ControlBar
-      divider={
-        <ProgressBar label="Listening progress" fraction={progress} style={styles.progress} />
-      }
-    >
+    <ControlBar divider={<PlaybackProgress itemRef={itemRef} style={styles.progress} />}>
       <View style={styles.control}>
-        <SpeedControl />
+        <SpeedControl
+          title="Reading speed"
+          speed={voiceSpeed}
+          onChange={(speed) => speech.voiceStore.setState({ speed })}
+        />
       </View>
       <View style={styles.control}>{isCurrent && <SeekButton direction={-1} />}</View>
       <View style={styles.control}>
-        {isCurrent ? (
-          <PlayButton size="medium" />
-        ) : (
-          <PlayButton size="medium" isPlaying={false} onPress={playItem} />
-        )}
+        <PlayButton size="medium" itemRef={itemRef} />
       </View>
       <View style={styles.control}>{isCurrent && <SeekButton direction={1} />}</View>
       <View style={styles.control}>

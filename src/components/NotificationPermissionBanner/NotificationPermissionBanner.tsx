@@ -13,6 +13,10 @@ export function NotificationPermissionBanner(): ReactNode {
       ? { label: 'Open settings', onPress: openSystemSettings }
       : { label: 'Allow', onPress: () => setIsEnabled(true) };
   return (
-    <Banner icon={BellOff} title="Your phone is blocking Earshot’s notifications" action={action} />
+    <Banner
+      icon={BellOff}
+      title="Your device is blocking Earshot’s notifications"
+      action={action}
+    />
   );
 }

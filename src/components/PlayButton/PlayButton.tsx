@@ -1,11 +1,14 @@
+import { useMutation } from '@tanstack/react-query';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsBuffering } from '../../hooks/useIsBuffering';
+import { useIsCurrentItem } from '../../hooks/useIsCurrentItem';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useServices } from '../../hooks/useServices';
 import { selectIsPlaying } from '../../stores/playbackStore';
+import type { QueueRef } from '../../types';
 import { Icon } from '../Icon';
 import { Spinner } from '../Spinner';
 import { Touchable } from '../Touchable';
@@ -19,35 +22,38 @@ const SIZES = {
 
 interface PlayButtonProps {
   size: keyof typeof SIZES;
-  /** With `onPress`, makes the button control one item. By default it controls the queue. */
-  isPlaying?: boolean;
-  onPress?: () => void;
+  /** The item to play. Without it, the button controls the queue's current item. */
+  itemRef?: QueueRef;
   /** Tells screen readers which item of a list the button plays. */
   itemTitle?: string;
-  isTonal?: boolean;
+  isTonalWhilePaused?: boolean;
 }
 
 export function PlayButton({
   size,
-  isPlaying,
-  onPress,
+  itemRef,
   itemTitle,
-  isTonal = false,
+  isTonalWhilePaused = false,
 }: PlayButtonProps): ReactNode {
   const styles = useStyles();
   const { playback } = useServices();
-  const isQueuePlaying = usePlayback(selectIsPlaying);
-  const isBuffering = useIsBuffering();
-  const showsPause = isPlaying ?? isQueuePlaying;
+  const isCurrent = useIsCurrentItem(itemRef);
+  const isPlaying = usePlayback((state) => isCurrent && selectIsPlaying(state));
+  const isBuffering = useIsBuffering(itemRef);
+  const { mutate: playItem } = useMutation({
+    mutationFn: (ref: QueueRef) => playback.playItems([ref]),
+  });
+
+  const isTonal = isTonalWhilePaused && !isPlaying;
   const { diameter, iconSize } = SIZES[size];
-  const actionName = showsPause ? 'Pause' : 'Play';
+  const actionName = isPlaying ? 'Pause' : 'Play';
   const color = isTonal ? 'primary' : 'onPrimary';
 
   return (
     <Touchable
       aria-label={itemTitle ? `${actionName} ${itemTitle}` : actionName}
-      aria-busy={showsPause && isBuffering}
-      onPress={() => (onPress ?? playback.togglePlayback)()}
+      aria-busy={isBuffering}
+      onPress={() => (itemRef && !isCurrent ? playItem(itemRef) : playback.togglePlayback())}
       style={styles.target}
     >
       <View
@@ -58,10 +64,10 @@ export function PlayButton({
           { width: diameter, height: diameter },
         ]}
       >
-        {showsPause && isBuffering ? (
+        {isBuffering ? (
           <Spinner label="Loading" color={color} />
         ) : (
-          <Icon icon={showsPause ? Pause : Play} size={iconSize} color={color} isFilled />
+          <Icon icon={isPlaying ? Pause : Play} size={iconSize} color={color} isFilled />
         )}
       </View>
     </Touchable>

@@ -1,10 +1,20 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { useIsCurrentItem } from '../../hooks/useIsCurrentItem';
 import { usePlayback } from '../../hooks/usePlayback';
 import { selectProgress } from '../../stores/playbackStore';
+import type { QueueRef } from '../../types';
 import { ProgressBar } from '../ProgressBar';
 
-/** The current item's progress. Its own subscription spares the parent a render at each update. */
-export function PlaybackProgress({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
-  return <ProgressBar label="Progress" fraction={usePlayback(selectProgress)} style={style} />;
+interface PlaybackProgressProps {
+  /** Leaves the bar empty unless this is the current item. */
+  itemRef?: QueueRef;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The current item's progress. It has its own subscription, so its parent does not re-render. */
+export function PlaybackProgress({ itemRef, style }: PlaybackProgressProps): ReactNode {
+  const isCurrent = useIsCurrentItem(itemRef);
+  const fraction = usePlayback((state) => (isCurrent ? selectProgress(state) : 0));
+  return <ProgressBar label="Listening progress" fraction={fraction} style={style} />;
 }

@@ -1,11 +1,10 @@
-import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useServices } from '../../hooks/useServices';
 import { Artwork } from '../Artwork';
-import { IconButton } from '../IconButton';
+import { SaveButton } from '../SaveButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useStyles } from './PlayerSheet.styles';
@@ -46,13 +45,7 @@ export function NarrationHeader({ item, onOpenArticle }: NarrationHeaderProps): 
       ) : (
         <View style={styles.identity}>{identity}</View>
       )}
-      <IconButton
-        icon={Bookmark}
-        label={item.saved ? 'Remove from Saved' : 'Save'}
-        color={item.saved ? 'primary' : 'onSurface'}
-        isFilled={item.saved}
-        onPress={playback.toggleSaved}
-      />
+      <SaveButton isSaved={item.saved} onPress={playback.toggleSaved} />
     </View>
   );
 }

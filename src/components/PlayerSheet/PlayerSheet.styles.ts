@@ -2,7 +2,6 @@ import { createStyleHook, RADII, SPACING } from '../../theme';
 
 export const useStyles = createStyleHook((colors) => ({
   content: { flex: 1 },
-  fade: { height: SPACING.gutter, marginTop: -SPACING.gutter, pointerEvents: 'none' },
   controls: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
   chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
   spreadRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

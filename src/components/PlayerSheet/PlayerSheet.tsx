@@ -4,16 +4,15 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlayback } from '../../hooks/usePlayback';
 import { SheetFrame } from '../SheetFrame';
-import { SpeedControl } from '../SpeedControl';
 import { Transcript } from '../Transcript';
 import { ChapterControl } from './ChapterControl';
+import { CurrentSpeedControl } from './CurrentSpeedControl';
 import { EpisodeCover } from './EpisodeCover';
 import { NarrationHeader } from './NarrationHeader';
 import { PlaybackErrorBanner } from './PlaybackErrorBanner';
 import { useStyles } from './PlayerSheet.styles';
 import { Scrubber } from './Scrubber';
 import { SleepTimerControl } from './SleepTimerControl';
-import { TranscriptFade } from './TranscriptFade';
 import { TransportControls } from './TransportControls';
 import { UpNextCard } from './UpNextCard';
 import { VoiceChip } from './VoiceChip';
@@ -51,7 +50,6 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
           <>
             <NarrationHeader item={item} onOpenArticle={openArticle} />
             <Transcript />
-            <TranscriptFade />
           </>
         )}
       </View>
@@ -60,7 +58,7 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
         <Scrubber key={item.id} />
         <TransportControls />
         <View style={styles.chips}>
-          <SpeedControl hasIcon />
+          <CurrentSpeedControl />
           {isEpisode ? <ChapterControl /> : <VoiceChip onPress={openVoiceSettings} />}
           <SleepTimerControl />
         </View>

@@ -1,16 +1,11 @@
-import { createStyleHook, LAYOUT, RADII, SPACING } from '../../theme';
+import { ARTICLE_COLUMN, createStyleHook, RADII, SPACING } from '../../theme';
 
 export const useStyles = createStyleHook((colors) => ({
   fill: { flex: 1 },
 
-  banner: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: LAYOUT.columnWidth + 2 * SPACING.lg,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md,
-  },
+  banner: { ...ARTICLE_COLUMN, paddingBottom: SPACING.md },
   header: { gap: SPACING.sm },
+  footer: { alignItems: 'flex-start', gap: SPACING.lg },
   leadImage: { marginTop: SPACING.sm },
   source: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 

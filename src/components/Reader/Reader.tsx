@@ -66,6 +66,7 @@ export function Reader({ articleId, onOpenArticle, isFullScreen = false }: Reade
             icon={FileX}
             title="This story is gone"
             message="It was removed from your library."
+            action={isFullScreen ? { label: 'Go back', onPress: navigation.goBack } : undefined}
           />
         )}
       </QueryContent>

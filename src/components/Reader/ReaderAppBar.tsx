@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import Bookmark from 'lucide-react-native/icons/bookmark';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { AppBar } from '../AppBar';
 import { IconButton } from '../IconButton';
+import { SaveButton } from '../SaveButton';
 import { TranslateButton } from '../TranslateButton';
 import { ReaderMenu, type ReaderMenuProps } from './ReaderMenu';
 
@@ -31,13 +31,7 @@ export function ReaderAppBar({ hasBackButton, ...menuProps }: ReaderAppBarProps)
         label="Summarize"
         onPress={() => navigation.navigate('Summaries', { articleIds: [id] })}
       />
-      <IconButton
-        icon={Bookmark}
-        label={saved ? 'Remove from Saved' : 'Save'}
-        color={saved ? 'primary' : undefined}
-        isFilled={saved}
-        onPress={toggleSaved}
-      />
+      <SaveButton isSaved={saved} onPress={toggleSaved} />
       {url !== null && <IconButton icon={Share2} label="Share" onPress={shareArticle} />}
       <ReaderMenu {...menuProps} />
     </AppBar>

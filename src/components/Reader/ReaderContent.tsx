@@ -85,7 +85,8 @@ export function ReaderContent({ article, isFullScreen }: ReaderContentProps): Re
             header={<ArticleHeader article={article} document={document} byline={byline} />}
             footer={
               <ArticleFooter
-                isFetching={fullText.isFetching}
+                url={article.url}
+                fullText={fullText}
                 isEmpty={document.blocks.length === 0}
               />
             }

@@ -60,8 +60,8 @@ export function ReaderMenu({ article, isStandardView, onToggleView }: ReaderMenu
     },
     { label: 'Tags', icon: Tag, onPress: () => setOverlay('tags') },
     read
-      ? { label: 'Mark as unread', icon: CircleDot, onPress: toggleRead }
-      : { label: 'Mark as read', icon: Check, onPress: toggleRead },
+      ? { label: 'Mark unread', icon: CircleDot, onPress: toggleRead }
+      : { label: 'Mark read', icon: Check, onPress: toggleRead },
     feed.kind === 'manual' && {
       label: 'Delete story',
       icon: Trash,

@@ -1,19 +1,18 @@
 import { format } from 'date-fns/format';
 import { needsExtraction } from '../../articles/buildArticleDocument';
 import type { ArticleDetail } from '../../database/repositories/articleRepository';
-import { useVoicePrefs } from '../../hooks/useVoicePrefs';
-import { estimateSpeechSeconds } from '../../utils/estimateSpeechSeconds';
-import { formatDay, formatDuration, joinMetadata } from '../../utils/formatting';
+import { useSpeechDuration } from '../../hooks/useSpeechDuration';
+import { formatDay, joinMetadata } from '../../utils/formatting';
 
 /** Returns the author, the date and, once the length of the text is known, the listening time. */
 export function useByline(article: ArticleDetail): string {
   const { author, publishedAt, videoOnly, wordCount } = article;
-  const speed = useVoicePrefs((prefs) => prefs.speed);
+  const duration = useSpeechDuration(wordCount);
   const hasFullText = !needsExtraction(article) && !videoOnly;
   return joinMetadata(
     author,
     `${formatDay(publishedAt)}, ${format(publishedAt, 'HH:mm')}`,
-    hasFullText && `${formatDuration(estimateSpeechSeconds(wordCount, speed))} listen`,
+    hasFullText && `${duration} listen`,
     article.content.translationActive && 'Translated',
   );
 }

@@ -5,7 +5,7 @@ import type { ArticleDetail } from '../../database/repositories/articleRepositor
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 
-interface FullTextState {
+export interface FullTextState {
   isFetching: boolean;
   hasFailed: boolean;
   retryFetch: () => void;

@@ -1,6 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
+import { CENTERED_COLUMN } from '../../theme';
 import { AppBar } from '../AppBar';
 import type { Action } from '../Button';
 import { IconButton } from '../IconButton';
@@ -15,13 +17,15 @@ interface SelectionBarProps {
 export function SelectionBar({ selectedCount, actions, onClose }: SelectionBarProps): ReactNode {
   useBackButton(onClose);
   return (
-    <AppBar
-      title={`${selectedCount} selected`}
-      leading={<IconButton icon={X} label="Cancel selection" onPress={onClose} />}
-    >
-      {actions.map((action) => (
-        <IconButton key={action.label} {...action} isDisabled={selectedCount === 0} />
-      ))}
-    </AppBar>
+    <View style={CENTERED_COLUMN}>
+      <AppBar
+        title={`${selectedCount} selected`}
+        leading={<IconButton icon={X} label="Cancel selection" onPress={onClose} />}
+      >
+        {actions.map((action) => (
+          <IconButton key={action.label} {...action} isDisabled={selectedCount === 0} />
+        ))}
+      </AppBar>
+    </View>
   );
 }

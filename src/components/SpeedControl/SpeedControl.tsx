@@ -1,36 +1,27 @@
-import Gauge from 'lucide-react-native/icons/gauge';
+import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
-import { usePlayback } from '../../hooks/usePlayback';
-import { useServices } from '../../hooks/useServices';
 import { formatSpeed } from '../../playback/formatPlayback';
 import { Chip } from '../Chip';
-import { SpeedSheet } from '../SpeedSheet';
+import { SpeedSheet, type SpeedSheetProps } from '../SpeedSheet';
 
-/** Shows and changes the speed of the current item. */
-export function SpeedControl({ hasIcon = false }: { hasIcon?: boolean }): ReactNode {
-  const { playback } = useServices();
-  const speed = usePlayback((state) => state.speed);
-  const showTitle = usePlayback(({ currentItem }) =>
-    currentItem?.refType === 'episode' ? currentItem.sourceTitle : null,
-  );
+interface SpeedControlProps extends Omit<SpeedSheetProps, 'onClose'> {
+  icon?: LucideIcon;
+}
+
+/** A chip that shows `speed` and opens the sheet that changes it. */
+export function SpeedControl({ icon, ...sheetProps }: SpeedControlProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const label = formatSpeed(sheetProps.speed);
 
   return (
     <>
       <Chip
-        icon={hasIcon ? Gauge : undefined}
-        label={formatSpeed(speed)}
-        accessibilityLabel={`Speed, ${formatSpeed(speed)}`}
+        icon={icon}
+        label={label}
+        accessibilityLabel={`Speed, ${label}`}
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && (
-        <SpeedSheet
-          title={showTitle === null ? 'Reading speed' : `Speed of ${showTitle}`}
-          speed={speed}
-          onChange={playback.setSpeed}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      {isSheetOpen && <SpeedSheet {...sheetProps} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -10,7 +10,7 @@ import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { styles } from './SpeedSheet.styles';
 
-interface SpeedSheetProps {
+export interface SpeedSheetProps {
   title: string;
   speed: number;
   onChange: (speed: number) => void;

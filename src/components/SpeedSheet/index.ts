@@ -1,1 +1,1 @@
-export { SpeedSheet } from './SpeedSheet';
+export { SpeedSheet, type SpeedSheetProps } from './SpeedSheet';

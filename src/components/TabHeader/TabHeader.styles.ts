@@ -1,8 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { LAYOUT, SPACING } from '../../theme';
+import { CENTERED_COLUMN, LAYOUT, SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
-  header: { paddingStart: SPACING.gutter, paddingEnd: SPACING.sm, paddingVertical: SPACING.md },
+  header: {
+    ...CENTERED_COLUMN,
+    paddingStart: SPACING.gutter,
+    paddingEnd: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
   titleRow: {
     minHeight: LAYOUT.touchTarget,
     flexDirection: 'row',

@@ -50,7 +50,7 @@ export function AccountCard({ account }: { account: SyncAccount }): ReactNode {
             ok: { label: 'Sync now', onPress: manualSync.mutate },
             unreachable: { label: 'Retry', onPress: manualSync.mutate },
             authError: { label: 'Sign in', onPress: openSignIn },
-            locked: { label: 'Get PRO', onPress: () => navigate('Pro') },
+            locked: { label: 'Unlock', onPress: () => navigate('Pro') },
           }}
         />
       </Card>

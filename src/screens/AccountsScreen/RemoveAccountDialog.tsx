@@ -24,7 +24,7 @@ export function RemoveAccountDialog({
   return (
     <ConfirmDialog
       title={`Remove ${SERVICES[account.type].name}?`}
-      message="Nothing changes on the service. Stories that you saved, tagged or put in the Playlist stay here."
+      message="Nothing changes on the service. Stories that you saved, tagged or added to your Playlist stay here."
       confirmLabel="Remove"
       onConfirm={() => sync.removeAccount(account, { keepsFeeds })}
       onClose={onClose}

@@ -1,11 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { LAYOUT, SPACING } from '../../theme';
+import { CENTERED_COLUMN, SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
   tabBar: {
-    width: '100%',
-    maxWidth: LAYOUT.columnWidth,
-    alignSelf: 'center',
+    ...CENTERED_COLUMN,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.md,
   },

@@ -23,7 +23,7 @@ export function AiKeysScreen(): ReactNode {
             </Text>
             <Section
               title="Providers"
-              note="Keys are kept in your phone’s secure storage and never in a backup. Earshot’s server passes a key to its provider without storing it."
+              note="Keys are kept in this device’s secure storage and never in a backup. Earshot’s server passes a key to its provider without storing it."
             >
               <Card>
                 {PROVIDER_IDS.map((provider) => (

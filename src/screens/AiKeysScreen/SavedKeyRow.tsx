@@ -62,7 +62,7 @@ export function SavedKeyRow({ provider, ...rowProps }: SavedKeyRowProps): ReactN
       {isDialogOpen && (
         <ConfirmDialog
           title={`Remove your ${rowProps.title} key?`}
-          message="It is erased from this phone. Your summaries stay."
+          message="It’s erased from this device. Your summaries stay."
           confirmLabel="Remove"
           onConfirm={removeKey}
           onClose={() => setIsDialogOpen(false)}

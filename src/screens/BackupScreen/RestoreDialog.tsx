@@ -41,7 +41,7 @@ export function RestoreDialog({ manifest, onClose }: RestoreDialogProps): ReactN
   return (
     <ConfirmDialog
       title="Replace your library?"
-      message="Everything on this device gives way to this backup. You can’t undo this."
+      message="This backup replaces your library and settings. You can’t undo this."
       confirmLabel="Restore"
       onConfirm={restoreBackup}
       onClose={onClose}

@@ -5,6 +5,7 @@ import { ProBanner } from '../../components/ProBanner';
 import { QueryContent } from '../../components/QueryContent';
 import { RefreshControl } from '../../components/RefreshControl';
 import type { ArticleListItem } from '../../database/repositories/articleListRepository';
+import { loadNextPage } from '../../hooks/infiniteQueries';
 import { useStyles } from './HomeScreen.styles';
 import type { ArticleListQuery } from './useArticleList';
 
@@ -29,10 +30,6 @@ export function ArticleList({
   const styles = useStyles();
   const refreshControl = <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />;
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
   return (
     <QueryContent query={query}>
       {(articles) =>
@@ -46,7 +43,7 @@ export function ArticleList({
             keyExtractor={(article) => String(article.id)}
             renderItem={({ item }) => renderArticle(item)}
             ListHeaderComponent={<ProBanner />}
-            onEndReached={loadNextPage}
+            onEndReached={() => loadNextPage(query)}
             onEndReachedThreshold={2}
             refreshControl={refreshControl}
             maintainVisibleContentPosition={SCROLL_ANCHORING}

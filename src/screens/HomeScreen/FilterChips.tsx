@@ -1,6 +1,5 @@
-import { RefreshProgress } from './RefreshProgress';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Artwork } from '../../components/Artwork';
 import { Chip } from '../../components/Chip';
 import { TagSheet } from '../../components/TagSheet';
@@ -8,8 +7,11 @@ import type { ArticleFilter } from '../../database/repositories/articleListRepos
 import { useSources } from '../../hooks/useSources';
 import { useTags } from '../../hooks/useTags';
 import { toggleListItem } from '../../utils/toggleListItem';
+import { ChipScrollView } from './ChipScrollView';
 import { useStyles } from './HomeScreen.styles';
+import { isNarrowedFilter } from './isNarrowedFilter';
 import { OptionChip } from './OptionChip';
+import { RefreshProgress } from './RefreshProgress';
 
 interface FilterChipsProps {
   filter: ArticleFilter;
@@ -42,11 +44,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
 
   return (
     <View style={styles.chipBar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipScrollView visibleEdge={isNarrowedFilter(filter) ? 'end' : 'start'}>
         {VIEWS.map(({ view, label }) => (
           <Chip
             key={view}
@@ -78,7 +76,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
             onPress={() => setIsChoosingTags(true)}
           />
         )}
-      </ScrollView>
+      </ChipScrollView>
       <RefreshProgress />
       {isChoosingTags && (
         <TagSheet

@@ -4,7 +4,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkX from 'lucide-react-native/icons/bookmark-x';
 import Check from 'lucide-react-native/icons/check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ArticleRow } from '../../components/ArticleRow';
 import { SelectionMark } from '../../components/SelectionMark';
 import { SwipeableRow } from '../../components/SwipeableRow';
@@ -21,7 +21,7 @@ interface HomeArticleRowProps {
   onOpen: (articleId: number) => void;
 }
 
-export function HomeArticleRow({
+export const HomeArticleRow = memo(function HomeArticleRow({
   article,
   isOpen,
   selection,
@@ -84,4 +84,4 @@ export function HomeArticleRow({
       />
     </SwipeableRow>
   );
-}
+});

@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import type { ArticleFilter } from '../../database/repositories/articleListRepository';
+import { isNarrowedFilter } from './isNarrowedFilter';
 import { useIsLibraryEmpty } from './useIsLibraryEmpty';
 
 interface HomeEmptyStateProps {
@@ -16,7 +17,7 @@ interface HomeEmptyStateProps {
 export function HomeEmptyState({ filter, onChangeFilter }: HomeEmptyStateProps): ReactNode {
   const navigation = useNavigation();
   const isLibraryEmpty = useIsLibraryEmpty();
-  const isNarrowed = Boolean(filter.folderId ?? filter.feedId ?? filter.tagIds?.length);
+  const isNarrowed = isNarrowedFilter(filter);
 
   if (isLibraryEmpty || (filter.view === 'all' && !isNarrowed)) {
     return (
@@ -31,7 +32,7 @@ export function HomeEmptyState({ filter, onChangeFilter }: HomeEmptyStateProps):
       />
     );
   }
-  if (isNarrowed) {
+  if (isNarrowed && filter.view !== 'unread') {
     return (
       <EmptyState
         icon={Funnel}
@@ -54,9 +55,12 @@ export function HomeEmptyState({ filter, onChangeFilter }: HomeEmptyStateProps):
   return (
     <EmptyState
       icon={CheckCheck}
-      title="You’re all caught up"
+      title={isNarrowed ? 'Nothing unread here' : 'You’re all caught up'}
       message="New stories appear here as your sources publish them."
-      action={{ label: 'Show all stories', onPress: () => onChangeFilter({ view: 'all' }) }}
+      action={{
+        label: 'Show all stories',
+        onPress: () => onChangeFilter({ ...filter, view: 'all' }),
+      }}
     />
   );
 }

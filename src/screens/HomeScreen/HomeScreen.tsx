@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { ReaderSplitView } from '../../components/ReaderSplitView';
 import { Screen } from '../../components/Screen';
 import type { ArticleFilter } from '../../database/repositories/articleListRepository';
+import { useLibraryRefresh } from '../../hooks/useLibraryRefresh';
 import { useMultiSelection } from '../../hooks/useMultiSelection';
 import { useOpenArticle } from '../../hooks/useOpenArticle';
-import { useServices } from '../../hooks/useServices';
 import { ArticleList } from './ArticleList';
 import { ArticleSelectionBar } from './ArticleSelectionBar';
 import { FilterChips } from './FilterChips';
@@ -18,17 +17,13 @@ import { useHomeFilter } from './useHomeFilter';
 import { useIsLibraryEmpty } from './useIsLibraryEmpty';
 
 export function HomeScreen(): ReactNode {
-  const { library } = useServices();
   const [filter, setFilter] = useHomeFilter();
   const [loadedAt, setLoadedAt] = useState(() => new Date());
   const listQuery = useArticleList(filter, loadedAt);
   const isLibraryEmpty = useIsLibraryEmpty();
   const selection = useMultiSelection();
   const { paneArticleId, openArticle } = useOpenArticle();
-  const refresh = useMutation({
-    mutationFn: () => library.refreshOnRequest(),
-    onMutate: reloadList,
-  });
+  const { isRefreshing, refreshLibrary } = useLibraryRefresh(reloadList);
 
   /** Removes from the Unread view the articles that were read since the last reload. */
   function reloadList(): void {
@@ -52,19 +47,19 @@ export function HomeScreen(): ReactNode {
           <HomeHeader
             filter={filter}
             hasArticles={Boolean(listQuery.data?.length)}
-            onRefresh={refresh.mutate}
+            onRefresh={refreshLibrary}
             onImported={openArticle}
             onMarkedAllRead={reloadList}
             onSelect={selection.startSelection}
           />
         )}
-        <HomeBanners onRetry={refresh.mutate} />
+        <HomeBanners onRetry={refreshLibrary} />
         {!isLibraryEmpty && <FilterChips filter={filter} onChange={changeFilter} />}
         <ArticleList
           key={JSON.stringify(filter)}
           query={listQuery}
-          isRefreshing={refresh.isPending}
-          onRefresh={refresh.mutate}
+          isRefreshing={isRefreshing}
+          onRefresh={refreshLibrary}
           emptyState={<HomeEmptyState filter={filter} onChangeFilter={changeFilter} />}
           renderArticle={(article) => (
             <HomeArticleRow

@@ -10,6 +10,7 @@ import {
   type ArticleListItem,
   listArticles,
 } from '../../database/repositories/articleListRepository';
+import { flattenPages } from '../../hooks/infiniteQueries';
 import { useServices } from '../../hooks/useServices';
 
 export type ArticleListQuery = UseInfiniteQueryResult<ArticleListItem[]>;
@@ -25,7 +26,7 @@ export function useArticleList(filter: ArticleFilter, readSince: Date): ArticleL
       listArticles(database, filter, { limit: PAGE_SIZE, cursor, readSince }),
     initialPageParam: undefined as ArticleCursor | undefined,
     getNextPageParam: (page) => page[PAGE_SIZE - 1],
-    select: ({ pages }) => pages.flat(),
+    select: flattenPages,
     placeholderData: keepPreviousData,
     // A cached list would show stale rows for a moment when its filter is chosen again.
     gcTime: 0,

@@ -1,11 +1,9 @@
-import { createStyleHook, LAYOUT, RADII, SPACING } from '../../theme';
+import { CENTERED_COLUMN, createStyleHook, RADII, SPACING } from '../../theme';
 
 export const useStyles = createStyleHook((colors) => ({
   content: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: LAYOUT.columnWidth,
-    alignSelf: 'center',
+    ...CENTERED_COLUMN,
     gap: SPACING.md,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.xl,

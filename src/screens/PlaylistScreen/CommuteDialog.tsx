@@ -35,7 +35,7 @@ export function CommuteDialog({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Dialog
       title="Fill my commute"
-      message="Queues unread stories from a mix of your sources, timed at your listening speed."
+      message="Adds unread stories from a mix of your sources, timed at your listening speed."
       confirmLabel="Fill"
       isConfirming={filling.isPending}
       onConfirm={filling.mutate}

@@ -1,22 +1,21 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconLabel } from '../../components/IconLabel';
+import { PlaybackProgress } from '../../components/PlaybackProgress';
 import { PlayButton } from '../../components/PlayButton';
-import { ProgressBar } from '../../components/ProgressBar';
+import { PlayerSheet } from '../../components/PlayerSheet';
 import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
-import { usePlayback } from '../../hooks/usePlayback';
-import { selectProgress, selectRemainingSeconds } from '../../stores/playbackStore';
-import { formatDuration, joinMetadata } from '../../utils/formatting';
+import { useTimeLeftLabel } from '../../hooks/useTimeLeftLabel';
+import { joinMetadata } from '../../utils/formatting';
 import { useStyles } from './PlaylistScreen.styles';
 import { RemovableRow } from './RemovableRow';
 
 export function CurrentEntryCard({ entry }: { entry: QueueEntry }): ReactNode {
   const styles = useStyles();
-  const progress = usePlayback(selectProgress);
-  const remainingSec = usePlayback(selectRemainingSeconds);
-  const timeLabel = remainingSec > 0 && `${formatDuration(remainingSec)} left`;
+  const timeLeftLabel = useTimeLeftLabel();
+  const [isPlayerOpen, setIsPlayerOpen] = useState(false);
 
   return (
     <View style={styles.currentCard}>
@@ -24,12 +23,14 @@ export function CurrentEntryCard({ entry }: { entry: QueueEntry }): ReactNode {
         <RemovableRow
           entry={entry}
           accessory={<PlayButton size="small" />}
+          onPress={() => setIsPlayerOpen(true)}
           style={styles.currentRow}
         >
-          <IconLabel icon={AudioLines} label={joinMetadata(entry.sourceTitle, timeLabel)} />
-          <ProgressBar label="Progress" fraction={progress} style={styles.progress} />
+          <IconLabel icon={AudioLines} label={joinMetadata(entry.sourceTitle, timeLeftLabel)} />
+          <PlaybackProgress style={styles.progress} />
         </RemovableRow>
       </Card>
+      {isPlayerOpen && <PlayerSheet onClose={() => setIsPlayerOpen(false)} />}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import type { QueueEntry } from '../../database/repositories/queueEntryRepositor
 import { ENTRY_ICONS } from './entryIcons';
 import { useStyles } from './PlaylistScreen.styles';
 import { RemovableRow } from './RemovableRow';
-import { useQueueEdits } from './useQueueEdits';
+import { useQueueEdits } from '../../hooks/useQueueEdits';
 
 /** These rows are not virtualized, so only the most recent are shown. */
 const MAX_ROW_COUNT = 20;

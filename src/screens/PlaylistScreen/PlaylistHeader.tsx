@@ -8,7 +8,7 @@ import { useVoicePrefs } from '../../hooks/useVoicePrefs';
 import { getRemainingSeconds } from '../../playback/getRemainingSeconds';
 import { formatDuration, joinMetadata } from '../../utils/formatting';
 import { QueueDownloadButton } from './QueueDownloadButton';
-import { useQueueEdits } from './useQueueEdits';
+import { useQueueEdits } from '../../hooks/useQueueEdits';
 
 export function PlaylistHeader({ entries }: { entries: QueueEntry[] }): ReactNode {
   const voiceSpeed = useVoicePrefs((prefs) => prefs.speed);

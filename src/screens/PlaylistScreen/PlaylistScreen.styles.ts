@@ -1,7 +1,7 @@
-import { createStyleHook, LAYOUT, SPACING } from '../../theme';
+import { CENTERED_COLUMN, createStyleHook, LAYOUT, SPACING } from '../../theme';
 
 export const useStyles = createStyleHook((colors) => ({
-  column: { flex: 1, width: '100%', maxWidth: LAYOUT.columnWidth, alignSelf: 'center' },
+  column: { flex: 1, ...CENTERED_COLUMN },
   list: { paddingBottom: LAYOUT.miniPlayerClearance },
   sectionHeader: {
     paddingHorizontal: SPACING.lg,

@@ -10,7 +10,7 @@ import { CurrentEntryCard } from './CurrentEntryCard';
 import { PlayedEntries } from './PlayedEntries';
 import { useStyles } from './PlaylistScreen.styles';
 import { UpcomingEntryRow } from './UpcomingEntryRow';
-import { useQueueEdits } from './useQueueEdits';
+import { useQueueEdits } from '../../hooks/useQueueEdits';
 
 interface QueueListProps {
   entries: QueueEntry[];

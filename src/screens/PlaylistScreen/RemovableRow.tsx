@@ -8,20 +8,23 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
 import { useStyles } from './PlaylistScreen.styles';
-import { useQueueEdits } from './useQueueEdits';
+import { useQueueEdits } from '../../hooks/useQueueEdits';
 
 interface RemovableRowProps extends PropsWithChildren {
   entry: QueueEntry;
   accessory: ReactNode;
+  /** By default a press plays the entry. */
+  onPress?: () => void;
   rightSwipeAction?: SwipeAction;
   screenReaderActions?: Action[];
   style?: StyleProp<ViewStyle>;
 }
 
-/** A queue entry that a tap plays and a left swipe removes. `children` appear under its title. */
+/** A queue entry that a left swipe removes. `children` appear under its title. */
 export function RemovableRow({
   entry,
   accessory,
+  onPress,
   rightSwipeAction,
   screenReaderActions = [],
   style,
@@ -33,14 +36,14 @@ export function RemovableRow({
     label: 'Remove',
     icon: Trash,
     color: 'error',
-    onPress: () => removeEntry(entry),
+    onPress: () => removeEntry(entry.id),
   };
 
   return (
     <SwipeableRow leftSwipeAction={removeAction} rightSwipeAction={rightSwipeAction}>
       <View testID={`queue-entry-${entry.state}`} style={[styles.row, style]}>
         <Touchable
-          onPress={() => playEntry(entry)}
+          onPress={onPress ?? (() => playEntry(entry))}
           screenReaderActions={[...screenReaderActions, removeAction]}
           style={styles.rowContent}
         >

@@ -12,7 +12,7 @@ import { formatDuration, joinMetadata } from '../../utils/formatting';
 import { ENTRY_ICONS } from './entryIcons';
 import { useStyles } from './PlaylistScreen.styles';
 import { RemovableRow } from './RemovableRow';
-import { useQueueEdits } from './useQueueEdits';
+import { useQueueEdits } from '../../hooks/useQueueEdits';
 
 interface UpcomingEntryRowProps {
   entry: QueueEntry;

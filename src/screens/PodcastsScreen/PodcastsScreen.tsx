@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { IconButton } from '../../components/IconButton';
@@ -9,7 +8,7 @@ import { ScrollColumn } from '../../components/ScrollColumn';
 import { SearchField } from '../../components/SearchField';
 import { TabHeader } from '../../components/TabHeader';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useServices } from '../../hooks/useServices';
+import { useLibraryRefresh } from '../../hooks/useLibraryRefresh';
 import { EpisodeSections } from './EpisodeSections';
 import { PopularSection } from './PopularSection';
 import { SearchResults } from './SearchResults';
@@ -19,10 +18,9 @@ const SEARCH_DELAY_MS = 300;
 
 export function PodcastsScreen(): ReactNode {
   const navigation = useNavigation();
-  const { library } = useServices();
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
-  const refresh = useMutation({ mutationFn: () => library.refreshOnRequest() });
+  const { isRefreshing, refreshLibrary } = useLibraryRefresh();
 
   return (
     <Screen>
@@ -34,9 +32,7 @@ export function PodcastsScreen(): ReactNode {
         />
       </TabHeader>
       <ScrollColumn
-        refreshControl={
-          <RefreshControl refreshing={refresh.isPending} onRefresh={refresh.mutate} />
-        }
+        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshLibrary} />}
       >
         <SearchField label="Search podcasts" value={text} onChangeText={setText} />
         {query === '' ? (

@@ -26,13 +26,14 @@ export function PurchaseOffer(): ReactNode {
     mutationFn: (tier: PurchasableTier) => entitlements.purchaseTier(tier),
     onSuccess({ status }, tier) {
       if (status === 'completed') notices.showNotice(`PRO unlocked ${TIER_DURATIONS[tier]}`);
-      if (status === 'failed') notices.showNotice('The purchase did not go through. Try again.');
+      if (status === 'failed') notices.showNotice('The purchase didn’t go through. Try again.');
     },
   });
   const restore = useMutation({
     mutationFn: () => entitlements.restorePurchases(),
     onSuccess(result) {
-      if (result.status === 'failed') notices.showNotice('Purchases could not be restored.');
+      if (result.status === 'failed')
+        {notices.showNotice('Purchases couldn’t be restored. Try again.');}
       if (result.status !== 'completed') return;
       const hasPurchase = getRemainingMs(result.entitlement) > 0;
       notices.showNotice(hasPurchase ? 'Purchases restored' : 'No purchases to restore');
@@ -65,7 +66,7 @@ export function PurchaseOffer(): ReactNode {
         </View>
       ) : (
         <Text variant="secondary" color="onSurfaceVariant" style={styles.note}>
-          Purchases cannot be made or restored in this version. The 20-second video unlocks all of
+          Purchases can’t be made or restored in this version. The 20-second video unlocks all of
           PRO, as often as you like.
         </Text>
       )}

@@ -18,7 +18,7 @@ export function VideoOffer(): ReactNode {
     mutationFn: () => entitlements.watchRewardedVideo(playTour),
     onSuccess({ status }) {
       if (status === 'completed') notices.showNotice('PRO unlocked for 8 hours');
-      if (status === 'failed') notices.showNotice('The video could not be played. Try again.');
+      if (status === 'failed') notices.showNotice('The video couldn’t be played. Try again.');
     },
     onSettled: () => setOpenTour(null),
   });

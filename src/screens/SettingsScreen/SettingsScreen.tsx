@@ -1,15 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import Archive from 'lucide-react-native/icons/archive';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Podcast from 'lucide-react-native/icons/podcast';
-import Scale from 'lucide-react-native/icons/scale';
-import Server from 'lucide-react-native/icons/server';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { AccountsRow } from '../../components/AccountsRow';
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { NotificationSettingsSection } from '../../components/NotificationSettingsSection';
 import { ProStatusRow } from '../../components/ProStatusRow';
 import { Screen } from '../../components/Screen';
@@ -20,9 +11,9 @@ import { TextSizeControl } from '../../components/TextSizeControl';
 import { ThemePicker } from '../../components/ThemePicker';
 import { TranslationRow } from '../../components/TranslationRow';
 import { VoiceRow } from '../../components/VoiceRow';
+import { ScreenLinkRow } from './ScreenLinkRow';
 
 export function SettingsScreen(): ReactNode {
-  const { navigate } = useNavigation();
   return (
     <Screen>
       <TabHeader title="Settings" />
@@ -40,58 +31,23 @@ export function SettingsScreen(): ReactNode {
           <Card>
             <VoiceRow />
             <TranslationRow />
-            <ListRow
-              icon={Podcast}
-              title="Podcasts"
-              subtitle="Downloads and headset buttons"
-              onPress={() => navigate('PodcastSettings')}
-            />
+            <ScreenLinkRow screen="PodcastSettings" />
           </Card>
         </Section>
         <NotificationSettingsSection />
         <Section title="Your data">
           <Card>
             <AccountsRow />
-            <ListRow
-              icon={KeyRound}
-              title="AI keys"
-              subtitle="Your own keys for summaries"
-              onPress={() => navigate('AiKeys')}
-            />
-            <ListRow
-              icon={Archive}
-              title="Backup and restore"
-              subtitle="Your whole library in one file"
-              onPress={() => navigate('Backup')}
-            />
-            <ListRow
-              icon={HardDrive}
-              title="Storage"
-              subtitle="Space used and how long stories stay"
-              onPress={() => navigate('Storage')}
-            />
+            <ScreenLinkRow screen="AiKeys" />
+            <ScreenLinkRow screen="Backup" />
+            <ScreenLinkRow screen="Storage" />
           </Card>
         </Section>
         <Section title="About">
           <Card>
-            <ListRow
-              icon={Server}
-              title="Server"
-              subtitle="Where full text and online voices come from"
-              onPress={() => navigate('ServerSettings')}
-            />
-            <ListRow
-              icon={ShieldCheck}
-              title="Privacy"
-              subtitle="What leaves your phone, and when"
-              onPress={() => navigate('Privacy')}
-            />
-            <ListRow
-              icon={Scale}
-              title="Licences"
-              subtitle="Open-source software in Earshot"
-              onPress={() => navigate('Licenses')}
-            />
+            <ScreenLinkRow screen="ServerSettings" />
+            <ScreenLinkRow screen="Privacy" />
+            <ScreenLinkRow screen="Licenses" />
           </Card>
         </Section>
       </ScrollColumn>

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMutation } from '@tanstack/react-query';
 import Podcast from 'lucide-react-native/icons/podcast';
 import { type ReactNode, useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
@@ -8,7 +7,8 @@ import { EpisodeSheet } from '../../components/EpisodeSheet';
 import { QueryContent } from '../../components/QueryContent';
 import { RefreshControl } from '../../components/RefreshControl';
 import type { Show } from '../../database/repositories/showRepository';
-import { useServices } from '../../hooks/useServices';
+import { loadNextPage } from '../../hooks/infiniteQueries';
+import { useLibraryRefresh } from '../../hooks/useLibraryRefresh';
 import { formatDay } from '../../utils/formatting';
 import { styles } from './ShowDetailScreen.styles';
 import { ShowHeader } from './ShowHeader';
@@ -18,14 +18,9 @@ import { useShowEpisodes } from './useShowEpisodes';
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 export function EpisodeList({ show }: { show: Show }): ReactNode {
-  const { library } = useServices();
   const query = useShowEpisodes(show);
   const [openEpisodeId, setOpenEpisodeId] = useState<number | null>(null);
-  const refresh = useMutation({ mutationFn: () => library.refreshOnRequest() });
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
+  const { isRefreshing, refreshLibrary } = useLibraryRefresh();
 
   return (
     <>
@@ -49,11 +44,9 @@ export function EpisodeList({ show }: { show: Show }): ReactNode {
                 message="They appear here once the show publishes them."
               />
             }
-            onEndReached={loadNextPage}
+            onEndReached={() => loadNextPage(query)}
             onEndReachedThreshold={2}
-            refreshControl={
-              <RefreshControl refreshing={refresh.isPending} onRefresh={refresh.mutate} />
-            }
+            refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshLibrary} />}
             maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
             contentContainerStyle={styles.list}
           />

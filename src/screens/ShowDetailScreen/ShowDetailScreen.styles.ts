@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { LAYOUT, SPACING } from '../../theme';
+import { CENTERED_COLUMN, LAYOUT, SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: LAYOUT.columnWidth, alignSelf: 'center' },
+  column: { flex: 1, ...CENTERED_COLUMN },
   list: { paddingBottom: LAYOUT.miniPlayerClearance },
   header: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },

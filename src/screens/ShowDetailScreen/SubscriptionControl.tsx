@@ -31,7 +31,7 @@ export function SubscriptionControl({ show }: { show: Show }): ReactNode {
       <Chip icon={Check} label="Subscribed" isSelected onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmDialog
-          title={`Unsubscribe from ${show.title}?`}
+          title={`Unsubscribe from “${show.title}”?`}
           message={`Episodes in your Playlist stay. The rest are removed, with their downloads and progress.${syncWarning}`}
           confirmLabel="Unsubscribe"
           onConfirm={unsubscribeFromShow}

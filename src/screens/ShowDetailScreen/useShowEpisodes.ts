@@ -11,6 +11,7 @@ import {
   listShowEpisodes,
 } from '../../database/repositories/episodeListRepository';
 import type { Show } from '../../database/repositories/showRepository';
+import { flattenPages } from '../../hooks/infiniteQueries';
 import { useServices } from '../../hooks/useServices';
 
 export function useShowEpisodes({
@@ -23,7 +24,7 @@ export function useShowEpisodes({
     queryFn: ({ pageParam: cursor }) => listShowEpisodes(database, id, { oldestFirst, cursor }),
     initialPageParam: undefined as EpisodeCursor | undefined,
     getNextPageParam: (page) => page[EPISODE_PAGE_SIZE - 1],
-    select: ({ pages }) => pages.flat(),
+    select: flattenPages,
     placeholderData: keepPreviousData,
     meta: { tables: EPISODE_LIST_TABLES },
   });

@@ -1,7 +1,7 @@
-import { createStyleHook, LAYOUT, RADII, SPACING } from '../../theme';
+import { CENTERED_COLUMN, createStyleHook, LAYOUT, RADII, SPACING } from '../../theme';
 
 export const useStyles = createStyleHook((colors) => ({
-  column: { flex: 1, width: '100%', maxWidth: LAYOUT.columnWidth, alignSelf: 'center' },
+  column: { flex: 1, ...CENTERED_COLUMN },
   filter: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   list: { paddingHorizontal: SPACING.lg, paddingBottom: LAYOUT.miniPlayerClearance },
   row: {

@@ -35,7 +35,7 @@ export function StorageScreen(): ReactNode {
       <ScrollColumn>
         <Section
           title="Stories"
-          note="Stories that you saved, tagged, queued or imported are always kept."
+          note="Stories that you saved, tagged, imported or added to your Playlist are always kept."
         >
           <Card>
             <RowLayout icon={Newspaper} title="Library" subtitle={usageLabel} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { ProviderError } from '../../summaries/providerError';
@@ -13,7 +13,7 @@ export function FailureBanner({ error }: { error: Error }): ReactNode {
   const keysAction = { label: 'AI keys', onPress: () => navigation.navigate('AiKeys') };
   return (
     <Banner
-      icon={isOffline ? WifiOff : TriangleAlert}
+      icon={isOffline ? CloudOff : TriangleAlert}
       isError={!isOffline}
       title={getUserMessage(error)}
       detail={providerError?.advice}

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Artwork } from '../../components/Artwork';
 import { ChoiceRow } from '../../components/ChoiceRow';
-import { Sheet } from '../../components/Sheet';
+import { ListSheet } from '../../components/ListSheet';
 import type { Feed } from '../../types';
 import { toggleListItem } from '../../utils/toggleListItem';
 
@@ -12,6 +12,13 @@ interface SourcesSheetProps {
   onChange: (selectedIds: number[] | null) => void;
   onClose: () => void;
 }
+
+interface Choice {
+  label: string;
+  feed: Feed | null;
+}
+
+const ALL_FEEDS_CHOICE: Choice = { label: 'All sources', feed: null };
 
 export function SourcesSheet({
   feeds,
@@ -24,24 +31,24 @@ export function SourcesSheet({
     onChange(nextIds.length > 0 ? nextIds : null);
   }
 
-  return (
-    <Sheet title="Sources to summarize" onClose={onClose}>
+  function renderChoice({ label, feed }: Choice): ReactElement {
+    return (
       <ChoiceRow
         role="checkbox"
-        title="All sources"
-        isSelected={selectedIds === null}
-        onPress={() => onChange(null)}
+        title={label}
+        leading={feed && <Artwork name={label} imageUrl={feed.imageUrl} size={28} />}
+        isSelected={feed ? Boolean(selectedIds?.includes(feed.id)) : selectedIds === null}
+        onPress={() => (feed ? toggleFeed(feed.id) : onChange(null))}
       />
-      {feeds.map(({ id, title, imageUrl }) => (
-        <ChoiceRow
-          key={id}
-          role="checkbox"
-          title={title}
-          leading={<Artwork name={title} imageUrl={imageUrl} size={28} />}
-          isSelected={selectedIds?.includes(id) ?? false}
-          onPress={() => toggleFeed(id)}
-        />
-      ))}
-    </Sheet>
+    );
+  }
+
+  return (
+    <ListSheet
+      title="Sources to summarize"
+      items={[ALL_FEEDS_CHOICE, ...feeds.map((feed) => ({ label: feed.title, feed }))]}
+      renderItem={renderChoice}
+      onClose={onClose}
+    />
   );
 }

@@ -44,7 +44,7 @@ export function SummaryList(): ReactNode {
           <>
             <SummaryGroup
               title="Not saved"
-              note="Your next summary replaces any that aren’t in the Playlist."
+              note="Your next summary replaces any that aren’t in your Playlist."
               rows={rows.filter(({ saved }) => !saved)}
             />
             <SummaryGroup title="Saved" rows={rows.filter(({ saved }) => saved)} />

@@ -33,7 +33,7 @@ export function SummaryRow({ summary }: { summary: Summary }): ReactNode {
       {isDialogOpen && (
         <ConfirmDialog
           title="Delete this summary?"
-          message="It also leaves the Playlist. The stories it covers stay in your library."
+          message="It also leaves your Playlist. The stories it covers stay in your library."
           confirmLabel="Delete"
           onConfirm={() => deleteSummary(database, summary.id)}
           onClose={() => setIsDialogOpen(false)}

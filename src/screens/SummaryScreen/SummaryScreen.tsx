@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import Bookmark from 'lucide-react-native/icons/bookmark';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { AppBar } from '../../components/AppBar';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { QueryContent } from '../../components/QueryContent';
+import { SaveButton } from '../../components/SaveButton';
 import { Screen } from '../../components/Screen';
 import { getSummary, setSummarySaved } from '../../database/repositories/summaryRepository';
 import { summaries } from '../../database/schema';
@@ -14,7 +13,7 @@ import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { SummaryContent } from './SummaryContent';
 
-export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
+export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>): ReactNode {
   const { summaryId } = route.params;
   const { database } = useServices();
   const query = useDatabaseQuery({
@@ -29,17 +28,7 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
 
   return (
     <Screen hasBottomBar>
-      <AppBar>
-        {query.data && (
-          <IconButton
-            icon={Bookmark}
-            label={isSaved ? 'Remove from saved summaries' : 'Save summary'}
-            color={isSaved ? 'primary' : undefined}
-            isFilled={isSaved}
-            onPress={toggleSaved}
-          />
-        )}
-      </AppBar>
+      <AppBar>{query.data && <SaveButton isSaved={isSaved} onPress={toggleSaved} />}</AppBar>
       <QueryContent query={query}>
         {(summary) =>
           summary ? (
@@ -49,6 +38,7 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactNode {
               icon={FileX}
               title="This summary is gone"
               message="It wasn’t saved, and a newer one replaced it."
+              action={{ label: 'Go back', onPress: navigation.goBack }}
             />
           )
         }

@@ -20,7 +20,7 @@ export function LanguageSection(): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const deviceOption = {
     value: null,
-    label: 'Same as your phone',
+    label: 'Same as your device',
     detail: getLanguageName(locale.languageCode),
   };
 

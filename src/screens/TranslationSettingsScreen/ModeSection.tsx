@@ -11,7 +11,7 @@ export function ModeSection(): ReactNode {
   return (
     <Section
       title="Where to translate"
-      note="With PRO, a source’s feed settings can translate all its stories as they arrive."
+      note="With PRO, you can translate a whole feed in its settings."
     >
       <Card>
         <ChoiceRow

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
@@ -24,20 +24,17 @@ interface VoiceGroupProps {
 const GROUP_TEXT = {
   online: {
     title: 'Online voices',
-    note: undefined,
     emptyDetail: 'Your Earshot server has none set up.',
   },
   device: {
     title: 'Device voices · Work offline',
-    note: 'Each story is read in its own language, in the voice you last chose for that language.',
-    emptyDetail: 'Install one in your phone’s text-to-speech settings.',
+    emptyDetail: 'Install one in your device’s text-to-speech settings.',
   },
 };
 
 export function VoiceGroup(props: VoiceGroupProps): ReactNode {
-  const { title, note } = GROUP_TEXT[props.source];
   return (
-    <Section title={title} note={note}>
+    <Section title={GROUP_TEXT[props.source].title}>
       <VoiceGroupContent {...props} />
     </Section>
   );
@@ -54,7 +51,7 @@ function VoiceGroupContent({ source, query, currentVoice }: VoiceGroupProps): Re
 
   if (!isReachable) {
     return (
-      <Banner icon={WifiOff} title="Offline" detail="A device voice reads until you’re back." />
+      <Banner icon={CloudOff} title="Offline" detail="A device voice reads until you’re back." />
     );
   }
   if (voices.isPending) {

@@ -3,6 +3,7 @@ import { AppBar } from '../../components/AppBar';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { SearchField } from '../../components/SearchField';
+import { Text } from '../../components/Text';
 import { useCurrentVoice } from '../../hooks/useCurrentVoice';
 import { VOICE_SOURCES } from '../../speech/voice';
 import { PreviewButton } from './PreviewButton';
@@ -19,6 +20,11 @@ export function VoiceSettingsScreen(): ReactNode {
         {/* Without the sliders, the filter's results fit above the keyboard. */}
         {query === '' && <VoiceSliders />}
         <SearchField label="Filter voices" value={query} onChangeText={setQuery} />
+        {query === '' && (
+          <Text variant="secondary" color="onSurfaceVariant">
+            Choose one voice per language. Each story is read in its own.
+          </Text>
+        )}
         {VOICE_SOURCES.map((source) => (
           <VoiceGroup key={source} source={source} query={query} currentVoice={currentVoice} />
         ))}

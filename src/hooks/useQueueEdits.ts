@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
-import type { RemovedItem } from '../../database/repositories/queueRepository';
-import { useServices } from '../../hooks/useServices';
+import type { QueueEntry } from '../database/repositories/queueEntryRepository';
+import type { RemovedItem } from '../database/repositories/queueRepository';
+import { useServices } from './useServices';
 
 interface QueueEdits {
   playEntry: (entry: QueueEntry) => void;
   moveEntry: (entry: QueueEntry, toIndex: number) => void;
-  removeEntry: (entry: QueueEntry) => void;
+  removeEntry: (entryId: number) => void;
   clearPlayed: () => void;
   clearAll: () => void;
 }
@@ -29,8 +29,8 @@ export function useQueueEdits(): QueueEdits {
   return {
     playEntry: (entry) => runEdit(() => playback.playItems([entry])),
     moveEntry: (entry, toIndex) => runEdit(() => playback.moveItem(entry.id, toIndex)),
-    removeEntry: (entry) =>
-      runRemoval('Removed from Playlist', () => playback.removeItem(entry.id)),
+    removeEntry: (entryId) =>
+      runRemoval('Removed from Playlist', () => playback.removeItem(entryId)),
     clearPlayed: () => runRemoval('Played items cleared', playback.clearPlayedItems),
     clearAll: () => runRemoval('Playlist cleared', playback.clearQueue),
   };

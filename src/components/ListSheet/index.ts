@@ -1,0 +1,1 @@
+export { ListSheet } from './ListSheet';
