@@ -8,6 +8,7 @@ const DOWNLOAD_DURATION_MS = 1500;
 export function createStandInTranslator(standInUrl: string): DeviceTranslator {
   const httpClient = createProxyHttpClient(standInUrl);
   return {
+    engine: 'google',
     isAvailable: true,
     requiresForeground: false,
     downloadModel: () => new Promise((resolve) => setTimeout(resolve, DOWNLOAD_DURATION_MS, true)),

@@ -4,7 +4,7 @@ import { expect, test } from '../support/fixtures';
 import { getArticleRow, TITLES } from '../support/library';
 import { openTab, pressButton } from '../support/navigation';
 
-test('lists a feed added by URL in Sources, and its stories in Home', async ({ page }) => {
+test('lists a feed added by URL in Sources, and its articles in Home', async ({ page }) => {
   await openAddSource(page, 'URL');
 
   await submitAddress(page, `${HARBOR_POST_URL}/feed`);
@@ -15,7 +15,7 @@ test('lists a feed added by URL in Sources, and its stories in Home', async ({ p
   await expect(page.getByRole('button', { name: 'Options for Harbor Post' })).toBeVisible();
 });
 
-test('files a new feed in a folder created from its preview', async ({ page }) => {
+test('adds a new feed to a folder created from its preview', async ({ page }) => {
   await openAddSource(page, 'URL');
   await submitAddress(page, `${HARBOR_POST_URL}/feed`);
 

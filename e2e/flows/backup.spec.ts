@@ -21,7 +21,7 @@ async function eraseLibrary(page: Page) {
   await pressButton(page, 'Back');
 }
 
-test('a restore brings back the feeds, tags and settings', async ({ page }) => {
+test('restores the feeds, tags and settings', async ({ page }) => {
   await launchApp(page, { scenario: 'sample', settings: { theme: 'dark' } });
   await openBackupScreen(page);
   const backupPath = await exportBackup(page);

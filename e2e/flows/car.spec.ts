@@ -30,7 +30,7 @@ test('plays a feed, skips, goes back and changes the speed', async ({ page }) =>
   await expect(getNowPlaying(page)).toContainText('1.2×');
 });
 
-test('lists a story that was saved while driving', async ({ page }) => {
+test('lists an article that was saved while driving', async ({ page }) => {
   await getBrowseRow(page, 'Saved').click();
   await submitSpokenRequest(page, 'news from harbour post');
 
@@ -39,7 +39,7 @@ test('lists a story that was saved while driving', async ({ page }) => {
   await expect(getBrowseRow(page, 'Night trains return')).toBeVisible();
 });
 
-test('returns to the stories after a requested podcast ends', async ({ page }) => {
+test('returns to the articles after a requested podcast ends', async ({ page }) => {
   await submitSpokenRequest(page, 'Field Notes');
   await expect(getNowPlaying(page)).toContainText('What a decade of soil samples');
   await openTab(page, 'Playlist');

@@ -5,7 +5,7 @@ import { chooseMenuItem, launchApp, pressButton } from '../support/navigation';
 
 test.beforeEach(({ page }) => launchApp(page, { scenario: 'sample' }));
 
-test('a right swipe marks a story read, in place until the list reloads', async ({ page }) => {
+test('a right swipe marks an article read, in place until the list reloads', async ({ page }) => {
   const row = getArticleRow(page, TITLES.nightTrains);
 
   await swipeRow(row, 'right');
@@ -15,7 +15,7 @@ test('a right swipe marks a story read, in place until the list reloads', async 
   await expect(row).toBeHidden();
 });
 
-test('a left swipe puts a story in Saved', async ({ page }) => {
+test('a left swipe puts an article in Saved', async ({ page }) => {
   await swipeRow(getArticleRow(page, TITLES.soilSamples), 'left');
 
   await page.getByRole('radio', { name: 'Saved' }).click();
@@ -33,7 +33,7 @@ test('Undo reverses Mark all read', async ({ page }) => {
   await expect(page.getByText('20 unread')).toBeVisible();
 });
 
-test('two tags show the stories that have both', async ({ page }) => {
+test('two tags show the articles that have both', async ({ page }) => {
   await pressButton(page, 'Tags');
 
   await page.getByRole('checkbox', { name: 'Energy' }).click();

@@ -41,7 +41,7 @@ test('a link inside text that is shared with the running app is saved and queued
   await expect(getArticleRow(page, TITLE)).toHaveAccessibleName(/saved.*in Playlist/);
 });
 
-test('deleting an imported story removes it from Home and the queue', async ({ page }) => {
+test('deleting an imported article removes it from Home and the queue', async ({ page }) => {
   await launchApp(page);
   await page.goto(`/?share=${encodeURIComponent(PAGE_URL)}`);
   await openArticle(page, TITLE);

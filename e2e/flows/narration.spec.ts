@@ -30,20 +30,20 @@ async function playShortArticle(page: Page) {
   return spokenTexts;
 }
 
-/** Like a locked Android phone, a locked page is hidden and holds back every new timeout. */
+/** Like a locked Android phone, a locked page is hidden and defers every new timeout. */
 async function lockScreen(page: Page) {
   const unlockHandle = await page.evaluateHandle(() => {
     const { setTimeout } = window;
-    const heldTimeouts: Parameters<typeof setTimeout>[] = [];
+    const deferredTimeouts: Parameters<typeof setTimeout>[] = [];
     const setVisibility = (value: DocumentVisibilityState) => {
       Object.defineProperty(document, 'visibilityState', { value, configurable: true });
       document.dispatchEvent(new Event('visibilitychange'));
     };
-    Object.assign(window, { setTimeout: (...timeout) => -heldTimeouts.push(timeout) });
+    Object.assign(window, { setTimeout: (...timeout) => -deferredTimeouts.push(timeout) });
     setVisibility('hidden');
     return () => {
       Object.assign(window, { setTimeout });
-      heldTimeouts.forEach((timeout) => setTimeout(...timeout));
+      deferredTimeouts.forEach((timeout) => setTimeout(...timeout));
       setVisibility('visible');
     };
   });

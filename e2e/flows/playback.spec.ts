@@ -54,7 +54,7 @@ test('the queue and a scrubbed position survive a reload', async ({ page }) => {
   expect(sentence).not.toBe(ANNOUNCEMENT);
 });
 
-test('a voice chosen during playback takes over', async ({ page }) => {
+test('a voice chosen during playback speaks the next sentence', async ({ page }) => {
   await launchWithQueue(page, [TITLES.nightTrains]);
   await pressMiniPlayerButton(page, 'Play');
   await openTab(page, 'Settings');

@@ -10,7 +10,7 @@ function getUpcomingEntries(page: Page) {
 
 test.beforeEach(({ page }) => launchApp(page, { scenario: 'sample' }));
 
-test('fills a commute with stories that fit its length', async ({ page }) => {
+test('fills a commute with articles that fit its length', async ({ page }) => {
   await openTab(page, 'Playlist');
 
   await pressButton(page, 'Fill my commute');
@@ -19,10 +19,16 @@ test('fills a commute with stories that fit its length', async ({ page }) => {
   await expect(page.getByText(/to play · (2[7-9]|30) min/)).toBeVisible();
 });
 
-test.describe('with three queued stories', () => {
+test.describe('with three queued articles', () => {
   test.beforeEach(async ({ page }) => {
     await queueArticles(page, [TITLES.nightTrains, TITLES.soilSamples, TITLES.battery]);
     await openTab(page, 'Playlist');
+  });
+
+  test('the current item opens the Player', async ({ page }) => {
+    await page.getByTestId('queue-entry-playing').getByText(TITLES.nightTrains).click();
+
+    await expect(page.getByRole('dialog', { name: 'Player' })).toContainText(TITLES.nightTrains);
   });
 
   test('a drag reorders the queue', async ({ page }) => {
@@ -33,13 +39,13 @@ test.describe('with three queued stories', () => {
     await expect(getUpcomingEntries(page)).toContainText([TITLES.battery, TITLES.soilSamples]);
   });
 
-  test('a right swipe plays a story next', async ({ page }) => {
+  test('a right swipe plays an article next', async ({ page }) => {
     await swipeRow(getUpcomingEntries(page).nth(1), 'right');
 
     await expect(getUpcomingEntries(page)).toContainText([TITLES.battery, TITLES.soilSamples]);
   });
 
-  test('Undo restores a story that a left swipe removed', async ({ page }) => {
+  test('Undo restores an article that a left swipe removed', async ({ page }) => {
     await swipeRow(getUpcomingEntries(page).first(), 'left');
     await expect(getUpcomingEntries(page)).toHaveCount(1);
 

@@ -71,8 +71,8 @@ test('an episode paused at 10:00 resumes there at the show’s speed after a res
 });
 
 test('an article, an episode and an article play through in order', async ({ page }) => {
-  const heardTexts = await recordDeviceSpeech(page);
-  await observeEpisodeAudio(page, ({ type }) => heardTexts.push(`Episode ${type}`));
+  const playbackLog = await recordDeviceSpeech(page);
+  await observeEpisodeAudio(page, ({ type }) => playbackLog.push(`Episode ${type}`));
   await presetVoicePrefs(page, { speed: 3, sentencePauseMs: 0, paragraphPauseMs: 0 });
   await launchApp(page);
   await openTab(page, 'Podcasts');
@@ -90,7 +90,7 @@ test('an article, an episode and an article play through in order', async ({ pag
   await pressMiniPlayerButton(page, 'Play');
 
   await expect(getMiniPlayer(page)).toBeHidden({ timeout: 45_000 });
-  expect(heardTexts.join(' ')).toMatch(
+  expect(playbackLog.join(' ')).toMatch(
     /Bridge reopens.*paint has dried.*Episode playing Episode ended.*Library extends.*will vote/,
   );
 });

@@ -1,3 +1,4 @@
+import { HARBOR_POST_URL } from '../support/addSource';
 import { expect, test } from '../support/fixtures';
 import { getArticleRow, TITLES } from '../support/library';
 import { chooseMenuItem, launchApp, pressButton } from '../support/navigation';
@@ -10,7 +11,7 @@ import {
   SENTENCES,
 } from '../support/reader';
 
-test('opening a story marks it read', async ({ page }) => {
+test('opening an article marks it read', async ({ page }) => {
   await launchApp(page, { scenario: 'sample' });
   await openArticle(page);
 
@@ -85,7 +86,7 @@ test('an embed contacts its provider only after a press', async ({ page }) => {
   await expect.poll(() => playerUrls).toEqual([expect.stringContaining('/embed/earshot-001')]);
 });
 
-test('a related story that is in the library opens in the Reader', async ({ page }) => {
+test('a related article that is in the library opens in the Reader', async ({ page }) => {
   const title = 'Station roof restored after storm';
   await launchApp(page, { scenario: 'sample' });
   await openArticle(page);
@@ -117,4 +118,28 @@ test('full text that arrives during narration keeps the position', async ({ page
 
   await expect(getSentence(page, SENTENCES.nextParagraph)).toBeVisible();
   await expect(page.getByTestId('spoken-sentence')).toHaveText(SENTENCES.second);
+});
+
+test('Share offers the title and the URL', async ({ page }) => {
+  let sharedText = '';
+  page.on('dialog', (dialog) => {
+    sharedText = dialog.defaultValue();
+    return dialog.dismiss();
+  });
+  await launchApp(page, { scenario: 'sample' });
+  await openArticle(page);
+
+  await pressButton(page, 'Share');
+
+  await expect.poll(() => sharedText).toContain(`${TITLES.nightTrains}\n${HARBOR_POST_URL}/`);
+});
+
+test('Open original opens the publisher’s page', async ({ page, context }) => {
+  await launchApp(page, { scenario: 'sample' });
+  await openArticle(page);
+  const openedPage = context.waitForEvent('page');
+
+  await chooseMenuItem(page, 'Story options', 'Open original');
+
+  await expect(await openedPage).toHaveURL(/harbor-post\/stories\/night-trains/);
 });

@@ -37,7 +37,7 @@ test('Follow along returns to the voice after scrolling away', async ({ page }) 
   await expect(page.getByRole('button', { name: 'Follow along' })).toBeHidden();
 });
 
-test('the Reader follows the queue to the next story', async ({ page }) => {
+test('the Reader follows the queue to the next article', async ({ page }) => {
   await queueArticles(page, [TITLES.nightTrains, TITLES.soilSamples]);
   await openArticle(page);
 

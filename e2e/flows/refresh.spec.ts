@@ -12,7 +12,7 @@ test.beforeEach(async ({ page }) => {
   await getArticleRow(page, TITLES.nightTrains).waitFor();
 });
 
-test('a refresh lists a newly published story', async ({ page }) => {
+test('a refresh lists a newly published article', async ({ page }) => {
   const body = '<rss><channel><item><title>Tide tables go online</title></item></channel></rss>';
   await page.route(FEED_REQUEST_PATTERN, (route) => route.fulfill({ body }));
 

@@ -7,12 +7,20 @@ test.beforeEach(async ({ page }) => {
   await openTab(page, 'Sources');
 });
 
-test('a tap on a feed shows its stories', async ({ page }) => {
+test('a tap on a feed shows its articles', async ({ page }) => {
   await page.getByRole('searchbox').fill('kusten');
 
   await pressButton(page, /^Küstenblatt/);
 
   await expect(getArticleRows(page)).toHaveText([/Küstenblatt/, /Küstenblatt/]);
+});
+
+test('a tap on a feed scrolls its chip on Home into view', async ({ page }) => {
+  await pressButton(page, /^Northern Ledger/);
+
+  await expect(page.getByRole('button', { name: 'Feed: Northern Ledger' })).toBeInViewport({
+    ratio: 1,
+  });
 });
 
 test('moves several feeds to a new folder', async ({ page }) => {
@@ -41,7 +49,7 @@ test('renames a feed in its settings', async ({ page }) => {
   await expect(page.getByRole('button', { name: /^Harbor Times/ })).toBeVisible();
 });
 
-test('deleting a feed keeps only its saved story', async ({ page }) => {
+test('deleting a feed keeps only its saved article', async ({ page }) => {
   await page.getByRole('searchbox').fill('circuit');
 
   await chooseMenuItem(page, 'Options for Circuit Weekly', 'Delete');

@@ -9,6 +9,7 @@ import {
   generateSavedSummary,
   launchWithApiKey,
   openSummaries,
+  routeLongModelList,
   saveApiKey,
 } from '../support/summaries';
 
@@ -114,4 +115,15 @@ test('a deleted summary leaves the list', async ({ page }) => {
   await pressButton(page, 'Delete');
 
   await expect(page.getByText('No summaries yet')).toBeVisible();
+});
+
+test('a long list of models can be filtered', async ({ page }) => {
+  await routeLongModelList(page);
+  await launchWithApiKey(page, 'earshot-valid');
+  await openSummaries(page);
+  await pressButton(page, /^Model/);
+
+  await page.getByRole('searchbox').fill('250 MODEL');
+
+  await expect(page.getByRole('radio')).toHaveText(['Model 250']);
 });

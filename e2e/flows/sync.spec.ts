@@ -19,7 +19,7 @@ async function returnToHome(page: Page) {
   await openTab(page, 'Home');
 }
 
-test('a story marked read offline is pushed on reconnect', async ({ page, context }) => {
+test('an article marked read offline is pushed on reconnect', async ({ page, context }) => {
   await launchWithAccount(page, 'listener1');
   await returnToHome(page);
   await context.setOffline(true);
@@ -34,7 +34,7 @@ test('a story marked read offline is pushed on reconnect', async ({ page, contex
   expect(await fetchFeverItem(page, 'listener1', TITLES.nightTrains)).toMatchObject({ is_read: 1 });
 });
 
-test('signing in from the banner sends the change that was waiting', async ({ page }) => {
+test('signing in from the banner sends the pending change', async ({ page }) => {
   await launchWithAccount(page, 'listener2');
   await returnToHome(page);
   await routeFever(page, rejectLogin);
@@ -52,7 +52,7 @@ test('signing in from the banner sends the change that was waiting', async ({ pa
   await expect(getStatus(page, 'Signed out')).toBeHidden();
 });
 
-test('removing an account keeps its stories by default', async ({ page }) => {
+test('removing an account keeps its articles by default', async ({ page }) => {
   await launchWithAccount(page);
 
   await chooseMenuItem(page, 'Options for Fever', 'Remove');

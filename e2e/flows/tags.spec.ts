@@ -3,7 +3,7 @@ import { getArticleRows, TITLES } from '../support/library';
 import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navigation';
 import { openArticle } from '../support/reader';
 
-test('a tag created in the Reader lists its story', async ({ page }) => {
+test('a tag created in the Reader lists its article', async ({ page }) => {
   await launchApp(page, { scenario: 'sample' });
   await openArticle(page, TITLES.soilSamples);
 

@@ -61,3 +61,12 @@ test('whole-feed translation lists translated headlines', async ({ page }) => {
 
   await expect(getArticleRow(page, TRANSLATED_TITLE)).toBeVisible();
 });
+
+test('a translation by Google’s engine is attributed to it', async ({ page }) => {
+  await launchWithGermanArticle(page, 'device');
+
+  await pressButton(page, 'Translate');
+  await pressButton(page, 'Download');
+
+  await expect(page.getByText('Powered by Google Translate')).toBeVisible();
+});

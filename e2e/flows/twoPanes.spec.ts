@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { getArticleRow, TITLES } from '../support/library';
-import { launchApp } from '../support/navigation';
+import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navigation';
 import { openArticle } from '../support/reader';
 import { VIEWPORTS } from '../support/viewports';
 
@@ -11,13 +11,23 @@ test.beforeEach(async ({ page }) => {
   await openArticle(page, TITLES.nightTrains);
 });
 
-test('keeps the list beside the open story', async ({ page }) => {
+test('keeps the list beside the open article', async ({ page }) => {
   await expect(getArticleRow(page, TITLES.soilSamples)).toBeInViewport();
 });
 
-test('keeps the story open when a rotation removes the second pane', async ({ page }) => {
+test('keeps the article open when a rotation removes the second pane', async ({ page }) => {
   await page.setViewportSize(VIEWPORTS.portraitTablet);
 
   await expect(page.getByRole('button', { name: 'Back', exact: true })).toBeVisible();
   await expect(page.getByRole('heading', { name: TITLES.nightTrains })).toBeVisible();
+});
+
+test('says that the open article is gone after its feed is deleted', async ({ page }) => {
+  await openTab(page, 'Sources');
+  await chooseMenuItem(page, 'Options for Harbor Post', 'Delete');
+
+  await pressButton(page, 'Delete');
+
+  await openTab(page, 'Home');
+  await expect(page.getByRole('heading', { name: 'This story is gone' })).toBeVisible();
 });

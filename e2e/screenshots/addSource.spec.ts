@@ -12,7 +12,7 @@ import { openTab, pressButton } from '../support/navigation';
 
 const PROXY_PATTERN = '**/proxy?*';
 
-function leaveUnanswered() {}
+function stallRequest() {}
 
 test('Onboarding', async ({ page }) => {
   await launchOnboarding(page);
@@ -35,7 +35,7 @@ test('Add Source: search', async ({ page }) => {
 });
 
 test('Add Source: loading', async ({ page }) => {
-  await page.route('**/catalog/**', leaveUnanswered);
+  await page.route('**/catalog/**', stallRequest);
   await openAddSource(page, 'Search');
   await captureScreen(page, 'add-source-loading');
 });
@@ -86,7 +86,7 @@ test('Feed preview: a show that fails at first', async ({ page }) => {
 
 test('Feed preview: loading', async ({ page }) => {
   await openAddSource(page, 'Search');
-  await page.route(PROXY_PATTERN, leaveUnanswered);
+  await page.route(PROXY_PATTERN, stallRequest);
   await pressButton(page, /^Harbor Post/);
   await captureScreen(page, 'feed-preview-loading');
 });

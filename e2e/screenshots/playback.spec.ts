@@ -17,7 +17,7 @@ async function openVoiceSettings(page: Page) {
   await pressButton(page, /^Voice/);
 }
 
-test('player with a story', async ({ page }) => {
+test('player with an article', async ({ page }) => {
   await launchWithQueue(page, [TITLES.nightTrains, TITLES.soilSamples]);
   await pressMiniPlayerButton(page, 'Play');
   await captureScreen(page, 'mini-player');
@@ -32,6 +32,8 @@ test('player with a story', async ({ page }) => {
   await captureScreen(page, 'player-sleep-timer');
   await page.getByRole('radio', { name: '30 minutes' }).click();
   await captureScreen(page, 'player-story');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await captureScreen(page, 'player-landscape');
 });
 
 test('player with an episode', async ({ page }) => {

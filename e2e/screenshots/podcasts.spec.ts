@@ -122,3 +122,10 @@ test('a download that loses its connection', async ({ page, context }) => {
   await openShow(page, 'Slow Science');
   await captureScreen(page, 'show-offline');
 });
+
+test('shows without artwork', async ({ page }) => {
+  await page.route('**/podcasts/**/*.png', (route) => route.abort());
+  await launchApp(page, { scenario: 'sample' });
+  await openTab(page, 'Podcasts');
+  await captureScreen(page, 'podcasts-no-artwork');
+});

@@ -72,7 +72,7 @@ test('Reader without full text', async ({ page, context }) => {
   await captureScreen(page, 'reader-loading');
 });
 
-test('Reader while another story plays', async ({ page }) => {
+test('Reader while another article plays', async ({ page }) => {
   await launchApp(page, { scenario: 'sample' });
   await pressButton(page, 'Play all');
   await openArticle(page, TITLES.battery);

@@ -7,6 +7,7 @@ import {
   generateSavedSummary,
   launchWithApiKey,
   openSummaries,
+  routeLongModelList,
   saveApiKey,
 } from '../support/summaries';
 
@@ -38,6 +39,7 @@ test('AI keys', async ({ page }) => {
 });
 
 test('the choices for a summary', async ({ page }) => {
+  await routeLongModelList(page);
   await launchWithApiKey(page, 'earshot-valid', 'Anthropic');
   await openSummaries(page);
   await pressButton(page, /^Provider/);

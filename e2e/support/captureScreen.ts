@@ -15,8 +15,8 @@ export async function captureScreen(page: Page, name: string) {
     .disableRules('scrollable-region-focusable')
     .exclude('iframe')
     .analyze();
-  const seriousFaults = violations
+  const seriousViolations = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
-  expect.soft(seriousFaults, `accessibility of ${name}`).toEqual([]);
+  expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
 }

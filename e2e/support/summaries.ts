@@ -31,3 +31,13 @@ export async function generateSavedSummary(page: Page) {
   await pressButton(page, 'Back');
   await expect(page.getByRole('heading', { name: 'Saved', exact: true })).toBeVisible();
 }
+
+/** Replaces the provider's models with "Model 1" to "Model 300". */
+export async function routeLongModelList(page: Page) {
+  const models = Array.from({ length: 300 }, (_, index) => ({
+    id: `model-${index + 1}`,
+    name: `Model ${index + 1}`,
+    maxInputCharacters: 100_000,
+  }));
+  await page.route('**/models*', (route) => route.fulfill({ json: models }));
+}

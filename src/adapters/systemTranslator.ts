@@ -47,6 +47,7 @@ async function downloadModel({ source, target }: LanguagePair): Promise<boolean>
 
 /** ML Kit on Android, and Apple's Translation framework, which needs a window, on iOS. */
 export const systemTranslator: DeviceTranslator = {
+  engine: IS_IOS ? 'apple' : 'google',
   isAvailable: !IS_IOS || Number.parseInt(String(Platform.Version), 10) >= MIN_IOS_VERSION,
   requiresForeground: IS_IOS,
   downloadModel: (languages) =>

@@ -2,5 +2,6 @@ import { useWindowDimensions } from 'react-native';
 import { LAYOUT } from '../theme';
 
 export function useIsTablet(): boolean {
-  return useWindowDimensions().width >= LAYOUT.tabletWidth;
+  const { width, height } = useWindowDimensions();
+  return width >= LAYOUT.tabletWidth && height >= LAYOUT.compactHeight;
 }

@@ -1,10 +1,10 @@
 import { selectRemainingSeconds } from '../stores/playbackStore';
 import { formatDuration } from '../utils/formatting';
-import { usePlayback } from './usePlayback';
+import { usePlaybackState } from './usePlaybackState';
 
 /** Returns "4 min left" for the current item, or null while its duration is unknown. */
 export function useTimeLeftLabel(): string | null {
-  return usePlayback((state) =>
+  return usePlaybackState((state) =>
     state.durationSec > 0 ? `${formatDuration(selectRemainingSeconds(state))} left` : null,
   );
 }

@@ -10,6 +10,8 @@ export const LAYOUT = {
   columnWidth: 640,
   /** From this window width, a navigation rail replaces the tab bar and lists get a second pane. */
   tabletWidth: 840,
+  /** Below this window height, as on a phone in landscape, the layout is compact. */
+  compactHeight: 480,
   railWidth: 84,
   listPaneWidth: 380,
   /** Bottom padding that lets a tab's last row scroll clear of the floating mini player. */

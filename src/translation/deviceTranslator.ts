@@ -2,6 +2,7 @@ import type { LanguagePair } from './languages';
 
 /** The phone's own translation engine. It translates plain text. */
 export interface DeviceTranslator {
+  engine: 'google' | 'apple';
   isAvailable: boolean;
   requiresForeground: boolean;
   /** Returns false if the user cancels the system's own prompt. */

@@ -72,6 +72,7 @@ export async function translateArticle(
       translatedLang,
       translatedTitle: null,
       translatedHtml: null,
+      translationEngine: null,
     });
   }
   if (status !== 'untranslated') return { status, languages };
@@ -85,6 +86,7 @@ export async function translateArticle(
     translatedLang,
     translatedTitle: title,
     translatedHtml: serializeBlocks(blocks),
+    translationEngine: mode === 'device' ? deviceTranslator.engine : 'server',
   });
   // The full text can replace the excerpt while the excerpt is being translated.
   return isStored ? { status: 'translated', languages } : translateArticle(context, articleId);

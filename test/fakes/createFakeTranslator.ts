@@ -2,7 +2,7 @@ import type { DeviceTranslator } from '../../src/translation/deviceTranslator';
 
 /** Translates the texts in `dictionary` as given, and any other text to upper case. */
 export function createFakeTranslator(dictionary: Record<string, string> = {}) {
-  const capabilities = { isAvailable: true, requiresForeground: false };
+  const capabilities = { engine: 'google' as const, isAvailable: true, requiresForeground: false };
   return {
     ...capabilities,
     downloadModel: jest.fn(async (): Promise<boolean> => true),

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ArticleListItem } from '../../database/repositories/articleListRepository';
 import { useIsCurrentItem } from '../../hooks/useIsCurrentItem';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useSpeechDuration } from '../../hooks/useSpeechDuration';
 import { selectIsPlaying } from '../../stores/playbackStore';
 import { Icon } from '../Icon';
@@ -21,7 +21,7 @@ export function ArticleStatus({ article }: { article: ArticleListItem }): ReactN
   const styles = useStyles();
   const duration = useSpeechDuration(article.wordCount);
   const isCurrent = useIsCurrentItem({ refType: 'article', refId: article.id });
-  const isPlaying = usePlayback((state) => isCurrent && selectIsPlaying(state));
+  const isPlaying = usePlaybackState((state) => isCurrent && selectIsPlaying(state));
   const isLengthKnown =
     article.extractState === 'ok' || article.wordCount >= MIN_COMPLETE_WORD_COUNT;
 

@@ -1,6 +1,6 @@
 import { createStyleHook, FONTS, LAYOUT, RADII, SPACING } from '../../theme';
 
-const PRODUCT_PICTURE_SIZE = 60;
+const PRODUCT_IMAGE_SIZE = 60;
 
 export const useStyles = createStyleHook((colors) => ({
   fill: { flex: 1 },
@@ -16,9 +16,9 @@ export const useStyles = createStyleHook((colors) => ({
   code: { padding: SPACING.lg, fontFamily: FONTS.mono },
 
   product: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
-  productPicture: {
-    width: PRODUCT_PICTURE_SIZE,
-    height: PRODUCT_PICTURE_SIZE,
+  productImage: {
+    width: PRODUCT_IMAGE_SIZE,
+    height: PRODUCT_IMAGE_SIZE,
     borderRadius: RADII.thumbnail,
   },
   productAction: {

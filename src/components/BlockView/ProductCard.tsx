@@ -4,7 +4,7 @@ import type { ProductBlock } from '../../articles/blocks';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { joinMetadata } from '../../utils/formatting';
 import { getDisplayHost } from '../../utils/urls';
-import { ArticlePicture } from '../ArticlePicture';
+import { ArticleImageView } from '../ArticleImageView';
 import { Card } from '../Card';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -22,7 +22,7 @@ export function ProductCard({ block, articleId }: ProductCardProps): ReactNode {
     <Card>
       <Touchable role="link" onPress={() => openLink(block.url)} style={styles.product}>
         {block.image && (
-          <ArticlePicture image={block.image} articleId={articleId} style={styles.productPicture} />
+          <ArticleImageView image={block.image} articleId={articleId} style={styles.productImage} />
         )}
         <View style={styles.fill}>
           <Text variant="bodyMedium">{block.name}</Text>

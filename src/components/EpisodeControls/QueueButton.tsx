@@ -2,8 +2,8 @@ import ListCheck from 'lucide-react-native/icons/list-check';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactNode } from 'react';
 import type { EpisodeListItem } from '../../database/repositories/episodeListRepository';
-import { useQueueItems } from '../../hooks/useQueueItems';
 import { useQueueEdits } from '../../hooks/useQueueEdits';
+import { useQueueItems } from '../../hooks/useQueueItems';
 import { IconButton } from '../IconButton';
 
 export function QueueButton({ episode }: { episode: EpisodeListItem }): ReactNode {

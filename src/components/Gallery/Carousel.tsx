@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 import type { ArticleImage } from '../../articles/blocks';
 import { LAYOUT } from '../../theme';
-import { ArticlePicture } from '../ArticlePicture';
+import { ArticleImageView } from '../ArticleImageView';
 import { Caption } from '../Caption';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -49,11 +49,11 @@ export function Carousel({ images, articleId, onPress, onFailure }: CarouselProp
             onPress={() => onPress(index)}
             style={{ width: slideWidth }}
           >
-            <ArticlePicture
+            <ArticleImageView
               image={image}
               articleId={articleId}
               onFailure={() => onFailure(image)}
-              style={[styles.picture, styles.slidePicture]}
+              style={[styles.image, styles.slideImage]}
             />
             <Text variant="metadata" style={styles.counter}>
               {index + 1} / {images.length}

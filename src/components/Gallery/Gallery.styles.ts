@@ -4,8 +4,8 @@ export const SLIDE_GAP = SPACING.sm;
 export const DEFAULT_ASPECT_RATIO = 16 / 9;
 
 export const useStyles = createStyleHook((colors) => ({
-  picture: { width: '100%', borderRadius: RADII.field, backgroundColor: colors.surfaceVariant },
-  slidePicture: { aspectRatio: DEFAULT_ASPECT_RATIO },
+  image: { width: '100%', borderRadius: RADII.field, backgroundColor: colors.surfaceVariant },
+  slideImage: { aspectRatio: DEFAULT_ASPECT_RATIO },
   // The slides scroll through the gutters, to the edges of the screen.
   carousel: { marginHorizontal: -SPACING.gutter },
   slides: { gap: SLIDE_GAP, paddingHorizontal: SPACING.gutter },

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import type { ArticleImage } from '../../articles/blocks';
-import { ArticlePicture } from '../ArticlePicture';
+import { ArticleImageView } from '../ArticleImageView';
 import { Caption } from '../Caption';
 import { Touchable } from '../Touchable';
 import { DEFAULT_ASPECT_RATIO, useStyles } from './Gallery.styles';
@@ -24,12 +24,12 @@ export function Photo({ image, articleId, onPress, onFailure }: PhotoProps): Rea
         aria-label={image.alt ? `View photo: ${image.alt}` : 'View photo'}
         onPress={onPress}
       >
-        <ArticlePicture
+        <ArticleImageView
           image={image}
           articleId={articleId}
           onLoad={({ source }) => setSize(source)}
           onFailure={onFailure}
-          style={[styles.picture, { aspectRatio, maxWidth: width || undefined }]}
+          style={[styles.image, { aspectRatio, maxWidth: width || undefined }]}
         />
       </Touchable>
       <Caption text={image.caption} />

@@ -8,7 +8,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import type { ArticleImage } from '../../articles/blocks';
 import { PALETTES, ThemeContext } from '../../theme';
 import { AppBar } from '../AppBar';
-import { ArticlePicture } from '../ArticlePicture';
+import { ArticleImageView } from '../ArticleImageView';
 import { IconButton } from '../IconButton';
 import { ModalLayer } from '../ModalLayer';
 import { Text } from '../Text';
@@ -79,7 +79,7 @@ export function ImageViewer({
             renderItem={({ item: image }) => (
               <View style={[styles.page, { width, height }]}>
                 <Zoomable isZoomed={isZoomed} onZoomChange={setIsZoomed}>
-                  <ArticlePicture
+                  <ArticleImageView
                     image={image}
                     articleId={articleId}
                     contentFit="contain"

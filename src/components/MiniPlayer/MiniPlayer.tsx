@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { Artwork } from '../Artwork';
 import { NextButton } from '../NextButton';
 import { PlaybackProgress } from '../PlaybackProgress';
@@ -14,7 +14,7 @@ import { StatusLine } from './StatusLine';
 
 /** Floats at the bottom of its parent while the queue has a current item. */
 export function MiniPlayer(): ReactNode {
-  const item = usePlayback((state) => state.currentItem);
+  const item = usePlaybackState((state) => state.currentItem);
   return item && <MiniPlayerCard item={item} />;
 }
 

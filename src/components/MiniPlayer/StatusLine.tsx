@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useIsBuffering } from '../../hooks/useIsBuffering';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useTimeLeftLabel } from '../../hooks/useTimeLeftLabel';
 import { joinMetadata } from '../../utils/formatting';
 import { Text } from '../Text';
 
 export function StatusLine({ sourceTitle }: { sourceTitle: string }): ReactNode {
-  const errorMessage = usePlayback((state) => state.errorMessage);
+  const errorMessage = usePlaybackState((state) => state.errorMessage);
   const timeLeftLabel = useTimeLeftLabel();
   const isBuffering = useIsBuffering();
   return (

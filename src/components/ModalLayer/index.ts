@@ -1,2 +1,3 @@
+export { useHasOpenLayer } from './layerStack';
 export { ModalHost } from './ModalHost';
 export { ModalLayer } from './ModalLayer';

@@ -22,3 +22,7 @@ export function useLayerAccessibility(layerId?: string): AccessibilityProps {
     importantForAccessibility: isCovered ? 'no-hide-descendants' : 'no',
   };
 }
+
+export function useHasOpenLayer(): boolean {
+  return useStore(layerStore, ({ layerIds }) => layerIds.length > 0);
+}

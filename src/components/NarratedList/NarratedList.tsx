@@ -5,7 +5,7 @@ import { type ReactNode, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import type { Block } from '../../articles/blocks';
 import { getPassageRange } from '../../articles/passages';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import type { Utterance } from '../../playback/narration';
 import { BlockView } from '../BlockView';
 import { Button } from '../Button';
@@ -58,7 +58,7 @@ export function NarratedList({
   const styles = useStyles();
   const sentencesByBlock = useMemo(() => groupByBlock(sentences), [sentences]);
   const { listRef, listHandlers, offscreenDirection, resumeFollowing } = useFollowScroll(
-    usePlayback(selectSpokenRange),
+    usePlaybackState(selectSpokenRange),
   );
 
   const renderBlock = useCallback<ListRenderItem<Block>>(

@@ -2,7 +2,7 @@ import { memo, type ReactNode, useMemo, useRef } from 'react';
 import { type GestureResponderHandlers, Pressable, Text } from 'react-native';
 import type { OffsetRange, TextBlock, TextRange } from '../../articles/blocks';
 import { splitIntoRuns, type TextRun } from '../../articles/splitIntoRuns';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import type { Utterance } from '../../playback/narration';
 import type { PlaybackState } from '../../stores/playbackStore';
 import { Paragraph } from '../Paragraph';
@@ -45,10 +45,10 @@ export const NarratedParagraph = memo(function NarratedParagraph({
   const styles = useStyles();
   const runs = useMemo(() => splitIntoRuns(block, sentences ?? []), [block, sentences]);
   const touchedOffsetRef = useRef(0);
-  const isBlockRead = usePlayback(
+  const isBlockRead = usePlaybackState(
     (state) => (selectSpokenRange(state)?.blockIndex ?? 0) > blockIndex,
   );
-  const spokenRange = usePlayback((state) => {
+  const spokenRange = usePlaybackState((state) => {
     const range = selectSpokenRange(state);
     return range?.blockIndex === blockIndex ? range : null;
   });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ChoiceRow } from '../ChoiceRow';
-import { Sheet } from '../Sheet';
+import { ListSheet } from '../ListSheet';
 
 export interface Option<Value> {
   value: Value;
@@ -26,10 +26,12 @@ export function OptionSheet<Value extends string | number | null>({
   onClose,
 }: OptionSheetProps<Value>): ReactNode {
   return (
-    <Sheet title={title} onClose={onClose}>
-      {options.map(({ value, label, detail, leading }) => (
+    <ListSheet
+      title={title}
+      items={options}
+      onClose={onClose}
+      renderItem={({ value, label, detail, leading }) => (
         <ChoiceRow
-          key={String(value)}
           role="radio"
           title={label}
           subtitle={detail}
@@ -40,7 +42,7 @@ export function OptionSheet<Value extends string | number | null>({
             onSelect(value);
           }}
         />
-      ))}
-    </Sheet>
+      )}
+    />
   );
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsBuffering } from '../../hooks/useIsBuffering';
 import { useIsCurrentItem } from '../../hooks/useIsCurrentItem';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import { selectIsPlaying } from '../../stores/playbackStore';
 import type { QueueRef } from '../../types';
@@ -38,7 +38,7 @@ export function PlayButton({
   const styles = useStyles();
   const { playback } = useServices();
   const isCurrent = useIsCurrentItem(itemRef);
-  const isPlaying = usePlayback((state) => isCurrent && selectIsPlaying(state));
+  const isPlaying = usePlaybackState((state) => isCurrent && selectIsPlaying(state));
   const isBuffering = useIsBuffering(itemRef);
   const { mutate: playItem } = useMutation({
     mutationFn: (ref: QueueRef) => playback.playItems([ref]),

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useIsCurrentItem } from '../../hooks/useIsCurrentItem';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { selectProgress } from '../../stores/playbackStore';
 import type { QueueRef } from '../../types';
 import { ProgressBar } from '../ProgressBar';
@@ -15,6 +15,6 @@ interface PlaybackProgressProps {
 /** The current item's progress. It has its own subscription, so its parent does not re-render. */
 export function PlaybackProgress({ itemRef, style }: PlaybackProgressProps): ReactNode {
   const isCurrent = useIsCurrentItem(itemRef);
-  const fraction = usePlayback((state) => (isCurrent ? selectProgress(state) : 0));
+  const fraction = usePlaybackState((state) => (isCurrent ? selectProgress(state) : 0));
   return <ProgressBar label="Listening progress" fraction={fraction} style={style} />;
 }

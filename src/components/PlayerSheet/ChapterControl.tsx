@@ -1,6 +1,6 @@
 import List from 'lucide-react-native/icons/list';
 import { type ReactNode, useState } from 'react';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import { formatTimecode } from '../../playback/formatPlayback';
 import { selectChapterIndex } from '../../stores/playbackStore';
@@ -9,8 +9,8 @@ import { OptionSheet } from '../OptionSheet';
 
 export function ChapterControl(): ReactNode {
   const { playback } = useServices();
-  const chapters = usePlayback((state) => state.chapters);
-  const currentIndex = usePlayback(selectChapterIndex);
+  const chapters = usePlaybackState((state) => state.chapters);
+  const currentIndex = usePlaybackState(selectChapterIndex);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (chapters.length === 0) return null;
 

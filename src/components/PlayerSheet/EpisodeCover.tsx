@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { type PlaybackState, selectChapterIndex } from '../../stores/playbackStore';
 import { joinMetadata } from '../../utils/formatting';
 import { Artwork } from '../Artwork';
@@ -19,7 +19,7 @@ function selectChapterLabel(state: PlaybackState): string | undefined {
 /** The artwork takes the space that the titles and the controls leave. */
 export function EpisodeCover({ item }: { item: QueueEntry }): ReactNode {
   const styles = useStyles();
-  const chapterLabel = usePlayback(selectChapterLabel);
+  const chapterLabel = usePlaybackState(selectChapterLabel);
   const [artworkSize, setArtworkSize] = useState(0);
 
   function fitArtwork({ nativeEvent: { layout } }: LayoutChangeEvent): void {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import { Artwork } from '../Artwork';
 import { SaveButton } from '../SaveButton';
@@ -17,7 +17,7 @@ interface NarrationHeaderProps {
 export function NarrationHeader({ item, onOpenArticle }: NarrationHeaderProps): ReactNode {
   const styles = useStyles();
   const { playback } = useServices();
-  const document = usePlayback((state) => state.narration?.document);
+  const document = usePlaybackState((state) => state.narration?.document);
   const identity = (
     <>
       <Artwork name={item.sourceTitle} imageUrl={item.imageUrl} size={56} />

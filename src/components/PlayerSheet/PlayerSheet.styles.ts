@@ -1,7 +1,7 @@
 import { createStyleHook, RADII, SPACING } from '../../theme';
 
 export const useStyles = createStyleHook((colors) => ({
-  content: { flex: 1 },
+  content: { flex: 1, overflow: 'hidden' },
   controls: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
   chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
   spreadRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

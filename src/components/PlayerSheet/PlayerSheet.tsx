@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
+import { LAYOUT } from '../../theme';
 import { SheetFrame } from '../SheetFrame';
-import { Transcript } from '../Transcript';
 import { ChapterControl } from './ChapterControl';
 import { CurrentSpeedControl } from './CurrentSpeedControl';
 import { EpisodeCover } from './EpisodeCover';
@@ -13,6 +13,7 @@ import { PlaybackErrorBanner } from './PlaybackErrorBanner';
 import { useStyles } from './PlayerSheet.styles';
 import { Scrubber } from './Scrubber';
 import { SleepTimerControl } from './SleepTimerControl';
+import { Transcript } from './Transcript';
 import { TransportControls } from './TransportControls';
 import { UpNextCard } from './UpNextCard';
 import { VoiceChip } from './VoiceChip';
@@ -22,7 +23,8 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const item = usePlayback((state) => state.currentItem);
+  const isCompact = useWindowDimensions().height < LAYOUT.compactHeight;
+  const item = usePlaybackState((state) => state.currentItem);
   if (!item) return null;
   const isEpisode = item.refType === 'episode';
 
@@ -62,7 +64,7 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
           {isEpisode ? <ChapterControl /> : <VoiceChip onPress={openVoiceSettings} />}
           <SleepTimerControl />
         </View>
-        <UpNextCard onPress={openPlaylist} />
+        {!isCompact && <UpNextCard onPress={openPlaylist} />}
       </View>
     </SheetFrame>
   );

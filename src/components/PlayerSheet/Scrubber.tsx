@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import { formatTimecode } from '../../playback/formatPlayback';
 import { Slider } from '../Slider';
@@ -10,10 +10,10 @@ import { useStyles } from './PlayerSheet.styles';
 export function Scrubber(): ReactNode {
   const styles = useStyles();
   const { playback } = useServices();
-  const positionSec = usePlayback((state) => Math.floor(state.positionSec));
-  const durationSec = usePlayback((state) => state.durationSec);
+  const positionSec = usePlaybackState((state) => Math.floor(state.positionSec));
+  const durationSec = usePlaybackState((state) => state.durationSec);
   // An episode keeps its own timeline, which its chapters and show notes refer to.
-  const timeScale = usePlayback((state) => (state.narration ? 1 / state.speed : 1));
+  const timeScale = usePlaybackState((state) => (state.narration ? 1 / state.speed : 1));
   const [drag, setDrag] = useState<{ startSec: number; currentSec: number } | null>(null);
   const shownSec = drag?.currentSec ?? positionSec;
 

@@ -1,6 +1,6 @@
 import Moon from 'lucide-react-native/icons/moon';
 import { type ReactNode, useState, useSyncExternalStore } from 'react';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import { isExpired, type SleepDuration, type SleepTimer } from '../../playback/sleepTimer';
 import { formatDuration } from '../../utils/formatting';
@@ -17,7 +17,7 @@ const CLOCK_INTERVAL_MS = 10_000;
 
 export function SleepTimerControl(): ReactNode {
   const { playback } = useServices();
-  const sleepTimer = usePlayback((state) => state.sleepTimer);
+  const sleepTimer = usePlaybackState((state) => state.sleepTimer);
   const timeLeft = useSyncExternalStore(subscribeToClock, () => formatTimeLeft(sleepTimer));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

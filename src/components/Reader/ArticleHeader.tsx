@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { TITLE_BLOCK_INDEX } from '../../articles/blocks';
 import { type ArticleDocument, getLeadImage } from '../../articles/buildArticleDocument';
 import type { ArticleDetail } from '../../database/repositories/articleRepository';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { Artwork } from '../Artwork';
 import { Gallery } from '../Gallery';
 import { SpokenText } from '../SpokenText';
@@ -19,7 +19,7 @@ interface ArticleHeaderProps {
 
 export function ArticleHeader({ article, document, byline }: ArticleHeaderProps): ReactNode {
   const styles = useStyles();
-  const isTitleSpoken = usePlayback(
+  const isTitleSpoken = usePlaybackState(
     (state) => selectArticleSpokenRange(state, article.id)?.blockIndex === TITLE_BLOCK_INDEX,
   );
   const leadImage = getLeadImage(article, document.blocks);

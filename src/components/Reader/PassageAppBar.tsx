@@ -9,11 +9,11 @@ import { getPassageText } from '../../articles/passages';
 import { useServices } from '../../hooks/useServices';
 import type { Article } from '../../types';
 import { SelectionBar } from '../SelectionBar';
-import type { Selection } from './useSelection';
+import type { PassageSelection } from './usePassageSelection';
 
 interface PassageAppBarProps {
   article: Article;
-  selection: Selection;
+  selection: PassageSelection;
   onClose: () => void;
 }
 

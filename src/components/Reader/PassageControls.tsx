@@ -2,18 +2,18 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../Button';
 import { ControlBar } from '../ControlBar';
 import { Text } from '../Text';
 import { getPassageId } from './articleSelectors';
 import { useStyles } from './Reader.styles';
-import type { Selection } from './useSelection';
+import type { PassageSelection } from './usePassageSelection';
 
 interface PassageControlsProps {
   articleId: number;
-  selection: Selection;
+  selection: PassageSelection;
 }
 
 /** Replaces the Reader's playback controls while sentences are selected. */
@@ -21,7 +21,7 @@ export function PassageControls({ articleId, selection }: PassageControlsProps):
   const styles = useStyles();
   const { playback } = useServices();
   const id = getPassageId(articleId);
-  const isSpeaking = usePlayback((state) => state.passage?.id === id);
+  const isSpeaking = usePlaybackState((state) => state.passage?.id === id);
 
   // No other screen has a control for the passage, so it ends with the selection.
   useEffect(

@@ -12,8 +12,8 @@ import { AppBar } from '../AppBar';
 import { EmptyState } from '../EmptyState';
 import { QueryContent } from '../QueryContent';
 import { selectCurrentArticleId } from './articleSelectors';
+import { ArticleView } from './ArticleView';
 import { useStyles } from './Reader.styles';
-import { ReaderContent } from './ReaderContent';
 import { TextSkeleton } from './TextSkeleton';
 
 interface ReaderProps {
@@ -41,14 +41,14 @@ export function Reader({ articleId, onOpenArticle, isFullScreen = false }: Reade
 
   const followQueue = useEffectEvent((state: PlaybackState, previousState: PlaybackState) => {
     const currentId = selectCurrentArticleId(state);
-    const hasMovedOn =
+    const hasAdvanced =
       selectCurrentArticleId(previousState) === articleId && currentId !== articleId;
-    if (hasMovedOn && currentId !== null && navigation.isFocused()) onOpenArticle(currentId);
+    if (hasAdvanced && currentId !== null && navigation.isFocused()) onOpenArticle(currentId);
   });
   useEffect(() => playback.store.subscribe(followQueue), [playback]);
 
   if (query.data) {
-    return <ReaderContent key={articleId} article={query.data} isFullScreen={isFullScreen} />;
+    return <ArticleView key={articleId} article={query.data} isFullScreen={isFullScreen} />;
   }
   return (
     <View style={styles.fill}>

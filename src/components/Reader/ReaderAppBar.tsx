@@ -7,8 +7,8 @@ import { useServices } from '../../hooks/useServices';
 import { AppBar } from '../AppBar';
 import { IconButton } from '../IconButton';
 import { SaveButton } from '../SaveButton';
-import { TranslateButton } from '../TranslateButton';
 import { ReaderMenu, type ReaderMenuProps } from './ReaderMenu';
+import { TranslateButton } from './TranslateButton';
 
 interface ReaderAppBarProps extends ReaderMenuProps {
   hasBackButton: boolean;

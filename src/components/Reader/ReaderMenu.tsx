@@ -15,11 +15,11 @@ import { setArticlesRead } from '../../database/repositories/articleStateReposit
 import { deleteManualArticle } from '../../database/repositories/manualArticleRepository';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useServices';
-import { ArticleTagSheet } from '../ArticleTagSheet';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { type MenuItem, OverflowMenu } from '../OverflowMenu';
 import { Sheet } from '../Sheet';
 import { TextSizeControl } from '../TextSizeControl';
+import { ArticleTagSheet } from './ArticleTagSheet';
 
 export interface ReaderMenuProps {
   article: ArticleDetail;

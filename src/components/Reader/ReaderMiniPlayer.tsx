@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { selectIsPlaying } from '../../stores/playbackStore';
 import { MiniPlayer } from '../MiniPlayer';
 import { selectCurrentArticleId } from './articleSelectors';
 
 /** Keeps the controls of another item that was playing when this article was opened. */
 export function ReaderMiniPlayer({ articleId }: { articleId: number }): ReactNode {
-  const [wasPlaying] = useState(usePlayback(selectIsPlaying));
-  const isCurrent = usePlayback((state) => selectCurrentArticleId(state) === articleId);
+  const [wasPlaying] = useState(usePlaybackState(selectIsPlaying));
+  const isCurrent = usePlaybackState((state) => selectCurrentArticleId(state) === articleId);
   return wasPlaying && !isCurrent && <MiniPlayer />;
 }

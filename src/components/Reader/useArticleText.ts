@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { type ArticleDocument, buildArticleDocument } from '../../articles/buildArticleDocument';
 import type { ArticleDetail } from '../../database/repositories/articleRepository';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { buildNarration, type Narration } from '../../playback/narration';
 import { selectCurrentArticleId } from './articleSelectors';
 
@@ -13,7 +13,7 @@ interface ArticleText {
 
 /** Returns the engine's own text while it narrates `article`, so that the highlight cannot drift. */
 export function useArticleText(article: ArticleDetail): ArticleText {
-  const engineNarration = usePlayback((state) =>
+  const engineNarration = usePlaybackState((state) =>
     selectCurrentArticleId(state) === article.id ? state.narration : null,
   );
 

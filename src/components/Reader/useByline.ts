@@ -6,13 +6,15 @@ import { formatDay, joinMetadata } from '../../utils/formatting';
 
 /** Returns the author, the date and, once the length of the text is known, the listening time. */
 export function useByline(article: ArticleDetail): string {
-  const { author, publishedAt, videoOnly, wordCount } = article;
+  const { author, content, publishedAt, videoOnly, wordCount } = article;
   const duration = useSpeechDuration(wordCount);
   const hasFullText = !needsExtraction(article) && !videoOnly;
+  const translationLabel =
+    content.translationEngine === 'google' ? 'Powered by Google Translate' : 'Translated';
   return joinMetadata(
     author,
     `${formatDay(publishedAt)}, ${format(publishedAt, 'HH:mm')}`,
     hasFullText && `${duration} listen`,
-    article.content.translationActive && 'Translated',
+    content.translationActive && translationLabel,
   );
 }

@@ -1,12 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { LAYOUT, SPACING } from '../../theme';
+import { CENTERED_COLUMN, LAYOUT, SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
   column: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: LAYOUT.columnWidth,
-    alignSelf: 'center',
+    ...CENTERED_COLUMN,
     gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,

@@ -3,7 +3,7 @@ import Rewind from 'lucide-react-native/icons/rewind';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import { SEEK_STEP_SEC } from '../../playback/playbackService';
 import { Icon } from '../Icon';
@@ -15,7 +15,7 @@ import { styles } from './SeekButton.styles';
 /** Moves by one sentence in a narration, and by a fixed time in an episode. */
 export function SeekButton({ direction }: { direction: 1 | -1 }): ReactNode {
   const { playback } = useServices();
-  const isEpisode = usePlayback((state) => state.currentItem?.refType === 'episode');
+  const isEpisode = usePlaybackState((state) => state.currentItem?.refType === 'episode');
   const isForward = direction === 1;
 
   if (!isEpisode) {

@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { TextRange } from '../../articles/blocks';
 import type { ArticleDocument } from '../../articles/buildArticleDocument';
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import type { PlaybackState } from '../../stores/playbackStore';
 import { useColors } from '../../theme';
 import { WebView } from '../WebView';
@@ -28,6 +28,6 @@ export function StandardView({
     () => buildStandardPage(document, byline, styleSheet),
     [document, byline, styleSheet],
   );
-  const spokenRange = usePlayback(selectSpokenRange);
+  const spokenRange = usePlaybackState(selectSpokenRange);
   return <WebView label="Standard view" html={html} message={JSON.stringify(spokenRange)} />;
 }

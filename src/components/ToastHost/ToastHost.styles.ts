@@ -11,7 +11,10 @@ export const useStyles = createStyleHook((colors) => ({
     paddingVertical: SPACING.md,
     borderRadius: RADII.sheet,
     backgroundColor: colors.onSurface,
+    // Only the action receives touches, so that the controls under the toast stay usable.
+    pointerEvents: 'box-none',
   },
-  message: { flexShrink: 1, fontFamily: FONTS.sansMedium },
+  messageArea: { flexShrink: 1, pointerEvents: 'none' },
+  message: { fontFamily: FONTS.sansMedium },
   action: { textDecorationLine: 'underline' },
 }));

@@ -1,10 +1,11 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import type { Notice } from '../../core/notices';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme';
+import { useHasOpenLayer } from '../ModalLayer';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useStyles } from './ToastHost.styles';
@@ -25,9 +26,11 @@ function NoticeToast({ message, action }: Notice): ReactNode {
 
   return (
     <View role="alert" style={styles.toast}>
-      <Text variant="label" color="background" style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.messageArea}>
+        <Text variant="label" color="background" style={styles.message}>
+          {message}
+        </Text>
+      </View>
       {action && (
         <Touchable onPress={runAction} hitSlop={SPACING.lg}>
           <Text variant="label" color="primaryContainer" style={styles.action}>
@@ -47,22 +50,26 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost(): ReactNode {
   const { notices } = useServices();
   const insets = useSafeAreaInsets();
+  const [notice, setNotice] = useState<Notice | null>(null);
+  // A sheet has its controls at the bottom of the window.
+  const position = useHasOpenLayer() ? 'top' : 'bottom';
 
-  useEffect(
-    () =>
-      notices.subscribe((notice) => {
-        const visibilityTime = notice.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
-        Toast.show({ props: notice, visibilityTime });
-        AccessibilityInfo.announceForAccessibility(notice.message);
-      }),
-    [notices],
-  );
+  useEffect(() => notices.subscribe(setNotice), [notices]);
+  useEffect(() => {
+    if (notice) AccessibilityInfo.announceForAccessibility(notice.message);
+  }, [notice]);
+  useEffect(() => {
+    if (!notice) return;
+    const visibilityTime = notice.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+    Toast.show({ props: notice, position, visibilityTime, onHide: () => setNotice(null) });
+  }, [notice, position]);
 
   return (
     <Toast
       config={TOAST_CONFIG}
       type="notice"
-      position="bottom"
+      swipeable={false}
+      topOffset={insets.top + SPACING.sm}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />
   );

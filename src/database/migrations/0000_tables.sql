@@ -2,6 +2,7 @@ CREATE TABLE `article_contents` (
 	`article_id` integer PRIMARY KEY NOT NULL,
 	`translated_title` text,
 	`translated_lang` text,
+	`translation_engine` text,
 	`translation_active` integer DEFAULT false NOT NULL,
 	`excerpt_html` text NOT NULL,
 	`full_html` text,

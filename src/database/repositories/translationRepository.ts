@@ -4,8 +4,11 @@ import type { Database } from '../createDatabase';
 import { refersToRow } from '../queueConditions';
 import { articleContents, articles, narrationPositions, queueItems } from '../schema';
 
-/** The title and the HTML are null if the original is already in `translatedLang`. */
-type Translation = Pick<ArticleContent, 'translatedTitle' | 'translatedHtml' | 'translatedLang'>;
+/** The other fields are null if the original is already in `translatedLang`. */
+type Translation = Pick<
+  ArticleContent,
+  'translatedTitle' | 'translatedHtml' | 'translatedLang' | 'translationEngine'
+>;
 
 /** The title that the Reader shows, for a query that joins `articles` to another table. */
 export const displayedArticleTitle = sql<string>`coalesce(

@@ -59,6 +59,8 @@ export const articleContents = sqliteTable('article_contents', {
     .references(() => articles.id, { onDelete: 'cascade' }),
   translatedTitle: text(),
   translatedLang: text(),
+  /** Google's terms require an attribution beside the output of its engine. */
+  translationEngine: text({ enum: ['google', 'apple', 'server'] }),
   /** Whether the Reader and the voice use the translation instead of the original. */
   translationActive: columnTypes.boolean(),
   // The bodies come last, so that a list reads the columns above without traversing them.

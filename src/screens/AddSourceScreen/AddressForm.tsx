@@ -38,7 +38,7 @@ export function AddressForm({ submitLabel, ...fieldProps }: AddressFormProps): R
     if (preview.isError) void preview.refetch();
   }
 
-  function leaveScreen(feed: Feed): void {
+  function handleSubscription(feed: Feed): void {
     notices.showNotice(`Subscribed to ${feed.title}`);
     // Home lists no episodes, so going back would show nothing new.
     if (feed.kind === 'podcast') openFeed(feed);
@@ -61,7 +61,7 @@ export function AddressForm({ submitLabel, ...fieldProps }: AddressFormProps): R
       {preview.isSuccess && (
         <FeedPreviewSheet
           target={{ address }}
-          onSubscribed={leaveScreen}
+          onSubscribed={handleSubscription}
           onClose={() => setIsSubmitted(false)}
         />
       )}

@@ -17,8 +17,11 @@ import { RestoreDialog } from './RestoreDialog';
 
 export function BackupScreen(): ReactNode {
   const { backup } = useServices();
-  const exporting = useMutation({ mutationFn: backup.exportBackup });
-  const picking = useMutation({ mutationFn: backup.pickBackup, meta: { rendersError: true } });
+  const exportRequest = useMutation({ mutationFn: backup.exportBackup });
+  const fileSelection = useMutation({
+    mutationFn: backup.pickBackup,
+    meta: { rendersError: true },
+  });
 
   return (
     <Screen>
@@ -37,8 +40,8 @@ export function BackupScreen(): ReactNode {
             <Button
               label="Back up now"
               icon={Archive}
-              isLoading={exporting.isPending}
-              onPress={exporting.mutate}
+              isLoading={exportRequest.isPending}
+              onPress={exportRequest.mutate}
             />
           </Card>
         </Section>
@@ -48,20 +51,22 @@ export function BackupScreen(): ReactNode {
               A backup replaces what’s on this device. You see what it holds before anything
               changes.
             </Text>
-            {picking.isError && (
-              <Banner isError icon={TriangleAlert} title={getUserMessage(picking.error)} />
+            {fileSelection.isError && (
+              <Banner isError icon={TriangleAlert} title={getUserMessage(fileSelection.error)} />
             )}
             <Button
               variant="tonal"
               label="Choose a backup"
               icon={ArchiveRestore}
-              isLoading={picking.isPending}
-              onPress={picking.mutate}
+              isLoading={fileSelection.isPending}
+              onPress={fileSelection.mutate}
             />
           </Card>
         </Section>
       </ScrollColumn>
-      {picking.data && <RestoreDialog manifest={picking.data} onClose={picking.reset} />}
+      {fileSelection.data && (
+        <RestoreDialog manifest={fileSelection.data} onClose={fileSelection.reset} />
+      )}
     </Screen>
   );
 }

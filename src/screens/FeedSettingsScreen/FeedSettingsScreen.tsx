@@ -1,5 +1,3 @@
-import { FeedAccountSection } from '../../components/FeedAccountSection';
-import { FeedProSettings } from '../../components/FeedProSettings';
 import type { ReactNode } from 'react';
 import { AppBar } from '../../components/AppBar';
 import { QueryContent } from '../../components/QueryContent';
@@ -10,7 +8,9 @@ import { feeds, folders } from '../../database/schema';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { DeleteFeedCard } from './DeleteFeedCard';
+import { FeedAccountSection } from './FeedAccountSection';
 import { FeedDetailsCard } from './FeedDetailsCard';
+import { FeedProSettings } from './FeedProSettings';
 
 export function FeedSettingsScreen({ route, navigation }: ScreenProps<'FeedSettings'>): ReactNode {
   const { feedId } = route.params;

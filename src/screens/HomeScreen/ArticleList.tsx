@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { ProBanner } from '../../components/ProBanner';
 import { QueryContent } from '../../components/QueryContent';
 import { RefreshControl } from '../../components/RefreshControl';
 import type { ArticleListItem } from '../../database/repositories/articleListRepository';
 import { loadNextPage } from '../../hooks/infiniteQueries';
 import { useStyles } from './HomeScreen.styles';
+import { ProBanner } from './ProBanner';
 import type { ArticleListQuery } from './useArticleList';
 
 interface ArticleListProps {

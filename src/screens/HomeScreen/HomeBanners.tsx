@@ -2,9 +2,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { SignInBanner } from '../../components/SignInBanner';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStyles } from './HomeScreen.styles';
+import { SignInBanner } from './SignInBanner';
 
 export function HomeBanners({ onRetry }: { onRetry: () => void }): ReactNode {
   const styles = useStyles();

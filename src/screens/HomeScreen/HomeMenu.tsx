@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import Link from 'lucide-react-native/icons/link';
 import { type ReactNode, useState } from 'react';
-import { ImportArticleDialog } from '../../components/ImportArticleDialog';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import type { ArticleFilter } from '../../database/repositories/articleListRepository';
 import { useServices } from '../../hooks/useServices';
 import { markAllRead } from '../../library/markAllRead';
+import { ImportArticleDialog } from './ImportArticleDialog';
 
 export interface HomeMenuProps {
   filter: ArticleFilter;

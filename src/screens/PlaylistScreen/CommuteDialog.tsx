@@ -16,7 +16,7 @@ export function CommuteDialog({ onClose }: { onClose: () => void }): ReactNode {
   const voiceSpeed = useVoicePrefs((prefs) => prefs.speed);
   const [minutes, setMinutes] = useSetting('commuteMinutes');
   const [includesEpisodes, setIncludesEpisodes] = useState(false);
-  const filling = useMutation({ mutationFn: fillQueue, onSuccess: onClose });
+  const fillRequest = useMutation({ mutationFn: fillQueue, onSuccess: onClose });
 
   async function fillQueue(): Promise<void> {
     const items = await planCommute(services, {
@@ -37,8 +37,8 @@ export function CommuteDialog({ onClose }: { onClose: () => void }): ReactNode {
       title="Fill my commute"
       message="Adds unread stories from a mix of your sources, timed at your listening speed."
       confirmLabel="Fill"
-      isConfirming={filling.isPending}
-      onConfirm={filling.mutate}
+      isConfirming={fillRequest.isPending}
+      onConfirm={fillRequest.mutate}
       onClose={onClose}
     >
       <LabeledSlider

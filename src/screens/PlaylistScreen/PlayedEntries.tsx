@@ -5,10 +5,10 @@ import { Icon } from '../../components/Icon';
 import { IconLabel } from '../../components/IconLabel';
 import { Section } from '../../components/Section';
 import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import { useQueueEdits } from '../../hooks/useQueueEdits';
 import { ENTRY_ICONS } from './entryIcons';
 import { useStyles } from './PlaylistScreen.styles';
 import { RemovableRow } from './RemovableRow';
-import { useQueueEdits } from '../../hooks/useQueueEdits';
 
 /** These rows are not virtualized, so only the most recent are shown. */
 const MAX_ROW_COUNT = 20;

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { TabHeader } from '../../components/TabHeader';
 import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import { useQueueEdits } from '../../hooks/useQueueEdits';
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
 import { getRemainingSeconds } from '../../playback/getRemainingSeconds';
 import { formatDuration, joinMetadata } from '../../utils/formatting';
 import { QueueDownloadButton } from './QueueDownloadButton';
-import { useQueueEdits } from '../../hooks/useQueueEdits';
 
 export function PlaylistHeader({ entries }: { entries: QueueEntry[] }): ReactNode {
   const voiceSpeed = useVoicePrefs((prefs) => prefs.speed);

@@ -5,12 +5,12 @@ import DraggableFlatList, { type DragEndParams } from 'react-native-draggable-fl
 import type { Action } from '../../components/Button';
 import { Section } from '../../components/Section';
 import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import { useQueueEdits } from '../../hooks/useQueueEdits';
 import { LAYOUT, SPACING } from '../../theme';
 import { CurrentEntryCard } from './CurrentEntryCard';
 import { PlayedEntries } from './PlayedEntries';
 import { useStyles } from './PlaylistScreen.styles';
 import { UpcomingEntryRow } from './UpcomingEntryRow';
-import { useQueueEdits } from '../../hooks/useQueueEdits';
 
 interface QueueListProps {
   entries: QueueEntry[];

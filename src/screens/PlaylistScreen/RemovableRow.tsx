@@ -7,8 +7,8 @@ import { type SwipeAction, SwipeableRow } from '../../components/SwipeableRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
-import { useStyles } from './PlaylistScreen.styles';
 import { useQueueEdits } from '../../hooks/useQueueEdits';
+import { useStyles } from './PlaylistScreen.styles';
 
 interface RemovableRowProps extends PropsWithChildren {
   entry: QueueEntry;

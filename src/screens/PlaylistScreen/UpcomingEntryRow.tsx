@@ -6,13 +6,13 @@ import { IconLabel } from '../../components/IconLabel';
 import type { SwipeAction } from '../../components/SwipeableRow';
 import { Touchable } from '../../components/Touchable';
 import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import { useQueueEdits } from '../../hooks/useQueueEdits';
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
 import { getRemainingSeconds } from '../../playback/getRemainingSeconds';
 import { formatDuration, joinMetadata } from '../../utils/formatting';
 import { ENTRY_ICONS } from './entryIcons';
 import { useStyles } from './PlaylistScreen.styles';
 import { RemovableRow } from './RemovableRow';
-import { useQueueEdits } from '../../hooks/useQueueEdits';
 
 interface UpcomingEntryRowProps {
   entry: QueueEntry;

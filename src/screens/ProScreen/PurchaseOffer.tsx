@@ -32,8 +32,9 @@ export function PurchaseOffer(): ReactNode {
   const restore = useMutation({
     mutationFn: () => entitlements.restorePurchases(),
     onSuccess(result) {
-      if (result.status === 'failed')
-        {notices.showNotice('Purchases couldn’t be restored. Try again.');}
+      if (result.status === 'failed') {
+        notices.showNotice('Purchases couldn’t be restored. Try again.');
+      }
       if (result.status !== 'completed') return;
       const hasPurchase = getRemainingMs(result.entitlement) > 0;
       notices.showNotice(hasPurchase ? 'Purchases restored' : 'No purchases to restore');

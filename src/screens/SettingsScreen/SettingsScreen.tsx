@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { AccountsRow } from '../../components/AccountsRow';
 import { Card } from '../../components/Card';
-import { NotificationSettingsSection } from '../../components/NotificationSettingsSection';
-import { ProStatusRow } from '../../components/ProStatusRow';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { Section } from '../../components/Section';
 import { TabHeader } from '../../components/TabHeader';
 import { TextSizeControl } from '../../components/TextSizeControl';
 import { ThemePicker } from '../../components/ThemePicker';
-import { TranslationRow } from '../../components/TranslationRow';
-import { VoiceRow } from '../../components/VoiceRow';
+import { AccountsRow } from './AccountsRow';
+import { NotificationSettingsSection } from './NotificationSettingsSection';
+import { ProStatusRow } from './ProStatusRow';
 import { ScreenLinkRow } from './ScreenLinkRow';
+import { TranslationRow } from './TranslationRow';
+import { VoiceRow } from './VoiceRow';
 
 export function SettingsScreen(): ReactNode {
   return (

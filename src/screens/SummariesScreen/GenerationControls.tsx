@@ -9,7 +9,7 @@ import { useProvidersWithKey } from '../../hooks/useProviders';
 import { useServices } from '../../hooks/useServices';
 import type { SummarySubject } from '../../summaries/loadSummarySource';
 import { GenerateButton } from './GenerateButton';
-import { ModelCard } from './ModelCard';
+import { ModelPicker } from './ModelPicker';
 
 /** The choice of provider and model with Generate or, without any key, the way to Settings. */
 export function GenerationControls({ subject }: { subject: SummarySubject }): ReactNode {
@@ -23,7 +23,7 @@ export function GenerationControls({ subject }: { subject: SummarySubject }): Re
         const provider = providers.find((id) => id === preferredProvider) ?? providers[0];
         return provider ? (
           <>
-            <ModelCard provider={provider} providers={providers} />
+            <ModelPicker provider={provider} providers={providers} />
             {/* The key clears a failure once the provider or an API key has changed. */}
             <GenerateButton
               key={`${provider}-${providersQuery.dataUpdatedAt}`}

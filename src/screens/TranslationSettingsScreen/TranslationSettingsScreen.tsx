@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { AppBar } from '../../components/AppBar';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
+import { GoogleAttribution } from './GoogleAttribution';
 import { LanguageSection } from './LanguageSection';
 import { ModeSection } from './ModeSection';
 
@@ -12,6 +13,7 @@ export function TranslationSettingsScreen(): ReactNode {
       <ScrollColumn>
         <LanguageSection />
         <ModeSection />
+        <GoogleAttribution />
       </ScrollColumn>
     </Screen>
   );

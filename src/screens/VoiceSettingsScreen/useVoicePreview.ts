@@ -1,4 +1,4 @@
-import { usePlayback } from '../../hooks/usePlayback';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import type { VoiceOption } from '../../speech/voice';
 import { isSameVoice } from '../../speech/voiceOptions';
@@ -10,7 +10,7 @@ interface VoicePreview {
 
 export function useVoicePreview(voice: VoiceOption): VoicePreview {
   const { playback } = useServices();
-  const isPreviewing = usePlayback((state) => isSameVoice(voice, state.previewedVoice));
+  const isPreviewing = usePlaybackState((state) => isSameVoice(voice, state.previewedVoice));
   return {
     isPreviewing,
     togglePreview: isPreviewing ? playback.pausePlayback : () => playback.previewVoice(voice),

@@ -1,1 +1,0 @@
-export { AccountsRow } from './AccountsRow';

@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+import { Image, type ImageProps } from 'expo-image';
+import { type ReactNode, useState } from 'react';
+import type { ArticleImage } from '../../articles/blocks';
+import { useServices } from '../../hooks/useServices';
+
+interface ArticleImageViewProps extends Pick<ImageProps, 'contentFit' | 'onLoad' | 'style'> {
+  image: ArticleImage;
+  /** The article whose saved copy of `image` is preferred. */
+  articleId: number | undefined;
+  /** Called when no source of the image loads. The component then renders nothing. */
+  onFailure?: () => void;
+}
+
+export function ArticleImageView({
+  image,
+  articleId,
+  onFailure,
+  ...imageProps
+}: ArticleImageViewProps): ReactNode {
+  const { articles } = useServices();
+  const [failureCount, setFailureCount] = useState(0);
+  const { data: uris } = useQuery({
+    queryKey: ['imageUris', articleId, image.url, image.imageId],
+    queryFn: () => articles.listImageUris(image, articleId),
+  });
+  if (failureCount === uris?.length) return null;
+
+  function tryNextUri(): void {
+    setFailureCount(failureCount + 1);
+    if (failureCount + 1 === uris?.length) onFailure?.();
+  }
+
+  return (
+    <Image
+      {...imageProps}
+      source={uris?.[failureCount]}
+      accessibilityLabel={image.alt}
+      onError={tryNextUri}
+    />
+  );
+}

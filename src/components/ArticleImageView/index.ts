@@ -1,0 +1,1 @@
+export { ArticleImageView } from './ArticleImageView';

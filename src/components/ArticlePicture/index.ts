@@ -1,1 +1,0 @@
-export { ArticlePicture } from './ArticlePicture';

@@ -1,1 +1,0 @@
-export { ArticleTagSheet } from './ArticleTagSheet';

@@ -1,1 +1,0 @@
-export { FeedAccountSection } from './FeedAccountSection';

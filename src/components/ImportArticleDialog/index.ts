@@ -1,1 +1,0 @@
-export { ImportArticleDialog } from './ImportArticleDialog';

@@ -1,1 +1,0 @@
-export { MissingModelBanner } from './MissingModelBanner';

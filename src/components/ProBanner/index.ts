@@ -1,1 +1,0 @@
-export { ProBanner } from './ProBanner';

@@ -1,1 +1,0 @@
-export { ProStatusRow } from './ProStatusRow';

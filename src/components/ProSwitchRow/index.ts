@@ -1,1 +1,0 @@
-export { ProSwitchRow } from './ProSwitchRow';

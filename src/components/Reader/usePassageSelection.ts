@@ -1,0 +1,45 @@
+import { selectionAsync } from 'expo-haptics';
+import { useCallback, useState } from 'react';
+import type { Narration, Utterance } from '../../playback/narration';
+
+export interface PassageSelection {
+  /** The text in which the selection was made. It stays on screen even if newer text arrives. */
+  narration: Narration;
+  /** The long-pressed sentence, which is one end of `sentences`. */
+  anchor: Utterance;
+  sentences: Utterance[];
+}
+
+interface SelectionControls {
+  selection: PassageSelection | null;
+  startSelection: (sentence: Utterance) => void;
+  extendSelection: (sentence: Utterance) => void;
+  clearSelection: () => void;
+}
+
+function extendTo(selection: PassageSelection, sentence: Utterance): PassageSelection {
+  const { utterances } = selection.narration;
+  const endIndices = [utterances.indexOf(selection.anchor), utterances.indexOf(sentence)];
+  return {
+    ...selection,
+    sentences: utterances.slice(Math.min(...endIndices), Math.max(...endIndices) + 1),
+  };
+}
+
+export function usePassageSelection(currentNarration: Narration | null): SelectionControls {
+  const [selection, setSelection] = useState<PassageSelection | null>(null);
+  const narration = selection?.narration ?? currentNarration;
+
+  const startSelection = useCallback(
+    (anchor: Utterance) => {
+      setSelection(narration && { narration, anchor, sentences: [anchor] });
+      selectionAsync().catch(console.error);
+    },
+    [narration],
+  );
+  const extendSelection = useCallback((sentence: Utterance) => {
+    setSelection((current) => current && extendTo(current, sentence));
+  }, []);
+
+  return { selection, startSelection, extendSelection, clearSelection: () => setSelection(null) };
+}

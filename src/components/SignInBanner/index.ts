@@ -1,1 +1,0 @@
-export { SignInBanner } from './SignInBanner';

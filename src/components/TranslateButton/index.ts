@@ -1,1 +1,0 @@
-export { TranslateButton } from './TranslateButton';

@@ -1,1 +1,0 @@
-export { TranslationRow } from './TranslationRow';

@@ -1,1 +1,0 @@
-export { VoiceRow } from './VoiceRow';

@@ -1,0 +1,51 @@
+import { useMutation } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
+import { type ReactNode, useState } from 'react';
+import { Banner } from '../../../components/Banner';
+import { ModelDownloadDialog } from '../../../components/ModelDownloadDialog';
+import { articles } from '../../../database/schema';
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { useIsProUnlocked } from '../../../hooks/useIsProUnlocked';
+import { useServices } from '../../../hooks/useServices';
+import { useTranslationSettings } from '../../../hooks/useTranslationSettings';
+import { formatLanguagePair } from '../../../translation/languages';
+
+/** Offers the model that whole-feed translation is waiting for, if there is one. */
+export function MissingModelBanner({ feedId }: { feedId: number }): ReactNode {
+  const { notices, translation } = useServices();
+  const isProUnlocked = useIsProUnlocked();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const { data: languages, refetch } = useDatabaseQuery({
+    key: ['missingModel', feedId, useTranslationSettings()],
+    tables: [articles],
+    query: () => translation.findMissingModel(feedId),
+  });
+  const download = useMutation({
+    mutationFn: translation.downloadModel,
+    async onSuccess() {
+      translation.translateFeeds().catch(notices.showError);
+      await refetch();
+    },
+  });
+
+  if (!languages || !isProUnlocked) return null;
+  const title = formatLanguagePair(languages);
+  if (download.isPending) return <Banner icon={Download} title={title} detail="Downloading…" />;
+  return (
+    <>
+      <Banner
+        icon={Download}
+        title={title}
+        detail="Translation starts once this language is downloaded."
+        action={{ label: 'Get it', onPress: () => setIsDialogOpen(true) }}
+      />
+      {isDialogOpen && (
+        <ModelDownloadDialog
+          languages={languages}
+          onConfirm={() => download.mutate(languages)}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import Download from 'lucide-react-native/icons/download';
+import Languages from 'lucide-react-native/icons/languages';
+import type { ReactNode } from 'react';
+import { Card } from '../../../components/Card';
+import { Section } from '../../../components/Section';
+import { countOfflineArticles } from '../../../database/repositories/offlineSaveRepository';
+import { articles, offlineSaves } from '../../../database/schema';
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import type { Feed } from '../../../types';
+import { formatCount } from '../../../utils/formatting';
+import { MissingModelBanner } from './MissingModelBanner';
+import { ProSwitchRow } from './ProSwitchRow';
+import { useUpdateFeed } from './useUpdateFeed';
+
+export function NewArticlesSection({ feed }: { feed: Feed }): ReactNode {
+  const updateFeed = useUpdateFeed(feed.id);
+  const { data: offlineCount } = useDatabaseQuery({
+    key: ['offlineArticleCount', feed.id],
+    tables: [offlineSaves, articles],
+    query: (database) => countOfflineArticles(database, feed.id),
+  });
+  return (
+    <Section title="Unread and new stories">
+      <Card>
+        <ProSwitchRow
+          icon={Languages}
+          title="Translate whole feed"
+          subtitle="Stories arrive in your language"
+          value={feed.translateAll}
+          onChange={(translateAll) => updateFeed({ translateAll })}
+        />
+        <ProSwitchRow
+          icon={Download}
+          title="Save for offline"
+          subtitle={
+            offlineCount
+              ? `${formatCount(offlineCount, 'story', 'stories')} ready offline`
+              : 'Full text and pictures'
+          }
+          value={feed.offlineSave}
+          onChange={(offlineSave) => updateFeed({ offlineSave })}
+        />
+      </Card>
+      {feed.translateAll && <MissingModelBanner feedId={feed.id} />}
+    </Section>
+  );
+}
