@@ -5,6 +5,8 @@ async function createOperations() {
   const sqlite = await initializeSqlite();
   const pool = await sqlite.installOpfsSAHPoolVfs();
   const database = new pool.OpfsSAHPoolDb('/earshot.db');
+  // This storage has no shared memory, so write-ahead logging needs an exclusive lock.
+  database.exec('PRAGMA main.locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY');
   const filePaths = new Set();
 
   function writeFile(path, bytes) {
