@@ -32,7 +32,11 @@ export function createVoiceResolver(
   return {
     async resolveVoice(language) {
       const voice = await catalog.findVoice(language);
-      if (!voice) throw new UserError(`This device has no ${getLanguageName(language)} voice.`);
+      if (!voice) {
+        throw new UserError(
+          `This device has no ${getLanguageName(language)} voice. Install one, or choose an online voice.`,
+        );
+      }
 
       const isOnlineUsable = networkMonitor.getState().isOnline && Date.now() >= onlineRetryTime;
       const needsFallback = voice.source === 'online' && !isOnlineUsable;

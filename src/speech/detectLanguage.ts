@@ -5,9 +5,24 @@ import { isKnownLanguage, parseLocale } from '../utils/locales';
 /** The detector reads no more than this. */
 const SAMPLE_LENGTH = 1000;
 
-/** These make up about a tenth of English prose. */
-const ENGLISH_WORD_PATTERN = / (?:the|and|that|with|from)(?= )/gi;
-const MIN_ENGLISH_WORD_RATIO = 0.05;
+/**
+ * Frequent words or characters that no similar language shares. They identify most prose without
+ * the detector, whose loading would delay the first sentence.
+ */
+const MARKER_PATTERNS = Object.entries({
+  en: / (?:the|and|that|with|from)(?= )/gi,
+  de: / (?:und|ist|nicht|mit|von|für|auf|sich|eine|auch|zu|ich)(?= )/gi,
+  es: / (?:los|las|y el|y la|y en|y de|sus|más|fue|también|según|muy)(?= )/gi,
+  fr: / (?:est|une|dans|pour|sur|avec|aux|sont|à la|et de)(?= )/gi,
+  it: / (?:il|che|della|delle|nel|gli|è|più|anche|sono)(?= )/gi,
+  nl: / (?:een|niet|zijn|voor|naar|wordt|van de|in de|op de)(?= )/gi,
+  pl: / (?:się|jest|że|w|oraz|przez|dla)(?= )/gi,
+  pt: / (?:não|uma|em|são|também|com o|com a|pelo|pela)(?= )/gi,
+  ja: /[のはをに]/g,
+  ko: /[는을를의] /g,
+  zh: /[这這们們是的]/g,
+});
+const MIN_MARKERS_PER_WORD = 0.04;
 
 /** A few unaccented words fit many languages, yet the detector calls its guess reliable. */
 const AMBIGUOUS_LETTERS_PATTERN = /^[a-z]{0,30}$/i;
@@ -18,7 +33,8 @@ const AMBIGUOUS_LETTERS_PATTERN = /^[a-z]{0,30}$/i;
  */
 export function detectLanguage(text: string, expectedLanguage: string | null): string {
   const sample = text.slice(0, SAMPLE_LENGTH);
-  if (isEnglish(sample)) return 'en';
+  const markedLanguage = findLanguageByMarkers(sample);
+  if (markedLanguage) return markedLanguage;
 
   const { languageCode } = parseLocale(expectedLanguage ?? '');
   const expectedCode = isKnownLanguage(languageCode) ? languageCode : 'en';
@@ -30,9 +46,9 @@ export function detectLanguage(text: string, expectedLanguage: string | null): s
   return isDetectable && result.isReliable() ? result.language : expectedCode;
 }
 
-function isEnglish(text: string): boolean {
-  const englishWordCount = text.match(ENGLISH_WORD_PATTERN)?.length ?? 0;
-  return englishWordCount > countWords(text) * MIN_ENGLISH_WORD_RATIO;
+function findLanguageByMarkers(text: string): string | undefined {
+  const threshold = Math.max(1, countWords(text) * MIN_MARKERS_PER_WORD);
+  return MARKER_PATTERNS.find(([, pattern]) => (text.match(pattern)?.length ?? 0) > threshold)?.[0];
 }
 
 /** The detector's table takes 30 MB of memory, so it is loaded only when a text needs it. */

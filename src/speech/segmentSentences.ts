@@ -1,12 +1,14 @@
 import segment from 'sentencex';
 import type { OffsetRange } from '../articles/blocks';
 import { parseLocale } from '../utils/locales';
+import { joinFragments } from './joinFragments';
+import { splitLongSentence } from './splitLongSentence';
 
 /**
- * The time that sentencex takes is quadratic in the length of its input, so it is given one window
- * at a time. This is also the length of the longest sentence, which speech engines limit.
+ * The time that sentencex takes is quadratic in the length of its input, so it is given at most
+ * 1,000 code points at a time, ending between two words if there is a space.
  */
-const WINDOW_LENGTH = 1000;
+const WINDOW_PATTERN = /.{1,1000}(?=\s|$)|.{1000}/suy;
 
 /** sentencex never ends a sentence at a closing quotation mark. */
 const SPACE_AFTER_QUOTE_PATTERN = /(?<=\.["”’])\s+(?=["“‘]?\p{Lu})/u;
@@ -23,23 +25,18 @@ export function segmentSentences(text: string, language: string): OffsetRange[] 
   while (startOffset < text.length) {
     const endOffset = findWindowEnd(text, startOffset);
     const fragments = segmentWindow(text, { startOffset, endOffset }, languageCode);
-    const ranges = joinAtAbbreviations(text, fragments);
+    const ranges = joinFragments(text, fragments, languageCode);
     // The window may end inside its last sentence, so the next window starts with that sentence.
     const openSentence = endOffset < text.length && ranges.length > 1 ? ranges.pop() : undefined;
     sentences.push(...ranges);
     startOffset = openSentence?.startOffset ?? endOffset;
   }
-  return sentences;
+  return sentences.flatMap((sentence) => splitLongSentence(text, sentence));
 }
 
-/** Ends the window between words, or at least between the code points of a text without spaces. */
 function findWindowEnd(text: string, startOffset: number): number {
-  const limit = startOffset + WINDOW_LENGTH;
-  if (limit >= text.length) return text.length;
-  const spaceOffset = text.slice(startOffset, limit).lastIndexOf(' ');
-  if (spaceOffset > 0) return startOffset + spaceOffset;
-  const splitsSurrogatePair = /[\udc00-\udfff]/.test(text.charAt(limit));
-  return splitsSurrogatePair ? limit - 1 : limit;
+  WINDOW_PATTERN.lastIndex = startOffset;
+  return WINDOW_PATTERN.test(text) ? WINDOW_PATTERN.lastIndex : text.length;
 }
 
 function segmentWindow(text: string, window: OffsetRange, languageCode: string): OffsetRange[] {
@@ -54,20 +51,4 @@ function segmentWindow(text: string, window: OffsetRange, languageCode: string):
       endOffset = startOffset + sentence.length;
       return { startOffset, endOffset };
     });
-}
-
-/** A short word with a full stop before a lower-case word is an abbreviation in any language. */
-function joinAtAbbreviations(text: string, fragments: OffsetRange[]): OffsetRange[] {
-  const sliceText = (range: OffsetRange): string => text.slice(range.startOffset, range.endOffset);
-  const sentences: OffsetRange[] = [];
-  for (const fragment of fragments) {
-    const previous = sentences.at(-1);
-    const isLowerCase = /^\p{Ll}(?!\p{Lu})/u.test(sliceText(fragment));
-    if (previous && isLowerCase && /(^|\s)\S{1,4}\.$/.test(sliceText(previous))) {
-      previous.endOffset = fragment.endOffset;
-    } else {
-      sentences.push(fragment);
-    }
-  }
-  return sentences;
 }

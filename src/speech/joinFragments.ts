@@ -1,0 +1,59 @@
+import type { OffsetRange } from '../articles/blocks';
+import { isAbbreviation } from './abbreviations';
+
+/** These write "19th" as "19.". */
+// prettier-ignore
+const DOTTED_ORDINAL_LANGUAGES = [
+  'cs', 'da', 'de', 'et', 'fi', 'hr', 'hu', 'is', 'lv', 'no', 'pl', 'sk', 'sl', 'sr', 'tr',
+];
+
+const LAST_WORD_PATTERN = /(?:^|[\s(„“«"-])([\p{L}\d.]{1,6})\.$/u;
+const LAST_WORD_SEARCH_LENGTH = 8;
+const INITIALS_PATTERN = /^(?:\p{Lu}\.)*\p{Lu}$/u;
+const NUMBER_PATTERN = /^\d{1,3}$/;
+const LOWER_CASE_WORD_PATTERN = /^\p{Ll}(?!\p{Lu})/u;
+/** As in "ASP.NET" and "/search?Q=1". A capitalized word there is a sentence that lacks its space. */
+const PUNCTUATION_IN_WORD_PATTERN = /^[.?!](?!\p{Lu}\p{Ll})[\p{Lu}\p{Ll}\d/]/u;
+
+/**
+ * Removes the false boundaries between `fragments`. A doubtful one is removed too: a speech engine
+ * still pauses at a full stop inside its text, but cannot join two texts.
+ */
+export function joinFragments(
+  text: string,
+  fragments: OffsetRange[],
+  languageCode: string,
+): OffsetRange[] {
+  const sliceText = (range: OffsetRange): string => text.slice(range.startOffset, range.endOffset);
+
+  function continuesSentence(sentence: OffsetRange, fragment: OffsetRange): boolean {
+    return (
+      PUNCTUATION_IN_WORD_PATTERN.test(text.slice(sentence.endOffset - 1, fragment.endOffset)) ||
+      endsWithAbbreviation(sliceText(sentence), sliceText(fragment), languageCode)
+    );
+  }
+
+  const sentences: OffsetRange[] = [];
+  for (const fragment of fragments) {
+    const sentence = sentences.at(-1);
+    if (sentence && continuesSentence(sentence, fragment)) sentence.endOffset = fragment.endOffset;
+    else sentences.push({ ...fragment });
+  }
+  return sentences;
+}
+
+function endsWithAbbreviation(sentence: string, nextText: string, languageCode: string): boolean {
+  const word = LAST_WORD_PATTERN.exec(sentence.slice(-LAST_WORD_SEARCH_LENGTH))?.[1];
+  if (!word) return false;
+  const isFirstWord = sentence === `${word}.`;
+  const isOrdinal =
+    NUMBER_PATTERN.test(word) && (isFirstWord || DOTTED_ORDINAL_LANGUAGES.includes(languageCode));
+  // sentencex recognizes English initials, and `segmentSentences` splits "plan B. The" on purpose.
+  const isInitial = languageCode !== 'en' && INITIALS_PATTERN.test(word);
+  return (
+    isInitial ||
+    isOrdinal ||
+    isAbbreviation(word, languageCode) ||
+    LOWER_CASE_WORD_PATTERN.test(nextText)
+  );
+}
