@@ -32,6 +32,11 @@ export const browserFileStore: FileStore = {
     return blob ? URL.createObjectURL(blob) : null;
   },
 
+  async readFileHeader(location, byteCount) {
+    const blob = (await readBlob(location)) ?? new Blob();
+    return new Uint8Array(await blob.slice(0, byteCount).arrayBuffer());
+  },
+
   async deleteFile({ directory, name }) {
     const cache = await caches.open(directory);
     await cache.delete(`/${encodeURIComponent(name)}`);

@@ -44,6 +44,15 @@ export const deviceFileStore: FileStore = {
     return file.exists ? file.uri : null;
   },
 
+  async readFileHeader(location, byteCount) {
+    const handle = resolveFile(location).open();
+    try {
+      return handle.readBytes(byteCount);
+    } finally {
+      handle.close();
+    }
+  },
+
   async deleteFile(location) {
     deleteIfExists(resolveFile(location));
   },

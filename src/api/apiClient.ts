@@ -1,4 +1,4 @@
-import axios, { type AxiosInstance, isAxiosError, isCancel } from 'axios';
+import axios, { type AxiosInstance, type AxiosResponse, isAxiosError, isCancel } from 'axios';
 import type { components } from './schema.generated';
 
 export type ApiSchemas = components['schemas'];
@@ -17,6 +17,14 @@ export class ApiError extends Error {
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
+/** No route returns HTML. A captive portal answers every request with its page and status 200. */
+function rejectHtmlResponse(response: AxiosResponse): AxiosResponse {
+  if (String(response.headers['content-type']).startsWith('text/html')) {
+    throw new ApiError('serverUnreachable', `The response to ${response.config.url} is text/html`);
+  }
+  return response;
+}
+
 /** Creates the client of Earshot's server. A failed request rejects with an `ApiError`. */
 export function createApiClient(getServerUrl: () => string | null): AxiosInstance {
   const client = axios.create({ timeout: DEFAULT_TIMEOUT_MS });
@@ -27,7 +35,7 @@ export function createApiClient(getServerUrl: () => string | null): AxiosInstanc
     return { ...request, baseURL };
   });
 
-  client.interceptors.response.use(null, (error: unknown) => {
+  client.interceptors.response.use(rejectHtmlResponse, (error: unknown) => {
     if (isCancel(error) || !isAxiosError<Partial<ApiSchemas['ErrorResponse']>>(error)) throw error;
     // The axios error is not kept as the cause because it holds the request's headers.
     const body = error.response?.data;

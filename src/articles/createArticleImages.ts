@@ -93,8 +93,9 @@ export function createArticleImages({
         await listExistingArticleIds(database, fileNames.map(parseArticleId)),
       );
       for (const name of fileNames) {
-        if (!existingIds.has(parseArticleId(name)))
-          {await fileStore.deleteFile({ directory: 'images', name });}
+        if (!existingIds.has(parseArticleId(name))) {
+          await fileStore.deleteFile({ directory: 'images', name });
+        }
       }
     },
   };

@@ -48,8 +48,9 @@ export function createScheduler<Result>(
 
   return (id, priority) => {
     const task = tasksById.get(id) ?? addTask(id);
-    if (priority === 'foreground' && waitingIds.background.delete(id))
-      {waitingIds.foreground.add(id);}
+    if (priority === 'foreground' && waitingIds.background.delete(id)) {
+      waitingIds.foreground.add(id);
+    }
     startWaitingTasks();
     return task.result;
   };

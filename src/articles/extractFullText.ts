@@ -59,10 +59,6 @@ async function requestExtraction(
   const response = await apiClient.post<ApiSchemas['ExtractResponse']>('/extract', request, {
     timeout: REQUEST_TIMEOUT_MS,
   });
-  // A captive portal answers every request with its own page and status 200.
-  if (typeof response.data?.html !== 'string') {
-    throw new ApiError('serverUnreachable', 'The response to POST /extract has no `html`');
-  }
   return response.data;
 }
 

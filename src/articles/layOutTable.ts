@@ -74,8 +74,9 @@ export function layOutTable(tableRows: TableCell[][]): TableLayout {
   const columns = measureColumns(rows);
   for (const row of rows) {
     const filledCount = countColumns(row);
-    if (filledCount < columns.length)
-      {row.push(createEmptyCell(filledCount, columns.length - filledCount));}
+    if (filledCount < columns.length) {
+      row.push(createEmptyCell(filledCount, columns.length - filledCount));
+    }
   }
   return { rows, columns };
 }

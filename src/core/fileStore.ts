@@ -25,6 +25,8 @@ export interface FileStore {
   downloadFile(location: FileLocation, url: string, options?: DownloadOptions): Promise<string>;
   /** Returns null if the file does not exist. */
   getFileUri(location: FileLocation): Promise<string | null>;
+  /** Returns at most the first `byteCount` bytes of the file, which must exist. */
+  readFileHeader(location: FileLocation, byteCount: number): Promise<Uint8Array>;
   /** Does nothing if the file does not exist. */
   deleteFile(location: FileLocation): Promise<void>;
   listFiles(directory: DirectoryName): Promise<StoredFile[]>;

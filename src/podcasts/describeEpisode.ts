@@ -5,7 +5,7 @@ import type { NetworkRestriction } from './networkRestriction';
 
 type EpisodeProgress = Pick<Episode, 'durationSec' | 'positionSec' | 'played'>;
 
-export interface DownloadStatus {
+interface DownloadStatus {
   state: DownloadState | null;
   /** Undefined unless the transfer is running. */
   percentage: number | undefined;
@@ -29,7 +29,7 @@ export function isFailedDownload(state: DownloadState | null): boolean {
 }
 
 /** From 0 to 1, or null unless the episode is started, unplayed and of known length. */
-export function getHeardFraction({
+export function getPlayedFraction({
   durationSec,
   positionSec,
   played,

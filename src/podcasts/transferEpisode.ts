@@ -16,20 +16,31 @@ interface TransferOptions {
 /** expo-file-system has one error code for every cause, so only the system's message tells. */
 const STORAGE_FULL_PATTERN = /ENOSPC|no space left|enough space|out of space/i;
 
+/** A captive portal or a paywall answers with status 200 and a page, JSON or nothing. */
+const NON_AUDIO_PATTERN = /^\s*(?:[<{]|$)/;
+const HEADER_BYTE_COUNT = 256;
+
 /** Downloads an episode's audio and chapters, and returns the download's next state. */
 export async function transferEpisode(
   dependencies: TransferDependencies,
   { episode, fileName }: EpisodeDownload,
   { signal, onPercentage }: TransferOptions,
 ): Promise<DownloadState> {
+  const { fileStore } = dependencies;
+  const location = getFileLocation(fileName);
   onPercentage(0);
   try {
-    await dependencies.fileStore.downloadFile(getFileLocation(fileName), episode.audioUrl, {
+    await fileStore.downloadFile(location, episode.audioUrl, {
       signal,
       onProgress({ bytesWritten, totalBytes }) {
         if (totalBytes > 0) onPercentage(Math.floor((100 * bytesWritten) / totalBytes));
       },
     });
+    const header = await fileStore.readFileHeader(location, HEADER_BYTE_COUNT);
+    if (NON_AUDIO_PATTERN.test(new TextDecoder().decode(header))) {
+      await fileStore.deleteFile(location);
+      return 'failed';
+    }
     await loadChapters(dependencies, episode.id);
     return signal.aborted ? 'pending' : 'complete';
   } catch (error) {

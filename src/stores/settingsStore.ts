@@ -4,15 +4,12 @@ import {
   type PersistedStore,
   type SettingsStorage,
 } from './createPersistedStore';
+import { createRangeSchema } from './createRangeSchema';
 
 /** The font size of an article's body, in dp. */
 export const TEXT_SIZE_RANGE = { minimum: 15, maximum: 28, default: 19 };
 
 export const COMMUTE_MINUTE_RANGE = { minimum: 5, maximum: 180, default: 30 };
-
-function createRangeSchema(range: typeof TEXT_SIZE_RANGE): z.ZodCatch<z.ZodInt> {
-  return z.int().min(range.minimum).max(range.maximum).catch(range.default);
-}
 
 const minuteOfDaySchema = z
   .int()

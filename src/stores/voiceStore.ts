@@ -6,6 +6,7 @@ import {
   type PersistedStore,
   type SettingsStorage,
 } from './createPersistedStore';
+import { createRangeSchema } from './createRangeSchema';
 
 export const VOICE_PREF_RANGES = {
   speed: { minimum: 0.5, maximum: 3, step: 0.1, default: 1 },
@@ -15,11 +16,6 @@ export const VOICE_PREF_RANGES = {
 };
 
 export type NumericVoicePref = keyof typeof VOICE_PREF_RANGES;
-
-function createRangeSchema(name: NumericVoicePref): z.ZodCatch<z.ZodNumber> {
-  const range = VOICE_PREF_RANGES[name];
-  return z.number().min(range.minimum).max(range.maximum).catch(range.default);
-}
 
 const voiceOptionSchema = z.object({
   id: z.string(),
@@ -31,10 +27,10 @@ const voiceOptionSchema = z.object({
 export const voicePrefsSchema = z.object({
   /** The selected voice of each language, by ISO 639 code. */
   voiceByLanguage: z.record(z.string(), voiceOptionSchema).catch({}),
-  speed: createRangeSchema('speed'),
-  pitch: createRangeSchema('pitch'),
-  sentencePauseMs: createRangeSchema('sentencePauseMs'),
-  paragraphPauseMs: createRangeSchema('paragraphPauseMs'),
+  speed: createRangeSchema(VOICE_PREF_RANGES.speed),
+  pitch: createRangeSchema(VOICE_PREF_RANGES.pitch),
+  sentencePauseMs: createRangeSchema(VOICE_PREF_RANGES.sentencePauseMs),
+  paragraphPauseMs: createRangeSchema(VOICE_PREF_RANGES.paragraphPauseMs),
 });
 
 export type VoicePrefs = z.infer<typeof voicePrefsSchema>;

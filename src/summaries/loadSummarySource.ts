@@ -41,6 +41,10 @@ export async function loadSummarySource(
   const texts = await loadTexts(database, articleIds);
   const [first] = texts;
   if (!first) throw new UserError('No stories to summarize');
+  // Given only a title, a model invents the story.
+  if (texts.length === 1 && !passage && !first.body) {
+    throw new UserError('This story has no text to summarize');
+  }
   return {
     title: formatSummaryTitle(subject, first.title),
     texts: passage ? [{ ...first, body: passage }] : texts,

@@ -1,4 +1,5 @@
 import { articleContents } from '../../src/database/schema';
+import { CAPTIVE_PORTAL_RESPONSE } from '../fakes/createFakeHttpServer';
 import { createArticleFixture, EXTRACT_URL, EXTRACTED_PAGE } from './articleFixture';
 
 test('stores the extracted text with its word count and author', async () => {
@@ -51,7 +52,7 @@ test('sends one request for simultaneous and repeated calls', async () => {
 test.each([
   ['a timeout', { status: 504, body: { code: 'fetchTimeout' } }, 'fetchTimeout'],
   ['a gateway error', { status: 503, body: 'Unavailable' }, 'serverUnreachable'],
-  ['a captive portal', { status: 200, body: '<h1>Sign in</h1>' }, 'serverUnreachable'],
+  ['a captive portal', CAPTIVE_PORTAL_RESPONSE, 'serverUnreachable'],
 ])('records %s as a failure', async (_condition, response, extractErrorCode) => {
   const { articles, httpServer, insertArticle, loadArticle } = await createArticleFixture();
   const id = await insertArticle();

@@ -30,6 +30,9 @@ export function createFakeFileStore(httpClient: AxiosInstance): FakeFileStore {
     async getFileUri(location) {
       return contentByUri.has(buildUri(location)) ? buildUri(location) : null;
     },
+    async readFileHeader(location, byteCount) {
+      return Buffer.from(contentByUri.get(buildUri(location))!).subarray(0, byteCount);
+    },
     async deleteFile(location) {
       contentByUri.delete(buildUri(location));
     },

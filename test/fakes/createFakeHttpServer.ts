@@ -14,6 +14,11 @@ export interface FakeResponse {
   body?: unknown;
 }
 
+export const CAPTIVE_PORTAL_RESPONSE: FakeResponse = {
+  headers: { 'content-type': 'text/html; charset=utf-8' },
+  body: '<h1>Sign in</h1>',
+};
+
 type RequestHandler = (request: FakeRequest) => FakeResponse | Promise<FakeResponse>;
 
 export interface FakeHttpServer {

@@ -1,6 +1,6 @@
 import type { VoiceOption } from '../../src/speech/voice';
 import { SERVER_URL } from '../fakes/createFakeCoreAdapters';
-import type { FakeResponse } from '../fakes/createFakeHttpServer';
+import { CAPTIVE_PORTAL_RESPONSE, type FakeResponse } from '../fakes/createFakeHttpServer';
 import { encodeClip } from '../fakes/createFakeSynthesizer';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
 
@@ -61,7 +61,9 @@ test('skips a story whose language has no voice', async () => {
   await playback.playItems([await addArticle('Phare', { excerptHtml: FRENCH_HTML })]);
 
   expect(await listener.getSpokenText()).toBe('Harbor Post. First');
-  expect(listNoticeMessages()).toEqual([expect.stringContaining('Skipped “Phare”. This device has no French voice.')]);
+  expect(listNoticeMessages()).toEqual([
+    expect.stringContaining('Skipped “Phare”. This device has no French voice.'),
+  ]);
 });
 
 test('offline, a device voice reads the whole story, with one notice', async () => {
@@ -76,6 +78,7 @@ test('offline, a device voice reads the whole story, with one notice', async () 
 
 test.each([
   { fault: 'fails', response: { status: 503 } },
+  { fault: 'is behind a captive portal', response: CAPTIVE_PORTAL_RESPONSE },
   { fault: 'never answers', response: new Promise<FakeResponse>(() => {}) },
 ])('a device voice speaks the sentence for which the server $fault', async ({ response }) => {
   const { playback, listener } = await createOnlineFixture(response);

@@ -61,6 +61,24 @@ test.each([
   expect(await getDownloadState(episodeId)).toBe(expectedState);
 });
 
+describe.each([
+  ['a captive portal’s page', '\ufeff\r\n<!DOCTYPE html><h1>Sign in</h1>'],
+  ['a JSON error', '{"error":"expired"}'],
+  ['an empty body', ''],
+])('a download that receives %s', (_name, content) => {
+  test('fails', async () => {
+    const { episodeId, getDownloadState } = await createDownloadFixture(content);
+
+    expect(await getDownloadState(episodeId)).toBe('failed');
+  });
+
+  test('leaves no file', async () => {
+    const { countFiles } = await createDownloadFixture(content);
+
+    expect(await countFiles()).toBe(0);
+  });
+});
+
 test('requesting a failed download retries it', async () => {
   const { episodeId, requestDownloads, transfers, getDownloadState } = await createShowFixture();
   await requestDownloads(episodeId);

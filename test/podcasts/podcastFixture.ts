@@ -21,7 +21,7 @@ interface TestEpisode {
 
 interface Transfer extends DownloadOptions {
   url: string;
-  finish(): Promise<unknown>;
+  finish(content?: string): Promise<unknown>;
   fail(message: string): Promise<unknown>;
 }
 
@@ -52,8 +52,8 @@ function interceptTransfers({ fileStore }: TestCore) {
       transfers.push({
         ...options,
         url,
-        finish() {
-          resolve(fileStore.writeFile(location, url));
+        finish(content = 'ID3 audio') {
+          resolve(fileStore.writeFile(location, content));
           return flushPromises();
         },
         fail(message) {
@@ -107,9 +107,9 @@ export async function createShowFixture(episodes = EPISODES) {
 }
 
 /** Also completes the download of `episodeId`. */
-export async function createDownloadFixture() {
+export async function createDownloadFixture(content?: string) {
   const fixture = await createShowFixture();
   await fixture.requestDownloads(fixture.episodeId);
-  await fixture.transfers[0]!.finish();
+  await fixture.transfers[0]!.finish(content);
   return fixture;
 }

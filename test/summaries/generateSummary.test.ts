@@ -115,3 +115,10 @@ test('keeps a queued summary', async () => {
 
   expect(await listSummaryIds()).toContain(queuedId);
 });
+
+test('refuses an article that has only a title', async () => {
+  const { generateSummary, insertArticle } = await createSummaryFixture();
+  const articleId = await insertArticle({ excerptHtml: '', url: null });
+
+  await expect(generateSummary({ articleIds: [articleId] })).rejects.toThrow('no text');
+});

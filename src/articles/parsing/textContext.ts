@@ -30,8 +30,9 @@ const HEADINGS_BY_TAG = new Map<string, TextBlock['tag']>([
 ]);
 
 export function getChildFormat(element: Element, format: TextFormat, baseUrl?: string): TextFormat {
-  if (element.name === 'a')
-    {return { ...format, href: resolveHttpUrl(element.attribs.href, baseUrl) };}
+  if (element.name === 'a') {
+    return { ...format, href: resolveHttpUrl(element.attribs.href, baseUrl) };
+  }
   const mark = MARKS_BY_TAG.get(element.name);
   if (!mark || format.marks.includes(mark)) return format;
   return { ...format, marks: [...format.marks, mark] };

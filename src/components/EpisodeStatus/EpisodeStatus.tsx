@@ -6,7 +6,7 @@ import { useNetworkRestriction } from '../../hooks/useNetworkRestriction';
 import {
   describeDownload,
   describeProgress,
-  getHeardFraction,
+  getPlayedFraction,
   isFailedDownload,
 } from '../../podcasts/describeEpisode';
 import { joinMetadata } from '../../utils/formatting';
@@ -19,12 +19,12 @@ export function EpisodeStatus({ episode }: { episode: EpisodeListItem }): ReactN
   const percentage = useDownloadPercentage(episode.id);
   const restriction = useNetworkRestriction();
   const state = episode.downloadState;
-  const heardFraction = getHeardFraction(episode);
+  const playedFraction = getPlayedFraction(episode);
   return (
     <View style={styles.status}>
-      {heardFraction !== null && (
+      {playedFraction !== null && (
         <View aria-hidden style={styles.progress}>
-          <ProgressBar label="Heard" fraction={heardFraction} />
+          <ProgressBar label="Heard" fraction={playedFraction} />
         </View>
       )}
       <Text

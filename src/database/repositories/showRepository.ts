@@ -4,7 +4,7 @@ import type { Database } from '../createDatabase';
 import { episodeDownloads, episodes, feeds, showPrefs } from '../schema';
 import { getFeed } from './feedRepository';
 
-export type ShowPrefs = Omit<typeof showPrefs.$inferSelect, 'feedId'>;
+type ShowPrefs = Omit<typeof showPrefs.$inferSelect, 'feedId'>;
 
 export interface Show extends Feed, ShowPrefs {
   episodeCount: number;
