@@ -1,7 +1,7 @@
 -- A backup of format version 1. Users keep such files, so it must restore without being edited.
 BEGIN TRANSACTION;
-CREATE TABLE article_contents(article_id INT, translated_title TEXT, translated_lang TEXT, translation_active INT, excerpt_html TEXT, full_html TEXT, translated_html TEXT);
-INSERT INTO "article_contents" VALUES(1,NULL,NULL,0,'<p>It left on time.</p>',NULL,NULL);
+CREATE TABLE article_contents(article_id INT, translated_title TEXT, translated_lang TEXT, translation_engine TEXT, translation_active INT, excerpt_html TEXT, full_html TEXT, translated_html TEXT);
+INSERT INTO "article_contents" VALUES(1,NULL,NULL,NULL,0,'<p>It left on time.</p>',NULL,NULL);
 CREATE TABLE article_tags(article_id INT,tag_id INT);
 INSERT INTO "article_tags" VALUES(1,1);
 CREATE TABLE articles(id INT, feed_id INT, guid TEXT, remote_id TEXT, title TEXT, url TEXT, author TEXT, image_url TEXT, published_at INT, fetched_at INT, word_count INT, video_only INT, extract_state TEXT, extract_error_code TEXT, extract_failure_count INT, read INT, read_at INT, saved INT, hidden INT);
@@ -28,7 +28,7 @@ INSERT INTO "id_sequences" VALUES('episodes',1);
 INSERT INTO "id_sequences" VALUES('summaries',1);
 INSERT INTO "id_sequences" VALUES('queue_items',3);
 CREATE TABLE manifest(json);
-INSERT INTO "manifest" VALUES('{"application":"earshot","formatVersion":1,"createdAt":"2027-01-08T21:52:40.760Z","rowCounts":{"sync_accounts":1,"folders":1,"tags":1,"summaries":1,"feeds":2,"filter_rules":1,"show_prefs":1,"episodes":1,"articles":1,"article_contents":1,"article_tags":1,"pruned_articles":0,"hide_rule_matches":0,"mark_read_rule_matches":0,"queue_items":3,"narration_positions":0,"outbox_changes":1,"pending_subscriptions":0,"pending_unsubscriptions":0,"downloaded_items":0,"sync_snapshots":0,"search_text":1,"id_sequences":9},"settings":{"theme":"amoled","textSize":19,"commuteMinutes":30,"retentionDays":90,"notificationsEnabled":false,"quietHoursEnabled":true,"quietStartMinute":1320,"quietEndMinute":420,"translateMode":"device","targetLang":null,"downloadOnWifiOnly":true,"deletePlayedDownloads":true,"skipButtonsSeek":false},"voicePrefs":{"voiceByLanguage":{},"speed":1.5,"pitch":1,"sentencePauseMs":250,"paragraphPauseMs":700}}');
+INSERT INTO "manifest" VALUES('{"application":"earshot","formatVersion":1,"createdAt":"2027-01-08T21:59:55.947Z","rowCounts":{"sync_accounts":1,"folders":1,"tags":1,"summaries":1,"feeds":2,"filter_rules":1,"show_prefs":1,"episodes":1,"articles":1,"article_contents":1,"article_tags":1,"pruned_articles":0,"hide_rule_matches":0,"mark_read_rule_matches":0,"queue_items":3,"narration_positions":0,"outbox_changes":1,"pending_subscriptions":0,"pending_unsubscriptions":0,"downloaded_items":0,"sync_snapshots":0,"search_text":1,"id_sequences":9},"settings":{"theme":"amoled","textSize":19,"commuteMinutes":30,"retentionDays":90,"notificationsEnabled":false,"quietHoursEnabled":true,"quietStartMinute":1320,"quietEndMinute":420,"translateMode":"device","targetLang":null,"downloadOnWifiOnly":true,"deletePlayedDownloads":true,"skipButtonsSeek":false},"voicePrefs":{"voiceByLanguage":{},"speed":1.5,"pitch":1,"sentencePauseMs":250,"paragraphPauseMs":700}}');
 CREATE TABLE mark_read_rule_matches(article_id INT);
 CREATE TABLE narration_positions(queue_item_id INT, utterance_index INT, utterance_text TEXT, position_sec INT);
 CREATE TABLE outbox_changes(article_id INT, field TEXT, value INT, changed_at INT);
