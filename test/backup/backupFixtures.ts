@@ -34,7 +34,10 @@ export async function createDevice() {
   return addBackupService(await createTestCore());
 }
 
-export async function addBackupService<Core extends TestCore>(core: Core) {
+export async function addBackupService<Core extends TestCore>(
+  core: Core,
+  playback = { pausePlayback() {} },
+) {
   const voiceStore = createVoiceStore(core.settingsStorage);
   await voiceStore.hydrated;
   const fileExchange = { pickFile: jest.fn(), shareFile: jest.fn() };
@@ -43,7 +46,7 @@ export async function addBackupService<Core extends TestCore>(core: Core) {
     fileExchange,
     databaseFileStore: createNodeDatabaseFileStore(),
     speech: { voiceStore },
-    playback: { pausePlayback: jest.fn() },
+    playback,
   });
 
   /** Returns the path of the backup file. */

@@ -1,5 +1,6 @@
 import { createLibraryService } from '../../src/library/createLibraryService';
 import { createEmitter } from '../../src/utils/createEmitter';
+import { flushPromises } from '../support/createListener';
 import { createTestCore } from '../support/createTestCore';
 
 /** Each step records its name in `calls`, and `failingStep` then rejects. */
@@ -30,10 +31,6 @@ async function createFixture(failingStep?: string) {
     notifications: { refreshAndNotify: (refresh) => refresh().then(() => calls.push('notify')) },
   });
   return { ...core, library, calls, syncCompletions, catchUpRequests };
-}
-
-function flushPromises() {
-  return new Promise((resolve) => setImmediate(resolve));
 }
 
 test('applies the rules to fetched and synced articles before it notifies', async () => {
