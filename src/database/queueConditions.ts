@@ -12,3 +12,9 @@ export function isUnfinishedItem(refType: QueueRef['refType'], idColumn: SQLWrap
   const condition = and(refersToRow(refType, idColumn), eq(queueItems.state, 'queued'));
   return sql`exists (select 1 from ${queueItems} where ${condition})`;
 }
+
+/** Matches the rows whose id, in `idColumn`, is in the queue as `refType`. */
+export function isInQueue(refType: QueueRef['refType'], idColumn: SQLWrapper): SQL {
+  return sql`${idColumn} in
+    (select ${queueItems.refId} from ${queueItems} where ${eq(queueItems.refType, refType)})`;
+}

@@ -1,7 +1,7 @@
 import { and, asc, desc, eq, gt, lte, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../createDatabase';
+import { isInQueue } from '../queueConditions';
 import { articles, episodes, feeds, showPrefs } from '../schema';
-import { isInQueue } from './feedRepository';
 
 const EPISODES_PER_SHOW = 3;
 

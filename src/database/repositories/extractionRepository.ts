@@ -1,8 +1,8 @@
 import { and, desc, eq, isNotNull, lt, ne, or, sql } from 'drizzle-orm';
 import type { Database } from '../createDatabase';
+import { isInQueue } from '../queueConditions';
 import { articleContents, articles, feeds } from '../schema';
 import { type FullText, storeFullText } from './articleRepository';
-import { isInQueue } from './feedRepository';
 
 /** After this many failures that its page caused, an article is retried only on request. */
 const MAX_FAILURE_COUNT = 4;

@@ -1,8 +1,9 @@
-import { and, eq, ne, not, notExists, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import type { Feed, QueueRef } from '../../types';
+import { and, eq, ne, not, notExists, sql } from 'drizzle-orm';
+import type { Feed } from '../../types';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
-import { articles, articleTags, episodes, feeds, queueItems } from '../schema';
+import { isInQueue } from '../queueConditions';
+import { articles, articleTags, episodes, feeds } from '../schema';
 
 export type NewFeed = Omit<typeof feeds.$inferInsert, 'id'>;
 
@@ -13,12 +14,6 @@ export const UNFETCHED_STATE = {
   lastModified: null,
   contentHash: null,
 };
-
-/** Matches the rows whose id, in `idColumn`, is in the queue as `refType`. */
-export function isInQueue(refType: QueueRef['refType'], idColumn: SQLWrapper): SQL {
-  return sql`${idColumn} in
-    (select ${queueItems.refId} from ${queueItems} where ${eq(queueItems.refType, refType)})`;
-}
 
 /** Matches the saved, tagged and queued articles, which no automatic deletion removes. */
 export const isProtectedArticle = sql`(${articles.saved}

@@ -3,8 +3,8 @@ import { and, desc, eq, gte, ne, not, sql } from 'drizzle-orm';
 import type { Summary } from '../../types';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
+import { isInQueue } from '../queueConditions';
 import { articles, summaries } from '../schema';
-import { isInQueue } from './feedRepository';
 
 export function getSummary(database: Database, id: number): Promise<Summary | undefined> {
   return database.select().from(summaries).where(eq(summaries.id, id)).get();
