@@ -38,6 +38,10 @@ export function createQueueTracker(context: PlaybackContext): QueueTracker {
 
   speech.voiceStore.subscribe(invalidateStore);
   subscribeToTables(tableChanges, TRACKED_TABLES, invalidateStore);
+  // A changed text that could not be adopted during playback is adopted now.
+  store.subscribe(({ status }, previous) => {
+    if (status === 'paused' && previous.status !== 'paused') invalidateStore();
+  });
 
   return {
     waitUntilCurrent: () => mutex(updateStore),

@@ -37,3 +37,9 @@ export function findSameUtteranceIndex(
   if (isAnnouncement || utterances[earlierIndex]?.text === text) return earlierIndex;
   return utterances.findIndex((utterance) => utterance.text === text);
 }
+
+/** Finds the first utterance that `earlierVersion` lacks. Returns -1 if there is none. */
+export function findFirstNewIndex({ utterances }: Narration, earlierVersion: Narration): number {
+  const earlierTexts = new Set(earlierVersion.utterances.map(({ text }) => text));
+  return utterances.findIndex(({ text }) => !earlierTexts.has(text));
+}

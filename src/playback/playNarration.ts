@@ -3,7 +3,7 @@ import type { Phrase } from '../speech/createSpeaker';
 import { UserError } from '../utils/userError';
 import type { QueueTracker } from './createQueueTracker';
 import type { Narration } from './narration';
-import { buildNarrationState } from './narrationPositions';
+import { buildNarrationState, findFirstNewIndex } from './narrationPositions';
 import type { PlaybackContext } from './playbackContext';
 import { listPhrasesAhead, PREPARED_PHRASE_COUNT, speakUtterance } from './speakUtterance';
 
@@ -26,7 +26,8 @@ export async function playNarration(
   let hasUtterance = true;
   while (hasUtterance && !signal.aborted) {
     await speakCurrentUtterance(context, signal);
-    hasUtterance = !signal.aborted && advanceUtterance(context);
+    if (signal.aborted) return;
+    hasUtterance = advanceUtterance(context) || (await advanceToFullText(context, signal));
   }
 
   const note = getClosingNote(store.getState().narration);
@@ -78,6 +79,19 @@ function advanceUtterance({ store }: PlaybackContext): boolean {
   if (!narration?.utterances[utteranceIndex + 1]) return false;
   store.setState(buildNarrationState(narration, utteranceIndex + 1));
   return true;
+}
+
+/** After an excerpt, continues with a full text that arrived too late to replace it. */
+async function advanceToFullText(
+  { loadNarration, store }: PlaybackContext,
+  signal: AbortSignal,
+): Promise<boolean> {
+  const { currentItem, narration: excerpt } = store.getState();
+  const fullText = currentItem && (await loadNarration(currentItem));
+  if (signal.aborted || !excerpt || fullText?.language !== excerpt.language) return false;
+  const index = findFirstNewIndex(fullText, excerpt);
+  if (index >= 0) store.setState(buildNarrationState(fullText, index));
+  return index >= 0;
 }
 
 /** Near the end of the narration, the upcoming phrases include the start of the next item. */

@@ -73,6 +73,27 @@ test('keeps narrating the excerpt if the full text lacks the current sentence', 
   expect(await listener.listenUntil('Ferry ends.')).toEqual(['Ferry begins.']);
 });
 
+test('continues after the excerpt with the unspoken part of a deferred full text', async () => {
+  const { listener, storeHtml } = await playPendingArticle();
+  await listener.listenUntil('Ferry ends.');
+
+  await storeHtml('<p>Ferry begins. The crew cheered.</p>');
+
+  expect(await listener.listenToEnd()).toEqual(['Ferry ends.', 'The crew cheered.']);
+});
+
+test('adopts a deferred full text at the next pause', async () => {
+  const { playback, listener, storeHtml } = await playPendingArticle();
+  await listener.listenUntil('Ferry begins.');
+  await storeHtml(REWRITTEN_HTML);
+  await flushPromises();
+
+  playback.pausePlayback();
+  await flushPromises();
+
+  expect(playback.store.getState().narration?.document.isExcerpt).toBe(false);
+});
+
 test('adopts a full text that lacks the current sentence while paused', async () => {
   const { playback, listener, storeHtml } = await playPendingArticle();
   await listener.listenUntil('Ferry begins.');
