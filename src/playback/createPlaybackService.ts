@@ -26,7 +26,6 @@ export function createPlaybackService(dependencies: PlaybackDependencies): Playb
   return {
     store,
     ready: tracker.waitUntilCurrent().catch(dependencies.notices.showError),
-    reloadCurrentItem: tracker.reloadCurrentItem,
     setSleepTimer: (duration) => store.setState({ sleepTimer: createSleepTimer(duration) }),
     ...createQueueCommands(context, tracker, engine),
     ...createTransportCommands(context, tracker, engine),

@@ -2,7 +2,6 @@ import pLimit from 'p-limit';
 import { QUEUE_ENTRY_TABLES } from '../database/repositories/queueEntryRepository';
 import { narrationPositions } from '../database/schema';
 import { subscribeToTables } from '../database/subscribeToTables';
-import { EMPTY_ITEM_STATE } from '../stores/playbackStore';
 import { loadCurrentItem } from './loadCurrentItem';
 import type { PlaybackContext } from './playbackContext';
 
@@ -12,8 +11,6 @@ export interface QueueTracker {
   changeQueue<Result>(change: () => Promise<Result>): Promise<Result>;
   /** Resolves when the store reflects every change made so far. */
   waitUntilCurrent(): Promise<void>;
-  /** Replaces the store's item and position with the database's. */
-  reloadCurrentItem(): Promise<void>;
 }
 
 /** Positions flow only from the store to the database. */
@@ -46,10 +43,5 @@ export function createQueueTracker(context: PlaybackContext): QueueTracker {
   return {
     waitUntilCurrent: () => mutex(updateStore),
     changeQueue: (change) => mutex(() => change().finally(updateStore)),
-    reloadCurrentItem: () =>
-      mutex(() => {
-        store.setState(EMPTY_ITEM_STATE);
-        return loadCurrentItem(context);
-      }),
   };
 }

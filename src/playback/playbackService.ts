@@ -57,8 +57,6 @@ export interface PlaybackService extends QueueCommands, TransportCommands {
   store: ReadonlyStore<PlaybackState>;
   /** Resolves when the store holds the stored queue's current item. Commands need not await it. */
   ready: Promise<void>;
-  /** Call it after replacing the library, in which the current item's id may have other content. */
-  reloadCurrentItem(): Promise<void>;
   setSleepTimer(duration: SleepDuration | null): void;
   /** Pauses the queue, leaving it as it is, and speaks `passage`. */
   playPassage(passage: Passage): void;

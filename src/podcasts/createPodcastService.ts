@@ -1,7 +1,7 @@
 import {
   deleteAllDownloads,
   deleteDownloads,
-  listDownloads,
+  getDownload,
 } from '../database/repositories/episodeDownloadRepository';
 import type { Chapter } from '../database/schema';
 import { queueNewEpisodes } from './automaticQueueing';
@@ -10,7 +10,7 @@ import {
   type DownloadWorker,
   type WorkerDependencies,
 } from './createDownloadWorker';
-import { getFileLocation, matchesEpisode } from './episodeFiles';
+import { getFileLocation } from './episodeFiles';
 import { loadChapters } from './loadChapters';
 import { downloadQueue, type RequestDependencies, requestDownloads } from './requestDownloads';
 import {
@@ -63,8 +63,8 @@ export function createPodcastService(dependencies: Dependencies): PodcastService
     deleteAllDownloads: () => deleteAllDownloads(database).then(worker.reconcileDownloads),
     downloadQueue: () => downloadQueue(dependencies),
     async getDownloadedUri(episodeId) {
-      const download = (await listDownloads(database)).find((row) => row.episodeId === episodeId);
-      if (download?.state !== 'complete' || !matchesEpisode(download)) return null;
+      const download = await getDownload(database, episodeId);
+      if (download?.state !== 'complete') return null;
       return fileStore.getFileUri(getFileLocation(download.fileName));
     },
   };

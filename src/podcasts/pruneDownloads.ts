@@ -4,7 +4,7 @@ import {
   type EpisodeDownload,
   listDownloads,
 } from '../database/repositories/episodeDownloadRepository';
-import { getFileLocation, matchesEpisode } from './episodeFiles';
+import { getFileLocation } from './episodeFiles';
 
 type Dependencies = Pick<CoreServices, 'database' | 'fileStore' | 'settingsStore'>;
 
@@ -20,9 +20,7 @@ export async function pruneDownloads({
 
   function isObsolete(download: EpisodeDownload): boolean {
     const isFileMissing = download.state === 'complete' && !fileNames.has(download.fileName);
-    return (
-      isFileMissing || !matchesEpisode(download) || (deletePlayedDownloads && isFinished(download))
-    );
+    return isFileMissing || (deletePlayedDownloads && isFinished(download));
   }
 
   const obsoleteIds = downloads.filter(isObsolete).map(({ episodeId }) => episodeId);

@@ -1,5 +1,4 @@
 import { markEpisodePlayed } from '../../src/database/repositories/episodeStateRepository';
-import { episodes } from '../../src/database/schema';
 import { createPlaybackFixture, type PlaybackFixture } from '../support/createPlaybackFixture';
 import { playEpisode } from './playEpisode';
 
@@ -82,16 +81,4 @@ test('marking the audible episode played leaves it rewound', async () => {
   await markEpisodePlayed(database, episode.refId);
 
   expect(await getStoredEpisode()).toMatchObject({ played: true, positionSec: 0 });
-});
-
-test('a reload adopts the stored position of the current item', async () => {
-  const { database, playback, listener, getStoredEpisode } = await playEpisode();
-  await listener.reportProgress(600);
-  playback.pausePlayback();
-  await database.update(episodes).set({ positionSec: 120 });
-
-  await playback.reloadCurrentItem();
-
-  expect(playback.store.getState().positionSec).toBe(120);
-  expect(await getStoredEpisode()).toMatchObject({ positionSec: 120 });
 });

@@ -1,8 +1,7 @@
-import { eq } from 'drizzle-orm';
 import { saveEpisodeProgress } from '../../src/database/repositories/episodeProgressRepository';
 import { markEpisodePlayed } from '../../src/database/repositories/episodeStateRepository';
 import { deleteFeeds } from '../../src/database/repositories/feedRepository';
-import { episodes, queueItems } from '../../src/database/schema';
+import { queueItems } from '../../src/database/schema';
 import { appendItems } from '../../src/playback/queueOperations';
 import { createDownloadFixture, createShowFixture } from './podcastFixture';
 
@@ -62,16 +61,6 @@ test('a download whose file is missing is no longer listed', async () => {
   await podcasts.reconcileDownloads();
 
   expect(await getDownloadState(episodeId)).toBeNull();
-});
-
-test('a file is neither played nor kept for another episode that has the same id', async () => {
-  const { database, podcasts, episodeId, countFiles } = await createDownloadFixture();
-
-  await database.update(episodes).set({ guid: 'restored' }).where(eq(episodes.id, episodeId));
-
-  expect(await podcasts.getDownloadedUri(episodeId)).toBeNull();
-  await podcasts.reconcileDownloads();
-  expect(await countFiles()).toBe(0);
 });
 
 test('deleting all downloads resolves once the files are gone', async () => {

@@ -10,18 +10,29 @@ type DownloadRow = typeof episodeDownloads.$inferSelect;
 export type DownloadState = DownloadRow['state'];
 
 export interface EpisodeDownload extends DownloadRow {
-  episode: Pick<Episode, 'id' | 'guid' | 'title' | 'audioUrl' | 'played'>;
+  episode: Pick<Episode, 'id' | 'audioUrl' | 'played'>;
   /** Whether the episode is the current or an upcoming item of the queue. */
   isQueued: boolean;
 }
 
+export function getDownload(
+  database: Database,
+  episodeId: number,
+): Promise<DownloadRow | undefined> {
+  return database
+    .select()
+    .from(episodeDownloads)
+    .where(eq(episodeDownloads.episodeId, episodeId))
+    .get();
+}
+
 /** Lists the downloads in the order of their requests. */
 export function listDownloads(database: Database): Promise<EpisodeDownload[]> {
-  const { id, guid, title, audioUrl, played } = episodes;
+  const { id, audioUrl, played } = episodes;
   return database
     .select({
       ...getTableColumns(episodeDownloads),
-      episode: { id, guid, title, audioUrl, played },
+      episode: { id, audioUrl, played },
       isQueued: isUnfinishedItem('episode', episodes.id).mapWith(Boolean),
     })
     .from(episodeDownloads)
