@@ -29,7 +29,7 @@ export function BackupScreen(): ReactNode {
       <ScrollColumn>
         <Section
           title="Backup"
-          note="Passwords, AI keys, PRO and downloaded files stay out of the backup."
+          note="The backup leaves out AI keys, PRO, downloaded files and the passwords of accounts and private feeds."
         >
           <Card layout="padded">
             <Text variant="sheetTitle">Your library in one file</Text>

@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { QueryContent } from '../../components/QueryContent';
 import { RefreshControl } from '../../components/RefreshControl';
 import type { ArticleListItem } from '../../database/repositories/articleListRepository';
-import { loadNextPage } from '../../hooks/infiniteQueries';
+import { useNextPageLoader } from '../../hooks/useNextPageLoader';
 import { useStyles } from './HomeScreen.styles';
 import { ProBanner } from './ProBanner';
 import type { ArticleListQuery } from './useArticleList';
@@ -28,6 +28,7 @@ export function ArticleList({
   onRefresh,
 }: ArticleListProps): ReactNode {
   const styles = useStyles();
+  const loadNextPage = useNextPageLoader(query);
   const refreshControl = <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />;
 
   return (
@@ -43,7 +44,7 @@ export function ArticleList({
             keyExtractor={(article) => String(article.id)}
             renderItem={({ item }) => renderArticle(item)}
             ListHeaderComponent={<ProBanner />}
-            onEndReached={() => loadNextPage(query)}
+            onEndReached={loadNextPage}
             onEndReachedThreshold={2}
             refreshControl={refreshControl}
             maintainVisibleContentPosition={SCROLL_ANCHORING}

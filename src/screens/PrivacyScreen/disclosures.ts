@@ -63,7 +63,7 @@ export const DISCLOSURE_SECTIONS = [
       {
         title: 'Device backups',
         subtitle:
-          'Your device’s own backup may include your library, but not your passwords or keys.',
+          'An iPhone’s or iPad’s own backup may include your library, but not your passwords or keys. Android’s leaves the library out.',
       },
     ],
   },

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
@@ -20,6 +21,7 @@ interface SearchResultsProps {
 const PAGE_SIZE = 50;
 
 export function SearchResults({ query, openArticleId, onOpen }: SearchResultsProps): ReactNode {
+  const navigation = useNavigation();
   const queueArticles = useQueueArticles();
   const [paging, setPaging] = useState({ query, limit: PAGE_SIZE });
   const limit = paging.query === query ? paging.limit : PAGE_SIZE;
@@ -49,7 +51,9 @@ export function SearchResults({ query, openArticleId, onOpen }: SearchResultsPro
             keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={{ disabled: true }}
             onEndReached={() =>
-              results.length === limit && setPaging({ query, limit: limit + PAGE_SIZE })
+              navigation.isFocused() &&
+              results.length === limit &&
+              setPaging({ query, limit: limit + PAGE_SIZE })
             }
             renderItem={({ item: article }) => {
               const queueAction = {

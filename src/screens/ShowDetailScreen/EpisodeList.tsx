@@ -7,8 +7,8 @@ import { EpisodeSheet } from '../../components/EpisodeSheet';
 import { QueryContent } from '../../components/QueryContent';
 import { RefreshControl } from '../../components/RefreshControl';
 import type { Show } from '../../database/repositories/showRepository';
-import { loadNextPage } from '../../hooks/infiniteQueries';
 import { useLibraryRefresh } from '../../hooks/useLibraryRefresh';
+import { useNextPageLoader } from '../../hooks/useNextPageLoader';
 import { formatDay } from '../../utils/formatting';
 import { styles } from './ShowDetailScreen.styles';
 import { ShowHeader } from './ShowHeader';
@@ -19,6 +19,7 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 
 export function EpisodeList({ show }: { show: Show }): ReactNode {
   const query = useShowEpisodes(show);
+  const loadNextPage = useNextPageLoader(query);
   const [openEpisodeId, setOpenEpisodeId] = useState<number | null>(null);
   const { isRefreshing, refreshLibrary } = useLibraryRefresh();
 
@@ -44,7 +45,7 @@ export function EpisodeList({ show }: { show: Show }): ReactNode {
                 message="They appear here once the show publishes them."
               />
             }
-            onEndReached={() => loadNextPage(query)}
+            onEndReached={loadNextPage}
             onEndReachedThreshold={2}
             refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshLibrary} />}
             maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
