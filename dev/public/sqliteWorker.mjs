@@ -7,6 +7,8 @@ async function createOperations() {
   const database = new pool.OpfsSAHPoolDb('/earshot.db');
   // This storage has no shared memory, so write-ahead logging needs an exclusive lock.
   database.exec('PRAGMA main.locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY');
+  // In a private window, each page that is written is a message to another process.
+  database.exec('PRAGMA page_size = 16384');
   const filePaths = new Set();
 
   function writeFile(path, bytes) {
