@@ -1,5 +1,4 @@
 import type { ComponentType, ReactNode } from 'react';
-import { WebViewContext, type WebViewProps } from './src/components/WebView';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
@@ -7,6 +6,7 @@ import { QueryProvider } from './src/components/QueryProvider';
 import { StartupGate } from './src/components/StartupGate';
 import { ThemeProvider } from './src/components/ThemeProvider';
 import { ToastHost } from './src/components/ToastHost';
+import { WebViewContext, type WebViewProps } from './src/components/WebView';
 import type { Services } from './src/createServices';
 import { ServicesContext } from './src/hooks/useServices';
 import { RootNavigator } from './src/navigation/RootNavigator';

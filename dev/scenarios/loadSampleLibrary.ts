@@ -1,7 +1,7 @@
-import { listShowEpisodes } from '../../src/database/repositories/episodeListRepository';
-import { saveEpisodeProgress } from '../../src/database/repositories/episodeProgressRepository';
 import type { Services } from '../../src/createServices';
 import { listArticles } from '../../src/database/repositories/articleListRepository';
+import { listShowEpisodes } from '../../src/database/repositories/episodeListRepository';
+import { saveEpisodeProgress } from '../../src/database/repositories/episodeProgressRepository';
 import { addArticleTag } from '../../src/database/repositories/tagRepository';
 import { saveTag } from '../../src/library/naming';
 import { ACCENT_COLORS } from '../../src/theme';

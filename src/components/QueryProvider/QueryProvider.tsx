@@ -45,8 +45,9 @@ function subscribeToTableChanges({ tableChanges }: Services, client: QueryClient
   }
 
   return tableChanges.subscribe((tableNames) => {
-    if (changedTableNames.size === 0)
+    if (changedTableNames.size === 0) {
       setTimeout(invalidateQueries, nextAllowedTime - performance.now());
+    }
     tableNames.forEach((tableName) => changedTableNames.add(tableName));
   });
 }
