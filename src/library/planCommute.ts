@@ -5,6 +5,7 @@ import {
   listCommuteArticles,
   listCommuteEpisodes,
 } from '../database/repositories/commuteRepository';
+import { matchQueuedItems } from '../playback/matchQueuedItems';
 import type { QueueRef } from '../types';
 import { estimateSpeechSeconds } from '../utils/estimateSpeechSeconds';
 import { splitIntoBatches } from '../utils/splitIntoBatches';
@@ -59,21 +60,25 @@ async function chooseArticles(
   budgetSec: number,
   voiceSpeed: number,
 ): Promise<TimedRef[]> {
-  const articles = await listCommuteArticles(dependencies.database, MAX_CANDIDATE_COUNT);
-  const distinctArticles = articles.filter(
-    ({ url }, index) => url === null || articles.findIndex((other) => other.url === url) === index,
-  );
-
+  const articleIds = await listCandidateIds(dependencies.database);
   const chosenItems: TimedRef[] = [];
-  for (const batch of splitIntoBatches(distinctArticles, EXTRACTION_BATCH_SIZE)) {
+  for (const batch of splitIntoBatches(articleIds, EXTRACTION_BATCH_SIZE)) {
     const candidates = await Promise.all(
-      batch.map(({ id }) => measureArticle(dependencies, id, voiceSpeed)),
+      batch.map((id) => measureArticle(dependencies, id, voiceSpeed)),
     );
     const fittingItems = selectFittingItems(candidates, budgetSec - sumDurations(chosenItems));
     if (fittingItems.length === 0 && chosenItems.length > 0) break;
     chosenItems.push(...fittingItems);
   }
   return chosenItems;
+}
+
+/** Omits the copies that the queue would drop, because their time would stay unfilled. */
+async function listCandidateIds(database: Database): Promise<number[]> {
+  const articles = await listCommuteArticles(database, MAX_CANDIDATE_COUNT);
+  const refs = articles.map(({ id }): QueueRef => ({ refType: 'article', refId: id }));
+  const matches = await matchQueuedItems(database, refs);
+  return matches.filter(({ queuedItem }) => !queuedItem).map(({ ref }) => ref.refId);
 }
 
 /** Fetches the full text first, because an excerpt's length says nothing about the article's. */
@@ -92,7 +97,7 @@ function selectFittingItems(candidates: TimedRef[], budgetSec: number): TimedRef
   const fittingItems: TimedRef[] = [];
   for (const candidate of candidates) {
     if (sumDurations(fittingItems) + candidate.durationSec <= budgetSec)
-      fittingItems.push(candidate);
+      {fittingItems.push(candidate);}
   }
   return fittingItems;
 }

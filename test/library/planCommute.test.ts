@@ -1,8 +1,9 @@
-import { episodes } from '../../src/database/schema';
+import { episodes, queueItems } from '../../src/database/schema';
 import { planCommute } from '../../src/library/planCommute';
 import { createTestCore } from '../support/createTestCore';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
+const SHARED_URL = 'https://harbor.test/shared';
 const FIVE_MINUTE_TEXT = 'word '.repeat(800);
 
 async function createFixture() {
@@ -54,29 +55,48 @@ test.each([{ read: true }, { hidden: true }, { videoOnly: true }])(
   },
 );
 
-test('counts an article that two feeds carry once', async () => {
+test.each(['', '?utm_source=rss'])(
+  'counts an article once if another feed has its URL with the query "%s"',
+  async (query) => {
+    const { database, insertArticle, planMinutes } = await createFixture();
+    const otherFeed = await insertTestFeed(database);
+    await insertArticle({ url: SHARED_URL });
+    await insertArticle({ url: SHARED_URL + query }, otherFeed.id);
+
+    expect(await planMinutes(30)).toHaveLength(1);
+  },
+);
+
+test('counts each article of a feed that links all of them to one page', async () => {
+  const { insertArticle, planMinutes } = await createFixture();
+  await insertArticle({ url: SHARED_URL });
+  await insertArticle({ url: SHARED_URL });
+
+  expect(await planMinutes(30)).toHaveLength(2);
+});
+
+test('omits an article whose copy from another feed is queued', async () => {
   const { database, insertArticle, planMinutes } = await createFixture();
   const otherFeed = await insertTestFeed(database);
-  await insertArticle({ url: 'https://harbor.test/shared' });
-  await insertArticle({ url: 'https://harbor.test/shared' }, otherFeed.id);
+  await insertArticle({ url: SHARED_URL });
+  const refId = await insertArticle({ url: SHARED_URL }, otherFeed.id);
+  await database.insert(queueItems).values({ refType: 'article', refId, order: 0 });
 
-  expect(await planMinutes(30)).toHaveLength(1);
+  expect(await planMinutes(30)).toEqual([]);
 });
 
 test('includes an episode whose remaining time fits', async () => {
   const { database, feed, planMinutes } = await createFixture();
-  await database
-    .insert(episodes)
-    .values({
-      feedId: feed.id,
-      guid: 'glacier',
-      title: 'Glacier',
-      audioUrl: 'https://slow.test/glacier.mp3',
-      publishedAt: new Date(),
-      notesHtml: '',
-      durationSec: 3600,
-      positionSec: 3000,
-    });
+  await database.insert(episodes).values({
+    feedId: feed.id,
+    guid: 'glacier',
+    title: 'Glacier',
+    audioUrl: 'https://slow.test/glacier.mp3',
+    publishedAt: new Date(),
+    notesHtml: '',
+    durationSec: 3600,
+    positionSec: 3000,
+  });
 
   const items = await planMinutes(20, { includesEpisodes: true });
 

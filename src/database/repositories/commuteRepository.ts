@@ -1,22 +1,15 @@
-import { and, asc, desc, eq, gt, lte, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lte, not, sql } from 'drizzle-orm';
+import { rankWithinFeed } from '../conditions';
 import type { Database } from '../createDatabase';
 import { isInQueue } from '../queueConditions';
 import { articles, episodes, feeds, showPrefs } from '../schema';
 
 const EPISODES_PER_SHOW = 3;
 
-/** 1 for the newest row of each feed, 2 for the one before it, and so on. */
-function rankWithinFeed(feedId: SQLWrapper, publishedAt: SQLWrapper): SQL<number> {
-  return sql`row_number() over (partition by ${feedId} order by ${publishedAt} desc)`;
-}
-
 /** Lists unread, unqueued articles with text: each feed's newest, then each feed's second newest. */
-export function listCommuteArticles(
-  database: Database,
-  limit: number,
-): Promise<{ id: number; url: string | null }[]> {
+export function listCommuteArticles(database: Database, limit: number): Promise<{ id: number }[]> {
   return database
-    .select({ id: articles.id, url: articles.url })
+    .select({ id: articles.id })
     .from(articles)
     .where(
       and(

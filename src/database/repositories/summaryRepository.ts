@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
-import { and, desc, eq, gte, ne, not, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, ne, not } from 'drizzle-orm';
 import type { Summary } from '../../types';
-import { isAnyOf } from '../conditions';
+import { isAnyOf, rankWithinFeed } from '../conditions';
 import type { Database } from '../createDatabase';
 import { isInQueue } from '../queueConditions';
 import { articles, summaries } from '../schema';
@@ -53,14 +53,13 @@ export async function listWeekArticleIds(
   limit: number,
 ): Promise<number[]> {
   const { id, feedId, hidden, publishedAt } = articles;
-  const rankInFeed = sql`row_number() over (partition by ${feedId} order by ${publishedAt} desc)`;
   const rows = await database
     .select({ id })
     .from(articles)
     .where(
       and(gte(publishedAt, subDays(new Date(), 7)), isAnyOf(feedId, feedIds), eq(hidden, false)),
     )
-    .orderBy(rankInFeed, desc(publishedAt))
+    .orderBy(rankWithinFeed(feedId, publishedAt), desc(publishedAt))
     .limit(limit);
   return rows.map((row) => row.id);
 }
