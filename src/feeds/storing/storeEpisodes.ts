@@ -6,6 +6,7 @@ import {
   upsertEpisodes,
 } from '../../database/repositories/feedItemRepository';
 import type { Feed } from '../../types';
+import { flattenDeepHtml } from '../parsing/flattenDeepHtml';
 import type { IdentifiedItem } from './identifyItems';
 
 /** Inserts the new episodes among `items`, and updates those whose audio has moved. */
@@ -49,6 +50,6 @@ function buildEpisode(item: IdentifiedItem, audioUrl: string, feedId: number): N
     durationSec: item.durationSec,
     chapters: item.chapters,
     chaptersUrl: item.chaptersUrl,
-    notesHtml: item.contentHtml ?? '',
+    notesHtml: flattenDeepHtml(item.contentHtml ?? ''),
   };
 }
