@@ -4,15 +4,16 @@ import { MAX_FEED_BYTES } from '../feeds/limits';
 
 export const BODILESS_STATUSES = [204, 205, 304];
 
+/** Returns redirects to the caller. XMLHttpRequest, axios's default, would always follow them. */
 export function createHttpClient(): AxiosInstance {
   const client = axios.create({
+    adapter: 'fetch',
     headers: { 'User-Agent': `Earshot/${version} (feed reader)` },
-    env: { fetch: fetchWithSizeLimit },
   });
-  // XMLHttpRequest, the default, always follows redirects. Expo's `fetch` can return them.
-  client.interceptors.request.use((request) =>
-    request.maxRedirects === 0 ? { ...request, adapter: 'fetch' } : request,
-  );
+  client.interceptors.request.use((request) => ({
+    ...request,
+    env: { fetch: request.responseType === 'arraybuffer' ? fetchBytes : fetchText },
+  }));
   return client;
 }
 
@@ -20,26 +21,43 @@ export function createHttpClient(): AxiosInstance {
  * Stops reading once the body exceeds `MAX_FEED_BYTES`. React Native's `Response` has no stream,
  * so axios checks `maxContentLength` only after the body ends, which an endless one never does.
  */
-async function fetchWithSizeLimit(input: URL | RequestInfo): Promise<Response> {
-  const request = new Request(input);
+function fetchBytes(input: URL | RequestInfo): Promise<Response> {
+  return fetchResponse(new Request(input), MAX_FEED_BYTES, (body) => body);
+}
+
+/** React Native's `Response` would decode the bytes as Latin-1. */
+function fetchText(input: URL | RequestInfo): Promise<Response> {
+  return fetchResponse(new Request(input), Infinity, (body) => new TextDecoder().decode(body));
+}
+
+async function fetchResponse(
+  request: Request,
+  maxByteCount: number,
+  convertBody: (body: ArrayBuffer) => ArrayBuffer | string,
+): Promise<Response> {
   const controller = new AbortController();
-  const signal = AbortSignal.any([request.signal, controller.signal]);
-  // React Native's `Request` drops the `redirect` option that axios gives it.
-  const response = await fetch(request, { signal, redirect: 'manual', credentials: 'omit' });
+  const response = await fetch(request, {
+    signal: AbortSignal.any([request.signal, controller.signal]),
+    // React Native's `Request` drops the `redirect` option that axios gives it.
+    redirect: 'manual',
+    // The platform's cookie store is shared, and would mix the sessions of two accounts.
+    credentials: 'omit',
+  });
   const { status, headers } = response;
   if (BODILESS_STATUSES.includes(status) || !response.body) return response;
 
-  const body = await readUpToLimit(response.body.getReader());
-  if (body.byteLength > MAX_FEED_BYTES) controller.abort();
-  return new Response(body, { status, headers });
+  const body = await readUpToLimit(response.body.getReader(), maxByteCount);
+  if (body.byteLength > maxByteCount) controller.abort();
+  return new Response(convertBody(body), { status, headers });
 }
 
 async function readUpToLimit(
   reader: ReadableStreamDefaultReader<Uint8Array>,
+  maxByteCount: number,
 ): Promise<ArrayBuffer> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
-  while (byteCount <= MAX_FEED_BYTES) {
+  while (byteCount <= maxByteCount) {
     const { done, value } = await reader.read();
     if (done) break;
     chunks.push(value);

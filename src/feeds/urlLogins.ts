@@ -10,12 +10,19 @@ export function hasLogin(url: string): boolean {
   return removeLogins(url) !== url;
 }
 
-/** Gives `targetUrl` the login of `sourceUrl` if it has the same host and is no less secure. */
-export function inheritLogin(targetUrl: string, sourceUrl: string): string {
+/** Whether `targetUrl` has the host of `sourceUrl` and is no less secure. */
+export function canForwardLogin(targetUrl: string, sourceUrl: string): boolean {
   const target = new URL(targetUrl);
   const source = new URL(sourceUrl);
   const isDowngrade = source.protocol === 'https:' && target.protocol === 'http:';
-  if (target.host !== source.host || isDowngrade || hasLogin(targetUrl)) return targetUrl;
+  return target.host === source.host && !isDowngrade;
+}
+
+/** Gives `targetUrl` the login of `sourceUrl`, if that is safe and it has none of its own. */
+export function inheritLogin(targetUrl: string, sourceUrl: string): string {
+  if (!canForwardLogin(targetUrl, sourceUrl) || hasLogin(targetUrl)) return targetUrl;
+  const target = new URL(targetUrl);
+  const source = new URL(sourceUrl);
   target.username = source.username;
   target.password = source.password;
   return target.href;

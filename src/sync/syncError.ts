@@ -10,6 +10,8 @@ export const SYNC_ERROR_MESSAGES: Record<SyncErrorCode, string> = {
   rateLimited: 'The service is busy. Try again in a few minutes.',
   rejected: 'The service turned down the request.',
   invalidResponse: 'The server didn’t answer as this service would. Check the address.',
+  unsafeRedirect:
+    'The server redirects to another site, or from https to http. Your login wasn’t sent there. Check the address.',
   unreachable: 'The server can’t be reached.',
 };
 

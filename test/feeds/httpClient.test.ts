@@ -2,20 +2,37 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { Readable } from 'node:stream';
+import { Response as ReactNativeResponse } from 'whatwg-fetch';
 import { createHttpClient } from '../../src/adapters/createHttpClient';
 import { downloadDocument } from '../../src/feeds/fetching/downloadDocument';
+import { createRequestSender } from '../../src/sync/clients/createRequestSender';
 
-/** Downloads with the phone's client from a loopback server that answers with `listener`. */
-async function downloadFromServer(listener: RequestListener, timeoutMs?: number) {
+/** Runs `operation` with the URL of a loopback server that answers with `listener`. */
+async function runWithServer<Result>(
+  listener: RequestListener,
+  operation: (url: string) => Promise<Result>,
+) {
   const server = createServer(listener).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
   try {
-    return await downloadDocument(createHttpClient(), `http://127.0.0.1:${port}/`, { timeoutMs });
+    return await operation(`http://127.0.0.1:${port}/`);
   } finally {
     server.close().closeAllConnections();
   }
 }
+
+function downloadFromServer(listener: RequestListener, timeoutMs?: number) {
+  return runWithServer(listener, (url) => downloadDocument(createHttpClient(), url, { timeoutMs }));
+}
+
+function sendSyncRequest(listener: RequestListener, headers = {}) {
+  return runWithServer(listener, (url) =>
+    createRequestSender(createHttpClient())({ url, headers }),
+  );
+}
+
+afterEach(() => jest.restoreAllMocks());
 
 test('sees the status of a redirect', async () => {
   const download = await downloadFromServer((request, response) => {
@@ -46,4 +63,36 @@ test('times out on a body that stalls', async () => {
   const download = downloadFromServer((_request, response) => response.write('<rss>'), 100);
 
   await expect(download).rejects.toMatchObject({ code: 'timeout' });
+});
+
+describe('a sync request', () => {
+  test('does not reach the other server that a redirect names', async () => {
+    const otherListener = jest.fn((_request, response) => response.end());
+
+    const result = runWithServer(otherListener, (location) =>
+      sendSyncRequest((_request, response) => response.writeHead(307, { location }).end()),
+    );
+
+    await expect(result).rejects.toMatchObject({ code: 'unsafeRedirect' });
+    expect(otherListener).not.toHaveBeenCalled();
+  });
+
+  test('sends and receives a session cookie', async () => {
+    const { headers } = await sendSyncRequest(
+      (request, response) => response.setHeader('set-cookie', `${request.headers.cookie}2`).end(),
+      { Cookie: 'session=1' },
+    );
+
+    expect(String(headers['set-cookie'])).toBe('session=12');
+  });
+
+  test('decodes UTF-8 with React Native’s Response', async () => {
+    jest
+      .spyOn(globalThis, 'Response')
+      .mockImplementation((body, options) => new ReactNativeResponse(body, options));
+
+    const { data } = await sendSyncRequest((_request, response) => response.end('["Küstenblatt"]'));
+
+    expect(data).toEqual(['Küstenblatt']);
+  });
 });

@@ -35,6 +35,7 @@ export const syncAccounts = sqliteTable('sync_accounts', {
       'rateLimited',
       'rejected',
       'invalidResponse',
+      'unsafeRedirect',
       'unreachable',
     ],
   }),

@@ -4,11 +4,15 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { min } from 'date-fns/min';
 import type { FeedErrorCode } from '../../database/schema';
 import type { Feed } from '../../types';
-import { resolveHttpUrl } from '../../utils/urls';
 import { FeedError } from '../feedError';
 import { MAX_FEED_BYTES } from '../limits';
 import { parseFeedDate } from '../parsing/parseFeedDate';
-import { inheritLogin } from '../urlLogins';
+import {
+  getRedirectUrl,
+  MAX_REDIRECT_COUNT,
+  PERMANENT_REDIRECT_STATUSES,
+  REDIRECT_STATUSES,
+} from './redirects';
 
 export type Validators = Pick<Feed, 'etag' | 'lastModified'>;
 
@@ -29,10 +33,7 @@ interface DownloadOptions {
 }
 
 const DEFAULT_TIMEOUT_MS = 30_000;
-const MAX_REDIRECT_COUNT = 8;
 const MAX_RETRY_AFTER_HOURS = 24;
-const PERMANENT_REDIRECT_STATUSES = [301, 308];
-const REDIRECT_STATUSES = [...PERMANENT_REDIRECT_STATUSES, 302, 303, 307];
 const ACCEPTED_TYPES =
   'application/rss+xml, application/atom+xml, application/feed+json, */*;q=0.8';
 const ERROR_CODES_BY_STATUS: Record<number, FeedErrorCode> = {
@@ -56,9 +57,8 @@ export async function downloadDocument(
     if (!REDIRECT_STATUSES.includes(response.status)) {
       return { finalUrl, permanentUrl, ...readResponse(response) };
     }
-    const location = resolveHttpUrl(getHeader(response, 'location'), finalUrl);
-    if (!location) break;
-    const targetUrl = inheritLogin(location, finalUrl);
+    const targetUrl = getRedirectUrl(response, finalUrl);
+    if (!targetUrl) break;
     if (permanentUrl === finalUrl && PERMANENT_REDIRECT_STATUSES.includes(response.status)) {
       permanentUrl = targetUrl;
     }

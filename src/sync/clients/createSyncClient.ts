@@ -7,8 +7,9 @@ import { createFeverClient } from './createFeverClient';
 import { createGoogleReaderClient } from './createGoogleReaderClient';
 import { createNewsBlurClient } from './createNewsBlurClient';
 import { createNextcloudClient } from './createNextcloudClient';
+import { createRequestSender } from './createRequestSender';
 import { createTinyTinyRssClient } from './createTinyTinyRssClient';
-import { type ClientOptions, createRequestSender } from './transport';
+import type { ClientOptions } from './transport';
 
 const CLIENT_FACTORIES: Record<ServiceType, (options: ClientOptions) => SyncClient> = {
   feedbin: createFeedbinClient,

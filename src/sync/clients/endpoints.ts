@@ -26,8 +26,8 @@ export async function loginAtFirstEndpoint<Session>(
     try {
       return await login(endpoint);
     } catch (error) {
-      // A page that is not the API may also refuse access, so the search continues.
-      if (hasErrorCode(error, 'authentication', 'forbidden')) {
+      // A page that is not the API may also refuse access or redirect, so the search continues.
+      if (hasErrorCode(error, 'authentication', 'forbidden', 'unsafeRedirect')) {
         if (failure.code !== 'authentication') failure = error;
       } else if (!hasErrorCode(error, 'invalidResponse', 'rejected')) {
         throw error;

@@ -1,15 +1,8 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import {
-  type AxiosInstance,
-  type AxiosRequestConfig,
-  type AxiosResponse,
-  isAxiosError,
-} from 'axios';
+import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { z } from 'zod';
 import { SyncError, type SyncErrorCode } from '../syncError';
-
-/** Resolves with a response of any status, and rejects with `unreachable` if there is none. */
-type SendRequest = (request: AxiosRequestConfig) => Promise<AxiosResponse<unknown>>;
+import type { SendRequest, SyncRequest } from './createRequestSender';
 
 export interface ClientOptions {
   /** Has no trailing slash. */
@@ -22,9 +15,6 @@ export interface ClientOptions {
 /** An array value repeats its field. */
 export type FormFields = Record<string, string | string[]>;
 
-/** Subscribing waits for the service to fetch the feed. */
-const TIMEOUT_MS = 60_000;
-
 // 404 is not `rejected`: a reverse proxy answers it while the service behind it is down.
 const ERROR_CODES_BY_STATUS: Record<number, SyncErrorCode> = {
   400: 'rejected',
@@ -35,24 +25,6 @@ const ERROR_CODES_BY_STATUS: Record<number, SyncErrorCode> = {
   422: 'rejected',
   429: 'rateLimited',
 };
-
-export function createRequestSender(httpClient: AxiosInstance, signal?: AbortSignal): SendRequest {
-  return async (request) => {
-    try {
-      return await httpClient.request({
-        ...request,
-        signal,
-        timeout: TIMEOUT_MS,
-        validateStatus: null,
-        // The platform's cookie store is shared, and would mix the sessions of two accounts.
-        withCredentials: false,
-      });
-    } catch (error) {
-      // The axios error is not kept as the cause because it holds the credentials.
-      throw isAxiosError(error) ? new SyncError('unreachable', error.message) : error;
-    }
-  };
-}
 
 /** Throws unless the status is 2xx. `errorCodes` overrides the meaning of a status. */
 export function assertSuccess(
@@ -87,7 +59,7 @@ export function buildFormRequest(
   url: string,
   fields: FormFields,
   headers: Record<string, string> = {},
-): AxiosRequestConfig {
+): SyncRequest {
   return {
     method: 'POST',
     url,
