@@ -1,4 +1,6 @@
+import type { Database } from '../database/createDatabase';
 import { deleteFeeds, getFeed, listSubscribedFeeds } from '../database/repositories/feedRepository';
+import { listAccounts } from '../database/repositories/syncAccountRepository';
 import {
   insertPendingSubscription,
   insertPendingUnsubscription,
@@ -13,6 +15,16 @@ export interface SubscriptionManager {
   addFeedToAccount(feedId: number, accountId: number): Promise<void>;
   /** Deletes local and synced feeds alike, and unsubscribes from the synced ones. */
   deleteFeeds(feedIds: number[]): Promise<void>;
+}
+
+/**
+ * Keeps any other subscription to `feedUrl` from restoring the feed. Unsubscribing from those too
+ * could delete saved items that this device never downloaded.
+ */
+async function excludeFromPulls(database: Database, feedUrl: string): Promise<void> {
+  for (const { id: accountId } of await listAccounts(database)) {
+    await insertPendingUnsubscription(database, { accountId, remoteId: null, feedUrl });
+  }
 }
 
 export function createSubscriptionManager(
@@ -46,6 +58,7 @@ export function createSubscriptionManager(
         for (const { id, accountId, remoteId, url } of await listSubscribedFeeds(transaction)) {
           if (accountId === null || remoteId === null || !feedIds.includes(id)) continue;
           await insertPendingUnsubscription(transaction, { accountId, remoteId, feedUrl: url });
+          await excludeFromPulls(transaction, url);
           hasSyncedFeed = true;
         }
         await unlinkFeeds(transaction, feedIds);

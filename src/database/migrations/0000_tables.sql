@@ -216,7 +216,7 @@ CREATE TABLE `pending_subscriptions` (
 CREATE TABLE `pending_unsubscriptions` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`account_id` integer NOT NULL,
-	`remote_id` text NOT NULL,
+	`remote_id` text,
 	`feed_url` text NOT NULL,
 	FOREIGN KEY (`account_id`) REFERENCES `sync_accounts`(`id`) ON UPDATE no action ON DELETE cascade
 );

@@ -56,7 +56,8 @@ export const pendingUnsubscriptions = sqliteTable('pending_unsubscriptions', {
   accountId: integer()
     .notNull()
     .references(() => syncAccounts.id, { onDelete: 'cascade' }),
-  remoteId: text().notNull(),
+  /** If null, nothing is sent to the service, and a pull ignores every feed with `feedUrl`. */
+  remoteId: text(),
   feedUrl: text().notNull(),
 });
 

@@ -5,6 +5,7 @@ import {
   addedFeedSchema,
   envelopeSchema,
   feedsSchema,
+  foldersSchema,
   loginSchema,
   savedTimesSchema,
   storiesSchema,
@@ -112,8 +113,13 @@ export function createNewsBlurClient(options: ClientOptions): SyncClient {
       },
 
       async removeFeed(remoteFeedId) {
-        // `in_folder` is matched as a substring, so the empty string matches any folder.
-        await sendPost('delete_feed', { feed_id: remoteFeedId, in_folder: '' });
+        const body = await sendGet('feeds', { flat: 'true' });
+        const feedIds = Object.values(parseBody(body, foldersSchema).flat_folders).flat();
+        const folderCount = feedIds.filter((feedId) => feedId === remoteFeedId).length;
+        // Each request removes the feed from one folder whose name contains `in_folder`.
+        for (let index = 0; index < Math.max(folderCount, 1); index += 1) {
+          await sendPost('delete_feed', { feed_id: remoteFeedId, in_folder: '' });
+        }
       },
     },
   };

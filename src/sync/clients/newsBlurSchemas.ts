@@ -23,12 +23,13 @@ const feedSchema = z.object({
   feed_link: optionalTextSchema,
 });
 
-export const feedsSchema = z
-  .object({
-    feeds: z.record(z.string(), feedSchema),
-    // An account without folders has an array here. The top level is named " ".
-    flat_folders: z.record(z.string(), z.array(idSchema)).catch({}),
-  })
+export const foldersSchema = z.object({
+  // An account without folders has an array here. The top level is named " ".
+  flat_folders: z.record(z.string(), z.array(idSchema)).catch({}),
+});
+
+export const feedsSchema = foldersSchema
+  .extend({ feeds: z.record(z.string(), feedSchema) })
   .transform(({ feeds, flat_folders }) => {
     const folders = Object.entries(flat_folders);
     return Object.values(feeds).map((feed): RemoteFeed => ({

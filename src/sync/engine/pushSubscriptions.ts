@@ -28,6 +28,7 @@ export async function pushUnsubscriptions(context: SyncContext): Promise<void> {
   const localFeedsByUrl = new Map(localFeeds.map((feed) => [getFeedUrlKey(feed.url), feed]));
 
   for (const { id, remoteId, feedUrl } of unsubscriptions) {
+    if (remoteId === null) continue;
     const resubscribedFeed = localFeedsByUrl.get(getFeedUrlKey(feedUrl));
     if (resubscribedFeed) {
       // The two changes cancel out, and the pull links the feed again.
@@ -77,6 +78,8 @@ function linkSubscription(
   const link = { accountId: account.id, remoteId };
   return database.transaction(async (transaction) => {
     const currentFeed = await getFeed(transaction, feed.id);
+    // Another account's pull linked the feed during the request, and its articles have those ids.
+    if (currentFeed?.accountId && currentFeed.accountId !== account.id) return;
     const [linkedFeed] = await listAccountFeeds(transaction, account.id, [remoteId]);
     if (linkedFeed && linkedFeed.id !== feed.id) {
       // The account already has this feed, under another URL.

@@ -2,16 +2,13 @@ import type { Database } from '../../database/createDatabase';
 import { deleteDownloadedItems } from '../../database/repositories/downloadedItemRepository';
 import { deleteFeeds, upsertFeed } from '../../database/repositories/feedRepository';
 import { getOrCreateFolder } from '../../database/repositories/folderRepository';
-import {
-  listAllFeeds,
-  listPendingUnsubscriptions,
-  unlinkFeeds,
-} from '../../database/repositories/syncedFeedRepository';
+import { listAllFeeds, unlinkFeeds } from '../../database/repositories/syncedFeedRepository';
 import type { RemoteFeed } from '../../database/schema';
 import { convertToPlainText } from '../../feeds/parsing/feedText';
 import { getDisplayHost, resolveHttpUrl } from '../../utils/urls';
 import { buildSyntheticUrl } from '../syntheticUrls';
 import { type FeedMatch, matchFeeds } from './matchFeeds';
+import { omitDeletedFeeds } from './omitDeletedFeeds';
 
 /** Makes the account's local feeds those of `listedFeeds`, less the ones that the user deleted. */
 export async function reconcileFeeds(
@@ -20,11 +17,8 @@ export async function reconcileFeeds(
   listedFeeds: RemoteFeed[],
   previousFeeds: RemoteFeed[],
 ): Promise<void> {
-  const unsubscriptions = await listPendingUnsubscriptions(database, accountId);
-  const deletedIds = new Set(unsubscriptions.map(({ remoteId }) => remoteId));
-  const remoteFeeds = listedFeeds
-    .filter((feed) => !deletedIds.has(feed.remoteId))
-    .map((feed) => normalizeUrls(accountId, feed));
+  const normalizedFeeds = listedFeeds.map((feed) => normalizeUrls(accountId, feed));
+  const remoteFeeds = await omitDeletedFeeds(database, accountId, normalizedFeeds);
   const localFeeds = await listAllFeeds(database);
   const matches = matchFeeds(accountId, {
     remoteFeeds,

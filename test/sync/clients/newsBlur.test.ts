@@ -130,3 +130,13 @@ test('unsubscribes in any folder', async () => {
 
   expect(parseForm(getLastRequest())).toEqual({ feed_id: '4', in_folder: '' });
 });
+
+test('unsubscribes once for each folder that has the feed', async () => {
+  const { client, setBody, requests } = await logIn();
+  setBody('feeds', { feeds: { 4: FEED }, flat_folders: { News: [4], Local: [4], Sport: [5] } });
+  setBody('delete_feed', { code: 1 });
+
+  await client.subscriptions.removeFeed('4');
+
+  expect(requests.filter(({ url }) => url.pathname === '/reader/delete_feed')).toHaveLength(2);
+});
