@@ -1,7 +1,7 @@
 import { getDisplayHost } from '../utils/urls';
 import type { MediaBlock } from './blocks';
 
-export interface Player {
+interface Player {
   providerName: string;
   format: 'video' | 'audio' | 'post' | 'content';
   /** The page or file to load. Null if the provider cannot embed this URL. */

@@ -29,7 +29,7 @@ test('shows the recovery screen after a render error', () => {
 test('renders its children again on request', () => {
   isBroken = false;
 
-  fireEvent.press(screen.getByText('Try again'));
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
   expect(screen.getByText('Content')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import type { AudioPlayer, AudioRequest, Interruption } from '../../src/speech/audioPlayer';
 import { createEmitter } from '../../src/utils/createEmitter';
 
-export interface FakeSound extends AudioRequest {
+interface FakeSound extends AudioRequest {
   finish(): void;
   fail(): void;
 }

@@ -14,7 +14,7 @@ export interface ArticleFilter {
   excludesVideos?: boolean;
 }
 
-export type ArticleCursor = Pick<Article, 'publishedAt' | 'id'>;
+type ArticleCursor = Pick<Article, 'publishedAt' | 'id'>;
 
 interface PageOptions {
   limit: number;

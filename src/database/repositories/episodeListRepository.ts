@@ -23,7 +23,7 @@ export interface EpisodeDetail extends EpisodeListItem {
   siteUrl: string | null;
 }
 
-export type EpisodeCursor = Pick<Episode, 'id' | 'publishedAt'>;
+type EpisodeCursor = Pick<Episode, 'id' | 'publishedAt'>;
 
 interface EpisodeSelection {
   condition: SQL | undefined;
