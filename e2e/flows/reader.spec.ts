@@ -1,5 +1,6 @@
 import { HARBOR_POST_URL } from '../support/addSource';
 import { expect, test } from '../support/fixtures';
+import { scrollListTo } from '../support/gestures';
 import { getArticleRow, TITLES } from '../support/library';
 import { chooseMenuItem, launchApp, pressButton } from '../support/navigation';
 import {
@@ -7,7 +8,6 @@ import {
   getSentence,
   launchWithoutFullText,
   openArticle,
-  scrollReaderTo,
   SENTENCES,
 } from '../support/reader';
 
@@ -60,7 +60,7 @@ test('the photo viewer opens at the pressed photo and steps through the gallery'
 }) => {
   await launchApp(page, { scenario: 'sample' });
   await openArticle(page);
-  await scrollReaderTo(page.getByRole('button', { name: 'View photo 1 of 6' }));
+  await scrollListTo(page.getByRole('button', { name: 'View photo 1 of 6' }));
 
   await pressButton(page, 'View photo 2 of 6');
   await pressButton(page, 'Next photo');
@@ -78,7 +78,7 @@ test('an embed contacts its provider only after a press', async ({ page }) => {
   });
   await launchApp(page, { scenario: 'sample' });
   await openArticle(page);
-  await scrollReaderTo(page.getByRole('button', { name: 'Load video' }));
+  await scrollListTo(page.getByRole('button', { name: 'Load video' }));
   expect(playerUrls).toEqual([]);
 
   await pressButton(page, 'Load video');
@@ -90,7 +90,7 @@ test('a related article that is in the library opens in the Reader', async ({ pa
   const title = 'Station roof restored after storm';
   await launchApp(page, { scenario: 'sample' });
   await openArticle(page);
-  await scrollReaderTo(page.getByText('Related stories'));
+  await scrollListTo(page.getByText('Related stories'));
 
   await page.getByRole('link', { name: title }).click();
 

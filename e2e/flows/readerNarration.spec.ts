@@ -1,8 +1,8 @@
 import { expect, test } from '../support/fixtures';
-import { longPressElement } from '../support/gestures';
+import { longPressElement, scrollListTo } from '../support/gestures';
 import { getArticleRow, queueArticles, TITLES } from '../support/library';
-import { launchApp, pressButton } from '../support/navigation';
-import { getSentence, openArticle, scrollReaderTo, SENTENCES } from '../support/reader';
+import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navigation';
+import { getSentence, openArticle, SENTENCES } from '../support/reader';
 
 test.beforeEach(({ page }) => launchApp(page, { scenario: 'sample' }));
 
@@ -29,7 +29,7 @@ test('the Reader keeps the spoken sentence in view', async ({ page }) => {
 test('Follow along returns to the voice after scrolling away', async ({ page }) => {
   await openArticle(page);
   await getSentence(page, SENTENCES.nextParagraph).click();
-  await scrollReaderTo(page.getByText('Related stories'));
+  await scrollListTo(page.getByText('Related stories'));
 
   await pressButton(page, 'Follow along');
 
@@ -44,6 +44,17 @@ test('the Reader follows the queue to the next article', async ({ page }) => {
   await pressButton(page, 'Next');
 
   await expect(page.getByRole('heading', { name: TITLES.soilSamples })).toBeVisible();
+});
+
+test('Play next inserts the open article after the current item', async ({ page }) => {
+  await queueArticles(page, [TITLES.nightTrains, TITLES.soilSamples]);
+  await openArticle(page, TITLES.battery);
+
+  await chooseMenuItem(page, 'Story options', 'Play next');
+
+  await pressButton(page, 'Back');
+  await openTab(page, 'Playlist');
+  await expect(page.getByTestId('queue-entry-queued').first()).toContainText(TITLES.battery);
 });
 
 test.describe('with a selection across two paragraphs', () => {

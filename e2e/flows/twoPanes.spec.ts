@@ -2,6 +2,7 @@ import { expect, test } from '../support/fixtures';
 import { getArticleRow, TITLES } from '../support/library';
 import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navigation';
 import { openArticle } from '../support/reader';
+import { GERMAN_TITLE, listGermanArticles } from '../support/translation';
 import { VIEWPORTS } from '../support/viewports';
 
 test.use({ viewport: VIEWPORTS.tablet });
@@ -23,8 +24,10 @@ test('keeps the article open when a rotation removes the second pane', async ({ 
 });
 
 test('says that the open article is gone after its feed is deleted', async ({ page }) => {
+  await listGermanArticles(page);
+  await openArticle(page, GERMAN_TITLE);
   await openTab(page, 'Sources');
-  await chooseMenuItem(page, 'Options for Harbor Post', 'Delete');
+  await chooseMenuItem(page, 'Options for Küstenblatt', 'Delete');
 
   await pressButton(page, 'Delete');
 

@@ -10,6 +10,7 @@ import {
   openPlayer,
   pressMiniPlayerButton,
 } from '../support/playback';
+import { VIEWPORTS } from '../support/viewports';
 
 async function openVoiceSettings(page: Page) {
   await launchApp(page);
@@ -32,7 +33,7 @@ test('player with an article', async ({ page }) => {
   await captureScreen(page, 'player-sleep-timer');
   await page.getByRole('radio', { name: '30 minutes' }).click();
   await captureScreen(page, 'player-story');
-  await page.setViewportSize({ width: 844, height: 390 });
+  await page.setViewportSize(VIEWPORTS.landscapePhone);
   await captureScreen(page, 'player-landscape');
 });
 

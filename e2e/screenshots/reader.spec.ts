@@ -1,16 +1,17 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { longPressElement } from '../support/gestures';
+import { longPressElement, scrollListTo } from '../support/gestures';
 import { TITLES } from '../support/library';
-import { chooseMenuItem, launchApp, pressButton } from '../support/navigation';
+import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navigation';
 import {
   EXTRACT_ROUTE,
   getSentence,
   launchWithoutFullText,
   openArticle,
-  scrollReaderTo,
   SENTENCES,
 } from '../support/reader';
+import { launchWithGermanArticle } from '../support/translation';
+import { VIEWPORTS } from '../support/viewports';
 
 test('Reader text', async ({ page }) => {
   await launchApp(page, { scenario: 'sample' });
@@ -41,18 +42,18 @@ test('Reader blocks', async ({ page }) => {
   await getSentence(page, SENTENCES.first).click();
   await pressButton(page, 'Pause');
 
-  await scrollReaderTo(page.getByRole('button', { name: /^View photo 1 of/ }));
+  await scrollListTo(page.getByRole('button', { name: /^View photo 1 of/ }));
   await captureScreen(page, 'reader-gallery');
   await pressButton(page, /^View photo 1 of/);
   await captureScreen(page, 'reader-photo-viewer');
   await pressButton(page, 'Close photo');
-  await scrollReaderTo(page.getByRole('table'));
+  await scrollListTo(page.getByRole('table'));
   await captureScreen(page, 'reader-table');
-  await scrollReaderTo(page.getByRole('button', { name: 'Load video' }));
+  await scrollListTo(page.getByRole('button', { name: 'Load video' }));
   await captureScreen(page, 'reader-video');
-  await scrollReaderTo(page.getByRole('button', { name: 'Load post' }));
+  await scrollListTo(page.getByRole('button', { name: 'Load post' }));
   await captureScreen(page, 'reader-post');
-  await scrollReaderTo(page.getByText('Related stories'));
+  await scrollListTo(page.getByText('Related stories'));
   await captureScreen(page, 'reader-related');
 });
 
@@ -77,4 +78,16 @@ test('Reader while another article plays', async ({ page }) => {
   await pressButton(page, 'Play all');
   await openArticle(page, TITLES.battery);
   await captureScreen(page, 'reader-mini-player');
+});
+
+test('Reader with a deleted article', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.tablet);
+  await launchWithGermanArticle(page, 'device');
+  await openTab(page, 'Sources');
+  await chooseMenuItem(page, 'Options for Küstenblatt', 'Delete');
+  await pressButton(page, 'Delete');
+  await openTab(page, 'Home');
+  await page.setViewportSize(VIEWPORTS.phone);
+  await page.getByRole('button', { name: 'Go back' }).waitFor();
+  await captureScreen(page, 'reader-deleted');
 });

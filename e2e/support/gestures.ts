@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import { expect } from './fixtures';
 
 const SWIPE_DISTANCE = 160;
 const LONG_PRESS_DURATION_MS = 800;
@@ -23,4 +24,15 @@ export async function swipeRow(row: Locator, direction: 'left' | 'right') {
 
 export async function longPressElement(target: Locator) {
   await target.click({ delay: LONG_PRESS_DURATION_MS });
+}
+
+/** A virtualized list renders only the rows near the viewport, so `target` may not exist yet. */
+export async function scrollListTo(target: Locator) {
+  const { mouse } = target.page();
+  await mouse.move(8, 400);
+  await expect(async () => {
+    await mouse.wheel(0, 300);
+    await expect(target).toBeAttached({ timeout: 200 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+  await target.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }

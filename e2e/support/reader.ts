@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { expect } from './fixtures';
 import { getArticleRow, TITLES } from './library';
 import { launchApp } from './navigation';
@@ -27,15 +27,4 @@ export async function launchWithoutFullText(page: Page) {
 
 export function getSentence(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true });
-}
-
-/** The Reader renders only the blocks near the viewport, so `target` may not exist yet. */
-export async function scrollReaderTo(target: Locator) {
-  const { mouse } = target.page();
-  await mouse.move(8, 400);
-  await expect(async () => {
-    await mouse.wheel(0, 300);
-    await expect(target).toBeAttached({ timeout: 200 });
-  }).toPass({ intervals: [0], timeout: 30_000 });
-  await target.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }

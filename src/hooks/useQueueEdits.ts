@@ -1,10 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import type { QueueEntry } from '../database/repositories/queueEntryRepository';
 import type { RemovedItem } from '../database/repositories/queueRepository';
+import type { QueueRef } from '../types';
 import { useServices } from './useServices';
 
 interface QueueEdits {
   playEntry: (entry: QueueEntry) => void;
+  insertNext: (itemRef: QueueRef) => void;
   moveEntry: (entry: QueueEntry, toIndex: number) => void;
   removeEntry: (entryId: number) => void;
   clearPlayed: () => void;
@@ -28,6 +30,11 @@ export function useQueueEdits(): QueueEdits {
 
   return {
     playEntry: (entry) => runEdit(() => playback.playItems([entry])),
+    insertNext: (itemRef) =>
+      runEdit(async () => {
+        await playback.insertItemsNext([itemRef]);
+        notices.showNotice('Plays next');
+      }),
     moveEntry: (entry, toIndex) => runEdit(() => playback.moveItem(entry.id, toIndex)),
     removeEntry: (entryId) =>
       runRemoval('Removed from Playlist', () => playback.removeItem(entryId)),

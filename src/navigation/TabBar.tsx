@@ -9,10 +9,10 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { MiniPlayer } from '../components/MiniPlayer';
-import { TabButton } from '../components/TabButton';
 import { useIsTablet } from '../hooks/useIsTablet';
 import type { TabParams } from './routes';
 import { useStyles } from './TabBar.styles';
+import { TabButton } from './TabButton';
 
 const TABS: { name: keyof TabParams; icon: LucideIcon }[] = [
   { name: 'Home', icon: Newspaper },

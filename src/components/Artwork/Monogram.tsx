@@ -17,6 +17,10 @@ function selectBackgroundColor(name: string): string | undefined {
   return BACKGROUND_COLORS[hash % BACKGROUND_COLORS.length];
 }
 
+function getInitial(name: string): string | undefined {
+  return /[\p{L}\p{N}]/u.exec(name.replace(/^the /i, ''))?.[0].toUpperCase();
+}
+
 /** The initial of `name` or, from `MIN_COVER_SIZE`, all of it. */
 export function Monogram({ name, size, cornerRadius }: MonogramProps): ReactNode {
   const squareStyle = {
@@ -39,7 +43,7 @@ export function Monogram({ name, size, cornerRadius }: MonogramProps): ReactNode
   return (
     <View aria-hidden style={[styles.monogram, squareStyle]}>
       <Text allowFontScaling={false} style={[styles.initial, { fontSize: size * 0.54 }]}>
-        {/[\p{L}\p{N}]/u.exec(name)?.[0].toUpperCase()}
+        {getInitial(name)}
       </Text>
     </View>
   );

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileUp from 'lucide-react-native/icons/file-up';
-import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAddByUrlAction } from '../../hooks/useAddByUrlAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
@@ -16,6 +16,7 @@ interface CatalogErrorProps {
 
 export function CatalogError({ title, onRetry }: CatalogErrorProps): ReactNode {
   const navigation = useNavigation();
+  const addByUrlAction = useAddByUrlAction();
   const isOnline = useIsOnline();
   if (!isOnline) {
     return (
@@ -35,12 +36,7 @@ export function CatalogError({ title, onRetry }: CatalogErrorProps): ReactNode {
       message="Earshot’s server can’t be reached. You can still add sources yourself."
     >
       <View style={styles.alternatives}>
-        <Button
-          variant="tonal"
-          icon={Link}
-          label="Add by URL"
-          onPress={() => navigation.navigate('AddSource', { tab: 'url' })}
-        />
+        <Button variant="tonal" {...addByUrlAction} />
         <Button
           variant="tonal"
           icon={FileUp}

@@ -1,49 +1,29 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RowLayout, type RowLayoutProps } from '../RowLayout';
+import { ListRow, type ListRowProps } from '../ListRow';
 import { SelectionMark } from '../SelectionMark';
-import { Touchable } from '../Touchable';
 import { useStyles } from './ChoiceRow.styles';
 
-interface ChoiceRowProps extends Omit<RowLayoutProps, 'icon'> {
+interface ChoiceRowProps extends Omit<ListRowProps, 'icon' | 'isChecked'> {
   role: 'radio' | 'checkbox';
   isSelected: boolean;
-  onPress: () => void;
-  isDisabled?: boolean;
-  /** A second control, beside the row rather than in it, so that screen readers reach both. */
-  accessory?: ReactNode;
 }
 
-export function ChoiceRow({
-  role,
-  isSelected,
-  onPress,
-  isDisabled,
-  accessory,
-  leading,
-  ...layoutProps
-}: ChoiceRowProps): ReactNode {
+export function ChoiceRow({ isSelected, leading, ...rowProps }: ChoiceRowProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.row, isSelected && styles.selectedRow]}>
-      <Touchable
-        role={role}
-        aria-checked={isSelected}
-        disabled={isDisabled}
-        onPress={() => onPress()}
-        style={styles.pressableArea}
-      >
-        <RowLayout
-          {...layoutProps}
-          leading={
-            <>
-              <SelectionMark isSelected={isSelected} />
-              {leading}
-            </>
-          }
-        />
-      </Touchable>
-      {accessory}
+    <View style={isSelected && styles.selectedRow}>
+      <ListRow
+        trailing={null}
+        {...rowProps}
+        isChecked={isSelected}
+        leading={
+          <>
+            <SelectionMark isSelected={isSelected} />
+            {leading}
+          </>
+        }
+      />
     </View>
   );
 }

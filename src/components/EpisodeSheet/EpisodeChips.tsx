@@ -10,6 +10,7 @@ import {
   markEpisodePlayed,
   markEpisodeUnplayed,
 } from '../../database/repositories/episodeStateRepository';
+import { useQueueEdits } from '../../hooks/useQueueEdits';
 import { useServices } from '../../hooks/useServices';
 import { Chip } from '../Chip';
 import { styles } from './EpisodeSheet.styles';
@@ -20,20 +21,21 @@ interface EpisodeChipsProps {
 }
 
 export function EpisodeChips({ episode, onOpenShow }: EpisodeChipsProps): ReactNode {
-  const { database, notices, playback } = useServices();
+  const { database } = useServices();
   const { id, played, feedUrl } = episode;
   const { mutate: togglePlayed } = useMutation({
     mutationFn: () =>
       played ? markEpisodeUnplayed(database, id) : markEpisodePlayed(database, id),
   });
-  const { mutate: insertNext } = useMutation({
-    mutationFn: () => playback.insertItemsNext([{ refType: 'episode', refId: id }]),
-    onSuccess: () => notices.showNotice('Plays next'),
-  });
+  const { insertNext } = useQueueEdits();
 
   return (
     <View style={styles.chips}>
-      <Chip icon={ListStart} label="Play next" onPress={insertNext} />
+      <Chip
+        icon={ListStart}
+        label="Play next"
+        onPress={() => insertNext({ refType: 'episode', refId: id })}
+      />
       <Chip
         icon={played ? Undo2 : Check}
         label={played ? 'Mark unplayed' : 'Mark played'}

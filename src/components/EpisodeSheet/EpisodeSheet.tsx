@@ -9,11 +9,11 @@ import { formatDay } from '../../utils/formatting';
 import { Artwork } from '../Artwork';
 import { EpisodeControls } from '../EpisodeControls';
 import { EpisodeStatus } from '../EpisodeStatus';
-import { HtmlContent } from '../HtmlContent';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { EpisodeChips } from './EpisodeChips';
 import { styles } from './EpisodeSheet.styles';
+import { HtmlContent } from './HtmlContent';
 
 interface EpisodeSheetProps {
   episodeId: number;

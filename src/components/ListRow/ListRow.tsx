@@ -6,7 +6,9 @@ import { RowLayout, type RowLayoutProps } from '../RowLayout';
 import { Touchable } from '../Touchable';
 import { styles } from './ListRow.styles';
 
-interface ListRowProps extends RowLayoutProps {
+export interface ListRowProps extends RowLayoutProps {
+  role?: 'button' | 'radio' | 'checkbox' | 'switch';
+  isChecked?: boolean;
   onPress: () => void;
   isDisabled?: boolean;
   /** A second control, beside the row rather than in it, so that screen readers reach both. */
@@ -15,6 +17,8 @@ interface ListRowProps extends RowLayoutProps {
 
 /** A pressable row. It ends in a chevron unless `trailing` is given; null removes the chevron. */
 export function ListRow({
+  role = 'button',
+  isChecked,
   onPress,
   isDisabled,
   accessory,
@@ -23,7 +27,13 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   return (
     <View style={styles.row}>
-      <Touchable onPress={() => onPress()} disabled={isDisabled} style={styles.pressableArea}>
+      <Touchable
+        role={role}
+        aria-checked={isChecked}
+        onPress={() => onPress()}
+        disabled={isDisabled}
+        style={styles.pressableArea}
+      >
         <RowLayout {...layoutProps} trailing={trailing} />
       </Touchable>
       {accessory}

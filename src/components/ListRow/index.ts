@@ -1,1 +1,1 @@
-export { ListRow } from './ListRow';
+export { ListRow, type ListRowProps } from './ListRow';

@@ -5,6 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
+import ListStart from 'lucide-react-native/icons/list-start';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Tag from 'lucide-react-native/icons/tag';
@@ -13,7 +14,9 @@ import { type ReactNode, useState } from 'react';
 import type { ArticleDetail } from '../../database/repositories/articleRepository';
 import { setArticlesRead } from '../../database/repositories/articleStateRepository';
 import { deleteManualArticle } from '../../database/repositories/manualArticleRepository';
+import { useIsCurrentItem } from '../../hooks/useIsCurrentItem';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { useQueueEdits } from '../../hooks/useQueueEdits';
 import { useServices } from '../../hooks/useServices';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { type MenuItem, OverflowMenu } from '../OverflowMenu';
@@ -33,6 +36,9 @@ export function ReaderMenu({ article, isStandardView, onToggleView }: ReaderMenu
   const route = useRoute();
   const { database } = useServices();
   const openLink = useOpenLink();
+  const { insertNext } = useQueueEdits();
+  const itemRef = { refType: 'article', refId: id } as const;
+  const isCurrent = useIsCurrentItem(itemRef);
   const [overlay, setOverlay] = useState<'textSize' | 'tags' | 'deletion' | null>(null);
   const { mutate: toggleRead } = useMutation({
     mutationFn: () => setArticlesRead(database, [id], !read),
@@ -48,6 +54,7 @@ export function ReaderMenu({ article, isStandardView, onToggleView }: ReaderMenu
   }
 
   const items: (MenuItem | false)[] = [
+    !isCurrent && { label: 'Play next', icon: ListStart, onPress: () => insertNext(itemRef) },
     isStandardView
       ? { label: 'Enhanced view', icon: Newspaper, onPress: onToggleView }
       : { label: 'Standard view', icon: FileText, onPress: onToggleView },

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { RowLayout, type RowLayoutProps } from '../RowLayout';
-import { Touchable } from '../Touchable';
+import { ListRow } from '../ListRow';
+import { type RowLayoutProps } from '../RowLayout';
 import { useStyles } from './SwitchRow.styles';
 
 interface SwitchRowProps extends Omit<RowLayoutProps, 'trailing'> {
@@ -12,34 +12,25 @@ interface SwitchRowProps extends Omit<RowLayoutProps, 'trailing'> {
 }
 
 /** The whole row is the switch, so its touch target and its label are the row's. */
-export function SwitchRow({
-  value,
-  onChange,
-  isDisabled,
-  ...layoutProps
-}: SwitchRowProps): ReactNode {
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable
+    <ListRow
+      {...rowProps}
       role="switch"
-      aria-checked={value}
-      disabled={isDisabled}
+      isChecked={value}
       onPress={() => onChange(!value)}
-    >
-      <RowLayout
-        {...layoutProps}
-        trailing={
-          <View style={[styles.track, value && styles.checkedTrack]}>
-            <Animated.View
-              style={[
-                styles.thumb,
-                value && styles.checkedThumb,
-                { transitionProperty: 'transform', transitionDuration: 120 },
-              ]}
-            />
-          </View>
-        }
-      />
-    </Touchable>
+      trailing={
+        <View style={[styles.track, value && styles.checkedTrack]}>
+          <Animated.View
+            style={[
+              styles.thumb,
+              value && styles.checkedThumb,
+              { transitionProperty: 'transform', transitionDuration: 120 },
+            ]}
+          />
+        </View>
+      }
+    />
   );
 }

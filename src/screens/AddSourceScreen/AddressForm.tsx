@@ -4,11 +4,11 @@ import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
 import { useFeedPreview } from '../../hooks/useFeedPreview';
+import { useOpenFeed } from '../../hooks/useOpenFeed';
 import { useServices } from '../../hooks/useServices';
 import type { Feed } from '../../types';
 import { getUserMessage } from '../../utils/userError';
 import { FeedPreviewSheet } from './FeedPreviewSheet';
-import { useOpenFeed } from './useOpenFeed';
 
 interface AddressFormProps {
   label: string;

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import Link from 'lucide-react-native/icons/link';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
+import { useAddByUrlAction } from '../../hooks/useAddByUrlAction';
 import { useCatalogSearch } from '../../hooks/useCatalog';
 import { CatalogList } from './CatalogList';
 import { DiscoveredFeed } from './DiscoveredFeed';
@@ -10,7 +9,7 @@ import { DiscoveredFeed } from './DiscoveredFeed';
 const ADDRESS_PATTERN = /^(?:https?:\/\/\S+|[^\s/]+(?:\.\p{L}{2,}|:\d+)(?:\/\S*)?)$/iu;
 
 export function SearchResults({ query }: { query: string }): ReactNode {
-  const navigation = useNavigation();
+  const addByUrlAction = useAddByUrlAction();
   const entries = useCatalogSearch(query);
   const isAddress = ADDRESS_PATTERN.test(query);
   return (
@@ -22,11 +21,7 @@ export function SearchResults({ query }: { query: string }): ReactNode {
           icon={Search}
           title="No sources found"
           message="Try another name, or add the site by its address."
-          action={{
-            label: 'Add by URL',
-            icon: Link,
-            onPress: () => navigation.navigate('AddSource', { tab: 'url' }),
-          }}
+          action={addByUrlAction}
         />
       )}
     </>

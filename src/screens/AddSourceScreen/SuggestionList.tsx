@@ -5,11 +5,11 @@ import { Artwork } from '../../components/Artwork';
 import { Card } from '../../components/Card';
 import { IconLabel } from '../../components/IconLabel';
 import { ListRow } from '../../components/ListRow';
+import { useOpenFeed } from '../../hooks/useOpenFeed';
 import { useServices } from '../../hooks/useServices';
 import { useSubscribedFeedLookup } from '../../hooks/useSubscribedFeedLookup';
 import type { Feed } from '../../types';
 import { FeedPreviewSheet } from './FeedPreviewSheet';
-import { useOpenFeed } from './useOpenFeed';
 
 export interface Suggestion {
   /** What to preview: the feed's URL, or the typed address at which it was found. */

@@ -2,5 +2,5 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
-  row: { gap: SPACING.xxs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  status: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { HeadlineRow } from '../../components/HeadlineRow';
 import { QueryContent } from '../../components/QueryContent';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
@@ -40,19 +40,16 @@ export function RulePreview({ rule }: { rule: FilterRuleDraft | null }): ReactNo
               variant="secondary"
               color="onSurfaceVariant"
               aria-live="polite"
-              style={styles.row}
+              style={styles.status}
             >
               {describePreview(preview)}
             </Text>
             {matches.slice(0, MAX_LISTED_MATCH_COUNT).map(({ id, title, author, publishedAt }) => (
-              <View key={id} style={styles.row}>
-                <Text variant="headline" numberOfLines={2}>
-                  {title}
-                </Text>
-                <Text variant="metadata" color="onSurfaceVariant" numberOfLines={1}>
-                  {joinMetadata(author, formatDay(publishedAt))}
-                </Text>
-              </View>
+              <HeadlineRow
+                key={id}
+                title={title}
+                metadata={joinMetadata(author, formatDay(publishedAt))}
+              />
             ))}
           </Card>
         )}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Artwork } from '../../components/Artwork';
 import { ChoiceRow } from '../../components/ChoiceRow';
@@ -7,7 +6,7 @@ import type { RowLayoutProps } from '../../components/RowLayout';
 import { Text } from '../../components/Text';
 import { describeFeedError } from '../../feeds/feedError';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
-import { useShowArticles } from '../../hooks/useShowArticles';
+import { useOpenFeed } from '../../hooks/useOpenFeed';
 import type { FeedWithCount } from '../../library/sourceTree';
 import { FeedMenu } from './FeedMenu';
 
@@ -17,8 +16,7 @@ interface FeedRowProps {
 }
 
 export function FeedRow({ feed, selection }: FeedRowProps): ReactNode {
-  const navigation = useNavigation();
-  const showArticles = useShowArticles();
+  const openFeed = useOpenFeed();
   const content: RowLayoutProps = {
     title: feed.title,
     subtitle: describeFeedError(feed) ?? undefined,
@@ -30,11 +28,6 @@ export function FeedRow({ feed, selection }: FeedRowProps): ReactNode {
       </Text>
     ),
   };
-
-  function openFeed(): void {
-    if (feed.kind === 'podcast') navigation.navigate('ShowDetail', { feedUrl: feed.url });
-    else showArticles({ view: feed.unreadCount > 0 ? 'unread' : 'all', feedId: feed.id });
-  }
 
   if (selection.selectedIds) {
     return (
@@ -48,6 +41,10 @@ export function FeedRow({ feed, selection }: FeedRowProps): ReactNode {
   }
   // The key closes the menu's dialogs if the list recycles this row for another feed.
   return (
-    <ListRow {...content} onPress={openFeed} accessory={<FeedMenu key={feed.id} feed={feed} />} />
+    <ListRow
+      {...content}
+      onPress={() => openFeed(feed, feed.unreadCount > 0 ? 'unread' : 'all')}
+      accessory={<FeedMenu key={feed.id} feed={feed} />}
+    />
   );
 }

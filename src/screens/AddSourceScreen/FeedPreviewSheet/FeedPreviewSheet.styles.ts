@@ -6,5 +6,4 @@ export const styles = StyleSheet.create({
   summaryText: { flex: 1, gap: SPACING.xs },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
   mainControl: { flexGrow: 1 },
-  item: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { HeadlineRow } from '../../../components/HeadlineRow';
 import { RowLayout } from '../../../components/RowLayout';
 import { Section } from '../../../components/Section';
-import { Text } from '../../../components/Text';
 import type { ParsedFeed } from '../../../feeds/parseFeed';
 import { deriveTitle } from '../../../feeds/storing/identifyItems';
 import { formatDay, formatDuration, joinMetadata } from '../../../utils/formatting';
-import { styles } from './FeedPreviewSheet.styles';
 import { ITEM_NOUNS } from './itemNouns';
 
 const ITEM_COUNT = 4;
@@ -21,19 +19,14 @@ export function LatestItems({ feed }: { feed: ParsedFeed }): ReactNode {
       <Card>
         {latestItems.length === 0 && <RowLayout title="Nothing published yet" />}
         {latestItems.map(({ title, contentHtml, publishedAt, durationSec }, index) => (
-          <View key={index} style={styles.item}>
-            <Text variant="headline" numberOfLines={2}>
-              {title ?? deriveTitle(contentHtml ?? '')}
-            </Text>
-            {publishedAt && (
-              <Text variant="metadata" color="onSurfaceVariant">
-                {joinMetadata(
-                  formatDay(publishedAt),
-                  durationSec !== null && formatDuration(durationSec),
-                )}
-              </Text>
+          <HeadlineRow
+            key={index}
+            title={title ?? deriveTitle(contentHtml ?? '')}
+            metadata={joinMetadata(
+              publishedAt && formatDay(publishedAt),
+              durationSec !== null && formatDuration(durationSec),
             )}
-          </View>
+          />
         ))}
       </Card>
     </Section>

@@ -7,10 +7,10 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import type { FetchedFeed } from '../../../feeds/fetching/fetchFeed';
 import type { SubscriptionOptions } from '../../../feeds/storing/storeFeed';
+import { useOpenFeed } from '../../../hooks/useOpenFeed';
 import { useServices } from '../../../hooks/useServices';
 import { useSubscribedFeedLookup } from '../../../hooks/useSubscribedFeedLookup';
 import type { Feed } from '../../../types';
-import { useOpenFeed } from '../useOpenFeed';
 import { styles } from './FeedPreviewSheet.styles';
 import { FolderChip } from './FolderChip';
 

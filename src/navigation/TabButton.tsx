@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
 import { useStyles } from './TabButton.styles';
 
 interface TabButtonProps {

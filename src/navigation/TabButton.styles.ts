@@ -1,4 +1,4 @@
-import { createStyleHook, RADII, SPACING } from '../../theme';
+import { createStyleHook, RADII, SPACING } from '../theme';
 
 export const useStyles = createStyleHook((colors) => ({
   tab: { alignItems: 'center', gap: SPACING.xxs, paddingVertical: SPACING.sm },

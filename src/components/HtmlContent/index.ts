@@ -1,1 +1,0 @@
-export { HtmlContent } from './HtmlContent';

@@ -1,1 +1,0 @@
-export { TabButton } from './TabButton';
