@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns/subMinutes';
+import { subHours } from 'date-fns/subHours';
 import { HARBOR_POST_URL, openAddSource, submitAddress } from '../support/addSource';
 import { expect, test } from '../support/fixtures';
 import { scrollListTo } from '../support/gestures';
@@ -39,7 +39,7 @@ test('a 304 response clears the error that Sources shows for a feed', async ({ p
 
 test('Home loads further pages while it is scrolled, and none while hidden', async ({ page }) => {
   const items = Array.from({ length: 120 }, (_, index) => {
-    const date = subMinutes(new Date(), index).toUTCString();
+    const date = subHours(new Date(), index + 1).toUTCString();
     return `<item><title>Item ${index}</title><pubDate>${date}</pubDate></item>`;
   });
   const body = `<rss><channel>${items.join('')}</channel></rss>`;

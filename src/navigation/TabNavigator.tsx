@@ -1,7 +1,7 @@
-import { useNotificationTaps } from '../hooks/useNotificationTaps';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useIsTablet } from '../hooks/useIsTablet';
+import { useNotificationTaps } from '../hooks/useNotificationTaps';
 import { HomeScreen } from '../screens/HomeScreen';
 import { PlaylistScreen } from '../screens/PlaylistScreen';
 import { PodcastsScreen } from '../screens/PodcastsScreen';

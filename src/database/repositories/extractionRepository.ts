@@ -11,6 +11,7 @@ const NO_TRANSLATION = {
   translatedTitle: null,
   translatedHtml: null,
   translatedLang: null,
+  translationEngine: null,
   translationActive: false,
 };
 

@@ -8,6 +8,7 @@ import { useCurrentVoice } from '../../hooks/useCurrentVoice';
 import { VOICE_SOURCES } from '../../speech/voice';
 import { PreviewButton } from './PreviewButton';
 import { VoiceGroup } from './VoiceGroup';
+import { styles } from './VoiceSettingsScreen.styles';
 import { VoiceSliders } from './VoiceSliders';
 
 export function VoiceSettingsScreen(): ReactNode {
@@ -21,8 +22,8 @@ export function VoiceSettingsScreen(): ReactNode {
         {query === '' && <VoiceSliders />}
         <SearchField label="Filter voices" value={query} onChangeText={setQuery} />
         {query === '' && (
-          <Text variant="secondary" color="onSurfaceVariant">
-            Choose one voice per language. Each story is read in its own.
+          <Text variant="secondary" color="onSurfaceVariant" style={styles.hint}>
+            Each story is read in its own language, by the voice you choose for that language.
           </Text>
         )}
         {VOICE_SOURCES.map((source) => (
