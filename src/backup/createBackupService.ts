@@ -1,12 +1,11 @@
 import { format } from 'date-fns/format';
 import pLimit from 'p-limit';
 import type { CoreServices } from '../core/createCoreServices';
-import { listAccounts } from '../database/repositories/syncAccountRepository';
 import type { PlaybackService } from '../playback/playbackService';
-import type { SpeechService } from '../speech/createSpeechService';
 import { UserError } from '../utils/userError';
 import type { BackupManifest } from './backupFormat';
 import type { DatabaseFileStore } from './databaseFileStore';
+import { finishRestore, type RestoreTargets } from './finishRestore';
 import { replaceLibrary } from './replaceLibrary';
 import { validateBackup } from './validateBackup';
 import { writeBackup } from './writeBackup';
@@ -20,12 +19,8 @@ export interface BackupService {
   restoreBackup(manifest: BackupManifest): Promise<void>;
 }
 
-interface Dependencies extends Pick<
-  CoreServices,
-  'database' | 'fileExchange' | 'secretStore' | 'settingsStore'
-> {
+interface Dependencies extends RestoreTargets, Pick<CoreServices, 'fileExchange' | 'notices'> {
   databaseFileStore: DatabaseFileStore;
-  speech: Pick<SpeechService, 'voiceStore'>;
   playback: Pick<PlaybackService, 'pausePlayback'>;
 }
 
@@ -37,6 +32,8 @@ const MAX_BACKUP_BYTES = 4 * 1024 ** 3;
 export function createBackupService(dependencies: Dependencies): BackupService {
   // The operations share one attached schema and one directory.
   const mutex = pLimit(1);
+  // The previous process may have been killed after a restore's transaction.
+  mutex(finishRestore, dependencies).catch(dependencies.notices.showError);
   return {
     exportBackup: () => mutex(exportBackup, dependencies),
     pickBackup: () => mutex(pickBackup, dependencies),
@@ -66,18 +63,14 @@ async function pickBackup(dependencies: Dependencies): Promise<BackupManifest | 
 }
 
 async function restoreBackup(dependencies: Dependencies, manifest: BackupManifest): Promise<void> {
-  const { database, databaseFileStore, playback, secretStore, settingsStore, speech } =
-    dependencies;
+  const { database, databaseFileStore, playback } = dependencies;
   playback.pausePlayback();
-  const replacedAccounts = await listAccounts(database);
   try {
-    await replaceLibrary(database, databaseFileStore.getPath(PICKED_FILE_NAME));
+    await replaceLibrary(database, databaseFileStore.getPath(PICKED_FILE_NAME), manifest);
   } catch (error) {
     throw new UserError(RESTORE_FAILURE_MESSAGE, { cause: error });
   }
 
-  settingsStore.setState(manifest.settings);
-  speech.voiceStore.setState(manifest.voicePrefs);
-  await Promise.all(replacedAccounts.map(({ secretRef }) => secretStore.deleteSecret(secretRef)));
+  await finishRestore(dependencies);
   await databaseFileStore.deleteAllFiles();
 }

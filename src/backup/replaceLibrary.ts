@@ -2,10 +2,10 @@ import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from '../database/createDatabase';
 import { listAccounts, updateAccount } from '../database/repositories/syncAccountRepository';
-import { summaries } from '../database/schema';
+import { pendingRestores, summaries } from '../database/schema';
 import { articleSearch } from '../database/searchIndex';
 import { buildSecretRef } from '../sync/credentials';
-import { runWithAttachedBackup } from './backupFormat';
+import { type BackupManifest, runWithAttachedBackup } from './backupFormat';
 import { BACKUP_TABLES } from './backupTables';
 
 /**
@@ -13,9 +13,15 @@ import { BACKUP_TABLES } from './backupTables';
  * Restored rows get ids that this device has never used, so a request in flight or a downloaded file
  * that holds an old id cannot attach itself to an unrelated row.
  */
-export function replaceLibrary(database: Database, path: string): Promise<void> {
+export function replaceLibrary(
+  database: Database,
+  path: string,
+  manifest: BackupManifest,
+): Promise<void> {
   return runWithAttachedBackup(database, path, () =>
     database.transaction(async (transaction) => {
+      const secretRefs = (await listAccounts(transaction)).map(({ secretRef }) => secretRef);
+      await transaction.insert(pendingRestores).values({ manifest, secretRefs });
       const idOffset = await computeIdOffset(transaction);
       await deleteLibrary(transaction);
       for (const table of BACKUP_TABLES) await copyTable(transaction, table, idOffset);

@@ -6,8 +6,13 @@ import type { Database } from '../../src/database/createDatabase';
 import * as schema from '../../src/database/schema';
 import { createDevice } from './backupFixtures';
 
-/** These describe the device: its purchase and its downloaded files. */
-const DEVICE_TABLES = [schema.entitlements, schema.episodeDownloads, schema.offlineSaves];
+/** These describe the device: its purchase, its downloaded files and its unfinished restore. */
+const DEVICE_TABLES = [
+  schema.entitlements,
+  schema.episodeDownloads,
+  schema.offlineSaves,
+  schema.pendingRestores,
+];
 const ROW_NUMBERS = [1, 2, 3];
 
 /** Row `rowNumber` of each table has that id and refers to the rows with that id. */

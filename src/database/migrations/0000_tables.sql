@@ -120,6 +120,11 @@ CREATE TABLE `offline_saves` (
 	FOREIGN KEY (`article_id`) REFERENCES `articles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `pending_restores` (
+	`manifest` text NOT NULL,
+	`secret_refs` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `episode_downloads` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`episode_id` integer NOT NULL,

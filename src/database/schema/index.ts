@@ -3,6 +3,7 @@ export * from './entitlements';
 export * from './feeds';
 export * from './filterRules';
 export * from './offlineSaves';
+export * from './pendingRestores';
 export * from './podcasts';
 export * from './queue';
 export * from './summaries';
