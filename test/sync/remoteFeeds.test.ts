@@ -1,6 +1,7 @@
 import { updateFeeds } from '../../src/database/repositories/feedRepository';
 import { listFolders } from '../../src/database/repositories/folderRepository';
 import { episodes } from '../../src/database/schema';
+import { SyncError } from '../../src/sync/syncError';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 import { installFakeTimers } from './installFakeTimers';
 import { createAccountFixture, createSyncedFixture } from './syncFixture';
@@ -117,5 +118,18 @@ describe('a feed that the user already follows', () => {
 
     expect(await listArticles()).toMatchObject([{ [field]: true, remoteId: item.remoteId }]);
     expect(item[field]).toBe(true);
+  });
+
+  test('links a read article although the response to its push is lost', async () => {
+    const { sync, server, item, listArticles } = await createOverlapFixture({ read: true });
+    server.beforeResponse = (method) => {
+      if (method === 'pushDirty') throw new SyncError('unreachable', 'Injected fault');
+    };
+    await sync.syncAccounts();
+    server.beforeResponse = () => undefined;
+
+    await sync.syncAccounts();
+
+    expect(await listArticles()).toMatchObject([{ read: true, remoteId: item.remoteId }]);
   });
 });

@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
 import { articles, feeds, outboxChanges } from '../schema';
@@ -21,6 +21,16 @@ export async function countOutboxChanges(database: Database, accountId: number):
     .innerJoin(articles, eq(articles.id, outboxChanges.articleId))
     .innerJoin(feeds, and(eq(feeds.id, articles.feedId), eq(feeds.accountId, accountId)));
   return row?.changeCount ?? 0;
+}
+
+/** Adds a row for each of `articleIds` that is read and linked to an item. */
+export async function insertReadChanges(database: Database, articleIds: number[]): Promise<void> {
+  const { id, read, remoteId } = articles;
+  const condition = and(isAnyOf(id, articleIds), eq(read, true), isNotNull(remoteId));
+  await database
+    .insert(outboxChanges)
+    .select(sql`select ${id}, 'read', ${read}, ${Date.now()} from ${articles} where ${condition}`)
+    .onConflictDoNothing();
 }
 
 /** Deletes the rows of `changes`, except those that were edited after they were listed. */

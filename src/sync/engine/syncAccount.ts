@@ -1,3 +1,4 @@
+import { insertReadChanges } from '../../database/repositories/outboxRepository';
 import { linkArticle } from '../../database/repositories/syncedArticleRepository';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { pullAccount } from './pullAccount';
@@ -17,24 +18,25 @@ export async function syncAccount(context: SyncContext): Promise<void> {
   await pushDivergentArticles(context, await pullAccount(context));
 }
 
-/** Sends what the user read or saved before a feed was synced, and then links those articles. */
+/** Links the articles that the user read or saved before their feed was synced, and sends that. */
 async function pushDivergentArticles(
-  { database, client }: SyncContext,
+  context: SyncContext,
   divergentArticles: DivergentArticle[],
 ): Promise<void> {
+  const { database, client } = context;
   for (const batch of splitIntoBatches(divergentArticles, IDS_PER_REQUEST)) {
-    let rejectedCount = 0;
-    // `read` goes last: an item that is read and not saved is not listed by the next pull.
-    for (const field of ['saved', 'read'] as const) {
-      const remoteIds = batch
-        .filter(({ article }) => article[field])
-        .map(({ remoteId }) => remoteId);
-      if (remoteIds.length === 0) continue;
-      rejectedCount += await pushChange(client, { field, value: true, remoteIds });
+    // Saves precede the link, because a pull would clear a linked article's rejected save.
+    const remoteIds = batch.filter(({ article }) => article.saved).map(({ remoteId }) => remoteId);
+    if (remoteIds.length > 0) {
+      const rejectedCount = await pushChange(client, { field: 'saved', value: true, remoteIds });
+      if (rejectedCount > 0) continue;
     }
-    if (rejectedCount > 0) continue;
+    // Reads follow the link, because no pull lists a read item to link after an interruption.
+    const articleIds = batch.map(({ article }) => article.id);
     await database.transaction(async (transaction) => {
       for (const { article, remoteId } of batch) await linkArticle(transaction, article, remoteId);
+      await insertReadChanges(transaction, articleIds);
     });
+    await pushOutbox(context);
   }
 }
