@@ -3,6 +3,7 @@ import { version } from '../../package.json';
 import { MAX_FEED_BYTES } from '../feeds/limits';
 
 export const BODILESS_STATUSES = [204, 205, 304];
+const MAX_SYNC_RESPONSE_BYTES = 100_000_000;
 
 /** Returns redirects to the caller. XMLHttpRequest, axios's default, would always follow them. */
 export function createHttpClient(): AxiosInstance {
@@ -27,7 +28,9 @@ function fetchBytes(input: URL | RequestInfo): Promise<Response> {
 
 /** React Native's `Response` would decode the bytes as Latin-1. */
 function fetchText(input: URL | RequestInfo): Promise<Response> {
-  return fetchResponse(new Request(input), Infinity, (body) => new TextDecoder().decode(body));
+  return fetchResponse(new Request(input), MAX_SYNC_RESPONSE_BYTES, (body) =>
+    new TextDecoder().decode(body),
+  );
 }
 
 async function fetchResponse(

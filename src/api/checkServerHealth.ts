@@ -10,6 +10,7 @@ export async function checkServerHealth(serverUrl: string): Promise<void> {
       if (error.code !== 'databaseUnavailable') return null;
       throw new UserError('The server answers, but its database doesn’t.');
     });
-  if (response?.data?.database !== 'ok')
-    {throw new UserError('No Earshot server answers at this address.');}
+  if (response?.data?.database !== 'ok') {
+    throw new UserError('No Earshot server answers at this address.');
+  }
 }
