@@ -1,8 +1,9 @@
 import { MutationCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { getTableName, type Table } from 'drizzle-orm';
+import type { Table } from 'drizzle-orm';
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import type { Services } from '../../createServices';
 import { useServices } from '../../hooks/useServices';
+import { reloadQueries } from './reloadQueries';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -38,10 +39,7 @@ function subscribeToTableChanges({ tableChanges }: Services, client: QueryClient
     nextAllowedTime = performance.now() + MIN_INVALIDATION_GAP_MS;
     const tableNames = [...changedTableNames];
     changedTableNames.clear();
-    void client.invalidateQueries({
-      predicate: ({ meta }) =>
-        meta?.tables.some((table) => tableNames.includes(getTableName(table))) ?? false,
-    });
+    void reloadQueries(client, tableNames);
   }
 
   return tableChanges.subscribe((tableNames) => {
