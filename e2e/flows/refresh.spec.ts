@@ -12,13 +12,14 @@ test.beforeEach(async ({ page }) => {
   await getArticleRow(page, TITLES.nightTrains).waitFor();
 });
 
-test('a refresh lists a newly published article', async ({ page }) => {
+test('a refresh shows a new article at the top of a list that can scroll', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 480 });
   const body = '<rss><channel><item><title>Tide tables go online</title></item></channel></rss>';
   await page.route(FEED_REQUEST_PATTERN, (route) => route.fulfill({ body }));
 
   await chooseMenuItem(page, 'More options', 'Refresh');
 
-  await expect(getArticleRow(page, 'Tide tables go online')).toBeVisible();
+  await expect(getArticleRow(page, 'Tide tables go online')).toBeInViewport({ ratio: 1 });
 });
 
 test('a 304 response clears the error that Sources shows for a feed', async ({ page }) => {

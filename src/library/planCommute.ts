@@ -96,8 +96,9 @@ async function measureArticle(
 function selectFittingItems(candidates: TimedRef[], budgetSec: number): TimedRef[] {
   const fittingItems: TimedRef[] = [];
   for (const candidate of candidates) {
-    if (sumDurations(fittingItems) + candidate.durationSec <= budgetSec)
-      {fittingItems.push(candidate);}
+    if (sumDurations(fittingItems) + candidate.durationSec <= budgetSec) {
+      fittingItems.push(candidate);
+    }
   }
   return fittingItems;
 }

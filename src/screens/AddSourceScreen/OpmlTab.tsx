@@ -35,8 +35,9 @@ export function OpmlTab(): ReactNode {
   });
 
   if (progress) return <OpmlProgress progress={progress} />;
-  if (fileImport.data)
-    {return <OpmlReport report={fileImport.data} onChooseFile={selection.mutate} />;}
+  if (fileImport.data) {
+    return <OpmlReport report={fileImport.data} onChooseFile={selection.mutate} />;
+  }
   if (selection.data) {
     const { file, opml } = selection.data;
     return (

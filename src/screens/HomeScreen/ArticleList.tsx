@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { QueryContent } from '../../components/QueryContent';
 import { RefreshControl } from '../../components/RefreshControl';
@@ -17,9 +17,6 @@ interface ArticleListProps {
   onRefresh: () => void;
 }
 
-/** New articles push a list that is at its top, and leave a scrolled one where it is. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 1 };
-
 export function ArticleList({
   query,
   renderArticle,
@@ -28,6 +25,7 @@ export function ArticleList({
   onRefresh,
 }: ArticleListProps): ReactNode {
   const styles = useStyles();
+  const [isAtTop, setIsAtTop] = useState(true);
   const loadNextPage = useNextPageLoader(query);
   const refreshControl = <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />;
 
@@ -47,7 +45,9 @@ export function ArticleList({
             onEndReached={loadNextPage}
             onEndReachedThreshold={2}
             refreshControl={refreshControl}
-            maintainVisibleContentPosition={SCROLL_ANCHORING}
+            // New articles push a list that is at its top, and leave a scrolled one where it is.
+            maintainVisibleContentPosition={{ disabled: isAtTop }}
+            onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
             contentContainerStyle={styles.list}
           />
         )

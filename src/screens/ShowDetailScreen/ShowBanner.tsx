@@ -8,8 +8,9 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 
 export function ShowBanner({ show }: { show: Show }): ReactNode {
   const isOnline = useIsOnline();
-  if (!isOnline)
-    {return <Banner icon={CloudOff} title="Offline" detail="downloaded episodes still play" />;}
+  if (!isOnline) {
+    return <Banner icon={CloudOff} title="Offline" detail="downloaded episodes still play" />;
+  }
 
   const feedError = describeFeedError(show);
   return feedError !== null && <Banner icon={TriangleAlert} title={feedError} isError />;

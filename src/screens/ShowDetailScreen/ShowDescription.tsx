@@ -7,8 +7,9 @@ const COLLAPSED_LENGTH = 130;
 
 export function ShowDescription({ description }: { description: string }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  if (description.length <= COLLAPSED_LENGTH)
-    {return <Text color="onSurfaceVariant">{description}</Text>;}
+  if (description.length <= COLLAPSED_LENGTH) {
+    return <Text color="onSurfaceVariant">{description}</Text>;
+  }
 
   return (
     <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
