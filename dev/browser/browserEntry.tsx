@@ -10,6 +10,7 @@ import { BrowserWebView } from './BrowserWebView';
 import { createBrowserAdapters } from './createBrowserAdapters';
 import { hasBrowserVoices } from './createBrowserVoice';
 import { emulateTouchPresses } from './emulateTouchPresses';
+import { takeOverFromOtherTabs } from './takeOverFromOtherTabs';
 
 const SAMPLE_LOADED_KEY = 'isSampleLoaded';
 
@@ -36,6 +37,7 @@ async function loadScenario(): Promise<void> {
 
 const previewServices = { ...services, ready: services.ready.then(loadScenario) };
 
+takeOverFromOtherTabs();
 emulateTouchPresses();
 startForegroundRefresh(services);
 registerRootComponent(() =>

@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 import { RADII, SPACING } from '../../src/theme';
 import { CAR_COLORS, CAR_TOUCH_TARGET, CAR_TYPOGRAPHY } from './carTheme';
 
+export const DISPLAY_SIZE = { width: 1280, height: 720 };
+
 export const styles = StyleSheet.create({
   dashboard: {
     flex: 1,
@@ -10,10 +12,7 @@ export const styles = StyleSheet.create({
     backgroundColor: CAR_COLORS.outline,
   },
   display: {
-    flex: 1,
-    width: '100%',
-    maxWidth: 1280,
-    maxHeight: 720,
+    ...DISPLAY_SIZE,
     padding: SPACING.md,
     paddingBottom: 0,
     backgroundColor: CAR_COLORS.background,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { QueryProvider } from '../../src/components/QueryProvider';
 import { StartupGate } from '../../src/components/StartupGate';
@@ -8,7 +8,7 @@ import type { Services } from '../../src/createServices';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { ThemeContext } from '../../src/theme';
 import { BrowsePane } from './BrowsePane';
-import { styles } from './CarSimulator.styles';
+import { DISPLAY_SIZE, styles } from './CarSimulator.styles';
 import { CAR_COLORS } from './carTheme';
 import { NowPlayingPane } from './NowPlayingPane';
 import { simulatedCar } from './simulatedCar';
@@ -33,8 +33,10 @@ export function CarSimulator({ services }: { services: Services }): ReactNode {
 
 function CarDisplay(): ReactNode {
   const message = useStore(simulatedCar.store, (state) => state.message);
+  const { width, height } = useWindowDimensions();
+  const scale = Math.min(1, width / DISPLAY_SIZE.width, height / DISPLAY_SIZE.height);
   return (
-    <View style={styles.display}>
+    <View style={[styles.display, { transform: [{ scale }] }]}>
       <View style={styles.panes}>
         <View role="region" aria-label="Browse" style={[styles.pane, styles.browsePane]}>
           <BrowsePane />

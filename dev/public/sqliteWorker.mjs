@@ -1,7 +1,18 @@
 // Metro cannot bundle sqlite-wasm, and its persistent storage is available only in a worker.
-import initializeSqlite from './sqlite/sqlite3.mjs'; // eslint-disable-line import/no-unresolved -- Copied at start.
+import initializeSqlite from './sqlite/sqlite3.mjs';
+
+/** Resolves once no other tab has the database open. The lock is held until this worker ends. */
+function acquireDatabaseLock() {
+  return new Promise((resolve) => {
+    navigator.locks.request('database', () => {
+      resolve();
+      return new Promise(() => {});
+    });
+  });
+}
 
 async function createOperations() {
+  await acquireDatabaseLock();
   const sqlite = await initializeSqlite();
   const pool = await sqlite.installOpfsSAHPoolVfs();
   const database = new pool.OpfsSAHPoolDb('/earshot.db');
