@@ -100,6 +100,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  // The worker's import exists only after sqlite-wasm has been copied beside it.
+  { files: ['dev/public/sqliteWorker.mjs'], rules: { 'import/no-unresolved': 'off' } },
   { files: UI_FILES, rules: restrictImports('adapters') },
   { files: ['src/{components,theme,hooks}/**'], rules: restrictImports('adapters', 'screens') },
   {
