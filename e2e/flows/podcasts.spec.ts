@@ -48,7 +48,8 @@ test('an episode paused at 10:00 resumes there at the show’s speed after a res
   await launchWithShow(page);
   await pressButton(page, /^Speed for this show/);
   await page.getByRole('radio', { name: '1.5×' }).click();
-  await page.mouse.click(200, 20);
+  await expect(page.getByRole('radio', { name: '1.5×' })).toBeChecked();
+  await page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 200, y: 20 } });
   await pressButton(page, `Add ${glacier} to Playlist`);
   const player = await openPlayer(page);
   await pressButton(page, 'Chapters');
