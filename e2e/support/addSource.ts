@@ -20,11 +20,14 @@ export async function submitAddress(page: Page, address: string) {
   await pressButton(page, /^Find (feed|channel)$/);
 }
 
+export async function pickOpmlFile(page: Page, buffer: Buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose file');
+  await (await fileChooser).setFiles({ name: 'subscriptions.opml', mimeType: 'text/xml', buffer });
+}
+
 /** Answers the file picker with the stand-in's document at `path`. */
 export async function chooseFile(page: Page, path: string) {
   const response = await page.request.get(addresses.standInUrl + path);
-  const file = { name: 'subscriptions.opml', mimeType: 'text/xml', buffer: await response.body() };
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose file');
-  await (await fileChooser).setFiles(file);
+  await pickOpmlFile(page, await response.body());
 }
