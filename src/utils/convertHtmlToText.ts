@@ -1,29 +1,34 @@
-import { Parser } from 'htmlparser2';
+import { decodeHTML } from 'entities';
 
-const NON_TEXT_TAGS = new Set(['script', 'style', 'template']);
 // prettier-ignore
 const INLINE_TAGS = new Set([
   'a', 'abbr', 'b', 'cite', 'code', 'del', 'em', 'font', 'i', 'ins', 'mark', 'q', 's', 'small',
   'span', 'strong', 'sub', 'sup', 'time', 'u', 'wbr',
 ]);
 
-/** Returns the visible text of `html` on one line, with entities decoded. */
+// Each pattern also matches if its construct is unterminated, which keeps the time linear.
+const COMMENT_PATTERN = /<!--[^]*?(?:-->|$)/;
+const NON_TEXT_ELEMENT_PATTERN = /<(script|style|template)[\s>][^]*?(?:<\/\1\s*>|$)/;
+const DECLARATION_PATTERN = /<[!?][^>]*>?/;
+/** The bound on the attribute count keeps the regex engine's backtracking stack small. */
+const TAG_PATTERN = /<\/?([a-z][^\s/>]*)(?:[^>=]*=\s*(?:"[^"]*"|'[^']*')?){0,100}[^>]*>?/;
+
+const MARKUP_PATTERN = new RegExp(
+  [COMMENT_PATTERN, NON_TEXT_ELEMENT_PATTERN, DECLARATION_PATTERN, TAG_PATTERN]
+    .map(({ source }) => source)
+    .join('|'),
+  'gi',
+);
+
+/**
+ * Returns the visible text of `html` on one line, with entities decoded. It is not a sanitizer.
+ * It runs on every stored article, and an interpreted HTML parser takes several times as long.
+ */
 export function convertHtmlToText(html: string): string {
-  let text = '';
-  let nonTextDepth = 0;
-  const parser = new Parser({
-    onopentagname(tagName) {
-      if (NON_TEXT_TAGS.has(tagName)) nonTextDepth += 1;
-      if (!INLINE_TAGS.has(tagName)) text += ' ';
-    },
-    onclosetag(tagName) {
-      if (NON_TEXT_TAGS.has(tagName)) nonTextDepth -= 1;
-      if (!INLINE_TAGS.has(tagName)) text += ' ';
-    },
-    ontext(fragment) {
-      if (nonTextDepth === 0) text += fragment;
-    },
-  });
-  parser.end(html);
-  return text.replace(/\s+/g, ' ').trim();
+  const text = html.replace(MARKUP_PATTERN, (_markup, _nonTextTagName, tagName: string = '') =>
+    INLINE_TAGS.has(tagName.toLowerCase()) ? '' : ' ',
+  );
+  return decodeHTML(text)
+    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .trim();
 }

@@ -1,6 +1,5 @@
 import { decodeHTMLStrict, escapeText } from 'entities';
 import { convertHtmlToText } from '../../utils/convertHtmlToText';
-import { flattenDeepHtml } from './flattenDeepHtml';
 
 /** A closing or void tag. An opening tag alone may be text, as in "Vec<T>". */
 const MARKUP_PATTERN = /<\/[a-z][a-z\d]*>|<(?:br|img)[\s/>]/i;
@@ -8,9 +7,7 @@ const MARKUP_PATTERN = /<\/[a-z][a-z\d]*>|<(?:br|img)[\s/>]/i;
 /** Converts a title or name, which publishers send as text or as HTML, to one line of text. */
 export function convertToPlainText(value: string | undefined): string | null {
   if (!value) return null;
-  const text = MARKUP_PATTERN.test(value)
-    ? convertHtmlToText(flattenDeepHtml(value))
-    : decodeHTMLStrict(value);
+  const text = MARKUP_PATTERN.test(value) ? convertHtmlToText(value) : decodeHTMLStrict(value);
   return text.replace(/[\s\p{Cc}]+/gu, ' ').trim() || null;
 }
 

@@ -1,6 +1,5 @@
 import { convertHtmlToText } from '../../utils/convertHtmlToText';
 import { truncateText } from '../../utils/truncateText';
-import { flattenDeepHtml } from '../parsing/flattenDeepHtml';
 import type { ParsedItem } from '../parsing/normalizeItem';
 
 /** An item with the values that storage requires and that a publisher may omit. */
@@ -39,6 +38,5 @@ export function findSharedUrls(items: ParsedItem[]): Set<string | null> {
 
 /** Titles an untitled item, such as a microblog post, with the start of its text. */
 export function deriveTitle(contentHtml: string): string {
-  const text = convertHtmlToText(flattenDeepHtml(contentHtml));
-  return truncateText(text, MAX_DERIVED_TITLE_LENGTH) || 'Untitled';
+  return truncateText(convertHtmlToText(contentHtml), MAX_DERIVED_TITLE_LENGTH) || 'Untitled';
 }
