@@ -2,7 +2,10 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqlDriver, SqlValue } from '../database/sqlDriver';
 
 export function createSqliteDriver(): SqlDriver {
-  const connection = openDatabaseAsync('earshot.db');
+  // By default a close also finalizes FTS5's own statements, and crashes (expo/expo#38168).
+  const connection = openDatabaseAsync('earshot.db', {
+    finalizeUnusedStatementsBeforeClosing: false,
+  });
   return {
     async executeStatement(sql, parameters = []) {
       const statement = await (await connection).prepareAsync(sql);
