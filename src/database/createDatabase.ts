@@ -2,8 +2,8 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type RemoteCallback, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
 import { createEmitter, type Emitter } from '../utils/createEmitter';
-import { migrateDatabase } from './migrateDatabase';
-import migrations from './migrations.generated.json';
+import { ignoreRedundantRollbacks } from './ignoreRedundantRollbacks';
+import { prepareConnection } from './prepareConnection';
 import type { SqlDriver } from './sqlDriver';
 
 /**
@@ -22,7 +22,8 @@ interface DatabaseConnection {
 
 const WRITTEN_TABLE_PATTERN = /^\s*(?:insert(?: or \w+)? into|update|delete from)\s+"?(\w+)/i;
 
-export function createDatabase(driver: SqlDriver): DatabaseConnection {
+export function createDatabase(sqlDriver: SqlDriver): DatabaseConnection {
+  const driver = ignoreRedundantRollbacks(sqlDriver);
   const tableChanges = createEmitter<string[]>();
   const writtenTables = new Set<string>();
   const migrated = prepareConnection(driver);
@@ -58,13 +59,4 @@ export function createDatabase(driver: SqlDriver): DatabaseConnection {
 function createQueryBuilder(executeQuery: RemoteCallback): Database {
   // Drizzle's proxy driver ignores `casing` unless the configuration is its third argument.
   return drizzle(executeQuery, undefined, { casing: 'snake_case' });
-}
-
-async function prepareConnection(driver: SqlDriver): Promise<void> {
-  await driver.executeStatement('PRAGMA journal_mode = WAL');
-  await driver.executeStatement('PRAGMA synchronous = NORMAL');
-  // A migration that rebuilds a table would otherwise cascade its DROP TABLE to dependent rows.
-  await driver.executeStatement('PRAGMA foreign_keys = OFF');
-  await migrateDatabase(driver, migrations);
-  await driver.executeStatement('PRAGMA foreign_keys = ON');
 }

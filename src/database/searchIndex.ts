@@ -1,5 +1,7 @@
+import { getTableName, sql } from 'drizzle-orm';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { UNSPACED_CHARACTER_PATTERN } from '../utils/countWords';
+import type { Database } from './createDatabase';
 
 /** An FTS5 table, created by a hand-written migration. `rowid` is the article's id. */
 export const articleSearch = sqliteTable('article_search', {
@@ -7,6 +9,19 @@ export const articleSearch = sqliteTable('article_search', {
   title: text().notNull(),
   body: text().notNull(),
 });
+
+/** Empties the index by recreating it, because a DELETE tokenizes every row again. */
+export async function clearSearchIndex(database: Database): Promise<void> {
+  const [createStatement] = await database.get<[string]>(
+    sql`select sql from sqlite_schema where name = ${getTableName(articleSearch)}`,
+  );
+  await database.run(sql`drop table ${articleSearch}`);
+  await database.run(sql.raw(createStatement));
+  // Merging 16 segments at a time, instead of 4, halves the number of times that each is rewritten.
+  await database.run(
+    sql`insert into ${articleSearch} (${articleSearch}, rank) values ('automerge', 16)`,
+  );
+}
 
 /** U+2063 INVISIBLE SEPARATOR, at which SQLite's tokenizer splits. */
 const TOKEN_SEPARATOR = '\u2063';

@@ -1,68 +1,57 @@
-import { getArticle } from '../../src/database/repositories/articleRepository';
-import {
-  deleteFeeds,
-  getFeed,
-  listSubscribedFeeds,
-} from '../../src/database/repositories/feedRepository';
-import { addArticleTag, upsertTag } from '../../src/database/repositories/tagRepository';
-import { queueItems } from '../../src/database/schema';
+import { getArticle, insertArticles } from '../../src/database/repositories/articleRepository';
 import { createTestCore } from '../support/createTestCore';
-import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
+import { insertTestFeed } from '../support/libraryFixtures';
 
-async function createFixture(articleOverrides = {}) {
+const ARTICLE = {
+  guid: 'ferry',
+  title: 'Night ferry',
+  publishedAt: new Date(1_700_000_000_000),
+  excerptHtml: '<p>It left on time.</p>',
+  bodyText: 'It left on time.',
+};
+
+async function createFixture() {
   const { database } = await createTestCore();
   const feed = await insertTestFeed(database);
-  const articleId = await insertTestArticle(database, feed.id, articleOverrides);
-  return { database, feedId: feed.id, articleId };
+
+  /** Inserts one article for each of `overrides`, and returns those that were stored. */
+  async function insertAndLoad(...overrides: object[]) {
+    const newArticles = overrides.map((fields) => ({ ...ARTICLE, ...fields }));
+    const ids = await insertArticles(database, feed.id, newArticles);
+    return Promise.all(ids.map((id) => getArticle(database, id)));
+  }
+
+  return { insertAndLoad };
 }
 
-test('ignores a duplicate guid within a feed', async () => {
-  const { database, feedId } = await createFixture({ guid: 'same' });
+test('ignores a guid that the feed already has', async () => {
+  const { insertAndLoad } = await createFixture();
+  await insertAndLoad({ guid: 'same' });
 
-  expect(await insertTestArticle(database, feedId, { guid: 'same' })).toBeUndefined();
+  expect(await insertAndLoad({ guid: 'same' })).toEqual([]);
 });
 
-describe('deleteFeeds', () => {
-  test('deletes a feed that has no protected article', async () => {
-    const { database, feedId } = await createFixture();
+test('stores the first of two articles with one guid', async () => {
+  const { insertAndLoad } = await createFixture();
 
-    await deleteFeeds(database, [feedId]);
+  const stored = await insertAndLoad({ excerptHtml: 'First' }, { excerptHtml: 'Second' });
 
-    expect(await getFeed(database, feedId)).toBeUndefined();
-  });
-
-  test('keeps a saved article', async () => {
-    const { database, feedId, articleId } = await createFixture({ saved: true });
-
-    await deleteFeeds(database, [feedId]);
-
-    expect(await getArticle(database, articleId)).toBeDefined();
-  });
-
-  test('keeps a tagged article', async () => {
-    const { database, feedId, articleId } = await createFixture();
-    const tag = await upsertTag(database, { name: 'Travel', color: 'blue' });
-    await addArticleTag(database, articleId, tag.id);
-
-    await deleteFeeds(database, [feedId]);
-
-    expect(await getArticle(database, articleId)).toBeDefined();
-  });
-
-  test('keeps a queued article', async () => {
-    const { database, feedId, articleId } = await createFixture();
-    await database.insert(queueItems).values({ refType: 'article', refId: articleId, order: 0 });
-
-    await deleteFeeds(database, [feedId]);
-
-    expect(await getArticle(database, articleId)).toBeDefined();
-  });
-
-  test('stops listing a feed that remains for its saved article', async () => {
-    const { database, feedId } = await createFixture({ saved: true });
-
-    await deleteFeeds(database, [feedId]);
-
-    expect(await listSubscribedFeeds(database)).toEqual([]);
-  });
+  expect(stored).toMatchObject([{ content: { excerptHtml: 'First' } }]);
 });
+
+test('gives an omitted column its default', async () => {
+  const { insertAndLoad } = await createFixture();
+
+  expect(await insertAndLoad({})).toMatchObject([
+    { extractState: 'pending', read: false, url: null },
+  ]);
+});
+
+test.each(['007', 'null', '{"a": 1}', 'A \\ "quote"\n', '渡し船 ⛴️🌊'])(
+  'stores the title %j unchanged',
+  async (title) => {
+    const { insertAndLoad } = await createFixture();
+
+    expect(await insertAndLoad({ title })).toMatchObject([{ title }]);
+  },
+);

@@ -14,6 +14,7 @@ test.each([
   ['the title', 'Body.', 'headline'],
   ['a word without its accents or case', 'The Café reopened.', 'CAFE'],
   ['the start of the last word', 'The ferry left.', 'the fer'],
+  ['the first two letters of the last word', 'The ferry left.', 'the fe'],
   ['Cyrillic in another case', 'Паром ушёл вовремя.', 'паром'],
   ['Chinese', '今天北京天气很好', '北京'],
   ['Japanese', '東京でラーメンを食べた', 'ラーメン'],

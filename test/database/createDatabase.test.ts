@@ -1,6 +1,10 @@
 import { createDatabase } from '../../src/database/createDatabase';
 import { getOrCreateFolder, listFolders } from '../../src/database/repositories/folderRepository';
+import { getLibraryUsage } from '../../src/database/repositories/storageRepository';
+import { folders } from '../../src/database/schema';
 import { createNodeSqlDriver } from '../support/createNodeSqlDriver';
+
+const LARGE_FOLDER = { name: 'x'.repeat(100_000), sort: 0 };
 
 test('keeps a write that was made during a transaction that rolls back', async () => {
   const { database } = createDatabase(createNodeSqlDriver());
@@ -37,4 +41,25 @@ test('publishes nothing for a read', async () => {
   await listFolders(database);
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+test('reports a full disk as the cause of a failed transaction', async () => {
+  const { database } = createDatabase(createNodeSqlDriver());
+  await database.run('PRAGMA max_page_count = 1');
+
+  const write = database.transaction((transaction) =>
+    transaction.insert(folders).values(LARGE_FOLDER),
+  );
+
+  await expect(write).rejects.toMatchObject({ cause: { code: 'SQLITE_FULL' } });
+});
+
+test('shrinks after a deletion', async () => {
+  const { database } = createDatabase(createNodeSqlDriver());
+  const initialUsage = await getLibraryUsage(database);
+  await database.insert(folders).values(LARGE_FOLDER);
+
+  await database.delete(folders);
+
+  expect(await getLibraryUsage(database)).toEqual(initialUsage);
 });

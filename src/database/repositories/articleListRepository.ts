@@ -1,7 +1,8 @@
-import { and, count, desc, eq, gte, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Article } from '../../types';
 import type { Database } from '../createDatabase';
+import { isUnfinishedItem } from '../queueConditions';
 import { articleContents, articles, articleTags, feeds, queueItems } from '../schema';
 import { displayedArticleTitle } from './translationRepository';
 
@@ -37,11 +38,7 @@ export const ARTICLE_LIST_COLUMNS = {
   saved: articles.saved,
   feedTitle: feeds.title,
   feedImageUrl: feeds.imageUrl,
-  isQueued: sql`exists (select 1 from ${queueItems} where ${and(
-    eq(queueItems.refType, 'article'),
-    eq(queueItems.refId, articles.id),
-    ne(queueItems.state, 'done'),
-  )})`.mapWith(Boolean),
+  isQueued: isUnfinishedItem('article', articles.id).mapWith(Boolean),
 };
 
 export type ArticleListItem = SelectResultFields<typeof ARTICLE_LIST_COLUMNS>;
@@ -84,11 +81,7 @@ export async function hasAnyArticle(database: Database): Promise<boolean> {
 }
 
 export async function countArticles(database: Database, filter: ArticleFilter): Promise<number> {
-  const [row] = await database
-    .select({ articleCount: count() })
-    .from(articles)
-    .where(buildFilterCondition(database, filter));
-  return row?.articleCount ?? 0;
+  return database.$count(articles, buildFilterCondition(database, filter));
 }
 
 export async function listUnreadArticleIds(

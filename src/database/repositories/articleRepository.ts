@@ -1,10 +1,10 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { Article, ArticleContent, Feed } from '../../types';
 import { countWords } from '../../utils/countWords';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import type { Database } from '../createDatabase';
 import { articleContents, articles, feeds } from '../schema';
 import { articleSearch, insertTokenSeparators } from '../searchIndex';
+import { selectRows } from '../selectRows';
 
 export type NewArticle = Omit<
   typeof articles.$inferInsert,
@@ -23,9 +23,6 @@ export type FullText = Partial<Pick<Article, 'title' | 'author' | 'imageUrl'>> &
   bodyText: string;
 };
 
-/** Keeps an INSERT below SQLite's limit of 32,766 bound parameters. */
-const INSERT_BATCH_SIZE = 500;
-
 export function getArticle(database: Database, id: number): Promise<ArticleDetail | undefined> {
   return database
     .select({ ...getTableColumns(articles), content: articleContents, feed: feeds })
@@ -36,56 +33,64 @@ export function getArticle(database: Database, id: number): Promise<ArticleDetai
     .get();
 }
 
-/** Returns the ids of the inserted articles. A guid that the feed already has is ignored. */
 export function insertArticles(
   database: Database,
   feedId: number,
   newArticles: NewArticle[],
 ): Promise<number[]> {
+  const rows = newArticles.map((article) => ({ ...article, feedId }));
+  return insertArticleRows(database, rows);
+}
+
+/** Returns the ids of the inserted articles. A guid that its feed already has is ignored. */
+export async function insertArticleRows(
+  database: Database,
+  newArticles: (NewArticle & { feedId: number })[],
+): Promise<number[]> {
+  if (newArticles.length === 0) return [];
+  const fetchedAt = new Date();
+  const rows = newArticles.map((article) => ({
+    ...article,
+    fetchedAt,
+    wordCount: countWords(article.bodyText),
+  }));
+  // Reversed, so that the first of two duplicates stays in the map, as it does in the table.
+  const rowsByKey = new Map(rows.map((row) => [getUniqueKey(row), row] as const).reverse());
+
   return database.transaction(async (transaction) => {
-    const insertedIds: number[] = [];
-    for (const batch of splitIntoBatches(newArticles, INSERT_BATCH_SIZE)) {
-      insertedIds.push(...(await insertBatch(transaction, feedId, batch)));
-    }
-    return insertedIds;
+    const insertedKeys = await transaction
+      .insert(articles)
+      .select(selectRows(articles, rows))
+      .onConflictDoNothing()
+      .returning({ id: articles.id, feedId: articles.feedId, guid: articles.guid });
+    const insertedArticles = insertedKeys.flatMap((key) => {
+      const row = rowsByKey.get(getUniqueKey(key));
+      return row ? [{ ...row, id: key.id }] : [];
+    });
+    await insertBodies(transaction, insertedArticles);
+    return insertedKeys.map(({ id }) => id);
   });
 }
 
-async function insertBatch(
-  database: Database,
-  feedId: number,
-  batch: NewArticle[],
-): Promise<number[]> {
-  const fetchedAt = new Date();
-  const rows = await database
-    .insert(articles)
-    .values(
-      batch.map((article) => ({
-        ...article,
-        feedId,
-        fetchedAt,
-        wordCount: countWords(article.bodyText),
-      })),
-    )
-    .onConflictDoNothing()
-    .returning({ id: articles.id, guid: articles.guid });
-  const inserted = rows.flatMap(({ id, guid }) => {
-    const article = batch.find((candidate) => candidate.guid === guid);
-    return article ? [{ ...article, id }] : [];
-  });
-  if (inserted.length === 0) return [];
+function getUniqueKey({ feedId, guid }: Pick<Article, 'feedId' | 'guid'>): string {
+  return `${feedId} ${guid}`;
+}
 
-  await database
-    .insert(articleContents)
-    .values(inserted.map(({ id, excerptHtml }) => ({ articleId: id, excerptHtml })));
-  await database.insert(articleSearch).values(
-    inserted.map(({ id, title, bodyText }) => ({
-      rowid: id,
-      title: insertTokenSeparators(title),
-      body: insertTokenSeparators(bodyText),
-    })),
-  );
-  return inserted.map(({ id }) => id);
+async function insertBodies(
+  database: Database,
+  insertedArticles: (NewArticle & { id: number })[],
+): Promise<void> {
+  const contentRows = insertedArticles.map(({ id, excerptHtml }) => ({
+    articleId: id,
+    excerptHtml,
+  }));
+  const searchRows = insertedArticles.map(({ id, title, bodyText }) => ({
+    rowid: id,
+    title: insertTokenSeparators(title),
+    body: insertTokenSeparators(bodyText),
+  }));
+  await database.insert(articleContents).select(selectRows(articleContents, contentRows));
+  await database.insert(articleSearch).select(selectRows(articleSearch, searchRows));
 }
 
 /** Stores a successful extraction and updates the search index and the word count with it. */

@@ -48,12 +48,14 @@ export async function searchArticles(
   const snippet = sql`snippet(${articleSearch}, 1, ${MATCH_DELIMITER}, ${MATCH_DELIMITER}, '…',
     ${SNIPPET_TOKEN_COUNT})`;
   // The unary plus makes FTS5 run the match once, instead of once for each id.
-  const isOnPage = and(gte(rowid, Math.min(...pageIds)), isAnyOf(sql`+${rowid}`, pageIds));
+  const isOnPage = isAnyOf(sql`+${rowid}`, pageIds);
+  // iOS binds every number as a REAL, and FTS5 skips rows only for an INTEGER bound.
+  const isInPageRange = gte(rowid, sql`cast(${Math.min(...pageIds)} as integer)`);
   return database
     .select({ ...ARTICLE_LIST_COLUMNS, snippetParts: snippet.mapWith(splitSnippet) })
     .from(articleSearch)
     .innerJoin(articles, eq(articles.id, sql`+${rowid}`))
     .innerJoin(feeds, eq(feeds.id, articles.feedId))
-    .where(and(isMatch, isOnPage))
+    .where(and(isMatch, isInPageRange, isOnPage))
     .orderBy(...NEWEST_FIRST);
 }

@@ -2,17 +2,20 @@ import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { columnTypes } from './columns';
 import { syncAccounts } from './syncAccounts';
 
-export type FeedErrorCode =
-  | 'unreachable'
-  | 'timeout'
-  | 'notFound'
-  | 'forbidden'
-  | 'rateLimited'
-  | 'serverError'
-  | 'invalidRedirect'
-  | 'tooLarge'
-  | 'notAFeed'
-  | 'malformed';
+const FEED_ERROR_CODES = [
+  'unreachable',
+  'timeout',
+  'notFound',
+  'forbidden',
+  'rateLimited',
+  'serverError',
+  'invalidRedirect',
+  'tooLarge',
+  'notAFeed',
+  'malformed',
+] as const;
+
+export type FeedErrorCode = (typeof FEED_ERROR_CODES)[number];
 
 export const folders = sqliteTable('folders', {
   id: columnTypes.id(),
@@ -46,7 +49,7 @@ export const feeds = sqliteTable('feeds', {
   lastModified: text(),
   contentHash: text(),
   retryAfter: columnTypes.timestamp(),
-  errorCode: text().$type<FeedErrorCode>(),
+  errorCode: text({ enum: FEED_ERROR_CODES }),
   failingSince: columnTypes.timestamp(),
   /** An item published by this time arrives as read: retention deleted it, or a service had it. */
   prunedThrough: columnTypes.timestamp(),
