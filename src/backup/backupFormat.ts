@@ -1,6 +1,4 @@
-import { sql } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Database } from '../database/createDatabase';
 import { settingsSchema } from '../stores/settingsStore';
 import { voicePrefsSchema } from '../stores/voiceStore';
 
@@ -22,24 +20,3 @@ export const manifestSchema = manifestHeaderSchema.extend({
 });
 
 export type BackupManifest = z.infer<typeof manifestSchema>;
-
-/** Runs `operation` while the SQLite file at `path` is attached as the schema `backup`. */
-export async function runWithAttachedBackup<Result>(
-  database: Database,
-  path: string,
-  operation: () => Promise<Result>,
-): Promise<Result> {
-  await database.run(sql`attach ${path} as backup`);
-  try {
-    return await operation();
-  } finally {
-    await database.run(sql`detach backup`);
-  }
-}
-
-export async function countBackupRows(database: Database, tableName: string): Promise<number> {
-  const [rowCount] = await database.get<[number]>(
-    sql`select count(*) from backup.${sql.identifier(tableName)}`,
-  );
-  return rowCount;
-}

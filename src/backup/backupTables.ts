@@ -1,8 +1,8 @@
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { integer, type SQLiteTable, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import * as tables from '../database/schema';
 
-/** The tables that a backup holds. Each comes after the tables that it refers to. */
-export const BACKUP_TABLES: SQLiteTable[] = [
+/** The library's tables that a backup copies. Each comes after the tables that it refers to. */
+export const LIBRARY_TABLES: SQLiteTable[] = [
   tables.syncAccounts,
   tables.folders,
   tables.tags,
@@ -25,3 +25,19 @@ export const BACKUP_TABLES: SQLiteTable[] = [
   tables.downloadedItems,
   tables.syncSnapshots,
 ];
+
+/** The text of the search index. */
+export const searchText = sqliteTable('search_text', {
+  articleId: integer().notNull(),
+  title: text().notNull(),
+  body: text().notNull(),
+});
+
+/** The highest id that each table has used. */
+export const idSequences = sqliteTable('id_sequences', {
+  name: text().notNull(),
+  seq: integer().notNull(),
+});
+
+/** The tables of a backup file, apart from its manifest. */
+export const BACKUP_TABLES = [...LIBRARY_TABLES, searchText, idSequences];

@@ -2,21 +2,24 @@ import { format } from 'date-fns/format';
 import pLimit from 'p-limit';
 import type { CoreServices } from '../core/createCoreServices';
 import type { PlaybackService } from '../playback/playbackService';
+import { isStorageFullError } from '../utils/storageErrors';
 import { UserError } from '../utils/userError';
-import type { BackupManifest } from './backupFormat';
+import type { ProgressListener } from './copyBackupRows';
 import type { DatabaseFileStore } from './databaseFileStore';
 import { finishRestore, type RestoreTargets } from './finishRestore';
 import { replaceLibrary } from './replaceLibrary';
-import { validateBackup } from './validateBackup';
+import { validateBackup, type ValidatedBackup } from './validateBackup';
 import { writeBackup } from './writeBackup';
 
 export interface BackupService {
   /** Writes a backup and offers it in the system's share sheet. */
   exportBackup(): Promise<void>;
-  /** Lets the user pick a file, and validates it. Returns null if the user cancels. */
-  pickBackup(): Promise<BackupManifest | null>;
-  /** Replaces the library and the settings with those of the file that `pickBackup` validated. */
-  restoreBackup(manifest: BackupManifest): Promise<void>;
+  /** Lets the user pick a file, and validates the app's copy of it. Returns null if the user cancels. */
+  pickBackup(): Promise<ValidatedBackup | null>;
+  /** Replaces the library and the settings with those of `backup`. */
+  restoreBackup(backup: ValidatedBackup, onProgress?: ProgressListener): Promise<void>;
+  /** Deletes the copy that `pickBackup` made. */
+  discardBackup(): Promise<void>;
 }
 
 interface Dependencies extends RestoreTargets, Pick<CoreServices, 'fileExchange' | 'notices'> {
@@ -25,19 +28,32 @@ interface Dependencies extends RestoreTargets, Pick<CoreServices, 'fileExchange'
 }
 
 const PICKED_FILE_NAME = 'picked.earshot';
-const RESTORE_FAILURE_MESSAGE =
-  'The backup is damaged, or this device is out of space. Your library is unchanged.';
 const MAX_BACKUP_BYTES = 4 * 1024 ** 3;
+const STORAGE_FULL_MESSAGE =
+  'This device is out of space. Free some and try again. Your library is unchanged.';
 
 export function createBackupService(dependencies: Dependencies): BackupService {
+  const { databaseFileStore, notices } = dependencies;
   // The operations share one attached schema and one directory.
   const mutex = pLimit(1);
   // The previous process may have been killed after a restore's transaction.
-  mutex(finishRestore, dependencies).catch(dependencies.notices.showError);
+  mutex(finishRestore, dependencies).catch(notices.showError);
+
+  async function cleanUpAndRethrow(error: unknown): Promise<never> {
+    await databaseFileStore.deleteAllFiles();
+    throw isStorageFullError(error) ? new UserError(STORAGE_FULL_MESSAGE, { cause: error }) : error;
+  }
+
+  function runOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return mutex(() => operation().catch(cleanUpAndRethrow));
+  }
+
   return {
-    exportBackup: () => mutex(exportBackup, dependencies),
-    pickBackup: () => mutex(pickBackup, dependencies),
-    restoreBackup: (manifest) => mutex(restoreBackup, dependencies, manifest),
+    exportBackup: () => runOperation(() => exportBackup(dependencies)),
+    pickBackup: () => runOperation(() => pickBackup(dependencies)),
+    restoreBackup: (backup, onProgress) =>
+      runOperation(() => restoreBackup(dependencies, backup, onProgress)),
+    discardBackup: () => mutex(databaseFileStore.deleteAllFiles),
   };
 }
 
@@ -53,22 +69,28 @@ async function exportBackup(dependencies: Dependencies): Promise<void> {
   await fileExchange.shareFile({ name, uri, mimeType: 'application/octet-stream' });
 }
 
-async function pickBackup(dependencies: Dependencies): Promise<BackupManifest | null> {
+async function pickBackup(dependencies: Dependencies): Promise<ValidatedBackup | null> {
   const { database, databaseFileStore, fileExchange } = dependencies;
   const file = await fileExchange.pickFile();
   if (!file) return null;
-  if (file.byteCount > MAX_BACKUP_BYTES) throw new UserError('This file is larger than 4 GB.');
+  if (file.byteCount > MAX_BACKUP_BYTES) {
+    throw new UserError('This file is too large. A backup can be up to 4 GB.');
+  }
   await databaseFileStore.importFile(PICKED_FILE_NAME, file);
   return validateBackup(database, databaseFileStore.getPath(PICKED_FILE_NAME));
 }
 
-async function restoreBackup(dependencies: Dependencies, manifest: BackupManifest): Promise<void> {
+async function restoreBackup(
+  dependencies: Dependencies,
+  backup: ValidatedBackup,
+  onProgress?: ProgressListener,
+): Promise<void> {
   const { database, databaseFileStore, playback } = dependencies;
   playback.pausePlayback();
   try {
-    await replaceLibrary(database, databaseFileStore.getPath(PICKED_FILE_NAME), manifest);
+    await replaceLibrary(database, backup, onProgress);
   } catch (error) {
-    throw new UserError(RESTORE_FAILURE_MESSAGE, { cause: error });
+    throw new UserError('This backup is damaged. Your library is unchanged.', { cause: error });
   }
 
   await finishRestore(dependencies);

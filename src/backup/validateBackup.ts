@@ -1,34 +1,44 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, getTableName, ne, sql } from 'drizzle-orm';
 import type { Database } from '../database/createDatabase';
+import { feeds } from '../database/schema';
+import { getRootCause } from '../utils/storageErrors';
 import { UserError } from '../utils/userError';
+import { countBackupRows, runWithAttachedBackup } from './attachedBackup';
 import {
   BACKUP_FORMAT_VERSION,
   type BackupManifest,
-  countBackupRows,
   manifestHeaderSchema,
   manifestSchema,
-  runWithAttachedBackup,
 } from './backupFormat';
+import { BACKUP_TABLES } from './backupTables';
+import { isValidRow } from './isValidRow';
 
-/** A longer manifest is truncated, and so fails to parse. */
-const MAX_MANIFEST_LENGTH = 100_000;
+export interface ValidatedBackup {
+  path: string;
+  manifest: BackupManifest;
+  /** Unlike the manifest's row count, it omits deleted feeds and the feed of manual articles. */
+  subscribedFeedCount: number;
+}
+
+const MAX_MANIFEST_BYTES = 100_000;
 const FOREIGN_MESSAGE = 'This file isn’t an Earshot backup.';
 const DAMAGED_MESSAGE = 'This backup is incomplete or damaged.';
 const NEWER_MESSAGE = 'This backup is from a newer Earshot. Update the app to restore it.';
 
-/** Returns the manifest of the backup at `path`, or throws a `UserError` that names its fault. */
-export async function validateBackup(database: Database, path: string): Promise<BackupManifest> {
+/** Checks the file at `path`, and throws a `UserError` that names its fault if it has one. */
+export async function validateBackup(database: Database, path: string): Promise<ValidatedBackup> {
   try {
     return await runWithAttachedBackup(database, path, async () => {
       await validateSchema(database);
       const manifest = await readManifest(database);
-      await validateContent(database, manifest);
-      return manifest;
+      await validateRows(database, manifest);
+      const isSubscribed = and(eq(feeds.subscribed, true), ne(feeds.kind, 'manual'));
+      const subscribedFeedCount = await countBackupRows(database, feeds, isSubscribed);
+      return { path, manifest, subscribedFeedCount };
     });
   } catch (error) {
     if (error instanceof UserError) throw error;
-    // Drizzle wraps the driver's error, which is SQLITE_NOTADB for a file of any other format.
-    const isOtherFormat = error instanceof Error && String(error.cause).includes('not a database');
+    const isOtherFormat = String(getRootCause(error)).includes('not a database');
     throw new UserError(isOtherFormat ? FOREIGN_MESSAGE : DAMAGED_MESSAGE, { cause: error });
   }
 }
@@ -45,7 +55,7 @@ async function validateSchema(database: Database): Promise<void> {
 
 async function readManifest(database: Database): Promise<BackupManifest> {
   const [json] = await database.get<[string]>(
-    sql`select substr(json, 1, ${MAX_MANIFEST_LENGTH}) from backup.manifest limit 1`,
+    sql`select json from backup.manifest where octet_length(json) <= ${MAX_MANIFEST_BYTES} limit 1`,
   );
   const manifest: unknown = JSON.parse(json);
   const header = manifestHeaderSchema.safeParse(manifest).data;
@@ -54,11 +64,16 @@ async function readManifest(database: Database): Promise<BackupManifest> {
   return manifestSchema.parse(manifest);
 }
 
-async function validateContent(database: Database, { rowCounts }: BackupManifest): Promise<void> {
+async function validateRows(database: Database, { rowCounts }: BackupManifest): Promise<void> {
   const [checkResult] = await database.get<[string]>(sql`pragma backup.quick_check(1)`);
   if (checkResult !== 'ok') throw new UserError(DAMAGED_MESSAGE);
-  for (const [tableName, expectedCount] of Object.entries(rowCounts)) {
-    const rowCount = await countBackupRows(database, tableName);
-    if (rowCount !== expectedCount) throw new UserError(DAMAGED_MESSAGE);
+
+  for (const table of BACKUP_TABLES) {
+    const rowCount = await countBackupRows(database, table);
+    // A restore reads each table by ranges of rowids, from 1 to the row count.
+    const isRestorable = and(sql`rowid between 1 and ${rowCount}`, isValidRow(table));
+    const restorableCount = await countBackupRows(database, table, isRestorable);
+    const isComplete = rowCount === rowCounts[getTableName(table)] && rowCount === restorableCount;
+    if (!isComplete) throw new UserError(DAMAGED_MESSAGE);
   }
 }

@@ -1,25 +1,17 @@
 import { getTableName, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from '../database/createDatabase';
+import { feeds, pendingUnsubscriptions, syncSnapshots } from '../database/schema';
 import { articleSearch } from '../database/searchIndex';
-import {
-  BACKUP_FORMAT_VERSION,
-  type BackupManifest,
-  countBackupRows,
-  manifestSchema,
-  runWithAttachedBackup,
-} from './backupFormat';
-import { BACKUP_TABLES } from './backupTables';
-import { removeBackupLogins } from './removeBackupLogins';
+import { selectTuples } from '../database/selectRows';
+import { removeLogins } from '../feeds/urlLogins';
+import { countBackupRows, runWithAttachedBackup } from './attachedBackup';
+import { BACKUP_FORMAT_VERSION, type BackupManifest, manifestSchema } from './backupFormat';
+import { BACKUP_TABLES, idSequences, LIBRARY_TABLES, searchText } from './backupTables';
 
 type Preferences = Pick<BackupManifest, 'settings' | 'voicePrefs'>;
 
-const QUERY_BY_TABLE_NAME: Record<string, SQL> = {
-  ...Object.fromEntries(
-    BACKUP_TABLES.map((table) => [getTableName(table), sql`select * from main.${table}`]),
-  ),
-  search_text: sql`select rowid as article_id, title, body from ${articleSearch}`,
-  id_sequences: sql`select name, seq from main.sqlite_sequence`,
-};
+const FEED_URL_TABLES: SQLiteTable[] = [feeds, pendingUnsubscriptions, syncSnapshots];
 
 /** Copies the library to a new SQLite file at `path`. No article passes through JavaScript. */
 export function writeBackup(
@@ -27,29 +19,51 @@ export function writeBackup(
   path: string,
   preferences: Preferences,
 ): Promise<void> {
-  return runWithAttachedBackup(database, path, async () => {
-    await database.transaction(async (transaction) => {
-      const manifest = manifestSchema.parse({
-        application: 'earshot',
-        formatVersion: BACKUP_FORMAT_VERSION,
-        createdAt: new Date(),
-        rowCounts: await copyTables(transaction),
-        ...preferences,
-      });
-      await transaction.run(
-        sql`create table backup.manifest as select ${JSON.stringify(manifest)} as json`,
-      );
-    });
-    await removeBackupLogins(database);
-  });
+  return runWithAttachedBackup(database, path, () =>
+    database.transaction(async (transaction) => {
+      await writeTables(transaction);
+      await writeManifest(transaction, preferences);
+    }),
+  );
 }
 
-/** Returns the row count of each table. */
-async function copyTables(database: Database): Promise<Record<string, number>> {
-  const rowCounts: Record<string, number> = {};
-  for (const [tableName, query] of Object.entries(QUERY_BY_TABLE_NAME)) {
-    await database.run(sql`create table backup.${sql.identifier(tableName)} as ${query}`);
-    rowCounts[tableName] = await countBackupRows(database, tableName);
+async function writeTables(database: Database): Promise<void> {
+  for (const table of LIBRARY_TABLES) {
+    if (FEED_URL_TABLES.includes(table)) await writeTableWithoutLogins(database, table);
+    else await writeTable(database, table, sql`select * from main.${table}`);
   }
-  return rowCounts;
+  const indexedText = sql`select rowid as article_id, title, body from ${articleSearch}`;
+  await writeTable(database, searchText, indexedText);
+  await writeTable(database, idSequences, sql`select name, seq from main.sqlite_sequence`);
+}
+
+async function writeTable(database: Database, table: SQLiteTable, query: SQL): Promise<void> {
+  await database.run(sql`create table backup.${table} as ${query}`);
+}
+
+/** A login that was written and then overwritten would stay in the file's free space. */
+async function writeTableWithoutLogins(database: Database, table: SQLiteTable): Promise<void> {
+  const rows = await database.values(sql`select * from main.${table}`);
+  const redactedRows = rows.map((row) =>
+    row.map((value) => (typeof value === 'string' ? removeLogins(value) : value)),
+  );
+  await writeTable(database, table, sql`select * from main.${table} limit 0`);
+  await database.run(sql`insert into backup.${table} ${selectTuples(table, redactedRows)}`);
+}
+
+async function writeManifest(database: Database, preferences: Preferences): Promise<void> {
+  const rowCounts: BackupManifest['rowCounts'] = {};
+  for (const table of BACKUP_TABLES) {
+    rowCounts[getTableName(table)] = await countBackupRows(database, table);
+  }
+  const manifest = manifestSchema.parse({
+    application: 'earshot',
+    formatVersion: BACKUP_FORMAT_VERSION,
+    createdAt: new Date(),
+    rowCounts,
+    ...preferences,
+  });
+  await database.run(
+    sql`create table backup.manifest as select ${JSON.stringify(manifest)} as json`,
+  );
 }

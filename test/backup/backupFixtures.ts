@@ -1,4 +1,4 @@
-import { copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
@@ -6,6 +6,7 @@ import { createBackupService } from '../../src/backup/createBackupService';
 import type { DatabaseFileStore } from '../../src/backup/databaseFileStore';
 import { createVoiceStore } from '../../src/stores/voiceStore';
 import { createTestCore, type TestCore } from '../support/createTestCore';
+import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
 const rootDirectory = mkdtempSync(path.join(tmpdir(), 'earshot-backup-'));
 
@@ -34,6 +35,13 @@ export async function createDevice() {
   return addBackupService(await createTestCore());
 }
 
+export async function createDeviceWithArticle(title = 'Night trains') {
+  const device = await createDevice();
+  const feed = await insertTestFeed(device.database);
+  const articleId = await insertTestArticle(device.database, feed.id, { title });
+  return { ...device, feed, articleId };
+}
+
 export async function addBackupService<Core extends TestCore>(
   core: Core,
   playback = { pausePlayback() {} },
@@ -41,10 +49,11 @@ export async function addBackupService<Core extends TestCore>(
   const voiceStore = createVoiceStore(core.settingsStorage);
   await voiceStore.hydrated;
   const fileExchange = { pickFile: jest.fn(), shareFile: jest.fn() };
+  const databaseFileStore = createNodeDatabaseFileStore();
   const backup = createBackupService({
     ...core,
     fileExchange,
-    databaseFileStore: createNodeDatabaseFileStore(),
+    databaseFileStore,
     speech: { voiceStore },
     playback,
   });
@@ -55,14 +64,16 @@ export async function addBackupService<Core extends TestCore>(
     return fileExchange.shareFile.mock.lastCall[0].uri;
   }
 
-  async function restoreBackup(filePath: string) {
-    fileExchange.pickFile.mockResolvedValue({
-      uri: filePath,
-      byteCount: statSync(filePath).size,
-      readBytes: async () => readFileSync(filePath),
-    });
-    await backup.restoreBackup((await backup.pickBackup())!);
+  async function pickBackup(filePath: string) {
+    fileExchange.pickFile.mockResolvedValue({ uri: filePath, byteCount: statSync(filePath).size });
+    return (await backup.pickBackup())!;
   }
 
-  return { ...core, voiceStore, exportBackup, restoreBackup };
+  async function restoreBackup(filePath: string, onProgress?: (fraction: number) => void) {
+    await backup.restoreBackup(await pickBackup(filePath), onProgress);
+  }
+
+  const listTemporaryFiles = () => readdirSync(databaseFileStore.getPath('.'));
+
+  return { ...core, voiceStore, exportBackup, pickBackup, restoreBackup, listTemporaryFiles };
 }

@@ -1,7 +1,7 @@
 import { getTableColumns, getTableName, is } from 'drizzle-orm';
 import { type SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import fc from 'fast-check';
-import { BACKUP_TABLES } from '../../src/backup/backupTables';
+import { LIBRARY_TABLES } from '../../src/backup/backupTables';
 import type { Database } from '../../src/database/createDatabase';
 import * as schema from '../../src/database/schema';
 import { createDevice } from './backupFixtures';
@@ -29,7 +29,9 @@ function createValueArbitrary(
     number: fc.nat(),
     string: fc.string({ unit: 'grapheme' }).map((text) => `${rowNumber} ${text}`),
   };
-  const arbitrary = arbitraries[column.dataType]!;
+  const arbitrary = column.enumValues
+    ? fc.constantFrom(...column.enumValues)
+    : arbitraries[column.dataType]!;
   return column.notNull ? arbitrary : fc.option(arbitrary);
 }
 
@@ -46,7 +48,7 @@ function createRowsArbitrary(table: SQLiteTable) {
 
 /** Omits the columns that a restore resets to sign an account out. */
 async function readTables(database: Database) {
-  const tables = await Promise.all(BACKUP_TABLES.map((table) => database.select().from(table)));
+  const tables = await Promise.all(LIBRARY_TABLES.map((table) => database.select().from(table)));
   return tables.map((rows) =>
     rows.map((row) =>
       'secretRef' in row ? { ...row, secretRef: null, status: null, errorCode: null } : row,
@@ -57,17 +59,17 @@ async function readTables(database: Database) {
 test('covers every table that is not specific to the device', () => {
   const schemaTables = Object.values(schema).filter((value) => is(value, SQLiteTable));
 
-  const coveredNames = [...BACKUP_TABLES, ...DEVICE_TABLES].map(getTableName);
+  const coveredNames = [...LIBRARY_TABLES, ...DEVICE_TABLES].map(getTableName);
 
   expect(coveredNames.sort()).toEqual(schemaTables.map(getTableName).sort());
 });
 
 test('preserves every column of every table', async () => {
   const property = fc.asyncProperty(
-    fc.tuple(...BACKUP_TABLES.map(createRowsArbitrary)),
+    fc.tuple(...LIBRARY_TABLES.map(createRowsArbitrary)),
     async (rowsByTable) => {
       const [source, target] = [await createDevice(), await createDevice()];
-      for (const [index, table] of BACKUP_TABLES.entries()) {
+      for (const [index, table] of LIBRARY_TABLES.entries()) {
         await source.database.insert(table).values(rowsByTable[index]!);
       }
 

@@ -1,0 +1,48 @@
+import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { Database } from '../database/createDatabase';
+import { articleSearch } from '../database/searchIndex';
+import type { BackupManifest } from './backupFormat';
+import { LIBRARY_TABLES, searchText } from './backupTables';
+
+/** `fraction` is the share of the backup's rows that have been copied, from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
+interface CopyOptions {
+  idOffset: number;
+  onProgress?: ProgressListener;
+}
+
+/** On a phone, SQLite keeps the undo journal of each statement in memory. */
+const BATCH_SIZE = 2000;
+
+/** Inserts the rows of the attached backup into the library, with `idOffset` added to each id. */
+export async function copyBackupRows(
+  database: Database,
+  { rowCounts }: BackupManifest,
+  { idOffset, onProgress }: CopyOptions,
+): Promise<void> {
+  const sourceTables = [...LIBRARY_TABLES, searchText];
+  const getRowCount = (table: SQLiteTable): number => rowCounts[getTableName(table)] ?? 0;
+  const totalCount = sourceTables.reduce((sum, table) => sum + getRowCount(table), 0);
+  let copiedCount = 0;
+
+  for (const table of sourceTables) {
+    const targetTable = table === searchText ? articleSearch : table;
+    // An empty table also gets an INSERT, which creates its row in `sqlite_sequence`.
+    for (let offset = 0; offset <= getRowCount(table); offset += BATCH_SIZE) {
+      await database.insert(targetTable).select(selectBatch(table, offset, idOffset));
+      copiedCount += Math.min(BATCH_SIZE, getRowCount(table) - offset);
+      onProgress?.(copiedCount / Math.max(totalCount, 1));
+    }
+  }
+}
+
+function selectBatch(table: SQLiteTable, rowOffset: number, idOffset: number): SQL {
+  const values = Object.entries(getTableColumns(table)).map(([key, column]) => {
+    const isId = column.dataType === 'number' && (key === 'id' || key.endsWith('Id'));
+    return isId ? sql`${column} + ${idOffset}` : column;
+  });
+  return sql`select ${sql.join(values, sql`, `)} from backup.${table}
+             where rowid > ${rowOffset} and rowid <= ${rowOffset + BATCH_SIZE}`;
+}

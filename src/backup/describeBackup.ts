@@ -1,0 +1,25 @@
+import { formatCount } from '../utils/formatting';
+import type { ValidatedBackup } from './validateBackup';
+
+/** "12 sources, 21 stories, 3 tags and your settings". */
+export function describeBackupContent({ manifest, subscribedFeedCount }: ValidatedBackup): string {
+  const { rowCounts } = manifest;
+  const counts: [count: number | undefined, singular: string, plural?: string][] = [
+    [subscribedFeedCount, 'source'],
+    [rowCounts.articles, 'story', 'stories'],
+    [rowCounts.episodes, 'episode'],
+    [rowCounts.tags, 'tag'],
+    [rowCounts.filter_rules, 'rule'],
+    [rowCounts.summaries, 'summary', 'summaries'],
+    [rowCounts.sync_accounts, 'account'],
+  ];
+  const labels = counts.flatMap(([count, ...nouns]) => (count ? formatCount(count, ...nouns) : []));
+  return labels.length > 0 ? `${labels.join(', ')} and your settings` : 'Only your settings';
+}
+
+export function describeRestoreEffects({ manifest }: ValidatedBackup): string {
+  const signInNote = manifest.rowCounts.sync_accounts
+    ? ' You’ll sign in to your accounts again.'
+    : '';
+  return `This backup replaces your library and settings, and downloads are removed.${signInNote} You can’t undo this.`;
+}
