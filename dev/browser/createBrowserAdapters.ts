@@ -16,6 +16,7 @@ import { createProxyHttpClient } from './createProxyHttpClient';
 import { createStandInNetworkMonitor } from './createStandInNetworkMonitor';
 import { createStandInTranslator } from './createStandInTranslator';
 import { wasmDatabaseFileStore, wasmSqlDriver } from './sqliteWorkerAdapters';
+import { yieldToBrowser } from './yieldToBrowser';
 
 export function createBrowserAdapters({ serverUrl, standInUrl }: DevelopmentAddresses): Adapters {
   return {
@@ -32,6 +33,7 @@ export function createBrowserAdapters({ serverUrl, standInUrl }: DevelopmentAddr
     fileExchange: browserFileExchange,
     networkMonitor: createStandInNetworkMonitor(standInUrl),
     appLifecycle: createAppLifecycle(),
+    yieldToEventLoop: yieldToBrowser,
     audioPlayer: createBrowserAudioPlayer(),
     createDeviceVoice: createBrowserVoice,
     ...browserSharing,

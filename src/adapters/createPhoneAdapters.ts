@@ -16,6 +16,7 @@ import { systemFileExchange } from './systemFileExchange';
 import { systemNotifier } from './systemNotifier';
 import { systemSharing } from './systemSharing';
 import { systemTranslator } from './systemTranslator';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 export function createPhoneAdapters(serverUrl: string | null): Adapters {
   return {
@@ -31,6 +32,7 @@ export function createPhoneAdapters(serverUrl: string | null): Adapters {
     fileExchange: systemFileExchange,
     networkMonitor: startNetworkMonitor(),
     appLifecycle: createAppLifecycle(),
+    yieldToEventLoop,
     audioPlayer: createPhoneAudioPlayer(),
     createDeviceVoice,
     ...systemSharing,

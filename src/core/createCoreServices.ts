@@ -39,6 +39,8 @@ export interface CoreAdapters {
   fileExchange: FileExchange;
   networkMonitor: NetworkMonitor;
   appLifecycle: AppLifecycle;
+  /** Resolves after pending input and rendering have run, also on a locked screen. */
+  yieldToEventLoop(): Promise<void>;
 }
 
 export interface CoreServices extends CoreAdapters {

@@ -34,6 +34,7 @@ export function createFakeCoreAdapters() {
     fileExchange,
     networkMonitor: createStore(() => ({ isOnline: true, isWifi: true })),
     appLifecycle: createStore(() => ({ isForeground: true })),
+    yieldToEventLoop: async () => {},
   } satisfies CoreAdapters;
 
   return { ...adapters, httpServer, secrets };
