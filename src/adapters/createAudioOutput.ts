@@ -4,6 +4,7 @@ import type {
   PitchCorrectionQuality,
 } from 'expo-audio';
 import type { AudioPlayer, AudioProgress, AudioRequest } from '../speech/audioPlayer';
+import { waitForAudioStatus } from './waitForAudioStatus';
 
 interface OutputOptions {
   pitchCorrection: PitchCorrectionQuality;
@@ -41,7 +42,7 @@ export function createAudioOutput(
       if (startSec > 0) pausePlayer();
       player.replace({ uri });
       if (startSec === 0) return;
-      await waitForStatus(player, signal, () => player.isLoaded);
+      await waitForAudioStatus(player, signal, () => player.isLoaded);
     }
     // Without the two tolerances, iOS may seek to any nearby position.
     if (!signal.aborted) await player.seekTo(startSec, 0, 0);
@@ -53,9 +54,10 @@ export function createAudioOutput(
     if (startSec > 0 && player.duration > 0 && startSec >= player.duration) return;
 
     player.setPlaybackRate(speed, pitchCorrection);
-    if (!continuesAfterEnd || signal !== playSignal) player.play();
+    const startsAutomatically = continuesAfterEnd && signal === playSignal;
     playSignal = signal;
-    await waitForStatus(player, signal, (status) => {
+    if (!startsAutomatically) player.play();
+    await waitForAudioStatus(player, signal, (status) => {
       // Events are queued, so one may describe the source that this one has replaced.
       if (Math.abs(status.duration - player.duration) > DURATION_TOLERANCE_SEC) return false;
       if (!status.didJustFinish) onProgress?.(convertStatus(status));
@@ -63,38 +65,26 @@ export function createAudioOutput(
     });
   }
 
+  // After a call, expo-audio on iOS resumes the player even if the user has paused in the meantime.
+  player.addListener('playbackStatusUpdate', ({ playing }) => {
+    if (playing && !playSignal) player.pause();
+  });
+
   return async (request, signal) => {
     if (signal.aborted) return;
     signal.addEventListener('abort', pausePlayer);
     try {
       await loadSource(request, signal);
       if (!signal.aborted) await playToEnd(request, signal);
+    } catch (error) {
+      // A stalled player would start by itself when its connection returns.
+      pausePlayer();
+      throw error;
     } finally {
       signal.removeEventListener('abort', pausePlayer);
       if (!signal.aborted) unfinishedUri = null;
     }
   };
-}
-
-/** Resolves at the first status that satisfies `isAwaited`, or on abort. Rejects on an error. */
-function waitForStatus(
-  player: ExpoAudioPlayer,
-  signal: AbortSignal,
-  isAwaited: (status: AudioStatus) => boolean,
-): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const subscription = player.addListener('playbackStatusUpdate', (status) => {
-      if (status.error) reject(new Error(`Audio playback failed: ${status.error}`));
-      if (status.error || isAwaited(status)) stopWaiting();
-    });
-    signal.addEventListener('abort', stopWaiting);
-
-    function stopWaiting(): void {
-      subscription.remove();
-      signal.removeEventListener('abort', stopWaiting);
-      resolve();
-    }
-  });
 }
 
 function convertStatus({ currentTime, duration, isBuffering }: AudioStatus): AudioProgress {

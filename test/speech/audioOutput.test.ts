@@ -2,6 +2,10 @@ import { createAudioOutput } from '../../src/adapters/createAudioOutput';
 import { createEmitter } from '../../src/utils/createEmitter';
 import { flushPromises } from '../support/createListener';
 
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
+
+afterEach(() => jest.useRealTimers());
+
 /** Starts a 60 s source on a stand-in for expo-audio's player. */
 async function startAudio({ startSec = 0, continuesAfterEnd = false } = {}) {
   const statuses = createEmitter();
@@ -51,9 +55,50 @@ test('rejects when the player reports an error', async () => {
   expect(onSettled).toHaveBeenCalledWith(new Error('Audio playback failed: Source error'));
 });
 
-test('stays silent until the source has loaded and reached its start position', async () => {
-  const { player, emitStatus } = await startAudio({ startSec: 30 });
+test('rejects after 30 s without a status', async () => {
+  const { onSettled } = await startAudio();
+
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(onSettled).toHaveBeenCalledWith(new Error('Audio playback stalled for 30000 ms'));
+});
+
+test('a status restarts the stall timeout', async () => {
+  const { emitStatus, onSettled } = await startAudio();
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  await emitStatus({ currentTime: 20 });
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(onSettled).not.toHaveBeenCalled();
+});
+
+test('pauses a stalled player', async () => {
+  const { player } = await startAudio();
+
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(player.pause).toHaveBeenCalled();
+});
+
+test('pauses a stopped player that the system has resumed', async () => {
+  const { player, controller, emitStatus } = await startAudio();
+  controller.abort();
+  player.pause.mockClear();
+
+  await emitStatus({ playing: true });
+
+  expect(player.pause).toHaveBeenCalled();
+});
+
+test('does not play before it has reached the start position', async () => {
+  const { player } = await startAudio({ startSec: 30 });
+
   expect(player.play).not.toHaveBeenCalled();
+});
+
+test('plays from the start position once the source has loaded', async () => {
+  const { player, emitStatus } = await startAudio({ startSec: 30 });
 
   await emitStatus({ isLoaded: true });
 
