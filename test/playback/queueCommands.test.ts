@@ -41,15 +41,18 @@ test('appending a queued item neither moves nor counts it', async () => {
 test.each([
   { command: 'appendItems', expectedTitles: ['Original'] },
   { command: 'playItems', expectedTitles: ['Copy'] },
-] as const)('$command queues a story from two feeds once', async ({ command, expectedTitles }) => {
-  const { playback, addArticle, listUnfinishedTitles } = await createPlaybackFixture();
-  const url = 'https://harbor.test/ferry';
-  await playback.appendItems([await addArticle('Original', { url })]);
+] as const)(
+  '$command queues an article from two feeds once',
+  async ({ command, expectedTitles }) => {
+    const { playback, addArticle, listUnfinishedTitles } = await createPlaybackFixture();
+    const url = 'https://harbor.test/ferry';
+    await playback.appendItems([await addArticle('Original', { url })]);
 
-  await playback[command]([await addArticle('Copy', { url: `${url}?utm_source=rss` })]);
+    await playback[command]([await addArticle('Copy', { url: `${url}?utm_source=rss` })]);
 
-  expect(await listUnfinishedTitles()).toEqual(expectedTitles);
-});
+    expect(await listUnfinishedTitles()).toEqual(expectedTitles);
+  },
+);
 
 test('a tracking parameter before another parameter does not distinguish two copies', async () => {
   const { playback, addArticle, listUnfinishedTitles } = await createPlaybackFixture();
@@ -128,6 +131,16 @@ test('undo returns a removed item to its index', async () => {
   await playback.restoreItems(await playback.removeItem(entries[1]!.id));
 
   expect(await listUnfinishedTitles()).toEqual(['First', 'Second', 'Third']);
+});
+
+test('undo does not move an item that was queued again', async () => {
+  const { playback, entries, listUnfinishedTitles } = await createQueue('First', 'Second', 'Third');
+  const removedItems = await playback.removeItem(entries[1]!.id);
+  await playback.appendItems([entries[1]!]);
+
+  await playback.restoreItems(removedItems);
+
+  expect(await listUnfinishedTitles()).toEqual(['First', 'Third', 'Second']);
 });
 
 test('undo after clearing the queue restores the sentence', async () => {

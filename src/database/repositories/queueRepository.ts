@@ -3,7 +3,7 @@ import type { QueueItem, QueueRef } from '../../types';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
 import { articles, narrationPositions, queueItems } from '../schema';
-import type { NarrationPosition } from './narrationPositionRepository';
+import { type NarrationPosition, saveNarrationPosition } from './narrationPositionRepository';
 
 export interface RemovedItem {
   item: QueueItem;
@@ -22,11 +22,15 @@ export async function upsertQueueItems(
   if (refs.length === 0) return;
   const { minimum, maximum } = await getOrderRange(database);
   const firstOrder = end === 'front' ? minimum - refs.length : maximum + 1;
+  const items = refs.map(({ refType, refId }, index) => ({
+    refType,
+    refId,
+    order: firstOrder + index,
+    state: 'queued' as const,
+  }));
   await database
     .insert(queueItems)
-    .values(
-      refs.map(({ refType, refId }, index) => ({ refType, refId, order: firstOrder + index })),
-    )
+    .select(selectFromJson(items))
     .onConflictDoUpdate({
       target: [queueItems.refType, queueItems.refId],
       set: { state: 'queued', order: sql`excluded."order"` },
@@ -81,13 +85,10 @@ export function deleteAllQueueItems(database: Database): Promise<RemovedItem[]> 
 /** Undoes a deletion. An item that was queued again in the meantime stays where it is now. */
 export function restoreQueueItems(database: Database, removedItems: RemovedItem[]): Promise<void> {
   return database.transaction(async (transaction) => {
-    for (const { item, position } of removedItems) {
-      const [restoredItem] = await transaction
-        .insert(queueItems)
-        .values(item)
-        .onConflictDoNothing()
-        .returning();
-      if (restoredItem && position) await transaction.insert(narrationPositions).values(position);
+    const items = removedItems.map(({ item }) => item);
+    await transaction.insert(queueItems).select(selectFromJson(items)).onConflictDoNothing();
+    for (const { position } of removedItems) {
+      if (position) await saveNarrationPosition(transaction, position);
     }
   });
 }
@@ -125,4 +126,11 @@ async function getOrderRange(database: Database): Promise<{ minimum: number; max
     .select({ minimum: min(queueItems.order), maximum: max(queueItems.order) })
     .from(queueItems);
   return { minimum: range?.minimum ?? 0, maximum: range?.maximum ?? 0 };
+}
+
+/** Binds `items` as one parameter. SQLite needs the `where` to parse an `on conflict` after it. */
+function selectFromJson(items: (typeof queueItems.$inferInsert)[]): SQL {
+  return sql`
+    select value ->> 'id', value ->> 'refType', value ->> 'refId', value ->> 'order', value ->> 'state'
+    from json_each(${JSON.stringify(items)}) where true`;
 }
