@@ -1,8 +1,5 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
-import { EmptyState } from '../EmptyState';
-import { Screen } from '../Screen';
+import { RecoveryScreen } from './RecoveryScreen';
 
 interface ErrorBoundaryState {
   hasError: boolean;
@@ -18,19 +15,6 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
 
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
-    return (
-      <Screen>
-        <EmptyState
-          icon={TriangleAlert}
-          title="Something went wrong"
-          message="Earshot couldn’t show this screen. Your library hasn’t changed."
-          action={{
-            label: 'Try again',
-            icon: RotateCw,
-            onPress: () => this.setState({ hasError: false }),
-          }}
-        />
-      </Screen>
-    );
+    return <RecoveryScreen onRetry={() => this.setState({ hasError: false })} />;
   }
 }
