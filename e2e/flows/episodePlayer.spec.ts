@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { dragElement } from '../support/gestures';
 import { pressButton } from '../support/navigation';
 import {
   EPISODE_AUDIO_ROUTE,
@@ -29,4 +30,20 @@ test('Retry plays an episode whose audio failed to load', async ({ page }) => {
   await player.getByText('Retry').click();
 
   await expect(player.getByText(/^0:0[3-9]$/)).toBeVisible();
+});
+
+test('the Player opens the show notes', async ({ page }) => {
+  const player = await openPlayer(page);
+
+  await player.getByText('Slow Science').click();
+
+  await expect(page.getByText('Twice a year since 1949')).toBeVisible();
+});
+
+test('dragging the cover down closes the Player', async ({ page }) => {
+  const player = await openPlayer(page);
+
+  await dragElement(player.locator('img').first(), { y: 500 });
+
+  await expect(player).toBeHidden();
 });

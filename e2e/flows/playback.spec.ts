@@ -37,6 +37,21 @@ test('offline, a device voice replaces the online voice, with a notice', async (
   await expect.poll(() => deviceTexts).toContain(ANNOUNCEMENT);
 });
 
+test('a device voice continues the article after the network is lost', async ({
+  page,
+  context,
+}) => {
+  const deviceTexts = await recordDeviceSpeech(page);
+  await launchWithQueue(page, [TITLES.nightTrains], ONLINE_VOICE_PREFS);
+  const player = await openPlayer(page);
+  await player.getByRole('button', { name: 'Play', exact: true }).click();
+  await expect(player.getByTestId('spoken-sentence')).toContainText('At 22:14');
+
+  await context.setOffline(true);
+
+  await expect.poll(() => deviceTexts[0]).toBe('It reached the coast in time for breakfast.');
+});
+
 test('the queue and a scrubbed position survive a reload', async ({ page }) => {
   const spokenTexts = await recordDeviceSpeech(page);
   await launchWithQueue(page, [TITLES.nightTrains]);

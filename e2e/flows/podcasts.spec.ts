@@ -5,6 +5,7 @@ import { expect, test } from '../support/fixtures';
 import { queueArticles } from '../support/library';
 import { launchApp, openTab, pressButton } from '../support/navigation';
 import {
+  closeSheet,
   getMiniPlayer,
   openPlayer,
   presetVoicePrefs,
@@ -46,10 +47,10 @@ test('an episode paused at 10:00 resumes there at the show’s speed after a res
   page,
 }) => {
   await launchWithShow(page);
-  await pressButton(page, /^Speed for this show/);
+  await pressButton(page, /^Speed/);
   await page.getByRole('radio', { name: '1.5×' }).click();
   await expect(page.getByRole('radio', { name: '1.5×' })).toBeChecked();
-  await page.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 200, y: 20 } });
+  await closeSheet(page, 'Speed for this show');
   await pressButton(page, `Add ${glacier} to Playlist`);
   const player = await openPlayer(page);
   await pressButton(page, 'Chapters');
@@ -78,6 +79,7 @@ test('an article, an episode and an article play through in order', async ({ pag
   await launchApp(page);
   await openTab(page, 'Podcasts');
   await pressButton(page, 'Subscribe to Morning Tide');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Add podcast by URL');
   await submitAddress(page, `${addresses.standInUrl}/publishers/daily-brief/feed`);
   await pressButton(page, 'Subscribe');
@@ -109,6 +111,15 @@ test('a show found by search is previewed and then followed', async ({ page }) =
   await searchPodcasts(page, '');
   await openShow(page, 'Slow Science');
   await expect(page.getByRole('button', { name: 'Subscribed' })).toBeVisible();
+});
+
+test('subscribing to a popular show opens its episodes', async ({ page }) => {
+  await launchApp(page);
+  await openTab(page, 'Podcasts');
+
+  await pressButton(page, 'Subscribe to Slow Science');
+
+  await expect(page.getByRole('button', { name: `Download ${glacier}` })).toBeVisible();
 });
 
 test('unsubscribing removes a show from the tab', async ({ page }) => {

@@ -1,9 +1,11 @@
-import type { Page, Route } from '@playwright/test';
+import type { Route } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
+import { causeRenderError } from '../support/causeRenderError';
 import { expect, test } from '../support/fixtures';
 import { queueArticles, TITLES } from '../support/library';
-import { launchApp, openTab, pressButton } from '../support/navigation';
+import { pressButton } from '../support/navigation';
 import {
+  closeSheet,
   EPISODE_AUDIO_ROUTE,
   launchWithEpisode,
   launchWithQueue,
@@ -11,12 +13,6 @@ import {
   pressMiniPlayerButton,
 } from '../support/playback';
 import { VIEWPORTS } from '../support/viewports';
-
-async function openVoiceSettings(page: Page) {
-  await launchApp(page);
-  await openTab(page, 'Settings');
-  await pressButton(page, /^Voice/);
-}
 
 test('player with an article', async ({ page }) => {
   await launchWithQueue(page, [TITLES.nightTrains, TITLES.soilSamples]);
@@ -27,7 +23,7 @@ test('player with an article', async ({ page }) => {
   await pressButton(page, /^Speed/);
   await captureScreen(page, 'player-speed');
   await page.getByRole('radio', { name: '1.2×' }).click();
-  await page.mouse.click(195, 200);
+  await closeSheet(page, 'Reading speed');
 
   await pressButton(page, /^Sleep timer/);
   await captureScreen(page, 'player-sleep-timer');
@@ -48,6 +44,13 @@ test('player with an episode', async ({ page }) => {
   await captureScreen(page, 'player-chapters');
   await page.getByRole('radio', { name: /Radar on a sledge/ }).click();
   await captureScreen(page, 'player-episode');
+  await page.setViewportSize(VIEWPORTS.smallPhone);
+  await captureScreen(page, 'player-episode-small');
+  await page.setViewportSize(VIEWPORTS.landscapePhone);
+  await captureScreen(page, 'player-episode-landscape');
+  await page.setViewportSize(VIEWPORTS.tablet);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await captureScreen(page, 'player-episode-tablet-dark');
 });
 
 test('player while an episode loads and after it fails', async ({ page }) => {
@@ -63,24 +66,22 @@ test('player while an episode loads and after it fails', async ({ page }) => {
   await captureScreen(page, 'player-failed');
 });
 
-test('voice settings', async ({ page, context }) => {
-  await openVoiceSettings(page);
-  await page.getByRole('radio', { name: /Alder/ }).waitFor();
-  await captureScreen(page, 'voice-settings');
-
-  await page.getByRole('searchbox').fill('english');
-  await pressButton(page, 'Preview Alder');
-  await captureScreen(page, 'voice-settings-filtered');
-
-  await page.getByRole('searchbox').fill('klingon');
+test('player offline with an episode that is not downloaded', async ({ page, context }) => {
+  await launchWithEpisode(page);
+  await page.route(EPISODE_AUDIO_ROUTE, (route) => route.abort());
   await context.setOffline(true);
-  await page.getByText('A device voice reads').waitFor();
-  await captureScreen(page, 'voice-settings-offline');
+  await pressMiniPlayerButton(page, 'Play');
+  await page.getByRole('alert').waitFor();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await captureScreen(page, 'mini-player-offline');
+  await openPlayer(page);
+  await captureScreen(page, 'player-offline');
 });
 
-test('voice settings when the server fails', async ({ page }) => {
-  await page.route('**/voices', (route) => route.abort());
-  await openVoiceSettings(page);
-  await page.getByText('can’t be reached').waitFor();
-  await captureScreen(page, 'voice-settings-failed');
+test('recovery screen during playback', async ({ page }) => {
+  await launchWithQueue(page, [TITLES.nightTrains]);
+  await pressMiniPlayerButton(page, 'Play');
+  await causeRenderError(page);
+  await expect(page.getByRole('alert')).toBeHidden();
+  await captureScreen(page, 'recovery');
 });

@@ -12,4 +12,6 @@ test('Playlist', async ({ page }) => {
   await pressButton(page, /^Next/);
   await page.getByRole('alert').waitFor({ state: 'hidden' });
   await captureScreen(page, 'playlist');
+  await pressButton(page, 'More options');
+  await captureScreen(page, 'playlist-menu');
 });

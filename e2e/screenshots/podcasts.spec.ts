@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { addresses } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
@@ -84,7 +85,7 @@ test('a followed show and its dialogs', async ({ page }) => {
   await chooseMenuItem(page, 'More options', 'Podcast settings');
   await captureScreen(page, 'podcasts-settings');
   await pressButton(page, 'Back');
-  await pressButton(page, /^Speed for this show/);
+  await pressButton(page, /^Speed/);
   await captureScreen(page, 'show-speed');
 });
 
@@ -128,4 +129,14 @@ test('shows without artwork', async ({ page }) => {
   await launchApp(page, { scenario: 'sample' });
   await openTab(page, 'Podcasts');
   await captureScreen(page, 'podcasts-no-artwork');
+});
+
+test('the catalog while it loads and after it fails', async ({ page }) => {
+  const pendingRoute = new Promise<Route>((resolve) => page.route('**/catalog/popular?*', resolve));
+  await launchApp(page);
+  await openTab(page, 'Podcasts');
+  await captureScreen(page, 'podcasts-loading');
+  await (await pendingRoute).abort();
+  await page.getByText('Popular shows are unavailable').waitFor();
+  await captureScreen(page, 'podcasts-failed');
 });

@@ -73,3 +73,10 @@ export async function openPlayer(page: Page) {
   }).toPass();
   return player;
 }
+
+/** Presses the backdrop of the sheet `name`, and waits until the sheet has closed. */
+export async function closeSheet(page: Page, name: string) {
+  const sheet = page.getByRole('dialog', { name });
+  await sheet.getByRole('button', { name: 'Close sheet' }).click({ position: { x: 10, y: 10 } });
+  await sheet.waitFor({ state: 'detached' });
+}

@@ -1,7 +1,8 @@
 import type { ArticleListItem } from '../database/repositories/articleListRepository';
 import type { EpisodeListItem } from '../database/repositories/episodeListRepository';
 import type { QueueEntry } from '../database/repositories/queueEntryRepository';
-import { formatDay, formatDuration, joinMetadata } from '../utils/formatting';
+import { describeProgress } from '../podcasts/describeEpisode';
+import { formatDay, joinMetadata } from '../utils/formatting';
 import { formatMediaId, formatPlayableId, type MediaNode } from './mediaIds';
 import type { MediaItem } from './mediaSession';
 
@@ -46,11 +47,4 @@ export function buildQueueItem(entry: QueueEntry): MediaItem {
     { type: entry.refType, id: entry.refId },
     { title: entry.title, subtitle: entry.sourceTitle, artworkUrl: entry.imageUrl },
   );
-}
-
-function describeProgress({ played, durationSec, positionSec }: EpisodeListItem): string | null {
-  if (played) return 'Played';
-  if (!durationSec) return null;
-  const remainingTime = formatDuration(durationSec - positionSec);
-  return positionSec > 0 ? `${remainingTime} left` : remainingTime;
 }

@@ -7,7 +7,7 @@ import {
 import { listQueueEntries, type QueueEntry } from '../database/repositories/queueEntryRepository';
 import type { MediaNode } from './mediaIds';
 
-/** The most stories, episodes or queue items that a car lists or queues at once. */
+/** The maximum count of articles or queue items that a car lists or queues at once. */
 const MAX_LIST_LENGTH = 50;
 
 /** Lists the newest articles of an `unread`, `saved`, `feed` or `folder` node that have text. */

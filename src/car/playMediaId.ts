@@ -1,5 +1,5 @@
 import type { Database } from '../database/createDatabase';
-import { findEpisodeToPlay } from '../database/repositories/carEpisodeRepository';
+import { findEpisodeToPlay } from '../database/repositories/showRepository';
 import type { PlaybackService } from '../playback/playbackService';
 import type { QueueRef } from '../types';
 import { UserError } from '../utils/userError';
@@ -35,24 +35,38 @@ async function selectRefs(database: Database, node: MediaNode): Promise<QueueRef
     case 'summary':
       return [{ refType: node.type, refId: node.id }];
     case 'show':
-      return [await selectEpisode(database, node.id)];
     case 'podcasts':
-      return [await selectEpisode(database)];
+      return requireRefs(await listEpisodeRefs(database, node), 'There are no unplayed episodes.');
+    case 'saved':
+      return requireRefs(
+        await listArticleRefs(database, node),
+        'There are no saved stories to read.',
+      );
     default:
-      return selectArticles(database, node);
+      return requireRefs(await listUnreadRefs(database, node), 'There are no new stories to read.');
   }
 }
 
-async function selectEpisode(database: Database, feedId?: number): Promise<QueueRef> {
-  const episode = await findEpisodeToPlay(database, feedId);
-  if (!episode) throw new UserError('There are no unplayed episodes.');
-  return { refType: 'episode', refId: episode.id };
+function requireRefs(refs: QueueRef[], emptyMessage: string): QueueRef[] {
+  if (refs.length === 0) throw new UserError(emptyMessage);
+  return refs;
 }
 
-async function selectArticles(database: Database, node: MediaNode): Promise<QueueRef[]> {
+/** A folder with no unread article plays an episode of its shows. */
+async function listUnreadRefs(database: Database, node: MediaNode): Promise<QueueRef[]> {
+  const refs = await listArticleRefs(database, node);
+  return refs.length === 0 && node.type === 'folder' ? listEpisodeRefs(database, node) : refs;
+}
+
+async function listArticleRefs(database: Database, node: MediaNode): Promise<QueueRef[]> {
   const articles = await listNodeArticles(database, node);
-  if (articles.length === 0) {
-    throw new UserError(`There are no ${node.type === 'saved' ? 'saved' : 'new'} stories to read.`);
-  }
   return articles.map(({ id }) => ({ refType: 'article', refId: id }));
+}
+
+async function listEpisodeRefs(database: Database, node: MediaNode): Promise<QueueRef[]> {
+  const episode = await findEpisodeToPlay(database, {
+    feedId: node.type === 'show' ? node.id : undefined,
+    folderId: node.type === 'folder' ? node.id : undefined,
+  });
+  return episode ? [{ refType: 'episode', refId: episode.id }] : [];
 }

@@ -1,4 +1,5 @@
 import type { QueueEntry } from '../database/repositories/queueEntryRepository';
+import { isSameRef } from '../playback/isSameRef';
 import type { PlaybackState } from '../stores/playbackStore';
 import { buildQueueItem } from './mediaItems';
 import type { SessionState } from './mediaSession';
@@ -20,7 +21,8 @@ export function buildSessionState(
   // The first item of an empty queue is buffering before it is known.
   if (!currentItem) return status === 'buffering' ? { ...IDLE_STATE, status } : IDLE_STATE;
 
-  const upcomingEntries = unfinishedEntries.filter((entry) => entry.id !== currentItem.id);
+  // Media3 throws for a repeated item, and one that was removed and queued again has a new `id`.
+  const upcomingEntries = unfinishedEntries.filter((entry) => !isSameRef(entry, currentItem));
   const isEpisode = currentItem.refType === 'episode';
   return {
     status,

@@ -2,15 +2,15 @@ import { getVoiceSample } from '../speech/getVoiceSample';
 import type { VoiceOption } from '../speech/voice';
 import { selectIsPlaying } from '../stores/playbackStore';
 import type { PlaybackEngine } from './createPlaybackEngine';
-import type { PlaybackContext } from './playbackContext';
+import type { EngineContext } from './engineContext';
 import type { Passage, PlaybackService } from './playbackService';
-import { listPhrasesAhead, speakUtterance } from './speakUtterance';
+import { listUpcomingPhrases, speakUtterance } from './speakUtterance';
 
 /** Creates the commands that speak outside the queue. */
 export function createPassageCommands(
-  { audioPlayer, notices, speech, store }: PlaybackContext,
+  { audioPlayer, notices, speech, store }: EngineContext,
   engine: PlaybackEngine,
-): Pick<PlaybackService, 'playPassage' | 'previewVoice'> {
+): Pick<PlaybackService, 'playPassage' | 'previewVoice' | 'stopPreview'> {
   let resumesAfterPreview = false;
 
   async function speakPassage(passage: Passage, signal: AbortSignal): Promise<void> {
@@ -18,7 +18,7 @@ export function createPassageCommands(
     for (const [index, utterance] of passage.utterances.entries()) {
       if (signal.aborted) return;
       store.setState({ passage: { id: passage.id, utterance } });
-      speech.preparePhrases(listPhrasesAhead(passage, index));
+      speech.preparePhrases(listUpcomingPhrases(passage, index));
       await speakUtterance(speech, passage, index, { signal });
     }
   }
@@ -31,23 +31,30 @@ export function createPassageCommands(
 
   async function speakWhilePaused(
     speak: (signal: AbortSignal) => Promise<void>,
-    resumesQueue: boolean,
+    onEnd: () => void,
   ): Promise<void> {
     const signal = engine.enterStatus('paused');
     await speak(signal).catch(notices.showError);
-    if (signal.aborted) return;
-    if (resumesQueue) engine.startPlayback();
+    if (!signal.aborted) onEnd();
+  }
+
+  function stopPreview(): void {
+    if (resumesAfterPreview) engine.startPlayback();
     else engine.enterStatus('paused');
   }
 
   return {
+    stopPreview,
     playPassage(passage) {
-      void speakWhilePaused((signal) => speakPassage(passage, signal), false);
+      void speakWhilePaused(
+        (signal) => speakPassage(passage, signal),
+        () => engine.enterStatus('paused'),
+      );
     },
     previewVoice(voice) {
       const state = store.getState();
       if (!state.previewedVoice) resumesAfterPreview = selectIsPlaying(state);
-      void speakWhilePaused((signal) => speakSample(voice, signal), resumesAfterPreview);
+      void speakWhilePaused((signal) => speakSample(voice, signal), stopPreview);
     },
   };
 }

@@ -3,7 +3,7 @@ import { upsertQueueItems } from '../database/repositories/queueRepository';
 import { type PlaybackStatus, selectIsPlaying } from '../stores/playbackStore';
 import { getUserMessage } from '../utils/userError';
 import type { QueueTracker } from './createQueueTracker';
-import type { PlaybackContext } from './playbackContext';
+import type { EngineContext } from './engineContext';
 import { playEpisode } from './playEpisode';
 import { playNarration } from './playNarration';
 import { finishItem } from './queueOperations';
@@ -24,7 +24,7 @@ export interface PlaybackEngine {
 }
 
 export function createPlaybackEngine(
-  context: PlaybackContext,
+  context: EngineContext,
   tracker: QueueTracker,
 ): PlaybackEngine {
   const { audioPlayer, database, notices, store } = context;

@@ -5,9 +5,9 @@ import { createPlaybackEngine } from './createPlaybackEngine';
 import { createQueueCommands } from './createQueueCommands';
 import { createQueueTracker } from './createQueueTracker';
 import { createTransportCommands } from './createTransportCommands';
+import type { PlaybackDependencies } from './engineContext';
 import { pauseAtSleepDeadline, pauseOnInterruptions, restartOnChanges } from './engineTriggers';
 import { persistPositions } from './persistPositions';
-import type { PlaybackDependencies } from './playbackContext';
 import type { PlaybackService } from './playbackService';
 import { createSleepTimer } from './sleepTimer';
 

@@ -7,14 +7,14 @@ import {
 import type { QueueRef } from '../types';
 import type { PlaybackEngine } from './createPlaybackEngine';
 import type { QueueTracker } from './createQueueTracker';
+import type { EngineContext } from './engineContext';
 import { isSameRef } from './isSameRef';
 import { buildNarrationState, findIndexAtPosition } from './narrationPositions';
-import type { PlaybackContext } from './playbackContext';
 import type { QueueCommands } from './playbackService';
 import { appendItems, insertItemsNext, moveItem, prependItems } from './queueOperations';
 
 export function createQueueCommands(
-  { articles, database, store }: PlaybackContext,
+  { articles, database, store }: EngineContext,
   { changeQueue }: QueueTracker,
   engine: PlaybackEngine,
 ): QueueCommands {

@@ -2,8 +2,8 @@ import pLimit from 'p-limit';
 import { QUEUE_ENTRY_TABLES } from '../database/repositories/queueEntryRepository';
 import { narrationPositions } from '../database/schema';
 import { subscribeToTables } from '../database/subscribeToTables';
+import type { EngineContext } from './engineContext';
 import { loadCurrentItem } from './loadCurrentItem';
-import type { PlaybackContext } from './playbackContext';
 
 /** Keeps the store's current item equal to the database's, whichever module changes it. */
 export interface QueueTracker {
@@ -16,7 +16,7 @@ export interface QueueTracker {
 /** Positions flow only from the store to the database. */
 const TRACKED_TABLES = QUEUE_ENTRY_TABLES.filter((table) => table !== narrationPositions);
 
-export function createQueueTracker(context: PlaybackContext): QueueTracker {
+export function createQueueTracker(context: EngineContext): QueueTracker {
   const { notices, speech, store, tableChanges } = context;
   const mutex = pLimit(1);
   let isStale = true;

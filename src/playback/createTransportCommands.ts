@@ -1,14 +1,14 @@
-import { setShowSpeed } from '../database/repositories/episodeProgressRepository';
 import type { QueueEntry } from '../database/repositories/queueEntryRepository';
 import { listPlayedItems } from '../database/repositories/queueRepository';
+import { updateShowPrefs } from '../database/repositories/showRepository';
 import { setSummarySaved } from '../database/repositories/summaryRepository';
 import { type ItemState, selectIsPlaying } from '../stores/playbackStore';
 import { normalizeSpeed } from '../stores/voiceStore';
 import { clampNumber } from '../utils/clampNumber';
 import type { PlaybackEngine } from './createPlaybackEngine';
 import type { QueueTracker } from './createQueueTracker';
+import type { EngineContext } from './engineContext';
 import { buildNarrationState, findIndexAtTime } from './narrationPositions';
-import type { PlaybackContext } from './playbackContext';
 import { SEEK_STEP_SEC, type TransportCommands } from './playbackService';
 import { finishItem, prependItems } from './queueOperations';
 
@@ -16,7 +16,7 @@ import { finishItem, prependItems } from './queueOperations';
 const RESTART_THRESHOLD_SEC = 5;
 
 export function createTransportCommands(
-  { articles, database, notices, speech, store }: PlaybackContext,
+  { articles, database, notices, speech, store }: EngineContext,
   tracker: QueueTracker,
   engine: PlaybackEngine,
 ): TransportCommands {
@@ -81,7 +81,7 @@ export function createTransportCommands(
       const { currentItem } = store.getState();
       const showId = currentItem?.refType === 'episode' ? currentItem.feedId : null;
       if (showId === null) speech.voiceStore.setState({ speed });
-      else setShowSpeed(database, showId, speed).catch(notices.showError);
+      else updateShowPrefs(database, showId, { speed }).catch(notices.showError);
       store.setState({ speed });
     },
     toggleSaved() {

@@ -1,11 +1,11 @@
 import { type PlaybackState, selectCurrentUtterance } from '../stores/playbackStore';
 import type { PlaybackEngine } from './createPlaybackEngine';
+import type { EngineContext } from './engineContext';
 import { isSameRef } from './isSameRef';
-import type { PlaybackContext } from './playbackContext';
 import { isExpired } from './sleepTimer';
 
 /** Makes a change of item, text, speed, pitch or voice audible at once. */
-export function restartOnChanges({ speech, store }: PlaybackContext, engine: PlaybackEngine): void {
+export function restartOnChanges({ speech, store }: EngineContext, engine: PlaybackEngine): void {
   store.subscribe((state, previous) => {
     if (isSoundOutdated(state, previous)) engine.restartIfPlaying();
   });
@@ -26,7 +26,7 @@ function isSoundOutdated(state: PlaybackState, previous: PlaybackState): boolean
 
 /** Pauses for a call and resumes after it, unless the user has paused in the meantime. */
 export function pauseOnInterruptions(
-  { audioPlayer, store }: PlaybackContext,
+  { audioPlayer, store }: EngineContext,
   engine: PlaybackEngine,
 ): void {
   audioPlayer.addInterruptionListener((interruption) => {
@@ -41,7 +41,7 @@ export function pauseOnInterruptions(
 }
 
 /** Checks the deadline on each player event, so that a narration stops between two sentences. */
-export function pauseAtSleepDeadline({ store }: PlaybackContext, engine: PlaybackEngine): void {
+export function pauseAtSleepDeadline({ store }: EngineContext, engine: PlaybackEngine): void {
   store.subscribe(({ sleepTimer }, previous) => {
     if (!sleepTimer || !isExpired(sleepTimer)) return;
     store.setState({ sleepTimer: null });

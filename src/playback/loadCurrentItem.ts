@@ -3,12 +3,12 @@ import type { ArticleDocument } from '../articles/buildArticleDocument';
 import { getNarrationPosition } from '../database/repositories/narrationPositionRepository';
 import { getCurrentEntry, type QueueEntry } from '../database/repositories/queueEntryRepository';
 import { EMPTY_ITEM_STATE, type ItemState, selectCurrentUtterance } from '../stores/playbackStore';
+import type { EngineContext } from './engineContext';
 import { isSameRef } from './isSameRef';
 import { buildNarrationState, findSameUtteranceIndex } from './narrationPositions';
-import type { PlaybackContext } from './playbackContext';
 
 /** Brings the store up to date with the first unfinished item of the stored queue. */
-export async function loadCurrentItem(context: PlaybackContext): Promise<void> {
+export async function loadCurrentItem(context: EngineContext): Promise<void> {
   const { database, notices, speech, store } = context;
   const item = await getCurrentEntry(database);
   const loadedItem = store.getState().currentItem;
@@ -27,7 +27,7 @@ export async function loadCurrentItem(context: PlaybackContext): Promise<void> {
 }
 
 async function loadPosition(
-  { database, loadNarration }: PlaybackContext,
+  { database, loadNarration }: EngineContext,
   item: QueueEntry,
 ): Promise<Partial<ItemState>> {
   const narration = await loadNarration(item);
@@ -43,7 +43,7 @@ async function loadPosition(
  * title, which during playback is right only for a translation that the user has switched.
  */
 async function refreshNarration(
-  { loadNarration, store }: PlaybackContext,
+  { loadNarration, store }: EngineContext,
   item: QueueEntry,
 ): Promise<void> {
   const narration = await loadNarration(item);
@@ -64,7 +64,7 @@ function isTranslationSwitched(document: ArticleDocument, previous?: ArticleDocu
   return document.translatedLanguage !== null || document.isExcerpt === previous?.isExcerpt;
 }
 
-async function loadChapters({ podcasts, store }: PlaybackContext, item: QueueEntry): Promise<void> {
+async function loadChapters({ podcasts, store }: EngineContext, item: QueueEntry): Promise<void> {
   const chapters = await podcasts.loadChapters(item.refId);
   if (isSameRef(item, store.getState().currentItem)) store.setState({ chapters });
 }

@@ -38,8 +38,8 @@ export function findSameUtteranceIndex(
   return utterances.findIndex((utterance) => utterance.text === text);
 }
 
-/** Finds the first utterance that `earlierVersion` lacks. Returns -1 if there is none. */
+/** Finds the first sentence that `earlierVersion` lacks. Returns -1 if there is none. */
 export function findFirstNewIndex({ utterances }: Narration, earlierVersion: Narration): number {
   const earlierTexts = new Set(earlierVersion.utterances.map(({ text }) => text));
-  return utterances.findIndex(({ text }) => !earlierTexts.has(text));
+  return utterances.findIndex(({ text }, index) => index > 0 && !earlierTexts.has(text));
 }

@@ -5,8 +5,8 @@ import {
   selectCurrentUtterance,
   selectProgress,
 } from '../stores/playbackStore';
+import type { EngineContext } from './engineContext';
 import { isSameRef } from './isSameRef';
-import type { PlaybackContext } from './playbackContext';
 
 const EPISODE_SAVE_INTERVAL_SEC = 5;
 const PLAYED_PROGRESS = 0.95;
@@ -15,7 +15,7 @@ const PLAYED_PROGRESS = 0.95;
  * Saves the position at each sentence, after each 5 s of an episode, and whenever an item stops
  * being audible. The player's own events drive it, so it needs no timer.
  */
-export function persistPositions(context: PlaybackContext): void {
+export function persistPositions(context: EngineContext): void {
   let savedPositionSec = 0;
 
   function saveIfMoved(state: PlaybackState): void {
@@ -36,7 +36,7 @@ export function persistPositions(context: PlaybackContext): void {
   });
 }
 
-async function savePosition({ database }: PlaybackContext, state: PlaybackState): Promise<void> {
+async function savePosition({ database }: EngineContext, state: PlaybackState): Promise<void> {
   const { currentItem, utteranceIndex } = state;
   if (!currentItem) return;
   const utterance = selectCurrentUtterance(state);

@@ -1,11 +1,11 @@
 import { getEpisode } from '../database/repositories/episodeProgressRepository';
 import type { AudioProgress } from '../speech/audioPlayer';
 import { UserError } from '../utils/userError';
-import type { PlaybackContext } from './playbackContext';
+import type { EngineContext } from './engineContext';
 
 /** Plays the episode from the store's position until it ends or `signal` stops it. */
 export async function playEpisode(
-  context: PlaybackContext,
+  context: EngineContext,
   episodeId: number,
   signal: AbortSignal,
 ): Promise<void> {
@@ -32,7 +32,7 @@ export async function playEpisode(
 }
 
 async function getAudioUri(
-  { database, podcasts }: PlaybackContext,
+  { database, podcasts }: EngineContext,
   episodeId: number,
 ): Promise<string> {
   const episode = await getEpisode(database, episodeId);

@@ -2,10 +2,10 @@ import { getNextEntry } from '../database/repositories/queueEntryRepository';
 import type { Phrase } from '../speech/createSpeaker';
 import { UserError } from '../utils/userError';
 import type { QueueTracker } from './createQueueTracker';
+import type { EngineContext } from './engineContext';
 import type { Narration } from './narration';
 import { buildNarrationState, findFirstNewIndex } from './narrationPositions';
-import type { PlaybackContext } from './playbackContext';
-import { listPhrasesAhead, PREPARED_PHRASE_COUNT, speakUtterance } from './speakUtterance';
+import { listUpcomingPhrases, PREPARED_PHRASE_COUNT, speakUtterance } from './speakUtterance';
 
 const FULL_TEXT_TIMEOUT_MS = 6000;
 
@@ -14,7 +14,7 @@ const NO_TEXT_NOTE: Phrase = { text: 'This story has no text to read.', language
 
 /** Speaks the store's narration from its current sentence until it ends or `signal` stops it. */
 export async function playNarration(
-  context: PlaybackContext,
+  context: EngineContext,
   tracker: QueueTracker,
   signal: AbortSignal,
 ): Promise<void> {
@@ -52,7 +52,7 @@ function getClosingNote(narration: Narration | null): Phrase | null {
 }
 
 /** Waits briefly for the full text of an article that is about to start with only its excerpt. */
-async function waitForFullText(context: PlaybackContext, signal: AbortSignal): Promise<void> {
+async function waitForFullText(context: EngineContext, signal: AbortSignal): Promise<void> {
   const { articles, notices, speech, store } = context;
   const { currentItem, narration, utteranceIndex } = store.getState();
   if (!currentItem || !narration?.document.isExcerpt || utteranceIndex > 0) return;
@@ -60,7 +60,7 @@ async function waitForFullText(context: PlaybackContext, signal: AbortSignal): P
   await speech.waitInSilence(extraction, FULL_TEXT_TIMEOUT_MS, signal);
 }
 
-async function speakCurrentUtterance(context: PlaybackContext, signal: AbortSignal): Promise<void> {
+async function speakCurrentUtterance(context: EngineContext, signal: AbortSignal): Promise<void> {
   const { notices, speech, store } = context;
   const { narration, utteranceIndex } = store.getState();
   if (!narration) return;
@@ -74,7 +74,7 @@ async function speakCurrentUtterance(context: PlaybackContext, signal: AbortSign
 }
 
 /** Reads the store again, because the full text may have arrived during the sentence. */
-function advanceUtterance({ store }: PlaybackContext): boolean {
+function advanceUtterance({ store }: EngineContext): boolean {
   const { narration, utteranceIndex } = store.getState();
   if (!narration?.utterances[utteranceIndex + 1]) return false;
   store.setState(buildNarrationState(narration, utteranceIndex + 1));
@@ -83,7 +83,7 @@ function advanceUtterance({ store }: PlaybackContext): boolean {
 
 /** After an excerpt, continues with a full text that arrived too late to replace it. */
 async function advanceToFullText(
-  { loadNarration, store }: PlaybackContext,
+  { loadNarration, store }: EngineContext,
   signal: AbortSignal,
 ): Promise<boolean> {
   const { currentItem, narration: excerpt } = store.getState();
@@ -95,14 +95,14 @@ async function advanceToFullText(
 }
 
 /** Near the end of the narration, the upcoming phrases include the start of the next item. */
-async function prepareUpcomingPhrases(context: PlaybackContext): Promise<void> {
+async function prepareUpcomingPhrases(context: EngineContext): Promise<void> {
   const { database, loadNarration, speech, store } = context;
   const { narration, utteranceIndex } = store.getState();
-  const phrases = narration ? listPhrasesAhead(narration, utteranceIndex + 1) : [];
+  const phrases = narration ? listUpcomingPhrases(narration, utteranceIndex + 1) : [];
   if (phrases.length < PREPARED_PHRASE_COUNT) {
     const nextItem = await getNextEntry(database);
     const nextNarration = nextItem && (await loadNarration(nextItem));
-    if (nextNarration) phrases.push(...listPhrasesAhead(nextNarration, 0));
+    if (nextNarration) phrases.push(...listUpcomingPhrases(nextNarration, 0));
   }
   speech.preparePhrases(phrases.slice(0, PREPARED_PHRASE_COUNT));
 }

@@ -62,6 +62,8 @@ export interface PlaybackService extends QueueCommands, TransportCommands {
   playPassage(passage: Passage): void;
   /** Speaks a sample in `voice`, and then resumes the queue if it was playing. */
   previewVoice(voice: VoiceOption): void;
+  /** Ends the sample early, with the same effect on the queue. */
+  stopPreview(): void;
 }
 
 export const SEEK_STEP_SEC = 15;

@@ -15,7 +15,7 @@ import type { QueueRef } from '../types';
 import { isSameRef } from './isSameRef';
 import { matchQueuedItems } from './matchQueuedItems';
 
-/** Puts `refs` first. Each replaces a queued copy of its story that came from another feed. */
+/** Puts `refs` first. Each replaces a queued copy of its article that came from another feed. */
 export function prependItems(database: Database, refs: QueueRef[]): Promise<void> {
   return database.transaction(async (transaction) => {
     const matches = await matchQueuedItems(transaction, refs);

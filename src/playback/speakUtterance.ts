@@ -23,7 +23,7 @@ export async function speakUtterance(
   await speech.playSilence(endsParagraph ? paragraphPauseMs : sentencePauseMs, options.signal);
 }
 
-export function listPhrasesAhead(
+export function listUpcomingPhrases(
   { language, utterances }: UtteranceList,
   startIndex: number,
 ): Phrase[] {

@@ -7,7 +7,7 @@ const SAMPLE_LENGTH = 1000;
 
 /**
  * Frequent words or characters that no similar language shares. They identify most prose without
- * the detector, whose loading would delay the first sentence.
+ * the detector, which would otherwise load at launch, for the current item of the stored queue.
  */
 const MARKER_PATTERNS = Object.entries({
   en: / (?:the|and|that|with|from)(?= )/gi,
@@ -40,7 +40,7 @@ export function detectLanguage(text: string, expectedLanguage: string | null): s
   const expectedCode = isKnownLanguage(languageCode) ? languageCode : 'en';
   if (AMBIGUOUS_LETTERS_PATTERN.test(sample.replace(/\P{L}/gu, ''))) return expectedCode;
 
-  const detector = loadDetector();
+  const detector = loadLanguageDetector();
   const isDetectable = Object.values(detector.info().Languages).includes(expectedCode);
   const result = detector.detect(sample);
   return isDetectable && result.isReliable() ? result.language : expectedCode;
@@ -51,8 +51,8 @@ function findLanguageByMarkers(text: string): string | undefined {
   return MARKER_PATTERNS.find(([, pattern]) => (text.match(pattern)?.length ?? 0) > threshold)?.[0];
 }
 
-/** The detector's table takes 30 MB of memory, so it is loaded only when a text needs it. */
-function loadDetector(): typeof eld {
+/** The first call blocks the thread while it builds a table of 50,000 n-grams. */
+export function loadLanguageDetector(): typeof eld {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would load it at startup.
   return require('eld/extrasmall').eld;
 }

@@ -10,7 +10,7 @@ test('offers four tabs', async () => {
   expect(await car.listTitles()).toEqual(['Feeds', 'Folders', 'Playlist', 'Podcasts']);
 });
 
-test('lists feeds with unread stories first, and no show or video channel', async () => {
+test('lists feeds with unread articles first, and no show or video channel', async () => {
   const car = await createCarFixture();
   await car.insertFeed({ title: 'Field Notes' });
   await car.insertFeed({ title: 'Harbor Post' }, [{}, {}]);
@@ -25,21 +25,24 @@ test('lists feeds with unread stories first, and no show or video channel', asyn
   ]);
 });
 
-test("lists a feed's stories newest first, after Play all", async () => {
+test("lists a feed's articles newest first, after Play all", async () => {
   const car = await createCarFixture();
   await car.insertFeed({ title: 'Harbor Post' }, [{ title: 'Newer' }, { title: 'Older' }]);
 
   expect(await car.listTitles('Feeds', 'Harbor Post')).toEqual(['Play all', 'Newer', 'Older']);
 });
 
-test.each(['read', 'hidden', 'videoOnly'])('omits a story whose %s flag is set', async (flag) => {
-  const car = await createCarFixture();
-  await car.insertFeed({ title: 'Harbor Post' }, [{ title: 'Listed' }, { [flag]: true }]);
+test.each(['read', 'hidden', 'videoOnly'])(
+  'omits an article whose %s flag is set',
+  async (flag) => {
+    const car = await createCarFixture();
+    await car.insertFeed({ title: 'Harbor Post' }, [{ title: 'Listed' }, { [flag]: true }]);
 
-  expect(await car.listTitles('Feeds', 'Harbor Post')).toEqual(['Listed']);
-});
+    expect(await car.listTitles('Feeds', 'Harbor Post')).toEqual(['Listed']);
+  },
+);
 
-test("lists a folder's shows and stories", async () => {
+test("lists a folder's shows and articles", async () => {
   const car = await createCarFixture();
   const { id: folderId } = await getOrCreateFolder(car.database, 'Science');
   await car.insertFeed({ folderId }, [{ title: 'In the folder' }]);

@@ -1,3 +1,4 @@
+import { getOrCreateFolder } from '../../src/database/repositories/folderRepository';
 import { createCarFixture } from './carFixture';
 
 async function createLibrary() {
@@ -11,7 +12,7 @@ async function createLibrary() {
   return car;
 }
 
-test('queues the stories of a requested source, without its videos', async () => {
+test('queues the articles of a requested source, without its videos', async () => {
   const car = await createLibrary();
 
   await car.sendCommand({ type: 'playFromSearch', query: 'news from Harbor Post' });
@@ -29,7 +30,7 @@ test('puts Play all ahead of the existing queue', async () => {
   expect(car.getQueueTitles()).toEqual(['Trains', 'Ferries', 'Soil']);
 });
 
-test('plays an item selected in the Playlist', async () => {
+test('plays an item selected in the queue', async () => {
   const car = await createLibrary();
   await car.selectItem('Feeds', 'All sources', 'Play all');
 
@@ -48,7 +49,7 @@ test('resumes the queue for an empty request', async () => {
   expect(car.getState()).toMatchObject({ status: 'playing', queue: [{ title: 'Soil' }] });
 });
 
-test('plays the unread stories for an empty request when the queue is empty', async () => {
+test('plays the unread articles for an empty request when the queue is empty', async () => {
   const car = await createLibrary();
 
   await car.sendCommand({ type: 'playFromSearch', query: '' });
@@ -65,6 +66,17 @@ test.each([
   await car.insertShow({ title: 'Map Room' }, [{ positionSec: 60 }]);
 
   await car.sendCommand({ type: 'playFromSearch', query: 'play the podcast Slow Science' });
+
+  expect(car.getQueueTitles()).toEqual(['Expected']);
+});
+
+test('plays an episode for a requested folder that has only shows', async () => {
+  const car = await createCarFixture();
+  const { id: folderId } = await getOrCreateFolder(car.database, 'Comedy');
+  await car.insertShow({ folderId }, [{ title: 'Expected' }]);
+  await car.insertShow({ title: 'Map Room' }, [{ positionSec: 60 }]);
+
+  await car.sendCommand({ type: 'playFromSearch', query: 'podcasts from Comedy' });
 
   expect(car.getQueueTitles()).toEqual(['Expected']);
 });

@@ -63,7 +63,7 @@ test('is active before the player asks for the foreground service', async () => 
   expect(statusesAtActivation[0]).toBe('buffering');
 });
 
-test('stays active between two stories', async () => {
+test('stays active between two articles', async () => {
   const car = await createCarFixture();
   await car.insertFeed({}, [{ title: 'Trains' }, { title: 'Ferries' }]);
   await car.selectItem('Feeds', 'All sources', 'Play all');

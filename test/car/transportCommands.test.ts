@@ -1,7 +1,7 @@
 import { createCarFixture } from './carFixture';
 
-/** Plays a story, with an episode after it. */
-async function startStory() {
+/** Plays an article, with an episode after it. */
+async function startArticle() {
   const car = await createCarFixture();
   await car.insertFeed({ title: 'Harbor Post' }, [{ title: 'Trains' }]);
   await car.insertShow({ title: 'Slow Science' }, [
@@ -13,13 +13,13 @@ async function startStory() {
 }
 
 async function startEpisode() {
-  const car = await startStory();
+  const car = await startArticle();
   await car.selectItem('Playlist', 'Glaciers');
   return car;
 }
 
 test.each(['pause', 'togglePlayback'] as const)('pauses on %s', async (type) => {
-  const car = await startStory();
+  const car = await startArticle();
 
   await car.sendCommand({ type });
 
@@ -34,7 +34,7 @@ test('skips from an episode to the next item', async () => {
   expect(car.getQueueTitles()).toEqual(['Trains']);
 });
 
-test('goes back to a skipped story', async () => {
+test('goes back to a skipped article', async () => {
   const car = await createCarFixture();
   await car.insertFeed({}, [{ title: 'Trains' }, { title: 'Ferries' }]);
   await car.selectItem('Feeds', 'All sources', 'Play all');
@@ -69,8 +69,8 @@ test.each([
   expect(car.getState().positionSec).toBe(expectedPositionSec);
 });
 
-test('still skips a story with skipButtonsSeek', async () => {
-  const car = await startStory();
+test('still skips an article with skipButtonsSeek', async () => {
+  const car = await startArticle();
   car.settingsStore.setState({ skipButtonsSeek: true });
 
   await car.sendCommand({ type: 'skipToNext' });
@@ -78,8 +78,8 @@ test('still skips a story with skipButtonsSeek', async () => {
   expect(car.getQueueTitles()).toEqual(['Glaciers']);
 });
 
-test('saves the current story', async () => {
-  const car = await startStory();
+test('saves the current article', async () => {
+  const car = await startArticle();
 
   await car.sendCommand({ type: 'toggleSaved' });
 
@@ -93,7 +93,7 @@ test.each([
   [2, 0.8],
   [3, 0.8],
 ])('cycles the speed from %d to %d', async (speed, expectedSpeed) => {
-  const car = await startStory();
+  const car = await startArticle();
   await car.sendCommand({ type: 'setSpeed', speed });
 
   await car.sendCommand({ type: 'cycleSpeed' });

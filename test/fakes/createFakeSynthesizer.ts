@@ -2,6 +2,7 @@ import type { SpeechSynthesizer, SynthesisRequest, VoiceDescriptor } from '../..
 
 const DEVICE_VOICES: VoiceDescriptor[] = [
   { id: 'device-de', name: null, locale: 'de-DE' },
+  { id: 'device-ru', name: null, locale: 'ru-RU' },
   { id: 'device-us', name: null, locale: 'en-US' },
   { id: 'device-gb', name: null, locale: 'en-GB' },
 ];

@@ -1,12 +1,32 @@
 import { parseBlocks } from '../../src/articles/parseBlocks';
 import { buildNarration } from '../../src/playback/narration';
 
-function listSpokenTexts(html: string) {
+function listUtteranceTexts(title: string, html: string) {
   const blocks = parseBlocks(html, 'https://harbor.test/');
-  const metadata = { title: 'Ferry', sourceName: 'Harbor Post', translatedLanguage: null };
+  const metadata = { title, sourceName: 'Harbor Post', translatedLanguage: null };
   const { utterances } = buildNarration({ ...metadata, blocks, isExcerpt: false }, 'en');
-  return utterances.slice(1).map(({ text }) => text);
+  return utterances.map(({ text }) => text);
 }
+
+function listBodyTexts(html: string) {
+  return listUtteranceTexts('Ferry', html).slice(1);
+}
+
+test.each([
+  ['equals the body', 'Fog today', 'Fog today.'],
+  [
+    'is the truncated body',
+    'The first ferry of the day left…',
+    'The first ferry of the day left late.',
+  ],
+  ['differs only in punctuation', 'Fares frozen - Coast News', 'Fares frozen Coast News'],
+])('does not announce a title that %s', (_name, title, body) => {
+  expect(listUtteranceTexts(title, `<p>${body}</p>`)).toEqual(['Harbor Post.', body]);
+});
+
+test('announces a short title that is also the first word of the body', () => {
+  expect(listUtteranceTexts('Fog', '<p>Fog closed the port.</p>')[0]).toBe('Harbor Post. Fog');
+});
 
 test.each([
   ['a table', '<table><tr><th>Port</th><th>Time</th></tr><tr><td>Ayr</td><td>9</td></tr></table>'],
@@ -15,19 +35,19 @@ test.each([
   ['related links', '<aside data-block="related"><ul><li><a href="/b">Other</a></li></ul></aside>'],
   ['a row of symbols', '<p>* * *</p>'],
 ])('omits %s', (_name, html) => {
-  expect(listSpokenTexts(`<p>It sailed.</p>${html}`)).toEqual(['It sailed.']);
+  expect(listBodyTexts(`<p>It sailed.</p>${html}`)).toEqual(['It sailed.']);
 });
 
 test('ends a sentence at a line break', () => {
-  expect(listSpokenTexts('<p>Two eggs<br>some flour</p>')).toEqual(['Two eggs', 'some flour']);
+  expect(listBodyTexts('<p>Two eggs<br>some flour</p>')).toEqual(['Two eggs', 'some flour']);
 });
 
 test('omits a superscript footnote mark', () => {
   const html = '<p>It sailed.<sup>12</sup> It sank<sup><a href="/n">3</a></sup></p>';
 
-  expect(listSpokenTexts(html)).toEqual(['It sailed.', 'It sank']);
+  expect(listBodyTexts(html)).toEqual(['It sailed.', 'It sank']);
 });
 
 test('keeps a superscript that belongs to a word', () => {
-  expect(listSpokenTexts('<p>On the 4<sup>th</sup> day.</p>')).toEqual(['On the 4th day.']);
+  expect(listBodyTexts('<p>On the 4<sup>th</sup> day.</p>')).toEqual(['On the 4th day.']);
 });

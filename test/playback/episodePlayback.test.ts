@@ -23,7 +23,7 @@ test('reports buffering', async () => {
   expect(playback.store.getState().status).toBe('buffering');
 });
 
-test('the voice’s speed returns for the next story', async () => {
+test('the voice’s speed returns for the next article', async () => {
   const { playback, speech, listener } = await playEpisode();
   speech.voiceStore.setState({ speed: 1.2 });
   playback.setSpeed(2);

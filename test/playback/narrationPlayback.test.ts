@@ -6,7 +6,7 @@ import { createPlaybackFixture } from '../support/createPlaybackFixture';
 
 afterEach(() => jest.useRealTimers());
 
-test('plays a three-story queue to its end with timers that never fire', async () => {
+test('plays a three-article queue to its end with timers that never fire', async () => {
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'queueMicrotask', 'nextTick'] });
   const { playback, listener, addArticles } = await createPlaybackFixture();
   await playback.playItems(await addArticles('First', 'Second', 'Third'));
@@ -66,7 +66,7 @@ test.each([
   expect(silence).toHaveLength(createSilentWav(expectedMs).length);
 });
 
-test('synthesizes the start of the next story ahead of time', async () => {
+test('synthesizes the start of the next article ahead of time', async () => {
   const { playback, synthesizer, listener, addArticles } = await createPlaybackFixture();
   await playback.playItems(await addArticles('First', 'Second'));
 
@@ -86,7 +86,7 @@ test('resumes at the same sentence after a restart', async () => {
   expect(await restarted.listener.getSpokenText()).toBe('Second ends.');
 });
 
-test('narrates a summary like a story', async () => {
+test('narrates a summary like an article', async () => {
   const { database, playback, listener } = await createPlaybackFixture();
   const summary = await database
     .insert(summaries)

@@ -47,7 +47,7 @@ test('a newly selected voice takes over the current sentence', async () => {
   expect(await listener.getSound()).toMatchObject({ text: 'First ends.', voiceId: 'device-us' });
 });
 
-test('reads a story in its own language', async () => {
+test('reads an article in its own language', async () => {
   const { playback, listener, addArticle } = await createOnlineFixture();
 
   await playback.playItems([await addArticle('Leuchtturm', { excerptHtml: GERMAN_HTML })]);
@@ -55,7 +55,7 @@ test('reads a story in its own language', async () => {
   expect(await listener.getSound()).toMatchObject({ voiceId: 'device-de' });
 });
 
-test('skips a story whose language has no voice', async () => {
+test('skips an article whose language has no voice', async () => {
   const { playback, listener, addArticle, listNoticeMessages } = await createOnlineFixture();
 
   await playback.playItems([await addArticle('Phare', { excerptHtml: FRENCH_HTML })]);
@@ -66,7 +66,7 @@ test('skips a story whose language has no voice', async () => {
   ]);
 });
 
-test('offline, a device voice reads the whole story, with one notice', async () => {
+test('offline, a device voice reads the whole article, with one notice', async () => {
   const { core, playback, synthesizer, listener, listNoticeMessages } = await createOnlineFixture();
   core.networkMonitor.setState({ isOnline: false });
 

@@ -3,7 +3,7 @@ import type { NewArticle } from '../../src/database/repositories/articleReposito
 import { listQueueEntries } from '../../src/database/repositories/queueEntryRepository';
 import { episodes } from '../../src/database/schema';
 import { createPlaybackService } from '../../src/playback/createPlaybackService';
-import type { PlaybackDependencies } from '../../src/playback/playbackContext';
+import type { PlaybackDependencies } from '../../src/playback/engineContext';
 import { createClipVoice } from '../../src/speech/createClipVoice';
 import { createSpeechService } from '../../src/speech/createSpeechService';
 import type { QueueRef } from '../../src/types';

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,10 +17,13 @@ interface SubscribeButtonProps {
 }
 
 export function SubscribeButton({ title, feedUrl, isSubscribed }: SubscribeButtonProps): ReactNode {
-  const { notices, podcasts } = useServices();
+  const navigation = useNavigation();
+  const { podcasts } = useServices();
   const subscription = useMutation({
     mutationFn: () => podcasts.loadShow(feedUrl).then(podcasts.subscribeToShow),
-    onSuccess: () => notices.showNotice(`Subscribed to ${title}`),
+    onSuccess() {
+      if (navigation.isFocused()) navigation.navigate('ShowDetail', { feedUrl });
+    },
   });
 
   if (isSubscribed) {

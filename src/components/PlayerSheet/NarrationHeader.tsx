@@ -8,6 +8,7 @@ import { SaveButton } from '../SaveButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useStyles } from './PlayerSheet.styles';
+import { SheetDragArea } from './SheetDragArea';
 
 interface NarrationHeaderProps {
   item: QueueEntry;
@@ -33,7 +34,7 @@ export function NarrationHeader({ item, onOpenArticle }: NarrationHeaderProps): 
   );
 
   return (
-    <View style={styles.header}>
+    <SheetDragArea style={styles.header}>
       {item.refType === 'article' ? (
         <Touchable
           accessibilityHint="Opens the story"
@@ -46,6 +47,6 @@ export function NarrationHeader({ item, onOpenArticle }: NarrationHeaderProps): 
         <View style={styles.identity}>{identity}</View>
       )}
       <SaveButton isSaved={item.saved} onPress={playback.toggleSaved} />
-    </View>
+    </SheetDragArea>
   );
 }

@@ -1,8 +1,11 @@
 import { createStyleHook, RADII, SPACING } from '../../theme';
 
 export const useStyles = createStyleHook((colors) => ({
+  column: { flex: 1 },
+  row: { flex: 1, flexDirection: 'row' },
   content: { flex: 1, overflow: 'hidden' },
   controls: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
+  sideControls: { width: '50%', justifyContent: 'center' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
   spreadRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   header: {
@@ -14,14 +17,22 @@ export const useStyles = createStyleHook((colors) => ({
   },
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1, gap: SPACING.xxs },
-  cover: { flex: 1, gap: SPACING.xxs, paddingHorizontal: SPACING.xxl, paddingBottom: SPACING.lg },
-  artworkArea: {
+  cover: {
     flex: 1,
+    justifyContent: 'center',
+    gap: SPACING.gutter,
+    paddingHorizontal: SPACING.xxl,
+    paddingBottom: SPACING.sm,
+  },
+  artworkArea: { flex: 1, alignItems: 'center' },
+  episodeTitles: { gap: SPACING.xxs },
+  showTitle: {
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: SPACING.lg,
+    gap: SPACING.xs,
   },
-  centeredText: { textAlign: 'center' },
+  centeredText: { flexShrink: 1, textAlign: 'center' },
   upNext: {
     minHeight: 56,
     flexDirection: 'row',

@@ -23,7 +23,7 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < LAYOUT.compactHeight;
+  const isLandscapePhone = useWindowDimensions().height < LAYOUT.compactHeight;
   const item = usePlaybackState((state) => state.currentItem);
   if (!item) return null;
   const isEpisode = item.refType === 'episode';
@@ -31,6 +31,11 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
   function openArticle(articleId: number): void {
     onClose();
     navigation.navigate('Reader', { articleId });
+  }
+
+  function openShow(feedUrl: string): void {
+    onClose();
+    navigation.navigate('ShowDetail', { feedUrl });
   }
 
   function openVoiceSettings(): void {
@@ -45,26 +50,30 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
 
   return (
     <SheetFrame label="Player" isFullHeight onClose={onClose}>
-      <View style={styles.content}>
-        {isEpisode ? (
-          <EpisodeCover item={item} />
-        ) : (
-          <>
-            <NarrationHeader item={item} onOpenArticle={openArticle} />
-            <Transcript />
-          </>
-        )}
-      </View>
-      <View style={[styles.controls, { marginBottom: insets.bottom }]}>
-        <PlaybackErrorBanner />
-        <Scrubber key={item.id} />
-        <TransportControls />
-        <View style={styles.chips}>
-          <CurrentSpeedControl />
-          {isEpisode ? <ChapterControl /> : <VoiceChip onPress={openVoiceSettings} />}
-          <SleepTimerControl />
+      <View
+        style={[isLandscapePhone ? styles.row : styles.column, { marginBottom: insets.bottom }]}
+      >
+        <View style={styles.content}>
+          {isEpisode ? (
+            <EpisodeCover item={item} onOpenShow={openShow} />
+          ) : (
+            <>
+              <NarrationHeader item={item} onOpenArticle={openArticle} />
+              <Transcript />
+            </>
+          )}
         </View>
-        {!isCompact && <UpNextCard onPress={openPlaylist} />}
+        <View style={[styles.controls, isLandscapePhone && styles.sideControls]}>
+          <PlaybackErrorBanner />
+          <Scrubber key={item.id} />
+          <TransportControls />
+          <View style={styles.chips}>
+            <CurrentSpeedControl />
+            {isEpisode ? <ChapterControl /> : <VoiceChip onPress={openVoiceSettings} />}
+            <SleepTimerControl />
+          </View>
+          <UpNextCard onPress={openPlaylist} />
+        </View>
       </View>
     </SheetFrame>
   );

@@ -18,23 +18,25 @@ const CLOCK_INTERVAL_MS = 10_000;
 export function SleepTimerControl(): ReactNode {
   const { playback } = useServices();
   const sleepTimer = usePlaybackState((state) => state.sleepTimer);
-  const timeLeft = useSyncExternalStore(subscribeToClock, () => formatTimeLeft(sleepTimer));
+  const remainingTime = useSyncExternalStore(subscribeToClock, () =>
+    formatRemainingTime(sleepTimer),
+  );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
       <Chip
         icon={Moon}
-        label={timeLeft ?? 'Sleep'}
-        accessibilityLabel={`Sleep timer, ${timeLeft ?? 'off'}`}
-        isSelected={timeLeft !== null}
+        label={remainingTime ?? 'Sleep'}
+        accessibilityLabel={`Sleep timer, ${remainingTime ?? 'off'}`}
+        isSelected={remainingTime !== null}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <OptionSheet
           title="Sleep timer"
           options={OPTIONS}
-          selectedValue={timeLeft === null ? null : sleepTimer?.duration}
+          selectedValue={remainingTime === null ? null : sleepTimer?.duration}
           onSelect={playback.setSleepTimer}
           onClose={() => setIsSheetOpen(false)}
         />
@@ -49,7 +51,7 @@ function subscribeToClock(onTick: () => void): () => void {
 }
 
 /** Returns null if there is no timer or its deadline has passed. */
-function formatTimeLeft(sleepTimer: SleepTimer | null): string | null {
+function formatRemainingTime(sleepTimer: SleepTimer | null): string | null {
   if (!sleepTimer || isExpired(sleepTimer)) return null;
   if (sleepTimer.duration === 'endOfItem') return 'At end';
   return formatDuration((sleepTimer.deadlineTime - Date.now()) / 1000);

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
 import { formatSpeed } from '../../playback/formatPlayback';
 import { Chip } from '../Chip';
-import { SpeedSheet, type SpeedSheetProps } from '../SpeedSheet';
+import { SpeedSheet, type SpeedSheetProps } from './SpeedSheet';
 
 interface SpeedControlProps extends Omit<SpeedSheetProps, 'onClose'> {
   icon?: LucideIcon;

@@ -3,7 +3,6 @@ import type { Episode } from '../../types';
 import type { Database } from '../createDatabase';
 import { isUnfinishedItem } from '../queueConditions';
 import { episodes } from '../schema';
-import { updateShowPrefs } from './showRepository';
 
 type EpisodeProgress = Partial<Pick<Episode, 'positionSec' | 'durationSec' | 'played'>>;
 
@@ -30,8 +29,4 @@ export async function rewindPlayedEpisode(database: Database, id: number): Promi
     .update(episodes)
     .set({ positionSec: 0 })
     .where(and(eq(episodes.id, id), eq(episodes.played, true)));
-}
-
-export function setShowSpeed(database: Database, feedId: number, speed: number): Promise<void> {
-  return updateShowPrefs(database, feedId, { speed });
 }

@@ -89,3 +89,25 @@ export function listEpisodesToQueue(
       .orderBy(episodes.publishedAt)
   );
 }
+
+/** Finds the newest unplayed episode of the matching followed shows, preferring a started one. */
+export function findEpisodeToPlay(
+  database: Database,
+  { feedId, folderId }: { feedId?: number; folderId?: number },
+): Promise<{ id: number } | undefined> {
+  return database
+    .select({ id: episodes.id })
+    .from(episodes)
+    .innerJoin(feeds, eq(feeds.id, episodes.feedId))
+    .where(
+      and(
+        eq(feeds.subscribed, true),
+        feedId === undefined ? undefined : eq(feeds.id, feedId),
+        folderId === undefined ? undefined : eq(feeds.folderId, folderId),
+        eq(episodes.played, false),
+      ),
+    )
+    .orderBy(desc(gt(episodes.positionSec, 0)), desc(episodes.publishedAt))
+    .limit(1)
+    .get();
+}

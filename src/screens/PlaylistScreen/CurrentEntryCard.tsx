@@ -7,14 +7,14 @@ import { PlaybackProgress } from '../../components/PlaybackProgress';
 import { PlayButton } from '../../components/PlayButton';
 import { PlayerSheet } from '../../components/PlayerSheet';
 import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
-import { useTimeLeftLabel } from '../../hooks/useTimeLeftLabel';
+import { useRemainingTimeLabel } from '../../hooks/useRemainingTimeLabel';
 import { joinMetadata } from '../../utils/formatting';
 import { useStyles } from './PlaylistScreen.styles';
 import { RemovableRow } from './RemovableRow';
 
 export function CurrentEntryCard({ entry }: { entry: QueueEntry }): ReactNode {
   const styles = useStyles();
-  const timeLeftLabel = useTimeLeftLabel();
+  const remainingTimeLabel = useRemainingTimeLabel();
   const [isPlayerOpen, setIsPlayerOpen] = useState(false);
 
   return (
@@ -26,7 +26,10 @@ export function CurrentEntryCard({ entry }: { entry: QueueEntry }): ReactNode {
           onPress={() => setIsPlayerOpen(true)}
           style={styles.currentRow}
         >
-          <IconLabel icon={AudioLines} label={joinMetadata(entry.sourceTitle, timeLeftLabel)} />
+          <IconLabel
+            icon={AudioLines}
+            label={joinMetadata(entry.sourceTitle, remainingTimeLabel)}
+          />
           <PlaybackProgress style={styles.progress} />
         </RemovableRow>
       </Card>

@@ -1,7 +1,12 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { impactAsync, selectionAsync } from 'expo-haptics';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
-import DraggableFlatList, { type DragEndParams } from 'react-native-draggable-flatlist';
+import DraggableFlatList, {
+  type DragEndParams,
+  type RenderItemParams,
+} from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
 import type { Action } from '../../components/Button';
 import { Section } from '../../components/Section';
 import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
@@ -20,9 +25,18 @@ interface QueueListProps {
 /** The drag gesture activates before the scroll view does, so it is limited to the handles. */
 const HANDLE_COLUMN = { right: 0, width: LAYOUT.touchTarget + SPACING.sm };
 
+/** Its identity is stable, so the position that each sentence saves re-renders no other row. */
+function renderEntry({ item, getIndex, drag, isActive }: RenderItemParams<QueueEntry>): ReactNode {
+  return (
+    <UpcomingEntryRow entry={item} getIndex={getIndex} isDragged={isActive} onDragStart={drag} />
+  );
+}
+
 export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode {
   const styles = useStyles();
   const { moveEntry } = useQueueEdits();
+  const listRef = useRef<FlatList<QueueEntry>>(null);
+  useScrollToTop(listRef);
   // Shows the dropped order until the query returns new `entries`, so the row does not jump back.
   const [drop, setDrop] = useState<{ entries: QueueEntry[]; upcomingEntries: QueueEntry[] }>();
   const currentEntry = entries.find((entry) => entry.state === 'playing');
@@ -40,6 +54,7 @@ export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode
 
   return (
     <DraggableFlatList
+      ref={listRef}
       data={upcomingEntries}
       keyExtractor={(entry) => String(entry.id)}
       activationDistance={5}
@@ -49,14 +64,7 @@ export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode
       onDragEnd={finishDrag}
       containerStyle={styles.column}
       contentContainerStyle={styles.list}
-      renderItem={({ item, getIndex, drag, isActive }) => (
-        <UpcomingEntryRow
-          entry={item}
-          getIndex={getIndex}
-          isDragged={isActive}
-          onDragStart={drag}
-        />
-      )}
+      renderItem={renderEntry}
       ListHeaderComponent={
         <>
           {currentEntry && <CurrentEntryCard entry={currentEntry} />}

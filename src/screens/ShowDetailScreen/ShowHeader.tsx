@@ -13,7 +13,7 @@ import { formatCount } from '../../utils/formatting';
 import { ShowBanner } from './ShowBanner';
 import { ShowDescription } from './ShowDescription';
 import { styles } from './ShowDetailScreen.styles';
-import { ShowSpeedChip } from './ShowSpeedChip';
+import { ShowSpeedControl } from './ShowSpeedControl';
 import { SubscriptionControl } from './SubscriptionControl';
 
 const MAX_LARGE_TITLE_LENGTH = 26;
@@ -42,7 +42,7 @@ export function ShowHeader({ show }: { show: Show }): ReactNode {
             </Text>
             <View style={styles.chips}>
               <SubscriptionControl show={show} />
-              <ShowSpeedChip show={show} />
+              <ShowSpeedControl show={show} />
             </View>
           </View>
         </View>

@@ -13,6 +13,6 @@ export function useVoicePreview(voice: VoiceOption): VoicePreview {
   const isPreviewing = usePlaybackState((state) => isSameVoice(voice, state.previewedVoice));
   return {
     isPreviewing,
-    togglePreview: isPreviewing ? playback.pausePlayback : () => playback.previewVoice(voice),
+    togglePreview: isPreviewing ? playback.stopPreview : () => playback.previewVoice(voice),
   };
 }

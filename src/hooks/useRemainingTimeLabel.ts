@@ -3,7 +3,7 @@ import { formatDuration } from '../utils/formatting';
 import { usePlaybackState } from './usePlaybackState';
 
 /** Returns "4 min left" for the current item, or null while its duration is unknown. */
-export function useTimeLeftLabel(): string | null {
+export function useRemainingTimeLabel(): string | null {
   return usePlaybackState((state) =>
     state.durationSec > 0 ? `${formatDuration(selectRemainingSeconds(state))} left` : null,
   );

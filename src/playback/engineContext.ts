@@ -17,7 +17,7 @@ export interface PlaybackDependencies extends Pick<
 }
 
 /** What the modules of the playback service share. */
-export interface PlaybackContext extends PlaybackDependencies {
+export interface EngineContext extends PlaybackDependencies {
   store: PlaybackStore;
   loadNarration: NarrationLoader;
 }

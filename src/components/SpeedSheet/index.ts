@@ -1,1 +1,0 @@
-export { SpeedSheet, type SpeedSheetProps } from './SpeedSheet';

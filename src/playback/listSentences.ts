@@ -1,0 +1,40 @@
+import type { TextBlock, TextRange, TextSpan } from '../articles/blocks';
+import { cleanSpokenText } from '../speech/cleanSpokenText';
+import { segmentSentences } from '../speech/segmentSentences';
+
+export interface Sentence extends TextRange {
+  /** What the voice is given: the range without URLs, emoji and footnote marks. */
+  text: string;
+}
+
+export function listSentences(block: TextBlock, blockIndex: number, language: string): Sentence[] {
+  const lines = [...blankFootnoteMarks(block).matchAll(/.+/g)];
+  return lines
+    .flatMap(({ 0: line, index: lineOffset }) =>
+      segmentSentences(line, language).map(({ startOffset, endOffset }) => ({
+        blockIndex,
+        startOffset: lineOffset + startOffset,
+        endOffset: lineOffset + endOffset,
+        text: cleanSpokenText(line.slice(startOffset, endOffset)),
+      })),
+    )
+    .filter((sentence) => sentence.text !== '');
+}
+
+/** Replaces superscript footnote marks with spaces, which keeps every offset valid. */
+function blankFootnoteMarks({ text, spans }: TextBlock): string {
+  return spans
+    .map((span) =>
+      isFootnoteMark(span, text)
+        ? ' '.repeat(span.endOffset - span.startOffset)
+        : text.slice(span.startOffset, span.endOffset),
+    )
+    .join('');
+}
+
+/** An exponent or an ordinal's suffix is neither a link nor preceded by punctuation. */
+function isFootnoteMark({ marks, href, startOffset }: TextSpan, text: string): boolean {
+  return (
+    marks.includes('sup') && (href !== null || /[.,;:!?”"]/.test(text.charAt(startOffset - 1)))
+  );
+}
