@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useEffect } from 'react';
 import { ModalHost } from '../components/ModalLayer';
+import { usePreloadLanguageDetector } from '../hooks/usePreloadLanguageDetector';
 import { useServices } from '../hooks/useServices';
 import { useSetting } from '../hooks/useSetting';
 import { AccountFormScreen } from '../screens/AccountFormScreen';
@@ -40,6 +41,7 @@ export function RootNavigator(): ReactNode {
   const [hasCompletedOnboarding] = useSetting('hasCompletedOnboarding');
   const { imports } = useServices();
   useEffect(() => imports.receiveSharedLinks(), [imports]);
+  usePreloadLanguageDetector();
 
   return (
     <NavigationContainer theme={createNavigationTheme(colors)}>
