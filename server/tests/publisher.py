@@ -1,11 +1,9 @@
 """A loopback HTTP server that can also misbehave in ways that a web framework would prevent."""
 
 import asyncio
+import re
 from collections.abc import AsyncIterator, Awaitable, Callable, Mapping
 from contextlib import asynccontextmanager, closing, suppress
-from io import BytesIO
-
-from PIL import Image
 
 Headers = Mapping[str, str] | None
 Handler = Callable[[asyncio.StreamWriter], Awaitable[None]]
@@ -19,17 +17,6 @@ def build_page(title: str = "Ferry returns", extra_html: str = "") -> str:
         f'<html lang="en"><head><title>{title}</title></head><body><article><h1>{title}</h1>'
         f"{paragraphs}{extra_html}<p>{PARAGRAPH}</p></article></body></html>"
     )
-
-
-def build_image(
-    size: tuple[int, int] = (800, 400),
-    image_format: str = "JPEG",
-    mode: str = "RGB",
-    **save_options: object,
-) -> bytes:
-    output = BytesIO()
-    Image.new(mode, size).save(output, image_format, **save_options)
-    return output.getvalue()
 
 
 def format_head(status: int, headers: Headers) -> bytes:
@@ -93,6 +80,8 @@ class Publisher:
         with closing(writer), suppress(ConnectionError, asyncio.IncompleteReadError):
             head = (await reader.readuntil(b"\r\n\r\n")).decode()
             self.request_heads.append(head)
+            if content_length := re.search(r"Content-Length: (\d+)", head):
+                await reader.readexactly(int(content_length[1]))
             await self._handler_by_path[head.split()[1]](writer)
 
 

@@ -7,7 +7,7 @@ from PIL import ExifTags, Image
 
 from earshot.errors import ApiError
 from earshot.images.resizing import INPUT_FORMATS, resize_image
-from tests.publisher import build_image
+from tests.media import build_image
 
 
 def resize_and_open(content, max_width=160):

@@ -7,7 +7,8 @@ from PIL import Image
 
 from earshot.digests import compute_digest
 from earshot.images.records import register_images
-from tests.publisher import build_image, build_page
+from tests.media import build_image
+from tests.publisher import build_page
 from tests.responses import get_error
 
 PHOTO_PATH = "/ferry.jpg?size=large&crop=none"

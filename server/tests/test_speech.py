@@ -5,19 +5,11 @@ from io import BytesIO
 import httpx
 import pytest
 
+from tests.media import SAMPLE_RATE, build_wav
 from tests.responses import get_error
 
 VOICE = {"id": "alder", "name": "Alder", "locale": "en-GB"}
 SPEECH_REQUEST = {"text": "The ferry returns.", "voiceId": "alder"}
-SAMPLE_RATE = 8000
-
-
-def build_wav(duration_seconds):
-    output = BytesIO()
-    with wave.open(output, "wb") as writer:
-        writer.setparams((1, 2, SAMPLE_RATE, 0, "NONE", ""))
-        writer.writeframes(bytes(2 * round(SAMPLE_RATE * duration_seconds)))
-    return output.getvalue()
 
 
 def read_wav_parameters(response):

@@ -3,7 +3,7 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
-from tests.publisher import build_image
+from tests.media import build_image
 
 FEED_PREFIX = b"<rss><channel><image><url>/cover.jpg</url></image>"
 EXPIRE_ARTWORK = "UPDATE catalog_entries SET artwork_expires_at = now() - interval '1 second'"
