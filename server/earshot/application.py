@@ -1,17 +1,20 @@
 """Assembles the FastAPI application from its routers and middleware."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 from fastapi import Depends, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from earshot.articles.router import router as articles_router
 from earshot.body_limit import BodyLimitMiddleware
 from earshot.catalog.router import router as catalog_router
+from earshot.dependencies import enforce_rate_limit
 from earshot.error_handlers import register_error_handlers
 from earshot.errors import ErrorResponse
 from earshot.health.router import router as health_router
 from earshot.images.router import router as images_router
-from earshot.rate_limiting.limiter import enforce_rate_limit
-from earshot.resources import manage_resources
+from earshot.services import open_services
 from earshot.settings import Settings
 from earshot.speech.router import router as speech_router
 from earshot.summaries.router import router as summaries_router
@@ -28,13 +31,18 @@ RATE_LIMITED_ROUTERS = (
 
 
 def create_app(settings: Settings) -> FastAPI:
+    @asynccontextmanager
+    async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        async with open_services(settings) as services:
+            app.state.services = services
+            yield
+
     app = FastAPI(
         title="Earshot",
-        lifespan=manage_resources,
+        lifespan=run_lifespan,
         responses={"default": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
     )
-    app.state.settings = settings
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(
         CORSMiddleware,

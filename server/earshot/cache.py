@@ -3,9 +3,8 @@
 from collections.abc import Mapping, Sequence
 from datetime import UTC, datetime, timedelta
 from functools import cache
-from typing import Annotated, TypeVar
+from typing import TypeVar
 
-from fastapi import Depends, Request
 from sqlalchemy import Engine, Executable, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -62,11 +61,3 @@ def delete_expired_rows(engine: Engine) -> int:
             result = connection.execute(delete(model).where(model.expires_at <= func.now()))
         row_count += result.rowcount
     return row_count
-
-
-async def get_cache(request: Request) -> DatabaseCache:
-    cache: DatabaseCache = request.app.state.cache
-    return cache
-
-
-DatabaseCacheDep = Annotated[DatabaseCache, Depends(get_cache)]

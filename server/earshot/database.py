@@ -1,9 +1,8 @@
 """The PostgreSQL engine, session factory and declarative base."""
 
 from datetime import datetime
-from typing import Annotated, Any, ClassVar
+from typing import Any, ClassVar
 
-from fastapi import Depends, Request
 from sqlalchemy import URL, DateTime, Engine, NullPool, Text, create_engine, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -56,16 +55,3 @@ def create_database_engine(
 def create_sync_engine(database_url: str | URL) -> Engine:
     """Return an unpooled engine for commands and migrations."""
     return create_engine(build_driver_url(database_url), poolclass=NullPool)
-
-
-def create_session_factory(engine: AsyncEngine) -> SessionFactory:
-    return async_sessionmaker(engine, expire_on_commit=False)
-
-
-async def get_session_factory(request: Request) -> SessionFactory:
-    """Return the factory, so that no handler holds a connection during an outbound request."""
-    session_factory: SessionFactory = request.app.state.session_factory
-    return session_factory
-
-
-SessionFactoryDep = Annotated[SessionFactory, Depends(get_session_factory)]

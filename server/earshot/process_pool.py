@@ -2,10 +2,9 @@
 
 from collections.abc import Callable
 from functools import partial
-from typing import Annotated, TypeVar, TypeVarTuple
+from typing import TypeVar, TypeVarTuple
 
 from anyio import BrokenWorkerProcess, CapacityLimiter, to_process
-from fastapi import Depends, Request
 
 from earshot.errors import ApiError, ErrorCode
 from earshot.process_limits import MAX_CPU_SECONDS, MAX_MEMORY_BYTES, call_with_limits
@@ -35,11 +34,3 @@ class ProcessPool:
                 f"and {MAX_MEMORY_BYTES} bytes of memory."
             )
             raise ApiError(ErrorCode.CONTENT_TOO_LARGE, message) from error
-
-
-async def get_html_process_pool(request: Request) -> ProcessPool:
-    process_pool: ProcessPool = request.app.state.html_process_pool
-    return process_pool
-
-
-HtmlProcessPoolDep = Annotated[ProcessPool, Depends(get_html_process_pool)]

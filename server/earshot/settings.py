@@ -3,7 +3,6 @@
 from pathlib import Path
 from typing import Annotated, Self
 
-from fastapi import Depends, Request
 from pydantic import (
     BaseModel,
     BeforeValidator,
@@ -67,11 +66,3 @@ class Settings(BaseSettings):
         if self.speech_engine_url and not self.speech_voices:
             raise ValueError("SPEECH_VOICES must list a voice when SPEECH_ENGINE_URL is set.")
         return self
-
-
-async def get_settings(request: Request) -> Settings:
-    settings: Settings = request.app.state.settings
-    return settings
-
-
-SettingsDep = Annotated[Settings, Depends(get_settings)]

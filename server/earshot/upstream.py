@@ -4,10 +4,9 @@ import asyncio
 from collections.abc import Mapping
 from dataclasses import dataclass
 from http.cookiejar import CookieJar, DefaultCookiePolicy
-from typing import Annotated, TypeVar
+from typing import TypeVar
 
 import httpx
-from fastapi import Depends, Request
 from pydantic import BaseModel, ValidationError
 
 from earshot.errors import ApiError, ErrorCode
@@ -63,11 +62,3 @@ def create_upstream_client() -> httpx.AsyncClient:
         # The client is shared by all users, so it accepts no cookies.
         cookies=CookieJar(DefaultCookiePolicy(allowed_domains=[])),
     )
-
-
-async def get_upstream_client(request: Request) -> httpx.AsyncClient:
-    client: httpx.AsyncClient = request.app.state.upstream_client
-    return client
-
-
-UpstreamClientDep = Annotated[httpx.AsyncClient, Depends(get_upstream_client)]

@@ -5,8 +5,6 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
-from earshot.digests import compute_digest
-from earshot.images.records import register_images
 from tests.media import build_image
 from tests.publisher import build_page
 from tests.responses import get_error
@@ -20,9 +18,9 @@ def photo_url(publisher):
 
 
 @pytest.fixture
-async def image_route(app, photo_url):
-    await register_images(app.state.cache, {photo_url})
-    return f"/images/{compute_digest(photo_url)}"
+def image_route(execute_sql, photo_url):
+    execute_sql(f"INSERT INTO image_records VALUES ('0a', '{photo_url}', now() + interval '1 day')")
+    return "/images/0a"
 
 
 async def test_serves_an_image_by_the_id_in_an_extracted_article(client, publisher, photo_url):

@@ -1,16 +1,13 @@
-import asyncio
 from dataclasses import asdict
 from datetime import timedelta
-from typing import Annotated
 from urllib.parse import urldefrag
-
-from fastapi import Depends, Request
 
 from earshot.articles.models import CachedArticle
 from earshot.articles.parsing import ParsedPage, parse_page
 from earshot.cache import DatabaseCache
 from earshot.digests import compute_digest
 from earshot.errors import ApiError, ErrorCode
+from earshot.fetching.concurrency import ConcurrencyLimiter
 from earshot.fetching.deadline import enforce_deadline
 from earshot.fetching.fetcher import Fetcher
 from earshot.images.records import register_images
@@ -19,8 +16,8 @@ from earshot.settings import Settings
 from earshot.single_flight import SingleFlight
 
 MAX_PAGE_BYTES = 5 * 1024**2
-# Bounds the memory that downloaded pages occupy.
 MAX_CONCURRENT_PAGES = 64
+MAX_CONCURRENT_PAGES_PER_HOST = 16
 HTML_MEDIA_TYPES = ("text/html", "application/xhtml+xml")
 
 
@@ -33,7 +30,7 @@ class ArticleService:
         self._timeout_seconds = settings.fetch_timeout_seconds
         self._cache_lifetime = timedelta(hours=settings.article_cache_hours)
         self._process_pool = process_pool
-        self._semaphore = asyncio.Semaphore(MAX_CONCURRENT_PAGES)
+        self._limiter = ConcurrencyLimiter(MAX_CONCURRENT_PAGES, MAX_CONCURRENT_PAGES_PER_HOST)
         self._single_flight = SingleFlight[CachedArticle]()
 
     async def get_article(self, url: str) -> CachedArticle:
@@ -53,7 +50,7 @@ class ArticleService:
         return CachedArticle(**row)
 
     async def _fetch_and_parse_page(self, url: str) -> ParsedPage:
-        async with enforce_deadline(self._timeout_seconds), self._semaphore:
+        async with enforce_deadline(self._timeout_seconds), self._limiter.acquire_slot(url):
             page = await self._fetcher.fetch_resource(
                 url, max_bytes=MAX_PAGE_BYTES, accept=", ".join(HTML_MEDIA_TYPES)
             )
@@ -63,11 +60,3 @@ class ArticleService:
             return await self._process_pool.run_function(
                 parse_page, page.content, page.charset, page.final_url
             )
-
-
-async def get_article_service(request: Request) -> ArticleService:
-    service: ArticleService = request.app.state.article_service
-    return service
-
-
-ArticleServiceDep = Annotated[ArticleService, Depends(get_article_service)]

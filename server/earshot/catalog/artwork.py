@@ -1,19 +1,16 @@
 """Serves an entry's artwork. Its URL, or the lack of one, is cached in the entry's row."""
 
 import logging
-from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from typing import Annotated
 
-from fastapi import Depends
 from sqlalchemy import update
 
 from earshot.catalog.feed_artwork import find_artwork_url
 from earshot.catalog.models import CatalogRecord
-from earshot.database import SessionFactoryDep
+from earshot.database import SessionFactory
 from earshot.errors import ApiError, ErrorCode
-from earshot.fetching.fetcher import FetcherDep
-from earshot.images.service import ImageServiceDep
+from earshot.fetching.fetcher import Fetcher
+from earshot.images.service import ImageService
 
 logger = logging.getLogger(__name__)
 
@@ -23,11 +20,13 @@ ARTWORK_LIFETIME = timedelta(days=30)
 FAILURE_LIFETIME = timedelta(hours=1)
 
 
-@dataclass(frozen=True)
 class ArtworkService:
-    session_factory: SessionFactoryDep
-    fetcher: FetcherDep
-    image_service: ImageServiceDep
+    def __init__(
+        self, session_factory: SessionFactory, fetcher: Fetcher, image_service: ImageService
+    ) -> None:
+        self._session_factory = session_factory
+        self._fetcher = fetcher
+        self._image_service = image_service
 
     async def get_artwork(self, entry_id: int, width: int) -> bytes:
         """Return a resized image; raise `notFound` if the entry or its artwork is missing."""
@@ -35,13 +34,13 @@ class ArtworkService:
         if artwork_url is None:
             raise ApiError(ErrorCode.NOT_FOUND, f"Catalog entry {entry_id} has no artwork.")
         try:
-            return await self.image_service.get_image_by_url(artwork_url, width)
+            return await self._image_service.get_image_by_url(artwork_url, width)
         except ApiError:
             await self._cache_url(entry_id, None, FAILURE_LIFETIME)
             raise
 
     async def _get_url(self, entry_id: int) -> str | None:
-        async with self.session_factory() as session:
+        async with self._session_factory() as session:
             entry = await session.get(CatalogRecord, entry_id)
         if entry is None:
             return None
@@ -54,19 +53,16 @@ class ArtworkService:
     async def _fetch_url(self, entry: CatalogRecord) -> tuple[str | None, timedelta]:
         """Return the URL and its lifetime. An unreachable feed keeps its previous artwork."""
         try:
-            feed = await self.fetcher.fetch_prefix(entry.feed_url, max_bytes=FEED_PREFIX_BYTES)
+            feed = await self._fetcher.fetch_prefix(entry.feed_url, max_bytes=FEED_PREFIX_BYTES)
         except ApiError as error:
             logger.info("The feed of catalog entry %d is unavailable: %s", entry.id, error)
             return entry.artwork_url, FAILURE_LIFETIME
         return find_artwork_url(feed.content, feed.final_url), ARTWORK_LIFETIME
 
     async def _cache_url(self, entry_id: int, url: str | None, lifetime: timedelta) -> None:
-        async with self.session_factory.begin() as session:
+        async with self._session_factory.begin() as session:
             await session.execute(
                 update(CatalogRecord)
                 .where(CatalogRecord.id == entry_id)
                 .values(artwork_url=url, artwork_expires_at=datetime.now(UTC) + lifetime)
             )
-
-
-ArtworkServiceDep = Annotated[ArtworkService, Depends()]

@@ -3,10 +3,8 @@
 import zlib
 from contextlib import aclosing
 from dataclasses import dataclass
-from typing import Annotated
 
 import httpx
-from fastapi import Depends, Request
 
 from earshot.errors import ApiError, ErrorCode
 from earshot.fetching.addresses import AddressPolicy
@@ -89,11 +87,3 @@ async def read_resource(response: httpx.Response, max_bytes: int) -> FetchedReso
         media_type=media_type or None,
         charset=response.charset_encoding,
     )
-
-
-async def get_fetcher(request: Request) -> Fetcher:
-    fetcher: Fetcher = request.app.state.fetcher
-    return fetcher
-
-
-FetcherDep = Annotated[Fetcher, Depends(get_fetcher)]

@@ -3,7 +3,7 @@ from typing import Literal
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from earshot.database import SessionFactoryDep
+from earshot.dependencies import SessionDep
 from earshot.schemas import ApiModel
 
 router = APIRouter(tags=["health"])
@@ -15,8 +15,7 @@ class HealthResponse(ApiModel):
 
 
 @router.get("/health")
-async def get_health(session_factory: SessionFactoryDep) -> HealthResponse:
+async def get_health(session: SessionDep) -> HealthResponse:
     """Confirm that the server runs; fail with `databaseUnavailable` if PostgreSQL does not."""
-    async with session_factory() as session:
-        await session.execute(select(1))
+    await session.execute(select(1))
     return HealthResponse(status="ok", database="ok")

@@ -1,10 +1,7 @@
-import asyncio
 import logging
-from typing import Annotated
-
-from fastapi import Depends, Request
 
 from earshot.cache import DatabaseCache
+from earshot.fetching.concurrency import ConcurrencyLimiter
 from earshot.fetching.deadline import enforce_deadline
 from earshot.fetching.fetcher import Fetcher
 from earshot.images.files import get_image_path, read_image_file, write_image_file
@@ -17,8 +14,8 @@ from earshot.single_flight import SingleFlight
 logger = logging.getLogger(__name__)
 
 MAX_IMAGE_BYTES = 10 * 1024**2
-# Bounds the memory that downloaded images occupy.
 MAX_CONCURRENT_IMAGES = 24
+MAX_CONCURRENT_IMAGES_PER_HOST = 8
 # A few fixed widths keep the number of files per image small.
 CACHED_WIDTHS = (160, 320, 480, 640, 960, 1280, 1920)
 
@@ -36,7 +33,7 @@ class ImageService:
         self._directory = settings.image_cache_directory
         self._timeout_seconds = settings.fetch_timeout_seconds
         self._process_pool = process_pool
-        self._semaphore = asyncio.Semaphore(MAX_CONCURRENT_IMAGES)
+        self._limiter = ConcurrencyLimiter(MAX_CONCURRENT_IMAGES, MAX_CONCURRENT_IMAGES_PER_HOST)
         self._single_flight = SingleFlight[bytes]()
 
     async def get_image_by_id(self, image_id: str, width: int) -> bytes:
@@ -61,16 +58,8 @@ class ImageService:
         return content
 
     async def _fetch_and_resize_image(self, url: str, width: int) -> bytes:
-        async with enforce_deadline(self._timeout_seconds), self._semaphore:
+        async with enforce_deadline(self._timeout_seconds), self._limiter.acquire_slot(url):
             original = await self._fetcher.fetch_resource(
                 url, max_bytes=MAX_IMAGE_BYTES, accept="image/webp, image/*"
             )
             return await self._process_pool.run_function(resize_image, original.content, width)
-
-
-async def get_image_service(request: Request) -> ImageService:
-    service: ImageService = request.app.state.image_service
-    return service
-
-
-ImageServiceDep = Annotated[ImageService, Depends(get_image_service)]

@@ -4,7 +4,6 @@ from datetime import timedelta
 from ipaddress import IPv6Address, ip_address, ip_network
 from math import ceil
 
-from fastapi import Request
 from sqlalchemy import case, extract, func
 from sqlalchemy.dialects.postgresql import insert
 
@@ -57,10 +56,3 @@ def get_client_key(host: str) -> str:
     if isinstance(address, IPv6Address):
         return str(address.ipv4_mapped or ip_network((address, 64), strict=False))
     return host
-
-
-async def enforce_rate_limit(request: Request) -> None:
-    """Count each route separately, so that saving many images never interrupts speech."""
-    rate_limiter: RateLimiter = request.app.state.rate_limiter
-    client_key = get_client_key(request.client.host if request.client else "")
-    await rate_limiter.count_request(client_key, request.scope["route"].name)

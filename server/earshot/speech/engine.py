@@ -1,19 +1,24 @@
-from typing import Annotated
-
-from fastapi import Depends
+import httpx
 
 from earshot.errors import ApiError, ErrorCode
-from earshot.settings import Settings, SettingsDep
+from earshot.settings import Settings
 from earshot.speech.wav import scale_sample_rate
-from earshot.upstream import Upstream, UpstreamClientDep
+from earshot.upstream import Upstream
 
 TIMEOUT_SECONDS = 30
 
 
 class SpeechEngine:
-    def __init__(self, upstream: Upstream, settings: Settings) -> None:
+    def __init__(self, http_client: httpx.AsyncClient, settings: Settings) -> None:
         self.voices = settings.speech_voices
-        self._upstream = upstream
+        self._upstream = Upstream(
+            http_client,
+            name="the speech engine",
+            # Engines document their address both with and without the version.
+            base_url=str(settings.speech_engine_url).rstrip("/").removesuffix("/v1"),
+            timeout_seconds=TIMEOUT_SECONDS,
+            unavailable_code=ErrorCode.SPEECH_UNAVAILABLE,
+        )
         self._model = settings.speech_engine_model
         api_key = settings.speech_engine_api_key
         self._headers = {"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {}
@@ -35,20 +40,3 @@ class SpeechEngine:
         )
         self._upstream.require_success(response)
         return scale_sample_rate(response.content, pitch)
-
-
-async def get_speech_engine(settings: SettingsDep, client: UpstreamClientDep) -> SpeechEngine:
-    if settings.speech_engine_url is None:
-        raise ApiError(ErrorCode.SPEECH_NOT_CONFIGURED, "SPEECH_ENGINE_URL is not set.")
-    upstream = Upstream(
-        client,
-        name="the speech engine",
-        # Engines document their address both with and without the version.
-        base_url=str(settings.speech_engine_url).rstrip("/").removesuffix("/v1"),
-        timeout_seconds=TIMEOUT_SECONDS,
-        unavailable_code=ErrorCode.SPEECH_UNAVAILABLE,
-    )
-    return SpeechEngine(upstream, settings)
-
-
-SpeechEngineDep = Annotated[SpeechEngine, Depends(get_speech_engine)]

@@ -1,12 +1,25 @@
-from fastapi import APIRouter, Response
+from typing import Annotated
 
+from fastapi import APIRouter, Depends, Response
+
+from earshot.dependencies import ServicesDep
+from earshot.errors import ApiError, ErrorCode
 from earshot.schemas import describe_binary_response
-from earshot.speech.engine import SpeechEngineDep
+from earshot.speech.engine import SpeechEngine
 from earshot.speech.schemas import SpeechRequest, VoiceResponse
 
 WAV_MEDIA_TYPE = "audio/wav"
 
 router = APIRouter(tags=["speech"])
+
+
+async def get_speech_engine(services: ServicesDep) -> SpeechEngine:
+    if services.speech is None:
+        raise ApiError(ErrorCode.SPEECH_NOT_CONFIGURED, "SPEECH_ENGINE_URL is not set.")
+    return services.speech
+
+
+SpeechEngineDep = Annotated[SpeechEngine, Depends(get_speech_engine)]
 
 
 @router.get("/voices")

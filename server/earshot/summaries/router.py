@@ -1,8 +1,9 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Header, Path
+from pydantic import SecretStr
 
-from earshot.summaries.dependencies import ClientFactoryDep
+from earshot.dependencies import ServicesDep
 from earshot.summaries.providers import PROVIDERS, ProviderId
 from earshot.summaries.schemas import (
     ModelResponse,
@@ -13,6 +14,9 @@ from earshot.summaries.schemas import (
 from earshot.summaries.service import generate_summary, list_summary_models
 
 router = APIRouter(tags=["summaries"])
+
+ProviderIdPath = Annotated[ProviderId, Path(alias="providerId")]
+ProviderKeyHeader = Annotated[SecretStr, Header(alias="X-Provider-Key")]
 
 
 @router.get("/providers")
@@ -26,16 +30,16 @@ async def list_providers() -> list[ProviderResponse]:
 
 @router.get("/providers/{providerId}/models")
 async def list_models(
-    provider_id: Annotated[ProviderId, Path(alias="providerId")], create_client: ClientFactoryDep
+    provider_id: ProviderIdPath, key: ProviderKeyHeader, services: ServicesDep
 ) -> list[ModelResponse]:
     """List the models that can summarize. This also verifies the key."""
-    return await list_summary_models(create_client(provider_id))
+    return await list_summary_models(services.providers.create_client(provider_id, key))
 
 
 @router.post("/summarize")
 async def summarize_text(
-    request: SummarizeRequest, create_client: ClientFactoryDep
+    request: SummarizeRequest, key: ProviderKeyHeader, services: ServicesDep
 ) -> SummarizeResponse:
     """Return a summary of `text` that is written to be heard. Nothing is stored."""
-    client = create_client(request.provider)
+    client = services.providers.create_client(request.provider, key)
     return SummarizeResponse(text=await generate_summary(client, request.model, request.text))

@@ -1,13 +1,12 @@
 import re
 from http import HTTPStatus
-from typing import Annotated
 
-from fastapi import Depends
-from pydantic import BaseModel, Field, SecretStr
+import httpx
+from pydantic import BaseModel, Field
 
 from earshot.errors import ApiError, ErrorCode
-from earshot.settings import SettingsDep
-from earshot.upstream import Upstream, UpstreamClientDep
+from earshot.settings import Settings
+from earshot.upstream import Upstream
 
 TIMEOUT_SECONDS = 90
 # The engine returns 400 for several errors and distinguishes them only by these messages.
@@ -21,9 +20,15 @@ class EngineTranslation(BaseModel):
 
 
 class TranslationEngine:
-    def __init__(self, upstream: Upstream, api_key: SecretStr | None) -> None:
-        self._upstream = upstream
-        self._api_key = api_key
+    def __init__(self, http_client: httpx.AsyncClient, settings: Settings) -> None:
+        self._upstream = Upstream(
+            http_client,
+            name="the translation engine",
+            base_url=str(settings.translation_engine_url),
+            timeout_seconds=TIMEOUT_SECONDS,
+            unavailable_code=ErrorCode.TRANSLATION_UNAVAILABLE,
+        )
+        self._api_key = settings.translation_engine_api_key
 
     async def translate_html(self, html: str, source: str, target: str) -> str:
         """Return the engine's output, which is not sanitized."""
@@ -38,21 +43,3 @@ class TranslationEngine:
             message = f"The engine cannot translate source={source} to target={target}."
             raise ApiError(ErrorCode.UNSUPPORTED_LANGUAGE, message)
         return self._upstream.parse_response(response, EngineTranslation).translated_text
-
-
-async def get_translation_engine(
-    settings: SettingsDep, client: UpstreamClientDep
-) -> TranslationEngine:
-    if settings.translation_engine_url is None:
-        raise ApiError(ErrorCode.TRANSLATION_NOT_CONFIGURED, "TRANSLATION_ENGINE_URL is not set.")
-    upstream = Upstream(
-        client,
-        name="the translation engine",
-        base_url=str(settings.translation_engine_url),
-        timeout_seconds=TIMEOUT_SECONDS,
-        unavailable_code=ErrorCode.TRANSLATION_UNAVAILABLE,
-    )
-    return TranslationEngine(upstream, settings.translation_engine_api_key)
-
-
-TranslationEngineDep = Annotated[TranslationEngine, Depends(get_translation_engine)]

@@ -1,13 +1,10 @@
 from datetime import timedelta
-from typing import Annotated
 
-from fastapi import Depends
-
-from earshot.cache import DatabaseCacheDep
+from earshot.cache import DatabaseCache
 from earshot.digests import compute_digest
 from earshot.extraction import sanitize_html
-from earshot.process_pool import HtmlProcessPoolDep
-from earshot.translation.engine import TranslationEngineDep
+from earshot.process_pool import ProcessPool
+from earshot.translation.engine import TranslationEngine
 from earshot.translation.languages import get_engine_code
 from earshot.translation.models import CachedTranslation
 
@@ -16,10 +13,7 @@ CACHE_LIFETIME = timedelta(days=7)
 
 class TranslationService:
     def __init__(
-        self,
-        engine: TranslationEngineDep,
-        cache: DatabaseCacheDep,
-        process_pool: HtmlProcessPoolDep,
+        self, engine: TranslationEngine, cache: DatabaseCache, process_pool: ProcessPool
     ) -> None:
         self._engine = engine
         self._cache = cache
@@ -44,6 +38,3 @@ class TranslationService:
         source_html = source_html.replace("<pre>", '<pre translate="no">')
         translated_html = await self._engine.translate_html(source_html, source_code, target_code)
         return await self._process_pool.run_function(sanitize_html, translated_html)
-
-
-TranslationServiceDep = Annotated[TranslationService, Depends()]
