@@ -5,24 +5,20 @@ from pathlib import PurePosixPath
 from urllib.parse import urlsplit
 
 from earshot.extraction.blocks import Link
-from earshot.extraction.text import compile_alternatives, measure_text
+from earshot.extraction.text import measure_text
 from earshot.extraction.text_patterns import (
     CALL_TO_ACTION,
-    CATEGORY_LABEL,
     NON_HEADLINE,
     RELATED_PREFIX,
     SOLICITATION,
 )
 from earshot.extraction.urls import get_site_name
 
-NON_ARTICLE_DIRECTORY = compile_alternatives(
-    r"""
-    tags?  topics?  them(?:a|en)  categor(?:y|ies)  kategorie  authors?  autor(?:en)?  profiles?
-    users?  search  sharer?  intent  login  register  account  subscri\w+  newsletters?  abo  shop
-    store  produ[ck]t[es]?  dp  cart  warenkorb  tickets  donate  spenden  download  about
-    ueber-uns  contact  (?:privacy|terms)[\w-]*
-    """,
-    r"/{}(?:[/?.]|$)",
+NON_ARTICLE_DIRECTORY = re.compile(
+    r"/(?:tags?|topics?|them(?:a|en)|categor(?:y|ies)|kategorie|authors?|autor(?:en)?|profiles?"
+    r"|users?|search|sharer?|intent|login|register|account|subscri\w+|newsletters?|abo|shop"
+    r"|store|produ[ck]t[es]?|dp|cart|warenkorb|tickets|donate|spenden|download|about"
+    r"|ueber-uns|contact|(?:privacy|terms)[\w-]*)(?:[/?.]|$)"
 )
 # A file, a date archive, a search, a share action, a redirect or a comment.
 NON_ARTICLE_URL = re.compile(
@@ -31,6 +27,8 @@ NON_ARTICLE_URL = re.compile(
 )
 # An id, a slug of three words (or two, in a directory), or non-Latin text.
 ARTICLE_PATH = re.compile(r"\d{3}|=\d|[-_][^-_/]+[-_]|\w/[a-z]+[-_][a-z]+/?$|%|[^\x00-\x7f]")
+# A breadcrumb trail, or a name followed by its item count.
+CATEGORY_LABEL = re.compile(r"\w (?:-?>|›) \w| \(\d{1,3}\)$")
 SLUG_WORD = re.compile(r"[a-z]{4,}")
 LEADING_LABEL = re.compile(r"[^:：|]{0,30}[:：|]\s*")
 LEADING_ARROWS = ">→➤►▶• "

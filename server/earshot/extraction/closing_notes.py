@@ -3,7 +3,7 @@
 import re
 
 from earshot.extraction.blocks import Block
-from earshot.extraction.text import compile_alternatives
+from earshot.extraction.text_patterns import BIOGRAPHY_HEADING, BIOGRAPHY_PREDICATE, DONATION_APPEAL
 
 # Earlier in an article, the same phrases are usually its subject.
 MAX_NOTE_BLOCK_COUNT = 5
@@ -13,33 +13,6 @@ MAX_NOTE_LENGTH = 800
 QUOTATION = re.compile(r'["“„«].*?(?:["”“»]|$)')
 # Two to four capitalized words, of which the first does not start an ordinary sentence.
 PERSON_NAME = re.compile(r"(?!(?:The|But|And|Now|Auch|Der|Die) )(?:[A-ZÀ-Þ][\w.'’-]* ){2,4}")
-# The lowercase text after a `PERSON_NAME`.
-BIOGRAPHY_PREDICATE = compile_alternatives(
-    r"""
-    writer  reporter  editor  journalist(?:in|e)?  correspondent  columnist  contributor
-    author_of  \w*redakteur(?:in)?  autor(?:in)?  korrespondent(?:in)?  periodista
-    """,
-    r"(?:is|ist|est|es|arbeitet) (?:(?!not |nicht |suing |to |by )[\w'’-]+ ){0,5}{}\b(?!['’])",
-)
-BIOGRAPHY_HEADING = compile_alternatives(
-    r"""
-    about_the_(?:author|writer)s?  (?:über_d(?:en|ie)|zu[mr])_autor(?:in|en)?
-    à_propos_de_l.aut(?:eur|rice)  sobre_(?:el|la|o|a)_autora?
-    """,
-    r"{}\W*$",
-)
-DONATION_APPEAL = compile_alternatives(
-    r"""
-    (?:please|you)_consider_(?:\w+_){0,3}(?:donat|supporting_(?:us|our|me|my)\b)
-    support_(?:us|me)_(?:on|via|with_a_\w*donation)\b  support_our_(?:work|reporting|newsroom)
-    make_a_tax.deductible  buy_(?:me|us)_a_coffee  ^become_a_(?:member|patron|supporter)
-    (?:thanks_to|(?:funded|supported)_by|support_(?:of|from))_readers_like_you
-    (?:deine|eure)r?_spende  spenden_(?:könnt_ihr|kannst_du|können_sie)
-    unterstütze(?:n_sie)?_uns(?:_mit|er\w*_(?:arbeit|magazin|journalismus|redaktion))\b
-    soutenez.nous  faites_un_don  hazte_(?:socio|miembro)
-    """,
-    r"\b{}",
-)
 
 
 def remove_closing_notes(blocks: list[Block]) -> list[Block]:

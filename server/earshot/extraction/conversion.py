@@ -29,7 +29,7 @@ def convert_children(
     element: Element, media: Mapping[Element, Block], base_url: str
 ) -> list[Block]:
     """Return the content of `element` as blocks, with those of `media` at their positions."""
-    return _Converter(media, base_url).convert(element)
+    return _Converter(media, base_url).convert_element(element)
 
 
 def convert_text(text: str, base_url: str) -> list[Block]:
@@ -46,7 +46,7 @@ class _Converter:
         self._blocks: list[Block] = []
         self._runs: list[TextRun] = []
 
-    def convert(self, element: Element) -> list[Block]:
+    def convert_element(self, element: Element) -> list[Block]:
         self._visit_children(element, PLAIN_STYLE, "p")
         self._end_paragraph("p")
         return self._blocks

@@ -67,4 +67,4 @@ def _is_site_line(text: str) -> bool:
 
 
 def _is_consent_notice(text: str) -> bool:
-    return "cookies" in text and CONSENT_NOTICE.search(text) is not None
+    return "cookie" in text and CONSENT_NOTICE.search(text) is not None

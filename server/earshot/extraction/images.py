@@ -14,6 +14,7 @@ SRCSET_CANDIDATE = re.compile(r"([^\s,]\S*?)(?:\s+(\d+(?:\.\d+)?)([wx])\s*(?:,|$
 DECORATIVE_URL = re.compile(
     r"gravatar\.|/emoji/|smil(?:ey|ie)s?/|/icons?/|/avatars?/|doubleclick\.|feedburner\.|vgwort\."
     r"|[/_-](?:spacer|blank|pixel|1x1|placeholder|transparent|loading|loader|lazy)\.(?:gif|png|svg)"
+    r"|/plugins/[\w-]+/(?:assets|images|img)/"
 )
 PLACEHOLDER_URL = re.compile(r"^data:|\.(?:gif|svg)\b|placeholder|lazy|blank|dummy")
 # Excludes a flag such as `true`, and JSON.
@@ -24,6 +25,7 @@ SIZE_VARIANT = re.compile(
 )
 PIXEL_COUNT = re.compile(r"([0-9]{1,5})(?:px)?")
 MIN_DIMENSION = 40
+MIN_PHOTO_WIDTH = 400
 TARGET_WIDTH = 1200
 # The layout width assumed for a density descriptor such as `2x`.
 DENSITY_UNIT_WIDTH = 600
@@ -37,6 +39,16 @@ def is_image(element: Element) -> bool:
     if element.tag == "picture":
         return next(element.iter("img"), None) is None
     return element.tag in ("img", "amp-img")
+
+
+def is_wide_image(element: Element) -> bool:
+    return element.tag == "img" and int(_get_dimension(element, "width") or 0) >= MIN_PHOTO_WIDTH
+
+
+def links_to_page(image: Element) -> bool:
+    """Match a banner or a thumbnail, but not a photo that links to its full-size version."""
+    references = (anchor.get("href", "") for anchor in image.iterancestors("a"))
+    return any("/" in reference and not is_image_url(reference) for reference in references)
 
 
 def is_image_url(reference: str) -> bool:

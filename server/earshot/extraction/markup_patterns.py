@@ -1,8 +1,7 @@
 """The roles that tags, ARIA roles, classes and ids imply."""
 
+import re
 from enum import IntEnum, auto
-
-from earshot.extraction.text import compile_alternatives
 
 
 class Role(IntEnum):
@@ -82,12 +81,12 @@ ROLE_KEYWORDS = {
     Role.FIGURE: "image* img photo* picture* figure* bild foto*",
 }
 HIDING_CLASS_NAMES = {"hidden", "hide", "invisible"}
-BODY_NAME = compile_alternatives("(?:article|entry|post|story|news)_?(?:body|content|text)$")
+BODY_NAME = re.compile(r"(?:article|entry|post|story|news) ?(?:body|content|text)$")
 
 # Names that describe a state, a taxonomy term or a page builder's grid, not the element itself.
-NEUTRAL_NAME = compile_alternatives(r"""
-    ^(?:tag|category|format|topic|type|status|series)_
-    \b(?:has|with|without|no|not|non|is|and|for)_
-    ^elementor_widget(?:_wrap|_container|_text_editor|_image|_heading|_theme_post_content)?$
-    ^hs_cos  ^so_widget  ^siteorigin  \b(?:enabled|disabled|free)$  commentary
-""")
+NEUTRAL_NAME = re.compile(
+    r"^(?:tag|category|format|topic|type|status|series) "
+    r"|\b(?:has|with|without|no|not|non|is|and|for) "
+    r"|^elementor widget(?: wrap| container| text editor| image| heading| theme post content)?$"
+    r"|^hs cos|^so widget|^siteorigin|\b(?:enabled|disabled|free)$|commentary"
+)

@@ -24,7 +24,7 @@ MARKUP_XPATHS = {
     "html:time": "descendant::time[1]/@datetime",
     "html:author": "descendant::a[@rel = 'author'][1]",
 }
-BYLINE_PREFIX = re.compile(r"^(?:[Bb]y|BY|Von|Par|Por):? ")
+BYLINE_PREFIX = re.compile(r"^(?:[Bb]y|BY|Von|Par|Por|Door):? ")
 LANGUAGE_TAG = re.compile(r"[A-Za-z]{2,3}(?:[-_][A-Za-z0-9]{2,8})*")
 
 

@@ -3,6 +3,7 @@
 from itertools import dropwhile, islice, takewhile
 
 from earshot.extraction.document import Element, get_text
+from earshot.extraction.images import is_wide_image, links_to_page
 from earshot.extraction.markup_patterns import BOILERPLATE_ROLES
 from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.roles import classify_element
@@ -24,7 +25,7 @@ def move_opening_elements(root: Element, nodes: NodeIndex, headline: Element | N
         for node in dropwhile(lambda node: node.element is not headline, preceding_nodes)
         if node.element not in wrappers
     ]
-    figures = islice((node for node in candidates if node.tag == "figure"), MAX_FIGURE_COUNT)
+    figures = islice(filter(_is_figure, candidates), MAX_FIGURE_COUNT)
     photo = next((node for node in figures if _is_photo(node, wrappers)), None)
     leads = list(filter(_is_lead, candidates))
     if len(leads) <= MAX_LEAD_COUNT:
@@ -37,6 +38,10 @@ def move_opening_elements(root: Element, nodes: NodeIndex, headline: Element | N
 def _is_lead(node: Node) -> bool:
     is_long = node.own_prose_size >= MIN_LEAD_SIZE
     return is_long and node.weight == 1 and has_sentence_end(get_text(node.element))
+
+
+def _is_figure(node: Node) -> bool:
+    return node.tag == "figure" or (is_wide_image(node.element) and not links_to_page(node.element))
 
 
 def _is_photo(figure: Node, wrappers: set[Element]) -> bool:

@@ -25,7 +25,7 @@ from earshot.extraction.sanitizer import sanitize_html
 from earshot.extraction.scoring import score_nodes
 from earshot.extraction.selection import select_content
 from earshot.extraction.teasers import mark_teasers
-from earshot.extraction.trimming import remove_title, trim_edges
+from earshot.extraction.trimming import remove_byline, remove_title, trim_edges
 from earshot.extraction.validation import is_article, is_rendered_by_script
 
 
@@ -83,6 +83,7 @@ def _clean_blocks(blocks: list[Block], title: str) -> list[Block]:
     blocks = remove_title(blocks, title)
     blocks = attach_caption_paragraphs(blocks)
     blocks = remove_boilerplate_text(blocks)
+    blocks = remove_byline(blocks)
     blocks = remove_pull_quotes(blocks)
     blocks = remove_closing_notes(blocks)
     return trim_edges(blocks)

@@ -3,7 +3,7 @@
 import re
 
 from earshot.extraction.document import BLOCK_TAGS, Element, get_text, remove_element, remove_text
-from earshot.extraction.images import is_image_url
+from earshot.extraction.images import links_to_page
 from earshot.extraction.markup_patterns import BOILERPLATE_ROLES, Role
 from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.media import MediaIndex
@@ -68,13 +68,7 @@ def _holds_article_media(node: Node, media: MediaIndex) -> bool:
         not block.is_image
         or node.tag in ("noscript", "img")
         or block.has_caption
-        or not (node.prose_size or _links_to_page(element))
+        or not (node.prose_size or links_to_page(element))
         for element in node.element.iter()
         if (block := media.get(element))
     )
-
-
-def _links_to_page(image: Element) -> bool:
-    """Match a banner or a thumbnail, but not a photo that links to its full-size version."""
-    references = (anchor.get("href", "") for anchor in image.iterancestors("a"))
-    return any("/" in reference and not is_image_url(reference) for reference in references)

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from itertools import islice
 
 from earshot.extraction.article_links import is_internal_article_link
-from earshot.extraction.document import HEADING_TAGS, Element, iterate_links
+from earshot.extraction.document import HEADING_TAGS, Element, get_text, iterate_links
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.metadata import Metadata
@@ -25,6 +25,7 @@ def mark_teasers(document: Element, nodes: NodeIndex, metadata: Metadata) -> Non
         if not is_listicle_item and card.role is not Role.RELATED:
             card.role = Role.TEASER
     _mark_article_lists(document, nodes, metadata.headline_path)
+    _mark_preloaded_articles(nodes, metadata)
 
 
 def _find_cards(document: Element, nodes: NodeIndex, metadata: Metadata) -> Iterator[Node]:
@@ -56,6 +57,15 @@ def _mark_article_lists(
         neighbours = (article.getprevious(), article.getnext())
         is_listed = any(other is not None and other.tag == "article" for other in neighbours)
         if is_listed and own_articles.isdisjoint((article, *neighbours, *article.iterancestors())):
+            nodes[article].role = nodes[article].role or Role.TEASER
+
+
+def _mark_preloaded_articles(nodes: NodeIndex, metadata: Metadata) -> None:
+    """Mark the articles that an infinite scroll appends, each with an `h1` of its own."""
+    if metadata.article is None:
+        return
+    for article in metadata.article.xpath("following::article[.//h1]"):
+        if get_text(article.find(".//h1")) != metadata.title:
             nodes[article].role = nodes[article].role or Role.TEASER
 
 

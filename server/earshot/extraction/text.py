@@ -29,9 +29,3 @@ def normalize_text(text: str) -> str:
 
 def has_sentence_end(text: str) -> bool:
     return SENTENCE_END.search(text[-5:]) is not None
-
-
-def compile_alternatives(alternatives: str, template: str = "{}") -> re.Pattern[str]:
-    """Compile the whitespace-separated regexes in `alternatives`, where `_` stands for a space."""
-    union = "|".join(alternatives.split()).replace("_", " ")
-    return re.compile(template.replace("{}", f"(?:{union})"))

@@ -1,5 +1,6 @@
 """Removes the title, bylines and interface labels that surround an article's prose."""
 
+import re
 from itertools import zip_longest
 
 from earshot.extraction.blocks import Block
@@ -14,6 +15,13 @@ MAX_LINK_DENSITY = 0.6
 # More short lines than this are content, such as a poem or a list of results.
 MAX_TRIMMED_LINE_COUNT = 6
 MAX_TRIMMED_SHARE = 0.15
+# Further down, "By Edda Quill" more often names the author of a reviewed work.
+BYLINE_SEARCH_BLOCK_COUNT = 4
+NAME_WORD = r"[A-ZÀ-Þ][\w.'’-]*"
+BYLINE = re.compile(
+    rf"(?i:by|von|par|por|di|door):? {NAME_WORD} {NAME_WORD}"
+    rf"(?:(?:,| and| und| et| y| e| en| &)? {NAME_WORD}){{0,12}}(?<!\.)"
+)
 
 
 def remove_title(blocks: list[Block], title: str) -> list[Block]:
@@ -25,6 +33,12 @@ def remove_title(blocks: list[Block], title: str) -> list[Block]:
             content = [other for other in blocks[:index] if other.is_media or _is_prose(other)]
             return content + blocks[index + 1 :]
     return blocks
+
+
+def remove_byline(blocks: list[Block]) -> list[Block]:
+    """Remove a byline below the lead, which `trim_edges` does not reach."""
+    head, rest = blocks[:BYLINE_SEARCH_BLOCK_COUNT], blocks[BYLINE_SEARCH_BLOCK_COUNT:]
+    return [block for block in head if block.is_heading or not BYLINE.fullmatch(block.text)] + rest
 
 
 def trim_edges(blocks: list[Block]) -> list[Block]:

@@ -41,6 +41,7 @@ def test_removes_an_element_marked_as_boilerplate(attribute):
         "4 min read",
         '<a href="/apps">GET THE GAZETTE BY CLICKING HERE</a>',
         "* * *",
+        "_____",
         "Photo: Edda Quill",
         "Sign up for our morning newsletter.",
         "Follow Edda Quill on Twitter.",
@@ -58,6 +59,7 @@ def test_removes_an_unmarked_boilerplate_line(text):
         "Published in 1921, the drawings were lost for decades.",
         "“Sign up for our newsletter,” the miller told everyone.",
         "Residents who sign up will get a loaf, said our guide.",
+        "By Easter Monday.",
         "The bakery sells cookies too.",
     ],
 )
@@ -85,6 +87,11 @@ def test_starts_after_the_title_and_the_byline():
     article = extract_content(f"<p>By Edda Quill</p><p>3 May 2026</p>{BODY}")
 
     assert get_block_texts(article) == [OPENING, CLOSING]
+
+
+@pytest.mark.parametrize("byline", ["By Edda Quill and Tom Weir, Gazette", "Par Élise Moulin"])
+def test_removes_a_byline_below_the_lead(byline):
+    assert get_block_texts(extract_between_paragraphs(f"<p>{byline}</p>")) == [OPENING, CLOSING]
 
 
 def test_keeps_a_salutation():

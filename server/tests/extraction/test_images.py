@@ -33,6 +33,7 @@ def test_keeps_an_image_once_and_in_position(markup):
     [
         '<img src="/count.gif" width="1" height="1">',
         '<img src="/emoji/smile.png">',
+        '<img src="/plugins/consent-gate/assets/blocked.png">',
         f'<div class="banner"><a href="https://shop.example/sale">{IMAGE}</a></div>',
         f'<div class="author-box">{IMAGE}</div>',
     ],

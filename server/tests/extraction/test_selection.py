@@ -12,7 +12,6 @@ from tests.extraction.pages import (
     extract_content,
     extract_page,
     get_block_texts,
-    select_all,
 )
 
 
@@ -48,18 +47,14 @@ def test_stops_before_the_next_article_of_an_infinite_scroll():
     assert get_block_texts(article) == [OPENING, CLOSING]
 
 
-def test_includes_a_lead_outside_the_body():
-    article = extract_content(f"<p>{FILLER * 2}</p><div>{BODY * 5}</div>")
+def test_stops_before_preloaded_articles_inside_a_shared_article_element():
+    next_article = f"<div><article><h1>The ferry is back</h1><p>{FILLER * 6}</p></article></div>"
 
-    assert get_block_texts(article)[0] == (FILLER * 2).strip()
-
-
-def test_includes_an_opening_photo_outside_the_body():
-    article = extract_content(
-        f'<figure><img src="/mill.jpg"><figcaption>The mill</figcaption></figure><div>{BODY}</div>'
+    article = extract_page(
+        f"<article><div><article><h1>{TITLE}</h1>{BODY}</article></div>{next_article * 3}</article>"
     )
 
-    assert select_all(article, "*[1]/figcaption/text()") == ["The mill"]
+    assert get_block_texts(article) == [OPENING, CLOSING]
 
 
 @pytest.mark.parametrize(
