@@ -2,9 +2,10 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path, Query, Response
 
+from earshot.catalog.browsing import list_categories, list_popular_entries
 from earshot.catalog.models import CatalogKind
-from earshot.catalog.queries import list_categories, list_popular_entries, search_entries
 from earshot.catalog.schemas import CatalogCategoriesResponse, CatalogEntriesResponse
+from earshot.catalog.search import search_entries
 from earshot.dependencies import ServicesDep, SessionDep
 from earshot.images.schemas import IMAGE_RESPONSES, ImageWidth, build_image_response
 

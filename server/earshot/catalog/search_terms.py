@@ -63,3 +63,10 @@ def build_typo_pattern(term: str) -> str:
         transposed = f"{head}{tail[:1]}{character}{tail[1:]}"
         variants += [replaced_or_deleted, inserted, transposed]
     return f"{term}|(^| )({'|'.join(variants)})"
+
+
+def build_typo_prefilter(term: str) -> list[str]:
+    """Return LIKE patterns for the halves of `term`, of which a typo leaves one intact."""
+    # Neither half has the middle character, so that no transposition spans both.
+    middle = len(term) // 2
+    return [f"%{term[:middle]}%", f"%{term[middle + 1 :]}%"]

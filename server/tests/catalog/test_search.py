@@ -1,7 +1,7 @@
 import pytest
 
+from earshot.catalog.browsing import PAGE_SIZE, POPULAR_ENTRY_COUNT
 from earshot.catalog.models import CatalogKind
-from earshot.catalog.queries import PAGE_SIZE, POPULAR_ENTRY_COUNT
 
 
 @pytest.mark.parametrize("query", ["h", "harb", "Harbor Led", "ledger harbor", "HARBOR LEDGER"])
@@ -12,7 +12,8 @@ async def test_finds_a_title_by_the_prefixes_of_its_words(add_entries, fetch_tit
 
 
 @pytest.mark.parametrize(
-    "query", ["habror", "harbur", "harbr", "harbour", "garbor", "harborledger", "habror legder"]
+    "query",
+    ["habror", "harobr", "harbur", "harbr", "harbour", "garbor", "harborledger", "habror legder"],
 )
 async def test_tolerates_one_typo_per_word(add_entries, fetch_titles, query):
     add_entries("Harbor Ledger", "Slow Science")
