@@ -1,12 +1,12 @@
 """Requests to the services whose address the operator controls: engines and model providers."""
 
-import asyncio
 from collections.abc import Mapping
 from dataclasses import dataclass
 from http.cookiejar import CookieJar, DefaultCookiePolicy
 from typing import TypeVar
 
 import httpx
+from anyio import fail_after
 from pydantic import BaseModel, ValidationError
 
 from earshot.errors import ApiError, ErrorCode
@@ -34,7 +34,7 @@ class Upstream:
     ) -> httpx.Response:
         url = self.base_url.rstrip("/") + path
         try:
-            async with asyncio.timeout(self.timeout_seconds):
+            with fail_after(self.timeout_seconds):
                 return await self.client.request(method, url, headers=headers, json=json)
         except (httpx.HTTPError, TimeoutError) as error:
             message = f"The request to {self.name} failed with {type(error).__name__}."

@@ -1,6 +1,7 @@
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+
+from anyio import fail_after
 
 from earshot.errors import ApiError, ErrorCode
 
@@ -9,7 +10,8 @@ from earshot.errors import ApiError, ErrorCode
 async def enforce_deadline(timeout_seconds: float) -> AsyncIterator[None]:
     """Cancel the block after `timeout_seconds` and raise `fetchTimeout`."""
     try:
-        async with asyncio.timeout(timeout_seconds):
+        # `asyncio.timeout` cancels only once, and under load httpx can lose that cancellation.
+        with fail_after(timeout_seconds):
             yield
     except TimeoutError as error:
         message = f"The request exceeded its {timeout_seconds:g} s timeout."
