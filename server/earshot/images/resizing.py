@@ -2,21 +2,24 @@
 
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from earshot.errors import ApiError, ErrorCode
 
 INPUT_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "AVIF")
 MAX_PIXEL_COUNT = 40_000_000
 MAX_WEBP_DIMENSION = 16383
+# The EXIF orientations that swap width and height.
+ROTATED_ORIENTATIONS = (5, 6, 7, 8)
 
 
 def resize_image(content: bytes, max_width: int) -> bytes:
     """Return `content` as an upright WebP image of at most `max_width` pixels, without EXIF."""
     try:
         with open_image(content) as image:
-            # Lets the JPEG decoder skip detail. The square size holds for either orientation.
-            image.draft(None, (max_width, max_width))
+            # Lets the JPEG decoder downscale to no less than `max_width`.
+            is_rotated = image.getexif().get(ExifTags.Base.Orientation) in ROTATED_ORIENTATIONS
+            image.draft(None, (1, max_width) if is_rotated else (max_width, 1))
             ImageOps.exif_transpose(image, in_place=True)
             return encode_thumbnail(image, max_width)
     except Image.DecompressionBombError as error:
