@@ -13,7 +13,8 @@ class AutocommitDatabase:
     """Runs the single statements of the counters and caches, each in one round trip.
 
     A transaction would hold its row locks while the event loop is busy, and a ping before each
-    statement would double the round trips of a cached request.
+    statement would double the round trips of a cached request. The pool is separate from the
+    sessions', so that these statements never wait for a catalog search.
     """
 
     def __init__(self, database_url: str) -> None:

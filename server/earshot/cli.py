@@ -4,6 +4,9 @@ import json
 from pathlib import Path
 
 import click
+from pydantic import ValidationError
+from pydantic_settings import SettingsError
+from sqlalchemy.exc import DBAPIError
 
 from earshot.application import create_app
 from earshot.cache import delete_expired_rows
@@ -12,7 +15,19 @@ from earshot.database import create_sync_engine
 from earshot.images.files import prune_image_files
 from earshot.settings import Settings
 
-cli = click.Group(help="Maintenance commands of the Earshot server.")
+
+class MaintenanceGroup(click.Group):
+    def invoke(self, context: click.Context) -> object:
+        """Report an invalid setting or a database failure without a traceback."""
+        try:
+            return super().invoke(context)
+        except (SettingsError, ValidationError) as error:
+            raise click.ClickException(str(error)) from error
+        except DBAPIError as error:
+            raise click.ClickException(f"A database operation failed: {error.orig}") from error
+
+
+cli = MaintenanceGroup(help="Maintenance commands of the Earshot server.")
 cli.add_command(catalog_commands)
 
 

@@ -1,7 +1,7 @@
 """Server configuration, read from environment variables."""
 
 from pathlib import Path
-from typing import Annotated, Self
+from typing import Annotated, Self, TypeVar
 
 from pydantic import (
     BaseModel,
@@ -23,7 +23,11 @@ def split_comma_separated(value: str | list[str]) -> list[str]:
     return [entry.strip() for entry in entries if entry.strip()]
 
 
-CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_comma_separated)]
+EntryT = TypeVar("EntryT")
+CommaSeparated = Annotated[list[EntryT], NoDecode, BeforeValidator(split_comma_separated)]
+# An entry of any other form would never match, and so would be ignored without notice.
+HostAndPort = Annotated[str, Field(pattern=r"^[^/]+:\d+$")]
+Origin = Annotated[str, Field(pattern=r"^(\*|[\w+.-]+://[^/]+)$")]
 
 
 class ConfiguredVoice(BaseModel):
@@ -35,11 +39,11 @@ class ConfiguredVoice(BaseModel):
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str
-    # `host:port` entries that the fetcher may reach although their address is not public.
-    allowed_private_hosts: CommaSeparated = []
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+\w+)?://")
+    # Hosts that the fetcher may reach although their address is not public.
+    allowed_private_hosts: CommaSeparated[HostAndPort] = []
     # Browser origins that may call the API. The phone app needs none.
-    cors_origins: CommaSeparated = []
+    cors_origins: CommaSeparated[Origin] = []
     fetch_timeout_seconds: PositiveFloat = 15
     rate_limit_per_minute: PositiveInt = 1200
     parser_process_count: PositiveInt = 2

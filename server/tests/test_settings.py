@@ -32,3 +32,20 @@ def test_rejects_a_speech_engine_without_voices(load_settings):
 def test_rejects_a_base_url_for_an_unknown_provider(load_settings):
     with pytest.raises(ValidationError, match="provider_base_urls"):
         load_settings(PROVIDER_BASE_URLS='{"unknown": "http://provider.test"}')
+
+
+@pytest.mark.parametrize("entry", ["wiki.test", "http://wiki.test:80"])
+def test_rejects_a_private_host_that_is_not_a_host_and_port(load_settings, entry):
+    with pytest.raises(ValidationError, match="allowed_private_hosts"):
+        load_settings(ALLOWED_PRIVATE_HOSTS=entry)
+
+
+@pytest.mark.parametrize("origin", ["app.test", "https://app.test/"])
+def test_rejects_a_malformed_origin(load_settings, origin):
+    with pytest.raises(ValidationError, match="cors_origins"):
+        load_settings(CORS_ORIGINS=origin)
+
+
+def test_rejects_a_database_that_is_not_postgresql():
+    with pytest.raises(ValidationError, match="database_url"):
+        Settings(database_url="sqlite:///earshot.db")
