@@ -6,10 +6,13 @@ from fastapi import APIRouter, Response, status
 from fastapi.responses import JSONResponse
 from pydantic import BaseModel
 
-from stand_in.content_files import CONTENT_DIRECTORY, read_toml
-from stand_in.translation.translator import detect_language, translate_html, translate_text
+from stand_in.translation.translator import translate_html, translate_text
 
-LANGUAGE_NAMES = read_toml(CONTENT_DIRECTORY / "languages.toml")
+LANGUAGE_CODES = {
+    *("ar", "cs", "da", "de", "el", "en", "es", "fi", "fr", "he"),
+    *("hi", "hu", "id", "it", "ja", "ko", "nb", "nl", "pl", "pt"),
+    *("pt-BR", "ro", "ru", "sv", "th", "tr", "uk", "vi", "zh-Hans", "zh-Hant"),
+}
 
 router = APIRouter(prefix="/translation")
 
@@ -21,37 +24,12 @@ class TranslationRequest(BaseModel):
     format: Literal["text", "html"] = "text"
 
 
-@router.get("/languages")
-def list_languages() -> list[dict[str, object]]:
-    return [
-        {"code": code, "name": name, "targets": list(LANGUAGE_NAMES)}
-        for code, name in LANGUAGE_NAMES.items()
-    ]
-
-
 @router.post("/translate")
 def create_translation(request: TranslationRequest) -> Response:
-    if request.source != "auto" and request.source not in LANGUAGE_NAMES:
-        return build_unsupported_language_response(request.source)
-    if request.target not in LANGUAGE_NAMES:
-        return build_unsupported_language_response(request.target)
-    if isinstance(request.q, list):
-        return JSONResponse(translate_batch(request.q, request))
-    batch = translate_batch([request.q], request)
-    return JSONResponse({field: values[0] for field, values in batch.items()})
-
-
-def translate_batch(texts: list[str], request: TranslationRequest) -> dict[str, list[object]]:
+    for code in (request.source, request.target):
+        if code not in (*LANGUAGE_CODES, "auto"):
+            return JSONResponse({"error": f"{code} is not supported"}, status.HTTP_400_BAD_REQUEST)
     translate = translate_html if request.format == "html" else translate_text
-    batch: dict[str, list[object]] = {
-        "translatedText": [translate(text, request.target) for text in texts]
-    }
-    if request.source == "auto":
-        batch["detectedLanguage"] = [
-            {"language": detect_language(text), "confidence": 90} for text in texts
-        ]
-    return batch
-
-
-def build_unsupported_language_response(code: str) -> Response:
-    return JSONResponse({"error": f"{code} is not supported"}, status.HTTP_400_BAD_REQUEST)
+    if isinstance(request.q, str):
+        return JSONResponse({"translatedText": translate(request.q, request.target)})
+    return JSONResponse({"translatedText": [translate(text, request.target) for text in request.q]})

@@ -37,10 +37,6 @@ DICTIONARIES_BY_TARGET = {
 }
 
 
-def detect_language(text: str) -> str:
-    return "de" if any(sentence in text for sentence in GERMAN_TO_ENGLISH) else "en"
-
-
 def translate_text(text: str, target: str) -> str:
     """Return the stored translation of `text`, or else `text` with the prefix "[`target`]"."""
     if not any(character.isalpha() for character in text):
