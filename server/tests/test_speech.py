@@ -10,6 +10,7 @@ from tests.responses import get_error
 
 VOICE = {"id": "alder", "name": "Alder", "locale": "en-GB"}
 SPEECH_REQUEST = {"text": "The ferry returns.", "voiceId": "alder"}
+PITCHES = [0.5, 1, 1.25, 2]
 
 
 def read_wav_parameters(response):
@@ -52,12 +53,18 @@ async def test_sends_the_text_to_the_engine(client, engine):
     }
 
 
-@pytest.mark.parametrize("pitch", [0.5, 1, 1.25, 2])
-async def test_changes_the_pitch_and_keeps_the_duration(client, pitch):
+@pytest.mark.parametrize("pitch", PITCHES)
+async def test_scales_the_sample_rate_by_the_pitch(client, pitch):
+    response = await client.post("/speech", json={**SPEECH_REQUEST, "pitch": pitch})
+
+    assert read_wav_parameters(response).framerate == SAMPLE_RATE * pitch
+
+
+@pytest.mark.parametrize("pitch", PITCHES)
+async def test_keeps_the_duration_at_any_pitch(client, pitch):
     response = await client.post("/speech", json={**SPEECH_REQUEST, "pitch": pitch})
 
     parameters = read_wav_parameters(response)
-    assert parameters.framerate == SAMPLE_RATE * pitch
     assert parameters.nframes / parameters.framerate == 1
 
 

@@ -29,6 +29,10 @@ def request_translation(client, **fields):
     return client.post("/translate", json={"html": "<p>Ferry</p>", "target": "de", **fields})
 
 
+def get_request_body(engine):
+    return json.loads(engine.calls.last.request.content)
+
+
 async def test_keeps_the_structure_of_an_extracted_article(client):
     html = (
         '<figure><img src="https://harborpost.test/a.jpg" data-image-id="0a">'
@@ -42,11 +46,23 @@ async def test_keeps_the_structure_of_an_extracted_article(client):
     assert response.json() == {"html": html.replace("Ferry", "Fähre")}
 
 
-async def test_sends_no_comment_and_protects_preformatted_text(client, engine):
-    await request_translation(client, html="<!-- note --><pre>exit</pre>")
+async def test_sends_no_comment_to_the_engine(client, engine):
+    await request_translation(client, html="<!-- note --><p>Ferry</p>")
 
-    assert json.loads(engine.calls.last.request.content) == {
-        "q": '<pre translate="no">exit</pre>',
+    assert get_request_body(engine)["q"] == "<p>Ferry</p>"
+
+
+async def test_excludes_preformatted_text_from_translation(client, engine):
+    await request_translation(client, html="<pre>exit</pre>")
+
+    assert get_request_body(engine)["q"] == '<pre translate="no">exit</pre>'
+
+
+async def test_sends_a_libretranslate_request(client, engine):
+    await request_translation(client)
+
+    assert get_request_body(engine) == {
+        "q": "<p>Ferry</p>",
         "source": "auto",
         "target": "de",
         "format": "html",

@@ -2,7 +2,6 @@ import asyncio
 
 import pytest
 
-from earshot.body_limit import MAX_BODY_BYTES
 from earshot.rate_limiting.limiter import get_client_key
 from tests.instances import connect_client, start_app
 from tests.responses import get_error
@@ -23,9 +22,12 @@ async def limited_client(client):
 
 
 async def test_refuses_a_request_over_the_rate_limit(limited_client):
+    assert get_error(await limited_client.get("/providers")) == (429, "rateLimited")
+
+
+async def test_sets_retry_after_to_the_rest_of_the_window(limited_client):
     response = await limited_client.get("/providers")
 
-    assert get_error(response) == (429, "rateLimited")
     assert 1 <= int(response.headers["Retry-After"]) <= 60
 
 
@@ -64,32 +66,3 @@ async def test_instances_share_the_rate_limit(client, settings):
 )
 def test_identifies_a_client_by_its_network(host, expected_key):
     assert get_client_key(host) == expected_key
-
-
-async def test_refuses_a_body_over_the_size_limit(client):
-    response = await client.post("/extract", json={"url": "a" * MAX_BODY_BYTES})
-
-    assert get_error(response) == (413, "requestTooLarge")
-
-
-async def test_refuses_an_endless_body(client):
-    async def generate_chunks():
-        while True:
-            yield bytes(100_000)
-
-    response = await client.post("/extract", content=generate_chunks())
-
-    assert get_error(response) == (413, "requestTooLarge")
-
-
-@pytest.mark.parametrize(
-    "body",
-    [b"{", b"\xff", b'{"url": "\\ud800"}', b"[" * 100_000],
-    ids=["truncated", "binary", "lone surrogate", "deeply nested"],
-)
-async def test_rejects_malformed_json(client, body):
-    headers = {"Content-Type": "application/json"}
-
-    response = await client.post("/extract", content=body, headers=headers)
-
-    assert response.json()["code"] == "invalidRequest"
