@@ -1,4 +1,5 @@
 import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
+import { DMSans_400Regular_Italic } from '@expo-google-fonts/dm-sans/400Regular_Italic';
 import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
 import { DMSans_600SemiBold } from '@expo-google-fonts/dm-sans/600SemiBold';
 import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
@@ -10,6 +11,7 @@ import type { TextStyle } from 'react-native';
 
 export const FONT_ASSETS = {
   DMSans_400Regular,
+  DMSans_400Regular_Italic,
   DMSans_500Medium,
   DMSans_600SemiBold,
   JetBrainsMono_500Medium,
@@ -22,6 +24,7 @@ export const FONT_ASSETS = {
 /** Each weight is its own family: with `fontWeight`, Android falls back to the system font. */
 export const FONTS = {
   sans: 'DMSans_400Regular',
+  sansItalic: 'DMSans_400Regular_Italic',
   sansMedium: 'DMSans_500Medium',
   sansBold: 'DMSans_600SemiBold',
   mono: 'JetBrainsMono_500Medium',
