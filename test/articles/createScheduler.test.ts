@@ -43,3 +43,13 @@ test('frees the slot of a task that rejects', async () => {
 
   expect(results.at(-1)).toMatchObject({ reason: { message: 'Task 4 failed' } });
 });
+
+test('runs a task that is queued with both priorities once', async () => {
+  const runTask = jest.fn(async (id: number) => id);
+  const scheduleTask = createScheduler(runTask);
+  const backgroundResults = [1, 2, 3, 4].map((id) => scheduleTask(id, 'background'));
+
+  await Promise.all([...backgroundResults, scheduleTask(4, 'foreground')]);
+
+  expect(runTask).toHaveBeenCalledTimes(4);
+});
