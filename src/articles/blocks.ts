@@ -11,7 +11,7 @@ export interface TextRange extends OffsetRange {
   blockIndex: number;
 }
 
-export type Mark = 'strong' | 'em' | 'code' | 'sub' | 'sup';
+export type Mark = 'strong' | 'em' | 'del' | 'code' | 'sub' | 'sup';
 
 export interface TextFormat {
   marks: Mark[];
@@ -19,6 +19,14 @@ export interface TextFormat {
 }
 
 export type TextSpan = OffsetRange & TextFormat;
+
+/** Text with its links and emphasis. */
+export interface RichText {
+  /** Trimmed. A line break is `\n`. */
+  text: string;
+  /** Consecutive ranges that cover `text`. */
+  spans: TextSpan[];
+}
 
 /** A quote, list or list item around text blocks. Blocks in the same element share its `id`. */
 export interface Container {
@@ -28,18 +36,16 @@ export interface Container {
   itemNumber?: number;
 }
 
-/** The only type of block that is spoken. */
-export interface TextBlock {
+/** The only type of block that is spoken. Its text is never empty. */
+export interface TextBlock extends RichText {
   type: 'text';
   tag: 'p' | 'h2' | 'h3' | 'h4';
-  /** Trimmed and not empty. A line break is `\n`. */
-  text: string;
-  /** Consecutive ranges that cover `text`. */
-  spans: TextSpan[];
   /** Outermost first. */
   containers: Container[];
   /** The bullet or number, on the first text block of a list item. */
   listMarker: string | null;
+  /** Whether the previous block is in the same `blockquote`. */
+  continuesQuote: boolean;
 }
 
 export interface ArticleImage {
@@ -50,7 +56,7 @@ export interface ArticleImage {
   width: number | null;
   height: number | null;
   alt: string;
-  caption: string;
+  caption: RichText;
 }
 
 interface ImageBlock {
@@ -58,9 +64,11 @@ interface ImageBlock {
   image: ArticleImage;
 }
 
-interface GalleryBlock {
+export interface GalleryBlock {
   type: 'gallery';
   images: ArticleImage[];
+  /** For the images that have none of their own. */
+  caption: RichText;
 }
 
 /** A third party's post or player (`embed`), or a media file. */
@@ -69,13 +77,12 @@ export interface MediaBlock {
   kind: 'embed' | 'video' | 'audio';
   url: string;
   posterUrl: string | null;
-  /** The text of an embedded post, or an empty string. */
-  postText: string;
-  caption: string;
+  /** The quoted text of an embedded post. */
+  post: RichText;
+  caption: RichText;
 }
 
-export interface TableCell {
-  text: string;
+export interface TableCell extends RichText {
   isHeader: boolean;
   columnSpan: number;
   rowSpan: number;
@@ -84,7 +91,7 @@ export interface TableCell {
 export interface TableBlock {
   type: 'table';
   rows: TableCell[][];
-  caption: string;
+  caption: RichText;
 }
 
 export interface ProductBlock {
@@ -111,10 +118,43 @@ export type Block =
   | { type: 'code'; code: string }
   | { type: 'divider' };
 
+export const NO_FORMAT: TextFormat = { marks: [], href: null };
+export const EMPTY_TEXT: RichText = { text: '', spans: [] };
+
+export function createPlainText(text: string): RichText {
+  if (!text) return EMPTY_TEXT;
+  return { text, spans: [{ ...NO_FORMAT, startOffset: 0, endOffset: text.length }] };
+}
+
 /** Creates an unformatted paragraph. */
 export function createTextBlock(text: string): TextBlock {
-  const spans = [{ startOffset: 0, endOffset: text.length, marks: [], href: null }];
-  return { type: 'text', tag: 'p', text, spans, containers: [], listMarker: null };
+  return {
+    ...createPlainText(text),
+    type: 'text',
+    tag: 'p',
+    containers: [],
+    listMarker: null,
+    continuesQuote: false,
+  };
+}
+
+export function createMediaBlock(url: string, fields?: Partial<MediaBlock>): MediaBlock {
+  return {
+    type: 'media',
+    kind: 'embed',
+    url,
+    posterUrl: null,
+    post: EMPTY_TEXT,
+    caption: EMPTY_TEXT,
+    ...fields,
+  };
+}
+
+export function applyDefaultCaption<Content extends { caption: RichText }>(
+  content: Content,
+  caption: RichText,
+): Content {
+  return content.caption.text ? content : { ...content, caption };
 }
 
 /** Returns the text of the spoken blocks, one per line. */

@@ -1,8 +1,15 @@
 import type { ArticleDetail } from '../database/repositories/articleRepository';
 import { getDisplayHost } from '../utils/urls';
-import { type ArticleImage, type Block, listImages } from './blocks';
+import {
+  type ArticleImage,
+  type Block,
+  createMediaBlock,
+  createTextBlock,
+  EMPTY_TEXT,
+  listImages,
+} from './blocks';
 import { parseBlocks } from './parseBlocks';
-import { createMediaBlock } from './parsing/convertMedia';
+import { truncateHtml } from './parsing/truncateHtml';
 
 /** What the Reader shows and the voice speaks. */
 export interface ArticleDocument {
@@ -17,6 +24,7 @@ export interface ArticleDocument {
 
 /** A feed that carries more words than this is taken to carry whole articles. */
 const MAX_EXCERPT_WORD_COUNT = 300;
+const TRUNCATION_NOTE = 'This story is too long to show in full. Open the original for the rest.';
 
 /** Whether the article has a page whose text has not been extracted. */
 export function needsExtraction(
@@ -25,18 +33,27 @@ export function needsExtraction(
   return article.extractState !== 'ok' && article.url !== null && !article.videoOnly;
 }
 
+/** A manual article has no publisher's feed, so its source is the host of its page. */
+export function getSourceName({ feed, url }: Pick<ArticleDetail, 'feed' | 'url'>): string {
+  return feed.kind === 'manual' && url ? getDisplayHost(url) : feed.title;
+}
+
+function buildBlocks({ feed, imageUrl, url, videoOnly }: ArticleDetail, html: string): Block[] {
+  const blocks = parseBlocks(html, url ?? feed.siteUrl);
+  const lacksPlayer = videoOnly && !blocks.some((block) => block.type === 'media');
+  if (lacksPlayer && url) blocks.unshift(createMediaBlock(url, { posterUrl: imageUrl }));
+  if (truncateHtml(html).isTruncated) blocks.push(createTextBlock(TRUNCATION_NOTE));
+  return blocks;
+}
+
 export function buildArticleDocument(article: ArticleDetail): ArticleDocument {
-  const { content, feed, url } = article;
+  const { content } = article;
   const translation = content.translationActive && content.translatedHtml !== null ? content : null;
   const html = translation?.translatedHtml ?? content.fullHtml ?? content.excerptHtml;
-  const blocks = parseBlocks(html, url ?? feed.siteUrl);
-  const lacksVideo = article.videoOnly && !blocks.some((block) => block.type === 'media');
-  const video = lacksVideo ? createMediaBlock(url, { posterUrl: article.imageUrl }) : null;
-
   return {
     title: translation?.translatedTitle ?? article.title,
-    sourceName: feed.kind === 'manual' && url ? getDisplayHost(url) : feed.title,
-    blocks: video ? [video, ...blocks] : blocks,
+    sourceName: getSourceName(article),
+    blocks: buildBlocks(article, html),
     isExcerpt: needsExtraction(article) && article.wordCount <= MAX_EXCERPT_WORD_COUNT,
     translatedLanguage: translation?.translatedLang ?? null,
   };
@@ -48,5 +65,5 @@ export function getLeadImage(
   blocks: Block[],
 ): ArticleImage | null {
   if (!imageUrl || videoOnly || listImages(blocks).length > 0) return null;
-  return { url: imageUrl, imageId: null, width: null, height: null, alt: '', caption: '' };
+  return { url: imageUrl, imageId: null, width: null, height: null, alt: '', caption: EMPTY_TEXT };
 }

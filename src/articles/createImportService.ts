@@ -11,7 +11,8 @@ import { parseTypedUrl } from '../utils/urls';
 import { UserError } from '../utils/userError';
 import type { ArticleService } from './createArticleService';
 import { describeExtractionFailure } from './describeExtractionFailure';
-import { findFirstUrl, normalizePageUrl } from './sharedUrls';
+import { normalizePageUrl } from './sharedUrls';
+import { findFirstUrl } from './textUrls';
 
 /** Holds the text that another app shared with Earshot until it is cleared. */
 interface ShareReceiver {

@@ -1,18 +1,12 @@
 import { ApiError, type ApiErrorCode, type ApiSchemas } from '../api/apiClient';
 import type { CoreServices } from '../core/createCoreServices';
-import {
-  type ArticleDetail,
-  type FullText,
-  getArticle,
-} from '../database/repositories/articleRepository';
+import { getArticle } from '../database/repositories/articleRepository';
 import {
   recordExtraction,
   recordExtractionFailure,
 } from '../database/repositories/extractionRepository';
-import { type Block, getBodyText } from './blocks';
 import { needsExtraction } from './buildArticleDocument';
-import { parseBlocks } from './parseBlocks';
-import { serializeBlocks } from './serializeBlocks';
+import { chooseFullText } from './chooseFullText';
 
 export type ExtractionDependencies = Pick<
   CoreServices,
@@ -60,26 +54,4 @@ async function requestExtraction(
     timeout: REQUEST_TIMEOUT_MS,
   });
   return response.data;
-}
-
-function isMediaFile(block: Block): boolean {
-  return block.type === 'media' && block.kind !== 'embed';
-}
-
-function chooseFullText(article: ArticleDetail, page: ApiSchemas['ExtractResponse']): FullText {
-  const feedBlocks = parseBlocks(article.content.excerptHtml, article.url);
-  const pageBlocks = parseBlocks(page.html, article.url);
-  const feedText = getBodyText(feedBlocks);
-  const pageText = getBodyText(pageBlocks);
-  if (pageText.length < feedText.length) return { fullHtml: null, bodyText: feedText };
-
-  // A page often plays the feed's enclosure through a script, which extraction cannot keep.
-  const enclosures = pageBlocks.some(isMediaFile) ? [] : feedBlocks.filter(isMediaFile);
-  return {
-    fullHtml: serializeBlocks(enclosures) + page.html,
-    bodyText: pageText,
-    title: article.feed.kind === 'manual' && page.title ? page.title : article.title,
-    author: article.author ?? page.author,
-    imageUrl: article.imageUrl ?? page.leadImageUrl,
-  };
 }

@@ -1,26 +1,31 @@
-import type { TableCell } from './blocks';
+import { EMPTY_TEXT, type TableCell } from './blocks';
+import { isRightToLeft } from './isRightToLeft';
 
 export interface PositionedCell extends TableCell {
   columnIndex: number;
 }
 
 export interface TableColumn {
-  /** The length of the column's longest cell. */
+  /** The length of the column's longest line, after wrapping. */
   characterCount: number;
   /** Whether no data cell holds anything but an amount. */
   isNumeric: boolean;
 }
 
-interface TableLayout {
-  /** Each row covers every column. */
+export interface TableLayout {
+  /** Each row has some text, and covers every column. */
   rows: PositionedCell[][];
   columns: TableColumn[];
+  isRightToLeft: boolean;
 }
 
-const AMOUNT_PATTERN = /^[^\p{L}]*$|^\P{L}*\d\s?\p{L}{1,3}$/u;
+/** Longer lines wrap. The lower limit fits two columns on a phone without scrolling. */
+const MAX_LINE_LENGTH = 21;
+const MAX_TWO_COLUMN_LINE_LENGTH = 13;
+const AMOUNT_PATTERN = /^\P{L}*(?:\d\s?\p{L}{1,3})?$/u;
 
 function createEmptyCell(columnIndex: number, columnSpan: number): PositionedCell {
-  return { text: '', isHeader: false, rowSpan: 1, columnIndex, columnSpan };
+  return { ...EMPTY_TEXT, isHeader: false, rowSpan: 1, columnIndex, columnSpan };
 }
 
 /** Positions `cells`, with an empty cell under each cell of `previousRow` that spans this row. */
@@ -33,7 +38,7 @@ function positionCells(cells: TableCell[], previousRow: PositionedCell[]): Posit
   function continueSpans(): void {
     let cellAbove = spanningCells.get(countColumns(row));
     while (cellAbove) {
-      row.push({ ...cellAbove, text: '', rowSpan: cellAbove.rowSpan - 1 });
+      row.push({ ...cellAbove, ...EMPTY_TEXT, rowSpan: cellAbove.rowSpan - 1 });
       cellAbove = spanningCells.get(countColumns(row));
     }
   }
@@ -51,8 +56,13 @@ function countColumns(row: PositionedCell[]): number {
   return lastCell ? lastCell.columnIndex + lastCell.columnSpan : 0;
 }
 
+function measureLongestLine(text: string): number {
+  return text.split('\n').reduce((length, line) => Math.max(length, line.length), 0);
+}
+
 function measureColumns(rows: PositionedCell[][]): TableColumn[] {
   const columnCount = rows.reduce((count, row) => Math.max(count, countColumns(row)), 0);
+  const maxLineLength = columnCount > 2 ? MAX_LINE_LENGTH : MAX_TWO_COLUMN_LINE_LENGTH;
   const columns = Array.from({ length: columnCount }, () => ({
     characterCount: 0,
     isNumeric: true,
@@ -60,7 +70,8 @@ function measureColumns(rows: PositionedCell[][]): TableColumn[] {
   for (const { columnIndex, columnSpan, text, isHeader } of rows.flat()) {
     const column = columns[columnIndex];
     if (!column || columnSpan > 1) continue;
-    column.characterCount = Math.max(column.characterCount, text.length);
+    const lineLength = Math.min(measureLongestLine(text), maxLineLength);
+    column.characterCount = Math.max(column.characterCount, lineLength);
     column.isNumeric &&= isHeader || AMOUNT_PATTERN.test(text);
   }
   return columns;
@@ -78,5 +89,10 @@ export function layOutTable(tableRows: TableCell[][]): TableLayout {
       row.push(createEmptyCell(filledCount, columns.length - filledCount));
     }
   }
-  return { rows, columns };
+  const rowTexts = rows.map((row) => row.map(({ text }) => text).join(''));
+  return {
+    rows: rows.filter((_row, index) => rowTexts[index]),
+    columns,
+    isRightToLeft: isRightToLeft(rowTexts.join('')),
+  };
 }

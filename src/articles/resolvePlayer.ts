@@ -27,7 +27,7 @@ const PLAYER_RULES: PlayerRule[] = [
     'https://player.vimeo.com/video/$1?h=$2&autoplay=1&dnt=1'],
   ['Vimeo', 'video', /vimeo\.com\/(?:video\/)?(\d+)/,
     'https://player.vimeo.com/video/$1?autoplay=1&dnt=1'],
-  ['X', 'post', /(?:twitter|x)\.com\/\w+\/status\/(\d+)/,
+  ['X (Twitter)', 'post', /(?:twitter|x)\.com\/\w+\/status\/(\d+)/,
     'https://platform.twitter.com/embed/Tweet.html?id=$1&dnt=true'],
   ['Instagram', 'post', /instagram\.com\/((?:p|reel|tv)\/[\w-]+)/,
     'https://www.instagram.com/$1/embed/captioned/'],
@@ -62,7 +62,7 @@ const VIDEO_URL_PATTERN = /video|player/i;
 const SCHEME_AND_SUBDOMAINS = /^https?:\/\/(?:[\w-]+\.){0,3}?/;
 
 /** Identifies who serves `block` and how to play it. An unknown embed is its own player. */
-export function resolvePlayer({ kind, url, postText }: MediaBlock): Player {
+export function resolvePlayer({ kind, url, post }: MediaBlock): Player {
   const host = getDisplayHost(url);
   if (kind !== 'embed') return { providerName: host, format: kind, sourceUrl: url };
 
@@ -77,7 +77,7 @@ export function resolvePlayer({ kind, url, postText }: MediaBlock): Player {
       };
     }
   }
-  if (postText) return { providerName: host, format: 'post', sourceUrl: null };
+  if (post.text) return { providerName: host, format: 'post', sourceUrl: null };
   const format = VIDEO_URL_PATTERN.test(url) ? 'video' : 'content';
   return { providerName: host, format, sourceUrl: url };
 }

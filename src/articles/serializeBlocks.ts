@@ -4,12 +4,13 @@ import type {
   ArticleImage,
   Block,
   Container,
+  GalleryBlock,
   MediaBlock,
   ProductBlock,
   RelatedBlock,
+  RichText,
   TableBlock,
   TableCell,
-  TextBlock,
 } from './blocks';
 import { renderElement, renderStartTag, renderTextElement } from './renderElement';
 
@@ -48,9 +49,7 @@ function renderBlock(block: Block, index: number): string {
     case 'image':
       return renderImage(block.image);
     case 'gallery':
-      return renderElement('figure', block.images.map(renderImage).join(''), {
-        'data-block': 'gallery',
-      });
+      return renderGallery(block);
     case 'media':
       return renderMedia(block);
     case 'table':
@@ -66,7 +65,7 @@ function renderBlock(block: Block, index: number): string {
   }
 }
 
-function renderSpans({ text, spans }: TextBlock): string {
+function renderSpans({ text, spans }: RichText): string {
   const elements = spans.map(({ startOffset, endOffset, marks, href }) => {
     const escapedText = escapeUTF8(text.slice(startOffset, endOffset)).replaceAll('\n', '<br>');
     const html = marks.reduceRight((inner, mark) => renderElement(mark, inner), escapedText);
@@ -75,33 +74,43 @@ function renderSpans({ text, spans }: TextBlock): string {
   return elements.join('');
 }
 
+/** Returns an empty string if `content` is empty. */
+function renderRichElement(tagName: string, content: RichText): string {
+  return content.text && renderElement(tagName, renderSpans(content));
+}
+
 function renderImage({ url, imageId, width, height, alt, caption }: ArticleImage): string {
   const image = renderStartTag('img', { src: url, 'data-image-id': imageId, width, height, alt });
-  return renderElement('figure', image + renderTextElement('figcaption', caption));
+  return renderElement('figure', image + renderRichElement('figcaption', caption));
+}
+
+function renderGallery({ images, caption }: GalleryBlock): string {
+  const html = images.map(renderImage).join('') + renderRichElement('figcaption', caption);
+  return renderElement('figure', html, { 'data-block': 'gallery' });
 }
 
 function renderSiteLink(url: string): string {
   return renderElement('p', renderTextElement('a', getDisplayHost(url), { href: url }));
 }
 
-function renderMedia({ kind, url, posterUrl, postText, caption }: MediaBlock): string {
-  const captionHtml = renderTextElement('figcaption', caption);
+function renderMedia({ kind, url, posterUrl, post, caption }: MediaBlock): string {
+  const captionHtml = renderRichElement('figcaption', caption);
   if (kind === 'embed') {
-    const html = renderTextElement('blockquote', postText) + renderSiteLink(url) + captionHtml;
+    const html = renderRichElement('blockquote', post) + renderSiteLink(url) + captionHtml;
     return renderElement('figure', html, { 'data-block': 'embed', 'data-url': url });
   }
   const attributes = { src: url, poster: posterUrl, controls: '', preload: 'none' };
   return renderElement('figure', renderElement(kind, '', attributes) + captionHtml);
 }
 
-function renderCell({ text, isHeader, columnSpan, rowSpan }: TableCell): string {
+function renderCell({ isHeader, columnSpan, rowSpan, ...content }: TableCell): string {
   const attributes = { colspan: columnSpan, rowspan: rowSpan };
-  return renderElement(isHeader ? 'th' : 'td', escapeUTF8(text), attributes);
+  return renderElement(isHeader ? 'th' : 'td', renderSpans(content), attributes);
 }
 
 function renderTable({ rows, caption }: TableBlock): string {
   const rowElements = rows.map((cells) => renderElement('tr', cells.map(renderCell).join('')));
-  return renderElement('table', renderTextElement('caption', caption) + rowElements.join(''));
+  return renderElement('table', renderRichElement('caption', caption) + rowElements.join(''));
 }
 
 function renderProduct({ name, price, url, image }: ProductBlock): string {

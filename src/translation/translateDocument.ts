@@ -1,14 +1,11 @@
-import { type ArticleImage, type Block, createTextBlock, type TextBlock } from '../articles/blocks';
+import { type ArticleImage, type Block, createPlainText, type RichText } from '../articles/blocks';
 import type { ArticleDocument } from '../articles/buildArticleDocument';
-
-/** A paragraph, caption or table cell with its links and emphasis: the unit of translation. */
-export type RichText = Pick<TextBlock, 'text' | 'spans'>;
 
 type DocumentText = Pick<ArticleDocument, 'title' | 'blocks'>;
 type TextMapper = (original: RichText) => RichText;
 
 /**
- * Only the texts reach `translateTexts`, so no engine can move or damage a block. A text whose
+ * Only the texts reach `translateTexts`, so no engine can reorder or corrupt a block. A text whose
  * translation is empty stays as it is.
  */
 export async function translateDocument(
@@ -34,42 +31,46 @@ function mapDocument({ title, blocks }: DocumentText, mapText: TextMapper): Docu
   };
 }
 
+/** Text without a letter, such as an amount or an empty caption, is not mapped. */
+function mapRichText<Content extends RichText>(content: Content, mapText: TextMapper): Content {
+  if (!/\p{L}/u.test(content.text)) return content;
+  const { text, spans } = mapText(content);
+  return { ...content, text, spans };
+}
+
 function mapString(text: string, mapText: TextMapper): string {
-  return text && mapText(createTextBlock(text)).text;
+  return mapRichText(createPlainText(text), mapText).text;
+}
+
+function mapImage(image: ArticleImage, mapText: TextMapper): ArticleImage {
+  const alt = mapString(image.alt, mapText);
+  return { ...image, alt, caption: mapRichText(image.caption, mapText) };
 }
 
 function mapBlock(block: Block, mapText: TextMapper): Block {
-  const mapField = (text: string): string => mapString(text, mapText);
-  const mapImage = (image: ArticleImage): ArticleImage => ({
-    ...image,
-    alt: mapField(image.alt),
-    caption: mapField(image.caption),
-  });
-
   switch (block.type) {
-    case 'text': {
-      const { text, spans } = mapText(block);
-      return { ...block, text, spans };
-    }
+    case 'text':
+      return mapRichText(block, mapText);
     case 'image':
-      return { ...block, image: mapImage(block.image) };
-    case 'gallery':
-      return { ...block, images: block.images.map(mapImage) };
-    case 'media':
-      return { ...block, postText: mapField(block.postText), caption: mapField(block.caption) };
+      return { ...block, image: mapImage(block.image, mapText) };
+    case 'gallery': {
+      const images = block.images.map((image) => mapImage(image, mapText));
+      return { ...block, images, caption: mapRichText(block.caption, mapText) };
+    }
+    case 'media': {
+      const post = mapRichText(block.post, mapText);
+      return { ...block, post, caption: mapRichText(block.caption, mapText) };
+    }
     case 'table': {
-      const rows = block.rows.map((row) =>
-        row.map((cell) => ({ ...cell, text: mapField(cell.text) })),
-      );
-      return { ...block, rows, caption: mapField(block.caption) };
+      const rows = block.rows.map((row) => row.map((cell) => mapRichText(cell, mapText)));
+      return { ...block, rows, caption: mapRichText(block.caption, mapText) };
     }
     case 'product':
-      return { ...block, name: mapField(block.name) };
-    case 'related':
-      return {
-        ...block,
-        links: block.links.map(({ title, url }) => ({ title: mapField(title), url })),
-      };
+      return { ...block, name: mapString(block.name, mapText) };
+    case 'related': {
+      const links = block.links.map((link) => ({ ...link, title: mapString(link.title, mapText) }));
+      return { ...block, links };
+    }
     case 'code':
     case 'divider':
       return block;

@@ -1,18 +1,15 @@
-import type { TextFormat, TextSpan } from '../articles/blocks';
+import { NO_FORMAT, type RichText, type TextFormat, type TextSpan } from '../articles/blocks';
 import type { DeviceTranslator } from './deviceTranslator';
 import type { LanguagePair } from './languages';
-import type { RichText } from './translateDocument';
 
 type Fragment = TextFormat & { text: string };
-
-const NO_FORMAT: TextFormat = { marks: [], href: null };
 
 /**
  * The engine takes no markup, so each text is translated both whole and fragment by fragment. The
  * whole translation reads better, and is used if it contains each formatted fragment.
  */
 export async function translateOnDevice(
-  translator: DeviceTranslator,
+  translator: Pick<DeviceTranslator, 'translateTexts'>,
   originals: RichText[],
   languages: LanguagePair,
 ): Promise<RichText[]> {

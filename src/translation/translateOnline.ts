@@ -1,15 +1,14 @@
 import { ApiError, type ApiErrorCode, type ApiSchemas } from '../api/apiClient';
-import { createTextBlock } from '../articles/blocks';
+import { createTextBlock, EMPTY_TEXT, type RichText } from '../articles/blocks';
 import { parseBlocks } from '../articles/parseBlocks';
 import { serializeBlocks } from '../articles/serializeBlocks';
 import type { CoreServices } from '../core/createCoreServices';
 import { UserError } from '../utils/userError';
 import { formatLanguagePair, type LanguagePair } from './languages';
-import type { RichText } from './translateDocument';
 
 export type OnlineDependencies = Pick<CoreServices, 'apiClient' | 'networkMonitor'>;
 
-/** A failure that any other article would meet too. */
+/** A failure of the network, the server or its engine, which does not depend on the article. */
 export class TranslationOutageError extends UserError {}
 
 /** Exceeds the server's 90 s deadline for its engine. */
@@ -44,8 +43,7 @@ export async function translateOnline(
     .slice(0, -1);
   if (paragraphs.length !== originals.length) throw new UserError(FAILURE_MESSAGE);
   return paragraphs.map(
-    (paragraph) =>
-      parseBlocks(paragraph).find((block) => block.type === 'text') ?? createTextBlock(''),
+    (paragraph) => parseBlocks(paragraph).find((block) => block.type === 'text') ?? EMPTY_TEXT,
   );
 }
 

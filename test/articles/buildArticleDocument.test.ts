@@ -35,3 +35,12 @@ test('puts the player of a video above its description', async () => {
 
   expect(blocks).toMatchObject([{ type: 'media', url }, { type: 'text' }]);
 });
+
+test('ends a truncated article with a note', async () => {
+  const { insertArticle, loadDocument } = await createArticleFixture();
+  const id = await insertArticle({ excerptHtml: `Start${' '.repeat(1_000_000)}End` });
+
+  const { blocks } = await loadDocument(id);
+
+  expect(blocks).toMatchObject([{ text: 'Start' }, { text: expect.stringContaining('too long') }]);
+});

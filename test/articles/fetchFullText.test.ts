@@ -39,6 +39,15 @@ test('keeps the audio of the feed when the page has none', async () => {
   ]);
 });
 
+test('keeps the image of a feed item that has no text', async () => {
+  const { articles, insertArticle, loadDocument } = await createArticleFixture();
+  const id = await insertArticle({ excerptHtml: '<img src="/comic.png">' });
+
+  await articles.fetchFullText(id);
+
+  expect((await loadDocument(id)).blocks).toMatchObject([{ type: 'image' }, { type: 'text' }]);
+});
+
 test('sends one request for simultaneous and repeated calls', async () => {
   const { articles, httpServer, insertArticle } = await createArticleFixture();
   const id = await insertArticle();

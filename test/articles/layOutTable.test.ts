@@ -22,3 +22,15 @@ test('finds the columns that hold amounts', () => {
 
   expect(columns.map((column) => column.isNumeric)).toEqual([false, true, true]);
 });
+
+test('omits a row without text', () => {
+  const { rows } = layOutRows('<tr><th>Class<th>Fare<tr><td><td><tr><td>Cabin<td>€49');
+
+  expect(rows).toHaveLength(2);
+});
+
+test('sizes a column by its longest line', () => {
+  const { columns } = layOutRows('<tr><th>Day<tr><td>Monday<br>Friday');
+
+  expect(columns).toMatchObject([{ characterCount: 'Monday'.length }]);
+});

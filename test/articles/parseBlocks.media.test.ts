@@ -8,7 +8,7 @@ test.each([
     '<figure><img src="a.jpg" data-image-id="a1" width="800" height="600"><figcaption>At <b>dawn</b></figcaption></figure>',
     {
       type: 'image',
-      image: { url: `${BASE_URL}a.jpg`, imageId: 'a1', width: 800, caption: 'At dawn' },
+      image: { url: `${BASE_URL}a.jpg`, imageId: 'a1', width: 800, caption: { text: 'At dawn' } },
     },
   ],
   [
@@ -19,12 +19,12 @@ test.each([
   [
     'a gallery',
     '<figure><figure><img src="a.jpg"><figcaption>A</figcaption></figure><img src="b.jpg"><figcaption>Both</figcaption></figure>',
-    { type: 'gallery', images: [{ caption: 'A' }, { caption: 'Both' }] },
+    { type: 'gallery', images: [{ caption: { text: 'A' } }, {}], caption: { text: 'Both' } },
   ],
   [
     'an extracted embed',
     '<figure data-block="embed" data-url="https://x.com/a/status/1"><blockquote><p>Hello</p><p>Ada</p></blockquote></figure>',
-    { type: 'media', kind: 'embed', url: 'https://x.com/a/status/1', postText: 'Hello Ada' },
+    { type: 'media', kind: 'embed', url: 'https://x.com/a/status/1', post: { text: 'Hello\nAda' } },
   ],
   [
     'a post as its platform embeds it',
@@ -39,18 +39,11 @@ test.each([
   [
     'a captioned video',
     '<figure><video poster="p.jpg"><source src="v.mp4"></video><figcaption>On deck</figcaption></figure>',
-    { kind: 'video', url: `${BASE_URL}v.mp4`, posterUrl: `${BASE_URL}p.jpg`, caption: 'On deck' },
-  ],
-  [
-    'a data table',
-    '<table><caption>Fares</caption><tr><th colspan="2">Cabin<tr><td>One way<td>€49</table>',
     {
-      type: 'table',
-      caption: 'Fares',
-      rows: [
-        [{ text: 'Cabin', isHeader: true, columnSpan: 2 }],
-        [{ text: 'One way' }, { text: '€49' }],
-      ],
+      kind: 'video',
+      url: `${BASE_URL}v.mp4`,
+      posterUrl: `${BASE_URL}p.jpg`,
+      caption: { text: 'On deck' },
     },
   ],
   [
@@ -78,4 +71,12 @@ test.each([
   ['a frame with a script URL', '<iframe src="javascript:alert(1)"></iframe>'],
 ])('drops %s', (_condition, html) => {
   expect(parseBlocks(html, BASE_URL)).toEqual([]);
+});
+
+test('keeps the links and emphasis of a caption', () => {
+  const html = '<figure><img src="a.jpg"><figcaption><a href="ada"><i>Ada</i></a></figure>';
+
+  expect(parseBlocks(html, BASE_URL)).toMatchObject([
+    { image: { caption: { spans: [{ marks: ['em'], href: `${BASE_URL}ada` }] } } },
+  ]);
 });

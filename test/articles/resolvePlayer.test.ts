@@ -1,11 +1,11 @@
-import { createMediaBlock } from '../../src/articles/parsing/convertMedia';
+import { createMediaBlock } from '../../src/articles/blocks';
 import { resolvePlayer } from '../../src/articles/resolvePlayer';
 
 // prettier-ignore
 test.each([
   ['YouTube', 'https://www.youtube.com/watch?v=ab-1&t=5', 'https://www.youtube-nocookie.com/embed/ab-1?autoplay=1&playsinline=1'],
   ['Vimeo', 'https://vimeo.com/12/ab', 'https://player.vimeo.com/video/12?h=ab&autoplay=1&dnt=1'],
-  ['X', 'https://x.com/ada/status/12', 'https://platform.twitter.com/embed/Tweet.html?id=12&dnt=true'],
+  ['X (Twitter)', 'https://x.com/ada/status/12', 'https://platform.twitter.com/embed/Tweet.html?id=12&dnt=true'],
   ['Instagram', 'https://www.instagram.com/reel/ab/', 'https://www.instagram.com/reel/ab/embed/captioned/'],
   ['TikTok', 'https://www.tiktok.com/@ada/video/12', 'https://www.tiktok.com/player/v1/12'],
   ['Facebook', 'https://facebook.com/a/posts/1', 'https://www.facebook.com/plugins/post.php?href=https%3A%2F%2Ffacebook.com%2Fa%2Fposts%2F1'],

@@ -81,7 +81,7 @@ test.each([
   '<figure><img src="https://a.test/1" data-image-id="1"><img src="https://a.test/2"><figcaption>A & B</figcaption></figure>',
   '<figure data-block="embed" data-url="https://x.com/a/status/1"><blockquote>Hi</blockquote><figcaption>A</figcaption></figure>',
   '<video src="https://a.test/v" poster="https://a.test/p"></video>',
-  '<table><caption>Fares</caption><tr><th rowspan="2">A<td>B<tr><td></table>',
+  '<table><caption>Fares</caption><tr><th rowspan="2">A<td><a href="https://a.test">B</a><br><i>C</i><tr><td></table>',
   '<section data-block="product"><img src="https://a.test/1"><h3>A</h3><p data-field="price">€2</p><a href="https://a.test">Buy</a></section>',
   '<aside data-block="related"><a href="https://a.test">A</a></aside>',
   '<pre>a &lt; b</pre><hr>',

@@ -9,7 +9,7 @@ const TRANSLATED_FULL_TEXT = 'THE FERRY LEFT ON TIME. IT REACHED THE ISLAND AT N
 const HTML_TEMPLATE = `
   <h2>{The ferry and the tide}</h2>
   <p>{See the} <a href="https://harbor.test/times?day=1&amp;pier=2">{timetable}</a> {and} <code>&lt;table&gt;</code>.</p>
-  <figure><img src="https://harbor.test/ferry.png" alt="{A ferry}"><figcaption>{At dawn}</figcaption></figure>
+  <figure><img src="https://harbor.test/ferry.png" alt="{A ferry}"><figcaption>{At dawn, by} <em>{Ines}</em></figcaption></figure>
   <ol><li><p>{Buy a ticket}</p></li><li><em>{Board}</em></li></ol>
   <pre>if (a &lt;b) sail();</pre>
   <table><tr><th>{Route}</th><th>{Fare}</th></tr><tr><td></td><td>12</td></tr></table>

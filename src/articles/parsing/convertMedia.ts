@@ -1,13 +1,8 @@
 import type { Element } from 'domhandler';
 import { resolveHttpUrl } from '../../utils/urls';
-import type { ArticleImage, Block, MediaBlock } from '../blocks';
-import {
-  findChildren,
-  findDescendant,
-  findDescendants,
-  getIntegerAttribute,
-  getText,
-} from './elements';
+import { type ArticleImage, type Block, createMediaBlock, EMPTY_TEXT } from '../blocks';
+import { findChildren, findDescendant, findDescendants, getIntegerAttribute } from './elements';
+import { readRichText } from './readRichText';
 
 /** An image or frame with a side of at most this many pixels is a tracker or a spacer. */
 const MAX_TRACKER_SIZE = 2;
@@ -25,22 +20,6 @@ function getSourceUrl(element: Element, baseUrl?: string): string | null {
   return resolveHttpUrl(lazySource, baseUrl) ?? resolveHttpUrl(src, baseUrl);
 }
 
-export function createMediaBlock(
-  url: string | null,
-  fields?: Partial<MediaBlock>,
-): MediaBlock | null {
-  if (!url) return null;
-  return {
-    type: 'media',
-    kind: 'embed',
-    url,
-    posterUrl: null,
-    postText: '',
-    caption: '',
-    ...fields,
-  };
-}
-
 export function readImage(element: Element, baseUrl?: string): ArticleImage | null {
   const url = getSourceUrl(element, baseUrl);
   if (!url) return null;
@@ -50,7 +29,7 @@ export function readImage(element: Element, baseUrl?: string): ArticleImage | nu
     width: getIntegerAttribute(element, 'width'),
     height: getIntegerAttribute(element, 'height'),
     alt: element.attribs.alt?.trim() ?? '',
-    caption: '',
+    caption: EMPTY_TEXT,
   };
 }
 
@@ -60,12 +39,15 @@ export function convertImage(element: Element, baseUrl?: string): Block | null {
 }
 
 export function convertFrame(element: Element, baseUrl?: string): Block | null {
-  return createMediaBlock(getSourceUrl(element, baseUrl));
+  const url = getSourceUrl(element, baseUrl);
+  return url ? createMediaBlock(url) : null;
 }
 
 export function convertPlayer(element: Element, baseUrl?: string): Block | null {
   const source = element.attribs.src ?? findChildren(element, 'source')[0]?.attribs.src;
-  return createMediaBlock(resolveHttpUrl(source, baseUrl), {
+  const url = resolveHttpUrl(source, baseUrl);
+  if (!url) return null;
+  return createMediaBlock(url, {
     kind: element.name === 'video' ? 'video' : 'audio',
     posterUrl: resolveHttpUrl(element.attribs.poster, baseUrl),
   });
@@ -73,10 +55,11 @@ export function convertPlayer(element: Element, baseUrl?: string): Block | null 
 
 /** Converts the server's `<figure data-block="embed">`. */
 export function convertEmbed(element: Element, baseUrl?: string): Block | null {
-  if (element.attribs['data-block'] !== 'embed') return null;
-  return createMediaBlock(resolveHttpUrl(element.attribs['data-url'], baseUrl), {
-    postText: getText(findDescendant(element, 'blockquote')),
-    caption: getText(findChildren(element, 'figcaption')[0]),
+  const url = resolveHttpUrl(element.attribs['data-url'], baseUrl);
+  if (element.attribs['data-block'] !== 'embed' || !url) return null;
+  return createMediaBlock(url, {
+    post: readRichText(findDescendant(element, 'blockquote'), baseUrl),
+    caption: readRichText(findChildren(element, 'figcaption')[0], baseUrl),
   });
 }
 
@@ -84,5 +67,6 @@ export function convertEmbed(element: Element, baseUrl?: string): Block | null {
 export function convertQuotedPost(element: Element, baseUrl?: string): Block | null {
   if (!POST_CLASS_PATTERN.test(element.attribs.class ?? '')) return null;
   const permalink = element.attribs.cite ?? findDescendants(element, 'a').at(-1)?.attribs.href;
-  return createMediaBlock(resolveHttpUrl(permalink, baseUrl), { postText: getText(element) });
+  const url = resolveHttpUrl(permalink, baseUrl);
+  return url ? createMediaBlock(url, { post: readRichText(element, baseUrl) }) : null;
 }

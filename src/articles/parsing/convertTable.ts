@@ -1,14 +1,11 @@
 import type { Element } from 'domhandler';
-import type { Block, TableCell } from '../blocks';
-import {
-  findChildren,
-  findDescendant,
-  findDescendants,
-  getIntegerAttribute,
-  getText,
-} from './elements';
+import { type Block, createPlainText, type RichText, type TableCell } from '../blocks';
+import { findChildren, findDescendant, findDescendants, getIntegerAttribute } from './elements';
+import { readRichText } from './readRichText';
 
 const MAX_CELL_SPAN = 50;
+/** Columns are not virtualized, so the cells of a wider table become paragraphs. */
+const MAX_CELLS_PER_ROW = 50;
 /** In a table without headers, a longer cell is prose that the table only positions. */
 const MAX_DATA_CELL_LENGTH = 400;
 
@@ -16,9 +13,16 @@ function getSpan(cell: Element, attributeName: string): number {
   return Math.min(getIntegerAttribute(cell, attributeName) || 1, MAX_CELL_SPAN);
 }
 
-function readCell(cell: Element): TableCell {
+/** A cell with only an image, such as a flag or a check mark, shows its alternative text. */
+function readCellText(cell: Element, baseUrl?: string): RichText {
+  const content = readRichText(cell, baseUrl);
+  if (content.text) return content;
+  return createPlainText(findDescendant(cell, 'img')?.attribs.alt?.trim() ?? '');
+}
+
+function readCell(cell: Element, baseUrl?: string): TableCell {
   return {
-    text: getText(cell),
+    ...readCellText(cell, baseUrl),
     isHeader: cell.name === 'th',
     columnSpan: getSpan(cell, 'colspan'),
     rowSpan: getSpan(cell, 'rowspan'),
@@ -26,6 +30,7 @@ function readCell(cell: Element): TableCell {
 }
 
 function isTabularData(rows: TableCell[][]): boolean {
+  if (rows.some((row) => row.length > MAX_CELLS_PER_ROW)) return false;
   const cells = rows.flat();
   if (cells.some((cell) => cell.isHeader && cell.text)) return true;
   const hasColumns = rows.some((row) => row.filter((cell) => cell.text).length > 1);
@@ -34,11 +39,12 @@ function isTabularData(rows: TableCell[][]): boolean {
 }
 
 /** Returns null for a layout table, whose content is ordinary text and images. */
-export function convertTable(element: Element): Block | null {
+export function convertTable(element: Element, baseUrl?: string): Block | null {
   if (element.attribs.role === 'presentation' || findDescendant(element, 'table')) return null;
   const rows = findDescendants(element, 'tr')
-    .map((row) => findChildren(row, 'th', 'td').map(readCell))
+    .map((row) => findChildren(row, 'th', 'td').map((cell) => readCell(cell, baseUrl)))
     .filter((row) => row.length > 0);
   if (!isTabularData(rows)) return null;
-  return { type: 'table', rows, caption: getText(findChildren(element, 'caption')[0]) };
+  const caption = readRichText(findChildren(element, 'caption')[0], baseUrl);
+  return { type: 'table', rows, caption };
 }

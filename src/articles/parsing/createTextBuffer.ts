@@ -1,12 +1,12 @@
-import type { TextBlock, TextFormat, TextSpan } from '../blocks';
+import type { RichText, TextFormat, TextSpan } from '../blocks';
 
 /** Collects the inline content of one block and collapses its whitespace as a browser does. */
 export interface TextBuffer {
   appendText(source: string, format: TextFormat): void;
   appendLineBreak(): void;
   endsWithLineBreak(): boolean;
-  /** Empties the buffer. Returns null if it held only whitespace. */
-  takeContent(): Pick<TextBlock, 'text' | 'spans'> | null;
+  /** Empties the buffer. */
+  takeContent(): RichText;
 }
 
 function isSameFormat(first: TextFormat, second: TextFormat): boolean {
@@ -42,7 +42,7 @@ export function createTextBuffer(): TextBuffer {
     },
     endsWithLineBreak: () => separator?.character === '\n',
     takeContent() {
-      const content = text ? { text, spans } : null;
+      const content = { text, spans };
       text = '';
       spans = [];
       separator = null;

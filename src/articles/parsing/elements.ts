@@ -13,6 +13,10 @@ export function isBlockElement(element: Element): boolean {
   return BLOCK_TAGS.has(element.name);
 }
 
+export function isLineBoundary(element: Element): boolean {
+  return element.name === 'br' || isBlockElement(element);
+}
+
 export function findDescendant(parent: Element, tagName: string): Element | null {
   return findOne((element) => element.name === tagName, parent.children);
 }
@@ -30,7 +34,7 @@ export function getRawText(node: AnyNode): string {
   if (isText(node)) return node.data;
   if (!isTag(node)) return '';
   const text = node.children.map(getRawText).join('');
-  return node.name === 'br' || isBlockElement(node) ? `${text}\n` : text;
+  return isLineBoundary(node) ? `${text}\n` : text;
 }
 
 /** Returns the text of `element` on one line, or an empty string if there is no element. */

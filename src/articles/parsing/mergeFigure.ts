@@ -1,26 +1,21 @@
-import { type Block, listImages } from '../blocks';
+import { applyDefaultCaption, type Block, listImages, type RichText } from '../blocks';
+
+const CAPTIONED_TYPES: Block['type'][] = ['image', 'gallery', 'media', 'table'];
 
 /**
  * Combines the blocks inside one `figure`: several images become a gallery, and `caption` goes to
- * the content that has none. Returns null if no block can carry a caption.
+ * the last block that can have one. Returns null if none can.
  */
-export function mergeFigure(blocks: Block[], caption: string): Block[] | null {
+export function mergeFigure(blocks: Block[], caption: RichText): Block[] | null {
   if (blocks.length > 1 && blocks.every((block) => block.type === 'image')) {
-    return [addCaption({ type: 'gallery', images: listImages(blocks) }, caption)];
+    return [{ type: 'gallery', images: listImages(blocks), caption }];
   }
-  const target = blocks.findLast(({ type }) =>
-    ['image', 'gallery', 'media', 'table'].includes(type),
-  );
+  const target = blocks.findLast(({ type }) => CAPTIONED_TYPES.includes(type));
   if (!target) return null;
   return blocks.map((block) => (block === target ? addCaption(block, caption) : block));
 }
 
-function addCaption(block: Block, caption: string): Block {
-  function fillCaption<Content extends { caption: string }>(content: Content): Content {
-    return { ...content, caption: content.caption || caption };
-  }
-
-  if (block.type === 'image') return { ...block, image: fillCaption(block.image) };
-  if (block.type === 'gallery') return { ...block, images: block.images.map(fillCaption) };
-  return 'caption' in block ? fillCaption(block) : block;
+function addCaption(block: Block, caption: RichText): Block {
+  if (block.type === 'image') return { ...block, image: applyDefaultCaption(block.image, caption) };
+  return 'caption' in block ? applyDefaultCaption(block, caption) : block;
 }

@@ -1,6 +1,6 @@
 import type { Element } from 'domhandler';
 import { resolveHttpUrl } from '../../utils/urls';
-import type { Container, Mark, TextBlock, TextFormat } from '../blocks';
+import { type Container, type Mark, NO_FORMAT, type TextBlock, type TextFormat } from '../blocks';
 import { getIntegerAttribute } from './elements';
 
 /** What a text node inherits from its ancestors. */
@@ -13,7 +13,7 @@ export interface TextContext extends Pick<TextBlock, 'tag' | 'containers'> {
 export const ROOT_CONTEXT: TextContext = {
   tag: 'p',
   containers: [],
-  format: { marks: [], href: null },
+  format: NO_FORMAT,
   itemCounter: null,
 };
 
@@ -21,6 +21,7 @@ export const ROOT_CONTEXT: TextContext = {
 const MARKS_BY_TAG = new Map<string, Mark>([
   ['b', 'strong'], ['dt', 'strong'], ['strong', 'strong'],
   ['cite', 'em'], ['em', 'em'], ['i', 'em'],
+  ['del', 'del'], ['s', 'del'], ['strike', 'del'],
   ['code', 'code'], ['kbd', 'code'], ['tt', 'code'],
   ['sub', 'sub'], ['sup', 'sup'],
 ]);
@@ -29,9 +30,13 @@ const HEADINGS_BY_TAG = new Map<string, TextBlock['tag']>([
   ['h1', 'h2'], ['h2', 'h2'], ['h3', 'h3'], ['h4', 'h4'], ['h5', 'h4'], ['h6', 'h4'],
 ]);
 
+/** `serializeBlocks` repeats a link's URL for each of its spans. */
+const MAX_LINK_LENGTH = 2048;
+
 export function getChildFormat(element: Element, format: TextFormat, baseUrl?: string): TextFormat {
   if (element.name === 'a') {
-    return { ...format, href: resolveHttpUrl(element.attribs.href, baseUrl) };
+    const url = resolveHttpUrl(element.attribs.href, baseUrl);
+    return { ...format, href: url && url.length <= MAX_LINK_LENGTH ? url : null };
   }
   const mark = MARKS_BY_TAG.get(element.name);
   if (!mark || format.marks.includes(mark)) return format;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { Block } from '../../articles/blocks';
+import { applyDefaultCaption, type Block } from '../../articles/blocks';
 import { DataTable } from '../DataTable';
 import { Gallery } from '../Gallery';
 import { MediaCard } from '../MediaCard';
@@ -29,8 +29,10 @@ export function BlockView({ block, fontSize, articleId }: BlockViewProps): React
       );
     case 'image':
       return <Gallery images={[block.image]} articleId={articleId} />;
-    case 'gallery':
-      return <Gallery images={block.images} articleId={articleId} />;
+    case 'gallery': {
+      const images = block.images.map((image) => applyDefaultCaption(image, block.caption));
+      return <Gallery images={images} articleId={articleId} />;
+    }
     case 'media':
       return <MediaCard block={block} />;
     case 'table':

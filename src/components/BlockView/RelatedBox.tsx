@@ -5,9 +5,11 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { RelatedBlock } from '../../articles/blocks';
+import { normalizePageUrl } from '../../articles/sharedUrls';
 import { findArticleIdByUrl } from '../../database/repositories/articleLookupRepository';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useServices';
+import { BidiText } from '../BidiText';
 import { Icon } from '../Icon';
 import { IconLabel } from '../IconLabel';
 import { Text } from '../Text';
@@ -21,7 +23,7 @@ export function RelatedBox({ block }: { block: RelatedBlock }): ReactNode {
   const { database } = useServices();
   const openLink = useOpenLink();
   const { mutate: openRelatedLink } = useMutation({
-    mutationFn: (url: string) => findArticleIdByUrl(database, [url]),
+    mutationFn: (url: string) => findArticleIdByUrl(database, [url, normalizePageUrl(url)]),
     onSuccess(articleId, url) {
       if (articleId === undefined) openLink(url);
       else navigation.dispatch(StackActions.push('Reader', { articleId }));
@@ -43,9 +45,7 @@ export function RelatedBox({ block }: { block: RelatedBlock }): ReactNode {
           onPress={() => openRelatedLink(url)}
           style={[styles.relatedLink, index > 0 && styles.separatedLink]}
         >
-          <Text variant="headline" style={styles.fill}>
-            {title}
-          </Text>
+          <BidiText text={title} variant="headline" style={styles.fill} />
           <Icon icon={ChevronRight} size={16} color="onSurfaceVariant" />
         </Touchable>
       ))}

@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
-import { Text } from '../Text';
+import type { RichText } from '../../articles/blocks';
+import { RichTextView } from '../RichTextView';
 import { styles } from './Caption.styles';
 
-/** The line under a photo, a player or a table. It renders nothing without `text`. */
-export function Caption({ text }: { text: string | undefined }): ReactNode {
-  if (!text) return null;
+/** The line under a photo, a player or a table. It renders nothing if `content` is empty. */
+export function Caption({ content }: { content: RichText | undefined }): ReactNode {
+  if (!content?.text) return null;
   return (
-    <Text variant="secondary" color="onSurfaceVariant" style={styles.caption}>
-      {text}
-    </Text>
+    <RichTextView
+      content={content}
+      variant="secondary"
+      color="onSurfaceVariant"
+      style={styles.caption}
+    />
   );
 }

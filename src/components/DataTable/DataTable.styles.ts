@@ -5,6 +5,7 @@ export const CELL_PADDING = SPACING.md;
 export const useStyles = createStyleHook((colors) => ({
   grow: { flexGrow: 1 },
   row: { flexDirection: 'row' },
+  rightToLeftRow: { flexDirection: 'row-reverse' },
   separatedRow: { borderTopWidth: 1, borderColor: colors.outline },
   headerRow: { backgroundColor: colors.surfaceVariant },
   cell: { paddingHorizontal: CELL_PADDING, paddingVertical: SPACING.sm },

@@ -61,7 +61,7 @@ export function Carousel({ images, articleId, onPress, onFailure }: CarouselProp
           </Touchable>
         )}
       />
-      <Caption text={images[currentIndex]?.caption} />
+      <Caption content={images[currentIndex]?.caption} />
     </>
   );
 }

@@ -15,7 +15,8 @@ interface PhotoProps {
 /** An image in its own proportions, never wider than its pixels. */
 export function Photo({ image, articleId, onPress, onFailure }: PhotoProps): ReactNode {
   const styles = useStyles();
-  const [{ width, height }, setSize] = useState({ width: image.width, height: image.height });
+  const [loadedSize, setLoadedSize] = useState<{ width: number; height: number } | null>(null);
+  const { width, height } = loadedSize ?? image;
   const aspectRatio = width && height ? width / height : DEFAULT_ASPECT_RATIO;
 
   return (
@@ -27,12 +28,16 @@ export function Photo({ image, articleId, onPress, onFailure }: PhotoProps): Rea
         <ArticleImageView
           image={image}
           articleId={articleId}
-          onLoad={({ source }) => setSize(source)}
+          onLoad={({ source }) => setLoadedSize(source)}
           onFailure={onFailure}
-          style={[styles.image, { aspectRatio, maxWidth: width || undefined }]}
+          style={[
+            styles.image,
+            loadedSize && styles.loadedImage,
+            { aspectRatio, maxWidth: width || undefined },
+          ]}
         />
       </Touchable>
-      <Caption text={image.caption} />
+      <Caption content={image.caption} />
     </>
   );
 }

@@ -5,13 +5,13 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useRef, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import type { ArticleImage } from '../../articles/blocks';
+import { type ArticleImage, EMPTY_TEXT } from '../../articles/blocks';
 import { PALETTES, ThemeContext } from '../../theme';
 import { AppBar } from '../AppBar';
 import { ArticleImageView } from '../ArticleImageView';
 import { IconButton } from '../IconButton';
 import { ModalLayer } from '../ModalLayer';
-import { Text } from '../Text';
+import { RichTextView } from '../RichTextView';
 import { styles } from './ImageViewer.styles';
 import { Zoomable } from './Zoomable';
 
@@ -89,9 +89,11 @@ export function ImageViewer({
               </View>
             )}
           />
-          <Text numberOfLines={4} style={styles.caption}>
-            {images[currentIndex]?.caption}
-          </Text>
+          <RichTextView
+            content={images[currentIndex]?.caption ?? EMPTY_TEXT}
+            numberOfLines={4}
+            style={styles.caption}
+          />
         </SafeAreaView>
       </ThemeContext>
     </ModalLayer>

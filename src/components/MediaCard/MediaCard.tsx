@@ -1,11 +1,9 @@
-import { Image } from 'expo-image';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Globe from 'lucide-react-native/icons/globe';
 import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
-import Play from 'lucide-react-native/icons/play';
 import Video from 'lucide-react-native/icons/video';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { MediaBlock } from '../../articles/blocks';
 import { resolvePlayer } from '../../articles/resolvePlayer';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -14,12 +12,13 @@ import { useServices } from '../../hooks/useServices';
 import { Caption } from '../Caption';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
+import { RichTextView } from '../RichTextView';
 import { Text } from '../Text';
 import { TextLink } from '../TextLink';
-import { Touchable } from '../Touchable';
 import { WebView } from '../WebView';
 import { buildPlayerPage } from './buildPlayerPage';
 import { useStyles } from './MediaCard.styles';
+import { VideoPoster } from './VideoPoster';
 
 const ICONS_BY_FORMAT = {
   video: Video,
@@ -57,19 +56,14 @@ export function MediaCard({ block }: { block: MediaBlock }): ReactNode {
           </View>
         )}
         {!isLoaded && format === 'video' && (
-          <Touchable
-            aria-label={`Watch video from ${providerName}`}
+          <VideoPoster
+            imageUrl={block.posterUrl}
+            providerName={providerName}
             onPress={loadPlayer}
-            style={[styles.video, styles.poster]}
-          >
-            <Image source={block.posterUrl} accessibilityLabel="" style={StyleSheet.absoluteFill} />
-            <View style={styles.playBadge}>
-              <Icon icon={Play} color="background" isFilled />
-            </View>
-          </Touchable>
+          />
         )}
-        {!isLoaded && block.postText !== '' && (
-          <Text style={styles.postText}>{block.postText}</Text>
+        {!isLoaded && block.post.text !== '' && (
+          <RichTextView content={block.post} style={styles.postText} />
         )}
         <View style={styles.footer}>
           <Icon icon={ICONS_BY_FORMAT[format]} size={18} color="onSurfaceVariant" />
@@ -83,7 +77,7 @@ export function MediaCard({ block }: { block: MediaBlock }): ReactNode {
           )}
         </View>
       </Card>
-      <Caption text={block.caption} />
+      <Caption content={block.caption} />
     </>
   );
 }

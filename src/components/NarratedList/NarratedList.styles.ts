@@ -13,7 +13,7 @@ export const useStyles = createStyleHook((colors) => ({
   // Lets the last block scroll clear of the floating controls.
   footer: { minHeight: LAYOUT.miniPlayerClearance },
   paragraph: { userSelect: 'none' },
-  readText: { color: colors.onSurfaceVariant },
+  dimmedText: { color: colors.onSurfaceVariant },
   selectedText: { color: colors.onSurface, backgroundColor: colors.primaryContainer },
   followBar: {
     position: 'absolute',

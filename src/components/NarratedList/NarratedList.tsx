@@ -61,7 +61,7 @@ export function NarratedList({
     usePlaybackState(selectSpokenRange),
   );
 
-  const renderBlock = useCallback<ListRenderItem<Block>>(
+  const renderRow = useCallback<ListRenderItem<Block>>(
     ({ item: block, index }) => {
       if (block.type !== 'text' && isTextOnly) return null;
       return (
@@ -103,7 +103,7 @@ export function NarratedList({
         ref={listRef}
         {...listHandlers}
         data={blocks}
-        renderItem={renderBlock}
+        renderItem={renderRow}
         keyExtractor={(_, index) => String(index)}
         getItemType={getRecyclingType}
         ListHeaderComponent={<View style={styles.row}>{header}</View>}

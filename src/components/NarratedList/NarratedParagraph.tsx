@@ -45,7 +45,7 @@ export const NarratedParagraph = memo(function NarratedParagraph({
   const styles = useStyles();
   const runs = useMemo(() => splitIntoRuns(block, sentences ?? []), [block, sentences]);
   const touchedOffsetRef = useRef(0);
-  const isBlockRead = usePlaybackState(
+  const wasBlockSpoken = usePlaybackState(
     (state) => (selectSpokenRange(state)?.blockIndex ?? 0) > blockIndex,
   );
   const spokenRange = usePlaybackState((state) => {
@@ -62,7 +62,7 @@ export const NarratedParagraph = memo(function NarratedParagraph({
 
   function renderRun(run: TextRun): ReactNode {
     const content = <TextSpans text={block.text} spans={run.spans} fontSize={fontSize} />;
-    const isRead = isBlockRead || run.endOffset <= (spokenRange?.startOffset ?? 0);
+    const isDimmed = wasBlockSpoken || run.endOffset <= (spokenRange?.startOffset ?? 0);
     // A run only records that it was touched, and leaves the gesture to the paragraph's Pressable.
     const touchHandlers: GestureResponderHandlers = {
       onStartShouldSetResponder() {
@@ -76,7 +76,10 @@ export const NarratedParagraph = memo(function NarratedParagraph({
         {...touchHandlers}
         // React Native would otherwise announce each touchable run as a link.
         role="none"
-        style={[isRead && styles.readText, isInRange(run, selectedRange) && styles.selectedText]}
+        style={[
+          isDimmed && styles.dimmedText,
+          isInRange(run, selectedRange) && styles.selectedText,
+        ]}
       >
         {isInRange(run, spokenRange) ? <SpokenText>{content}</SpokenText> : content}
       </Text>

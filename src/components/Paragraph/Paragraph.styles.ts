@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 import type { TextBlock } from '../../articles/blocks';
-import { createStyleHook, FONTS, RADII, SPACING, TYPOGRAPHY } from '../../theme';
+import { createStyleHook, FONTS, SPACING, TYPOGRAPHY } from '../../theme';
 
 const BODY_LINE_HEIGHT = TYPOGRAPHY.articleBody.lineHeight / TYPOGRAPHY.articleBody.fontSize;
 
@@ -23,9 +23,10 @@ export const useStyles = createStyleHook((colors) => ({
   rightToLeftRow: { flexDirection: 'row-reverse' },
   headingRow: { paddingTop: SPACING.sm },
   quoteIndent: { width: SPACING.gutter },
-  quoteBar: { width: 3, borderRadius: RADII.pill, backgroundColor: colors.primary },
-  marker: { color: colors.onSurfaceVariant, textAlign: 'right', paddingHorizontal: SPACING.sm },
-  text: { flex: 1, minWidth: 0, color: colors.onSurface },
+  quoteBar: { width: 3, backgroundColor: colors.primary },
+  // Extends through the gap between two blocks.
+  continuedQuoteBar: { marginTop: -SPACING.lg },
+  marker: { justifyContent: 'flex-end', paddingHorizontal: SPACING.sm },
+  text: { flex: 1, minWidth: 0 },
   quotedText: { fontFamily: FONTS.serifItalic },
-  rightToLeftText: { writingDirection: 'rtl', textAlign: 'right' },
 }));

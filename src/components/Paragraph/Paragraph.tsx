@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps, View } from 'react-native';
+import { type TextProps, View } from 'react-native';
 import type { TextBlock } from '../../articles/blocks';
+import { isRightToLeft } from '../../articles/isRightToLeft';
+import { BidiText } from '../BidiText';
 import { getFontStyle, useStyles } from './Paragraph.styles';
 
-interface ParagraphProps extends TextProps {
+interface ParagraphProps extends Omit<TextProps, 'aria-live'> {
   block: TextBlock;
   /** Of body text. Headings are scaled from it. */
   fontSize: number;
@@ -11,8 +13,6 @@ interface ParagraphProps extends TextProps {
 
 const MAX_LIST_DEPTH = 4;
 const LIST_INDENT_EMS = 1.7;
-/** Matches text whose first letter is Hebrew, Arabic or of a neighbouring Unicode block. */
-const RIGHT_TO_LEFT_PATTERN = /^\P{L}*[\u0590-\u08ff]/u;
 
 /** Lays out the text of `block`, given as `children`, with its quote bar and list marker. */
 export function Paragraph({ block, fontSize, ...textProps }: ParagraphProps): ReactNode {
@@ -20,8 +20,7 @@ export function Paragraph({ block, fontSize, ...textProps }: ParagraphProps): Re
   const fontStyle = getFontStyle(block.tag, fontSize);
   const isHeading = block.tag !== 'p';
   const isQuoted = block.containers.some(({ tag }) => tag === 'blockquote');
-  const isRightToLeft = RIGHT_TO_LEFT_PATTERN.test(block.text);
-  const rowStyle = isRightToLeft ? styles.rightToLeftRow : styles.row;
+  const rowStyle = isRightToLeft(block.text) ? styles.rightToLeftRow : styles.row;
   const listDepth = block.containers.filter(({ tag }) => tag === 'li').length;
   const listIndent = Math.min(listDepth, MAX_LIST_DEPTH) * LIST_INDENT_EMS * fontSize;
 
@@ -29,21 +28,21 @@ export function Paragraph({ block, fontSize, ...textProps }: ParagraphProps): Re
     <View style={[rowStyle, isHeading && styles.headingRow]}>
       {isQuoted && (
         <View style={[rowStyle, styles.quoteIndent]}>
-          <View style={styles.quoteBar} />
+          <View style={[styles.quoteBar, block.continuesQuote && styles.continuedQuoteBar]} />
         </View>
       )}
       {listDepth > 0 && (
-        <Text style={[fontStyle, styles.marker, { minWidth: listIndent }]}>{block.listMarker}</Text>
+        <View style={[rowStyle, styles.marker, { minWidth: listIndent }]}>
+          <BidiText text={block.text} color="onSurfaceVariant" style={fontStyle}>
+            {block.listMarker}
+          </BidiText>
+        </View>
       )}
-      <Text
+      <BidiText
         {...textProps}
+        text={block.text}
         role={isHeading ? 'heading' : undefined}
-        style={[
-          fontStyle,
-          styles.text,
-          isQuoted && styles.quotedText,
-          isRightToLeft && styles.rightToLeftText,
-        ]}
+        style={[fontStyle, styles.text, isQuoted && styles.quotedText]}
       />
     </View>
   );

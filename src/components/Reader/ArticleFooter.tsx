@@ -1,25 +1,29 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { Button } from '../Button';
 import { Text } from '../Text';
+import type { ArticleContentProps } from './articleContentProps';
 import { useStyles } from './Reader.styles';
 import { TextSkeleton } from './TextSkeleton';
-import type { FullTextState } from './useFullText';
-
-interface ArticleFooterProps {
-  url: string | null;
-  fullText: FullTextState;
-  isEmpty: boolean;
-}
 
 /** Follows an incomplete text: a skeleton while the rest loads, or else a link to the original. */
-export function ArticleFooter({ url, fullText, isEmpty }: ArticleFooterProps): ReactNode {
+export function ArticleFooter({
+  article: { url },
+  document,
+  fullText,
+}: ArticleContentProps): ReactNode {
   const styles = useStyles();
   const openLink = useOpenLink();
+  const isOnline = useIsOnline();
+  const isEmpty = document.blocks.length === 0;
   if (fullText.isFetching) return <TextSkeleton label="Loading the full text" />;
   if (!isEmpty && !fullText.hasFailed) return null;
+  if (fullText.hasFailed && !isOnline) {
+    return <Text color="onSurfaceVariant">The full text loads when you’re back online.</Text>;
+  }
 
   return (
     <View style={styles.footer}>

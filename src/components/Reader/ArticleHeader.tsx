@@ -1,48 +1,34 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { TITLE_BLOCK_INDEX } from '../../articles/blocks';
-import { type ArticleDocument, getLeadImage } from '../../articles/buildArticleDocument';
-import type { ArticleDetail } from '../../database/repositories/articleRepository';
-import { usePlaybackState } from '../../hooks/usePlaybackState';
+import { getLeadImage } from '../../articles/buildArticleDocument';
 import { Artwork } from '../Artwork';
+import { DocumentHeader } from '../DocumentHeader';
 import { Gallery } from '../Gallery';
-import { SpokenText } from '../SpokenText';
-import { Text } from '../Text';
+import type { ArticleContentProps } from './articleContentProps';
 import { selectArticleSpokenRange } from './articleSelectors';
+import { ExtractionBanner } from './ExtractionBanner';
 import { useStyles } from './Reader.styles';
+import { useByline } from './useByline';
 
-interface ArticleHeaderProps {
-  article: ArticleDetail;
-  document: ArticleDocument;
-  byline: string;
-}
-
-export function ArticleHeader({ article, document, byline }: ArticleHeaderProps): ReactNode {
+export function ArticleHeader({ article, document, fullText }: ArticleContentProps): ReactNode {
   const styles = useStyles();
-  const isTitleSpoken = usePlaybackState(
-    (state) => selectArticleSpokenRange(state, article.id)?.blockIndex === TITLE_BLOCK_INDEX,
-  );
-  const leadImage = getLeadImage(article, document.blocks);
+  const byline = useByline(article);
+  const { blocks, sourceName, title } = document;
+  const leadImage = getLeadImage(article, blocks);
 
   return (
     <View style={styles.header}>
-      <View style={styles.source}>
-        <Artwork name={document.sourceName} imageUrl={article.feed.imageUrl} size={16} />
-        <Text variant="sectionLabel" color="primary" numberOfLines={1} style={styles.fill}>
-          {document.sourceName}
-        </Text>
-      </View>
-      <Text variant="articleTitle" role="heading">
-        {isTitleSpoken ? <SpokenText>{document.title}</SpokenText> : document.title}
-      </Text>
-      <Text variant="secondary" color="onSurfaceVariant">
-        {byline}
-      </Text>
-      {leadImage && (
-        <View style={styles.leadImage}>
-          <Gallery images={[leadImage]} articleId={article.id} />
-        </View>
+      {fullText.hasFailed && (
+        <ExtractionBanner errorCode={article.extractErrorCode} onRetry={fullText.retryFetch} />
       )}
+      <DocumentHeader
+        sourceIcon={<Artwork name={sourceName} imageUrl={article.feed.imageUrl} size={16} />}
+        sourceName={sourceName}
+        title={title}
+        byline={byline}
+        selectSpokenRange={(state) => selectArticleSpokenRange(state, article.id)}
+      />
+      {leadImage && <Gallery images={[leadImage]} articleId={article.id} />}
     </View>
   );
 }

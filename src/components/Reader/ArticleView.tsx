@@ -8,18 +8,16 @@ import type { Utterance } from '../../playback/narration';
 import type { PlaybackState } from '../../stores/playbackStore';
 import { NarratedList } from '../NarratedList';
 import { NarrationControls } from '../NarrationControls';
-import { StandardView } from '../StandardView';
 import { ArticleFooter } from './ArticleFooter';
 import { ArticleHeader } from './ArticleHeader';
 import { selectArticleSpokenRange } from './articleSelectors';
-import { ExtractionBanner } from './ExtractionBanner';
 import { PassageAppBar } from './PassageAppBar';
 import { PassageControls } from './PassageControls';
 import { useStyles } from './Reader.styles';
 import { ReaderAppBar } from './ReaderAppBar';
 import { ReaderMiniPlayer } from './ReaderMiniPlayer';
+import { StandardArticle } from './StandardArticle';
 import { useArticleText } from './useArticleText';
-import { useByline } from './useByline';
 import { useFullText } from './useFullText';
 import { usePassageSelection } from './usePassageSelection';
 
@@ -33,7 +31,6 @@ export function ArticleView({ article, isFullScreen }: ArticleViewProps): ReactN
   const { playback } = useServices();
   const [textSize] = useSetting('textSize');
   const [isStandardView, setIsStandardView] = useState(false);
-  const byline = useByline(article);
   const fullText = useFullText(article);
   const articleText = useArticleText(article);
   const { selection, startSelection, extendSelection, clearSelection } = usePassageSelection(
@@ -42,6 +39,7 @@ export function ArticleView({ article, isFullScreen }: ArticleViewProps): ReactN
   const narration = selection?.narration ?? articleText.narration;
   const document = narration?.document ?? articleText.document;
   const articleId = article.id;
+  const contentProps = { article, document, fullText };
 
   const selectSpokenRange = useCallback(
     (state: PlaybackState) => selectArticleSpokenRange(state, articleId),
@@ -64,17 +62,9 @@ export function ArticleView({ article, isFullScreen }: ArticleViewProps): ReactN
           onToggleView={() => setIsStandardView(!isStandardView)}
         />
       )}
-      {fullText.hasFailed && (
-        <ExtractionBanner errorCode={article.extractErrorCode} onRetry={fullText.retryFetch} />
-      )}
       <View style={styles.fill}>
         {isStandardView ? (
-          <StandardView
-            document={document}
-            byline={byline}
-            fontSize={textSize}
-            selectSpokenRange={selectSpokenRange}
-          />
+          <StandardArticle {...contentProps} />
         ) : (
           <NarratedList
             articleId={articleId}
@@ -82,14 +72,8 @@ export function ArticleView({ article, isFullScreen }: ArticleViewProps): ReactN
             sentences={narration?.utterances}
             selectedSentences={selection?.sentences}
             fontSize={textSize}
-            header={<ArticleHeader article={article} document={document} byline={byline} />}
-            footer={
-              <ArticleFooter
-                url={article.url}
-                fullText={fullText}
-                isEmpty={document.blocks.length === 0}
-              />
-            }
+            header={<ArticleHeader {...contentProps} />}
+            footer={<ArticleFooter {...contentProps} />}
             selectSpokenRange={selectSpokenRange}
             onPressSentence={selection ? extendSelection : playFrom}
             onLongPressSentence={startSelection}

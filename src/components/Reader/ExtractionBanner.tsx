@@ -1,11 +1,9 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { describeExtractionFailure } from '../../articles/describeExtractionFailure';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Banner } from '../Banner';
-import { useStyles } from './Reader.styles';
 
 interface ExtractionBannerProps {
   errorCode: string | null;
@@ -15,13 +13,11 @@ interface ExtractionBannerProps {
 export function ExtractionBanner({ errorCode, onRetry }: ExtractionBannerProps): ReactNode {
   const isOnline = useIsOnline();
   return (
-    <View style={useStyles().banner}>
-      <Banner
-        icon={isOnline ? TriangleAlert : CloudOff}
-        title="Full text unavailable"
-        detail={isOnline ? describeExtractionFailure(errorCode) : 'You’re offline.'}
-        action={{ label: 'Retry', onPress: onRetry }}
-      />
-    </View>
+    <Banner
+      icon={isOnline ? TriangleAlert : CloudOff}
+      title="Full text unavailable"
+      detail={isOnline ? describeExtractionFailure(errorCode) : 'You’re offline.'}
+      action={{ label: 'Retry', onPress: onRetry }}
+    />
   );
 }

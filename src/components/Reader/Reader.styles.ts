@@ -4,10 +4,8 @@ export const useStyles = createStyleHook((colors) => ({
   fill: { flex: 1 },
 
   banner: { ...ARTICLE_COLUMN, paddingBottom: SPACING.md },
-  header: { gap: SPACING.sm },
+  header: { gap: SPACING.lg },
   footer: { alignItems: 'flex-start', gap: SPACING.lg },
-  leadImage: { marginTop: SPACING.sm },
-  source: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 
   skeleton: { gap: SPACING.lg },
   paddedSkeleton: { padding: SPACING.gutter },

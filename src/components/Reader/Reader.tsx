@@ -1,24 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { getArticle } from '../../database/repositories/articleRepository';
 import { setArticlesRead } from '../../database/repositories/articleStateRepository';
 import { articleContents, articles, feeds } from '../../database/schema';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useServices } from '../../hooks/useServices';
-import type { PlaybackState } from '../../stores/playbackStore';
 import { AppBar } from '../AppBar';
 import { EmptyState } from '../EmptyState';
 import { QueryContent } from '../QueryContent';
-import { selectCurrentArticleId } from './articleSelectors';
 import { ArticleView } from './ArticleView';
 import { useStyles } from './Reader.styles';
 import { TextSkeleton } from './TextSkeleton';
+import { useFollowQueue } from './useFollowQueue';
 
 interface ReaderProps {
   articleId: number;
-  /** Called when the queue moves on from this article to another, so that the Reader follows it. */
+  /** Called when the queue advances from this article to another, so that the Reader follows it. */
   onOpenArticle: (articleId: number) => void;
   /** Adds the back button and the mini player, which a tablet's second pane does not need. */
   isFullScreen?: boolean;
@@ -28,7 +27,7 @@ interface ReaderProps {
 export function Reader({ articleId, onOpenArticle, isFullScreen = false }: ReaderProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { database, notices, playback } = useServices();
+  const { database, notices } = useServices();
   const query = useDatabaseQuery({
     key: ['article', articleId],
     tables: [articles, articleContents, feeds],
@@ -38,14 +37,7 @@ export function Reader({ articleId, onOpenArticle, isFullScreen = false }: Reade
   useEffect(() => {
     setArticlesRead(database, [articleId], true).catch(notices.showError);
   }, [articleId, database, notices]);
-
-  const followQueue = useEffectEvent((state: PlaybackState, previousState: PlaybackState) => {
-    const currentId = selectCurrentArticleId(state);
-    const hasAdvanced =
-      selectCurrentArticleId(previousState) === articleId && currentId !== articleId;
-    if (hasAdvanced && currentId !== null && navigation.isFocused()) onOpenArticle(currentId);
-  });
-  useEffect(() => playback.store.subscribe(followQueue), [playback]);
+  useFollowQueue(articleId, onOpenArticle);
 
   if (query.data) {
     return <ArticleView key={articleId} article={query.data} isFullScreen={isFullScreen} />;

@@ -4,7 +4,7 @@ export function buildStyleSheet(colors: Colors, fontSize: number): string {
   return `
 html { background: ${colors.background}; -webkit-text-size-adjust: none; }
 body {
-  max-width: ${LAYOUT.columnWidth}px; margin: 0 auto; padding: 0 ${SPACING.gutter}px ${SPACING.xxl}px;
+  max-width: ${LAYOUT.columnWidth}px; margin: 0 auto; padding: 0 ${SPACING.gutter}px ${LAYOUT.miniPlayerClearance}px;
   color: ${colors.onSurface}; font: ${fontSize * 0.9}px/1.6 Georgia, serif; overflow-wrap: break-word;
 }
 p, h2, h3, h4, pre, blockquote { unicode-bidi: plaintext; }

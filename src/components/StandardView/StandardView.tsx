@@ -2,8 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { TextRange } from '../../articles/blocks';
 import type { ArticleDocument } from '../../articles/buildArticleDocument';
-import { usePlaybackState } from '../../hooks/usePlaybackState';
-import type { PlaybackState } from '../../stores/playbackStore';
+import { useSetting } from '../../hooks/useSetting';
 import { useColors } from '../../theme';
 import { WebView } from '../WebView';
 import { buildStandardPage } from './buildStandardPage';
@@ -12,22 +11,16 @@ import { buildStyleSheet } from './StandardView.styles';
 interface StandardViewProps {
   document: ArticleDocument;
   byline: string;
-  fontSize: number;
-  selectSpokenRange: (state: PlaybackState) => TextRange | null;
+  spokenRange: TextRange | null;
 }
 
 /** The article as a classic web page. */
-export function StandardView({
-  document,
-  byline,
-  fontSize,
-  selectSpokenRange,
-}: StandardViewProps): ReactNode {
-  const styleSheet = buildStyleSheet(useColors(), fontSize * useWindowDimensions().fontScale);
+export function StandardView({ document, byline, spokenRange }: StandardViewProps): ReactNode {
+  const [textSize] = useSetting('textSize');
+  const styleSheet = buildStyleSheet(useColors(), textSize * useWindowDimensions().fontScale);
   const html = useMemo(
     () => buildStandardPage(document, byline, styleSheet),
     [document, byline, styleSheet],
   );
-  const spokenRange = usePlaybackState(selectSpokenRange);
   return <WebView label="Standard view" html={html} message={JSON.stringify(spokenRange)} />;
 }

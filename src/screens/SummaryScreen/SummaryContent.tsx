@@ -1,18 +1,24 @@
 import { useMutation } from '@tanstack/react-query';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useCallback, useMemo } from 'react';
+import { DocumentHeader } from '../../components/DocumentHeader';
+import { Icon } from '../../components/Icon';
 import { NarratedList } from '../../components/NarratedList';
 import { NarrationControls } from '../../components/NarrationControls';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
+import { useSummaryByline } from '../../hooks/useSummaryByline';
 import { buildSummaryDocument } from '../../playback/createNarrationLoader';
 import { buildNarration, type Utterance } from '../../playback/narration';
 import { type PlaybackState, selectItemUtterance } from '../../stores/playbackStore';
+import { PROVIDER_NAMES } from '../../summaries/providers';
 import type { QueueRef, Summary } from '../../types';
-import { SummaryHeader } from './SummaryHeader';
+import { joinMetadata } from '../../utils/formatting';
 
 export function SummaryContent({ summary }: { summary: Summary }): ReactNode {
   const { playback } = useServices();
   const [textSize] = useSetting('textSize');
+  const byline = useSummaryByline(summary);
   const itemRef = useMemo<QueueRef>(
     () => ({ refType: 'summary', refId: summary.id }),
     [summary.id],
@@ -32,7 +38,15 @@ export function SummaryContent({ summary }: { summary: Summary }): ReactNode {
         blocks={narration.document.blocks}
         sentences={narration.utterances}
         fontSize={textSize}
-        header={<SummaryHeader summary={summary} />}
+        header={
+          <DocumentHeader
+            sourceIcon={<Icon icon={Sparkles} size={16} color="primary" />}
+            sourceName={joinMetadata('AI summary', PROVIDER_NAMES[summary.provider])}
+            title={summary.title}
+            byline={byline}
+            selectSpokenRange={selectSpokenRange}
+          />
+        }
         selectSpokenRange={selectSpokenRange}
         onPressSentence={playFrom}
       />

@@ -1,34 +1,27 @@
-import { useMutation } from '@tanstack/react-query';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { AppBar } from '../../components/AppBar';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
-import { SaveButton } from '../../components/SaveButton';
 import { Screen } from '../../components/Screen';
-import { getSummary, setSummarySaved } from '../../database/repositories/summaryRepository';
+import { getSummary } from '../../database/repositories/summaryRepository';
 import { summaries } from '../../database/schema';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
+import { SummaryActions } from './SummaryActions';
 import { SummaryContent } from './SummaryContent';
 
 export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>): ReactNode {
   const { summaryId } = route.params;
-  const { database } = useServices();
   const query = useDatabaseQuery({
     key: ['summary', summaryId],
     tables: [summaries],
-    query: () => getSummary(database, summaryId),
-  });
-  const isSaved = query.data?.saved ?? false;
-  const { mutate: toggleSaved } = useMutation({
-    mutationFn: () => setSummarySaved(database, summaryId, !isSaved),
+    query: (database) => getSummary(database, summaryId),
   });
 
   return (
     <Screen hasBottomBar>
-      <AppBar>{query.data && <SaveButton isSaved={isSaved} onPress={toggleSaved} />}</AppBar>
+      <AppBar>{query.data && <SummaryActions summary={query.data} />}</AppBar>
       <QueryContent query={query}>
         {(summary) =>
           summary ? (

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
-  header: { gap: SPACING.sm },
+  rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
 });

@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme';
+
+export const styles = StyleSheet.create({
+  header: { gap: SPACING.sm },
+  source: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  sourceName: { flex: 1 },
+});

@@ -1,0 +1,10 @@
+import type { ArticleDocument } from '../../articles/buildArticleDocument';
+import type { ArticleDetail } from '../../database/repositories/articleRepository';
+import type { FullTextState } from './useFullText';
+
+export interface ArticleContentProps {
+  article: ArticleDetail;
+  /** The text on screen, which during narration or a selection can be older than `article`. */
+  document: ArticleDocument;
+  fullText: FullTextState;
+}
