@@ -1,10 +1,11 @@
 import { format } from 'date-fns/format';
 import { getBodyText } from '../articles/blocks';
-import { buildArticleDocument } from '../articles/buildArticleDocument';
+import { getSourceName } from '../articles/buildArticleDocument';
 import type { ArticleService } from '../articles/createArticleService';
+import { parseBlocks } from '../articles/parseBlocks';
 import type { CoreServices } from '../core/createCoreServices';
 import type { Database } from '../database/createDatabase';
-import { getArticle } from '../database/repositories/articleRepository';
+import { listArticleTexts } from '../database/repositories/summarySourceRepository';
 import type { Summary } from '../types';
 import { formatCount } from '../utils/formatting';
 import { UserError } from '../utils/userError';
@@ -61,13 +62,12 @@ export function formatSummaryTitle(
   return `“${firstTitle}” and ${formatCount(articleIds.length - 1, 'more story', 'more stories')}`;
 }
 
+/** Only a translation is parsed: the original's plain text is already stored. */
 async function loadTexts(database: Database, articleIds: number[]): Promise<SourceText[]> {
-  const texts: SourceText[] = [];
-  for (const id of articleIds) {
-    const article = await getArticle(database, id);
-    if (!article) continue;
-    const { sourceName, title, blocks } = buildArticleDocument(article);
-    texts.push({ sourceName, title, body: getBodyText(blocks) });
-  }
-  return texts;
+  const rows = await listArticleTexts(database, articleIds);
+  return rows.map(({ title, bodyText, translatedHtml, ...article }) => ({
+    sourceName: getSourceName(article),
+    title,
+    body: translatedHtml === null ? bodyText : getBodyText(parseBlocks(translatedHtml)),
+  }));
 }

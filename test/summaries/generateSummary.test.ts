@@ -1,5 +1,5 @@
 import { getSummary, setSummarySaved } from '../../src/database/repositories/summaryRepository';
-import { queueItems } from '../../src/database/schema';
+import { articleContents, queueItems } from '../../src/database/schema';
 import { createSummaryFixture, SUMMARIZE_URL } from './summaryFixture';
 
 test('stores the summary unsaved', async () => {
@@ -25,6 +25,31 @@ test('sends the full text with its source and title', async () => {
   expect(getLastRequestBody().text).toBe(
     'Source: Harbor Post\nTitle: Ferry\n\nThe ferry left on time. It reached the island at noon.',
   );
+});
+
+test.each([
+  [true, 'Title: Fähre\n\nPünktlich.'],
+  [false, 'Title: Ferry\n\nThe ferry left on time.'],
+])('follows translationActive=%s', async (translationActive, expectedText) => {
+  const { articleId, articles, database, generateSummary, getLastRequestBody } =
+    await createSummaryFixture();
+  await articles.fetchFullText(articleId);
+  await database
+    .update(articleContents)
+    .set({ translatedTitle: 'Fähre', translatedHtml: '<p>Pünktlich.</p>', translationActive });
+
+  await generateSummary();
+
+  expect(getLastRequestBody().text).toContain(expectedText);
+});
+
+test('sends Japanese text without the separators of the search index', async () => {
+  const { generateSummary, getLastRequestBody, insertArticle } = await createSummaryFixture();
+  const articleId = await insertArticle({ excerptHtml: '船は出ました。', url: null });
+
+  await generateSummary({ articleIds: [articleId] });
+
+  expect(getLastRequestBody().text).toContain('船は出ました。');
 });
 
 test('sends only the selected passage', async () => {

@@ -1,10 +1,8 @@
-import { subDays } from 'date-fns/subDays';
-import { and, desc, eq, gte, ne, not } from 'drizzle-orm';
+import { and, desc, eq, ne, not } from 'drizzle-orm';
 import type { Summary } from '../../types';
-import { isAnyOf, rankWithinFeed } from '../conditions';
 import type { Database } from '../createDatabase';
 import { isInQueue } from '../queueConditions';
-import { articles, summaries } from '../schema';
+import { summaries } from '../schema';
 
 export function getSummary(database: Database, id: number): Promise<Summary | undefined> {
   return database.select().from(summaries).where(eq(summaries.id, id)).get();
@@ -41,25 +39,4 @@ export function replaceDraftSummary(
 
 export async function deleteSummary(database: Database, id: number): Promise<void> {
   await database.delete(summaries).where(eq(summaries.id, id));
-}
-
-/**
- * Lists the visible articles of the last 7 days. The feeds take turns, each with its newest
- * remaining article, so that a busy feed cannot use up `limit`.
- */
-export async function listWeekArticleIds(
-  database: Database,
-  feedIds: number[],
-  limit: number,
-): Promise<number[]> {
-  const { id, feedId, hidden, publishedAt } = articles;
-  const rows = await database
-    .select({ id })
-    .from(articles)
-    .where(
-      and(gte(publishedAt, subDays(new Date(), 7)), isAnyOf(feedId, feedIds), eq(hidden, false)),
-    )
-    .orderBy(rankWithinFeed(feedId, publishedAt), desc(publishedAt))
-    .limit(limit);
-  return rows.map((row) => row.id);
 }

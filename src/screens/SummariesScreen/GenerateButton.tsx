@@ -14,15 +14,20 @@ interface GenerateButtonProps {
   subject: SummarySubject;
 }
 
-/** Opens the new summary, or shows why there is none. */
+/** Opens the new summary, or shows why there is none. A user who has left gets a toast. */
 export function GenerateButton({ provider, subject }: GenerateButtonProps): ReactNode {
   const navigation = useNavigation();
-  const { summaries } = useServices();
+  const { notices, summaries } = useServices();
   const modelsQuery = useProviderModels(provider);
   const generation = useMutation({
     mutationFn: () => summaries.generateSummary(provider, subject),
     onSuccess(summaryId) {
-      if (navigation.isFocused()) navigation.navigate('Summary', { summaryId });
+      const openSummary = (): void => navigation.navigate('Summary', { summaryId });
+      if (navigation.isFocused()) openSummary();
+      else notices.showNotice('Your summary is ready', { label: 'Open', onPress: openSummary });
+    },
+    onError(error) {
+      if (!navigation.isFocused()) notices.showError(error);
     },
     meta: { rendersError: true },
   });
