@@ -6,15 +6,7 @@ import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navi
 import { openPlayer, pressMiniPlayerButton } from '../support/playback';
 import { openFeedSettings, openProScreen } from '../support/pro';
 import { getSentence, openArticle, SENTENCES } from '../support/reader';
-import { VIEWPORTS } from '../support/viewports';
-
-const VARIANTS = [
-  { name: 'light', theme: 'light', viewport: VIEWPORTS.phone },
-  { name: 'dark', theme: 'dark', viewport: VIEWPORTS.phone },
-  { name: 'amoled', theme: 'amoled', viewport: VIEWPORTS.phone },
-  { name: 'small', theme: 'light', viewport: VIEWPORTS.smallPhone },
-  { name: 'tablet', theme: 'light', viewport: VIEWPORTS.tablet },
-] as const;
+import { VARIANTS } from '../support/variants';
 
 /** The buttons of each tab that push a screen. */
 const BUTTONS_BY_TAB = {
