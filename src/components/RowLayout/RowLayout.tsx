@@ -15,6 +15,8 @@ export interface RowLayoutProps {
   icon?: LucideIcon;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** An icon button at the row's end. Its own padding replaces the row's. */
+  accessory?: ReactNode;
 }
 
 /** The content of a row in a card or a sheet; on its own, a row that cannot be pressed. */
@@ -26,6 +28,7 @@ export function RowLayout({
   icon,
   leading,
   trailing,
+  accessory,
 }: RowLayoutProps): ReactNode {
   const styles = useStyles();
   return (
@@ -47,6 +50,7 @@ export function RowLayout({
         )}
       </View>
       {trailing}
+      {accessory !== undefined && <View style={styles.accessory}>{accessory}</View>}
     </View>
   );
 }

@@ -3,17 +3,27 @@ import { View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { useColors } from '../../theme';
 import { isDarkPalette } from '../../theme/libraryThemes';
+import type { Action } from '../Button';
+import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useStyles } from './TextField.styles';
 
-interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'style'> {
+interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'style' | 'right'> {
   label: string;
   hint?: string;
   /** Replaces `hint`. */
   errorMessage?: string | null;
+  /** An icon button at the end of the field. */
+  action?: Required<Action>;
 }
 
-export function TextField({ label, hint, errorMessage, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  hint,
+  errorMessage,
+  action,
+  ...inputProps
+}: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const supportingText = errorMessage ?? hint;
@@ -30,6 +40,15 @@ export function TextField({ label, hint, errorMessage, ...inputProps }: TextFiel
         error={Boolean(errorMessage)}
         style={styles.input}
         outlineStyle={styles.outline}
+        right={
+          action && (
+            <TextInput.Icon
+              icon={() => <Icon icon={action.icon} size={20} color="onSurfaceVariant" />}
+              accessibilityLabel={action.label}
+              onPress={() => action.onPress()}
+            />
+          )
+        }
       />
       {Boolean(supportingText) && (
         <Text

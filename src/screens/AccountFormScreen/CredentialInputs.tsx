@@ -1,8 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { type ReactNode, useState } from 'react';
-import { TextInput } from 'react-native-paper';
-import { Icon } from '../../components/Icon';
+import { type ReactNode, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { TextField } from '../../components/TextField';
 import type { CredentialFields } from '../../sync/credentials';
 import { SERVICES, type ServiceType } from '../../sync/serviceTypes';
@@ -29,6 +28,8 @@ export function CredentialInputs({
   onSubmit,
 }: CredentialInputsProps): ReactNode {
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const usernameRef = useRef<TextInput>(null);
+  const passwordRef = useRef<TextInput>(null);
   const { usernameLabel, passwordLabel } = SERVICES[type];
   const propsByField = {
     serverUrl: {
@@ -36,27 +37,34 @@ export function CredentialInputs({
       placeholder: 'https://reader.example.com',
       hint: 'The site’s address or its full API address',
       inputMode: 'url',
+      onSubmitEditing: () => usernameRef.current?.focus(),
     },
-    username: { label: usernameLabel, inputMode: 'email', autoComplete: 'username' },
+    username: {
+      ref: usernameRef,
+      label: usernameLabel,
+      inputMode: 'email',
+      autoComplete: 'username',
+      onSubmitEditing: () => passwordRef.current?.focus(),
+    },
     password: {
+      ref: passwordRef,
       label: passwordLabel,
       autoComplete: 'current-password',
       secureTextEntry: !isPasswordVisible,
       returnKeyType: 'go',
       onSubmitEditing: onSubmit,
-      right: (
-        <TextInput.Icon
-          icon={() => <Icon icon={isPasswordVisible ? EyeOff : Eye} color="onSurfaceVariant" />}
-          accessibilityLabel={isPasswordVisible ? 'Hide password' : 'Show password'}
-          onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-        />
-      ),
+      action: {
+        label: isPasswordVisible ? 'Hide password' : 'Show password',
+        icon: isPasswordVisible ? EyeOff : Eye,
+        onPress: () => setIsPasswordVisible(!isPasswordVisible),
+      },
     },
   } as const;
 
   return fieldNames.map((name) => (
     <TextField
       key={name}
+      returnKeyType="next"
       {...propsByField[name]}
       value={fields[name]}
       errorMessage={fieldErrors[name]?.[0]}
