@@ -1,6 +1,5 @@
 import { subDays } from 'date-fns/subDays';
 import type { CoreServices } from '../core/createCoreServices';
-import type { PickedFile } from '../core/fileExchange';
 import { deleteExpiredArticles } from '../database/repositories/retentionRepository';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import type { Feed } from '../types';
@@ -10,12 +9,12 @@ import { UserError } from '../utils/userError';
 import { addSiteIcon } from './discovery/addSiteIcon';
 import { discoverFeed, type FeedPreview } from './discovery/discoverFeed';
 import { exportOpml } from './exportOpml';
-import type { FetchedFeed } from './fetching/fetchFeed';
+import type { FetchDependencies, FetchedFeed } from './fetching/fetchFeed';
 import { type FeedRedirect, identifyFeeds } from './identifyFeeds';
 import { importOpml, type ImportReport } from './importOpml';
-import { assertOpmlSize } from './parseOpml';
+import { type OpmlFile, readOpmlFile } from './parseOpml';
 import { createProgressStore, type Progress } from './progressStore';
-import { refreshFeeds } from './refreshFeeds';
+import { refreshFeed, refreshFeeds } from './refreshFeeds';
 import { addSubscription, type SubscriptionOptions } from './storing/storeFeed';
 
 export interface FeedService {
@@ -29,17 +28,20 @@ export interface FeedService {
   subscribeToFeed(feed: FetchedFeed, options?: SubscriptionOptions): Promise<Feed>;
   /** Joins a refresh that is already running. Does nothing offline. */
   refreshFeeds(): Promise<void>;
+  /** Refreshes `feed` at once, also during its retry delay. Rejects with the cause of a failure. */
+  retryFeed(feed: Feed): Promise<void>;
   identifyFeeds(feeds: Feed[]): Promise<FeedRedirect[]>;
   /** Deletes the articles that are older than the retention setting. */
   pruneArticles(): Promise<void>;
-  importOpml(file: Pick<PickedFile, 'byteCount' | 'readBytes'>): Promise<ImportReport>;
+  importOpml(file: OpmlFile): Promise<ImportReport>;
   exportOpml(): Promise<void>;
 }
 
-type Dependencies = Pick<
-  CoreServices,
-  'database' | 'httpClient' | 'networkMonitor' | 'settingsStore' | 'fileStore' | 'fileExchange'
->;
+type Dependencies = FetchDependencies &
+  Pick<
+    CoreServices,
+    'database' | 'networkMonitor' | 'settingsStore' | 'fileStore' | 'fileExchange'
+  >;
 
 export function createFeedService(dependencies: Dependencies): FeedService {
   const { database, httpClient, networkMonitor, settingsStore } = dependencies;
@@ -55,7 +57,7 @@ export function createFeedService(dependencies: Dependencies): FeedService {
 
     async previewFeed(address) {
       assertOnline(networkMonitor);
-      const { feed, otherFeeds } = await discoverFeed(httpClient, address);
+      const { feed, otherFeeds } = await discoverFeed(dependencies, address);
       return { feed: await addSiteIcon(httpClient, feed), otherFeeds };
     },
 
@@ -73,6 +75,12 @@ export function createFeedService(dependencies: Dependencies): FeedService {
       return runningRefresh;
     },
 
+    async retryFeed(feed) {
+      assertOnline(networkMonitor);
+      const error = await refreshFeed(dependencies, feed);
+      if (error) throw error;
+    },
+
     identifyFeeds: (feeds) => identifyFeeds(dependencies, feeds),
 
     async pruneArticles() {
@@ -81,12 +89,8 @@ export function createFeedService(dependencies: Dependencies): FeedService {
     },
 
     async importOpml(file) {
-      assertOpmlSize(file.byteCount);
-      return importOpml(
-        { ...dependencies, subscriptionsAdded },
-        await file.readBytes(),
-        importStore,
-      );
+      const opml = await readOpmlFile(file);
+      return importOpml({ ...dependencies, subscriptionsAdded }, opml, importStore);
     },
 
     exportOpml: () => exportOpml(dependencies),

@@ -5,7 +5,7 @@ import type { Feed } from '../types';
 import { formatDay } from '../utils/formatting';
 import { UserError } from '../utils/userError';
 
-/** `message` explains a failure to add a feed; `status` labels a followed feed that is failing. */
+/** `message` explains a failure; `status` labels a followed feed that is failing. */
 const ERROR_TEXTS: Record<FeedErrorCode, { message: string; status: string }> = {
   unreachable: {
     message: 'This site can’t be reached. It may be down, or the address may be wrong.',
@@ -34,13 +34,17 @@ const ERROR_TEXTS: Record<FeedErrorCode, { message: string; status: string }> = 
   malformed: { message: 'This feed is damaged and can’t be read.', status: 'Feed unreadable' },
 };
 
+export function getFeedErrorMessage(code: FeedErrorCode): string {
+  return ERROR_TEXTS[code].message;
+}
+
 export class FeedError extends UserError {
   readonly code: FeedErrorCode;
   /** The time before which the publisher asked not to be contacted again. */
   readonly retryAfter: Date | null;
 
   constructor(code: FeedErrorCode, options: ErrorOptions & { retryAfter?: Date | null } = {}) {
-    super(ERROR_TEXTS[code].message, options);
+    super(getFeedErrorMessage(code), options);
     this.code = code;
     this.retryAfter = options.retryAfter ?? null;
   }

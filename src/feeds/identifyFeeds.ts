@@ -5,11 +5,11 @@ import type { Feed } from '../types';
 import { addSiteIcon } from './discovery/addSiteIcon';
 import { FeedError, returnFeedError } from './feedError';
 import { createRequestLimiter } from './fetching/createRequestLimiter';
-import { fetchFeed } from './fetching/fetchFeed';
+import { type FetchDependencies, fetchFeed } from './fetching/fetchFeed';
 import { getSuccessState, isWaitingForRetry } from './storing/fetchState';
 import { reloadSubscribedFeed, updateSubscription } from './storing/storeFeed';
 
-type Dependencies = Pick<CoreServices, 'database' | 'httpClient' | 'networkMonitor'>;
+type Dependencies = FetchDependencies & Pick<CoreServices, 'database' | 'networkMonitor'>;
 
 export interface FeedRedirect {
   feed: Feed;
@@ -37,7 +37,7 @@ export async function identifyFeeds(
 /** Returns the feed's URL after any permanent redirect. */
 async function identifyFeed(dependencies: Dependencies, feed: Feed): Promise<string> {
   const { database, httpClient, networkMonitor } = dependencies;
-  const result = await fetchFeed(httpClient, feed.url).catch(returnFeedError);
+  const result = await fetchFeed(dependencies, feed.url).catch(returnFeedError);
   if (result instanceof FeedError) {
     // No error is recorded, because the service may reach a feed that the phone cannot.
     const retryAfter = networkMonitor.getState().isOnline ? addDays(new Date(), 1) : null;

@@ -10,13 +10,13 @@ import { addSiteIcon } from './discovery/addSiteIcon';
 import { isYoutubeUrl } from './discovery/youtubeUrls';
 import { FeedError, returnFeedError } from './feedError';
 import { createRequestLimiter } from './fetching/createRequestLimiter';
-import { fetchFeed } from './fetching/fetchFeed';
+import { type FetchDependencies, fetchFeed } from './fetching/fetchFeed';
 import { getFeedUrlKey } from './getFeedUrlKey';
-import { type OpmlFeed, parseOpml } from './parseOpml';
+import type { OpmlFeed, ParsedOpml } from './parseOpml';
 import { type ProgressStore, trackProgress } from './progressStore';
 import { addPendingSubscription, addSubscription } from './storing/storeFeed';
 
-interface Dependencies extends Pick<CoreServices, 'database' | 'httpClient'> {
+interface Dependencies extends FetchDependencies, Pick<CoreServices, 'database'> {
   subscriptionsAdded: Emitter<number[]>;
 }
 
@@ -33,7 +33,7 @@ export interface ImportReport {
   errors: ImportError[];
 }
 
-interface Outcome {
+interface EntryResult {
   addedFeed?: Feed | null;
   error?: ImportError;
 }
@@ -42,24 +42,23 @@ const INVALID_URL_MESSAGE = 'It has no http or https address.';
 
 export async function importOpml(
   dependencies: Dependencies,
-  bytes: Uint8Array,
+  { feeds, invalidTitles }: ParsedOpml,
   progressStore: ProgressStore,
 ): Promise<ImportReport> {
-  const { feeds, invalidTitles } = parseOpml(bytes);
   const entries = await selectNewEntries(dependencies.database, feeds);
   const folderIds = await createFolders(dependencies.database, entries);
   const limitRequest = createRequestLimiter();
   const tasks = entries.map(async (entry) => {
     const folderId = folderIds.get(entry.folderName);
-    const outcome = await limitRequest(entry.url, () => importEntry(dependencies, entry, folderId));
+    const result = await limitRequest(entry.url, () => importEntry(dependencies, entry, folderId));
     // Emitted for each feed, because repeating an interrupted import skips the stored ones.
-    if (outcome.addedFeed) dependencies.subscriptionsAdded.emit([outcome.addedFeed.id]);
-    return outcome;
+    if (result.addedFeed) dependencies.subscriptionsAdded.emit([result.addedFeed.id]);
+    return result;
   });
-  const outcomes = await trackProgress(progressStore, tasks);
+  const results = await trackProgress(progressStore, tasks);
 
-  const addedFeeds = outcomes.flatMap(({ addedFeed }) => addedFeed ?? []);
-  const fetchErrors = outcomes.flatMap(({ error }) => error ?? []);
+  const addedFeeds = results.flatMap(({ addedFeed }) => addedFeed ?? []);
+  const fetchErrors = results.flatMap(({ error }) => error ?? []);
   const urlErrors = invalidTitles.map((title) => ({ title, message: INVALID_URL_MESSAGE }));
   return {
     addedFeeds,
@@ -101,11 +100,12 @@ async function createFolders(
 }
 
 async function importEntry(
-  { database, httpClient }: Dependencies,
+  dependencies: Dependencies,
   entry: OpmlFeed,
   folderId: number | undefined,
-): Promise<Outcome> {
-  const result = await fetchFeed(httpClient, entry.url).catch(returnFeedError);
+): Promise<EntryResult> {
+  const { database, httpClient } = dependencies;
+  const result = await fetchFeed(dependencies, entry.url).catch(returnFeedError);
   if (!(result instanceof FeedError)) {
     const fetched = await addSiteIcon(httpClient, result);
     const options = { title: entry.title, folderId };

@@ -1,15 +1,26 @@
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
-/** Parsing is synchronous and needs many times the document's size in memory. */
 export const MAX_FEED_BYTES = 20 * BYTES_PER_MEGABYTE;
 
-/** Parsing time depends more on the count of XML tags or JSON brackets than on the size. */
+/** Parsing time depends more on the count of XML tags, or JSON brackets and keys, than on size. */
 export const MAX_FEED_TAG_COUNT = 300_000;
 
 export const MAX_FEED_ITEM_COUNT = 10_000;
 
+/** Outside CDATA, the XML parser needs up to 200 bytes for each character of one tag or text. */
+export const MAX_XML_NODE_LENGTH = 1_000_000;
+
+/** Of a title, a name or a feed's description. The rest is dropped. */
+export const MAX_TEXT_LENGTH = 10_000;
+
+/** Of an item's content. The rest is dropped. */
+export const MAX_HTML_LENGTH = 1_000_000;
+
 /** High enough for an article whose publisher leaves a tag open in every paragraph. */
 export const MAX_HTML_DEPTH = 1000;
+
+/** Building a batch of rows blocks the JavaScript thread, and inserting it does not. */
+export const MAX_ITEMS_PER_INSERT = 50;
 
 export const MAX_OPML_BYTES = 2 * BYTES_PER_MEGABYTE;
 

@@ -1,13 +1,18 @@
 import { resolveHttpUrl } from '../utils/urls';
 import { FeedError } from './feedError';
 import { MAX_FEED_BYTES, MAX_FEED_ITEM_COUNT } from './limits';
+import { classifyFeed, type FeedKind } from './parsing/classifyFeed';
+import { decodeText } from './parsing/decodeText';
 import { convertToPlainText } from './parsing/feedText';
 import { normalizeItem, type ParsedItem } from './parsing/normalizeItem';
-import { parseRawFeed } from './parsing/parseRawFeed';
+import { parseJsonBatches } from './parsing/parseJsonBatches';
+import { parseXmlBatches } from './parsing/parseXmlBatches';
+import type { RawFeed } from './parsing/rawFeed';
+import { BATCH_LENGTH } from './parsing/splitXml';
 import { removeLogins } from './urlLogins';
 
 export interface ParsedFeed {
-  kind: 'rss' | 'channel' | 'podcast';
+  kind: FeedKind;
   title: string | null;
   description: string | null;
   siteUrl: string | null;
@@ -27,19 +32,49 @@ interface FeedSource {
   charset?: string;
 }
 
-/** A show stores no text-only item, so a blog that often posts audio must not count as one. */
-const MIN_AUDIO_SHARE = { withPodcastCategory: 0.5, withoutPodcastCategory: 0.9 };
-
 /** Parses RSS 2.0, RSS 1.0, Atom or JSON Feed. Any other input throws a `FeedError`. */
-export function parseFeed({ bytes, feedUrl, charset }: FeedSource): ParsedFeed {
-  if (bytes.length > MAX_FEED_BYTES) throw new FeedError('tooLarge');
-  const feed = parseRawFeed(bytes, charset);
-  if (feed.items.length > MAX_FEED_ITEM_COUNT) throw new FeedError('tooLarge');
+export function parseFeed(source: FeedSource): ParsedFeed {
+  const steps = parseInSteps(source);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
 
+/** Like `parseFeed`, but awaits `yieldToEventLoop` before each batch of a large feed's items. */
+export async function parseFeedAsync(
+  source: FeedSource,
+  yieldToEventLoop: () => Promise<void>,
+): Promise<ParsedFeed> {
+  if (source.bytes.length <= BATCH_LENGTH) return parseFeed(source);
+  const steps = parseInSteps(source);
+  for (;;) {
+    await yieldToEventLoop();
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+function* parseInSteps({ bytes, feedUrl, charset }: FeedSource): Generator<void, ParsedFeed> {
+  if (bytes.length > MAX_FEED_BYTES) throw new FeedError('tooLarge');
+  const text = decodeText(bytes, charset).trim();
+  const items: ParsedItem[] = [];
+  let feed: RawFeed = { items: [] };
+  for (feed of text.startsWith('{') ? parseJsonBatches(text) : parseXmlBatches(text)) {
+    if (items.length + feed.items.length > MAX_FEED_ITEM_COUNT) throw new FeedError('tooLarge');
+    const baseUrl = getBaseUrl(feed, feedUrl);
+    items.push(...feed.items.map((item) => normalizeItem(item, baseUrl)));
+    yield;
+  }
+  return normalizeFeed(feed, items, getBaseUrl(feed, feedUrl));
+}
+
+function getBaseUrl(feed: RawFeed, feedUrl: string): string {
   // A relative link would otherwise inherit a private feed's login or token, and be shared with it.
   const documentUrl = removeLogins(feedUrl).replace(/\?.*/, '');
-  const baseUrl = resolveHttpUrl(feed.baseUrl, documentUrl) ?? documentUrl;
-  const items = feed.items.map((item) => normalizeItem(item, baseUrl));
+  return resolveHttpUrl(feed.baseUrl, documentUrl) ?? documentUrl;
+}
+
+function normalizeFeed(feed: RawFeed, items: ParsedItem[], baseUrl: string): ParsedFeed {
   return {
     kind: classifyFeed(items, feed.hasPodcastCategory),
     title: convertToPlainText(feed.title),
@@ -50,14 +85,4 @@ export function parseFeed({ bytes, feedUrl, charset }: FeedSource): ParsedFeed {
     language: feed.language ?? null,
     items,
   };
-}
-
-function classifyFeed(items: ParsedItem[], hasPodcastCategory = false): ParsedFeed['kind'] {
-  if (items.length === 0) return hasPodcastCategory ? 'podcast' : 'rss';
-  const audioShare = items.filter((item) => item.audioUrl).length / items.length;
-  const minAudioShare = hasPodcastCategory
-    ? MIN_AUDIO_SHARE.withPodcastCategory
-    : MIN_AUDIO_SHARE.withoutPodcastCategory;
-  if (audioShare >= minAudioShare) return 'podcast';
-  return items.every((item) => item.isVideoPage) ? 'channel' : 'rss';
 }

@@ -1,10 +1,12 @@
 import { type Opml, parseOpml as parseOpmlDocument } from 'feedsmith';
+import type { PickedFile } from '../core/fileExchange';
 import { formatCount } from '../utils/formatting';
 import { resolveHttpUrl } from '../utils/urls';
 import { UserError } from '../utils/userError';
 import { BYTES_PER_MEGABYTE, MAX_OPML_BYTES, MAX_OPML_ENTRY_COUNT } from './limits';
 import { decodeText } from './parsing/decodeText';
 import { convertToPlainText } from './parsing/feedText';
+import { hasOversizedNode } from './parsing/hasOversizedNode';
 
 export interface OpmlFeed {
   url: string;
@@ -21,7 +23,15 @@ export interface ParsedOpml {
   invalidTitles: string[];
 }
 
-export function assertOpmlSize(byteCount: number): void {
+export type OpmlFile = Pick<PickedFile, 'byteCount' | 'readBytes'>;
+
+/** Refuses an oversized `file` without reading it. */
+export async function readOpmlFile(file: OpmlFile): Promise<ParsedOpml> {
+  assertOpmlSize(file.byteCount);
+  return parseOpml(await file.readBytes());
+}
+
+function assertOpmlSize(byteCount: number): void {
   if (byteCount > MAX_OPML_BYTES) {
     const limit = `${MAX_OPML_BYTES / BYTES_PER_MEGABYTE} MB`;
     throw new UserError(`This file is over the ${limit} limit`);
@@ -56,6 +66,7 @@ function parseOutlines(bytes: Uint8Array): Opml.Outline<string>[] {
     const text = decodeText(bytes);
     // feedsmith accepts a file that is cut between two tags, and rejects one with no outline.
     if (!/<\/opml\s*>/i.test(text)) throw new Error('The opml element has no end tag');
+    if (hasOversizedNode(text)) throw new Error('A node exceeds MAX_XML_NODE_LENGTH');
     if (!/<outline/i.test(text)) return [];
     return parseOpmlDocument(text).body?.outlines ?? [];
   } catch (error) {

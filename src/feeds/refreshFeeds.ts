@@ -3,17 +3,17 @@ import type { Database } from '../database/createDatabase';
 import { listSubscribedFeeds, updateFeeds } from '../database/repositories/feedRepository';
 import type { Feed } from '../types';
 import { addSiteIcon } from './discovery/addSiteIcon';
-import { returnFeedError } from './feedError';
+import { type FeedError, returnFeedError } from './feedError';
 import { createRequestLimiter } from './fetching/createRequestLimiter';
 import { type Download, downloadDocument } from './fetching/downloadDocument';
-import { type FetchedFeed, parseDownload } from './fetching/fetchFeed';
+import { type FetchDependencies, type FetchedFeed, parseDownload } from './fetching/fetchFeed';
 import { hashBytes } from './fetching/hashBytes';
 import { type ProgressStore, trackProgress } from './progressStore';
 import { getFailureState, getSuccessState, isWaitingForRetry } from './storing/fetchState';
 import { findStoredFeed } from './storing/findFeed';
 import { isSuppliedBySync, reloadSubscribedFeed, updateSubscription } from './storing/storeFeed';
 
-type Dependencies = Pick<CoreServices, 'database' | 'httpClient' | 'networkMonitor'>;
+type Dependencies = FetchDependencies & Pick<CoreServices, 'database' | 'networkMonitor'>;
 
 /** Refreshes every feed that is due. A publisher's failure is recorded on its feed, not thrown. */
 export async function refreshFeeds(
@@ -29,18 +29,26 @@ export async function refreshFeeds(
   await trackProgress(progressStore, tasks);
 }
 
-async function refreshFeed(dependencies: Dependencies, feed: Feed): Promise<void> {
+/** Returns the publisher's failure, or null. */
+export async function refreshFeed(
+  dependencies: Dependencies,
+  feed: Feed,
+): Promise<FeedError | null> {
   const { database, httpClient, networkMonitor } = dependencies;
   try {
     const download = await downloadDocument(httpClient, feed.url, { validators: feed });
     const isUnchanged = download.isNotModified || hashBytes(download.bytes) === feed.contentHash;
-    let fetched = isUnchanged ? null : parseDownload(download);
+    let fetched = isUnchanged ? null : await parseDownload(dependencies, download);
     if (fetched && !feed.lastFetched) fetched = await addSiteIcon(httpClient, fetched);
     await database.transaction((transaction) => storeRefresh(transaction, feed, download, fetched));
+    return null;
   } catch (error) {
-    const failureState = getFailureState(returnFeedError(error), feed.failingSince);
+    const feedError = returnFeedError(error);
     // A connection that was lost during the refresh is no fault of the feed.
-    if (networkMonitor.getState().isOnline) await updateFeeds(database, [feed.id], failureState);
+    if (networkMonitor.getState().isOnline) {
+      await updateFeeds(database, [feed.id], getFailureState(feedError, feed.failingSince));
+    }
+    return feedError;
   }
 }
 

@@ -30,6 +30,14 @@ export function buildRss(items: string[], channelElements = '') {
     </rss>`;
 }
 
+export function buildJsonFeed(items: object[]) {
+  return JSON.stringify({
+    version: 'https://jsonfeed.org/version/1.1',
+    title: 'Harbor Post',
+    items,
+  });
+}
+
 export function buildArticleItem(title: string, guid = title) {
   return `<title>${title}</title><guid>${guid}</guid><link>/stories/${title}</link>`;
 }
@@ -65,9 +73,12 @@ export async function createFeedFixture() {
   }
 
   async function exportOpmlText() {
-    const shareFile = jest.spyOn(core.fileExchange, 'shareFile');
+    let sharedUri = '';
+    core.fileExchange.shareFile = async ({ uri }) => {
+      sharedUri = uri;
+    };
     await service.exportOpml();
-    return String(core.fileStore.contentByUri.get(shareFile.mock.lastCall![0].uri));
+    return String(core.fileStore.contentByUri.get(sharedUri));
   }
 
   return {

@@ -65,6 +65,13 @@ test('times out on a body that stalls', async () => {
   await expect(download).rejects.toMatchObject({ code: 'timeout' });
 });
 
+test('applies one timeout to a chain of redirects', async () => {
+  const redirectSlowly = (_request, response) =>
+    setTimeout(() => response.writeHead(302, { location: '/' }).end(), 50);
+
+  await expect(downloadFromServer(redirectSlowly, 200)).rejects.toMatchObject({ code: 'timeout' });
+});
+
 describe('a sync request', () => {
   test('does not reach the other server that a redirect names', async () => {
     const otherListener = jest.fn((_request, response) => response.end());

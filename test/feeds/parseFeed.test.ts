@@ -1,8 +1,6 @@
-import { MAX_FEED_BYTES, MAX_FEED_ITEM_COUNT } from '../../src/feeds/limits';
 import { parseFeed } from '../../src/feeds/parseFeed';
 import {
-  buildArticleItem,
-  buildEpisodeItem,
+  buildJsonFeed,
   buildRss,
   FEED_URL,
   FILE_VARIANTS,
@@ -19,11 +17,9 @@ const RDF = `<rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#"
   <channel><title>Harbor Post</title></channel>
   <item><title>Café opens</title><link>/cafe</link><dc:date>2024-03-05T09:30Z</dc:date></item>
 </rdf:RDF>`;
-const JSON_FEED = JSON.stringify({
-  version: 'https://jsonfeed.org/version/1.1',
-  title: 'Harbor Post',
-  items: [{ id: '1', title: 'Café opens', url: '/cafe', date_published: '2024-03-05T09:30:00Z' }],
-});
+const JSON_FEED = buildJsonFeed([
+  { id: '1', title: 'Café opens', url: '/cafe', date_published: '2024-03-05T09:30:00Z' },
+]);
 
 function buildAtom(entry: string, feedAttributes = '') {
   return `<feed xmlns="http://www.w3.org/2005/Atom" ${feedAttributes}>
@@ -129,68 +125,37 @@ test.each([
   expect(parseRssItem(element).imageUrl).toBe('https://harbor.test/a.jpg');
 });
 
-describe('podcasts', () => {
-  test.each([
-    ['audio enclosures', [buildEpisodeItem('One')], 'podcast'],
-    ['untyped audio enclosures', ['<enclosure url="/one.mp3?source=rss"/>'], 'podcast'],
-    ['image enclosures', ['<enclosure url="/one.jpg" type="image/jpeg"/>'], 'rss'],
-    ['occasional audio', [buildEpisodeItem('One'), buildArticleItem('Two')], 'rss'],
-    ['links to videos', ['<link>https://www.youtube.com/watch?v=abc</link>'], 'channel'],
-  ])('classifies a feed with %s', (_content, items, expectedKind) => {
-    expect(parseFeedText(buildRss(items)).kind).toBe(expectedKind);
-  });
-
-  test.each([
-    '3725',
-    '3725.2',
-    '62:05',
-    '1:02:05',
-    '1:2:5',
-    '01:02:05.200',
-    '1h 2m 5s',
-    'PT1H2M5S',
-    '<![CDATA[62 min 5 sec]]>',
-  ])('reads the duration %s', (duration) => {
-    const item = `${buildEpisodeItem('One')}<itunes:duration>${duration}</itunes:duration>`;
-
-    expect(parseRssItem(item).durationSec).toBe(3725);
-  });
-
-  test('reads inline chapters in time order', () => {
-    const item = `<psc:chapters>
-      <psc:chapter start="07:30" title="Radar"/><psc:chapter start="0" title="The walk in"/>
-    </psc:chapters>`;
-
-    expect(parseRssItem(item).chapters).toEqual([
-      { title: 'The walk in', startSec: 0 },
-      { title: 'Radar', startSec: 450 },
-    ]);
-  });
-
-  test('reads the URL of a chapters file', () => {
-    const item = '<podcast:chapters url="/chapters.json" type="application/json+chapters"/>';
-
-    expect(parseRssItem(item).chaptersUrl).toBe('https://harbor.test/chapters.json');
-  });
+test.each([
+  ['&lt;a href=&quot;/a?b=1&amp;amp;c=2&quot;&gt;Caf&#233;', '<a href="/a?b=1&amp;c=2">Café'],
+  ['&lt;code&gt;&amp;lt;b&amp;gt;', '<code>&lt;b&gt;'],
+  ['&lt;code&gt;a[b[0]]&gt;1', '<code>a[b[0]]>1'],
+  ['&lt;!--more--&gt;Fares', '<!--more-->Fares'],
+])('decodes the escaped content %s once', (description, expected) => {
+  expect(parseRssItem(`<description>${description}</description>`).contentHtml).toBe(expected);
 });
 
-test.each([
-  ['an empty document', '', 'notAFeed'],
-  ['a web page', '<!doctype html><html><title>Harbor Post</title></html>', 'notAFeed'],
-  [
-    'a web page that quotes a feed',
-    `<!doctype html><html><textarea>${RSS}</textarea></html>`,
-    'notAFeed',
-  ],
-  ['other JSON', '{"status":"ok"}', 'notAFeed'],
-  ['a truncated feed', RSS.slice(0, RSS.indexOf('Second')), 'malformed'],
-  ['a truncated JSON Feed', JSON_FEED.slice(0, -5), 'malformed'],
-  ['an unsupported encoding', RSS.replace('?>', ' encoding="ISO-2022-KR"?>'), 'notAFeed'],
-  ['deep nesting', buildRss(['<a>'.repeat(50_000)]), 'malformed'],
-  ['deeply nested JSON', `{"items":${'['.repeat(1_000_000)}`, 'tooLarge'],
-  ['too many elements', buildRss(['<a/>'.repeat(1_000_000)]), 'tooLarge'],
-  ['too many items', buildRss(Array(MAX_FEED_ITEM_COUNT + 1).fill('<title>A</title>')), 'tooLarge'],
-  ['too many bytes', RSS.padEnd(MAX_FEED_BYTES + 1), 'tooLarge'],
-])('rejects %s', (_input, text, code) => {
-  expect(() => parseFeedText(text)).toThrow(expect.objectContaining({ code }));
+test('parses an Atom feed whose content quotes RSS', () => {
+  const atom = buildAtom('<content><![CDATA[Start with <rss version="2.0">.]]></content>');
+
+  expect(parseFeedText(atom).items).toHaveLength(1);
+});
+
+test('keeps an RSS 1.0 item that the channel’s sequence omits', () => {
+  const rdf = RDF.replace(
+    '</channel>',
+    `<items><rdf:Seq><rdf:li rdf:resource="/ferry"/></rdf:Seq></items></channel>
+    <item rdf:about="/ferry"><title>Ferry</title></item>`,
+  );
+
+  expect(parseFeedText(rdf).items).toMatchObject([{ title: 'Ferry' }, { title: 'Café opens' }]);
+});
+
+test('does not read an item with a length element as an array of that length', () => {
+  expect(parseRssItem('<title>Ferry</title><length>3600</length>').title).toBe('Ferry');
+});
+
+test('does not expand a declared entity', () => {
+  const rss = `<!DOCTYPE rss [<!ENTITY name "Ferry">]>${buildRss(['<title>&name;</title>'])}`;
+
+  expect(parseFeedText(rss).items[0].title).toBe('&name;');
 });

@@ -1,4 +1,4 @@
-import { MAX_OPML_BYTES, MAX_OPML_ENTRY_COUNT } from '../../src/feeds/limits';
+import { MAX_OPML_BYTES, MAX_OPML_ENTRY_COUNT, MAX_XML_NODE_LENGTH } from '../../src/feeds/limits';
 import { parseOpml } from '../../src/feeds/parseOpml';
 import { buildOpml, buildRss, FEED_URL, FILE_VARIANTS } from './feedFixtures';
 
@@ -56,6 +56,7 @@ test.each([
   ['a file that ends inside a tag', NESTED_OPML.slice(0, NESTED_OPML.indexOf('coast'))],
   ['a file that ends between tags', NESTED_OPML.slice(0, NESTED_OPML.indexOf('</outline>'))],
   ['deep nesting', buildOpml('<outline text="a">'.repeat(50_000))],
+  ['an oversized tag', buildOpml(`<outline text="a"${' b'.repeat(MAX_XML_NODE_LENGTH / 2)}/>`)],
 ])('rejects %s', (_input, text) => {
   expect(() => parseOpml(Buffer.from(text))).toThrow('Not a valid OPML file');
 });
@@ -68,4 +69,11 @@ test('rejects a file over the entry limit', () => {
 
 test('rejects a file over the size limit', () => {
   expect(() => parseOpml(new Uint8Array(MAX_OPML_BYTES + 1))).toThrow('2 MB limit');
+});
+
+test('does not expand a declared entity', () => {
+  const opml = `<!DOCTYPE opml [<!ENTITY name "Harbor Post">]>
+    <opml><body><outline text="&name;" xmlUrl="${FEED_URL}"/></body></opml>`;
+
+  expect(parseOpml(Buffer.from(opml)).feeds).toMatchObject([{ title: '&name;' }]);
 });

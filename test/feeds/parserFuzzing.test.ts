@@ -6,6 +6,7 @@ import { UserError } from '../../src/utils/userError';
 import {
   buildArticleItem,
   buildEpisodeItem,
+  buildJsonFeed,
   buildOpml,
   buildRss,
   FEED_URL,
@@ -56,9 +57,7 @@ const jsonItems = fc.dictionary(
   fc.constantFrom('id', 'url', 'title', 'content_text', 'date_published', 'attachments', 'authors'),
   fc.jsonValue({ maxDepth: 2 }),
 );
-const jsonDocuments = fc
-  .array(jsonItems, { maxLength: 3 })
-  .map((items) => JSON.stringify({ version: 'https://jsonfeed.org/version/1', title: 'A', items }));
+const jsonDocuments = fc.array(jsonItems, { maxLength: 3 }).map(buildJsonFeed);
 const opmlDocuments = generateMutations(
   buildOpml(`<outline text="News"><outline text="Harbor Post" xmlUrl="${FEED_URL}"/></outline>`),
 );

@@ -10,6 +10,10 @@ function buildFeedLink(href: string, title = '') {
   return `<link rel="alternate" type="application/rss+xml" href="${href}" title="${title}">`;
 }
 
+function rejectWithTimeout() {
+  return Promise.reject(new AxiosError('timeout', AxiosError.ETIMEDOUT));
+}
+
 test('stores nothing', async () => {
   const { service, publishItems, listFeeds } = await createFeedFixture();
   publishItems([]);
@@ -125,7 +129,7 @@ test.each([
   ['having trouble', { status: 500 }],
   ['redirects', { status: 302, headers: { location: SITE_URL } }],
   ['redirects', { status: 302, headers: { location: 'file:///feed.xml' } }],
-  ['took too long', () => Promise.reject(new AxiosError('timeout', AxiosError.ETIMEDOUT))],
+  ['took too long', rejectWithTimeout],
 ])('says "%s" for the response %j', async (message, response) => {
   const { service, httpServer } = await createFeedFixture();
   httpServer.setRoute(SITE_URL, response);
@@ -138,4 +142,14 @@ test('says that the phone is offline', async () => {
   networkMonitor.setState({ isOnline: false });
 
   await expect(service.previewFeed(FEED_URL)).rejects.toThrow('offline');
+});
+
+test('requests no other declared feed after one times out', async () => {
+  const { service, httpServer } = await createFeedFixture();
+  httpServer.setRoute(SITE_URL, { body: buildFeedLink('/feed') + buildFeedLink('/sport') });
+  httpServer.setRoute(FEED_URL, rejectWithTimeout);
+
+  await expect(service.previewFeed(SITE_URL)).rejects.toThrow('took too long');
+
+  expect(httpServer.requests.at(-1).url.href).toBe(FEED_URL);
 });

@@ -1,18 +1,15 @@
 import { and, eq, not, type SQL, sql } from 'drizzle-orm';
 import type { Article, Episode } from '../../types';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
 import { articles, episodes, prunedArticles } from '../schema';
+import { selectRows } from '../selectRows';
 
 export type ArticleIdentity = Pick<Article, 'guid' | 'url' | 'title'>;
 export type EpisodeIdentity = Pick<Episode, 'guid' | 'title' | 'audioUrl' | 'publishedAt'>;
 export type NewEpisode = typeof episodes.$inferInsert;
 
 type IdentityTable = typeof articles | typeof prunedArticles;
-
-/** Keeps an INSERT below SQLite's limit of 32,766 bound parameters. */
-const INSERT_BATCH_SIZE = 500;
 
 /** Matches the rows that have the guid or the URL of one of `items`. */
 function isListed(table: IdentityTable, items: ArticleIdentity[]): SQL {
@@ -60,13 +57,11 @@ export function listKnownEpisodes(database: Database, feedId: number): Promise<E
 
 /** Inserts `newEpisodes`. Of an episode that is already stored, only the audio URL changes. */
 export async function upsertEpisodes(database: Database, newEpisodes: NewEpisode[]): Promise<void> {
-  for (const batch of splitIntoBatches(newEpisodes, INSERT_BATCH_SIZE)) {
-    await database
-      .insert(episodes)
-      .values(batch)
-      .onConflictDoUpdate({
-        target: [episodes.feedId, episodes.guid],
-        set: { audioUrl: sql`excluded.audio_url` },
-      });
-  }
+  await database
+    .insert(episodes)
+    .select(selectRows(episodes, newEpisodes))
+    .onConflictDoUpdate({
+      target: [episodes.feedId, episodes.guid],
+      set: { audioUrl: sql`excluded.audio_url` },
+    });
 }

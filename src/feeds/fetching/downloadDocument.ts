@@ -29,10 +29,11 @@ export interface Download {
 
 interface DownloadOptions {
   validators?: Validators;
+  /** For the whole download, with its redirects. */
   timeoutMs?: number;
 }
 
-const DEFAULT_TIMEOUT_MS = 30_000;
+export const DOWNLOAD_TIMEOUT_MS = 30_000;
 const MAX_RETRY_AFTER_HOURS = 24;
 const ACCEPTED_TYPES =
   'application/rss+xml, application/atom+xml, application/feed+json, */*;q=0.8';
@@ -48,11 +49,14 @@ const ERROR_CODES_BY_STATUS: Record<number, FeedErrorCode> = {
 export async function downloadDocument(
   httpClient: AxiosInstance,
   url: string,
-  options: DownloadOptions = {},
+  { validators, timeoutMs = DOWNLOAD_TIMEOUT_MS }: DownloadOptions = {},
 ): Promise<Download> {
+  const deadline = Date.now() + timeoutMs;
   let finalUrl = url;
   let permanentUrl = url;
   for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount += 1) {
+    // To axios, a timeout of 0 means none.
+    const options = { validators, timeoutMs: Math.max(deadline - Date.now(), 1) };
     const response = await sendRequest(httpClient, finalUrl, options);
     if (!REDIRECT_STATUSES.includes(response.status)) {
       return { finalUrl, permanentUrl, ...readResponse(response) };
@@ -70,7 +74,7 @@ export async function downloadDocument(
 async function sendRequest(
   httpClient: AxiosInstance,
   url: string,
-  { validators, timeoutMs = DEFAULT_TIMEOUT_MS }: DownloadOptions,
+  { validators, timeoutMs }: DownloadOptions,
 ): Promise<AxiosResponse<ArrayBuffer>> {
   try {
     return await httpClient.get(url, {

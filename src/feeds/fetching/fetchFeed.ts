@@ -1,5 +1,5 @@
-import type { AxiosInstance } from 'axios';
-import { type ParsedFeed, parseFeed } from '../parseFeed';
+import type { CoreServices } from '../../core/createCoreServices';
+import { type ParsedFeed, parseFeedAsync } from '../parseFeed';
 import { type Download, downloadDocument, type Validators } from './downloadDocument';
 import { hashBytes } from './hashBytes';
 
@@ -9,16 +9,19 @@ export interface FetchedFeed extends ParsedFeed, Validators {
   contentHash: string;
 }
 
-export function parseDownload(download: Download): FetchedFeed {
-  const { bytes, charset, finalUrl, permanentUrl, validators } = download;
-  return {
-    ...parseFeed({ bytes, charset, feedUrl: finalUrl }),
-    ...validators,
-    url: permanentUrl,
-    contentHash: hashBytes(bytes),
-  };
+export type FetchDependencies = Pick<CoreServices, 'httpClient' | 'yieldToEventLoop'>;
+
+export async function parseDownload(
+  { yieldToEventLoop }: FetchDependencies,
+  { bytes, charset, finalUrl, permanentUrl, validators }: Download,
+): Promise<FetchedFeed> {
+  const feed = await parseFeedAsync({ bytes, charset, feedUrl: finalUrl }, yieldToEventLoop);
+  return { ...feed, ...validators, url: permanentUrl, contentHash: hashBytes(bytes) };
 }
 
-export async function fetchFeed(httpClient: AxiosInstance, url: string): Promise<FetchedFeed> {
-  return parseDownload(await downloadDocument(httpClient, url));
+export async function fetchFeed(
+  dependencies: FetchDependencies,
+  url: string,
+): Promise<FetchedFeed> {
+  return parseDownload(dependencies, await downloadDocument(dependencies.httpClient, url));
 }

@@ -1,20 +1,23 @@
 import { decodeHTMLStrict, escapeText } from 'entities';
 import { convertHtmlToText } from '../../utils/convertHtmlToText';
+import { MAX_HTML_LENGTH, MAX_TEXT_LENGTH } from '../limits';
 
 /** A closing or void tag. An opening tag alone may be text, as in "Vec<T>". */
 const MARKUP_PATTERN = /<\/[a-z][a-z\d]*>|<(?:br|img)[\s/>]/i;
 
 /** Converts a title or name, which publishers send as text or as HTML, to one line of text. */
-export function convertToPlainText(value: string | undefined): string | null {
+export function convertToPlainText(value: string | null | undefined): string | null {
   if (!value) return null;
-  const text = MARKUP_PATTERN.test(value) ? convertHtmlToText(value) : decodeHTMLStrict(value);
+  const source = value.slice(0, MAX_TEXT_LENGTH);
+  const text = MARKUP_PATTERN.test(source) ? convertHtmlToText(source) : decodeHTMLStrict(source);
   return text.replace(/[\s\p{Cc}]+/gu, ' ').trim() || null;
 }
 
 /** Makes a paragraph of each line of `text`. */
 export function convertTextToHtml(text: string | undefined): string | undefined {
   return text
-    ?.split('\n')
+    ?.slice(0, MAX_HTML_LENGTH)
+    .split('\n')
     .filter((line) => line.trim())
     .map((line) => `<p>${escapeText(line.trim())}</p>`)
     .join('');

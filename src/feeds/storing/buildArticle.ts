@@ -1,7 +1,7 @@
 import { escapeAttribute } from 'entities';
 import type { NewArticle } from '../../database/repositories/articleRepository';
 import { convertHtmlToText } from '../../utils/convertHtmlToText';
-import { flattenDeepHtml } from '../parsing/flattenDeepHtml';
+import { limitHtml } from '../parsing/limitHtml';
 import { isVideoPageUrl } from '../parsing/normalizeItem';
 import { findContentImage } from './findContentImage';
 import type { IdentifiedItem } from './identifyItems';
@@ -12,7 +12,7 @@ type ArticleSource = Partial<IdentifiedItem> &
 /** Builds an article from a feed's item or a sync service's entry. */
 export function buildArticle(item: ArticleSource): NewArticle {
   const { guid, title, url, author, publishedAt, isVideoPage = isVideoPageUrl(url) } = item;
-  const contentHtml = flattenDeepHtml(item.contentHtml ?? '');
+  const contentHtml = limitHtml(item.contentHtml ?? '');
   const bodyText = convertHtmlToText(contentHtml);
   return {
     guid,

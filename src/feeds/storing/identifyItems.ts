@@ -1,5 +1,6 @@
 import { convertHtmlToText } from '../../utils/convertHtmlToText';
 import { truncateText } from '../../utils/truncateText';
+import { limitHtml } from '../parsing/limitHtml';
 import type { ParsedItem } from '../parsing/normalizeItem';
 
 /** An item with the values that storage requires and that a publisher may omit. */
@@ -38,5 +39,6 @@ export function findSharedUrls(items: ParsedItem[]): Set<string | null> {
 
 /** Titles an untitled item, such as a microblog post, with the start of its text. */
 export function deriveTitle(contentHtml: string): string {
-  return truncateText(convertHtmlToText(contentHtml), MAX_DERIVED_TITLE_LENGTH) || 'Untitled';
+  const text = convertHtmlToText(limitHtml(contentHtml));
+  return truncateText(text, MAX_DERIVED_TITLE_LENGTH) || 'Untitled';
 }

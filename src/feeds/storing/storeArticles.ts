@@ -5,6 +5,8 @@ import {
   releasePrunedArticles,
 } from '../../database/repositories/feedItemRepository';
 import type { Feed } from '../../types';
+import { splitIntoBatches } from '../../utils/splitIntoBatches';
+import { MAX_ITEMS_PER_INSERT } from '../limits';
 import { buildArticle } from './buildArticle';
 import type { IdentifiedItem } from './identifyItems';
 import { selectNewItems } from './selectNewItems';
@@ -16,12 +18,14 @@ export async function storeArticles(
   items: IdentifiedItem[],
 ): Promise<void> {
   if (items.length === 0) return;
-  const knownArticles = await listKnownArticles(database, id, items);
-  const newArticles = selectNewItems(items, knownArticles).map((item) => ({
-    ...buildArticle(item),
-    // The publisher may have listed a pruned article again after its record was released.
-    read: prunedThrough !== null && item.publishedAt <= prunedThrough,
-  }));
-  await insertArticles(database, id, newArticles);
+  const newItems = selectNewItems(items, await listKnownArticles(database, id, items));
+  for (const batch of splitIntoBatches(newItems, MAX_ITEMS_PER_INSERT)) {
+    const newArticles = batch.map((item) => ({
+      ...buildArticle(item),
+      // The publisher may have listed a pruned article again after its record was released.
+      read: prunedThrough !== null && item.publishedAt <= prunedThrough,
+    }));
+    await insertArticles(database, id, newArticles);
+  }
   await releasePrunedArticles(database, id, items);
 }

@@ -6,8 +6,12 @@ import {
   upsertEpisodes,
 } from '../../database/repositories/feedItemRepository';
 import type { Feed } from '../../types';
-import { flattenDeepHtml } from '../parsing/flattenDeepHtml';
+import { splitIntoBatches } from '../../utils/splitIntoBatches';
+import { MAX_ITEMS_PER_INSERT } from '../limits';
+import { limitHtml } from '../parsing/limitHtml';
 import type { IdentifiedItem } from './identifyItems';
+
+type AudioItem = IdentifiedItem & { audioUrl: string };
 
 /** Inserts the new episodes among `items`, and updates those whose audio has moved. */
 export async function storeEpisodes(
@@ -16,6 +20,18 @@ export async function storeEpisodes(
   items: IdentifiedItem[],
 ): Promise<void> {
   const knownEpisodes = await listKnownEpisodes(database, feed.id);
+  const changedItems = selectChangedItems(items, knownEpisodes);
+  for (const batch of splitIntoBatches(changedItems, MAX_ITEMS_PER_INSERT)) {
+    const newEpisodes = batch.map((item) => buildEpisode(item, feed.id));
+    await upsertEpisodes(database, newEpisodes);
+  }
+}
+
+/** An item that matches one of `knownEpisodes` is returned with that episode's guid. */
+function selectChangedItems(
+  items: IdentifiedItem[],
+  knownEpisodes: EpisodeIdentity[],
+): AudioItem[] {
   const listedGuids = new Set(items.map(({ guid }) => guid));
   const episodesByKey = new Map<string, EpisodeIdentity>();
   for (const episode of knownEpisodes) {
@@ -24,14 +40,13 @@ export async function storeEpisodes(
     keys.forEach((key) => episodesByKey.set(key, episode));
   }
 
-  const changedEpisodes = items.flatMap((item) => {
-    if (!item.audioUrl) return [];
-    const episode = buildEpisode(item, item.audioUrl, feed.id);
-    const [known] = getIdentityKeys(episode).flatMap((key) => episodesByKey.get(key) ?? []);
-    if (known?.audioUrl === episode.audioUrl) return [];
-    return [{ ...episode, guid: known?.guid ?? episode.guid }];
-  });
-  await upsertEpisodes(database, changedEpisodes);
+  return items
+    .filter((item): item is AudioItem => item.audioUrl !== null)
+    .flatMap((item) => {
+      const [episode] = getIdentityKeys(item).flatMap((key) => episodesByKey.get(key) ?? []);
+      if (!episode) return item;
+      return episode.audioUrl === item.audioUrl ? [] : { ...item, guid: episode.guid };
+    });
 }
 
 /** A show that changes its host can change both its guids and its audio URLs. */
@@ -39,10 +54,10 @@ function getIdentityKeys({ guid, title, audioUrl, publishedAt }: EpisodeIdentity
   return [guid, `${audioUrl}\n${title}`, `${publishedAt.getTime()}\n${title}`];
 }
 
-function buildEpisode(item: IdentifiedItem, audioUrl: string, feedId: number): NewEpisode {
+function buildEpisode(item: AudioItem, feedId: number): NewEpisode {
   return {
     feedId,
-    audioUrl,
+    audioUrl: item.audioUrl,
     guid: item.guid,
     title: item.title,
     imageUrl: item.imageUrl,
@@ -50,6 +65,6 @@ function buildEpisode(item: IdentifiedItem, audioUrl: string, feedId: number): N
     durationSec: item.durationSec,
     chapters: item.chapters,
     chaptersUrl: item.chaptersUrl,
-    notesHtml: flattenDeepHtml(item.contentHtml ?? ''),
+    notesHtml: limitHtml(item.contentHtml ?? ''),
   };
 }

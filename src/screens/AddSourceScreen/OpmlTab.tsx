@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState';
 import { summarizeImport } from '../../feeds/importOpml';
-import { assertOpmlSize, parseOpml } from '../../feeds/parseOpml';
+import { readOpmlFile } from '../../feeds/parseOpml';
 import { useServices } from '../../hooks/useServices';
 import { getUserMessage } from '../../utils/userError';
 import { OpmlPreview } from './OpmlPreview';
@@ -26,9 +26,7 @@ export function OpmlTab(): ReactNode {
   const selection = useMutation({
     async mutationFn() {
       const file = await fileExchange.pickFile();
-      if (!file) return null;
-      assertOpmlSize(file.byteCount);
-      return { file, opml: parseOpml(await file.readBytes()) };
+      return file && { file, opml: await readOpmlFile(file) };
     },
     onSettled: () => fileImport.reset(),
     meta: { rendersError: true },

@@ -1,5 +1,12 @@
 import { articleContents } from '../../src/database/schema';
-import { buildArticleItem, buildEpisodeItem, createFeedFixture } from './feedFixtures';
+import { MAX_HTML_LENGTH, MAX_TEXT_LENGTH } from '../../src/feeds/limits';
+import {
+  buildArticleItem,
+  buildEpisodeItem,
+  buildRss,
+  createFeedFixture,
+  parseFeedText,
+} from './feedFixtures';
 
 const NESTED_HTML = `${'<div>'.repeat(50_000)}Fares are frozen.${'</div>'.repeat(50_000)}`;
 const FLATTENED_PATTERN = /^(?:<div>){1000} +Fares are frozen\. +$/;
@@ -35,4 +42,27 @@ test('stores an article of many sibling elements unchanged', async () => {
   await subscribeToItems([buildArticleItem('Ferry') + buildDescription(html)]);
 
   expect(await getExcerptHtml(database)).toBe(html);
+});
+
+test('truncates an article at the length limit', async () => {
+  const { subscribeToItems, database } = await createFeedFixture();
+
+  await subscribeToItems([buildDescription('a'.repeat(MAX_HTML_LENGTH + 1))]);
+
+  expect(await getExcerptHtml(database)).toHaveLength(MAX_HTML_LENGTH);
+});
+
+test('keeps the text after an inline image that exceeds the length limit', async () => {
+  const { subscribeToItems, database } = await createFeedFixture();
+  const imageUrl = `data:image/png;base64,${'A'.repeat(MAX_HTML_LENGTH)}`;
+
+  await subscribeToItems([`<description>&lt;img src="${imageUrl}"&gt;Fares</description>`]);
+
+  expect(await getExcerptHtml(database)).toBe('<img src="data:image/png,">Fares');
+});
+
+test('truncates the description of a feed at the length limit', () => {
+  const rss = buildRss([], buildDescription('a'.repeat(MAX_TEXT_LENGTH + 1)));
+
+  expect(parseFeedText(rss).description).toHaveLength(MAX_TEXT_LENGTH);
 });

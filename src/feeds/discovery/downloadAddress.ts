@@ -1,0 +1,34 @@
+import type { AxiosInstance } from 'axios';
+import { parseTypedUrl } from '../../utils/urls';
+import { UserError } from '../../utils/userError';
+import { returnFeedError } from '../feedError';
+import { type Download, downloadDocument } from '../fetching/downloadDocument';
+import { expandYoutubeName, getYoutubeFeedUrl } from './youtubeUrls';
+
+/** Downloads the feed or page at `address`, which may lack a scheme or be a YouTube name. */
+export async function downloadAddress(
+  httpClient: AxiosInstance,
+  address: string,
+): Promise<Download> {
+  const channelUrl = expandYoutubeName(address);
+  const url = parseAddress(channelUrl ?? address);
+  try {
+    return await downloadDocument(httpClient, getYoutubeFeedUrl(url) ?? url);
+  } catch (error) {
+    // As in a browser, a site typed without a scheme may be served over http only.
+    const allowsHttp = !channelUrl && !/^https?:/i.test(address) && !new URL(url).username;
+    if (!allowsHttp || returnFeedError(error).code !== 'unreachable') throw error;
+    return downloadDocument(httpClient, url.replace('https:', 'http:'));
+  }
+}
+
+function parseAddress(address: string): string {
+  if (address === '') throw new UserError('Enter an address first.');
+  const url = parseTypedUrl(address);
+  if (url) return url.replace(/#.*/, '');
+  throw new UserError(
+    /^(?!https?:)[a-z]+:\S/i.test(address)
+      ? 'The address must start with http or https.'
+      : 'This isn’t a web address. Enter one such as example.com.',
+  );
+}
