@@ -7,9 +7,10 @@ import {
 import type { SyncAccount } from '../types';
 import { assertOnline } from '../utils/network';
 import { UserError } from '../utils/userError';
-import type { SyncDependencies, SyncScheduler } from './createSyncScheduler';
+import type { SyncScheduler } from './createSyncScheduler';
 import { buildSecretRef, type Credentials } from './credentials';
 import { unlinkAccountFeeds } from './engine/unlinkAccountFeeds';
+import type { SyncDependencies } from './syncDependencies';
 
 export interface AccountManager {
   /** Logs in and stores nothing. Rejects with a `UserError` that names the cause. */

@@ -7,10 +7,11 @@ import {
   unlinkFeeds,
 } from '../database/repositories/syncedFeedRepository';
 import { hasLogin } from '../feeds/urlLogins';
-import type { SyncDependencies, SyncScheduler } from './createSyncScheduler';
+import type { SyncScheduler } from './createSyncScheduler';
 import { SERVICES } from './serviceTypes';
+import type { SyncDependencies } from './syncDependencies';
 
-/** Each method resolves once the change is stored; it goes up as soon as the service answers. */
+/** Each method resolves once the change is stored; it is pushed as soon as the service answers. */
 export interface SubscriptionManager {
   addFeedToAccount(feedId: number, accountId: number): Promise<void>;
   /** Deletes local and synced feeds alike, and unsubscribes from the synced ones. */

@@ -1,23 +1,18 @@
-import type { AxiosInstance } from 'axios';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import type { CoreServices } from '../core/createCoreServices';
 import { countOutboxChanges } from '../database/repositories/outboxRepository';
 import { listAccounts } from '../database/repositories/syncAccountRepository';
 import { outboxChanges } from '../database/schema';
 import { subscribeToTables } from '../database/subscribeToTables';
-import type { EntitlementService } from '../entitlements/createEntitlementService';
-import type { FeedService } from '../feeds/createFeedService';
 import type { Progress } from '../feeds/progressStore';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import type { SyncAccount } from '../types';
 import { createEmitter, type Emitter } from '../utils/createEmitter';
 import { subscribeToReconnection } from '../utils/network';
-import type { Credentials } from './credentials';
 import { type AccountWorker, createAccountWorker } from './engine/createAccountWorker';
 import { identifyAccountFeeds } from './identifyAccountFeeds';
 import { selectUnlockedAccounts } from './selectUnlockedAccounts';
-import type { SyncClient } from './syncClient';
+import type { SyncDependencies } from './syncDependencies';
 
 export interface SyncScheduler {
   /** By account id. An account has an entry while it syncs; `totalCount` is 0 until it downloads. */
@@ -31,19 +26,6 @@ export interface SyncScheduler {
   /** Starts `syncAccounts` in the background. Requests made while it runs share one further run. */
   requestSync(): void;
   stopAccount(account: SyncAccount): Promise<void>;
-}
-
-export interface SyncDependencies extends Pick<
-  CoreServices,
-  'database' | 'tableChanges' | 'httpClient' | 'secretStore' | 'networkMonitor' | 'notices'
-> {
-  feeds: Pick<FeedService, 'identifyFeeds' | 'subscriptionsAdded'>;
-  entitlements: Pick<EntitlementService, 'isProUnlocked' | 'catchUpRequests'>;
-  createClient(
-    credentials: Credentials,
-    httpClient: AxiosInstance,
-    signal?: AbortSignal,
-  ): SyncClient;
 }
 
 /** Merges a run of swipes into one push. */

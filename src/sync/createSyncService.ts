@@ -1,11 +1,8 @@
 import { createSyncClient } from './clients/createSyncClient';
 import { type AccountManager, createAccountManager } from './createAccountManager';
 import { createSubscriptionManager, type SubscriptionManager } from './createSubscriptionManager';
-import {
-  createSyncScheduler,
-  type SyncDependencies,
-  type SyncScheduler,
-} from './createSyncScheduler';
+import { createSyncScheduler, type SyncScheduler } from './createSyncScheduler';
+import type { SyncDependencies } from './syncDependencies';
 
 export type SyncService = AccountManager &
   SubscriptionManager &

@@ -143,7 +143,7 @@ describe('removing an account', () => {
     expect(await listArticles()).toMatchObject([{ title: 'Ferry' }, { title: 'Bridge' }]);
   });
 
-  test('does not bring back as unread what was read on the service', async () => {
+  test('stores an article that was read on the service as read', async () => {
     const { sync, feeds, httpServer, account, remoteFeed, getArticle } =
       await createSyncedFixture();
     await sync.removeAccount(account, { keepsFeeds: true });
@@ -156,7 +156,7 @@ describe('removing an account', () => {
     expect(await getArticle('Bridge')).toMatchObject({ read: true });
   });
 
-  test('leaves no feed behind when a sync is running', async () => {
+  test('deletes the feeds that a running sync inserts', async () => {
     const { sync, server, account, listFeeds } = await createAccountFixture();
     let removal;
     server.beforeResponse = () => {

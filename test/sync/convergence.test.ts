@@ -15,7 +15,7 @@ const methodArbitrary = fc.constantFrom('pushDirty', 'pullChanges');
 const stepArbitrary = fc.oneof(
   fc.record({ kind: fc.constantFrom('toggleLocally', 'toggleRemotely'), change: changeArbitrary }),
   fc.record({ kind: fc.constant('toggleLocally'), change: changeArbitrary }),
-  fc.record({ kind: fc.constantFrom('restartApp', 'publishStory') }),
+  fc.record({ kind: fc.constantFrom('restartApp', 'publishArticle') }),
   fc.record({
     kind: fc.constant('runSync'),
     droppedMethod: fc.option(methodArbitrary, { freq: 2 }),
@@ -74,7 +74,7 @@ async function createSimulation() {
     toggleRemotely,
     runSync,
     restartApp: async () => (fixture = await createSyncFixture(fixture)),
-    publishStory: () => Object.assign(expectedStates, selectStates([server.addItem(remoteFeed)])),
+    publishArticle: () => Object.assign(expectedStates, selectStates([server.addItem(remoteFeed)])),
   };
 }
 

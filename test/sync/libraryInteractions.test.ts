@@ -131,7 +131,7 @@ describe('a podcast', () => {
     expect(await listArticles()).toEqual([]);
   });
 
-  test('gets all its episodes back when it is removed and added on the service', async () => {
+  test('has all its episodes after it is removed and added on the service', async () => {
     const { sync, feeds, server, database, httpServer, remoteFeed } = await createAccountFixture();
     httpServer.setRoute(remoteFeed.url, { body });
     await sync.syncAccounts();

@@ -170,7 +170,7 @@ describe('a pruned article', () => {
     return fixture;
   }
 
-  test('does not come back while it stays unread on the service', async () => {
+  test('is not downloaded again while it stays unread on the service', async () => {
     const { sync, listArticles } = await createPrunedFixture();
 
     await sync.syncAccounts();
@@ -178,7 +178,7 @@ describe('a pruned article', () => {
     expect(await listArticles()).toEqual([]);
   });
 
-  test('comes back when it is saved on another device', async () => {
+  test('is downloaded again when it is saved on another device', async () => {
     const { sync, item, getArticle } = await createPrunedFixture();
     item.saved = true;
 

@@ -117,7 +117,7 @@ describe('a rejected change', () => {
     return { ...fixture, otherItem };
   }
 
-  test('does not hold back the rest of its batch', async () => {
+  test('does not block the rest of its batch', async () => {
     const { otherItem } = await syncWithRejection();
 
     expect(otherItem.read).toBe(true);

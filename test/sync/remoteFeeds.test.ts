@@ -111,7 +111,7 @@ describe('a feed that the user already follows', () => {
     expect(await listArticles()).toMatchObject([{ remoteId: item.remoteId }]);
   });
 
-  test.each(['read', 'saved'])('keeps an article %s and tells the service', async (field) => {
+  test.each(['read', 'saved'])('keeps an article %s and pushes that state', async (field) => {
     const { sync, item, listArticles } = await createOverlapFixture({ [field]: true });
 
     await sync.syncAccounts();

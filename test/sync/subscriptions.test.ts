@@ -139,7 +139,7 @@ describe('with a protocol that cannot unsubscribe', () => {
     return fixture;
   }
 
-  test('a deleted feed does not come back', async () => {
+  test('a deleted feed is not restored', async () => {
     const { listFeeds } = await createDeletedFeedFixture();
 
     expect(await listFeeds()).toEqual([]);

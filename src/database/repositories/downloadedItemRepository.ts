@@ -2,6 +2,7 @@ import { and, eq, not, type SQL, sql } from 'drizzle-orm';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
 import { articles, downloadedItems } from '../schema';
+import { selectRows } from '../selectRows';
 import { isSyncedArticle } from './syncedArticleRepository';
 
 type DownloadedItem = Omit<typeof downloadedItems.$inferInsert, 'accountId'>;
@@ -29,10 +30,10 @@ export async function insertDownloadedItems(
   accountId: number,
   items: DownloadedItem[],
 ): Promise<void> {
-  if (items.length === 0) return;
+  const rows = items.map(({ remoteId, remoteFeedId }) => ({ accountId, remoteId, remoteFeedId }));
   await database
     .insert(downloadedItems)
-    .values(items.map(({ remoteId, remoteFeedId }) => ({ accountId, remoteId, remoteFeedId })))
+    .select(selectRows(downloadedItems, rows))
     .onConflictDoNothing();
 }
 

@@ -23,7 +23,6 @@ const subscriptionSchema = z.object({
   feed_url: z.string(),
   site_url: optionalTextSchema,
 });
-const subscriptionsSchema = z.array(subscriptionSchema);
 const taggingsSchema = z.array(z.object({ feed_id: idSchema, name: z.string() }));
 const entrySchema = z
   .object({
@@ -46,8 +45,12 @@ const entrySchema = z
 export function createFeedbinClient(options: ClientOptions): SyncClient {
   const callApi = createBasicAuthSender(options, `${options.serverUrl}/v2`);
 
+  async function fetchSubscriptions(): Promise<z.infer<typeof subscriptionSchema>[]> {
+    return parseResponse(await callApi('subscriptions.json'), z.array(subscriptionSchema));
+  }
+
   async function fetchFeeds(): Promise<RemoteFeed[]> {
-    const subscriptions = parseResponse(await callApi('subscriptions.json'), subscriptionsSchema);
+    const subscriptions = await fetchSubscriptions();
     const taggings = parseResponse(await callApi('taggings.json'), taggingsSchema);
     return subscriptions.map(({ feed_id, title, feed_url, site_url }) => ({
       remoteId: feed_id,
@@ -94,10 +97,7 @@ export function createFeedbinClient(options: ClientOptions): SyncClient {
       },
 
       async removeFeed(remoteFeedId) {
-        const subscriptions = parseResponse(
-          await callApi('subscriptions.json'),
-          subscriptionsSchema,
-        );
+        const subscriptions = await fetchSubscriptions();
         const subscription = subscriptions.find(({ feed_id }) => feed_id === remoteFeedId);
         if (!subscription) return;
         assertSuccess(await callApi(`subscriptions/${subscription.id}.json`, { method: 'DELETE' }));

@@ -1,6 +1,7 @@
 import type { RemoteFeed } from '../../database/schema';
 import { clampNumber } from '../../utils/clampNumber';
 import type { SyncClient } from '../syncClient';
+import { SyncError } from '../syncError';
 import { getSiteRoot } from './endpoints';
 import {
   feedsSchema,
@@ -57,6 +58,9 @@ export function createNextcloudClient(options: ClientOptions): SyncClient {
       const page = parseResponse(await callApi('items', { params }), itemsSchema).items;
       items.push(...page);
       if (page.length !== ITEMS_PER_PAGE) return items;
+      if (page.at(-1)?.remoteId === params.offset) {
+        throw new SyncError('invalidResponse', `The offset ${params.offset} did not advance`);
+      }
     }
   }
 
@@ -93,7 +97,7 @@ export function createNextcloudClient(options: ClientOptions): SyncClient {
 
   return {
     async login() {
-      parseResponse(await callApi('version'), versionSchema);
+      await fetchServerTime();
     },
 
     async pushDirty({ field, value, remoteIds }) {

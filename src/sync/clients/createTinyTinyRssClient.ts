@@ -49,6 +49,9 @@ export function createTinyTinyRssClient(options: ClientOptions): SyncClient {
     for (;;) {
       const fields = { ...query, limit: HEADLINES_PER_PAGE, skip: ids.length };
       const page = parseBody(await callApi('getHeadlines', fields), headlinesSchema);
+      if (ids.length > 0 && page[0]?.id === ids[0]) {
+        throw new SyncError('invalidResponse', `getHeadlines ignored skip=${fields.skip}`);
+      }
       ids.push(...page.map((headline) => headline.id));
       if (page.length < HEADLINES_PER_PAGE) return ids;
     }

@@ -14,9 +14,9 @@ export function convertRemoteArticle(item: RemoteArticle, accountId: number): Sy
   const now = new Date();
   const article = buildArticle({
     guid: `${SYNC_GUID_PREFIX}${accountId}:${remoteFeedId}:${remoteId}`,
-    title: convertToPlainText(item.title ?? '') ?? deriveTitle(item.html ?? ''),
+    title: convertToPlainText(item.title) ?? deriveTitle(item.html ?? ''),
     url: resolveHttpUrl(item.url),
-    author: convertToPlainText(item.author ?? ''),
+    author: convertToPlainText(item.author),
     publishedAt: min([item.publishedAt ?? now, now]),
     contentHtml: item.html,
   });

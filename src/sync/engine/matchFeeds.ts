@@ -17,22 +17,22 @@ interface FeedLists {
 
 /**
  * Pairs each remote feed with a local one, by remote id and otherwise by URL. Omits a remote feed
- * whose URL is taken by another account or another remote feed, so that no feed appears twice.
+ * whose URL is linked to another account or another remote feed, so that no feed appears twice.
  */
 export function matchFeeds(accountId: number, lists: FeedLists): FeedMatch[] {
   const matches = matchByRemoteId(accountId, lists);
   const localFeedsByUrl = new Map(lists.localFeeds.map((feed) => [getFeedUrlKey(feed.url), feed]));
-  const takenFeeds = [
+  const linkedFeeds = [
     ...matches.flatMap((match) => match.localFeed ?? []),
     ...lists.localFeeds.filter((feed) => feed.accountId !== null && feed.accountId !== accountId),
   ];
-  const takenUrlKeys = new Set(takenFeeds.map((feed) => getFeedUrlKey(feed.url)));
+  const linkedUrlKeys = new Set(linkedFeeds.map((feed) => getFeedUrlKey(feed.url)));
 
   return matches.flatMap((match) => {
     if (match.localFeed) return match;
     const urlKey = getFeedUrlKey(match.remoteFeed.url);
-    if (takenUrlKeys.has(urlKey)) return [];
-    takenUrlKeys.add(urlKey);
+    if (linkedUrlKeys.has(urlKey)) return [];
+    linkedUrlKeys.add(urlKey);
     return { ...match, localFeed: localFeedsByUrl.get(urlKey) };
   });
 }

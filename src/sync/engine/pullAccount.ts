@@ -16,8 +16,9 @@ import {
 import type { RemoteState } from '../../database/schema';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { convertRemoteArticle } from './convertRemoteArticle';
+import type { DivergentArticle } from './linkLocalArticles';
 import { reconcileFeeds } from './reconcileFeeds';
-import { type DivergentArticle, storeRemoteArticles } from './storeRemoteArticles';
+import { storeRemoteArticles } from './storeRemoteArticles';
 import { IDS_PER_REQUEST, type SyncContext } from './syncContext';
 
 /** Brings the device up to date with the service. It sends no change and adds no outbox row. */
@@ -30,7 +31,7 @@ export async function pullAccount(context: SyncContext): Promise<DivergentArticl
   await database.transaction(async (transaction) => {
     await reconcileFeeds(transaction, account.id, state.feeds, previousState?.feeds ?? []);
     if (!previousState) return;
-    // A pruned article comes back when it is saved on another device.
+    // A pruned article is downloaded again when it is saved on another device.
     const previouslySavedIds = new Set(previousState.savedIds);
     const newlySavedIds = state.savedIds.filter((remoteId) => !previouslySavedIds.has(remoteId));
     await deleteDownloadedItems(transaction, account.id, 'remoteId', newlySavedIds);

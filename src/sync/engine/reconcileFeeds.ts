@@ -71,6 +71,6 @@ async function storeFeed(database: Database, accountId: number, match: FeedMatch
 }
 
 async function getFolderId(database: Database, folderName: string | null): Promise<number | null> {
-  const name = convertToPlainText(folderName ?? '');
+  const name = convertToPlainText(folderName);
   return name ? (await getOrCreateFolder(database, name)).id : null;
 }

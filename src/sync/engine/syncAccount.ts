@@ -1,10 +1,10 @@
 import { insertReadChanges } from '../../database/repositories/outboxRepository';
 import { linkArticle } from '../../database/repositories/syncedArticleRepository';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
+import type { DivergentArticle } from './linkLocalArticles';
 import { pullAccount } from './pullAccount';
 import { pushChange, pushOutbox } from './pushOutbox';
 import { pushSubscriptions, pushUnsubscriptions } from './pushSubscriptions';
-import type { DivergentArticle } from './storeRemoteArticles';
 import { IDS_PER_REQUEST, type SyncContext } from './syncContext';
 
 export async function pushAccount(context: SyncContext): Promise<void> {

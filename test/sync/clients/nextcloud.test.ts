@@ -78,6 +78,13 @@ test('pages by item id', async () => {
   expect((await client.pullChanges(null)).unreadIds).toHaveLength(450);
 });
 
+test('fails when the server ignores the offset', async () => {
+  const { client, setRoute } = createNextcloudFixture();
+  setRoute(`${API_URL}/items`, { body: { items: Array(200).fill(ITEM) } });
+
+  await expect(client.pullChanges(null)).rejects.toMatchObject({ code: 'invalidResponse' });
+});
+
 test('applies the changes since its cursor to the previous id sets', async () => {
   const { client, setRoute } = createNextcloudFixture();
   const items = [{ ...ITEM, unread: false, starred: true }];

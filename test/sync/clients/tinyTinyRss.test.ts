@@ -57,6 +57,12 @@ test('pulls feeds, folders and every page of the id sets', async () => {
   });
 });
 
+test('fails when the server ignores skip', async () => {
+  const { client } = await logIn({ getHeadlines: () => UNREAD_HEADLINES.slice(0, 200) });
+
+  await expect(client.pullChanges(null)).rejects.toMatchObject({ code: 'invalidResponse' });
+});
+
 test('puts an uncategorized feed in no folder', async () => {
   const { client } = await logIn({ getFeeds: () => [{ ...OPERATIONS.getFeeds()[0], cat_id: 0 }] });
 
