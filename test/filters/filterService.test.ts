@@ -57,7 +57,7 @@ describe('a hide rule', () => {
     expect(await listTitles()).toEqual(['Night trains']);
   });
 
-  test('leaves other feeds alone', async () => {
+  test('does not apply to other feeds', async () => {
     const { database, saveRule, listTitles } = await createFixture();
     const otherFeed = await insertTestFeed(database);
     await insertTestArticle(database, otherFeed.id, { title: 'Ferry delayed' });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileUp from 'lucide-react-native/icons/file-up';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAddByUrlAction } from '../../hooks/useAddByUrlAction';
@@ -24,7 +25,7 @@ export function CatalogError({ title, onRetry }: CatalogErrorProps): ReactNode {
         icon={CloudOff}
         title="Offline"
         message="Connect to find new sources."
-        action={{ label: 'Retry', onPress: onRetry }}
+        action={{ label: 'Retry', icon: RotateCw, onPress: onRetry }}
       />
     );
   }
@@ -36,7 +37,7 @@ export function CatalogError({ title, onRetry }: CatalogErrorProps): ReactNode {
       message="Earshot’s server can’t be reached. You can still add sources yourself."
     >
       <View style={styles.alternatives}>
-        <Button variant="tonal" {...addByUrlAction} />
+        <Button {...addByUrlAction} />
         <Button
           variant="tonal"
           icon={FileUp}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
@@ -10,41 +10,38 @@ import { syncAccounts } from '../../database/schema';
 import { SERVICES, type ServiceType } from '../../sync/serviceTypes';
 
 const SERVICE_TYPES = syncAccounts.type.enumValues;
-const GROUPS = [
-  { title: 'Hosted', types: SERVICE_TYPES.filter((type) => SERVICES[type].hostedUrl) },
-  { title: 'Self-hosted', types: SERVICE_TYPES.filter((type) => !SERVICES[type].hostedUrl) },
-];
+const HOSTED_TYPES = SERVICE_TYPES.filter((type) => SERVICES[type].hostedUrl);
+const SELF_HOSTED_TYPES = SERVICE_TYPES.filter((type) => !SERVICES[type].hostedUrl);
 
 export function ServicePicker({ onSelect }: { onSelect: (type: ServiceType) => void }): ReactNode {
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
+
+  function renderRow(type: ServiceType): ReactNode {
+    return (
+      <ListRow
+        key={type}
+        leading={<ServiceArtwork type={type} />}
+        title={SERVICES[type].name}
+        onPress={() => onSelect(type)}
+      />
+    );
+  }
+
   return (
     <ScrollColumn>
-      {GROUPS.map(({ title, types }) => (
-        <Section key={title} title={title}>
-          <Card>
-            {types.map((type) => (
-              <ListRow
-                key={type}
-                leading={<ServiceArtwork type={type} />}
-                title={SERVICES[type].name}
-                onPress={() => onSelect(type)}
-              />
-            ))}
-          </Card>
-        </Section>
-      ))}
-      <Section
-        title="Feedly and Inoreader"
-        note="These services sync only with apps that they have approved."
-      >
+      <Section title="Hosted">
         <Card>
+          {HOSTED_TYPES.map(renderRow)}
           <ListRow
             icon={FileUp}
-            title="Import OPML"
-            subtitle="Export your sources there and add them here"
-            onPress={() => navigate('AddSource', { tab: 'opml' })}
+            title="Feedly or Inoreader"
+            subtitle="They sync only with approved apps. Import your sources as OPML instead."
+            onPress={() => navigation.dispatch(StackActions.replace('AddSource', { tab: 'opml' }))}
           />
         </Card>
+      </Section>
+      <Section title="Self-hosted">
+        <Card>{SELF_HOSTED_TYPES.map(renderRow)}</Card>
       </Section>
     </ScrollColumn>
   );

@@ -41,7 +41,7 @@ export function AccountCard({ account }: { account: SyncAccount }): ReactNode {
           leading={<ServiceArtwork type={account.type} />}
           title={name}
           subtitle={describeLogin(account)}
-          trailing={<OverflowMenu label={`Options for ${name}`} items={menuItems} />}
+          accessory={<OverflowMenu label={`Options for ${name}`} items={menuItems} />}
         />
         <AccountStatusRow
           account={account}

@@ -42,9 +42,9 @@ export function AccountStatusRow({
   const { kind, label, detail, fraction } = useAccountStatus(account);
   const { icon, color } = APPEARANCES[kind];
   const action = actionsByKind[kind];
-  const isStalled = kind !== 'ok' && kind !== 'syncing';
+  const isOutdated = kind !== 'ok' && kind !== 'syncing';
   const metadata = joinMetadata(
-    isStalled && account.lastSync && `Last synced ${formatTimeSince(account.lastSync)}`,
+    isOutdated && account.lastSync && `Last synced ${formatTimeSince(account.lastSync)}`,
     outboxCount > 0 && `${formatCount(outboxCount, 'change')} waiting`,
   );
 

@@ -1,4 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { getStringAsync } from 'expo-clipboard';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
@@ -26,6 +30,14 @@ export function AddressForm({ submitLabel, ...fieldProps }: AddressFormProps): R
   const [address, setAddress] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const preview = useFeedPreview(isSubmitted ? address : null);
+  const { mutate: pasteAddress } = useMutation({
+    mutationFn: () => getStringAsync(),
+    onSuccess: changeAddress,
+  });
+  const fieldAction =
+    address === ''
+      ? { label: 'Paste', icon: ClipboardPaste, onPress: pasteAddress }
+      : { label: 'Clear', icon: X, onPress: () => changeAddress('') };
 
   function changeAddress(text: string): void {
     setAddress(text);
@@ -56,6 +68,7 @@ export function AddressForm({ submitLabel, ...fieldProps }: AddressFormProps): R
         returnKeyType="go"
         autoCapitalize="none"
         autoCorrect={false}
+        action={fieldAction}
       />
       <Button label={submitLabel} isLoading={preview.isFetching} onPress={submitAddress} />
       {preview.isSuccess && (

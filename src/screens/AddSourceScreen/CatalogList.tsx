@@ -35,7 +35,7 @@ export function CatalogList({ entries, errorTitle, onRetry }: CatalogListProps):
   if (entries.isPending) {
     return (
       <Card>
-        <ListSkeleton />
+        <ListSkeleton layout="listRow" rowCount={8} />
       </Card>
     );
   }

@@ -26,11 +26,11 @@ export function SuggestionList({ suggestions }: { suggestions: Suggestion[] }): 
   const { notices } = useServices();
   const findSubscribedFeed = useSubscribedFeedLookup();
   const openFeed = useOpenFeed();
-  const [previewed, setPreviewed] = useState<Suggestion | null>(null);
+  const [previewTarget, setPreviewTarget] = useState<Suggestion | null>(null);
 
   function openPreview(suggestion: Suggestion): void {
     Keyboard.dismiss();
-    setPreviewed(suggestion);
+    setPreviewTarget(suggestion);
   }
 
   function confirmSubscription(feed: Feed): void {
@@ -58,11 +58,11 @@ export function SuggestionList({ suggestions }: { suggestions: Suggestion[] }): 
           />
         ))}
       </Card>
-      {previewed && (
+      {previewTarget && (
         <FeedPreviewSheet
-          target={previewed}
+          target={previewTarget}
           onSubscribed={confirmSubscription}
-          onClose={() => setPreviewed(null)}
+          onClose={() => setPreviewTarget(null)}
         />
       )}
     </>

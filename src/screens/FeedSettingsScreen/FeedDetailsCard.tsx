@@ -1,8 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
-import { setStringAsync } from 'expo-clipboard';
-import Copy from 'lucide-react-native/icons/copy';
 import Folder from 'lucide-react-native/icons/folder';
-import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { Artwork } from '../../components/Artwork';
@@ -13,19 +9,15 @@ import { MoveFeedsSheet } from '../../components/MoveFeedsSheet';
 import { RenameFeedDialog } from '../../components/RenameFeedDialog';
 import { RowLayout } from '../../components/RowLayout';
 import { describeFeedError } from '../../feeds/feedError';
-import { useServices } from '../../hooks/useServices';
 import { useSources } from '../../hooks/useSources';
+import { isSyntheticUrl } from '../../sync/syntheticUrls';
 import type { Feed } from '../../types';
+import { FeedAddressRow } from './FeedAddressRow';
 
 export function FeedDetailsCard({ feed }: { feed: Feed }): ReactNode {
-  const { notices } = useServices();
   const folder = useSources().data?.folders.find(({ id }) => id === feed.folderId);
   const [openDialog, setOpenDialog] = useState<'rename' | 'move' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
-  const { mutate: copyAddress } = useMutation({
-    mutationFn: () => setStringAsync(feed.url),
-    onSuccess: () => notices.showNotice('Address copied'),
-  });
 
   return (
     <>
@@ -35,7 +27,7 @@ export function FeedDetailsCard({ feed }: { feed: Feed }): ReactNode {
           subtitle={describeFeedError(feed) ?? undefined}
           subtitleColor="error"
           leading={<Artwork name={feed.title} imageUrl={feed.imageUrl} size={40} />}
-          trailing={
+          accessory={
             <IconButton
               icon={Pencil}
               label="Rename"
@@ -44,19 +36,7 @@ export function FeedDetailsCard({ feed }: { feed: Feed }): ReactNode {
             />
           }
         />
-        <RowLayout
-          icon={Link}
-          title="Address"
-          subtitle={feed.url}
-          trailing={
-            <IconButton
-              icon={Copy}
-              label="Copy address"
-              color="onSurfaceVariant"
-              onPress={copyAddress}
-            />
-          }
-        />
+        {!isSyntheticUrl(feed.url) && <FeedAddressRow url={feed.url} />}
         <ListRow
           icon={Folder}
           title="Folder"

@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { DeleteFeedCard } from './DeleteFeedCard';
 import { FeedAccountSection } from './FeedAccountSection';
 import { FeedDetailsCard } from './FeedDetailsCard';
+import { FeedErrorBanner } from './FeedErrorBanner';
 import { FeedProSettings } from './FeedProSettings';
 
 export function FeedSettingsScreen({ route, navigation }: ScreenProps<'FeedSettings'>): ReactNode {
@@ -27,6 +28,7 @@ export function FeedSettingsScreen({ route, navigation }: ScreenProps<'FeedSetti
         {(feed) =>
           feed && (
             <ScrollColumn>
+              <FeedErrorBanner feed={feed} />
               <FeedDetailsCard feed={feed} />
               <FeedAccountSection feed={feed} />
               <FeedProSettings feed={feed} />

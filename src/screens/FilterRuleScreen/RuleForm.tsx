@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { AppBar } from '../../components/AppBar';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -13,6 +14,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsProUnlocked } from '../../hooks/useIsProUnlocked';
 import { useServices } from '../../hooks/useServices';
 import { RuleFields } from './RuleFields';
+import { styles } from './RuleForm.styles';
 import { RulePreview } from './RulePreview';
 
 const PREVIEW_DELAY_MS = 250;
@@ -43,12 +45,14 @@ export function RuleForm({ initialRule }: { initialRule: FilterRuleDraft }): Rea
   return (
     <>
       <AppBar title={rule.id === undefined ? 'New rule' : 'Edit rule'}>
-        <Button
-          label="Save"
-          isDisabled={!isProUnlocked}
-          isLoading={save.isPending}
-          onPress={submitRule}
-        />
+        <View style={styles.saveButton}>
+          <Button
+            label="Save"
+            isDisabled={!isProUnlocked}
+            isLoading={save.isPending}
+            onPress={submitRule}
+          />
+        </View>
       </AppBar>
       <ScrollColumn>
         {!isProUnlocked && (

@@ -25,9 +25,14 @@ export function FeedPreviewSheet({
 }: FeedPreviewSheetProps): ReactNode {
   const [{ address, title, isTopic }, setTarget] = useState(target);
   const preview = useFeedPreview(address);
+  const skeleton = (
+    <Card>
+      <ListSkeleton layout="listRow" />
+    </Card>
+  );
   return (
     <Sheet title={title ?? preview.data?.feed.title ?? 'Preview'} layout="padded" onClose={onClose}>
-      <QueryContent query={preview} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryContent query={preview} skeleton={skeleton}>
         {({ feed, otherFeeds }) => (
           <>
             <FeedSummary feed={feed} />

@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme';
+
+export const styles = StyleSheet.create({
+  saveButton: { marginEnd: SPACING.sm },
+});
