@@ -30,7 +30,7 @@ def attach_captions(root: Element, nodes: NodeIndex, media: MediaIndex) -> None:
         text = _read_caption(element, nodes)
         figure = _find_figure(element, media) if text else None
         if figure is not None and text not in captions[figure]:
-            captions[figure] = f"{captions[figure]} {text}".lstrip()[: 2 * MAX_CAPTION_SIZE]
+            captions[figure] = f"{captions[figure]}\n{text}".lstrip()[: 2 * MAX_CAPTION_SIZE]
         remove_text(element)
     _remove_figure_controls(root)
     for figure, text in captions.items():
@@ -58,13 +58,13 @@ def _find_captions(parent: Element, nodes: NodeIndex, media: MediaIndex) -> Iter
 
 
 def _read_caption(caption: Element, nodes: NodeIndex) -> str:
-    """Return the text of `caption` without interface labels and truncated variants."""
+    """Return the lines of `caption` without interface labels and truncated variants."""
     for element in list(caption.iterdescendants()):
         if _is_caption_label(nodes[element]):
             remove_text(element)
             element.text = " "
     texts = dict.fromkeys(block.text for block in convert_children(caption, {}, ""))
-    return " ".join(
+    return "\n".join(
         text
         for text in texts
         if not any(
@@ -92,7 +92,8 @@ def _remove_figure_controls(root: Element) -> None:
 
 
 def _add_caption(figure: Block, text: str) -> Block:
-    return figure._replace(inner_html=f"{figure.inner_html}<figcaption>{escape(text)}</figcaption>")
+    html = escape(text).replace("\n", "<br> ")
+    return figure._replace(inner_html=f"{figure.inner_html}<figcaption>{html}</figcaption>")
 
 
 def _is_caption_paragraph(block: Block, previous_block: Block) -> bool:

@@ -1,5 +1,6 @@
 """Converts an element tree into a flat list of blocks."""
 
+import re
 from collections.abc import Mapping
 from html import escape
 
@@ -23,6 +24,8 @@ STYLE_TAGS = {
 }
 # The content of these is a fallback that browsers do not display.
 FALLBACK_TAGS = {"audio", "iframe", "video"}
+# A tag such as `[button size="big"]` or `[/button]` that the publishing system failed to expand.
+SHORTCODE = re.compile(r"\[(?:[a-z][\w-]+ [\w-]+=[\"'“”„″][^\[\]]*|/[a-z][\w-]+)\]")
 
 
 def convert_children(
@@ -63,6 +66,8 @@ class _Converter:
             self._add_text(child.tail, style)
 
     def _add_text(self, text: str | None, style: TextStyle) -> None:
+        if text and "[" in text and "code" not in style.tags:
+            text = SHORTCODE.sub("", text)
         if text and (self._runs or not text.isspace()):
             self._runs.append(TextRun(text, style))
 

@@ -12,6 +12,7 @@ PHRASE_TABLES = [
     tomllib.loads(path.read_text(encoding="utf-8"))
     for path in sorted(Path(__file__).with_name("phrases").glob("*.toml"))
 ]
+WORD_START = r"\b(?=\w)"
 
 
 def compile_phrases(key: str, prefix: str, suffix: str = "") -> re.Pattern[str]:
@@ -30,7 +31,7 @@ RELATED_LABEL = compile_phrases(
 # The start of a link's text that is a command, an address, a credit or a date.
 NON_HEADLINE = compile_phrases("non_headlines", r"^\W*")
 # A phrase anywhere in a link's text that makes the link a button.
-CALL_TO_ACTION = compile_phrases("calls_to_action", r"\b")
+CALL_TO_ACTION = compile_phrases("calls_to_action", WORD_START)
 # The whole text of a block. Bare punctuation matches too.
 INTERFACE_LABEL = compile_phrases("interface_labels", r"[\W_]*", r"?\W*$")
 # The whole text of an element inside a caption.
@@ -42,8 +43,8 @@ METADATA_LINE = compile_phrases("metadata_lines", r"\W*")
 # The start of a credit or a taxonomy line, which may be a full sentence.
 CREDIT_LINE = compile_phrases("credit_lines", r"\W*?")
 # An appeal to the visitor, anywhere in a short paragraph.
-SOLICITATION = compile_phrases("solicitations", r"\b")
-CONSENT_NOTICE = compile_phrases("consent_notices", r"\b")
+SOLICITATION = compile_phrases("solicitations", WORD_START)
+CONSENT_NOTICE = compile_phrases("consent_notices", WORD_START)
 # The title of an error page or an interstitial.
 ERROR_TITLE = compile_phrases("error_titles", r"\W*")
 # What follows the author's name in a biography, such as "is a senior writer".
@@ -53,4 +54,4 @@ BIOGRAPHY_PREDICATE = compile_phrases(
     r"\b(?!['’])",
 )
 BIOGRAPHY_HEADING = compile_phrases("biography_headings", "", r"\W*$")
-DONATION_APPEAL = compile_phrases("donation_appeals", r"\b")
+DONATION_APPEAL = compile_phrases("donation_appeals", WORD_START)

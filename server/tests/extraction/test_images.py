@@ -63,7 +63,7 @@ def test_moves_a_caption_into_its_figure(markup):
     ]
 
 
-@pytest.mark.parametrize("label", ["Credit...", "Image source,", "hide caption"])
+@pytest.mark.parametrize("label", ["Credit...", "Image source,", "hide caption", "Pin"])
 def test_removes_an_interface_label_from_a_caption(label):
     article = extract_between_paragraphs(
         f'<figure>{IMAGE}<figcaption>The pond.<span class="css-1a">{label}</span>'
@@ -71,6 +71,14 @@ def test_removes_an_interface_label_from_a_caption(label):
     )
 
     assert select_all(article, ".//figcaption/text()") == ["The pond. Edda Quill"]
+
+
+def test_puts_a_credit_on_a_line_of_its_own():
+    article = extract_between_paragraphs(
+        f'<figure>{IMAGE}<figcaption>The pond</figcaption><p class="credit">Edda Quill</p></figure>'
+    )
+
+    assert "<figcaption>The pond<br> Edda Quill</figcaption>" in article.html
 
 
 def test_groups_the_slides_of_a_gallery():

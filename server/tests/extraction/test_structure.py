@@ -24,6 +24,8 @@ def convert_markup(markup):
         "<blockquote><p>It sings.</p></blockquote>",
         "<pre>if tide &gt; 2:\n    grind()</pre>",
         "<hr>",
+        "<p>It took [the volunteers] four winters [with n=30].</p>",
+        '<p>Type <code>[map zoom="4"]</code>.</p>',
         "<p>H<sub>2</sub>O covers 9 m<sup>2</sup>,<br> says <code>gauge</code>.</p>",
         '<table><caption>Tides</caption><thead><tr><th colspan="2">Monday</th></tr></thead>'
         "<tbody><tr><td>High</td><td>06:10</td></tr></tbody></table>",
@@ -42,6 +44,7 @@ def test_preserves_allowed_markup(markup):
         ('<p>A <a href="../map">map</a>.</p>', f'<p>A <a href="{SITE_URL}/map">map</a>.</p>'),
         ('<p>A <a href="javascript:go()">map</a>.</p>', "<p>A map.</p>"),
         ('<p>A <a href="http://[">map</a>.</p>', "<p>A map.</p>"),
+        ('<p>[box color="blue"]It is oak.[/box]</p>', "<p>It is oak.</p>"),
         ('<pre><span class="comment"># ebb</span></pre>', "<pre># ebb</pre>"),
     ],
 )
