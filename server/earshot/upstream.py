@@ -1,5 +1,6 @@
 """Requests to the services whose address the operator controls: engines and model providers."""
 
+import logging
 from collections.abc import Mapping
 from dataclasses import dataclass
 from http.cookiejar import CookieJar, DefaultCookiePolicy
@@ -10,6 +11,8 @@ from anyio import fail_after
 from pydantic import BaseModel, ValidationError
 
 from earshot.errors import ApiError, ErrorCode
+
+logger = logging.getLogger(__name__)
 
 BodyT = TypeVar("BodyT", bound=BaseModel)
 
@@ -37,21 +40,24 @@ class Upstream:
             with fail_after(self.timeout_seconds):
                 return await self.client.request(method, url, headers=headers, json=json)
         except (httpx.HTTPError, TimeoutError) as error:
-            message = f"The request to {self.name} failed with {type(error).__name__}."
-            raise ApiError(self.unavailable_code, message) from None
+            raise self._report_failure(f"failed with {type(error).__name__}") from None
 
     def require_success(self, response: httpx.Response) -> None:
         if not response.is_success:
-            message = f"The request to {self.name} returned HTTP {response.status_code}."
-            raise ApiError(self.unavailable_code, message)
+            raise self._report_failure(f"returned HTTP {response.status_code}")
 
     def parse_response(self, response: httpx.Response, body_model: type[BodyT]) -> BodyT:
         self.require_success(response)
         try:
             return body_model.model_validate_json(response.content)
         except ValidationError:
-            message = f"The response from {self.name} has an unexpected format."
-            raise ApiError(self.unavailable_code, message) from None
+            raise self._report_failure("returned a body of an unexpected format") from None
+
+    def _report_failure(self, outcome: str) -> ApiError:
+        """Log the failure for the operator, and return the error for the client."""
+        message = f"The request to {self.name} {outcome}."
+        logger.warning(message)
+        return ApiError(self.unavailable_code, message)
 
 
 def create_upstream_client() -> httpx.AsyncClient:

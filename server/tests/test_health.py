@@ -24,3 +24,11 @@ async def test_logs_the_cause_of_a_database_failure(client, caplog):
     await client.get("/health")
 
     assert "/nonexistent" in caplog.text
+
+
+async def test_reports_a_database_that_was_never_migrated(client, execute_sql):
+    execute_sql("DROP TABLE alembic_version")
+
+    response = await client.get("/health")
+
+    assert get_error(response) == (503, "databaseUnavailable")

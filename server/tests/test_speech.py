@@ -95,6 +95,14 @@ async def test_reports_an_engine_failure(client, engine, outcome):
     assert get_error(response) == (502, "speechUnavailable")
 
 
+async def test_logs_the_cause_of_an_engine_failure(client, engine, caplog):
+    engine.mock(return_value=httpx.Response(401))
+
+    await client.post("/speech", json=SPEECH_REQUEST)
+
+    assert "the speech engine returned HTTP 401" in caplog.text
+
+
 @pytest.mark.parametrize("offset", [17, 27], ids=["chunk size", "sample rate"])
 async def test_reports_a_corrupted_header(client, engine, offset):
     content = bytearray(build_wav(1))

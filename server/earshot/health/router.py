@@ -1,9 +1,10 @@
 from typing import Literal
 
 from fastapi import APIRouter
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from earshot.dependencies import SessionDep
+from earshot.errors import ApiError, ErrorCode
 from earshot.schemas import ApiModel
 
 router = APIRouter(tags=["health"])
@@ -17,5 +18,7 @@ class HealthResponse(ApiModel):
 @router.get("/health")
 async def get_health(session: SessionDep) -> HealthResponse:
     """Confirm that the server runs; fail with `databaseUnavailable` if PostgreSQL does not."""
-    await session.execute(select(1))
+    if await session.scalar(select(func.to_regclass("alembic_version"))) is None:
+        message = "The database has no tables. Run `alembic upgrade head`."
+        raise ApiError(ErrorCode.DATABASE_UNAVAILABLE, message)
     return HealthResponse(status="ok", database="ok")
