@@ -13,8 +13,7 @@ function resolveFile(name: string): File {
 
 export const deviceDatabaseFileStore: DatabaseFileStore = {
   getPath: (name) => decodeURIComponent(new URL(resolveFile(name).uri).pathname),
-  // The picker hands over a copy in the app's cache, so moving it leaves the original in place.
-  importFile: (name, file) => new File(file.uri).move(resolveFile(name), { overwrite: true }),
+  importFile: (name, file) => new File(file.uri).copy(resolveFile(name), { overwrite: true }),
   exportFile: async (name) => resolveFile(name).uri,
   deleteAllFiles: async () => openDirectory().delete(),
 };

@@ -1,11 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { FileExchange } from '../core/fileExchange';
 
 export const systemFileExchange: FileExchange = {
   async pickFile() {
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    // On Android the picker copies on the main thread, and before the caller can check the size.
+    const copyToCacheDirectory = Platform.OS !== 'android';
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory });
     const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
