@@ -3,15 +3,12 @@ import { exportBackup, openBackupScreen, pickBackup } from '../support/backup';
 import { expect, test } from '../support/fixtures';
 import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navigation';
 
-// Tall enough for the list to render all twelve feeds.
-test.use({ viewport: { width: 390, height: 1300 } });
-
 async function eraseLibrary(page: Page) {
   await page.getByRole('radio', { name: 'Light' }).click();
   await openTab(page, 'Sources');
   await chooseMenuItem(page, 'More options', 'Select');
-  await expect(page.getByRole('checkbox')).toHaveCount(12);
-  for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
+  await page.getByRole('checkbox', { name: 'Select all' }).click();
+  await expect(page.getByText('12 selected')).toBeVisible();
   await pressButton(page, 'Delete selected');
   await pressButton(page, 'Delete');
   await expect(page.getByRole('checkbox')).toHaveCount(0);

@@ -37,6 +37,32 @@ test('moves several feeds to a new folder', async ({ page }) => {
   await expect(page.getByRole('button', { expanded: true })).toHaveText([/Countryside/]);
 });
 
+test('selecting a folder selects its feeds', async ({ page }) => {
+  await chooseMenuItem(page, 'More options', 'Select');
+
+  await page.getByRole('checkbox', { name: 'News', exact: true }).click();
+
+  await expect(page.getByText('4 selected')).toBeVisible();
+});
+
+test('keeps a folder collapsed after a restart', async ({ page }) => {
+  await pressButton(page, /^News/);
+
+  await page.reload();
+
+  await openTab(page, 'Sources');
+  await expect(page.getByRole('button', { name: /^News/ })).toHaveAttribute(
+    'aria-expanded',
+    'false',
+  );
+});
+
+test('marks a folder read from its menu', async ({ page }) => {
+  await chooseMenuItem(page, 'Options for News', 'Mark all read');
+
+  await expect(page.getByText('11 stories marked read')).toBeVisible();
+});
+
 test('renames a feed in its settings', async ({ page }) => {
   await page.getByRole('searchbox').fill('harbor');
   await chooseMenuItem(page, 'Options for Harbor Post', 'Feed settings');

@@ -14,8 +14,12 @@ export const manifestHeaderSchema = z.object({
 export const manifestSchema = manifestHeaderSchema.extend({
   createdAt: z.coerce.date(),
   rowCounts: z.record(z.string(), z.int()),
-  // A shared file must not redirect the app, and with it the provider keys, to another server.
-  settings: settingsSchema.omit({ serverUrl: true, hasCompletedOnboarding: true }),
+  settings: settingsSchema.omit({
+    // A shared file must not redirect the app, and with it the provider keys, to another server.
+    serverUrl: true,
+    hasCompletedOnboarding: true,
+    collapsedFolderIds: true,
+  }),
   voicePrefs: voicePrefsSchema,
 });
 

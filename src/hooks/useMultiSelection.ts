@@ -7,6 +7,7 @@ export interface MultiSelection {
   startSelection: () => void;
   endSelection: () => void;
   toggleId: (id: number) => void;
+  setSelectedIds: (ids: number[]) => void;
 }
 
 export function useMultiSelection(): MultiSelection {
@@ -14,6 +15,7 @@ export function useMultiSelection(): MultiSelection {
   return useMemo(
     () => ({
       selectedIds,
+      setSelectedIds,
       startSelection: () => setSelectedIds([]),
       endSelection: () => setSelectedIds(null),
       toggleId: (id) => setSelectedIds((ids) => toggleListItem(ids ?? [], id)),

@@ -15,6 +15,8 @@ export interface Sources {
 export interface FolderNode {
   type: 'folder';
   folder: Folder;
+  /** The folder's feeds that match the filter, even while it is collapsed. */
+  feedIds: number[];
   unreadCount: number;
   isExpanded: boolean;
 }
@@ -41,25 +43,31 @@ export async function loadSources(database: Database): Promise<Sources> {
   };
 }
 
+/** Lists the feeds that have `filterText` in their title or in their folder's name. */
+export function filterFeeds({ folders, feeds }: Sources, filterText: string): FeedWithCount[] {
+  const query = normalizeForMatching(filterText);
+  const isMatch = (name: string): boolean => normalizeForMatching(name).includes(query);
+  const matchingFolders = folders.filter(({ name }) => isMatch(name));
+  return feeds.filter(
+    (feed) => matchingFolders.some(({ id }) => id === feed.folderId) || isMatch(feed.title),
+  );
+}
+
 /** Lists the visible rows. A filter expands the folders that have a match and omits the others. */
 export function listSourceRows(
-  { folders, feeds }: Sources,
+  sources: Sources,
   { filterText, collapsedFolderIds }: TreeOptions,
 ): SourceRow[] {
-  const query = normalizeForMatching(filterText);
-  const matchingFeeds = feeds.filter((feed) => normalizeForMatching(feed.title).includes(query));
+  const isFiltered = filterText.trim() !== '';
+  const matchingFeeds = filterFeeds(sources, filterText);
 
-  const folderGroups = folders.map((folder): SourceNode[] => {
+  const folderGroups = sources.folders.map((folder): SourceNode[] => {
     const folderFeeds = matchingFeeds.filter((feed) => feed.folderId === folder.id);
-    if (query !== '' && folderFeeds.length === 0) return [];
+    if (isFiltered && folderFeeds.length === 0) return [];
 
-    const unreadCount = folderFeeds.reduce((sum, feed) => sum + feed.unreadCount, 0);
-    const isExpanded = query !== '' || !collapsedFolderIds.includes(folder.id);
-    const visibleFeeds = isExpanded ? folderFeeds : [];
-    return [
-      { type: 'folder', folder, unreadCount, isExpanded },
-      ...visibleFeeds.map(createFeedNode),
-    ];
+    const isExpanded = isFiltered || !collapsedFolderIds.includes(folder.id);
+    const feedNodes = isExpanded ? folderFeeds.map(createFeedNode) : [];
+    return [createFolderNode(folder, folderFeeds, isExpanded), ...feedNodes];
   });
   const unfiledGroup = matchingFeeds.filter((feed) => feed.folderId === null).map(createFeedNode);
 
@@ -74,4 +82,10 @@ export function listSourceRows(
 
 function createFeedNode(feed: FeedWithCount): SourceNode {
   return { type: 'feed', feed };
+}
+
+function createFolderNode(folder: Folder, feeds: FeedWithCount[], isExpanded: boolean): FolderNode {
+  const feedIds = feeds.map(({ id }) => id);
+  const unreadCount = feeds.reduce((sum, feed) => sum + feed.unreadCount, 0);
+  return { type: 'folder', folder, feedIds, unreadCount, isExpanded };
 }

@@ -21,6 +21,7 @@ export const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark', 'amoled']).catch('system'),
   textSize: createRangeSchema(TEXT_SIZE_RANGE),
   commuteMinutes: createRangeSchema(COMMUTE_MINUTE_RANGE),
+  collapsedFolderIds: z.array(z.int()).catch([]),
   /** Null keeps articles indefinitely. */
   retentionDays: z.int().positive().nullable().catch(90),
   /** Null uses the address that the app was built with. */

@@ -12,16 +12,19 @@ import { deleteFolder, swapFolders } from '../../database/repositories/folderRep
 import { useServices } from '../../hooks/useServices';
 import { useShowArticles } from '../../hooks/useShowArticles';
 import type { Folder } from '../../types';
+import { useMarkAllReadItem } from './useMarkAllReadItem';
 
 interface FolderMenuProps {
   folder: Folder;
   /** All folders, in order. */
   folders: Folder[];
+  unreadCount: number;
 }
 
-export function FolderMenu({ folder, folders }: FolderMenuProps): ReactNode {
+export function FolderMenu({ folder, folders, unreadCount }: FolderMenuProps): ReactNode {
   const { database } = useServices();
   const showArticles = useShowArticles();
+  const markAllReadItem = useMarkAllReadItem({ folderId: folder.id }, unreadCount);
   const [openDialog, setOpenDialog] = useState<'rename' | 'delete' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
   const { mutate: swapWithFolder } = useMutation({
@@ -35,6 +38,7 @@ export function FolderMenu({ folder, folders }: FolderMenuProps): ReactNode {
       icon: Newspaper,
       onPress: () => showArticles({ view: 'unread', folderId: folder.id }),
     },
+    markAllReadItem,
     { label: 'Rename', icon: Pencil, onPress: () => setOpenDialog('rename') },
     previous && { label: 'Move up', icon: ArrowUp, onPress: () => swapWithFolder(previous) },
     next && { label: 'Move down', icon: ArrowDown, onPress: () => swapWithFolder(next) },

@@ -6,8 +6,10 @@ import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useSetting } from '../../hooks/useSetting';
 import type { FolderNode } from '../../library/sourceTree';
 import type { Folder } from '../../types';
+import { toggleListItem } from '../../utils/toggleListItem';
 import { FolderMenu } from './FolderMenu';
 import { useStyles } from './SourcesScreen.styles';
 
@@ -15,22 +17,31 @@ interface FolderRowProps {
   node: FolderNode;
   /** All folders, in order. */
   folders: Folder[];
-  onToggle: () => void;
 }
 
-export function FolderRow({ node, folders, onToggle }: FolderRowProps): ReactNode {
+export function FolderRow({ node, folders }: FolderRowProps): ReactNode {
   const styles = useStyles();
-  const { folder, unreadCount, isExpanded } = node;
+  const { folder, feedIds, unreadCount, isExpanded } = node;
+  const [collapsedIds, setCollapsedIds] = useSetting('collapsedFolderIds');
   return (
     <View style={styles.folderRow}>
-      <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.folderToggle}>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => setCollapsedIds(toggleListItem(collapsedIds, folder.id))}
+        style={styles.folderToggle}
+      >
         <Icon icon={isExpanded ? ChevronDown : ChevronRight} size={18} color="onSurfaceVariant" />
         <Text variant="bodyBold" numberOfLines={2} style={styles.folderName}>
           {folder.name}
         </Text>
         {unreadCount > 0 && <Badge value={unreadCount} />}
+        {feedIds.length === 0 && (
+          <Text variant="metadata" color="onSurfaceVariant">
+            Empty
+          </Text>
+        )}
       </Touchable>
-      <FolderMenu key={folder.id} folder={folder} folders={folders} />
+      <FolderMenu key={folder.id} folder={folder} folders={folders} unreadCount={unreadCount} />
     </View>
   );
 }

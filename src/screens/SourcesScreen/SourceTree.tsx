@@ -1,15 +1,23 @@
-import { FlashList } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { RefreshControl } from '../../components/RefreshControl';
 import { SearchField } from '../../components/SearchField';
+import { useLibraryRefresh } from '../../hooks/useLibraryRefresh';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
-import { listSourceRows, type SourceRow, type Sources } from '../../library/sourceTree';
-import { toggleListItem } from '../../utils/toggleListItem';
-import { FeedRow } from './FeedRow';
-import { FolderRow } from './FolderRow';
+import { useSetting } from '../../hooks/useSetting';
+import {
+  filterFeeds,
+  listSourceRows,
+  type SourceRow,
+  type Sources,
+} from '../../library/sourceTree';
+import { GroupChoiceRow } from './GroupChoiceRow';
 import { useStyles } from './SourcesScreen.styles';
+import { SourceTreeRow } from './SourceTreeRow';
 
 interface SourceTreeProps {
   sources: Sources;
@@ -23,7 +31,22 @@ function getRowKey(row: SourceRow): string {
 export function SourceTree({ sources, selection }: SourceTreeProps): ReactNode {
   const styles = useStyles();
   const [filterText, setFilterText] = useState('');
-  const [collapsedFolderIds, setCollapsedFolderIds] = useState<number[]>([]);
+  const [storedCollapsedIds] = useSetting('collapsedFolderIds');
+  // During a selection, a tap on a folder selects its feeds and cannot expand it.
+  const collapsedFolderIds = selection.selectedIds ? [] : storedCollapsedIds;
+  const { isRefreshing, refreshLibrary } = useLibraryRefresh();
+  const listRef = useRef<FlashListRef<SourceRow>>(null);
+  useScrollToTop(listRef);
+
+  const selectAllRow = selection.selectedIds && (
+    <View style={[styles.row, styles.firstRow, styles.lastRow]}>
+      <GroupChoiceRow
+        title="Select all"
+        feedIds={filterFeeds(sources, filterText).map(({ id }) => id)}
+        selection={selection}
+      />
+    </View>
+  );
 
   return (
     <View style={styles.column}>
@@ -31,17 +54,22 @@ export function SourceTree({ sources, selection }: SourceTreeProps): ReactNode {
         <SearchField label="Filter sources" value={filterText} onChangeText={setFilterText} />
       </View>
       <FlashList
+        ref={listRef}
         data={listSourceRows(sources, { filterText, collapsedFolderIds })}
         keyExtractor={getRowKey}
         getItemType={(row) => row.type}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
+        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshLibrary} />}
+        ListHeaderComponent={selectAllRow}
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
             title="No matching source"
             message={`No source has “${filterText.trim()}” in its name.`}
+            action={{ label: 'Show all sources', onPress: () => setFilterText('') }}
           />
         }
         renderItem={({ item: row }) => (
@@ -52,17 +80,7 @@ export function SourceTree({ sources, selection }: SourceTreeProps): ReactNode {
               row.isLastInGroup && styles.lastRow,
             ]}
           >
-            {row.type === 'feed' ? (
-              <FeedRow feed={row.feed} selection={selection} />
-            ) : (
-              <FolderRow
-                node={row}
-                folders={sources.folders}
-                onToggle={() =>
-                  setCollapsedFolderIds(toggleListItem(collapsedFolderIds, row.folder.id))
-                }
-              />
-            )}
+            <SourceTreeRow row={row} folders={sources.folders} selection={selection} />
           </View>
         )}
       />

@@ -25,7 +25,8 @@ export const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     gap: SPACING.md,
     paddingStart: SPACING.lg,
+    paddingEnd: SPACING.sm,
     paddingVertical: SPACING.lg,
   },
-  folderName: { flex: 1 },
+  folderName: { flex: 1, minWidth: 0 },
 }));

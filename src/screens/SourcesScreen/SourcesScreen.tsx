@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Rss from 'lucide-react-native/icons/rss';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
+import { ListSkeleton } from '../../components/ListSkeleton';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
@@ -30,7 +31,7 @@ export function SourcesScreen(): ReactNode {
           onSelect={selection.startSelection}
         />
       )}
-      <QueryContent query={sourcesQuery}>
+      <QueryContent query={sourcesQuery} skeleton={<ListSkeleton layout="listRow" />}>
         {(sources) =>
           sources.feeds.length + sources.folders.length > 0 ? (
             <SourceTree sources={sources} selection={selection} />

@@ -5,6 +5,7 @@ import { AppBar } from '../../components/AppBar';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { ListSkeleton } from '../../components/ListSkeleton';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
@@ -23,7 +24,7 @@ export function TagsScreen(): ReactNode {
         {Boolean(tagsQuery.data?.length) && <IconButton {...newTagAction} />}
       </AppBar>
       <ScrollColumn>
-        <QueryContent query={tagsQuery}>
+        <QueryContent query={tagsQuery} skeleton={<ListSkeleton layout="listRow" />}>
           {(tags) =>
             tags.length === 0 ? (
               <EmptyState
