@@ -9,21 +9,29 @@ import { isProtectedArticle } from './feedRepository';
 const DELETE_BATCH_SIZE = 500;
 
 /**
- * Deletes the articles that arrived before `cutoff`, except protected and manual ones and those
+ * Matches the articles that arrived before `cutoff`, except protected and manual ones and those
  * with an outbox row.
  */
-export async function deleteExpiredArticles(database: Database, cutoff: Date): Promise<void> {
+function buildExpiryCondition(database: Database, cutoff: Date): SQL | undefined {
   const fetchedFeedIds = database
     .select({ id: feeds.id })
     .from(feeds)
     .where(ne(feeds.kind, 'manual'));
-  const isExpired = and(
+  return and(
     lt(articles.publishedAt, cutoff),
     lt(articles.fetchedAt, cutoff),
     not(isProtectedArticle),
     inArray(articles.feedId, fetchedFeedIds),
     notInArray(articles.id, database.select({ id: outboxChanges.articleId }).from(outboxChanges)),
   );
+}
+
+export async function countExpiredArticles(database: Database, cutoff: Date): Promise<number> {
+  return database.$count(articles, buildExpiryCondition(database, cutoff));
+}
+
+export async function deleteExpiredArticles(database: Database, cutoff: Date): Promise<void> {
+  const isExpired = buildExpiryCondition(database, cutoff);
   const rows = await database.select({ id: articles.id }).from(articles).where(isExpired);
   const expiredIds = rows.map(({ id }) => id);
 

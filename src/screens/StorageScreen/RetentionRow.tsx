@@ -1,8 +1,19 @@
+import { useMutation } from '@tanstack/react-query';
+import { subDays } from 'date-fns/subDays';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { type ReactNode, useState } from 'react';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
+import { countExpiredArticles } from '../../database/repositories/retentionRepository';
+import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
+import { formatCount } from '../../utils/formatting';
+
+interface PendingChange {
+  dayCount: number;
+  expiredCount: number;
+}
 
 const TITLE = 'Keep stories';
 const RETENTION_OPTIONS = [
@@ -14,9 +25,26 @@ const RETENTION_OPTIONS = [
 ];
 
 export function RetentionRow(): ReactNode {
+  const { database, feeds } = useServices();
   const [retentionDays, setRetentionDays] = useSetting('retentionDays');
   const [isChoosing, setIsChoosing] = useState(false);
+  const [pendingChange, setPendingChange] = useState<PendingChange | null>(null);
+  const selection = useMutation({ mutationFn: selectRetention });
   const selectedOption = RETENTION_OPTIONS.find(({ value }) => value === retentionDays);
+
+  /** Asks first if the new period deletes any article. */
+  async function selectRetention(dayCount: number | null): Promise<void> {
+    if (dayCount === null) return setRetentionDays(null);
+    const expiredCount = await countExpiredArticles(database, subDays(new Date(), dayCount));
+    if (expiredCount > 0) setPendingChange({ dayCount, expiredCount });
+    else setRetentionDays(dayCount);
+  }
+
+  function applyChange({ dayCount }: PendingChange): Promise<void> {
+    setRetentionDays(dayCount);
+    return feeds.pruneArticles();
+  }
+
   return (
     <>
       <ListRow
@@ -30,8 +58,17 @@ export function RetentionRow(): ReactNode {
           title={TITLE}
           options={RETENTION_OPTIONS}
           selectedValue={retentionDays}
-          onSelect={setRetentionDays}
+          onSelect={selection.mutate}
           onClose={() => setIsChoosing(false)}
+        />
+      )}
+      {pendingChange && (
+        <ConfirmDialog
+          title={`Delete ${formatCount(pendingChange.expiredCount, 'story', 'stories')}?`}
+          message={`Stories that arrived more than ${pendingChange.dayCount} days ago are deleted, read or not.`}
+          confirmLabel="Delete"
+          onConfirm={() => applyChange(pendingChange)}
+          onClose={() => setPendingChange(null)}
         />
       )}
     </>

@@ -1,0 +1,27 @@
+import type { CoreServices } from '../core/createCoreServices';
+import type { DirectoryName } from '../core/fileStore';
+import { getLibraryUsage } from '../database/repositories/storageRepository';
+
+export interface StorageUsage {
+  articleCount: number;
+  byteCounts: Record<'total' | 'library' | 'episodes' | 'images' | 'clips', number>;
+}
+
+export async function loadStorageUsage({
+  database,
+  fileStore,
+}: Pick<CoreServices, 'database' | 'fileStore'>): Promise<StorageUsage> {
+  async function measureDirectory(directory: DirectoryName): Promise<number> {
+    const files = await fileStore.listFiles(directory);
+    return files.reduce((sum, file) => sum + file.byteCount, 0);
+  }
+
+  const [{ articleCount, byteCount: library }, episodes, images, clips] = await Promise.all([
+    getLibraryUsage(database),
+    measureDirectory('episodes'),
+    measureDirectory('images'),
+    measureDirectory('clips'),
+  ]);
+  const total = library + episodes + images + clips;
+  return { articleCount, byteCounts: { total, library, episodes, images, clips } };
+}
