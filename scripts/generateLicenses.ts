@@ -3,6 +3,9 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { dependencies } from '../package.json';
 
+/** A heading's prefix, or a horizontal rule. */
+const MARKDOWN_DECORATION_PATTERN = /^#+ |^[-=]{3,}\s*$/gm;
+
 const licenses = Object.keys(dependencies).map((name) => {
   const readPackageFile = (fileName: string): string =>
     readFileSync(path.join('node_modules', name, fileName), 'utf8');
@@ -13,6 +16,7 @@ const licenses = Object.keys(dependencies).map((name) => {
     .join('\n\n');
   // The files are wrapped for a terminal, which is wider than a phone.
   const paragraphs = text
+    .replace(MARKDOWN_DECORATION_PATTERN, '')
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim());
   return { name, version, license, text: paragraphs.join('\n\n').trim() };

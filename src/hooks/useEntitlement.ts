@@ -4,6 +4,9 @@ import { useIsProUnlocked } from './useIsProUnlocked';
 import { useServices } from './useServices';
 
 export function useEntitlement(): Entitlement & { isProUnlocked: boolean } {
-  const entitlement = useStore(useServices().entitlements.store);
+  const { entitlements, appLifecycle } = useServices();
+  const entitlement = useStore(entitlements.store);
+  // Re-renders on return to the app, when an expiry "tomorrow" may have become "today".
+  useStore(appLifecycle);
   return { ...entitlement, isProUnlocked: useIsProUnlocked() };
 }

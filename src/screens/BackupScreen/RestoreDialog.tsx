@@ -21,7 +21,9 @@ export function RestoreDialog({ backup, progress, ...dialogProps }: RestoreDialo
     <Dialog
       {...dialogProps}
       title={isRestoring ? 'Restoring your library' : 'Replace your library?'}
-      message={describeRestoreEffects(backup)}
+      message={
+        isRestoring ? 'Keep Earshot open until this finishes.' : describeRestoreEffects(backup)
+      }
       confirmLabel="Restore"
       isDestructive
       isConfirming={isRestoring}

@@ -8,7 +8,6 @@ export const useStyles = createStyleHook((colors) => ({
   tiers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tier: {
     flexGrow: 1,
-    minWidth: '30%',
     alignItems: 'center',
     gap: SPACING.xxs,
     paddingHorizontal: SPACING.xs,
@@ -24,5 +23,5 @@ export const useStyles = createStyleHook((colors) => ({
     boxShadow: `inset 0 0 0 1px ${colors.primary}`,
   },
   purchaseActions: { gap: SPACING.xs },
-  note: { textAlign: 'center' },
+  note: { textAlign: 'center', paddingHorizontal: SPACING.lg },
 }));

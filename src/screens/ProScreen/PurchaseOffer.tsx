@@ -67,8 +67,8 @@ export function PurchaseOffer(): ReactNode {
         </View>
       ) : (
         <Text variant="secondary" color="onSurfaceVariant" style={styles.note}>
-          Purchases can’t be made or restored in this version. The 20-second video unlocks all of
-          PRO, as often as you like.
+          Purchases can’t be made or restored in this version. The short video unlocks all of PRO,
+          as often as you like.
         </Text>
       )}
     </>

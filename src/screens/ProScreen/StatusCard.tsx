@@ -7,19 +7,17 @@ import { describeEntitlement } from '../../entitlements/describeEntitlement';
 import { useEntitlement } from '../../hooks/useEntitlement';
 
 export function StatusCard(): ReactNode {
-  const entitlement = useEntitlement();
+  const { isProUnlocked, ...entitlement } = useEntitlement();
   const { title, subtitle } = describeEntitlement(entitlement);
   return (
     <Card>
-      {entitlement.isProUnlocked ? (
-        <RowLayout icon={BadgeCheck} title={title} subtitle={subtitle} />
-      ) : (
-        <RowLayout
-          icon={Hourglass}
-          title={title}
-          subtitle={`${subtitle}. Your rules, accounts and summaries are kept.`}
-        />
-      )}
+      <RowLayout
+        icon={isProUnlocked ? BadgeCheck : Hourglass}
+        title={title}
+        subtitle={
+          isProUnlocked ? subtitle : `${subtitle}. Your rules, accounts and summaries are kept.`
+        }
+      />
     </Card>
   );
 }

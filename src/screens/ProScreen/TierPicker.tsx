@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { PurchasableTier } from '../../entitlements/billing';
@@ -17,8 +17,12 @@ const TIER_OPTIONS = [
   { tier: 'forever', label: 'Forever', detail: 'One purchase' },
 ] as const;
 
+/** Scaled with the font, so that the options wrap before their labels do. */
+const MIN_OPTION_WIDTH = 88;
+
 export function TierPicker({ selectedTier, isAvailable, onSelect }: TierPickerProps): ReactNode {
   const styles = useStyles();
+  const flexBasis = MIN_OPTION_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role="radiogroup" aria-label="Length of PRO" style={styles.tiers}>
       {TIER_OPTIONS.map(({ tier, label, detail }) => {
@@ -30,7 +34,7 @@ export function TierPicker({ selectedTier, isAvailable, onSelect }: TierPickerPr
             aria-checked={isSelected}
             disabled={!isAvailable(tier)}
             onPress={() => onSelect(tier)}
-            style={[styles.tier, isSelected && styles.selectedTier]}
+            style={[styles.tier, { flexBasis }, isSelected && styles.selectedTier]}
           >
             <Text variant="headline">{label}</Text>
             <Text variant="metadata" color="onSurfaceVariant">

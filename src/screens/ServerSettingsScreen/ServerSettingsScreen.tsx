@@ -5,10 +5,12 @@ import { checkServerHealth } from '../../api/checkServerHealth';
 import { AppBar } from '../../components/AppBar';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import { parseTypedUrl } from '../../utils/urls';
@@ -17,12 +19,15 @@ import { getUserMessage, UserError } from '../../utils/userError';
 export function ServerSettingsScreen(): ReactNode {
   const defaultUrl = useServices().serverUrl;
   const [customUrl, setCustomUrl] = useSetting('serverUrl');
-  const [address, setAddress] = useState(customUrl ?? defaultUrl ?? '');
+  const savedAddress = customUrl ?? defaultUrl ?? '';
+  const [address, setAddress] = useState(savedAddress);
+  const isOnline = useIsOnline();
   const connection = useMutation({ mutationFn: testAndSave, meta: { rendersError: true } });
 
   async function testAndSave(): Promise<void> {
     const url = parseTypedUrl(address)?.replace(/\/$/, '');
     if (!url) throw new UserError('Enter an address that starts with http or https.');
+    if (!isOnline) throw new UserError('You’re offline. Connect to test this address.');
     await checkServerHealth(url);
     setCustomUrl(url === defaultUrl ? null : url);
     setAddress(url);
@@ -74,6 +79,7 @@ export function ServerSettingsScreen(): ReactNode {
           <Button variant="text" label="Reset to default" onPress={restoreDefault} />
         )}
       </ScrollColumn>
+      <DiscardGuard isActive={address !== savedAddress} />
     </Screen>
   );
 }

@@ -18,11 +18,7 @@ const ROWS_BY_SCREEN = {
     subtitle: 'Your whole library in one file',
   },
   Storage: { icon: HardDrive, title: 'Storage', subtitle: 'Space used and how long stories stay' },
-  ServerSettings: {
-    icon: Server,
-    title: 'Server',
-    subtitle: 'Where full text and online voices come from',
-  },
+  ServerSettings: { icon: Server, title: 'Server', subtitle: 'For full text and online voices' },
   Privacy: { icon: ShieldCheck, title: 'Privacy', subtitle: 'What leaves your device, and when' },
   Licenses: { icon: Scale, title: 'Licences', subtitle: 'Open-source software in Earshot' },
 };

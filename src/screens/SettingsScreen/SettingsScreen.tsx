@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
@@ -43,7 +44,7 @@ export function SettingsScreen(): ReactNode {
             <ScreenLinkRow screen="Storage" />
           </Card>
         </Section>
-        <Section title="About">
+        <Section title="About" note={`Earshot ${Constants.expoConfig?.version ?? ''}`}>
           <Card>
             <ScreenLinkRow screen="ServerSettings" />
             <ScreenLinkRow screen="Privacy" />
