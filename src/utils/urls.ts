@@ -1,11 +1,19 @@
+/**
+ * Matches only absolute URLs that the parser returns unchanged, as most in feeds and articles are.
+ * On a phone, `URL` is interpreted JavaScript that takes about 100 times as long as this test.
+ */
+const NORMALIZED_URL_PATTERN =
+  /^https?:\/\/(?:[a-z\d-]+\.)+[a-z]+(?:\/(?!\.|%2[eE])[\w!$%&()*+,.:;=@~-]*)+(?:[?#][\w!#$%&()*+,./:;=?@~-]*)?$/;
+
 /** Resolves `reference` against `baseUrl`. Returns null unless the result is an http(s) URL. */
 export function resolveHttpUrl(
   reference: string | null | undefined,
   baseUrl?: string,
 ): string | null {
-  if (!reference?.trim() || !URL.canParse(reference, baseUrl)) return null;
-  const url = new URL(reference, baseUrl);
-  return url.protocol === 'http:' || url.protocol === 'https:' ? url.href : null;
+  if (!reference?.trim()) return null;
+  if (NORMALIZED_URL_PATTERN.test(reference)) return reference;
+  const url = URL.parse(reference, baseUrl);
+  return url?.protocol === 'http:' || url?.protocol === 'https:' ? url.href : null;
 }
 
 /** Reads an address as a user types it: without a scheme, it is https. */

@@ -1,4 +1,5 @@
-import { parseTypedUrl } from '../../src/utils/urls';
+import fc from 'fast-check';
+import { parseTypedUrl, resolveHttpUrl } from '../../src/utils/urls';
 
 test.each([
   ['harbor.test', 'https://harbor.test/'],
@@ -11,4 +12,20 @@ test.each([
   ['', null],
 ])('parses "%s" as %s', (input, expectedUrl) => {
   expect(parseTypedUrl(input)).toBe(expectedUrl);
+});
+
+test('normalizes an absolute URL exactly as the URL parser does', () => {
+  const origins = fc.constantFrom('https://harbor.test', 'https://Harbor.test', 'http://10.1');
+  const tokens = fc.oneof(
+    fc.constantFrom('/', '/.', '/..', '/%2e', '/%2E.', '?', '#', ':443', 'é'),
+    fc.string({ maxLength: 1 }),
+  );
+  const urls = fc
+    .tuple(origins, fc.constantFrom('', '/'), fc.string({ unit: tokens, maxLength: 4 }))
+    .map((parts) => parts.join(''));
+
+  fc.assert(
+    fc.property(urls, (url) => resolveHttpUrl(url) === (URL.parse(url)?.href ?? null)),
+    { seed: 1, numRuns: 5000 },
+  );
 });
