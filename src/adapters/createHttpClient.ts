@@ -1,4 +1,5 @@
-import axios, { type AxiosInstance } from 'axios';
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+import axios, { AxiosError, type AxiosInstance, isAxiosError } from 'axios';
 import { version } from '../../package.json';
 import { MAX_FEED_BYTES } from '../feeds/limits';
 
@@ -15,7 +16,15 @@ export function createHttpClient(): AxiosInstance {
     ...request,
     env: { fetch: request.responseType === 'arraybuffer' ? fetchBytes : fetchText },
   }));
+  client.interceptors.response.use(undefined, restoreTimeoutCode);
   return client;
+}
+
+/** React Native's `AbortController` drops the reason by which axios recognizes its own timeout. */
+function restoreTimeoutCode(error: unknown): never {
+  const isAborted = isAxiosError(error) && error.request?.signal.aborted;
+  if (isAborted && error.code !== AxiosError.ERR_CANCELED) error.code = AxiosError.ETIMEDOUT;
+  throw error;
 }
 
 /**
@@ -26,7 +35,7 @@ function fetchBytes(input: URL | RequestInfo): Promise<Response> {
   return fetchResponse(new Request(input), MAX_FEED_BYTES, (body) => body);
 }
 
-/** React Native's `Response` would decode the bytes as Latin-1. */
+/** React Native's `Response` would decode the bytes as Latin-1, and Expo's `TextDecoder` is slow. */
 function fetchText(input: URL | RequestInfo): Promise<Response> {
   return fetchResponse(new Request(input), MAX_SYNC_RESPONSE_BYTES, (body) =>
     new TextDecoder().decode(body),

@@ -72,6 +72,30 @@ test('applies one timeout to a chain of redirects', async () => {
   await expect(downloadFromServer(redirectSlowly, 200)).rejects.toMatchObject({ code: 'timeout' });
 });
 
+describe('with an AbortController that drops the reason, as React Native’s does', () => {
+  beforeEach(() => {
+    const { abort } = AbortController.prototype;
+    jest.spyOn(AbortController.prototype, 'abort').mockImplementation(function () {
+      abort.call(this);
+    });
+  });
+
+  test('reports a timeout', async () => {
+    await expect(downloadFromServer(() => {}, 100)).rejects.toMatchObject({ code: 'timeout' });
+  });
+
+  test('reports a cancellation', async () => {
+    const controller = new AbortController();
+
+    const result = runWithServer(
+      () => controller.abort(),
+      (url) => createHttpClient().get(url, { signal: controller.signal }),
+    );
+
+    await expect(result).rejects.toMatchObject({ code: 'ERR_CANCELED' });
+  });
+});
+
 describe('a sync request', () => {
   test('does not reach the other server that a redirect names', async () => {
     const otherListener = jest.fn((_request, response) => response.end());
