@@ -1,6 +1,8 @@
 import { formatCount } from '../utils/formatting';
 import type { ValidatedBackup } from './validateBackup';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** "12 sources, 21 stories, 3 tags and your settings". */
 export function describeBackupContent({ manifest, subscribedFeedCount }: ValidatedBackup): string {
   const { rowCounts } = manifest;
@@ -13,7 +15,9 @@ export function describeBackupContent({ manifest, subscribedFeedCount }: Validat
     [rowCounts.summaries, 'summary', 'summaries'],
     [rowCounts.sync_accounts, 'account'],
   ];
-  const labels = counts.flatMap(([count, ...nouns]) => (count ? formatCount(count, ...nouns) : []));
+  const labels = counts
+    .flatMap(([count, ...nouns]) => (count ? formatCount(count, ...nouns) : []))
+    .map((label) => label.replace(' ', NO_BREAK_SPACE));
   return labels.length > 0 ? `${labels.join(', ')} and your settings` : 'Only your settings';
 }
 

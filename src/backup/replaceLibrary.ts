@@ -65,7 +65,7 @@ async function signOutAccounts(database: Database): Promise<void> {
     await updateAccount(database, account.id, {
       secretRef: buildSecretRef(account),
       status: 'authError',
-      errorCode: 'authentication',
+      errorCode: null,
     });
   }
 }

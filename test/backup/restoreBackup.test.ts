@@ -69,7 +69,7 @@ test('signs a restored account out', async () => {
   await device.restoreBackup(await device.exportBackup());
 
   expect(await device.database.select().from(syncAccounts)).toMatchObject([
-    { status: 'authError' },
+    { status: 'authError', errorCode: null },
   ]);
 });
 
