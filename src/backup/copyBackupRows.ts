@@ -1,5 +1,6 @@
 import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { sumBy } from 'es-toolkit/math';
 import type { Database } from '../database/createDatabase';
 import { articleSearch } from '../database/searchIndex';
 import type { BackupManifest } from './backupFormat';
@@ -24,7 +25,7 @@ export async function copyBackupRows(
 ): Promise<void> {
   const sourceTables = [...LIBRARY_TABLES, searchText];
   const getRowCount = (table: SQLiteTable): number => rowCounts[getTableName(table)] ?? 0;
-  const totalCount = sourceTables.reduce((sum, table) => sum + getRowCount(table), 0);
+  const totalCount = sumBy(sourceTables, getRowCount);
   let copiedCount = 0;
 
   for (const table of sourceTables) {

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { CoreServices } from '../core/createCoreServices';
 import type { DirectoryName } from '../core/fileStore';
 import { getLibraryUsage } from '../database/repositories/storageRepository';
@@ -12,8 +13,7 @@ export async function loadStorageUsage({
   fileStore,
 }: Pick<CoreServices, 'database' | 'fileStore'>): Promise<StorageUsage> {
   async function measureDirectory(directory: DirectoryName): Promise<number> {
-    const files = await fileStore.listFiles(directory);
-    return files.reduce((sum, file) => sum + file.byteCount, 0);
+    return sumBy(await fileStore.listFiles(directory), (file) => file.byteCount);
   }
 
   const [{ articleCount, byteCount: library }, episodes, images, clips] = await Promise.all([

@@ -1,3 +1,5 @@
+import { chunk } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import type { ArticleService } from '../articles/createArticleService';
 import type { Database } from '../database/createDatabase';
 import { getArticle } from '../database/repositories/articleRepository';
@@ -8,7 +10,6 @@ import {
 import { matchQueuedItems } from '../playback/matchQueuedItems';
 import type { QueueRef } from '../types';
 import { estimateSpeechSeconds } from '../utils/estimateSpeechSeconds';
-import { splitIntoBatches } from '../utils/splitIntoBatches';
 
 interface Dependencies {
   database: Database;
@@ -29,7 +30,7 @@ const MAX_CANDIDATE_COUNT = 100;
 const EXTRACTION_BATCH_SIZE = 4;
 
 export function sumDurations(items: { durationSec: number }[]): number {
-  return items.reduce((sum, item) => sum + item.durationSec, 0);
+  return sumBy(items, (item) => item.durationSec);
 }
 
 /** Chooses unread articles, and then episodes, from varied feeds that fit in `durationSec`. */
@@ -62,7 +63,7 @@ async function chooseArticles(
 ): Promise<TimedRef[]> {
   const articleIds = await listCandidateIds(dependencies.database);
   const chosenItems: TimedRef[] = [];
-  for (const batch of splitIntoBatches(articleIds, EXTRACTION_BATCH_SIZE)) {
+  for (const batch of chunk(articleIds, EXTRACTION_BATCH_SIZE)) {
     const candidates = await Promise.all(
       batch.map((id) => measureArticle(dependencies, id, voiceSpeed)),
     );

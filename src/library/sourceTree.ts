@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { Database } from '../database/createDatabase';
 import { listSubscribedFeeds } from '../database/repositories/feedRepository';
 import { listFolders } from '../database/repositories/folderRepository';
@@ -86,6 +87,6 @@ function createFeedNode(feed: FeedWithCount): SourceNode {
 
 function createFolderNode(folder: Folder, feeds: FeedWithCount[], isExpanded: boolean): FolderNode {
   const feedIds = feeds.map(({ id }) => id);
-  const unreadCount = feeds.reduce((sum, feed) => sum + feed.unreadCount, 0);
+  const unreadCount = sumBy(feeds, (feed) => feed.unreadCount);
   return { type: 'folder', folder, feedIds, unreadCount, isExpanded };
 }

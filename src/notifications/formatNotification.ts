@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { formatCount } from '../utils/formatting';
 import type { ArticleGroup } from './notifier';
 
@@ -13,7 +14,7 @@ const MAX_LINE_COUNT = 5;
 const DEFAULT_BODY = 'Tap to read or listen.';
 
 export function formatNotification(groups: ArticleGroup[]): NotificationContent {
-  const title = formatArticleCount(groups.reduce((sum, group) => sum + group.articleCount, 0));
+  const title = formatArticleCount(sumBy(groups, (group) => group.articleCount));
   const [firstGroup] = groups;
   if (!firstGroup?.feed) return { title, body: DEFAULT_BODY };
   if (groups.length > 1) {

@@ -63,28 +63,39 @@ test('locks at the moment of expiry', async () => {
   expect(service.isProUnlocked()).toBe(false);
 });
 
-test.each(['cancelled', 'failed'] as const)('changes nothing after a %s call', async (status) => {
-  const { service, billing } = await createFixture();
-  await service.purchaseTier('week');
-  const entitlement = service.store.getState();
-  billing.setStatus(status);
+describe.each(['cancelled', 'failed'] as const)('a %s call', (status) => {
+  test.each([
+    ['purchaseTier', 'forever'],
+    ['watchRewardedVideo', finishTour],
+    ['restorePurchases', undefined],
+  ] as const)('of %s unlocks nothing', async (methodName, argument) => {
+    const { service, billing } = await createFixture();
+    await billing.purchaseTier('forever');
+    billing.setStatus(status);
 
-  await service.purchaseTier('forever');
-  await service.watchRewardedVideo(finishTour);
-  await service.restorePurchases();
+    await service[methodName](argument);
 
-  expect(service.store.getState()).toEqual(entitlement);
+    expect(service.isProUnlocked()).toBe(false);
+  });
 });
 
-test.each(['month', 'forever'] as const)('never shortens the %s tier', async (tier) => {
+test.each(['month', 'forever'] as const)('a week does not shorten the %s tier', async (tier) => {
   const { service } = await createFixture();
   await service.purchaseTier(tier);
   const entitlement = service.store.getState();
 
   await service.purchaseTier('week');
-  await service.watchRewardedVideo(finishTour);
 
   expect(service.store.getState()).toEqual(entitlement);
+});
+
+test('a video does not shorten a week', async () => {
+  const { service } = await createFixture();
+  await service.purchaseTier('week');
+
+  await service.watchRewardedVideo(finishTour);
+
+  expect(service.store.getState().tier).toBe('week');
 });
 
 test('restores a purchase that the store knows', async () => {

@@ -1,5 +1,5 @@
 import { and, eq, inArray, isNull, lt, max, ne, not, notInArray, type SQL, sql } from 'drizzle-orm';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
+import { chunk } from 'es-toolkit/array';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
 import { articles, feeds, outboxChanges, prunedArticles } from '../schema';
@@ -35,7 +35,7 @@ export async function deleteExpiredArticles(database: Database, cutoff: Date): P
   const rows = await database.select({ id: articles.id }).from(articles).where(isExpired);
   const expiredIds = rows.map(({ id }) => id);
 
-  for (const ids of splitIntoBatches(expiredIds, DELETE_BATCH_SIZE)) {
+  for (const ids of chunk(expiredIds, DELETE_BATCH_SIZE)) {
     // The condition is repeated because the user may save an article between two batches.
     const condition = and(isAnyOf(articles.id, ids), isExpired);
     await database.transaction((transaction) => pruneBatch(transaction, condition));

@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit/array';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -9,7 +10,6 @@ import { Touchable } from '../../components/Touchable';
 import { useSetting } from '../../hooks/useSetting';
 import type { FolderNode } from '../../library/sourceTree';
 import type { Folder } from '../../types';
-import { toggleListItem } from '../../utils/toggleListItem';
 import { FolderMenu } from './FolderMenu';
 import { useStyles } from './SourcesScreen.styles';
 
@@ -27,7 +27,7 @@ export function FolderRow({ node, folders }: FolderRowProps): ReactNode {
     <View style={styles.folderRow}>
       <Touchable
         aria-expanded={isExpanded}
-        onPress={() => setCollapsedIds(toggleListItem(collapsedIds, folder.id))}
+        onPress={() => setCollapsedIds(xor(collapsedIds, [folder.id]))}
         style={styles.folderToggle}
       >
         <Icon icon={isExpanded ? ChevronDown : ChevronRight} size={18} color="onSurfaceVariant" />

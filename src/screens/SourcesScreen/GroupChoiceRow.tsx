@@ -1,3 +1,4 @@
+import { difference, isSubset } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
@@ -11,9 +12,9 @@ interface GroupChoiceRowProps {
 /** Selects or deselects all of `feedIds`. */
 export function GroupChoiceRow({ title, feedIds, selection }: GroupChoiceRowProps): ReactNode {
   const selectedIds = selection.selectedIds ?? [];
-  const otherIds = selectedIds.filter((id) => !feedIds.includes(id));
+  const otherIds = difference(selectedIds, feedIds);
   const isEmpty = feedIds.length === 0;
-  const isSelected = !isEmpty && feedIds.every((id) => selectedIds.includes(id));
+  const isSelected = !isEmpty && isSubset(selectedIds, feedIds);
   return (
     <ChoiceRow
       role="checkbox"
