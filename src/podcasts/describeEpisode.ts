@@ -12,7 +12,7 @@ interface DownloadStatus {
   restriction: NetworkRestriction;
 }
 
-export const RESTRICTION_LABELS = {
+const RESTRICTION_LABELS = {
   offline: 'Waiting for a connection',
   wifiOnly: 'Waiting for Wi-Fi',
 };

@@ -3,6 +3,7 @@ import type {
   DownloadState,
   EpisodeDownload,
 } from '../database/repositories/episodeDownloadRepository';
+import { isStorageFullError } from '../utils/storageErrors';
 import { getFileLocation } from './episodeFiles';
 import { loadChapters } from './loadChapters';
 
@@ -12,9 +13,6 @@ interface TransferOptions {
   signal: AbortSignal;
   onPercentage: (percentage: number) => void;
 }
-
-/** expo-file-system has one error code for every cause, so only the system's message tells. */
-const STORAGE_FULL_PATTERN = /ENOSPC|no space left|enough space|out of space/i;
 
 /** A captive portal or a paywall answers with status 200 and a page, JSON or nothing. */
 const NON_AUDIO_PATTERN = /^\s*(?:[<{]|$)/;
@@ -45,6 +43,6 @@ export async function transferEpisode(
     return signal.aborted ? 'pending' : 'complete';
   } catch (error) {
     if (signal.aborted) return 'pending';
-    return STORAGE_FULL_PATTERN.test(String(error)) ? 'storageFull' : 'failed';
+    return isStorageFullError(error) ? 'storageFull' : 'failed';
   }
 }

@@ -72,7 +72,7 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
             {isEpisode ? <ChapterControl /> : <VoiceChip onPress={openVoiceSettings} />}
             <SleepTimerControl />
           </View>
-          <UpNextCard onPress={openPlaylist} />
+          {!isLandscapePhone && <UpNextCard onPress={openPlaylist} />}
         </View>
       </View>
     </SheetFrame>

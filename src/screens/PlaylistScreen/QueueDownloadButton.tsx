@@ -8,10 +8,10 @@ import { ProgressButton } from '../../components/ProgressButton';
 import { Text } from '../../components/Text';
 import { useNetworkRestriction } from '../../hooks/useNetworkRestriction';
 import { useServices } from '../../hooks/useServices';
-import { RESTRICTION_LABELS } from '../../podcasts/describeEpisode';
 import { useOfflineQueueSummary } from './useOfflineQueueSummary';
 
 const READY_MESSAGE = 'Playlist is ready offline';
+const RESTRICTION_LABELS = { offline: 'Offline', wifiOnly: 'Needs Wi-Fi' };
 
 /** A header action that makes the whole queue playable offline, and shows its progress. */
 export function QueueDownloadButton(): ReactNode {

@@ -52,7 +52,7 @@ export function RemovableRow({
             <Text
               variant="headline"
               color={entry.state === 'done' ? 'onSurfaceVariant' : 'onSurface'}
-              numberOfLines={1}
+              numberOfLines={2}
             >
               {entry.title}
             </Text>
