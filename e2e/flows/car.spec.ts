@@ -12,22 +12,34 @@ test.use({ viewport: CAR_VIEWPORT });
 
 test.beforeEach(({ page }) => launchCarDisplay(page, { scenario: 'sample' }));
 
-test('plays a feed, skips, goes back and changes the speed', async ({ page }) => {
-  await getBrowseRow(page, 'Harbor Post').click();
-  await getBrowseRow(page, 'Play all').click();
-  await expect(getNowPlaying(page)).toContainText('Night trains return');
-  await expect(page.getByRole('timer')).not.toHaveText('0:00');
+test.describe('after Play all in a feed', () => {
+  test.beforeEach(async ({ page }) => {
+    await getBrowseRow(page, 'Harbor Post').click();
+    await getBrowseRow(page, 'Play all').click();
+    await expect(page.getByRole('timer')).not.toHaveText('0:00');
+    await pressButton(page, 'Pause');
+  });
 
-  await pressButton(page, 'Pause');
-  await pressButton(page, 'Next');
-  await expect(getNowPlaying(page)).toContainText('Ferry fares frozen');
-  await expect(getBrowseRow(page, 'Night trains return')).toBeHidden();
+  test('a skipped article leaves the list', async ({ page }) => {
+    await pressButton(page, 'Next');
 
-  await pressButton(page, 'Previous');
-  await expect(getNowPlaying(page)).toContainText('Night trains return');
+    await expect(getBrowseRow(page, 'Night trains return')).toBeHidden();
+  });
 
-  await pressButton(page, /^Speed/);
-  await expect(getNowPlaying(page)).toContainText('1.2×');
+  test('Previous returns to a skipped article', async ({ page }) => {
+    await pressButton(page, 'Next');
+    await getNowPlaying(page).getByText('Ferry fares frozen').waitFor();
+
+    await pressButton(page, 'Previous');
+
+    await expect(getNowPlaying(page)).toContainText('Night trains return');
+  });
+
+  test('the speed button shows the next speed', async ({ page }) => {
+    await pressButton(page, /^Speed/);
+
+    await expect(getNowPlaying(page)).toContainText('1.2×');
+  });
 });
 
 test('lists an article that was saved while driving', async ({ page }) => {

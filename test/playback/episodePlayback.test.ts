@@ -65,12 +65,19 @@ test('follows the chapters', async () => {
   expect(selectChapterIndex(playback.store.getState())).toBe(1);
 });
 
-test('an item that cannot play moves to the end, with a notice', async () => {
-  const { listener, listUnfinishedTitles, listNoticeMessages } = await playEpisode();
+test('an item that cannot play moves to the end', async () => {
+  const { listener, listUnfinishedTitles } = await playEpisode();
 
   await listener.failSound();
 
   expect(await listUnfinishedTitles()).toEqual(['Ferry', 'Glacier']);
+});
+
+test('a notice names an item that cannot play', async () => {
+  const { listener, listNoticeMessages } = await playEpisode();
+
+  await listener.failSound();
+
   expect(listNoticeMessages()).toEqual([expect.stringContaining('Skipped “Glacier”')]);
 });
 
