@@ -8,7 +8,7 @@ export interface Sentence extends TextRange {
 }
 
 export function listSentences(block: TextBlock, blockIndex: number, language: string): Sentence[] {
-  const lines = [...blankFootnoteMarks(block).matchAll(/.+/g)];
+  const lines = [...blankUnspokenSpans(block).matchAll(/.+/g)];
   return lines
     .flatMap(({ 0: line, index: lineOffset }) =>
       segmentSentences(line, language).map(({ startOffset, endOffset }) => ({
@@ -21,11 +21,11 @@ export function listSentences(block: TextBlock, blockIndex: number, language: st
     .filter((sentence) => sentence.text !== '');
 }
 
-/** Replaces superscript footnote marks with spaces, which keeps every offset valid. */
-function blankFootnoteMarks({ text, spans }: TextBlock): string {
+/** Replaces deleted text and footnote marks with spaces, which keeps every offset valid. */
+function blankUnspokenSpans({ text, spans }: TextBlock): string {
   return spans
     .map((span) =>
-      isFootnoteMark(span, text)
+      span.marks.includes('del') || isFootnoteMark(span, text)
         ? ' '.repeat(span.endOffset - span.startOffset)
         : text.slice(span.startOffset, span.endOffset),
     )

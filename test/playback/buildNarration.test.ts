@@ -51,3 +51,9 @@ test('omits a superscript footnote mark', () => {
 test('keeps a superscript that belongs to a word', () => {
   expect(listBodyTexts('<p>On the 4<sup>th</sup> day.</p>')).toEqual(['On the 4th day.']);
 });
+
+test('omits deleted text', () => {
+  expect(listBodyTexts('<p>It takes <del>six</del> four hours.</p>')).toEqual([
+    'It takes four hours.',
+  ]);
+});
