@@ -1,3 +1,4 @@
+import { debounce } from 'es-toolkit/function';
 import type { AudioPlayer, AudioStatus } from 'expo-audio';
 
 /** A playing source reports twice a second. On iOS, a stream that breaks off reports no error. */
@@ -13,22 +14,20 @@ export function waitForAudioStatus(
   isAwaited: (status: AudioStatus) => boolean,
 ): Promise<void> {
   return new Promise((resolve, reject) => {
-    let stallTimeoutId = setTimeout(rejectAsStalled, STALL_TIMEOUT_MS);
+    const restartStallTimeout = debounce(() => {
+      reject(new Error(`Audio playback stalled for ${STALL_TIMEOUT_MS} ms`));
+      stopWaiting();
+    }, STALL_TIMEOUT_MS);
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
-      clearTimeout(stallTimeoutId);
-      stallTimeoutId = setTimeout(rejectAsStalled, STALL_TIMEOUT_MS);
+      restartStallTimeout();
       if (status.error) reject(new Error(`Audio playback failed: ${status.error}`));
       if (status.error || isAwaited(status)) stopWaiting();
     });
     signal.addEventListener('abort', stopWaiting);
-
-    function rejectAsStalled(): void {
-      reject(new Error(`Audio playback stalled for ${STALL_TIMEOUT_MS} ms`));
-      stopWaiting();
-    }
+    restartStallTimeout();
 
     function stopWaiting(): void {
-      clearTimeout(stallTimeoutId);
+      restartStallTimeout.cancel();
       subscription.remove();
       signal.removeEventListener('abort', stopWaiting);
       resolve();

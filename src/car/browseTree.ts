@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { Database } from '../database/createDatabase';
 import { listShowEpisodes } from '../database/repositories/episodeListRepository';
 import { listSubscribedFeeds } from '../database/repositories/feedRepository';
@@ -63,7 +64,7 @@ function isTextFeed(feed: Feed): boolean {
 }
 
 function describeContents(feeds: FeedWithCount[]): string {
-  const unreadCount = feeds.filter(isTextFeed).reduce((sum, feed) => sum + feed.unreadCount, 0);
+  const unreadCount = sumBy(feeds.filter(isTextFeed), (feed) => feed.unreadCount);
   const showCount = feeds.filter(isShow).length;
   const description = joinMetadata(
     unreadCount > 0 && formatCount(unreadCount, 'unread story', 'unread stories'),

@@ -1,10 +1,10 @@
+import { clamp } from 'es-toolkit/math';
 import type { QueueEntry } from '../database/repositories/queueEntryRepository';
 import { listPlayedItems } from '../database/repositories/queueRepository';
 import { updateShowPrefs } from '../database/repositories/showRepository';
 import { setSummarySaved } from '../database/repositories/summaryRepository';
 import { type ItemState, selectIsPlaying } from '../stores/playbackStore';
 import { normalizeSpeed } from '../stores/voiceStore';
-import { clampNumber } from '../utils/clampNumber';
 import type { PlaybackEngine } from './createPlaybackEngine';
 import type { QueueTracker } from './createQueueTracker';
 import type { EngineContext } from './engineContext';
@@ -38,7 +38,7 @@ export function createTransportCommands(
     applyPosition(
       narration
         ? buildNarrationState(narration, findIndexAtTime(narration, positionSec))
-        : { positionSec: clampNumber(positionSec, 0, durationSec || Infinity) },
+        : { positionSec: clamp(positionSec, 0, durationSec || Infinity) },
     );
   }
 

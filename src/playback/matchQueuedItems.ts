@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array';
 import { removeTrackingParameters } from '../articles/sharedUrls';
 import type { Database } from '../database/createDatabase';
 import {
@@ -27,12 +28,10 @@ export async function matchQueuedItems(
   }
 
   const itemByKey = new Map(items.map((item) => [getContentKey(item), item]));
-  const matchByKey = new Map<string, QueueMatch>();
-  for (const ref of refs) {
-    const key = getContentKey(ref);
-    if (!matchByKey.has(key)) matchByKey.set(key, { ref, queuedItem: itemByKey.get(key) });
-  }
-  return [...matchByKey.values()];
+  return uniqBy(refs, getContentKey).map((ref) => ({
+    ref,
+    queuedItem: itemByKey.get(getContentKey(ref)),
+  }));
 }
 
 /**

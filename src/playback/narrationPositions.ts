@@ -1,5 +1,5 @@
+import { clamp } from 'es-toolkit/math';
 import type { ItemState } from '../stores/playbackStore';
-import { clampNumber } from '../utils/clampNumber';
 import type { Narration, TextPosition } from './narration';
 
 type NarrationState = Pick<
@@ -10,7 +10,7 @@ type NarrationState = Pick<
 /** Returns the state of `narration` at `index`, which is clamped to its utterances. */
 export function buildNarrationState(narration: Narration, index: number): NarrationState {
   const { utterances, durationSec } = narration;
-  const utteranceIndex = clampNumber(index, 0, utterances.length - 1);
+  const utteranceIndex = clamp(index, 0, utterances.length - 1);
   const positionSec = utterances[utteranceIndex]?.startSec ?? 0;
   return { narration, utteranceIndex, positionSec, durationSec };
 }

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import type { CoreServices } from '../core/createCoreServices';
 import {
   deleteDownloads,
@@ -23,10 +24,10 @@ export async function pruneDownloads({
     return isFileMissing || (deletePlayedDownloads && isFinished(download));
   }
 
-  const obsoleteIds = downloads.filter(isObsolete).map(({ episodeId }) => episodeId);
+  const [obsoleteDownloads, remainingDownloads] = partition(downloads, isObsolete);
+  const obsoleteIds = obsoleteDownloads.map(({ episodeId }) => episodeId);
   if (obsoleteIds.length > 0) await deleteDownloads(database, obsoleteIds);
 
-  const remainingDownloads = downloads.filter(({ episodeId }) => !obsoleteIds.includes(episodeId));
   const referencedNames = new Set(remainingDownloads.map(({ fileName }) => fileName));
   for (const fileName of fileNames) {
     if (!referencedNames.has(fileName)) await fileStore.deleteFile(getFileLocation(fileName));

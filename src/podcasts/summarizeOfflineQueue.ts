@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit/math';
 import type { OfflineQueueItem } from '../database/repositories/offlineQueueRepository';
 import type { DownloadPercentages } from './createDownloadWorker';
 import { isFailedDownload } from './describeEpisode';
@@ -21,7 +22,7 @@ export function summarizeOfflineQueue(
     .filter(({ downloadState }) => downloadState === 'pending')
     .map(({ refId }) => refId);
   const runningPercentages = pendingEpisodeIds.flatMap((id) => percentages[id] ?? []);
-  const partialCount = runningPercentages.reduce((sum, percentage) => sum + percentage / 100, 0);
+  const partialCount = sum(runningPercentages) / 100;
   return {
     totalCount: items.length,
     storedCount,

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { deleteAllFiles, type FileLocation, type FileStore } from '../core/fileStore';
 
 type ClipRenderer = () => Promise<Uint8Array<ArrayBuffer>>;
@@ -53,7 +54,7 @@ export function createClipCache(
   }
 
   async function evictClips(targetByteCount: number): Promise<void> {
-    let byteCount = [...clips.values()].reduce((sum, clip) => sum + clip.byteCount, 0);
+    let byteCount = sumBy([...clips.values()], (clip) => clip.byteCount);
     for (const [key, clip] of clips) {
       if (byteCount <= targetByteCount) return;
       byteCount -= clip.byteCount;

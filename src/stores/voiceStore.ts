@@ -1,6 +1,6 @@
+import { clamp } from 'es-toolkit/math';
 import { z } from 'zod';
 import { VOICE_SOURCES } from '../speech/voice';
-import { clampNumber } from '../utils/clampNumber';
 import {
   createPersistedStore,
   type PersistedStore,
@@ -42,5 +42,5 @@ export function createVoiceStore(storage: SettingsStorage): PersistedStore<Voice
 /** Limits `speed` to its range and removes the floating-point error of repeated steps. */
 export function normalizeSpeed(speed: number): number {
   const { minimum, maximum } = VOICE_PREF_RANGES.speed;
-  return clampNumber(Number(speed.toFixed(2)), minimum, maximum);
+  return clamp(Number(speed.toFixed(2)), minimum, maximum);
 }

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -16,10 +17,7 @@ export function PlaylistHeader({ entries }: { entries: QueueEntry[] }): ReactNod
   if (entries.length === 0) return <TabHeader title="Playlist" />;
 
   const unplayedEntries = entries.filter((entry) => entry.state !== 'done');
-  const totalSec = unplayedEntries.reduce(
-    (sum, entry) => sum + getRemainingSeconds(entry, voiceSpeed),
-    0,
-  );
+  const totalSec = sumBy(unplayedEntries, (entry) => getRemainingSeconds(entry, voiceSpeed));
   const subtitle =
     unplayedEntries.length > 0
       ? joinMetadata(`${unplayedEntries.length} to play`, formatDuration(totalSec))
