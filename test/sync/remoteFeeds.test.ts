@@ -111,6 +111,15 @@ describe('a feed that the user already follows', () => {
     expect(await listArticles()).toMatchObject([{ remoteId: item.remoteId }]);
   });
 
+  test('loses the error of its last refresh', async () => {
+    const { sync, database, remoteFeed, listFeeds } = await createAccountFixture();
+    await insertTestFeed(database, { url: remoteFeed.url, errorCode: 'timeout' });
+
+    await sync.syncAccounts();
+
+    expect(await listFeeds()).toMatchObject([{ errorCode: null }]);
+  });
+
   test.each(['read', 'saved'])('keeps an article %s and pushes that state', async (field) => {
     const { sync, item, listArticles } = await createOverlapFixture({ [field]: true });
 

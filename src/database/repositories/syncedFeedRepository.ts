@@ -6,6 +6,8 @@ import { articles, feeds, folders, pendingSubscriptions, pendingUnsubscriptions 
 import { updateFeeds } from './feedRepository';
 import { unlinkArticles } from './syncedArticleRepository';
 
+export type LinkedFeed = Pick<Feed, 'id' | 'remoteId' | 'kind' | 'prunedThrough'>;
+
 type Unsubscription = typeof pendingUnsubscriptions.$inferSelect;
 
 /** Includes the unsubscribed feeds that remain for their protected articles. */
@@ -13,15 +15,20 @@ export function listAllFeeds(database: Database): Promise<Feed[]> {
   return database.select().from(feeds);
 }
 
-export function listAccountFeeds(
+export function listAccountFeeds(database: Database, accountId: number): Promise<Feed[]> {
+  return database.select().from(feeds).where(eq(feeds.accountId, accountId));
+}
+
+export function listFeedsByRemoteId(
   database: Database,
   accountId: number,
-  remoteIds?: string[],
-): Promise<Feed[]> {
+  remoteIds: string[],
+): Promise<LinkedFeed[]> {
+  const { id, remoteId, kind, prunedThrough } = feeds;
   return database
-    .select()
+    .select({ id, remoteId, kind, prunedThrough })
     .from(feeds)
-    .where(and(eq(feeds.accountId, accountId), remoteIds && isAnyOf(feeds.remoteId, remoteIds)));
+    .where(and(eq(feeds.accountId, accountId), isAnyOf(remoteId, remoteIds)));
 }
 
 /** Makes feeds and their articles local, with their current read and saved state. */

@@ -9,7 +9,7 @@ import {
   deletePendingSubscriptions,
   deletePendingUnsubscription,
   insertPendingUnsubscription,
-  listAccountFeeds,
+  listFeedsByRemoteId,
   listPendingSubscriptions,
   listPendingUnsubscriptions,
 } from '../../database/repositories/syncedFeedRepository';
@@ -80,7 +80,7 @@ function linkSubscription(
     const currentFeed = await getFeed(transaction, feed.id);
     // Another account's pull linked the feed during the request, and its articles have those ids.
     if (currentFeed?.accountId && currentFeed.accountId !== account.id) return;
-    const [linkedFeed] = await listAccountFeeds(transaction, account.id, [remoteId]);
+    const [linkedFeed] = await listFeedsByRemoteId(transaction, account.id, [remoteId]);
     if (linkedFeed && linkedFeed.id !== feed.id) {
       // The account already has this feed, under another URL.
       await deleteFeeds(transaction, [feed.id]);

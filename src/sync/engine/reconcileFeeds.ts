@@ -1,6 +1,6 @@
 import type { Database } from '../../database/createDatabase';
 import { deleteDownloadedItems } from '../../database/repositories/downloadedItemRepository';
-import { deleteFeeds, upsertFeed } from '../../database/repositories/feedRepository';
+import { deleteFeeds, updateFeeds, upsertFeed } from '../../database/repositories/feedRepository';
 import { getOrCreateFolder } from '../../database/repositories/folderRepository';
 import { listAllFeeds, unlinkFeeds } from '../../database/repositories/syncedFeedRepository';
 import type { RemoteFeed } from '../../database/schema';
@@ -35,6 +35,16 @@ export async function reconcileFeeds(
     await deleteFeeds(database, removedIds);
   }
   for (const match of matches) await storeFeed(database, accountId, match);
+  await clearRefreshErrors(database, matches);
+}
+
+/** Of the synced feeds only shows are refreshed, so any other would keep its last error. */
+async function clearRefreshErrors(database: Database, matches: FeedMatch[]): Promise<void> {
+  const feedIds = matches.flatMap(({ localFeed }) =>
+    localFeed?.errorCode && localFeed.kind !== 'podcast' ? localFeed.id : [],
+  );
+  if (feedIds.length === 0) return;
+  await updateFeeds(database, feedIds, { errorCode: null, failingSince: null });
 }
 
 /** A newsletter's address, for one, is not an http(s) URL. */

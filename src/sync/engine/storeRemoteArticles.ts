@@ -4,8 +4,11 @@ import { insertDownloadedItems } from '../../database/repositories/downloadedIte
 import { listPrunedArticles } from '../../database/repositories/feedItemRepository';
 import { upsertFeed } from '../../database/repositories/feedRepository';
 import { listUnlinkedArticles } from '../../database/repositories/syncedArticleRepository';
-import { listAccountFeeds } from '../../database/repositories/syncedFeedRepository';
-import type { Feed, SyncAccount } from '../../types';
+import {
+  type LinkedFeed,
+  listFeedsByRemoteId,
+} from '../../database/repositories/syncedFeedRepository';
+import type { SyncAccount } from '../../types';
 import { SERVICES } from '../serviceTypes';
 import { buildSyntheticUrl } from '../syntheticUrls';
 import type { SyncedArticle } from './convertRemoteArticle';
@@ -23,7 +26,7 @@ export async function storeRemoteArticles(
 
   const newArticles: (SyncedArticle & { feedId: number })[] = [];
   const divergentArticles: DivergentArticle[] = [];
-  for (const feed of await listAccountFeeds(database, account.id, remoteFeedIds)) {
+  for (const feed of await listFeedsByRemoteId(database, account.id, remoteFeedIds)) {
     // A show's episodes come from its own feed, which has their audio and chapters.
     const feedItems = items.filter(
       (item) => item.remoteFeedId === feed.remoteId && (feed.kind !== 'podcast' || item.saved),
@@ -50,7 +53,7 @@ export async function storeRemoteArticles(
 /** Omits the unsaved items that retention deleted before `feed` joined the account. */
 async function omitPrunedItems(
   database: Database,
-  feed: Feed,
+  feed: LinkedFeed,
   items: SyncedArticle[],
 ): Promise<SyncedArticle[]> {
   if (feed.prunedThrough === null) return items;
