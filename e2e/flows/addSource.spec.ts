@@ -3,6 +3,7 @@ import { chooseFile, HARBOR_POST_URL, openAddSource, submitAddress } from '../su
 import { expect, test } from '../support/fixtures';
 import { getArticleRow, TITLES } from '../support/library';
 import { openTab, pressButton } from '../support/navigation';
+import { openFeedSettings } from '../support/pro';
 
 test('lists a feed added by URL in Sources, and its articles in Home', async ({ page }) => {
   await openAddSource(page, 'URL');
@@ -35,6 +36,26 @@ test('previews the feed of a site typed without a scheme', async ({ page }) => {
   await submitAddress(page, HARBOR_POST_URL.replace('http://', ''));
 
   await expect(page.getByRole('dialog')).toContainText(TITLES.nightTrains);
+});
+
+test('pastes an address from the clipboard', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openAddSource(page, 'URL');
+  await page.evaluate((url) => navigator.clipboard.writeText(url), HARBOR_POST_URL);
+
+  await pressButton(page, 'Paste');
+
+  await expect(page.getByRole('textbox')).toHaveValue(HARBOR_POST_URL);
+});
+
+test('shows the address of a private feed without its login', async ({ page }) => {
+  await openAddSource(page, 'URL');
+  await submitAddress(page, `${HARBOR_POST_URL.replace('//', '//ada:hunter2@')}/feed`);
+  await pressButton(page, 'Subscribe');
+
+  await openFeedSettings(page, 'Harbor Post');
+
+  await expect(page.getByText(`${HARBOR_POST_URL}/feed`, { exact: true })).toBeVisible();
 });
 
 test('says that an address has no feed', async ({ page }) => {

@@ -2,6 +2,7 @@ import { HARBOR_POST_URL, openAddSource, submitAddress } from '../support/addSou
 import { expect, test } from '../support/fixtures';
 import { getArticleRow, TITLES } from '../support/library';
 import { chooseMenuItem, openTab, pressButton } from '../support/navigation';
+import { openFeedSettings } from '../support/pro';
 
 const FEED_REQUEST_PATTERN = /proxy.*harbor-post/;
 
@@ -32,5 +33,15 @@ test('a 304 response clears the error that Sources shows for a feed', async ({ p
   await chooseMenuItem(page, 'More options', 'Refresh');
 
   await openTab(page, 'Sources');
+  await expect(page.getByText('Not reachable since')).toHaveCount(0);
+});
+
+test('Retry in Feed Settings clears the error of a feed', async ({ page }) => {
+  await page.route(FEED_REQUEST_PATTERN, (route) => route.abort(), { times: 1 });
+  await chooseMenuItem(page, 'More options', 'Refresh');
+  await openFeedSettings(page, 'Harbor Post');
+
+  await pressButton(page, 'Retry');
+
   await expect(page.getByText('Not reachable since')).toHaveCount(0);
 });

@@ -4,6 +4,7 @@ import {
   HARBOR_POST_URL,
   launchOnboarding,
   openAddSource,
+  pickOpmlFile,
   submitAddress,
 } from '../support/addSource';
 import { captureScreen } from '../support/captureScreen';
@@ -61,6 +62,18 @@ test('Add Source: URL and channel', async ({ page }) => {
   await captureScreen(page, 'feed-preview-channel');
 });
 
+test('Add Source: URL, loading and then offline', async ({ page, context }) => {
+  await openAddSource(page, 'URL');
+  await page.route(PROXY_PATTERN, stallRequest);
+  await submitAddress(page, HARBOR_POST_URL);
+  await captureScreen(page, 'add-source-url-loading');
+  await context.setOffline(true);
+  await openTab(page, 'Channel or topic');
+  await page.getByRole('heading', { name: 'Offline' }).waitFor();
+  await submitAddress(page, '@workshophours');
+  await captureScreen(page, 'add-source-channel-offline');
+});
+
 test('Feed preview: a site', async ({ page }) => {
   await openAddSource(page, 'Search');
   await pressButton(page, /^Harbor Post/);
@@ -96,6 +109,8 @@ test('Add Source: OPML', async ({ page }) => {
   await captureScreen(page, 'opml-empty');
   await chooseFile(page, '/health');
   await captureScreen(page, 'opml-failed');
+  await pickOpmlFile(page, Buffer.from('<opml><body></body></opml>'));
+  await captureScreen(page, 'opml-no-sources');
   await chooseFile(page, '/opml/one-invalid.opml');
   await captureScreen(page, 'opml-preview');
   await page.route(/proxy.*map-room/, async (route) => {

@@ -48,28 +48,21 @@ export function OpmlPreview({
         <Text variant="secondary" color="onSurfaceVariant">
           {joinMetadata(fileName, invalidNote)}
         </Text>
-        <Button
-          label="Import"
-          isDisabled={feeds.length === 0}
-          isLoading={isImporting}
-          onPress={onImport}
-        />
+        <Button label="Import" isLoading={isImporting} onPress={onImport} />
         <Button variant="text" label="Choose another file" onPress={onChooseFile} />
       </Card>
-      {feeds.length > 0 && (
-        <Section title="In this file">
-          <Card>
-            {folderNames.map((name) => (
-              <RowLayout
-                key={name}
-                icon={name === null ? Rss : Folder}
-                title={name ?? 'No folder'}
-                subtitle={summarizeFeeds(feeds.filter((feed) => feed.folderName === name))}
-              />
-            ))}
-          </Card>
-        </Section>
-      )}
+      <Section title="In this file">
+        <Card>
+          {folderNames.map((name) => (
+            <RowLayout
+              key={name}
+              icon={name === null ? Rss : Folder}
+              title={name ?? 'No folder'}
+              subtitle={summarizeFeeds(feeds.filter((feed) => feed.folderName === name))}
+            />
+          ))}
+        </Card>
+      </Section>
     </>
   );
 }

@@ -8,7 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { summarizeImport } from '../../feeds/importOpml';
 import { readOpmlFile } from '../../feeds/parseOpml';
 import { useServices } from '../../hooks/useServices';
-import { getUserMessage } from '../../utils/userError';
+import { getUserMessage, UserError } from '../../utils/userError';
 import { OpmlPreview } from './OpmlPreview';
 import { OpmlProgress } from './OpmlProgress';
 import { OpmlReport } from './OpmlReport';
@@ -26,7 +26,10 @@ export function OpmlTab(): ReactNode {
   const selection = useMutation({
     async mutationFn() {
       const file = await fileExchange.pickFile();
-      return file && { file, opml: await readOpmlFile(file) };
+      if (!file) return null;
+      const opml = await readOpmlFile(file);
+      if (opml.feeds.length === 0) throw new UserError('This file has no sources');
+      return { file, opml };
     },
     onSettled: () => fileImport.reset(),
     meta: { rendersError: true },

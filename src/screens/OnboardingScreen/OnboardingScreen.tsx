@@ -24,13 +24,13 @@ const CHOICES = [
   {
     icon: FileUp,
     title: 'Import OPML',
-    subtitle: 'Bring your feeds from another reader',
+    subtitle: 'Move from another reader',
     route: { name: 'AddSource', params: { tab: 'opml' } },
   },
   {
     icon: RefreshCw,
     title: 'Connect service',
-    subtitle: 'Feedbin, FreshRSS, Miniflux and more',
+    subtitle: 'Feedbin, FreshRSS and more',
     route: { name: 'AccountForm' },
   },
 ] as const;
