@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import type { Database } from '../database/createDatabase';
 import {
   insertHideMatches,
@@ -7,7 +8,6 @@ import {
 } from '../database/repositories/filterMatchRepository';
 import { advanceFilterRule } from '../database/repositories/filterRuleRepository';
 import type { FilterRule } from '../types';
-import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { compileCondition } from './compileCondition';
 
 /** Each batch is one transaction, during which every other query waits. */
@@ -19,7 +19,7 @@ export async function applyRule(database: Database, rule: FilterRule): Promise<v
   if (articleIds.length === 0) return;
   const isMatch = compileCondition(rule);
 
-  for (const batchIds of splitIntoBatches(articleIds, BATCH_SIZE)) {
+  for (const batchIds of chunk(articleIds, BATCH_SIZE)) {
     await database.transaction(async (transaction) => {
       const candidates = await listFilterCandidates(transaction, batchIds, rule.field);
       const matchingIds = candidates

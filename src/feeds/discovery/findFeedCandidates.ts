@@ -1,3 +1,4 @@
+import { uniq, uniqBy } from 'es-toolkit/array';
 import type { Download } from '../fetching/downloadDocument';
 import { type PageLink, parsePageLinks } from './parsePageLinks';
 import { getYoutubeFeedUrl } from './youtubeUrls';
@@ -19,17 +20,16 @@ const MAX_LINK_COUNT = 6;
 export function findFeedCandidates(page: Download): FeedCandidates {
   const links = parsePageLinks(page);
   const declaredFeeds = links.flatMap((link) => getDeclaredFeed(link) ?? []);
-  const distinctFeeds = new Map(declaredFeeds.map((feed) => [feed.url, feed]));
   const mentionedUrls = links.map(({ url }) => url).filter((url) => FEED_URL_PATTERN.test(url));
   const { origin, pathname } = new URL(page.finalUrl);
-  const guessedUrls = new Set([
+  const guessedUrls = uniq([
     ...mentionedUrls.slice(0, MAX_LINK_COUNT),
     `${origin}${pathname.replace(/\/$/, '')}/feed`,
     ...CONVENTIONAL_PATHS.map((path) => origin + path),
   ]);
   return {
-    declaredFeeds: [...distinctFeeds.values()].slice(0, MAX_LINK_COUNT),
-    guessedUrls: [...guessedUrls],
+    declaredFeeds: uniqBy(declaredFeeds, ({ url }) => url).slice(0, MAX_LINK_COUNT),
+    guessedUrls,
   };
 }
 

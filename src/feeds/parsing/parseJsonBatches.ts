@@ -1,5 +1,5 @@
+import { chunk } from 'es-toolkit/array';
 import { parseJsonFeed } from 'feedsmith';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { FeedError } from '../feedError';
 import { MAX_FEED_ITEM_COUNT, MAX_FEED_TAG_COUNT } from '../limits';
 import { mapJsonFeed } from './mapJsonFeed';
@@ -23,5 +23,5 @@ function splitDocument(document: { items?: unknown }): object[] {
   if (!Array.isArray(document.items) || document.items.length === 0) return [document];
   // One item over the limit is enough for the caller to refuse the feed.
   const limitedItems = document.items.slice(0, MAX_FEED_ITEM_COUNT + 1);
-  return splitIntoBatches(limitedItems, ITEMS_PER_BATCH).map((items) => ({ ...document, items }));
+  return chunk(limitedItems, ITEMS_PER_BATCH).map((items) => ({ ...document, items }));
 }

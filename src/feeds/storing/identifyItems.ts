@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array';
 import { convertHtmlToText } from '../../utils/convertHtmlToText';
 import { truncateText } from '../../utils/truncateText';
 import { limitHtml } from '../parsing/limitHtml';
@@ -13,17 +14,16 @@ const MAX_DERIVED_TITLE_LENGTH = 80;
 export function identifyItems(items: ParsedItem[]): IdentifiedItem[] {
   const now = Date.now();
   const sharedUrls = findSharedUrls(items);
-  const itemsByGuid = new Map<string, IdentifiedItem>();
-  items.forEach((item, index) => {
+  const identifiedItems = items.map((item, index) => {
     const title = truncateText(item.title ?? deriveTitle(item.contentHtml ?? ''), MAX_TITLE_LENGTH);
     const ownUrl = sharedUrls.has(item.url) ? null : item.url;
     const guid =
       item.guid ?? ownUrl ?? item.audioUrl ?? `${item.publishedAt?.getTime() ?? ''}:${title}`;
     // A future date would pin the item to the top. The offset keeps undated items in order.
     const publishedAt = new Date(Math.min(item.publishedAt?.getTime() ?? now, now - index));
-    if (!itemsByGuid.has(guid)) itemsByGuid.set(guid, { ...item, guid, title, publishedAt });
+    return { ...item, guid, title, publishedAt };
   });
-  return [...itemsByGuid.values()];
+  return uniqBy(identifiedItems, ({ guid }) => guid);
 }
 
 /** Some feeds link every item to the same page, so that the URL identifies none of them. */

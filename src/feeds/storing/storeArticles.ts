@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import type { Database } from '../../database/createDatabase';
 import { insertArticles } from '../../database/repositories/articleRepository';
 import {
@@ -5,7 +6,6 @@ import {
   releasePrunedArticles,
 } from '../../database/repositories/feedItemRepository';
 import type { Feed } from '../../types';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { MAX_ITEMS_PER_INSERT } from '../limits';
 import { buildArticle } from './buildArticle';
 import type { IdentifiedItem } from './identifyItems';
@@ -19,7 +19,7 @@ export async function storeArticles(
 ): Promise<void> {
   if (items.length === 0) return;
   const newItems = selectNewItems(items, await listKnownArticles(database, id, items));
-  for (const batch of splitIntoBatches(newItems, MAX_ITEMS_PER_INSERT)) {
+  for (const batch of chunk(newItems, MAX_ITEMS_PER_INSERT)) {
     const newArticles = batch.map((item) => ({
       ...buildArticle(item),
       // The publisher may have listed a pruned article again after its record was released.

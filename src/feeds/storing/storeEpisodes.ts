@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import type { Database } from '../../database/createDatabase';
 import {
   type EpisodeIdentity,
@@ -6,7 +7,6 @@ import {
   upsertEpisodes,
 } from '../../database/repositories/feedItemRepository';
 import type { Feed } from '../../types';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { MAX_ITEMS_PER_INSERT } from '../limits';
 import { limitHtml } from '../parsing/limitHtml';
 import type { IdentifiedItem } from './identifyItems';
@@ -21,7 +21,7 @@ export async function storeEpisodes(
 ): Promise<void> {
   const knownEpisodes = await listKnownEpisodes(database, feed.id);
   const changedItems = selectChangedItems(items, knownEpisodes);
-  for (const batch of splitIntoBatches(changedItems, MAX_ITEMS_PER_INSERT)) {
+  for (const batch of chunk(changedItems, MAX_ITEMS_PER_INSERT)) {
     const newEpisodes = batch.map((item) => buildEpisode(item, feed.id));
     await upsertEpisodes(database, newEpisodes);
   }

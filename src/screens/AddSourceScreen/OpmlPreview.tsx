@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import Folder from 'lucide-react-native/icons/folder';
 import Rss from 'lucide-react-native/icons/rss';
 import type { ReactNode } from 'react';
@@ -36,7 +37,7 @@ export function OpmlPreview({
   onImport,
   onChooseFile,
 }: OpmlPreviewProps): ReactNode {
-  const folderNames = [...new Set(feeds.map((feed) => feed.folderName))];
+  const folderNames = uniq(feeds.map((feed) => feed.folderName));
   const invalidNote =
     invalidCount > 0 && formatCount(invalidCount, 'invalid entry', 'invalid entries');
   return (

@@ -1,6 +1,6 @@
+import { chunk } from 'es-toolkit/array';
 import { z } from 'zod';
 import type { RemoteFeed } from '../../database/schema';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { computeMd5 } from '../computeMd5';
 import type { RemoteArticle, StateChange, SyncClient } from '../syncClient';
 import { SyncError } from '../syncError';
@@ -108,7 +108,7 @@ export function createFeverClient(options: ClientOptions): SyncClient {
 
     async fetchArticles(remoteIds) {
       const articles: RemoteArticle[] = [];
-      for (const batch of splitIntoBatches(remoteIds, MAX_ITEMS_PER_REQUEST)) {
+      for (const batch of chunk(remoteIds, MAX_ITEMS_PER_REQUEST)) {
         const body = await callApi(`&items&with_ids=${batch.map(encodeURIComponent).join()}`);
         articles.push(...parseBody(body, itemsSchema).items);
       }

@@ -1,5 +1,5 @@
+import { clamp } from 'es-toolkit/math';
 import type { RemoteFeed } from '../../database/schema';
-import { clampNumber } from '../../utils/clampNumber';
 import type { SyncClient } from '../syncClient';
 import { SyncError } from '../syncError';
 import { getSiteRoot } from './endpoints';
@@ -31,7 +31,7 @@ function computeCursor(items: NextcloudItem[], startTime: number | undefined): n
   const newestTime = items.reduce((time, item) => Math.max(time, item.lastModified), 0);
   if (!startTime) return newestTime;
   // A full pull may find only old items, and every read item since would come in one response.
-  return clampNumber(newestTime + 1, startTime - CLOCK_TOLERANCE_SEC, startTime);
+  return clamp(newestTime + 1, startTime - CLOCK_TOLERANCE_SEC, startTime);
 }
 
 /** The API has no id lists, so this client derives them from the items changed since its cursor. */

@@ -1,3 +1,4 @@
+import { chunk, difference } from 'es-toolkit/array';
 import {
   deleteDownloadedItems,
   listMissingIds,
@@ -14,7 +15,6 @@ import {
   unlinkRemoteIds,
 } from '../../database/repositories/syncedArticleRepository';
 import type { RemoteState } from '../../database/schema';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { convertRemoteArticle } from './convertRemoteArticle';
 import type { DivergentArticle } from './linkLocalArticles';
 import { reconcileFeeds } from './reconcileFeeds';
@@ -32,8 +32,7 @@ export async function pullAccount(context: SyncContext): Promise<DivergentArticl
     await reconcileFeeds(transaction, account.id, state.feeds, previousState?.feeds ?? []);
     if (!previousState) return;
     // A pruned article is downloaded again when it is saved on another device.
-    const previouslySavedIds = new Set(previousState.savedIds);
-    const newlySavedIds = state.savedIds.filter((remoteId) => !previouslySavedIds.has(remoteId));
+    const newlySavedIds = difference(state.savedIds, previousState.savedIds);
     await deleteDownloadedItems(transaction, account.id, 'remoteId', newlySavedIds);
   });
 
@@ -64,7 +63,7 @@ async function downloadArticles(
   const listedFeedIds = new Set(state.feeds.map((feed) => feed.remoteId));
   const divergentArticles: DivergentArticle[] = [];
 
-  for (const [batchIndex, batch] of splitIntoBatches(remoteIds, IDS_PER_REQUEST).entries()) {
+  for (const [batchIndex, batch] of chunk(remoteIds, IDS_PER_REQUEST).entries()) {
     reportProgress({ completedCount: batchIndex * IDS_PER_REQUEST, totalCount: remoteIds.length });
     const items = (await client.fetchArticles(batch)).map((article) => ({
       ...convertRemoteArticle(article, account.id),
@@ -88,9 +87,9 @@ async function unlinkPurgedSaves(
   confirmedIds: string[],
 ): Promise<void> {
   const unconfirmedIds = await listUnconfirmedSaveIds(database, account.id, confirmedIds);
-  for (const batch of splitIntoBatches(unconfirmedIds, IDS_PER_REQUEST)) {
+  for (const batch of chunk(unconfirmedIds, IDS_PER_REQUEST)) {
     const existingIds = (await client.fetchArticles(batch)).map(({ remoteId }) => remoteId);
-    const purgedIds = batch.filter((remoteId) => !existingIds.includes(remoteId));
+    const purgedIds = difference(batch, existingIds);
     await unlinkRemoteIds(database, account.id, purgedIds);
   }
 }

@@ -1,11 +1,11 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { chunk } from 'es-toolkit/array';
 import {
   deleteOutboxChanges,
   listOutboxChanges,
   type OutboxChange,
 } from '../../database/repositories/outboxRepository';
 import { formatCount } from '../../utils/formatting';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { SERVICES } from '../serviceTypes';
 import type { StateChange, SyncClient } from '../syncClient';
 import { hasErrorCode } from '../syncError';
@@ -30,7 +30,7 @@ export async function pushOutbox(context: SyncContext): Promise<void> {
   let rejectedCount = 0;
   for (const { field, value } of STATES) {
     const group = changes.filter((change) => change.field === field && change.value === value);
-    for (const batch of splitIntoBatches(group, IDS_PER_REQUEST)) {
+    for (const batch of chunk(group, IDS_PER_REQUEST)) {
       const remoteIds = batch.map((change) => change.remoteId);
       rejectedCount += await pushChange(client, { field, value, remoteIds });
       await deleteOutboxChanges(database, batch);
@@ -53,7 +53,7 @@ export async function pushChange(client: SyncClient, change: StateChange): Promi
     const idCount = change.remoteIds.length;
     if (idCount === 1) return 1;
     let rejectedCount = 0;
-    for (const remoteIds of splitIntoBatches(change.remoteIds, Math.ceil(idCount / 2))) {
+    for (const remoteIds of chunk(change.remoteIds, Math.ceil(idCount / 2))) {
       rejectedCount += await pushChange(client, { ...change, remoteIds });
     }
     return rejectedCount;

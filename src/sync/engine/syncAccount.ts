@@ -1,6 +1,6 @@
+import { chunk } from 'es-toolkit/array';
 import { insertReadChanges } from '../../database/repositories/outboxRepository';
 import { linkArticle } from '../../database/repositories/syncedArticleRepository';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import type { DivergentArticle } from './linkLocalArticles';
 import { pullAccount } from './pullAccount';
 import { pushChange, pushOutbox } from './pushOutbox';
@@ -24,7 +24,7 @@ async function pushDivergentArticles(
   divergentArticles: DivergentArticle[],
 ): Promise<void> {
   const { database, client } = context;
-  for (const batch of splitIntoBatches(divergentArticles, IDS_PER_REQUEST)) {
+  for (const batch of chunk(divergentArticles, IDS_PER_REQUEST)) {
     // Saves precede the link, because a pull would clear a linked article's rejected save.
     const remoteIds = batch.filter(({ article }) => article.saved).map(({ remoteId }) => remoteId);
     if (remoteIds.length > 0) {
