@@ -41,13 +41,25 @@ function restrictImports(...names) {
 
 const MISSING_IN_HERMES = [
   { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { object: 'signal', property: 'reason' },
+  { object: 'AbortSignal', property: 'abort' },
+  { object: 'RegExp', property: 'escape' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
+  ...['Buffer', 'crypto', 'Iterator'].map((object) => ({ object })),
   ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
     (property) => ({ object: 'Intl', property }),
   ),
-].map((entry) => ({ ...entry, message: 'Hermes does not implement it.' }));
+].map((entry) => ({ ...entry, message: 'Hermes and React Native do not implement it.' }));
+
+const ITERATOR_HELPER_CALL = {
+  selector:
+    'MemberExpression[property.name!="next"] > CallExpression.object[callee.object.name!="Object"]' +
+    ':matches([callee.property.name="matchAll"], [callee.property.name=/^(entries|keys|values)$/][arguments.length=0])',
+  message: 'Hermes has no iterator helpers. Spread the iterator into an array.',
+};
 
 module.exports = defineConfig([
   globalIgnores([
@@ -95,6 +107,7 @@ module.exports = defineConfig([
     rules: {
       ...restrictImports(),
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER_CALL],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
