@@ -1,26 +1,33 @@
 import type { OffsetRange, RichText, TextSpan } from './blocks';
 
-/** A sentence, or the text between two sentences. */
+/** A range such as a sentence, or the text between two ranges. */
 export interface TextRun extends OffsetRange {
   spans: TextSpan[];
 }
 
-/** Returns the parts of `spans` that lie inside `range`. */
-export function clipSpans(spans: TextSpan[], range: OffsetRange): TextSpan[] {
-  return spans
-    .filter((span) => span.endOffset > range.startOffset && span.startOffset < range.endOffset)
-    .map((span) => ({
-      ...span,
-      startOffset: Math.max(span.startOffset, range.startOffset),
-      endOffset: Math.min(span.endOffset, range.endOffset),
-    }));
-}
+/** Splits `content` at both ends of each of `ranges`, which are in order. */
+export function splitIntoRuns(content: RichText, ranges: OffsetRange[]): TextRun[] {
+  const boundaries = ranges.flatMap(({ startOffset, endOffset }) => [startOffset, endOffset]);
+  const runs: TextRun[] = [];
+  let spanIndex = 0;
 
-/** Splits a text at both ends of each of `sentences`, which are in order. */
-export function splitIntoRuns({ text, spans }: RichText, sentences: OffsetRange[]): TextRun[] {
-  const boundaries = sentences.flatMap(({ startOffset, endOffset }) => [startOffset, endOffset]);
-  return [...boundaries, text.length]
-    .map((endOffset, index) => ({ startOffset: boundaries[index - 1] ?? 0, endOffset }))
-    .filter(({ startOffset, endOffset }) => endOffset > startOffset)
-    .map((range) => ({ ...range, spans: clipSpans(spans, range) }));
+  for (const endOffset of [...boundaries, content.text.length]) {
+    const startOffset = runs.at(-1)?.endOffset ?? 0;
+    if (endOffset <= startOffset) continue;
+
+    const spans: TextSpan[] = [];
+    let span = content.spans[spanIndex];
+    while (span && span.startOffset < endOffset) {
+      spans.push({
+        ...span,
+        startOffset: Math.max(span.startOffset, startOffset),
+        endOffset: Math.min(span.endOffset, endOffset),
+      });
+      if (span.endOffset > endOffset) break;
+      spanIndex += 1;
+      span = content.spans[spanIndex];
+    }
+    runs.push({ startOffset, endOffset, spans });
+  }
+  return runs;
 }

@@ -1,5 +1,5 @@
 import type { RichText } from '../blocks';
-import { clipSpans } from '../splitIntoRuns';
+import { splitIntoRuns, type TextRun } from '../splitIntoRuns';
 
 /** The Reader lays out a whole block again for each sentence that it highlights. */
 const MAX_BLOCK_LENGTH = 3000;
@@ -11,10 +11,10 @@ const PART_PATTERN = new RegExp(
   'gsu',
 );
 
-function sliceText({ text, spans }: RichText, startOffset: number, endOffset: number): RichText {
+function sliceText(text: string, { startOffset, endOffset, spans }: TextRun): RichText {
   return {
     text: text.slice(startOffset, endOffset),
-    spans: clipSpans(spans, { startOffset, endOffset }).map((span) => ({
+    spans: spans.map((span) => ({
       ...span,
       startOffset: span.startOffset - startOffset,
       endOffset: span.endOffset - startOffset,
@@ -25,7 +25,11 @@ function sliceText({ text, spans }: RichText, startOffset: number, endOffset: nu
 /** Splits `content` into parts of at most `MAX_BLOCK_LENGTH` code points. */
 export function splitLongText(content: RichText): RichText[] {
   if (content.text.length <= MAX_BLOCK_LENGTH) return [content];
-  return [...content.text.matchAll(PART_PATTERN)].map(({ 0: part, index }) =>
-    sliceText(content, index, index + part.trimEnd().length),
-  );
+  const ranges = [...content.text.matchAll(PART_PATTERN)].map(({ 0: part, index }) => ({
+    startOffset: index,
+    endOffset: index + part.trimEnd().length,
+  }));
+  return splitIntoRuns(content, ranges)
+    .map((run) => sliceText(content.text, run))
+    .filter(({ text }) => text.trim());
 }
