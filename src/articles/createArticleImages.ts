@@ -1,5 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { uniqBy } from 'es-toolkit/array';
 import pLimit from 'p-limit';
 import type { CoreServices } from '../core/createCoreServices';
 import type { FileLocation } from '../core/fileStore';
@@ -80,9 +81,9 @@ export function createArticleImages({
       const { blocks } = buildArticleDocument(article);
       const leadImage = getLeadImage(article, blocks);
       const images = leadImage ? [leadImage] : listImages(blocks).slice(0, MAX_SAVED_IMAGE_COUNT);
-      const uniqueImages = new Map(images.map((image) => [image.url, image])).values();
+      const uniqueImages = uniqBy(images, ({ url }) => url);
       const results = await Promise.allSettled(
-        [...uniqueImages].map((image) => limitConcurrency(saveImage, articleId, image)),
+        uniqueImages.map((image) => limitConcurrency(saveImage, articleId, image)),
       );
       return results.every((result) => result.status === 'fulfilled');
     },

@@ -1,7 +1,7 @@
+import { chunk } from 'es-toolkit/array';
 import type { CoreServices } from '../core/createCoreServices';
 import { setArticlesSaved } from '../database/repositories/articleStateRepository';
 import { listDueExtractionIds } from '../database/repositories/extractionRepository';
-import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { type ArticleImages, createArticleImages } from './createArticleImages';
 import { createScheduler } from './createScheduler';
 import {
@@ -41,7 +41,7 @@ export function createArticleService(dependencies: Dependencies): ArticleService
   }
 
   async function fetchUntilOutage(ids: number[]): Promise<void> {
-    for (const batch of splitIntoBatches(ids, BATCH_SIZE)) {
+    for (const batch of chunk(ids, BATCH_SIZE)) {
       const outcomes = await Promise.all(batch.map(fetchFullTextInBackground));
       if (outcomes.includes('outage')) return;
     }

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit/array';
+import { escapeRegExp } from 'es-toolkit/string';
 import { NO_FORMAT, type RichText, type TextFormat, type TextSpan } from '../articles/blocks';
 import type { DeviceTranslator } from './deviceTranslator';
 import type { LanguagePair } from './languages';
@@ -13,7 +15,7 @@ export async function translateOnDevice(
   originals: RichText[],
   languages: LanguagePair,
 ): Promise<RichText[]> {
-  const phrases = [...new Set(originals.flatMap(listPhrases))];
+  const phrases = uniq(originals.flatMap(listPhrases));
   const results = await translator.translateTexts(phrases, languages);
   const translations = new Map(phrases.map((phrase, index) => [phrase, results[index]]));
 
@@ -75,9 +77,8 @@ function applyFormats(text: string, fragments: Fragment[]): RichText | null {
 
 /** Ignores case outside code, because an engine may capitalize a fragment like a sentence. */
 function findUniqueSpan(text: string, { text: phrase, ...format }: Fragment): TextSpan | null {
-  const escapedPhrase = phrase.trim().replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
   const flags = format.marks.includes('code') ? 'g' : 'gi';
-  const [match, secondMatch] = text.matchAll(new RegExp(escapedPhrase, flags));
+  const [match, secondMatch] = text.matchAll(new RegExp(escapeRegExp(phrase.trim()), flags));
   if (!match || secondMatch) return null;
   return { ...format, startOffset: match.index, endOffset: match.index + match[0].length };
 }

@@ -15,9 +15,6 @@ export class TranslationOutageError extends UserError {}
 const REQUEST_TIMEOUT_MS = 95_000;
 const MAX_HTML_LENGTH = 500_000;
 
-/** The engine unescapes its output, so a `<` in the text would come back as the start of a tag. */
-const LESS_THAN_SUBSTITUTE = '\uff1c';
-
 const FAILURE_MESSAGE = 'This story couldn’t be translated';
 const OUTAGE_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   serverUnreachable: 'Can’t reach the server',
@@ -34,13 +31,9 @@ export async function translateOnline(
   languages: LanguagePair,
 ): Promise<RichText[]> {
   const blocks = originals.map(({ text, spans }) => ({ ...createTextBlock(text), spans }));
-  const html = serializeBlocks(blocks).replaceAll('&lt;', LESS_THAN_SUBSTITUTE);
-  const translatedHtml = await requestTranslation(dependencies, html, languages);
+  const translatedHtml = await requestTranslation(dependencies, serializeBlocks(blocks), languages);
 
-  const paragraphs = translatedHtml
-    .replaceAll(LESS_THAN_SUBSTITUTE, '&lt;')
-    .split('</p>')
-    .slice(0, -1);
+  const paragraphs = translatedHtml.split('</p>').slice(0, -1);
   if (paragraphs.length !== originals.length) throw new UserError(FAILURE_MESSAGE);
   return paragraphs.map(
     (paragraph) => parseBlocks(paragraph).find((block) => block.type === 'text') ?? EMPTY_TEXT,

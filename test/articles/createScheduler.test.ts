@@ -16,9 +16,17 @@ function createSchedulerFixture() {
 }
 
 test('runs three background tasks at a time', async () => {
+  const { scheduleTask, listStartedIds } = createSchedulerFixture();
+
+  [1, 2, 3, 4, 5].forEach((id) => scheduleTask(id, 'background'));
+
+  expect(await listStartedIds()).toEqual([1, 2, 3]);
+});
+
+test('starts the next task when one finishes', async () => {
   const { scheduleTask, finishTask, listStartedIds } = createSchedulerFixture();
   [1, 2, 3, 4, 5].forEach((id) => scheduleTask(id, 'background'));
-  expect(await listStartedIds()).toEqual([1, 2, 3]);
+  await new Promise(setImmediate);
 
   finishTask(2);
 

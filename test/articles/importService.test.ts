@@ -46,7 +46,7 @@ test.each(['', 'ftp://courier.test/ferry', 'two words'])(
   },
 );
 
-test('keeps nothing of a page that has no article', async () => {
+test('stores no row for a page without an article', async () => {
   const { database, failExtractions, imports } = await createImportFixture();
   failExtractions('noArticle');
 

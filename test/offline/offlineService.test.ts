@@ -1,14 +1,11 @@
-import { createArticleService } from '../../src/articles/createArticleService';
 import { getArticle, type NewArticle } from '../../src/database/repositories/articleRepository';
 import { deleteFeeds, updateFeeds } from '../../src/database/repositories/feedRepository';
 import { countOfflineArticles } from '../../src/database/repositories/offlineSaveRepository';
 import { createOfflineService } from '../../src/offline/createOfflineService';
-import { SERVER_URL } from '../fakes/createFakeCoreAdapters';
+import { createArticleFixture, EXTRACT_URL } from '../articles/articleFixture';
 import { createFakeEntitlements } from '../fakes/createFakeEntitlements';
-import { createTestCore } from '../support/createTestCore';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
-const EXTRACT_URL = `${SERVER_URL}/extract`;
 const IMAGE_URL = 'https://harbor.test/ferry.png';
 const PAGE = {
   title: 'Ferry',
@@ -17,14 +14,9 @@ const PAGE = {
 };
 
 async function createFixture() {
-  const core = await createTestCore();
-  const { database, httpServer } = core;
-  const entitlements = createFakeEntitlements();
-  const service = createOfflineService({
-    ...core,
-    entitlements,
-    articles: createArticleService(core),
-  });
+  const fixture = { ...(await createArticleFixture()), entitlements: createFakeEntitlements() };
+  const { database, httpServer } = fixture;
+  const service = createOfflineService(fixture);
   const feed = await insertTestFeed(database, { offlineSave: true });
   httpServer.setRoute(EXTRACT_URL, { body: PAGE });
   httpServer.setRoute(IMAGE_URL, { body: 'image' });
@@ -34,8 +26,7 @@ async function createFixture() {
   }
 
   return {
-    ...core,
-    entitlements,
+    ...fixture,
     service,
     feed,
     runRepeatedly,

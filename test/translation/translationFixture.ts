@@ -1,4 +1,3 @@
-import { decodeHTML } from 'entities';
 import type { Settings } from '../../src/stores/settingsStore';
 import { createTranslationService } from '../../src/translation/createTranslationService';
 import { createArticleFixture } from '../articles/articleFixture';
@@ -9,10 +8,10 @@ import { createFakeTranslator } from '../fakes/createFakeTranslator';
 export const TRANSLATE_URL = `${SERVER_URL}/translate`;
 export const ENGLISH_TO_GERMAN = { source: 'en', target: 'de' };
 
-/** Converts text to upper case and, like LibreTranslate, skips code and unescapes the result. */
+/** Converts text to upper case and, like LibreTranslate, skips code. */
 function translateHtml(html: string) {
   const tokenPattern = /(<code>.*?<\/code>|<[^>]*>|&[^;]+;)|[^<&]+/g;
-  return decodeHTML(html.replace(tokenPattern, (text, markup) => markup ?? text.toUpperCase()));
+  return html.replace(tokenPattern, (text, markup) => markup ?? text.toUpperCase());
 }
 
 /** Creates the service with German as its target. Both engines translate to upper case. */

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { PositionedCell, TableColumn, TableLayout } from '../../articles/layOutTable';
@@ -13,7 +14,7 @@ interface TableRowProps {
 const CHARACTER_WIDTH = 9;
 
 function estimateWidth(columns: TableColumn[], fontScale: number): number {
-  const characterCount = columns.reduce((count, column) => count + column.characterCount + 1, 0);
+  const characterCount = sumBy(columns, (column) => column.characterCount + 1);
   return characterCount * CHARACTER_WIDTH * fontScale + columns.length * 2 * CELL_PADDING;
 }
 

@@ -1,9 +1,9 @@
+import { xor } from 'es-toolkit/array';
 import type { ReactElement, ReactNode } from 'react';
 import { Artwork } from '../../components/Artwork';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { ListSheet } from '../../components/ListSheet';
 import type { Feed } from '../../types';
-import { toggleListItem } from '../../utils/toggleListItem';
 
 interface SourcesSheetProps {
   feeds: Feed[];
@@ -27,7 +27,7 @@ export function SourcesSheet({
   onClose,
 }: SourcesSheetProps): ReactNode {
   function toggleFeed(feedId: number): void {
-    const nextIds = toggleListItem(selectedIds ?? [], feedId);
+    const nextIds = xor(selectedIds ?? [], [feedId]);
     onChange(nextIds.length > 0 ? nextIds : null);
   }
 
