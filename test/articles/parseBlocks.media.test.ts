@@ -80,3 +80,9 @@ test('keeps the links and emphasis of a caption', () => {
     { image: { caption: { spans: [{ marks: ['em'], href: `${BASE_URL}ada` }] } } },
   ]);
 });
+
+test('ignores alternative text that is a file name', () => {
+  const blocks = parseBlocks('<img src="a.jpg" alt="IMG_0042.JPG">', BASE_URL);
+
+  expect(blocks).toMatchObject([{ image: { alt: '' } }]);
+});

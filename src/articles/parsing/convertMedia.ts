@@ -6,6 +6,8 @@ import { readRichText } from './readRichText';
 
 /** An image or frame with a side of at most this many pixels is a tracker or a spacer. */
 const MAX_TRACKER_SIZE = 2;
+/** Some publishing systems fill `alt` with the file's name. */
+const IMAGE_FILE_NAME_PATTERN = /\.(?:gif|jpe?g|png|svg|webp)$/i;
 const POST_CLASS_PATTERN = /twitter-tweet|instagram-media|(?:tiktok|reddit|bluesky|mastodon)-embed/;
 
 function isTracker(element: Element): boolean {
@@ -23,12 +25,13 @@ function getSourceUrl(element: Element, baseUrl?: string): string | null {
 export function readImage(element: Element, baseUrl?: string): ArticleImage | null {
   const url = getSourceUrl(element, baseUrl);
   if (!url) return null;
+  const alt = element.attribs.alt?.trim() ?? '';
   return {
     url,
     imageId: element.attribs['data-image-id'] || null,
     width: getIntegerAttribute(element, 'width'),
     height: getIntegerAttribute(element, 'height'),
-    alt: element.attribs.alt?.trim() ?? '',
+    alt: IMAGE_FILE_NAME_PATTERN.test(alt) ? '' : alt,
     caption: EMPTY_TEXT,
   };
 }

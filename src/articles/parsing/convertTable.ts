@@ -1,5 +1,6 @@
 import type { Element } from 'domhandler';
 import { type Block, createPlainText, type RichText, type TableCell } from '../blocks';
+import { readImage } from './convertMedia';
 import { findChildren, findDescendant, findDescendants, getIntegerAttribute } from './elements';
 import { readRichText } from './readRichText';
 
@@ -17,7 +18,9 @@ function getSpan(cell: Element, attributeName: string): number {
 function readCellText(cell: Element, baseUrl?: string): RichText {
   const content = readRichText(cell, baseUrl);
   if (content.text) return content;
-  return createPlainText(findDescendant(cell, 'img')?.attribs.alt?.trim() ?? '');
+  const imageElement = findDescendant(cell, 'img');
+  const image = imageElement && readImage(imageElement, baseUrl);
+  return createPlainText(image?.alt ?? '');
 }
 
 function readCell(cell: Element, baseUrl?: string): TableCell {

@@ -15,7 +15,7 @@ export const useStyles = createStyleHook((colors) => ({
   paragraph: { userSelect: 'none' },
   dimmedText: { color: colors.onSurfaceVariant },
   selectedText: { color: colors.onSurface, backgroundColor: colors.primaryContainer },
-  followBar: {
+  followButton: {
     position: 'absolute',
     bottom: SPACING.lg,
     alignSelf: 'center',

@@ -1,6 +1,5 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { groupBy } from 'es-toolkit/array';
 import { type ReactNode, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import type { Block } from '../../articles/blocks';
@@ -8,10 +7,11 @@ import { getPassageRange } from '../../articles/passages';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import type { Utterance } from '../../playback/narration';
 import { BlockView } from '../BlockView';
-import { Button } from '../Button';
+import { FollowButton } from './FollowButton';
 import { useStyles } from './NarratedList.styles';
 import { NarratedParagraph, type SentenceHandlers } from './NarratedParagraph';
 import { useFollowScroll } from './useFollowScroll';
+import { useScrollAnchor } from './useScrollAnchor';
 
 /** The arrays and functions must keep their identity, or all visible blocks re-render. */
 interface NarratedListProps extends SentenceHandlers {
@@ -27,12 +27,6 @@ interface NarratedListProps extends SentenceHandlers {
   header?: ReactNode;
   footer?: ReactNode;
   overlay?: ReactNode;
-}
-
-function groupByBlock(sentences: Utterance[] = []): Record<number, Utterance[]> {
-  const groups: Record<number, Utterance[]> = {};
-  for (const sentence of sentences) (groups[sentence.blockIndex] ??= []).push(sentence);
-  return groups;
 }
 
 /** A player has a type of its own, so that it is not recycled while it plays out of view. */
@@ -56,10 +50,14 @@ export function NarratedList({
   onLongPressSentence,
 }: NarratedListProps): ReactNode {
   const styles = useStyles();
-  const sentencesByBlock = useMemo(() => groupByBlock(sentences), [sentences]);
+  const sentencesByBlock = useMemo(
+    () => groupBy(sentences ?? [], ({ blockIndex }) => blockIndex),
+    [sentences],
+  );
   const { listRef, listHandlers, offscreenDirection, resumeFollowing } = useFollowScroll(
     usePlaybackState(selectSpokenRange),
   );
+  const anchorHandlers = useScrollAnchor(listRef, fontSize);
 
   const renderRow = useCallback<ListRenderItem<Block>>(
     ({ item: block, index }) => {
@@ -102,6 +100,7 @@ export function NarratedList({
       <FlashList
         ref={listRef}
         {...listHandlers}
+        {...anchorHandlers}
         data={blocks}
         renderItem={renderRow}
         keyExtractor={(_, index) => String(index)}
@@ -111,14 +110,7 @@ export function NarratedList({
       />
       {overlay}
       {offscreenDirection && (
-        <View style={styles.followBar}>
-          <Button
-            variant="inverse"
-            label="Follow along"
-            icon={offscreenDirection === 'up' ? ArrowUp : ArrowDown}
-            onPress={resumeFollowing}
-          />
-        </View>
+        <FollowButton direction={offscreenDirection} onPress={resumeFollowing} />
       )}
     </View>
   );

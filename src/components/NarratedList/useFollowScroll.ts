@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { Block, TextRange } from '../../articles/blocks';
 
 type BlockList = FlashListRef<Block>;
-type Direction = 'up' | 'down';
+export type Direction = 'up' | 'down';
 
 interface FollowScroll {
   listRef: RefObject<BlockList | null>;

@@ -19,6 +19,6 @@ export function useByline(article: ArticleDetail): string {
     author,
     preventWrapping(`${formatDay(publishedAt)}, ${format(publishedAt, 'HH:mm')}`),
     hasFullText && preventWrapping(`${duration} listen`),
-    content.translationActive && translationLabel,
+    content.translationActive && preventWrapping(translationLabel),
   );
 }

@@ -17,6 +17,7 @@ header p, figcaption, caption {
   margin: 0.4em 0 0; color: ${colors.onSurfaceVariant}; font: 0.76em/1.4 system-ui, sans-serif;
   text-align: start;
 }
+sub, sup { line-height: 0; }
 a { color: ${colors.primary}; }
 mark { color: ${colors.onHighlight}; background: ${colors.highlight}; }
 figure, section, aside { margin: 1.2em 0; }
@@ -26,10 +27,10 @@ blockquote { margin: 1em 0; padding-inline-start: 1em; border-inline-start: 3px 
 hr { border: 0; border-top: 1px solid ${colors.outline}; }
 pre, table { display: block; overflow-x: auto; font-size: 0.85em; }
 pre, aside, section, [data-block='embed'] { padding: 0.8em 1em; background: ${colors.surfaceVariant}; }
-section > *, aside ul, [data-block='embed'] p { margin: 0.3em 0; }
+section > *, aside ul, [data-block='embed'] > * { margin: 0.3em 0; }
 section img { max-width: 8em; }
 aside::before { content: 'Related stories'; font-weight: bold; }
-[data-block='embed'] a::before { content: 'View on '; }
-table { border-collapse: collapse; }
+[data-block='embed'] > p a::before { content: 'View on '; }
+table { border-collapse: collapse; caption-side: bottom; }
 th, td { padding: 0.4em 0.8em; border: 1px solid ${colors.outline}; text-align: start; }`;
 }

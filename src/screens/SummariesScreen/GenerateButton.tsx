@@ -45,7 +45,6 @@ export function GenerateButton({ provider, subject }: GenerateButtonProps): Reac
         icon={Sparkles}
         label={generation.isPending ? 'Writing your summary…' : 'Generate'}
         isLoading={generation.isPending}
-        isDisabled={subject.articleIds.length === 0}
         onPress={generateSummary}
       />
     </>

@@ -11,7 +11,7 @@ import type { SummarySubject } from '../../summaries/loadSummarySource';
 import { GenerateButton } from './GenerateButton';
 import { ModelPicker } from './ModelPicker';
 
-/** The choice of provider and model with Generate or, without any key, the way to Settings. */
+/** The provider and model pickers with Generate or, if no key is saved, a link to Settings. */
 export function GenerationControls({ subject }: { subject: SummarySubject }): ReactNode {
   const navigation = useNavigation();
   const preferredProvider = useStore(useServices().summaries.prefsStore, (prefs) => prefs.provider);

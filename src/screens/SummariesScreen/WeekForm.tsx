@@ -1,6 +1,8 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Newspaper from 'lucide-react-native/icons/newspaper';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { QueryContent } from '../../components/QueryContent';
@@ -37,7 +39,15 @@ export function WeekForm(): ReactNode {
               onPress={() => setIsSheetOpen(true)}
             />
           </Card>
-          <GenerationControls subject={{ scope: 'week', articleIds }} />
+          {articleIds.length > 0 ? (
+            <GenerationControls subject={{ scope: 'week', articleIds }} />
+          ) : (
+            <Banner
+              icon={Newspaper}
+              title="Nothing to summarize"
+              detail="Choose or add a source with recent stories."
+            />
+          )}
           {isSheetOpen && (
             <SourcesSheet
               feeds={availableFeeds}
