@@ -3,17 +3,15 @@ import { expect, test } from '../support/fixtures';
 import { getArticleRow } from '../support/library';
 import { chooseMenuItem, launchApp, pressButton } from '../support/navigation';
 import { getMiniPlayer } from '../support/playback';
-import { openArticle } from '../support/reader';
+import { importArticle, openArticle } from '../support/reader';
 
 const PAGE_URL = `${addresses.standInUrl}/publishers/daily-brief/stories/bridge-reopens-to-cyclists`;
 const TITLE = 'Bridge reopens to cyclists';
 
 test('an article that is imported by URL opens with its full text', async ({ page }) => {
   await launchApp(page);
-  await chooseMenuItem(page, 'More options', 'Import article by URL');
-  await page.getByRole('textbox', { name: 'Article URL' }).fill(PAGE_URL);
 
-  await pressButton(page, 'Import');
+  await importArticle(page, PAGE_URL);
 
   await expect(page.getByRole('heading', { name: TITLE })).toBeVisible();
   await expect(page.getByText('Cyclists were the first to cross.')).toBeVisible();

@@ -8,6 +8,7 @@ import {
   getSentence,
   launchWithoutFullText,
   openArticle,
+  openExtraction,
   SENTENCES,
 } from '../support/reader';
 
@@ -142,4 +143,29 @@ test('Open original opens the publisher’s page', async ({ page, context }) => 
   await chooseMenuItem(page, 'Story options', 'Open original');
 
   await expect(await openedPage).toHaveURL(/harbor-post\/stories\/night-trains/);
+});
+
+test('a link in a table cell opens its page', async ({ page, context }) => {
+  const html = `<table><tr><th>Source<td><a href="${HARBOR_POST_URL}/">Harbor Post</a></table>`;
+  await launchApp(page);
+  await openExtraction(page, { title: 'Fares', html });
+  const openedPage = context.waitForEvent('page');
+
+  await page.getByRole('link', { name: 'Harbor Post' }).click();
+
+  await expect(await openedPage).toHaveURL(`${HARBOR_POST_URL}/`);
+});
+
+test('a change of text size keeps the reading position', async ({ page }) => {
+  await launchApp(page, { scenario: 'sample' });
+  await openArticle(page);
+  const sentence = getSentence(page, 'Not everything went to plan.');
+  await scrollListTo(sentence);
+  await sentence.evaluate((element) => element.scrollIntoView());
+  await chooseMenuItem(page, 'Story options', 'Text size');
+
+  await page.getByRole('slider').click({ position: { x: 330, y: 10 } });
+
+  await expect(sentence).not.toHaveCSS('font-size', '19px');
+  await expect(sentence).toBeInViewport();
 });

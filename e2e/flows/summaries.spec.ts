@@ -75,6 +75,20 @@ test('a summary of a passage sends only that passage', async ({ page }) => {
   await expect(page.getByRole('heading', { name: `From “${TITLES.nightTrains}”` })).toBeVisible();
 });
 
+test('a summary that finishes after the user has left opens from a toast', async ({ page }) => {
+  await launchWithApiKey(page, 'earshot-valid');
+  await openSummaries(page);
+  await page.route('**/summarize', async (route) => {
+    await pressButton(page, 'Back');
+    await route.continue();
+  });
+  await pressButton(page, 'Generate');
+
+  await page.getByRole('alert').getByText('Open').click();
+
+  await expect(page.getByRole('heading', { name: /^Your week to/ })).toBeVisible();
+});
+
 test('the chosen model survives a reload', async ({ page }) => {
   await launchWithApiKey(page, 'earshot-valid');
   await openSummaries(page);

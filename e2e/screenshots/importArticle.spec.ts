@@ -2,6 +2,7 @@ import { addresses } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { chooseMenuItem, launchApp, pressButton } from '../support/navigation';
+import { EXTRACT_ROUTE, importArticle } from '../support/reader';
 
 test('Import an article', async ({ page, context }) => {
   const publisherUrl = `${addresses.standInUrl}/publishers/harbor-post`;
@@ -23,4 +24,11 @@ test('Import an article', async ({ page, context }) => {
 
   await chooseMenuItem(page, 'Story options', 'Delete story');
   await captureScreen(page, 'import-article-deletion');
+});
+
+test('an import in progress', async ({ page }) => {
+  await page.route(EXTRACT_ROUTE, () => {});
+  await launchApp(page);
+  await importArticle(page, 'https://harborpost.example/story');
+  await captureScreen(page, 'import-article-loading');
 });

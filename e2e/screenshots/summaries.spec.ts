@@ -1,15 +1,17 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { launchApp, openTab, pressButton } from '../support/navigation';
-import { unlockPro } from '../support/pro';
+import { startTrial, unlockPro } from '../support/pro';
 import { openArticle } from '../support/reader';
 import {
+  addApiKey,
   generateSavedSummary,
   launchWithApiKey,
   openSummaries,
   routeLongModelList,
   saveApiKey,
 } from '../support/summaries';
+import { VARIANTS } from '../support/variants';
 
 test('Summaries, locked and without a key', async ({ page }) => {
   await launchApp(page, { scenario: 'sample' });
@@ -53,21 +55,46 @@ test('the choices for a summary', async ({ page }) => {
   await captureScreen(page, 'summaries-sources');
 });
 
-test('a summary, and the list', async ({ page }) => {
-  await launchWithApiKey(page, 'earshot-valid', 'Anthropic');
-  await openArticle(page);
-  await pressButton(page, 'Summarize');
-  await generateSavedSummary(page);
-  await page.goto('/');
+for (const { name, theme, viewport } of VARIANTS) {
+  test(`a summary, and the list, ${name}`, async ({ page }) => {
+    await page.setViewportSize(viewport);
+    await launchApp(page, { settings: { theme } });
+    await launchWithApiKey(page, 'earshot-valid', 'Anthropic');
+    await openArticle(page);
+    await pressButton(page, 'Summarize');
+    await generateSavedSummary(page);
+    await page.goto('/');
+    await openSummaries(page);
+    await pressButton(page, 'Generate');
+    await page
+      .getByText(/^Field Notes reports/)
+      .first()
+      .click();
+    await captureScreen(page, `${name}/summary`);
+    await pressButton(page, 'Back');
+    await captureScreen(page, `${name}/summaries-list`);
+  });
+}
+
+test('Summaries after PRO expires', async ({ page }) => {
+  await page.clock.install();
+  await launchApp(page, { scenario: 'sample' });
+  await startTrial(page);
+  await addApiKey(page, 'Mistral', 'earshot-valid');
   await openSummaries(page);
-  await pressButton(page, 'Generate');
-  await page
-    .getByText(/^Field Notes reports/)
-    .first()
-    .click();
-  await captureScreen(page, 'summary-playing');
-  await pressButton(page, 'Back');
-  await captureScreen(page, 'summaries');
+  await generateSavedSummary(page);
+  await page.clock.fastForward('08:01:00');
+  await captureScreen(page, 'summaries-expired');
+  await pressButton(page, /^Delete Your week/);
+  await captureScreen(page, 'summaries-delete');
+});
+
+test('Summaries with no articles', async ({ page }) => {
+  await launchApp(page);
+  await unlockPro(page);
+  await addApiKey(page, 'Mistral', 'earshot-valid');
+  await openSummaries(page);
+  await captureScreen(page, 'summaries-no-stories');
 });
 
 test('Summaries, offline, failed and generating', async ({ page, context }) => {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect } from './fixtures';
 import { getArticleRow, TITLES } from './library';
-import { launchApp } from './navigation';
+import { chooseMenuItem, launchApp, pressButton } from './navigation';
 
 export const EXTRACT_ROUTE = '**/extract';
 
@@ -23,6 +23,21 @@ export async function openArticle(page: Page, title = TITLES.nightTrains) {
 export async function launchWithoutFullText(page: Page) {
   await page.route(EXTRACT_ROUTE, (route) => route.abort());
   await launchApp(page, { scenario: 'sample' });
+}
+
+/** Starts on Home. */
+export async function importArticle(page: Page, url: string) {
+  await chooseMenuItem(page, 'More options', 'Import article by URL');
+  await page.getByRole('textbox', { name: 'Article URL' }).fill(url);
+  await pressButton(page, 'Import');
+}
+
+/** Imports a page whose extraction is `extraction`, and ends in the Reader after the toast. */
+export async function openExtraction(page: Page, extraction: { title: string; html: string }) {
+  await page.route(EXTRACT_ROUTE, (route) => route.fulfill({ json: extraction }));
+  await importArticle(page, 'https://harborpost.example/story');
+  await expect(page.getByRole('heading', { name: extraction.title })).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
 }
 
 export function getSentence(page: Page, text: string | RegExp) {

@@ -10,14 +10,19 @@ export async function saveApiKey(page: Page, providerName: string, key: string) 
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-/** Launches the sample library with PRO and one saved key, and ends on Home. */
-export async function launchWithApiKey(page: Page, key: string, providerName = 'OpenAI') {
-  await launchApp(page, { scenario: 'sample' });
-  await unlockPro(page);
+/** Starts on the Settings tab and ends on Home. */
+export async function addApiKey(page: Page, providerName: string, key: string) {
   await pressButton(page, /^AI keys/);
   await saveApiKey(page, providerName, key);
   await pressButton(page, 'Back');
   await openTab(page, 'Home');
+}
+
+/** Launches the sample library with PRO and one saved key, and ends on Home. */
+export async function launchWithApiKey(page: Page, key: string, providerName = 'OpenAI') {
+  await launchApp(page, { scenario: 'sample' });
+  await unlockPro(page);
+  await addApiKey(page, providerName, key);
 }
 
 export async function openSummaries(page: Page) {
