@@ -25,7 +25,7 @@ STYLE_TAGS = {
 # The content of these is a fallback that browsers do not display.
 FALLBACK_TAGS = {"audio", "iframe", "video"}
 # A tag such as `[button size="big"]` or `[/button]` that the publishing system failed to expand.
-SHORTCODE = re.compile(r"\[(?:[a-z][\w-]+ [\w-]+=[\"'“”„″][^\[\]]*|/[a-z][\w-]+)\]")
+SHORTCODE = re.compile(r"\[(?:[a-z][\w-]+\s+[\w-]+=[\"'“”„″][^\[\]]*|/[a-z][\w-]+)\]")
 
 
 def convert_children(

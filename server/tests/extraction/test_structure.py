@@ -44,7 +44,7 @@ def test_preserves_allowed_markup(markup):
         ('<p>A <a href="../map">map</a>.</p>', f'<p>A <a href="{SITE_URL}/map">map</a>.</p>'),
         ('<p>A <a href="javascript:go()">map</a>.</p>', "<p>A map.</p>"),
         ('<p>A <a href="http://[">map</a>.</p>', "<p>A map.</p>"),
-        ('<p>[box color="blue"]It is oak.[/box]</p>', "<p>It is oak.</p>"),
+        ('<p>[box  color="blue"]It is oak.[/box]</p>', "<p>It is oak.</p>"),
         ('<pre><span class="comment"># ebb</span></pre>', "<pre># ebb</pre>"),
     ],
 )
