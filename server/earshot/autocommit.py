@@ -1,12 +1,16 @@
+import asyncio
 from collections.abc import Mapping, Sequence
 from typing import Any
 
 from sqlalchemy import CursorResult, Executable
 from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as DatabaseTimeoutError
 
 from earshot.database import create_database_engine
 
 Parameters = Mapping[str, object] | Sequence[Mapping[str, object]] | None
+
+TIMEOUT_SECONDS = 30
 
 
 class AutocommitDatabase:
@@ -18,8 +22,10 @@ class AutocommitDatabase:
     """
 
     def __init__(self, database_url: str) -> None:
+        # On Python 3.11 the pool's own timeout starts a task per checkout, which waits behind every
+        # download in a busy event loop. `_execute_once` applies the timeout instead.
         self._engine = create_database_engine(
-            database_url, isolation_level="AUTOCOMMIT", pool_pre_ping=False
+            database_url, isolation_level="AUTOCOMMIT", pool_timeout=None
         )
 
     async def execute_statement(
@@ -39,5 +45,8 @@ class AutocommitDatabase:
     async def _execute_once(
         self, statement: Executable, parameters: Parameters
     ) -> CursorResult[*tuple[Any, ...]]:
-        async with self._engine.connect() as connection:
-            return await connection.execute(statement, parameters)
+        try:
+            async with asyncio.timeout(TIMEOUT_SECONDS), self._engine.connect() as connection:
+                return await connection.execute(statement, parameters)
+        except TimeoutError as error:
+            raise DatabaseTimeoutError(f"The statement exceeded {TIMEOUT_SECONDS} s.") from error

@@ -35,20 +35,16 @@ def build_driver_url(database_url: str | URL) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(
-    database_url: str, *, isolation_level: str | None = None, pool_pre_ping: bool = True
-) -> AsyncEngine:
+def create_database_engine(database_url: str, **engine_options: object) -> AsyncEngine:
     return create_async_engine(
         build_driver_url(database_url),
-        isolation_level=isolation_level,
-        # Replaces the connections that a PostgreSQL restart closed.
-        pool_pre_ping=pool_pre_ping,
         pool_size=POOL_SIZE,
         # An overflow connection is closed on return, so sustained load would keep reconnecting.
         max_overflow=0,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         # Keeps article text and client addresses out of logged errors.
         hide_parameters=True,
+        **engine_options,
     )
 
 

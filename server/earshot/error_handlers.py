@@ -7,7 +7,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.exc import TimeoutError as DatabaseTimeoutError
 from starlette.exceptions import HTTPException
 
 from earshot.errors import STATUS_BY_CODE, ApiError, ErrorCode, ErrorResponse
@@ -46,7 +46,7 @@ def register_error_handlers(app: FastAPI) -> None:
         return build_error_response(ApiError(code, error.detail, error.headers), error.status_code)
 
     @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
+    @app.exception_handler(DatabaseTimeoutError)
     async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
         logger.error("A database operation failed: %s", error)
         return build_error_response(

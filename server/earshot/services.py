@@ -40,7 +40,8 @@ class Services:
 @asynccontextmanager
 async def open_services(settings: Settings) -> AsyncIterator[Services]:
     async with AsyncExitStack() as stack:
-        engine = create_database_engine(settings.database_url)
+        # The ping replaces the connections that a PostgreSQL restart closed.
+        engine = create_database_engine(settings.database_url, pool_pre_ping=True)
         stack.push_async_callback(engine.dispose)
         autocommit_database = AutocommitDatabase(settings.database_url)
         stack.push_async_callback(autocommit_database.close_connections)

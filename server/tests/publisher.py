@@ -8,6 +8,8 @@ from contextlib import asynccontextmanager, closing, suppress
 Headers = Mapping[str, str] | None
 Handler = Callable[[asyncio.StreamWriter], Awaitable[None]]
 
+# Python 3.11 logs a traceback for each handler that is cancelled at exit.
+DISCONNECTION_ERRORS = (ConnectionError, asyncio.IncompleteReadError, asyncio.CancelledError)
 PARAGRAPH = "The harbor ferry returns on Monday, after a winter of repairs to its hull and engine."
 
 
@@ -77,7 +79,7 @@ class Publisher:
     async def handle_connection(
         self, reader: asyncio.StreamReader, writer: asyncio.StreamWriter
     ) -> None:
-        with closing(writer), suppress(ConnectionError, asyncio.IncompleteReadError):
+        with closing(writer), suppress(*DISCONNECTION_ERRORS):
             head = (await reader.readuntil(b"\r\n\r\n")).decode()
             self.request_heads.append(head)
             if content_length := re.search(r"Content-Length: (\d+)", head):
