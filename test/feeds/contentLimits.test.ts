@@ -3,6 +3,7 @@ import { MAX_HTML_LENGTH, MAX_TEXT_LENGTH } from '../../src/feeds/limits';
 import {
   buildArticleItem,
   buildEpisodeItem,
+  buildJsonFeed,
   buildRss,
   createFeedFixture,
   parseFeedText,
@@ -65,4 +66,10 @@ test('truncates the description of a feed at the length limit', () => {
   const rss = buildRss([], buildDescription('a'.repeat(MAX_TEXT_LENGTH + 1)));
 
   expect(parseFeedText(rss).description).toHaveLength(MAX_TEXT_LENGTH);
+});
+
+test('converts plain text to HTML only up to the length limit', () => {
+  const json = buildJsonFeed([{ content_text: `${'a'.repeat(MAX_HTML_LENGTH)}\nFares` }]);
+
+  expect(parseFeedText(json).items[0].contentHtml).not.toContain('Fares');
 });
