@@ -8,6 +8,19 @@ const FIND_CHROMIUM_COMMAND = 'command -v chromium-headless-shell || command -v 
 const chromiumPath =
   process.env.CHROMIUM_PATH ?? execSync(FIND_CHROMIUM_COMMAND, { encoding: 'utf8' }).trim();
 
+const CHROMIUM_FLAGS = [
+  '--autoplay-policy=no-user-gesture-required',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-gpu',
+  '--disable-sync',
+  // The flows contact loopback only, whatever URL the content holds.
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+];
+
+/** Hermes is an interpreter. `--jitless` would also disable the WebAssembly that SQLite needs. */
+const INTERPRETER_FLAG = '--js-flags=--no-sparkplug --no-maglev --no-turbofan';
+
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
@@ -22,18 +35,7 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: chromiumPath,
-      args: [
-        '--autoplay-policy=no-user-gesture-required',
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-gpu',
-        '--disable-sync',
-        // The flows contact loopback only, whatever URL the content holds.
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
-      ],
-    },
+    launchOptions: { executablePath: chromiumPath, args: CHROMIUM_FLAGS },
   },
   projects: [
     { name: 'phone', testDir: 'e2e/flows' },
@@ -44,5 +46,18 @@ export default defineConfig({
       use: { viewport: VIEWPORTS.tablet },
     },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'benchmarks',
+      testDir: 'e2e/benchmarks',
+      workers: 1,
+      timeout: 600_000,
+      use: {
+        actionTimeout: 300_000,
+        launchOptions: {
+          executablePath: chromiumPath,
+          args: [...CHROMIUM_FLAGS, INTERPRETER_FLAG],
+        },
+      },
+    },
   ],
 });
