@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { swipeRow } from '../support/gestures';
 import { getArticleRow, getArticleRows, TITLES } from '../support/library';
-import { chooseMenuItem, launchApp, pressButton } from '../support/navigation';
+import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navigation';
 
 test.beforeEach(({ page }) => launchApp(page, { scenario: 'sample' }));
 
@@ -22,6 +22,34 @@ test('a left swipe puts an article in Saved', async ({ page }) => {
 
   await expect(page.getByText('3 saved')).toBeVisible();
   await expect(getArticleRow(page, TITLES.soilSamples)).toBeVisible();
+});
+
+test('the filter stays after a visit to another tab', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Saved' }).click();
+
+  await openTab(page, 'Playlist');
+  await openTab(page, 'Home');
+
+  await expect(page.getByRole('radio', { name: 'Saved' })).toBeChecked();
+});
+
+test('a second press on the tab clears the filter', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Saved' }).click();
+
+  await openTab(page, 'Home');
+
+  await expect(page.getByRole('radio', { name: 'Unread' })).toBeChecked();
+});
+
+test('a second press on the tab scrolls to the top', async ({ page }) => {
+  const firstRow = getArticleRow(page, TITLES.nightTrains);
+  await firstRow.hover();
+  await page.mouse.wheel(0, 600);
+  await expect(firstRow).not.toBeInViewport();
+
+  await openTab(page, 'Home');
+
+  await expect(firstRow).toBeInViewport();
 });
 
 test('Undo reverses Mark all read', async ({ page }) => {

@@ -35,6 +35,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       ]
     : { bottom: barSize.height };
 
+  /** A press on the selected tab scrolls it to its top and clears its parameters. */
+  function selectTab(name: keyof TabParams): void {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name, undefined, { merge: name !== selectedTab });
+  }
+
   return (
     <>
       <SafeAreaView
@@ -49,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             icon={icon}
             label={name}
             isSelected={name === selectedTab}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => selectTab(name)}
             style={isTablet ? styles.railTab : styles.barTab}
           />
         ))}

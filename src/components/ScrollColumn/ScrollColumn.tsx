@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactNode, useRef } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 import { styles } from './ScrollColumn.styles';
 
@@ -7,8 +8,11 @@ export function ScrollColumn({
   children,
   refreshControl,
 }: Pick<ScrollViewProps, 'children' | 'refreshControl'>): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
   return (
     <ScrollView
+      ref={scrollViewRef}
       contentContainerStyle={styles.column}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { QueryContent } from '../../components/QueryContent';
 import { RefreshControl } from '../../components/RefreshControl';
@@ -26,6 +27,8 @@ export function ArticleList({
 }: ArticleListProps): ReactNode {
   const styles = useStyles();
   const [isAtTop, setIsAtTop] = useState(true);
+  const listRef = useRef<FlashListRef<ArticleListItem>>(null);
+  useScrollToTop(listRef);
   const loadNextPage = useNextPageLoader(query);
   const refreshControl = <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />;
 
@@ -38,6 +41,7 @@ export function ArticleList({
           </ScrollView>
         ) : (
           <FlashList
+            ref={listRef}
             data={articles}
             keyExtractor={(article) => String(article.id)}
             renderItem={({ item }) => renderArticle(item)}
