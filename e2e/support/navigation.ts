@@ -1,5 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { Settings } from '../../src/stores/settingsStore';
+
+const MENU_ITEM_HEIGHT = 48;
 
 interface LaunchOptions {
   /** Loads the sample library. Without it the library is empty. */
@@ -33,5 +35,10 @@ export async function pressButton(page: Page, name: string | RegExp) {
 
 export async function chooseMenuItem(page: Page, menuLabel: string, itemLabel: string) {
   await pressButton(page, menuLabel);
-  await page.getByRole('menuitem', { name: itemLabel }).click();
+  const item = page.getByRole('menuitem', { name: itemLabel });
+  // The menu grows into view, and an item that moves under the pointer loses its press.
+  await expect
+    .poll(async () => (await item.boundingBox())?.height)
+    .toBeGreaterThanOrEqual(MENU_ITEM_HEIGHT);
+  await item.click();
 }
