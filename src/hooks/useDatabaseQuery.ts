@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Table } from 'drizzle-orm';
 import type { Database } from '../database/createDatabase';
@@ -16,6 +17,7 @@ interface DatabaseQueryOptions<Result> {
 /** A repository's `undefined`, for a missing row, becomes null: `data` is undefined while loading. */
 type LoadedResult<Result> = Result extends undefined ? null : Result;
 
+/** Reads the database for a screen. A hidden screen keeps its result, and reloads when it is shown. */
 export function useDatabaseQuery<Result>({
   key,
   tables,
@@ -26,6 +28,7 @@ export function useDatabaseQuery<Result>({
   return useQuery({
     queryKey: key,
     queryFn: async () => ((await query(database)) ?? null) as LoadedResult<Result>,
+    enabled: useIsFocused(),
     meta: { tables },
     placeholderData: keepsPreviousResult ? keepPreviousData : undefined,
   });

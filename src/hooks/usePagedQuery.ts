@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   type InfiniteData,
   keepPreviousData,
@@ -39,6 +40,7 @@ export function usePagedQuery<Row>({
     placeholderData: keepPreviousData,
     // A cached list would show stale rows for a moment when its key is used again.
     gcTime: 0,
+    enabled: useIsFocused(),
     meta: { tables },
   });
 }

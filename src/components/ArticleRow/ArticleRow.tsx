@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ArticleListItem } from '../../database/repositories/articleListRepository';
+import { useClockText } from '../../hooks/useClockText';
 import { formatAge } from '../../utils/formatting';
 import { Artwork } from '../Artwork';
 import { Text } from '../Text';
@@ -26,7 +27,7 @@ export function ArticleRow({
 }: ArticleRowProps): ReactNode {
   const styles = useStyles();
   const textColor = article.read ? 'onSurfaceVariant' : 'onSurface';
-  const age = formatAge(article.publishedAt);
+  const age = useClockText(() => formatAge(article.publishedAt));
   const labelParts = [article.title, article.feedTitle, age, article.read ? 'read' : 'unread'];
   if (article.saved) labelParts.push('saved');
   if (article.isQueued) labelParts.push('in Playlist');

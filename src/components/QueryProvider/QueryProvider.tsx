@@ -4,6 +4,7 @@ import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'rea
 import type { Services } from '../../createServices';
 import { useServices } from '../../hooks/useServices';
 import { reloadQueries } from './reloadQueries';
+import { reuseEqualParts } from './reuseEqualParts';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -20,7 +21,12 @@ function createQueryClient({ notices }: Services): QueryClient {
   return new QueryClient({
     // By default TanStack Query pauses while offline, which would also pause SQLite queries.
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnWindowFocus: false,
+        structuralSharing: reuseEqualParts,
+      },
       mutations: { networkMode: 'always' },
     },
     mutationCache: new MutationCache({

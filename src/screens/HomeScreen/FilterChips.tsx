@@ -4,7 +4,8 @@ import { Artwork } from '../../components/Artwork';
 import { Chip } from '../../components/Chip';
 import { TagSheet } from '../../components/TagSheet';
 import type { ArticleFilter } from '../../database/repositories/articleListRepository';
-import { useSources } from '../../hooks/useSources';
+import { useFeedOptions } from '../../hooks/useFeedOptions';
+import { useFolders } from '../../hooks/useFolders';
 import { useTags } from '../../hooks/useTags';
 import { toggleListItem } from '../../utils/toggleListItem';
 import { ChipScrollView } from './ChipScrollView';
@@ -26,7 +27,8 @@ const VIEWS = [
 
 export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
   const styles = useStyles();
-  const { folders = [], feeds = [] } = useSources().data ?? {};
+  const folders = useFolders().data ?? [];
+  const feeds = useFeedOptions().data ?? [];
   const tags = useTags().data ?? [];
   const [isChoosingTags, setIsChoosingTags] = useState(false);
   const { tagIds = [] } = filter;
@@ -34,7 +36,6 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
   const selectedTagNames = tags.filter(({ id }) => tagIds.includes(id)).map(({ name }) => name);
   const folderOptions = folders.map(({ id, name }) => ({ value: id, label: name }));
   const feedOptions = feeds
-    .filter((feed) => feed.kind !== 'podcast')
     .filter((feed) => filter.folderId === undefined || feed.folderId === filter.folderId)
     .map(({ id, title, imageUrl }) => ({
       value: id,

@@ -1,7 +1,8 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import type { ArticleFilter } from '../../database/repositories/articleListRepository';
-import { useSources } from '../../hooks/useSources';
+import { useFeedOptions } from '../../hooks/useFeedOptions';
+import { useFolders } from '../../hooks/useFolders';
 import { useTags } from '../../hooks/useTags';
 import type { TabParams } from '../../navigation/routes';
 
@@ -14,13 +15,14 @@ const DEFAULT_FILTER: ArticleFilter = { view: 'unread' };
 export function useHomeFilter(): [ArticleFilter, (filter: ArticleFilter) => void] {
   const navigation = useNavigation<BottomTabNavigationProp<TabParams, 'Home'>>();
   const requested = useRoute<RouteProp<TabParams, 'Home'>>().params?.filter ?? DEFAULT_FILTER;
-  const sources = useSources().data;
+  const folders = useFolders().data ?? [];
+  const feeds = useFeedOptions().data ?? [];
   const tags = useTags().data ?? [];
 
   const filter: ArticleFilter = {
     view: requested.view,
-    folderId: sources?.folders.find(({ id }) => id === requested.folderId)?.id,
-    feedId: sources?.feeds.find(({ id }) => id === requested.feedId)?.id,
+    folderId: folders.find(({ id }) => id === requested.folderId)?.id,
+    feedId: feeds.find(({ id }) => id === requested.feedId)?.id,
     tagIds: tags.map(({ id }) => id).filter((id) => requested.tagIds?.includes(id)),
   };
   return [filter, (nextFilter) => navigation.setParams({ filter: nextFilter })];
