@@ -52,6 +52,17 @@ test('a second press on the tab scrolls to the top', async ({ page }) => {
   await expect(firstRow).toBeInViewport();
 });
 
+test('the age of an article advances while the list is open', async ({ page }) => {
+  await page.clock.install();
+  await page.reload();
+  const row = getArticleRow(page, TITLES.nightTrains);
+  await expect(row).toHaveAccessibleName(/ (min|h), unread/);
+
+  await page.clock.fastForward('48:00:00');
+
+  await expect(row).toHaveAccessibleName(/, 2 d, unread/);
+});
+
 test('Undo reverses Mark all read', async ({ page }) => {
   await chooseMenuItem(page, 'More options', 'Mark all read');
   await expect(page.getByText('You’re all caught up')).toBeVisible();

@@ -1,6 +1,8 @@
+import { launchOnboarding } from '../support/addSource';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { swipeRow } from '../support/gestures';
+import { interceptQueries } from '../support/interceptQueries';
 import { getArticleRow, TITLES } from '../support/library';
 import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navigation';
 
@@ -45,6 +47,23 @@ test('Search', async ({ page }) => {
   await page.getByRole('searchbox').fill('zeppelin');
   await captureScreen(page, 'search-empty');
 });
+
+for (const [state, errorMessage] of [['loading'], ['failed', 'disk I/O error']]) {
+  test(`Home, ${state}`, async ({ page }) => {
+    await launchOnboarding(page);
+    await interceptQueries(page, 'from "articles"', errorMessage);
+    await pressButton(page, /^Skip/);
+    await captureScreen(page, `home-${state}`);
+  });
+
+  test(`Search, ${state}`, async ({ page }) => {
+    await launchApp(page, { scenario: 'sample' });
+    await pressButton(page, 'Search');
+    await interceptQueries(page, 'article_search', errorMessage);
+    await page.getByRole('searchbox').fill('winter');
+    await captureScreen(page, `search-${state}`);
+  });
+}
 
 test('Sources and Tags', async ({ page }) => {
   await launchApp(page, { scenario: 'sample' });
