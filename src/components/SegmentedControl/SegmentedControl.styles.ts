@@ -1,4 +1,5 @@
 import { createStyleHook, RADII, SPACING } from '../../theme';
+import { isDarkPalette } from '../../theme/libraryThemes';
 
 export const useStyles = createStyleHook((colors) => ({
   track: {
@@ -15,6 +16,8 @@ export const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.sheet,
   },
-  selectedSegment: { backgroundColor: colors.surface },
+  selectedSegment: {
+    backgroundColor: isDarkPalette(colors) ? colors.primaryContainer : colors.surface,
+  },
   label: { textAlign: 'center' },
 }));
