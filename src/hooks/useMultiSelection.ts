@@ -1,5 +1,5 @@
+import { xor } from 'es-toolkit/array';
 import { useMemo, useState } from 'react';
-import { toggleListItem } from '../utils/toggleListItem';
 
 export interface MultiSelection {
   /** Null outside selection mode. */
@@ -18,7 +18,7 @@ export function useMultiSelection(): MultiSelection {
       setSelectedIds,
       startSelection: () => setSelectedIds([]),
       endSelection: () => setSelectedIds(null),
-      toggleId: (id) => setSelectedIds((ids) => toggleListItem(ids ?? [], id)),
+      toggleId: (id) => setSelectedIds((ids) => xor(ids ?? [], [id])),
     }),
     [selectedIds],
   );

@@ -1,6 +1,6 @@
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { type ReactNode, useState } from 'react';
-import { useSources } from '../../hooks/useSources';
+import { useFolders } from '../../hooks/useFolders';
 import { ChoiceRow } from '../ChoiceRow';
 import { FolderDialog } from '../FolderDialog';
 import { ListRow } from '../ListRow';
@@ -23,7 +23,7 @@ export function FolderSheet({
   onSelect,
   onClose,
 }: FolderSheetProps): ReactNode {
-  const folders = useSources().data?.folders ?? [];
+  const folders = useFolders().data ?? [];
   const [isCreatingFolder, setIsCreatingFolder] = useState(false);
 
   function selectFolder(folderId: number | null): void {

@@ -9,13 +9,13 @@ import { MoveFeedsSheet } from '../../components/MoveFeedsSheet';
 import { RenameFeedDialog } from '../../components/RenameFeedDialog';
 import { RowLayout } from '../../components/RowLayout';
 import { describeFeedError } from '../../feeds/feedError';
-import { useSources } from '../../hooks/useSources';
+import { useFolders } from '../../hooks/useFolders';
 import { isSyntheticUrl } from '../../sync/syntheticUrls';
 import type { Feed } from '../../types';
 import { FeedAddressRow } from './FeedAddressRow';
 
 export function FeedDetailsCard({ feed }: { feed: Feed }): ReactNode {
-  const folder = useSources().data?.folders.find(({ id }) => id === feed.folderId);
+  const folder = useFolders().data?.find(({ id }) => id === feed.folderId);
   const [openDialog, setOpenDialog] = useState<'rename' | 'move' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
 

@@ -1,18 +1,18 @@
+import { xor } from 'es-toolkit/array';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Artwork } from '../../components/Artwork';
 import { Chip } from '../../components/Chip';
 import { TagSheet } from '../../components/TagSheet';
 import type { ArticleFilter } from '../../database/repositories/articleListRepository';
-import { useFeedOptions } from '../../hooks/useFeedOptions';
 import { useFolders } from '../../hooks/useFolders';
 import { useTags } from '../../hooks/useTags';
-import { toggleListItem } from '../../utils/toggleListItem';
 import { ChipScrollView } from './ChipScrollView';
 import { useStyles } from './HomeScreen.styles';
 import { isNarrowedFilter } from './isNarrowedFilter';
 import { OptionChip } from './OptionChip';
 import { RefreshProgress } from './RefreshProgress';
+import { useFeedOptions } from './useFeedOptions';
 
 interface FilterChipsProps {
   filter: ArticleFilter;
@@ -83,7 +83,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
         <TagSheet
           title="Stories with all of these tags"
           selectedTagIds={tagIds}
-          onToggleTag={(tagId) => onChange({ ...filter, tagIds: toggleListItem(tagIds, tagId) })}
+          onToggleTag={(tagId) => onChange({ ...filter, tagIds: xor(tagIds, [tagId]) })}
           onClose={() => setIsChoosingTags(false)}
         />
       )}

@@ -1,10 +1,10 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import type { ArticleFilter } from '../../database/repositories/articleListRepository';
-import { useFeedOptions } from '../../hooks/useFeedOptions';
 import { useFolders } from '../../hooks/useFolders';
 import { useTags } from '../../hooks/useTags';
 import type { TabParams } from '../../navigation/routes';
+import { useFeedOptions } from './useFeedOptions';
 
 const DEFAULT_FILTER: ArticleFilter = { view: 'unread' };
 

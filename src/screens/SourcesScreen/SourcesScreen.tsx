@@ -8,10 +8,10 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { useMultiSelection } from '../../hooks/useMultiSelection';
-import { useSources } from '../../hooks/useSources';
 import { FeedSelectionBar } from './FeedSelectionBar';
 import { SourcesHeader } from './SourcesHeader';
 import { SourceTree } from './SourceTree';
+import { useSources } from './useSources';
 
 export function SourcesScreen(): ReactNode {
   const navigation = useNavigation();

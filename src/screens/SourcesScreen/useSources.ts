@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { articles, feeds, folders } from '../database/schema';
-import { loadSources, type Sources } from '../library/sourceTree';
-import { useDatabaseQuery } from './useDatabaseQuery';
+import { articles, feeds, folders } from '../../database/schema';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { loadSources, type Sources } from '../../library/sourceTree';
 
 export function useSources(): UseQueryResult<Sources> {
   return useDatabaseQuery({
