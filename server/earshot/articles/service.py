@@ -16,8 +16,8 @@ from earshot.settings import Settings
 from earshot.single_flight import SingleFlight
 
 MAX_PAGE_BYTES = 5 * 1024**2
-MAX_CONCURRENT_PAGES = 64
-MAX_CONCURRENT_PAGES_PER_HOST = 16
+MAX_CONCURRENT_PAGES = 32
+MAX_CONCURRENT_PAGES_PER_HOST = 8
 HTML_MEDIA_TYPES = ("text/html", "application/xhtml+xml")
 
 

@@ -1,7 +1,6 @@
 """Reads a response body in bounded memory."""
 
 import zlib
-from io import BytesIO
 
 import httpx
 
@@ -20,15 +19,17 @@ async def read_body_prefix(response: httpx.Response, max_bytes: int) -> bytes:
     if encoding not in ("identity", "gzip", "deflate"):
         raise ApiError(ErrorCode.UNSUPPORTED_CONTENT, f"Unsupported Content-Encoding {encoding}.")
     decompressor = zlib.decompressobj(AUTO_DETECT_WINDOW_BITS)
-    with BytesIO() as body:
-        async for chunk in response.aiter_raw():
-            remaining_bytes = max_bytes - body.tell()
-            if encoding == "identity":
-                body.write(chunk[:remaining_bytes])
-            else:
-                body.write(decompressor.decompress(chunk, remaining_bytes))
-            if body.tell() == max_bytes or decompressor.eof:
-                return body.getvalue()
-        if encoding != "identity":
-            raise ApiError(ErrorCode.FETCH_FAILED, f"The {encoding} body is truncated.")
-        return body.getvalue()
+    # Buffers that grow side by side would fragment the heap.
+    chunks = []
+    remaining_bytes = max_bytes
+    async for raw_chunk in response.aiter_raw():
+        if encoding == "identity":
+            chunks.append(raw_chunk[:remaining_bytes])
+        else:
+            chunks.append(decompressor.decompress(raw_chunk, remaining_bytes))
+        remaining_bytes -= len(chunks[-1])
+        if remaining_bytes == 0 or decompressor.eof:
+            return b"".join(chunks)
+    if encoding != "identity":
+        raise ApiError(ErrorCode.FETCH_FAILED, f"The {encoding} body is truncated.")
+    return b"".join(chunks)

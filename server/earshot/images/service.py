@@ -14,8 +14,8 @@ from earshot.single_flight import SingleFlight
 logger = logging.getLogger(__name__)
 
 MAX_IMAGE_BYTES = 10 * 1024**2
-MAX_CONCURRENT_IMAGES = 24
-MAX_CONCURRENT_IMAGES_PER_HOST = 8
+MAX_CONCURRENT_IMAGES = 18
+MAX_CONCURRENT_IMAGES_PER_HOST = 6
 # A few fixed widths keep the number of files per image small.
 CACHED_WIDTHS = (160, 320, 480, 640, 960, 1280, 1920)
 
