@@ -1,6 +1,7 @@
 import { ApiError, type ApiErrorCode, type ApiSchemas } from '../api/apiClient';
-import { createTextBlock, EMPTY_TEXT, type RichText } from '../articles/blocks';
-import { parseBlocks } from '../articles/parseBlocks';
+import { createTextBlock, type RichText } from '../articles/blocks';
+import { parseVisibleHtml } from '../articles/parsing/parseVisibleHtml';
+import { readRichText } from '../articles/parsing/readRichText';
 import { serializeBlocks } from '../articles/serializeBlocks';
 import type { CoreServices } from '../core/createCoreServices';
 import { UserError } from '../utils/userError';
@@ -35,9 +36,7 @@ export async function translateOnline(
 
   const paragraphs = translatedHtml.split('</p>').slice(0, -1);
   if (paragraphs.length !== originals.length) throw new UserError(FAILURE_MESSAGE);
-  return paragraphs.map(
-    (paragraph) => parseBlocks(paragraph).find((block) => block.type === 'text') ?? EMPTY_TEXT,
-  );
+  return paragraphs.map((paragraph) => readRichText(parseVisibleHtml(paragraph)));
 }
 
 async function requestTranslation(

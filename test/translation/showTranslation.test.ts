@@ -1,3 +1,4 @@
+import { getBodyText } from '../../src/articles/blocks';
 import { parseBlocks } from '../../src/articles/parseBlocks';
 import { createTranslationService } from '../../src/translation/createTranslationService';
 import { EXTRACT_URL, EXTRACTED_PAGE } from '../articles/articleFixture';
@@ -38,6 +39,18 @@ test('translates the full text rather than the excerpt', async () => {
   await translation.showTranslation(id);
 
   expect((await loadDocument(id)).blocks).toMatchObject([{ text: TRANSLATED_FULL_TEXT }]);
+});
+
+test('keeps all of an online translation that exceeds the length of a block', async () => {
+  const { httpServer, translation, insertArticle, loadDocument } =
+    await createTranslationFixture('online');
+  const html = `<p>Fähre</p><p>${'Die Fähre legte ab. '.repeat(160)}Ende.</p>`;
+  httpServer.setRoute(TRANSLATE_URL, { body: { html } });
+  const id = await insertArticle();
+
+  await translation.showTranslation(id);
+
+  expect(getBodyText((await loadDocument(id)).blocks)).toMatch(/Ende\.$/);
 });
 
 test('translates again if the full text arrives during the translation', async () => {

@@ -1,11 +1,11 @@
-import { type AnyNode, type Element, isTag, isText } from 'domhandler';
+import { type AnyNode, isTag, isText, type ParentNode } from 'domhandler';
 import { NO_FORMAT, type RichText, type TextFormat } from '../blocks';
 import { createTextBuffer } from './createTextBuffer';
 import { isLineBoundary } from './elements';
 import { getChildFormat } from './textContext';
 
-/** Returns the content of a caption, cell or post, with a line break for each `br` or block. */
-export function readRichText(element: Element | null | undefined, baseUrl?: string): RichText {
+/** Returns the content of `parent` as one text, with a line break for each `br` or block. */
+export function readRichText(parent: ParentNode | null | undefined, baseUrl?: string): RichText {
   const textBuffer = createTextBuffer();
 
   function appendNode(node: AnyNode, format: TextFormat): void {
@@ -17,6 +17,6 @@ export function readRichText(element: Element | null | undefined, baseUrl?: stri
     if (isLineBoundary(node)) textBuffer.appendLineBreak();
   }
 
-  if (element) appendNode(element, NO_FORMAT);
+  parent?.children.forEach((child) => appendNode(child, NO_FORMAT));
   return textBuffer.takeContent();
 }
