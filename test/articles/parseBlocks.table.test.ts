@@ -38,6 +38,15 @@ test('uses the alternative text of an image that is alone in a cell', () => {
   expect(parseCell('<img src="check.png" alt="Included">').text).toBe('Included');
 });
 
+test('keeps the images of a layout table, although they have alternative text', () => {
+  const html = `<table>
+    <tr><td><img src="https://harbor.test/ferry.png" alt="A ferry"><td>The ferry is back.
+    <tr><td><img src="https://harbor.test/pier.png" alt="A pier"><td>The pier is closed.
+  </table>`;
+
+  expect(parseBlocks(html).map(({ type }) => type)).toEqual(['image', 'text', 'image', 'text']);
+});
+
 test('converts a row of more than 50 cells to paragraphs', () => {
   expect(parseBlocks(`<table><tr>${'<th>Pier'.repeat(51)}</table>`)).toHaveLength(51);
 });

@@ -1,7 +1,13 @@
 import type { Element } from 'domhandler';
 import { type Block, createPlainText, type RichText, type TableCell } from '../blocks';
 import { readImage } from './convertMedia';
-import { findChildren, findDescendant, findDescendants, getIntegerAttribute } from './elements';
+import {
+  findChildren,
+  findDescendant,
+  findDescendants,
+  getIntegerAttribute,
+  getText,
+} from './elements';
 import { readRichText } from './readRichText';
 
 const MAX_CELL_SPAN = 50;
@@ -32,22 +38,24 @@ function readCell(cell: Element, baseUrl?: string): TableCell {
   };
 }
 
-function isTabularData(rows: TableCell[][]): boolean {
+/** Ignores alternative text, because a table that puts images beside text is a layout table. */
+function isTabularData(rows: Element[][]): boolean {
   if (rows.some((row) => row.length > MAX_CELLS_PER_ROW)) return false;
-  const cells = rows.flat();
-  if (cells.some((cell) => cell.isHeader && cell.text)) return true;
-  const hasColumns = rows.some((row) => row.filter((cell) => cell.text).length > 1);
-  const hasProse = cells.some((cell) => cell.text.length > MAX_DATA_CELL_LENGTH);
+  if (rows.flat().some((cell) => cell.name === 'th' && getText(cell))) return true;
+  const textRows = rows.map((row) => row.map(getText).filter(Boolean));
+  const hasColumns = textRows.some((texts) => texts.length > 1);
+  const hasProse = textRows.flat().some((text) => text.length > MAX_DATA_CELL_LENGTH);
   return rows.length > 1 && hasColumns && !hasProse;
 }
 
 /** Returns null for a layout table, whose content is ordinary text and images. */
 export function convertTable(element: Element, baseUrl?: string): Block | null {
   if (element.attribs.role === 'presentation' || findDescendant(element, 'table')) return null;
-  const rows = findDescendants(element, 'tr')
-    .map((row) => findChildren(row, 'th', 'td').map((cell) => readCell(cell, baseUrl)))
+  const cellElements = findDescendants(element, 'tr')
+    .map((row) => findChildren(row, 'th', 'td'))
     .filter((row) => row.length > 0);
-  if (!isTabularData(rows)) return null;
+  if (!isTabularData(cellElements)) return null;
+  const rows = cellElements.map((row) => row.map((cell) => readCell(cell, baseUrl)));
   const caption = readRichText(findChildren(element, 'caption')[0], baseUrl);
   return { type: 'table', rows, caption };
 }
