@@ -43,6 +43,16 @@ async function observeEpisodeAudio(page: Page, listener: (event: AudioEvent) => 
   }`);
 }
 
+test('each of several quick presses raises the show’s speed', async ({ page }) => {
+  await launchWithShow(page);
+  await pressButton(page, /^Speed/);
+  await page.getByRole('radio', { name: '1.2×' }).click();
+
+  await page.getByRole('button', { name: 'Faster' }).click({ clickCount: 6, delay: 40 });
+
+  await expect(page.getByRole('dialog').getByText('1.8×')).toBeVisible();
+});
+
 test('an episode paused at 10:00 resumes there at the show’s speed after a restart', async ({
   page,
 }) => {
