@@ -3,7 +3,7 @@ import { expect, test } from '../support/fixtures';
 import { getArticleRow } from '../support/library';
 import { chooseMenuItem, launchApp, pressButton } from '../support/navigation';
 import { getMiniPlayer } from '../support/playback';
-import { importArticle, openArticle } from '../support/reader';
+import { EXTRACT_ROUTE, importArticle, openArticle } from '../support/reader';
 
 const PAGE_URL = `${addresses.standInUrl}/publishers/daily-brief/stories/bridge-reopens-to-cyclists`;
 const TITLE = 'Bridge reopens to cyclists';
@@ -15,6 +15,30 @@ test('an article that is imported by URL opens with its full text', async ({ pag
 
   await expect(page.getByRole('heading', { name: TITLE })).toBeVisible();
   await expect(page.getByText('Cyclists were the first to cross.')).toBeVisible();
+});
+
+test('an import during an outage shows the failure without a second timeout', async ({ page }) => {
+  const failedUrls: string[] = [];
+  await launchApp(page);
+  page.on('requestfailed', (request) => failedUrls.push(request.url()));
+  // The first request fails, and later ones get no response.
+  await page.route(EXTRACT_ROUTE, () => undefined);
+  await page.route(EXTRACT_ROUTE, (route) => route.abort('timedout'), { times: 1 });
+
+  await importArticle(page, PAGE_URL);
+
+  await expect(page.getByText('Earshot’s server can’t be reached.')).toBeVisible();
+  expect(failedUrls.filter((url) => url.endsWith('/extract'))).toHaveLength(1);
+});
+
+test('an import cannot be dismissed before it opens the Reader', async ({ page }) => {
+  await launchApp(page);
+  await page.route(EXTRACT_ROUTE, () => undefined);
+  await importArticle(page, PAGE_URL);
+
+  await page.getByRole('button', { name: 'Close dialog' }).click({ position: { x: 10, y: 10 } });
+
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeDisabled();
 });
 
 test('a shared link that starts the app is saved and queued', async ({ page }) => {

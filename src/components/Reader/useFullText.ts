@@ -15,15 +15,15 @@ export interface FullTextState {
 export function useFullText(article: ArticleDetail): FullTextState {
   const { articles } = useServices();
   const isOnline = useIsOnline();
-  const {
-    mutate: fetchFullText,
-    isIdle,
-    isPending,
-  } = useMutation({ mutationFn: () => articles.fetchFullText(article.id) });
+  const mutationFn = (): Promise<void> => articles.fetchFullText(article.id);
+  const { mutate: fetchFullText, isIdle, isPending } = useMutation({ mutationFn });
+  const { mutate: retryFetch, isPending: isRetrying } = useMutation({ mutationFn });
 
   useEffect(() => fetchFullText(), [fetchFullText, isOnline]);
 
+  // With no excerpt to read meanwhile, as after an import, an earlier failure is shown at once.
+  const hidesFailure = isRetrying || ((isIdle || isPending) && article.wordCount > 0);
   const isMissing = needsExtraction(article);
-  const hasFailed = isMissing && article.extractState === 'failed' && !isIdle && !isPending;
-  return { isFetching: isMissing && !hasFailed, hasFailed, retryFetch: fetchFullText };
+  const hasFailed = isMissing && article.extractState === 'failed' && !hidesFailure;
+  return { isFetching: isMissing && !hasFailed, hasFailed, retryFetch };
 }

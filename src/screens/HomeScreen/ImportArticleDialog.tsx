@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { PromptDialog } from '../../components/PromptDialog';
 import { useServices } from '../../hooks/useServices';
@@ -10,16 +9,6 @@ interface ImportArticleDialogProps {
 
 export function ImportArticleDialog({ onImport, onClose }: ImportArticleDialogProps): ReactNode {
   const { imports } = useServices();
-  const { mutateAsync: importArticle } = useMutation({
-    mutationFn: imports.importArticle,
-    meta: { rendersError: true },
-  });
-
-  /** A callback that is passed to the call does not run once the dialog has been cancelled. */
-  async function submitUrl(input: string): Promise<void> {
-    await importArticle(input, { onSuccess: (articleId) => onImport(articleId) });
-  }
-
   return (
     <PromptDialog
       title="Import an article"
@@ -27,7 +16,7 @@ export function ImportArticleDialog({ onImport, onClose }: ImportArticleDialogPr
       fieldLabel="Article URL"
       fieldType="url"
       confirmLabel="Import"
-      onSubmit={submitUrl}
+      onSubmit={(input) => imports.importArticle(input).then(onImport)}
       onClose={onClose}
     />
   );
