@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { PagedQuery } from './usePagedQuery';
 
 /** Returns a list's `onEndReached` handler. */
-export function useNextPageLoader(query: PagedQuery<unknown>): () => void {
+export function useNextPageLoader(query: PagedQuery<unknown>): () => Promise<void> {
   const navigation = useNavigation();
-  return () => {
+  return async () => {
     // On a hidden screen the list measures zero height and reaches its end after every page.
     if (!navigation.isFocused()) return;
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // Cancelling a reload would keep its stale rows. A call that joins one adds no page.
+    const { data } = await query.fetchNextPage({ cancelRefetch: false });
+    if (data?.length === query.data?.length) await query.fetchNextPage({ cancelRefetch: false });
   };
 }
