@@ -2,12 +2,12 @@
 export const TITLE_BLOCK_INDEX = -1;
 
 /** `startOffset` is inclusive and `endOffset` exclusive, in UTF-16 code units. */
-export interface OffsetRange {
+export interface CharacterRange {
   startOffset: number;
   endOffset: number;
 }
 
-export interface TextRange extends OffsetRange {
+export interface TextRange extends CharacterRange {
   blockIndex: number;
 }
 
@@ -18,14 +18,14 @@ export interface TextFormat {
   href: string | null;
 }
 
-export type TextSpan = OffsetRange & TextFormat;
+export type FormattedSpan = CharacterRange & TextFormat;
 
 /** Text with its links and emphasis. */
 export interface RichText {
   /** Trimmed. A line break is `\n`. */
   text: string;
   /** Consecutive ranges that cover `text`. */
-  spans: TextSpan[];
+  spans: FormattedSpan[];
 }
 
 /** A quote, list or list item around text blocks. Blocks in the same element share its `id`. */

@@ -1,7 +1,7 @@
-import type { Block, OffsetRange, TextRange } from './blocks';
+import type { Block, CharacterRange, TextRange } from './blocks';
 
 /** Returns the part of a block that the consecutive `sentences` cover. */
-export function getPassageRange(sentences: TextRange[], blockIndex: number): OffsetRange | null {
+export function getPassageRange(sentences: TextRange[], blockIndex: number): CharacterRange | null {
   const first = sentences[0];
   const last = sentences.at(-1);
   if (!first || !last || blockIndex < first.blockIndex || blockIndex > last.blockIndex) return null;

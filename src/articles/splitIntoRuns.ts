@@ -1,12 +1,12 @@
-import type { OffsetRange, RichText, TextSpan } from './blocks';
+import type { CharacterRange, RichText, FormattedSpan } from './blocks';
 
 /** A range such as a sentence, or the text between two ranges. */
-export interface TextRun extends OffsetRange {
-  spans: TextSpan[];
+export interface TextRun extends CharacterRange {
+  spans: FormattedSpan[];
 }
 
 /** Splits `content` at both ends of each of `ranges`, which are in order. */
-export function splitIntoRuns(content: RichText, ranges: OffsetRange[]): TextRun[] {
+export function splitIntoRuns(content: RichText, ranges: CharacterRange[]): TextRun[] {
   const boundaries = ranges.flatMap(({ startOffset, endOffset }) => [startOffset, endOffset]);
   const runs: TextRun[] = [];
   let spanIndex = 0;
@@ -15,7 +15,7 @@ export function splitIntoRuns(content: RichText, ranges: OffsetRange[]): TextRun
     const startOffset = runs.at(-1)?.endOffset ?? 0;
     if (endOffset <= startOffset) continue;
 
-    const spans: TextSpan[] = [];
+    const spans: FormattedSpan[] = [];
     let span = content.spans[spanIndex];
     while (span && span.startOffset < endOffset) {
       spans.push({

@@ -1,4 +1,4 @@
-import type { TextBlock, TextRange, TextSpan } from '../articles/blocks';
+import type { TextBlock, TextRange, FormattedSpan } from '../articles/blocks';
 import { cleanSpokenText } from '../speech/cleanSpokenText';
 import { segmentSentences } from '../speech/segmentSentences';
 
@@ -33,7 +33,7 @@ function blankUnspokenSpans({ text, spans }: TextBlock): string {
 }
 
 /** An exponent or an ordinal's suffix is neither a link nor preceded by punctuation. */
-function isFootnoteMark({ marks, href, startOffset }: TextSpan, text: string): boolean {
+function isFootnoteMark({ marks, href, startOffset }: FormattedSpan, text: string): boolean {
   return (
     marks.includes('sup') && (href !== null || /[.,;:!?”"]/.test(text.charAt(startOffset - 1)))
   );

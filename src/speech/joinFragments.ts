@@ -1,4 +1,4 @@
-import type { OffsetRange } from '../articles/blocks';
+import type { CharacterRange } from '../articles/blocks';
 import { isAbbreviation } from './abbreviations';
 
 /** These write "19th" as "19.". */
@@ -21,19 +21,20 @@ const PUNCTUATION_IN_WORD_PATTERN = /^[.?!](?!\p{Lu}\p{Ll})[\p{Lu}\p{Ll}\d/]/u;
  */
 export function joinFragments(
   text: string,
-  fragments: OffsetRange[],
+  fragments: CharacterRange[],
   languageCode: string,
-): OffsetRange[] {
-  const sliceText = (range: OffsetRange): string => text.slice(range.startOffset, range.endOffset);
+): CharacterRange[] {
+  const sliceText = (range: CharacterRange): string =>
+    text.slice(range.startOffset, range.endOffset);
 
-  function continuesSentence(sentence: OffsetRange, fragment: OffsetRange): boolean {
+  function continuesSentence(sentence: CharacterRange, fragment: CharacterRange): boolean {
     return (
       PUNCTUATION_IN_WORD_PATTERN.test(text.slice(sentence.endOffset - 1, fragment.endOffset)) ||
       endsWithAbbreviation(sliceText(sentence), sliceText(fragment), languageCode)
     );
   }
 
-  const sentences: OffsetRange[] = [];
+  const sentences: CharacterRange[] = [];
   for (const fragment of fragments) {
     const sentence = sentences.at(-1);
     if (sentence && continuesSentence(sentence, fragment)) sentence.endOffset = fragment.endOffset;

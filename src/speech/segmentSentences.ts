@@ -1,5 +1,5 @@
 import segment from 'sentencex';
-import type { OffsetRange } from '../articles/blocks';
+import type { CharacterRange } from '../articles/blocks';
 import { parseLocale } from '../utils/locales';
 import { joinFragments } from './joinFragments';
 import { splitLongSentence } from './splitLongSentence';
@@ -18,9 +18,9 @@ const SPACE_BEFORE_OPENING_WORD_PATTERN =
   /(?<=\.)(?<!\b(?:e\.g|i\.e|vs?)\.)\s+(?=(?:And|But|Did|He|How|If|In|It|She|That|The|There|They|This|We|What|When|Why|You) )/;
 
 /** Returns the ranges of the sentences in `text`. Only whitespace lies outside them. */
-export function segmentSentences(text: string, language: string): OffsetRange[] {
+export function segmentSentences(text: string, language: string): CharacterRange[] {
   const { languageCode } = parseLocale(language);
-  const sentences: OffsetRange[] = [];
+  const sentences: CharacterRange[] = [];
   let startOffset = 0;
   while (startOffset < text.length) {
     const endOffset = findWindowEnd(text, startOffset);
@@ -39,7 +39,11 @@ function findWindowEnd(text: string, startOffset: number): number {
   return WINDOW_PATTERN.test(text) ? WINDOW_PATTERN.lastIndex : text.length;
 }
 
-function segmentWindow(text: string, window: OffsetRange, languageCode: string): OffsetRange[] {
+function segmentWindow(
+  text: string,
+  window: CharacterRange,
+  languageCode: string,
+): CharacterRange[] {
   let endOffset = window.startOffset;
   return segment(languageCode, text.slice(window.startOffset, window.endOffset))
     .flatMap((sentence) => sentence.split(SPACE_AFTER_QUOTE_PATTERN))

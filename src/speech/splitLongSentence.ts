@@ -1,4 +1,4 @@
-import type { OffsetRange } from '../articles/blocks';
+import type { CharacterRange } from '../articles/blocks';
 
 /** About 25 s of speech. A longer clip can exceed the synthesis timeout, and a resume repeats it. */
 const MAX_SENTENCE_LENGTH = 400;
@@ -12,7 +12,7 @@ const BREAK_PATTERNS = [
 ];
 
 /** Splits `sentence` into parts of at most `MAX_SENTENCE_LENGTH`, but never inside a word. */
-export function splitLongSentence(text: string, sentence: OffsetRange): OffsetRange[] {
+export function splitLongSentence(text: string, sentence: CharacterRange): CharacterRange[] {
   const { startOffset, endOffset } = sentence;
   if (endOffset - startOffset <= MAX_SENTENCE_LENGTH) return [sentence];
 

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit/array';
 import { escapeRegExp } from 'es-toolkit/string';
-import { NO_FORMAT, type RichText, type TextFormat, type TextSpan } from '../articles/blocks';
+import { NO_FORMAT, type RichText, type TextFormat, type FormattedSpan } from '../articles/blocks';
 import type { DeviceTranslator } from './deviceTranslator';
 import type { LanguagePair } from './languages';
 
@@ -65,7 +65,7 @@ function applyFormats(text: string, fragments: Fragment[]): RichText | null {
     .map((fragment) => findUniqueSpan(text, fragment));
   if (!matches.every((match) => match !== null)) return null;
 
-  const spans: TextSpan[] = [];
+  const spans: FormattedSpan[] = [];
   let startOffset = 0;
   for (const match of matches.sort((first, second) => first.startOffset - second.startOffset)) {
     if (match.startOffset < startOffset) return null;
@@ -76,7 +76,7 @@ function applyFormats(text: string, fragments: Fragment[]): RichText | null {
 }
 
 /** Ignores case outside code, because an engine may capitalize a fragment like a sentence. */
-function findUniqueSpan(text: string, { text: phrase, ...format }: Fragment): TextSpan | null {
+function findUniqueSpan(text: string, { text: phrase, ...format }: Fragment): FormattedSpan | null {
   const flags = format.marks.includes('code') ? 'g' : 'gi';
   const [match, secondMatch] = text.matchAll(new RegExp(escapeRegExp(phrase.trim()), flags));
   if (!match || secondMatch) return null;

@@ -1,4 +1,4 @@
-import type { RichText, TextFormat, TextSpan } from '../blocks';
+import type { RichText, TextFormat, FormattedSpan } from '../blocks';
 
 /** Collects the inline content of one block and collapses its whitespace as a browser does. */
 export interface TextBuffer {
@@ -15,7 +15,7 @@ function isSameFormat(first: TextFormat, second: TextFormat): boolean {
 
 export function createTextBuffer(): TextBuffer {
   let text = '';
-  let spans: TextSpan[] = [];
+  let spans: FormattedSpan[] = [];
   // Whitespace is written only once more text follows it, so a block never needs trimming.
   let separator: { character: ' ' | '\n'; format?: TextFormat } | null = null;
 

@@ -1,6 +1,6 @@
 import { memo, type ReactNode, useMemo, useRef } from 'react';
 import { type GestureResponderHandlers, Pressable, Text } from 'react-native';
-import type { OffsetRange, TextBlock, TextRange } from '../../articles/blocks';
+import type { CharacterRange, TextBlock, TextRange } from '../../articles/blocks';
 import { splitIntoRuns, type TextRun } from '../../articles/splitIntoRuns';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import type { Utterance } from '../../playback/narration';
@@ -21,13 +21,13 @@ interface NarratedParagraphProps extends SentenceHandlers {
   blockIndex: number;
   fontSize: number;
   sentences: Utterance[] | undefined;
-  selectedRange: OffsetRange | null;
+  selectedRange: CharacterRange | null;
 }
 
 const SELECT_ACTION = { name: 'longpress', label: 'Select text' };
 const ACTIVATE_ACTION = { name: 'activate' };
 
-function isInRange({ startOffset }: TextRun, range: OffsetRange | null): boolean {
+function isInRange({ startOffset }: TextRun, range: CharacterRange | null): boolean {
   return range !== null && startOffset >= range.startOffset && startOffset < range.endOffset;
 }
 

@@ -17,7 +17,7 @@ export function useArticleText(article: ArticleDetail): ArticleText {
     selectCurrentArticleId(state) === article.id ? state.narration : null,
   );
 
-  // Each reload of the query yields a new `article`, but its `content` is new only if it changed.
+  // `article` is also new when its read or saved state changes, which must not rebuild the document.
   const [source, setSource] = useState(article);
   if (source.content !== article.content || source.title !== article.title) setSource(article);
   const document = useMemo(() => buildArticleDocument(source), [source]);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
-import type { TextSpan } from '../../articles/blocks';
+import type { FormattedSpan } from '../../articles/blocks';
 import { convertToSuperscript } from '../../articles/convertToSuperscript';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { getMarkStyles, type Typeface, useStyles } from './TextSpans.styles';
@@ -8,7 +8,7 @@ import { getMarkStyles, type Typeface, useStyles } from './TextSpans.styles';
 interface TextSpansProps {
   /** The text that the offsets of `spans` refer to. */
   text: string;
-  spans: TextSpan[];
+  spans: FormattedSpan[];
   fontSize: number;
   typeface?: Typeface;
 }
