@@ -130,8 +130,15 @@ test.each([
   ['&lt;code&gt;&amp;lt;b&amp;gt;', '<code>&lt;b&gt;'],
   ['&lt;code&gt;a[b[0]]&gt;1', '<code>a[b[0]]>1'],
   ['&lt;!--more--&gt;Fares', '<!--more-->Fares'],
+  ['&lt;itunes:duration&gt;1:00&lt;/', '<itunes:duration>1:00</'],
 ])('decodes the escaped content %s once', (description, expected) => {
   expect(parseRssItem(`<description>${description}</description>`).contentHtml).toBe(expected);
+});
+
+test('keeps the entities of an HTML summary element in a CDATA section', () => {
+  const html = '<details><summary>The &lt;script&gt; tag</summary>Fares</details>';
+
+  expect(parseRssItem(`<description><![CDATA[${html}]]></description>`).contentHtml).toBe(html);
 });
 
 test('parses an Atom feed whose content quotes RSS', () => {

@@ -10,15 +10,24 @@ const DURATION_ELEMENT_PATTERN = /<itunes:duration>(?:<!\[CDATA\[)?([^<\]]{1,50}
  * such as "45 min", and it reads escaped HTML several times slower than a CDATA section.
  */
 export function prepareXml(xml: string): string {
-  return xml
-    .replace(
-      CONTENT_ELEMENT_PATTERN,
-      (_element, startTag: string, text: string) => startTag + convertToCdata(text),
-    )
-    .replace(
-      DURATION_ELEMENT_PATTERN,
-      (_element, duration: string) => `<itunes:duration>${parseDuration(duration) ?? ''}</`,
-    );
+  return normalizeDurations(xml).split(']]>').map(convertEscapedContent).join(']]>');
+}
+
+function normalizeDurations(xml: string): string {
+  return xml.replace(
+    DURATION_ELEMENT_PATTERN,
+    (_element, duration: string) => `<itunes:duration>${parseDuration(duration) ?? ''}</`,
+  );
+}
+
+/** Skips the CDATA section at the end of `segment`, whose HTML can have a `summary` element. */
+function convertEscapedContent(segment: string): string {
+  const [markup = ''] = segment.split('<![CDATA[', 1);
+  const convertedMarkup = markup.replace(
+    CONTENT_ELEMENT_PATTERN,
+    (_element, startTag: string, text: string) => startTag + convertToCdata(text),
+  );
+  return convertedMarkup + segment.slice(markup.length);
 }
 
 /** Returns `text` unchanged if it is not escaped HTML. */
