@@ -7,8 +7,9 @@ const INLINE_TAGS = new Set([
 ]);
 
 // Each pattern also matches if its construct is unterminated, which keeps the time linear.
-const COMMENT_PATTERN = /<!--[^]*?(?:-->|$)/;
-const NON_TEXT_ELEMENT_PATTERN = /<(script|style|template)[\s>][^]*?(?:<\/\1\s*>|$)/;
+const COMMENT_PATTERN = /<!--(?:-?>|[^]*?(?:-->|$))/;
+/** The lookahead omits a self-closed tag, which SVG and XHTML allow. */
+const NON_TEXT_ELEMENT_PATTERN = /<(script|style|template)(?![^>]*\/>)[\s>][^]*?(?:<\/\1[^>]*>?|$)/;
 const DECLARATION_PATTERN = /<[!?][^>]*>?/;
 /** The bound on the attribute count keeps the regex engine's backtracking stack small. */
 const TAG_PATTERN = /<\/?([a-z][^\s/>]*)(?:[^>=]*=\s*(?:"[^"]*"|'[^']*')?){0,100}[^>]*>?/;
@@ -25,8 +26,8 @@ const MARKUP_PATTERN = new RegExp(
  * It runs on every stored article, and an interpreted HTML parser takes several times as long.
  */
 export function convertHtmlToText(html: string): string {
-  const text = html.replace(MARKUP_PATTERN, (_markup, _nonTextTagName, tagName: string = '') =>
-    INLINE_TAGS.has(tagName.toLowerCase()) ? '' : ' ',
+  const text = html.replace(MARKUP_PATTERN, (_markup, _nonTextTagName, tagName?: string) =>
+    tagName && !INLINE_TAGS.has(tagName.toLowerCase()) ? ' ' : '',
   );
   return decodeHTML(text)
     .replace(/\s{2,}|[^\S ]/g, ' ')
