@@ -2,7 +2,13 @@ import { getArticle } from '../../src/database/repositories/articleRepository';
 import { setArticlesSaved } from '../../src/database/repositories/articleStateRepository';
 import { deleteFeeds } from '../../src/database/repositories/feedRepository';
 import { articles } from '../../src/database/schema';
-import { buildArticleItem, buildEpisodeItem, createFeedFixture, FEED_URL } from './feedFixtures';
+import {
+  buildArticleItem,
+  buildEpisodeItem,
+  buildJsonFeed,
+  createFeedFixture,
+  FEED_URL,
+} from './feedFixtures';
 
 async function storeItem(item: string) {
   const { database, subscribeToItems, listArticles } = await createFeedFixture();
@@ -128,4 +134,14 @@ test('does not duplicate a saved article when its deleted feed returns under a U
   await subscribeToItems([buildArticleItem('Ferry')], `${FEED_URL}/`);
 
   expect(await listArticles()).toMatchObject([{ title: 'Ferry', saved: true }]);
+});
+
+test('stores the content of an item whose id has a lone surrogate', async () => {
+  const { database, httpServer, service, listArticles } = await createFeedFixture();
+  httpServer.setRoute(FEED_URL, { body: buildJsonFeed([{ id: '\ud83d', content_html: 'Fares' }]) });
+
+  await service.subscribeToFeed((await service.previewFeed(FEED_URL)).feed);
+
+  const [{ id }] = await listArticles();
+  expect(await getArticle(database, id)).toMatchObject({ content: { excerptHtml: 'Fares' } });
 });

@@ -9,6 +9,8 @@ export type IdentifiedItem = ParsedItem & { guid: string; title: string; publish
 
 const MAX_TITLE_LENGTH = 500;
 const MAX_DERIVED_TITLE_LENGTH = 80;
+/** UTF-8 cannot encode one, so the stored guid would not equal the item's. */
+const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/gu;
 
 /** Fills in each item's missing guid, title and date, and drops an item whose guid repeats. */
 export function identifyItems(items: ParsedItem[]): IdentifiedItem[] {
@@ -21,7 +23,7 @@ export function identifyItems(items: ParsedItem[]): IdentifiedItem[] {
       item.guid ?? ownUrl ?? item.audioUrl ?? `${item.publishedAt?.getTime() ?? ''}:${title}`;
     // A future date would pin the item to the top. The offset keeps undated items in order.
     const publishedAt = new Date(Math.min(item.publishedAt?.getTime() ?? now, now - index));
-    return { ...item, guid, title, publishedAt };
+    return { ...item, guid: guid.replace(LONE_SURROGATE_PATTERN, '\ufffd'), title, publishedAt };
   });
   return uniqBy(identifiedItems, ({ guid }) => guid);
 }
