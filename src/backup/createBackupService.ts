@@ -51,8 +51,10 @@ export function createBackupService(dependencies: Dependencies): BackupService {
   return {
     exportBackup: () => runOperation(() => exportBackup(dependencies)),
     pickBackup: () => runOperation(() => pickBackup(dependencies)),
-    restoreBackup: (backup, onProgress) =>
-      runOperation(() => restoreBackup(dependencies, backup, onProgress)),
+    async restoreBackup(backup, onProgress) {
+      await runOperation(() => restoreLibrary(dependencies, backup, onProgress));
+      await mutex(finishRestore, dependencies);
+    },
     discardBackup: () => mutex(databaseFileStore.deleteAllFiles),
   };
 }
@@ -80,7 +82,7 @@ async function pickBackup(dependencies: Dependencies): Promise<ValidatedBackup |
   return validateBackup(database, databaseFileStore.getPath(PICKED_FILE_NAME));
 }
 
-async function restoreBackup(
+async function restoreLibrary(
   dependencies: Dependencies,
   backup: ValidatedBackup,
   onProgress?: ProgressListener,
@@ -92,7 +94,5 @@ async function restoreBackup(
   } catch (error) {
     throw new UserError('This backup is damaged. Your library is unchanged.', { cause: error });
   }
-
-  await finishRestore(dependencies);
   await databaseFileStore.deleteAllFiles();
 }

@@ -1,4 +1,5 @@
 import { searchArticles } from '../../src/database/repositories/articleSearchRepository';
+import { getUserMessage } from '../../src/utils/userError';
 import { insertTestArticle } from '../support/libraryFixtures';
 import { createDevice, createDeviceWithArticle } from './backupFixtures';
 
@@ -29,4 +30,15 @@ test('a backup that fills the disk leaves no partial file', async () => {
   await expect(exportBackup()).rejects.toThrow('out of space');
 
   expect(listTemporaryFiles()).toEqual([]);
+});
+
+test('a full disk after the commit is not reported as an unchanged library', async () => {
+  const { settingsStore, exportBackup, restoreBackup } = await createDevice();
+  jest.spyOn(settingsStore, 'setState').mockImplementation(() => {
+    throw new Error('database or disk is full');
+  });
+
+  const message = await restoreBackup(await exportBackup()).catch(getUserMessage);
+
+  expect(message).toBe('This device is out of space. Free some and try again.');
 });
