@@ -3,6 +3,7 @@ import type { QueueItem, QueueRef } from '../../types';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
 import { articles, narrationPositions, queueItems } from '../schema';
+import { selectRows } from '../selectRows';
 import { type NarrationPosition, saveNarrationPosition } from './narrationPositionRepository';
 
 export interface RemovedItem {
@@ -26,11 +27,10 @@ export async function upsertQueueItems(
     refType,
     refId,
     order: firstOrder + index,
-    state: 'queued' as const,
   }));
   await database
     .insert(queueItems)
-    .select(selectFromJson(items))
+    .select(selectRows(queueItems, items))
     .onConflictDoUpdate({
       target: [queueItems.refType, queueItems.refId],
       set: { state: 'queued', order: sql`excluded."order"` },
@@ -86,7 +86,10 @@ export function deleteAllQueueItems(database: Database): Promise<RemovedItem[]> 
 export function restoreQueueItems(database: Database, removedItems: RemovedItem[]): Promise<void> {
   return database.transaction(async (transaction) => {
     const items = removedItems.map(({ item }) => item);
-    await transaction.insert(queueItems).select(selectFromJson(items)).onConflictDoNothing();
+    await transaction
+      .insert(queueItems)
+      .select(selectRows(queueItems, items))
+      .onConflictDoNothing();
     for (const { position } of removedItems) {
       if (position) await saveNarrationPosition(transaction, position);
     }
@@ -126,11 +129,4 @@ async function getOrderRange(database: Database): Promise<{ minimum: number; max
     .select({ minimum: min(queueItems.order), maximum: max(queueItems.order) })
     .from(queueItems);
   return { minimum: range?.minimum ?? 0, maximum: range?.maximum ?? 0 };
-}
-
-/** Binds `items` as one parameter. SQLite needs the `where` to parse an `on conflict` after it. */
-function selectFromJson(items: (typeof queueItems.$inferInsert)[]): SQL {
-  return sql`
-    select value ->> 'id', value ->> 'refType', value ->> 'refId', value ->> 'order', value ->> 'state'
-    from json_each(${JSON.stringify(items)}) where true`;
 }
