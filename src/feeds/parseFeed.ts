@@ -32,40 +32,27 @@ interface FeedSource {
   charset?: string;
 }
 
-/** Parses RSS 2.0, RSS 1.0, Atom or JSON Feed. Any other input throws a `FeedError`. */
-export function parseFeed(source: FeedSource): ParsedFeed {
-  const steps = parseInSteps(source);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
-}
-
-/** Like `parseFeed`, but awaits `yieldToEventLoop` before each batch of a large feed's items. */
-export async function parseFeedAsync(
-  source: FeedSource,
+/**
+ * Parses RSS 2.0, RSS 1.0, Atom or JSON Feed, and rejects any other input with a `FeedError`.
+ * Awaits `yieldToEventLoop` after each batch of a large feed's items.
+ */
+export async function parseFeed(
+  { bytes, feedUrl, charset }: FeedSource,
   yieldToEventLoop: () => Promise<void>,
 ): Promise<ParsedFeed> {
-  if (source.bytes.length <= BATCH_LENGTH) return parseFeed(source);
-  const steps = parseInSteps(source);
-  for (;;) {
-    await yieldToEventLoop();
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
-}
-
-function* parseInSteps({ bytes, feedUrl, charset }: FeedSource): Generator<void, ParsedFeed> {
   if (bytes.length > MAX_FEED_BYTES) throw new FeedError('tooLarge');
   const text = decodeText(bytes, charset).trim();
+  const batches = text.startsWith('{') ? parseJsonBatches(text) : parseXmlBatches(text);
   const items: ParsedItem[] = [];
-  let feed: RawFeed = { items: [] };
-  for (feed of text.startsWith('{') ? parseJsonBatches(text) : parseXmlBatches(text)) {
-    if (items.length + feed.items.length > MAX_FEED_ITEM_COUNT) throw new FeedError('tooLarge');
-    const baseUrl = getBaseUrl(feed, feedUrl);
-    items.push(...feed.items.map((item) => normalizeItem(item, baseUrl)));
-    yield;
+  let lastBatch: RawFeed = { items: [] };
+  for (const batch of batches) {
+    if (items.length + batch.items.length > MAX_FEED_ITEM_COUNT) throw new FeedError('tooLarge');
+    const baseUrl = getBaseUrl(batch, feedUrl);
+    items.push(...batch.items.map((item) => normalizeItem(item, baseUrl)));
+    lastBatch = batch;
+    if (text.length > BATCH_LENGTH) await yieldToEventLoop();
   }
-  return normalizeFeed(feed, items, getBaseUrl(feed, feedUrl));
+  return normalizeFeed(lastBatch, items, getBaseUrl(lastBatch, feedUrl));
 }
 
 function getBaseUrl(feed: RawFeed, feedUrl: string): string {

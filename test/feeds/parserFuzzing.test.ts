@@ -34,17 +34,18 @@ function generateMutations(text: string) {
     );
 }
 
-function getUnexpectedError(operation: () => unknown) {
+async function getUnexpectedError(operation: () => unknown) {
   try {
-    operation();
+    await operation();
     return null;
   } catch (error) {
     return error instanceof UserError ? null : error;
   }
 }
 
-function convertToArticles(text: string) {
-  return identifyItems(parseFeedText(text).items).map(buildArticle);
+async function convertToArticles(text: string) {
+  const { items } = await parseFeedText(text);
+  return identifyItems(items).map(buildArticle);
 }
 
 const rssDocuments = generateMutations(
@@ -68,10 +69,10 @@ test.each([
   ['OPML', opmlDocuments, (text: string) => parseOpml(Buffer.from(text))],
 ])(
   'parses damaged %s or rejects it with a message for the user',
-  (_format, documents, parseText) => {
-    fc.assert(
-      fc.property(documents, (text) => {
-        expect(getUnexpectedError(() => parseText(text))).toBeNull();
+  async (_format, documents, parseText) => {
+    await fc.assert(
+      fc.asyncProperty(documents, async (text) => {
+        expect(await getUnexpectedError(() => parseText(text))).toBeNull();
       }),
       PARAMETERS,
     );
