@@ -8,7 +8,9 @@ import {
   openPlayer,
   pressMiniPlayerButton,
   recordDeviceSpeech,
+  waitUntilStationary,
 } from '../support/playback';
+import { VIEWPORTS } from '../support/viewports';
 
 const ANNOUNCEMENT = `Harbor Post. ${TITLES.nightTrains}`;
 
@@ -80,4 +82,19 @@ test('a voice chosen during playback speaks the next sentence', async ({ page })
   await page.getByRole('radio', { name: /Juniper/ }).click();
 
   expect((await speechRequest).postDataJSON()).toMatchObject({ voiceId: 'juniper' });
+});
+
+test('the Player’s highlight stays in view after each rotation', async ({ page }) => {
+  await launchWithQueue(page, [TITLES.nightTrains]);
+  const player = await openPlayer(page);
+  const highlight = player.getByTestId('spoken-sentence');
+  await player.getByRole('slider', { name: 'Position' }).click();
+  await expect(highlight).toBeInViewport({ ratio: 1 });
+
+  for (const viewport of [VIEWPORTS.landscapePhone, VIEWPORTS.phone]) {
+    await page.setViewportSize(viewport);
+    await waitUntilStationary(highlight);
+
+    await expect(highlight).toBeInViewport({ ratio: 0.9 });
+  }
 });

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { VoicePrefs } from '../../src/stores/voiceStore';
 import { getNowPlaying, launchCarDisplay, submitSpokenRequest } from './carDisplay';
 import { queueArticles } from './library';
@@ -60,17 +60,21 @@ export async function pressMiniPlayerButton(page: Page, name: 'Play' | 'Pause' |
   await getMiniPlayer(page).getByRole('button', { name, exact: true }).click();
 }
 
+export async function waitUntilStationary(locator: Locator) {
+  await expect(async () => {
+    const box = await locator.boundingBox();
+    await locator.page().waitForTimeout(300);
+    expect(await locator.boundingBox()).toEqual(box);
+  }).toPass();
+}
+
 export async function openPlayer(page: Page) {
   await getMiniPlayer(page).getByRole('button').first().click();
   const player = page.getByRole('dialog', { name: 'Player' });
   const lastControl = player.getByRole('button', { name: /^Up next/i });
   await expect(lastControl).toBeInViewport({ ratio: 1 });
   // To press a control that is still moving, Playwright scrolls the sheet's clipped container.
-  await expect(async () => {
-    const box = await lastControl.boundingBox();
-    await page.waitForTimeout(300);
-    expect(await lastControl.boundingBox()).toEqual(box);
-  }).toPass();
+  await waitUntilStationary(lastControl);
   return player;
 }
 

@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import type { Utterance } from '../../playback/narration';
@@ -8,9 +10,13 @@ import { TYPOGRAPHY } from '../../theme';
 import { NarratedList } from '../NarratedList';
 import { BottomFade } from './BottomFade';
 
+/** The sheet animates to its size after a rotation, and a scroll during that misses its target. */
+const RESIZE_DURATION_MS = 500;
+
 /** The spoken text of the queue's current item, in large type. It fills its parent. */
 export function Transcript(): ReactNode {
   const { playback } = useServices();
+  const windowWidth = useDebouncedValue(useWindowDimensions().width, RESIZE_DURATION_MS);
   const narration = usePlaybackState((state) => state.narration);
   const currentItem = usePlaybackState((state) => state.currentItem);
   const { mutate: playFrom } = useMutation({
@@ -21,7 +27,8 @@ export function Transcript(): ReactNode {
 
   return (
     <NarratedList
-      key={currentItem?.id}
+      // A rotation remounts the list, which then scrolls to the spoken sentence.
+      key={`${currentItem?.id}-${windowWidth}`}
       blocks={narration.document.blocks}
       sentences={narration.utterances}
       fontSize={TYPOGRAPHY.transcript.fontSize}
