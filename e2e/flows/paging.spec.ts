@@ -3,7 +3,7 @@ import { openAddSource } from '../support/addSource';
 import { expect, test } from '../support/fixtures';
 import { scrollListTo } from '../support/gestures';
 import { getArticleRow } from '../support/library';
-import { pressButton } from '../support/navigation';
+import { openTab, pressButton } from '../support/navigation';
 
 const SECOND_PAGE_TITLE = 'Item 60';
 
@@ -15,18 +15,20 @@ function buildLongFeed() {
   return `<rss><channel>${items.join('')}</channel></rss>`;
 }
 
-// Add Source stays open after this subscription, so Home's list mounts while it is hidden.
 test.beforeEach(async ({ page }) => {
   await openAddSource(page, 'Search');
   await page.route(/proxy.*harbor-post/, (route) => route.fulfill({ body: buildLongFeed() }));
   await pressButton(page, /^Harbor Post/);
   await pressButton(page, 'Subscribe');
-  await page.getByText('Item 10', { exact: true }).waitFor({ state: 'attached' });
+  await page.getByRole('button', { name: /^Harbor Post.*Subscribed/ }).waitFor();
   await pressButton(page, 'Back');
   await getArticleRow(page, 'Item 0').waitFor();
 });
 
 test('a hidden list loads only its first page', async ({ page }) => {
+  await openTab(page, 'Sources');
+  await page.getByRole('button', { name: /^Options for/ }).hover();
+
   await expect(page.getByText(SECOND_PAGE_TITLE)).not.toBeAttached();
 });
 
