@@ -32,27 +32,40 @@ interface FeedSource {
   charset?: string;
 }
 
-/**
- * Parses RSS 2.0, RSS 1.0, Atom or JSON Feed, and rejects any other input with a `FeedError`.
- * Awaits `yieldToEventLoop` after each batch of a large feed's items.
- */
-export async function parseFeed(
-  { bytes, feedUrl, charset }: FeedSource,
+interface Batch {
+  feed: RawFeed;
+  items: ParsedItem[];
+}
+
+/** Parses RSS 2.0, RSS 1.0, Atom or JSON Feed. Any other input throws a `FeedError`. */
+export function parseFeed(source: FeedSource): ParsedFeed {
+  return mergeBatches([...parseBatches(source)], source.feedUrl);
+}
+
+/** Like `parseFeed`, but awaits `yieldToEventLoop` after each batch of a large feed's items. */
+export async function parseFeedAsync(
+  source: FeedSource,
   yieldToEventLoop: () => Promise<void>,
 ): Promise<ParsedFeed> {
+  if (source.bytes.length <= BATCH_LENGTH) return parseFeed(source);
+  const batches: Batch[] = [];
+  for (const batch of parseBatches(source)) {
+    batches.push(batch);
+    await yieldToEventLoop();
+  }
+  return mergeBatches(batches, source.feedUrl);
+}
+
+function* parseBatches({ bytes, feedUrl, charset }: FeedSource): Generator<Batch> {
   if (bytes.length > MAX_FEED_BYTES) throw new FeedError('tooLarge');
   const text = decodeText(bytes, charset).trim();
-  const batches = text.startsWith('{') ? parseJsonBatches(text) : parseXmlBatches(text);
-  const items: ParsedItem[] = [];
-  let lastBatch: RawFeed = { items: [] };
-  for (const batch of batches) {
-    if (items.length + batch.items.length > MAX_FEED_ITEM_COUNT) throw new FeedError('tooLarge');
-    const baseUrl = getBaseUrl(batch, feedUrl);
-    items.push(...batch.items.map((item) => normalizeItem(item, baseUrl)));
-    lastBatch = batch;
-    if (text.length > BATCH_LENGTH) await yieldToEventLoop();
+  let itemCount = 0;
+  for (const feed of text.startsWith('{') ? parseJsonBatches(text) : parseXmlBatches(text)) {
+    itemCount += feed.items.length;
+    if (itemCount > MAX_FEED_ITEM_COUNT) throw new FeedError('tooLarge');
+    const baseUrl = getBaseUrl(feed, feedUrl);
+    yield { feed, items: feed.items.map((item) => normalizeItem(item, baseUrl)) };
   }
-  return normalizeFeed(lastBatch, items, getBaseUrl(lastBatch, feedUrl));
 }
 
 function getBaseUrl(feed: RawFeed, feedUrl: string): string {
@@ -61,7 +74,10 @@ function getBaseUrl(feed: RawFeed, feedUrl: string): string {
   return resolveHttpUrl(feed.baseUrl, documentUrl) ?? documentUrl;
 }
 
-function normalizeFeed(feed: RawFeed, items: ParsedItem[], baseUrl: string): ParsedFeed {
+function mergeBatches(batches: Batch[], feedUrl: string): ParsedFeed {
+  const feed = batches[0]?.feed ?? { items: [] };
+  const items = batches.flatMap((batch) => batch.items);
+  const baseUrl = getBaseUrl(feed, feedUrl);
   return {
     kind: classifyFeed(items, feed.hasPodcastCategory),
     title: convertToPlainText(feed.title),

@@ -62,14 +62,14 @@ test('keeps the text after an inline image that exceeds the length limit', async
   expect(await getExcerptHtml(database)).toBe('<img src="data:image/png,">Fares');
 });
 
-test('truncates the description of a feed at the length limit', async () => {
+test('truncates the description of a feed at the length limit', () => {
   const rss = buildRss([], buildDescription('a'.repeat(MAX_TEXT_LENGTH + 1)));
 
-  expect((await parseFeedText(rss)).description).toHaveLength(MAX_TEXT_LENGTH);
+  expect(parseFeedText(rss).description).toHaveLength(MAX_TEXT_LENGTH);
 });
 
-test('converts plain text to HTML only up to the length limit', async () => {
+test('converts plain text to HTML only up to the length limit', () => {
   const json = buildJsonFeed([{ content_text: `${'a'.repeat(MAX_HTML_LENGTH)}\nFares` }]);
 
-  expect((await parseFeedText(json)).items[0].contentHtml).not.toContain('Fares');
+  expect(parseFeedText(json).items[0].contentHtml).not.toContain('Fares');
 });

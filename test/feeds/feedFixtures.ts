@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { listSubscribedFeeds } from '../../src/database/repositories/feedRepository';
 import { articles, episodes } from '../../src/database/schema';
 import { createFeedService } from '../../src/feeds/createFeedService';
@@ -52,17 +51,12 @@ export function buildOpml(outlines: string) {
   return `<?xml version="1.0"?>\n<opml version="2.0">\n<body>${outlines}</body>\n</opml>`;
 }
 
-export function parseFeedBytes(bytes: Uint8Array) {
-  return parseFeed({ bytes, feedUrl: FEED_URL }, setImmediate);
-}
-
 export function parseFeedText(text: string) {
-  return parseFeedBytes(Buffer.from(text));
+  return parseFeed({ bytes: Buffer.from(text), feedUrl: FEED_URL });
 }
 
-export async function parseRssItem(item: string) {
-  const { items } = await parseFeedText(buildRss([item]));
-  return items[0];
+export function parseRssItem(item: string) {
+  return parseFeedText(buildRss([item])).items[0];
 }
 
 export async function createFeedFixture() {

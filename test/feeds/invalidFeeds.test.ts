@@ -9,22 +9,26 @@ import { buildJsonFeed, buildRss, parseFeedText } from './feedFixtures';
 const RSS = buildRss(['<description>Fares are frozen.</description>']);
 const EXCESS_TAGS = '<a/>'.repeat(MAX_FEED_TAG_COUNT);
 
+function expectErrorCode(text: string, code: string) {
+  expect(() => parseFeedText(text)).toThrow(expect.objectContaining({ code }));
+}
+
 test.each([
   ['an empty document', ''],
   ['a web page', '<!doctype html><html><title>Harbor Post</title></html>'],
   ['a web page that quotes a feed', `<!doctype html><html><textarea>${RSS}</textarea></html>`],
   ['other JSON', '{"status":"ok"}'],
   ['an unsupported encoding', RSS.replace('?>', ' encoding="ISO-2022-KR"?>')],
-])('rejects %s as not a feed', async (_input, text) => {
-  await expect(parseFeedText(text)).rejects.toMatchObject({ code: 'notAFeed' });
+])('rejects %s as not a feed', (_input, text) => {
+  expectErrorCode(text, 'notAFeed');
 });
 
 test.each([
   ['a truncated feed', RSS.slice(0, RSS.indexOf('frozen'))],
   ['a truncated JSON Feed', buildJsonFeed([{ id: '1' }]).slice(0, -5)],
   ['deep nesting', buildRss(['<a>'.repeat(50_000)])],
-])('rejects %s as malformed', async (_input, text) => {
-  await expect(parseFeedText(text)).rejects.toMatchObject({ code: 'malformed' });
+])('rejects %s as malformed', (_input, text) => {
+  expectErrorCode(text, 'malformed');
 });
 
 test.each([
@@ -36,6 +40,6 @@ test.each([
   ['deeply nested JSON', `{"items":${'['.repeat(MAX_FEED_TAG_COUNT)}`],
   ['an oversized text node', buildRss([`<a>${'a'.repeat(MAX_XML_NODE_LENGTH)}</a>`])],
   ['an oversized tag', buildRss([`<a${' b'.repeat(MAX_XML_NODE_LENGTH)}/>`])],
-])('rejects %s as too large', async (_input, text) => {
-  await expect(parseFeedText(text)).rejects.toMatchObject({ code: 'tooLarge' });
+])('rejects %s as too large', (_input, text) => {
+  expectErrorCode(text, 'tooLarge');
 });

@@ -1,4 +1,4 @@
-import { parseFeed } from '../../src/feeds/parseFeed';
+import { parseFeedAsync } from '../../src/feeds/parseFeed';
 import {
   buildArticleItem,
   buildEpisodeItem,
@@ -25,8 +25,8 @@ function buildLargeAtom() {
   return `<feed xml:base="https://quay.test/">${entries.join('')}<title>Quay News</title></feed>`;
 }
 
-async function parseTitles(text: string) {
-  return (await parseFeedText(text)).items.map(({ title }) => title);
+function parseTitles(text: string) {
+  return parseFeedText(text).items.map(({ title }) => title);
 }
 
 describe.each([
@@ -34,14 +34,14 @@ describe.each([
   ['Atom', buildLargeAtom()],
   ['JSON', buildJsonFeed(TITLES.map((title) => ({ title, content_text: TEXT })))],
 ])('a large %s feed', (_format, text) => {
-  test('has each item once, in document order', async () => {
-    expect(await parseTitles(text)).toEqual(TITLES);
+  test('has each item once, in document order', () => {
+    expect(parseTitles(text)).toEqual(TITLES);
   });
 
   test('yields to the event loop between batches', async () => {
     const yieldToEventLoop = jest.fn();
 
-    await parseFeed({ bytes: Buffer.from(text), feedUrl: FEED_URL }, yieldToEventLoop);
+    await parseFeedAsync({ bytes: Buffer.from(text), feedUrl: FEED_URL }, yieldToEventLoop);
 
     expect(yieldToEventLoop.mock.calls.length).toBeGreaterThan(4);
   });
@@ -52,16 +52,16 @@ test.each([
   ['a comment', { channelElements: '<!-- <item><title>Example</title></item> -->' }],
   ['unescaped content', { content: '<item>A</item><item>B</item>' }],
   ['another element', { channelElements: '<menu><item>Sport</item></menu>' }],
-])('does not split a large feed at an item tag in %s', async (_container, options) => {
-  expect(await parseTitles(buildLargeRss(options))).toEqual(TITLES);
+])('does not split a large feed at an item tag in %s', (_container, options) => {
+  expect(parseTitles(buildLargeRss(options))).toEqual(TITLES);
 });
 
-test('applies xml:base to the last batch', async () => {
-  expect((await parseFeedText(buildLargeAtom())).items.at(-1).url).toBe('https://quay.test/a');
+test('applies xml:base to the last batch', () => {
+  expect(parseFeedText(buildLargeAtom()).items.at(-1).url).toBe('https://quay.test/a');
 });
 
-test('reads the metadata that follows the items', async () => {
-  expect((await parseFeedText(buildLargeAtom())).title).toBe('Quay News');
+test('reads the metadata that follows the items', () => {
+  expect(parseFeedText(buildLargeAtom()).title).toBe('Quay News');
 });
 
 test.each([

@@ -4,7 +4,6 @@ import {
   buildRss,
   FEED_URL,
   FILE_VARIANTS,
-  parseFeedBytes,
   parseFeedText,
   parseRssItem,
 } from './feedFixtures';
@@ -32,8 +31,8 @@ test.each([
   ['RSS 1.0', RDF],
   ['Atom', buildAtom('<link href="/cafe"/><updated>2024-03-05T10:30:00+01:00</updated>')],
   ['JSON Feed', JSON_FEED],
-])('parses %s', async (_format, text) => {
-  expect(await parseFeedText(text)).toMatchObject({
+])('parses %s', (_format, text) => {
+  expect(parseFeedText(text)).toMatchObject({
     title: 'Harbor Post',
     items: [
       {
@@ -45,30 +44,30 @@ test.each([
   });
 });
 
-test.each(FILE_VARIANTS)('gives the same result with %s', async (_variant, encodeText) => {
-  expect(await parseFeedBytes(encodeText(RSS))).toEqual(await parseFeedText(RSS));
+test.each(FILE_VARIANTS)('gives the same result with %s', (_variant, encodeText) => {
+  expect(parseFeed({ bytes: encodeText(RSS), feedUrl: FEED_URL })).toEqual(parseFeedText(RSS));
 });
 
-test('ignores a server warning before the XML', async () => {
-  expect(await parseFeedText(`<br><b>Warning</b>: headers already sent<br>${RSS}`)).toEqual(
-    await parseFeedText(RSS),
+test('ignores a server warning before the XML', () => {
+  expect(parseFeedText(`<br><b>Warning</b>: headers already sent<br>${RSS}`)).toEqual(
+    parseFeedText(RSS),
   );
 });
 
-test.each(['', '\r\n\r\n'])('decodes the encoding that is declared after %j', async (prefix) => {
+test.each(['', '\r\n\r\n'])('decodes the encoding that is declared after %j', (prefix) => {
   const bytes = Buffer.from(prefix + RSS.replace('?>', ' encoding="ISO-8859-1"?>'), 'latin1');
 
-  expect((await parseFeedBytes(bytes)).items[0].title).toBe('Café opens');
+  expect(parseFeed({ bytes, feedUrl: FEED_URL }).items[0].title).toBe('Café opens');
 });
 
-test('decodes the charset of the response', async () => {
+test('decodes the charset of the response', () => {
   const source = { bytes: Buffer.from(RSS, 'latin1'), feedUrl: FEED_URL, charset: 'iso-8859-1' };
 
-  expect((await parseFeed(source, jest.fn())).items[0].title).toBe('Café opens');
+  expect(parseFeed(source).items[0].title).toBe('Café opens');
 });
 
-test('gives null for a missing value', async () => {
-  expect(await parseRssItem('<description>A note.</description>')).toMatchObject({
+test('gives null for a missing value', () => {
+  expect(parseRssItem('<description>A note.</description>')).toMatchObject({
     guid: null,
     title: null,
     url: null,
@@ -81,42 +80,39 @@ test.each([
   ['<![CDATA[A <em>late</em> ferry]]>', 'A late ferry'],
   ['Why Vec&lt;T&gt; is fast', 'Why Vec<T> is fast'],
   ['Two\n   lines', 'Two lines'],
-])('converts the title %j to plain text', async (title, expected) => {
-  expect((await parseRssItem(`<title>${title}</title>`)).title).toBe(expected);
+])('converts the title %j to plain text', (title, expected) => {
+  expect(parseRssItem(`<title>${title}</title>`).title).toBe(expected);
 });
 
-test('resolves a link against xml:base', async () => {
+test('resolves a link against xml:base', () => {
   const atom = buildAtom('<link href="cafe"/>', 'xml:base="https://quay.test/news/"');
 
-  expect((await parseFeedText(atom)).items[0].url).toBe('https://quay.test/news/cafe');
+  expect(parseFeedText(atom).items[0].url).toBe('https://quay.test/news/cafe');
 });
 
-test('drops a link that is not http(s)', async () => {
-  expect((await parseRssItem('<title>A</title><link>javascript:alert(1)</link>')).url).toBeNull();
+test('drops a link that is not http(s)', () => {
+  expect(parseRssItem('<title>A</title><link>javascript:alert(1)</link>').url).toBeNull();
 });
 
-test('unwraps a Bing News link', async () => {
+test('unwraps a Bing News link', () => {
   const link = 'https://www.bing.com/news/apiclick.aspx?tid=1&amp;url=https%3a%2f%2fquay.test%2fa';
 
-  expect((await parseRssItem(`<link>${link}</link>`)).url).toBe('https://quay.test/a');
+  expect(parseRssItem(`<link>${link}</link>`).url).toBe('https://quay.test/a');
 });
 
-test('keeps the password of a private feed out of its links', async () => {
-  const feed = await parseFeed(
-    {
-      bytes: Buffer.from(RSS),
-      feedUrl: 'https://ada:secret@harbor.test/feed',
-    },
-    jest.fn(),
-  );
+test('keeps the password of a private feed out of its links', () => {
+  const feed = parseFeed({
+    bytes: Buffer.from(RSS),
+    feedUrl: 'https://ada:secret@harbor.test/feed',
+  });
 
   expect(feed.items[0].url).toBe('https://harbor.test/cafe');
 });
 
-test('escapes plain-text content', async () => {
+test('escapes plain-text content', () => {
   const atom = buildAtom('<content type="text">1 &lt; 2\nAlways.</content>');
 
-  expect((await parseFeedText(atom)).items[0].contentHtml).toBe('<p>1 &lt; 2</p><p>Always.</p>');
+  expect(parseFeedText(atom).items[0].contentHtml).toBe('<p>1 &lt; 2</p><p>Always.</p>');
 });
 
 test.each([
@@ -125,8 +121,8 @@ test.each([
   '<media:group><media:thumbnail url="/a.jpg"/></media:group>',
   '<enclosure url="/a.jpg" type="image/jpeg"/>',
   '<itunes:image href="/a.jpg"/>',
-])('takes the thumbnail from %s', async (element) => {
-  expect((await parseRssItem(element)).imageUrl).toBe('https://harbor.test/a.jpg');
+])('takes the thumbnail from %s', (element) => {
+  expect(parseRssItem(element).imageUrl).toBe('https://harbor.test/a.jpg');
 });
 
 test.each([
@@ -135,45 +131,38 @@ test.each([
   ['&lt;code&gt;a[b[0]]&gt;1', '<code>a[b[0]]>1'],
   ['&lt;!--more--&gt;Fares', '<!--more-->Fares'],
   ['&lt;itunes:duration&gt;1:00&lt;/', '<itunes:duration>1:00</'],
-])('decodes the escaped content %s once', async (description, expected) => {
-  expect((await parseRssItem(`<description>${description}</description>`)).contentHtml).toBe(
-    expected,
-  );
+])('decodes the escaped content %s once', (description, expected) => {
+  expect(parseRssItem(`<description>${description}</description>`).contentHtml).toBe(expected);
 });
 
-test('keeps the entities of an HTML summary element in a CDATA section', async () => {
+test('keeps the entities of an HTML summary element in a CDATA section', () => {
   const html = '<details><summary>The &lt;script&gt; tag</summary>Fares</details>';
 
-  expect((await parseRssItem(`<description><![CDATA[${html}]]></description>`)).contentHtml).toBe(
-    html,
-  );
+  expect(parseRssItem(`<description><![CDATA[${html}]]></description>`).contentHtml).toBe(html);
 });
 
-test('parses an Atom feed whose content quotes RSS', async () => {
+test('parses an Atom feed whose content quotes RSS', () => {
   const atom = buildAtom('<content><![CDATA[Start with <rss version="2.0">.]]></content>');
 
-  expect((await parseFeedText(atom)).items).toHaveLength(1);
+  expect(parseFeedText(atom).items).toHaveLength(1);
 });
 
-test('keeps an RSS 1.0 item that the channel’s sequence omits', async () => {
+test('keeps an RSS 1.0 item that the channel’s sequence omits', () => {
   const rdf = RDF.replace(
     '</channel>',
     `<items><rdf:Seq><rdf:li rdf:resource="/ferry"/></rdf:Seq></items></channel>
     <item rdf:about="/ferry"><title>Ferry</title></item>`,
   );
 
-  expect((await parseFeedText(rdf)).items).toMatchObject([
-    { title: 'Ferry' },
-    { title: 'Café opens' },
-  ]);
+  expect(parseFeedText(rdf).items).toMatchObject([{ title: 'Ferry' }, { title: 'Café opens' }]);
 });
 
-test('does not read an item with a length element as an array of that length', async () => {
-  expect((await parseRssItem('<title>Ferry</title><length>3600</length>')).title).toBe('Ferry');
+test('does not read an item with a length element as an array of that length', () => {
+  expect(parseRssItem('<title>Ferry</title><length>3600</length>').title).toBe('Ferry');
 });
 
-test('does not expand a declared entity', async () => {
+test('does not expand a declared entity', () => {
   const rss = `<!DOCTYPE rss [<!ENTITY name "Ferry">]>${buildRss(['<title>&name;</title>'])}`;
 
-  expect((await parseFeedText(rss)).items[0].title).toBe('&name;');
+  expect(parseFeedText(rss).items[0].title).toBe('&name;');
 });

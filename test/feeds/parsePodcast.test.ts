@@ -12,8 +12,8 @@ test.each([
   ['image enclosures', ['<enclosure url="/one.jpg" type="image/jpeg"/>'], 'rss'],
   ['occasional audio', [buildEpisodeItem('One'), buildArticleItem('Two')], 'rss'],
   ['links to videos', ['<link>https://www.youtube.com/watch?v=abc</link>'], 'channel'],
-])('classifies a feed with %s', async (_content, items, expectedKind) => {
-  expect((await parseFeedText(buildRss(items))).kind).toBe(expectedKind);
+])('classifies a feed with %s', (_content, items, expectedKind) => {
+  expect(parseFeedText(buildRss(items)).kind).toBe(expectedKind);
 });
 
 test.each([
@@ -26,25 +26,25 @@ test.each([
   '1h 2m 5s',
   'PT1H2M5S',
   '<![CDATA[62 min 5 sec]]>',
-])('reads the duration %s', async (duration) => {
+])('reads the duration %s', (duration) => {
   const item = `${buildEpisodeItem('One')}<itunes:duration>${duration}</itunes:duration>`;
 
-  expect((await parseRssItem(item)).durationSec).toBe(3725);
+  expect(parseRssItem(item).durationSec).toBe(3725);
 });
 
-test('reads inline chapters in time order', async () => {
+test('reads inline chapters in time order', () => {
   const item = `<psc:chapters>
       <psc:chapter start="07:30" title="Radar"/><psc:chapter start="0" title="The walk in"/>
     </psc:chapters>`;
 
-  expect((await parseRssItem(item)).chapters).toEqual([
+  expect(parseRssItem(item).chapters).toEqual([
     { title: 'The walk in', startSec: 0 },
     { title: 'Radar', startSec: 450 },
   ]);
 });
 
-test('reads the URL of a chapters file', async () => {
+test('reads the URL of a chapters file', () => {
   const item = '<podcast:chapters url="/chapters.json" type="application/json+chapters"/>';
 
-  expect((await parseRssItem(item)).chaptersUrl).toBe('https://harbor.test/chapters.json');
+  expect(parseRssItem(item).chaptersUrl).toBe('https://harbor.test/chapters.json');
 });

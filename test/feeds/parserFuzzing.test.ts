@@ -34,18 +34,17 @@ function generateMutations(text: string) {
     );
 }
 
-async function getUnexpectedError(operation: () => unknown) {
+function getUnexpectedError(operation: () => unknown) {
   try {
-    await operation();
+    operation();
     return null;
   } catch (error) {
     return error instanceof UserError ? null : error;
   }
 }
 
-async function convertToArticles(text: string) {
-  const { items } = await parseFeedText(text);
-  return identifyItems(items).map(buildArticle);
+function convertToArticles(text: string) {
+  return identifyItems(parseFeedText(text).items).map(buildArticle);
 }
 
 const rssDocuments = generateMutations(
@@ -69,10 +68,10 @@ test.each([
   ['OPML', opmlDocuments, (text: string) => parseOpml(Buffer.from(text))],
 ])(
   'parses damaged %s or rejects it with a message for the user',
-  async (_format, documents, parseText) => {
-    await fc.assert(
-      fc.asyncProperty(documents, async (text) => {
-        expect(await getUnexpectedError(() => parseText(text))).toBeNull();
+  (_format, documents, parseText) => {
+    fc.assert(
+      fc.property(documents, (text) => {
+        expect(getUnexpectedError(() => parseText(text))).toBeNull();
       }),
       PARAMETERS,
     );

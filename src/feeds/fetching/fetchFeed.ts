@@ -1,5 +1,5 @@
 import type { CoreServices } from '../../core/createCoreServices';
-import { type ParsedFeed, parseFeed } from '../parseFeed';
+import { type ParsedFeed, parseFeedAsync } from '../parseFeed';
 import { type Download, downloadDocument, type Validators } from './downloadDocument';
 import { hashBytes } from './hashBytes';
 
@@ -15,7 +15,7 @@ export async function parseDownload(
   { yieldToEventLoop }: FetchDependencies,
   { bytes, charset, finalUrl, permanentUrl, validators }: Download,
 ): Promise<FetchedFeed> {
-  const feed = await parseFeed({ bytes, charset, feedUrl: finalUrl }, yieldToEventLoop);
+  const feed = await parseFeedAsync({ bytes, charset, feedUrl: finalUrl }, yieldToEventLoop);
   return { ...feed, ...validators, url: permanentUrl, contentHash: hashBytes(bytes) };
 }
 
