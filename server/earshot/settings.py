@@ -46,7 +46,7 @@ class Settings(BaseSettings):
     cors_origins: CommaSeparated[Origin] = []
     fetch_timeout_seconds: PositiveFloat = 15
     rate_limit_per_minute: PositiveInt = 1200
-    parser_process_count: PositiveInt = 2
+    parser_process_count: PositiveInt = 1
 
     # At most the 30 days for which the ids of an article's images stay valid.
     article_cache_hours: int = Field(default=24, gt=0, le=720)
