@@ -18,6 +18,14 @@ test('reuses the unchanged row beside a changed one', () => {
   expect(firstRow).toBe(previous[0]);
 });
 
+test('reuses a row that has moved', () => {
+  const previous = [createRow(1), createRow(2)];
+
+  const [firstRow] = reuseEqualParts(previous, [createRow(2)]) as unknown[];
+
+  expect(firstRow).toBe(previous[1]);
+});
+
 test.each([
   ['a changed date', [createRow(1, 5)]],
   ['an added row', [createRow(1), createRow(2)]],
