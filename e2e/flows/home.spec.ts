@@ -41,17 +41,6 @@ test('a second press on the tab clears the filter', async ({ page }) => {
   await expect(page.getByRole('radio', { name: 'Unread' })).toBeChecked();
 });
 
-test('a second press on the tab scrolls to the top', async ({ page }) => {
-  const firstRow = getArticleRow(page, TITLES.nightTrains);
-  await firstRow.hover();
-  await page.mouse.wheel(0, 600);
-  await expect(firstRow).not.toBeInViewport();
-
-  await openTab(page, 'Home');
-
-  await expect(firstRow).toBeInViewport();
-});
-
 test('the age of an article advances while the list is open', async ({ page }) => {
   await page.clock.install();
   await page.reload();

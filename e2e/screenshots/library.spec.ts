@@ -70,6 +70,7 @@ test('Sources and Tags', async ({ page }) => {
   await page.route(/proxy.*valley-courier/, (route) => route.abort());
   await chooseMenuItem(page, 'More options', 'Refresh');
   await openTab(page, 'Sources');
+  await page.getByText('Not reachable since').waitFor();
   await captureScreen(page, 'sources-failed-feed');
   await chooseMenuItem(page, 'Options for Harbor Post', 'Move to folder');
   await captureScreen(page, 'sources-move');
