@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { RADII, SPACING } from '../../theme';
+import { OPACITY, RADII, SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
   button: { minWidth: 64, maxWidth: '100%', borderRadius: RADII.pill },
+  disabledTextButton: { opacity: OPACITY.disabled },
   content: {
     minHeight: 44,
     flexDirection: 'row',

@@ -54,7 +54,11 @@ export function Button({
       onPress={() => onPress()}
       hitSlop={SPACING.xs}
       borderless
-      style={[styles.button, backgroundColor !== null && { backgroundColor }]}
+      style={[
+        styles.button,
+        backgroundColor !== null && { backgroundColor },
+        variant === 'text' && isDisabled && styles.disabledTextButton,
+      ]}
     >
       <View
         aria-hidden

@@ -29,7 +29,7 @@ export function CatalogShowList({
 }: CatalogShowListProps): ReactNode {
   const serverUrl = useServices().getServerUrl();
   const findSubscribedFeed = useSubscribedFeedLookup();
-  if (entries.isPending) return <ListSkeleton />;
+  if (entries.isPending) return <ListSkeleton layout="listRow" />;
   if (entries.isError) return <CatalogError title={errorTitle} onRetry={onRetry} />;
   if (entries.data.length === 0) return <NoShowsFound />;
 
