@@ -40,8 +40,10 @@ test('Retry in Feed Settings clears the error of a feed', async ({ page }) => {
   await page.route(FEED_REQUEST_PATTERN, (route) => route.abort(), { times: 1 });
   await chooseMenuItem(page, 'More options', 'Refresh');
   await openFeedSettings(page, 'Harbor Post');
+  const errorText = page.getByText('Not reachable since').filter({ visible: true });
+  await errorText.waitFor();
 
   await pressButton(page, 'Retry');
 
-  await expect(page.getByText('Not reachable since')).toHaveCount(0);
+  await expect(errorText).toHaveCount(0);
 });
