@@ -11,7 +11,6 @@ from earshot.catalog.ranks import FEATURED_RANK
 
 PAGE_SIZE = 50
 POPULAR_ENTRY_COUNT = 3000
-MAX_INDEX_MATCH_COUNT = 1000
 
 Records = type[CatalogRecord]
 
