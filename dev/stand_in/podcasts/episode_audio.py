@@ -18,6 +18,10 @@ def render_episode_audio(episode: Episode) -> bytes:
     return encode_wav(frames[:frame_count], sample_rate=SAMPLE_RATE, sample_width=1)
 
 
+def get_audio_size(episode: Episode) -> int:
+    return WAV_HEADER_SIZE + count_frames(episode)
+
+
 def count_frames(episode: Episode) -> int:
     return parse_seconds(episode.duration) * SAMPLE_RATE
 
