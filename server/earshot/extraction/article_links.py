@@ -46,6 +46,11 @@ def is_internal_article_link(link: Link, page_url: str) -> bool:
     return is_article_link(link, page_url) and get_site_name(link.url) == get_site_name(page_url)
 
 
+def has_article_path(url: str) -> bool:
+    parts = urlsplit(url)
+    return not _is_excluded_url(url) and ARTICLE_PATH.search(parts.path + parts.query) is not None
+
+
 def remove_link_label(link: Link) -> Link:
     label = LEADING_LABEL.match(link.text)
     if label and RELATED_PREFIX.match(label[0].lower()):
@@ -54,14 +59,14 @@ def remove_link_label(link: Link) -> Link:
 
 
 def _has_article_url(link: Link) -> bool:
-    url = link.url.lower()
-    if NON_ARTICLE_DIRECTORY.search(url) or NON_ARTICLE_URL.search(url):
-        return False
-    parts = urlsplit(link.url)
-    if ARTICLE_PATH.search(parts.path + parts.query):
+    if has_article_path(link.url):
         return True
-    slug_words = SLUG_WORD.findall(PurePosixPath(parts.path).stem.lower())
-    return any(word in link.text.lower() for word in slug_words)
+    slug_words = SLUG_WORD.findall(PurePosixPath(urlsplit(link.url).path).stem.lower())
+    return any(word in link.text.lower() for word in slug_words) and not _is_excluded_url(link.url)
+
+
+def _is_excluded_url(url: str) -> bool:
+    return any(pattern.search(url.lower()) for pattern in (NON_ARTICLE_DIRECTORY, NON_ARTICLE_URL))
 
 
 def _is_same_page(url: str, page_url: str) -> bool:

@@ -15,6 +15,7 @@ PROPERTY_TEXT_KEYS = {
     "datePublished": "@value",
     "inLanguage": "alternateName",
     "image": "url",
+    "isAccessibleForFree": "@value",
 }
 ARTICLE_TYPE = re.compile(r"Article|Posting|Report|Review|Recipe")
 
@@ -53,4 +54,6 @@ def _get_property_text(value: object, text_key: str) -> str:
         value = value[0]
     if isinstance(value, dict):
         value = value.get(text_key)
+    if isinstance(value, bool):
+        return str(value)
     return remove_invalid_characters(unescape(value)) if isinstance(value, str) else ""

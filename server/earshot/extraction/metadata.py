@@ -37,6 +37,7 @@ class Metadata:
     # The innermost `article` element around the headline.
     article: Element | None
     declared_body: str
+    declares_paywall: bool
     author: str | None
     published_at: datetime | None
     language: str | None
@@ -72,6 +73,7 @@ def read_metadata(document: Element, url: str) -> Metadata:
         headline_path=frozenset(headline_path),
         article=next((element for element in headline_path if element.tag == "article"), None),
         declared_body=fields.get("ld:articleBody", ""),
+        declares_paywall=fields.get("ld:isAccessibleForFree", "").lower().endswith("false"),
         author=next(authors, None),
         published_at=next(filter(None, map(_parse_date, iterate_values(DATE_KEYS))), None),
         language=next((tag.replace("_", "-") for tag in languages), None),

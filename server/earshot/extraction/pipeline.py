@@ -8,13 +8,16 @@ from earshot.extraction.captions import attach_caption_paragraphs, attach_captio
 from earshot.extraction.closing_notes import remove_closing_notes
 from earshot.extraction.conversion import convert_children, convert_text
 from earshot.extraction.document import Element
-from earshot.extraction.errors import NoArticleError
+from earshot.extraction.errors import InterstitialError, NoArticleError
 from earshot.extraction.filtering import remove_boilerplate_text, remove_pull_quotes
+from earshot.extraction.interstitials import find_redirect_url
 from earshot.extraction.link_collection import collect_article_links
 from earshot.extraction.measurement import NodeIndex, classify_descendants, measure_document
 from earshot.extraction.media import convert_media, group_galleries, remove_duplicate_media
 from earshot.extraction.metadata import read_metadata
+from earshot.extraction.pagination import find_next_page_url
 from earshot.extraction.parsing import parse_document, strip_non_content
+from earshot.extraction.paywalls import is_preview
 from earshot.extraction.pruning import prune_boilerplate
 from earshot.extraction.related import (
     build_related_box,
@@ -26,7 +29,7 @@ from earshot.extraction.scoring import score_nodes
 from earshot.extraction.selection import select_content
 from earshot.extraction.teasers import mark_teasers
 from earshot.extraction.trimming import remove_byline, remove_title, trim_edges
-from earshot.extraction.validation import is_article, is_rendered_by_script
+from earshot.extraction.validation import is_article, is_conclusive, is_rendered_by_script
 
 
 @dataclass(frozen=True)
@@ -38,12 +41,20 @@ class ExtractedArticle:
     published_at: datetime | None
     language: str | None
     lead_image_url: str | None
+    next_page_url: str | None
+    # A paywall withholds the rest of the text.
+    is_preview: bool
 
 
 def extract_article(html: str, url: str) -> ExtractedArticle:
-    """Return the article in `html`, the page at `url`, or raise `NoArticleError`."""
+    """Return the article in `html`, the page at `url`, or raise `NoArticleError`.
+
+    The error is an `InterstitialError` if the page only redirects to another.
+    """
     document = parse_document(html)
     metadata = read_metadata(document, url)
+    redirect_url = find_redirect_url(document, url)
+    next_page_url = find_next_page_url(document, url, metadata.base_url)
     strip_non_content(document)
     nodes = measure_document(document)
     mark_teasers(document, nodes, metadata)
@@ -56,6 +67,8 @@ def extract_article(html: str, url: str) -> ExtractedArticle:
         blocks = convert_text(metadata.declared_body, metadata.base_url)
     blocks, standalone_links = separate_link_blocks(blocks, url)
     blocks = _clean_blocks(blocks, metadata.title)
+    if redirect_url and not is_conclusive(blocks):
+        raise InterstitialError(redirect_url)
     if not is_article(blocks, nodes[root], metadata):
         raise NoArticleError(f"No article text found at url={url!r}")
     if related_links := deduplicate_links(standalone_links + collected_links):
@@ -68,6 +81,8 @@ def extract_article(html: str, url: str) -> ExtractedArticle:
         published_at=metadata.published_at,
         language=metadata.language,
         lead_image_url=metadata.lead_image_url,
+        next_page_url=next_page_url,
+        is_preview=is_preview(blocks, metadata),
     )
 
 

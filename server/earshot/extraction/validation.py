@@ -14,9 +14,9 @@ CONCLUSIVE_SIZE = 600
 
 def is_article(blocks: list[Block], root: Node, metadata: Metadata) -> bool:
     """Reject an index page, an error page and an interstitial."""
-    size = _measure_body(blocks)
-    if size >= CONCLUSIVE_SIZE:
+    if is_conclusive(blocks):
         return True
+    size = measure_body(blocks)
     if ERROR_TITLE.match(metadata.title.lower()):
         return False
     if metadata.headline is None:
@@ -27,8 +27,12 @@ def is_article(blocks: list[Block], root: Node, metadata: Metadata) -> bool:
 def is_rendered_by_script(blocks: list[Block], metadata: Metadata) -> bool:
     """Match a page whose markup has at most a summary of the text that its metadata declares."""
     declares_article = measure_text(metadata.declared_body) >= 2 * CONCLUSIVE_SIZE
-    return declares_article and _measure_body(blocks) < CONCLUSIVE_SIZE
+    return declares_article and not is_conclusive(blocks)
 
 
-def _measure_body(blocks: list[Block]) -> float:
+def is_conclusive(blocks: list[Block]) -> bool:
+    return measure_body(blocks) >= CONCLUSIVE_SIZE
+
+
+def measure_body(blocks: list[Block]) -> float:
     return sum(block.unlinked_size for block in blocks if not block.is_heading)

@@ -1,0 +1,42 @@
+"""Finds the next page of an article that is split over several."""
+
+import re
+
+from earshot.extraction.article_links import has_article_path
+from earshot.extraction.document import Element
+from earshot.extraction.urls import resolve_url
+
+PAGE_WORD = r"(?:page|pg|seite|pagina)"
+# As in `?page=2`, `/page/2`, `/seite-2`, `/2/` and `/84213-2.html`.
+PAGE_NUMBER = re.compile(
+    rf"[?&]{PAGE_WORD}=([1-9]\d?)(?=&|$)"
+    rf"|(?:[/-]{PAGE_WORD}[/-]?|/|(?<=\d{{3}})[-_,](?=\d+\.))([1-9]\d?)(?=/?(?:\.s?html?)?(?:\?|$))"
+)
+TRACKING_PARAMETER = re.compile(r"[?&](?:utm_\w+|wt_mc|ref|source)=[^&]*")
+URL_PUNCTUATION = re.compile(r"^https?:|[/?&]+")
+
+
+def find_next_page_url(document: Element, url: str, base_url: str) -> str | None:
+    """Return the linked URL that differs from `url` only by the following page number.
+
+    `rel="next"` is no evidence, because blogs also give it to the next post.
+    """
+    article_key, page_number = _split_page_number(url)
+    if not has_article_path(PAGE_NUMBER.sub("", url)):
+        return None
+    digits = str(page_number + 1)
+    for link in document.iter("link", "a"):
+        reference = link.get("href", "").partition("#")[0]
+        if digits in reference and PAGE_NUMBER.search("/" + reference):
+            next_url = resolve_url(reference, base_url)
+            if next_url and _split_page_number(next_url) == (article_key, page_number + 1):
+                return next_url
+    return None
+
+
+def _split_page_number(url: str) -> tuple[str, int]:
+    """Return a key that is equal for all pages of one article, and the page number in `url`."""
+    url = url.partition("#")[0]
+    match = PAGE_NUMBER.search(url)
+    article_url = TRACKING_PARAMETER.sub("", PAGE_NUMBER.sub("", url, count=1))
+    return URL_PUNCTUATION.sub(" ", article_url).strip(), int(match[1] or match[2]) if match else 1
