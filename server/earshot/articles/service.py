@@ -44,7 +44,8 @@ class ArticleService:
         if cached_article := await self._cache.find_row(CachedArticle, url_digest):
             return cached_article
         page = await self._fetch_and_parse_page(url)
-        row = {"url_digest": url_digest, **asdict(page.article)}
+        fields = {"url_digest": url_digest, **asdict(page.article)}
+        row = {name: value for name, value in fields.items() if hasattr(CachedArticle, name)}
         await register_images(self._cache, page.image_urls)
         await self._cache.upsert_rows(CachedArticle, [row], self._cache_lifetime)
         return CachedArticle(**row)
