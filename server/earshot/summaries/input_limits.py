@@ -7,6 +7,10 @@ MAX_INPUT_CHARACTERS = 400_000
 DEFAULT_CONTEXT_TOKENS = 128_000
 MAX_OUTPUT_TOKENS = 8192
 CHARACTERS_PER_TOKEN = 3
+# The smallest context window that the providers list for a chat model.
+MIN_CONTEXT_TOKENS = 4096
+# Bounds the cost of splitting a text that consists of separators.
+MAX_ARTICLE_COUNT = 1000
 
 
 def estimate_input_characters(context_tokens: int | None) -> int:
@@ -17,7 +21,7 @@ def estimate_input_characters(context_tokens: int | None) -> int:
 
 def truncate_evenly(text: str, max_length: int) -> str:
     """Give each article an equal share of `max_length`; long ones get what short ones leave."""
-    articles = text.split(ARTICLE_SEPARATOR)
+    articles = text.split(ARTICLE_SEPARATOR, MAX_ARTICLE_COUNT - 1)
     remaining_length = max(max_length - len(ARTICLE_SEPARATOR) * (len(articles) - 1), 0)
     for index, article_length in enumerate(sorted(map(len, articles))):
         share = remaining_length // (len(articles) - index)

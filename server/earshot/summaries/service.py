@@ -1,7 +1,11 @@
+from contextlib import suppress
+
+from anyio import move_on_after
+
 from earshot.errors import ApiError, ErrorCode
 from earshot.summaries.clients import ProviderClient
 from earshot.summaries.input_limits import (
-    MAX_INPUT_CHARACTERS,
+    MIN_CONTEXT_TOKENS,
     estimate_input_characters,
     truncate_evenly,
 )
@@ -10,6 +14,7 @@ from earshot.summaries.spoken_text import SYSTEM_PROMPT, remove_markup
 from earshot.summaries.wire import Completion
 
 MIN_RETRY_CHARACTERS = 2000
+MODEL_LIST_TIMEOUT_SECONDS = 4
 INCOMPLETE_STOP_REASONS = {
     "content_filter",
     "error",
@@ -37,7 +42,10 @@ async def list_summary_models(client: ProviderClient) -> list[ModelResponse]:
 
 
 async def generate_summary(client: ProviderClient, model: str, text: str) -> str:
-    completion = await request_completion(client, model, text, MAX_INPUT_CHARACTERS)
+    max_length = estimate_input_characters(MIN_CONTEXT_TOKENS)
+    if len(text) > max_length:
+        max_length = estimate_input_characters(await find_context_tokens(client, model))
+    completion = await request_completion(client, model, text, max_length)
     if completion.stop_reason in INCOMPLETE_STOP_REASONS:
         message = f"The model stopped with reason {completion.stop_reason}."
         raise ApiError(ErrorCode.SUMMARY_FAILED, message)
@@ -45,6 +53,15 @@ async def generate_summary(client: ProviderClient, model: str, text: str) -> str
     if not summary:
         raise ApiError(ErrorCode.SUMMARY_FAILED, "The model returned no text.")
     return summary
+
+
+async def find_context_tokens(client: ProviderClient, model_id: str) -> int | None:
+    # A restricted key may be allowed completions but not the list. The completion request
+    # reports any other failure.
+    with suppress(ApiError), move_on_after(MODEL_LIST_TIMEOUT_SECONDS):
+        models = await client.list_models()
+        return next((model.context_tokens for model in models if model.id == model_id), None)
+    return None
 
 
 async def request_completion(

@@ -65,11 +65,47 @@ async def test_returns_plain_text(client, respx_mock, content):
     assert (await request_summary(client)).json() == {"text": "A summary."}
 
 
+def read_sent_text(route):
+    return json.loads(route.calls.last.request.content)["messages"][1]["content"]
+
+
+@pytest.mark.parametrize("character", ["a", "渡"])
+async def test_fits_100_long_articles_to_the_model(client, respx_mock, character):
+    respx_mock.get().respond(json={"data": [{"id": "small", "context_window": 32_768}]})
+    route = respx_mock.post().mock(build_completion())
+    text = ARTICLE_SEPARATOR.join(["Source: Harbor Post\n" + character * 40_000] * 100)
+
+    await request_summary(client, provider="groq", text=text)
+
+    sent_articles = read_sent_text(route).split(ARTICLE_SEPARATOR)
+    assert [len(article) for article in sent_articles] == [730] * 100
+
+
+async def test_assumes_the_default_window_if_the_key_may_not_list_models(client, respx_mock):
+    respx_mock.get().respond(403, text="Missing scopes: api.model.read")
+    route = respx_mock.post().mock(build_completion())
+
+    await request_summary(client, text="a" * 500_000)
+
+    assert len(read_sent_text(route)) == 359_424
+
+
+async def test_accepts_text_that_was_cut_inside_a_surrogate_pair(client, respx_mock):
+    route = respx_mock.post().mock(build_completion())
+    body = json.dumps({"provider": "openai", "model": "small", "text": "Ferry\ud83d"})
+    headers = {"X-Provider-Key": KEY, "Content-Type": "application/json"}
+
+    await client.post("/summarize", content=body, headers=headers)
+
+    assert read_sent_text(route) == "Ferry"
+
+
 async def test_shortens_every_article_until_the_provider_accepts_the_input(client, respx_mock):
     def echo_short_input(request):
         text = json.loads(request.content)["messages"][1]["content"]
         return httpx.Response(413) if len(text) > 5000 else build_completion(text)
 
+    respx_mock.get().respond(json={"data": []})
     respx_mock.post().mock(side_effect=echo_short_input)
     text = ARTICLE_SEPARATOR.join(["Source: Harbor Post\n" + "word " * 2000] * 4)
 
