@@ -26,6 +26,10 @@ const FORMATTED_PAGE = {
     <figure data-block="embed" data-url="https://social.harborpost.example/@maren/1">
       <blockquote><p>Herons at dawn.</p>— <a href="${LINK_URL}">Maren Holt</a></blockquote>
     </figure>
+    <figure data-block="embed" data-url="https://harborpost.example/listen/7"></figure>
+    <aside data-skip-tts>
+      <p>Maren Holt is our transport editor. Get <a href="${LINK_URL}">her newsletter</a>.</p>
+    </aside>
     <aside data-block="related"><a href="${LINK_URL}">Ferry fares frozen until spring</a></aside>`,
 };
 

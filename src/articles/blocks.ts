@@ -107,6 +107,12 @@ export interface RelatedBlock {
   links: { title: string; url: string }[];
 }
 
+/** Text that is shown but not spoken, such as an author's biography or an appeal to subscribe. */
+interface NoteBlock {
+  type: 'note';
+  content: RichText;
+}
+
 export type Block =
   | TextBlock
   | ImageBlock
@@ -115,6 +121,7 @@ export type Block =
   | TableBlock
   | ProductBlock
   | RelatedBlock
+  | NoteBlock
   | { type: 'code'; code: string }
   | { type: 'divider' };
 

@@ -59,7 +59,7 @@ function visitElement(element: Element, context: TextContext, state: ParserState
     state.flushText(context);
     return state.appendBlock(block);
   }
-  if (FALLBACK_CONTENT_TAGS.has(element.name) || 'data-skip-tts' in element.attribs) return;
+  if (FALLBACK_CONTENT_TAGS.has(element.name)) return;
 
   const inlineContext = {
     ...context,

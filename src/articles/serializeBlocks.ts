@@ -58,6 +58,8 @@ function renderBlock(block: Block, index: number): string {
       return renderProduct(block);
     case 'related':
       return renderRelatedLinks(block);
+    case 'note':
+      return renderElement('aside', renderRichElement('p', block.content), { 'data-skip-tts': '' });
     case 'code':
       return renderTextElement('pre', block.code);
     case 'divider':

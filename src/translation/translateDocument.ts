@@ -71,6 +71,8 @@ function mapBlock(block: Block, mapText: TextMapper): Block {
       const links = block.links.map((link) => ({ ...link, title: mapString(link.title, mapText) }));
       return { ...block, links };
     }
+    case 'note':
+      return { ...block, content: mapRichText(block.content, mapText) };
     case 'code':
     case 'divider':
       return block;

@@ -57,6 +57,14 @@ test.each([
     { type: 'related', links: [{ title: 'Roof restored', url: `${BASE_URL}roof` }] },
   ],
   [
+    'text that is marked as not spoken',
+    '<aside data-skip-tts><p>Join <a href="/club">our club</a>.</p></aside>',
+    {
+      type: 'note',
+      content: { text: 'Join our club.', spans: [{}, { href: `${BASE_URL}club` }, {}] },
+    },
+  ],
+  [
     'indented code',
     '<pre><code>\n  if (a &lt; b)\n    run();\n</code></pre>',
     { type: 'code', code: '  if (a < b)\n    run();' },

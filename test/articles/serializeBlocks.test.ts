@@ -85,6 +85,7 @@ test.each([
   '<section data-block="product"><img src="https://a.test/1"><h3>A</h3><p data-field="price">€2</p><a href="https://a.test">Buy</a></section>',
   '<aside data-block="related"><a href="https://a.test">A</a></aside>',
   '<pre>a &lt; b</pre><hr>',
+  '<aside data-skip-tts><p>Write to <a href="https://a.test/">us</a>.</p><p>Soon.</p></aside>',
 ])('restores the blocks of %s', (html) => {
   const blocks = parseBlocks(html);
 

@@ -33,6 +33,8 @@ test.each([
   ['code', '<pre>print(1)</pre>'],
   ['a caption', '<figure><img src="/a.png"><figcaption>The pier.</figcaption></figure>'],
   ['related links', '<aside data-block="related"><ul><li><a href="/b">Other</a></li></ul></aside>'],
+  ['a note', '<aside data-skip-tts><p>Sign up for our newsletter.</p></aside>'],
+  ['a player', '<figure data-block="embed" data-url="/listen/7">Episode 7</figure>'],
   ['a row of symbols', '<p>* * *</p>'],
 ])('omits %s', (_name, html) => {
   expect(listBodyTexts(`<p>It sailed.</p>${html}`)).toEqual(['It sailed.']);

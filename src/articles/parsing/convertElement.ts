@@ -12,6 +12,7 @@ import {
 } from './convertMedia';
 import { convertTable } from './convertTable';
 import { findDescendant, findDescendants, getRawText, getText } from './elements';
+import { readRichText } from './readRichText';
 
 type Converter = (element: Element, baseUrl?: string) => Block | null;
 
@@ -31,7 +32,13 @@ const CONVERTERS_BY_TAG = new Map<string, Converter>([
 
 /** Returns the non-text block that the whole of `element` represents, if there is one. */
 export function convertElement(element: Element, baseUrl?: string): Block | null {
-  return CONVERTERS_BY_TAG.get(element.name)?.(element, baseUrl) ?? null;
+  return CONVERTERS_BY_TAG.get(element.name)?.(element, baseUrl) ?? convertNote(element, baseUrl);
+}
+
+function convertNote(element: Element, baseUrl?: string): Block | null {
+  if (!('data-skip-tts' in element.attribs)) return null;
+  const content = readRichText(element, baseUrl);
+  return content.text ? { type: 'note', content } : null;
 }
 
 function convertCode(element: Element): Block | null {

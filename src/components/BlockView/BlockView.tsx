@@ -5,6 +5,7 @@ import { DataTable } from '../DataTable';
 import { Gallery } from '../Gallery';
 import { MediaCard } from '../MediaCard';
 import { Paragraph } from '../Paragraph';
+import { RichTextView } from '../RichTextView';
 import { Text } from '../Text';
 import { TextSpans } from '../TextSpans';
 import { useStyles } from './BlockView.styles';
@@ -41,6 +42,8 @@ export function BlockView({ block, fontSize, articleId }: BlockViewProps): React
       return <ProductCard block={block} articleId={articleId} />;
     case 'related':
       return <RelatedBox block={block} />;
+    case 'note':
+      return <RichTextView content={block.content} variant="secondary" color="onSurfaceVariant" />;
     case 'divider':
       return <View role="separator" style={styles.divider} />;
     case 'code':

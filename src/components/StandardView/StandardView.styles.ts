@@ -26,10 +26,10 @@ img { height: auto; }
 blockquote { margin: 1em 0; padding-inline-start: 1em; border-inline-start: 3px solid ${colors.outline}; }
 hr { border: 0; border-top: 1px solid ${colors.outline}; }
 pre, table { display: block; overflow-x: auto; font-size: 0.85em; }
-pre, aside, section, [data-block='embed'] { padding: 0.8em 1em; background: ${colors.surfaceVariant}; }
+pre, section, [data-block='related'], [data-block='embed'] { padding: 0.8em 1em; background: ${colors.surfaceVariant}; }
 section > *, aside ul, [data-block='embed'] > * { margin: 0.3em 0; }
 section img { max-width: 8em; }
-aside::before { content: 'Related stories'; font-weight: bold; }
+[data-block='related']::before { content: 'Related stories'; font-weight: bold; }
 [data-block='embed'] > p a::before { content: 'View on '; }
 table { border-collapse: collapse; caption-side: bottom; }
 th, td { padding: 0.4em 0.8em; border: 1px solid ${colors.outline}; text-align: start; }`;
