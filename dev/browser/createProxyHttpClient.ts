@@ -6,6 +6,7 @@ export function createProxyHttpClient(standInUrl: string): AxiosInstance {
   /** Answers as the phone's `fetch` would if it had requested the publisher directly. */
   async function fetchThroughProxy(input: URL | RequestInfo): Promise<Response> {
     const request = new Request(input);
+    request.headers.set('X-Earshot-Preview', 'true');
     const query = new URLSearchParams({ url: request.url });
     if (request.redirect === 'manual') query.set('follow_redirects', 'false');
     const response = await fetch(`${standInUrl}/proxy?${query}`, {

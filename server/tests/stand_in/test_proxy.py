@@ -2,8 +2,8 @@ import httpx
 import pytest
 
 FEED_URL = "https://publisher.test/feed"
-PROXY_URL = f"/proxy?url={FEED_URL}"
-PREVIEW_HEADERS = {"origin": "http://localhost:8081"}
+PROXY_URL = f"http://localhost/proxy?url={FEED_URL}"
+PREVIEW_HEADERS = {"x-earshot-preview": "true"}
 
 # respx intercepts every upstream request, so these tests open no connection.
 pytestmark = pytest.mark.usefixtures("respx_mock")
@@ -16,15 +16,36 @@ async def test_refuses_a_client_that_is_not_loopback(stand_in):
     assert response.status_code == 403
 
 
-@pytest.mark.parametrize("origin", ["null", "https://site.test", "http://localhost.site.test"])
-async def test_refuses_an_origin_that_is_not_loopback(stand_in, origin):
-    response = await stand_in.get(PROXY_URL, headers={"origin": origin})
+@pytest.mark.parametrize(
+    ("origin", "expected_status"),
+    [
+        ("http://localhost:8081", 200),
+        ("http://127.0.0.1:8081", 200),
+        ("null", 400),
+        ("https://site.test", 400),
+        ("http://localhost.site.test", 400),
+    ],
+)
+async def test_passes_the_preflight_of_a_loopback_origin_only(stand_in, origin, expected_status):
+    headers = {
+        "origin": origin,
+        "access-control-request-method": "GET",
+        "access-control-request-headers": "x-earshot-preview",
+    }
+
+    response = await stand_in.options(PROXY_URL, headers=headers)
+
+    assert response.status_code == expected_status
+
+
+async def test_refuses_a_request_without_the_preview_header(stand_in):
+    response = await stand_in.get(PROXY_URL)
 
     assert response.status_code == 403
 
 
-async def test_refuses_a_request_without_an_origin(stand_in):
-    response = await stand_in.get(PROXY_URL)
+async def test_refuses_a_host_name_that_is_not_loopback(stand_in):
+    response = await stand_in.get(PROXY_URL, headers=PREVIEW_HEADERS | {"host": "site.test"})
 
     assert response.status_code == 403
 
