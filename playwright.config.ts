@@ -1,5 +1,6 @@
 import { execSync } from 'node:child_process';
-import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
+import { defineConfig, type LaunchOptions } from '@playwright/test';
 import { addresses } from './e2e/support/addresses';
 import { VIEWPORTS } from './e2e/support/viewports';
 
@@ -18,14 +19,23 @@ const CHROMIUM_FLAGS = [
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
 ];
 
+/** A page lives for seconds, in which the optimizing compilers cost more CPU time than they save. */
+const BASELINE_COMPILER_FLAG =
+  '--js-flags=--no-maglev --no-turbofan --no-wasm-dynamic-tiering --no-wasm-tier-up';
+
 /** Hermes is an interpreter. `--jitless` would also disable the WebAssembly that SQLite needs. */
 const INTERPRETER_FLAG = '--js-flags=--no-sparkplug --no-maglev --no-turbofan';
+
+function createLaunchOptions(...flags: string[]): LaunchOptions {
+  return { executablePath: chromiumPath, args: [...CHROMIUM_FLAGS, ...flags] };
+}
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // All workers share one server process and one stand-in process.
+  workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -35,7 +45,7 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath, args: CHROMIUM_FLAGS },
+    launchOptions: createLaunchOptions(BASELINE_COMPILER_FLAG),
   },
   projects: [
     { name: 'phone', testDir: 'e2e/flows' },
@@ -45,6 +55,16 @@ export default defineConfig({
       testMatch: '{addSource,home,onboarding,sources}.spec.ts',
       use: { viewport: VIEWPORTS.tablet },
     },
+    {
+      name: 'emulation',
+      testDir: 'e2e/emulation',
+      use: {
+        baseURL: addresses.appUrl.replace('localhost', '127.0.0.1'),
+        hasTouch: true,
+        isMobile: true,
+        launchOptions: createLaunchOptions(BASELINE_COMPILER_FLAG, '--disable-web-security'),
+      },
+    },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
     {
       name: 'benchmarks',
@@ -53,10 +73,7 @@ export default defineConfig({
       timeout: 600_000,
       use: {
         actionTimeout: 300_000,
-        launchOptions: {
-          executablePath: chromiumPath,
-          args: [...CHROMIUM_FLAGS, INTERPRETER_FLAG],
-        },
+        launchOptions: createLaunchOptions(INTERPRETER_FLAG),
       },
     },
   ],

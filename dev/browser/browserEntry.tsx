@@ -10,9 +10,8 @@ import { BrowserWebView } from './BrowserWebView';
 import { createBrowserAdapters } from './createBrowserAdapters';
 import { hasBrowserVoices } from './createBrowserVoice';
 import { emulateTouchPresses } from './emulateTouchPresses';
+import { enableTouchDragging } from './enableTouchDragging';
 import { takeOverFromOtherTabs } from './takeOverFromOtherTabs';
-
-const SAMPLE_LOADED_KEY = 'isSampleLoaded';
 
 const parameters = new URLSearchParams(window.location.search);
 const addresses = getDevelopmentAddresses(window.location.href);
@@ -27,19 +26,33 @@ async function selectOnlineVoices(): Promise<void> {
   onlineVoices.reverse().forEach(selectVoice);
 }
 
-/** Loads the sample library once, so that a reload behaves like a restart. */
+/** Skips `task` once it has completed in this browser, so that a reload behaves like a restart. */
+async function runOnce(storageKey: string, task: () => Promise<void>): Promise<void> {
+  if (localStorage.getItem(storageKey)) return;
+  await task();
+  localStorage.setItem(storageKey, 'true');
+}
+
+/** The steps are separate because the flows restore the result of the first from a snapshot. */
 async function loadScenario(): Promise<void> {
-  if (parameters.get('scenario') !== 'sample' || localStorage.getItem(SAMPLE_LOADED_KEY)) return;
-  await loadSampleLibrary(services, addresses.standInUrl);
-  if (!hasBrowserVoices()) await selectOnlineVoices();
-  localStorage.setItem(SAMPLE_LOADED_KEY, 'true');
+  if (parameters.get('scenario') !== 'sample') return;
+  await runOnce('isSampleLoaded', async () => {
+    await loadSampleLibrary(services, addresses.standInUrl);
+    // The write-ahead log is several times the size of the database.
+    await adapters.sqlDriver.executeStatement('PRAGMA wal_checkpoint(TRUNCATE)');
+  });
+  await runOnce('isSampleConfigured', async () => {
+    services.settingsStore.setState({ hasCompletedOnboarding: true });
+    if (!hasBrowserVoices()) await selectOnlineVoices();
+  });
 }
 
 const previewServices = { ...services, ready: services.ready.then(loadScenario) };
 
 takeOverFromOtherTabs();
 emulateTouchPresses();
-startForegroundRefresh(services);
+enableTouchDragging();
+if (parameters.get('refresh') !== 'manual') startForegroundRefresh(services);
 registerRootComponent(() =>
   parameters.get('display') === 'car' ? (
     <CarSimulator services={previewServices} />

@@ -20,7 +20,7 @@ const SAVED_TITLES = ['The small battery', 'One pot of beans'];
 
 /** Fills a fresh install through the same services that the screens call. */
 export async function loadSampleLibrary(services: Services, standInUrl: string): Promise<void> {
-  const { database, feeds, articles, settingsStore } = services;
+  const { database, feeds, articles } = services;
   const response = await fetch(`${standInUrl}/opml/subscriptions.opml`);
   const opmlBytes = new Uint8Array(await response.arrayBuffer());
   await feeds.importOpml({ byteCount: opmlBytes.length, readBytes: async () => opmlBytes });
@@ -38,7 +38,6 @@ export async function loadSampleLibrary(services: Services, standInUrl: string):
     await Promise.all(findArticleIds(titles).map((id) => addArticleTag(database, id, tag.id)));
   }
   await startSampleEpisode(services, `${standInUrl}/podcasts/map-room/feed`);
-  settingsStore.setState({ hasCompletedOnboarding: true });
 }
 
 async function startSampleEpisode(

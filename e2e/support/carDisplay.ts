@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
+import { openPreview } from './openPreview';
 
 export const CAR_VIEWPORT = { width: 1280, height: 720 };
 
 export async function launchCarDisplay(page: Page, { scenario }: { scenario?: 'sample' } = {}) {
-  await page.goto(scenario ? `/?display=car&scenario=${scenario}` : '/?display=car');
+  await openPreview(page, { scenario, display: 'car' });
   await page.getByRole('tablist').waitFor({ timeout: 60_000 });
 }
 

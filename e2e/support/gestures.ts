@@ -1,8 +1,9 @@
 import type { Locator } from '@playwright/test';
 import { expect } from './fixtures';
 
+const DRAG_STEP_COUNT = 12;
 const SWIPE_DISTANCE = 160;
-const LONG_PRESS_DURATION_MS = 800;
+const LONG_PRESS_DURATION_MS = 500;
 
 /** Drags from the centre of `target` by the given offset. */
 export async function dragElement(target: Locator, offset: { x?: number; y?: number }) {
@@ -13,9 +14,27 @@ export async function dragElement(target: Locator, offset: { x?: number; y?: num
   await mouse.move(
     box.x + box.width / 2 + (offset.x ?? 0),
     box.y + box.height / 2 + (offset.y ?? 0),
-    { steps: 12 },
+    { steps: DRAG_STEP_COUNT },
   );
   await mouse.up();
+}
+
+/** Playwright's touchscreen only taps, so the gesture goes through the DevTools protocol. */
+export async function dragElementByTouch(target: Locator, offset: { x?: number; y?: number }) {
+  await target.scrollIntoViewIfNeeded();
+  const box = (await target.boundingBox())!;
+  const page = target.page();
+  const session = await page.context().newCDPSession(page);
+  for (let stepIndex = 0; stepIndex <= DRAG_STEP_COUNT; stepIndex += 1) {
+    const fraction = stepIndex / DRAG_STEP_COUNT;
+    const touchPoint = {
+      x: box.x + box.width / 2 + (offset.x ?? 0) * fraction,
+      y: box.y + box.height / 2 + (offset.y ?? 0) * fraction,
+    };
+    const type = stepIndex === 0 ? 'touchStart' : 'touchMove';
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [touchPoint] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 export async function swipeRow(row: Locator, direction: 'left' | 'right') {
@@ -23,7 +42,15 @@ export async function swipeRow(row: Locator, direction: 'left' | 'right') {
 }
 
 export async function longPressElement(target: Locator) {
-  await target.click({ delay: LONG_PRESS_DURATION_MS });
+  const page = target.page();
+  await target.hover();
+  await page.mouse.down();
+  // This timer fires after the app's own long-press timer, however busy the page is.
+  await page.evaluate(
+    (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),
+    LONG_PRESS_DURATION_MS,
+  );
+  await page.mouse.up();
 }
 
 /** A virtualized list renders only the rows near the viewport, so `target` may not exist yet. */

@@ -1,16 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 import type { Settings } from '../../src/stores/settingsStore';
+import { openPreview, type PreviewOptions } from './openPreview';
 
 const MENU_ITEM_HEIGHT = 48;
 
-interface LaunchOptions {
-  /** Loads the sample library. Without it the library is empty. */
-  scenario?: 'sample';
+interface LaunchOptions extends Omit<PreviewOptions, 'display'> {
   /** The settings at first launch. Onboarding is complete unless they say otherwise. */
   settings?: Partial<Settings>;
 }
 
-export async function launchApp(page: Page, { scenario, settings }: LaunchOptions = {}) {
+export async function launchApp(page: Page, { settings, ...previewOptions }: LaunchOptions = {}) {
   const state = { hasCompletedOnboarding: true, ...settings };
   await page.addInitScript(
     (serializedSettings) => {
@@ -20,7 +19,7 @@ export async function launchApp(page: Page, { scenario, settings }: LaunchOption
     },
     JSON.stringify({ state, version: 0 }),
   );
-  await page.goto(scenario ? `/?scenario=${scenario}` : '/');
+  await openPreview(page, previewOptions);
   await page.getByRole('heading').first().waitFor({ timeout: 60_000 });
 }
 
@@ -38,7 +37,7 @@ export async function chooseMenuItem(page: Page, menuLabel: string, itemLabel: s
   const item = page.getByRole('menuitem', { name: itemLabel });
   // The menu grows into view, and an item that moves under the pointer loses its press.
   await expect
-    .poll(async () => (await item.boundingBox())?.height)
+    .poll(async () => (await item.boundingBox())?.height, { intervals: [50] })
     .toBeGreaterThanOrEqual(MENU_ITEM_HEIGHT);
   await item.click();
 }

@@ -22,7 +22,7 @@ export async function openArticle(page: Page, title = TITLES.nightTrains) {
 /** Loads the sample library while extraction fails, as it does until the route is removed. */
 export async function launchWithoutFullText(page: Page) {
   await page.route(EXTRACT_ROUTE, (route) => route.abort());
-  await launchApp(page, { scenario: 'sample' });
+  await launchApp(page, { scenario: 'sample', usesSnapshot: false });
 }
 
 /** Starts on Home. */

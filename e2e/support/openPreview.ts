@@ -1,0 +1,44 @@
+import type { Browser, Page } from '@playwright/test';
+import { once } from 'es-toolkit';
+import { restrictServerToLoopback } from './restrictServerToLoopback';
+
+export interface PreviewOptions {
+  /** Loads the sample library. Without it the library is empty. */
+  scenario?: 'sample';
+  /** With `false`, the page fetches the sample itself: slower, but subject to the test's routes. */
+  usesSnapshot?: boolean;
+  display?: 'car';
+}
+
+const SAMPLE_LOADED_KEY = 'isSampleLoaded';
+
+/** Loads the sample library once per worker. Returns its database, without any settings. */
+const getSampleSnapshot = once(async (browser: Browser) => {
+  const context = await browser.newContext();
+  await restrictServerToLoopback(context);
+  const page = await context.newPage();
+  await page.goto('/?scenario=sample&refresh=manual');
+  await page.waitForFunction((key) => key in localStorage, SAMPLE_LOADED_KEY, { timeout: 60_000 });
+  // The app holds an exclusive lock on the database's files.
+  await page.goto('/inactive.html');
+  const snapshot = await context.storageState({ opfs: true });
+  await context.close();
+  for (const origin of snapshot.origins) {
+    origin.localStorage = origin.localStorage.filter(({ name }) => name === SAMPLE_LOADED_KEY);
+  }
+  return snapshot;
+});
+
+export async function openPreview(page: Page, options: PreviewOptions) {
+  const { scenario, display, usesSnapshot = true } = options;
+  const query = new URLSearchParams({ ...(scenario && { scenario }), ...(display && { display }) });
+  const isFirstLaunch = page.url() === 'about:blank';
+  if (!scenario || !usesSnapshot || !isFirstLaunch) {
+    await page.goto(`/?${query}`);
+    return;
+  }
+  await page.context().setStorageState(await getSampleSnapshot(page.context().browser()!));
+  // The launch refresh would race with the test's first actions. A reload does refresh.
+  await page.goto(`/?${query}&refresh=manual`);
+  await page.evaluate((url) => history.replaceState(null, '', url), `/?${query}`);
+}
