@@ -7,8 +7,9 @@ from fastapi import Depends, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from earshot.articles.router import router as articles_router
-from earshot.body_limit import BodyLimitMiddleware
+from earshot.buffering import BufferingMiddleware
 from earshot.catalog.router import router as catalog_router
+from earshot.clients import ClientKeyMiddleware
 from earshot.dependencies import enforce_rate_limit
 from earshot.error_handlers import register_error_handlers
 from earshot.errors import ErrorResponse
@@ -43,7 +44,9 @@ def create_app(settings: Settings) -> FastAPI:
         responses={"default": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
     )
-    app.add_middleware(BodyLimitMiddleware)
+    # The last middleware added is the outermost.
+    app.add_middleware(BufferingMiddleware)
+    app.add_middleware(ClientKeyMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

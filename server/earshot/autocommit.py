@@ -1,16 +1,12 @@
-import asyncio
 from collections.abc import Mapping, Sequence
 from typing import Any
 
 from sqlalchemy import CursorResult, Executable
 from sqlalchemy.exc import DBAPIError
-from sqlalchemy.exc import TimeoutError as DatabaseTimeoutError
 
-from earshot.database import create_database_engine
+from earshot.database import create_database_engine, enforce_database_timeout
 
 Parameters = Mapping[str, object] | Sequence[Mapping[str, object]] | None
-
-TIMEOUT_SECONDS = 30
 
 
 class AutocommitDatabase:
@@ -23,21 +19,26 @@ class AutocommitDatabase:
 
     def __init__(self, database_url: str) -> None:
         # On Python 3.11 the pool's own timeout starts a task per checkout, which waits behind every
-        # download in a busy event loop. `_execute_once` applies the timeout instead.
+        # download in a busy event loop. `execute_statement` applies the timeout instead.
         self._engine = create_database_engine(
             database_url, isolation_level="AUTOCOMMIT", pool_timeout=None
         )
 
     async def execute_statement(
-        self, statement: Executable, parameters: Parameters = None
+        self,
+        statement: Executable,
+        parameters: Parameters = None,
+        *,
+        timeout_seconds: float | None = None,
     ) -> CursorResult[*tuple[Any, ...]]:
-        try:
+        with enforce_database_timeout(timeout_seconds):
+            try:
+                return await self._execute_once(statement, parameters)
+            except DBAPIError as error:
+                if not error.connection_invalidated:
+                    raise
+            # A disconnect makes SQLAlchemy replace every pooled connection, so one retry suffices.
             return await self._execute_once(statement, parameters)
-        except DBAPIError as error:
-            if not error.connection_invalidated:
-                raise
-        # After a disconnect SQLAlchemy replaces every pooled connection, so one retry suffices.
-        return await self._execute_once(statement, parameters)
 
     async def close_connections(self) -> None:
         await self._engine.dispose()
@@ -45,8 +46,5 @@ class AutocommitDatabase:
     async def _execute_once(
         self, statement: Executable, parameters: Parameters
     ) -> CursorResult[*tuple[Any, ...]]:
-        try:
-            async with asyncio.timeout(TIMEOUT_SECONDS), self._engine.connect() as connection:
-                return await connection.execute(statement, parameters)
-        except TimeoutError as error:
-            raise DatabaseTimeoutError(f"The statement exceeded {TIMEOUT_SECONDS} s.") from error
+        async with self._engine.connect() as connection:
+            return await connection.execute(statement, parameters)

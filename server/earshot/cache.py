@@ -3,13 +3,15 @@
 from collections.abc import Mapping, Sequence
 from datetime import UTC, datetime, timedelta
 from functools import cache
+from sys import getsizeof
 from typing import TypeVar
 
-from sqlalchemy import Engine, Executable, bindparam, delete, func, select
+from sqlalchemy import Executable, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from earshot.autocommit import AutocommitDatabase
 from earshot.database import Base, ExpiringRow
+from earshot.pruning.schedule import PruningSchedule
 
 RowT = TypeVar("RowT", bound=ExpiringRow)
 
@@ -33,8 +35,9 @@ def build_upsert(table_name: str) -> Executable:
 
 
 class DatabaseCache:
-    def __init__(self, database: AutocommitDatabase) -> None:
+    def __init__(self, database: AutocommitDatabase, pruning: PruningSchedule) -> None:
         self._database = database
+        self._pruning = pruning
 
     async def find_row(self, model: type[RowT], primary_key: str) -> RowT | None:
         """Return the row with `primary_key`, unless it is missing or has expired."""
@@ -51,13 +54,4 @@ class DatabaseCache:
         expires_at = datetime.now(UTC) + lifetime
         parameters = [{**row, "expires_at": expires_at} for row in rows]
         await self._database.execute_statement(build_upsert(model.__tablename__), parameters)
-
-
-def delete_expired_rows(engine: Engine) -> int:
-    """Delete from every expiring table and return the number of deleted rows."""
-    row_count = 0
-    for model in ExpiringRow.__subclasses__():
-        with engine.begin() as connection:
-            result = connection.execute(delete(model).where(model.expires_at <= func.now()))
-        row_count += result.rowcount
-    return row_count
+        self._pruning.record_write(sum(getsizeof(value) for row in rows for value in row.values()))

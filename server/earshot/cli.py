@@ -1,18 +1,21 @@
-"""Maintenance commands: `python -m earshot.cli --help`."""
+"""Maintenance commands: `earshot --help`."""
 
+import asyncio
 import json
 from pathlib import Path
 
 import click
+from alembic import command
+from alembic.config import Config
 from pydantic import ValidationError
 from pydantic_settings import SettingsError
 from sqlalchemy.exc import DBAPIError
 
 from earshot.application import create_app
-from earshot.cache import delete_expired_rows
+from earshot.autocommit import AutocommitDatabase
 from earshot.catalog.commands import catalog_commands
-from earshot.database import create_sync_engine
 from earshot.images.files import prune_image_files
+from earshot.pruning.tables import prune_tables
 from earshot.settings import Settings
 
 
@@ -40,14 +43,28 @@ def export_openapi(output_path: Path) -> None:
     output_path.write_text(json.dumps(document, indent=2) + "\n")
 
 
+@cli.command("migrate")
+def migrate_database() -> None:
+    """Create or upgrade the tables at DATABASE_URL."""
+    config = Config()
+    config.set_main_option("script_location", "earshot:migrations")
+    command.upgrade(config, "head")
+    click.echo("The database is up to date.")
+
+
 @cli.command()
 def prune_caches() -> None:
-    """Delete expired rows, and image files that are expired or beyond IMAGE_CACHE_MEGABYTES."""
-    settings = Settings()
-    engine = create_sync_engine(settings.database_url)
-    row_count = delete_expired_rows(engine)
-    max_total_bytes = settings.image_cache_megabytes * 1024**2
-    file_count = prune_image_files(settings.image_cache_directory, max_total_bytes)
+    """Delete expired and surplus rows and image files now, as a running server does by itself."""
+    asyncio.run(prune_tables_and_files(Settings()))
+
+
+async def prune_tables_and_files(settings: Settings) -> None:
+    database = AutocommitDatabase(settings.database_url)
+    try:
+        row_count = await prune_tables(database, settings.cache_table_bytes)
+    finally:
+        await database.close_connections()
+    file_count = await prune_image_files(settings.image_cache_directory, settings.image_cache_bytes)
     click.echo(f"Deleted rows: {row_count}. Deleted image files: {file_count}.")
 
 

@@ -1,21 +1,20 @@
-"""The PostgreSQL engine, session factory and declarative base."""
+"""The PostgreSQL engine, its timeout and the declarative base."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import datetime
 from typing import Any, ClassVar
 
+from anyio import move_on_after
 from sqlalchemy import URL, DateTime, Engine, NullPool, Text, create_engine, make_url
-from sqlalchemy.ext.asyncio import (
-    AsyncEngine,
-    AsyncSession,
-    async_sessionmaker,
-    create_async_engine,
-)
+from sqlalchemy.exc import TimeoutError as DatabaseTimeoutError
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped
-
-SessionFactory = async_sessionmaker[AsyncSession]
 
 POOL_SIZE = 8
 CONNECT_TIMEOUT_SECONDS = 5
+# Below the app's 15 s, so that it receives the cause.
+TIMEOUT_SECONDS = 10
 
 
 class Base(DeclarativeBase):
@@ -23,7 +22,7 @@ class Base(DeclarativeBase):
 
 
 class ExpiringRow(Base):
-    """A row that the `prune-caches` command deletes after `expires_at`."""
+    """A row that is pruned after `expires_at`, or earlier if its table is full."""
 
     __abstract__ = True
 
@@ -51,3 +50,14 @@ def create_database_engine(database_url: str, **engine_options: object) -> Async
 def create_sync_engine(database_url: str | URL) -> Engine:
     """Return an unpooled engine for commands and migrations."""
     return create_engine(build_driver_url(database_url), poolclass=NullPool)
+
+
+@contextmanager
+def enforce_database_timeout(timeout_seconds: float | None = None) -> Iterator[None]:
+    """Cancel the block after `timeout_seconds`, which defaults to `TIMEOUT_SECONDS`."""
+    timeout_seconds = timeout_seconds or TIMEOUT_SECONDS
+    # `asyncio.timeout` cancels only once, and psycopg then waits for a frozen server to confirm.
+    with move_on_after(timeout_seconds) as scope:
+        yield
+    if scope.cancelled_caught:
+        raise DatabaseTimeoutError(f"PostgreSQL did not answer within {timeout_seconds} s.")

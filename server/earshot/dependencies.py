@@ -6,7 +6,6 @@ from typing import Annotated
 from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from earshot.rate_limiting.limiter import get_client_key
 from earshot.services import Services
 
 
@@ -19,8 +18,7 @@ ServicesDep = Annotated[Services, Depends(get_services)]
 
 
 async def open_session(services: ServicesDep) -> AsyncIterator[AsyncSession]:
-    """Hold a connection until the handler returns, so it must make no outbound request."""
-    async with services.session_factory() as session:
+    async with services.sessions.open_session() as session:
         yield session
 
 
@@ -29,5 +27,4 @@ SessionDep = Annotated[AsyncSession, Depends(open_session, scope="function")]
 
 async def enforce_rate_limit(request: Request, services: ServicesDep) -> None:
     """Count each route separately, so that saving many images never interrupts speech."""
-    client_key = get_client_key(request.client.host if request.client else "")
-    await services.rate_limiter.count_request(client_key, request.scope["route"].name)
+    await services.rate_limiter.count_request(request.scope["route"].name)

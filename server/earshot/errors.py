@@ -3,6 +3,7 @@
 from collections.abc import Mapping
 from enum import StrEnum
 from http import HTTPStatus
+from math import ceil
 
 from earshot.schemas import ApiModel
 
@@ -12,10 +13,13 @@ class ErrorCode(StrEnum):
     REQUEST_TOO_LARGE = "requestTooLarge"
     NOT_FOUND = "notFound"
     RATE_LIMITED = "rateLimited"
+    BUDGET_EXHAUSTED = "budgetExhausted"
     DATABASE_UNAVAILABLE = "databaseUnavailable"
     INTERNAL_ERROR = "internalError"
 
     ADDRESS_NOT_ALLOWED = "addressNotAllowed"
+    PUBLISHER_REFUSED = "publisherRefused"
+    PUBLISHER_RATE_LIMITED = "publisherRateLimited"
     FETCH_FAILED = "fetchFailed"
     FETCH_TIMEOUT = "fetchTimeout"
     CONTENT_TOO_LARGE = "contentTooLarge"
@@ -44,9 +48,12 @@ STATUS_BY_CODE: Mapping[ErrorCode, HTTPStatus] = {
     ErrorCode.REQUEST_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
     ErrorCode.NOT_FOUND: HTTPStatus.NOT_FOUND,
     ErrorCode.RATE_LIMITED: HTTPStatus.TOO_MANY_REQUESTS,
+    ErrorCode.BUDGET_EXHAUSTED: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.DATABASE_UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,
     ErrorCode.INTERNAL_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,
     ErrorCode.ADDRESS_NOT_ALLOWED: HTTPStatus.FORBIDDEN,
+    ErrorCode.PUBLISHER_REFUSED: HTTPStatus.BAD_GATEWAY,
+    ErrorCode.PUBLISHER_RATE_LIMITED: HTTPStatus.BAD_GATEWAY,
     ErrorCode.FETCH_FAILED: HTTPStatus.BAD_GATEWAY,
     ErrorCode.FETCH_TIMEOUT: HTTPStatus.GATEWAY_TIMEOUT,
     ErrorCode.CONTENT_TOO_LARGE: HTTPStatus.UNPROCESSABLE_ENTITY,
@@ -82,3 +89,7 @@ class ApiError(Exception):
         self.code = code
         self.message = message
         self.headers = headers
+
+
+def build_retry_header(delay_seconds: float) -> dict[str, str]:
+    return {"Retry-After": str(ceil(delay_seconds))}

@@ -3,21 +3,26 @@
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from dataclasses import dataclass
+from functools import partial
 
-import httpx
-
+from earshot.articles.downloading import ArticleDownloader
 from earshot.articles.service import ArticleService
 from earshot.autocommit import AutocommitDatabase
 from earshot.cache import DatabaseCache
 from earshot.catalog.artwork import ArtworkService
-from earshot.database import SessionFactory, create_database_engine
 from earshot.fetching.addresses import AddressPolicy
 from earshot.fetching.fetcher import Fetcher
+from earshot.images.files import prune_image_files
 from earshot.images.service import ImageService
 from earshot.process_pool import ProcessPool
+from earshot.pruning.schedule import start_pruning
+from earshot.pruning.tables import prune_tables
 from earshot.rate_limiting.limiter import RateLimiter
+from earshot.secret_key import SecretKeyStore
+from earshot.sessions import SessionPool
 from earshot.settings import Settings
 from earshot.speech.engine import SpeechEngine
+from earshot.speech.service import SpeechService
 from earshot.summaries.client_factory import ProviderClientFactory
 from earshot.translation.engine import TranslationEngine
 from earshot.translation.service import TranslationService
@@ -26,52 +31,56 @@ from earshot.upstream import create_upstream_client
 
 @dataclass(frozen=True)
 class Services:
-    session_factory: SessionFactory
+    database: AutocommitDatabase
+    sessions: SessionPool
     rate_limiter: RateLimiter
     articles: ArticleService
     images: ImageService
     artwork: ArtworkService
     providers: ProviderClientFactory
     # Each of these is None if the URL of its engine is not set.
-    speech: SpeechEngine | None
+    speech: SpeechService | None
     translation: TranslationService | None
 
 
 @asynccontextmanager
 async def open_services(settings: Settings) -> AsyncIterator[Services]:
     async with AsyncExitStack() as stack:
-        # The ping replaces the connections that a PostgreSQL restart closed.
-        engine = create_database_engine(settings.database_url, pool_pre_ping=True)
-        stack.push_async_callback(engine.dispose)
-        autocommit_database = AutocommitDatabase(settings.database_url)
-        stack.push_async_callback(autocommit_database.close_connections)
+        sessions = SessionPool(settings.database_url)
+        stack.push_async_callback(sessions.close_connections)
+        database = AutocommitDatabase(settings.database_url)
+        stack.push_async_callback(database.close_connections)
         upstream_client = await stack.enter_async_context(create_upstream_client())
-        session_factory = SessionFactory(engine, expire_on_commit=False)
-        yield create_services(settings, session_factory, autocommit_database, upstream_client)
+        table_pruning = await stack.enter_async_context(
+            start_pruning(partial(prune_tables, database), settings.cache_table_bytes)
+        )
+        prune_images = partial(prune_image_files, settings.image_cache_directory)
+        image_pruning = await stack.enter_async_context(
+            start_pruning(prune_images, settings.image_cache_bytes)
+        )
 
-
-def create_services(
-    settings: Settings,
-    session_factory: SessionFactory,
-    autocommit_database: AutocommitDatabase,
-    upstream_client: httpx.AsyncClient,
-) -> Services:
-    cache = DatabaseCache(autocommit_database)
-    fetcher = Fetcher(AddressPolicy(settings.allowed_private_hosts), settings.fetch_timeout_seconds)
-    # Separate pools keep a burst of images from delaying article text.
-    html_pool = ProcessPool(settings.parser_process_count)
-    images = ImageService(cache, fetcher, ProcessPool(settings.parser_process_count), settings)
-    return Services(
-        session_factory=session_factory,
-        rate_limiter=RateLimiter(autocommit_database, settings.rate_limit_per_minute),
-        articles=ArticleService(cache, fetcher, html_pool, settings),
-        images=images,
-        artwork=ArtworkService(session_factory, fetcher, images),
-        providers=ProviderClientFactory(upstream_client, settings),
-        speech=SpeechEngine(upstream_client, settings) if settings.speech_engine_url else None,
-        translation=(
-            TranslationService(TranslationEngine(upstream_client, settings), cache, html_pool)
-            if settings.translation_engine_url
-            else None
-        ),
-    )
+        cache = DatabaseCache(database, table_pruning)
+        key_store = SecretKeyStore(database)
+        rate_limiter = RateLimiter(database, key_store, settings.rate_limit_per_minute)
+        address_policy = AddressPolicy(settings.allowed_private_hosts)
+        fetcher = Fetcher(address_policy, settings.fetch_timeout_seconds)
+        # Separate pools keep a burst of images from delaying article text.
+        html_pool = ProcessPool(settings.parser_process_count)
+        image_pool = ProcessPool(settings.parser_process_count)
+        downloader = ArticleDownloader(fetcher, html_pool, key_store, settings)
+        images = ImageService(cache, fetcher, image_pool, image_pruning, settings)
+        speech = SpeechService(SpeechEngine(upstream_client, settings), rate_limiter, settings)
+        translation = TranslationService(
+            TranslationEngine(upstream_client, settings), cache, html_pool, rate_limiter, settings
+        )
+        yield Services(
+            database=database,
+            sessions=sessions,
+            rate_limiter=rate_limiter,
+            articles=ArticleService(cache, downloader, html_pool, settings),
+            images=images,
+            artwork=ArtworkService(sessions, fetcher, images),
+            providers=ProviderClientFactory(upstream_client, settings),
+            speech=speech if settings.speech_engine_url else None,
+            translation=translation if settings.translation_engine_url else None,
+        )

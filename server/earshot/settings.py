@@ -54,6 +54,12 @@ class Settings(BaseSettings):
         default_factory=lambda: Path.home() / ".cache/earshot/images"
     )
     image_cache_megabytes: PositiveInt = 2048
+    cache_table_megabytes: PositiveInt = 256
+
+    engine_concurrency: PositiveInt = 8
+    # About 18 hours of speech at normal speed.
+    speech_characters_per_day: PositiveInt = 1_000_000
+    translation_characters_per_day: PositiveInt = 3_000_000
 
     speech_engine_url: HttpUrl | None = None
     speech_engine_model: str = "tts-1"
@@ -64,6 +70,14 @@ class Settings(BaseSettings):
     translation_engine_api_key: SecretStr | None = None
 
     provider_base_urls: dict[ProviderId, HttpUrl] = {}
+
+    @property
+    def image_cache_bytes(self) -> int:
+        return self.image_cache_megabytes * 1024**2
+
+    @property
+    def cache_table_bytes(self) -> int:
+        return self.cache_table_megabytes * 1024**2
 
     @model_validator(mode="after")
     def require_voices_for_engine(self) -> Self:

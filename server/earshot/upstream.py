@@ -10,11 +10,16 @@ import httpx
 from anyio import fail_after
 from pydantic import BaseModel, ValidationError
 
+from earshot.concurrency import ConcurrencyLimiter
 from earshot.errors import ApiError, ErrorCode
 
 logger = logging.getLogger(__name__)
 
 BodyT = TypeVar("BodyT", bound=BaseModel)
+
+
+class UpstreamTimeoutError(ApiError):
+    """No response arrived within `timeout_seconds`, which includes the wait for a slot."""
 
 
 @dataclass(frozen=True)
@@ -26,6 +31,7 @@ class Upstream:
     base_url: str
     timeout_seconds: float
     unavailable_code: ErrorCode
+    limiter: ConcurrencyLimiter
 
     async def send_request(
         self,
@@ -38,8 +44,11 @@ class Upstream:
         url = self.base_url.rstrip("/") + path
         try:
             with fail_after(self.timeout_seconds):
-                return await self.client.request(method, url, headers=headers, json=json)
-        except (httpx.HTTPError, TimeoutError) as error:
+                async with self.limiter.acquire_slot():
+                    return await self.client.request(method, url, headers=headers, json=json)
+        except TimeoutError:
+            raise self._report_failure("timed out", UpstreamTimeoutError) from None
+        except httpx.HTTPError as error:
             raise self._report_failure(f"failed with {type(error).__name__}") from None
 
     def require_success(self, response: httpx.Response) -> None:
@@ -53,11 +62,11 @@ class Upstream:
         except ValidationError:
             raise self._report_failure("returned a body of an unexpected format") from None
 
-    def _report_failure(self, outcome: str) -> ApiError:
+    def _report_failure(self, outcome: str, error_class: type[ApiError] = ApiError) -> ApiError:
         """Log the failure for the operator, and return the error for the client."""
         message = f"The request to {self.name} {outcome}."
         logger.warning(message)
-        return ApiError(self.unavailable_code, message)
+        return error_class(self.unavailable_code, message)
 
 
 def create_upstream_client() -> httpx.AsyncClient:

@@ -69,6 +69,11 @@ def execute_sql(database_url):
 
 
 @pytest.fixture
+def dump_database(execute_sql):
+    return lambda: execute_sql("SELECT schema_to_xml('public', true, false, '')")[0][0]
+
+
+@pytest.fixture
 async def app(settings):
     async with start_app(settings) as app:
         yield app
@@ -77,4 +82,10 @@ async def app(settings):
 @pytest.fixture
 async def client(app):
     async with connect_client(app) as client:
+        yield client
+
+
+@pytest.fixture
+async def other_client(app):
+    async with connect_client(app, client_host="203.0.113.7") as client:
         yield client

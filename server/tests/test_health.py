@@ -26,8 +26,9 @@ async def test_logs_the_cause_of_a_database_failure(client, caplog):
     assert "/nonexistent" in caplog.text
 
 
-async def test_reports_a_database_that_was_never_migrated(client, execute_sql):
-    execute_sql("DROP TABLE alembic_version")
+@pytest.mark.parametrize("table_name", ["alembic_version", "secret_keys"])
+async def test_reports_a_database_that_lacks_a_migration(client, execute_sql, table_name):
+    execute_sql(f"DROP TABLE {table_name}")
 
     response = await client.get("/health")
 

@@ -1,6 +1,6 @@
 import pytest
 
-from earshot.body_limit import MAX_BODY_BYTES
+from earshot.buffering import MAX_BODY_BYTES, MAX_DOCUMENT_BODY_BYTES
 from tests.responses import get_error
 
 
@@ -14,8 +14,11 @@ async def test_returns_the_error_model_for_an_unsupported_method(client):
     assert get_error(await client.get("/extract")) == (405, "invalidRequest")
 
 
-async def test_refuses_a_body_over_the_size_limit(client):
-    response = await client.post("/extract", json={"url": "a" * MAX_BODY_BYTES})
+@pytest.mark.parametrize(
+    ("route", "max_bytes"), [("/translate", MAX_BODY_BYTES), ("/extract", MAX_DOCUMENT_BODY_BYTES)]
+)
+async def test_refuses_a_body_over_the_size_limit(client, route, max_bytes):
+    response = await client.post(route, json={"html": "a" * max_bytes})
 
     assert get_error(response) == (413, "requestTooLarge")
 

@@ -1,3 +1,4 @@
+import asyncio
 import os
 import sys
 
@@ -6,6 +7,7 @@ import pytest
 from earshot.errors import ApiError
 from earshot.process_limits import MAX_MEMORY_BYTES
 from earshot.process_pool import ProcessPool
+from tests.clients import use_client_key
 
 linux_only = pytest.mark.skipif(sys.platform != "linux", reason="The limits apply only on Linux.")
 
@@ -20,6 +22,19 @@ async def test_replaces_a_process_that_exited():
         await pool.run_function(os._exit, 1)
 
     assert await pool.run_function(abs, -1) == 1
+
+
+async def test_clients_take_turns():
+    pool = ProcessPool(1)
+    results = []
+
+    async def run_call(client_key):
+        with use_client_key(client_key):
+            results.append(await pool.run_function(str, client_key))
+
+    await asyncio.gather(*map(run_call, ["first", "first", "first", "second"]))
+
+    assert results == ["first", "second", "first", "first"]
 
 
 @linux_only

@@ -16,6 +16,7 @@ def prune_caches(database_url, tmp_path):
         "DATABASE_URL": database_url,
         "IMAGE_CACHE_DIRECTORY": str(tmp_path),
         "IMAGE_CACHE_MEGABYTES": "1",
+        "CACHE_TABLE_MEGABYTES": "1",
     }
     return lambda: CliRunner(env=environment).invoke(cli, "prune-caches", catch_exceptions=False)
 
@@ -29,8 +30,9 @@ def create_file(path, age_days, size=1):
 
 def test_deletes_only_expired_rows(prune_caches, execute_sql):
     execute_sql(
-        "INSERT INTO cached_articles (url_digest, title, html, related_count, expires_at)"
-        " VALUES ('expired', '', '', 0, now());"
+        "INSERT INTO cached_articles"
+        " (url_digest, title, html, related_count, final_url, is_preview, expires_at)"
+        " VALUES ('expired', '', '', 0, '', false, now());"
         "INSERT INTO cached_translations VALUES ('expired', '', now());"
         "INSERT INTO rate_limit_counters VALUES ('expired', '', 1, now());"
         "INSERT INTO image_records VALUES ('expired', '', now()), ('valid', '', 'infinity')"
@@ -40,6 +42,16 @@ def test_deletes_only_expired_rows(prune_caches, execute_sql):
 
     assert result.output == "Deleted rows: 4. Deleted image files: 0.\n"
     assert execute_sql("SELECT id FROM image_records") == [("valid",)]
+
+
+def test_deletes_the_oldest_rows_beyond_the_size_limit(prune_caches, execute_sql):
+    for day in (1, 2, 3):
+        values = f"'{day}', '{os.urandom(200_000).hex()}', now() + '{day} days'"
+        execute_sql(f"INSERT INTO cached_translations VALUES ({values})")
+
+    prune_caches()
+
+    assert sorted(execute_sql("SELECT request_digest FROM cached_translations")) == [("2",), ("3",)]
 
 
 def test_deletes_expired_images(prune_caches, tmp_path):

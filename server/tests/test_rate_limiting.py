@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from earshot.rate_limiting.limiter import get_client_key
+from earshot.clients import get_client_key
 from tests.instances import connect_client, start_app
 from tests.responses import get_error
 
@@ -42,9 +42,14 @@ async def test_counts_each_route_separately(limited_client):
 
 
 @pytest.mark.usefixtures("limited_client")
-async def test_counts_each_client_separately(app):
-    async with connect_client(app, client_host="203.0.113.7") as other_client:
-        assert (await other_client.get("/providers")).status_code == 200
+async def test_counts_each_client_separately(other_client):
+    assert (await other_client.get("/providers")).status_code == 200
+
+
+async def test_stores_no_client_address(other_client, dump_database):
+    await other_client.get("/providers")
+
+    assert "203.0.113.7" not in dump_database()
 
 
 async def test_instances_share_the_rate_limit(client, settings):

@@ -2,6 +2,7 @@ from typing import Literal
 
 from stand_in.content_files import ContentModel, DatedContent, load_content_directory
 
+PAGE_BREAK = "<!-- page break -->"
 FEED_MEDIA_TYPES = {
     "rss": "application/rss+xml",
     "atom": "application/atom+xml",
@@ -21,6 +22,11 @@ class Article(DatedContent):
     body_html: str
     image: LeadImage | None = None
     related_slugs: tuple[str, ...] = ()
+    access: Literal["open", "refuses-servers", "paywall", "interstitial"] = "open"
+
+    @property
+    def pages(self) -> list[str]:
+        return self.body_html.split(PAGE_BREAK)
 
 
 class Publisher(ContentModel):

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Request, Response
+from fastapi import APIRouter, Depends, HTTPException, Request, Response, status
 from fastapi.responses import HTMLResponse
 
 from stand_in.content_files import get_or_404
@@ -10,6 +10,9 @@ from stand_in.illustrations.drawing import render_icon
 from stand_in.publishers.json_feed import render_json_feed
 from stand_in.publishers.models import PUBLISHERS, Publisher
 from stand_in.responses import build_conditional_response, get_origin, render_template
+
+SERVER_USER_AGENT_MARKER = "compatible; Earshot/"
+INTERSTITIAL_HTML = '<meta http-equiv="refresh" content="0; url=?redirected=true"><p>Redirecting…'
 
 router = APIRouter(prefix="/publishers/{slug}")
 
@@ -48,9 +51,21 @@ def get_feed(publisher: PublisherDep, site_url: SiteUrlDep, request: Request) ->
 
 @router.get("/stories/{article_slug}", response_class=HTMLResponse)
 def get_article_page(
-    article_slug: str, publisher: PublisherDep, site_url: SiteUrlDep, request: Request
+    article_slug: str,
+    publisher: PublisherDep,
+    site_url: SiteUrlDep,
+    request: Request,
+    page: int = 1,
+    redirected: bool = False,
 ) -> str:
     article = get_or_404(publisher.articles, article_slug)
+    if not 1 <= page <= len(article.pages):
+        raise HTTPException(status.HTTP_404_NOT_FOUND)
+    is_server = SERVER_USER_AGENT_MARKER in request.headers.get("user-agent", "")
+    if article.access == "refuses-servers" and is_server:
+        raise HTTPException(status.HTTP_403_FORBIDDEN)
+    if article.access == "interstitial" and not redirected:
+        return INTERSTITIAL_HTML
     return render_template(
-        "article.html", request, publisher=publisher, site_url=site_url, article=article
+        "article.html", request, publisher=publisher, site_url=site_url, article=article, page=page
     )

@@ -9,6 +9,9 @@
   % if article.image:
   <meta property="og:image" content="${origin}${article.image.path}">
   % endif
+  % if article.access == "paywall":
+  <script type="application/ld+json">{"@type": "NewsArticle", "isAccessibleForFree": false}</script>
+  % endif
 </%block>
 <div class="ad-slot advertisement">Advertisement: Switch to Brightline broadband and save.</div>
 <article>
@@ -24,7 +27,13 @@
       <figcaption>${article.image.caption}</figcaption>
     </figure>
     % endif
-${article.body_html | n}
+${article.pages[page - 1] | n}
+    % if article.access == "paywall":
+    <div class="paywall"><p>Subscribe to continue reading.</p></div>
+    % endif
+    % if page < len(article.pages):
+    <nav class="pagination"><a rel="next" href="?page=${page + 1}">Next page</a></nav>
+    % endif
     <div class="ad-slot advertisement">Advertisement: The Halden mattress, now with a 100-night trial.</div>
     % if article.related_slugs:
     <aside class="related-stories">

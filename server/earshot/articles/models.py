@@ -16,3 +16,6 @@ class CachedArticle(ExpiringRow):
     published_at: Mapped[datetime | None]
     language: Mapped[str | None]
     lead_image_url: Mapped[str | None]
+    final_url: Mapped[str]
+    next_page_url: Mapped[str | None]
+    is_preview: Mapped[bool]

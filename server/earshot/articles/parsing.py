@@ -5,13 +5,25 @@ from datetime import MAXYEAR, MINYEAR, UTC, datetime
 
 import lxml.html
 from bs4.dammit import EncodingDetector, UnicodeDammit
+from lxml.etree import strip_attributes
 
-from earshot.digests import compute_digest
+from earshot.digests import compute_keyed_digest
 from earshot.errors import ApiError, ErrorCode
-from earshot.extraction import ExtractedArticle, NoArticleError, extract_article, sanitize_html
+from earshot.extraction import (
+    ExtractedArticle,
+    InterstitialError,
+    NoArticleError,
+    extract_article,
+    join_pages,
+    sanitize_html,
+)
+from earshot.fetching.refusals import has_challenge_markup
 
+MAX_PAGE_BYTES = 5 * 1024**2
 # Resolving relative URLs can make an article far larger than its page.
 MAX_ARTICLE_LENGTH = 3_000_000
+# Some challenge pages explain themselves at enough length to be extracted.
+MAX_CHALLENGE_LENGTH = 2000
 # Each id is a database row. The app loads an image that has no id from its publisher.
 MAX_IMAGE_ID_COUNT = 500
 FALLBACK_ENCODING = "windows-1252"
@@ -19,21 +31,48 @@ FALLBACK_ENCODING = "windows-1252"
 
 @dataclass(frozen=True)
 class ParsedPage:
+    url: str
     article: ExtractedArticle
-    image_urls: set[str]
+    image_url_by_id: dict[str, str]
 
 
-def parse_page(content: bytes, charset: str | None, url: str) -> ParsedPage:
+@dataclass(frozen=True)
+class Interstitial:
+    target_url: str
+
+
+def parse_page(
+    content: bytes, charset: str | None, url: str, secret_key: bytes
+) -> ParsedPage | Interstitial:
+    """Parse a page that the server fetched, and give its images ids."""
+    page = parse_html(decode_page(content, charset), url)
+    return page if isinstance(page, Interstitial) else add_image_ids(page, secret_key)
+
+
+def parse_html(html: str, url: str) -> ParsedPage | Interstitial:
     try:
-        article = extract_article(decode_page(content, charset), url)
+        article = extract_article(html, url)
     except NoArticleError as error:
+        reject_challenge(html)
+        if isinstance(error, InterstitialError):
+            return Interstitial(error.target_url)
         raise ApiError(ErrorCode.NO_ARTICLE, str(error)) from error
     if len(article.html) > MAX_ARTICLE_LENGTH:
         message = f"The article exceeds {MAX_ARTICLE_LENGTH} characters."
         raise ApiError(ErrorCode.CONTENT_TOO_LARGE, message)
-    html, image_urls = add_image_ids(article.html)
-    published_at = convert_to_utc(article.published_at)
-    return ParsedPage(replace(article, html=html, published_at=published_at), image_urls)
+    if len(article.html) <= MAX_CHALLENGE_LENGTH and article.published_at is None:
+        reject_challenge(html)
+    return ParsedPage(url, replace(article, published_at=convert_to_utc(article.published_at)), {})
+
+
+def join_parsed_pages(pages: list[ParsedPage], secret_key: bytes) -> ParsedPage:
+    article = join_pages([page.article for page in pages])
+    return add_image_ids(replace(pages[0], article=article), secret_key)
+
+
+def reject_challenge(html: str) -> None:
+    if has_challenge_markup(html):
+        raise ApiError(ErrorCode.PUBLISHER_REFUSED, "The page is a challenge for bots.")
 
 
 def convert_to_utc(timestamp: datetime | None) -> datetime | None:
@@ -57,14 +96,16 @@ def decode_page(content: bytes, charset: str | None) -> str:
     return decoder.unicode_markup or ""
 
 
-def add_image_ids(html: str) -> tuple[str, set[str]]:
-    """Return `html` with a `data-image-id` on its images, and the URLs of those images."""
-    root = lxml.html.fragment_fromstring(html, create_parent=True)
+def add_image_ids(page: ParsedPage, secret_key: bytes) -> ParsedPage:
+    """Return `page` with a `data-image-id` on its first images, and on no others."""
+    root = lxml.html.fragment_fromstring(page.article.html, create_parent=True)
     images = root.xpath(".//img[@src]")[:MAX_IMAGE_ID_COUNT]
     if not images:
-        return html, set()
+        return page
+    strip_attributes(root, "data-image-id")
     for image in images:
-        image.set("data-image-id", compute_digest(image.get("src")))
+        image.set("data-image-id", compute_keyed_digest(secret_key, image.get("src")))
     # Sanitizing also removes the parent element that was added above.
-    annotated_html = sanitize_html(lxml.html.tostring(root, encoding="unicode"))
-    return annotated_html, {image.get("src") for image in images}
+    html = sanitize_html(lxml.html.tostring(root, encoding="unicode"))
+    url_by_id = {image.get("data-image-id"): image.get("src") for image in images}
+    return ParsedPage(page.url, replace(page.article, html=html), url_by_id)

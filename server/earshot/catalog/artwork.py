@@ -1,18 +1,15 @@
 """Serves an entry's artwork. Its URL, or the lack of one, is cached in the entry's row."""
 
-import logging
 from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import update
 
 from earshot.catalog.feed_artwork import find_artwork_url
 from earshot.catalog.models import CatalogRecord
-from earshot.database import SessionFactory
 from earshot.errors import ApiError, ErrorCode
 from earshot.fetching.fetcher import Fetcher
 from earshot.images.service import ImageService
-
-logger = logging.getLogger(__name__)
+from earshot.sessions import SessionPool
 
 # A feed describes itself before its items, which can fill tens of megabytes.
 FEED_PREFIX_BYTES = 128 * 1024
@@ -22,9 +19,9 @@ FAILURE_LIFETIME = timedelta(hours=1)
 
 class ArtworkService:
     def __init__(
-        self, session_factory: SessionFactory, fetcher: Fetcher, image_service: ImageService
+        self, sessions: SessionPool, fetcher: Fetcher, image_service: ImageService
     ) -> None:
-        self._session_factory = session_factory
+        self._sessions = sessions
         self._fetcher = fetcher
         self._image_service = image_service
 
@@ -40,7 +37,7 @@ class ArtworkService:
             raise
 
     async def _get_url(self, entry_id: int) -> str | None:
-        async with self._session_factory() as session:
+        async with self._sessions.open_session() as session:
             entry = await session.get(CatalogRecord, entry_id)
         if entry is None:
             return None
@@ -54,13 +51,13 @@ class ArtworkService:
         """Return the URL and its lifetime. An unreachable feed keeps its previous artwork."""
         try:
             feed = await self._fetcher.fetch_prefix(entry.feed_url, max_bytes=FEED_PREFIX_BYTES)
-        except ApiError as error:
-            logger.info("The feed of catalog entry %d is unavailable: %s", entry.id, error)
+        except ApiError:
+            # Logging the entry would reveal the search that listed it.
             return entry.artwork_url, FAILURE_LIFETIME
         return find_artwork_url(feed.content, feed.final_url), ARTWORK_LIFETIME
 
     async def _cache_url(self, entry_id: int, url: str | None, lifetime: timedelta) -> None:
-        async with self._session_factory.begin() as session:
+        async with self._sessions.open_session() as session, session.begin():
             await session.execute(
                 update(CatalogRecord)
                 .where(CatalogRecord.id == entry_id)

@@ -3,6 +3,8 @@
 import asyncio
 import socket
 from collections.abc import Awaitable, Callable, Iterable
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from ipaddress import ip_address, ip_network
 
 import httpx
@@ -20,6 +22,8 @@ NON_PUBLIC_NETWORKS = (
     ip_network("2002::/16"),  # 6to4
     ip_network("fec0::/10"),  # site-local
 )
+# A lookup blocks its thread, so a few unanswered ones would fill the event loop's own executor.
+RESOLVER_EXECUTOR = ThreadPoolExecutor(max_workers=128)
 
 
 def is_public_address(address: str) -> bool:
@@ -32,8 +36,9 @@ def is_public_address(address: str) -> bool:
 
 
 async def resolve_host(host: str) -> list[str]:
+    look_up_host = partial(socket.getaddrinfo, host, None, type=socket.SOCK_STREAM)
     try:
-        records = await asyncio.get_running_loop().getaddrinfo(host, None, type=socket.SOCK_STREAM)
+        records = await asyncio.get_running_loop().run_in_executor(RESOLVER_EXECUTOR, look_up_host)
     except (socket.gaierror, UnicodeError) as error:
         raise ApiError(ErrorCode.FETCH_FAILED, f"Host {host} does not resolve.") from error
     return [str(socket_address[0]) for *_, socket_address in records]

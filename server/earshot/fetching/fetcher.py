@@ -8,8 +8,10 @@ import httpx
 
 from earshot.errors import ApiError, ErrorCode
 from earshot.fetching.addresses import AddressPolicy
+from earshot.fetching.backoff import HostBackoff
 from earshot.fetching.body import read_body_prefix
 from earshot.fetching.deadline import enforce_deadline
+from earshot.fetching.refusals import is_refusal
 from earshot.fetching.transport import CheckedAddressTransport
 
 MAX_REDIRECT_COUNT = 10
@@ -31,6 +33,7 @@ class Fetcher:
         self._policy = policy
         self._timeout_seconds = timeout_seconds
         self._ssl_context = httpx.create_ssl_context()
+        self._backoff = HostBackoff()
 
     async def fetch_resource(
         self, url: str, *, max_bytes: int, accept: str = "*/*"
@@ -48,7 +51,8 @@ class Fetcher:
         try:
             async with enforce_deadline(self._timeout_seconds), self._create_client() as client:
                 request = client.build_request("GET", url, headers={"Accept": accept})
-                async with aclosing(await follow_redirects(client, request)) as response:
+                async with aclosing(await self._follow_redirects(client, request)) as response:
+                    self._require_success(response)
                     return await read_resource(response, max_bytes)
         except (httpx.HTTPError, httpx.InvalidURL, OSError, UnicodeError, zlib.error) as error:
             message = f"The request failed with {type(error).__name__}."
@@ -63,22 +67,30 @@ class Fetcher:
             trust_env=False,
         )
 
+    async def _follow_redirects(
+        self, client: httpx.AsyncClient, request: httpx.Request
+    ) -> httpx.Response:
+        """Return the final response, unread. httpx's own option reads each redirect's body."""
+        for _ in range(MAX_REDIRECT_COUNT + 1):
+            self._backoff.check_host(request.url)
+            response = await client.send(request, stream=True)
+            if response.next_request is None:
+                return response
+            await response.aclose()
+            request = response.next_request
+        raise ApiError(ErrorCode.FETCH_FAILED, f"The URL exceeds {MAX_REDIRECT_COUNT} redirects.")
 
-async def follow_redirects(client: httpx.AsyncClient, request: httpx.Request) -> httpx.Response:
-    """Return the final response, unread. httpx's own option reads each redirect's whole body."""
-    for _ in range(MAX_REDIRECT_COUNT + 1):
-        response = await client.send(request, stream=True)
-        if response.next_request is None:
-            return response
-        await response.aclose()
-        request = response.next_request
-    raise ApiError(ErrorCode.FETCH_FAILED, f"The URL exceeds {MAX_REDIRECT_COUNT} redirects.")
+    def _require_success(self, response: httpx.Response) -> None:
+        message = f"Host {response.url.host} returned HTTP {response.status_code}."
+        if is_refusal(response.status_code, response.headers):
+            raise ApiError(ErrorCode.PUBLISHER_REFUSED, message)
+        if not response.is_success:
+            self._backoff.record_response(response)
+            self._backoff.check_host(response.url)
+            raise ApiError(ErrorCode.FETCH_FAILED, message)
 
 
 async def read_resource(response: httpx.Response, max_bytes: int) -> FetchedResource:
-    if not response.is_success:
-        message = f"Host {response.url.host} returned HTTP {response.status_code}."
-        raise ApiError(ErrorCode.FETCH_FAILED, message)
     media_type = response.headers.get("Content-Type", "").partition(";")[0].strip().lower()
     return FetchedResource(
         # Relative references would inherit the credentials, and their URLs are stored.

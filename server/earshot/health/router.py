@@ -3,9 +3,12 @@ from typing import Literal
 from fastapi import APIRouter
 from sqlalchemy import func, select
 
-from earshot.dependencies import SessionDep
+from earshot.database import Base
+from earshot.dependencies import ServicesDep
 from earshot.errors import ApiError, ErrorCode
 from earshot.schemas import ApiModel
+
+TIMEOUT_SECONDS = 3
 
 router = APIRouter(tags=["health"])
 
@@ -16,9 +19,11 @@ class HealthResponse(ApiModel):
 
 
 @router.get("/health")
-async def get_health(session: SessionDep) -> HealthResponse:
+async def get_health(services: ServicesDep) -> HealthResponse:
     """Confirm that the server runs; fail with `databaseUnavailable` if PostgreSQL does not."""
-    if await session.scalar(select(func.to_regclass("alembic_version"))) is None:
-        message = "The database has no tables. Run `alembic upgrade head`."
+    statement = select(*map(func.to_regclass, ["alembic_version", *Base.metadata.tables]))
+    result = await services.database.execute_statement(statement, timeout_seconds=TIMEOUT_SECONDS)
+    if None in result.one():
+        message = "The database lacks tables. Run `earshot migrate`."
         raise ApiError(ErrorCode.DATABASE_UNAVAILABLE, message)
     return HealthResponse(status="ok", database="ok")

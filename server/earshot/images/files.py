@@ -13,6 +13,7 @@ from earshot.images.records import IMAGE_LIFETIME
 
 # Matches finished and partial cache files, and nothing else that the directory may hold.
 CACHE_FILE_GLOB = "[0-9a-f]" * DIGEST_LENGTH + "-*"
+FILE_SYSTEM_BLOCK_BYTES = 4096
 
 
 def get_image_path(directory: Path, url: str, width: int) -> Path:
@@ -34,12 +35,16 @@ async def write_image_file(path: Path, content: bytes) -> None:
     await partial_path.replace(path)
 
 
-def prune_image_files(directory: Path, max_total_bytes: int) -> int:
+async def prune_image_files(directory: Path, max_total_bytes: int) -> int:
     """Delete expired files and the oldest ones beyond `max_total_bytes`; return their count."""
+    return await anyio.to_thread.run_sync(delete_surplus_files, directory, max_total_bytes)
+
+
+def delete_surplus_files(directory: Path, max_total_bytes: int) -> int:
     expiry_time = time.time() - IMAGE_LIFETIME.total_seconds()
     total_bytes = deleted_count = 0
     for modified_time, size, path in sorted(list_image_files(directory), reverse=True):
-        total_bytes += size
+        total_bytes += max(size, FILE_SYSTEM_BLOCK_BYTES)
         if modified_time < expiry_time or total_bytes > max_total_bytes:
             path.unlink(missing_ok=True)
             deleted_count += 1

@@ -1,19 +1,18 @@
 """Issues image ids. Only their URLs are fetched, so the server is not an open proxy."""
 
-from collections.abc import Set
+from collections.abc import Mapping
 from datetime import timedelta
 
 from earshot.cache import DatabaseCache
-from earshot.digests import compute_digest
 from earshot.errors import ApiError, ErrorCode
 from earshot.images.models import ImageRecord
 
 IMAGE_LIFETIME = timedelta(days=30)
 
 
-async def register_images(cache: DatabaseCache, urls: Set[str]) -> None:
+async def register_images(cache: DatabaseCache, url_by_id: Mapping[str, str]) -> None:
     # A fixed order prevents a deadlock between two articles that share images.
-    rows = [{"id": compute_digest(url), "url": url} for url in sorted(urls)]
+    rows = [{"id": image_id, "url": url} for image_id, url in sorted(url_by_id.items())]
     await cache.upsert_rows(ImageRecord, rows, IMAGE_LIFETIME)
 
 

@@ -1,13 +1,15 @@
 import logging
 
 from earshot.cache import DatabaseCache
-from earshot.fetching.concurrency import ConcurrencyLimiter
+from earshot.cache_timing import CacheTiming
+from earshot.concurrency import ConcurrencyLimiter
 from earshot.fetching.deadline import enforce_deadline
 from earshot.fetching.fetcher import Fetcher
 from earshot.images.files import get_image_path, read_image_file, write_image_file
-from earshot.images.records import get_image_url
+from earshot.images.records import IMAGE_LIFETIME, get_image_url
 from earshot.images.resizing import resize_image
 from earshot.process_pool import ProcessPool
+from earshot.pruning.schedule import PruningSchedule
 from earshot.settings import Settings
 from earshot.single_flight import SingleFlight
 
@@ -15,7 +17,7 @@ logger = logging.getLogger(__name__)
 
 MAX_IMAGE_BYTES = 10 * 1024**2
 MAX_CONCURRENT_IMAGES = 18
-MAX_CONCURRENT_IMAGES_PER_HOST = 6
+MAX_CONCURRENT_IMAGES_PER_HOST = 8
 # A few fixed widths keep the number of files per image small.
 CACHED_WIDTHS = (160, 320, 480, 640, 960, 1280, 1920)
 
@@ -26,18 +28,27 @@ def round_up_width(width: int) -> int:
 
 class ImageService:
     def __init__(
-        self, cache: DatabaseCache, fetcher: Fetcher, process_pool: ProcessPool, settings: Settings
+        self,
+        cache: DatabaseCache,
+        fetcher: Fetcher,
+        process_pool: ProcessPool,
+        pruning: PruningSchedule,
+        settings: Settings,
     ) -> None:
         self._cache = cache
         self._fetcher = fetcher
         self._directory = settings.image_cache_directory
         self._timeout_seconds = settings.fetch_timeout_seconds
         self._process_pool = process_pool
+        self._pruning = pruning
+        self._timing = CacheTiming(cache, "image", IMAGE_LIFETIME)
         self._limiter = ConcurrencyLimiter(MAX_CONCURRENT_IMAGES, MAX_CONCURRENT_IMAGES_PER_HOST)
         self._single_flight = SingleFlight[bytes]()
 
     async def get_image_by_id(self, image_id: str, width: int) -> bytes:
-        return await self.get_image_by_url(await get_image_url(self._cache, image_id), width)
+        url = await get_image_url(self._cache, image_id)
+        async with self._timing.equalize_duration(f"{round_up_width(width)} {url}"):
+            return await self.get_image_by_url(url, width)
 
     async def get_image_by_url(self, url: str, width: int) -> bytes:
         """Return a WebP image. `url` must come from the server's own data, never from a client."""
@@ -54,7 +65,9 @@ class ImageService:
         try:
             await write_image_file(path, content)
         except OSError as error:
-            logger.warning("Serving an image uncached because writing %s failed: %s", path, error)
+            # The file's name would identify the image.
+            logger.warning("Writing an image to %s failed: %s", self._directory, error.strerror)
+        self._pruning.record_write(len(content))
         return content
 
     async def _fetch_and_resize_image(self, url: str, width: int) -> bytes:

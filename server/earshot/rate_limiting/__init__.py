@@ -1,1 +1,1 @@
-"""The per-client rate limit, shared by all instances through PostgreSQL."""
+"""Per-client rate limits and daily budgets, shared by all instances through PostgreSQL."""

@@ -1,58 +1,89 @@
-"""A fixed-window counter per client and route."""
+"""A fixed-window counter per client and limit."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
 from datetime import timedelta
-from ipaddress import IPv6Address, ip_address, ip_network
-from math import ceil
 
-from sqlalchemy import case, extract, func
+from sqlalchemy import BigInteger, Interval, bindparam, case, extract, func
 from sqlalchemy.dialects.postgresql import insert
 
 from earshot.autocommit import AutocommitDatabase
-from earshot.errors import ApiError, ErrorCode
+from earshot.clients import current_client_key
+from earshot.digests import compute_keyed_digest
+from earshot.errors import ApiError, ErrorCode, build_retry_header
 from earshot.rate_limiting.models import RateLimitCounter
+from earshot.secret_key import SecretKeyStore
+from earshot.upstream import UpstreamTimeoutError
 
-WINDOW_END = func.now() + timedelta(minutes=1)
+INCREMENT = bindparam("increment", type_=BigInteger)
+WINDOW_END = func.now() + bindparam("window", type_=Interval)
 IS_WINDOW_OPEN = RateLimitCounter.expires_at > func.now()
 REMAINING_SECONDS = extract("epoch", RateLimitCounter.expires_at - func.now())
 INCREMENT_COUNTER = (
     insert(RateLimitCounter)
-    .values(request_count=1, expires_at=WINDOW_END)
+    .values(used_count=INCREMENT, expires_at=WINDOW_END)
     .on_conflict_do_update(
-        index_elements=[RateLimitCounter.client_key, RateLimitCounter.route_name],
+        index_elements=[RateLimitCounter.client_digest, RateLimitCounter.limit_name],
         set_={
-            "request_count": case((IS_WINDOW_OPEN, RateLimitCounter.request_count + 1), else_=1),
+            "used_count": case((IS_WINDOW_OPEN, RateLimitCounter.used_count), else_=0) + INCREMENT,
             "expires_at": case((IS_WINDOW_OPEN, RateLimitCounter.expires_at), else_=WINDOW_END),
         },
     )
-    .returning(RateLimitCounter.request_count, REMAINING_SECONDS)
+    .returning(RateLimitCounter.used_count, REMAINING_SECONDS)
 )
 
 
+@dataclass(frozen=True)
+class Limit:
+    name: str
+    max_count: int
+    window: timedelta
+
+
 class RateLimiter:
-    def __init__(self, database: AutocommitDatabase, requests_per_minute: int) -> None:
+    def __init__(
+        self, database: AutocommitDatabase, key_store: SecretKeyStore, requests_per_minute: int
+    ) -> None:
         self._database = database
+        self._key_store = key_store
         self._requests_per_minute = requests_per_minute
 
-    async def count_request(self, client_key: str, route_name: str) -> None:
+    async def count_request(self, route_name: str) -> None:
         """Raise `rateLimited` if this request exceeds the limit of the current window."""
-        result = await self._database.execute_statement(
-            INCREMENT_COUNTER, {"client_key": client_key, "route_name": route_name}
-        )
-        request_count, remaining_seconds = result.one()
-        if request_count > self._requests_per_minute:
-            raise ApiError(
-                ErrorCode.RATE_LIMITED,
-                f"This route accepts {self._requests_per_minute} requests per minute.",
-                {"Retry-After": str(ceil(remaining_seconds))},
-            )
+        limit = Limit(route_name, self._requests_per_minute, timedelta(minutes=1))
+        used_count, remaining_seconds = await self._increment_counter(limit, 1)
+        if used_count > limit.max_count:
+            message = f"This route accepts {limit.max_count} requests per minute."
+            raise ApiError(ErrorCode.RATE_LIMITED, message, build_retry_header(remaining_seconds))
 
+    @asynccontextmanager
+    async def charge_budget(self, budget: Limit, character_count: int) -> AsyncIterator[None]:
+        """Charge `character_count` for the block, or raise `budgetExhausted`.
 
-def get_client_key(host: str) -> str:
-    """Identify a client by its IPv4 address or by its IPv6 /64, all of which one device can use."""
-    try:
-        address = ip_address(host)
-    except ValueError:
-        return host
-    if isinstance(address, IPv6Address):
-        return str(address.ipv4_mapped or ip_network((address, 64), strict=False))
-    return host
+        A failure is refunded unless it is a timeout, after which the engine may still do the work.
+        """
+        used_count, remaining_seconds = await self._increment_counter(budget, character_count)
+        try:
+            if used_count > budget.max_count:
+                message = f"The daily {budget.name} budget is {budget.max_count} characters."
+                headers = build_retry_header(remaining_seconds)
+                raise ApiError(ErrorCode.BUDGET_EXHAUSTED, message, headers)
+            yield
+        except ApiError as error:
+            if not isinstance(error, UpstreamTimeoutError):
+                await self._increment_counter(budget, -character_count)
+            raise
+
+    async def _increment_counter(self, limit: Limit, increment: int) -> tuple[int, float]:
+        """Return the client's new count, and the seconds until its window ends."""
+        secret_key = await self._key_store.get_key()
+        parameters = {
+            "client_digest": compute_keyed_digest(secret_key, current_client_key.get()),
+            "limit_name": limit.name,
+            "increment": increment,
+            "window": limit.window,
+        }
+        result = await self._database.execute_statement(INCREMENT_COUNTER, parameters)
+        used_count, remaining_seconds = result.one()
+        return used_count, float(remaining_seconds)

@@ -1,6 +1,7 @@
 import httpx
 
-from earshot.errors import ApiError, ErrorCode
+from earshot.concurrency import ConcurrencyLimiter
+from earshot.errors import ErrorCode
 from earshot.settings import Settings
 from earshot.speech.wav import scale_sample_rate
 from earshot.upstream import Upstream
@@ -10,7 +11,6 @@ TIMEOUT_SECONDS = 30
 
 class SpeechEngine:
     def __init__(self, http_client: httpx.AsyncClient, settings: Settings) -> None:
-        self.voices = settings.speech_voices
         self._upstream = Upstream(
             http_client,
             name="the speech engine",
@@ -18,14 +18,13 @@ class SpeechEngine:
             base_url=str(settings.speech_engine_url).rstrip("/").removesuffix("/v1"),
             timeout_seconds=TIMEOUT_SECONDS,
             unavailable_code=ErrorCode.SPEECH_UNAVAILABLE,
+            limiter=ConcurrencyLimiter(settings.engine_concurrency),
         )
         self._model = settings.speech_engine_model
         api_key = settings.speech_engine_api_key
         self._headers = {"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {}
 
     async def synthesize_speech(self, text: str, voice_id: str, pitch: float) -> bytes:
-        if all(voice.id != voice_id for voice in self.voices):
-            raise ApiError(ErrorCode.UNKNOWN_VOICE, f"Voice {voice_id!r} is not configured.")
         # The protocol has no pitch field. Speech that is synthesized slower and played at a higher
         # sample rate keeps its duration and rises in pitch.
         body = {

@@ -3,6 +3,7 @@ import re
 import httpx
 from pydantic import SecretStr
 
+from earshot.concurrency import ConcurrencyLimiter
 from earshot.errors import ApiError, ErrorCode
 from earshot.settings import Settings
 from earshot.summaries.clients import (
@@ -15,6 +16,7 @@ from earshot.summaries.providers import PROVIDERS, ProviderId
 from earshot.upstream import Upstream
 
 TIMEOUT_SECONDS = 120
+MAX_CONCURRENT_REQUESTS = 32
 KEY_PATTERN = re.compile(r"[!-~]{1,512}")
 CLIENT_CLASS_BY_PROVIDER: dict[ProviderId, type[ProviderClient]] = {
     ProviderId.ANTHROPIC: AnthropicClient,
@@ -27,6 +29,7 @@ class ProviderClientFactory:
     def __init__(self, http_client: httpx.AsyncClient, settings: Settings) -> None:
         self._http_client = http_client
         self._base_urls = settings.provider_base_urls
+        self._limiter = ConcurrencyLimiter(MAX_CONCURRENT_REQUESTS)
 
     def create_client(self, provider_id: ProviderId, key: SecretStr) -> ProviderClient:
         if not KEY_PATTERN.fullmatch(key.get_secret_value()):
@@ -39,5 +42,6 @@ class ProviderClientFactory:
             base_url=str(self._base_urls.get(provider_id, provider.base_url)),
             timeout_seconds=TIMEOUT_SECONDS,
             unavailable_code=ErrorCode.PROVIDER_UNAVAILABLE,
+            limiter=self._limiter,
         )
         return CLIENT_CLASS_BY_PROVIDER.get(provider_id, ProviderClient)(upstream, key)

@@ -4,6 +4,7 @@ from http import HTTPStatus
 import httpx
 from pydantic import BaseModel, Field
 
+from earshot.concurrency import ConcurrencyLimiter
 from earshot.errors import ApiError, ErrorCode
 from earshot.settings import Settings
 from earshot.upstream import Upstream
@@ -27,6 +28,7 @@ class TranslationEngine:
             base_url=str(settings.translation_engine_url),
             timeout_seconds=TIMEOUT_SECONDS,
             unavailable_code=ErrorCode.TRANSLATION_UNAVAILABLE,
+            limiter=ConcurrencyLimiter(settings.engine_concurrency),
         )
         self._api_key = settings.translation_engine_api_key
 

@@ -80,6 +80,26 @@ async def test_caches_the_publication_time(client, publisher, timestamp, expecte
     assert ExtractResponse.model_validate(response.json()).published_at == expected_timestamp
 
 
+async def test_caches_the_url_after_redirects(client, publisher):
+    final_url = publisher.add_page("/story", build_page())
+    url = publisher.add_redirect("/short", "/story")
+    await client.post("/extract", json={"url": url})
+
+    response = await client.post("/extract", json={"url": url})
+
+    assert response.json()["finalUrl"] == final_url
+
+
+async def test_fetches_a_cached_page_again_on_request(client, publisher):
+    url = publisher.add_page("/story", build_page())
+    await client.post("/extract", json={"url": url})
+    publisher.add_page("/story", build_page("Ferry delayed"))
+
+    response = await client.post("/extract", json={"url": url, "bypassCache": True})
+
+    assert response.json()["title"] == "Ferry delayed"
+
+
 async def test_replaces_an_expired_article(client, publisher, execute_sql):
     url = publisher.add_page("/story", build_page())
     await client.post("/extract", json={"url": url})

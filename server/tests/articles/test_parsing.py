@@ -40,7 +40,7 @@ fragments = st.recursive(
 
 
 def parse_html(html):
-    return parse_page(html.encode(), "utf-8", PAGE_URL)
+    return parse_page(html.encode(), "utf-8", PAGE_URL, b"key")
 
 
 def build_images(image_count):
@@ -67,7 +67,7 @@ def test_decodes_windows_1252(charset):
 def test_limits_the_number_of_image_ids():
     page = parse_html(build_page(extra_html=build_images(MAX_IMAGE_ID_COUNT + 1)))
 
-    assert len(page.image_urls) == MAX_IMAGE_ID_COUNT
+    assert len(page.image_url_by_id) == MAX_IMAGE_ID_COUNT
 
 
 def test_refuses_a_small_page_that_expands_to_an_oversized_article():

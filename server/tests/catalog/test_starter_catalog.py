@@ -8,7 +8,7 @@ from earshot.catalog.ranks import DEFAULT_OPML_RANK
 
 @pytest.fixture
 async def starter_entries(app):
-    async with app.state.services.session_factory() as session:
+    async with app.state.services.sessions.open_session() as session:
         return list(await session.scalars(select(CatalogRecord)))
 
 

@@ -72,12 +72,11 @@ async def test_rejects_a_malformed_key(client, key):
     ],
 )
 async def test_keeps_the_key_out_of_responses_logs_and_tables(
-    client, respx_mock, caplog, execute_sql, outcome
+    client, respx_mock, caplog, dump_database, outcome
 ):
     caplog.set_level(logging.DEBUG)
     respx_mock.post().mock(side_effect=[outcome])
 
     response = await request_summary(client)
 
-    database_dump = execute_sql("SELECT schema_to_xml('public', true, false, '')")
-    assert KEY not in f"{response.headers} {response.text} {caplog.text} {database_dump[0][0]}"
+    assert KEY not in f"{response.headers} {response.text} {caplog.text} {dump_database()}"

@@ -1,0 +1,130 @@
+"""Bounds the memory and the time that request and response bodies take in transit."""
+
+from collections import Counter
+from collections.abc import Iterator
+from contextlib import AbstractContextManager, contextmanager, suppress
+
+from anyio import move_on_after
+from starlette.requests import ClientDisconnect, Request
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from earshot.clients import current_client_key
+from earshot.error_handlers import build_error_response
+from earshot.errors import ApiError, ErrorCode, build_retry_header
+
+MAX_BODY_BYTES = 2 * 1024**2
+# Holds a page as a JSON string, or 100 articles of 40,000 characters at three bytes each.
+MAX_DOCUMENT_BODY_BYTES = 12 * 1024**2
+DOCUMENT_PATHS = ("/extract", "/summarize")
+
+MAX_BUFFERED_BYTES = 64 * 1024**2
+MAX_BUFFERED_BYTES_PER_CLIENT = 16 * 1024**2
+MAX_SMALL_BODY_BYTES = 1024**2
+CHUNK_BYTES = 64 * 1024
+TRANSFER_TIMEOUT_SECONDS = 120
+RETRY_DELAY_SECONDS = 5
+
+
+class ByteBudget:
+    """Admits a body of any size while the bytes already held are below the limits."""
+
+    def __init__(self) -> None:
+        self._bytes_by_client = Counter[str]()
+
+    @contextmanager
+    def reserve_bytes(self, byte_count: int) -> Iterator[None]:
+        client_key = current_client_key.get()
+        if (
+            self._bytes_by_client[client_key] >= MAX_BUFFERED_BYTES_PER_CLIENT
+            or self._bytes_by_client.total() >= MAX_BUFFERED_BYTES
+        ):
+            message = "Too many request and response bodies are in transit."
+            raise ApiError(ErrorCode.RATE_LIMITED, message, build_retry_header(RETRY_DELAY_SECONDS))
+        self._bytes_by_client[client_key] += byte_count
+        try:
+            yield
+        finally:
+            self._bytes_by_client[client_key] -= byte_count
+            if not self._bytes_by_client[client_key]:
+                del self._bytes_by_client[client_key]
+
+
+class BufferingMiddleware:
+    """Reads each request whole, and sends each response only as fast as the client reads it.
+
+    uvicorn accepts a body message of any size at once, and keeps it until the client has read it.
+    """
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+        # Separate budgets keep a few large bodies from displacing the ordinary ones.
+        self._small_body_budget = ByteBudget()
+        self._large_body_budget = ByteBudget()
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self._app(scope, receive, send)
+            return
+        try:
+            with suppress(ClientDisconnect):
+                start_message, body = await self._handle_request(Request(scope, receive))
+                with self._reserve_bytes(len(body)), move_on_after(TRANSFER_TIMEOUT_SECONDS):
+                    await send(start_message)
+                    await send_in_chunks(send, body)
+        except ApiError as error:
+            await build_error_response(error)(scope, receive, send)
+
+    async def _handle_request(self, request: Request) -> tuple[Message, bytes]:
+        """Return the start message and the body of the application's response."""
+        byte_count = get_max_body_bytes(request)
+        messages: list[Message] = []
+
+        async def receive_body() -> Message:
+            return {"type": "http.request", "body": body}
+
+        async def collect_message(message: Message) -> None:
+            messages.append(message)
+
+        with self._reserve_bytes(byte_count):
+            body = await read_body(request, byte_count)
+            await self._app(request.scope, receive_body, collect_message)
+        return messages[0], b"".join(message["body"] for message in messages[1:])
+
+    def _reserve_bytes(self, byte_count: int) -> AbstractContextManager[None]:
+        is_small = byte_count <= MAX_SMALL_BODY_BYTES
+        budget = self._small_body_budget if is_small else self._large_body_budget
+        return budget.reserve_bytes(byte_count)
+
+
+def get_max_body_bytes(request: Request) -> int:
+    """Return the declared length of the body, or the route's limit if the body is chunked."""
+    is_document = request.scope["path"].endswith(DOCUMENT_PATHS)
+    max_bytes = MAX_DOCUMENT_BODY_BYTES if is_document else MAX_BODY_BYTES
+    if "Transfer-Encoding" in request.headers:
+        return max_bytes
+    declared_bytes = int(request.headers.get("Content-Length", 0))
+    check_body_size(declared_bytes, max_bytes)
+    return declared_bytes
+
+
+def check_body_size(byte_count: int, max_bytes: int) -> None:
+    if byte_count > max_bytes:
+        raise ApiError(ErrorCode.REQUEST_TOO_LARGE, f"The request body exceeds {max_bytes} bytes.")
+
+
+async def read_body(request: Request, max_bytes: int) -> bytes:
+    body = bytearray()
+    with move_on_after(TRANSFER_TIMEOUT_SECONDS):
+        async for chunk in request.stream():
+            body += chunk
+            check_body_size(len(body), max_bytes)
+        return bytes(body)
+    message = f"The request body did not arrive within {TRANSFER_TIMEOUT_SECONDS} s."
+    raise ApiError(ErrorCode.INVALID_REQUEST, message)
+
+
+async def send_in_chunks(send: Send, body: bytes) -> None:
+    for offset in range(0, len(body), CHUNK_BYTES):
+        chunk = body[offset : offset + CHUNK_BYTES]
+        await send({"type": "http.response.body", "body": chunk, "more_body": True})
+    await send({"type": "http.response.body"})

@@ -1,0 +1,1 @@
+"""Keeps the cache tables and the image directory within their size limits."""
