@@ -1,9 +1,4 @@
 import { type ArticleService, createArticleService } from './articles/createArticleService';
-import {
-  createImportService,
-  type ImportService,
-  type SharingAdapters,
-} from './articles/createImportService';
 import { type BackupService, createBackupService } from './backup/createBackupService';
 import type { DatabaseFileStore } from './backup/databaseFileStore';
 import type { CarAdapters } from './car/carDependencies';
@@ -20,6 +15,11 @@ import {
 } from './entitlements/createEntitlementService';
 import { createFeedService, type FeedService } from './feeds/createFeedService';
 import { createFilterService, type FilterService } from './filters/createFilterService';
+import {
+  createImportService,
+  type ImportService,
+  type SharingAdapters,
+} from './library/createImportService';
 import { createLibraryService, type LibraryService } from './library/createLibraryService';
 import {
   createNotificationService,

@@ -1,4 +1,4 @@
-import type { SharingAdapters } from '../../src/articles/createImportService';
+import type { SharingAdapters } from '../../src/library/createImportService';
 
 const SHARE_NAME = 'share';
 

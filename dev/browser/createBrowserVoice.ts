@@ -3,7 +3,7 @@ import { type ClipOutput, createClipVoice } from '../../src/speech/createClipVoi
 import { createSilentWav } from '../../src/speech/createSilentWav';
 import type { SpeechSynthesizer, Voice } from '../../src/speech/voice';
 import { countWords } from '../../src/utils/countWords';
-import { estimateSpeechSeconds } from '../../src/utils/estimateSpeechSeconds';
+import { estimateSpeechSec } from '../../src/utils/estimateSpeechSec';
 
 // prettier-ignore
 const SILENT_VOICE_LOCALES = [
@@ -17,7 +17,7 @@ const silentSynthesizer: SpeechSynthesizer = {
   listVoices: async () =>
     SILENT_VOICE_LOCALES.map((locale, index) => ({ id: `silent-${index}`, name: null, locale })),
   synthesizeSpeech: async ({ text }) =>
-    createSilentWav(estimateSpeechSeconds(countWords(text), 1) * 1000),
+    createSilentWav(estimateSpeechSec(countWords(text), 1) * 1000),
 };
 
 export function hasBrowserVoices(): boolean {

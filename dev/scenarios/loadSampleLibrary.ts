@@ -1,7 +1,9 @@
 import type { Services } from '../../src/createServices';
-import { listArticles } from '../../src/database/repositories/articleListRepository';
-import { listShowEpisodes } from '../../src/database/repositories/episodeListRepository';
-import { saveEpisodeProgress } from '../../src/database/repositories/episodeProgressRepository';
+import { listArticles } from '../../src/database/repositories/articleRepository';
+import {
+  listShowEpisodes,
+  saveEpisodeProgress,
+} from '../../src/database/repositories/episodeRepository';
 import { addArticleTag } from '../../src/database/repositories/tagRepository';
 import { saveTag } from '../../src/library/naming';
 import { ACCENT_COLORS } from '../../src/theme';

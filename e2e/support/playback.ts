@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { VoicePrefs } from '../../src/stores/voiceStore';
+import type { VoicePrefs } from '../../src/speech/voiceStore';
 import { getNowPlaying, launchCarDisplay, submitSpokenRequest } from './carDisplay';
 import { queueArticles } from './library';
 import { launchApp } from './navigation';

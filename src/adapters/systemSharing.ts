@@ -1,6 +1,6 @@
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { AppState, Linking, Share } from 'react-native';
-import type { SharingAdapters } from '../articles/createImportService';
+import type { SharingAdapters } from '../library/createImportService';
 
 export const systemSharing: SharingAdapters = {
   // On Android, expo-sharing sends only files.

@@ -4,8 +4,7 @@ import { uniqBy } from 'es-toolkit/array';
 import pLimit from 'p-limit';
 import type { CoreServices } from '../core/createCoreServices';
 import type { FileLocation } from '../core/fileStore';
-import { listExistingArticleIds } from '../database/repositories/articleLookupRepository';
-import { getArticle } from '../database/repositories/articleRepository';
+import { getArticle, listExistingArticleIds } from '../database/repositories/articleRepository';
 import { type ArticleImage, listImages } from './blocks';
 import { buildArticleDocument, getLeadImage } from './buildArticleDocument';
 

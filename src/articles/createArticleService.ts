@@ -1,7 +1,6 @@
 import { chunk } from 'es-toolkit/array';
 import type { CoreServices } from '../core/createCoreServices';
-import { setArticlesSaved } from '../database/repositories/articleStateRepository';
-import { listDueExtractionIds } from '../database/repositories/extractionRepository';
+import { listDueExtractionIds, setArticlesSaved } from '../database/repositories/articleRepository';
 import { type ArticleImages, createArticleImages } from './createArticleImages';
 import { createScheduler } from './createScheduler';
 import {

@@ -1,10 +1,10 @@
 import { ApiError, type ApiErrorCode, type ApiSchemas } from '../api/apiClient';
 import type { CoreServices } from '../core/createCoreServices';
-import { getArticle } from '../database/repositories/articleRepository';
 import {
+  getArticle,
   recordExtraction,
   recordExtractionFailure,
-} from '../database/repositories/extractionRepository';
+} from '../database/repositories/articleRepository';
 import { needsExtraction } from './buildArticleDocument';
 import { chooseFullText } from './chooseFullText';
 

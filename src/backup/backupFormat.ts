@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { voicePrefsSchema } from '../speech/voiceStore';
 import { settingsSchema } from '../stores/settingsStore';
-import { voicePrefsSchema } from '../stores/voiceStore';
 
 /** Increase it whenever a backup gains a table, a column or a setting. */
 export const BACKUP_FORMAT_VERSION = 1;

@@ -4,7 +4,7 @@ import type { Database } from '../database/createDatabase';
 import { feeds, pendingUnsubscriptions, syncSnapshots } from '../database/schema';
 import { articleSearch } from '../database/searchIndex';
 import { selectTuples } from '../database/selectRows';
-import { removeLogins } from '../feeds/urlLogins';
+import { removeLogins } from '../utils/urlLogins';
 import { countBackupRows, runWithAttachedBackup } from './attachedBackup';
 import { BACKUP_FORMAT_VERSION, type BackupManifest, manifestSchema } from './backupFormat';
 import { BACKUP_TABLES, idSequences, LIBRARY_TABLES, searchText } from './backupTables';

@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit/math';
 import type { Database } from '../database/createDatabase';
-import { listShowEpisodes } from '../database/repositories/episodeListRepository';
+import { listShowEpisodes } from '../database/repositories/episodeRepository';
 import { listSubscribedFeeds } from '../database/repositories/feedRepository';
-import { type FeedWithCount, loadSources } from '../library/sourceTree';
+import { type FeedWithCount, loadFeedTree } from '../feeds/feedTree';
 import type { Feed } from '../types';
 import { formatCount, joinMetadata } from '../utils/formatting';
 import { type MediaNode, parseMediaId } from './mediaIds';
@@ -74,7 +74,7 @@ function describeContents(feeds: FeedWithCount[]): string {
 }
 
 async function listFeedItems(database: Database): Promise<MediaItem[]> {
-  const feeds = (await loadSources(database)).feeds.filter(isTextFeed);
+  const feeds = (await loadFeedTree(database)).feeds.filter(isTextFeed);
   // A moving car truncates its lists, so feeds with something to play come first.
   feeds.sort((first, second) => Math.sign(second.unreadCount) - Math.sign(first.unreadCount));
   const subtitle = describeContents(feeds);
@@ -91,7 +91,7 @@ async function listFeedItems(database: Database): Promise<MediaItem[]> {
 }
 
 async function listFolderItems(database: Database): Promise<MediaItem[]> {
-  const { folders, feeds } = await loadSources(database);
+  const { folders, feeds } = await loadFeedTree(database);
   return folders.map(({ id, name }) => {
     const subtitle = describeContents(feeds.filter((feed) => feed.folderId === id));
     return buildBrowsableItem({ type: 'folder', id }, { title: name, subtitle });

@@ -1,4 +1,4 @@
-import type { QueueEntry } from '../database/repositories/queueEntryRepository';
+import type { QueueEntry } from '../database/repositories/queueRepository';
 import { queueItems, summaries } from '../database/schema';
 import { subscribeToTables } from '../database/subscribeToTables';
 import type { CarDependencies } from './carDependencies';

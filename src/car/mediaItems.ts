@@ -1,6 +1,6 @@
-import type { ArticleListItem } from '../database/repositories/articleListRepository';
-import type { EpisodeListItem } from '../database/repositories/episodeListRepository';
-import type { QueueEntry } from '../database/repositories/queueEntryRepository';
+import type { ArticleListItem } from '../database/repositories/articleRepository';
+import type { EpisodeListItem } from '../database/repositories/episodeRepository';
+import type { QueueEntry } from '../database/repositories/queueRepository';
 import { describeProgress } from '../podcasts/describeEpisode';
 import { formatDay, joinMetadata } from '../utils/formatting';
 import { formatMediaId, formatPlayableId, type MediaNode } from './mediaIds';
@@ -45,6 +45,6 @@ export function buildEpisodeItem(episode: EpisodeListItem): MediaItem {
 export function buildQueueItem(entry: QueueEntry): MediaItem {
   return buildPlayableItem(
     { type: entry.refType, id: entry.refId },
-    { title: entry.title, subtitle: entry.sourceTitle, artworkUrl: entry.imageUrl },
+    { title: entry.title, subtitle: entry.sourceName, artworkUrl: entry.imageUrl },
   );
 }

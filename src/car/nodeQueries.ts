@@ -3,8 +3,8 @@ import {
   type ArticleFilter,
   type ArticleListItem,
   listArticles,
-} from '../database/repositories/articleListRepository';
-import { listQueueEntries, type QueueEntry } from '../database/repositories/queueEntryRepository';
+} from '../database/repositories/articleRepository';
+import { listQueueEntries, type QueueEntry } from '../database/repositories/queueRepository';
 import type { MediaNode } from './mediaIds';
 
 /** The maximum count of articles or queue items that a car lists or queues at once. */

@@ -1,5 +1,5 @@
 import type { Database } from '../database/createDatabase';
-import { findEpisodeToPlay } from '../database/repositories/showRepository';
+import { findEpisodeToPlay } from '../database/repositories/episodeRepository';
 import type { PlaybackService } from '../playback/playbackService';
 import type { QueueRef } from '../types';
 import { UserError } from '../utils/userError';

@@ -1,6 +1,6 @@
-import type { QueueEntry } from '../database/repositories/queueEntryRepository';
-import { isSameRef } from '../playback/isSameRef';
-import type { PlaybackState } from '../stores/playbackStore';
+import type { QueueEntry } from '../database/repositories/queueRepository';
+import type { PlaybackState } from '../playback/playbackStore';
+import { isSameRef } from '../queue/queueRefs';
 import { buildQueueItem } from './mediaItems';
 import type { SessionState } from './mediaSession';
 

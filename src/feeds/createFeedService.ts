@@ -1,10 +1,10 @@
 import { subDays } from 'date-fns/subDays';
 import type { CoreServices } from '../core/createCoreServices';
-import { deleteExpiredArticles } from '../database/repositories/retentionRepository';
+import { assertOnline } from '../core/network';
+import { deleteExpiredArticles } from '../database/repositories/articleRepository';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import type { Feed } from '../types';
 import { createEmitter, type Emitter } from '../utils/createEmitter';
-import { assertOnline } from '../utils/network';
 import { UserError } from '../utils/userError';
 import { addSiteIcon } from './discovery/addSiteIcon';
 import { discoverFeed, type FeedPreview } from './discovery/discoverFeed';

@@ -2,10 +2,10 @@ import { generateOpml, type Opml } from 'feedsmith';
 import type { CoreServices } from '../core/createCoreServices';
 import { listSubscribedFeeds } from '../database/repositories/feedRepository';
 import { listFolders } from '../database/repositories/folderRepository';
-import { isSyntheticUrl } from '../sync/syntheticUrls';
 import type { Feed, Folder } from '../types';
+import { removeLogins } from '../utils/urlLogins';
 import { UserError } from '../utils/userError';
-import { removeLogins } from './urlLogins';
+import { isSyntheticUrl } from './syntheticUrls';
 
 const FILE_NAME = 'Earshot sources.opml';
 

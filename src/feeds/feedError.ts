@@ -51,7 +51,7 @@ export class FeedError extends UserError {
 }
 
 /** For `Promise.catch`: makes a `FeedError` the result and rethrows any other error. */
-export function returnFeedError(error: unknown): FeedError {
+export function rethrowUnlessFeedError(error: unknown): FeedError {
   if (error instanceof FeedError) return error;
   throw error;
 }

@@ -3,7 +3,7 @@ import type { CoreServices } from '../core/createCoreServices';
 import { updateFeeds } from '../database/repositories/feedRepository';
 import type { Feed } from '../types';
 import { addSiteIcon } from './discovery/addSiteIcon';
-import { FeedError, returnFeedError } from './feedError';
+import { FeedError, rethrowUnlessFeedError } from './feedError';
 import { createRequestLimiter } from './fetching/createRequestLimiter';
 import { type FetchDependencies, fetchFeed } from './fetching/fetchFeed';
 import { getSuccessState, isWaitingForRetry } from './storing/fetchState';
@@ -37,7 +37,7 @@ export async function identifyFeeds(
 /** Returns the feed's URL after any permanent redirect. */
 async function identifyFeed(dependencies: Dependencies, feed: Feed): Promise<string> {
   const { database, httpClient, networkMonitor } = dependencies;
-  const result = await fetchFeed(dependencies, feed.url).catch(returnFeedError);
+  const result = await fetchFeed(dependencies, feed.url).catch(rethrowUnlessFeedError);
   if (result instanceof FeedError) {
     // No error is recorded, because the service may reach a feed that the phone cannot.
     const retryAfter = networkMonitor.getState().isOnline ? addDays(new Date(), 1) : null;

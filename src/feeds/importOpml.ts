@@ -8,7 +8,7 @@ import { formatCount } from '../utils/formatting';
 import { getDisplayHost } from '../utils/urls';
 import { addSiteIcon } from './discovery/addSiteIcon';
 import { isYoutubeUrl } from './discovery/youtubeUrls';
-import { FeedError, returnFeedError } from './feedError';
+import { FeedError, rethrowUnlessFeedError } from './feedError';
 import { createRequestLimiter } from './fetching/createRequestLimiter';
 import { type FetchDependencies, fetchFeed } from './fetching/fetchFeed';
 import { getFeedUrlKey } from './getFeedUrlKey';
@@ -105,7 +105,7 @@ async function importEntry(
   folderId: number | undefined,
 ): Promise<EntryResult> {
   const { database, httpClient } = dependencies;
-  const result = await fetchFeed(dependencies, entry.url).catch(returnFeedError);
+  const result = await fetchFeed(dependencies, entry.url).catch(rethrowUnlessFeedError);
   if (!(result instanceof FeedError)) {
     const fetched = await addSiteIcon(httpClient, result);
     const options = { title: entry.title, folderId };

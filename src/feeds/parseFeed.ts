@@ -1,3 +1,4 @@
+import { removeLogins } from '../utils/urlLogins';
 import { resolveHttpUrl } from '../utils/urls';
 import { FeedError } from './feedError';
 import { MAX_FEED_BYTES, MAX_FEED_ITEM_COUNT } from './limits';
@@ -9,7 +10,6 @@ import { parseJsonBatches } from './parsing/parseJsonBatches';
 import { parseXmlBatches } from './parsing/parseXmlBatches';
 import type { RawFeed } from './parsing/rawFeed';
 import { BATCH_LENGTH } from './parsing/splitXml';
-import { removeLogins } from './urlLogins';
 
 export interface ParsedFeed {
   kind: FeedKind;

@@ -3,7 +3,7 @@ import type { Database } from '../database/createDatabase';
 import { listSubscribedFeeds, updateFeeds } from '../database/repositories/feedRepository';
 import type { Feed } from '../types';
 import { addSiteIcon } from './discovery/addSiteIcon';
-import { type FeedError, returnFeedError } from './feedError';
+import { type FeedError, rethrowUnlessFeedError } from './feedError';
 import { createRequestLimiter } from './fetching/createRequestLimiter';
 import { type Download, downloadDocument } from './fetching/downloadDocument';
 import { type FetchDependencies, type FetchedFeed, parseDownload } from './fetching/fetchFeed';
@@ -43,7 +43,7 @@ export async function refreshFeed(
     await database.transaction((transaction) => storeRefresh(transaction, feed, download, fetched));
     return null;
   } catch (error) {
-    const feedError = returnFeedError(error);
+    const feedError = rethrowUnlessFeedError(error);
     // A connection that was lost during the refresh is no fault of the feed.
     if (networkMonitor.getState().isOnline) {
       await updateFeeds(database, [feed.id], getFailureState(feedError, feed.failingSince));

@@ -1,12 +1,12 @@
 import { chunk } from 'es-toolkit/array';
 import type { Database } from '../database/createDatabase';
 import {
+  advanceFilterRule,
   insertHideMatches,
   insertMarkReadMatches,
   listFilterCandidates,
   listUnfilteredArticleIds,
-} from '../database/repositories/filterMatchRepository';
-import { advanceFilterRule } from '../database/repositories/filterRuleRepository';
+} from '../database/repositories/filterRuleRepository';
 import type { FilterRule } from '../types';
 import { compileCondition } from './compileCondition';
 

@@ -3,7 +3,7 @@ import {
   type FilterCandidate,
   listFilterCandidates,
   listNewestArticleIds,
-} from '../database/repositories/filterMatchRepository';
+} from '../database/repositories/filterRuleRepository';
 import { compileCondition, type FilterCondition } from './compileCondition';
 
 export interface FilterPreview {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Link from 'lucide-react-native/icons/link';
-import type { Action } from '../components/Button';
+import type { Action } from '../types';
 
 /** The alternative that is offered when the catalog has no result. */
 export function useAddByUrlAction(): Action {

@@ -1,4 +1,4 @@
-import { isSameRef } from '../playback/isSameRef';
+import { isSameRef } from '../queue/queueRefs';
 import type { QueueRef } from '../types';
 import { usePlaybackState } from './usePlaybackState';
 

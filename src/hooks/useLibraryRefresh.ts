@@ -9,7 +9,7 @@ interface LibraryRefresh {
 export function useLibraryRefresh(onStart?: () => void): LibraryRefresh {
   const { library } = useServices();
   const { isPending, mutate } = useMutation({
-    mutationFn: () => library.refreshOnRequest(),
+    mutationFn: () => library.fetchNewArticles(),
     onMutate: onStart,
   });
   return { isRefreshing: isPending, refreshLibrary: mutate };

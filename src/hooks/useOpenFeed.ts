@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ArticleFilter } from '../database/repositories/articleListRepository';
+import type { ArticleFilter } from '../database/repositories/articleRepository';
 import type { Feed } from '../types';
 import { useShowArticles } from './useShowArticles';
 

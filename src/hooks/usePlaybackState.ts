@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { PlaybackState } from '../stores/playbackStore';
+import type { PlaybackState } from '../playback/playbackStore';
 import { useServices } from './useServices';
 
 export function usePlaybackState<Selection>(

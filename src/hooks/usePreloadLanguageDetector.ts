@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { loadLanguageDetector } from '../speech/detectLanguage';
+import { loadLanguageDetector } from '../articles/detectLanguage';
 
 /** After the first screen is painted, and before the user has chosen an article from it. */
 const PRELOAD_DELAY_MS = 1000;

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { QueueEntry } from '../database/repositories/queueEntryRepository';
-import type { RemovedItem } from '../database/repositories/queueRepository';
+import type { QueueEntry, RemovedItem } from '../database/repositories/queueRepository';
 import type { QueueRef } from '../types';
 import { useServices } from './useServices';
 

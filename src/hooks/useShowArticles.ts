@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ArticleFilter } from '../database/repositories/articleListRepository';
+import type { ArticleFilter } from '../database/repositories/articleRepository';
 
 /** Returns a function that goes to Home and replaces its filter. */
 export function useShowArticles(): (filter: ArticleFilter) => void {

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { VoicePrefs } from '../stores/voiceStore';
+import type { VoicePrefs } from '../speech/voiceStore';
 import { useServices } from './useServices';
 
 export function useVoicePrefs<Selection>(selector: (prefs: VoicePrefs) => Selection): Selection {

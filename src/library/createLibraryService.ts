@@ -1,5 +1,6 @@
 import type { ArticleService } from '../articles/createArticleService';
 import type { CoreServices } from '../core/createCoreServices';
+import { subscribeToReconnection } from '../core/network';
 import type { EntitlementService } from '../entitlements/createEntitlementService';
 import type { FeedService } from '../feeds/createFeedService';
 import type { FilterService } from '../filters/createFilterService';
@@ -8,14 +9,13 @@ import type { OfflineService } from '../offline/createOfflineService';
 import type { PodcastService } from '../podcasts/createPodcastService';
 import type { SyncService } from '../sync/createSyncService';
 import type { TranslationService } from '../translation/createTranslationService';
-import { subscribeToReconnection } from '../utils/network';
 import { UserError } from '../utils/userError';
 
 export interface LibraryService {
   /** Fetches new articles and does all the work that follows from them. */
   refreshLibrary(): Promise<void>;
   /** Like `refreshLibrary`, but resolves once the articles are listed, and rejects offline. */
-  refreshOnRequest(): Promise<void>;
+  fetchNewArticles(): Promise<void>;
 }
 
 interface Dependencies extends Pick<CoreServices, 'ready' | 'networkMonitor'> {
@@ -64,7 +64,7 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
     async refreshLibrary() {
       await runSteps([() => notifications.refreshAndNotify(fetchArticles), ...followUpSteps]);
     },
-    async refreshOnRequest() {
+    async fetchNewArticles() {
       if (!networkMonitor.getState().isOnline) throw new UserError('Offline');
       await fetchArticles();
       void runSteps(followUpSteps);

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 import type { CoreServices } from '../core/createCoreServices';
 import type { DirectoryName } from '../core/fileStore';
-import { getLibraryUsage } from '../database/repositories/storageRepository';
+import { getLibraryUsage } from '../database/getLibraryUsage';
 
 export interface StorageUsage {
   articleCount: number;

@@ -9,7 +9,7 @@ import {
 } from '../database/repositories/folderRepository';
 import { listTags, upsertTag } from '../database/repositories/tagRepository';
 import type { Tag } from '../types';
-import { validateName } from './validateName';
+import { validateName } from '../utils/validateName';
 
 /** Without `id`, a new entity. */
 interface NamedEntity {

@@ -1,5 +1,5 @@
 import type { CoreServices } from '../core/createCoreServices';
-import { subscribeToReconnection } from '../utils/network';
+import { subscribeToReconnection } from '../core/network';
 import type { LibraryService } from './createLibraryService';
 
 export const REFRESH_INTERVAL_MINUTES = 30;

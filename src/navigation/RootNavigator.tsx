@@ -31,7 +31,7 @@ import { TranslationSettingsScreen } from '../screens/TranslationSettingsScreen'
 import { VoiceSettingsScreen } from '../screens/VoiceSettingsScreen';
 import { useColors } from '../theme';
 import { createNavigationTheme } from '../theme/libraryThemes';
-import type { StackParams } from './routes';
+import type { StackParams } from '../types';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { MiniPlayer } from '../components/MiniPlayer';
 import { useIsTablet } from '../hooks/useIsTablet';
-import type { TabParams } from './routes';
+import type { TabParams } from '../types';
 import { useStyles } from './TabBar.styles';
 import { TabButton } from './TabButton';
 

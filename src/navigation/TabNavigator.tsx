@@ -7,7 +7,7 @@ import { PlaylistScreen } from '../screens/PlaylistScreen';
 import { PodcastsScreen } from '../screens/PodcastsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SourcesScreen } from '../screens/SourcesScreen';
-import type { TabParams } from './routes';
+import type { TabParams } from '../types';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();

@@ -1,9 +1,6 @@
 import pLimit from 'p-limit';
 import type { CoreServices } from '../core/createCoreServices';
-import {
-  getRefreshBaseline,
-  listArticlesSince,
-} from '../database/repositories/newArticleRepository';
+import { getRefreshBaseline, listArticlesSince } from '../database/repositories/articleRepository';
 import type { EntitlementService } from '../entitlements/createEntitlementService';
 import { groupAsTotal, groupByFeed } from './groupArticles';
 import type { Notifier } from './notifier';

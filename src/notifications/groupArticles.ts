@@ -1,4 +1,4 @@
-import type { ArrivedArticle } from '../database/repositories/newArticleRepository';
+import type { ArrivedArticle } from '../database/repositories/articleRepository';
 import type { ArticleGroup } from './notifier';
 
 /** The free tier's grouping, which ignores each feed's alert settings. */

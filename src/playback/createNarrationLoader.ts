@@ -1,10 +1,10 @@
-import { createTextBlock } from '../articles/blocks';
-import { type ArticleDocument, buildArticleDocument } from '../articles/buildArticleDocument';
+import { buildArticleDocument } from '../articles/buildArticleDocument';
 import type { Database } from '../database/createDatabase';
 import { getArticle } from '../database/repositories/articleRepository';
 import { getSummary } from '../database/repositories/summaryRepository';
-import type { QueueRef, Summary } from '../types';
-import { buildNarration, type Narration } from './narration';
+import { buildNarration, type Narration } from '../narration/buildNarration';
+import { buildSummaryDocument } from '../summaries/buildSummaryDocument';
+import type { QueueRef } from '../types';
 
 /**
  * Returns the same object for as long as the stored text is unchanged, and null for an episode or
@@ -46,10 +46,4 @@ export function createNarrationLoader(database: Database): NarrationLoader {
     if (refType === 'episode') return null;
     return refType === 'article' ? loadArticle(refId) : loadSummary(refId);
   };
-}
-
-export function buildSummaryDocument({ title, text }: Summary): ArticleDocument {
-  const paragraphs = text.split(/\n\s*\n/).map((paragraph) => paragraph.trim());
-  const blocks = paragraphs.filter(Boolean).map(createTextBlock);
-  return { title, sourceName: 'Summary', blocks, isExcerpt: false, translatedLanguage: null };
 }

@@ -1,9 +1,9 @@
 import { getVoiceSample } from '../speech/getVoiceSample';
 import type { VoiceOption } from '../speech/voice';
-import { selectIsPlaying } from '../stores/playbackStore';
 import type { PlaybackEngine } from './createPlaybackEngine';
 import type { EngineContext } from './engineContext';
 import type { Passage, PlaybackService } from './playbackService';
+import { selectIsPlaying } from './playbackStore';
 import { listUpcomingPhrases, speakUtterance } from './speakUtterance';
 
 /** Creates the commands that speak outside the queue. */

@@ -1,12 +1,15 @@
-import { getNextEntry, type QueueEntry } from '../database/repositories/queueEntryRepository';
-import { upsertQueueItems } from '../database/repositories/queueRepository';
-import { type PlaybackStatus, selectIsPlaying } from '../stores/playbackStore';
+import {
+  getNextEntry,
+  type QueueEntry,
+  upsertQueueItems,
+} from '../database/repositories/queueRepository';
+import { finishItem } from '../queue/queueEdits';
 import { getUserMessage } from '../utils/userError';
 import type { QueueTracker } from './createQueueTracker';
 import type { EngineContext } from './engineContext';
+import { type PlaybackStatus, selectIsPlaying } from './playbackStore';
 import { playEpisode } from './playEpisode';
 import { playNarration } from './playNarration';
-import { finishItem } from './queueOperations';
 
 /**
  * Plays the store's current item from the store's position. Every sound belongs to one

@@ -1,4 +1,3 @@
-import { createPlaybackStore } from '../stores/playbackStore';
 import { createNarrationLoader } from './createNarrationLoader';
 import { createPassageCommands } from './createPassageCommands';
 import { createPlaybackEngine } from './createPlaybackEngine';
@@ -9,6 +8,7 @@ import type { PlaybackDependencies } from './engineContext';
 import { pauseAtSleepDeadline, pauseOnInterruptions, restartOnChanges } from './engineTriggers';
 import { persistPositions } from './persistPositions';
 import type { PlaybackService } from './playbackService';
+import { createPlaybackStore } from './playbackStore';
 import { createSleepTimer } from './sleepTimer';
 
 export function createPlaybackService(dependencies: PlaybackDependencies): PlaybackService {

@@ -4,14 +4,15 @@ import {
   deleteQueueItems,
   restoreQueueItems,
 } from '../database/repositories/queueRepository';
+import { findIndexAtPosition } from '../narration/findUtterances';
+import { appendItems, insertItemsNext, moveItem, prependItems } from '../queue/queueEdits';
+import { isSameRef } from '../queue/queueRefs';
 import type { QueueRef } from '../types';
 import type { PlaybackEngine } from './createPlaybackEngine';
 import type { QueueTracker } from './createQueueTracker';
 import type { EngineContext } from './engineContext';
-import { isSameRef } from './isSameRef';
-import { buildNarrationState, findIndexAtPosition } from './narrationPositions';
+import { buildNarrationState } from './narrationPositions';
 import type { QueueCommands } from './playbackService';
-import { appendItems, insertItemsNext, moveItem, prependItems } from './queueOperations';
 
 export function createQueueCommands(
   { articles, database, store }: EngineContext,

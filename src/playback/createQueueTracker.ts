@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { QUEUE_ENTRY_TABLES } from '../database/repositories/queueEntryRepository';
+import { QUEUE_ENTRY_TABLES } from '../database/repositories/queueRepository';
 import { narrationPositions } from '../database/schema';
 import { subscribeToTables } from '../database/subscribeToTables';
 import type { EngineContext } from './engineContext';

@@ -1,16 +1,16 @@
 import { clamp } from 'es-toolkit/math';
-import type { QueueEntry } from '../database/repositories/queueEntryRepository';
-import { listPlayedItems } from '../database/repositories/queueRepository';
+import { listPlayedItems, type QueueEntry } from '../database/repositories/queueRepository';
 import { updateShowPrefs } from '../database/repositories/showRepository';
 import { setSummarySaved } from '../database/repositories/summaryRepository';
-import { type ItemState, selectIsPlaying } from '../stores/playbackStore';
-import { normalizeSpeed } from '../stores/voiceStore';
+import { findIndexAtTime } from '../narration/findUtterances';
+import { finishItem, prependItems } from '../queue/queueEdits';
+import { normalizeSpeed } from '../speech/voiceStore';
 import type { PlaybackEngine } from './createPlaybackEngine';
 import type { QueueTracker } from './createQueueTracker';
 import type { EngineContext } from './engineContext';
-import { buildNarrationState, findIndexAtTime } from './narrationPositions';
+import { buildNarrationState } from './narrationPositions';
 import { SEEK_STEP_SEC, type TransportCommands } from './playbackService';
-import { finishItem, prependItems } from './queueOperations';
+import { type ItemState, selectIsPlaying } from './playbackStore';
 
 /** Past this position, "previous" restarts the current item. */
 const RESTART_THRESHOLD_SEC = 5;

@@ -3,8 +3,8 @@ import type { CoreServices } from '../core/createCoreServices';
 import type { PodcastService } from '../podcasts/createPodcastService';
 import type { AudioPlayer } from '../speech/audioPlayer';
 import type { SpeechService } from '../speech/createSpeechService';
-import type { PlaybackStore } from '../stores/playbackStore';
 import type { NarrationLoader } from './createNarrationLoader';
+import type { PlaybackStore } from './playbackStore';
 
 export interface PlaybackDependencies extends Pick<
   CoreServices,

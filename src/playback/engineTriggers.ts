@@ -1,7 +1,7 @@
-import { type PlaybackState, selectCurrentUtterance } from '../stores/playbackStore';
+import { isSameRef } from '../queue/queueRefs';
 import type { PlaybackEngine } from './createPlaybackEngine';
 import type { EngineContext } from './engineContext';
-import { isSameRef } from './isSameRef';
+import { type PlaybackState, selectCurrentUtterance } from './playbackStore';
 import { isExpired } from './sleepTimer';
 
 /** Makes a change of item, text, speed, pitch or voice audible at once. */

@@ -4,10 +4,10 @@ export function formatSpeed(speed: number): string {
 }
 
 /** "4:01", "1:02:15". */
-export function formatTimecode(totalSeconds: number): string {
-  const hours = Math.floor(totalSeconds / 3600);
-  const minutes = Math.floor(totalSeconds / 60) % 60;
-  const seconds = padTwoDigits(Math.floor(totalSeconds) % 60);
+export function formatTimecode(totalSec: number): string {
+  const hours = Math.floor(totalSec / 3600);
+  const minutes = Math.floor(totalSec / 60) % 60;
+  const seconds = padTwoDigits(Math.floor(totalSec) % 60);
   return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
 

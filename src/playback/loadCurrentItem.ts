@@ -1,11 +1,15 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { ArticleDocument } from '../articles/buildArticleDocument';
-import { getNarrationPosition } from '../database/repositories/narrationPositionRepository';
-import { getCurrentEntry, type QueueEntry } from '../database/repositories/queueEntryRepository';
-import { EMPTY_ITEM_STATE, type ItemState, selectCurrentUtterance } from '../stores/playbackStore';
+import {
+  getCurrentEntry,
+  getNarrationPosition,
+  type QueueEntry,
+} from '../database/repositories/queueRepository';
+import { findSameUtteranceIndex } from '../narration/findUtterances';
+import { isSameRef } from '../queue/queueRefs';
 import type { EngineContext } from './engineContext';
-import { isSameRef } from './isSameRef';
-import { buildNarrationState, findSameUtteranceIndex } from './narrationPositions';
+import { buildNarrationState } from './narrationPositions';
+import { EMPTY_ITEM_STATE, type ItemState, selectCurrentUtterance } from './playbackStore';
 
 /** Brings the store up to date with the first unfinished item of the stored queue. */
 export async function loadCurrentItem(context: EngineContext): Promise<void> {

@@ -1,12 +1,8 @@
-import { saveEpisodeProgress } from '../database/repositories/episodeProgressRepository';
-import { saveNarrationPosition } from '../database/repositories/narrationPositionRepository';
-import {
-  type PlaybackState,
-  selectCurrentUtterance,
-  selectProgress,
-} from '../stores/playbackStore';
+import { saveEpisodeProgress } from '../database/repositories/episodeRepository';
+import { saveNarrationPosition } from '../database/repositories/queueRepository';
+import { isSameRef } from '../queue/queueRefs';
 import type { EngineContext } from './engineContext';
-import { isSameRef } from './isSameRef';
+import { type PlaybackState, selectCurrentUtterance, selectProgress } from './playbackStore';
 
 const EPISODE_SAVE_INTERVAL_SEC = 5;
 const PLAYED_PROGRESS = 0.95;

@@ -1,4 +1,4 @@
-import { getEpisode } from '../database/repositories/episodeProgressRepository';
+import { getEpisode } from '../database/repositories/episodeRepository';
 import type { AudioProgress } from '../speech/audioPlayer';
 import { UserError } from '../utils/userError';
 import type { EngineContext } from './engineContext';

@@ -1,10 +1,11 @@
-import { getNextEntry } from '../database/repositories/queueEntryRepository';
+import { getNextEntry } from '../database/repositories/queueRepository';
+import type { Narration } from '../narration/buildNarration';
+import { findFirstNewIndex } from '../narration/findUtterances';
 import type { Phrase } from '../speech/createSpeaker';
 import { UserError } from '../utils/userError';
 import type { QueueTracker } from './createQueueTracker';
 import type { EngineContext } from './engineContext';
-import type { Narration } from './narration';
-import { buildNarrationState, findFirstNewIndex } from './narrationPositions';
+import { buildNarrationState } from './narrationPositions';
 import { listUpcomingPhrases, PREPARED_PHRASE_COUNT, speakUtterance } from './speakUtterance';
 
 const FULL_TEXT_TIMEOUT_MS = 6000;

@@ -1,9 +1,9 @@
 import type { RemovedItem } from '../database/repositories/queueRepository';
+import type { TextPosition, Utterance } from '../narration/buildNarration';
 import type { VoiceOption } from '../speech/voice';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
-import type { PlaybackState } from '../stores/playbackStore';
 import type { QueueRef } from '../types';
-import type { TextPosition, Utterance } from './narration';
+import type { PlaybackState } from './playbackStore';
 import type { SleepDuration } from './sleepTimer';
 
 /** Speech outside the queue. */

@@ -1,6 +1,6 @@
+import type { Narration } from '../narration/buildNarration';
 import type { Phrase, SpeechOptions } from '../speech/createSpeaker';
 import type { SpeechService } from '../speech/createSpeechService';
-import type { Narration } from './narration';
 
 type UtteranceList = Pick<Narration, 'language' | 'utterances'>;
 

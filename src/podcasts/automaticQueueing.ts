@@ -1,7 +1,7 @@
 import type { Database } from '../database/createDatabase';
-import { listShowEpisodes } from '../database/repositories/episodeListRepository';
-import { listEpisodesToQueue, updateShowPrefs } from '../database/repositories/showRepository';
-import { appendItems } from '../playback/queueOperations';
+import { listEpisodesToQueue, listShowEpisodes } from '../database/repositories/episodeRepository';
+import { updateShowPrefs } from '../database/repositories/showRepository';
+import { appendItems } from '../queue/queueEdits';
 
 /** Enabling it queues none of the episodes that the show already has. */
 export async function setAutomaticQueueing(

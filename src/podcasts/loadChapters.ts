@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { CoreServices } from '../core/createCoreServices';
-import { getEpisode } from '../database/repositories/episodeProgressRepository';
-import { saveChapters } from '../database/repositories/episodeStateRepository';
+import { getEpisode, saveChapters } from '../database/repositories/episodeRepository';
 import type { Chapter } from '../database/schema';
 import { FeedError } from '../feeds/feedError';
 import { downloadDocument } from '../feeds/fetching/downloadDocument';

@@ -1,12 +1,12 @@
 import type { ArticleService } from '../articles/createArticleService';
 import type { CoreServices } from '../core/createCoreServices';
+import { assertOnline } from '../core/network';
 import type { Database } from '../database/createDatabase';
 import { upsertDownload } from '../database/repositories/episodeDownloadRepository';
-import { getEpisode } from '../database/repositories/episodeProgressRepository';
-import { listOfflineQueueItems } from '../database/repositories/offlineQueueRepository';
+import { getEpisode } from '../database/repositories/episodeRepository';
+import { listOfflineQueueItems } from '../database/repositories/queueRepository';
 import type { QueueRef } from '../types';
 import { formatCount } from '../utils/formatting';
-import { assertOnline } from '../utils/network';
 import { UserError } from '../utils/userError';
 import { buildFileName } from './episodeFiles';
 import { getNetworkRestriction } from './networkRestriction';

@@ -1,5 +1,5 @@
 import { sum } from 'es-toolkit/math';
-import type { OfflineQueueItem } from '../database/repositories/offlineQueueRepository';
+import type { OfflineQueueItem } from '../database/repositories/queueRepository';
 import type { DownloadPercentages } from './createDownloadWorker';
 import { isFailedDownload } from './describeEpisode';
 

@@ -1,11 +1,11 @@
 import pLimit from 'p-limit';
 import type { Notices } from '../core/notices';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
-import type { VoicePrefs } from '../stores/voiceStore';
 import { UserError } from '../utils/userError';
 import type { SilencePlayer } from './createSilencePlayer';
 import type { VoiceResolver } from './createVoiceResolver';
 import type { SpeechRequest, Voice, VoiceOption, VoiceSource } from './voice';
+import type { VoicePrefs } from './voiceStore';
 
 export interface Phrase {
   text: string;

@@ -1,6 +1,5 @@
 import type { CoreServices } from '../core/createCoreServices';
 import type { PersistedStore } from '../stores/createPersistedStore';
-import { createVoiceStore, type VoicePrefs } from '../stores/voiceStore';
 import type { AudioPlayer } from './audioPlayer';
 import { type ClipCache, createClipCache } from './createClipCache';
 import { type ClipOutput, createClipVoice } from './createClipVoice';
@@ -10,6 +9,7 @@ import { createSpeaker, type Speaker } from './createSpeaker';
 import { createVoiceCatalog, type VoiceCatalog } from './createVoiceCatalog';
 import { createVoiceResolver } from './createVoiceResolver';
 import type { Voice } from './voice';
+import { createVoiceStore, type VoicePrefs } from './voiceStore';
 
 export interface SpeechAdapters {
   audioPlayer: AudioPlayer;

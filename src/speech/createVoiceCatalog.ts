@@ -1,8 +1,8 @@
 import type { PersistedStore } from '../stores/createPersistedStore';
-import type { VoicePrefs } from '../stores/voiceStore';
 import type { Locale } from '../utils/locales';
 import type { Voice, VoiceOption, VoiceSource } from './voice';
 import { getVoiceLanguage, nameVoices, sortVoices } from './voiceOptions';
+import type { VoicePrefs } from './voiceStore';
 
 export interface VoiceCatalog {
   /** Lists the voices of `source`, those of the user's country first. */

@@ -5,7 +5,7 @@ import type { ArticleService } from '../articles/createArticleService';
 import { parseBlocks } from '../articles/parseBlocks';
 import type { CoreServices } from '../core/createCoreServices';
 import type { Database } from '../database/createDatabase';
-import { listArticleTexts } from '../database/repositories/summarySourceRepository';
+import { listArticleTexts } from '../database/repositories/articleRepository';
 import type { Summary } from '../types';
 import { formatCount } from '../utils/formatting';
 import { UserError } from '../utils/userError';

@@ -1,6 +1,6 @@
 import type { Database } from '../database/createDatabase';
+import { listWeekArticleIds } from '../database/repositories/articleRepository';
 import { listSubscribedFeeds } from '../database/repositories/feedRepository';
-import { listWeekArticleIds } from '../database/repositories/summarySourceRepository';
 import type { Feed } from '../types';
 import { MAX_SUMMARY_ARTICLE_COUNT } from './loadSummarySource';
 

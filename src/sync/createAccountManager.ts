@@ -1,3 +1,4 @@
+import { assertOnline } from '../core/network';
 import {
   deleteAccount,
   insertAccount,
@@ -5,7 +6,6 @@ import {
   updateAccount,
 } from '../database/repositories/syncAccountRepository';
 import type { SyncAccount } from '../types';
-import { assertOnline } from '../utils/network';
 import { UserError } from '../utils/userError';
 import type { SyncScheduler } from './createSyncScheduler';
 import { buildSecretRef, type Credentials } from './credentials';

@@ -1,12 +1,11 @@
 import type { Database } from '../database/createDatabase';
 import { deleteFeeds, getFeed, listSubscribedFeeds } from '../database/repositories/feedRepository';
-import { listAccounts } from '../database/repositories/syncAccountRepository';
 import {
   insertPendingSubscription,
   insertPendingUnsubscription,
-  unlinkFeeds,
-} from '../database/repositories/syncedFeedRepository';
-import { hasLogin } from '../feeds/urlLogins';
+} from '../database/repositories/pendingSubscriptionRepository';
+import { listAccounts, unlinkFeeds } from '../database/repositories/syncAccountRepository';
+import { hasLogin } from '../utils/urlLogins';
 import type { SyncScheduler } from './createSyncScheduler';
 import { SERVICES } from './serviceTypes';
 import type { SyncDependencies } from './syncDependencies';

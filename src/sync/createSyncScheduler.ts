@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import { subscribeToReconnection } from '../core/network';
 import { countOutboxChanges } from '../database/repositories/outboxRepository';
 import { listAccounts } from '../database/repositories/syncAccountRepository';
 import { outboxChanges } from '../database/schema';
@@ -8,7 +9,6 @@ import type { Progress } from '../feeds/progressStore';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import type { SyncAccount } from '../types';
 import { createEmitter, type Emitter } from '../utils/createEmitter';
-import { subscribeToReconnection } from '../utils/network';
 import { type AccountWorker, createAccountWorker } from './engine/createAccountWorker';
 import { identifyAccountFeeds } from './identifyAccountFeeds';
 import { selectUnlockedAccounts } from './selectUnlockedAccounts';

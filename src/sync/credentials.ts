@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { SecretStore } from '../core/createCoreServices';
 import type { SyncAccount } from '../types';
+import { computeMd5 } from '../utils/computeMd5';
 import { parseTypedUrl } from '../utils/urls';
-import { computeMd5 } from './computeMd5';
 import { SERVICES, type ServiceType } from './serviceTypes';
 import { SyncError } from './syncError';
 

@@ -1,9 +1,9 @@
 import type { CoreServices } from '../core/createCoreServices';
-import { deleteShowArticles } from '../database/repositories/syncedArticleRepository';
-import { listAccountFeeds } from '../database/repositories/syncedFeedRepository';
+import { deleteShowArticles } from '../database/repositories/articleRepository';
+import { listAccountFeeds } from '../database/repositories/feedRepository';
 import type { FeedService } from '../feeds/createFeedService';
+import { isSyntheticUrl } from '../feeds/syntheticUrls';
 import { mergeRedirectedFeed } from './engine/mergeRedirectedFeed';
-import { isSyntheticUrl } from './syntheticUrls';
 
 interface Dependencies extends Pick<CoreServices, 'database' | 'networkMonitor'> {
   feeds: Pick<FeedService, 'identifyFeeds'>;

@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 import type { ArticleService } from '../articles/createArticleService';
 import type { CoreServices } from '../core/createCoreServices';
+import { listUntranslatedIds } from '../database/repositories/articleRepository';
 import { listSubscribedFeeds } from '../database/repositories/feedRepository';
-import { listUntranslatedIds } from '../database/repositories/translationRepository';
 import type { EntitlementService } from '../entitlements/createEntitlementService';
 import { UserError } from '../utils/userError';
 import type { LanguagePair } from './languages';

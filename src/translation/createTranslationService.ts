@@ -1,5 +1,5 @@
 import type { CoreServices } from '../core/createCoreServices';
-import { setTranslationActive } from '../database/repositories/translationRepository';
+import { setTranslationActive } from '../database/repositories/articleRepository';
 import {
   createFeedTranslator,
   type FeedTranslator,

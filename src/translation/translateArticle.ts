@@ -1,12 +1,12 @@
 import { type ArticleDocument, buildArticleDocument } from '../articles/buildArticleDocument';
+import { detectDocumentLanguage } from '../articles/detectLanguage';
 import { serializeBlocks } from '../articles/serializeBlocks';
 import type { Database } from '../database/createDatabase';
-import { getArticle } from '../database/repositories/articleRepository';
 import {
+  getArticle,
   setTranslationActive,
   storeTranslation,
-} from '../database/repositories/translationRepository';
-import { detectDocumentLanguage } from '../playback/narration';
+} from '../database/repositories/articleRepository';
 import type { ArticleContent } from '../types';
 import { UserError } from '../utils/userError';
 import type { ModelRegistry } from './createModelRegistry';

@@ -1,5 +1,5 @@
-import { createImportService } from '../../src/articles/createImportService';
 import { articles as articleTable } from '../../src/database/schema';
+import { createImportService } from '../../src/library/createImportService';
 import type { QueueRef } from '../../src/types';
 import { createFakeSharing } from '../fakes/createFakeSharing';
 import { createArticleFixture, EXTRACTED_PAGE } from './articleFixture';

@@ -4,7 +4,7 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { createBackupService } from '../../src/backup/createBackupService';
 import type { DatabaseFileStore } from '../../src/backup/databaseFileStore';
-import { createVoiceStore } from '../../src/stores/voiceStore';
+import { createVoiceStore } from '../../src/speech/voiceStore';
 import { createTestCore, type TestCore } from '../support/createTestCore';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 

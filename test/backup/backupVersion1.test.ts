@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { listQueueEntries } from '../../src/database/repositories/queueEntryRepository';
+import { listQueueEntries } from '../../src/database/repositories/queueRepository';
 import { createDatabaseFile, createDevice } from './backupFixtures';
 
 async function restoreVersion1() {

@@ -1,4 +1,4 @@
-import { searchArticles } from '../../src/database/repositories/articleSearchRepository';
+import { searchArticles } from '../../src/database/repositories/articleRepository';
 import { getUserMessage } from '../../src/utils/userError';
 import { insertTestArticle } from '../support/libraryFixtures';
 import { createDevice, createDeviceWithArticle } from './backupFixtures';

@@ -3,7 +3,7 @@ import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
 import { LIBRARY_TABLES } from '../../src/backup/backupTables';
 import type { Database } from '../../src/database/createDatabase';
-import { searchArticles } from '../../src/database/repositories/articleSearchRepository';
+import { searchArticles } from '../../src/database/repositories/articleRepository';
 import { UserError } from '../../src/utils/userError';
 import { createReleasedDatabase } from '../database/createReleasedDatabase';
 import { createFakeCoreAdapters } from '../fakes/createFakeCoreAdapters';

@@ -1,8 +1,11 @@
 import { readFileSync } from 'node:fs';
-import { getArticle, insertArticles } from '../../src/database/repositories/articleRepository';
-import { searchArticles } from '../../src/database/repositories/articleSearchRepository';
-import { insertManualArticle } from '../../src/database/repositories/manualArticleRepository';
-import { listQueueEntries } from '../../src/database/repositories/queueEntryRepository';
+import {
+  getArticle,
+  insertArticles,
+  insertManualArticle,
+  searchArticles,
+} from '../../src/database/repositories/articleRepository';
+import { listQueueEntries } from '../../src/database/repositories/queueRepository';
 import { articles, entitlements, queueItems, syncAccounts } from '../../src/database/schema';
 import { insertTestFeed } from '../support/libraryFixtures';
 import { createDevice, createDeviceWithArticle } from './backupFixtures';

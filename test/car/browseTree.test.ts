@@ -1,5 +1,5 @@
-import { setArticlesRead } from '../../src/database/repositories/articleStateRepository';
-import { saveEpisodeProgress } from '../../src/database/repositories/episodeProgressRepository';
+import { setArticlesRead } from '../../src/database/repositories/articleRepository';
+import { saveEpisodeProgress } from '../../src/database/repositories/episodeRepository';
 import { getOrCreateFolder } from '../../src/database/repositories/folderRepository';
 import { flushPromises } from '../support/createListener';
 import { createCarFixture } from './carFixture';

@@ -4,8 +4,8 @@ import { NarratedList } from '../../src/components/NarratedList';
 import { Paragraph } from '../../src/components/Paragraph';
 import type { Services } from '../../src/createServices';
 import { ServicesContext } from '../../src/hooks/useServices';
-import { buildNarration } from '../../src/playback/narration';
-import { createPlaybackStore, selectCurrentUtterance } from '../../src/stores/playbackStore';
+import { buildNarration } from '../../src/narration/buildNarration';
+import { createPlaybackStore, selectCurrentUtterance } from '../../src/playback/playbackStore';
 import { PALETTES } from '../../src/theme';
 
 // Jest has no layout engine, so the list is given a viewport that fits nine blocks.

@@ -1,12 +1,12 @@
 import type { Database } from '../../src/database/createDatabase';
 import {
   type ArticleFilter,
+  getUnreadCountsByFeedId,
   listArticles,
-} from '../../src/database/repositories/articleListRepository';
-import { setArticlesRead } from '../../src/database/repositories/articleStateRepository';
+  setArticlesRead,
+} from '../../src/database/repositories/articleRepository';
 import { getOrCreateFolder } from '../../src/database/repositories/folderRepository';
 import { addArticleTag, upsertTag } from '../../src/database/repositories/tagRepository';
-import { getUnreadCountsByFeedId } from '../../src/database/repositories/unreadCountRepository';
 import { createTestCore } from '../support/createTestCore';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 

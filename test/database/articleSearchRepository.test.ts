@@ -1,5 +1,4 @@
-import { storeFullText } from '../../src/database/repositories/articleRepository';
-import { searchArticles } from '../../src/database/repositories/articleSearchRepository';
+import { searchArticles, storeFullText } from '../../src/database/repositories/articleRepository';
 import { createTestCore } from '../support/createTestCore';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 

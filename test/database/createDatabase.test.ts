@@ -1,6 +1,6 @@
 import { createDatabase } from '../../src/database/createDatabase';
+import { getLibraryUsage } from '../../src/database/getLibraryUsage';
 import { getOrCreateFolder, listFolders } from '../../src/database/repositories/folderRepository';
-import { getLibraryUsage } from '../../src/database/repositories/storageRepository';
 import { folders } from '../../src/database/schema';
 import { createNodeSqlDriver } from '../support/createNodeSqlDriver';
 

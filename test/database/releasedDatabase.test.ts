@@ -1,5 +1,5 @@
 import { createDatabase } from '../../src/database/createDatabase';
-import { searchArticles } from '../../src/database/repositories/articleSearchRepository';
+import { searchArticles } from '../../src/database/repositories/articleRepository';
 import { articles, queueItems } from '../../src/database/schema';
 import { articleSearch } from '../../src/database/searchIndex';
 import type { SqlDriver } from '../../src/database/sqlDriver';

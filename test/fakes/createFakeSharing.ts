@@ -1,4 +1,4 @@
-import type { SharingAdapters } from '../../src/articles/createImportService';
+import type { SharingAdapters } from '../../src/library/createImportService';
 import { createEmitter } from '../../src/utils/createEmitter';
 
 export function createFakeSharing() {

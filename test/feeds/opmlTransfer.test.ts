@@ -1,7 +1,7 @@
 import { listFolders } from '../../src/database/repositories/folderRepository';
 import { summarizeImport } from '../../src/feeds/importOpml';
 import { parseOpml } from '../../src/feeds/parseOpml';
-import { buildSyntheticUrl } from '../../src/sync/syntheticUrls';
+import { buildSyntheticUrl } from '../../src/feeds/syntheticUrls';
 import { insertTestFeed } from '../support/libraryFixtures';
 import {
   buildArticleItem,

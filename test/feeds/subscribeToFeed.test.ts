@@ -1,5 +1,4 @@
-import { getArticle } from '../../src/database/repositories/articleRepository';
-import { setArticlesSaved } from '../../src/database/repositories/articleStateRepository';
+import { getArticle, setArticlesSaved } from '../../src/database/repositories/articleRepository';
 import { deleteFeeds } from '../../src/database/repositories/feedRepository';
 import { articles } from '../../src/database/schema';
 import {

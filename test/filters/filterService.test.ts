@@ -1,5 +1,4 @@
-import { listArticles } from '../../src/database/repositories/articleListRepository';
-import { setArticlesRead } from '../../src/database/repositories/articleStateRepository';
+import { listArticles, setArticlesRead } from '../../src/database/repositories/articleRepository';
 import {
   type FilterRuleDraft,
   listFeedFilterRules,

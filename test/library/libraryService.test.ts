@@ -54,7 +54,7 @@ test('rejects a requested refresh offline', async () => {
   const { library, networkMonitor } = await createFixture();
   networkMonitor.setState({ isOnline: false });
 
-  await expect(library.refreshOnRequest()).rejects.toThrow('Offline');
+  await expect(library.fetchNewArticles()).rejects.toThrow('Offline');
 });
 
 test('applies the rules after a sync that is not part of a refresh', async () => {

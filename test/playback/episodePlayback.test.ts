@@ -1,4 +1,4 @@
-import { selectChapterIndex } from '../../src/stores/playbackStore';
+import { selectChapterIndex } from '../../src/playback/playbackStore';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
 import { playEpisode } from './playEpisode';
 

@@ -1,4 +1,4 @@
-import { markEpisodePlayed } from '../../src/database/repositories/episodeStateRepository';
+import { markEpisodePlayed } from '../../src/database/repositories/episodeRepository';
 import { createPlaybackFixture, type PlaybackFixture } from '../support/createPlaybackFixture';
 import { playEpisode } from './playEpisode';
 

@@ -1,7 +1,7 @@
 import { getArticle } from '../../src/database/repositories/articleRepository';
 import { summaries } from '../../src/database/schema';
+import { selectCurrentUtterance } from '../../src/playback/playbackStore';
 import { createSilentWav } from '../../src/speech/createSilentWav';
-import { selectCurrentUtterance } from '../../src/stores/playbackStore';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
 
 afterEach(() => jest.useRealTimers());

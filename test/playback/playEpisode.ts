@@ -1,4 +1,4 @@
-import { getEpisode } from '../../src/database/repositories/episodeProgressRepository';
+import { getEpisode } from '../../src/database/repositories/episodeRepository';
 import { flushPromises } from '../support/createListener';
 import { createPlaybackFixture, type PlaybackFixture } from '../support/createPlaybackFixture';
 

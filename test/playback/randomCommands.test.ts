@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { selectCurrentUtterance, selectIsPlaying } from '../../src/stores/playbackStore';
+import { selectCurrentUtterance, selectIsPlaying } from '../../src/playback/playbackStore';
 import { flushPromises } from '../support/createListener';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
 

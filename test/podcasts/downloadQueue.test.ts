@@ -1,6 +1,6 @@
-import { listOfflineQueueItems } from '../../src/database/repositories/offlineQueueRepository';
-import { appendItems } from '../../src/playback/queueOperations';
+import { listOfflineQueueItems } from '../../src/database/repositories/queueRepository';
 import { summarizeOfflineQueue } from '../../src/podcasts/summarizeOfflineQueue';
+import { appendItems } from '../../src/queue/queueEdits';
 import { SERVER_URL } from '../fakes/createFakeCoreAdapters';
 import { flushPromises } from '../support/createListener';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';

@@ -3,13 +3,11 @@ import {
   listNewEpisodes,
   listShowEpisodes,
   listStartedEpisodes,
-} from '../../src/database/repositories/episodeListRepository';
-import { saveEpisodeProgress } from '../../src/database/repositories/episodeProgressRepository';
-import {
   markEpisodePlayed,
   markShowPlayed,
-} from '../../src/database/repositories/episodeStateRepository';
-import { appendItems } from '../../src/playback/queueOperations';
+  saveEpisodeProgress,
+} from '../../src/database/repositories/episodeRepository';
+import { appendItems } from '../../src/queue/queueEdits';
 import { createShowFixture } from './podcastFixture';
 
 function listTitles(episodes: EpisodeListItem[]) {

@@ -3,8 +3,8 @@ import type { DownloadOptions } from '../../src/core/fileStore';
 import {
   getEpisodeDetail,
   listShowEpisodes,
-} from '../../src/database/repositories/episodeListRepository';
-import { listQueueEntries } from '../../src/database/repositories/queueEntryRepository';
+} from '../../src/database/repositories/episodeRepository';
+import { listQueueEntries } from '../../src/database/repositories/queueRepository';
 import { createFeedService } from '../../src/feeds/createFeedService';
 import { createPodcastService } from '../../src/podcasts/createPodcastService';
 import { flushPromises } from '../support/createListener';

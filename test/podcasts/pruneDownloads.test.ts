@@ -1,8 +1,10 @@
-import { saveEpisodeProgress } from '../../src/database/repositories/episodeProgressRepository';
-import { markEpisodePlayed } from '../../src/database/repositories/episodeStateRepository';
+import {
+  markEpisodePlayed,
+  saveEpisodeProgress,
+} from '../../src/database/repositories/episodeRepository';
 import { deleteFeeds } from '../../src/database/repositories/feedRepository';
 import { queueItems } from '../../src/database/schema';
-import { appendItems } from '../../src/playback/queueOperations';
+import { appendItems } from '../../src/queue/queueEdits';
 import { createDownloadFixture, createShowFixture } from './podcastFixture';
 
 test('marking an episode played deletes its download', async () => {

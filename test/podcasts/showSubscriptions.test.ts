@@ -1,6 +1,6 @@
-import { listShowEpisodes } from '../../src/database/repositories/episodeListRepository';
+import { listShowEpisodes } from '../../src/database/repositories/episodeRepository';
 import { getShow, listSubscribedShows } from '../../src/database/repositories/showRepository';
-import { appendItems } from '../../src/playback/queueOperations';
+import { appendItems } from '../../src/queue/queueEdits';
 import { createPodcastFixture, createShowFixture, EPISODES, SHOW_URL } from './podcastFixture';
 
 async function createPreviewFixture() {

@@ -1,6 +1,6 @@
 import { createArticleService } from '../../src/articles/createArticleService';
 import type { NewArticle } from '../../src/database/repositories/articleRepository';
-import { listQueueEntries } from '../../src/database/repositories/queueEntryRepository';
+import { listQueueEntries } from '../../src/database/repositories/queueRepository';
 import { episodes } from '../../src/database/schema';
 import { createPlaybackService } from '../../src/playback/createPlaybackService';
 import type { PlaybackDependencies } from '../../src/playback/engineContext';

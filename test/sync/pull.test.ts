@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays';
-import { searchArticles } from '../../src/database/repositories/articleSearchRepository';
+import { searchArticles } from '../../src/database/repositories/articleRepository';
 import { SyncError } from '../../src/sync/syncError';
 import { installFakeTimers } from './installFakeTimers';
 import { createAccountFixture, createSyncedFixture, createSyncFixture } from './syncFixture';

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import {
   setArticlesRead,
   setArticlesSaved,
-} from '../../src/database/repositories/articleStateRepository';
+} from '../../src/database/repositories/articleRepository';
 import { listSubscribedFeeds } from '../../src/database/repositories/feedRepository';
 import { insertAccount, listAccounts } from '../../src/database/repositories/syncAccountRepository';
 import { articles, outboxChanges } from '../../src/database/schema';

@@ -1,4 +1,4 @@
-import { listArticles } from '../../src/database/repositories/articleListRepository';
+import { listArticles } from '../../src/database/repositories/articleRepository';
 import { narrationPositions, queueItems } from '../../src/database/schema';
 import type { Settings } from '../../src/stores/settingsStore';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';

@@ -12,7 +12,7 @@ export const useStyles = createStyleHook((colors) => ({
   activeRow: { backgroundColor: colors.surfaceVariant },
   text: { flex: 1, gap: SPACING.xs },
   source: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginBottom: SPACING.xs },
-  sourceTitle: { flexShrink: 1, marginStart: SPACING.xxs },
+  sourceName: { flexShrink: 1, marginStart: SPACING.xxs },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   readThumbnail: { opacity: OPACITY.pressed },
 }));

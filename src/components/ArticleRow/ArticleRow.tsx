@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { ArticleListItem } from '../../database/repositories/articleListRepository';
+import type { ArticleListItem } from '../../database/repositories/articleRepository';
 import { useClockText } from '../../hooks/useClockText';
 import { formatAge } from '../../utils/formatting';
 import { Artwork } from '../Artwork';
@@ -42,7 +42,7 @@ export function ArticleRow({
       <View style={styles.text}>
         <View style={styles.source}>
           <Artwork name={article.feedTitle} imageUrl={article.feedImageUrl} size={16} />
-          <Text variant="metadata" color={textColor} numberOfLines={1} style={styles.sourceTitle}>
+          <Text variant="metadata" color={textColor} numberOfLines={1} style={styles.sourceName}>
             {article.feedTitle}
           </Text>
           <Text variant="metadata" color="onSurfaceVariant">

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Action } from '../Button';
+import type { Action } from '../../types';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { TextLink } from '../TextLink';

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { RelatedBlock } from '../../articles/blocks';
 import { normalizePageUrl } from '../../articles/sharedUrls';
-import { findArticleIdByUrl } from '../../database/repositories/articleLookupRepository';
+import { findArticleIdByUrl } from '../../database/repositories/articleRepository';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useServices';
 import { BidiText } from '../BidiText';

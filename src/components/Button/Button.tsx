@@ -1,18 +1,11 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { type ColorName, SPACING, useColors } from '../../theme';
+import type { Action } from '../../types';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { styles } from './Button.styles';
-
-/** Something that the user can do, as buttons, menus, banners and empty states describe it. */
-export interface Action {
-  label: string;
-  onPress: () => void;
-  icon?: LucideIcon;
-}
 
 const VARIANT_COLORS = {
   primary: { background: 'primary', foreground: 'onPrimary' },

@@ -1,1 +1,1 @@
-export { Button, type Action } from './Button';
+export { Button } from './Button';

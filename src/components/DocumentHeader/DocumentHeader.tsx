@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { type TextRange, TITLE_BLOCK_INDEX } from '../../articles/blocks';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
-import type { PlaybackState } from '../../stores/playbackStore';
+import type { PlaybackState } from '../../playback/playbackStore';
 import { BidiText } from '../BidiText';
 import { SpokenText } from '../SpokenText';
 import { Text } from '../Text';

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { type Action, Button } from '../Button';
+import type { Action } from '../../types';
+import { Button } from '../Button';
 import { Text } from '../Text';
 import { styles } from './EmptyState.styles';
 import { EmptyStateDrawing } from './EmptyStateDrawing';

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { type ReactNode, useState } from 'react';
-import type { EpisodeListItem } from '../../database/repositories/episodeListRepository';
+import type { EpisodeListItem } from '../../database/repositories/episodeRepository';
 import { useDownloadPercentage } from '../../hooks/useDownloadPercentage';
 import { useServices } from '../../hooks/useServices';
 import { isFailedDownload } from '../../podcasts/describeEpisode';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { EpisodeListItem } from '../../database/repositories/episodeListRepository';
+import type { EpisodeListItem } from '../../database/repositories/episodeRepository';
 import { PlayButton } from '../PlayButton';
 import { DownloadButton } from './DownloadButton';
 import { QueueButton } from './QueueButton';

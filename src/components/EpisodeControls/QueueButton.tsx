@@ -1,7 +1,7 @@
 import ListCheck from 'lucide-react-native/icons/list-check';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactNode } from 'react';
-import type { EpisodeListItem } from '../../database/repositories/episodeListRepository';
+import type { EpisodeListItem } from '../../database/repositories/episodeRepository';
 import { useQueueEdits } from '../../hooks/useQueueEdits';
 import { useQueueItems } from '../../hooks/useQueueItems';
 import { IconButton } from '../IconButton';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { EpisodeListItem } from '../../database/repositories/episodeListRepository';
+import type { EpisodeListItem } from '../../database/repositories/episodeRepository';
 import { type EpisodeButtonName, EpisodeControls } from '../EpisodeControls';
 import { EpisodeStatus } from '../EpisodeStatus';
 import { Text } from '../Text';

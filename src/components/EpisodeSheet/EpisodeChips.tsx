@@ -5,11 +5,11 @@ import Podcast from 'lucide-react-native/icons/podcast';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { EpisodeDetail } from '../../database/repositories/episodeListRepository';
 import {
+  type EpisodeDetail,
   markEpisodePlayed,
   markEpisodeUnplayed,
-} from '../../database/repositories/episodeStateRepository';
+} from '../../database/repositories/episodeRepository';
 import { useQueueEdits } from '../../hooks/useQueueEdits';
 import { useServices } from '../../hooks/useServices';
 import { Chip } from '../Chip';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import {
   EPISODE_LIST_TABLES,
   getEpisodeDetail,
-} from '../../database/repositories/episodeListRepository';
+} from '../../database/repositories/episodeRepository';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { formatDay } from '../../utils/formatting';
 import { Artwork } from '../Artwork';

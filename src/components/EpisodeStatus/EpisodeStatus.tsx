@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { EpisodeListItem } from '../../database/repositories/episodeListRepository';
+import type { EpisodeListItem } from '../../database/repositories/episodeRepository';
 import { useDownloadPercentage } from '../../hooks/useDownloadPercentage';
 import { useNetworkRestriction } from '../../hooks/useNetworkRestriction';
 import {

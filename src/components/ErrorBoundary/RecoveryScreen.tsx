@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
-import { selectIsPlaying } from '../../stores/playbackStore';
+import { selectIsPlaying } from '../../playback/playbackStore';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { Screen } from '../Screen';

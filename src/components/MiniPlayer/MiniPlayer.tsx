@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { Artwork } from '../Artwork';
 import { NextButton } from '../NextButton';
@@ -29,12 +29,12 @@ function MiniPlayerCard({ item }: { item: QueueEntry }): ReactNode {
           onPress={() => setIsSheetOpen(true)}
           style={styles.summary}
         >
-          <Artwork name={item.sourceTitle} imageUrl={item.imageUrl} size={44} />
+          <Artwork name={item.sourceName} imageUrl={item.imageUrl} size={44} />
           <View style={styles.text}>
             <Text variant="bodyBold" numberOfLines={1}>
               {item.title}
             </Text>
-            <StatusLine sourceTitle={item.sourceTitle} />
+            <StatusLine sourceName={item.sourceName} />
           </View>
         </Touchable>
         <PlayButton size="small" />

@@ -5,13 +5,13 @@ import { useRemainingTimeLabel } from '../../hooks/useRemainingTimeLabel';
 import { joinMetadata } from '../../utils/formatting';
 import { Text } from '../Text';
 
-export function StatusLine({ sourceTitle }: { sourceTitle: string }): ReactNode {
+export function StatusLine({ sourceName }: { sourceName: string }): ReactNode {
   const errorMessage = usePlaybackState((state) => state.errorMessage);
   const remainingTimeLabel = useRemainingTimeLabel();
   const isBuffering = useIsBuffering();
   return (
     <Text variant="metadata" color={errorMessage ? 'error' : 'onSurfaceVariant'} numberOfLines={1}>
-      {errorMessage ?? joinMetadata(sourceTitle, isBuffering ? 'Loading…' : remainingTimeLabel)}
+      {errorMessage ?? joinMetadata(sourceName, isBuffering ? 'Loading…' : remainingTimeLabel)}
     </Text>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Block } from '../../articles/blocks';
 import { getPassageRange } from '../../articles/passages';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
-import type { Utterance } from '../../playback/narration';
+import type { Utterance } from '../../narration/buildNarration';
 import { BlockView } from '../BlockView';
 import { FollowButton } from './FollowButton';
 import { useStyles } from './NarratedList.styles';

@@ -3,7 +3,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
 import type { ColorName } from '../../theme';
-import type { Action } from '../Button';
+import type { Action } from '../../types';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';

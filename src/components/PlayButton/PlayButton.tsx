@@ -7,7 +7,7 @@ import { useIsBuffering } from '../../hooks/useIsBuffering';
 import { useIsCurrentItem } from '../../hooks/useIsCurrentItem';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
-import { selectIsPlaying } from '../../stores/playbackStore';
+import { selectIsPlaying } from '../../playback/playbackStore';
 import type { QueueRef } from '../../types';
 import { Icon } from '../Icon';
 import { Spinner } from '../Spinner';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useIsCurrentItem } from '../../hooks/useIsCurrentItem';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
-import { selectProgress } from '../../stores/playbackStore';
+import { selectProgress } from '../../playback/playbackStore';
 import type { QueueRef } from '../../types';
 import { ProgressBar } from '../ProgressBar';
 

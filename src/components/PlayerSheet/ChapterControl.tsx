@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import { formatTimecode } from '../../playback/formatPlayback';
-import { selectChapterIndex } from '../../stores/playbackStore';
+import { selectChapterIndex } from '../../playback/playbackStore';
 import { Chip } from '../Chip';
 import { OptionSheet } from '../OptionSheet';
 

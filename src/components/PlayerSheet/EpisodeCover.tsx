@@ -19,7 +19,7 @@ export function EpisodeCover({ item, onOpenShow }: EpisodeTitlesProps): ReactNod
         style={[styles.artworkArea, { maxHeight: Math.min(area.width, MAX_ARTWORK_SIZE) }]}
       >
         {area.height > 0 && (
-          <Artwork name={item.sourceTitle} imageUrl={item.imageUrl} size={area.height} />
+          <Artwork name={item.sourceName} imageUrl={item.imageUrl} size={area.height} />
         )}
       </View>
       <EpisodeTitles key={item.id} item={item} onOpenShow={onOpenShow} />

@@ -1,9 +1,9 @@
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
-import { type PlaybackState, selectChapterIndex } from '../../stores/playbackStore';
+import { type PlaybackState, selectChapterIndex } from '../../playback/playbackStore';
 import { joinMetadata } from '../../utils/formatting';
 import { EpisodeSheet } from '../EpisodeSheet';
 import { Icon } from '../Icon';
@@ -40,7 +40,7 @@ export function EpisodeTitles({ item, onOpenShow }: EpisodeTitlesProps): ReactNo
         </Text>
         <View style={styles.showTitle}>
           <Text variant="bodyMedium" color="primary" numberOfLines={1} style={styles.centeredText}>
-            {item.sourceTitle}
+            {item.sourceName}
           </Text>
           <Icon icon={Info} size={16} color="primary" />
         </View>

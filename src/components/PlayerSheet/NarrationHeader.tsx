@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import { Artwork } from '../Artwork';
@@ -21,7 +21,7 @@ export function NarrationHeader({ item, onOpenArticle }: NarrationHeaderProps): 
   const document = usePlaybackState((state) => state.narration?.document);
   const identity = (
     <>
-      <Artwork name={item.sourceTitle} imageUrl={item.imageUrl} size={56} />
+      <Artwork name={item.sourceName} imageUrl={item.imageUrl} size={56} />
       <View style={styles.titles}>
         <Text variant="headline" numberOfLines={2}>
           {document?.title}

@@ -1,7 +1,7 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { getNextEntry, QUEUE_ENTRY_TABLES } from '../../database/repositories/queueEntryRepository';
+import { getNextEntry, QUEUE_ENTRY_TABLES } from '../../database/repositories/queueRepository';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { Artwork } from '../Artwork';
 import { Icon } from '../Icon';
@@ -18,7 +18,7 @@ export function UpNextCard({ onPress }: { onPress: () => void }): ReactNode {
   });
   return (
     <Touchable accessibilityHint="Opens the Playlist" onPress={onPress} style={styles.upNext}>
-      {entry && <Artwork name={entry.sourceTitle} imageUrl={entry.imageUrl} size={36} />}
+      {entry && <Artwork name={entry.sourceName} imageUrl={entry.imageUrl} size={36} />}
       <View style={styles.titles}>
         <Text variant="sectionLabel" color="onSurfaceVariant">
           Up next

@@ -11,9 +11,11 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
-import type { ArticleDetail } from '../../database/repositories/articleRepository';
-import { setArticlesRead } from '../../database/repositories/articleStateRepository';
-import { deleteManualArticle } from '../../database/repositories/manualArticleRepository';
+import {
+  type ArticleDetail,
+  deleteManualArticle,
+  setArticlesRead,
+} from '../../database/repositories/articleRepository';
 import { useIsCurrentItem } from '../../hooks/useIsCurrentItem';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useQueueEdits } from '../../hooks/useQueueEdits';

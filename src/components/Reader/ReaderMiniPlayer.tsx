@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
-import { selectIsPlaying } from '../../stores/playbackStore';
+import { selectIsPlaying } from '../../playback/playbackStore';
 import { MiniPlayer } from '../MiniPlayer';
 import { selectCurrentArticleId } from './articleSelectors';
 

@@ -1,5 +1,5 @@
 import type { TextRange } from '../../articles/blocks';
-import { type PlaybackState, selectItemUtterance } from '../../stores/playbackStore';
+import { type PlaybackState, selectItemUtterance } from '../../playback/playbackStore';
 
 export function getPassageId(articleId: number): string {
   return `article-${articleId}`;

@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { type ArticleDocument, buildArticleDocument } from '../../articles/buildArticleDocument';
 import type { ArticleDetail } from '../../database/repositories/articleRepository';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
-import { buildNarration, type Narration } from '../../playback/narration';
+import { buildNarration, type Narration } from '../../narration/buildNarration';
 import { selectCurrentArticleId } from './articleSelectors';
 
 interface ArticleText {

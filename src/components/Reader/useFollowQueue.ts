@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../hooks/useServices';
-import type { PlaybackState } from '../../stores/playbackStore';
+import type { PlaybackState } from '../../playback/playbackStore';
 import { selectCurrentArticleId } from './articleSelectors';
 
 /** Calls `onAdvance` when the queue advances from `articleId` to another article. */

@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import { useCallback, useState } from 'react';
-import type { Narration, Utterance } from '../../playback/narration';
+import type { Narration, Utterance } from '../../narration/buildNarration';
 
 export interface PassageSelection {
   /** The text in which the selection was made. It stays on screen even if newer text arrives. */

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Action } from '../Button';
+import type { Action } from '../../types';
 import { Text } from '../Text';
 import { TextLink } from '../TextLink';
 import { styles } from './Section.styles';

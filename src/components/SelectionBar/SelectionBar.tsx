@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { CENTERED_COLUMN } from '../../theme';
+import type { Action } from '../../types';
 import { AppBar } from '../AppBar';
-import type { Action } from '../Button';
 import { IconButton } from '../IconButton';
 
 interface SelectionBarProps {

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatSpeed } from '../../playback/formatPlayback';
-import { normalizeSpeed, VOICE_PREF_RANGES } from '../../stores/voiceStore';
+import { normalizeSpeed, VOICE_PREF_RANGES } from '../../speech/voiceStore';
 import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
 import { Sheet } from '../Sheet';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { type ColorName, useColors } from '../../theme';
-import type { Action } from '../Button';
+import type { Action } from '../../types';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { styles } from './SwipeableRow.styles';

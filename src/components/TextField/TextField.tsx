@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { useColors } from '../../theme';
 import { isDarkPalette } from '../../theme/libraryThemes';
-import type { Action } from '../Button';
+import type { Action } from '../../types';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useStyles } from './TextField.styles';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { SPACING } from '../../theme';
-import type { Action } from '../Button';
+import type { Action } from '../../types';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 

@@ -1,9 +1,10 @@
-import { and, eq, ne, not, notExists, sql } from 'drizzle-orm';
+import { and, eq, ne, not, notExists, notInArray, sql } from 'drizzle-orm';
 import type { Feed } from '../../types';
+import { isProtectedArticle } from '../articleExpressions';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
 import { isInQueue } from '../queueConditions';
-import { articles, articleTags, episodes, feeds } from '../schema';
+import { articles, episodes, feeds } from '../schema';
 
 export type NewFeed = Omit<typeof feeds.$inferInsert, 'id'>;
 
@@ -14,11 +15,6 @@ export const UNFETCHED_STATE = {
   lastModified: null,
   contentHash: null,
 };
-
-/** Matches the saved, tagged and queued articles, which no automatic deletion removes. */
-export const isProtectedArticle = sql`(${articles.saved}
-  or ${articles.id} in (select ${articleTags.articleId} from ${articleTags})
-  or ${isInQueue('article', articles.id)})`;
 
 /** Lists the feeds and shows that the user follows, by title. */
 export function listSubscribedFeeds(database: Database): Promise<Feed[]> {
@@ -79,4 +75,43 @@ export function deleteFeeds(database: Database, ids: number[]): Promise<void> {
         ),
       );
   });
+}
+
+export type FeedListItem = Pick<Feed, 'id' | 'title' | 'imageUrl' | 'folderId'>;
+
+/** Lists the subscribed feeds that have articles, without the columns that each refresh changes. */
+export function listArticleFeeds(database: Database): Promise<FeedListItem[]> {
+  return database
+    .select({
+      id: feeds.id,
+      title: feeds.title,
+      imageUrl: feeds.imageUrl,
+      folderId: feeds.folderId,
+    })
+    .from(feeds)
+    .where(and(eq(feeds.subscribed, true), notInArray(feeds.kind, ['podcast', 'manual'])))
+    .orderBy(sql`${feeds.title} collate nocase`);
+}
+
+export type LinkedFeed = Pick<Feed, 'id' | 'remoteId' | 'kind' | 'prunedThrough'>;
+
+/** Includes the unsubscribed feeds that remain for their protected articles. */
+export function listAllFeeds(database: Database): Promise<Feed[]> {
+  return database.select().from(feeds);
+}
+
+export function listAccountFeeds(database: Database, accountId: number): Promise<Feed[]> {
+  return database.select().from(feeds).where(eq(feeds.accountId, accountId));
+}
+
+export function listFeedsByRemoteId(
+  database: Database,
+  accountId: number,
+  remoteIds: string[],
+): Promise<LinkedFeed[]> {
+  const { id, remoteId, kind, prunedThrough } = feeds;
+  return database
+    .select({ id, remoteId, kind, prunedThrough })
+    .from(feeds)
+    .where(and(eq(feeds.accountId, accountId), isAnyOf(remoteId, remoteIds)));
 }

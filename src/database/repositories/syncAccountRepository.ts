@@ -1,7 +1,11 @@
 import { eq } from 'drizzle-orm';
 import type { SyncAccount } from '../../types';
+import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
-import { type RemoteState, syncAccounts, syncSnapshots } from '../schema';
+import { articles, type RemoteState, syncAccounts, syncSnapshots } from '../schema';
+import { unlinkArticles } from './articleRepository';
+import { updateFeeds } from './feedRepository';
+import { deletePendingSubscriptions } from './pendingSubscriptionRepository';
 
 type NewAccount = Omit<typeof syncAccounts.$inferInsert, 'id'>;
 
@@ -52,4 +56,11 @@ export async function storeSnapshot(
     .insert(syncSnapshots)
     .values({ accountId, state })
     .onConflictDoUpdate({ target: syncSnapshots.accountId, set: { state } });
+}
+
+/** Makes feeds and their articles local, with their current read and saved state. */
+export async function unlinkFeeds(database: Database, feedIds: number[]): Promise<void> {
+  await unlinkArticles(database, isAnyOf(articles.feedId, feedIds));
+  await deletePendingSubscriptions(database, feedIds);
+  await updateFeeds(database, feedIds, { accountId: null, remoteId: null, retryAfter: null });
 }

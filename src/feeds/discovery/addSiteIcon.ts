@@ -1,5 +1,5 @@
 import type { AxiosInstance } from 'axios';
-import { FeedError, returnFeedError } from '../feedError';
+import { FeedError, rethrowUnlessFeedError } from '../feedError';
 import { downloadDocument } from '../fetching/downloadDocument';
 import type { FetchedFeed } from '../fetching/fetchFeed';
 import { parsePageLinks } from './parsePageLinks';
@@ -25,7 +25,7 @@ async function findSiteIcon(
 ): Promise<string | undefined> {
   if (!siteUrl) return undefined;
   const options = { timeoutMs: TIMEOUT_MS };
-  const page = await downloadDocument(httpClient, siteUrl, options).catch(returnFeedError);
+  const page = await downloadDocument(httpClient, siteUrl, options).catch(rethrowUnlessFeedError);
   if (page instanceof FeedError) return undefined;
 
   const links = parsePageLinks(page);

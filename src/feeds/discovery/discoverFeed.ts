@@ -1,5 +1,5 @@
 import { UserError } from '../../utils/userError';
-import { FeedError, returnFeedError } from '../feedError';
+import { FeedError, rethrowUnlessFeedError } from '../feedError';
 import { type Download, DOWNLOAD_TIMEOUT_MS } from '../fetching/downloadDocument';
 import {
   type FetchDependencies,
@@ -26,7 +26,7 @@ export async function discoverFeed(
   try {
     return { feed: await parseDownload(dependencies, download), otherFeeds: [] };
   } catch (error) {
-    if (returnFeedError(error).code !== 'notAFeed') throw error;
+    if (rethrowUnlessFeedError(error).code !== 'notAFeed') throw error;
     return discoverFromPage(dependencies, download);
   }
 }
@@ -46,7 +46,7 @@ async function discoverFromPage(
   const deadline = Date.now() + DOWNLOAD_TIMEOUT_MS;
   let firstError: FeedError | undefined;
   for (const [index, url] of urls.entries()) {
-    const feed = await fetchFeed(dependencies, url).catch(returnFeedError);
+    const feed = await fetchFeed(dependencies, url).catch(rethrowUnlessFeedError);
     if (!(feed instanceof FeedError)) return { feed, otherFeeds: declaredFeeds.slice(index + 1) };
     firstError ??= feed;
     if (feed.code === 'timeout' || Date.now() > deadline) break;

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import { parseTypedUrl } from '../../utils/urls';
 import { UserError } from '../../utils/userError';
-import { returnFeedError } from '../feedError';
+import { rethrowUnlessFeedError } from '../feedError';
 import { type Download, downloadDocument } from '../fetching/downloadDocument';
 import { expandYoutubeName, getYoutubeFeedUrl } from './youtubeUrls';
 
@@ -17,7 +17,7 @@ export async function downloadAddress(
   } catch (error) {
     // As in a browser, a site typed without a scheme may be served over http only.
     const allowsHttp = !channelUrl && !/^https?:/i.test(address) && !new URL(url).username;
-    if (!allowsHttp || returnFeedError(error).code !== 'unreachable') throw error;
+    if (!allowsHttp || rethrowUnlessFeedError(error).code !== 'unreachable') throw error;
     return downloadDocument(httpClient, url.replace('https:', 'http:'));
   }
 }

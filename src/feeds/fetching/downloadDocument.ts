@@ -2,17 +2,17 @@ import { AxiosError, type AxiosInstance, type AxiosResponse, isAxiosError } from
 import { addHours } from 'date-fns/addHours';
 import { addSeconds } from 'date-fns/addSeconds';
 import { min } from 'date-fns/min';
-import type { FeedErrorCode } from '../../database/schema';
-import type { Feed } from '../../types';
-import { FeedError } from '../feedError';
-import { MAX_FEED_BYTES } from '../limits';
-import { parseFeedDate } from '../parsing/parseFeedDate';
 import {
   getRedirectUrl,
   MAX_REDIRECT_COUNT,
   PERMANENT_REDIRECT_STATUSES,
   REDIRECT_STATUSES,
-} from './redirects';
+} from '../../core/followRedirects';
+import type { FeedErrorCode } from '../../database/schema';
+import type { Feed } from '../../types';
+import { FeedError } from '../feedError';
+import { MAX_FEED_BYTES } from '../limits';
+import { parseFeedDate } from '../parsing/parseFeedDate';
 
 export type Validators = Pick<Feed, 'etag' | 'lastModified'>;
 

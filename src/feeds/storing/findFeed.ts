@@ -1,8 +1,8 @@
 import type { Database } from '../../database/createDatabase';
 import { listFeedsByUrlSubstring } from '../../database/repositories/feedRepository';
 import type { Feed } from '../../types';
+import { hasLogin } from '../../utils/urlLogins';
 import { getFeedUrlKey } from '../getFeedUrlKey';
-import { hasLogin } from '../urlLogins';
 
 /** Finds the feed at any variant of `url`, also one that remains after an unsubscribe. */
 export async function findStoredFeed(database: Database, url: string): Promise<Feed | undefined> {

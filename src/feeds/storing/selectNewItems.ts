@@ -1,4 +1,4 @@
-import type { ArticleIdentity } from '../../database/repositories/feedItemRepository';
+import type { ArticleIdentity } from '../../database/repositories/articleRepository';
 import { findSharedUrls, type IdentifiedItem } from './identifyItems';
 
 /** Starts the guid of an article from a sync service, which reports no guid of the publisher's. */

@@ -1,10 +1,10 @@
 import { chunk } from 'es-toolkit/array';
 import type { Database } from '../../database/createDatabase';
-import { insertArticles } from '../../database/repositories/articleRepository';
 import {
+  insertArticles,
   listKnownArticles,
   releasePrunedArticles,
-} from '../../database/repositories/feedItemRepository';
+} from '../../database/repositories/articleRepository';
 import type { Feed } from '../../types';
 import { MAX_ITEMS_PER_INSERT } from '../limits';
 import { buildArticle } from './buildArticle';

@@ -5,7 +5,7 @@ import {
   listKnownEpisodes,
   type NewEpisode,
   upsertEpisodes,
-} from '../../database/repositories/feedItemRepository';
+} from '../../database/repositories/episodeRepository';
 import type { Feed } from '../../types';
 import { MAX_ITEMS_PER_INSERT } from '../limits';
 import { limitHtml } from '../parsing/limitHtml';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { AppBar } from '../../components/AppBar';
 import { Screen } from '../../components/Screen';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../types';
 import { NewAccountForm } from './NewAccountForm';
 import { SignInForm } from './SignInForm';
 

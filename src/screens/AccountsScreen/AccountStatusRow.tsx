@@ -7,7 +7,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Action } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
@@ -15,7 +14,7 @@ import { TextLink } from '../../components/TextLink';
 import { useAccountStatus } from '../../hooks/useAccountStatus';
 import { type AccountStatus, formatTimeSince } from '../../sync/describeAccount';
 import type { ColorName } from '../../theme';
-import type { SyncAccount } from '../../types';
+import type { Action, SyncAccount } from '../../types';
 import { formatCount, joinMetadata } from '../../utils/formatting';
 import { styles } from './AccountStatusRow.styles';
 

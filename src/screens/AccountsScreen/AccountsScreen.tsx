@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { useAccounts } from '../../hooks/useAccounts';
 import { useIsProUnlocked } from '../../hooks/useIsProUnlocked';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../types';
 import { AccountCard } from './AccountCard';
 
 export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactNode {

@@ -4,7 +4,7 @@ import { AppBar } from '../../components/AppBar';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../types';
 import { styles } from './AddSourceScreen.styles';
 import { ChannelTab } from './ChannelTab';
 import { OpmlTab } from './OpmlTab';

@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { ServiceArtwork } from '../../components/ServiceArtwork';
-import { getPendingSubscription } from '../../database/repositories/syncedFeedRepository';
+import { getPendingSubscription } from '../../database/repositories/pendingSubscriptionRepository';
 import { pendingSubscriptions, syncAccounts } from '../../database/schema';
 import { useAccounts } from '../../hooks/useAccounts';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';

@@ -5,8 +5,8 @@ import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { RowLayout } from '../../components/RowLayout';
-import { hasLogin, removeLogins } from '../../feeds/urlLogins';
 import { useServices } from '../../hooks/useServices';
+import { hasLogin, removeLogins } from '../../utils/urlLogins';
 
 /** Shows and copies `url` without a private feed's login. */
 export function FeedAddressRow({ url }: { url: string }): ReactNode {

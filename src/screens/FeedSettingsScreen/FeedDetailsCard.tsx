@@ -9,8 +9,8 @@ import { MoveFeedsSheet } from '../../components/MoveFeedsSheet';
 import { RenameFeedDialog } from '../../components/RenameFeedDialog';
 import { RowLayout } from '../../components/RowLayout';
 import { describeFeedError } from '../../feeds/feedError';
+import { isSyntheticUrl } from '../../feeds/syntheticUrls';
 import { useFolders } from '../../hooks/useFolders';
-import { isSyntheticUrl } from '../../sync/syntheticUrls';
 import type { Feed } from '../../types';
 import { FeedAddressRow } from './FeedAddressRow';
 

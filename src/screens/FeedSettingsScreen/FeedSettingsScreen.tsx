@@ -6,7 +6,7 @@ import { ScrollColumn } from '../../components/ScrollColumn';
 import { getFeed } from '../../database/repositories/feedRepository';
 import { feeds, folders } from '../../database/schema';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../types';
 import { DeleteFeedCard } from './DeleteFeedCard';
 import { FeedAccountSection } from './FeedAccountSection';
 import { FeedDetailsCard } from './FeedDetailsCard';

@@ -3,7 +3,7 @@ import { AppBar } from '../../components/AppBar';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { useFilterRules } from '../../hooks/useFilterRules';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../types';
 import { RuleForm } from './RuleForm';
 
 const NEW_RULE = { field: 'title', op: 'contains', value: '', action: 'hide' } as const;

@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { QueryContent } from '../../components/QueryContent';
 import { RefreshControl } from '../../components/RefreshControl';
-import type { ArticleListItem } from '../../database/repositories/articleListRepository';
+import type { ArticleListItem } from '../../database/repositories/articleRepository';
 import { useNextPageLoader } from '../../hooks/useNextPageLoader';
 import { useStyles } from './HomeScreen.styles';
 import { ProBanner } from './ProBanner';

@@ -6,7 +6,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { SelectionBar } from '../../components/SelectionBar';
-import { setArticlesRead } from '../../database/repositories/articleStateRepository';
+import { setArticlesRead } from '../../database/repositories/articleRepository';
 import { useQueueArticles } from '../../hooks/useQueueArticles';
 import { useServices } from '../../hooks/useServices';
 

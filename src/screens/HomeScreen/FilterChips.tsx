@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Artwork } from '../../components/Artwork';
 import { Chip } from '../../components/Chip';
 import { TagSheet } from '../../components/TagSheet';
-import type { ArticleFilter } from '../../database/repositories/articleListRepository';
+import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { useFolders } from '../../hooks/useFolders';
 import { useTags } from '../../hooks/useTags';
 import { ChipScrollView } from './ChipScrollView';

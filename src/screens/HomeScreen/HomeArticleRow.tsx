@@ -8,8 +8,10 @@ import { memo, type ReactNode } from 'react';
 import { ArticleRow } from '../../components/ArticleRow';
 import { SelectionMark } from '../../components/SelectionMark';
 import { SwipeableRow } from '../../components/SwipeableRow';
-import type { ArticleListItem } from '../../database/repositories/articleListRepository';
-import { setArticlesRead } from '../../database/repositories/articleStateRepository';
+import {
+  type ArticleListItem,
+  setArticlesRead,
+} from '../../database/repositories/articleRepository';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
 import { useQueueArticles } from '../../hooks/useQueueArticles';
 import { useServices } from '../../hooks/useServices';

@@ -5,7 +5,7 @@ import Funnel from 'lucide-react-native/icons/funnel';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
-import type { ArticleFilter } from '../../database/repositories/articleListRepository';
+import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { isNarrowedFilter } from './isNarrowedFilter';
 import { useIsLibraryEmpty } from './useIsLibraryEmpty';
 

@@ -10,10 +10,10 @@ import {
   ARTICLE_LIST_TABLES,
   type ArticleFilter,
   countArticles,
-} from '../../database/repositories/articleListRepository';
+} from '../../database/repositories/articleRepository';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useServices } from '../../hooks/useServices';
-import { listPlayableArticles } from '../../library/listPlayableArticles';
+import { listPlayableArticles } from '../../queue/listPlayableArticles';
 import { formatCount } from '../../utils/formatting';
 import { UserError } from '../../utils/userError';
 import { HomeMenu, type HomeMenuProps } from './HomeMenu';

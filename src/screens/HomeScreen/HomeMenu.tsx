@@ -6,10 +6,10 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useState } from 'react';
+import { markAllRead } from '../../articles/markAllRead';
 import { OverflowMenu } from '../../components/OverflowMenu';
-import type { ArticleFilter } from '../../database/repositories/articleListRepository';
+import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { useServices } from '../../hooks/useServices';
-import { markAllRead } from '../../library/markAllRead';
 import { ImportArticleDialog } from './ImportArticleDialog';
 
 export interface HomeMenuProps {

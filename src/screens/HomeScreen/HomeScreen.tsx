@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { ReaderSplitView } from '../../components/ReaderSplitView';
 import { Screen } from '../../components/Screen';
-import type { ArticleFilter } from '../../database/repositories/articleListRepository';
+import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { useLibraryRefresh } from '../../hooks/useLibraryRefresh';
 import { useMultiSelection } from '../../hooks/useMultiSelection';
 import { useOpenArticle } from '../../hooks/useOpenArticle';

@@ -1,4 +1,4 @@
-import type { ArticleFilter } from '../../database/repositories/articleListRepository';
+import type { ArticleFilter } from '../../database/repositories/articleRepository';
 
 export function isNarrowedFilter({ folderId, feedId, tagIds = [] }: ArticleFilter): boolean {
   return folderId !== undefined || feedId !== undefined || tagIds.length > 0;

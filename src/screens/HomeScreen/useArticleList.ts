@@ -3,7 +3,7 @@ import {
   type ArticleFilter,
   type ArticleListItem,
   listArticles,
-} from '../../database/repositories/articleListRepository';
+} from '../../database/repositories/articleRepository';
 import { type PagedQuery, usePagedQuery } from '../../hooks/usePagedQuery';
 
 export type ArticleListQuery = PagedQuery<ArticleListItem>;

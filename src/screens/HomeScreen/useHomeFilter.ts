@@ -1,10 +1,10 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
-import type { ArticleFilter } from '../../database/repositories/articleListRepository';
+import { removeDeletedCriteria } from '../../articles/removeDeletedCriteria';
+import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { feeds, folders, tags } from '../../database/schema';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { removeDeletedCriteria } from '../../library/removeDeletedCriteria';
-import type { TabParams } from '../../navigation/routes';
+import type { TabParams } from '../../types';
 
 const DEFAULT_FILTER: ArticleFilter = { view: 'unread' };
 

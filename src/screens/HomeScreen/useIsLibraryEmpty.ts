@@ -1,4 +1,4 @@
-import { hasAnyArticle } from '../../database/repositories/articleListRepository';
+import { hasAnyArticle } from '../../database/repositories/articleRepository';
 import { articles } from '../../database/schema';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 

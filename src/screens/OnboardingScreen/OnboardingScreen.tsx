@@ -10,7 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useSetting } from '../../hooks/useSetting';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../types';
 import { useStyles } from './OnboardingScreen.styles';
 import { Tagline } from './Tagline';
 

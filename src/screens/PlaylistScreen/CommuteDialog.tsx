@@ -7,7 +7,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
-import { planCommute, sumDurations } from '../../library/planCommute';
+import { planCommute, sumDurations } from '../../queue/planCommute';
 import { COMMUTE_MINUTE_RANGE } from '../../stores/settingsStore';
 import { formatDuration } from '../../utils/formatting';
 

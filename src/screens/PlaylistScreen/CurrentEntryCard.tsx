@@ -6,7 +6,7 @@ import { IconLabel } from '../../components/IconLabel';
 import { PlaybackProgress } from '../../components/PlaybackProgress';
 import { PlayButton } from '../../components/PlayButton';
 import { PlayerSheet } from '../../components/PlayerSheet';
-import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { useRemainingTimeLabel } from '../../hooks/useRemainingTimeLabel';
 import { joinMetadata } from '../../utils/formatting';
 import { useStyles } from './PlaylistScreen.styles';
@@ -26,10 +26,7 @@ export function CurrentEntryCard({ entry }: { entry: QueueEntry }): ReactNode {
           onPress={() => setIsPlayerOpen(true)}
           style={styles.currentRow}
         >
-          <IconLabel
-            icon={AudioLines}
-            label={joinMetadata(entry.sourceTitle, remainingTimeLabel)}
-          />
+          <IconLabel icon={AudioLines} label={joinMetadata(entry.sourceName, remainingTimeLabel)} />
           <PlaybackProgress style={styles.progress} />
         </RemovableRow>
       </Card>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconLabel } from '../../components/IconLabel';
 import { Section } from '../../components/Section';
-import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { useQueueEdits } from '../../hooks/useQueueEdits';
 import { ENTRY_ICONS } from './entryIcons';
 import { useStyles } from './PlaylistScreen.styles';
@@ -31,7 +31,7 @@ export function PlayedEntries({ entries }: { entries: QueueEntry[] }): ReactNode
       </View>
       {recentEntries.map((entry) => (
         <RemovableRow key={entry.id} entry={entry} accessory={checkMark}>
-          <IconLabel icon={ENTRY_ICONS[entry.refType]} label={entry.sourceTitle} />
+          <IconLabel icon={ENTRY_ICONS[entry.refType]} label={entry.sourceName} />
         </RemovableRow>
       ))}
     </>

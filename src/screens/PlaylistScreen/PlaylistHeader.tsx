@@ -4,10 +4,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { TabHeader } from '../../components/TabHeader';
-import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { useQueueEdits } from '../../hooks/useQueueEdits';
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
-import { getRemainingSeconds } from '../../playback/getRemainingSeconds';
+import { getRemainingSec } from '../../queue/getRemainingSec';
 import { formatDuration, joinMetadata } from '../../utils/formatting';
 import { QueueDownloadButton } from './QueueDownloadButton';
 
@@ -17,7 +17,7 @@ export function PlaylistHeader({ entries }: { entries: QueueEntry[] }): ReactNod
   if (entries.length === 0) return <TabHeader title="Playlist" />;
 
   const unplayedEntries = entries.filter((entry) => entry.state !== 'done');
-  const totalSec = sumBy(unplayedEntries, (entry) => getRemainingSeconds(entry, voiceSpeed));
+  const totalSec = sumBy(unplayedEntries, (entry) => getRemainingSec(entry, voiceSpeed));
   const subtitle =
     unplayedEntries.length > 0
       ? joinMetadata(`${unplayedEntries.length} to play`, formatDuration(totalSec))

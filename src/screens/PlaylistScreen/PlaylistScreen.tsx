@@ -5,10 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
-import {
-  listQueueEntries,
-  QUEUE_ENTRY_TABLES,
-} from '../../database/repositories/queueEntryRepository';
+import { listQueueEntries, QUEUE_ENTRY_TABLES } from '../../database/repositories/queueRepository';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { CommuteDialog } from './CommuteDialog';
 import { PlaylistHeader } from './PlaylistHeader';

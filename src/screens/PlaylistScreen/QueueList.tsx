@@ -7,11 +7,11 @@ import DraggableFlatList, {
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
-import type { Action } from '../../components/Button';
 import { Section } from '../../components/Section';
-import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { useQueueEdits } from '../../hooks/useQueueEdits';
 import { LAYOUT, SPACING } from '../../theme';
+import type { Action } from '../../types';
 import { CurrentEntryCard } from './CurrentEntryCard';
 import { PlayedEntries } from './PlayedEntries';
 import { useStyles } from './PlaylistScreen.styles';

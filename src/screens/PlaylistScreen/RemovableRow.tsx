@@ -2,12 +2,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Artwork } from '../../components/Artwork';
-import type { Action } from '../../components/Button';
-import { type SwipeAction, SwipeableRow } from '../../components/SwipeableRow';
+import { SwipeableRow, type SwipeAction } from '../../components/SwipeableRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { useQueueEdits } from '../../hooks/useQueueEdits';
+import type { Action } from '../../types';
 import { useStyles } from './PlaylistScreen.styles';
 
 interface RemovableRowProps extends PropsWithChildren {
@@ -47,7 +47,7 @@ export function RemovableRow({
           screenReaderActions={[...screenReaderActions, removeAction]}
           style={styles.rowContent}
         >
-          <Artwork name={entry.sourceTitle} imageUrl={entry.imageUrl} size={52} />
+          <Artwork name={entry.sourceName} imageUrl={entry.imageUrl} size={52} />
           <View style={styles.rowText}>
             <Text
               variant="headline"

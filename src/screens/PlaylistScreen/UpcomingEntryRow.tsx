@@ -5,10 +5,10 @@ import { Icon } from '../../components/Icon';
 import { IconLabel } from '../../components/IconLabel';
 import type { SwipeAction } from '../../components/SwipeableRow';
 import { Touchable } from '../../components/Touchable';
-import type { QueueEntry } from '../../database/repositories/queueEntryRepository';
+import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { useQueueEdits } from '../../hooks/useQueueEdits';
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
-import { getRemainingSeconds } from '../../playback/getRemainingSeconds';
+import { getRemainingSec } from '../../queue/getRemainingSec';
 import { formatDuration, joinMetadata } from '../../utils/formatting';
 import { ENTRY_ICONS } from './entryIcons';
 import { useStyles } from './PlaylistScreen.styles';
@@ -31,7 +31,7 @@ export function UpcomingEntryRow({
   const styles = useStyles();
   const voiceSpeed = useVoicePrefs((prefs) => prefs.speed);
   const { moveEntry } = useQueueEdits();
-  const duration = formatDuration(getRemainingSeconds(entry, voiceSpeed));
+  const duration = formatDuration(getRemainingSec(entry, voiceSpeed));
   const timeLabel = entry.positionSec > 0 ? `${duration} left` : duration;
 
   const moveByOffset = (offset: number): void =>
@@ -67,7 +67,7 @@ export function UpcomingEntryRow({
     >
       <IconLabel
         icon={ENTRY_ICONS[entry.refType]}
-        label={joinMetadata(entry.sourceTitle, entry.durationSec > 0 && timeLabel)}
+        label={joinMetadata(entry.sourceName, entry.durationSec > 0 && timeLabel)}
       />
     </RemovableRow>
   );

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import {
   listOfflineQueueItems,
   OFFLINE_QUEUE_TABLES,
-} from '../../database/repositories/offlineQueueRepository';
+} from '../../database/repositories/queueRepository';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useServices } from '../../hooks/useServices';
 import {

@@ -9,7 +9,7 @@ import type { Database } from '../../database/createDatabase';
 import {
   EPISODE_LIST_TABLES,
   type EpisodeListItem,
-} from '../../database/repositories/episodeListRepository';
+} from '../../database/repositories/episodeRepository';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { formatAge, joinMetadata } from '../../utils/formatting';
 import { styles } from './PodcastsScreen.styles';

@@ -6,7 +6,7 @@ import {
   listDownloadedEpisodes,
   listNewEpisodes,
   listStartedEpisodes,
-} from '../../database/repositories/episodeListRepository';
+} from '../../database/repositories/episodeRepository';
 import { EpisodeSection, type SectionDefinition } from './EpisodeSection';
 
 const MAX_NEW_EPISODE_AGE_DAYS = 14;

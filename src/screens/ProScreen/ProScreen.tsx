@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { Text } from '../../components/Text';
 import { useEntitlement } from '../../hooks/useEntitlement';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../types';
 import { FeatureList } from './FeatureList';
 import { useStyles } from './ProScreen.styles';
 import { PurchaseOffer } from './PurchaseOffer';

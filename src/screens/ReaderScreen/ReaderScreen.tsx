@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Reader } from '../../components/Reader';
 import { Screen } from '../../components/Screen';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../types';
 
 export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): ReactNode {
   return (

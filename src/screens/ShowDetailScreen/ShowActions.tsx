@@ -8,7 +8,7 @@ import { type ReactNode, useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { type MenuItem, OverflowMenu } from '../../components/OverflowMenu';
-import { markShowPlayed } from '../../database/repositories/episodeStateRepository';
+import { markShowPlayed } from '../../database/repositories/episodeRepository';
 import type { Show } from '../../database/repositories/showRepository';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useServices';

@@ -9,7 +9,7 @@ import { getShow } from '../../database/repositories/showRepository';
 import { feeds, showPrefs } from '../../database/schema';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useServices } from '../../hooks/useServices';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../types';
 import { EpisodeList } from './EpisodeList';
 import { ShowActions } from './ShowActions';
 import { styles } from './ShowDetailScreen.styles';

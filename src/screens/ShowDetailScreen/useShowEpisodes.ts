@@ -3,7 +3,7 @@ import {
   EPISODE_PAGE_SIZE,
   type EpisodeListItem,
   listShowEpisodes,
-} from '../../database/repositories/episodeListRepository';
+} from '../../database/repositories/episodeRepository';
 import type { Show } from '../../database/repositories/showRepository';
 import { type PagedQuery, usePagedQuery } from '../../hooks/usePagedQuery';
 

@@ -8,7 +8,7 @@ import { DeleteFeedsDialog } from '../../components/DeleteFeedsDialog';
 import { MoveFeedsSheet } from '../../components/MoveFeedsSheet';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { RenameFeedDialog } from '../../components/RenameFeedDialog';
-import type { FeedWithCount } from '../../library/sourceTree';
+import type { FeedWithCount } from '../../feeds/feedTree';
 import { useMarkAllReadItem } from './useMarkAllReadItem';
 
 export function FeedMenu({ feed }: { feed: FeedWithCount }): ReactNode {

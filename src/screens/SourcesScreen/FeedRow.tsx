@@ -5,9 +5,9 @@ import { ListRow } from '../../components/ListRow';
 import type { RowLayoutProps } from '../../components/RowLayout';
 import { Text } from '../../components/Text';
 import { describeFeedError } from '../../feeds/feedError';
+import type { FeedWithCount } from '../../feeds/feedTree';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
 import { useOpenFeed } from '../../hooks/useOpenFeed';
-import type { FeedWithCount } from '../../library/sourceTree';
 import { FeedMenu } from './FeedMenu';
 
 interface FeedRowProps {

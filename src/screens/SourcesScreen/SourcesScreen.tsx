@@ -10,14 +10,14 @@ import { ScrollColumn } from '../../components/ScrollColumn';
 import { useMultiSelection } from '../../hooks/useMultiSelection';
 import { FeedSelectionBar } from './FeedSelectionBar';
 import { SourcesHeader } from './SourcesHeader';
-import { SourceTree } from './SourceTree';
+import { FeedTreeList } from './FeedTreeList';
 import { useSources } from './useSources';
 
 export function SourcesScreen(): ReactNode {
   const navigation = useNavigation();
-  const sourcesQuery = useSources();
+  const treeQuery = useSources();
   const selection = useMultiSelection();
-  const feeds = sourcesQuery.data?.feeds ?? [];
+  const feeds = treeQuery.data?.feeds ?? [];
   const selectedFeeds = feeds.filter((feed) => selection.selectedIds?.includes(feed.id));
 
   return (
@@ -27,14 +27,14 @@ export function SourcesScreen(): ReactNode {
       ) : (
         <SourcesHeader
           feedCount={feeds.length}
-          folderCount={sourcesQuery.data?.folders.length ?? 0}
+          folderCount={treeQuery.data?.folders.length ?? 0}
           onSelect={selection.startSelection}
         />
       )}
-      <QueryContent query={sourcesQuery} skeleton={<ListSkeleton layout="listRow" />}>
-        {(sources) =>
-          sources.feeds.length + sources.folders.length > 0 ? (
-            <SourceTree sources={sources} selection={selection} />
+      <QueryContent query={treeQuery} skeleton={<ListSkeleton layout="listRow" />}>
+        {(tree) =>
+          tree.feeds.length + tree.folders.length > 0 ? (
+            <FeedTreeList tree={tree} selection={selection} />
           ) : (
             <ScrollColumn>
               <EmptyState

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import type { Action } from '../../components/Button';
-import type { ArticleFilter } from '../../database/repositories/articleListRepository';
+import { markAllRead } from '../../articles/markAllRead';
+import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { useServices } from '../../hooks/useServices';
-import { markAllRead } from '../../library/markAllRead';
+import type { Action } from '../../types';
 
 /** Returns the menu item that marks a feed or a folder read, unless nothing in it is unread. */
 export function useMarkAllReadItem(

@@ -1,12 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { articles, feeds, folders } from '../../database/schema';
+import { type FeedTree, loadFeedTree } from '../../feeds/feedTree';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { loadSources, type Sources } from '../../library/sourceTree';
 
-export function useSources(): UseQueryResult<Sources> {
+export function useSources(): UseQueryResult<FeedTree> {
   return useDatabaseQuery({
     key: ['sources'],
     tables: [folders, feeds, articles],
-    query: loadSources,
+    query: loadFeedTree,
   });
 }

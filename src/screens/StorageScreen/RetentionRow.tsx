@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
-import { countExpiredArticles } from '../../database/repositories/retentionRepository';
+import { countExpiredArticles } from '../../database/repositories/articleRepository';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import { formatCount } from '../../utils/formatting';

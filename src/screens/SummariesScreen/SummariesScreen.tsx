@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { Section } from '../../components/Section';
 import { useIsProUnlocked } from '../../hooks/useIsProUnlocked';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../types';
 import { SelectionForm } from './SelectionForm';
 import { SummaryList } from './SummaryList';
 import { WeekForm } from './WeekForm';

@@ -12,7 +12,7 @@ import { useServices } from '../../hooks/useServices';
 import { loadWeekScope } from '../../summaries/loadWeekScope';
 import { formatCount } from '../../utils/formatting';
 import { GenerationControls } from './GenerationControls';
-import { SourcesSheet } from './SourcesSheet';
+import { FeedPickerSheet } from './FeedPickerSheet';
 
 /** Summarizes the last 7 days of the feeds that the user chooses. */
 export function WeekForm(): ReactNode {
@@ -49,7 +49,7 @@ export function WeekForm(): ReactNode {
             />
           )}
           {isSheetOpen && (
-            <SourcesSheet
+            <FeedPickerSheet
               feeds={availableFeeds}
               selectedIds={weekFeedIds}
               onChange={(selectedIds) => prefsStore.setState({ weekFeedIds: selectedIds })}

@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { getSummary } from '../../database/repositories/summaryRepository';
 import { summaries } from '../../database/schema';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../types';
 import { SummaryActions } from './SummaryActions';
 import { SummaryContent } from './SummaryContent';
 

@@ -4,7 +4,7 @@ import { LabeledSlider } from '../../components/LabeledSlider';
 import { useServices } from '../../hooks/useServices';
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
 import { formatSpeed } from '../../playback/formatPlayback';
-import { type NumericVoicePref, VOICE_PREF_RANGES } from '../../stores/voiceStore';
+import { type NumericVoicePref, VOICE_PREF_RANGES } from '../../speech/voiceStore';
 
 interface SliderDefinition {
   name: NumericVoicePref;

@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit/array';
 import { z } from 'zod';
 import type { RemoteFeed } from '../../database/schema';
-import { computeMd5 } from '../computeMd5';
+import { computeMd5 } from '../../utils/computeMd5';
 import type { RemoteArticle, StateChange, SyncClient } from '../syncClient';
 import { SyncError } from '../syncError';
 import { assertApiEnabled, getSiteRoot, loginAtFirstEndpoint } from './endpoints';

@@ -4,8 +4,8 @@ import {
   type AxiosResponse,
   isAxiosError,
 } from 'axios';
-import { getRedirectUrl, MAX_REDIRECT_COUNT } from '../../feeds/fetching/redirects';
-import { canForwardLogin } from '../../feeds/urlLogins';
+import { getRedirectUrl, MAX_REDIRECT_COUNT } from '../../core/followRedirects';
+import { canForwardLogin } from '../../utils/urlLogins';
 import { SyncError } from '../syncError';
 
 export type SyncRequest = AxiosRequestConfig & { url: string };

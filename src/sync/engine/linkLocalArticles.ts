@@ -1,5 +1,5 @@
 import type { Database } from '../../database/createDatabase';
-import { linkArticle } from '../../database/repositories/syncedArticleRepository';
+import { linkArticle } from '../../database/repositories/articleRepository';
 import type { Article } from '../../types';
 import type { SyncedArticle } from './convertRemoteArticle';
 

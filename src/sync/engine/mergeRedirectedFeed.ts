@@ -1,8 +1,8 @@
 import type { Database } from '../../database/createDatabase';
+import { clearPushedSaves } from '../../database/repositories/articleRepository';
 import { deleteDownloadedItems } from '../../database/repositories/downloadedItemRepository';
 import { deleteFeeds, updateFeeds } from '../../database/repositories/feedRepository';
-import { clearPushedSaves } from '../../database/repositories/syncedArticleRepository';
-import { unlinkFeeds } from '../../database/repositories/syncedFeedRepository';
+import { unlinkFeeds } from '../../database/repositories/syncAccountRepository';
 import type { FeedRedirect } from '../../feeds/identifyFeeds';
 import { findSubscribedFeed, reloadSubscribedFeed } from '../../feeds/storing/storeFeed';
 

@@ -2,7 +2,7 @@ import type { Database } from '../../database/createDatabase';
 import {
   deletePendingUnsubscription,
   listPendingUnsubscriptions,
-} from '../../database/repositories/syncedFeedRepository';
+} from '../../database/repositories/pendingSubscriptionRepository';
 import type { RemoteFeed } from '../../database/schema';
 import { getFeedUrlKey } from '../../feeds/getFeedUrlKey';
 import { findSubscribedFeed } from '../../feeds/storing/storeFeed';

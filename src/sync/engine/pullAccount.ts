@@ -1,5 +1,10 @@
 import { chunk, difference } from 'es-toolkit/array';
 import {
+  listUnconfirmedSaveIds,
+  reconcileArticleStates,
+  unlinkRemoteIds,
+} from '../../database/repositories/articleRepository';
+import {
   deleteDownloadedItems,
   listMissingIds,
   pruneDownloadedItems,
@@ -9,11 +14,6 @@ import {
   storeSnapshot,
   updateAccount,
 } from '../../database/repositories/syncAccountRepository';
-import {
-  listUnconfirmedSaveIds,
-  reconcileArticleStates,
-  unlinkRemoteIds,
-} from '../../database/repositories/syncedArticleRepository';
 import type { RemoteState } from '../../database/schema';
 import { convertRemoteArticle } from './convertRemoteArticle';
 import type { DivergentArticle } from './linkLocalArticles';

@@ -2,6 +2,7 @@ import { deleteDownloadedItems } from '../../database/repositories/downloadedIte
 import {
   deleteFeeds,
   getFeed,
+  listFeedsByRemoteId,
   listSubscribedFeeds,
   updateFeeds,
 } from '../../database/repositories/feedRepository';
@@ -9,10 +10,9 @@ import {
   deletePendingSubscriptions,
   deletePendingUnsubscription,
   insertPendingUnsubscription,
-  listFeedsByRemoteId,
   listPendingSubscriptions,
   listPendingUnsubscriptions,
-} from '../../database/repositories/syncedFeedRepository';
+} from '../../database/repositories/pendingSubscriptionRepository';
 import { getFeedUrlKey } from '../../feeds/getFeedUrlKey';
 import type { Feed } from '../../types';
 import { SERVICES } from '../serviceTypes';

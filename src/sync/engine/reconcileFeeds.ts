@@ -1,12 +1,17 @@
 import type { Database } from '../../database/createDatabase';
 import { deleteDownloadedItems } from '../../database/repositories/downloadedItemRepository';
-import { deleteFeeds, updateFeeds, upsertFeed } from '../../database/repositories/feedRepository';
+import {
+  deleteFeeds,
+  listAllFeeds,
+  updateFeeds,
+  upsertFeed,
+} from '../../database/repositories/feedRepository';
 import { getOrCreateFolder } from '../../database/repositories/folderRepository';
-import { listAllFeeds, unlinkFeeds } from '../../database/repositories/syncedFeedRepository';
+import { unlinkFeeds } from '../../database/repositories/syncAccountRepository';
 import type { RemoteFeed } from '../../database/schema';
 import { convertToPlainText } from '../../feeds/parsing/feedText';
+import { buildSyntheticUrl } from '../../feeds/syntheticUrls';
 import { getDisplayHost, resolveHttpUrl } from '../../utils/urls';
-import { buildSyntheticUrl } from '../syntheticUrls';
 import { type FeedMatch, matchFeeds } from './matchFeeds';
 import { omitDeletedFeeds } from './omitDeletedFeeds';
 

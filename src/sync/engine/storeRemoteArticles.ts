@@ -1,16 +1,19 @@
 import type { Database } from '../../database/createDatabase';
-import { insertArticleRows, insertArticles } from '../../database/repositories/articleRepository';
+import {
+  insertArticleRows,
+  insertArticles,
+  listPrunedArticles,
+  listUnlinkedArticles,
+} from '../../database/repositories/articleRepository';
 import { insertDownloadedItems } from '../../database/repositories/downloadedItemRepository';
-import { listPrunedArticles } from '../../database/repositories/feedItemRepository';
-import { upsertFeed } from '../../database/repositories/feedRepository';
-import { listUnlinkedArticles } from '../../database/repositories/syncedArticleRepository';
 import {
   type LinkedFeed,
   listFeedsByRemoteId,
-} from '../../database/repositories/syncedFeedRepository';
+  upsertFeed,
+} from '../../database/repositories/feedRepository';
+import { buildSyntheticUrl } from '../../feeds/syntheticUrls';
 import type { SyncAccount } from '../../types';
 import { SERVICES } from '../serviceTypes';
-import { buildSyntheticUrl } from '../syntheticUrls';
 import type { SyncedArticle } from './convertRemoteArticle';
 import { type DivergentArticle, isSameArticle, linkLocalArticles } from './linkLocalArticles';
 

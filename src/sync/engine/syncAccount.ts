@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit/array';
+import { linkArticle } from '../../database/repositories/articleRepository';
 import { insertReadChanges } from '../../database/repositories/outboxRepository';
-import { linkArticle } from '../../database/repositories/syncedArticleRepository';
 import type { DivergentArticle } from './linkLocalArticles';
 import { pullAccount } from './pullAccount';
 import { pushChange, pushOutbox } from './pushOutbox';

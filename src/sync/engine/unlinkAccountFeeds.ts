@@ -1,9 +1,12 @@
 import { subDays } from 'date-fns/subDays';
 import type { Database } from '../../database/createDatabase';
-import { deleteFeeds, updateFeeds } from '../../database/repositories/feedRepository';
-import { getAccount } from '../../database/repositories/syncAccountRepository';
-import { listAccountFeeds, unlinkFeeds } from '../../database/repositories/syncedFeedRepository';
-import { isSyntheticUrl } from '../syntheticUrls';
+import {
+  deleteFeeds,
+  listAccountFeeds,
+  updateFeeds,
+} from '../../database/repositories/feedRepository';
+import { getAccount, unlinkFeeds } from '../../database/repositories/syncAccountRepository';
+import { isSyntheticUrl } from '../../feeds/syntheticUrls';
 
 /** A service may poll a rarely updated feed only this often. */
 const MAX_POLL_INTERVAL_DAYS = 1;

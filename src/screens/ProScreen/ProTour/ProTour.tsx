@@ -37,14 +37,14 @@ function TourPlayer({ onEnd }: ProTourProps): ReactNode {
   const { isForeground } = useStore(useServices().appLifecycle);
   const [isPaused, setIsPaused] = useState(false);
   const elapsedMs = useElapsedMs(isForeground && !isPaused);
-  const remainingSeconds = Math.max(0, Math.ceil((TOUR_DURATION_MS - elapsedMs) / 1000));
+  const remainingSec = Math.max(0, Math.ceil((TOUR_DURATION_MS - elapsedMs) / 1000));
   const elapsedScenes = (elapsedMs / TOUR_DURATION_MS) * SCENES.length;
   const sceneIndex = Math.min(Math.floor(elapsedScenes), SCENES.length - 1);
   const scene = SCENES[sceneIndex];
 
   useEffect(() => {
-    if (remainingSeconds === 0) onEnd(true);
-  }, [remainingSeconds, onEnd]);
+    if (remainingSec === 0) onEnd(true);
+  }, [remainingSec, onEnd]);
 
   return (
     <Screen>
@@ -71,7 +71,7 @@ function TourPlayer({ onEnd }: ProTourProps): ReactNode {
       </AppBar>
       {scene && <TourScene key={sceneIndex} scene={scene} fraction={elapsedScenes - sceneIndex} />}
       <Text variant="secondary" color="onSurfaceVariant" role="timer" style={styles.countdown}>
-        Your 8 hours of PRO start in <Text variant="label">{remainingSeconds} s</Text>
+        Your 8 hours of PRO start in <Text variant="label">{remainingSec} s</Text>
       </Text>
     </Screen>
   );

@@ -1,0 +1,69 @@
+import type { eld } from 'eld/extrasmall';
+import { countWords } from '../utils/countWords';
+import { isKnownLanguage, parseLocale } from '../utils/locales';
+import { getBodyText } from './blocks';
+import type { ArticleDocument } from './buildArticleDocument';
+
+/** The detector reads no more than this. */
+const SAMPLE_LENGTH = 1000;
+
+/**
+ * Frequent words or characters that no similar language shares. They identify most prose without
+ * the detector, which would otherwise load at launch, for the current item of the stored queue.
+ */
+const MARKER_PATTERNS = Object.entries({
+  en: / (?:the|and|that|with|from)(?= )/gi,
+  de: / (?:und|ist|nicht|mit|von|für|auf|sich|eine|auch|zu|ich)(?= )/gi,
+  es: / (?:los|las|y el|y la|y en|y de|sus|más|fue|también|según|muy)(?= )/gi,
+  fr: / (?:est|une|dans|pour|sur|avec|aux|sont|à la|et de)(?= )/gi,
+  it: / (?:il|che|della|delle|nel|gli|è|più|anche|sono)(?= )/gi,
+  nl: / (?:een|niet|zijn|voor|naar|wordt|van de|in de|op de)(?= )/gi,
+  pl: / (?:się|jest|że|w|oraz|przez|dla)(?= )/gi,
+  pt: / (?:não|uma|em|são|também|com o|com a|pelo|pela)(?= )/gi,
+  ja: /[のはをに]/g,
+  ko: /[는을를의] /g,
+  zh: /[这這们們是的]/g,
+});
+const MIN_MARKERS_PER_WORD = 0.04;
+
+/** A few unaccented words fit many languages, yet the detector calls its guess reliable. */
+const AMBIGUOUS_LETTERS_PATTERN = /^[a-z]{0,30}$/i;
+
+/**
+ * Returns the ISO 639 code of the language of `text`. Feeds often declare the wrong language, so
+ * `expectedLanguage` decides only when the text is too short or the detector does not know it.
+ */
+export function detectLanguage(text: string, expectedLanguage: string | null): string {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const markedLanguage = findLanguageByMarkers(sample);
+  if (markedLanguage) return markedLanguage;
+
+  const { languageCode } = parseLocale(expectedLanguage ?? '');
+  const expectedCode = isKnownLanguage(languageCode) ? languageCode : 'en';
+  if (AMBIGUOUS_LETTERS_PATTERN.test(sample.replace(/\P{L}/gu, ''))) return expectedCode;
+
+  const detector = loadLanguageDetector();
+  const isDetectable = Object.values(detector.info().Languages).includes(expectedCode);
+  const result = detector.detect(sample);
+  return isDetectable && result.isReliable() ? result.language : expectedCode;
+}
+
+function findLanguageByMarkers(text: string): string | undefined {
+  const threshold = Math.max(1, countWords(text) * MIN_MARKERS_PER_WORD);
+  return MARKER_PATTERNS.find(([, pattern]) => (text.match(pattern)?.length ?? 0) > threshold)?.[0];
+}
+
+/** The first call blocks the thread while it builds a table of 50,000 n-grams. */
+export function loadLanguageDetector(): typeof eld {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would load it at startup.
+  return require('eld/extrasmall').eld;
+}
+
+/** `expectedLanguage` is the language to assume if the text does not show its own. */
+export function detectDocumentLanguage(
+  document: ArticleDocument,
+  expectedLanguage: string | null,
+): string {
+  const sample = `${getBodyText(document.blocks)}\n${document.title}`;
+  return detectLanguage(sample, document.translatedLanguage ?? expectedLanguage);
+}

@@ -1,0 +1,14 @@
+import { sql } from 'drizzle-orm';
+import { isInQueue } from './queueConditions';
+import { articleContents, articles, articleTags } from './schema';
+
+/** Matches the saved, tagged and queued articles, which no automatic deletion removes. */
+export const isProtectedArticle = sql`(${articles.saved}
+  or ${articles.id} in (select ${articleTags.articleId} from ${articleTags})
+  or ${isInQueue('article', articles.id)})`;
+
+/** The title that the Reader shows, for a query that joins `articles` to another table. */
+export const displayedArticleTitle = sql<string>`coalesce(
+  (select ${articleContents.translatedTitle} from ${articleContents}
+    where ${articleContents.articleId} = ${articles.id} and ${articleContents.translationActive}),
+  ${articles.title})`;

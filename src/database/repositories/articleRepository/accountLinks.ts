@@ -1,0 +1,139 @@
+import { and, eq, inArray, isNotNull, not, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import type { Article } from '../../../types';
+import { isProtectedArticle } from '../../articleExpressions';
+import { isAnyOf } from '../../conditions';
+import type { Database } from '../../createDatabase';
+import { articles, feeds, outboxChanges, type RemoteState } from '../../schema';
+import type { NewArticle } from './insertion';
+
+/** Matches the articles that are linked to an item of the account. */
+export function isSyncedArticle(accountId: number): SQL {
+  return sql`(${isNotNull(articles.remoteId)} and ${articles.feedId} in
+    (select ${feeds.id} from ${feeds} where ${eq(feeds.accountId, accountId)}))`;
+}
+
+function hasNoOutboxChange(field: 'read' | 'saved'): SQL {
+  return sql`${articles.id} not in
+    (select ${outboxChanges.articleId} from ${outboxChanges} where ${eq(outboxChanges.field, field)})`;
+}
+
+/** Sets `read` and `saved` from `state`, except for fields that have an outbox row. */
+export async function reconcileArticleStates(
+  database: Database,
+  accountId: number,
+  state: RemoteState,
+): Promise<void> {
+  const isUnread = isAnyOf(articles.remoteId, state.unreadIds);
+  const isSaved = isAnyOf(articles.remoteId, state.savedIds);
+  const truncatedFeeds = database
+    .select({ id: feeds.id })
+    .from(feeds)
+    .where(isAnyOf(feeds.remoteId, state.truncatedFeedIds ?? []));
+
+  async function setField(field: 'read' | 'saved', value: boolean, condition?: SQL): Promise<void> {
+    const isOutdated = and(eq(articles[field], !value), hasNoOutboxChange(field), condition);
+    await database
+      .update(articles)
+      .set(field === 'read' ? { read: value, readAt: null } : { saved: value })
+      .where(and(isSyncedArticle(accountId), isOutdated));
+  }
+
+  await setField('read', false, isUnread);
+  await setField('read', true, and(not(isUnread), notInArray(articles.feedId, truncatedFeeds)));
+  await setField('saved', true, isSaved);
+  await setField('saved', false, not(isSaved));
+}
+
+/** Lists the remote ids of the saves that were pushed and are not among `confirmedIds`. */
+export async function listUnconfirmedSaveIds(
+  database: Database,
+  accountId: number,
+  confirmedIds: string[],
+): Promise<string[]> {
+  const rows = await database
+    .select({ remoteId: articles.remoteId })
+    .from(articles)
+    .where(
+      and(
+        isSyncedArticle(accountId),
+        eq(articles.saved, true),
+        hasNoOutboxChange('saved'),
+        not(isAnyOf(articles.remoteId, confirmedIds)),
+      ),
+    );
+  return rows.flatMap(({ remoteId }) => remoteId ?? []);
+}
+
+/** Unsaves the feed's articles on this device only, except those with an unsent save. */
+export async function clearPushedSaves(database: Database, feedId: number): Promise<void> {
+  await database
+    .update(articles)
+    .set({ saved: false })
+    .where(
+      and(eq(articles.feedId, feedId), isNotNull(articles.remoteId), hasNoOutboxChange('saved')),
+    );
+}
+
+/** Makes the articles that match `condition` local, with their current read and saved state. */
+export async function unlinkArticles(
+  database: Database,
+  condition: SQL | undefined,
+): Promise<void> {
+  const articleIds = database.select({ id: articles.id }).from(articles).where(condition);
+  await database.delete(outboxChanges).where(inArray(outboxChanges.articleId, articleIds));
+  await database.update(articles).set({ remoteId: null }).where(condition);
+}
+
+export function unlinkRemoteIds(
+  database: Database,
+  accountId: number,
+  remoteIds: string[],
+): Promise<void> {
+  const condition = and(isSyncedArticle(accountId), isAnyOf(articles.remoteId, remoteIds));
+  return database.transaction((transaction) => unlinkArticles(transaction, condition));
+}
+
+/** Lists the articles with no remote id that have the URL or the date of one of `items`. */
+export async function listUnlinkedArticles(
+  database: Database,
+  items: Pick<NewArticle, 'url' | 'publishedAt'>[],
+): Promise<Article[]> {
+  const urls = items.flatMap(({ url }) => url ?? []);
+  const times = items.map(({ publishedAt }) => publishedAt.getTime());
+  // With a condition on the remote id, SQLite may scan every local article through that index.
+  const rows = await database
+    .select()
+    .from(articles)
+    .where(or(isAnyOf(articles.url, urls), isAnyOf(articles.publishedAt, times)));
+  return rows.filter((row) => row.remoteId === null);
+}
+
+/** Does nothing if the state changed after the article was loaded, as no outbox row records that. */
+export async function linkArticle(
+  database: Database,
+  { id, read, saved }: Article,
+  remoteId: string,
+): Promise<void> {
+  await database
+    .update(articles)
+    .set({ remoteId })
+    .where(and(eq(articles.id, id), eq(articles.read, read), eq(articles.saved, saved)));
+}
+
+/** Deletes the items that were stored as articles before their feed was identified as a show. */
+export async function deleteShowArticles(database: Database, accountId: number): Promise<void> {
+  const shows = database
+    .select({ id: feeds.id })
+    .from(feeds)
+    .where(and(eq(feeds.accountId, accountId), eq(feeds.kind, 'podcast')));
+  await database
+    .delete(articles)
+    .where(
+      and(
+        inArray(articles.feedId, shows),
+        not(isProtectedArticle),
+        hasNoOutboxChange('read'),
+        hasNoOutboxChange('saved'),
+      ),
+    );
+}

@@ -1,0 +1,138 @@
+import { and, desc, eq, gte, inArray, or, type SQL, sql } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import type { Article } from '../../../types';
+import { displayedArticleTitle } from '../../articleExpressions';
+import type { Database } from '../../createDatabase';
+import { isUnfinishedItem } from '../../queueConditions';
+import { articleContents, articles, articleTags, feeds, queueItems } from '../../schema';
+
+export interface ArticleFilter {
+  view: 'unread' | 'saved' | 'all';
+  folderId?: number;
+  feedId?: number;
+  /** An article must have all of these tags. */
+  tagIds?: number[];
+  excludesVideos?: boolean;
+}
+
+type ArticleCursor = Pick<Article, 'publishedAt' | 'id'>;
+
+interface PageOptions {
+  limit: number;
+  /** The last article of the previous page. */
+  cursor?: ArticleCursor;
+  /** The `unread` view also keeps the articles that were read at or after this time. */
+  readSince?: Date;
+}
+
+export const ARTICLE_LIST_COLUMNS = {
+  id: articles.id,
+  feedId: articles.feedId,
+  title: displayedArticleTitle,
+  imageUrl: articles.imageUrl,
+  publishedAt: articles.publishedAt,
+  wordCount: articles.wordCount,
+  videoOnly: articles.videoOnly,
+  extractState: articles.extractState,
+  read: articles.read,
+  saved: articles.saved,
+  feedTitle: feeds.title,
+  feedImageUrl: feeds.imageUrl,
+  isQueued: isUnfinishedItem('article', articles.id).mapWith(Boolean),
+};
+
+export type ArticleListItem = SelectResultFields<typeof ARTICLE_LIST_COLUMNS>;
+
+/** The tables that an article list depends on. */
+export const ARTICLE_LIST_TABLES = [articles, articleContents, articleTags, feeds, queueItems];
+
+export const NEWEST_FIRST = [desc(articles.publishedAt), desc(articles.id)];
+
+/** The unary plus stops SQLite from reading by feed, which would sort every matching article. */
+const unindexedFeedId = sql`+${articles.feedId}`;
+
+/** Lists the articles that match `filter`, newest first. */
+export function listArticles(
+  database: Database,
+  filter: ArticleFilter,
+  { limit, cursor, readSince }: PageOptions,
+): Promise<ArticleListItem[]> {
+  const isAfterCursor =
+    cursor &&
+    sql`(${articles.publishedAt}, ${articles.id}) < (${cursor.publishedAt.getTime()}, ${cursor.id})`;
+  // Choosing the ids first computes the other columns only for the rows of the page.
+  const pageIds = database
+    .select({ id: articles.id })
+    .from(articles)
+    .where(and(buildFilterCondition(database, filter, readSince), isAfterCursor))
+    .orderBy(...NEWEST_FIRST)
+    .limit(limit);
+  return database
+    .select(ARTICLE_LIST_COLUMNS)
+    .from(articles)
+    .innerJoin(feeds, eq(feeds.id, unindexedFeedId))
+    .where(inArray(articles.id, pageIds))
+    .orderBy(...NEWEST_FIRST);
+}
+
+export async function hasAnyArticle(database: Database): Promise<boolean> {
+  const rows = await database.select({ id: articles.id }).from(articles).limit(1);
+  return rows.length > 0;
+}
+
+export async function countArticles(database: Database, filter: ArticleFilter): Promise<number> {
+  return database.$count(articles, buildFilterCondition(database, filter));
+}
+
+export async function listUnreadArticleIds(
+  database: Database,
+  filter: ArticleFilter,
+): Promise<number[]> {
+  const rows = await database
+    .select({ id: articles.id })
+    .from(articles)
+    .where(and(buildFilterCondition(database, filter), eq(articles.read, false)));
+  return rows.map(({ id }) => id);
+}
+
+function buildFilterCondition(
+  database: Database,
+  { view, folderId, feedId, tagIds = [], excludesVideos }: ArticleFilter,
+  readSince?: Date,
+): SQL | undefined {
+  const viewConditions = {
+    unread: or(eq(articles.read, false), readSince && gte(articles.readAt, readSince)),
+    saved: eq(articles.saved, true),
+    all: undefined,
+  };
+  const conditions = [viewConditions[view]];
+
+  // A filter rule never hides an article from Saved.
+  if (view !== 'saved') conditions.push(eq(articles.hidden, false));
+  if (excludesVideos) conditions.push(eq(articles.videoOnly, false));
+  if (feedId !== undefined) conditions.push(eq(unindexedFeedId, feedId));
+  if (folderId !== undefined) {
+    const feedIds = database
+      .select({ id: feeds.id })
+      .from(feeds)
+      .where(eq(feeds.folderId, folderId));
+    conditions.push(inArray(unindexedFeedId, feedIds));
+  }
+  for (const tagId of tagIds) {
+    const taggedIds = database
+      .select({ id: articleTags.articleId })
+      .from(articleTags)
+      .where(eq(articleTags.tagId, tagId));
+    conditions.push(inArray(articles.id, taggedIds));
+  }
+  return and(...conditions);
+}
+
+export async function getUnreadCountsByFeedId(database: Database): Promise<Map<number, number>> {
+  const unreadCount = database.$count(
+    articles,
+    and(eq(articles.feedId, feeds.id), eq(articles.read, false), eq(articles.hidden, false)),
+  );
+  const rows = await database.select({ feedId: feeds.id, unreadCount }).from(feeds);
+  return new Map(rows.map((row) => [row.feedId, row.unreadCount]));
+}

@@ -1,0 +1,86 @@
+import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
+import { displayedArticleTitle } from '../../articleExpressions';
+import { isAnyOf } from '../../conditions';
+import type { Database } from '../../createDatabase';
+import type { Article, ArticleContent, Feed, QueueRef } from '../../entities';
+import { articleContents, articles, feeds } from '../../schema';
+import { articleSearch, removeTokenSeparators } from '../../searchIndex';
+
+export type ArticleDetail = Article & { content: ArticleContent; feed: Feed };
+
+export function getArticle(database: Database, id: number): Promise<ArticleDetail | undefined> {
+  return database
+    .select({ ...getTableColumns(articles), content: articleContents, feed: feeds })
+    .from(articles)
+    .innerJoin(articleContents, eq(articleContents.articleId, articles.id))
+    .innerJoin(feeds, eq(feeds.id, articles.feedId))
+    .where(eq(articles.id, id))
+    .get();
+}
+
+/** Returns the id of an article at one of `urls` that no filter rule hides. */
+export async function findArticleIdByUrl(
+  database: Database,
+  urls: string[],
+): Promise<number | undefined> {
+  const row = await database
+    .select({ id: articles.id })
+    .from(articles)
+    .where(and(isAnyOf(articles.url, urls), eq(articles.hidden, false)))
+    .get();
+  return row?.id;
+}
+
+export async function listExistingArticleIds(database: Database, ids: number[]): Promise<number[]> {
+  const rows = await database
+    .select({ id: articles.id })
+    .from(articles)
+    .where(isAnyOf(articles.id, ids));
+  return rows.map(({ id }) => id);
+}
+
+export interface ArticleLink {
+  id: number;
+  feedId: number;
+  url: string;
+}
+
+/** Lists the articles of `refs` that have a URL, in the order of their ids. */
+export function listArticleLinks(database: Database, refs: QueueRef[]): Promise<ArticleLink[]> {
+  const ids = refs.filter((ref) => ref.refType === 'article').map((ref) => ref.refId);
+  return database
+    .select({ id: articles.id, feedId: articles.feedId, url: sql<string>`${articles.url}` })
+    .from(articles)
+    .where(and(isAnyOf(articles.id, ids), isNotNull(articles.url)))
+    .orderBy(articles.id);
+}
+
+interface ArticleText extends Pick<Article, 'id' | 'title' | 'url'> {
+  feed: Feed;
+  /** The original as plain text. */
+  bodyText: string;
+  /** Null unless the translation is active. */
+  translatedHtml: string | null;
+}
+
+/** Lists the texts of the articles that still exist, in the order of `ids`. */
+export async function listArticleTexts(database: Database, ids: number[]): Promise<ArticleText[]> {
+  const { articleId, translatedHtml, translationActive } = articleContents;
+  const rows = await database
+    .select({
+      id: articles.id,
+      url: articles.url,
+      title: displayedArticleTitle,
+      feed: feeds,
+      bodyText: articleSearch.body,
+      translatedHtml,
+    })
+    .from(articles)
+    .innerJoin(feeds, eq(feeds.id, articles.feedId))
+    .innerJoin(articleSearch, eq(articleSearch.rowid, articles.id))
+    .leftJoin(articleContents, and(eq(articleId, articles.id), eq(translationActive, true)))
+    .where(isAnyOf(articles.id, ids));
+  return rows
+    .map((row) => ({ ...row, bodyText: removeTokenSeparators(row.bodyText) }))
+    .sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
+}

@@ -1,0 +1,4 @@
+export * from './candidates';
+export * from './lists';
+export * from './progress';
+export * from './records';

@@ -1,0 +1,138 @@
+import { and, asc, desc, eq, gt, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
+import type { Episode } from '../../../types';
+import type { Database } from '../../createDatabase';
+import { refersToRow } from '../../queueConditions';
+import { episodeDownloads, episodes, feeds, queueItems } from '../../schema';
+import type { DownloadState } from '../episodeDownloadRepository';
+
+export interface EpisodeListItem extends Pick<
+  Episode,
+  'id' | 'title' | 'publishedAt' | 'durationSec' | 'positionSec' | 'played'
+> {
+  showTitle: string;
+  /** The episode's own image, or else its show's. */
+  imageUrl: string | null;
+  /** Null unless the episode is the current or an upcoming item of the queue. */
+  queueItemId: number | null;
+  downloadState: DownloadState | null;
+}
+
+export interface EpisodeDetail extends EpisodeListItem {
+  notesHtml: string;
+  feedUrl: string;
+  siteUrl: string | null;
+}
+
+type EpisodeCursor = Pick<Episode, 'id' | 'publishedAt'>;
+
+interface EpisodeSelection {
+  condition: SQL | undefined;
+  order: SQL[];
+  limit: number;
+}
+
+/** The tables that a query for episode list items reads. */
+export const EPISODE_LIST_TABLES = [episodes, feeds, queueItems, episodeDownloads];
+
+export const EPISODE_PAGE_SIZE = 50;
+
+function selectEpisodes(
+  database: Database,
+  { condition, order, limit }: EpisodeSelection,
+): Promise<EpisodeListItem[]> {
+  return database
+    .select({
+      id: episodes.id,
+      title: episodes.title,
+      publishedAt: episodes.publishedAt,
+      durationSec: episodes.durationSec,
+      positionSec: episodes.positionSec,
+      played: episodes.played,
+      showTitle: feeds.title,
+      imageUrl: sql<string | null>`coalesce(${episodes.imageUrl}, ${feeds.imageUrl})`,
+      queueItemId: queueItems.id,
+      downloadState: episodeDownloads.state,
+    })
+    .from(episodes)
+    .innerJoin(feeds, eq(feeds.id, episodes.feedId))
+    .leftJoin(queueItems, and(refersToRow('episode', episodes.id), eq(queueItems.state, 'queued')))
+    .leftJoin(episodeDownloads, eq(episodeDownloads.episodeId, episodes.id))
+    .where(condition)
+    .orderBy(...order)
+    .limit(limit);
+}
+
+export async function getEpisodeDetail(
+  database: Database,
+  id: number,
+): Promise<EpisodeDetail | undefined> {
+  const condition = eq(episodes.id, id);
+  const [listItem] = await selectEpisodes(database, { condition, order: [], limit: 1 });
+  const details = await database
+    .select({ notesHtml: episodes.notesHtml, feedUrl: feeds.url, siteUrl: feeds.siteUrl })
+    .from(episodes)
+    .innerJoin(feeds, eq(feeds.id, episodes.feedId))
+    .where(condition)
+    .get();
+  return listItem && details && { ...listItem, ...details };
+}
+
+/** Lists one page of a show. `cursor` is the last episode of the previous page. */
+export function listShowEpisodes(
+  database: Database,
+  feedId: number,
+  { oldestFirst, cursor }: { oldestFirst: boolean; cursor?: EpisodeCursor },
+): Promise<EpisodeListItem[]> {
+  const direction = oldestFirst ? asc : desc;
+  const operator = oldestFirst ? sql`>` : sql`<`;
+  const isAfterCursor =
+    cursor &&
+    sql`(${episodes.publishedAt}, ${episodes.id})
+      ${operator} (${cursor.publishedAt.getTime()}, ${cursor.id})`;
+  return selectEpisodes(database, {
+    condition: and(eq(episodes.feedId, feedId), isAfterCursor),
+    order: [direction(episodes.publishedAt), direction(episodes.id)],
+    limit: EPISODE_PAGE_SIZE,
+  });
+}
+
+/** Lists the started, unplayed episodes, the most recently played first. */
+export function listStartedEpisodes(database: Database): Promise<EpisodeListItem[]> {
+  return selectEpisodes(database, {
+    condition: and(
+      isNotNull(episodes.lastPlayedAt),
+      gt(episodes.positionSec, 0),
+      eq(episodes.played, false),
+    ),
+    order: [desc(episodes.lastPlayedAt)],
+    limit: EPISODE_PAGE_SIZE,
+  });
+}
+
+/** Lists the unstarted episodes that followed shows published after `since`, newest first. */
+export function listNewEpisodes(database: Database, since: Date): Promise<EpisodeListItem[]> {
+  const subscribedFeedIds = database
+    .select({ id: feeds.id })
+    .from(feeds)
+    .where(eq(feeds.subscribed, true));
+  return selectEpisodes(database, {
+    condition: and(
+      inArray(episodes.feedId, subscribedFeedIds),
+      gt(episodes.publishedAt, since),
+      eq(episodes.positionSec, 0),
+      eq(episodes.played, false),
+    ),
+    order: [desc(episodes.publishedAt)],
+    limit: EPISODE_PAGE_SIZE,
+  });
+}
+
+/** Lists every episode that has a download in any state, the latest request first. */
+export function listDownloadedEpisodes(database: Database): Promise<EpisodeListItem[]> {
+  const episodeIds = database.select({ id: episodeDownloads.episodeId }).from(episodeDownloads);
+  return selectEpisodes(database, {
+    condition: inArray(episodes.id, episodeIds),
+    order: [desc(episodeDownloads.id)],
+    limit: -1,
+  });
+}

@@ -1,0 +1,103 @@
+import { and, desc, eq, gt, notExists } from 'drizzle-orm';
+import type { Article, FilterRule } from '../../../types';
+import { isAnyOf } from '../../conditions';
+import type { Database } from '../../createDatabase';
+import { articleContents, articles, hideRuleMatches, markReadRuleMatches } from '../../schema';
+import { setArticlesRead } from '../articleRepository';
+
+/** An article with the stored value of the field that a rule tests. */
+export type FilterCandidate = Pick<Article, 'id' | 'title' | 'author' | 'publishedAt'> & {
+  fieldValue: string | null;
+};
+
+/** `content` is the feed's own text, because rules run before any full text is fetched. */
+const FIELD_COLUMNS = {
+  title: articles.title,
+  content: articleContents.excerptHtml,
+  author: articles.author,
+};
+
+/** Lists the articles that `rule` has not been applied to, in ascending order of id. */
+export async function listUnfilteredArticleIds(
+  database: Database,
+  rule: FilterRule,
+): Promise<number[]> {
+  const rows = await database
+    .select({ id: articles.id })
+    .from(articles)
+    .where(and(eq(articles.feedId, rule.feedId), gt(articles.id, rule.appliedThroughId)))
+    .orderBy(articles.id);
+  return rows.map(({ id }) => id);
+}
+
+export function listFilterCandidates(
+  database: Database,
+  articleIds: number[],
+  field: FilterRule['field'],
+): Promise<FilterCandidate[]> {
+  const { id, title, author, publishedAt } = articles;
+  return database
+    .select({ id, title, author, publishedAt, fieldValue: FIELD_COLUMNS[field] })
+    .from(articles)
+    .innerJoin(articleContents, eq(articleContents.articleId, id))
+    .where(isAnyOf(id, articleIds))
+    .orderBy(desc(publishedAt));
+}
+
+/** Includes hidden articles. */
+export async function listNewestArticleIds(
+  database: Database,
+  feedId: number,
+  limit: number,
+): Promise<number[]> {
+  const rows = await database
+    .select({ id: articles.id })
+    .from(articles)
+    .where(eq(articles.feedId, feedId))
+    .orderBy(desc(articles.publishedAt))
+    .limit(limit);
+  return rows.map(({ id }) => id);
+}
+
+/** Hides the articles. `articleIds` must not be empty. */
+export async function insertHideMatches(
+  database: Database,
+  ruleId: number,
+  articleIds: number[],
+): Promise<void> {
+  await database
+    .insert(hideRuleMatches)
+    .values(articleIds.map((articleId) => ({ articleId, ruleId })));
+  await database.update(articles).set({ hidden: true }).where(isAnyOf(articles.id, articleIds));
+}
+
+/** Unhides the rule's articles, except those that another rule hides. */
+export async function deleteHideMatches(database: Database, ruleId: number): Promise<void> {
+  const matches = await database
+    .delete(hideRuleMatches)
+    .where(eq(hideRuleMatches.ruleId, ruleId))
+    .returning();
+  const articleIds = matches.map(({ articleId }) => articleId);
+  const otherMatches = database
+    .select()
+    .from(hideRuleMatches)
+    .where(eq(hideRuleMatches.articleId, articles.id));
+  await database
+    .update(articles)
+    .set({ hidden: false })
+    .where(and(isAnyOf(articles.id, articleIds), notExists(otherMatches)));
+}
+
+/** Marks read the articles that no rule has marked before. `articleIds` must not be empty. */
+export async function insertMarkReadMatches(
+  database: Database,
+  articleIds: number[],
+): Promise<void> {
+  const newMatches = await database
+    .insert(markReadRuleMatches)
+    .values(articleIds.map((articleId) => ({ articleId })))
+    .onConflictDoNothing()
+    .returning();
+  const newIds = newMatches.map(({ articleId }) => articleId);
+  await setArticlesRead(database, newIds, true);
+}

@@ -1,0 +1,129 @@
+import { eq, sql } from 'drizzle-orm';
+import type { QueueItem, QueueRef } from '../../../types';
+import { countWords } from '../../../utils/countWords';
+import { estimateSpeechSec } from '../../../utils/estimateSpeechSec';
+import { displayedArticleTitle } from '../../articleExpressions';
+import type { Database } from '../../createDatabase';
+import { refersToRow } from '../../queueConditions';
+import {
+  articleContents,
+  articles,
+  episodeDownloads,
+  episodes,
+  feeds,
+  narrationPositions,
+  queueItems,
+  showPrefs,
+  summaries,
+} from '../../schema';
+import type { DownloadState } from '../episodeDownloadRepository';
+
+/** A queue item with what a list shows of its article, episode or summary. */
+export interface QueueEntry extends QueueRef {
+  id: number;
+  /** `playing` marks the current item, even while it is paused. */
+  state: QueueItem['state'] | 'playing';
+  title: string;
+  /** Null for a summary. */
+  feedId: number | null;
+  sourceName: string;
+  /** The item's own image, or else its feed's. */
+  imageUrl: string | null;
+  saved: boolean;
+  /** At speed 1, like `positionSec`. It is 0 for an episode of unknown length. */
+  durationSec: number;
+  positionSec: number;
+  /** Null unless the item is an episode. */
+  showSpeed: number | null;
+}
+
+/** The tables that a query for queue entries reads. */
+export const QUEUE_ENTRY_TABLES = [
+  articleContents,
+  queueItems,
+  narrationPositions,
+  articles,
+  episodes,
+  summaries,
+  feeds,
+  showPrefs,
+];
+
+/** Lists the current item, the upcoming ones in order, and then the played ones, oldest first. */
+export async function listQueueEntries(database: Database, limit = -1): Promise<QueueEntry[]> {
+  const title = sql<string>`coalesce(${displayedArticleTitle}, ${episodes.title}, ${summaries.title})`;
+  const rows = await database
+    .select({
+      id: queueItems.id,
+      refType: queueItems.refType,
+      refId: queueItems.refId,
+      state: queueItems.state,
+      title,
+      feedId: feeds.id,
+      sourceName: sql<string>`coalesce(${feeds.title}, 'Summary')`,
+      imageUrl: sql<string | null>`
+        coalesce(${articles.imageUrl}, ${episodes.imageUrl}, ${feeds.imageUrl})`,
+      saved: sql`coalesce(${articles.saved}, ${summaries.saved}, 0)`.mapWith(Boolean),
+      positionSec: sql<number>`
+        coalesce(${episodes.positionSec}, ${narrationPositions.positionSec}, 0)`,
+      durationSec: episodes.durationSec,
+      showSpeed: showPrefs.speed,
+      wordCount: articles.wordCount,
+      summaryText: summaries.text,
+    })
+    .from(queueItems)
+    .leftJoin(articles, refersToRow('article', articles.id))
+    .leftJoin(episodes, refersToRow('episode', episodes.id))
+    .leftJoin(summaries, refersToRow('summary', summaries.id))
+    .leftJoin(feeds, eq(feeds.id, sql`coalesce(${articles.feedId}, ${episodes.feedId})`))
+    .leftJoin(showPrefs, eq(showPrefs.feedId, episodes.feedId))
+    .leftJoin(narrationPositions, eq(narrationPositions.queueItemId, queueItems.id))
+    // Undo can restore an item whose article was deleted in the meantime.
+    .where(sql`${title} is not null`)
+    .orderBy(eq(queueItems.state, 'done'), queueItems.order, queueItems.id)
+    .limit(limit);
+
+  return rows.map(({ wordCount, summaryText, ...row }, index) => ({
+    ...row,
+    state: index === 0 && row.state === 'queued' ? 'playing' : row.state,
+    durationSec:
+      row.durationSec ?? estimateSpeechSec(wordCount ?? countWords(summaryText ?? ''), 1),
+    showSpeed: row.refType === 'episode' ? (row.showSpeed ?? 1) : null,
+  }));
+}
+
+export async function getCurrentEntry(database: Database): Promise<QueueEntry | null> {
+  const [entry] = await listQueueEntries(database, 1);
+  return entry?.state === 'playing' ? entry : null;
+}
+
+export async function getNextEntry(database: Database): Promise<QueueEntry | null> {
+  const [, entry] = await listQueueEntries(database, 2);
+  return entry?.state === 'queued' ? entry : null;
+}
+
+export interface OfflineQueueItem extends QueueRef {
+  /** Whether the episode's audio or the article's full text is on the device. */
+  isStored: boolean;
+  downloadState: DownloadState | null;
+}
+
+export const OFFLINE_QUEUE_TABLES = [queueItems, articles, episodeDownloads];
+
+const isStored = sql`case ${queueItems.refType}
+  when 'episode' then ${episodeDownloads.state} is 'complete'
+  when 'article' then
+    ${articles.extractState} is 'ok' or ${articles.url} is null or ${articles.videoOnly}
+  else 1 end`.mapWith(Boolean);
+
+/** Lists the current and the upcoming items, in order. */
+export function listOfflineQueueItems(database: Database): Promise<OfflineQueueItem[]> {
+  const { refType, refId } = queueItems;
+  return database
+    .select({ refType, refId, isStored, downloadState: episodeDownloads.state })
+    .from(queueItems)
+    .leftJoin(articles, refersToRow('article', articles.id))
+    .leftJoin(episodeDownloads, refersToRow('episode', episodeDownloads.episodeId))
+    .where(eq(queueItems.state, 'queued'))
+    .orderBy(queueItems.order, queueItems.id);
+}

@@ -1,0 +1,32 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Database } from '../../createDatabase';
+import { narrationPositions, queueItems } from '../../schema';
+
+export type NarrationPosition = typeof narrationPositions.$inferSelect;
+
+export function getNarrationPosition(
+  database: Database,
+  queueItemId: number,
+): Promise<NarrationPosition | undefined> {
+  return database
+    .select()
+    .from(narrationPositions)
+    .where(eq(narrationPositions.queueItemId, queueItemId))
+    .get();
+}
+
+/** Does nothing if the queue item has been finished or removed. */
+export async function saveNarrationPosition(
+  database: Database,
+  { queueItemId, ...position }: NarrationPosition,
+): Promise<void> {
+  const { utteranceIndex, utteranceText, positionSec } = position;
+  const isQueuedItem = and(eq(queueItems.id, queueItemId), eq(queueItems.state, 'queued'));
+  await database
+    .insert(narrationPositions)
+    .select(
+      sql`select ${queueItems.id}, ${utteranceIndex}, ${utteranceText}, ${positionSec}
+          from ${queueItems} where ${isQueuedItem}`,
+    )
+    .onConflictDoUpdate({ target: narrationPositions.queueItemId, set: position });
+}

@@ -1,0 +1,90 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { QueueEntry } from '../database/repositories/queueRepository';
+import type { Chapter } from '../database/schema';
+import type { Narration, Utterance } from '../narration/buildNarration';
+import { isSameRef } from '../queue/queueRefs';
+import type { VoiceOption } from '../speech/voice';
+import type { QueueRef } from '../types';
+import type { SleepTimer } from './sleepTimer';
+
+/** `interrupted` is a pause that ends by itself, with the call or the prompt that caused it. */
+export type PlaybackStatus = 'paused' | 'buffering' | 'playing' | 'interrupted';
+
+/** The part of the state that is replaced together with the current item. */
+export interface ItemState {
+  /** The first unfinished item of the queue. */
+  currentItem: QueueEntry | null;
+  /** Why `currentItem` could not play, in the user's words. */
+  errorMessage: string | null;
+  /** At speed 1, like `durationSec`. Both are estimates for a narration. */
+  positionSec: number;
+  durationSec: number;
+  /** Null unless `currentItem` is an article or a summary. */
+  narration: Narration | null;
+  utteranceIndex: number;
+  chapters: Chapter[];
+}
+
+export interface PlaybackState extends ItemState {
+  status: PlaybackStatus;
+  /** The show's speed for an episode, and the voice's otherwise. */
+  speed: number;
+  /** The selection that is being spoken while the queue is paused. */
+  passage: { id: string; utterance: Utterance } | null;
+  /** The voice whose sample is being spoken while the queue is paused. */
+  previewedVoice: VoiceOption | null;
+  sleepTimer: SleepTimer | null;
+}
+
+export type PlaybackStore = StoreApi<PlaybackState>;
+
+export const EMPTY_ITEM_STATE: ItemState = {
+  currentItem: null,
+  errorMessage: null,
+  positionSec: 0,
+  durationSec: 0,
+  narration: null,
+  utteranceIndex: 0,
+  chapters: [],
+};
+
+export function createPlaybackStore(): PlaybackStore {
+  return createStore<PlaybackState>(() => ({
+    ...EMPTY_ITEM_STATE,
+    status: 'paused',
+    speed: 1,
+    passage: null,
+    previewedVoice: null,
+    sleepTimer: null,
+  }));
+}
+
+/** Whether the queue is audible or about to be. */
+export function selectIsPlaying({ status }: PlaybackState): boolean {
+  return status === 'playing' || status === 'buffering';
+}
+
+export function selectCurrentUtterance(state: PlaybackState): Utterance | null {
+  return state.narration?.utterances[state.utteranceIndex] ?? null;
+}
+
+/** Returns null unless `ref` is the current item and has started. */
+export function selectItemUtterance(state: PlaybackState, ref: QueueRef): Utterance | null {
+  const hasStarted = selectIsPlaying(state) || state.utteranceIndex > 0;
+  return hasStarted && isSameRef(state.currentItem, ref) ? selectCurrentUtterance(state) : null;
+}
+
+/** From 0 to 1. */
+export function selectProgress({ positionSec, durationSec }: PlaybackState): number {
+  return durationSec > 0 ? Math.min(1, positionSec / durationSec) : 0;
+}
+
+/** The listening time that is left at the current speed. */
+export function selectRemainingSec({ positionSec, durationSec, speed }: PlaybackState): number {
+  return Math.max(0, durationSec - positionSec) / speed;
+}
+
+/** Returns -1 before the first chapter. */
+export function selectChapterIndex({ chapters, positionSec }: PlaybackState): number {
+  return chapters.findLastIndex((chapter) => chapter.startSec <= positionSec);
+}

@@ -1,0 +1,46 @@
+import { clamp } from 'es-toolkit/math';
+import { z } from 'zod';
+import { VOICE_SOURCES } from './voice';
+import {
+  createPersistedStore,
+  type PersistedStore,
+  type SettingsStorage,
+} from '../stores/createPersistedStore';
+import { createRangeSchema } from '../stores/createRangeSchema';
+
+export const VOICE_PREF_RANGES = {
+  speed: { minimum: 0.5, maximum: 3, step: 0.1, default: 1 },
+  pitch: { minimum: 0.5, maximum: 2, step: 0.1, default: 1 },
+  sentencePauseMs: { minimum: 0, maximum: 2000, step: 50, default: 250 },
+  paragraphPauseMs: { minimum: 0, maximum: 3000, step: 100, default: 700 },
+};
+
+export type NumericVoicePref = keyof typeof VOICE_PREF_RANGES;
+
+const voiceOptionSchema = z.object({
+  id: z.string(),
+  source: z.enum(VOICE_SOURCES),
+  name: z.string(),
+  locale: z.string(),
+});
+
+export const voicePrefsSchema = z.object({
+  /** The selected voice of each language, by ISO 639 code. */
+  voiceByLanguage: z.record(z.string(), voiceOptionSchema).catch({}),
+  speed: createRangeSchema(VOICE_PREF_RANGES.speed),
+  pitch: createRangeSchema(VOICE_PREF_RANGES.pitch),
+  sentencePauseMs: createRangeSchema(VOICE_PREF_RANGES.sentencePauseMs),
+  paragraphPauseMs: createRangeSchema(VOICE_PREF_RANGES.paragraphPauseMs),
+});
+
+export type VoicePrefs = z.infer<typeof voicePrefsSchema>;
+
+export function createVoiceStore(storage: SettingsStorage): PersistedStore<VoicePrefs> {
+  return createPersistedStore(storage, 'voicePrefs', voicePrefsSchema);
+}
+
+/** Limits `speed` to its range and removes the floating-point error of repeated steps. */
+export function normalizeSpeed(speed: number): number {
+  const { minimum, maximum } = VOICE_PREF_RANGES.speed;
+  return clamp(Number(speed.toFixed(2)), minimum, maximum);
+}

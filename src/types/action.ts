@@ -1,0 +1,8 @@
+import type { LucideIcon } from 'lucide-react-native';
+
+/** Something that the user can do, as buttons, menus, banners and empty states describe it. */
+export interface Action {
+  label: string;
+  onPress: () => void;
+  icon?: LucideIcon;
+}

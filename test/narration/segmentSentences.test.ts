@@ -1,0 +1,74 @@
+import fc from 'fast-check';
+import { segmentSentences } from '../../src/narration/segmentSentences';
+
+function listSentences(text: string, language = 'en') {
+  return segmentSentences(text, language).map((range) =>
+    text.slice(range.startOffset, range.endOffset),
+  );
+}
+
+test.each([
+  ['en', ['Dr. Ames left the U.S. in May.', 'Did she return?', 'Yes!']],
+  ['en', ['Fares rose 2.5 per cent.', '“It is too much.”', 'Nobody disagreed.']],
+  ['de-DE', ['Sie kommt am 3. Oktober zurück.', 'Das freut uns.']],
+  ['pl', ['Ceny wzrosły o 3 proc. w marcu.', 'To mniej niż rok temu.']],
+  ['pl', ['Prof. Nowak mieszka przy ul. Długiej.', 'Ma m.in. Fiata za ok. 900 zł.']],
+  ['pl', ['Wrócił w 2024 r.', 'Czekał na niego J. Kowalski.']],
+  ['de', ['Der Turm stammt aus dem 19. Jahrhundert.', 'Er kostete 3 Mio. Mark inkl. Steuern.']],
+  ['ru', ['Музей им. А. С. Пушкина закрыт, т.е. пуст.', 'Он откроется в мае.']],
+  ['sv', ['Färjan går kl. 9 till bl.a. Visby.', 'Den är full.']],
+  ['en', ['1. Install ASP.NET from https://a.test/get?V=2 today.', 'It is free.']],
+  ['ja', ['電車が戻った。', '満席だった。']],
+])('splits %s text into %j', (language, expectedSentences) => {
+  expect(listSentences(expectedSentences.join(' '), language)).toEqual(expectedSentences);
+});
+
+test('keeps sentences whole in a paragraph of many windows', () => {
+  const expectedSentences = Array.from(
+    { length: 200 },
+    (_, index) => `Dr. Ames saw ${index} ships.`,
+  );
+
+  expect(listSentences(expectedSentences.join(' '))).toEqual(expectedSentences);
+});
+
+describe('a sentence of more than 400 characters', () => {
+  test.each([
+    { name: 'a full stop inside a quotation', clause: 'We sail, at dawn. ', expectedEnd: 'dawn.' },
+    { name: 'a comma', clause: 'we sail at dawn, ', expectedEnd: 'dawn,' },
+    { name: 'a space', clause: 'harbor ', expectedEnd: 'harbor' },
+    { name: 'an ideographic comma', clause: '船が出て、', expectedEnd: '、' },
+  ])('is split at $name', ({ clause, expectedEnd }) => {
+    const [firstPart] = listSentences(`“${clause.repeat(600 / clause.length)}”`);
+
+    expect(firstPart!.length).toBeLessThanOrEqual(400);
+    expect(firstPart!.slice(-expectedEnd.length)).toBe(expectedEnd);
+  });
+
+  test('is not split inside a surrogate pair', () => {
+    const parts = listSentences(`a${'😀'.repeat(1500)}`);
+
+    expect(parts).toEqual([`a${'😀'.repeat(999)}`, '😀'.repeat(501)]);
+  });
+});
+
+test('loses and repeats no text', () => {
+  const fragmentArbitrary = fc.oneof(
+    fc.constantFrom('. ', '? ', '。', '\n\n', ' ', '"', '(', ')', '[1]', 'Dr.', 'The', '…'),
+    fc.string({ unit: 'grapheme' }),
+    fc.constantFrom('a'.repeat(999), '😀'.repeat(600), 'at sea, '.repeat(60)),
+  );
+  const textArbitrary = fc
+    .array(fragmentArbitrary, { size: 'medium' })
+    .map((parts) => parts.join(''));
+  const languageArbitrary = fc.constantFrom('en', 'de', 'ja', 'ar', 'el', 'hy', 'xx');
+
+  fc.assert(
+    fc.property(textArbitrary, languageArbitrary, (text, language) => {
+      const joinedText = listSentences(text, language).join('');
+
+      expect(joinedText.replace(/\s/g, '')).toBe(text.replace(/\s/g, ''));
+    }),
+    { seed: 20270108, numRuns: 200 },
+  );
+});
