@@ -2,14 +2,14 @@ import type { ComponentType, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
-import { QueryProvider } from './src/components/QueryProvider';
 import { StartupGate } from './src/components/StartupGate';
 import { ThemeProvider } from './src/components/ThemeProvider';
 import { ToastHost } from './src/components/ToastHost';
 import { WebViewContext, type WebViewProps } from './src/components/WebView';
 import type { Services } from './src/createServices';
-import { ServicesContext } from './src/hooks/useServices';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { QueryProvider } from './src/queries/QueryProvider';
+import { ServicesContext } from './src/queries/servicesContext';
 
 interface AppProps {
   services: Services;

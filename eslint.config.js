@@ -1,8 +1,42 @@
+/* global __dirname */
+const fs = require('node:fs');
+const path = require('node:path');
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
-const UI_FILES = ['src/{screens,components,navigation,theme,hooks}/**', 'App.tsx'];
+/** The entries of src/. Each imports only from those after it, so there can be no cycle. */
+// prettier-ignore
+const LAYERS = [
+  'adapters',
+  'navigation', 'screens',
+  'components', 'hooks', 'theme',
+  'queries',
+  'createServices.ts',
+  'car', 'library', 'backup',
+  'playback',
+  'queue',
+  'narration',
+  'speech', 'podcasts', 'sync', 'summaries', 'translation', 'filters', 'offline', 'notifications',
+  'feeds', 'articles', 'entitlements',
+  'core', 'stores',
+  'types', 'database', 'api',
+  'utils',
+];
+
+const unlistedEntries = fs
+  .readdirSync(path.join(__dirname, 'src'))
+  .filter((name) => !name.startsWith('.') && !LAYERS.includes(name));
+if (unlistedEntries.length > 0) throw new Error(`LAYERS lacks src/${unlistedEntries[0]}`);
+
+const LAYER_ZONES = LAYERS.slice(1).map((layer, index) => ({
+  target: `src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((upperLayer) => `src/${upperLayer}`),
+  message: `src/${layer} imports only from the entries after it in LAYERS.`,
+}));
+
+const VIEW_FILES = ['src/{screens,components,navigation,theme,hooks}/**'];
+const UI_FILES = [...VIEW_FILES, 'src/queries/**', 'App.tsx'];
 
 const RESTRICTED_IMPORTS = {
   development: {
@@ -13,13 +47,16 @@ const RESTRICTED_IMPORTS = {
     regex: '^(\\.\\.?/)+(src/)?(adapters|modules)(/|$)',
     message: 'Only entry points import adapters. Take the interface from the services.',
   },
-  screens: {
-    regex: '^(\\.\\./)+screens(/|$)',
-    message: 'Only the navigator imports screens.',
+  storage: {
+    regex:
+      '^(\\.\\./)+(database/|api/\\w+Api$|queries/(servicesContext|useDatabaseQuery|usePagedQuery)$)',
+    allowTypeImports: true,
+    message: 'Read through a hook of src/queries, and write through a command of useServices().',
   },
-  userInterface: {
-    regex: '^(\\.\\.?/)+(screens|components|navigation|theme|hooks)(/|$)',
-    message: 'Domain modules import no user interface code.',
+  queryLibrary: {
+    regex: '^@tanstack/',
+    allowTypeImports: true,
+    message: 'Define a query in src/queries, and run a command with useCommand.',
   },
   platform: {
     regex: '^(react|@react-|expo|@expo|@tanstack/react|zustand$)',
@@ -106,6 +143,7 @@ module.exports = defineConfig([
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       ...restrictImports(),
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: LAYER_ZONES }],
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
       'no-restricted-syntax': ['error', ITERATOR_HELPER_CALL],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
@@ -116,21 +154,17 @@ module.exports = defineConfig([
   // The worker's import exists only after sqlite-wasm has been copied beside it.
   { files: ['dev/public/sqliteWorker.mjs'], rules: { 'import/no-unresolved': 'off' } },
   { files: UI_FILES, rules: restrictImports('adapters') },
-  { files: ['src/{components,theme,hooks}/**'], rules: restrictImports('adapters', 'screens') },
+  {
+    files: VIEW_FILES,
+    ignores: ['src/hooks/useServices.ts'],
+    rules: restrictImports('adapters', 'storage', 'queryLibrary'),
+  },
   {
     files: ['src/**/*.ts'],
-    ignores: [...UI_FILES, 'src/adapters/**'],
-    rules: restrictImports('adapters', 'userInterface', 'platform'),
+    ignores: [...UI_FILES, 'src/adapters/**', 'src/types/routes.ts'],
+    rules: restrictImports('adapters', 'platform'),
   },
-  {
-    files: ['src/{database,api}/**/*.ts'],
-    rules: {
-      'import/no-restricted-paths': [
-        'error',
-        { zones: [{ target: 'src', from: 'src', except: ['api', 'database', 'types', 'utils'] }] },
-      ],
-    },
-  },
+
   {
     files: ['src/{playback,speech,car}/**/*.ts'],
     rules: {

@@ -1,4 +1,6 @@
+import { omit } from 'es-toolkit/object';
 import { type ArticleService, createArticleService } from './articles/createArticleService';
+import { createTagService, type TagService } from './articles/createTagService';
 import { type BackupService, createBackupService } from './backup/createBackupService';
 import type { DatabaseFileStore } from './backup/databaseFileStore';
 import type { CarAdapters } from './car/carDependencies';
@@ -14,6 +16,7 @@ import {
   type EntitlementService,
 } from './entitlements/createEntitlementService';
 import { createFeedService, type FeedService } from './feeds/createFeedService';
+import { createFolderService, type FolderService } from './feeds/createFolderService';
 import { createFilterService, type FilterService } from './filters/createFilterService';
 import {
   createImportService,
@@ -30,6 +33,7 @@ import { createOfflineService, type OfflineService } from './offline/createOffli
 import { createPlaybackService } from './playback/createPlaybackService';
 import type { PlaybackService } from './playback/playbackService';
 import { createPodcastService, type PodcastService } from './podcasts/createPodcastService';
+import { createQueueService, type QueueService } from './queue/createQueueService';
 import {
   createSpeechService,
   type SpeechAdapters,
@@ -37,7 +41,9 @@ import {
 } from './speech/createSpeechService';
 import { createSummaryService, type SummaryService } from './summaries/createSummaryService';
 import type { SummaryAdapters } from './summaries/providerKeys';
+import { createSyncClient } from './sync/clients/createSyncClient';
 import { createSyncService, type SyncService } from './sync/createSyncService';
+import type { SyncDependencies } from './sync/syncDependencies';
 import {
   createTranslationService,
   type TranslationService,
@@ -56,51 +62,118 @@ export interface Adapters
   billing: Billing;
   databaseFileStore: DatabaseFileStore;
   notifier: Notifier;
+  /** Replaces the clients of the real sync services. */
+  createSyncClient?: SyncDependencies['createClient'];
 }
 
+/** What `src/queries` reads from. No component receives these. */
+export type DataSources = Pick<
+  CoreServices,
+  'apiClient' | 'database' | 'fileStore' | 'tableChanges'
+>;
+
+/** The members of `CoreServices` that only the services use. */
+const PRIVATE_CORE_KEYS = [
+  'httpClient',
+  'secretStore',
+  'serverHttpClient',
+  'settingsStorage',
+  'sqlDriver',
+] as const;
+
 export interface Services
-  extends CoreServices, Pick<Adapters, 'deviceTranslator' | 'notifier' | 'shareText'> {
+  extends
+    Omit<CoreServices, (typeof PRIVATE_CORE_KEYS)[number]>,
+    Pick<Adapters, 'deviceTranslator' | 'notifier' | 'shareText'> {
   entitlements: EntitlementService;
   articles: ArticleService;
+  tags: TagService;
   feeds: FeedService;
-  podcasts: PodcastService;
-  speech: SpeechService;
-  playback: PlaybackService;
-  imports: ImportService;
-  sync: SyncService;
+  folders: FolderService;
+  notifications: NotificationService;
   offline: OfflineService;
   filters: FilterService;
-  notifications: NotificationService;
-  backup: BackupService;
-  summaries: SummaryService;
   translation: TranslationService;
+  summaries: SummaryService;
+  sync: SyncService;
+  podcasts: PodcastService;
+  speech: SpeechService;
+  queue: QueueService;
+  playback: PlaybackService;
+  backup: BackupService;
+  imports: ImportService;
   library: LibraryService;
 }
 
-/** Builds the app's object graph. Each entry point calls it once, at module scope. */
+/**
+ * Builds the app's object graph. Each entry point calls it once, at module scope. A service gets
+ * `core`, and by name each other service and adapter that it depends on.
+ */
 export function createServices(adapters: Adapters): Services {
-  const base = { ...adapters, ...createCoreServices(adapters) };
-  const entitlements = createEntitlementService(base);
-  const core = { ...base, entitlements, ready: Promise.all([base.ready, entitlements.ready]) };
+  const { audioPlayer, billing, createDeviceVoice, databaseFileStore, deviceTranslator } = adapters;
+  const { allowsInsecureServer, mediaSession, notifier, shareReceiver, shareText } = adapters;
+  const createClient = adapters.createSyncClient ?? createSyncClient;
+
+  const base = createCoreServices(adapters);
+  const entitlements = createEntitlementService({ database: base.database, billing });
+  const core: CoreServices = { ...base, ready: Promise.all([base.ready, entitlements.ready]) };
 
   const articles = createArticleService(core);
   const feeds = createFeedService(core);
-  const podcasts = createPodcastService({ ...core, articles, feeds });
-  const speech = createSpeechService(core);
-  const playback = createPlaybackService({ ...core, articles, podcasts, speech });
-  const listening = { ...core, articles, feeds, podcasts, speech, playback };
-  connectMediaSession(listening);
+  const notifications = createNotificationService({ ...core, notifier, entitlements });
+  const offline = createOfflineService({ ...core, articles, entitlements });
+  const filters = createFilterService({ ...core, entitlements });
+  const translation = createTranslationService({
+    ...core,
+    deviceTranslator,
+    articles,
+    entitlements,
+  });
+  const summaries = createSummaryService({ ...core, allowsInsecureServer, articles, entitlements });
+  const sync = createSyncService({ ...core, createClient, entitlements, feeds });
+  const podcasts = createPodcastService({ ...core, feeds });
+  const speech = createSpeechService({ ...core, audioPlayer, createDeviceVoice });
+  const queue = createQueueService({ ...core, articles, podcasts, summaries });
+  const playback = createPlaybackService({ ...core, audioPlayer, queue, speech });
+  const backup = createBackupService({ ...core, databaseFileStore, playback, speech });
+  const imports = createImportService({ ...core, shareReceiver, articles, playback });
+  const library = createLibraryService({
+    ...core,
+    articles,
+    entitlements,
+    feeds,
+    filters,
+    notifications,
+    offline,
+    podcasts,
+    queue,
+    sync,
+    translation,
+  });
+  connectMediaSession({ ...core, mediaSession, playback });
 
-  const features = {
-    ...listening,
-    imports: createImportService(listening),
-    sync: createSyncService(listening),
-    offline: createOfflineService(listening),
-    filters: createFilterService(listening),
-    notifications: createNotificationService(listening),
-    summaries: createSummaryService(listening),
-    translation: createTranslationService(listening),
-    backup: createBackupService(listening),
+  return {
+    ...omit(core, PRIVATE_CORE_KEYS),
+    deviceTranslator,
+    notifier,
+    shareText,
+    entitlements,
+    articles,
+    tags: createTagService(core),
+    feeds,
+    folders: createFolderService(core),
+    notifications,
+    offline,
+    filters,
+    translation,
+    summaries,
+    sync,
+    podcasts,
+    speech,
+    queue,
+    playback,
+    backup,
+    imports,
+    library,
   };
-  return { ...features, library: createLibraryService(features) };
 }

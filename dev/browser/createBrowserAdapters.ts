@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import axios from 'axios';
 import { createAppLifecycle } from '../../src/adapters/createAppLifecycle';
 import { getDeviceLocale } from '../../src/adapters/getDeviceLocale';
 import type { Adapters } from '../../src/createServices';
@@ -27,6 +28,7 @@ export function createBrowserAdapters({ serverUrl, standInUrl }: DevelopmentAddr
     sqlDriver: wasmSqlDriver,
     databaseFileStore: wasmDatabaseFileStore,
     httpClient: createProxyHttpClient(standInUrl),
+    serverHttpClient: axios.create(),
     settingsStorage: AsyncStorage,
     secretStore: browserSecretStore,
     fileStore: browserFileStore,

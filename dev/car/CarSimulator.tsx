@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { QueryProvider } from '../../src/components/QueryProvider';
 import { StartupGate } from '../../src/components/StartupGate';
 import { Text } from '../../src/components/Text';
 import type { Services } from '../../src/createServices';
-import { ServicesContext } from '../../src/hooks/useServices';
+import { QueryProvider } from '../../src/queries/QueryProvider';
+import { ServicesContext } from '../../src/queries/servicesContext';
 import { ThemeContext } from '../../src/theme';
 import { BrowsePane } from './BrowsePane';
 import { DISPLAY_SIZE, styles } from './CarSimulator.styles';

@@ -4,8 +4,6 @@ import {
   listShowEpisodes,
   saveEpisodeProgress,
 } from '../../src/database/repositories/episodeRepository';
-import { addArticleTag } from '../../src/database/repositories/tagRepository';
-import { saveTag } from '../../src/library/naming';
 import { ACCENT_COLORS } from '../../src/theme';
 
 /** Articles are identified by the first words of their titles. */
@@ -22,7 +20,7 @@ const SAVED_TITLES = ['The small battery', 'One pot of beans'];
 
 /** Fills a fresh install through the same services that the screens call. */
 export async function loadSampleLibrary(services: Services, standInUrl: string): Promise<void> {
-  const { database, feeds, articles } = services;
+  const { database, feeds, articles, tags } = services;
   const response = await fetch(`${standInUrl}/opml/subscriptions.opml`);
   const opmlBytes = new Uint8Array(await response.arrayBuffer());
   await feeds.importOpml({ byteCount: opmlBytes.length, readBytes: async () => opmlBytes });
@@ -36,8 +34,8 @@ export async function loadSampleLibrary(services: Services, standInUrl: string):
   await Promise.all(storedArticles.map(({ id }) => articles.fetchFullText(id)));
   await articles.setSaved(findArticleIds(SAVED_TITLES), true);
   for (const { titles, ...sampleTag } of SAMPLE_TAGS) {
-    const tag = await saveTag(database, sampleTag);
-    await Promise.all(findArticleIds(titles).map((id) => addArticleTag(database, id, tag.id)));
+    const tag = await tags.saveTag(sampleTag);
+    await Promise.all(findArticleIds(titles).map((id) => tags.setArticleTagged(id, tag.id, true)));
   }
   await startSampleEpisode(services, `${standInUrl}/podcasts/map-room/feed`);
 }

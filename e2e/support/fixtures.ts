@@ -1,4 +1,5 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
+import { isInjectedQueryFailure } from './interceptQueries';
 import { restrictServerToLoopback } from './restrictServerToLoopback';
 
 /** Chromium logs this for each failed request, and several flows cause one on purpose. */
@@ -11,9 +12,10 @@ export const test = baseTest.extend({
     const errorMessages: string[] = [];
     page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
     page.on('console', (message) => {
-      if (message.type() === 'error' && !message.text().startsWith(FAILED_REQUEST_PREFIX)) {
-        errorMessages.push(message.text());
-      }
+      const text = message.text();
+      const isExpected =
+        text.startsWith(FAILED_REQUEST_PREFIX) || isInjectedQueryFailure(page, text);
+      if (message.type() === 'error' && !isExpected) errorMessages.push(text);
     });
 
     await runTest(page);

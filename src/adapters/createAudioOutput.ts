@@ -50,7 +50,8 @@ export function createAudioOutput(
 
   async function playToEnd(request: AudioRequest, signal: AbortSignal): Promise<void> {
     const { speed, startSec = 0, onProgress } = request;
-    // Started at its end, a player restarts or stays idle instead of reporting that it finished.
+    // A player that starts at the end of its audio restarts or stays idle, and never reports
+    // `didJustFinish`.
     if (startSec > 0 && player.duration > 0 && startSec >= player.duration) return;
 
     player.setPlaybackRate(speed, pitchCorrection);
@@ -58,7 +59,8 @@ export function createAudioOutput(
     playSignal = signal;
     if (!startsAutomatically) player.play();
     await waitForAudioStatus(player, signal, (status) => {
-      // Events are queued, so one may describe the source that this one has replaced.
+      // Status events are delivered asynchronously, so one may still describe the previous audio
+      // source.
       if (Math.abs(status.duration - player.duration) > DURATION_TOLERANCE_SEC) return false;
       if (!status.didJustFinish) onProgress?.(convertStatus(status));
       return status.didJustFinish;

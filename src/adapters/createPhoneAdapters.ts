@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import axios from 'axios';
 import type { Adapters } from '../createServices';
 import { tourOnlyBilling } from '../entitlements/tourOnlyBilling';
 import { createAppLifecycle } from './createAppLifecycle';
@@ -26,6 +27,7 @@ export function createPhoneAdapters(serverUrl: string | null): Adapters {
     sqlDriver: createSqliteDriver(),
     databaseFileStore: deviceDatabaseFileStore,
     httpClient: createHttpClient(),
+    serverHttpClient: axios.create(),
     settingsStorage: AsyncStorage,
     secretStore: keystore,
     fileStore: deviceFileStore,

@@ -7,7 +7,7 @@ import { createAudioOutput } from './createAudioOutput';
 
 export function createPhoneAudioPlayer(): AudioPlayer {
   const isAndroid = Platform.OS === 'android';
-  // Without the option, iOS deactivates the audio session between two clips.
+  // Without `keepAudioSessionActive`, iOS deactivates the audio session between two clips.
   const player = createAudioPlayer(null, { keepAudioSessionActive: true });
   const configuration = Promise.all([
     setAudioModeAsync({

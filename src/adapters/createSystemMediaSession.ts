@@ -14,7 +14,8 @@ function setDelegate(delegate: SessionDelegate): void {
 }
 
 export function createSystemMediaSession(): MediaSession {
-  // Android runs libraries' timers only while a task is pending. The native service ends this one.
+  // In the background, Android runs JavaScript timers only while a headless task is pending. This
+  // task never resolves; the native service ends it.
   AppRegistry.registerHeadlessTask(PLAYBACK_TASK_KEY, () => () => new Promise(() => {}));
 
   return {

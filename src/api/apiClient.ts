@@ -1,46 +1,91 @@
-import axios, { type AxiosInstance, type AxiosResponse, isAxiosError, isCancel } from 'axios';
-import type { components } from './schema.generated';
+import axios, { type AxiosInstance, type AxiosRequestConfig, isAxiosError, isCancel } from 'axios';
+import { ApiError } from './apiError';
+import type {
+  ApiSchemas,
+  Method,
+  Route,
+  RouteBody,
+  RouteParameters,
+  RoutePath,
+  RouteResponse,
+} from './routeTypes';
 
-export type ApiSchemas = components['schemas'];
+type TransferOptions = Pick<AxiosRequestConfig, 'responseType' | 'signal' | 'timeout'>;
 
-/** The server's error codes, and `serverUnreachable` for a request that it did not answer. */
-export type ApiErrorCode = ApiSchemas['ErrorCode'] | 'serverUnreachable';
+interface UrlParameters {
+  path?: Record<string, string | number>;
+  query?: object;
+}
 
-export class ApiError extends Error {
-  readonly code: ApiErrorCode;
+interface RequestParts extends UrlParameters, TransferOptions {
+  header?: Record<string, string>;
+  body?: unknown;
+}
 
-  constructor(code: ApiErrorCode, message: string) {
-    super(message);
-    this.code = code;
-  }
+/** The client of Earshot's server. A path, its parameters and its result are typed by the schema. */
+export interface ApiClient {
+  /** Returns null if no server is configured. */
+  getServerUrl(): string | null;
+  /** A failed request rejects with an `ApiError`. */
+  sendRequest<RouteMethod extends Method, Path extends RoutePath<RouteMethod>>(
+    method: RouteMethod,
+    path: Path,
+    request: RouteParameters<Route<RouteMethod, Path>> &
+      RouteBody<Route<RouteMethod, Path>> &
+      TransferOptions,
+  ): Promise<RouteResponse<Route<RouteMethod, Path>>>;
+  /** For a route that an image view or a download requests. Returns null without a server. */
+  buildUrl<Path extends RoutePath<'get'>>(
+    path: Path,
+    parameters: RouteParameters<Route<'get', Path>> & UrlParameters,
+  ): string | null;
 }
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-/** No route returns HTML. A captive portal answers every request with its page and status 200. */
-function rejectHtmlResponse(response: AxiosResponse): AxiosResponse {
-  if (String(response.headers['content-type']).startsWith('text/html')) {
-    throw new ApiError('serverUnreachable', `The response to ${response.config.url} is text/html`);
+export function createApiClient(
+  httpClient: AxiosInstance,
+  getServerUrl: () => string | null,
+): ApiClient {
+  function buildUrl(pathTemplate: string, { path = {}, query }: UrlParameters): string | null {
+    const baseURL = getServerUrl();
+    const url = pathTemplate.replace(/\{(\w+)\}/g, (_placeholder, name: string) =>
+      encodeURIComponent(path[name] ?? ''),
+    );
+    return baseURL && axios.getUri({ baseURL, url, params: query });
   }
-  return response;
+
+  async function sendRequest<Body>(
+    method: Method,
+    pathTemplate: string,
+    { path, query, header, body, ...options }: RequestParts,
+  ): Promise<Body> {
+    const url = buildUrl(pathTemplate, { path, query });
+    if (!url) throw new ApiError('serverUnreachable', 'No server URL is configured');
+
+    const response = await httpClient
+      .request<Body>({
+        method,
+        url,
+        headers: header,
+        data: body,
+        timeout: DEFAULT_TIMEOUT_MS,
+        ...options,
+      })
+      .catch(throwApiError);
+    // No route returns HTML. A captive portal answers every request with its page and status 200.
+    if (String(response.headers['content-type']).startsWith('text/html')) {
+      throw new ApiError('serverUnreachable', `The response to ${pathTemplate} is text/html`);
+    }
+    return response.data;
+  }
+
+  return { getServerUrl, sendRequest, buildUrl };
 }
 
-/** Creates the client of Earshot's server. A failed request rejects with an `ApiError`. */
-export function createApiClient(getServerUrl: () => string | null): AxiosInstance {
-  const client = axios.create({ timeout: DEFAULT_TIMEOUT_MS });
-
-  client.interceptors.request.use((request) => {
-    const baseURL = getServerUrl();
-    if (!baseURL) throw new ApiError('serverUnreachable', 'No server URL is configured');
-    return { ...request, baseURL };
-  });
-
-  client.interceptors.response.use(rejectHtmlResponse, (error: unknown) => {
-    if (isCancel(error) || !isAxiosError<Partial<ApiSchemas['ErrorResponse']>>(error)) throw error;
-    // The axios error is not kept as the cause because it holds the request's headers.
-    const body = error.response?.data;
-    throw new ApiError(body?.code ?? 'serverUnreachable', body?.message ?? error.message);
-  });
-
-  return client;
+function throwApiError(error: unknown): never {
+  if (isCancel(error) || !isAxiosError<Partial<ApiSchemas['ErrorResponse']>>(error)) throw error;
+  // The axios error is not kept as the cause because it holds the request's headers.
+  const body = error.response?.data;
+  throw new ApiError(body?.code ?? 'serverUnreachable', body?.message ?? error.message);
 }

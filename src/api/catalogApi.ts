@@ -1,40 +1,34 @@
-import type { AxiosInstance } from 'axios';
-import type { ApiSchemas } from './apiClient';
-import type { paths } from './schema.generated';
+import type { ApiClient } from './apiClient';
+import type { ApiSchemas } from './routeTypes';
 
 export type CatalogEntry = ApiSchemas['CatalogEntry'];
 export type CatalogKind = ApiSchemas['CatalogKind'];
 
-type CatalogQuery<Path extends `/catalog/${'search' | 'popular' | 'categories'}`> =
-  paths[Path]['get']['parameters']['query'];
-type EntriesResponse = ApiSchemas['CatalogEntriesResponse'];
-type CategoriesResponse = ApiSchemas['CatalogCategoriesResponse'];
-
 export async function searchCatalog(
-  apiClient: AxiosInstance,
-  params: CatalogQuery<'/catalog/search'>,
+  apiClient: ApiClient,
+  query: { query: string; kind?: CatalogKind },
 ): Promise<CatalogEntry[]> {
-  const { data } = await apiClient.get<EntriesResponse>('/catalog/search', { params });
-  return data.entries;
+  const { entries } = await apiClient.sendRequest('get', '/catalog/search', { query });
+  return entries;
 }
 
 export async function listPopularEntries(
-  apiClient: AxiosInstance,
-  params: CatalogQuery<'/catalog/popular'>,
+  apiClient: ApiClient,
+  query: { kind: CatalogKind; category: string | null; country: string | null },
 ): Promise<CatalogEntry[]> {
-  const { data } = await apiClient.get<EntriesResponse>('/catalog/popular', { params });
-  return data.entries;
+  const { entries } = await apiClient.sendRequest('get', '/catalog/popular', { query });
+  return entries;
 }
 
 export async function listCatalogCategories(
-  apiClient: AxiosInstance,
-  params: CatalogQuery<'/catalog/categories'>,
+  apiClient: ApiClient,
+  query: { kind: CatalogKind },
 ): Promise<string[]> {
-  const { data } = await apiClient.get<CategoriesResponse>('/catalog/categories', { params });
-  return data.categories;
+  const { categories } = await apiClient.sendRequest('get', '/catalog/categories', { query });
+  return categories;
 }
 
 /** The URL answers 404 for an entry whose feed has no image. */
-export function getCatalogArtworkUrl(serverUrl: string | null, entryId: number): string | null {
-  return serverUrl && `${serverUrl}/catalog/entries/${entryId}/artwork`;
+export function getCatalogArtworkUrl(apiClient: ApiClient, entryId: number): string | null {
+  return apiClient.buildUrl('/catalog/entries/{entryId}/artwork', { path: { entryId } });
 }

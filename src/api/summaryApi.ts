@@ -1,5 +1,5 @@
-import type { AxiosInstance } from 'axios';
-import type { ApiSchemas } from './apiClient';
+import type { ApiClient } from './apiClient';
+import type { ApiSchemas } from './routeTypes';
 
 export type ProviderId = ApiSchemas['ProviderId'];
 export type SummaryModel = ApiSchemas['ModelResponse'];
@@ -8,25 +8,26 @@ const KEY_HEADER = 'X-Provider-Key';
 /** Exceeds the server's 120 s deadline for a provider call. */
 const SUMMARY_TIMEOUT_MS = 125_000;
 
-export async function requestModels(
-  apiClient: AxiosInstance,
+export function requestModels(
+  apiClient: ApiClient,
   key: string,
   provider: ProviderId,
 ): Promise<SummaryModel[]> {
-  const response = await apiClient.get<SummaryModel[]>(`/providers/${provider}/models`, {
-    headers: { [KEY_HEADER]: key },
+  return apiClient.sendRequest('get', '/providers/{providerId}/models', {
+    path: { providerId: provider },
+    header: { [KEY_HEADER]: key },
   });
-  return response.data;
 }
 
 export async function requestSummary(
-  apiClient: AxiosInstance,
+  apiClient: ApiClient,
   key: string,
   request: ApiSchemas['SummarizeRequest'],
 ): Promise<string> {
-  const response = await apiClient.post<ApiSchemas['SummarizeResponse']>('/summarize', request, {
-    headers: { [KEY_HEADER]: key },
+  const { text } = await apiClient.sendRequest('post', '/summarize', {
+    body: request,
+    header: { [KEY_HEADER]: key },
     timeout: SUMMARY_TIMEOUT_MS,
   });
-  return response.data.text;
+  return text;
 }

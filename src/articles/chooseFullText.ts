@@ -1,4 +1,4 @@
-import type { ApiSchemas } from '../api/apiClient';
+import type { ExtractedPage } from '../api/articleApi';
 import type { ArticleDetail, FullText } from '../database/repositories/articleRepository';
 import { type Block, getBodyText, listImages } from './blocks';
 import { parseBlocks } from './parseBlocks';
@@ -21,10 +21,7 @@ function listMissingImages(feedBlocks: Block[], pageBlocks: Block[]): Block[] {
 }
 
 /** Returns the extracted `page`, with the feed's media that it lacks, unless the feed has more text. */
-export function chooseFullText(
-  article: ArticleDetail,
-  page: ApiSchemas['ExtractResponse'],
-): FullText {
+export function chooseFullText(article: ArticleDetail, page: ExtractedPage): FullText {
   const feedBlocks = parseBlocks(article.content.excerptHtml, article.url);
   const pageBlocks = parseBlocks(page.html, article.url);
   const feedText = getBodyText(feedBlocks);

@@ -2,6 +2,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { uniqBy } from 'es-toolkit/array';
 import pLimit from 'p-limit';
+import { getCachedImageUrl } from '../api/articleApi';
 import type { CoreServices } from '../core/createCoreServices';
 import type { FileLocation } from '../core/fileStore';
 import { getArticle, listExistingArticleIds } from '../database/repositories/articleRepository';
@@ -17,7 +18,7 @@ export interface ArticleImages {
   deleteOrphanedImages(): Promise<void>;
 }
 
-type Dependencies = Pick<CoreServices, 'database' | 'fileStore' | 'getServerUrl'>;
+type Dependencies = Pick<CoreServices, 'apiClient' | 'database' | 'fileStore'>;
 
 /** In pixels: a phone's width at 3x density, and a tablet's column at 2x. */
 const CACHED_IMAGE_WIDTH = 1280;
@@ -37,16 +38,14 @@ function parseArticleId(fileName: string): number {
 }
 
 export function createArticleImages({
+  apiClient,
   database,
   fileStore,
-  getServerUrl,
 }: Dependencies): ArticleImages {
   const limitConcurrency = pLimit(DOWNLOAD_CONCURRENCY);
 
   function getCacheUrl({ imageId }: ArticleImage): string | null {
-    const serverUrl = getServerUrl()?.replace(/\/$/, '');
-    if (!serverUrl || !imageId) return null;
-    return `${serverUrl}/images/${encodeURIComponent(imageId)}?width=${CACHED_IMAGE_WIDTH}`;
+    return imageId && getCachedImageUrl(apiClient, imageId, CACHED_IMAGE_WIDTH);
   }
 
   function downloadImage(location: FileLocation, url: string): Promise<string> {

@@ -1,6 +1,13 @@
 import { chunk } from 'es-toolkit/array';
 import type { CoreServices } from '../core/createCoreServices';
-import { listDueExtractionIds, setArticlesSaved } from '../database/repositories/articleRepository';
+import {
+  type ArticleFilter,
+  listDueExtractionIds,
+  listUnreadArticleIds,
+  setArticlesRead,
+  setArticlesSaved,
+} from '../database/repositories/articleRepository';
+import { formatCount } from '../utils/formatting';
 import { type ArticleImages, createArticleImages } from './createArticleImages';
 import { createScheduler } from './createScheduler';
 import {
@@ -23,10 +30,12 @@ export interface ArticleService extends ArticleImages {
   fetchMissingFullText(): Promise<void>;
   /** Saving also starts fetching the full text. */
   setSaved(ids: number[], saved: boolean): Promise<void>;
+  setRead(ids: number[], read: boolean): Promise<void>;
+  /** Marks the articles that match `filter` read, and offers to undo exactly that change. */
+  markAllRead(filter: ArticleFilter): Promise<void>;
 }
 
-type Dependencies = ExtractionDependencies &
-  Pick<CoreServices, 'fileStore' | 'getServerUrl' | 'notices'>;
+type Dependencies = ExtractionDependencies & Pick<CoreServices, 'fileStore' | 'notices'>;
 
 /** An outage ends a bulk fetch after at most this many requests. */
 const BATCH_SIZE = 6;
@@ -63,6 +72,15 @@ export function createArticleService(dependencies: Dependencies): ArticleService
     async setSaved(ids, saved) {
       await setArticlesSaved(database, ids, saved);
       if (saved) prefetchFullText(ids);
+    },
+    setRead: (ids, read) => setArticlesRead(database, ids, read),
+    async markAllRead(filter) {
+      const ids = await listUnreadArticleIds(database, filter);
+      await setArticlesRead(database, ids, true);
+      notices.showNotice(`${formatCount(ids.length, 'story', 'stories')} marked read`, {
+        label: 'Undo',
+        onPress: () => setArticlesRead(database, ids, false),
+      });
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { ApiErrorCode } from '../api/apiClient';
+import type { ApiErrorCode } from '../api/apiError';
 
 const CAUSES_BY_CODE: Record<string, string | undefined> = {
   addressNotAllowed: 'This page is not on the public web.',

@@ -1,4 +1,5 @@
-import { ApiError, type ApiErrorCode, type ApiSchemas } from '../api/apiClient';
+import { ApiError, type ApiErrorCode } from '../api/apiError';
+import { requestExtraction } from '../api/articleApi';
 import type { CoreServices } from '../core/createCoreServices';
 import {
   getArticle,
@@ -15,9 +16,6 @@ export type ExtractionDependencies = Pick<
 
 /** An `outage` is a failure of the network or of Earshot's server, whatever the page. */
 export type ExtractionOutcome = 'complete' | 'pageFailure' | 'outage';
-
-/** Exceeds the server's 15 s deadline, so that a slow page is not mistaken for an outage. */
-const REQUEST_TIMEOUT_MS = 16_000;
 const OUTAGE_CODES: ApiErrorCode[] = ['serverUnreachable', 'databaseUnavailable', 'rateLimited'];
 
 /** Stores the article's full text, or the cause of the failure, unless it needs no extraction. */
@@ -25,13 +23,16 @@ export async function extractFullText(
   dependencies: ExtractionDependencies,
   articleId: number,
 ): Promise<ExtractionOutcome> {
-  const { database, ready } = dependencies;
+  const { apiClient, database, networkMonitor, ready } = dependencies;
   await ready;
   const article = await getArticle(database, articleId);
   if (!article || !needsExtraction(article)) return 'complete';
 
   try {
-    const page = await requestExtraction(dependencies, article.url);
+    if (!networkMonitor.getState().isOnline) {
+      throw new ApiError('serverUnreachable', 'The device is offline');
+    }
+    const page = await requestExtraction(apiClient, { url: article.url });
     await recordExtraction(database, articleId, chooseFullText(article, page));
     return 'complete';
   } catch (error) {
@@ -40,18 +41,4 @@ export async function extractFullText(
     await recordExtractionFailure(database, articleId, { errorCode: error.code, isOutage });
     return isOutage ? 'outage' : 'pageFailure';
   }
-}
-
-async function requestExtraction(
-  { apiClient, networkMonitor }: ExtractionDependencies,
-  url: string,
-): Promise<ApiSchemas['ExtractResponse']> {
-  if (!networkMonitor.getState().isOnline) {
-    throw new ApiError('serverUnreachable', 'The device is offline');
-  }
-  const request: ApiSchemas['ExtractRequest'] = { url };
-  const response = await apiClient.post<ApiSchemas['ExtractResponse']>('/extract', request, {
-    timeout: REQUEST_TIMEOUT_MS,
-  });
-  return response.data;
 }

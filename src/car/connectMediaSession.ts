@@ -26,7 +26,8 @@ export function connectMediaSession(dependencies: CarDependencies): void {
   mediaSession.setDelegate({
     async handleCommand(command) {
       await serveRequest(() => executeCommand(dependencies, command));
-      // Android shows a provisional status after a command, which a refused one must also replace.
+      // Android displays the expected status as soon as it sends a command. If the command changed
+      // nothing, only a new state corrects that display.
       stateMirror.publishState();
     },
     async listChildren(parentId) {

@@ -1,6 +1,6 @@
-import pLimit from 'p-limit';
 import { articles, episodes, feeds, folders, queueItems, summaries } from '../database/schema';
 import { subscribeToTables } from '../database/subscribeToTables';
+import { createCoalescedTask } from '../utils/createCoalescedTask';
 import { listChildren } from './browseTree';
 import type { CarDependencies } from './carDependencies';
 import type { MediaItem, SessionDelegate } from './mediaSession';
@@ -21,11 +21,9 @@ export function createListTracker({
   tableChanges,
 }: CarDependencies): Pick<SessionDelegate, 'listChildren'> {
   const snapshotsByParentId = new Map<string, string>();
-  const mutex = pLimit(1);
-  let isComparisonPending = false;
+  const comparison = createCoalescedTask(reportChangedLists, notices.showError);
 
   async function reportChangedLists(): Promise<void> {
-    isComparisonPending = false;
     const isOverLimit = snapshotsByParentId.size > MAX_TRACKED_LIST_COUNT;
     for (const [parentId, snapshot] of snapshotsByParentId) {
       if (isOverLimit || snapshot !== JSON.stringify(await listChildren(database, parentId))) {
@@ -42,11 +40,7 @@ export function createListTracker({
     return items;
   }
 
-  subscribeToTables(tableChanges, LISTED_TABLES, () => {
-    if (isComparisonPending) return;
-    isComparisonPending = true;
-    mutex(reportChangedLists).catch(notices.showError);
-  });
+  subscribeToTables(tableChanges, LISTED_TABLES, comparison.requestRun);
 
-  return { listChildren: (parentId) => mutex(listAndTrack, parentId) };
+  return { listChildren: (parentId) => comparison.runExclusively(() => listAndTrack(parentId)) };
 }

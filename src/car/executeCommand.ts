@@ -13,8 +13,7 @@ export async function executeCommand(
 ): Promise<void> {
   const { playback, settingsStore } = dependencies;
   const { currentItem, speed } = playback.store.getState();
-  const seeksOnSkip =
-    settingsStore.getState().skipButtonsSeek && currentItem?.refType === 'episode';
+  const seeksOnSkip = settingsStore.getState().skipButtonsSeek && currentItem?.medium === 'audio';
 
   switch (command.type) {
     case 'play':

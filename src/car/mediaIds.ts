@@ -1,6 +1,8 @@
+import { queueItems } from '../database/schema';
+
 /** The native code also names the root and the four tabs. */
 const LIST_TYPES = ['root', 'feeds', 'folders', 'queue', 'podcasts', 'unread', 'saved'] as const;
-const ROW_TYPES = ['feed', 'folder', 'show', 'article', 'episode', 'summary'] as const;
+const ROW_TYPES = ['feed', 'folder', 'show', ...queueItems.refType.enumValues] as const;
 
 /** A node of the browse tree. `id` is the key of a database row. */
 export type MediaNode =

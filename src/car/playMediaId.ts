@@ -42,7 +42,13 @@ async function selectRefs(database: Database, node: MediaNode): Promise<QueueRef
         await listArticleRefs(database, node),
         'There are no saved stories to read.',
       );
-    default:
+    case 'root':
+    case 'queue':
+    case 'feeds':
+    case 'folders':
+    case 'unread':
+    case 'feed':
+    case 'folder':
       return requireRefs(await listUnreadRefs(database, node), 'There are no new stories to read.');
   }
 }

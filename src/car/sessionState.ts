@@ -18,12 +18,13 @@ export function buildSessionState(
   { currentItem, status, positionSec, durationSec, speed }: PlaybackState,
   unfinishedEntries: QueueEntry[],
 ): SessionState {
-  // The first item of an empty queue is buffering before it is known.
+  // When playback starts with an empty queue, `status` is `buffering` before `currentItem` has
+  // loaded.
   if (!currentItem) return status === 'buffering' ? { ...IDLE_STATE, status } : IDLE_STATE;
 
   // Media3 throws for a repeated item, and one that was removed and queued again has a new `id`.
   const upcomingEntries = unfinishedEntries.filter((entry) => !isSameRef(entry, currentItem));
-  const isEpisode = currentItem.refType === 'episode';
+  const isEpisode = currentItem.medium === 'audio';
   return {
     status,
     queue: [currentItem, ...upcomingEntries].map(buildQueueItem),

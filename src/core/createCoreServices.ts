@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
-import { createApiClient } from '../api/apiClient';
+import { type ApiClient, createApiClient } from '../api/apiClient';
+import { checkServerHealth } from '../api/healthApi';
 import { createDatabase, type Database } from '../database/createDatabase';
 import type { SqlDriver } from '../database/sqlDriver';
 import type {
@@ -33,6 +34,8 @@ export interface CoreAdapters {
   sqlDriver: SqlDriver;
   /** Reaches publishers and sync services. */
   httpClient: AxiosInstance;
+  /** Reaches Earshot's server. */
+  serverHttpClient: AxiosInstance;
   settingsStorage: SettingsStorage;
   secretStore: SecretStore;
   fileStore: FileStore;
@@ -46,9 +49,9 @@ export interface CoreAdapters {
 export interface CoreServices extends CoreAdapters {
   database: Database;
   tableChanges: Emitter<string[]>;
-  /** Reaches Earshot's server. */
-  apiClient: AxiosInstance;
-  getServerUrl(): string | null;
+  apiClient: ApiClient;
+  /** Resolves if a working Earshot server is at `serverUrl`, and otherwise throws a `UserError`. */
+  checkServer(serverUrl: string): Promise<void>;
   settingsStore: PersistedStore<Settings>;
   notices: Notices;
   /** Resolves when the database is migrated and the settings are hydrated. */
@@ -67,8 +70,9 @@ export function createCoreServices(adapters: CoreAdapters): CoreServices {
     ...adapters,
     database,
     tableChanges,
-    apiClient: createApiClient(getServerUrl),
-    getServerUrl,
+    apiClient: createApiClient(adapters.serverHttpClient, getServerUrl),
+    checkServer: (serverUrl) =>
+      checkServerHealth(createApiClient(adapters.serverHttpClient, () => serverUrl)),
     settingsStore,
     notices: createNotices(),
     ready: Promise.all([migrated, settingsStore.hydrated]),

@@ -1,5 +1,5 @@
-import type { NetworkMonitor } from './createCoreServices';
 import { UserError } from '../utils/userError';
+import type { NetworkMonitor } from './createCoreServices';
 
 export function assertOnline(networkMonitor: NetworkMonitor): void {
   if (!networkMonitor.getState().isOnline) {

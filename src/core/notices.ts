@@ -1,5 +1,5 @@
 import { createEmitter, type Emitter } from '../utils/createEmitter';
-import { getUserMessage, UserError } from '../utils/userError';
+import { getUserMessage, logUnexpectedError } from '../utils/userError';
 
 export interface Notice {
   message: string;
@@ -20,7 +20,7 @@ export function createNotices(): Notices {
     subscribe,
     showNotice: (message, action) => emit({ message, action }),
     showError(error) {
-      if (!(error instanceof UserError)) console.error(error);
+      logUnexpectedError(error);
       emit({ message: getUserMessage(error) });
     },
   };

@@ -13,3 +13,4 @@ export type Tag = typeof tables.tags.$inferSelect;
 
 /** Identifies something that can be queued and played. */
 export type QueueRef = Pick<QueueItem, 'refType' | 'refId'>;
+export type RefType = QueueItem['refType'];

@@ -8,7 +8,8 @@ const MAX_IDLE_LOG_BYTES = 8 * 1024 ** 2;
 /** Configures a new connection and brings its schema up to date. */
 export async function prepareConnection(driver: SqlDriver): Promise<void> {
   const [pageCountRow] = await driver.executeStatement('PRAGMA page_count');
-  // A deletion then shrinks the file. Only an empty database can adopt this mode.
+  // With `auto_vacuum`, a deletion shrinks the file. SQLite accepts the mode only for an empty
+  // database.
   if (pageCountRow?.[0] === 0) await driver.executeStatement('PRAGMA auto_vacuum = FULL');
   await driver.executeStatement('PRAGMA journal_mode = WAL');
   await driver.executeStatement(`PRAGMA journal_size_limit = ${MAX_IDLE_LOG_BYTES}`);

@@ -19,15 +19,15 @@ export interface EntitlementService extends Billing {
   store: ReadonlyStore<Entitlement>;
   /** Resolves when `store` is hydrated. */
   ready: Promise<void>;
-  /** Emits when PRO work on stored articles is due: after an unlock, or a feed's option is enabled. */
-  catchUpRequests: Emitter<void>;
+  /** Calls the listener after each purchase, restore or video that extends the entitlement. */
+  subscribeToUnlocks: Emitter<void>['subscribe'];
   /** Decides whether PRO features are unlocked, for screens and background work alike. */
   isProUnlocked(): boolean;
 }
 
 export function createEntitlementService({ database, billing }: Dependencies): EntitlementService {
   const store = createStore(() => FREE_ENTITLEMENT);
-  const catchUpRequests = createEmitter<void>();
+  const unlocks = createEmitter<void>();
   const ready = hydrateStore();
 
   async function hydrateStore(): Promise<void> {
@@ -39,7 +39,7 @@ export function createEntitlementService({ database, billing }: Dependencies): E
     if (result.status === 'completed' && extendsEntitlement(result.entitlement, store.getState())) {
       await saveEntitlement(database, result.entitlement);
       store.setState(result.entitlement);
-      catchUpRequests.emit();
+      unlocks.emit();
     }
     return result;
   }
@@ -47,7 +47,7 @@ export function createEntitlementService({ database, billing }: Dependencies): E
   return {
     store,
     ready,
-    catchUpRequests,
+    subscribeToUnlocks: unlocks.subscribe,
     isProUnlocked: () => getRemainingMs(store.getState()) > 0,
     isStoreConnected: billing.isStoreConnected,
     purchaseTier: (tier) => billing.purchaseTier(tier).then(applyResult),

@@ -1,7 +1,10 @@
 import { subDays } from 'date-fns/subDays';
 import type { CoreServices } from '../core/createCoreServices';
 import { assertOnline } from '../core/network';
-import { deleteExpiredArticles } from '../database/repositories/articleRepository';
+import {
+  countExpiredArticles,
+  deleteExpiredArticles,
+} from '../database/repositories/articleRepository';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import type { Feed } from '../types';
 import { createEmitter, type Emitter } from '../utils/createEmitter';
@@ -33,6 +36,8 @@ export interface FeedService {
   identifyFeeds(feeds: Feed[]): Promise<FeedRedirect[]>;
   /** Deletes the articles that are older than the retention setting. */
   pruneArticles(): Promise<void>;
+  /** Counts the articles that `pruneArticles` would delete with this setting. */
+  countExpiredArticles(retentionDays: number): Promise<number>;
   importOpml(file: OpmlFile): Promise<ImportReport>;
   exportOpml(): Promise<void>;
 }
@@ -88,6 +93,8 @@ export function createFeedService(dependencies: Dependencies): FeedService {
       if (retentionDays) await deleteExpiredArticles(database, subDays(new Date(), retentionDays));
     },
 
+    countExpiredArticles: (retentionDays) =>
+      countExpiredArticles(database, subDays(new Date(), retentionDays)),
     async importOpml(file) {
       const opml = await readOpmlFile(file);
       return importOpml({ ...dependencies, subscriptionsAdded }, opml, importStore);

@@ -51,7 +51,8 @@ export async function importOpml(
   const tasks = entries.map(async (entry) => {
     const folderId = folderIds.get(entry.folderName);
     const result = await limitRequest(entry.url, () => importEntry(dependencies, entry, folderId));
-    // Emitted for each feed, because repeating an interrupted import skips the stored ones.
+    // `subscriptionsAdded` emits after each feed, not at the end: a second import after an
+    // interruption skips the feeds that are stored.
     if (result.addedFeed) dependencies.subscriptionsAdded.emit([result.addedFeed.id]);
     return result;
   });

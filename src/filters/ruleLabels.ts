@@ -1,3 +1,4 @@
+import { filterRules } from '../database/schema';
 import type { FilterCondition } from './compileCondition';
 
 export const FIELD_LABELS = { title: 'Title', content: 'Content', author: 'Author' };
@@ -15,4 +16,15 @@ export function describeCondition({ field, op, value }: FilterCondition): string
       ? `matches /${value}/`
       : `${OPERATOR_LABELS[op].toLowerCase()} “${value.trim()}”`;
   return `${FIELD_LABELS[field]} ${predicate}`;
+}
+
+export const FIELD_OPTIONS = listOptions(filterRules.field.enumValues, FIELD_LABELS);
+export const OPERATOR_OPTIONS = listOptions(filterRules.op.enumValues, OPERATOR_LABELS);
+export const ACTION_OPTIONS = listOptions(filterRules.action.enumValues, ACTION_LABELS);
+
+function listOptions<Value extends string>(
+  values: Value[],
+  labels: Record<Value, string>,
+): { value: Value; label: string }[] {
+  return values.map((value) => ({ value, label: labels[value] }));
 }

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
+import { useIsOnline } from '../queries/useIsOnline';
 import { type AccountStatus, describeStatus } from '../sync/describeAccount';
 import type { SyncAccount } from '../types';
 import { useClockText } from './useClockText';
-import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
 import { useUnlockedAccounts } from './useUnlockedAccounts';
 

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useCommand } from '../queries/useCommand';
 import { useServices } from './useServices';
 
 interface LibraryRefresh {
@@ -8,7 +8,7 @@ interface LibraryRefresh {
 
 export function useLibraryRefresh(onStart?: () => void): LibraryRefresh {
   const { library } = useServices();
-  const { isPending, mutate } = useMutation({
+  const { isPending, mutate } = useCommand({
     mutationFn: () => library.fetchNewArticles(),
     onMutate: onStart,
   });

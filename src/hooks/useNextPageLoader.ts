@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PagedQuery } from './usePagedQuery';
+import type { PagedQuery } from '../queries/usePagedQuery';
 
 /** Returns a list's `onEndReached` handler. */
 export function useNextPageLoader(query: PagedQuery<unknown>): () => Promise<void> {
@@ -8,7 +8,8 @@ export function useNextPageLoader(query: PagedQuery<unknown>): () => Promise<voi
     // On a hidden screen the list measures zero height and reaches its end after every page.
     if (!navigation.isFocused()) return;
     if (!query.hasNextPage || query.isFetchingNextPage) return;
-    // Cancelling a reload would keep its stale rows. A call that joins one adds no page.
+    // Cancelling a running refetch would leave stale rows. With `cancelRefetch: false`,
+    // `fetchNextPage` awaits that refetch and loads no page, so it may need a second call.
     const { data } = await query.fetchNextPage({ cancelRefetch: false });
     if (data?.length === query.data?.length) await query.fetchNextPage({ cancelRefetch: false });
   };

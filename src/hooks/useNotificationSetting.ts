@@ -1,6 +1,6 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import type { NotificationPermission } from '../notifications/notifier';
+import { useNotificationPermissionQuery } from '../queries/notificationQueries';
+import { useCommand } from '../queries/useCommand';
 import { useServices } from './useServices';
 import { useSetting } from './useSetting';
 
@@ -16,24 +16,20 @@ interface NotificationSetting {
 }
 
 export function useNotificationSetting(): NotificationSetting {
-  const { notifier, appLifecycle } = useServices();
+  const { notifier } = useServices();
   const [isEnabled, storeIsEnabled] = useSetting('notificationsEnabled');
-  const { data: permission, refetch } = useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: () => notifier.getPermission(),
-  });
-  // The user may have changed the permission in the system's settings.
-  useEffect(() => appLifecycle.subscribe(() => void refetch()), [appLifecycle, refetch]);
+  const { data: permission, refetch } = useNotificationPermissionQuery();
 
-  const { mutate: setIsEnabled } = useMutation({
+  const { mutate: setIsEnabled } = useCommand({
     async mutationFn(shouldEnable: boolean) {
       if (shouldEnable) await notifier.requestPermission();
       await refetch();
-      // Stored after a refusal too, so that granting the permission later needs no second step.
+      // `shouldEnable` is stored even if the permission is refused, so that notifications start
+      // when the user grants it later.
       storeIsEnabled(shouldEnable);
     },
   });
-  const { mutate: openSystemSettings } = useMutation({
+  const { mutate: openSystemSettings } = useCommand({
     mutationFn: () => notifier.openSystemSettings(),
     onSuccess: () => refetch(),
   });

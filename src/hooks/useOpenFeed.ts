@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ArticleFilter } from '../database/repositories/articleRepository';
 import type { Feed } from '../types';
-import { useShowArticles } from './useShowArticles';
+import { useOpenArticleList } from './useOpenArticleList';
 
 /** Returns a function that opens a show's episodes or any other feed's articles. */
 export function useOpenFeed(): (feed: Feed, view?: ArticleFilter['view']) => void {
   const navigation = useNavigation();
-  const showArticles = useShowArticles();
+  const openArticleList = useOpenArticleList();
   return (feed, view = 'unread') => {
     if (feed.kind === 'podcast') navigation.navigate('ShowDetail', { feedUrl: feed.url });
-    else showArticles({ view, feedId: feed.id });
+    else openArticleList({ view, feedId: feed.id });
   };
 }

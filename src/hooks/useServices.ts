@@ -1,10 +1,7 @@
-import { createContext, use } from 'react';
-import type { Services } from '../createServices';
+import type { DataSources, Services } from '../createServices';
+import { useAllServices } from '../queries/servicesContext';
 
-export const ServicesContext = createContext<Services | null>(null);
-
-export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (!services) throw new Error('useServices was called outside ServicesContext');
-  return services;
+/** Returns the commands and stores. A component reads stored data through `src/queries`. */
+export function useServices(): Omit<Services, keyof DataSources> {
+  return useAllServices();
 }

@@ -1,73 +1,74 @@
-import type { ArticleService } from '../articles/createArticleService';
 import type { CoreServices } from '../core/createCoreServices';
-import { subscribeToReconnection } from '../core/network';
-import type { EntitlementService } from '../entitlements/createEntitlementService';
-import type { FeedService } from '../feeds/createFeedService';
-import type { FilterService } from '../filters/createFilterService';
-import type { NotificationService } from '../notifications/createNotificationService';
-import type { OfflineService } from '../offline/createOfflineService';
-import type { PodcastService } from '../podcasts/createPodcastService';
+import { deleteManualArticle } from '../database/repositories/articleRepository';
+import { deleteFeeds, updateFeeds } from '../database/repositories/feedRepository';
 import type { SyncService } from '../sync/createSyncService';
-import type { TranslationService } from '../translation/createTranslationService';
-import { UserError } from '../utils/userError';
+import type { Feed } from '../types';
+import { validateName } from '../utils/validateName';
+import {
+  createLibraryRefresher,
+  type LibraryRefresher,
+  type RefreshDependencies,
+  runSteps,
+} from './createLibraryRefresher';
 
-export interface LibraryService {
-  /** Fetches new articles and does all the work that follows from them. */
-  refreshLibrary(): Promise<void>;
-  /** Like `refreshLibrary`, but resolves once the articles are listed, and rejects offline. */
-  fetchNewArticles(): Promise<void>;
+export type FeedSettings = Pick<
+  Feed,
+  'folderId' | 'notify' | 'showHeadlines' | 'translateAll' | 'offlineSave'
+>;
+
+/** The commands whose write has consequences in several features. */
+export interface LibraryService extends LibraryRefresher {
+  /** Rejects with a `UserError` for an invalid `title`. */
+  renameFeed(feedId: number, title: string): Promise<void>;
+  /** Also starts the translation or the offline saving that `settings` enables. */
+  updateFeedSettings(feedIds: number[], settings: Partial<FeedSettings>): Promise<void>;
+  /** Deletes feeds and shows with their files, and unsubscribes from the synced ones. */
+  deleteFeeds(feedIds: number[]): Promise<void>;
+  /** Deletes a manual article with its files. */
+  deleteArticle(articleId: number): Promise<void>;
+  /** Disconnects the account, and deletes the files of the feeds that are deleted with it. */
+  removeAccount: SyncService['removeAccount'];
 }
 
-interface Dependencies extends Pick<CoreServices, 'ready' | 'networkMonitor'> {
-  feeds: Pick<FeedService, 'refreshFeeds' | 'pruneArticles'>;
-  articles: Pick<ArticleService, 'fetchMissingFullText' | 'deleteOrphanedImages'>;
-  podcasts: Pick<PodcastService, 'queueNewEpisodes' | 'reconcileDownloads'>;
-  offline: Pick<OfflineService, 'saveArticles'>;
-  sync: Pick<SyncService, 'syncAccounts' | 'syncCompletions'>;
-  entitlements: Pick<EntitlementService, 'catchUpRequests'>;
-  filters: Pick<FilterService, 'applyRules'>;
-  notifications: NotificationService;
-  translation: Pick<TranslationService, 'translateFeeds'>;
-}
+type Dependencies = RefreshDependencies &
+  Pick<CoreServices, 'database'> & {
+    sync: Pick<SyncService, 'removeAccount' | 'removeFeedsFromAccounts'>;
+  };
 
-/** Finds its own work in the database, so it can run at any time and more than once. */
-type RefreshStep = () => Promise<unknown>;
-
-/** Runs `steps` in order. A failed step is logged, and the next refresh repeats it. */
-async function runSteps(steps: RefreshStep[]): Promise<void> {
-  for (const step of steps) await step().catch(console.error);
-}
+const MAX_FEED_TITLE_LENGTH = 200;
 
 export function createLibraryService(dependencies: Dependencies): LibraryService {
-  const { ready, networkMonitor, feeds, articles, sync, entitlements, filters, notifications } =
-    dependencies;
-  const followUpSteps: RefreshStep[] = [
-    dependencies.podcasts.queueNewEpisodes,
-    articles.fetchMissingFullText,
-    dependencies.offline.saveArticles,
-    dependencies.translation.translateFeeds,
-    feeds.pruneArticles,
-    articles.deleteOrphanedImages,
-    dependencies.podcasts.reconcileDownloads,
-  ];
+  const { database, articles, podcasts, sync } = dependencies;
+  const refresher = createLibraryRefresher(dependencies);
 
-  async function fetchArticles(): Promise<void> {
-    await ready;
-    await Promise.all([feeds.refreshFeeds(), sync.syncAccounts()]).finally(filters.applyRules);
+  function deleteOrphanedFiles(): Promise<void> {
+    return runSteps([articles.deleteOrphanedImages, podcasts.reconcileDownloads]);
   }
 
-  subscribeToReconnection(networkMonitor, () => runSteps(followUpSteps));
-  sync.syncCompletions.subscribe(() => runSteps([filters.applyRules]));
-  entitlements.catchUpRequests.subscribe(() => runSteps([filters.applyRules, ...followUpSteps]));
-
   return {
-    async refreshLibrary() {
-      await runSteps([() => notifications.refreshAndNotify(fetchArticles), ...followUpSteps]);
+    ...refresher,
+    async renameFeed(feedId, input) {
+      const title = validateName(input, { maxLength: MAX_FEED_TITLE_LENGTH });
+      await updateFeeds(database, [feedId], { title });
     },
-    async fetchNewArticles() {
-      if (!networkMonitor.getState().isOnline) throw new UserError('Offline');
-      await fetchArticles();
-      void runSteps(followUpSteps);
+    async updateFeedSettings(feedIds, settings) {
+      await updateFeeds(database, feedIds, settings);
+      if (settings.translateAll || settings.offlineSave) void refresher.processStoredArticles();
+    },
+    async deleteFeeds(feedIds) {
+      await database.transaction(async (transaction) => {
+        await sync.removeFeedsFromAccounts(transaction, feedIds);
+        await deleteFeeds(transaction, feedIds);
+      });
+      await deleteOrphanedFiles();
+    },
+    async deleteArticle(articleId) {
+      await deleteManualArticle(database, articleId);
+      await deleteOrphanedFiles();
+    },
+    async removeAccount(account, options) {
+      await sync.removeAccount(account, options);
+      await deleteOrphanedFiles();
     },
   };
 }

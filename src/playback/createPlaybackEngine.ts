@@ -3,7 +3,6 @@ import {
   type QueueEntry,
   upsertQueueItems,
 } from '../database/repositories/queueRepository';
-import { finishItem } from '../queue/queueEdits';
 import { getUserMessage } from '../utils/userError';
 import type { QueueTracker } from './createQueueTracker';
 import type { EngineContext } from './engineContext';
@@ -30,7 +29,7 @@ export function createPlaybackEngine(
   context: EngineContext,
   tracker: QueueTracker,
 ): PlaybackEngine {
-  const { audioPlayer, database, notices, store } = context;
+  const { audioPlayer, database, notices, queue, store } = context;
   /** The items that have failed since playback started or an item last ended. */
   const failedItemIds = new Set<number>();
   let controller = new AbortController();
@@ -75,8 +74,8 @@ export function createPlaybackEngine(
       return;
     }
     const playback =
-      item.refType === 'episode'
-        ? playEpisode(context, item.refId, signal)
+      item.medium === 'audio'
+        ? playEpisode(context, item, signal)
         : playNarration(context, tracker, signal);
     await playback.then(
       () => advanceQueue(item, signal),
@@ -91,7 +90,7 @@ export function createPlaybackEngine(
       store.setState({ sleepTimer: null });
     }
     failedItemIds.clear();
-    await switchItem(() => finishItem(database, item, 'ended'));
+    await switchItem(() => queue.finishItem(item, 'ended'));
   }
 
   /** Moves `item`, still unplayed, to the end. Rethrows `error` if nothing else can play. */

@@ -1,4 +1,3 @@
-import { createNarrationLoader } from './createNarrationLoader';
 import { createPassageCommands } from './createPassageCommands';
 import { createPlaybackEngine } from './createPlaybackEngine';
 import { createQueueCommands } from './createQueueCommands';
@@ -13,8 +12,7 @@ import { createSleepTimer } from './sleepTimer';
 
 export function createPlaybackService(dependencies: PlaybackDependencies): PlaybackService {
   const store = createPlaybackStore();
-  const loadNarration = createNarrationLoader(dependencies.database);
-  const context = { ...dependencies, store, loadNarration };
+  const context = { ...dependencies, store };
   const tracker = createQueueTracker(context);
   const engine = createPlaybackEngine(context, tracker);
 

@@ -5,51 +5,47 @@ import {
   restoreQueueItems,
 } from '../database/repositories/queueRepository';
 import { findIndexAtPosition } from '../narration/findUtterances';
-import { appendItems, insertItemsNext, moveItem, prependItems } from '../queue/queueEdits';
 import { isSameRef } from '../queue/queueRefs';
 import type { QueueRef } from '../types';
 import type { PlaybackEngine } from './createPlaybackEngine';
 import type { QueueTracker } from './createQueueTracker';
 import type { EngineContext } from './engineContext';
-import { buildNarrationState } from './narrationPositions';
 import type { QueueCommands } from './playbackService';
+import { buildSpokenItemState } from './playbackStore';
 
 export function createQueueCommands(
-  { articles, database, store }: EngineContext,
+  { database, queue, store }: EngineContext,
   { changeQueue }: QueueTracker,
   engine: PlaybackEngine,
 ): QueueCommands {
-  function prefetchFullText(refs: QueueRef[]): void {
-    articles.prefetchFullText(refs.flatMap((ref) => (ref.refType === 'article' ? ref.refId : [])));
-  }
-
   async function playItems(refs: QueueRef[]): Promise<void> {
     if (refs.length === 0) return;
-    const completion = engine.switchItem(() => prependItems(database, refs));
+    const completion = engine.switchItem(() => queue.prependItems(refs));
     engine.startPlayback();
     await completion;
-    prefetchFullText(refs);
+    queue.prefetchItems(refs);
   }
 
   return {
     playItems,
     async playItemFrom(ref, position) {
       await playItems([ref]);
-      const { currentItem, narration } = store.getState();
-      if (!narration || !isSameRef(ref, currentItem)) return;
-      store.setState(buildNarrationState(narration, findIndexAtPosition(narration, position)));
+      const { currentItem } = store.getState();
+      if (currentItem?.medium !== 'speech' || !isSameRef(ref, currentItem)) return;
+      const index = findIndexAtPosition(currentItem.narration, position);
+      store.setState(buildSpokenItemState(currentItem, index));
       engine.restartIfPlaying();
     },
     async insertItemsNext(refs) {
-      await changeQueue(() => insertItemsNext(database, refs));
-      prefetchFullText(refs);
+      await changeQueue(() => queue.insertItemsNext(refs));
+      queue.prefetchItems(refs);
     },
     async appendItems(refs) {
-      const appendedCount = await changeQueue(() => appendItems(database, refs));
-      prefetchFullText(refs);
+      const appendedCount = await changeQueue(() => queue.appendItems(refs));
+      queue.prefetchItems(refs);
       return appendedCount;
     },
-    moveItem: (itemId, toIndex) => changeQueue(() => moveItem(database, itemId, toIndex)),
+    moveItem: (itemId, toIndex) => changeQueue(() => queue.moveItem(itemId, toIndex)),
     removeItem: (itemId) => changeQueue(() => deleteQueueItems(database, [itemId])),
     clearPlayedItems: () => changeQueue(() => deletePlayedItems(database)),
     clearQueue: () => changeQueue(() => deleteAllQueueItems(database)),

@@ -1,7 +1,7 @@
-import pLimit from 'p-limit';
 import { QUEUE_ENTRY_TABLES } from '../database/repositories/queueRepository';
 import { narrationPositions } from '../database/schema';
 import { subscribeToTables } from '../database/subscribeToTables';
+import { createCoalescedTask } from '../utils/createCoalescedTask';
 import type { EngineContext } from './engineContext';
 import { loadCurrentItem } from './loadCurrentItem';
 
@@ -18,30 +18,19 @@ const TRACKED_TABLES = QUEUE_ENTRY_TABLES.filter((table) => table !== narrationP
 
 export function createQueueTracker(context: EngineContext): QueueTracker {
   const { notices, speech, store, tableChanges } = context;
-  const mutex = pLimit(1);
-  let isStale = true;
-
-  async function updateStore(): Promise<void> {
+  const storeUpdate = createCoalescedTask(async () => {
     await speech.voiceStore.hydrated;
-    if (!isStale) return;
-    isStale = false;
     await loadCurrentItem(context);
-  }
+  }, notices.showError);
 
-  function invalidateStore(): void {
-    isStale = true;
-    mutex(updateStore).catch(notices.showError);
-  }
-
-  speech.voiceStore.subscribe(invalidateStore);
-  subscribeToTables(tableChanges, TRACKED_TABLES, invalidateStore);
-  // A changed text that could not be adopted during playback is adopted now.
+  storeUpdate.requestRun();
+  speech.voiceStore.subscribe(storeUpdate.requestRun);
+  subscribeToTables(tableChanges, TRACKED_TABLES, storeUpdate.requestRun);
+  // During playback, `loadCurrentItem` ignores a changed text that lacks the spoken sentence. It
+  // loads that text at the next pause.
   store.subscribe(({ status }, previous) => {
-    if (status === 'paused' && previous.status !== 'paused') invalidateStore();
+    if (status === 'paused' && previous.status !== 'paused') storeUpdate.requestRun();
   });
 
-  return {
-    waitUntilCurrent: () => mutex(updateStore),
-    changeQueue: (change) => mutex(() => change().finally(updateStore)),
-  };
+  return { waitUntilCurrent: storeUpdate.waitUntilIdle, changeQueue: storeUpdate.runExclusively };
 }

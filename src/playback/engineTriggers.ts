@@ -1,7 +1,7 @@
 import { isSameRef } from '../queue/queueRefs';
 import type { PlaybackEngine } from './createPlaybackEngine';
 import type { EngineContext } from './engineContext';
-import { type PlaybackState, selectCurrentUtterance } from './playbackStore';
+import { type PlaybackState, selectCurrentUtterance, selectNarration } from './playbackStore';
 import { isExpired } from './sleepTimer';
 
 /** Makes a change of item, text, speed, pitch or voice audible at once. */
@@ -12,13 +12,13 @@ export function restartOnChanges({ speech, store }: EngineContext, engine: Playb
   speech.voiceStore.subscribe((prefs, previous) => {
     const isVoiceChanged =
       prefs.pitch !== previous.pitch || prefs.voiceByLanguage !== previous.voiceByLanguage;
-    if (isVoiceChanged && store.getState().narration) engine.restartIfPlaying();
+    if (isVoiceChanged && selectNarration(store.getState())) engine.restartIfPlaying();
   });
 }
 
 function isSoundOutdated(state: PlaybackState, previous: PlaybackState): boolean {
   const isSentenceReplaced =
-    state.narration !== previous.narration &&
+    selectNarration(state) !== selectNarration(previous) &&
     selectCurrentUtterance(state)?.text !== selectCurrentUtterance(previous)?.text;
   const isItemReplaced = !isSameRef(state.currentItem, previous.currentItem);
   return isItemReplaced || isSentenceReplaced || state.speed !== previous.speed;

@@ -6,60 +6,74 @@ import {
   type QueueEntry,
 } from '../database/repositories/queueRepository';
 import { findSameUtteranceIndex } from '../narration/findUtterances';
+import type { AudioItem, PlayableItem, SpokenItem } from '../queue/queueHandlers';
 import { isSameRef } from '../queue/queueRefs';
 import type { EngineContext } from './engineContext';
-import { buildNarrationState } from './narrationPositions';
-import { EMPTY_ITEM_STATE, type ItemState, selectCurrentUtterance } from './playbackStore';
+import {
+  buildSpokenItemState,
+  EMPTY_ITEM_STATE,
+  type ItemState,
+  selectCurrentUtterance,
+  selectNarration,
+} from './playbackStore';
 
 /** Brings the store up to date with the first unfinished item of the stored queue. */
 export async function loadCurrentItem(context: EngineContext): Promise<void> {
-  const { database, notices, speech, store } = context;
-  const item = await getCurrentEntry(database);
+  const { database, queue, speech, store } = context;
+  const entry = await getCurrentEntry(database);
+  const item = entry && (await queue.loadItem(entry));
   const loadedItem = store.getState().currentItem;
   const speed = item?.showSpeed ?? speech.voiceStore.getState().speed;
 
   if (!item) {
     store.setState({ ...EMPTY_ITEM_STATE, speed });
-  } else if (isSameRef(item, loadedItem)) {
-    store.setState({ currentItem: shallow(item, loadedItem) ? loadedItem : item, speed });
-    await refreshNarration(context, item);
+  } else if (loadedItem && isSameRef(item, loadedItem)) {
+    store.setState({ currentItem: updateEntryFields(loadedItem, entry), speed });
+    if (item.medium === 'speech') adoptChangedText(context, item);
   } else {
-    const position = await loadPosition(context, item);
-    store.setState({ ...EMPTY_ITEM_STATE, ...position, currentItem: item, speed });
-    if (item.refType === 'episode') loadChapters(context, item).catch(notices.showError);
+    store.setState({ ...EMPTY_ITEM_STATE, ...(await loadItemState(context, item)), speed });
+    if (item.medium === 'audio') loadChapters(context, item).catch(context.notices.showError);
   }
 }
 
-async function loadPosition(
-  { database, loadNarration }: EngineContext,
-  item: QueueEntry,
-): Promise<Partial<ItemState>> {
-  const narration = await loadNarration(item);
-  if (!narration) return { positionSec: item.positionSec, durationSec: item.durationSec };
+/** Returns `item` itself if no field has changed, so that its components do not render again. */
+function updateEntryFields(
+  item: PlayableItem,
+  { refType, feedId, ...fields }: QueueEntry,
+): PlayableItem {
+  const updatedItem = { ...item, ...fields };
+  return shallow(updatedItem, item) ? item : updatedItem;
+}
 
-  const saved = await getNarrationPosition(database, item.id);
-  const index = findSameUtteranceIndex(narration, saved?.utteranceIndex ?? 0, saved?.utteranceText);
-  return buildNarrationState(narration, index);
+async function loadItemState(
+  { database }: EngineContext,
+  item: PlayableItem,
+): Promise<Partial<ItemState>> {
+  if (item.medium === 'audio') {
+    return { currentItem: item, positionSec: item.positionSec, durationSec: item.durationSec };
+  }
+  const { utteranceIndex = 0, utteranceText } =
+    (await getNarrationPosition(database, item.id)) ?? {};
+  const index = findSameUtteranceIndex(item.narration, utteranceIndex, utteranceText);
+  return buildSpokenItemState(item, index);
 }
 
 /**
  * Adopts a changed text at the sentence being spoken. A text without that sentence starts from its
  * title, which during playback is right only for a translation that the user has switched.
  */
-async function refreshNarration(
-  { loadNarration, store }: EngineContext,
-  item: QueueEntry,
-): Promise<void> {
-  const narration = await loadNarration(item);
+function adoptChangedText({ store }: EngineContext, item: SpokenItem): void {
+  const { narration } = item;
   const state = store.getState();
-  if (!narration || narration === state.narration) return;
+  const previousNarration = selectNarration(state);
+  if (narration === previousNarration) return;
 
   const spokenText = selectCurrentUtterance(state)?.text;
   const index = findSameUtteranceIndex(narration, state.utteranceIndex, spokenText);
   const canRestart =
     state.status === 'paused' ||
-    isTranslationSwitched(narration.document, state.narration?.document);
-  if (index >= 0 || canRestart) store.setState(buildNarrationState(narration, index));
+    isTranslationSwitched(narration.document, previousNarration?.document);
+  if (index >= 0 || canRestart) store.setState(buildSpokenItemState(item, index));
 }
 
 /** The arrival of the full text also deletes the excerpt's translation, which is not a switch. */
@@ -68,7 +82,10 @@ function isTranslationSwitched(document: ArticleDocument, previous?: ArticleDocu
   return document.translatedLanguage !== null || document.isExcerpt === previous?.isExcerpt;
 }
 
-async function loadChapters({ podcasts, store }: EngineContext, item: QueueEntry): Promise<void> {
-  const chapters = await podcasts.loadChapters(item.refId);
-  if (isSameRef(item, store.getState().currentItem)) store.setState({ chapters });
+async function loadChapters({ queue, store }: EngineContext, item: AudioItem): Promise<void> {
+  const chapters = await queue.handlers[item.refType].loadChapters(item.refId);
+  const { currentItem } = store.getState();
+  if (currentItem?.medium === 'audio' && isSameRef(item, currentItem)) {
+    store.setState({ currentItem: { ...currentItem, chapters } });
+  }
 }

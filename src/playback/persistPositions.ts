@@ -1,11 +1,9 @@
-import { saveEpisodeProgress } from '../database/repositories/episodeRepository';
 import { saveNarrationPosition } from '../database/repositories/queueRepository';
 import { isSameRef } from '../queue/queueRefs';
 import type { EngineContext } from './engineContext';
-import { type PlaybackState, selectCurrentUtterance, selectProgress } from './playbackStore';
+import { type PlaybackState, selectCurrentUtterance, selectIsAudio } from './playbackStore';
 
 const EPISODE_SAVE_INTERVAL_SEC = 5;
-const PLAYED_PROGRESS = 0.95;
 
 /**
  * Saves the position at each sentence, after each 5 s of an episode, and whenever an item stops
@@ -26,26 +24,26 @@ export function persistPositions(context: EngineContext): void {
       savedPositionSec = state.positionSec;
       return;
     }
-    const isPlayingEpisode = state.status === 'playing' && !state.narration;
+    const isPlayingEpisode = state.status === 'playing' && selectIsAudio(state);
     const elapsedSec = Math.abs(state.positionSec - savedPositionSec) / state.speed;
     if (!isPlayingEpisode || elapsedSec >= EPISODE_SAVE_INTERVAL_SEC) saveIfMoved(state);
   });
 }
 
-async function savePosition({ database }: EngineContext, state: PlaybackState): Promise<void> {
-  const { currentItem, utteranceIndex } = state;
-  if (!currentItem) return;
+async function savePosition(
+  { database, queue }: EngineContext,
+  state: PlaybackState,
+): Promise<void> {
+  const { currentItem, utteranceIndex, positionSec } = state;
   const utterance = selectCurrentUtterance(state);
-  const positionSec = Math.floor(state.positionSec);
-
-  if (utterance) {
-    const position = { utteranceIndex, utteranceText: utterance.text, positionSec };
-    await saveNarrationPosition(database, { queueItemId: currentItem.id, ...position });
-  } else if (currentItem.refType === 'episode') {
-    await saveEpisodeProgress(database, currentItem.refId, {
-      positionSec,
-      durationSec: Math.round(state.durationSec) || null,
-      played: selectProgress(state) >= PLAYED_PROGRESS,
+  if (currentItem?.medium === 'audio') {
+    await queue.handlers[currentItem.refType].savePosition(currentItem.refId, state);
+  } else if (currentItem && utterance) {
+    await saveNarrationPosition(database, {
+      queueItemId: currentItem.id,
+      utteranceIndex,
+      utteranceText: utterance.text,
+      positionSec: Math.floor(positionSec),
     });
   }
 }

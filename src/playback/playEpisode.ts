@@ -1,4 +1,4 @@
-import { getEpisode } from '../database/repositories/episodeRepository';
+import type { AudioItem } from '../queue/queueHandlers';
 import type { AudioProgress } from '../speech/audioPlayer';
 import { UserError } from '../utils/userError';
 import type { EngineContext } from './engineContext';
@@ -6,10 +6,10 @@ import type { EngineContext } from './engineContext';
 /** Plays the episode from the store's position until it ends or `signal` stops it. */
 export async function playEpisode(
   context: EngineContext,
-  episodeId: number,
+  item: AudioItem,
   signal: AbortSignal,
 ): Promise<void> {
-  const { audioPlayer, networkMonitor, store } = context;
+  const { audioPlayer, networkMonitor, queue, store } = context;
 
   function onProgress({ positionSec, durationSec, isBuffering }: AudioProgress): void {
     store.setState((state) => ({
@@ -19,7 +19,7 @@ export async function playEpisode(
     }));
   }
 
-  const uri = await getAudioUri(context, episodeId);
+  const uri = await queue.handlers[item.refType].getAudioUri(item.refId);
   const { positionSec: startSec, speed } = store.getState();
   try {
     await audioPlayer.playAudio({ uri, speed, startSec, onProgress }, signal);
@@ -29,13 +29,4 @@ export async function playEpisode(
       : 'You’re offline and the episode isn’t downloaded.';
     throw new UserError(message, { cause });
   }
-}
-
-async function getAudioUri(
-  { database, podcasts }: EngineContext,
-  episodeId: number,
-): Promise<string> {
-  const episode = await getEpisode(database, episodeId);
-  if (!episode) throw new UserError('The episode is no longer available.');
-  return (await podcasts.getDownloadedUri(episodeId)) ?? episode.audioUrl;
 }

@@ -5,7 +5,7 @@ import type { Phrase } from '../speech/createSpeaker';
 import { UserError } from '../utils/userError';
 import type { QueueTracker } from './createQueueTracker';
 import type { EngineContext } from './engineContext';
-import { buildNarrationState } from './narrationPositions';
+import { buildSpokenItemState, selectNarration } from './playbackStore';
 import { listUpcomingPhrases, PREPARED_PHRASE_COUNT, speakUtterance } from './speakUtterance';
 
 const FULL_TEXT_TIMEOUT_MS = 6000;
@@ -22,7 +22,7 @@ export async function playNarration(
   const { speech, store } = context;
   await waitForFullText(context, signal);
   await tracker.waitUntilCurrent();
-  assertTextFetched(store.getState().narration);
+  assertTextFetched(selectNarration(store.getState()));
 
   let hasUtterance = true;
   while (hasUtterance && !signal.aborted) {
@@ -31,7 +31,7 @@ export async function playNarration(
     hasUtterance = advanceUtterance(context) || (await advanceToFullText(context, signal));
   }
 
-  const note = getClosingNote(store.getState().narration);
+  const note = getClosingNote(selectNarration(store.getState()));
   if (note && (await speech.findVoice(note.language))) await speech.speakPhrase(note, { signal });
 }
 
@@ -54,56 +54,62 @@ function getClosingNote(narration: Narration | null): Phrase | null {
 
 /** Waits briefly for the full text of an article that is about to start with only its excerpt. */
 async function waitForFullText(context: EngineContext, signal: AbortSignal): Promise<void> {
-  const { articles, notices, speech, store } = context;
-  const { currentItem, narration, utteranceIndex } = store.getState();
-  if (!currentItem || !narration?.document.isExcerpt || utteranceIndex > 0) return;
-  const extraction = articles.fetchFullText(currentItem.refId).catch(notices.showError);
-  await speech.waitInSilence(extraction, FULL_TEXT_TIMEOUT_MS, signal);
+  const { notices, queue, speech, store } = context;
+  const { currentItem: item, utteranceIndex } = store.getState();
+  if (item?.medium !== 'speech' || !item.narration.document.isExcerpt || utteranceIndex > 0) return;
+  const extraction = queue.handlers[item.refType].fetchFullText?.(item.refId);
+  if (!extraction) return;
+  await speech.waitInSilence(extraction.catch(notices.showError), FULL_TEXT_TIMEOUT_MS, signal);
 }
 
 async function speakCurrentUtterance(context: EngineContext, signal: AbortSignal): Promise<void> {
   const { notices, speech, store } = context;
-  const { narration, utteranceIndex } = store.getState();
-  if (!narration) return;
+  const { currentItem, utteranceIndex } = store.getState();
+  if (currentItem?.medium !== 'speech') return;
 
   function onBufferingChange(isBuffering: boolean): void {
     store.setState({ status: isBuffering ? 'buffering' : 'playing' });
     if (!isBuffering) prepareUpcomingPhrases(context).catch(notices.showError);
   }
 
-  await speakUtterance(speech, narration, utteranceIndex, { signal, onBufferingChange });
+  await speakUtterance(speech, currentItem.narration, utteranceIndex, {
+    signal,
+    onBufferingChange,
+  });
 }
 
 /** Reads the store again, because the full text may have arrived during the sentence. */
 function advanceUtterance({ store }: EngineContext): boolean {
-  const { narration, utteranceIndex } = store.getState();
-  if (!narration?.utterances[utteranceIndex + 1]) return false;
-  store.setState(buildNarrationState(narration, utteranceIndex + 1));
+  const { currentItem: item, utteranceIndex } = store.getState();
+  if (item?.medium !== 'speech' || !item.narration.utterances[utteranceIndex + 1]) return false;
+  store.setState(buildSpokenItemState(item, utteranceIndex + 1));
   return true;
 }
 
 /** After an excerpt, continues with a full text that arrived too late to replace it. */
 async function advanceToFullText(
-  { loadNarration, store }: EngineContext,
+  { queue, store }: EngineContext,
   signal: AbortSignal,
 ): Promise<boolean> {
-  const { currentItem, narration: excerpt } = store.getState();
-  const fullText = currentItem && (await loadNarration(currentItem));
-  if (signal.aborted || !excerpt || fullText?.language !== excerpt.language) return false;
-  const index = findFirstNewIndex(fullText, excerpt);
-  if (index >= 0) store.setState(buildNarrationState(fullText, index));
+  const { currentItem: excerpt } = store.getState();
+  if (excerpt?.medium !== 'speech') return false;
+  const fullText = await queue.handlers[excerpt.refType].loadItem(excerpt);
+  if (signal.aborted || fullText?.narration.language !== excerpt.narration.language) return false;
+  const index = findFirstNewIndex(fullText.narration, excerpt.narration);
+  if (index >= 0) store.setState(buildSpokenItemState(fullText, index));
   return index >= 0;
 }
 
 /** Near the end of the narration, the upcoming phrases include the start of the next item. */
 async function prepareUpcomingPhrases(context: EngineContext): Promise<void> {
-  const { database, loadNarration, speech, store } = context;
-  const { narration, utteranceIndex } = store.getState();
-  const phrases = narration ? listUpcomingPhrases(narration, utteranceIndex + 1) : [];
+  const { database, queue, speech, store } = context;
+  const state = store.getState();
+  const narration = selectNarration(state);
+  const phrases = narration ? listUpcomingPhrases(narration, state.utteranceIndex + 1) : [];
   if (phrases.length < PREPARED_PHRASE_COUNT) {
-    const nextItem = await getNextEntry(database);
-    const nextNarration = nextItem && (await loadNarration(nextItem));
-    if (nextNarration) phrases.push(...listUpcomingPhrases(nextNarration, 0));
+    const nextEntry = await getNextEntry(database);
+    const nextItem = nextEntry && (await queue.loadItem(nextEntry));
+    if (nextItem?.medium === 'speech') phrases.push(...listUpcomingPhrases(nextItem.narration, 0));
   }
   speech.preparePhrases(phrases.slice(0, PREPARED_PHRASE_COUNT));
 }

@@ -1,5 +1,6 @@
 import type { RemovedItem } from '../database/repositories/queueRepository';
 import type { TextPosition, Utterance } from '../narration/buildNarration';
+import type { QueueEditor } from '../queue/createQueueEditor';
 import type { VoiceOption } from '../speech/voice';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import type { QueueRef } from '../types';
@@ -15,17 +16,14 @@ export interface Passage {
 }
 
 /** Each command resolves when the queue and the store have changed. */
-export interface QueueCommands {
+export interface QueueCommands extends Pick<
+  QueueEditor,
+  'insertItemsNext' | 'appendItems' | 'moveItem'
+> {
   /** Puts `refs` ahead of the queue and plays the first. A queued item keeps its position. */
   playItems(refs: QueueRef[]): Promise<void>;
   /** Like `playItems`, from the sentence that contains `position`. */
   playItemFrom(ref: QueueRef, position: TextPosition): Promise<void>;
-  /** Puts `refs` directly after the current item. */
-  insertItemsNext(refs: QueueRef[]): Promise<void>;
-  /** Returns the count of appended items, which omits those that were already queued. */
-  appendItems(refs: QueueRef[]): Promise<number>;
-  /** `toIndex` counts the items after the current one, from 0. */
-  moveItem(itemId: number, toIndex: number): Promise<void>;
   /** Like the two `clear` commands, returns what `restoreItems` needs to undo it. */
   removeItem(itemId: number): Promise<RemovedItem[]>;
   clearPlayedItems(): Promise<RemovedItem[]>;

@@ -1,7 +1,7 @@
+import { clamp } from 'es-toolkit/math';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { QueueEntry } from '../database/repositories/queueRepository';
-import type { Chapter } from '../database/schema';
 import type { Narration, Utterance } from '../narration/buildNarration';
+import type { PlayableItem, SpokenItem } from '../queue/queueHandlers';
 import { isSameRef } from '../queue/queueRefs';
 import type { VoiceOption } from '../speech/voice';
 import type { QueueRef } from '../types';
@@ -13,16 +13,14 @@ export type PlaybackStatus = 'paused' | 'buffering' | 'playing' | 'interrupted';
 /** The part of the state that is replaced together with the current item. */
 export interface ItemState {
   /** The first unfinished item of the queue. */
-  currentItem: QueueEntry | null;
+  currentItem: PlayableItem | null;
   /** Why `currentItem` could not play, in the user's words. */
   errorMessage: string | null;
   /** At speed 1, like `durationSec`. Both are estimates for a narration. */
   positionSec: number;
   durationSec: number;
-  /** Null unless `currentItem` is an article or a summary. */
-  narration: Narration | null;
+  /** Of a spoken item. It stays 0 for an audio item. */
   utteranceIndex: number;
-  chapters: Chapter[];
 }
 
 export interface PlaybackState extends ItemState {
@@ -43,9 +41,7 @@ export const EMPTY_ITEM_STATE: ItemState = {
   errorMessage: null,
   positionSec: 0,
   durationSec: 0,
-  narration: null,
   utteranceIndex: 0,
-  chapters: [],
 };
 
 export function createPlaybackStore(): PlaybackStore {
@@ -59,13 +55,32 @@ export function createPlaybackStore(): PlaybackStore {
   }));
 }
 
+/** Returns the state of `item` at the utterance with `index`, which is clamped to its narration. */
+export function buildSpokenItemState(
+  item: SpokenItem,
+  index: number,
+): Omit<ItemState, 'errorMessage'> {
+  const { utterances, durationSec } = item.narration;
+  const utteranceIndex = clamp(index, 0, utterances.length - 1);
+  const positionSec = utterances[utteranceIndex]?.startSec ?? 0;
+  return { currentItem: item, utteranceIndex, positionSec, durationSec };
+}
+
 /** Whether the queue is audible or about to be. */
 export function selectIsPlaying({ status }: PlaybackState): boolean {
   return status === 'playing' || status === 'buffering';
 }
 
+export function selectNarration({ currentItem }: PlaybackState): Narration | null {
+  return currentItem?.medium === 'speech' ? currentItem.narration : null;
+}
+
+export function selectIsAudio({ currentItem }: PlaybackState): boolean {
+  return currentItem?.medium === 'audio';
+}
+
 export function selectCurrentUtterance(state: PlaybackState): Utterance | null {
-  return state.narration?.utterances[state.utteranceIndex] ?? null;
+  return selectNarration(state)?.utterances[state.utteranceIndex] ?? null;
 }
 
 /** Returns null unless `ref` is the current item and has started. */
@@ -85,6 +100,7 @@ export function selectRemainingSec({ positionSec, durationSec, speed }: Playback
 }
 
 /** Returns -1 before the first chapter. */
-export function selectChapterIndex({ chapters, positionSec }: PlaybackState): number {
-  return chapters.findLastIndex((chapter) => chapter.startSec <= positionSec);
+export function selectChapterIndex({ currentItem, positionSec }: PlaybackState): number {
+  if (currentItem?.medium !== 'audio') return -1;
+  return currentItem.chapters.findLastIndex((chapter) => chapter.startSec <= positionSec);
 }

@@ -3,8 +3,13 @@ import {
   deleteDownloads,
   getDownload,
 } from '../database/repositories/episodeDownloadRepository';
+import {
+  markEpisodePlayed,
+  markEpisodeUnplayed,
+  markShowPlayed,
+} from '../database/repositories/episodeRepository';
+import { type Show, updateShowPrefs } from '../database/repositories/showRepository';
 import type { Chapter } from '../database/schema';
-import { queueNewEpisodes } from './automaticQueueing';
 import {
   createDownloadWorker,
   type DownloadWorker,
@@ -12,10 +17,11 @@ import {
 } from './createDownloadWorker';
 import { getFileLocation } from './episodeFiles';
 import { loadChapters } from './loadChapters';
-import { downloadQueue, type RequestDependencies, requestDownloads } from './requestDownloads';
+import { type RequestDependencies, requestDownloads } from './requestDownloads';
 import {
   deleteUnusedShows,
   loadShow,
+  setAutomaticQueueing,
   type ShowDependencies,
   subscribeToShow,
 } from './showSubscriptions';
@@ -25,8 +31,14 @@ export interface PodcastService extends DownloadWorker {
   /** Returns the feed id of the show at `feedUrl`, which is fetched unless the user follows it. */
   loadShow(feedUrl: string): Promise<number>;
   subscribeToShow(feedId: number): Promise<void>;
-  /** Appends, once each, the new episodes of the shows that have automatic queueing. */
-  queueNewEpisodes(): Promise<void>;
+  updateShowSettings(
+    feedId: number,
+    settings: Partial<Pick<Show, 'speed' | 'oldestFirst'>>,
+  ): Promise<void>;
+  setAutomaticQueueing(feedId: number, isEnabled: boolean): Promise<void>;
+  /** Resets the episode's position. A played episode also leaves the queue. */
+  setEpisodePlayed(episodeId: number, isPlayed: boolean): Promise<void>;
+  markShowPlayed(feedId: number): Promise<void>;
   loadChapters(episodeId: number): Promise<Chapter[]>;
   /** Returns null unless the episode's download is complete. */
   getDownloadedUri(episodeId: number): Promise<string | null>;
@@ -36,8 +48,6 @@ export interface PodcastService extends DownloadWorker {
   removeDownloads(episodeIds: number[]): Promise<void>;
   /** Also cancels every transfer. Resolves when the files are gone. */
   deleteAllDownloads(): Promise<void>;
-  /** Requests the queue's episodes and fetches its full text. Rejects if any text is unavailable. */
-  downloadQueue(): Promise<void>;
 }
 
 type Dependencies = RequestDependencies &
@@ -49,19 +59,23 @@ export function createPodcastService(dependencies: Dependencies): PodcastService
   const { database, fileStore, notices } = dependencies;
   const worker = createDownloadWorker(dependencies);
   watchDownloadTriggers(dependencies, worker);
-  // Only at launch is it certain that no screen shows a preview.
+  // An unsubscribed show is stored while Show Detail displays it, so such shows are deleted only at
+  // launch.
   deleteUnusedShows(database).catch(notices.showError);
 
   return {
     ...worker,
     loadShow: (feedUrl) => loadShow(dependencies, feedUrl),
     subscribeToShow: (feedId) => subscribeToShow(dependencies, feedId),
-    queueNewEpisodes: () => queueNewEpisodes(database),
+    updateShowSettings: (feedId, settings) => updateShowPrefs(database, feedId, settings),
+    setAutomaticQueueing: (feedId, isEnabled) => setAutomaticQueueing(database, feedId, isEnabled),
+    setEpisodePlayed: (episodeId, isPlayed) =>
+      isPlayed ? markEpisodePlayed(database, episodeId) : markEpisodeUnplayed(database, episodeId),
+    markShowPlayed: (feedId) => markShowPlayed(database, feedId),
     loadChapters: (episodeId) => loadChapters(dependencies, episodeId),
     requestDownloads: (episodeIds) => requestDownloads(dependencies, episodeIds),
     removeDownloads: (episodeIds) => deleteDownloads(database, episodeIds),
     deleteAllDownloads: () => deleteAllDownloads(database).then(worker.reconcileDownloads),
-    downloadQueue: () => downloadQueue(dependencies),
     async getDownloadedUri(episodeId) {
       const download = await getDownload(database, episodeId);
       if (download?.state !== 'complete') return null;

@@ -1,6 +1,7 @@
 import type { Database } from '../database/createDatabase';
+import { listShowEpisodes } from '../database/repositories/episodeRepository';
 import { deleteFeeds, updateFeeds } from '../database/repositories/feedRepository';
-import { listUnusedShowIds } from '../database/repositories/showRepository';
+import { listUnusedShowIds, updateShowPrefs } from '../database/repositories/showRepository';
 import type { FeedService } from '../feeds/createFeedService';
 import { addSubscription, findSubscribedFeed } from '../feeds/storing/storeFeed';
 import type { Feed } from '../types';
@@ -50,4 +51,15 @@ export async function subscribeToShow(
 export async function deleteUnusedShows(database: Database): Promise<void> {
   const feedIds = await listUnusedShowIds(database);
   if (feedIds.length > 0) await deleteFeeds(database, feedIds);
+}
+
+/** Enabling it queues none of the episodes that the show already has. */
+export async function setAutomaticQueueing(
+  database: Database,
+  feedId: number,
+  isEnabled: boolean,
+): Promise<void> {
+  const [newestEpisode] = await listShowEpisodes(database, feedId, { oldestFirst: false });
+  const queuedThrough = isEnabled ? (newestEpisode?.publishedAt ?? new Date()) : null;
+  await updateShowPrefs(database, feedId, { queuedThrough });
 }

@@ -1,9 +1,9 @@
 import { uniqBy } from 'es-toolkit/array';
-import { removeTrackingParameters } from '../articles/sharedUrls';
 import type { Database } from '../database/createDatabase';
-import { type ArticleLink, listArticleLinks } from '../database/repositories/articleRepository';
 import { listUnfinishedItems } from '../database/repositories/queueRepository';
-import type { QueueItem, QueueRef } from '../types';
+import type { QueueItem, QueueRef, RefType } from '../types';
+import type { QueueHandlers } from './queueHandlers';
+import { groupIdsByRefType } from './queueRefs';
 
 interface QueueMatch {
   ref: QueueRef;
@@ -14,14 +14,17 @@ interface QueueMatch {
 /** Returns one match for each distinct content in `refs`. */
 export async function matchQueuedItems(
   database: Database,
+  handlers: QueueHandlers,
   refs: QueueRef[],
 ): Promise<QueueMatch[]> {
   const items = await listUnfinishedItems(database);
-  const originalIds = mapCopiesToOriginals(await listArticleLinks(database, [...items, ...refs]));
+  const originalIdsByRefType: Partial<Record<RefType, Map<number, number>>> = {};
+  for (const [refType, ids] of groupIdsByRefType([...items, ...refs])) {
+    originalIdsByRefType[refType] = await handlers[refType].findOriginalIds?.(database, ids);
+  }
 
   function getContentKey({ refType, refId }: QueueRef): string {
-    const originalId = refType === 'article' ? originalIds.get(refId) : undefined;
-    return `${refType}:${originalId ?? refId}`;
+    return `${refType}:${originalIdsByRefType[refType]?.get(refId) ?? refId}`;
   }
 
   const itemByKey = new Map(items.map((item) => [getContentKey(item), item]));
@@ -29,20 +32,4 @@ export async function matchQueuedItems(
     ref,
     queuedItem: itemByKey.get(getContentKey(ref)),
   }));
-}
-
-/**
- * Maps the id of each article to that of the first one with its URL, if that is in another feed.
- * Articles of one feed are never copies, because some feeds link all their items to one page.
- */
-function mapCopiesToOriginals(links: ArticleLink[]): Map<number, number> {
-  const originalByUrl = new Map<string, ArticleLink>();
-  const originalIds = new Map<number, number>();
-  for (const link of links) {
-    const url = removeTrackingParameters(link.url);
-    const original = originalByUrl.get(url);
-    if (!original) originalByUrl.set(url, link);
-    else if (original.feedId !== link.feedId) originalIds.set(link.id, original.id);
-  }
-  return originalIds;
 }

@@ -7,19 +7,21 @@ import { listCommuteEpisodes } from '../database/repositories/episodeRepository'
 import type { QueueRef } from '../types';
 import { estimateSpeechSec } from '../utils/estimateSpeechSec';
 import { matchQueuedItems } from './matchQueuedItems';
+import type { QueueHandlers } from './queueHandlers';
 
 interface Dependencies {
   database: Database;
+  handlers: QueueHandlers;
   articles: Pick<ArticleService, 'fetchFullText'>;
 }
 
-interface CommuteRequest {
+export interface CommuteRequest {
   durationSec: number;
   voiceSpeed: number;
   includesEpisodes: boolean;
 }
 
-type TimedRef = QueueRef & { durationSec: number };
+export type TimedRef = QueueRef & { durationSec: number };
 
 /** Episodes take at most this share of a commute, which leaves the rest for articles. */
 const MAX_EPISODE_SHARE = 0.8;
@@ -58,7 +60,7 @@ async function chooseArticles(
   budgetSec: number,
   voiceSpeed: number,
 ): Promise<TimedRef[]> {
-  const articleIds = await listCandidateIds(dependencies.database);
+  const articleIds = await listCandidateIds(dependencies);
   const chosenItems: TimedRef[] = [];
   for (const batch of chunk(articleIds, EXTRACTION_BATCH_SIZE)) {
     const candidates = await Promise.all(
@@ -72,10 +74,10 @@ async function chooseArticles(
 }
 
 /** Omits the copies that the queue would drop, because their time would stay unfilled. */
-async function listCandidateIds(database: Database): Promise<number[]> {
+async function listCandidateIds({ database, handlers }: Dependencies): Promise<number[]> {
   const articles = await listCommuteArticles(database, MAX_CANDIDATE_COUNT);
   const refs = articles.map(({ id }): QueueRef => ({ refType: 'article', refId: id }));
-  const matches = await matchQueuedItems(database, refs);
+  const matches = await matchQueuedItems(database, handlers, refs);
   return matches.filter(({ queuedItem }) => !queuedItem).map(({ ref }) => ref.refId);
 }
 

@@ -1,5 +1,16 @@
-import type { QueueRef } from '../types';
+import type { QueueRef, RefType } from '../types';
 
 export function isSameRef(first: QueueRef | null, second: QueueRef | null): boolean {
   return first?.refType === second?.refType && first?.refId === second?.refId;
+}
+
+/** Returns each `refType` in `refs` with its ids, in their order. */
+export function groupIdsByRefType(refs: QueueRef[]): [RefType, number[]][] {
+  const idsByRefType = new Map<RefType, number[]>();
+  for (const { refType, refId } of refs) {
+    const ids = idsByRefType.get(refType) ?? [];
+    ids.push(refId);
+    idsByRefType.set(refType, ids);
+  }
+  return [...idsByRefType];
 }

@@ -1,15 +1,15 @@
-import type { AxiosInstance } from 'axios';
-import { ApiError, type ApiSchemas } from '../api/apiClient';
+import type { ApiClient } from '../api/apiClient';
+import { ApiError } from '../api/apiError';
+import { requestSpeech, requestVoices } from '../api/speechApi';
 import { UserError } from '../utils/userError';
 import type { SpeechSynthesizer } from './voice';
 
 /** The voices of Earshot's server. A server with no speech engine has none. */
-export function createOnlineSynthesizer(apiClient: AxiosInstance): SpeechSynthesizer {
+export function createOnlineSynthesizer(apiClient: ApiClient): SpeechSynthesizer {
   return {
     async listVoices() {
       try {
-        const { data } = await apiClient.get<ApiSchemas['VoiceResponse'][]>('/voices');
-        return data;
+        return await requestVoices(apiClient);
       } catch (error) {
         if (error instanceof ApiError && error.code === 'speechNotConfigured') return [];
         return throwUnavailableError(error);
@@ -17,11 +17,8 @@ export function createOnlineSynthesizer(apiClient: AxiosInstance): SpeechSynthes
     },
 
     async synthesizeSpeech({ text, voiceId, pitch }) {
-      const body: ApiSchemas['SpeechRequest'] = { text, voiceId, pitch };
-      const { data } = await apiClient
-        .post<ArrayBuffer>('/speech', body, { responseType: 'arraybuffer' })
-        .catch(throwUnavailableError);
-      return new Uint8Array(data);
+      const body = { text, voiceId, pitch };
+      return new Uint8Array(await requestSpeech(apiClient, body).catch(throwUnavailableError));
     },
   };
 }

@@ -1,12 +1,12 @@
 import { clamp } from 'es-toolkit/math';
 import { z } from 'zod';
-import { VOICE_SOURCES } from './voice';
 import {
   createPersistedStore,
   type PersistedStore,
   type SettingsStorage,
 } from '../stores/createPersistedStore';
 import { createRangeSchema } from '../stores/createRangeSchema';
+import { VOICE_SOURCES } from './voice';
 
 export const VOICE_PREF_RANGES = {
   speed: { minimum: 0.5, maximum: 3, step: 0.1, default: 1 },

@@ -5,7 +5,11 @@ import {
   type SummaryModel,
 } from '../api/summaryApi';
 import type { CoreServices } from '../core/createCoreServices';
-import { replaceDraftSummary } from '../database/repositories/summaryRepository';
+import {
+  deleteSummary,
+  replaceDraftSummary,
+  setSummarySaved,
+} from '../database/repositories/summaryRepository';
 import type { EntitlementService } from '../entitlements/createEntitlementService';
 import type { PersistedStore } from '../stores/createPersistedStore';
 import { createSummaryPrefsStore, type SummaryPrefs } from '../stores/summaryPrefsStore';
@@ -17,24 +21,36 @@ import {
   type SummarySubject,
 } from './loadSummarySource';
 import { ProviderError } from './providerError';
-import { type KeyDependencies, sendWithKey } from './providerKeys';
+import {
+  deleteProviderKey,
+  type KeyDependencies,
+  listProvidersWithKey,
+  saveProviderKey,
+  sendWithKey,
+} from './providerKeys';
 import { chooseModel } from './providers';
 
 export interface SummaryService {
   prefsStore: PersistedStore<SummaryPrefs>;
+  listProvidersWithKey(): Promise<ProviderId[]>;
+  /** Rejects with a `UserError` if `input` cannot be a key. */
+  saveKey(provider: ProviderId, input: string): Promise<void>;
+  deleteKey(provider: ProviderId): Promise<void>;
   /** Also verifies the provider's key. */
   listModels(provider: ProviderId): Promise<SummaryModel[]>;
   /** Stores an unsaved summary and returns its id. A failure stores nothing. */
   generateSummary(provider: ProviderId, subject: SummarySubject): Promise<number>;
+  setSaved(id: number, saved: boolean): Promise<void>;
+  deleteSummary(id: number): Promise<void>;
 }
 
 interface Dependencies
-  extends KeyDependencies, SourceDependencies, Pick<CoreServices, 'apiClient' | 'settingsStorage'> {
+  extends KeyDependencies, SourceDependencies, Pick<CoreServices, 'settingsStorage'> {
   entitlements: Pick<EntitlementService, 'isProUnlocked'>;
 }
 
 export function createSummaryService(dependencies: Dependencies): SummaryService {
-  const { apiClient, database, entitlements, settingsStorage } = dependencies;
+  const { apiClient, database, entitlements, secretStore, settingsStorage } = dependencies;
   const prefsStore = createSummaryPrefsStore(settingsStorage);
 
   function listModels(provider: ProviderId): Promise<SummaryModel[]> {
@@ -51,9 +67,9 @@ export function createSummaryService(dependencies: Dependencies): SummaryService
 
   async function generateSummary(provider: ProviderId, subject: SummarySubject): Promise<number> {
     if (!entitlements.isProUnlocked()) throw new UserError('Summaries need PRO');
-    const { id: model, maxInputCharacters } = await loadPreferredModel(provider);
+    const { id: model } = await loadPreferredModel(provider);
     const { title, texts } = await loadSummarySource(dependencies, subject);
-    const request = { provider, model, text: formatSummaryInput(texts, maxInputCharacters) };
+    const request = { provider, model, text: formatSummaryInput(texts) };
     const text = await sendWithKey(dependencies, provider, (key) =>
       requestSummary(apiClient, key, request),
     );
@@ -61,5 +77,14 @@ export function createSummaryService(dependencies: Dependencies): SummaryService
     return replaceDraftSummary(database, { scope, articleIds, provider, model, title, text });
   }
 
-  return { prefsStore, listModels, generateSummary };
+  return {
+    prefsStore,
+    listModels,
+    generateSummary,
+    listProvidersWithKey: () => listProvidersWithKey(secretStore),
+    saveKey: (provider, input) => saveProviderKey(secretStore, provider, input),
+    deleteKey: (provider) => deleteProviderKey(secretStore, provider),
+    setSaved: (id, saved) => setSummarySaved(database, id, saved),
+    deleteSummary: (id) => deleteSummary(database, id),
+  };
 }

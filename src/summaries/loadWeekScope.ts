@@ -4,7 +4,7 @@ import { listSubscribedFeeds } from '../database/repositories/feedRepository';
 import type { Feed } from '../types';
 import { MAX_SUMMARY_ARTICLE_COUNT } from './loadSummarySource';
 
-interface WeekScope {
+export interface WeekScope {
   availableFeeds: Feed[];
   selectedFeedCount: number;
   articleIds: number[];

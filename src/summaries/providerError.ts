@@ -1,4 +1,4 @@
-import type { ApiErrorCode } from '../api/apiClient';
+import type { ApiErrorCode } from '../api/apiError';
 import { UserError } from '../utils/userError';
 
 type ProviderErrorCode = ApiErrorCode | 'missingKey' | 'insecureServer' | 'offline';

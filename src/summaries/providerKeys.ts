@@ -1,4 +1,4 @@
-import { ApiError } from '../api/apiClient';
+import { ApiError } from '../api/apiError';
 import type { ProviderId } from '../api/summaryApi';
 import type { CoreServices, SecretStore } from '../core/createCoreServices';
 import { UserError } from '../utils/userError';
@@ -11,7 +11,7 @@ export interface SummaryAdapters {
 }
 
 export type KeyDependencies = SummaryAdapters &
-  Pick<CoreServices, 'getServerUrl' | 'networkMonitor' | 'secretStore'>;
+  Pick<CoreServices, 'apiClient' | 'networkMonitor' | 'secretStore'>;
 
 /** What the server accepts in its key header. */
 const KEY_PATTERN = /^[!-~]{1,512}$/;
@@ -46,14 +46,14 @@ export function deleteProviderKey(secretStore: SecretStore, provider: ProviderId
 
 /** The only way for a key to leave the keystore. A failure rejects with a `ProviderError`. */
 export async function sendWithKey<Result>(
-  { allowsInsecureServer, getServerUrl, networkMonitor, secretStore }: KeyDependencies,
+  { allowsInsecureServer, apiClient, networkMonitor, secretStore }: KeyDependencies,
   provider: ProviderId,
   sendRequest: (key: string) => Promise<Result>,
 ): Promise<Result> {
   const key = await secretStore.getSecret(getSecretName(provider));
   if (key === null) throw new ProviderError('missingKey');
   if (!networkMonitor.getState().isOnline) throw new ProviderError('offline');
-  const serverUrl = getServerUrl();
+  const serverUrl = apiClient.getServerUrl();
   if (serverUrl && !serverUrl.startsWith('https://') && !allowsInsecureServer) {
     throw new ProviderError('insecureServer');
   }

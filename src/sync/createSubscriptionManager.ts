@@ -1,5 +1,5 @@
 import type { Database } from '../database/createDatabase';
-import { deleteFeeds, getFeed, listSubscribedFeeds } from '../database/repositories/feedRepository';
+import { getFeed, listSubscribedFeeds } from '../database/repositories/feedRepository';
 import {
   insertPendingSubscription,
   insertPendingUnsubscription,
@@ -13,8 +13,8 @@ import type { SyncDependencies } from './syncDependencies';
 /** Each method resolves once the change is stored; it is pushed as soon as the service answers. */
 export interface SubscriptionManager {
   addFeedToAccount(feedId: number, accountId: number): Promise<void>;
-  /** Deletes local and synced feeds alike, and unsubscribes from the synced ones. */
-  deleteFeeds(feedIds: number[]): Promise<void>;
+  /** Unlinks feeds that `transaction` is about to delete, and unsubscribes from the synced ones. */
+  removeFeedsFromAccounts(transaction: Database, feedIds: number[]): Promise<void>;
 }
 
 /**
@@ -52,19 +52,15 @@ export function createSubscriptionManager(
   return {
     addFeedToAccount,
 
-    async deleteFeeds(feedIds) {
-      let hasSyncedFeed = false;
-      await database.transaction(async (transaction) => {
-        for (const { id, accountId, remoteId, url } of await listSubscribedFeeds(transaction)) {
-          if (accountId === null || remoteId === null || !feedIds.includes(id)) continue;
-          await insertPendingUnsubscription(transaction, { accountId, remoteId, feedUrl: url });
-          await excludeFromPulls(transaction, url);
-          hasSyncedFeed = true;
-        }
-        await unlinkFeeds(transaction, feedIds);
-        await deleteFeeds(transaction, feedIds);
-      });
-      if (hasSyncedFeed) scheduler.requestSync();
+    async removeFeedsFromAccounts(transaction, feedIds) {
+      for (const { id, accountId, remoteId, url } of await listSubscribedFeeds(transaction)) {
+        if (accountId === null || remoteId === null || !feedIds.includes(id)) continue;
+        await insertPendingUnsubscription(transaction, { accountId, remoteId, feedUrl: url });
+        await excludeFromPulls(transaction, url);
+        // The sync's first query waits until `transaction` has ended.
+        scheduler.requestSync();
+      }
+      await unlinkFeeds(transaction, feedIds);
     },
   };
 }

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { subscribeToReconnection } from '../core/network';
 import { countOutboxChanges } from '../database/repositories/outboxRepository';
@@ -8,6 +7,7 @@ import { subscribeToTables } from '../database/subscribeToTables';
 import type { Progress } from '../feeds/progressStore';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import type { SyncAccount } from '../types';
+import { createCoalescedTask } from '../utils/createCoalescedTask';
 import { createEmitter, type Emitter } from '../utils/createEmitter';
 import { type AccountWorker, createAccountWorker } from './engine/createAccountWorker';
 import { identifyAccountFeeds } from './identifyAccountFeeds';
@@ -38,7 +38,7 @@ export function createSyncScheduler(dependencies: SyncDependencies): SyncSchedul
   const progressStore = createStore<Record<number, Progress | undefined>>(() => ({}));
   const syncCompletions = createEmitter<void>();
   const workersByAccountId = new Map<number, AccountWorker>();
-  const requestMutex = pLimit(1);
+  const requestSync = createCoalescedTask(syncAccounts, notices.showError).requestRun;
   let isPushScheduled = false;
 
   async function listUnlockedAccounts(): Promise<SyncAccount[]> {
@@ -78,10 +78,6 @@ export function createSyncScheduler(dependencies: SyncDependencies): SyncSchedul
     await Promise.all(accounts.filter(({ status }) => status !== 'authError').map(syncAccount));
   }
 
-  function requestSync(): void {
-    if (requestMutex.pendingCount === 0) requestMutex(syncAccounts).catch(notices.showError);
-  }
-
   async function pushAccounts(): Promise<void> {
     isPushScheduled = false;
     const pushes = (await listUnlockedAccounts()).map(async (account) => {
@@ -97,7 +93,7 @@ export function createSyncScheduler(dependencies: SyncDependencies): SyncSchedul
   });
 
   subscribeToReconnection(networkMonitor, requestSync);
-  entitlements.catchUpRequests.subscribe(requestSync);
+  entitlements.subscribeToUnlocks(requestSync);
 
   return {
     progressStore,

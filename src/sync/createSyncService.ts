@@ -1,4 +1,3 @@
-import { createSyncClient } from './clients/createSyncClient';
 import { type AccountManager, createAccountManager } from './createAccountManager';
 import { createSubscriptionManager, type SubscriptionManager } from './createSubscriptionManager';
 import { createSyncScheduler, type SyncScheduler } from './createSyncScheduler';
@@ -8,11 +7,7 @@ export type SyncService = AccountManager &
   SubscriptionManager &
   Pick<SyncScheduler, 'progressStore' | 'syncCompletions' | 'syncAccount' | 'syncAccounts'>;
 
-export function createSyncService(
-  services: Omit<SyncDependencies, 'createClient'>,
-  createClient = createSyncClient,
-): SyncService {
-  const dependencies = { ...services, createClient };
+export function createSyncService(dependencies: SyncDependencies): SyncService {
   const scheduler = createSyncScheduler(dependencies);
   return {
     ...scheduler,

@@ -1,3 +1,4 @@
+import { syncAccounts } from '../database/schema';
 import type { SyncAccount } from '../types';
 
 export type ServiceType = SyncAccount['type'];
@@ -85,3 +86,5 @@ export const SERVICES: Record<ServiceType, ServiceDescription> = {
     hint: 'For any other server with the Google Reader API.',
   },
 };
+
+export const SERVICE_TYPES = syncAccounts.type.enumValues;

@@ -10,7 +10,7 @@ export interface SyncDependencies extends Pick<
   'database' | 'tableChanges' | 'httpClient' | 'secretStore' | 'networkMonitor' | 'notices'
 > {
   feeds: Pick<FeedService, 'identifyFeeds' | 'subscriptionsAdded'>;
-  entitlements: Pick<EntitlementService, 'isProUnlocked' | 'catchUpRequests'>;
+  entitlements: Pick<EntitlementService, 'isProUnlocked' | 'subscribeToUnlocks'>;
   createClient(
     credentials: Credentials,
     httpClient: AxiosInstance,

@@ -1,4 +1,5 @@
-import { ApiError, type ApiErrorCode, type ApiSchemas } from '../api/apiClient';
+import { ApiError, type ApiErrorCode } from '../api/apiError';
+import { requestTranslation } from '../api/translationApi';
 import { createTextBlock, type RichText } from '../articles/blocks';
 import { parseVisibleHtml } from '../articles/parsing/parseVisibleHtml';
 import { readRichText } from '../articles/parsing/readRichText';
@@ -11,9 +12,6 @@ export type OnlineDependencies = Pick<CoreServices, 'apiClient' | 'networkMonito
 
 /** A failure of the network, the server or its engine, which does not depend on the article. */
 export class TranslationOutageError extends UserError {}
-
-/** Exceeds the server's 90 s deadline for its engine. */
-const REQUEST_TIMEOUT_MS = 95_000;
 const MAX_HTML_LENGTH = 500_000;
 
 const FAILURE_MESSAGE = 'This story couldn’t be translated';
@@ -32,26 +30,22 @@ export async function translateOnline(
   languages: LanguagePair,
 ): Promise<RichText[]> {
   const blocks = originals.map(({ text, spans }) => ({ ...createTextBlock(text), spans }));
-  const translatedHtml = await requestTranslation(dependencies, serializeBlocks(blocks), languages);
+  const translatedHtml = await translateHtml(dependencies, serializeBlocks(blocks), languages);
 
   const paragraphs = translatedHtml.split('</p>').slice(0, -1);
   if (paragraphs.length !== originals.length) throw new UserError(FAILURE_MESSAGE);
   return paragraphs.map((paragraph) => readRichText(parseVisibleHtml(paragraph)));
 }
 
-async function requestTranslation(
+async function translateHtml(
   { apiClient, networkMonitor }: OnlineDependencies,
   html: string,
   languages: LanguagePair,
 ): Promise<string> {
   if (!networkMonitor.getState().isOnline) throw new TranslationOutageError('Offline');
   if (html.length > MAX_HTML_LENGTH) throw new UserError('Too long to translate online');
-  const request: ApiSchemas['TranslateRequest'] = { html, ...languages };
   try {
-    const response = await apiClient.post<ApiSchemas['TranslateResponse']>('/translate', request, {
-      timeout: REQUEST_TIMEOUT_MS,
-    });
-    return response.data.html;
+    return await requestTranslation(apiClient, { html, ...languages });
   } catch (error) {
     throw error instanceof ApiError ? convertApiError(error, languages) : error;
   }

@@ -9,3 +9,7 @@ export function getUserMessage(error: unknown): string {
   if (isStorageFullError(error)) return 'This device is out of space. Free some and try again.';
   return 'Something went wrong. Please try again.';
 }
+
+export function logUnexpectedError(error: unknown): void {
+  if (!(error instanceof UserError)) console.error(error);
+}

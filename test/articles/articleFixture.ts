@@ -1,8 +1,7 @@
 import { buildArticleDocument } from '../../src/articles/buildArticleDocument';
-import { createArticleService } from '../../src/articles/createArticleService';
 import { getArticle, type NewArticle } from '../../src/database/repositories/articleRepository';
-import { SERVER_URL } from '../fakes/createFakeCoreAdapters';
-import { createTestCore } from '../support/createTestCore';
+import { SERVER_URL } from '../fakes/createFakeAdapters';
+import { createTestApp } from '../support/createTestApp';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
 export const EXTRACT_URL = `${SERVER_URL}/extract`;
@@ -13,10 +12,10 @@ export const EXTRACTED_PAGE = {
   leadImageUrl: null,
 };
 
-/** Creates the article service with a server that returns `EXTRACTED_PAGE` for every URL. */
+/** Creates the app with a server that returns `EXTRACTED_PAGE` for every URL. */
 export async function createArticleFixture() {
-  const core = await createTestCore();
-  const { database, httpServer } = core;
+  const app = await createTestApp();
+  const { database, httpServer } = app;
   const feed = await insertTestFeed(database);
   httpServer.setRoute(EXTRACT_URL, { body: EXTRACTED_PAGE });
 
@@ -25,8 +24,7 @@ export async function createArticleFixture() {
   }
 
   return {
-    ...core,
-    articles: createArticleService(core),
+    ...app,
     loadArticle,
     loadDocument: async (id: number) => buildArticleDocument(await loadArticle(id)),
     insertArticle: (overrides?: Partial<NewArticle>) =>

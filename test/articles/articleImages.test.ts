@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { listImages } from '../../src/articles/blocks';
 import { articles as articleTable } from '../../src/database/schema';
-import { SERVER_URL } from '../fakes/createFakeCoreAdapters';
+import { SERVER_URL } from '../fakes/createFakeAdapters';
 import { createArticleFixture } from './articleFixture';
 
 const PUBLISHER_URL = 'https://harbor.test/dawn.jpg';

@@ -1,11 +1,11 @@
 import { removeDeletedCriteria } from '../../src/articles/removeDeletedCriteria';
 import { getOrCreateFolder } from '../../src/database/repositories/folderRepository';
 import { upsertTag } from '../../src/database/repositories/tagRepository';
-import { createTestCore } from '../support/createTestCore';
+import { createTestApp } from '../support/createTestApp';
 import { insertTestFeed } from '../support/libraryFixtures';
 
 test('keeps a folder, a feed and a tag that exist', async () => {
-  const { database } = await createTestCore();
+  const { database } = await createTestApp();
   const folder = await getOrCreateFolder(database, 'News');
   const feed = await insertTestFeed(database);
   const tag = await upsertTag(database, { name: 'Energy', color: 'gray' });
@@ -15,14 +15,14 @@ test('keeps a folder, a feed and a tag that exist', async () => {
 });
 
 test('removes a folder, a feed and a tag that do not exist', async () => {
-  const { database } = await createTestCore();
+  const { database } = await createTestApp();
   const filter = { view: 'all' as const, folderId: 7, feedId: 7, tagIds: [7] };
 
   expect(await removeDeletedCriteria(database, filter)).toEqual({ view: 'all', tagIds: [] });
 });
 
 test('removes a deleted feed whose row remains for its saved articles', async () => {
-  const { database } = await createTestCore();
+  const { database } = await createTestApp();
   const feed = await insertTestFeed(database, { subscribed: false });
   const filter = { view: 'all' as const, feedId: feed.id };
 

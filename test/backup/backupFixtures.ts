@@ -1,38 +1,24 @@
-import { copyFileSync, mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { createBackupService } from '../../src/backup/createBackupService';
-import type { DatabaseFileStore } from '../../src/backup/databaseFileStore';
-import { createVoiceStore } from '../../src/speech/voiceStore';
-import { createTestCore, type TestCore } from '../support/createTestCore';
+import { createNodeDatabaseFileStore } from '../support/createNodeDatabaseFileStore';
+import { restartTestApp, type TestAdapters, type TestApp } from '../support/createTestApp';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
 const rootDirectory = mkdtempSync(path.join(tmpdir(), 'earshot-backup-'));
 
 afterAll(() => rmSync(rootDirectory, { recursive: true }));
 
-function createNodeDatabaseFileStore(): DatabaseFileStore {
-  const directory = mkdtempSync(path.join(rootDirectory, 'device-'));
-  const getPath = (name: string) => path.join(directory, name);
-  return {
-    getPath,
-    importFile: async (name, file) => copyFileSync(file.uri, getPath(name)),
-    exportFile: async (name) => getPath(name),
-    deleteAllFiles: async () => readdirSync(directory).forEach((name) => rmSync(getPath(name))),
-  };
+function createTemporaryFileStore() {
+  return createNodeDatabaseFileStore(mkdtempSync(path.join(rootDirectory, 'device-')));
 }
 
 /** Runs `statements` on a new SQLite file, and returns its path. */
 export function createDatabaseFile(statements: string) {
-  const filePath = createNodeDatabaseFileStore().getPath('backup.earshot');
+  const filePath = createTemporaryFileStore().getPath('backup.earshot');
   new Sqlite(filePath).exec(statements).close();
   return filePath;
-}
-
-/** Creates a device with an empty library. */
-export async function createDevice() {
-  return addBackupService(await createTestCore());
 }
 
 export async function createDeviceWithArticle(title = 'Night trains') {
@@ -42,20 +28,19 @@ export async function createDeviceWithArticle(title = 'Night trains') {
   return { ...device, feed, articleId };
 }
 
-export async function addBackupService<Core extends TestCore>(
-  core: Core,
-  playback = { pausePlayback() {} },
-) {
-  const voiceStore = createVoiceStore(core.settingsStorage);
-  await voiceStore.hydrated;
-  const fileExchange = { pickFile: jest.fn(), shareFile: jest.fn() };
-  const databaseFileStore = createNodeDatabaseFileStore();
-  const backup = createBackupService({
-    ...core,
-    fileExchange,
-    databaseFileStore,
-    speech: { voiceStore },
-    playback,
+/** Creates a device with an empty library or, given an earlier one, restarts it. */
+export async function createDevice(earlierApp: Partial<TestAdapters> = {}) {
+  return addBackupHelpers(
+    await restartTestApp({ ...earlierApp, databaseFileStore: createTemporaryFileStore() }),
+  );
+}
+
+export function addBackupHelpers(app: TestApp) {
+  const { backup, databaseFileStore } = app;
+  const { voiceStore } = app.speech;
+  const fileExchange = Object.assign(app.fileExchange, {
+    pickFile: jest.fn(),
+    shareFile: jest.fn(),
   });
 
   /** Returns the path of the backup file. */
@@ -75,5 +60,5 @@ export async function addBackupService<Core extends TestCore>(
 
   const listTemporaryFiles = () => readdirSync(databaseFileStore.getPath('.'));
 
-  return { ...core, voiceStore, exportBackup, pickBackup, restoreBackup, listTemporaryFiles };
+  return { ...app, voiceStore, exportBackup, pickBackup, restoreBackup, listTemporaryFiles };
 }

@@ -1,6 +1,6 @@
 import { syncAccounts } from '../../src/database/schema';
-import { createTestCore, type TestCore } from '../support/createTestCore';
-import { addBackupService, createDevice } from './backupFixtures';
+import type { TestApp } from '../support/createTestApp';
+import { createDevice } from './backupFixtures';
 
 const ACCOUNT = { type: 'fever', username: 'listener', secretRef: 'account.first' } as const;
 
@@ -17,8 +17,8 @@ async function createInterruptedDevice() {
   return target;
 }
 
-async function restartDevice(device: TestCore) {
-  const restartedDevice = await addBackupService(await createTestCore(device));
+async function restartDevice(device: TestApp) {
+  const restartedDevice = await createDevice(device);
   // Any operation of the service waits for its startup work.
   await restartedDevice.exportBackup();
   return restartedDevice;

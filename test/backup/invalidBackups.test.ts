@@ -6,17 +6,14 @@ import type { Database } from '../../src/database/createDatabase';
 import { searchArticles } from '../../src/database/repositories/articleRepository';
 import { UserError } from '../../src/utils/userError';
 import { createReleasedDatabase } from '../database/createReleasedDatabase';
-import { createFakeCoreAdapters } from '../fakes/createFakeCoreAdapters';
-import { createTestCore } from '../support/createTestCore';
-import { addBackupService, createDeviceWithArticle } from './backupFixtures';
+import { createDevice, createDeviceWithArticle } from './backupFixtures';
 
 const FOREIGN = 'isn’t an Earshot backup';
 const DAMAGED = 'damaged';
 
 /** Returns a device with rows in every table, and the path of its backup. */
 async function createValidBackup() {
-  const adapters = { ...createFakeCoreAdapters(), sqlDriver: await createReleasedDatabase() };
-  const source = await addBackupService(await createTestCore(adapters));
+  const source = await createDevice({ sqlDriver: await createReleasedDatabase() });
   return { source, filePath: await source.exportBackup() };
 }
 

@@ -1,12 +1,12 @@
 import Sqlite from 'better-sqlite3';
 import { installFakeTimers } from '../sync/installFakeTimers';
 import { createSyncedFixture, CREDENTIALS } from '../sync/syncFixture';
-import { addBackupService } from './backupFixtures';
+import { addBackupHelpers } from './backupFixtures';
 
 installFakeTimers();
 
 async function createSyncedDevice() {
-  return addBackupService(await createSyncedFixture());
+  return addBackupHelpers(await createSyncedFixture());
 }
 
 test('a restored account sends its outbox after a sign-in', async () => {

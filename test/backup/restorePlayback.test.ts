@@ -1,10 +1,10 @@
 import { playEpisode } from '../playback/playEpisode';
 import { flushPromises } from '../support/createListener';
-import { addBackupService } from './backupFixtures';
+import { addBackupHelpers } from './backupFixtures';
 
 test('the player adopts the restored position of the episode that it was playing', async () => {
-  const { core, playback, listener } = await playEpisode();
-  const { exportBackup, restoreBackup } = await addBackupService(core, playback);
+  const { app, playback, listener } = await playEpisode();
+  const { exportBackup, restoreBackup } = addBackupHelpers(app);
   await listener.reportProgress(120);
   const filePath = await exportBackup();
   await listener.reportProgress(600);

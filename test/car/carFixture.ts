@@ -1,22 +1,17 @@
-import { connectMediaSession } from '../../src/car/connectMediaSession';
 import type { TransportCommand } from '../../src/car/mediaSession';
 import type { Database } from '../../src/database/createDatabase';
 import type { NewArticle } from '../../src/database/repositories/articleRepository';
 import type { NewFeed } from '../../src/database/repositories/feedRepository';
 import { episodes } from '../../src/database/schema';
 import type { Episode } from '../../src/types';
-import { createFakeMediaSession } from '../fakes/createFakeMediaSession';
 import { flushPromises } from '../support/createListener';
-import { createPlaybackFixture } from '../support/createPlaybackFixture';
-import type { TestCore } from '../support/createTestCore';
+import { restartTestApp, type TestApp } from '../support/createTestApp';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
-/** Connects a fake media session to the real playback service, with no React tree. */
-export async function createCarFixture(adapters?: TestCore) {
-  const { core, audioPlayer, playback } = await createPlaybackFixture(adapters);
-  const services = { ...core, playback };
-  const session = createFakeMediaSession();
-  connectMediaSession({ ...services, mediaSession: session });
+/** Acts as a car towards the app, with no React tree. */
+export async function createCarFixture(earlierApp?: TestApp) {
+  const services = await restartTestApp(earlierApp);
+  const session = services.mediaSession;
 
   /** Opens the rows with the titles in `path`, starting at the root. */
   async function listItems(...path: string[]) {
@@ -39,7 +34,6 @@ export async function createCarFixture(adapters?: TestCore) {
   return {
     ...services,
     session,
-    audioPlayer,
     getState,
     listItems,
     sendCommand,

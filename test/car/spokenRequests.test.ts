@@ -1,6 +1,6 @@
 import { searchSpokenRequest } from '../../src/car/searchSpokenRequest';
 import { getOrCreateFolder } from '../../src/database/repositories/folderRepository';
-import { createTestCore } from '../support/createTestCore';
+import { createTestApp } from '../support/createTestApp';
 import { insertTestFeed } from '../support/libraryFixtures';
 
 const FEED_TITLES = [
@@ -16,7 +16,7 @@ const FEED_TITLES = [
 ];
 
 async function findBestMatch(query: string) {
-  const { database } = await createTestCore();
+  const { database } = await createTestApp();
   for (const title of FEED_TITLES) await insertTestFeed(database, { title });
   await insertTestFeed(database, { title: 'Slow Science', kind: 'podcast' });
   await insertTestFeed(database, { title: 'The Green Hour Podcast', kind: 'podcast' });

@@ -3,9 +3,9 @@ import { parseBlocks } from '../../src/articles/parseBlocks';
 import { NarratedList } from '../../src/components/NarratedList';
 import { Paragraph } from '../../src/components/Paragraph';
 import type { Services } from '../../src/createServices';
-import { ServicesContext } from '../../src/hooks/useServices';
 import { buildNarration } from '../../src/narration/buildNarration';
 import { createPlaybackStore, selectCurrentUtterance } from '../../src/playback/playbackStore';
+import { ServicesContext } from '../../src/queries/servicesContext';
 import { PALETTES } from '../../src/theme';
 
 // Jest has no layout engine, so the list is given a viewport that fits nine blocks.
@@ -36,7 +36,7 @@ function renderList(paragraphCount: number) {
   };
   const narration = buildNarration(document, 'en');
   const store = createPlaybackStore();
-  store.setState({ narration });
+  store.setState({ currentItem: { medium: 'speech', narration } });
   const playback: Partial<Services['playback']> = { store };
   jest.mocked(Paragraph).mockClear();
 

@@ -7,14 +7,14 @@ import {
 } from '../../src/database/repositories/articleRepository';
 import { getOrCreateFolder } from '../../src/database/repositories/folderRepository';
 import { addArticleTag, upsertTag } from '../../src/database/repositories/tagRepository';
-import { createTestCore } from '../support/createTestCore';
+import { createTestApp } from '../support/createTestApp';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
 let database: Database;
 let feedId: number;
 
 beforeEach(async () => {
-  ({ database } = await createTestCore());
+  ({ database } = await createTestApp());
   feedId = (await insertTestFeed(database)).id;
 });
 

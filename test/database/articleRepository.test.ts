@@ -1,5 +1,5 @@
 import { getArticle, insertArticles } from '../../src/database/repositories/articleRepository';
-import { createTestCore } from '../support/createTestCore';
+import { createTestApp } from '../support/createTestApp';
 import { insertTestFeed } from '../support/libraryFixtures';
 
 const ARTICLE = {
@@ -11,7 +11,7 @@ const ARTICLE = {
 };
 
 async function createFixture() {
-  const { database } = await createTestCore();
+  const { database } = await createTestApp();
   const feed = await insertTestFeed(database);
 
   /** Inserts one article for each of `overrides`, and returns those that were stored. */

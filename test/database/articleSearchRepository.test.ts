@@ -1,9 +1,9 @@
 import { searchArticles, storeFullText } from '../../src/database/repositories/articleRepository';
-import { createTestCore } from '../support/createTestCore';
+import { createTestApp } from '../support/createTestApp';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
 async function createFixture(bodyText: string) {
-  const { database } = await createTestCore();
+  const { database } = await createTestApp();
   const feed = await insertTestFeed(database);
   const articleId = await insertTestArticle(database, feed.id, { title: 'Headline', bodyText });
   return { database, articleId };

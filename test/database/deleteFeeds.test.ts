@@ -6,11 +6,11 @@ import {
 } from '../../src/database/repositories/feedRepository';
 import { addArticleTag, upsertTag } from '../../src/database/repositories/tagRepository';
 import { queueItems } from '../../src/database/schema';
-import { createTestCore } from '../support/createTestCore';
+import { createTestApp } from '../support/createTestApp';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
 async function createFixture(articleOverrides = {}) {
-  const { database } = await createTestCore();
+  const { database } = await createTestApp();
   const feed = await insertTestFeed(database);
   const articleId = await insertTestArticle(database, feed.id, articleOverrides);
   return { database, feedId: feed.id, articleId };

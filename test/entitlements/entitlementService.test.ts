@@ -1,13 +1,13 @@
 import { createFakeBilling } from '../../dev/billing/createFakeBilling';
 import { createEntitlementService } from '../../src/entitlements/createEntitlementService';
 import { tourOnlyBilling } from '../../src/entitlements/tourOnlyBilling';
-import { createTestCore } from '../support/createTestCore';
+import { createTestApp } from '../support/createTestApp';
 
 const finishTour = async () => true;
 const closeTour = async () => false;
 
 async function createFixture() {
-  const { database } = await createTestCore();
+  const { database } = await createTestApp();
   const billing = createFakeBilling();
   return { database, billing, service: createEntitlementService({ database, billing }) };
 }
@@ -129,7 +129,7 @@ test('keeps the entitlement after a restart', async () => {
 test('requests catch-up work once PRO is unlocked', async () => {
   const { service } = await createFixture();
   const unlockStates: boolean[] = [];
-  service.catchUpRequests.subscribe(() => unlockStates.push(service.isProUnlocked()));
+  service.subscribeToUnlocks(() => unlockStates.push(service.isProUnlocked()));
 
   await service.purchaseTier('week');
 

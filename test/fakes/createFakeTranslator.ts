@@ -5,9 +5,8 @@ export function createFakeTranslator(dictionary: Record<string, string> = {}) {
   const capabilities = { engine: 'google' as const, isAvailable: true, requiresForeground: false };
   return {
     ...capabilities,
-    downloadModel: jest.fn(async (): Promise<boolean> => true),
-    translateTexts: jest.fn(async (texts: string[]) =>
+    downloadModel: async (): Promise<boolean> => true,
+    translateTexts: async (texts: string[]) =>
       texts.map((text) => dictionary[text] ?? text.toUpperCase()),
-    ),
   } satisfies DeviceTranslator;
 }

@@ -1,8 +1,7 @@
 import { listSubscribedFeeds } from '../../src/database/repositories/feedRepository';
 import { articles, episodes } from '../../src/database/schema';
-import { createFeedService } from '../../src/feeds/createFeedService';
 import { parseFeed } from '../../src/feeds/parseFeed';
-import { createTestCore } from '../support/createTestCore';
+import { createTestApp } from '../support/createTestApp';
 
 export const FEED_URL = 'https://harbor.test/feed';
 
@@ -60,11 +59,11 @@ export function parseRssItem(item: string) {
 }
 
 export async function createFeedFixture() {
-  const core = await createTestCore();
-  const service = createFeedService(core);
+  const app = await createTestApp();
+  const service = app.feeds;
 
   function publishItems(items: string[], url = FEED_URL) {
-    core.httpServer.setRoute(url, { body: buildRss(items) });
+    app.httpServer.setRoute(url, { body: buildRss(items) });
   }
 
   async function subscribeToItems(items: string[], url = FEED_URL) {
@@ -74,21 +73,21 @@ export async function createFeedFixture() {
 
   async function exportOpmlText() {
     let sharedUri = '';
-    core.fileExchange.shareFile = async ({ uri }) => {
+    app.fileExchange.shareFile = async ({ uri }) => {
       sharedUri = uri;
     };
     await service.exportOpml();
-    return String(core.fileStore.contentByUri.get(sharedUri));
+    return String(app.fileStore.contentByUri.get(sharedUri));
   }
 
   return {
-    ...core,
+    ...app,
     service,
     exportOpmlText,
     publishItems,
     subscribeToItems,
-    listFeeds: () => listSubscribedFeeds(core.database),
-    listArticles: () => core.database.select().from(articles).orderBy(articles.id),
-    listEpisodes: () => core.database.select().from(episodes).orderBy(episodes.id),
+    listFeeds: () => listSubscribedFeeds(app.database),
+    listArticles: () => app.database.select().from(articles).orderBy(articles.id),
+    listEpisodes: () => app.database.select().from(episodes).orderBy(episodes.id),
   };
 }

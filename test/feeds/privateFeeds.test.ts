@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { inspect } from 'node:util';
 import { updateFeeds } from '../../src/database/repositories/feedRepository';
-import { addBackupService } from '../backup/backupFixtures';
+import { addBackupHelpers } from '../backup/backupFixtures';
 import { buildArticleItem, createFeedFixture, FEED_URL } from './feedFixtures';
 
 const PASSWORD = 'hunter2';
@@ -38,7 +38,7 @@ test('an OPML export has the address without its login', async () => {
 });
 
 test('a backup has no password', async () => {
-  const { subscribeToItems, exportBackup } = await addBackupService(await createFeedFixture());
+  const { subscribeToItems, exportBackup } = addBackupHelpers(await createFeedFixture());
   await subscribeToItems([buildArticleItem('Ferry')], PRIVATE_URL);
 
   const content = readFileSync(await exportBackup());

@@ -4,19 +4,16 @@ import {
   listFeedFilterRules,
 } from '../../src/database/repositories/filterRuleRepository';
 import { outboxChanges } from '../../src/database/schema';
-import { createFilterService } from '../../src/filters/createFilterService';
 import { previewCondition } from '../../src/filters/previewCondition';
-import { createFakeEntitlements } from '../fakes/createFakeEntitlements';
-import { createTestCore } from '../support/createTestCore';
+import { createTestApp } from '../support/createTestApp';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
 const FERRY_CONDITION = { field: 'title', op: 'contains', value: 'ferry' } as const;
 
 /** Creates a feed with the articles "Ferry fares" and "Night trains". */
 async function createFixture() {
-  const { database } = await createTestCore();
-  const entitlements = createFakeEntitlements();
-  const service = createFilterService({ database, entitlements });
+  const { database, filters: service, setProUnlocked } = await createTestApp();
+  setProUnlocked(true);
   const { id: feedId } = await insertTestFeed(database);
   const addArticle = (title: string) => insertTestArticle(database, feedId, { title });
   const ferryId = await addArticle('Ferry fares');
@@ -32,7 +29,7 @@ async function createFixture() {
     return (await listArticles(database, { view }, { limit: 500 })).map(({ title }) => title);
   }
 
-  return { database, entitlements, service, feedId, ferryId, addArticle, saveRule, listTitles };
+  return { database, setProUnlocked, service, feedId, ferryId, addArticle, saveRule, listTitles };
 }
 
 describe('a hide rule', () => {
@@ -130,7 +127,7 @@ describe('after PRO expires', () => {
   async function createExpiredFixture() {
     const fixture = await createFixture();
     const rule = await fixture.saveRule();
-    fixture.entitlements.lockPro();
+    fixture.setProUnlocked(false);
     await fixture.addArticle('Ferry delayed');
     await fixture.service.applyRules();
     return { ...fixture, rule };
@@ -143,9 +140,9 @@ describe('after PRO expires', () => {
   });
 
   test('an unlock filters the articles that arrived meanwhile', async () => {
-    const { entitlements, service, listTitles } = await createExpiredFixture();
+    const { service, listTitles, setProUnlocked } = await createExpiredFixture();
 
-    entitlements.unlockPro();
+    setProUnlocked(true);
     await service.applyRules();
 
     expect(await listTitles()).toEqual(['Night trains']);

@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { getOrCreateFolder, listFolders } from '../../src/database/repositories/folderRepository';
 import { createSyncClient } from '../../src/sync/clients/createSyncClient';
-import { createTestCore } from '../support/createTestCore';
+import { createTestApp } from '../support/createTestApp';
 import { insertTestFeed } from '../support/libraryFixtures';
 import { installFakeTimers } from '../sync/installFakeTimers';
 import { createSyncDevice } from '../sync/syncFixture';
@@ -49,7 +49,7 @@ async function connectDevice(type, articleCount = ARTICLE_COUNT) {
     category_id: category.id,
   });
   const credentials = { type, serverUrl: miniflux.url, username, password: PASSWORD };
-  const device = createSyncDevice({ ...(await createTestCore()), httpClient });
+  const device = createSyncDevice(await createTestApp({ httpClient }));
   const account = await device.storeAccount(credentials);
   await device.sync.syncAccounts();
 
@@ -186,7 +186,7 @@ describe('subscriptions through the Google Reader API', () => {
   test('unsubscribes from a deleted feed', async () => {
     const { sync, api, listFeeds } = await connectDevice('miniflux', 1);
 
-    await sync.deleteFeeds([(await listFeeds())[0].id]);
+    await library.deleteFeeds([(await listFeeds())[0].id]);
     await sync.syncAccounts();
 
     expect((await api.get('/v1/feeds')).data).toEqual([]);

@@ -1,45 +1,39 @@
 import type { NewArticle } from '../../src/database/repositories/articleRepository';
 import { type NewFeed, updateFeeds } from '../../src/database/repositories/feedRepository';
 import { syncAccounts } from '../../src/database/schema';
-import { createNotificationService } from '../../src/notifications/createNotificationService';
-import { createFakeEntitlements } from '../fakes/createFakeEntitlements';
-import { createFakeNotifier } from '../fakes/createFakeNotifier';
 import { buildArticleItem, createFeedFixture } from '../feeds/feedFixtures';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
 /** The app is in the background with notifications enabled, and follows Harbor Post. */
 async function createFixture() {
-  const { service: feeds, ...core } = await createFeedFixture();
-  const entitlements = createFakeEntitlements();
-  const notifier = createFakeNotifier();
-  const service = createNotificationService({ ...core, entitlements, notifier });
-  const feed = await core.subscribeToItems([buildArticleItem('Archive')]);
-  core.settingsStore.setState({ notificationsEnabled: true });
-  core.appLifecycle.setState({ isForeground: false });
+  const app = await createFeedFixture();
+  const { feeds, notifications: service } = app;
+  app.setProUnlocked(true);
+  const feed = await app.subscribeToItems([buildArticleItem('Archive')]);
+  app.settingsStore.setState({ notificationsEnabled: true });
+  app.appLifecycle.setState({ isForeground: false });
 
   function publishAndRefresh(...titles: string[]) {
-    core.publishItems(titles.map((title) => buildArticleItem(title)));
+    app.publishItems(titles.map((title) => buildArticleItem(title)));
     return service.refreshAndNotify(feeds.refreshFeeds);
   }
 
   function receiveArticle(feedId: number, article: Partial<NewArticle> = {}) {
-    return service.refreshAndNotify(() => insertTestArticle(core.database, feedId, article));
+    return service.refreshAndNotify(() => insertTestArticle(app.database, feedId, article));
   }
 
   /** Adds Field Notes, whose article "Otters" arrives with the next refresh. */
   async function addSecondFeed(overrides: Partial<NewFeed> = {}) {
-    const { url } = await insertTestFeed(core.database, {
+    const { url } = await insertTestFeed(app.database, {
       title: 'Field Notes',
       lastFetched: new Date(),
       ...overrides,
     });
-    core.publishItems([buildArticleItem('Otters')], url);
+    app.publishItems([buildArticleItem('Otters')], url);
   }
 
   return {
-    ...core,
-    entitlements,
-    notifier,
+    ...app,
     service,
     feed,
     publishAndRefresh,
@@ -52,8 +46,8 @@ beforeEach(() => jest.useFakeTimers({ now: new Date('2027-03-01T12:00'), advance
 afterEach(() => jest.useRealTimers());
 
 test('shows one count across all feeds on the free tier', async () => {
-  const { entitlements, notifier, addSecondFeed, publishAndRefresh } = await createFixture();
-  entitlements.lockPro();
+  const { notifier, addSecondFeed, publishAndRefresh, setProUnlocked } = await createFixture();
+  setProUnlocked(false);
   await addSecondFeed({ notify: false });
 
   await publishAndRefresh('Ferry', 'Trains');

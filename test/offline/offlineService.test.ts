@@ -1,9 +1,7 @@
 import { getArticle, type NewArticle } from '../../src/database/repositories/articleRepository';
 import { deleteFeeds, updateFeeds } from '../../src/database/repositories/feedRepository';
 import { countOfflineArticles } from '../../src/database/repositories/offlineSaveRepository';
-import { createOfflineService } from '../../src/offline/createOfflineService';
 import { createArticleFixture, EXTRACT_URL } from '../articles/articleFixture';
-import { createFakeEntitlements } from '../fakes/createFakeEntitlements';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
 const IMAGE_URL = 'https://harbor.test/ferry.png';
@@ -14,9 +12,10 @@ const PAGE = {
 };
 
 async function createFixture() {
-  const fixture = { ...(await createArticleFixture()), entitlements: createFakeEntitlements() };
+  const fixture = await createArticleFixture();
+  fixture.setProUnlocked(true);
   const { database, httpServer } = fixture;
-  const service = createOfflineService(fixture);
+  const service = fixture.offline;
   const feed = await insertTestFeed(database, { offlineSave: true });
   httpServer.setRoute(EXTRACT_URL, { body: PAGE });
   httpServer.setRoute(IMAGE_URL, { body: 'image' });
@@ -92,9 +91,9 @@ test('skips a feed without offlineSave', async () => {
 });
 
 test('does nothing while PRO is locked', async () => {
-  const { entitlements, httpServer, service, addArticle } = await createFixture();
+  const { httpServer, service, addArticle, setProUnlocked } = await createFixture();
   await addArticle();
-  entitlements.lockPro();
+  setProUnlocked(false);
 
   await service.saveArticles();
 

@@ -9,7 +9,7 @@ test('streams an episode that is not downloaded', async () => {
 });
 
 test('prefers the downloaded file', async () => {
-  const { listener } = await playEpisode({ getDownloadedUri: async () => 'file:///episodes/1' });
+  const { listener } = await playEpisode({ downloadedUri: 'file:///episodes/1' });
 
   expect(await listener.getSound()).toMatchObject({ uri: 'file:///episodes/1' });
 });
@@ -58,7 +58,7 @@ test('"previous" restarts an item that is past its start', async () => {
 
 test('follows the chapters', async () => {
   const chapters = [0, 450, 900].map((startSec) => ({ title: `From ${startSec}`, startSec }));
-  const { playback, listener } = await playEpisode({ loadChapters: async () => chapters });
+  const { playback, listener } = await playEpisode({ chapters });
 
   await listener.reportProgress(600);
 
@@ -82,8 +82,8 @@ test('a notice names an item that cannot play', async () => {
 });
 
 test('a queue of items that cannot play stops with the cause', async () => {
-  const { core, playback, listener, addEpisode } = await createPlaybackFixture();
-  core.networkMonitor.setState({ isOnline: false });
+  const { app, playback, listener, addEpisode } = await createPlaybackFixture();
+  app.networkMonitor.setState({ isOnline: false });
   await playback.playItems([await addEpisode('Glacier'), await addEpisode('Vault')]);
 
   await listener.failSound();

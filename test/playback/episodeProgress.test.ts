@@ -45,11 +45,11 @@ test('a finished episode is played and rewound', async () => {
 });
 
 test('resumes at its position and its show’s speed after a restart', async () => {
-  const { core, playback, listener } = await playEpisode();
+  const { app, playback, listener } = await playEpisode();
   playback.setSpeed(1.5);
   await listener.reportProgress(600);
 
-  const restarted = await createPlaybackFixture(core);
+  const restarted = await createPlaybackFixture(app);
   restarted.playback.startPlayback();
 
   expect(await restarted.listener.getSound()).toMatchObject({ startSec: 600, speed: 1.5 });

@@ -13,9 +13,9 @@ test('says that an article has no text', async () => {
 });
 
 test('offline, an article whose text is not fetched yet stays queued', async () => {
-  const { core, playback, listener, addArticle, listUnfinishedTitles } =
+  const { app, playback, listener, addArticle, listUnfinishedTitles } =
     await createPlaybackFixture();
-  core.networkMonitor.setState({ isOnline: false });
+  app.networkMonitor.setState({ isOnline: false });
   const link = await addArticle('Shared link', { excerptHtml: '', extractState: 'pending' });
 
   await playback.playItems([link, await addArticle('Ferry')]);

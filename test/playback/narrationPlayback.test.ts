@@ -55,14 +55,14 @@ test.each([
   { sentence: 'First begins.', expectedMs: 100 },
   { sentence: 'First ends.', expectedMs: 900 },
 ])('pauses for $expectedMs ms after "$sentence"', async ({ sentence, expectedMs }) => {
-  const { core, playback, speech, listener, addArticles } = await createPlaybackFixture();
+  const { app, playback, speech, listener, addArticles } = await createPlaybackFixture();
   speech.voiceStore.setState({ sentencePauseMs: 100, paragraphPauseMs: 900 });
   await playback.playItems(await addArticles('First'));
   await listener.listenUntil(sentence);
 
   (await listener.getSound())!.finish();
 
-  const silence = core.fileStore.contentByUri.get((await listener.getSound())!.uri);
+  const silence = app.fileStore.contentByUri.get((await listener.getSound())!.uri);
   expect(silence).toHaveLength(createSilentWav(expectedMs).length);
 });
 
@@ -76,11 +76,11 @@ test('synthesizes the start of the next article ahead of time', async () => {
 });
 
 test('resumes at the same sentence after a restart', async () => {
-  const { core, playback, listener, addArticles } = await createPlaybackFixture();
+  const { app, playback, listener, addArticles } = await createPlaybackFixture();
   await playback.playItems(await addArticles('First', 'Second'));
   await listener.listenUntil('Second ends.');
 
-  const restarted = await createPlaybackFixture(core);
+  const restarted = await createPlaybackFixture(app);
   restarted.playback.startPlayback();
 
   expect(await restarted.listener.getSpokenText()).toBe('Second ends.');
@@ -112,12 +112,12 @@ test('narrates a summary like an article', async () => {
 });
 
 test('narration continues after its clips are cleared', async () => {
-  const { core, playback, speech, listener, addArticles } = await createPlaybackFixture();
+  const { app, playback, speech, listener, addArticles } = await createPlaybackFixture();
   await playback.playItems(await addArticles('First'));
   await listener.listenUntil('First begins.');
 
   await speech.clearClips();
 
-  expect(await core.fileStore.listFiles('clips')).toEqual([]);
+  expect(await app.fileStore.listFiles('clips')).toEqual([]);
   expect(await listener.listenToEnd()).toEqual(['First ends.']);
 });

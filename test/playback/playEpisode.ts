@@ -1,12 +1,17 @@
-import { getEpisode } from '../../src/database/repositories/episodeRepository';
+import { getEpisode, saveChapters } from '../../src/database/repositories/episodeRepository';
+import type { Chapter } from '../../src/database/schema';
 import { flushPromises } from '../support/createListener';
-import { createPlaybackFixture, type PlaybackFixture } from '../support/createPlaybackFixture';
+import { createPlaybackFixture } from '../support/createPlaybackFixture';
 
 /** Plays the episode Glacier, with the article Ferry after it. */
-export async function playEpisode(podcasts: Partial<PlaybackFixture['podcasts']> = {}) {
+export async function playEpisode({
+  chapters,
+  downloadedUri,
+}: { chapters?: Chapter[]; downloadedUri?: string } = {}) {
   const fixture = await createPlaybackFixture();
-  Object.assign(fixture.podcasts, podcasts);
+  if (downloadedUri) fixture.podcasts.getDownloadedUri = async () => downloadedUri;
   const episode = await fixture.addEpisode('Glacier');
+  if (chapters) await saveChapters(fixture.database, episode.refId, chapters);
   await fixture.playback.playItems([episode, await fixture.addArticle('Ferry')]);
 
   async function getStoredEpisode() {

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { articles } from '../../src/database/schema';
-import { SERVER_URL } from '../fakes/createFakeCoreAdapters';
+import { SERVER_URL } from '../fakes/createFakeAdapters';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
@@ -79,9 +79,9 @@ test('queues each article of a feed whose articles share one URL', async () => {
 });
 
 test('queueing fetches the full text, and the duration follows it', async () => {
-  const { core, playback, addArticle, listEntries } = await createPlaybackFixture();
+  const { app, playback, addArticle, listEntries } = await createPlaybackFixture();
   const body = { title: 'Ferry', html: `<p>${'word '.repeat(320)}</p>`, relatedCount: 0 };
-  core.httpServer.setRoute(`${SERVER_URL}/extract`, { body });
+  app.httpServer.setRoute(`${SERVER_URL}/extract`, { body });
 
   await playback.appendItems([await addArticle('Ferry', { extractState: 'pending' })]);
 

@@ -14,7 +14,7 @@ const PASSAGE = {
 /** A playing queue whose adapters deliver each result only when the test releases it. */
 async function createDelayedFixture() {
   const fixture = await createPlaybackFixture();
-  const { core, audioPlayer, synthesizer, playback } = fixture;
+  const { app, audioPlayer, synthesizer, playback } = fixture;
   const refs = [await fixture.addEpisode('Glacier'), ...(await fixture.addArticles('One', 'Two'))];
   await playback.playItems([...refs].reverse());
   await flushPromises();
@@ -28,7 +28,7 @@ async function createDelayedFixture() {
         () => new Promise<void>((resolve) => pendingCallbacks.push(resolve)),
       );
   }
-  core.sqlDriver.executeStatement = delayResults(core.sqlDriver.executeStatement);
+  app.sqlDriver.executeStatement = delayResults(app.sqlDriver.executeStatement);
   audioPlayer.activateSession = delayResults(audioPlayer.activateSession);
   audioPlayer.playAudio = delayResults(audioPlayer.playAudio);
   synthesizer.synthesizeSpeech = delayResults(synthesizer.synthesizeSpeech);

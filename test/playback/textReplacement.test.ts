@@ -1,6 +1,7 @@
 import { storeFullText } from '../../src/database/repositories/articleRepository';
 import { articleContents } from '../../src/database/schema';
-import { SERVER_URL } from '../fakes/createFakeCoreAdapters';
+import { selectNarration } from '../../src/playback/playbackStore';
+import { SERVER_URL } from '../fakes/createFakeAdapters';
 import { flushPromises } from '../support/createListener';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
 
@@ -19,7 +20,7 @@ async function playPendingArticle() {
   const fixture = await createPlaybackFixture();
   let finishExtraction = () => {};
   const extraction = new Promise<void>((resolve) => (finishExtraction = resolve));
-  fixture.core.httpServer.setRoute(`${SERVER_URL}/extract`, async () => {
+  fixture.app.httpServer.setRoute(`${SERVER_URL}/extract`, async () => {
     await extraction;
     return { body: { title: 'Ferry', html: FULL_HTML, relatedCount: 0 } };
   });
@@ -91,7 +92,7 @@ test('adopts a deferred full text at the next pause', async () => {
   playback.pausePlayback();
   await flushPromises();
 
-  expect(playback.store.getState().narration?.document.isExcerpt).toBe(false);
+  expect(selectNarration(playback.store.getState())?.document.isExcerpt).toBe(false);
 });
 
 test('adopts a full text that lacks the current sentence while paused', async () => {

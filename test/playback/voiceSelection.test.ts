@@ -1,5 +1,5 @@
 import type { VoiceOption } from '../../src/speech/voice';
-import { SERVER_URL } from '../fakes/createFakeCoreAdapters';
+import { SERVER_URL } from '../fakes/createFakeAdapters';
 import { CAPTIVE_PORTAL_RESPONSE, type FakeResponse } from '../fakes/createFakeHttpServer';
 import { encodeClip } from '../fakes/createFakeSynthesizer';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
@@ -12,7 +12,7 @@ const FRENCH_HTML = '<p>Le vieux phare devient une bibliothèque après des ann�
 async function createOnlineFixture(lastResponse?: FakeResponse | Promise<FakeResponse>) {
   const fixture = await createPlaybackFixture();
   fixture.speech.selectVoice(ONLINE_VOICE);
-  fixture.core.httpServer.setRoute(`${SERVER_URL}/speech`, ({ body }) => {
+  fixture.app.httpServer.setRoute(`${SERVER_URL}/speech`, ({ body }) => {
     const request = JSON.parse(body!);
     return (request.text === 'First ends.' && lastResponse) || { body: encodeClip(request).buffer };
   });
@@ -67,8 +67,8 @@ test('skips an article whose language has no voice', async () => {
 });
 
 test('offline, a device voice reads the whole article, with one notice', async () => {
-  const { core, playback, synthesizer, listener, listNoticeMessages } = await createOnlineFixture();
-  core.networkMonitor.setState({ isOnline: false });
+  const { app, playback, synthesizer, listener, listNoticeMessages } = await createOnlineFixture();
+  app.networkMonitor.setState({ isOnline: false });
 
   playback.startPlayback();
 
@@ -90,12 +90,12 @@ test.each([
 });
 
 test('the online voice returns with the network', async () => {
-  const { core, playback, listener } = await createOnlineFixture();
-  core.networkMonitor.setState({ isOnline: false });
+  const { app, playback, listener } = await createOnlineFixture();
+  app.networkMonitor.setState({ isOnline: false });
   playback.startPlayback();
   await listener.listenUntil('First begins.');
 
-  core.networkMonitor.setState({ isOnline: true });
+  app.networkMonitor.setState({ isOnline: true });
   await listener.listenUntil('First ends.');
 
   expect(await listener.getSound()).toMatchObject({ voiceId: 'alder' });

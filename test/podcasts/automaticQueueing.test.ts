@@ -1,5 +1,5 @@
 import { deleteAllQueueItems } from '../../src/database/repositories/queueRepository';
-import { setAutomaticQueueing } from '../../src/podcasts/automaticQueueing';
+import { setAutomaticQueueing } from '../../src/podcasts/showSubscriptions';
 import { createShowFixture, EPISODES } from './podcastFixture';
 
 const NEW_EPISODES = [
@@ -14,7 +14,7 @@ async function createQueueingFixture({ isEnabled = true } = {}) {
   async function refreshShow(addedEpisodes: typeof EPISODES) {
     fixture.publishEpisodes([...addedEpisodes, ...EPISODES]);
     await fixture.feeds.refreshFeeds();
-    await fixture.podcasts.queueNewEpisodes();
+    await fixture.queue.queueNewEpisodes();
   }
   return { ...fixture, refreshShow };
 }

@@ -1,5 +1,5 @@
 import { flushPromises } from '../support/createListener';
-import type { TestCore } from '../support/createTestCore';
+import type { TestApp } from '../support/createTestApp';
 import { createDownloadFixture, createPodcastFixture, createShowFixture } from './podcastFixture';
 
 test('a complete download has a local URI with the extension of its audio', async () => {
@@ -91,55 +91,55 @@ test('requesting a failed download retries it', async () => {
 });
 
 test('a download that lost its connection starts again when the connection returns', async () => {
-  const { core, episodeId, requestDownloads, transfers } = await createShowFixture();
+  const { app, episodeId, requestDownloads, transfers } = await createShowFixture();
   await requestDownloads(episodeId);
   await transfers[0]!.fail('Connection reset');
-  core.networkMonitor.setState({ isOnline: false });
+  app.networkMonitor.setState({ isOnline: false });
   await flushPromises();
   expect(transfers).toHaveLength(1);
 
-  core.networkMonitor.setState({ isOnline: true });
+  app.networkMonitor.setState({ isOnline: true });
   await flushPromises();
 
   expect(transfers).toHaveLength(2);
 });
 
 test('an unfinished download starts again after a restart', async () => {
-  const { core, episodeId, requestDownloads } = await createShowFixture();
+  const { app, episodeId, requestDownloads } = await createShowFixture();
   await requestDownloads(episodeId);
 
-  const restarted = await createPodcastFixture(core);
+  const restarted = await createPodcastFixture(app);
   await restarted.transfers[0]!.finish();
 
   expect(await restarted.getDownloadState(episodeId)).toBe('complete');
 });
 
 test('leaving Wi-Fi stops a transfer and keeps it pending', async () => {
-  const { core, episodeId, requestDownloads, transfers, getDownloadState } =
+  const { app, episodeId, requestDownloads, transfers, getDownloadState } =
     await createShowFixture();
   await requestDownloads(episodeId);
 
-  core.networkMonitor.setState({ isWifi: false });
+  app.networkMonitor.setState({ isWifi: false });
 
   expect(await getDownloadState(episodeId)).toBe('pending');
   expect(transfers.map(({ signal }) => signal!.aborted)).toEqual([true]);
 });
 
 describe('a download requested on mobile data', () => {
-  test.each<[string, (core: TestCore) => unknown]>([
-    ['Wi-Fi connects', (core) => core.networkMonitor.setState({ isWifi: true })],
+  test.each<[string, (app: TestApp) => unknown]>([
+    ['Wi-Fi connects', (app) => app.networkMonitor.setState({ isWifi: true })],
     [
       'the setting is turned off',
-      (core) => core.settingsStore.setState({ downloadOnWifiOnly: false }),
+      (app) => app.settingsStore.setState({ downloadOnWifiOnly: false }),
     ],
-    ['the user allows mobile data', (core) => core.shownNotices[0]!.action!.onPress()],
+    ['the user allows mobile data', (app) => app.shownNotices[0]!.action!.onPress()],
   ])('waits until %s', async (_name, removeRestriction) => {
-    const { core, episodeId, requestDownloads, transfers } = await createShowFixture();
-    core.networkMonitor.setState({ isWifi: false });
+    const { app, episodeId, requestDownloads, transfers } = await createShowFixture();
+    app.networkMonitor.setState({ isWifi: false });
     await requestDownloads(episodeId);
     expect(transfers).toHaveLength(0);
 
-    await removeRestriction(core);
+    await removeRestriction(app);
     await flushPromises();
 
     expect(transfers).toHaveLength(1);

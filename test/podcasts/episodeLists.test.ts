@@ -7,7 +7,6 @@ import {
   markShowPlayed,
   saveEpisodeProgress,
 } from '../../src/database/repositories/episodeRepository';
-import { appendItems } from '../../src/queue/queueEdits';
 import { createShowFixture } from './podcastFixture';
 
 function listTitles(episodes: EpisodeListItem[]) {
@@ -63,11 +62,8 @@ test('marking a show played leaves it no new or started episode', async () => {
 });
 
 test('marking an episode played removes only it from the queue', async () => {
-  const { database, episodeId, episodeIds, listQueuedTitles } = await createShowFixture();
-  await appendItems(
-    database,
-    episodeIds.map((refId) => ({ refType: 'episode', refId })),
-  );
+  const { database, queue, episodeId, episodeIds, listQueuedTitles } = await createShowFixture();
+  await queue.appendItems(episodeIds.map((refId) => ({ refType: 'episode', refId })));
 
   await markEpisodePlayed(database, episodeId);
 

@@ -18,7 +18,7 @@ const EXPECTED_CHAPTERS = [
 async function createChapterFixture(response: FakeResponse) {
   const extraXml = `<podcast:chapters url="${CHAPTERS_URL}" type="application/json+chapters"/>`;
   const fixture = await createShowFixture([{ title: 'Glacier', day: 1, extraXml }]);
-  fixture.core.httpServer.setRoute(CHAPTERS_URL, response);
+  fixture.app.httpServer.setRoute(CHAPTERS_URL, response);
   return fixture;
 }
 
@@ -42,13 +42,13 @@ test.each([
 });
 
 test('a download stores the chapters for offline use', async () => {
-  const { core, podcasts, episodeId, requestDownloads, transfers } = await createChapterFixture({
+  const { app, podcasts, episodeId, requestDownloads, transfers } = await createChapterFixture({
     body: CHAPTERS_JSON,
   });
   await requestDownloads(episodeId);
   await transfers[0]!.finish();
 
-  core.httpServer.setRoute(CHAPTERS_URL, { status: 503 });
+  app.httpServer.setRoute(CHAPTERS_URL, { status: 503 });
 
   expect(await podcasts.loadChapters(episodeId)).toEqual(EXPECTED_CHAPTERS);
 });

@@ -1,14 +1,12 @@
-import { createArticleService } from '../../src/articles/createArticleService';
 import type { DownloadOptions } from '../../src/core/fileStore';
 import {
   getEpisodeDetail,
   listShowEpisodes,
 } from '../../src/database/repositories/episodeRepository';
 import { listQueueEntries } from '../../src/database/repositories/queueRepository';
-import { createFeedService } from '../../src/feeds/createFeedService';
-import { createPodcastService } from '../../src/podcasts/createPodcastService';
+import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { flushPromises } from '../support/createListener';
-import { createTestCore, type TestCore } from '../support/createTestCore';
+import { restartTestApp, type TestAdapters, type TestApp } from '../support/createTestApp';
 
 export const SHOW_URL = 'https://slow.test/feed';
 
@@ -44,7 +42,7 @@ function buildShowXml(episodes: TestEpisode[]) {
 }
 
 /** Makes each download wait until the test finishes or fails it. */
-function interceptTransfers({ fileStore }: TestCore) {
+function interceptTransfers({ fileStore }: Pick<TestAdapters, 'fileStore'>) {
   const transfers: Transfer[] = [];
   fileStore.downloadFile = (location, url, options) =>
     new Promise((resolve, reject) => {
@@ -65,20 +63,22 @@ function interceptTransfers({ fileStore }: TestCore) {
   return transfers;
 }
 
-/** Creates the podcast service. To simulate a restart, pass an earlier `core`. */
-export async function createPodcastFixture(previousCore?: TestCore) {
-  const core = await createTestCore(previousCore);
-  const { database, httpServer } = core;
-  const transfers = interceptTransfers(core);
-  const feeds = createFeedService(core);
-  const podcasts = createPodcastService({ ...core, feeds, articles: createArticleService(core) });
+/** Creates the app with held transfers. To simulate a restart, pass an earlier `app`. */
+export async function createPodcastFixture(earlierApp?: TestApp) {
+  const adapters = earlierApp ?? createFakeAdapters();
+  const transfers = interceptTransfers(adapters);
+  const app = await restartTestApp(adapters);
+  const { database, feeds, httpServer, library, podcasts, queue } = app;
+
   await flushPromises();
 
   return {
-    core,
+    app,
     database,
     feeds,
+    library,
     podcasts,
+    queue,
     transfers,
     publishEpisodes: (episodes: TestEpisode[]) =>
       httpServer.setRoute(SHOW_URL, { body: buildShowXml(episodes) }),
@@ -90,7 +90,7 @@ export async function createPodcastFixture(previousCore?: TestCore) {
     },
     async countFiles() {
       await flushPromises();
-      return (await core.fileStore.listFiles('episodes')).length;
+      return (await app.fileStore.listFiles('episodes')).length;
     },
   };
 }

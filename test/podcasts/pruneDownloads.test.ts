@@ -4,7 +4,6 @@ import {
 } from '../../src/database/repositories/episodeRepository';
 import { deleteFeeds } from '../../src/database/repositories/feedRepository';
 import { queueItems } from '../../src/database/schema';
-import { appendItems } from '../../src/queue/queueEdits';
 import { createDownloadFixture, createShowFixture } from './podcastFixture';
 
 test('marking an episode played deletes its download', async () => {
@@ -16,8 +15,8 @@ test('marking an episode played deletes its download', async () => {
 });
 
 test('a played download stays if the setting is off', async () => {
-  const { core, database, episodeId, countFiles } = await createDownloadFixture();
-  core.settingsStore.setState({ deletePlayedDownloads: false });
+  const { app, database, episodeId, countFiles } = await createDownloadFixture();
+  app.settingsStore.setState({ deletePlayedDownloads: false });
 
   await markEpisodePlayed(database, episodeId);
 
@@ -25,8 +24,8 @@ test('a played download stays if the setting is off', async () => {
 });
 
 test('a played download stays until the queue has finished it', async () => {
-  const { database, podcasts, episodeId, countFiles } = await createDownloadFixture();
-  await appendItems(database, [{ refType: 'episode', refId: episodeId }]);
+  const { database, podcasts, episodeId, countFiles, queue } = await createDownloadFixture();
+  await queue.appendItems([{ refType: 'episode', refId: episodeId }]);
   await saveEpisodeProgress(database, episodeId, { played: true });
   await podcasts.reconcileDownloads();
   expect(await countFiles()).toBe(1);
@@ -57,8 +56,8 @@ test('the file of a deleted episode is deleted', async () => {
 });
 
 test('a download whose file is missing is no longer listed', async () => {
-  const { core, podcasts, episodeId, getDownloadState } = await createDownloadFixture();
-  core.fileStore.contentByUri.clear();
+  const { app, podcasts, episodeId, getDownloadState } = await createDownloadFixture();
+  app.fileStore.contentByUri.clear();
 
   await podcasts.reconcileDownloads();
 
@@ -66,9 +65,9 @@ test('a download whose file is missing is no longer listed', async () => {
 });
 
 test('deleting all downloads resolves once the files are gone', async () => {
-  const { core, podcasts } = await createDownloadFixture();
+  const { app, podcasts } = await createDownloadFixture();
 
   await podcasts.deleteAllDownloads();
 
-  expect(core.fileStore.contentByUri.size).toBe(0);
+  expect(app.fileStore.contentByUri.size).toBe(0);
 });

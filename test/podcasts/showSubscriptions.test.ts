@@ -1,6 +1,5 @@
 import { listShowEpisodes } from '../../src/database/repositories/episodeRepository';
 import { getShow, listSubscribedShows } from '../../src/database/repositories/showRepository';
-import { appendItems } from '../../src/queue/queueEdits';
 import { createPodcastFixture, createShowFixture, EPISODES, SHOW_URL } from './podcastFixture';
 
 async function createPreviewFixture() {
@@ -28,15 +27,15 @@ test('subscribing lists the show with the date of its newest episode', async () 
 });
 
 test('a followed show loads offline', async () => {
-  const { core, podcasts, showId } = await createShowFixture();
-  core.networkMonitor.setState({ isOnline: false });
+  const { app, podcasts, showId } = await createShowFixture();
+  app.networkMonitor.setState({ isOnline: false });
 
   expect(await podcasts.loadShow(SHOW_URL)).toBe(showId);
 });
 
 test('a URL that redirects to a followed show leaves it followed', async () => {
-  const { core, database, podcasts, showId } = await createShowFixture();
-  core.httpServer.setRoute('https://old.test/feed', {
+  const { app, database, podcasts, showId } = await createShowFixture();
+  app.httpServer.setRoute('https://old.test/feed', {
     status: 301,
     headers: { location: SHOW_URL },
   });
@@ -47,36 +46,36 @@ test('a URL that redirects to a followed show leaves it followed', async () => {
 });
 
 test('a feed without audio is refused', async () => {
-  const { core, podcasts } = await createPodcastFixture();
+  const { app, podcasts } = await createPodcastFixture();
   const body = '<rss><channel><title>News</title><item><title>Text</title></item></channel></rss>';
-  core.httpServer.setRoute(SHOW_URL, { body });
+  app.httpServer.setRoute(SHOW_URL, { body });
 
   await expect(podcasts.loadShow(SHOW_URL)).rejects.toThrow('This feed has no audio episodes.');
 });
 
 test('a restart deletes a preview', async () => {
-  const { core, showId } = await createPreviewFixture();
+  const { app, showId } = await createPreviewFixture();
 
-  const { database } = await createPodcastFixture(core);
+  const { database } = await createPodcastFixture(app);
 
   expect(await getShow(database, showId)).toBeUndefined();
 });
 
 test('a restart keeps a queued episode of a preview', async () => {
-  const { core, database, episodeId } = await createPreviewFixture();
-  await appendItems(database, [{ refType: 'episode', refId: episodeId }]);
+  const { app, episodeId, queue } = await createPreviewFixture();
+  await queue.appendItems([{ refType: 'episode', refId: episodeId }]);
 
-  const { listQueuedTitles } = await createPodcastFixture(core);
+  const { listQueuedTitles } = await createPodcastFixture(app);
 
   expect(await listQueuedTitles()).toEqual(['Glacier']);
 });
 
 test('a restart keeps a downloaded episode of a preview', async () => {
-  const { core, episodeId, requestDownloads, transfers } = await createPreviewFixture();
+  const { app, episodeId, requestDownloads, transfers } = await createPreviewFixture();
   await requestDownloads(episodeId);
   await transfers[0]!.finish();
 
-  const { getDownloadState } = await createPodcastFixture(core);
+  const { getDownloadState } = await createPodcastFixture(app);
 
   expect(await getDownloadState(episodeId)).toBe('complete');
 });

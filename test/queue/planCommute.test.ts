@@ -1,22 +1,20 @@
 import { episodes, queueItems } from '../../src/database/schema';
-import { planCommute } from '../../src/queue/planCommute';
-import { createTestCore } from '../support/createTestCore';
+import { createTestApp } from '../support/createTestApp';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
 const SHARED_URL = 'https://harbor.test/shared';
 const FIVE_MINUTE_TEXT = 'word '.repeat(800);
 
 async function createFixture() {
-  const { database } = await createTestCore();
+  const { database, queue } = await createTestApp();
   const feed = await insertTestFeed(database);
-  const dependencies = { database, articles: { fetchFullText: async () => {} } };
   return {
     database,
     feed,
     insertArticle: (overrides = {}, feedId = feed.id) =>
       insertTestArticle(database, feedId, { bodyText: FIVE_MINUTE_TEXT, ...overrides }),
     planMinutes: (minutes: number, options = {}) =>
-      planCommute(dependencies, {
+      queue.planCommute({
         durationSec: minutes * 60,
         voiceSpeed: 1,
         includesEpisodes: false,

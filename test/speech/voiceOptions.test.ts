@@ -1,7 +1,7 @@
 import { createOnlineSynthesizer } from '../../src/speech/createOnlineSynthesizer';
 import { filterVoices, nameVoices, sortVoices } from '../../src/speech/voiceOptions';
-import { SERVER_URL } from '../fakes/createFakeCoreAdapters';
-import { createTestCore } from '../support/createTestCore';
+import { SERVER_URL } from '../fakes/createFakeAdapters';
+import { createTestApp } from '../support/createTestApp';
 
 const VOICES = nameVoices(
   [
@@ -36,7 +36,7 @@ test.each([
 });
 
 test('a server without a speech engine has no voices', async () => {
-  const { apiClient, httpServer } = await createTestCore();
+  const { apiClient, httpServer } = await createTestApp();
   httpServer.setRoute(`${SERVER_URL}/voices`, {
     status: 503,
     body: { code: 'speechNotConfigured' },

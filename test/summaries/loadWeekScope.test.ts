@@ -1,10 +1,10 @@
 import { subDays } from 'date-fns/subDays';
 import { loadWeekScope } from '../../src/summaries/loadWeekScope';
-import { createTestCore } from '../support/createTestCore';
+import { createTestApp } from '../support/createTestApp';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
 async function createWeekFixture() {
-  const { database } = await createTestCore();
+  const { database } = await createTestApp();
   const feed = await insertTestFeed(database);
   const otherFeed = await insertTestFeed(database);
   const articleId = await insertTestArticle(database, feed.id, {

@@ -1,10 +1,7 @@
 import { listSummaries } from '../../src/database/repositories/summaryRepository';
-import { createSummaryService } from '../../src/summaries/createSummaryService';
 import type { SummarySubject } from '../../src/summaries/loadSummarySource';
-import { saveProviderKey } from '../../src/summaries/providerKeys';
 import { createArticleFixture } from '../articles/articleFixture';
-import { SERVER_URL } from '../fakes/createFakeCoreAdapters';
-import { createFakeEntitlements } from '../fakes/createFakeEntitlements';
+import { SERVER_URL } from '../fakes/createFakeAdapters';
 
 export const API_KEY = 'sk-test-1234';
 export const SUMMARIZE_URL = `${SERVER_URL}/summarize`;
@@ -16,17 +13,16 @@ const MODELS = [
 
 /** Creates the service with an OpenAI key, and one article that is the default subject. */
 export async function createSummaryFixture() {
-  const fixture = { ...(await createArticleFixture()), entitlements: createFakeEntitlements() };
-  const { database, httpServer, secretStore } = fixture;
-  const summaries = createSummaryService(fixture);
+  const fixture = await createArticleFixture();
+  fixture.setProUnlocked(true);
+  const { database, httpServer, summaries } = fixture;
   const articleId = await fixture.insertArticle({ title: 'Ferry' });
-  await saveProviderKey(secretStore, 'openai', API_KEY);
+  await summaries.saveKey('openai', API_KEY);
   httpServer.setRoute(`${SERVER_URL}/providers/openai/models`, { body: MODELS });
   httpServer.setRoute(SUMMARIZE_URL, { body: { text: 'Harbor Post reports no delay.' } });
 
   return {
     ...fixture,
-    summaries,
     articleId,
     generateSummary: (subject?: Partial<SummarySubject>) =>
       summaries.generateSummary('openai', { scope: 'single', articleIds: [articleId], ...subject }),

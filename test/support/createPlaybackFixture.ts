@@ -1,36 +1,15 @@
-import { createArticleService } from '../../src/articles/createArticleService';
 import type { NewArticle } from '../../src/database/repositories/articleRepository';
 import { listQueueEntries } from '../../src/database/repositories/queueRepository';
 import { episodes } from '../../src/database/schema';
-import { createPlaybackService } from '../../src/playback/createPlaybackService';
-import type { PlaybackDependencies } from '../../src/playback/engineContext';
-import { createClipVoice } from '../../src/speech/createClipVoice';
-import { createSpeechService } from '../../src/speech/createSpeechService';
 import type { QueueRef } from '../../src/types';
-import { createFakeAudioPlayer } from '../fakes/createFakeAudioPlayer';
-import { createFakeSynthesizer } from '../fakes/createFakeSynthesizer';
 import { createListener, flushPromises } from './createListener';
-import { createTestCore } from './createTestCore';
+import { restartTestApp, type TestAdapters } from './createTestApp';
 import { insertTestArticle, insertTestFeed } from './libraryFixtures';
 
-/** Creates the playback service on fake audio. To simulate a restart, pass an earlier `core`. */
-export async function createPlaybackFixture(adapters?: Parameters<typeof createTestCore>[0]) {
-  const core = await createTestCore(adapters);
-  const { database } = core;
-  const audioPlayer = createFakeAudioPlayer();
-  const synthesizer = createFakeSynthesizer();
-  const podcasts: PlaybackDependencies['podcasts'] = {
-    getDownloadedUri: async () => null,
-    loadChapters: async () => [],
-  };
-  const articles = createArticleService(core);
-  const speech = createSpeechService({
-    ...core,
-    audioPlayer,
-    createDeviceVoice: (output) => createClipVoice(synthesizer, output),
-  });
-  const playback = createPlaybackService({ ...core, audioPlayer, articles, podcasts, speech });
-  await playback.ready;
+/** Adds a listener and queue helpers to the app. To simulate a restart, pass an earlier `app`. */
+export async function createPlaybackFixture(earlierApp?: Partial<TestAdapters>) {
+  const app = await restartTestApp(earlierApp);
+  const { articles, audioPlayer, database, playback, podcasts, speech, synthesizer } = app;
 
   /** By default the article has its full text: "`title` begins. `title` ends." */
   async function addArticle(title: string, overrides: Partial<NewArticle> = {}): Promise<QueueRef> {
@@ -58,7 +37,7 @@ export async function createPlaybackFixture(adapters?: Parameters<typeof createT
   }
 
   return {
-    core,
+    app,
     database,
     audioPlayer,
     synthesizer,
@@ -66,14 +45,14 @@ export async function createPlaybackFixture(adapters?: Parameters<typeof createT
     articles,
     speech,
     playback,
-    listener: createListener(audioPlayer, core.fileStore),
+    listener: createListener(audioPlayer, app.fileStore),
     addArticle,
     addArticles: (...titles: string[]) => Promise.all(titles.map((title) => addArticle(title))),
     addEpisode,
     listEntries,
     listUnfinishedTitles: async () =>
       (await listEntries()).filter(({ state }) => state !== 'done').map(({ title }) => title),
-    listNoticeMessages: () => core.shownNotices.map(({ message }) => message),
+    listNoticeMessages: () => app.shownNotices.map(({ message }) => message),
   };
 }
 

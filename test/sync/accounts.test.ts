@@ -59,9 +59,9 @@ describe('with two accounts', () => {
     { isPro: true, expectedSynced: [true, true] },
     { isPro: false, expectedSynced: [true, false] },
   ])('syncs $expectedSynced when isPro is $isPro', async ({ isPro, expectedSynced }) => {
-    const { sync, database, tier, storeAccount } = await createAccountFixture();
+    const { sync, database, storeAccount, setProUnlocked } = await createAccountFixture();
     await storeAccount(SECOND_CREDENTIALS);
-    tier.isPro = isPro;
+    setProUnlocked(isPro);
 
     await sync.syncAccounts();
 
@@ -70,20 +70,20 @@ describe('with two accounts', () => {
   });
 
   test('syncs the paused one at an unlock', async () => {
-    const { database, tier, entitlements, storeAccount } = await createAccountFixture();
+    const { database, entitlements, storeAccount } = await createAccountFixture();
     await storeAccount(SECOND_CREDENTIALS);
-    tier.isPro = true;
 
-    entitlements.catchUpRequests.emit();
+    await entitlements.purchaseTier('forever');
     await jest.advanceTimersByTimeAsync(0);
 
     expect(await listAccounts(database)).toMatchObject([{}, { lastSync: expect.any(Date) }]);
   });
 
   test('stores a feed that both follow once', async () => {
-    const { sync, tier, storeAccount, listFeeds, listArticles } = await createAccountFixture();
+    const { sync, storeAccount, listFeeds, listArticles, setProUnlocked } =
+      await createAccountFixture();
     await storeAccount(SECOND_CREDENTIALS);
-    tier.isPro = true;
+    setProUnlocked(true);
 
     await sync.syncAccounts();
 

@@ -1,5 +1,5 @@
 import { createFakeSyncClient, createFakeSyncServer } from '../fakes/createFakeSyncServer';
-import { createTestCore } from '../support/createTestCore';
+import { createTestApp } from '../support/createTestApp';
 import { insertTestFeed } from '../support/libraryFixtures';
 import { installFakeTimers } from './installFakeTimers';
 import { createSyncDevice, CREDENTIALS } from './syncFixture';
@@ -11,16 +11,19 @@ const url = 'https://harbor.test/feed';
 /** Two accounts list the feed at `url`. It synced with the first, and the user has deleted it. */
 async function createDeletedFeedFixture() {
   const servers = { first: createFakeSyncServer(), second: createFakeSyncServer() };
-  const device = createSyncDevice(await createTestCore(), (credentials) =>
-    createFakeSyncClient(servers[credentials.username], credentials),
+  const device = createSyncDevice(
+    await createTestApp({
+      createSyncClient: (credentials) =>
+        createFakeSyncClient(servers[credentials.username], credentials),
+    }),
   );
-  device.tier.isPro = true;
+  device.setProUnlocked(true);
   for (const [username, server] of Object.entries(servers)) {
     server.addItem(server.addFeed({ url }), { title: 'Ferry' });
     await device.storeAccount({ ...CREDENTIALS, username });
     await device.sync.syncAccounts();
   }
-  await device.sync.deleteFeeds([(await device.listFeeds())[0].id]);
+  await device.library.deleteFeeds([(await device.listFeeds())[0].id]);
   await device.sync.syncAccounts();
   return { ...device, servers };
 }

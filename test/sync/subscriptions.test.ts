@@ -94,9 +94,9 @@ describe('subscribing', () => {
   });
 
   test('unsubscribes from a feed that is deleted during the request', async () => {
-    const { sync, server, database, account } = await createSyncedFixture();
+    const { sync, server, database, account, library } = await createSyncedFixture();
     const feed = await insertTestFeed(database);
-    server.beforeResponse = (method) => method === 'addFeed' && sync.deleteFeeds([feed.id]);
+    server.beforeResponse = (method) => method === 'addFeed' && library.deleteFeeds([feed.id]);
 
     await sync.addFeedToAccount(feed.id, account.id);
     await sync.syncAccounts();
@@ -108,7 +108,7 @@ describe('subscribing', () => {
 test('unsubscribes after a deletion that preceded an outage and a restart', async () => {
   const fixture = await createSyncedFixture();
   fixture.server.errorCode = 'unreachable';
-  await fixture.sync.deleteFeeds([(await fixture.listFeeds())[0].id]);
+  await fixture.library.deleteFeeds([(await fixture.listFeeds())[0].id]);
   await fixture.sync.syncAccounts();
   fixture.server.errorCode = null;
 
@@ -118,12 +118,12 @@ test('unsubscribes after a deletion that preceded an outage and a restart', asyn
 });
 
 test('keeps a saved article once when the service keeps it after an unsubscribe', async () => {
-  const { sync, server, setSaved, listFeeds, listArticles } = await createSyncedFixture();
+  const { sync, server, setSaved, listFeeds, listArticles, library } = await createSyncedFixture();
   server.removeFeed = (remoteFeedId) => server.feeds.delete(remoteFeedId);
   await setSaved('Ferry');
   await jest.runOnlyPendingTimersAsync();
 
-  await sync.deleteFeeds([(await listFeeds())[0].id]);
+  await library.deleteFeeds([(await listFeeds())[0].id]);
   await sync.syncAccounts();
 
   expect(await listArticles()).toMatchObject([{ title: 'Ferry', saved: true }]);
@@ -134,7 +134,7 @@ describe('with a protocol that cannot unsubscribe', () => {
     const fixture = await createAccountFixture();
     fixture.server.canEditSubscriptions = false;
     await fixture.sync.syncAccounts();
-    await fixture.sync.deleteFeeds([(await fixture.listFeeds())[0].id]);
+    await fixture.library.deleteFeeds([(await fixture.listFeeds())[0].id]);
     await fixture.sync.syncAccounts();
     return fixture;
   }

@@ -6,13 +6,9 @@ import {
 import { listSubscribedFeeds } from '../../src/database/repositories/feedRepository';
 import { insertAccount, listAccounts } from '../../src/database/repositories/syncAccountRepository';
 import { articles, outboxChanges } from '../../src/database/schema';
-import { createFeedService } from '../../src/feeds/createFeedService';
-import type { createSyncClient } from '../../src/sync/clients/createSyncClient';
-import { createSyncService } from '../../src/sync/createSyncService';
 import { buildSecretRef, type Credentials } from '../../src/sync/credentials';
-import { createEmitter } from '../../src/utils/createEmitter';
 import { createFakeSyncClient, createFakeSyncServer } from '../fakes/createFakeSyncServer';
-import { createTestCore, type TestCore } from '../support/createTestCore';
+import { restartTestApp, type TestApp } from '../support/createTestApp';
 
 export const CREDENTIALS: Credentials = {
   type: 'freshRss',
@@ -21,12 +17,9 @@ export const CREDENTIALS: Credentials = {
   password: 'secret',
 };
 
-/** Starts the sync service on `core`, with accessors that find an article by its title. */
-export function createSyncDevice(core: TestCore, createClient?: typeof createSyncClient) {
-  const { database } = core;
-  const tier = { isPro: false };
-  const feeds = createFeedService(core);
-  const entitlements = { isProUnlocked: () => tier.isPro, catchUpRequests: createEmitter<void>() };
+/** Adds accessors that find an article by its title. */
+export function createSyncDevice(app: TestApp) {
+  const { database } = app;
 
   async function getArticle(title: string) {
     const article = await database.select().from(articles).where(eq(articles.title, title)).get();
@@ -35,11 +28,8 @@ export function createSyncDevice(core: TestCore, createClient?: typeof createSyn
   }
 
   return {
-    ...core,
-    tier,
-    entitlements,
-    feeds,
-    sync: createSyncService({ ...core, feeds, entitlements }, createClient),
+    ...app,
+
     getArticle,
     getAccount: async () => (await listAccounts(database))[0]!,
     listArticles: () => database.select().from(articles),
@@ -53,7 +43,7 @@ export function createSyncDevice(core: TestCore, createClient?: typeof createSyn
     /** Stores an account without the login and the background sync of `addAccount`. */
     async storeAccount({ password, ...identity }: Credentials) {
       const secretRef = buildSecretRef(identity);
-      await core.secretStore.setSecret(secretRef, password);
+      await app.secretStore.setSecret(secretRef, password);
       return insertAccount(database, { ...identity, secretRef });
     },
   };
@@ -61,11 +51,14 @@ export function createSyncDevice(core: TestCore, createClient?: typeof createSyn
 
 /** A device with no account, and a fake service. Pass an earlier fixture to simulate a restart. */
 export async function createSyncFixture(
-  earlier?: TestCore & { server: ReturnType<typeof createFakeSyncServer> },
+  earlier?: TestApp & { server: ReturnType<typeof createFakeSyncServer> },
 ) {
   const server = earlier?.server ?? createFakeSyncServer();
-  const core = await createTestCore(earlier);
-  const device = createSyncDevice(core, (credentials) => createFakeSyncClient(server, credentials));
+  const app = await restartTestApp({
+    ...earlier,
+    createSyncClient: (credentials) => createFakeSyncClient(server, credentials),
+  });
+  const device = createSyncDevice(app);
   return { ...device, server };
 }
 

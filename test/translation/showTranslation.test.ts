@@ -1,7 +1,7 @@
 import { getBodyText } from '../../src/articles/blocks';
 import { parseBlocks } from '../../src/articles/parseBlocks';
-import { createTranslationService } from '../../src/translation/createTranslationService';
 import { EXTRACT_URL, EXTRACTED_PAGE } from '../articles/articleFixture';
+import { restartTestApp } from '../support/createTestApp';
 import { createTranslationFixture, ENGLISH_TO_GERMAN, TRANSLATE_URL } from './translationFixture';
 
 const TRANSLATED_FULL_TEXT = 'THE FERRY LEFT ON TIME. IT REACHED THE ISLAND AT NOON.';
@@ -126,9 +126,8 @@ test('remembers a downloaded model after a restart', async () => {
   const fixture = await createTranslationFixture('device');
   await fixture.translation.downloadModel(ENGLISH_TO_GERMAN);
 
-  const result = await createTranslationService(fixture).showTranslation(
-    await fixture.insertArticle(),
-  );
+  const { translation } = await restartTestApp(fixture);
+  const result = await translation.showTranslation(await fixture.insertArticle());
 
   expect(result.status).toBe('translated');
 });

@@ -32,8 +32,8 @@ test('lists translated headlines only for feeds with translateAll', async () => 
 });
 
 test('translates nothing on the free tier', async () => {
-  const { entitlements, translation, listTitles } = await createFeedFixture('online');
-  entitlements.lockPro();
+  const { translation, listTitles, setProUnlocked } = await createFeedFixture('online');
+  setProUnlocked(false);
 
   await translation.translateFeeds();
 

@@ -1,9 +1,6 @@
 import type { Settings } from '../../src/stores/settingsStore';
-import { createTranslationService } from '../../src/translation/createTranslationService';
 import { createArticleFixture } from '../articles/articleFixture';
-import { SERVER_URL } from '../fakes/createFakeCoreAdapters';
-import { createFakeEntitlements } from '../fakes/createFakeEntitlements';
-import { createFakeTranslator } from '../fakes/createFakeTranslator';
+import { SERVER_URL } from '../fakes/createFakeAdapters';
 
 export const TRANSLATE_URL = `${SERVER_URL}/translate`;
 export const ENGLISH_TO_GERMAN = { source: 'en', target: 'de' };
@@ -16,11 +13,10 @@ function translateHtml(html: string) {
 
 /** Creates the service with German as its target. Both engines translate to upper case. */
 export async function createTranslationFixture(translateMode: Settings['translateMode']) {
-  const fixture = {
-    ...(await createArticleFixture()),
-    entitlements: createFakeEntitlements(),
-    deviceTranslator: createFakeTranslator(),
-  };
+  const fixture = await createArticleFixture();
+  fixture.setProUnlocked(true);
+  jest.spyOn(fixture.deviceTranslator, 'downloadModel');
+  jest.spyOn(fixture.deviceTranslator, 'translateTexts');
   const { httpServer, settingsStore } = fixture;
   settingsStore.setState({ translateMode, targetLang: 'de' });
   httpServer.setRoute(TRANSLATE_URL, ({ body }) => ({
@@ -29,7 +25,6 @@ export async function createTranslationFixture(translateMode: Settings['translat
 
   return {
     ...fixture,
-    translation: createTranslationService(fixture),
     countTranslationRequests: () =>
       httpServer.requests.filter(({ url }) => url.href === TRANSLATE_URL).length,
   };

@@ -1,8 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import type { ArticleImage } from '../../articles/blocks';
-import { useServices } from '../../hooks/useServices';
+import { useImageUrisQuery } from '../../queries/imageQueries';
 
 interface ArticleImageViewProps extends Pick<ImageProps, 'contentFit' | 'onLoad' | 'style'> {
   image: ArticleImage;
@@ -18,12 +17,8 @@ export function ArticleImageView({
   onFailure,
   ...imageProps
 }: ArticleImageViewProps): ReactNode {
-  const { articles } = useServices();
   const [failureCount, setFailureCount] = useState(0);
-  const { data: uris } = useQuery({
-    queryKey: ['imageUris', articleId, image.url, image.imageId],
-    queryFn: () => articles.listImageUris(image, articleId),
-  });
+  const { data: uris } = useImageUrisQuery(image, articleId);
   if (failureCount === uris?.length) return null;
 
   function tryNextUri(): void {

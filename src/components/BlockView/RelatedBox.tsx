@@ -1,14 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { RelatedBlock } from '../../articles/blocks';
-import { normalizePageUrl } from '../../articles/sharedUrls';
-import { findArticleIdByUrl } from '../../database/repositories/articleRepository';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { useServices } from '../../hooks/useServices';
+import { useArticleIdLookup } from '../../queries/articleQueries';
+import { useCommand } from '../../queries/useCommand';
 import { BidiText } from '../BidiText';
 import { Icon } from '../Icon';
 import { IconLabel } from '../IconLabel';
@@ -20,10 +18,10 @@ import { useStyles } from './BlockView.styles';
 export function RelatedBox({ block }: { block: RelatedBlock }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { database } = useServices();
+  const findArticleId = useArticleIdLookup();
   const openLink = useOpenLink();
-  const { mutate: openRelatedLink } = useMutation({
-    mutationFn: (url: string) => findArticleIdByUrl(database, [url, normalizePageUrl(url)]),
+  const { mutate: openRelatedLink } = useCommand({
+    mutationFn: findArticleId,
     onSuccess(articleId, url) {
       if (articleId === undefined) openLink(url);
       else navigation.dispatch(StackActions.push('Reader', { articleId }));

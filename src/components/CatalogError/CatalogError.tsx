@@ -5,7 +5,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAddByUrlAction } from '../../hooks/useAddByUrlAction';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../queries/useIsOnline';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { styles } from './CatalogError.styles';

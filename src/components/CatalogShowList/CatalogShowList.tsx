@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { type CatalogEntry, getCatalogArtworkUrl } from '../../api/catalogApi';
-import { useServices } from '../../hooks/useServices';
-import { useSubscribedFeedLookup } from '../../hooks/useSubscribedFeedLookup';
+import type { CatalogEntry } from '../../api/catalogApi';
+import { useCatalogArtworkLookup } from '../../queries/catalogQueries';
+import { useSubscribedFeedLookup } from '../../queries/feedQueries';
 import { getDisplayHost } from '../../utils/urls';
 import { CatalogError } from '../CatalogError';
 import { ListSkeleton } from '../ListSkeleton';
@@ -27,7 +27,7 @@ export function CatalogShowList({
   maxCount,
   onRetry = entries.refetch,
 }: CatalogShowListProps): ReactNode {
-  const serverUrl = useServices().getServerUrl();
+  const getArtworkUrl = useCatalogArtworkLookup();
   const findSubscribedFeed = useSubscribedFeedLookup();
   if (entries.isPending) return <ListSkeleton layout="listRow" />;
   if (entries.isError) return <CatalogError title={errorTitle} onRetry={onRetry} />;
@@ -38,7 +38,7 @@ export function CatalogShowList({
       {entries.data.slice(0, maxCount).map(({ id, title, feedUrl, category }, index) => (
         <ShowRow
           key={id}
-          show={{ title, url: feedUrl, imageUrl: getCatalogArtworkUrl(serverUrl, id) }}
+          show={{ title, url: feedUrl, imageUrl: getArtworkUrl(id) }}
           subtitle={category ?? getDisplayHost(feedUrl)}
           rank={isRanked ? index + 1 : undefined}
           accessory={

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Spinner } from '../Spinner';
@@ -19,7 +19,7 @@ interface SubscribeButtonProps {
 export function SubscribeButton({ title, feedUrl, isSubscribed }: SubscribeButtonProps): ReactNode {
   const navigation = useNavigation();
   const { podcasts } = useServices();
-  const subscription = useMutation({
+  const subscription = useCommand({
     mutationFn: () => podcasts.loadShow(feedUrl).then(podcasts.subscribeToShow),
     onSuccess() {
       if (navigation.isFocused()) navigation.navigate('ShowDetail', { feedUrl });

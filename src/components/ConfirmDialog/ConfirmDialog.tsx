@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useCommand } from '../../queries/useCommand';
 import { Dialog } from '../Dialog';
 
 interface ConfirmDialogProps extends PropsWithChildren {
@@ -13,7 +13,7 @@ interface ConfirmDialogProps extends PropsWithChildren {
 
 /** Asks before an action that cannot be undone. */
 export function ConfirmDialog({ onConfirm, ...dialogProps }: ConfirmDialogProps): ReactNode {
-  const action = useMutation({
+  const action = useCommand({
     mutationFn: () => onConfirm(),
     onSuccess: () => dialogProps.onClose(),
   });

@@ -14,7 +14,7 @@ export function DeleteFeedsDialog({
   onDeleted,
   onClose,
 }: DeleteFeedsDialogProps): ReactNode {
-  const { sync } = useServices();
+  const { library } = useServices();
   const feedIds = feeds.map((feed) => feed.id);
   const subject = feeds.length === 1 ? `“${feeds[0]?.title}”` : `${feeds.length} sources`;
   const isSynced = feeds.some((feed) => feed.accountId !== null);
@@ -25,7 +25,7 @@ export function DeleteFeedsDialog({
       title={`Delete ${subject}?`}
       message={`Stories that you saved, tagged or added to your Playlist stay. The rest are removed.${syncWarning}`}
       confirmLabel="Delete"
-      onConfirm={() => sync.deleteFeeds(feedIds).then(onDeleted)}
+      onConfirm={() => library.deleteFeeds(feedIds).then(onDeleted)}
       onClose={onClose}
     />
   );

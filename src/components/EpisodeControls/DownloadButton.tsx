@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -7,6 +6,7 @@ import type { EpisodeListItem } from '../../database/repositories/episodeReposit
 import { useDownloadPercentage } from '../../hooks/useDownloadPercentage';
 import { useServices } from '../../hooks/useServices';
 import { isFailedDownload } from '../../podcasts/describeEpisode';
+import { useCommand } from '../../queries/useCommand';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { IconButton } from '../IconButton';
 import { ProgressButton } from '../ProgressButton';
@@ -15,10 +15,10 @@ export function DownloadButton({ episode }: { episode: EpisodeListItem }): React
   const { podcasts } = useServices();
   const { id, title, downloadState } = episode;
   const percentage = useDownloadPercentage(id) ?? 0;
-  const { mutate: requestDownload } = useMutation({
+  const { mutate: requestDownload } = useCommand({
     mutationFn: () => podcasts.requestDownloads([id]),
   });
-  const { mutate: cancelDownload } = useMutation({
+  const { mutate: cancelDownload } = useCommand({
     mutationFn: () => podcasts.removeDownloads([id]),
   });
 

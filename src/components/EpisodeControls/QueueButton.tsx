@@ -2,13 +2,12 @@ import ListCheck from 'lucide-react-native/icons/list-check';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactNode } from 'react';
 import type { EpisodeListItem } from '../../database/repositories/episodeRepository';
-import { useQueueEdits } from '../../hooks/useQueueEdits';
-import { useQueueItems } from '../../hooks/useQueueItems';
+import { useAppendToQueue, useQueueEdits } from '../../queries/queueQueries';
 import { IconButton } from '../IconButton';
 
 export function QueueButton({ episode }: { episode: EpisodeListItem }): ReactNode {
   const { id, title, queueItemId } = episode;
-  const queueItems = useQueueItems();
+  const appendToQueue = useAppendToQueue();
   const { removeEntry } = useQueueEdits();
 
   return queueItemId === null ? (
@@ -16,7 +15,7 @@ export function QueueButton({ episode }: { episode: EpisodeListItem }): ReactNod
       icon={ListPlus}
       label={`Add ${title} to Playlist`}
       color="onSurfaceVariant"
-      onPress={() => queueItems([{ refType: 'episode', refId: id }])}
+      onPress={() => appendToQueue([{ refType: 'episode', refId: id }])}
     />
   ) : (
     <IconButton

@@ -1,17 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import ListStart from 'lucide-react-native/icons/list-start';
 import Podcast from 'lucide-react-native/icons/podcast';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  type EpisodeDetail,
-  markEpisodePlayed,
-  markEpisodeUnplayed,
-} from '../../database/repositories/episodeRepository';
-import { useQueueEdits } from '../../hooks/useQueueEdits';
+import type { EpisodeDetail } from '../../database/repositories/episodeRepository';
 import { useServices } from '../../hooks/useServices';
+import { useQueueEdits } from '../../queries/queueQueries';
+import { useCommand } from '../../queries/useCommand';
 import { Chip } from '../Chip';
 import { styles } from './EpisodeSheet.styles';
 
@@ -21,11 +17,10 @@ interface EpisodeChipsProps {
 }
 
 export function EpisodeChips({ episode, onOpenShow }: EpisodeChipsProps): ReactNode {
-  const { database } = useServices();
+  const { podcasts } = useServices();
   const { id, played, feedUrl } = episode;
-  const { mutate: togglePlayed } = useMutation({
-    mutationFn: () =>
-      played ? markEpisodeUnplayed(database, id) : markEpisodePlayed(database, id),
+  const { mutate: togglePlayed } = useCommand({
+    mutationFn: () => podcasts.setEpisodePlayed(id, !played),
   });
   const { insertNext } = useQueueEdits();
 

@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  EPISODE_LIST_TABLES,
-  getEpisodeDetail,
-} from '../../database/repositories/episodeRepository';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useEpisodeQuery } from '../../queries/episodeQueries';
 import { formatDay } from '../../utils/formatting';
 import { Artwork } from '../Artwork';
 import { EpisodeControls } from '../EpisodeControls';
@@ -24,11 +20,7 @@ interface EpisodeSheetProps {
 
 /** An episode's show notes and all of its actions. */
 export function EpisodeSheet({ episodeId, onOpenShow, onClose }: EpisodeSheetProps): ReactNode {
-  const { data: episode } = useDatabaseQuery({
-    key: ['episodeDetail', episodeId],
-    tables: EPISODE_LIST_TABLES,
-    query: (database) => getEpisodeDetail(database, episodeId),
-  });
+  const { data: episode } = useEpisodeQuery(episodeId);
   if (!episode) return null;
 
   return (

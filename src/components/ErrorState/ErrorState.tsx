@@ -1,6 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { useMarkErrorShown } from '../../queries/queryErrors';
 import { getUserMessage } from '../../utils/userError';
 import { EmptyState } from '../EmptyState';
 
@@ -15,6 +16,7 @@ export function ErrorState({
   onRetry,
   title = 'This didn’t load',
 }: ErrorStateProps): ReactNode {
+  useMarkErrorShown(error);
   return (
     <EmptyState
       icon={TriangleAlert}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useServices } from '../../hooks/useServices';
-import { saveFolder } from '../../library/naming';
 import type { Folder } from '../../types';
 import { PromptDialog } from '../PromptDialog';
 
@@ -12,14 +11,14 @@ interface FolderDialogProps {
 }
 
 export function FolderDialog({ folder, onSaved, onClose }: FolderDialogProps): ReactNode {
-  const { database } = useServices();
+  const { folders } = useServices();
   return (
     <PromptDialog
       title={folder ? 'Rename folder' : 'New folder'}
       fieldLabel="Name"
       initialValue={folder?.name}
       confirmLabel={folder ? 'Rename' : 'Create'}
-      onSubmit={(name) => saveFolder(database, { id: folder?.id, name }).then(onSaved)}
+      onSubmit={(name) => folders.saveFolder({ id: folder?.id, name }).then(onSaved)}
       onClose={onClose}
     />
   );

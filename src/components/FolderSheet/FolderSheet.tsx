@@ -1,9 +1,10 @@
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { type ReactNode, useState } from 'react';
-import { useFolders } from '../../hooks/useFolders';
+import { useFoldersQuery } from '../../queries/folderQueries';
 import { ChoiceRow } from '../ChoiceRow';
 import { FolderDialog } from '../FolderDialog';
 import { ListRow } from '../ListRow';
+import { QueryContent } from '../QueryContent';
 import { Sheet } from '../Sheet';
 
 interface FolderSheetProps {
@@ -23,7 +24,7 @@ export function FolderSheet({
   onSelect,
   onClose,
 }: FolderSheetProps): ReactNode {
-  const folders = useFolders().data ?? [];
+  const foldersQuery = useFoldersQuery();
   const [isCreatingFolder, setIsCreatingFolder] = useState(false);
 
   function selectFolder(folderId: number | null): void {
@@ -34,15 +35,19 @@ export function FolderSheet({
   return (
     <>
       <Sheet title={title} onClose={onClose}>
-        {[NO_FOLDER, ...folders].map(({ id, name }) => (
-          <ChoiceRow
-            key={id}
-            role="radio"
-            title={name}
-            isSelected={id === selectedFolderId}
-            onPress={() => selectFolder(id)}
-          />
-        ))}
+        <QueryContent query={foldersQuery} skeleton={null}>
+          {(folders) =>
+            [NO_FOLDER, ...folders].map(({ id, name }) => (
+              <ChoiceRow
+                key={id}
+                role="radio"
+                title={name}
+                isSelected={id === selectedFolderId}
+                onPress={() => selectFolder(id)}
+              />
+            ))
+          }
+        </QueryContent>
         <ListRow
           icon={FolderPlus}
           title="New folder"

@@ -1,7 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { updateFeeds } from '../../database/repositories/feedRepository';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 import type { Feed } from '../../types';
 import { FolderSheet } from '../FolderSheet';
 
@@ -12,11 +11,11 @@ interface MoveFeedsSheetProps {
 }
 
 export function MoveFeedsSheet({ feeds, onMoved, onClose }: MoveFeedsSheetProps): ReactNode {
-  const { database } = useServices();
+  const { library } = useServices();
   const feedIds = feeds.map((feed) => feed.id);
   const folderIds = [...new Set(feeds.map((feed) => feed.folderId))];
-  const { mutate: moveFeeds } = useMutation({
-    mutationFn: (folderId: number | null) => updateFeeds(database, feedIds, { folderId }),
+  const { mutate: moveFeeds } = useCommand({
+    mutationFn: (folderId: number | null) => library.updateFeedSettings(feedIds, { folderId }),
     onSuccess: onMoved,
   });
 

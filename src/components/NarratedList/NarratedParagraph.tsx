@@ -63,7 +63,8 @@ export const NarratedParagraph = memo(function NarratedParagraph({
   function renderRun(run: TextRun): ReactNode {
     const content = <TextSpans text={block.text} spans={run.spans} fontSize={fontSize} />;
     const isDimmed = wasBlockSpoken || run.endOffset <= (spokenRange?.startOffset ?? 0);
-    // A run only records that it was touched, and leaves the gesture to the paragraph's Pressable.
+    // A text run's touch handler only records its sentence. The paragraph's `Pressable` handles the
+    // gesture.
     const touchHandlers: GestureResponderHandlers = {
       onStartShouldSetResponder() {
         touchedOffsetRef.current = run.startOffset;

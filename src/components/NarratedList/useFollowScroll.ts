@@ -75,7 +75,8 @@ export function useFollowScroll(spokenRange: TextRange | null): FollowScroll {
     const distance = offset - scrollRef.current.offset;
     scrollRef.current.offset = offset;
     if (!isLoaded || scrollRef.current.isAutomatic) return;
-    // Following only ever scrolls towards the sentence, so a scroll away from it is the user's.
+    // Automatic scrolling always moves towards the spoken sentence, so a scroll away from it comes
+    // from the user.
     const position = getSentencePosition();
     if (position < -MIN_POSITION && distance > 0) setOffscreenDirection('up');
     else if (position > 1 && distance < 0) setOffscreenDirection('down');

@@ -2,9 +2,9 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsCurrentItem } from '../../hooks/useIsCurrentItem';
-import { useQueueItems } from '../../hooks/useQueueItems';
 import { useServices } from '../../hooks/useServices';
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
+import { useAppendToQueue } from '../../queries/queueQueries';
 import type { QueueRef } from '../../types';
 import { ControlBar } from '../ControlBar';
 import { IconButton } from '../IconButton';
@@ -20,7 +20,7 @@ export function NarrationControls({ itemRef }: { itemRef: QueueRef }): ReactNode
   const { speech } = useServices();
   const isCurrent = useIsCurrentItem(itemRef);
   const voiceSpeed = useVoicePrefs((prefs) => prefs.speed);
-  const queueItems = useQueueItems();
+  const queueItems = useAppendToQueue();
 
   return (
     <ControlBar divider={<PlaybackProgress itemRef={itemRef} style={styles.progress} />}>

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { useIsCurrentItem } from '../../hooks/useIsCurrentItem';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import { selectIsPlaying } from '../../playback/playbackStore';
+import { useCommand } from '../../queries/useCommand';
 import type { QueueRef } from '../../types';
 import { Icon } from '../Icon';
 import { Spinner } from '../Spinner';
@@ -40,7 +40,7 @@ export function PlayButton({
   const isCurrent = useIsCurrentItem(itemRef);
   const isPlaying = usePlaybackState((state) => isCurrent && selectIsPlaying(state));
   const isBuffering = useIsBuffering(itemRef);
-  const { mutate: playItem } = useMutation({
+  const { mutate: playItem } = useCommand({
     mutationFn: (ref: QueueRef) => playback.playItems([ref]),
   });
 

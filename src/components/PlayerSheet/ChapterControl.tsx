@@ -1,5 +1,6 @@
 import List from 'lucide-react-native/icons/list';
 import { type ReactNode, useState } from 'react';
+import type { Chapter } from '../../database/schema';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import { formatTimecode } from '../../playback/formatPlayback';
@@ -7,9 +8,8 @@ import { selectChapterIndex } from '../../playback/playbackStore';
 import { Chip } from '../Chip';
 import { OptionSheet } from '../OptionSheet';
 
-export function ChapterControl(): ReactNode {
+export function ChapterControl({ chapters }: { chapters: Chapter[] }): ReactNode {
   const { playback } = useServices();
-  const chapters = usePlaybackState((state) => state.chapters);
   const currentIndex = usePlaybackState(selectChapterIndex);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (chapters.length === 0) return null;

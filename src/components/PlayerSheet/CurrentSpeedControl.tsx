@@ -2,13 +2,14 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactNode } from 'react';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
+import { selectIsAudio } from '../../playback/playbackStore';
 import { SpeedControl } from '../SpeedControl';
 
 /** The speed of the current item: its show's for an episode, and otherwise the voice's. */
 export function CurrentSpeedControl(): ReactNode {
   const { playback } = useServices();
   const speed = usePlaybackState((state) => state.speed);
-  const isEpisode = usePlaybackState((state) => state.currentItem?.refType === 'episode');
+  const isEpisode = usePlaybackState(selectIsAudio);
 
   return (
     <SpeedControl

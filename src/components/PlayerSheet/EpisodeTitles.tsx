@@ -1,9 +1,9 @@
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
-import { type PlaybackState, selectChapterIndex } from '../../playback/playbackStore';
+import { selectChapterIndex } from '../../playback/playbackStore';
+import type { AudioItem } from '../../queue/queueHandlers';
 import { joinMetadata } from '../../utils/formatting';
 import { EpisodeSheet } from '../EpisodeSheet';
 import { Icon } from '../Icon';
@@ -12,20 +12,15 @@ import { Touchable } from '../Touchable';
 import { useStyles } from './PlayerSheet.styles';
 
 export interface EpisodeTitlesProps {
-  item: QueueEntry;
+  item: AudioItem;
   onOpenShow: (feedUrl: string) => void;
-}
-
-function selectChapterLabel(state: PlaybackState): string | undefined {
-  const index = selectChapterIndex(state);
-  const chapter = state.chapters[index];
-  return chapter && joinMetadata(`Chapter ${index + 1}`, chapter.title);
 }
 
 /** The titles of the episode, its show and its current chapter. A press opens the show notes. */
 export function EpisodeTitles({ item, onOpenShow }: EpisodeTitlesProps): ReactNode {
   const styles = useStyles();
-  const chapterLabel = usePlaybackState(selectChapterLabel);
+  const chapterIndex = usePlaybackState(selectChapterIndex);
+  const chapter = item.chapters[chapterIndex];
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -50,7 +45,7 @@ export function EpisodeTitles({ item, onOpenShow }: EpisodeTitlesProps): ReactNo
           numberOfLines={1}
           style={styles.centeredText}
         >
-          {chapterLabel}
+          {chapter && joinMetadata(`Chapter ${chapterIndex + 1}`, chapter.title)}
         </Text>
       </Touchable>
       {isSheetOpen && (

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { QueueEntry } from '../../database/repositories/queueRepository';
-import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
+import type { SpokenItem } from '../../queue/queueHandlers';
 import { Artwork } from '../Artwork';
 import { SaveButton } from '../SaveButton';
 import { Text } from '../Text';
@@ -11,23 +10,23 @@ import { useStyles } from './PlayerSheet.styles';
 import { SheetDragArea } from './SheetDragArea';
 
 interface NarrationHeaderProps {
-  item: QueueEntry;
+  item: SpokenItem;
   onOpenArticle: (articleId: number) => void;
 }
 
 export function NarrationHeader({ item, onOpenArticle }: NarrationHeaderProps): ReactNode {
   const styles = useStyles();
   const { playback } = useServices();
-  const document = usePlaybackState((state) => state.narration?.document);
+  const { document } = item.narration;
   const identity = (
     <>
       <Artwork name={item.sourceName} imageUrl={item.imageUrl} size={56} />
       <View style={styles.titles}>
         <Text variant="headline" numberOfLines={2}>
-          {document?.title}
+          {document.title}
         </Text>
         <Text variant="metadata" color="onSurfaceVariant" numberOfLines={1}>
-          {document?.sourceName}
+          {document.sourceName}
         </Text>
       </View>
     </>

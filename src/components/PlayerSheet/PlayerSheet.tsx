@@ -26,7 +26,6 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
   const isLandscapePhone = useWindowDimensions().height < LAYOUT.compactHeight;
   const item = usePlaybackState((state) => state.currentItem);
   if (!item) return null;
-  const isEpisode = item.refType === 'episode';
 
   function openArticle(articleId: number): void {
     onClose();
@@ -54,7 +53,7 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
         style={[isLandscapePhone ? styles.row : styles.column, { marginBottom: insets.bottom }]}
       >
         <View style={styles.content}>
-          {isEpisode ? (
+          {item.medium === 'audio' ? (
             <EpisodeCover item={item} onOpenShow={openShow} />
           ) : (
             <>
@@ -69,7 +68,11 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
           <TransportControls />
           <View style={styles.chips}>
             <CurrentSpeedControl />
-            {isEpisode ? <ChapterControl /> : <VoiceChip onPress={openVoiceSettings} />}
+            {item.medium === 'audio' ? (
+              <ChapterControl chapters={item.chapters} />
+            ) : (
+              <VoiceChip onPress={openVoiceSettings} />
+            )}
             <SleepTimerControl />
           </View>
           {!isLandscapePhone && <UpNextCard onPress={openPlaylist} />}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import { formatTimecode } from '../../playback/formatPlayback';
+import { selectIsAudio } from '../../playback/playbackStore';
 import { Slider } from '../Slider';
 import { Text } from '../Text';
 import { useStyles } from './PlayerSheet.styles';
@@ -13,7 +14,7 @@ export function Scrubber(): ReactNode {
   const positionSec = usePlaybackState((state) => Math.floor(state.positionSec));
   const durationSec = usePlaybackState((state) => state.durationSec);
   // An episode keeps its own timeline, which its chapters and show notes refer to.
-  const timeScale = usePlaybackState((state) => (state.narration ? 1 / state.speed : 1));
+  const timeScale = usePlaybackState((state) => (selectIsAudio(state) ? 1 : 1 / state.speed));
   const [drag, setDrag] = useState<{ startSec: number; currentSec: number } | null>(null);
   const shownSec = drag?.currentSec ?? positionSec;
 

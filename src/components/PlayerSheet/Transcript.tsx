@@ -1,11 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import type { Utterance } from '../../narration/buildNarration';
-import { selectCurrentUtterance } from '../../playback/playbackStore';
+import { selectCurrentUtterance, selectNarration } from '../../playback/playbackStore';
+import { useCommand } from '../../queries/useCommand';
 import { TYPOGRAPHY } from '../../theme';
 import { NarratedList } from '../NarratedList';
 import { BottomFade } from './BottomFade';
@@ -17,9 +17,9 @@ const RESIZE_DURATION_MS = 500;
 export function Transcript(): ReactNode {
   const { playback } = useServices();
   const windowWidth = useDebouncedValue(useWindowDimensions().width, RESIZE_DURATION_MS);
-  const narration = usePlaybackState((state) => state.narration);
+  const narration = usePlaybackState(selectNarration);
   const currentItem = usePlaybackState((state) => state.currentItem);
-  const { mutate: playFrom } = useMutation({
+  const { mutate: playFrom } = useCommand({
     mutationFn: async (sentence: Utterance) =>
       currentItem && playback.playItemFrom(currentItem, sentence),
   });

@@ -1,8 +1,7 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { getNextEntry, QUEUE_ENTRY_TABLES } from '../../database/repositories/queueRepository';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useNextEntryQuery } from '../../queries/queueQueries';
 import { Artwork } from '../Artwork';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -11,11 +10,7 @@ import { useStyles } from './PlayerSheet.styles';
 
 export function UpNextCard({ onPress }: { onPress: () => void }): ReactNode {
   const styles = useStyles();
-  const { data: entry } = useDatabaseQuery({
-    key: ['nextQueueEntry'],
-    tables: QUEUE_ENTRY_TABLES,
-    query: getNextEntry,
-  });
+  const { data: entry } = useNextEntryQuery();
   return (
     <Touchable accessibilityHint="Opens the Playlist" onPress={onPress} style={styles.upNext}>
       {entry && <Artwork name={entry.sourceName} imageUrl={entry.imageUrl} size={36} />}

@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { useCommand } from '../../queries/useCommand';
 import { getUserMessage } from '../../utils/userError';
 import { Dialog } from '../Dialog';
 import { TextField } from '../TextField';
@@ -32,7 +32,7 @@ export function PromptDialog({
   ...dialogProps
 }: PromptDialogProps): ReactNode {
   const [value, setValue] = useState(initialValue);
-  const submission = useMutation({
+  const submission = useCommand({
     mutationFn: () => onSubmit(value),
     onSuccess: () => dialogProps.onClose(),
     meta: { rendersError: true },

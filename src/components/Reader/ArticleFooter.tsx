@@ -1,8 +1,8 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { useIsOnline } from '../../queries/useIsOnline';
 import { Button } from '../Button';
 import { Text } from '../Text';
 import type { ArticleContentProps } from './articleContentProps';

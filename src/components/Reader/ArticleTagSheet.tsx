@@ -1,14 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import {
-  addArticleTag,
-  listArticleTagIds,
-  removeArticleTag,
-} from '../../database/repositories/tagRepository';
-import { articleTags, tags } from '../../database/schema';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { tags } from '../../database/schema';
 import { useServices } from '../../hooks/useServices';
+import { useArticleTagIdsQuery } from '../../queries/tagQueries';
+import { useCommand } from '../../queries/useCommand';
 import { ListRow } from '../ListRow';
 import { TagDialog } from '../TagDialog';
 import { TagSheet } from '../TagSheet';
@@ -19,18 +14,11 @@ interface ArticleTagSheetProps {
 }
 
 export function ArticleTagSheet({ articleId, onClose }: ArticleTagSheetProps): ReactNode {
-  const { database } = useServices();
+  const { tags } = useServices();
   const [isCreatingTag, setIsCreatingTag] = useState(false);
-  const { data: tagIds = [] } = useDatabaseQuery({
-    key: ['articleTagIds', articleId],
-    tables: [articleTags, tags],
-    query: () => listArticleTagIds(database, articleId),
-  });
-  const { mutate: toggleTag } = useMutation({
-    mutationFn: (tagId: number) =>
-      tagIds.includes(tagId)
-        ? removeArticleTag(database, articleId, tagId)
-        : addArticleTag(database, articleId, tagId),
+  const { data: tagIds = [] } = useArticleTagIdsQuery(articleId);
+  const { mutate: toggleTag } = useCommand({
+    mutationFn: (tagId: number) => tags.setArticleTagged(articleId, tagId, !tagIds.includes(tagId)),
   });
 
   return (

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import type { ArticleDetail } from '../../database/repositories/articleRepository';
@@ -6,6 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import type { Utterance } from '../../narration/buildNarration';
 import type { PlaybackState } from '../../playback/playbackStore';
+import { useCommand } from '../../queries/useCommand';
 import { NarratedList } from '../NarratedList';
 import { NarrationControls } from '../NarrationControls';
 import { ArticleFooter } from './ArticleFooter';
@@ -45,7 +45,7 @@ export function ArticleView({ article, isFullScreen }: ArticleViewProps): ReactN
     (state: PlaybackState) => selectArticleSpokenRange(state, articleId),
     [articleId],
   );
-  const { mutate: playFrom } = useMutation({
+  const { mutate: playFrom } = useCommand({
     mutationFn: (sentence: Utterance) =>
       playback.playItemFrom({ refType: 'article', refId: articleId }, sentence),
   });

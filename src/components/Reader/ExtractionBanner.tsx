@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { describeExtractionFailure } from '../../articles/describeExtractionFailure';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../queries/useIsOnline';
 import { Banner } from '../Banner';
 
 interface ExtractionBannerProps {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -7,6 +6,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { getPassageText } from '../../articles/passages';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 import type { Article } from '../../types';
 import { SelectionBar } from '../SelectionBar';
 import type { PassageSelection } from './usePassageSelection';
@@ -22,14 +22,14 @@ export function PassageAppBar({ article, selection, onClose }: PassageAppBarProp
   const navigation = useNavigation();
   const { notices, shareText } = useServices();
   const passage = getPassageText(selection.sentences, selection.narration.document.blocks);
-  const { mutate: copyPassage } = useMutation({
+  const { mutate: copyPassage } = useCommand({
     mutationFn: () => setStringAsync(passage),
     onSuccess() {
       notices.showNotice('Copied');
       onClose();
     },
   });
-  const { mutate: sharePassage } = useMutation({
+  const { mutate: sharePassage } = useCommand({
     mutationFn: () => shareText(`“${passage}”\n${article.url ?? article.title}`),
   });
 

@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
-import { getArticle, setArticlesRead } from '../../database/repositories/articleRepository';
-import { articleContents, articles, feeds } from '../../database/schema';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useServices } from '../../hooks/useServices';
+import { useArticleQuery } from '../../queries/articleQueries';
 import { AppBar } from '../AppBar';
 import { EmptyState } from '../EmptyState';
 import { QueryContent } from '../QueryContent';
@@ -26,16 +24,12 @@ interface ReaderProps {
 export function Reader({ articleId, onOpenArticle, isFullScreen = false }: ReaderProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { database, notices } = useServices();
-  const query = useDatabaseQuery({
-    key: ['article', articleId],
-    tables: [articles, articleContents, feeds],
-    query: () => getArticle(database, articleId),
-  });
+  const { articles, notices } = useServices();
+  const query = useArticleQuery(articleId);
 
   useEffect(() => {
-    setArticlesRead(database, [articleId], true).catch(notices.showError);
-  }, [articleId, database, notices]);
+    articles.setRead([articleId], true).catch(notices.showError);
+  }, [articleId, articles, notices]);
   useFollowQueue(articleId, onOpenArticle);
 
   if (query.data) {

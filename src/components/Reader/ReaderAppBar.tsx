@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 import { AppBar } from '../AppBar';
 import { IconButton } from '../IconButton';
 import { SaveButton } from '../SaveButton';
@@ -18,10 +18,10 @@ export function ReaderAppBar({ hasBackButton, ...menuProps }: ReaderAppBarProps)
   const { id, saved, title, url } = menuProps.article;
   const navigation = useNavigation();
   const { articles, shareText } = useServices();
-  const { mutate: toggleSaved } = useMutation({
+  const { mutate: toggleSaved } = useCommand({
     mutationFn: () => articles.setSaved([id], !saved),
   });
-  const { mutate: shareArticle } = useMutation({ mutationFn: () => shareText(`${title}\n${url}`) });
+  const { mutate: shareArticle } = useCommand({ mutationFn: () => shareText(`${title}\n${url}`) });
 
   return (
     <AppBar leading={hasBackButton ? undefined : null}>

@@ -1,5 +1,4 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Check from 'lucide-react-native/icons/check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
@@ -11,15 +10,12 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
-import {
-  type ArticleDetail,
-  deleteManualArticle,
-  setArticlesRead,
-} from '../../database/repositories/articleRepository';
+import type { ArticleDetail } from '../../database/repositories/articleRepository';
 import { useIsCurrentItem } from '../../hooks/useIsCurrentItem';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { useQueueEdits } from '../../hooks/useQueueEdits';
 import { useServices } from '../../hooks/useServices';
+import { useQueueEdits } from '../../queries/queueQueries';
+import { useCommand } from '../../queries/useCommand';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { type MenuItem, OverflowMenu } from '../OverflowMenu';
 import { Sheet } from '../Sheet';
@@ -36,14 +32,14 @@ export function ReaderMenu({ article, isStandardView, onToggleView }: ReaderMenu
   const { id, feed, read, url } = article;
   const navigation = useNavigation();
   const route = useRoute();
-  const { database } = useServices();
+  const { articles, library } = useServices();
   const openLink = useOpenLink();
   const { insertNext } = useQueueEdits();
   const itemRef = { refType: 'article', refId: id } as const;
   const isCurrent = useIsCurrentItem(itemRef);
   const [overlay, setOverlay] = useState<'textSize' | 'tags' | 'deletion' | null>(null);
-  const { mutate: toggleRead } = useMutation({
-    mutationFn: () => setArticlesRead(database, [id], !read),
+  const { mutate: toggleRead } = useCommand({
+    mutationFn: () => articles.setRead([id], !read),
   });
 
   function closeOverlay(): void {
@@ -52,7 +48,7 @@ export function ReaderMenu({ article, isStandardView, onToggleView }: ReaderMenu
 
   async function deleteArticle(): Promise<void> {
     if (route.name === 'Reader') navigation.goBack();
-    await deleteManualArticle(database, id);
+    await library.deleteArticle(id);
   }
 
   const items: (MenuItem | false)[] = [

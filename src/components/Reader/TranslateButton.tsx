@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ArticleDetail } from '../../database/repositories/articleRepository';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 import { formatLanguagePair } from '../../translation/languages';
 import { getLanguageName } from '../../utils/locales';
 import { IconButton } from '../IconButton';
@@ -16,10 +16,10 @@ import { styles } from './TranslateButton.styles';
 export function TranslateButton({ article }: { article: ArticleDetail }): ReactNode {
   const navigation = useNavigation();
   const { notices, translation } = useServices();
-  const { mutate: showOriginal } = useMutation({
+  const { mutate: showOriginal } = useCommand({
     mutationFn: () => translation.showOriginal(article.id),
   });
-  const request = useMutation({
+  const request = useCommand({
     mutationFn: () => translation.showTranslation(article.id),
     onSuccess({ status, languages }) {
       if (status !== 'sameLanguage') return;
@@ -29,7 +29,7 @@ export function TranslateButton({ article }: { article: ArticleDetail }): ReactN
       });
     },
   });
-  const download = useMutation({
+  const download = useCommand({
     mutationFn: translation.downloadModel,
     onMutate: (languages) => notices.showNotice(`Downloading ${formatLanguagePair(languages)}…`),
     onSuccess(isDownloaded) {

@@ -3,6 +3,7 @@ import { type ArticleDocument, buildArticleDocument } from '../../articles/build
 import type { ArticleDetail } from '../../database/repositories/articleRepository';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { buildNarration, type Narration } from '../../narration/buildNarration';
+import { selectNarration } from '../../playback/playbackStore';
 import { selectCurrentArticleId } from './articleSelectors';
 
 interface ArticleText {
@@ -14,7 +15,7 @@ interface ArticleText {
 /** Returns the engine's own text while it narrates `article`, so that the highlight cannot drift. */
 export function useArticleText(article: ArticleDetail): ArticleText {
   const engineNarration = usePlaybackState((state) =>
-    selectCurrentArticleId(state) === article.id ? state.narration : null,
+    selectCurrentArticleId(state) === article.id ? selectNarration(state) : null,
   );
 
   // `article` is also new when its read or saved state changes, which must not rebuild the document.

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { needsExtraction } from '../../articles/buildArticleDocument';
 import type { ArticleDetail } from '../../database/repositories/articleRepository';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
+import { useIsOnline } from '../../queries/useIsOnline';
 
 export interface FullTextState {
   isFetching: boolean;
@@ -16,12 +16,13 @@ export function useFullText(article: ArticleDetail): FullTextState {
   const { articles } = useServices();
   const isOnline = useIsOnline();
   const mutationFn = (): Promise<void> => articles.fetchFullText(article.id);
-  const { mutate: fetchFullText, isIdle, isPending } = useMutation({ mutationFn });
-  const { mutate: retryFetch, isPending: isRetrying } = useMutation({ mutationFn });
+  const { mutate: fetchFullText, isIdle, isPending } = useCommand({ mutationFn });
+  const { mutate: retryFetch, isPending: isRetrying } = useCommand({ mutationFn });
 
   useEffect(() => fetchFullText(), [fetchFullText, isOnline]);
 
-  // With no excerpt to read meanwhile, as after an import, an earlier failure is shown at once.
+  // A failure is hidden while it is retried, unless `article` has no text to show in the meantime,
+  // as after an import.
   const hidesFailure = isRetrying || ((isIdle || isPending) && article.wordCount > 0);
   const isMissing = needsExtraction(article);
   const hasFailed = isMissing && article.extractState === 'failed' && !hidesFailure;

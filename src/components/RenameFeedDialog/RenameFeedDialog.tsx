@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useServices } from '../../hooks/useServices';
-import { renameFeed } from '../../library/naming';
 import type { Feed } from '../../types';
 import { PromptDialog } from '../PromptDialog';
 
@@ -10,14 +9,14 @@ interface RenameFeedDialogProps {
 }
 
 export function RenameFeedDialog({ feed, onClose }: RenameFeedDialogProps): ReactNode {
-  const { database } = useServices();
+  const { library } = useServices();
   return (
     <PromptDialog
       title="Rename source"
       fieldLabel="Name"
       initialValue={feed.title}
       confirmLabel="Rename"
-      onSubmit={(title) => renameFeed(database, feed.id, title)}
+      onSubmit={(title) => library.renameFeed(feed.id, title)}
       onClose={onClose}
     />
   );

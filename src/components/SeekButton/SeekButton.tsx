@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import { SEEK_STEP_SEC } from '../../playback/playbackService';
+import { selectIsAudio } from '../../playback/playbackStore';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -15,7 +16,7 @@ import { styles } from './SeekButton.styles';
 /** Moves by one sentence in a narration, and by a fixed time in an episode. */
 export function SeekButton({ direction }: { direction: 1 | -1 }): ReactNode {
   const { playback } = useServices();
-  const isEpisode = usePlaybackState((state) => state.currentItem?.refType === 'episode');
+  const isEpisode = usePlaybackState(selectIsAudio);
   const isForward = direction === 1;
 
   if (!isEpisode) {

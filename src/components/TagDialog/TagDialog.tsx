@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
-import { saveTag } from '../../library/naming';
 import { ACCENT_COLORS } from '../../theme';
 import type { Tag } from '../../types';
 import { PromptDialog } from '../PromptDialog';
@@ -18,7 +17,7 @@ interface TagDialogProps {
 }
 
 export function TagDialog({ tag, onSaved, onClose }: TagDialogProps): ReactNode {
-  const { database } = useServices();
+  const { tags } = useServices();
   const [selectedColor, setSelectedColor] = useState(tag?.color ?? ACCENT_COLORS.Ochre);
   return (
     <PromptDialog
@@ -26,9 +25,7 @@ export function TagDialog({ tag, onSaved, onClose }: TagDialogProps): ReactNode 
       fieldLabel="Name"
       initialValue={tag?.name}
       confirmLabel={tag ? 'Save' : 'Create'}
-      onSubmit={(name) =>
-        saveTag(database, { id: tag?.id, name, color: selectedColor }).then(onSaved)
-      }
+      onSubmit={(name) => tags.saveTag({ id: tag?.id, name, color: selectedColor }).then(onSaved)}
       onClose={onClose}
     >
       <View role="radiogroup" aria-label="Colour" style={styles.colors}>

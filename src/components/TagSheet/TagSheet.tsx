@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTags } from '../../hooks/useTags';
+import { useTagsQuery } from '../../queries/tagQueries';
 import { ChoiceRow } from '../ChoiceRow';
 import { QueryContent } from '../QueryContent';
 import { Sheet } from '../Sheet';
@@ -20,7 +20,7 @@ export function TagSheet({
   onClose,
   children,
 }: TagSheetProps): ReactNode {
-  const tagsQuery = useTags();
+  const tagsQuery = useTagsQuery();
   return (
     <Sheet title={title} onClose={onClose}>
       <QueryContent query={tagsQuery} skeleton={null}>

@@ -51,7 +51,7 @@ export function ToastHost(): ReactNode {
   const { notices } = useServices();
   const insets = useSafeAreaInsets();
   const [notice, setNotice] = useState<Notice | null>(null);
-  // A sheet has its controls at the bottom of the window.
+  // An open sheet has its controls at the bottom of the window, so the toast moves to the top.
   const position = useHasOpenLayer() ? 'top' : 'bottom';
 
   useEffect(() => notices.subscribe(setNotice), [notices]);

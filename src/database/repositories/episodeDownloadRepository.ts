@@ -1,7 +1,7 @@
 import { eq, getTableColumns, ne, sql } from 'drizzle-orm';
-import type { Episode } from '../../types';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
+import type { Episode } from '../entities';
 import { isUnfinishedItem } from '../queueConditions';
 import { episodeDownloads, episodes } from '../schema';
 

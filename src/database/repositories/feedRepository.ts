@@ -1,8 +1,8 @@
 import { and, eq, ne, not, notExists, notInArray, sql } from 'drizzle-orm';
-import type { Feed } from '../../types';
 import { isProtectedArticle } from '../articleExpressions';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
+import type { Feed } from '../entities';
 import { isInQueue } from '../queueConditions';
 import { articles, episodes, feeds } from '../schema';
 

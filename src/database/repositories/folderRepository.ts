@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
-import type { Folder } from '../../types';
 import type { Database } from '../createDatabase';
+import type { Folder } from '../entities';
 import { folders } from '../schema';
 
 export const MAX_FOLDER_NAME_LENGTH = 60;

@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
-import type { Feed } from '../../types';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
+import type { Feed } from '../entities';
 import { feeds, folders, pendingSubscriptions, pendingUnsubscriptions } from '../schema';
 
 type Unsubscription = typeof pendingUnsubscriptions.$inferSelect;

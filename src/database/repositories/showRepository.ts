@@ -1,6 +1,6 @@
 import { and, desc, eq, max, notInArray, sql } from 'drizzle-orm';
-import type { Feed } from '../../types';
 import type { Database } from '../createDatabase';
+import type { Feed } from '../entities';
 import { episodeDownloads, episodes, feeds, showPrefs } from '../schema';
 import { getFeed } from './feedRepository';
 

@@ -1,6 +1,6 @@
 import { and, desc, eq, ne, not } from 'drizzle-orm';
-import type { Summary } from '../../types';
 import type { Database } from '../createDatabase';
+import type { Summary } from '../entities';
 import { isInQueue } from '../queueConditions';
 import { summaries } from '../schema';
 

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
-import type { SyncAccount } from '../../types';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
+import type { SyncAccount } from '../entities';
 import { articles, type RemoteState, syncAccounts, syncSnapshots } from '../schema';
 import { unlinkArticles } from './articleRepository';
 import { updateFeeds } from './feedRepository';

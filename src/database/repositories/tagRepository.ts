@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import type { Tag } from '../../types';
 import type { Database } from '../createDatabase';
+import type { Tag } from '../entities';
 import { articleTags, tags } from '../schema';
 
 export type TagWithCount = Tag & { articleCount: number };

@@ -2,12 +2,7 @@ import { AxiosError, type AxiosInstance, type AxiosResponse, isAxiosError } from
 import { addHours } from 'date-fns/addHours';
 import { addSeconds } from 'date-fns/addSeconds';
 import { min } from 'date-fns/min';
-import {
-  getRedirectUrl,
-  MAX_REDIRECT_COUNT,
-  PERMANENT_REDIRECT_STATUSES,
-  REDIRECT_STATUSES,
-} from '../../core/followRedirects';
+import { followRedirects, type HttpRequest, isRedirect } from '../../core/followRedirects';
 import type { FeedErrorCode } from '../../database/schema';
 import type { Feed } from '../../types';
 import { FeedError } from '../feedError';
@@ -52,43 +47,32 @@ export async function downloadDocument(
   { validators, timeoutMs = DOWNLOAD_TIMEOUT_MS }: DownloadOptions = {},
 ): Promise<Download> {
   const deadline = Date.now() + timeoutMs;
-  let finalUrl = url;
-  let permanentUrl = url;
-  for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount += 1) {
-    // To axios, a timeout of 0 means none.
-    const options = { validators, timeoutMs: Math.max(deadline - Date.now(), 1) };
-    const response = await sendRequest(httpClient, finalUrl, options);
-    if (!REDIRECT_STATUSES.includes(response.status)) {
-      return { finalUrl, permanentUrl, ...readResponse(response) };
-    }
-    const targetUrl = getRedirectUrl(response, finalUrl);
-    if (!targetUrl) break;
-    if (permanentUrl === finalUrl && PERMANENT_REDIRECT_STATUSES.includes(response.status)) {
-      permanentUrl = targetUrl;
-    }
-    finalUrl = targetUrl;
-  }
-  throw new FeedError('invalidRedirect');
+  const request: HttpRequest = {
+    url,
+    headers: {
+      Accept: ACCEPTED_TYPES,
+      'If-None-Match': validators?.etag,
+      'If-Modified-Since': validators?.lastModified,
+    },
+    responseType: 'arraybuffer',
+    maxContentLength: MAX_FEED_BYTES,
+  };
+  const result = await followRedirects(request, {
+    sendRequest: (nextRequest) => sendRequest(httpClient, nextRequest, deadline),
+  });
+  if (!result || isRedirect(result.response)) throw new FeedError('invalidRedirect');
+  const { response, ...urls } = result;
+  return { ...urls, ...readResponse(response) };
 }
 
 async function sendRequest(
   httpClient: AxiosInstance,
-  url: string,
-  { validators, timeoutMs }: DownloadOptions,
+  request: HttpRequest,
+  deadline: number,
 ): Promise<AxiosResponse<ArrayBuffer>> {
   try {
-    return await httpClient.get(url, {
-      headers: {
-        Accept: ACCEPTED_TYPES,
-        'If-None-Match': validators?.etag,
-        'If-Modified-Since': validators?.lastModified,
-      },
-      responseType: 'arraybuffer',
-      timeout: timeoutMs,
-      maxContentLength: MAX_FEED_BYTES,
-      maxRedirects: 0,
-      validateStatus: null,
-    });
+    // To axios, a timeout of 0 means none.
+    return await httpClient.request({ ...request, timeout: Math.max(deadline - Date.now(), 1) });
   } catch (error) {
     if (!isAxiosError(error)) throw error;
     // The axios error is not kept as the cause because it holds a private feed's login.

@@ -37,7 +37,7 @@ function convertToCdata(text: string): string {
   const html = decodeHTMLStrict(
     text.replaceAll('&lt;', '<').replaceAll('&gt;', '>').replaceAll('&quot;', '"'),
   );
-  // A section cannot contain its terminator, and feedsmith would remove a comment from it.
+  // A CDATA section cannot contain `]]>`, and feedsmith would remove an XML comment from inside it.
   const sections = html.replaceAll(']]>', ']]]]><![CDATA[>').replaceAll('<!--', '<]]><![CDATA[!--');
   return `<![CDATA[${sections}]]>`;
 }

@@ -15,7 +15,8 @@ export function splitXml(xml: string): string[] {
 
   const header = xml.slice(0, itemsStart);
   const footer = xml.slice(itemsEnd);
-  // Repeating long metadata must not multiply the work.
+  // Each batch repeats the feed's metadata, so long metadata requires larger batches to keep the
+  // total size linear.
   const minLength = Math.max(BATCH_LENGTH, header.length + footer.length);
   const documents: string[] = [];
   let batchStart = itemsStart;

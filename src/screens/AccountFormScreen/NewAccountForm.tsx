@@ -14,7 +14,7 @@ export function NewAccountForm(): ReactNode {
   const navigation = useNavigation();
   const { sync } = useServices();
   const [type, setType] = useState<ServiceType | null>(null);
-  // Held here, so that choosing another service keeps the typed text.
+  // The form state lives in this component, so that the typed text survives a change of service.
   const [fields, setFields] = useState({ serverUrl: '', username: '', password: '' });
   if (!type) return <ServicePicker onSelect={setType} />;
 

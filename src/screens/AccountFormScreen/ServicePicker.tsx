@@ -6,10 +6,8 @@ import { ListRow } from '../../components/ListRow';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { Section } from '../../components/Section';
 import { ServiceArtwork } from '../../components/ServiceArtwork';
-import { syncAccounts } from '../../database/schema';
-import { SERVICES, type ServiceType } from '../../sync/serviceTypes';
+import { SERVICE_TYPES, SERVICES, type ServiceType } from '../../sync/serviceTypes';
 
-const SERVICE_TYPES = syncAccounts.type.enumValues;
 const HOSTED_TYPES = SERVICE_TYPES.filter((type) => SERVICES[type].hostedUrl);
 const SELF_HOSTED_TYPES = SERVICE_TYPES.filter((type) => !SERVICES[type].hostedUrl);
 

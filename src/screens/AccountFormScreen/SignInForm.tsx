@@ -5,8 +5,8 @@ import { QueryContent } from '../../components/QueryContent';
 import { RowLayout } from '../../components/RowLayout';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { ServiceArtwork } from '../../components/ServiceArtwork';
-import { useAccounts } from '../../hooks/useAccounts';
 import { useServices } from '../../hooks/useServices';
+import { useAccountsQuery } from '../../queries/accountQueries';
 import { describeLogin } from '../../sync/describeAccount';
 import { SERVICES } from '../../sync/serviceTypes';
 import type { SyncAccount } from '../../types';
@@ -16,7 +16,7 @@ import { CredentialsForm } from './CredentialsForm';
 export function SignInForm({ accountId }: { accountId: number }): ReactNode {
   const navigation = useNavigation();
   const { sync } = useServices();
-  const accountsQuery = useAccounts();
+  const accountsQuery = useAccountsQuery();
   const [password, setPassword] = useState('');
 
   function renderForm(accounts: SyncAccount[]): ReactNode {

@@ -1,7 +1,8 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { z } from 'zod';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 import { type CredentialFields, type Credentials, parseCredentials } from '../../sync/credentials';
 import type { ServiceType } from '../../sync/serviceTypes';
 
@@ -27,7 +28,7 @@ export function useCredentialsForm(
   const [hasAttempted, setHasAttempted] = useState(false);
   const [confirmedHttpUrl, setConfirmedHttpUrl] = useState<string | null>(null);
   const [unconfirmedAction, setUnconfirmedAction] = useState<FormAction | null>(null);
-  const request: CredentialsFormState['request'] = useMutation({
+  const request: CredentialsFormState['request'] = useCommand({
     mutationFn: ({ action, credentials }) =>
       action === 'test' ? sync.testCredentials(credentials) : submitCredentials(credentials),
     meta: { rendersError: true },

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
@@ -7,10 +6,9 @@ import { Card } from '../../components/Card';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { RowLayout } from '../../components/RowLayout';
 import { ServiceArtwork } from '../../components/ServiceArtwork';
-import { countOutboxChanges } from '../../database/repositories/outboxRepository';
-import { outboxChanges } from '../../database/schema';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useServices } from '../../hooks/useServices';
+import { useOutboxCountQuery } from '../../queries/accountQueries';
+import { useCommand } from '../../queries/useCommand';
 import { describeLogin } from '../../sync/describeAccount';
 import { SERVICES } from '../../sync/serviceTypes';
 import type { SyncAccount } from '../../types';
@@ -21,12 +19,8 @@ export function AccountCard({ account }: { account: SyncAccount }): ReactNode {
   const { navigate } = useNavigation();
   const { sync } = useServices();
   const [isRemoving, setIsRemoving] = useState(false);
-  const manualSync = useMutation({ mutationFn: () => sync.syncAccount(account) });
-  const { data: outboxCount = 0 } = useDatabaseQuery({
-    key: ['outboxCount', account.id],
-    tables: [outboxChanges],
-    query: (database) => countOutboxChanges(database, account.id),
-  });
+  const manualSync = useCommand({ mutationFn: () => sync.syncAccount(account) });
+  const { data: outboxCount = 0 } = useOutboxCountQuery(account.id);
   const { name } = SERVICES[account.type];
   const openSignIn = (): void => navigate('AccountForm', { accountId: account.id });
   const menuItems = [

@@ -9,13 +9,13 @@ import { LockedRow } from '../../components/LockedRow';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
-import { useAccounts } from '../../hooks/useAccounts';
 import { useIsProUnlocked } from '../../hooks/useIsProUnlocked';
+import { useAccountsQuery } from '../../queries/accountQueries';
 import type { ScreenProps } from '../../types';
 import { AccountCard } from './AccountCard';
 
 export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>): ReactNode {
-  const accountsQuery = useAccounts();
+  const accountsQuery = useAccountsQuery();
   const isProUnlocked = useIsProUnlocked();
   const openForm = (): void => navigation.navigate('AccountForm');
 

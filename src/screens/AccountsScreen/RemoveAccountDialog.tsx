@@ -19,14 +19,14 @@ export function RemoveAccountDialog({
   outboxCount,
   onClose,
 }: RemoveAccountDialogProps): ReactNode {
-  const { sync } = useServices();
+  const { library } = useServices();
   const [keepsFeeds, setKeepsFeeds] = useState(true);
   return (
     <ConfirmDialog
       title={`Remove ${SERVICES[account.type].name}?`}
       message="Nothing changes on the service. Stories that you saved, tagged or added to your Playlist stay here."
       confirmLabel="Remove"
-      onConfirm={() => sync.removeAccount(account, { keepsFeeds })}
+      onConfirm={() => library.removeAccount(account, { keepsFeeds })}
       onClose={onClose}
     >
       {outboxCount > 0 && (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { getStringAsync } from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import X from 'lucide-react-native/icons/x';
@@ -7,9 +6,10 @@ import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
-import { useFeedPreview } from '../../hooks/useFeedPreview';
 import { useOpenFeed } from '../../hooks/useOpenFeed';
 import { useServices } from '../../hooks/useServices';
+import { useFeedPreviewQuery } from '../../queries/feedQueries';
+import { useCommand } from '../../queries/useCommand';
 import type { Feed } from '../../types';
 import { getUserMessage } from '../../utils/userError';
 import { FeedPreviewSheet } from './FeedPreviewSheet';
@@ -29,8 +29,8 @@ export function AddressForm({ submitLabel, ...fieldProps }: AddressFormProps): R
   const openFeed = useOpenFeed();
   const [address, setAddress] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const preview = useFeedPreview(isSubmitted ? address : null);
-  const { mutate: pasteAddress } = useMutation({
+  const preview = useFeedPreviewQuery(isSubmitted ? address : null);
+  const { mutate: pasteAddress } = useCommand({
     mutationFn: () => getStringAsync(),
     onSuccess: changeAddress,
   });
@@ -52,7 +52,7 @@ export function AddressForm({ submitLabel, ...fieldProps }: AddressFormProps): R
 
   function handleSubscription(feed: Feed): void {
     notices.showNotice(`Subscribed to ${feed.title}`);
-    // Home lists no episodes, so going back would show nothing new.
+    // Home lists no episodes, so a podcast opens its own screen instead of going back.
     if (feed.kind === 'podcast') openFeed(feed);
     else navigation.goBack();
   }

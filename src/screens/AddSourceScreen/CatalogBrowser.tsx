@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { CategoryChips } from '../../components/CategoryChips';
-import { useCatalogCategories, usePopularEntries } from '../../hooks/useCatalog';
+import { useCatalogCategoriesQuery, usePopularEntriesQuery } from '../../queries/catalogQueries';
 import { CatalogList } from './CatalogList';
 
 const ERROR_TITLES = { site: 'Search is unavailable', topic: 'Topics are unavailable' };
@@ -8,8 +8,8 @@ const ERROR_TITLES = { site: 'Search is unavailable', topic: 'Topics are unavail
 /** The catalog's most popular entries of `kind`, overall or in a chosen category. */
 export function CatalogBrowser({ kind }: { kind: 'site' | 'topic' }): ReactNode {
   const [selectedCategory, setSelectedCategory] = useState<string | null>(null);
-  const categories = useCatalogCategories(kind);
-  const entries = usePopularEntries(kind, selectedCategory);
+  const categories = useCatalogCategoriesQuery(kind);
+  const entries = usePopularEntriesQuery(kind, selectedCategory);
   return (
     <>
       {categories.data && (

@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { type CatalogEntry, getCatalogArtworkUrl } from '../../api/catalogApi';
+import type { CatalogEntry } from '../../api/catalogApi';
 import { Card } from '../../components/Card';
 import { CatalogError } from '../../components/CatalogError';
 import { ListSkeleton } from '../../components/ListSkeleton';
-import { useServices } from '../../hooks/useServices';
+import { useCatalogArtworkLookup } from '../../queries/catalogQueries';
 import { joinMetadata } from '../../utils/formatting';
 import { getDisplayHost } from '../../utils/urls';
 import { type Suggestion, SuggestionList } from './SuggestionList';
@@ -16,7 +16,7 @@ interface CatalogListProps {
   onRetry?: () => unknown;
 }
 
-function buildSuggestion(entry: CatalogEntry, serverUrl: string | null): Suggestion {
+function buildSuggestion(entry: CatalogEntry, artworkUrl: string | null): Suggestion {
   const isPodcast = entry.kind === 'podcast';
   const origin = isPodcast ? 'Podcast' : getDisplayHost(entry.siteUrl ?? entry.feedUrl);
   return {
@@ -25,13 +25,13 @@ function buildSuggestion(entry: CatalogEntry, serverUrl: string | null): Suggest
     title: entry.title,
     subtitle: joinMetadata(origin, entry.category),
     // The image in a site's feed is usually a wide banner, which a square would crop.
-    imageUrl: isPodcast ? getCatalogArtworkUrl(serverUrl, entry.id) : null,
+    imageUrl: isPodcast ? artworkUrl : null,
     isTopic: entry.kind === 'topic',
   };
 }
 
 export function CatalogList({ entries, errorTitle, onRetry }: CatalogListProps): ReactNode {
-  const serverUrl = useServices().getServerUrl();
+  const getArtworkUrl = useCatalogArtworkLookup();
   if (entries.isPending) {
     return (
       <Card>
@@ -49,6 +49,8 @@ export function CatalogList({ entries, errorTitle, onRetry }: CatalogListProps):
   }
   if (entries.data.length === 0) return null;
   return (
-    <SuggestionList suggestions={entries.data.map((entry) => buildSuggestion(entry, serverUrl))} />
+    <SuggestionList
+      suggestions={entries.data.map((entry) => buildSuggestion(entry, getArtworkUrl(entry.id)))}
+    />
   );
 }

@@ -1,14 +1,14 @@
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
-import { useFeedPreview } from '../../hooks/useFeedPreview';
+import { useFeedPreviewQuery } from '../../queries/feedQueries';
 import { getDisplayHost } from '../../utils/urls';
 import { getUserMessage } from '../../utils/userError';
 import { SuggestionList } from './SuggestionList';
 
 /** The feed at a search query that is itself an address. It needs no catalog. */
 export function DiscoveredFeed({ address }: { address: string }): ReactNode {
-  const preview = useFeedPreview(address);
+  const preview = useFeedPreviewQuery(address);
   if (!preview.isSuccess) {
     const detail = preview.isError ? getUserMessage(preview.error) : 'Looking for a feed…';
     return <Banner icon={Globe} title={address} detail={detail} />;

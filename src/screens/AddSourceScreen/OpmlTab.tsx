@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import FileUp from 'lucide-react-native/icons/file-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { summarizeImport } from '../../feeds/importOpml';
 import { readOpmlFile } from '../../feeds/parseOpml';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 import { getUserMessage, UserError } from '../../utils/userError';
 import { OpmlPreview } from './OpmlPreview';
 import { OpmlProgress } from './OpmlProgress';
@@ -17,13 +17,13 @@ export function OpmlTab(): ReactNode {
   const { feeds, fileExchange, notices } = useServices();
   const navigation = useNavigation();
   const progress = useStore(feeds.importStore, (state) => state.progress);
-  const fileImport = useMutation({
+  const fileImport = useCommand({
     mutationFn: feeds.importOpml,
     onSuccess(report) {
       if (!navigation.isFocused()) notices.showNotice(summarizeImport(report));
     },
   });
-  const selection = useMutation({
+  const selection = useCommand({
     async mutationFn() {
       const file = await fileExchange.pickFile();
       if (!file) return null;

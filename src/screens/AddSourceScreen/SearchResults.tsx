@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { useAddByUrlAction } from '../../hooks/useAddByUrlAction';
-import { useCatalogSearch } from '../../hooks/useCatalog';
+import { useCatalogSearchQuery } from '../../queries/catalogQueries';
 import { CatalogList } from './CatalogList';
 import { DiscoveredFeed } from './DiscoveredFeed';
 
@@ -10,7 +10,7 @@ const ADDRESS_PATTERN = /^(?:https?:\/\/\S+|[^\s/]+(?:\.\p{L}{2,}|:\d+)(?:\/\S*)
 
 export function SearchResults({ query }: { query: string }): ReactNode {
   const addByUrlAction = useAddByUrlAction();
-  const entries = useCatalogSearch(query);
+  const entries = useCatalogSearchQuery(query);
   const isAddress = ADDRESS_PATTERN.test(query);
   return (
     <>

@@ -7,7 +7,7 @@ import { IconLabel } from '../../components/IconLabel';
 import { ListRow } from '../../components/ListRow';
 import { useOpenFeed } from '../../hooks/useOpenFeed';
 import { useServices } from '../../hooks/useServices';
-import { useSubscribedFeedLookup } from '../../hooks/useSubscribedFeedLookup';
+import { useSubscribedFeedLookup } from '../../queries/feedQueries';
 import type { Feed } from '../../types';
 import { FeedPreviewSheet } from './FeedPreviewSheet';
 

@@ -6,12 +6,12 @@ import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { useProvidersWithKey } from '../../hooks/useProviders';
+import { useProvidersWithKeyQuery } from '../../queries/providerQueries';
 import { PROVIDER_IDS } from '../../summaries/providers';
 import { ProviderRow } from './ProviderRow';
 
 export function AiKeysScreen(): ReactNode {
-  const providersQuery = useProvidersWithKey();
+  const providersQuery = useProvidersWithKeyQuery();
   return (
     <Screen>
       <AppBar title="AI keys" />

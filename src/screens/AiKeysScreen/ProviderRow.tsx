@@ -5,9 +5,8 @@ import { Artwork } from '../../components/Artwork';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { PromptDialog } from '../../components/PromptDialog';
-import { useReloadProvider } from '../../hooks/useProviders';
 import { useServices } from '../../hooks/useServices';
-import { saveProviderKey } from '../../summaries/providerKeys';
+import { useReloadProvider } from '../../queries/providerQueries';
 import { PROVIDER_NAMES } from '../../summaries/providers';
 import { SavedKeyRow } from './SavedKeyRow';
 
@@ -17,7 +16,7 @@ interface ProviderRowProps {
 }
 
 export function ProviderRow({ provider, hasKey }: ProviderRowProps): ReactNode {
-  const { secretStore } = useServices();
+  const { summaries } = useServices();
   const reloadProvider = useReloadProvider();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const name = PROVIDER_NAMES[provider];
@@ -28,7 +27,7 @@ export function ProviderRow({ provider, hasKey }: ProviderRowProps): ReactNode {
   };
 
   async function saveKey(input: string): Promise<void> {
-    await saveProviderKey(secretStore, provider, input);
+    await summaries.saveKey(provider, input);
     await reloadProvider(provider);
   }
 

@@ -6,10 +6,9 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import type { RowLayoutProps } from '../../components/RowLayout';
-import { useProviderModels, useReloadProvider } from '../../hooks/useProviders';
 import { useServices } from '../../hooks/useServices';
+import { useProviderModelsQuery, useReloadProvider } from '../../queries/providerQueries';
 import { ProviderError } from '../../summaries/providerError';
-import { deleteProviderKey } from '../../summaries/providerKeys';
 import { formatCount, joinMetadata } from '../../utils/formatting';
 import { getUserMessage } from '../../utils/userError';
 
@@ -34,13 +33,13 @@ function describeKey({
 }
 
 export function SavedKeyRow({ provider, ...rowProps }: SavedKeyRowProps): ReactNode {
-  const { secretStore } = useServices();
-  const modelsQuery = useProviderModels(provider);
+  const { summaries } = useServices();
+  const modelsQuery = useProviderModelsQuery(provider);
   const reloadProvider = useReloadProvider();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   async function removeKey(): Promise<void> {
-    await deleteProviderKey(secretStore, provider);
+    await summaries.deleteKey(provider);
     await reloadProvider(provider);
   }
 

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
@@ -6,10 +5,11 @@ import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 
 export function ExportSection(): ReactNode {
   const { backup } = useServices();
-  const exportRequest = useMutation({ mutationFn: backup.exportBackup });
+  const exportRequest = useCommand({ mutationFn: backup.exportBackup });
   return (
     <Section
       title="Backup"

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
@@ -9,14 +8,15 @@ import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 import { getUserMessage } from '../../utils/userError';
 import { RestoreDialog } from './RestoreDialog';
 
 export function RestoreSection(): ReactNode {
   const { backup, notices } = useServices();
   const [progress, setProgress] = useState(0);
-  const selection = useMutation({ mutationFn: backup.pickBackup, meta: { rendersError: true } });
-  const restore = useMutation({
+  const selection = useCommand({ mutationFn: backup.pickBackup, meta: { rendersError: true } });
+  const restore = useCommand({
     mutationFn: (pickedBackup: ValidatedBackup) => backup.restoreBackup(pickedBackup, setProgress),
     onSuccess: () => notices.showNotice('Backup restored'),
     onSettled: selection.reset,

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
@@ -6,12 +5,10 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { ServiceArtwork } from '../../components/ServiceArtwork';
-import { getPendingSubscription } from '../../database/repositories/pendingSubscriptionRepository';
-import { pendingSubscriptions, syncAccounts } from '../../database/schema';
-import { useAccounts } from '../../hooks/useAccounts';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useServices } from '../../hooks/useServices';
 import { useUnlockedAccounts } from '../../hooks/useUnlockedAccounts';
+import { useAccountsQuery, usePendingSubscriptionQuery } from '../../queries/accountQueries';
+import { useCommand } from '../../queries/useCommand';
 import { describeLogin } from '../../sync/describeAccount';
 import { SERVICES } from '../../sync/serviceTypes';
 import type { Feed } from '../../types';
@@ -20,17 +17,13 @@ import { FeedAccountRow } from './FeedAccountRow';
 /** Names the account that syncs `feed`, or offers those that could. Empty without either. */
 export function FeedAccountSection({ feed }: { feed: Feed }): ReactNode {
   const { sync } = useServices();
-  const { data: pendingSubscription } = useDatabaseQuery({
-    key: ['pendingSubscription', feed.id],
-    tables: [pendingSubscriptions, syncAccounts],
-    query: (database) => getPendingSubscription(database, feed.id),
-  });
+  const { data: pendingSubscription } = usePendingSubscriptionQuery(feed.id);
   const ownerId = feed.accountId ?? pendingSubscription?.accountId;
-  const owner = useAccounts().data?.find(({ id }) => id === ownerId);
+  const owner = useAccountsQuery().data?.find(({ id }) => id === ownerId);
   const candidates = useUnlockedAccounts().filter(
     ({ type }) => SERVICES[type].canEditSubscriptions,
   );
-  const addition = useMutation({
+  const addition = useCommand({
     mutationFn: (accountId: number) => sync.addFeedToAccount(feed.id, accountId),
   });
 

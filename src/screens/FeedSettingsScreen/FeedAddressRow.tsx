@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
@@ -6,13 +5,14 @@ import type { ReactNode } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { RowLayout } from '../../components/RowLayout';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 import { hasLogin, removeLogins } from '../../utils/urlLogins';
 
 /** Shows and copies `url` without a private feed's login. */
 export function FeedAddressRow({ url }: { url: string }): ReactNode {
   const { notices } = useServices();
   const publicUrl = removeLogins(url);
-  const { mutate: copyAddress } = useMutation({
+  const { mutate: copyAddress } = useCommand({
     mutationFn: () => setStringAsync(publicUrl),
     onSuccess: () => notices.showNotice('Address copied'),
   });

@@ -10,12 +10,12 @@ import { RenameFeedDialog } from '../../components/RenameFeedDialog';
 import { RowLayout } from '../../components/RowLayout';
 import { describeFeedError } from '../../feeds/feedError';
 import { isSyntheticUrl } from '../../feeds/syntheticUrls';
-import { useFolders } from '../../hooks/useFolders';
+import { useFoldersQuery } from '../../queries/folderQueries';
 import type { Feed } from '../../types';
 import { FeedAddressRow } from './FeedAddressRow';
 
 export function FeedDetailsCard({ feed }: { feed: Feed }): ReactNode {
-  const folder = useFolders().data?.find(({ id }) => id === feed.folderId);
+  const folder = useFoldersQuery().data?.find(({ id }) => id === feed.folderId);
   const [openDialog, setOpenDialog] = useState<'rename' | 'move' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
 

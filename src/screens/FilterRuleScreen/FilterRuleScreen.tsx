@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { AppBar } from '../../components/AppBar';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
-import { useFilterRules } from '../../hooks/useFilterRules';
+import { useFilterRulesQuery } from '../../queries/filterRuleQueries';
 import type { ScreenProps } from '../../types';
 import { RuleForm } from './RuleForm';
 
@@ -10,7 +10,7 @@ const NEW_RULE = { field: 'title', op: 'contains', value: '', action: 'hide' } a
 
 export function FilterRuleScreen({ route }: ScreenProps<'FilterRule'>): ReactNode {
   const { feedId, ruleId } = route.params;
-  const rulesQuery = useFilterRules(feedId);
+  const rulesQuery = useFilterRulesQuery(feedId);
   return (
     <Screen>
       {!rulesQuery.isSuccess && <AppBar />}

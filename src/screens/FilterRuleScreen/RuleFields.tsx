@@ -3,27 +3,13 @@ import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import type { FilterRuleDraft } from '../../database/repositories/filterRuleRepository';
-import { filterRules } from '../../database/schema';
-import { ACTION_LABELS, FIELD_LABELS, OPERATOR_LABELS } from '../../filters/ruleLabels';
+import { ACTION_OPTIONS, FIELD_OPTIONS, OPERATOR_OPTIONS } from '../../filters/ruleLabels';
 
 interface RuleFieldsProps {
   rule: FilterRuleDraft;
   errorMessage: string | null;
   onChange: (changes: Partial<FilterRuleDraft>) => void;
 }
-
-const FIELD_SEGMENTS = filterRules.field.enumValues.map((value) => ({
-  value,
-  label: FIELD_LABELS[value],
-}));
-const OPERATOR_SEGMENTS = filterRules.op.enumValues.map((value) => ({
-  value,
-  label: OPERATOR_LABELS[value],
-}));
-const ACTION_SEGMENTS = filterRules.action.enumValues.map((value) => ({
-  value,
-  label: ACTION_LABELS[value],
-}));
 
 const ACTION_NOTES = {
   hide: 'Hidden stories return if you delete the rule.',
@@ -43,12 +29,12 @@ export function RuleFields({ rule, errorMessage, onChange }: RuleFieldsProps): R
     <>
       <Section title="If a story’s">
         <SegmentedControl
-          segments={FIELD_SEGMENTS}
+          segments={FIELD_OPTIONS}
           value={rule.field}
           onChange={(field) => onChange({ field })}
         />
         <SegmentedControl
-          segments={OPERATOR_SEGMENTS}
+          segments={OPERATOR_OPTIONS}
           value={rule.op}
           onChange={(op) => onChange({ op })}
         />
@@ -66,7 +52,7 @@ export function RuleFields({ rule, errorMessage, onChange }: RuleFieldsProps): R
       />
       <Section title="Then" note={ACTION_NOTES[rule.action]}>
         <SegmentedControl
-          segments={ACTION_SEGMENTS}
+          segments={ACTION_OPTIONS}
           value={rule.action}
           onChange={(action) => onChange({ action })}
         />

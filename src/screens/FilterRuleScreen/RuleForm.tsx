@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
@@ -13,6 +12,7 @@ import { validateCondition } from '../../filters/validateCondition';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsProUnlocked } from '../../hooks/useIsProUnlocked';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 import { RuleFields } from './RuleFields';
 import { styles } from './RuleForm.styles';
 import { RulePreview } from './RulePreview';
@@ -27,7 +27,7 @@ export function RuleForm({ initialRule }: { initialRule: FilterRuleDraft }): Rea
   const [isSubmitted, setIsSubmitted] = useState(false);
   const debouncedRule = useDebouncedValue(rule, PREVIEW_DELAY_MS);
   const errorMessage = validateCondition(debouncedRule);
-  const save = useMutation({ mutationFn: () => filters.saveRule(rule) });
+  const save = useCommand({ mutationFn: () => filters.saveRule(rule) });
 
   // An effect, so that `DiscardGuard` is inactive by the time the screen closes.
   useEffect(() => {

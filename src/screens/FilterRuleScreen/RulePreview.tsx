@@ -5,9 +5,8 @@ import { QueryContent } from '../../components/QueryContent';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import type { FilterRuleDraft } from '../../database/repositories/filterRuleRepository';
-import { articles } from '../../database/schema';
-import { type FilterPreview, previewCondition } from '../../filters/previewCondition';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import type { FilterPreview } from '../../filters/previewCondition';
+import { useRulePreviewQuery } from '../../queries/filterRuleQueries';
 import { formatCount, formatDay, joinMetadata } from '../../utils/formatting';
 import { styles } from './RulePreview.styles';
 
@@ -22,12 +21,7 @@ function describePreview(preview: FilterPreview | null): string {
 
 /** `rule` is null while it is invalid. */
 export function RulePreview({ rule }: { rule: FilterRuleDraft | null }): ReactNode {
-  const previewQuery = useDatabaseQuery({
-    key: ['filterPreview', rule],
-    tables: [articles],
-    query: async (database) => rule && previewCondition(database, rule.feedId, rule),
-    keepsPreviousResult: true,
-  });
+  const previewQuery = useRulePreviewQuery(rule);
   const matches = previewQuery.data?.matches ?? [];
   const unlistedCount = matches.length - MAX_LISTED_MATCH_COUNT;
 

@@ -6,9 +6,9 @@ import { QueryContent } from '../../components/QueryContent';
 import { RefreshControl } from '../../components/RefreshControl';
 import type { ArticleListItem } from '../../database/repositories/articleRepository';
 import { useNextPageLoader } from '../../hooks/useNextPageLoader';
+import type { ArticleListQuery } from '../../queries/articleQueries';
 import { useStyles } from './HomeScreen.styles';
 import { ProBanner } from './ProBanner';
-import type { ArticleListQuery } from './useArticleList';
 
 interface ArticleListProps {
   query: ArticleListQuery;

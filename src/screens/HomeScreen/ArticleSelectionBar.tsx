@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Check from 'lucide-react-native/icons/check';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { SelectionBar } from '../../components/SelectionBar';
-import { setArticlesRead } from '../../database/repositories/articleRepository';
-import { useQueueArticles } from '../../hooks/useQueueArticles';
 import { useServices } from '../../hooks/useServices';
+import { useAppendArticlesToQueue } from '../../queries/queueQueries';
+import { useCommand } from '../../queries/useCommand';
 
 interface ArticleSelectionBarProps {
   articleIds: number[];
@@ -16,14 +15,14 @@ interface ArticleSelectionBarProps {
 }
 
 export function ArticleSelectionBar({ articleIds, onClose }: ArticleSelectionBarProps): ReactNode {
-  const { database, articles } = useServices();
+  const { articles } = useServices();
   const navigation = useNavigation();
-  const queueArticles = useQueueArticles();
-  const { mutate: markSelectedRead } = useMutation({
-    mutationFn: () => setArticlesRead(database, articleIds, true),
+  const queueArticles = useAppendArticlesToQueue();
+  const { mutate: markSelectedRead } = useCommand({
+    mutationFn: () => articles.setRead(articleIds, true),
     onSuccess: onClose,
   });
-  const { mutate: saveSelected } = useMutation({
+  const { mutate: saveSelected } = useCommand({
     mutationFn: () => articles.setSaved(articleIds, true),
     onSuccess: onClose,
   });

@@ -3,16 +3,17 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Artwork } from '../../components/Artwork';
 import { Chip } from '../../components/Chip';
+import { QueryErrorBanner } from '../../components/QueryErrorBanner';
 import { TagSheet } from '../../components/TagSheet';
 import type { ArticleFilter } from '../../database/repositories/articleRepository';
-import { useFolders } from '../../hooks/useFolders';
-import { useTags } from '../../hooks/useTags';
+import { useArticleFeedsQuery } from '../../queries/feedQueries';
+import { useFoldersQuery } from '../../queries/folderQueries';
+import { useTagsQuery } from '../../queries/tagQueries';
 import { ChipScrollView } from './ChipScrollView';
 import { useStyles } from './HomeScreen.styles';
 import { isNarrowedFilter } from './isNarrowedFilter';
 import { OptionChip } from './OptionChip';
 import { RefreshProgress } from './RefreshProgress';
-import { useFeedOptions } from './useFeedOptions';
 
 interface FilterChipsProps {
   filter: ArticleFilter;
@@ -27,9 +28,9 @@ const VIEWS = [
 
 export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
   const styles = useStyles();
-  const folders = useFolders().data ?? [];
-  const feeds = useFeedOptions().data ?? [];
-  const tags = useTags().data ?? [];
+  const queries = [useFoldersQuery(), useArticleFeedsQuery(), useTagsQuery()] as const;
+  const [{ data: folders = [] }, { data: feeds = [] }, { data: tags = [] }] = queries;
+  const failedQuery = queries.find((query) => query.isError);
   const [isChoosingTags, setIsChoosingTags] = useState(false);
   const { tagIds = [] } = filter;
 
@@ -78,6 +79,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
           />
         )}
       </ChipScrollView>
+      {failedQuery && <QueryErrorBanner title="Some filters didn’t load" query={failedQuery} />}
       <RefreshProgress />
       {isChoosingTags && (
         <TagSheet

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { impactAsync } from 'expo-haptics';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkX from 'lucide-react-native/icons/bookmark-x';
@@ -8,13 +7,11 @@ import { memo, type ReactNode } from 'react';
 import { ArticleRow } from '../../components/ArticleRow';
 import { SelectionMark } from '../../components/SelectionMark';
 import { SwipeableRow } from '../../components/SwipeableRow';
-import {
-  type ArticleListItem,
-  setArticlesRead,
-} from '../../database/repositories/articleRepository';
+import type { ArticleListItem } from '../../database/repositories/articleRepository';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
-import { useQueueArticles } from '../../hooks/useQueueArticles';
 import { useServices } from '../../hooks/useServices';
+import { useAppendArticlesToQueue } from '../../queries/queueQueries';
+import { useCommand } from '../../queries/useCommand';
 
 interface HomeArticleRowProps {
   article: ArticleListItem;
@@ -29,13 +26,13 @@ export const HomeArticleRow = memo(function HomeArticleRow({
   selection,
   onOpen,
 }: HomeArticleRowProps): ReactNode {
-  const { database, articles } = useServices();
+  const { articles } = useServices();
   const { id, read, saved } = article;
-  const queueArticles = useQueueArticles();
-  const { mutate: toggleRead } = useMutation({
-    mutationFn: () => setArticlesRead(database, [id], !read),
+  const queueArticles = useAppendArticlesToQueue();
+  const { mutate: toggleRead } = useCommand({
+    mutationFn: () => articles.setRead([id], !read),
   });
-  const { mutate: toggleSaved } = useMutation({
+  const { mutate: toggleSaved } = useCommand({
     mutationFn: () => articles.setSaved([id], !saved),
   });
 

@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../queries/useIsOnline';
 import { useStyles } from './HomeScreen.styles';
 import { SignInBanner } from './SignInBanner';
 

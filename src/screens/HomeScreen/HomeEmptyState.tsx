@@ -6,8 +6,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import type { ArticleFilter } from '../../database/repositories/articleRepository';
+import { useIsLibraryEmpty } from '../../queries/articleQueries';
 import { isNarrowedFilter } from './isNarrowedFilter';
-import { useIsLibraryEmpty } from './useIsLibraryEmpty';
 
 interface HomeEmptyStateProps {
   filter: ArticleFilter;

@@ -1,23 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import Play from 'lucide-react-native/icons/play';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { TabHeader } from '../../components/TabHeader';
-import {
-  ARTICLE_LIST_TABLES,
-  type ArticleFilter,
-  countArticles,
-} from '../../database/repositories/articleRepository';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { useServices } from '../../hooks/useServices';
-import { listPlayableArticles } from '../../queue/listPlayableArticles';
+import { useArticleCountQuery, useIsLibraryEmpty } from '../../queries/articleQueries';
+import { useCommand } from '../../queries/useCommand';
 import { formatCount } from '../../utils/formatting';
 import { UserError } from '../../utils/userError';
 import { HomeMenu, type HomeMenuProps } from './HomeMenu';
-import { useIsLibraryEmpty } from './useIsLibraryEmpty';
 
 function describeCount(count: number, view: ArticleFilter['view']): string {
   return view === 'all' ? formatCount(count, 'story', 'stories') : formatCount(count, view, view);
@@ -25,18 +19,14 @@ function describeCount(count: number, view: ArticleFilter['view']): string {
 
 export function HomeHeader(props: HomeMenuProps): ReactNode {
   const { filter, hasArticles } = props;
-  const { database, playback } = useServices();
+  const { playback, queue } = useServices();
   const navigation = useNavigation();
   const isLibraryEmpty = useIsLibraryEmpty();
-  const { data: subtitle } = useDatabaseQuery({
-    key: ['articleCount', filter],
-    tables: ARTICLE_LIST_TABLES,
-    query: async () => describeCount(await countArticles(database, filter), filter.view),
-    keepsPreviousResult: true,
-  });
-  const { mutate: playAll } = useMutation({
+  const { data: total } = useArticleCountQuery(filter);
+  const subtitle = total && describeCount(total.count, total.view);
+  const { mutate: playAll } = useCommand({
     async mutationFn() {
-      const refs = await listPlayableArticles(database, filter);
+      const refs = await queue.listPlayableArticles(filter);
       if (refs.length === 0) throw new UserError('Nothing here to read aloud');
       await playback.playItems(refs);
     },

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useState } from 'react';
-import { markAllRead } from '../../articles/markAllRead';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 import { ImportArticleDialog } from './ImportArticleDialog';
 
 export interface HomeMenuProps {
@@ -29,11 +28,11 @@ export function HomeMenu({
   onSelect,
   onImported,
 }: HomeMenuProps): ReactNode {
-  const services = useServices();
+  const { articles } = useServices();
   const navigation = useNavigation();
   const [isImporting, setIsImporting] = useState(false);
-  const { mutate: markListRead } = useMutation({
-    mutationFn: () => markAllRead(services, filter),
+  const { mutate: markListRead } = useCommand({
+    mutationFn: () => articles.markAllRead(filter),
     onSuccess: onMarkedAllRead,
   });
   const isDisabled = !hasArticles;

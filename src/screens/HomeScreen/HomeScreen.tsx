@@ -5,6 +5,7 @@ import type { ArticleFilter } from '../../database/repositories/articleRepositor
 import { useLibraryRefresh } from '../../hooks/useLibraryRefresh';
 import { useMultiSelection } from '../../hooks/useMultiSelection';
 import { useOpenArticle } from '../../hooks/useOpenArticle';
+import { useArticleListQuery, useIsLibraryEmpty } from '../../queries/articleQueries';
 import { ArticleList } from './ArticleList';
 import { ArticleSelectionBar } from './ArticleSelectionBar';
 import { FilterChips } from './FilterChips';
@@ -12,14 +13,12 @@ import { HomeArticleRow } from './HomeArticleRow';
 import { HomeBanners } from './HomeBanners';
 import { HomeEmptyState } from './HomeEmptyState';
 import { HomeHeader } from './HomeHeader';
-import { useArticleList } from './useArticleList';
 import { useHomeFilter } from './useHomeFilter';
-import { useIsLibraryEmpty } from './useIsLibraryEmpty';
 
 export function HomeScreen(): ReactNode {
   const [filter, setFilter] = useHomeFilter();
   const [loadedAt, setLoadedAt] = useState(() => new Date());
-  const listQuery = useArticleList(filter, loadedAt);
+  const listQuery = useArticleListQuery(filter, loadedAt);
   const isLibraryEmpty = useIsLibraryEmpty();
   const selection = useMultiSelection();
   const { paneArticleId, openArticle } = useOpenArticle();

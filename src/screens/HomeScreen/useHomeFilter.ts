@@ -1,9 +1,7 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
-import { removeDeletedCriteria } from '../../articles/removeDeletedCriteria';
 import type { ArticleFilter } from '../../database/repositories/articleRepository';
-import { feeds, folders, tags } from '../../database/schema';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useValidFilterQuery } from '../../queries/articleQueries';
 import type { TabParams } from '../../types';
 
 const DEFAULT_FILTER: ArticleFilter = { view: 'unread' };
@@ -12,10 +10,6 @@ const DEFAULT_FILTER: ArticleFilter = { view: 'unread' };
 export function useHomeFilter(): [ArticleFilter, (filter: ArticleFilter) => void] {
   const navigation = useNavigation<BottomTabNavigationProp<TabParams, 'Home'>>();
   const requestedFilter = useRoute<RouteProp<TabParams, 'Home'>>().params?.filter ?? DEFAULT_FILTER;
-  const { data: filter = requestedFilter } = useDatabaseQuery({
-    key: ['homeFilter', requestedFilter],
-    tables: [folders, feeds, tags],
-    query: (database) => removeDeletedCriteria(database, requestedFilter),
-  });
+  const { data: filter = requestedFilter } = useValidFilterQuery(requestedFilter);
   return [filter, (nextFilter) => navigation.setParams({ filter: nextFilter })];
 }

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { Card } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
@@ -7,25 +6,26 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
-import { planCommute, sumDurations } from '../../queue/planCommute';
+import { useCommand } from '../../queries/useCommand';
+import { sumDurations } from '../../queue/planCommute';
 import { COMMUTE_MINUTE_RANGE } from '../../stores/settingsStore';
 import { formatDuration } from '../../utils/formatting';
 
 export function CommuteDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const services = useServices();
+  const { notices, playback, queue } = useServices();
   const voiceSpeed = useVoicePrefs((prefs) => prefs.speed);
   const [minutes, setMinutes] = useSetting('commuteMinutes');
   const [includesEpisodes, setIncludesEpisodes] = useState(false);
-  const fillRequest = useMutation({ mutationFn: fillQueue, onSuccess: onClose });
+  const fillRequest = useCommand({ mutationFn: fillQueue, onSuccess: onClose });
 
   async function fillQueue(): Promise<void> {
-    const items = await planCommute(services, {
+    const items = await queue.planCommute({
       durationSec: minutes * 60,
       voiceSpeed,
       includesEpisodes,
     });
-    await services.playback.appendItems(items);
-    services.notices.showNotice(
+    await playback.appendItems(items);
+    notices.showNotice(
       items.length > 0
         ? `${items.length} added · ${formatDuration(sumDurations(items))}`
         : 'Nothing unread fits that time',

@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { IconLabel } from '../../components/IconLabel';
 import { Section } from '../../components/Section';
 import type { QueueEntry } from '../../database/repositories/queueRepository';
-import { useQueueEdits } from '../../hooks/useQueueEdits';
+import { useQueueEdits } from '../../queries/queueQueries';
 import { ENTRY_ICONS } from './entryIcons';
 import { useStyles } from './PlaylistScreen.styles';
 import { RemovableRow } from './RemovableRow';

@@ -5,18 +5,13 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
-import { listQueueEntries, QUEUE_ENTRY_TABLES } from '../../database/repositories/queueRepository';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useQueueEntriesQuery } from '../../queries/queueQueries';
 import { CommuteDialog } from './CommuteDialog';
 import { PlaylistHeader } from './PlaylistHeader';
 import { QueueList } from './QueueList';
 
 export function PlaylistScreen(): ReactNode {
-  const queueQuery = useDatabaseQuery({
-    key: ['queueEntries'],
-    tables: QUEUE_ENTRY_TABLES,
-    query: listQueueEntries,
-  });
+  const queueQuery = useQueueEntriesQuery();
   const [isPlanningCommute, setIsPlanningCommute] = useState(false);
   const commuteAction = {
     label: 'Fill my commute',

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -8,19 +7,20 @@ import { ProgressButton } from '../../components/ProgressButton';
 import { Text } from '../../components/Text';
 import { useNetworkRestriction } from '../../hooks/useNetworkRestriction';
 import { useServices } from '../../hooks/useServices';
-import { useOfflineQueueSummary } from './useOfflineQueueSummary';
+import { useOfflineQueueSummary } from '../../queries/queueQueries';
+import { useCommand } from '../../queries/useCommand';
 
 const READY_MESSAGE = 'Playlist is ready offline';
 const RESTRICTION_LABELS = { offline: 'Offline', wifiOnly: 'Needs Wi-Fi' };
 
 /** A header action that makes the whole queue playable offline, and shows its progress. */
 export function QueueDownloadButton(): ReactNode {
-  const { notices, podcasts } = useServices();
+  const { notices, podcasts, queue } = useServices();
   const restriction = useNetworkRestriction();
   const { totalCount, storedCount, failedCount, pendingEpisodeIds, isTransferring, fraction } =
     useOfflineQueueSummary();
-  const download = useMutation({ mutationFn: () => podcasts.downloadQueue() });
-  const { mutate: cancelDownload } = useMutation({
+  const download = useCommand({ mutationFn: () => queue.downloadQueue() });
+  const { mutate: cancelDownload } = useCommand({
     mutationFn: () => podcasts.removeDownloads(pendingEpisodeIds),
     onSuccess: () => download.reset(),
   });

@@ -9,7 +9,7 @@ import DraggableFlatList, {
 import type { FlatList } from 'react-native-gesture-handler';
 import { Section } from '../../components/Section';
 import type { QueueEntry } from '../../database/repositories/queueRepository';
-import { useQueueEdits } from '../../hooks/useQueueEdits';
+import { useQueueEdits } from '../../queries/queueQueries';
 import { LAYOUT, SPACING } from '../../theme';
 import type { Action } from '../../types';
 import { CurrentEntryCard } from './CurrentEntryCard';

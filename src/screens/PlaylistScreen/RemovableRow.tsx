@@ -6,7 +6,7 @@ import { SwipeableRow, type SwipeAction } from '../../components/SwipeableRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { QueueEntry } from '../../database/repositories/queueRepository';
-import { useQueueEdits } from '../../hooks/useQueueEdits';
+import { useQueueEdits } from '../../queries/queueQueries';
 import type { Action } from '../../types';
 import { useStyles } from './PlaylistScreen.styles';
 

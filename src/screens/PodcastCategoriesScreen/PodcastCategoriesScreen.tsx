@@ -4,12 +4,12 @@ import { CatalogShowList } from '../../components/CatalogShowList';
 import { CategoryChips } from '../../components/CategoryChips';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
-import { useCatalogCategories, usePopularEntries } from '../../hooks/useCatalog';
+import { useCatalogCategoriesQuery, usePopularEntriesQuery } from '../../queries/catalogQueries';
 
 export function PodcastCategoriesScreen(): ReactNode {
   const [category, setCategory] = useState<string | null>(null);
-  const categories = useCatalogCategories('podcast');
-  const entries = usePopularEntries('podcast', category);
+  const categories = useCatalogCategoriesQuery('podcast');
+  const entries = usePopularEntriesQuery('podcast', category);
   return (
     <Screen>
       <AppBar title="Popular podcasts" />

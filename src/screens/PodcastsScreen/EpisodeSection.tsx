@@ -5,12 +5,7 @@ import type { EpisodeButtonName } from '../../components/EpisodeControls';
 import { EpisodeRow } from '../../components/EpisodeRow';
 import { ErrorState } from '../../components/ErrorState';
 import { Section } from '../../components/Section';
-import type { Database } from '../../database/createDatabase';
-import {
-  EPISODE_LIST_TABLES,
-  type EpisodeListItem,
-} from '../../database/repositories/episodeRepository';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { type EpisodeListName, useEpisodeListQuery } from '../../queries/episodeQueries';
 import { formatAge, joinMetadata } from '../../utils/formatting';
 import { styles } from './PodcastsScreen.styles';
 
@@ -18,7 +13,7 @@ export interface SectionDefinition {
   title: string;
   /** Beside its artwork, a row has room for Play and one other button. */
   buttonName: EpisodeButtonName;
-  query: (database: Database) => Promise<EpisodeListItem[]>;
+  listName: EpisodeListName;
 }
 
 interface EpisodeSectionProps extends SectionDefinition {
@@ -31,15 +26,11 @@ const COLLAPSED_ROW_COUNT = 3;
 export function EpisodeSection({
   title,
   buttonName,
-  query,
+  listName,
   onOpenEpisode,
 }: EpisodeSectionProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const {
-    data: episodes = [],
-    error,
-    refetch,
-  } = useDatabaseQuery({ key: ['episodeSection', title], tables: EPISODE_LIST_TABLES, query });
+  const { data: episodes = [], error, refetch } = useEpisodeListQuery(listName);
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (episodes.length === 0) return null;
 

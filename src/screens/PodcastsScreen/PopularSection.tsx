@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { CatalogShowList } from '../../components/CatalogShowList';
 import { Section } from '../../components/Section';
-import { usePopularEntries } from '../../hooks/useCatalog';
+import { usePopularEntriesQuery } from '../../queries/catalogQueries';
 
 const MAX_ROW_COUNT = 10;
 
 export function PopularSection(): ReactNode {
   const { navigate } = useNavigation();
-  const entries = usePopularEntries('podcast', null);
+  const entries = usePopularEntriesQuery('podcast', null);
   return (
     <Section
       title="Popular"

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { CatalogShowList } from '../../components/CatalogShowList';
 import { ListRow } from '../../components/ListRow';
-import { useCatalogSearch } from '../../hooks/useCatalog';
+import { useCatalogSearchQuery } from '../../queries/catalogQueries';
 import { getDisplayHost, resolveHttpUrl } from '../../utils/urls';
 
 export function SearchResults({ query }: { query: string }): ReactNode {
@@ -26,6 +26,6 @@ export function SearchResults({ query }: { query: string }): ReactNode {
 }
 
 function CatalogResults({ query }: { query: string }): ReactNode {
-  const entries = useCatalogSearch(query, 'podcast');
+  const entries = useCatalogSearchQuery(query, 'podcast');
   return <CatalogShowList entries={entries} errorTitle="Search is unavailable" />;
 }

@@ -10,14 +10,14 @@ import { RowLayout } from '../../components/RowLayout';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
 import type { ShowListItem } from '../../database/repositories/showRepository';
-import { useShows } from '../../hooks/useShows';
+import { useSubscribedShowsQuery } from '../../queries/showQueries';
 import { styles } from './PodcastsScreen.styles';
 
 const MAX_COVER_COUNT = 12;
 
 export function ShowCarousel(): ReactNode {
   return (
-    <QueryContent query={useShows()} skeleton={<ListSkeleton rowCount={1} />}>
+    <QueryContent query={useSubscribedShowsQuery()} skeleton={<ListSkeleton rowCount={1} />}>
       {(shows) => (shows.length > 0 ? <ShowCovers shows={shows} /> : <NoShowsCard />)}
     </QueryContent>
   );

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -11,6 +10,7 @@ import {
 } from '../../entitlements/entitlement';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 import { useStyles } from './ProScreen.styles';
 import { TierPicker } from './TierPicker';
 
@@ -22,14 +22,14 @@ export function PurchaseOffer(): ReactNode {
   const entitlement = useEntitlement();
   const [chosenTier, setChosenTier] = useState<PurchasableTier>('forever');
   const selectedTier = isAvailable(chosenTier) ? chosenTier : 'forever';
-  const purchase = useMutation({
+  const purchase = useCommand({
     mutationFn: (tier: PurchasableTier) => entitlements.purchaseTier(tier),
     onSuccess({ status }, tier) {
       if (status === 'completed') notices.showNotice(`PRO unlocked ${TIER_DURATIONS[tier]}`);
       if (status === 'failed') notices.showNotice('The purchase didn’t go through. Try again.');
     },
   });
-  const restore = useMutation({
+  const restore = useCommand({
     mutationFn: () => entitlements.restorePurchases(),
     onSuccess(result) {
       if (result.status === 'failed') {

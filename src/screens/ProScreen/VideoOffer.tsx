@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
@@ -7,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { createEntitlement, extendsEntitlement } from '../../entitlements/entitlement';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 import { ProTour, type ProTourProps } from './ProTour';
 
 /** The rewarded video, which is the screen's main action when no store is connected. */
@@ -14,7 +14,7 @@ export function VideoOffer(): ReactNode {
   const { entitlements, notices } = useServices();
   const entitlement = useEntitlement();
   const [openTour, setOpenTour] = useState<ProTourProps | null>(null);
-  const video = useMutation({
+  const video = useCommand({
     mutationFn: () => entitlements.watchRewardedVideo(playTour),
     onSuccess({ status }) {
       if (status === 'completed') notices.showNotice('PRO unlocked for 8 hours');

@@ -6,9 +6,8 @@ import { ArticleRow } from '../../components/ArticleRow';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { ScrollColumn } from '../../components/ScrollColumn';
-import { ARTICLE_LIST_TABLES, searchArticles } from '../../database/repositories/articleRepository';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { useQueueArticles } from '../../hooks/useQueueArticles';
+import { useArticleSearchQuery } from '../../queries/articleQueries';
+import { useAppendArticlesToQueue } from '../../queries/queueQueries';
 import { Snippet } from './Snippet';
 
 interface SearchResultsProps {
@@ -21,15 +20,10 @@ const PAGE_SIZE = 50;
 
 export function SearchResults({ query, openArticleId, onOpen }: SearchResultsProps): ReactNode {
   const navigation = useNavigation();
-  const queueArticles = useQueueArticles();
+  const queueArticles = useAppendArticlesToQueue();
   const [paging, setPaging] = useState({ query, limit: PAGE_SIZE });
   const limit = paging.query === query ? paging.limit : PAGE_SIZE;
-  const resultsQuery = useDatabaseQuery({
-    key: ['search', query, limit],
-    tables: ARTICLE_LIST_TABLES,
-    query: (database) => searchArticles(database, query, limit),
-    keepsPreviousResult: true,
-  });
+  const resultsQuery = useArticleSearchQuery(query, limit);
 
   return (
     <QueryContent query={resultsQuery}>

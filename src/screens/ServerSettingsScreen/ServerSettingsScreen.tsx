@@ -1,7 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
-import { checkServerHealth } from '../../api/checkServerHealth';
 import { AppBar } from '../../components/AppBar';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -10,25 +8,26 @@ import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
+import { useCommand } from '../../queries/useCommand';
+import { useIsOnline } from '../../queries/useIsOnline';
 import { parseTypedUrl } from '../../utils/urls';
 import { getUserMessage, UserError } from '../../utils/userError';
 
 export function ServerSettingsScreen(): ReactNode {
-  const defaultUrl = useServices().serverUrl;
+  const { checkServer, serverUrl: defaultUrl } = useServices();
   const [customUrl, setCustomUrl] = useSetting('serverUrl');
   const savedAddress = customUrl ?? defaultUrl ?? '';
   const [address, setAddress] = useState(savedAddress);
   const isOnline = useIsOnline();
-  const connection = useMutation({ mutationFn: testAndSave, meta: { rendersError: true } });
+  const connection = useCommand({ mutationFn: testAndSave, meta: { rendersError: true } });
 
   async function testAndSave(): Promise<void> {
     const url = parseTypedUrl(address)?.replace(/\/$/, '');
     if (!url) throw new UserError('Enter an address that starts with http or https.');
     if (!isOnline) throw new UserError('You’re offline. Connect to test this address.');
-    await checkServerHealth(url);
+    await checkServer(url);
     setCustomUrl(url === defaultUrl ? null : url);
     setAddress(url);
   }

@@ -9,16 +9,16 @@ import { RefreshControl } from '../../components/RefreshControl';
 import type { Show } from '../../database/repositories/showRepository';
 import { useLibraryRefresh } from '../../hooks/useLibraryRefresh';
 import { useNextPageLoader } from '../../hooks/useNextPageLoader';
+import { useShowEpisodesQuery } from '../../queries/episodeQueries';
 import { formatDay } from '../../utils/formatting';
 import { styles } from './ShowDetailScreen.styles';
 import { ShowHeader } from './ShowHeader';
-import { useShowEpisodes } from './useShowEpisodes';
 
 /** Anchoring would follow the first row to the end of the list when the sort order is reversed. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 export function EpisodeList({ show }: { show: Show }): ReactNode {
-  const query = useShowEpisodes(show);
+  const query = useShowEpisodesQuery(show);
   const loadNextPage = useNextPageLoader(query);
   const [openEpisodeId, setOpenEpisodeId] = useState<number | null>(null);
   const { isRefreshing, refreshLibrary } = useLibraryRefresh();

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Globe from 'lucide-react-native/icons/globe';
 import Settings from 'lucide-react-native/icons/settings';
@@ -8,19 +7,19 @@ import { type ReactNode, useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { type MenuItem, OverflowMenu } from '../../components/OverflowMenu';
-import { markShowPlayed } from '../../database/repositories/episodeRepository';
 import type { Show } from '../../database/repositories/showRepository';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 
 export function ShowActions({ show }: { show: Show }): ReactNode {
   const { navigate } = useNavigation();
-  const { database, shareText } = useServices();
+  const { podcasts, shareText } = useServices();
   const openLink = useOpenLink();
   const [isConfirming, setIsConfirming] = useState(false);
   const { id, title, siteUrl } = show;
   // The feed's own URL is never shared, because that of a paid show contains the user's token.
-  const { mutate: shareShow } = useMutation({
+  const { mutate: shareShow } = useCommand({
     mutationFn: () => shareText(`${title}\n${siteUrl}`),
   });
 
@@ -38,7 +37,7 @@ export function ShowActions({ show }: { show: Show }): ReactNode {
           title="Mark all episodes played?"
           message="They leave your Playlist, and your progress in them is reset."
           confirmLabel="Mark played"
-          onConfirm={() => markShowPlayed(database, id)}
+          onConfirm={() => podcasts.markShowPlayed(id)}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import type { Show } from '../../database/repositories/showRepository';
 import { describeFeedError } from '../../feeds/feedError';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../queries/useIsOnline';
 
 export function ShowBanner({ show }: { show: Show }): ReactNode {
   const isOnline = useIsOnline();

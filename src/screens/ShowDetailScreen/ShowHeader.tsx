@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Artwork } from '../../components/Artwork';
@@ -6,9 +5,9 @@ import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
-import { type Show, updateShowPrefs } from '../../database/repositories/showRepository';
+import type { Show } from '../../database/repositories/showRepository';
 import { useServices } from '../../hooks/useServices';
-import { setAutomaticQueueing } from '../../podcasts/automaticQueueing';
+import { useCommand } from '../../queries/useCommand';
 import { formatCount } from '../../utils/formatting';
 import { ShowBanner } from './ShowBanner';
 import { ShowDescription } from './ShowDescription';
@@ -19,12 +18,12 @@ import { SubscriptionControl } from './SubscriptionControl';
 const MAX_LARGE_TITLE_LENGTH = 26;
 
 export function ShowHeader({ show }: { show: Show }): ReactNode {
-  const { database } = useServices();
-  const { mutate: setQueueing } = useMutation({
-    mutationFn: (isEnabled: boolean) => setAutomaticQueueing(database, show.id, isEnabled),
+  const { podcasts } = useServices();
+  const { mutate: setQueueing } = useCommand({
+    mutationFn: (isEnabled: boolean) => podcasts.setAutomaticQueueing(show.id, isEnabled),
   });
-  const { mutate: reverseOrder } = useMutation({
-    mutationFn: () => updateShowPrefs(database, show.id, { oldestFirst: !show.oldestFirst }),
+  const { mutate: reverseOrder } = useCommand({
+    mutationFn: () => podcasts.updateShowSettings(show.id, { oldestFirst: !show.oldestFirst }),
   });
   const titleVariant = show.title.length > MAX_LARGE_TITLE_LENGTH ? 'sheetTitle' : 'articleTitle';
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -8,20 +7,15 @@ import { Chip } from '../../components/Chip';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import type { Show } from '../../database/repositories/showRepository';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 
 export function SubscriptionControl({ show }: { show: Show }): ReactNode {
   const navigation = useNavigation();
-  const { podcasts, sync } = useServices();
+  const { library, podcasts } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
-  const subscription = useMutation({ mutationFn: () => podcasts.subscribeToShow(show.id) });
+  const subscription = useCommand({ mutationFn: () => podcasts.subscribeToShow(show.id) });
   if (!show.subscribed) {
     return <Button icon={Plus} label="Subscribe" onPress={subscription.mutate} />;
-  }
-
-  async function unsubscribeFromShow(): Promise<void> {
-    await sync.deleteFeeds([show.id]);
-    navigation.goBack();
-    await podcasts.reconcileDownloads();
   }
 
   const syncWarning =
@@ -34,7 +28,7 @@ export function SubscriptionControl({ show }: { show: Show }): ReactNode {
           title={`Unsubscribe from “${show.title}”?`}
           message={`Episodes in your Playlist stay. The rest are removed, with their downloads and progress.${syncWarning}`}
           confirmLabel="Unsubscribe"
-          onConfirm={unsubscribeFromShow}
+          onConfirm={() => library.deleteFeeds([show.id]).then(navigation.goBack)}
           onClose={() => setIsConfirming(false)}
         />
       )}

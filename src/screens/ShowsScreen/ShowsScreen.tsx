@@ -10,7 +10,7 @@ import { ScrollColumn } from '../../components/ScrollColumn';
 import { ShowRow } from '../../components/ShowRow';
 import type { ShowListItem } from '../../database/repositories/showRepository';
 import { describeFeedError } from '../../feeds/feedError';
-import { useShows } from '../../hooks/useShows';
+import { useSubscribedShowsQuery } from '../../queries/showQueries';
 import { formatDay } from '../../utils/formatting';
 
 export function ShowsScreen(): ReactNode {
@@ -18,7 +18,9 @@ export function ShowsScreen(): ReactNode {
     <Screen>
       <AppBar title="Your shows" />
       <ScrollColumn>
-        <QueryContent query={useShows()}>{(shows) => <ShowList shows={shows} />}</QueryContent>
+        <QueryContent query={useSubscribedShowsQuery()}>
+          {(shows) => <ShowList shows={shows} />}
+        </QueryContent>
       </ScrollColumn>
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Newspaper from 'lucide-react-native/icons/newspaper';
@@ -8,9 +7,9 @@ import { type ReactNode, useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FolderDialog } from '../../components/FolderDialog';
 import { OverflowMenu } from '../../components/OverflowMenu';
-import { deleteFolder, swapFolders } from '../../database/repositories/folderRepository';
+import { useOpenArticleList } from '../../hooks/useOpenArticleList';
 import { useServices } from '../../hooks/useServices';
-import { useShowArticles } from '../../hooks/useShowArticles';
+import { useCommand } from '../../queries/useCommand';
 import type { Folder } from '../../types';
 import { useMarkAllReadItem } from './useMarkAllReadItem';
 
@@ -22,13 +21,13 @@ interface FolderMenuProps {
 }
 
 export function FolderMenu({ folder, folders, unreadCount }: FolderMenuProps): ReactNode {
-  const { database } = useServices();
-  const showArticles = useShowArticles();
+  const { deleteFolder, swapFolders } = useServices().folders;
+  const openArticleList = useOpenArticleList();
   const markAllReadItem = useMarkAllReadItem({ folderId: folder.id }, unreadCount);
   const [openDialog, setOpenDialog] = useState<'rename' | 'delete' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
-  const { mutate: swapWithFolder } = useMutation({
-    mutationFn: (other: Folder) => swapFolders(database, folder, other),
+  const { mutate: swapWithFolder } = useCommand({
+    mutationFn: (other: Folder) => swapFolders(folder, other),
   });
   const previous = folders[folders.indexOf(folder) - 1];
   const next = folders[folders.indexOf(folder) + 1];
@@ -36,7 +35,7 @@ export function FolderMenu({ folder, folders, unreadCount }: FolderMenuProps): R
     {
       label: 'Show stories',
       icon: Newspaper,
-      onPress: () => showArticles({ view: 'unread', folderId: folder.id }),
+      onPress: () => openArticleList({ view: 'unread', folderId: folder.id }),
     },
     markAllReadItem,
     { label: 'Rename', icon: Pencil, onPress: () => setOpenDialog('rename') },
@@ -54,7 +53,7 @@ export function FolderMenu({ folder, folders, unreadCount }: FolderMenuProps): R
           title={`Delete “${folder.name}”?`}
           message="Its sources stay, outside any folder."
           confirmLabel="Delete"
-          onConfirm={() => deleteFolder(database, folder.id)}
+          onConfirm={() => deleteFolder(folder.id)}
           onClose={closeDialog}
         />
       )}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
@@ -12,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { TabHeader } from '../../components/TabHeader';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 import { formatCount } from '../../utils/formatting';
 
 interface SourcesHeaderProps {
@@ -24,7 +24,7 @@ export function SourcesHeader({ feedCount, folderCount, onSelect }: SourcesHeade
   const { feeds } = useServices();
   const { navigate } = useNavigation();
   const [isCreatingFolder, setIsCreatingFolder] = useState(false);
-  const { mutate: exportOpml } = useMutation({ mutationFn: () => feeds.exportOpml() });
+  const { mutate: exportOpml } = useCommand({ mutationFn: () => feeds.exportOpml() });
   const isEmpty = feedCount === 0;
   const folderSuffix = folderCount > 0 ? ` in ${formatCount(folderCount, 'folder')}` : '';
 

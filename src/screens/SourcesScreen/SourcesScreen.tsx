@@ -8,14 +8,14 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { useMultiSelection } from '../../hooks/useMultiSelection';
+import { useFeedTreeQuery } from '../../queries/feedQueries';
 import { FeedSelectionBar } from './FeedSelectionBar';
-import { SourcesHeader } from './SourcesHeader';
 import { FeedTreeList } from './FeedTreeList';
-import { useSources } from './useSources';
+import { SourcesHeader } from './SourcesHeader';
 
 export function SourcesScreen(): ReactNode {
   const navigation = useNavigation();
-  const treeQuery = useSources();
+  const treeQuery = useFeedTreeQuery();
   const selection = useMultiSelection();
   const feeds = treeQuery.data?.feeds ?? [];
   const selectedFeeds = feeds.filter((feed) => selection.selectedIds?.includes(feed.id));

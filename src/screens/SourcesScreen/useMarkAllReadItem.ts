@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { markAllRead } from '../../articles/markAllRead';
 import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { useServices } from '../../hooks/useServices';
+import { useCommand } from '../../queries/useCommand';
 import type { Action } from '../../types';
 
 /** Returns the menu item that marks a feed or a folder read, unless nothing in it is unread. */
@@ -10,9 +9,9 @@ export function useMarkAllReadItem(
   scope: Pick<ArticleFilter, 'feedId' | 'folderId'>,
   unreadCount: number,
 ): Required<Action> | undefined {
-  const services = useServices();
-  const { mutate } = useMutation({
-    mutationFn: () => markAllRead(services, { ...scope, view: 'unread' }),
+  const { articles } = useServices();
+  const { mutate } = useCommand({
+    mutationFn: () => articles.markAllRead({ ...scope, view: 'unread' }),
   });
   return unreadCount > 0
     ? { label: 'Mark all read', icon: CheckCheck, onPress: mutate }

@@ -1,13 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
-import { subDays } from 'date-fns/subDays';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { type ReactNode, useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
-import { countExpiredArticles } from '../../database/repositories/articleRepository';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
+import { useCommand } from '../../queries/useCommand';
 import { formatCount } from '../../utils/formatting';
 
 interface PendingChange {
@@ -25,17 +23,17 @@ const RETENTION_OPTIONS = [
 ];
 
 export function RetentionRow(): ReactNode {
-  const { database, feeds } = useServices();
+  const { feeds } = useServices();
   const [retentionDays, setRetentionDays] = useSetting('retentionDays');
   const [isChoosing, setIsChoosing] = useState(false);
   const [pendingChange, setPendingChange] = useState<PendingChange | null>(null);
-  const selection = useMutation({ mutationFn: selectRetention });
+  const selection = useCommand({ mutationFn: selectRetention });
   const selectedOption = RETENTION_OPTIONS.find(({ value }) => value === retentionDays);
 
   /** Asks first if the new period deletes any article. */
   async function selectRetention(dayCount: number | null): Promise<void> {
     if (dayCount === null) return setRetentionDays(null);
-    const expiredCount = await countExpiredArticles(database, subDays(new Date(), dayCount));
+    const expiredCount = await feeds.countExpiredArticles(dayCount);
     if (expiredCount > 0) setPendingChange({ dayCount, expiredCount });
     else setRetentionDays(dayCount);
   }

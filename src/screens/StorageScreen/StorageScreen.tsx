@@ -4,19 +4,11 @@ import { ListSkeleton } from '../../components/ListSkeleton';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
-import { articles, episodeDownloads } from '../../database/schema';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { useServices } from '../../hooks/useServices';
-import { loadStorageUsage } from '../../library/loadStorageUsage';
+import { useStorageUsageQuery } from '../../queries/storageQueries';
 import { UsageSections } from './UsageSections';
 
 export function StorageScreen(): ReactNode {
-  const services = useServices();
-  const usageQuery = useDatabaseQuery({
-    key: ['storageUsage'],
-    tables: [articles, episodeDownloads],
-    query: () => loadStorageUsage(services),
-  });
+  const usageQuery = useStorageUsageQuery();
   return (
     <Screen>
       <AppBar title="Storage" />

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import type { ProviderId } from '../../api/summaryApi';
 import { Button } from '../../components/Button';
-import { useProviderModels } from '../../hooks/useProviders';
 import { useServices } from '../../hooks/useServices';
+import { useProviderModelsQuery } from '../../queries/providerQueries';
+import { useCommand } from '../../queries/useCommand';
 import type { SummarySubject } from '../../summaries/loadSummarySource';
 import { FailureBanner } from './FailureBanner';
 
@@ -18,8 +18,8 @@ interface GenerateButtonProps {
 export function GenerateButton({ provider, subject }: GenerateButtonProps): ReactNode {
   const navigation = useNavigation();
   const { notices, summaries } = useServices();
-  const modelsQuery = useProviderModels(provider);
-  const generation = useMutation({
+  const modelsQuery = useProviderModelsQuery(provider);
+  const generation = useCommand({
     mutationFn: () => summaries.generateSummary(provider, subject),
     onSuccess(summaryId) {
       const openSummary = (): void => navigation.navigate('Summary', { summaryId });

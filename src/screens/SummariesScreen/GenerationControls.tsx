@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { QueryContent } from '../../components/QueryContent';
-import { useProvidersWithKey } from '../../hooks/useProviders';
 import { useServices } from '../../hooks/useServices';
+import { useProvidersWithKeyQuery } from '../../queries/providerQueries';
 import type { SummarySubject } from '../../summaries/loadSummarySource';
 import { GenerateButton } from './GenerateButton';
 import { ModelPicker } from './ModelPicker';
@@ -15,7 +15,7 @@ import { ModelPicker } from './ModelPicker';
 export function GenerationControls({ subject }: { subject: SummarySubject }): ReactNode {
   const navigation = useNavigation();
   const preferredProvider = useStore(useServices().summaries.prefsStore, (prefs) => prefs.provider);
-  const providersQuery = useProvidersWithKey();
+  const providersQuery = useProvidersWithKeyQuery();
 
   return (
     <QueryContent query={providersQuery} skeleton={null}>

@@ -7,8 +7,8 @@ import type { ProviderId } from '../../api/summaryApi';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
-import { useProviderModels } from '../../hooks/useProviders';
 import { useServices } from '../../hooks/useServices';
+import { useProviderModelsQuery } from '../../queries/providerQueries';
 import { chooseModel, PROVIDER_IDS, PROVIDER_NAMES } from '../../summaries/providers';
 
 interface ModelPickerProps {
@@ -21,7 +21,7 @@ export function ModelPicker({ provider, providers }: ModelPickerProps): ReactNod
   const navigation = useNavigation();
   const { prefsStore } = useServices().summaries;
   const modelByProvider = useStore(prefsStore, (prefs) => prefs.modelByProvider);
-  const { data: models = [], isPending } = useProviderModels(provider);
+  const { data: models = [], isPending } = useProviderModelsQuery(provider);
   const [openSheet, setOpenSheet] = useState<'provider' | 'model' | null>(null);
   const model = chooseModel(models, modelByProvider[provider]);
 

@@ -4,9 +4,7 @@ import Quote from 'lucide-react-native/icons/quote';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { RowLayout, type RowLayoutProps } from '../../components/RowLayout';
-import { getArticle } from '../../database/repositories/articleRepository';
-import { articles } from '../../database/schema';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useArticleQuery } from '../../queries/articleQueries';
 import { formatSummaryTitle, type SummarySubject } from '../../summaries/loadSummarySource';
 import { GenerationControls } from './GenerationControls';
 
@@ -23,12 +21,7 @@ export function SelectionForm({ articleIds, passage }: Omit<SummarySubject, 'sco
     articleIds,
     passage,
   };
-  const [firstId] = articleIds;
-  const { data: firstArticle } = useDatabaseQuery({
-    key: ['firstSelectedArticle', firstId],
-    tables: [articles],
-    query: async (database) => (firstId === undefined ? null : getArticle(database, firstId)),
-  });
+  const { data: firstArticle } = useArticleQuery(articleIds[0]);
 
   return (
     <>

@@ -4,9 +4,7 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { Section } from '../../components/Section';
-import { listSummaries } from '../../database/repositories/summaryRepository';
-import { summaries } from '../../database/schema';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useSummariesQuery } from '../../queries/summaryQueries';
 import type { Summary } from '../../types';
 import { SummaryRow } from './SummaryRow';
 
@@ -30,7 +28,7 @@ function SummaryGroup({ rows, ...sectionProps }: SummaryGroupProps): ReactNode {
 }
 
 export function SummaryList(): ReactNode {
-  const query = useDatabaseQuery({ key: ['summaries'], tables: [summaries], query: listSummaries });
+  const query = useSummariesQuery();
   return (
     <QueryContent query={query}>
       {(rows) =>

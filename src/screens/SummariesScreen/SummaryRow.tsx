@@ -4,14 +4,13 @@ import { type ReactNode, useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { deleteSummary } from '../../database/repositories/summaryRepository';
 import { useServices } from '../../hooks/useServices';
 import { useSummaryByline } from '../../hooks/useSummaryByline';
 import type { Summary } from '../../types';
 
 export function SummaryRow({ summary }: { summary: Summary }): ReactNode {
   const navigation = useNavigation();
-  const { database } = useServices();
+  const { summaries } = useServices();
   const byline = useSummaryByline(summary);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
@@ -35,7 +34,7 @@ export function SummaryRow({ summary }: { summary: Summary }): ReactNode {
           title="Delete this summary?"
           message="It also leaves your Playlist. The stories it covers stay in your library."
           confirmLabel="Delete"
-          onConfirm={() => deleteSummary(database, summary.id)}
+          onConfirm={() => summaries.deleteSummary(summary.id)}
           onClose={() => setIsDialogOpen(false)}
         />
       )}

@@ -6,25 +6,18 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { QueryContent } from '../../components/QueryContent';
-import { articles, feeds } from '../../database/schema';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useServices } from '../../hooks/useServices';
-import { loadWeekScope } from '../../summaries/loadWeekScope';
+import { useWeekScopeQuery } from '../../queries/summaryQueries';
 import { formatCount } from '../../utils/formatting';
-import { GenerationControls } from './GenerationControls';
 import { FeedPickerSheet } from './FeedPickerSheet';
+import { GenerationControls } from './GenerationControls';
 
 /** Summarizes the last 7 days of the feeds that the user chooses. */
 export function WeekForm(): ReactNode {
   const { prefsStore } = useServices().summaries;
   const weekFeedIds = useStore(prefsStore, (prefs) => prefs.weekFeedIds);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const scopeQuery = useDatabaseQuery({
-    key: ['weekScope', weekFeedIds],
-    tables: [articles, feeds],
-    query: (database) => loadWeekScope(database, weekFeedIds),
-    keepsPreviousResult: true,
-  });
+  const scopeQuery = useWeekScopeQuery(weekFeedIds);
 
   return (
     <QueryContent query={scopeQuery}>

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useCallback, useMemo } from 'react';
 import { DocumentHeader } from '../../components/DocumentHeader';
@@ -10,6 +9,7 @@ import { useSetting } from '../../hooks/useSetting';
 import { useSummaryByline } from '../../hooks/useSummaryByline';
 import { buildNarration, type Utterance } from '../../narration/buildNarration';
 import { type PlaybackState, selectItemUtterance } from '../../playback/playbackStore';
+import { useCommand } from '../../queries/useCommand';
 import { buildSummaryDocument } from '../../summaries/buildSummaryDocument';
 import { PROVIDER_NAMES } from '../../summaries/providers';
 import type { QueueRef, Summary } from '../../types';
@@ -28,7 +28,7 @@ export function SummaryContent({ summary }: { summary: Summary }): ReactNode {
     (state: PlaybackState) => selectItemUtterance(state, itemRef),
     [itemRef],
   );
-  const { mutate: playFrom } = useMutation({
+  const { mutate: playFrom } = useCommand({
     mutationFn: (sentence: Utterance) => playback.playItemFrom(itemRef, sentence),
   });
 

@@ -4,20 +4,13 @@ import { AppBar } from '../../components/AppBar';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
-import { getSummary } from '../../database/repositories/summaryRepository';
-import { summaries } from '../../database/schema';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useSummaryQuery } from '../../queries/summaryQueries';
 import type { ScreenProps } from '../../types';
 import { SummaryActions } from './SummaryActions';
 import { SummaryContent } from './SummaryContent';
 
 export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>): ReactNode {
-  const { summaryId } = route.params;
-  const query = useDatabaseQuery({
-    key: ['summary', summaryId],
-    tables: [summaries],
-    query: (database) => getSummary(database, summaryId),
-  });
+  const query = useSummaryQuery(route.params.summaryId);
 
   return (
     <Screen hasBottomBar>

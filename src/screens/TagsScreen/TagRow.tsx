@@ -6,14 +6,14 @@ import { ListRow } from '../../components/ListRow';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import { TagDialog } from '../../components/TagDialog';
 import { TagSwatch } from '../../components/TagSwatch';
-import { deleteTag, type TagWithCount } from '../../database/repositories/tagRepository';
+import type { TagWithCount } from '../../database/repositories/tagRepository';
+import { useOpenArticleList } from '../../hooks/useOpenArticleList';
 import { useServices } from '../../hooks/useServices';
-import { useShowArticles } from '../../hooks/useShowArticles';
 import { formatCount } from '../../utils/formatting';
 
 export function TagRow({ tag }: { tag: TagWithCount }): ReactNode {
-  const { database } = useServices();
-  const showArticles = useShowArticles();
+  const { tags } = useServices();
+  const openArticleList = useOpenArticleList();
   const [openDialog, setOpenDialog] = useState<'edit' | 'delete' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
 
@@ -24,7 +24,7 @@ export function TagRow({ tag }: { tag: TagWithCount }): ReactNode {
         subtitle={formatCount(tag.articleCount, 'story', 'stories')}
         leading={<TagSwatch color={tag.color} />}
         trailing={null}
-        onPress={() => showArticles({ view: 'all', tagIds: [tag.id] })}
+        onPress={() => openArticleList({ view: 'all', tagIds: [tag.id] })}
         accessory={
           <OverflowMenu
             label={`Options for ${tag.name}`}
@@ -47,7 +47,7 @@ export function TagRow({ tag }: { tag: TagWithCount }): ReactNode {
           title={`Delete “${tag.name}”?`}
           message="The tag comes off its stories. The stories stay."
           confirmLabel="Delete"
-          onConfirm={() => deleteTag(database, tag.id)}
+          onConfirm={() => tags.deleteTag(tag.id)}
           onClose={closeDialog}
         />
       )}

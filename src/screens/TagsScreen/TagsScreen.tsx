@@ -10,11 +10,11 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { TagDialog } from '../../components/TagDialog';
-import { useTags } from '../../hooks/useTags';
+import { useTagsQuery } from '../../queries/tagQueries';
 import { TagRow } from './TagRow';
 
 export function TagsScreen(): ReactNode {
-  const tagsQuery = useTags();
+  const tagsQuery = useTagsQuery();
   const [isCreatingTag, setIsCreatingTag] = useState(false);
   const newTagAction = { label: 'New tag', icon: Plus, onPress: () => setIsCreatingTag(true) };
 

@@ -1,18 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
+import { QueryErrorBanner } from '../../components/QueryErrorBanner';
 import { RowLayout } from '../../components/RowLayout';
 import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useServices } from '../../hooks/useServices';
+import { useIsOnline } from '../../queries/useIsOnline';
+import { useVoicesQuery } from '../../queries/voiceQueries';
 import type { VoiceOption, VoiceSource } from '../../speech/voice';
 import { filterVoices } from '../../speech/voiceOptions';
-import { getUserMessage } from '../../utils/userError';
 import { VoiceList } from './VoiceList';
 
 interface VoiceGroupProps {
@@ -41,13 +39,8 @@ export function VoiceGroup(props: VoiceGroupProps): ReactNode {
 }
 
 function VoiceGroupContent({ source, query, currentVoice }: VoiceGroupProps): ReactNode {
-  const { speech } = useServices();
   const isReachable = useIsOnline() || source === 'device';
-  const voices = useQuery({
-    queryKey: ['voices', source],
-    queryFn: () => speech.listVoices(source),
-    enabled: isReachable,
-  });
+  const voices = useVoicesQuery(source);
 
   if (!isReachable) {
     return (
@@ -61,12 +54,7 @@ function VoiceGroupContent({ source, query, currentVoice }: VoiceGroupProps): Re
       </Card>
     );
   }
-  if (voices.isError) {
-    const action = { label: 'Retry', onPress: voices.refetch };
-    return (
-      <Banner icon={TriangleAlert} title={getUserMessage(voices.error)} action={action} isError />
-    );
-  }
+  if (voices.isError) return <QueryErrorBanner query={voices} />;
   if (voices.data.length === 0) {
     return <Banner icon={Info} title="No voices" detail={GROUP_TEXT[source].emptyDetail} />;
   }

@@ -97,7 +97,8 @@ export function createNewsBlurClient(options: ClientOptions): SyncClient {
     },
 
     async fetchArticles(remoteIds) {
-      // A starred story is a copy, which remains after the original has left the river.
+      // NewsBlur stores a starred story as a copy, which remains after `river_stories` stops
+      // returning the original.
       const savedHashes = remoteIds.filter((hash) => savedTimes.has(hash));
       const otherHashes = remoteIds.filter((hash) => !savedTimes.has(hash));
       return [

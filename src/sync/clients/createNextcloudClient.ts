@@ -30,7 +30,8 @@ const CLOCK_TOLERANCE_SEC = 3600;
 function computeCursor(items: NextcloudItem[], startTime: number | undefined): number {
   const newestTime = items.reduce((time, item) => Math.max(time, item.lastModified), 0);
   if (!startTime) return newestTime;
-  // A full pull may find only old items, and every read item since would come in one response.
+  // If a full pull finds only old items, their cursor would make the next response contain every
+  // item that has changed since then.
   return clamp(newestTime + 1, startTime - CLOCK_TOLERANCE_SEC, startTime);
 }
 

@@ -1,8 +1,9 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { z } from 'zod';
+import type { HttpRequest } from '../../core/followRedirects';
 import { SyncError, type SyncErrorCode } from '../syncError';
-import type { SendRequest, SyncRequest } from './createRequestSender';
+import type { SendRequest } from './createRequestSender';
 
 export interface ClientOptions {
   /** Has no trailing slash. */
@@ -59,7 +60,7 @@ export function buildFormRequest(
   url: string,
   fields: FormFields,
   headers: Record<string, string> = {},
-): SyncRequest {
+): HttpRequest {
   return {
     method: 'POST',
     url,

@@ -18,7 +18,8 @@ export async function mergeRedirectedFeed(
   const localFeed = await findSubscribedFeed(database, targetUrl);
   if (!accountId || !remoteId || !localFeed || localFeed.accountId !== null) return;
 
-  // The pull stores these saves in the local feed, so they would otherwise appear twice.
+  // The next pull stores the service's saved articles in the local feed, so their copies in this
+  // feed would be duplicates.
   await clearPushedSaves(database, feed.id);
   await unlinkFeeds(database, [feed.id, localFeed.id]);
   await deleteFeeds(database, [feed.id]);

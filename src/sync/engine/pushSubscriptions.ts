@@ -31,7 +31,8 @@ export async function pushUnsubscriptions(context: SyncContext): Promise<void> {
     if (remoteId === null) continue;
     const resubscribedFeed = localFeedsByUrl.get(getFeedUrlKey(feedUrl));
     if (resubscribedFeed) {
-      // The two changes cancel out, and the pull links the feed again.
+      // A pending subscription to the same URL cancels the unsubscription. Neither is sent, and the
+      // next pull links the feed again.
       await deletePendingSubscriptions(database, [resubscribedFeed.id]);
       await deletePendingUnsubscription(database, id);
     } else if (client.subscriptions) {

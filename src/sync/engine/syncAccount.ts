@@ -25,13 +25,15 @@ async function pushDivergentArticles(
 ): Promise<void> {
   const { database, client } = context;
   for (const batch of chunk(divergentArticles, IDS_PER_REQUEST)) {
-    // Saves precede the link, because a pull would clear a linked article's rejected save.
+    // Saves are pushed before the articles get their `remoteId`: once an article has one, a pull
+    // clears a save that the service rejected.
     const remoteIds = batch.filter(({ article }) => article.saved).map(({ remoteId }) => remoteId);
     if (remoteIds.length > 0) {
       const rejectedCount = await pushChange(client, { field: 'saved', value: true, remoteIds });
       if (rejectedCount > 0) continue;
     }
-    // Reads follow the link, because no pull lists a read item to link after an interruption.
+    // Reads are pushed after the articles get their `remoteId`: a pull omits read items, so after
+    // an interruption they could not be linked.
     const articleIds = batch.map(({ article }) => article.id);
     await database.transaction(async (transaction) => {
       for (const { article, remoteId } of batch) await linkArticle(transaction, article, remoteId);

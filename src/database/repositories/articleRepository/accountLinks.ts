@@ -1,8 +1,8 @@
 import { and, eq, inArray, isNotNull, not, notInArray, or, type SQL, sql } from 'drizzle-orm';
-import type { Article } from '../../../types';
 import { isProtectedArticle } from '../../articleExpressions';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
+import type { Article } from '../../entities';
 import { articles, feeds, outboxChanges, type RemoteState } from '../../schema';
 import type { NewArticle } from './insertion';
 

@@ -1,7 +1,7 @@
 import { and, desc, eq, gt, isNotNull, isNull, max, notInArray, or } from 'drizzle-orm';
-import type { Feed } from '../../../types';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
+import type { Feed } from '../../entities';
 import { articles, feeds, syncAccounts } from '../../schema';
 
 /** The state of the library before a refresh. */

@@ -1,7 +1,7 @@
 import { and, eq, not, type SQL, sql } from 'drizzle-orm';
-import type { Article } from '../../../types';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
+import type { Article } from '../../entities';
 import { articles, prunedArticles } from '../../schema';
 
 export type ArticleIdentity = Pick<Article, 'guid' | 'url' | 'title'>;

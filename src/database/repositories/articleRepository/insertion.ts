@@ -1,7 +1,7 @@
-import type { Article } from '../../../types';
 import { countWords } from '../../../utils/countWords';
 import { getDisplayHost } from '../../../utils/urls';
 import type { Database } from '../../createDatabase';
+import type { Article } from '../../entities';
 import { articleContents, articles } from '../../schema';
 import { articleSearch, insertTokenSeparators } from '../../searchIndex';
 import { selectRows } from '../../selectRows';
@@ -37,7 +37,8 @@ export async function insertArticleRows(
     fetchedAt,
     wordCount: countWords(article.bodyText),
   }));
-  // Reversed, so that the first of two duplicates stays in the map, as it does in the table.
+  // `Map` keeps the last entry of a duplicate key and the table keeps the first, so the entries are
+  // reversed.
   const rowsByKey = new Map(rows.map((row) => [getUniqueKey(row), row] as const).reverse());
 
   return database.transaction(async (transaction) => {

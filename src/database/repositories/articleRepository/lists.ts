@@ -1,10 +1,10 @@
 import { and, desc, eq, gte, inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
-import type { Article } from '../../../types';
 import { displayedArticleTitle } from '../../articleExpressions';
 import type { Database } from '../../createDatabase';
+import type { Article } from '../../entities';
 import { isUnfinishedItem } from '../../queueConditions';
-import { articleContents, articles, articleTags, feeds, queueItems } from '../../schema';
+import { articles, articleTags, feeds } from '../../schema';
 
 export interface ArticleFilter {
   view: 'unread' | 'saved' | 'all';
@@ -42,9 +42,6 @@ export const ARTICLE_LIST_COLUMNS = {
 };
 
 export type ArticleListItem = SelectResultFields<typeof ARTICLE_LIST_COLUMNS>;
-
-/** The tables that an article list depends on. */
-export const ARTICLE_LIST_TABLES = [articles, articleContents, articleTags, feeds, queueItems];
 
 export const NEWEST_FIRST = [desc(articles.publishedAt), desc(articles.id)];
 

@@ -2,7 +2,7 @@ import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { displayedArticleTitle } from '../../articleExpressions';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
-import type { Article, ArticleContent, Feed, QueueRef } from '../../entities';
+import type { Article, ArticleContent, Feed } from '../../entities';
 import { articleContents, articles, feeds } from '../../schema';
 import { articleSearch, removeTokenSeparators } from '../../searchIndex';
 
@@ -45,9 +45,8 @@ export interface ArticleLink {
   url: string;
 }
 
-/** Lists the articles of `refs` that have a URL, in the order of their ids. */
-export function listArticleLinks(database: Database, refs: QueueRef[]): Promise<ArticleLink[]> {
-  const ids = refs.filter((ref) => ref.refType === 'article').map((ref) => ref.refId);
+/** Lists the articles of `ids` that have a URL, in the order of their ids. */
+export function listArticleLinks(database: Database, ids: number[]): Promise<ArticleLink[]> {
   return database
     .select({ id: articles.id, feedId: articles.feedId, url: sql<string>`${articles.url}` })
     .from(articles)

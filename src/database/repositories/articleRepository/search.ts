@@ -5,7 +5,7 @@ import { articles, feeds } from '../../schema';
 import { articleSearch, buildMatchExpression, removeTokenSeparators } from '../../searchIndex';
 import { ARTICLE_LIST_COLUMNS, type ArticleListItem, NEWEST_FIRST } from './lists';
 
-type ArticleSearchResult = ArticleListItem & {
+export type ArticleSearchResult = ArticleListItem & {
   /** A passage of the body, split so that the parts at odd indexes are the matches. */
   snippetParts: string[];
 };

@@ -1,6 +1,6 @@
 import { and, desc, eq, notExists, sql } from 'drizzle-orm';
-import type { ArticleContent } from '../../../types';
 import type { Database } from '../../createDatabase';
+import type { ArticleContent } from '../../entities';
 import { refersToRow } from '../../queueConditions';
 import { articleContents, articles, narrationPositions, queueItems } from '../../schema';
 

@@ -1,6 +1,6 @@
 import { and, asc, desc, eq, gt, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
-import type { Episode } from '../../../types';
 import type { Database } from '../../createDatabase';
+import type { Episode } from '../../entities';
 import { refersToRow } from '../../queueConditions';
 import { episodeDownloads, episodes, feeds, queueItems } from '../../schema';
 import type { DownloadState } from '../episodeDownloadRepository';
@@ -30,9 +30,6 @@ interface EpisodeSelection {
   order: SQL[];
   limit: number;
 }
-
-/** The tables that a query for episode list items reads. */
-export const EPISODE_LIST_TABLES = [episodes, feeds, queueItems, episodeDownloads];
 
 export const EPISODE_PAGE_SIZE = 50;
 

@@ -1,6 +1,6 @@
 import { and, eq, inArray, not, or, type SQL } from 'drizzle-orm';
-import type { Episode } from '../../../types';
 import type { Database } from '../../createDatabase';
+import type { Episode } from '../../entities';
 import { isUnfinishedItem } from '../../queueConditions';
 import { episodes, queueItems } from '../../schema';
 

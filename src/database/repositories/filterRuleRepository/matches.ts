@@ -1,7 +1,7 @@
 import { and, desc, eq, gt, notExists } from 'drizzle-orm';
-import type { Article, FilterRule } from '../../../types';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
+import type { Article, FilterRule } from '../../entities';
 import { articleContents, articles, hideRuleMatches, markReadRuleMatches } from '../../schema';
 import { setArticlesRead } from '../articleRepository';
 

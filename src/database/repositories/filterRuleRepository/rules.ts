@@ -1,6 +1,6 @@
 import { eq, getTableColumns } from 'drizzle-orm';
-import type { FilterRule } from '../../../types';
 import type { Database } from '../../createDatabase';
+import type { FilterRule } from '../../entities';
 import { filterRules, hideRuleMatches } from '../../schema';
 import { deleteHideMatches } from './matches';
 

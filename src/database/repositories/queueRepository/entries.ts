@@ -1,10 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
-import type { QueueItem, QueueRef } from '../../../types';
 import { countWords } from '../../../utils/countWords';
 import { estimateSpeechSec } from '../../../utils/estimateSpeechSec';
 import { displayedArticleTitle } from '../../articleExpressions';
 import type { Database } from '../../createDatabase';
-import { refersToRow } from '../../queueConditions';
+import type { QueueItem, QueueRef } from '../../entities';
+import { refersToRow, selectByRefType } from '../../queueConditions';
 import {
   articleContents,
   articles,
@@ -51,7 +51,11 @@ export const QUEUE_ENTRY_TABLES = [
 
 /** Lists the current item, the upcoming ones in order, and then the played ones, oldest first. */
 export async function listQueueEntries(database: Database, limit = -1): Promise<QueueEntry[]> {
-  const title = sql<string>`coalesce(${displayedArticleTitle}, ${episodes.title}, ${summaries.title})`;
+  const title = selectByRefType<string>({
+    article: displayedArticleTitle,
+    episode: episodes.title,
+    summary: summaries.title,
+  });
   const rows = await database
     .select({
       id: queueItems.id,
@@ -108,13 +112,11 @@ export interface OfflineQueueItem extends QueueRef {
   downloadState: DownloadState | null;
 }
 
-export const OFFLINE_QUEUE_TABLES = [queueItems, articles, episodeDownloads];
-
-const isStored = sql`case ${queueItems.refType}
-  when 'episode' then ${episodeDownloads.state} is 'complete'
-  when 'article' then
-    ${articles.extractState} is 'ok' or ${articles.url} is null or ${articles.videoOnly}
-  else 1 end`.mapWith(Boolean);
+const isStored = selectByRefType({
+  article: sql`${articles.extractState} is 'ok' or ${articles.url} is null or ${articles.videoOnly}`,
+  episode: sql`${episodeDownloads.state} is 'complete'`,
+  summary: sql`true`,
+}).mapWith(Boolean);
 
 /** Lists the current and the upcoming items, in order. */
 export function listOfflineQueueItems(database: Database): Promise<OfflineQueueItem[]> {

@@ -1,7 +1,7 @@
 import { desc, eq, max, min, type SQL, sql } from 'drizzle-orm';
-import type { QueueItem, QueueRef } from '../../../types';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
+import type { QueueItem, QueueRef } from '../../entities';
 import { narrationPositions, queueItems } from '../../schema';
 import { selectRows } from '../../selectRows';
 import { type NarrationPosition, saveNarrationPosition } from './positions';

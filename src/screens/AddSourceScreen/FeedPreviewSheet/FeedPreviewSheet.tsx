@@ -5,7 +5,7 @@ import { ListSkeleton } from '../../../components/ListSkeleton';
 import { QueryContent } from '../../../components/QueryContent';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
-import { useFeedPreview } from '../../../hooks/useFeedPreview';
+import { useFeedPreviewQuery } from '../../../queries/feedQueries';
 import type { Feed } from '../../../types';
 import { FeedSummary } from './FeedSummary';
 import { LatestItems } from './LatestItems';
@@ -24,7 +24,7 @@ export function FeedPreviewSheet({
   onClose,
 }: FeedPreviewSheetProps): ReactNode {
   const [{ address, title, isTopic }, setTarget] = useState(target);
-  const preview = useFeedPreview(address);
+  const preview = useFeedPreviewQuery(address);
   const skeleton = (
     <Card>
       <ListSkeleton layout="listRow" />

@@ -2,7 +2,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import { type ReactNode, useState } from 'react';
 import { Chip } from '../../../components/Chip';
 import { FolderSheet } from '../../../components/FolderSheet';
-import { useFolders } from '../../../hooks/useFolders';
+import { useFoldersQuery } from '../../../queries/folderQueries';
 
 interface FolderChipProps {
   folderId: number | null;
@@ -11,7 +11,7 @@ interface FolderChipProps {
 
 export function FolderChip({ folderId, onChange }: FolderChipProps): ReactNode {
   const [isChoosing, setIsChoosing] = useState(false);
-  const folders = useFolders().data ?? [];
+  const folders = useFoldersQuery().data ?? [];
   const label = folders.find(({ id }) => id === folderId)?.name ?? 'No folder';
   return (
     <>

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -9,7 +8,8 @@ import type { FetchedFeed } from '../../../feeds/fetching/fetchFeed';
 import type { SubscriptionOptions } from '../../../feeds/storing/storeFeed';
 import { useOpenFeed } from '../../../hooks/useOpenFeed';
 import { useServices } from '../../../hooks/useServices';
-import { useSubscribedFeedLookup } from '../../../hooks/useSubscribedFeedLookup';
+import { useSubscribedFeedLookup } from '../../../queries/feedQueries';
+import { useCommand } from '../../../queries/useCommand';
 import type { Feed } from '../../../types';
 import { styles } from './FeedPreviewSheet.styles';
 import { FolderChip } from './FolderChip';
@@ -31,7 +31,7 @@ export function SubscriptionControls({
   const openFeed = useOpenFeed();
   const findSubscribedFeed = useSubscribedFeedLookup();
   const [folderId, setFolderId] = useState<number | null>(null);
-  const subscription = useMutation({
+  const subscription = useCommand({
     mutationFn: () => feeds.subscribeToFeed(feed, { ...options, folderId }),
     onSuccess(addedFeed) {
       onClose();

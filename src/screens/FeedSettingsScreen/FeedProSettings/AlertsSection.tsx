@@ -8,14 +8,14 @@ import { NotificationPermissionBanner } from '../../../components/NotificationPe
 import { Section } from '../../../components/Section';
 import { useIsProUnlocked } from '../../../hooks/useIsProUnlocked';
 import { useNotificationSetting } from '../../../hooks/useNotificationSetting';
+import { useFeedSettingsMutation } from '../../../queries/feedQueries';
 import type { Feed } from '../../../types';
 import { ProSwitchRow } from './ProSwitchRow';
-import { useUpdateFeed } from './useUpdateFeed';
 
 export function AlertsSection({ feed }: { feed: Feed }): ReactNode {
   const { isEnabled, isBlocked, setIsEnabled } = useNotificationSetting();
   const isProUnlocked = useIsProUnlocked();
-  const updateFeed = useUpdateFeed(feed.id);
+  const { mutate: updateFeed } = useFeedSettingsMutation(feed.id);
   return (
     <Section title="Alerts">
       {isProUnlocked && <NotificationPermissionBanner />}

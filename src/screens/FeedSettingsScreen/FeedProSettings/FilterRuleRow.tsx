@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Trash from 'lucide-react-native/icons/trash';
@@ -11,13 +10,14 @@ import type { FilterRuleListItem } from '../../../database/repositories/filterRu
 import { ACTION_LABELS, describeCondition } from '../../../filters/ruleLabels';
 import { useIsProUnlocked } from '../../../hooks/useIsProUnlocked';
 import { useServices } from '../../../hooks/useServices';
+import { useCommand } from '../../../queries/useCommand';
 import { formatCount, joinMetadata } from '../../../utils/formatting';
 
 export function FilterRuleRow({ rule }: { rule: FilterRuleListItem }): ReactNode {
   const { filters, notices } = useServices();
   const navigation = useNavigation();
   const isProUnlocked = useIsProUnlocked();
-  const { mutate: deleteRule } = useMutation({
+  const { mutate: deleteRule } = useCommand({
     mutationFn: () => filters.deleteRule(rule),
     onSuccess: (undoDeletion) =>
       notices.showNotice('Rule deleted', { label: 'Undo', onPress: undoDeletion }),

@@ -6,8 +6,8 @@ import { ListRow } from '../../../components/ListRow';
 import { LockedRow } from '../../../components/LockedRow';
 import { QueryContent } from '../../../components/QueryContent';
 import { Section } from '../../../components/Section';
-import { useFilterRules } from '../../../hooks/useFilterRules';
 import { useIsProUnlocked } from '../../../hooks/useIsProUnlocked';
+import { useFilterRulesQuery } from '../../../queries/filterRuleQueries';
 import { FilterRuleRow } from './FilterRuleRow';
 
 const ADD_ROW = { icon: Plus, title: 'Add a rule', subtitle: 'Hide stories or mark them read' };
@@ -16,7 +16,7 @@ const LOCKED_NOTE = 'Rules are paused, and catch up when you unlock PRO.';
 export function FilterRulesSection({ feedId }: { feedId: number }): ReactNode {
   const navigation = useNavigation();
   const isProUnlocked = useIsProUnlocked();
-  const rulesQuery = useFilterRules(feedId);
+  const rulesQuery = useFilterRulesQuery(feedId);
   const hasPausedRules = !isProUnlocked && Boolean(rulesQuery.data?.length);
 
   return (

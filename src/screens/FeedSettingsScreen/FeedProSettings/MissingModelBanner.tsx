@@ -1,13 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import { type ReactNode, useState } from 'react';
 import { Banner } from '../../../components/Banner';
 import { ModelDownloadDialog } from '../../../components/ModelDownloadDialog';
-import { articles } from '../../../database/schema';
-import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useIsProUnlocked } from '../../../hooks/useIsProUnlocked';
 import { useServices } from '../../../hooks/useServices';
 import { useTranslationSettings } from '../../../hooks/useTranslationSettings';
+import { useMissingModelQuery } from '../../../queries/translationQueries';
+import { useCommand } from '../../../queries/useCommand';
 import { formatLanguagePair } from '../../../translation/languages';
 
 /** Offers the model that whole-feed translation is waiting for, if there is one. */
@@ -15,12 +14,8 @@ export function MissingModelBanner({ feedId }: { feedId: number }): ReactNode {
   const { notices, translation } = useServices();
   const isProUnlocked = useIsProUnlocked();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const { data: languages, refetch } = useDatabaseQuery({
-    key: ['missingModel', feedId, useTranslationSettings()],
-    tables: [articles],
-    query: () => translation.findMissingModel(feedId),
-  });
-  const download = useMutation({
+  const { data: languages, refetch } = useMissingModelQuery(feedId, useTranslationSettings());
+  const download = useCommand({
     mutationFn: translation.downloadModel,
     async onSuccess() {
       translation.translateFeeds().catch(notices.showError);

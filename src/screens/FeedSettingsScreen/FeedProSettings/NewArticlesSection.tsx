@@ -3,22 +3,15 @@ import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
-import { countOfflineArticles } from '../../../database/repositories/offlineSaveRepository';
-import { articles, offlineSaves } from '../../../database/schema';
-import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { useFeedSettingsMutation, useOfflineArticleCountQuery } from '../../../queries/feedQueries';
 import type { Feed } from '../../../types';
 import { formatCount } from '../../../utils/formatting';
 import { MissingModelBanner } from './MissingModelBanner';
 import { ProSwitchRow } from './ProSwitchRow';
-import { useUpdateFeed } from './useUpdateFeed';
 
 export function NewArticlesSection({ feed }: { feed: Feed }): ReactNode {
-  const updateFeed = useUpdateFeed(feed.id);
-  const { data: offlineCount } = useDatabaseQuery({
-    key: ['offlineArticleCount', feed.id],
-    tables: [offlineSaves, articles],
-    query: (database) => countOfflineArticles(database, feed.id),
-  });
+  const { mutate: updateFeed } = useFeedSettingsMutation(feed.id);
+  const { data: offlineCount } = useOfflineArticleCountQuery(feed.id);
   return (
     <Section title="Unread and new stories">
       <Card>

@@ -1,0 +1,13 @@
+import type { ApiSchemas } from './routeTypes';
+
+/** The server's error codes, and `serverUnreachable` for a request that it did not answer. */
+export type ApiErrorCode = ApiSchemas['ErrorCode'] | 'serverUnreachable';
+
+export class ApiError extends Error {
+  readonly code: ApiErrorCode;
+
+  constructor(code: ApiErrorCode, message: string) {
+    super(message);
+    this.code = code;
+  }
+}

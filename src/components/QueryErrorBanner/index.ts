@@ -1,0 +1,1 @@
+export { QueryErrorBanner } from './QueryErrorBanner';

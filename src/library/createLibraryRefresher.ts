@@ -1,0 +1,85 @@
+import type { ArticleService } from '../articles/createArticleService';
+import type { CoreServices } from '../core/createCoreServices';
+import { subscribeToReconnection } from '../core/network';
+import type { EntitlementService } from '../entitlements/createEntitlementService';
+import type { FeedService } from '../feeds/createFeedService';
+import type { FilterService } from '../filters/createFilterService';
+import type { NotificationService } from '../notifications/createNotificationService';
+import type { OfflineService } from '../offline/createOfflineService';
+import type { PodcastService } from '../podcasts/createPodcastService';
+import type { QueueService } from '../queue/createQueueService';
+import type { SyncService } from '../sync/createSyncService';
+import type { TranslationService } from '../translation/createTranslationService';
+import { UserError } from '../utils/userError';
+
+export interface LibraryRefresher {
+  /** Fetches new articles and does all the work that follows from them. */
+  refreshLibrary(): Promise<void>;
+  /**
+   * Like `refreshLibrary`, but resolves when the new articles are stored, with the follow-up work
+   * still running. Shows no notification, and rejects offline.
+   */
+  fetchNewArticles(): Promise<void>;
+  /** Runs every step that follows a fetch, on the articles that are already stored. */
+  processStoredArticles(): Promise<void>;
+}
+
+export interface RefreshDependencies extends Pick<CoreServices, 'ready' | 'networkMonitor'> {
+  feeds: Pick<FeedService, 'refreshFeeds' | 'pruneArticles'>;
+  articles: Pick<ArticleService, 'fetchMissingFullText' | 'deleteOrphanedImages'>;
+  podcasts: Pick<PodcastService, 'reconcileDownloads'>;
+  queue: Pick<QueueService, 'queueNewEpisodes'>;
+  offline: Pick<OfflineService, 'saveArticles'>;
+  sync: Pick<SyncService, 'syncAccounts' | 'syncCompletions'>;
+  entitlements: Pick<EntitlementService, 'subscribeToUnlocks'>;
+  filters: Pick<FilterService, 'applyRules'>;
+  notifications: NotificationService;
+  translation: Pick<TranslationService, 'translateFeeds'>;
+}
+
+/** Finds its own work in the database, so it can run at any time and more than once. */
+type RefreshStep = () => Promise<unknown>;
+
+/** Runs `steps` in order. A failed step is logged, and the next refresh repeats it. */
+export async function runSteps(steps: RefreshStep[]): Promise<void> {
+  for (const step of steps) await step().catch(console.error);
+}
+
+export function createLibraryRefresher(dependencies: RefreshDependencies): LibraryRefresher {
+  const { ready, networkMonitor, feeds, articles, sync, entitlements, filters, notifications } =
+    dependencies;
+  const followUpSteps: RefreshStep[] = [
+    dependencies.queue.queueNewEpisodes,
+    articles.fetchMissingFullText,
+    dependencies.offline.saveArticles,
+    dependencies.translation.translateFeeds,
+    feeds.pruneArticles,
+    articles.deleteOrphanedImages,
+    dependencies.podcasts.reconcileDownloads,
+  ];
+
+  async function fetchArticles(): Promise<void> {
+    await ready;
+    await Promise.all([feeds.refreshFeeds(), sync.syncAccounts()]).finally(filters.applyRules);
+  }
+
+  function processStoredArticles(): Promise<void> {
+    return runSteps([filters.applyRules, ...followUpSteps]);
+  }
+
+  subscribeToReconnection(networkMonitor, () => runSteps(followUpSteps));
+  sync.syncCompletions.subscribe(() => runSteps([filters.applyRules]));
+  entitlements.subscribeToUnlocks(processStoredArticles);
+
+  return {
+    processStoredArticles,
+    async refreshLibrary() {
+      await runSteps([() => notifications.refreshAndNotify(fetchArticles), ...followUpSteps]);
+    },
+    async fetchNewArticles() {
+      if (!networkMonitor.getState().isOnline) throw new UserError('Offline');
+      await fetchArticles();
+      void runSteps(followUpSteps);
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { MutationCache, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import type { Table } from 'drizzle-orm';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { ApiError } from '../api/apiError';
+import type { Services } from '../createServices';
+import { logUnexpectedError } from '../utils/userError';
+import { reloadQueries } from './reloadQueries';
+import { reuseEqualParts } from './reuseEqualParts';
+import { useAllServices } from './servicesContext';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { tables: Table[] };
+    /** A failed mutation shows a toast unless its component renders the error. */
+    mutationMeta: { rendersError: boolean };
+  }
+}
+
+/** A refresh writes once per feed; this merges those writes into few query reloads. */
+const MIN_INVALIDATION_GAP_MS = 200;
+
+function createQueryClient({ notices }: Services): QueryClient {
+  return new QueryClient({
+    // By default TanStack Query pauses while offline, which would also pause SQLite queries.
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnWindowFocus: false,
+        structuralSharing: reuseEqualParts,
+      },
+      mutations: { networkMode: 'always' },
+    },
+    queryCache: new QueryCache({
+      onError(error) {
+        if (!(error instanceof ApiError)) logUnexpectedError(error);
+      },
+    }),
+    mutationCache: new MutationCache({
+      onError(error, _variables, _result, mutation) {
+        if (mutation.meta?.rendersError) logUnexpectedError(error);
+        else notices.showError(error);
+      },
+    }),
+  });
+}
+
+function subscribeToTableChanges({ tableChanges }: Services, client: QueryClient): () => void {
+  const changedTableNames = new Set<string>();
+  let nextAllowedTime = 0;
+
+  function invalidateQueries(): void {
+    nextAllowedTime = performance.now() + MIN_INVALIDATION_GAP_MS;
+    const tableNames = [...changedTableNames];
+    changedTableNames.clear();
+    void reloadQueries(client, tableNames);
+  }
+
+  return tableChanges.subscribe((tableNames) => {
+    if (changedTableNames.size === 0) {
+      setTimeout(invalidateQueries, nextAllowedTime - performance.now());
+    }
+    tableNames.forEach((tableName) => changedTableNames.add(tableName));
+  });
+}
+
+/** Reloads each query after a write to its tables, whether a screen, the car or a sync made it. */
+export function QueryProvider({ children }: PropsWithChildren): ReactNode {
+  const services = useAllServices();
+  const [client] = useState(() => createQueryClient(services));
+  useEffect(() => subscribeToTableChanges(services, client), [services, client]);
+  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+}

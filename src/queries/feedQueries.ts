@@ -1,0 +1,95 @@
+import {
+  skipToken,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  type FeedListItem,
+  getFeed,
+  listArticleFeeds,
+  listSubscribedFeeds,
+} from '../database/repositories/feedRepository';
+import { countOfflineArticles } from '../database/repositories/offlineSaveRepository';
+import { articles, feeds, folders, offlineSaves } from '../database/schema';
+import type { FeedPreview } from '../feeds/discovery/discoverFeed';
+import { type FeedTree, loadFeedTree } from '../feeds/feedTree';
+import { getFeedUrlKey } from '../feeds/getFeedUrlKey';
+import { hasNewLogin } from '../feeds/storing/findFeed';
+import type { FeedSettings } from '../library/createLibraryService';
+import type { Feed } from '../types';
+import { useAllServices } from './servicesContext';
+import { useCommand } from './useCommand';
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+/** A preview holds the whole parsed feed, so it is cached only briefly. */
+const PREVIEW_CACHE_DURATION_MS = 30_000;
+
+/** Fetches nothing while `address` is null. */
+export function useFeedPreviewQuery(address: string | null): UseQueryResult<FeedPreview> {
+  const { previewFeed } = useAllServices().feeds;
+  return useQuery({
+    queryKey: ['feedPreview', address],
+    queryFn: address === null ? skipToken : () => previewFeed(address),
+    staleTime: PREVIEW_CACHE_DURATION_MS,
+    gcTime: PREVIEW_CACHE_DURATION_MS,
+    structuralSharing: false,
+  });
+}
+
+export function useArticleFeedsQuery(): UseQueryResult<FeedListItem[]> {
+  return useDatabaseQuery({
+    key: ['articleFeeds'],
+    tables: [feeds, folders],
+    query: listArticleFeeds,
+  });
+}
+
+export function useFeedTreeQuery(): UseQueryResult<FeedTree> {
+  return useDatabaseQuery({
+    key: ['feedTree'],
+    tables: [folders, feeds, articles],
+    query: loadFeedTree,
+  });
+}
+
+/** Returns a function that finds the followed feed or show at a URL. */
+export function useSubscribedFeedLookup(): (url: string) => Feed | undefined {
+  const { data: feedsByKey } = useDatabaseQuery({
+    key: ['subscribedFeedsByUrlKey'],
+    tables: [feeds],
+    query: async (database) => {
+      const subscribedFeeds = await listSubscribedFeeds(database);
+      return new Map(subscribedFeeds.map((feed) => [getFeedUrlKey(feed.url), feed]));
+    },
+  });
+  return (url) => {
+    const feed = feedsByKey?.get(getFeedUrlKey(url));
+    // A `url` with a new login counts as not followed, so that the user can follow it again to
+    // replace the stored login.
+    return feed && !hasNewLogin(url, feed) ? feed : undefined;
+  };
+}
+
+export function useFeedQuery(id: number): UseQueryResult<Feed | null> {
+  return useDatabaseQuery({
+    key: ['feed', id],
+    tables: [feeds, folders],
+    query: (database) => getFeed(database, id),
+  });
+}
+
+export function useOfflineArticleCountQuery(feedId: number): UseQueryResult<number> {
+  return useDatabaseQuery({
+    key: ['offlineArticleCount', feedId],
+    tables: [offlineSaves, articles],
+    query: (database) => countOfflineArticles(database, feedId),
+  });
+}
+
+export function useFeedSettingsMutation(
+  feedId: number,
+): UseMutationResult<void, Error, Partial<FeedSettings>> {
+  const { library } = useAllServices();
+  return useCommand({ mutationFn: (settings) => library.updateFeedSettings([feedId], settings) });
+}

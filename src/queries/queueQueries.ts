@@ -1,0 +1,105 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import {
+  getNextEntry,
+  listOfflineQueueItems,
+  listQueueEntries,
+  QUEUE_ENTRY_TABLES,
+  type QueueEntry,
+  type RemovedItem,
+} from '../database/repositories/queueRepository';
+import { articles, episodeDownloads, episodes, queueItems, summaries } from '../database/schema';
+import { type OfflineQueueSummary, summarizeOfflineQueue } from '../queue/summarizeOfflineQueue';
+import type { QueueRef } from '../types';
+import { useAllServices } from './servicesContext';
+import { useCommand } from './useCommand';
+import { useDatabaseQuery } from './useDatabaseQuery';
+export function useQueueEntriesQuery(): UseQueryResult<QueueEntry[]> {
+  return useDatabaseQuery({
+    key: ['queueEntries'],
+    tables: QUEUE_ENTRY_TABLES,
+    query: listQueueEntries,
+  });
+}
+
+export function useNextEntryQuery(): UseQueryResult<QueueEntry | null> {
+  return useDatabaseQuery({
+    key: ['nextQueueEntry'],
+    tables: QUEUE_ENTRY_TABLES,
+    query: getNextEntry,
+  });
+}
+
+export function useOfflineQueueSummary(): OfflineQueueSummary {
+  const percentages = useStore(useAllServices().podcasts.percentageStore);
+  const { data: items = [] } = useDatabaseQuery({
+    key: ['offlineQueueItems'],
+    tables: [queueItems, articles, episodes, summaries, episodeDownloads],
+    query: listOfflineQueueItems,
+  });
+  return summarizeOfflineQueue(items, percentages);
+}
+
+/** Returns a function that appends items to the queue and confirms it with a toast. */
+export function useAppendToQueue(): (refs: QueueRef[]) => void {
+  const { playback, notices } = useAllServices();
+  const { mutate } = useCommand({
+    mutationFn: (refs: QueueRef[]) => playback.appendItems(refs),
+    onSuccess: (addedCount) =>
+      notices.showNotice(addedCount > 0 ? 'Added to Playlist' : 'Already in Playlist'),
+  });
+  return mutate;
+}
+
+export function useAppendArticlesToQueue(): (articleIds: number[]) => void {
+  const appendToQueue = useAppendToQueue();
+  return (articleIds) => appendToQueue(articleIds.map((refId) => ({ refType: 'article', refId })));
+}
+
+interface QueueEdits {
+  playEntry: (entry: QueueEntry) => void;
+  insertNext: (itemRef: QueueRef) => void;
+  moveEntry: (entry: QueueEntry, toIndex: number) => void;
+  removeEntry: (entryId: number) => void;
+  clearPlayed: () => void;
+  clearAll: () => void;
+}
+
+/** The queue's commands, with a toast for a failure and Undo for a removal. */
+export function useQueueEdits(): QueueEdits {
+  const { playback, notices } = useAllServices();
+  const play = useCommand({ mutationFn: (entry: QueueEntry) => playback.playItems([entry]) });
+  const insertion = useCommand({
+    mutationFn: (itemRef: QueueRef) => playback.insertItemsNext([itemRef]),
+    onSuccess: () => notices.showNotice('Plays next'),
+  });
+  const move = useCommand({
+    mutationFn: ({ id, toIndex }: { id: number; toIndex: number }) =>
+      playback.moveItem(id, toIndex),
+  });
+
+  return {
+    playEntry: play.mutate,
+    insertNext: insertion.mutate,
+    moveEntry: ({ id }, toIndex) => move.mutate({ id, toIndex }),
+    removeEntry: useUndoableRemoval('Removed from Playlist', playback.removeItem),
+    clearPlayed: useUndoableRemoval<void>('Played items cleared', playback.clearPlayedItems),
+    clearAll: useUndoableRemoval<void>('Playlist cleared', playback.clearQueue),
+  };
+}
+
+function useUndoableRemoval<Variables>(
+  message: string,
+  removeItems: (variables: Variables) => Promise<RemovedItem[]>,
+): (variables: Variables) => void {
+  const { playback, notices } = useAllServices();
+  const { mutate } = useCommand({
+    mutationFn: removeItems,
+    onSuccess: (removedItems) =>
+      notices.showNotice(message, {
+        label: 'Undo',
+        onPress: () => playback.restoreItems(removedItems),
+      }),
+  });
+  return mutate;
+}

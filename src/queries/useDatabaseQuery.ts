@@ -1,0 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Table } from 'drizzle-orm';
+import type { Database } from '../database/createDatabase';
+import { useErrorToast } from './queryErrors';
+import { useAllServices } from './servicesContext';
+
+interface DatabaseQueryOptions<Result> {
+  /** The query's name, followed by every value that `query` depends on. */
+  key: readonly [string, ...unknown[]];
+  /** The query runs again after a write to any of these. Include the parents of cascades. */
+  tables: Table[];
+  query: (database: Database) => Promise<Result>;
+  /** Whether the previous key's result stays on screen while the next one loads. */
+  keepsPreviousResult?: boolean;
+}
+
+/** A repository's `undefined`, for a missing row, becomes null: `data` is undefined while loading. */
+type LoadedResult<Result> = Result extends undefined ? null : Result;
+
+/** Reads the database for a screen. A hidden screen keeps its result, and reloads when it is shown. */
+export function useDatabaseQuery<Result>({
+  key,
+  tables,
+  query,
+  keepsPreviousResult = false,
+}: DatabaseQueryOptions<Result>): UseQueryResult<LoadedResult<Result>> {
+  const { database } = useAllServices();
+  const result = useQuery({
+    queryKey: key,
+    queryFn: async () => ((await query(database)) ?? null) as LoadedResult<Result>,
+    enabled: useIsFocused(),
+    meta: { tables },
+    placeholderData: keepsPreviousResult ? keepPreviousData : undefined,
+  });
+  useErrorToast(result);
+  return result;
+}

@@ -1,0 +1,25 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import type { VoiceOption, VoiceSource } from '../speech/voice';
+import { useAllServices } from './servicesContext';
+import { useIsOnline } from './useIsOnline';
+
+/** Loads no online voices while the device is offline. */
+export function useVoicesQuery(source: VoiceSource): UseQueryResult<VoiceOption[]> {
+  const { speech } = useAllServices();
+  return useQuery({
+    queryKey: ['voices', source],
+    queryFn: () => speech.listVoices(source),
+    enabled: useIsOnline() || source === 'device',
+  });
+}
+
+export function useLanguageVoiceQuery(language: string): UseQueryResult<VoiceOption | null> {
+  const { speech } = useAllServices();
+  const selectedVoice = useStore(speech.voiceStore, (prefs) => prefs.voiceByLanguage[language]);
+  return useQuery({
+    queryKey: ['languageVoice', language, selectedVoice],
+    queryFn: () => speech.findVoice(language),
+    placeholderData: keepPreviousData,
+  });
+}

@@ -1,0 +1,72 @@
+import { buildArticleDocument } from '../articles/buildArticleDocument';
+import type { ArticleService } from '../articles/createArticleService';
+import { removeTrackingParameters } from '../articles/sharedUrls';
+import type { CoreServices } from '../core/createCoreServices';
+import {
+  type ArticleLink,
+  getArticle,
+  listArticleLinks,
+  setArticlesRead,
+} from '../database/repositories/articleRepository';
+import { buildNarration } from '../narration/buildNarration';
+import { formatCount } from '../utils/formatting';
+import { UserError } from '../utils/userError';
+import { createNarrationCache } from './createNarrationCache';
+import type { SpokenItemHandler } from './queueHandlers';
+export interface ArticleHandlerDependencies extends Pick<CoreServices, 'database'> {
+  articles: Pick<
+    ArticleService,
+    'fetchFullText' | 'fetchFullTextInBackground' | 'prefetchFullText' | 'setSaved'
+  >;
+}
+
+export function createArticleHandler({
+  database,
+  articles,
+}: ArticleHandlerDependencies): SpokenItemHandler {
+  const memoizeNarration = createNarrationCache();
+
+  return {
+    async loadItem(entry) {
+      const article = await getArticle(database, entry.refId);
+      if (!article) return null;
+      const { title, extractState, content, feed } = article;
+      const narration = memoizeNarration([title, extractState, content, feed.title], () =>
+        buildNarration(buildArticleDocument(article), feed.language),
+      );
+      return { ...entry, refType: 'article', medium: 'speech', narration };
+    },
+    async downloadItems(ids) {
+      const outcomes = await Promise.all(ids.map(articles.fetchFullTextInBackground));
+      const failedCount = outcomes.filter((outcome) => outcome !== 'complete').length;
+      if (failedCount > 0) {
+        throw new UserError(
+          `Full text unavailable for ${formatCount(failedCount, 'story', 'stories')}`,
+        );
+      }
+    },
+    async findOriginalIds(transaction, ids) {
+      return mapCopiesToOriginals(await listArticleLinks(transaction, ids));
+    },
+    finishItem: (transaction, id) => setArticlesRead(transaction, [id], true),
+    prefetchItems: articles.prefetchFullText,
+    fetchFullText: articles.fetchFullText,
+    setSaved: (id, saved) => articles.setSaved([id], saved),
+  };
+}
+
+/**
+ * Maps the id of each article to that of the first one with its URL, if that is in another feed.
+ * Articles of one feed are never copies, because some feeds link all their items to one page.
+ */
+function mapCopiesToOriginals(links: ArticleLink[]): Map<number, number> {
+  const originalByUrl = new Map<string, ArticleLink>();
+  const originalIds = new Map<number, number>();
+  for (const link of links) {
+    const url = removeTrackingParameters(link.url);
+    const original = originalByUrl.get(url);
+    if (!original) originalByUrl.set(url, link);
+    else if (original.feedId !== link.feedId) originalIds.set(link.id, original.id);
+  }
+  return originalIds;
+}

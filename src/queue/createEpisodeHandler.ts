@@ -1,0 +1,49 @@
+import type { CoreServices } from '../core/createCoreServices';
+import {
+  getEpisode,
+  rewindPlayedEpisode,
+  saveEpisodeProgress,
+} from '../database/repositories/episodeRepository';
+import type { PodcastService } from '../podcasts/createPodcastService';
+import { UserError } from '../utils/userError';
+import type { AudioItemHandler } from './queueHandlers';
+
+export interface EpisodeHandlerDependencies extends Pick<CoreServices, 'database'> {
+  podcasts: Pick<
+    PodcastService,
+    'getDownloadedUri' | 'loadChapters' | 'requestDownloads' | 'updateShowSettings'
+  >;
+}
+
+const PLAYED_FRACTION = 0.95;
+
+export function createEpisodeHandler({
+  database,
+  podcasts,
+}: EpisodeHandlerDependencies): AudioItemHandler {
+  return {
+    async loadItem({ feedId, ...entry }) {
+      if (feedId === null) return null;
+      return { ...entry, refType: 'episode', medium: 'audio', feedId, chapters: [] };
+    },
+    /** A skipped episode keeps its position unless it is played. */
+    async finishItem(transaction, id, reason) {
+      if (reason === 'ended') await saveEpisodeProgress(transaction, id, { played: true });
+      await rewindPlayedEpisode(transaction, id);
+    },
+    async getAudioUri(id) {
+      const episode = await getEpisode(database, id);
+      if (!episode) throw new UserError('The episode is no longer available.');
+      return (await podcasts.getDownloadedUri(id)) ?? episode.audioUrl;
+    },
+    savePosition: (id, { positionSec, durationSec }) =>
+      saveEpisodeProgress(database, id, {
+        positionSec: Math.floor(positionSec),
+        durationSec: Math.round(durationSec) || null,
+        played: durationSec > 0 && positionSec / durationSec >= PLAYED_FRACTION,
+      }),
+    saveSpeed: ({ feedId }, speed) => podcasts.updateShowSettings(feedId, { speed }),
+    downloadItems: podcasts.requestDownloads,
+    loadChapters: podcasts.loadChapters,
+  };
+}

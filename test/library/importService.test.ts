@@ -1,0 +1,96 @@
+import { listUnfinishedItems } from '../../src/database/repositories/queueRepository';
+import { articles as articleTable } from '../../src/database/schema';
+import { createArticleFixture, EXTRACTED_PAGE } from '../articles/articleFixture';
+
+const PAGE_URL = 'https://courier.test/ferry';
+
+async function createImportFixture() {
+  const fixture = await createArticleFixture();
+  return {
+    ...fixture,
+    async listQueuedArticles() {
+      await new Promise(setImmediate);
+      const queuedRefs = await listUnfinishedItems(fixture.database);
+      return Promise.all(queuedRefs.map(({ refId }) => fixture.loadArticle(refId)));
+    },
+  };
+}
+
+test('imports an address typed without a scheme as a saved, queued manual article', async () => {
+  const { imports, listQueuedArticles } = await createImportFixture();
+
+  await imports.importArticle(' courier.test/ferry ');
+
+  expect(await listQueuedArticles()).toMatchObject([
+    { url: PAGE_URL, title: EXTRACTED_PAGE.title, saved: true, feed: { kind: 'manual' } },
+  ]);
+});
+
+test('reuses the article that the library has for a link with tracking parameters', async () => {
+  const { imports, insertArticle } = await createImportFixture();
+  const id = await insertArticle({ url: PAGE_URL });
+
+  expect(await imports.importArticle(`${PAGE_URL}?utm_source=mail#top`)).toBe(id);
+});
+
+test.each(['', 'ftp://courier.test/ferry', 'two words'])(
+  'rejects the address %j',
+  async (input) => {
+    const { imports } = await createImportFixture();
+
+    await expect(imports.importArticle(input)).rejects.toThrow('starts with http or https');
+  },
+);
+
+test('stores no row for a page without an article', async () => {
+  const { database, failExtractions, imports } = await createImportFixture();
+  failExtractions('noArticle');
+
+  await expect(imports.importArticle(PAGE_URL)).rejects.toThrow('There is no story on this page.');
+
+  expect(await database.select().from(articleTable)).toEqual([]);
+});
+
+test('imports a link that was shared before the app started', async () => {
+  const { deliverSharedText, imports, listQueuedArticles } = await createImportFixture();
+  deliverSharedText(`Read this: ${PAGE_URL}`);
+
+  imports.receiveSharedLinks();
+
+  expect(await listQueuedArticles()).toMatchObject([{ url: PAGE_URL, extractState: 'ok' }]);
+});
+
+test('imports a share that causes two events once', async () => {
+  const { deliverSharedText, imports, listQueuedArticles } = await createImportFixture();
+  imports.receiveSharedLinks();
+
+  deliverSharedText(PAGE_URL);
+  deliverSharedText(PAGE_URL);
+
+  expect(await listQueuedArticles()).toHaveLength(1);
+});
+
+test('extracts a link that was shared offline on the next refresh', async () => {
+  const { articles, deliverSharedText, imports, listQueuedArticles, networkMonitor } =
+    await createImportFixture();
+  networkMonitor.setState({ isOnline: false });
+  deliverSharedText(PAGE_URL);
+  imports.receiveSharedLinks();
+  expect(await listQueuedArticles()).toMatchObject([{ title: 'Story from courier.test' }]);
+
+  networkMonitor.setState({ isOnline: true });
+  await articles.fetchMissingFullText();
+
+  expect(await listQueuedArticles()).toMatchObject([{ title: EXTRACTED_PAGE.title }]);
+});
+
+test('says that shared text has no link', async () => {
+  const { deliverSharedText, imports, listQueuedArticles, shownNotices } =
+    await createImportFixture();
+  imports.receiveSharedLinks();
+
+  deliverSharedText('Only words');
+
+  expect(await listQueuedArticles()).toEqual([]);
+  expect(shownNotices).toMatchObject([{ message: 'There is no web link in what you shared' }]);
+});
