@@ -8,10 +8,15 @@ from pathlib import Path
 
 import click
 
-from earshot.catalog.importing import ImportedEntry, import_entries
+from earshot.catalog.importing import ImportedEntry, delete_entries, import_entries
 from earshot.catalog.models import CatalogKind
 from earshot.catalog.opml import InvalidOpmlError, parse_opml
-from earshot.catalog.podcast_index import count_shows, open_dump, read_shows
+from earshot.catalog.podcast_index import (
+    count_shows,
+    open_dump,
+    read_inactive_feed_urls,
+    read_shows,
+)
 from earshot.catalog.ranks import DEFAULT_OPML_RANK, FEATURED_RANK, MAX_PODCAST_INDEX_RANK
 from earshot.database import create_sync_engine
 from earshot.settings import Settings
@@ -72,9 +77,10 @@ def import_opml(
 @catalog_commands.command()
 @click.argument("dump_path", type=INPUT_FILE)
 def import_podcast_index(dump_path: Path) -> None:
-    """Import the shows of DUMP_PATH, the extracted podcastindex_feeds.db."""
+    """Import the shows of DUMP_PATH, the extracted podcastindex_feeds.db, and remove dead ones."""
     try:
         with closing(open_dump(dump_path)) as dump:
+            remove_shows(read_inactive_feed_urls(dump))
             shows = report_progress(read_shows(dump), count_shows(dump))
             run_import(shows, max_replaced_rank=MAX_PODCAST_INDEX_RANK)
     except sqlite3.DatabaseError as error:
@@ -88,6 +94,12 @@ def report_progress(entries: Iterable[ImportedEntry], total_count: int) -> Itera
         if index % PROGRESS_INTERVAL == 0:
             click.echo(f"Read {index:,} of {total_count:,} shows.", err=True)
         yield entry
+
+
+def remove_shows(feed_urls: Iterable[str]) -> None:
+    with create_sync_engine(Settings().database_url).connect() as connection:
+        deleted_count = delete_entries(connection, feed_urls, MAX_PODCAST_INDEX_RANK)
+    click.echo(f"{deleted_count:,} removed because their feed is gone or empty.")
 
 
 def run_import(entries: Iterable[ImportedEntry], max_replaced_rank: int) -> None:

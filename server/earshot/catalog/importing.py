@@ -7,7 +7,7 @@ from itertools import islice
 from urllib.parse import urlsplit
 
 from pydantic import HttpUrl, ValidationError
-from sqlalchemy import Connection, text, tuple_
+from sqlalchemy import Connection, delete, text, tuple_
 from sqlalchemy.dialects.postgresql import insert
 
 from earshot.catalog.models import CatalogKind, CatalogRecord
@@ -60,6 +60,18 @@ def import_entries(
         report.invalid_count += len(batch) - len(rows)
     optimize_table(connection)
     return report
+
+
+def delete_entries(connection: Connection, feed_urls: Iterable[str], max_rank: int) -> int:
+    """Delete the entries with `feed_urls` that are ranked at most `max_rank`; return their count."""
+    deleted_count = 0
+    normalized_urls = filter(None, map(normalize_url, feed_urls))
+    while batch := list(islice(normalized_urls, BATCH_SIZE)):
+        is_listed = CatalogRecord.feed_url.in_(batch)
+        statement = delete(CatalogRecord).where(is_listed, CatalogRecord.rank <= max_rank)
+        deleted_count += connection.execute(statement).rowcount
+        connection.commit()
+    return deleted_count
 
 
 def optimize_table(connection: Connection) -> None:

@@ -11,8 +11,18 @@ from earshot.catalog.ranks import MAX_PODCAST_INDEX_RANK
 
 ESTABLISHED_EPISODE_COUNT = 50
 
+# The dump leaves `dead` at 0 long after a feed answers with one of these. Other failures can be
+# temporary, or a host's refusal of the index's crawler alone.
+GONE_STATUS_CODES = (401, 404, 410)
+MIN_FAILURE_STATUS_CODE = 400
+
 # The integer columns can hold empty strings, which CAST converts to 0.
-ACTIVE_SHOWS_QUERY = """
+IS_ACTIVE = f"""
+    NOT ifnull(CAST(dead AS INTEGER), 0)
+    AND ifnull(CAST(episodeCount AS INTEGER), 0) > 0
+    AND ifnull(CAST(lastHttpStatus AS INTEGER), 0) NOT IN {GONE_STATUS_CODES}
+"""
+ACTIVE_SHOWS_QUERY = f"""
     SELECT
         ifnull(url, '') AS url,
         ifnull(title, '') AS title,
@@ -21,9 +31,10 @@ ACTIVE_SHOWS_QUERY = """
         ifnull(category1, '') AS category,
         ifnull(CAST(popularityScore AS INTEGER), 0) AS popularity_score,
         ifnull(CAST(itunesId AS INTEGER), 0) AS itunes_id,
+        ifnull(CAST(lastHttpStatus AS INTEGER), 0) AS status_code,
         CAST(episodeCount AS INTEGER) AS episode_count
     FROM podcasts
-    WHERE NOT ifnull(CAST(dead AS INTEGER), 0) AND episode_count > 0
+    WHERE {IS_ACTIVE}
 """
 
 # The dump stores one word of a category per column; the first word identifies it.
@@ -47,13 +58,18 @@ def count_shows(dump: sqlite3.Connection) -> int:
     return int(dump.execute(f"SELECT count(*) FROM ({ACTIVE_SHOWS_QUERY})").fetchone()[0])
 
 
+def read_inactive_feed_urls(dump: sqlite3.Connection) -> Iterator[str]:
+    rows = dump.execute(f"SELECT url FROM podcasts WHERE url NOTNULL AND NOT ({IS_ACTIVE})")
+    return (row["url"] for row in rows)
+
+
 def read_shows(dump: sqlite3.Connection) -> Iterator[ImportedEntry]:
-    """Yield each show that has episodes and is not marked dead."""
+    """Yield each show that has episodes and a feed that still exists."""
     for row in dump.execute(ACTIVE_SHOWS_QUERY):
         category = row["category"].lower()
         yield ImportedEntry(
             kind=CatalogKind.PODCAST,
-            rank=compute_rank(row["popularity_score"], row["itunes_id"], row["episode_count"]),
+            rank=compute_rank(row),
             feed_url=row["url"],
             title=html.unescape(row["title"]),
             site_url=row["link"],
@@ -62,8 +78,10 @@ def read_shows(dump: sqlite3.Connection) -> Iterator[ImportedEntry]:
         )
 
 
-def compute_rank(popularity_score: int, itunes_id: int, episode_count: int) -> int:
+def compute_rank(row: sqlite3.Row) -> int:
     """Order by `popularity_score`, which has only about ten values, and break its ties."""
-    tie_breakers = [itunes_id > 0, episode_count >= ESTABLISHED_EPISODE_COUNT]
-    rank = popularity_score * (len(tie_breakers) + 1) + sum(tie_breakers)
+    if row["status_code"] >= MIN_FAILURE_STATUS_CODE:
+        return 0
+    tie_breakers = [row["itunes_id"] > 0, row["episode_count"] >= ESTABLISHED_EPISODE_COUNT]
+    rank: int = row["popularity_score"] * (len(tie_breakers) + 1) + sum(tie_breakers)
     return min(rank, MAX_PODCAST_INDEX_RANK)

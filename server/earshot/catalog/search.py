@@ -24,6 +24,7 @@ from earshot.catalog.search_terms import (
     build_tsquery,
     build_typo_pattern,
     build_typo_prefilter,
+    remove_generic_terms,
     split_query,
 )
 
@@ -33,10 +34,25 @@ MAX_INDEX_MATCH_COUNT = 1000
 async def search_entries(
     session: AsyncSession, query: str, kind: CatalogKind | None
 ) -> list[CatalogRecord]:
-    """Return popular matches, then other matches, then typo matches if none was popular."""
+    """Return the matches of `query`, then those of `query` without its generic terms."""
     terms = split_query(query)
     if not terms:
         return []
+    matches = await find_matches(session, terms, kind)
+    specific_terms = remove_generic_terms(terms)
+    if specific_terms and specific_terms != terms:
+        matches += await find_matches(session, specific_terms, kind)
+        # A title that differs from the query only by generic terms comes first.
+        matches.sort(
+            key=lambda entry: remove_generic_terms(entry.search_title.split()) != specific_terms
+        )
+    return list(dict.fromkeys(matches))[:PAGE_SIZE]
+
+
+async def find_matches(
+    session: AsyncSession, terms: Sequence[str], kind: CatalogKind | None
+) -> list[CatalogRecord]:
+    """Return popular matches, then other matches, then typo matches if none was popular."""
     parameters = build_parameters(terms)
     popular_matches = list(await session.scalars(select_popular_matches(kind), parameters))
     if len(popular_matches) == PAGE_SIZE:
@@ -44,18 +60,16 @@ async def search_entries(
     other_matches = list(await session.scalars(select_index_matches(kind), parameters))
     if not popular_matches and len(other_matches) < PAGE_SIZE:
         other_matches += await session.scalars(select_typo_matches(kind), parameters)
-    return list(dict.fromkeys(popular_matches + other_matches))[:PAGE_SIZE]
+    return popular_matches + other_matches
 
 
 def build_parameters(terms: Sequence[str]) -> dict[str, object]:
-    # Users add an article to names that have none, as in "the financial times".
-    typo_terms = [term for term in terms if term != "the"] or terms
     return {
         "whole_title": " ".join(terms),
         "prefix_patterns": [f"% {term}%" for term in terms],
         "tsquery": build_tsquery(terms),
-        "typo_prefilter": build_typo_prefilter(max(typo_terms, key=len)),
-        "typo_patterns": [build_typo_pattern(term) for term in typo_terms],
+        "typo_prefilter": build_typo_prefilter(max(terms, key=len)),
+        "typo_patterns": [build_typo_pattern(term) for term in terms],
     }
 
 

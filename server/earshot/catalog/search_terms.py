@@ -18,6 +18,22 @@ FOLDED_CHARACTERS = str.maketrans(
 KANA_AND_HAN = r"\u3041-\u3096\u30a1-\u30fa\u3400-\u9fff"
 TERM_PATTERN = re.compile(rf"[{KANA_AND_HAN}]|[^\W_{KANA_AND_HAN}]+")
 URL_PREFIX_PATTERN = re.compile(r"^\s*(https?://)?(www\.)?", re.IGNORECASE)
+# Users add these to names that lack them, as in "the slow science podcast".
+GENERIC_TERMS = {
+    "blog",
+    "feed",
+    "magazine",
+    "news",
+    "newsletter",
+    "podcast",
+    "podcasts",
+    "rss",
+    "show",
+    "site",
+    "the",
+    "website",
+}
+MIN_GENERIC_PREFIX_LENGTH = 3
 
 
 def split_terms(text: str) -> list[str]:
@@ -33,6 +49,19 @@ def split_query(query: str) -> list[str]:
     """Return the terms of `query`, which may be a URL, up to `MAX_QUERY_LENGTH` characters."""
     terms = split_terms(URL_PREFIX_PATTERN.sub("", query))
     return " ".join(terms)[:MAX_QUERY_LENGTH].split()
+
+
+def remove_generic_terms(terms: Sequence[str]) -> list[str]:
+    """The last term may be incomplete, so the start of a generic term counts there."""
+    *complete_terms, last_term = terms or [""]
+    is_generic_prefix = len(last_term) >= MIN_GENERIC_PREFIX_LENGTH and any(
+        term.startswith(last_term) for term in GENERIC_TERMS
+    )
+    return [
+        term
+        for term in (complete_terms if is_generic_prefix else terms)
+        if term not in GENERIC_TERMS
+    ]
 
 
 def build_search_columns(title: str, url: str, category: str | None) -> dict[str, str]:

@@ -13,6 +13,7 @@ SHOW = {
     "language": "en-US",
     "category1": "science",
     "dead": 0,
+    "lastHttpStatus": 200,
     "itunesId": 1001,
     "episodeCount": 12,
     "popularityScore": 5,
@@ -58,16 +59,49 @@ def test_normalizes_the_title(import_dump, read_rows, title, expected_title):
 
 @pytest.mark.parametrize("value", ["", None])
 def test_accepts_missing_values(import_dump, read_rows, value):
-    columns = ["link", "language", "category1", "dead", "itunesId", "popularityScore"]
+    columns = [
+        "link",
+        "language",
+        "category1",
+        "dead",
+        "lastHttpStatus",
+        "itunesId",
+        "popularityScore",
+    ]
 
     import_dump(dict.fromkeys(columns, value))
 
     assert [row.title for row in read_rows()] == ["Slow Science"]
 
 
-@pytest.mark.parametrize("override", [{"dead": 1}, {"episodeCount": 0}, {"episodeCount": ""}])
+@pytest.mark.parametrize(
+    "override",
+    [
+        {"dead": 1},
+        {"episodeCount": 0},
+        {"episodeCount": ""},
+        {"lastHttpStatus": 404},
+        {"lastHttpStatus": "410"},
+    ],
+)
 def test_skips_a_show_with_nothing_to_play(import_dump, read_rows, override):
     import_dump(override)
+
+    assert read_rows() == []
+
+
+@pytest.mark.parametrize("status_code", [403, 503, 666])
+def test_ranks_a_failing_feed_below_its_working_duplicate(import_dump, read_rows, status_code):
+    import_dump({"lastHttpStatus": status_code, "popularityScore": 9}, {"url": "https://b.example"})
+
+    failing_show, working_show = read_rows()
+    assert failing_show.rank < working_show.rank
+
+
+def test_removes_a_show_whose_feed_is_gone_in_a_newer_dump(import_dump, read_rows):
+    import_dump({})
+
+    import_dump({"lastHttpStatus": 404})
 
     assert read_rows() == []
 
@@ -87,10 +121,11 @@ def test_updates_a_show_from_a_newer_dump(import_dump, read_rows):
     assert [row.title for row in read_rows()] == ["Slower Science"]
 
 
-def test_keeps_a_curated_entry(add_entries, import_dump, read_rows):
+@pytest.mark.parametrize("override", [{"popularityScore": 1000}, {"lastHttpStatus": 404}])
+def test_keeps_a_curated_entry(add_entries, import_dump, read_rows, override):
     add_entries("Curated Title", feed_url=SHOW["url"])
 
-    import_dump({"popularityScore": 1000})
+    import_dump(override)
 
     assert [row.title for row in read_rows()] == ["Curated Title"]
 

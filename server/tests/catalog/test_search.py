@@ -90,6 +90,28 @@ async def test_orders_equal_matches_by_rank(add_entries, fetch_titles):
     assert await fetch_titles("search", query="harbor") == ["Harbor Ledger", "Harbor Blog"]
 
 
+@pytest.mark.parametrize(
+    "query",
+    ["slow science podcast", "the slow science show", "slow science podc", "slow sceince rss feed"],
+)
+async def test_ignores_a_generic_word_that_the_title_lacks(add_entries, fetch_titles, query):
+    add_entries("Harbor Podcast", "Slow Science")
+
+    assert await fetch_titles("search", query=query) == ["Slow Science"]
+
+
+async def test_searches_for_a_generic_word_that_stands_alone(add_entries, fetch_titles):
+    add_entries("Harbor Podcast", "Slow Science")
+
+    assert await fetch_titles("search", query="podcast") == ["Harbor Podcast"]
+
+
+async def test_lists_the_named_title_before_others_with_the_generic_word(add_entries, fetch_titles):
+    add_entries(*(f"Tides Fan Podcast {index}" for index in range(PAGE_SIZE)), "Tides")
+
+    assert (await fetch_titles("search", query="tides podcast"))[0] == "Tides"
+
+
 async def test_filters_by_kind(add_entries, fetch_titles):
     add_entries("Harbor Ledger")
     add_entries("Harbor Hour", kind=CatalogKind.PODCAST)
