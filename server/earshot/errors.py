@@ -35,6 +35,8 @@ class ErrorCode(StrEnum):
     UNSUPPORTED_LANGUAGE = "unsupportedLanguage"
 
     KEY_REJECTED = "keyRejected"
+    WORKSPACE_REQUIRED = "workspaceRequired"
+    ACCOUNT_RESTRICTED = "accountRestricted"
     OUT_OF_CREDIT = "outOfCredit"
     PROVIDER_RATE_LIMITED = "providerRateLimited"
     PROVIDER_UNAVAILABLE = "providerUnavailable"
@@ -66,6 +68,8 @@ STATUS_BY_CODE: Mapping[ErrorCode, HTTPStatus] = {
     ErrorCode.TRANSLATION_UNAVAILABLE: HTTPStatus.BAD_GATEWAY,
     ErrorCode.UNSUPPORTED_LANGUAGE: HTTPStatus.UNPROCESSABLE_ENTITY,
     ErrorCode.KEY_REJECTED: HTTPStatus.UNAUTHORIZED,
+    ErrorCode.WORKSPACE_REQUIRED: HTTPStatus.FORBIDDEN,
+    ErrorCode.ACCOUNT_RESTRICTED: HTTPStatus.FORBIDDEN,
     ErrorCode.OUT_OF_CREDIT: HTTPStatus.PAYMENT_REQUIRED,
     ErrorCode.PROVIDER_RATE_LIMITED: HTTPStatus.TOO_MANY_REQUESTS,
     ErrorCode.PROVIDER_UNAVAILABLE: HTTPStatus.BAD_GATEWAY,

@@ -94,16 +94,9 @@ def create_gemini_completion(request: CompletionRequest, api_key: BearerToken) -
     return JSONResponse(build_chat_completion(request))
 
 
-@router.get("/openrouter/models")
-def list_openrouter_models() -> Response:
-    """OpenRouter's model list needs no key."""
-    return JSONResponse(PROVIDERS["openrouter"].models_body)
-
-
-@router.get("/openrouter/key")
-def get_openrouter_key(api_key: BearerToken) -> Response:
-    failure = PROVIDERS["openrouter"].find_authentication_failure(api_key)
-    return build_response(failure, {"data": {"label": "Earshot", "limit": None}})
+@router.get("/openrouter/models/user")
+def list_openrouter_models(api_key: BearerToken) -> Response:
+    return build_models_response("openrouter", api_key)
 
 
 @router.get("/{provider_id}/models")

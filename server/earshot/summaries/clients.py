@@ -96,10 +96,8 @@ class GeminiClient(ProviderClient):
 
 
 class OpenRouterClient(ProviderClient):
-    async def list_models(self) -> list[ListedModel]:
-        # The model list is public, so it would not reveal an invalid key.
-        await self._send_request("GET", "/key")
-        return await super().list_models()
+    # `/models` needs no key, and includes models that the account's privacy settings exclude.
+    models_path = "/models/user"
 
 
 def get_effective_status(response: httpx.Response) -> int:

@@ -32,7 +32,7 @@ async def list_providers() -> list[ProviderResponse]:
 async def list_models(
     provider_id: ProviderIdPath, key: ProviderKeyHeader, services: ServicesDep
 ) -> list[ModelResponse]:
-    """List the models that can summarize. This also verifies the key."""
+    """List the models that can summarize, an inexpensive one first. This also verifies the key."""
     return await list_summary_models(services.providers.create_client(provider_id, key))
 
 

@@ -4,35 +4,29 @@ from anyio import move_on_after
 
 from earshot.errors import ApiError, ErrorCode
 from earshot.summaries.clients import ProviderClient
+from earshot.summaries.failures import classify_stop_reason
 from earshot.summaries.input_limits import (
     MIN_CONTEXT_TOKENS,
     estimate_input_characters,
     truncate_evenly,
 )
+from earshot.summaries.model_choice import can_summarize, find_default_model
 from earshot.summaries.schemas import ModelResponse
 from earshot.summaries.spoken_text import SYSTEM_PROMPT, remove_markup
 from earshot.summaries.wire import Completion
 
 MIN_RETRY_CHARACTERS = 2000
 MODEL_LIST_TIMEOUT_SECONDS = 4
-INCOMPLETE_STOP_REASONS = {
-    "content_filter",
-    "error",
-    "insufficient_system_resource",
-    "length",
-    "max_tokens",
-    "model_context_window_exceeded",
-    "model_length",
-    "refusal",
-}
 
 
 async def list_summary_models(client: ProviderClient) -> list[ModelResponse]:
-    """List the chat models in the provider's order, without a model's further aliases."""
+    """List the default, then the other chat models in the provider's order, without aliases."""
+    models = list(filter(can_summarize, await client.list_models()))
+    default_model = find_default_model(models)
     model_by_name: dict[str, ModelResponse] = {}
-    for model in await client.list_models():
+    for model in [default_model, *models] if default_model else models:
         name = model.display_name or model.id
-        if model.can_summarize and name not in model_by_name:
+        if name not in model_by_name:
             model_by_name[name] = ModelResponse(
                 id=model.id,
                 name=name,
@@ -46,9 +40,8 @@ async def generate_summary(client: ProviderClient, model: str, text: str) -> str
     if len(text) > max_length:
         max_length = estimate_input_characters(await find_context_tokens(client, model))
     completion = await request_completion(client, model, text, max_length)
-    if completion.stop_reason in INCOMPLETE_STOP_REASONS:
-        message = f"The model stopped with reason {completion.stop_reason}."
-        raise ApiError(ErrorCode.SUMMARY_FAILED, message)
+    if error_code := classify_stop_reason(completion.stop_reason):
+        raise ApiError(error_code, f"The model stopped with reason {completion.stop_reason}.")
     summary = remove_markup(completion.text)
     if not summary:
         raise ApiError(ErrorCode.SUMMARY_FAILED, "The model returned no text.")

@@ -1,15 +1,9 @@
 """The parts of the providers' responses that the server reads."""
 
-import re
-from datetime import UTC, date, datetime
+from datetime import date
+from typing import Self
 
-from pydantic import AliasChoices, AliasPath, BaseModel, Field
-
-# Most lists do not state a model's purpose, so other kinds are recognized by their id.
-NON_CHAT_MODEL_ID = re.compile(
-    r"embed|moderation|guard|whisper|tts|orpheus|transcribe|audio|realtime|image|dall-e|sora|ocr"
-    r"|codex|computer-use|deep-research|babbage|davinci|turbo-instruct"
-)
+from pydantic import AliasChoices, AliasPath, BaseModel, Field, model_validator
 
 
 class ListedModel(BaseModel):
@@ -35,16 +29,10 @@ class ListedModel(BaseModel):
     generation_methods: list[str] | None = Field(
         default=None, validation_alias="supportedGenerationMethods"
     )
-    shutdown_date: date | None = None
-
-    @property
-    def can_summarize(self) -> bool:
-        return (
-            self.has_chat_capability
-            and (self.generation_methods is None or "generateContent" in self.generation_methods)
-            and (self.shutdown_date is None or self.shutdown_date > datetime.now(UTC).date())
-            and not NON_CHAT_MODEL_ID.search(self.id)
-        )
+    is_active: bool = Field(default=True, validation_alias="active")
+    shutdown_date: date | None = Field(
+        default=None, validation_alias=AliasChoices("shutdown_date", "expiration_date")
+    )
 
 
 class ModelList(BaseModel):
@@ -60,12 +48,20 @@ class Completion(BaseModel):
     """An OpenAI-compatible chat completion or an Anthropic message."""
 
     content: str | list[ContentBlock] | None = Field(
-        validation_alias=AliasChoices(AliasPath("choices", 0, "message", "content"), "content")
+        default=None,
+        validation_alias=AliasChoices(AliasPath("choices", 0, "message", "content"), "content"),
     )
     stop_reason: str | None = Field(
         default=None,
         validation_alias=AliasChoices(AliasPath("choices", 0, "finish_reason"), "stop_reason"),
     )
+
+    @model_validator(mode="after")
+    def require_content_or_stop_reason(self) -> Self:
+        # Gemini's blocked reply has a stop reason and no message.
+        if not self.model_fields_set:
+            raise ValueError("The completion has neither content nor a stop reason.")
+        return self
 
     @property
     def text(self) -> str:
@@ -77,4 +73,8 @@ class Completion(BaseModel):
 class EmbeddedError(BaseModel):
     """The failure that OpenRouter reports in the body of a 200 response."""
 
-    status_code: int = Field(validation_alias=AliasPath("error", "code"))
+    status_code: int = Field(
+        validation_alias=AliasChoices(
+            AliasPath("error", "code"), AliasPath("choices", 0, "error", "code")
+        )
+    )

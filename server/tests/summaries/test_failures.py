@@ -7,6 +7,8 @@ from earshot.summaries.failures import classify_failure
 from tests.responses import get_error
 from tests.summaries.requests import KEY, build_completion, request_summary
 
+BLOCKED_REPLY = {"choices": [{"finish_reason": "content_filter: PROHIBITED_CONTENT"}]}
+
 
 @pytest.mark.parametrize(
     ("status_code", "body", "expected_code"),
@@ -26,6 +28,30 @@ from tests.summaries.requests import KEY, build_completion, request_summary
         (400, '{"error": {"code": "context_length_exceeded"}}', "inputTooLong"),
         (404, '{"error": {"code": "model_not_found"}}', "unknownModel"),
         (403, '{"error": {"message": "Your input was flagged"}}', "summaryFailed"),
+        # Anthropic
+        (400, "anthropic-workspace-id is required with this API key", "workspaceRequired"),
+        (400, "You have reached your specified API usage limits.", "outOfCredit"),
+        (400, "You have reached your specified workspace API usage limits.", "outOfCredit"),
+        # Gemini
+        (400, '{"error": {"status": "FAILED_PRECONDITION"}}', "accountRestricted"),
+        (429, "Quota exceeded for metric: requests, limit: 0, model: pro", "unknownModel"),
+        (429, "Quota exceeded for metric: requests, limit: 20", "providerRateLimited"),
+        (400, "This model only supports Interactions API.", "unknownModel"),
+        # Mistral
+        (403, '{"type": "tier_not_allowed", "code": "1910"}', "unknownModel"),
+        (400, '{"param": "model", "code": "unknown_model"}', "unknownModel"),
+        # OpenRouter
+        (402, '{"metadata": {"reason": "in_flight_budget_exhausted"}}', "providerRateLimited"),
+        (404, "No endpoints found matching your data policy", "unknownModel"),
+        (400, '{"metadata": {"error_type": "string_too_long"}}', "inputTooLong"),
+        (408, "Your request timed out", "providerUnavailable"),
+        # Groq
+        (400, '{"error": {"code": "blocked_api_access"}}', "outOfCredit"),
+        (400, '{"error": {"code": "organization_restricted"}}', "accountRestricted"),
+        (403, '{"error": {"code": "model_permission_blocked_org"}}', "unknownModel"),
+        (498, '{"error": {"code": "capacity_exceeded"}}', "providerUnavailable"),
+        # DeepSeek
+        (400, '{"error": {"message": "Content Exists Risk"}}', "summaryFailed"),
     ],
 )
 def test_classifies_a_failure_by_status_and_body(status_code, body, expected_code):
@@ -39,6 +65,9 @@ def test_classifies_a_failure_by_status_and_body(status_code, body, expected_cod
         (httpx.Response(429), (429, "providerRateLimited")),
         (httpx.Response(413), (422, "inputTooLong")),
         (httpx.Response(200, json={"error": {"code": 402}}), (402, "outOfCredit")),
+        (httpx.Response(200, json={"choices": [{"error": {"code": 402}}]}), (402, "outOfCredit")),
+        (httpx.Response(200, json=BLOCKED_REPLY), (502, "summaryFailed")),
+        (build_completion("The", "insufficient_system_resource"), (502, "providerUnavailable")),
         (httpx.Response(200, json={"choices": []}), (502, "providerUnavailable")),
         (httpx.Response(200, text="not JSON"), (502, "providerUnavailable")),
         (httpx.RemoteProtocolError, (502, "providerUnavailable")),

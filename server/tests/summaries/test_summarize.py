@@ -116,7 +116,13 @@ async def test_shortens_every_article_until_the_provider_accepts_the_input(clien
 
 @pytest.mark.parametrize(
     ("content", "finish_reason"),
-    [(None, "stop"), (" ", "stop"), ("The fer", "length"), ("No.", "content_filter")],
+    [
+        (None, "stop"),
+        (" ", "stop"),
+        ("The fer", "length"),
+        ("No.", "content_filter"),
+        ("The fer", "content_filter: RECITATION"),
+    ],
 )
 async def test_fails_on_an_empty_or_incomplete_summary(client, respx_mock, content, finish_reason):
     respx_mock.post().mock(build_completion(content, finish_reason))
