@@ -5,11 +5,14 @@ import { countWords } from '../utils/countWords';
 import { estimateSpeechSec } from '../utils/estimateSpeechSec';
 import { buildAnnouncement } from './buildAnnouncement';
 import { listSentences, type Sentence } from './listSentences';
+import type { Pause } from './pauses';
+import type { Sound } from './phrases/buildPhrase';
 
 /** A character of a document, as an offset into the text of one block. */
 export type TextPosition = Omit<TextRange, 'endOffset'>;
 
-export interface Utterance extends Sentence {
+export interface Utterance extends Sentence, Sound {
+  pause: Pause;
   /** An estimate at speed 1, like `Narration.durationSec`. */
   startSec: number;
 }
@@ -35,8 +38,9 @@ export function buildNarration(
 
   const utterances: Utterance[] = [];
   let durationSec = 0;
-  for (const sentence of [buildAnnouncement(document), ...sentences]) {
-    utterances.push({ ...sentence, startSec: durationSec });
+  for (const [index, sentence] of [buildAnnouncement(document), ...sentences].entries()) {
+    const pause = sentences[index]?.blockIndex === sentence.blockIndex ? 'sentence' : 'paragraph';
+    utterances.push({ ...sentence, pause, startSec: durationSec });
     durationSec += estimateSpeechSec(countWords(sentence.text), 1);
   }
   return { document, language, utterances, durationSec };
