@@ -63,7 +63,7 @@ def import_entries(
 
 
 def delete_entries(connection: Connection, feed_urls: Iterable[str], max_rank: int) -> int:
-    """Delete the entries with `feed_urls` that are ranked at most `max_rank`; return their count."""
+    """Delete the entries with `feed_urls` and a rank up to `max_rank`; return their count."""
     deleted_count = 0
     normalized_urls = filter(None, map(normalize_url, feed_urls))
     while batch := list(islice(normalized_urls, BATCH_SIZE)):
