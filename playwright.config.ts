@@ -48,7 +48,8 @@ export default defineConfig({
     launchOptions: createLaunchOptions(BASELINE_COMPILER_FLAG),
   },
   projects: [
-    { name: 'phone', testDir: 'e2e/flows' },
+    // Playwright waits out every animation. The projects `tablet` and `emulation` keep them.
+    { name: 'phone', testDir: 'e2e/flows', use: { reducedMotion: 'reduce' } },
     {
       name: 'tablet',
       testDir: 'e2e/flows',
@@ -65,7 +66,11 @@ export default defineConfig({
         launchOptions: createLaunchOptions(BASELINE_COMPILER_FLAG, '--disable-web-security'),
       },
     },
-    { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      use: { deviceScaleFactor: 2, reducedMotion: 'reduce' },
+    },
     {
       name: 'benchmarks',
       testDir: 'e2e/benchmarks',

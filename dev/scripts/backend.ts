@@ -40,9 +40,7 @@ function runPython(databaseUrl: string, pythonArguments: string[]): void {
 }
 
 export function prepareDatabase({ databaseUrl, standInUrl }: BackendOptions): void {
-  runPython(databaseUrl, [DATABASE_SCRIPT_PATH, 'create']);
-  runPython(databaseUrl, ['-m', 'alembic', 'upgrade', 'head']);
-  runPython(databaseUrl, [path.join(__dirname, 'seed_catalog.py'), standInUrl]);
+  runPython(databaseUrl, [DATABASE_SCRIPT_PATH, 'prepare', standInUrl]);
 }
 
 export function dropDatabase({ databaseUrl }: BackendOptions): void {

@@ -1,11 +1,17 @@
-"""Creates or drops the database that `DATABASE_URL` names."""
+"""Prepares or drops the database that `DATABASE_URL` names."""
 
 import os
 
 import click
 import psycopg
+from alembic import command
 from psycopg.sql import SQL, Identifier
-from tests.databases import connect_to_cluster, drop_database, get_database_name
+from tests.databases import (
+    connect_to_cluster,
+    create_alembic_config,
+    drop_database,
+    get_database_name,
+)
 
 DATABASE_URL = os.environ["DATABASE_URL"]
 
@@ -24,7 +30,6 @@ def cli() -> None:
         raise click.ClickException(f"Cannot connect to PostgreSQL ({cause}): {remedy}.") from error
 
 
-@cli.command("create")
 def create_configured_database() -> None:
     """Create the database unless it exists."""
     name = get_database_name(DATABASE_URL)
@@ -34,6 +39,18 @@ def create_configured_database() -> None:
             # A cluster that was initialized without a locale defaults to SQL_ASCII.
             statement = SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING UTF8")
             connection.execute(statement.format(Identifier(name)))
+
+
+@cli.command("prepare")
+@click.argument("stand_in_url")
+def prepare_configured_database(stand_in_url: str) -> None:
+    """Create, migrate and seed the database."""
+    # This imports the server and the stand-in, which would slow `drop` down.
+    from seed_catalog import seed_catalog
+
+    create_configured_database()
+    command.upgrade(create_alembic_config(DATABASE_URL), "head")
+    seed_catalog(stand_in_url)
 
 
 @cli.command("drop")

@@ -1,7 +1,6 @@
 """Puts the stand-in's publishers and shows at the top of the catalog at `DATABASE_URL`."""
 
 import asyncio
-import sys
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -29,7 +28,3 @@ def seed_catalog(stand_in_url: str) -> None:
             opml_path.write_bytes(asyncio.run(render_opml(stand_in_url, name)))
             options = ["--kind", kind, "--rank", TOP_RANK]
             cli(["catalog", "import-opml", str(opml_path), *options], standalone_mode=False)
-
-
-if __name__ == "__main__":
-    seed_catalog(sys.argv[1])

@@ -14,6 +14,9 @@ import { VIEWPORTS } from '../support/viewports';
 
 const ANNOUNCEMENT = `Harbor Post. ${TITLES.nightTrains}`;
 
+// The Player's highlight follows the voice by animated scrolling.
+test.use({ reducedMotion: 'no-preference' });
+
 test('an online voice reads with the server’s clips', async ({ page }) => {
   const deviceTexts = await recordDeviceSpeech(page);
   await launchWithQueue(page, [TITLES.nightTrains], { ...ONLINE_VOICE_PREFS, speed: 3 });

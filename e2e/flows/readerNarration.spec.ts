@@ -4,6 +4,9 @@ import { getArticleRow, queueArticles, TITLES } from '../support/library';
 import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navigation';
 import { getSentence, openArticle, SENTENCES } from '../support/reader';
 
+// The Reader must tell its own animated scrolling from the user's.
+test.use({ reducedMotion: 'no-preference' });
+
 test.beforeEach(({ page }) => launchApp(page, { scenario: 'sample' }));
 
 test('a tap on a sentence starts the voice there', async ({ page }) => {

@@ -11,6 +11,9 @@ export async function captureScreen(page: Page, name: string) {
   await page.screenshot({ path: `screenshots/${name}.png` });
 
   const { violations } = await new AxeBuilder({ page })
+    // The default mode opens a second page for each scan, to merge the results of frames.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     // Keyboard scrolling is a property of the preview's DOM, not of the phone app.
     .disableRules('scrollable-region-focusable')
     .exclude('iframe')

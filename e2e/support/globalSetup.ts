@@ -23,7 +23,7 @@ export default async function startServers() {
   const appPort = new URL(addresses.appUrl).port;
   const appCommand = {
     name: 'app',
-    command: `npx sirv dev/dist --quiet --etag --host 127.0.0.1 --port ${appPort}`,
+    command: `node_modules/.bin/sirv dev/dist --quiet --etag --host 127.0.0.1 --port ${appPort}`,
   };
   const { commands, result } = concurrently([...createBackendCommands(options), appCommand]);
   // The commands end by a signal, which `concurrently` reports as a failure.
