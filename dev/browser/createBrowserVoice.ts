@@ -29,7 +29,7 @@ export function hasBrowserVoices(): boolean {
  * `window` as a `devicespeech` event, through which the end-to-end tests observe the voice.
  */
 export function createBrowserVoice(output: ClipOutput): Voice {
-  const systemVoice = createSystemVoice((speed) => speed);
+  const systemVoice = createSystemVoice((speed) => speed, output);
   const silentVoice = createClipVoice(silentSynthesizer, output);
   let voice = hasBrowserVoices() ? systemVoice : silentVoice;
   window.speechSynthesis.addEventListener('voiceschanged', () => {

@@ -11,7 +11,7 @@ import { createSystemVoice } from './createSystemVoice';
 export function createDeviceVoice(output: ClipOutput): Voice {
   return speechSynthesizerModule
     ? createClipVoice(createAndroidSynthesizer(speechSynthesizerModule), output)
-    : createSystemVoice(convertSpeedToIosRate);
+    : createSystemVoice(convertSpeedToIosRate, output);
 }
 
 /** Above 1 the iOS scale is steeper: its maximum rate of 2 is about four times normal speed. */

@@ -1,8 +1,14 @@
 import * as Speech from 'expo-speech';
+import type { ClipOutput } from '../speech/createClipVoice';
+import { createSilencePlayer } from '../speech/createSilencePlayer';
 import type { Voice } from '../speech/voice';
 
 /** Creates a voice that speaks through expo-speech. `convertSpeed` returns its `rate` option. */
-export function createSystemVoice(convertSpeed: (speed: number) => number): Voice {
+export function createSystemVoice(
+  convertSpeed: (speed: number) => number,
+  output: ClipOutput,
+): Voice {
+  const { playSilence } = createSilencePlayer(output);
   return {
     async listVoices() {
       const voices = await Speech.getAvailableVoicesAsync();
@@ -14,7 +20,7 @@ export function createSystemVoice(convertSpeed: (speed: number) => number): Voic
     isPrepared: () => true,
     prepareSpeech: () => Promise.resolve(),
 
-    async speakText({ text, voiceId, pitch, speed }, signal) {
+    async speakText({ text, voiceId, pitch, pauseMs, speed }, signal) {
       if (signal.aborted) return;
       signal.addEventListener('abort', Speech.stop);
       await new Promise<void>((resolve, reject) => {
@@ -26,6 +32,7 @@ export function createSystemVoice(convertSpeed: (speed: number) => number): Voic
           if (!signal.aborted) throw error;
         })
         .finally(() => signal.removeEventListener('abort', Speech.stop));
+      await playSilence(Math.round(pauseMs / speed), signal);
     },
   };
 }

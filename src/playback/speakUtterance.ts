@@ -7,27 +7,26 @@ type UtteranceList = Pick<Narration, 'language' | 'utterances'>;
 /** How many sentences are synthesized ahead of the one being spoken. */
 export const PREPARED_PHRASE_COUNT = 4;
 
-/** Speaks the utterance at `index`, and then the pause for the end of a sentence or a paragraph. */
+/** Speaks the utterance at `index`, with the pause that follows it. */
 export async function speakUtterance(
   speech: SpeechService,
-  { language, utterances }: UtteranceList,
+  list: UtteranceList,
   index: number,
   options: SpeechOptions,
 ): Promise<void> {
-  const utterance = utterances[index];
-  if (!utterance) return;
-  await speech.speakPhrase({ text: utterance.text, language }, options);
-
-  const { sentencePauseMs, paragraphPauseMs } = speech.voiceStore.getState();
-  const endsParagraph = utterances[index + 1]?.blockIndex !== utterance.blockIndex;
-  await speech.playSilence(endsParagraph ? paragraphPauseMs : sentencePauseMs, options.signal);
+  const phrase = buildPhrase(list, index);
+  if (phrase) await speech.speakPhrase(phrase, options);
 }
 
-export function listUpcomingPhrases(
-  { language, utterances }: UtteranceList,
-  startIndex: number,
-): Phrase[] {
-  return utterances
-    .slice(startIndex, startIndex + PREPARED_PHRASE_COUNT)
-    .map(({ text }) => ({ text, language }));
+export function listUpcomingPhrases(list: UtteranceList, startIndex: number): Phrase[] {
+  return Array.from({ length: PREPARED_PHRASE_COUNT }, (_, offset) =>
+    buildPhrase(list, startIndex + offset),
+  ).filter((phrase) => phrase !== null);
+}
+
+function buildPhrase({ language, utterances }: UtteranceList, index: number): Phrase | null {
+  const utterance = utterances[index];
+  if (!utterance) return null;
+  const endsParagraph = utterances[index + 1]?.blockIndex !== utterance.blockIndex;
+  return { text: utterance.text, language, pause: endsParagraph ? 'paragraph' : 'sentence' };
 }

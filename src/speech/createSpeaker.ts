@@ -7,11 +7,18 @@ import type { VoiceResolver } from './createVoiceResolver';
 import type { SpeechRequest, Voice, VoiceOption, VoiceSource } from './voice';
 import type { VoicePrefs } from './voiceStore';
 
+/** The boundary that a pause marks. `section` is that of a heading. */
+export type Pause = 'sentence' | 'paragraph' | 'section';
+
 export interface Phrase {
   text: string;
   /** An ISO 639 code, which selects the voice. */
   language: string;
+  /** The silence after `text`. There is none by default. */
+  pause?: Pause;
 }
+
+type PhraseContent = Omit<Phrase, 'language'>;
 
 export interface SpeechOptions {
   signal: AbortSignal;
@@ -37,21 +44,31 @@ interface Dependencies {
 }
 
 const SYNTHESIS_TIMEOUT_MS = 10_000;
+const SECTION_PAUSE_FACTOR = 2;
+
+function getPauseMs(pause: Pause, { sentencePauseMs, paragraphPauseMs }: VoicePrefs): number {
+  if (pause === 'sentence') return sentencePauseMs;
+  return pause === 'section' ? paragraphPauseMs * SECTION_PAUSE_FACTOR : paragraphPauseMs;
+}
 
 export function createSpeaker(dependencies: Dependencies): Speaker {
   const { voices, voiceStore, voiceResolver, silencePlayer, notices } = dependencies;
   const preparationQueue = pLimit(1);
   let wasFallback = false;
 
-  function buildRequest(text: string, voice: VoiceOption): SpeechRequest {
-    const { pitch, speed } = voiceStore.getState();
-    return { text, voiceId: voice.id, pitch, speed };
+  function buildRequest({ text, pause }: PhraseContent, voice: VoiceOption): SpeechRequest {
+    const prefs = voiceStore.getState();
+    const pauseMs = pause ? getPauseMs(pause, prefs) : 0;
+    return { text, pauseMs, voiceId: voice.id, pitch: prefs.pitch, speed: prefs.speed };
   }
 
-  const speakWithVoice: Speaker['speakWithVoice'] = async (text, option, options) => {
-    const { signal, onBufferingChange } = options;
+  async function speakContent(
+    content: PhraseContent,
+    option: VoiceOption,
+    { signal, onBufferingChange }: SpeechOptions,
+  ): Promise<void> {
     const voice = voices[option.source];
-    const request = buildRequest(text, option);
+    const request = buildRequest(content, option);
     if (!voice.isPrepared(request)) {
       onBufferingChange?.(true);
       const synthesis = voice.prepareSpeech(request);
@@ -62,7 +79,7 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     }
     onBufferingChange?.(false);
     await voice.speakText(request, signal);
-  };
+  }
 
   async function speakPhrase(phrase: Phrase, options: SpeechOptions): Promise<void> {
     const { voice, isFallback } = await voiceResolver.resolveVoice(phrase.language);
@@ -70,7 +87,7 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     if (isFallback && !wasFallback) notices.showNotice('Using offline voice');
     wasFallback = isFallback;
     try {
-      await speakWithVoice(phrase.text, voice, options);
+      await speakContent(phrase, voice, options);
     } catch (error) {
       if (voice.source === 'device') throw error;
       voiceResolver.reportOnlineFailure();
@@ -80,14 +97,14 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     }
   }
 
-  async function preparePhrase({ text, language }: Phrase): Promise<void> {
-    const { voice } = await voiceResolver.resolveVoice(language);
-    await voices[voice.source].prepareSpeech(buildRequest(text, voice));
+  async function preparePhrase(phrase: Phrase): Promise<void> {
+    const { voice } = await voiceResolver.resolveVoice(phrase.language);
+    await voices[voice.source].prepareSpeech(buildRequest(phrase, voice));
   }
 
   return {
     speakPhrase,
-    speakWithVoice,
+    speakWithVoice: (text, voice, options) => speakContent({ text }, voice, options),
     preparePhrases(phrases) {
       preparationQueue.clearQueue();
       // A phrase that fails here is synthesized again, and its failure handled, when it is spoken.

@@ -6,6 +6,7 @@ import { type ClipOutput, createClipVoice } from './createClipVoice';
 import { createOnlineSynthesizer } from './createOnlineSynthesizer';
 import { createSilencePlayer, type SilencePlayer } from './createSilencePlayer';
 import { createSpeaker, type Speaker } from './createSpeaker';
+import { createTonePlayer, type TonePlayer } from './createTonePlayer';
 import { createVoiceCatalog, type VoiceCatalog } from './createVoiceCatalog';
 import { createVoiceResolver } from './createVoiceResolver';
 import type { Voice } from './voice';
@@ -17,7 +18,7 @@ export interface SpeechAdapters {
   createDeviceVoice(output: ClipOutput): Voice;
 }
 
-export interface SpeechService extends VoiceCatalog, Speaker, SilencePlayer {
+export interface SpeechService extends VoiceCatalog, Speaker, SilencePlayer, TonePlayer {
   voiceStore: PersistedStore<VoicePrefs>;
   clearClips: ClipCache['clearClips'];
 }
@@ -39,7 +40,8 @@ export function createSpeechService(dependencies: Dependencies): SpeechService {
   const catalog = createVoiceCatalog({ voices, voiceStore, locale });
   const voiceResolver = createVoiceResolver(catalog, dependencies.networkMonitor);
   const silencePlayer = createSilencePlayer(output);
+  const tonePlayer = createTonePlayer(output);
   const speaker = createSpeaker({ voices, voiceStore, voiceResolver, silencePlayer, notices });
   const { clearClips } = output.clipCache;
-  return { voiceStore, clearClips, ...catalog, ...speaker, ...silencePlayer };
+  return { voiceStore, clearClips, ...catalog, ...speaker, ...silencePlayer, ...tonePlayer };
 }

@@ -24,6 +24,8 @@ export interface SynthesisRequest {
 }
 
 export interface SpeechRequest extends SynthesisRequest {
+  /** The silence after the text, at speed 1. */
+  pauseMs: number;
   speed: number;
 }
 
@@ -32,9 +34,9 @@ export interface Voice {
   /** Lists the voices, the best of each locale first. */
   listVoices(): Promise<VoiceDescriptor[]>;
   /** Resolves when `speakText` can start `request` with no delay. */
-  prepareSpeech(request: SynthesisRequest): Promise<void>;
-  isPrepared(request: SynthesisRequest): boolean;
-  /** Resolves when the speech has ended or `signal` has stopped it. */
+  prepareSpeech(request: SpeechRequest): Promise<void>;
+  isPrepared(request: SpeechRequest): boolean;
+  /** Resolves when the speech and its pause have ended, or `signal` has stopped them. */
   speakText(request: SpeechRequest, signal: AbortSignal): Promise<void>;
 }
 

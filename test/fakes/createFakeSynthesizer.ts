@@ -1,4 +1,7 @@
 import type { SpeechSynthesizer, SynthesisRequest, VoiceDescriptor } from '../../src/speech/voice';
+import { encodeWav, SAMPLE_RATE } from '../../src/speech/wav';
+
+const WAV_HEADER_BYTE_COUNT = 44;
 
 const DEVICE_VOICES: VoiceDescriptor[] = [
   { id: 'device-de', name: null, locale: 'de-DE' },
@@ -7,14 +10,18 @@ const DEVICE_VOICES: VoiceDescriptor[] = [
   { id: 'device-gb', name: null, locale: 'en-GB' },
 ];
 
-/** A fake clip holds its request as JSON, so that a test can tell what a clip says. */
+/** A fake clip holds its request as JSON in its samples, so that a test can tell what a clip says. */
 export function encodeClip({ text, voiceId, pitch }: SynthesisRequest) {
-  return new TextEncoder().encode(JSON.stringify({ text, voiceId, pitch }));
+  const json = JSON.stringify({ text, voiceId, pitch });
+  return encodeWav(Int16Array.from(json.split(''), (character) => character.charCodeAt(0)));
 }
 
-/** Returns null for a clip of silence. */
-export function decodeClip(bytes: Uint8Array): SynthesisRequest | null {
-  return bytes[0] === '{'.charCodeAt(0) ? JSON.parse(new TextDecoder().decode(bytes)) : null;
+/** Returns null for silence or a tone. */
+export function decodeClip(bytes: Uint8Array): (SynthesisRequest & { pauseMs: number }) | null {
+  if (bytes[WAV_HEADER_BYTE_COUNT] !== '{'.charCodeAt(0)) return null;
+  const content = Buffer.from(bytes).toString('utf16le', WAV_HEADER_BYTE_COUNT);
+  const json = content.slice(0, content.lastIndexOf('}') + 1);
+  return { ...JSON.parse(json), pauseMs: ((content.length - json.length) * 1000) / SAMPLE_RATE };
 }
 
 export function createFakeSynthesizer(): SpeechSynthesizer & { synthesizedTexts: string[] } {

@@ -1,7 +1,6 @@
 import { getArticle } from '../../src/database/repositories/articleRepository';
 import { summaries } from '../../src/database/schema';
 import { selectCurrentUtterance } from '../../src/playback/playbackStore';
-import { createSilentWav } from '../../src/speech/createSilentWav';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
 
 afterEach(() => jest.useRealTimers());
@@ -55,15 +54,13 @@ test.each([
   { sentence: 'First begins.', expectedMs: 100 },
   { sentence: 'First ends.', expectedMs: 900 },
 ])('pauses for $expectedMs ms after "$sentence"', async ({ sentence, expectedMs }) => {
-  const { app, playback, speech, listener, addArticles } = await createPlaybackFixture();
+  const { playback, speech, listener, addArticles } = await createPlaybackFixture();
   speech.voiceStore.setState({ sentencePauseMs: 100, paragraphPauseMs: 900 });
   await playback.playItems(await addArticles('First'));
+
   await listener.listenUntil(sentence);
 
-  (await listener.getSound())!.finish();
-
-  const silence = app.fileStore.contentByUri.get((await listener.getSound())!.uri);
-  expect(silence).toHaveLength(createSilentWav(expectedMs).length);
+  expect(await listener.getSound()).toMatchObject({ pauseMs: expectedMs });
 });
 
 test('synthesizes the start of the next article ahead of time', async () => {

@@ -1,8 +1,16 @@
+import { createToneWav } from '../../src/speech/createTonePlayer';
 import type { createFakeAudioPlayer } from '../fakes/createFakeAudioPlayer';
 import type { FakeFileStore } from '../fakes/createFakeFileStore';
 import { decodeClip } from '../fakes/createFakeSynthesizer';
 
 const MAX_SOUND_COUNT = 500;
+
+const TONES = (['cue', 'chime'] as const).map((tone) => ({ tone, wav: createToneWav(tone) }));
+
+function decodeSound(bytes: Uint8Array) {
+  const tone = TONES.find(({ wav }) => Buffer.compare(wav, bytes) === 0)?.tone;
+  return { tone, ...decodeClip(bytes) };
+}
 
 /** The fakes settle through microtasks alone, all of which run before the next macrotask. */
 export function flushPromises() {
@@ -19,7 +27,7 @@ export function createListener(
     const [sound] = audioPlayer.activeSounds;
     if (!sound) return null;
     const content = fileStore.contentByUri.get(sound.uri);
-    return { ...sound, ...(typeof content === 'object' ? decodeClip(content) : null) };
+    return { ...sound, ...(typeof content === 'object' ? decodeSound(content) : null) };
   }
 
   /** Finishes sounds until one has `textOrUri` or nothing plays. Returns the spoken texts. */
