@@ -29,6 +29,7 @@ function createSimulatedCar(): SimulatedCar {
     store,
     changedParentIds,
     mediaSession: {
+      carConnection: createStore(() => ({ isConnected: true })),
       setDelegate,
       setState: (session) => store.setState({ session, receivedAt: Date.now() }),
       notifyChildrenChanged: changedParentIds.emit,

@@ -1,4 +1,5 @@
 import { AppRegistry } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 import { mediaSessionModule, PLAYBACK_TASK_KEY } from '../../modules/media-session';
 import type { MediaSession, SessionDelegate } from '../car/mediaSession';
 
@@ -18,7 +19,11 @@ export function createSystemMediaSession(): MediaSession {
   // task never resolves; the native service ends it.
   AppRegistry.registerHeadlessTask(PLAYBACK_TASK_KEY, () => () => new Promise(() => {}));
 
+  const carConnection = createStore(() => ({ isConnected: false }));
+  mediaSessionModule.addListener('carConnection', (state) => carConnection.setState(state));
+
   return {
+    carConnection,
     setDelegate,
     setState: (state) => mediaSessionModule.setState(state),
     notifyChildrenChanged: (parentId) => mediaSessionModule.notifyChildrenChanged(parentId),

@@ -1,3 +1,5 @@
+import type { ReadonlyStore } from '../stores/createPersistedStore';
+
 /** A row of a car's browse tree or of its queue. */
 export interface MediaItem {
   mediaId: string;
@@ -42,6 +44,8 @@ export interface SessionDelegate {
 
 /** The system's media controls: the lock screen, headsets, Android Auto and CarPlay. */
 export interface MediaSession {
+  /** Whether Android Auto or CarPlay is connected. A browse request can precede the change. */
+  carConnection: ReadonlyStore<{ isConnected: boolean }>;
   /** Commands and requests from before this call are delivered after it. */
   setDelegate(delegate: SessionDelegate): void;
   setState(state: SessionState): void;

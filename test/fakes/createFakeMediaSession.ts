@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import type { MediaSession, SessionDelegate, SessionState } from '../../src/car/mediaSession';
 
 /** Records what the app publishes, and exposes its delegate so that a test can act as a car. */
@@ -6,8 +7,10 @@ export function createFakeMediaSession() {
   const publishedStates: SessionState[] = [];
   const changedParentIds: string[] = [];
   const shownMessages: string[] = [];
+  const carConnection = createStore(() => ({ isConnected: false }));
 
   const mediaSession: MediaSession = {
+    carConnection,
     setDelegate: (newDelegate) => void (delegate = newDelegate),
     setState: (state) => void publishedStates.push(state),
     notifyChildrenChanged: (parentId) => void changedParentIds.push(parentId),
@@ -16,6 +19,7 @@ export function createFakeMediaSession() {
 
   return {
     ...mediaSession,
+    carConnection,
     publishedStates,
     changedParentIds,
     shownMessages,
