@@ -135,7 +135,8 @@ export function createServices(adapters: Adapters): Services {
   const speech = createSpeechService({ ...core, audioPlayer, createDeviceVoice });
   const queue = createQueueService({ ...core, articles, podcasts, summaries });
   const playback = createPlaybackService({ ...core, audioPlayer, queue, speech });
-  const backup = createBackupService({ ...core, databaseFileStore, playback, speech });
+  const preferenceStores = [core.settingsStore, speech.voiceStore, summaries.prefsStore];
+  const backup = createBackupService({ ...core, databaseFileStore, playback, preferenceStores });
   const imports = createImportService({ ...core, shareReceiver, articles, playback });
   const library = createLibraryService({
     ...core,

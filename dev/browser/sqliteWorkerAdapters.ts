@@ -1,3 +1,5 @@
+import { md5 } from '@noble/hashes/legacy.js';
+import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import type { DatabaseFileStore } from '../../src/backup/databaseFileStore';
 import type { SqlDriver } from '../../src/database/sqlDriver';
 
@@ -22,13 +24,41 @@ export const wasmSqlDriver: SqlDriver = {
   executeStatement: (sql, parameters = []) => callWorker('executeStatement', sql, parameters),
 };
 
+/** The files' bytes, including what follows the last page, which the worker cannot read back. */
+const bytesByName = new Map<string, Uint8Array<ArrayBuffer>>();
+const usedPaths = new Set<string>();
+
+function registerPath(name: string): string {
+  usedPaths.add(`/${name}`);
+  return `/${name}`;
+}
+
+async function readFile(name: string): Promise<Uint8Array<ArrayBuffer>> {
+  return bytesByName.get(name) ?? callWorker('readFile', registerPath(name));
+}
+
 /** The `unix-none` VFS is the worker's in-memory file system. */
 export const wasmDatabaseFileStore: DatabaseFileStore = {
-  getPath: (name) => `file:/${name}?vfs=unix-none`,
-  importFile: async (name, file) => callWorker('writeFile', `/${name}`, await file.readBytes()),
-  async exportFile(name) {
-    const bytes = await callWorker<Uint8Array<ArrayBuffer>>('readFile', `/${name}`);
-    return URL.createObjectURL(new Blob([bytes]));
+  getPath: (name) => `file:${registerPath(name)}?vfs=unix-none`,
+  openDatabase: (name) => ({
+    executeStatement: (sql, parameters = []) =>
+      callWorker('executeFileStatement', registerPath(name), sql, parameters),
+    closeConnection: () => callWorker('closeFileConnection', registerPath(name)),
+  }),
+  async importFile(name, file) {
+    bytesByName.set(name, await file.readBytes());
+    await callWorker('writeFile', registerPath(name), bytesByName.get(name));
   },
-  deleteAllFiles: () => callWorker('truncateFiles'),
+  exportFile: async (name) => URL.createObjectURL(new Blob([await readFile(name)])),
+  readTail: async (name, byteCount) => (await readFile(name)).slice(-byteCount),
+  async writeTail(name, tail, offsetFromEnd) {
+    const bytes = await readFile(name);
+    const head = bytes.subarray(0, bytes.length - offsetFromEnd);
+    bytesByName.set(name, new Uint8Array(concatBytes(head, tail)));
+  },
+  computeMd5: async (name) => bytesToHex(md5(await readFile(name))),
+  async deleteAllFiles() {
+    bytesByName.clear();
+    for (const path of usedPaths) await callWorker('writeFile', path, new Uint8Array());
+  },
 };

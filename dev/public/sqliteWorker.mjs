@@ -11,6 +11,10 @@ function acquireDatabaseLock() {
   });
 }
 
+function selectRows(connection, sql, parameters) {
+  return connection.selectArrays(sql, parameters.length > 0 ? parameters : undefined);
+}
+
 async function createOperations() {
   await acquireDatabaseLock();
   const sqlite = await initializeSqlite();
@@ -20,25 +24,27 @@ async function createOperations() {
   database.exec('PRAGMA main.locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY');
   // In a private window, each page that is written is a message to another process.
   database.exec('PRAGMA page_size = 16384');
-  const filePaths = new Set();
-
-  function writeFile(path, bytes) {
-    filePaths.add(path);
-    sqlite.capi.sqlite3_js_posix_create_file(path, bytes);
-  }
+  const fileConnections = new Map();
 
   return {
-    writeFile,
-    executeStatement: (sql, parameters) =>
-      database.selectArrays(sql, parameters.length > 0 ? parameters : undefined),
+    executeStatement: (sql, parameters) => selectRows(database, sql, parameters),
+    executeFileStatement(path, sql, parameters) {
+      if (!fileConnections.has(path)) {
+        fileConnections.set(path, new sqlite.oo1.DB(path, 'c', 'unix-none'));
+      }
+      return selectRows(fileConnections.get(path), sql, parameters);
+    },
+    closeFileConnection(path) {
+      fileConnections.get(path)?.close();
+      fileConnections.delete(path);
+    },
+    writeFile: (path, bytes) => sqlite.capi.sqlite3_js_posix_create_file(path, bytes),
     readFile(path) {
-      filePaths.add(path);
       const fileDatabase = new sqlite.oo1.DB(path, 'r', 'unix-none');
       const bytes = sqlite.capi.sqlite3_js_db_export(fileDatabase);
       fileDatabase.close();
       return bytes;
     },
-    truncateFiles: () => filePaths.forEach((path) => writeFile(path, new Uint8Array())),
   };
 }
 

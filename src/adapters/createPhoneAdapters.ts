@@ -24,7 +24,7 @@ export function createPhoneAdapters(serverUrl: string | null): Adapters {
     serverUrl,
     locale: getDeviceLocale(),
     mediaSession: createSystemMediaSession(),
-    sqlDriver: createSqliteDriver(),
+    sqlDriver: createSqliteDriver('earshot.db'),
     databaseFileStore: deviceDatabaseFileStore,
     httpClient: createHttpClient(),
     serverHttpClient: axios.create(),

@@ -1,11 +1,11 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-import type { SqlDriver, SqlValue } from '../database/sqlDriver';
+import type { ClosableSqlDriver, SqlValue } from '../database/sqlDriver';
 
-export function createSqliteDriver(): SqlDriver {
+/** `directoryPath` defaults to expo-sqlite's directory. */
+export function createSqliteDriver(fileName: string, directoryPath?: string): ClosableSqlDriver {
   // By default a close also finalizes FTS5's own statements, and crashes (expo/expo#38168).
-  const connection = openDatabaseAsync('earshot.db', {
-    finalizeUnusedStatementsBeforeClosing: false,
-  });
+  const options = { finalizeUnusedStatementsBeforeClosing: false };
+  const connection = openDatabaseAsync(fileName, options, directoryPath);
   return {
     async executeStatement(sql, parameters = []) {
       const statement = await (await connection).prepareAsync(sql);
@@ -17,5 +17,6 @@ export function createSqliteDriver(): SqlDriver {
         await statement.finalizeAsync();
       }
     },
+    closeConnection: async () => (await connection).closeAsync(),
   };
 }

@@ -1,5 +1,4 @@
-import { type SQL, sql } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../database/createDatabase';
 
 /** Runs `operation` while the SQLite file at `path` is attached as the schema `backup`. */
@@ -18,7 +17,7 @@ export async function runWithAttachedBackup<Result>(
 
 export async function countBackupRows(
   database: Database,
-  table: SQLiteTable,
+  table: SQLWrapper,
   condition: SQL = sql`true`,
 ): Promise<number> {
   const [rowCount] = await database.get<[number]>(

@@ -1,9 +1,7 @@
 import { z } from 'zod';
-import { voicePrefsSchema } from '../speech/voiceStore';
-import { settingsSchema } from '../stores/settingsStore';
 
-/** Increase it whenever a backup gains a table, a column or a setting. */
-export const BACKUP_FORMAT_VERSION = 1;
+/** The version of the file's layout. A new table, column or setting does not change it. */
+export const BACKUP_FORMAT_VERSION = 2;
 
 /** The fields that every version of the manifest has. */
 export const manifestHeaderSchema = z.object({
@@ -11,16 +9,28 @@ export const manifestHeaderSchema = z.object({
   formatVersion: z.int(),
 });
 
-export const manifestSchema = manifestHeaderSchema.extend({
+const storeStateSchema = z.record(z.string(), z.unknown());
+
+const contentSchema = manifestHeaderSchema.extend({
   createdAt: z.coerce.date(),
-  rowCounts: z.record(z.string(), z.int()),
-  settings: settingsSchema.omit({
-    // A shared file must not redirect the app, and with it the provider keys, to another server.
-    serverUrl: true,
-    hasCompletedOnboarding: true,
-    collapsedFolderIds: true,
-  }),
-  voicePrefs: voicePrefsSchema,
+  rowCounts: z.record(z.string().regex(/^\w+$/), z.int()),
 });
+
+const version1Schema = contentSchema
+  .extend({ formatVersion: z.literal(1), settings: storeStateSchema, voicePrefs: storeStateSchema })
+  .transform(({ settings, voicePrefs, ...content }) => ({
+    ...content,
+    schemaVersion: 3,
+    preferences: { settings, voicePrefs },
+  }));
+
+const version2Schema = contentSchema.extend({
+  formatVersion: z.literal(2),
+  /** The count of migrations that the library had. */
+  schemaVersion: z.int().positive(),
+  preferences: z.record(z.string(), storeStateSchema),
+});
+
+export const manifestSchema = z.union([version1Schema, version2Schema]);
 
 export type BackupManifest = z.infer<typeof manifestSchema>;

@@ -2,9 +2,10 @@ import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { sumBy } from 'es-toolkit/math';
 import type { Database } from '../database/createDatabase';
+import { ID_LIST_COLUMNS } from '../database/schemaRoles';
 import { articleSearch } from '../database/searchIndex';
 import type { BackupManifest } from './backupFormat';
-import { LIBRARY_TABLES, searchText } from './backupTables';
+import { isIdColumn, LIBRARY_TABLES, searchText } from './backupTables';
 
 /** `fraction` is the share of the backup's rows that have been copied, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
@@ -40,9 +41,11 @@ export async function copyBackupRows(
 }
 
 function selectBatch(table: SQLiteTable, rowOffset: number, idOffset: number): SQL {
-  const values = Object.entries(getTableColumns(table)).map(([key, column]) => {
-    const isId = column.dataType === 'number' && (key === 'id' || key.endsWith('Id'));
-    return isId ? sql`${column} + ${idOffset}` : column;
+  const values = Object.values(getTableColumns(table)).map((column) => {
+    if (isIdColumn(column)) return sql`${column} + ${idOffset}`;
+    if (!ID_LIST_COLUMNS.includes(column)) return column;
+    return sql`iif(${column} is null, null,
+      (select json_group_array(cast(value + ${idOffset} as integer)) from json_each(${column})))`;
   });
   return sql`select ${sql.join(values, sql`, `)} from backup.${table}
              where rowid > ${rowOffset} and rowid <= ${rowOffset + BATCH_SIZE}`;

@@ -4,9 +4,11 @@ import type { CoreServices } from '../core/createCoreServices';
 import type { PlaybackService } from '../playback/playbackService';
 import { isStorageFullError } from '../utils/storageErrors';
 import { UserError } from '../utils/userError';
+import { appendChecksum } from './checksum';
 import type { ProgressListener } from './copyBackupRows';
 import type { DatabaseFileStore } from './databaseFileStore';
 import { finishRestore, type RestoreTargets } from './finishRestore';
+import { exportPreferences } from './preferences';
 import { replaceLibrary } from './replaceLibrary';
 import { validateBackup, type ValidatedBackup } from './validateBackup';
 import { writeBackup } from './writeBackup';
@@ -60,26 +62,28 @@ export function createBackupService(dependencies: Dependencies): BackupService {
 }
 
 async function exportBackup(dependencies: Dependencies): Promise<void> {
-  const { database, databaseFileStore, fileExchange, settingsStore, speech } = dependencies;
+  const { database, databaseFileStore, fileExchange, preferenceStores } = dependencies;
   const name = `backup-${format(new Date(), 'yyyy-MM-dd')}.earshot`;
   await databaseFileStore.deleteAllFiles();
   await writeBackup(database, databaseFileStore.getPath(name), {
-    settings: settingsStore.getState(),
-    voicePrefs: speech.voiceStore.getState(),
+    createdAt: new Date(),
+    preferences: await exportPreferences(preferenceStores),
   });
+  await appendChecksum(databaseFileStore, name);
   const uri = await databaseFileStore.exportFile(name);
   await fileExchange.shareFile({ name, uri, mimeType: 'application/octet-stream' });
 }
 
 async function pickBackup(dependencies: Dependencies): Promise<ValidatedBackup | null> {
-  const { database, databaseFileStore, fileExchange } = dependencies;
+  const { databaseFileStore, fileExchange } = dependencies;
   const file = await fileExchange.pickFile();
   if (!file) return null;
   if (file.byteCount > MAX_BACKUP_BYTES) {
     throw new UserError('This file is too large. A backup can be up to 4 GB.');
   }
+  await databaseFileStore.deleteAllFiles();
   await databaseFileStore.importFile(PICKED_FILE_NAME, file);
-  return validateBackup(database, databaseFileStore.getPath(PICKED_FILE_NAME));
+  return validateBackup(databaseFileStore, PICKED_FILE_NAME);
 }
 
 async function restoreLibrary(
@@ -87,10 +91,10 @@ async function restoreLibrary(
   backup: ValidatedBackup,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const { database, databaseFileStore, playback } = dependencies;
+  const { databaseFileStore, playback } = dependencies;
   playback.pausePlayback();
   try {
-    await replaceLibrary(database, backup, onProgress);
+    await replaceLibrary(dependencies, backup, onProgress);
   } catch (error) {
     throw new UserError('This backup is damaged. Your library is unchanged.', { cause: error });
   }

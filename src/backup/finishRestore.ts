@@ -1,27 +1,21 @@
 import type { CoreServices } from '../core/createCoreServices';
 import { pendingRestores } from '../database/schema';
-import type { SpeechService } from '../speech/createSpeechService';
-import { manifestSchema } from './backupFormat';
+import type { AnyPersistedStore } from '../stores/createPersistedStore';
+import { applyPreferenceChanges } from './preferences';
 
-export interface RestoreTargets extends Pick<
-  CoreServices,
-  'database' | 'secretStore' | 'settingsStore'
-> {
-  speech: Pick<SpeechService, 'voiceStore'>;
+export interface RestoreTargets extends Pick<CoreServices, 'database' | 'secretStore'> {
+  /** The stores whose state a backup includes. */
+  preferenceStores: AnyPersistedStore[];
 }
 
 /** Applies a committed restore's settings and deletes the replaced passwords. It is idempotent. */
 export async function finishRestore(targets: RestoreTargets): Promise<void> {
-  const { database, secretStore, settingsStore, speech } = targets;
+  const { database, secretStore, preferenceStores } = targets;
   const restores = await database.select().from(pendingRestores);
   if (restores.length === 0) return;
 
-  await Promise.all([settingsStore.hydrated, speech.voiceStore.hydrated]);
-  for (const { manifest, secretRefs } of restores) {
-    const { settings, voicePrefs } = manifestSchema.parse(manifest);
-    // A persisted store's `setState` returns the promise of its write.
-    await settingsStore.setState(settings);
-    await speech.voiceStore.setState(voicePrefs);
+  for (const { preferenceChanges, secretRefs } of restores) {
+    await applyPreferenceChanges(preferenceStores, preferenceChanges);
     await Promise.all(secretRefs.map((secretRef) => secretStore.deleteSecret(secretRef)));
   }
   await database.delete(pendingRestores);

@@ -1,12 +1,14 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { Database } from '../database/createDatabase';
 import { listAccounts, updateAccount } from '../database/repositories/syncAccountRepository';
-import { pendingRestores, summaries } from '../database/schema';
+import { pendingRestores } from '../database/schema';
 import { clearSearchIndex } from '../database/searchIndex';
 import { buildSecretRef } from '../sync/credentials';
 import { runWithAttachedBackup } from './attachedBackup';
-import { idSequences, LIBRARY_TABLES } from './backupTables';
+import { idSequences, isGeneratedId, LIBRARY_TABLES } from './backupTables';
 import { copyBackupRows, type ProgressListener } from './copyBackupRows';
+import type { RestoreTargets } from './finishRestore';
+import { buildPreferenceChanges } from './preferences';
 import type { ValidatedBackup } from './validateBackup';
 
 /**
@@ -15,27 +17,32 @@ import type { ValidatedBackup } from './validateBackup';
  * to an unrelated row.
  */
 export function replaceLibrary(
-  database: Database,
+  { database, preferenceStores }: Omit<RestoreTargets, 'secretStore'>,
   { path, manifest }: ValidatedBackup,
   onProgress?: ProgressListener,
 ): Promise<void> {
   return runWithAttachedBackup(database, path, () =>
     database.transaction(async (transaction) => {
       const secretRefs = (await listAccounts(transaction)).map(({ secretRef }) => secretRef);
-      await transaction.insert(pendingRestores).values({ manifest, secretRefs });
       const idOffset = await computeIdOffset(transaction);
+      const preferenceChanges = buildPreferenceChanges(
+        preferenceStores,
+        manifest.preferences,
+        idOffset,
+      );
+      await transaction.insert(pendingRestores).values({ preferenceChanges, secretRefs });
       await deleteLibrary(transaction);
       await copyBackupRows(transaction, manifest, { idOffset, onProgress });
-      await offsetEmbeddedIds(transaction, idOffset);
+      await restoreIdSequences(transaction, idOffset);
       await signOutAccounts(transaction);
     }),
   );
 }
 
 async function computeIdOffset(database: Database): Promise<number> {
-  const idQueries = LIBRARY_TABLES.filter((table) => 'id' in getTableColumns(table)).map(
-    (table) => sql`select id from backup.${table}`,
-  );
+  const idQueries = LIBRARY_TABLES.flatMap((table) => Object.values(getTableColumns(table)))
+    .filter(isGeneratedId)
+    .map((column) => sql`select ${column} as id from backup.${column.table}`);
   const [highestUsedId, lowestBackupId] = await database.get<[number | null, number | null]>(
     sql`select (select max(seq) from main.sqlite_sequence),
                (select min(id) from (${sql.join(idQueries, sql` union all `)}))`,
@@ -48,11 +55,7 @@ async function deleteLibrary(database: Database): Promise<void> {
   for (const table of [...LIBRARY_TABLES].reverse()) await database.delete(table);
 }
 
-/** Adds `idOffset` to the ids outside id columns: those in JSON lists and in the sequences. */
-async function offsetEmbeddedIds(database: Database, idOffset: number): Promise<void> {
-  await database.update(summaries).set({
-    articleIds: sql`(select json_group_array(value + ${idOffset}) from json_each(${summaries.articleIds}))`,
-  });
+async function restoreIdSequences(database: Database, idOffset: number): Promise<void> {
   await database.run(
     sql`update sqlite_sequence set seq = max(sqlite_sequence.seq, ${idSequences.seq} + ${idOffset})
         from backup.${idSequences} where ${idSequences.name} = sqlite_sequence.name`,

@@ -1,15 +1,16 @@
 import { getTableName, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from '../database/createDatabase';
+import migrations from '../database/migrations.generated.json';
 import { feeds, pendingUnsubscriptions, syncSnapshots } from '../database/schema';
 import { articleSearch } from '../database/searchIndex';
 import { selectTuples } from '../database/selectRows';
 import { removeLogins } from '../utils/urlLogins';
 import { countBackupRows, runWithAttachedBackup } from './attachedBackup';
-import { BACKUP_FORMAT_VERSION, type BackupManifest, manifestSchema } from './backupFormat';
+import { BACKUP_FORMAT_VERSION, type BackupManifest } from './backupFormat';
 import { BACKUP_TABLES, idSequences, LIBRARY_TABLES, searchText } from './backupTables';
 
-type Preferences = Pick<BackupManifest, 'settings' | 'voicePrefs'>;
+type BackupMetadata = Pick<BackupManifest, 'createdAt' | 'preferences'>;
 
 const FEED_URL_TABLES: SQLiteTable[] = [feeds, pendingUnsubscriptions, syncSnapshots];
 
@@ -17,12 +18,12 @@ const FEED_URL_TABLES: SQLiteTable[] = [feeds, pendingUnsubscriptions, syncSnaps
 export function writeBackup(
   database: Database,
   path: string,
-  preferences: Preferences,
-): Promise<void> {
+  metadata: BackupMetadata,
+): Promise<BackupManifest> {
   return runWithAttachedBackup(database, path, () =>
     database.transaction(async (transaction) => {
       await writeTables(transaction);
-      await writeManifest(transaction, preferences);
+      return writeManifest(transaction, metadata);
     }),
   );
 }
@@ -51,19 +52,24 @@ async function writeTableWithoutLogins(database: Database, table: SQLiteTable): 
   await database.run(sql`insert into backup.${table} ${selectTuples(table, redactedRows)}`);
 }
 
-async function writeManifest(database: Database, preferences: Preferences): Promise<void> {
+async function writeManifest(
+  database: Database,
+  { createdAt, preferences }: BackupMetadata,
+): Promise<BackupManifest> {
   const rowCounts: BackupManifest['rowCounts'] = {};
   for (const table of BACKUP_TABLES) {
     rowCounts[getTableName(table)] = await countBackupRows(database, table);
   }
-  const manifest = manifestSchema.parse({
+  const manifest: BackupManifest = {
     application: 'earshot',
     formatVersion: BACKUP_FORMAT_VERSION,
-    createdAt: new Date(),
+    schemaVersion: migrations.length,
+    createdAt,
     rowCounts,
-    ...preferences,
-  });
+    preferences,
+  };
   await database.run(
     sql`create table backup.manifest as select ${JSON.stringify(manifest)} as json`,
   );
+  return manifest;
 }

@@ -30,12 +30,11 @@ export function createDatabase(sqlDriver: SqlDriver): DatabaseConnection {
   // There is one connection, so without a mutex a rollback would discard an unrelated write.
   const mutex = pLimit(1);
 
-  const executeQuery: RemoteCallback = async (sql, parameters, method) => {
+  const executeStatement: SqlDriver['executeStatement'] = async (sql, parameters) => {
     const rows = await driver.executeStatement(sql, parameters);
     const writtenTable = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
     if (writtenTable) writtenTables.add(writtenTable);
-    // For `get`, Drizzle expects the row itself, or undefined, although its type says otherwise.
-    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    return rows;
   };
 
   function publishChanges(): void {
@@ -48,15 +47,23 @@ export function createDatabase(sqlDriver: SqlDriver): DatabaseConnection {
     return mutex(() => migrated.then(operation).finally(publishChanges));
   }
 
-  const unguardedDatabase = createQueryBuilder(executeQuery);
-  const database = createQueryBuilder((...query) => runExclusively(() => executeQuery(...query)));
+  const unguardedDatabase = createQueryBuilder({ executeStatement });
+  const database = createQueryBuilder({
+    executeStatement: (...statement) => runExclusively(() => executeStatement(...statement)),
+  });
   database.transaction = (operation) =>
     runExclusively(() => unguardedDatabase.transaction(operation));
 
   return { database, tableChanges, migrated };
 }
 
-function createQueryBuilder(executeQuery: RemoteCallback): Database {
+/** Returns Drizzle's interface to `driver`, with no migration, mutex or change events. */
+export function createQueryBuilder(driver: SqlDriver): Database {
+  const executeQuery: RemoteCallback = async (sql, parameters, method) => {
+    const rows = await driver.executeStatement(sql, parameters);
+    // For `get`, Drizzle expects the row itself, or undefined, although its type says otherwise.
+    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+  };
   // Drizzle's proxy driver ignores `casing` unless the configuration is its third argument.
   return drizzle(executeQuery, undefined, { casing: 'snake_case' });
 }

@@ -6,10 +6,21 @@ export type SettingsStorage = StateStorage;
 
 export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
 
-export type PersistedStore<State> = StoreApi<State> & {
+interface Persistence {
+  name: string;
+  /** The schema of each field of the state. */
+  fields: Record<string, z.ZodType>;
   /** Resolves when the stored state has replaced the defaults. */
   hydrated: Promise<void>;
-};
+}
+
+export type PersistedStore<State> = StoreApi<State> & Persistence;
+
+/** A persisted store, for code that knows its state only through `fields`. */
+export interface AnyPersistedStore extends Persistence {
+  getState(): Record<string, unknown>;
+  setState(changes: object): unknown;
+}
 
 /**
  * Creates a store that is saved under `name`. Every field of `schema` needs a `catch` value, which
@@ -18,7 +29,7 @@ export type PersistedStore<State> = StoreApi<State> & {
 export function createPersistedStore<State extends object>(
   storage: SettingsStorage,
   name: string,
-  schema: z.ZodType<State>,
+  schema: z.ZodType<State> & { shape: Persistence['fields'] },
 ): PersistedStore<State> {
   const store = createStore<State>()(
     persist(() => schema.parse({}), {
@@ -28,5 +39,10 @@ export function createPersistedStore<State extends object>(
       skipHydration: true,
     }),
   );
-  return { ...store, hydrated: Promise.resolve(store.persist.rehydrate()) };
+  return {
+    ...store,
+    name,
+    fields: schema.shape,
+    hydrated: Promise.resolve(store.persist.rehydrate()),
+  };
 }

@@ -5,6 +5,7 @@ import {
   type SettingsStorage,
 } from './createPersistedStore';
 import { createRangeSchema } from './createRangeSchema';
+import { markDeviceOnly, markRowIds } from './fieldRoles';
 
 /** The font size of an article's body, in dp. */
 export const TEXT_SIZE_RANGE = { minimum: 15, maximum: 28, default: 19 };
@@ -17,15 +18,18 @@ const minuteOfDaySchema = z
   .lt(24 * 60);
 
 export const settingsSchema = z.object({
-  hasCompletedOnboarding: z.boolean().catch(false),
+  hasCompletedOnboarding: markDeviceOnly(z.boolean().catch(false)),
   theme: z.enum(['system', 'light', 'dark', 'amoled']).catch('system'),
   textSize: createRangeSchema(TEXT_SIZE_RANGE),
   commuteMinutes: createRangeSchema(COMMUTE_MINUTE_RANGE),
-  collapsedFolderIds: z.array(z.int()).catch([]),
+  collapsedFolderIds: markRowIds(z.array(z.int()).catch([])),
   /** Null keeps articles indefinitely. */
   retentionDays: z.int().positive().nullable().catch(90),
-  /** Null uses the address that the app was built with. */
-  serverUrl: z.string().nullable().catch(null),
+  /**
+   * Null uses the address that the app was built with. A backup file must not redirect the app, and
+   * with it the provider keys, to another server.
+   */
+  serverUrl: markDeviceOnly(z.string().nullable().catch(null)),
 
   notificationsEnabled: z.boolean().catch(false),
   quietHoursEnabled: z.boolean().catch(true),

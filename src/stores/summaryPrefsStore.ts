@@ -4,12 +4,13 @@ import {
   type PersistedStore,
   type SettingsStorage,
 } from './createPersistedStore';
+import { markRowIds } from './fieldRoles';
 
 const summaryPrefsSchema = z.object({
   provider: z.string().nullable().catch(null),
   modelByProvider: z.record(z.string(), z.string()).catch({}),
   /** The feeds of the week scope. Null selects all, including those that are added later. */
-  weekFeedIds: z.array(z.int()).nullable().catch(null),
+  weekFeedIds: markRowIds(z.array(z.int()).nullable().catch(null)),
 });
 
 export type SummaryPrefs = z.infer<typeof summaryPrefsSchema>;

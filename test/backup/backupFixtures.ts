@@ -1,7 +1,8 @@
-import { mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { appendChecksum } from '../../src/backup/checksum';
 import { createNodeDatabaseFileStore } from '../support/createNodeDatabaseFileStore';
 import { restartTestApp, type TestAdapters, type TestApp } from '../support/createTestApp';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
@@ -10,7 +11,7 @@ const rootDirectory = mkdtempSync(path.join(tmpdir(), 'earshot-backup-'));
 
 afterAll(() => rmSync(rootDirectory, { recursive: true }));
 
-function createTemporaryFileStore() {
+export function createTemporaryFileStore() {
   return createNodeDatabaseFileStore(mkdtempSync(path.join(rootDirectory, 'device-')));
 }
 
@@ -19,6 +20,13 @@ export function createDatabaseFile(statements: string) {
   const filePath = createTemporaryFileStore().getPath('backup.earshot');
   new Sqlite(filePath).exec(statements).close();
   return filePath;
+}
+
+/** Runs `statements` on a backup, and gives the result a valid checksum. */
+export async function editBackup(filePath: string, statements: string) {
+  new Sqlite(filePath).exec(statements).close();
+  const fileStore = createNodeDatabaseFileStore(path.dirname(filePath));
+  await appendChecksum(fileStore, path.basename(filePath));
 }
 
 export async function createDeviceWithArticle(title = 'Night trains') {
@@ -46,7 +54,9 @@ export function addBackupHelpers(app: TestApp) {
   /** Returns the path of the backup file. */
   async function exportBackup(): Promise<string> {
     await backup.exportBackup();
-    return fileExchange.shareFile.mock.lastCall[0].uri;
+    const savedPath = createTemporaryFileStore().getPath('saved.earshot');
+    copyFileSync(fileExchange.shareFile.mock.lastCall[0].uri, savedPath);
+    return savedPath;
   }
 
   async function pickBackup(filePath: string) {

@@ -1,7 +1,6 @@
-import Sqlite from 'better-sqlite3';
 import { installFakeTimers } from '../sync/installFakeTimers';
 import { createSyncedFixture, CREDENTIALS } from '../sync/syncFixture';
-import { addBackupHelpers } from './backupFixtures';
+import { addBackupHelpers, editBackup } from './backupFixtures';
 
 installFakeTimers();
 
@@ -32,7 +31,7 @@ test('a restored account cannot be added again', async () => {
 test('an account with an edited address does not refer to the stored password', async () => {
   const { account, getAccount, exportBackup, restoreBackup } = await createSyncedDevice();
   const filePath = await exportBackup();
-  new Sqlite(filePath).exec("UPDATE sync_accounts SET server_url = 'https://other.test'").close();
+  await editBackup(filePath, "UPDATE sync_accounts SET server_url = 'https://other.test'");
 
   await restoreBackup(filePath);
 

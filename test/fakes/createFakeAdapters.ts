@@ -6,6 +6,7 @@ import { createStore } from 'zustand/vanilla';
 import { createFakeBilling } from '../../dev/billing/createFakeBilling';
 import type { FileExchange } from '../../src/core/fileExchange';
 import type { Adapters } from '../../src/createServices';
+import type { SqlDriver } from '../../src/database/sqlDriver';
 import { createClipVoice } from '../../src/speech/createClipVoice';
 import { createNodeDatabaseFileStore } from '../support/createNodeDatabaseFileStore';
 import { createNodeSqlDriver } from '../support/createNodeSqlDriver';
@@ -27,12 +28,13 @@ export function createFakeAdapters() {
   const secrets = new Map<string, string>();
   const fileExchange: FileExchange = { pickFile: async () => null, shareFile: async () => {} };
 
+  const sqlDriver: SqlDriver = createNodeSqlDriver();
   const synthesizer = createFakeSynthesizer();
 
   const adapters = {
     serverUrl: SERVER_URL,
     locale: { languageCode: 'en', regionCode: 'GB' },
-    sqlDriver: createNodeSqlDriver(),
+    sqlDriver,
     httpClient,
     serverHttpClient: httpClient,
     settingsStorage: {

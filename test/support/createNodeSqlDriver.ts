@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
-import type { SqlDriver, SqlValue } from '../../src/database/sqlDriver';
+import type { ClosableSqlDriver, SqlValue } from '../../src/database/sqlDriver';
 
-export function createNodeSqlDriver(filePath = ':memory:'): SqlDriver {
+export function createNodeSqlDriver(filePath = ':memory:'): ClosableSqlDriver {
   const connection = new Sqlite(filePath);
   return {
     async executeStatement(sql, parameters = []) {
@@ -10,5 +10,6 @@ export function createNodeSqlDriver(filePath = ':memory:'): SqlDriver {
       statement.run(...parameters);
       return [];
     },
+    closeConnection: async () => void connection.close(),
   };
 }
