@@ -11,17 +11,13 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from earshot.clients import current_client_key
 from earshot.error_handlers import build_error_response
 from earshot.errors import ApiError, ErrorCode, build_retry_header
-
-MAX_BODY_BYTES = 2 * 1024**2
-# Holds a page as a JSON string, or 100 articles of 40,000 characters at three bytes each.
-MAX_DOCUMENT_BODY_BYTES = 12 * 1024**2
-DOCUMENT_PATHS = ("/extract", "/summarize")
+from earshot.request_bodies import check_json_structure, get_max_body_bytes, read_body
 
 MAX_BUFFERED_BYTES = 64 * 1024**2
 MAX_BUFFERED_BYTES_PER_CLIENT = 16 * 1024**2
 MAX_SMALL_BODY_BYTES = 1024**2
 CHUNK_BYTES = 64 * 1024
-TRANSFER_TIMEOUT_SECONDS = 120
+RESPONSE_TIMEOUT_SECONDS = 120
 RETRY_DELAY_SECONDS = 5
 
 
@@ -68,7 +64,7 @@ class BufferingMiddleware:
         try:
             with suppress(ClientDisconnect):
                 start_message, body = await self._handle_request(Request(scope, receive))
-                with self._reserve_bytes(len(body)), move_on_after(TRANSFER_TIMEOUT_SECONDS):
+                with self._reserve_bytes(len(body)), move_on_after(RESPONSE_TIMEOUT_SECONDS):
                     await send(start_message)
                     await send_in_chunks(send, body)
         except ApiError as error:
@@ -87,6 +83,7 @@ class BufferingMiddleware:
 
         with self._reserve_bytes(byte_count):
             body = await read_body(request, byte_count)
+            check_json_structure(body)
             await self._app(request.scope, receive_body, collect_message)
         return messages[0], b"".join(message["body"] for message in messages[1:])
 
@@ -94,33 +91,6 @@ class BufferingMiddleware:
         is_small = byte_count <= MAX_SMALL_BODY_BYTES
         budget = self._small_body_budget if is_small else self._large_body_budget
         return budget.reserve_bytes(byte_count)
-
-
-def get_max_body_bytes(request: Request) -> int:
-    """Return the declared length of the body, or the route's limit if the body is chunked."""
-    is_document = request.scope["path"].endswith(DOCUMENT_PATHS)
-    max_bytes = MAX_DOCUMENT_BODY_BYTES if is_document else MAX_BODY_BYTES
-    if "Transfer-Encoding" in request.headers:
-        return max_bytes
-    declared_bytes = int(request.headers.get("Content-Length", 0))
-    check_body_size(declared_bytes, max_bytes)
-    return declared_bytes
-
-
-def check_body_size(byte_count: int, max_bytes: int) -> None:
-    if byte_count > max_bytes:
-        raise ApiError(ErrorCode.REQUEST_TOO_LARGE, f"The request body exceeds {max_bytes} bytes.")
-
-
-async def read_body(request: Request, max_bytes: int) -> bytes:
-    body = bytearray()
-    with move_on_after(TRANSFER_TIMEOUT_SECONDS):
-        async for chunk in request.stream():
-            body += chunk
-            check_body_size(len(body), max_bytes)
-        return bytes(body)
-    message = f"The request body did not arrive within {TRANSFER_TIMEOUT_SECONDS} s."
-    raise ApiError(ErrorCode.INVALID_REQUEST, message)
 
 
 async def send_in_chunks(send: Send, body: bytes) -> None:

@@ -10,7 +10,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as DatabaseTimeoutError
 from starlette.exceptions import HTTPException
 
-from earshot.errors import STATUS_BY_CODE, ApiError, ErrorCode, ErrorResponse
+from earshot.errors import STATUS_BY_CODE, ApiError, ErrorCode, ErrorResponse, release_frames
 
 logger = logging.getLogger(__name__)
 
@@ -28,12 +28,14 @@ def build_error_response(error: ApiError, status_code: int | None = None) -> JSO
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        release_frames(error)
         return build_error_response(error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(
         _request: Request, error: RequestValidationError
     ) -> JSONResponse:
+        release_frames(error)
         # The rejected values are omitted because one of them may be a provider key.
         message = "; ".join(
             f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}" for detail in error.errors()
@@ -42,6 +44,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+        release_frames(error)
         code = CODE_BY_HTTP_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
         return build_error_response(ApiError(code, error.detail, error.headers), error.status_code)
 

@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from enum import StrEnum
 from http import HTTPStatus
 from math import ceil
+from traceback import clear_frames
 
 from earshot.schemas import ApiModel
 
@@ -97,3 +98,14 @@ class ApiError(Exception):
 
 def build_retry_header(delay_seconds: float) -> dict[str, str]:
     return {"Retry-After": str(ceil(delay_seconds))}
+
+
+def release_frames(error: BaseException | None) -> None:
+    """Free the variables of the finished frames in the tracebacks of `error` and its contexts.
+
+    An exception is often part of a reference cycle, which would keep a download or a request body
+    alive until the next full garbage collection.
+    """
+    while error is not None:
+        clear_frames(error.__traceback__)
+        error = error.__context__

@@ -1,7 +1,8 @@
 import asyncio
 from collections.abc import Awaitable, Callable, Hashable
-from traceback import clear_frames
 from typing import Generic, TypeVar
+
+from earshot.errors import release_frames
 
 ResultT = TypeVar("ResultT")
 
@@ -26,16 +27,8 @@ class SingleFlight(Generic[ResultT]):
 
 
 async def release_frames_on_failure(operation: Awaitable[ResultT]) -> ResultT:
-    """Free what a failed operation downloaded.
-
-    A task and its exception form a reference cycle, which would keep the variables of every frame
-    in the traceback alive until the next full garbage collection.
-    """
     try:
         return await operation
     except Exception as error:
-        chained_error: BaseException | None = error
-        while chained_error is not None:
-            clear_frames(chained_error.__traceback__)
-            chained_error = chained_error.__context__
+        release_frames(error)
         raise

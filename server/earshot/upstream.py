@@ -44,8 +44,11 @@ class Upstream:
         url = self.base_url.rstrip("/") + path
         try:
             with fail_after(self.timeout_seconds):
-                async with self.limiter.acquire_slot():
-                    return await self.client.request(method, url, headers=headers, json=json)
+                async with (
+                    self.limiter.acquire_slot(),
+                    self.client.stream(method, url, headers=headers, json=json) as response,
+                ):
+                    return await copy_response(response)
         except TimeoutError:
             raise self._report_failure("timed out", UpstreamTimeoutError) from None
         except httpx.HTTPError as error:
@@ -67,6 +70,16 @@ class Upstream:
         message = f"The request to {self.name} {outcome}."
         logger.warning(message)
         return error_class(self.unavailable_code, message)
+
+
+async def copy_response(response: httpx.Response) -> httpx.Response:
+    """Read the body into a response that is freed as soon as it is unused.
+
+    A client's response and its stream form a reference cycle, which would keep a body of many
+    megabytes alive until the next full garbage collection.
+    """
+    content = b"".join([chunk async for chunk in response.aiter_raw()])
+    return httpx.Response(response.status_code, headers=response.headers, content=content)
 
 
 def create_upstream_client() -> httpx.AsyncClient:

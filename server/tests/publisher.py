@@ -6,7 +6,7 @@ from collections.abc import AsyncIterator, Awaitable, Callable, Mapping
 from contextlib import asynccontextmanager, closing, suppress
 
 Headers = Mapping[str, str] | None
-Handler = Callable[[asyncio.StreamWriter], Awaitable[None]]
+Handler = Callable[[asyncio.StreamWriter, bytes], Awaitable[None]]
 
 # Python 3.11 logs a traceback for each handler that is cancelled at exit.
 DISCONNECTION_ERRORS = (ConnectionError, asyncio.IncompleteReadError, asyncio.CancelledError)
@@ -27,25 +27,26 @@ def format_head(status: int, headers: Headers) -> bytes:
 
 
 class Publisher:
-    def __init__(self) -> None:
+    def __init__(self, address: str) -> None:
+        self.address = address
         self.port = 0
         self.request_heads: list[str] = []
         self._handler_by_path: dict[str, Handler] = {}
 
     @property
     def host(self) -> str:
-        return f"127.0.0.1:{self.port}"
+        return f"{self.address}:{self.port}"
 
     def add_response(
         self, path: str, body: bytes = b"", *, status: int = 200, headers: Headers = None
     ) -> str:
         """Serve `body` at `path` and return its URL."""
 
-        async def write_response(writer: asyncio.StreamWriter) -> None:
+        async def write_response(writer: asyncio.StreamWriter, _request_body: bytes) -> None:
             writer.write(format_head(status, headers) + body)
             await writer.drain()
 
-        return self._add_handler(path, write_response)
+        return self.add_handler(path, write_response)
 
     def add_page(self, path: str, html: str) -> str:
         headers = {"Content-Type": "text/html; charset=utf-8"}
@@ -63,16 +64,16 @@ class Publisher:
         status: int = 200,
         headers: Headers = None,
     ) -> str:
-        async def write_response(writer: asyncio.StreamWriter) -> None:
+        async def write_response(writer: asyncio.StreamWriter, _request_body: bytes) -> None:
             writer.write(format_head(status, headers))
             while True:
                 writer.write(chunk)
                 await writer.drain()
                 await asyncio.sleep(interval_seconds)
 
-        return self._add_handler(path, write_response)
+        return self.add_handler(path, write_response)
 
-    def _add_handler(self, path: str, handler: Handler) -> str:
+    def add_handler(self, path: str, handler: Handler) -> str:
         self._handler_by_path[path] = handler
         return f"http://{self.host}{path}"
 
@@ -82,14 +83,15 @@ class Publisher:
         with closing(writer), suppress(*DISCONNECTION_ERRORS):
             head = (await reader.readuntil(b"\r\n\r\n")).decode()
             self.request_heads.append(head)
-            if content_length := re.search(r"Content-Length: (\d+)", head):
-                await reader.readexactly(int(content_length[1]))
-            await self._handler_by_path[head.split()[1]](writer)
+            content_length = re.search(r"Content-Length: (\d+)", head)
+            body = await reader.readexactly(int(content_length[1]) if content_length else 0)
+            await self._handler_by_path[head.split()[1]](writer, body)
 
 
 @asynccontextmanager
-async def serve_publisher() -> AsyncIterator[Publisher]:
-    publisher = Publisher()
-    with closing(await asyncio.start_server(publisher.handle_connection, "127.0.0.1", 0)) as server:
+async def serve_publisher(loopback_address: str = "127.0.0.1") -> AsyncIterator[Publisher]:
+    publisher = Publisher(loopback_address)
+    server = await asyncio.start_server(publisher.handle_connection, loopback_address, 0)
+    with closing(server):
         publisher.port = server.sockets[0].getsockname()[1]
         yield publisher

@@ -80,7 +80,7 @@ async def test_limits_the_unread_responses_of_all_clients(client, leave_response
 
 async def test_abandons_an_unread_response(client, leave_response_unread, monkeypatch):
     with monkeypatch.context() as patch:
-        patch.setattr("earshot.buffering.TRANSFER_TIMEOUT_SECONDS", 0.01)
+        patch.setattr("earshot.buffering.RESPONSE_TIMEOUT_SECONDS", 0.01)
         _chunk, task = await leave_response_unread()
         await task
 
@@ -88,7 +88,7 @@ async def test_abandons_an_unread_response(client, leave_response_unread, monkey
 
 
 async def test_abandons_a_stalled_upload(client, monkeypatch):
-    monkeypatch.setattr("earshot.buffering.TRANSFER_TIMEOUT_SECONDS", 0.01)
+    monkeypatch.setattr("earshot.request_bodies.TIMEOUT_SECONDS", 0.01)
 
     async def generate_chunks():
         yield b"{"

@@ -1,6 +1,8 @@
+import json
+
 import pytest
 
-from earshot.buffering import MAX_BODY_BYTES, MAX_DOCUMENT_BODY_BYTES
+from earshot.request_bodies import MAX_BODY_BYTES, MAX_DOCUMENT_BODY_BYTES
 from tests.responses import get_error
 
 
@@ -44,3 +46,18 @@ async def test_rejects_malformed_json(client, body):
     response = await client.post("/extract", content=body, headers=headers)
 
     assert response.json()["code"] == "invalidRequest"
+
+
+@pytest.mark.parametrize("value", [[], "a", '\\"'])
+async def test_rejects_a_body_with_very_many_values(client, value):
+    body = {"html": "Ferry", "target": "de", "unknown": [value] * 100_000}
+
+    assert get_error(await client.post("/translate", json=body)) == (422, "invalidRequest")
+
+
+async def test_accepts_a_string_that_holds_very_many_values(client):
+    body = {"html": json.dumps([["a"]] * 10_000) + "\\", "target": "de"}
+
+    response = await client.post("/translate", json=body)
+
+    assert get_error(response) == (501, "translationNotConfigured")

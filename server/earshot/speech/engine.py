@@ -1,3 +1,5 @@
+from contextlib import nullcontext
+
 import httpx
 
 from earshot.concurrency import ConcurrencyLimiter
@@ -7,6 +9,9 @@ from earshot.speech.wav import scale_sample_rate
 from earshot.upstream import Upstream
 
 TIMEOUT_SECONDS = 30
+# The audio of a longer text takes tens of megabytes. The app sends single sentences.
+MAX_SHORT_TEXT_LENGTH = 1000
+MAX_CONCURRENT_LONG_TEXTS = 2
 
 
 class SpeechEngine:
@@ -20,6 +25,7 @@ class SpeechEngine:
             unavailable_code=ErrorCode.SPEECH_UNAVAILABLE,
             limiter=ConcurrencyLimiter(settings.engine_concurrency),
         )
+        self._long_text_limiter = ConcurrencyLimiter(MAX_CONCURRENT_LONG_TEXTS)
         self._model = settings.speech_engine_model
         api_key = settings.speech_engine_api_key
         self._headers = {"Authorization": f"Bearer {api_key.get_secret_value()}"} if api_key else {}
@@ -34,8 +40,10 @@ class SpeechEngine:
             "speed": 1 / pitch,
             "response_format": "wav",
         }
-        response = await self._upstream.send_request(
-            "POST", "/v1/audio/speech", headers=self._headers, json=body
-        )
+        is_long = len(text) > MAX_SHORT_TEXT_LENGTH
+        async with self._long_text_limiter.acquire_slot() if is_long else nullcontext():
+            response = await self._upstream.send_request(
+                "POST", "/v1/audio/speech", headers=self._headers, json=body
+            )
         self._upstream.require_success(response)
         return scale_sample_rate(response.content, pitch)
