@@ -42,8 +42,13 @@ function checkPlaybackService(manifest: AndroidManifest): void {
     "The service's intent filter",
   );
   assertIncludes(
+    getNames(application?.receiver?.[0]?.['intent-filter']?.[0]?.action),
+    ['android.intent.action.MEDIA_BUTTON'],
+    "The receiver's intent filter",
+  );
+  assertIncludes(
     getNames(application?.['meta-data']),
-    ['com.google.android.gms.car.application'],
+    ['androidx.car.app.TintableAttributionIcon', 'com.google.android.gms.car.application'],
     "The module's meta-data",
   );
   assertIncludes(
