@@ -85,6 +85,7 @@ export interface Services
   extends
     Omit<CoreServices, (typeof PRIVATE_CORE_KEYS)[number]>,
     Pick<Adapters, 'deviceTranslator' | 'notifier' | 'shareText'> {
+  carConnection: CarAdapters['mediaSession']['carConnection'];
   entitlements: EntitlementService;
   articles: ArticleService;
   tags: TagService;
@@ -158,6 +159,7 @@ export function createServices(adapters: Adapters): Services {
     deviceTranslator,
     notifier,
     shareText,
+    carConnection: mediaSession.carConnection,
     entitlements,
     articles,
     tags: createTagService(core),

@@ -7,11 +7,17 @@ const MINUTE_MS = 60_000;
 function createFixture() {
   const appLifecycle = createStore(() => ({ isForeground: true }));
   const networkMonitor = createStore(() => ({ isOnline: true, isWifi: true }));
+  const carConnection = createStore(() => ({ isConnected: false }));
   const refreshLibrary = jest.fn();
-  startForegroundRefresh({ appLifecycle, networkMonitor, library: { refreshLibrary } });
+  startForegroundRefresh({
+    appLifecycle,
+    carConnection,
+    networkMonitor,
+    library: { refreshLibrary },
+  });
   jest.advanceTimersByTime(MINUTE_MS);
   refreshLibrary.mockClear();
-  return { appLifecycle, refreshLibrary };
+  return { appLifecycle, carConnection, networkMonitor, refreshLibrary };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -36,4 +42,26 @@ test.each([
   appLifecycle.setState({ isForeground: true });
 
   expect(refreshLibrary).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('refreshes in the background when a car connects', () => {
+  const { appLifecycle, carConnection, refreshLibrary } = createFixture();
+  appLifecycle.setState({ isForeground: false });
+  jest.advanceTimersByTime(45 * MINUTE_MS);
+
+  carConnection.setState({ isConnected: true });
+
+  expect(refreshLibrary).toHaveBeenCalledTimes(1);
+});
+
+test('refreshes on reconnection if a car connected while offline', () => {
+  const { appLifecycle, carConnection, networkMonitor, refreshLibrary } = createFixture();
+  appLifecycle.setState({ isForeground: false });
+  networkMonitor.setState({ isOnline: false });
+  jest.advanceTimersByTime(45 * MINUTE_MS);
+  carConnection.setState({ isConnected: true });
+
+  networkMonitor.setState({ isOnline: true });
+
+  expect(refreshLibrary).toHaveBeenCalledTimes(1);
 });
