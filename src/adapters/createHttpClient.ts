@@ -58,9 +58,24 @@ async function fetchResponse(
   const { status, headers } = response;
   if (BODILESS_STATUSES.includes(status) || !response.body) return response;
 
-  const body = await readUpToLimit(response.body.getReader(), maxByteCount);
+  const body = await Promise.race([
+    readUpToLimit(response.body.getReader(), maxByteCount),
+    rejectOnAbort(request.signal),
+  ]);
   if (body.byteLength > maxByteCount) controller.abort();
   return new Response(convertBody(body), { status, headers });
+}
+
+/**
+ * If a connection fails between the headers and the first read, Expo's `fetch` never settles that
+ * read and no longer observes `signal`, so the request would outlast its timeout.
+ */
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    const rejectRead = (): void => reject(new Error('Request aborted while reading its body'));
+    if (signal.aborted) rejectRead();
+    signal.addEventListener('abort', rejectRead);
+  });
 }
 
 async function readUpToLimit(

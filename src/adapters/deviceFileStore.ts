@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { DirectoryName, FileLocation, FileStore } from '../core/fileStore';
+import { escapeDownloadUrl } from './escapeDownloadUrl';
 
 const CACHE_DIRECTORIES: DirectoryName[] = ['clips', 'exports'];
 
@@ -30,7 +31,10 @@ export const deviceFileStore: FileStore = {
     // Android writes directly to the destination, so an interruption would leave a truncated file.
     const partialFile = new File(Paths.cache, `${location.directory}-${location.name}.partial`);
     try {
-      await File.downloadFileAsync(url, partialFile, { ...options, idempotent: true });
+      await File.downloadFileAsync(escapeDownloadUrl(url), partialFile, {
+        ...options,
+        idempotent: true,
+      });
       await partialFile.move(file, { overwrite: true });
       return file.uri;
     } catch (error) {

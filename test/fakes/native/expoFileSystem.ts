@@ -1,0 +1,109 @@
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+/** The grammar of `java.net.URI` for an HTTP URL: brackets are legal in the host and the query. */
+const URI_CHARACTER = String.raw`[\w!$&'()*+,./:;=@~-]|%[\da-fA-F]{2}`;
+const JAVA_URI_PATTERN = new RegExp(
+  String.raw`^https?://[\w.:@[\]-]+(/(${URI_CHARACTER})*)?(\?(${URI_CHARACTER}|[?[\]])*)?$`,
+);
+
+/** The space makes each URI differ from its path. */
+const rootPath = fs.mkdtempSync(path.join(tmpdir(), 'earshot files-'));
+
+/** Entries are real files under `rootPath`. They throw where the Android module does. */
+class Entry {
+  path: string;
+
+  constructor(parent: Entry | string, ...names: string[]) {
+    this.path = path.join(
+      typeof parent === 'string' ? fileURLToPath(parent) : parent.path,
+      ...names,
+    );
+  }
+
+  get uri() {
+    return pathToFileURL(this.path).href;
+  }
+
+  get name() {
+    return path.basename(this.path);
+  }
+
+  get exists() {
+    return fs.existsSync(this.path);
+  }
+
+  get size() {
+    return this.exists ? fs.statSync(this.path).size : 0;
+  }
+
+  delete() {
+    fs.rmSync(this.path, { recursive: true });
+  }
+}
+
+export class Directory extends Entry {
+  create({ idempotent = false } = {}) {
+    if (!idempotent || !this.exists) fs.mkdirSync(this.path);
+  }
+
+  list() {
+    return fs.readdirSync(this.path).map((name) => new File(this, name));
+  }
+}
+
+/** Yields the chunks of a download. */
+export const streamResponse = jest.fn(function* (_url: string) {
+  yield 'audio';
+});
+
+export class File extends Entry {
+  /** Like FileSystemDownload.kt, it writes directly to `destination`. */
+  static async downloadFileAsync(url: string, destination: File, { idempotent = false } = {}) {
+    if (!JAVA_URI_PATTERN.test(url)) throw new Error(`Illegal character in ${url}`);
+    fs.writeFileSync(destination.path, '', { flag: idempotent ? 'w' : 'wx' });
+    for (const chunk of streamResponse(url)) fs.appendFileSync(destination.path, chunk);
+    return destination;
+  }
+
+  write(content: string | Uint8Array) {
+    fs.writeFileSync(this.path, content);
+  }
+
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(this.path));
+  }
+
+  async text() {
+    return fs.readFileSync(this.path, 'utf8');
+  }
+
+  open() {
+    const bytes = new Uint8Array(fs.readFileSync(this.path));
+    return { readBytes: (byteCount: number) => bytes.slice(0, byteCount), close() {} };
+  }
+
+  async copy(destination: File, { overwrite = false } = {}) {
+    fs.copyFileSync(this.path, destination.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
+  }
+
+  /** The instance refers to `destination` afterwards. */
+  async move(destination: File, options?: { overwrite?: boolean }) {
+    await this.copy(destination, options);
+    this.delete();
+    this.path = destination.path;
+  }
+}
+
+const root = new Directory(pathToFileURL(rootPath).href);
+
+export const Paths = {
+  cache: new Directory(root, 'cache'),
+  document: new Directory(root, 'document'),
+};
+
+beforeEach(() => [Paths.cache, Paths.document].forEach((directory) => directory.create()));
+afterEach(() => [Paths.cache, Paths.document].forEach((directory) => directory.delete()));
+afterAll(() => root.delete());
