@@ -2,6 +2,7 @@ import * as Speech from 'expo-speech';
 import type { ClipOutput } from '../speech/createClipVoice';
 import { createSilencePlayer } from '../speech/createSilencePlayer';
 import type { Voice } from '../speech/voice';
+import { UserError } from '../utils/userError';
 
 /** Creates a voice that speaks through expo-speech. `convertSpeed` returns its `rate` option. */
 export function createSystemVoice(
@@ -26,6 +27,7 @@ export function createSystemVoice(
       await new Promise<void>((resolve, reject) => {
         const callbacks = { onDone: resolve, onStopped: resolve, onError: reject };
         Speech.speak(text, { voice: voiceId, pitch, rate: convertSpeed(speed), ...callbacks });
+        assertSpeechAccepted(voiceId).catch(reject);
       })
         .catch((error: unknown) => {
           // Some engines report a stop as an error.
@@ -35,6 +37,15 @@ export function createSystemVoice(
       await playSilence(Math.round(pauseMs / speed), signal);
     },
   };
+}
+
+/** iOS rejects a deleted voice, but `Speech.speak` discards that rejection and calls no callback. */
+async function assertSpeechAccepted(voiceId: string): Promise<void> {
+  if (await Speech.isSpeakingAsync()) return;
+  const voices = await Speech.getAvailableVoicesAsync();
+  if (!voices.some(({ identifier }) => identifier === voiceId)) {
+    throw new UserError('That voice is no longer installed. Choose another one.');
+  }
 }
 
 /** Apple's novelty and Eloquence voices sound robotic, so they must not become the default. */

@@ -3,6 +3,7 @@ import type { Notices } from '../core/notices';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import { UserError } from '../utils/userError';
 import type { SilencePlayer } from './createSilencePlayer';
+import type { VoiceCatalog } from './createVoiceCatalog';
 import type { VoiceResolver } from './createVoiceResolver';
 import type { SpeechRequest, Voice, VoiceOption, VoiceSource } from './voice';
 import type { VoicePrefs } from './voiceStore';
@@ -38,6 +39,7 @@ export interface Speaker {
 interface Dependencies {
   voices: Record<VoiceSource, Voice>;
   voiceStore: ReadonlyStore<VoicePrefs>;
+  catalog: Pick<VoiceCatalog, 'listVoices'>;
   voiceResolver: VoiceResolver;
   silencePlayer: SilencePlayer;
   notices: Notices;
@@ -52,7 +54,7 @@ function getPauseMs(pause: Pause, { sentencePauseMs, paragraphPauseMs }: VoicePr
 }
 
 export function createSpeaker(dependencies: Dependencies): Speaker {
-  const { voices, voiceStore, voiceResolver, silencePlayer, notices } = dependencies;
+  const { voices, voiceStore, catalog, voiceResolver, silencePlayer, notices } = dependencies;
   const preparationQueue = pLimit(1);
   let wasFallback = false;
 
@@ -89,10 +91,11 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     try {
       await speakContent(phrase, voice, options);
     } catch (error) {
-      if (voice.source === 'device') throw error;
-      voiceResolver.reportOnlineFailure();
+      // Listing again removes a device voice that the user has deleted since the last listing.
+      if (voice.source === 'device') await catalog.listVoices('device');
+      else voiceResolver.reportOnlineFailure();
       const replacement = await voiceResolver.resolveVoice(phrase.language);
-      if (!replacement.isFallback) throw error;
+      if (replacement.voice.id === voice.id) throw error;
       await speakPhrase(phrase, options);
     }
   }

@@ -41,7 +41,14 @@ export function createSpeechService(dependencies: Dependencies): SpeechService {
   const voiceResolver = createVoiceResolver(catalog, dependencies.networkMonitor);
   const silencePlayer = createSilencePlayer(output);
   const tonePlayer = createTonePlayer(output);
-  const speaker = createSpeaker({ voices, voiceStore, voiceResolver, silencePlayer, notices });
+  const speaker = createSpeaker({
+    voices,
+    voiceStore,
+    catalog,
+    voiceResolver,
+    silencePlayer,
+    notices,
+  });
   const { clearClips } = output.clipCache;
   return { voiceStore, clearClips, ...catalog, ...speaker, ...silencePlayer, ...tonePlayer };
 }
