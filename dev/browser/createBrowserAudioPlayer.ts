@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit/promise';
 import { createAudioPlayer } from 'expo-audio';
 import { createAudioOutput } from '../../src/adapters/createAudioOutput';
 import type { AudioPlayer } from '../../src/speech/audioPlayer';
@@ -12,7 +13,11 @@ export function createBrowserAudioPlayer(): AudioPlayer {
   const player = createAudioPlayer(null);
   return {
     // A browser preserves the pitch only at `high`.
-    playAudio: createAudioOutput(player, { pitchCorrection: 'high', continuesAfterEnd: false }),
+    playAudio: createAudioOutput(player, {
+      pitchCorrection: 'high',
+      continuesAfterEnd: false,
+      waitForTimeout: delay,
+    }),
     activateSession: async () => {},
     addInterruptionListener: () => {},
   };

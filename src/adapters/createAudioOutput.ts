@@ -4,9 +4,9 @@ import type {
   PitchCorrectionQuality,
 } from 'expo-audio';
 import type { AudioPlayer, AudioProgress, AudioRequest } from '../speech/audioPlayer';
-import { waitForAudioStatus } from './waitForAudioStatus';
+import { waitForAudioStatus, type WaitOptions } from './waitForAudioStatus';
 
-interface OutputOptions {
+interface OutputOptions extends Pick<WaitOptions, 'waitForTimeout'> {
   pitchCorrection: PitchCorrectionQuality;
   /**
    * Whether the player starts a new source by itself after one has ended. Calling `play` then would
@@ -16,11 +16,13 @@ interface OutputOptions {
 }
 
 const DURATION_TOLERANCE_SEC = 0.05;
+/** The last reported position is up to 500 ms old, which is 1.5 s of audio at speed 3. */
+const RESUME_TOLERANCE_SEC = 2;
 
 /** Implements `playAudio` on an expo-audio player. */
 export function createAudioOutput(
   player: ExpoAudioPlayer,
-  { pitchCorrection, continuesAfterEnd }: OutputOptions,
+  { pitchCorrection, continuesAfterEnd, waitForTimeout }: OutputOptions,
 ): AudioPlayer['playAudio'] {
   /** A source that was stopped before its end keeps its buffer for a resume or a seek. */
   let unfinishedUri: string | null = null;
@@ -32,20 +34,23 @@ export function createAudioOutput(
     player.pause();
   }
 
-  async function loadSource(
-    { uri, startSec = 0 }: AudioRequest,
-    signal: AbortSignal,
-  ): Promise<void> {
+  function isAtPosition(positionSec: number): boolean {
+    return Math.abs(player.currentTime - positionSec) < RESUME_TOLERANCE_SEC;
+  }
+
+  async function loadSource({ uri, startSec }: AudioRequest, signal: AbortSignal): Promise<void> {
     const isLoaded = uri === unfinishedUri && player.isLoaded;
     unfinishedUri = uri;
+    // A seek can reload a stream, and restarts one that is not seekable.
+    if (isLoaded && startSec !== undefined && isAtPosition(startSec)) return;
     if (!isLoaded) {
-      if (startSec > 0) pausePlayer();
+      if (startSec) pausePlayer();
       player.replace({ uri });
-      if (startSec === 0) return;
-      await waitForAudioStatus(player, signal, () => player.isLoaded);
+      if (!startSec) return;
+      await waitForAudioStatus(player, { signal, waitForTimeout }, () => player.isLoaded);
     }
     // Without the two tolerances, iOS may seek to any nearby position.
-    if (!signal.aborted) await player.seekTo(startSec, 0, 0);
+    if (!signal.aborted) await player.seekTo(startSec ?? 0, 0, 0);
   }
 
   async function playToEnd(request: AudioRequest, signal: AbortSignal): Promise<void> {
@@ -58,7 +63,7 @@ export function createAudioOutput(
     const startsAutomatically = continuesAfterEnd && signal === playSignal;
     playSignal = signal;
     if (!startsAutomatically) player.play();
-    await waitForAudioStatus(player, signal, (status) => {
+    await waitForAudioStatus(player, { signal, waitForTimeout }, (status) => {
       // Status events are delivered asynchronously, so one may still describe the previous audio
       // source.
       if (Math.abs(status.duration - player.duration) > DURATION_TOLERANCE_SEC) return false;

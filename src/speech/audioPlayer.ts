@@ -8,6 +8,7 @@ export interface AudioProgress {
 export interface AudioRequest {
   uri: string;
   speed: number;
+  /** Without it, audio that was stopped starts again from its beginning. */
   startSec?: number;
   onProgress?: (progress: AudioProgress) => void;
 }
