@@ -22,6 +22,11 @@ export interface ArticleService extends ArticleImages {
    * recorded on the article and does not reject.
    */
   fetchFullText(id: number): Promise<void>;
+  /**
+   * Like `fetchFullText`, but returns the id of the article that has the text. That is another one
+   * if `id` is a short link to an article in the library.
+   */
+  resolveLink(id: number): Promise<number>;
   /** Fetches full text behind any that the user is waiting for. */
   fetchFullTextInBackground(id: number): Promise<ExtractionOutcome>;
   /** Starts fetching full text in the background. */
@@ -44,8 +49,8 @@ export function createArticleService(dependencies: Dependencies): ArticleService
   const { database, notices } = dependencies;
   const scheduleExtraction = createScheduler((id) => extractFullText(dependencies, id));
 
-  function fetchFullTextInBackground(id: number): Promise<ExtractionOutcome> {
-    return scheduleExtraction(id, 'background');
+  async function fetchFullTextInBackground(id: number): Promise<ExtractionOutcome> {
+    return (await scheduleExtraction(id, 'background')).outcome;
   }
 
   async function fetchUntilOutage(ids: number[]): Promise<void> {
@@ -66,6 +71,10 @@ export function createArticleService(dependencies: Dependencies): ArticleService
     async fetchFullText(id) {
       await scheduleExtraction(id, 'foreground');
     },
+    async resolveLink(id) {
+      return (await scheduleExtraction(id, 'foreground')).articleId;
+    },
+
     async fetchMissingFullText() {
       await fetchUntilOutage(await listDueExtractionIds(database));
     },

@@ -1,4 +1,4 @@
-import { getTableName, sql } from 'drizzle-orm';
+import { eq, getTableName, sql } from 'drizzle-orm';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { UNSPACED_CHARACTER_PATTERN } from '../utils/countWords';
 import type { Database } from './createDatabase';
@@ -33,6 +33,34 @@ export function insertTokenSeparators(source: string): string {
 
 export function removeTokenSeparators(indexedText: string): string {
   return indexedText.replaceAll(TOKEN_SEPARATOR, '');
+}
+
+/** In `body`, precedes the feed's excerpt, which stays searchable after the full text replaces it. */
+const EXCERPT_DELIMITER = '\n\f\n';
+
+/** Returns the article's own text, given the value of `articleSearch.body`. */
+export function readBodyText(indexedBody: string): string {
+  return removeTokenSeparators(indexedBody.split(EXCERPT_DELIMITER, 1).join(''));
+}
+
+/** An omitted `title` or `bodyText` keeps its indexed value. */
+export async function updateSearchEntry(
+  database: Database,
+  articleId: number,
+  entry: { title?: string; bodyText?: string; excerptText: string },
+): Promise<void> {
+  const isEntry = eq(articleSearch.rowid, articleId);
+  const stored = await database.select().from(articleSearch).where(isEntry).get();
+  if (!stored) return;
+  const { title, excerptText, bodyText = readBodyText(stored.body) } = entry;
+  const parts = bodyText.includes(excerptText) ? [bodyText] : [bodyText, excerptText];
+  await database
+    .update(articleSearch)
+    .set({
+      title: title && insertTokenSeparators(title),
+      body: insertTokenSeparators(parts.join(EXCERPT_DELIMITER)),
+    })
+    .where(isEntry);
 }
 
 /**

@@ -5,13 +5,13 @@ import { getOrCreateFolder } from '../database/repositories/folderRepository';
 import type { Feed } from '../types';
 import type { Emitter } from '../utils/createEmitter';
 import { formatCount } from '../utils/formatting';
+import { getUrlKey } from '../utils/urlKeys';
 import { getDisplayHost } from '../utils/urls';
 import { addSiteIcon } from './discovery/addSiteIcon';
 import { isYoutubeUrl } from './discovery/youtubeUrls';
 import { FeedError, rethrowUnlessFeedError } from './feedError';
 import { createRequestLimiter } from './fetching/createRequestLimiter';
 import { type FetchDependencies, fetchFeed } from './fetching/fetchFeed';
-import { getFeedUrlKey } from './getFeedUrlKey';
 import type { OpmlFeed, ParsedOpml } from './parseOpml';
 import { type ProgressStore, trackProgress } from './progressStore';
 import { addPendingSubscription, addSubscription } from './storing/storeFeed';
@@ -78,12 +78,12 @@ async function selectNewEntries(database: Database, entries: OpmlFeed[]): Promis
   const entriesByKey = new Map<string, OpmlFeed>();
   for (const entry of entries) {
     const url = new URL(entry.url).href;
-    const key = getFeedUrlKey(url);
+    const key = getUrlKey(url);
     // Of a repeated feed, the first entry that is in a folder is kept.
     if (!entriesByKey.get(key)?.folderName) entriesByKey.set(key, { ...entry, url });
   }
   for (const { url } of await listSubscribedFeeds(database)) {
-    entriesByKey.delete(getFeedUrlKey(url));
+    entriesByKey.delete(getUrlKey(url));
   }
   return [...entriesByKey.values()];
 }

@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
 import type { ArticleService } from '../articles/createArticleService';
 import { describeExtractionFailure } from '../articles/describeExtractionFailure';
-import { normalizePageUrl } from '../articles/sharedUrls';
 import { findFirstUrl } from '../articles/textUrls';
 import type { CoreServices } from '../core/createCoreServices';
 import {
@@ -11,6 +10,7 @@ import {
   insertManualArticle,
 } from '../database/repositories/articleRepository';
 import type { QueueCommands } from '../playback/playbackService';
+import { normalizePageUrl } from '../utils/urlKeys';
 import { parseTypedUrl } from '../utils/urls';
 import { UserError } from '../utils/userError';
 
@@ -37,7 +37,7 @@ export interface ImportService {
 
 interface Dependencies extends Pick<CoreServices, 'database' | 'notices'> {
   shareReceiver: ShareReceiver;
-  articles: Pick<ArticleService, 'fetchFullText' | 'setSaved'>;
+  articles: Pick<ArticleService, 'resolveLink' | 'setSaved'>;
   playback: Pick<QueueCommands, 'appendItems'>;
 }
 
@@ -49,7 +49,7 @@ export function createImportService(dependencies: Dependencies): ImportService {
   function getOrInsertArticle(url: string): Promise<{ id: number; isNew: boolean }> {
     const pageUrl = normalizePageUrl(url);
     return database.transaction(async (transaction) => {
-      const existingId = await findArticleIdByUrl(transaction, [url, pageUrl]);
+      const existingId = await findArticleIdByUrl(transaction, url);
       const id = existingId ?? (await insertManualArticle(transaction, pageUrl));
       return { id, isNew: existingId === undefined };
     });
@@ -78,11 +78,11 @@ export function createImportService(dependencies: Dependencies): ImportService {
     async importArticle(input) {
       const url = parseTypedUrl(input) ?? findFirstUrl(input);
       if (!url) throw new UserError('Enter a web address that starts with http or https.');
-      const { id, isNew } = await getOrInsertArticle(url);
-      await articles.fetchFullText(id);
+      const link = await getOrInsertArticle(url);
+      const id = await articles.resolveLink(link.id);
       // An outage is not counted as a failure, so a link that is added offline is kept.
-      const article = await getArticle(database, id);
-      if (isNew && article && article.extractFailureCount > 0) {
+      const article = await getArticle(database, link.id);
+      if (link.isNew && article && article.extractFailureCount > 0) {
         await deleteManualArticle(database, id);
         throw new UserError(describeExtractionFailure(article.extractErrorCode));
       }

@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { removeDeletedCriteria } from '../articles/removeDeletedCriteria';
-import { normalizePageUrl } from '../articles/sharedUrls';
 import {
   type ArticleDetail,
   type ArticleFilter,
@@ -98,5 +97,5 @@ export function useValidFilterQuery(filter: ArticleFilter): UseQueryResult<Artic
 /** Returns a function that finds the id of the stored article at a URL. */
 export function useArticleIdLookup(): (url: string) => Promise<number | undefined> {
   const { database } = useAllServices();
-  return (url) => findArticleIdByUrl(database, [url, normalizePageUrl(url)]);
+  return (url) => findArticleIdByUrl(database, url);
 }

@@ -14,10 +14,10 @@ import { countOfflineArticles } from '../database/repositories/offlineSaveReposi
 import { articles, feeds, folders, offlineSaves } from '../database/schema';
 import type { FeedPreview } from '../feeds/discovery/discoverFeed';
 import { type FeedTree, loadFeedTree } from '../feeds/feedTree';
-import { getFeedUrlKey } from '../feeds/getFeedUrlKey';
 import { hasNewLogin } from '../feeds/storing/findFeed';
 import type { FeedSettings } from '../library/createLibraryService';
 import type { Feed } from '../types';
+import { getUrlKey } from '../utils/urlKeys';
 import { useAllServices } from './servicesContext';
 import { useCommand } from './useCommand';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -60,11 +60,11 @@ export function useSubscribedFeedLookup(): (url: string) => Feed | undefined {
     tables: [feeds],
     query: async (database) => {
       const subscribedFeeds = await listSubscribedFeeds(database);
-      return new Map(subscribedFeeds.map((feed) => [getFeedUrlKey(feed.url), feed]));
+      return new Map(subscribedFeeds.map((feed) => [getUrlKey(feed.url), feed]));
     },
   });
   return (url) => {
-    const feed = feedsByKey?.get(getFeedUrlKey(url));
+    const feed = feedsByKey?.get(getUrlKey(url));
     // A `url` with a new login counts as not followed, so that the user can follow it again to
     // replace the stored login.
     return feed && !hasNewLogin(url, feed) ? feed : undefined;

@@ -1,6 +1,5 @@
 import { buildArticleDocument } from '../articles/buildArticleDocument';
 import type { ArticleService } from '../articles/createArticleService';
-import { removeTrackingParameters } from '../articles/sharedUrls';
 import type { CoreServices } from '../core/createCoreServices';
 import {
   type ArticleLink,
@@ -10,6 +9,7 @@ import {
 } from '../database/repositories/articleRepository';
 import { buildNarration } from '../narration/buildNarration';
 import { formatCount } from '../utils/formatting';
+import { getUrlKey } from '../utils/urlKeys';
 import { UserError } from '../utils/userError';
 import { createNarrationCache } from './createNarrationCache';
 import type { SpokenItemHandler } from './queueHandlers';
@@ -63,7 +63,7 @@ function mapCopiesToOriginals(links: ArticleLink[]): Map<number, number> {
   const originalByUrl = new Map<string, ArticleLink>();
   const originalIds = new Map<number, number>();
   for (const link of links) {
-    const url = removeTrackingParameters(link.url);
+    const url = getUrlKey(link.url);
     const original = originalByUrl.get(url);
     if (!original) originalByUrl.set(url, link);
     else if (original.feedId !== link.feedId) originalIds.set(link.id, original.id);

@@ -16,6 +16,9 @@ export function resolveHttpUrl(
   return url?.protocol === 'http:' || url?.protocol === 'https:' ? url.href : null;
 }
 
+/** Starts a site's "subscribe" link, as in `feed://host/rss` or `feed:https://host/rss`. */
+export const FEED_SCHEME_PATTERN = /^(?:feeds?|itpc|pcast|podcast):(?:\/\/|(?=https?:))/i;
+
 /** Reads an address as a user types it: without a scheme, it is https. */
 export function parseTypedUrl(input: string): string | null {
   const address = input.trim();

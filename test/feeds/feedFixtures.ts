@@ -91,3 +91,10 @@ export async function createFeedFixture() {
     listEpisodes: () => app.database.select().from(episodes).orderBy(episodes.id),
   };
 }
+
+/** Builds an RSS item with an element for each of `fields` that has a value. */
+export function buildItem(fields: Record<string, string | null | undefined>) {
+  return Object.entries(fields)
+    .map(([name, value]) => (value ? `<${name}>${value.replaceAll('&', '&amp;')}</${name}>` : ''))
+    .join('');
+}

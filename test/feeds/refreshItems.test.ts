@@ -1,7 +1,7 @@
 import { deleteFeeds, updateFeeds } from '../../src/database/repositories/feedRepository';
 import { articles, episodes } from '../../src/database/schema';
 import { hashBytes } from '../../src/feeds/fetching/hashBytes';
-import { SYNC_GUID_PREFIX } from '../../src/feeds/storing/selectNewItems';
+import { SYNC_GUID_PREFIX } from '../../src/feeds/storing/matchItems';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 import {
   buildArticleItem,

@@ -1,6 +1,8 @@
 import { listUnfinishedItems } from '../../src/database/repositories/queueRepository';
 import { articles as articleTable } from '../../src/database/schema';
-import { createArticleFixture, EXTRACTED_PAGE } from '../articles/articleFixture';
+import { createArticleFixture, EXTRACT_URL, EXTRACTED_PAGE } from '../articles/articleFixture';
+import { buildItem, buildRss } from '../feeds/feedFixtures';
+import { insertTestFeed } from '../support/libraryFixtures';
 
 const PAGE_URL = 'https://courier.test/ferry';
 
@@ -93,4 +95,67 @@ test('says that shared text has no link', async () => {
 
   expect(await listQueuedArticles()).toEqual([]);
   expect(shownNotices).toMatchObject([{ message: 'There is no web link in what you shared' }]);
+});
+
+test.each([`${PAGE_URL}?utm_source=rss`, `${PAGE_URL}/`, 'http://www.courier.test/ferry'])(
+  'saves and queues the article that a feed lists as %s',
+  async (url) => {
+    const { imports, insertArticle, listQueuedArticles } = await createImportFixture();
+    const id = await insertArticle({ url });
+
+    await imports.importArticle(PAGE_URL);
+
+    expect(await listQueuedArticles()).toMatchObject([{ id, saved: true }]);
+  },
+);
+
+test('moves an imported link to the feed that lists it later', async () => {
+  const { database, feeds, httpServer, imports } = await createImportFixture();
+  const id = await imports.importArticle(PAGE_URL);
+  const feed = await insertTestFeed(database);
+  const item = buildItem({ title: 'Ferry', link: `${PAGE_URL}/?utm_source=rss` });
+  httpServer.setRoute(feed.url, { body: buildRss([item]) });
+
+  await feeds.refreshFeeds();
+
+  expect(await database.select().from(articleTable)).toMatchObject([
+    { id, feedId: feed.id, title: 'Ferry', saved: true, extractState: 'ok' },
+  ]);
+});
+
+describe('a short link', () => {
+  const SHORT_URL = 'https://short.test/x';
+
+  async function createShortLinkFixture() {
+    const fixture = await createImportFixture();
+    fixture.httpServer.setRoute(EXTRACT_URL, { body: { ...EXTRACTED_PAGE, finalUrl: PAGE_URL } });
+    return fixture;
+  }
+
+  test('is imported as the article that it leads to', async () => {
+    const { database, imports, insertArticle } = await createShortLinkFixture();
+    const id = await insertArticle({ url: PAGE_URL });
+
+    expect(await imports.importArticle(SHORT_URL)).toBe(id);
+    expect(await database.select().from(articleTable)).toMatchObject([{ id, saved: true }]);
+  });
+
+  test('that is shared passes its state and its queue item to that article', async () => {
+    const { deliverSharedText, imports, insertArticle, listQueuedArticles } =
+      await createShortLinkFixture();
+    const id = await insertArticle({ url: PAGE_URL });
+    deliverSharedText(SHORT_URL);
+
+    imports.receiveSharedLinks();
+
+    expect(await listQueuedArticles()).toMatchObject([{ id, saved: true, extractState: 'ok' }]);
+  });
+
+  test('and its target are one manual article', async () => {
+    const { imports, listQueuedArticles } = await createShortLinkFixture();
+
+    for (const url of [SHORT_URL, PAGE_URL, SHORT_URL]) await imports.importArticle(url);
+
+    expect(await listQueuedArticles()).toMatchObject([{ url: PAGE_URL }]);
+  });
 });

@@ -1,15 +1,13 @@
 import type { AxiosInstance } from 'axios';
-import { parseTypedUrl } from '../../utils/urls';
+import { FEED_SCHEME_PATTERN, parseTypedUrl } from '../../utils/urls';
 import { UserError } from '../../utils/userError';
 import { rethrowUnlessFeedError } from '../feedError';
 import { type Download, downloadDocument } from '../fetching/downloadDocument';
 import { expandYoutubeName, getYoutubeFeedUrl } from './youtubeUrls';
 
-/** Downloads the feed or page at `address`, which may lack a scheme or be a YouTube name. */
-export async function downloadAddress(
-  httpClient: AxiosInstance,
-  address: string,
-): Promise<Download> {
+/** Downloads the feed or page at `input`, which may lack a scheme or be a YouTube name. */
+export async function downloadAddress(httpClient: AxiosInstance, input: string): Promise<Download> {
+  const address = input.replace(FEED_SCHEME_PATTERN, '');
   const channelUrl = expandYoutubeName(address);
   const url = parseAddress(channelUrl ?? address);
   try {

@@ -21,10 +21,14 @@ export function buildArticle(item: ArticleSource): NewArticle {
     author,
     publishedAt,
     bodyText,
-    excerptHtml: isVideoPage ? contentHtml : buildPlayerHtml(item) + contentHtml,
+    excerptHtml: buildExcerptHtml({ ...item, contentHtml, isVideoPage }),
     imageUrl: item.imageUrl ?? findContentImage(contentHtml, url ?? undefined),
     videoOnly: isVideoPage || (Boolean(item.videoUrl) && bodyText === ''),
   };
+}
+
+export function buildExcerptHtml(item: ArticleSource): string {
+  return (item.isVideoPage ? '' : buildPlayerHtml(item)) + (item.contentHtml ?? '');
 }
 
 /** Keeps an audio or video enclosure reachable from the article, unless its content has it. */

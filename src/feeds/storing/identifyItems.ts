@@ -3,40 +3,52 @@ import { convertHtmlToText } from '../../utils/convertHtmlToText';
 import { truncateText } from '../../utils/truncateText';
 import { limitHtml } from '../parsing/limitHtml';
 import type { ParsedItem } from '../parsing/normalizeItem';
+import { DERIVED_GUID_PREFIX } from './matchItems';
 
 /** An item with the values that storage requires and that a publisher may omit. */
-export type IdentifiedItem = ParsedItem & { guid: string; title: string; publishedAt: Date };
+export type IdentifiedItem = ParsedItem & {
+  guid: string;
+  title: string;
+  publishedAt: Date;
+  /** The publisher's own date, which `publishedAt` replaces if it is missing or in the future. */
+  declaredDate: Date | null;
+};
 
 const MAX_TITLE_LENGTH = 500;
 const MAX_DERIVED_TITLE_LENGTH = 80;
 /** UTF-8 cannot encode one, so the stored guid would not equal the item's. */
 const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/gu;
 
-/** Fills in each item's missing guid, title and date, and drops an item whose guid repeats. */
+/** Fills in each item's missing guid, title and date, and drops an item that repeats another. */
 export function identifyItems(items: ParsedItem[]): IdentifiedItem[] {
   const now = Date.now();
-  const sharedUrls = findSharedUrls(items);
   const identifiedItems = items.map((item, index) => {
     const title = truncateText(item.title ?? deriveTitle(item.contentHtml ?? ''), MAX_TITLE_LENGTH);
-    const ownUrl = sharedUrls.has(item.url) ? null : item.url;
-    const guid =
-      item.guid ?? ownUrl ?? item.audioUrl ?? `${item.publishedAt?.getTime() ?? ''}:${title}`;
+    const titledItem = { ...item, title, declaredDate: item.publishedAt };
+    const guid = item.guid ?? deriveGuid(titledItem);
     // A future date would pin the item to the top. The offset keeps undated items in order.
     const publishedAt = new Date(Math.min(item.publishedAt?.getTime() ?? now, now - index));
-    return { ...item, guid: guid.replace(LONE_SURROGATE_PATTERN, '\ufffd'), title, publishedAt };
+    return { ...titledItem, guid: guid.replace(LONE_SURROGATE_PATTERN, '\ufffd'), publishedAt };
   });
-  return uniqBy(identifiedItems, ({ guid }) => guid);
+  return dropCopies(uniqBy(identifiedItems, ({ guid }) => guid));
 }
 
-/** Some feeds link every item to the same page, so that the URL identifies none of them. */
-export function findSharedUrls(items: ParsedItem[]): Set<string | null> {
-  const seenUrls = new Set<string | null>();
-  const sharedUrls = new Set<string | null>();
-  for (const { url } of items) {
-    if (seenUrls.has(url)) sharedUrls.add(url);
-    seenUrls.add(url);
-  }
-  return sharedUrls;
+function deriveGuid(item: Omit<IdentifiedItem, 'guid' | 'publishedAt'>): string {
+  const { url, audioUrl, videoUrl, declaredDate, title } = item;
+  return (
+    DERIVED_GUID_PREFIX + [url, audioUrl ?? videoUrl, declaredDate?.getTime(), title].join(' ')
+  );
+}
+
+/** Drops each item that differs from an earlier one only in its guid. */
+function dropCopies(items: IdentifiedItem[]): IdentifiedItem[] {
+  const contentByKey = new Map<string, string | null>();
+  return items.filter((item) => {
+    const key = deriveGuid(item);
+    const isCopy = contentByKey.get(key) === item.contentHtml;
+    contentByKey.set(key, item.contentHtml);
+    return !isCopy;
+  });
 }
 
 /** Titles an untitled item, such as a microblog post, with the start of its text. */

@@ -2,30 +2,80 @@ import { chunk } from 'es-toolkit/array';
 import type { Database } from '../../database/createDatabase';
 import {
   insertArticles,
+  type KnownArticle,
   listKnownArticles,
   releasePrunedArticles,
+  reviseArticle,
+  updateArticleSource,
 } from '../../database/repositories/articleRepository';
 import type { Feed } from '../../types';
+import { convertHtmlToText } from '../../utils/convertHtmlToText';
 import { MAX_ITEMS_PER_INSERT } from '../limits';
-import { buildArticle } from './buildArticle';
+import { adoptManualArticles } from './adoptManualArticles';
+import { buildArticle, buildExcerptHtml } from './buildArticle';
 import type { IdentifiedItem } from './identifyItems';
-import { selectNewItems } from './selectNewItems';
+import { type ItemIdentity, matchItems } from './matchItems';
+import { matchPrunedArticles } from './matchPrunedArticles';
 
-/** Inserts the `items` that `feed` has never had. */
+/** Updates the articles among `items` and inserts the new ones. Returns the count of those. */
 export async function storeArticles(
+  database: Database,
+  feed: Feed,
+  items: IdentifiedItem[],
+): Promise<number> {
+  if (items.length === 0) return 0;
+  const knownArticles = await listKnownArticles(database, feed.id, items);
+  const matches = matchItems(
+    { values: items, getIdentity },
+    { values: knownArticles, getIdentity: (article) => article },
+  );
+  for (const [item, article] of matches) {
+    if (hasChanged(article, item)) await updateArticle(database, article, item);
+  }
+
+  const unmatchedItems = items.filter((item) => !matches.has(item));
+  const prunedGuids = await matchPrunedArticles(database, feed, unmatchedItems, getIdentity);
+  await releasePrunedArticles(database, feed.id, [...prunedGuids.values()]);
+
+  const newItems = unmatchedItems.filter((item) => !prunedGuids.has(item));
+  for (const batch of chunk(newItems, MAX_ITEMS_PER_INSERT)) {
+    await insertItems(database, feed, batch);
+  }
+  return newItems.length;
+}
+
+function getIdentity(item: IdentifiedItem): ItemIdentity {
+  const { guid, url, title, declaredDate } = item;
+  return { guid, url, title, publishedAt: declaredDate, html: buildExcerptHtml(item) };
+}
+
+function hasChanged(article: KnownArticle, item: IdentifiedItem): boolean {
+  const identity = getIdentity(item);
+  return (['guid', 'url', 'title', 'html'] as const).some((key) => article[key] !== identity[key]);
+}
+
+/** A change of markup or address alone does not outdate the full text or the translation. */
+async function updateArticle(
+  database: Database,
+  { id, title, html }: KnownArticle,
+  item: IdentifiedItem,
+): Promise<void> {
+  const article = buildArticle(item);
+  const isRevised = article.title !== title || article.bodyText !== convertHtmlToText(html);
+  await (isRevised ? reviseArticle : updateArticleSource)(database, id, article);
+}
+
+async function insertItems(
   database: Database,
   { id, prunedThrough }: Feed,
   items: IdentifiedItem[],
 ): Promise<void> {
-  if (items.length === 0) return;
-  const newItems = selectNewItems(items, await listKnownArticles(database, id, items));
-  for (const batch of chunk(newItems, MAX_ITEMS_PER_INSERT)) {
-    const newArticles = batch.map((item) => ({
-      ...buildArticle(item),
-      // The publisher may have listed a pruned article again after its record was released.
-      read: prunedThrough !== null && item.publishedAt <= prunedThrough,
-    }));
-    await insertArticles(database, id, newArticles);
-  }
-  await releasePrunedArticles(database, id, items);
+  const articles = items.map((item) => ({
+    ...buildArticle(item),
+    // The publisher may have listed a pruned article again after its record was released.
+    read: prunedThrough !== null && item.publishedAt <= prunedThrough,
+  }));
+  const adoptedArticles = await adoptManualArticles(database, id, articles);
+  const newArticles = articles.filter((article) => !adoptedArticles.has(article));
+  await insertArticles(database, id, newArticles);
 }

@@ -1,70 +1,87 @@
 import { chunk } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 import type { Database } from '../../database/createDatabase';
 import {
-  type EpisodeIdentity,
+  insertEpisodes,
   listKnownEpisodes,
   type NewEpisode,
-  upsertEpisodes,
+  updateEpisode,
 } from '../../database/repositories/episodeRepository';
-import type { Feed } from '../../types';
+import type { Episode, Feed } from '../../types';
 import { MAX_ITEMS_PER_INSERT } from '../limits';
 import { limitHtml } from '../parsing/limitHtml';
 import type { IdentifiedItem } from './identifyItems';
+import { type ItemIdentity, matchItems } from './matchItems';
 
 type AudioItem = IdentifiedItem & { audioUrl: string };
 
-/** Inserts the new episodes among `items`, and updates those whose audio has moved. */
+/** The columns that follow the feed when the publisher corrects it. */
+type EpisodeDetails = Omit<NewEpisode, 'feedId' | 'publishedAt'>;
+
+/** Updates the episodes among `items` and inserts the new ones. Returns the count of those. */
 export async function storeEpisodes(
   database: Database,
   feed: Feed,
   items: IdentifiedItem[],
-): Promise<void> {
-  const knownEpisodes = await listKnownEpisodes(database, feed.id);
-  const changedItems = selectChangedItems(items, knownEpisodes);
-  for (const batch of chunk(changedItems, MAX_ITEMS_PER_INSERT)) {
-    const newEpisodes = batch.map((item) => buildEpisode(item, feed.id));
-    await upsertEpisodes(database, newEpisodes);
-  }
-}
-
-/** An item that matches one of `knownEpisodes` is returned with that episode's guid. */
-function selectChangedItems(
-  items: IdentifiedItem[],
-  knownEpisodes: EpisodeIdentity[],
-): AudioItem[] {
-  const listedGuids = new Set(items.map(({ guid }) => guid));
-  const episodesByKey = new Map<string, EpisodeIdentity>();
-  for (const episode of knownEpisodes) {
-    // An episode that is still listed under its guid cannot also be another item.
-    const keys = listedGuids.has(episode.guid) ? [episode.guid] : getIdentityKeys(episode);
-    keys.forEach((key) => episodesByKey.set(key, episode));
+): Promise<number> {
+  const audioItems = items.filter((item): item is AudioItem => item.audioUrl !== null);
+  const matches = matchItems(
+    { values: audioItems, getIdentity: getItemIdentity },
+    { values: await listKnownEpisodes(database, feed.id), getIdentity: getEpisodeIdentity },
+  );
+  for (const [item, episode] of matches) {
+    const details = keepLoadedDetails(getDetails(item), episode);
+    if (isEqual({ ...episode, ...details }, episode)) continue;
+    await updateEpisode(database, episode.id, limitNotes(details));
   }
 
-  return items
-    .filter((item): item is AudioItem => item.audioUrl !== null)
-    .flatMap((item) => {
-      const [episode] = getIdentityKeys(item).flatMap((key) => episodesByKey.get(key) ?? []);
-      if (!episode) return item;
-      return episode.audioUrl === item.audioUrl ? [] : { ...item, guid: episode.guid };
-    });
+  const newItems = audioItems.filter((item) => !matches.has(item));
+  for (const batch of chunk(newItems, MAX_ITEMS_PER_INSERT)) {
+    const newEpisodes = batch.map((item) => ({
+      ...limitNotes(getDetails(item)),
+      feedId: feed.id,
+      publishedAt: item.publishedAt,
+    }));
+    await insertEpisodes(database, newEpisodes);
+  }
+  return newItems.length;
 }
 
-/** A show that changes its host can change both its guids and its audio URLs. */
-function getIdentityKeys({ guid, title, audioUrl, publishedAt }: EpisodeIdentity): string[] {
-  return [guid, `${audioUrl}\n${title}`, `${publishedAt.getTime()}\n${title}`];
+function getItemIdentity(item: AudioItem): ItemIdentity {
+  const { guid, title, audioUrl, declaredDate, contentHtml } = item;
+  return { guid, title, url: audioUrl, publishedAt: declaredDate, html: contentHtml ?? '' };
 }
 
-function buildEpisode(item: AudioItem, feedId: number): NewEpisode {
+function getEpisodeIdentity(episode: Episode): ItemIdentity {
+  const { guid, title, audioUrl, publishedAt, notesHtml } = episode;
+  return { guid, title, url: audioUrl, publishedAt, html: notesHtml };
+}
+
+function getDetails(item: AudioItem): EpisodeDetails {
   return {
-    feedId,
     audioUrl: item.audioUrl,
     guid: item.guid,
     title: item.title,
     imageUrl: item.imageUrl,
-    publishedAt: item.publishedAt,
     durationSec: item.durationSec,
     chapters: item.chapters,
     chaptersUrl: item.chaptersUrl,
-    notesHtml: limitHtml(item.contentHtml ?? ''),
+    notesHtml: item.contentHtml ?? '',
+  };
+}
+
+function limitNotes(details: EpisodeDetails): EpisodeDetails {
+  return { ...details, notesHtml: limitHtml(details.notesHtml) };
+}
+
+/** Keeps the duration that the player measured, and the chapters that were downloaded. */
+function keepLoadedDetails(details: EpisodeDetails, episode: Episode): EpisodeDetails {
+  const measuredSec = episode.lastPlayedAt && episode.durationSec;
+  const hasSameChapterFile =
+    details.chaptersUrl !== null && details.chaptersUrl === episode.chaptersUrl;
+  return {
+    ...details,
+    durationSec: measuredSec ?? details.durationSec ?? episode.durationSec,
+    chapters: details.chapters ?? (hasSameChapterFile ? episode.chapters : null),
   };
 }

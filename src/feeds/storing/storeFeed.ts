@@ -109,7 +109,7 @@ export async function updateSubscription(
   await storeItems(database, updatedFeed, fetched.items);
 }
 
-function storeItems(database: Database, feed: Feed, items: FetchedFeed['items']): Promise<void> {
+function storeItems(database: Database, feed: Feed, items: FetchedFeed['items']): Promise<number> {
   const store = feed.kind === 'podcast' ? storeEpisodes : storeArticles;
   return store(database, feed, identifyItems(items));
 }

@@ -3,7 +3,7 @@ import type { NewArticle } from '../../database/repositories/articleRepository';
 import { convertToPlainText } from '../../feeds/parsing/feedText';
 import { buildArticle } from '../../feeds/storing/buildArticle';
 import { deriveTitle } from '../../feeds/storing/identifyItems';
-import { SYNC_GUID_PREFIX } from '../../feeds/storing/selectNewItems';
+import { SYNC_GUID_PREFIX } from '../../feeds/storing/matchItems';
 import { resolveHttpUrl } from '../../utils/urls';
 import type { RemoteArticle } from '../syncClient';
 

@@ -1,5 +1,7 @@
 import type { Database } from '../../database/createDatabase';
 import { linkArticle } from '../../database/repositories/articleRepository';
+import { adoptManualArticles } from '../../feeds/storing/adoptManualArticles';
+import { type ItemIdentity, matchItems } from '../../feeds/storing/matchItems';
 import type { Article } from '../../types';
 import type { SyncedArticle } from './convertRemoteArticle';
 
@@ -15,16 +17,18 @@ export interface DivergentArticle {
  */
 export async function linkLocalArticles(
   database: Database,
+  feedId: number,
   localArticles: Article[],
   items: SyncedArticle[],
 ): Promise<{ unmatchedItems: SyncedArticle[]; divergentArticles: DivergentArticle[] }> {
-  let candidates = localArticles;
+  const matches = matchLocalArticles(localArticles, items);
+  const newItems = items.filter((item) => !matches.has(item));
+  const adoptedArticles = await adoptManualArticles(database, feedId, newItems);
   const unmatchedItems: SyncedArticle[] = [];
   const divergentArticles: DivergentArticle[] = [];
 
   for (const item of items) {
-    const article = candidates.find((candidate) => isSameArticle(candidate, item));
-    candidates = candidates.filter((candidate) => candidate !== article);
+    const article = matches.get(item) ?? adoptedArticles.get(item);
     if (!article) {
       unmatchedItems.push(item);
     } else if ((article.read && !item.read) || (article.saved && !item.saved)) {
@@ -36,10 +40,18 @@ export async function linkLocalArticles(
   return { unmatchedItems, divergentArticles };
 }
 
-/** Services send no guid and may rewrite a URL, a title or a date, so two of the three suffice. */
-export function isSameArticle(article: Article, item: SyncedArticle): boolean {
-  const hasSameUrl = article.url !== null && article.url === item.url;
-  const hasSameTitle = article.title === item.title;
-  const hasSameDate = article.publishedAt.getTime() === item.publishedAt.getTime();
-  return hasSameUrl ? hasSameTitle || hasSameDate : hasSameTitle && hasSameDate;
+export function matchLocalArticles(
+  localArticles: Article[],
+  items: SyncedArticle[],
+): Map<SyncedArticle, Article> {
+  return matchItems(
+    { values: items, getIdentity: getSyncIdentity },
+    { values: localArticles, getIdentity: getSyncIdentity },
+  );
+}
+
+/** Omits the content, which a service rewrites. */
+export function getSyncIdentity(article: Article | SyncedArticle): ItemIdentity {
+  const { guid, url = null, title, publishedAt } = article;
+  return { guid, url, title, publishedAt, html: null };
 }

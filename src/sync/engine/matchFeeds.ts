@@ -1,6 +1,6 @@
 import type { RemoteFeed } from '../../database/schema';
-import { getFeedUrlKey } from '../../feeds/getFeedUrlKey';
 import type { Feed } from '../../types';
+import { getUrlKey } from '../../utils/urlKeys';
 
 export interface FeedMatch {
   remoteFeed: RemoteFeed;
@@ -21,16 +21,16 @@ interface FeedLists {
  */
 export function matchFeeds(accountId: number, lists: FeedLists): FeedMatch[] {
   const matches = matchByRemoteId(accountId, lists);
-  const localFeedsByUrl = new Map(lists.localFeeds.map((feed) => [getFeedUrlKey(feed.url), feed]));
+  const localFeedsByUrl = new Map(lists.localFeeds.map((feed) => [getUrlKey(feed.url), feed]));
   const linkedFeeds = [
     ...matches.flatMap((match) => match.localFeed ?? []),
     ...lists.localFeeds.filter((feed) => feed.accountId !== null && feed.accountId !== accountId),
   ];
-  const linkedUrlKeys = new Set(linkedFeeds.map((feed) => getFeedUrlKey(feed.url)));
+  const linkedUrlKeys = new Set(linkedFeeds.map((feed) => getUrlKey(feed.url)));
 
   return matches.flatMap((match) => {
     if (match.localFeed) return match;
-    const urlKey = getFeedUrlKey(match.remoteFeed.url);
+    const urlKey = getUrlKey(match.remoteFeed.url);
     if (linkedUrlKeys.has(urlKey)) return [];
     linkedUrlKeys.add(urlKey);
     return { ...match, localFeed: localFeedsByUrl.get(urlKey) };

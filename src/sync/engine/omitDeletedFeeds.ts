@@ -4,8 +4,8 @@ import {
   listPendingUnsubscriptions,
 } from '../../database/repositories/pendingSubscriptionRepository';
 import type { RemoteFeed } from '../../database/schema';
-import { getFeedUrlKey } from '../../feeds/getFeedUrlKey';
 import { findSubscribedFeed } from '../../feeds/storing/storeFeed';
+import { getUrlKey } from '../../utils/urlKeys';
 
 /**
  * Returns `remoteFeeds` without those that the user deleted. A URL stays excluded until the
@@ -16,11 +16,11 @@ export async function omitDeletedFeeds(
   accountId: number,
   remoteFeeds: RemoteFeed[],
 ): Promise<RemoteFeed[]> {
-  const listedUrlKeys = new Set(remoteFeeds.map(({ url }) => getFeedUrlKey(url)));
+  const listedUrlKeys = new Set(remoteFeeds.map(({ url }) => getUrlKey(url)));
   const deletedIds = new Set<string>();
   const deletedUrlKeys = new Set<string>();
   for (const { id, remoteId, feedUrl } of await listPendingUnsubscriptions(database, accountId)) {
-    const urlKey = getFeedUrlKey(feedUrl);
+    const urlKey = getUrlKey(feedUrl);
     if (remoteId !== null) {
       deletedIds.add(remoteId);
     } else if (listedUrlKeys.has(urlKey) && !(await findSubscribedFeed(database, feedUrl))) {
@@ -30,6 +30,6 @@ export async function omitDeletedFeeds(
     }
   }
   return remoteFeeds.filter(
-    ({ remoteId, url }) => !deletedIds.has(remoteId) && !deletedUrlKeys.has(getFeedUrlKey(url)),
+    ({ remoteId, url }) => !deletedIds.has(remoteId) && !deletedUrlKeys.has(getUrlKey(url)),
   );
 }

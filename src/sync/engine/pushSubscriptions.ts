@@ -13,8 +13,8 @@ import {
   listPendingSubscriptions,
   listPendingUnsubscriptions,
 } from '../../database/repositories/pendingSubscriptionRepository';
-import { getFeedUrlKey } from '../../feeds/getFeedUrlKey';
 import type { Feed } from '../../types';
+import { getUrlKey } from '../../utils/urlKeys';
 import { SERVICES } from '../serviceTypes';
 import type { SyncClient } from '../syncClient';
 import { hasErrorCode } from '../syncError';
@@ -25,11 +25,11 @@ export async function pushUnsubscriptions(context: SyncContext): Promise<void> {
   const unsubscriptions = await listPendingUnsubscriptions(database, account.id);
   if (unsubscriptions.length === 0) return;
   const localFeeds = (await listSubscribedFeeds(database)).filter((feed) => !feed.accountId);
-  const localFeedsByUrl = new Map(localFeeds.map((feed) => [getFeedUrlKey(feed.url), feed]));
+  const localFeedsByUrl = new Map(localFeeds.map((feed) => [getUrlKey(feed.url), feed]));
 
   for (const { id, remoteId, feedUrl } of unsubscriptions) {
     if (remoteId === null) continue;
-    const resubscribedFeed = localFeedsByUrl.get(getFeedUrlKey(feedUrl));
+    const resubscribedFeed = localFeedsByUrl.get(getUrlKey(feedUrl));
     if (resubscribedFeed) {
       // A pending subscription to the same URL cancels the unsubscription. Neither is sent, and the
       // next pull links the feed again.

@@ -1,10 +1,9 @@
-import { and, eq, inArray, isNotNull, not, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, not, notInArray, type SQL, sql } from 'drizzle-orm';
 import { isProtectedArticle } from '../../articleExpressions';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
 import { articles, feeds, outboxChanges, type RemoteState } from '../../schema';
-import type { NewArticle } from './insertion';
 
 /** Matches the articles that are linked to an item of the account. */
 export function isSyncedArticle(accountId: number): SQL {
@@ -93,19 +92,21 @@ export function unlinkRemoteIds(
   return database.transaction((transaction) => unlinkArticles(transaction, condition));
 }
 
-/** Lists the articles with no remote id that have the URL or the date of one of `items`. */
-export async function listUnlinkedArticles(
-  database: Database,
-  items: Pick<NewArticle, 'url' | 'publishedAt'>[],
-): Promise<Article[]> {
-  const urls = items.flatMap(({ url }) => url ?? []);
-  const times = items.map(({ publishedAt }) => publishedAt.getTime());
-  // With a condition on the remote id, SQLite may scan every local article through that index.
-  const rows = await database
+/** The unary plus stops SQLite from scanning every local article through the index of remote ids. */
+const isUnlinked = sql`+${articles.remoteId} is null`;
+
+export function listUnlinkedArticles(database: Database, feedIds: number[]): Promise<Article[]> {
+  return database
     .select()
     .from(articles)
-    .where(or(isAnyOf(articles.url, urls), isAnyOf(articles.publishedAt, times)));
-  return rows.filter((row) => row.remoteId === null);
+    .where(and(isAnyOf(articles.feedId, feedIds), isUnlinked));
+}
+
+export function listUnlinkedSavedArticles(database: Database): Promise<Article[]> {
+  return database
+    .select()
+    .from(articles)
+    .where(and(eq(articles.saved, true), isUnlinked));
 }
 
 /** Does nothing if the state changed after the article was loaded, as no outbox row records that. */

@@ -1,35 +1,29 @@
 import { and, desc, eq, isNotNull, lt, ne, or, sql } from 'drizzle-orm';
+import { convertHtmlToText } from '../../../utils/convertHtmlToText';
 import { countWords } from '../../../utils/countWords';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
 import { isInQueue } from '../../queueConditions';
 import { articleContents, articles, feeds } from '../../schema';
-import { articleSearch, insertTokenSeparators } from '../../searchIndex';
+import { updateSearchEntry } from '../../searchIndex';
+import { NO_TRANSLATION } from './translation';
 
 /** After this many failures that its page caused, an article is retried only on request. */
 const MAX_FAILURE_COUNT = 4;
 
-const NO_TRANSLATION = {
-  translatedTitle: null,
-  translatedHtml: null,
-  translatedLang: null,
-  translationEngine: null,
-  translationActive: false,
-};
-
-/** Stores `fullText`. If it replaces the excerpt, the excerpt's translation is deleted. */
+/** Stores `fullText`. If it changes the text of the article, the translation is deleted. */
 export function recordExtraction(
   database: Database,
   id: number,
   fullText: FullText,
 ): Promise<void> {
   return database.transaction(async (transaction) => {
-    await storeFullText(transaction, id, fullText);
-    if (fullText.fullHtml === null) return;
+    const isChanged = sql`${articleContents.fullHtml} is not ${fullText.fullHtml}`;
     await transaction
       .update(articleContents)
       .set(NO_TRANSLATION)
-      .where(eq(articleContents.articleId, id));
+      .where(and(eq(articleContents.articleId, id), isChanged));
+    await storeFullText(transaction, id, fullText);
   });
 }
 
@@ -48,9 +42,14 @@ export async function recordExtractionFailure(
     .where(eq(articles.id, id));
 }
 
-/** Lists failed extractions and the pending ones of saved, queued or manual articles, queued first. */
+/**
+ * Lists failed extractions, the pending ones of saved, queued or manual articles, and the outdated
+ * ones of unread articles. Queued articles come first.
+ */
 export async function listDueExtractionIds(database: Database): Promise<number[]> {
   const isQueued = isInQueue('article', articles.id);
+  const hasOutdatedText = sql`(select ${articleContents.fullHtml} is not null from ${articleContents}
+    where ${articleContents.articleId} = ${articles.id})`;
   const rows = await database
     .select({ id: articles.id })
     .from(articles)
@@ -66,6 +65,7 @@ export async function listDueExtractionIds(database: Database): Promise<number[]
           eq(articles.saved, true),
           eq(feeds.kind, 'manual'),
           isQueued,
+          and(eq(articles.read, false), hasOutdatedText),
         ),
       ),
     )
@@ -87,16 +87,12 @@ export function storeFullText(database: Database, id: number, fullText: FullText
       .update(articles)
       .set({ ...metadata, extractState: 'ok', wordCount: countWords(bodyText) })
       .where(eq(articles.id, id));
-    await transaction
+    const [content] = await transaction
       .update(articleContents)
       .set({ fullHtml })
-      .where(eq(articleContents.articleId, id));
-    await transaction
-      .update(articleSearch)
-      .set({
-        title: metadata.title && insertTokenSeparators(metadata.title),
-        body: insertTokenSeparators(bodyText),
-      })
-      .where(eq(articleSearch.rowid, id));
+      .where(eq(articleContents.articleId, id))
+      .returning({ excerptHtml: articleContents.excerptHtml });
+    const excerptText = fullHtml === null ? '' : convertHtmlToText(content?.excerptHtml ?? '');
+    await updateSearchEntry(transaction, id, { title: metadata.title, bodyText, excerptText });
   });
 }

@@ -1,45 +1,91 @@
-import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { and, desc, eq, ne, not, or, sql } from 'drizzle-orm';
+import { getHostAndPath, getUrlKey, normalizePageUrl } from '../../../utils/urlKeys';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
-import { articles, prunedArticles } from '../../schema';
+import { articleContents, articles, feeds, prunedArticles } from '../../schema';
 
-export type ArticleIdentity = Pick<Article, 'guid' | 'url' | 'title'>;
+type PrunedArticle = Pick<Article, 'guid' | 'url' | 'title'>;
+type ListedItem = PrunedArticle & Pick<Article, 'publishedAt'>;
 
-type IdentityTable = typeof articles | typeof prunedArticles;
+export type KnownArticle = ListedItem & { id: number; html: string };
 
-/** Matches the rows that have the guid or the URL of one of `items`. */
-function isListed(table: IdentityTable, items: ArticleIdentity[]): SQL {
-  const guids = items.map(({ guid }) => guid);
-  const urls = items.flatMap(({ url }) => url ?? []);
-  return sql`(${isAnyOf(table.guid, guids)} or ${isAnyOf(sql`ifnull(${table.url}, '')`, urls)})`;
-}
-
-/** Lists the feed's stored and pruned articles that have the guid or the URL of one of `items`. */
-export async function listKnownArticles(
+/** Lists the feed's articles that have the guid, URL, title or minute of one of `items`. */
+export function listKnownArticles(
   database: Database,
   feedId: number,
-  items: ArticleIdentity[],
-): Promise<ArticleIdentity[]> {
-  const selectFrom = (table: IdentityTable): Promise<ArticleIdentity[]> =>
-    database
-      .select({ guid: table.guid, url: table.url, title: table.title })
-      .from(table)
-      .where(and(eq(table.feedId, feedId), isListed(table, items)));
-  return [...(await selectFrom(articles)), ...(await selectFrom(prunedArticles))];
+  items: ListedItem[],
+): Promise<KnownArticle[]> {
+  const { id, guid, url, title, publishedAt } = articles;
+  const guids = items.map((item) => item.guid);
+  const urls = items.flatMap((item) => item.url ?? []);
+  const titles = items.map((item) => item.title);
+  const minutes = items.map((item) =>
+    Math.trunc(item.publishedAt.getTime() / millisecondsInMinute),
+  );
+  const minute = sql`cast(${publishedAt} / ${millisecondsInMinute} as integer)`;
+  const hasCommonField = or(
+    isAnyOf(guid, guids),
+    isAnyOf(url, urls),
+    isAnyOf(title, titles),
+    isAnyOf(minute, minutes),
+  );
+  return database
+    .select({ id, guid, url, title, publishedAt, html: articleContents.excerptHtml })
+    .from(articles)
+    .innerJoin(articleContents, eq(articleContents.articleId, id))
+    .where(and(eq(articles.feedId, feedId), hasCommonField));
 }
 
-export function listPrunedArticles(database: Database, feedId: number): Promise<ArticleIdentity[]> {
+/**
+ * Returns the id of the newest article, other than `excludedId`, at any variant of `url`, or else
+ * of `url` without its fragment.
+ */
+export async function findArticleIdByUrl(
+  database: Database,
+  url: string,
+  excludedId = 0,
+): Promise<number | undefined> {
+  const candidates = await database
+    .select({ id: articles.id, url: sql<string>`${articles.url}` })
+    .from(articles)
+    .where(and(sql`instr(${articles.url}, ${getHostAndPath(url)})`, ne(articles.id, excludedId)))
+    .orderBy(desc(articles.id));
+  const findByKey = (key: string): number | undefined =>
+    candidates.find((candidate) => getUrlKey(candidate.url) === key)?.id;
+  return findByKey(getUrlKey(url)) ?? findByKey(getUrlKey(normalizePageUrl(url)));
+}
+
+/** Lists the manual articles whose URL has the host and path of one of `urls`. */
+export function listManualArticleLinks(
+  database: Database,
+  urls: string[],
+): Promise<{ id: number; url: string }[]> {
+  const substrings = JSON.stringify(urls.map(getHostAndPath));
+  const manualFeed = database.select({ id: feeds.id }).from(feeds).where(eq(feeds.kind, 'manual'));
+  return database
+    .select({ id: articles.id, url: sql<string>`${articles.url}` })
+    .from(articles)
+    .where(
+      and(
+        eq(articles.feedId, manualFeed),
+        sql`exists (select 1 from json_each(${substrings}) where instr(${articles.url}, value))`,
+      ),
+    );
+}
+
+export function listPrunedArticles(database: Database, feedId: number): Promise<PrunedArticle[]> {
   return database.select().from(prunedArticles).where(eq(prunedArticles.feedId, feedId));
 }
 
-/** Deletes the records of the feed's pruned articles that are not among `listedItems`. */
+/** Deletes the records of the feed's pruned articles, except those with one of `keptGuids`. */
 export async function releasePrunedArticles(
   database: Database,
   feedId: number,
-  listedItems: ArticleIdentity[],
+  keptGuids: string[],
 ): Promise<void> {
   await database
     .delete(prunedArticles)
-    .where(and(eq(prunedArticles.feedId, feedId), not(isListed(prunedArticles, listedItems))));
+    .where(and(eq(prunedArticles.feedId, feedId), not(isAnyOf(prunedArticles.guid, keptGuids))));
 }

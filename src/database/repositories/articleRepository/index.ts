@@ -7,6 +7,7 @@ export * from './identities';
 export * from './insertion';
 export * from './lists';
 export * from './lookups';
+export * from './revisions';
 export * from './search';
 export * from './state';
 export * from './translation';

@@ -4,7 +4,7 @@ import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import type { Article, ArticleContent, Feed } from '../../entities';
 import { articleContents, articles, feeds } from '../../schema';
-import { articleSearch, removeTokenSeparators } from '../../searchIndex';
+import { articleSearch, readBodyText } from '../../searchIndex';
 
 export type ArticleDetail = Article & { content: ArticleContent; feed: Feed };
 
@@ -16,19 +16,6 @@ export function getArticle(database: Database, id: number): Promise<ArticleDetai
     .innerJoin(feeds, eq(feeds.id, articles.feedId))
     .where(eq(articles.id, id))
     .get();
-}
-
-/** Returns the id of an article at one of `urls` that no filter rule hides. */
-export async function findArticleIdByUrl(
-  database: Database,
-  urls: string[],
-): Promise<number | undefined> {
-  const row = await database
-    .select({ id: articles.id })
-    .from(articles)
-    .where(and(isAnyOf(articles.url, urls), eq(articles.hidden, false)))
-    .get();
-  return row?.id;
 }
 
 export async function listExistingArticleIds(database: Database, ids: number[]): Promise<number[]> {
@@ -80,6 +67,6 @@ export async function listArticleTexts(database: Database, ids: number[]): Promi
     .leftJoin(articleContents, and(eq(articleId, articles.id), eq(translationActive, true)))
     .where(isAnyOf(articles.id, ids));
   return rows
-    .map((row) => ({ ...row, bodyText: removeTokenSeparators(row.bodyText) }))
+    .map((row) => ({ ...row, bodyText: readBodyText(row.bodyText) }))
     .sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
 }

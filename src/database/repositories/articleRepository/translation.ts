@@ -10,17 +10,28 @@ type Translation = Pick<
   'translatedTitle' | 'translatedHtml' | 'translatedLang' | 'translationEngine'
 >;
 
+export const NO_TRANSLATION = {
+  translatedTitle: null,
+  translatedHtml: null,
+  translatedLang: null,
+  translationEngine: null,
+  translationActive: false,
+};
+
 /** Returns false, and stores nothing, if the article's text is no longer that of `original`. */
 export async function storeTranslation(
   database: Database,
   original: ArticleContent,
   translation: Translation,
 ): Promise<boolean> {
-  const { articleId, fullHtml } = articleContents;
+  const { articleId, excerptHtml, fullHtml } = articleContents;
+  const html = sql`ifnull(${fullHtml}, ${excerptHtml})`;
   const updatedRows = await database
     .update(articleContents)
     .set({ ...translation, translationActive: translation.translatedHtml !== null })
-    .where(and(eq(articleId, original.articleId), sql`${fullHtml} is ${original.fullHtml}`))
+    .where(
+      and(eq(articleId, original.articleId), eq(html, original.fullHtml ?? original.excerptHtml)),
+    )
     .returning({ articleId });
   return updatedRows.length > 0;
 }

@@ -1,10 +1,8 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Database } from '../../createDatabase';
 import type { Episode } from '../../entities';
 import { type Chapter, episodes } from '../../schema';
 import { selectRows } from '../../selectRows';
-
-export type EpisodeIdentity = Pick<Episode, 'guid' | 'title' | 'audioUrl' | 'publishedAt'>;
 
 export type NewEpisode = typeof episodes.$inferInsert;
 
@@ -12,23 +10,20 @@ export function getEpisode(database: Database, id: number): Promise<Episode | un
   return database.select().from(episodes).where(eq(episodes.id, id)).get();
 }
 
-export function listKnownEpisodes(database: Database, feedId: number): Promise<EpisodeIdentity[]> {
-  const { guid, title, audioUrl, publishedAt } = episodes;
-  return database
-    .select({ guid, title, audioUrl, publishedAt })
-    .from(episodes)
-    .where(eq(episodes.feedId, feedId));
+export function listKnownEpisodes(database: Database, feedId: number): Promise<Episode[]> {
+  return database.select().from(episodes).where(eq(episodes.feedId, feedId));
 }
 
-/** Inserts `newEpisodes`. Of an episode that is already stored, only the audio URL changes. */
-export async function upsertEpisodes(database: Database, newEpisodes: NewEpisode[]): Promise<void> {
-  await database
-    .insert(episodes)
-    .select(selectRows(episodes, newEpisodes))
-    .onConflictDoUpdate({
-      target: [episodes.feedId, episodes.guid],
-      set: { audioUrl: sql`excluded.audio_url` },
-    });
+export async function insertEpisodes(database: Database, newEpisodes: NewEpisode[]): Promise<void> {
+  await database.insert(episodes).select(selectRows(episodes, newEpisodes)).onConflictDoNothing();
+}
+
+export async function updateEpisode(
+  database: Database,
+  id: number,
+  changes: Partial<NewEpisode>,
+): Promise<void> {
+  await database.update(episodes).set(changes).where(eq(episodes.id, id));
 }
 
 export async function saveChapters(

@@ -1,0 +1,148 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { getUrlKey } from '../../utils/urlKeys';
+
+/** What is known of a feed's item, a sync service's entry, an article or an episode. */
+export interface ItemIdentity {
+  guid: string;
+  url: string | null;
+  title: string;
+  /** Null if the publisher gives no date. */
+  publishedAt: Date | null;
+  /** Null if the publisher's own content is unknown, as after a sync service has rewritten it. */
+  html: string | null;
+}
+
+/** Starts the guid of an article from a sync service, which reports no guid of the publisher's. */
+export const SYNC_GUID_PREFIX = 'sync:';
+/** Starts the guid of an item whose publisher gives none. */
+export const DERIVED_GUID_PREFIX = 'derived:';
+
+interface Fields {
+  link: string | null;
+  title: string;
+  /** Tiny Tiny RSS drops the seconds. */
+  minute: number | null;
+  html: string | null;
+  hasGuid: boolean;
+}
+
+interface MatchRule {
+  equalFields: (keyof Fields)[];
+  /** Must have a value that no other item has: some feeds link every item to one page. */
+  uniqueField?: keyof Fields;
+  condition?: (item: Fields, record: Fields) => boolean;
+}
+
+const isDated = (item: Fields): boolean => item.minute !== null;
+const hasNoGuidOrDate = (item: Fields): boolean => !item.hasGuid && !isDated(item);
+const hasNoGuidOrLink = (item: Fields): boolean => !item.hasGuid && item.link === null;
+const isRewritten = (item: Fields, record: Fields): boolean =>
+  item.html === null || record.html === null;
+
+/**
+ * For items whose guids differ, from the strongest evidence to the weakest. Where no rule applies,
+ * both are kept: a duplicate is a nuisance, but a false match loses an article.
+ */
+const MATCH_RULES: MatchRule[] = [
+  { equalFields: ['link', 'title', 'minute', 'html'] },
+  { equalFields: ['link', 'title', 'minute'], condition: isDated },
+  {
+    equalFields: ['link', 'title', 'html'],
+    // A new guid and date with no content may be the next issue of a bulletin.
+    condition: (item) => Boolean(item.html) || !item.hasGuid || !isDated(item),
+  },
+  { equalFields: ['link', 'minute'], uniqueField: 'link', condition: isDated },
+  { equalFields: ['title', 'minute'], uniqueField: 'title', condition: isDated },
+  { equalFields: ['link', 'html', 'minute'], uniqueField: 'html' },
+  { equalFields: ['link', 'html'], uniqueField: 'html', condition: (item) => !isDated(item) },
+  { equalFields: ['link', 'html', 'minute'], uniqueField: 'minute', condition: hasNoGuidOrLink },
+  { equalFields: ['link'], uniqueField: 'link', condition: hasNoGuidOrDate },
+  { equalFields: ['link', 'title'], uniqueField: 'title', condition: isRewritten },
+  { equalFields: ['link', 'minute'], uniqueField: 'minute', condition: isRewritten },
+  { equalFields: ['link'], uniqueField: 'link', condition: isRewritten },
+];
+
+interface Collection<Value> {
+  values: Value[];
+  getIdentity: (value: Value) => ItemIdentity;
+}
+
+/**
+ * The comparison of items. Maps each of one feed's `items` to the one of its stored `records` that
+ * is the same article or episode, if there is one. No record matches two items.
+ */
+export function matchItems<Item, StoredRecord>(
+  items: Collection<Item>,
+  records: Collection<StoredRecord>,
+): Map<Item, StoredRecord> {
+  const matches = new Map<Item, StoredRecord>();
+  const recordsByGuid = new Map(
+    records.values.map((record) => [records.getIdentity(record).guid, record]),
+  );
+  for (const item of items.values) {
+    const { guid } = items.getIdentity(item);
+    const record = recordsByGuid.get(guid);
+    if (record) matches.set(item, record);
+    recordsByGuid.delete(guid);
+  }
+  if (recordsByGuid.size === 0 || matches.size === items.values.length) return matches;
+
+  const itemFields = mapToFields(items);
+  const unmatchedRecords = mapToFields({ ...records, values: [...recordsByGuid.values()] });
+  for (const rule of MATCH_RULES) {
+    const recordsByKey = groupByFields(unmatchedRecords, rule.equalFields);
+    for (const [item, fields] of selectEligibleItems(itemFields, rule)) {
+      const candidates = recordsByKey.get(buildKey(fields, rule.equalFields)) ?? [];
+      const isAmbiguous = rule.uniqueField !== undefined && candidates.length > 1;
+      if (matches.has(item) || isAmbiguous || !candidates[0]) continue;
+      const [record, recordFields] = candidates[0];
+      if (rule.condition && !rule.condition(fields, recordFields)) continue;
+      matches.set(item, record);
+      unmatchedRecords.delete(record);
+      candidates.shift();
+    }
+  }
+  return matches;
+}
+
+function mapToFields<Value>({ values, getIdentity }: Collection<Value>): Map<Value, Fields> {
+  return new Map(values.map((value) => [value, getFields(getIdentity(value))]));
+}
+
+function getFields({ guid, url, title, publishedAt, html }: ItemIdentity): Fields {
+  return {
+    link: url && getUrlKey(url),
+    title,
+    minute: publishedAt && Math.floor(publishedAt.getTime() / millisecondsInMinute),
+    html: guid.startsWith(SYNC_GUID_PREFIX) ? null : html,
+    hasGuid: !guid.startsWith(DERIVED_GUID_PREFIX),
+  };
+}
+
+function selectEligibleItems<Item>(
+  fieldsByItem: Map<Item, Fields>,
+  { uniqueField }: MatchRule,
+): [Item, Fields][] {
+  if (!uniqueField) return [...fieldsByItem];
+  return [...groupByFields(fieldsByItem, [uniqueField]).values()]
+    .flatMap((group) => (group.length === 1 ? group : []))
+    .filter(([, fields]) => Boolean(fields[uniqueField]));
+}
+
+function groupByFields<Value>(
+  fieldsByValue: Map<Value, Fields>,
+  fieldNames: (keyof Fields)[],
+): Map<string, [Value, Fields][]> {
+  const groups = new Map<string, [Value, Fields][]>();
+  for (const [value, fields] of fieldsByValue) {
+    const key = buildKey(fields, fieldNames);
+    const group = groups.get(key) ?? [];
+    group.push([value, fields]);
+    groups.set(key, group);
+  }
+  return groups;
+}
+
+function buildKey(fields: Fields, fieldNames: (keyof Fields)[]): string {
+  return fieldNames.map((name) => fields[name]).join('\0');
+}

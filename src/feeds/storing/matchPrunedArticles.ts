@@ -1,0 +1,28 @@
+import type { Database } from '../../database/createDatabase';
+import { listPrunedArticles } from '../../database/repositories/articleRepository';
+import type { Feed } from '../../types';
+import { type ItemIdentity, matchItems } from './matchItems';
+
+/** Maps each of `items` that retention has deleted from `feed` to the guid of its record. */
+export async function matchPrunedArticles<Item>(
+  database: Database,
+  { id, prunedThrough }: Pick<Feed, 'id' | 'prunedThrough'>,
+  items: Item[],
+  getIdentity: (item: Item) => ItemIdentity,
+): Promise<Map<Item, string>> {
+  const guidsByItem = new Map<Item, string>();
+  if (prunedThrough === null || items.length === 0) return guidsByItem;
+  const records = await listPrunedArticles(database, id);
+  const prunedGuids = new Set(records.map(({ guid }) => guid));
+  // A record has no date, so a later item at its URL, such as today's forecast, would match it.
+  const oldItems = items.filter((item) => {
+    const { guid, publishedAt } = getIdentity(item);
+    return prunedGuids.has(guid) || publishedAt === null || publishedAt <= prunedThrough;
+  });
+  const matches = matchItems(
+    { values: oldItems, getIdentity },
+    { values: records, getIdentity: (record) => ({ ...record, publishedAt: null, html: null }) },
+  );
+  matches.forEach(({ guid }, item) => guidsByItem.set(item, guid));
+  return guidsByItem;
+}
