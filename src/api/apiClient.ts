@@ -1,4 +1,10 @@
-import axios, { type AxiosInstance, type AxiosRequestConfig, isAxiosError, isCancel } from 'axios';
+import axios, {
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  isAxiosError,
+  isCancel,
+} from 'axios';
 import { ApiError } from './apiError';
 import type {
   ApiSchemas,
@@ -84,8 +90,20 @@ export function createApiClient(
 }
 
 function throwApiError(error: unknown): never {
-  if (isCancel(error) || !isAxiosError<Partial<ApiSchemas['ErrorResponse']>>(error)) throw error;
+  if (isCancel(error) || !isAxiosError(error)) throw error;
   // The axios error is not kept as the cause because it holds the request's headers.
-  const body = error.response?.data;
+  const body = error.response && readErrorBody(error.response);
   throw new ApiError(body?.code ?? 'serverUnreachable', body?.message ?? error.message);
+}
+
+/** axios does not parse the JSON of an error if the request asked for bytes. */
+function readErrorBody({
+  config,
+  data,
+  headers,
+}: AxiosResponse): Partial<ApiSchemas['ErrorResponse']> | null {
+  const isUnparsed =
+    config.responseType === 'arraybuffer' && headers['content-type'] === 'application/json';
+  return (isUnparsed ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) : data) as
+    object | null;
 }

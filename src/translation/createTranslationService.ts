@@ -12,7 +12,7 @@ import {
   type TranslationContext,
   type TranslationResult,
 } from './translateArticle';
-import type { OnlineDependencies } from './translateOnline';
+import { type OnlineDependencies, TranslationBudgetError } from './translateOnline';
 
 export interface TranslationService extends FeedTranslator, Pick<ModelRegistry, 'downloadModel'> {
   /** Switches the Reader and the voice to the translation, if the result is `translated`. */
@@ -23,10 +23,10 @@ export interface TranslationService extends FeedTranslator, Pick<ModelRegistry, 
 type Dependencies = FeedTranslatorDependencies &
   OnlineDependencies &
   TranslationAdapters &
-  Pick<CoreServices, 'settingsStorage' | 'settingsStore'>;
+  Pick<CoreServices, 'notices' | 'settingsStorage' | 'settingsStore'>;
 
 export function createTranslationService(dependencies: Dependencies): TranslationService {
-  const { articles, database, settingsStore } = dependencies;
+  const { articles, database, deviceTranslator, notices, settingsStore } = dependencies;
   const models = createModelRegistry(dependencies);
 
   function getContext(): TranslationContext {
@@ -39,7 +39,14 @@ export function createTranslationService(dependencies: Dependencies): Translatio
     downloadModel: models.downloadModel,
     async showTranslation(articleId) {
       await articles.fetchFullText(articleId);
-      return translateArticle(getContext(), articleId);
+      try {
+        return await translateArticle(getContext(), articleId);
+      } catch (error) {
+        if (!(error instanceof TranslationBudgetError) || !deviceTranslator.isAvailable)
+          throw error;
+        notices.showNotice(`${error.message}. Translating on this device.`);
+        return translateArticle({ ...getContext(), mode: 'device' }, articleId);
+      }
     },
     showOriginal: (articleId) => setTranslationActive(database, articleId, false),
   };

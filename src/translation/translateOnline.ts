@@ -12,6 +12,9 @@ export type OnlineDependencies = Pick<CoreServices, 'apiClient' | 'networkMonito
 
 /** A failure of the network, the server or its engine, which does not depend on the article. */
 export class TranslationOutageError extends UserError {}
+
+/** The server's daily budget for this client is spent. */
+export class TranslationBudgetError extends TranslationOutageError {}
 const MAX_HTML_LENGTH = 500_000;
 
 const FAILURE_MESSAGE = 'This story couldn’t be translated';
@@ -54,6 +57,9 @@ async function translateHtml(
 function convertApiError({ code }: ApiError, languages: LanguagePair): UserError {
   if (code === 'unsupportedLanguage') {
     return new UserError(`${formatLanguagePair(languages)} isn’t available online`);
+  }
+  if (code === 'budgetExhausted') {
+    return new TranslationBudgetError('Online translation is used up for today');
   }
   const outageMessage = OUTAGE_MESSAGES[code];
   return outageMessage ? new TranslationOutageError(outageMessage) : new UserError(FAILURE_MESSAGE);

@@ -81,6 +81,8 @@ test('uses the first model when the preferred one is no longer listed', async ()
 test.each([
   ['keyRejected', 401, 'Key rejected'],
   ['providerRateLimited', 429, 'Rate limited, try later'],
+  ['workspaceRequired', 403, 'Key needs a workspace'],
+  ['accountRestricted', 403, 'Account restricted'],
   ['outOfCredit', 402, 'Out of credit'],
   ['providerUnavailable', 502, 'Provider unavailable'],
   ['summaryFailed', 502, 'No summary came back'],
