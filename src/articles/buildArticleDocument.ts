@@ -1,3 +1,4 @@
+import { MAX_EXCERPT_WORD_COUNT } from '../database/articleExpressions';
 import type { ArticleDetail } from '../database/repositories/articleRepository';
 import { getDisplayHost } from '../utils/urls';
 import {
@@ -22,8 +23,6 @@ export interface ArticleDocument {
   translatedLanguage: string | null;
 }
 
-/** A feed that carries more words than this is taken to carry whole articles. */
-const MAX_EXCERPT_WORD_COUNT = 300;
 const TRUNCATION_NOTE = 'This story is too long to show in full. Open the original for the rest.';
 
 /** Whether the article has a page whose text has not been extracted. */

@@ -2,6 +2,9 @@ import { sql } from 'drizzle-orm';
 import { isInQueue } from './queueConditions';
 import { articleContents, articles, articleTags } from './schema';
 
+/** A feed that carries more words than this is taken to carry whole articles. */
+export const MAX_EXCERPT_WORD_COUNT = 300;
+
 /** Matches the saved, tagged and queued articles, which no automatic deletion removes. */
 export const isProtectedArticle = sql`(${articles.saved}
   or ${articles.id} in (select ${articleTags.articleId} from ${articleTags})

@@ -1,6 +1,9 @@
-import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, ne, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { RefType } from './entities';
 import { queueItems } from './schema';
+
+/** Matches the current and the upcoming items. */
+export const isUnfinished = ne(queueItems.state, 'done');
 
 /** Matches the queue item that refers to the row whose id is in `idColumn`. */
 export function refersToRow(refType: RefType, idColumn: SQLWrapper): SQL | undefined {
@@ -9,7 +12,7 @@ export function refersToRow(refType: RefType, idColumn: SQLWrapper): SQL | undef
 
 /** Whether the row whose id is in `idColumn` is the current or an upcoming item of the queue. */
 export function isUnfinishedItem(refType: RefType, idColumn: SQLWrapper): SQL {
-  const condition = and(refersToRow(refType, idColumn), eq(queueItems.state, 'queued'));
+  const condition = and(refersToRow(refType, idColumn), isUnfinished);
   return sql`exists (select 1 from ${queueItems} where ${condition})`;
 }
 

@@ -42,7 +42,7 @@ export function createTransportCommands(
   async function rewindQueue(): Promise<void> {
     const [playedItem] = await listPlayedItems(database);
     const isNearStart = store.getState().positionSec <= RESTART_THRESHOLD_SEC;
-    if (playedItem && isNearStart) await queue.prependItems([playedItem]);
+    if (playedItem && isNearStart) await queue.reopenItem(playedItem);
     else seekToTime(0);
   }
 

@@ -9,13 +9,8 @@ import { findSameUtteranceIndex } from '../narration/findUtterances';
 import type { AudioItem, PlayableItem, SpokenItem } from '../queue/queueHandlers';
 import { isSameRef } from '../queue/queueRefs';
 import type { EngineContext } from './engineContext';
-import {
-  buildSpokenItemState,
-  EMPTY_ITEM_STATE,
-  type ItemState,
-  selectCurrentUtterance,
-  selectNarration,
-} from './playbackStore';
+import { buildNarrationPosition, findNearestIndex } from './narrationPositions';
+import { buildSpokenItemState, EMPTY_ITEM_STATE, type ItemState } from './playbackStore';
 
 /** Brings the store up to date with the first unfinished item of the stored queue. */
 export async function loadCurrentItem(context: EngineContext): Promise<void> {
@@ -52,34 +47,31 @@ async function loadItemState(
   if (item.medium === 'audio') {
     return { currentItem: item, positionSec: item.positionSec, durationSec: item.durationSec };
   }
-  const { utteranceIndex = 0, utteranceText } =
-    (await getNarrationPosition(database, item.id)) ?? {};
-  const index = findSameUtteranceIndex(item.narration, utteranceIndex, utteranceText);
-  return buildSpokenItemState(item, index);
+  const position = await getNarrationPosition(database, item.id);
+  return buildSpokenItemState(item, position ? findNearestIndex(item.narration, position) : 0);
 }
 
 /**
- * Adopts a changed text at the sentence being spoken. A text without that sentence starts from its
- * title, which during playback is right only for a translation that the user has switched.
+ * Adopts a changed text at the sentence being spoken. A text without that sentence continues at the
+ * nearest paragraph, which interrupts playback only for a translation that the user has switched.
  */
 function adoptChangedText({ store }: EngineContext, item: SpokenItem): void {
   const { narration } = item;
-  const state = store.getState();
-  const previousNarration = selectNarration(state);
-  if (narration === previousNarration) return;
+  const { currentItem, status, utteranceIndex } = store.getState();
+  if (currentItem?.medium !== 'speech' || narration === currentItem.narration) return;
 
-  const spokenText = selectCurrentUtterance(state)?.text;
-  const index = findSameUtteranceIndex(narration, state.utteranceIndex, spokenText);
-  const canRestart =
-    state.status === 'paused' ||
-    isTranslationSwitched(narration.document, previousNarration?.document);
-  if (index >= 0 || canRestart) store.setState(buildSpokenItemState(item, index));
+  const position = buildNarrationPosition(currentItem, utteranceIndex);
+  const canAdopt =
+    status === 'paused' ||
+    findSameUtteranceIndex(narration, utteranceIndex, position.utteranceText) >= 0 ||
+    isTranslationSwitched(narration.document, currentItem.narration.document);
+  if (canAdopt) store.setState(buildSpokenItemState(item, findNearestIndex(narration, position)));
 }
 
 /** The arrival of the full text also deletes the excerpt's translation, which is not a switch. */
-function isTranslationSwitched(document: ArticleDocument, previous?: ArticleDocument): boolean {
-  if (document.translatedLanguage === previous?.translatedLanguage) return false;
-  return document.translatedLanguage !== null || document.isExcerpt === previous?.isExcerpt;
+function isTranslationSwitched(document: ArticleDocument, previous: ArticleDocument): boolean {
+  if (document.translatedLanguage === previous.translatedLanguage) return false;
+  return document.translatedLanguage !== null || document.isExcerpt === previous.isExcerpt;
 }
 
 async function loadChapters({ queue, store }: EngineContext, item: AudioItem): Promise<void> {

@@ -1,7 +1,8 @@
 import { saveNarrationPosition } from '../database/repositories/queueRepository';
 import { isSameRef } from '../queue/queueRefs';
 import type { EngineContext } from './engineContext';
-import { type PlaybackState, selectCurrentUtterance, selectIsAudio } from './playbackStore';
+import { buildNarrationPosition } from './narrationPositions';
+import { type PlaybackState, selectIsAudio } from './playbackStore';
 
 const EPISODE_SAVE_INTERVAL_SEC = 5;
 
@@ -34,16 +35,10 @@ async function savePosition(
   { database, queue }: EngineContext,
   state: PlaybackState,
 ): Promise<void> {
-  const { currentItem, utteranceIndex, positionSec } = state;
-  const utterance = selectCurrentUtterance(state);
+  const { currentItem, utteranceIndex } = state;
   if (currentItem?.medium === 'audio') {
     await queue.handlers[currentItem.refType].savePosition(currentItem.refId, state);
-  } else if (currentItem && utterance) {
-    await saveNarrationPosition(database, {
-      queueItemId: currentItem.id,
-      utteranceIndex,
-      utteranceText: utterance.text,
-      positionSec: Math.floor(positionSec),
-    });
+  } else if (currentItem) {
+    await saveNarrationPosition(database, buildNarrationPosition(currentItem, utteranceIndex));
   }
 }

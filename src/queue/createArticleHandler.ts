@@ -48,6 +48,9 @@ export function createArticleHandler({
     async findOriginalIds(transaction, ids) {
       return mapCopiesToOriginals(await listArticleLinks(transaction, ids));
     },
+    async reopenItem(transaction, { refId, skippedUnread }) {
+      if (skippedUnread) await setArticlesRead(transaction, [refId], false);
+    },
     finishItem: (transaction, id) => setArticlesRead(transaction, [id], true),
     prefetchItems: articles.prefetchFullText,
     fetchFullText: articles.fetchFullText,

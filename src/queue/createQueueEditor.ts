@@ -5,10 +5,11 @@ import {
   listUnfinishedItems,
   markQueueItemDone,
   type QueueEntry,
+  reopenQueueItem,
   upsertQueueItems,
 } from '../database/repositories/queueRepository';
 import { updateShowPrefs } from '../database/repositories/showRepository';
-import type { QueueRef } from '../types';
+import type { QueueItem, QueueRef } from '../types';
 import { matchQueuedItems } from './matchQueuedItems';
 import type { FinishReason, QueueHandlers } from './queueHandlers';
 import { isSameRef } from './queueRefs';
@@ -27,6 +28,8 @@ export interface QueueEditor {
   moveItem(itemId: number, toIndex: number): Promise<void>;
   /** Moves `entry` to the played items. */
   finishItem(entry: QueueEntry, reason: FinishReason): Promise<void>;
+  /** Makes a played item the current one. A skipped one regains its position and its state. */
+  reopenItem(item: QueueItem): Promise<void>;
 }
 
 export function createQueueEditor(database: Database, handlers: QueueHandlers): QueueEditor {
@@ -77,8 +80,14 @@ export function createQueueEditor(database: Database, handlers: QueueHandlers): 
       }),
     finishItem: ({ id, refType, refId }, reason) =>
       database.transaction(async (transaction) => {
+        await markQueueItemDone(transaction, id, { isSkipped: reason === 'skipped' });
         await handlers[refType].finishItem?.(transaction, refId, reason);
-        await markQueueItemDone(transaction, id);
+      }),
+    reopenItem: (item) =>
+      database.transaction(async (transaction) => {
+        await reopenQueueItem(transaction, item.id);
+        await prependItems(transaction, [item]);
+        await handlers[item.refType].reopenItem?.(transaction, item);
       }),
   };
 }

@@ -2,7 +2,7 @@ import type { Database } from '../database/createDatabase';
 import type { QueueEntry } from '../database/repositories/queueRepository';
 import type { Chapter } from '../database/schema';
 import type { Narration } from '../narration/buildNarration';
-import type { RefType } from '../types';
+import type { QueueItem, RefType } from '../types';
 
 /** An item whose text a voice speaks. */
 export interface SpokenItem extends QueueEntry {
@@ -31,6 +31,8 @@ interface ItemHandler<Item extends PlayableItem> {
   loadItem(entry: QueueEntry): Promise<Item | null>;
   /** Updates the item's own row, in the transaction that moves it to the played items. */
   finishItem?(transaction: Database, id: number, reason: FinishReason): Promise<void>;
+  /** Undoes `finishItem` for a skipped item, in the transaction that makes it current again. */
+  reopenItem?(transaction: Database, item: QueueItem): Promise<void>;
   /** Starts fetching what newly queued items will need. */
   prefetchItems?(ids: number[]): void;
   /** Makes the items playable offline. */

@@ -35,6 +35,35 @@ test('"previous" near the start returns to the last played item', async () => {
   expect(await listUnfinishedTitles()).toEqual(['Second', 'Third']);
 });
 
+test('"previous" returns to the sentence at which an article was skipped', async () => {
+  const { playback, listener } = await playQueueUntil('First ends.');
+  playback.skipToNext();
+
+  playback.skipToPrevious();
+
+  expect(await listener.getSpokenText()).toBe('First ends.');
+});
+
+test.each([false, true])('"previous" restores read = %s of a skipped article', async (read) => {
+  const { articles, database, playback, listener, refs } = await playQueueUntil('First ends.');
+  await articles.setRead([refs[0]!.refId], read);
+  playback.skipToNext();
+
+  playback.skipToPrevious();
+
+  await listener.getSound();
+  expect(await getArticle(database, refs[0]!.refId)).toMatchObject({ read });
+});
+
+test('a skipped article that is chosen again starts from its beginning', async () => {
+  const { playback, listener, refs } = await playQueueUntil('First ends.');
+  playback.skipToNext();
+
+  await playback.playItems(refs.slice(0, 1));
+
+  expect(await listener.getSpokenText()).toBe('Harbor Post. First');
+});
+
 test.each([
   { direction: 1, expectedText: 'First ends.' },
   { direction: -1, expectedText: 'Harbor Post. First' },

@@ -1,7 +1,7 @@
 import { and, asc, desc, eq, gt, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../createDatabase';
 import type { Episode } from '../../entities';
-import { refersToRow } from '../../queueConditions';
+import { isUnfinished, refersToRow } from '../../queueConditions';
 import { episodeDownloads, episodes, feeds, queueItems } from '../../schema';
 import type { DownloadState } from '../episodeDownloadRepository';
 
@@ -52,7 +52,7 @@ function selectEpisodes(
     })
     .from(episodes)
     .innerJoin(feeds, eq(feeds.id, episodes.feedId))
-    .leftJoin(queueItems, and(refersToRow('episode', episodes.id), eq(queueItems.state, 'queued')))
+    .leftJoin(queueItems, and(refersToRow('episode', episodes.id), isUnfinished))
     .leftJoin(episodeDownloads, eq(episodeDownloads.episodeId, episodes.id))
     .where(condition)
     .orderBy(...order)

@@ -1,10 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
 import { countWords } from '../../../utils/countWords';
 import { estimateSpeechSec } from '../../../utils/estimateSpeechSec';
-import { displayedArticleTitle } from '../../articleExpressions';
+import { displayedArticleTitle, MAX_EXCERPT_WORD_COUNT } from '../../articleExpressions';
 import type { Database } from '../../createDatabase';
 import type { QueueItem, QueueRef } from '../../entities';
-import { refersToRow, selectByRefType } from '../../queueConditions';
+import { isUnfinished, refersToRow, selectByRefType } from '../../queueConditions';
 import {
   articleContents,
   articles,
@@ -17,12 +17,15 @@ import {
   summaries,
 } from '../../schema';
 import type { DownloadState } from '../episodeDownloadRepository';
+import { PLAYBACK_ORDER } from './items';
 
 /** A queue item with what a list shows of its article, episode or summary. */
 export interface QueueEntry extends QueueRef {
   id: number;
+  /** The item's sort key, which a `playing` item may be ahead of. */
+  order: number;
   /** `playing` marks the current item, even while it is paused. */
-  state: QueueItem['state'] | 'playing';
+  state: QueueItem['state'];
   title: string;
   /** Null for a summary. */
   feedId: number | null;
@@ -35,6 +38,8 @@ export interface QueueEntry extends QueueRef {
   positionSec: number;
   /** Null unless the item is an episode. */
   showSpeed: number | null;
+  /** True for a streamed episode, and for an excerpt whose page has yet to be fetched. */
+  needsConnection: boolean;
 }
 
 /** The tables that a query for queue entries reads. */
@@ -47,7 +52,19 @@ export const QUEUE_ENTRY_TABLES = [
   summaries,
   feeds,
   showPrefs,
+  episodeDownloads,
 ];
+
+const isStored = selectByRefType({
+  article: sql`${articles.extractState} is 'ok' or ${articles.url} is null or ${articles.videoOnly}`,
+  episode: sql`${episodeDownloads.state} is 'complete'`,
+  summary: sql`true`,
+}).mapWith(Boolean);
+
+/** The feed's text is all there is to wait for if it is long, or if the page itself has failed. */
+const needsConnection = sql`not ${isStored} and not coalesce(
+  ${articles.wordCount} > ${MAX_EXCERPT_WORD_COUNT} or ${articles.extractFailureCount} > 0,
+  false)`.mapWith(Boolean);
 
 /** Lists the current item, the upcoming ones in order, and then the played ones, oldest first. */
 export async function listQueueEntries(database: Database, limit = -1): Promise<QueueEntry[]> {
@@ -61,6 +78,7 @@ export async function listQueueEntries(database: Database, limit = -1): Promise<
       id: queueItems.id,
       refType: queueItems.refType,
       refId: queueItems.refId,
+      order: queueItems.order,
       state: queueItems.state,
       title,
       feedId: feeds.id,
@@ -72,6 +90,7 @@ export async function listQueueEntries(database: Database, limit = -1): Promise<
         coalesce(${episodes.positionSec}, ${narrationPositions.positionSec}, 0)`,
       durationSec: episodes.durationSec,
       showSpeed: showPrefs.speed,
+      needsConnection,
       wordCount: articles.wordCount,
       summaryText: summaries.text,
     })
@@ -82,9 +101,10 @@ export async function listQueueEntries(database: Database, limit = -1): Promise<
     .leftJoin(feeds, eq(feeds.id, sql`coalesce(${articles.feedId}, ${episodes.feedId})`))
     .leftJoin(showPrefs, eq(showPrefs.feedId, episodes.feedId))
     .leftJoin(narrationPositions, eq(narrationPositions.queueItemId, queueItems.id))
+    .leftJoin(episodeDownloads, eq(episodeDownloads.episodeId, episodes.id))
     // Undo can restore an item whose article was deleted in the meantime.
     .where(sql`${title} is not null`)
-    .orderBy(eq(queueItems.state, 'done'), queueItems.order, queueItems.id)
+    .orderBy(...PLAYBACK_ORDER)
     .limit(limit);
 
   return rows.map(({ wordCount, summaryText, ...row }, index) => ({
@@ -112,12 +132,6 @@ export interface OfflineQueueItem extends QueueRef {
   downloadState: DownloadState | null;
 }
 
-const isStored = selectByRefType({
-  article: sql`${articles.extractState} is 'ok' or ${articles.url} is null or ${articles.videoOnly}`,
-  episode: sql`${episodeDownloads.state} is 'complete'`,
-  summary: sql`true`,
-}).mapWith(Boolean);
-
 /** Lists the current and the upcoming items, in order. */
 export function listOfflineQueueItems(database: Database): Promise<OfflineQueueItem[]> {
   const { refType, refId } = queueItems;
@@ -126,6 +140,6 @@ export function listOfflineQueueItems(database: Database): Promise<OfflineQueueI
     .from(queueItems)
     .leftJoin(articles, refersToRow('article', articles.id))
     .leftJoin(episodeDownloads, refersToRow('episode', episodeDownloads.episodeId))
-    .where(eq(queueItems.state, 'queued'))
-    .orderBy(queueItems.order, queueItems.id);
+    .where(isUnfinished)
+    .orderBy(...PLAYBACK_ORDER);
 }

@@ -1,8 +1,9 @@
-import { desc, eq, max, min, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, max, min, not, type SQL, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import type { QueueItem, QueueRef } from '../../entities';
-import { narrationPositions, queueItems } from '../../schema';
+import { isUnfinished, refersToRow } from '../../queueConditions';
+import { articles, narrationPositions, queueItems } from '../../schema';
 import { selectRows } from '../../selectRows';
 import { type NarrationPosition, saveNarrationPosition } from './positions';
 
@@ -14,7 +15,17 @@ export interface RemovedItem {
 /** Played items protect their articles from retention, so their count is limited. */
 const MAX_PLAYED_ITEM_COUNT = 50;
 
-/** Queues `refs` in order at one end of the queue. An item that already exists moves there. */
+/** The current item, the upcoming ones, and then the played ones. */
+export const PLAYBACK_ORDER = [
+  sql`case ${queueItems.state} when 'playing' then 0 when 'queued' then 1 else 2 end`,
+  queueItems.order,
+  queueItems.id,
+];
+
+/**
+ * Queues `refs` in order at one end of the queue. An item that already exists moves there, and a
+ * played one starts from its beginning.
+ */
 export async function upsertQueueItems(
   database: Database,
   refs: QueueRef[],
@@ -28,6 +39,8 @@ export async function upsertQueueItems(
     refId,
     order: firstOrder + index,
   }));
+  if (end === 'front') await clearPlayingState(database);
+  await deletePlayedPositions(database, refs);
   await database
     .insert(queueItems)
     .select(selectRows(queueItems, items))
@@ -37,19 +50,47 @@ export async function upsertQueueItems(
     });
 }
 
-/** Makes the item the most recently played one. Played again, it starts from its beginning. */
-export function markQueueItemDone(database: Database, id: number): Promise<void> {
+/** Makes an unfinished item the current one without changing the order. */
+export function setCurrentItem(database: Database, id: number): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await clearPlayingState(transaction);
+    await transaction
+      .update(queueItems)
+      .set({ state: 'playing' })
+      .where(and(eq(queueItems.id, id), isUnfinished));
+  });
+}
+
+/**
+ * Makes the item the most recently played one. A skipped one keeps what `reopenQueueItem` needs, so
+ * call this before its article is marked read.
+ */
+export function markQueueItemDone(
+  database: Database,
+  id: number,
+  { isSkipped }: { isSkipped: boolean },
+): Promise<void> {
+  const isUnreadArticle = and(refersToRow('article', articles.id), not(articles.read));
+  const skippedUnread =
+    isSkipped && sql`exists (select 1 from ${articles} where ${isUnreadArticle})`;
   return database.transaction(async (transaction) => {
     const { maximum } = await getOrderRange(transaction);
     await transaction
       .update(queueItems)
-      .set({ state: 'done', order: maximum + 1 })
+      .set({ state: 'done', order: maximum + 1, skippedUnread })
       .where(eq(queueItems.id, id));
-    await transaction.delete(narrationPositions).where(eq(narrationPositions.queueItemId, id));
+    if (!isSkipped) {
+      await transaction.delete(narrationPositions).where(eq(narrationPositions.queueItemId, id));
+    }
     const excessItems = (await listPlayedItems(transaction)).slice(MAX_PLAYED_ITEM_COUNT);
     const excessIds = excessItems.map((item) => item.id);
     await transaction.delete(queueItems).where(isAnyOf(queueItems.id, excessIds));
   });
+}
+
+/** Makes a played item unfinished again, at the position where it was skipped, if it was. */
+export async function reopenQueueItem(database: Database, id: number): Promise<void> {
+  await database.update(queueItems).set({ state: 'queued' }).where(eq(queueItems.id, id));
 }
 
 /** Lists the current item and then the upcoming ones. */
@@ -57,8 +98,8 @@ export function listUnfinishedItems(database: Database): Promise<QueueItem[]> {
   return database
     .select()
     .from(queueItems)
-    .where(eq(queueItems.state, 'queued'))
-    .orderBy(queueItems.order, queueItems.id);
+    .where(isUnfinished)
+    .orderBy(...PLAYBACK_ORDER);
 }
 
 /** Lists the played items, the most recent first. */
@@ -106,6 +147,22 @@ function deleteMatchingItems(database: Database, condition?: SQL): Promise<Remov
     await transaction.delete(queueItems).where(condition);
     return removedItems;
   });
+}
+
+async function clearPlayingState(database: Database): Promise<void> {
+  await database.update(queueItems).set({ state: 'queued' }).where(eq(queueItems.state, 'playing'));
+}
+
+async function deletePlayedPositions(database: Database, refs: QueueRef[]): Promise<void> {
+  const refKeys = refs.map(({ refType, refId }) => refType + refId);
+  const isListed = isAnyOf(sql`${queueItems.refType} || ${queueItems.refId}`, refKeys);
+  const playedIds = database
+    .select({ id: queueItems.id })
+    .from(queueItems)
+    .where(and(not(isUnfinished), isListed));
+  await database
+    .delete(narrationPositions)
+    .where(inArray(narrationPositions.queueItemId, playedIds));
 }
 
 async function getOrderRange(database: Database): Promise<{ minimum: number; maximum: number }> {

@@ -1,5 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../createDatabase';
+import { isUnfinished } from '../../queueConditions';
 import { narrationPositions, queueItems } from '../../schema';
 
 export type NarrationPosition = typeof narrationPositions.$inferSelect;
@@ -20,12 +21,13 @@ export async function saveNarrationPosition(
   database: Database,
   { queueItemId, ...position }: NarrationPosition,
 ): Promise<void> {
-  const { utteranceIndex, utteranceText, positionSec } = position;
-  const isQueuedItem = and(eq(queueItems.id, queueItemId), eq(queueItems.state, 'queued'));
+  const { utteranceIndex, utteranceText, positionSec, paragraphIndex } = position;
+  const isQueuedItem = and(eq(queueItems.id, queueItemId), isUnfinished);
   await database
     .insert(narrationPositions)
     .select(
-      sql`select ${queueItems.id}, ${utteranceIndex}, ${utteranceText}, ${positionSec}
+      sql`select ${queueItems.id}, ${utteranceIndex}, ${utteranceText}, ${positionSec},
+            ${paragraphIndex}
           from ${queueItems} where ${isQueuedItem}`,
     )
     .onConflictDoUpdate({ target: narrationPositions.queueItemId, set: position });
