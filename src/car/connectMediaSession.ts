@@ -12,12 +12,15 @@ export function connectMediaSession(dependencies: CarDependencies): void {
   const stateMirror = createStateMirror(dependencies);
 
   /** A car can start the app, so a request may precede the migrations and the stored queue. */
-  async function serveRequest<Result>(operation: () => Promise<Result>): Promise<Result | null> {
+  async function serveRequest<Result>(
+    operation: () => Promise<Result>,
+    reportError = notices.showError,
+  ): Promise<Result | null> {
     try {
       await Promise.all([ready, playback.ready]);
       return await operation();
     } catch (error) {
-      notices.showError(error);
+      reportError(error);
       mediaSession.showMessage(getUserMessage(error));
       return null;
     }
@@ -25,7 +28,7 @@ export function connectMediaSession(dependencies: CarDependencies): void {
 
   mediaSession.setDelegate({
     async handleCommand(command) {
-      await serveRequest(() => executeCommand(dependencies, command));
+      await serveRequest(() => executeCommand(dependencies, command), playback.announceError);
       // Android displays the expected status as soon as it sends a command. If the command changed
       // nothing, only a new state corrects that display.
       stateMirror.publishState();

@@ -40,7 +40,13 @@ export function createListTracker({
     return items;
   }
 
-  subscribeToTables(tableChanges, LISTED_TABLES, comparison.requestRun);
+  mediaSession.carConnection.subscribe(({ isConnected }) => {
+    if (isConnected) comparison.requestRun();
+    else snapshotsByParentId.clear();
+  });
+  subscribeToTables(tableChanges, LISTED_TABLES, () => {
+    if (mediaSession.carConnection.getState().isConnected) comparison.requestRun();
+  });
 
   return { listChildren: (parentId) => comparison.runExclusively(() => listAndTrack(parentId)) };
 }

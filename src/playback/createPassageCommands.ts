@@ -1,5 +1,7 @@
 import { getVoiceSample } from '../speech/getVoiceSample';
 import type { VoiceOption } from '../speech/voice';
+import { getUserMessage, logUnexpectedError } from '../utils/userError';
+import { announceNote } from './announceNote';
 import type { PlaybackEngine } from './createPlaybackEngine';
 import type { EngineContext } from './engineContext';
 import type { Passage, PlaybackService } from './playbackService';
@@ -8,9 +10,10 @@ import { listUpcomingPhrases, speakUtterance } from './speakUtterance';
 
 /** Creates the commands that speak outside the queue. */
 export function createPassageCommands(
-  { audioPlayer, notices, speech, store }: EngineContext,
+  context: EngineContext,
   engine: PlaybackEngine,
-): Pick<PlaybackService, 'playPassage' | 'previewVoice' | 'stopPreview'> {
+): Pick<PlaybackService, 'announceError' | 'playPassage' | 'previewVoice' | 'stopPreview'> {
+  const { audioPlayer, notices, speech, store } = context;
   let resumesAfterPreview = false;
 
   async function speakPassage(passage: Passage, signal: AbortSignal): Promise<void> {
@@ -45,6 +48,19 @@ export function createPassageCommands(
 
   return {
     stopPreview,
+    announceError(error) {
+      logUnexpectedError(error);
+      const announce = (signal: AbortSignal): Promise<void> =>
+        announceNote(context, { cause: getUserMessage(error) }, signal);
+      if (store.getState().status === 'paused') {
+        void speakWhilePaused(
+          (signal) => audioPlayer.activateSession().then(() => announce(signal)),
+          () => engine.enterStatus('paused'),
+        );
+      } else {
+        engine.switchItem(async () => announce).catch(notices.showError);
+      }
+    },
     playPassage(passage) {
       void speakWhilePaused(
         (signal) => speakPassage(passage, signal),

@@ -1,14 +1,13 @@
-import {
-  getNextEntry,
-  type QueueEntry,
-  upsertQueueItems,
-} from '../database/repositories/queueRepository';
-import { getUserMessage } from '../utils/userError';
+import type { QueueEntry } from '../database/repositories/queueRepository';
+import type { PlayableItem } from '../queue/queueHandlers';
+import { getUserMessage, logUnexpectedError } from '../utils/userError';
+import type { ItemSelector } from './createItemSelector';
 import type { QueueTracker } from './createQueueTracker';
-import type { EngineContext } from './engineContext';
+import type { EngineContext, Prelude } from './engineContext';
 import { type PlaybackStatus, selectIsPlaying } from './playbackStore';
 import { playEpisode } from './playEpisode';
 import { playNarration } from './playNarration';
+import { requireText } from './requireText';
 
 /**
  * Plays the store's current item from the store's position. Every sound belongs to one
@@ -21,24 +20,26 @@ export interface PlaybackEngine {
   startPlayback(): void;
   /** Applies a changed item, position, speed or voice, unless playback is paused. */
   restartIfPlaying(): void;
-  /** Stops the current item at once, and continues with whichever is first after `change`. */
-  switchItem(change: () => Promise<void>): Promise<void>;
+  /** Stops the current item at once, and continues with whichever is current after `change`. */
+  switchItem(change: () => Promise<Prelude | void>): Promise<void>;
 }
 
 export function createPlaybackEngine(
   context: EngineContext,
   tracker: QueueTracker,
+  selector: ItemSelector,
 ): PlaybackEngine {
-  const { audioPlayer, database, notices, queue, store } = context;
-  /** The items that have failed since playback started or an item last ended. */
-  const failedItemIds = new Set<number>();
+  const { audioPlayer, notices, queue, store } = context;
   let controller = new AbortController();
+  /** Stays set until it has ended, so that a restart or a call does not lose it. */
+  let prelude: Prelude | void;
 
   function enterStatus(status: PlaybackStatus): AbortSignal {
     controller.abort();
     controller = new AbortController();
     const { signal } = controller;
-    store.setState({ status, passage: null, previewedVoice: null });
+    const waitStartTime = status === 'paused' ? null : store.getState().waitStartTime;
+    store.setState({ status, waitStartTime, passage: null, previewedVoice: null });
     return signal;
   }
 
@@ -55,32 +56,40 @@ export function createPlaybackEngine(
     if (selectIsPlaying(store.getState())) restartPlayback();
   }
 
-  function switchItem(change: () => Promise<void>): Promise<void> {
-    const completion = tracker.changeQueue(change);
+  const switchItem: PlaybackEngine['switchItem'] = (change) => {
+    const completion = tracker.changeQueue(async () => {
+      prelude = await change();
+    });
     restartIfPlaying();
     return completion.catch((error: unknown) => {
       // The queue is unchanged, so playing on would repeat the same item indefinitely.
       enterStatus('paused');
       throw error;
     });
-  }
+  };
 
   async function playCurrentItem(signal: AbortSignal): Promise<void> {
     await Promise.all([tracker.waitUntilCurrent(), audioPlayer.activateSession()]);
     if (signal.aborted) return;
+    const outcome = prelude && store.getState().currentItem ? await prelude(signal) : null;
+    if (signal.aborted) return;
+    prelude = undefined;
+
     const item = store.getState().currentItem;
-    if (!item) {
+    if (!item || outcome === 'pause') {
       enterStatus('paused');
       return;
     }
-    const playback =
-      item.medium === 'audio'
-        ? playEpisode(context, item, signal)
-        : playNarration(context, tracker, signal);
-    await playback.then(
+    await playItem(item, signal).then(
       () => advanceQueue(item, signal),
-      (error: unknown) => skipFailedItem(item, error, signal),
+      (error: unknown) => recoverFromFailure(item, error, signal),
     );
+  }
+
+  async function playItem(item: PlayableItem, signal: AbortSignal): Promise<void> {
+    if (item.medium === 'audio') return playEpisode(context, item, signal);
+    await requireText(context, { tracker, selector }, signal);
+    await playNarration(context, signal);
   }
 
   async function advanceQueue(item: QueueEntry, signal: AbortSignal): Promise<void> {
@@ -89,33 +98,32 @@ export function createPlaybackEngine(
       enterStatus('paused');
       store.setState({ sleepTimer: null });
     }
-    failedItemIds.clear();
-    await switchItem(() => queue.finishItem(item, 'ended'));
+    await switchItem(async () => {
+      await queue.finishItem(item, 'ended');
+      return selector.selectFirstAvailable();
+    });
   }
 
-  /** Moves `item`, still unplayed, to the end. Rethrows `error` if nothing else can play. */
-  async function skipFailedItem(
+  async function recoverFromFailure(
     item: QueueEntry,
     error: unknown,
     signal: AbortSignal,
   ): Promise<void> {
-    const nextItem = await getNextEntry(database);
     if (signal.aborted) return;
-    failedItemIds.add(item.id);
-    if (!nextItem || failedItemIds.has(nextItem.id)) throw error;
-    notices.showNotice(`Skipped “${item.title}”. ${getUserMessage(error)}`);
-    await switchItem(() => upsertQueueItems(database, [item], 'back'));
+    logUnexpectedError(error);
+    await switchItem(() => selector.selectAfterFailure(item, error));
   }
 
-  return {
-    enterStatus,
-    restartIfPlaying,
-    switchItem,
-    startPlayback() {
-      if (selectIsPlaying(store.getState())) return;
-      failedItemIds.clear();
-      store.setState({ errorMessage: null });
-      restartPlayback();
-    },
-  };
+  function startPlayback(): void {
+    const state = store.getState();
+    if (selectIsPlaying(state) && state.errorMessage === null) return;
+    if (state.status !== 'interrupted') {
+      prelude = undefined;
+      selector.resetFailures();
+      store.setState({ errorMessage: null, waitStartTime: null });
+    }
+    restartPlayback();
+  }
+
+  return { enterStatus, restartIfPlaying, startPlayback, switchItem };
 }

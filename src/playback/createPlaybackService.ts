@@ -1,3 +1,4 @@
+import { createItemSelector } from './createItemSelector';
 import { createPassageCommands } from './createPassageCommands';
 import { createPlaybackEngine } from './createPlaybackEngine';
 import { createQueueCommands } from './createQueueCommands';
@@ -14,7 +15,8 @@ export function createPlaybackService(dependencies: PlaybackDependencies): Playb
   const store = createPlaybackStore();
   const context = { ...dependencies, store };
   const tracker = createQueueTracker(context);
-  const engine = createPlaybackEngine(context, tracker);
+  const selector = createItemSelector(context);
+  const engine = createPlaybackEngine(context, tracker, selector);
 
   persistPositions(context);
   restartOnChanges(context, engine);
@@ -25,8 +27,8 @@ export function createPlaybackService(dependencies: PlaybackDependencies): Playb
     store,
     ready: tracker.waitUntilCurrent().catch(dependencies.notices.showError),
     setSleepTimer: (duration) => store.setState({ sleepTimer: createSleepTimer(duration) }),
-    ...createQueueCommands(context, tracker, engine),
-    ...createTransportCommands(context, tracker, engine),
+    ...createQueueCommands(context, tracker, engine, selector),
+    ...createTransportCommands(context, tracker, engine, selector),
     ...createPassageCommands(context, engine),
   };
 }

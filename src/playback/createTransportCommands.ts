@@ -1,11 +1,16 @@
 import { clamp } from 'es-toolkit/math';
-import { listPlayedItems } from '../database/repositories/queueRepository';
+import {
+  getCurrentEntry,
+  listPlayedItems,
+  type QueueEntry,
+} from '../database/repositories/queueRepository';
 import { findIndexAtTime } from '../narration/findUtterances';
 import type { PlayableItem } from '../queue/queueHandlers';
 import { normalizeSpeed } from '../speech/voiceStore';
+import type { ItemSelector } from './createItemSelector';
 import type { PlaybackEngine } from './createPlaybackEngine';
 import type { QueueTracker } from './createQueueTracker';
-import type { EngineContext } from './engineContext';
+import type { EngineContext, Prelude } from './engineContext';
 import { SEEK_STEP_SEC, type TransportCommands } from './playbackService';
 import { buildSpokenItemState, type ItemState, selectIsPlaying } from './playbackStore';
 
@@ -16,12 +21,18 @@ export function createTransportCommands(
   { database, notices, queue, speech, store }: EngineContext,
   tracker: QueueTracker,
   engine: PlaybackEngine,
+  selector: ItemSelector,
 ): TransportCommands {
+  /** The item that the last skip led to, at the position where it then was. */
+  let skipTarget: QueueEntry | null = null;
+
   /** Reads the item when the change runs, so that a repeated command sees the previous result. */
-  function bindCurrentItem(change: (item: PlayableItem) => Promise<void>): () => Promise<void> {
+  function bindCurrentItem<Result>(
+    change: (item: PlayableItem) => Promise<Result>,
+  ): () => Promise<Result | void> {
     return async () => {
       const { currentItem } = store.getState();
-      if (currentItem) await change(currentItem);
+      if (currentItem) return change(currentItem);
     };
   }
 
@@ -39,9 +50,19 @@ export function createTransportCommands(
     );
   }
 
+  async function skipItem(item: PlayableItem): Promise<Prelude | undefined> {
+    await queue.finishItem(item, 'skipped');
+    const prelude = await selector.selectFirstAvailable();
+    skipTarget = await getCurrentEntry(database);
+    return prelude;
+  }
+
   async function rewindQueue(): Promise<void> {
     const [playedItem] = await listPlayedItems(database);
-    const isNearStart = store.getState().positionSec <= RESTART_THRESHOLD_SEC;
+    const { currentItem, positionSec } = store.getState();
+    // Undoing a skip onto a half-played item must not rewind that item.
+    const startSec = skipTarget && skipTarget.id === currentItem?.id ? skipTarget.positionSec : 0;
+    const isNearStart = positionSec - startSec <= RESTART_THRESHOLD_SEC;
     if (playedItem && isNearStart) await queue.reopenItem(playedItem);
     else seekToTime(0);
   }
@@ -61,8 +82,7 @@ export function createTransportCommands(
       else engine.startPlayback();
     },
     skipToNext() {
-      const finishCurrentItem = bindCurrentItem((item) => queue.finishItem(item, 'skipped'));
-      engine.switchItem(finishCurrentItem).catch(notices.showError);
+      engine.switchItem(bindCurrentItem(skipItem)).catch(notices.showError);
     },
     skipToPrevious() {
       engine.switchItem(rewindQueue).catch(notices.showError);

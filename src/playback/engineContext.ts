@@ -17,3 +17,6 @@ export interface PlaybackDependencies extends Pick<
 export interface EngineContext extends PlaybackDependencies {
   store: PlaybackStore;
 }
+
+/** What precedes the current item: a chime, a note or a wait. `pause` keeps the item from starting. */
+export type Prelude = (signal: AbortSignal) => Promise<'pause' | void>;

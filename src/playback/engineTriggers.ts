@@ -42,10 +42,12 @@ export function pauseOnInterruptions(
 
 /** Checks the deadline on each player event, so that a narration stops between two sentences. */
 export function pauseAtSleepDeadline({ store }: EngineContext, engine: PlaybackEngine): void {
-  store.subscribe(({ sleepTimer }, previous) => {
-    if (!sleepTimer || !isExpired(sleepTimer)) return;
+  store.subscribe(({ currentItem, sleepTimer, status }, previous) => {
+    if (sleepTimer?.duration === 'endOfItem' && !currentItem) store.setState({ sleepTimer: null });
+    if (!sleepTimer || !isExpired(sleepTimer) || status === 'paused') return;
     store.setState({ sleepTimer: null });
-    // A deadline that passed during a pause must not stop the playback that is now starting.
-    if (previous.status !== 'paused') engine.enterStatus('paused');
+    // A deadline that passed during a pause must not stop the playback that the user now starts.
+    const wasSilent = previous.status === 'paused' && !previous.previewedVoice;
+    if (!wasSilent) engine.enterStatus('paused');
   });
 }

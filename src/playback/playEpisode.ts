@@ -1,7 +1,9 @@
 import type { AudioItem } from '../queue/queueHandlers';
 import type { AudioProgress } from '../speech/audioPlayer';
 import { UserError } from '../utils/userError';
+import { ConnectionError } from './connectionError';
 import type { EngineContext } from './engineContext';
+import { buildBufferingState } from './playbackStore';
 
 /** Plays the episode from the store's position until it ends or `signal` stops it. */
 export async function playEpisode(
@@ -13,7 +15,7 @@ export async function playEpisode(
 
   function onProgress({ positionSec, durationSec, isBuffering }: AudioProgress): void {
     store.setState((state) => ({
-      status: isBuffering ? 'buffering' : 'playing',
+      ...buildBufferingState(isBuffering),
       positionSec,
       durationSec: durationSec ?? state.durationSec,
     }));
@@ -24,9 +26,11 @@ export async function playEpisode(
   try {
     await audioPlayer.playAudio({ uri, speed, startSec, onProgress }, signal);
   } catch (cause) {
+    if (!item.needsConnection)
+      throw new UserError('The episode’s file couldn’t be played.', { cause });
     const message = networkMonitor.getState().isOnline
       ? 'The episode’s audio couldn’t be loaded.'
       : 'You’re offline and the episode isn’t downloaded.';
-    throw new UserError(message, { cause });
+    throw new ConnectionError(message, { cause });
   }
 }

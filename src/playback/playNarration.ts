@@ -2,27 +2,16 @@ import { getNextEntry } from '../database/repositories/queueRepository';
 import type { Narration } from '../narration/buildNarration';
 import { findFirstNewIndex } from '../narration/findUtterances';
 import type { Phrase } from '../speech/createSpeaker';
-import { UserError } from '../utils/userError';
-import type { QueueTracker } from './createQueueTracker';
 import type { EngineContext } from './engineContext';
-import { buildSpokenItemState, selectNarration } from './playbackStore';
+import { buildBufferingState, buildSpokenItemState, selectNarration } from './playbackStore';
 import { listUpcomingPhrases, PREPARED_PHRASE_COUNT, speakUtterance } from './speakUtterance';
-
-const FULL_TEXT_TIMEOUT_MS = 6000;
 
 const EXCERPT_NOTE: Phrase = { text: 'That was only an excerpt of the story.', language: 'en' };
 const NO_TEXT_NOTE: Phrase = { text: 'This story has no text to read.', language: 'en' };
 
 /** Speaks the store's narration from its current sentence until it ends or `signal` stops it. */
-export async function playNarration(
-  context: EngineContext,
-  tracker: QueueTracker,
-  signal: AbortSignal,
-): Promise<void> {
+export async function playNarration(context: EngineContext, signal: AbortSignal): Promise<void> {
   const { speech, store } = context;
-  await waitForFullText(context, signal);
-  await tracker.waitUntilCurrent();
-  assertTextFetched(selectNarration(store.getState()));
 
   let hasUtterance = true;
   while (hasUtterance && !signal.aborted) {
@@ -35,15 +24,8 @@ export async function playNarration(
   if (note && (await speech.findVoice(note.language))) await speech.speakPhrase(note, { signal });
 }
 
-function hasBodyText({ utterances }: Narration): boolean {
+export function hasBodyText({ utterances }: Narration): boolean {
   return utterances.length > 1;
-}
-
-/** Speaking only the title would mark the article read and remove it from the queue. */
-function assertTextFetched(narration: Narration | null): void {
-  if (narration?.document.isExcerpt && !hasBodyText(narration)) {
-    throw new UserError('The story’s text couldn’t be fetched.');
-  }
 }
 
 function getClosingNote(narration: Narration | null): Phrase | null {
@@ -52,23 +34,13 @@ function getClosingNote(narration: Narration | null): Phrase | null {
   return narration.document.isExcerpt ? EXCERPT_NOTE : null;
 }
 
-/** Waits briefly for the full text of an article that is about to start with only its excerpt. */
-async function waitForFullText(context: EngineContext, signal: AbortSignal): Promise<void> {
-  const { notices, queue, speech, store } = context;
-  const { currentItem: item, utteranceIndex } = store.getState();
-  if (item?.medium !== 'speech' || !item.narration.document.isExcerpt || utteranceIndex > 0) return;
-  const extraction = queue.handlers[item.refType].fetchFullText?.(item.refId);
-  if (!extraction) return;
-  await speech.waitInSilence(extraction.catch(notices.showError), FULL_TEXT_TIMEOUT_MS, signal);
-}
-
 async function speakCurrentUtterance(context: EngineContext, signal: AbortSignal): Promise<void> {
   const { notices, speech, store } = context;
   const { currentItem, utteranceIndex } = store.getState();
   if (currentItem?.medium !== 'speech') return;
 
   function onBufferingChange(isBuffering: boolean): void {
-    store.setState({ status: isBuffering ? 'buffering' : 'playing' });
+    store.setState(buildBufferingState(isBuffering));
     if (!isBuffering) prepareUpcomingPhrases(context).catch(notices.showError);
   }
 

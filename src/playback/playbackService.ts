@@ -1,11 +1,11 @@
-import type { RemovedItem } from '../database/repositories/queueRepository';
 import type { TextPosition, Utterance } from '../narration/buildNarration';
 import type { QueueEditor } from '../queue/createQueueEditor';
+import type { QueueRemoval } from '../queue/queueRemovals';
 import type { VoiceOption } from '../speech/voice';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import type { QueueRef } from '../types';
 import type { PlaybackState } from './playbackStore';
-import type { SleepDuration } from './sleepTimer';
+import type { SleepDuration, SleepTimer } from './sleepTimer';
 
 /** Speech outside the queue. */
 export interface Passage {
@@ -15,20 +15,26 @@ export interface Passage {
   utterances: Utterance[];
 }
 
+/** Includes what ends when a removal empties the queue. */
+export interface PlaybackRemoval extends QueueRemoval {
+  wasPlaying: boolean;
+  sleepTimer: SleepTimer | null;
+}
+
 /** Each command resolves when the queue and the store have changed. */
 export interface QueueCommands extends Pick<
   QueueEditor,
   'insertItemsNext' | 'appendItems' | 'moveItem'
 > {
-  /** Puts `refs` ahead of the queue and plays the first. A queued item keeps its position. */
+  /** Puts `refs` ahead of the queue and plays the first that can. A queued item keeps its position. */
   playItems(refs: QueueRef[]): Promise<void>;
   /** Like `playItems`, from the sentence that contains `position`. */
   playItemFrom(ref: QueueRef, position: TextPosition): Promise<void>;
   /** Like the two `clear` commands, returns what `restoreItems` needs to undo it. */
-  removeItem(itemId: number): Promise<RemovedItem[]>;
-  clearPlayedItems(): Promise<RemovedItem[]>;
-  clearQueue(): Promise<RemovedItem[]>;
-  restoreItems(items: RemovedItem[]): Promise<void>;
+  removeItem(itemId: number): Promise<PlaybackRemoval>;
+  clearPlayedItems(): Promise<PlaybackRemoval>;
+  clearQueue(): Promise<PlaybackRemoval>;
+  restoreItems(removal: PlaybackRemoval): Promise<void>;
 }
 
 /** These commands show their own failures, so none of them rejects. */
@@ -62,6 +68,8 @@ export interface PlaybackService extends QueueCommands, TransportCommands {
   previewVoice(voice: VoiceOption): void;
   /** Ends the sample early, with the same effect on the queue. */
   stopPreview(): void;
+  /** Shows and speaks why a command failed, and then resumes the queue if it was playing. */
+  announceError(error: unknown): void;
 }
 
 export const SEEK_STEP_SEC = 15;

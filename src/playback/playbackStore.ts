@@ -12,7 +12,6 @@ export type PlaybackStatus = 'paused' | 'buffering' | 'playing' | 'interrupted';
 
 /** The part of the state that is replaced together with the current item. */
 export interface ItemState {
-  /** The first unfinished item of the queue. */
   currentItem: PlayableItem | null;
   /** Why `currentItem` could not play, in the user's words. */
   errorMessage: string | null;
@@ -32,6 +31,8 @@ export interface PlaybackState extends ItemState {
   /** The voice whose sample is being spoken while the queue is paused. */
   previewedVoice: VoiceOption | null;
   sleepTimer: SleepTimer | null;
+  /** Since when nothing could play for lack of a connection. `status` is `buffering` meanwhile. */
+  waitStartTime: number | null;
 }
 
 export type PlaybackStore = StoreApi<PlaybackState>;
@@ -52,6 +53,7 @@ export function createPlaybackStore(): PlaybackStore {
     passage: null,
     previewedVoice: null,
     sleepTimer: null,
+    waitStartTime: null,
   }));
 }
 
@@ -66,9 +68,20 @@ export function buildSpokenItemState(
   return { currentItem: item, utteranceIndex, positionSec, durationSec };
 }
 
+/** An item that has become audible has no error, and ends a wait for a connection. */
+export function buildBufferingState(isBuffering: boolean): Partial<PlaybackState> {
+  return isBuffering
+    ? { status: 'buffering' }
+    : { status: 'playing', errorMessage: null, waitStartTime: null };
+}
+
 /** Whether the queue is audible or about to be. */
 export function selectIsPlaying({ status }: PlaybackState): boolean {
   return status === 'playing' || status === 'buffering';
+}
+
+export function selectIsWaiting({ waitStartTime }: PlaybackState): boolean {
+  return waitStartTime !== null;
 }
 
 export function selectNarration({ currentItem }: PlaybackState): Narration | null {

@@ -6,9 +6,9 @@ import {
   listQueueEntries,
   QUEUE_ENTRY_TABLES,
   type QueueEntry,
-  type RemovedItem,
 } from '../database/repositories/queueRepository';
 import { articles, episodeDownloads, episodes, queueItems, summaries } from '../database/schema';
+import type { PlaybackRemoval } from '../playback/playbackService';
 import { type OfflineQueueSummary, summarizeOfflineQueue } from '../queue/summarizeOfflineQueue';
 import type { QueueRef } from '../types';
 import { useAllServices } from './servicesContext';
@@ -90,7 +90,7 @@ export function useQueueEdits(): QueueEdits {
 
 function useUndoableRemoval<Variables>(
   message: string,
-  removeItems: (variables: Variables) => Promise<RemovedItem[]>,
+  removeItems: (variables: Variables) => Promise<PlaybackRemoval>,
 ): (variables: Variables) => void {
   const { playback, notices } = useAllServices();
   const { mutate } = useCommand({

@@ -101,3 +101,15 @@ test('does not reload the episodes for a saved position', async () => {
 
   expect(car.session.changedParentIds).toEqual([]);
 });
+
+test('stops tracking its lists when the car has gone', async () => {
+  const car = await createCarFixture();
+  const articleIds = await car.insertFeed({}, [{}]);
+  await car.listItems('Feeds');
+  car.session.carConnection.setState({ isConnected: false });
+
+  await setArticlesRead(car.database, articleIds, true);
+  await flushPromises();
+
+  expect(car.session.changedParentIds).toEqual([]);
+});

@@ -12,6 +12,7 @@ import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 export async function createCarFixture(earlierApp?: TestApp) {
   const services = await restartTestApp(earlierApp);
   const session = services.mediaSession;
+  session.carConnection.setState({ isConnected: true });
 
   /** Opens the rows with the titles in `path`, starting at the root. */
   async function listItems(...path: string[]) {

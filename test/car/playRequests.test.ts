@@ -1,4 +1,5 @@
 import { getOrCreateFolder } from '../../src/database/repositories/folderRepository';
+import { createListener } from '../support/createListener';
 import { createCarFixture } from './carFixture';
 
 async function createLibrary() {
@@ -86,6 +87,7 @@ test('keeps playing after a request for an unknown source', async () => {
   await car.selectItem('Feeds', 'Field Notes', 'Soil');
 
   await car.sendCommand({ type: 'playFromSearch', query: 'news from Evening Star' });
+  await createListener(car.audioPlayer, car.fileStore).listenUntil('The ferry left on time.');
 
   expect(car.getState()).toMatchObject({ status: 'playing', queue: [{ title: 'Soil' }] });
 });

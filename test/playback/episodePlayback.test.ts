@@ -1,3 +1,4 @@
+import { episodeDownloads } from '../../src/database/schema';
 import { selectChapterIndex } from '../../src/playback/playbackStore';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
 import { playEpisode } from './playEpisode';
@@ -65,14 +66,6 @@ test('follows the chapters', async () => {
   expect(selectChapterIndex(playback.store.getState())).toBe(1);
 });
 
-test('an item that cannot play moves to the end', async () => {
-  const { listener, listUnfinishedTitles } = await playEpisode();
-
-  await listener.failSound();
-
-  expect(await listUnfinishedTitles()).toEqual(['Ferry', 'Glacier']);
-});
-
 test('a notice names an item that cannot play', async () => {
   const { listener, listNoticeMessages } = await playEpisode();
 
@@ -81,27 +74,52 @@ test('a notice names an item that cannot play', async () => {
   expect(listNoticeMessages()).toEqual([expect.stringContaining('Skipped “Glacier”')]);
 });
 
-test('a queue of items that cannot play stops with the cause', async () => {
+test('a damaged download that nothing follows stops playback with the cause', async () => {
   const { app, playback, listener, addEpisode } = await createPlaybackFixture();
-  app.networkMonitor.setState({ isOnline: false });
-  await playback.playItems([await addEpisode('Glacier'), await addEpisode('Vault')]);
+  const episode = await addEpisode('Glacier');
+  await app.fileStore.writeFile({ directory: 'episodes', name: '1' }, 'damaged');
+  await app.database
+    .insert(episodeDownloads)
+    .values({ episodeId: episode.refId, fileName: '1', state: 'complete' });
+  await playback.playItems([episode]);
 
   await listener.failSound();
-  await listener.failSound();
+  await listener.listenToEnd();
 
   expect(playback.store.getState()).toMatchObject({
     status: 'paused',
-    errorMessage: 'You’re offline and the episode isn’t downloaded.',
+    errorMessage: 'The episode’s file couldn’t be played.',
   });
 });
 
 test('a failed item is tried again once another item has played', async () => {
-  const { playback, listener, addEpisode } = await playEpisode();
-  await playback.appendItems([await addEpisode('Vault')]);
+  const { listener } = await playEpisode();
   await listener.failSound();
-  await listener.listenUntil('https://audio.test/Vault.mp3');
 
-  await listener.failSound();
+  await listener.listenUntil('https://audio.test/Glacier.mp3');
 
   expect(await listener.getSound()).toMatchObject({ uri: 'https://audio.test/Glacier.mp3' });
+});
+
+test('an item that has failed twice is neither announced nor tried after each item', async () => {
+  const { playback, listener, addArticles } = await playEpisode();
+  await playback.appendItems(await addArticles('Gale', 'Tide'));
+  await listener.failSound();
+  await listener.listenUntil('https://audio.test/Glacier.mp3');
+
+  await listener.failSound();
+
+  const texts = await listener.listenUntil('https://audio.test/Glacier.mp3');
+  expect([texts[0], texts.at(-1)]).toEqual(['Harbor Post. Gale', 'Tide ends.']);
+});
+
+test('"previous" undoes a skip onto a half-played episode', async () => {
+  const { playback, listener, addArticles } = await playEpisode();
+  await listener.reportProgress(100);
+  await playback.playItems(await addArticles('Gale'));
+  playback.skipToNext();
+
+  playback.skipToPrevious();
+
+  expect(await listener.getSpokenText()).toBe('Harbor Post. Gale');
 });

@@ -19,7 +19,9 @@ test('offline, an article whose text is not fetched yet stays queued', async () 
   const link = await addArticle('Shared link', { excerptHtml: '', extractState: 'pending' });
 
   await playback.playItems([link, await addArticle('Ferry')]);
-  await listener.listenToEnd();
+  await listener.listenUntil(
+    'You’re offline and the story isn’t downloaded. Playback will continue as soon as it can.',
+  );
 
   expect(await listUnfinishedTitles()).toEqual(['Shared link']);
 });

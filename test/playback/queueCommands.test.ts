@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { articles } from '../../src/database/schema';
+import { selectItemUtterance } from '../../src/playback/playbackStore';
 import { SERVER_URL } from '../fakes/createFakeAdapters';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
@@ -143,15 +144,69 @@ test('undo does not move an item that was queued again', async () => {
   expect(await listUnfinishedTitles()).toEqual(['First', 'Third', 'Second']);
 });
 
-test('undo after clearing the queue restores the sentence', async () => {
+test('undo returns an item to its index after the others were reordered', async () => {
+  const { playback, entries, listUnfinishedTitles } = await createQueue('A', 'B', 'C', 'D');
+  const removal = await playback.removeItem(entries[2]!.id);
+  await playback.moveItem(entries[3]!.id, 0);
+
+  await playback.restoreItems(removal);
+
+  expect(await listUnfinishedTitles()).toEqual(['A', 'D', 'C', 'B']);
+});
+
+test.each([
+  { removedIndex: 0, expectedTitles: ['C', 'A', 'D'] },
+  { removedIndex: 1, expectedTitles: ['C', 'B', 'D'] },
+])('undo of index $removedIndex after a skip keeps the current item', async (scenario) => {
+  const { playback, entries, listUnfinishedTitles } = await createQueue('A', 'B', 'C', 'D');
+  const removal = await playback.removeItem(entries[scenario.removedIndex]!.id);
+  playback.skipToNext();
+
+  await playback.restoreItems(removal);
+
+  expect(await listUnfinishedTitles()).toEqual(scenario.expectedTitles);
+});
+
+test('undo makes a removed current item current again', async () => {
+  const { playback, entries, listUnfinishedTitles } = await createQueue('First', 'Second');
+
+  await playback.restoreItems(await playback.removeItem(entries[0]!.id));
+
+  expect(await listUnfinishedTitles()).toEqual(['First', 'Second']);
+});
+
+test('undo after clearing the queue resumes at the sentence', async () => {
   const { playback, listener } = await createQueue('First', 'Second');
   playback.startPlayback();
   await listener.listenUntil('First ends.');
+  const removal = await playback.clearQueue();
+  await listener.listenToEnd();
 
-  await playback.restoreItems(await playback.clearQueue());
-  playback.startPlayback();
+  await playback.restoreItems(removal);
 
   expect(await listener.getSpokenText()).toBe('First ends.');
+});
+
+test('undo after clearing a paused queue leaves it paused', async () => {
+  const { playback, listener } = await createQueue('First');
+
+  await playback.restoreItems(await playback.clearQueue());
+
+  expect(await listener.getSound()).toBeNull();
+});
+
+test.each([0, 1])('playing item %d from a sentence highlights no other first', async (index) => {
+  const { playback, listener, entries } = await createQueue('Ferry', 'Ferry');
+  const highlightedTexts = new Set();
+  playback.store.subscribe((state) => {
+    const utterance = selectItemUtterance(state, entries[index]!);
+    if (utterance) highlightedTexts.add(utterance.text);
+  });
+
+  await playback.playItemFrom(entries[index]!, { blockIndex: 0, startOffset: 15 });
+
+  expect(await listener.getSpokenText()).toBe('Ferry ends.');
+  expect([...highlightedTexts]).toEqual(['Ferry ends.']);
 });
 
 test('clearing the played items keeps the others', async () => {

@@ -53,7 +53,7 @@ export function PlayButton({
     <Touchable
       aria-label={itemTitle ? `${actionName} ${itemTitle}` : actionName}
       aria-busy={isBuffering}
-      onPress={() => (itemRef && !isCurrent ? playItem(itemRef) : playback.togglePlayback())}
+      onPress={() => (itemRef && !isPlaying ? playItem(itemRef) : playback.togglePlayback())}
       style={styles.target}
     >
       <View
