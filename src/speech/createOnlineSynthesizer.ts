@@ -4,6 +4,9 @@ import { requestSpeech, requestVoices } from '../api/speechApi';
 import { UserError } from '../utils/userError';
 import type { SpeechSynthesizer } from './voice';
 
+/** The server's daily budget for this client is spent. */
+export class SpeechBudgetError extends UserError {}
+
 /** The voices of Earshot's server. A server with no speech engine has none. */
 export function createOnlineSynthesizer(apiClient: ApiClient): SpeechSynthesizer {
   return {
@@ -24,5 +27,8 @@ export function createOnlineSynthesizer(apiClient: ApiClient): SpeechSynthesizer
 }
 
 function throwUnavailableError(cause: unknown): never {
+  if (cause instanceof ApiError && cause.code === 'budgetExhausted') {
+    throw new SpeechBudgetError('Online voices are used up for today.', { cause });
+  }
   throw new UserError('Online voices can’t be reached right now.', { cause });
 }

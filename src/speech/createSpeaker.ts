@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import type { Notices } from '../core/notices';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import { UserError } from '../utils/userError';
+import { SpeechBudgetError } from './createOnlineSynthesizer';
 import type { SilencePlayer } from './createSilencePlayer';
 import type { VoiceCatalog } from './createVoiceCatalog';
 import type { VoiceResolver } from './createVoiceResolver';
@@ -93,9 +94,13 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     } catch (error) {
       // Listing again removes a device voice that the user has deleted since the last listing.
       if (voice.source === 'device') await catalog.listVoices('device');
-      else voiceResolver.reportOnlineFailure();
+      else voiceResolver.reportOnlineFailure(error);
       const replacement = await voiceResolver.resolveVoice(phrase.language);
       if (replacement.voice.id === voice.id) throw error;
+      if (error instanceof SpeechBudgetError) {
+        notices.showNotice(`${error.message} Using offline voice.`);
+        wasFallback = true;
+      }
       await speakPhrase(phrase, options);
     }
   }

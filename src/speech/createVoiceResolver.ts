@@ -1,6 +1,7 @@
 import type { CoreServices } from '../core/createCoreServices';
 import { getLanguageName } from '../utils/locales';
 import { UserError } from '../utils/userError';
+import { SpeechBudgetError } from './createOnlineSynthesizer';
 import type { VoiceCatalog } from './createVoiceCatalog';
 import type { VoiceOption } from './voice';
 
@@ -14,11 +15,12 @@ interface ResolvedVoice {
 export interface VoiceResolver {
   resolveVoice(language: string): Promise<ResolvedVoice>;
   /** Makes `resolveVoice` prefer the device until a delay has passed or the network changes. */
-  reportOnlineFailure(): void;
+  reportOnlineFailure(error: unknown): void;
 }
 
 /** Long enough that a weak connection does not alternate between two voices. */
 const ONLINE_RETRY_DELAY_MS = 3 * 60_000;
+const BUDGET_RETRY_DELAY_MS = 60 * 60_000;
 
 export function createVoiceResolver(
   catalog: VoiceCatalog,
@@ -43,8 +45,10 @@ export function createVoiceResolver(
       const fallbackVoice = needsFallback ? await catalog.findDeviceVoice(language) : null;
       return { voice: fallbackVoice ?? voice, isFallback: fallbackVoice !== null };
     },
-    reportOnlineFailure() {
-      onlineRetryTime = Date.now() + ONLINE_RETRY_DELAY_MS;
+    reportOnlineFailure(error) {
+      const isBudgetSpent = error instanceof SpeechBudgetError;
+      onlineRetryTime =
+        Date.now() + (isBudgetSpent ? BUDGET_RETRY_DELAY_MS : ONLINE_RETRY_DELAY_MS);
     },
   };
 }

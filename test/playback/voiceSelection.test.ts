@@ -7,6 +7,11 @@ import { createPlaybackFixture } from '../support/createPlaybackFixture';
 const ONLINE_VOICE: VoiceOption = { id: 'alder', name: 'Alder', locale: 'en-GB', source: 'online' };
 const GERMAN_HTML = '<p>Der alte Leuchtturm wird nach vielen Jahren zu einer Bücherei.</p>';
 const FRENCH_HTML = '<p>Le vieux phare devient une bibliothèque après des années de travaux.</p>';
+const SPENT_BUDGET_RESPONSE: FakeResponse = {
+  status: 429,
+  headers: { 'content-type': 'application/json' },
+  body: JSON.stringify({ code: 'budgetExhausted' }),
+};
 
 /** Selects an online voice. The server answers "First ends." with `lastResponse`, if given. */
 async function createOnlineFixture(lastResponse?: FakeResponse | Promise<FakeResponse>) {
@@ -78,6 +83,7 @@ test('offline, a device voice reads the whole article, with one notice', async (
 
 test.each([
   { fault: 'fails', response: { status: 503 } },
+  { fault: 'has no budget', response: SPENT_BUDGET_RESPONSE },
   { fault: 'is behind a captive portal', response: CAPTIVE_PORTAL_RESPONSE },
   { fault: 'never answers', response: new Promise<FakeResponse>(() => {}) },
 ])('a device voice speaks the sentence for which the server $fault', async ({ response }) => {
@@ -87,6 +93,18 @@ test.each([
   await listener.listenUntil('First ends.');
 
   expect(await listener.getSound()).toMatchObject({ text: 'First ends.', voiceId: 'device-gb' });
+});
+
+test('one notice says that the online budget is spent', async () => {
+  const { playback, listener, listNoticeMessages } =
+    await createOnlineFixture(SPENT_BUDGET_RESPONSE);
+
+  playback.startPlayback();
+  await listener.listenUntil('First ends.');
+
+  expect(listNoticeMessages()).toEqual([
+    'Online voices are used up for today. Using offline voice.',
+  ]);
 });
 
 test('the online voice returns with the network', async () => {
