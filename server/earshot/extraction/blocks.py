@@ -9,7 +9,9 @@ from typing import NamedTuple
 from earshot.extraction.text import measure_text
 
 ITALIC_TEXT_OR_TAG = re.compile(r"<em>.*?</em>|<[^>]*>")
+EMPHASIZED_TEXT_OR_TAG = re.compile(r"<(em|strong)>.*?</\1>|<[^>]*>")
 NO_ATTRIBUTES: Mapping[str, str | None] = MappingProxyType({})
+NOTE_ATTRIBUTE = "data-skip-tts"
 VOID_TAGS = {"hr", "img"}
 
 
@@ -19,7 +21,7 @@ class Link(NamedTuple):
 
 
 class Block(NamedTuple):
-    """One output element. `text` and `links` cover its prose, so they are empty for media."""
+    """One output element. `text` and `links` cover its prose: media and notes have none."""
 
     tag: str
     inner_html: str = ""
@@ -41,6 +43,18 @@ class Block(NamedTuple):
     def is_italic(self) -> bool:
         html = self.inner_html
         return "<em>" in html and not re.search(r"\w", ITALIC_TEXT_OR_TAG.sub("", html))
+
+    @property
+    def is_emphasized(self) -> bool:
+        return not re.search(r"\w", EMPHASIZED_TEXT_OR_TAG.sub("", self.inner_html))
+
+    @property
+    def is_spoken(self) -> bool:
+        return bool(self.text) and self.tag not in ("pre", "table")
+
+    @property
+    def is_note(self) -> bool:
+        return self.tag == "aside"
 
     @property
     def is_media(self) -> bool:
@@ -76,6 +90,11 @@ def wrap_inline(
         return block
     html = f"{children[0].inner_html}\n{render_blocks(children[1:])}"
     return block._replace(inner_html=html.rstrip())
+
+
+def build_note(blocks: list[Block]) -> Block:
+    """Wrap `blocks` as text that is shown but not spoken."""
+    return Block("aside", render_blocks(blocks), attributes={NOTE_ATTRIBUTE: ""})
 
 
 def render_link(link: Link) -> str:

@@ -1,5 +1,6 @@
 """Moves captions and credits out of the running text and into their figures."""
 
+import re
 from collections import defaultdict
 from collections.abc import Iterator
 from html import escape
@@ -11,6 +12,7 @@ from earshot.extraction.document import Element, get_text, remove_text
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import LABEL_SIZE, Node, NodeIndex
 from earshot.extraction.media import MediaIndex
+from earshot.extraction.scoring import TEXT_TAGS
 from earshot.extraction.text_patterns import CAPTION_LABEL, TRAILING_CREDIT
 
 MAX_CAPTION_SIZE = 800
@@ -19,23 +21,28 @@ MAX_ITALIC_CAPTION_LENGTH = 140
 MAX_CONTROLS_LENGTH = 60
 MAX_FIGURE_ELEMENT_COUNT = 100
 MAX_DISTANCE = 3
+MAX_LINE_COUNT = 10
+NON_CAPTION_TAG = re.compile(r"<(?!/?(?:a|br|sub|sup)\b)[^>]*>")
 CAPTION_ROLES = {Role.CAPTION, Role.FIGURE}
 STRUCTURE_TAGS = ("table", "pre", "blockquote", "h1", "h2", "h3")
 
 
-def attach_captions(root: Element, nodes: NodeIndex, media: MediaIndex) -> None:
+def attach_captions(root: Element, nodes: NodeIndex, media: MediaIndex, base_url: str) -> None:
     """Add a `figcaption` to the figures in `media`, and remove the caption text from `root`."""
-    captions: dict[Element, str] = defaultdict(str)
+    _mark_unlabelled_figures(root, nodes, media)
+    captions: dict[Element, list[Block]] = defaultdict(list)
     for element in _find_captions(root, nodes, media):
-        text = _read_caption(element, nodes)
-        figure = _find_figure(element, media) if text else None
-        if figure is not None and text not in captions[figure]:
-            captions[figure] = f"{captions[figure]}\n{text}".lstrip()[: 2 * MAX_CAPTION_SIZE]
+        lines = _read_caption(element, nodes, base_url)
+        figure = _find_figure(element, media) if lines else None
+        if figure is not None:
+            captions[figure] += lines
         remove_text(element)
     _remove_figure_controls(root)
-    for figure, text in captions.items():
+    for figure, lines in captions.items():
         if media[figure].tag == "figure":
-            media[figure] = _add_caption(media[figure], text)
+            media[figure] = _add_caption(
+                media[figure], _remove_repeated_lines(lines[:MAX_LINE_COUNT])
+            )
 
 
 def attach_caption_paragraphs(blocks: list[Block]) -> list[Block]:
@@ -43,10 +50,24 @@ def attach_caption_paragraphs(blocks: list[Block]) -> list[Block]:
     merged_blocks: list[Block] = []
     for block in blocks:
         if merged_blocks and _is_caption_paragraph(block, merged_blocks[-1]):
-            merged_blocks[-1] = _add_caption(merged_blocks[-1], block.text)
+            merged_blocks[-1] = _add_caption(merged_blocks[-1], [block])
         else:
             merged_blocks.append(block)
     return merged_blocks
+
+
+def _mark_unlabelled_figures(root: Element, nodes: NodeIndex, media: MediaIndex) -> None:
+    """Mark each container of media whose only text has no paragraph or heading markup."""
+    containers = {
+        next((node for node in nodes[element].iterate_ancestors() if node.text_size), nodes[root])
+        for element in media
+    }
+    for container in containers - {nodes[root]}:
+        is_small = (
+            container.tag in ("div", "span") and container.text_size <= MAX_UNLABELLED_CAPTION_SIZE
+        )
+        if is_small and next(container.element.iter(*TEXT_TAGS), None) is None:
+            container.role = container.role or Role.FIGURE
 
 
 def _find_captions(parent: Element, nodes: NodeIndex, media: MediaIndex) -> Iterator[Element]:
@@ -57,20 +78,25 @@ def _find_captions(parent: Element, nodes: NodeIndex, media: MediaIndex) -> Iter
             yield from _find_captions(element, nodes, media)
 
 
-def _read_caption(caption: Element, nodes: NodeIndex) -> str:
-    """Return the lines of `caption` without interface labels and truncated variants."""
+def _read_caption(caption: Element, nodes: NodeIndex, base_url: str) -> list[Block]:
+    """Return the lines of `caption` without interface labels."""
     for element in list(caption.iterdescendants()):
         if _is_caption_label(nodes[element]):
             remove_text(element)
             element.text = " "
-    texts = dict.fromkeys(block.text for block in convert_children(caption, {}, ""))
-    return "\n".join(
-        text
-        for text in texts
+    return convert_children(caption, {}, base_url)
+
+
+def _remove_repeated_lines(lines: list[Block]) -> list[Block]:
+    """Remove each of `lines` that another one contains, such as a truncated variant."""
+    lines_by_text = {line.text: line for line in lines}
+    return [
+        line
+        for text, line in lines_by_text.items()
         if not any(
-            len(other) > len(text) and other.startswith(text.rstrip(".… ")) for other in texts
+            len(other) > len(text) and text.rstrip(".… ") in other for other in lines_by_text
         )
-    )
+    ]
 
 
 def _is_caption_label(node: Node) -> bool:
@@ -91,8 +117,8 @@ def _remove_figure_controls(root: Element) -> None:
             remove_text(figure)
 
 
-def _add_caption(figure: Block, text: str) -> Block:
-    html = escape(text).replace("\n", "<br> ")
+def _add_caption(figure: Block, lines: list[Block]) -> Block:
+    html = "<br> ".join(NON_CAPTION_TAG.sub("", line.inner_html) for line in lines)
     return figure._replace(inner_html=f"{figure.inner_html}<figcaption>{html}</figcaption>")
 
 

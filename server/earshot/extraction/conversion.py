@@ -1,10 +1,11 @@
 """Converts an element tree into a flat list of blocks."""
 
 import re
-from collections.abc import Mapping
+from collections.abc import Iterator, Mapping
 from html import escape
+from itertools import groupby
 
-from earshot.extraction.blocks import Block, wrap_blocks, wrap_inline
+from earshot.extraction.blocks import NOTE_ATTRIBUTE, Block, build_note, wrap_blocks, wrap_inline
 from earshot.extraction.document import BLOCK_TAGS, Element
 from earshot.extraction.paragraphs import (
     LINE_BREAK,
@@ -22,6 +23,7 @@ STYLE_TAGS = {
     **{tag: tag for tag in ("strong", "em", "code", "sub", "sup")},
     **{"b": "strong", "i": "em", "kbd": "code", "samp": "code", "tt": "code"},
 }
+LABEL_TAGS = {"span", "a"}
 # The content of these is a fallback that browsers do not display.
 FALLBACK_TAGS = {"audio", "iframe", "video"}
 # A tag such as `[button size="big"]` or `[/button]` that the publishing system failed to expand.
@@ -62,8 +64,17 @@ class _Converter:
     def _visit_children(self, element: Element, style: TextStyle, block_tag: str) -> None:
         self._add_text(element.text, style)
         for child in element[:]:
+            if child.tag in LABEL_TAGS and self._starts_label(child):
+                self._add_text(" ", style)
             self._visit_element(child, style, block_tag)
             self._add_text(child.tail, style)
+
+    def _starts_label(self, element: Element) -> bool:
+        """Match the second of `<span>Kicker</span><span>Title</span>`, which CSS separates."""
+        previous = element.getprevious()
+        if not self._runs or previous is None or previous.tail:
+            return False
+        return (element.text or "")[:1].isupper() and self._runs[-1].text[-1].islower()
 
     def _add_text(self, text: str | None, style: TextStyle) -> None:
         if text and "[" in text and "code" not in style.tags:
@@ -96,6 +107,8 @@ class _Converter:
         """Return the blocks of an element that keeps its structure, or None for any other."""
         if element in self._media:
             return [self._media[element]]
+        if element.get(NOTE_ATTRIBUTE) is not None:
+            return list(_wrap_text_as_notes(self._convert_nested(element)))
         match element.tag:
             case "hr":
                 return [Block("hr")]
@@ -122,6 +135,12 @@ class _Converter:
         if self._runs:
             self._blocks += build_paragraphs(tag, self._runs)
             self._runs = []
+
+
+def _wrap_text_as_notes(blocks: list[Block]) -> Iterator[Block]:
+    for is_text, group in groupby(blocks, key=lambda block: block.is_spoken):
+        run = list(group)
+        yield from [build_note(run)] if is_text else run
 
 
 def _is_prose(blocks: list[Block]) -> bool:

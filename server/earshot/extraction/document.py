@@ -5,7 +5,7 @@ from typing import TypeAlias
 
 from lxml import etree
 
-from earshot.extraction.blocks import Link
+from earshot.extraction.blocks import NOTE_ATTRIBUTE, Link
 from earshot.extraction.text import collapse_whitespace
 from earshot.extraction.urls import resolve_url
 
@@ -35,6 +35,10 @@ def iterate_links(element: Element, base_url: str) -> Iterator[Link]:
 
 def _is_title(element: Element) -> bool:
     return element.tag in HEADING_TAGS or element.get("class", "").endswith(("title", "headline"))
+
+
+def mark_as_note(element: Element) -> None:
+    element.set(NOTE_ATTRIBUTE, "")
 
 
 def remove_text(element: Element) -> None:

@@ -40,8 +40,12 @@ CANONICAL_URL_TEMPLATES = {
 }
 PROVIDERS = [(re.compile(source), template) for source, template in CANONICAL_URL_TEMPLATES.items()]
 OTHER_PLAYER_URL = re.compile(
-    r"^[^?]*(?:player|//embed\.|/embed(?:ded)?[/?]\w|/videos?[/.]|//datawrapper\.)", re.I
+    r"^[^?]*(?:player|//embed\.|/embed(?:ded)?(?:[/?]|\.\w+\?)\w|//datawrapper\."
+    r"|[/.](?:videos?|audios?|podcasts?|episodes?|media|mediathek|listen|watch)(?:[/.?]|$))",
+    re.I,
 )
+PLAYER_PERMISSION = re.compile(r"autoplay|fullscreen|encrypted-media|picture-in-picture")
+PLAYER_LABEL = re.compile(r"player|video|audio|podcast", re.I)
 
 # Attributes that hold only an id, by element, and the URL that the id belongs in.
 ID_ATTRIBUTES = {
@@ -70,7 +74,14 @@ def find_embed_url(element: Element, base_url: str) -> str | None:
     if element.tag not in FRAME_TAGS:
         return None
     url = resolve_url(element.get("data-src") or element.get("src"), base_url)
-    return url if url and OTHER_PLAYER_URL.search(url) else None
+    return url if url and (OTHER_PLAYER_URL.search(url) or _is_player_frame(element)) else None
+
+
+def _is_player_frame(frame: Element) -> bool:
+    """Match a player at any URL by the permissions that it asks for, or by its label."""
+    if "allowfullscreen" in frame.attrib or PLAYER_PERMISSION.search(frame.get("allow", "")):
+        return True
+    return any(PLAYER_LABEL.search(frame.get(name, "")) for name in ("title", "class", "id"))
 
 
 def _iterate_references(element: Element) -> Iterator[str]:

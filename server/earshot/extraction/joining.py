@@ -13,20 +13,17 @@ from earshot.extraction.sanitizer import sanitize_html
 
 
 def join_pages(pages: Sequence[ExtractedArticle]) -> ExtractedArticle:
-    """Return `pages` as one article, with the first page's metadata and one related box.
-
-    A block that an earlier page has too, such as the lead or its photo, is omitted.
-    """
+    """Return `pages` as one article, with the first page's metadata and one related box."""
     fragments: list[str] = []
     links: list[Link] = []
     for page in pages:
-        earlier_fragments = set(fragments)
+        page_fragments = []
         for element in lxml.html.fragment_fromstring(page.html, create_parent=True):
-            fragment = lxml.html.tostring(element, encoding="unicode", with_tail=False)
             if element.get("data-block") == "related":
                 links += iterate_links(element, "")
-            elif element.tag == "hr" or fragment not in earlier_fragments:
-                fragments.append(fragment)
+            else:
+                page_fragments.append(lxml.html.tostring(element, encoding="unicode").strip())
+        fragments += _trim_repeated_edges(page_fragments, set(fragments))
     if related_links := deduplicate_links(links):
         fragments.append(render_blocks([build_related_box(related_links)]))
     return replace(
@@ -36,3 +33,9 @@ def join_pages(pages: Sequence[ExtractedArticle]) -> ExtractedArticle:
         next_page_url=pages[-1].next_page_url,
         is_preview=any(page.is_preview for page in pages),
     )
+
+
+def _trim_repeated_edges(fragments: list[str], earlier_fragments: set[str]) -> list[str]:
+    """Remove the blocks that surround every page, such as the lead and the author's biography."""
+    indexes = [index for index, html in enumerate(fragments) if html not in earlier_fragments]
+    return fragments[indexes[0] : indexes[-1] + 1] if indexes else []

@@ -10,20 +10,35 @@ from earshot.extraction.text import remove_invalid_characters
 # Each property, and the key that holds its text when its value is an object.
 PROPERTY_TEXT_KEYS = {
     "headline": "@value",
+    "description": "@value",
     "articleBody": "@value",
     "author": "name",
     "datePublished": "@value",
     "inLanguage": "alternateName",
     "image": "url",
-    "isAccessibleForFree": "@value",
 }
 ARTICLE_TYPE = re.compile(r"Article|Posting|Report|Review|Recipe")
+# Publishers set this on the article, on its page or on a part of either.
+FREE_ACCESS = re.compile(r'"isAccessibleForFree"\s*:\s*"?(?:https?://schema\.org/)?(\w+)')
 
 
 def read_linked_data(document: Element) -> dict[str, str]:
     """Return the properties of the first article entity, with the key prefix `ld:`."""
+    return next(filter(None, map(_read_script, _list_sources(document))), {})
+
+
+def declares_live_blog(document: Element) -> bool:
+    return any('"LiveBlogPosting"' in source for source in _list_sources(document))
+
+
+def declares_paywall(document: Element) -> bool:
+    access = next(filter(None, map(FREE_ACCESS.search, _list_sources(document))), None)
+    return access is not None and access[1].lower() == "false"
+
+
+def _list_sources(document: Element) -> list[str]:
     scripts = document.iterfind(".//script[@type='application/ld+json']")
-    return next(filter(None, (_read_script(script.text or "") for script in scripts)), {})
+    return [script.text or "" for script in scripts]
 
 
 def _read_script(source: str) -> dict[str, str]:
@@ -54,6 +69,4 @@ def _get_property_text(value: object, text_key: str) -> str:
         value = value[0]
     if isinstance(value, dict):
         value = value.get(text_key)
-    if isinstance(value, bool):
-        return str(value)
     return remove_invalid_characters(unescape(value)) if isinstance(value, str) else ""

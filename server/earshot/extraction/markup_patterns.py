@@ -54,11 +54,11 @@ ROLE_KEYWORDS = {
     """,
     Role.CHROME: """
         sidebar* footer* contentinfo nav navi navbar navigation* menu submenu menubar breadcrumb*
-        masthead pagination pager toolbar* skip login search rail toc ofcontents dialog alertdialog
-        newsletter* subscribe subscription signup* mailchimp mc4wp optin cta toaction donat* spenden
+        masthead pagination pager toolbar* login search rail toc ofcontents dialog alertdialog
+        newsletter* subscribe subscription signup* mailchimp optin cta toaction donat* spenden
         ad ads advert* adsense* adsby* adslot* dfp* sponsor* werbung* anzeige publicid* outbrain*
         taboola* byline* author authors authorbox autor autoren bio avatar* tags taglist tagcloud
-        categories postmeta* logo rating ratings like likes reactions feedback* helpful
+        categories postmeta* logo like likes reactions feedback* helpful
     """,
     Role.TEASER: """
         complementary popular* trending* mostread* promo promos promobox promotion breakingnews
@@ -71,22 +71,25 @@ ROLE_KEYWORDS = {
     """,
     Role.WIDGET: """
         cookie* consent* gdpr* onetrust didomi borlabs privacy modal popup* popover overlay*
-        social* widget* follow meta metadata date timestamp readingtime btn button buttons print
+        social* follow meta metadata date timestamp readingtime btn button buttons print
         disclaimer* disclosure* editsection banner tools tooltip* share shares sharing* sharebar
         sharebox sharedaddy sharethis shariff addthis* addtoany
     """,
     Role.HIDDEN: "sronly screenreader* visuallyhidden noprint offscreen elementinvisible",
     Role.GALLERY: "galler* galeri* slideshow* carousel* slider* swiper",
     Role.PRODUCT: "product productcard produkt* affiliate deal buybox",
-    Role.FIGURE: "image* img photo* picture* figure* bild foto*",
+    Role.FIGURE: "image* img photo* picture* figure* bild foto* media video player",
 }
-HIDING_CLASS_NAMES = {"hidden", "hide", "invisible"}
+# These imply a role only as a whole name: page builders call every section some kind of widget.
+NAME_ROLES = {
+    **dict.fromkeys(("hidden", "hide", "invisible"), Role.HIDDEN),
+    **dict.fromkeys(("widget", "print:hidden"), Role.WIDGET),
+}
 BODY_NAME = re.compile(r"(?:article|entry|post|story|news) ?(?:body|content|text)$")
 
-# Names that describe a state, a taxonomy term or a page builder's grid, not the element itself.
+# Names that describe a state or a taxonomy term, not the element itself.
 NEUTRAL_NAME = re.compile(
     r"^(?:tag|category|format|topic|type|status|series) "
     r"|\b(?:has|with|without|no|not|non|is|and|for) "
-    r"|^elementor widget(?: wrap| container| text editor| image| heading| theme post content)?$"
-    r"|^hs cos|^so widget|^siteorigin|\b(?:enabled|disabled|free)$|commentary"
+    r"|\b(?:enabled|disabled|free)$|commentary"
 )

@@ -1,5 +1,6 @@
 """Measures the text under every element of a page."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass
 from typing import TypeAlias
 
@@ -33,6 +34,23 @@ class Node:
     weighted_text_size: float = 0
     weighted_prose_size: float = 0
     score: float = 0
+
+    @property
+    def link_density(self) -> float:
+        return self.link_size / max(self.text_size, 1)
+
+    def get_block(self) -> "Node":
+        """Return this node or, if it is inline, its nearest block-level ancestor."""
+        block = self
+        while block.tag not in BLOCK_TAGS and block.parent:
+            block = block.parent
+        return block
+
+    def iterate_ancestors(self) -> Iterator["Node"]:
+        ancestor = self.parent
+        while ancestor:
+            yield ancestor
+            ancestor = ancestor.parent
 
 
 NodeIndex: TypeAlias = dict[Element, Node]

@@ -5,8 +5,8 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
-from earshot.extraction.document import Element
-from earshot.extraction.linked_data import read_linked_data
+from earshot.extraction.document import Element, get_text
+from earshot.extraction.linked_data import declares_live_blog, declares_paywall, read_linked_data
 from earshot.extraction.text import collapse_whitespace
 from earshot.extraction.titles import find_headline, remove_site_name, select_title
 from earshot.extraction.urls import get_site_name, resolve_url
@@ -15,6 +15,7 @@ TITLE_KEYS = ("og:title", "ld:headline", "twitter:title", "html:title")
 AUTHOR_KEYS = ("ld:author", "author", "article:author", "dc.creator", "html:author")
 DATE_KEYS = ("article:published_time", "ld:datePublished", "datepublished", "date", "html:time")
 LANGUAGE_KEYS = ("html:lang", "content-language", "og:locale", "ld:inLanguage")
+DESCRIPTION_KEYS = ("og:description", "description", "twitter:description", "ld:description")
 IMAGE_KEYS = ("og:image", "twitter:image", "ld:image")
 
 MARKUP_XPATHS = {
@@ -32,10 +33,14 @@ LANGUAGE_TAG = re.compile(r"[A-Za-z]{2,3}(?:[-_][A-Za-z0-9]{2,8})*")
 class Metadata:
     title: str
     headline: Element | None
+    # Unlike `title`, this includes a kicker.
+    headline_text: str
     # The headline and its ancestors.
     headline_path: frozenset[Element]
     # The innermost `article` element around the headline.
     article: Element | None
+    descriptions: tuple[str, ...]
+    is_live_blog: bool
     declared_body: str
     declares_paywall: bool
     author: str | None
@@ -70,10 +75,13 @@ def read_metadata(document: Element, url: str) -> Metadata:
     return Metadata(
         title=select_title(title, headline),
         headline=headline,
+        headline_text="" if headline is None else get_text(headline),
         headline_path=frozenset(headline_path),
         article=next((element for element in headline_path if element.tag == "article"), None),
+        descriptions=tuple(iterate_values(DESCRIPTION_KEYS)),
+        is_live_blog=declares_live_blog(document),
         declared_body=fields.get("ld:articleBody", ""),
-        declares_paywall=fields.get("ld:isAccessibleForFree", "").lower().endswith("false"),
+        declares_paywall=declares_paywall(document),
         author=next(authors, None),
         published_at=next(filter(None, map(_parse_date, iterate_values(DATE_KEYS))), None),
         language=next((tag.replace("_", "-") for tag in languages), None),

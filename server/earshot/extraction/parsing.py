@@ -14,6 +14,13 @@ NON_CONTENT_TAGS = (
 )
 # Allows for a server's warning before the first tag, but not for JSON that quotes markup.
 MARKUP_START = re.compile(r"[^<{]{0,2000}<[a-z!?]", re.IGNORECASE)
+# libxml2 drops whatever follows `</html>`, and ends a script at `<script/>`. Browsers do neither.
+DOCUMENT_END_TAG = re.compile(rb"</(?:html|body|HTML|BODY)\s*>")
+SELF_CLOSED_SCRIPT = re.compile(rb"<script\b[^<>]*/>")
+SCRIPT_TAG = re.compile(rb"<(/?)script")
+# React streams a part of the page as a hidden `S:1`, which a script moves to `B:1` or `P:1`.
+STREAM_PLACEHOLDER_ID = re.compile(r"[BP](:\w+)")
+MAX_SEGMENT_COUNT = 200
 MAX_ELEMENT_COUNT = 60_000
 # Keeps the recursive conversion into blocks within Python's recursion limit.
 MAX_DEPTH = 100
@@ -27,10 +34,11 @@ def parse_document(html: str) -> Element:
     parser = etree.HTMLParser(
         encoding="utf-8", remove_comments=True, remove_pis=True, huge_tree=True, collect_ids=False
     )
-    document = etree.fromstring(html.encode(errors="replace"), parser)
+    document = etree.fromstring(_repair_markup(html.encode(errors="replace")), parser)
     element_count = 0 if document is None else int(document.xpath("count(descendant::*)"))
     if not 0 < element_count <= MAX_ELEMENT_COUNT:
         raise NoArticleError(f"html has {element_count} elements, not 1 to {MAX_ELEMENT_COUNT}")
+    _insert_streamed_segments(document)
     for element in document.xpath("/".join("*" * MAX_DEPTH)):
         _flatten_descendants(element)
     return document
@@ -42,6 +50,27 @@ def strip_non_content(root: Element) -> None:
     for element in list(root.iter("nav", "footer")):
         if not _may_hold_content(element):
             remove_element(element)
+
+
+def _repair_markup(html: bytes) -> bytes:
+    def open_script(start_tag: re.Match[bytes]) -> bytes:
+        next_tag = SCRIPT_TAG.search(html, start_tag.end())
+        return b"<script>" if next_tag and next_tag[1] else start_tag[0]
+
+    return DOCUMENT_END_TAG.sub(b"", SELF_CLOSED_SCRIPT.sub(open_script, html))
+
+
+def _insert_streamed_segments(document: Element) -> None:
+    placeholders = {
+        f"S{match[1]}": template
+        for template in document.iter("template")
+        if (match := STREAM_PLACEHOLDER_ID.fullmatch(template.get("id", "")))
+    }
+    for segment in document.xpath("body/div[@hidden][starts-with(@id, 'S:')]")[:MAX_SEGMENT_COUNT]:
+        placeholder = placeholders.get(segment.get("id"))
+        segment.attrib.clear()
+        if placeholder is not None and segment not in placeholder.iterancestors():
+            placeholder.addprevious(segment)
 
 
 def _may_hold_content(element: Element) -> bool:

@@ -1,12 +1,63 @@
 """Recognizes an article of which a paywall shows only the start."""
 
+from itertools import dropwhile, islice
+
 from earshot.extraction.blocks import Block
+from earshot.extraction.document import Element, get_text
+from earshot.extraction.markup_patterns import Role
+from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.metadata import Metadata
+from earshot.extraction.text import remove_quotations
+from earshot.extraction.text_patterns import PAYWALL_PROMPT
 from earshot.extraction.validation import measure_body
 
 # Many pages declare a paywall and still deliver the whole text.
 MAX_PREVIEW_SIZE = 1500
+# The prices and benefits that follow a prompt. More prose than this continues the article.
+MAX_OFFER_PROSE_SIZE = 400
+MAX_PROMPT_SIZE = 250
+# How far after the article's container a prompt can be.
+MAX_FOLLOWING_LINE_COUNT = 4
+UNRELATED_ROLES = (Role.HIDDEN, Role.COMMENTS, Role.RELATED)
 
 
-def is_preview(blocks: list[Block], metadata: Metadata) -> bool:
+def is_declared_preview(blocks: list[Block], metadata: Metadata) -> bool:
     return metadata.declares_paywall and measure_body(blocks) <= MAX_PREVIEW_SIZE
+
+
+def mark_paywall_prompt(root: Element, nodes: NodeIndex) -> bool:
+    """Mark as boilerplate a subscription prompt that ends the text, and return whether one does."""
+    lines = _list_closing_lines(root, nodes) + _list_following_lines(root, nodes)
+    offer = list(dropwhile(lambda line: not _is_prompt(line), lines))
+    for line in offer:
+        line.role = Role.CHROME
+    return bool(offer)
+
+
+def _list_closing_lines(root: Element, nodes: NodeIndex) -> list[Node]:
+    lines = [node for element in root.iterdescendants() if (node := nodes[element]).own_text_size]
+    remaining_size = min(MAX_OFFER_PROSE_SIZE, nodes[root].prose_size / 2)
+    closing_lines: list[Node] = []
+    while lines and remaining_size >= 0:
+        closing_lines.append(lines.pop())
+        remaining_size -= closing_lines[-1].own_prose_size
+    return closing_lines[::-1]
+
+
+def _list_following_lines(root: Element, nodes: NodeIndex) -> list[Node]:
+    lines = (
+        nodes[element]
+        for ancestor in (root, *root.iterancestors())
+        for sibling in ancestor.itersiblings()
+        for element in sibling.iter()
+        if nodes[element].own_text_size
+    )
+    return list(islice(lines, MAX_FOLLOWING_LINE_COUNT))
+
+
+def _is_prompt(line: Node) -> bool:
+    if line.text_size > MAX_PROMPT_SIZE:
+        return False
+    if not PAYWALL_PROMPT.search(remove_quotations(get_text(line.element)).lower()):
+        return False
+    return all(node.role not in UNRELATED_ROLES for node in (line, *line.iterate_ancestors()))

@@ -3,21 +3,23 @@
 from dataclasses import dataclass
 from datetime import datetime
 
+from earshot.extraction.accordions import expand_accordions
 from earshot.extraction.blocks import Block, render_blocks
+from earshot.extraction.boxes import mark_boxes
 from earshot.extraction.captions import attach_caption_paragraphs, attach_captions
-from earshot.extraction.closing_notes import remove_closing_notes
 from earshot.extraction.conversion import convert_children, convert_text
 from earshot.extraction.document import Element
 from earshot.extraction.errors import InterstitialError, NoArticleError
-from earshot.extraction.filtering import remove_boilerplate_text, remove_pull_quotes
+from earshot.extraction.filtering import remove_labels, remove_pull_quotes
 from earshot.extraction.interstitials import find_redirect_url
 from earshot.extraction.link_collection import collect_article_links
 from earshot.extraction.measurement import NodeIndex, classify_descendants, measure_document
 from earshot.extraction.media import convert_media, group_galleries, remove_duplicate_media
-from earshot.extraction.metadata import read_metadata
+from earshot.extraction.metadata import Metadata, read_metadata
+from earshot.extraction.notes import separate_notes
 from earshot.extraction.pagination import find_next_page_url
 from earshot.extraction.parsing import parse_document, strip_non_content
-from earshot.extraction.paywalls import is_preview
+from earshot.extraction.paywalls import is_declared_preview, mark_paywall_prompt
 from earshot.extraction.pruning import prune_boilerplate
 from earshot.extraction.related import (
     build_related_box,
@@ -30,6 +32,7 @@ from earshot.extraction.selection import select_content
 from earshot.extraction.teasers import mark_teasers
 from earshot.extraction.trimming import remove_byline, remove_title, trim_edges
 from earshot.extraction.validation import is_article, is_conclusive, is_rendered_by_script
+from earshot.extraction.wrappers import clear_wrapper_roles
 
 
 @dataclass(frozen=True)
@@ -58,15 +61,17 @@ def extract_article(html: str, url: str) -> ExtractedArticle:
     strip_non_content(document)
     nodes = measure_document(document)
     mark_teasers(document, nodes, metadata)
+    clear_wrapper_roles(nodes, metadata)
     score_nodes(nodes, metadata)
     root = select_content(nodes, metadata)
     classify_descendants(root, nodes)
+    is_cut_off = mark_paywall_prompt(root, nodes)
     collected_links = collect_article_links(root, nodes, metadata)
     blocks = _convert_content(root, nodes, metadata.base_url)
     if is_rendered_by_script(blocks, metadata):
         blocks = convert_text(metadata.declared_body, metadata.base_url)
     blocks, standalone_links = separate_link_blocks(blocks, url)
-    blocks = _clean_blocks(blocks, metadata.title)
+    blocks = _clean_blocks(blocks, metadata)
     if redirect_url and not is_conclusive(blocks):
         raise InterstitialError(redirect_url)
     if not is_article(blocks, nodes[root], metadata):
@@ -82,23 +87,25 @@ def extract_article(html: str, url: str) -> ExtractedArticle:
         language=metadata.language,
         lead_image_url=metadata.lead_image_url,
         next_page_url=next_page_url,
-        is_preview=is_preview(blocks, metadata),
+        is_preview=is_cut_off or is_declared_preview(blocks, metadata),
     )
 
 
 def _convert_content(root: Element, nodes: NodeIndex, base_url: str) -> list[Block]:
+    expand_accordions(root, nodes)
+    mark_boxes(root, nodes)
     media = convert_media(root, nodes, base_url)
-    attach_captions(root, nodes, media)
+    attach_captions(root, nodes, media, base_url)
     group_galleries(root, nodes, media)
     prune_boilerplate(root, nodes, media)
     return remove_duplicate_media(convert_children(root, media, base_url))
 
 
-def _clean_blocks(blocks: list[Block], title: str) -> list[Block]:
-    blocks = remove_title(blocks, title)
+def _clean_blocks(blocks: list[Block], metadata: Metadata) -> list[Block]:
+    blocks = remove_title(blocks, (metadata.title, metadata.headline_text))
     blocks = attach_caption_paragraphs(blocks)
-    blocks = remove_boilerplate_text(blocks)
+    blocks = remove_labels(blocks)
     blocks = remove_byline(blocks)
     blocks = remove_pull_quotes(blocks)
-    blocks = remove_closing_notes(blocks)
+    blocks = separate_notes(blocks)
     return trim_edges(blocks)

@@ -2,7 +2,7 @@
 
 import re
 
-from earshot.extraction.document import BLOCK_TAGS, Element, get_text, remove_element, remove_text
+from earshot.extraction.document import Element, get_text, remove_element, remove_text
 from earshot.extraction.images import links_to_page
 from earshot.extraction.markup_patterns import BOILERPLATE_ROLES, Role
 from earshot.extraction.measurement import Node, NodeIndex
@@ -23,7 +23,7 @@ def prune_boilerplate(root: Element, nodes: NodeIndex, media: MediaIndex) -> Non
     while pending:
         node = nodes[pending.pop()]
         # Syntax highlighters use class names such as `comment` and `meta`.
-        if node.tag in ("pre", "code"):
+        if node.tag in ("pre", "code") and node.role is not Role.HIDDEN:
             continue
         if node.weighted_prose_size > max_size or not _is_boilerplate(node):
             pending.extend(node.element)
@@ -53,9 +53,7 @@ def _is_part_of_text(node: Node) -> bool:
     """Match a table cell or a phrase inside a sentence, such as a date or an author's name."""
     if node.role is Role.HIDDEN or not 0 < node.text_size <= MAX_PHRASE_SIZE:
         return False
-    block = node
-    while block.tag not in BLOCK_TAGS and block.parent:
-        block = block.parent
+    block = node.get_block()
     surrounding_size = block.own_text_size - max(block.own_link_size, node.text_size)
     return surrounding_size >= MIN_SENTENCE_SIZE or block.tag in ("td", "th")
 

@@ -1,5 +1,7 @@
 """Gathers the links to other articles into the related box."""
 
+from itertools import pairwise
+
 from earshot.extraction.article_links import (
     LEADING_LABEL,
     is_article_link,
@@ -7,10 +9,13 @@ from earshot.extraction.article_links import (
     remove_link_label,
 )
 from earshot.extraction.blocks import Block, Link, render_link, wrap_blocks
+from earshot.extraction.teasers import MIN_LISTICLE_ITEM_COUNT
 from earshot.extraction.text_patterns import RELATED_PREFIX
 
 MAX_LABEL_LENGTH = 60
 MIN_LINK_DENSITY = 0.8
+# Allows for an unlinked kicker before each headline.
+MIN_LIST_LINK_DENSITY = 0.6
 MAX_LINK_COUNT = 30
 
 
@@ -19,8 +24,10 @@ def separate_link_blocks(blocks: list[Block], page_url: str) -> tuple[list[Block
     kept_blocks: list[Block] = []
     links: list[Link] = []
     follows_label = False
-    for block in blocks:
-        if article_links := _get_article_links(block, page_url, follows_label):
+    item_titles = _find_item_titles(blocks)
+    for index, block in enumerate(blocks):
+        is_title = index in item_titles
+        if not is_title and (article_links := _get_article_links(block, page_url, follows_label)):
             links += article_links
             if kept_blocks and _is_label(kept_blocks[-1]):
                 kept_blocks.pop()
@@ -43,11 +50,25 @@ def build_related_box(links: list[Link]) -> Block:
     return wrap_blocks("aside", [items], {"data-block": "related", "data-skip-tts": ""})
 
 
+def _find_item_titles(blocks: list[Block]) -> set[int]:
+    """Return the indexes of a listicle's subheadings, each of which links to its item."""
+    indexes = {
+        index
+        for index, (block, next_block) in enumerate(pairwise(blocks))
+        if block.is_heading
+        and block.links
+        and not next_block.is_heading
+        and not _is_labelled_line(block)
+    }
+    return indexes if len(indexes) >= MIN_LISTICLE_ITEM_COUNT else set()
+
+
 def _get_article_links(block: Block, page_url: str, follows_label: bool) -> list[Link]:
     if not block.links or block.tag == "table":
         return []
     links = map(remove_link_label, block.links)
-    is_link_only = block.link_density >= MIN_LINK_DENSITY and not _is_sentence(block)
+    min_density = MIN_LIST_LINK_DENSITY if block.tag == "ul" else MIN_LINK_DENSITY
+    is_link_only = block.link_density >= min_density and not _is_sentence(block)
     if _is_labelled_line(block) or (follows_label and (is_link_only or block.tag == "ul")):
         return [link for link in links if is_article_link(link, page_url)]
     return [link for link in links if is_link_only and is_internal_article_link(link, page_url)]

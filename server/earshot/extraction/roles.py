@@ -7,7 +7,7 @@ from itertools import pairwise
 from earshot.extraction.document import HEADING_TAGS, Element, get_text
 from earshot.extraction.markup_patterns import (
     BODY_NAME,
-    HIDING_CLASS_NAMES,
+    NAME_ROLES,
     NEUTRAL_NAME,
     ROLE_KEYWORDS,
     TAG_ROLES,
@@ -20,24 +20,42 @@ KEYWORD_ROLES = {entry.rstrip("*"): role for entry, role in KEYWORD_ENTRIES}
 INFIX_KEYWORD = re.compile("|".join(entry[:-1] for entry, _ in KEYWORD_ENTRIES if "*" in entry))
 
 NAME_ATTRIBUTES = {"class", "role", "itemprop", "itemtype", "data-component", "data-testid"}
-NAME_WORD = re.compile(r"[A-Z]?[a-z]+(?:\d[a-z]+)?|[A-Z]+(?![a-z])")
+NAME_WORD = re.compile(r"[A-Z]?[a-z]+|[A-Z]+(?![a-z])")
+# A generated part of a name, such as `43ad`, which spells a keyword only by chance.
+HASH = re.compile(r"(?<![^\W_])(?:[^\W_]*\d[A-Za-z][^\W_]*|[a-f\d]{3,}\d)(?![^\W_])")
+# A utility class with a condition or a value, such as `print:px-6` or `top-[--nav-height]`.
+UTILITY_NAME = re.compile(r":(?!//)|[\[(]")
 HIDING_STYLE = re.compile(r"display:\s*none|visibility:\s*hidden")
-# A utility class such as `md:block` overrides `hidden` at some screen widths.
-BREAKPOINT_DISPLAY = re.compile(r"\b(?:sm|md|lg|xl):(?:block|flex|grid|inline)")
+# A hidden element is displayed at some screen widths (`md:block`), or when it is expanded.
+DISPLAYABLE_NAME = re.compile(
+    r"\b(?:sm|md|lg|xl):(?:block|flex|grid|inline)|accordion|collaps|faq|\bregion\b|until-found",
+    re.IGNORECASE,
+)
 # Bounds the size of the cache keys.
 MAX_ATTRIBUTE_LENGTH = 300
 
 
 def classify_element(element: Element) -> Role | None:
+    return _classify_markup(element.tag, _read_names(element))
+
+
+def list_role_names(element: Element, role: Role | None) -> list[str]:
+    """Return the class names, the id and the other names of `element` that imply `role`."""
+    return [name for name in _read_names(element).split() if _classify_name(name) is role]
+
+
+def _read_names(element: Element) -> str:
     names = ""
     for attribute, value in element.items():
         if attribute in NAME_ATTRIBUTES or (
             attribute == "id" and not _is_generated_id(element, value)
         ):
             names += " " + value
-        elif attribute == "hidden" or (attribute == "style" and HIDING_STYLE.search(value)):
+        elif attribute == "hidden":
+            names = f" hidden {value}{names}"
+        elif attribute == "style" and HIDING_STYLE.search(value):
             names = " hidden" + names
-    return _classify_markup(element.tag, names[:MAX_ATTRIBUTE_LENGTH])
+    return names[:MAX_ATTRIBUTE_LENGTH]
 
 
 def _is_generated_id(element: Element, element_id: str) -> bool:
@@ -55,16 +73,16 @@ def _classify_markup(tag: str, names: str) -> Role | None:
     if tag in ("html", "body", "main"):
         return None
     roles = {TAG_ROLES.get(tag), *map(_classify_name, names.split())}
-    if Role.HIDDEN in roles and BREAKPOINT_DISPLAY.search(names):
+    if Role.HIDDEN in roles and DISPLAYABLE_NAME.search(names):
         roles.remove(Role.HIDDEN)
     return min(filter(None, roles), default=None)
 
 
 @lru_cache(maxsize=16384)
 def _classify_name(name: str) -> Role | None:
-    if name in HIDING_CLASS_NAMES:
-        return Role.HIDDEN
-    phrase = " ".join(NAME_WORD.findall(name)).lower()
+    if name in NAME_ROLES or UTILITY_NAME.search(name):
+        return NAME_ROLES.get(name)
+    phrase = " ".join(NAME_WORD.findall(HASH.sub("", name))).lower()
     words = phrase.split()
     roles = [_classify_word(word) for word in words]
     roles += [KEYWORD_ROLES.get(first + second) for first, second in pairwise(words)]

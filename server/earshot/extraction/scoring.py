@@ -1,8 +1,5 @@
 """Scores each element by how likely it is to be the article's container."""
 
-from collections.abc import Iterator
-from itertools import takewhile
-
 from earshot.extraction.document import BLOCK_TAGS, HEADING_TAGS, Element
 from earshot.extraction.markup_patterns import BOILERPLATE_ROLES, Role
 from earshot.extraction.measurement import Node, NodeIndex
@@ -13,8 +10,6 @@ ROLE_WEIGHTS: dict[Role | None, float] = {
     **dict.fromkeys((*BOILERPLATE_ROLES, Role.CAPTION), BOILERPLATE_WEIGHT),
     Role.COMMENTS: 0.04,
 }
-WRAPPER_SHARE = 0.75
-NON_WRAPPER_ROLES = (Role.COMMENTS, Role.RELATED)
 # A node with this share of its region's text is the same region, so the two roles count once.
 SAME_REGION_SHARE = 0.7
 BEFORE_HEADLINE_WEIGHT = 0.3
@@ -35,22 +30,9 @@ def score_nodes(nodes: NodeIndex, metadata: Metadata) -> None:
         for node in nodes.values()
         if node.prose_size or (node.text_size and node.tag in BLOCK_TAGS)
     ]
-    for node in _find_wrappers(nodes, metadata):
-        if node.role in ROLE_WEIGHTS:
-            node.role = None
     _weigh_by_role(text_nodes)
     _score_by_position(text_nodes, metadata.headline)
     _propagate_scores(text_nodes)
-
-
-def _find_wrappers(nodes: NodeIndex, metadata: Metadata) -> Iterator[Node]:
-    """Yield the nodes that wrap the article, even with a class such as `content-sidebar`."""
-    yield from (nodes[element] for element in metadata.headline_path)
-    if metadata.article is not None:
-        min_size = nodes[metadata.article].prose_size * WRAPPER_SHARE
-        containers = (nodes[element] for element in metadata.article.iter("div", "section"))
-        dominant_nodes = (node for node in containers if node.prose_size > min_size)
-        yield from takewhile(lambda node: node.role not in NON_WRAPPER_ROLES, dominant_nodes)
 
 
 def _weigh_by_role(nodes: list[Node]) -> None:

@@ -29,8 +29,9 @@ def select_content(nodes: NodeIndex, metadata: Metadata) -> Element:
         node for node in reversed(nodes.values()) if node.score and node.tag not in TEXT_TAGS
     )
     best_node = max(candidates, key=get_final_score, default=next(iter(nodes.values())))
-    root = _expand_to_split_body(best_node, metadata).element
-    move_opening_elements(root, nodes, metadata.headline)
+    body = _expand_to_split_body(best_node, metadata)
+    root = (_expand_to_live_blog(body, metadata) if metadata.is_live_blog else body).element
+    move_opening_elements(root, nodes, metadata)
     return root
 
 
@@ -54,6 +55,14 @@ def _expand_to_split_body(body: Node, metadata: Metadata) -> Node:
             body = ancestor
         branch = ancestor
     return body
+
+
+def _expand_to_live_blog(body: Node, metadata: Metadata) -> Node:
+    """Return the container of both the summary, which follows the headline, and the entries."""
+    path = (body, *body.iterate_ancestors())
+    containers = [node for node in path if node.element in metadata.headline_path]
+    landmarks = (node for node in containers if node.tag in ("article", "main"))
+    return next(chain(landmarks, containers), body)
 
 
 def _has_continuation(branch: Node, body: Node) -> bool:

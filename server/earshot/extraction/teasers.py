@@ -2,7 +2,6 @@
 
 from collections import Counter
 from collections.abc import Iterator
-from itertools import islice
 
 from earshot.extraction.article_links import is_internal_article_link
 from earshot.extraction.document import HEADING_TAGS, Element, get_text, iterate_links
@@ -11,39 +10,55 @@ from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.metadata import Metadata
 
 MAX_CARD_SIZE = 600
-# This many cards directly in the article body are the article, such as a list of best recipes.
+# This many cards in the article body are the article, such as a list of best recipes.
 MIN_LISTICLE_ITEM_COUNT = 4
+MIN_LISTICLE_SHARE = 0.4
 MIN_LINK_DENSITY = 0.9
 
 
 def mark_teasers(document: Element, nodes: NodeIndex, metadata: Metadata) -> None:
     cards = set(_find_cards(document, nodes, metadata))
     card_counts = Counter(card.parent for card in cards)
+    listicles = {
+        parent
+        for parent, card_count in card_counts.items()
+        if parent and card_count >= MIN_LISTICLE_ITEM_COUNT and _is_main_content(parent, metadata)
+    }
     for card in cards:
-        has_many_siblings = card_counts[card.parent] >= MIN_LISTICLE_ITEM_COUNT
-        is_listicle_item = has_many_siblings and _is_in_body(card, nodes)
-        if not is_listicle_item and card.role is not Role.RELATED:
+        if card.parent not in listicles and card.role is not Role.RELATED:
             card.role = Role.TEASER
-    _mark_article_lists(document, nodes, metadata.headline_path)
-    _mark_preloaded_articles(nodes, metadata)
+    # A live blog's entries are `article` elements too.
+    if not metadata.is_live_blog:
+        _mark_article_lists(document, nodes, metadata.headline_path)
+        _mark_preloaded_articles(nodes, metadata)
 
 
 def _find_cards(document: Element, nodes: NodeIndex, metadata: Metadata) -> Iterator[Node]:
-    """Yield each small container of an excerpt and a heading that links to another article."""
+    """Yield each small container of an excerpt and a title that links to another article."""
+    for article in () if metadata.is_live_blog else document.iter("article"):
+        card = nodes[article]
+        is_small = card.text_size <= MAX_CARD_SIZE and article not in metadata.headline_path
+        if is_small and card.prose_size and _links_to_article(card, metadata):
+            yield card
     for heading in document.iter(*HEADING_TAGS):
         title = nodes[next(heading.iterancestors("a"), heading)]
         if title.link_size <= title.text_size * MIN_LINK_DENSITY or heading is metadata.headline:
             continue
         card = _find_card(title, metadata.headline_path)
-        links = iterate_links(title.element, metadata.base_url)
-        if card.prose_size and any(is_internal_article_link(link, metadata.url) for link in links):
+        if card.prose_size and _links_to_article(title, metadata):
             yield card
 
 
-def _is_in_body(card: Node, nodes: NodeIndex) -> bool:
-    return any(
-        nodes[ancestor].role is Role.BODY for ancestor in islice(card.element.iterancestors(), 2)
-    )
+def _links_to_article(node: Node, metadata: Metadata) -> bool:
+    links = iterate_links(node.element, metadata.base_url)
+    return any(is_internal_article_link(link, metadata.url) for link in links)
+
+
+def _is_main_content(card_list: Node, metadata: Metadata) -> bool:
+    path = (card_list, *card_list.iterate_ancestors())
+    bodies = (node for node in path if node.role is Role.BODY or node.element is metadata.article)
+    body = next(bodies, None)
+    return body is not None and card_list.prose_size >= body.prose_size * MIN_LISTICLE_SHARE
 
 
 def _mark_article_lists(

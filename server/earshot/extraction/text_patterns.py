@@ -44,6 +44,7 @@ METADATA_LINE = compile_phrases("metadata_lines", r"\W*")
 CREDIT_LINE = compile_phrases("credit_lines", r"\W*?")
 # An appeal to the visitor, anywhere in a short paragraph.
 SOLICITATION = compile_phrases("solicitations", WORD_START)
+PAYWALL_PROMPT = compile_phrases("paywall_prompts", WORD_START)
 CONSENT_NOTICE = compile_phrases("consent_notices", WORD_START)
 # The title of an error page or an interstitial.
 ERROR_TITLE = compile_phrases("error_titles", r"\W*")

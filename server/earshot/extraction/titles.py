@@ -6,7 +6,12 @@ from itertools import islice
 
 from earshot.extraction.document import Element, get_text
 from earshot.extraction.parsing import NON_CONTENT_TAGS
-from earshot.extraction.text import collapse_whitespace, normalize_text
+from earshot.extraction.text import (
+    collapse_whitespace,
+    measure_text,
+    measure_word_overlap,
+    normalize_text,
+)
 
 TITLE_SEPARATOR = re.compile(r"( [-|–—·•»›/:]+ |｜)")
 SOFT_HYPHEN = "\u00ad"
@@ -14,20 +19,26 @@ MAX_HEADING_COUNT = 60
 MAX_TITLE_LENGTH = 500
 MIN_SITE_NAME_OVERLAP = 0.65
 MIN_TITLE_OVERLAP = 0.4
+# A shorter title, such as "News", may be the same on every page of a site.
+MIN_SPECIFIC_TITLE_SIZE = 20
 
 
 def find_headline(
     document: Element, titles: list[str], site_names: Iterable[str]
 ) -> Element | None:
-    """Return the heading that best matches one of `titles`, or else the page's only `h1`."""
+    """Return the heading that best matches one of `titles`, or else the only related `h1`."""
     main_headings = _find_candidates(document.iter("h1"), site_names)
     headline = _match_title(main_headings, titles)
     if headline is None:
         headline = _match_title(_find_candidates(document.iter("h2", "h3"), site_names), titles)
     if headline is not None:
         return headline
-    unlinked_headings = [heading for heading in main_headings if heading.find(".//a") is None]
-    return unlinked_headings[0] if len(unlinked_headings) == 1 else None
+    rewordings = [
+        heading
+        for heading in main_headings
+        if heading.find(".//a") is None and _may_reword_title(heading, titles, site_names)
+    ]
+    return rewordings[0] if len(rewordings) == 1 else None
 
 
 def select_title(declared_title: str, headline: Element | None) -> str:
@@ -75,6 +86,18 @@ def _match_title(keys: dict[Element, str], titles: list[str]) -> Element | None:
     }
     matches = (heading for heading, overlap in overlaps.items() if overlap >= MIN_TITLE_OVERLAP)
     return max(matches, key=overlaps.__getitem__, default=None)
+
+
+def _may_reword_title(heading: Element, titles: list[str], site_names: Iterable[str]) -> bool:
+    """Reject a `heading`, such as "0 Comments", that has no word of a specific title."""
+    own_titles = (remove_site_name(title, site_names) for title in titles)
+    specific_titles = [
+        title
+        for title in own_titles
+        if measure_text(title) >= MIN_SPECIFIC_TITLE_SIZE and not _is_site_name(title, site_names)
+    ]
+    text = get_text(heading)
+    return not specific_titles or any(measure_word_overlap(text, title) for title in titles)
 
 
 def _is_site_name(text: str, site_names: Iterable[str]) -> bool:

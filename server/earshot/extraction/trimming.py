@@ -24,12 +24,10 @@ BYLINE = re.compile(
 )
 
 
-def remove_title(blocks: list[Block], title: str) -> list[Block]:
-    """Remove the block that repeats `title`, and the labels above it."""
-    title_key = normalize_text(title)
+def remove_title(blocks: list[Block], titles: tuple[str, ...]) -> list[Block]:
+    """Remove the block that repeats one of `titles`, and the labels above it."""
     for index, block in enumerate(blocks[:TITLE_SEARCH_BLOCK_COUNT]):
-        text_key = normalize_text(block.text[: 2 * len(title)])
-        if measure_overlap(text_key, title_key) >= MIN_TITLE_OVERLAP:
+        if any(_repeats_title(block, title) for title in titles):
             content = [other for other in blocks[:index] if other.is_media or _is_prose(other)]
             return content + blocks[index + 1 :]
     return blocks
@@ -44,21 +42,24 @@ def remove_byline(blocks: list[Block]) -> list[Block]:
 def trim_edges(blocks: list[Block]) -> list[Block]:
     """Remove the text fragments before the first block of prose and after the last."""
     prose_indexes = [index for index, block in enumerate(blocks) if _is_prose(block)]
-    while len(prose_indexes) > 2 and _is_site_note(blocks[prose_indexes[-1]]):
-        prose_indexes.pop()
     if not prose_indexes:
         return blocks
     start, end = prose_indexes[0], prose_indexes[-1] + 1
     head, body, tail = blocks[:start], blocks[start:end], blocks[end:]
     if head and _is_marginal(head, blocks):
-        head = [block for block in head if block.is_media or _is_introduction(block, head)]
+        head = [block for block in head if _is_unspoken(block) or _is_introduction(block, head)]
     if tail and _is_marginal(tail, blocks):
         tail = [
             block
             for block, next_block in zip_longest(tail, tail[1:])
-            if block.is_media or _introduces_media(block, next_block)
+            if _is_unspoken(block) or _introduces_media(block, next_block)
         ]
     return head + body + tail
+
+
+def _repeats_title(block: Block, title: str) -> bool:
+    text_key = normalize_text(block.text[: 2 * len(title)])
+    return measure_overlap(text_key, normalize_text(title)) >= MIN_TITLE_OVERLAP
 
 
 def _is_prose(block: Block) -> bool:
@@ -73,9 +74,8 @@ def _is_prose(block: Block) -> bool:
     return has_sentence_end(block.text) or (not block.links and (is_phrase or block.tag != "p"))
 
 
-def _is_site_note(block: Block) -> bool:
-    """Match a linked paragraph in italics, the convention for a closing promotion or biography."""
-    return block.is_italic and bool(block.links)
+def _is_unspoken(block: Block) -> bool:
+    return block.is_media or block.is_note
 
 
 def _is_introduction(block: Block, head: list[Block]) -> bool:

@@ -42,3 +42,8 @@ def select_all(article, xpath):
 def get_block_texts(article):
     blocks = select_all(article, "*[not(self::figure or self::aside or self::section)]")
     return [" ".join(block.text_content().split()) for block in blocks]
+
+
+def get_note_texts(article):
+    notes = select_all(article, "aside[@data-skip-tts and not(@data-block)]")
+    return [" ".join(note.text_content().split()) for note in notes]

@@ -120,3 +120,38 @@ def test_removes_a_footnote_marker():
     article = extract_between_paragraphs('<p>It is oak.<sup><a href="#note-1">[1]</a></sup></p>')
 
     assert get_block_texts(article)[1] == "It is oak."
+
+
+@pytest.mark.parametrize(
+    "attribute",
+    [
+        'class="article-widget"',
+        'class="print:px-6"',
+        'class="top-[--nav-height]"',
+        'id="s-1e01-43ad"',
+        'hidden="until-found"',
+        'class="accordion-panel" style="display: none"',
+        'role="region" hidden',
+    ],
+)
+def test_keeps_a_section_whose_markup_resembles_boilerplate(attribute):
+    article = extract_between_paragraphs(f"<div {attribute}><p>{FILLER}</p></div>")
+
+    assert get_block_texts(article) == [OPENING, FILLER.strip(), CLOSING]
+
+
+@pytest.mark.parametrize(
+    "title",
+    [
+        '<h3><button aria-expanded="false" aria-controls="a1">Is it loud?</button></h3>',
+        '<button aria-expanded="false" aria-controls="a1">Is it loud?</button>',
+    ],
+)
+def test_keeps_a_collapsed_section_and_its_title(title):
+    article = extract_between_paragraphs(f'{title}<div id="a1" hidden><p>{FILLER}</p></div>')
+
+    assert get_block_texts(article) == [OPENING, "Is it loud?", FILLER.strip(), CLOSING]
+
+
+def test_keeps_a_subheading_that_names_a_social_network():
+    assert "Facebook" in get_block_texts(extract_between_paragraphs("<h2>Facebook</h2>"))

@@ -97,3 +97,19 @@ def test_keeps_a_native_player_without_its_fallback_text(tag):
     article = extract_between_paragraphs(f'<{tag}><source src="/wheel.mp4">Unsupported</{tag}>')
 
     assert f'<{tag} src="{SITE_URL}/wheel.mp4"></{tag}>' in article.html
+
+
+@pytest.mark.parametrize(
+    ("path", "attribute"),
+    [
+        ("/podcast/7", ""),
+        ("/audio/7", ""),
+        ("/frame/7", "allowfullscreen"),
+        ("/frame/7", 'allow="autoplay"'),
+        ("/frame/7", 'title="Podcast: the mill"'),
+    ],
+)
+def test_keeps_the_player_of_the_publisher(path, attribute):
+    article = extract_between_paragraphs(f'<iframe src="{path}" {attribute}></iframe>')
+
+    assert select_all(article, EMBED_URL_XPATH) == [SITE_URL + path]

@@ -101,3 +101,17 @@ def test_keeps_images_that_differ_only_in_their_query():
     article = extract_between_paragraphs('<img src="/photo.jpg?id=1"><img src="/photo.jpg?id=2">')
 
     assert len(select_all(article, ".//img")) == 2
+
+
+@pytest.mark.parametrize(
+    "template",
+    [
+        "<figure>{}<figcaption>{}</figcaption></figure>",
+        "<div>{}<div>{}</div></div>",
+        "{}<p><i>{}</i>",
+    ],
+)
+def test_keeps_a_link_in_a_caption(template):
+    article = extract_between_paragraphs(template.format(IMAGE, 'The <a href="/pond">pond</a>'))
+
+    assert select_all(article, "figure/figcaption/a/@href") == [f"{SITE_URL}/pond"]

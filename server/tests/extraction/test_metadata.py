@@ -88,3 +88,11 @@ def test_removes_the_byline_prefix_from_the_author():
         extract_page(BODY, head='<meta name="author" content="By Edda Quill">').author
         == "Edda Quill"
     )
+
+
+def test_ignores_a_sole_heading_that_is_unrelated_to_the_title():
+    assert extract_page(f"{BODY}<h1>0 Comments</h1>").title == TITLE
+
+
+def test_prefers_a_sole_heading_that_rewords_the_title():
+    assert extract_page(f"<h1>Flour from the mill</h1>{BODY}").title == "Flour from the mill"

@@ -4,10 +4,15 @@ from tests.extraction.pages import (
     BODY,
     FILLER,
     SITE_URL,
+    TITLE,
     extract_content,
+    extract_page,
     get_block_texts,
+    get_note_texts,
     select_all,
 )
+
+SUBTITLE = "Volunteers bring a piece of the creek's past back to life"
 
 
 def test_includes_a_lead_outside_the_body():
@@ -39,3 +44,27 @@ def test_includes_a_wide_opening_photo_without_a_figure_element():
 )
 def test_excludes_another_image_above_the_body(markup):
     assert select_all(extract_content(f"<div>{markup}</div><div>{BODY}</div>"), ".//img") == []
+
+
+@pytest.mark.parametrize("tag", ["p", "h2"])
+def test_speaks_a_short_text_that_is_marked_as_the_standfirst(tag):
+    article = extract_content(f'<{tag} class="standfirst">{SUBTITLE}</{tag}><div>{BODY * 5}</div>')
+
+    assert select_all(article, "p[1]/text()") == [SUBTITLE]
+
+
+def test_speaks_a_long_heading_that_the_description_repeats():
+    lead = f"{SUBTITLE}, {SUBTITLE}, {SUBTITLE}"
+
+    article = extract_page(
+        f"<h1>{TITLE}</h1><h2>{lead}</h2><div>{BODY * 5}</div>",
+        head=f'<meta name="description" content="{SUBTITLE}…">',
+    )
+
+    assert get_block_texts(article)[0] == lead
+
+
+def test_short_subtitle_becomes_a_note():
+    article = extract_content(f'<h2 class="subtitle">{SUBTITLE}</h2><div>{BODY * 5}</div>')
+
+    assert get_note_texts(article) == [SUBTITLE]

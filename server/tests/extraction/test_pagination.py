@@ -76,3 +76,10 @@ def test_joined_pages_end_with_one_related_box():
 
     assert [element.tag for element in select_all(article, "*")] == ["p", "p", "p", "aside"]
     assert article.related_count == len(select_all(article, "aside//a")) == 2
+
+
+def test_joined_pages_keep_a_subheading_that_each_page_has():
+    first_page = extract_content(f"<p>{OPENING}</p><h2>Verdict</h2><p>{CLOSING}</p>")
+    second_page = extract_content(f"<p>{CONTINUATION}</p><h2>Verdict</h2><p>It works.</p>")
+
+    assert get_block_texts(join_pages([first_page, second_page])).count("Verdict") == 2

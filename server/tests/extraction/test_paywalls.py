@@ -2,7 +2,14 @@ import json
 
 import pytest
 
-from tests.extraction.pages import BODY, TITLE, extract_page
+from tests.extraction.pages import (
+    BODY,
+    CLOSING,
+    TITLE,
+    extract_content,
+    extract_page,
+    get_block_texts,
+)
 
 
 def extract_declared(content, is_free):
@@ -22,3 +29,31 @@ def test_long_text_behind_a_declared_paywall_is_complete():
 
 def test_short_free_text_is_complete():
     assert not extract_declared(BODY, is_free=True).is_preview
+
+
+@pytest.mark.parametrize(
+    "prompt",
+    [
+        "<p>Subscribe to continue reading.</p>",
+        '<div class="subscribe"><h2>This post is for paid subscribers</h2><p>£5 a month.</p></div>',
+        "<div>Il vous reste 80% de cet article à lire.</div>",
+    ],
+)
+@pytest.mark.parametrize("template", ["<div>{}{}</div>", "<div>{}</div>{}"])
+def test_text_that_ends_at_a_subscription_prompt_is_a_preview(template, prompt):
+    article = extract_content(template.format(BODY * 6, prompt))
+
+    assert (article.is_preview, get_block_texts(article)[-1]) == (True, CLOSING)
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(f"<p>This article is for subscribers.</p>{BODY * 3}", id="text continues"),
+        pytest.param(f"{BODY}<div hidden>Subscribe to continue reading.</div>", id="hidden"),
+        pytest.param(f"{BODY}<p>Subscribe to our newsletter.</p>", id="newsletter"),
+        pytest.param(f"{BODY}<p>“Subscribe to continue reading,” it said.</p>", id="quotation"),
+    ],
+)
+def test_text_that_no_prompt_cuts_off_is_complete(content):
+    assert not extract_content(content).is_preview

@@ -14,6 +14,8 @@ from tests.extraction.pages import (
     get_block_texts,
 )
 
+CARD = f'<div><h2><a href="/news/ferry-returns">The ferry is back</a></h2><p>{FILLER * 2}</p></div>'
+
 
 @pytest.mark.parametrize("attribute", ['id="comments"', 'class="sidebar"', 'class="cookie-wall"'])
 def test_prefers_the_article_to_longer_boilerplate(attribute):
@@ -104,3 +106,43 @@ def test_uses_the_declared_body_of_a_page_rendered_by_script():
 def test_rejects_a_page_without_an_article(body):
     with pytest.raises(NoArticleError):
         extract_page(body)
+
+
+@pytest.mark.parametrize("container", ["article", "main", "div"])
+@pytest.mark.parametrize("class_name", ["sidebar-grid", "newsletter-content", "panel widget"])
+def test_keeps_body_sections_that_share_a_boilerplate_word(container, class_name):
+    sections = f'<div class="{class_name}">{BODY}</div>' * 4
+
+    article = extract_page(f"<{container}><h1>{TITLE}</h1>{BODY}{sections}</{container}>")
+
+    assert get_block_texts(article) == [OPENING, CLOSING] * 5
+
+
+@pytest.mark.parametrize("class_name", ["entry-content", ""])
+def test_keeps_a_nested_listicle_with_its_linked_titles(class_name):
+    article = extract_content(
+        f'<div class="{class_name}">{BODY}<div><div><div>{CARD * 5}</div></div></div></div>'
+    )
+
+    assert get_block_texts(article)[2:] == ["The ferry is back", (FILLER * 2).strip()] * 5
+
+
+def test_removes_the_teasers_at_the_end_of_a_long_body():
+    article = extract_content(f'<div class="entry-content">{BODY * 9}<div>{CARD * 4}</div></div>')
+
+    assert get_block_texts(article) == [OPENING, CLOSING] * 9
+
+
+@pytest.mark.parametrize("entry_count", [2, 20])
+@pytest.mark.parametrize("summary_tag", ["article", "div"])
+def test_keeps_the_summary_and_the_entries_of_a_live_blog(summary_tag, entry_count):
+    summary = f"<h1>{TITLE}</h1><ul><li>The wheel turns.</li><li>The road is shut.</li></ul>"
+    entries = f"<article>{BODY}</article>" * entry_count
+
+    article = extract_page(
+        f"<main><{summary_tag}>{summary}</{summary_tag}><div>{entries}</div></main>",
+        head='<script type="application/ld+json">{"@type": "LiveBlogPosting"}</script>',
+    )
+
+    expected = ["The wheel turns. The road is shut.", *[OPENING, CLOSING] * entry_count]
+    assert get_block_texts(article) == expected

@@ -79,3 +79,13 @@ def test_keeps_the_prose_of_a_product_review():
     )
 
     assert FILLER in html
+
+
+@pytest.mark.parametrize(
+    ("first", "second", "expected"),
+    [("Heritage", "The wheel", "Heritage The wheel"), ("T", "he wheel", "The wheel")],
+)
+def test_separates_adjacent_labels_but_not_a_drop_cap(first, second, expected):
+    markup = f"<h2><span>{first}</span><span>{second}</span></h2>"
+
+    assert convert_markup(markup) == f"<h2>{expected}</h2>"

@@ -1,0 +1,85 @@
+"""Separates appeals, credits and biographies that have no class from the author's prose.
+
+A phrase alone decides nothing, because an author can write any phrase. With one further signal a
+block becomes a note, which is shown but not spoken, and with more it is removed.
+"""
+
+import re
+from itertools import accumulate
+
+from earshot.extraction.blocks import Block, build_note
+from earshot.extraction.text import has_sentence_end, remove_quotations
+from earshot.extraction.text_patterns import (
+    BIOGRAPHY_HEADING,
+    BIOGRAPHY_PREDICATE,
+    CONSENT_NOTICE,
+    CREDIT_LINE,
+    DONATION_APPEAL,
+    METADATA_LINE,
+    SOLICITATION,
+)
+
+MAX_LINE_LENGTH = 300
+MAX_NOTE_LENGTH = 800
+# A block is at an edge of the article if at most this much text lies beyond it.
+MAX_EDGE_SHARE = 0.15
+MAX_EDGE_LENGTH = 800
+MIN_LINK_DENSITY = 0.25
+
+# Two to four capitalized words, of which the first does not start an ordinary sentence.
+PERSON_NAME = re.compile(r"(?!(?:The|But|And|Now|Auch|Der|Die) )(?:[A-ZÀ-Þ][\w.'’-]* ){2,4}")
+
+
+def separate_notes(blocks: list[Block]) -> list[Block]:
+    offsets = list(accumulate((len(block.text) for block in blocks), initial=0))
+    edge_length = min(offsets[-1] * MAX_EDGE_SHARE, MAX_EDGE_LENGTH)
+    kept_blocks: list[Block] = []
+    for index, block in enumerate(blocks):
+        remaining_length = offsets[-1] - offsets[index + 1]
+        is_last_section = remaining_length <= min(MAX_NOTE_LENGTH, offsets[index])
+        if is_last_section and BIOGRAPHY_HEADING.match(block.text.lower()):
+            return [*kept_blocks, build_note([other for other in blocks[index:] if other.text])]
+        is_closing = remaining_length <= edge_length
+        signal_count = _count_signals(block, is_closing or offsets[index] <= edge_length)
+        if signal_count == 1 or (not signal_count and is_closing and _is_closing_note(block)):
+            kept_blocks.append(build_note([block]))
+        elif not signal_count:
+            kept_blocks.append(block)
+    return kept_blocks
+
+
+def _count_signals(block: Block, is_at_edge: bool) -> int:
+    """Return the number of signals that confirm a phrase in `block`, or 0 if it has no phrase."""
+    if not (block.tag == "p" or block.is_heading) or len(block.text) > MAX_NOTE_LENGTH:
+        return 0
+    text = remove_quotations(block.text).lower()
+    appeal = _find_appeal(text)
+    if not appeal and not _is_credit(text):
+        return 0
+    is_linked = block.link_density >= MIN_LINK_DENSITY
+    is_fragment = not block.is_heading and not has_sentence_end(block.text)
+    opens_block = appeal is not None and appeal.start() == 0
+    return sum((is_at_edge, is_linked, block.is_emphasized, is_fragment, opens_block))
+
+
+def _find_appeal(text: str) -> re.Match[str] | None:
+    solicitation = SOLICITATION.search(text) if len(text) <= MAX_LINE_LENGTH else None
+    return solicitation or (CONSENT_NOTICE.search(text) if "cookie" in text else None)
+
+
+def _is_credit(text: str) -> bool:
+    is_metadata = METADATA_LINE.match(text) and not has_sentence_end(text)
+    return len(text) <= MAX_LINE_LENGTH and bool(is_metadata or CREDIT_LINE.match(text))
+
+
+def _is_closing_note(block: Block) -> bool:
+    """Match a biography, a donation appeal, or the linked italics that are customary for both."""
+    if block.tag != "p" or len(block.text) > MAX_NOTE_LENGTH:
+        return False
+    is_appeal = DONATION_APPEAL.search(remove_quotations(block.text).lower()) is not None
+    return is_appeal or _is_biography(block.text) or (block.is_italic and bool(block.links))
+
+
+def _is_biography(text: str) -> bool:
+    name = PERSON_NAME.match(text)
+    return name is not None and BIOGRAPHY_PREDICATE.match(text[name.end() :].lower()) is not None

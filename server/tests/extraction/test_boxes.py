@@ -1,0 +1,49 @@
+import pytest
+
+from tests.extraction.pages import (
+    BODY,
+    CLOSING,
+    FILLER,
+    OPENING,
+    extract_content,
+    get_block_texts,
+    get_note_texts,
+)
+
+
+def extract_box(markup):
+    return extract_content(BODY * 2 + markup + BODY * 2)
+
+
+@pytest.mark.parametrize(
+    "markup",
+    [
+        pytest.param(f"<div><p>{FILLER}</p><form><input></form></div>", id="sign-up"),
+        pytest.param(f'<div><a href="/author/quill">Edda</a><p>{FILLER}</p></div>', id="author"),
+        pytest.param("<ul>" + '<li><a href="#wheel">The wheel</a>' * 3 + "</ul>", id="contents"),
+        pytest.param(
+            f'<article><a href="/news/ferry-returns">The ferry is back</a><p>{FILLER}</article>',
+            id="teaser",
+        ),
+    ],
+)
+def test_removes_a_box_without_a_class(markup):
+    assert get_block_texts(extract_box(markup)) == [OPENING, CLOSING] * 4
+
+
+def test_keeps_a_sentence_that_links_to_an_author():
+    article = extract_box(f'<div><p>{FILLER}<a href="/author/quill">Edda</a> agrees.</p></div>')
+
+    assert f"{FILLER}Edda agrees." in get_block_texts(article)
+
+
+def test_fact_box_becomes_a_note():
+    article = extract_box(f"<aside><h3>Facts</h3><p>{FILLER * 4}</p></aside>")
+
+    assert get_note_texts(article) == [f"Facts {FILLER * 4}".strip()]
+
+
+def test_box_after_the_declared_body_becomes_a_note():
+    article = extract_content(f'<div class="article-body">{BODY * 3}</div><div>{FILLER * 5}</div>')
+
+    assert get_note_texts(article) == [(FILLER * 5).strip()]
