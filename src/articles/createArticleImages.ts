@@ -4,6 +4,7 @@ import { uniqBy } from 'es-toolkit/array';
 import pLimit from 'p-limit';
 import { getCachedImageUrl } from '../api/articleApi';
 import type { CoreServices } from '../core/createCoreServices';
+import { downloadMediaFile } from '../core/downloadMediaFile';
 import type { FileLocation } from '../core/fileStore';
 import { getArticle, listExistingArticleIds } from '../database/repositories/articleRepository';
 import { type ArticleImage, listImages } from './blocks';
@@ -50,7 +51,7 @@ export function createArticleImages({
 
   function downloadImage(location: FileLocation, url: string): Promise<string> {
     const controller = new AbortController();
-    return fileStore.downloadFile(location, url, {
+    return downloadMediaFile(fileStore, location, url, {
       signal: controller.signal,
       onProgress({ bytesWritten }) {
         if (bytesWritten > MAX_IMAGE_BYTES) controller.abort();

@@ -5,9 +5,14 @@ import { articleContents, articles, articleTags } from './schema';
 /** A feed that carries more words than this is taken to carry whole articles. */
 export const MAX_EXCERPT_WORD_COUNT = 300;
 
+const isSavedOrTagged = sql`(${articles.saved}
+  or ${articles.id} in (select ${articleTags.articleId} from ${articleTags}))`;
+
+/** A filter rule does not hide an article that the user has saved or tagged, except from Unread. */
+export const isVisibleArticle = sql`(not ${articles.hidden} or ${isSavedOrTagged})`;
+
 /** Matches the saved, tagged and queued articles, which no automatic deletion removes. */
-export const isProtectedArticle = sql`(${articles.saved}
-  or ${articles.id} in (select ${articleTags.articleId} from ${articleTags})
+export const isProtectedArticle = sql`(${isSavedOrTagged}
   or ${isInQueue('article', articles.id)})`;
 
 /** The title that the Reader shows, for a query that joins `articles` to another table. */

@@ -2,6 +2,7 @@ import { eq, getTableName, sql } from 'drizzle-orm';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { UNSPACED_CHARACTER_PATTERN } from '../utils/countWords';
 import type { Database } from './createDatabase';
+import { listSpellings } from './listSpellings';
 
 /** An FTS5 table, created by a hand-written migration. `rowid` is the article's id. */
 export const articleSearch = sqliteTable('article_search', {
@@ -63,15 +64,20 @@ export async function updateSearchEntry(
     .where(isEntry);
 }
 
+/** A longer query is pasted text, which is already spelled as its author wrote it. */
+const MAX_RESPELLED_TERM_COUNT = 12;
+
 /**
  * Converts typed text to an FTS5 expression in which every term is a quoted phrase, so that no
  * input is an operator. The last term also matches as a prefix unless it is one character long.
  */
 export function buildMatchExpression(query: string): string {
   const terms = query.split(/[\s"\0]+/).filter((term) => /[\p{L}\p{N}]/u.test(term));
-  const phrases = terms.map((term, index) => {
-    const isPrefix = index === terms.length - 1 && term.length > 1;
-    return `"${insertTokenSeparators(term)}"${isPrefix ? '*' : ''}`;
+  const groups = terms.map((term, index) => {
+    const suffix = index === terms.length - 1 && term.length > 1 ? '*' : '';
+    const spellings = index < MAX_RESPELLED_TERM_COUNT ? listSpellings(term) : [term];
+    const phrases = spellings.map((spelling) => `"${insertTokenSeparators(spelling)}"${suffix}`);
+    return `(${phrases.join(' OR ')})`;
   });
-  return phrases.join(' ');
+  return groups.join(' AND ');
 }

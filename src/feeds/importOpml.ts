@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import type { CoreServices } from '../core/createCoreServices';
 import type { Database } from '../database/createDatabase';
 import { listSubscribedFeeds } from '../database/repositories/feedRepository';
@@ -42,11 +43,16 @@ const INVALID_URL_MESSAGE = 'It has no http or https address.';
 
 export async function importOpml(
   dependencies: Dependencies,
-  { feeds, invalidTitles }: ParsedOpml,
+  { feeds, folderNames, invalidTitles }: ParsedOpml,
   progressStore: ProgressStore,
 ): Promise<ImportReport> {
   const entries = await selectNewEntries(dependencies.database, feeds);
-  const folderIds = await createFolders(dependencies.database, entries);
+  // A folder whose feeds the user already follows, and has filed elsewhere, is not created again.
+  const skippedNames = difference(feeds.map(getFolderName), entries.map(getFolderName));
+  const folderIds = await createFolders(
+    dependencies.database,
+    difference(folderNames, skippedNames),
+  );
   const limitRequest = createRequestLimiter();
   const tasks = entries.map(async (entry) => {
     const folderId = folderIds.get(entry.folderName);
@@ -88,13 +94,17 @@ async function selectNewEntries(database: Database, entries: OpmlFeed[]): Promis
   return [...entriesByKey.values()];
 }
 
-/** Creates the folders of `entries` in document order, and returns their ids by name. */
+function getFolderName({ folderName }: OpmlFeed): string | null {
+  return folderName;
+}
+
+/** Creates the folders in order, and returns their ids by name. */
 async function createFolders(
   database: Database,
-  entries: OpmlFeed[],
+  names: (string | null)[],
 ): Promise<Map<string | null, number>> {
   const folderIds = new Map<string | null, number>();
-  for (const name of new Set(entries.map((entry) => entry.folderName))) {
+  for (const name of names) {
     if (name) folderIds.set(name, (await getOrCreateFolder(database, name)).id);
   }
   return folderIds;

@@ -25,3 +25,5 @@ export const MAX_ITEMS_PER_INSERT = 50;
 export const MAX_OPML_BYTES = 2 * BYTES_PER_MEGABYTE;
 
 export const MAX_OPML_ENTRY_COUNT = 5000;
+
+export const MAX_OPML_FOLDER_COUNT = 1000;

@@ -1,4 +1,5 @@
 import type { CoreServices } from '../core/createCoreServices';
+import { downloadMediaFile } from '../core/downloadMediaFile';
 import type {
   DownloadState,
   EpisodeDownload,
@@ -14,10 +15,6 @@ interface TransferOptions {
   onPercentage: (percentage: number) => void;
 }
 
-/** A captive portal or a paywall answers with status 200 and a page, JSON or nothing. */
-const NON_AUDIO_PATTERN = /^\s*(?:[<{]|$)/;
-const HEADER_BYTE_COUNT = 256;
-
 /** Downloads an episode's audio and chapters, and returns the download's next state. */
 export async function transferEpisode(
   dependencies: TransferDependencies,
@@ -28,17 +25,12 @@ export async function transferEpisode(
   const location = getFileLocation(fileName);
   onPercentage(0);
   try {
-    await fileStore.downloadFile(location, episode.audioUrl, {
+    await downloadMediaFile(fileStore, location, episode.audioUrl, {
       signal,
       onProgress({ bytesWritten, totalBytes }) {
         if (totalBytes > 0) onPercentage(Math.floor((100 * bytesWritten) / totalBytes));
       },
     });
-    const header = await fileStore.readFileHeader(location, HEADER_BYTE_COUNT);
-    if (NON_AUDIO_PATTERN.test(new TextDecoder().decode(header))) {
-      await fileStore.deleteFile(location);
-      return 'failed';
-    }
     await loadChapters(dependencies, episode.id);
     return signal.aborted ? 'pending' : 'complete';
   } catch (error) {

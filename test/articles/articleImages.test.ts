@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { listImages } from '../../src/articles/blocks';
 import { articles as articleTable } from '../../src/database/schema';
 import { SERVER_URL } from '../fakes/createFakeAdapters';
+import { CAPTIVE_PORTAL_RESPONSE, IMAGE_RESPONSE } from '../fakes/createFakeHttpServer';
 import { createArticleFixture } from './articleFixture';
 
 const PUBLISHER_URL = 'https://harbor.test/dawn.jpg';
@@ -12,7 +13,7 @@ test.each([CACHE_URL, PUBLISHER_URL])('prefers an image that was saved from %s',
   const { articles, httpServer, insertArticle, loadDocument } = await createArticleFixture();
   const id = await insertArticle({ excerptHtml: IMAGE_HTML });
   const [image] = listImages((await loadDocument(id)).blocks);
-  httpServer.setRoute(url, { body: 'pixels' });
+  httpServer.setRoute(url, IMAGE_RESPONSE);
 
   await articles.saveImages(id);
 
@@ -26,7 +27,7 @@ test.each([CACHE_URL, PUBLISHER_URL])('prefers an image that was saved from %s',
 test('downloads a repeated or already saved image once', async () => {
   const { articles, httpServer, insertArticle } = await createArticleFixture();
   const id = await insertArticle({ excerptHtml: `${IMAGE_HTML}Text${IMAGE_HTML}` });
-  httpServer.setRoute(CACHE_URL, { body: 'pixels' });
+  httpServer.setRoute(CACHE_URL, IMAGE_RESPONSE);
 
   await articles.saveImages(id);
   await articles.saveImages(id);
@@ -44,7 +45,7 @@ test('deletes only the images of deleted articles', async () => {
   const { articles, database, fileStore, httpServer, insertArticle } = await createArticleFixture();
   const deletedId = await insertArticle({ excerptHtml: IMAGE_HTML });
   const keptId = await insertArticle({ excerptHtml: IMAGE_HTML });
-  httpServer.setRoute(CACHE_URL, { body: 'pixels' });
+  httpServer.setRoute(CACHE_URL, IMAGE_RESPONSE);
   await Promise.all([deletedId, keptId].map(articles.saveImages));
   await database.delete(articleTable).where(eq(articleTable.id, deletedId));
 
@@ -53,4 +54,17 @@ test('deletes only the images of deleted articles', async () => {
   expect(await fileStore.listFiles('images')).toMatchObject([
     { name: expect.stringMatching(`^${keptId}-`) },
   ]);
+});
+
+test.each([
+  ['a captive portal’s page', CAPTIVE_PORTAL_RESPONSE.body, 0],
+  ['a page with an inline SVG logo', '<!doctype html><html><svg></svg></html>', 0],
+  ['an SVG image', '<?xml version="1.0"?>\n<svg width="90"></svg>', 1],
+])('stores only an image, given %s', async (_content, body, expectedCount) => {
+  const { articles, fileStore, httpServer, insertArticle } = await createArticleFixture();
+  httpServer.setRoute(CACHE_URL, { body });
+
+  await articles.saveImages(await insertArticle({ excerptHtml: IMAGE_HTML }));
+
+  expect(await fileStore.listFiles('images')).toHaveLength(expectedCount);
 });

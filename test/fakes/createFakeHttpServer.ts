@@ -19,6 +19,8 @@ export const CAPTIVE_PORTAL_RESPONSE: FakeResponse = {
   body: '<h1>Sign in</h1>',
 };
 
+export const IMAGE_RESPONSE: FakeResponse = { body: 'GIF89a\x01\0\x01\0' };
+
 type RequestHandler = (request: FakeRequest) => FakeResponse | Promise<FakeResponse>;
 
 export interface FakeHttpServer {

@@ -1,4 +1,4 @@
-import { listFolders } from '../../src/database/repositories/folderRepository';
+import { getOrCreateFolder, listFolders } from '../../src/database/repositories/folderRepository';
 import { summarizeImport } from '../../src/feeds/importOpml';
 import { parseOpml } from '../../src/feeds/parseOpml';
 import { buildSyntheticUrl } from '../../src/feeds/syntheticUrls';
@@ -120,4 +120,16 @@ test('refuses to export an empty library', async () => {
   const { service } = await createOpmlFixture();
 
   await expect(service.exportOpml()).rejects.toThrow('no sources to export');
+});
+
+test('a round trip keeps an empty folder', async () => {
+  const source = await createFeedFixture();
+  await source.subscribeToItems([]);
+  await getOrCreateFolder(source.database, 'Later');
+  const bytes = Buffer.from(await source.exportOpmlText());
+  const { service, database } = await createFeedFixture();
+
+  await service.importOpml({ byteCount: bytes.length, readBytes: async () => bytes });
+
+  expect(await listFolders(database)).toMatchObject([{ name: 'Later' }]);
 });

@@ -166,3 +166,15 @@ test('does not expand a declared entity', () => {
 
   expect(parseFeedText(rss).items[0].title).toBe('&name;');
 });
+
+test.each([
+  ['undeclared Windows-1252', Buffer.from(RSS, 'latin1'), undefined],
+  ['UTF-8 that the response labels ISO-8859-1', Buffer.from(RSS), 'iso-8859-1'],
+  [
+    'UTF-8 that is declared ISO-8859-1',
+    Buffer.from(RSS.replace('?>', ' encoding="ISO-8859-1"?>')),
+    undefined,
+  ],
+])('decodes %s', (_encoding, bytes, charset) => {
+  expect(parseFeed({ bytes, feedUrl: FEED_URL, charset }).items[0].title).toBe('Café opens');
+});

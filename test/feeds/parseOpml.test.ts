@@ -1,4 +1,9 @@
-import { MAX_OPML_BYTES, MAX_OPML_ENTRY_COUNT, MAX_XML_NODE_LENGTH } from '../../src/feeds/limits';
+import {
+  MAX_OPML_BYTES,
+  MAX_OPML_ENTRY_COUNT,
+  MAX_OPML_FOLDER_COUNT,
+  MAX_XML_NODE_LENGTH,
+} from '../../src/feeds/limits';
 import { parseOpml } from '../../src/feeds/parseOpml';
 import { buildOpml, buildRss, FEED_URL, FILE_VARIANTS } from './feedFixtures';
 
@@ -76,4 +81,25 @@ test('does not expand a declared entity', () => {
     <opml><body><outline text="&name;" xmlUrl="${FEED_URL}"/></body></opml>`;
 
   expect(parseOpml(Buffer.from(opml)).feeds).toMatchObject([{ title: '&name;' }]);
+});
+
+test('names folders by their path if they share a name', () => {
+  const { feeds } = parseOutlines(`
+    <outline text="Work"><outline text="News"><outline xmlUrl="https://a.test/"/></outline></outline>
+    <outline text="Home"><outline text="News"><outline xmlUrl="https://b.test/"/></outline></outline>`);
+
+  expect(feeds).toMatchObject([{ folderName: 'Work / News' }, { folderName: 'Home / News' }]);
+});
+
+test.each([
+  ['feed://harbor.test/feed', 'http://harbor.test/feed'],
+  [`feed:${FEED_URL}`, FEED_URL],
+])('reads %s as %s', (xmlUrl, url) => {
+  expect(parseOutlines(`<outline xmlUrl="${xmlUrl}"/>`).feeds).toMatchObject([{ url }]);
+});
+
+test('rejects a file over the folder limit', () => {
+  const outlines = '<outline text="News"/>'.repeat(MAX_OPML_FOLDER_COUNT + 1);
+
+  expect(() => parseOutlines(outlines)).toThrow('more than 1,000 folders');
 });

@@ -153,3 +153,10 @@ test('requests no other declared feed after one times out', async () => {
 
   expect(httpServer.requests.at(-1).url.href).toBe(FEED_URL);
 });
+
+test.each(['feed://harbor.test/feed', `feed:${FEED_URL}`])('accepts %s', async (address) => {
+  const { service, publishItems } = await createFeedFixture();
+  publishItems([]);
+
+  expect((await service.previewFeed(address)).feed.url).toBe(FEED_URL);
+});

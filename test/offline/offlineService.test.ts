@@ -2,6 +2,7 @@ import { getArticle, type NewArticle } from '../../src/database/repositories/art
 import { deleteFeeds, updateFeeds } from '../../src/database/repositories/feedRepository';
 import { countOfflineArticles } from '../../src/database/repositories/offlineSaveRepository';
 import { createArticleFixture, EXTRACT_URL } from '../articles/articleFixture';
+import { IMAGE_RESPONSE } from '../fakes/createFakeHttpServer';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
 const IMAGE_URL = 'https://harbor.test/ferry.png';
@@ -18,7 +19,7 @@ async function createFixture() {
   const service = fixture.offline;
   const feed = await insertTestFeed(database, { offlineSave: true });
   httpServer.setRoute(EXTRACT_URL, { body: PAGE });
-  httpServer.setRoute(IMAGE_URL, { body: 'image' });
+  httpServer.setRoute(IMAGE_URL, IMAGE_RESPONSE);
 
   async function runRepeatedly(runCount: number) {
     for (let runIndex = 0; runIndex < runCount; runIndex += 1) await service.saveArticles();

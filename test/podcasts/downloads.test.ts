@@ -64,6 +64,7 @@ test.each([
 describe.each([
   ['a captive portal’s page', '\ufeff\r\n<!DOCTYPE html><h1>Sign in</h1>'],
   ['a JSON error', '{"error":"expired"}'],
+  ['a sentence', 'This link has expired.'],
   ['an empty body', ''],
 ])('a download that receives %s', (_name, content) => {
   test('fails', async () => {

@@ -50,7 +50,7 @@ function interceptTransfers({ fileStore }: Pick<TestAdapters, 'fileStore'>) {
       transfers.push({
         ...options,
         url,
-        finish(content = 'ID3 audio') {
+        finish(content = 'ID3\x04\0 audio') {
           resolve(fileStore.writeFile(location, content));
           return flushPromises();
         },

@@ -23,6 +23,7 @@ const NAMED_FEED_COUNT = 4;
 
 /** "Harbor Post, Field Notes, Map Room, Green Hour and 8 more". */
 function summarizeFeeds(feeds: OpmlFeed[]): string {
+  if (feeds.length === 0) return 'Empty';
   const names = feeds
     .slice(0, NAMED_FEED_COUNT)
     .map(({ title, url }) => title ?? getDisplayHost(url));
@@ -32,12 +33,12 @@ function summarizeFeeds(feeds: OpmlFeed[]): string {
 
 export function OpmlPreview({
   fileName,
-  opml: { feeds, invalidCount },
+  opml: { feeds, folderNames, invalidCount },
   isImporting,
   onImport,
   onChooseFile,
 }: OpmlPreviewProps): ReactNode {
-  const folderNames = uniq(feeds.map((feed) => feed.folderName));
+  const groupNames = uniq([...folderNames, ...feeds.map((feed) => feed.folderName)]);
   const invalidNote =
     invalidCount > 0 && formatCount(invalidCount, 'invalid entry', 'invalid entries');
   return (
@@ -54,7 +55,7 @@ export function OpmlPreview({
       </Card>
       <Section title="In this file">
         <Card>
-          {folderNames.map((name) => (
+          {groupNames.map((name) => (
             <RowLayout
               key={name}
               icon={name === null ? Rss : Folder}

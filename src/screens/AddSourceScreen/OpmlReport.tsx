@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { RowLayout } from '../../components/RowLayout';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { getFeedErrorMessage } from '../../feeds/feedError';
 import { type ImportReport, summarizeImport } from '../../feeds/importOpml';
 import { formatCount } from '../../utils/formatting';
 
@@ -15,7 +16,9 @@ interface OpmlReportProps {
 
 export function OpmlReport({ report, onChooseFile }: OpmlReportProps): ReactNode {
   const navigation = useNavigation();
-  const pendingCount = report.addedFeeds.filter((feed) => feed.errorCode).length;
+  const pendingFeeds = report.addedFeeds.flatMap(({ title, errorCode }) =>
+    errorCode ? { title, message: getFeedErrorMessage(errorCode) } : [],
+  );
   return (
     <>
       <Card layout="padded">
@@ -27,24 +30,40 @@ export function OpmlReport({ report, onChooseFile }: OpmlReportProps): ReactNode
             Skipped sources were already in your library or repeated in the file.
           </Text>
         )}
-        {pendingCount > 0 && (
+        {pendingFeeds.length > 0 && (
           <Text variant="secondary" color="onSurfaceVariant">
-            {formatCount(pendingCount, 'added source')} couldn’t be loaded yet. Earshot tries again
-            at the next refresh.
+            {formatCount(pendingFeeds.length, 'added source')} couldn’t be loaded yet. Earshot tries
+            again at the next refresh.
           </Text>
         )}
         <Button label="Done" onPress={() => navigation.goBack()} />
         <Button variant="text" label="Import another file" onPress={onChooseFile} />
       </Card>
-      {report.errors.length > 0 && (
-        <Section title="Not added">
-          <Card>
-            {report.errors.map(({ title, message }, index) => (
-              <RowLayout key={index} title={title} subtitle={message} subtitleColor="error" />
-            ))}
-          </Card>
-        </Section>
-      )}
+      <FailureSection title="Not added" failures={report.errors} />
+      <FailureSection title="Added, but not loaded yet" failures={pendingFeeds} />
     </>
+  );
+}
+
+interface FailureSectionProps {
+  title: string;
+  failures: ImportReport['errors'];
+}
+
+function FailureSection({ title, failures }: FailureSectionProps): ReactNode {
+  if (failures.length === 0) return null;
+  return (
+    <Section title={title}>
+      <Card>
+        {failures.map((failure, index) => (
+          <RowLayout
+            key={index}
+            title={failure.title}
+            subtitle={failure.message}
+            subtitleColor="error"
+          />
+        ))}
+      </Card>
+    </Section>
   );
 }

@@ -1,6 +1,6 @@
 import { and, desc, eq, gte, inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
-import { displayedArticleTitle } from '../../articleExpressions';
+import { displayedArticleTitle, isVisibleArticle } from '../../articleExpressions';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
 import { isUnfinishedItem } from '../../queueConditions';
@@ -104,8 +104,8 @@ function buildFilterCondition(
   };
   const conditions = [viewConditions[view]];
 
-  // A filter rule never hides an article from Saved.
-  if (view !== 'saved') conditions.push(eq(articles.hidden, false));
+  const omitsAllHidden = view === 'unread' && tagIds.length === 0;
+  conditions.push(omitsAllHidden ? eq(articles.hidden, false) : isVisibleArticle);
   if (excludesVideos) conditions.push(eq(articles.videoOnly, false));
   if (feedId !== undefined) conditions.push(eq(unindexedFeedId, feedId));
   if (folderId !== undefined) {

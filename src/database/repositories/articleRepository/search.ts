@@ -1,4 +1,5 @@
 import { and, desc, eq, gte, inArray, sql } from 'drizzle-orm';
+import { isVisibleArticle } from '../../articleExpressions';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import { articles, feeds } from '../../schema';
@@ -39,7 +40,7 @@ export async function searchArticles(
   const pageRows = await database
     .select({ id: articles.id })
     .from(articles)
-    .where(and(inArray(articles.id, matchIds), eq(articles.hidden, false)))
+    .where(and(inArray(articles.id, matchIds), isVisibleArticle))
     .orderBy(...NEWEST_FIRST)
     .limit(limit);
   const pageIds = pageRows.map(({ id }) => id);
