@@ -7,6 +7,7 @@ export const DEVICE_TABLES: SQLiteTable[] = [
   schema.episodeDownloads,
   schema.offlineSaves,
   schema.pendingRestores,
+  schema.searchIndexStates,
 ];
 
 /** The columns that hold a row's id although they have no foreign key. */

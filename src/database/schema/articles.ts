@@ -27,6 +27,8 @@ export const articles = sqliteTable(
     extractErrorCode: text(),
     /** Failed extractions that the page caused; an outage of the server is not counted. */
     extractFailureCount: integer().notNull().default(0),
+    /** The time of the last failure in `extractFailureCount`. */
+    extractFailedAt: columnTypes.timestamp(),
     read: columnTypes.boolean(),
     /** When the article was marked read on this device. */
     readAt: columnTypes.timestamp(),

@@ -48,9 +48,13 @@ export const feeds = sqliteTable('feeds', {
   etag: text(),
   lastModified: text(),
   contentHash: text(),
+  /** No refresh requests the feed before this time. */
   retryAfter: columnTypes.timestamp(),
+  /** No background refresh requests the feed before this time. */
+  nextRefreshAt: columnTypes.timestamp(),
   errorCode: text({ enum: FEED_ERROR_CODES }),
   failingSince: columnTypes.timestamp(),
+  failureCount: integer().notNull().default(0),
   /** An item published by this time arrives as read: retention deleted it, or a service had it. */
   prunedThrough: columnTypes.timestamp(),
 });

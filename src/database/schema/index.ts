@@ -6,6 +6,7 @@ export * from './offlineSaves';
 export * from './pendingRestores';
 export * from './podcasts';
 export * from './queue';
+export * from './searchIndexStates';
 export * from './summaries';
 export * from './sync';
 export * from './syncAccounts';

@@ -10,4 +10,5 @@ export const offlineSaves = sqliteTable('offline_saves', {
   /** Whether the full text and every image are stored. */
   complete: columnTypes.boolean(),
   attemptCount: integer().notNull(),
+  attemptedAt: columnTypes.timestamp(),
 });
