@@ -18,7 +18,7 @@ test.each([
   ['a web page', '<!doctype html><html><title>Harbor Post</title></html>'],
   ['a web page that quotes a feed', `<!doctype html><html><textarea>${RSS}</textarea></html>`],
   ['other JSON', '{"status":"ok"}'],
-  ['an unsupported encoding', RSS.replace('?>', ' encoding="ISO-2022-KR"?>')],
+  ['an unsupported encoding', RSS.replace('?>', ' encoding="ISO-2022-KR"?>\x1b$)C')],
 ])('rejects %s as not a feed', (_input, text) => {
   expectErrorCode(text, 'notAFeed');
 });
