@@ -35,10 +35,29 @@ function createIgnorePattern(packageNames) {
 
 const nodeProject = {
   testEnvironment: 'node',
+  setupFilesAfterEnv: ['<rootDir>/test/support/clearPendingTimers.ts'],
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns: [createIgnorePattern(ESM_ONLY_PACKAGES)],
   roots: ['<rootDir>/test', '<rootDir>/src'],
 };
+
+/** Renders components with the React Native code of `platform` and mocks of the native modules. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: nodeProject.roots,
+    testMatch: ['**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPlatformMocks.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      createIgnorePattern([...ESM_ONLY_PACKAGES, ...REACT_NATIVE_PACKAGES]),
+    ],
+    moduleNameMapper: { '^(react-native-draggable-flatlist|@gorhom/bottom-sheet)$': '$1/src' },
+  };
+}
 
 module.exports = {
   testTimeout: 30_000,
@@ -54,20 +73,7 @@ module.exports = {
       displayName: 'integration',
       testMatch: ['**/test/integration/**/*.test.ts'],
     },
-    {
-      displayName: 'components',
-      preset: 'jest-expo',
-      roots: nodeProject.roots,
-      testMatch: ['**/*.test.tsx'],
-      resolver: 'react-native-worklets/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      transform: { '\\.mjs$': 'babel-jest' },
-      transformIgnorePatterns: [
-        createIgnorePattern([...ESM_ONLY_PACKAGES, ...REACT_NATIVE_PACKAGES]),
-      ],
-      moduleNameMapper: {
-        '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
-      },
-    },
+    createPlatformProject('android'),
+    createPlatformProject('ios'),
   ],
 };

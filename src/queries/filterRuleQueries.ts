@@ -4,7 +4,7 @@ import {
   type FilterRuleListItem,
   listFeedFilterRules,
 } from '../database/repositories/filterRuleRepository';
-import { articles, filterRules, hideRuleMatches } from '../database/schema';
+import { articleContents, articles, filterRules, hideRuleMatches } from '../database/schema';
 import { type FilterPreview, previewCondition } from '../filters/previewCondition';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
@@ -21,7 +21,7 @@ export function useRulePreviewQuery(
 ): UseQueryResult<FilterPreview | null> {
   return useDatabaseQuery({
     key: ['filterPreview', rule],
-    tables: [articles],
+    tables: [articles, articleContents],
     query: async (database) => rule && previewCondition(database, rule.feedId, rule),
     keepsPreviousResult: true,
   });

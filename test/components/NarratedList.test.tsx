@@ -8,13 +8,6 @@ import { createPlaybackStore, selectCurrentUtterance } from '../../src/playback/
 import { ServicesContext } from '../../src/queries/servicesContext';
 import { PALETTES } from '../../src/theme';
 
-// Jest has no layout engine, so the list is given a viewport that fits nine blocks.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
-}));
 jest.mock('../../src/components/Paragraph', () => ({
   Paragraph: jest.fn(jest.requireActual('../../src/components/Paragraph').Paragraph),
 }));

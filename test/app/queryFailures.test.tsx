@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFilledApp } from './createFilledApp';
+import { openScreen, renderApp, settleApp } from './renderApp';
+
+jest.useFakeTimers();
+
+const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+afterEach(() => logError.mockClear());
+
+/** Renders the app with each statement that contains `sqlFragment` failing. */
+async function renderWithFailingQuery(sqlFragment: string) {
+  const app = await createFilledApp();
+  const { executeStatement } = app.sqlDriver;
+  const driverSpy = jest
+    .spyOn(app.sqlDriver, 'executeStatement')
+    .mockImplementation((sql, parameters) =>
+      sql.includes(sqlFragment)
+        ? Promise.reject(new Error('disk I/O error'))
+        : executeStatement(sql, parameters),
+    );
+  await renderApp(app);
+  return { ...app, endFailure: () => driverSpy.mockRestore() };
+}
+
+test('logs a failed query', async () => {
+  await renderWithFailingQuery('from "folders"');
+
+  expect(logError).toHaveBeenCalledWith(
+    expect.objectContaining({ cause: new Error('disk I/O error') }),
+  );
+});
+
+test('shows an error that a component renders only there', async () => {
+  const { shownNotices } = await renderWithFailingQuery('from "folders"');
+
+  expect(screen.getByText('Some filters didn’t load')).toBeOnTheScreen();
+  expect(shownNotices).toEqual([]);
+});
+
+test('Retry loads the failed query again', async () => {
+  const { endFailure } = await renderWithFailingQuery('from "folders"');
+  endFailure();
+
+  fireEvent.press(screen.getByText('Retry'));
+  await settleApp();
+
+  expect(screen.queryByText('Some filters didn’t load')).toBeNull();
+});
+
+test('shows any other error in a toast', async () => {
+  const { shownNotices } = await renderWithFailingQuery('from "pending_subscriptions"');
+
+  await openScreen('FeedSettings', { feedId: 1 });
+
+  expect(shownNotices).toMatchObject([{ action: { label: 'Retry' } }]);
+});
