@@ -1,5 +1,4 @@
 import pLimit from 'p-limit';
-import type { CoreServices } from '../core/createCoreServices';
 import {
   deleteFilterRule,
   type FilterRuleDraft,
@@ -9,7 +8,7 @@ import {
 import type { EntitlementService } from '../entitlements/createEntitlementService';
 import type { FilterRule } from '../types';
 import { UserError } from '../utils/userError';
-import { applyRule } from './applyRule';
+import { applyRule, type RuleDependencies } from './applyRule';
 import { validateCondition } from './validateCondition';
 
 export interface FilterService {
@@ -24,18 +23,19 @@ export interface FilterService {
   deleteRule(rule: FilterRule): Promise<() => Promise<void>>;
 }
 
-interface Dependencies extends Pick<CoreServices, 'database'> {
+interface Dependencies extends RuleDependencies {
   entitlements: Pick<EntitlementService, 'isProUnlocked'>;
 }
 
-export function createFilterService({ database, entitlements }: Dependencies): FilterService {
+export function createFilterService(dependencies: Dependencies): FilterService {
+  const { database, entitlements } = dependencies;
   // A rule must not change between two batches of its application.
   const mutex = pLimit(1);
 
   function applyRules(): Promise<void> {
     return mutex(async () => {
       if (!entitlements.isProUnlocked()) return;
-      for (const rule of await listAllFilterRules(database)) await applyRule(database, rule);
+      for (const rule of await listAllFilterRules(database)) await applyRule(dependencies, rule);
     });
   }
 

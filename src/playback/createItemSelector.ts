@@ -20,6 +20,8 @@ import type { EngineContext, Prelude } from './engineContext';
  * item that was passed over plays as soon as it can. The `select` methods are changes of the queue.
  */
 export interface ItemSelector {
+  /** Whether `entry` is worth an attempt now. */
+  isAvailable(entry: QueueEntry): boolean;
   /** Selects the first item that can play now. */
   selectFirstAvailable(): Promise<Prelude | undefined>;
   /** Selects an item to play instead of `entry`, or else one to wait for. */
@@ -113,6 +115,7 @@ export function createItemSelector(context: EngineContext): ItemSelector {
   });
 
   return {
+    isAvailable,
     selectFirstAvailable,
     selectAfterFailure,
     resetFailures,

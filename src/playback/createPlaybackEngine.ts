@@ -1,5 +1,5 @@
 import type { QueueEntry } from '../database/repositories/queueRepository';
-import type { PlayableItem } from '../queue/queueHandlers';
+import type { FinishReason, PlayableItem } from '../queue/queueHandlers';
 import { getUserMessage, logUnexpectedError } from '../utils/userError';
 import type { ItemSelector } from './createItemSelector';
 import type { QueueTracker } from './createQueueTracker';
@@ -22,6 +22,8 @@ export interface PlaybackEngine {
   restartIfPlaying(): void;
   /** Stops the current item at once, and continues with whichever is current after `change`. */
   switchItem(change: () => Promise<Prelude | void>): Promise<void>;
+  /** Finishes the current item, and continues with the next one that can play. */
+  finishItem(reason: FinishReason): Promise<void>;
 }
 
 export function createPlaybackEngine(
@@ -61,15 +63,40 @@ export function createPlaybackEngine(
       prelude = await change();
     });
     restartIfPlaying();
-    return completion.catch((error: unknown) => {
-      // The queue is unchanged, so playing on would repeat the same item indefinitely.
-      enterStatus('paused');
-      throw error;
-    });
+    return completion.catch(pauseAndRethrow);
   };
 
+  async function finishItem(reason: FinishReason): Promise<void> {
+    const { currentItem } = store.getState();
+    const nextState = tracker.getNextState();
+    if (!currentItem || !nextState || !selector.isAvailable(nextState.currentItem)) {
+      // A skip reads the item when it runs, so that a repeated one sees the previous result.
+      return switchItem(() =>
+        saveFinishedItem(reason === 'skipped' ? store.getState().currentItem : currentItem, reason),
+      );
+    }
+    prelude = undefined;
+    await tracker
+      .changeQueueOptimistically(nextState, () => saveFinishedItem(currentItem, reason))
+      .catch(pauseAndRethrow);
+  }
+
+  async function saveFinishedItem(
+    item: QueueEntry | null,
+    reason: FinishReason,
+  ): Promise<Prelude | undefined> {
+    if (item) await queue.finishItem(item, reason);
+    return selector.selectFirstAvailable();
+  }
+
+  /** After a failed change of the queue, playing on would repeat the same item indefinitely. */
+  function pauseAndRethrow(error: unknown): never {
+    enterStatus('paused');
+    throw error;
+  }
+
   async function playCurrentItem(signal: AbortSignal): Promise<void> {
-    await Promise.all([tracker.waitUntilCurrent(), audioPlayer.activateSession()]);
+    await Promise.all([tracker.waitForChanges(), audioPlayer.activateSession()]);
     if (signal.aborted) return;
     const outcome = prelude && store.getState().currentItem ? await prelude(signal) : null;
     if (signal.aborted) return;
@@ -81,7 +108,7 @@ export function createPlaybackEngine(
       return;
     }
     await playItem(item, signal).then(
-      () => advanceQueue(item, signal),
+      () => advanceQueue(signal),
       (error: unknown) => recoverFromFailure(item, error, signal),
     );
   }
@@ -92,16 +119,13 @@ export function createPlaybackEngine(
     await playNarration(context, signal);
   }
 
-  async function advanceQueue(item: QueueEntry, signal: AbortSignal): Promise<void> {
+  async function advanceQueue(signal: AbortSignal): Promise<void> {
     if (signal.aborted) return;
     if (store.getState().sleepTimer?.duration === 'endOfItem') {
       enterStatus('paused');
       store.setState({ sleepTimer: null });
     }
-    await switchItem(async () => {
-      await queue.finishItem(item, 'ended');
-      return selector.selectFirstAvailable();
-    });
+    await finishItem('ended');
   }
 
   async function recoverFromFailure(
@@ -125,5 +149,5 @@ export function createPlaybackEngine(
     restartPlayback();
   }
 
-  return { enterStatus, restartIfPlaying, startPlayback, switchItem };
+  return { enterStatus, finishItem, restartIfPlaying, startPlayback, switchItem };
 }

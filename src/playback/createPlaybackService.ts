@@ -28,7 +28,7 @@ export function createPlaybackService(dependencies: PlaybackDependencies): Playb
     ready: tracker.waitUntilCurrent().catch(dependencies.notices.showError),
     setSleepTimer: (duration) => store.setState({ sleepTimer: createSleepTimer(duration) }),
     ...createQueueCommands(context, tracker, engine, selector),
-    ...createTransportCommands(context, tracker, engine, selector),
+    ...createTransportCommands(context, tracker, engine),
     ...createPassageCommands(context, engine),
   };
 }

@@ -1,16 +1,11 @@
 import { clamp } from 'es-toolkit/math';
-import {
-  getCurrentEntry,
-  listPlayedItems,
-  type QueueEntry,
-} from '../database/repositories/queueRepository';
+import { listPlayedItems } from '../database/repositories/queueRepository';
 import { findIndexAtTime } from '../narration/findUtterances';
-import type { PlayableItem } from '../queue/queueHandlers';
+import { isSameRef } from '../queue/queueRefs';
 import { normalizeSpeed } from '../speech/voiceStore';
-import type { ItemSelector } from './createItemSelector';
 import type { PlaybackEngine } from './createPlaybackEngine';
 import type { QueueTracker } from './createQueueTracker';
-import type { EngineContext, Prelude } from './engineContext';
+import type { EngineContext } from './engineContext';
 import { SEEK_STEP_SEC, type TransportCommands } from './playbackService';
 import { buildSpokenItemState, type ItemState, selectIsPlaying } from './playbackStore';
 
@@ -21,20 +16,13 @@ export function createTransportCommands(
   { database, notices, queue, speech, store }: EngineContext,
   tracker: QueueTracker,
   engine: PlaybackEngine,
-  selector: ItemSelector,
 ): TransportCommands {
-  /** The item that the last skip led to, at the position where it then was. */
-  let skipTarget: QueueEntry | null = null;
-
-  /** Reads the item when the change runs, so that a repeated command sees the previous result. */
-  function bindCurrentItem<Result>(
-    change: (item: PlayableItem) => Promise<Result>,
-  ): () => Promise<Result | void> {
-    return async () => {
-      const { currentItem } = store.getState();
-      if (currentItem) return change(currentItem);
-    };
-  }
+  /** Where the current item resumed, if it followed another. "Previous" counts from there. */
+  let startSec = 0;
+  store.subscribe(({ currentItem, positionSec }, previous) => {
+    if (isSameRef(currentItem, previous.currentItem)) startSec = Math.min(startSec, positionSec);
+    else startSec = previous.currentItem ? positionSec : 0;
+  });
 
   function applyPosition(position: Partial<ItemState>): void {
     store.setState(position);
@@ -50,25 +38,17 @@ export function createTransportCommands(
     );
   }
 
-  async function skipItem(item: PlayableItem): Promise<Prelude | undefined> {
-    await queue.finishItem(item, 'skipped');
-    const prelude = await selector.selectFirstAvailable();
-    skipTarget = await getCurrentEntry(database);
-    return prelude;
-  }
-
   async function rewindQueue(): Promise<void> {
     const [playedItem] = await listPlayedItems(database);
-    const { currentItem, positionSec } = store.getState();
-    // Undoing a skip onto a half-played item must not rewind that item.
-    const startSec = skipTarget && skipTarget.id === currentItem?.id ? skipTarget.positionSec : 0;
-    const isNearStart = positionSec - startSec <= RESTART_THRESHOLD_SEC;
+    const isNearStart = store.getState().positionSec - startSec <= RESTART_THRESHOLD_SEC;
     if (playedItem && isNearStart) await queue.reopenItem(playedItem);
     else seekToTime(0);
   }
 
-  async function toggleItemSaved({ medium, refType, refId, saved }: PlayableItem): Promise<void> {
-    if (medium === 'speech') await queue.handlers[refType].setSaved(refId, !saved);
+  async function toggleItemSaved(): Promise<void> {
+    const { currentItem: item } = store.getState();
+    if (item?.medium !== 'speech') return;
+    await queue.handlers[item.refType].setSaved(item.refId, !item.saved);
   }
 
   return {
@@ -82,7 +62,7 @@ export function createTransportCommands(
       else engine.startPlayback();
     },
     skipToNext() {
-      engine.switchItem(bindCurrentItem(skipItem)).catch(notices.showError);
+      engine.finishItem('skipped').catch(notices.showError);
     },
     skipToPrevious() {
       engine.switchItem(rewindQueue).catch(notices.showError);
@@ -106,7 +86,7 @@ export function createTransportCommands(
       store.setState({ speed });
     },
     toggleSaved() {
-      tracker.changeQueue(bindCurrentItem(toggleItemSaved)).catch(notices.showError);
+      tracker.changeQueue(toggleItemSaved).catch(notices.showError);
     },
   };
 }

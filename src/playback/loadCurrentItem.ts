@@ -3,8 +3,11 @@ import type { ArticleDocument } from '../articles/buildArticleDocument';
 import {
   getCurrentEntry,
   getNarrationPosition,
+  QUEUE_ENTRY_TABLES,
   type QueueEntry,
 } from '../database/repositories/queueRepository';
+import { narrationPositions } from '../database/schema';
+import { subscribeToTables } from '../database/subscribeToTables';
 import { findSameUtteranceIndex } from '../narration/findUtterances';
 import type { AudioItem, PlayableItem, SpokenItem } from '../queue/queueHandlers';
 import { isSameRef } from '../queue/queueRefs';
@@ -12,13 +15,32 @@ import type { EngineContext } from './engineContext';
 import { buildNarrationPosition, findNearestIndex } from './narrationPositions';
 import { buildSpokenItemState, EMPTY_ITEM_STATE, type ItemState } from './playbackStore';
 
-/** Brings the store up to date with the first unfinished item of the stored queue. */
-export async function loadCurrentItem(context: EngineContext): Promise<void> {
-  const { database, queue, speech, store } = context;
+/** The part of the store that a newly current item replaces. */
+export type LoadedState = ItemState & { currentItem: PlayableItem; speed: number };
+
+/** Positions flow only from the store to the database. */
+const TRACKED_TABLES = QUEUE_ENTRY_TABLES.filter((table) => table !== narrationPositions);
+
+/** Calls `listener` after each change that can alter a loaded item. */
+export function subscribeToItemChanges(
+  { speech, tableChanges }: EngineContext,
+  listener: () => void,
+): void {
+  speech.voiceStore.subscribe(listener);
+  subscribeToTables(tableChanges, TRACKED_TABLES, listener);
+}
+
+/** Brings the store up to date with the stored queue's current item, unless `isStoreAhead`. */
+export async function loadCurrentItem(
+  context: EngineContext,
+  isStoreAhead: () => boolean,
+): Promise<void> {
+  const { database, queue, store } = context;
   const entry = await getCurrentEntry(database);
   const item = entry && (await queue.loadItem(entry));
+  if (isStoreAhead()) return;
   const loadedItem = store.getState().currentItem;
-  const speed = item?.showSpeed ?? speech.voiceStore.getState().speed;
+  const speed = getSpeed(context, item);
 
   if (!item) {
     store.setState({ ...EMPTY_ITEM_STATE, speed });
@@ -26,9 +48,19 @@ export async function loadCurrentItem(context: EngineContext): Promise<void> {
     store.setState({ currentItem: updateEntryFields(loadedItem, entry), speed });
     if (item.medium === 'speech') adoptChangedText(context, item);
   } else {
-    store.setState({ ...EMPTY_ITEM_STATE, ...(await loadItemState(context, item)), speed });
-    if (item.medium === 'audio') loadChapters(context, item).catch(context.notices.showError);
+    const state = await loadItemState(context, item);
+    if (!isStoreAhead()) setLoadedState(context, state);
   }
+}
+
+export function setLoadedState(context: EngineContext, state: LoadedState): void {
+  const { currentItem: item } = state;
+  context.store.setState(state);
+  if (item.medium === 'audio') loadChapters(context, item).catch(context.notices.showError);
+}
+
+function getSpeed({ speech }: EngineContext, item: PlayableItem | null): number {
+  return item?.showSpeed ?? speech.voiceStore.getState().speed;
 }
 
 /** Returns `item` itself if no field has changed, so that its components do not render again. */
@@ -40,15 +72,18 @@ function updateEntryFields(
   return shallow(updatedItem, item) ? item : updatedItem;
 }
 
-async function loadItemState(
-  { database }: EngineContext,
+/** Returns the state of `item` at its stored position. */
+export async function loadItemState(
+  context: EngineContext,
   item: PlayableItem,
-): Promise<Partial<ItemState>> {
+): Promise<LoadedState> {
+  const state = { ...EMPTY_ITEM_STATE, currentItem: item, speed: getSpeed(context, item) };
   if (item.medium === 'audio') {
-    return { currentItem: item, positionSec: item.positionSec, durationSec: item.durationSec };
+    return { ...state, positionSec: item.positionSec, durationSec: item.durationSec };
   }
-  const position = await getNarrationPosition(database, item.id);
-  return buildSpokenItemState(item, position ? findNearestIndex(item.narration, position) : 0);
+  const position = await getNarrationPosition(context.database, item.id);
+  const index = position ? findNearestIndex(item.narration, position) : 0;
+  return { ...state, ...buildSpokenItemState(item, index), currentItem: item };
 }
 
 /**
@@ -66,6 +101,7 @@ function adoptChangedText({ store }: EngineContext, item: SpokenItem): void {
     findSameUtteranceIndex(narration, utteranceIndex, position.utteranceText) >= 0 ||
     isTranslationSwitched(narration.document, currentItem.narration.document);
   if (canAdopt) store.setState(buildSpokenItemState(item, findNearestIndex(narration, position)));
+  store.setState({ deferredItem: canAdopt ? null : item });
 }
 
 /** The arrival of the full text also deletes the excerpt's translation, which is not a switch. */

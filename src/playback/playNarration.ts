@@ -17,7 +17,7 @@ export async function playNarration(context: EngineContext, signal: AbortSignal)
   while (hasUtterance && !signal.aborted) {
     await speakCurrentUtterance(context, signal);
     if (signal.aborted) return;
-    hasUtterance = advanceUtterance(context) || (await advanceToFullText(context, signal));
+    hasUtterance = advanceUtterance(context) || advanceToFullText(context);
   }
 
   const note = getClosingNote(selectNarration(store.getState()));
@@ -59,14 +59,10 @@ function advanceUtterance({ store }: EngineContext): boolean {
 }
 
 /** After an excerpt, continues with a full text that arrived too late to replace it. */
-async function advanceToFullText(
-  { queue, store }: EngineContext,
-  signal: AbortSignal,
-): Promise<boolean> {
-  const { currentItem: excerpt } = store.getState();
+function advanceToFullText({ store }: EngineContext): boolean {
+  const { currentItem: excerpt, deferredItem: fullText } = store.getState();
   if (excerpt?.medium !== 'speech') return false;
-  const fullText = await queue.handlers[excerpt.refType].loadItem(excerpt);
-  if (signal.aborted || fullText?.narration.language !== excerpt.narration.language) return false;
+  if (fullText?.narration.language !== excerpt.narration.language) return false;
   const index = findFirstNewIndex(fullText.narration, excerpt.narration);
   if (index >= 0) store.setState(buildSpokenItemState(fullText, index));
   return index >= 0;

@@ -13,6 +13,8 @@ export type PlaybackStatus = 'paused' | 'buffering' | 'playing' | 'interrupted';
 /** The part of the state that is replaced together with the current item. */
 export interface ItemState {
   currentItem: PlayableItem | null;
+  /** `currentItem` with a newer text, which lacks the sentence being spoken. */
+  deferredItem: SpokenItem | null;
   /** Why `currentItem` could not play, in the user's words. */
   errorMessage: string | null;
   /** At speed 1, like `durationSec`. Both are estimates for a narration. */
@@ -39,6 +41,7 @@ export type PlaybackStore = StoreApi<PlaybackState>;
 
 export const EMPTY_ITEM_STATE: ItemState = {
   currentItem: null,
+  deferredItem: null,
   errorMessage: null,
   positionSec: 0,
   durationSec: 0,
@@ -61,7 +64,7 @@ export function createPlaybackStore(): PlaybackStore {
 export function buildSpokenItemState(
   item: SpokenItem,
   index: number,
-): Omit<ItemState, 'errorMessage'> {
+): Omit<ItemState, 'deferredItem' | 'errorMessage'> {
   const { utterances, durationSec } = item.narration;
   const utteranceIndex = clamp(index, 0, utterances.length - 1);
   const positionSec = utterances[utteranceIndex]?.startSec ?? 0;

@@ -2,7 +2,13 @@ import { and, desc, eq, gt, notExists } from 'drizzle-orm';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import type { Article, FilterRule } from '../../entities';
-import { articleContents, articles, hideRuleMatches, markReadRuleMatches } from '../../schema';
+import {
+  articleContents,
+  articles,
+  filterRules,
+  hideRuleMatches,
+  markReadRuleMatches,
+} from '../../schema';
 import { setArticlesRead } from '../articleRepository';
 
 /** An article with the stored value of the field that a rule tests. */
@@ -42,6 +48,20 @@ export function listFilterCandidates(
     .innerJoin(articleContents, eq(articleContents.articleId, id))
     .where(isAnyOf(id, articleIds))
     .orderBy(desc(publishedAt));
+}
+
+/** Omits the `articleIds` that have been deleted, and all of them if the rule has been. */
+export async function listStoredArticleIds(
+  database: Database,
+  ruleId: number,
+  articleIds: number[],
+): Promise<number[]> {
+  const rows = await database
+    .select({ id: articles.id })
+    .from(articles)
+    .innerJoin(filterRules, eq(filterRules.id, ruleId))
+    .where(isAnyOf(articles.id, articleIds));
+  return rows.map(({ id }) => id);
 }
 
 /** Includes hidden articles. */
