@@ -1,4 +1,4 @@
-import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { columnTypes } from './columns';
 import { syncAccounts } from './syncAccounts';
 
@@ -43,6 +43,14 @@ export const feeds = sqliteTable('feeds', {
   showHeadlines: columnTypes.boolean(true),
   translateAll: columnTypes.boolean(),
   offlineSave: columnTypes.boolean(),
+
+  /** Whether the user chose `title`, which the voice then does not shorten. */
+  isRenamed: columnTypes.boolean(),
+  // Where these three are null, the voice preferences and language detection apply.
+  /** Read it with `parseVoiceOption`. */
+  voice: text({ mode: 'json' }),
+  voiceLanguage: text(),
+  voiceSpeed: real(),
 
   lastFetched: columnTypes.timestamp(),
   etag: text(),
