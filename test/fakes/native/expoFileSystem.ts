@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -80,9 +81,25 @@ export class File extends Entry {
     return fs.readFileSync(this.path, 'utf8');
   }
 
+  get md5() {
+    return this.exists ? createHash('md5').update(fs.readFileSync(this.path)).digest('hex') : null;
+  }
+
   open() {
-    const bytes = new Uint8Array(fs.readFileSync(this.path));
-    return { readBytes: (byteCount: number) => bytes.slice(0, byteCount), close() {} };
+    const descriptor = fs.openSync(this.path, 'r+');
+    return {
+      offset: 0,
+      readBytes(maxByteCount: number) {
+        const bytes = new Uint8Array(maxByteCount);
+        const byteCount = fs.readSync(descriptor, bytes, 0, maxByteCount, this.offset);
+        this.offset += byteCount;
+        return bytes.slice(0, byteCount);
+      },
+      writeBytes(bytes: Uint8Array) {
+        this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
+      },
+      close: () => fs.closeSync(descriptor),
+    };
   }
 
   async copy(destination: File, { overwrite = false } = {}) {

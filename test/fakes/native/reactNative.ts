@@ -5,7 +5,6 @@ const events = createNativeEmitter();
 export const Platform = { OS: 'android', Version: 36 as number | string };
 export const AppState = { currentState: 'active', addEventListener: events.addListener };
 export const Linking = { addEventListener: events.addListener };
-export const Share = { share: jest.fn() };
 
 export const headlessTaskProviders = new Map<string, () => () => Promise<void>>();
 export const AppRegistry = {
