@@ -34,15 +34,21 @@ export function createAudioOutput(
     player.pause();
   }
 
-  function isAtPosition(positionSec: number): boolean {
-    return Math.abs(player.currentTime - positionSec) < RESUME_TOLERANCE_SEC;
+  /** A player that starts at the end restarts or stays idle, and never reports `didJustFinish`. */
+  function isEndPosition(positionSec: number): boolean {
+    return player.duration > 0 && positionSec >= player.duration;
+  }
+
+  function canResumeWithoutSeek(startSec: number): boolean {
+    const { currentTime } = player;
+    return !isEndPosition(currentTime) && Math.abs(currentTime - startSec) < RESUME_TOLERANCE_SEC;
   }
 
   async function loadSource({ uri, startSec }: AudioRequest, signal: AbortSignal): Promise<void> {
     const isLoaded = uri === unfinishedUri && player.isLoaded;
     unfinishedUri = uri;
     // A seek can reload a stream, and restarts one that is not seekable.
-    if (isLoaded && startSec !== undefined && isAtPosition(startSec)) return;
+    if (isLoaded && startSec !== undefined && canResumeWithoutSeek(startSec)) return;
     if (!isLoaded) {
       if (startSec) pausePlayer();
       player.replace({ uri });
@@ -55,9 +61,7 @@ export function createAudioOutput(
 
   async function playToEnd(request: AudioRequest, signal: AbortSignal): Promise<void> {
     const { speed, startSec = 0, onProgress } = request;
-    // A player that starts at the end of its audio restarts or stays idle, and never reports
-    // `didJustFinish`.
-    if (startSec > 0 && player.duration > 0 && startSec >= player.duration) return;
+    if (startSec > 0 && isEndPosition(startSec)) return;
 
     player.setPlaybackRate(speed, pitchCorrection);
     const startsAutomatically = continuesAfterEnd && signal === playSignal;

@@ -175,6 +175,16 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     expect(player.playing).toBe(true);
   });
 
+  test('seeks back in a source that reached its end as it was stopped', async () => {
+    const { player, native, playAudio, stopAudio } = await startAudio({ startSec: 0 });
+    stopAudio();
+    await native.advanceTo(60);
+
+    await playAudio({ startSec: 59.5 });
+
+    expect(player.currentTime).toBe(59.5);
+  });
+
   test('seeks in a stopped source without loading it again', async () => {
     const { player, native, playAudio, stopAudio } = await startAudio({ startSec: 0 });
     stopAudio();
