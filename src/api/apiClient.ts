@@ -5,6 +5,8 @@ import axios, {
   isAxiosError,
   isCancel,
 } from 'axios';
+import { cloneDeepWith } from 'es-toolkit/object';
+import { removeLogins } from '../utils/urlLogins';
 import { ApiError } from './apiError';
 import type {
   ApiSchemas,
@@ -74,7 +76,7 @@ export function createApiClient(
         method,
         url,
         headers: header,
-        data: body,
+        data: redactBody(body),
         timeout: DEFAULT_TIMEOUT_MS,
         ...options,
       })
@@ -106,4 +108,11 @@ function readErrorBody({
     config.responseType === 'arraybuffer' && headers['content-type'] === 'application/json';
   return (isUnparsed ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) : data) as
     object | null;
+}
+
+/** No login reaches the server, whether it is in an address field or in a link within HTML. */
+function redactBody(body: unknown): unknown {
+  return cloneDeepWith(body, (value) =>
+    typeof value === 'string' ? removeLogins(value) : undefined,
+  );
 }

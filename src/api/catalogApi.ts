@@ -1,13 +1,16 @@
+import { canLeaveDevice } from '../utils/canLeaveDevice';
 import type { ApiClient } from './apiClient';
 import type { ApiSchemas } from './routeTypes';
 
 export type CatalogEntry = ApiSchemas['CatalogEntry'];
 export type CatalogKind = ApiSchemas['CatalogKind'];
 
+/** Finds nothing, and sends nothing, for a query that is an address. */
 export async function searchCatalog(
   apiClient: ApiClient,
   query: { query: string; kind?: CatalogKind },
 ): Promise<CatalogEntry[]> {
+  if (!canLeaveDevice(query.query, 'search')) return [];
   const { entries } = await apiClient.sendRequest('get', '/catalog/search', { query });
   return entries;
 }

@@ -1,20 +1,17 @@
-import { getTableName, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, getTableName, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from '../database/createDatabase';
 import migrations from '../database/migrations.generated.json';
-import { feeds, pendingUnsubscriptions, syncSnapshots } from '../database/schema';
 import { articleSearch } from '../database/searchIndex';
 import { selectTuples } from '../database/selectRows';
-import { removeLogins } from '../utils/urlLogins';
 import { countBackupRows, runWithAttachedBackup } from './attachedBackup';
 import { BACKUP_FORMAT_VERSION, type BackupManifest } from './backupFormat';
-import { BACKUP_TABLES, idSequences, LIBRARY_TABLES, searchText } from './backupTables';
+import { BACKUP_TABLES, idSequences, searchText } from './backupTables';
+import { containsAnyLogin, listLibraryLogins, redactRows } from './redactLogins';
 
 type BackupMetadata = Pick<BackupManifest, 'createdAt' | 'preferences'>;
 
-const FEED_URL_TABLES: SQLiteTable[] = [feeds, pendingUnsubscriptions, syncSnapshots];
-
-/** Copies the library to a new SQLite file at `path`. No article passes through JavaScript. */
+/** Copies the library to a new SQLite file at `path`. Only rows with a login pass through JavaScript. */
 export function writeBackup(
   database: Database,
   path: string,
@@ -29,27 +26,24 @@ export function writeBackup(
 }
 
 async function writeTables(database: Database): Promise<void> {
-  for (const table of LIBRARY_TABLES) {
-    if (FEED_URL_TABLES.includes(table)) await writeTableWithoutLogins(database, table);
-    else await writeTable(database, table, sql`select * from main.${table}`);
+  const logins = await listLibraryLogins(database);
+  for (const table of BACKUP_TABLES) {
+    const source = selectSourceRows(table);
+    const hasLogin = containsAnyLogin(table, logins);
+    // A login that was written and then overwritten would stay in the file's free space.
+    await database.run(sql`create table backup.${table} as ${source} where not ${hasLogin}`);
+    const rows = redactRows(table, await database.values(sql`${source} where ${hasLogin}`));
+    await database.run(sql`insert into backup.${table} ${selectTuples(table, rows)}`);
   }
-  const indexedText = sql`select rowid as article_id, title, body from ${articleSearch}`;
-  await writeTable(database, searchText, indexedText);
-  await writeTable(database, idSequences, sql`select name, seq from main.sqlite_sequence`);
 }
 
-async function writeTable(database: Database, table: SQLiteTable, query: SQL): Promise<void> {
-  await database.run(sql`create table backup.${table} as ${query}`);
-}
-
-/** A login that was written and then overwritten would stay in the file's free space. */
-async function writeTableWithoutLogins(database: Database, table: SQLiteTable): Promise<void> {
-  const rows = await database.values(sql`select * from main.${table}`);
-  const redactedRows = rows.map((row) =>
-    row.map((value) => (typeof value === 'string' ? removeLogins(value) : value)),
-  );
-  await writeTable(database, table, sql`select * from main.${table} limit 0`);
-  await database.run(sql`insert into backup.${table} ${selectTuples(table, redactedRows)}`);
+/** Returns the query of the rows that the backup's `table` gets, without a WHERE clause. */
+function selectSourceRows(table: SQLiteTable): SQL {
+  const columns = sql.join(Object.values(getTableColumns(table)), sql`, `);
+  let source = sql`main.${table}`;
+  if (table === searchText) source = sql`(select rowid as article_id, * from ${articleSearch})`;
+  if (table === idSequences) source = sql`main.sqlite_sequence`;
+  return sql`select ${columns} from ${source} as ${table}`;
 }
 
 async function writeManifest(

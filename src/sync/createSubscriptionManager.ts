@@ -5,7 +5,7 @@ import {
   insertPendingUnsubscription,
 } from '../database/repositories/pendingSubscriptionRepository';
 import { listAccounts, unlinkFeeds } from '../database/repositories/syncAccountRepository';
-import { hasLogin } from '../utils/urlLogins';
+import { canLeaveDevice } from '../utils/canLeaveDevice';
 import type { SyncScheduler } from './createSyncScheduler';
 import { SERVICES } from './serviceTypes';
 import type { SyncDependencies } from './syncDependencies';
@@ -39,7 +39,7 @@ export function createSubscriptionManager(
   /** Uses the oldest account that can subscribe. A show or a private feed stays on the device. */
   async function addFeedToDefaultAccount(feedId: number): Promise<void> {
     const feed = await getFeed(database, feedId);
-    if (!feed || feed.kind === 'podcast' || hasLogin(feed.url)) return;
+    if (!feed || feed.kind === 'podcast' || !canLeaveDevice(feed.url, 'fetch')) return;
     const accounts = await scheduler.listUnlockedAccounts();
     const account = accounts.find(({ type }) => SERVICES[type].canEditSubscriptions);
     if (account) await addFeedToAccount(feedId, account.id);

@@ -1,9 +1,14 @@
 /** A private feed has its login in its URL, as in `https://user:password@host/feed`. */
-const LOGIN_PATTERN = /(https?:\/\/)[^\s"/?#]*@/g;
+const LOGIN_PATTERN = /(https?:\/\/)([^\s"/?#<>]*@)/gi;
 
-/** `text` is a URL, or JSON that contains URLs. */
+/** `text` is a URL, or JSON or HTML that contains URLs. */
 export function removeLogins(text: string): string {
   return text.replace(LOGIN_PATTERN, '$1');
+}
+
+/** Returns each login in `text`, as `user:password@`. */
+export function listLogins(text: string): string[] {
+  return [...text.matchAll(LOGIN_PATTERN)].flatMap((match) => match[2] ?? []);
 }
 
 export function hasLogin(url: string): boolean {

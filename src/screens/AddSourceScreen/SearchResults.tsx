@@ -3,15 +3,17 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { useAddByUrlAction } from '../../hooks/useAddByUrlAction';
 import { useCatalogSearchQuery } from '../../queries/catalogQueries';
+import { canLeaveDevice } from '../../utils/canLeaveDevice';
 import { CatalogList } from './CatalogList';
 import { DiscoveredFeed } from './DiscoveredFeed';
 
-const ADDRESS_PATTERN = /^(?:https?:\/\/\S+|[^\s/]+(?:\.\p{L}{2,}|:\d+)(?:\/\S*)?)$/iu;
+/** A site's domain is looked up in the catalog and at the site itself. */
+const DOMAIN_PATTERN = /^\S+\.\p{L}{2,}$/u;
 
 export function SearchResults({ query }: { query: string }): ReactNode {
   const addByUrlAction = useAddByUrlAction();
   const entries = useCatalogSearchQuery(query);
-  const isAddress = ADDRESS_PATTERN.test(query);
+  const isAddress = DOMAIN_PATTERN.test(query) || !canLeaveDevice(query, 'search');
   return (
     <>
       {isAddress && <DiscoveredFeed address={query} />}

@@ -5,12 +5,12 @@ import { Card } from '../../components/Card';
 import { CatalogShowList } from '../../components/CatalogShowList';
 import { ListRow } from '../../components/ListRow';
 import { useCatalogSearchQuery } from '../../queries/catalogQueries';
-import { getDisplayHost, resolveHttpUrl } from '../../utils/urls';
+import { canLeaveDevice } from '../../utils/canLeaveDevice';
+import { getDisplayHost, parseTypedUrl } from '../../utils/urls';
 
 export function SearchResults({ query }: { query: string }): ReactNode {
   const navigation = useNavigation();
-  // A pasted URL can hold a private feed's token, so it is not sent to the catalog.
-  const feedUrl = resolveHttpUrl(query);
+  const feedUrl = canLeaveDevice(query, 'search') ? null : parseTypedUrl(query);
   if (!feedUrl) return <CatalogResults query={query} />;
 
   return (

@@ -3,9 +3,14 @@ export const DISCLOSURE_SECTIONS = [
     title: 'To publishers',
     disclosures: [
       {
-        title: 'Feeds, pictures and episodes',
+        title: 'Feeds, thumbnails and episodes',
         subtitle:
-          'Fetched from each publisher, who sees your IP address, when you refresh, browse or play.',
+          'Fetched from each publisher, who sees your IP address. So is any picture that the Earshot server doesn’t have.',
+      },
+      {
+        title: 'The login in a private address',
+        subtitle:
+          'Goes only to that site: never to the Earshot server, a sync service or a backup file.',
       },
       {
         title: 'Embedded posts and videos',
@@ -22,6 +27,11 @@ export const DISCLOSURE_SECTIONS = [
           'When you open, save or queue it, or its feed is saved offline or translated. The page is cached with no link to you.',
       },
       {
+        title: 'Requests for pictures',
+        subtitle:
+          'The pictures in a full story and the artwork in search results come from the server, which sees which ones you load.',
+      },
+      {
         title: 'A story’s text',
         subtitle:
           'Only for an online voice, online translation or a summary. Translations are cached.',
@@ -29,11 +39,12 @@ export const DISCLOSURE_SECTIONS = [
       {
         title: 'Searches for sites and podcasts',
         subtitle:
-          'The words you type, and your country for suggestions. Searching your own stories stays on the device.',
+          'The words or site name you type, and your country for suggestions. A link isn’t sent, nor is a search of your own stories.',
       },
       {
         title: 'Your IP address',
-        subtitle: 'Comes with each request, and is used to limit the number of requests.',
+        subtitle:
+          'Comes with each request, and is used to limit the number of requests. By default the server’s log leaves it out, along with your searches and pictures.',
       },
     ],
   },
