@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns/subDays';
+import { deleteFeeds } from '../../src/database/repositories/feedRepository';
 import { loadWeekScope } from '../../src/summaries/loadWeekScope';
 import { createTestApp } from '../support/createTestApp';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
@@ -39,4 +40,13 @@ test('shares the limit of 100 articles between feeds', async () => {
 
   expect(articleIds).toHaveLength(100);
   expect(articleIds).toContain(articleId);
+});
+
+test('selects every feed once the only selected one is deleted', async () => {
+  const { database, otherFeed, articleId } = await createWeekFixture();
+  await deleteFeeds(database, [otherFeed.id]);
+
+  const { articleIds } = await loadWeekScope(database, [otherFeed.id]);
+
+  expect(articleIds).toEqual([articleId]);
 });

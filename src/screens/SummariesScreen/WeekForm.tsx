@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { QueryContent } from '../../components/QueryContent';
 import { useServices } from '../../hooks/useServices';
 import { useWeekScopeQuery } from '../../queries/summaryQueries';
+import { resolveFeedSelection } from '../../summaries/loadWeekScope';
 import { formatCount } from '../../utils/formatting';
 import { FeedPickerSheet } from './FeedPickerSheet';
 import { GenerationControls } from './GenerationControls';
@@ -44,7 +45,7 @@ export function WeekForm(): ReactNode {
           {isSheetOpen && (
             <FeedPickerSheet
               feeds={availableFeeds}
-              selectedIds={weekFeedIds}
+              selectedIds={resolveFeedSelection(weekFeedIds, availableFeeds)}
               onChange={(selectedIds) => prefsStore.setState({ weekFeedIds: selectedIds })}
               onClose={() => setIsSheetOpen(false)}
             />
