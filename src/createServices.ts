@@ -3,6 +3,7 @@ import { type ArticleService, createArticleService } from './articles/createArti
 import { createTagService, type TagService } from './articles/createTagService';
 import { type BackupService, createBackupService } from './backup/createBackupService';
 import type { DatabaseFileStore } from './backup/databaseFileStore';
+import type { RecoveryAdapters } from './backup/replaceCorruptDatabase';
 import type { CarAdapters } from './car/carDependencies';
 import { connectMediaSession } from './car/connectMediaSession';
 import {
@@ -55,6 +56,7 @@ export interface Adapters
   extends
     CarAdapters,
     CoreAdapters,
+    RecoveryAdapters,
     SharingAdapters,
     SpeechAdapters,
     SummaryAdapters,
@@ -79,12 +81,13 @@ const PRIVATE_CORE_KEYS = [
   'serverHttpClient',
   'settingsStorage',
   'sqlDriver',
+  'suspendDatabase',
 ] as const;
 
 export interface Services
   extends
     Omit<CoreServices, (typeof PRIVATE_CORE_KEYS)[number]>,
-    Pick<Adapters, 'deviceTranslator' | 'notifier' | 'shareText'> {
+    Pick<Adapters, 'deviceTranslator' | 'notifier' | 'restartApp' | 'shareText'> {
   carConnection: CarAdapters['mediaSession']['carConnection'];
   entitlements: EntitlementService;
   articles: ArticleService;
@@ -113,6 +116,7 @@ export interface Services
 export function createServices(adapters: Adapters): Services {
   const { audioPlayer, billing, createDeviceVoice, databaseFileStore, deviceTranslator } = adapters;
   const { allowsInsecureServer, mediaSession, notifier, shareReceiver, shareText } = adapters;
+  const { quarantineDatabase, restartApp } = adapters;
   const createClient = adapters.createSyncClient ?? createSyncClient;
 
   const base = createCoreServices(adapters);
@@ -137,7 +141,14 @@ export function createServices(adapters: Adapters): Services {
   const queue = createQueueService({ ...core, articles, podcasts, summaries });
   const playback = createPlaybackService({ ...core, audioPlayer, queue, speech });
   const preferenceStores = [core.settingsStore, speech.voiceStore, summaries.prefsStore];
-  const backup = createBackupService({ ...core, databaseFileStore, playback, preferenceStores });
+  const backup = createBackupService({
+    ...core,
+    databaseFileStore,
+    playback,
+    preferenceStores,
+    quarantineDatabase,
+    restartApp,
+  });
   const imports = createImportService({ ...core, shareReceiver, articles, playback });
   const library = createLibraryService({
     ...core,
@@ -158,6 +169,7 @@ export function createServices(adapters: Adapters): Services {
     ...omit(core, PRIVATE_CORE_KEYS),
     deviceTranslator,
     notifier,
+    restartApp,
     shareText,
     carConnection: mediaSession.carConnection,
     entitlements,

@@ -16,7 +16,11 @@ import { createBrowserVoice } from './createBrowserVoice';
 import { createProxyHttpClient } from './createProxyHttpClient';
 import { createStandInNetworkMonitor } from './createStandInNetworkMonitor';
 import { createStandInTranslator } from './createStandInTranslator';
-import { wasmDatabaseFileStore, wasmSqlDriver } from './sqliteWorkerAdapters';
+import {
+  quarantineWasmDatabase,
+  wasmDatabaseFileStore,
+  wasmSqlDriver,
+} from './sqliteWorkerAdapters';
 import { yieldToBrowser } from './yieldToBrowser';
 
 export function createBrowserAdapters({ serverUrl, standInUrl }: DevelopmentAddresses): Adapters {
@@ -26,6 +30,8 @@ export function createBrowserAdapters({ serverUrl, standInUrl }: DevelopmentAddr
     locale: getDeviceLocale(),
     mediaSession: simulatedCar.mediaSession,
     sqlDriver: wasmSqlDriver,
+    quarantineDatabase: quarantineWasmDatabase,
+    restartApp: async () => window.location.reload(),
     databaseFileStore: wasmDatabaseFileStore,
     httpClient: createProxyHttpClient(standInUrl),
     serverHttpClient: axios.create(),

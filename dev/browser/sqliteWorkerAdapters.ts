@@ -2,6 +2,7 @@ import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import type { DatabaseFileStore } from '../../src/backup/databaseFileStore';
 import type { SqlDriver } from '../../src/database/sqlDriver';
+import { browserFileStore } from './browserFileStore';
 
 type WorkerResponse<Result> = { result: Result } | { errorMessage: string };
 
@@ -23,6 +24,12 @@ function callWorker<Result>(name: string, ...operands: unknown[]): Promise<Resul
 export const wasmSqlDriver: SqlDriver = {
   executeStatement: (sql, parameters = []) => callWorker('executeStatement', sql, parameters),
 };
+
+export async function quarantineWasmDatabase(): Promise<SqlDriver> {
+  const bytes = await callWorker<Uint8Array<ArrayBuffer>>('removeDatabase');
+  await browserFileStore.writeFile({ directory: 'quarantine', name: `${Date.now()}.db` }, bytes);
+  return wasmSqlDriver;
+}
 
 /** The files' bytes, including what follows the last page, which the worker cannot read back. */
 const bytesByName = new Map<string, Uint8Array<ArrayBuffer>>();

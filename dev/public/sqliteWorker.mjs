@@ -1,6 +1,8 @@
 // Metro cannot bundle sqlite-wasm, and its persistent storage is available only in a worker.
 import initializeSqlite from './sqlite/sqlite3.mjs';
 
+const DATABASE_PATH = '/earshot.db';
+
 /** Resolves once no other tab has the database open. The lock is held until this worker ends. */
 function acquireDatabaseLock() {
   return new Promise((resolve) => {
@@ -11,6 +13,15 @@ function acquireDatabaseLock() {
   });
 }
 
+function openLibrary(pool) {
+  const database = new pool.OpfsSAHPoolDb(DATABASE_PATH);
+  // This storage has no shared memory, so write-ahead logging needs an exclusive lock.
+  database.exec('PRAGMA main.locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY');
+  // In a private window, each page that is written is a message to another process.
+  database.exec('PRAGMA page_size = 16384');
+  return database;
+}
+
 function selectRows(connection, sql, parameters) {
   return connection.selectArrays(sql, parameters.length > 0 ? parameters : undefined);
 }
@@ -19,15 +30,19 @@ async function createOperations() {
   await acquireDatabaseLock();
   const sqlite = await initializeSqlite();
   const pool = await sqlite.installOpfsSAHPoolVfs();
-  const database = new pool.OpfsSAHPoolDb('/earshot.db');
-  // This storage has no shared memory, so write-ahead logging needs an exclusive lock.
-  database.exec('PRAGMA main.locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY');
-  // In a private window, each page that is written is a message to another process.
-  database.exec('PRAGMA page_size = 16384');
+  let database = openLibrary(pool);
   const fileConnections = new Map();
 
   return {
     executeStatement: (sql, parameters) => selectRows(database, sql, parameters),
+    /** Replaces the library with an empty database, and returns the old file's bytes. */
+    removeDatabase() {
+      database.close();
+      const bytes = pool.exportFile(DATABASE_PATH);
+      pool.getFileNames().forEach((path) => pool.unlink(path));
+      database = openLibrary(pool);
+      return bytes;
+    },
     executeFileStatement(path, sql, parameters) {
       if (!fileConnections.has(path)) {
         fileConnections.set(path, new sqlite.oo1.DB(path, 'c', 'unix-none'));

@@ -13,8 +13,12 @@ export async function exportBackup(page: Page) {
   return (await download).path();
 }
 
-export async function pickBackup(page: Page, filePath: string) {
+export async function pickBackup(
+  page: Page,
+  filePath: string,
+  buttonName: string | RegExp = 'Choose a backup',
+) {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a backup');
+  await pressButton(page, buttonName);
   await (await fileChooser).setFiles(filePath);
 }

@@ -38,6 +38,10 @@ export async function openPreview(page: Page, options: PreviewOptions) {
     return;
   }
   await page.context().setStorageState(await getSampleSnapshot(page.context().browser()!));
+  // The app treats a library without settings as one whose settings were lost.
+  await page.addInitScript(() => {
+    if (window === window.top) localStorage.settings ??= '{"state":{},"version":0}';
+  });
   // The launch refresh would race with the test's first actions. A reload does refresh.
   await page.goto(`/?${query}&refresh=manual`);
   await page.evaluate((url) => history.replaceState(null, '', url), `/?${query}`);

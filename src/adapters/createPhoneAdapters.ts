@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
+import { reloadAppAsync } from 'expo';
 import type { Adapters } from '../createServices';
 import { tourOnlyBilling } from '../entitlements/tourOnlyBilling';
 import { createAppLifecycle } from './createAppLifecycle';
+import { createDatabaseAdapters } from './createDatabaseAdapters';
 import { createDeviceVoice } from './createDeviceVoice';
 import { createHttpClient } from './createHttpClient';
 import { createPhoneAudioPlayer } from './createPhoneAudioPlayer';
-import { createSqliteDriver } from './createSqliteDriver';
 import { createSystemMediaSession } from './createSystemMediaSession';
 import { deviceDatabaseFileStore } from './deviceDatabaseFileStore';
 import { deviceFileStore } from './deviceFileStore';
@@ -24,7 +25,8 @@ export function createPhoneAdapters(serverUrl: string | null): Adapters {
     serverUrl,
     locale: getDeviceLocale(),
     mediaSession: createSystemMediaSession(),
-    sqlDriver: createSqliteDriver('earshot.db'),
+    ...createDatabaseAdapters(),
+    restartApp: () => reloadAppAsync(),
     databaseFileStore: deviceDatabaseFileStore,
     httpClient: createHttpClient(),
     serverHttpClient: axios.create(),

@@ -11,7 +11,7 @@ function openDirectory(name: DirectoryName): Directory {
   return directory;
 }
 
-function resolveFile({ directory, name }: FileLocation): File {
+export function resolveFile({ directory, name }: FileLocation): File {
   return new File(openDirectory(directory), name);
 }
 

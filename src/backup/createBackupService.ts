@@ -1,30 +1,48 @@
 import { format } from 'date-fns/format';
 import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
 import type { CoreServices } from '../core/createCoreServices';
+import { deleteAllFiles } from '../core/fileStore';
+import type { Database } from '../database/createDatabase';
 import type { PlaybackService } from '../playback/playbackService';
-import { isStorageFullError } from '../utils/storageErrors';
+import type { ReadonlyStore } from '../stores/createPersistedStore';
+import { isCorruptionError, isStorageFullError } from '../utils/storageErrors';
 import { UserError } from '../utils/userError';
 import { appendChecksum } from './checksum';
-import type { ProgressListener } from './copyBackupRows';
 import type { DatabaseFileStore } from './databaseFileStore';
 import { finishRestore, type RestoreTargets } from './finishRestore';
 import { exportPreferences } from './preferences';
+import { type RecoveryDependencies, replaceCorruptDatabase } from './replaceCorruptDatabase';
 import { replaceLibrary } from './replaceLibrary';
 import { validateBackup, type ValidatedBackup } from './validateBackup';
 import { writeBackup } from './writeBackup';
 
 export interface BackupService {
+  /** `progress` goes from 0 to 1 while a restore runs. */
+  restoreStore: ReadonlyStore<{ progress: number | null }>;
   /** Writes a backup and offers it in the system's share sheet. */
   exportBackup(): Promise<void>;
   /** Lets the user pick a file, and validates the app's copy of it. Returns null if the user cancels. */
   pickBackup(): Promise<ValidatedBackup | null>;
-  /** Replaces the library and the settings with those of `backup`. */
-  restoreBackup(backup: ValidatedBackup, onProgress?: ProgressListener): Promise<void>;
+  /**
+   * Replaces the library and the settings with those of `backup`. A corrupt database is quarantined
+   * first, and the app then restarts.
+   */
+  restoreBackup(backup: ValidatedBackup): Promise<void>;
   /** Deletes the copy that `pickBackup` made. */
   discardBackup(): Promise<void>;
+  /** Quarantines a corrupt database, and restarts the app with an empty library. */
+  resetCorruptLibrary(): Promise<void>;
+  /** Continues with the readable part of a corrupt database until the next launch. */
+  dismissCorruption(): void;
+  deleteQuarantinedFiles(): Promise<void>;
 }
 
-interface Dependencies extends RestoreTargets, Pick<CoreServices, 'fileExchange' | 'notices'> {
+interface Dependencies
+  extends
+    RestoreTargets,
+    RecoveryDependencies,
+    Pick<CoreServices, 'fileExchange' | 'notices' | 'settingsStore'> {
   databaseFileStore: DatabaseFileStore;
   playback: Pick<PlaybackService, 'pausePlayback'>;
 }
@@ -35,7 +53,9 @@ const STORAGE_FULL_MESSAGE =
   'This device is out of space. Free some and try again. Your library is unchanged.';
 
 export function createBackupService(dependencies: Dependencies): BackupService {
-  const { databaseFileStore, notices } = dependencies;
+  const { databaseFileStore, libraryHealthStore, notices, playback } = dependencies;
+  const restoreStore = createStore<{ progress: number | null }>(() => ({ progress: null }));
+  let replacementDatabase: Database | null = null;
   // The operations share one attached schema and one directory.
   const mutex = pLimit(1);
   // The previous process may have been killed after a restore's transaction.
@@ -50,14 +70,53 @@ export function createBackupService(dependencies: Dependencies): BackupService {
     return mutex(() => operation().catch(cleanUpAndRethrow));
   }
 
+  /** Quarantines at most once, so that a failed restore can be followed by another. */
+  async function openReplacement(): Promise<RestoreTargets> {
+    replacementDatabase ??= await replaceCorruptDatabase(dependencies);
+    return { ...dependencies, database: replacementDatabase };
+  }
+
+  async function restoreRows(backup: ValidatedBackup): Promise<RestoreTargets> {
+    const isHealthy = libraryHealthStore.getState().status === 'healthy';
+    const targets = isHealthy ? dependencies : await openReplacement();
+    try {
+      await replaceLibrary(targets, backup, (progress) => restoreStore.setState({ progress }));
+    } catch (error) {
+      // The backup has passed its own integrity check, so the corruption is the library's.
+      if (isHealthy && isCorruptionError(error)) return restoreRows(backup);
+      throw new UserError('This backup is damaged. Your library is unchanged.', { cause: error });
+    }
+    await databaseFileStore.deleteAllFiles();
+    return targets;
+  }
+
+  async function restoreBackup(backup: ValidatedBackup): Promise<void> {
+    playback.pausePlayback();
+    restoreStore.setState({ progress: 0 });
+    try {
+      await finishRestore(await restoreRows(backup).catch(cleanUpAndRethrow));
+      if (replacementDatabase) await dependencies.restartApp();
+    } finally {
+      restoreStore.setState({ progress: null });
+    }
+  }
+
+  async function resetCorruptLibrary(): Promise<void> {
+    playback.pausePlayback();
+    await finishRestore(await openReplacement());
+    await dependencies.settingsStore.setState({ hasCompletedOnboarding: false });
+    await dependencies.restartApp();
+  }
+
   return {
+    restoreStore,
     exportBackup: () => runOperation(() => exportBackup(dependencies)),
     pickBackup: () => runOperation(() => pickBackup(dependencies)),
-    async restoreBackup(backup, onProgress) {
-      await runOperation(() => restoreLibrary(dependencies, backup, onProgress));
-      await mutex(finishRestore, dependencies);
-    },
+    restoreBackup: (backup) => mutex(restoreBackup, backup),
     discardBackup: () => mutex(databaseFileStore.deleteAllFiles),
+    resetCorruptLibrary: () => mutex(resetCorruptLibrary),
+    dismissCorruption: () => libraryHealthStore.setState({ status: 'dismissed' }),
+    deleteQuarantinedFiles: () => deleteAllFiles(dependencies.fileStore, 'quarantine'),
   };
 }
 
@@ -84,19 +143,4 @@ async function pickBackup(dependencies: Dependencies): Promise<ValidatedBackup |
   await databaseFileStore.deleteAllFiles();
   await databaseFileStore.importFile(PICKED_FILE_NAME, file);
   return validateBackup(databaseFileStore, PICKED_FILE_NAME);
-}
-
-async function restoreLibrary(
-  dependencies: Dependencies,
-  backup: ValidatedBackup,
-  onProgress?: ProgressListener,
-): Promise<void> {
-  const { databaseFileStore, playback } = dependencies;
-  playback.pausePlayback();
-  try {
-    await replaceLibrary(dependencies, backup, onProgress);
-  } catch (error) {
-    throw new UserError('This backup is damaged. Your library is unchanged.', { cause: error });
-  }
-  await databaseFileStore.deleteAllFiles();
 }

@@ -21,9 +21,14 @@ export function describeBackupContent({ manifest, subscribedFeedCount }: Validat
   return labels.length > 0 ? `${labels.join(', ')} and your settings` : 'Only your settings';
 }
 
-export function describeRestoreEffects({ manifest }: ValidatedBackup): string {
+export function describeRestoreEffects(
+  { manifest }: ValidatedBackup,
+  replacesLibrary: boolean,
+): string {
   const signInNote = manifest.rowCounts.sync_accounts
     ? ' You’ll sign in to your accounts again.'
     : '';
-  return `This backup replaces your library and settings, and downloads are removed.${signInNote} You can’t undo this.`;
+  return replacesLibrary
+    ? `This backup replaces your library and settings, and downloads are removed.${signInNote} You can’t undo this.`
+    : `Your library and settings return as they were on this date, without downloads.${signInNote}`;
 }

@@ -1,17 +1,25 @@
 import type { AxiosInstance } from 'axios';
+import type { StoreApi } from 'zustand/vanilla';
 import { type ApiClient, createApiClient } from '../api/apiClient';
 import { checkServerHealth } from '../api/healthApi';
-import { createDatabase, type Database } from '../database/createDatabase';
+import { createDatabase, type Database, type DatabaseConnection } from '../database/createDatabase';
+import { feeds } from '../database/schema';
 import type { SqlDriver } from '../database/sqlDriver';
 import type {
   PersistedStore,
   ReadonlyStore,
   SettingsStorage,
 } from '../stores/createPersistedStore';
-import { createSettingsStore, type Settings } from '../stores/settingsStore';
+import { createSettingsStore, type Settings, UNKNOWN_SERVER_URL } from '../stores/settingsStore';
 import type { Emitter } from '../utils/createEmitter';
 import type { FileExchange } from './fileExchange';
 import type { FileStore } from './fileStore';
+import {
+  createLibraryHealthStore,
+  type LibraryHealth,
+  monitorCorruption,
+  selectNeedsRecovery,
+} from './libraryHealth';
 import { createNotices, type Notices } from './notices';
 
 export type NetworkMonitor = ReadonlyStore<{ isOnline: boolean; isWifi: boolean }>;
@@ -49,6 +57,8 @@ export interface CoreAdapters {
 export interface CoreServices extends CoreAdapters {
   database: Database;
   tableChanges: Emitter<string[]>;
+  suspendDatabase: DatabaseConnection['suspendDatabase'];
+  libraryHealthStore: StoreApi<LibraryHealth>;
   apiClient: ApiClient;
   /** Resolves if a working Earshot server is at `serverUrl`, and otherwise throws a `UserError`. */
   checkServer(serverUrl: string): Promise<void>;
@@ -59,22 +69,30 @@ export interface CoreServices extends CoreAdapters {
 }
 
 export function createCoreServices(adapters: CoreAdapters): CoreServices {
-  const { database, tableChanges, migrated } = createDatabase(adapters.sqlDriver);
-  const settingsStore = createSettingsStore(adapters.settingsStorage);
+  const libraryHealthStore = createLibraryHealthStore();
+  const { database, tableChanges, migrated, suspendDatabase } = createDatabase(
+    monitorCorruption(adapters.sqlDriver, libraryHealthStore),
+  );
+  const isLibraryEmpty = async (): Promise<boolean> => (await database.$count(feeds)) === 0;
+  const settingsStore = createSettingsStore(adapters.settingsStorage, isLibraryEmpty);
 
   function getServerUrl(): string | null {
-    return settingsStore.getState().serverUrl ?? adapters.serverUrl;
+    const { serverUrl } = settingsStore.getState();
+    return serverUrl === UNKNOWN_SERVER_URL ? null : (serverUrl ?? adapters.serverUrl);
   }
 
   return {
     ...adapters,
     database,
     tableChanges,
+    suspendDatabase,
+    libraryHealthStore,
     apiClient: createApiClient(adapters.serverHttpClient, getServerUrl),
     checkServer: (serverUrl) =>
       checkServerHealth(createApiClient(adapters.serverHttpClient, () => serverUrl)),
     settingsStore,
-    notices: createNotices(),
+    // The recovery screen explains the failures that would otherwise cover it with toasts.
+    notices: createNotices(() => selectNeedsRecovery(libraryHealthStore.getState())),
     ready: Promise.all([migrated, settingsStore.hydrated]),
   };
 }

@@ -1,5 +1,8 @@
-/** The system may delete `clips` and `exports` when storage runs low. */
-export type DirectoryName = 'clips' | 'exports' | 'episodes' | 'images';
+/**
+ * The system may delete `clips` and `exports` when storage runs low. `quarantine` holds the files
+ * of corrupt databases.
+ */
+export type DirectoryName = 'clips' | 'exports' | 'episodes' | 'images' | 'quarantine';
 
 export interface FileLocation {
   directory: DirectoryName;

@@ -14,14 +14,19 @@ export interface Notices {
   subscribe: Emitter<Notice>['subscribe'];
 }
 
-export function createNotices(): Notices {
+export function createNotices(isMuted: () => boolean): Notices {
   const { emit, subscribe } = createEmitter<Notice>();
+
+  function showNotice(message: string, action?: Notice['action']): void {
+    if (!isMuted()) emit({ message, action });
+  }
+
   return {
     subscribe,
-    showNotice: (message, action) => emit({ message, action }),
+    showNotice,
     showError(error) {
       logUnexpectedError(error);
-      emit({ message: getUserMessage(error) });
+      showNotice(getUserMessage(error));
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type RemoteCallback, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
+import { once } from 'es-toolkit/function';
 import pLimit from 'p-limit';
 import { createEmitter, type Emitter } from '../utils/createEmitter';
 import { ignoreRedundantRollbacks } from './ignoreRedundantRollbacks';
@@ -12,12 +13,14 @@ import type { SqlDriver } from './sqlDriver';
  */
 export type Database = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 
-interface DatabaseConnection {
+export interface DatabaseConnection {
   database: Database;
   /** Emits the names of the tables that a statement or a finished transaction wrote to. */
   tableChanges: Emitter<string[]>;
   /** Resolves when the schema is current. Every query waits for it. */
   migrated: Promise<void>;
+  /** Makes every later query on `database` wait indefinitely, and returns exclusive access. */
+  suspendDatabase(): Promise<Database>;
 }
 
 const WRITTEN_TABLE_PATTERN = /^\s*(?:insert(?: or \w+)? into|update|delete from)\s+"?(\w+)/i;
@@ -54,7 +57,13 @@ export function createDatabase(sqlDriver: SqlDriver): DatabaseConnection {
   database.transaction = (operation) =>
     runExclusively(() => unguardedDatabase.transaction(operation));
 
-  return { database, tableChanges, migrated };
+  const suspendDatabase = once(async () => {
+    const drained = mutex(() => unguardedDatabase);
+    void mutex(() => new Promise(() => {}));
+    return drained;
+  });
+
+  return { database, tableChanges, migrated, suspendDatabase };
 }
 
 /** Returns Drizzle's interface to `driver`, with no migration, mutex or change events. */

@@ -5,7 +5,7 @@ import { getLibraryUsage } from '../database/getLibraryUsage';
 
 export interface StorageUsage {
   articleCount: number;
-  byteCounts: Record<'total' | 'library' | 'episodes' | 'images' | 'clips', number>;
+  byteCounts: Record<'total' | 'library' | 'episodes' | 'images' | 'clips' | 'quarantine', number>;
 }
 
 export async function loadStorageUsage({
@@ -16,12 +16,14 @@ export async function loadStorageUsage({
     return sumBy(await fileStore.listFiles(directory), (file) => file.byteCount);
   }
 
-  const [{ articleCount, byteCount: library }, episodes, images, clips] = await Promise.all([
-    getLibraryUsage(database),
-    measureDirectory('episodes'),
-    measureDirectory('images'),
-    measureDirectory('clips'),
-  ]);
-  const total = library + episodes + images + clips;
-  return { articleCount, byteCounts: { total, library, episodes, images, clips } };
+  const [{ articleCount, byteCount: library }, episodes, images, clips, quarantine] =
+    await Promise.all([
+      getLibraryUsage(database),
+      measureDirectory('episodes'),
+      measureDirectory('images'),
+      measureDirectory('clips'),
+      measureDirectory('quarantine'),
+    ]);
+  const total = library + episodes + images + clips + quarantine;
+  return { articleCount, byteCounts: { total, library, episodes, images, clips, quarantine } };
 }

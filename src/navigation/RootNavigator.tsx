@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useEffect } from 'react';
 import { ModalHost } from '../components/ModalLayer';
+import { SettingsResetDialog } from '../components/SettingsResetDialog';
 import { usePreloadLanguageDetector } from '../hooks/usePreloadLanguageDetector';
 import { useServices } from '../hooks/useServices';
 import { useSetting } from '../hooks/useSetting';
@@ -77,6 +78,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="Licenses" component={LicensesScreen} />
         </Stack.Navigator>
+        <SettingsResetDialog />
       </ModalHost>
     </NavigationContainer>
   );

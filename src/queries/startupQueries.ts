@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useAllServices } from './servicesContext';
 
-/** Waits for the database, the settings and `loadAssets`. A failure throws during the render. */
+/** Waits for the database and the settings, and for `loadAssets` even if they fail. */
 export function useStartupQuery(
   loadAssets: () => Promise<unknown>,
   onSettled: () => void,
@@ -9,8 +9,11 @@ export function useStartupQuery(
   const { ready } = useAllServices();
   return useQuery({
     queryKey: ['startup'],
-    queryFn: () => Promise.all([ready, loadAssets()]).finally(onSettled),
+    queryFn: () =>
+      loadAssets()
+        .then(() => ready)
+        .then(() => null)
+        .finally(onSettled),
     staleTime: Infinity,
-    throwOnError: true,
   });
 }

@@ -24,25 +24,35 @@ export interface AnyPersistedStore extends Persistence {
 
 /**
  * Creates a store that is saved under `name`. Every field of `schema` needs a `catch` value, which
- * is its default and also replaces a stored value that is invalid.
+ * is its default and also replaces a stored value that is invalid. `fallbackState` applies until the
+ * stored state has been read, and stays if that fails.
  */
 export function createPersistedStore<State extends object>(
   storage: SettingsStorage,
   name: string,
   schema: z.ZodType<State> & { shape: Persistence['fields'] },
+  fallbackState: Partial<NoInfer<State>> = {},
 ): PersistedStore<State> {
+  let isHydrated = false;
+  const guardedStorage: SettingsStorage = {
+    getItem: (key) => storage.getItem(key),
+    // An earlier write would replace the stored state with `fallbackState`.
+    setItem: (key, value) => isHydrated && storage.setItem(key, value),
+    removeItem: (key) => storage.removeItem(key),
+  };
   const store = createStore<State>()(
-    persist(() => schema.parse({}), {
+    persist(() => schema.parse(fallbackState), {
       name,
-      storage: createJSONStorage(() => storage),
-      merge: (storedState) => schema.parse(storedState ?? {}),
+      storage: createJSONStorage(() => guardedStorage),
+      merge: (storedState) => schema.parse(storedState ?? fallbackState),
       skipHydration: true,
     }),
   );
-  return {
-    ...store,
-    name,
-    fields: schema.shape,
-    hydrated: Promise.resolve(store.persist.rehydrate()),
-  };
+
+  async function hydrateStore(): Promise<void> {
+    await store.persist.rehydrate();
+    isHydrated = true;
+  }
+
+  return { ...store, name, fields: schema.shape, hydrated: hydrateStore() };
 }

@@ -12,6 +12,9 @@ export const TEXT_SIZE_RANGE = { minimum: 15, maximum: 28, default: 19 };
 
 export const COMMUTE_MINUTE_RANGE = { minimum: 5, maximum: 180, default: 30 };
 
+/** The `serverUrl` of a user whose choice was lost. No request is sent until they choose again. */
+export const UNKNOWN_SERVER_URL = '';
+
 const minuteOfDaySchema = z
   .int()
   .min(0)
@@ -23,13 +26,13 @@ export const settingsSchema = z.object({
   textSize: createRangeSchema(TEXT_SIZE_RANGE),
   commuteMinutes: createRangeSchema(COMMUTE_MINUTE_RANGE),
   collapsedFolderIds: markRowIds(z.array(z.int()).catch([])),
-  /** Null keeps articles indefinitely. */
-  retentionDays: z.int().positive().nullable().catch(90),
+  /** Null keeps articles indefinitely, and so is the safe replacement of an invalid value. */
+  retentionDays: z.int().positive().nullable().default(90).catch(null),
   /**
    * Null uses the address that the app was built with. A backup file must not redirect the app, and
    * with it the provider keys, to another server.
    */
-  serverUrl: markDeviceOnly(z.string().nullable().catch(null)),
+  serverUrl: markDeviceOnly(z.string().nullable().default(null).catch(UNKNOWN_SERVER_URL)),
 
   notificationsEnabled: z.boolean().catch(false),
   quietHoursEnabled: z.boolean().catch(true),
@@ -48,6 +51,33 @@ export const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export function createSettingsStore(storage: SettingsStorage): PersistedStore<Settings> {
-  return createPersistedStore(storage, 'settings', settingsSchema);
+/** The defaults would delete articles, and contact a server, against a choice that may be lost. */
+const FALLBACK_SETTINGS: Partial<Settings> = {
+  hasCompletedOnboarding: true,
+  retentionDays: null,
+  serverUrl: UNKNOWN_SERVER_URL,
+};
+
+const EMPTY_STORED_STATE = JSON.stringify({ state: {}, version: 0 });
+
+/**
+ * Missing settings mean a first launch only if `isLibraryEmpty`: Android's storage deletes its own
+ * file when it finds it corrupt.
+ */
+export function createSettingsStore(
+  storage: SettingsStorage,
+  isLibraryEmpty: () => Promise<boolean>,
+): PersistedStore<Settings> {
+  const checkedStorage: SettingsStorage = {
+    async getItem(name) {
+      const storedState = await storage.getItem(name);
+      if (storedState !== null) return storedState;
+      if (!(await isLibraryEmpty())) throw new Error(`The stored item "${name}" is missing`);
+      await storage.setItem(name, EMPTY_STORED_STATE);
+      return EMPTY_STORED_STATE;
+    },
+    setItem: (name, value) => storage.setItem(name, value),
+    removeItem: (name) => storage.removeItem(name),
+  };
+  return createPersistedStore(checkedStorage, 'settings', settingsSchema, FALLBACK_SETTINGS);
 }

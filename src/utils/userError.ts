@@ -1,4 +1,4 @@
-import { isStorageFullError } from './storageErrors';
+import { isCorruptionError, isStorageFullError } from './storageErrors';
 
 /** An expected failure whose `message` is written for the user and is shown as it is. */
 export class UserError extends Error {}
@@ -7,6 +7,7 @@ export class UserError extends Error {}
 export function getUserMessage(error: unknown): string {
   if (error instanceof UserError) return error.message;
   if (isStorageFullError(error)) return 'This device is out of space. Free some and try again.';
+  if (isCorruptionError(error)) return 'Your library is damaged. Restore a backup in Settings.';
   return 'Something went wrong. Please try again.';
 }
 

@@ -64,8 +64,8 @@ export function addBackupHelpers(app: TestApp) {
     return (await backup.pickBackup())!;
   }
 
-  async function restoreBackup(filePath: string, onProgress?: (fraction: number) => void) {
-    await backup.restoreBackup(await pickBackup(filePath), onProgress);
+  async function restoreBackup(filePath: string) {
+    await backup.restoreBackup(await pickBackup(filePath));
   }
 
   const listTemporaryFiles = () => readdirSync(databaseFileStore.getPath('.'));

@@ -110,9 +110,10 @@ describe('with several batches of articles', () => {
       bodyText: '',
     }));
     await insertArticles(device.database, feed.id, newArticles);
-    const onProgress = jest.fn();
-    await device.restoreBackup(await device.exportBackup(), onProgress);
-    return { ...device, onProgress };
+    const progressValues: (number | null)[] = [];
+    device.backup.restoreStore.subscribe(({ progress }) => progressValues.push(progress));
+    await device.restoreBackup(await device.exportBackup());
+    return { ...device, progressValues };
   }
 
   test('restores every article', async () => {
@@ -128,8 +129,8 @@ describe('with several batches of articles', () => {
   });
 
   test('reports progress up to 1', async () => {
-    const { onProgress } = await restoreLargeBackup();
+    const { progressValues } = await restoreLargeBackup();
 
-    expect(onProgress).toHaveBeenLastCalledWith(1);
+    expect(progressValues.slice(-2)).toEqual([1, null]);
   });
 });

@@ -35,6 +35,8 @@ export function createFakeAdapters() {
     serverUrl: SERVER_URL,
     locale: { languageCode: 'en', regionCode: 'GB' },
     sqlDriver,
+    quarantineDatabase: async (): Promise<SqlDriver> => createNodeSqlDriver(),
+    restartApp: async () => {},
     httpClient,
     serverHttpClient: httpClient,
     settingsStorage: {

@@ -1,20 +1,20 @@
-import { Component, type PropsWithChildren, type ReactNode } from 'react';
-import { RecoveryScreen } from './RecoveryScreen';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { type FallbackProps, ErrorBoundary as ReactErrorBoundary } from 'react-error-boundary';
+import { Button } from '../Button';
+import { RecoveryScreen } from '../RecoveryScreen';
 
-interface ErrorBoundaryState {
-  hasError: boolean;
+function RenderFailure({ resetErrorBoundary }: FallbackProps): ReactNode {
+  return (
+    <RecoveryScreen
+      title="Something went wrong"
+      message="Earshot couldn’t show this screen. Your library hasn’t changed."
+    >
+      <Button label="Try again" icon={RotateCw} onPress={resetErrorBoundary} />
+    </RecoveryScreen>
+  );
 }
 
-/** Replaces a crashed component tree with a recovery screen. Playback runs outside that tree. */
-export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
-  override state: ErrorBoundaryState = { hasError: false };
-
-  static getDerivedStateFromError(): ErrorBoundaryState {
-    return { hasError: true };
-  }
-
-  override render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
-    return <RecoveryScreen onRetry={() => this.setState({ hasError: false })} />;
-  }
+export function ErrorBoundary({ children }: PropsWithChildren): ReactNode {
+  return <ReactErrorBoundary FallbackComponent={RenderFailure}>{children}</ReactErrorBoundary>;
 }

@@ -1,13 +1,16 @@
 import { Image } from 'expo-image';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileUp from 'lucide-react-native/icons/file-up';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { BackupRestorer } from '../../components/BackupRestorer';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { useSetting } from '../../hooks/useSetting';
 import type { ScreenProps } from '../../types';
@@ -62,11 +65,24 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
             Stories and podcasts in one playlist, on foot or in the car. No account needed.
           </Text>
         </View>
-        <Card>
-          {CHOICES.map(({ route, ...row }) => (
-            <ListRow key={row.title} {...row} onPress={() => completeOnboarding(route)} />
-          ))}
-        </Card>
+        <BackupRestorer
+          replacesLibrary={false}
+          onRestored={completeOnboarding}
+          renderControl={({ pickBackup, isChecking }) => (
+            <Card>
+              {CHOICES.map(({ route, ...row }) => (
+                <ListRow key={row.title} {...row} onPress={() => completeOnboarding(route)} />
+              ))}
+              <ListRow
+                icon={ArchiveRestore}
+                title="Restore a backup"
+                subtitle="Bring your library to this device"
+                trailing={isChecking ? <Spinner label="Checking the backup" /> : undefined}
+                onPress={pickBackup}
+              />
+            </Card>
+          )}
+        />
         <Button variant="text" label="Skip for now" onPress={completeOnboarding} />
       </ScrollView>
     </Screen>

@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ServerOff from 'lucide-react-native/icons/server-off';
 import { type ReactNode, useState } from 'react';
 import { AppBar } from '../../components/AppBar';
 import { Banner } from '../../components/Banner';
@@ -12,6 +13,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import { useCommand } from '../../queries/useCommand';
 import { useIsOnline } from '../../queries/useIsOnline';
+import { UNKNOWN_SERVER_URL } from '../../stores/settingsStore';
 import { parseTypedUrl } from '../../utils/urls';
 import { getUserMessage, UserError } from '../../utils/userError';
 
@@ -50,6 +52,13 @@ export function ServerSettingsScreen(): ReactNode {
           The server fetches full text, and provides search, online voices, online translation and
           summaries. Without it, Earshot still refreshes your feeds and reads them aloud.
         </Text>
+        {customUrl === UNKNOWN_SERVER_URL && (
+          <Banner
+            icon={ServerOff}
+            title="No server is in use"
+            detail="Enter your own server’s address, or reset to the default"
+          />
+        )}
         <TextField
           label="Server address"
           placeholder="https://earshot.example.com"

@@ -10,11 +10,13 @@ interface DirectoryUsageRowProps {
   icon: LucideIcon;
   title: string;
   byteCount: number;
+  consequence?: string;
   onClear: () => Promise<unknown>;
 }
 
 export function DirectoryUsageRow({
   byteCount,
+  consequence = 'You may need a connection to get the files back.',
   onClear,
   ...row
 }: DirectoryUsageRowProps): ReactNode {
@@ -36,7 +38,7 @@ export function DirectoryUsageRow({
       {isConfirming && (
         <ConfirmDialog
           title={`Clear ${row.title.toLowerCase()}?`}
-          message={`This frees ${prettyBytes(byteCount)}. You may need a connection to get the files back.`}
+          message={`This frees ${prettyBytes(byteCount)}. ${consequence}`}
           confirmLabel="Clear"
           onConfirm={onClear}
           onClose={() => setIsConfirming(false)}

@@ -2,6 +2,7 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Image from 'lucide-react-native/icons/image';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Podcast from 'lucide-react-native/icons/podcast';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import prettyBytes from 'pretty-bytes';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
@@ -20,7 +21,7 @@ interface UsageSectionsProps {
 }
 
 export function UsageSections({ usage, onCleared }: UsageSectionsProps): ReactNode {
-  const { offline, podcasts, speech } = useServices();
+  const { backup, offline, podcasts, speech } = useServices();
   const { articleCount, byteCounts } = usage;
   const articleCountLabel = formatCount(articleCount, 'story', 'stories');
   return (
@@ -62,6 +63,15 @@ export function UsageSections({ usage, onCleared }: UsageSectionsProps): ReactNo
             byteCount={byteCounts.clips}
             onClear={() => speech.clearClips().then(onCleared)}
           />
+          {byteCounts.quarantine > 0 && (
+            <DirectoryUsageRow
+              icon={TriangleAlert}
+              title="Damaged library"
+              byteCount={byteCounts.quarantine}
+              consequence="The file that was set aside is deleted for good."
+              onClear={() => backup.deleteQuarantinedFiles().then(onCleared)}
+            />
+          )}
         </Card>
       </Section>
     </>

@@ -1,0 +1,1 @@
+export { BackupRestorer } from './BackupRestorer';

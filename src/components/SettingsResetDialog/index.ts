@@ -1,0 +1,1 @@
+export { SettingsResetDialog } from './SettingsResetDialog';
