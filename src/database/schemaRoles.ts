@@ -7,6 +7,7 @@ export const DEVICE_TABLES: SQLiteTable[] = [
   schema.episodeDownloads,
   schema.offlineSaves,
   schema.pendingRestores,
+  schema.retentionCheckpoints,
   schema.searchIndexStates,
 ];
 

@@ -11,6 +11,7 @@ import type { QueueService } from '../queue/createQueueService';
 import type { SyncService } from '../sync/createSyncService';
 import type { TranslationService } from '../translation/createTranslationService';
 import { UserError } from '../utils/userError';
+import { applyRetention } from './applyRetention';
 
 export interface LibraryRefresher {
   /** Fetches new articles and does all the work that follows from them. */
@@ -24,8 +25,11 @@ export interface LibraryRefresher {
   processStoredArticles(): Promise<void>;
 }
 
-export interface RefreshDependencies extends Pick<CoreServices, 'ready' | 'networkMonitor'> {
-  feeds: Pick<FeedService, 'refreshFeeds' | 'pruneArticles'>;
+export interface RefreshDependencies extends Pick<
+  CoreServices,
+  'database' | 'ready' | 'networkMonitor' | 'settingsStore'
+> {
+  feeds: Pick<FeedService, 'refreshFeeds'>;
   articles: Pick<ArticleService, 'fetchMissingFullText' | 'deleteOrphanedImages'>;
   podcasts: Pick<PodcastService, 'reconcileDownloads'>;
   queue: Pick<QueueService, 'queueNewEpisodes'>;
@@ -53,7 +57,7 @@ export function createLibraryRefresher(dependencies: RefreshDependencies): Libra
     articles.fetchMissingFullText,
     dependencies.offline.saveArticles,
     dependencies.translation.translateFeeds,
-    feeds.pruneArticles,
+    () => applyRetention(dependencies),
     articles.deleteOrphanedImages,
     dependencies.podcasts.reconcileDownloads,
   ];

@@ -6,6 +6,7 @@ export * from './offlineSaves';
 export * from './pendingRestores';
 export * from './podcasts';
 export * from './queue';
+export * from './retentionCheckpoints';
 export * from './searchIndexStates';
 export * from './summaries';
 export * from './sync';

@@ -1,4 +1,17 @@
-import { and, eq, inArray, isNull, lt, max, ne, not, notInArray, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  inArray,
+  isNull,
+  lt,
+  lte,
+  max,
+  ne,
+  not,
+  notInArray,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array';
 import { isProtectedArticle } from '../../articleExpressions';
 import { isAnyOf } from '../../conditions';
@@ -30,8 +43,13 @@ export async function countExpiredArticles(database: Database, cutoff: Date): Pr
   return database.$count(articles, buildExpiryCondition(database, cutoff));
 }
 
-export async function deleteExpiredArticles(database: Database, cutoff: Date): Promise<void> {
-  const isExpired = buildExpiryCondition(database, cutoff);
+/** Keeps the articles after `lastArticleId`, whatever their dates. */
+export async function deleteExpiredArticles(
+  database: Database,
+  cutoff: Date,
+  lastArticleId = Number.MAX_SAFE_INTEGER,
+): Promise<void> {
+  const isExpired = and(buildExpiryCondition(database, cutoff), lte(articles.id, lastArticleId));
   const rows = await database.select({ id: articles.id }).from(articles).where(isExpired);
   const expiredIds = rows.map(({ id }) => id);
 
