@@ -138,7 +138,7 @@ export function createServices(adapters: Adapters): Services {
   const sync = createSyncService({ ...core, createClient, entitlements, feeds });
   const podcasts = createPodcastService({ ...core, feeds });
   const speech = createSpeechService({ ...core, audioPlayer, createDeviceVoice });
-  const queue = createQueueService({ ...core, articles, podcasts, summaries });
+  const queue = createQueueService({ ...core, articles, podcasts, speech, summaries });
   const playback = createPlaybackService({ ...core, audioPlayer, queue, speech });
   const preferenceStores = [core.settingsStore, speech.voiceStore, summaries.prefsStore];
   const backup = createBackupService({

@@ -24,13 +24,18 @@ function createAndroidSynthesizer(nativeModule: SpeechSynthesizerModule): Speech
     async listVoices() {
       const voices = await nativeModule.getVoices().catch(throwEngineError);
       return voices
-        .filter((voice) => !voice.requiresNetwork)
         .sort(
           (first, second) =>
             Number(second.isEnhanced) - Number(first.isEnhanced) ||
             first.id.localeCompare(second.id),
         )
-        .map(({ id, language }) => ({ id, name: null, locale: language }));
+        .map(({ id, language, isEnhanced, requiresNetwork }) => ({
+          id,
+          name: null,
+          locale: language,
+          quality: isEnhanced ? 'enhanced' : undefined,
+          requiresNetwork,
+        }));
     },
     synthesizeSpeech: ({ text, voiceId, pitch }) =>
       nativeModule.synthesizeSpeech(text, voiceId, pitch).catch(throwEngineError),

@@ -1,7 +1,7 @@
 import * as Speech from 'expo-speech';
 import type { ClipOutput } from '../speech/createClipVoice';
 import { createSilencePlayer } from '../speech/createSilencePlayer';
-import type { Voice } from '../speech/voice';
+import type { Voice, VoiceDescriptor } from '../speech/voice';
 import { UserError } from '../utils/userError';
 
 /** Creates a voice that speaks through expo-speech. `convertSpeed` returns its `rate` option. */
@@ -15,7 +15,12 @@ export function createSystemVoice(
       const voices = await Speech.getAvailableVoicesAsync();
       return voices
         .sort((first, second) => scoreVoice(second) - scoreVoice(first))
-        .map(({ identifier, name, language }) => ({ id: identifier, name, locale: language }));
+        .map((voice) => ({
+          id: voice.identifier,
+          name: voice.name,
+          locale: voice.language,
+          quality: getQuality(voice),
+        }));
     },
 
     isPrepared: () => true,
@@ -48,8 +53,14 @@ async function assertSpeechAccepted(voiceId: string): Promise<void> {
   }
 }
 
+/** expo-speech reports a premium voice as `Default`. */
+function getQuality({ identifier, quality }: Speech.Voice): VoiceDescriptor['quality'] {
+  if (identifier.includes('premium')) return 'premium';
+  return quality === Speech.VoiceQuality.Enhanced ? 'enhanced' : undefined;
+}
+
 /** Apple's novelty and Eloquence voices sound robotic, so they must not become the default. */
-function scoreVoice({ identifier, quality }: Speech.Voice): number {
-  if (/speech\.synthesis|eloquence/.test(identifier)) return 0;
-  return quality === Speech.VoiceQuality.Enhanced || identifier.includes('premium') ? 2 : 1;
+function scoreVoice(voice: Speech.Voice): number {
+  if (/speech\.synthesis|eloquence/.test(voice.identifier)) return 0;
+  return { basic: 1, enhanced: 2, premium: 3 }[getQuality(voice) ?? 'basic'];
 }

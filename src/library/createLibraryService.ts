@@ -13,7 +13,14 @@ import {
 
 export type FeedSettings = Pick<
   Feed,
-  'folderId' | 'notify' | 'showHeadlines' | 'translateAll' | 'offlineSave'
+  | 'folderId'
+  | 'notify'
+  | 'showHeadlines'
+  | 'translateAll'
+  | 'offlineSave'
+  | 'voice'
+  | 'voiceLanguage'
+  | 'voiceSpeed'
 >;
 
 /** The commands whose write has consequences in several features. */
@@ -49,7 +56,7 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
     ...refresher,
     async renameFeed(feedId, input) {
       const title = validateName(input, { maxLength: MAX_FEED_TITLE_LENGTH });
-      await updateFeeds(database, [feedId], { title });
+      await updateFeeds(database, [feedId], { title, isRenamed: true });
     },
     async updateFeedSettings(feedIds, settings) {
       await updateFeeds(database, feedIds, settings);

@@ -1,30 +1,39 @@
-import { getBodyText, TITLE_BLOCK_INDEX } from '../articles/blocks';
+import { uniqBy } from 'es-toolkit/array';
 import type { ArticleDocument } from '../articles/buildArticleDocument';
-import { cleanSpokenText } from './cleanSpokenText';
-import type { Sentence } from './listSentences';
+import { buildComparisonKey } from './buildComparisonKey';
+import { describeAge } from './phrases/describeAge';
+import { cleanSpokenText } from './wording/cleanSpokenText';
+import { removeSourceName, shortenSourceName } from './wording/shortenSourceName';
+
+export interface AnnouncementOptions {
+  /** The host of the source's site, which tells its name from its slogan. */
+  sourceHost?: string;
+  /** A name that the user gave is spoken whole. */
+  isSourceRenamed?: boolean;
+  ageDays?: number;
+}
 
 /** Speech engines limit the length of a request, and a feed does not limit that of a title. */
-const MAX_ANNOUNCEMENT_LENGTH = 1000;
+const MAX_PART_LENGTH = 480;
 
-/** A shorter title, such as a name, can be a prefix of the body by coincidence. */
-const MIN_PREFIX_LENGTH = 20;
+const FINAL_PUNCTUATION_PATTERN = /[.!?…。！？]["'”’»“)]*$/;
 
-/** Names the source, and then the title unless the body starts with it. */
-export function buildAnnouncement({ sourceName, title, blocks }: ArticleDocument): Sentence {
-  const isRepeated = startsWithTitle(getBodyText(blocks).slice(0, MAX_ANNOUNCEMENT_LENGTH), title);
-  const announcement = `${sourceName}. ${isRepeated ? '' : title}`;
-  const text = cleanSpokenText(announcement.slice(0, MAX_ANNOUNCEMENT_LENGTH));
-  return { blockIndex: TITLE_BLOCK_INDEX, startOffset: 0, endOffset: title.length, text };
-}
-
-function startsWithTitle(body: string, title: string): boolean {
-  const titleKey = buildComparisonKey(title);
-  const [firstLine = ''] = body.split('\n');
-  return titleKey.length < MIN_PREFIX_LENGTH
-    ? buildComparisonKey(firstLine) === titleKey
-    : buildComparisonKey(body).startsWith(titleKey);
-}
-
-function buildComparisonKey(text: string): string {
-  return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+/** Returns the words that introduce a story: its source, its `title` unless empty, and its age. */
+export function buildAnnouncement(
+  { sourceName, title }: Pick<ArticleDocument, 'sourceName' | 'title'>,
+  language: string,
+  { sourceHost, isSourceRenamed, ageDays = 0 }: AnnouncementOptions = {},
+): string {
+  const name = isSourceRenamed ? sourceName : shortenSourceName(sourceName, sourceHost);
+  const headline = removeSourceName(title.slice(0, MAX_PART_LENGTH), name);
+  const parts = [name.slice(0, MAX_PART_LENGTH), headline, describeAge(ageDays, language) ?? ''];
+  const spokenParts = uniqBy(parts, buildComparisonKey)
+    .map((part) => cleanSpokenText(part, language))
+    .filter(Boolean);
+  return spokenParts
+    .map((part, index) => {
+      const needsFullStop = index === 0 || index < spokenParts.length - 1;
+      return needsFullStop && !FINAL_PUNCTUATION_PATTERN.test(part) ? `${part}.` : part;
+    })
+    .join(' ');
 }

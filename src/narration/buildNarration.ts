@@ -1,17 +1,21 @@
-import type { TextRange } from '../articles/blocks';
+import { type Block, type TextRange, TITLE_BLOCK_INDEX } from '../articles/blocks';
 import type { ArticleDocument } from '../articles/buildArticleDocument';
 import { detectDocumentLanguage } from '../articles/detectLanguage';
+import type { Pause } from '../speech/createSpeaker';
+import type { VoiceOption } from '../speech/voice';
 import { countWords } from '../utils/countWords';
 import { estimateSpeechSec } from '../utils/estimateSpeechSec';
-import { buildAnnouncement } from './buildAnnouncement';
-import { listSentences, type Sentence } from './listSentences';
-import type { Pause } from './pauses';
-import type { Sound } from './phrases/buildPhrase';
+import type { ScriptLine } from './addCues';
+import { type AnnouncementOptions, buildAnnouncement } from './buildAnnouncement';
+import { buildComparisonKey } from './buildComparisonKey';
+import { buildScript, type ScriptOptions } from './buildScript';
+import { isHeading } from './omissions/paragraphs';
+import { cleanSpokenText } from './wording/cleanSpokenText';
 
 /** A character of a document, as an offset into the text of one block. */
 export type TextPosition = Omit<TextRange, 'endOffset'>;
 
-export interface Utterance extends Sentence, Sound {
+export interface Utterance extends ScriptLine {
   pause: Pause;
   /** An estimate at speed 1, like `Narration.durationSec`. */
   startSec: number;
@@ -22,26 +26,70 @@ export interface Narration {
   document: ArticleDocument;
   /** An ISO 639 code. */
   language: string;
-  /** The first is the announcement; each of the others is a sentence. */
+  /** The source's own voice, which reads unless it is for another language. */
+  voice?: VoiceOption | null;
+  /** The first is the announcement; each of the others is a sentence or a cue. */
   utterances: Utterance[];
   durationSec: number;
 }
 
+export interface NarrationOptions extends AnnouncementOptions, ScriptOptions {
+  /** The language that the user has set for the source. A translation keeps its own. */
+  language?: string | null;
+  voice?: Narration['voice'];
+}
+
+/** A shorter title, such as a name, can be a prefix of the body by coincidence. */
+const MIN_PREFIX_LENGTH = 20;
+/** A title that was cut from the body is no longer than this many of its sentences. */
+const MAX_TITLE_SENTENCE_COUNT = 8;
+
+/** `expectedLanguage` is the language to assume if the text does not show its own. */
 export function buildNarration(
   document: ArticleDocument,
   expectedLanguage: string | null,
+  options: NarrationOptions = {},
 ): Narration {
-  const language = detectDocumentLanguage(document, expectedLanguage);
-  const sentences = document.blocks.flatMap((block, blockIndex) =>
-    block.type === 'text' ? listSentences(block, blockIndex, language) : [],
-  );
+  const fixedLanguage = document.translatedLanguage ? null : options.language;
+  const language = fixedLanguage ?? detectDocumentLanguage(document, expectedLanguage);
+  const body = buildScript(document, language, options);
+  const title = startsWithTitle(body, cleanSpokenText(document.title, language))
+    ? ''
+    : document.title;
+  const announcement = {
+    blockIndex: TITLE_BLOCK_INDEX,
+    startOffset: 0,
+    endOffset: document.title.length,
+    text: buildAnnouncement({ ...document, title }, language, options),
+  };
 
   const utterances: Utterance[] = [];
   let durationSec = 0;
-  for (const [index, sentence] of [buildAnnouncement(document), ...sentences].entries()) {
-    const pause = sentences[index]?.blockIndex === sentence.blockIndex ? 'sentence' : 'paragraph';
-    utterances.push({ ...sentence, pause, startSec: durationSec });
-    durationSec += estimateSpeechSec(countWords(sentence.text), 1);
+  for (const [index, line] of [announcement, ...body].entries()) {
+    const pause = choosePause(line, body[index], document.blocks);
+    utterances.push({ ...line, pause, startSec: durationSec });
+    durationSec += estimateSpeechSec(countWords(line.text), 1);
   }
-  return { document, language, utterances, durationSec };
+  return { document, language, voice: options.voice, utterances, durationSec };
+}
+
+function startsWithTitle(body: ScriptLine[], title: string): boolean {
+  const titleKey = buildComparisonKey(title);
+  const keys = body
+    .slice(0, MAX_TITLE_SENTENCE_COUNT)
+    .flatMap(({ text, isCue }) => (isCue ? [] : buildComparisonKey(text)));
+  return titleKey.length < MIN_PREFIX_LENGTH
+    ? keys[0] === titleKey
+    : keys.join('').startsWith(titleKey);
+}
+
+function choosePause(line: ScriptLine, next: ScriptLine | undefined, blocks: Block[]): Pause {
+  if (!next) return 'paragraph';
+  if (next.blockIndex === line.blockIndex) return 'sentence';
+  const startsSection = blocks
+    .slice(line.blockIndex + 1, next.blockIndex + 1)
+    .some((block) => block.type === 'divider' || (block.type === 'text' && isHeading(block)));
+  if (startsSection) return 'section';
+  const continuesSentence = /[\p{Ll},]$/u.test(line.text) && /^\p{Ll}{2}/u.test(next.text);
+  return continuesSentence ? 'sentence' : 'paragraph';
 }

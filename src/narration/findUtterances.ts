@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit/array';
 import type { Narration, TextPosition } from './buildNarration';
 
 export function findIndexAtTime({ utterances }: Narration, positionSec: number): number {
@@ -20,11 +21,24 @@ export function findSameUtteranceIndex(
 ): number {
   const isAnnouncement = earlierIndex === 0;
   if (isAnnouncement || utterances[earlierIndex]?.text === text) return earlierIndex;
-  return utterances.findIndex((utterance) => utterance.text === text);
+  // A cue, or a refrain, has the same text in several places.
+  const indexes = utterances.flatMap((utterance, index) => (utterance.text === text ? index : []));
+  return minBy(indexes, (index) => Math.abs(index - earlierIndex)) ?? -1;
+}
+
+/** Finds the utterance at or before the author's words `text`. Returns -1 if no block has them. */
+export function findIndexAtWrittenText(narration: Narration, text: string): number {
+  for (const [blockIndex, block] of narration.document.blocks.entries()) {
+    const startOffset = block.type === 'text' ? block.text.indexOf(text) : -1;
+    if (startOffset >= 0) return findIndexAtPosition(narration, { blockIndex, startOffset });
+  }
+  return -1;
 }
 
 /** Finds the first sentence that `earlierVersion` lacks. Returns -1 if there is none. */
 export function findFirstNewIndex({ utterances }: Narration, earlierVersion: Narration): number {
   const earlierTexts = new Set(earlierVersion.utterances.map(({ text }) => text));
-  return utterances.findIndex(({ text }, index) => index > 0 && !earlierTexts.has(text));
+  return utterances.findIndex(
+    ({ text, isCue }, index) => index > 0 && !isCue && !earlierTexts.has(text),
+  );
 }

@@ -1,31 +1,81 @@
 import type { FormattedSpan, TextBlock, TextRange } from '../articles/blocks';
-import { cleanSpokenText } from './cleanSpokenText';
+import {
+  isBoilerplateLine,
+  isReadMoreLabel,
+  removeBoilerplate,
+  removeSignature,
+} from './omissions/matchBoilerplate';
 import { segmentSentences } from './segmentSentences';
+import { joinWrappedLines } from './sentences/joinWrappedLines';
+import { cleanSpokenText } from './wording/cleanSpokenText';
+import { readDateline } from './wording/readDateline';
 
 export interface Sentence extends TextRange {
-  /** What the voice is given: the range without URLs, emoji and footnote marks. */
+  /** What the voice is given for the range. */
   text: string;
 }
 
-export function listSentences(block: TextBlock, blockIndex: number, language: string): Sentence[] {
-  const lines = [...blankUnspokenSpans(block).matchAll(/.+/g)];
-  return lines
+interface BlockContext {
+  blockIndex: number;
+  language: string;
+  /** Whether the block is near enough to the start of the story to have a dateline. */
+  isOpening?: boolean;
+}
+
+const POINTER_PATTERN = /^[^,]{0,60} (?:here|hier|ici|aqu[ií]|qui)[.!]?$/i;
+const NUMBERED_TEXT_PATTERN = /^(?:\p{L}+ )?\(?\d+[.):]/u;
+
+/** Lists what the voice says for `block`, without the sentences that are boilerplate. */
+export function listSentences(block: TextBlock, context: BlockContext): Sentence[] {
+  const { blockIndex, language, isOpening } = context;
+  const isParagraph = block.tag === 'p' && block.listMarker === null;
+  const dateline = isOpening && isParagraph ? readDateline(block.text) : null;
+  const bodyOffset = dateline?.length ?? 0;
+  const body = joinWrappedLines(blankUnspokenSpans(block).slice(bodyOffset));
+
+  const sentences = [...body.matchAll(/.+/g)]
+    .filter(([line]) => !isBoilerplateLine(line))
     .flatMap(({ 0: line, index: lineOffset }) =>
-      segmentSentences(line, language).map(({ startOffset, endOffset }) => ({
+      segmentSentences(removeSignature(line), language).map(({ startOffset, endOffset }) => ({
         blockIndex,
-        startOffset: lineOffset + startOffset,
-        endOffset: lineOffset + endOffset,
-        text: cleanSpokenText(line.slice(startOffset, endOffset)),
+        startOffset: bodyOffset + lineOffset + startOffset,
+        endOffset: bodyOffset + lineOffset + endOffset,
+        text: cleanSpokenText(removeBoilerplate(line.slice(startOffset, endOffset)), language),
       })),
+    );
+  if (dateline) {
+    sentences.unshift({ blockIndex, startOffset: 0, endOffset: bodyOffset, text: dateline.text });
+  }
+  return addItemNumber(
+    sentences.filter((sentence) => sentence.text !== '' && !isPointerToLink(sentence, block)),
+    block,
+  );
+}
+
+/** As in "The full report is here.", which a listener cannot follow. */
+function isPointerToLink({ text, endOffset }: Sentence, { spans }: TextBlock): boolean {
+  const offset = endOffset - 2;
+  return (
+    POINTER_PATTERN.test(text) &&
+    spans.some(
+      (span) => span.href !== null && span.startOffset <= offset && offset < span.endOffset,
     )
-    .filter((sentence) => sentence.text !== '');
+  );
+}
+
+function addItemNumber(sentences: Sentence[], { listMarker }: TextBlock): Sentence[] {
+  const [first, ...others] = sentences;
+  if (!first || !listMarker?.endsWith('.') || NUMBERED_TEXT_PATTERN.test(first.text)) {
+    return sentences;
+  }
+  return [{ ...first, text: `${listMarker} ${first.text}` }, ...others];
 }
 
 /** Replaces deleted text and footnote marks with spaces, which keeps every offset valid. */
 function blankUnspokenSpans({ text, spans }: TextBlock): string {
   return spans
     .map((span) =>
-      span.marks.includes('del') || isFootnoteMark(span, text)
+      span.marks.includes('del') || isFootnoteMark(span, text) || isReadMoreLink(span, text)
         ? ' '.repeat(span.endOffset - span.startOffset)
         : text.slice(span.startOffset, span.endOffset),
     )
@@ -33,8 +83,19 @@ function blankUnspokenSpans({ text, spans }: TextBlock): string {
 }
 
 /** An exponent or an ordinal's suffix is neither a link nor preceded by punctuation. */
-function isFootnoteMark({ marks, href, startOffset }: FormattedSpan, text: string): boolean {
+function isFootnoteMark(span: FormattedSpan, text: string): boolean {
+  const { marks, href, startOffset, endOffset } = span;
+  if (marks.includes('sup')) {
+    return href !== null || /[.,;:!?”"]/.test(text.charAt(startOffset - 1));
+  }
+  const isLinkedNumber = href !== null && /^\d{1,3}$/.test(text.slice(startOffset, endOffset));
   return (
-    marks.includes('sup') && (href !== null || /[.,;:!?”"]/.test(text.charAt(startOffset - 1)))
+    isLinkedNumber &&
+    /^[\d, ]*\)/.test(text.slice(endOffset)) &&
+    /\([\d, ]*$/.test(text.slice(0, startOffset))
   );
+}
+
+function isReadMoreLink({ href, startOffset, endOffset }: FormattedSpan, text: string): boolean {
+  return href !== null && endOffset === text.length && isReadMoreLabel(text.slice(startOffset));
 }

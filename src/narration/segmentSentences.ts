@@ -1,8 +1,8 @@
 import segment from 'sentencex';
 import type { CharacterRange } from '../articles/blocks';
 import { parseLocale } from '../utils/locales';
-import { joinFragments } from './joinFragments';
-import { splitLongSentence } from './splitLongSentence';
+import { joinFragments } from './sentences/joinFragments';
+import { splitLongSentence } from './sentences/splitLongSentence';
 
 /**
  * The time that sentencex takes is quadratic in the length of its input, so it is given at most

@@ -18,6 +18,8 @@ import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PodcastCategoriesScreen } from '../screens/PodcastCategoriesScreen';
 import { PodcastSettingsScreen } from '../screens/PodcastSettingsScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { PronunciationFormScreen } from '../screens/PronunciationFormScreen';
+import { PronunciationsScreen } from '../screens/PronunciationsScreen';
 import { ProScreen } from '../screens/ProScreen';
 import { ReaderScreen } from '../screens/ReaderScreen';
 import { SearchScreen } from '../screens/SearchScreen';
@@ -65,6 +67,8 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="ShowDetail" component={ShowDetailScreen} />
           <Stack.Screen name="PodcastSettings" component={PodcastSettingsScreen} />
           <Stack.Screen name="VoiceSettings" component={VoiceSettingsScreen} />
+          <Stack.Screen name="Pronunciations" component={PronunciationsScreen} />
+          <Stack.Screen name="PronunciationForm" component={PronunciationFormScreen} />
           <Stack.Screen name="Accounts" component={AccountsScreen} />
           <Stack.Screen name="AccountForm" component={AccountFormScreen} />
           <Stack.Screen name="Pro" component={ProScreen} />

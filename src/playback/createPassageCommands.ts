@@ -21,15 +21,15 @@ export function createPassageCommands(
     for (const [index, utterance] of passage.utterances.entries()) {
       if (signal.aborted) return;
       store.setState({ passage: { id: passage.id, utterance } });
-      speech.preparePhrases(listUpcomingPhrases(passage, index));
-      await speakUtterance(speech, passage, index, { signal });
+      speech.preparePhrases(listUpcomingPhrases(speech, passage, index));
+      await speakUtterance(speech, passage, index, { signal, speed: passage.speed });
     }
   }
 
-  async function speakSample(voice: VoiceOption, signal: AbortSignal): Promise<void> {
+  async function speakSample(voice: VoiceOption, text: string, signal: AbortSignal): Promise<void> {
     store.setState({ previewedVoice: voice });
     await audioPlayer.activateSession();
-    await speech.speakWithVoice(getVoiceSample(voice), voice, { signal });
+    await speech.speakWithVoice(text, voice, { signal });
   }
 
   async function speakWhilePaused(
@@ -67,10 +67,10 @@ export function createPassageCommands(
         () => engine.enterStatus('paused'),
       );
     },
-    previewVoice(voice) {
+    previewVoice(voice, text = getVoiceSample(voice)) {
       const state = store.getState();
       if (!state.previewedVoice) resumesAfterPreview = selectIsPlaying(state);
-      void speakWhilePaused((signal) => speakSample(voice, signal), stopPreview);
+      void speakWhilePaused((signal) => speakSample(voice, text, signal), stopPreview);
     },
   };
 }

@@ -31,7 +31,7 @@ export function createPlaybackEngine(
   tracker: QueueTracker,
   selector: ItemSelector,
 ): PlaybackEngine {
-  const { audioPlayer, notices, queue, store } = context;
+  const { audioPlayer, notices, queue, speech, store } = context;
   let controller = new AbortController();
   /** Stays set until it has ended, so that a restart or a call does not lose it. */
   let prelude: Prelude | void;
@@ -75,7 +75,7 @@ export function createPlaybackEngine(
         saveFinishedItem(reason === 'skipped' ? store.getState().currentItem : currentItem, reason),
       );
     }
-    prelude = undefined;
+    prelude = getChime(reason);
     await tracker
       .changeQueueOptimistically(nextState, () => saveFinishedItem(currentItem, reason))
       .catch(pauseAndRethrow);
@@ -86,7 +86,13 @@ export function createPlaybackEngine(
     reason: FinishReason,
   ): Promise<Prelude | undefined> {
     if (item) await queue.finishItem(item, reason);
-    return selector.selectFirstAvailable();
+    return (await selector.selectFirstAvailable()) ?? getChime(reason);
+  }
+
+  /** After a skip, the user expects the next item at once. */
+  function getChime(reason: FinishReason): Prelude | undefined {
+    if (reason !== 'ended' || !speech.voiceStore.getState().playsChime) return undefined;
+    return (signal) => speech.playTone('chime', signal);
   }
 
   /** After a failed change of the queue, playing on would repeat the same item indefinitely. */

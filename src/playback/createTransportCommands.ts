@@ -80,6 +80,10 @@ export function createTransportCommands(
       const { currentItem } = store.getState();
       if (currentItem?.medium === 'audio') {
         queue.handlers[currentItem.refType].saveSpeed(currentItem, speed).catch(notices.showError);
+      } else if (currentItem?.feedSpeed) {
+        queue.handlers[currentItem.refType]
+          .saveSpeed?.(currentItem, speed)
+          .catch(notices.showError);
       } else {
         speech.voiceStore.setState({ speed });
       }

@@ -60,7 +60,7 @@ export function setLoadedState(context: EngineContext, state: LoadedState): void
 }
 
 function getSpeed({ speech }: EngineContext, item: PlayableItem | null): number {
-  return item?.showSpeed ?? speech.voiceStore.getState().speed;
+  return item?.feedSpeed ?? speech.voiceStore.getState().speed;
 }
 
 /** Returns `item` itself if no field has changed, so that its components do not render again. */

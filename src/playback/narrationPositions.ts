@@ -1,6 +1,6 @@
 import type { NarrationPosition } from '../database/repositories/queueRepository';
 import type { Narration } from '../narration/buildNarration';
-import { findSameUtteranceIndex } from '../narration/findUtterances';
+import { findIndexAtWrittenText, findSameUtteranceIndex } from '../narration/findUtterances';
 import type { SpokenItem } from '../queue/queueHandlers';
 
 /** An excerpt often cuts its last sentence, which this many first characters then identify. */
@@ -32,7 +32,11 @@ export function findNearestIndex(narration: Narration, position: NarrationPositi
   const prefix = utteranceText.slice(0, SENTENCE_PREFIX_LENGTH);
   const prefixIndex = narration.utterances.findIndex(({ text }) => text.startsWith(prefix));
   const isIdentified = prefixIndex >= 0 && prefix.length === SENTENCE_PREFIX_LENGTH;
-  return isIdentified ? prefixIndex : findParagraphStartIndex(narration, paragraphIndex);
+  if (isIdentified) return prefixIndex;
+
+  // The sentence may have been saved as written, and now be rewritten, joined or omitted.
+  const writtenIndex = prefix ? findIndexAtWrittenText(narration, prefix) : -1;
+  return writtenIndex >= 0 ? writtenIndex : findParagraphStartIndex(narration, paragraphIndex);
 }
 
 /** A paragraph that is missing or not spoken yields the last spoken one before it. */

@@ -1,18 +1,14 @@
 import { getNextEntry } from '../database/repositories/queueRepository';
 import type { Narration } from '../narration/buildNarration';
 import { findFirstNewIndex } from '../narration/findUtterances';
-import type { Phrase } from '../speech/createSpeaker';
+import { buildPhrase } from '../narration/phrases/buildPhrase';
+import { NOTES } from '../narration/phrases/notes';
 import type { EngineContext } from './engineContext';
 import { buildBufferingState, buildSpokenItemState, selectNarration } from './playbackStore';
 import { listUpcomingPhrases, PREPARED_PHRASE_COUNT, speakUtterance } from './speakUtterance';
 
-const EXCERPT_NOTE: Phrase = { text: 'That was only an excerpt of the story.', language: 'en' };
-const NO_TEXT_NOTE: Phrase = { text: 'This story has no text to read.', language: 'en' };
-
 /** Speaks the store's narration from its current sentence until it ends or `signal` stops it. */
 export async function playNarration(context: EngineContext, signal: AbortSignal): Promise<void> {
-  const { speech, store } = context;
-
   let hasUtterance = true;
   while (hasUtterance && !signal.aborted) {
     await speakCurrentUtterance(context, signal);
@@ -20,23 +16,33 @@ export async function playNarration(context: EngineContext, signal: AbortSignal)
     hasUtterance = advanceUtterance(context) || advanceToFullText(context);
   }
 
-  const note = getClosingNote(selectNarration(store.getState()));
-  if (note && (await speech.findVoice(note.language))) await speech.speakPhrase(note, { signal });
+  await speakClosingNote(context, signal);
 }
 
 export function hasBodyText({ utterances }: Narration): boolean {
   return utterances.length > 1;
 }
 
-function getClosingNote(narration: Narration | null): Phrase | null {
-  if (!narration) return null;
-  if (!hasBodyText(narration)) return NO_TEXT_NOTE;
-  return narration.document.isExcerpt ? EXCERPT_NOTE : null;
+async function speakClosingNote(
+  { speech, store }: EngineContext,
+  signal: AbortSignal,
+): Promise<void> {
+  const narration = selectNarration(store.getState());
+  if (!narration || (hasBodyText(narration) && !narration.document.isExcerpt)) return;
+  const { language, voice } = narration;
+  const { text, tone } = buildPhrase(
+    hasBodyText(narration) ? NOTES.excerpt : NOTES.noText,
+    language,
+  );
+  if (tone) await speech.playTone(tone, signal);
+  else {
+    await speech.speakPhrase({ text, language, voice, speed: store.getState().speed }, { signal });
+  }
 }
 
 async function speakCurrentUtterance(context: EngineContext, signal: AbortSignal): Promise<void> {
   const { notices, speech, store } = context;
-  const { currentItem, utteranceIndex } = store.getState();
+  const { currentItem, speed, utteranceIndex } = store.getState();
   if (currentItem?.medium !== 'speech') return;
 
   function onBufferingChange(isBuffering: boolean): void {
@@ -46,6 +52,7 @@ async function speakCurrentUtterance(context: EngineContext, signal: AbortSignal
 
   await speakUtterance(speech, currentItem.narration, utteranceIndex, {
     signal,
+    speed,
     onBufferingChange,
   });
 }
@@ -73,11 +80,13 @@ async function prepareUpcomingPhrases(context: EngineContext): Promise<void> {
   const { database, queue, speech, store } = context;
   const state = store.getState();
   const narration = selectNarration(state);
-  const phrases = narration ? listUpcomingPhrases(narration, state.utteranceIndex + 1) : [];
+  const phrases = narration ? listUpcomingPhrases(speech, narration, state.utteranceIndex + 1) : [];
   if (phrases.length < PREPARED_PHRASE_COUNT) {
     const nextEntry = await getNextEntry(database);
     const nextItem = nextEntry && (await queue.loadItem(nextEntry));
-    if (nextItem?.medium === 'speech') phrases.push(...listUpcomingPhrases(nextItem.narration, 0));
+    if (nextItem?.medium === 'speech') {
+      phrases.push(...listUpcomingPhrases(speech, nextItem.narration, 0));
+    }
   }
   speech.preparePhrases(phrases.slice(0, PREPARED_PHRASE_COUNT));
 }

@@ -1,6 +1,7 @@
 import type { TextPosition, Utterance } from '../narration/buildNarration';
 import type { QueueEditor } from '../queue/createQueueEditor';
 import type { QueueRemoval } from '../queue/queueRemovals';
+import type { Phrase } from '../speech/createSpeaker';
 import type { VoiceOption } from '../speech/voice';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import type { QueueRef } from '../types';
@@ -8,10 +9,9 @@ import type { PlaybackState } from './playbackStore';
 import type { SleepDuration, SleepTimer } from './sleepTimer';
 
 /** Speech outside the queue. */
-export interface Passage {
+export interface Passage extends Pick<Phrase, 'language' | 'voice' | 'speed'> {
   /** Lets the caller recognize its passage in the store. */
   id: string;
-  language: string;
   utterances: Utterance[];
 }
 
@@ -64,8 +64,8 @@ export interface PlaybackService extends QueueCommands, TransportCommands {
   setSleepTimer(duration: SleepDuration | null): void;
   /** Pauses the queue, leaving it as it is, and speaks `passage`. */
   playPassage(passage: Passage): void;
-  /** Speaks a sample in `voice`, and then resumes the queue if it was playing. */
-  previewVoice(voice: VoiceOption): void;
+  /** Speaks `text` or a sample in `voice`, and then resumes the queue if it was playing. */
+  previewVoice(voice: VoiceOption, text?: string): void;
   /** Ends the sample early, with the same effect on the queue. */
   stopPreview(): void;
   /** Shows and speaks why a command failed, and then resumes the queue if it was playing. */

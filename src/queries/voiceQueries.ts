@@ -14,12 +14,15 @@ export function useVoicesQuery(source: VoiceSource): UseQueryResult<VoiceOption[
   });
 }
 
-export function useLanguageVoiceQuery(language: string): UseQueryResult<VoiceOption | null> {
+export function useLanguageVoiceQuery(
+  language: string,
+  preferredVoice?: VoiceOption | null,
+): UseQueryResult<VoiceOption | null> {
   const { speech } = useAllServices();
   const selectedVoice = useStore(speech.voiceStore, (prefs) => prefs.voiceByLanguage[language]);
   return useQuery({
-    queryKey: ['languageVoice', language, selectedVoice],
-    queryFn: () => speech.findVoice(language),
+    queryKey: ['languageVoice', language, selectedVoice, preferredVoice],
+    queryFn: () => speech.findVoice(language, preferredVoice),
     placeholderData: keepPreviousData,
   });
 }

@@ -1,13 +1,20 @@
 import { buildArticleDocument } from '../articles/buildArticleDocument';
 import type { ArticleService } from '../articles/createArticleService';
 import type { CoreServices } from '../core/createCoreServices';
+import type { Database } from '../database/createDatabase';
 import {
+  type ArticleDetail,
   type ArticleLink,
   getArticle,
   listArticleLinks,
+  listStorySamples,
   setArticlesRead,
 } from '../database/repositories/articleRepository';
-import { buildNarration } from '../narration/buildNarration';
+import { updateFeeds } from '../database/repositories/feedRepository';
+import { buildNarration, type Narration, type NarrationOptions } from '../narration/buildNarration';
+import { getAgeDays, getNarrationOptions } from '../narration/getNarrationOptions';
+import { learnSource, SAMPLE_LIMITS } from '../narration/learnSource';
+import type { SpeechService } from '../speech/createSpeechService';
 import { formatCount } from '../utils/formatting';
 import { getUrlKey } from '../utils/urlKeys';
 import { UserError } from '../utils/userError';
@@ -18,11 +25,13 @@ export interface ArticleHandlerDependencies extends Pick<CoreServices, 'database
     ArticleService,
     'fetchFullText' | 'fetchFullTextInBackground' | 'prefetchFullText' | 'setSaved'
   >;
+  speech: Pick<SpeechService, 'voiceStore'>;
 }
 
 export function createArticleHandler({
   database,
   articles,
+  speech,
 }: ArticleHandlerDependencies): SpokenItemHandler {
   const memoizeNarration = createNarrationCache();
 
@@ -31,8 +40,10 @@ export function createArticleHandler({
       const article = await getArticle(database, entry.refId);
       if (!article) return null;
       const { title, extractState, content, feed } = article;
-      const narration = memoizeNarration([title, extractState, content, feed.title], () =>
-        buildNarration(buildArticleDocument(article), feed.language),
+      const options = getNarrationOptions(feed, speech.voiceStore.getState());
+      const narration = await memoizeNarration(
+        [title, extractState, content, feed.title, options],
+        () => narrateArticle(database, article, options),
       );
       return { ...entry, refType: 'article', medium: 'speech', narration };
     },
@@ -51,11 +62,31 @@ export function createArticleHandler({
     async reopenItem(transaction, { refId, skippedUnread }) {
       if (skippedUnread) await setArticlesRead(transaction, [refId], false);
     },
+    async saveSpeed({ feedId }, voiceSpeed) {
+      if (feedId !== null) await updateFeeds(database, [feedId], { voiceSpeed });
+    },
     finishItem: (transaction, id) => setArticlesRead(transaction, [id], true),
     prefetchItems: articles.prefetchFullText,
     fetchFullText: articles.fetchFullText,
     setSaved: (id, saved) => articles.setSaved([id], saved),
   };
+}
+
+async function narrateArticle(
+  database: Database,
+  article: ArticleDetail,
+  options: NarrationOptions,
+): Promise<Narration> {
+  const { feed, publishedAt } = article;
+  // The manual feed holds the pages of unrelated sites.
+  const samples =
+    feed.kind === 'manual' ? [] : await listStorySamples(database, article, SAMPLE_LIMITS);
+  const { boilerplateKeys, language } = learnSource(samples, feed.language);
+  return buildNarration(buildArticleDocument(article), language, {
+    ...options,
+    boilerplateKeys,
+    ageDays: getAgeDays(publishedAt),
+  });
 }
 
 /**

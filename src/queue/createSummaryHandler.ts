@@ -20,7 +20,7 @@ export function createSummaryHandler({
     async loadItem(entry) {
       const summary = await getSummary(database, entry.refId);
       if (!summary) return null;
-      const narration = memoizeNarration([summary.title, summary.text], () =>
+      const narration = await memoizeNarration([summary.title, summary.text], () =>
         buildNarration(buildSummaryDocument(summary), null),
       );
       return { ...entry, refType: 'summary', medium: 'speech', narration };

@@ -44,6 +44,8 @@ interface ItemHandler<Item extends PlayableItem> {
 export interface SpokenItemHandler extends ItemHandler<SpokenItem> {
   /** Fetches the rest of a text that is an excerpt. */
   fetchFullText?(id: number): Promise<void>;
+  /** Changes the speed of an item that has a `feedSpeed`. */
+  saveSpeed?(item: SpokenItem, speed: number): Promise<void>;
   setSaved(id: number, saved: boolean): Promise<void>;
 }
 

@@ -7,6 +7,7 @@ import type { SilencePlayer } from './createSilencePlayer';
 import type { VoiceCatalog } from './createVoiceCatalog';
 import type { VoiceResolver } from './createVoiceResolver';
 import type { SpeechRequest, Voice, VoiceOption, VoiceSource } from './voice';
+import { getVoiceEngine } from './voiceOptions';
 import type { VoicePrefs } from './voiceStore';
 
 /** The boundary that a pause marks. `section` is that of a heading. */
@@ -18,9 +19,13 @@ export interface Phrase {
   language: string;
   /** The silence after `text`. There is none by default. */
   pause?: Pause;
+  /** A source's own voice, which replaces that of `language` if it speaks it. */
+  voice?: VoiceOption | null;
+  /** Replaces the speed of the voice preferences. */
+  speed?: number;
 }
 
-type PhraseContent = Omit<Phrase, 'language'>;
+type PhraseContent = Omit<Phrase, 'language' | 'voice'>;
 
 export interface SpeechOptions {
   signal: AbortSignal;
@@ -59,10 +64,10 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
   const preparationQueue = pLimit(1);
   let wasFallback = false;
 
-  function buildRequest({ text, pause }: PhraseContent, voice: VoiceOption): SpeechRequest {
+  function buildRequest({ text, pause, speed }: PhraseContent, voice: VoiceOption): SpeechRequest {
     const prefs = voiceStore.getState();
     const pauseMs = pause ? getPauseMs(pause, prefs) : 0;
-    return { text, pauseMs, voiceId: voice.id, pitch: prefs.pitch, speed: prefs.speed };
+    return { text, pauseMs, voiceId: voice.id, pitch: prefs.pitch, speed: speed ?? prefs.speed };
   }
 
   async function speakContent(
@@ -70,7 +75,7 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     option: VoiceOption,
     { signal, onBufferingChange }: SpeechOptions,
   ): Promise<void> {
-    const voice = voices[option.source];
+    const voice = voices[getVoiceEngine(option)];
     const request = buildRequest(content, option);
     if (!voice.isPrepared(request)) {
       onBufferingChange?.(true);
@@ -85,8 +90,13 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
   }
 
   async function speakPhrase(phrase: Phrase, options: SpeechOptions): Promise<void> {
-    const { voice, isFallback } = await voiceResolver.resolveVoice(phrase.language);
+    const { voice, replacedVoice } = await voiceResolver.resolveVoice(
+      phrase.language,
+      phrase.voice,
+    );
     if (options.signal.aborted) return;
+    voiceResolver.reportSpeakingVoice({ voice, replacedVoice });
+    const isFallback = replacedVoice !== null;
     if (isFallback && !wasFallback) notices.showNotice('Using offline voice');
     wasFallback = isFallback;
     try {
@@ -94,8 +104,8 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     } catch (error) {
       // Listing again removes a device voice that the user has deleted since the last listing.
       if (voice.source === 'device') await catalog.listVoices('device');
-      else voiceResolver.reportOnlineFailure(error);
-      const replacement = await voiceResolver.resolveVoice(phrase.language);
+      else voiceResolver.reportOnlineFailure(voice, error);
+      const replacement = await voiceResolver.resolveVoice(phrase.language, phrase.voice);
       if (replacement.voice.id === voice.id) throw error;
       if (error instanceof SpeechBudgetError) {
         notices.showNotice(`${error.message} Using offline voice.`);
@@ -106,8 +116,8 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
   }
 
   async function preparePhrase(phrase: Phrase): Promise<void> {
-    const { voice } = await voiceResolver.resolveVoice(phrase.language);
-    await voices[voice.source].prepareSpeech(buildRequest(phrase, voice));
+    const { voice } = await voiceResolver.resolveVoice(phrase.language, phrase.voice);
+    await voices[getVoiceEngine(voice)].prepareSpeech(buildRequest(phrase, voice));
   }
 
   return {

@@ -4,11 +4,12 @@ import type { AudioPlayer } from './audioPlayer';
 import { type ClipCache, createClipCache } from './createClipCache';
 import { type ClipOutput, createClipVoice } from './createClipVoice';
 import { createOnlineSynthesizer } from './createOnlineSynthesizer';
+import { createPronunciationEditor, type PronunciationEditor } from './createPronunciationEditor';
 import { createSilencePlayer, type SilencePlayer } from './createSilencePlayer';
 import { createSpeaker, type Speaker } from './createSpeaker';
 import { createTonePlayer, type TonePlayer } from './createTonePlayer';
 import { createVoiceCatalog, type VoiceCatalog } from './createVoiceCatalog';
-import { createVoiceResolver } from './createVoiceResolver';
+import { createVoiceResolver, type FallbackStore } from './createVoiceResolver';
 import type { Voice } from './voice';
 import { createVoiceStore, type VoicePrefs } from './voiceStore';
 
@@ -18,8 +19,10 @@ export interface SpeechAdapters {
   createDeviceVoice(output: ClipOutput): Voice;
 }
 
-export interface SpeechService extends VoiceCatalog, Speaker, SilencePlayer, TonePlayer {
+export interface SpeechService
+  extends VoiceCatalog, Speaker, SilencePlayer, TonePlayer, PronunciationEditor {
   voiceStore: PersistedStore<VoicePrefs>;
+  fallbackStore: FallbackStore;
   clearClips: ClipCache['clearClips'];
 }
 
@@ -38,7 +41,7 @@ export function createSpeechService(dependencies: Dependencies): SpeechService {
   };
   const voiceStore = createVoiceStore(dependencies.settingsStorage);
   const catalog = createVoiceCatalog({ voices, voiceStore, locale });
-  const voiceResolver = createVoiceResolver(catalog, dependencies.networkMonitor);
+  const voiceResolver = createVoiceResolver(catalog, voiceStore, dependencies.networkMonitor);
   const silencePlayer = createSilencePlayer(output);
   const tonePlayer = createTonePlayer(output);
   const speaker = createSpeaker({
@@ -50,5 +53,14 @@ export function createSpeechService(dependencies: Dependencies): SpeechService {
     notices,
   });
   const { clearClips } = output.clipCache;
-  return { voiceStore, clearClips, ...catalog, ...speaker, ...silencePlayer, ...tonePlayer };
+  return {
+    voiceStore,
+    fallbackStore: voiceResolver.fallbackStore,
+    clearClips,
+    ...catalog,
+    ...speaker,
+    ...silencePlayer,
+    ...tonePlayer,
+    ...createPronunciationEditor(voiceStore),
+  };
 }

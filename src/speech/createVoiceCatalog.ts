@@ -1,7 +1,7 @@
 import type { PersistedStore } from '../stores/createPersistedStore';
 import type { Locale } from '../utils/locales';
-import type { Voice, VoiceOption, VoiceSource } from './voice';
-import { getVoiceLanguage, nameVoices, sortVoices } from './voiceOptions';
+import type { Voice, VoiceDescriptor, VoiceOption, VoiceSource } from './voice';
+import { getVoiceLanguage, isSameVoice, nameVoices, sortVoices } from './voiceOptions';
 import type { VoicePrefs } from './voiceStore';
 
 export interface VoiceCatalog {
@@ -9,9 +9,12 @@ export interface VoiceCatalog {
   listVoices(source: VoiceSource): Promise<VoiceOption[]>;
   /** Makes `voice` the voice of its language. */
   selectVoice(voice: VoiceOption): void;
-  /** Returns the voice selected for `language`, or else the device's best one, if it has any. */
-  findVoice(language: string): Promise<VoiceOption | null>;
-  /** Like `findVoice`, but ignores the selection of an online voice. */
+  /**
+   * Returns `preferredVoice` if it speaks `language`, or else the voice selected for that language,
+   * or else the device's best one, if it has any.
+   */
+  findVoice(language: string, preferredVoice?: VoiceOption | null): Promise<VoiceOption | null>;
+  /** Returns the selected or the best voice of `language` among those that work offline. */
   findDeviceVoice(language: string): Promise<VoiceOption | null>;
 }
 
@@ -25,35 +28,55 @@ export function createVoiceCatalog({ voices, voiceStore, locale }: Dependencies)
   let knownDeviceVoices: VoiceOption[] = [];
 
   async function listVoices(source: VoiceSource): Promise<VoiceOption[]> {
-    const options = sortVoices(nameVoices(await voices[source].listVoices(), source), locale);
+    const descriptors = await (source === 'device'
+      ? listOfflineDescriptors()
+      : listOnlineDescriptors());
+    const options = sortVoices(nameVoices(descriptors, source), locale);
     if (source === 'device') knownDeviceVoices = options;
     return options;
+  }
+
+  async function listOfflineDescriptors(): Promise<VoiceDescriptor[]> {
+    return (await voices.device.listVoices()).filter((voice) => !voice.requiresNetwork);
+  }
+
+  /** Rejects only if the server fails and the device has no network voice either. */
+  async function listOnlineDescriptors(): Promise<VoiceDescriptor[]> {
+    const [server, device] = await Promise.allSettled([
+      voices.online.listVoices(),
+      voices.device.listVoices(),
+    ]);
+    const networkVoices =
+      device.status === 'fulfilled' ? device.value.filter((voice) => voice.requiresNetwork) : [];
+    if (server.status === 'fulfilled') return [...server.value, ...networkVoices];
+    if (networkVoices.length === 0) throw server.reason;
+    return networkVoices;
   }
 
   function getSelectedVoice(language: string): VoiceOption | undefined {
     return voiceStore.getState().voiceByLanguage[language];
   }
 
-  /** The selected voice may have been uninstalled, or restored from another phone's backup. */
-  function pickVoice(options: VoiceOption[], language: string): VoiceOption | undefined {
-    const selectedId = getSelectedVoice(language)?.id;
-    return (
-      options.find((voice) => voice.id === selectedId) ??
-      options.find((voice) => getVoiceLanguage(voice) === language)
-    );
-  }
-
-  async function findDeviceVoice(language: string): Promise<VoiceOption | null> {
-    const knownVoice = pickVoice(knownDeviceVoices, language);
-    return knownVoice ?? pickVoice(await listVoices('device'), language) ?? null;
+  async function findDeviceVoice(
+    language: string,
+    preferredVoice?: VoiceOption,
+  ): Promise<VoiceOption | null> {
+    const selectedVoice = getSelectedVoice(language);
+    // A chosen voice may have been uninstalled, or restored from another phone's backup.
+    const pickVoice = (options: VoiceOption[]): VoiceOption | undefined =>
+      options.find((voice) => isSameVoice(voice, preferredVoice)) ??
+      options.find((voice) => isSameVoice(voice, selectedVoice)) ??
+      options.find((voice) => getVoiceLanguage(voice) === language);
+    return pickVoice(knownDeviceVoices) ?? pickVoice(await listVoices('device')) ?? null;
   }
 
   return {
     listVoices,
     findDeviceVoice,
-    async findVoice(language) {
-      const selectedVoice = getSelectedVoice(language);
-      return selectedVoice?.source === 'online' ? selectedVoice : findDeviceVoice(language);
+    async findVoice(language, preferredVoice) {
+      const isPreferred = preferredVoice && getVoiceLanguage(preferredVoice) === language;
+      const voice = isPreferred ? preferredVoice : getSelectedVoice(language);
+      return voice?.source === 'online' ? voice : findDeviceVoice(language, voice);
     },
     selectVoice(voice) {
       voiceStore.setState(({ voiceByLanguage }) => ({

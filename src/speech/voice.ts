@@ -2,6 +2,8 @@ export const VOICE_SOURCES = ['online', 'device'] as const;
 
 export type VoiceSource = (typeof VOICE_SOURCES)[number];
 
+export const VOICE_QUALITIES = ['enhanced', 'premium'] as const;
+
 /** A voice as its engine describes it. */
 export interface VoiceDescriptor {
   id: string;
@@ -9,6 +11,10 @@ export interface VoiceDescriptor {
   name: string | null;
   /** A BCP 47 tag, such as `en-GB`. */
   locale: string;
+  /** Absent for a basic voice. */
+  quality?: (typeof VOICE_QUALITIES)[number];
+  /** Set on a voice of the device's engine that sends the text to that engine's maker. */
+  requiresNetwork?: boolean;
 }
 
 /** A voice as the user sees and selects it. */

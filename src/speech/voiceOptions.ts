@@ -1,3 +1,4 @@
+import { capitalize } from 'es-toolkit/string';
 import { joinMetadata } from '../utils/formatting';
 import { getLanguageName, getRegionName, type Locale, parseLocale } from '../utils/locales';
 import { normalizeForMatching } from '../utils/normalizeForMatching';
@@ -6,11 +7,12 @@ import type { VoiceDescriptor, VoiceOption, VoiceSource } from './voice';
 /** Gives each unnamed voice a name such as "English (UK) 2". */
 export function nameVoices(descriptors: VoiceDescriptor[], source: VoiceSource): VoiceOption[] {
   const countByLabel = new Map<string, number>();
-  return descriptors.map(({ id, name, locale }) => {
-    const label = formatShortLocale(locale);
+  return descriptors.map((descriptor) => {
+    const label =
+      formatShortLocale(descriptor.locale) + (descriptor.requiresNetwork ? ' online' : '');
     const count = (countByLabel.get(label) ?? 0) + 1;
     countByLabel.set(label, count);
-    return { id, source, locale, name: name ?? `${label} ${count}` };
+    return { ...descriptor, source, name: descriptor.name ?? `${label} ${count}` };
   });
 }
 
@@ -28,18 +30,28 @@ export function sortVoices(voices: VoiceOption[], userLocale: Locale): VoiceOpti
     .map(({ voice }) => voice);
 }
 
-/** Keeps the voices whose name, language or country contains every word of `query`. */
+/** Keeps the voices whose name, language, country or quality contains every word of `query`. */
 export function filterVoices(voices: VoiceOption[], query: string): VoiceOption[] {
   const words = normalizeForMatching(query).split(' ');
   return voices.filter((voice) => {
-    const description = normalizeForMatching(`${voice.name} ${describeVoiceLocale(voice)}`);
+    const description = normalizeForMatching(`${voice.name} ${describeVoice(voice)}`);
     return words.every((word) => description.includes(word));
   });
 }
 
 /** "English · United Kingdom". */
-export function describeVoiceLocale({ locale }: VoiceOption): string {
+function describeVoiceLocale({ locale }: VoiceOption): string {
   return joinMetadata(getLanguageName(locale), getRegionName(locale));
+}
+
+/** "English · United Kingdom · Enhanced". */
+export function describeVoice(voice: VoiceOption): string {
+  return joinMetadata(describeVoiceLocale(voice), voice.quality && capitalize(voice.quality));
+}
+
+/** The device's engine also speaks its network voices, which the user sees as online voices. */
+export function getVoiceEngine({ source, requiresNetwork }: VoiceOption): VoiceSource {
+  return requiresNetwork ? 'device' : source;
 }
 
 export function getVoiceLanguage({ locale }: VoiceOption): string {

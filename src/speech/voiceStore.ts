@@ -6,7 +6,7 @@ import {
   type SettingsStorage,
 } from '../stores/createPersistedStore';
 import { createRangeSchema } from '../stores/createRangeSchema';
-import { VOICE_SOURCES } from './voice';
+import { VOICE_QUALITIES, VOICE_SOURCES, type VoiceOption } from './voice';
 
 export const VOICE_PREF_RANGES = {
   speed: { minimum: 0.5, maximum: 3, step: 0.1, default: 1 },
@@ -22,7 +22,19 @@ const voiceOptionSchema = z.object({
   source: z.enum(VOICE_SOURCES),
   name: z.string(),
   locale: z.string(),
+  quality: z.enum(VOICE_QUALITIES).optional(),
+  requiresNetwork: z.boolean().optional(),
 });
+
+export const PRONUNCIATION_LIMITS = { textLength: 300, entryCount: 500 };
+
+const pronunciationSchema = z.object({
+  written: z.string().min(1).max(PRONUNCIATION_LIMITS.textLength),
+  /** Empty if `written` is skipped. */
+  spoken: z.string().max(PRONUNCIATION_LIMITS.textLength),
+});
+
+export type Pronunciation = z.infer<typeof pronunciationSchema>;
 
 export const voicePrefsSchema = z.object({
   /** The selected voice of each language, by ISO 639 code. */
@@ -31,12 +43,21 @@ export const voicePrefsSchema = z.object({
   pitch: createRangeSchema(VOICE_PREF_RANGES.pitch),
   sentencePauseMs: createRangeSchema(VOICE_PREF_RANGES.sentencePauseMs),
   paragraphPauseMs: createRangeSchema(VOICE_PREF_RANGES.paragraphPauseMs),
+  speaksCues: z.boolean().catch(true),
+  readsPosts: z.boolean().catch(false),
+  playsChime: z.boolean().catch(true),
+  pronunciations: z.array(pronunciationSchema).max(PRONUNCIATION_LIMITS.entryCount).catch([]),
 });
 
 export type VoicePrefs = z.infer<typeof voicePrefsSchema>;
 
 export function createVoiceStore(storage: SettingsStorage): PersistedStore<VoicePrefs> {
   return createPersistedStore(storage, 'voicePrefs', voicePrefsSchema);
+}
+
+/** Reads a voice that is stored as JSON. Returns null unless `value` is one. */
+export function parseVoiceOption(value: unknown): VoiceOption | null {
+  return voiceOptionSchema.nullable().safeParse(value).data ?? null;
 }
 
 /** Limits `speed` to its range and removes the floating-point error of repeated steps. */

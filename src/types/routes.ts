@@ -24,6 +24,9 @@ export type StackParams = {
   ShowDetail: { feedUrl: string };
   PodcastSettings: undefined;
   VoiceSettings: undefined;
+  Pronunciations: undefined;
+  /** `written` identifies the entry to edit. `selection` is from the Reader. */
+  PronunciationForm: { written?: string; selection?: { sentences: string[]; language: string } };
   Accounts: undefined;
   AccountForm: { accountId: number } | undefined;
   Pro: undefined;

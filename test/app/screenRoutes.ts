@@ -19,6 +19,8 @@ export const SCREENS = [
   ['ShowDetail', { feedUrl: SHOW_URL }, 'Glacier'],
   ['PodcastSettings', undefined, 'Podcast settings'],
   ['VoiceSettings', undefined, 'Pitch'],
+  ['Pronunciations', undefined, 'Teach the voice a word'],
+  ['PronunciationForm', {}, 'New pronunciation'],
   ['Accounts', undefined, 'Feedbin'],
   ['AccountForm', undefined, 'Self-hosted'],
   ['Pro', undefined, /forever/i],

@@ -4,6 +4,7 @@ import { encodeWav, SAMPLE_RATE } from '../../src/speech/wav';
 const WAV_HEADER_BYTE_COUNT = 44;
 
 const DEVICE_VOICES: VoiceDescriptor[] = [
+  { id: 'network-gb', name: null, locale: 'en-GB', quality: 'enhanced', requiresNetwork: true },
   { id: 'device-de', name: null, locale: 'de-DE' },
   { id: 'device-ru', name: null, locale: 'ru-RU' },
   { id: 'device-us', name: null, locale: 'en-US' },

@@ -1,16 +1,4 @@
-import { parseBlocks } from '../../src/articles/parseBlocks';
-import { buildNarration } from '../../src/narration/buildNarration';
-
-function listUtteranceTexts(title: string, html: string) {
-  const blocks = parseBlocks(html, 'https://harbor.test/');
-  const metadata = { title, sourceName: 'Harbor Post', translatedLanguage: null };
-  const { utterances } = buildNarration({ ...metadata, blocks, isExcerpt: false }, 'en');
-  return utterances.map(({ text }) => text);
-}
-
-function listBodyTexts(html: string) {
-  return listUtteranceTexts('Ferry', html).slice(1);
-}
+import { listBodyTexts, listUtteranceTexts, narrateHtml } from './narrationFixture';
 
 test.each([
   ['equals the body', 'Fog today', 'Fog today.'],
@@ -21,11 +9,13 @@ test.each([
   ],
   ['differs only in punctuation', 'Fares frozen - Coast News', 'Fares frozen Coast News'],
 ])('does not announce a title that %s', (_name, title, body) => {
-  expect(listUtteranceTexts(title, `<p>${body}</p>`)).toEqual(['Harbor Post.', body]);
+  expect(listUtteranceTexts(`<p>${body}</p>`, { title })).toEqual(['Harbor Post.', body]);
 });
 
 test('announces a short title that is also the first word of the body', () => {
-  expect(listUtteranceTexts('Fog', '<p>Fog closed the port.</p>')[0]).toBe('Harbor Post. Fog');
+  expect(listUtteranceTexts('<p>Fog closed the port.</p>', { title: 'Fog' })[0]).toBe(
+    'Harbor Post. Fog',
+  );
 });
 
 test.each([
@@ -37,7 +27,7 @@ test.each([
   ['a player', '<figure data-block="embed" data-url="/listen/7">Episode 7</figure>'],
   ['a row of symbols', '<p>* * *</p>'],
 ])('omits %s', (_name, html) => {
-  expect(listBodyTexts(`<p>It sailed.</p>${html}`)).toEqual(['It sailed.']);
+  expect(listBodyTexts(`<p>It sailed.</p>${html}`, { speaksCues: false })).toEqual(['It sailed.']);
 });
 
 test('ends a sentence at a line break', () => {
@@ -59,3 +49,56 @@ test('omits deleted text', () => {
     'It takes four hours.',
   ]);
 });
+
+test.each([
+  ['The captain said that fog<br>would delay the crossing.'],
+  ['The captain of the northern ferry spoke on Monday to the<br>Harbor Board about the fog.'],
+])('continues a sentence over the line break in %j', (html) => {
+  expect(listBodyTexts(`<p>${html}</p>`)).toEqual([html.replace('<br>', ' ')]);
+});
+
+test.each([
+  ['verse', ['The tide comes in,', 'the tide goes out,', 'and still we wait.']],
+  ['an address', ['Harbor Board', '12 Quay Street', 'Ayr']],
+])('keeps the lines of %s', (_name, lines) => {
+  expect(listBodyTexts(`<p>${lines.join('<br>')}</p>`)).toEqual(lines);
+});
+
+test.each([
+  ['LONDON (AP) — ', ['London.']],
+  ['ST. JOSEPH, Mich. (AP) — ', ['St. Joseph, Michigan.']],
+  ['NEW YORK, Jan 5 (Reuters) - ', ['New York.']],
+  ['Berlin (dpa) - ', ['Berlin.']],
+  ['(Reuters) - ', []],
+])('reads the dateline %j as %j', (dateline, expectedTexts) => {
+  expect(listBodyTexts(`<p>${dateline}Fog closed the port.</p>`)).toEqual([
+    ...expectedTexts,
+    'Fog closed the port.',
+  ]);
+});
+
+test('speaks the numbers of an ordered list', () => {
+  expect(listBodyTexts('<ol start="4"><li>Cast off. Wave.</li><li>Steer.</li></ol>')).toEqual([
+    '4. Cast off.',
+    'Wave.',
+    '5. Steer.',
+  ]);
+});
+
+test('does not number an item that has its own number', () => {
+  expect(listBodyTexts('<ol><li>Step 1: Cast off.</li></ol>')).toEqual(['Step 1: Cast off.']);
+});
+
+test.each(['<h2>Fares</h2>', '<p><b>Fares</b></p>', '<hr><p>Fares</p>'])(
+  'pauses longest before %s',
+  (html) => {
+    const { utterances } = narrateHtml(`<p>It sailed. It docked.</p>${html}<p>They rose.</p>`);
+
+    expect(utterances.slice(1).map(({ pause }) => pause)).toEqual([
+      'sentence',
+      'section',
+      'paragraph',
+      'paragraph',
+    ]);
+  },
+);

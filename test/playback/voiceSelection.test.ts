@@ -118,3 +118,43 @@ test('the online voice returns with the network', async () => {
 
   expect(await listener.getSound()).toMatchObject({ voiceId: 'alder' });
 });
+
+test('reports the device voice that speaks during a fallback', async () => {
+  const { playback, speech, listener } = await createOnlineFixture({ status: 500 });
+
+  playback.startPlayback();
+  await listener.listenUntil('First ends.');
+
+  expect(speech.fallbackStore.getState().fallback).toMatchObject({
+    voice: { id: 'device-gb' },
+    replacedVoice: ONLINE_VOICE,
+  });
+});
+
+test('choosing the online voice again ends its retry delay', async () => {
+  const { playback, speech, listener } = await createOnlineFixture({ status: 500 });
+  playback.startPlayback();
+  await listener.listenUntil('First ends.');
+  playback.seekToTime(0);
+
+  speech.selectVoice(ONLINE_VOICE);
+
+  expect(await listener.getSound()).toMatchObject({ voiceId: ONLINE_VOICE.id });
+});
+
+test.each([
+  [true, 'network-gb'],
+  [false, 'device-gb'],
+])(
+  'with a network voice of the device selected and isOnline %s, speaks with %s',
+  async (isOnline, voiceId) => {
+    const { app, playback, speech, listener, addArticles } = await createPlaybackFixture();
+    const [networkVoice] = await speech.listVoices('online');
+    speech.selectVoice(networkVoice!);
+    app.networkMonitor.setState({ isOnline });
+
+    await playback.playItems(await addArticles('First'));
+
+    expect(await listener.getSound()).toMatchObject({ voiceId });
+  },
+);

@@ -1,10 +1,10 @@
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import type { ReactNode } from 'react';
-import { useCurrentVoice } from '../../hooks/useCurrentVoice';
+import { useSpeakingVoice } from '../../hooks/useCurrentVoice';
 import { Chip } from '../Chip';
 
 export function VoiceChip({ onPress }: { onPress: () => void }): ReactNode {
-  const voice = useCurrentVoice();
+  const voice = useSpeakingVoice();
   return (
     <Chip
       icon={MicVocal}

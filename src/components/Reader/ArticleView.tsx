@@ -82,7 +82,7 @@ export function ArticleView({ article, isFullScreen }: ArticleViewProps): ReactN
         {isFullScreen && <ReaderMiniPlayer articleId={articleId} />}
       </View>
       {selection ? (
-        <PassageControls articleId={articleId} selection={selection} />
+        <PassageControls article={article} selection={selection} />
       ) : (
         <NarrationControls itemRef={{ refType: 'article', refId: articleId }} />
       )}

@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Speech from 'lucide-react-native/icons/speech';
 import type { ReactNode } from 'react';
 import { getPassageText } from '../../articles/passages';
 import { useServices } from '../../hooks/useServices';
@@ -22,6 +23,8 @@ export function PassageAppBar({ article, selection, onClose }: PassageAppBarProp
   const navigation = useNavigation();
   const { notices, shareText } = useServices();
   const passage = getPassageText(selection.sentences, selection.narration.document.blocks);
+  const sentences = selection.sentences.flatMap(({ text, isCue }) => (isCue ? [] : text));
+  const { language } = selection.narration;
   const { mutate: copyPassage } = useCommand({
     mutationFn: () => setStringAsync(passage),
     onSuccess() {
@@ -35,12 +38,18 @@ export function PassageAppBar({ article, selection, onClose }: PassageAppBarProp
 
   return (
     <SelectionBar
-      selectedCount={selection.sentences.length}
+      selectedCount={sentences.length}
       actions={[
         {
           label: 'Summarize',
           icon: Sparkles,
           onPress: () => navigation.navigate('Summaries', { articleIds: [article.id], passage }),
+        },
+        {
+          label: 'Fix pronunciation',
+          icon: Speech,
+          onPress: () =>
+            navigation.navigate('PronunciationForm', { selection: { sentences, language } }),
         },
         { label: 'Copy', icon: Copy, onPress: copyPassage },
         { label: 'Share', icon: Share2, onPress: sharePassage },

@@ -2,6 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
+import type { ArticleDetail } from '../../database/repositories/articleRepository';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../Button';
@@ -12,15 +13,15 @@ import { useStyles } from './Reader.styles';
 import type { PassageSelection } from './usePassageSelection';
 
 interface PassageControlsProps {
-  articleId: number;
+  article: ArticleDetail;
   selection: PassageSelection;
 }
 
 /** Replaces the Reader's playback controls while sentences are selected. */
-export function PassageControls({ articleId, selection }: PassageControlsProps): ReactNode {
+export function PassageControls({ article, selection }: PassageControlsProps): ReactNode {
   const styles = useStyles();
   const { playback } = useServices();
-  const id = getPassageId(articleId);
+  const id = getPassageId(article.id);
   const isSpeaking = usePlaybackState((state) => state.passage?.id === id);
 
   // No other screen has a control for the passage, so it ends with the selection.
@@ -35,6 +36,8 @@ export function PassageControls({ articleId, selection }: PassageControlsProps):
     playback.playPassage({
       id,
       language: selection.narration.language,
+      voice: selection.narration.voice,
+      speed: article.feed.voiceSpeed ?? undefined,
       utterances: selection.sentences,
     });
   }

@@ -1,8 +1,11 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { type ArticleDocument, buildArticleDocument } from '../../articles/buildArticleDocument';
 import type { ArticleDetail } from '../../database/repositories/articleRepository';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
+import { useVoicePrefs } from '../../hooks/useVoicePrefs';
 import { buildNarration, type Narration } from '../../narration/buildNarration';
+import { getNarrationOptions } from '../../narration/getNarrationOptions';
 import { selectNarration } from '../../playback/playbackStore';
 import { selectCurrentArticleId } from './articleSelectors';
 
@@ -24,9 +27,15 @@ export function useArticleText(article: ArticleDetail): ArticleText {
   const document = useMemo(() => buildArticleDocument(source), [source]);
 
   const isShown = useDeferredValue<ArticleDocument | null>(document, null) === document;
+  const prefs = useVoicePrefs((state) => state);
+  const currentOptions = getNarrationOptions(article.feed, prefs);
+  const [options, setOptions] = useState(currentOptions);
+  if (!isEqual(options, currentOptions)) setOptions(currentOptions);
+
   const narration = useMemo(
-    () => engineNarration ?? (isShown ? buildNarration(document, source.feed.language) : null),
-    [engineNarration, isShown, document, source],
+    () =>
+      engineNarration ?? (isShown ? buildNarration(document, source.feed.language, options) : null),
+    [engineNarration, isShown, document, source, options],
   );
   return { document: narration?.document ?? document, narration };
 }

@@ -72,6 +72,11 @@ export const DISCLOSURE_SECTIONS = [
           'Downloaded from Google or Apple after you agree. The text itself is translated on the device.',
       },
       {
+        title: 'Android’s online voices',
+        subtitle:
+          'If you choose a voice with “online” in its name, the text it reads goes to the maker of your speech engine, such as Google.',
+      },
+      {
         title: 'Device backups',
         subtitle:
           'An iPhone’s or iPad’s own backup may include your library, but not your passwords or keys. Android’s leaves the library out.',

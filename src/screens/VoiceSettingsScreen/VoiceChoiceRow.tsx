@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { IconButton } from '../../components/IconButton';
 import { useServices } from '../../hooks/useServices';
+import { useVoicePreview } from '../../hooks/useVoicePreview';
 import type { VoiceOption } from '../../speech/voice';
-import { describeVoiceLocale } from '../../speech/voiceOptions';
-import { useVoicePreview } from './useVoicePreview';
+import { describeVoice } from '../../speech/voiceOptions';
 
 interface VoiceChoiceRowProps {
   voice: VoiceOption;
@@ -20,7 +20,7 @@ export function VoiceChoiceRow({ voice, isSelected }: VoiceChoiceRowProps): Reac
     <ChoiceRow
       role="radio"
       title={voice.name}
-      subtitle={describeVoiceLocale(voice)}
+      subtitle={describeVoice(voice)}
       isSelected={isSelected}
       onPress={() => speech.selectVoice(voice)}
       accessory={

@@ -7,10 +7,12 @@ import { QueryErrorBanner } from '../../components/QueryErrorBanner';
 import { RowLayout } from '../../components/RowLayout';
 import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
+import { useCurrentLanguage } from '../../hooks/useCurrentVoice';
 import { useIsOnline } from '../../queries/useIsOnline';
 import { useVoicesQuery } from '../../queries/voiceQueries';
 import type { VoiceOption, VoiceSource } from '../../speech/voice';
 import { filterVoices } from '../../speech/voiceOptions';
+import { BetterVoicesBanner } from './BetterVoicesBanner';
 import { VoiceList } from './VoiceList';
 
 interface VoiceGroupProps {
@@ -41,6 +43,7 @@ export function VoiceGroup(props: VoiceGroupProps): ReactNode {
 function VoiceGroupContent({ source, query, currentVoice }: VoiceGroupProps): ReactNode {
   const isReachable = useIsOnline() || source === 'device';
   const voices = useVoicesQuery(source);
+  const language = useCurrentLanguage();
 
   if (!isReachable) {
     return (
@@ -58,5 +61,12 @@ function VoiceGroupContent({ source, query, currentVoice }: VoiceGroupProps): Re
   if (voices.data.length === 0) {
     return <Banner icon={Info} title="No voices" detail={GROUP_TEXT[source].emptyDetail} />;
   }
-  return <VoiceList voices={filterVoices(voices.data, query)} currentVoice={currentVoice} />;
+  return (
+    <>
+      {source === 'device' && query === '' && (
+        <BetterVoicesBanner voices={voices.data} language={language} />
+      )}
+      <VoiceList voices={filterVoices(voices.data, query)} currentVoice={currentVoice} />
+    </>
+  );
 }

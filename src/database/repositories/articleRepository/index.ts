@@ -8,6 +8,7 @@ export * from './insertion';
 export * from './lists';
 export * from './lookups';
 export * from './revisions';
+export * from './samples';
 export * from './search';
 export * from './state';
 export * from './translation';

@@ -36,8 +36,8 @@ export interface QueueEntry extends QueueRef {
   /** At speed 1, like `positionSec`. It is 0 for an episode of unknown length. */
   durationSec: number;
   positionSec: number;
-  /** Null unless the item is an episode. */
-  showSpeed: number | null;
+  /** The speed of an episode's show, or that of an article's feed if it has its own. */
+  feedSpeed: number | null;
   /** True for a streamed episode, and for an excerpt whose page has yet to be fetched. */
   needsConnection: boolean;
 }
@@ -89,7 +89,7 @@ export async function listQueueEntries(database: Database, limit = -1): Promise<
       positionSec: sql<number>`
         coalesce(${episodes.positionSec}, ${narrationPositions.positionSec}, 0)`,
       durationSec: episodes.durationSec,
-      showSpeed: showPrefs.speed,
+      feedSpeed: sql<number | null>`coalesce(${showPrefs.speed}, ${feeds.voiceSpeed})`,
       needsConnection,
       wordCount: articles.wordCount,
       summaryText: summaries.text,
@@ -112,7 +112,7 @@ export async function listQueueEntries(database: Database, limit = -1): Promise<
     state: index === 0 && row.state === 'queued' ? 'playing' : row.state,
     durationSec:
       row.durationSec ?? estimateSpeechSec(wordCount ?? countWords(summaryText ?? ''), 1),
-    showSpeed: row.refType === 'episode' ? (row.showSpeed ?? 1) : null,
+    feedSpeed: row.feedSpeed ?? (row.refType === 'episode' ? 1 : null),
   }));
 }
 

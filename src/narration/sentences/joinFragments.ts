@@ -1,4 +1,4 @@
-import type { CharacterRange } from '../articles/blocks';
+import type { CharacterRange } from '../../articles/blocks';
 import { isAbbreviation } from './abbreviations';
 
 /** These write "19th" as "19.". */
@@ -11,7 +11,12 @@ const LAST_WORD_PATTERN = /(?:^|[\s(„“«"-])([\p{L}\d.]{1,6})\.$/u;
 const LAST_WORD_SEARCH_LENGTH = 8;
 const INITIALS_PATTERN = /^(?:\p{Lu}\.)*\p{Lu}$/u;
 const NUMBER_PATTERN = /^\d{1,3}$/;
+const LIST_MARKER_PATTERN = /^(?:\d{1,3}|[IVX]{1,4})\.$/;
 const LOWER_CASE_WORD_PATTERN = /^\p{Ll}(?!\p{Lu})/u;
+/** Unlike a full stop, these also occur inside a sentence. */
+const EXPRESSIVE_ENDING_PATTERN = /(?:[?!…]|\.\.)\W?$/;
+/** A mark that closes or continues the sentence, as in `“Stop!” she said` and `Yahoo!: a history`. */
+const TRAILING_PUNCTUATION_PATTERN = /^[.?!…](?:[”’)\]:;,]|['"“«»](?![\p{L}\d]))/u;
 /** As in "ASP.NET" and "/search?Q=1". A capitalized word there is a sentence that lacks its space. */
 const PUNCTUATION_IN_WORD_PATTERN = /^[.?!](?!\p{Lu}\p{Ll})[\p{Lu}\p{Ll}\d/]/u;
 
@@ -28,8 +33,12 @@ export function joinFragments(
     text.slice(range.startOffset, range.endOffset);
 
   function continuesSentence(sentence: CharacterRange, fragment: CharacterRange): boolean {
+    const boundary = text.slice(sentence.endOffset - 1, fragment.endOffset);
     return (
-      PUNCTUATION_IN_WORD_PATTERN.test(text.slice(sentence.endOffset - 1, fragment.endOffset)) ||
+      PUNCTUATION_IN_WORD_PATTERN.test(boundary) ||
+      TRAILING_PUNCTUATION_PATTERN.test(boundary) ||
+      (LOWER_CASE_WORD_PATTERN.test(sliceText(fragment)) &&
+        EXPRESSIVE_ENDING_PATTERN.test(sliceText(sentence))) ||
       endsWithAbbreviation(sliceText(sentence), sliceText(fragment), languageCode)
     );
   }
@@ -46,9 +55,9 @@ export function joinFragments(
 function endsWithAbbreviation(sentence: string, nextText: string, languageCode: string): boolean {
   const word = LAST_WORD_PATTERN.exec(sentence.slice(-LAST_WORD_SEARCH_LENGTH))?.[1];
   if (!word) return false;
-  const isFirstWord = sentence === `${word}.`;
   const isOrdinal =
-    NUMBER_PATTERN.test(word) && (isFirstWord || DOTTED_ORDINAL_LANGUAGES.includes(languageCode));
+    LIST_MARKER_PATTERN.test(sentence) ||
+    (NUMBER_PATTERN.test(word) && DOTTED_ORDINAL_LANGUAGES.includes(languageCode));
   // sentencex recognizes English initials, and `segmentSentences` splits "plan B. The" on purpose.
   const isInitial = languageCode !== 'en' && INITIALS_PATTERN.test(word);
   return (

@@ -1,0 +1,46 @@
+import { eq, inArray, sql } from 'drizzle-orm';
+import type { Database } from '../../createDatabase';
+import type { Article } from '../../entities';
+import { articleContents, articles } from '../../schema';
+
+interface SampleLimits {
+  storyCount: number;
+  htmlLength: number;
+}
+
+/** The two ends of a story's text. In a short story they overlap. */
+export interface StorySample {
+  title: string;
+  openingHtml: string;
+  closingHtml: string;
+}
+
+/**
+ * Samples `article` and the others of its feed that arrived nearest to it. Those whose text has the
+ * same origin, the page or the feed, come first, because each origin has its own boilerplate.
+ */
+export function listStorySamples(
+  database: Database,
+  article: Pick<Article, 'id' | 'feedId' | 'extractState'>,
+  { storyCount, htmlLength }: SampleLimits,
+): Promise<StorySample[]> {
+  const nearestIds = database
+    .select({ id: articles.id })
+    .from(articles)
+    .where(eq(articles.feedId, article.feedId))
+    .orderBy(
+      sql`(${articles.extractState} = 'ok') != ${Number(article.extractState === 'ok')}`,
+      sql`abs(${articles.id} - ${article.id})`,
+    )
+    .limit(storyCount);
+  const html = sql`coalesce(${articleContents.fullHtml}, ${articleContents.excerptHtml})`;
+  return database
+    .select({
+      title: articles.title,
+      openingHtml: sql<string>`substr(${html}, 1, ${htmlLength})`,
+      closingHtml: sql<string>`substr(${html}, ${-htmlLength})`,
+    })
+    .from(articles)
+    .innerJoin(articleContents, eq(articleContents.articleId, articles.id))
+    .where(inArray(articles.id, nearestIds));
+}

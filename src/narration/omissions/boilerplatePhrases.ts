@@ -1,0 +1,84 @@
+/**
+ * The stock phrases of publishing systems, as sources of regular expressions. They serve stories
+ * whose source has too few others for `learnSource`.
+ */
+
+/** The label of a link to the rest of an excerpt. */
+// prettier-ignore
+export const READ_MORE_LABELS = [
+  'continue reading', 'keep reading', 'read (?:more|on|the (?:full|whole|rest of (?:the|this)) \\w+)',
+  'weiterlesen', 'mehr (?:lesen|erfahren)', 'lire la suite', '(?:seguir|sigue|continuar) leyendo',
+  'leer más', 'continua a leggere', 'leggi (?:tutto|di più)', '(?:leia|ler|saiba) mais',
+  'continue lendo', 'lees (?:meer|verder)',
+];
+
+/** A line that is only this. */
+// prettier-ignore
+export const LABELS = [
+  ...READ_MORE_LABELS,
+  'advertisement', 'ads?', 'sponsored(?: content| links)?', '(?:story|article) continues(?: below| after).*',
+  'advertisement ?[-–·.:|].*', 'anzeige', 'werbung', 'publicité', 'publicidade?', 'pubblicità', 'advertentie',
+  'share(?: this| on \\w+| via \\w+| it)?(?: article| post| story)?', 'like this', 'tweet', 'pin it',
+  'print', 'e-?mail', 'permalink', 'copy link', 'subscribe(?: now)?', 'sign up', 'loading', 'teilen(?: mit)?',
+  'gefällt mir', 'drucken', 'partager', 'compartir', 'condividi', 'delen',
+  'facebook', 'twitter', 'linkedin', 'pinterest', 'whatsapp',
+  'link\\W+comments', '(?:\\d+ |no |view |show )?comments?', 'leave a (?:comment|reply)', '(?:\\d+ |keine )?kommentare?',
+  '\\d+[ -]min(?:ute)?s? read', '(?:reading time|lesezeit|lesedauer|temps de lecture)\\b.{0,20}',
+  'back to top', 'skip to \\w+(?: \\w+)?', 'jump to(?: \\w+)?', 'contents (?:hide|show)', 'hauptinhalt', 'symbol(?:bild|foto)', 'author', 'recent posts',
+  '(?:beta )?(?:escucha|ascolta|écouter) (?:la |el |l.)\\p{L}+', 'artikel anhören', '\\d+ (?:bewertungen|ratings|reviews|votes|shares|views)',
+  'thank you! your submission.*', 'oops! something went wrong.*', 'posted from \\w+\\..*', 'via .{1,30} https?:\\S+', 'click to tweet',
+  '(?:show|see|learn|view) more', 'click to (?:enlarge|expand)',
+  '(?:buy|shop) now', 'view deal', 'visit (?:web)?site', 'listen to (?:this|the) (?:article|story)',
+  'the (?:post|article) .+ (?:appeared first|first appeared) on .+', 'der beitrag .+ erschien zuerst auf .+',
+  '(?:l.|cet )article .+ est apparu en premier sur .+', 'la entrada .+ (?:se publicó|aparece) primero en .+',
+  'l.articolo .+ proviene da .+', 'o post .+ apareceu primeiro em .+', 'het bericht .+ verscheen eerst op .+',
+  'submitted by\\s+/?u/.+', '(?:article|comments) url: .+', 'points: \\d+', 'comments: \\d+',
+];
+
+/** A line that starts with this and a colon, such as a credit or a pointer to another story. */
+// prettier-ignore
+export const LINE_PREFIXES = [
+  'read (?:more|also|next)', 'also (?:read|see)', 'see (?:also|more)', 'more(?: from [^:]{1,30}| on this)?',
+  'related(?: \\w+)?', 'recommended(?: reading)?', 'don.t miss', 'must read', 'watch(?: also)?', 'further reading',
+  'you (?:may|might) also like', 'learn more', '(?:lesen sie|lies|siehe) auch', 'auch (?:interessant|lesen)', 'mehr (?:zum thema|dazu)',
+  'lesetipp', '(?:[àa] )?(?:lire|voir) (?:aussi|également)', '(?:lea|lee|leia|veja) (?:también|também|mais)',
+  '(?:también )?te (?:puede|podría) interesar', 'leggi anche', 'lees ook',
+  '(?:(?:featured|header|cover|lead|top) )?(?:photo(?:graph)?|image|picture|illustration)s?(?: credits?| sources?)?', 'credits?',
+  'sources?', 'via', '(?:titel|beitrags|symbol)?(?:foto|bild)(?:s|er|quelle|nachweis)?', 'quellen?', 'fuente', 'fonte', 'bron',
+  '(?:press|media) contacts?', 'pressekontakt', 'alt', 'more information', '责任编辑', '(?:题图|头图|图片)来源', '기사입력',
+  'tags?', 'tagged(?: with)?', 'filed under', 'posted in', 'categor(?:y|ies)', 'keywords', 'schlagw(?:orte|örter)', 'kategorien?',
+  '(?:last )?(?:updated|published|modified)(?: on)?(?=:.{0,32}$)',
+];
+
+/** A sentence that starts with this. */
+// prettier-ignore
+export const SENTENCE_OPENINGS = [
+  'continue reading (?:on|at)\\b', 'this slideshow requires', '(?:please )?enable javascript', 'your browser (?:does not|doesn.t) support',
+  '(?:copyright )?(?:[©ⓒ]|\\(c\\) \\d{4})', 'copyright \\d{4}', 'all rights reserved', 'alle rechte vorbehalten', 'this material may not be published',
+  '(?:additional )?reporting by .+', '(?:photo(?:graph)?|image|illustration)s? (?:by|courtesy|via)\\b',
+  '(?:click|tap) here\\b', '(?:sign up|subscribe)\\b.{0,60}\\b(?:newsletters?|inbox|channel|mailing list)',
+  'follow (?:us|me|@?\\w+(?: \\w+)?) on (?:twitter|x|facebook|instagram|linkedin|google news)\\b',
+  'this (?:article|story|post) (?:was )?(?:originally|first) (?:appeared|published)',
+  '(?:read|see|check out|find|get|learn|listen|watch|download|view|subscribe|register|sign up)\\b[^,]{0,50} here\\W*$',
+  'by (?:submitting|signing up|subscribing)\\b.{0,60}\\b(?:agree|consent)', 'join [\\d,]+\\+? (?:\\w+ )?(?:subscribers|readers)',
+  '.{0,120}\\b(?:(?:we|i) (?:may |might |will |can )?(?:earn|receive|get)|earns? (?:us|me)) (?:an? )?(?:small |affiliate )*commission',
+  'as an amazon associate', '(?:disclosure: )?this (?:article|post|page) (?:may )?contains? affiliate', 'view this post on instagram', 'a post shared by',
+];
+
+/** The heading of a section that a listener cannot use. */
+// prettier-ignore
+export const SECTION_HEADINGS = [
+  '(?:table of )?contents', 'in this (?:article|guide|post)', 'on this page', '(?:key )?references', 'acknowledge?ments', 'sources', 'bibliography', 'works cited', 'footnotes',
+  'further reading', 'see also', 'external links', 'related(?: (?:articles|posts|stories|content|reading|links|resources)\\b.{0,30})?',
+  'read (?:more|next)', 'you (?:may|might) also like', 'about the authors?', '(?:press|media) contacts?', 'pressekontakt',
+  'inhaltsverzeichnis', 'quellen', 'literatur(?:verzeichnis)?', 'einzelnachweise', 'fußnoten', 'weblinks', 'siehe auch', 'mehr zum thema',
+  'weiterführende links', 'ähnliche (?:artikel|beiträge)', 'sommaire', 'références', 'referencias', 'bibliografia', 'bronnen',
+];
+
+/** The first word of a link that is a button, as opposed to the name of what the text describes. */
+// prettier-ignore
+export const CALLS_TO_ACTION = [
+  'book', 'browse', 'buy', 'check', 'click', 'contact', 'discover', 'donate', 'download', 'explore', 'find', 'follow', 'get', 'go',
+  'join', 'learn', 'listen', 'order', 'read', 'register', 'request', 'see', 'send', 'shop', 'sign', 'start', 'subscribe', 'try',
+  'via', 'view', 'visit', 'watch', 'hier', 'jetzt', 'mehr', 'zu[mr]', 'découvr\\w+', 'voir', 'descubre', 'ver', 'scopri',
+];

@@ -1,0 +1,26 @@
+import { type Block, listImages } from '../../articles/blocks';
+import { buildComparisonKey } from '../buildComparisonKey';
+import { isHeading, isItalic, type Paragraph } from './paragraphs';
+
+const MAX_CAPTION_LENGTH = 300;
+const MAX_ITALIC_CAPTION_LENGTH = 120;
+const CREDIT_PATTERN =
+  /©|\b(?:photo|image|credit|foto|bild|quelle|source)s?:|\b(?:getty images|shutterstock|unsplash)\b|^(?:fig(?:ure|\.)|abb(?:ildung|\.)) ?\d+[.:]/i;
+/** Chinese and Japanese have no italics, so a caption is a short line without a full stop. */
+const UNSPACED_CAPTION_PATTERN = /^(?=.*[\u3040-\u9fff])[^。！？：]{1,50}$/;
+
+/** Finds the captions that their author wrote as a paragraph under the picture. */
+export function findCaptions(paragraphs: Paragraph[], blocks: Block[]): Paragraph[] {
+  return paragraphs.filter(({ block, blockIndex, key }) => {
+    const [image] = listImages(blocks.slice(Math.max(0, blockIndex - 1), blockIndex));
+    const { text } = block;
+    if (!image || text.length > MAX_CAPTION_LENGTH) return false;
+    if (isHeading(block) || block.containers.length > 0) return false;
+    return (
+      key === buildComparisonKey(image.caption.text) ||
+      CREDIT_PATTERN.test(text) ||
+      UNSPACED_CAPTION_PATTERN.test(text) ||
+      (text.length <= MAX_ITALIC_CAPTION_LENGTH && !image.caption.text && isItalic(block))
+    );
+  });
+}

@@ -1,0 +1,62 @@
+import { takeRightWhile, takeWhile } from 'es-toolkit/array';
+import { countWords } from '../../utils/countWords';
+import { isHeading, isLink, type Paragraph } from './paragraphs';
+
+/** In a story with no paragraph this long, such as a poem, short lines are the text. */
+const MIN_PROSE_LENGTH = 150;
+const MAX_FRAGMENT_WORD_COUNT = 5;
+const MIN_WIDGET_FRAGMENT_COUNT = 4;
+const HEADER_PARAGRAPH_COUNT = 4;
+
+const SENTENCE_END_PATTERN = /[.!?…:,;。！？：]["'”’»“)」]*$/;
+/** A price, a percentage or a count. */
+const FIGURE_PATTERN = /^[$£€]? ?\d[\d.,]* ?[%+€KM]?$/;
+/** A date with its year, and at most a weekday, a label and a time around it. */
+const TIMESTAMP_PATTERN =
+  /^(?:\p{L}+[,:]? ){0,3}(?:\d\d?[./]\d\d?[./]\d{4}|\d{4}-\d\d-\d\d|\d\d?\.? \p{L}+\.?,? \d{4}|\p{L}+\.? \d\d?, \d{4})(?:\W{1,3}(?:\p{L}+ )?\d\d?[:.]\d\d[\p{L}. ]{0,12})?$/u;
+
+function isFragment({ block }: Paragraph): boolean {
+  return (
+    block.tag === 'p' &&
+    block.containers.length === 0 &&
+    !SENTENCE_END_PATTERN.test(block.text) &&
+    countWords(block.text) <= MAX_FRAGMENT_WORD_COUNT &&
+    !/\p{Extended_Pictographic}|[:;]-?[)D]/u.test(block.text)
+  );
+}
+
+/** Finds what remains of a page's layout around prose: labels, timestamps, sign-offs and widgets. */
+export function findFragments(paragraphs: Paragraph[]): Paragraph[] {
+  if (paragraphs.every(({ block }) => block.text.length < MIN_PROSE_LENGTH)) return [];
+  const header = paragraphs.slice(0, HEADER_PARAGRAPH_COUNT);
+  return [
+    ...takeWhile(
+      header,
+      (paragraph) =>
+        isFragment(paragraph) && !isHeading(paragraph.block) && !isLink(paragraph.block),
+    ),
+    ...header.filter(({ block }) => !isHeading(block) && TIMESTAMP_PATTERN.test(block.text)),
+    ...findWidgets(paragraphs),
+    ...findSignOff(paragraphs),
+  ];
+}
+
+/** Finds the runs of fragments that have a bare figure in them, as a grid of prices does. */
+function findWidgets(paragraphs: Paragraph[]): Paragraph[] {
+  const runs: Paragraph[][] = [[]];
+  for (const paragraph of paragraphs) {
+    if (isFragment(paragraph)) runs.at(-1)?.push(paragraph);
+    else runs.push([]);
+  }
+  return runs
+    .filter((run) => run.length >= MIN_WIDGET_FRAGMENT_COUNT)
+    .filter((run) => run.some(({ block }) => FIGURE_PATTERN.test(block.text)))
+    .flat();
+}
+
+/** The fragments after a heading or a colon are a list, and so part of the story. */
+function findSignOff(paragraphs: Paragraph[]): Paragraph[] {
+  const fragments = takeRightWhile(paragraphs, isFragment);
+  const previous = paragraphs.at(-fragments.length - 1)?.block;
+  return previous && (isHeading(previous) || previous.text.endsWith(':')) ? [] : fragments;
+}

@@ -1,0 +1,31 @@
+import { partition, takeRightWhile } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+import { countWords } from '../../utils/countWords';
+import { isCallToAction } from './matchBoilerplate';
+import { isInList, isLink, type Paragraph } from './paragraphs';
+
+/** A story with less text outside its links, such as a reading list, consists of those links. */
+const MIN_PROSE_KEY_LENGTH = 120;
+const MAX_NAME_WORD_COUNT = 6;
+const MIN_LINK_FRACTION = 0.7;
+
+/** Finds the paragraphs that are only a button or a link to another story, and a final list of links. */
+export function findPromotionalLinks(paragraphs: Paragraph[]): Paragraph[] {
+  const [links, prose] = partition(paragraphs, ({ block }) => isLink(block));
+  if (sumBy(prose, ({ key }) => key.length) < MIN_PROSE_KEY_LENGTH) return [];
+  const linkSet = new Set(links);
+
+  const standaloneLinks = paragraphs.filter((paragraph, index) => {
+    const { block } = paragraph;
+    if (!linkSet.has(paragraph) || isInList(block)) return false;
+    const next = paragraphs[index + 1];
+    const introducesProse = next !== undefined && !linkSet.has(next) && next.block.tag === 'p';
+    if (block.tag !== 'p') return !introducesProse && isCallToAction(block.text);
+    const isName = countWords(block.text) <= MAX_NAME_WORD_COUNT || /^\d+[.)]/.test(block.text);
+    return !(isName && introducesProse) || isCallToAction(block.text);
+  });
+
+  const ending = takeRightWhile(paragraphs, (item) => linkSet.has(item) || isInList(item.block));
+  const linkCount = ending.filter((item) => linkSet.has(item)).length;
+  return [...standaloneLinks, ...(linkCount >= ending.length * MIN_LINK_FRACTION ? ending : [])];
+}

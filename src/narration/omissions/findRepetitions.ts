@@ -1,0 +1,106 @@
+import { groupBy, maxBy, partition, uniq } from 'es-toolkit/array';
+import { inRange, sumBy } from 'es-toolkit/math';
+import { buildComparisonKey } from '../buildComparisonKey';
+import { getQuoteId, isHeading, isInList, isLink, type Paragraph } from './paragraphs';
+
+/** A shorter text, such as a refrain or a label in a series, is repeated on purpose. */
+const MIN_REPEATED_KEY_LENGTH = 60;
+const MIN_PULL_QUOTE_KEY_LENGTH = 24;
+const MAX_PULL_QUOTE_KEY_LENGTH = 320;
+/** A pull quote is often shortened, or followed by its speaker's name, so it is compared in parts. */
+const KEY_PART_PATTERN = /.{12}/g;
+const MIN_SHARED_FRACTION = 0.7;
+const MIN_TITLE_WORD_COUNT = 4;
+/** A second headline or a standfirst is among these. */
+const OPENING_PARAGRAPH_COUNT = 2;
+const MIN_CONTENTS_ITEM_COUNT = 3;
+
+/** Finds the copies of `title`, which may have a few words more or fewer. */
+export function findTitleCopies(paragraphs: Paragraph[], title: string): Paragraph[] {
+  const titleKey = buildComparisonKey(title);
+  const titleWords = listWords(title);
+  return paragraphs.filter(({ block, key }, index) => {
+    if (key === titleKey) return true;
+    const isOpening = index < OPENING_PARAGRAPH_COUNT && !/[.!…:。]["”“»]?$/.test(block.text);
+    if (titleWords.length < MIN_TITLE_WORD_COUNT || key.length > 2 * titleKey.length) return false;
+    if (isInList(block) || !(isOpening || isHeading(block))) return false;
+    const words = uniq(listWords(block.text));
+    const sharedCount = words.filter((word) => titleWords.includes(word)).length;
+    const coversTitle = sharedCount >= titleWords.length * MIN_SHARED_FRACTION;
+    const isMostlyTitle =
+      sharedCount >= Math.max(MIN_TITLE_WORD_COUNT, words.length * MIN_SHARED_FRACTION);
+    return isOpening ? coversTitle || isMostlyTitle : coversTitle && sharedCount === words.length;
+  });
+}
+
+function listWords(text: string): string[] {
+  return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Finds the paragraphs that repeat an earlier one. */
+export function findDuplicates(paragraphs: Paragraph[]): Paragraph[] {
+  const earlierKeys = new Set<string>();
+  return paragraphs.filter(({ block, key }, index) => {
+    const isLongRepetition = key.length >= MIN_REPEATED_KEY_LENGTH && earlierKeys.has(key);
+    const isImmediateRepetition = key === paragraphs[index - 1]?.key;
+    const isEchoedHeading =
+      isHeading(block) &&
+      /[.?!]$/.test(block.text) &&
+      paragraphs[index + 1]?.block.text.startsWith(`${block.text} `);
+    earlierKeys.add(key);
+    return !isInList(block) && (isLongRepetition || isImmediateRepetition || isEchoedHeading);
+  });
+}
+
+/** Finds the quotes and the standfirst that display words which the body has too. */
+export function findPullQuotes(paragraphs: Paragraph[]): Paragraph[] {
+  const [quoted, unquoted] = partition(paragraphs, ({ block }) => getQuoteId(block) !== undefined);
+  const quotes = Object.values(groupBy(quoted, ({ block }) => getQuoteId(block) ?? 0));
+  const pullQuotes = quotes.filter((quote) => {
+    const longestKey = maxBy(quote, ({ key }) => key.length)?.key ?? '';
+    const isShort = sumBy(quote, ({ key }) => key.length) <= MAX_PULL_QUOTE_KEY_LENGTH;
+    return isShort && isMostlyIn(longestKey, unquoted);
+  });
+  const unmarkedPullQuotes = unquoted.filter(
+    ({ block, key }) =>
+      /^["“„«‘]/.test(block.text) &&
+      inRange(
+        key.length,
+        MIN_REPEATED_KEY_LENGTH * MIN_SHARED_FRACTION,
+        MAX_PULL_QUOTE_KEY_LENGTH,
+      ) &&
+      unquoted.some((other) => other.key.length > key.length && other.key.includes(key)),
+  );
+  const standfirsts = unquoted.slice(0, 1).filter(({ key }) => {
+    const leads = unquoted.slice(1, 4).filter((lead) => lead.key.length > key.length);
+    return key.length >= MIN_REPEATED_KEY_LENGTH && isMostlyIn(key, leads);
+  });
+  return [...pullQuotes.flat(), ...unmarkedPullQuotes, ...standfirsts];
+}
+
+function isMostlyIn(key: string, paragraphs: Paragraph[]): boolean {
+  if (key.length < MIN_PULL_QUOTE_KEY_LENGTH) return false;
+  const parts = key.match(KEY_PART_PATTERN) ?? [];
+  return paragraphs.some(
+    (paragraph) =>
+      parts.filter((part) => paragraph.key.includes(part)).length >=
+      parts.length * MIN_SHARED_FRACTION,
+  );
+}
+
+/** Finds the lists that only name the story's own headings. */
+export function findTablesOfContents(paragraphs: Paragraph[]): Paragraph[] {
+  const removeNumber = (key: string): string => key.replace(/^\d+/, '');
+  const [items, others] = partition(paragraphs, ({ block }) => isInList(block));
+  const headingKeys = new Set(
+    others.filter(({ block }) => isHeading(block)).map(({ key }) => removeNumber(key)),
+  );
+  return Object.values(groupBy(items, ({ block }) => block.containers[0]?.id ?? 0))
+    .filter((list) => {
+      const count = list.filter(
+        ({ block, key }) => isLink(block) && headingKeys.has(removeNumber(key)),
+      ).length;
+      return count >= Math.max(MIN_CONTENTS_ITEM_COUNT, list.length / 2);
+    })
+    .flat();
+}

@@ -1,0 +1,62 @@
+import { isSpeakable } from '../wording/cleanSpokenText';
+import {
+  CALLS_TO_ACTION,
+  LABELS,
+  LINE_PREFIXES,
+  READ_MORE_LABELS,
+  SECTION_HEADINGS,
+  SENTENCE_OPENINGS,
+} from './boilerplatePhrases';
+
+/** A longer line is prose, whatever it starts with. */
+const MAX_LINE_LENGTH = 300;
+
+const SYMBOLS = '[^\\p{L}\\p{N}©ⓒ]*';
+
+function compilePhrases(phrases: string[], ending: string): RegExp {
+  return new RegExp(`^${SYMBOLS}(?:${phrases.join('|')})${ending}`, 'iu');
+}
+
+const LINE_PATTERNS = [
+  compilePhrases(LABELS, `${SYMBOLS}$`),
+  compilePhrases(LINE_PREFIXES, '\\s?(?:[:：|»]|>>)'),
+  /^\s*(?:#\p{L}[^\s#]*\s*)+$/u,
+];
+const SENTENCE_PATTERN = compilePhrases(SENTENCE_OPENINGS, '');
+const SECTION_HEADING_PATTERN = compilePhrases(SECTION_HEADINGS, `${SYMBOLS}$`);
+const READ_MORE_PATTERN = compilePhrases(READ_MORE_LABELS, '(?!\\p{L})');
+const CALL_TO_ACTION_PATTERN = compilePhrases(CALLS_TO_ACTION, '\\s');
+const READ_MORE_ENDING_PATTERN = new RegExp(
+  `(…|\\.\\.\\.)\\]? ?\\[?(?:${READ_MORE_LABELS.join('|')})\\W*$`,
+  'i',
+);
+const SIGNATURE_PATTERN =
+  /([.!?]["“”»]?) ?(?:\((?!sic|yet|not|lol)(?:[a-z]{2,3}|A[FN]?PA?|Reuters)(?:[/,] ?[A-Za-z]{2,8})*\)| (?:AFP|ANI|AP|IANS|PTI|dpa))$/;
+
+export function isBoilerplateLine(line: string): boolean {
+  return line.length <= MAX_LINE_LENGTH && LINE_PATTERNS.some((pattern) => pattern.test(line));
+}
+
+export function isBoilerplateHeading(text: string): boolean {
+  return SECTION_HEADING_PATTERN.test(text);
+}
+
+export function isReadMoreLabel(text: string): boolean {
+  return READ_MORE_PATTERN.test(text);
+}
+
+export function isCallToAction(text: string): boolean {
+  return CALL_TO_ACTION_PATTERN.test(text);
+}
+
+/** Removes the initials or the agency that sign a report, such as "(dpa/kas)". */
+export function removeSignature(line: string): string {
+  return line.replace(SIGNATURE_PATTERN, '$1');
+}
+
+/** Returns what remains of `sentence`, which may be nothing. */
+export function removeBoilerplate(sentence: string): string {
+  const isOnlyLabel = !isSpeakable(sentence.replace(READ_MORE_PATTERN, ''));
+  if (isOnlyLabel || SENTENCE_PATTERN.test(sentence)) return '';
+  return sentence.replace(READ_MORE_ENDING_PATTERN, '$1');
+}

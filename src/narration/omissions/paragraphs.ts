@@ -1,0 +1,65 @@
+import type { Block, FormattedSpan, TextBlock } from '../../articles/blocks';
+import { buildComparisonKey } from '../buildComparisonKey';
+import { isSpeakable } from '../wording/cleanSpokenText';
+
+/** A text block with what the rules of omission compare. */
+export interface Paragraph {
+  block: TextBlock;
+  blockIndex: number;
+  /** The block's text as a comparison key. */
+  key: string;
+}
+
+const MAX_BOLD_HEADING_LENGTH = 80;
+
+export function listParagraphs(blocks: Block[]): Paragraph[] {
+  return blocks.flatMap((block, blockIndex) =>
+    block.type === 'text' ? { block, blockIndex, key: buildComparisonKey(block.text) } : [],
+  );
+}
+
+/** Whether all the words of `block` are in spans that satisfy `predicate`. */
+function isCoveredBy(
+  { text, spans }: TextBlock,
+  predicate: (span: FormattedSpan) => boolean,
+): boolean {
+  return spans.every(
+    (span) => predicate(span) || !isSpeakable(text.slice(span.startOffset, span.endOffset)),
+  );
+}
+
+/** Many authors write a heading as a short paragraph in bold. */
+export function isHeading(block: TextBlock): boolean {
+  if (block.tag !== 'p') return true;
+  return (
+    block.text.length <= MAX_BOLD_HEADING_LENGTH &&
+    block.containers.length === 0 &&
+    !/[.!"”]$/.test(block.text) &&
+    isCoveredBy(block, ({ marks }) => marks.includes('strong'))
+  );
+}
+
+export function isLink(block: TextBlock): boolean {
+  return isSpeakable(block.text) && isCoveredBy(block, ({ href }) => href !== null);
+}
+
+export function isItalic(block: TextBlock): boolean {
+  return isCoveredBy(block, ({ marks }) => marks.includes('em'));
+}
+
+/** Whether `block` is a listing or a shell session that its author did not put in a `pre`. */
+export function isCode(block: TextBlock): boolean {
+  if (block.tag !== 'p' || block.listMarker !== null || !isSpeakable(block.text)) return false;
+  return (
+    /^\$ [a-z./]/.test(block.text) || isCoveredBy(block, ({ marks }) => marks.includes('code'))
+  );
+}
+
+/** Returns the id of the outermost `blockquote` around `block`. */
+export function getQuoteId({ containers }: TextBlock): number | undefined {
+  return containers.find(({ tag }) => tag === 'blockquote')?.id;
+}
+
+export function isInList({ containers }: TextBlock): boolean {
+  return containers.some(({ tag }) => tag === 'li');
+}

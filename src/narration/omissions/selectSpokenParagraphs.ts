@@ -1,0 +1,65 @@
+import { difference, takeRightWhile, takeWhile } from 'es-toolkit/array';
+import type { ArticleDocument } from '../../articles/buildArticleDocument';
+import { findCaptions } from './findCaptions';
+import { findFragments } from './findFragments';
+import { findPromotionalLinks } from './findPromotionalLinks';
+import {
+  findDuplicates,
+  findPullQuotes,
+  findTablesOfContents,
+  findTitleCopies,
+} from './findRepetitions';
+import { isBoilerplateHeading, isBoilerplateLine } from './matchBoilerplate';
+import { isCode, isHeading, isInList, isLink, listParagraphs, type Paragraph } from './paragraphs';
+
+type OmissionRule = (paragraphs: Paragraph[]) => Paragraph[];
+
+/** A longer paragraph outside a list is the story resuming after a box of references. */
+const MAX_REFERENCE_LENGTH = 120;
+/** A footnote ends with a link back to its mark, which the voice has omitted. */
+const FOOTNOTE_PATTERN = /↩\S?$/;
+const CITATION_PATTERN = /\b(?:19|20)\d\d[).;,]|https?:|\bdoi\b/;
+
+/**
+ * Lists the text blocks of `document` that are worth hearing. `boilerplateKeys` are the comparison
+ * keys of the paragraphs with which its source opens or closes its stories.
+ */
+export function selectSpokenParagraphs(
+  { title, blocks }: ArticleDocument,
+  boilerplateKeys: ReadonlySet<string> = new Set(),
+): Paragraph[] {
+  const isLearned = ({ key }: Paragraph): boolean => boilerplateKeys.has(key);
+  const rules: OmissionRule[] = [
+    findBoilerplateSections,
+    (paragraphs) => paragraphs.filter(({ block, key }) => !key || isBoilerplateLine(block.text)),
+    (paragraphs) => findTitleCopies(paragraphs, title),
+    (paragraphs) => [...takeWhile(paragraphs, isLearned), ...takeRightWhile(paragraphs, isLearned)],
+    (paragraphs) =>
+      paragraphs.filter(({ block }) => isCode(block) || FOOTNOTE_PATTERN.test(block.text)),
+    (paragraphs) => findCaptions(paragraphs, blocks),
+    findTablesOfContents,
+    findPullQuotes,
+    findDuplicates,
+    findPromotionalLinks,
+    findFragments,
+  ];
+  return rules.reduce((paragraphs, findOmissions) => {
+    const remaining = difference(paragraphs, findOmissions(paragraphs));
+    // A rule that matches the whole story has mistaken it.
+    return remaining.length > 0 ? remaining : paragraphs;
+  }, listParagraphs(blocks));
+}
+
+/** Finds each heading such as "References" with the entries under it. */
+function findBoilerplateSections(paragraphs: Paragraph[]): Paragraph[] {
+  const isEntry = ({ block }: Paragraph): boolean =>
+    isInList(block) ||
+    isLink(block) ||
+    (!isHeading(block) &&
+      (block.text.length <= MAX_REFERENCE_LENGTH || CITATION_PATTERN.test(block.text)));
+  return paragraphs.flatMap((paragraph, index) =>
+    isBoilerplateHeading(paragraph.block.text)
+      ? [paragraph, ...takeWhile(paragraphs.slice(index + 1), isEntry)]
+      : [],
+  );
+}

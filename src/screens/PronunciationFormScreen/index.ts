@@ -1,0 +1,1 @@
+export { PronunciationFormScreen } from './PronunciationFormScreen';

@@ -1,0 +1,1 @@
+export { PronunciationsScreen } from './PronunciationsScreen';

@@ -1,0 +1,69 @@
+import { listBodyTexts } from './narrationFixture';
+
+const TABLE = '<table><tr><th>Port</th><th>Time</th></tr><tr><td>Ayr</td><td>9</td></tr></table>';
+const IMAGE = '<img src="/pier.png">';
+const POST =
+  '<figure data-block="embed" data-url="https://x.com/harbor/status/1"><blockquote>We are late.</blockquote></figure>';
+const LONG_QUOTE = 'We waited at the pier for three hours and nobody came to tell us why.';
+
+test.each([
+  ['A table.', TABLE],
+  ['A block of code.', '<pre>print(1)</pre>'],
+  ['A block of code.', '<p>$ make install</p>'],
+  ['Three posts from X.', POST.repeat(3)],
+  ['A video. A table.', `<video src="/a.mp4"></video>${IMAGE}${TABLE}`],
+])('says %j for %s', (cue, html) => {
+  expect(listBodyTexts(`<p>It sailed.</p>${html}<p>It docked.</p>`)).toEqual([
+    'It sailed.',
+    cue,
+    'It docked.',
+  ]);
+});
+
+test.each([
+  ['A picture.', IMAGE],
+  ['A link.', '<p>https://ferry.test/map</p>'],
+])('says %j after a lead-in', (cue, html) => {
+  expect(listBodyTexts(`<p>This is the route:</p>${html}<p>It is short.</p>`)).toEqual([
+    'This is the route:',
+    cue,
+    'It is short.',
+  ]);
+});
+
+test.each([
+  ['a picture that nothing introduces', IMAGE],
+  ['the related box', '<aside data-block="related"><a href="/b">Other</a></aside>'],
+])('has no cue for %s', (_name, html) => {
+  expect(listBodyTexts(`<p>It sailed.</p>${html}`)).toEqual(['It sailed.']);
+});
+
+test('has no cue in a story without text', () => {
+  expect(listBodyTexts(TABLE)).toEqual([]);
+});
+
+test.each([
+  ['de', 'Eine Tabelle.'],
+  ['pl', '(cue)'],
+])('gives a cue in %s as %j', (language, expectedCue) => {
+  expect(listBodyTexts(`<p>Prom.</p>${TABLE}`, { language })).toEqual(['Prom.', expectedCue]);
+});
+
+test('encloses a long quote', () => {
+  expect(listBodyTexts(`<blockquote><p>${LONG_QUOTE}</p><p>Never again.</p></blockquote>`)).toEqual(
+    ['Quote.', LONG_QUOTE, 'Never again.', 'End quote.'],
+  );
+});
+
+test('does not enclose a short quote', () => {
+  expect(listBodyTexts('<blockquote>Never again.</blockquote>')).toEqual(['Never again.']);
+});
+
+test('reads an embedded post with readsPosts', () => {
+  expect(listBodyTexts(`<p>It wrote:</p>${POST}`, { readsPosts: true })).toEqual([
+    'It wrote:',
+    'A post from X.',
+    'We are late.',
+    'End of post.',
+  ]);
+});
