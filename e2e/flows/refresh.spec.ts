@@ -47,3 +47,16 @@ test('Retry in Feed Settings clears the error of a feed', async ({ page }) => {
 
   await expect(errorText).toHaveCount(0);
 });
+
+test('Home leads to a feed that failed, and does not say that all is read', async ({ page }) => {
+  await page.route(FEED_REQUEST_PATTERN, (route) => route.fulfill({ status: 500 }));
+  await chooseMenuItem(page, 'More options', 'Mark all read');
+
+  await chooseMenuItem(page, 'More options', 'Refresh');
+
+  await expect(page.getByText('1 source failed to update')).toBeVisible();
+  await expect(page.getByText('Nothing unread so far')).toBeVisible();
+  await pressButton(page, 'Show');
+  await pressButton(page, /^Harbor Post Site having trouble/);
+  await expect(page.getByText('Can’t update')).toBeVisible();
+});

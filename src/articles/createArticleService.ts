@@ -4,6 +4,7 @@ import {
   type ArticleFilter,
   listDueExtractionIds,
   listUnreadArticleIds,
+  maintainSearchIndex,
   setArticlesRead,
   setArticlesSaved,
 } from '../database/repositories/articleRepository';
@@ -33,6 +34,8 @@ export interface ArticleService extends ArticleImages {
   prefetchFullText(ids: number[]): void;
   /** Retries failed extractions and fetches the text of saved, queued and manual articles. */
   fetchMissingFullText(): Promise<void>;
+  /** Brings the search index of an earlier release up to date, and keeps it small. */
+  maintainSearchIndex(): Promise<void>;
   /** Saving also starts fetching the full text. */
   setSaved(ids: number[], saved: boolean): Promise<void>;
   setRead(ids: number[], read: boolean): Promise<void>;
@@ -78,6 +81,8 @@ export function createArticleService(dependencies: Dependencies): ArticleService
     async fetchMissingFullText() {
       await fetchUntilOutage(await listDueExtractionIds(database));
     },
+    maintainSearchIndex: () => maintainSearchIndex(database),
+
     async setSaved(ids, saved) {
       await setArticlesSaved(database, ids, saved);
       if (saved) prefetchFullText(ids);

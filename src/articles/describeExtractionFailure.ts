@@ -7,6 +7,8 @@ const CAUSES_BY_CODE: Record<string, string | undefined> = {
   fetchTimeout: 'The site took too long to answer.',
   invalidRequest: 'The page’s address is not valid.',
   noArticle: 'There is no story on this page.',
+  publisherRateLimited: 'The site is busy.',
+  publisherRefused: 'The site refused to provide the page.',
   rateLimited: 'Earshot’s server is busy.',
   serverUnreachable: 'Earshot’s server can’t be reached.',
   unsupportedContent: 'The link is to a file, not a web page.',

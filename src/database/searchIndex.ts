@@ -55,12 +55,11 @@ export async function updateSearchEntry(
   if (!stored) return;
   const { title, excerptText, bodyText = readBodyText(stored.body) } = entry;
   const parts = bodyText.includes(excerptText) ? [bodyText] : [bodyText, excerptText];
+  const body = insertTokenSeparators(parts.join(EXCERPT_DELIMITER));
+  if (title === undefined && body === stored.body) return;
   await database
     .update(articleSearch)
-    .set({
-      title: title && insertTokenSeparators(title),
-      body: insertTokenSeparators(parts.join(EXCERPT_DELIMITER)),
-    })
+    .set({ title: title && insertTokenSeparators(title), body })
     .where(isEntry);
 }
 

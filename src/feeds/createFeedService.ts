@@ -29,7 +29,7 @@ export interface FeedService {
   previewFeed(address: string): Promise<FeedPreview>;
   /** Follows the `feed` of a preview. Throws a `UserError` if the user already follows it. */
   subscribeToFeed(feed: FetchedFeed, options?: SubscriptionOptions): Promise<Feed>;
-  /** Joins a refresh that is already running. Does nothing offline. */
+  /** Joins a running refresh. Skips deferred feeds in the background, and does nothing offline. */
   refreshFeeds(): Promise<void>;
   /** Refreshes `feed` at once, also during its retry delay. Rejects with the cause of a failure. */
   retryFeed(feed: Feed): Promise<void>;
@@ -45,7 +45,7 @@ export interface FeedService {
 type Dependencies = FetchDependencies &
   Pick<
     CoreServices,
-    'database' | 'networkMonitor' | 'settingsStore' | 'fileStore' | 'fileExchange'
+    'appLifecycle' | 'database' | 'networkMonitor' | 'settingsStore' | 'fileStore' | 'fileExchange'
   >;
 
 export function createFeedService(dependencies: Dependencies): FeedService {
@@ -53,7 +53,22 @@ export function createFeedService(dependencies: Dependencies): FeedService {
   const refreshStore = createProgressStore();
   const importStore = createProgressStore();
   const subscriptionsAdded = createEmitter<number[]>();
-  let runningRefresh: Promise<void> | null = null;
+  let runningRefresh: { isBackground: boolean; result: Promise<void> } | null = null;
+
+  function startOrJoinRefresh(): Promise<void> {
+    const isBackground = !dependencies.appLifecycle.getState().isForeground;
+    // A background refresh skips feeds, so one that the user can see follows it.
+    if (runningRefresh?.isBackground && !isBackground) {
+      return runningRefresh.result.then(startOrJoinRefresh);
+    }
+    runningRefresh ??= {
+      isBackground,
+      result: refreshFeeds(dependencies, refreshStore, { isBackground }).finally(() => {
+        runningRefresh = null;
+      }),
+    };
+    return runningRefresh.result;
+  }
 
   return {
     refreshStore,
@@ -73,16 +88,11 @@ export function createFeedService(dependencies: Dependencies): FeedService {
       return feed;
     },
 
-    refreshFeeds() {
-      runningRefresh ??= refreshFeeds(dependencies, refreshStore).finally(() => {
-        runningRefresh = null;
-      });
-      return runningRefresh;
-    },
+    refreshFeeds: startOrJoinRefresh,
 
     async retryFeed(feed) {
       assertOnline(networkMonitor);
-      const error = await refreshFeed(dependencies, feed);
+      const { error } = await refreshFeed(dependencies, feed);
       if (error) throw error;
     },
 

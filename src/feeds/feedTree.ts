@@ -19,6 +19,7 @@ export interface FolderNode {
   /** The folder's feeds that match the filter, even while it is collapsed. */
   feedIds: number[];
   unreadCount: number;
+  failingCount: number;
   isExpanded: boolean;
 }
 
@@ -88,5 +89,6 @@ function createFeedNode(feed: FeedWithCount): FeedTreeNode {
 function createFolderNode(folder: Folder, feeds: FeedWithCount[], isExpanded: boolean): FolderNode {
   const feedIds = feeds.map(({ id }) => id);
   const unreadCount = sumBy(feeds, (feed) => feed.unreadCount);
-  return { type: 'folder', folder, feedIds, unreadCount, isExpanded };
+  const failingCount = feeds.filter(({ errorCode }) => errorCode !== null).length;
+  return { type: 'folder', folder, feedIds, unreadCount, failingCount, isExpanded };
 }

@@ -48,8 +48,7 @@ async function identifyFeed(dependencies: Dependencies, feed: Feed): Promise<str
   await database.transaction(async (transaction) => {
     const currentFeed = await reloadSubscribedFeed(transaction, feed);
     if (!currentFeed) return;
-    await updateSubscription(transaction, currentFeed, fetched);
-    await updateFeeds(transaction, [feed.id], getSuccessState());
+    await updateSubscription(transaction, currentFeed, fetched, getSuccessState());
   });
   return fetched.url;
 }

@@ -22,6 +22,9 @@ export const MAX_HTML_DEPTH = 1000;
 /** Building a batch of rows blocks the JavaScript thread, and inserting it does not. */
 export const MAX_ITEMS_PER_INSERT = 50;
 
+/** Keeps a wrong `Retry-After` from ending a feed. */
+export const MAX_RETRY_AFTER_MS = 24 * 60 * 60_000;
+
 export const MAX_OPML_BYTES = 2 * BYTES_PER_MEGABYTE;
 
 export const MAX_OPML_ENTRY_COUNT = 5000;

@@ -1,7 +1,9 @@
+import { isEqual } from 'es-toolkit/predicate';
 import type { CoreServices } from '../core/createCoreServices';
 import type { Database } from '../database/createDatabase';
 import { listSubscribedFeeds, updateFeeds } from '../database/repositories/feedRepository';
 import type { Feed } from '../types';
+import { getRetryDelayMs } from '../utils/retryPolicy';
 import { addSiteIcon } from './discovery/addSiteIcon';
 import { type FeedError, rethrowUnlessFeedError } from './feedError';
 import { createRequestLimiter } from './fetching/createRequestLimiter';
@@ -9,47 +11,73 @@ import { type Download, downloadDocument } from './fetching/downloadDocument';
 import { type FetchDependencies, type FetchedFeed, parseDownload } from './fetching/fetchFeed';
 import { hashBytes } from './fetching/hashBytes';
 import { type ProgressStore, trackProgress } from './progressStore';
-import { getFailureState, getSuccessState, isWaitingForRetry } from './storing/fetchState';
+import { deferFeeds, type Deferral, isDeferred } from './refreshSchedule';
+import {
+  getFailureState,
+  getSuccessState,
+  isWaitingForRetry,
+  NO_FAILURE,
+} from './storing/fetchState';
 import { findStoredFeed } from './storing/findFeed';
 import { isSuppliedBySync, reloadSubscribedFeed, updateSubscription } from './storing/storeFeed';
 
 type Dependencies = FetchDependencies & Pick<CoreServices, 'database' | 'networkMonitor'>;
 
-/** Refreshes every feed that is due. A publisher's failure is recorded on its feed, not thrown. */
+interface RefreshResult extends Deferral {
+  /** The publisher's failure, if any. */
+  error: FeedError | null;
+}
+
+/**
+ * Refreshes the followed feeds, in the background only those that are due. A publisher's failure is
+ * recorded on its feed, not thrown.
+ */
 export async function refreshFeeds(
   dependencies: Dependencies,
   progressStore: ProgressStore,
+  { isBackground }: { isBackground: boolean },
 ): Promise<void> {
   if (!dependencies.networkMonitor.getState().isOnline) return;
+  const startTime = Date.now();
   const limitRequest = createRequestLimiter();
   const feeds = await listSubscribedFeeds(dependencies.database);
   const tasks = feeds
     .filter((feed) => !isSuppliedBySync(feed) && !isWaitingForRetry(feed))
+    .filter((feed) => !isBackground || !isDeferred(feed))
     .map((feed) => limitRequest(feed.url, () => refreshFeed(dependencies, feed)));
-  await trackProgress(progressStore, tasks);
+  await deferFeeds(dependencies.database, await trackProgress(progressStore, tasks), startTime);
 }
 
-/** Returns the publisher's failure, or null. */
-export async function refreshFeed(
-  dependencies: Dependencies,
-  feed: Feed,
-): Promise<FeedError | null> {
+export async function refreshFeed(dependencies: Dependencies, feed: Feed): Promise<RefreshResult> {
   const { database, httpClient, networkMonitor } = dependencies;
   try {
     const download = await downloadDocument(httpClient, feed.url, { validators: feed });
-    const isUnchanged = download.isNotModified || hashBytes(download.bytes) === feed.contentHash;
-    let fetched = isUnchanged ? null : await parseDownload(dependencies, download);
-    if (fetched && !feed.lastFetched) fetched = await addSiteIcon(httpClient, fetched);
-    await database.transaction((transaction) => storeRefresh(transaction, feed, download, fetched));
-    return null;
+    const newItemCount = await processDownload(dependencies, feed, download);
+    // This also covers a publisher that ignores its validators, or dates every response.
+    const wasNeedless = !download.isNotModified && newItemCount === 0;
+    return { feed, error: null, delayMs: wasNeedless ? Infinity : download.freshnessMs };
   } catch (error) {
     const feedError = rethrowUnlessFeedError(error);
     // A connection that was lost during the refresh is no fault of the feed.
-    if (networkMonitor.getState().isOnline) {
-      await updateFeeds(database, [feed.id], getFailureState(feedError, feed.failingSince));
-    }
-    return feedError;
+    if (!networkMonitor.getState().isOnline) return { feed, error: feedError, delayMs: 0 };
+    const state = getFailureState(feedError, feed);
+    await updateFeeds(database, [feed.id], state);
+    return { feed, error: feedError, delayMs: getRetryDelayMs(state.failureCount) };
   }
+}
+
+/** Returns the count of new items. An unchanged feed costs no query. */
+async function processDownload(
+  dependencies: Dependencies,
+  feed: Feed,
+  download: Download,
+): Promise<number> {
+  const { database, httpClient } = dependencies;
+  const isUnchanged = download.isNotModified || hashBytes(download.bytes) === feed.contentHash;
+  if (isUnchanged && !hasNewState(feed, download)) return 0;
+  let fetched = isUnchanged ? null : await parseDownload(dependencies, download);
+  if (fetched && !feed.lastFetched) fetched = await addSiteIcon(httpClient, fetched);
+  return database.transaction((transaction) => storeRefresh(transaction, feed, download, fetched));
 }
 
 /** Runs in one transaction: validators stored without their items would hide those items. */
@@ -58,16 +86,24 @@ async function storeRefresh(
   requestedFeed: Feed,
   download: Download,
   fetched: FetchedFeed | null,
-): Promise<void> {
+): Promise<number> {
   const feed = await reloadSubscribedFeed(database, requestedFeed);
-  if (!feed) return;
+  if (!feed) return 0;
 
-  if (fetched) await updateSubscription(database, feed, fetched);
-  await updateFeeds(database, [feed.id], {
+  const fetchState = {
     ...getSuccessState(),
     ...(download.isNotModified ? {} : download.validators),
     url: await chooseFeedUrl(database, feed, download.permanentUrl),
-  });
+  };
+  if (fetched) return updateSubscription(database, feed, fetched, fetchState);
+  await updateFeeds(database, [feed.id], fetchState);
+  return 0;
+}
+
+/** Whether `feed` has anything to store after a `download` with no new content. */
+function hasNewState(feed: Feed, { isNotModified, validators, permanentUrl }: Download): boolean {
+  const state = { ...NO_FAILURE, ...(isNotModified ? {} : validators), url: permanentUrl };
+  return feed.lastFetched === null || !isEqual({ ...feed, ...state }, feed);
 }
 
 /** Adopts a permanent redirect, unless an account owns the URL or another feed has the target. */

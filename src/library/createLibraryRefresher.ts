@@ -30,7 +30,10 @@ export interface RefreshDependencies extends Pick<
   'database' | 'ready' | 'networkMonitor' | 'settingsStore'
 > {
   feeds: Pick<FeedService, 'refreshFeeds'>;
-  articles: Pick<ArticleService, 'fetchMissingFullText' | 'deleteOrphanedImages'>;
+  articles: Pick<
+    ArticleService,
+    'fetchMissingFullText' | 'deleteOrphanedImages' | 'maintainSearchIndex'
+  >;
   podcasts: Pick<PodcastService, 'reconcileDownloads'>;
   queue: Pick<QueueService, 'queueNewEpisodes'>;
   offline: Pick<OfflineService, 'saveArticles'>;
@@ -60,6 +63,7 @@ export function createLibraryRefresher(dependencies: RefreshDependencies): Libra
     () => applyRetention(dependencies),
     articles.deleteOrphanedImages,
     dependencies.podcasts.reconcileDownloads,
+    articles.maintainSearchIndex,
   ];
 
   async function fetchArticles(): Promise<void> {

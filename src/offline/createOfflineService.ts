@@ -1,8 +1,11 @@
+import { difference } from 'es-toolkit/array';
 import pLimit from 'p-limit';
 import type { ArticleService } from '../articles/createArticleService';
 import type { CoreServices } from '../core/createCoreServices';
 import { deleteAllFiles } from '../core/fileStore';
+import { assertOnline } from '../core/network';
 import {
+  deleteFailedOfflineSaves,
   deleteOfflineSaves,
   listDueOfflineSaveIds,
   recordOfflineSaveAttempt,
@@ -12,6 +15,8 @@ import type { EntitlementService } from '../entitlements/createEntitlementServic
 export interface OfflineService {
   /** Stores the full text and images of feeds with `offlineSave`. The next run does what is left. */
   saveArticles(): Promise<void>;
+  /** Like `saveArticles`, without waiting for the retry delays of the feed. Rejects offline. */
+  retrySaves(feedId: number): Promise<void>;
   /** Deletes every stored image, so that no article counts as saved offline. */
   clearImages(): Promise<void>;
 }
@@ -45,10 +50,10 @@ export function createOfflineService(dependencies: Dependencies): OfflineService
   async function saveDueArticles(): Promise<void> {
     const attemptedIds: number[] = [];
     while (canSave() && attemptedIds.length < MAX_ARTICLES_PER_RUN) {
-      const ids = await listDueOfflineSaveIds(database, {
-        excludedIds: attemptedIds,
-        limit: BATCH_SIZE,
-      });
+      const ids = difference(await listDueOfflineSaveIds(database), attemptedIds).slice(
+        0,
+        BATCH_SIZE,
+      );
       const outcomes = await Promise.all(ids.map(saveArticle));
       if (ids.length === 0 || outcomes.includes('outage')) return;
       attemptedIds.push(...ids);
@@ -57,6 +62,12 @@ export function createOfflineService(dependencies: Dependencies): OfflineService
 
   return {
     saveArticles: () => mutex(saveDueArticles),
+    async retrySaves(feedId) {
+      assertOnline(networkMonitor);
+      await deleteFailedOfflineSaves(database, feedId);
+      await mutex(saveDueArticles);
+    },
+
     async clearImages() {
       await deleteAllFiles(fileStore, 'images');
       await deleteOfflineSaves(database);

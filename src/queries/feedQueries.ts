@@ -5,12 +5,18 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {
+  type FailingFeed,
   type FeedListItem,
   getFeed,
   listArticleFeeds,
+  listFailingFeeds,
   listSubscribedFeeds,
 } from '../database/repositories/feedRepository';
-import { countOfflineArticles } from '../database/repositories/offlineSaveRepository';
+import {
+  countOfflineArticles,
+  getOfflineSaveFailure,
+  type OfflineSaveFailure,
+} from '../database/repositories/offlineSaveRepository';
 import { articles, feeds, folders, offlineSaves } from '../database/schema';
 import type { FeedPreview } from '../feeds/discovery/discoverFeed';
 import { type FeedTree, loadFeedTree } from '../feeds/feedTree';
@@ -85,6 +91,20 @@ export function useOfflineArticleCountQuery(feedId: number): UseQueryResult<numb
     tables: [offlineSaves, articles],
     query: (database) => countOfflineArticles(database, feedId),
   });
+}
+
+export function useOfflineSaveFailureQuery(
+  feedId: number,
+): UseQueryResult<OfflineSaveFailure | null> {
+  return useDatabaseQuery({
+    key: ['offlineSaveFailure', feedId],
+    tables: [offlineSaves, articles],
+    query: (database) => getOfflineSaveFailure(database, feedId),
+  });
+}
+
+export function useFailingFeedsQuery(): UseQueryResult<FailingFeed[]> {
+  return useDatabaseQuery({ key: ['failingFeeds'], tables: [feeds], query: listFailingFeeds });
 }
 
 export function useFeedSettingsMutation(

@@ -52,7 +52,7 @@ export function createFakeAdapters() {
     fileStore: createFakeFileStore(httpClient),
     fileExchange,
     networkMonitor: createStore(() => ({ isOnline: true, isWifi: true })),
-    appLifecycle: createStore(() => ({ isForeground: true })),
+    appLifecycle: createStore<{ isForeground: boolean }>(() => ({ isForeground: true })),
     yieldToEventLoop: async () => {},
     databaseFileStore: createNodeDatabaseFileStore(path.join(tmpdir(), `earshot-${randomUUID()}`)),
     audioPlayer: createFakeAudioPlayer(),

@@ -66,7 +66,7 @@ describe('with a hide rule on a synced feed', () => {
 
 test.each([
   ['storing a feed', 'insert into "articles"'],
-  ['offline saving', 'from "offline_saves"'],
+  ['offline saving', 'join "offline_saves"'],
 ])('runs the later steps when %s fails', async (_step, sqlFragment) => {
   const { fileStore, library, sqlDriver } = await createFixture();
   await fileStore.writeFile({ directory: 'images', name: '999-orphan' }, 'image');

@@ -1,8 +1,12 @@
 import { getArticle, type NewArticle } from '../../src/database/repositories/articleRepository';
 import { deleteFeeds, updateFeeds } from '../../src/database/repositories/feedRepository';
-import { countOfflineArticles } from '../../src/database/repositories/offlineSaveRepository';
+import {
+  countOfflineArticles,
+  getOfflineSaveFailure,
+} from '../../src/database/repositories/offlineSaveRepository';
 import { createArticleFixture, EXTRACT_URL } from '../articles/articleFixture';
 import { IMAGE_RESPONSE } from '../fakes/createFakeHttpServer';
+import { installFakeClock, moveClock } from '../support/fakeClock';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
 const IMAGE_URL = 'https://harbor.test/ferry.png';
@@ -128,14 +132,48 @@ test('resumes after a long outage of the server', async () => {
   expect(await countSavedArticles()).toBe(1);
 });
 
-test('requests a missing image in three runs only', async () => {
-  const { httpServer, addArticle, runRepeatedly, countRequests } = await createFixture();
-  await addArticle();
-  httpServer.setRoute(IMAGE_URL, { status: 404 });
+describe('after an outage of the publisher', () => {
+  installFakeClock();
 
-  await runRepeatedly(5);
+  async function createOutageFixture() {
+    const fixture = await createFixture();
+    await fixture.addArticle();
+    fixture.httpServer.setRoute(IMAGE_URL, { status: 500 });
+    await fixture.runRepeatedly(12);
+    fixture.httpServer.setRoute(IMAGE_URL, IMAGE_RESPONSE);
+    return fixture;
+  }
 
-  expect(countRequests(IMAGE_URL)).toBe(3);
+  test('runs within one minute have requested the image twice', async () => {
+    const { countRequests } = await createOutageFixture();
+
+    expect(countRequests(IMAGE_URL)).toBe(2);
+  });
+
+  test('the feed reports the failure', async () => {
+    const { database, feed } = await createOutageFixture();
+
+    const failure = await getOfflineSaveFailure(database, feed.id);
+
+    expect(failure).toEqual({ articleCount: 1, extractErrorCode: null });
+  });
+
+  test('a later run stores the article', async () => {
+    const { service, countSavedArticles } = await createOutageFixture();
+    moveClock({ minutes: 30 });
+
+    await service.saveArticles();
+
+    expect(await countSavedArticles()).toBe(1);
+  });
+
+  test('Retry clears the failure at once', async () => {
+    const { database, service, feed } = await createOutageFixture();
+
+    await service.retrySaves(feed.id);
+
+    expect(await getOfflineSaveFailure(database, feed.id)).toBeNull();
+  });
 });
 
 test('finishes when the feed is deleted during a run', async () => {

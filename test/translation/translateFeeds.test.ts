@@ -128,3 +128,36 @@ test('leaves a partly narrated article in its language', async () => {
 
   expect(await listTitles()).toEqual(['Ferry']);
 });
+
+describe('after a failure of the engine', () => {
+  async function createFailureFixture(code: string) {
+    const fixture = await createFeedFixture('online', 3);
+    fixture.httpServer.setRoute(TRANSLATE_URL, { status: 502, body: { code } });
+    for (let count = 0; count < 4; count += 1) await fixture.translation.translateFeeds();
+    return fixture;
+  }
+
+  test('reports the cause and the count of untranslated articles', async () => {
+    const { feed, translation } = await createFailureFixture('translationNotConfigured');
+
+    expect(translation.failureStore.getState()[feed.id]).toEqual({
+      articleCount: 3,
+      message: 'This server doesn’t offer translation',
+    });
+  });
+
+  test('runs within one minute attempt each article twice', async () => {
+    const { countTranslationRequests } = await createFailureFixture('internalError');
+
+    expect(countTranslationRequests()).toBe(6);
+  });
+
+  test('Retry clears the failure at once', async () => {
+    const { feed, httpServer, translation } = await createFailureFixture('internalError');
+    httpServer.setRoute(TRANSLATE_URL, ({ body }) => ({ body: JSON.parse(body) }));
+
+    await translation.retryTranslations();
+
+    expect(translation.failureStore.getState()[feed.id]).toBeUndefined();
+  });
+});

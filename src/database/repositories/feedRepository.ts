@@ -1,4 +1,17 @@
-import { and, eq, ne, not, notExists, notInArray, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gt,
+  isNotNull,
+  isNull,
+  ne,
+  not,
+  notExists,
+  notInArray,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { isProtectedArticle } from '../articleExpressions';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
@@ -114,4 +127,48 @@ export function listFeedsByRemoteId(
     .select({ id, remoteId, kind, prunedThrough })
     .from(feeds)
     .where(and(eq(feeds.accountId, accountId), isAnyOf(remoteId, remoteIds)));
+}
+
+export type FailingFeed = Pick<Feed, 'id' | 'title' | 'imageUrl' | 'errorCode' | 'failingSince'>;
+
+/** Lists the followed feeds that the phone itself fetches and whose last refresh failed. */
+export function listFailingFeeds(database: Database): Promise<FailingFeed[]> {
+  const { id, title, imageUrl, errorCode, failingSince } = feeds;
+  const isFetchedByDevice = or(isNull(feeds.accountId), eq(feeds.kind, 'podcast'));
+  return database
+    .select({ id, title, imageUrl, errorCode, failingSince })
+    .from(feeds)
+    .where(and(eq(feeds.subscribed, true), isNotNull(errorCode), isFetchedByDevice))
+    .orderBy(sql`${title} collate nocase`);
+}
+
+export interface FeedActivity {
+  itemCount: number;
+  newestTime: number;
+}
+
+/** Describes the articles and episodes that each feed has published after `startDate`. */
+export async function getActivityByFeedId(
+  database: Database,
+  startDate: Date,
+): Promise<Map<number, FeedActivity>> {
+  const selectItems = (table: typeof articles | typeof episodes): SQL =>
+    sql`select ${table.feedId} as id, ${table.publishedAt} as time
+        from ${table} where ${gt(table.publishedAt, startDate)}`;
+  const rows = await database.values<[number, number, number]>(
+    sql`select id, count(*), max(time)
+        from (${selectItems(articles)} union all ${selectItems(episodes)}) group by id`,
+  );
+  return new Map(rows.map(([id, itemCount, newestTime]) => [id, { itemCount, newestTime }]));
+}
+
+export async function setNextRefreshTimes(
+  database: Database,
+  times: { id: number; time: number }[],
+): Promise<void> {
+  await database
+    .update(feeds)
+    .set({ nextRefreshAt: sql`entry.value ->> 'time'` })
+    .from(sql`json_each(${JSON.stringify(times)}) as entry`)
+    .where(eq(feeds.id, sql`entry.value ->> 'id'`));
 }

@@ -52,6 +52,7 @@ export const feeds = sqliteTable('feeds', {
   voiceLanguage: text(),
   voiceSpeed: real(),
 
+  /** The time of the last fetch that changed anything. */
   lastFetched: columnTypes.timestamp(),
   etag: text(),
   lastModified: text(),

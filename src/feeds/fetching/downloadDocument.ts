@@ -1,12 +1,10 @@
 import { AxiosError, type AxiosInstance, type AxiosResponse, isAxiosError } from 'axios';
-import { addHours } from 'date-fns/addHours';
 import { addSeconds } from 'date-fns/addSeconds';
-import { min } from 'date-fns/min';
 import { followRedirects, type HttpRequest, isRedirect } from '../../core/followRedirects';
 import type { FeedErrorCode } from '../../database/schema';
 import type { Feed } from '../../types';
 import { FeedError } from '../feedError';
-import { MAX_FEED_BYTES } from '../limits';
+import { MAX_FEED_BYTES, MAX_RETRY_AFTER_MS } from '../limits';
 import { parseFeedDate } from '../parsing/parseFeedDate';
 
 export type Validators = Pick<Feed, 'etag' | 'lastModified'>;
@@ -20,6 +18,8 @@ export interface Download {
   bytes: Uint8Array;
   charset?: string;
   validators: Validators;
+  /** How long the response stays fresh, by its `Cache-Control`. */
+  freshnessMs: number;
 }
 
 interface DownloadOptions {
@@ -29,7 +29,6 @@ interface DownloadOptions {
 }
 
 export const DOWNLOAD_TIMEOUT_MS = 30_000;
-const MAX_RETRY_AFTER_HOURS = 24;
 const ACCEPTED_TYPES =
   'application/rss+xml, application/atom+xml, application/feed+json, */*;q=0.8';
 const ERROR_CODES_BY_STATUS: Record<number, FeedErrorCode> = {
@@ -90,13 +89,14 @@ function readResponse(
   response: AxiosResponse<ArrayBuffer>,
 ): Omit<Download, 'finalUrl' | 'permanentUrl'> {
   if (response.status >= 400) {
-    const retryAfter = parseRetryAfter(getHeader(response, 'retry-after') ?? '');
+    const retryAfter = parseRetryAfter(response);
     throw new FeedError(ERROR_CODES_BY_STATUS[response.status] ?? 'serverError', { retryAfter });
   }
   return {
     isNotModified: response.status === 304,
     bytes: new Uint8Array(response.data),
     charset: /charset=["']?([\w:.-]+)/i.exec(getHeader(response, 'content-type') ?? '')?.[1],
+    freshnessMs: parseFreshnessMs(response),
     validators: {
       etag: getHeader(response, 'etag'),
       lastModified: getHeader(response, 'last-modified'),
@@ -104,11 +104,21 @@ function readResponse(
   };
 }
 
-/** `value` is a count of seconds or a date. The cap keeps a wrong value from ending a feed. */
-function parseRetryAfter(value: string): Date | null {
-  const now = new Date();
-  const date = /^\d{1,10}$/.test(value) ? addSeconds(now, Number(value)) : parseFeedDate(value);
-  return date && min([date, addHours(now, MAX_RETRY_AFTER_HOURS)]);
+/** The header is a count of seconds, or a date by the server's clock, which may differ from ours. */
+function parseRetryAfter(response: AxiosResponse): Date | null {
+  const value = getHeader(response, 'retry-after') ?? '';
+  const sentAt = parseFeedDate(getHeader(response, 'date') ?? '') ?? new Date();
+  const date = /^\d{1,10}$/.test(value) ? addSeconds(sentAt, Number(value)) : parseFeedDate(value);
+  if (!date) return null;
+  return new Date(Date.now() + Math.min(date.getTime() - sentAt.getTime(), MAX_RETRY_AFTER_MS));
+}
+
+function parseFreshnessMs(response: AxiosResponse): number {
+  const directives = getHeader(response, 'cache-control') ?? '';
+  if (/no-cache|no-store/i.test(directives)) return 0;
+  const maxAgeSec = Number(/\bmax-age="?(\d+)/i.exec(directives)?.[1] ?? 0);
+  const ageSec = Number(getHeader(response, 'age')) || 0;
+  return 1000 * Math.max(maxAgeSec - ageSec, 0);
 }
 
 function getHeader({ headers }: AxiosResponse, name: string): string | null {

@@ -1,24 +1,32 @@
-import { addDays } from 'date-fns/addDays';
-import { isFuture } from 'date-fns/isFuture';
 import type { Feed } from '../../types';
+import { isBeforeDeadline } from '../../utils/retryPolicy';
 import type { FeedError } from '../feedError';
+import { MAX_RETRY_AFTER_MS } from '../limits';
 
-type FetchState = Partial<Pick<Feed, 'lastFetched' | 'errorCode' | 'failingSince' | 'retryAfter'>>;
+type FailureState = Pick<Feed, 'errorCode' | 'failingSince' | 'failureCount' | 'retryAfter'>;
+
+export const NO_FAILURE: FailureState = {
+  errorCode: null,
+  failingSince: null,
+  failureCount: 0,
+  retryAfter: null,
+};
 
 export function isWaitingForRetry({ retryAfter }: Feed): boolean {
-  return retryAfter !== null && isFuture(retryAfter);
+  return isBeforeDeadline(retryAfter, MAX_RETRY_AFTER_MS);
 }
 
-export function getSuccessState(): FetchState {
-  return { lastFetched: new Date(), errorCode: null, failingSince: null, retryAfter: null };
+export function getSuccessState(): FailureState & Pick<Feed, 'lastFetched' | 'nextRefreshAt'> {
+  return { ...NO_FAILURE, lastFetched: new Date(), nextRefreshAt: null };
 }
 
-/** `failingSince` is the start of the feed's current run of failures, if it has one. */
-export function getFailureState(error: FeedError, failingSince: Date | null): FetchState {
+export function getFailureState(error: FeedError, previousState = NO_FAILURE): FailureState {
   return {
     errorCode: error.code,
-    failingSince: failingSince ?? new Date(),
+    failingSince: previousState.failingSince ?? new Date(),
+    failureCount: previousState.failureCount + 1,
     // Downloading an oversized feed at every refresh would use up a data plan.
-    retryAfter: error.code === 'tooLarge' ? addDays(new Date(), 1) : error.retryAfter,
+    retryAfter:
+      error.code === 'tooLarge' ? new Date(Date.now() + MAX_RETRY_AFTER_MS) : error.retryAfter,
   };
 }

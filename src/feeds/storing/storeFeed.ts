@@ -69,7 +69,7 @@ export function addPendingSubscription(
   feed: Pick<NewFeed, 'url' | 'title' | 'folderId'>,
   error: FeedError,
 ): Promise<Feed | null> {
-  const fetchState = { ...UNFETCHED_STATE, ...getFailureState(error, null) };
+  const fetchState = { ...UNFETCHED_STATE, ...getFailureState(error) };
   return database.transaction((transaction) =>
     storeSubscription(transaction, { ...feed, ...fetchState, kind: 'rss' }),
   );
@@ -86,16 +86,21 @@ async function storeSubscription(database: Database, newFeed: NewFeed): Promise<
   return upsertFeed(database, subscribed ? { ...newFeed, kind, title, folderId } : newFeed);
 }
 
-/** Stores the new items and metadata of a followed feed. The user's title for it is kept. */
+/**
+ * Stores the items and metadata of a followed feed, with `fetchState`, and returns the count of new
+ * items. The user's title for it is kept.
+ */
 export async function updateSubscription(
   database: Database,
   feed: Feed,
   fetched: FetchedFeed,
-): Promise<void> {
+  fetchState: Partial<Feed>,
+): Promise<number> {
   // A pending or synced feed is stored before its kind, and perhaps its title, is known.
   const isUnclassified = feed.lastFetched === null && feed.kind === 'rss';
   const isUntitled = feed.lastFetched === null && feed.title === getDisplayHost(feed.url);
   const changes = {
+    ...fetchState,
     kind: isUnclassified ? fetched.kind : feed.kind,
     title: (isUntitled && fetched.title) || feed.title,
     description: fetched.description,
@@ -104,9 +109,10 @@ export async function updateSubscription(
     imageUrl: fetched.imageUrl ?? feed.imageUrl,
   };
   const updatedFeed = { ...feed, ...changes };
-  if (isSuppliedBySync(updatedFeed)) return updateFeeds(database, [feed.id], changes);
-  await updateFeeds(database, [feed.id], { ...changes, contentHash: fetched.contentHash });
-  await storeItems(database, updatedFeed, fetched.items);
+  const storesItems = !isSuppliedBySync(updatedFeed);
+  const contentHash = storesItems ? fetched.contentHash : feed.contentHash;
+  await updateFeeds(database, [feed.id], { ...changes, contentHash });
+  return storesItems ? storeItems(database, updatedFeed, fetched.items) : 0;
 }
 
 function storeItems(database: Database, feed: Feed, items: FetchedFeed['items']): Promise<number> {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { useIsOnline } from '../../queries/useIsOnline';
 import { useStyles } from './HomeScreen.styles';
+import { RefreshFailureBanners } from './RefreshFailureBanners';
 import { SignInBanner } from './SignInBanner';
 
 export function HomeBanners({ onRetry }: { onRetry: () => void }): ReactNode {
@@ -20,6 +21,7 @@ export function HomeBanners({ onRetry }: { onRetry: () => void }): ReactNode {
         />
       )}
       <SignInBanner />
+      {isOnline && <RefreshFailureBanners />}
       {/* Adds the gap below the last banner, and none when there is no banner. */}
       <View />
     </View>

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Funnel from 'lucide-react-native/icons/funnel';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { useIsLibraryEmpty } from '../../queries/articleQueries';
+import { useIsOnline } from '../../queries/useIsOnline';
 import { isNarrowedFilter } from './isNarrowedFilter';
+import { useRefreshFailures } from './useRefreshFailures';
 
 interface HomeEmptyStateProps {
   filter: ArticleFilter;
@@ -18,6 +21,12 @@ export function HomeEmptyState({ filter, onChangeFilter }: HomeEmptyStateProps):
   const navigation = useNavigation();
   const isLibraryEmpty = useIsLibraryEmpty();
   const isNarrowed = isNarrowedFilter(filter);
+  const isOnline = useIsOnline();
+  const { failingFeeds, failingAccounts } = useRefreshFailures();
+  const showAllAction = {
+    label: 'Show all stories',
+    onPress: () => onChangeFilter({ ...filter, view: 'all' }),
+  };
 
   if (isLibraryEmpty || (filter.view === 'all' && !isNarrowed)) {
     return (
@@ -52,15 +61,22 @@ export function HomeEmptyState({ filter, onChangeFilter }: HomeEmptyStateProps):
       />
     );
   }
+  if (!isOnline || failingFeeds.length + failingAccounts.length > 0) {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        title="Nothing unread so far"
+        message="Earshot couldn’t check all of your sources, so there may be new stories."
+        action={showAllAction}
+      />
+    );
+  }
   return (
     <EmptyState
       icon={CheckCheck}
       title={isNarrowed ? 'Nothing unread here' : 'You’re all caught up'}
       message="New stories appear here as your sources publish them."
-      action={{
-        label: 'Show all stories',
-        onPress: () => onChangeFilter({ ...filter, view: 'all' }),
-      }}
+      action={showAllAction}
     />
   );
 }

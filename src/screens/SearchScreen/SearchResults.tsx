@@ -6,8 +6,10 @@ import { ArticleRow } from '../../components/ArticleRow';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { ScrollColumn } from '../../components/ScrollColumn';
+import { Text } from '../../components/Text';
 import { useArticleSearchQuery } from '../../queries/articleQueries';
 import { useAppendArticlesToQueue } from '../../queries/queueQueries';
+import { styles } from './SearchScreen.styles';
 import { Snippet } from './Snippet';
 
 interface SearchResultsProps {
@@ -16,6 +18,7 @@ interface SearchResultsProps {
   onOpen: (articleId: number) => void;
 }
 
+export const EXCERPT_NOTE = 'Stories you haven’t opened are searched by their excerpt.';
 const PAGE_SIZE = 50;
 
 export function SearchResults({ query, openArticleId, onOpen }: SearchResultsProps): ReactNode {
@@ -33,7 +36,7 @@ export function SearchResults({ query, openArticleId, onOpen }: SearchResultsPro
             <EmptyState
               icon={SearchX}
               title="No stories found"
-              message={`Nothing mentions “${query}”. Try fewer or different words.`}
+              message={`Nothing matches “${query}”. Try fewer or different words. ${EXCERPT_NOTE}`}
             />
           </ScrollColumn>
         ) : (
@@ -43,6 +46,11 @@ export function SearchResults({ query, openArticleId, onOpen }: SearchResultsPro
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={{ disabled: true }}
+            ListHeaderComponent={
+              <Text variant="metadata" color="onSurfaceVariant" style={styles.note}>
+                {EXCERPT_NOTE}
+              </Text>
+            }
             onEndReached={() =>
               navigation.isFocused() &&
               results.length === limit &&

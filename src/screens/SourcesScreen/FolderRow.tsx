@@ -10,6 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import type { FolderNode } from '../../feeds/feedTree';
 import { useSetting } from '../../hooks/useSetting';
 import type { Folder } from '../../types';
+import { formatCount } from '../../utils/formatting';
 import { FolderMenu } from './FolderMenu';
 import { useStyles } from './SourcesScreen.styles';
 
@@ -21,7 +22,7 @@ interface FolderRowProps {
 
 export function FolderRow({ node, folders }: FolderRowProps): ReactNode {
   const styles = useStyles();
-  const { folder, feedIds, unreadCount, isExpanded } = node;
+  const { folder, feedIds, unreadCount, failingCount, isExpanded } = node;
   const [collapsedIds, setCollapsedIds] = useSetting('collapsedFolderIds');
   return (
     <View style={styles.folderRow}>
@@ -31,9 +32,16 @@ export function FolderRow({ node, folders }: FolderRowProps): ReactNode {
         style={styles.folderToggle}
       >
         <Icon icon={isExpanded ? ChevronDown : ChevronRight} size={18} color="onSurfaceVariant" />
-        <Text variant="bodyBold" numberOfLines={2} style={styles.folderName}>
-          {folder.name}
-        </Text>
+        <View style={styles.folderName}>
+          <Text variant="bodyBold" numberOfLines={2}>
+            {folder.name}
+          </Text>
+          {!isExpanded && failingCount > 0 && (
+            <Text variant="secondary" color="error">
+              {formatCount(failingCount, 'source')} failed to update
+            </Text>
+          )}
+        </View>
         {unreadCount > 0 && <Badge value={unreadCount} />}
         {feedIds.length === 0 && (
           <Text variant="metadata" color="onSurfaceVariant">

@@ -1,6 +1,8 @@
-import { and, desc, eq, isNotNull, lt, ne, or, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, ne, notInArray, or, sql } from 'drizzle-orm';
+import type { ApiErrorCode } from '../../../api/apiError';
 import { convertHtmlToText } from '../../../utils/convertHtmlToText';
 import { countWords } from '../../../utils/countWords';
+import { addFailure, isRetryDue } from '../../../utils/retryPolicy';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
 import { isInQueue } from '../../queueConditions';
@@ -8,8 +10,18 @@ import { articleContents, articles, feeds } from '../../schema';
 import { updateSearchEntry } from '../../searchIndex';
 import { NO_TRANSLATION } from './translation';
 
-/** After this many failures that its page caused, an article is retried only on request. */
-const MAX_FAILURE_COUNT = 4;
+/** The same request would fail again, so only the user's Retry repeats it. */
+const PERMANENT_ERROR_CODES = [
+  'addressNotAllowed',
+  'contentTooLarge',
+  'invalidRequest',
+  'unsupportedContent',
+] satisfies ApiErrorCode[];
+
+const RETRY_STATE_COLUMNS = {
+  failureCount: articles.extractFailureCount,
+  failedAt: articles.extractFailedAt,
+};
 
 /** Stores `fullText`. If it changes the text of the article, the translation is deleted. */
 export function recordExtraction(
@@ -32,26 +44,30 @@ export async function recordExtractionFailure(
   id: number,
   { errorCode, isOutage }: { errorCode: string; isOutage: boolean },
 ): Promise<void> {
+  const isArticle = eq(articles.id, id);
+  const state = await database.select(RETRY_STATE_COLUMNS).from(articles).where(isArticle).get();
+  const nextState = isOutage ? state : addFailure(state);
   await database
     .update(articles)
     .set({
       extractState: 'failed',
       extractErrorCode: errorCode,
-      extractFailureCount: isOutage ? undefined : sql`${articles.extractFailureCount} + 1`,
+      extractFailureCount: nextState?.failureCount,
+      extractFailedAt: nextState?.failedAt,
     })
-    .where(eq(articles.id, id));
+    .where(isArticle);
 }
 
 /**
- * Lists failed extractions, the pending ones of saved, queued or manual articles, and the outdated
- * ones of unread articles. Queued articles come first.
+ * Lists the failed extractions that are due, the pending ones of saved, queued or manual
+ * articles, and the outdated ones of unread articles. Queued articles come first.
  */
 export async function listDueExtractionIds(database: Database): Promise<number[]> {
   const isQueued = isInQueue('article', articles.id);
   const hasOutdatedText = sql`(select ${articleContents.fullHtml} is not null from ${articleContents}
     where ${articleContents.articleId} = ${articles.id})`;
   const rows = await database
-    .select({ id: articles.id })
+    .select({ id: articles.id, ...RETRY_STATE_COLUMNS })
     .from(articles)
     .innerJoin(feeds, eq(feeds.id, articles.feedId))
     .where(
@@ -59,7 +75,7 @@ export async function listDueExtractionIds(database: Database): Promise<number[]
         ne(articles.extractState, 'ok'),
         isNotNull(articles.url),
         eq(articles.videoOnly, false),
-        lt(articles.extractFailureCount, MAX_FAILURE_COUNT),
+        notInArray(sql`ifnull(${articles.extractErrorCode}, '')`, PERMANENT_ERROR_CODES),
         or(
           eq(articles.extractState, 'failed'),
           eq(articles.saved, true),
@@ -70,7 +86,7 @@ export async function listDueExtractionIds(database: Database): Promise<number[]
       ),
     )
     .orderBy(desc(isQueued), desc(articles.id));
-  return rows.map(({ id }) => id);
+  return rows.filter(isRetryDue).map(({ id }) => id);
 }
 
 export type FullText = Partial<Pick<Article, 'title' | 'author' | 'imageUrl'>> & {

@@ -10,5 +10,6 @@ export * from './lookups';
 export * from './revisions';
 export * from './samples';
 export * from './search';
+export * from './searchMaintenance';
 export * from './state';
 export * from './translation';

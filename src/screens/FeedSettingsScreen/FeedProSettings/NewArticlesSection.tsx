@@ -3,13 +3,17 @@ import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
+import { useIsProUnlocked } from '../../../hooks/useIsProUnlocked';
 import { useFeedSettingsMutation, useOfflineArticleCountQuery } from '../../../queries/feedQueries';
 import type { Feed } from '../../../types';
 import { formatCount } from '../../../utils/formatting';
 import { MissingModelBanner } from './MissingModelBanner';
+import { OfflineFailureBanner } from './OfflineFailureBanner';
 import { ProSwitchRow } from './ProSwitchRow';
+import { TranslationFailureBanner } from './TranslationFailureBanner';
 
 export function NewArticlesSection({ feed }: { feed: Feed }): ReactNode {
+  const isProUnlocked = useIsProUnlocked();
   const { mutate: updateFeed } = useFeedSettingsMutation(feed.id);
   const { data: offlineCount } = useOfflineArticleCountQuery(feed.id);
   return (
@@ -35,6 +39,8 @@ export function NewArticlesSection({ feed }: { feed: Feed }): ReactNode {
         />
       </Card>
       {feed.translateAll && <MissingModelBanner feedId={feed.id} />}
+      {isProUnlocked && feed.translateAll && <TranslationFailureBanner feedId={feed.id} />}
+      {isProUnlocked && feed.offlineSave && <OfflineFailureBanner feedId={feed.id} />}
     </Section>
   );
 }

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../../../hooks/useServices';
+import { formatCount } from '../../../utils/formatting';
+import { RetryBanner } from '../RetryBanner';
+
+export function TranslationFailureBanner({ feedId }: { feedId: number }): ReactNode {
+  const { translation } = useServices();
+  const failure = useStore(translation.failureStore, (failures) => failures[feedId]);
+  return (
+    <RetryBanner
+      title={`${formatCount(failure?.articleCount ?? 0, 'story', 'stories')} not translated`}
+      cause={failure?.message}
+      onRetry={translation.retryTranslations}
+    />
+  );
+}
