@@ -33,9 +33,14 @@ def mark_boxes(root: Element, nodes: NodeIndex) -> None:
 
 def _mark_sign_up_and_author_boxes(root: Element, nodes: NodeIndex) -> None:
     max_size = min(MAX_BOX_SIZE, nodes[root].text_size * MAX_BOX_SHARE)
-    for element in root.iterdescendants("form", "a"):
-        if element.tag == "form" or _is_author_link(nodes[element]):
-            box = _find_box(nodes[element], max_size)
+    preceding_size = 0
+    for element in root.iterdescendants():
+        node = nodes[element]
+        preceding_size += node.own_prose_size
+        # Above the body, an author's link is the byline, whose box can hold the standfirst too.
+        follows_body = preceding_size > nodes[root].prose_size / 2
+        if node.tag == "form" or (node.tag == "a" and follows_body and _is_author_link(node)):
+            box = _find_box(node, max_size)
             if box.tag in BOX_TAGS:
                 box.role = box.role or Role.CHROME
 

@@ -57,17 +57,21 @@ def attach_caption_paragraphs(blocks: list[Block]) -> list[Block]:
 
 
 def _mark_unlabelled_figures(root: Element, nodes: NodeIndex, media: MediaIndex) -> None:
-    """Mark each container of media whose only text has no paragraph or heading markup."""
     containers = {
         next((node for node in nodes[element].iterate_ancestors() if node.text_size), nodes[root])
         for element in media
     }
     for container in containers - {nodes[root]}:
-        is_small = (
-            container.tag in ("div", "span") and container.text_size <= MAX_UNLABELLED_CAPTION_SIZE
-        )
-        if is_small and next(container.element.iter(*TEXT_TAGS), None) is None:
+        if _has_only_caption_text(container):
             container.role = container.role or Role.FIGURE
+
+
+def _has_only_caption_text(container: Node) -> bool:
+    """Match a short text that has an element of its own, but not a paragraph's or a heading's."""
+    if container.tag not in ("div", "span") or container.text_size > MAX_UNLABELLED_CAPTION_SIZE:
+        return False
+    has_paragraph = next(container.element.iter(*TEXT_TAGS), None) is not None
+    return not has_paragraph and not container.element.xpath("text()[normalize-space()]")
 
 
 def _find_captions(parent: Element, nodes: NodeIndex, media: MediaIndex) -> Iterator[Element]:

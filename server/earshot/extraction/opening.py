@@ -3,7 +3,7 @@
 import re
 from itertools import dropwhile, islice, takewhile
 
-from earshot.extraction.document import Element, get_text, mark_as_note
+from earshot.extraction.document import HEADING_TAGS, Element, get_text, mark_as_note
 from earshot.extraction.images import is_wide_image, links_to_page
 from earshot.extraction.markup_patterns import BOILERPLATE_ROLES, Role
 from earshot.extraction.measurement import Node, NodeIndex
@@ -31,7 +31,7 @@ def move_opening_elements(root: Element, nodes: NodeIndex, metadata: Metadata) -
     candidates = [
         node
         for node in dropwhile(lambda node: node.element is not metadata.headline, preceding_nodes)
-        if node.element not in wrappers
+        if node.element not in wrappers and node.element is not metadata.headline
     ]
     figures = islice(filter(_is_figure, candidates), MAX_FIGURE_COUNT)
     photo = next((node for node in figures if _is_photo(node, wrappers)), None)
@@ -49,7 +49,7 @@ def _find_leads(candidates: list[Node], metadata: Metadata) -> list[Node]:
     ]
     standfirst = next((node for node in lines if _is_standfirst(node, metadata)), None)
     leads = [node for node in lines if node is standfirst or _is_long_sentence(node)]
-    if standfirst:
+    if standfirst and standfirst.element not in metadata.headline_path:
         _convert_to_paragraph(standfirst)
     return leads if len(leads) <= MAX_LEAD_COUNT else [node for node in leads if node is standfirst]
 
@@ -69,10 +69,12 @@ def _has_name(node: Node, pattern: re.Pattern[str]) -> bool:
 
 
 def _is_standfirst(node: Node, metadata: Metadata) -> bool:
-    """Match a text that its class calls a standfirst, or that the page's description repeats."""
+    """Match a text by its class, as a long heading, or because the description repeats it."""
     if node.role in (Role.CAPTION, Role.HIDDEN) or node.text_size > MAX_STANDFIRST_SIZE:
         return False
     if node.weight == 1 and (_has_name(node, LEAD_NAME) or _has_name(node, SUBTITLE_NAME)):
+        return True
+    if node.tag in HEADING_TAGS and node.text_size >= MIN_LEAD_SIZE:
         return True
     key = normalize_text(get_text(node.element))
     starts = (normalize_text(text)[:DESCRIPTION_KEY_LENGTH] for text in metadata.descriptions)

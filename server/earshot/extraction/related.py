@@ -14,7 +14,7 @@ from earshot.extraction.text_patterns import RELATED_PREFIX
 
 MAX_LABEL_LENGTH = 60
 MIN_LINK_DENSITY = 0.8
-# Allows for an unlinked kicker before each headline.
+# Allows for a bold kicker before each headline.
 MIN_LIST_LINK_DENSITY = 0.6
 MAX_LINK_COUNT = 30
 
@@ -67,7 +67,8 @@ def _get_article_links(block: Block, page_url: str, follows_label: bool) -> list
     if not block.links or block.tag == "table":
         return []
     links = map(remove_link_label, block.links)
-    min_density = MIN_LIST_LINK_DENSITY if block.tag == "ul" else MIN_LINK_DENSITY
+    may_have_kickers = block.tag == "ul" and "<li><strong>" in block.inner_html
+    min_density = MIN_LIST_LINK_DENSITY if may_have_kickers else MIN_LINK_DENSITY
     is_link_only = block.link_density >= min_density and not _is_sentence(block)
     if _is_labelled_line(block) or (follows_label and (is_link_only or block.tag == "ul")):
         return [link for link in links if is_article_link(link, page_url)]

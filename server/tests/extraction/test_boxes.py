@@ -12,7 +12,7 @@ from tests.extraction.pages import (
 
 
 def extract_box(markup):
-    return extract_content(BODY * 2 + markup + BODY * 2)
+    return extract_content(BODY * 3 + markup + BODY)
 
 
 @pytest.mark.parametrize(
@@ -35,6 +35,12 @@ def test_keeps_a_sentence_that_links_to_an_author():
     article = extract_box(f'<div><p>{FILLER}<a href="/author/quill">Edda</a> agrees.</p></div>')
 
     assert f"{FILLER}Edda agrees." in get_block_texts(article)
+
+
+def test_keeps_a_standfirst_beside_the_link_to_the_author():
+    article = extract_content(f'<div><p>{FILLER}</p><a href="/author/q">Edda</a></div>{BODY * 3}')
+
+    assert get_block_texts(article)[0] == FILLER.strip()
 
 
 def test_fact_box_becomes_a_note():

@@ -115,3 +115,10 @@ def test_keeps_a_link_in_a_caption(template):
     article = extract_between_paragraphs(template.format(IMAGE, 'The <a href="/pond">pond</a>'))
 
     assert select_all(article, "figure/figcaption/a/@href") == [f"{SITE_URL}/pond"]
+
+
+@pytest.mark.parametrize("tag", ["p", "div"])
+def test_keeps_a_paragraph_that_an_image_floats_in(tag):
+    article = extract_between_paragraphs(f"<{tag}><span>The pond is full. {IMAGE}</span></{tag}>")
+
+    assert select_all(article, "p[2]/text()") == ["The pond is full."]

@@ -68,3 +68,9 @@ def test_short_subtitle_becomes_a_note():
     article = extract_content(f'<h2 class="subtitle">{SUBTITLE}</h2><div>{BODY * 5}</div>')
 
     assert get_note_texts(article) == [SUBTITLE]
+
+
+def test_headline_is_not_its_own_subtitle():
+    article = extract_page(f'<h1 class="subtitle">{SUBTITLE}</h1><div>{BODY * 5}</div>', head="")
+
+    assert get_note_texts(article) == []

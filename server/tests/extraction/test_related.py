@@ -92,3 +92,14 @@ def test_collects_a_headline_from_removed_boilerplate():
     link = '<a href="/news/ferry-returns">Ferry returns to the creek after a long winter</a>'
 
     assert extract_between_paragraphs(f'<div class="widget">{link}</div>').related_count == 1
+
+
+@pytest.mark.parametrize(
+    ("template", "expected_count"), [("<b>Transport:</b> {}", 1), ("We saw {} twice", 0)]
+)
+def test_a_list_of_headlines_may_have_kickers_but_not_sentences(template, expected_count):
+    item = template.format('<a href="/news/ferry-returns">the ferry that is back in service</a>')
+
+    article = extract_between_paragraphs(f"<ul><li>{item}</li><li>{item}</li></ul>")
+
+    assert article.related_count == expected_count
