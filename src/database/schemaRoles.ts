@@ -18,4 +18,7 @@ export const UNCONSTRAINED_ID_COLUMNS: SQLiteColumn[] = [
 ];
 
 /** The columns that hold a JSON array of row ids. */
-export const ID_LIST_COLUMNS: SQLiteColumn[] = [schema.summaries.articleIds];
+export const ID_LIST_COLUMNS: SQLiteColumn[] = [
+  schema.headlineRuns.articleIds,
+  schema.summaries.articleIds,
+];

@@ -19,6 +19,10 @@ export const articles = sqliteTable(
     fetchedAt: columnTypes.timestamp().notNull(),
     /** Of the full text once it is stored, and of the excerpt until then. */
     wordCount: integer().notNull(),
+    // The `TextSize` of the same text.
+    characterCount: integer().notNull().default(0),
+    sentenceCount: integer().notNull().default(0),
+    paragraphCount: integer().notNull().default(0),
     videoOnly: columnTypes.boolean(),
     extractState: text({ enum: ['pending', 'ok', 'failed'] })
       .notNull()

@@ -2,6 +2,7 @@ export * from './articles';
 export * from './entitlements';
 export * from './feeds';
 export * from './filterRules';
+export * from './headlines';
 export * from './offlineSaves';
 export * from './pendingRestores';
 export * from './podcasts';

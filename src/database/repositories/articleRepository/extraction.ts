@@ -2,6 +2,7 @@ import { and, desc, eq, isNotNull, ne, notInArray, or, sql } from 'drizzle-orm';
 import type { ApiErrorCode } from '../../../api/apiError';
 import { convertHtmlToText } from '../../../utils/convertHtmlToText';
 import { countWords } from '../../../utils/countWords';
+import { measureText } from '../../../utils/measureText';
 import { addFailure, isRetryDue } from '../../../utils/retryPolicy';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
@@ -99,15 +100,16 @@ export type FullText = Partial<Pick<Article, 'title' | 'author' | 'imageUrl'>> &
 export function storeFullText(database: Database, id: number, fullText: FullText): Promise<void> {
   const { fullHtml, bodyText, ...metadata } = fullText;
   return database.transaction(async (transaction) => {
-    await transaction
-      .update(articles)
-      .set({ ...metadata, extractState: 'ok', wordCount: countWords(bodyText) })
-      .where(eq(articles.id, id));
     const [content] = await transaction
       .update(articleContents)
       .set({ fullHtml })
       .where(eq(articleContents.articleId, id))
       .returning({ excerptHtml: articleContents.excerptHtml });
+    const size = measureText(bodyText, fullHtml ?? content?.excerptHtml);
+    await transaction
+      .update(articles)
+      .set({ ...metadata, ...size, extractState: 'ok', wordCount: countWords(bodyText) })
+      .where(eq(articles.id, id));
     const excerptText = fullHtml === null ? '' : convertHtmlToText(content?.excerptHtml ?? '');
     await updateSearchEntry(transaction, id, { title: metadata.title, bodyText, excerptText });
   });

@@ -1,4 +1,5 @@
 import { countWords } from '../../../utils/countWords';
+import { measureText, type TextSize } from '../../../utils/measureText';
 import { getDisplayHost } from '../../../utils/urls';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
@@ -9,7 +10,7 @@ import { type NewFeed, upsertFeed } from '../feedRepository';
 
 export type NewArticle = Omit<
   typeof articles.$inferInsert,
-  'id' | 'feedId' | 'fetchedAt' | 'wordCount'
+  'id' | 'feedId' | 'fetchedAt' | 'wordCount' | keyof TextSize
 > & {
   excerptHtml: string;
   /** `excerptHtml` as plain text, for the search index and the word count. */
@@ -36,6 +37,7 @@ export async function insertArticleRows(
     ...article,
     fetchedAt,
     wordCount: countWords(article.bodyText),
+    ...measureText(article.bodyText, article.excerptHtml),
   }));
   // `Map` keeps the last entry of a duplicate key and the table keeps the first, so the entries are
   // reversed.

@@ -1,5 +1,6 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { countWords } from '../../../utils/countWords';
+import { measureText } from '../../../utils/measureText';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
 import { articleContents, articles, articleTags, offlineSaves, queueItems } from '../../schema';
@@ -39,8 +40,14 @@ async function replaceFeedText(database: Database, id: number, article: NewArtic
   if (!stored) return;
 
   await updateArticleSource(database, id, article);
-  const wordCount = stored.hasFullText ? undefined : countWords(bodyText);
-  await database.update(articles).set({ title, wordCount }).where(eq(articles.id, id));
+  const size = !stored.hasFullText && {
+    wordCount: countWords(bodyText),
+    ...measureText(bodyText, article.excerptHtml),
+  };
+  await database
+    .update(articles)
+    .set({ title, ...size })
+    .where(eq(articles.id, id));
   await updateSearchEntry(database, id, {
     title,
     bodyText: stored.hasFullText ? undefined : bodyText,
