@@ -1,9 +1,8 @@
 import { createSystemVoice } from '../../src/adapters/createSystemVoice';
 import { type ClipOutput, createClipVoice } from '../../src/speech/createClipVoice';
 import { createSilentWav } from '../../src/speech/createSilentWav';
+import { estimateSpeechSec } from '../../src/speech/listeningTime';
 import type { SpeechSynthesizer, Voice } from '../../src/speech/voice';
-import { countWords } from '../../src/utils/countWords';
-import { estimateSpeechSec } from '../../src/utils/estimateSpeechSec';
 
 // prettier-ignore
 const SILENT_VOICE_LOCALES = [
@@ -16,8 +15,7 @@ const SILENT_VOICE_LOCALES = [
 const silentSynthesizer: SpeechSynthesizer = {
   listVoices: async () =>
     SILENT_VOICE_LOCALES.map((locale, index) => ({ id: `silent-${index}`, name: null, locale })),
-  synthesizeSpeech: async ({ text }) =>
-    createSilentWav(estimateSpeechSec(countWords(text), 1) * 1000),
+  synthesizeSpeech: async ({ text }) => createSilentWav(estimateSpeechSec(text) * 1000),
 };
 
 export function hasBrowserVoices(): boolean {

@@ -1,5 +1,6 @@
 import { MAX_EXCERPT_WORD_COUNT } from '../database/articleExpressions';
 import type { ArticleDetail } from '../database/repositories/articleRepository';
+import type { Article } from '../types';
 import { getDisplayHost } from '../utils/urls';
 import {
   type ArticleImage,
@@ -25,11 +26,17 @@ export interface ArticleDocument {
 
 const TRUNCATION_NOTE = 'This story is too long to show in full. Open the original for the rest.';
 
+export type ExtractionStatus = Pick<Article, 'extractState' | 'url' | 'videoOnly'>;
+
 /** Whether the article has a page whose text has not been extracted. */
-export function needsExtraction(
-  article: ArticleDetail,
-): article is ArticleDetail & { url: string } {
+export function needsExtraction<Status extends ExtractionStatus>(
+  article: Status,
+): article is Status & { url: string } {
   return article.extractState !== 'ok' && article.url !== null && !article.videoOnly;
+}
+
+export function isExcerpt(article: ExtractionStatus & Pick<Article, 'wordCount'>): boolean {
+  return needsExtraction(article) && article.wordCount <= MAX_EXCERPT_WORD_COUNT;
 }
 
 /** A manual article has no publisher's feed, so its source is the host of its page. */
@@ -53,7 +60,7 @@ export function buildArticleDocument(article: ArticleDetail): ArticleDocument {
     title: translation?.translatedTitle ?? article.title,
     sourceName: getSourceName(article),
     blocks: buildBlocks(article, html),
-    isExcerpt: needsExtraction(article) && article.wordCount <= MAX_EXCERPT_WORD_COUNT,
+    isExcerpt: isExcerpt(article),
     translatedLanguage: translation?.translatedLang ?? null,
   };
 }

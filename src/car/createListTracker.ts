@@ -1,11 +1,19 @@
-import { articles, episodes, feeds, folders, queueItems, summaries } from '../database/schema';
+import {
+  articles,
+  episodes,
+  feeds,
+  folders,
+  queueItems,
+  showPrefs,
+  summaries,
+} from '../database/schema';
 import { subscribeToTables } from '../database/subscribeToTables';
 import { createCoalescedTask } from '../utils/createCoalescedTask';
 import { listChildren } from './browseTree';
 import type { CarDependencies } from './carDependencies';
 import type { MediaItem, SessionDelegate } from './mediaSession';
 
-const LISTED_TABLES = [articles, episodes, feeds, folders, queueItems, summaries];
+const LISTED_TABLES = [articles, episodes, feeds, folders, queueItems, showPrefs, summaries];
 
 /** More lists than a car keeps open: four tabs and the screens above them. */
 const MAX_TRACKED_LIST_COUNT = 16;

@@ -1,11 +1,14 @@
+import { estimateListeningSec } from '../speech/listeningTime';
 import type { Summary } from '../types';
-import { countWords } from '../utils/countWords';
-import { formatCount, formatDay, joinMetadata } from '../utils/formatting';
-import { useSpeechDuration } from './useSpeechDuration';
+import { formatCount, formatDay, formatDuration, joinMetadata } from '../utils/formatting';
+import { measureText } from '../utils/measureText';
+import { useVoicePrefs } from './useVoicePrefs';
 
 /** "Today · 12 stories · 3 min listen". */
 export function useSummaryByline({ articleIds, createdAt, text }: Summary): string {
-  const duration = useSpeechDuration(countWords(text));
+  const duration = formatDuration(
+    useVoicePrefs((prefs) => estimateListeningSec(measureText(text), prefs)),
+  );
   return joinMetadata(
     formatDay(createdAt),
     formatCount(articleIds.length, 'story', 'stories'),

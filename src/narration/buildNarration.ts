@@ -1,10 +1,9 @@
 import { type Block, type TextRange, TITLE_BLOCK_INDEX } from '../articles/blocks';
 import type { ArticleDocument } from '../articles/buildArticleDocument';
 import { detectDocumentLanguage } from '../articles/detectLanguage';
-import type { Pause } from '../speech/createSpeaker';
+import { estimateSpeechSec } from '../speech/listeningTime';
+import { getPauseMs, type Pause, type PausePrefs } from '../speech/pauses';
 import type { VoiceOption } from '../speech/voice';
-import { countWords } from '../utils/countWords';
-import { estimateSpeechSec } from '../utils/estimateSpeechSec';
 import type { ScriptLine } from './addCues';
 import { type AnnouncementOptions, buildAnnouncement } from './buildAnnouncement';
 import { buildComparisonKey } from './buildComparisonKey';
@@ -37,6 +36,8 @@ export interface NarrationOptions extends AnnouncementOptions, ScriptOptions {
   /** The language that the user has set for the source. A translation keeps its own. */
   language?: string | null;
   voice?: Narration['voice'];
+  /** Without it, the times omit the pauses. */
+  pausePrefs?: PausePrefs;
 }
 
 /** A shorter title, such as a name, can be a prefix of the body by coincidence. */
@@ -68,7 +69,8 @@ export function buildNarration(
   for (const [index, line] of [announcement, ...body].entries()) {
     const pause = choosePause(line, body[index], document.blocks);
     utterances.push({ ...line, pause, startSec: durationSec });
-    durationSec += estimateSpeechSec(countWords(line.text), 1);
+    const pauseMs = options.pausePrefs ? getPauseMs(pause, options.pausePrefs) : 0;
+    durationSec += estimateSpeechSec(line.text) + pauseMs / 1000;
   }
   return { document, language, voice: options.voice, utterances, durationSec };
 }

@@ -110,11 +110,6 @@ export function selectProgress({ positionSec, durationSec }: PlaybackState): num
   return durationSec > 0 ? Math.min(1, positionSec / durationSec) : 0;
 }
 
-/** The listening time that is left at the current speed. */
-export function selectRemainingSec({ positionSec, durationSec, speed }: PlaybackState): number {
-  return Math.max(0, durationSec - positionSec) / speed;
-}
-
 /** Returns -1 before the first chapter. */
 export function selectChapterIndex({ currentItem, positionSec }: PlaybackState): number {
   if (currentItem?.medium !== 'audio') return -1;

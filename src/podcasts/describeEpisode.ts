@@ -1,6 +1,7 @@
 import type { DownloadState } from '../database/repositories/episodeDownloadRepository';
+import type { EpisodeListItem } from '../database/repositories/episodeRepository';
 import type { Episode } from '../types';
-import { formatDuration } from '../utils/formatting';
+import { formatRemainingTime, getRemainingSec } from '../utils/remainingTime';
 import type { NetworkRestriction } from './networkRestriction';
 
 type EpisodeProgress = Pick<Episode, 'durationSec' | 'positionSec' | 'played'>;
@@ -37,16 +38,21 @@ export function getPlayedFraction({
   return durationSec && positionSec > 0 && !played ? positionSec / durationSec : null;
 }
 
-/** "44 min", "31 min left" or "Played"; null for an unplayed episode of unknown length. */
-export function describeProgress({
+type TimedEpisode = EpisodeProgress & Pick<EpisodeListItem, 'showSpeed'>;
+
+/** Returns the time left at the show's speed, or null for an episode of unknown length. */
+export function getEpisodeRemainingSec({
   durationSec,
   positionSec,
-  played,
-}: EpisodeProgress): string | null {
-  if (played) return 'Played';
-  if (!durationSec) return null;
-  const remainingTime = formatDuration(durationSec - positionSec);
-  return positionSec > 0 ? `${remainingTime} left` : remainingTime;
+  showSpeed,
+}: TimedEpisode): number | null {
+  return durationSec ? getRemainingSec({ durationSec, positionSec, speed: showSpeed }) : null;
+}
+
+/** "44 min", "31 min left" or "Played"; null for an unplayed episode of unknown length. */
+export function describeProgress(episode: TimedEpisode): string | null {
+  if (episode.played) return 'Played';
+  return formatRemainingTime(getEpisodeRemainingSec(episode), episode);
 }
 
 export function describeDownload({

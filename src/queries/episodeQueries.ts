@@ -12,11 +12,11 @@ import {
   listStartedEpisodes,
 } from '../database/repositories/episodeRepository';
 import type { Show } from '../database/repositories/showRepository';
-import { episodeDownloads, episodes, feeds, queueItems } from '../database/schema';
+import { episodeDownloads, episodes, feeds, queueItems, showPrefs } from '../database/schema';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
-const EPISODE_LIST_TABLES = [episodes, feeds, queueItems, episodeDownloads];
+const EPISODE_LIST_TABLES = [episodes, feeds, queueItems, episodeDownloads, showPrefs];
 const MAX_NEW_EPISODE_AGE_DAYS = 14;
 
 /** The lists that have episodes of several shows. */

@@ -15,6 +15,7 @@ import { buildNarration, type Narration, type NarrationOptions } from '../narrat
 import { getAgeDays, getNarrationOptions } from '../narration/getNarrationOptions';
 import { learnSource, SAMPLE_LIMITS } from '../narration/learnSource';
 import type { SpeechService } from '../speech/createSpeechService';
+import { selectPausePrefs } from '../speech/pauses';
 import { formatCount } from '../utils/formatting';
 import { getUrlKey } from '../utils/urlKeys';
 import { UserError } from '../utils/userError';
@@ -40,7 +41,8 @@ export function createArticleHandler({
       const article = await getArticle(database, entry.refId);
       if (!article) return null;
       const { title, extractState, content, feed } = article;
-      const options = getNarrationOptions(feed, speech.voiceStore.getState());
+      const prefs = speech.voiceStore.getState();
+      const options = { ...getNarrationOptions(feed, prefs), pausePrefs: selectPausePrefs(prefs) };
       const narration = await memoizeNarration(
         [title, extractState, content, feed.title, options],
         () => narrateArticle(database, article, options),

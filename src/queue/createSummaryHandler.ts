@@ -1,6 +1,8 @@
 import type { CoreServices } from '../core/createCoreServices';
 import { getSummary } from '../database/repositories/summaryRepository';
 import { buildNarration } from '../narration/buildNarration';
+import type { SpeechService } from '../speech/createSpeechService';
+import { selectPausePrefs } from '../speech/pauses';
 import { buildSummaryDocument } from '../summaries/buildSummaryDocument';
 import type { SummaryService } from '../summaries/createSummaryService';
 import { createNarrationCache } from './createNarrationCache';
@@ -8,10 +10,12 @@ import type { SpokenItemHandler } from './queueHandlers';
 
 export interface SummaryHandlerDependencies extends Pick<CoreServices, 'database'> {
   summaries: Pick<SummaryService, 'setSaved'>;
+  speech: Pick<SpeechService, 'voiceStore'>;
 }
 
 export function createSummaryHandler({
   database,
+  speech,
   summaries,
 }: SummaryHandlerDependencies): SpokenItemHandler {
   const memoizeNarration = createNarrationCache();
@@ -20,8 +24,9 @@ export function createSummaryHandler({
     async loadItem(entry) {
       const summary = await getSummary(database, entry.refId);
       if (!summary) return null;
-      const narration = await memoizeNarration([summary.title, summary.text], () =>
-        buildNarration(buildSummaryDocument(summary), null),
+      const pausePrefs = selectPausePrefs(speech.voiceStore.getState());
+      const narration = await memoizeNarration([summary.title, summary.text, pausePrefs], () =>
+        buildNarration(buildSummaryDocument(summary), null, { pausePrefs }),
       );
       return { ...entry, refType: 'summary', medium: 'speech', narration };
     },

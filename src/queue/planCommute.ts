@@ -4,8 +4,8 @@ import type { ArticleService } from '../articles/createArticleService';
 import type { Database } from '../database/createDatabase';
 import { getArticle, listCommuteArticles } from '../database/repositories/articleRepository';
 import { listCommuteEpisodes } from '../database/repositories/episodeRepository';
+import { estimateListeningSec } from '../speech/listeningTime';
 import type { QueueRef } from '../types';
-import { estimateSpeechSec } from '../utils/estimateSpeechSec';
 import { matchQueuedItems } from './matchQueuedItems';
 import type { QueueHandlers } from './queueHandlers';
 
@@ -89,7 +89,9 @@ async function measureArticle(
 ): Promise<TimedRef> {
   await articles.fetchFullText(id);
   const article = await getArticle(database, id);
-  const durationSec = article ? estimateSpeechSec(article.wordCount, voiceSpeed) : Infinity;
+  const durationSec = article
+    ? estimateListeningSec(article, { sentencePauseMs: 0, paragraphPauseMs: 0, speed: voiceSpeed })
+    : Infinity;
   return { refType: 'article', refId: id, durationSec };
 }
 

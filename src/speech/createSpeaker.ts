@@ -6,12 +6,10 @@ import { SpeechBudgetError } from './createOnlineSynthesizer';
 import type { SilencePlayer } from './createSilencePlayer';
 import type { VoiceCatalog } from './createVoiceCatalog';
 import type { VoiceResolver } from './createVoiceResolver';
+import { getPauseMs, type Pause } from './pauses';
 import type { SpeechRequest, Voice, VoiceOption, VoiceSource } from './voice';
 import { getVoiceEngine } from './voiceOptions';
 import type { VoicePrefs } from './voiceStore';
-
-/** The boundary that a pause marks. `section` is that of a heading. */
-export type Pause = 'sentence' | 'paragraph' | 'section';
 
 export interface Phrase {
   text: string;
@@ -52,12 +50,6 @@ interface Dependencies {
 }
 
 const SYNTHESIS_TIMEOUT_MS = 10_000;
-const SECTION_PAUSE_FACTOR = 2;
-
-function getPauseMs(pause: Pause, { sentencePauseMs, paragraphPauseMs }: VoicePrefs): number {
-  if (pause === 'sentence') return sentencePauseMs;
-  return pause === 'section' ? paragraphPauseMs * SECTION_PAUSE_FACTOR : paragraphPauseMs;
-}
 
 export function createSpeaker(dependencies: Dependencies): Speaker {
   const { voices, voiceStore, catalog, voiceResolver, silencePlayer, notices } = dependencies;

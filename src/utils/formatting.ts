@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
+import { sumBy } from 'es-toolkit/math';
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -19,6 +20,13 @@ export function formatDuration(seconds: number): string {
   const minutes = totalMinutes % MINUTES_PER_HOUR;
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** Sums `durations`, in seconds, of which null is unknown: "58 min", "over 40 min" or null. */
+export function formatTotalDuration(durations: (number | null)[]): string | null {
+  const totalSec = sumBy(durations, (duration) => duration ?? 0);
+  if (totalSec === 0) return null;
+  return durations.includes(null) ? `over ${formatDuration(totalSec)}` : formatDuration(totalSec);
 }
 
 /** "Today", "Yesterday", "2 January", "19 December 2025". */

@@ -8,9 +8,15 @@ test.each([
 ])(
   'describes duration %s, position %s and played %s as %s',
   (durationSec, positionSec, played, expected) => {
-    expect(describeProgress({ durationSec, positionSec, played })).toBe(expected);
+    expect(describeProgress({ durationSec, positionSec, played, showSpeed: 1 })).toBe(expected);
   },
 );
+
+test('gives the time left at the speed of the show', () => {
+  const episode = { durationSec: 2400, positionSec: 600, played: false, showSpeed: 1.5 };
+
+  expect(describeProgress(episode)).toBe('20 min left');
+});
 
 test.each([
   [undefined, null, 'Waiting to download'],

@@ -3,7 +3,7 @@ import { createTestApp } from '../support/createTestApp';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
 const SHARED_URL = 'https://harbor.test/shared';
-const FIVE_MINUTE_TEXT = 'word '.repeat(800);
+const FIVE_MINUTE_TEXT = 'word '.repeat(1035);
 
 async function createFixture() {
   const { database, queue } = await createTestApp();

@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit/math';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -7,20 +6,20 @@ import { TabHeader } from '../../components/TabHeader';
 import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
 import { useQueueEdits } from '../../queries/queueQueries';
-import { getRemainingSec } from '../../queue/getRemainingSec';
-import { formatDuration, joinMetadata } from '../../utils/formatting';
+import { getEntryRemainingSec } from '../../queue/getEntryRemainingSec';
+import { formatTotalDuration, joinMetadata } from '../../utils/formatting';
 import { QueueDownloadButton } from './QueueDownloadButton';
 
 export function PlaylistHeader({ entries }: { entries: QueueEntry[] }): ReactNode {
-  const voiceSpeed = useVoicePrefs((prefs) => prefs.speed);
+  const voicePrefs = useVoicePrefs((prefs) => prefs);
   const { clearPlayed, clearAll } = useQueueEdits();
   if (entries.length === 0) return <TabHeader title="Playlist" />;
 
   const unplayedEntries = entries.filter((entry) => entry.state !== 'done');
-  const totalSec = sumBy(unplayedEntries, (entry) => getRemainingSec(entry, voiceSpeed));
+  const durations = unplayedEntries.map((entry) => getEntryRemainingSec(entry, voicePrefs));
   const subtitle =
     unplayedEntries.length > 0
-      ? joinMetadata(`${unplayedEntries.length} to play`, formatDuration(totalSec))
+      ? joinMetadata(`${unplayedEntries.length} to play`, formatTotalDuration(durations))
       : 'All played';
 
   return (

@@ -8,8 +8,9 @@ import { Touchable } from '../../components/Touchable';
 import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
 import { useQueueEdits } from '../../queries/queueQueries';
-import { getRemainingSec } from '../../queue/getRemainingSec';
-import { formatDuration, joinMetadata } from '../../utils/formatting';
+import { getEntryRemainingSec } from '../../queue/getEntryRemainingSec';
+import { joinMetadata } from '../../utils/formatting';
+import { formatRemainingTime } from '../../utils/remainingTime';
 import { ENTRY_ICONS } from './entryIcons';
 import { useStyles } from './PlaylistScreen.styles';
 import { RemovableRow } from './RemovableRow';
@@ -29,10 +30,8 @@ export function UpcomingEntryRow({
   onDragStart,
 }: UpcomingEntryRowProps): ReactNode {
   const styles = useStyles();
-  const voiceSpeed = useVoicePrefs((prefs) => prefs.speed);
+  const remainingSec = useVoicePrefs((prefs) => getEntryRemainingSec(entry, prefs));
   const { moveEntry } = useQueueEdits();
-  const duration = formatDuration(getRemainingSec(entry, voiceSpeed));
-  const timeLabel = entry.positionSec > 0 ? `${duration} left` : duration;
 
   const moveByOffset = (offset: number): void =>
     moveEntry(entry, Math.max(0, (getIndex() ?? 0) + offset));
@@ -67,7 +66,7 @@ export function UpcomingEntryRow({
     >
       <IconLabel
         icon={ENTRY_ICONS[entry.refType]}
-        label={joinMetadata(entry.sourceName, entry.durationSec > 0 && timeLabel)}
+        label={joinMetadata(entry.sourceName, formatRemainingTime(remainingSec, entry))}
       />
     </RemovableRow>
   );

@@ -31,13 +31,18 @@ export const ARTICLE_LIST_COLUMNS = {
   title: displayedArticleTitle,
   imageUrl: articles.imageUrl,
   publishedAt: articles.publishedAt,
+  url: articles.url,
   wordCount: articles.wordCount,
+  characterCount: articles.characterCount,
+  sentenceCount: articles.sentenceCount,
+  paragraphCount: articles.paragraphCount,
   videoOnly: articles.videoOnly,
   extractState: articles.extractState,
   read: articles.read,
   saved: articles.saved,
   feedTitle: feeds.title,
   feedImageUrl: feeds.imageUrl,
+  feedSpeed: feeds.voiceSpeed,
   isQueued: isUnfinishedItem('article', articles.id).mapWith(Boolean),
 };
 

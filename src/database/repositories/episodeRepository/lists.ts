@@ -2,7 +2,7 @@ import { and, asc, desc, eq, gt, inArray, isNotNull, type SQL, sql } from 'drizz
 import type { Database } from '../../createDatabase';
 import type { Episode } from '../../entities';
 import { isUnfinished, refersToRow } from '../../queueConditions';
-import { episodeDownloads, episodes, feeds, queueItems } from '../../schema';
+import { episodeDownloads, episodes, feeds, queueItems, showPrefs } from '../../schema';
 import type { DownloadState } from '../episodeDownloadRepository';
 
 export interface EpisodeListItem extends Pick<
@@ -10,6 +10,7 @@ export interface EpisodeListItem extends Pick<
   'id' | 'title' | 'publishedAt' | 'durationSec' | 'positionSec' | 'played'
 > {
   showTitle: string;
+  showSpeed: number;
   /** The episode's own image, or else its show's. */
   imageUrl: string | null;
   /** Null unless the episode is the current or an upcoming item of the queue. */
@@ -46,12 +47,14 @@ function selectEpisodes(
       positionSec: episodes.positionSec,
       played: episodes.played,
       showTitle: feeds.title,
+      showSpeed: sql<number>`coalesce(${showPrefs.speed}, 1)`,
       imageUrl: sql<string | null>`coalesce(${episodes.imageUrl}, ${feeds.imageUrl})`,
       queueItemId: queueItems.id,
       downloadState: episodeDownloads.state,
     })
     .from(episodes)
     .innerJoin(feeds, eq(feeds.id, episodes.feedId))
+    .leftJoin(showPrefs, eq(showPrefs.feedId, episodes.feedId))
     .leftJoin(queueItems, and(refersToRow('episode', episodes.id), isUnfinished))
     .leftJoin(episodeDownloads, eq(episodeDownloads.episodeId, episodes.id))
     .where(condition)

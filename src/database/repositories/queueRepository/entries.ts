@@ -1,6 +1,5 @@
-import { eq, sql } from 'drizzle-orm';
-import { countWords } from '../../../utils/countWords';
-import { estimateSpeechSec } from '../../../utils/estimateSpeechSec';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { measureText, type TextSize } from '../../../utils/measureText';
 import { displayedArticleTitle, MAX_EXCERPT_WORD_COUNT } from '../../articleExpressions';
 import type { Database } from '../../createDatabase';
 import type { QueueItem, QueueRef } from '../../entities';
@@ -19,8 +18,8 @@ import {
 import type { DownloadState } from '../episodeDownloadRepository';
 import { PLAYBACK_ORDER } from './items';
 
-/** A queue item with what a list shows of its article, episode or summary. */
-export interface QueueEntry extends QueueRef {
+/** A queue item with what a list shows of it. An episode and an excerpt have a `TextSize` of 0. */
+export interface QueueEntry extends QueueRef, TextSize {
   id: number;
   /** The item's sort key, which a `playing` item may be ahead of. */
   order: number;
@@ -33,7 +32,7 @@ export interface QueueEntry extends QueueRef {
   /** The item's own image, or else its feed's. */
   imageUrl: string | null;
   saved: boolean;
-  /** At speed 1, like `positionSec`. It is 0 for an episode of unknown length. */
+  /** At speed 1, like `positionSec`. It is 0 unless the item is an episode of known length. */
   durationSec: number;
   positionSec: number;
   /** The speed of an episode's show, or that of an article's feed if it has its own. */
@@ -66,6 +65,12 @@ const needsConnection = sql`not ${isStored} and not coalesce(
   ${articles.wordCount} > ${MAX_EXCERPT_WORD_COUNT} or ${articles.extractFailureCount} > 0,
   false)`.mapWith(Boolean);
 
+/** Evaluates to 0 for an excerpt, and for an item that is not an article. */
+function selectIfComplete(column: SQLWrapper): SQL<number> {
+  const isComplete = sql`${isStored} or ${articles.wordCount} > ${MAX_EXCERPT_WORD_COUNT}`;
+  return sql`iif(${isComplete}, coalesce(${column}, 0), 0)`;
+}
+
 /** Lists the current item, the upcoming ones in order, and then the played ones, oldest first. */
 export async function listQueueEntries(database: Database, limit = -1): Promise<QueueEntry[]> {
   const title = selectByRefType<string>({
@@ -88,10 +93,12 @@ export async function listQueueEntries(database: Database, limit = -1): Promise<
       saved: sql`coalesce(${articles.saved}, ${summaries.saved}, 0)`.mapWith(Boolean),
       positionSec: sql<number>`
         coalesce(${episodes.positionSec}, ${narrationPositions.positionSec}, 0)`,
-      durationSec: episodes.durationSec,
+      durationSec: sql<number>`coalesce(${episodes.durationSec}, 0)`,
       feedSpeed: sql<number | null>`coalesce(${showPrefs.speed}, ${feeds.voiceSpeed})`,
       needsConnection,
-      wordCount: articles.wordCount,
+      characterCount: selectIfComplete(articles.characterCount),
+      sentenceCount: selectIfComplete(articles.sentenceCount),
+      paragraphCount: selectIfComplete(articles.paragraphCount),
       summaryText: summaries.text,
     })
     .from(queueItems)
@@ -107,11 +114,10 @@ export async function listQueueEntries(database: Database, limit = -1): Promise<
     .orderBy(...PLAYBACK_ORDER)
     .limit(limit);
 
-  return rows.map(({ wordCount, summaryText, ...row }, index) => ({
+  return rows.map(({ summaryText, ...row }, index) => ({
     ...row,
     state: index === 0 && row.state === 'queued' ? 'playing' : row.state,
-    durationSec:
-      row.durationSec ?? estimateSpeechSec(wordCount ?? countWords(summaryText ?? ''), 1),
+    ...(summaryText !== null && measureText(summaryText)),
     feedSpeed: row.feedSpeed ?? (row.refType === 'episode' ? 1 : null),
   }));
 }
