@@ -18,7 +18,6 @@ export interface Deferral {
 const MAX_DELAY_MS = 6 * HOUR_MS;
 /** Refreshes are 30 minutes apart, so an article arrives at most an hour later than without it. */
 const DAILY_FEED_DELAY_MS = 1.5 * HOUR_MS;
-const WEEKLY_FEED_DELAY_MS = 4 * HOUR_MS;
 /** A delay up to this one ends before the next background refresh, and is not worth a write. */
 const MIN_DELAY_MS = HOUR_MS / 2;
 /** A refresh that the system starts slightly early must not leave a feed to the one after it. */
@@ -53,5 +52,5 @@ function getMaxDelayMs(weekActivity: FeedActivity | undefined, now: number): num
   const idleHours = (now - weekActivity.newestTime) / HOUR_MS;
   if (idleHours < 2) return 0;
   const isDaily = weekActivity.itemCount >= 3 || idleHours < 36;
-  return isDaily ? DAILY_FEED_DELAY_MS : WEEKLY_FEED_DELAY_MS;
+  return isDaily ? DAILY_FEED_DELAY_MS : MAX_DELAY_MS;
 }

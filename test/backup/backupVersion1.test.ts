@@ -59,3 +59,13 @@ test.each(['DROP TABLE tags', 'ALTER TABLE articles DROP COLUMN saved', 'DELETE 
     await expect(device.pickBackup(filePath)).rejects.toThrow('damaged');
   },
 );
+
+test('a search finds the excerpt of an opened article of a version 1 backup', async () => {
+  const device = await createDevice();
+  const opening = `UPDATE article_contents SET full_html = '<p>Glacier</p>';
+    UPDATE search_text SET body = 'Glacier'`;
+
+  await device.restoreBackup(createDatabaseFile(`${STATEMENTS}; ${opening}`));
+
+  expect(await searchArticles(device.database, 'glacier left', 10)).toHaveLength(1);
+});

@@ -72,17 +72,23 @@ test('does not identify items by a link that all of them have', async () => {
   expect(await listArticles()).toHaveLength(3);
 });
 
-test('stores the next forecast after retention has deleted the previous one', async () => {
-  const { service, database, subscribeToItems, publishItems, listArticles } =
-    await createFeedFixture();
-  await subscribeToItems([buildItem(ITEM)]);
-  await deleteExpiredArticles(database, new Date('2999-01-01'));
-  publishItems([buildItem({ ...ITEM, guid: 'b', pubDate: NEXT_DAY, description: 'B' })]);
+test.each([
+  [ITEM.pubDate, NEXT_DAY],
+  [null, null],
+])(
+  'stores the next forecast after retention has deleted the one dated %s',
+  async (pubDate, nextDate) => {
+    const { service, database, subscribeToItems, publishItems, listArticles } =
+      await createFeedFixture();
+    await subscribeToItems([buildItem({ ...ITEM, pubDate })]);
+    await deleteExpiredArticles(database, new Date('2999-01-01'));
+    publishItems([buildItem({ ...ITEM, guid: 'b', pubDate: nextDate, description: 'B' })]);
 
-  await service.refreshFeeds();
+    await service.refreshFeeds();
 
-  expect(await listArticles()).toMatchObject([{ guid: 'b', read: false }]);
-});
+    expect(await listArticles()).toMatchObject([{ guid: 'b', read: false }]);
+  },
+);
 
 test('recognizes an untitled post that a sync service titled and dated to the minute', async () => {
   const { service, database, subscribeToItems, publishItems, listArticles } =

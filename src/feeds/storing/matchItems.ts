@@ -51,12 +51,17 @@ const MATCH_RULES: MatchRule[] = [
     // A new guid and date with no content may be the next issue of a bulletin.
     condition: (item) => Boolean(item.html) || !item.hasGuid || !isDated(item),
   },
+  // The title or the text was edited.
   { equalFields: ['link', 'minute'], uniqueField: 'link', condition: isDated },
+  // The site or the show has moved.
   { equalFields: ['title', 'minute'], uniqueField: 'title', condition: isDated },
+  // The title was edited, and the link is missing or shared.
   { equalFields: ['link', 'html', 'minute'], uniqueField: 'html' },
   { equalFields: ['link', 'html'], uniqueField: 'html', condition: (item) => !isDated(item) },
   { equalFields: ['link', 'html', 'minute'], uniqueField: 'minute', condition: hasNoGuidOrLink },
+  // The link is all the identity that the publisher gives.
   { equalFields: ['link'], uniqueField: 'link', condition: hasNoGuidOrDate },
+  // A sync service has replaced a missing date, a missing title, or both.
   { equalFields: ['link', 'title'], uniqueField: 'title', condition: isRewritten },
   { equalFields: ['link', 'minute'], uniqueField: 'minute', condition: isRewritten },
   { equalFields: ['link'], uniqueField: 'link', condition: isRewritten },

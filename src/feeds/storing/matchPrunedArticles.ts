@@ -1,7 +1,7 @@
 import type { Database } from '../../database/createDatabase';
 import { listPrunedArticles } from '../../database/repositories/articleRepository';
 import type { Feed } from '../../types';
-import { type ItemIdentity, matchItems } from './matchItems';
+import { DERIVED_GUID_PREFIX, type ItemIdentity, matchItems } from './matchItems';
 
 /** Maps each of `items` that retention has deleted from `feed` to the guid of its record. */
 export async function matchPrunedArticles<Item>(
@@ -14,10 +14,13 @@ export async function matchPrunedArticles<Item>(
   if (prunedThrough === null || items.length === 0) return guidsByItem;
   const records = await listPrunedArticles(database, id);
   const prunedGuids = new Set(records.map(({ guid }) => guid));
+  const prunedTitles = new Set(records.map(({ title }) => title));
   // A record has no date, so a later item at its URL, such as today's forecast, would match it.
   const oldItems = items.filter((item) => {
-    const { guid, publishedAt } = getIdentity(item);
-    return prunedGuids.has(guid) || publishedAt === null || publishedAt <= prunedThrough;
+    const { guid, title, publishedAt } = getIdentity(item);
+    if (prunedGuids.has(guid)) return true;
+    if (publishedAt) return publishedAt <= prunedThrough;
+    return guid.startsWith(DERIVED_GUID_PREFIX) && prunedTitles.has(title);
   });
   const matches = matchItems(
     { values: oldItems, getIdentity },

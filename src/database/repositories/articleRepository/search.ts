@@ -5,6 +5,7 @@ import type { Database } from '../../createDatabase';
 import { articles, feeds } from '../../schema';
 import { articleSearch, buildMatchExpression, removeTokenSeparators } from '../../searchIndex';
 import { ARTICLE_LIST_COLUMNS, type ArticleListItem, NEWEST_FIRST } from './lists';
+import { indexMissingExcerpts } from './searchMaintenance';
 
 export type ArticleSearchResult = ArticleListItem & {
   /** A passage of the body, split so that the parts at odd indexes are the matches. */
@@ -28,6 +29,8 @@ export async function searchArticles(
 ): Promise<ArticleSearchResult[]> {
   const matchExpression = buildMatchExpression(query);
   if (matchExpression === '') return [];
+  // No refresh may have run since an upgrade or a restore.
+  await indexMissingExcerpts(database);
 
   const { rowid } = articleSearch;
   const isMatch = sql`${articleSearch} match ${matchExpression}`;

@@ -17,21 +17,24 @@ const EXCERPT_BATCH_SIZE = 25;
 
 /** Completes the index of an earlier release, and optimizes it after enough deletions. */
 export async function maintainSearchIndex(database: Database): Promise<void> {
-  const state = (await database.select().from(searchIndexStates).get()) ?? INITIAL_STATE;
-  const [newest] = await database.select({ id: max(articles.id) }).from(articles);
-  const maxId = newest?.id ?? 0;
-  if (maxId > state.excerptsIndexedThroughId) {
-    await indexExcerpts(database, state.excerptsIndexedThroughId);
-    await updateState(database, { excerptsIndexedThroughId: maxId });
-  }
-
+  await indexMissingExcerpts(database);
+  const state = await getState(database);
   // Ids are consecutive and never reused, so each missing one is a deletion.
   const articleCount = await database.$count(articles);
-  const deletionCount = maxId - articleCount;
+  const deletionCount = (await getMaxArticleId(database)) - articleCount;
   if (Math.abs(deletionCount - state.optimizedDeletionCount) > articleCount * MAX_DELETED_SHARE) {
     await mergeSegments(database);
     await updateState(database, { optimizedDeletionCount: deletionCount });
   }
+}
+
+async function getState(database: Database): Promise<IndexState> {
+  return (await database.select().from(searchIndexStates).get()) ?? INITIAL_STATE;
+}
+
+async function getMaxArticleId(database: Database): Promise<number> {
+  const [row] = await database.select({ id: max(articles.id) }).from(articles);
+  return row?.id ?? 0;
 }
 
 async function updateState(database: Database, changes: Partial<IndexState>): Promise<void> {
@@ -42,12 +45,16 @@ async function updateState(database: Database, changes: Partial<IndexState>): Pr
 }
 
 /** Database version 3, and so its backups, indexed a full text in place of the excerpt. */
-async function indexExcerpts(database: Database, afterId: number): Promise<void> {
+export async function indexMissingExcerpts(database: Database): Promise<void> {
+  const { excerptsIndexedThroughId } = await getState(database);
+  const maxId = await getMaxArticleId(database);
+  if (maxId <= excerptsIndexedThroughId) return;
+
   const { articleId, excerptHtml, fullHtml } = articleContents;
   const rows = await database
     .select({ articleId })
     .from(articleContents)
-    .where(and(gt(articleId, afterId), isNotNull(fullHtml)));
+    .where(and(gt(articleId, excerptsIndexedThroughId), isNotNull(fullHtml)));
   const ids = rows.map((row) => row.articleId);
   for (const batchIds of chunk(ids, EXCERPT_BATCH_SIZE)) {
     await database.transaction(async (transaction) => {
@@ -61,6 +68,7 @@ async function indexExcerpts(database: Database, afterId: number): Promise<void>
       }
     });
   }
+  await updateState(database, { excerptsIndexedThroughId: maxId });
 }
 
 /**
