@@ -1,6 +1,6 @@
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import { columnTypes } from './columns';
-import { feeds } from './feeds';
+import { feeds, TEXT_SOURCES } from './feeds';
 
 export const articles = sqliteTable(
   'articles',
@@ -33,6 +33,12 @@ export const articles = sqliteTable(
     extractFailureCount: integer().notNull().default(0),
     /** The time of the last failure in `extractFailureCount`. */
     extractFailedAt: columnTypes.timestamp(),
+    /** The user's choice for this article, which overrides its feed's. */
+    textSource: text({ enum: TEXT_SOURCES }),
+    /** Whether the page withholds the rest of its text from non-subscribers. */
+    isPaywalled: columnTypes.boolean(),
+    /** Whether the text that is shown is only the start of a paywalled article. */
+    isPreview: columnTypes.boolean(),
     read: columnTypes.boolean(),
     /** When the article was marked read on this device. */
     readAt: columnTypes.timestamp(),
@@ -73,4 +79,17 @@ export const articleContents = sqliteTable('article_contents', {
   excerptHtml: text().notNull(),
   fullHtml: text(),
   translatedHtml: text(),
+  /** The page's text while the feed's is shown, in which case `fullHtml` is null. */
+  unusedPageHtml: text(),
+  /** Plain text that the feed gives beside `excerptHtml`. */
+  subtitle: text(),
+});
+
+/** The first character that the Reader showed. Separate, so that scrolling reloads no article query. */
+export const readingPositions = sqliteTable('reading_positions', {
+  articleId: integer()
+    .primaryKey()
+    .references(() => articles.id, { onDelete: 'cascade' }),
+  blockIndex: integer().notNull(),
+  startOffset: integer().notNull(),
 });

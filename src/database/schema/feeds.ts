@@ -17,6 +17,11 @@ const FEED_ERROR_CODES = [
 
 export type FeedErrorCode = (typeof FEED_ERROR_CODES)[number];
 
+/** Where an article's text comes from: its item in the feed, or its page. */
+export const TEXT_SOURCES = ['feed', 'page'] as const;
+
+export type TextSource = (typeof TEXT_SOURCES)[number];
+
 export const folders = sqliteTable('folders', {
   id: columnTypes.id(),
   name: text().notNull(),
@@ -43,6 +48,8 @@ export const feeds = sqliteTable('feeds', {
   showHeadlines: columnTypes.boolean(true),
   translateAll: columnTypes.boolean(),
   offlineSave: columnTypes.boolean(),
+  /** Null chooses for each article. */
+  textSource: text({ enum: TEXT_SOURCES }),
 
   /** Whether the user chose `title`, which the voice then does not shorten. */
   isRenamed: columnTypes.boolean(),
