@@ -14,6 +14,7 @@ const LAYERS = [
   'queries',
   'createServices.ts',
   'car', 'library', 'backup',
+  'headlines', 'commute',
   'playback',
   'queue',
   'narration',

@@ -6,6 +6,7 @@ import type { DatabaseFileStore } from './backup/databaseFileStore';
 import type { RecoveryAdapters } from './backup/replaceCorruptDatabase';
 import type { CarAdapters } from './car/carDependencies';
 import { connectMediaSession } from './car/connectMediaSession';
+import { type CommuteService, createCommuteService } from './commute/createCommuteService';
 import {
   type CoreAdapters,
   type CoreServices,
@@ -19,6 +20,7 @@ import {
 import { createFeedService, type FeedService } from './feeds/createFeedService';
 import { createFolderService, type FolderService } from './feeds/createFolderService';
 import { createFilterService, type FilterService } from './filters/createFilterService';
+import { createHeadlineService, type HeadlineService } from './headlines/createHeadlineService';
 import {
   createImportService,
   type ImportService,
@@ -104,6 +106,8 @@ export interface Services
   speech: SpeechService;
   queue: QueueService;
   playback: PlaybackService;
+  headlines: HeadlineService;
+  commute: CommuteService;
   backup: BackupService;
   imports: ImportService;
   library: LibraryService;
@@ -140,6 +144,8 @@ export function createServices(adapters: Adapters): Services {
   const speech = createSpeechService({ ...core, audioPlayer, createDeviceVoice });
   const queue = createQueueService({ ...core, articles, podcasts, speech, summaries });
   const playback = createPlaybackService({ ...core, audioPlayer, queue, speech });
+  const headlines = createHeadlineService({ ...core, articles, playback });
+  const commute = createCommuteService({ ...core, articles, playback, queue, speech });
   const preferenceStores = [core.settingsStore, speech.voiceStore, summaries.prefsStore];
   const backup = createBackupService({
     ...core,
@@ -163,7 +169,7 @@ export function createServices(adapters: Adapters): Services {
     sync,
     translation,
   });
-  connectMediaSession({ ...core, mediaSession, playback });
+  connectMediaSession({ ...core, mediaSession, articles, commute, headlines, playback });
 
   return {
     ...omit(core, PRIVATE_CORE_KEYS),
@@ -187,6 +193,8 @@ export function createServices(adapters: Adapters): Services {
     speech,
     queue,
     playback,
+    headlines,
+    commute,
     backup,
     imports,
     library,

@@ -8,7 +8,7 @@ test('Playlist', async ({ page }) => {
   await captureScreen(page, 'playlist-empty');
   await pressButton(page, 'Fill my commute');
   await captureScreen(page, 'playlist-commute');
-  await pressButton(page, 'Fill');
+  await pressButton(page, 'Add to end');
   await pressButton(page, /^Next/);
   await page.getByRole('alert').waitFor({ state: 'hidden' });
   await captureScreen(page, 'playlist');

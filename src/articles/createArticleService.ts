@@ -39,6 +39,8 @@ export interface ArticleService extends ArticleImages {
   /** Saving also starts fetching the full text. */
   setSaved(ids: number[], saved: boolean): Promise<void>;
   setRead(ids: number[], read: boolean): Promise<void>;
+  /** Marks `ids`, which must be unread, read, and offers to undo that. */
+  markReadWithUndo(ids: number[]): Promise<void>;
   /** Marks the articles that match `filter` read, and offers to undo exactly that change. */
   markAllRead(filter: ArticleFilter): Promise<void>;
 }
@@ -67,8 +69,17 @@ export function createArticleService(dependencies: Dependencies): ArticleService
     fetchUntilOutage(ids).catch(notices.showError);
   }
 
+  async function markReadWithUndo(ids: number[]): Promise<void> {
+    await setArticlesRead(database, ids, true);
+    notices.showNotice(`${formatCount(ids.length, 'story', 'stories')} marked read`, {
+      label: 'Undo',
+      onPress: () => setArticlesRead(database, ids, false),
+    });
+  }
+
   return {
     ...createArticleImages(dependencies),
+    markReadWithUndo,
     fetchFullTextInBackground,
     prefetchFullText,
     async fetchFullText(id) {
@@ -89,12 +100,7 @@ export function createArticleService(dependencies: Dependencies): ArticleService
     },
     setRead: (ids, read) => setArticlesRead(database, ids, read),
     async markAllRead(filter) {
-      const ids = await listUnreadArticleIds(database, filter);
-      await setArticlesRead(database, ids, true);
-      notices.showNotice(`${formatCount(ids.length, 'story', 'stories')} marked read`, {
-        label: 'Undo',
-        onPress: () => setArticlesRead(database, ids, false),
-      });
+      await markReadWithUndo(await listUnreadArticleIds(database, filter));
     },
   };
 }

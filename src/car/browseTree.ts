@@ -1,8 +1,10 @@
 import { sumBy } from 'es-toolkit/math';
+import { describeCommute } from '../commute/commutePlan';
 import type { Database } from '../database/createDatabase';
 import { listShowEpisodes } from '../database/repositories/episodeRepository';
 import { listSubscribedFeeds } from '../database/repositories/feedRepository';
 import { type FeedWithCount, loadFeedTree } from '../feeds/feedTree';
+import type { Settings } from '../stores/settingsStore';
 import type { Feed } from '../types';
 import { formatCount, joinMetadata } from '../utils/formatting';
 import { type MediaNode, parseMediaId } from './mediaIds';
@@ -10,6 +12,7 @@ import {
   buildArticleItem,
   buildBrowsableItem,
   buildEpisodeItem,
+  buildHeadlinesItem,
   buildPlayableItem,
   buildQueueItem,
 } from './mediaItems';
@@ -24,13 +27,17 @@ const TABS = [
 ];
 
 /** Returns no rows for an unknown `parentId`. */
-export async function listChildren(database: Database, parentId: string): Promise<MediaItem[]> {
+export async function listChildren(
+  database: Database,
+  parentId: string,
+  settings: Settings,
+): Promise<MediaItem[]> {
   const node = parseMediaId(parentId);
   switch (node?.type) {
     case 'root':
       return TABS;
     case 'feeds':
-      return listFeedItems(database);
+      return listFeedItems(database, settings);
     case 'folders':
       return listFolderItems(database);
     case 'queue':
@@ -73,12 +80,18 @@ function describeContents(feeds: FeedWithCount[]): string {
   return description || 'All caught up';
 }
 
-async function listFeedItems(database: Database): Promise<MediaItem[]> {
-  const feeds = (await loadFeedTree(database)).feeds.filter(isTextFeed);
+async function listFeedItems(database: Database, settings: Settings): Promise<MediaItem[]> {
+  const tree = await loadFeedTree(database);
+  const feeds = tree.feeds.filter(isTextFeed);
   // A moving car truncates its lists, so feeds with something to play come first.
   feeds.sort((first, second) => Math.sign(second.unreadCount) - Math.sign(first.unreadCount));
   const subtitle = describeContents(feeds);
+  const commuteItem = buildPlayableItem(
+    { type: 'commute' },
+    { title: 'Fill my commute', subtitle: describeCommute(settings, tree.folders) },
+  );
   return [
+    ...(tree.feeds.length > 0 ? [commuteItem] : []),
     buildBrowsableItem({ type: 'unread' }, { title: 'All sources', subtitle }),
     buildBrowsableItem({ type: 'saved' }, { title: 'Saved' }),
     ...feeds.map((feed) =>
@@ -111,5 +124,12 @@ async function listArticleItems(database: Database, node: MediaNode): Promise<Me
   const items = (await listNodeArticles(database, node)).map(buildArticleItem);
   if (items.length < 2) return items;
   const subtitle = formatCount(items.length, 'story', 'stories');
-  return [buildPlayableItem(node, { title: 'Play all', subtitle }), ...items];
+  return [
+    buildPlayableItem(node, { title: 'Play all', subtitle }),
+    buildHeadlinesItem(node, {
+      title: 'Play headlines',
+      subtitle: 'Press Previous to hear a story',
+    }),
+    ...items,
+  ];
 }

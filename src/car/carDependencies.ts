@@ -1,4 +1,7 @@
+import type { ArticleService } from '../articles/createArticleService';
+import type { CommuteService } from '../commute/createCommuteService';
 import type { CoreServices } from '../core/createCoreServices';
+import type { HeadlineService } from '../headlines/createHeadlineService';
 import type { PlaybackService } from '../playback/playbackService';
 import type { MediaSession } from './mediaSession';
 
@@ -8,5 +11,8 @@ export interface CarAdapters {
 
 export type CarDependencies = CarAdapters &
   Pick<CoreServices, 'database' | 'notices' | 'ready' | 'settingsStore' | 'tableChanges'> & {
+    articles: Pick<ArticleService, 'setSaved'>;
+    commute: Pick<CommuteService, 'playCommute'>;
+    headlines: HeadlineService;
     playback: PlaybackService;
   };

@@ -1,3 +1,4 @@
+import { selectHeadlines } from '../playback/headlineSelectors';
 import { UserError } from '../utils/userError';
 import type { CarDependencies } from './carDependencies';
 import type { TransportCommand } from './mediaSession';
@@ -11,9 +12,8 @@ export async function executeCommand(
   dependencies: CarDependencies,
   command: TransportCommand,
 ): Promise<void> {
-  const { playback, settingsStore } = dependencies;
-  const { currentItem, speed } = playback.store.getState();
-  const seeksOnSkip = settingsStore.getState().skipButtonsSeek && currentItem?.medium === 'audio';
+  const { playback } = dependencies;
+  const { speed } = playback.store.getState();
 
   switch (command.type) {
     case 'play':
@@ -23,9 +23,9 @@ export async function executeCommand(
     case 'togglePlayback':
       return playback.togglePlayback();
     case 'skipToNext':
-      return seeksOnSkip ? playback.seekByStep(1) : playback.skipToNext();
+      return skipToNext(dependencies);
     case 'skipToPrevious':
-      return seeksOnSkip ? playback.seekByStep(-1) : playback.skipToPrevious();
+      return skipToPrevious(dependencies);
     case 'seekForward':
       return playback.seekByStep(1);
     case 'seekBack':
@@ -33,7 +33,7 @@ export async function executeCommand(
     case 'seekTo':
       return playback.seekToTime(command.positionSec);
     case 'toggleSaved':
-      return playback.toggleSaved();
+      return toggleSaved(dependencies);
     case 'cycleSpeed':
       return playback.setSpeed(SPEED_CYCLE.find((step) => step > speed) ?? SPEED_CYCLE[0]);
     case 'setSpeed':
@@ -43,6 +43,31 @@ export async function executeCommand(
     case 'playFromSearch':
       return playSpokenRequest(dependencies, command.query);
   }
+}
+
+function skipToNext({ playback, settingsStore }: CarDependencies): void {
+  if (settingsStore.getState().skipButtonsSeek) playback.seekByStep(1, 'paragraph');
+  else playback.skipToNext();
+}
+
+async function skipToPrevious({
+  headlines,
+  playback,
+  settingsStore,
+}: CarDependencies): Promise<void> {
+  const headline = headlines.getIntendedHeadline();
+  if (headline) return headlines.playArticle(headline.id);
+
+  const isIntroduction = selectHeadlines(playback.store.getState()) !== null;
+  if (isIntroduction || settingsStore.getState().skipButtonsSeek)
+    playback.seekByStep(-1, 'paragraph');
+  else playback.skipToPrevious();
+}
+
+async function toggleSaved({ articles, headlines, playback }: CarDependencies): Promise<void> {
+  const headline = headlines.getIntendedHeadline();
+  if (headline) await articles.setSaved([headline.id], !headline.saved);
+  else playback.toggleSaved();
 }
 
 async function playSpokenRequest(dependencies: CarDependencies, query: string): Promise<void> {

@@ -3,10 +3,11 @@ import type { EpisodeListItem } from '../database/repositories/episodeRepository
 import type { QueueEntry } from '../database/repositories/queueRepository';
 import { describeProgress } from '../podcasts/describeEpisode';
 import { formatDay, joinMetadata } from '../utils/formatting';
-import { formatMediaId, formatPlayableId, type MediaNode } from './mediaIds';
+import { formatHeadlinesId, formatMediaId, formatPlayableId, type MediaNode } from './mediaIds';
 import type { MediaItem } from './mediaSession';
 
-type ItemDetails = Pick<MediaItem, 'title'> & Partial<Pick<MediaItem, 'subtitle' | 'artworkUrl'>>;
+export type ItemDetails = Pick<MediaItem, 'title'> &
+  Partial<Pick<MediaItem, 'subtitle' | 'artworkUrl'>>;
 
 export function buildBrowsableItem(
   node: MediaNode,
@@ -18,6 +19,10 @@ export function buildBrowsableItem(
 export function buildPlayableItem(node: MediaNode, details: ItemDetails): MediaItem {
   const mediaId = formatPlayableId(node);
   return { ...buildBrowsableItem(node, details), mediaId, isBrowsable: false };
+}
+
+export function buildHeadlinesItem(node: MediaNode, details: ItemDetails): MediaItem {
+  return { ...buildPlayableItem(node, details), mediaId: formatHeadlinesId(node) };
 }
 
 export function buildArticleItem(article: ArticleListItem): MediaItem {

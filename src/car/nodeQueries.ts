@@ -10,15 +10,18 @@ import type { MediaNode } from './mediaIds';
 /** The maximum count of articles or queue items that a car lists or queues at once. */
 const MAX_LIST_LENGTH = 50;
 
-/** Lists the newest articles of an `unread`, `saved`, `feed` or `folder` node that have text. */
-export function listNodeArticles(database: Database, node: MediaNode): Promise<ArticleListItem[]> {
-  const filter: ArticleFilter = {
+export function getNodeFilter(node: MediaNode): ArticleFilter {
+  return {
     view: node.type === 'saved' ? 'saved' : 'unread',
     feedId: node.type === 'feed' ? node.id : undefined,
     folderId: node.type === 'folder' ? node.id : undefined,
     excludesVideos: true,
   };
-  return listArticles(database, filter, { limit: MAX_LIST_LENGTH });
+}
+
+/** Lists the newest articles of an `unread`, `saved`, `feed` or `folder` node that have text. */
+export function listNodeArticles(database: Database, node: MediaNode): Promise<ArticleListItem[]> {
+  return listArticles(database, getNodeFilter(node), { limit: MAX_LIST_LENGTH });
 }
 
 export async function listUnfinishedEntries(database: Database): Promise<QueueEntry[]> {

@@ -4,8 +4,8 @@ import type { PlaybackService } from '../playback/playbackService';
 import type { QueueRef } from '../types';
 import { UserError } from '../utils/userError';
 import type { CarDependencies } from './carDependencies';
-import { type MediaNode, parseMediaId } from './mediaIds';
-import { listNodeArticles } from './nodeQueries';
+import { isHeadlinesId, type MediaNode, parseMediaId } from './mediaIds';
+import { getNodeFilter, listNodeArticles } from './nodeQueries';
 
 export function resumeQueue(playback: PlaybackService): void {
   if (!playback.store.getState().currentItem) throw new UserError('Your Playlist is empty.');
@@ -17,11 +17,13 @@ export function resumeQueue(playback: PlaybackService): void {
  * queue, or the unread articles if it is empty.
  */
 export async function playMediaId(
-  { database, playback }: CarDependencies,
+  { commute, database, headlines, playback }: CarDependencies,
   mediaId: string,
 ): Promise<void> {
   const node = parseMediaId(mediaId);
   if (!node) throw new UserError('That item is no longer available.');
+  if (isHeadlinesId(mediaId)) return headlines.playHeadlines(getNodeFilter(node));
+  if (node.type === 'commute') return commute.playCommute();
 
   const hasQueue = playback.store.getState().currentItem !== null;
   if (node.type === 'queue' || (node.type === 'root' && hasQueue)) resumeQueue(playback);
@@ -33,6 +35,7 @@ async function selectRefs(database: Database, node: MediaNode): Promise<QueueRef
     case 'article':
     case 'episode':
     case 'summary':
+    case 'headlines':
       return [{ refType: node.type, refId: node.id }];
     case 'show':
     case 'podcasts':
@@ -42,13 +45,7 @@ async function selectRefs(database: Database, node: MediaNode): Promise<QueueRef
         await listArticleRefs(database, node),
         'There are no saved stories to read.',
       );
-    case 'root':
-    case 'queue':
-    case 'feeds':
-    case 'folders':
-    case 'unread':
-    case 'feed':
-    case 'folder':
+    default:
       return requireRefs(await listUnreadRefs(database, node), 'There are no new stories to read.');
   }
 }

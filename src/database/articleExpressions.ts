@@ -5,6 +5,10 @@ import { articleContents, articles, articleTags } from './schema';
 /** A feed that carries more words than this is taken to carry whole articles. */
 export const MAX_EXCERPT_WORD_COUNT = 300;
 
+/** The SQL form of `isExcerpt`. */
+export const isExcerptArticle = sql`(${articles.extractState} != 'ok' and ${articles.url} is not null
+  and not ${articles.videoOnly} and ${articles.wordCount} <= ${MAX_EXCERPT_WORD_COUNT})`;
+
 const isSavedOrTagged = sql`(${articles.saved}
   or ${articles.id} in (select ${articleTags.articleId} from ${articleTags}))`;
 

@@ -16,6 +16,9 @@ export type TextPosition = Omit<TextRange, 'endOffset'>;
 
 export interface Utterance extends ScriptLine {
   pause: Pause;
+  /** Replaces the narration's, like `voice`, in a narration that has several sources. */
+  language?: string;
+  voice?: VoiceOption | null;
   /** An estimate at speed 1, like `Narration.durationSec`. */
   startSec: number;
 }

@@ -1,5 +1,5 @@
 import { minBy } from 'es-toolkit/array';
-import type { Narration, TextPosition } from './buildNarration';
+import type { Narration, TextPosition, Utterance } from './buildNarration';
 
 export function findIndexAtTime({ utterances }: Narration, positionSec: number): number {
   return utterances.findLastIndex((utterance) => utterance.startSec <= positionSec);
@@ -41,4 +41,20 @@ export function findFirstNewIndex({ utterances }: Narration, earlierVersion: Nar
   return utterances.findIndex(
     ({ text, isCue }, index) => index > 0 && !isCue && !earlierTexts.has(text),
   );
+}
+
+/**
+ * Finds the nearest utterance before or after `index` that starts a paragraph. Returns the count of
+ * the utterances if no paragraph follows.
+ */
+export function findParagraphIndex(
+  { utterances }: Narration,
+  index: number,
+  direction: 1 | -1,
+): number {
+  const blockIndex = utterances[direction === 1 ? index : Math.max(0, index - 1)]?.blockIndex;
+  const isInBlock = (utterance: Utterance): boolean => utterance.blockIndex === blockIndex;
+  return direction === 1
+    ? utterances.findLastIndex(isInBlock) + 1
+    : utterances.findIndex(isInBlock);
 }

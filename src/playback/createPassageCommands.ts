@@ -12,7 +12,10 @@ import { listUpcomingPhrases, speakUtterance } from './speakUtterance';
 export function createPassageCommands(
   context: EngineContext,
   engine: PlaybackEngine,
-): Pick<PlaybackService, 'announceError' | 'playPassage' | 'previewVoice' | 'stopPreview'> {
+): Pick<
+  PlaybackService,
+  'announceError' | 'playPassage' | 'previewVoice' | 'stopPreview' | 'waitForTask'
+> {
   const { audioPlayer, notices, speech, store } = context;
   let resumesAfterPreview = false;
 
@@ -60,6 +63,18 @@ export function createPassageCommands(
       } else {
         engine.switchItem(async () => announce).catch(notices.showError);
       }
+    },
+    async waitForTask(task, timeoutMs) {
+      const wasPlaying = selectIsPlaying(store.getState());
+      const signal = engine.enterStatus('buffering');
+      await audioPlayer
+        .activateSession()
+        .then(() => speech.waitInSilence(task, timeoutMs, signal))
+        .catch(notices.showError);
+      if (signal.aborted) return false;
+      if (wasPlaying) engine.restartIfPlaying();
+      else engine.enterStatus('paused');
+      return true;
     },
     playPassage(passage) {
       void speakWhilePaused(

@@ -6,6 +6,7 @@ import type { QueueTracker } from './createQueueTracker';
 import type { EngineContext, Prelude } from './engineContext';
 import { type PlaybackStatus, selectIsPlaying } from './playbackStore';
 import { playEpisode } from './playEpisode';
+import { playHeadlines } from './playHeadlines';
 import { playNarration } from './playNarration';
 import { requireText } from './requireText';
 
@@ -121,6 +122,7 @@ export function createPlaybackEngine(
 
   async function playItem(item: PlayableItem, signal: AbortSignal): Promise<void> {
     if (item.medium === 'audio') return playEpisode(context, item, signal);
+    if (item.headlines) return playHeadlines(context, signal);
     await requireText(context, { tracker, selector }, signal);
     await playNarration(context, signal);
   }

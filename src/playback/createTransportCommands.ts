@@ -1,12 +1,15 @@
 import { clamp } from 'es-toolkit/math';
+import { markHeadlineHeard } from '../database/repositories/headlineRepository';
 import { listPlayedItems } from '../database/repositories/queueRepository';
-import { findIndexAtTime } from '../narration/findUtterances';
+import { findIndexAtTime, findParagraphIndex } from '../narration/findUtterances';
+import type { SpokenItem } from '../queue/queueHandlers';
 import { isSameRef } from '../queue/queueRefs';
 import { normalizeSpeed } from '../speech/voiceStore';
 import type { PlaybackEngine } from './createPlaybackEngine';
 import type { QueueTracker } from './createQueueTracker';
 import type { EngineContext } from './engineContext';
-import { SEEK_STEP_SEC, type TransportCommands } from './playbackService';
+import { selectCurrentHeadline, selectHeadlines } from './headlineSelectors';
+import { SEEK_STEP_SEC, type TextUnit, type TransportCommands } from './playbackService';
 import { buildSpokenItemState, type ItemState, selectIsPlaying } from './playbackStore';
 
 /** Past this position, "previous" restarts the current item. */
@@ -38,6 +41,23 @@ export function createTransportCommands(
     );
   }
 
+  /** An `index` past the last utterance ends the item. A skipped headline counts as heard. */
+  function seekToUtterance(item: SpokenItem, index: number): void {
+    const headline = selectCurrentHeadline(store.getState());
+    if (headline && index > store.getState().utteranceIndex) {
+      markHeadlineHeard(database, headline.id).catch(notices.showError);
+    }
+    if (index < item.narration.utterances.length) applyPosition(buildSpokenItemState(item, index));
+    else engine.finishItem('skipped').catch(notices.showError);
+  }
+
+  function seekByStep(direction: 1 | -1, unit: TextUnit = 'sentence'): void {
+    const { currentItem: item, utteranceIndex, positionSec } = store.getState();
+    if (item?.medium !== 'speech') seekToTime(positionSec + direction * SEEK_STEP_SEC);
+    else if (unit === 'sentence') seekToUtterance(item, utteranceIndex + direction);
+    else seekToUtterance(item, findParagraphIndex(item.narration, utteranceIndex, direction));
+  }
+
   async function rewindQueue(): Promise<void> {
     const [playedItem] = await listPlayedItems(database);
     const isNearStart = store.getState().positionSec - startSec <= RESTART_THRESHOLD_SEC;
@@ -48,10 +68,11 @@ export function createTransportCommands(
   async function toggleItemSaved(): Promise<void> {
     const { currentItem: item } = store.getState();
     if (item?.medium !== 'speech') return;
-    await queue.handlers[item.refType].setSaved(item.refId, !item.saved);
+    await queue.handlers[item.refType].setSaved?.(item.refId, !item.saved);
   }
 
   return {
+    seekByStep,
     seekToTime,
     startPlayback: engine.startPlayback,
     pausePlayback() {
@@ -62,18 +83,11 @@ export function createTransportCommands(
       else engine.startPlayback();
     },
     skipToNext() {
-      engine.finishItem('skipped').catch(notices.showError);
+      if (selectHeadlines(store.getState())) seekByStep(1);
+      else engine.finishItem('skipped').catch(notices.showError);
     },
     skipToPrevious() {
       engine.switchItem(rewindQueue).catch(notices.showError);
-    },
-    seekByStep(direction) {
-      const { currentItem, utteranceIndex, positionSec } = store.getState();
-      if (currentItem?.medium === 'speech') {
-        applyPosition(buildSpokenItemState(currentItem, utteranceIndex + direction));
-      } else {
-        seekToTime(positionSec + direction * SEEK_STEP_SEC);
-      }
     },
     setSpeed(requestedSpeed) {
       const speed = normalizeSpeed(requestedSpeed);

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { ArticleDocument } from '../articles/buildArticleDocument';
 import {
@@ -93,7 +94,8 @@ export async function loadItemState(
 function adoptChangedText({ store }: EngineContext, item: SpokenItem): void {
   const { narration } = item;
   const { currentItem, status, utteranceIndex } = store.getState();
-  if (currentItem?.medium !== 'speech' || narration === currentItem.narration) return;
+  if (currentItem?.medium !== 'speech') return;
+  if (narration === currentItem.narration && isEqual(item.headlines, currentItem.headlines)) return;
 
   const position = buildNarrationPosition(currentItem, utteranceIndex);
   const canAdopt =

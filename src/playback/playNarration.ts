@@ -40,7 +40,10 @@ async function speakClosingNote(
   }
 }
 
-async function speakCurrentUtterance(context: EngineContext, signal: AbortSignal): Promise<void> {
+export async function speakCurrentUtterance(
+  context: EngineContext,
+  signal: AbortSignal,
+): Promise<void> {
   const { notices, speech, store } = context;
   const { currentItem, speed, utteranceIndex } = store.getState();
   if (currentItem?.medium !== 'speech') return;
@@ -58,7 +61,7 @@ async function speakCurrentUtterance(context: EngineContext, signal: AbortSignal
 }
 
 /** Reads the store again, because the full text may have arrived during the sentence. */
-function advanceUtterance({ store }: EngineContext): boolean {
+export function advanceUtterance({ store }: EngineContext): boolean {
   const { currentItem: item, utteranceIndex } = store.getState();
   if (item?.medium !== 'speech' || !item.narration.utterances[utteranceIndex + 1]) return false;
   store.setState(buildSpokenItemState(item, utteranceIndex + 1));

@@ -37,18 +37,23 @@ export interface QueueCommands extends Pick<
   restoreItems(removal: PlaybackRemoval): Promise<void>;
 }
 
+export type TextUnit = 'sentence' | 'paragraph';
+
 /** These commands show their own failures, so none of them rejects. */
 export interface TransportCommands {
   startPlayback(): void;
   /** Also ends a passage or a preview. */
   pausePlayback(): void;
   togglePlayback(): void;
-  /** Finishes the current item, which marks an article read. */
+  /** Finishes the current item, which marks an article read, or moves to the next headline. */
   skipToNext(): void;
   /** Restarts the current item or, near its start, returns to the item played before it. */
   skipToPrevious(): void;
-  /** Moves by one sentence in a narration and by `SEEK_STEP_SEC` in an episode. */
-  seekByStep(direction: 1 | -1): void;
+  /**
+   * Moves by `SEEK_STEP_SEC` in an episode, and in a narration by one `unit`, by default a sentence.
+   * A step past the last one finishes the item.
+   */
+  seekByStep(direction: 1 | -1, unit?: TextUnit): void;
   /** `positionSec` is at speed 1. A narration moves to the start of the sentence at that time. */
   seekToTime(positionSec: number): void;
   /** Sets the show's speed during an episode, and the voice's otherwise. */
@@ -70,6 +75,11 @@ export interface PlaybackService extends QueueCommands, TransportCommands {
   stopPreview(): void;
   /** Shows and speaks why a command failed, and then resumes the queue if it was playing. */
   announceError(error: unknown): void;
+  /**
+   * Holds the queue, shown as loading, until `task` settles or `timeoutMs` have passed. It works on a
+   * locked phone. Returns false if another command ended the wait.
+   */
+  waitForTask(task: Promise<unknown>, timeoutMs: number): Promise<boolean>;
 }
 
 export const SEEK_STEP_SEC = 15;

@@ -34,11 +34,12 @@ export function listUpcomingPhrases(
 /** Pronunciations apply here, so that a new one takes effect without moving a saved position. */
 function buildUtterancePhrase(
   { voiceStore }: SpeechService,
-  { language, voice, utterances }: UtteranceList,
+  list: UtteranceList,
   index: number,
 ): Phrase | null {
-  const utterance = utterances[index];
+  const utterance = list.utterances[index];
   if (!utterance) return null;
+  const { language = list.language, voice = list.voice } = utterance;
   const text = applyPronunciations(utterance.text, voiceStore.getState().pronunciations, language);
   return text ? { text, language, voice, pause: utterance.pause } : null;
 }

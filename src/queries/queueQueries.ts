@@ -1,13 +1,27 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import {
+  type ArticleFilter,
+  type ArticleListItem,
+  listPlayableArticles,
+} from '../database/repositories/articleRepository';
+import {
   getNextEntry,
   listOfflineQueueItems,
   listQueueEntries,
   QUEUE_ENTRY_TABLES,
   type QueueEntry,
 } from '../database/repositories/queueRepository';
-import { articles, episodeDownloads, episodes, queueItems, summaries } from '../database/schema';
+import {
+  articleContents,
+  articles,
+  articleTags,
+  episodeDownloads,
+  episodes,
+  feeds,
+  queueItems,
+  summaries,
+} from '../database/schema';
 import type { PlaybackRemoval } from '../playback/playbackService';
 import { type OfflineQueueSummary, summarizeOfflineQueue } from '../queue/summarizeOfflineQueue';
 import type { QueueRef } from '../types';
@@ -27,6 +41,14 @@ export function useNextEntryQuery(): UseQueryResult<QueueEntry | null> {
     key: ['nextQueueEntry'],
     tables: QUEUE_ENTRY_TABLES,
     query: getNextEntry,
+  });
+}
+
+export function usePlayableArticlesQuery(filter: ArticleFilter): UseQueryResult<ArticleListItem[]> {
+  return useDatabaseQuery({
+    key: ['playableArticles', filter],
+    tables: [articles, articleContents, articleTags, feeds, queueItems],
+    query: (database) => listPlayableArticles(database, filter),
   });
 }
 

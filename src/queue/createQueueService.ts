@@ -1,13 +1,19 @@
 import type { CoreServices } from '../core/createCoreServices';
 import { assertOnline } from '../core/network';
-import { type ArticleFilter, listArticles } from '../database/repositories/articleRepository';
+import {
+  type ArticleFilter,
+  listPlayableArticles,
+} from '../database/repositories/articleRepository';
 import { listOfflineQueueItems, type QueueEntry } from '../database/repositories/queueRepository';
 import type { QueueRef } from '../types';
 import { type ArticleHandlerDependencies, createArticleHandler } from './createArticleHandler';
 import { createEpisodeHandler, type EpisodeHandlerDependencies } from './createEpisodeHandler';
+import {
+  createHeadlinesHandler,
+  type HeadlinesHandlerDependencies,
+} from './createHeadlinesHandler';
 import { createQueueEditor, type QueueEditor } from './createQueueEditor';
 import { createSummaryHandler, type SummaryHandlerDependencies } from './createSummaryHandler';
-import { type CommuteRequest, planCommute, type TimedRef } from './planCommute';
 import type { PlayableItem, QueueHandlers } from './queueHandlers';
 import { groupIdsByRefType } from './queueRefs';
 
@@ -21,22 +27,21 @@ export interface QueueService extends QueueEditor {
   downloadQueue(): Promise<void>;
   /** Lists what "Play all" queues: the first articles that match `filter` and have text to speak. */
   listPlayableArticles(filter: ArticleFilter): Promise<QueueRef[]>;
-  planCommute(request: CommuteRequest): Promise<TimedRef[]>;
 }
 
 type Dependencies = ArticleHandlerDependencies &
   EpisodeHandlerDependencies &
+  HeadlinesHandlerDependencies &
   SummaryHandlerDependencies &
   Pick<CoreServices, 'networkMonitor'>;
 
-const MAX_PLAY_ALL_COUNT = 50;
-
 export function createQueueService(dependencies: Dependencies): QueueService {
-  const { articles, database, networkMonitor } = dependencies;
+  const { database, networkMonitor } = dependencies;
   const handlers: QueueHandlers = {
     article: createArticleHandler(dependencies),
     episode: createEpisodeHandler(dependencies),
     summary: createSummaryHandler(dependencies),
+    headlines: createHeadlinesHandler(dependencies),
   };
 
   return {
@@ -56,10 +61,8 @@ export function createQueueService(dependencies: Dependencies): QueueService {
       );
     },
     async listPlayableArticles(filter) {
-      const textFilter = { ...filter, excludesVideos: true };
-      const rows = await listArticles(database, textFilter, { limit: MAX_PLAY_ALL_COUNT });
+      const rows = await listPlayableArticles(database, filter);
       return rows.map(({ id }) => ({ refType: 'article', refId: id }));
     },
-    planCommute: (request) => planCommute({ articles, database, handlers }, request),
   };
 }

@@ -1,5 +1,9 @@
 import type { QueueEntry } from '../database/repositories/queueRepository';
-import { estimateListeningSec, type PacePrefs } from '../speech/listeningTime';
+import {
+  estimateHeadlinesSec,
+  estimateListeningSec,
+  type PacePrefs,
+} from '../speech/listeningTime';
 import { getRemainingSec } from '../utils/remainingTime';
 
 /** Returns the listening time left in `entry`, or null if its length is unknown. */
@@ -10,6 +14,7 @@ export function getEntryRemainingSec(entry: QueueEntry, prefs: PacePrefs): numbe
 }
 
 function getDurationSec(entry: QueueEntry, prefs: PacePrefs): number {
+  if (entry.headlineCount !== null) return estimateHeadlinesSec(entry.headlineCount, 1);
   if (entry.characterCount === 0) return entry.durationSec;
   return estimateListeningSec(entry, { ...prefs, speed: 1 });
 }

@@ -1,4 +1,5 @@
 import type { Database } from '../database/createDatabase';
+import type { Headline } from '../database/repositories/headlineRepository';
 import type { QueueEntry } from '../database/repositories/queueRepository';
 import type { Chapter } from '../database/schema';
 import type { Narration } from '../narration/buildNarration';
@@ -9,6 +10,8 @@ export interface SpokenItem extends QueueEntry {
   medium: 'speech';
   refType: Exclude<RefType, AudioItem['refType']>;
   narration: Narration;
+  /** Of a headline run: the article of each block of `narration`. */
+  headlines?: Headline[];
 }
 
 /** An item that is an audio file. */
@@ -46,7 +49,7 @@ export interface SpokenItemHandler extends ItemHandler<SpokenItem> {
   fetchFullText?(id: number): Promise<void>;
   /** Changes the speed of an item that has a `feedSpeed`. */
   saveSpeed?(item: SpokenItem, speed: number): Promise<void>;
-  setSaved(id: number, saved: boolean): Promise<void>;
+  setSaved?(id: number, saved: boolean): Promise<void>;
 }
 
 export interface AudioItemHandler extends ItemHandler<AudioItem> {

@@ -17,6 +17,9 @@ const CHARACTERS_PER_SECOND = 17.5;
 /** A typical source name and title. */
 const ANNOUNCEMENT_CHARACTER_COUNT = 70;
 
+/** The time to choose a story after its headline, at speed 1. */
+export const HEADLINE_PAUSE_MS = 2500;
+
 /** Returns the time that `text` takes at speed 1, without a pause. */
 export function estimateSpeechSec(text: string): number {
   return countSpokenCharacters(text) / CHARACTERS_PER_SECOND;
@@ -36,4 +39,10 @@ export function estimateListeningSec(size: TextSize, prefs: PacePrefs): number {
 export function estimateArticleSec(article: MeasuredArticle, prefs: PacePrefs): number | null {
   if (article.videoOnly || article.wordCount === 0 || isExcerpt(article)) return null;
   return estimateListeningSec(article, { ...prefs, speed: article.feedSpeed ?? prefs.speed });
+}
+
+export function estimateHeadlinesSec(headlineCount: number, speed: number): number {
+  const headlineSec =
+    ANNOUNCEMENT_CHARACTER_COUNT / CHARACTERS_PER_SECOND + HEADLINE_PAUSE_MS / 1000;
+  return (headlineCount * headlineSec) / speed;
 }

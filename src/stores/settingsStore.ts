@@ -10,7 +10,7 @@ import { markDeviceOnly, markRowIds } from './fieldRoles';
 /** The font size of an article's body, in dp. */
 export const TEXT_SIZE_RANGE = { minimum: 15, maximum: 28, default: 19 };
 
-export const COMMUTE_MINUTE_RANGE = { minimum: 5, maximum: 180, default: 30 };
+export const COMMUTE_MINUTE_RANGE = { minimum: 5, maximum: 180, step: 5, default: 30 };
 
 /** The `serverUrl` of a user whose choice was lost. No request is sent until they choose again. */
 export const UNKNOWN_SERVER_URL = '';
@@ -25,6 +25,10 @@ export const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark', 'amoled']).catch('system'),
   textSize: createRangeSchema(TEXT_SIZE_RANGE),
   commuteMinutes: createRangeSchema(COMMUTE_MINUTE_RANGE),
+  commuteView: z.enum(['unread', 'saved']).catch('unread'),
+  /** Narrows the `unread` view. The folder may have been deleted. */
+  commuteFolderId: markRowIds(z.int().nullable().catch(null)),
+  commuteEndsWithEpisode: z.boolean().catch(false),
   collapsedFolderIds: markRowIds(z.array(z.int()).catch([])),
   /** Null keeps articles indefinitely, and so is the safe replacement of an invalid value. */
   retentionDays: z.int().positive().nullable().default(90).catch(null),
@@ -45,7 +49,7 @@ export const settingsSchema = z.object({
 
   downloadOnWifiOnly: z.boolean().catch(true),
   deletePlayedDownloads: z.boolean().catch(true),
-  /** Whether a headset's or a car's next and previous buttons seek during an episode. */
+  /** Whether a headset's or a car's next and previous buttons seek within the current item. */
   skipButtonsSeek: z.boolean().catch(false),
 });
 

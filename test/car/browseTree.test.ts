@@ -18,6 +18,7 @@ test('lists feeds with unread articles first, and no show or video channel', asy
   await car.insertShow({ title: 'Slow Science' });
 
   expect(await car.listItems('Feeds')).toMatchObject([
+    { title: 'Fill my commute', subtitle: '30 min · All unread' },
     { title: 'All sources', subtitle: '2 unread stories' },
     { title: 'Saved' },
     { title: 'Harbor Post', subtitle: '2 unread stories' },
@@ -29,7 +30,12 @@ test("lists a feed's articles newest first, after Play all", async () => {
   const car = await createCarFixture();
   await car.insertFeed({ title: 'Harbor Post' }, [{ title: 'Newer' }, { title: 'Older' }]);
 
-  expect(await car.listTitles('Feeds', 'Harbor Post')).toEqual(['Play all', 'Newer', 'Older']);
+  expect(await car.listTitles('Feeds', 'Harbor Post')).toEqual([
+    'Play all',
+    'Play headlines',
+    'Newer',
+    'Older',
+  ]);
 });
 
 test.each(['read', 'hidden', 'videoOnly'])(

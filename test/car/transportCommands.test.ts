@@ -1,3 +1,4 @@
+import { selectCurrentUtterance } from '../../src/playback/playbackStore';
 import { createCarFixture } from './carFixture';
 
 /** Plays an article, with an episode after it. */
@@ -69,13 +70,35 @@ test.each([
   expect(car.getState().positionSec).toBe(expectedPositionSec);
 });
 
-test('still skips an article with skipButtonsSeek', async () => {
-  const car = await startArticle();
-  car.settingsStore.setState({ skipButtonsSeek: true });
+describe('in an article of two paragraphs', () => {
+  async function startLongArticle(
+    commandTypes: ('skipToNext' | 'skipToPrevious' | 'seekForward')[],
+  ) {
+    const car = await createCarFixture();
+    car.settingsStore.setState({ skipButtonsSeek: true });
+    const excerptHtml =
+      '<p>The train left. It was late.</p><p>Snow fell all night. Nobody slept.</p>';
+    await car.insertFeed({}, [{ title: 'Trains', excerptHtml }]);
+    await car.selectItem('Feeds', 'All sources', 'Trains');
+    for (const type of commandTypes) await car.sendCommand({ type });
+    return car;
+  }
 
-  await car.sendCommand({ type: 'skipToNext' });
+  test.each([
+    [['skipToNext', 'skipToNext'], 'Snow fell all night.'],
+    [['skipToNext', 'skipToNext', 'skipToPrevious'], 'The train left.'],
+    [['skipToNext', 'skipToNext', 'seekForward', 'skipToPrevious'], 'Snow fell all night.'],
+  ] as const)('with skipButtonsSeek, %j moves to "%s"', async (commandTypes, expectedText) => {
+    const car = await startLongArticle([...commandTypes]);
 
-  expect(car.getQueueTitles()).toEqual(['Glaciers']);
+    expect(selectCurrentUtterance(car.playback.store.getState())?.text).toBe(expectedText);
+  });
+
+  test('a step past the last sentence ends the article', async () => {
+    const car = await startLongArticle(['skipToNext', 'skipToNext', 'seekForward', 'seekForward']);
+
+    expect(car.getQueueTitles()).toEqual([]);
+  });
 });
 
 test('saves the current article', async () => {

@@ -1,1 +1,2 @@
 export { Artwork } from './Artwork';
+export { getMonogramColor } from './Monogram';

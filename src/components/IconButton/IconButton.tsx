@@ -11,6 +11,8 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  /** Of the icon. The touch target keeps its size. */
+  size?: number;
   isFilled?: boolean;
   isDisabled?: boolean;
 }

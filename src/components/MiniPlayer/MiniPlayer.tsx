@@ -4,6 +4,7 @@ import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { Artwork } from '../Artwork';
 import { NextButton } from '../NextButton';
+import { PassedHeadlinesOffer } from '../PassedHeadlinesOffer';
 import { PlaybackProgress } from '../PlaybackProgress';
 import { PlayButton } from '../PlayButton';
 import { PlayerSheet } from '../PlayerSheet';
@@ -12,10 +13,17 @@ import { Touchable } from '../Touchable';
 import { useStyles } from './MiniPlayer.styles';
 import { StatusLine } from './StatusLine';
 
-/** Floats at the bottom of its parent while the queue has a current item. */
+/** Floats at the bottom of its parent while the queue has a current item, or ended with headlines. */
 export function MiniPlayer(): ReactNode {
   const item = usePlaybackState((state) => state.currentItem);
-  return item && <MiniPlayerCard item={item} />;
+  const styles = useStyles();
+  if (item) return <MiniPlayerCard item={item} />;
+
+  return (
+    <View style={styles.overlay}>
+      <PassedHeadlinesOffer style={styles.card} />
+    </View>
+  );
 }
 
 function MiniPlayerCard({ item }: { item: QueueEntry }): ReactNode {

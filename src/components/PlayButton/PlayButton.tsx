@@ -26,6 +26,8 @@ interface PlayButtonProps {
   itemRef?: QueueRef;
   /** Tells screen readers which item of a list the button plays. */
   itemTitle?: string;
+  /** For a button beside the screen's main action. */
+  isAlwaysTonal?: boolean;
   isTonalWhilePaused?: boolean;
 }
 
@@ -33,6 +35,7 @@ export function PlayButton({
   size,
   itemRef,
   itemTitle,
+  isAlwaysTonal = false,
   isTonalWhilePaused = false,
 }: PlayButtonProps): ReactNode {
   const styles = useStyles();
@@ -44,7 +47,7 @@ export function PlayButton({
     mutationFn: (ref: QueueRef) => playback.playItems([ref]),
   });
 
-  const isTonal = isTonalWhilePaused && !isPlaying;
+  const isTonal = isAlwaysTonal || (isTonalWhilePaused && !isPlaying);
   const { diameter, iconSize } = SIZES[size];
   const actionName = isPlaying ? 'Pause' : 'Play';
   const color = isTonal ? 'primary' : 'onPrimary';

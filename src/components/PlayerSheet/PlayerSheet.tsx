@@ -4,10 +4,12 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { LAYOUT } from '../../theme';
+import { PassedHeadlinesOffer } from '../PassedHeadlinesOffer';
 import { SheetFrame } from '../SheetFrame';
 import { ChapterControl } from './ChapterControl';
 import { CurrentSpeedControl } from './CurrentSpeedControl';
 import { EpisodeCover } from './EpisodeCover';
+import { HeadlinesView } from './HeadlinesView';
 import { NarrationHeader } from './NarrationHeader';
 import { PlaybackErrorBanner } from './PlaybackErrorBanner';
 import { useStyles } from './PlayerSheet.styles';
@@ -47,6 +49,13 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
     navigation.navigate('Tabs', { screen: 'Playlist' }, { pop: true });
   }
 
+  if (item.medium === 'speech' && item.headlines) {
+    return (
+      <SheetFrame label="Player" isFullHeight onClose={onClose}>
+        <HeadlinesView run={item} headlines={item.headlines} onClose={onClose} />
+      </SheetFrame>
+    );
+  }
   return (
     <SheetFrame label="Player" isFullHeight onClose={onClose}>
       <View
@@ -64,6 +73,7 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
         </View>
         <View style={[styles.controls, isLandscapePhone && styles.sideControls]}>
           <PlaybackErrorBanner />
+          <PassedHeadlinesOffer />
           <Scrubber key={item.id} />
           <TransportControls />
           <View style={styles.chips}>

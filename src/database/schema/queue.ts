@@ -10,7 +10,7 @@ export const queueItems = sqliteTable(
   'queue_items',
   {
     id: columnTypes.id(),
-    refType: text({ enum: ['article', 'episode', 'summary'] }).notNull(),
+    refType: text({ enum: ['article', 'episode', 'summary', 'headlines'] }).notNull(),
     refId: integer().notNull(),
     order: integer().notNull(),
     state: text({ enum: ['queued', 'playing', 'done'] })

@@ -1,12 +1,12 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactNode, useState } from 'react';
+import { CommuteSheet } from '../../components/CommuteSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { useQueueEntriesQuery } from '../../queries/queueQueries';
-import { CommuteDialog } from './CommuteDialog';
 import { PlaylistHeader } from './PlaylistHeader';
 import { QueueList } from './QueueList';
 
@@ -38,7 +38,7 @@ export function PlaylistScreen(): ReactNode {
           )
         }
       </QueryContent>
-      {isPlanningCommute && <CommuteDialog onClose={() => setIsPlanningCommute(false)} />}
+      {isPlanningCommute && <CommuteSheet onClose={() => setIsPlanningCommute(false)} />}
     </Screen>
   );
 }

@@ -41,8 +41,8 @@ export function PodcastSettingsScreen(): ReactNode {
           <Card>
             <SwitchRow
               icon={Headphones}
-              title={`Skip buttons jump ${SEEK_STEP_SEC} s`}
-              subtitle="Next and previous move within an episode instead of leaving it"
+              title="Skip buttons jump"
+              subtitle={`Next and previous move ${SEEK_STEP_SEC} s in an episode and one paragraph in a story`}
               value={skipButtonsSeek}
               onChange={setSkipButtonsSeek}
             />

@@ -1,25 +1,68 @@
 import { subDays } from 'date-fns/subDays';
-import { and, desc, eq, gte, not } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, not } from 'drizzle-orm';
+import { isExcerptArticle } from '../../articleExpressions';
 import { isAnyOf, rankWithinFeed } from '../../conditions';
 import type { Database } from '../../createDatabase';
-import { isInQueue } from '../../queueConditions';
-import { articles } from '../../schema';
+import { isUnfinishedItem } from '../../queueConditions';
+import { articles, feeds } from '../../schema';
+import {
+  ARTICLE_LIST_COLUMNS,
+  type ArticleFilter,
+  type ArticleListItem,
+  buildFilterCondition,
+  listArticles,
+} from './lists';
 
-/** Lists unread, unqueued articles with text: each feed's newest, then each feed's second newest. */
-export function listCommuteArticles(database: Database, limit: number): Promise<{ id: number }[]> {
-  return database
+const MAX_PLAY_ALL_COUNT = 50;
+
+/** Lists what "Play all" queues: the first articles that match `filter` and have text to speak. */
+export function listPlayableArticles(
+  database: Database,
+  filter: ArticleFilter,
+): Promise<ArticleListItem[]> {
+  return listArticles(database, { ...filter, excludesVideos: true }, { limit: MAX_PLAY_ALL_COUNT });
+}
+
+interface CommuteSelection {
+  /** Whether to list the excerpts whose page has not failed, or else the complete articles. */
+  areExcerpts: boolean;
+  limit: number;
+}
+
+/**
+ * Lists the matching articles that are not waiting in the queue, the unread ones first: each feed's
+ * newest, then each feed's second newest.
+ */
+export function listCommuteArticles(
+  database: Database,
+  filter: ArticleFilter,
+  { areExcerpts, limit }: CommuteSelection,
+): Promise<ArticleListItem[]> {
+  const order = [
+    articles.read,
+    rankWithinFeed(articles.feedId, articles.publishedAt),
+    desc(articles.publishedAt),
+  ];
+  const ids = database
     .select({ id: articles.id })
     .from(articles)
     .where(
       and(
-        eq(articles.read, false),
-        eq(articles.hidden, false),
-        eq(articles.videoOnly, false),
-        not(isInQueue('article', articles.id)),
+        buildFilterCondition(database, { ...filter, excludesVideos: true }),
+        not(isUnfinishedItem('article', articles.id)),
+        areExcerpts
+          ? and(isExcerptArticle, eq(articles.extractFailureCount, 0))
+          : not(isExcerptArticle),
       ),
     )
-    .orderBy(rankWithinFeed(articles.feedId, articles.publishedAt), desc(articles.publishedAt))
+    .orderBy(...order)
     .limit(limit);
+  return database
+    .select(ARTICLE_LIST_COLUMNS)
+    .from(articles)
+    .innerJoin(feeds, eq(feeds.id, articles.feedId))
+    .where(inArray(articles.id, ids))
+    .orderBy(...order);
 }
 
 /**

@@ -97,7 +97,7 @@ export async function listUnreadArticleIds(
   return rows.map(({ id }) => id);
 }
 
-function buildFilterCondition(
+export function buildFilterCondition(
   database: Database,
   { view, folderId, feedId, tagIds = [], excludesVideos }: ArticleFilter,
   readSince?: Date,

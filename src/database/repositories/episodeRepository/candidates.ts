@@ -1,41 +1,6 @@
-import { and, asc, desc, eq, gt, lte, not, sql } from 'drizzle-orm';
-import { rankWithinFeed } from '../../conditions';
+import { and, desc, eq, gt } from 'drizzle-orm';
 import type { Database } from '../../createDatabase';
-import { isInQueue } from '../../queueConditions';
 import { episodes, feeds, showPrefs } from '../../schema';
-
-const EPISODES_PER_SHOW = 3;
-
-/** Lists each show's newest unplayed, unqueued episodes, with the time left at the show's speed. */
-export function listCommuteEpisodes(
-  database: Database,
-): Promise<{ id: number; remainingSec: number }[]> {
-  const remainingSec = sql<number>`(${episodes.durationSec} - ${episodes.positionSec}) / coalesce(${showPrefs.speed}, 1.0)`;
-  const candidates = database
-    .select({
-      id: episodes.id,
-      publishedAt: episodes.publishedAt,
-      remainingSec: remainingSec.as('remaining_sec'),
-      rank: rankWithinFeed(episodes.feedId, episodes.publishedAt).as('rank'),
-    })
-    .from(episodes)
-    .innerJoin(feeds, and(eq(feeds.id, episodes.feedId), eq(feeds.subscribed, true)))
-    .leftJoin(showPrefs, eq(showPrefs.feedId, episodes.feedId))
-    .where(
-      and(
-        eq(episodes.played, false),
-        gt(episodes.durationSec, episodes.positionSec),
-        not(isInQueue('episode', episodes.id)),
-      ),
-    )
-    .as('candidates');
-
-  return database
-    .select({ id: candidates.id, remainingSec: candidates.remainingSec })
-    .from(candidates)
-    .where(lte(candidates.rank, EPISODES_PER_SHOW))
-    .orderBy(asc(candidates.rank), desc(candidates.publishedAt));
-}
 
 /** Lists the unplayed episodes published after their show's `queuedThrough`, oldest first. */
 export function listEpisodesToQueue(

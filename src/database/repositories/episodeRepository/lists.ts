@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gt, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, inArray, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../createDatabase';
 import type { Episode } from '../../entities';
 import { isUnfinished, refersToRow } from '../../queueConditions';
@@ -109,15 +109,34 @@ export function listStartedEpisodes(database: Database): Promise<EpisodeListItem
   });
 }
 
-/** Lists the unstarted episodes that followed shows published after `since`, newest first. */
-export function listNewEpisodes(database: Database, since: Date): Promise<EpisodeListItem[]> {
-  const subscribedFeedIds = database
-    .select({ id: feeds.id })
-    .from(feeds)
-    .where(eq(feeds.subscribed, true));
+function isOfSubscribedShow(database: Database): SQL {
+  const feedIds = database.select({ id: feeds.id }).from(feeds).where(eq(feeds.subscribed, true));
+  return inArray(episodes.feedId, feedIds);
+}
+
+/** Lists the unplayed, unqueued episodes of known length: the started ones, and then the newest. */
+export function listCommuteEpisodes(
+  database: Database,
+  { requiresDownload }: { requiresDownload: boolean },
+): Promise<EpisodeListItem[]> {
   return selectEpisodes(database, {
     condition: and(
-      inArray(episodes.feedId, subscribedFeedIds),
+      isOfSubscribedShow(database),
+      eq(episodes.played, false),
+      gt(episodes.durationSec, episodes.positionSec),
+      isNull(queueItems.id),
+      requiresDownload ? eq(episodeDownloads.state, 'complete') : undefined,
+    ),
+    order: [desc(gt(episodes.positionSec, 0)), desc(episodes.publishedAt)],
+    limit: EPISODE_PAGE_SIZE,
+  });
+}
+
+/** Lists the unstarted episodes that followed shows published after `since`, newest first. */
+export function listNewEpisodes(database: Database, since: Date): Promise<EpisodeListItem[]> {
+  return selectEpisodes(database, {
+    condition: and(
+      isOfSubscribedShow(database),
       gt(episodes.publishedAt, since),
       eq(episodes.positionSec, 0),
       eq(episodes.played, false),

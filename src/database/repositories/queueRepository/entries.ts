@@ -1,6 +1,11 @@
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { formatCount } from '../../../utils/formatting';
 import { measureText, type TextSize } from '../../../utils/measureText';
-import { displayedArticleTitle, MAX_EXCERPT_WORD_COUNT } from '../../articleExpressions';
+import {
+  displayedArticleTitle,
+  isExcerptArticle,
+  MAX_EXCERPT_WORD_COUNT,
+} from '../../articleExpressions';
 import type { Database } from '../../createDatabase';
 import type { QueueItem, QueueRef } from '../../entities';
 import { isUnfinished, refersToRow, selectByRefType } from '../../queueConditions';
@@ -10,6 +15,7 @@ import {
   episodeDownloads,
   episodes,
   feeds,
+  headlineRuns,
   narrationPositions,
   queueItems,
   showPrefs,
@@ -26,12 +32,14 @@ export interface QueueEntry extends QueueRef, TextSize {
   /** `playing` marks the current item, even while it is paused. */
   state: QueueItem['state'];
   title: string;
-  /** Null for a summary. */
+  /** Null for a summary and for headlines. */
   feedId: number | null;
   sourceName: string;
   /** The item's own image, or else its feed's. */
   imageUrl: string | null;
   saved: boolean;
+  /** Null unless the item is a headline run. */
+  headlineCount: number | null;
   /** At speed 1, like `positionSec`. It is 0 unless the item is an episode of known length. */
   durationSec: number;
   positionSec: number;
@@ -49,6 +57,7 @@ export const QUEUE_ENTRY_TABLES = [
   articles,
   episodes,
   summaries,
+  headlineRuns,
   feeds,
   showPrefs,
   episodeDownloads,
@@ -58,6 +67,7 @@ const isStored = selectByRefType({
   article: sql`${articles.extractState} is 'ok' or ${articles.url} is null or ${articles.videoOnly}`,
   episode: sql`${episodeDownloads.state} is 'complete'`,
   summary: sql`true`,
+  headlines: sql`true`,
 }).mapWith(Boolean);
 
 /** The feed's text is all there is to wait for if it is long, or if the page itself has failed. */
@@ -67,8 +77,7 @@ const needsConnection = sql`not ${isStored} and not coalesce(
 
 /** Evaluates to 0 for an excerpt, and for an item that is not an article. */
 function selectIfComplete(column: SQLWrapper): SQL<number> {
-  const isComplete = sql`${isStored} or ${articles.wordCount} > ${MAX_EXCERPT_WORD_COUNT}`;
-  return sql`iif(${isComplete}, coalesce(${column}, 0), 0)`;
+  return sql`iif(${isExcerptArticle}, 0, coalesce(${column}, 0))`;
 }
 
 /** Lists the current item, the upcoming ones in order, and then the played ones, oldest first. */
@@ -77,6 +86,7 @@ export async function listQueueEntries(database: Database, limit = -1): Promise<
     article: displayedArticleTitle,
     episode: episodes.title,
     summary: summaries.title,
+    headlines: sql`iif(${headlineRuns.id} is null, null, 'Headlines')`,
   });
   const rows = await database
     .select({
@@ -100,11 +110,13 @@ export async function listQueueEntries(database: Database, limit = -1): Promise<
       sentenceCount: selectIfComplete(articles.sentenceCount),
       paragraphCount: selectIfComplete(articles.paragraphCount),
       summaryText: summaries.text,
+      headlineCount: sql<number | null>`json_array_length(${headlineRuns.articleIds})`,
     })
     .from(queueItems)
     .leftJoin(articles, refersToRow('article', articles.id))
     .leftJoin(episodes, refersToRow('episode', episodes.id))
     .leftJoin(summaries, refersToRow('summary', summaries.id))
+    .leftJoin(headlineRuns, refersToRow('headlines', headlineRuns.id))
     .leftJoin(feeds, eq(feeds.id, sql`coalesce(${articles.feedId}, ${episodes.feedId})`))
     .leftJoin(showPrefs, eq(showPrefs.feedId, episodes.feedId))
     .leftJoin(narrationPositions, eq(narrationPositions.queueItemId, queueItems.id))
@@ -118,6 +130,10 @@ export async function listQueueEntries(database: Database, limit = -1): Promise<
     ...row,
     state: index === 0 && row.state === 'queued' ? 'playing' : row.state,
     ...(summaryText !== null && measureText(summaryText)),
+    sourceName:
+      row.headlineCount === null
+        ? row.sourceName
+        : formatCount(row.headlineCount, 'story', 'stories'),
     feedSpeed: row.feedSpeed ?? (row.refType === 'episode' ? 1 : null),
   }));
 }

@@ -11,4 +11,5 @@ export const useStyles = createStyleHook((colors) => ({
     paddingStart: SPACING.lg,
     paddingEnd: SPACING.xl,
   },
+  text: { flexShrink: 1, paddingVertical: SPACING.sm },
 }));

@@ -1,0 +1,93 @@
+import { dropRightWhile, dropWhile, uniq } from 'es-toolkit/array';
+import { distance } from 'fastest-levenshtein';
+import { splitIntoWords } from '../utils/splitIntoWords';
+import { isUnknownWord, listIntents } from './requestWords';
+
+export interface NameMatch {
+  /** From 0 to 1. */
+  score: number;
+  /** The words of the request that are not part of the name. */
+  otherWords: string[];
+}
+
+/** Accepts "Harbour Coast" for Harbor Post, and rejects "Daily Mail" for Daily Brief. */
+const MIN_SIMILARITY = 0.7;
+/** Applies beside an unknown word, which may be the rest of another source's name. */
+const MIN_SIMILARITY_BESIDE_UNKNOWN_WORD = 0.85;
+/** A match with part of a name ranks below an equally close match with a whole name. */
+const PARTIAL_NAME_WEIGHT = 0.9;
+const MAX_TEXT_LENGTH = 200;
+/** Separates a name from its slogan or section, as in "Circuit Weekly - All content". */
+const TITLE_SEPARATOR_PATTERN = /\s[-–—|·»]\s|:\s|\s\(/;
+
+export function listSpokenWords(text: string): string[] {
+  return splitIntoWords(text.slice(0, MAX_TEXT_LENGTH).replaceAll('&', ' and '));
+}
+
+/** Lists the ways in which `requestWords` name `title`: in whole at any position, or in part. */
+export function findName(requestWords: string[], title: string): NameMatch[] {
+  const names = uniq([title, title.split(TITLE_SEPARATOR_PATTERN, 1).join('')]).map(
+    listSpokenWords,
+  );
+  return [
+    ...names.flatMap((nameWords) => findWholeName(requestWords, nameWords)),
+    ...findPartialName(requestWords, names[0] ?? []),
+  ];
+}
+
+function findWholeName(requestWords: string[], nameWords: string[]): NameMatch[] {
+  return listSpans(requestWords, nameWords.length + 2).flatMap(({ words, startIndex }) => {
+    const score = measureSimilarity(words, nameWords);
+    if (score < MIN_SIMILARITY) return [];
+
+    const otherWords = [
+      ...requestWords.slice(0, startIndex),
+      ...requestWords.slice(startIndex + words.length),
+    ];
+    const minScore = otherWords.some(isUnknownWord) ? MIN_SIMILARITY_BESIDE_UNKNOWN_WORD : 0;
+    const isMatch = words.some(isUnknownWord)
+      ? score >= minScore
+      : score === 1 && isMeantAsName(words, otherWords);
+    return isMatch ? { score, otherWords } : [];
+  });
+}
+
+/**
+ * Decides for a name of request words. Several, as in "Latest Headlines", are a name. A single one
+ * is a name only in a request such as "the News folder". An unknown word means another source.
+ */
+function isMeantAsName(words: string[], otherWords: string[]): boolean {
+  const namesKind = listIntents(otherWords).some(
+    (intent) => intent === 'folder' || intent === 'podcast',
+  );
+  return (words.length > 1 || namesKind) && !otherWords.some(isUnknownWord);
+}
+
+/** The part must account for every unknown word, so that "Harbor Times" is not Harbor Post. */
+function findPartialName(requestWords: string[], titleWords: string[]): NameMatch[] {
+  const isKnownWord = (word: string): boolean => !isUnknownWord(word);
+  const spokenWords = dropRightWhile(dropWhile(requestWords, isKnownWord), isKnownWord);
+  const similarities = listSpans(titleWords, spokenWords.length).map(({ words }) =>
+    measureSimilarity(spokenWords, words),
+  );
+  const score = Math.max(0, ...similarities) * PARTIAL_NAME_WEIGHT;
+  const otherWords = requestWords.filter((word) => !spokenWords.includes(word));
+  return score >= MIN_SIMILARITY ? [{ score, otherWords }] : [];
+}
+
+/** Lists each sequence of at most `maxLength` consecutive `words`. */
+function listSpans(words: string[], maxLength: number): { words: string[]; startIndex: number }[] {
+  return words.flatMap((_word, startIndex) =>
+    Array.from({ length: Math.min(maxLength, words.length - startIndex) }, (_, offset) => ({
+      words: words.slice(startIndex, startIndex + offset + 1),
+      startIndex,
+    })),
+  );
+}
+
+/** Ignores spaces, because speech recognition splits and joins words unpredictably. */
+function measureSimilarity(firstWords: string[], secondWords: string[]): number {
+  const first = firstWords.join('');
+  const second = secondWords.join('');
+  return 1 - distance(first, second) / Math.max(first.length, second.length);
+}

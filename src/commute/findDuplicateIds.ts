@@ -1,0 +1,55 @@
+import { uniq, windowed } from 'es-toolkit/array';
+import { splitIntoWords } from '../utils/splitIntoWords';
+
+export interface ComparedText {
+  id: number;
+  feedId: number;
+  /** From `listShingles`. */
+  shingles: string[];
+}
+
+const SHINGLE_WORD_COUNT = 4;
+/** A publisher shortens a wire story from its end, so the openings are what copies share. */
+const COMPARED_CHARACTER_COUNT = 1500;
+/** Two reports of one event share quotations, which stay well below this fraction. */
+const MIN_SHARED_FRACTION = 0.5;
+/** A few shared phrases say nothing about a very short or repetitive text. */
+const MIN_SHARED_COUNT = 20;
+
+/** Returns the distinct sequences of consecutive words in the opening of `text`. */
+export function listShingles(text: string): string[] {
+  const words = splitIntoWords(text.slice(0, COMPARED_CHARACTER_COUNT));
+  return uniq(windowed(words, SHINGLE_WORD_COUNT).map((shingle) => shingle.join(' ')));
+}
+
+/**
+ * Lists the texts that mostly repeat an earlier one from another feed. Texts of one feed are never
+ * duplicates, because they can share a long preamble.
+ */
+export function findDuplicateIds(texts: ComparedText[]): number[] {
+  const originalsByShingle = new Map<string, ComparedText[]>();
+  const duplicateIds: number[] = [];
+
+  for (const text of texts) {
+    const sharedCounts = new Map<ComparedText, number>();
+    for (const original of text.shingles.flatMap(
+      (shingle) => originalsByShingle.get(shingle) ?? [],
+    )) {
+      sharedCounts.set(original, (sharedCounts.get(original) ?? 0) + 1);
+    }
+    if ([...sharedCounts].some(([original, count]) => isDuplicate(text, original, count))) {
+      duplicateIds.push(text.id);
+      continue;
+    }
+    for (const shingle of text.shingles) {
+      originalsByShingle.set(shingle, [...(originalsByShingle.get(shingle) ?? []), text]);
+    }
+  }
+  return duplicateIds;
+}
+
+function isDuplicate(text: ComparedText, original: ComparedText, sharedCount: number): boolean {
+  const shorterCount = Math.min(text.shingles.length, original.shingles.length);
+  const threshold = Math.max(MIN_SHARED_COUNT, shorterCount * MIN_SHARED_FRACTION);
+  return text.feedId !== original.feedId && sharedCount >= threshold;
+}

@@ -1,0 +1,1 @@
+export { CommuteSheet } from './CommuteSheet';

@@ -1,0 +1,1 @@
+export { PassedHeadlinesOffer } from './PassedHeadlinesOffer';

@@ -1,0 +1,1 @@
+export { PlayMenu } from './PlayMenu';

@@ -1,0 +1,1 @@
+export { HeadlinesView } from './HeadlinesView';

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ColorName } from '../../theme';
+import type { Action } from '../../types';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { useStyles } from './PopupMenu.styles';
+
+interface MenuRowProps extends Required<Action> {
+  /** Called before `onPress`. */
+  onClose: () => void;
+  detail?: string;
+  iconColor?: ColorName;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+export function MenuRow({
+  label,
+  icon,
+  onPress,
+  onClose,
+  detail,
+  iconColor = 'onSurfaceVariant',
+  isDestructive,
+  isDisabled,
+}: MenuRowProps): ReactNode {
+  const styles = useStyles();
+
+  function selectRow(): void {
+    onClose();
+    onPress();
+  }
+
+  return (
+    <Touchable role="menuitem" disabled={isDisabled} onPress={selectRow} style={styles.item}>
+      <Icon icon={icon} size={20} color={isDestructive ? 'error' : iconColor} />
+      <View style={styles.text}>
+        <Text color={isDestructive ? 'error' : 'onSurface'}>{label}</Text>
+        {detail !== undefined && (
+          <Text variant="metadata" color="onSurfaceVariant">
+            {detail}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}

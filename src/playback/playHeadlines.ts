@@ -1,0 +1,32 @@
+import { type Headline, markHeadlineHeard } from '../database/repositories/headlineRepository';
+import { HEADLINE_PAUSE_MS } from '../speech/listeningTime';
+import type { EngineContext } from './engineContext';
+import { selectCurrentHeadline } from './headlineSelectors';
+import { selectCurrentUtterance } from './playbackStore';
+import { advanceUtterance, speakCurrentUtterance } from './playNarration';
+
+/** Speaks the store's headline run from its current headline until it ends or `signal` stops it. */
+export async function playHeadlines(context: EngineContext, signal: AbortSignal): Promise<void> {
+  do {
+    const headline = selectCurrentHeadline(context.store.getState());
+    if (headline) await speakHeadline(context, headline, signal);
+    else await speakCurrentUtterance(context, signal);
+  } while (!signal.aborted && advanceUtterance(context));
+}
+
+/** Omits a headline whose language has no voice, so that one source cannot fail the whole run. */
+async function speakHeadline(
+  context: EngineContext,
+  { id }: Headline,
+  signal: AbortSignal,
+): Promise<void> {
+  const { database, notices, speech, store } = context;
+  const { language = 'en', voice } = selectCurrentUtterance(store.getState()) ?? {};
+  const hasVoice = Boolean(voice ?? (await speech.findVoice(language)));
+  if (!hasVoice || signal.aborted) return;
+
+  await speakCurrentUtterance(context, signal);
+  if (signal.aborted) return;
+  markHeadlineHeard(database, id).catch(notices.showError);
+  await speech.playSilence(Math.round(HEADLINE_PAUSE_MS / store.getState().speed), signal);
+}
