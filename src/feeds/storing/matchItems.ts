@@ -95,6 +95,7 @@ export function matchItems<Item, StoredRecord>(
   const itemFields = mapToFields(items);
   const unmatchedRecords = mapToFields({ ...records, values: [...recordsByGuid.values()] });
   for (const rule of MATCH_RULES) {
+    if (unmatchedRecords.size === 0 || matches.size === items.values.length) break;
     const recordsByKey = groupByFields(unmatchedRecords, rule.equalFields);
     for (const [item, fields] of selectEligibleItems(itemFields, rule)) {
       const candidates = recordsByKey.get(buildKey(fields, rule.equalFields)) ?? [];

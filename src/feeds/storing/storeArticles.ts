@@ -4,6 +4,7 @@ import {
   insertArticles,
   type KnownArticle,
   listKnownArticles,
+  type NewArticle,
   releasePrunedArticles,
   reviseArticle,
   updateArticleSource,
@@ -11,8 +12,8 @@ import {
 import type { Feed } from '../../types';
 import { convertHtmlToText } from '../../utils/convertHtmlToText';
 import { MAX_ITEMS_PER_INSERT } from '../limits';
-import { adoptManualArticles } from './adoptManualArticles';
 import { buildArticle, buildExcerptHtml } from './buildArticle';
+import { createLinkAdopter } from './createLinkAdopter';
 import type { IdentifiedItem } from './identifyItems';
 import { type ItemIdentity, matchItems } from './matchItems';
 import { matchPrunedArticles } from './matchPrunedArticles';
@@ -75,7 +76,10 @@ async function insertItems(
     // The publisher may have listed a pruned article again after its record was released.
     read: prunedThrough !== null && item.publishedAt <= prunedThrough,
   }));
-  const adoptedArticles = await adoptManualArticles(database, id, articles);
-  const newArticles = articles.filter((article) => !adoptedArticles.has(article));
+  const adoptLink = await createLinkAdopter(database, articles);
+  const newArticles: NewArticle[] = [];
+  for (const article of articles) {
+    if (!(await adoptLink(id, article))) newArticles.push(article);
+  }
   await insertArticles(database, id, newArticles);
 }

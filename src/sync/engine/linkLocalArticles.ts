@@ -1,6 +1,5 @@
 import type { Database } from '../../database/createDatabase';
 import { linkArticle } from '../../database/repositories/articleRepository';
-import { adoptManualArticles } from '../../feeds/storing/adoptManualArticles';
 import { type ItemIdentity, matchItems } from '../../feeds/storing/matchItems';
 import type { Article } from '../../types';
 import type { SyncedArticle } from './convertRemoteArticle';
@@ -17,18 +16,16 @@ export interface DivergentArticle {
  */
 export async function linkLocalArticles(
   database: Database,
-  feedId: number,
   localArticles: Article[],
   items: SyncedArticle[],
+  adoptLink: (item: SyncedArticle) => Promise<Article | undefined>,
 ): Promise<{ unmatchedItems: SyncedArticle[]; divergentArticles: DivergentArticle[] }> {
   const matches = matchLocalArticles(localArticles, items);
-  const newItems = items.filter((item) => !matches.has(item));
-  const adoptedArticles = await adoptManualArticles(database, feedId, newItems);
   const unmatchedItems: SyncedArticle[] = [];
   const divergentArticles: DivergentArticle[] = [];
 
   for (const item of items) {
-    const article = matches.get(item) ?? adoptedArticles.get(item);
+    const article = matches.get(item) ?? (await adoptLink(item));
     if (!article) {
       unmatchedItems.push(item);
     } else if ((article.read && !item.read) || (article.saved && !item.saved)) {

@@ -3,10 +3,10 @@ import {
   insertArticleRows,
   insertArticles,
   listUnlinkedArticles,
-  listUnlinkedSavedArticles,
 } from '../../database/repositories/articleRepository';
 import { insertDownloadedItems } from '../../database/repositories/downloadedItemRepository';
 import { listFeedsByRemoteId, upsertFeed } from '../../database/repositories/feedRepository';
+import { createLinkAdopter } from '../../feeds/storing/createLinkAdopter';
 import { matchPrunedArticles } from '../../feeds/storing/matchPrunedArticles';
 import { buildSyntheticUrl } from '../../feeds/syntheticUrls';
 import type { SyncAccount } from '../../types';
@@ -28,8 +28,8 @@ export async function storeRemoteArticles(
 ): Promise<DivergentArticle[]> {
   const remoteFeedIds = items.map((item) => item.remoteFeedId);
   const feeds = await listFeedsByRemoteId(database, account.id, remoteFeedIds);
-  const feedIds = feeds.map(({ id }) => id);
-  const localArticles = await listUnlinkedArticles(database, feedIds);
+  const localArticles = await listUnlinkedArticles(database, items);
+  const adoptLink = await createLinkAdopter(database, items);
   const newArticles: (SyncedArticle & { feedId: number })[] = [];
   const divergentArticles: DivergentArticle[] = [];
   for (const feed of feeds) {
@@ -38,7 +38,9 @@ export async function storeRemoteArticles(
       (item) => item.remoteFeedId === feed.remoteId && (feed.kind !== 'podcast' || item.saved),
     );
     const feedArticles = localArticles.filter((article) => article.feedId === feed.id);
-    const result = await linkLocalArticles(database, feed.id, feedArticles, feedItems);
+    const result = await linkLocalArticles(database, feedArticles, feedItems, (item) =>
+      adoptLink(feed.id, item),
+    );
     // Retention may have deleted an item before the feed joined the account.
     const unsavedItems = result.unmatchedItems.filter((item) => !item.saved);
     const prunedItems = await matchPrunedArticles(database, feed, unsavedItems, getSyncIdentity);
@@ -49,7 +51,10 @@ export async function storeRemoteArticles(
   await insertArticleRows(database, newArticles);
 
   const orphans = items.filter((item) => item.saved && !listedFeedIds.has(item.remoteFeedId));
-  if (orphans.length > 0) await storeOrphans(database, account, orphans);
+  const savedArticles = localArticles.filter((article) => article.saved);
+  const storedOrphans = matchLocalArticles(savedArticles, orphans);
+  const newOrphans = orphans.filter((item) => !storedOrphans.has(item));
+  if (newOrphans.length > 0) await storeOrphans(database, account, newOrphans);
 
   const unlinkedIds = new Set(divergentArticles.map(({ remoteId }) => remoteId));
   const handledItems = items.filter((item) => !unlinkedIds.has(item.remoteId));
@@ -63,9 +68,6 @@ async function storeOrphans(
   account: SyncAccount,
   items: SyncedArticle[],
 ): Promise<void> {
-  const matches = matchLocalArticles(await listUnlinkedSavedArticles(database), items);
-  const newItems = items.filter((item) => !matches.has(item));
-  if (newItems.length === 0) return;
   const feed = await upsertFeed(database, {
     accountId: account.id,
     kind: 'rss',
@@ -73,5 +75,5 @@ async function storeOrphans(
     title: SERVICES[account.type].name,
     url: buildSyntheticUrl(account.id, 'saved'),
   });
-  await insertArticles(database, feed.id, newItems);
+  await insertArticles(database, feed.id, items);
 }

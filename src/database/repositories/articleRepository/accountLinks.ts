@@ -1,9 +1,13 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { and, eq, inArray, isNotNull, not, notInArray, type SQL, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit/array';
 import { isProtectedArticle } from '../../articleExpressions';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
 import { articles, feeds, outboxChanges, type RemoteState } from '../../schema';
+import type { NewArticle } from './insertion';
 
 /** Matches the articles that are linked to an item of the account. */
 export function isSyncedArticle(accountId: number): SQL {
@@ -92,21 +96,30 @@ export function unlinkRemoteIds(
   return database.transaction((transaction) => unlinkArticles(transaction, condition));
 }
 
-/** The unary plus stops SQLite from scanning every local article through the index of remote ids. */
-const isUnlinked = sql`+${articles.remoteId} is null`;
-
-export function listUnlinkedArticles(database: Database, feedIds: number[]): Promise<Article[]> {
+/**
+ * Lists the articles with no remote id that have the minute or the URL of one of `items`, also
+ * with parameters that the service has stripped.
+ */
+export async function listUnlinkedArticles(
+  database: Database,
+  items: Pick<NewArticle, 'url' | 'publishedAt'>[],
+): Promise<Article[]> {
+  const urls = items.flatMap(({ url }) => url ?? []);
+  const times = items.map(({ publishedAt }) => startOfMinute(publishedAt).getTime());
+  // Both joins are index ranges. "@" sorts after each of "#&/?".
+  const candidateIds = sql`(
+    select ${articles.id} from json_each(${JSON.stringify(urls)}) cross join ${articles}
+      where ${articles.url} between value and value || '@'
+        and substr(${articles.url}, length(value) + 1, 1) in ('', '#', '&', '/', '?')
+    union
+    select ${articles.id} from json_each(${JSON.stringify(uniq(times))}) cross join ${articles}
+      where ${articles.publishedAt} between value and value + ${millisecondsInMinute - 1})`;
+  // The unary plus stops SQLite from scanning every local article through the index of remote ids.
+  const isUnlinked = sql`+${articles.remoteId} is null`;
   return database
     .select()
     .from(articles)
-    .where(and(isAnyOf(articles.feedId, feedIds), isUnlinked));
-}
-
-export function listUnlinkedSavedArticles(database: Database): Promise<Article[]> {
-  return database
-    .select()
-    .from(articles)
-    .where(and(eq(articles.saved, true), isUnlinked));
+    .where(and(inArray(articles.id, candidateIds), isUnlinked));
 }
 
 /** Does nothing if the state changed after the article was loaded, as no outbox row records that. */
