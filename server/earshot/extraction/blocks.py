@@ -46,7 +46,8 @@ class Block(NamedTuple):
 
     @property
     def is_emphasized(self) -> bool:
-        return not re.search(r"\w", EMPHASIZED_TEXT_OR_TAG.sub("", self.inner_html))
+        html = self.inner_html
+        return html.startswith("<") and not re.search(r"\w", EMPHASIZED_TEXT_OR_TAG.sub("", html))
 
     @property
     def is_spoken(self) -> bool:

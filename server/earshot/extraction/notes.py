@@ -53,18 +53,18 @@ def _count_signals(block: Block, is_at_edge: bool) -> int:
     if not (block.tag == "p" or block.is_heading) or len(block.text) > MAX_NOTE_LENGTH:
         return 0
     text = remove_quotations(block.text).lower()
-    appeal = _find_appeal(text)
-    if not appeal and not _is_credit(text):
-        return 0
     is_linked = block.link_density >= MIN_LINK_DENSITY
     is_fragment = not block.is_heading and not has_sentence_end(block.text)
-    opens_block = appeal is not None and appeal.start() == 0
-    return sum((is_at_edge, is_linked, block.is_emphasized, is_fragment, opens_block))
-
-
-def _find_appeal(text: str) -> re.Match[str] | None:
-    solicitation = SOLICITATION.search(text) if len(text) <= MAX_LINE_LENGTH else None
-    return solicitation or (CONSENT_NOTICE.search(text) if "cookie" in text else None)
+    signal_count = sum((is_at_edge, is_linked, block.is_emphasized, is_fragment))
+    appeals = [SOLICITATION] if len(text) <= MAX_LINE_LENGTH else []
+    if "cookie" in text:
+        appeals.append(CONSENT_NOTICE)
+    # An appeal that opens the block addresses the visitor, which is a signal too.
+    if any(appeal.match(text) for appeal in appeals):
+        return signal_count + 1
+    if signal_count and (_is_credit(text) or any(appeal.search(text) for appeal in appeals)):
+        return signal_count
+    return 0
 
 
 def _is_credit(text: str) -> bool:

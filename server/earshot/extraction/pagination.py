@@ -24,11 +24,11 @@ def find_next_page_url(document: Element, url: str, base_url: str) -> str | None
     article_key, page_number = _split_page_number(url)
     if not has_article_path(PAGE_NUMBER.sub("", url)):
         return None
-    digits = str(page_number + 1)
-    for link in document.iter("link", "a"):
-        reference = link.get("href", "").partition("#")[0]
-        if digits in reference and PAGE_NUMBER.search("/" + reference):
-            next_url = resolve_url(reference, base_url)
+    # Most links fail this test, which is much cheaper than resolving them.
+    next_number = re.compile(rf"{page_number + 1}(?<!\d{page_number + 1})(?![\w-])")
+    for reference in document.xpath("head/link/@href | descendant::a/@href", smart_strings=False):
+        if next_number.search(reference):
+            next_url = resolve_url(reference.partition("#")[0], base_url)
             if next_url and _split_page_number(next_url) == (article_key, page_number + 1):
                 return next_url
     return None

@@ -102,7 +102,7 @@ def _convert_content(root: Element, nodes: NodeIndex, base_url: str) -> list[Blo
 
 
 def _clean_blocks(blocks: list[Block], metadata: Metadata) -> list[Block]:
-    blocks = remove_title(blocks, (metadata.title, metadata.headline_text))
+    blocks = remove_title(blocks, {metadata.title, metadata.headline_text})
     blocks = attach_caption_paragraphs(blocks)
     blocks = remove_labels(blocks)
     blocks = remove_byline(blocks)

@@ -22,7 +22,7 @@ INFIX_KEYWORD = re.compile("|".join(entry[:-1] for entry, _ in KEYWORD_ENTRIES i
 NAME_ATTRIBUTES = {"class", "role", "itemprop", "itemtype", "data-component", "data-testid"}
 NAME_WORD = re.compile(r"[A-Z]?[a-z]+|[A-Z]+(?![a-z])")
 # A generated part of a name, such as `43ad`, which spells a keyword only by chance.
-HASH = re.compile(r"(?<![^\W_])(?:[^\W_]*\d[A-Za-z][^\W_]*|[a-f\d]{3,}\d)(?![^\W_])")
+HASH = re.compile(r"\b(?:\w*\d[A-Za-z]\w*|[a-f\d]{3,}\d)\b")
 # A utility class with a condition or a value, such as `print:px-6` or `top-[--nav-height]`.
 UTILITY_NAME = re.compile(r":(?!//)|[\[(]")
 HIDING_STYLE = re.compile(r"display:\s*none|visibility:\s*hidden")
@@ -82,7 +82,7 @@ def _classify_markup(tag: str, names: str) -> Role | None:
 def _classify_name(name: str) -> Role | None:
     if name in NAME_ROLES or UTILITY_NAME.search(name):
         return NAME_ROLES.get(name)
-    phrase = " ".join(NAME_WORD.findall(HASH.sub("", name))).lower()
+    phrase = " ".join(NAME_WORD.findall(HASH.sub("", name.replace("_", "-")))).lower()
     words = phrase.split()
     roles = [_classify_word(word) for word in words]
     roles += [KEYWORD_ROLES.get(first + second) for first, second in pairwise(words)]

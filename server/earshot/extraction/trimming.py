@@ -24,7 +24,7 @@ BYLINE = re.compile(
 )
 
 
-def remove_title(blocks: list[Block], titles: tuple[str, ...]) -> list[Block]:
+def remove_title(blocks: list[Block], titles: set[str]) -> list[Block]:
     """Remove the block that repeats one of `titles`, and the labels above it."""
     for index, block in enumerate(blocks[:TITLE_SEARCH_BLOCK_COUNT]):
         if any(_repeats_title(block, title) for title in titles):

@@ -5,7 +5,9 @@ from functools import lru_cache
 from urllib.parse import urljoin, urlsplit
 
 MAX_URL_LENGTH = 2048
-PLAIN_ABSOLUTE_URL = re.compile(r"https?://[a-z0-9.-]+/\S*")
+# These two need no normalization, so they bypass `urljoin`, which is slow.
+PLAIN_ABSOLUTE_URL = re.compile(r"(https?://[a-z0-9.-]+)/\S*")
+PLAIN_ABSOLUTE_PATH = re.compile(r"(?:/[\w%-][\w%.,-]*)+/?(?:\?[^\s#]+)?")
 # Labels that precede a country code in a public suffix, as in `co.uk`.
 SECOND_LEVEL_LABELS = {"ac", "co", "com", "edu", "go", "gov", "ne", "net", "or", "org"}
 
@@ -17,6 +19,8 @@ def resolve_url(reference: str | None, base_url: str) -> str | None:
         return None
     if PLAIN_ABSOLUTE_URL.fullmatch(reference):
         return reference
+    if PLAIN_ABSOLUTE_PATH.fullmatch(reference) and (base := PLAIN_ABSOLUTE_URL.match(base_url)):
+        return base[1] + reference
     try:
         url = urljoin(base_url, reference)
         parts = urlsplit(url)
