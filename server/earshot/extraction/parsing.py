@@ -14,7 +14,7 @@ NON_CONTENT_TAGS = (
 )
 # Allows for a server's warning before the first tag, but not for JSON that quotes markup.
 MARKUP_START = re.compile(r"[^<{]{0,2000}<[a-z!?]", re.IGNORECASE)
-# libxml2 drops whatever follows `</html>`, and ends a script at `<script/>`. Browsers do neither.
+# libxml2 ends the document at `</html>`, and a script at `<script/>`. Browsers do neither.
 DOCUMENT_END_TAG = re.compile(rb"</(?:html|body|HTML|BODY)\s*>")
 SELF_CLOSED_SCRIPT = re.compile(rb"<script\b[^<>]*/>")
 SCRIPT_TAG = re.compile(rb"<(/?)script")
@@ -35,9 +35,11 @@ def parse_document(html: str) -> Element:
         encoding="utf-8", remove_comments=True, remove_pis=True, huge_tree=True, collect_ids=False
     )
     document = etree.fromstring(_repair_markup(html.encode(errors="replace")), parser)
-    element_count = 0 if document is None else int(document.xpath("count(descendant::*)"))
+    element_count = 0 if document is None else int(document.xpath("count(/descendant::*) - 1"))
     if not 0 < element_count <= MAX_ELEMENT_COUNT:
         raise NoArticleError(f"html has {element_count} elements, not 1 to {MAX_ELEMENT_COUNT}")
+    # libxml2 starts another root element after an end tag that `_repair_markup` does not match.
+    document.extend(list(document.itersiblings()))
     _insert_streamed_segments(document)
     for element in document.xpath("/".join("*" * MAX_DEPTH)):
         _flatten_descendants(element)

@@ -24,6 +24,12 @@ def test_reads_past_a_misplaced_end_or_self_closed_script(markup):
     assert get_block_texts(extract_between_paragraphs(markup)) == [OPENING, CLOSING]
 
 
+def test_accepts_content_after_a_malformed_end_of_the_document():
+    article = extract_page(f"<article><h1>{TITLE}</h1>{BODY}</article></html lang><p>Contact</p>")
+
+    assert get_block_texts(article) == [OPENING, CLOSING]
+
+
 def test_moves_a_streamed_segment_to_its_placeholder():
     article = extract_page(
         f'<article><h1>{TITLE}</h1><template id="B:0"></template><p>{CLOSING}</p></article>'
