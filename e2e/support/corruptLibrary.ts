@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { interceptQueries } from './interceptQueries';
-import { openTab } from './navigation';
+import { openStorageScreen } from './storage';
 
 const HEADING = { name: 'Your library is damaged' };
 
@@ -29,10 +29,10 @@ export async function relaunchWithCorruptLibrary(page: Page) {
   await page.getByRole('heading', HEADING).waitFor();
 }
 
-/** Makes the running app meet corruption when it opens Sources. */
+/** Makes the running app meet corruption when it opens Storage. */
 export async function causeCorruptionError(page: Page) {
-  await interceptQueries(page, 'from "folders"', 'database disk image is malformed');
-  await openTab(page, 'Sources');
+  await interceptQueries(page, 'pragma_page_count', 'database disk image is malformed');
+  await openStorageScreen(page);
   await page.getByRole('heading', HEADING).waitFor();
 }
 

@@ -1,6 +1,6 @@
-import { once } from 'es-toolkit/function';
 import { File, Paths } from 'expo-file-system';
 import type { Adapters } from '../createServices';
+import type { ClosableSqlDriver } from '../database/sqlDriver';
 import { createSqliteDriver } from './createSqliteDriver';
 import { resolveFile } from './deviceFileStore';
 
@@ -11,18 +11,20 @@ const FILE_SUFFIXES = ['', '-wal', '-shm'];
 export function createDatabaseAdapters(): Pick<Adapters, 'sqlDriver' | 'quarantineDatabase'> {
   const sqlDriver = createSqliteDriver(DATABASE_NAME);
   // A second close throws, which would block a retry after a failed move.
-  const closeConnection = once(sqlDriver.closeConnection);
+  let openDriver: ClosableSqlDriver | null = sqlDriver;
   return {
     sqlDriver,
     async quarantineDatabase() {
-      await closeConnection();
+      await openDriver?.closeConnection();
+      openDriver = null;
       const newName = `earshot-${Date.now()}.db`;
       for (const suffix of FILE_SUFFIXES) {
         const file = new File(Paths.document, 'SQLite', DATABASE_NAME + suffix);
         if (file.exists)
           await file.move(resolveFile({ directory: 'quarantine', name: newName + suffix }));
       }
-      return createSqliteDriver(DATABASE_NAME);
+      openDriver = createSqliteDriver(DATABASE_NAME);
+      return openDriver;
     },
   };
 }

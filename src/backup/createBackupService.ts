@@ -49,8 +49,6 @@ interface Dependencies
 
 const PICKED_FILE_NAME = 'picked.earshot';
 const MAX_BACKUP_BYTES = 4 * 1024 ** 3;
-const STORAGE_FULL_MESSAGE =
-  'This device is out of space. Free some and try again. Your library is unchanged.';
 
 export function createBackupService(dependencies: Dependencies): BackupService {
   const { databaseFileStore, libraryHealthStore, notices, playback } = dependencies;
@@ -61,9 +59,15 @@ export function createBackupService(dependencies: Dependencies): BackupService {
   // The previous process may have been killed after a restore's transaction.
   mutex(finishRestore, dependencies).catch(notices.showError);
 
+  function createFailure(reason: string, cause: unknown): UserError {
+    const message = replacementDatabase ? reason : `${reason} Your library is unchanged.`;
+    return new UserError(message, { cause });
+  }
+
   async function cleanUpAndRethrow(error: unknown): Promise<never> {
     await databaseFileStore.deleteAllFiles();
-    throw isStorageFullError(error) ? new UserError(STORAGE_FULL_MESSAGE, { cause: error }) : error;
+    if (!isStorageFullError(error)) throw error;
+    throw createFailure('This device is out of space. Free some and try again.', error);
   }
 
   function runOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
@@ -84,7 +88,7 @@ export function createBackupService(dependencies: Dependencies): BackupService {
     } catch (error) {
       // The backup has passed its own integrity check, so the corruption is the library's.
       if (isHealthy && isCorruptionError(error)) return restoreRows(backup);
-      throw new UserError('This backup is damaged. Your library is unchanged.', { cause: error });
+      throw createFailure('This backup is damaged.', error);
     }
     await databaseFileStore.deleteAllFiles();
     return targets;

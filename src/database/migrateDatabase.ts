@@ -1,3 +1,4 @@
+import { UserError } from '../utils/userError';
 import type { SqlDriver } from './sqlDriver';
 
 /**
@@ -8,9 +9,9 @@ export async function migrateDatabase(driver: SqlDriver, migrations: string[][])
   const [versionRow] = await driver.executeStatement('PRAGMA user_version');
   const currentVersion = Number(versionRow?.[0]);
   if (currentVersion > migrations.length) {
-    throw new Error(
-      `Database version ${currentVersion} is newer than supported version ${migrations.length}`,
-    );
+    throw new UserError('This library is from a newer Earshot. Update the app to open it.', {
+      cause: `Database version ${currentVersion} exceeds supported version ${migrations.length}`,
+    });
   }
 
   for (const [index, statements] of migrations.entries()) {

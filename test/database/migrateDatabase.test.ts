@@ -26,5 +26,5 @@ test('refuses a database of a newer release', async () => {
   const driver = createNodeSqlDriver();
   await migrateDatabase(driver, [FIRST_MIGRATION, SECOND_MIGRATION]);
 
-  await expect(migrateDatabase(driver, [FIRST_MIGRATION])).rejects.toThrow('version 2 is newer');
+  await expect(migrateDatabase(driver, [FIRST_MIGRATION])).rejects.toThrow('newer Earshot');
 });
