@@ -20,8 +20,9 @@ export function createDatabaseAdapters(): Pick<Adapters, 'sqlDriver' | 'quaranti
       const newName = `earshot-${Date.now()}.db`;
       for (const suffix of FILE_SUFFIXES) {
         const file = new File(Paths.document, 'SQLite', DATABASE_NAME + suffix);
-        if (file.exists)
+        if (file.exists) {
           await file.move(resolveFile({ directory: 'quarantine', name: newName + suffix }));
+        }
       }
       openDriver = createSqliteDriver(DATABASE_NAME);
       return openDriver;

@@ -34,7 +34,7 @@ export interface FeedService {
   /** Refreshes `feed` at once, also during its retry delay. Rejects with the cause of a failure. */
   retryFeed(feed: Feed): Promise<void>;
   identifyFeeds(feeds: Feed[]): Promise<FeedRedirect[]>;
-  /** Deletes the articles that are older than the retention setting. */
+  /** Deletes by date alone, so the user must confirm it. A refresh runs `applyRetention` instead. */
   pruneArticles(): Promise<void>;
   /** Counts the articles that `pruneArticles` would delete with this setting. */
   countExpiredArticles(retentionDays: number): Promise<number>;
