@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-import { dragElement, swipeRow } from '../support/gestures';
+import { dragElement, flickElement, swipeRow } from '../support/gestures';
 import { queueArticles, TITLES } from '../support/library';
 import { launchApp, openTab, pressButton } from '../support/navigation';
 
@@ -39,6 +39,14 @@ test.describe('with three queued articles', () => {
     await expect(getUpcomingEntries(page)).toContainText([TITLES.battery, TITLES.soilSamples]);
   });
 
+  test('a quick drag is saved', async ({ page }) => {
+    await flickElement(page.getByLabel(`Reorder ${TITLES.soilSamples}`), { y: 90 });
+
+    await expect(getUpcomingEntries(page)).toContainText([TITLES.battery, TITLES.soilSamples]);
+    await swipeRow(page.getByTestId('queue-entry-playing'), 'left');
+    await expect(page.getByTestId('queue-entry-playing')).toContainText(TITLES.battery);
+  });
+
   test('a right swipe plays an article next', async ({ page }) => {
     await swipeRow(getUpcomingEntries(page).nth(1), 'right');
 
@@ -53,4 +61,24 @@ test.describe('with three queued articles', () => {
 
     await expect(getUpcomingEntries(page)).toContainText([TITLES.soilSamples, TITLES.battery]);
   });
+});
+
+test('a drag that is held while the current item changes is saved', async ({ page }) => {
+  await pressButton(page, 'Play all');
+  await openTab(page, 'Playlist');
+  const handles = page.getByRole('button', { name: /^Reorder / });
+  const label = (await handles.nth(1).getAttribute('aria-label'))!;
+  const target = (await handles.nth(2).boundingBox())!;
+  const currentEntry = page.getByTestId('queue-entry-playing');
+  const nextTitle = (await handles.first().getAttribute('aria-label'))!.replace('Reorder ', '');
+  await handles.nth(1).hover();
+  await page.mouse.down();
+  await page.mouse.move(target.x + 24, target.y + target.height / 2, { steps: 10 });
+
+  await page.getByRole('button', { name: 'Next', exact: true }).dispatchEvent('click');
+  await expect(currentEntry).toContainText(nextTitle);
+  await page.mouse.up();
+
+  await expect(page.getByLabel(`Reorder ${nextTitle}`)).toBeHidden();
+  await expect(handles.nth(1)).toHaveAttribute('aria-label', label);
 });

@@ -19,6 +19,27 @@ export async function dragElement(target: Locator, offset: { x?: number; y?: num
   await mouse.up();
 }
 
+/** Drags within one task, so that the page renders nothing between the press and the release. */
+export function flickElement(target: Locator, offset: { y: number }) {
+  return target.evaluate((element, distance) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    const steps = [
+      ['down', 0],
+      ['move', 0.1],
+      ['move', 0.2],
+      ['move', 1],
+      ['up', 1],
+    ] as const;
+    for (const [action, fraction] of steps) {
+      const point = { clientX: x + width / 2, clientY: y + height / 2 + distance * fraction };
+      const init = { ...point, bubbles: true, buttons: action === 'up' ? 0 : 1 };
+      const pointer = { pointerId: 1, pointerType: 'mouse' };
+      element.dispatchEvent(new PointerEvent(`pointer${action}`, { ...init, ...pointer }));
+      element.dispatchEvent(new MouseEvent(`mouse${action}`, init));
+    }
+  }, offset.y);
+}
+
 /** Playwright's touchscreen only taps, so the gesture goes through the DevTools protocol. */
 export async function dragElementByTouch(target: Locator, offset: { x?: number; y?: number }) {
   await target.scrollIntoViewIfNeeded();

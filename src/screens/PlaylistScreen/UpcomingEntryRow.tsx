@@ -56,7 +56,11 @@ export function UpcomingEntryRow({
       accessory={
         <Touchable
           aria-label={`Reorder ${entry.title}`}
-          onPressIn={onDragStart}
+          // Unlike `onPressIn`, this is never delayed until after a quick release.
+          onStartShouldSetResponderCapture={() => {
+            onDragStart();
+            return false;
+          }}
           screenReaderActions={moveActions}
           style={styles.accessory}
         >

@@ -1,0 +1,46 @@
+import { useEffect, useEffectEvent } from 'react';
+import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
+import { State } from 'react-native-gesture-handler';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+
+export type ListValues = Parameters<
+  NonNullable<DraggableFlatListProps<unknown>['onAnimValInit']>
+>[0];
+
+/** Both are counts of rows, and negative upwards. */
+interface DragRelease {
+  /** How far the list has shown the row to move. */
+  shownOffset: number;
+  /** How far the finger has moved. */
+  draggedOffset: number;
+}
+
+const TYPICAL_ROW_HEIGHT = 80;
+const LISTENER_ID = 1;
+
+/** Calls `onRelease` when a drag of the list with `listValues` ends, even if it lifted no row. */
+export function useDragRelease(
+  listValues: ListValues | undefined,
+  onRelease: (release: DragRelease) => void,
+): void {
+  const handleRelease = useEffectEvent(onRelease);
+
+  useEffect(() => {
+    if (!listValues) return;
+    const { activeCellSize, activeIndexAnim, panGestureState, spacerIndexAnim, touchTranslate } =
+      listValues;
+    const reportRelease = (release: DragRelease): void => handleRelease(release);
+    // `useAnimatedReaction` would run after the list's drop animation has changed `touchTranslate`.
+    scheduleOnUI(() => {
+      panGestureState.addListener(LISTENER_ID, (state) => {
+        if (state !== State.END) return;
+        const rowHeight = Math.max(activeCellSize.get(), TYPICAL_ROW_HEIGHT);
+        scheduleOnRN(reportRelease, {
+          shownOffset: spacerIndexAnim.get() - activeIndexAnim.get(),
+          draggedOffset: Math.round(touchTranslate.get() / rowHeight),
+        });
+      });
+    });
+    return () => scheduleOnUI(() => panGestureState.removeListener(LISTENER_ID));
+  }, [listValues]);
+}
