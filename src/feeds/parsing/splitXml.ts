@@ -1,8 +1,8 @@
 import { FeedError } from '../feedError';
 import { MAX_FEED_ITEM_COUNT, MAX_FEED_TAG_COUNT } from '../limits';
 
-/** Each batch has a fixed cost of about a twentieth of its parsing time. */
-export const BATCH_LENGTH = 200_000;
+/** Each batch has a fixed cost of about a tenth of its parsing time. */
+export const BATCH_LENGTH = 100_000;
 
 const ITEM_TAG_PATTERN = /<(\/?)(?:item|entry)[\s>]/y;
 

@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit/array';
 import type { Database } from '../../database/createDatabase';
 import {
   insertArticles,
@@ -17,6 +16,9 @@ import { createLinkAdopter } from './createLinkAdopter';
 import type { IdentifiedItem } from './identifyItems';
 import { type ItemIdentity, matchItems } from './matchItems';
 import { matchPrunedArticles } from './matchPrunedArticles';
+
+/** Converting a batch's HTML blocks the JavaScript thread, which also starts each sentence. */
+const MAX_BATCH_HTML_LENGTH = 100_000;
 
 /** Updates the articles among `items` and inserts the new ones. Returns the count of those. */
 export async function storeArticles(
@@ -39,10 +41,27 @@ export async function storeArticles(
   await releasePrunedArticles(database, feed.id, [...prunedGuids.values()]);
 
   const newItems = unmatchedItems.filter((item) => !prunedGuids.has(item));
-  for (const batch of chunk(newItems, MAX_ITEMS_PER_INSERT)) {
+  for (const batch of splitIntoBatches(newItems)) {
     await insertItems(database, feed, batch);
   }
   return newItems.length;
+}
+
+function splitIntoBatches(items: IdentifiedItem[]): IdentifiedItem[][] {
+  const batches: IdentifiedItem[][] = [];
+  let htmlLength = 0;
+  for (const item of items) {
+    const batch = batches.at(-1);
+    const itemLength = item.contentHtml?.length ?? 0;
+    htmlLength += itemLength;
+    if (batch && batch.length < MAX_ITEMS_PER_INSERT && htmlLength <= MAX_BATCH_HTML_LENGTH) {
+      batch.push(item);
+    } else {
+      batches.push([item]);
+      htmlLength = itemLength;
+    }
+  }
+  return batches;
 }
 
 function getIdentity(item: IdentifiedItem): ItemIdentity {
