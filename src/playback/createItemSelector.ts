@@ -34,12 +34,15 @@ export interface ItemSelector {
   resetFailures(): void;
 }
 
+const MIN_STALL_MS = 5000;
+
 export function createItemSelector(context: EngineContext): ItemSelector {
   const { database, networkMonitor, store } = context;
   const failureLog = createFailureLog();
   const waiter = createConnectionWaiter(context);
   let requestedRefs: QueueRef[] = [];
   let isOfflineAnnounced = false;
+  let statusChangeTime = 0;
 
   function resetFailures(): void {
     failureLog.clearFailures();
@@ -86,10 +89,10 @@ export function createItemSelector(context: EngineContext): ItemSelector {
     const isNewFailure = failureLog.recordFailure(id, error);
     const entries = await listOrderedEntries();
     const candidates = entries.filter((entry) => entry.id !== id && isAvailable(entry));
-    // A new failure may be the network's. A repeated one must not postpone every other stream.
-    const isPreferred = (entry: QueueEntry): boolean =>
-      !entry.needsConnection || (!isNewFailure && !failureLog.getFailure(entry.id));
-    const substitute = candidates.find(isPreferred) ?? candidates[0];
+    // A quick, repeated failure is the publisher's, and must not postpone every other stream.
+    const suspectsNetwork = isNewFailure || Date.now() - statusChangeTime > MIN_STALL_MS;
+    const storedEntry = candidates.find(({ needsConnection }) => !needsConnection);
+    const substitute = (suspectsNetwork && storedEntry) || candidates[0];
     if (!substitute) return selectUnavailable(entries);
 
     await selectEntry(substitute);
@@ -110,8 +113,9 @@ export function createItemSelector(context: EngineContext): ItemSelector {
 
   subscribeToReconnection(networkMonitor, resetFailures);
   store.subscribe(({ currentItem, status }, previous) => {
-    if (!currentItem || status !== 'playing' || previous.status === 'playing') return;
-    failureLog.deleteFailure(currentItem.id);
+    if (status === previous.status) return;
+    statusChangeTime = Date.now();
+    if (currentItem && status === 'playing') failureLog.deleteFailure(currentItem.id);
   });
 
   return {

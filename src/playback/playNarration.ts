@@ -1,7 +1,7 @@
 import { getNextEntry } from '../database/repositories/queueRepository';
 import type { Narration } from '../narration/buildNarration';
 import { findFirstNewIndex } from '../narration/findUtterances';
-import { buildPhrase } from '../narration/phrases/buildPhrase';
+import { buildPhrase, translatePhrase } from '../narration/phrases/buildPhrase';
 import { NOTES } from '../narration/phrases/notes';
 import type { EngineContext } from './engineContext';
 import { buildBufferingState, buildSpokenItemState, selectNarration } from './playbackStore';
@@ -57,6 +57,7 @@ export async function speakCurrentUtterance(
     signal,
     speed,
     onBufferingChange,
+    fallbackNote: translatePhrase(NOTES.offlineVoice, currentItem.narration.language),
   });
 }
 

@@ -29,6 +29,8 @@ export interface SpeechOptions {
   signal: AbortSignal;
   /** Called with true if the speech has yet to be synthesized, and with false when it starts. */
   onBufferingChange?: (isBuffering: boolean) => void;
+  /** Spoken first if a device voice takes over from an online one at this phrase. */
+  fallbackNote?: string | null;
 }
 
 /** The `speak` methods resolve when the speech has ended or `options.signal` has stopped it. */
@@ -81,7 +83,11 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     await voice.speakText(request, signal);
   }
 
-  async function speakPhrase(phrase: Phrase, options: SpeechOptions): Promise<void> {
+  async function speakPhrase(
+    phrase: Phrase,
+    options: SpeechOptions,
+    fallbackNotice = 'Using offline voice',
+  ): Promise<void> {
     const { voice, replacedVoice } = await voiceResolver.resolveVoice(
       phrase.language,
       phrase.voice,
@@ -89,9 +95,14 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     if (options.signal.aborted) return;
     voiceResolver.reportSpeakingVoice({ voice, replacedVoice });
     const isFallback = replacedVoice !== null;
-    if (isFallback && !wasFallback) notices.showNotice('Using offline voice');
+    const startsFallback = isFallback && !wasFallback;
     wasFallback = isFallback;
+    if (startsFallback) notices.showNotice(fallbackNotice);
     try {
+      const { fallbackNote: text, signal } = options;
+      if (startsFallback && text)
+        await speakContent({ text, pause: 'sentence' }, voice, { signal });
+      if (signal.aborted) return;
       await speakContent(phrase, voice, options);
     } catch (error) {
       // Listing again removes a device voice that the user has deleted since the last listing.
@@ -99,11 +110,12 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
       else voiceResolver.reportOnlineFailure(voice, error);
       const replacement = await voiceResolver.resolveVoice(phrase.language, phrase.voice);
       if (replacement.voice.id === voice.id) throw error;
-      if (error instanceof SpeechBudgetError) {
-        notices.showNotice(`${error.message} Using offline voice.`);
-        wasFallback = true;
-      }
-      await speakPhrase(phrase, options);
+      const isBudgetSpent = error instanceof SpeechBudgetError;
+      await speakPhrase(
+        phrase,
+        options,
+        isBudgetSpent ? `${error.message} ${fallbackNotice}.` : fallbackNotice,
+      );
     }
   }
 

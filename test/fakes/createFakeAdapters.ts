@@ -51,7 +51,10 @@ export function createFakeAdapters() {
     },
     fileStore: createFakeFileStore(httpClient),
     fileExchange,
-    networkMonitor: createStore(() => ({ isOnline: true, isWifi: true })),
+    networkMonitor: createStore<Record<'isOnline' | 'isWifi', boolean>>(() => ({
+      isOnline: true,
+      isWifi: true,
+    })),
     appLifecycle: createStore<{ isForeground: boolean }>(() => ({ isForeground: true })),
     yieldToEventLoop: async () => {},
     databaseFileStore: createNodeDatabaseFileStore(path.join(tmpdir(), `earshot-${randomUUID()}`)),

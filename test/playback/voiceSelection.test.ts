@@ -95,6 +95,17 @@ test.each([
   expect(await listener.getSound()).toMatchObject({ text: 'First ends.', voiceId: 'device-gb' });
 });
 
+test('the device voice says that it has taken over', async () => {
+  const { playback, listener } = await createOnlineFixture({ status: 503 });
+
+  playback.startPlayback();
+
+  expect((await listener.listenToEnd()).slice(-2)).toEqual([
+    'Using the offline voice.',
+    'First ends.',
+  ]);
+});
+
 test('one notice says that the online budget is spent', async () => {
   const { playback, listener, listNoticeMessages } =
     await createOnlineFixture(SPENT_BUDGET_RESPONSE);

@@ -20,6 +20,15 @@ export const NOTES = {
     pt: 'Este artigo não tem texto para ler.',
     nl: 'Dit artikel heeft geen tekst om voor te lezen.',
   },
+  offlineVoice: {
+    en: 'Using the offline voice.',
+    de: 'Weiter mit der Offline-Stimme.',
+    fr: 'Passage à la voix hors ligne.',
+    es: 'Usando la voz sin conexión.',
+    it: 'Si prosegue con la voce offline.',
+    pt: 'Usando a voz offline.',
+    nl: 'Verder met de offlinestem.',
+  },
   skipped: {
     en: 'Skipped “{title}” for now.',
     de: '„{title}“ lässt sich gerade nicht abspielen und wird vorerst übersprungen.',
