@@ -34,6 +34,8 @@ export function createPlaybackEngine(
 ): PlaybackEngine {
   const { audioPlayer, notices, queue, speech, store } = context;
   let controller = new AbortController();
+  /** Requested once after each pause, because its native calls can wait behind other work. */
+  let sessionActivation: Promise<void> | null = null;
   /** Stays set until it has ended, so that a restart or a call does not lose it. */
   let prelude: Prelude | void;
 
@@ -103,7 +105,8 @@ export function createPlaybackEngine(
   }
 
   async function playCurrentItem(signal: AbortSignal): Promise<void> {
-    await Promise.all([tracker.waitForChanges(), audioPlayer.activateSession()]);
+    sessionActivation ??= audioPlayer.activateSession();
+    await Promise.all([tracker.waitForChanges(), sessionActivation]);
     if (signal.aborted) return;
     const outcome = prelude && store.getState().currentItem ? await prelude(signal) : null;
     if (signal.aborted) return;
@@ -154,6 +157,7 @@ export function createPlaybackEngine(
       selector.resetFailures();
       store.setState({ errorMessage: null, waitStartTime: null });
     }
+    sessionActivation = null;
     restartPlayback();
   }
 

@@ -88,6 +88,8 @@ export function createTransportCommands(
     },
     skipToPrevious() {
       engine.switchItem(rewindQueue).catch(notices.showError);
+      // Playback paused because the queue ended, not because the user paused it.
+      if (!store.getState().currentItem) engine.startPlayback();
     },
     setSpeed(requestedSpeed) {
       const speed = normalizeSpeed(requestedSpeed);

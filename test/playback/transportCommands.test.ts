@@ -55,6 +55,16 @@ test.each([false, true])('"previous" restores read = %s of a skipped article', a
   expect(await getArticle(database, refs[0]!.refId)).toMatchObject({ read });
 });
 
+test('"previous" resumes playback that a skip of the last item ended', async () => {
+  const { playback, listener } = await playQueueUntil('Third ends.');
+  playback.skipToNext();
+  await listener.listenToEnd();
+
+  playback.skipToPrevious();
+
+  expect(await listener.getSpokenText()).toBe('Third ends.');
+});
+
 test('a skipped article that is chosen again starts from its beginning', async () => {
   const { playback, listener, refs } = await playQueueUntil('First ends.');
   playback.skipToNext();
