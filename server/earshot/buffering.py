@@ -3,6 +3,7 @@
 from collections import Counter
 from collections.abc import Iterator
 from contextlib import AbstractContextManager, contextmanager, suppress
+from math import inf
 
 from anyio import move_on_after
 from starlette.requests import ClientDisconnect, Request
@@ -24,7 +25,8 @@ RETRY_DELAY_SECONDS = 5
 class ByteBudget:
     """Admits a body of any size while the bytes already held are below the limits."""
 
-    def __init__(self) -> None:
+    def __init__(self, max_total_bytes: float) -> None:
+        self._max_total_bytes = max_total_bytes
         self._bytes_by_client = Counter[str]()
 
     @contextmanager
@@ -32,7 +34,7 @@ class ByteBudget:
         client_key = current_client_key.get()
         if (
             self._bytes_by_client[client_key] >= MAX_BUFFERED_BYTES_PER_CLIENT
-            or self._bytes_by_client.total() >= MAX_BUFFERED_BYTES
+            or self._bytes_by_client.total() >= self._max_total_bytes
         ):
             message = "Too many request and response bodies are in transit."
             raise ApiError(ErrorCode.RATE_LIMITED, message, build_retry_header(RETRY_DELAY_SECONDS))
@@ -53,9 +55,10 @@ class BufferingMiddleware:
 
     def __init__(self, app: ASGIApp) -> None:
         self._app = app
-        # Separate budgets keep a few large bodies from displacing the ordinary ones.
-        self._small_body_budget = ByteBudget()
-        self._large_body_budget = ByteBudget()
+        # Small bodies have only the limit per client, so that no client's stalled transfers can
+        # block another's ordinary requests.
+        self._small_body_budget = ByteBudget(max_total_bytes=inf)
+        self._large_body_budget = ByteBudget(MAX_BUFFERED_BYTES)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":

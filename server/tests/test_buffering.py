@@ -3,17 +3,25 @@ import asyncio
 import pytest
 from starlette.responses import Response
 
-from earshot.buffering import CHUNK_BYTES, MAX_BUFFERED_BYTES_PER_CLIENT, BufferingMiddleware
+from earshot.buffering import (
+    CHUNK_BYTES,
+    MAX_BUFFERED_BYTES_PER_CLIENT,
+    MAX_SMALL_BODY_BYTES,
+    BufferingMiddleware,
+)
 from earshot.clients import ClientKeyMiddleware
 from tests.responses import get_error
 
+SMALL_BODY = bytes(MAX_SMALL_BODY_BYTES)
 LARGE_BODY = bytes(range(256)) * (MAX_BUFFERED_BYTES_PER_CLIENT // 256) + b"end"
 
 
 @pytest.fixture
 def app():
     async def send_body(scope, receive, send):
-        await Response(LARGE_BODY if scope["path"] == "/large" else b"small")(scope, receive, send)
+        await Response(LARGE_BODY if scope["path"] == "/large" else SMALL_BODY)(
+            scope, receive, send
+        )
 
     return ClientKeyMiddleware(BufferingMiddleware(send_body))
 
@@ -23,7 +31,7 @@ async def leave_response_unread(app):
     """Request the large body and read one chunk. Return the chunk and the request's task."""
     tasks = []
 
-    async def leave_response_unread(client_host="127.0.0.1"):
+    async def leave_response_unread(client_host="127.0.0.1", path="/large"):
         first_chunk = asyncio.Future()
 
         async def receive():
@@ -34,7 +42,7 @@ async def leave_response_unread(app):
                 first_chunk.set_result(message["body"])
                 await asyncio.Future()
 
-        scope = {"type": "http", "path": "/large", "headers": [], "client": (client_host, 1024)}
+        scope = {"type": "http", "path": path, "headers": [], "client": (client_host, 1024)}
         tasks.append(asyncio.create_task(app(scope, receive, send)))
         return await first_chunk, tasks[-1]
 
@@ -76,6 +84,13 @@ async def test_limits_the_unread_responses_of_all_clients(client, leave_response
         await leave_response_unread(client_host=f"203.0.113.{index}")
 
     assert get_error(await client.get("/large")) == (429, "rateLimited")
+
+
+async def test_sends_a_small_response_whatever_others_leave_unread(client, leave_response_unread):
+    for index in range(100):
+        await leave_response_unread(client_host=f"203.0.113.{index}", path="/small")
+
+    assert (await client.get("/small")).status_code == 200
 
 
 async def test_abandons_an_unread_response(client, leave_response_unread, monkeypatch):
