@@ -56,6 +56,8 @@ export interface ArticleImage {
   width: number | null;
   height: number | null;
   alt: string;
+  /** The text that a browser shows on hover. */
+  title?: string;
   caption: RichText;
 }
 
@@ -174,4 +176,22 @@ export function listImages(blocks: Block[]): ArticleImage[] {
     if (block.type === 'gallery') return block.images;
     return 'image' in block && block.image ? block.image : [];
   });
+}
+
+/** Lists the links of `content`, each as one range even if its emphasis changes. */
+export function listLinks({
+  text,
+  spans,
+}: RichText): (CharacterRange & { title: string; url: string })[] {
+  const ranges: (CharacterRange & { url: string })[] = [];
+  for (const { href, startOffset, endOffset } of spans) {
+    const previous = ranges.at(-1);
+    if (previous?.url === href && previous.endOffset === startOffset)
+      previous.endOffset = endOffset;
+    else if (href) ranges.push({ url: href, startOffset, endOffset });
+  }
+  return ranges.map((range) => ({
+    ...range,
+    title: text.slice(range.startOffset, range.endOffset).trim(),
+  }));
 }

@@ -8,10 +8,14 @@ import {
   createMediaBlock,
   createTextBlock,
   EMPTY_TEXT,
+  getBodyText,
   listImages,
 } from './blocks';
+import { parseFeedText } from './feedText/parseFeedText';
+import { containsText } from './fullText/textSimilarity';
 import { parseBlocks } from './parseBlocks';
 import { truncateHtml } from './parsing/truncateHtml';
+import { renderTextElement } from './renderElement';
 
 /** What the Reader shows and the voice speaks. */
 export interface ArticleDocument {
@@ -20,10 +24,13 @@ export interface ArticleDocument {
   blocks: Block[];
   /** Whether the blocks are a feed's short text and the article's page may have more. */
   isExcerpt: boolean;
+  /** Whether the rest of the text is behind a paywall. */
+  isPreview?: boolean;
   /** Set if `title` and `blocks` are a translation. */
   translatedLanguage: string | null;
 }
 
+const OPENING_BLOCK_COUNT = 4;
 const TRUNCATION_NOTE = 'This story is too long to show in full. Open the original for the rest.';
 
 export type ExtractionStatus = Pick<Article, 'extractState' | 'url' | 'videoOnly'>;
@@ -44,23 +51,36 @@ export function getSourceName({ feed, url }: Pick<ArticleDetail, 'feed' | 'url'>
   return feed.kind === 'manual' && url ? getDisplayHost(url) : feed.title;
 }
 
-function buildBlocks({ feed, imageUrl, url, videoOnly }: ArticleDetail, html: string): Block[] {
-  const blocks = parseBlocks(html, url ?? feed.siteUrl);
+/** A page usually has the feed's subtitle already, as its standfirst. */
+function listSubtitleBlocks(subtitle: string | null, blocks: Block[]): Block[] {
+  const opening = getBodyText(blocks.slice(0, OPENING_BLOCK_COUNT));
+  if (!subtitle || containsText(opening, subtitle)) return [];
+  return parseBlocks(renderTextElement('em', subtitle));
+}
+
+function listPlayerBlocks({ imageUrl, url, videoOnly }: ArticleDetail, blocks: Block[]): Block[] {
   const lacksPlayer = videoOnly && !blocks.some((block) => block.type === 'media');
-  if (lacksPlayer && url) blocks.unshift(createMediaBlock(url, { posterUrl: imageUrl }));
-  if (truncateHtml(html).isTruncated) blocks.push(createTextBlock(TRUNCATION_NOTE));
-  return blocks;
+  return lacksPlayer && url ? [createMediaBlock(url, { posterUrl: imageUrl })] : [];
 }
 
 export function buildArticleDocument(article: ArticleDetail): ArticleDocument {
   const { content } = article;
+  const url = article.url ?? article.feed.siteUrl;
   const translation = content.translationActive && content.translatedHtml !== null ? content : null;
+  const feedText = content.fullHtml === null ? parseFeedText({ ...article, url }) : null;
   const html = translation?.translatedHtml ?? content.fullHtml ?? content.excerptHtml;
+  const blocks = feedText && !translation ? feedText.blocks : parseBlocks(html, url);
   return {
     title: translation?.translatedTitle ?? article.title,
     sourceName: getSourceName(article),
-    blocks: buildBlocks(article, html),
-    isExcerpt: isExcerpt(article),
+    blocks: [
+      ...listPlayerBlocks(article, blocks),
+      ...(translation ? [] : listSubtitleBlocks(content.subtitle, blocks)),
+      ...blocks,
+      ...(truncateHtml(html).isTruncated ? [createTextBlock(TRUNCATION_NOTE)] : []),
+    ],
+    isExcerpt: needsExtraction(article) && feedText?.isComplete === false,
+    isPreview: article.isPreview,
     translatedLanguage: translation?.translatedLang ?? null,
   };
 }

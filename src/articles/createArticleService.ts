@@ -8,16 +8,19 @@ import {
   setArticlesRead,
   setArticlesSaved,
 } from '../database/repositories/articleRepository';
+import { createEmitter } from '../utils/createEmitter';
 import { formatCount } from '../utils/formatting';
 import { type ArticleImages, createArticleImages } from './createArticleImages';
 import { createScheduler } from './createScheduler';
+import { createTextCommands, type TextCommands } from './fullText/createTextCommands';
 import {
   extractFullText,
   type ExtractionDependencies,
   type ExtractionOutcome,
-} from './extractFullText';
+} from './fullText/extractFullText';
 
-export interface ArticleService extends ArticleImages {
+export interface ArticleService
+  extends ArticleImages, TextCommands, Pick<ExtractionDependencies, 'outdatedTranslations'> {
   /**
    * Fetches full text that the user is waiting for, unless it is stored. A failed extraction is
    * recorded on the article and does not reject.
@@ -45,14 +48,18 @@ export interface ArticleService extends ArticleImages {
   markAllRead(filter: ArticleFilter): Promise<void>;
 }
 
-type Dependencies = ExtractionDependencies & Pick<CoreServices, 'fileStore' | 'notices'>;
+type Dependencies = Omit<ExtractionDependencies, 'outdatedTranslations'> &
+  Pick<CoreServices, 'fileStore' | 'notices'>;
 
 /** An outage ends a bulk fetch after at most this many requests. */
 const BATCH_SIZE = 6;
 
 export function createArticleService(dependencies: Dependencies): ArticleService {
   const { database, notices } = dependencies;
-  const scheduleExtraction = createScheduler((id) => extractFullText(dependencies, id));
+  const outdatedTranslations = createEmitter<number>();
+  const scheduleExtraction = createScheduler((id) =>
+    extractFullText({ ...dependencies, outdatedTranslations }, id),
+  );
 
   async function fetchFullTextInBackground(id: number): Promise<ExtractionOutcome> {
     return (await scheduleExtraction(id, 'background')).outcome;
@@ -82,6 +89,8 @@ export function createArticleService(dependencies: Dependencies): ArticleService
     markReadWithUndo,
     fetchFullTextInBackground,
     prefetchFullText,
+    outdatedTranslations,
+    ...createTextCommands(dependencies, (id) => scheduleExtraction(id, 'foreground')),
     async fetchFullText(id) {
       await scheduleExtraction(id, 'foreground');
     },

@@ -1,5 +1,8 @@
 import type { ApiErrorCode } from '../api/apiError';
 
+/** The app's own error code, for a page that was extracted but is not the article. */
+export const UNRELATED_PAGE_CODE = 'unrelatedPage';
+
 const CAUSES_BY_CODE: Record<string, string | undefined> = {
   addressNotAllowed: 'This page is not on the public web.',
   contentTooLarge: 'The page is too large.',
@@ -11,8 +14,9 @@ const CAUSES_BY_CODE: Record<string, string | undefined> = {
   publisherRefused: 'The site refused to provide the page.',
   rateLimited: 'Earshot’s server is busy.',
   serverUnreachable: 'Earshot’s server can’t be reached.',
+  [UNRELATED_PAGE_CODE]: 'The site sent a different page.',
   unsupportedContent: 'The link is to a file, not a web page.',
-} satisfies Partial<Record<ApiErrorCode, string>>;
+} satisfies Partial<Record<ApiErrorCode | typeof UNRELATED_PAGE_CODE, string>>;
 
 /** Returns the cause that `errorCode` stands for, in the user's words. */
 export function describeExtractionFailure(errorCode: string | null): string {

@@ -15,7 +15,7 @@ export function getNodeFilter(node: MediaNode): ArticleFilter {
     view: node.type === 'saved' ? 'saved' : 'unread',
     feedId: node.type === 'feed' ? node.id : undefined,
     folderId: node.type === 'folder' ? node.id : undefined,
-    excludesVideos: true,
+    isListenableOnly: true,
   };
 }
 

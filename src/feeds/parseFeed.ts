@@ -1,9 +1,9 @@
+import { decodeText } from '../utils/decodeText';
 import { removeLogins } from '../utils/urlLogins';
 import { resolveHttpUrl } from '../utils/urls';
 import { FeedError } from './feedError';
 import { MAX_FEED_BYTES, MAX_FEED_ITEM_COUNT } from './limits';
 import { classifyFeed, type FeedKind } from './parsing/classifyFeed';
-import { decodeText } from './parsing/decodeText';
 import { convertToPlainText } from './parsing/feedText';
 import { normalizeItem, type ParsedItem } from './parsing/normalizeItem';
 import { parseJsonBatches } from './parsing/parseJsonBatches';

@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit/array';
 import { type Opml, parseOpml as parseOpmlDocument } from 'feedsmith';
 import type { PickedFile } from '../core/fileExchange';
+import { decodeText } from '../utils/decodeText';
 import { formatCount } from '../utils/formatting';
 import { FEED_SCHEME_PATTERN, resolveHttpUrl } from '../utils/urls';
 import { UserError } from '../utils/userError';
@@ -10,7 +11,6 @@ import {
   MAX_OPML_ENTRY_COUNT,
   MAX_OPML_FOLDER_COUNT,
 } from './limits';
-import { decodeText } from './parsing/decodeText';
 import { convertToPlainText } from './parsing/feedText';
 import { hasOversizedNode } from './parsing/hasOversizedNode';
 

@@ -8,6 +8,7 @@ import {
   findArticleIdByUrl,
   getArticle,
   insertManualArticle,
+  PERMANENT_ERROR_CODES,
 } from '../database/repositories/articleRepository';
 import type { QueueCommands } from '../playback/playbackService';
 import { normalizePageUrl } from '../utils/urlKeys';
@@ -41,12 +42,22 @@ interface Dependencies extends Pick<CoreServices, 'database' | 'notices'> {
   playback: Pick<QueueCommands, 'appendItems'>;
 }
 
+/** After any other failure the link is kept, and its page is fetched later. */
+const NO_ARTICLE_CODES = [...PERMANENT_ERROR_CODES, 'noArticle'];
+/** A typed address that the site does not know is probably mistyped. */
+const TYPED_ADDRESS_CODES = [...NO_ARTICLE_CODES, 'fetchFailed'];
+
+interface ImportedLink {
+  id: number;
+  isNew: boolean;
+}
+
 export function createImportService(dependencies: Dependencies): ImportService {
   const { database, notices, shareReceiver, articles, playback } = dependencies;
   // One share can cause several events, and only the first may import it.
   const mutex = pLimit(1);
 
-  function getOrInsertArticle(url: string): Promise<{ id: number; isNew: boolean }> {
+  function getOrInsertArticle(url: string): Promise<ImportedLink> {
     const pageUrl = normalizePageUrl(url);
     return database.transaction(async (transaction) => {
       const existingId = await findArticleIdByUrl(transaction, url);
@@ -55,19 +66,29 @@ export function createImportService(dependencies: Dependencies): ImportService {
     });
   }
 
-  async function saveAndQueueArticle(id: number): Promise<void> {
+  /** Deletes a new article, and rejects, if its extraction fails with one of `refusalCodes`. */
+  async function saveAndQueueLink(link: ImportedLink, refusalCodes: string[]): Promise<number> {
+    const id = await articles.resolveLink(link.id);
+    const errorCode = (await getArticle(database, link.id))?.extractErrorCode;
+    if (link.isNew && errorCode && refusalCodes.includes(errorCode)) {
+      await deleteManualArticle(database, id);
+      throw new UserError(describeExtractionFailure(errorCode));
+    }
     await articles.setSaved([id], true);
     await playback.appendItems([{ refType: 'article', refId: id }]);
     notices.showNotice('Saved and added to Playlist');
+    return id;
   }
 
   async function importSharedText(): Promise<void> {
     const text = shareReceiver.getSharedText();
     if (text === null) return;
     const url = findFirstUrl(text);
-    if (url) await saveAndQueueArticle((await getOrInsertArticle(url)).id);
-    else notices.showNotice('There is no web link in what you shared');
+    const link = url && (await getOrInsertArticle(url));
     if (shareReceiver.getSharedText() === text) shareReceiver.clearSharedText();
+    notices.showNotice(link ? 'Fetching the story…' : 'There is no web link in what you shared');
+    // It is not awaited, because the receiver holds only the latest share.
+    if (link) saveAndQueueLink(link, NO_ARTICLE_CODES).catch(notices.showError);
   }
 
   function handleShareEvent(): void {
@@ -78,16 +99,7 @@ export function createImportService(dependencies: Dependencies): ImportService {
     async importArticle(input) {
       const url = parseTypedUrl(input) ?? findFirstUrl(input);
       if (!url) throw new UserError('Enter a web address that starts with http or https.');
-      const link = await getOrInsertArticle(url);
-      const id = await articles.resolveLink(link.id);
-      // An outage is not counted as a failure, so a link that is added offline is kept.
-      const article = await getArticle(database, link.id);
-      if (link.isNew && article && article.extractFailureCount > 0) {
-        await deleteManualArticle(database, id);
-        throw new UserError(describeExtractionFailure(article.extractErrorCode));
-      }
-      await saveAndQueueArticle(id);
-      return id;
+      return saveAndQueueLink(await getOrInsertArticle(url), TYPED_ADDRESS_CODES);
     },
 
     receiveSharedLinks() {

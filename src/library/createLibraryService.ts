@@ -1,6 +1,6 @@
 import type { CoreServices } from '../core/createCoreServices';
-import { deleteManualArticle } from '../database/repositories/articleRepository';
-import { deleteFeeds, updateFeeds } from '../database/repositories/feedRepository';
+import { deleteManualArticle, resetTextChoices } from '../database/repositories/articleRepository';
+import { deleteFeeds, getFeed, updateFeeds } from '../database/repositories/feedRepository';
 import type { SyncService } from '../sync/createSyncService';
 import type { Feed } from '../types';
 import { validateName } from '../utils/validateName';
@@ -29,6 +29,8 @@ export interface LibraryService extends LibraryRefresher {
   renameFeed(feedId: number, title: string): Promise<void>;
   /** Also starts the translation or the offline saving that `settings` enables. */
   updateFeedSettings(feedIds: number[], settings: Partial<FeedSettings>): Promise<void>;
+  /** Null chooses for each article. The setting also applies to the feed's stored articles. */
+  setTextSource(feedId: number, textSource: Feed['textSource']): Promise<void>;
   /** Deletes feeds and shows with their files, and unsubscribes from the synced ones. */
   deleteFeeds(feedIds: number[]): Promise<void>;
   /** Deletes a manual article with its files. */
@@ -61,6 +63,14 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
     async updateFeedSettings(feedIds, settings) {
       await updateFeeds(database, feedIds, settings);
       if (settings.translateAll || settings.offlineSave) void refresher.processStoredArticles();
+    },
+    async setTextSource(feedId, textSource) {
+      await database.transaction(async (transaction) => {
+        if ((await getFeed(transaction, feedId))?.textSource === textSource) return;
+        await updateFeeds(transaction, [feedId], { textSource });
+        await resetTextChoices(transaction, feedId);
+      });
+      void refresher.processStoredArticles();
     },
     async deleteFeeds(feedIds) {
       await database.transaction(async (transaction) => {

@@ -1,7 +1,9 @@
 import { uniqBy } from 'es-toolkit/array';
 import type { ArticleDocument } from '../articles/buildArticleDocument';
 import { buildComparisonKey } from './buildComparisonKey';
+import { translatePhrase } from './phrases/buildPhrase';
 import { describeAge } from './phrases/describeAge';
+import { PREVIEW_PHRASE } from './phrases/preview';
 import { cleanSpokenText } from './wording/cleanSpokenText';
 import { removeSourceName, shortenSourceName } from './wording/shortenSourceName';
 
@@ -20,13 +22,14 @@ const FINAL_PUNCTUATION_PATTERN = /[.!?…。！？]["'”’»“)]*$/;
 
 /** Returns the words that introduce a story: its source, its `title` unless empty, and its age. */
 export function buildAnnouncement(
-  { sourceName, title }: Pick<ArticleDocument, 'sourceName' | 'title'>,
+  { sourceName, title, isPreview }: Pick<ArticleDocument, 'sourceName' | 'title' | 'isPreview'>,
   language: string,
   { sourceHost, isSourceRenamed, ageDays = 0 }: AnnouncementOptions = {},
 ): string {
   const name = isSourceRenamed ? sourceName : shortenSourceName(sourceName, sourceHost);
   const headline = removeSourceName(title.slice(0, MAX_PART_LENGTH), name);
   const parts = [name.slice(0, MAX_PART_LENGTH), headline, describeAge(ageDays, language) ?? ''];
+  if (isPreview) parts.push(translatePhrase(PREVIEW_PHRASE, language) ?? '');
   const spokenParts = uniqBy(parts, buildComparisonKey)
     .map((part) => cleanSpokenText(part, language))
     .filter(Boolean);

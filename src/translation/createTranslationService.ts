@@ -1,5 +1,8 @@
+import { createStore } from 'zustand/vanilla';
+import type { ArticleService } from '../articles/createArticleService';
 import type { CoreServices } from '../core/createCoreServices';
 import { setTranslationActive } from '../database/repositories/articleRepository';
+import type { ReadonlyStore } from '../stores/createPersistedStore';
 import {
   createFeedTranslator,
   type FeedTranslator,
@@ -15,6 +18,8 @@ import {
 import { type OnlineDependencies, TranslationBudgetError } from './translateOnline';
 
 export interface TranslationService extends FeedTranslator, Pick<ModelRegistry, 'downloadModel'> {
+  /** By article id: whether a new text is being translated, because the one that it replaced was. */
+  renewalStore: ReadonlyStore<Record<number, boolean | undefined>>;
   /** Switches the Reader and the voice to the translation, if the result is `translated`. */
   showTranslation(articleId: number): Promise<TranslationResult>;
   showOriginal(articleId: number): Promise<void>;
@@ -23,7 +28,9 @@ export interface TranslationService extends FeedTranslator, Pick<ModelRegistry, 
 type Dependencies = FeedTranslatorDependencies &
   OnlineDependencies &
   TranslationAdapters &
-  Pick<CoreServices, 'notices' | 'settingsStorage' | 'settingsStore'>;
+  Pick<CoreServices, 'notices' | 'settingsStorage' | 'settingsStore'> & {
+    articles: Pick<ArticleService, 'outdatedTranslations'>;
+  };
 
 export function createTranslationService(dependencies: Dependencies): TranslationService {
   const { articles, database, deviceTranslator, notices, settingsStore } = dependencies;
@@ -34,7 +41,16 @@ export function createTranslationService(dependencies: Dependencies): Translatio
     return { ...dependencies, ...settings, models };
   }
 
+  const renewalStore = createStore<Record<number, boolean | undefined>>(() => ({}));
+  articles.outdatedTranslations.subscribe((articleId) => {
+    renewalStore.setState({ [articleId]: true });
+    translateArticle(getContext(), articleId)
+      .finally(() => renewalStore.setState({ [articleId]: false }))
+      .catch(notices.showError);
+  });
+
   return {
+    renewalStore,
     ...createFeedTranslator(dependencies, getContext),
     downloadModel: models.downloadModel,
     async showTranslation(articleId) {
@@ -42,8 +58,9 @@ export function createTranslationService(dependencies: Dependencies): Translatio
       try {
         return await translateArticle(getContext(), articleId);
       } catch (error) {
-        if (!(error instanceof TranslationBudgetError) || !deviceTranslator.isAvailable)
+        if (!(error instanceof TranslationBudgetError) || !deviceTranslator.isAvailable) {
           throw error;
+        }
         notices.showNotice(`${error.message}. Translating on this device.`);
         return translateArticle({ ...getContext(), mode: 'device' }, articleId);
       }

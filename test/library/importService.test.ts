@@ -53,6 +53,41 @@ test('stores no row for a page without an article', async () => {
   expect(await database.select().from(articleTable)).toEqual([]);
 });
 
+test('refuses a shared link to a file', async () => {
+  const { database, deliverSharedText, failExtractions, imports, shownNotices } =
+    await createImportFixture();
+  failExtractions('unsupportedContent');
+  imports.receiveSharedLinks();
+
+  deliverSharedText('https://courier.test/timetable.pdf');
+  await new Promise(setImmediate);
+
+  expect(await database.select().from(articleTable)).toEqual([]);
+  expect(shownNotices.at(-1)).toMatchObject({ message: 'The link is to a file, not a web page.' });
+});
+
+test.each(['internalError', 'fetchTimeout', 'publisherRateLimited'])(
+  'keeps a link for later after %s',
+  async (code) => {
+    const { failExtractions, imports, listQueuedArticles } = await createImportFixture();
+    failExtractions(code);
+
+    await imports.importArticle(PAGE_URL);
+
+    expect(await listQueuedArticles()).toMatchObject([{ url: PAGE_URL, saved: true }]);
+  },
+);
+
+test('dates an imported article by its page', async () => {
+  const { httpServer, imports, loadArticle } = await createImportFixture();
+  const publishedAt = '2024-03-01T09:00:00Z';
+  httpServer.setRoute(EXTRACT_URL, { body: { ...EXTRACTED_PAGE, publishedAt } });
+
+  const id = await imports.importArticle(PAGE_URL);
+
+  expect((await loadArticle(id)).publishedAt).toEqual(new Date(publishedAt));
+});
+
 test('imports a link that was shared before the app started', async () => {
   const { deliverSharedText, imports, listQueuedArticles } = await createImportFixture();
   deliverSharedText(`Read this: ${PAGE_URL}`);

@@ -11,6 +11,7 @@ const PRIVATE_URL = `https://ada:${PASSWORD}@harbor.test/story`;
 
 async function createFixture() {
   const app = await createArticleFixture();
+  app.httpServer.setRoute(PRIVATE_URL, { body: '<p>The ferry left.</p>' });
   return { ...app, ...addBackupHelpers(app) };
 }
 

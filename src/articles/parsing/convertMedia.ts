@@ -32,6 +32,7 @@ export function readImage(element: Element, baseUrl?: string): ArticleImage | nu
     width: getIntegerAttribute(element, 'width'),
     height: getIntegerAttribute(element, 'height'),
     alt: IMAGE_FILE_NAME_PATTERN.test(alt) ? '' : alt,
+    title: element.attribs.title?.replace(/\s+/g, ' ').trim(),
     caption: EMPTY_TEXT,
   };
 }

@@ -6,10 +6,19 @@ const MAX_DEPTH = 100;
 
 // prettier-ignore
 const NON_CONTENT_TAGS = new Set([
-  'annotation', 'button', 'canvas', 'dialog', 'noembed', 'noframes', 'rp', 'rt', 'script',
-  'select', 'style', 'svg', 'template', 'textarea', 'title',
+  'annotation', 'annotation-xml', 'button', 'canvas', 'dialog', 'noembed', 'noframes',
+  'rp', 'rt', 'script', 'select', 'style', 'svg', 'template', 'textarea', 'title',
 ]);
 const HIDDEN_STYLE_PATTERN = /display:\s*none/i;
+
+/** MathJax puts these copies of a formula on either side of the rendering that it shows. */
+const FORMULA_COPY_CLASS_PATTERN = /MathJax_Preview|MJX_Assistive_MathML/;
+
+/** KaTeX and MediaWiki follow a formula's MathML with a rendering that screen readers skip. */
+function isFormulaCopy(attributes: Record<string, string>, followsFormula: boolean): boolean {
+  if (followsFormula && attributes['aria-hidden'] === 'true') return true;
+  return FORMULA_COPY_CLASS_PATTERN.test(attributes.class ?? '');
+}
 
 function isVisible(tagName: string, attributes: Record<string, string>): boolean {
   const isHidden = 'hidden' in attributes || HIDDEN_STYLE_PATTERN.test(attributes.style ?? '');
@@ -21,21 +30,27 @@ export function parseVisibleHtml(html: string): Document {
   const handler = new DomHandler();
   let depth = 0;
   let invisibleDepth = 0;
+  let followsFormula = false;
 
   new Parser({
     onopentag(tagName, attributes) {
       depth += 1;
-      if (invisibleDepth > 0 || !isVisible(tagName, attributes)) invisibleDepth += 1;
+      const isOmitted =
+        !isVisible(tagName, attributes) || isFormulaCopy(attributes, followsFormula);
+      if (invisibleDepth > 0 || isOmitted) invisibleDepth += 1;
       else if (depth <= MAX_DEPTH) handler.onopentag(tagName, attributes);
       else handler.ontext(' ');
     },
-    onclosetag() {
+    onclosetag(tagName) {
+      followsFormula ||= tagName === 'math' && invisibleDepth === 0;
       if (invisibleDepth > 0) invisibleDepth -= 1;
       else if (depth <= MAX_DEPTH) handler.onclosetag();
       depth -= 1;
     },
     ontext(text) {
-      if (invisibleDepth === 0) handler.ontext(text);
+      if (invisibleDepth > 0) return;
+      followsFormula &&= text.trim() === '';
+      handler.ontext(text);
     },
   }).end(html);
   return handler.root;

@@ -6,11 +6,12 @@ import { DocumentHeader } from '../DocumentHeader';
 import { Gallery } from '../Gallery';
 import type { ArticleContentProps } from './articleContentProps';
 import { selectArticleSpokenRange } from './articleSelectors';
-import { ExtractionBanner } from './ExtractionBanner';
 import { useStyles } from './Reader.styles';
+import { TextBanner } from './TextBanner';
 import { useByline } from './useByline';
 
-export function ArticleHeader({ article, document, fullText }: ArticleContentProps): ReactNode {
+export function ArticleHeader(props: ArticleContentProps): ReactNode {
+  const { article, document } = props;
   const styles = useStyles();
   const byline = useByline(article);
   const { blocks, sourceName, title } = document;
@@ -18,9 +19,7 @@ export function ArticleHeader({ article, document, fullText }: ArticleContentPro
 
   return (
     <View style={styles.header}>
-      {fullText.hasFailed && (
-        <ExtractionBanner errorCode={article.extractErrorCode} onRetry={fullText.retryFetch} />
-      )}
+      <TextBanner {...props} />
       <DocumentHeader
         sourceIcon={<Artwork name={sourceName} imageUrl={article.feed.imageUrl} size={16} />}
         sourceName={sourceName}

@@ -31,8 +31,8 @@ export function ArticleView({ article, isFullScreen }: ArticleViewProps): ReactN
   const { playback } = useServices();
   const [textSize] = useSetting('textSize');
   const [isStandardView, setIsStandardView] = useState(false);
-  const fullText = useFullText(article);
   const articleText = useArticleText(article);
+  const fullText = useFullText(article, articleText.document);
   const { selection, startSelection, extendSelection, clearSelection } = usePassageSelection(
     articleText.narration,
   );
@@ -57,6 +57,7 @@ export function ArticleView({ article, isFullScreen }: ArticleViewProps): ReactN
       ) : (
         <ReaderAppBar
           article={article}
+          fullText={fullText}
           hasBackButton={isFullScreen}
           isStandardView={isStandardView}
           onToggleView={() => setIsStandardView(!isStandardView)}

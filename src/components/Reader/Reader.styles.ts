@@ -7,6 +7,7 @@ export const useStyles = createStyleHook((colors) => ({
   header: { gap: SPACING.lg },
   footer: { alignItems: 'flex-start', gap: SPACING.lg },
 
+  textSource: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
   skeleton: { gap: SPACING.lg },
   paddedSkeleton: { padding: SPACING.gutter },
   skeletonLine: { height: 14, borderRadius: RADII.small, backgroundColor: colors.surfaceVariant },

@@ -7,6 +7,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ListStart from 'lucide-react-native/icons/list-start';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import Newspaper from 'lucide-react-native/icons/newspaper';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
@@ -21,14 +22,21 @@ import { type MenuItem, OverflowMenu } from '../OverflowMenu';
 import { Sheet } from '../Sheet';
 import { TextSizeControl } from '../TextSizeControl';
 import { ArticleTagSheet } from './ArticleTagSheet';
+import type { FullTextState } from './useFullText';
 
 export interface ReaderMenuProps {
   article: ArticleDetail;
+  fullText: FullTextState;
   isStandardView: boolean;
   onToggleView: () => void;
 }
 
-export function ReaderMenu({ article, isStandardView, onToggleView }: ReaderMenuProps): ReactNode {
+export function ReaderMenu({
+  article,
+  fullText,
+  isStandardView,
+  onToggleView,
+}: ReaderMenuProps): ReactNode {
   const { id, feed, read, url } = article;
   const navigation = useNavigation();
   const route = useRoute();
@@ -57,6 +65,11 @@ export function ReaderMenu({ article, isStandardView, onToggleView }: ReaderMenu
       ? { label: 'Enhanced view', icon: Newspaper, onPress: onToggleView }
       : { label: 'Standard view', icon: FileText, onPress: onToggleView },
     url !== null && { label: 'Open original', icon: ExternalLink, onPress: () => openLink(url) },
+    article.content.fullHtml !== null && {
+      label: 'Fetch the page again',
+      icon: RefreshCw,
+      onPress: fullText.refetchPage,
+    },
     { label: 'Text size', icon: ALargeSmall, onPress: () => setOverlay('textSize') },
     {
       label: 'Voice settings',

@@ -4,7 +4,7 @@ import type { FullTextState } from './useFullText';
 
 export interface ArticleContentProps {
   article: ArticleDetail;
-  /** The text on screen, which during narration or a selection can be older than `article`. */
+  /** The text on screen, which during a selection or a translation can be older than `article`. */
   document: ArticleDocument;
   fullText: FullTextState;
 }

@@ -15,5 +15,7 @@ export function selectArticleSpokenRange(
   articleId: number,
 ): TextRange | null {
   if (state.passage?.id === getPassageId(articleId)) return state.passage.utterance;
+  // The Reader shows the deferred text, which lacks the spoken sentence.
+  if (state.deferredItem) return null;
   return selectItemUtterance(state, { refType: 'article', refId: articleId });
 }

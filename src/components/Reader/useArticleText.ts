@@ -1,8 +1,10 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 import { type ArticleDocument, buildArticleDocument } from '../../articles/buildArticleDocument';
 import type { ArticleDetail } from '../../database/repositories/articleRepository';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
+import { useServices } from '../../hooks/useServices';
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
 import { buildNarration, type Narration } from '../../narration/buildNarration';
 import { getNarrationOptions } from '../../narration/getNarrationOptions';
@@ -15,15 +17,25 @@ interface ArticleText {
   narration: Narration | null;
 }
 
-/** Returns the engine's own text while it narrates `article`, so that the highlight cannot drift. */
+const DOCUMENT_FIELDS = ['content', 'extractState', 'title'] as const;
+
+/** Returns the engine's newest text while it narrates `article`, so that the highlight cannot drift. */
 export function useArticleText(article: ArticleDetail): ArticleText {
   const engineNarration = usePlaybackState((state) =>
-    selectCurrentArticleId(state) === article.id ? selectNarration(state) : null,
+    selectCurrentArticleId(state) === article.id
+      ? (state.deferredItem?.narration ?? selectNarration(state))
+      : null,
+  );
+  // A translated excerpt stays until the text that replaces it is translated too.
+  const isTranslating = useStore(
+    useServices().translation.renewalStore,
+    (state) => state[article.id],
   );
 
   // `article` is also new when its read or saved state changes, which must not rebuild the document.
   const [source, setSource] = useState(article);
-  if (source.content !== article.content || source.title !== article.title) setSource(article);
+  const hasChanged = DOCUMENT_FIELDS.some((field) => source[field] !== article[field]);
+  if (hasChanged && !isTranslating) setSource(article);
   const document = useMemo(() => buildArticleDocument(source), [source]);
 
   const isShown = useDeferredValue<ArticleDocument | null>(document, null) === document;

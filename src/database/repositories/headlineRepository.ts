@@ -43,7 +43,7 @@ export function listHeadlineCandidates(
   return database
     .select({ id: articles.id, isHeard: sql`${isHeard}`.mapWith(Boolean) })
     .from(articles)
-    .where(buildFilterCondition(database, { ...filter, excludesVideos: true }))
+    .where(buildFilterCondition(database, { ...filter, isListenableOnly: true }))
     .orderBy(isHeard, ...NEWEST_FIRST)
     .limit(MAX_HEADLINE_COUNT);
 }

@@ -1,7 +1,7 @@
 import { Parser } from 'htmlparser2';
+import { decodeText } from '../../utils/decodeText';
 import { resolveHttpUrl } from '../../utils/urls';
 import type { Download } from '../fetching/downloadDocument';
-import { decodeText } from '../parsing/decodeText';
 
 export interface PageLink {
   url: string;

@@ -3,6 +3,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { followRedirects, type HttpRequest, isRedirect } from '../../core/followRedirects';
 import type { FeedErrorCode } from '../../database/schema';
 import type { Feed } from '../../types';
+import { parseCharset } from '../../utils/decodeText';
 import { FeedError } from '../feedError';
 import { MAX_FEED_BYTES, MAX_RETRY_AFTER_MS } from '../limits';
 import { parseFeedDate } from '../parsing/parseFeedDate';
@@ -95,7 +96,7 @@ function readResponse(
   return {
     isNotModified: response.status === 304,
     bytes: new Uint8Array(response.data),
-    charset: /charset=["']?([\w:.-]+)/i.exec(getHeader(response, 'content-type') ?? '')?.[1],
+    charset: parseCharset(getHeader(response, 'content-type') ?? ''),
     freshnessMs: parseFreshnessMs(response),
     validators: {
       etag: getHeader(response, 'etag'),

@@ -21,6 +21,7 @@ function mapEntry(entry: AtomFeed.Entry<string>, feedAuthor: string | undefined)
   const enclosureLinks = entry.links?.filter(({ rel }) => rel === 'enclosure') ?? [];
   return {
     ...mapItemExtensions(entry, getHtml(entry.content) ?? getHtml(entry.summary)),
+    summaryHtml: entry.content?.value && getHtml(entry.summary),
     guid: entry.id,
     title: entry.title?.value,
     url: findPageUrl(entry.links),

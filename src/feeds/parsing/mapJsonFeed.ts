@@ -21,6 +21,7 @@ function mapItem(item: JsonFeed.Item<string>, feedAuthor: string | undefined): R
     author: item.authors?.[0]?.name ?? feedAuthor,
     dates: [item.date_published, item.date_modified],
     contentHtml: item.content_html ?? convertTextToHtml(item.content_text ?? item.summary),
+    summaryHtml: (item.content_html ?? item.content_text) && convertTextToHtml(item.summary),
     imageUrl: item.image ?? item.banner_image,
     enclosures: (item.attachments ?? []).map((attachment) => ({
       url: attachment.url,

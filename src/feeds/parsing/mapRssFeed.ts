@@ -21,6 +21,7 @@ function mapItem(item: RssFeed.Item<string> & { rdf?: RdfNs.About }): RawItem {
   const contentHtml = item.content?.encoded ?? item.description ?? item.dc?.descriptions?.[0];
   return {
     ...mapItemExtensions(item, contentHtml),
+    summaryHtml: item.content?.encoded && item.description,
     guid: item.guid?.value ?? item.rdf?.about,
     title: item.title ?? item.dc?.titles?.[0] ?? item.itunes?.title,
     url: item.link ?? getPermalink(item.guid),

@@ -12,6 +12,8 @@ export interface ParsedItem {
   author: string | null;
   publishedAt: Date | null;
   contentHtml: string | null;
+  /** Set only if the item has it beside its content. */
+  summaryHtml?: string;
   imageUrl: string | null;
   audioUrl: string | null;
   videoUrl: string | null;
@@ -43,6 +45,7 @@ export function normalizeItem(item: RawItem, feedBaseUrl: string): ParsedItem {
     author: convertToPlainText(item.author),
     publishedAt: item.dates.reduce<Date | null>((date, text) => date ?? parseFeedDate(text), null),
     contentHtml: item.contentHtml ?? null,
+    summaryHtml: item.summaryHtml,
     imageUrl: resolveHttpUrl(item.imageUrl ?? findMedium(media, 'image')?.url, baseUrl),
     audioUrl: resolveHttpUrl(audio?.url, baseUrl),
     videoUrl: resolveHttpUrl(findMedium(media, 'video')?.url, baseUrl),

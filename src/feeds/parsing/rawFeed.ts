@@ -16,6 +16,8 @@ export interface RawItem {
   /** In order of preference. */
   dates: (string | undefined)[];
   contentHtml?: string;
+  /** Set only if the item has it beside its content. */
+  summaryHtml?: string;
   imageUrl?: string;
   enclosures: RawEnclosure[];
   /** The `media:content` elements. */

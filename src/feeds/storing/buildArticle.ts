@@ -4,6 +4,7 @@ import { convertHtmlToText } from '../../utils/convertHtmlToText';
 import { limitHtml } from '../parsing/limitHtml';
 import { isVideoPageUrl } from '../parsing/normalizeItem';
 import { findContentImage } from './findContentImage';
+import { findSubtitle } from './findSubtitle';
 import type { IdentifiedItem } from './identifyItems';
 
 type ArticleSource = Partial<IdentifiedItem> &
@@ -21,6 +22,7 @@ export function buildArticle(item: ArticleSource): NewArticle {
     author,
     publishedAt,
     bodyText,
+    subtitle: findSubtitle(item.summaryHtml, { title, bodyText }),
     excerptHtml: buildExcerptHtml({ ...item, contentHtml, isVideoPage }),
     imageUrl: item.imageUrl ?? findContentImage(contentHtml, url ?? undefined),
     videoOnly: isVideoPage || (Boolean(item.videoUrl) && bodyText === ''),

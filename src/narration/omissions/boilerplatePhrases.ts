@@ -1,21 +1,14 @@
+import { ATTRIBUTION_LINES, READ_MORE_LABELS } from '../../articles/feedText/footerPhrases';
+
 /**
  * The stock phrases of publishing systems, as sources of regular expressions. They serve stories
  * whose source has too few others for `learnSource`.
  */
 
-/** The label of a link to the rest of an excerpt. */
-// prettier-ignore
-export const READ_MORE_LABELS = [
-  'continue reading', 'keep reading', 'read (?:more|on|the (?:full|whole|rest of (?:the|this)) \\w+)',
-  'weiterlesen', 'mehr (?:lesen|erfahren)', 'lire la suite', '(?:seguir|sigue|continuar) leyendo',
-  'leer más', 'continua a leggere', 'leggi (?:tutto|di più)', '(?:leia|ler|saiba) mais',
-  'continue lendo', 'lees (?:meer|verder)',
-];
-
 /** A line that is only this. */
 // prettier-ignore
 export const LABELS = [
-  ...READ_MORE_LABELS,
+  ...READ_MORE_LABELS, ...ATTRIBUTION_LINES,
   'advertisement', 'ads?', 'sponsored(?: content| links)?', '(?:story|article) continues(?: below| after).*',
   'advertisement ?[-–·.:|].*', 'anzeige', 'werbung', 'publicité', 'publicidade?', 'pubblicità', 'advertentie',
   'share(?: this| on \\w+| via \\w+| it)?(?: article| post| story)?', 'like this', 'tweet', 'pin it',
@@ -29,9 +22,6 @@ export const LABELS = [
   'thank you! your submission.*', 'oops! something went wrong.*', 'posted from \\w+\\..*', 'via .{1,30} https?:\\S+', 'click to tweet',
   '(?:show|see|learn|view) more', 'click to (?:enlarge|expand)',
   '(?:buy|shop) now', 'view deal', 'visit (?:web)?site', 'listen to (?:this|the) (?:article|story)',
-  'the (?:post|article) .+ (?:appeared first|first appeared) on .+', 'der beitrag .+ erschien zuerst auf .+',
-  '(?:l.|cet )article .+ est apparu en premier sur .+', 'la entrada .+ (?:se publicó|aparece) primero en .+',
-  'l.articolo .+ proviene da .+', 'o post .+ apareceu primeiro em .+', 'het bericht .+ verscheen eerst op .+',
   'submitted by\\s+/?u/.+', '(?:article|comments) url: .+', 'points: \\d+', 'comments: \\d+',
 ];
 

@@ -1,9 +1,9 @@
+import { READ_MORE_LABELS } from '../../articles/feedText/footerPhrases';
 import { isSpeakable } from '../wording/cleanSpokenText';
 import {
   CALLS_TO_ACTION,
   LABELS,
   LINE_PREFIXES,
-  READ_MORE_LABELS,
   SECTION_HEADINGS,
   SENTENCE_OPENINGS,
 } from './boilerplatePhrases';

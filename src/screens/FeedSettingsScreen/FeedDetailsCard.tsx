@@ -13,6 +13,7 @@ import { isSyntheticUrl } from '../../feeds/syntheticUrls';
 import { useFoldersQuery } from '../../queries/folderQueries';
 import type { Feed } from '../../types';
 import { FeedAddressRow } from './FeedAddressRow';
+import { TextSourceRow } from './TextSourceRow';
 
 export function FeedDetailsCard({ feed }: { feed: Feed }): ReactNode {
   const folder = useFoldersQuery().data?.find(({ id }) => id === feed.folderId);
@@ -43,6 +44,7 @@ export function FeedDetailsCard({ feed }: { feed: Feed }): ReactNode {
           subtitle={folder?.name ?? 'No folder'}
           onPress={() => setOpenDialog('move')}
         />
+        {feed.kind !== 'channel' && <TextSourceRow feed={feed} />}
       </Card>
       {openDialog === 'rename' && <RenameFeedDialog feed={feed} onClose={closeDialog} />}
       {openDialog === 'move' && <MoveFeedsSheet feeds={[feed]} onClose={closeDialog} />}

@@ -13,6 +13,11 @@ export const DISCLOSURE_SECTIONS = [
           'Goes only to that site: never to the Earshot server, a sync service or a backup file.',
       },
       {
+        title: 'Pages that the Earshot server can’t get',
+        subtitle:
+          'If a site refuses the server, or a story’s address has a login, this device fetches the page itself.',
+      },
+      {
         title: 'Embedded posts and videos',
         subtitle: 'Loaded from their platform only when you tap them.',
       },
@@ -24,7 +29,12 @@ export const DISCLOSURE_SECTIONS = [
       {
         title: 'A story’s address',
         subtitle:
-          'When you open, save or queue it, or its feed is saved offline or translated. The page is cached with no link to you.',
+          'When you open, save or queue it, or its feed is saved offline or translated. The page is cached with no link to you. A source set to “Feed’s text” sends none.',
+      },
+      {
+        title: 'A page that this device fetched',
+        subtitle:
+          'Sent so that the server can find the story in it. It is never stored or shown to anyone else.',
       },
       {
         title: 'Requests for pictures',

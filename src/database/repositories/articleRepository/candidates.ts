@@ -20,7 +20,11 @@ export function listPlayableArticles(
   database: Database,
   filter: ArticleFilter,
 ): Promise<ArticleListItem[]> {
-  return listArticles(database, { ...filter, excludesVideos: true }, { limit: MAX_PLAY_ALL_COUNT });
+  return listArticles(
+    database,
+    { ...filter, isListenableOnly: true },
+    { limit: MAX_PLAY_ALL_COUNT },
+  );
 }
 
 interface CommuteSelection {
@@ -48,7 +52,7 @@ export function listCommuteArticles(
     .from(articles)
     .where(
       and(
-        buildFilterCondition(database, { ...filter, excludesVideos: true }),
+        buildFilterCondition(database, { ...filter, isListenableOnly: true }),
         not(isUnfinishedItem('article', articles.id)),
         areExcerpts
           ? and(isExcerptArticle, eq(articles.extractFailureCount, 0))

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, ne, notInArray, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, ne, notInArray, or, sql } from 'drizzle-orm';
 import type { ApiErrorCode } from '../../../api/apiError';
 import { convertHtmlToText } from '../../../utils/convertHtmlToText';
 import { countWords } from '../../../utils/countWords';
@@ -7,22 +7,47 @@ import { addFailure, isRetryDue } from '../../../utils/retryPolicy';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
 import { isInQueue } from '../../queueConditions';
-import { articleContents, articles, feeds } from '../../schema';
+import { articleContents, articles, feeds, offlineSaves } from '../../schema';
 import { updateSearchEntry } from '../../searchIndex';
 import { NO_TRANSLATION } from './translation';
 
 /** The same request would fail again, so only the user's Retry repeats it. */
-const PERMANENT_ERROR_CODES = [
+export const PERMANENT_ERROR_CODES = [
   'addressNotAllowed',
   'contentTooLarge',
   'invalidRequest',
   'unsupportedContent',
 ] satisfies ApiErrorCode[];
 
+export const PENDING_EXTRACTION = {
+  extractState: 'pending',
+  extractErrorCode: null,
+  extractFailureCount: 0,
+} as const;
+
 const RETRY_STATE_COLUMNS = {
   failureCount: articles.extractFailureCount,
   failedAt: articles.extractFailedAt,
 };
+
+export async function setExtractionState(
+  database: Database,
+  id: number,
+  { extractState, textSource }: Pick<Article, 'extractState' | 'textSource'>,
+): Promise<void> {
+  await database.update(articles).set({ extractState, textSource }).where(eq(articles.id, id));
+}
+
+/** Makes the choice of text due again for each article of a feed. Its text stays until then. */
+export async function resetTextChoices(database: Database, feedId: number): Promise<void> {
+  const isInFeed = eq(articles.feedId, feedId);
+  await database
+    .update(articles)
+    .set({ ...PENDING_EXTRACTION, textSource: null })
+    .where(isInFeed);
+  const ids = database.select({ id: articles.id }).from(articles).where(isInFeed);
+  await database.delete(offlineSaves).where(inArray(offlineSaves.articleId, ids));
+}
 
 /** Stores `fullText`. If it changes the text of the article, the translation is deleted. */
 export function recordExtraction(
@@ -90,19 +115,22 @@ export async function listDueExtractionIds(database: Database): Promise<number[]
   return rows.filter(isRetryDue).map(({ id }) => id);
 }
 
-export type FullText = Partial<Pick<Article, 'title' | 'author' | 'imageUrl'>> & {
+export type FullText = Partial<
+  Pick<Article, 'title' | 'author' | 'imageUrl' | 'publishedAt' | 'isPaywalled' | 'isPreview'>
+> & {
   /** Null keeps the feed's own text as the article's body. */
   fullHtml: string | null;
+  unusedPageHtml?: string | null;
   bodyText: string;
 };
 
 /** Stores a successful extraction and updates the search index and the word count with it. */
 export function storeFullText(database: Database, id: number, fullText: FullText): Promise<void> {
-  const { fullHtml, bodyText, ...metadata } = fullText;
+  const { fullHtml, unusedPageHtml = null, bodyText, ...metadata } = fullText;
   return database.transaction(async (transaction) => {
     const [content] = await transaction
       .update(articleContents)
-      .set({ fullHtml })
+      .set({ fullHtml, unusedPageHtml })
       .where(eq(articleContents.articleId, id))
       .returning({ excerptHtml: articleContents.excerptHtml });
     const size = measureText(bodyText, fullHtml ?? content?.excerptHtml);

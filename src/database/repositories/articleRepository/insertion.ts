@@ -13,6 +13,7 @@ export type NewArticle = Omit<
   'id' | 'feedId' | 'fetchedAt' | 'wordCount' | keyof TextSize
 > & {
   excerptHtml: string;
+  subtitle?: string | null;
   /** `excerptHtml` as plain text, for the search index and the word count. */
   bodyText: string;
 };
@@ -66,9 +67,10 @@ async function insertBodies(
   database: Database,
   insertedArticles: (NewArticle & { id: number })[],
 ): Promise<void> {
-  const contentRows = insertedArticles.map(({ id, excerptHtml }) => ({
+  const contentRows = insertedArticles.map(({ id, excerptHtml, subtitle }) => ({
     articleId: id,
     excerptHtml,
+    subtitle,
   }));
   const searchRows = insertedArticles.map(({ id, title, bodyText }) => ({
     rowid: id,

@@ -12,7 +12,8 @@ export interface ArticleFilter {
   feedId?: number;
   /** An article must have all of these tags. */
   tagIds?: number[];
-  excludesVideos?: boolean;
+  /** Omits videos and the previews of paywalled articles. */
+  isListenableOnly?: boolean;
 }
 
 type ArticleCursor = Pick<Article, 'publishedAt' | 'id'>;
@@ -99,7 +100,7 @@ export async function listUnreadArticleIds(
 
 export function buildFilterCondition(
   database: Database,
-  { view, folderId, feedId, tagIds = [], excludesVideos }: ArticleFilter,
+  { view, folderId, feedId, tagIds = [], isListenableOnly }: ArticleFilter,
   readSince?: Date,
 ): SQL | undefined {
   const viewConditions = {
@@ -111,7 +112,8 @@ export function buildFilterCondition(
 
   const omitsAllHidden = view === 'unread' && tagIds.length === 0;
   conditions.push(omitsAllHidden ? eq(articles.hidden, false) : isVisibleArticle);
-  if (excludesVideos) conditions.push(eq(articles.videoOnly, false));
+  if (isListenableOnly)
+    conditions.push(eq(articles.videoOnly, false), eq(articles.isPreview, false));
   if (feedId !== undefined) conditions.push(eq(unindexedFeedId, feedId));
   if (folderId !== undefined) {
     const feedIds = database

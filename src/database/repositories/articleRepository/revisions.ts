@@ -5,6 +5,7 @@ import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
 import { articleContents, articles, articleTags, offlineSaves, queueItems } from '../../schema';
 import { updateSearchEntry } from '../../searchIndex';
+import { PENDING_EXTRACTION } from './extraction';
 import type { NewArticle } from './insertion';
 import { setArticlesSaved } from './state';
 import { NO_TRANSLATION } from './translation';
@@ -13,7 +14,7 @@ import { NO_TRANSLATION } from './translation';
 export async function updateArticleSource(
   database: Database,
   id: number,
-  { guid, url, author, imageUrl, videoOnly, excerptHtml }: NewArticle,
+  { guid, url, author, imageUrl, videoOnly, excerptHtml, subtitle }: NewArticle,
 ): Promise<void> {
   // An author or an image that the feed lacks may have come from the page.
   await database
@@ -22,7 +23,7 @@ export async function updateArticleSource(
     .where(eq(articles.id, id));
   await database
     .update(articleContents)
-    .set({ excerptHtml })
+    .set({ excerptHtml, subtitle })
     .where(eq(articleContents.articleId, id));
 }
 
@@ -70,10 +71,11 @@ export async function reviseArticle(
   article: NewArticle,
 ): Promise<void> {
   await replaceFeedText(database, id, article);
+  await database.update(articles).set(PENDING_EXTRACTION).where(eq(articles.id, id));
   await database
-    .update(articles)
-    .set({ extractState: 'pending', extractErrorCode: null, extractFailureCount: 0 })
-    .where(eq(articles.id, id));
+    .update(articleContents)
+    .set({ unusedPageHtml: null })
+    .where(eq(articleContents.articleId, id));
   await database.delete(offlineSaves).where(eq(offlineSaves.articleId, id));
 }
 

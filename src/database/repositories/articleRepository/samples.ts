@@ -1,4 +1,4 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
 import { articleContents, articles } from '../../schema';
@@ -43,4 +43,27 @@ export function listStorySamples(
     .from(articles)
     .innerJoin(articleContents, eq(articleContents.articleId, articles.id))
     .where(inArray(articles.id, nearestIds));
+}
+
+/** Lists the items that most recently arrived in a feed, as the feed has them. */
+export function listLatestFeedItems(
+  database: Database,
+  feedId: number,
+  limit: number,
+): Promise<(Pick<Article, 'title' | 'url'> & { content: { excerptHtml: string } })[]> {
+  const latestIds = database
+    .select({ id: articles.id })
+    .from(articles)
+    .where(eq(articles.feedId, feedId))
+    .orderBy(desc(articles.id))
+    .limit(limit);
+  return database
+    .select({
+      title: articles.title,
+      url: articles.url,
+      content: { excerptHtml: articleContents.excerptHtml },
+    })
+    .from(articles)
+    .innerJoin(articleContents, eq(articleContents.articleId, articles.id))
+    .where(inArray(articles.id, latestIds));
 }

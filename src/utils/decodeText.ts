@@ -28,3 +28,8 @@ function findEncoding(bytes: Uint8Array, charset?: string): string {
   if (sniffer.resultType !== ResultType.DEFAULT) return sniffer.encoding;
   return normalizeEncoding(detect(bytes.subarray(0, MAX_DETECTION_BYTES)) ?? '') ?? 'utf-8';
 }
+
+/** Returns the `charset` parameter of a `Content-Type` header. */
+export function parseCharset(contentType: string): string | undefined {
+  return /charset=["']?([\w:.-]+)/i.exec(contentType)?.[1];
+}

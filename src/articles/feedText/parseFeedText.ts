@@ -1,0 +1,59 @@
+import { MAX_EXCERPT_WORD_COUNT } from '../../database/articleExpressions';
+import { countWords } from '../../utils/countWords';
+import {
+  applyDefaultCaption,
+  type Block,
+  createPlainText,
+  getBodyText,
+  listImages,
+} from '../blocks';
+import { parseBlocks } from '../parseBlocks';
+import { gatherRelatedLinks } from './gatherRelatedLinks';
+import { removeFooter } from './removeFooter';
+
+interface FeedItem {
+  title: string;
+  url: string | null;
+  content: { excerptHtml: string };
+}
+
+export interface FeedText {
+  blocks: Block[];
+  bodyText: string;
+  /** Whether the text ends with an ellipsis or a link to its rest. */
+  isTruncated: boolean;
+  /** Whether the text is too long for an excerpt, and is not truncated. */
+  isComplete: boolean;
+}
+
+const ELLIPSIS_PATTERN = /(?:…|\.{3})[\])]?$/;
+/** Unlike a file's name, a phrase has a space or final punctuation. */
+const PHRASE_PATTERN = /\s|[.!?。！？]$/;
+
+/** A comic is one picture, whose hover text is part of it. A photo's `title` is only a label. */
+function addComicCaption(blocks: Block[], articleTitle: string): Block[] {
+  const [image, ...otherImages] = listImages(blocks);
+  const title = image?.title;
+  if (!title || otherImages.length > 0 || title === articleTitle || !PHRASE_PATTERN.test(title))
+    return blocks;
+  return blocks.map((block) =>
+    block.type === 'image'
+      ? { ...block, image: applyDefaultCaption(block.image, createPlainText(title)) }
+      : block,
+  );
+}
+
+/** Parses the HTML of a feed's item, and does to it what the server's extraction does to a page. */
+export function parseFeedText({ content, title, url }: FeedItem): FeedText {
+  const body = removeFooter(parseBlocks(content.excerptHtml, url), url);
+  const blocks = gatherRelatedLinks(body.blocks);
+  const bodyText = getBodyText(blocks);
+  const isLong = countWords(bodyText) > MAX_EXCERPT_WORD_COUNT;
+  const isTruncated = body.hasReadMoreLink || ELLIPSIS_PATTERN.test(bodyText);
+  return {
+    blocks: isLong ? blocks : addComicCaption(blocks, title),
+    bodyText,
+    isTruncated,
+    isComplete: isLong && !isTruncated,
+  };
+}

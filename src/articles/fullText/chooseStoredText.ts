@@ -1,0 +1,43 @@
+import type { Database } from '../../database/createDatabase';
+import {
+  type ArticleDetail,
+  type FullText,
+  listLatestFeedItems,
+} from '../../database/repositories/articleRepository';
+import { type FeedText, parseFeedText } from '../feedText/parseFeedText';
+import { buildFullText, getChosenSource } from './chooseFullText';
+
+const SAMPLE_SIZE = 5;
+const MIN_COMPLETE_COUNT = 3;
+
+/** Returns the page's text, whether or not it is the one that is shown. */
+export function getPageHtml({ content }: ArticleDetail): string | null {
+  return content.fullHtml ?? content.unusedPageHtml;
+}
+
+/** In a feed that carries whole articles, even a short item is whole unless it is truncated. */
+async function isWholeArticle(
+  database: Database,
+  feedId: number,
+  feedText: FeedText,
+): Promise<boolean> {
+  if (!feedText.bodyText || feedText.isTruncated) return false;
+  const samples = await listLatestFeedItems(database, feedId, SAMPLE_SIZE);
+  const completeSamples = samples.filter((item) => parseFeedText(item).isComplete);
+  return completeSamples.length >= MIN_COMPLETE_COUNT;
+}
+
+/** Returns the article's text if the device has it already, so that no request is needed. */
+export async function chooseStoredText(
+  database: Database,
+  article: ArticleDetail,
+): Promise<FullText | null> {
+  const { content, feedId, isPaywalled } = article;
+  const feedText = parseFeedText(article);
+  const pageHtml = getPageHtml(article);
+  const source = getChosenSource(article);
+  const isStored = source
+    ? source === 'feed' || content.unusedPageHtml !== null
+    : pageHtml === null && (await isWholeArticle(database, feedId, feedText));
+  return isStored ? buildFullText(feedText, source ?? 'feed', { pageHtml, isPaywalled }) : null;
+}
