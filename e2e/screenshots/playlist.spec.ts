@@ -15,3 +15,15 @@ test('Playlist', async ({ page }) => {
   await pressButton(page, 'More options');
   await captureScreen(page, 'playlist-menu');
 });
+
+test('Playlist offline', async ({ page, context }) => {
+  await launchApp(page, { scenario: 'sample' });
+  await openTab(page, 'Playlist');
+  await openTab(page, 'Home');
+  await context.setOffline(true);
+  await pressButton(page, 'Play all');
+  await page.getByRole('alert').waitFor();
+  await openTab(page, 'Playlist');
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'playlist-offline');
+});

@@ -1,3 +1,4 @@
+import { selectIsWaiting } from '../playback/playbackStore';
 import type { QueueRef } from '../types';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useIsCurrentItem } from './useIsCurrentItem';
@@ -8,6 +9,9 @@ const VISIBLE_DELAY_MS = 400;
 /** Whether playback has been buffering for long enough to show it without flicker. */
 export function useIsBuffering(itemRef?: QueueRef): boolean {
   const isCurrent = useIsCurrentItem(itemRef);
-  const isBuffering = usePlaybackState((state) => isCurrent && state.status === 'buffering');
+  // A wait for a connection can last minutes, during which a spinner would hide the Pause button.
+  const isBuffering = usePlaybackState(
+    (state) => isCurrent && state.status === 'buffering' && !selectIsWaiting(state),
+  );
   return useDebouncedValue(isBuffering, VISIBLE_DELAY_MS) && isBuffering;
 }

@@ -108,6 +108,9 @@ export function createCommuteMonitor(world: World, items: CommuteItem[], sqlDriv
     },
 
     recordSeek: (title: string) => void positionsByTitle.delete(title),
+    /** A step past the last sentence ends the story, as if that sentence had been heard. */
+    recordSentenceSkip: (title: string, sentenceNumber: number) =>
+      void lastHeardByTitle.set(title, sentenceNumber),
     recordSkip: (title: string) => void skippedTitles.add(title),
     recordChoice(title: string) {
       chosenTitles.add(title);

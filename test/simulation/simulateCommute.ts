@@ -115,9 +115,15 @@ async function driveCommute(environment: PhoneEnvironment) {
       await sendCommand({ type: 'skipToPrevious' });
       unsubscribe();
     },
-    async seek() {
+    async seekBack() {
       monitor.recordSeek(getCurrentTitle());
-      await sendCommand({ type: world.drawElement(['seekBack', 'seekForward'] as const) });
+      await sendCommand({ type: 'seekBack' });
+    },
+    async seekForward() {
+      const { utteranceIndex } = phone.playback.store.getState();
+      monitor.recordSeek(getCurrentTitle());
+      if (utteranceIndex > 0) monitor.recordSentenceSkip(getCurrentTitle(), utteranceIndex);
+      await sendCommand({ type: 'seekForward' });
     },
     async choose() {
       const { title, refType, refId } = world.drawElement(monitor.listUnfinishedItems());

@@ -1,5 +1,5 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
@@ -15,7 +15,7 @@ export function PlaybackErrorBanner(): ReactNode {
   if (isWaiting) {
     return (
       <Banner
-        icon={WifiOff}
+        icon={CloudOff}
         title="Waiting for a connection"
         detail={errorMessage}
         action={action}

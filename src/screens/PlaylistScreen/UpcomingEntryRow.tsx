@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
 import ListStart from 'lucide-react-native/icons/list-start';
 import type { ReactNode } from 'react';
@@ -6,6 +7,7 @@ import { IconLabel } from '../../components/IconLabel';
 import type { SwipeAction } from '../../components/SwipeableRow';
 import { Touchable } from '../../components/Touchable';
 import type { QueueEntry } from '../../database/repositories/queueRepository';
+import { useNetworkRestriction } from '../../hooks/useNetworkRestriction';
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
 import { useQueueEdits } from '../../queries/queueQueries';
 import { getEntryRemainingSec } from '../../queue/getEntryRemainingSec';
@@ -31,6 +33,8 @@ export function UpcomingEntryRow({
 }: UpcomingEntryRowProps): ReactNode {
   const styles = useStyles();
   const remainingSec = useVoicePrefs((prefs) => getEntryRemainingSec(entry, prefs));
+  const isWaiting = useNetworkRestriction() === 'offline' && entry.needsConnection;
+  const status = isWaiting ? 'Needs a connection' : formatRemainingTime(remainingSec, entry);
   const { moveEntry } = useQueueEdits();
 
   const moveByOffset = (offset: number): void =>
@@ -69,8 +73,8 @@ export function UpcomingEntryRow({
       }
     >
       <IconLabel
-        icon={ENTRY_ICONS[entry.refType]}
-        label={joinMetadata(entry.sourceName, formatRemainingTime(remainingSec, entry))}
+        icon={isWaiting ? CloudOff : ENTRY_ICONS[entry.refType]}
+        label={joinMetadata(entry.sourceName, status)}
       />
     </RemovableRow>
   );
