@@ -1,4 +1,5 @@
 import type { SqlDriver } from '../../src/database/sqlDriver';
+import { getUserMessage } from '../../src/utils/userError';
 import {
   type CommuteItem,
   EPISODE_DURATION_SEC,
@@ -79,6 +80,9 @@ export function createCommuteMonitor(world: World, items: CommuteItem[], sqlDriv
     getLongestSilenceMs: () => longestSilenceMs,
     listUnfinishedItems: () => rows.filter(({ isDone }) => !isDone),
 
+    recordNotice(message: string) {
+      if (message.includes(getUserMessage(new Error()))) reportViolation('an unexpected error');
+    },
     recordSpeechStart(text: string) {
       silenceStartMs = world.getTimeMs();
       const { title, sentenceNumber = 0 } = parseSpokenText(text) ?? {};

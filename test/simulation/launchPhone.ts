@@ -25,7 +25,7 @@ const OFFLINE_FAILURE_SEC = 3;
 
 /** Starts the app on `storage`, with a player and a network that take virtual time. */
 export async function launchPhone(environment: PhoneEnvironment) {
-  const { world, storage } = environment;
+  const { monitor, storage, world } = environment;
   let isKilled = false;
   const waitFor: Wait = (durationMs) =>
     new Promise(
@@ -41,12 +41,13 @@ export async function launchPhone(environment: PhoneEnvironment) {
   adapters.networkMonitor.setState({ isOnline: world.offlineTimeMs === null });
   adapters.mediaSession.carConnection.setState({ isConnected: true });
   const app = await createTestApp({ ...adapters, httpClient, serverHttpClient: httpClient });
+  app.notices.subscribe(({ message }) => monitor.recordNotice(message));
   return { ...app, killProcess: () => void (isKilled = true) };
 }
 
 function createNetwork(world: World, server: FakeHttpServer, waitFor: Wait): AxiosAdapter {
   server.setRoute(`${SERVER_URL}/extract`, ({ body }) => ({
-    body: { html: buildStoryHtml(/Item\d/.exec(body!)?.[0] ?? 'News'), relatedCount: 0 },
+    body: { title: '', html: buildStoryHtml(/Item\d/.exec(body!)?.[0] ?? 'News'), relatedCount: 0 },
   }));
   server.setRoute(`${SERVER_URL}/speech`, ({ body }) => ({
     body: encodeClip(JSON.parse(body!)).buffer,
@@ -90,8 +91,9 @@ function createPlayer(
       const isBuffering = uri.startsWith('https:') && !world.hasSignal;
       stalledSec = isBuffering ? stalledSec + 1 : 0;
       const timeoutSec = world.offlineTimeMs === null ? STALL_TIMEOUT_SEC : OFFLINE_FAILURE_SEC;
-      if (isBuffering ? stalledSec >= timeoutSec : kind === 'deadLink')
+      if (isBuffering ? stalledSec >= timeoutSec : kind === 'deadLink') {
         throw new Error(`Cannot load ${uri}`);
+      }
       if (!isBuffering) {
         positionSec = Math.min(EPISODE_DURATION_SEC, positionSec + speed);
         monitor.recordEpisodeProgress(title, positionSec, speed);

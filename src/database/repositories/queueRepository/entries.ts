@@ -1,11 +1,7 @@
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { formatCount } from '../../../utils/formatting';
 import { measureText, type TextSize } from '../../../utils/measureText';
-import {
-  displayedArticleTitle,
-  isExcerptArticle,
-  MAX_EXCERPT_WORD_COUNT,
-} from '../../articleExpressions';
+import { displayedArticleTitle, isExcerptArticle } from '../../articleExpressions';
 import type { Database } from '../../createDatabase';
 import type { QueueItem, QueueRef } from '../../entities';
 import { isUnfinished, refersToRow, selectByRefType } from '../../queueConditions';
@@ -70,10 +66,10 @@ const isStored = selectByRefType({
   headlines: sql`true`,
 }).mapWith(Boolean);
 
-/** The feed's text is all there is to wait for if it is long, or if the page itself has failed. */
-const needsConnection = sql`not ${isStored} and not coalesce(
-  ${articles.wordCount} > ${MAX_EXCERPT_WORD_COUNT} or ${articles.extractFailureCount} > 0,
-  false)`.mapWith(Boolean);
+/** An excerpt is all there is to wait for if the page itself has failed. */
+const needsConnection = sql`iif(${articles.id} is null,
+  not ${isStored},
+  ${isExcerptArticle} and ${articles.extractFailureCount} = 0)`.mapWith(Boolean);
 
 /** Evaluates to 0 for an excerpt, and for an item that is not an article. */
 function selectIfComplete(column: SQLWrapper): SQL<number> {
