@@ -45,11 +45,11 @@ test('the age of an article advances while the list is open', async ({ page }) =
   await page.clock.install();
   await page.reload();
   const row = getArticleRow(page, TITLES.nightTrains);
-  await expect(row).toHaveAccessibleName(/ (min|h), unread/);
+  await expect(row).toHaveAccessibleName(/\d[mh] ago, unread/);
 
   await page.clock.fastForward('48:00:00');
 
-  await expect(row).toHaveAccessibleName(/, 2 d, unread/);
+  await expect(row).toHaveAccessibleName(/, 2d ago, unread/);
 });
 
 test('Undo reverses Mark all read', async ({ page }) => {

@@ -36,13 +36,13 @@ export function formatDay(date: Date): string {
   return format(date, isThisYear(date) ? 'd MMMM' : 'd MMMM yyyy');
 }
 
-/** "now", "12 min", "3 h", "2 d"; the day itself after a week. */
+/** "just now", "12m ago", "3h ago", "2d ago"; the day itself after a week. */
 export function formatAge(date: Date, now = new Date()): string {
   const minutes = differenceInMinutes(now, date);
-  if (minutes < 1) return 'now';
-  if (minutes < MINUTES_PER_HOUR) return `${minutes} min`;
-  if (minutes < MINUTES_PER_DAY) return `${Math.floor(minutes / MINUTES_PER_HOUR)} h`;
-  if (minutes < 7 * MINUTES_PER_DAY) return `${Math.floor(minutes / MINUTES_PER_DAY)} d`;
+  if (minutes < 1) return 'just now';
+  if (minutes < MINUTES_PER_HOUR) return `${minutes}m ago`;
+  if (minutes < MINUTES_PER_DAY) return `${Math.floor(minutes / MINUTES_PER_HOUR)}h ago`;
+  if (minutes < 7 * MINUTES_PER_DAY) return `${Math.floor(minutes / MINUTES_PER_DAY)}d ago`;
   return formatDay(date);
 }
 

@@ -40,6 +40,18 @@ test('continues after a cursor among articles with the same date', async () => {
   expect(ids).toEqual([firstId]);
 });
 
+test('continues after a cursor in oldest-first order', async () => {
+  const publishedAt = new Date(1000);
+  const newestId = await insertTestArticle(database, feedId, { publishedAt: new Date(2000) });
+  const firstId = await insertTestArticle(database, feedId, { publishedAt });
+  const secondId = await insertTestArticle(database, feedId, { publishedAt });
+  const cursor = { publishedAt, id: firstId };
+
+  const ids = await listIds({ view: 'all', isOldestFirst: true }, { cursor });
+
+  expect(ids).toEqual([secondId, newestId]);
+});
+
 test.each([
   ['unread', { read: true }],
   ['unread', { hidden: true }],

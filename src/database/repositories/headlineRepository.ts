@@ -15,7 +15,7 @@ import {
   type ArticleFilter,
   type ArticleListItem,
   buildFilterCondition,
-  NEWEST_FIRST,
+  getListOrder,
 } from './articleRepository';
 
 export type HeadlineRun = typeof headlineRuns.$inferSelect;
@@ -35,7 +35,7 @@ const MAX_HEADLINE_COUNT = 300;
 
 const isHeard = sql`${articles.id} in (select ${heardHeadlines.articleId} from ${heardHeadlines})`;
 
-/** Lists what a run of `filter` holds: the unheard headlines first, and each part newest first. */
+/** Lists what a run of `filter` holds: the unheard headlines first, and each part in its order. */
 export function listHeadlineCandidates(
   database: Database,
   filter: ArticleFilter,
@@ -44,7 +44,7 @@ export function listHeadlineCandidates(
     .select({ id: articles.id, isHeard: sql`${isHeard}`.mapWith(Boolean) })
     .from(articles)
     .where(buildFilterCondition(database, { ...filter, isListenableOnly: true }))
-    .orderBy(isHeard, ...NEWEST_FIRST)
+    .orderBy(isHeard, ...getListOrder(filter))
     .limit(MAX_HEADLINE_COUNT);
 }
 

@@ -1,6 +1,7 @@
-import { and, desc, eq, gte, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { displayedArticleTitle, isVisibleArticle } from '../../articleExpressions';
+import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
 import { isUnfinishedItem } from '../../queueConditions';
@@ -14,6 +15,13 @@ export interface ArticleFilter {
   tagIds?: number[];
   /** Omits videos and the previews of paywalled articles. */
   isListenableOnly?: boolean;
+  isOldestFirst?: boolean;
+}
+
+/** Restricts a bulk change to a part of a list. */
+export interface ArticleScope {
+  publishedBefore?: Date;
+  feedIds?: number[];
 }
 
 type ArticleCursor = Pick<Article, 'publishedAt' | 'id'>;
@@ -50,32 +58,38 @@ export const ARTICLE_LIST_COLUMNS = {
 export type ArticleListItem = SelectResultFields<typeof ARTICLE_LIST_COLUMNS>;
 
 export const NEWEST_FIRST = [desc(articles.publishedAt), desc(articles.id)];
+const OLDEST_FIRST = [asc(articles.publishedAt), asc(articles.id)];
+
+export function getListOrder({ isOldestFirst }: ArticleFilter): SQL[] {
+  return isOldestFirst ? OLDEST_FIRST : NEWEST_FIRST;
+}
 
 /** The unary plus stops SQLite from reading by feed, which would sort every matching article. */
 const unindexedFeedId = sql`+${articles.feedId}`;
 
-/** Lists the articles that match `filter`, newest first. */
+/** Lists the articles that match `filter`, in its order. */
 export function listArticles(
   database: Database,
   filter: ArticleFilter,
   { limit, cursor, readSince }: PageOptions,
 ): Promise<ArticleListItem[]> {
+  const operator = filter.isOldestFirst ? sql`>` : sql`<`;
   const isAfterCursor =
     cursor &&
-    sql`(${articles.publishedAt}, ${articles.id}) < (${cursor.publishedAt.getTime()}, ${cursor.id})`;
+    sql`(${articles.publishedAt}, ${articles.id}) ${operator} (${cursor.publishedAt.getTime()}, ${cursor.id})`;
   // Choosing the ids first computes the other columns only for the rows of the page.
   const pageIds = database
     .select({ id: articles.id })
     .from(articles)
     .where(and(buildFilterCondition(database, filter, readSince), isAfterCursor))
-    .orderBy(...NEWEST_FIRST)
+    .orderBy(...getListOrder(filter))
     .limit(limit);
   return database
     .select(ARTICLE_LIST_COLUMNS)
     .from(articles)
     .innerJoin(feeds, eq(feeds.id, unindexedFeedId))
     .where(inArray(articles.id, pageIds))
-    .orderBy(...NEWEST_FIRST);
+    .orderBy(...getListOrder(filter));
 }
 
 export async function hasAnyArticle(database: Database): Promise<boolean> {
@@ -90,11 +104,19 @@ export async function countArticles(database: Database, filter: ArticleFilter): 
 export async function listUnreadArticleIds(
   database: Database,
   filter: ArticleFilter,
+  { publishedBefore, feedIds }: ArticleScope = {},
 ): Promise<number[]> {
   const rows = await database
     .select({ id: articles.id })
     .from(articles)
-    .where(and(buildFilterCondition(database, filter), eq(articles.read, false)));
+    .where(
+      and(
+        buildFilterCondition(database, filter),
+        eq(articles.read, false),
+        publishedBefore && lt(articles.publishedAt, publishedBefore),
+        feedIds && isAnyOf(articles.feedId, feedIds),
+      ),
+    );
   return rows.map(({ id }) => id);
 }
 
