@@ -5,6 +5,7 @@ import * as schema from './schema';
 export const DEVICE_TABLES: SQLiteTable[] = [
   schema.entitlements,
   schema.episodeDownloads,
+  schema.episodeTranscripts,
   schema.offlineSaves,
   schema.pendingRestores,
   schema.retentionCheckpoints,

@@ -22,11 +22,12 @@ const STATE_LABELS: Record<DownloadState, string> = {
   pending: 'Waiting to download',
   complete: 'Downloaded',
   failed: 'Download failed',
+  unavailable: 'Download unavailable',
   storageFull: 'Not enough storage',
 };
 
 export function isFailedDownload(state: DownloadState | null): boolean {
-  return state === 'failed' || state === 'storageFull';
+  return state === 'failed' || state === 'unavailable' || state === 'storageFull';
 }
 
 /** From 0 to 1, or null unless the episode is started, unplayed and of known length. */

@@ -43,7 +43,7 @@ export function listDownloads(database: Database): Promise<EpisodeDownload[]> {
 /** Makes the episode's download pending, unless it is complete. */
 export async function upsertDownload(
   database: Database,
-  download: Omit<DownloadRow, 'id' | 'state'>,
+  download: typeof episodeDownloads.$inferInsert,
 ): Promise<void> {
   await database
     .insert(episodeDownloads)

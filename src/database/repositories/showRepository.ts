@@ -15,7 +15,14 @@ export interface ShowListItem {
   lastPublishedAt: Date | null;
 }
 
-const DEFAULT_PREFS: ShowPrefs = { speed: 1, oldestFirst: false, queuedThrough: null };
+const DEFAULT_PREFS: ShowPrefs = {
+  speed: 1,
+  oldestFirst: false,
+  queuedThrough: null,
+  skipStartSec: 0,
+  skipEndSec: 0,
+  downloadCount: 0,
+};
 
 export async function getShow(database: Database, feedId: number): Promise<Show | undefined> {
   const feed = await getFeed(database, feedId);

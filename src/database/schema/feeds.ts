@@ -33,6 +33,8 @@ export const feeds = sqliteTable('feeds', {
   kind: text({ enum: ['rss', 'channel', 'topic', 'podcast', 'manual'] }).notNull(),
   title: text().notNull(),
   url: text().notNull().unique(),
+  /** The `getUrlKey` of an address that leads to `url`, such as the one in the catalog. */
+  aliasUrlKey: text(),
   siteUrl: text(),
   imageUrl: text(),
   description: text(),
