@@ -1,5 +1,5 @@
 /** Prints what the voice is given for saved pages (.html, .html.gz) and for the items of feeds. */
-import { readdirSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { chunk, partition } from 'es-toolkit/array';
 import { FeedError } from '../src/feeds/feedError';
@@ -27,8 +27,13 @@ function printFeed(filePath: string): void {
 }
 
 const inputPaths = process.argv.slice(2);
-if (inputPaths.length === 0) {
-  console.error('Usage: npm run narrate -- FILE_OR_DIRECTORY...');
+const missingPath = inputPaths.find((inputPath) => !existsSync(inputPath));
+if (inputPaths.length === 0 || missingPath) {
+  console.error(
+    missingPath
+      ? `${missingPath} does not exist`
+      : 'Usage: npm run narrate -- FILE_OR_DIRECTORY...',
+  );
   process.exit(2);
 }
 const [pagePaths, feedPaths] = partition(inputPaths.flatMap(listFiles), (filePath) =>

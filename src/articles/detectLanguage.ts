@@ -1,4 +1,5 @@
 import type { eld } from 'eld/extrasmall';
+import { maxBy } from 'es-toolkit/array';
 import { countWords } from '../utils/countWords';
 import { isKnownLanguage, parseLocale } from '../utils/locales';
 import { getBodyText } from './blocks';
@@ -26,6 +27,10 @@ const MARKER_PATTERNS = Object.entries({
 });
 const MIN_MARKERS_PER_WORD = 0.04;
 
+/** In a shorter text, a few foreign names can outscore the text's own language by a little. */
+const SHORT_TEXT_LENGTH = 200;
+const CLOSE_SCORE_RATIO = 0.95;
+
 /** A few unaccented words fit many languages, yet the detector calls its guess reliable. */
 const AMBIGUOUS_LETTERS_PATTERN = /^[a-z]{0,30}$/i;
 
@@ -35,22 +40,31 @@ const AMBIGUOUS_LETTERS_PATTERN = /^[a-z]{0,30}$/i;
  */
 export function detectLanguage(text: string, expectedLanguage: string | null): string {
   const sample = text.slice(0, SAMPLE_LENGTH);
-  const markedLanguage = findLanguageByMarkers(sample);
-  if (markedLanguage) return markedLanguage;
-
   const { languageCode } = parseLocale(expectedLanguage ?? '');
   const expectedCode = isKnownLanguage(languageCode) ? languageCode : 'en';
+  const markedLanguage = findLanguageByMarkers(sample, expectedCode);
+  if (markedLanguage) return markedLanguage;
   if (AMBIGUOUS_LETTERS_PATTERN.test(sample.replace(/\P{L}/gu, ''))) return expectedCode;
 
   const detector = loadLanguageDetector();
   const isDetectable = Object.values(detector.info().Languages).includes(expectedCode);
   const result = detector.detect(sample);
-  return isDetectable && result.isReliable() ? result.language : expectedCode;
+  if (!isDetectable || !result.isReliable()) return expectedCode;
+  const { [expectedCode]: expectedScore = 0, [result.language]: bestScore = 0 } =
+    result.getScores();
+  const isUndecided =
+    sample.length < SHORT_TEXT_LENGTH && expectedScore > bestScore * CLOSE_SCORE_RATIO;
+  return isUndecided && expectedLanguage ? expectedCode : result.language;
 }
 
-function findLanguageByMarkers(text: string): string | undefined {
+function findLanguageByMarkers(text: string, expectedCode: string): string | undefined {
   const threshold = Math.max(1, countWords(text) * MIN_MARKERS_PER_WORD);
-  return MARKER_PATTERNS.find(([, pattern]) => (text.match(pattern)?.length ?? 0) > threshold)?.[0];
+  const candidates = MARKER_PATTERNS.map(([code, pattern]) => ({
+    code,
+    count: text.match(pattern)?.length ?? 0,
+  })).filter(({ count }) => count > threshold);
+  // `expectedCode` wins a tie.
+  return maxBy(candidates, ({ code, count }) => count + Number(code === expectedCode) / 2)?.code;
 }
 
 /** The first call blocks the thread while it builds a table of 50,000 n-grams. */

@@ -57,14 +57,14 @@ function listPosts(blocks: Block[], language: string): SpokenBlock[] {
 
 /** Removes the headings and labels at the end of a story that nothing follows. */
 function removeEmptyEnding(spokenBlocks: SpokenBlock[], blocks: Block[]): SpokenBlock[] {
+  const lastContentIndex = blocks.findLastIndex(
+    ({ type }) => !['text', 'related', 'note', 'divider'].includes(type),
+  );
   const remaining = dropRightWhile(spokenBlocks, ({ block, blockIndex }) => {
     if (block.type !== 'text') return false;
     const isLabel =
       LEAD_IN_PATTERN.test(block.text) && countWords(block.text) <= MAX_LABEL_WORD_COUNT;
-    const hasContent = blocks
-      .slice(blockIndex)
-      .some(({ type }) => !['text', 'related', 'note', 'divider'].includes(type));
-    return (isLabel || block.tag !== 'p') && !hasContent;
+    return (isLabel || block.tag !== 'p') && blockIndex > lastContentIndex;
   });
   return remaining.length > 0 ? remaining : spokenBlocks;
 }

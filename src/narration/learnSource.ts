@@ -17,6 +17,8 @@ export const SAMPLE_LIMITS = { storyCount: 15, htmlLength: 5000 };
 const MIN_STORY_COUNT = 3;
 /** How many paragraphs at each end of a story can be boilerplate. */
 const EDGE_PARAGRAPH_COUNT = 4;
+/** A longer paragraph is the story itself. */
+const MAX_PARAGRAPH_HTML_LENGTH = 2000;
 /** From each story, so that the detector's sample covers many of them. */
 const LANGUAGE_SAMPLE_LENGTH = 150;
 
@@ -29,6 +31,7 @@ function listEdgeKeys(html: string, edge: 'start' | 'end'): string[] {
   const fragments = html.replace(UNSPOKEN_ELEMENT_PATTERN, '<p>').split(PARAGRAPH_BOUNDARY_PATTERN);
   const keys: string[] = [];
   for (const fragment of edge === 'start' ? fragments : fragments.reverse()) {
+    if (fragment.length > MAX_PARAGRAPH_HTML_LENGTH) break;
     const key = buildComparisonKey(convertHtmlToText(fragment));
     if (key) keys.push(key);
     if (keys.length === EDGE_PARAGRAPH_COUNT) break;

@@ -17,3 +17,9 @@ test('uses a declared language that the detector does not know', () => {
 test('ignores a declared language that does not exist', () => {
   expect(detectLanguage('Le vieux phare devient une bibliothèque.', 'Français')).toBe('fr');
 });
+
+test('keeps the expected language for a short text that quotes another', () => {
+  expect(detectLanguage('Der Film Tales from the Harbor kommt mit Ton und Musik.', 'de')).toBe(
+    'de',
+  );
+});

@@ -23,6 +23,16 @@ test('restores the settings and the voice preferences', async () => {
   expect(target.voiceStore.getState().speed).toBe(1.5);
 });
 
+test('restores the pronunciations', async () => {
+  const [source, target] = [await createDevice(), await createDevice()];
+  const pronunciations = [{ written: 'Ayr', spoken: 'air' }];
+  source.voiceStore.setState({ pronunciations });
+
+  await target.restoreBackup(await source.exportBackup());
+
+  expect(target.voiceStore.getState().pronunciations).toEqual(pronunciations);
+});
+
 test('writes no secret, entitlement or server address', async () => {
   const device = await createDevice();
   await device.database.insert(syncAccounts).values(ACCOUNT);

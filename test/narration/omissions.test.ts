@@ -89,3 +89,7 @@ test('keeps the short lines after a lead-in', () => {
 
   expect(listBodyTexts(html).slice(-2)).toEqual(['A ticket', 'A coat']);
 });
+
+test('keeps the introduction after an empty table of contents', () => {
+  expect(listBodyTexts(`<h2>Contents</h2>${BODY}`)).toEqual([FIRST, LAST]);
+});

@@ -10,6 +10,9 @@ function listSentences(text: string, language = 'en') {
 test.each([
   ['en', ['Dr. Ames left the U.S. in May.', 'Did she return?', 'Yes!']],
   ['en', ['Fares rose 2.5 per cent.', '“It is too much.”', 'Nobody disagreed.']],
+  ['en', ['They flew to Minneapolis-St. Paul on Aug. 14.', 'It snowed.']],
+  ['en', ['We’re coming in!” an officer shouts.']],
+  ['en', ['I kept thinking... not bad for a ferry.']],
   ['de-DE', ['Sie kommt am 3. Oktober zurück.', 'Das freut uns.']],
   ['pl', ['Ceny wzrosły o 3 proc. w marcu.', 'To mniej niż rok temu.']],
   ['pl', ['Prof. Nowak mieszka przy ul. Długiej.', 'Ma m.in. Fiata za ok. 900 zł.']],
@@ -71,4 +74,10 @@ test('loses and repeats no text', () => {
     }),
     { seed: 20270108, numRuns: 200 },
   );
+});
+
+test('does not split a long quotation after an abbreviation', () => {
+  const text = `“${'We sail at dawn. '.repeat(21)}Despite many U.S. promises ${'and more '.repeat(9)}we stay.”`;
+
+  expect(listSentences(text).at(-1)).toMatch(/^Despite many U.S. promises/);
 });

@@ -18,7 +18,7 @@ export const LABELS = [
   'link\\W+comments', '(?:\\d+ |no |view |show )?comments?', 'leave a (?:comment|reply)', '(?:\\d+ |keine )?kommentare?',
   '\\d+[ -]min(?:ute)?s? read', '(?:reading time|lesezeit|lesedauer|temps de lecture)\\b.{0,20}',
   'back to top', 'skip to \\w+(?: \\w+)?', 'jump to(?: \\w+)?', 'contents (?:hide|show)', 'hauptinhalt', 'symbol(?:bild|foto)', 'author', 'recent posts',
-  '(?:beta )?(?:escucha|ascolta|écouter) (?:la |el |l.)\\p{L}+', 'artikel anhören', '\\d+ (?:bewertungen|ratings|reviews|votes|shares|views)',
+  '(?:beta )?(?:escucha|ascolta|écouter) (?:la |el |l.)\\S+', 'artikel anhören', '\\d+ (?:bewertungen|ratings|reviews|votes|shares|views)',
   'thank you! your submission.*', 'oops! something went wrong.*', 'posted from \\w+\\..*', 'via .{1,30} https?:\\S+', 'click to tweet',
   '(?:show|see|learn|view) more', 'click to (?:enlarge|expand)',
   '(?:buy|shop) now', 'view deal', 'visit (?:web)?site', 'listen to (?:this|the) (?:article|story)',
@@ -51,9 +51,11 @@ export const SENTENCE_OPENINGS = [
   'this (?:article|story|post) (?:was )?(?:originally|first) (?:appeared|published)',
   '(?:read|see|check out|find|get|learn|listen|watch|download|view|subscribe|register|sign up)\\b[^,]{0,50} here\\W*$',
   'by (?:submitting|signing up|subscribing)\\b.{0,60}\\b(?:agree|consent)', 'join [\\d,]+\\+? (?:\\w+ )?(?:subscribers|readers)',
-  '.{0,120}\\b(?:(?:we|i) (?:may |might |will |can )?(?:earn|receive|get)|earns? (?:us|me)) (?:an? )?(?:small |affiliate )*commission',
   'as an amazon associate', '(?:disclosure: )?this (?:article|post|page) (?:may )?contains? affiliate', 'view this post on instagram', 'a post shared by',
 ];
+
+export const AFFILIATE_DISCLOSURE_PATTERN =
+  /commission(?<=(?:\b(?:[Ww]e|I) (?:may|might|will|can) (?:earn|receive|get)|earns? (?:us|me)) (?:an? )?(?:small |affiliate )*commission)/;
 
 /** The heading of a section that a listener cannot use. */
 // prettier-ignore

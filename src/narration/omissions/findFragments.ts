@@ -13,7 +13,7 @@ const SENTENCE_END_PATTERN = /[.!?…:,;。！？：]["'”’»“)」]*$/;
 const FIGURE_PATTERN = /^[$£€]? ?\d[\d.,]* ?[%+€KM]?$/;
 /** A date with its year, and at most a weekday, a label and a time around it. */
 const TIMESTAMP_PATTERN =
-  /^(?:\p{L}+[,:]? ){0,3}(?:\d\d?[./]\d\d?[./]\d{4}|\d{4}-\d\d-\d\d|\d\d?\.? \p{L}+\.?,? \d{4}|\p{L}+\.? \d\d?, \d{4})(?:\W{1,3}(?:\p{L}+ )?\d\d?[:.]\d\d[\p{L}. ]{0,12})?$/u;
+  /^(?:[A-Za-zÀ-ž]+[,:]? ){0,3}(?:\d\d?[./]\d\d?[./]\d{4}|\d{4}-\d\d-\d\d|\d\d?\.? [A-Za-zÀ-ž]+\.?,? \d{4}|[A-Za-zÀ-ž]+\.? \d\d?, \d{4})(?:\W{1,3}(?:[A-Za-zÀ-ž]+ )?\d\d?[:.]\d\d[A-Za-z. ]{0,12})?$/u;
 
 function isFragment({ block }: Paragraph): boolean {
   return (

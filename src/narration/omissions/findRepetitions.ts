@@ -7,6 +7,8 @@ import { getQuoteId, isHeading, isInList, isLink, type Paragraph } from './parag
 const MIN_REPEATED_KEY_LENGTH = 60;
 const MIN_PULL_QUOTE_KEY_LENGTH = 24;
 const MAX_PULL_QUOTE_KEY_LENGTH = 320;
+/** In blocks. The bound keeps the time linear. */
+const MAX_PULL_QUOTE_DISTANCE = 50;
 /** A pull quote is often shortened, or followed by its speaker's name, so it is compared in parts. */
 const KEY_PART_PATTERN = /.{12}/g;
 const MIN_SHARED_FRACTION = 0.7;
@@ -55,21 +57,33 @@ export function findDuplicates(paragraphs: Paragraph[]): Paragraph[] {
 /** Finds the quotes and the standfirst that display words which the body has too. */
 export function findPullQuotes(paragraphs: Paragraph[]): Paragraph[] {
   const [quoted, unquoted] = partition(paragraphs, ({ block }) => getQuoteId(block) !== undefined);
+  const unquotedByIndex: Paragraph[] = [];
+  for (const paragraph of unquoted) unquotedByIndex[paragraph.blockIndex] = paragraph;
+  const listNeighbours = (blockIndex: number): Paragraph[] =>
+    unquotedByIndex
+      .slice(
+        Math.max(0, blockIndex - MAX_PULL_QUOTE_DISTANCE),
+        blockIndex + MAX_PULL_QUOTE_DISTANCE,
+      )
+      .filter(Boolean);
+
   const quotes = Object.values(groupBy(quoted, ({ block }) => getQuoteId(block) ?? 0));
   const pullQuotes = quotes.filter((quote) => {
     const longestKey = maxBy(quote, ({ key }) => key.length)?.key ?? '';
     const isShort = sumBy(quote, ({ key }) => key.length) <= MAX_PULL_QUOTE_KEY_LENGTH;
-    return isShort && isMostlyIn(longestKey, unquoted);
+    return isShort && isMostlyIn(longestKey, listNeighbours(quote[0]?.blockIndex ?? 0));
   });
   const unmarkedPullQuotes = unquoted.filter(
-    ({ block, key }) =>
+    ({ block, blockIndex, key }) =>
       /^["“„«‘]/.test(block.text) &&
       inRange(
         key.length,
         MIN_REPEATED_KEY_LENGTH * MIN_SHARED_FRACTION,
         MAX_PULL_QUOTE_KEY_LENGTH,
       ) &&
-      unquoted.some((other) => other.key.length > key.length && other.key.includes(key)),
+      listNeighbours(blockIndex).some(
+        (other) => other.key.length > key.length && other.key.includes(key),
+      ),
   );
   const standfirsts = unquoted.slice(0, 1).filter(({ key }) => {
     const leads = unquoted.slice(1, 4).filter((lead) => lead.key.length > key.length);

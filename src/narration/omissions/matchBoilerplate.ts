@@ -1,6 +1,7 @@
 import { READ_MORE_LABELS } from '../../articles/feedText/footerPhrases';
-import { isSpeakable } from '../wording/cleanSpokenText';
+import { SYMBOL_CLASS } from '../buildComparisonKey';
 import {
+  AFFILIATE_DISCLOSURE_PATTERN,
   CALLS_TO_ACTION,
   LABELS,
   LINE_PREFIXES,
@@ -11,10 +12,10 @@ import {
 /** A longer line is prose, whatever it starts with. */
 const MAX_LINE_LENGTH = 300;
 
-const SYMBOLS = '[^\\p{L}\\p{N}©ⓒ]*';
+const SYMBOLS = `${SYMBOL_CLASS}{0,12}`;
 
 function compilePhrases(phrases: string[], ending: string): RegExp {
-  return new RegExp(`^${SYMBOLS}(?:${phrases.join('|')})${ending}`, 'iu');
+  return new RegExp(`^${SYMBOLS}(?:${phrases.join('|')})${ending}`, 'i');
 }
 
 const LINE_PATTERNS = [
@@ -22,9 +23,13 @@ const LINE_PATTERNS = [
   compilePhrases(LINE_PREFIXES, '\\s?(?:[:：|»]|>>)'),
   /^\s*(?:#\p{L}[^\s#]*\s*)+$/u,
 ];
-const SENTENCE_PATTERN = compilePhrases(SENTENCE_OPENINGS, '');
+const SENTENCE_PATTERNS = [
+  compilePhrases(SENTENCE_OPENINGS, ''),
+  compilePhrases(READ_MORE_LABELS, `${SYMBOLS}$`),
+  AFFILIATE_DISCLOSURE_PATTERN,
+];
 const SECTION_HEADING_PATTERN = compilePhrases(SECTION_HEADINGS, `${SYMBOLS}$`);
-const READ_MORE_PATTERN = compilePhrases(READ_MORE_LABELS, '(?!\\p{L})');
+const READ_MORE_PATTERN = compilePhrases(READ_MORE_LABELS, '(?![a-zà-ÿ])');
 const CALL_TO_ACTION_PATTERN = compilePhrases(CALLS_TO_ACTION, '\\s');
 const READ_MORE_ENDING_PATTERN = new RegExp(
   `(…|\\.\\.\\.)\\]? ?\\[?(?:${READ_MORE_LABELS.join('|')})\\W*$`,
@@ -56,7 +61,6 @@ export function removeSignature(line: string): string {
 
 /** Returns what remains of `sentence`, which may be nothing. */
 export function removeBoilerplate(sentence: string): string {
-  const isOnlyLabel = !isSpeakable(sentence.replace(READ_MORE_PATTERN, ''));
-  if (isOnlyLabel || SENTENCE_PATTERN.test(sentence)) return '';
+  if (SENTENCE_PATTERNS.some((pattern) => pattern.test(sentence))) return '';
   return sentence.replace(READ_MORE_ENDING_PATTERN, '$1');
 }

@@ -1,4 +1,5 @@
 import { difference, takeRightWhile, takeWhile } from 'es-toolkit/array';
+import type { TextBlock } from '../../articles/blocks';
 import type { ArticleDocument } from '../../articles/buildArticleDocument';
 import { findCaptions } from './findCaptions';
 import { findFragments } from './findFragments';
@@ -52,14 +53,19 @@ export function selectSpokenParagraphs(
 
 /** Finds each heading such as "References" with the entries under it. */
 function findBoilerplateSections(paragraphs: Paragraph[]): Paragraph[] {
-  const isEntry = ({ block }: Paragraph): boolean =>
-    isInList(block) ||
-    isLink(block) ||
-    (!isHeading(block) &&
-      (block.text.length <= MAX_REFERENCE_LENGTH || CITATION_PATTERN.test(block.text)));
-  return paragraphs.flatMap((paragraph, index) =>
-    isBoilerplateHeading(paragraph.block.text)
-      ? [paragraph, ...takeWhile(paragraphs.slice(index + 1), isEntry)]
-      : [],
+  let isInSection = false;
+  return paragraphs.filter(({ block }, index) => {
+    // Early in a story, a paragraph under "Contents" is the story's introduction.
+    const isLate = index > paragraphs.length / 3;
+    isInSection &&= isInList(block) || isLink(block) || (isLate && isReference(block));
+    isInSection ||= isBoilerplateHeading(block.text);
+    return isInSection;
+  });
+}
+
+function isReference(block: TextBlock): boolean {
+  return (
+    !isHeading(block) &&
+    (block.text.length <= MAX_REFERENCE_LENGTH || CITATION_PATTERN.test(block.text))
   );
 }

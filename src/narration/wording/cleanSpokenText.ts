@@ -24,7 +24,7 @@ const REMOVALS: [RegExp, string][] = [
   [/[[(] ?(?:…|\.{3}) ?[\])]/g, '…'],
   [/ ?\([⌘⌥⇧⌃]\)|[(（]来源：[^)）]{1,30}[)）]/g, ''],
   // Citations, stock symbols, and asides about links and pictures.
-  [/ ?\((?:(?:see |e\.g\.,? |vgl\. )?\p{Lu}[\p{L}’'-]+(?: et al\.?,?| (?:&|and) \p{Lu}[\p{L}’'-]+,?|,) (?:19|20)\d\d[a-z]?(?:[,:] ?(?:pp?\.|S\.)? ?[\d–-]+)?(?:; )?)+\)/gu, ''],
+  [/ ?\((?:(?:see |e\.g\.,? |vgl\. )?[A-Z][A-Za-zÀ-ž’'-]+(?: et al\.?,?| (?:&|and) [A-Z][A-Za-zÀ-ž’'-]+,?|,) (?:19|20)\d\d[a-z]?(?:[,:] ?(?:pp?\.|S\.)? ?[\d–-]+)?(?:; )?)+\)/g, ''],
   [/ ?\((?:(?:NYSE|NASDAQ|Nasdaq|TSX|LSE|ASX|OTC)\w*: ?[\w.]+|[A-Z\d]{1,6}\.[A-Z]{1,2})\)/g, ''],
   [/,? ?\(?opens (?:in )?(?:a )?new (?:tab|window)\)?| ?[([](?:pdf|link|source|pictured[^()]{0,20}|(?:photo|image|foto|bild)(?: credit)?:[^()]{1,60})[)\]]/gi, ''],
 ];

@@ -9,7 +9,8 @@ const WORDS_BY_NUMBER_PREFIX: Record<string, Translations> = {
   '>': { en: 'more than', de: 'mehr als', fr: 'plus de', es: 'más de', it: 'più di', pt: 'mais de', nl: 'meer dan' },
   '#': { en: 'number', de: 'Nummer', fr: 'numéro', es: 'número', it: 'numero', pt: 'número', nl: 'nummer' },
 };
-const NUMBER_PREFIX_PATTERN = /(?<=^|[\s(])(?:~ ?|[<>])(?=[$£€]?\d)|(?<=^|[\s(])#(?=\d+\b)/g;
+const NUMBER_PREFIX_PATTERN =
+  /(?:~(?<![^\s(].) ?|[<>](?<![^\s(].))(?=[$£€]?\d)|#(?<![^\s(].)(?=\d+\b)/g;
 
 // prettier-ignore
 const CURRENCY_NAMES: Record<string, string> = {
@@ -54,6 +55,9 @@ const ENGLISH_REPLACEMENTS: [RegExp, string][] = [
   [/\btl;dr\b/gi, 'In short'],
 ];
 
+/** Part of every match of `ENGLISH_REPLACEMENTS`, which are slow to try on each sentence. */
+const ENGLISH_SHORTHAND_PATTERN = /[/;⌘⌥⇧⌃]|bn/;
+
 function formatQuantity(number: string, magnitude = ''): string {
   const word = magnitude.replace(/^[ -]/, '').toLowerCase();
   return `${number} ${MAGNITUDE_NAMES[word] ?? word}`.trim();
@@ -90,5 +94,8 @@ export function expandShorthand(sentence: string, language: string): string {
     return words ? `${words} ` : prefix;
   });
   if (language !== 'en') return text;
-  return applyReplacements(expandStateNames(expandAmounts(text)), ENGLISH_REPLACEMENTS);
+  const words = expandStateNames(expandAmounts(text));
+  return ENGLISH_SHORTHAND_PATTERN.test(words)
+    ? applyReplacements(words, ENGLISH_REPLACEMENTS)
+    : words;
 }

@@ -1,20 +1,24 @@
 import { getStateName } from './stateNames';
 
-const PLACE_IN_CAPITALS = "\\p{Lu}[\\p{Lu}.'’/ -]{2,30}\\p{Lu}";
-const PLACE = "\\p{Lu}[\\p{L}.'’/-]*(?: [\\p{L}.'’/-]+){0,2}";
-const REGION = '(?:, (\\p{Lu}[\\p{L}.]*(?: \\p{Lu}[\\p{L}.]*){0,2}))??';
-const DATE = '(?:,? \\p{L}{3,9}\\.? \\d{1,2}(?:, \\d{4})?)?';
-const AGENCY = '(?:\\(\\p{L}[\\p{L}\\d/&., -]{1,24}\\)|/[\\w -]{5,30}/)';
+// Latin letters only, because `\p{L}` takes milliseconds to compile, which the first Play would wait for.
+const UPPER = 'A-ZÀ-Þ';
+const LETTER = 'A-Za-zÀ-ž';
+
+const PLACE_IN_CAPITALS = `[${UPPER}][${UPPER}.'’/ -]{2,30}[${UPPER}]`;
+const PLACE = `[${UPPER}][${LETTER}.'’/-]*(?: [${LETTER}.'’/-]+){0,2}`;
+const REGION = `(?:, ([${UPPER}][${LETTER}.]*(?: [${UPPER}][${LETTER}.]*){0,2}))??`;
+const DATE = `(?:,? [${LETTER}]{3,9}\\.? \\d{1,2}(?:, \\d{4})?)?`;
+const AGENCY = `(?:\\([${LETTER}][${LETTER}\\d/&., -]{1,24}\\)|/[\\w -]{5,30}/)`;
 const DASH = ' ?(?:[–—―]|--|- ) ?';
 
 /** A place in ordinary case is told from the start of a sentence by its agency or a slash. */
 const DATELINE_PATTERNS = [
   `(${PLACE_IN_CAPITALS})${REGION}${DATE}(?: ?${AGENCY})?(?:${DASH}|(?<=.{5}): )`,
   `(${PLACE})${REGION}${DATE} ${AGENCY}${DASH}`,
-  `(\\p{Lu}\\p{Ll}+(?:/\\p{Lu}\\p{Ll}+)+)${DASH}`,
+  `([${UPPER}][${LETTER}]+(?:/[${UPPER}][${LETTER}]+)+)${DASH}`,
   `${AGENCY}${DASH}`,
   '\\((?:[A-Z]{2,4}|Reuters|dpa)\\) ?',
-].map((source) => new RegExp(`^${source}(?=["“‘„«]?[\\p{Lu}\\d])`, 'u'));
+].map((source) => new RegExp(`^${source}(?=["“‘„«]?[${UPPER}\\d])`));
 
 interface Dateline {
   /** The number of characters that it takes at the start of the paragraph. */

@@ -71,7 +71,7 @@ export function PronunciationFormScreen({
         <TextField
           {...inputProps}
           label="Word or phrase"
-          placeholder="Siobhan"
+          placeholder="For example, Siobhan"
           hint="Capitals count if you type any, so “US” leaves “us” alone."
           errorMessage={errorMessage}
           value={entry.written}
@@ -80,7 +80,7 @@ export function PronunciationFormScreen({
         <TextField
           {...inputProps}
           label="Say it as"
-          placeholder="shiv-awn"
+          placeholder="For example, shiv-awn"
           hint="Leave this empty to skip it."
           value={entry.spoken}
           onChangeText={(text) => updateEntry({ spoken: text })}

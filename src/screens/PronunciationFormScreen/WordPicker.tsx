@@ -18,7 +18,9 @@ const MAX_WORD_COUNT = 60;
 /** A selection in the Reader is whole sentences, so the user picks the word from it here. */
 export function WordPicker({ sentences, selectedText, onSelect }: WordPickerProps): ReactNode {
   const passage = sentences.join(' ');
-  const words = uniq(passage.match(WORD_PATTERN) ?? []).slice(0, MAX_WORD_COUNT);
+  const words = uniq(passage.match(WORD_PATTERN) ?? [])
+    .filter((word) => /\D/.test(word))
+    .slice(0, MAX_WORD_COUNT);
   const choices = words.map((word) => ({ label: word, text: word }));
   // An entry applies within one sentence.
   if (
