@@ -93,3 +93,23 @@ test('keeps the short lines after a lead-in', () => {
 test('keeps the introduction after an empty table of contents', () => {
   expect(listBodyTexts(`<h2>Contents</h2>${BODY}`)).toEqual([FIRST, LAST]);
 });
+
+test.each([
+  'Did you sail that day? Tell us in the comments.',
+  'Wir freuen uns über jede Spende.',
+])('omits the closing appeal %j', (appeal) => {
+  expect(listBodyTexts(`<p>It was cold.</p>${BODY}<p>${appeal}</p>`).at(-1)).toBe(LAST);
+});
+
+test('keeps a paragraph that is repeated under a repeated label', () => {
+  const section = `<p>In fog:</p><p>${LAST}</p>`;
+
+  expect(listBodyTexts(`<h2>Ayr</h2>${section}<h2>Troon</h2>${section}`).at(-1)).toBe(LAST);
+});
+
+test('keeps the short lines of a recipe', () => {
+  const lines = ['2', 'eggs', '300 ml', 'milk'];
+  const html = `<p>${FIRST} ${LAST}</p><p>${lines.join('</p><p>')}</p><p>Stir.</p>`;
+
+  expect(listBodyTexts(html).slice(2, -1)).toEqual(lines);
+});

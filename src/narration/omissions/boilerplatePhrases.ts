@@ -21,7 +21,7 @@ export const LABELS = [
   '(?:beta )?(?:escucha|ascolta|écouter) (?:la |el |l.)\\S+', 'artikel anhören', '\\d+ (?:bewertungen|ratings|reviews|votes|shares|views)',
   'thank you! your submission.*', 'oops! something went wrong.*', 'posted from \\w+\\..*', 'via .{1,30} https?:\\S+', 'click to tweet',
   '(?:show|see|learn|view) more', 'click to (?:enlarge|expand)',
-  '(?:buy|shop) now', 'view deal', 'visit (?:web)?site', 'listen to (?:this|the) (?:article|story)',
+  '(?:buy|shop) now', 'view deal', 'embed', 'read in browser', 'visit (?:web)?site', 'listen to (?:this|the) (?:article|story)',
   'submitted by\\s+/?u/.+', '(?:article|comments) url: .+', 'points: \\d+', 'comments: \\d+',
 ];
 
@@ -35,7 +35,7 @@ export const LINE_PREFIXES = [
   '(?:también )?te (?:puede|podría) interesar', 'leggi anche', 'lees ook',
   '(?:(?:featured|header|cover|lead|top) )?(?:photo(?:graph)?|image|picture|illustration)s?(?: credits?| sources?)?', 'credits?',
   'sources?', 'via', '(?:titel|beitrags|symbol)?(?:foto|bild)(?:s|er|quelle|nachweis)?', 'quellen?', 'fuente', 'fonte', 'bron',
-  '(?:press|media) contacts?', 'pressekontakt', 'alt', 'more information', '责任编辑', '(?:题图|头图|图片)来源', '기사입력',
+  '(?:press|media) contacts?', 'pressekontakt', 'video(?= \\|)', 'alt', 'more information', '责任编辑', '(?:题图|头图|图片)来源', '기사입력',
   'tags?', 'tagged(?: with)?', 'filed under', 'posted in', 'categor(?:y|ies)', 'keywords', 'schlagw(?:orte|örter)', 'kategorien?',
   '(?:last )?(?:updated|published|modified)(?: on)?(?=:.{0,32}$)',
 ];
@@ -46,6 +46,7 @@ export const SENTENCE_OPENINGS = [
   'continue reading (?:on|at)\\b', 'this slideshow requires', '(?:please )?enable javascript', 'your browser (?:does not|doesn.t) support',
   '(?:copyright )?(?:[©ⓒ]|\\(c\\) \\d{4})', 'copyright \\d{4}', 'all rights reserved', 'alle rechte vorbehalten', 'this material may not be published',
   '(?:additional )?reporting by .+', '(?:photo(?:graph)?|image|illustration)s? (?:by|courtesy|via)\\b',
+  '(?:photo|image|foto)(?: credit)?: .{1,60}$', 'buy now\\b', '(?:then|for more[^,]{0,20},) check out:$',
   '(?:click|tap) here\\b', '(?:sign up|subscribe)\\b.{0,60}\\b(?:newsletters?|inbox|channel|mailing list)',
   'follow (?:us|me|@?\\w+(?: \\w+)?) on (?:twitter|x|facebook|instagram|linkedin|google news)\\b',
   'this (?:article|story|post) (?:was )?(?:originally|first) (?:appeared|published)',
@@ -64,7 +65,7 @@ export const SECTION_HEADINGS = [
   'further reading', 'see also', 'external links', 'related(?: (?:articles|posts|stories|content|reading|links|resources)\\b.{0,30})?',
   'read (?:more|next)', 'you (?:may|might) also like', 'about the authors?', '(?:press|media) contacts?', 'pressekontakt',
   'inhaltsverzeichnis', 'quellen', 'literatur(?:verzeichnis)?', 'einzelnachweise', 'fußnoten', 'weblinks', 'siehe auch', 'mehr zum thema',
-  'weiterführende links', 'ähnliche (?:artikel|beiträge)', 'sommaire', 'références', 'referencias', 'bibliografia', 'bronnen',
+  'weiterführende links', 'weitere informationen', 'ähnliche (?:artikel|beiträge)', 'sommaire', 'références', 'referencias', 'bibliografia', 'bronnen',
 ];
 
 /** The first word of a link that is a button, as opposed to the name of what the text describes. */
@@ -73,4 +74,14 @@ export const CALLS_TO_ACTION = [
   'book', 'browse', 'buy', 'check', 'click', 'contact', 'discover', 'donate', 'download', 'explore', 'find', 'follow', 'get', 'go',
   'join', 'learn', 'listen', 'order', 'read', 'register', 'request', 'see', 'send', 'shop', 'sign', 'start', 'subscribe', 'try',
   'via', 'view', 'visit', 'watch', 'hier', 'jetzt', 'mehr', 'zu[mr]', 'découvr\\w+', 'voir', 'descubre', 'ver', 'scopri',
+];
+
+/** Anywhere in one of a story's last paragraphs, these mark an appeal to the reader or a disclaimer. */
+// prettier-ignore
+export const CLOSING_APPEALS = [
+  '(?:our|my|unser\\w*|notre|nuestr[ao]|noss[ao]|nostra|onze)(?: \\S+){0,2} (?:newsletter|mailing list|youtube channel|nieuwsbrief|boletín)',
+  'follow (?:us|me) on', 'subscribe (?:to (?:our|my|the)|now|today)', '(?:your?|us|me)\\b.{0,80} in the comments', 'leave a comment', 'share this (?:article|post|story)',
+  'consider (?:donating|supporting|subscribing)', 'for (?:general )?informational purposes', 'substitute for (?:\\w+ ){1,2}advice', '^disclaimer:',
+  'folg(?:en sie|e|t) uns', 'jetzt (?:abonnieren|spenden)', '(?:ihre|deine|eure|jede) spende', '(?:uns|mir)\\b.{0,60} in (?:die|den) kommentare', '(?:artikel|beitrag) teilen',
+  'abonnez-vous', 'suivez-nous', 'suscríbete', 'síguenos', 'canal de (?:telegram|whatsapp)', 'iscriviti', 'seguici', 'inscreva-se', 'siga-nos', 'volg ons',
 ];

@@ -20,7 +20,7 @@ export function findCaptions(paragraphs: Paragraph[], blocks: Block[]): Paragrap
       key === buildComparisonKey(image.caption.text) ||
       CREDIT_PATTERN.test(text) ||
       UNSPACED_CAPTION_PATTERN.test(text) ||
-      (text.length <= MAX_ITALIC_CAPTION_LENGTH && !image.caption.text && isItalic(block))
+      (text.length <= MAX_ITALIC_CAPTION_LENGTH && !/[.!?:]$/.test(text) && isItalic(block))
     );
   });
 }

@@ -9,11 +9,11 @@ const MIN_WIDGET_FRAGMENT_COUNT = 4;
 const HEADER_PARAGRAPH_COUNT = 4;
 
 const SENTENCE_END_PATTERN = /[.!?…:,;。！？：]["'”’»“)」]*$/;
-/** A price, a percentage or a count. */
-const FIGURE_PATTERN = /^[$£€]? ?\d[\d.,]* ?[%+€KM]?$/;
-/** A date with its year, and at most a weekday, a label and a time around it. */
+/** A price or a percentage. A plain number could be a quantity in a recipe. */
+const FIGURE_PATTERN = /^(?:[$£€] ?\d[\d.,]*|\d[\d.,]* ?[%€])$/;
+/** A date with its year, and at most a weekday, a label, a time and a reading time around it. */
 const TIMESTAMP_PATTERN =
-  /^(?:[A-Za-zÀ-ž]+[,:]? ){0,3}(?:\d\d?[./]\d\d?[./]\d{4}|\d{4}-\d\d-\d\d|\d\d?\.? [A-Za-zÀ-ž]+\.?,? \d{4}|[A-Za-zÀ-ž]+\.? \d\d?, \d{4})(?:\W{1,3}(?:[A-Za-zÀ-ž]+ )?\d\d?[:.]\d\d[A-Za-z. ]{0,12})?$/u;
+  /^(?:[A-Za-zÀ-ž]+[,:]? ){0,3}(?:\d\d?[./]\d\d?[./]\d{4}|\d{4}-\d\d-\d\d|\d\d?\.? [A-Za-zÀ-ž]+\.?,? \d{4}|[A-Za-zÀ-ž]+\.? \d\d?, \d{4})(?:\W{1,3}(?:[A-Za-zÀ-ž]+ )?\d\d?[:.]\d\d[A-Za-z. ]{0,12})?(?:\W{1,3}(?:\w+: )?\d\d? [Mm]in\D{0,12})?$/;
 
 function isFragment({ block }: Paragraph): boolean {
   return (

@@ -39,11 +39,14 @@ function listWords(text: string): string[] {
   return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
-/** Finds the paragraphs that repeat an earlier one. */
+/** Finds the paragraphs that repeat an earlier one, except under a label that is repeated too. */
 export function findDuplicates(paragraphs: Paragraph[]): Paragraph[] {
   const earlierKeys = new Set<string>();
+  let followsRepeatedLabel = false;
   return paragraphs.filter(({ block, key }, index) => {
-    const isLongRepetition = key.length >= MIN_REPEATED_KEY_LENGTH && earlierKeys.has(key);
+    const isRepeated = earlierKeys.has(key);
+    const isLongRepetition = isRepeated && key.length >= MIN_REPEATED_KEY_LENGTH && !followsRepeatedLabel;
+    followsRepeatedLabel = isRepeated && !isLongRepetition;
     const isImmediateRepetition = key === paragraphs[index - 1]?.key;
     const isEchoedHeading =
       isHeading(block) &&

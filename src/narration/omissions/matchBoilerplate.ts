@@ -3,6 +3,7 @@ import { SYMBOL_CLASS } from '../buildComparisonKey';
 import {
   AFFILIATE_DISCLOSURE_PATTERN,
   CALLS_TO_ACTION,
+  CLOSING_APPEALS,
   LABELS,
   LINE_PREFIXES,
   SECTION_HEADINGS,
@@ -30,6 +31,7 @@ const SENTENCE_PATTERNS = [
 ];
 const SECTION_HEADING_PATTERN = compilePhrases(SECTION_HEADINGS, `${SYMBOLS}$`);
 const READ_MORE_PATTERN = compilePhrases(READ_MORE_LABELS, '(?![a-zà-ÿ])');
+const CLOSING_APPEAL_PATTERN = new RegExp(`\\b(?:${CLOSING_APPEALS.join('|')})`, 'i');
 const CALL_TO_ACTION_PATTERN = compilePhrases(CALLS_TO_ACTION, '\\s');
 const READ_MORE_ENDING_PATTERN = new RegExp(
   `(…|\\.\\.\\.)\\]? ?\\[?(?:${READ_MORE_LABELS.join('|')})\\W*$`,
@@ -48,6 +50,10 @@ export function isBoilerplateHeading(text: string): boolean {
 
 export function isReadMoreLabel(text: string): boolean {
   return READ_MORE_PATTERN.test(text);
+}
+
+export function hasClosingAppeal(text: string): boolean {
+  return CLOSING_APPEAL_PATTERN.test(text);
 }
 
 export function isCallToAction(text: string): boolean {

@@ -49,7 +49,7 @@ export function isItalic(block: TextBlock): boolean {
 
 /** Whether `block` is a listing or a shell session that its author did not put in a `pre`. */
 export function isCode(block: TextBlock): boolean {
-  if (block.tag !== 'p' || block.listMarker !== null || !isSpeakable(block.text)) return false;
+  if (block.tag !== 'p' || block.listMarker !== null || !/\w\W+\w/.test(block.text)) return false;
   return (
     /^\$ [a-z./]/.test(block.text) || isCoveredBy(block, ({ marks }) => marks.includes('code'))
   );

@@ -2,6 +2,7 @@ import { difference, takeRightWhile, takeWhile } from 'es-toolkit/array';
 import type { TextBlock } from '../../articles/blocks';
 import type { ArticleDocument } from '../../articles/buildArticleDocument';
 import { findCaptions } from './findCaptions';
+import { findClosingAppeals } from './findClosingAppeals';
 import { findFragments } from './findFragments';
 import { findPromotionalLinks } from './findPromotionalLinks';
 import {
@@ -42,6 +43,7 @@ export function selectSpokenParagraphs(
     findPullQuotes,
     findDuplicates,
     findPromotionalLinks,
+    findClosingAppeals,
     findFragments,
   ];
   return rules.reduce((paragraphs, findOmissions) => {
