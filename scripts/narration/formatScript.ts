@@ -8,7 +8,7 @@ function formatUtterance({ text, tone, isCue, pause }: Utterance): string {
 }
 
 /** Returns a line for each utterance. The marks in square brackets are not spoken. */
-export function formatScript(label: string, { language, utterances }: Narration): string {
-  const remark = utterances.length > 1 ? '' : ' has no text of its own';
+export function formatScript(label: string, { document, language, utterances }: Narration): string {
+  const remark = document.isExcerpt ? ' is an excerpt; the app would fetch its page' : '';
   return [`=== ${label} (${language})${remark}`, ...utterances.map(formatUtterance), ''].join('\n');
 }

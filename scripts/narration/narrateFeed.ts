@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { parseBlocks } from '../../src/articles/parseBlocks';
+import { buildArticleDocument } from '../../src/articles/buildArticleDocument';
 import { parseFeed } from '../../src/feeds/parseFeed';
 import { buildArticle } from '../../src/feeds/storing/buildArticle';
 import { identifyItems } from '../../src/feeds/storing/identifyItems';
@@ -10,6 +10,14 @@ import { learnSource, SAMPLE_LIMITS } from '../../src/narration/learnSource';
 import { getDisplayHost } from '../../src/utils/urls';
 import { formatScript } from './formatScript';
 import { readCorpusLabels } from './readCorpusLabels';
+
+const UNFETCHED_CONTENT = {
+  fullHtml: null,
+  translatedTitle: null,
+  translatedHtml: null,
+  translatedLang: null,
+  translationActive: false,
+};
 
 /** Returns the script of each item of the feed at `filePath`, from the feed's own text. */
 export function narrateFeed(filePath: string): string[] {
@@ -28,15 +36,19 @@ export function narrateFeed(filePath: string): string[] {
   const { boilerplateKeys, language } = learnSource(samples, feed.language);
   const sourceHost = feed.siteUrl ? getDisplayHost(feed.siteUrl) : '';
 
-  return articles.map(({ title, excerptHtml, url, publishedAt }, index) => {
-    const document = {
+  return articles.map((article, index) => {
+    const { title, url = null, imageUrl = null, videoOnly = false, subtitle = null } = article;
+    const document = buildArticleDocument({
       title,
-      sourceName: feed.title ?? sourceHost,
-      blocks: parseBlocks(excerptHtml, url ?? feed.siteUrl),
-      isExcerpt: false,
-      translatedLanguage: null,
-    };
-    const ageDays = getAgeDays(publishedAt);
+      url,
+      imageUrl,
+      videoOnly,
+      extractState: 'pending',
+      isPreview: false,
+      feed: { ...feed, title: feed.title ?? sourceHost },
+      content: { ...UNFETCHED_CONTENT, subtitle, excerptHtml: article.excerptHtml },
+    });
+    const ageDays = getAgeDays(article.publishedAt);
     const narration = buildNarration(document, language, { boilerplateKeys, sourceHost, ageDays });
     return formatScript(`${filePath} #${index + 1}`, narration);
   });

@@ -35,6 +35,21 @@ const TRUNCATION_NOTE = 'This story is too long to show in full. Open the origin
 
 export type ExtractionStatus = Pick<Article, 'extractState' | 'url' | 'videoOnly'>;
 
+interface DocumentSource
+  extends ExtractionStatus, Pick<Article, 'title' | 'imageUrl' | 'isPreview'> {
+  feed: Pick<ArticleDetail['feed'], 'kind' | 'title' | 'siteUrl'>;
+  content: Pick<
+    ArticleDetail['content'],
+    | 'subtitle'
+    | 'excerptHtml'
+    | 'fullHtml'
+    | 'translationActive'
+    | 'translatedTitle'
+    | 'translatedHtml'
+    | 'translatedLang'
+  >;
+}
+
 /** Whether the article has a page whose text has not been extracted. */
 export function needsExtraction<Status extends ExtractionStatus>(
   article: Status,
@@ -47,7 +62,7 @@ export function isExcerpt(article: ExtractionStatus & Pick<Article, 'wordCount'>
 }
 
 /** A manual article has no publisher's feed, so its source is the host of its page. */
-export function getSourceName({ feed, url }: Pick<ArticleDetail, 'feed' | 'url'>): string {
+export function getSourceName({ feed, url }: Pick<DocumentSource, 'feed' | 'url'>): string {
   return feed.kind === 'manual' && url ? getDisplayHost(url) : feed.title;
 }
 
@@ -58,12 +73,12 @@ function listSubtitleBlocks(subtitle: string | null, blocks: Block[]): Block[] {
   return parseBlocks(renderTextElement('em', subtitle));
 }
 
-function listPlayerBlocks({ imageUrl, url, videoOnly }: ArticleDetail, blocks: Block[]): Block[] {
+function listPlayerBlocks({ imageUrl, url, videoOnly }: DocumentSource, blocks: Block[]): Block[] {
   const lacksPlayer = videoOnly && !blocks.some((block) => block.type === 'media');
   return lacksPlayer && url ? [createMediaBlock(url, { posterUrl: imageUrl })] : [];
 }
 
-export function buildArticleDocument(article: ArticleDetail): ArticleDocument {
+export function buildArticleDocument(article: DocumentSource): ArticleDocument {
   const { content } = article;
   const url = article.url ?? article.feed.siteUrl;
   const translation = content.translationActive && content.translatedHtml !== null ? content : null;

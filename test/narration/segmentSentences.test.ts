@@ -77,7 +77,7 @@ test('loses and repeats no text', () => {
 });
 
 test('does not split a long quotation after an abbreviation', () => {
-  const text = `“${'We sail at dawn. '.repeat(21)}Despite many U.S. promises ${'and more '.repeat(9)}we stay.”`;
+  const text = `“${'Ships sail at dawn. '.repeat(18)}Despite many U.S. promises ${'and more '.repeat(9)}we stay.”`;
 
   expect(listSentences(text).at(-1)).toMatch(/^Despite many U.S. promises/);
 });

@@ -45,7 +45,8 @@ export function findDuplicates(paragraphs: Paragraph[]): Paragraph[] {
   let followsRepeatedLabel = false;
   return paragraphs.filter(({ block, key }, index) => {
     const isRepeated = earlierKeys.has(key);
-    const isLongRepetition = isRepeated && key.length >= MIN_REPEATED_KEY_LENGTH && !followsRepeatedLabel;
+    const isLongRepetition =
+      isRepeated && key.length >= MIN_REPEATED_KEY_LENGTH && !followsRepeatedLabel;
     followsRepeatedLabel = isRepeated && !isLongRepetition;
     const isImmediateRepetition = key === paragraphs[index - 1]?.key;
     const isEchoedHeading =
