@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit/array';
 import type { Narration } from '../narration/buildNarration';
 
 /** Calls `build` unless it recently did for equal `inputs`, so an unchanged text keeps its object. */
@@ -10,19 +11,21 @@ export type NarrationCache = (
 const CACHE_SIZE = 2;
 
 export function createNarrationCache(): NarrationCache {
-  let entries: { key: string; narration: Narration }[] = [];
+  let entries: { key: string; narration: Promise<Narration> }[] = [];
 
   return async (inputs, build) => {
     const key = JSON.stringify(inputs);
-    const findNarration = (): Narration | undefined =>
-      entries.find((entry) => entry.key === key)?.narration;
-    const builtNarration = findNarration() ?? (await build());
-    // A concurrent call may have stored its result during `build`.
-    const narration = findNarration() ?? builtNarration;
-    entries = [{ key, narration }, ...entries.filter((entry) => entry.key !== key)].slice(
-      0,
-      CACHE_SIZE,
-    );
-    return narration;
+    // The promise is stored, so that concurrent calls share one build.
+    const entry = entries.find((cached) => cached.key === key) ?? {
+      key,
+      narration: Promise.resolve(build()),
+    };
+    entries = [entry, ...without(entries, entry)].slice(0, CACHE_SIZE);
+    try {
+      return await entry.narration;
+    } catch (error) {
+      entries = without(entries, entry);
+      throw error;
+    }
   };
 }

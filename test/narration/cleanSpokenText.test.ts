@@ -15,6 +15,7 @@ test.each([
   ['A $5 ticket is 40% off, and the mast is 9m.', 'A $5 ticket is 40% off, and the mast is 9m.'],
   ['It is $9/mo for ~20 trips.', 'It is $9 per month for about 20 trips.'],
   ['It was *very* late, and `rusty`.', 'It was very late, and rusty.'],
+  ['Type sail <port>.', 'Type sail port.'],
   ['Ayr | Troon', 'Ayr, Troon'],
   ['----- Timetable -----', 'Timetable'],
   ['We made it :-)', 'We made it'],

@@ -8,6 +8,7 @@ test.each([
   '<p>This slideshow requires JavaScript.</p>',
   '<p>Advertisement</p>',
   '<p>Read more: <a href="/b">Fares rise again</a></p>',
+  '<p>LÄS OCKSÅ: <a href="/b">Färjan går igen efter tre dagar</a></p>',
   '<p>Lesen Sie auch: Die Fähre kommt</p>',
   '<p>Sign up for our weekly newsletter.</p>',
   '<p>We may earn a commission from these links.</p>',

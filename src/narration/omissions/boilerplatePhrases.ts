@@ -21,7 +21,7 @@ export const LABELS = [
   '(?:beta )?(?:escucha|ascolta|écouter) (?:la |el |l.)\\S+', 'artikel anhören', '\\d+ (?:bewertungen|ratings|reviews|votes|shares|views)',
   'thank you! your submission.*', 'oops! something went wrong.*', 'posted from \\w+\\..*', 'via .{1,30} https?:\\S+', 'click to tweet',
   '(?:show|see|learn|view) more', 'click to (?:enlarge|expand)',
-  '(?:buy|shop) now', 'view deal', 'embed', 'read in browser', 'visit (?:web)?site', 'listen to (?:this|the) (?:article|story)',
+  '(?:buy|shop) now', 'view deal', '(?:scroll|swipe) for more', '[\\d.]+ from \\d+ votes?', 'embed', 'read in browser', 'visit (?:web)?site', 'listen to (?:this|the) (?:article|story)',
   'submitted by\\s+/?u/.+', '(?:article|comments) url: .+', 'points: \\d+', 'comments: \\d+',
 ];
 
@@ -46,7 +46,7 @@ export const SENTENCE_OPENINGS = [
   'continue reading (?:on|at)\\b', 'this slideshow requires', '(?:please )?enable javascript', 'your browser (?:does not|doesn.t) support',
   '(?:copyright )?(?:[©ⓒ]|\\(c\\) \\d{4})', 'copyright \\d{4}', 'all rights reserved', 'alle rechte vorbehalten', 'this material may not be published',
   '(?:additional )?reporting by .+', '(?:photo(?:graph)?|image|illustration)s? (?:by|courtesy|via)\\b',
-  '(?:photo|image|foto)(?: credit)?: .{1,60}$', 'buy now\\b', '(?:then|for more[^,]{0,20},) check out:$',
+  '(?:photo|image|foto)(?: credit)?: .{1,60}$', 'buy now\\b', 'also read\\b', '(?:then|for more[^,]{0,20},) check out:$',
   '(?:click|tap) here\\b', '(?:sign up|subscribe)\\b.{0,60}\\b(?:newsletters?|inbox|channel|mailing list)',
   'follow (?:us|me|@?\\w+(?: \\w+)?) on (?:twitter|x|facebook|instagram|linkedin|google news)\\b',
   'this (?:article|story|post) (?:was )?(?:originally|first) (?:appeared|published)',
@@ -61,7 +61,7 @@ export const AFFILIATE_DISCLOSURE_PATTERN =
 /** The heading of a section that a listener cannot use. */
 // prettier-ignore
 export const SECTION_HEADINGS = [
-  '(?:table of )?contents', 'in this (?:article|guide|post)', 'on this page', '(?:key )?references', 'acknowledge?ments', 'sources', 'bibliography', 'works cited', 'footnotes',
+  '(?:table of )?contents', 'in this (?:article|guide|post)', 'on this page', '(?:key |selected |\\w+ (?:and|&) )?references', '(?:references|sources) (?:and|&) \\w+(?: \\w+)?', 'nutrition facts', 'acknowledge?ments', 'sources', 'bibliography', 'works cited', 'footnotes',
   'further reading', 'see also', 'external links', 'related(?: (?:articles|posts|stories|content|reading|links|resources)\\b.{0,30})?',
   'read (?:more|next)', 'you (?:may|might) also like', 'about the authors?', '(?:press|media) contacts?', 'pressekontakt',
   'inhaltsverzeichnis', 'quellen', 'literatur(?:verzeichnis)?', 'einzelnachweise', 'fußnoten', 'weblinks', 'siehe auch', 'mehr zum thema',

@@ -11,9 +11,15 @@ const HEADER_PARAGRAPH_COUNT = 4;
 const SENTENCE_END_PATTERN = /[.!?…:,;。！？：]["'”’»“)」]*$/;
 /** A price or a percentage. A plain number could be a quantity in a recipe. */
 const FIGURE_PATTERN = /^(?:[$£€] ?\d[\d.,]*|\d[\d.,]* ?[%€])$/;
-/** A date with its year, and at most a weekday, a label, a time and a reading time around it. */
-const TIMESTAMP_PATTERN =
-  /^(?:[A-Za-zÀ-ž]+[,:]? ){0,3}(?:\d\d?[./]\d\d?[./]\d{4}|\d{4}-\d\d-\d\d|\d\d?\.? [A-Za-zÀ-ž]+\.?,? \d{4}|[A-Za-zÀ-ž]+\.? \d\d?, \d{4})(?:\W{1,3}(?:[A-Za-zÀ-ž]+ )?\d\d?[:.]\d\d[A-Za-z. ]{0,12})?(?:\W{1,3}(?:\w+: )?\d\d? [Mm]in\D{0,12})?$/;
+const DATE =
+  /(?:\d\d?[./]\d\d?[./]\d{4}|\d{4}-\d\d-\d\d|\d\d?\.? [A-Za-zÀ-ž]+\.?,? \d{4}|[A-Za-z]+\.? \d\d?, \d{4})/
+    .source;
+const TIMESTAMP_PATTERNS = [
+  // A date after at most a label and a weekday.
+  new RegExp(`^(?:[A-Za-zÀ-ž]+[,:]? ){0,3}${DATE}$`),
+  // A date and a time in a short line that is not a sentence.
+  new RegExp(`^.{0,30}${DATE}.{1,6}\\d\\d?[:.]\\d\\d.{0,40}(?<![a-z]{3}[.!?])$`),
+];
 
 function isFragment({ block }: Paragraph): boolean {
   return (
@@ -35,7 +41,10 @@ export function findFragments(paragraphs: Paragraph[]): Paragraph[] {
       (paragraph) =>
         isFragment(paragraph) && !isHeading(paragraph.block) && !isLink(paragraph.block),
     ),
-    ...header.filter(({ block }) => !isHeading(block) && TIMESTAMP_PATTERN.test(block.text)),
+    ...header.filter(
+      ({ block }) =>
+        !isHeading(block) && TIMESTAMP_PATTERNS.some((pattern) => pattern.test(block.text)),
+    ),
     ...findWidgets(paragraphs),
     ...findSignOff(paragraphs),
   ];

@@ -1,5 +1,6 @@
 import { partition, takeRightWhile } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
+import type { TextBlock } from '../../articles/blocks';
 import { countWords } from '../../utils/countWords';
 import { isCallToAction } from './matchBoilerplate';
 import { isInList, isLink, type Paragraph } from './paragraphs';
@@ -7,6 +8,8 @@ import { isInList, isLink, type Paragraph } from './paragraphs';
 /** A story with less text outside its links, such as a reading list, consists of those links. */
 const MIN_PROSE_KEY_LENGTH = 120;
 const MAX_NAME_WORD_COUNT = 6;
+const MIN_HEADLINE_WORD_COUNT = 5;
+const LABEL_PATTERN = /^(?:[A-ZÀ-Þ][A-ZÀ-Þ ’']{3,30}(?::| [–—-])|[^|]{3,30}\|) ?/;
 const MIN_LINK_FRACTION = 0.7;
 
 /** Finds the paragraphs that are only a button or a link to another story, and a final list of links. */
@@ -17,7 +20,8 @@ export function findPromotionalLinks(paragraphs: Paragraph[]): Paragraph[] {
 
   const standaloneLinks = paragraphs.filter((paragraph, index) => {
     const { block } = paragraph;
-    if (!linkSet.has(paragraph) || isInList(block)) return false;
+    if (isInList(block)) return false;
+    if (!linkSet.has(paragraph)) return isLabelledHeadline(block);
     const next = paragraphs[index + 1];
     const introducesProse = next !== undefined && !linkSet.has(next) && next.block.tag === 'p';
     if (block.tag !== 'p') return !introducesProse && isCallToAction(block.text);
@@ -28,4 +32,15 @@ export function findPromotionalLinks(paragraphs: Paragraph[]): Paragraph[] {
   const ending = takeRightWhile(paragraphs, (item) => linkSet.has(item) || isInList(item.block));
   const linkCount = ending.filter((item) => linkSet.has(item)).length;
   return [...standaloneLinks, ...(linkCount >= ending.length * MIN_LINK_FRACTION ? ending : [])];
+}
+
+/** As in "MUST READ: " before the linked headline of another story, in any language. */
+function isLabelledHeadline(block: TextBlock): boolean {
+  const labelLength = LABEL_PATTERN.exec(block.text)?.[0].length;
+  if (!labelLength || block.tag !== 'p') return false;
+  const spans = block.spans.filter(({ endOffset }) => endOffset > labelLength);
+  return (
+    countWords(block.text.slice(labelLength)) >= MIN_HEADLINE_WORD_COUNT &&
+    isLink({ ...block, spans })
+  );
 }
