@@ -10,8 +10,13 @@ const APP_ORIGIN = `https://${Constants.expoConfig?.android?.package}`;
 /** Any other scheme would let an embedded page launch another app. */
 const LOADABLE_URL_PATTERN = /^(?:https?|about|blob|data):/;
 
-/** Sets no `onMessage`: on Android that would open a bridge to every embedded origin. */
-export function PhoneWebView({ label, html, message, hasOrigin }: WebViewProps): ReactNode {
+export function PhoneWebView({
+  label,
+  html,
+  message,
+  onMessage,
+  hasOrigin,
+}: WebViewProps): ReactNode {
   const colors = useColors();
   const openLink = useOpenLink();
   const webViewRef = useRef<WebView>(null);
@@ -37,6 +42,8 @@ export function PhoneWebView({ label, html, message, hasOrigin }: WebViewProps):
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => LOADABLE_URL_PATTERN.test(url)}
       onOpenWindow={({ nativeEvent }) => openLink(nativeEvent.targetUrl)}
+      // On Android any handler opens a bridge to every embedded origin, so there is none by default.
+      onMessage={onMessage && (({ nativeEvent }) => onMessage(nativeEvent.data))}
       onLoadEnd={() => setLoadCount((count) => count + 1)}
       allowsFullscreenVideo
       allowsInlineMediaPlayback

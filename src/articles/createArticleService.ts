@@ -5,6 +5,8 @@ import {
   listDueExtractionIds,
   listUnreadArticleIds,
   maintainSearchIndex,
+  type ReadingPosition,
+  saveReadingPosition,
   setArticlesRead,
   setArticlesSaved,
 } from '../database/repositories/articleRepository';
@@ -42,6 +44,7 @@ export interface ArticleService
   /** Saving also starts fetching the full text. */
   setSaved(ids: number[], saved: boolean): Promise<void>;
   setRead(ids: number[], read: boolean): Promise<void>;
+  saveReadingPosition(id: number, position: ReadingPosition): Promise<void>;
   /** Marks `ids`, which must be unread, read, and offers to undo that. */
   markReadWithUndo(ids: number[]): Promise<void>;
   /** Marks the articles that match `filter` read, and offers to undo exactly that change. */
@@ -108,6 +111,7 @@ export function createArticleService(dependencies: Dependencies): ArticleService
       if (saved) prefetchFullText(ids);
     },
     setRead: (ids, read) => setArticlesRead(database, ids, read),
+    saveReadingPosition: (id, position) => saveReadingPosition(database, id, position),
     async markAllRead(filter) {
       await markReadWithUndo(await listUnreadArticleIds(database, filter));
     },

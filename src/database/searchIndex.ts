@@ -1,4 +1,4 @@
-import { eq, getTableName, sql } from 'drizzle-orm';
+import { desc, eq, getTableName, sql, type SQLWrapper } from 'drizzle-orm';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { UNSPACED_CHARACTER_PATTERN } from '../utils/countWords';
 import type { Database } from './createDatabase';
@@ -79,4 +79,17 @@ export function buildMatchExpression(query: string): string {
     return `(${phrases.join(' OR ')})`;
   });
   return groups.join(' AND ');
+}
+
+/** FTS5 streams matches in rowid order, so only the most recently stored are sorted by date. */
+const MAX_MATCH_COUNT = 2000;
+
+/** Returns a subquery for the ids of the articles that have every term of `query`. */
+export function selectMatchIds(database: Database, query: string): SQLWrapper {
+  return database
+    .select({ rowid: articleSearch.rowid })
+    .from(articleSearch)
+    .where(sql`${articleSearch} match ${buildMatchExpression(query)}`)
+    .orderBy(desc(articleSearch.rowid))
+    .limit(MAX_MATCH_COUNT);
 }

@@ -1,15 +1,21 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useId } from 'react';
 import { removeDeletedCriteria } from '../articles/removeDeletedCriteria';
 import {
+  type AdjacentArticles,
   type ArticleDetail,
   type ArticleFilter,
+  type ArticleListDefinition,
   type ArticleListItem,
   type ArticleSearchResult,
   countArticles,
   findArticleIdByUrl,
+  getAdjacentArticles,
   getArticle,
+  getReadingPosition,
   hasAnyArticle,
   listArticles,
+  type ReadingPosition,
   searchArticles,
 } from '../database/repositories/articleRepository';
 import {
@@ -19,6 +25,7 @@ import {
   feeds,
   folders,
   queueItems,
+  readingPositions,
   tags,
 } from '../database/schema';
 import { useAllServices } from './servicesContext';
@@ -98,4 +105,25 @@ export function useValidFilterQuery(filter: ArticleFilter): UseQueryResult<Artic
 export function useArticleIdLookup(): (url: string) => Promise<number | undefined> {
   const { database } = useAllServices();
   return (url) => findArticleIdByUrl(database, url);
+}
+
+export function useAdjacentArticlesQuery(
+  list: ArticleListDefinition | undefined,
+  { id, publishedAt }: ArticleDetail,
+): UseQueryResult<AdjacentArticles> {
+  return useDatabaseQuery({
+    key: ['adjacentArticles', list, id, publishedAt],
+    tables: ARTICLE_LIST_TABLES,
+    query: async (database) =>
+      list ? getAdjacentArticles(database, list, { id, publishedAt }) : {},
+  });
+}
+
+/** Only the first result is used, so the key has `useId`: a cached one could be out of date. */
+export function useReadingPositionQuery(articleId: number): UseQueryResult<ReadingPosition | null> {
+  return useDatabaseQuery({
+    key: ['readingPosition', articleId, useId()],
+    tables: [articles, readingPositions],
+    query: (database) => getReadingPosition(database, articleId),
+  });
 }

@@ -24,6 +24,8 @@ export const settingsSchema = z.object({
   hasCompletedOnboarding: markDeviceOnly(z.boolean().catch(false)),
   theme: z.enum(['system', 'light', 'dark', 'amoled']).catch('system'),
   textSize: createRangeSchema(TEXT_SIZE_RANGE),
+  typeface: z.enum(['serif', 'sans', 'system']).catch('serif'),
+  lineSpacing: z.enum(['tight', 'normal', 'open']).catch('normal'),
   commuteMinutes: createRangeSchema(COMMUTE_MINUTE_RANGE),
   commuteView: z.enum(['unread', 'saved']).catch('unread'),
   /** Narrows the `unread` view. The folder may have been deleted. */

@@ -9,5 +9,13 @@ export {
   SPACING,
 } from './metrics';
 export { ACCENT_COLORS, type ColorName, type Colors, FIXED_COLORS, PALETTES } from './palettes';
+export {
+  type FontStyleName,
+  LINE_SPACINGS,
+  type ReadingStyle,
+  ReadingStyleContext,
+  type Typeface,
+  TYPEFACES,
+} from './readingStyle';
 export { ThemeContext, useColors } from './themeContext';
 export { FONT_ASSETS, FONTS, type TextVariant, TYPOGRAPHY } from './typography';

@@ -1,6 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ArticleFilter } from '../database/repositories/articleRepository';
+import type {
+  ArticleFilter,
+  ArticleListDefinition,
+} from '../database/repositories/articleRepository';
 
 export type TabParams = {
   Home: { filter: ArticleFilter } | undefined;
@@ -14,7 +17,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Onboarding: undefined;
   AddSource: { tab: 'search' | 'url' | 'opml' | 'channel' } | undefined;
-  Reader: { articleId: number };
+  /** `paneId` identifies the list's second pane, to which the article moves after a rotation. */
+  Reader: { articleId: number; list?: ArticleListDefinition; paneId?: string };
   Search: undefined;
   FeedSettings: { feedId: number };
   FilterRule: { feedId: number; ruleId?: number };

@@ -9,6 +9,7 @@ import { ServicesContext } from '../../src/queries/servicesContext';
 import { PALETTES } from '../../src/theme';
 
 jest.mock('../../src/components/Paragraph', () => ({
+  ...jest.requireActual('../../src/components/Paragraph'),
   Paragraph: jest.fn(jest.requireActual('../../src/components/Paragraph').Paragraph),
 }));
 jest.useFakeTimers();

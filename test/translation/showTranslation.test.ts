@@ -32,6 +32,20 @@ test.each(['device', 'online'] as const)('keeps blocks and links in %s mode', as
   });
 });
 
+test('translates a full text that replaces a translated excerpt', async () => {
+  const { articles, failExtractions, httpServer, translation, insertArticle, loadDocument } =
+    await createTranslationFixture('online');
+  const id = await insertArticle();
+  failExtractions('fetchTimeout');
+  await translation.showTranslation(id);
+  httpServer.setRoute(EXTRACT_URL, { body: EXTRACTED_PAGE });
+
+  await articles.fetchFullText(id);
+  await new Promise(setImmediate);
+
+  expect(getBodyText((await loadDocument(id)).blocks)).toBe(TRANSLATED_FULL_TEXT);
+});
+
 test('translates the full text rather than the excerpt', async () => {
   const { translation, insertArticle, loadDocument } = await createTranslationFixture('online');
   const id = await insertArticle();

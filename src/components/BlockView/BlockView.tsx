@@ -4,7 +4,7 @@ import { applyDefaultCaption, type Block } from '../../articles/blocks';
 import { DataTable } from '../DataTable';
 import { Gallery } from '../Gallery';
 import { MediaCard } from '../MediaCard';
-import { Paragraph } from '../Paragraph';
+import { getBlockFont, Paragraph } from '../Paragraph';
 import { RichTextView } from '../RichTextView';
 import { Text } from '../Text';
 import { TextSpans } from '../TextSpans';
@@ -25,7 +25,12 @@ export function BlockView({ block, fontSize, articleId }: BlockViewProps): React
     case 'text':
       return (
         <Paragraph block={block} fontSize={fontSize}>
-          <TextSpans text={block.text} spans={block.spans} fontSize={fontSize} />
+          <TextSpans
+            text={block.text}
+            spans={block.spans}
+            font={getBlockFont(block)}
+            fontSize={fontSize}
+          />
         </Paragraph>
       );
     case 'image':

@@ -1,3 +1,4 @@
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import { type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { TableBlock } from '../../articles/blocks';
@@ -5,6 +6,7 @@ import { layOutTable } from '../../articles/layOutTable';
 import { Button } from '../Button';
 import { Caption } from '../Caption';
 import { Card } from '../Card';
+import { IconLabel } from '../IconLabel';
 import { useStyles } from './DataTable.styles';
 import { TableRow } from './TableRow';
 
@@ -14,6 +16,8 @@ const ROWS_PER_PAGE = 40;
 export function DataTable({ block }: { block: TableBlock }): ReactNode {
   const styles = useStyles();
   const [shownRowCount, setShownRowCount] = useState(ROWS_PER_PAGE);
+  const [visibleWidth, setVisibleWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
   const layout = useMemo(
     () => layOutTable(block.rows.slice(0, shownRowCount)),
     [block, shownRowCount],
@@ -21,8 +25,19 @@ export function DataTable({ block }: { block: TableBlock }): ReactNode {
 
   return (
     <>
+      {contentWidth > visibleWidth && (
+        <View style={styles.scrollHint}>
+          <IconLabel icon={MoveHorizontal} label="Swipe for more columns" />
+        </View>
+      )}
       <Card>
-        <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.grow}>
+        <ScrollView
+          horizontal
+          persistentScrollbar
+          onLayout={({ nativeEvent }) => setVisibleWidth(Math.ceil(nativeEvent.layout.width))}
+          onContentSizeChange={(width) => setContentWidth(width)}
+          contentContainerStyle={styles.grow}
+        >
           <View role="table" style={styles.grow}>
             {layout.rows.map((cells, index) => (
               <TableRow key={index} cells={cells} layout={layout} hasSeparator={index > 0} />

@@ -7,6 +7,7 @@ export const useStyles = createStyleHook((colors) => ({
   image: { width: '100%', borderRadius: RADII.field, backgroundColor: colors.surfaceVariant },
   // A chart or formula with a transparent background is usually drawn for a white page.
   loadedImage: { backgroundColor: FIXED_COLORS.white },
+  placeholder: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.xxl },
   slideImage: { aspectRatio: DEFAULT_ASPECT_RATIO },
   // The slides scroll through the gutters, to the edges of the screen.
   carousel: { marginHorizontal: -SPACING.gutter },

@@ -3,17 +3,17 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useRef, useState } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { Gallery as ZoomGallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { type ArticleImage, EMPTY_TEXT } from '../../articles/blocks';
 import { PALETTES, ThemeContext } from '../../theme';
 import { AppBar } from '../AppBar';
-import { ArticleImageView } from '../ArticleImageView';
 import { IconButton } from '../IconButton';
 import { ModalLayer } from '../ModalLayer';
 import { RichTextView } from '../RichTextView';
 import { styles } from './ImageViewer.styles';
-import { Zoomable } from './Zoomable';
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface ImageViewerProps {
   images: ArticleImage[];
@@ -29,11 +29,9 @@ export function ImageViewer({
   initialIndex,
   onClose,
 }: ImageViewerProps): ReactNode {
-  const { width } = useWindowDimensions();
-  const listRef = useRef<FlatList>(null);
+  const galleryRef = useRef<GalleryRefType>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
-  const [height, setHeight] = useState(0);
-  const [isZoomed, setIsZoomed] = useState(false);
+  const [size, setSize] = useState({ width: 0, height: 0 });
   const hasSeveralImages = images.length > 1;
 
   function renderStepButton(icon: typeof X, label: string, index: number): ReactNode {
@@ -41,8 +39,8 @@ export function ImageViewer({
       <IconButton
         icon={icon}
         label={label}
-        isDisabled={isZoomed || !images[index]}
-        onPress={() => listRef.current?.scrollToIndex({ index })}
+        isDisabled={!images[index]}
+        onPress={() => galleryRef.current?.setIndex(index)}
       />
     );
   }
@@ -59,36 +57,23 @@ export function ImageViewer({
             {hasSeveralImages && renderStepButton(ChevronLeft, 'Previous photo', currentIndex - 1)}
             {hasSeveralImages && renderStepButton(ChevronRight, 'Next photo', currentIndex + 1)}
           </AppBar>
-          <FlatList
-            // A rotation changes the width of every page, so the list restarts at the current one.
-            key={width}
-            ref={listRef}
-            horizontal
-            pagingEnabled
-            scrollEnabled={!isZoomed}
-            showsHorizontalScrollIndicator={false}
-            data={images}
-            initialScrollIndex={currentIndex}
-            initialNumToRender={1}
-            windowSize={3}
-            getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
-            onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-            onScroll={({ nativeEvent }) =>
-              setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))
+          <View
+            onLayout={({ nativeEvent: { layout } }) =>
+              setSize({ width: layout.width, height: layout.height })
             }
-            renderItem={({ item: image }) => (
-              <View style={[styles.page, { width, height }]}>
-                <Zoomable isZoomed={isZoomed} onZoomChange={setIsZoomed}>
-                  <ArticleImageView
-                    image={image}
-                    articleId={articleId}
-                    contentFit="contain"
-                    style={styles.fill}
-                  />
-                </Zoomable>
-              </View>
-            )}
-          />
+            style={styles.pages}
+          >
+            <ZoomGallery
+              ref={galleryRef}
+              data={images}
+              initialIndex={initialIndex}
+              windowSize={3}
+              onIndexChange={setCurrentIndex}
+              renderItem={(image) => (
+                <ZoomablePhoto image={image} articleId={articleId} {...size} />
+              )}
+            />
+          </View>
           <RichTextView
             content={images[currentIndex]?.caption ?? EMPTY_TEXT}
             numberOfLines={4}

@@ -1,1 +1,2 @@
+export { CurrentItemButton } from './CurrentItemButton';
 export { MiniPlayer } from './MiniPlayer';

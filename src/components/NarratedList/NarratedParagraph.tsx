@@ -5,7 +5,7 @@ import { splitIntoRuns, type TextRun } from '../../articles/splitIntoRuns';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import type { Utterance } from '../../narration/buildNarration';
 import type { PlaybackState } from '../../playback/playbackStore';
-import { Paragraph } from '../Paragraph';
+import { getBlockFont, Paragraph } from '../Paragraph';
 import { SpokenText } from '../SpokenText';
 import { TextSpans } from '../TextSpans';
 import { useStyles } from './NarratedList.styles';
@@ -61,7 +61,14 @@ export const NarratedParagraph = memo(function NarratedParagraph({
   }
 
   function renderRun(run: TextRun): ReactNode {
-    const content = <TextSpans text={block.text} spans={run.spans} fontSize={fontSize} />;
+    const content = (
+      <TextSpans
+        text={block.text}
+        spans={run.spans}
+        font={getBlockFont(block)}
+        fontSize={fontSize}
+      />
+    );
     const isDimmed = wasBlockSpoken || run.endOffset <= (spokenRange?.startOffset ?? 0);
     // A text run's touch handler only records its sentence. The paragraph's `Pressable` handles the
     // gesture.

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { type TextProps, View } from 'react-native';
 import type { TextBlock } from '../../articles/blocks';
 import { isRightToLeft } from '../../articles/isRightToLeft';
+import { ReadingStyleContext } from '../../theme';
 import { BidiText } from '../BidiText';
-import { getFontStyle, useStyles } from './Paragraph.styles';
+import { getFontStyle, isQuoted, useStyles } from './Paragraph.styles';
 
 interface ParagraphProps extends Omit<TextProps, 'aria-live'> {
   block: TextBlock;
@@ -17,16 +18,15 @@ const LIST_INDENT_EMS = 1.7;
 /** Lays out the text of `block`, given as `children`, with its quote bar and list marker. */
 export function Paragraph({ block, fontSize, ...textProps }: ParagraphProps): ReactNode {
   const styles = useStyles();
-  const fontStyle = getFontStyle(block.tag, fontSize);
+  const fontStyle = getFontStyle(block, fontSize, use(ReadingStyleContext));
   const isHeading = block.tag !== 'p';
-  const isQuoted = block.containers.some(({ tag }) => tag === 'blockquote');
   const rowStyle = isRightToLeft(block.text) ? styles.rightToLeftRow : styles.row;
   const listDepth = block.containers.filter(({ tag }) => tag === 'li').length;
   const listIndent = Math.min(listDepth, MAX_LIST_DEPTH) * LIST_INDENT_EMS * fontSize;
 
   return (
     <View style={[rowStyle, isHeading && styles.headingRow]}>
-      {isQuoted && (
+      {isQuoted(block) && (
         <View style={[rowStyle, styles.quoteIndent]}>
           <View style={[styles.quoteBar, block.continuesQuote && styles.continuedQuoteBar]} />
         </View>
@@ -42,7 +42,7 @@ export function Paragraph({ block, fontSize, ...textProps }: ParagraphProps): Re
         {...textProps}
         text={block.text}
         role={isHeading ? 'heading' : undefined}
-        style={[fontStyle, styles.text, isQuoted && styles.quotedText]}
+        style={[fontStyle, styles.text]}
       />
     </View>
   );

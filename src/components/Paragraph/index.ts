@@ -1,1 +1,2 @@
 export { Paragraph } from './Paragraph';
+export { getBlockFont } from './Paragraph.styles';

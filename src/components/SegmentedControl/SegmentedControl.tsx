@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type TextStyle, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Text } from '../Text';
 import { useStyles } from './SegmentedControl.styles';
 
 interface SegmentedControlProps<Value> {
-  segments: readonly { value: Value; label: string }[];
+  segments: readonly { value: Value; label: string; labelStyle?: TextStyle }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string>({
             <Text
               variant="label"
               color={isSelected ? 'primary' : 'onSurfaceVariant'}
-              style={styles.label}
+              style={[styles.label, segment.labelStyle]}
             >
               {segment.label}
             </Text>

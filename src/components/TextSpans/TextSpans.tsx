@@ -1,15 +1,19 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Text } from 'react-native';
 import type { FormattedSpan } from '../../articles/blocks';
 import { convertToSuperscript } from '../../articles/convertToSuperscript';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { getMarkStyles, type Typeface, useStyles } from './TextSpans.styles';
+import { type FontStyleName, ReadingStyleContext, type Typeface } from '../../theme';
+import { getSpanStyle, useStyles } from './TextSpans.styles';
 
 interface TextSpansProps {
   /** The text that the offsets of `spans` refer to. */
   text: string;
   spans: FormattedSpan[];
   fontSize: number;
+  /** That of the enclosing text, like `fontSize` and `typeface`. */
+  font?: FontStyleName;
+  /** By default, that of `ReadingStyleContext`. */
   typeface?: Typeface;
 }
 
@@ -18,10 +22,11 @@ export function TextSpans({
   text,
   spans,
   fontSize,
-  typeface = 'serif',
+  font = 'regular',
+  typeface,
 }: TextSpansProps): ReactNode {
   const styles = useStyles();
-  const markStyles = getMarkStyles(typeface, fontSize);
+  const parent = { typeface: typeface ?? use(ReadingStyleContext).typeface, font, fontSize };
   const openLink = useOpenLink();
 
   return spans.map(({ startOffset, endOffset, marks, href }) => {
@@ -32,7 +37,7 @@ export function TextSpans({
         key={startOffset}
         role={href ? 'link' : undefined}
         onPress={href ? () => openLink(href) : undefined}
-        style={[marks.map((mark) => markStyles[mark]), href !== null && styles.link]}
+        style={[getSpanStyle(marks, parent), href !== null && styles.link]}
       >
         {/* Nested text cannot shift its baseline. */}
         {marks.includes('sup') ? convertToSuperscript(spanText) : spanText}

@@ -7,6 +7,8 @@ export interface WebViewProps {
   html: string;
   /** Dispatched to the page's window as a `message` event, after it loads and on each change. */
   message?: string;
+  /** Receives what the page passes to `ReactNativeWebView.postMessage`. Not for a page with embeds. */
+  onMessage?: (message: string) => void;
   /** Gives the page an origin, which YouTube requires as the referrer of its player. */
   hasOrigin?: boolean;
 }

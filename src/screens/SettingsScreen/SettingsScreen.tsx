@@ -6,11 +6,11 @@ import { ScrollColumn } from '../../components/ScrollColumn';
 import { Section } from '../../components/Section';
 import { TabHeader } from '../../components/TabHeader';
 import { TextSizeControl } from '../../components/TextSizeControl';
+import { ThemePicker } from '../../components/ThemePicker';
 import { AccountsRow } from './AccountsRow';
 import { NotificationSettingsSection } from './NotificationSettingsSection';
 import { ProStatusRow } from './ProStatusRow';
 import { ScreenLinkRow } from './ScreenLinkRow';
-import { ThemePicker } from './ThemePicker';
 import { TranslationRow } from './TranslationRow';
 import { VoiceRow } from './VoiceRow';
 

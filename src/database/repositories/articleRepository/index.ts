@@ -1,4 +1,5 @@
 export * from './accountLinks';
+export * from './adjacentArticles';
 export * from './arrivals';
 export * from './candidates';
 export * from './deletion';
@@ -7,6 +8,7 @@ export * from './identities';
 export * from './insertion';
 export * from './lists';
 export * from './lookups';
+export * from './readingPositions';
 export * from './revisions';
 export * from './samples';
 export * from './search';

@@ -6,6 +6,7 @@ import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
 import { isUnfinishedItem } from '../../queueConditions';
 import { articles, articleTags, feeds } from '../../schema';
+import { selectMatchIds } from '../../searchIndex';
 
 export interface ArticleFilter {
   view: 'unread' | 'saved' | 'all';
@@ -15,6 +16,8 @@ export interface ArticleFilter {
   tagIds?: number[];
   /** Omits videos and the previews of paywalled articles. */
   isListenableOnly?: boolean;
+  /** Keeps the articles that `searchArticles` finds for this text, which must have a word. */
+  searchText?: string;
   isOldestFirst?: boolean;
 }
 
@@ -24,7 +27,7 @@ export interface ArticleScope {
   feedIds?: number[];
 }
 
-type ArticleCursor = Pick<Article, 'publishedAt' | 'id'>;
+export type ArticleCursor = Pick<Article, 'publishedAt' | 'id'>;
 
 interface PageOptions {
   limit: number;
@@ -122,7 +125,7 @@ export async function listUnreadArticleIds(
 
 export function buildFilterCondition(
   database: Database,
-  { view, folderId, feedId, tagIds = [], isListenableOnly }: ArticleFilter,
+  { view, folderId, feedId, tagIds = [], isListenableOnly, searchText }: ArticleFilter,
   readSince?: Date,
 ): SQL | undefined {
   const viewConditions = {
@@ -134,8 +137,10 @@ export function buildFilterCondition(
 
   const omitsAllHidden = view === 'unread' && tagIds.length === 0;
   conditions.push(omitsAllHidden ? eq(articles.hidden, false) : isVisibleArticle);
-  if (isListenableOnly)
+  if (isListenableOnly) {
     conditions.push(eq(articles.videoOnly, false), eq(articles.isPreview, false));
+  }
+  if (searchText) conditions.push(inArray(articles.id, selectMatchIds(database, searchText)));
   if (feedId !== undefined) conditions.push(eq(unindexedFeedId, feedId));
   if (folderId !== undefined) {
     const feedIds = database

@@ -1,9 +1,14 @@
-import { and, desc, eq, gte, inArray, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, sql } from 'drizzle-orm';
 import { isVisibleArticle } from '../../articleExpressions';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import { articles, feeds } from '../../schema';
-import { articleSearch, buildMatchExpression, removeTokenSeparators } from '../../searchIndex';
+import {
+  articleSearch,
+  buildMatchExpression,
+  removeTokenSeparators,
+  selectMatchIds,
+} from '../../searchIndex';
 import { ARTICLE_LIST_COLUMNS, type ArticleListItem, NEWEST_FIRST } from './lists';
 import { indexMissingExcerpts } from './searchMaintenance';
 
@@ -14,9 +19,6 @@ export type ArticleSearchResult = ArticleListItem & {
 
 const MATCH_DELIMITER = '\u001f';
 const SNIPPET_TOKEN_COUNT = 16;
-/** FTS5 streams matches in rowid order, so only the most recently stored are sorted by date. */
-const MAX_MATCH_COUNT = 2000;
-
 function splitSnippet(snippet: string): string[] {
   return removeTokenSeparators(snippet).replace(/\s+/g, ' ').split(MATCH_DELIMITER);
 }
@@ -34,12 +36,7 @@ export async function searchArticles(
 
   const { rowid } = articleSearch;
   const isMatch = sql`${articleSearch} match ${matchExpression}`;
-  const matchIds = database
-    .select({ rowid })
-    .from(articleSearch)
-    .where(isMatch)
-    .orderBy(desc(rowid))
-    .limit(MAX_MATCH_COUNT);
+  const matchIds = selectMatchIds(database, query);
   const pageRows = await database
     .select({ id: articles.id })
     .from(articles)

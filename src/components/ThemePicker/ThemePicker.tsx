@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { useSetting } from '../../hooks/useSetting';
 import type { Settings } from '../../stores/settingsStore';
 import { type Colors, PALETTES } from '../../theme';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { useStyles } from './ThemePicker.styles';
 
 /** Each swatch shows "A" in the `left` palette and "a" in the `right` one. */
