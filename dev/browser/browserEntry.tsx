@@ -5,6 +5,7 @@ import { createServices } from '../../src/createServices';
 import { startForegroundRefresh } from '../../src/library/startForegroundRefresh';
 import { getDevelopmentAddresses } from '../addresses';
 import { CarSimulator } from '../car/CarSimulator';
+import { listenToMediaKeys } from '../car/listenToMediaKeys';
 import { loadSampleLibrary } from '../scenarios/loadSampleLibrary';
 import { BrowserWebView } from './BrowserWebView';
 import { createBrowserAdapters } from './createBrowserAdapters';
@@ -52,6 +53,7 @@ const previewServices = { ...services, ready: services.ready.then(loadScenario) 
 takeOverFromOtherTabs();
 emulateTouchPresses();
 enableTouchDragging();
+listenToMediaKeys();
 if (parameters.get('refresh') !== 'manual') startForegroundRefresh(services);
 registerRootComponent(() =>
   parameters.get('display') === 'car' ? (

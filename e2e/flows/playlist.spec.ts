@@ -14,6 +14,7 @@ test('fills a commute with articles that fit its length', async ({ page }) => {
   await openTab(page, 'Playlist');
 
   await pressButton(page, 'Fill my commute');
+  await page.getByText('ready offline').waitFor();
   await pressButton(page, 'Add to end');
 
   await expect(page.getByText(/to play · (2[7-9]|30) min/)).toBeVisible();

@@ -7,7 +7,7 @@ test('Playlist', async ({ page }) => {
   await openTab(page, 'Playlist');
   await captureScreen(page, 'playlist-empty');
   await pressButton(page, 'Fill my commute');
-  await captureScreen(page, 'playlist-commute');
+  await page.getByText('ready offline').waitFor();
   await pressButton(page, 'Add to end');
   await pressButton(page, /^Next/);
   await page.getByRole('alert').waitFor({ state: 'hidden' });

@@ -37,7 +37,7 @@ const WORDS_BY_INTENT = {
   queue: ['playlist queue', 'Wiedergabeliste', 'liste', 'lista', 'coda', 'fila', 'afspeellijst'],
   folder: ['folder', 'Ordner', 'dossier', 'carpeta', 'cartella', 'pasta', 'map'],
   news: [
-    'news story stories article articles feed feeds source sources unread all everything',
+    'news story stories article articles blog feed feeds source sources unread all everything',
     'Nachrichten Artikel Meldungen ungelesene ungelesenen alle alles',
     'actualité actualités infos informations nouvelles tout tous',
     'noticias artículos todo todos todas',

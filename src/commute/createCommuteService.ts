@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit/array';
 import { sum } from 'es-toolkit/math';
+import { isExcerpt } from '../articles/buildArticleDocument';
 import type { ArticleService } from '../articles/createArticleService';
 import type { CoreServices } from '../core/createCoreServices';
 import {
@@ -18,7 +19,7 @@ import { planCommute, type PlanningDependencies } from './planCommute';
 export interface CommuteService {
   /** Plans from what is stored, so it never waits for the network. */
   planCommute(request: CommuteRequest): Promise<CommuteItem[]>;
-  /** Fetches the full text of the newest excerpts, until they could fill the commute. */
+  /** Fetches the full text of the first candidates, until they could fill the commute. */
   measureExcerpts(request: CommuteRequest, signal?: AbortSignal): Promise<void>;
   /** Plays a commute with the remembered choices, ahead of the queue. */
   playCommute(): Promise<void>;
@@ -31,7 +32,7 @@ interface Dependencies
   speech: Pick<SpeechService, 'voiceStore'>;
 }
 
-const MAX_EXTRACTION_COUNT = 90;
+const MAX_MEASURED_COUNT = 150;
 const EXTRACTION_BATCH_SIZE = 3;
 const EXTRACTION_TIMEOUT_MS = 6000;
 /** A surplus lets a plan fit closely, and replace an article that the user removes. */
@@ -43,18 +44,18 @@ export function createCommuteService(dependencies: Dependencies): CommuteService
 
   async function measureExcerpts(request: CommuteRequest, signal?: AbortSignal): Promise<void> {
     if (!request.isOnline) return;
-    const excerpts = await listCommuteArticles(database, request.filter, {
-      areExcerpts: true,
-      limit: MAX_EXTRACTION_COUNT,
+    const candidates = await listCommuteArticles(database, request.filter, {
+      includesExcerpts: true,
+      limit: MAX_MEASURED_COUNT,
     });
     let measuredSec = 0;
-    for (const batch of chunk(excerpts, EXTRACTION_BATCH_SIZE)) {
+    for (const batch of chunk(candidates, EXTRACTION_BATCH_SIZE)) {
       if (signal?.aborted || measuredSec >= request.durationSec * SURPLUS_FACTOR) return;
       const outcomes = await Promise.all(
-        batch.map(({ id }) => articles.fetchFullTextInBackground(id)),
+        batch.filter(isExcerpt).map(({ id }) => articles.fetchFullTextInBackground(id)),
       );
       if (outcomes.includes('outage')) return;
-      measuredSec += sum(await Promise.all(batch.map((excerpt) => getUsableSec(excerpt, request))));
+      measuredSec += sum(await Promise.all(batch.map((article) => getUsableSec(article, request))));
     }
   }
 
@@ -80,8 +81,9 @@ export function createCommuteService(dependencies: Dependencies): CommuteService
       const measurement = measureExcerpts(request).catch(notices.showError);
       if (!(await playback.waitForTask(measurement, EXTRACTION_TIMEOUT_MS))) return;
       const items = await planCommute(dependencies, request);
-      if (items.length === 0)
+      if (items.length === 0) {
         throw new UserError('There are no new stories that fit your commute.');
+      }
       await playback.playItems(items);
     },
   };

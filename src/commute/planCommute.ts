@@ -83,7 +83,7 @@ async function listArticleItems(
   { filter, pacePrefs }: CommuteRequest,
 ): Promise<CommuteItem[]> {
   const articles = await listCommuteArticles(database, filter, {
-    areExcerpts: false,
+    includesExcerpts: false,
     limit: MAX_CANDIDATE_COUNT,
   });
   const items = articles.flatMap((article): CommuteItem[] => {

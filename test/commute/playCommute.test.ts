@@ -68,7 +68,7 @@ describe('while the server hangs', () => {
   });
 });
 
-test('fetches excerpts only until their full texts can fill the commute', async () => {
+test('fetches excerpts only until their full texts can fill the commute, however often it runs', async () => {
   const { articles, buildRequest, commute, database, insertArticle } = await createCommuteFixture();
   for (let index = 0; index < 12; index += 1) await insertArticle(1, { extractState: 'pending' });
   const fetchSpy = jest
@@ -78,6 +78,7 @@ test('fetches excerpts only until their full texts can fill the commute', async 
       return 'complete';
     });
 
+  await commute.measureExcerpts(buildRequest(20));
   await commute.measureExcerpts(buildRequest(20));
 
   expect(fetchSpy).toHaveBeenCalledTimes(6);

@@ -12,7 +12,7 @@ interface MonogramProps {
 const BACKGROUND_COLORS = Object.values(ACCENT_COLORS);
 const MIN_COVER_SIZE = 96;
 
-export function getMonogramColor(name: string): string | undefined {
+function selectBackgroundColor(name: string): string | undefined {
   const hash = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return BACKGROUND_COLORS[hash % BACKGROUND_COLORS.length];
 }
@@ -27,7 +27,7 @@ export function Monogram({ name, size, cornerRadius }: MonogramProps): ReactNode
     width: size,
     height: size,
     borderRadius: cornerRadius,
-    backgroundColor: getMonogramColor(name),
+    backgroundColor: selectBackgroundColor(name),
   };
 
   if (size >= MIN_COVER_SIZE) {

@@ -1,2 +1,1 @@
 export { Artwork } from './Artwork';
-export { getMonogramColor } from './Monogram';

@@ -1,12 +1,13 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 import { COMMUTE_VIEW_NAMES } from '../../commute/commutePlan';
 import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import { COMMUTE_MINUTE_RANGE, type Settings } from '../../stores/settingsStore';
+import { LAYOUT, SPACING } from '../../theme';
 import type { Folder } from '../../types';
 import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
@@ -30,12 +31,30 @@ export function CommuteChoices({ filter, folders }: CommuteChoicesProps): ReactN
   const { settingsStore } = useServices();
   const [minutes, setMinutes] = useSetting('commuteMinutes');
   const [endsWithEpisode, setEndsWithEpisode] = useSetting('commuteEndsWithEpisode');
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
   const { minimum, maximum, step } = COMMUTE_MINUTE_RANGE;
   const scopes: Scope[] = [
     { name: COMMUTE_VIEW_NAMES.unread, view: 'unread' },
     { name: COMMUTE_VIEW_NAMES.saved, view: 'saved' },
     ...folders.map(({ id, name }): Scope => ({ name, view: 'unread', folderId: id })),
   ];
+
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const x = layout.x + layout.width + SPACING.xxl - Math.min(windowWidth, LAYOUT.columnWidth);
+    if (x > 0) scrollViewRef.current?.scrollTo({ x, animated: false });
+  }
+
+  function renderScope({ name, view, folderId }: Scope): ReactNode {
+    const isSelected = view === filter.view && folderId === filter.folderId;
+    const selectScope = (): void =>
+      void settingsStore.setState({ commuteView: view, commuteFolderId: folderId ?? null });
+    return (
+      <View key={folderId ?? view} onLayout={isSelected ? revealChip : undefined}>
+        <Chip role="radio" label={name} isSelected={isSelected} onPress={selectScope} />
+      </View>
+    );
+  }
 
   return (
     <>
@@ -63,23 +82,14 @@ export function CommuteChoices({ filter, folders }: CommuteChoicesProps): ReactN
         />
       </View>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         role="radiogroup"
         aria-label="Stories from"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >
-        {scopes.map(({ name, view, folderId }) => (
-          <Chip
-            key={folderId ?? view}
-            role="radio"
-            label={name}
-            isSelected={view === filter.view && folderId === filter.folderId}
-            onPress={() =>
-              settingsStore.setState({ commuteView: view, commuteFolderId: folderId ?? null })
-            }
-          />
-        ))}
+        {scopes.map(renderScope)}
       </ScrollView>
       <SwitchRow title="End with a podcast" value={endsWithEpisode} onChange={setEndsWithEpisode} />
     </>

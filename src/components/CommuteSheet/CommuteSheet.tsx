@@ -17,6 +17,9 @@ import { useStyles } from './CommuteSheet.styles';
 import { PlanList } from './PlanList';
 import { useCommutePlan } from './useCommutePlan';
 
+/** Fixed, so that the controls do not move while the plan changes. */
+const SHEET_HEIGHT = 640;
+
 /** Plans a commute with the user's remembered choices. It is open while it is mounted. */
 export function CommuteSheet({ onClose }: { onClose: () => void }): ReactNode {
   const styles = useStyles();
@@ -37,9 +40,8 @@ export function CommuteSheet({ onClose }: { onClose: () => void }): ReactNode {
     },
   });
 
-  // The height is fixed, so that the controls do not move while the plan changes.
   return (
-    <SheetFrame label="Fill my commute" isFullHeight onClose={onClose}>
+    <SheetFrame label="Fill my commute" isFullHeight maxHeight={SHEET_HEIGHT} onClose={onClose}>
       <View style={[styles.sheet, { marginBottom: insets.bottom }]}>
         <View style={styles.header}>
           <Text variant="sheetTitle" role="heading" style={styles.title}>

@@ -10,8 +10,8 @@ import {
   MIN_FILLED_FRACTION,
   sumDurations,
 } from '../../commute/commutePlan';
+import { ACCENT_COLORS } from '../../theme';
 import { formatCount, formatDuration, joinMetadata } from '../../utils/formatting';
-import { getMonogramColor } from '../Artwork';
 import { IconLabel } from '../IconLabel';
 import { useStyles } from './CommuteSheet.styles';
 
@@ -20,6 +20,8 @@ interface PlanOverviewProps {
   request: CommuteRequest;
   isMeasuring: boolean;
 }
+
+const SEGMENT_COLORS = Object.values(ACCENT_COLORS);
 
 /** The journey as a bar with a segment for each item, and whether the plan needs a connection. */
 export function PlanOverview({ items, request, isMeasuring }: PlanOverviewProps): ReactNode {
@@ -41,12 +43,12 @@ export function PlanOverview({ items, request, isMeasuring }: PlanOverviewProps)
   return (
     <View style={styles.overview}>
       <View aria-hidden style={styles.timeline}>
-        {articles.map(({ refId, durationSec, sourceName }) => (
+        {articles.map(({ refId, durationSec }, index) => (
           <View
             key={refId}
             style={[
               styles.segment,
-              { flex: durationSec, backgroundColor: getMonogramColor(sourceName) },
+              { flex: durationSec, backgroundColor: SEGMENT_COLORS[index % SEGMENT_COLORS.length] },
             ]}
           />
         ))}
@@ -69,5 +71,5 @@ function describeReadiness(
   if (isMeasuring) return { icon: Hourglass, label: 'finding more…' };
   return items.every(({ isStored }) => isStored)
     ? { icon: CircleCheck, label: 'ready offline', color: 'success' }
-    : { icon: Wifi, label: 'the episode needs a connection' };
+    : { icon: Wifi, label: 'episode not downloaded' };
 }

@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT, SPACING } from '../../theme';
@@ -16,10 +16,11 @@ interface SheetFrameProps {
   onClose: () => void;
   /** Otherwise the sheet fits `children`, which must then be a view of @gorhom/bottom-sheet. */
   isFullHeight?: boolean;
+  /** Limits the height of a full-height sheet, in dp. */
+  maxHeight?: number;
   children: ReactNode;
 }
 
-const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 /** Without it, the sheet also takes the sideways drags of a slider or a gallery. */
 const VERTICAL_ACTIVATION_RANGE: [number, number] = [-8, 8];
 
@@ -47,9 +48,11 @@ export function SheetFrame({
   label,
   onClose,
   isFullHeight = false,
+  maxHeight,
   children,
 }: SheetFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const snapPoints = useMemo(() => [maxHeight ?? '100%'], [maxHeight]);
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - LAYOUT.columnWidth) / 2);
 
   return (
@@ -58,7 +61,7 @@ export function SheetFrame({
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
-        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        snapPoints={isFullHeight ? snapPoints : undefined}
         enableDynamicSizing={!isFullHeight}
         // A full-height sheet holds sliders and its own scrolling, so only its handle drags it.
         enableContentPanningGesture={!isFullHeight}

@@ -21,6 +21,7 @@ import { Touchable } from '../../Touchable';
 import { BottomFade } from '../BottomFade';
 import { PlaybackErrorBanner } from '../PlaybackErrorBanner';
 import { SheetDragArea } from '../SheetDragArea';
+import { ClosingCard } from './ClosingCard';
 import { HeadlineActions } from './HeadlineActions';
 import { HeadlineCard } from './HeadlineCard';
 import { useStyles } from './HeadlinesView.styles';
@@ -94,9 +95,7 @@ export function HeadlinesView({ run, headlines, onClose }: HeadlinesViewProps): 
           {headline ? (
             <HeadlineCard headline={headline} isSpoken={index === spokenIndex} />
           ) : (
-            <View style={styles.card}>
-              <Text variant="articleTitle">That was the last headline</Text>
-            </View>
+            <ClosingCard headlines={headlines} />
           )}
           {headlines.slice(index + 1, index + 1 + UPCOMING_COUNT).map(renderNeighbor)}
         </ScrollView>

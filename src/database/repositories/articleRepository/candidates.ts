@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays';
-import { and, desc, eq, gte, inArray, not } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, not, or } from 'drizzle-orm';
 import { isExcerptArticle } from '../../articleExpressions';
 import { isAnyOf, rankWithinFeed } from '../../conditions';
 import type { Database } from '../../createDatabase';
@@ -28,8 +28,8 @@ export function listPlayableArticles(
 }
 
 interface CommuteSelection {
-  /** Whether to list the excerpts whose page has not failed, or else the complete articles. */
-  areExcerpts: boolean;
+  /** Whether to list the excerpts too, unless their page has failed. */
+  includesExcerpts: boolean;
   limit: number;
 }
 
@@ -40,7 +40,7 @@ interface CommuteSelection {
 export function listCommuteArticles(
   database: Database,
   filter: ArticleFilter,
-  { areExcerpts, limit }: CommuteSelection,
+  { includesExcerpts, limit }: CommuteSelection,
 ): Promise<ArticleListItem[]> {
   const order = [
     articles.read,
@@ -54,9 +54,10 @@ export function listCommuteArticles(
       and(
         buildFilterCondition(database, { ...filter, isListenableOnly: true }),
         not(isUnfinishedItem('article', articles.id)),
-        areExcerpts
-          ? and(isExcerptArticle, eq(articles.extractFailureCount, 0))
-          : not(isExcerptArticle),
+        or(
+          not(isExcerptArticle),
+          includesExcerpts ? eq(articles.extractFailureCount, 0) : undefined,
+        ),
       ),
     )
     .orderBy(...order)
