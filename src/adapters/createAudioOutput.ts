@@ -4,6 +4,7 @@ import type {
   PitchCorrectionQuality,
 } from 'expo-audio';
 import type { AudioPlayer, AudioProgress, AudioRequest } from '../speech/audioPlayer';
+import { extractLogin } from '../utils/urlLogins';
 import { waitForAudioStatus, type WaitOptions } from './waitForAudioStatus';
 
 interface OutputOptions extends Pick<WaitOptions, 'waitForTimeout'> {
@@ -51,7 +52,8 @@ export function createAudioOutput(
     if (isLoaded && startSec !== undefined && canResumeWithoutSeek(startSec)) return;
     if (!isLoaded) {
       if (startSec) pausePlayer();
-      player.replace({ uri });
+      const { url, headers } = extractLogin(uri);
+      player.replace({ uri: url, headers });
       if (!startSec) return;
       await waitForAudioStatus(player, { signal, waitForTimeout }, () => player.isLoaded);
     }

@@ -1,8 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { DirectoryName, FileLocation, FileStore } from '../core/fileStore';
+import { extractLogin } from '../utils/urlLogins';
+import { downloadResumably } from './downloadResumably';
 import { escapeDownloadUrl } from './escapeDownloadUrl';
 
-const CACHE_DIRECTORIES: DirectoryName[] = ['clips', 'exports'];
+const CACHE_DIRECTORIES: DirectoryName[] = ['clips', 'exports', 'partials'];
 
 function openDirectory(name: DirectoryName): Directory {
   const parent = CACHE_DIRECTORIES.includes(name) ? Paths.cache : Paths.document;
@@ -26,15 +28,22 @@ export const deviceFileStore: FileStore = {
     return file.uri;
   },
 
-  async downloadFile(location, url, options) {
+  async downloadFile(location, sourceUrl, { version, ...options } = {}) {
     const file = resolveFile(location);
+    const { url, headers } = extractLogin(escapeDownloadUrl(sourceUrl));
+    if (version) {
+      await downloadResumably(file, openDirectory('partials'), {
+        ...options,
+        url,
+        headers,
+        version,
+      });
+      return file.uri;
+    }
     // Android writes directly to the destination, so an interruption would leave a truncated file.
     const partialFile = new File(Paths.cache, `${location.directory}-${location.name}.partial`);
     try {
-      await File.downloadFileAsync(escapeDownloadUrl(url), partialFile, {
-        ...options,
-        idempotent: true,
-      });
+      await File.downloadFileAsync(url, partialFile, { ...options, headers, idempotent: true });
       await partialFile.move(file, { overwrite: true });
       return file.uri;
     } catch (error) {

@@ -1,8 +1,9 @@
 /**
- * The system may delete `clips` and `exports` when storage runs low. `quarantine` holds the files
- * of corrupt databases.
+ * The system may delete `clips`, `exports` and `partials` when storage runs low. `partials` holds
+ * interrupted downloads, under names that start with their file's, and `quarantine` the files of
+ * corrupt databases.
  */
-export type DirectoryName = 'clips' | 'exports' | 'episodes' | 'images' | 'quarantine';
+export type DirectoryName = 'clips' | 'exports' | 'episodes' | 'partials' | 'images' | 'quarantine';
 
 export interface FileLocation {
   directory: DirectoryName;
@@ -14,7 +15,16 @@ export interface StoredFile {
   byteCount: number;
 }
 
+export interface FileVersion {
+  /** A strong `ETag`, or else `Last-Modified`. */
+  validator: string;
+  /** 0 if it is unknown. */
+  byteCount: number;
+}
+
 export interface DownloadOptions {
+  /** With it, a download continues an interrupted one of the same version. */
+  version?: FileVersion;
   signal?: AbortSignal;
   /** `totalBytes` is not positive when the server sends no length. */
   onProgress?: (progress: { bytesWritten: number; totalBytes: number }) => void;

@@ -21,6 +21,8 @@ export interface ParsedFeed {
   /** An image of any shape, often a wide banner. */
   logoUrl: string | null;
   language: string | null;
+  /** The address to which a show says that it has moved. */
+  newFeedUrl: string | null;
   /** In document order, before deduplication. */
   items: ParsedItem[];
 }
@@ -86,6 +88,7 @@ function mergeBatches(batches: Batch[], feedUrl: string): ParsedFeed {
     imageUrl: resolveHttpUrl(feed.imageUrl, baseUrl),
     logoUrl: resolveHttpUrl(feed.logoUrl, baseUrl),
     language: feed.language ?? null,
+    newFeedUrl: resolveHttpUrl(feed.newFeedUrl),
     items,
   };
 }

@@ -4,6 +4,7 @@ import type { Database } from '../database/createDatabase';
 import { listSubscribedFeeds, updateFeeds } from '../database/repositories/feedRepository';
 import type { Feed } from '../types';
 import { getRetryDelayMs } from '../utils/retryPolicy';
+import { getUrlKey } from '../utils/urlKeys';
 import { addSiteIcon } from './discovery/addSiteIcon';
 import { type FeedError, rethrowUnlessFeedError } from './feedError';
 import { createRequestLimiter } from './fetching/createRequestLimiter';
@@ -90,10 +91,13 @@ async function storeRefresh(
   const feed = await reloadSubscribedFeed(database, requestedFeed);
   if (!feed) return 0;
 
+  const url = await chooseFeedUrl(database, feed, fetched?.url ?? download.permanentUrl);
   const fetchState = {
     ...getSuccessState(),
     ...(download.isNotModified ? {} : download.validators),
-    url: await chooseFeedUrl(database, feed, download.permanentUrl),
+    ...(fetched && { etag: fetched.etag, lastModified: fetched.lastModified }),
+    url,
+    aliasUrlKey: feed.aliasUrlKey ?? (url === feed.url ? null : getUrlKey(feed.url)),
   };
   if (fetched) return updateSubscription(database, feed, fetched, fetchState);
   await updateFeeds(database, [feed.id], fetchState);

@@ -34,7 +34,7 @@ export interface RefreshDependencies extends Pick<
     ArticleService,
     'fetchMissingFullText' | 'deleteOrphanedImages' | 'maintainSearchIndex'
   >;
-  podcasts: Pick<PodcastService, 'reconcileDownloads'>;
+  podcasts: Pick<PodcastService, 'reconcileDownloads' | 'updateDownloads'>;
   queue: Pick<QueueService, 'queueNewEpisodes'>;
   offline: Pick<OfflineService, 'saveArticles'>;
   sync: Pick<SyncService, 'syncAccounts' | 'syncCompletions'>;
@@ -62,7 +62,7 @@ export function createLibraryRefresher(dependencies: RefreshDependencies): Libra
     dependencies.translation.translateFeeds,
     () => applyRetention(dependencies),
     articles.deleteOrphanedImages,
-    dependencies.podcasts.reconcileDownloads,
+    dependencies.podcasts.updateDownloads,
     articles.maintainSearchIndex,
   ];
 

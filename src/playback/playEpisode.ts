@@ -1,4 +1,4 @@
-import type { AudioItem } from '../queue/queueHandlers';
+import type { AudioItem, SkippedSeconds } from '../queue/queueHandlers';
 import type { AudioProgress } from '../speech/audioPlayer';
 import { UserError } from '../utils/userError';
 import { ConnectionError } from './connectionError';
@@ -11,7 +11,38 @@ export async function playEpisode(
   item: AudioItem,
   signal: AbortSignal,
 ): Promise<void> {
-  const { audioPlayer, networkMonitor, queue, store } = context;
+  const { networkMonitor, queue } = context;
+  const handler = queue.handlers[item.refType];
+  const skippedSeconds = await handler.getSkippedSeconds(item);
+  try {
+    const uri = await handler.getAudioUri(item.refId);
+    if (!signal.aborted) await playWithSkips(context, uri, skippedSeconds, signal);
+  } catch (cause) {
+    if (cause instanceof UserError) throw cause;
+    if (!item.needsConnection) {
+      throw new UserError('The episode’s file couldn’t be played.', { cause });
+    }
+    const message = networkMonitor.getState().isOnline
+      ? 'The episode’s audio couldn’t be loaded.'
+      : 'You’re offline and the episode isn’t downloaded.';
+    throw new ConnectionError(message, { cause });
+  }
+}
+
+async function playWithSkips(
+  { audioPlayer, store }: EngineContext,
+  uri: string,
+  { skipStartSec, skipEndSec }: SkippedSeconds,
+  signal: AbortSignal,
+): Promise<void> {
+  const initialState = store.getState();
+  // An episode that the skips would cover, such as a trailer, plays whole.
+  const isTooShort = (durationSec: number): boolean => durationSec <= skipStartSec + skipEndSec;
+  const skipsStart =
+    initialState.positionSec === 0 && !isTooShort(initialState.durationSec || Infinity);
+  const startSec = skipsStart ? skipStartSec : initialState.positionSec;
+  const controller = new AbortController();
+  const stopAudio = (): void => controller.abort();
 
   function onProgress({ positionSec, durationSec, isBuffering }: AudioProgress): void {
     store.setState((state) => ({
@@ -19,18 +50,14 @@ export async function playEpisode(
       positionSec,
       durationSec: durationSec ?? state.durationSec,
     }));
+    if (skipEndSec === 0 || durationSec === null || isTooShort(durationSec)) return;
+    const endSec = durationSec - skipEndSec;
+    // After a seek into the ending, it plays.
+    if (startSec < endSec && positionSec >= endSec) stopAudio();
   }
 
-  const uri = await queue.handlers[item.refType].getAudioUri(item.refId);
-  const { positionSec: startSec, speed } = store.getState();
-  try {
-    await audioPlayer.playAudio({ uri, speed, startSec, onProgress }, signal);
-  } catch (cause) {
-    if (!item.needsConnection)
-      throw new UserError('The episode’s file couldn’t be played.', { cause });
-    const message = networkMonitor.getState().isOnline
-      ? 'The episode’s audio couldn’t be loaded.'
-      : 'You’re offline and the episode isn’t downloaded.';
-    throw new ConnectionError(message, { cause });
-  }
+  signal.addEventListener('abort', stopAudio);
+  await audioPlayer
+    .playAudio({ uri, speed: initialState.speed, startSec, onProgress }, controller.signal)
+    .finally(() => signal.removeEventListener('abort', stopAudio));
 }

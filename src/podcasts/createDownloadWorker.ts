@@ -1,12 +1,14 @@
+import { pick } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { CoreServices } from '../core/createCoreServices';
 import {
   type DownloadState,
   type EpisodeDownload,
-  setDownloadState,
+  updateDownloads,
 } from '../database/repositories/episodeDownloadRepository';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
+import { addFailure } from '../utils/retryPolicy';
 import { getNetworkRestriction } from './networkRestriction';
 import { pruneDownloads } from './pruneDownloads';
 import { type TransferDependencies, transferEpisode } from './transferEpisode';
@@ -50,13 +52,15 @@ export function createDownloadWorker(dependencies: WorkerDependencies): Download
     await mutex(() => finishTransfer(download, state));
   }
 
-  async function finishTransfer(
-    { episodeId, fileName }: EpisodeDownload,
-    state: DownloadState,
-  ): Promise<void> {
+  async function finishTransfer(download: EpisodeDownload, state: DownloadState): Promise<void> {
+    const { id, episodeId, fileName } = download;
     controllersByFileName.delete(fileName);
     percentageStore.setState({ [episodeId]: undefined });
-    await setDownloadState(database, fileName, state);
+    const isCounted = state === 'failed' && networkMonitor.getState().isOnline;
+    await updateDownloads(database, [id], {
+      state,
+      ...(isCounted && addFailure(pick(download, ['failureCount', 'failedAt']))),
+    });
   }
 
   function updateTransfers(downloads: EpisodeDownload[]): void {

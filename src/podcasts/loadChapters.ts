@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { CoreServices } from '../core/createCoreServices';
-import { getEpisode, saveChapters } from '../database/repositories/episodeRepository';
+import { getEpisodeWithLogin, saveChapters } from '../database/repositories/episodeRepository';
 import type { Chapter } from '../database/schema';
 import { FeedError } from '../feeds/feedError';
 import { downloadDocument } from '../feeds/fetching/downloadDocument';
@@ -35,7 +35,7 @@ export async function loadChapters(
   { database, httpClient }: Pick<CoreServices, 'database' | 'httpClient'>,
   episodeId: number,
 ): Promise<Chapter[]> {
-  const episode = await getEpisode(database, episodeId);
+  const episode = await getEpisodeWithLogin(database, episodeId);
   if (episode?.chapters) return episode.chapters;
   if (!episode?.chaptersUrl) return [];
 

@@ -1,5 +1,6 @@
 import { partition } from 'es-toolkit/array';
 import type { CoreServices } from '../core/createCoreServices';
+import type { FileStore } from '../core/fileStore';
 import {
   deleteDownloads,
   type EpisodeDownload,
@@ -32,7 +33,22 @@ export async function pruneDownloads({
   for (const fileName of fileNames) {
     if (!referencedNames.has(fileName)) await fileStore.deleteFile(getFileLocation(fileName));
   }
+  await deletePartialFiles(fileStore, remainingDownloads);
   return remainingDownloads;
+}
+
+/** Keeps only the partial files that one of `downloads` can continue. */
+async function deletePartialFiles(
+  fileStore: FileStore,
+  downloads: EpisodeDownload[],
+): Promise<void> {
+  const resumableDownloads = downloads.filter(
+    ({ state }) => state === 'pending' || state === 'failed',
+  );
+  for (const { name } of await fileStore.listFiles('partials')) {
+    const isResumable = resumableDownloads.some(({ fileName }) => name.startsWith(fileName));
+    if (!isResumable) await fileStore.deleteFile({ directory: 'partials', name });
+  }
 }
 
 /** `played` is set at 95%, while the player still reads the file, so the queue must be past it. */

@@ -1,21 +1,41 @@
+import type { CoreServices } from '../core/createCoreServices';
 import type { Database } from '../database/createDatabase';
-import { listShowEpisodes } from '../database/repositories/episodeRepository';
-import { deleteFeeds, updateFeeds } from '../database/repositories/feedRepository';
-import { listUnusedShowIds, updateShowPrefs } from '../database/repositories/showRepository';
+import { deleteFeeds, getFeed, updateFeeds } from '../database/repositories/feedRepository';
+import {
+  findShowByAlias,
+  listUnusedShowIds,
+  updateShowPrefs,
+} from '../database/repositories/showRepository';
 import type { FeedService } from '../feeds/createFeedService';
+import {
+  type FetchDependencies,
+  type FetchedFeed,
+  NO_CHANGE_DETECTION,
+} from '../feeds/fetching/fetchFeed';
+import { refreshFeed } from '../feeds/refreshFeeds';
+import { findStoredFeed } from '../feeds/storing/findFeed';
 import { addSubscription, findSubscribedFeed } from '../feeds/storing/storeFeed';
 import type { Feed } from '../types';
+import { getUrlKey } from '../utils/urlKeys';
 import { UserError } from '../utils/userError';
 
-export interface ShowDependencies {
-  database: Database;
+export interface ShowDependencies
+  extends FetchDependencies, Pick<CoreServices, 'database' | 'networkMonitor'> {
   feeds: Pick<FeedService, 'previewFeed' | 'subscriptionsAdded'>;
 }
 
 export async function loadShow(dependencies: ShowDependencies, feedUrl: string): Promise<number> {
-  const feed =
-    (await findSubscribedFeed(dependencies.database, feedUrl)) ??
-    (await storePreview(dependencies, feedUrl));
+  const { database } = dependencies;
+  const storedFeed =
+    (await findStoredFeed(database, feedUrl)) ??
+    (await findShowByAlias(database, getUrlKey(feedUrl)));
+  const feed = storedFeed?.subscribed
+    ? storedFeed
+    : await storePreview(dependencies, feedUrl).catch((error: unknown) => {
+        // An earlier preview still has its downloads and positions.
+        if (error instanceof UserError && storedFeed?.kind === 'podcast') return storedFeed;
+        throw error;
+      });
   if (feed?.kind !== 'podcast') throw new UserError('You already follow this feed in Sources.');
   return feed.id;
 }
@@ -26,24 +46,41 @@ async function storePreview(
   feedUrl: string,
 ): Promise<Feed | undefined> {
   const { feed: fetched } = await feeds.previewFeed(feedUrl);
-  if (fetched.kind !== 'podcast' && !fetched.items.some((item) => item.audioUrl)) {
+  const items = fetched.items.filter((item) => item.audioUrl);
+  if (fetched.kind !== 'podcast' && items.length === 0) {
     throw new UserError('This feed has no audio episodes.');
   }
 
+  // Text posts become articles only after a subscription, which must then parse the feed again.
+  const hasTextPosts = items.length < fetched.items.length;
+  const show: FetchedFeed = {
+    ...fetched,
+    ...(hasTextPosts && NO_CHANGE_DETECTION),
+    kind: 'podcast',
+    items,
+  };
+  const aliasUrlKey = getUrlKey(feedUrl);
   return database.transaction(async (transaction) => {
-    const addedFeed = await addSubscription(transaction, { ...fetched, kind: 'podcast' }, {});
     // `feedUrl` can redirect to a feed that the user follows.
-    if (!addedFeed) return findSubscribedFeed(transaction, fetched.url);
-    await updateFeeds(transaction, [addedFeed.id], { subscribed: false });
-    return addedFeed;
+    const followedFeed = await findSubscribedFeed(transaction, show.url);
+    const feed = followedFeed ?? (await addSubscription(transaction, show, {}));
+    if (!feed) return undefined;
+    await updateFeeds(transaction, [feed.id], {
+      subscribed: followedFeed !== undefined,
+      aliasUrlKey: aliasUrlKey === getUrlKey(feed.url) ? feed.aliasUrlKey : aliasUrlKey,
+    });
+    return feed;
   });
 }
 
 export async function subscribeToShow(
-  { database, feeds }: ShowDependencies,
+  dependencies: ShowDependencies,
   feedId: number,
 ): Promise<void> {
+  const { database, feeds } = dependencies;
   await updateFeeds(database, [feedId], { subscribed: true });
+  const feed = await getFeed(database, feedId);
+  if (feed?.contentHash === null) await refreshFeed(dependencies, feed);
   feeds.subscriptionsAdded.emit([feedId]);
 }
 
@@ -59,7 +96,5 @@ export async function setAutomaticQueueing(
   feedId: number,
   isEnabled: boolean,
 ): Promise<void> {
-  const [newestEpisode] = await listShowEpisodes(database, feedId, { oldestFirst: false });
-  const queuedThrough = isEnabled ? (newestEpisode?.publishedAt ?? new Date()) : null;
-  await updateShowPrefs(database, feedId, { queuedThrough });
+  await updateShowPrefs(database, feedId, { queueingEnabledAt: isEnabled ? new Date() : null });
 }

@@ -66,7 +66,10 @@ export function useSubscribedFeedLookup(): (url: string) => Feed | undefined {
     tables: [feeds],
     query: async (database) => {
       const subscribedFeeds = await listSubscribedFeeds(database);
-      return new Map(subscribedFeeds.map((feed) => [getUrlKey(feed.url), feed]));
+      return new Map([
+        ...subscribedFeeds.map((feed) => [feed.aliasUrlKey, feed] as const),
+        ...subscribedFeeds.map((feed) => [getUrlKey(feed.url), feed] as const),
+      ]);
     },
   });
   return (url) => {

@@ -1,9 +1,10 @@
 import type { CoreServices } from '../core/createCoreServices';
 import {
-  getEpisode,
+  getEpisodeWithLogin,
   rewindPlayedEpisode,
   saveEpisodeProgress,
 } from '../database/repositories/episodeRepository';
+import { getShowPrefs } from '../database/repositories/showRepository';
 import type { PodcastService } from '../podcasts/createPodcastService';
 import { UserError } from '../utils/userError';
 import type { AudioItemHandler } from './queueHandlers';
@@ -11,7 +12,7 @@ import type { AudioItemHandler } from './queueHandlers';
 export interface EpisodeHandlerDependencies extends Pick<CoreServices, 'database'> {
   podcasts: Pick<
     PodcastService,
-    'getDownloadedUri' | 'loadChapters' | 'requestDownloads' | 'updateShowSettings'
+    'getDownloadedUri' | 'getStreamUrl' | 'loadChapters' | 'requestDownloads' | 'updateShowSettings'
   >;
 }
 
@@ -32,10 +33,12 @@ export function createEpisodeHandler({
       await rewindPlayedEpisode(transaction, id);
     },
     async getAudioUri(id) {
-      const episode = await getEpisode(database, id);
+      const episode = await getEpisodeWithLogin(database, id);
       if (!episode) throw new UserError('The episode is no longer available.');
-      return (await podcasts.getDownloadedUri(id)) ?? episode.audioUrl;
+      return (await podcasts.getDownloadedUri(id)) ?? podcasts.getStreamUrl(episode);
     },
+
+    getSkippedSeconds: ({ feedId }) => getShowPrefs(database, feedId),
     savePosition: (id, { positionSec, durationSec }) =>
       saveEpisodeProgress(database, id, {
         positionSec: Math.floor(positionSec),

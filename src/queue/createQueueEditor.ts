@@ -1,5 +1,5 @@
 import type { Database } from '../database/createDatabase';
-import { listEpisodesToQueue } from '../database/repositories/episodeRepository';
+import { takeEpisodesToQueue } from '../database/repositories/episodeRepository';
 import {
   deleteQueueItems,
   listUnfinishedItems,
@@ -8,7 +8,6 @@ import {
   reopenQueueItem,
   upsertQueueItems,
 } from '../database/repositories/queueRepository';
-import { updateShowPrefs } from '../database/repositories/showRepository';
 import type { QueueItem, QueueRef } from '../types';
 import { matchQueuedItems } from './matchQueuedItems';
 import type { FinishReason, QueueHandlers } from './queueHandlers';
@@ -56,12 +55,9 @@ export function createQueueEditor(database: Database, handlers: QueueHandlers): 
   }
 
   async function queueNewEpisodes(transaction: Database): Promise<void> {
-    const newEpisodes = await listEpisodesToQueue(transaction);
-    const refs = newEpisodes.map(({ id }): QueueRef => ({ refType: 'episode', refId: id }));
+    const ids = await takeEpisodesToQueue(transaction);
+    const refs = ids.map((refId): QueueRef => ({ refType: 'episode', refId }));
     await appendItems(transaction, refs);
-    for (const { feedId, publishedAt } of newEpisodes) {
-      await updateShowPrefs(transaction, feedId, { queuedThrough: publishedAt });
-    }
   }
 
   return {

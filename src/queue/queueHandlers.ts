@@ -52,8 +52,15 @@ export interface SpokenItemHandler extends ItemHandler<SpokenItem> {
   setSaved?(id: number, saved: boolean): Promise<void>;
 }
 
+export interface SkippedSeconds {
+  skipStartSec: number;
+  skipEndSec: number;
+}
+
 export interface AudioItemHandler extends ItemHandler<AudioItem> {
+  /** A stream's URL can have a login. */
   getAudioUri(id: number): Promise<string>;
+  getSkippedSeconds(item: AudioItem): Promise<SkippedSeconds>;
   loadChapters(id: number): Promise<Chapter[]>;
   /** `durationSec` is 0 while it is unknown. */
   savePosition(id: number, position: { positionSec: number; durationSec: number }): Promise<void>;

@@ -32,3 +32,14 @@ export function inheritLogin(targetUrl: string, sourceUrl: string): string {
   target.password = source.password;
   return target.href;
 }
+
+/** Moves the login of `url` into a header, for native clients, which ignore one in a URL. */
+export function extractLogin(url: string): { url: string; headers?: Record<string, string> } {
+  if (!hasLogin(url)) return { url };
+  const { username, password } = new URL(url);
+  if (!username && !password) return { url };
+  const loginBytes = `${username}:${password}`.replace(/%([\da-f]{2})/gi, (_escape, hex: string) =>
+    String.fromCharCode(parseInt(hex, 16)),
+  );
+  return { url: removeLogins(url), headers: { Authorization: `Basic ${btoa(loginBytes)}` } };
+}

@@ -2,6 +2,7 @@ import { createSqliteDriver } from '../../src/adapters/createSqliteDriver';
 import { deviceDatabaseFileStore as store } from '../../src/adapters/deviceDatabaseFileStore';
 import { File, Paths } from '../fakes/native/expoFileSystem';
 
+jest.mock('react-native', () => jest.requireActual('../fakes/native/reactNative'));
 jest.mock('expo-file-system', () => jest.requireActual('../fakes/native/expoFileSystem'));
 jest.mock('expo-sqlite', () => jest.requireActual('../fakes/native/expoSqlite'));
 

@@ -1,6 +1,7 @@
 import { deviceFileStore } from '../../src/adapters/deviceFileStore';
 import { File, Paths, streamResponse } from '../fakes/native/expoFileSystem';
 
+jest.mock('react-native', () => jest.requireActual('../fakes/native/reactNative'));
 jest.mock('expo-file-system', () => jest.requireActual('../fakes/native/expoFileSystem'));
 
 const EPISODE = { directory: 'episodes', name: '1' } as const;

@@ -272,3 +272,16 @@ describe('only on iOS', () => {
     await expect(createPhoneAudioPlayer().activateSession()).rejects.toThrow('while a call');
   });
 });
+
+test('a stream’s login is sent as a header, not in the URL', async () => {
+  const { player, playAudio, stopAudio } = await startAudio();
+  const replaceSource = jest.spyOn(player, 'replace');
+  stopAudio();
+
+  await playAudio({ uri: 'https://ada:secret@audio.test/1.mp3' });
+
+  expect(replaceSource).toHaveBeenCalledWith({
+    uri: 'https://audio.test/1.mp3',
+    headers: { Authorization: `Basic ${btoa('ada:secret')}` },
+  });
+});

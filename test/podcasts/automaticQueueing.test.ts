@@ -1,4 +1,5 @@
 import { deleteAllQueueItems } from '../../src/database/repositories/queueRepository';
+import { omitBackCatalog } from '../../src/feeds/storing/omitBackCatalog';
 import { setAutomaticQueueing } from '../../src/podcasts/showSubscriptions';
 import { createShowFixture, EPISODES } from './podcastFixture';
 
@@ -51,4 +52,40 @@ test('queues nothing when it is disabled', async () => {
   await refreshShow(NEW_EPISODES);
 
   expect(await listQueuedTitles()).toEqual([]);
+});
+
+test.each([
+  ['at', 3],
+  ['before', 2],
+])('queues a new episode that is dated %s the newest one', async (_relation, day) => {
+  const { refreshShow, listQueuedTitles } = await createQueueingFixture();
+
+  await refreshShow([{ title: 'Bonus', day }]);
+
+  expect(await listQueuedTitles()).toEqual(['Bonus']);
+});
+
+test('does not queue an archive that is uploaded with one new date', async () => {
+  const { refreshShow, listQueuedTitles } = await createQueueingFixture();
+
+  await refreshShow(Array.from({ length: 30 }, (_, index) => ({ title: `Old${index}`, day: 4 })));
+
+  expect(await listQueuedTitles()).toEqual([]);
+});
+
+test.each([
+  [
+    'omits stored titles that return with new dates',
+    ['Ice', 'Seeds'],
+    ['Ice', 'Seeds', 'Moss'],
+    ['Moss'],
+  ],
+  ['keeps the next issue of a bulletin', ['News'], ['News'], ['News']],
+  ['keeps the next issues of two bulletins', ['AM', 'PM', 'AM', 'PM'], ['AM', 'PM'], ['AM', 'PM']],
+])('omitBackCatalog %s', (_name, knownTitles, arrivedTitles, expectedTitles) => {
+  const createItem = (title: string) => ({ title, publishedAt: new Date('2024-01-05') });
+
+  const items = omitBackCatalog(arrivedTitles.map(createItem), knownTitles.map(createItem));
+
+  expect(items.map(({ title }) => title)).toEqual(expectedTitles);
 });

@@ -50,6 +50,10 @@ test('cancelling aborts the transfer', async () => {
 
 test.each([
   ['Connection reset', 'failed'],
+  ['HTTP 503', 'failed'],
+  ['HTTP 429', 'failed'],
+  ['server returned HTTP 404', 'unavailable'],
+  ['response has status: 403', 'unavailable'],
   ['write failed: ENOSPC (No space left on device)', 'storageFull'],
   ['The file couldn’t be saved because there isn’t enough space.', 'storageFull'],
 ])('the error "%s" leaves the state %s', async (message, expectedState) => {
@@ -145,4 +149,65 @@ describe('a download requested on mobile data', () => {
 
     expect(transfers).toHaveLength(1);
   });
+});
+
+test('a dismissed download is not retried', async () => {
+  const { podcasts, episodeId, requestDownloads, transfers, getDownloadState } =
+    await createShowFixture();
+  await requestDownloads(episodeId);
+  await transfers[0]!.fail('HTTP 503');
+
+  await podcasts.removeDownloads([episodeId]);
+  await podcasts.updateDownloads();
+
+  expect(await getDownloadState(episodeId)).toBeNull();
+});
+
+test.each([
+  [['HTTP 503'], 'pending'],
+  [['HTTP 503', 'HTTP 503'], 'failed'],
+  [['HTTP 404'], 'unavailable'],
+])(
+  'a refresh directly after the failures %j leaves a download %s',
+  async (messages, expectedState) => {
+    const { library, episodeId, requestDownloads, transfers, getDownloadState } =
+      await createShowFixture();
+    await requestDownloads(episodeId);
+
+    for (const message of messages) {
+      await transfers.at(-1)!.fail(message);
+      await library.refreshLibrary().then(flushPromises);
+    }
+
+    expect(await getDownloadState(episodeId)).toBe(expectedState);
+  },
+);
+
+test.each([
+  [
+    { etag: '"a"', 'content-length': '9' },
+    { validator: '"a"', byteCount: 9 },
+  ],
+  [
+    { etag: 'W/"a"', 'last-modified': 'Monday' },
+    { validator: 'Monday', byteCount: 0 },
+  ],
+  [{ etag: 'W/"a"' }, undefined],
+])('the headers %j give a transfer the version %j', async (headers, expectedVersion) => {
+  const { app, episodeId, requestDownloads, transfers } = await createShowFixture();
+  app.httpServer.setRoute('https://slow.test/Glacier.m4a', { headers });
+
+  await requestDownloads(episodeId);
+
+  expect(transfers[0]!.version).toEqual(expectedVersion);
+});
+
+test('cancelling deletes the partial file', async () => {
+  const { app, podcasts, episodeId, requestDownloads } = await createShowFixture();
+  await requestDownloads(episodeId);
+  await app.fileStore.writeFile({ directory: 'partials', name: `${episodeId}.m4a.1f` }, 'ID3');
+
+  await podcasts.removeDownloads([episodeId]).then(flushPromises);
+
+  expect(await app.fileStore.listFiles('partials')).toEqual([]);
 });

@@ -29,7 +29,7 @@ export const EPISODES: TestEpisode[] = [
   { title: 'Pitch', day: 1 },
 ];
 
-function buildShowXml(episodes: TestEpisode[]) {
+export function buildShowXml(episodes: TestEpisode[], channelXml = '') {
   const items = episodes.map(
     ({ title, day, extraXml = '' }) => `<item><title>${title}</title><guid>${title}</guid>
       <pubDate>${new Date(Date.UTC(2024, 0, day)).toUTCString()}</pubDate>
@@ -38,7 +38,7 @@ function buildShowXml(episodes: TestEpisode[]) {
   return `<rss version="2.0" xmlns:itunes="http://www.itunes.com/dtds/podcast-1.0.dtd"
     xmlns:podcast="https://podcastindex.org/namespace/1.0"><channel><title>Slow Science</title>
     <itunes:category text="Science"/><itunes:image href="https://slow.test/cover.png"/>
-    ${items.join('')}</channel></rss>`;
+    ${channelXml}${items.join('')}</channel></rss>`;
 }
 
 /** Makes each download wait until the test finishes or fails it. */

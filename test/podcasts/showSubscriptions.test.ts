@@ -1,6 +1,17 @@
-import { listShowEpisodes } from '../../src/database/repositories/episodeRepository';
+import { listArticles } from '../../src/database/repositories/articleRepository';
+import {
+  getEpisode,
+  listShowEpisodes,
+  saveEpisodeProgress,
+} from '../../src/database/repositories/episodeRepository';
 import { getShow, listSubscribedShows } from '../../src/database/repositories/showRepository';
-import { createPodcastFixture, createShowFixture, EPISODES, SHOW_URL } from './podcastFixture';
+import {
+  buildShowXml,
+  createPodcastFixture,
+  createShowFixture,
+  EPISODES,
+  SHOW_URL,
+} from './podcastFixture';
 
 async function createPreviewFixture() {
   const fixture = await createPodcastFixture();
@@ -78,4 +89,62 @@ test('a restart keeps a downloaded episode of a preview', async () => {
   const { getDownloadState } = await createPodcastFixture(app);
 
   expect(await getDownloadState(episodeId)).toBe('complete');
+});
+
+test('a restart keeps the position in an episode of a preview', async () => {
+  const fixture = await createPreviewFixture();
+  await saveEpisodeProgress(fixture.database, fixture.episodeId, { positionSec: 600 });
+
+  const { database } = await createPodcastFixture(fixture.app);
+
+  expect(await getEpisode(database, fixture.episodeId)).toMatchObject({ positionSec: 600 });
+});
+
+test('a stored preview loads offline', async () => {
+  const { app, podcasts, showId } = await createPreviewFixture();
+  app.networkMonitor.setState({ isOnline: false });
+
+  expect(await podcasts.loadShow(SHOW_URL)).toBe(showId);
+});
+
+test('a show is known by the catalog address that redirected to it', async () => {
+  const { app, database, podcasts, publishEpisodes } = await createPodcastFixture();
+  publishEpisodes(EPISODES);
+  app.httpServer.setRoute('https://old.test/feed', {
+    status: 301,
+    headers: { location: SHOW_URL },
+  });
+
+  const showId = await podcasts.loadShow('https://old.test/feed');
+
+  expect(await getShow(database, showId)).toMatchObject({
+    url: SHOW_URL,
+    aliasUrlKey: 'old.test/feed',
+  });
+});
+
+describe('a show with a text post', () => {
+  async function createMixedFixture() {
+    const fixture = await createPodcastFixture();
+    const postXml =
+      '<item><title>Tour dates</title><description>See you in May.</description></item>';
+    fixture.app.httpServer.setRoute(SHOW_URL, { body: buildShowXml(EPISODES, postXml) });
+    return { ...fixture, showId: await fixture.podcasts.loadShow(SHOW_URL) };
+  }
+
+  test('adds no article while it is a preview', async () => {
+    const { database } = await createMixedFixture();
+
+    expect(await listArticles(database, {}, { limit: 10 })).toEqual([]);
+  });
+
+  test('adds the post as an article once it is followed', async () => {
+    const { database, podcasts, showId } = await createMixedFixture();
+
+    await podcasts.subscribeToShow(showId);
+
+    expect(await listArticles(database, {}, { limit: 10 })).toMatchObject([
+      { title: 'Tour dates' },
+    ]);
+  });
 });

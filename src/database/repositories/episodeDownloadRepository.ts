@@ -10,7 +10,7 @@ type DownloadRow = typeof episodeDownloads.$inferSelect;
 export type DownloadState = DownloadRow['state'];
 
 export interface EpisodeDownload extends DownloadRow {
-  episode: Pick<Episode, 'id' | 'audioUrl' | 'played'>;
+  episode: Pick<Episode, 'played' | 'positionSec'>;
   /** Whether the episode is the current or an upcoming item of the queue. */
   isQueued: boolean;
 }
@@ -28,11 +28,11 @@ export function getDownload(
 
 /** Lists the downloads in the order of their requests. */
 export function listDownloads(database: Database): Promise<EpisodeDownload[]> {
-  const { id, audioUrl, played } = episodes;
+  const { played, positionSec } = episodes;
   return database
     .select({
       ...getTableColumns(episodeDownloads),
-      episode: { id, audioUrl, played },
+      episode: { played, positionSec },
       isQueued: isUnfinishedItem('episode', episodes.id).mapWith(Boolean),
     })
     .from(episodeDownloads)
@@ -53,20 +53,19 @@ export async function upsertDownload(
       set: {
         state: 'pending',
         allowsMobileData: sql`${episodeDownloads.allowsMobileData} or excluded.allows_mobile_data`,
+        isAutomatic: sql`${episodeDownloads.isAutomatic} and excluded.is_automatic`,
       },
       setWhere: ne(episodeDownloads.state, 'complete'),
     });
 }
 
-export async function setDownloadState(
+export async function updateDownloads(
   database: Database,
-  fileName: string,
-  state: DownloadState,
+  ids: number[],
+  changes: Partial<DownloadRow>,
 ): Promise<void> {
-  await database
-    .update(episodeDownloads)
-    .set({ state })
-    .where(eq(episodeDownloads.fileName, fileName));
+  if (ids.length === 0) return;
+  await database.update(episodeDownloads).set(changes).where(isAnyOf(episodeDownloads.id, ids));
 }
 
 export async function retryFailedDownloads(database: Database): Promise<void> {
@@ -80,6 +79,13 @@ export async function deleteDownloads(database: Database, episodeIds: number[]):
   await database.delete(episodeDownloads).where(isAnyOf(episodeDownloads.episodeId, episodeIds));
 }
 
-export async function deleteAllDownloads(database: Database): Promise<void> {
-  await database.delete(episodeDownloads);
+/** Like `deleteDownloads`, and keeps the episodes from being downloaded automatically. */
+export function declineDownloads(database: Database, episodeIds: number[]): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await transaction
+      .update(episodes)
+      .set({ isDownloadDeclined: true })
+      .where(isAnyOf(episodes.id, episodeIds));
+    await deleteDownloads(transaction, episodeIds);
+  });
 }

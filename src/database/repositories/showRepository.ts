@@ -2,9 +2,10 @@ import { and, desc, eq, max, notInArray, sql } from 'drizzle-orm';
 import type { Database } from '../createDatabase';
 import type { Feed } from '../entities';
 import { episodeDownloads, episodes, feeds, showPrefs } from '../schema';
+import { hasPosition } from './episodeRepository';
 import { getFeed } from './feedRepository';
 
-type ShowPrefs = Omit<typeof showPrefs.$inferSelect, 'feedId'>;
+export type ShowPrefs = Omit<typeof showPrefs.$inferSelect, 'feedId'>;
 
 export interface Show extends Feed, ShowPrefs {
   episodeCount: number;
@@ -18,17 +19,43 @@ export interface ShowListItem {
 const DEFAULT_PREFS: ShowPrefs = {
   speed: 1,
   oldestFirst: false,
-  queuedThrough: null,
+  queueingEnabledAt: null,
   skipStartSec: 0,
   skipEndSec: 0,
   downloadCount: 0,
 };
 
+export async function getShowPrefs(database: Database, feedId: number): Promise<ShowPrefs> {
+  const prefs = await database.select().from(showPrefs).where(eq(showPrefs.feedId, feedId)).get();
+  return prefs ?? DEFAULT_PREFS;
+}
+
 export async function getShow(database: Database, feedId: number): Promise<Show | undefined> {
   const feed = await getFeed(database, feedId);
-  const prefs = await database.select().from(showPrefs).where(eq(showPrefs.feedId, feedId)).get();
+  const prefs = await getShowPrefs(database, feedId);
   const episodeCount = await database.$count(episodes, eq(episodes.feedId, feedId));
-  return feed && { ...feed, ...(prefs ?? DEFAULT_PREFS), episodeCount };
+  return feed && { ...feed, ...prefs, episodeCount };
+}
+
+/** Counting stops here, because a show's count is read again at each save of a position. */
+export const MAX_UNPLAYED_COUNT = 1000;
+
+/** Maps the feed id of each stored show to its count of unplayed episodes. */
+export async function countUnplayedEpisodes(database: Database): Promise<Record<number, number>> {
+  const unplayedEpisodes = database
+    .select({ id: episodes.id })
+    .from(episodes)
+    .where(and(eq(episodes.feedId, feeds.id), eq(episodes.played, false)))
+    .limit(MAX_UNPLAYED_COUNT);
+  const rows = await database
+    .select({ id: feeds.id, count: sql<number>`(select count(*) from ${unplayedEpisodes})` })
+    .from(feeds)
+    .where(eq(feeds.kind, 'podcast'));
+  return Object.fromEntries(rows.map(({ id, count }) => [id, count]));
+}
+
+export function findShowByAlias(database: Database, urlKey: string): Promise<Feed | undefined> {
+  return database.select().from(feeds).where(eq(feeds.aliasUrlKey, urlKey)).get();
 }
 
 /** Lists the followed shows, the most recently updated first. */
@@ -44,12 +71,16 @@ export function listSubscribedShows(database: Database): Promise<ShowListItem[]>
     .orderBy(desc(lastPublishedAt), feeds.id);
 }
 
-/** Lists the shows that the user neither follows nor has a download of. */
+/** Lists the unfollowed shows that have neither a download nor a started episode. */
 export async function listUnusedShowIds(database: Database): Promise<number[]> {
   const downloadedShowIds = database
     .select({ id: episodes.feedId })
     .from(episodeDownloads)
     .innerJoin(episodes, eq(episodes.id, episodeDownloads.episodeId));
+  const startedShowIds = database
+    .select({ id: episodes.feedId })
+    .from(episodes)
+    .where(and(hasPosition, eq(episodes.played, false)));
   const rows = await database
     .select({ id: feeds.id })
     .from(feeds)
@@ -58,6 +89,7 @@ export async function listUnusedShowIds(database: Database): Promise<number[]> {
         eq(feeds.kind, 'podcast'),
         eq(feeds.subscribed, false),
         notInArray(feeds.id, downloadedShowIds),
+        notInArray(feeds.id, startedShowIds),
       ),
     );
   return rows.map(({ id }) => id);

@@ -65,8 +65,8 @@ export const showPrefs = sqliteTable('show_prefs', {
   skipEndSec: integer().notNull().default(0),
   /** The unplayed episodes among this many of the newest are downloaded automatically. */
   downloadCount: integer().notNull().default(0),
-  /** A refresh queues the episodes published after this time. Null turns that off. */
-  queuedThrough: columnTypes.timestamp(),
+  /** Null unless a refresh queues the show's new episodes. */
+  queueingEnabledAt: integer('queued_through', { mode: 'timestamp_ms' }),
 });
 
 /** The episodes that the user wants on this device. A file without a row here is deleted. */

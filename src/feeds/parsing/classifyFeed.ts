@@ -2,7 +2,7 @@ import type { ParsedItem } from './normalizeItem';
 
 export type FeedKind = 'rss' | 'channel' | 'podcast';
 
-/** A show stores no text-only item, so a blog that often posts audio must not count as one. */
+/** An episode’s text is not read aloud, so a blog that often posts audio must not count as a show. */
 const MIN_AUDIO_SHARE = { withPodcastCategory: 0.5, withoutPodcastCategory: 0.9 };
 
 export function classifyFeed(items: ParsedItem[], hasPodcastCategory = false): FeedKind {

@@ -1,4 +1,5 @@
 import type { RdfNs, RssFeed } from 'feedsmith';
+import { chooseTranscriptUrl } from './chooseTranscriptUrl';
 import { mapItemExtensions } from './mapItemExtensions';
 import type { RawFeed, RawItem } from './rawFeed';
 
@@ -13,11 +14,12 @@ export function mapRssFeed(feed: RssFeed.Feed<string>): RawFeed {
     logoUrl: feed.image?.url,
     language: feed.language ?? feed.dc?.languages?.[0] ?? feed.xml?.lang,
     hasPodcastCategory: Boolean(feed.itunes?.categories),
-    items: feed.items?.map(mapItem) ?? [],
+    newFeedUrl: feed.itunes?.newFeedUrl,
+    items: feed.items?.map((item) => mapItem(item, feed.language)) ?? [],
   };
 }
 
-function mapItem(item: RssFeed.Item<string> & { rdf?: RdfNs.About }): RawItem {
+function mapItem(item: RssFeed.Item<string> & { rdf?: RdfNs.About }, language?: string): RawItem {
   const contentHtml = item.content?.encoded ?? item.description ?? item.dc?.descriptions?.[0];
   return {
     ...mapItemExtensions(item, contentHtml),
@@ -29,6 +31,7 @@ function mapItem(item: RssFeed.Item<string> & { rdf?: RdfNs.About }): RawItem {
     dates: [item.pubDate, item.dc?.dates?.[0], item.atom?.published, item.atom?.updated],
     enclosures: item.enclosures ?? [],
     chaptersUrl: item.podcast?.chapters?.url,
+    transcriptUrl: chooseTranscriptUrl(item.podcast?.transcripts ?? [], language),
   };
 }
 

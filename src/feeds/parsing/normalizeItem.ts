@@ -22,6 +22,7 @@ export interface ParsedItem {
   durationSec: number | null;
   chapters: Chapter[] | null;
   chaptersUrl: string | null;
+  transcriptUrl: string | null;
 }
 
 const FILE_EXTENSION_PATTERNS = {
@@ -53,6 +54,7 @@ export function normalizeItem(item: RawItem, feedBaseUrl: string): ParsedItem {
     durationSec: durationSec > 0 ? durationSec : null,
     chapters: normalizeChapters(item.chapters),
     chaptersUrl: resolveHttpUrl(item.chaptersUrl, baseUrl),
+    transcriptUrl: resolveHttpUrl(item.transcriptUrl, baseUrl),
   };
 }
 

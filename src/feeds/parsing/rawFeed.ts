@@ -5,6 +5,12 @@ export interface RawEnclosure {
   durationSec?: number;
 }
 
+export interface RawTranscript {
+  url?: string;
+  type?: string;
+  language?: string;
+}
+
 /** An item in a shape common to all formats, with its values as the publisher wrote them. */
 export interface RawItem {
   guid?: string;
@@ -26,6 +32,7 @@ export interface RawItem {
   durationSec?: number;
   chapters?: { start?: string; title?: string }[];
   chaptersUrl?: string;
+  transcriptUrl?: string;
 }
 
 export interface RawFeed {
@@ -38,5 +45,6 @@ export interface RawFeed {
   logoUrl?: string;
   language?: string;
   hasPodcastCategory?: boolean;
+  newFeedUrl?: string;
   items: RawItem[];
 }

@@ -7,11 +7,13 @@ import {
   type NewEpisode,
   updateEpisode,
 } from '../../database/repositories/episodeRepository';
+import { getShowPrefs } from '../../database/repositories/showRepository';
 import type { Episode, Feed } from '../../types';
 import { MAX_ITEMS_PER_INSERT } from '../limits';
 import { limitHtml } from '../parsing/limitHtml';
 import type { IdentifiedItem } from './identifyItems';
 import { type ItemIdentity, matchItems } from './matchItems';
+import { omitBackCatalog } from './omitBackCatalog';
 
 type AudioItem = IdentifiedItem & { audioUrl: string };
 
@@ -25,9 +27,10 @@ export async function storeEpisodes(
   items: IdentifiedItem[],
 ): Promise<number> {
   const audioItems = items.filter((item): item is AudioItem => item.audioUrl !== null);
+  const knownEpisodes = await listKnownEpisodes(database, feed.id);
   const matches = matchItems(
     { values: audioItems, getIdentity: getItemIdentity },
-    { values: await listKnownEpisodes(database, feed.id), getIdentity: getEpisodeIdentity },
+    { values: knownEpisodes, getIdentity: getEpisodeIdentity },
   );
   for (const [item, episode] of matches) {
     const details = keepLoadedDetails(getDetails(item), episode);
@@ -36,11 +39,16 @@ export async function storeEpisodes(
   }
 
   const newItems = audioItems.filter((item) => !matches.has(item));
+  if (newItems.length === 0) return 0;
+
+  const { queueingEnabledAt } = await getShowPrefs(database, feed.id);
+  const itemsToQueue = new Set(queueingEnabledAt ? omitBackCatalog(newItems, knownEpisodes) : []);
   for (const batch of chunk(newItems, MAX_ITEMS_PER_INSERT)) {
     const newEpisodes = batch.map((item) => ({
       ...limitNotes(getDetails(item)),
       feedId: feed.id,
       publishedAt: item.publishedAt,
+      awaitsQueueing: itemsToQueue.has(item),
     }));
     await insertEpisodes(database, newEpisodes);
   }
@@ -66,6 +74,7 @@ function getDetails(item: AudioItem): EpisodeDetails {
     durationSec: item.durationSec,
     chapters: item.chapters,
     chaptersUrl: item.chaptersUrl,
+    transcriptUrl: item.transcriptUrl,
     notesHtml: item.contentHtml ?? '',
   };
 }

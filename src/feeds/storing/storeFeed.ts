@@ -115,7 +115,15 @@ export async function updateSubscription(
   return storesItems ? storeItems(database, updatedFeed, fetched.items) : 0;
 }
 
-function storeItems(database: Database, feed: Feed, items: FetchedFeed['items']): Promise<number> {
-  const store = feed.kind === 'podcast' ? storeEpisodes : storeArticles;
-  return store(database, feed, identifyItems(items));
+async function storeItems(
+  database: Database,
+  feed: Feed,
+  parsedItems: FetchedFeed['items'],
+): Promise<number> {
+  const items = identifyItems(parsedItems);
+  if (feed.kind !== 'podcast') return storeArticles(database, feed, items);
+  const textItems = items.filter(({ audioUrl }) => audioUrl === null);
+  return (
+    (await storeEpisodes(database, feed, items)) + (await storeArticles(database, feed, textItems))
+  );
 }

@@ -51,7 +51,7 @@ export function ShowHeader({ show }: { show: Show }): ReactNode {
           <Card>
             <SwitchRow
               title="Add new episodes to Playlist"
-              value={show.queuedThrough !== null}
+              value={show.queueingEnabledAt !== null}
               onChange={setQueueing}
             />
           </Card>

@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { Platform } from './reactNative';
 
 /** The grammar of `java.net.URI` for an HTTP URL: brackets are legal in the host and the query. */
 const URI_CHARACTER = String.raw`[\w!$&'()*+,./:;=@~-]|%[\da-fA-F]{2}`;
@@ -111,6 +112,94 @@ export class File extends Entry {
     await this.copy(destination, options);
     this.delete();
     this.path = destination.path;
+  }
+}
+
+function createRemoteFile() {
+  return {
+    content: '0123456789',
+    etag: '"1"',
+    acceptsRanges: true,
+    failureOffset: null as number | null,
+    requests: [] as object[],
+  };
+}
+
+/** What the host of a `DownloadTask` serves, one byte at a time. */
+export const remoteFile = createRemoteFile();
+beforeEach(() => {
+  Object.assign(remoteFile, createRemoteFile());
+});
+
+/**
+ * Like FileSystemDownloadTask.kt, it appends to `destination` from the offset in `resumeData`. Like
+ * the Swift class, on iOS it writes only a complete file, and `resumeData` stands for the bytes.
+ */
+export class DownloadTask {
+  resumeData?: string;
+  isPausing = false;
+  url: string;
+  destination: File;
+  options;
+
+  constructor(url: string, destination: File, options) {
+    this.url = url;
+    this.destination = destination;
+    this.options = options;
+  }
+
+  static fromSavable({ url, fileUri, resumeData }, options) {
+    return Object.assign(new DownloadTask(url, new File(fileUri), options), { resumeData });
+  }
+
+  downloadAsync() {
+    return this.receiveBytes('');
+  }
+
+  async resumeAsync() {
+    const { content, etag } =
+      Platform.OS === 'ios'
+        ? JSON.parse(this.resumeData!)
+        : {
+            content: (await this.destination.text()).slice(0, Number(this.resumeData)),
+            etag: this.options.headers['If-Range'] ?? remoteFile.etag,
+          };
+    return this.receiveBytes(remoteFile.acceptsRanges && etag === remoteFile.etag ? content : '');
+  }
+
+  pause() {
+    this.isPausing = true;
+  }
+
+  savable() {
+    return { resumeData: this.resumeData };
+  }
+
+  async receiveBytes(keptContent: string) {
+    const isIos = Platform.OS === 'ios';
+    let content = keptContent;
+    remoteFile.requests.push({
+      url: this.url,
+      headers: this.options.headers,
+      offset: content.length,
+    });
+    while (content.length < remoteFile.content.length) {
+      if (content.length === remoteFile.failureOffset) throw new Error('unexpected end of stream');
+      if (this.isPausing) {
+        this.resumeData = JSON.stringify(
+          isIos ? { content, etag: remoteFile.etag } : content.length,
+        );
+        return null;
+      }
+      content += remoteFile.content[content.length];
+      if (!isIos) this.destination.write(content);
+      this.options.onProgress?.({
+        bytesWritten: content.length,
+        totalBytes: remoteFile.content.length,
+      });
+    }
+    this.destination.write(content);
+    return new File(this.destination.uri);
   }
 }
 

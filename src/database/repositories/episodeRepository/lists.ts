@@ -1,4 +1,5 @@
-import { and, asc, desc, eq, gt, inArray, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, inArray, isNotNull, isNull, or, type SQL, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit/array';
 import type { Database } from '../../createDatabase';
 import type { Episode } from '../../entities';
 import { isUnfinished, refersToRow } from '../../queueConditions';
@@ -16,6 +17,7 @@ export interface EpisodeListItem extends Pick<
   /** Null unless the episode is the current or an upcoming item of the queue. */
   queueItemId: number | null;
   downloadState: DownloadState | null;
+  hasTranscript: boolean;
 }
 
 export interface EpisodeDetail extends EpisodeListItem {
@@ -32,7 +34,33 @@ interface EpisodeSelection {
   limit: number;
 }
 
+export interface EpisodeFilter {
+  subset: keyof typeof SUBSET_CONDITIONS;
+  /** Words that the title or the notes must all contain. */
+  searchText: string;
+}
+
 export const EPISODE_PAGE_SIZE = 50;
+
+/** Without a bound parameter, so that SQLite uses the index `episodes_started`. */
+export const hasPosition = sql`${episodes.positionSec} > 0`;
+
+const SUBSET_CONDITIONS = {
+  all: undefined,
+  unplayed: eq(episodes.played, false),
+  downloaded: isNotNull(episodeDownloads.id),
+};
+
+/** Uses GLOB, because LIKE ignores the case of ASCII letters only. */
+function containsWord(word: string): SQL | undefined {
+  const characterClasses = [...word].map((character) => {
+    if (/['’]/.test(character)) return "['’]";
+    const cases = uniq([character.toLowerCase(), character.toUpperCase()]);
+    return cases.length > 1 || /[*?[]/.test(character) ? `[${cases.join('')}]` : character;
+  });
+  const pattern = `*${characterClasses.join('')}*`;
+  return or(sql`${episodes.title} glob ${pattern}`, sql`${episodes.notesHtml} glob ${pattern}`);
+}
 
 function selectEpisodes(
   database: Database,
@@ -51,6 +79,7 @@ function selectEpisodes(
       imageUrl: sql<string | null>`coalesce(${episodes.imageUrl}, ${feeds.imageUrl})`,
       queueItemId: queueItems.id,
       downloadState: episodeDownloads.state,
+      hasTranscript: isNotNull(episodes.transcriptUrl).mapWith(Boolean),
     })
     .from(episodes)
     .innerJoin(feeds, eq(feeds.id, episodes.feedId))
@@ -81,7 +110,12 @@ export async function getEpisodeDetail(
 export function listShowEpisodes(
   database: Database,
   feedId: number,
-  { oldestFirst, cursor }: { oldestFirst: boolean; cursor?: EpisodeCursor },
+  {
+    oldestFirst,
+    cursor,
+    subset = 'all',
+    searchText = '',
+  }: Partial<EpisodeFilter> & { oldestFirst: boolean; cursor?: EpisodeCursor },
 ): Promise<EpisodeListItem[]> {
   const direction = oldestFirst ? asc : desc;
   const operator = oldestFirst ? sql`>` : sql`<`;
@@ -90,10 +124,32 @@ export function listShowEpisodes(
     sql`(${episodes.publishedAt}, ${episodes.id})
       ${operator} (${cursor.publishedAt.getTime()}, ${cursor.id})`;
   return selectEpisodes(database, {
-    condition: and(eq(episodes.feedId, feedId), isAfterCursor),
+    condition: and(
+      eq(episodes.feedId, feedId),
+      isAfterCursor,
+      SUBSET_CONDITIONS[subset],
+      ...(searchText.match(/\S+/g) ?? []).map(containsWord),
+    ),
     order: [direction(episodes.publishedAt), direction(episodes.id)],
     limit: EPISODE_PAGE_SIZE,
   });
+}
+
+/** Finds the show's most recently played unfinished episode, or else its first unplayed one. */
+export async function findEpisodeToResume(
+  database: Database,
+  feedId: number,
+  { oldestFirst }: { oldestFirst: boolean },
+): Promise<EpisodeListItem | undefined> {
+  const isUnplayed = and(eq(episodes.feedId, feedId), eq(episodes.played, false));
+  const [startedEpisode] = await selectEpisodes(database, {
+    condition: and(isUnplayed, hasPosition),
+    order: [desc(episodes.lastPlayedAt)],
+    limit: 1,
+  });
+  if (startedEpisode) return startedEpisode;
+  const order = [episodes.publishedAt, episodes.id].map(oldestFirst ? asc : desc);
+  return (await selectEpisodes(database, { condition: isUnplayed, order, limit: 1 }))[0];
 }
 
 /** Lists the started, unplayed episodes, the most recently played first. */

@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
+import { hasLogin, inheritLogin } from '../../../utils/urlLogins';
 import type { Database } from '../../createDatabase';
 import type { Episode } from '../../entities';
-import { type Chapter, episodes } from '../../schema';
+import { type Chapter, episodes, feeds } from '../../schema';
 import { selectRows } from '../../selectRows';
 
 export type NewEpisode = typeof episodes.$inferInsert;
@@ -32,4 +33,25 @@ export async function saveChapters(
   chapters: Chapter[],
 ): Promise<void> {
   await database.update(episodes).set({ chapters }).where(eq(episodes.id, id));
+}
+
+/** Like `getEpisode`, with the login of a private show in each URL that is on the feed's host. */
+export async function getEpisodeWithLogin(
+  database: Database,
+  id: number,
+): Promise<Episode | undefined> {
+  const row = await database
+    .select({ episode: episodes, feedUrl: feeds.url })
+    .from(episodes)
+    .innerJoin(feeds, eq(feeds.id, episodes.feedId))
+    .where(eq(episodes.id, id))
+    .get();
+  if (!row || !hasLogin(row.feedUrl)) return row?.episode;
+  const { episode, feedUrl } = row;
+  return {
+    ...episode,
+    audioUrl: inheritLogin(episode.audioUrl, feedUrl),
+    chaptersUrl: episode.chaptersUrl && inheritLogin(episode.chaptersUrl, feedUrl),
+    transcriptUrl: episode.transcriptUrl && inheritLogin(episode.transcriptUrl, feedUrl),
+  };
 }
