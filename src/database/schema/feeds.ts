@@ -50,6 +50,8 @@ export const feeds = sqliteTable('feeds', {
   showHeadlines: columnTypes.boolean(true),
   translateAll: columnTypes.boolean(),
   offlineSave: columnTypes.boolean(),
+  /** If false, the `unread` and `all` views omit this feed unless a filter narrows them. */
+  showsOnHome: columnTypes.boolean(true),
   /** Null chooses for each article. */
   textSource: text({ enum: TEXT_SOURCES }),
 

@@ -1,0 +1,1 @@
+ALTER TABLE `feeds` ADD `shows_on_home` integer DEFAULT true NOT NULL;
