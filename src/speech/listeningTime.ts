@@ -7,7 +7,8 @@ import type { VoicePrefs } from './voiceStore';
 export type PacePrefs = PausePrefs & Pick<VoicePrefs, 'speed'>;
 
 /** What the listening time of an article depends on. */
-export interface MeasuredArticle extends TextSize, ExtractionStatus, Pick<Article, 'wordCount'> {
+export interface MeasuredArticle
+  extends TextSize, ExtractionStatus, Pick<Article, 'isPreview' | 'wordCount'> {
   /** Null unless the article's feed has its own speed. */
   feedSpeed: number | null;
 }
@@ -35,9 +36,11 @@ export function estimateListeningSec(size: TextSize, prefs: PacePrefs): number {
   return Math.round((speechSec + pauseMs / 1000) / prefs.speed);
 }
 
-/** Returns null for a video, and for an excerpt, whose length says nothing about the article's. */
+/** Returns null for a video, and for an excerpt or a preview, which hides the article's length. */
 export function estimateArticleSec(article: MeasuredArticle, prefs: PacePrefs): number | null {
-  if (article.videoOnly || article.wordCount === 0 || isExcerpt(article)) return null;
+  if (article.videoOnly || article.isPreview || article.wordCount === 0 || isExcerpt(article)) {
+    return null;
+  }
   return estimateListeningSec(article, { ...prefs, speed: article.feedSpeed ?? prefs.speed });
 }
 

@@ -16,7 +16,9 @@ async function createQueueFixture() {
     { refType: 'article', refId: articleId },
     { refType: 'episode', refId: episodeId },
   ]);
-  app.httpServer.setRoute(EXTRACT_URL, { body: { html: '<p>The ferry left on time again.</p>' } });
+  app.httpServer.setRoute(EXTRACT_URL, {
+    body: { title: 'Ferry', html: '<p>The ferry left on time again.</p>' },
+  });
 
   async function getSummary() {
     return summarizeOfflineQueue(

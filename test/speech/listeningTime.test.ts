@@ -21,6 +21,7 @@ function buildArticle(html: string, overrides: Partial<MeasuredArticle> = {}): M
     ...measureText(text, html),
     ...status,
     wordCount: countWords(text),
+    isPreview: false,
     feedSpeed: null,
     ...overrides,
   };
@@ -65,12 +66,14 @@ test.each([
   expect(formatDuration(durationSec!)).toBe(expected);
 });
 
-test.each([{ extractState: 'pending' }, { extractState: 'failed' }, { videoOnly: true }] as const)(
-  'has no estimate for a short text with %j',
-  (status) => {
-    expect(estimateArticleSec(buildArticle('<p>The ferry left.</p>', status), PREFS)).toBeNull();
-  },
-);
+test.each([
+  { extractState: 'pending' },
+  { extractState: 'failed' },
+  { videoOnly: true },
+  { isPreview: true },
+] as const)('has no estimate for a short text with %j', (status) => {
+  expect(estimateArticleSec(buildArticle('<p>The ferry left.</p>', status), PREFS)).toBeNull();
+});
 
 test.each([
   [[600, 300], '15 min'],

@@ -49,6 +49,7 @@ export const ARTICLE_LIST_COLUMNS = {
   sentenceCount: articles.sentenceCount,
   paragraphCount: articles.paragraphCount,
   videoOnly: articles.videoOnly,
+  isPreview: articles.isPreview,
   extractState: articles.extractState,
   read: articles.read,
   saved: articles.saved,
