@@ -6,7 +6,6 @@ from earshot.articles.models import CachedArticle
 from earshot.articles.parsing import Interstitial, ParsedPage, parse_html
 from earshot.articles.schemas import ExtractResponse
 from earshot.cache import DatabaseCache
-from earshot.cache_timing import CacheTiming
 from earshot.digests import compute_digest
 from earshot.errors import ApiError, ErrorCode
 from earshot.fetching.deadline import enforce_deadline
@@ -29,15 +28,13 @@ class ArticleService:
         self._process_pool = process_pool
         self._timeout_seconds = settings.fetch_timeout_seconds
         self._cache_lifetime = timedelta(hours=settings.article_cache_hours)
-        self._timing = CacheTiming(cache, "article", self._cache_lifetime)
         self._single_flight = SingleFlight[ExtractResponse]()
 
     async def get_article(self, url: str, *, bypass_cache: bool) -> ExtractResponse:
         load_article = self._download_article if bypass_cache else self._load_article
-        async with self._timing.equalize_duration(url):
-            return await self._single_flight.run_operation(
-                (url, bypass_cache), lambda: load_article(url)
-            )
+        return await self._single_flight.run_operation(
+            (url, bypass_cache), lambda: load_article(url)
+        )
 
     async def extract_private_page(self, html: str, url: str) -> ExtractResponse:
         """Store nothing, because `html` may be forged or meant for one subscriber."""

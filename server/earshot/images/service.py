@@ -1,12 +1,11 @@
 import logging
 
 from earshot.cache import DatabaseCache
-from earshot.cache_timing import CacheTiming
 from earshot.concurrency import ConcurrencyLimiter
 from earshot.fetching.deadline import enforce_deadline
 from earshot.fetching.fetcher import Fetcher
 from earshot.images.files import get_image_path, read_image_file, write_image_file
-from earshot.images.records import IMAGE_LIFETIME, get_image_url
+from earshot.images.records import get_image_url
 from earshot.images.resizing import resize_image
 from earshot.process_pool import ProcessPool
 from earshot.pruning.schedule import PruningSchedule
@@ -41,14 +40,11 @@ class ImageService:
         self._timeout_seconds = settings.fetch_timeout_seconds
         self._process_pool = process_pool
         self._pruning = pruning
-        self._timing = CacheTiming(cache, "image", IMAGE_LIFETIME)
         self._limiter = ConcurrencyLimiter(MAX_CONCURRENT_IMAGES, MAX_CONCURRENT_IMAGES_PER_HOST)
         self._single_flight = SingleFlight[bytes]()
 
     async def get_image_by_id(self, image_id: str, width: int) -> bytes:
-        url = await get_image_url(self._cache, image_id)
-        async with self._timing.equalize_duration(f"{round_up_width(width)} {url}"):
-            return await self.get_image_by_url(url, width)
+        return await self.get_image_by_url(await get_image_url(self._cache, image_id), width)
 
     async def get_image_by_url(self, url: str, width: int) -> bytes:
         """Return a WebP image. `url` must come from the server's own data, never from a client."""

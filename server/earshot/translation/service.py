@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 from earshot.cache import DatabaseCache
-from earshot.cache_timing import CacheTiming
 from earshot.digests import compute_digest
 from earshot.extraction import sanitize_html
 from earshot.process_pool import ProcessPool
@@ -30,7 +29,6 @@ class TranslationService:
         self._rate_limiter = rate_limiter
         max_characters = settings.translation_characters_per_day
         self._budget = Limit("translation", max_characters, timedelta(days=1))
-        self._timing = CacheTiming(cache, "translation", CACHE_LIFETIME)
         self._single_flight = SingleFlight[str]()
 
     async def get_translation(self, html: str, source: str | None, target: str) -> str:
@@ -38,10 +36,7 @@ class TranslationService:
         target_code = get_engine_code(target)
         request_digest = compute_digest(f"{source_code} {target_code} {html}")
         # A cached translation is charged too, since a free one would reveal that it is cached.
-        async with (
-            self._rate_limiter.charge_budget(self._budget, len(html)),
-            self._timing.equalize_duration(request_digest),
-        ):
+        async with self._rate_limiter.charge_budget(self._budget, len(html)):
             return await self._single_flight.run_operation(
                 request_digest,
                 lambda: self._load_translation(request_digest, html, source_code, target_code),

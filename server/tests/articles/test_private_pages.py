@@ -34,7 +34,7 @@ async def test_serves_posted_html_to_no_other_client(other_client, story_url, po
     assert response.json()["title"] == "Ferry returns"
 
 
-@pytest.mark.parametrize("table_name", ["cached_articles", "image_records", "load_durations"])
+@pytest.mark.parametrize("table_name", ["cached_articles", "image_records"])
 async def test_stores_nothing_of_posted_html(post_page, execute_sql, table_name):
     await post_page()
 

@@ -1,4 +1,4 @@
-"""Add the secret key, the budgets, the load durations and the fields that describe a page."""
+"""Add the secret key, the budgets and the fields that describe a page."""
 
 from secrets import token_bytes
 
@@ -17,13 +17,6 @@ def upgrade() -> None:
         "secret_keys", sa.Column("value", sa.LargeBinary, primary_key=True)
     )
     op.bulk_insert(secret_keys, [{"value": token_bytes(32)}])
-    op.create_table(
-        "load_durations",
-        sa.Column("resource_digest", sa.Text, primary_key=True),
-        sa.Column("seconds", sa.Double, nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        prefixes=["UNLOGGED"],
-    )
     op.add_column("cached_articles", sa.Column("final_url", sa.Text, nullable=False))
     op.add_column("cached_articles", sa.Column("next_page_url", sa.Text))
     op.add_column("cached_articles", sa.Column("is_preview", sa.Boolean, nullable=False))
@@ -44,5 +37,4 @@ def downgrade() -> None:
     op.drop_column("cached_articles", "is_preview")
     op.drop_column("cached_articles", "next_page_url")
     op.drop_column("cached_articles", "final_url")
-    op.drop_table("load_durations")
     op.drop_table("secret_keys")
