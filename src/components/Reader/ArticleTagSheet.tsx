@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { tags } from '../../database/schema';
 import { useServices } from '../../hooks/useServices';
 import { useArticleTagIdsQuery } from '../../queries/tagQueries';
 import { useCommand } from '../../queries/useCommand';
