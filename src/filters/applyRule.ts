@@ -1,8 +1,9 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk, difference } from 'es-toolkit/array';
 import type { CoreServices } from '../core/createCoreServices';
 import type { Database } from '../database/createDatabase';
 import {
   advanceFilterRule,
+  deleteHideMatches,
   insertHideMatches,
   insertMarkReadMatches,
   listFilterCandidates,
@@ -41,14 +42,19 @@ export async function applyRule(
     return matchingIds;
   }
 
+  let fromId = rule.appliedThroughId;
   for (const batchIds of chunk(articleIds, BATCH_SIZE)) {
+    const toId = Math.max(...batchIds);
     // Matching is slow, so it is outside the transaction, for which every other query waits.
     const matchingIds = await listMatchingIds(batchIds);
     await database.transaction(async (transaction) => {
       const storedIds = await listStoredArticleIds(transaction, rule.id, matchingIds);
       if (storedIds.length > 0) await applyAction(transaction, rule, storedIds);
-      await advanceFilterRule(transaction, rule.id, Math.max(...batchIds));
+      // A corrected article may no longer match.
+      await deleteHideMatches(transaction, rule.id, difference(batchIds, matchingIds));
+      await advanceFilterRule(transaction, rule.id, { fromId, toId });
     });
+    fromId = toId;
   }
 }
 

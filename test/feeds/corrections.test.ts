@@ -95,6 +95,23 @@ test('does not fetch the full text again for a change of markup', async () => {
   expect((await loadArticle()).extractState).toBe('ok');
 });
 
+test.each([
+  ['does not', true],
+  ['resigns', false],
+  ['mayor', true],
+])('a rule that hides "%s" leaves the corrected article hidden: %s', async (value, hidden) => {
+  const { filters, setProUnlocked, loadArticle, publishCorrection } =
+    await createCorrectionFixture();
+  setProUnlocked(true);
+  const { feedId } = await loadArticle();
+  await filters.saveRule({ feedId, field: 'title', op: 'contains', value, action: 'hide' });
+  await publishCorrection();
+
+  await filters.applyRules();
+
+  expect(await loadArticle()).toMatchObject({ hidden });
+});
+
 describe('an episode', () => {
   const CORRECTED_EPISODE = `${buildEpisodeItem('Glacier').replace('>Glacier<', '>Glaciers<')}
     <description>New notes</description><itunes:duration>900</itunes:duration>`;

@@ -8,6 +8,7 @@ import {
   reviseArticle,
   updateArticleSource,
 } from '../../database/repositories/articleRepository';
+import { rewindFilterRules } from '../../database/repositories/filterRuleRepository';
 import type { Feed } from '../../types';
 import { convertHtmlToText } from '../../utils/convertHtmlToText';
 import { MAX_ITEMS_PER_INSERT } from '../limits';
@@ -33,7 +34,9 @@ export async function storeArticles(
     { values: knownArticles, getIdentity: (article) => article },
   );
   for (const [item, article] of matches) {
-    if (hasChanged(article, item)) await updateArticle(database, article, item);
+    if (!hasChanged(article, item)) continue;
+    await updateArticle(database, article, item);
+    await rewindFilterRules(database, feed.id, article.id);
   }
 
   const unmatchedItems = items.filter((item) => !matches.has(item));

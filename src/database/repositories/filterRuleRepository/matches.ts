@@ -87,16 +87,23 @@ export async function insertHideMatches(
 ): Promise<void> {
   await database
     .insert(hideRuleMatches)
-    .values(articleIds.map((articleId) => ({ articleId, ruleId })));
+    .values(articleIds.map((articleId) => ({ articleId, ruleId })))
+    .onConflictDoNothing();
   await database.update(articles).set({ hidden: true }).where(isAnyOf(articles.id, articleIds));
 }
 
-/** Unhides the rule's articles, except those that another rule hides. */
-export async function deleteHideMatches(database: Database, ruleId: number): Promise<void> {
+/** Unhides the rule's articles, or those of them in `selectedIds`, unless another rule hides them. */
+export async function deleteHideMatches(
+  database: Database,
+  ruleId: number,
+  selectedIds?: number[],
+): Promise<void> {
+  const isSelected = selectedIds && isAnyOf(hideRuleMatches.articleId, selectedIds);
   const matches = await database
     .delete(hideRuleMatches)
-    .where(eq(hideRuleMatches.ruleId, ruleId))
+    .where(and(eq(hideRuleMatches.ruleId, ruleId), isSelected))
     .returning();
+  if (matches.length === 0) return;
   const articleIds = matches.map(({ articleId }) => articleId);
   const otherMatches = database
     .select()

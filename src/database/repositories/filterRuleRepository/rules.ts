@@ -1,4 +1,4 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte } from 'drizzle-orm';
 import type { Database } from '../../createDatabase';
 import type { FilterRule } from '../../entities';
 import { filterRules, hideRuleMatches } from '../../schema';
@@ -44,10 +44,26 @@ export function deleteFilterRule(database: Database, id: number): Promise<void> 
   });
 }
 
+/** Does nothing if `rewindFilterRules` has meanwhile moved `appliedThroughId` below `fromId`. */
 export async function advanceFilterRule(
   database: Database,
   id: number,
-  appliedThroughId: number,
+  { fromId, toId }: { fromId: number; toId: number },
 ): Promise<void> {
-  await database.update(filterRules).set({ appliedThroughId }).where(eq(filterRules.id, id));
+  await database
+    .update(filterRules)
+    .set({ appliedThroughId: toId })
+    .where(and(eq(filterRules.id, id), eq(filterRules.appliedThroughId, fromId)));
+}
+
+/** Makes the feed's rules due again for `articleId` and the articles after it. */
+export async function rewindFilterRules(
+  database: Database,
+  feedId: number,
+  articleId: number,
+): Promise<void> {
+  await database
+    .update(filterRules)
+    .set({ appliedThroughId: articleId - 1 })
+    .where(and(eq(filterRules.feedId, feedId), gte(filterRules.appliedThroughId, articleId)));
 }
