@@ -23,9 +23,12 @@ function findEncoding(bytes: Uint8Array, charset?: string): string {
   const startIndex = bytes
     .subarray(0, MAX_LEADING_WHITESPACE_BYTES)
     .findIndex((byte) => !WHITESPACE_BYTES.includes(byte));
-  const sniffer = new Sniffer({ transportLayerEncodingLabel: charset });
+  // Many servers label every response UTF-8, so that label yields to the document's own.
+  const isUtf8Label = normalizeEncoding(charset ?? '') === 'utf-8';
+  const sniffer = new Sniffer({ transportLayerEncodingLabel: isUtf8Label ? undefined : charset });
   sniffer.write(bytes.subarray(startIndex));
   if (sniffer.resultType !== ResultType.DEFAULT) return sniffer.encoding;
+  if (isUtf8Label) return 'utf-8';
   return normalizeEncoding(detect(bytes.subarray(0, MAX_DETECTION_BYTES)) ?? '') ?? 'utf-8';
 }
 

@@ -19,9 +19,9 @@ export function resolveHttpUrl(
 /** Starts a site's "subscribe" link, as in `feed://host/rss` or `feed:https://host/rss`. */
 export const FEED_SCHEME_PATTERN = /^(?:feeds?|itpc|pcast|podcast):(?:\/\/|(?=https?:))/i;
 
-/** Reads an address as a user types it: without a scheme, it is https. */
+/** Reads an address as a user types it: with no scheme or a feed's, it is https. */
 export function parseTypedUrl(input: string): string | null {
-  const address = input.trim();
+  const address = input.trim().replace(FEED_SCHEME_PATTERN, '');
   // The lookahead distinguishes `host:8080` from `mailto:name`.
   const hasScheme = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))/i.test(address);
   return resolveHttpUrl(hasScheme ? address : `https://${address}`);

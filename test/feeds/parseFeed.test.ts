@@ -171,6 +171,11 @@ test.each([
   ['undeclared Windows-1252', Buffer.from(RSS, 'latin1'), undefined],
   ['UTF-8 that the response labels ISO-8859-1', Buffer.from(RSS), 'iso-8859-1'],
   [
+    'declared ISO-8859-1 that the response labels UTF-8',
+    Buffer.from(RSS.replace('?>', ' encoding="ISO-8859-1"?>'), 'latin1'),
+    'utf-8',
+  ],
+  [
     'UTF-8 that is declared ISO-8859-1',
     Buffer.from(RSS.replace('?>', ' encoding="ISO-8859-1"?>')),
     undefined,

@@ -6,6 +6,8 @@ test.each([
   ['  harbor.test/feed ', 'https://harbor.test/feed'],
   ['harbor.test:8080/feed', 'https://harbor.test:8080/feed'],
   ['HTTP://Harbor.test', 'http://harbor.test/'],
+  ['podcast://harbor.test/show', 'https://harbor.test/show'],
+  ['feed:http://harbor.test/rss', 'http://harbor.test/rss'],
   ['ftp://harbor.test', null],
   ['javascript:alert(1)', null],
   ['two words', null],
