@@ -12,6 +12,7 @@ import type {
 } from '../stores/createPersistedStore';
 import { createSettingsStore, type Settings, UNKNOWN_SERVER_URL } from '../stores/settingsStore';
 import type { Emitter } from '../utils/createEmitter';
+import { createClockCheck } from './createClockCheck';
 import type { FileExchange } from './fileExchange';
 import type { FileStore } from './fileStore';
 import {
@@ -62,6 +63,8 @@ export interface CoreServices extends CoreAdapters {
   apiClient: ApiClient;
   /** Resolves if a working Earshot server is at `serverUrl`, and otherwise throws a `UserError`. */
   checkServer(serverUrl: string): Promise<void>;
+  /** Whether a publisher or a sync service has just agreed with the device's clock. */
+  isClockConfirmed(): boolean;
   settingsStore: PersistedStore<Settings>;
   notices: Notices;
   /** Resolves when the database is migrated and the settings are hydrated. */
@@ -75,6 +78,9 @@ export function createCoreServices(adapters: CoreAdapters): CoreServices {
   );
   const isLibraryEmpty = async (): Promise<boolean> => (await database.$count(feeds)) === 0;
   const settingsStore = createSettingsStore(adapters.settingsStorage, isLibraryEmpty);
+
+  let hasMigrationFailed = false;
+  migrated.catch(() => (hasMigrationFailed = true));
 
   function getServerUrl(): string | null {
     const { serverUrl } = settingsStore.getState();
@@ -90,9 +96,12 @@ export function createCoreServices(adapters: CoreAdapters): CoreServices {
     apiClient: createApiClient(adapters.serverHttpClient, getServerUrl),
     checkServer: (serverUrl) =>
       checkServerHealth(createApiClient(adapters.serverHttpClient, () => serverUrl)),
+    isClockConfirmed: createClockCheck(adapters.httpClient),
     settingsStore,
     // The recovery screen explains the failures that would otherwise cover it with toasts.
-    notices: createNotices(() => selectNeedsRecovery(libraryHealthStore.getState())),
+    notices: createNotices(
+      () => hasMigrationFailed || selectNeedsRecovery(libraryHealthStore.getState()),
+    ),
     ready: Promise.all([migrated, settingsStore.hydrated]),
   };
 }

@@ -18,8 +18,10 @@ const MAX_COUNTED_INTERVAL_MS = 31 * millisecondsInDay;
  */
 export async function applyRetention({
   database,
+  isClockConfirmed,
   settingsStore,
-}: Pick<CoreServices, 'database' | 'settingsStore'>): Promise<void> {
+}: Pick<CoreServices, 'database' | 'isClockConfirmed' | 'settingsStore'>): Promise<void> {
+  if (!isClockConfirmed()) return;
   const now = new Date();
   await recordCheckpoint(database, now);
   const { retentionDays } = settingsStore.getState();

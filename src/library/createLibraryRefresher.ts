@@ -27,7 +27,7 @@ export interface LibraryRefresher {
 
 export interface RefreshDependencies extends Pick<
   CoreServices,
-  'database' | 'ready' | 'networkMonitor' | 'settingsStore'
+  'database' | 'isClockConfirmed' | 'ready' | 'networkMonitor' | 'settingsStore'
 > {
   feeds: Pick<FeedService, 'refreshFeeds'>;
   articles: Pick<

@@ -1,8 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { App } from '../../App';
+import type { Services } from '../../src/createServices';
 import { TabNavigator } from '../../src/navigation/TabNavigator';
-import type { TestApp } from '../support/createTestApp';
 
 /** Longer than a query reload's delay and a screen's transition. */
 const SETTLE_DURATION_MS = 500;
@@ -16,9 +16,9 @@ export async function settleApp() {
   }
 }
 
-/** Renders the whole app . The test file must use fake timers. */
-export async function renderApp(app: TestApp) {
-  render(<App services={app} webView={View} />);
+/** Renders the whole app. The test file must use fake timers. */
+export async function renderApp(services: Services) {
+  render(<App services={services} webView={View} />);
   await settleApp();
 }
 

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addBackupHelpers } from '../backup/backupFixtures';
-import { buildArticleItem, createFeedFixture } from '../feeds/feedFixtures';
+import { buildArticleItem, createFeedFixture, FEED_URL } from '../feeds/feedFixtures';
 
 const RETENTION_DAYS = 7;
 
@@ -67,6 +67,32 @@ test.each([10, 365])('deletes nothing with the clock %i days ahead', async (dayC
   await library.refreshLibrary();
 
   expect(await listArticles()).toHaveLength(1);
+});
+
+test('deletes nothing while the publisher contradicts a clock that is 20 days ahead', async () => {
+  const { fetchArticle, httpServer, refreshRepeatedly, listArticles } =
+    await createRetentionFixture();
+  await fetchArticle();
+  httpServer.setRoute(FEED_URL, { status: 304, headers: { date: new Date().toUTCString() } });
+  moveClock(20);
+
+  await refreshRepeatedly(3);
+
+  expect(await listArticles()).toHaveLength(1);
+});
+
+test('deletes on time while the publisher confirms the clock', async () => {
+  const { fetchArticle, httpServer, refreshRepeatedly, listArticles } =
+    await createRetentionFixture();
+  await fetchArticle();
+  httpServer.setRoute(FEED_URL, () => ({
+    status: 304,
+    headers: { date: new Date().toUTCString() },
+  }));
+
+  await refreshRepeatedly(RETENTION_DAYS + 1);
+
+  expect(await listArticles()).toEqual([]);
 });
 
 test('deletes on time after a clock that was ahead is corrected', async () => {
