@@ -2,6 +2,7 @@ import { exportBackup, openBackupScreen, pickBackup } from '../support/backup';
 import { captureScreen } from '../support/captureScreen';
 import {
   causeCorruptionError,
+  launchWithFullDisk,
   relaunchWithCorruptLibrary,
   relaunchWithUnreadableSettings,
 } from '../support/corruptLibrary';
@@ -38,6 +39,11 @@ test('corruption at the start', async ({ page }) => {
   await relaunchWithCorruptLibrary(page);
   await pickBackup(page, 'package.json', 'Restore a backup');
   await captureScreen(page, 'recovery-library-at-start');
+});
+
+test('a full disk at the start', async ({ page }) => {
+  await launchWithFullDisk(page);
+  await captureScreen(page, 'recovery-startup-failure');
 });
 
 test('unreadable settings', async ({ page }) => {

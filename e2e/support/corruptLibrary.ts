@@ -36,6 +36,19 @@ export async function causeCorruptionError(page: Page) {
   await page.getByRole('heading', HEADING).waitFor();
 }
 
+/** Answers every message to dev/public/sqliteWorker.mjs with SQLITE_FULL. */
+export async function launchWithFullDisk(page: Page) {
+  await page.removeAllListeners('console', { behavior: 'wait' });
+  // The preview's `ready` rejects before the app has loaded its fonts and awaited it.
+  await page.removeAllListeners('pageerror', { behavior: 'wait' });
+  await page.addInitScript(() => {
+    Worker.prototype.postMessage = (_request, ports) =>
+      (ports as MessagePort[])[0]?.postMessage({ errorMessage: 'database or disk is full' });
+  });
+  await page.goto('/');
+  await page.getByRole('heading', { name: 'Earshot couldn’t start' }).waitFor();
+}
+
 export async function relaunchWithUnreadableSettings(page: Page) {
   await page.evaluate(() => localStorage.setItem('settings', '{"state":{"the'));
   await page.reload();

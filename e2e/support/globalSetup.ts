@@ -18,6 +18,8 @@ export default async function startServers() {
   const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://');
   databaseUrl.pathname = `/earshot_e2e_${randomBytes(6).toString('hex')}`;
   const options = { ...addresses, databaseUrl: databaseUrl.href, listenAddress: '127.0.0.1' };
+  // `prepareDatabase` exits the process if a migration fails.
+  process.once('exit', () => dropDatabase(options));
   prepareDatabase(options);
 
   const appPort = new URL(addresses.appUrl).port;
@@ -29,13 +31,19 @@ export default async function startServers() {
   // The commands end by a signal, which `concurrently` reports as a failure.
   const exited = Promise.allSettled([result]);
 
-  await waitUntilReachable(addresses.appUrl);
-  await waitUntilReachable(`${addresses.standInUrl}/health`);
-  await waitUntilReachable(`${addresses.serverUrl}/health`);
-
-  return async function stopServers() {
+  async function stopServers() {
     commands.forEach((command) => command.kill());
     await exited;
-    dropDatabase(options);
-  };
+  }
+
+  try {
+    await waitUntilReachable(addresses.appUrl);
+    await waitUntilReachable(`${addresses.standInUrl}/health`);
+    await waitUntilReachable(`${addresses.serverUrl}/health`);
+  } catch (error) {
+    // Playwright has no teardown to run after a setup that throws.
+    await stopServers();
+    throw error;
+  }
+  return stopServers;
 }
