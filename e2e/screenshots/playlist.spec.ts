@@ -1,6 +1,8 @@
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { queueArticles, TITLES } from '../support/library';
 import { launchApp, openTab, pressButton } from '../support/navigation';
+import { EPISODE_AUDIO_ROUTE, launchWithEpisode, pressMiniPlayerButton } from '../support/playback';
 
 test('Playlist', async ({ page }) => {
   await launchApp(page, { scenario: 'sample', settings: { commuteMinutes: 20 } });
@@ -16,14 +18,13 @@ test('Playlist', async ({ page }) => {
   await captureScreen(page, 'playlist-menu');
 });
 
-test('Playlist offline', async ({ page, context }) => {
-  await launchApp(page, { scenario: 'sample' });
-  await openTab(page, 'Playlist');
-  await openTab(page, 'Home');
+test('Playlist offline, with a story playing instead of a stream', async ({ page, context }) => {
+  await launchWithEpisode(page);
+  await queueArticles(page, [TITLES.nightTrains, TITLES.soilSamples]);
+  await page.route(EPISODE_AUDIO_ROUTE, (route) => route.abort());
   await context.setOffline(true);
-  await pressButton(page, 'Play all');
-  await page.getByRole('alert').waitFor();
+  await pressMiniPlayerButton(page, 'Play');
   await openTab(page, 'Playlist');
-  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await page.getByText('Needs a connection').waitFor();
   await captureScreen(page, 'playlist-offline');
 });

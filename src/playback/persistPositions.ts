@@ -26,7 +26,8 @@ export function persistPositions(context: EngineContext): void {
       return;
     }
     const isPlayingEpisode = state.status === 'playing' && selectIsAudio(state);
-    const elapsedSec = Math.abs(state.positionSec - savedPositionSec) / state.speed;
+    // The database stores whole seconds.
+    const elapsedSec = Math.abs(state.positionSec - Math.floor(savedPositionSec)) / state.speed;
     if (!isPlayingEpisode || elapsedSec >= EPISODE_SAVE_INTERVAL_SEC) saveIfMoved(state);
   });
 }
