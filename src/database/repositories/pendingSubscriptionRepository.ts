@@ -59,11 +59,15 @@ export function listPendingUnsubscriptions(
 
 export async function insertPendingUnsubscription(
   database: Database,
-  unsubscription: Omit<Unsubscription, 'id'>,
+  unsubscription: typeof pendingUnsubscriptions.$inferInsert,
 ): Promise<void> {
   await database.insert(pendingUnsubscriptions).values(unsubscription);
 }
 
 export async function deletePendingUnsubscription(database: Database, id: number): Promise<void> {
   await database.delete(pendingUnsubscriptions).where(eq(pendingUnsubscriptions.id, id));
+}
+
+export async function clearUnsentChanges(database: Database, id: number): Promise<void> {
+  await database.update(pendingUnsubscriptions).set({ unsentChanges: null }).where(eq(pendingUnsubscriptions.id, id));
 }

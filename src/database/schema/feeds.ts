@@ -45,6 +45,10 @@ export const feeds = sqliteTable('feeds', {
 
   accountId: integer().references(() => syncAccounts.id, { onDelete: 'set null' }),
   remoteId: text(),
+  /** False for a feed that the user had before it joined the account, which sync never deletes. */
+  isFromAccount: columnTypes.boolean(),
+  /** Unlinked articles published since this time are yet to be looked up on the service. */
+  unmatchedSince: columnTypes.timestamp(),
 
   notify: columnTypes.boolean(true),
   showHeadlines: columnTypes.boolean(true),

@@ -10,6 +10,8 @@ export interface RemoteFeed {
   title: string;
   siteUrl: string | null;
   folderName: string | null;
+  /** Whether the service is known to omit the feed from its global id sets. */
+  needsOwnQuery?: boolean;
 }
 
 /** An account's content on its service, without the article bodies. */
@@ -19,8 +21,22 @@ export interface RemoteState {
   savedIds: string[];
   /** Feeds whose part of `unreadIds` is incomplete, so that absence does not imply read. */
   truncatedFeedIds?: string[];
-  /** Issued by a server that reports changes instead of id sets. */
+  /** Whether a feed that is absent from `feeds` may still exist. */
+  mayHideFeeds?: boolean;
+
+  // A client keeps the remaining fields for its next pull.
+  /** The server's timestamp or item id up to which changes are known. */
   cursor?: number;
+  /** The feeds whose items have shown that the id sets omit them. */
+  omittedFeedIds?: string[];
+  unreadIdsByFeed?: Record<string, string[]>;
+  nextFullPullTime?: number;
+}
+
+export interface ItemChange {
+  remoteId: string;
+  field: 'read' | 'saved';
+  value: boolean;
 }
 
 /** Local changes that the sync service has not acknowledged: one row per article and field. */
@@ -59,6 +75,8 @@ export const pendingUnsubscriptions = sqliteTable('pending_unsubscriptions', {
   /** If null, nothing is sent to the service, and a pull ignores every feed with `feedUrl`. */
   remoteId: text(),
   feedUrl: text().notNull(),
+  /** The outbox rows that were deleted with the feed's articles. */
+  unsentChanges: text({ mode: 'json' }).$type<ItemChange[]>(),
 });
 
 /** A row outlives its article, so that a pruned or skipped item is not downloaded again. */

@@ -63,7 +63,7 @@ export function isVideoPageUrl(url: string | null): boolean {
 }
 
 /** The file extension decides only where the declared type is missing or generic. */
-function findMedium(
+export function findMedium(
   enclosures: RawEnclosure[],
   medium: keyof typeof FILE_EXTENSION_PATTERNS,
 ): RawEnclosure | undefined {
