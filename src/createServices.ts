@@ -35,6 +35,7 @@ import type { Notifier } from './notifications/notifier';
 import { createOfflineService, type OfflineService } from './offline/createOfflineService';
 import { createPlaybackService } from './playback/createPlaybackService';
 import type { PlaybackService } from './playback/playbackService';
+import type { CoverAdapters } from './podcasts/coverColor';
 import { createPodcastService, type PodcastService } from './podcasts/createPodcastService';
 import { createQueueService, type QueueService } from './queue/createQueueService';
 import {
@@ -58,6 +59,7 @@ export interface Adapters
   extends
     CarAdapters,
     CoreAdapters,
+    CoverAdapters,
     RecoveryAdapters,
     SharingAdapters,
     SpeechAdapters,
@@ -89,7 +91,10 @@ const PRIVATE_CORE_KEYS = [
 export interface Services
   extends
     Omit<CoreServices, (typeof PRIVATE_CORE_KEYS)[number]>,
-    Pick<Adapters, 'deviceTranslator' | 'notifier' | 'restartApp' | 'shareText'> {
+    Pick<
+      Adapters,
+      'deviceTranslator' | 'notifier' | 'readAverageColor' | 'restartApp' | 'shareText'
+    > {
   carConnection: CarAdapters['mediaSession']['carConnection'];
   entitlements: EntitlementService;
   articles: ArticleService;
@@ -175,6 +180,7 @@ export function createServices(adapters: Adapters): Services {
     ...omit(core, PRIVATE_CORE_KEYS),
     deviceTranslator,
     notifier,
+    readAverageColor: adapters.readAverageColor,
     restartApp,
     shareText,
     carConnection: mediaSession.carConnection,

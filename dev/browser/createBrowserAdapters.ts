@@ -16,6 +16,7 @@ import { createBrowserVoice } from './createBrowserVoice';
 import { createProxyHttpClient } from './createProxyHttpClient';
 import { createStandInNetworkMonitor } from './createStandInNetworkMonitor';
 import { createStandInTranslator } from './createStandInTranslator';
+import { readAverageColor } from './readAverageColor';
 import {
   quarantineWasmDatabase,
   wasmDatabaseFileStore,
@@ -46,6 +47,7 @@ export function createBrowserAdapters({ serverUrl, standInUrl }: DevelopmentAddr
     createDeviceVoice: createBrowserVoice,
     ...browserSharing,
     notifier: browserNotifier,
+    readAverageColor,
     deviceTranslator: createStandInTranslator(standInUrl),
     billing: createBrowserBilling(),
   };

@@ -17,6 +17,7 @@ import {
   getEpisodeRow,
   launchWithShow,
   openShow,
+  queueEpisode,
   searchPodcasts,
 } from '../support/podcasts';
 
@@ -45,24 +46,24 @@ async function observeEpisodeAudio(page: Page, listener: (event: AudioEvent) => 
 
 test('each of several quick presses raises the show’s speed', async ({ page }) => {
   await launchWithShow(page);
-  await pressButton(page, /^Speed/);
-  await page.getByRole('radio', { name: '1.2×' }).click();
+  await pressButton(page, 'Show settings');
 
-  await page.getByRole('button', { name: 'Faster' }).click({ clickCount: 6, delay: 40 });
+  await page.getByRole('button', { name: 'Speed: more' }).click({ clickCount: 6, delay: 40 });
 
-  await expect(page.getByRole('dialog').getByText('1.8×')).toBeVisible();
+  await expect(page.getByRole('dialog').getByText('1.6×')).toBeVisible();
 });
 
 test('an episode paused at 10:00 resumes there at the show’s speed after a restart', async ({
   page,
 }) => {
   await launchWithShow(page);
+  await queueEpisode(page, glacier);
+  const player = await openPlayer(page);
   await pressButton(page, /^Speed/);
   await page.getByRole('radio', { name: '1.5×' }).click();
   await expect(page.getByRole('radio', { name: '1.5×' })).toBeChecked();
   await closeSheet(page, 'Speed for this show');
-  await pressButton(page, `Add ${glacier} to Playlist`);
-  const player = await openPlayer(page);
+
   await pressButton(page, 'Chapters');
   await page.getByRole('radio', { name: /7:30/ }).click();
   for (let stepCount = 0; stepCount < 10; stepCount += 1) {
@@ -70,6 +71,7 @@ test('an episode paused at 10:00 resumes there at the show’s speed after a res
   }
   await player.getByRole('button', { name: 'Play', exact: true }).click();
   await player.getByRole('button', { name: 'Pause' }).click();
+  await pressButton(page, 'Close Player');
   await expect(getEpisodeRow(page, glacier)).toContainText('31 min left');
   const events: AudioEvent[] = [];
   await observeEpisodeAudio(page, (event) => events.push(event));
@@ -96,7 +98,7 @@ test('an article, an episode and an article play through in order', async ({ pag
   await openTab(page, 'Home');
   await queueArticles(page, ['Bridge reopens to cyclists']);
   await openTab(page, 'Podcasts');
-  await pressButton(page, `Add ${forecast} to Playlist`);
+  await queueEpisode(page, forecast);
   await openTab(page, 'Home');
   await queueArticles(page, ['Library extends its hours']);
 
@@ -123,13 +125,46 @@ test('a show found by search is previewed and then followed', async ({ page }) =
   await expect(page.getByRole('button', { name: 'Subscribed' })).toBeVisible();
 });
 
+test('a search ignores the word "podcast"', async ({ page }) => {
+  await launchApp(page);
+  await openTab(page, 'Podcasts');
+
+  await searchPodcasts(page, 'slow science podcast');
+
+  await expect(page.getByRole('heading', { name: 'Popular' })).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Subscribe to Slow Science' })).toBeVisible();
+});
+
+for (const address of ['slow.example/feed', 'slow.example']) {
+  test(`the address ${address} needs no scheme`, async ({ page }) => {
+    await launchApp(page);
+    await openTab(page, 'Podcasts');
+
+    await searchPodcasts(page, address);
+
+    await expect(
+      page.getByRole('button', { name: 'Open this podcast slow.example' }),
+    ).toBeVisible();
+  });
+}
+
+test('a show’s episodes are found by their notes', async ({ page }) => {
+  await launchWithShow(page);
+  await pressButton(page, 'Search episodes');
+
+  await page.getByRole('searchbox', { name: 'Search episodes' }).fill('barley');
+
+  await expect(getEpisodeRow(page, glacier)).toBeHidden();
+  await expect(getEpisodeRow(page, EPISODE_TITLES.seedVault)).toBeVisible();
+});
+
 test('subscribing to a popular show opens its episodes', async ({ page }) => {
   await launchApp(page);
   await openTab(page, 'Podcasts');
 
   await pressButton(page, 'Subscribe to Slow Science');
 
-  await expect(page.getByRole('button', { name: `Download ${glacier}` })).toBeVisible();
+  await expect(getEpisodeRow(page, glacier)).toBeVisible();
 });
 
 test('unsubscribing removes a show from the tab', async ({ page }) => {

@@ -3,13 +3,16 @@ import { addresses } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navigation';
-import { EPISODE_AUDIO_ROUTE } from '../support/playback';
+import { EPISODE_AUDIO_ROUTE, openPlayer } from '../support/playback';
 import {
   EPISODE_TITLES,
+  getEpisodeMark,
   getEpisodeRow,
   launchWithShow,
   openShow,
+  queueEpisode,
   searchPodcasts,
+  toggleDownload,
 } from '../support/podcasts';
 
 const { glacier, seedVault, pitch } = EPISODE_TITLES;
@@ -85,31 +88,60 @@ test('a followed show and its dialogs', async ({ page }) => {
   await chooseMenuItem(page, 'More options', 'Podcast settings');
   await captureScreen(page, 'podcasts-settings');
   await pressButton(page, 'Back');
-  await pressButton(page, /^Speed/);
-  await captureScreen(page, 'show-speed');
+  await page.getByRole('radio', { name: 'Unplayed' }).click();
+  await captureScreen(page, 'show-all-played');
+  await pressButton(page, 'Show settings');
+  await captureScreen(page, 'show-settings');
+});
+
+test('searching a show', async ({ page }) => {
+  await launchWithShow(page);
+  await pressButton(page, 'Search episodes');
+  await page.getByRole('searchbox', { name: 'Search episodes' }).fill('barley');
+  await getEpisodeRow(page, glacier).waitFor({ state: 'hidden' });
+  await captureScreen(page, 'show-search');
+});
+
+test('the episode Player', async ({ page }) => {
+  await page.route(/proxy.*transcript/, (route) => route.fulfill({ body: '{' }), { times: 1 });
+  await launchWithShow(page);
+  await queueEpisode(page, glacier);
+  const player = await openPlayer(page);
+  await pressButton(page, 'Chapters');
+  await page.getByRole('radio', { name: /7:30/ }).click();
+  await captureScreen(page, 'episode-player-cover');
+  await player.getByRole('tab', { name: 'Notes' }).click();
+  await captureScreen(page, 'episode-player-notes');
+  await player.getByRole('tab', { name: 'Transcript' }).click();
+  await captureScreen(page, 'episode-player-transcript-failed');
+  await pressButton(page, 'Retry');
+  await expect(player.getByTestId('spoken-sentence')).toBeInViewport();
+  await captureScreen(page, 'episode-player-transcript');
+  await pressButton(page, 'Close Player');
+  await captureScreen(page, 'show-resume');
 });
 
 test('the downloads of a show', async ({ page }) => {
   await launchWithShow(page);
-  await pressButton(page, `Download ${glacier}`);
-  await expect(getEpisodeRow(page, glacier)).toContainText('Downloaded');
+  await toggleDownload(page, glacier);
+  await expect(getEpisodeMark(page, glacier, 'Downloaded')).toBeVisible();
   await pressButton(page, `Play ${glacier}`);
   await page.route(EPISODE_AUDIO_ROUTE, () => {});
   await page.route('**/seed-vault.wav', (route) => route.abort());
-  await pressButton(page, `Download ${seedVault}`);
-  await pressButton(page, `Download ${pitch}`);
+  await toggleDownload(page, seedVault);
+  await toggleDownload(page, pitch);
   await expect(getEpisodeRow(page, seedVault)).toContainText('Download failed');
   await expect(getEpisodeRow(page, pitch)).toContainText('Downloading');
   await captureScreen(page, 'show-downloads');
-  await pressButton(page, `Delete download of ${glacier}`);
+  await toggleDownload(page, glacier);
   await captureScreen(page, 'show-delete-download');
 });
 
 test('a download that loses its connection', async ({ page, context }) => {
   await launchWithShow(page);
   await page.route(EPISODE_AUDIO_ROUTE, () => {});
-  await pressButton(page, `Download ${pitch}`);
-  await pressButton(page, `Add ${pitch} to Playlist`);
+  await toggleDownload(page, pitch);
+  await queueEpisode(page, pitch);
   await pressButton(page, 'Back');
   await getEpisodeRow(page, pitch).evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'podcasts-downloads');

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { swipeRow } from './gestures';
 import { launchApp, openTab, pressButton } from './navigation';
 
 export const EPISODE_TITLES = {
@@ -25,4 +26,25 @@ export async function searchPodcasts(page: Page, query: string) {
 
 export function getEpisodeRow(page: Page, title: string) {
   return page.getByRole('button').filter({ hasText: title }).first();
+}
+
+/** A row can be under the mini player. */
+async function swipeEpisode(page: Page, title: string, direction: 'left' | 'right') {
+  const row = getEpisodeRow(page, title);
+  await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await swipeRow(row, direction);
+}
+
+export async function queueEpisode(page: Page, title: string) {
+  await swipeEpisode(page, title, 'right');
+  await getEpisodeMark(page, title, 'In Playlist').waitFor();
+}
+
+/** Starts the episode's download, or removes it. */
+export function toggleDownload(page: Page, title: string) {
+  return swipeEpisode(page, title, 'left');
+}
+
+export function getEpisodeMark(page: Page, title: string, name: 'Downloaded' | 'In Playlist') {
+  return getEpisodeRow(page, title).getByRole('img', { name });
 }

@@ -14,6 +14,7 @@ import { deviceFileStore } from './deviceFileStore';
 import { startNetworkMonitor } from './deviceNetworkMonitor';
 import { getDeviceLocale } from './getDeviceLocale';
 import { keystore } from './keystore';
+import { readAverageColor } from './readAverageColor';
 import { systemFileExchange } from './systemFileExchange';
 import { systemNotifier } from './systemNotifier';
 import { systemSharing } from './systemSharing';
@@ -41,6 +42,7 @@ export function createPhoneAdapters(serverUrl: string | null): Adapters {
     createDeviceVoice,
     ...systemSharing,
     notifier: systemNotifier,
+    readAverageColor,
     deviceTranslator: systemTranslator,
     billing: tourOnlyBilling,
   };

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { CoreServices } from '../core/createCoreServices';

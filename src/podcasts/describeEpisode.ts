@@ -30,15 +30,6 @@ export function isFailedDownload(state: DownloadState | null): boolean {
   return state === 'failed' || state === 'unavailable' || state === 'storageFull';
 }
 
-/** From 0 to 1, or null unless the episode is started, unplayed and of known length. */
-export function getPlayedFraction({
-  durationSec,
-  positionSec,
-  played,
-}: EpisodeProgress): number | null {
-  return durationSec && positionSec > 0 && !played ? positionSec / durationSec : null;
-}
-
 type TimedEpisode = EpisodeProgress & Pick<EpisodeListItem, 'showSpeed'>;
 
 /** Returns the time left at the show's speed, or null for an episode of unknown length. */

@@ -1,10 +1,12 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { subDays } from 'date-fns/subDays';
 import type { Database } from '../database/createDatabase';
 import {
   EPISODE_PAGE_SIZE,
   type EpisodeDetail,
+  type EpisodeFilter,
   type EpisodeListItem,
+  findEpisodeToResume,
   getEpisodeDetail,
   listDownloadedEpisodes,
   listNewEpisodes,
@@ -13,6 +15,8 @@ import {
 } from '../database/repositories/episodeRepository';
 import type { Show } from '../database/repositories/showRepository';
 import { episodeDownloads, episodes, feeds, queueItems, showPrefs } from '../database/schema';
+import type { EpisodeTranscript } from '../podcasts/transcripts/episodeTranscript';
+import { useAllServices } from './servicesContext';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
@@ -45,11 +49,36 @@ export function useEpisodeListQuery(name: EpisodeListName): UseQueryResult<Episo
   });
 }
 
-export function useShowEpisodesQuery({ id, oldestFirst }: Show): PagedQuery<EpisodeListItem> {
+export function useShowEpisodesQuery(
+  { id, oldestFirst }: Show,
+  filter: EpisodeFilter,
+): PagedQuery<EpisodeListItem> {
   return usePagedQuery<EpisodeListItem>({
-    key: ['showEpisodes', id, oldestFirst],
+    key: ['showEpisodes', id, oldestFirst, filter],
     tables: EPISODE_LIST_TABLES,
     pageSize: EPISODE_PAGE_SIZE,
-    query: (database, cursor) => listShowEpisodes(database, id, { oldestFirst, cursor }),
+    query: (database, cursor) => listShowEpisodes(database, id, { ...filter, oldestFirst, cursor }),
+  });
+}
+
+export function useEpisodeToResumeQuery({
+  id,
+  oldestFirst,
+}: Show): UseQueryResult<EpisodeListItem | null> {
+  return useDatabaseQuery({
+    key: ['episodeToResume', id, oldestFirst],
+    tables: EPISODE_LIST_TABLES,
+    query: (database) => findEpisodeToResume(database, id, { oldestFirst }),
+    keepsPreviousResult: true,
+  });
+}
+
+export function useTranscriptQuery(episodeId: number): UseQueryResult<EpisodeTranscript | null> {
+  const { podcasts } = useAllServices();
+  return useQuery({
+    queryKey: ['transcript', episodeId],
+    queryFn: () => podcasts.loadTranscript(episodeId),
+    // Publishers often add the transcript some hours after the episode.
+    staleTime: ({ state }) => (state.data ? Infinity : 0),
   });
 }

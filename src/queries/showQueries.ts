@@ -5,12 +5,15 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {
+  countUnplayedEpisodes,
   getShow,
   listSubscribedShows,
+  MAX_UNPLAYED_COUNT,
   type Show,
   type ShowListItem,
 } from '../database/repositories/showRepository';
-import { feeds, showPrefs } from '../database/schema';
+import { episodes, feeds, showPrefs } from '../database/schema';
+import type { ShowSettings } from '../podcasts/createPodcastService';
 import { useAllServices } from './servicesContext';
 import { useCommand } from './useCommand';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -40,12 +43,39 @@ export function useShowQuery(feedId: number | undefined): UseQueryResult<Show | 
   });
 }
 
-/** Stays pending until the show has reloaded, so that the next press steps from the new speed. */
-export function useShowSpeedMutation(feedId: number): UseMutationResult<void, Error, number> {
+/** Stays pending until the show has reloaded, so that the next press steps from the new value. */
+export function useShowSettingsMutation(
+  feedId: number,
+): UseMutationResult<void, Error, ShowSettings> {
   const { podcasts } = useAllServices();
   const queryClient = useQueryClient();
   return useCommand({
-    mutationFn: (speed: number) => podcasts.updateShowSettings(feedId, { speed }),
+    mutationFn: (settings: ShowSettings) => podcasts.updateShowSettings(feedId, settings),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ['show', feedId] }),
+  });
+}
+
+/** Returns the label of a show's count of unplayed episodes, or null if it has none. */
+export function useUnplayedLabelLookup(): (feedId: number) => string | null {
+  const { data: counts } = useDatabaseQuery({
+    key: ['unplayedCounts'],
+    tables: [feeds, episodes],
+    query: countUnplayedEpisodes,
+  });
+  return (feedId) => {
+    const count = counts?.[feedId];
+    if (!count) return null;
+    return count < MAX_UNPLAYED_COUNT ? String(count) : `${MAX_UNPLAYED_COUNT - 1}+`;
+  };
+}
+
+/** The result is null for a cover that is missing or cannot be loaded. */
+export function useCoverColorQuery(imageUrl: string | null): UseQueryResult<string | null> {
+  const { readAverageColor } = useAllServices();
+  return useQuery({
+    queryKey: ['coverColor', imageUrl],
+    queryFn: () => (imageUrl ? readAverageColor(imageUrl).catch(() => null) : null),
+    staleTime: ({ state }) => (state.data ? Infinity : 0),
+    gcTime: Infinity,
   });
 }

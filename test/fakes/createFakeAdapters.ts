@@ -64,6 +64,7 @@ export function createFakeAdapters() {
     billing: createFakeBilling(),
     deviceTranslator: createFakeTranslator(),
     notifier: createFakeNotifier(),
+    readAverageColor: async () => '#4a3a66',
     ...createFakeSharing(),
   } satisfies Adapters;
 

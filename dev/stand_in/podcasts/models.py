@@ -21,6 +21,8 @@ class Episode(DatedContent):
     summary: str
     notes_html: str = ""
     chapters: tuple[Chapter, ...] = ()
+    dialogue: tuple[tuple[str, str], ...] = ()
+    """The speaker and text of each turn after the host has read the title and the summary."""
 
 
 class Show(ContentModel):
@@ -30,6 +32,7 @@ class Show(ContentModel):
     category: str
     palette: str
     chapter_format: Literal["podlove", "json"] | None = None
+    transcript_format: Literal["vtt", "srt", "json"] | None = None
     episodes: dict[str, Episode]
     """Keyed by slug, newest first."""
 

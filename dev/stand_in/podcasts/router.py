@@ -11,6 +11,7 @@ from stand_in.content_files import get_or_404
 from stand_in.illustrations.drawing import PALETTES, render_artwork
 from stand_in.podcasts.episode_audio import render_episode_audio
 from stand_in.podcasts.models import SHOWS, Episode, Show, parse_seconds
+from stand_in.podcasts.transcripts import MEDIA_TYPES, render_transcript
 from stand_in.responses import build_conditional_response, get_origin, render_template
 
 router = APIRouter(prefix="/podcasts/{slug}")
@@ -64,3 +65,9 @@ def get_chapters(episode: EpisodeDep) -> Response:
     ]
     body = {"version": "1.2.0", "chapters": chapters}
     return JSONResponse(body, media_type="application/json+chapters")
+
+
+@router.get("/episodes/{episode_slug}/transcript")
+def get_transcript(show: ShowDep, episode: EpisodeDep) -> Response:
+    media_type = get_or_404(MEDIA_TYPES, show.transcript_format or "")
+    return Response(render_transcript(show, episode), media_type=media_type)

@@ -3,6 +3,7 @@
 from email.utils import format_datetime
 
 from stand_in.podcasts.episode_audio import get_audio_size
+from stand_in.podcasts.transcripts import MEDIA_TYPES
 %>\
 <rss version="2.0"
   xmlns:content="http://purl.org/rss/1.0/modules/content/"
@@ -27,6 +28,9 @@ from stand_in.podcasts.episode_audio import get_audio_size
       <content:encoded><![CDATA[<p>${episode.summary}</p>${episode.notes_html | n}]]></content:encoded>
       <enclosure url="${show_url}/episodes/${slug}.wav" length="${get_audio_size(episode)}" type="audio/wav"/>
       <itunes:duration>${episode.duration}</itunes:duration>
+      % if show.transcript_format:
+      <podcast:transcript url="${show_url}/episodes/${slug}/transcript" type="${MEDIA_TYPES[show.transcript_format]}"/>
+      % endif
       % if episode.chapters and show.chapter_format == "podlove":
       <psc:chapters version="1.2">
         % for chapter in episode.chapters:

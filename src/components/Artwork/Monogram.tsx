@@ -12,7 +12,7 @@ interface MonogramProps {
 const BACKGROUND_COLORS = Object.values(ACCENT_COLORS);
 const MIN_COVER_SIZE = 96;
 
-function selectBackgroundColor(name: string): string | undefined {
+export function selectBackgroundColor(name: string): string | undefined {
   const hash = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return BACKGROUND_COLORS[hash % BACKGROUND_COLORS.length];
 }

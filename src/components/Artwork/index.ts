@@ -1,1 +1,2 @@
 export { Artwork } from './Artwork';
+export { useCoverColor } from './useCoverColor';

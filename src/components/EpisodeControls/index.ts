@@ -1,1 +1,3 @@
-export { type EpisodeButtonName, EpisodeControls } from './EpisodeControls';
+export { DeleteDownloadDialog } from './DeleteDownloadDialog';
+export { EpisodePlayButton } from './EpisodePlayButton';
+export { useEpisodeActions } from './useEpisodeActions';

@@ -4,7 +4,8 @@ export const useStyles = createStyleHook((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingEnd: SPACING.md,
+    gap: SPACING.sm,
+    paddingEnd: SPACING.lg,
     borderBottomWidth: 1,
     borderColor: colors.outline,
   },

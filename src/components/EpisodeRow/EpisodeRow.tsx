@@ -1,48 +1,57 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import type { EpisodeListItem } from '../../database/repositories/episodeRepository';
-import { type EpisodeButtonName, EpisodeControls } from '../EpisodeControls';
+import { DeleteDownloadDialog, EpisodePlayButton, useEpisodeActions } from '../EpisodeControls';
 import { EpisodeStatus } from '../EpisodeStatus';
+import { SwipeableRow } from '../SwipeableRow';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useStyles } from './EpisodeRow.styles';
 
 interface EpisodeRowProps {
   episode: EpisodeListItem;
-  /** The line above the title. */
+  /** Starts the line above the title. */
   overline: string;
   leading?: ReactNode;
-  buttonNames?: EpisodeButtonName[];
   onPress: () => void;
 }
 
-export function EpisodeRow({
-  episode,
-  overline,
-  leading,
-  buttonNames,
-  onPress,
-}: EpisodeRowProps): ReactNode {
+/** A swipe to the right queues the episode, and one to the left downloads it. */
+export function EpisodeRow({ episode, overline, leading, onPress }: EpisodeRowProps): ReactNode {
   const styles = useStyles();
+  // The list can recycle the row for another episode while the dialog is open.
+  const [episodeToDelete, setEpisodeToDelete] = useState<EpisodeListItem | null>(null);
+  const { queue, download } = useEpisodeActions(episode, () => setEpisodeToDelete(episode));
+
   return (
-    <View style={styles.row}>
-      <Touchable accessibilityHint="Opens the show notes" onPress={onPress} style={styles.summary}>
-        {leading}
-        <View style={styles.text}>
-          <Text variant="metadata" color="onSurfaceVariant" numberOfLines={1}>
-            {overline}
-          </Text>
-          <Text
-            variant="headline"
-            color={episode.played ? 'onSurfaceVariant' : 'onSurface'}
-            numberOfLines={3}
-          >
-            {episode.title}
-          </Text>
-          <EpisodeStatus episode={episode} />
-        </View>
-      </Touchable>
-      <EpisodeControls episode={episode} buttonNames={buttonNames} />
-    </View>
+    <SwipeableRow rightSwipeAction={queue} leftSwipeAction={download}>
+      <View style={styles.row}>
+        <Touchable
+          accessibilityHint="Opens the show notes"
+          screenReaderActions={[queue, download].map(({ accessibilityLabel, onPress }) => ({
+            label: accessibilityLabel,
+            onPress,
+          }))}
+          onPress={onPress}
+          style={styles.summary}
+        >
+          {leading}
+          <View style={styles.text}>
+            <EpisodeStatus episode={episode} prefix={overline} />
+            <Text
+              variant="headline"
+              color={episode.played ? 'onSurfaceVariant' : 'onSurface'}
+              numberOfLines={3}
+            >
+              {episode.title}
+            </Text>
+          </View>
+        </Touchable>
+        <EpisodePlayButton episode={episode} />
+      </View>
+      {episodeToDelete && (
+        <DeleteDownloadDialog episode={episodeToDelete} onClose={() => setEpisodeToDelete(null)} />
+      )}
+    </SwipeableRow>
   );
 }

@@ -2,13 +2,14 @@ import Check from 'lucide-react-native/icons/check';
 import ListStart from 'lucide-react-native/icons/list-start';
 import Podcast from 'lucide-react-native/icons/podcast';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import type { EpisodeDetail } from '../../database/repositories/episodeRepository';
 import { useServices } from '../../hooks/useServices';
 import { useQueueEdits } from '../../queries/queueQueries';
 import { useCommand } from '../../queries/useCommand';
 import { Chip } from '../Chip';
+import { DeleteDownloadDialog, useEpisodeActions } from '../EpisodeControls';
 import { styles } from './EpisodeSheet.styles';
 
 interface EpisodeChipsProps {
@@ -23,13 +24,25 @@ export function EpisodeChips({ episode, onOpenShow }: EpisodeChipsProps): ReactN
     mutationFn: () => podcasts.setEpisodePlayed(id, !played),
   });
   const { insertNext } = useQueueEdits();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { queue, download, retry } = useEpisodeActions(episode, () => setIsConfirming(true));
 
   return (
     <View style={styles.chips}>
       <Chip
+        {...queue}
+        label={episode.queueItemId === null ? 'Add to Playlist' : 'In Playlist'}
+        isSelected={episode.queueItemId !== null}
+      />
+      <Chip
         icon={ListStart}
         label="Play next"
         onPress={() => insertNext({ refType: 'episode', refId: id })}
+      />
+      {retry && <Chip {...retry} label="Retry download" />}
+      <Chip
+        {...download}
+        label={episode.downloadState === null ? download.label : `${download.label} download`}
       />
       <Chip
         icon={played ? Undo2 : Check}
@@ -43,6 +56,9 @@ export function EpisodeChips({ episode, onOpenShow }: EpisodeChipsProps): ReactN
           accessibilityLabel="Go to show"
           onPress={() => onOpenShow(feedUrl)}
         />
+      )}
+      {isConfirming && (
+        <DeleteDownloadDialog episode={episode} onClose={() => setIsConfirming(false)} />
       )}
     </View>
   );

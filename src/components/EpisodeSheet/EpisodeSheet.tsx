@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { useEpisodeQuery } from '../../queries/episodeQueries';
 import { formatDay } from '../../utils/formatting';
 import { Artwork } from '../Artwork';
-import { EpisodeControls } from '../EpisodeControls';
+import { EpisodePlayButton } from '../EpisodeControls';
+import { EpisodeNotes } from '../EpisodeNotes';
 import { EpisodeStatus } from '../EpisodeStatus';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { EpisodeChips } from './EpisodeChips';
 import { styles } from './EpisodeSheet.styles';
-import { HtmlContent } from './HtmlContent';
 
 interface EpisodeSheetProps {
   episodeId: number;
@@ -36,14 +36,10 @@ export function EpisodeSheet({ episodeId, onOpenShow, onClose }: EpisodeSheetPro
           </Text>
           <EpisodeStatus episode={episode} />
         </View>
-        <EpisodeControls episode={episode} />
+        <EpisodePlayButton episode={episode} />
       </View>
       <EpisodeChips episode={episode} onOpenShow={onOpenShow} />
-      {episode.notesHtml === '' ? (
-        <Text color="onSurfaceVariant">This episode has no show notes.</Text>
-      ) : (
-        <HtmlContent html={episode.notesHtml} baseUrl={episode.siteUrl} />
-      )}
+      <EpisodeNotes episode={episode} />
     </Sheet>
   );
 }

@@ -4,11 +4,10 @@ import { SPACING } from '../../theme';
 export const styles = StyleSheet.create({
   status: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     alignItems: 'center',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
+    gap: SPACING.xs,
   },
-  progress: { width: 48 },
+
   label: { flexShrink: 1 },
 });

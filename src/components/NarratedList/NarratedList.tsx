@@ -2,11 +2,11 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { groupBy } from 'es-toolkit/array';
 import { type ReactNode, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
-import type { Block } from '../../articles/blocks';
+import type { Block, TextRange } from '../../articles/blocks';
 import { getPassageRange } from '../../articles/passages';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
-import type { Utterance } from '../../narration/buildNarration';
 import { BlockView } from '../BlockView';
+import { Text } from '../Text';
 import { FollowButton } from './FollowButton';
 import { useStyles } from './NarratedList.styles';
 import { NarratedParagraph, type SentenceHandlers } from './NarratedParagraph';
@@ -14,11 +14,13 @@ import { useFollowScroll } from './useFollowScroll';
 import { useScrollAnchor } from './useScrollAnchor';
 
 /** The arrays and functions must keep their identity, or all visible blocks re-render. */
-interface NarratedListProps extends SentenceHandlers {
+interface NarratedListProps<Sentence extends TextRange> extends SentenceHandlers<Sentence> {
   blocks: Block[];
+  /** Shown above the block of the same index, such as a speaker's name. */
+  blockLabels?: (string | null)[];
   /** Until they are given, the text is shown but does not respond to presses. */
-  sentences: Utterance[] | undefined;
-  selectedSentences?: Utterance[];
+  sentences: Sentence[] | undefined;
+  selectedSentences?: Sentence[];
   fontSize: number;
   /** Omits the blocks that are not spoken. */
   isTextOnly?: boolean;
@@ -35,8 +37,9 @@ function getRecyclingType(block: Block, index: number): string {
 }
 
 /** A document that highlights the spoken sentence, dims what was read and scrolls with the voice. */
-export function NarratedList({
+export function NarratedList<Sentence extends TextRange>({
   blocks,
+  blockLabels,
   sentences,
   selectedSentences,
   fontSize,
@@ -48,7 +51,7 @@ export function NarratedList({
   selectSpokenRange,
   onPressSentence,
   onLongPressSentence,
-}: NarratedListProps): ReactNode {
+}: NarratedListProps<Sentence>): ReactNode {
   const styles = useStyles();
   const sentencesByBlock = useMemo(
     () => groupBy(sentences ?? [], ({ blockIndex }) => blockIndex),
@@ -64,6 +67,11 @@ export function NarratedList({
       if (block.type !== 'text' && isTextOnly) return null;
       return (
         <View style={styles.row}>
+          {blockLabels?.[index] && (
+            <Text variant="sectionLabel" color="onSurfaceVariant" numberOfLines={1}>
+              {blockLabels[index]}
+            </Text>
+          )}
           {block.type === 'text' ? (
             <NarratedParagraph
               block={block}
@@ -84,6 +92,7 @@ export function NarratedList({
     },
     [
       articleId,
+      blockLabels,
       fontSize,
       isTextOnly,
       onLongPressSentence,

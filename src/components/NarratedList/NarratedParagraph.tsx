@@ -3,24 +3,23 @@ import { type GestureResponderHandlers, Pressable, Text } from 'react-native';
 import type { CharacterRange, TextBlock, TextRange } from '../../articles/blocks';
 import { splitIntoRuns, type TextRun } from '../../articles/splitIntoRuns';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
-import type { Utterance } from '../../narration/buildNarration';
 import type { PlaybackState } from '../../playback/playbackStore';
 import { getBlockFont, Paragraph } from '../Paragraph';
 import { SpokenText } from '../SpokenText';
 import { TextSpans } from '../TextSpans';
 import { useStyles } from './NarratedList.styles';
 
-export interface SentenceHandlers {
+export interface SentenceHandlers<Sentence extends TextRange> {
   selectSpokenRange: (state: PlaybackState) => TextRange | null;
-  onPressSentence: (sentence: Utterance) => void;
-  onLongPressSentence?: (sentence: Utterance) => void;
+  onPressSentence: (sentence: Sentence) => void;
+  onLongPressSentence?: (sentence: Sentence) => void;
 }
 
-interface NarratedParagraphProps extends SentenceHandlers {
+interface NarratedParagraphProps<Sentence extends TextRange> extends SentenceHandlers<Sentence> {
   block: TextBlock;
   blockIndex: number;
   fontSize: number;
-  sentences: Utterance[] | undefined;
+  sentences: Sentence[] | undefined;
   selectedRange: CharacterRange | null;
 }
 
@@ -32,7 +31,7 @@ function isInRange({ startOffset }: TextRun, range: CharacterRange | null): bool
 }
 
 /** A text block that subscribes to its own part of the playback state, so that no other re-renders. */
-export const NarratedParagraph = memo(function NarratedParagraph({
+function SubscribedParagraph<Sentence extends TextRange>({
   block,
   blockIndex,
   fontSize,
@@ -41,7 +40,7 @@ export const NarratedParagraph = memo(function NarratedParagraph({
   selectSpokenRange,
   onPressSentence,
   onLongPressSentence,
-}: NarratedParagraphProps): ReactNode {
+}: NarratedParagraphProps<Sentence>): ReactNode {
   const styles = useStyles();
   const runs = useMemo(() => splitIntoRuns(block, sentences ?? []), [block, sentences]);
   const touchedOffsetRef = useRef(0);
@@ -116,4 +115,7 @@ export const NarratedParagraph = memo(function NarratedParagraph({
       </Paragraph>
     </Pressable>
   );
-});
+}
+
+// `memo` drops the type parameter.
+export const NarratedParagraph = memo(SubscribedParagraph) as typeof SubscribedParagraph;

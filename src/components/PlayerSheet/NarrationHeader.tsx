@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useServices } from '../../hooks/useServices';
 import type { SpokenItem } from '../../queue/queueHandlers';
 import { Artwork } from '../Artwork';
-import { SaveButton } from '../SaveButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { useStyles } from './PlayerSheet.styles';
+import { HEADER_ARTWORK_SIZE, useStyles } from './PlayerSheet.styles';
 import { SheetDragArea } from './SheetDragArea';
 
 interface NarrationHeaderProps {
@@ -16,17 +14,14 @@ interface NarrationHeaderProps {
 
 export function NarrationHeader({ item, onOpenArticle }: NarrationHeaderProps): ReactNode {
   const styles = useStyles();
-  const { playback } = useServices();
+
   const { document } = item.narration;
   const identity = (
     <>
-      <Artwork name={item.sourceName} imageUrl={item.imageUrl} size={56} />
+      <Artwork name={item.sourceName} imageUrl={item.imageUrl} size={HEADER_ARTWORK_SIZE} />
       <View style={styles.titles}>
         <Text variant="headline" numberOfLines={2}>
           {document.title}
-        </Text>
-        <Text variant="metadata" color="onSurfaceVariant" numberOfLines={1}>
-          {document.sourceName}
         </Text>
       </View>
     </>
@@ -45,7 +40,6 @@ export function NarrationHeader({ item, onOpenArticle }: NarrationHeaderProps): 
       ) : (
         <View style={styles.identity}>{identity}</View>
       )}
-      <SaveButton isSaved={item.saved} onPress={playback.toggleSaved} />
     </SheetDragArea>
   );
 }

@@ -1,6 +1,9 @@
 import { createStyleHook, RADII, SPACING } from '../../theme';
 
+export const HEADER_ARTWORK_SIZE = 64;
+
 export const useStyles = createStyleHook((colors) => ({
+  surface: { flex: 1, backgroundColor: colors.surface },
   column: { flex: 1 },
   row: { flex: 1, flexDirection: 'row' },
   content: { flex: 1, overflow: 'hidden' },
@@ -8,31 +11,22 @@ export const useStyles = createStyleHook((colors) => ({
   sideControls: { width: '50%', justifyContent: 'center' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
   spreadRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  bar: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm },
+  barTitle: { flex: 1, textAlign: 'center' },
   header: {
+    minHeight: HEADER_ARTWORK_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingStart: SPACING.gutter,
-    paddingEnd: SPACING.sm,
-    paddingBottom: SPACING.md,
+    gap: SPACING.md,
+    marginHorizontal: SPACING.gutter,
+    marginBottom: SPACING.md,
   },
+  tabs: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs },
+  notes: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.lg },
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1, gap: SPACING.xxs },
-  cover: {
-    flex: 1,
-    justifyContent: 'center',
-    gap: SPACING.gutter,
-    paddingHorizontal: SPACING.xxl,
-    paddingBottom: SPACING.sm,
-  },
-  artworkArea: { flex: 1, alignItems: 'center' },
-  episodeTitles: { gap: SPACING.xxs },
-  showTitle: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
-  },
-  centeredText: { flexShrink: 1, textAlign: 'center' },
+  cover: { flex: 1, alignItems: 'center', justifyContent: 'center', margin: SPACING.gutter },
+  centeredText: { textAlign: 'center' },
   upNext: {
     minHeight: 56,
     flexDirection: 'row',

@@ -27,6 +27,7 @@ export function Scrubber(): ReactNode {
     <View>
       <Slider
         label="Position"
+        valueText={formatTimecode(shownSec * timeScale)}
         // A value that followed playback during a drag would pull the thumb from under the finger.
         value={drag?.startSec ?? positionSec}
         minimumValue={0}

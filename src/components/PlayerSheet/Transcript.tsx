@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import type { Utterance } from '../../narration/buildNarration';
@@ -9,14 +7,12 @@ import { useCommand } from '../../queries/useCommand';
 import { TYPOGRAPHY } from '../../theme';
 import { NarratedList } from '../NarratedList';
 import { BottomFade } from './BottomFade';
-
-/** The sheet animates to its size after a rotation, and a scroll during that misses its target. */
-const RESIZE_DURATION_MS = 500;
+import { useSettledWindowWidth } from './useSettledWindowWidth';
 
 /** The spoken text of the queue's current item, in large type. It fills its parent. */
 export function Transcript(): ReactNode {
   const { playback } = useServices();
-  const windowWidth = useDebouncedValue(useWindowDimensions().width, RESIZE_DURATION_MS);
+  const windowWidth = useSettledWindowWidth();
   const narration = usePlaybackState(selectNarration);
   const currentItem = usePlaybackState((state) => state.currentItem);
   const { mutate: playFrom } = useCommand({
@@ -27,7 +23,6 @@ export function Transcript(): ReactNode {
 
   return (
     <NarratedList
-      // A rotation remounts the list, which then scrolls to the spoken sentence.
       key={`${currentItem?.id}-${windowWidth}`}
       blocks={narration.document.blocks}
       sentences={narration.utterances}

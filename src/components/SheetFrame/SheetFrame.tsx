@@ -16,6 +16,8 @@ interface SheetFrameProps {
   onClose: () => void;
   /** Otherwise the sheet fits `children`, which must then be a view of @gorhom/bottom-sheet. */
   isFullHeight?: boolean;
+  /** Covers the window, without a handle. `children` draw the background and the safe areas. */
+  isFullScreen?: boolean;
   /** Limits the height of a full-height sheet, in dp. */
   maxHeight?: number;
   children: ReactNode;
@@ -23,6 +25,13 @@ interface SheetFrameProps {
 
 /** Without it, the sheet also takes the sideways drags of a slider or a gallery. */
 const VERTICAL_ACTIVATION_RANGE: [number, number] = [-8, 8];
+
+const FULL_SCREEN_PROPS = {
+  topInset: 0,
+  handleComponent: null,
+  backgroundComponent: null,
+  style: undefined,
+};
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return (
@@ -47,7 +56,8 @@ function Handle(): ReactNode {
 export function SheetFrame({
   label,
   onClose,
-  isFullHeight = false,
+  isFullScreen = false,
+  isFullHeight = isFullScreen,
   maxHeight,
   children,
 }: SheetFrameProps): ReactNode {
@@ -73,6 +83,7 @@ export function SheetFrame({
         backgroundComponent={Background}
         handleComponent={Handle}
         style={{ marginHorizontal }}
+        {...(isFullScreen && FULL_SCREEN_PROPS)}
       >
         {children}
       </BottomSheet>

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math';
 import type { CharacterRange } from '../../articles/blocks';
 import type { TranscriptParagraph } from '../../database/schema';
 import { segmentSentences } from '../../narration/segmentSentences';

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Artwork } from '../../components/Artwork';
-import type { EpisodeButtonName } from '../../components/EpisodeControls';
 import { EpisodeRow } from '../../components/EpisodeRow';
 import { ErrorState } from '../../components/ErrorState';
 import { Section } from '../../components/Section';
@@ -11,8 +10,7 @@ import { styles } from './PodcastsScreen.styles';
 
 export interface SectionDefinition {
   title: string;
-  /** Beside its artwork, a row has room for Play and one other button. */
-  buttonName: EpisodeButtonName;
+
   listName: EpisodeListName;
 }
 
@@ -23,12 +21,7 @@ interface EpisodeSectionProps extends SectionDefinition {
 const COLLAPSED_ROW_COUNT = 3;
 
 /** Episodes from several shows. A section without any is hidden. */
-export function EpisodeSection({
-  title,
-  buttonName,
-  listName,
-  onOpenEpisode,
-}: EpisodeSectionProps): ReactNode {
+export function EpisodeSection({ title, listName, onOpenEpisode }: EpisodeSectionProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const { data: episodes = [], error, refetch } = useEpisodeListQuery(listName);
   if (error) return <ErrorState error={error} onRetry={refetch} />;
@@ -50,7 +43,7 @@ export function EpisodeSection({
             episode={episode}
             overline={joinMetadata(episode.showTitle, formatAge(episode.publishedAt))}
             leading={<Artwork name={episode.showTitle} imageUrl={episode.imageUrl} size={52} />}
-            buttonNames={[buttonName]}
+
             onPress={() => onOpenEpisode(episode.id)}
           />
         ))}

@@ -4,9 +4,9 @@ import { EpisodeSheet } from '../../components/EpisodeSheet';
 import { EpisodeSection, type SectionDefinition } from './EpisodeSection';
 
 const SECTIONS: SectionDefinition[] = [
-  { title: 'Continue listening', buttonName: 'queue', listName: 'started' },
-  { title: 'New episodes', buttonName: 'queue', listName: 'new' },
-  { title: 'Downloads', buttonName: 'download', listName: 'downloaded' },
+  { title: 'Continue listening', listName: 'started' },
+  { title: 'New episodes', listName: 'new' },
+  { title: 'Downloads', listName: 'downloaded' },
 ];
 
 export function EpisodeSections(): ReactNode {

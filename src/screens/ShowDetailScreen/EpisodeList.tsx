@@ -1,50 +1,66 @@
 import { FlashList } from '@shopify/flash-list';
-import Podcast from 'lucide-react-native/icons/podcast';
 import { type ReactNode, useState } from 'react';
-import { EmptyState } from '../../components/EmptyState';
+import { View } from 'react-native';
 import { EpisodeRow } from '../../components/EpisodeRow';
 import { EpisodeSheet } from '../../components/EpisodeSheet';
 import { QueryContent } from '../../components/QueryContent';
 import { RefreshControl } from '../../components/RefreshControl';
+import type { EpisodeFilter } from '../../database/repositories/episodeRepository';
 import type { Show } from '../../database/repositories/showRepository';
 import { useLibraryRefresh } from '../../hooks/useLibraryRefresh';
 import { useNextPageLoader } from '../../hooks/useNextPageLoader';
 import { useShowEpisodesQuery } from '../../queries/episodeQueries';
+import { CENTERED_COLUMN } from '../../theme';
 import { formatDay } from '../../utils/formatting';
-import { styles } from './ShowDetailScreen.styles';
-import { ShowHeader } from './ShowHeader';
+import { NoEpisodes } from './NoEpisodes';
+import { useStyles } from './ShowDetailScreen.styles';
+import { ShowSkeleton } from './ShowSkeleton';
+import { SubsetChips } from './SubsetChips';
 
 /** Anchoring would follow the first row to the end of the list when the sort order is reversed. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
-export function EpisodeList({ show }: { show: Show }): ReactNode {
-  const query = useShowEpisodesQuery(show);
+interface EpisodeListProps {
+  show: Show;
+  searchText: string;
+  header: ReactNode;
+}
+
+export function EpisodeList({ show, searchText, header }: EpisodeListProps): ReactNode {
+  const styles = useStyles();
+  const [subset, setSubset] = useState<EpisodeFilter['subset']>('all');
+  const query = useShowEpisodesQuery(show, { subset, searchText });
   const loadNextPage = useNextPageLoader(query);
   const [openEpisodeId, setOpenEpisodeId] = useState<number | null>(null);
   const { isRefreshing, refreshLibrary } = useLibraryRefresh();
 
   return (
     <>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<ShowSkeleton />}>
         {(episodes) => (
           <FlashList
             data={episodes}
             keyExtractor={(episode) => String(episode.id)}
             renderItem={({ item }) => (
-              <EpisodeRow
-                episode={item}
-                overline={formatDay(item.publishedAt)}
-                onPress={() => setOpenEpisodeId(item.id)}
-              />
+              <View style={CENTERED_COLUMN}>
+                <EpisodeRow
+                  episode={item}
+                  overline={formatDay(item.publishedAt)}
+                  onPress={() => setOpenEpisodeId(item.id)}
+                />
+              </View>
             )}
-            ListHeaderComponent={<ShowHeader show={show} />}
-            ListEmptyComponent={
-              <EmptyState
-                icon={Podcast}
-                title="No episodes yet"
-                message="They appear here once the show publishes them."
-              />
+            ListHeaderComponent={
+              <>
+                {header}
+                {show.episodeCount > 0 && (
+                  <SubsetChips show={show} subset={subset} onChange={setSubset} />
+                )}
+              </>
             }
+            ListEmptyComponent={<NoEpisodes subset={subset} searchText={searchText} />}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
             onEndReached={loadNextPage}
             onEndReachedThreshold={2}
             refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshLibrary} />}

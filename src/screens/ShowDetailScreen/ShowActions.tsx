@@ -3,6 +3,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Globe from 'lucide-react-native/icons/globe';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
@@ -11,12 +12,14 @@ import type { Show } from '../../database/repositories/showRepository';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useServices';
 import { useCommand } from '../../queries/useCommand';
+import { ShowSettingsSheet } from './ShowSettingsSheet';
 
 export function ShowActions({ show }: { show: Show }): ReactNode {
   const { navigate } = useNavigation();
   const { podcasts, shareText } = useServices();
   const openLink = useOpenLink();
   const [isConfirming, setIsConfirming] = useState(false);
+  const [areSettingsOpen, setAreSettingsOpen] = useState(false);
   const { id, title, siteUrl } = show;
   // The feed's own URL is never shared, because that of a paid show contains the user's token.
   const { mutate: shareShow } = useCommand({
@@ -25,13 +28,25 @@ export function ShowActions({ show }: { show: Show }): ReactNode {
 
   const menuItems: MenuItem[] = [
     { label: 'Mark all played', icon: CheckCheck, onPress: () => setIsConfirming(true) },
-    ...(siteUrl ? [{ label: 'Open website', icon: Globe, onPress: () => openLink(siteUrl) }] : []),
+    ...(siteUrl
+      ? [
+          { label: 'Share', icon: Share2, onPress: shareShow },
+          { label: 'Open website', icon: Globe, onPress: () => openLink(siteUrl) },
+        ]
+      : []),
     { label: 'Podcast settings', icon: Settings, onPress: () => navigate('PodcastSettings') },
   ];
   return (
     <>
-      {siteUrl !== null && <IconButton icon={Share2} label="Share" onPress={shareShow} />}
+      <IconButton
+        icon={SlidersHorizontal}
+        label="Show settings"
+        onPress={() => setAreSettingsOpen(true)}
+      />
       <OverflowMenu items={menuItems} />
+      {areSettingsOpen && (
+        <ShowSettingsSheet show={show} onClose={() => setAreSettingsOpen(false)} />
+      )}
       {isConfirming && (
         <ConfirmDialog
           title="Mark all episodes played?"

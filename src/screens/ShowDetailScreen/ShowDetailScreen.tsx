@@ -1,30 +1,31 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppBar } from '../../components/AppBar';
+import { ErrorState } from '../../components/ErrorState';
 import { MiniPlayer } from '../../components/MiniPlayer';
-import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { useShowIdQuery, useShowQuery } from '../../queries/showQueries';
 import type { ScreenProps } from '../../types';
-import { EpisodeList } from './EpisodeList';
-import { ShowActions } from './ShowActions';
-import { styles } from './ShowDetailScreen.styles';
+import { LoadedShow } from './LoadedShow';
+import { useStyles } from './ShowDetailScreen.styles';
+import { ShowSkeleton } from './ShowSkeleton';
 
 export function ShowDetailScreen({ route }: ScreenProps<'ShowDetail'>): ReactNode {
   const feedId = useShowIdQuery(route.params.feedUrl);
   const show = useShowQuery(feedId.data);
+  const styles = useStyles();
+  if (show.data) return <LoadedShow key={show.data.id} show={show.data} />;
 
+  const failedQuery = [feedId, show].find(({ isError }) => isError);
   return (
     <Screen>
-      <AppBar>{show.data && <ShowActions show={show.data} />}</AppBar>
-      <View style={styles.column}>
-        <QueryContent query={feedId}>
-          {() => (
-            <QueryContent query={show}>
-              {(loadedShow) => loadedShow && <EpisodeList show={loadedShow} />}
-            </QueryContent>
-          )}
-        </QueryContent>
+      <AppBar />
+      <View style={styles.content}>
+        {failedQuery ? (
+          <ErrorState error={failedQuery.error} onRetry={() => failedQuery.refetch()} />
+        ) : (
+          <ShowSkeleton />
+        )}
         <MiniPlayer />
       </View>
     </Screen>

@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import type { Show } from '../../database/repositories/showRepository';
 import { useServices } from '../../hooks/useServices';
@@ -15,14 +14,19 @@ export function SubscriptionControl({ show }: { show: Show }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const subscription = useCommand({ mutationFn: () => podcasts.subscribeToShow(show.id) });
   if (!show.subscribed) {
-    return <Button icon={Plus} label="Subscribe" onPress={subscription.mutate} />;
+    return <Button variant="tonal" icon={Plus} label="Subscribe" onPress={subscription.mutate} />;
   }
 
   const syncWarning =
     show.accountId === null ? '' : ' Your sync service unsubscribes too, if it can.';
   return (
     <>
-      <Chip icon={Check} label="Subscribed" isSelected onPress={() => setIsConfirming(true)} />
+      <Button
+        variant="tonal"
+        icon={Check}
+        label="Subscribed"
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmDialog
           title={`Unsubscribe from “${show.title}”?`}

@@ -10,8 +10,8 @@ import { ScrollColumn } from '../../components/ScrollColumn';
 import { ShowRow } from '../../components/ShowRow';
 import type { ShowListItem } from '../../database/repositories/showRepository';
 import { describeFeedError } from '../../feeds/feedError';
-import { useSubscribedShowsQuery } from '../../queries/showQueries';
-import { formatDay } from '../../utils/formatting';
+import { useSubscribedShowsQuery, useUnplayedLabelLookup } from '../../queries/showQueries';
+import { formatDay, joinMetadata } from '../../utils/formatting';
 
 export function ShowsScreen(): ReactNode {
   return (
@@ -26,15 +26,22 @@ export function ShowsScreen(): ReactNode {
   );
 }
 
-function describeShow({ feed, lastPublishedAt }: ShowListItem): string {
+function describeShow(
+  { feed, lastPublishedAt }: ShowListItem,
+  unplayedLabel: string | null,
+): string {
   const latestEpisode = lastPublishedAt
     ? `Latest episode: ${formatDay(lastPublishedAt)}`
     : 'No episodes yet';
-  return describeFeedError(feed) ?? latestEpisode;
+  return (
+    describeFeedError(feed) ??
+    joinMetadata(unplayedLabel && `${unplayedLabel} unplayed`, latestEpisode)
+  );
 }
 
 function ShowList({ shows }: { shows: ShowListItem[] }): ReactNode {
   const { navigate } = useNavigation();
+  const getUnplayedLabel = useUnplayedLabelLookup();
   if (shows.length === 0) {
     return (
       <EmptyState
@@ -52,7 +59,7 @@ function ShowList({ shows }: { shows: ShowListItem[] }): ReactNode {
         <ShowRow
           key={show.feed.id}
           show={show.feed}
-          subtitle={describeShow(show)}
+          subtitle={describeShow(show, getUnplayedLabel(show.feed.id))}
           subtitleColor={show.feed.errorCode ? 'error' : undefined}
         />
       ))}

@@ -2,7 +2,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Headline } from '../../../database/repositories/headlineRepository';
 import { usePlaybackState } from '../../../hooks/usePlaybackState';
 import { useServices } from '../../../hooks/useServices';
@@ -37,7 +36,7 @@ const UPCOMING_COUNT = 12;
 /** The Player during a headline run. */
 export function HeadlinesView({ run, headlines, onClose }: HeadlinesViewProps): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+
   const isLandscapePhone = useWindowDimensions().height < LAYOUT.compactHeight;
   const { articles, playback } = useServices();
   const spokenIndex = usePlaybackState(selectHeadlineIndex);
@@ -71,7 +70,7 @@ export function HeadlinesView({ run, headlines, onClose }: HeadlinesViewProps): 
   );
 
   return (
-    <View style={[isLandscapePhone ? styles.row : styles.column, { marginBottom: insets.bottom }]}>
+    <View style={isLandscapePhone ? styles.row : styles.column}>
       <View style={styles.column}>
         <SheetDragArea style={styles.header}>
           <IconButton icon={ChevronDown} label="Close Player" onPress={onClose} />

@@ -1,0 +1,1 @@
+export { EpisodeNotes } from './EpisodeNotes';

@@ -1,0 +1,15 @@
+import type { PlayableItem } from '../../queue/queueHandlers';
+
+/** Each closes the Player. */
+export interface PlayerActions {
+  closePlayer: () => void;
+  openArticle: (articleId: number) => void;
+  openShow: (feedUrl: string) => void;
+  openVoiceSettings: () => void;
+  openPlaylist: () => void;
+}
+
+export interface PlayerProps<Item extends PlayableItem> {
+  item: Item;
+  actions: PlayerActions;
+}

@@ -1,0 +1,1 @@
+export { TintGradient } from './TintGradient';

@@ -1,0 +1,41 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import type { EpisodeListItem } from '../../database/repositories/episodeRepository';
+import type { Show } from '../../database/repositories/showRepository';
+import { usePlaybackState } from '../../hooks/usePlaybackState';
+import { useServices } from '../../hooks/useServices';
+import { selectIsAudio, selectIsPlaying } from '../../playback/playbackStore';
+import { useEpisodeToResumeQuery } from '../../queries/episodeQueries';
+import { useCommand } from '../../queries/useCommand';
+
+export function ResumeButton({ show }: { show: Show }): ReactNode {
+  const { playback } = useServices();
+  const { data: episode } = useEpisodeToResumeQuery(show);
+  const isPlaying = usePlaybackState(
+    (state) =>
+      selectIsPlaying(state) && selectIsAudio(state) && state.currentItem?.feedId === show.id,
+  );
+  const { mutate: playEpisode } = useCommand({
+    mutationFn: (refId: number) => playback.playItems([{ refType: 'episode', refId }]),
+  });
+
+  if (isPlaying)
+    return <Button icon={Pause} isIconFilled label="Pause" onPress={playback.pausePlayback} />;
+  return (
+    <Button
+      icon={Play}
+      isIconFilled
+      label={getLabel(episode, show)}
+      isDisabled={episode === null}
+      onPress={() => episode && playEpisode(episode.id)}
+    />
+  );
+}
+
+function getLabel(episode: EpisodeListItem | null | undefined, { oldestFirst }: Show): string {
+  if (episode === null) return 'All played';
+  if (episode && episode.positionSec > 0) return 'Resume';
+  return oldestFirst ? 'Play oldest' : 'Play latest';
+}

@@ -1,0 +1,52 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { RowLayout } from '../../components/RowLayout';
+import { Text } from '../../components/Text';
+import { styles } from './StepperRow.styles';
+
+interface StepperRowProps {
+  title: string;
+  subtitle?: string;
+  value: number;
+  range: { minimum: number; maximum: number; step: number };
+  formatValue: (value: number) => string;
+  onChange: (value: number) => void;
+}
+
+export function StepperRow({
+  title,
+  subtitle,
+  value,
+  range,
+  formatValue,
+  onChange,
+}: StepperRowProps): ReactNode {
+  return (
+    <RowLayout
+      title={title}
+      subtitle={subtitle}
+      accessory={
+        <View style={styles.stepper}>
+          <IconButton
+            icon={Minus}
+            label={`${title}: less`}
+            isDisabled={value <= range.minimum}
+            onPress={() => onChange(value - range.step)}
+          />
+          <Text variant="bodyBold" aria-live="polite" style={styles.value}>
+            {formatValue(value)}
+          </Text>
+          <IconButton
+            icon={Plus}
+            label={`${title}: more`}
+            isDisabled={value >= range.maximum}
+            onPress={() => onChange(value + range.step)}
+          />
+        </View>
+      }
+    />
+  );
+}
