@@ -2,7 +2,7 @@ import { addresses } from '../support/addresses';
 import { chooseFile, HARBOR_POST_URL, openAddSource, submitAddress } from '../support/addSource';
 import { expect, test } from '../support/fixtures';
 import { getArticleRow, TITLES } from '../support/library';
-import { openTab, pressButton } from '../support/navigation';
+import { chooseMenuItem, openTab, pressButton } from '../support/navigation';
 import { openFeedSettings } from '../support/pro';
 
 test('lists a feed added by URL in Sources, and its articles in Home', async ({ page }) => {
@@ -131,4 +131,47 @@ test('follows a topic through a publisher’s section feed', async ({ page }) =>
   await pressButton(page, 'Subscribe');
 
   await expect(page.getByText('Subscribed to BBC News: Business')).toBeVisible();
+});
+
+test('follows a catalog entry with one press', async ({ page }) => {
+  await openAddSource(page, 'Search');
+
+  await pressButton(page, 'Follow Harbor Post');
+
+  await expect(page.getByRole('button', { name: /^Harbor Post.*Subscribed/ })).toBeVisible();
+});
+
+test.describe('a feed that has moved', () => {
+  const body = `<rss><channel><title>Harbor Post</title><link>${HARBOR_POST_URL}</link>
+    <item><title>Tide tables go online</title></item></channel></rss>`;
+
+  test.beforeEach(async ({ page }) => {
+    await page.route(/proxy.*old-feed/, (route) => route.fulfill({ body }));
+    await openAddSource(page, 'URL');
+    await submitAddress(page, `${addresses.standInUrl}/old-feed`);
+    await pressButton(page, 'Subscribe');
+    await getArticleRow(page, 'Tide tables go online').waitFor();
+    await page.route(/proxy.*old-feed/, (route) => route.fulfill({ status: 404 }));
+  });
+
+  test('takes a typed address', async ({ page }) => {
+    await openFeedSettings(page, 'Harbor Post');
+    await pressButton(page, 'Edit address');
+    await page.getByRole('textbox', { name: 'Address' }).fill(`${HARBOR_POST_URL}/feed`);
+
+    await pressButton(page, 'Preview');
+    await pressButton(page, 'Use this address');
+
+    await expect(page.getByText(`${HARBOR_POST_URL}/feed`, { exact: true })).toBeVisible();
+  });
+
+  test('is found again on its site', async ({ page }) => {
+    await chooseMenuItem(page, 'More options', 'Refresh');
+    await openFeedSettings(page, 'Harbor Post');
+
+    await pressButton(page, 'Find new address');
+    await pressButton(page, 'Use this address');
+
+    await expect(page.getByText(`${HARBOR_POST_URL}/feed`, { exact: true })).toBeVisible();
+  });
 });

@@ -33,7 +33,7 @@ test('restores the feeds, tags and settings', async ({ page }) => {
   await pressButton(page, 'Back');
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
   await openTab(page, 'Sources');
-  await expect(page.getByText('12 feeds in 4 folders')).toBeVisible();
+  await expect(page.getByText('12 sources in 4 folders')).toBeVisible();
   await pressButton(page, 'Tags');
   await expect(page.getByRole('button', { name: 'Energy 2 stories' })).toBeVisible();
 });

@@ -39,6 +39,6 @@ test("opens a feed's articles when a tap on its notification launches the app", 
 
   await page.goto('/?tappedFeedId=1');
 
-  await expect(page.getByRole('button', { name: 'Feed: Harbor Post' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Source: Harbor Post' })).toBeVisible();
   await expect(getArticleRow(page, TITLES.nightTrains)).toBeVisible();
 });

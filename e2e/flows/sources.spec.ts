@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { getArticleRows } from '../support/library';
+import { getArticleRow, getArticleRows, TITLES } from '../support/library';
 import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navigation';
 
 test.beforeEach(async ({ page }) => {
@@ -15,12 +15,11 @@ test('a tap on a feed shows its articles', async ({ page }) => {
   await expect(getArticleRows(page)).toHaveText([/Küstenblatt/, /Küstenblatt/]);
 });
 
-test('a tap on a feed scrolls its chip on Home into view', async ({ page }) => {
+test('a tap on a feed names it in Home’s header, and keeps the views visible', async ({ page }) => {
   await pressButton(page, /^Northern Ledger/);
 
-  await expect(page.getByRole('button', { name: 'Feed: Northern Ledger' })).toBeInViewport({
-    ratio: 1,
-  });
+  await expect(page.getByRole('heading', { name: 'Northern Ledger' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Unread' })).toBeInViewport({ ratio: 1 });
 });
 
 test('moves several feeds to a new folder', async ({ page }) => {
@@ -40,7 +39,7 @@ test('moves several feeds to a new folder', async ({ page }) => {
 test('selecting a folder selects its feeds', async ({ page }) => {
   await chooseMenuItem(page, 'More options', 'Select');
 
-  await page.getByRole('checkbox', { name: 'News', exact: true }).click();
+  await page.getByRole('checkbox', { name: 'News 4 sources' }).click();
 
   await expect(page.getByText('4 selected')).toBeVisible();
 });
@@ -82,7 +81,7 @@ test('deleting a feed keeps only its saved article', async ({ page }) => {
   await pressButton(page, 'Delete');
 
   await openTab(page, 'Home');
-  await expect(page.getByText('18 unread')).toBeVisible();
+  await expect(page.getByText('Unread 18')).toBeVisible();
 });
 
 test('deletes a tag after confirmation', async ({ page }) => {
@@ -92,4 +91,28 @@ test('deletes a tag after confirmation', async ({ page }) => {
   await pressButton(page, 'Delete');
 
   await expect(page.getByRole('button', { name: /stories$/ })).toHaveText([/Transport/, /Weekend/]);
+});
+
+test('Mark all read on a filtered folder leaves its hidden feeds unread', async ({ page }) => {
+  await page.getByRole('searchbox').fill('Northern');
+
+  await chooseMenuItem(page, 'Options for News', 'Mark all read');
+
+  await openTab(page, 'Home');
+  await expect(getArticleRow(page, TITLES.observatory)).toHaveAccessibleName(/, read/);
+  await expect(getArticleRow(page, TITLES.nightTrains)).toHaveAccessibleName(/, unread/);
+});
+
+test('a feed that is kept off Home opens from Sources', async ({ page }) => {
+  await chooseMenuItem(page, 'Options for Harbor Post', 'Feed settings');
+  await page.getByRole('switch', { name: 'Show on Home' }).click();
+  await pressButton(page, 'Back');
+  await openTab(page, 'Home');
+  await getArticleRow(page, TITLES.soilSamples).waitFor();
+  await expect(getArticleRow(page, TITLES.nightTrains)).toBeHidden();
+
+  await openTab(page, 'Sources');
+  await pressButton(page, /^Harbor Post/);
+
+  await expect(getArticleRow(page, TITLES.nightTrains)).toBeVisible();
 });

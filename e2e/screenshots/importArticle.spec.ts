@@ -6,9 +6,9 @@ import { EXTRACT_ROUTE, importArticle } from '../support/reader';
 
 test('Import an article', async ({ page, context }) => {
   const publisherUrl = `${addresses.standInUrl}/publishers/harbor-post`;
-  const field = page.getByRole('textbox', { name: 'Article URL' });
+  const field = page.getByRole('textbox', { name: 'Story URL' });
   await launchApp(page);
-  await chooseMenuItem(page, 'More options', 'Import article by URL');
+  await chooseMenuItem(page, 'More options', 'Import story by URL');
   await captureScreen(page, 'import-article');
 
   await field.fill(`${publisherUrl}/icon.png`);

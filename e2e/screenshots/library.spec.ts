@@ -25,9 +25,9 @@ test('Home', async ({ page, context }) => {
   await page.getByRole('checkbox', { name: TITLES.nightTrains }).click();
   await captureScreen(page, 'home-selection');
   await pressButton(page, 'Cancel selection');
-  await pressButton(page, 'Feed');
+  await pressButton(page, 'Source');
   await captureScreen(page, 'home-feed-filter');
-  await page.getByRole('radio', { name: 'All feeds' }).click();
+  await page.getByRole('radio', { name: 'All sources' }).click();
   await context.setOffline(true);
   await captureScreen(page, 'home-offline');
   await context.setOffline(false);

@@ -11,7 +11,8 @@ export async function launchOnboarding(page: Page) {
 
 export async function openAddSource(page: Page, tabName: string) {
   await launchOnboarding(page);
-  await pressButton(page, /^Search sites/);
+  // "Search sites" would put the topic picker on the Search tab.
+  await pressButton(page, /^Import OPML/);
   await openTab(page, tabName);
 }
 

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { longPressElement } from './gestures';
+import { chooseMenuItem, openTab } from './navigation';
 
 export const TITLES = {
   nightTrains: 'Night trains return to the coast after thirty years',
@@ -23,4 +24,16 @@ export async function queueArticles(page: Page, titles: string[]) {
 
 export function getArticleRows(page: Page) {
   return page.getByRole('button', { name: /, (un)?read/ });
+}
+
+/** Chooses a layout or an order on Home. */
+export async function chooseListOption(page: Page, name: string) {
+  await chooseMenuItem(page, 'More options', 'Layout and order');
+  await openTab(page, name);
+  await closeSheet(page);
+}
+
+export async function closeSheet(page: Page) {
+  await page.mouse.click(5, 5);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 }

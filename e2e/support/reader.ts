@@ -27,8 +27,8 @@ export async function launchWithoutFullText(page: Page) {
 
 /** Starts on Home. */
 export async function importArticle(page: Page, url: string) {
-  await chooseMenuItem(page, 'More options', 'Import article by URL');
-  await page.getByRole('textbox', { name: 'Article URL' }).fill(url);
+  await chooseMenuItem(page, 'More options', 'Import story by URL');
+  await page.getByRole('textbox', { name: 'Story URL' }).fill(url);
   await pressButton(page, 'Import');
 }
 

@@ -2,6 +2,7 @@ import { chunk } from 'es-toolkit/array';
 import type { CoreServices } from '../core/createCoreServices';
 import {
   type ArticleFilter,
+  type ArticleScope,
   listDueExtractionIds,
   listUnreadArticleIds,
   maintainSearchIndex,
@@ -48,7 +49,7 @@ export interface ArticleService
   /** Marks `ids`, which must be unread, read, and offers to undo that. */
   markReadWithUndo(ids: number[]): Promise<void>;
   /** Marks the articles that match `filter` read, and offers to undo exactly that change. */
-  markAllRead(filter: ArticleFilter): Promise<void>;
+  markAllRead(filter: ArticleFilter, scope?: ArticleScope): Promise<void>;
 }
 
 type Dependencies = Omit<ExtractionDependencies, 'outdatedTranslations'> &
@@ -80,6 +81,7 @@ export function createArticleService(dependencies: Dependencies): ArticleService
   }
 
   async function markReadWithUndo(ids: number[]): Promise<void> {
+    if (ids.length === 0) return notices.showNotice('Nothing to mark read');
     await setArticlesRead(database, ids, true);
     notices.showNotice(`${formatCount(ids.length, 'story', 'stories')} marked read`, {
       label: 'Undo',
@@ -112,8 +114,8 @@ export function createArticleService(dependencies: Dependencies): ArticleService
     },
     setRead: (ids, read) => setArticlesRead(database, ids, read),
     saveReadingPosition: (id, position) => saveReadingPosition(database, id, position),
-    async markAllRead(filter) {
-      await markReadWithUndo(await listUnreadArticleIds(database, filter));
+    async markAllRead(filter, scope) {
+      await markReadWithUndo(await listUnreadArticleIds(database, filter, scope));
     },
   };
 }

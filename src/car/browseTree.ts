@@ -85,7 +85,7 @@ async function listFeedItems(database: Database, settings: Settings): Promise<Me
   const feeds = tree.feeds.filter(isTextFeed);
   // A moving car truncates its lists, so feeds with something to play come first.
   feeds.sort((first, second) => Math.sign(second.unreadCount) - Math.sign(first.unreadCount));
-  const subtitle = describeContents(feeds);
+  const subtitle = describeContents(feeds.filter((feed) => feed.showsOnHome));
   const commuteItem = buildPlayableItem(
     { type: 'commute' },
     { title: 'Fill my commute', subtitle: describeCommute(settings, tree.folders) },

@@ -5,6 +5,7 @@ import {
   countExpiredArticles,
   deleteExpiredArticles,
 } from '../database/repositories/articleRepository';
+import { updateFeeds } from '../database/repositories/feedRepository';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import type { Feed } from '../types';
 import { createEmitter, type Emitter } from '../utils/createEmitter';
@@ -18,7 +19,9 @@ import { importOpml, type ImportReport } from './importOpml';
 import { type OpmlFile, readOpmlFile } from './parseOpml';
 import { createProgressStore, type Progress } from './progressStore';
 import { refreshFeed, refreshFeeds } from './refreshFeeds';
-import { addSubscription, type SubscriptionOptions } from './storing/storeFeed';
+import { changeFeedUrl } from './storing/changeFeedUrl';
+import { hasNewLogin } from './storing/findFeed';
+import { addSubscription, findSubscribedFeed, type SubscriptionOptions } from './storing/storeFeed';
 
 export interface FeedService {
   refreshStore: ReadonlyStore<{ progress: Progress | null }>;
@@ -29,6 +32,11 @@ export interface FeedService {
   previewFeed(address: string): Promise<FeedPreview>;
   /** Follows the `feed` of a preview. Throws a `UserError` if the user already follows it. */
   subscribeToFeed(feed: FetchedFeed, options?: SubscriptionOptions): Promise<Feed>;
+  /** Follows the feed at `address` without a preview, or returns it if the user already does. */
+  subscribeToAddress(address: string, options?: SubscriptionOptions): Promise<Feed>;
+  /** Moves a feed, with its articles and settings, to the address of a preview's `feed`. */
+  changeFeedUrl(feedId: number, feed: FetchedFeed): Promise<void>;
+  setShowsOnHome(feedId: number, showsOnHome: boolean): Promise<void>;
   /** Joins a running refresh. Skips deferred feeds in the background, and does nothing offline. */
   refreshFeeds(): Promise<void>;
   /** Refreshes `feed` at once, also during its retry delay. Rejects with the cause of a failure. */
@@ -70,23 +78,39 @@ export function createFeedService(dependencies: Dependencies): FeedService {
     return runningRefresh.result;
   }
 
+  async function previewFeed(address: string): Promise<FeedPreview> {
+    assertOnline(networkMonitor);
+    const { feed, otherFeeds } = await discoverFeed(dependencies, address);
+    return { feed: await addSiteIcon(httpClient, feed), otherFeeds };
+  }
+
+  async function subscribeToFeed(
+    fetched: FetchedFeed,
+    options: SubscriptionOptions = {},
+  ): Promise<Feed> {
+    const feed = await addSubscription(database, fetched, options);
+    if (!feed) throw new UserError('You already follow this source.');
+    subscriptionsAdded.emit([feed.id]);
+    return feed;
+  }
+
   return {
     refreshStore,
     importStore,
     subscriptionsAdded,
 
-    async previewFeed(address) {
-      assertOnline(networkMonitor);
-      const { feed, otherFeeds } = await discoverFeed(dependencies, address);
-      return { feed: await addSiteIcon(httpClient, feed), otherFeeds };
+    previewFeed,
+    setShowsOnHome: (feedId, showsOnHome) => updateFeeds(database, [feedId], { showsOnHome }),
+    changeFeedUrl: (feedId, fetched) => changeFeedUrl(database, feedId, fetched),
+
+    async subscribeToAddress(address, options) {
+      const { feed } = await previewFeed(address);
+      const followedFeed = await findSubscribedFeed(database, feed.url);
+      if (followedFeed && !hasNewLogin(feed.url, followedFeed)) return followedFeed;
+      return subscribeToFeed(feed, options);
     },
 
-    async subscribeToFeed(fetched, options = {}) {
-      const feed = await addSubscription(database, fetched, options);
-      if (!feed) throw new UserError('You already follow this source.');
-      subscriptionsAdded.emit([feed.id]);
-      return feed;
-    },
+    subscribeToFeed,
 
     refreshFeeds: startOrJoinRefresh,
 

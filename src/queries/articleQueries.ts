@@ -1,12 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
+import { addListExcerpts, type ExcerptedArticle } from '../articles/addListExcerpts';
 import { removeDeletedCriteria } from '../articles/removeDeletedCriteria';
 import {
   type AdjacentArticles,
   type ArticleDetail,
   type ArticleFilter,
   type ArticleListDefinition,
-  type ArticleListItem,
   type ArticleSearchResult,
   countArticles,
   findArticleIdByUrl,
@@ -32,19 +32,21 @@ import { useAllServices } from './servicesContext';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
-export type ArticleListQuery = PagedQuery<ArticleListItem>;
+export type ArticleListQuery = PagedQuery<ExcerptedArticle>;
 
 const ARTICLE_LIST_TABLES = [articles, articleContents, articleTags, feeds, queueItems];
 const PAGE_SIZE = 50;
 
 /** Pages through the articles. One that was read at or after `readSince` stays in the list. */
 export function useArticleListQuery(filter: ArticleFilter, readSince: Date): ArticleListQuery {
-  return usePagedQuery<ArticleListItem>({
+  return usePagedQuery<ExcerptedArticle>({
     key: ['articleList', filter, readSince],
     tables: ARTICLE_LIST_TABLES,
     pageSize: PAGE_SIZE,
-    query: (database, cursor) =>
-      listArticles(database, filter, { limit: PAGE_SIZE, cursor, readSince }),
+    query: async (database, cursor) => {
+      const page = await listArticles(database, filter, { limit: PAGE_SIZE, cursor, readSince });
+      return addListExcerpts(database, page);
+    },
   });
 }
 

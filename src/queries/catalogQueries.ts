@@ -7,6 +7,7 @@ import {
   listPopularEntries,
   searchCatalog,
 } from '../api/catalogApi';
+import { loadLineup } from '../library/lineup';
 import { useAllServices } from './servicesContext';
 import { useIsOnline } from './useIsOnline';
 
@@ -48,6 +49,11 @@ export function usePopularEntriesQuery(
 export function useCatalogCategoriesQuery(kind: CatalogKind): UseQueryResult<string[]> {
   const { apiClient } = useAllServices();
   return useCatalogQuery(['categories', kind], () => listCatalogCategories(apiClient, { kind }));
+}
+
+export function useLineupQuery(categories: string[]): UseQueryResult<CatalogEntry[]> {
+  const { apiClient, locale } = useAllServices();
+  return useCatalogQuery(['lineup', categories], () => loadLineup(apiClient, categories, locale));
 }
 
 export function useCatalogArtworkLookup(): (entryId: number) => string | null {

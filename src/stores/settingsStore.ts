@@ -26,6 +26,9 @@ export const settingsSchema = z.object({
   textSize: createRangeSchema(TEXT_SIZE_RANGE),
   typeface: z.enum(['serif', 'sans', 'system']).catch('serif'),
   lineSpacing: z.enum(['tight', 'normal', 'open']).catch('normal'),
+  homeLayout: z.enum(['magazine', 'standard', 'compact']).catch('magazine'),
+  isOldestFirst: z.boolean().catch(false),
+  marksReadOnScroll: z.boolean().catch(false),
   commuteMinutes: createRangeSchema(COMMUTE_MINUTE_RANGE),
   commuteView: z.enum(['unread', 'saved']).catch('unread'),
   /** Narrows the `unread` view. The folder may have been deleted. */

@@ -16,7 +16,7 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Onboarding: undefined;
-  AddSource: { tab: 'search' | 'url' | 'opml' | 'channel' } | undefined;
+  AddSource: { tab: 'search' | 'url' | 'opml' | 'channel'; showsTopics?: boolean } | undefined;
   /** `paneId` identifies the list's second pane, to which the article moves after a rotation. */
   Reader: { articleId: number; list?: ArticleListDefinition; paneId?: string };
   Search: undefined;

@@ -2,7 +2,7 @@ import { SHOW_URL } from '../podcasts/podcastFixture';
 
 /** Each screen's route, its parameters, and a text that it shows for `createFilledApp`. */
 export const SCREENS = [
-  ['Tabs', { screen: 'Home' }, '1 unread'],
+  ['Tabs', { screen: 'Home' }, 'Unread 1'],
   ['Tabs', { screen: 'Sources' }, 'News'],
   ['Tabs', { screen: 'Podcasts' }, 'New episodes'],
   ['Tabs', { screen: 'Playlist' }, 'Glacier'],

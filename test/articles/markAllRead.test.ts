@@ -25,3 +25,22 @@ test('undoes only its own change', async () => {
 
   expect(await listUnreadArticleIds(app.database, { view: 'all' })).toEqual([unreadId]);
 });
+
+test('leaves the articles from `publishedBefore` on unread', async () => {
+  const app = await createTestApp();
+  const feed = await insertTestFeed(app.database);
+  await insertTestArticle(app.database, feed.id, { publishedAt: new Date(999) });
+  const newerId = await insertTestArticle(app.database, feed.id, { publishedAt: new Date(1000) });
+
+  await app.articles.markAllRead({ view: 'unread' }, { publishedBefore: new Date(1000) });
+
+  expect(await listUnreadArticleIds(app.database, { view: 'all' })).toEqual([newerId]);
+});
+
+test('reports no count when nothing is unread', async () => {
+  const app = await createTestApp();
+
+  await app.articles.markAllRead({ view: 'all' });
+
+  expect(app.shownNotices).toMatchObject([{ message: 'Nothing to mark read' }]);
+});

@@ -3,9 +3,12 @@ import {
   type ArticleFilter,
   getUnreadCountsByFeedId,
   listArticles,
+  listCommuteArticles,
+  listPlayableArticles,
   setArticlesRead,
 } from '../../src/database/repositories/articleRepository';
 import { getOrCreateFolder } from '../../src/database/repositories/folderRepository';
+import { listHeadlineCandidates } from '../../src/database/repositories/headlineRepository';
 import { addArticleTag, upsertTag } from '../../src/database/repositories/tagRepository';
 import { createTestApp } from '../support/createTestApp';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
@@ -102,4 +105,30 @@ test('counts the visible unread articles of each feed', async () => {
   const counts = await getUnreadCountsByFeedId(database);
 
   expect(Object.fromEntries(counts)).toEqual({ [feedId]: 1, [emptyFeed.id]: 0 });
+});
+
+describe('a feed that is kept off Home', () => {
+  let articleId: number;
+
+  beforeEach(async () => {
+    feedId = (await insertTestFeed(database, { showsOnHome: false })).id;
+    articleId = await insertTestArticle(database, feedId, { saved: true });
+  });
+
+  test.each([
+    ['Home', (filter) => listIds(filter)],
+    ['Play all', (filter) => listPlayableArticles(database, filter)],
+    ['the headlines', (filter) => listHeadlineCandidates(database, filter)],
+    [
+      'a commute',
+      (filter) => listCommuteArticles(database, filter, { includesExcerpts: true, limit: 1 }),
+    ],
+  ])('is omitted from %s', async (_name, listRows) => {
+    expect(await listRows({ view: 'unread' })).toEqual([]);
+    expect(await listRows({ view: 'unread', feedId })).toHaveLength(1);
+  });
+
+  test('keeps its saved articles in Saved', async () => {
+    expect(await listIds({ view: 'saved' })).toEqual([articleId]);
+  });
 });

@@ -1,4 +1,4 @@
-import { createStyleHook, OPACITY, SPACING } from '../../theme';
+import { createStyleHook, SPACING } from '../../theme';
 
 export const useStyles = createStyleHook((colors) => ({
   row: {
@@ -9,10 +9,17 @@ export const useStyles = createStyleHook((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.outline,
   },
+  compactRow: { alignItems: 'center', paddingVertical: SPACING.sm },
+  leadRow: { paddingTop: SPACING.xs },
   activeRow: { backgroundColor: colors.surfaceVariant },
+  lead: { flex: 1, gap: SPACING.md },
+  leadText: { gap: SPACING.xs },
   text: { flex: 1, gap: SPACING.xs },
-  source: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginBottom: SPACING.xs },
+  compactText: { flex: 1, gap: SPACING.xxs },
+  byline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, overflow: 'hidden' },
+  wrappedByline: { flexWrap: 'wrap' },
   sourceName: { flexShrink: 1, marginStart: SPACING.xxs },
+  age: { flexShrink: 0 },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  readThumbnail: { opacity: OPACITY.pressed },
+  inlineStatus: { flexWrap: 'nowrap', columnGap: SPACING.xs, marginStart: SPACING.xs },
 }));

@@ -1,32 +1,30 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 import type { ArticleListItem } from '../../database/repositories/articleRepository';
 import { useClockText } from '../../hooks/useClockText';
 import { formatAge } from '../../utils/formatting';
-import { Artwork } from '../Artwork';
-import { Text } from '../Text';
-import { Thumbnail } from '../Thumbnail';
 import { Touchable, type TouchableProps } from '../Touchable';
 import { useStyles } from './ArticleRow.styles';
-import { ArticleStatus } from './ArticleStatus';
+import { type ArticleRowVariant, ROW_CONTENTS } from './rowContents';
 
 interface ArticleRowProps extends PropsWithChildren, Omit<TouchableProps, 'children' | 'style'> {
   article: ArticleListItem;
   /** Whether the article is selected, or open in the second pane. */
   isActive: boolean;
+  variant?: ArticleRowVariant;
   leading?: ReactNode;
 }
 
-/** An article in a list. `children` appear under its title. */
+/** An article in a list. `children` appear under its title, except in the `compact` variant. */
 export function ArticleRow({
   article,
   isActive,
+  variant = 'standard',
   leading,
   children,
   ...pressableProps
 }: ArticleRowProps): ReactNode {
   const styles = useStyles();
-  const textColor = article.read ? 'onSurfaceVariant' : 'onSurface';
+  const Content = ROW_CONTENTS[variant];
   const age = useClockText(() => formatAge(article.publishedAt));
   const labelParts = [article.title, article.feedTitle, age, article.read ? 'read' : 'unread'];
   if (article.saved) labelParts.push('saved');
@@ -36,28 +34,17 @@ export function ArticleRow({
     <Touchable
       {...pressableProps}
       aria-label={labelParts.join(', ')}
-      style={[styles.row, isActive && styles.activeRow]}
+      style={[
+        styles.row,
+        variant === 'compact' && styles.compactRow,
+        variant === 'lead' && styles.leadRow,
+        isActive && styles.activeRow,
+      ]}
     >
       {leading}
-      <View style={styles.text}>
-        <View style={styles.source}>
-          <Artwork name={article.feedTitle} imageUrl={article.feedImageUrl} size={16} />
-          <Text variant="metadata" color={textColor} numberOfLines={1} style={styles.sourceName}>
-            {article.feedTitle}
-          </Text>
-          <Text variant="metadata" color="onSurfaceVariant">
-            · {age}
-          </Text>
-        </View>
-        <Text variant="headline" color={textColor} numberOfLines={3}>
-          {article.title}
-        </Text>
+      <Content article={article} age={age}>
         {children}
-        <ArticleStatus article={article} />
-      </View>
-      <View style={article.read && styles.readThumbnail}>
-        <Thumbnail imageUrl={article.imageUrl} size={84} />
-      </View>
+      </Content>
     </Touchable>
   );
 }

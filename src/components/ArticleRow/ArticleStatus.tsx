@@ -14,21 +14,28 @@ import { Icon } from '../Icon';
 import { IconLabel } from '../IconLabel';
 import { useStyles } from './ArticleRow.styles';
 
-export function ArticleStatus({ article }: { article: ArticleListItem }): ReactNode {
+interface ArticleStatusProps {
+  article: ArticleListItem;
+  /** Whether the status shares a line with the source, and so has to be short. */
+  isInline?: boolean;
+}
+
+export function ArticleStatus({ article, isInline = false }: ArticleStatusProps): ReactNode {
   const styles = useStyles();
   const duration = useListeningTime(article);
   const isCurrent = useIsCurrentItem({ refType: 'article', refId: article.id });
   const isPlaying = usePlaybackState((state) => isCurrent && selectIsPlaying(state));
 
   return (
-    <View style={styles.status}>
+    <View style={[styles.status, isInline && styles.inlineStatus]}>
       {isPlaying ? (
         <IconLabel icon={AudioLines} label="Playing" color="primary" />
       ) : (
         <>
           {article.videoOnly && <IconLabel icon={Video} label="Video" />}
           {duration !== null && <IconLabel icon={Headphones} label={duration} />}
-          {article.isQueued && <IconLabel icon={ListMusic} label="In Playlist" />}
+          {article.isQueued && !isInline && <IconLabel icon={ListMusic} label="In Playlist" />}
+          {article.isQueued && isInline && <Icon icon={ListMusic} size={13} color="primary" />}
         </>
       )}
       {article.saved && <Icon icon={Bookmark} size={13} color="primary" isFilled />}

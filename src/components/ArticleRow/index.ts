@@ -1,1 +1,2 @@
 export { ArticleRow } from './ArticleRow';
+export type { ArticleRowVariant } from './rowContents';

@@ -13,8 +13,8 @@ interface ChipProps {
   onPress: () => void;
   /** For a label that does not name the control, such as "1.2×". */
   accessibilityLabel?: string;
-  /** `radio` for one of several exclusive choices. */
-  role?: 'button' | 'radio';
+  /** `radio` for one of several exclusive choices, and `checkbox` for a multiple choice. */
+  role?: 'button' | 'radio' | 'checkbox';
   icon?: LucideIcon;
   isSelected?: boolean;
   hasDropdown?: boolean;
@@ -35,7 +35,7 @@ export function Chip({
     <TouchableRipple
       role={role}
       aria-label={accessibilityLabel}
-      aria-checked={role === 'radio' ? isSelected : undefined}
+      aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       hitSlop={{ top: SPACING.sm, bottom: SPACING.sm }}
       borderless

@@ -18,5 +18,5 @@ export const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.primaryContainer,
   },
   text: { flex: 1 },
-  accessory: { marginEnd: -SPACING.lg, marginVertical: -SPACING.xs },
+  accessory: { flexDirection: 'row', marginEnd: -SPACING.lg, marginVertical: -SPACING.xs },
 }));

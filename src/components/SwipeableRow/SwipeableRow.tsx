@@ -20,6 +20,15 @@ interface SwipeableRowProps extends PropsWithChildren {
 const ACTIVATION_DISTANCE = 12;
 const TRIGGER_DISTANCE = 72;
 
+function isPastThreshold(offset: number): boolean {
+  'worklet';
+  return Math.abs(offset) >= TRIGGER_DISTANCE;
+}
+
+function playHaptic(): void {
+  impactAsync().catch(console.error);
+}
+
 /**
  * Runs an action when the row is released past a threshold, and slides back.
  * The row's content must offer the same actions to screen readers.
@@ -35,7 +44,6 @@ export function SwipeableRow({
   const maximumOffset = rightSwipeAction ? MAX_SWIPE_DISTANCE : 0;
 
   function triggerAction(releasedOffset: number): void {
-    impactAsync().catch(console.error);
     const action = releasedOffset > 0 ? rightSwipeAction : leftSwipeAction;
     action?.onPress();
   }
@@ -43,9 +51,13 @@ export function SwipeableRow({
   const swipeGesture = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onUpdate(({ translationX }) => offset.set(clamp(translationX, minimumOffset, maximumOffset)))
+    .onUpdate(({ translationX }) => {
+      const nextOffset = clamp(translationX, minimumOffset, maximumOffset);
+      if (isPastThreshold(nextOffset) && !isPastThreshold(offset.get())) scheduleOnRN(playHaptic);
+      offset.set(nextOffset);
+    })
     .onEnd((_event, wasReleased) => {
-      if (wasReleased && Math.abs(offset.get()) >= TRIGGER_DISTANCE) {
+      if (wasReleased && isPastThreshold(offset.get())) {
         scheduleOnRN(triggerAction, offset.get());
       }
       offset.set(withTiming(0));

@@ -15,5 +15,6 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
   },
   title: { flexGrow: 1, paddingTop: SPACING.xs },
+  compactTitle: { flex: 1, minWidth: 80 },
   actions: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -6,23 +6,35 @@ import { styles } from './TabHeader.styles';
 interface TabHeaderProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
+  /** Fits a small title and the subtitle beside the actions. */
+  isCompact?: boolean;
 }
 
 /** The large title of a tab. `children` are its actions. */
-export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactNode {
+export function TabHeader({
+  title,
+  subtitle,
+  isCompact = false,
+  children,
+}: TabHeaderProps): ReactNode {
+  const subtitleText = subtitle !== undefined && (
+    <Text variant="secondary" color="onSurfaceVariant" numberOfLines={isCompact ? 1 : undefined}>
+      {subtitle}
+    </Text>
+  );
+
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        <Text variant="tabTitle" role="heading" style={styles.title}>
-          {title}
-        </Text>
+        <View style={isCompact ? styles.compactTitle : styles.title}>
+          <Text variant={isCompact ? 'appBarTitle' : 'tabTitle'} role="heading" numberOfLines={1}>
+            {title}
+          </Text>
+          {isCompact && subtitleText}
+        </View>
         <View style={styles.actions}>{children}</View>
       </View>
-      {subtitle !== undefined && (
-        <Text variant="secondary" color="onSurfaceVariant">
-          {subtitle}
-        </Text>
-      )}
+      {!isCompact && subtitleText}
     </View>
   );
 }

@@ -1,18 +1,23 @@
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import { RADII, useColors } from '../../theme';
+import { OPACITY, RADII, useColors } from '../../theme';
 
 interface ThumbnailProps {
   imageUrl: string | null | undefined;
-  size: number;
+  /** The side of a square, or `wide` for a picture that spans its parent. */
+  size: number | 'wide';
+  isDimmed?: boolean;
   cornerRadius?: number;
   /** Shown when there is no image or it fails to load. Without it the thumbnail collapses. */
   fallback?: ReactNode;
 }
 
+const WIDE_ASPECT_RATIO = 2.1;
+
 export function Thumbnail({
   imageUrl,
   size,
+  isDimmed = false,
   cornerRadius = RADII.thumbnail,
   fallback = null,
 }: ThumbnailProps): ReactNode {
@@ -25,11 +30,14 @@ export function Thumbnail({
     <Image
       source={imageUrl}
       recyclingKey={imageUrl}
+      cachePolicy="memory-disk"
       accessibilityLabel=""
       onError={() => setFailedUrl(imageUrl)}
       style={{
-        width: size,
-        height: size,
+        ...(size === 'wide'
+          ? { width: '100%', aspectRatio: WIDE_ASPECT_RATIO }
+          : { width: size, height: size }),
+        opacity: isDimmed ? OPACITY.pressed : 1,
         borderRadius: cornerRadius,
         backgroundColor: colors.surfaceVariant,
       }}

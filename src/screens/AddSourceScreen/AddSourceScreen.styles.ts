@@ -7,6 +7,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.md,
   },
+  followState: { paddingEnd: SPACING.lg },
   selectedTab: { flex: 1 },
   hiddenTab: { display: 'none' },
 });

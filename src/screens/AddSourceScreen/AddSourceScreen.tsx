@@ -9,6 +9,7 @@ import { styles } from './AddSourceScreen.styles';
 import { ChannelTab } from './ChannelTab';
 import { OpmlTab } from './OpmlTab';
 import { SearchTab } from './SearchTab';
+import { TopicPicker } from './TopicPicker';
 import { UrlTab } from './UrlTab';
 
 const TABS = [
@@ -35,9 +36,13 @@ export function AddSourceScreen({ navigation, route }: ScreenProps<'AddSource'>)
       {/* Every tab stays mounted, so that typed text and a running import survive a switch. */}
       {TABS.map(({ value, Content }) => (
         <View key={value} style={value === selectedTab ? styles.selectedTab : styles.hiddenTab}>
-          <ScrollColumn>
-            <Content />
-          </ScrollColumn>
+          {value === 'search' && route.params?.showsTopics ? (
+            <TopicPicker />
+          ) : (
+            <ScrollColumn>
+              <Content />
+            </ScrollColumn>
+          )}
         </View>
       ))}
     </Screen>

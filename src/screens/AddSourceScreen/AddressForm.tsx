@@ -12,7 +12,7 @@ import { useFeedPreviewQuery } from '../../queries/feedQueries';
 import { useCommand } from '../../queries/useCommand';
 import type { Feed } from '../../types';
 import { getUserMessage } from '../../utils/userError';
-import { FeedPreviewSheet } from './FeedPreviewSheet';
+import { SubscriptionSheet } from './SubscriptionSheet';
 
 interface AddressFormProps {
   label: string;
@@ -72,7 +72,7 @@ export function AddressForm({ submitLabel, ...fieldProps }: AddressFormProps): R
       />
       <Button label={submitLabel} isLoading={preview.isFetching} onPress={submitAddress} />
       {preview.isSuccess && (
-        <FeedPreviewSheet
+        <SubscriptionSheet
           target={{ address }}
           onSubscribed={handleSubscription}
           onClose={() => setIsSubmitted(false)}

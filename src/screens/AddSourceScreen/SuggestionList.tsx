@@ -9,7 +9,8 @@ import { useOpenFeed } from '../../hooks/useOpenFeed';
 import { useServices } from '../../hooks/useServices';
 import { useSubscribedFeedLookup } from '../../queries/feedQueries';
 import type { Feed } from '../../types';
-import { FeedPreviewSheet } from './FeedPreviewSheet';
+import { FollowButton } from './FollowButton';
+import { SubscriptionSheet } from './SubscriptionSheet';
 
 export interface Suggestion {
   /** What to preview: the feed's URL, or the typed address at which it was found. */
@@ -27,13 +28,19 @@ export function SuggestionList({ suggestions }: { suggestions: Suggestion[] }): 
   const findSubscribedFeed = useSubscribedFeedLookup();
   const openFeed = useOpenFeed();
   const [previewTarget, setPreviewTarget] = useState<Suggestion | null>(null);
+  const [redirects, setRedirects] = useState<Record<string, string>>({});
+
+  function isFollowed({ feedUrl }: Suggestion): boolean {
+    return findSubscribedFeed(redirects[feedUrl] ?? feedUrl) !== undefined;
+  }
 
   function openPreview(suggestion: Suggestion): void {
     Keyboard.dismiss();
     setPreviewTarget(suggestion);
   }
 
-  function confirmSubscription(feed: Feed): void {
+  function confirmSubscription({ feedUrl }: Suggestion, feed: Feed): void {
+    setRedirects((previous) => ({ ...previous, [feedUrl]: feed.url }));
     notices.showNotice(`Subscribed to ${feed.title}`, {
       label: 'Open',
       onPress: () => openFeed(feed),
@@ -50,8 +57,16 @@ export function SuggestionList({ suggestions }: { suggestions: Suggestion[] }): 
             subtitle={suggestion.subtitle}
             leading={<Artwork name={suggestion.title} imageUrl={suggestion.imageUrl} size={40} />}
             trailing={
-              findSubscribedFeed(suggestion.feedUrl) && (
+              isFollowed(suggestion) && (
                 <IconLabel icon={Check} label="Subscribed" color="primary" />
+              )
+            }
+            accessory={
+              !isFollowed(suggestion) && (
+                <FollowButton
+                  suggestion={suggestion}
+                  onFollowed={(feed) => confirmSubscription(suggestion, feed)}
+                />
               )
             }
             onPress={() => openPreview(suggestion)}
@@ -59,9 +74,9 @@ export function SuggestionList({ suggestions }: { suggestions: Suggestion[] }): 
         ))}
       </Card>
       {previewTarget && (
-        <FeedPreviewSheet
+        <SubscriptionSheet
           target={previewTarget}
-          onSubscribed={confirmSubscription}
+          onSubscribed={(feed) => confirmSubscription(previewTarget, feed)}
           onClose={() => setPreviewTarget(null)}
         />
       )}

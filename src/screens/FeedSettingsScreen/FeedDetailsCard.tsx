@@ -13,6 +13,7 @@ import { isSyntheticUrl } from '../../feeds/syntheticUrls';
 import { useFoldersQuery } from '../../queries/folderQueries';
 import type { Feed } from '../../types';
 import { FeedAddressRow } from './FeedAddressRow';
+import { ShowOnHomeRow } from './ShowOnHomeRow';
 import { TextSourceRow } from './TextSourceRow';
 
 export function FeedDetailsCard({ feed }: { feed: Feed }): ReactNode {
@@ -37,7 +38,7 @@ export function FeedDetailsCard({ feed }: { feed: Feed }): ReactNode {
             />
           }
         />
-        {!isSyntheticUrl(feed.url) && <FeedAddressRow url={feed.url} />}
+        {!isSyntheticUrl(feed.url) && <FeedAddressRow feed={feed} />}
         <ListRow
           icon={Folder}
           title="Folder"
@@ -45,6 +46,7 @@ export function FeedDetailsCard({ feed }: { feed: Feed }): ReactNode {
           onPress={() => setOpenDialog('move')}
         />
         {feed.kind !== 'channel' && <TextSourceRow feed={feed} />}
+        {feed.kind !== 'podcast' && <ShowOnHomeRow feed={feed} />}
       </Card>
       {openDialog === 'rename' && <RenameFeedDialog feed={feed} onClose={closeDialog} />}
       {openDialog === 'move' && <MoveFeedsSheet feeds={[feed]} onClose={closeDialog} />}

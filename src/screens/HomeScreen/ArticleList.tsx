@@ -1,61 +1,79 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
-import { QueryContent } from '../../components/QueryContent';
-import { RefreshControl } from '../../components/RefreshControl';
-import type { ArticleListItem } from '../../database/repositories/articleRepository';
-import { useNextPageLoader } from '../../hooks/useNextPageLoader';
-import type { ArticleListQuery } from '../../queries/articleQueries';
+import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
+import { type NativeScrollEvent, type ScrollViewProps, View } from 'react-native';
+import type { ExcerptedArticle } from '../../articles/addListExcerpts';
+import { useIsProUnlocked } from '../../hooks/useIsProUnlocked';
+import { useSetting } from '../../hooks/useSetting';
+import { CENTERED_COLUMN } from '../../theme';
+import { DayHeading } from './DayHeading';
 import { useStyles } from './HomeScreen.styles';
+import { type ArticleEntry, type HomeRow, listHomeRows } from './listHomeRows';
 import { ProBanner } from './ProBanner';
+import { useMarkReadOnScroll } from './useMarkReadOnScroll';
 
 interface ArticleListProps {
-  query: ArticleListQuery;
-  renderArticle: (article: ArticleListItem) => ReactElement;
-  emptyState: ReactNode;
-  isRefreshing: boolean;
-  onRefresh: () => void;
+  articles: ExcerptedArticle[];
+  renderArticle: (entry: ArticleEntry) => ReactElement;
+  /** The height of the bar that covers the top of the list. */
+  topInset: number;
+  refreshControl: ScrollViewProps['refreshControl'];
+  onScroll: (offset: number) => void;
+  onEndReached: () => void;
 }
 
+/** FlashList's default is less than two Magazine rows, which a fling outruns. */
+const DRAW_DISTANCE = 500;
+
 export function ArticleList({
-  query,
+  articles,
   renderArticle,
-  emptyState,
-  isRefreshing,
-  onRefresh,
+  topInset,
+  refreshControl,
+  onScroll,
+  onEndReached,
 }: ArticleListProps): ReactNode {
   const styles = useStyles();
-  const [isAtTop, setIsAtTop] = useState(true);
-  const listRef = useRef<FlashListRef<ArticleListItem>>(null);
+  const [layout] = useSetting('homeLayout');
+  const hasBanner = !useIsProUnlocked();
+  const rows = useMemo(
+    () => listHomeRows(articles, { layout, hasBanner }),
+    [articles, layout, hasBanner],
+  );
+  const listRef = useRef<FlashListRef<HomeRow>>(null);
   useScrollToTop(listRef);
-  const loadNextPage = useNextPageLoader(query);
-  const refreshControl = <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />;
+  const markPassedRead = useMarkReadOnScroll(rows);
+
+  function handleScroll({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    // The rebound from an overscroll at the end is not a scroll up.
+    onScroll(Math.min(contentOffset.y, contentSize.height - layoutMeasurement.height));
+    markPassedRead(Math.max(0, listRef.current?.getFirstVisibleIndex() ?? 0));
+  }
+
+  function renderRow(row: HomeRow): ReactElement {
+    if (row.type === 'spacer') return <View style={{ height: topInset }} />;
+    if (row.type === 'banner') return <ProBanner />;
+    if (row.type === 'day') return <DayHeading date={row.date} />;
+    return renderArticle(row);
+  }
 
   return (
-    <QueryContent query={query}>
-      {(articles) =>
-        articles.length === 0 ? (
-          <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.emptyList}>
-            {emptyState}
-          </ScrollView>
-        ) : (
-          <FlashList
-            ref={listRef}
-            data={articles}
-            keyExtractor={(article) => String(article.id)}
-            renderItem={({ item }) => renderArticle(item)}
-            ListHeaderComponent={<ProBanner />}
-            onEndReached={loadNextPage}
-            onEndReachedThreshold={2}
-            refreshControl={refreshControl}
-            // New articles push a list that is at its top, and leave a scrolled one where it is.
-            maintainVisibleContentPosition={{ disabled: isAtTop }}
-            onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
-            contentContainerStyle={styles.list}
-          />
-        )
-      }
-    </QueryContent>
+    <FlashList
+      ref={listRef}
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      renderItem={({ item }) => <View style={CENTERED_COLUMN}>{renderRow(item)}</View>}
+      drawDistance={DRAW_DISTANCE}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+      refreshControl={refreshControl}
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+      contentContainerStyle={styles.list}
+    />
   );
 }

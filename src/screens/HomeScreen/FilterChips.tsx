@@ -1,19 +1,20 @@
 import { xor } from 'es-toolkit/array';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { Artwork } from '../../components/Artwork';
 import { Chip } from '../../components/Chip';
 import { QueryErrorBanner } from '../../components/QueryErrorBanner';
 import { TagSheet } from '../../components/TagSheet';
 import type { ArticleFilter } from '../../database/repositories/articleRepository';
+import { useArticleCountQuery } from '../../queries/articleQueries';
 import { useArticleFeedsQuery } from '../../queries/feedQueries';
 import { useFoldersQuery } from '../../queries/folderQueries';
 import { useTagsQuery } from '../../queries/tagQueries';
-import { ChipScrollView } from './ChipScrollView';
+import { isNarrowedFilter } from '../../utils/isNarrowedFilter';
 import { useStyles } from './HomeScreen.styles';
-import { isNarrowedFilter } from './isNarrowedFilter';
 import { OptionChip } from './OptionChip';
-import { RefreshProgress } from './RefreshProgress';
+import { useFilterName } from './useFilterName';
 
 interface FilterChipsProps {
   filter: ArticleFilter;
@@ -31,10 +32,12 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
   const queries = [useFoldersQuery(), useArticleFeedsQuery(), useTagsQuery()] as const;
   const [{ data: folders = [] }, { data: feeds = [] }, { data: tags = [] }] = queries;
   const failedQuery = queries.find((query) => query.isError);
+  const { data: total } = useArticleCountQuery(filter);
+  const scrollViewRef = useRef<ScrollView>(null);
   const [isChoosingTags, setIsChoosingTags] = useState(false);
   const { tagIds = [] } = filter;
 
-  const selectedTagNames = tags.filter(({ id }) => tagIds.includes(id)).map(({ name }) => name);
+  const tagNames = useFilterName({ view: filter.view, tagIds });
   const folderOptions = folders.map(({ id, name }) => ({ value: id, label: name }));
   const feedOptions = feeds
     .filter((feed) => filter.folderId === undefined || feed.folderId === filter.folderId)
@@ -44,18 +47,47 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
       leading: <Artwork name={title} imageUrl={imageUrl} size={28} />,
     }));
 
+  // The header names the chosen folder, source or tag, so the views take the visible space.
+  const filterKey = JSON.stringify(filter);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: 0, animated: false });
+  }, [filterKey]);
+
+  function toggleTag(tagId: number): void {
+    // Most tagged articles have been read.
+    const view = tagIds.length === 0 ? 'all' : filter.view;
+    onChange({ ...filter, view, tagIds: xor(tagIds, [tagId]) });
+  }
+
   return (
-    <View style={styles.chipBar}>
-      <ChipScrollView visibleEdge={isNarrowedFilter(filter) ? 'end' : 'start'}>
+    <>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
         {VIEWS.map(({ view, label }) => (
           <Chip
             key={view}
             role="radio"
-            label={label}
+            label={
+              view === total?.view && total.count > 0
+                ? `${label} ${total.count.toLocaleString('en')}`
+                : label
+            }
             isSelected={view === filter.view}
             onPress={() => onChange({ ...filter, view })}
           />
         ))}
+        {isNarrowedFilter(filter) && (
+          <Chip
+            icon={X}
+            label="Clear"
+            accessibilityLabel="Clear filter"
+            onPress={() => onChange({ view: filter.view })}
+          />
+        )}
         <OptionChip
           name="Folder"
           allLabel="All folders"
@@ -64,31 +96,30 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
           onSelect={(folderId) => onChange({ ...filter, folderId, feedId: undefined })}
         />
         <OptionChip
-          name="Feed"
-          allLabel="All feeds"
+          name="Source"
+          allLabel="All sources"
           options={feedOptions}
           selectedId={filter.feedId}
           onSelect={(feedId) => onChange({ ...filter, feedId })}
         />
         {tags.length > 0 && (
           <Chip
-            label={selectedTagNames.join(' + ') || 'Tags'}
+            label={tagNames || 'Tags'}
             isSelected={tagIds.length > 0}
             hasDropdown
             onPress={() => setIsChoosingTags(true)}
           />
         )}
-      </ChipScrollView>
+      </ScrollView>
       {failedQuery && <QueryErrorBanner title="Some filters didn’t load" query={failedQuery} />}
-      <RefreshProgress />
       {isChoosingTags && (
         <TagSheet
           title="Stories with all of these tags"
           selectedTagIds={tagIds}
-          onToggleTag={(tagId) => onChange({ ...filter, tagIds: xor(tagIds, [tagId]) })}
+          onToggleTag={toggleTag}
           onClose={() => setIsChoosingTags(false)}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -4,17 +4,19 @@ import BookmarkX from 'lucide-react-native/icons/bookmark-x';
 import Check from 'lucide-react-native/icons/check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { memo, type ReactNode } from 'react';
-import { ArticleRow } from '../../components/ArticleRow';
+import type { ExcerptedArticle } from '../../articles/addListExcerpts';
+import { ArticleRow, type ArticleRowVariant } from '../../components/ArticleRow';
+import { BidiText } from '../../components/BidiText';
 import { SelectionMark } from '../../components/SelectionMark';
 import { SwipeableRow } from '../../components/SwipeableRow';
-import type { ArticleListItem } from '../../database/repositories/articleRepository';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
 import { useServices } from '../../hooks/useServices';
 import { useAppendArticlesToQueue } from '../../queries/queueQueries';
 import { useCommand } from '../../queries/useCommand';
 
 interface HomeArticleRowProps {
-  article: ArticleListItem;
+  article: ExcerptedArticle;
+  variant: ArticleRowVariant;
   isOpen: boolean;
   selection: MultiSelection;
   onOpen: (articleId: number) => void;
@@ -22,6 +24,7 @@ interface HomeArticleRowProps {
 
 export const HomeArticleRow = memo(function HomeArticleRow({
   article,
+  variant,
   isOpen,
   selection,
   onOpen,
@@ -36,17 +39,30 @@ export const HomeArticleRow = memo(function HomeArticleRow({
     mutationFn: () => articles.setSaved([id], !saved),
   });
 
+  const showsExcerpt = variant === 'magazine' || (variant === 'lead' && article.imageUrl === null);
+  const excerpt = showsExcerpt && article.excerpt !== null && (
+    <BidiText
+      text={article.excerpt}
+      variant="secondary"
+      color="onSurfaceVariant"
+      numberOfLines={variant === 'lead' ? 4 : 2}
+    />
+  );
+
   if (selection.selectedIds) {
     const isSelected = selection.selectedIds.includes(id);
     return (
       <ArticleRow
         article={article}
+        variant={variant}
         role="checkbox"
         aria-checked={isSelected}
         isActive={isSelected}
         leading={<SelectionMark isSelected={isSelected} />}
         onPress={() => selection.toggleId(id)}
-      />
+      >
+        {excerpt}
+      </ArticleRow>
     );
   }
 
@@ -72,6 +88,7 @@ export const HomeArticleRow = memo(function HomeArticleRow({
     >
       <ArticleRow
         article={article}
+        variant={variant}
         isActive={isOpen}
         onPress={() => onOpen(id)}
         onLongPress={queueArticle}
@@ -80,7 +97,9 @@ export const HomeArticleRow = memo(function HomeArticleRow({
           saveAction,
           { label: 'Add to Playlist', onPress: queueArticle },
         ]}
-      />
+      >
+        {excerpt}
+      </ArticleRow>
     </SwipeableRow>
   );
 });

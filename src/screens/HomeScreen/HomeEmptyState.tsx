@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { useIsLibraryEmpty } from '../../queries/articleQueries';
 import { useIsOnline } from '../../queries/useIsOnline';
-import { isNarrowedFilter } from './isNarrowedFilter';
+import { isNarrowedFilter } from '../../utils/isNarrowedFilter';
 import { useRefreshFailures } from './useRefreshFailures';
 
 interface HomeEmptyStateProps {
@@ -36,7 +36,7 @@ export function HomeEmptyState({ filter, onChangeFilter }: HomeEmptyStateProps):
         action={{
           label: 'Add source',
           icon: Plus,
-          onPress: () => navigation.navigate('AddSource'),
+          onPress: () => navigation.navigate('AddSource', { tab: 'search', showsTopics: true }),
         }}
       />
     );

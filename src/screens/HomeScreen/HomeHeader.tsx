@@ -8,20 +8,31 @@ import type { ArticleFilter } from '../../database/repositories/articleRepositor
 import { useArticleCountQuery, useIsLibraryEmpty } from '../../queries/articleQueries';
 import { formatCount } from '../../utils/formatting';
 import { HomeMenu, type HomeMenuProps } from './HomeMenu';
+import { useFilterName } from './useFilterName';
 
 function describeCount(count: number, view: ArticleFilter['view']): string {
   return view === 'all' ? formatCount(count, 'story', 'stories') : formatCount(count, view, view);
 }
 
-export function HomeHeader(props: HomeMenuProps): ReactNode {
+interface HomeHeaderProps extends HomeMenuProps {
+  isCollapsed: boolean;
+}
+
+export function HomeHeader({ isCollapsed, ...props }: HomeHeaderProps): ReactNode {
   const { filter, hasArticles } = props;
   const navigation = useNavigation();
   const isLibraryEmpty = useIsLibraryEmpty();
   const { data: total } = useArticleCountQuery(filter);
+  const filterName = useFilterName(filter);
+  const isCompact = isCollapsed || filterName !== '';
   const subtitle = total && describeCount(total.count, total.view);
 
   return (
-    <TabHeader title="Home" subtitle={isLibraryEmpty ? undefined : subtitle}>
+    <TabHeader
+      title={isCompact ? filterName || 'All sources' : 'Home'}
+      subtitle={isCompact ? subtitle : undefined}
+      isCompact={isCompact}
+    >
       {hasArticles && <PlayMenu filter={filter} />}
       {!isLibraryEmpty && (
         <IconButton icon={Search} label="Search" onPress={() => navigation.navigate('Search')} />

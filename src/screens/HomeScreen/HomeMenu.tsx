@@ -1,5 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { subDays } from 'date-fns/subDays';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import Clock from 'lucide-react-native/icons/clock';
+import LayoutList from 'lucide-react-native/icons/layout-list';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -10,6 +14,7 @@ import type { ArticleFilter } from '../../database/repositories/articleRepositor
 import { useServices } from '../../hooks/useServices';
 import { useCommand } from '../../queries/useCommand';
 import { ImportArticleDialog } from './ImportArticleDialog';
+import { ListOptionsSheet } from './ListOptionsSheet';
 
 export interface HomeMenuProps {
   filter: ArticleFilter;
@@ -30,9 +35,13 @@ export function HomeMenu({
 }: HomeMenuProps): ReactNode {
   const { articles } = useServices();
   const navigation = useNavigation();
+  const [isChoosingView, setIsChoosingView] = useState(false);
   const [isImporting, setIsImporting] = useState(false);
   const { mutate: markListRead } = useCommand({
-    mutationFn: () => articles.markAllRead(filter),
+    mutationFn: (minAgeDays: number | null) =>
+      articles.markAllRead(filter, {
+        publishedBefore: minAgeDays === null ? undefined : subDays(new Date(), minAgeDays),
+      }),
     onSuccess: onMarkedAllRead,
   });
   const isDisabled = !hasArticles;
@@ -41,13 +50,32 @@ export function HomeMenu({
     <>
       <OverflowMenu
         items={[
+          { label: 'Layout and order', icon: LayoutList, onPress: () => setIsChoosingView(true) },
           { label: 'Refresh', icon: RotateCw, onPress: onRefresh },
-          { label: 'Mark all read', icon: CheckCheck, isDisabled, onPress: markListRead },
+          {
+            label: 'Mark all read',
+            icon: CheckCheck,
+            isDisabled,
+            onPress: () => markListRead(null),
+          },
+          {
+            label: 'Mark older than a day read',
+            icon: Clock,
+            isDisabled,
+            onPress: () => markListRead(1),
+          },
+          {
+            label: 'Mark older than a week read',
+            icon: CalendarCheck,
+            isDisabled,
+            onPress: () => markListRead(7),
+          },
           { label: 'Select', icon: ListChecks, isDisabled, onPress: onSelect },
           { label: 'Summaries', icon: Sparkles, onPress: () => navigation.navigate('Summaries') },
-          { label: 'Import article by URL', icon: Link, onPress: () => setIsImporting(true) },
+          { label: 'Import story by URL', icon: Link, onPress: () => setIsImporting(true) },
         ]}
       />
+      {isChoosingView && <ListOptionsSheet onClose={() => setIsChoosingView(false)} />}
       {isImporting && (
         <ImportArticleDialog onImport={onImported} onClose={() => setIsImporting(false)} />
       )}

@@ -11,9 +11,9 @@ export function ImportArticleDialog({ onImport, onClose }: ImportArticleDialogPr
   const { imports } = useServices();
   return (
     <PromptDialog
-      title="Import an article"
+      title="Import a story"
       message="Earshot saves the story and adds it to your Playlist. You can also share a link to Earshot from your browser."
-      fieldLabel="Article URL"
+      fieldLabel="Story URL"
       fieldType="url"
       confirmLabel="Import"
       onSubmit={(input) => imports.importArticle(input).then(onImport)}

@@ -3,15 +3,12 @@ import type { ReactNode } from 'react';
 import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useIsProUnlocked } from '../../hooks/useIsProUnlocked';
 import { useStyles } from './ProBanner.styles';
 
 /** The free tier's advertisement, which is for Earshot's own PRO. */
 export function ProBanner(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const isProUnlocked = useIsProUnlocked();
-  if (isProUnlocked) return null;
 
   return (
     <Touchable onPress={() => navigation.navigate('Pro')} style={styles.banner}>

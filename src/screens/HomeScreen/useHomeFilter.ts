@@ -1,6 +1,8 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import { useMemo } from 'react';
 import type { ArticleFilter } from '../../database/repositories/articleRepository';
+import { useSetting } from '../../hooks/useSetting';
 import { useValidFilterQuery } from '../../queries/articleQueries';
 import type { TabParams } from '../../types';
 
@@ -11,5 +13,7 @@ export function useHomeFilter(): [ArticleFilter, (filter: ArticleFilter) => void
   const navigation = useNavigation<BottomTabNavigationProp<TabParams, 'Home'>>();
   const requestedFilter = useRoute<RouteProp<TabParams, 'Home'>>().params?.filter ?? DEFAULT_FILTER;
   const { data: filter = requestedFilter } = useValidFilterQuery(requestedFilter);
-  return [filter, (nextFilter) => navigation.setParams({ filter: nextFilter })];
+  const [isOldestFirst] = useSetting('isOldestFirst');
+  const orderedFilter = useMemo(() => ({ ...filter, isOldestFirst }), [filter, isOldestFirst]);
+  return [orderedFilter, (nextFilter) => navigation.setParams({ filter: nextFilter })];
 }

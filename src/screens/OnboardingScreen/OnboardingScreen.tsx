@@ -21,8 +21,8 @@ const CHOICES = [
   {
     icon: Search,
     title: 'Search sites',
-    subtitle: 'Find a publication by name',
-    route: { name: 'AddSource', params: { tab: 'search' } },
+    subtitle: 'Pick topics or find a publication',
+    route: { name: 'AddSource', params: { tab: 'search', showsTopics: true } },
   },
   {
     icon: FileUp,

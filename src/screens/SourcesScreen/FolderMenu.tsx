@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FolderDialog } from '../../components/FolderDialog';
 import { OverflowMenu } from '../../components/OverflowMenu';
+import type { FolderNode } from '../../feeds/feedTree';
 import { useOpenArticleList } from '../../hooks/useOpenArticleList';
 import { useServices } from '../../hooks/useServices';
 import { useCommand } from '../../queries/useCommand';
@@ -14,16 +15,16 @@ import type { Folder } from '../../types';
 import { useMarkAllReadItem } from './useMarkAllReadItem';
 
 interface FolderMenuProps {
-  folder: Folder;
+  node: FolderNode;
   /** All folders, in order. */
   folders: Folder[];
-  unreadCount: number;
 }
 
-export function FolderMenu({ folder, folders, unreadCount }: FolderMenuProps): ReactNode {
+export function FolderMenu({ node, folders }: FolderMenuProps): ReactNode {
+  const { folder, feedIds, unreadCount } = node;
   const { deleteFolder, swapFolders } = useServices().folders;
   const openArticleList = useOpenArticleList();
-  const markAllReadItem = useMarkAllReadItem({ folderId: folder.id }, unreadCount);
+  const markAllReadItem = useMarkAllReadItem({ folderId: folder.id, feedIds }, unreadCount);
   const [openDialog, setOpenDialog] = useState<'rename' | 'delete' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
   const { mutate: swapWithFolder } = useCommand({

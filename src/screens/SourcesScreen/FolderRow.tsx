@@ -49,7 +49,7 @@ export function FolderRow({ node, folders }: FolderRowProps): ReactNode {
           </Text>
         )}
       </Touchable>
-      <FolderMenu key={folder.id} folder={folder} folders={folders} unreadCount={unreadCount} />
+      <FolderMenu key={folder.id} node={node} folders={folders} />
     </View>
   );
 }

@@ -1,16 +1,20 @@
 import { difference, isSubset } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { ChoiceRow } from '../../components/ChoiceRow';
+import type { RowLayoutProps } from '../../components/RowLayout';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
 
-interface GroupChoiceRowProps {
-  title: string;
+interface GroupChoiceRowProps extends Pick<RowLayoutProps, 'title' | 'subtitle' | 'leading'> {
   feedIds: number[];
   selection: MultiSelection;
 }
 
 /** Selects or deselects all of `feedIds`. */
-export function GroupChoiceRow({ title, feedIds, selection }: GroupChoiceRowProps): ReactNode {
+export function GroupChoiceRow({
+  feedIds,
+  selection,
+  ...rowProps
+}: GroupChoiceRowProps): ReactNode {
   const selectedIds = selection.selectedIds ?? [];
   const otherIds = difference(selectedIds, feedIds);
   const isEmpty = feedIds.length === 0;
@@ -18,7 +22,7 @@ export function GroupChoiceRow({ title, feedIds, selection }: GroupChoiceRowProp
   return (
     <ChoiceRow
       role="checkbox"
-      title={title}
+      {...rowProps}
       isSelected={isSelected}
       isDisabled={isEmpty}
       onPress={() => selection.setSelectedIds(isSelected ? otherIds : [...otherIds, ...feedIds])}

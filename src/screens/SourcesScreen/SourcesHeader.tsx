@@ -31,7 +31,7 @@ export function SourcesHeader({ feedCount, folderCount, onSelect }: SourcesHeade
   return (
     <TabHeader
       title="Sources"
-      subtitle={isEmpty ? undefined : formatCount(feedCount, 'feed') + folderSuffix}
+      subtitle={isEmpty ? undefined : formatCount(feedCount, 'source') + folderSuffix}
     >
       <IconButton icon={Tags} label="Tags" onPress={() => navigate('Tags')} />
       <IconButton icon={Plus} label="Add a source" onPress={() => navigate('AddSource')} />

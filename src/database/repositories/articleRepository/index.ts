@@ -8,6 +8,7 @@ export * from './identities';
 export * from './insertion';
 export * from './lists';
 export * from './lookups';
+export * from './openings';
 export * from './readingPositions';
 export * from './revisions';
 export * from './samples';

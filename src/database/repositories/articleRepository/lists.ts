@@ -1,5 +1,6 @@
-import { and, asc, desc, eq, gte, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, inArray, lt, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import { isNarrowedFilter } from '../../../utils/isNarrowedFilter';
 import { displayedArticleTitle, isVisibleArticle } from '../../articleExpressions';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
@@ -142,6 +143,13 @@ export function buildFilterCondition(
     conditions.push(eq(articles.videoOnly, false), eq(articles.isPreview, false));
   }
   if (searchText) conditions.push(inArray(articles.id, selectMatchIds(database, searchText)));
+  if (view !== 'saved' && !isNarrowedFilter({ folderId, feedId, tagIds })) {
+    const omittedIds = database
+      .select({ id: feeds.id })
+      .from(feeds)
+      .where(eq(feeds.showsOnHome, false));
+    conditions.push(notInArray(unindexedFeedId, omittedIds));
+  }
   if (feedId !== undefined) conditions.push(eq(unindexedFeedId, feedId));
   if (folderId !== undefined) {
     const feedIds = database

@@ -22,7 +22,7 @@ export function AlertsSection({ feed }: { feed: Feed }): ReactNode {
       {isProUnlocked && !isEnabled && !isBlocked && (
         <Banner
           icon={BellOff}
-          title="Notifications are off for all feeds"
+          title="Notifications are off for all sources"
           action={{ label: 'Turn on', onPress: () => setIsEnabled(true) }}
         />
       )}
@@ -30,7 +30,7 @@ export function AlertsSection({ feed }: { feed: Feed }): ReactNode {
         <ProSwitchRow
           icon={Bell}
           title="Notify me"
-          subtitle="When this feed has new stories"
+          subtitle="When this source has new stories"
           value={feed.notify}
           isDisabled={isBlocked}
           onChange={(notify) => updateFeed({ notify })}

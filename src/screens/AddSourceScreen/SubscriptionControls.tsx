@@ -2,16 +2,16 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import type { FetchedFeed } from '../../../feeds/fetching/fetchFeed';
-import type { SubscriptionOptions } from '../../../feeds/storing/storeFeed';
-import { useOpenFeed } from '../../../hooks/useOpenFeed';
-import { useServices } from '../../../hooks/useServices';
-import { useSubscribedFeedLookup } from '../../../queries/feedQueries';
-import { useCommand } from '../../../queries/useCommand';
-import type { Feed } from '../../../types';
-import { styles } from './FeedPreviewSheet.styles';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { styles } from '../../components/FeedPreviewSheet/FeedPreviewSheet.styles';
+import type { FetchedFeed } from '../../feeds/fetching/fetchFeed';
+import type { SubscriptionOptions } from '../../feeds/storing/storeFeed';
+import { useOpenFeed } from '../../hooks/useOpenFeed';
+import { useServices } from '../../hooks/useServices';
+import { useSubscribedFeedLookup } from '../../queries/feedQueries';
+import { useCommand } from '../../queries/useCommand';
+import type { Feed } from '../../types';
 import { FolderChip } from './FolderChip';
 
 interface SubscriptionControlsProps {

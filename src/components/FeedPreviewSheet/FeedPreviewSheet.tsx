@@ -1,47 +1,51 @@
 import { type ReactNode, useState } from 'react';
-import { Card } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
-import { ListSkeleton } from '../../../components/ListSkeleton';
-import { QueryContent } from '../../../components/QueryContent';
-import { Section } from '../../../components/Section';
-import { Sheet } from '../../../components/Sheet';
-import { useFeedPreviewQuery } from '../../../queries/feedQueries';
-import type { Feed } from '../../../types';
+import type { FetchedFeed } from '../../feeds/fetching/fetchFeed';
+import { useFeedPreviewQuery } from '../../queries/feedQueries';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+import { ListSkeleton } from '../ListSkeleton';
+import { QueryContent } from '../QueryContent';
+import { Section } from '../Section';
+import { Sheet } from '../Sheet';
 import { FeedSummary } from './FeedSummary';
 import { LatestItems } from './LatestItems';
-import { SubscriptionControls } from './SubscriptionControls';
+
+export interface PreviewTarget {
+  address: string;
+  title?: string;
+  isTopic?: boolean;
+}
 
 interface FeedPreviewSheetProps {
-  target: { address: string; title?: string; isTopic?: boolean };
-  /** Called after the sheet has closed. */
-  onSubscribed: (feed: Feed) => void;
+  target: PreviewTarget;
+  /** `target` changes when the user chooses another feed of the same site. */
+  renderControls: (feed: FetchedFeed, target: PreviewTarget) => ReactNode;
   onClose: () => void;
 }
 
 export function FeedPreviewSheet({
-  target,
-  onSubscribed,
+  target: initialTarget,
+  renderControls,
   onClose,
 }: FeedPreviewSheetProps): ReactNode {
-  const [{ address, title, isTopic }, setTarget] = useState(target);
-  const preview = useFeedPreviewQuery(address);
+  const [target, setTarget] = useState(initialTarget);
+  const preview = useFeedPreviewQuery(target.address);
   const skeleton = (
     <Card>
       <ListSkeleton layout="listRow" />
     </Card>
   );
   return (
-    <Sheet title={title ?? preview.data?.feed.title ?? 'Preview'} layout="padded" onClose={onClose}>
+    <Sheet
+      title={target.title ?? preview.data?.feed.title ?? 'Preview'}
+      layout="padded"
+      onClose={onClose}
+    >
       <QueryContent query={preview} skeleton={skeleton}>
         {({ feed, otherFeeds }) => (
           <>
             <FeedSummary feed={feed} />
-            <SubscriptionControls
-              feed={feed}
-              options={{ title, isTopic }}
-              onSubscribed={onSubscribed}
-              onClose={onClose}
-            />
+            {renderControls(feed, target)}
             <LatestItems feed={feed} />
             {otherFeeds.length > 0 && (
               <Section title="Also on this site">

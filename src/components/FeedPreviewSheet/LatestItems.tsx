@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Card } from '../../../components/Card';
-import { HeadlineRow } from '../../../components/HeadlineRow';
-import { RowLayout } from '../../../components/RowLayout';
-import { Section } from '../../../components/Section';
-import type { ParsedFeed } from '../../../feeds/parseFeed';
-import { deriveTitle } from '../../../feeds/storing/identifyItems';
-import { formatDay, formatDuration, joinMetadata } from '../../../utils/formatting';
+import type { ParsedFeed } from '../../feeds/parseFeed';
+import { deriveTitle } from '../../feeds/storing/identifyItems';
+import { formatDay, formatDuration, joinMetadata } from '../../utils/formatting';
+import { Card } from '../Card';
+import { HeadlineRow } from '../HeadlineRow';
+import { RowLayout } from '../RowLayout';
+import { Section } from '../Section';
 import { ITEM_NOUNS } from './itemNouns';
 
 const ITEM_COUNT = 4;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Artwork } from '../../../components/Artwork';
-import { Text } from '../../../components/Text';
-import type { FetchedFeed } from '../../../feeds/fetching/fetchFeed';
-import { formatCount, joinMetadata } from '../../../utils/formatting';
-import { getDisplayHost } from '../../../utils/urls';
+import type { FetchedFeed } from '../../feeds/fetching/fetchFeed';
+import { formatCount, joinMetadata } from '../../utils/formatting';
+import { getDisplayHost } from '../../utils/urls';
+import { Artwork } from '../Artwork';
+import { Text } from '../Text';
 import { styles } from './FeedPreviewSheet.styles';
 import { ITEM_NOUNS } from './itemNouns';
 

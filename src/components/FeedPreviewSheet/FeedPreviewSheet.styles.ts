@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../../theme';
+import { SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },

@@ -1,8 +1,8 @@
 import Folder from 'lucide-react-native/icons/folder';
 import { type ReactNode, useState } from 'react';
-import { Chip } from '../../../components/Chip';
-import { FolderSheet } from '../../../components/FolderSheet';
-import { useFoldersQuery } from '../../../queries/folderQueries';
+import { Chip } from '../../components/Chip';
+import { FolderSheet } from '../../components/FolderSheet';
+import { useFoldersQuery } from '../../queries/folderQueries';
 
 interface FolderChipProps {
   folderId: number | null;

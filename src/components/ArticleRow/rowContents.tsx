@@ -1,0 +1,108 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ArticleListItem } from '../../database/repositories/articleRepository';
+import { RADII, type TextVariant } from '../../theme';
+import { BidiText } from '../BidiText';
+import { Thumbnail } from '../Thumbnail';
+import { ArticleByline } from './ArticleByline';
+import { useStyles } from './ArticleRow.styles';
+import { ArticleStatus } from './ArticleStatus';
+
+interface RowContentProps extends PropsWithChildren {
+  article: ArticleListItem;
+  age: string;
+}
+
+interface ArticleTitleProps {
+  article: ArticleListItem;
+  variant?: TextVariant;
+  lineCount: number;
+}
+
+function ArticleTitle({ article, variant = 'headline', lineCount }: ArticleTitleProps): ReactNode {
+  const color = article.read ? 'onSurfaceVariant' : 'onSurface';
+  return (
+    <BidiText text={article.title} variant={variant} color={color} numberOfLines={lineCount} />
+  );
+}
+
+function LeadContent({ article, age, children }: RowContentProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.lead}>
+      <Thumbnail
+        imageUrl={article.imageUrl}
+        size="wide"
+        cornerRadius={RADII.card}
+        isDimmed={article.read}
+      />
+      <View style={styles.leadText}>
+        <ArticleByline article={article} age={age}>
+          <ArticleStatus article={article} isInline />
+        </ArticleByline>
+        <ArticleTitle article={article} variant="sheetTitle" lineCount={4} />
+        {children}
+      </View>
+    </View>
+  );
+}
+
+function MagazineContent({ article, age, children }: RowContentProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.text}>
+        <ArticleByline article={article} age={age}>
+          <ArticleStatus article={article} isInline />
+        </ArticleByline>
+        <ArticleTitle article={article} lineCount={3} />
+        {children}
+      </View>
+      <Thumbnail imageUrl={article.imageUrl} size={76} isDimmed={article.read} />
+    </>
+  );
+}
+
+function StandardContent({ article, age, children }: RowContentProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.text}>
+        <ArticleByline article={article} age={age} />
+        <ArticleTitle article={article} lineCount={3} />
+        {children}
+        <ArticleStatus article={article} />
+      </View>
+      <Thumbnail imageUrl={article.imageUrl} size={84} isDimmed={article.read} />
+    </>
+  );
+}
+
+function CompactContent({ article, age }: RowContentProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.compactText}>
+        <ArticleTitle article={article} lineCount={1} />
+        <ArticleByline article={article} age={age}>
+          <ArticleStatus article={article} isInline />
+        </ArticleByline>
+      </View>
+      <Thumbnail
+        imageUrl={article.imageUrl}
+        size={40}
+        cornerRadius={RADII.small}
+        isDimmed={article.read}
+      />
+    </>
+  );
+}
+
+export const ROW_CONTENTS = {
+  lead: LeadContent,
+  magazine: MagazineContent,
+  standard: StandardContent,
+  compact: CompactContent,
+};
+
+export type ArticleRowVariant = keyof typeof ROW_CONTENTS;

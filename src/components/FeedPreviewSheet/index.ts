@@ -1,0 +1,1 @@
+export { FeedPreviewSheet, type PreviewTarget } from './FeedPreviewSheet';

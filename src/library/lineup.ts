@@ -1,0 +1,82 @@
+import { partition, sortBy, uniqBy } from 'es-toolkit';
+import type { ApiClient } from '../api/apiClient';
+import { type CatalogEntry, type CatalogKind, listPopularEntries } from '../api/catalogApi';
+import type { CoreServices } from '../core/createCoreServices';
+import type { FeedService } from '../feeds/createFeedService';
+import type { HeadlineService } from '../headlines/createHeadlineService';
+import type { Locale } from '../utils/locales';
+import { getUserMessage, UserError } from '../utils/userError';
+
+interface Dependencies extends Pick<CoreServices, 'notices'> {
+  feeds: Pick<FeedService, 'subscribeToAddress'>;
+  headlines: Pick<HeadlineService, 'playHeadlines'>;
+}
+
+const SITES_PER_CATEGORY = 2;
+
+/** Keeps the catalog's order, which has the user's country first, within each language. */
+function sortByLanguage(entries: CatalogEntry[], { languageCode }: Locale): CatalogEntry[] {
+  return sortBy(entries, [
+    ({ language }) => {
+      if (language === null || language === languageCode) return 0;
+      return language === 'en' ? 1 : 2;
+    },
+  ]);
+}
+
+/** Chooses the leading sites of each of `categories`, and one show. */
+export async function loadLineup(
+  apiClient: ApiClient,
+  categories: string[],
+  locale: Locale,
+): Promise<CatalogEntry[]> {
+  if (categories.length === 0) return [];
+  const listEntries = (kind: CatalogKind, category: string | null): Promise<CatalogEntry[]> =>
+    listPopularEntries(apiClient, { kind, category, country: locale.regionCode });
+
+  const [siteLists, showLists] = await Promise.all([
+    Promise.all(categories.map((category) => listEntries('site', category))),
+    Promise.all(categories.map((category) => listEntries('podcast', category))),
+  ]);
+  const sites = siteLists.flatMap((list) =>
+    sortByLanguage(list, locale).slice(0, SITES_PER_CATEGORY),
+  );
+  const shows = showLists.flat().length > 0 ? showLists.flat() : await listEntries('podcast', null);
+  return uniqBy([...sites, ...sortByLanguage(shows, locale).slice(0, 1)], ({ id }) => id);
+}
+
+/**
+ * Follows `entries` and plays the headlines, without waiting for a show, whose feed can be large.
+ * An entry that fails is named in a notice. Rejects if every site fails.
+ */
+export async function followLineup(
+  dependencies: Dependencies,
+  entries: CatalogEntry[],
+): Promise<void> {
+  const [shows, sites] = partition(entries, ({ kind }) => kind === 'podcast');
+  if (sites.length === 0) return followEntries(dependencies, shows);
+
+  await followEntries(dependencies, sites);
+  try {
+    await dependencies.headlines.playHeadlines({ view: 'unread' });
+  } finally {
+    followEntries(dependencies, shows).catch(dependencies.notices.showError);
+  }
+}
+
+async function followEntries(
+  { feeds, notices }: Dependencies,
+  entries: CatalogEntry[],
+): Promise<void> {
+  const results = await Promise.allSettled(
+    entries.map(({ feedUrl, title }) => feeds.subscribeToAddress(feedUrl, { title })),
+  );
+  const failure = results.find((result) => result.status === 'rejected');
+  if (!failure) return;
+
+  const failedEntries = entries.filter((_entry, index) => results[index]?.status === 'rejected');
+  const message = `Couldn’t add ${failedEntries.map(({ title }) => title).join(', ')}.`;
+  if (failedEntries.length === entries.length)
+    throw new UserError(`${message} ${getUserMessage(failure.reason)}`);
+  notices.showNotice(message);
+}

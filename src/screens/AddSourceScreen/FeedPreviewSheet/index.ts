@@ -1,1 +1,0 @@
-export { FeedPreviewSheet } from './FeedPreviewSheet';
