@@ -60,6 +60,21 @@ test.each([
   expect(await republishItem(original, changes)).toHaveLength(2);
 });
 
+test('stores a forecast whose text is that of an earlier day', async () => {
+  const { service, subscribeToItems, publishItems, listArticles } = await createFeedFixture();
+  const buildForecast = (date: string, description: string) =>
+    buildItem({ ...ITEM, guid: date, pubDate: date, description });
+  await subscribeToItems([
+    buildForecast('2024-03-02', 'Rain.'),
+    buildForecast('2024-03-01', 'Sun.'),
+  ]);
+  publishItems([buildForecast('2024-03-03', 'Sun.')]);
+
+  await service.refreshFeeds();
+
+  expect(await listArticles()).toHaveLength(3);
+});
+
 test('does not identify items by a link that all of them have', async () => {
   const { service, subscribeToItems, publishItems, listArticles } = await createFeedFixture();
   const buildNotice = (name: string) =>

@@ -158,6 +158,18 @@ test('moves an imported link to the feed that lists it later', async () => {
   ]);
 });
 
+test('keeps the addresses of two links that redirect to the home page', async () => {
+  const { httpServer, imports, listQueuedArticles } = await createImportFixture();
+  const urls = ['https://harbor.test/ferry', 'https://harbor.test/bridge'];
+  httpServer.setRoute(EXTRACT_URL, {
+    body: { ...EXTRACTED_PAGE, finalUrl: 'https://harbor.test/' },
+  });
+
+  for (const url of urls) await imports.importArticle(url);
+
+  expect(await listQueuedArticles()).toMatchObject(urls.map((url) => ({ url })));
+});
+
 describe('a short link', () => {
   const SHORT_URL = 'https://short.test/x';
 

@@ -88,11 +88,12 @@ async function storePage(
   if (!article || !needsExtraction(article)) return { outcome: 'complete', articleId };
   const fullText = chooseFullText(article, page);
   if (fullText) await replaceText(dependencies, article, fullText);
-  else
+  else {
     await recordExtractionFailure(database, articleId, {
       errorCode: UNRELATED_PAGE_CODE,
       isOutage: false,
     });
+  }
   return { outcome: fullText ? 'complete' : 'pageFailure', articleId };
 }
 
@@ -102,8 +103,9 @@ async function replaceText(
   fullText: FullText,
 ): Promise<void> {
   await recordExtraction(database, id, fullText);
-  if (content.translationActive && content.fullHtml !== fullText.fullHtml)
+  if (content.translationActive && content.fullHtml !== fullText.fullHtml) {
     outdatedTranslations.emit(id);
+  }
 }
 
 /** Gives a manual article the URL that it redirects to, or merges it into the article there. */
@@ -117,6 +119,8 @@ async function followRedirect(
   if (!finalUrl || article?.feed.kind !== 'manual' || !article.url) return id;
   if (getUrlKey(finalUrl) === getUrlKey(article.url)) return id;
   const url = normalizePageUrl(finalUrl);
+  // A site may redirect every page that it withholds to its home page.
+  if (getUrlKey(url) === getUrlKey(new URL(url).origin)) return id;
   const originalId = await findArticleIdByUrl(database, url, id);
   if (originalId === undefined) await setManualArticleUrl(database, id, url);
   else await mergeArticles(database, { copyId: id, originalId });

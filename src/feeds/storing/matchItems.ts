@@ -24,6 +24,8 @@ interface Fields {
   minute: number | null;
   html: string | null;
   hasGuid: boolean;
+  /** Whether a later one has the same link and title, as the issues of a bulletin do. */
+  isSuperseded?: boolean;
 }
 
 interface MatchRule {
@@ -48,8 +50,9 @@ const MATCH_RULES: MatchRule[] = [
   { equalFields: ['link', 'title', 'minute'], condition: isDated },
   {
     equalFields: ['link', 'title', 'html'],
-    // A new guid and date with no content may be the next issue of a bulletin.
-    condition: (item) => Boolean(item.html) || !item.hasGuid || !isDated(item),
+    // The next issue of a bulletin may have no content, or repeat that of an earlier one.
+    condition: (item, record) =>
+      !isDated(item) || (!record.isSuperseded && (Boolean(item.html) || !item.hasGuid)),
   },
   // The title or the text was edited.
   { equalFields: ['link', 'minute'], uniqueField: 'link', condition: isDated },
@@ -94,6 +97,7 @@ export function matchItems<Item, StoredRecord>(
 
   const itemFields = mapToFields(items);
   const unmatchedRecords = mapToFields({ ...records, values: [...recordsByGuid.values()] });
+  markSupersededRecords(unmatchedRecords);
   for (const rule of MATCH_RULES) {
     if (unmatchedRecords.size === 0 || matches.size === items.values.length) break;
     const recordsByKey = groupByFields(unmatchedRecords, rule.equalFields);
@@ -123,6 +127,13 @@ function getFields({ guid, url, title, publishedAt, html }: ItemIdentity): Field
     html: guid.startsWith(SYNC_GUID_PREFIX) ? null : html,
     hasGuid: !guid.startsWith(DERIVED_GUID_PREFIX),
   };
+}
+
+function markSupersededRecords<StoredRecord>(fieldsByRecord: Map<StoredRecord, Fields>): void {
+  for (const group of groupByFields(fieldsByRecord, ['link', 'title']).values()) {
+    const latestMinute = Math.max(...group.map(([, { minute }]) => minute ?? 0));
+    for (const [, fields] of group) fields.isSuperseded = (fields.minute ?? 0) < latestMinute;
+  }
 }
 
 function selectEligibleItems<Item>(
