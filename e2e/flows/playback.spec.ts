@@ -54,7 +54,8 @@ test('a device voice continues the article after the network is lost', async ({
 
   await context.setOffline(true);
 
-  await expect.poll(() => deviceTexts[0]).toMatch(/^(It reached the coast|The operator plans)/);
+  await expect.poll(() => deviceTexts[1]).toMatch(/^(It reached the coast|The operator plans)/);
+  expect(deviceTexts[0]).toBe('Using the offline voice.');
 });
 
 test('the queue and a scrubbed position survive a reload', async ({ page }) => {
