@@ -1,12 +1,13 @@
-import { addDays } from 'date-fns/addDays';
 import type { CoreServices } from '../core/createCoreServices';
 import { updateFeeds } from '../database/repositories/feedRepository';
 import type { Feed } from '../types';
+import { getRetryDelayMs } from '../utils/retryPolicy';
 import { addSiteIcon } from './discovery/addSiteIcon';
 import { FeedError, rethrowUnlessFeedError } from './feedError';
 import { createRequestLimiter } from './fetching/createRequestLimiter';
 import { type FetchDependencies, fetchFeed } from './fetching/fetchFeed';
-import { getSuccessState, isWaitingForRetry } from './storing/fetchState';
+import { MAX_RETRY_AFTER_MS } from './limits';
+import { getFailureState, getSuccessState, isWaitingForRetry } from './storing/fetchState';
 import { reloadSubscribedFeed, updateSubscription } from './storing/storeFeed';
 
 type Dependencies = FetchDependencies & Pick<CoreServices, 'database' | 'networkMonitor'>;
@@ -40,8 +41,9 @@ async function identifyFeed(dependencies: Dependencies, feed: Feed): Promise<str
   const result = await fetchFeed(dependencies, feed.url).catch(rethrowUnlessFeedError);
   if (result instanceof FeedError) {
     // No error is recorded, because the service may reach a feed that the phone cannot.
-    const retryAfter = networkMonitor.getState().isOnline ? addDays(new Date(), 1) : null;
-    await updateFeeds(database, [feed.id], { retryAfter });
+    if (networkMonitor.getState().isOnline) {
+      await updateFeeds(database, [feed.id], getRetryState(result, feed));
+    }
     return feed.url;
   }
   const fetched = await addSiteIcon(httpClient, result);
@@ -51,4 +53,10 @@ async function identifyFeed(dependencies: Dependencies, feed: Feed): Promise<str
     await updateSubscription(transaction, currentFeed, fetched, getSuccessState());
   });
   return fetched.url;
+}
+
+function getRetryState(error: FeedError, feed: Feed): Pick<Feed, 'failureCount' | 'retryAfter'> {
+  const { failureCount, retryAfter } = getFailureState(error, feed);
+  const delayMs = Math.min(getRetryDelayMs(failureCount), MAX_RETRY_AFTER_MS);
+  return { failureCount, retryAfter: retryAfter ?? new Date(Date.now() + delayMs) };
 }

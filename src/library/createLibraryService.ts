@@ -41,7 +41,7 @@ export interface LibraryService extends LibraryRefresher {
 
 type Dependencies = RefreshDependencies &
   Pick<CoreServices, 'database'> & {
-    sync: Pick<SyncService, 'removeAccount' | 'removeFeedsFromAccounts'>;
+    sync: Pick<SyncService, 'removeAccount' | 'removeFeedsFromAccounts' | 'feedDeletions'>;
   };
 
 const MAX_FEED_TITLE_LENGTH = 200;
@@ -53,6 +53,8 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
   function deleteOrphanedFiles(): Promise<void> {
     return runSteps([articles.deleteOrphanedImages, podcasts.reconcileDownloads]);
   }
+
+  sync.feedDeletions.subscribe(deleteOrphanedFiles);
 
   return {
     ...refresher,

@@ -1,6 +1,8 @@
 import { assertOnline } from '../core/network';
+import { listAccountFeeds } from '../database/repositories/feedRepository';
 import {
   deleteAccount,
+  getAccount,
   insertAccount,
   listAccounts,
   updateAccount,
@@ -9,8 +11,10 @@ import type { SyncAccount } from '../types';
 import { UserError } from '../utils/userError';
 import type { SyncScheduler } from './createSyncScheduler';
 import { buildSecretRef, type Credentials } from './credentials';
-import { unlinkAccountFeeds } from './engine/unlinkAccountFeeds';
+import { storeReadItems } from './engine/pullHistory';
+import { getCoveredDate, outlivesAccount, unlinkAccountFeeds } from './engine/unlinkAccountFeeds';
 import type { SyncDependencies } from './syncDependencies';
+import { SyncError } from './syncError';
 
 export interface AccountManager {
   /** Logs in and stores nothing. Rejects with a `UserError` that names the cause. */
@@ -19,9 +23,14 @@ export interface AccountManager {
   addAccount(credentials: Credentials): Promise<SyncAccount>;
   /** Resolves after the login; the sync that sends the outbox continues in the background. */
   updatePassword(account: SyncAccount, password: string): Promise<void>;
-  /** Changes nothing on the service. Saved, tagged and queued articles always stay. */
+  /**
+   * Changes nothing on the service. Saved, tagged and queued articles always stay, as do the feeds
+   * that the user had before the account.
+   */
   removeAccount(account: SyncAccount, options: { keepsFeeds: boolean }): Promise<void>;
 }
+
+const FINAL_PULL_TIMEOUT_MS = 10_000;
 
 export function createAccountManager(
   dependencies: SyncDependencies,
@@ -41,6 +50,36 @@ export function createAccountManager(
     }
     if (accounts.length > 0 && !entitlements.isProUnlocked()) {
       throw new UserError('A second account needs Earshot PRO.');
+    }
+  }
+
+  /** A failure is ignored, because an account must be removable when its service is gone. */
+  async function pullRecentReads(
+    accountId: number,
+    password: string,
+    keepsFeeds: boolean,
+  ): Promise<void> {
+    const account = await getAccount(database, accountId);
+    if (!account?.lastSync || account.status !== 'ok' || !networkMonitor.getState().isOnline) {
+      return;
+    }
+    const feeds = await listAccountFeeds(database, accountId);
+    if (!feeds.some((feed) => feed.subscribed && outlivesAccount(feed, keepsFeeds))) return;
+
+    const abortController = new AbortController();
+    const timer = setTimeout(() => abortController.abort(), FINAL_PULL_TIMEOUT_MS);
+    const client = dependencies.createClient(
+      { ...account, password },
+      httpClient,
+      abortController.signal,
+    );
+    try {
+      await client.login();
+      await storeReadItems({ database, account, client }, getCoveredDate(account.lastSync));
+    } catch (error) {
+      if (!(error instanceof SyncError)) throw error;
+    } finally {
+      clearTimeout(timer);
     }
   }
 
@@ -66,9 +105,11 @@ export function createAccountManager(
     },
 
     async removeAccount(account, options) {
+      const password = await secretStore.getSecret(account.secretRef);
       // Without the password, a sync that starts before the row is deleted cannot log in.
       await secretStore.deleteSecret(account.secretRef);
       await scheduler.stopAccount(account);
+      if (password) await pullRecentReads(account.id, password, options.keepsFeeds);
       await database.transaction(async (transaction) => {
         await unlinkAccountFeeds(transaction, account.id, options);
         await deleteAccount(transaction, account.id);

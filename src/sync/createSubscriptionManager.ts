@@ -1,5 +1,7 @@
+import { pick } from 'es-toolkit/object';
 import type { Database } from '../database/createDatabase';
-import { getFeed, listSubscribedFeeds } from '../database/repositories/feedRepository';
+import { getFeed, listSubscribedFeeds, updateFeeds } from '../database/repositories/feedRepository';
+import { listOutboxChanges } from '../database/repositories/outboxRepository';
 import {
   insertPendingSubscription,
   insertPendingUnsubscription,
@@ -31,7 +33,12 @@ export function createSubscriptionManager(
   { database, notices, feeds }: SyncDependencies,
   scheduler: SyncScheduler,
 ): SubscriptionManager {
-  async function addFeedToAccount(feedId: number, accountId: number): Promise<void> {
+  async function addFeedToAccount(
+    feedId: number,
+    accountId: number,
+    { isFromAccount } = { isFromAccount: false },
+  ): Promise<void> {
+    await updateFeeds(database, [feedId], { isFromAccount });
     await insertPendingSubscription(database, accountId, feedId);
     scheduler.requestSync();
   }
@@ -42,7 +49,7 @@ export function createSubscriptionManager(
     if (!feed || feed.kind === 'podcast' || !canLeaveDevice(feed.url, 'fetch')) return;
     const accounts = await scheduler.listUnlockedAccounts();
     const account = accounts.find(({ type }) => SERVICES[type].canEditSubscriptions);
-    if (account) await addFeedToAccount(feedId, account.id);
+    if (account) await addFeedToAccount(feedId, account.id, { isFromAccount: true });
   }
 
   feeds.subscriptionsAdded.subscribe((feedIds) => {
@@ -55,7 +62,15 @@ export function createSubscriptionManager(
     async removeFeedsFromAccounts(transaction, feedIds) {
       for (const { id, accountId, remoteId, url } of await listSubscribedFeeds(transaction)) {
         if (accountId === null || remoteId === null || !feedIds.includes(id)) continue;
-        await insertPendingUnsubscription(transaction, { accountId, remoteId, feedUrl: url });
+        const unsentChanges = (await listOutboxChanges(transaction, accountId))
+          .filter((change) => change.feedId === id)
+          .map((change) => pick(change, ['remoteId', 'field', 'value']));
+        await insertPendingUnsubscription(transaction, {
+          accountId,
+          remoteId,
+          feedUrl: url,
+          unsentChanges,
+        });
         await excludeFromPulls(transaction, url);
         // The sync's first query waits until `transaction` has ended.
         scheduler.requestSync();

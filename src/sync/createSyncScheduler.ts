@@ -19,6 +19,8 @@ export interface SyncScheduler {
   progressStore: ReadonlyStore<Record<number, Progress | undefined>>;
   /** Emits after each sync that downloaded articles, also if it then failed. */
   syncCompletions: Emitter<void>;
+  /** Emits when a sync has deleted a feed. */
+  feedDeletions: Emitter<void>;
   listUnlockedAccounts(): Promise<SyncAccount[]>;
   syncAccount(account: SyncAccount): Promise<void>;
   /** Skips accounts that need a sign-in. Does nothing offline. */
@@ -37,6 +39,7 @@ export function createSyncScheduler(dependencies: SyncDependencies): SyncSchedul
     dependencies;
   const progressStore = createStore<Record<number, Progress | undefined>>(() => ({}));
   const syncCompletions = createEmitter<void>();
+  const feedDeletions = createEmitter<void>();
   const workersByAccountId = new Map<number, AccountWorker>();
   const requestSync = createCoalescedTask(syncAccounts, notices.showError).requestRun;
   let isPushScheduled = false;
@@ -59,6 +62,7 @@ export function createSyncScheduler(dependencies: SyncDependencies): SyncSchedul
         createClient: (credentials, signal) =>
           dependencies.createClient(credentials, httpClient, signal),
         setProgress,
+        feedDeletions,
         async loadAccount() {
           if (!networkMonitor.getState().isOnline) return undefined;
           return (await listUnlockedAccounts()).find((account) => account.id === id);
@@ -70,7 +74,7 @@ export function createSyncScheduler(dependencies: SyncDependencies): SyncSchedul
 
   async function syncAccount(account: SyncAccount): Promise<void> {
     await getWorker(account).runSync();
-    await identifyAccountFeeds(dependencies, account.id);
+    await identifyAccountFeeds({ ...dependencies, feedDeletions }, account.id);
   }
 
   async function syncAccounts(): Promise<void> {
@@ -98,6 +102,7 @@ export function createSyncScheduler(dependencies: SyncDependencies): SyncSchedul
   return {
     progressStore,
     syncCompletions,
+    feedDeletions,
     listUnlockedAccounts,
     syncAccount,
     syncAccounts,

@@ -5,7 +5,10 @@ import type { SyncDependencies } from './syncDependencies';
 
 export type SyncService = AccountManager &
   SubscriptionManager &
-  Pick<SyncScheduler, 'progressStore' | 'syncCompletions' | 'syncAccount' | 'syncAccounts'>;
+  Pick<
+    SyncScheduler,
+    'progressStore' | 'syncCompletions' | 'feedDeletions' | 'syncAccount' | 'syncAccounts'
+  >;
 
 export function createSyncService(dependencies: SyncDependencies): SyncService {
   const scheduler = createSyncScheduler(dependencies);

@@ -3,15 +3,17 @@ import { deleteShowArticles } from '../database/repositories/articleRepository';
 import { listAccountFeeds } from '../database/repositories/feedRepository';
 import type { FeedService } from '../feeds/createFeedService';
 import { isSyntheticUrl } from '../feeds/syntheticUrls';
+import type { Emitter } from '../utils/createEmitter';
 import { mergeRedirectedFeed } from './engine/mergeRedirectedFeed';
 
 interface Dependencies extends Pick<CoreServices, 'database' | 'networkMonitor'> {
   feeds: Pick<FeedService, 'identifyFeeds'>;
+  feedDeletions: Emitter<void>;
 }
 
 /** Fetches each new feed of the account once, which turns a podcast into a show. */
 export async function identifyAccountFeeds(
-  { database, networkMonitor, feeds }: Dependencies,
+  { database, networkMonitor, feeds, feedDeletions }: Dependencies,
   accountId: number,
 ): Promise<void> {
   if (!networkMonitor.getState().isOnline) return;
@@ -20,6 +22,7 @@ export async function identifyAccountFeeds(
   );
   for (const redirect of await feeds.identifyFeeds(newFeeds)) {
     await database.transaction((transaction) => mergeRedirectedFeed(transaction, redirect));
+    feedDeletions.emit();
   }
   await deleteShowArticles(database, accountId);
 }

@@ -1,4 +1,5 @@
 import type { RemoteState } from '../database/schema';
+import type { RawEnclosure } from '../feeds/parsing/rawFeed';
 
 export interface RemoteArticle {
   remoteId: string;
@@ -8,6 +9,30 @@ export interface RemoteArticle {
   author: string | null;
   html: string | null;
   publishedAt: Date | null;
+  enclosures?: RawEnclosure[];
+  /** Set only where the id sets may omit the item. */
+  state?: ItemState;
+}
+
+export type ItemState = Record<'read' | 'saved', boolean>;
+
+export type StoredItem = Pick<RemoteArticle, 'remoteId' | 'remoteFeedId'> & ItemState;
+
+/** Lists the items whose acknowledged state on this device differs from `previousState`. */
+export type ListPushedItems = () => Promise<StoredItem[]>;
+
+export interface HistoryPage {
+  articles: RemoteArticle[];
+  /** Absent on the last page. */
+  nextCursor?: string;
+}
+
+/** What the id sets of a pull leave in doubt. */
+export interface Absences {
+  /** The feeds with no id in the unread set: each is read, or omitted from the sets. */
+  remoteFeedIds: string[];
+  /** Their articles that the sets would mark read or unsaved, with their local state. */
+  items: StoredItem[];
 }
 
 /** Sets one field to one value on several items. */
@@ -23,7 +48,14 @@ export interface SyncClient {
   /** Idempotent: it is repeated when its response is lost. */
   pushDirty(change: StateChange): Promise<void>;
   /** Lists the feeds after the ids, so that an item of a new subscription has its feed. */
-  pullChanges(previousState: RemoteState | null): Promise<RemoteState>;
+  pullChanges(
+    previousState: RemoteState | null,
+    listPushedItems: ListPushedItems,
+  ): Promise<RemoteState>;
+  /** Returns `state` with the ids of the feeds that the service omits from its id sets. */
+  completeState?(state: RemoteState, absences: Absences): Promise<RemoteState>;
+  /** Pages through the read and unread items of a feed, or of every feed, from the newest. */
+  fetchHistory(remoteFeedId: string | null, cursor?: string): Promise<HistoryPage>;
   /** Takes ids from the latest `pullChanges`, and omits the items that no longer exist. */
   fetchArticles(remoteIds: string[]): Promise<RemoteArticle[]>;
   /** When each saved item was saved, by remote id, if the service reports it. */

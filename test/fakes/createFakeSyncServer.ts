@@ -5,7 +5,22 @@ import { SyncError, type SyncErrorCode } from '../../src/sync/syncError';
 
 type FakeItem = RemoteArticle & { read: boolean; saved: boolean };
 type MethodName =
-  'login' | 'pushDirty' | 'pullChanges' | 'fetchArticles' | 'addFeed' | 'removeFeed';
+  | 'login'
+  | 'pushDirty'
+  | 'pullChanges'
+  | 'fetchArticles'
+  | 'fetchHistory'
+  | 'addFeed'
+  | 'removeFeed';
+
+const HISTORY_PAGE_SIZE = 3;
+
+function getIdSets(items: FakeItem[]) {
+  return {
+    unreadIds: items.filter((item) => !item.read).map((item) => item.remoteId),
+    savedIds: items.filter((item) => item.saved).map((item) => item.remoteId),
+  };
+}
 
 /** A sync service in memory. `createFakeSyncClient` is its `SyncClient`. */
 export function createFakeSyncServer() {
@@ -25,6 +40,8 @@ export function createFakeSyncServer() {
     canEditSubscriptions: true,
     savedTimes: new Map<string, Date>(),
     truncatedFeedIds: [] as string[],
+    /** Feeds whose items are absent from the id sets of `pullChanges`. */
+    omittedFeedIds: new Set<string>(),
     /** Runs after a call has taken effect. If it throws, the response is lost. */
     beforeResponse: (_method: MethodName): unknown => undefined,
 
@@ -90,6 +107,10 @@ export function createFakeSyncClient(server: FakeSyncServer, credentials: Creden
     }
   }
 
+  function listItems(includesFeed: (remoteFeedId: string) => boolean): FakeItem[] {
+    return [...server.items.values()].filter((item) => includesFeed(item.remoteFeedId));
+  }
+
   const subscriptions: SyncClient['subscriptions'] = {
     addFeed: (url, folderName) =>
       handleCall('addFeed', () => {
@@ -114,14 +135,32 @@ export function createFakeSyncClient(server: FakeSyncServer, credentials: Creden
 
     pullChanges: () =>
       handleCall('pullChanges', () => {
-        const items = [...server.items.values()];
+        const items = listItems((feedId) => !server.omittedFeedIds.has(feedId));
         return {
           feeds: [...server.feeds.values()].map((feed) => ({ ...feed })),
-          unreadIds: items.filter((item) => !item.read).map((item) => item.remoteId),
-          savedIds: items.filter((item) => item.saved).map((item) => item.remoteId),
+          ...getIdSets(items),
           truncatedFeedIds: server.truncatedFeedIds,
           cursor: server.calls.length,
         };
+      }),
+
+    async completeState(state, { remoteFeedIds }) {
+      const { unreadIds, savedIds } = getIdSets(
+        listItems((feedId) => server.omittedFeedIds.has(feedId) && remoteFeedIds.includes(feedId)),
+      );
+      return {
+        ...state,
+        unreadIds: [...state.unreadIds, ...unreadIds],
+        savedIds: [...state.savedIds, ...savedIds],
+      };
+    },
+
+    fetchHistory: (remoteFeedId, cursor = '0') =>
+      handleCall('fetchHistory', () => {
+        const items = listItems((feedId) => feedId === (remoteFeedId ?? feedId));
+        const endIndex = Number(cursor) + HISTORY_PAGE_SIZE;
+        const nextCursor = endIndex < items.length ? String(endIndex) : undefined;
+        return { articles: items.slice(Number(cursor), endIndex), nextCursor };
       }),
 
     fetchArticles: (remoteIds) =>

@@ -6,7 +6,8 @@ import { insertTestFeed } from '../support/libraryFixtures';
 import { installFakeTimers } from '../sync/installFakeTimers';
 import { createSyncDevice } from '../sync/syncFixture';
 import { startLoopbackServer } from './startLoopbackServer';
-import { PASSWORD, startMiniflux } from './startMiniflux';
+import { startMiniflux } from './startMiniflux';
+import { PASSWORD } from './startService';
 
 const ARTICLE_COUNT = 120;
 const httpClient = axios.create({ proxy: false });
@@ -142,6 +143,29 @@ describe.each([
     expect(await getArticle('Story 0')).toMatchObject({ saved: true });
   });
 
+  test('links the articles that were read on the server before their feed joined', async () => {
+    const { sync, api, account, credentials, storeAccount, setSaved, getEntry, getArticle } =
+      await connectDevice(type);
+    await sync.removeAccount(account, { keepsFeeds: true });
+    await api.put('/v1/entries', { entry_ids: [(await getEntry('Story 60')).id], status: 'read' });
+    await setSaved('Story 60');
+    await storeAccount(credentials);
+
+    await sync.syncAccounts();
+
+    expect(await getArticle('Story 60')).toMatchObject({ read: true });
+    expect(await getEntry('Story 60')).toMatchObject({ status: 'read', starred: true });
+  });
+
+  test('takes the latest reads when the account is removed', async () => {
+    const { sync, api, account, getEntry, getArticle } = await connectDevice(type, 2);
+    await api.put('/v1/entries', { entry_ids: [(await getEntry('Story 1')).id], status: 'read' });
+
+    await sync.removeAccount(account, { keepsFeeds: true });
+
+    expect(await getArticle('Story 1')).toMatchObject({ read: true });
+  });
+
   test('removes the last feed after a remote unsubscribe', async () => {
     const { sync, api, getEntry, getAccount, listFeeds } = await connectDevice(type, 1);
     await api.delete(`/v1/feeds/${(await getEntry('Story 0')).feed_id}`);
@@ -184,7 +208,7 @@ describe('subscriptions through the Google Reader API', () => {
   });
 
   test('unsubscribes from a deleted feed', async () => {
-    const { sync, api, listFeeds } = await connectDevice('miniflux', 1);
+    const { sync, library, api, listFeeds } = await connectDevice('miniflux', 1);
 
     await library.deleteFeeds([(await listFeeds())[0].id]);
     await sync.syncAccounts();

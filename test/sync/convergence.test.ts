@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { SyncError } from '../../src/sync/syncError';
 import { installFakeTimers } from './installFakeTimers';
-import { createSyncedFixture, createSyncFixture } from './syncFixture';
+import { createSyncedFixture, createSyncFixture, CREDENTIALS } from './syncFixture';
 
 installFakeTimers();
 
@@ -16,6 +16,7 @@ const stepArbitrary = fc.oneof(
   fc.record({ kind: fc.constantFrom('toggleLocally', 'toggleRemotely'), change: changeArbitrary }),
   fc.record({ kind: fc.constant('toggleLocally'), change: changeArbitrary }),
   fc.record({ kind: fc.constantFrom('restartApp', 'publishArticle') }),
+  fc.record({ kind: fc.constantFrom('toggleOmission', 'toggleAccount') }),
   fc.record({
     kind: fc.constant('runSync'),
     droppedMethod: fc.option(methodArbitrary, { freq: 2 }),
@@ -25,7 +26,8 @@ const stepArbitrary = fc.oneof(
 
 /**
  * Runs steps against the engine and records the expected state: the last change of a field wins,
- * except that a remote change loses to a local one that is still in the outbox.
+ * except that a remote change loses to a local one that is still in the outbox. When the feed
+ * joins an account, a field is set if it is set on either side.
  */
 async function createSimulation() {
   let fixture = await createSyncedFixture();
@@ -33,6 +35,7 @@ async function createSimulation() {
   TITLES.slice(1).forEach((title) => server.addItem(remoteFeed, { title }));
   await fixture.sync.syncAccounts();
   const expectedStates = selectStates([...server.items.values()]);
+  const findItem = (title) => [...server.items.values()].find((item) => item.title === title);
 
   async function toggleLocally({ change: { title, field } }) {
     const value = !(await fixture.getArticle(title))[field];
@@ -41,12 +44,33 @@ async function createSimulation() {
   }
 
   async function toggleRemotely({ change: { title, field } }) {
-    const item = [...server.items.values()].find((candidate) => candidate.title === title);
+    const item = findItem(title);
     item[field] = !item[field];
     const { id } = await fixture.getArticle(title);
     const outbox = await fixture.listOutbox();
     const isPending = outbox.some((row) => row.articleId === id && row.field === field);
     if (!isPending) expectedStates[title][field] = item[field];
+  }
+
+  function toggleOmission() {
+    if (!server.omittedFeedIds.delete(remoteFeed.remoteId)) {
+      server.omittedFeedIds.add(remoteFeed.remoteId);
+    }
+  }
+
+  async function connectAccount() {
+    for (const { title, read, saved } of await fixture.listArticles()) {
+      const item = findItem(title);
+      expectedStates[title] = { read: read || item.read, saved: saved || item.saved };
+    }
+    await fixture.storeAccount(CREDENTIALS);
+    await runSync({});
+  }
+
+  async function toggleAccount() {
+    server.beforeResponse = () => undefined;
+    const account = await fixture.getAccount();
+    await (account ? fixture.sync.removeAccount(account, { keepsFeeds: true }) : connectAccount());
   }
 
   async function runSync({ droppedMethod, concurrentEdit }) {
@@ -72,7 +96,10 @@ async function createSimulation() {
     listOutbox: fixture.listOutbox,
     toggleLocally,
     toggleRemotely,
+    toggleOmission,
+    toggleAccount,
     runSync,
+    runFinalSync: async () => ((await fixture.getAccount()) ? runSync({}) : connectAccount()),
     restartApp: async () => (fixture = await createSyncFixture(fixture)),
     publishArticle: () => Object.assign(expectedStates, selectStates([server.addItem(remoteFeed)])),
   };
@@ -82,7 +109,7 @@ function selectStates(articles) {
   return Object.fromEntries(articles.map(({ title, read, saved }) => [title, { read, saved }]));
 }
 
-test('converges and loses no change under any order of edits, lost responses and restarts', async () => {
+test('converges and loses no change under any order of edits, faults, omissions and account changes', async () => {
   const stepsArbitrary = fc.array(stepArbitrary, { minLength: 5, maxLength: 30 });
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
     const simulation = await createSimulation();
@@ -91,7 +118,7 @@ test('converges and loses no change under any order of edits, lost responses and
       await simulation[step.kind](step);
       jest.clearAllTimers();
     }
-    await simulation.runSync({});
+    await simulation.runFinalSync();
 
     expect(selectStates(await simulation.listArticles())).toEqual(simulation.expectedStates);
     expect(selectStates([...simulation.server.items.values()])).toEqual(simulation.expectedStates);

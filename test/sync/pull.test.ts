@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 import { searchArticles } from '../../src/database/repositories/articleRepository';
+import { articleContents } from '../../src/database/schema';
 import { SyncError } from '../../src/sync/syncError';
 import { installFakeTimers } from './installFakeTimers';
 import { createAccountFixture, createSyncedFixture, createSyncFixture } from './syncFixture';
@@ -48,6 +49,20 @@ describe('first sync', () => {
     await sync.syncAccounts();
 
     expect(await listArticles()).toMatchObject([{ title: 'The ferry left on time.' }]);
+  });
+
+  test('stores an article’s picture and audio enclosures', async () => {
+    const { sync, database, item, getArticle } = await createAccountFixture();
+    item.enclosures = [
+      { url: 'https://harbor.test/ferry', type: 'image/jpeg' },
+      { url: 'https://harbor.test/horn.mp3' },
+    ];
+
+    await sync.syncAccounts();
+
+    const [{ excerptHtml }] = await database.select().from(articleContents);
+    expect(excerptHtml).toContain('<audio src="https://harbor.test/horn.mp3"');
+    expect(await getArticle('Ferry')).toMatchObject({ imageUrl: 'https://harbor.test/ferry' });
   });
 
   test('drops a link that is not http(s)', async () => {

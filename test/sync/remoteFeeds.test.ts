@@ -24,6 +24,48 @@ test('applies a remote rename and move', async () => {
   expect(await listFeeds()).toMatchObject([{ title: 'Harbor Times', folderId: folder.id }]);
 });
 
+test('renames a folder that the service has renamed', async () => {
+  const { sync, database, remoteFeed } = await createAccountFixture();
+  remoteFeed.folderName = 'News';
+  await sync.syncAccounts();
+  const [{ id }] = await listFolders(database);
+  remoteFeed.folderName = 'Local';
+
+  await sync.syncAccounts();
+
+  expect(await listFolders(database)).toMatchObject([{ id, name: 'Local' }]);
+});
+
+test('deletes a folder that the service has emptied', async () => {
+  const { sync, database, remoteFeed } = await createAccountFixture();
+  remoteFeed.folderName = 'News';
+  await sync.syncAccounts();
+  remoteFeed.folderName = null;
+
+  await sync.syncAccounts();
+
+  expect(await listFolders(database)).toEqual([]);
+});
+
+test.each([
+  { title: 'Harbor Post', read: false },
+  { title: 'Harbor Times', read: false },
+  { title: 'Harbor Times', read: true },
+])(
+  'applies a new address with the title $title, and keeps an article with read=$read',
+  async ({ title, read }) => {
+    const { sync, remoteFeed, item, listFeeds, listArticles } = await createSyncedFixture();
+    const [{ id, feedId }] = await listArticles();
+    Object.assign(remoteFeed, { title, url: 'https://moved.test/feed' });
+    item.read = read;
+
+    await sync.syncAccounts();
+
+    expect(await listFeeds()).toMatchObject([{ id: feedId, title, url: remoteFeed.url }]);
+    expect(await listArticles()).toMatchObject([{ id, remoteId: item.remoteId }]);
+  },
+);
+
 test('keeps a title that the user set on the device', async () => {
   const { sync, database, listFeeds } = await createSyncedFixture();
   await updateFeeds(database, [(await listFeeds())[0].id], { title: 'My paper' });
@@ -91,6 +133,24 @@ test('turns a podcast into a show with episodes and no articles', async () => {
   expect(await listFeeds()).toMatchObject([{ kind: 'podcast' }]);
   expect(await database.select().from(episodes)).toMatchObject([{ title: 'Owls' }]);
   expect(await listArticles()).toEqual([]);
+});
+
+test('identifies a podcast at the sync after a failed fetch', async () => {
+  const { sync, httpServer, remoteFeed, listFeeds } = await createSyncedFixture();
+  httpServer.setRoute(remoteFeed.url, { body: PODCAST_XML });
+
+  await sync.syncAccounts();
+
+  expect(await listFeeds()).toMatchObject([{ kind: 'podcast' }]);
+});
+
+test('waits before the third fetch of a feed that keeps failing', async () => {
+  const { sync, httpServer } = await createSyncedFixture();
+
+  await sync.syncAccounts();
+  await sync.syncAccounts();
+
+  expect(httpServer.requests).toHaveLength(2);
 });
 
 describe('a feed that the user already follows', () => {

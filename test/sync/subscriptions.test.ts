@@ -45,7 +45,7 @@ describe('subscribing', () => {
     expect(await listFeeds()).toHaveLength(2);
   });
 
-  test('keeps one feed when the account already has it under another URL', async () => {
+  test('keeps only the user’s feed when the account already has it under another URL', async () => {
     const { sync, server, database, account, remoteFeed, listFeeds } = await createSyncedFixture();
     const feed = await insertTestFeed(database);
     server.addFeed = () => remoteFeed;
@@ -53,7 +53,7 @@ describe('subscribing', () => {
     await sync.addFeedToAccount(feed.id, account.id);
     await sync.syncAccounts();
 
-    expect(await listFeeds()).toMatchObject([{ url: remoteFeed.url }]);
+    expect(await listFeeds()).toMatchObject([{ id: feed.id, remoteId: remoteFeed.remoteId }]);
   });
 
   test('says so when the service rejects a feed', async () => {

@@ -65,3 +65,34 @@ export async function pruneDownloadedItems(
       ),
     );
 }
+
+/** Returns the remote ids of the feeds that have a downloaded item among `remoteIds`. */
+export async function listFeedIdsOfItems(
+  database: Database,
+  accountId: number,
+  remoteIds: string[],
+): Promise<string[]> {
+  const rows = await database
+    .selectDistinct({ remoteFeedId: downloadedItems.remoteFeedId })
+    .from(downloadedItems)
+    .where(
+      and(eq(downloadedItems.accountId, accountId), isAnyOf(downloadedItems.remoteId, remoteIds)),
+    );
+  return rows.map(({ remoteFeedId }) => remoteFeedId);
+}
+
+/** Lists the ids of the feed's items, from the last that was downloaded. */
+export async function listDownloadedIds(
+  database: Database,
+  accountId: number,
+  remoteFeedId: string,
+): Promise<string[]> {
+  const rows = await database
+    .select({ remoteId: downloadedItems.remoteId })
+    .from(downloadedItems)
+    .where(
+      and(eq(downloadedItems.accountId, accountId), eq(downloadedItems.remoteFeedId, remoteFeedId)),
+    )
+    .orderBy(sql`rowid desc`);
+  return rows.map(({ remoteId }) => remoteId);
+}

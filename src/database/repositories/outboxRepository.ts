@@ -3,11 +3,15 @@ import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
 import { articles, feeds, outboxChanges } from '../schema';
 
-export type OutboxChange = typeof outboxChanges.$inferSelect & { remoteId: string };
+export type OutboxChange = typeof outboxChanges.$inferSelect & { remoteId: string; feedId: number };
 
 export function listOutboxChanges(database: Database, accountId: number): Promise<OutboxChange[]> {
   return database
-    .select({ ...getTableColumns(outboxChanges), remoteId: sql<string>`${articles.remoteId}` })
+    .select({
+      ...getTableColumns(outboxChanges),
+      remoteId: sql<string>`${articles.remoteId}`,
+      feedId: articles.feedId,
+    })
     .from(outboxChanges)
     .innerJoin(articles, eq(articles.id, outboxChanges.articleId))
     .innerJoin(feeds, eq(feeds.id, articles.feedId))

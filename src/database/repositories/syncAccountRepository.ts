@@ -62,5 +62,11 @@ export async function storeSnapshot(
 export async function unlinkFeeds(database: Database, feedIds: number[]): Promise<void> {
   await unlinkArticles(database, isAnyOf(articles.feedId, feedIds));
   await deletePendingSubscriptions(database, feedIds);
-  await updateFeeds(database, feedIds, { accountId: null, remoteId: null, retryAfter: null });
+  await updateFeeds(database, feedIds, {
+    accountId: null,
+    remoteId: null,
+    isFromAccount: false,
+    unmatchedSince: null,
+    retryAfter: null,
+  });
 }

@@ -9,6 +9,7 @@ import { Dialog } from '../../components/Dialog';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Text } from '../../components/Text';
 import type { Credentials } from '../../sync/credentials';
+import { getLoginHint } from '../../sync/getLoginHint';
 import { SERVICES } from '../../sync/serviceTypes';
 import { getUserMessage } from '../../utils/userError';
 import { CredentialInputs, type CredentialInputsProps } from './CredentialInputs';
@@ -64,7 +65,9 @@ export function CredentialsForm({
           isError
           icon={TriangleAlert}
           title="Couldn’t sign in"
-          detail={getUserMessage(request.error)}
+          detail={[getUserMessage(request.error), getLoginHint(request.error, type, fields)]
+            .filter(Boolean)
+            .join(' ')}
         />
       )}
       {completedAction === 'test' && (

@@ -35,7 +35,9 @@ export function RemoveAccountDialog({
       <Card>
         <SwitchRow
           title="Keep its sources"
-          subtitle="Follow them on this device"
+          subtitle={
+            keepsFeeds ? 'Follow them on this device' : 'Those you had before it still stay'
+          }
           value={keepsFeeds}
           onChange={setKeepsFeeds}
         />

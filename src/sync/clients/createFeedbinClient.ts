@@ -10,9 +10,10 @@ import {
   parseBody,
   parseResponse,
 } from './transport';
-import { idSchema, optionalTextSchema, titleSchema } from './wireSchemas';
+import { buildEnclosures, idSchema, optionalTextSchema, titleSchema } from './wireSchemas';
 
 const ID_SET_NAMES = { read: 'unread_entries', saved: 'starred_entries' };
+const HISTORY_ENTRIES_PER_PAGE = 50;
 const STATUS_ALREADY_SUBSCRIBED = 302;
 
 const idsSchema = z.array(idSchema);
@@ -24,6 +25,9 @@ const subscriptionSchema = z.object({
   site_url: optionalTextSchema,
 });
 const taggingsSchema = z.array(z.object({ feed_id: idSchema, name: z.string() }));
+const enclosureSchema = z
+  .object({ enclosure_url: optionalTextSchema, enclosure_type: optionalTextSchema })
+  .transform((enclosure) => buildEnclosures(enclosure.enclosure_url, enclosure.enclosure_type));
 const entrySchema = z
   .object({
     id: idSchema,
@@ -33,12 +37,14 @@ const entrySchema = z
     author: optionalTextSchema,
     content: optionalTextSchema,
     published: z.iso.datetime({ offset: true }).nullable().catch(null),
+    enclosure: enclosureSchema.optional().catch(undefined),
   })
-  .transform(({ id, feed_id, content, published, ...fields }): RemoteArticle => ({
+  .transform(({ id, feed_id, content, published, enclosure, ...fields }): RemoteArticle => ({
     ...fields,
     remoteId: id,
     remoteFeedId: feed_id,
     html: content,
+    enclosures: enclosure,
     publishedAt: published ? parseISO(published) : null,
   }));
 
@@ -78,8 +84,19 @@ export function createFeedbinClient(options: ClientOptions): SyncClient {
     }),
 
     async fetchArticles(remoteIds) {
-      const response = await callApi('entries.json', { params: { ids: remoteIds.join() } });
-      return parseResponse(response, z.array(entrySchema));
+      const params = { ids: remoteIds.join(), include_enclosure: true };
+      return parseResponse(await callApi('entries.json', { params }), z.array(entrySchema));
+    },
+
+    async fetchHistory(remoteFeedId, page = '1') {
+      const path = remoteFeedId ? `feeds/${remoteFeedId}/entries.json` : 'entries.json';
+      const params = { page, per_page: HISTORY_ENTRIES_PER_PAGE, include_enclosure: true };
+      const response = await callApi(path, { params });
+      // A page past the end has this status.
+      if (response.status === 404) return { articles: [] };
+      const articles = parseResponse(response, z.array(entrySchema));
+      const isFull = articles.length >= HISTORY_ENTRIES_PER_PAGE;
+      return { articles, nextCursor: isFull ? String(Number(page) + 1) : undefined };
     },
 
     subscriptions: {

@@ -1,7 +1,13 @@
 import type { AxiosResponse } from 'axios';
 import { z } from 'zod';
+import { SERVICES } from '../serviceTypes';
 import { SyncError } from '../syncError';
-import { assertApiEnabled, getSiteRoot, loginAtFirstEndpoint } from './endpoints';
+import {
+  assertApiEnabled,
+  getSiteRoot,
+  listFreshRssEndpoints,
+  loginAtFirstEndpoint,
+} from './endpoints';
 import {
   assertSuccess,
   buildFormRequest,
@@ -15,6 +21,8 @@ import {
 /** Sends authenticated requests to paths under `reader/api/0/`. */
 interface GoogleReaderSession {
   login(): Promise<void>;
+  /** The endpoint decides, because any account type can have the address of a FreshRSS. */
+  isFreshRss(): boolean;
   sendGet(path: string, query?: FormFields): Promise<AxiosResponse>;
   sendPost(path: string, fields: FormFields): Promise<AxiosResponse>;
 }
@@ -25,7 +33,7 @@ const authTokenSchema = z
   .pipe(z.string());
 
 export function createGoogleReaderSession(options: ClientOptions): GoogleReaderSession {
-  const { serverUrl, username, password, sendRequest } = options;
+  const { type, serverUrl, username, password, sendRequest } = options;
   let session = { apiUrl: serverUrl, headers: {}, writeToken: '' };
 
   async function fetchAuthToken(endpoint: string): Promise<string> {
@@ -36,7 +44,9 @@ export function createGoogleReaderSession(options: ClientOptions): GoogleReaderS
     const planError = response.headers['x-bq-loginerrorreason'];
     if (planError) throw new SyncError('forbidden', `X-BQ-LoginErrorReason is ${planError}`);
     assertApiEnabled(endpoint, response.status);
-    assertSuccess(response, { 403: 'authentication' });
+    // FreshRSS answers 400 to a user name that it could not have, such as some emails.
+    const badRequestCode = endpoint.endsWith('/greader.php') ? 'authentication' : 'rejected';
+    assertSuccess(response, { 400: badRequestCode, 403: 'authentication' });
     return parseBody(response.data, authTokenSchema);
   }
 
@@ -50,9 +60,12 @@ export function createGoogleReaderSession(options: ClientOptions): GoogleReaderS
   return {
     async login() {
       const root = getSiteRoot(serverUrl);
-      const endpoints = [serverUrl, root, `${root}/api/greader.php`];
-      session = await loginAtFirstEndpoint(endpoints, openSession);
+      const endpoints = [serverUrl, root, ...listFreshRssEndpoints(root, 'greader.php')];
+      const isHosted = SERVICES[type].hostedUrl !== null;
+      session = await loginAtFirstEndpoint(isHosted ? [serverUrl] : endpoints, openSession);
     },
+
+    isFreshRss: () => session.apiUrl.includes('/api/greader.php/'),
 
     sendGet: (path, query) =>
       sendRequest({

@@ -1,11 +1,13 @@
 import type { AxiosResponse } from 'axios';
+import type { z } from 'zod';
 import type { RemoteArticle, SyncClient } from '../syncClient';
 import { SyncError } from '../syncError';
+import { selectDifferingIds } from './idSets';
 import {
   addedFeedSchema,
   envelopeSchema,
-  feedsSchema,
-  foldersSchema,
+  feedListSchema,
+  historyHashesSchema,
   loginSchema,
   savedTimesSchema,
   storiesSchema,
@@ -22,6 +24,7 @@ import {
 } from './transport';
 
 const MAX_UNREAD_HASHES_PER_FEED = 500;
+const HISTORY_STORIES_PER_PAGE = 50;
 const SESSION_COOKIE_PATTERN = /newsblur_sessionid=[^;,\s]+/;
 const WRITE_PATHS = {
   read: { set: 'mark_story_hashes_as_read', clear: 'mark_story_hash_as_unread' },
@@ -41,6 +44,7 @@ export function createNewsBlurClient(options: ClientOptions): SyncClient {
   const { serverUrl, username, password, sendRequest } = options;
   let headers = {};
   let savedTimes = new Map<string, Date | null>();
+  let historyHashes: string[] = [];
 
   async function sendGet(path: string, query: FormFields = {}): Promise<unknown> {
     const url = `${serverUrl}/reader/${path}?${encodeForm(query)}`;
@@ -55,6 +59,12 @@ export function createNewsBlurClient(options: ClientOptions): SyncClient {
   async function fetchSavedTimes(): Promise<typeof savedTimes> {
     const body = await sendGet('starred_story_hashes', { include_timestamps: 'true' });
     return parseBody(body, savedTimesSchema);
+  }
+
+  /** Without `include_inactive` muted feeds are absent, and a lapsed plan mutes all but 64. */
+  async function fetchFeedList(): Promise<z.infer<typeof feedListSchema>> {
+    const body = await sendGet('feeds', { flat: 'true', include_inactive: 'true' });
+    return parseBody(body, feedListSchema);
   }
 
   async function fetchStories(path: string, hashes: string[]): Promise<RemoteArticle[]> {
@@ -76,8 +86,13 @@ export function createNewsBlurClient(options: ClientOptions): SyncClient {
       headers = { Cookie: cookie };
     },
 
-    async pushDirty({ field, value, remoteIds }) {
-      const path = WRITE_PATHS[field][value ? 'set' : 'clear'];
+    async pushDirty(change) {
+      const path = WRITE_PATHS[change.field][change.value ? 'set' : 'clear'];
+      // Starring a starred story erases its tags, highlights and notes.
+      const remoteIds =
+        path === WRITE_PATHS.saved.set
+          ? selectDifferingIds(change, [...(await fetchSavedTimes()).keys()])
+          : change.remoteIds;
       // For several hashes the other writes return an array, which has no `authenticated` field.
       const batches = path === WRITE_PATHS.read.set ? [remoteIds] : remoteIds;
       for (const hashes of batches) await sendPost(path, { story_hash: hashes });
@@ -86,13 +101,33 @@ export function createNewsBlurClient(options: ClientOptions): SyncClient {
     async pullChanges() {
       const hashesByFeed = parseBody(await sendGet('unread_story_hashes'), unreadHashesSchema);
       savedTimes = await fetchSavedTimes();
+      const { feeds, mutedFeedIds } = await fetchFeedList();
+      const fullFeedIds = hashesByFeed
+        .filter(([, hashes]) => hashes.length >= MAX_UNREAD_HASHES_PER_FEED)
+        .map(([feedId]) => feedId);
       return {
         unreadIds: hashesByFeed.flatMap(([, hashes]) => hashes),
         savedIds: [...savedTimes.keys()],
-        truncatedFeedIds: hashesByFeed
-          .filter(([, hashes]) => hashes.length >= MAX_UNREAD_HASHES_PER_FEED)
-          .map(([feedId]) => feedId),
-        feeds: parseBody(await sendGet('feeds', { flat: 'true' }), feedsSchema),
+        truncatedFeedIds: [...fullFeedIds, ...mutedFeedIds],
+        feeds,
+      };
+    },
+
+    // Paging through `river_stories` would give a free account only three stories.
+    async fetchHistory(remoteFeedId, cursor) {
+      if (!cursor) {
+        const query = {
+          feed_id: remoteFeedId ?? [],
+          read_filter: 'all',
+          include_timestamps: 'true',
+        };
+        historyHashes = parseBody(await sendGet('unread_story_hashes', query), historyHashesSchema);
+      }
+      const startIndex = Number(cursor ?? 0);
+      const endIndex = startIndex + HISTORY_STORIES_PER_PAGE;
+      return {
+        articles: await fetchStories('river_stories', historyHashes.slice(startIndex, endIndex)),
+        nextCursor: endIndex < historyHashes.length ? String(endIndex) : undefined,
       };
     },
 
@@ -114,9 +149,8 @@ export function createNewsBlurClient(options: ClientOptions): SyncClient {
       },
 
       async removeFeed(remoteFeedId) {
-        const body = await sendGet('feeds', { flat: 'true' });
-        const feedIds = Object.values(parseBody(body, foldersSchema).flat_folders).flat();
-        const folderCount = feedIds.filter((feedId) => feedId === remoteFeedId).length;
+        const { filedFeedIds } = await fetchFeedList();
+        const folderCount = filedFeedIds.filter((feedId) => feedId === remoteFeedId).length;
         // Each request removes the feed from one folder whose name contains `in_folder`.
         for (let index = 0; index < Math.max(folderCount, 1); index += 1) {
           await sendPost('delete_feed', { feed_id: remoteFeedId, in_folder: '' });

@@ -19,7 +19,8 @@ import {
 } from './transport';
 
 const ITEMS_PER_PAGE = 200;
-const QUERY_TYPES = { starred: 2, all: 3 };
+const HISTORY_ITEMS_PER_PAGE = 50;
+const QUERY_TYPES = { feed: 0, starred: 2, all: 3 };
 const STATUS_ALREADY_SUBSCRIBED = 409;
 const WRITE_ACTIONS = { read: 'read', saved: 'star' };
 
@@ -121,6 +122,15 @@ export function createNextcloudClient(options: ClientOptions): SyncClient {
     },
 
     fetchArticles: async (remoteIds) => remoteIds.flatMap((id) => changedItems.get(id) ?? []),
+
+    async fetchHistory(remoteFeedId, offset = '0') {
+      const query = remoteFeedId
+        ? { type: QUERY_TYPES.feed, id: remoteFeedId }
+        : { type: QUERY_TYPES.all };
+      const params = { ...query, getRead: true, batchSize: HISTORY_ITEMS_PER_PAGE, offset };
+      const { items } = parseResponse(await callApi('items', { params }), itemsSchema);
+      return { articles: items, nextCursor: items[HISTORY_ITEMS_PER_PAGE - 1]?.remoteId };
+    },
 
     subscriptions: {
       async addFeed(url, folderName) {

@@ -33,5 +33,5 @@ export function createSyncClient(
   const serverUrl = SERVICES[type].hostedUrl ?? typedUrl;
   if (!serverUrl) throw new Error(`An account of type ${type} requires a serverUrl`);
   const sendRequest = createRequestSender(httpClient, signal);
-  return CLIENT_FACTORIES[type]({ serverUrl, username, password, sendRequest });
+  return CLIENT_FACTORIES[type]({ type, serverUrl, username, password, sendRequest });
 }

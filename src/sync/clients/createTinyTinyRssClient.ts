@@ -1,8 +1,19 @@
-import type { RemoteFeed } from '../../database/schema';
-import type { SyncClient } from '../syncClient';
+import { difference, union } from 'es-toolkit/array';
+import type { RemoteFeed, RemoteState } from '../../database/schema';
+import { isBeforeDeadline } from '../../utils/retryPolicy';
+import type { StoredItem, SyncClient } from '../syncClient';
 import { SyncError, type SyncErrorCode } from '../syncError';
-import { getSiteRoot } from './endpoints';
+import { getSiteRoot, loginAtFirstEndpoint } from './endpoints';
 import { addsToIdSet } from './idSets';
+import {
+  ALL_ARTICLES_FEED_ID,
+  type FetchHeadlines,
+  listSavedIds,
+  listUnreadIds,
+  updateUnreadIds,
+  verifySavedIds,
+  verifyUnreadIds,
+} from './tinyTinyRssIdSets';
 import {
   articlesSchema,
   categoriesSchema,
@@ -15,10 +26,10 @@ import {
 } from './tinyTinyRssSchemas';
 import { type ClientOptions, parseBody, parseResponse } from './transport';
 
-const HEADLINES_PER_PAGE = 200;
+const HISTORY_ARTICLES_PER_PAGE = 50;
 const ALL_FEEDS_CATEGORY_ID = -3;
-const UNREAD_QUERY = { feed_id: -4, view_mode: 'unread' };
-const STARRED_QUERY = { feed_id: -1, view_mode: 'all_articles' };
+/** Bounds the age of any error that the counts cannot reveal. */
+const FULL_PULL_INTERVAL_MS = 24 * 60 * 60_000;
 /** `updateArticle` numbers the unread flag 2 and the starred flag 0. */
 const FIELD_NUMBERS = { read: 2, saved: 0 };
 /** 0 is an existing subscription and 1 a new one. */
@@ -30,9 +41,16 @@ const ERROR_CODES: Record<string, SyncErrorCode> = {
   API_DISABLED: 'apiDisabled',
 };
 
+/** Derives `unreadIds`, and advances the cursor to the highest of them. */
+function addUnreadIds(state: Omit<RemoteState, 'unreadIds'>): RemoteState {
+  const unreadIds = Object.values(state.unreadIdsByFeed ?? {}).flat();
+  const cursor = unreadIds.reduce((maxId, id) => Math.max(maxId, Number(id)), state.cursor ?? 0);
+  return { ...state, unreadIds, cursor };
+}
+
 export function createTinyTinyRssClient(options: ClientOptions): SyncClient {
   const { serverUrl, username, password, sendRequest } = options;
-  const url = `${getSiteRoot(serverUrl)}/api/`;
+  let url = serverUrl;
   let sessionId: string | undefined;
 
   async function callApi(op: string, fields: object = {}): Promise<unknown> {
@@ -44,38 +62,65 @@ export function createTinyTinyRssClient(options: ClientOptions): SyncClient {
     throw new SyncError(ERROR_CODES[error] ?? 'rejected', `${op} failed with ${error}`);
   }
 
-  async function fetchIdSet(query: typeof UNREAD_QUERY): Promise<string[]> {
-    const ids: string[] = [];
-    for (;;) {
-      const fields = { ...query, limit: HEADLINES_PER_PAGE, skip: ids.length };
-      const page = parseBody(await callApi('getHeadlines', fields), headlinesSchema);
-      if (ids.length > 0 && page[0]?.id === ids[0]) {
-        throw new SyncError('invalidResponse', `getHeadlines ignored skip=${fields.skip}`);
-      }
-      ids.push(...page.map((headline) => headline.id));
-      if (page.length < HEADLINES_PER_PAGE) return ids;
-    }
-  }
+  const fetchHeadlines: FetchHeadlines = async (query) =>
+    parseBody(await callApi('getHeadlines', query), headlinesSchema);
 
   async function fetchCategories(): Promise<{ id: number; title: string }[]> {
     return parseBody(await callApi('getCategories', { include_empty: true }), categoriesSchema);
   }
 
-  async function fetchFeeds(): Promise<RemoteFeed[]> {
-    const content = await callApi('getFeeds', { cat_id: ALL_FEEDS_CATEGORY_ID });
+  async function fetchFeeds(): Promise<{ feeds: RemoteFeed[]; unreadCounts: Map<string, number> }> {
+    const rows = parseBody(
+      await callApi('getFeeds', { cat_id: ALL_FEEDS_CATEGORY_ID }),
+      feedsSchema,
+    );
     const categories = await fetchCategories();
-    return parseBody(content, feedsSchema).map(({ id, title, feed_url, cat_id }) => ({
+    const feeds = rows.map(({ id, title, feed_url, cat_id }) => ({
       remoteId: id,
       title,
       url: feed_url,
       siteUrl: null,
       folderName: categories.find((category) => category.id === cat_id)?.title ?? null,
     }));
+    return { feeds, unreadCounts: new Map(rows.map(({ id, unread }) => [id, unread])) };
+  }
+
+  async function pullFullState(): Promise<RemoteState> {
+    return addUnreadIds({
+      unreadIdsByFeed: await listUnreadIds(fetchHeadlines),
+      savedIds: await listSavedIds(fetchHeadlines),
+      feeds: (await fetchFeeds()).feeds,
+      nextFullPullTime: Date.now() + FULL_PULL_INTERVAL_MS,
+    });
+  }
+
+  async function updateState(
+    previousState: RemoteState,
+    pushedItems: StoredItem[],
+  ): Promise<RemoteState> {
+    const listPushedIds = (saved: boolean): string[] =>
+      pushedItems.filter((item) => item.saved === saved).map((item) => item.remoteId);
+    const expectedSavedIds = difference(
+      union(previousState.savedIds, listPushedIds(true)),
+      listPushedIds(false),
+    );
+    const savedIds = await verifySavedIds(fetchHeadlines, expectedSavedIds);
+    const expectedUnreadIds = await updateUnreadIds(fetchHeadlines, previousState, pushedItems);
+    const { feeds, unreadCounts } = await fetchFeeds();
+    const unreadIdsByFeed = await verifyUnreadIds(fetchHeadlines, expectedUnreadIds, unreadCounts);
+    return addUnreadIds({ ...previousState, feeds, savedIds, unreadIdsByFeed });
   }
 
   return {
     async login() {
-      const content = await callApi('login', { user: username, password });
+      const root = getSiteRoot(serverUrl);
+      const content = await loginAtFirstEndpoint(
+        [`${root}/api/`, `${root}/tt-rss/api/`],
+        (endpoint) => {
+          url = endpoint;
+          return callApi('login', { user: username, password });
+        },
+      );
       sessionId = parseBody(content, loginSchema).session_id;
     },
 
@@ -87,11 +132,29 @@ export function createTinyTinyRssClient(options: ClientOptions): SyncClient {
       });
     },
 
-    pullChanges: async () => ({
-      unreadIds: await fetchIdSet(UNREAD_QUERY),
-      savedIds: await fetchIdSet(STARRED_QUERY),
-      feeds: await fetchFeeds(),
-    }),
+    async pullChanges(previousState, listPushedItems) {
+      const deadline = new Date(previousState?.nextFullPullTime ?? 0);
+      return previousState?.cursor !== undefined &&
+        isBeforeDeadline(deadline, FULL_PULL_INTERVAL_MS)
+        ? updateState(previousState, await listPushedItems())
+        : pullFullState();
+    },
+
+    async fetchHistory(remoteFeedId, cursor) {
+      const skip = Number(cursor ?? 0);
+      const content = await callApi('getHeadlines', {
+        feed_id: Number(remoteFeedId ?? ALL_ARTICLES_FEED_ID),
+        view_mode: 'all_articles',
+        order_by: 'feed_dates',
+        show_content: true,
+        include_attachments: true,
+        limit: HISTORY_ARTICLES_PER_PAGE,
+        skip,
+      });
+      const articles = parseBody(content, articlesSchema);
+      const isFull = articles.length === HISTORY_ARTICLES_PER_PAGE;
+      return { articles, nextCursor: isFull ? String(skip + articles.length) : undefined };
+    },
 
     fetchArticles: async (remoteIds) =>
       parseBody(await callApi('getArticle', { article_id: remoteIds.join() }), articlesSchema),

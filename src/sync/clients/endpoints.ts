@@ -5,7 +5,8 @@ const SERVICE_PATH_PATTERNS = [
   /\/api\/(greader|fever)\.php(\/.*)?$/,
   /\/(reader\/api\/0|accounts\/ClientLogin)$/,
   /(\/index\.php)?\/apps\/news(\/.*)?$/,
-  /\/(api|fever|i|unread|index\.php)$/,
+  /\/(api|i)\/index\.php$/,
+  /\/(api|fever|i|unread|(index|prefs|public|backend)\.php)$/,
 ];
 
 /** Returns the root of the installation that `serverUrl` points into. */
@@ -14,6 +15,11 @@ export function getSiteRoot(serverUrl: string): string {
   const path = serverUrl.slice(origin.length);
   const pattern = SERVICE_PATH_PATTERNS.find((candidate) => candidate.test(path));
   return pattern ? origin + path.replace(pattern, '') : serverUrl;
+}
+
+/** FreshRSS serves its files under `/p` unless that directory is the document root. */
+export function listFreshRssEndpoints(root: string, fileName: string): string[] {
+  return [`${root}/api/${fileName}`, `${root}/p/api/${fileName}`];
 }
 
 /** Returns the result of `login` at the first of `endpoints` that accepts it. */

@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import type { RemoteFeed } from '../../database/schema';
 import type { RemoteArticle } from '../syncClient';
-import { idSchema, optionalTextSchema, titleSchema, unixTimeSchema } from './wireSchemas';
+import { removeDownloadLinks } from './freshRssText';
+import {
+  authorSchema,
+  buildEnclosures,
+  idSchema,
+  optionalTextSchema,
+  titleSchema,
+  unixTimeSchema,
+} from './wireSchemas';
 
 /** Remote ids are stored in the long form, without this prefix. */
 export const ITEM_ID_PREFIX = 'tag:google.com,2005:reader/item/';
@@ -22,6 +30,11 @@ const itemIdSchema = idSchema.transform(normalizeItemId);
 const linksSchema = z.array(z.object({ href: optionalTextSchema })).nullish();
 const contentSchema = z.object({ content: optionalTextSchema }).nullish();
 
+/** Miniflux names the address `url`, and other services `href`. */
+const enclosureSchema = z
+  .object({ href: optionalTextSchema, url: optionalTextSchema, type: optionalTextSchema })
+  .transform(({ href, url, type }) => buildEnclosures(href ?? url, type));
+
 export const idPageSchema = z.object({
   itemRefs: z.array(z.object({ id: itemIdSchema })).nullable(),
   continuation: idSchema.nullish(),
@@ -32,12 +45,13 @@ const itemSchema = z
     id: itemIdSchema,
     origin: z.object({ streamId: z.string() }),
     title: titleSchema,
-    author: optionalTextSchema,
+    author: authorSchema,
     published: unixTimeSchema,
     canonical: linksSchema,
     alternate: linksSchema,
     content: contentSchema,
     summary: contentSchema,
+    enclosure: z.array(enclosureSchema).optional().catch(undefined),
   })
   .transform((item): RemoteArticle => ({
     remoteId: item.id,
@@ -45,7 +59,8 @@ const itemSchema = z
     title: item.title,
     url: item.canonical?.[0]?.href ?? item.alternate?.[0]?.href ?? null,
     author: item.author,
-    html: item.content?.content ?? item.summary?.content ?? null,
+    html: removeDownloadLinks(item.content?.content ?? item.summary?.content ?? null),
+    enclosures: item.enclosure?.flat(),
     publishedAt: item.published,
   }));
 
@@ -63,6 +78,7 @@ const subscriptionSchema = z
     url: optionalTextSchema,
     htmlUrl: optionalTextSchema,
     categories: z.array(z.object({ label: titleSchema })).nullish(),
+    'frss:priority': optionalTextSchema,
   })
   .transform((subscription): RemoteFeed => ({
     remoteId: subscription.id,
@@ -70,6 +86,7 @@ const subscriptionSchema = z
     url: subscription.url ?? subscription.id.replace(/^feed\//, ''),
     siteUrl: subscription.htmlUrl,
     folderName: subscription.categories?.[0]?.label ?? null,
+    ...(subscription['frss:priority'] === 'feed' && { needsOwnQuery: true }),
   }));
 
 export const subscriptionsSchema = z.object({ subscriptions: z.array(subscriptionSchema) });

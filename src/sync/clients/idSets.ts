@@ -5,10 +5,7 @@ export function addsToIdSet({ field, value }: StateChange): boolean {
   return field === 'read' ? !value : value;
 }
 
-/**
- * Returns the ids that `change` would alter, given the current unread or saved `idSet`. Miniflux
- * before 2.3.5 toggles the state on a repeated write, so only these may be sent.
- */
+/** Returns the ids that `change` would alter, given the current unread or saved `idSet`. */
 export function selectDifferingIds(change: StateChange, idSet: string[]): string[] {
   const currentIds = new Set(idSet);
   return change.remoteIds.filter((remoteId) => currentIds.has(remoteId) !== addsToIdSet(change));

@@ -23,23 +23,45 @@ const feedSchema = z.object({
   feed_link: optionalTextSchema,
 });
 
-export const foldersSchema = z.object({
-  // An account without folders has an array here. The top level is named " ".
-  flat_folders: z.record(z.string(), z.array(idSchema)).catch({}),
-});
+const feedsByIdSchema = z.record(z.string(), feedSchema);
 
-export const feedsSchema = foldersSchema
-  .extend({ feeds: z.record(z.string(), feedSchema) })
-  .transform(({ feeds, flat_folders }) => {
-    const folders = Object.entries(flat_folders);
-    return Object.values(feeds).map((feed): RemoteFeed => ({
-      remoteId: feed.id,
-      title: feed.feed_title,
-      url: feed.feed_address,
-      siteUrl: feed.feed_link,
-      folderName: folders.find(([, feedIds]) => feedIds.includes(feed.id))?.[0].trim() || null,
-    }));
+export const feedListSchema = z
+  .object({
+    feeds: feedsByIdSchema,
+    inactive_feeds: feedsByIdSchema.default({}),
+    // An account without folders has an array here. The top level is named " ".
+    flat_folders_with_inactive: z.record(z.string(), z.array(idSchema)).catch({}),
+  })
+  .transform((body) => {
+    const folders = Object.entries(body.flat_folders_with_inactive);
+    return {
+      feeds: Object.values({ ...body.feeds, ...body.inactive_feeds }).map((feed): RemoteFeed => ({
+        remoteId: feed.id,
+        title: feed.feed_title,
+        url: feed.feed_address,
+        siteUrl: feed.feed_link,
+        folderName: folders.find(([, feedIds]) => feedIds.includes(feed.id))?.[0].trim() || null,
+      })),
+      mutedFeedIds: Object.keys(body.inactive_feeds),
+      /** Has a feed's id once for each of its folders. */
+      filedFeedIds: folders.flatMap(([, feedIds]) => feedIds),
+    };
   });
+
+/** Flattens the timestamped hashes of all feeds, newest first. */
+export const historyHashesSchema = z
+  .object({
+    unread_feed_story_hashes: z.record(
+      z.string(),
+      z.array(z.tuple([z.string(), z.coerce.number()])),
+    ),
+  })
+  .transform((body) =>
+    Object.values(body.unread_feed_story_hashes)
+      .flat()
+      .sort(([, firstTime], [, secondTime]) => secondTime - firstTime)
+      .map(([hash]) => hash),
+  );
 
 const storySchema = z
   .object({

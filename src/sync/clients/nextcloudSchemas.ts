@@ -1,5 +1,12 @@
+import { pick } from 'es-toolkit/object';
 import { z } from 'zod';
-import { idSchema, optionalTextSchema, titleSchema, unixTimeSchema } from './wireSchemas';
+import {
+  buildEnclosures,
+  idSchema,
+  optionalTextSchema,
+  titleSchema,
+  unixTimeSchema,
+} from './wireSchemas';
 
 export const versionSchema = z.object({ version: z.string() });
 
@@ -28,17 +35,25 @@ const itemSchema = z
     author: optionalTextSchema,
     body: optionalTextSchema,
     pubDate: unixTimeSchema,
+    enclosureLink: optionalTextSchema,
+    enclosureMime: optionalTextSchema,
+    mediaThumbnail: optionalTextSchema,
+    mediaDescription: optionalTextSchema,
     unread: z.boolean(),
     starred: z.boolean(),
     /** In seconds. */
     lastModified: z.coerce.number(),
   })
-  .transform(({ id, feedId, body, pubDate, ...fields }) => ({
-    ...fields,
-    remoteId: id,
-    remoteFeedId: feedId,
-    html: body,
-    publishedAt: pubDate,
+  .transform((item) => ({
+    ...pick(item, ['title', 'url', 'author', 'unread', 'starred', 'lastModified']),
+    remoteId: item.id,
+    remoteFeedId: item.feedId,
+    html: item.body ?? item.mediaDescription,
+    publishedAt: item.pubDate,
+    enclosures: [
+      ...buildEnclosures(item.mediaThumbnail, 'image'),
+      ...buildEnclosures(item.enclosureLink, item.enclosureMime),
+    ],
   }));
 
 export type NextcloudItem = z.infer<typeof itemSchema>;

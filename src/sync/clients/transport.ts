@@ -2,10 +2,12 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { z } from 'zod';
 import type { HttpRequest } from '../../core/followRedirects';
+import type { ServiceType } from '../serviceTypes';
 import { SyncError, type SyncErrorCode } from '../syncError';
 import type { SendRequest } from './createRequestSender';
 
 export interface ClientOptions {
+  type: ServiceType;
   /** Has no trailing slash. */
   serverUrl: string;
   username: string;

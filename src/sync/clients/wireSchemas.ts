@@ -1,5 +1,6 @@
 import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { z } from 'zod';
+import type { RawEnclosure } from '../../feeds/parsing/rawFeed';
 
 /** Services send an id as a string or as a number. */
 export const idSchema = z.union([z.string(), z.int()]).transform(String);
@@ -19,9 +20,24 @@ export const unixTimeSchema = z.coerce
   .nullable()
   .catch(null);
 
-/** FreshRSS replaces these ASCII characters in titles with their fullwidth forms. */
-const FULLWIDTH_PATTERN = /[＆＜＞＂＇＾＼]/g;
+/** FreshRSS replaces the ASCII forms of these characters in titles, folders and authors. */
+const FULLWIDTH_PATTERN = /[＆＜＞＂＇＾＼？／，；]/g;
+const CJK_PUNCTUATION = '？／，；';
+const CJK_LETTER_PATTERN = /[\u3040-\u30ff\u3400-\u9fff]/;
 
-export const titleSchema = optionalTextSchema.transform(
-  (title) => title?.replace(FULLWIDTH_PATTERN, (character) => character.normalize('NFKC')) ?? '',
-);
+function restoreAscii(text: string): string {
+  return text.replace(FULLWIDTH_PATTERN, (character) =>
+    CJK_PUNCTUATION.includes(character) && CJK_LETTER_PATTERN.test(text)
+      ? character
+      : character.normalize('NFKC'),
+  );
+}
+
+export const titleSchema = optionalTextSchema.transform((title) => restoreAscii(title ?? ''));
+
+export const authorSchema = optionalTextSchema.transform((name) => name && restoreAscii(name));
+
+/** Returns no enclosure if `url` is null. */
+export function buildEnclosures(url: string | null, type: string | null): RawEnclosure[] {
+  return url ? [{ url, type: type ?? undefined }] : [];
+}

@@ -1,6 +1,8 @@
 import { min } from 'date-fns/min';
+import { escapeAttribute } from 'entities';
 import type { NewArticle } from '../../database/repositories/articleRepository';
 import { convertToPlainText } from '../../feeds/parsing/feedText';
+import { findMedium } from '../../feeds/parsing/normalizeItem';
 import { buildArticle } from '../../feeds/storing/buildArticle';
 import { deriveTitle } from '../../feeds/storing/identifyItems';
 import { SYNC_GUID_PREFIX } from '../../feeds/storing/matchItems';
@@ -19,6 +21,18 @@ export function convertRemoteArticle(item: RemoteArticle, accountId: number): Sy
     author: convertToPlainText(item.author),
     publishedAt: min([item.publishedAt ?? now, now]),
     contentHtml: item.html,
+    imageUrl: findMediumUrl(item, 'image'),
+    audioUrl: findMediumUrl(item, 'audio'),
+    videoUrl: findMediumUrl(item, 'video'),
   });
   return { ...article, remoteId, remoteFeedId };
+}
+
+/** Omits an enclosure that the content already has, as it does from FreshRSS. */
+function findMediumUrl(
+  { enclosures = [], html }: RemoteArticle,
+  medium: 'image' | 'audio' | 'video',
+): string | null {
+  const url = findMedium(enclosures, medium)?.url;
+  return url && !html?.includes(escapeAttribute(url)) ? resolveHttpUrl(url) : null;
 }

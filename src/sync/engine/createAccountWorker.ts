@@ -4,6 +4,7 @@ import type { CoreServices } from '../../core/createCoreServices';
 import { getAccount, updateAccount } from '../../database/repositories/syncAccountRepository';
 import type { Progress } from '../../feeds/progressStore';
 import type { SyncAccount } from '../../types';
+import type { Emitter } from '../../utils/createEmitter';
 import { type Credentials, loadCredentials } from '../credentials';
 import type { SyncClient } from '../syncClient';
 import { hasErrorCode, SyncError } from '../syncError';
@@ -20,6 +21,7 @@ export interface AccountWorker {
 }
 
 interface Dependencies extends Pick<CoreServices, 'database' | 'secretStore' | 'notices'> {
+  feedDeletions: Emitter<void>;
   /** Resolves with undefined while the account may not sync. */
   loadAccount(): Promise<SyncAccount | undefined>;
   createClient(credentials: Credentials, signal: AbortSignal): SyncClient;
@@ -42,7 +44,7 @@ export function createAccountWorker(dependencies: Dependencies): AccountWorker {
   /** Reuses the previous login, and logs in again once if the service no longer accepts it. */
   async function runWithLogin(account: SyncAccount, operation: Operation): Promise<void> {
     const reportProgress = (progress: Progress): void => setProgress(account.id, progress);
-    const context = { database, notices, account, reportProgress };
+    const context = { ...dependencies, account, reportProgress };
     if (loggedInClient) {
       try {
         return await operation({ ...context, client: loggedInClient });

@@ -9,9 +9,14 @@ export interface FeedMatch {
   localFeed: Feed | undefined;
 }
 
-interface FeedLists {
-  remoteFeeds: RemoteFeed[];
+export interface FeedHistory {
   previousFeeds: RemoteFeed[];
+  /** The remote ids of `previousFeeds` that now belong to other feeds. */
+  reusedIds: Set<string>;
+}
+
+interface FeedLists extends FeedHistory {
+  remoteFeeds: RemoteFeed[];
   localFeeds: Feed[];
 }
 
@@ -44,13 +49,8 @@ function matchByRemoteId(accountId: number, lists: FeedLists): FeedMatch[] {
 
   return lists.remoteFeeds.map((remoteFeed) => {
     const previousFeed = previousFeedsById.get(remoteFeed.remoteId);
-    return previousFeed && isIdReused(previousFeed, remoteFeed)
+    return lists.reusedIds.has(remoteFeed.remoteId)
       ? { remoteFeed, previousFeed: undefined, localFeed: undefined }
       : { remoteFeed, previousFeed, localFeed: localFeedsById.get(remoteFeed.remoteId) };
   });
-}
-
-/** A server can give a new feed the id of a deleted one. */
-function isIdReused(previousFeed: RemoteFeed, remoteFeed: RemoteFeed): boolean {
-  return previousFeed.url !== remoteFeed.url && previousFeed.title !== remoteFeed.title;
 }

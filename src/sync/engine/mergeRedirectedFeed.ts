@@ -18,11 +18,20 @@ export async function mergeRedirectedFeed(
   const localFeed = await findSubscribedFeed(database, targetUrl);
   if (!accountId || !remoteId || !localFeed || localFeed.accountId !== null) return;
 
-  // The next pull stores the service's saved articles in the local feed, so their copies in this
-  // feed would be duplicates.
-  await clearPushedSaves(database, feed.id);
-  await unlinkFeeds(database, [feed.id, localFeed.id]);
-  await deleteFeeds(database, [feed.id]);
-  await updateFeeds(database, [localFeed.id], { accountId, remoteId });
-  await deleteDownloadedItems(database, accountId, 'remoteFeedId', [remoteId]);
+  await moveLink(database, { accountId, remoteId }, { sourceId: feed.id, targetId: localFeed.id });
+}
+
+/** Gives `link` to the local feed `targetId`, and deletes the feed `sourceId`, which had it. */
+export async function moveLink(
+  database: Database,
+  link: { accountId: number; remoteId: string },
+  { sourceId, targetId }: { sourceId: number; targetId: number },
+): Promise<void> {
+  // The next pull stores the service's saved articles in the target, so their copies in the source
+  // would be duplicates.
+  await clearPushedSaves(database, sourceId);
+  await unlinkFeeds(database, [sourceId, targetId]);
+  await deleteFeeds(database, [sourceId]);
+  await updateFeeds(database, [targetId], { ...link, unmatchedSince: new Date(0) });
+  await deleteDownloadedItems(database, link.accountId, 'remoteFeedId', [link.remoteId]);
 }

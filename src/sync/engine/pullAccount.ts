@@ -16,32 +16,38 @@ import {
 } from '../../database/repositories/syncAccountRepository';
 import type { RemoteState } from '../../database/schema';
 import { convertRemoteArticle } from './convertRemoteArticle';
+import { completeRemoteState, fetchRemoteState } from './fetchRemoteState';
 import type { DivergentArticle } from './linkLocalArticles';
-import { reconcileFeeds } from './reconcileFeeds';
+import { pullFeeds } from './pullFeeds';
+import { linkReadItems } from './pullHistory';
 import { storeRemoteArticles } from './storeRemoteArticles';
 import { IDS_PER_REQUEST, type SyncContext } from './syncContext';
 
 /** Brings the device up to date with the service. It sends no change and adds no outbox row. */
 export async function pullAccount(context: SyncContext): Promise<DivergentArticle[]> {
-  const { database, account, client } = context;
+  const { database, account } = context;
   const previousState = await getSnapshot(database, account.id);
-  const state = await client.pullChanges(previousState);
-  const listedIds = [...state.unreadIds, ...state.savedIds];
+  const listedState = await fetchRemoteState(context, previousState);
+  await pullFeeds(context, listedState, previousState?.feeds ?? []);
 
-  await database.transaction(async (transaction) => {
-    await reconcileFeeds(transaction, account.id, state.feeds, previousState?.feeds ?? []);
-    if (!previousState) return;
-    // A pruned article is downloaded again when it is saved on another device.
-    const newlySavedIds = difference(state.savedIds, previousState.savedIds);
-    await deleteDownloadedItems(transaction, account.id, 'remoteId', newlySavedIds);
-  });
-
-  const missingIds = await listMissingIds(database, account.id, listedIds);
-  const divergentArticles = await downloadArticles(context, state, missingIds);
+  const listedArticles = await downloadArticles(context, listedState, previousState);
+  const state = await completeRemoteState(context, listedState);
+  const omittedArticles =
+    state === listedState
+      ? []
+      : await downloadArticles(context, state, previousState, listIds(listedState));
+  const divergentArticles = await linkReadItems(context, state, [
+    ...listedArticles,
+    ...omittedArticles,
+  ]);
   await unlinkPurgedSaves(context, [...state.savedIds, ...(previousState?.savedIds ?? [])]);
+
   // A pull from a cursor delivers only changed items, so a missing one needs a full pull.
-  const undeliveredIds = await listMissingIds(database, account.id, missingIds);
-  const cursor = undeliveredIds.length === 0 ? state.cursor : undefined;
+  const listedIds = listIds(state);
+  const isIncomplete =
+    state.cursor !== undefined &&
+    (await listMissingIds(database, account.id, listedIds)).length > 0;
+  const cursor = isIncomplete ? undefined : state.cursor;
 
   await database.transaction(async (transaction) => {
     await reconcileArticleStates(transaction, account.id, state);
@@ -52,12 +58,27 @@ export async function pullAccount(context: SyncContext): Promise<DivergentArticl
   return divergentArticles;
 }
 
+function listIds({ unreadIds, savedIds }: RemoteState): string[] {
+  return [...unreadIds, ...savedIds];
+}
+
 /** Commits each batch, so that an interrupted download resumes with the next one. */
 async function downloadArticles(
   { database, account, client, reportProgress }: SyncContext,
   state: RemoteState,
-  remoteIds: string[],
+  previousState: RemoteState | null,
+  handledIds: string[] = [],
 ): Promise<DivergentArticle[]> {
+  if (previousState) {
+    // A pruned article is downloaded again when it is saved on another device.
+    const newlySavedIds = difference(state.savedIds, [...previousState.savedIds, ...handledIds]);
+    await deleteDownloadedItems(database, account.id, 'remoteId', newlySavedIds);
+  }
+  const remoteIds = await listMissingIds(
+    database,
+    account.id,
+    difference(listIds(state), handledIds),
+  );
   const unreadIds = new Set(state.unreadIds);
   const savedIds = new Set(state.savedIds);
   const listedFeedIds = new Set(state.feeds.map((feed) => feed.remoteId));

@@ -5,6 +5,7 @@ import {
   listOutboxChanges,
   type OutboxChange,
 } from '../../database/repositories/outboxRepository';
+import type { ItemChange } from '../../database/schema';
 import { formatCount } from '../../utils/formatting';
 import { SERVICES } from '../serviceTypes';
 import type { StateChange, SyncClient } from '../syncClient';
@@ -23,17 +24,25 @@ const CLOCK_TOLERANCE_MINUTES = 5;
 
 /** Sends the account's outbox. A row is deleted when it is acknowledged or permanently rejected. */
 export async function pushOutbox(context: SyncContext): Promise<void> {
-  const { database, account, client, notices } = context;
+  const { database, account } = context;
   await discardSupersededChanges(context);
   const changes = await listOutboxChanges(database, account.id);
+  await pushChanges(context, changes, (batch) => deleteOutboxChanges(database, batch));
+}
 
+/** Calls `onBatchSent` after each request, and shows a notice if the service rejects any change. */
+export async function pushChanges<Change extends ItemChange>(
+  { account, client, notices }: SyncContext,
+  changes: Change[],
+  onBatchSent?: (batch: Change[]) => Promise<void>,
+): Promise<void> {
   let rejectedCount = 0;
   for (const { field, value } of STATES) {
     const group = changes.filter((change) => change.field === field && change.value === value);
     for (const batch of chunk(group, IDS_PER_REQUEST)) {
       const remoteIds = batch.map((change) => change.remoteId);
       rejectedCount += await pushChange(client, { field, value, remoteIds });
-      await deleteOutboxChanges(database, batch);
+      await onBatchSent?.(batch);
     }
   }
 

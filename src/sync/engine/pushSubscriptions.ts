@@ -7,6 +7,7 @@ import {
   updateFeeds,
 } from '../../database/repositories/feedRepository';
 import {
+  clearUnsentChanges,
   deletePendingSubscriptions,
   deletePendingUnsubscription,
   insertPendingUnsubscription,
@@ -18,6 +19,8 @@ import { getUrlKey } from '../../utils/urlKeys';
 import { SERVICES } from '../serviceTypes';
 import type { SyncClient } from '../syncClient';
 import { hasErrorCode } from '../syncError';
+import { moveLink } from './mergeRedirectedFeed';
+import { pushChanges } from './pushOutbox';
 import type { SyncContext } from './syncContext';
 
 export async function pushUnsubscriptions(context: SyncContext): Promise<void> {
@@ -27,8 +30,12 @@ export async function pushUnsubscriptions(context: SyncContext): Promise<void> {
   const localFeeds = (await listSubscribedFeeds(database)).filter((feed) => !feed.accountId);
   const localFeedsByUrl = new Map(localFeeds.map((feed) => [getUrlKey(feed.url), feed]));
 
-  for (const { id, remoteId, feedUrl } of unsubscriptions) {
+  for (const { id, remoteId, feedUrl, unsentChanges } of unsubscriptions) {
     if (remoteId === null) continue;
+    if (unsentChanges) {
+      await pushChanges(context, unsentChanges);
+      await clearUnsentChanges(database, id);
+    }
     const resubscribedFeed = localFeedsByUrl.get(getUrlKey(feedUrl));
     if (resubscribedFeed) {
       // A pending subscription to the same URL cancels the unsubscription. Neither is sent, and the
@@ -72,7 +79,7 @@ async function assertFeedSpecificFailure(client: SyncClient, error: unknown): Pr
 
 /** Links by id, because the service may list the feed under the URL that it redirects to. */
 function linkSubscription(
-  { database, account }: SyncContext,
+  { database, account, feedDeletions }: SyncContext,
   feed: Feed,
   remoteId: string,
 ): Promise<void> {
@@ -83,10 +90,16 @@ function linkSubscription(
     if (currentFeed?.accountId && currentFeed.accountId !== account.id) return;
     const [linkedFeed] = await listFeedsByRemoteId(transaction, account.id, [remoteId]);
     if (linkedFeed && linkedFeed.id !== feed.id) {
-      // The account already has this feed, under another URL.
-      await deleteFeeds(transaction, [feed.id]);
+      // The account already has this feed, under another URL. The copy with the user's history stays.
+      const isOwnFeed = currentFeed?.subscribed && !currentFeed.isFromAccount;
+      if (isOwnFeed && (await getFeed(transaction, linkedFeed.id))?.isFromAccount) {
+        await moveLink(transaction, link, { sourceId: linkedFeed.id, targetId: feed.id });
+      } else {
+        await deleteFeeds(transaction, [feed.id]);
+      }
+      feedDeletions.emit();
     } else if (currentFeed?.subscribed) {
-      await updateFeeds(transaction, [feed.id], link);
+      await updateFeeds(transaction, [feed.id], { ...link, unmatchedSince: new Date(0) });
       await deleteDownloadedItems(transaction, account.id, 'remoteFeedId', [remoteId]);
     } else {
       await insertPendingUnsubscription(transaction, { ...link, feedUrl: feed.url });

@@ -56,7 +56,7 @@ export async function storeRemoteArticles(
   const newOrphans = orphans.filter((item) => !storedOrphans.has(item));
   if (newOrphans.length > 0) await storeOrphans(database, account, newOrphans);
 
-  const unlinkedIds = new Set(divergentArticles.map(({ remoteId }) => remoteId));
+  const unlinkedIds = new Set(divergentArticles.map(({ item }) => item.remoteId));
   const handledItems = items.filter((item) => !unlinkedIds.has(item.remoteId));
   await insertDownloadedItems(database, account.id, handledItems);
   return divergentArticles;

@@ -27,16 +27,16 @@ async function pushDivergentArticles(
   for (const batch of chunk(divergentArticles, IDS_PER_REQUEST)) {
     // Saves are pushed before the articles get their `remoteId`: once an article has one, a pull
     // clears a save that the service rejected.
-    const remoteIds = batch.filter(({ article }) => article.saved).map(({ remoteId }) => remoteId);
+    const remoteIds = batch.filter(({ article }) => article.saved).map(({ item }) => item.remoteId);
     if (remoteIds.length > 0) {
       const rejectedCount = await pushChange(client, { field: 'saved', value: true, remoteIds });
       if (rejectedCount > 0) continue;
     }
     // Reads are pushed after the articles get their `remoteId`: a pull omits read items, so after
     // an interruption they could not be linked.
-    const articleIds = batch.map(({ article }) => article.id);
+    const articleIds = batch.filter(({ article }) => article.read).map(({ article }) => article.id);
     await database.transaction(async (transaction) => {
-      for (const { article, remoteId } of batch) await linkArticle(transaction, article, remoteId);
+      for (const { article, item } of batch) await linkArticle(transaction, article, item);
       await insertReadChanges(transaction, articleIds);
     });
     await pushOutbox(context);

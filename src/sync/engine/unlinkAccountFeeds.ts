@@ -7,11 +7,32 @@ import {
 } from '../../database/repositories/feedRepository';
 import { getAccount, unlinkFeeds } from '../../database/repositories/syncAccountRepository';
 import { isSyntheticUrl } from '../../feeds/syntheticUrls';
+import type { Feed } from '../../types';
+import { MAX_POLL_INTERVAL_DAYS } from './syncContext';
 
-/** A service may poll a rarely updated feed only this often. */
-const MAX_POLL_INTERVAL_DAYS = 1;
+/** The service has fetched every item that was published by the returned time. */
+export function getCoveredDate(lastSync: Date): Date {
+  return subDays(lastSync, MAX_POLL_INTERVAL_DAYS);
+}
 
-/** Makes the account's feeds local or deletes them. One that only the service has is deleted. */
+/** A feed that the user had before the account always stays. One that only the service has cannot. */
+export function outlivesAccount({ url, isFromAccount }: Feed, keepsFeeds: boolean): boolean {
+  return !isSyntheticUrl(url) && (keepsFeeds || !isFromAccount);
+}
+
+/** For feeds that leave the account: an old item that the device lacks was read on the service. */
+export async function markOldItemsRead(
+  database: Database,
+  accountId: number,
+  feeds: Feed[],
+): Promise<void> {
+  const account = feeds.length > 0 ? await getAccount(database, accountId) : undefined;
+  if (!account?.lastSync) return;
+  const feedIds = feeds.map(({ id }) => id);
+  await updateFeeds(database, feedIds, { prunedThrough: getCoveredDate(account.lastSync) });
+}
+
+/** Makes the account's feeds local or deletes them. */
 export async function unlinkAccountFeeds(
   database: Database,
   accountId: number,
@@ -19,15 +40,8 @@ export async function unlinkAccountFeeds(
 ): Promise<void> {
   const feeds = await listAccountFeeds(database, accountId);
   const feedIds = feeds.map(({ id }) => id);
+  const deletedIds = feeds.filter((feed) => !outlivesAccount(feed, keepsFeeds)).map(({ id }) => id);
   await unlinkFeeds(database, feedIds);
-
-  // An older item that the device lacks was read on the service, and must not arrive unread.
-  const account = await getAccount(database, accountId);
-  if (account?.lastSync) {
-    const prunedThrough = subDays(account.lastSync, MAX_POLL_INTERVAL_DAYS);
-    await updateFeeds(database, feedIds, { prunedThrough });
-  }
-
-  const syntheticFeedIds = feeds.filter(({ url }) => isSyntheticUrl(url)).map(({ id }) => id);
-  await deleteFeeds(database, keepsFeeds ? syntheticFeedIds : feedIds);
+  await markOldItemsRead(database, accountId, feeds);
+  await deleteFeeds(database, deletedIds);
 }

@@ -49,11 +49,31 @@ test('pulls feeds, folders and id sets', async () => {
 
 test('reads an entry', async () => {
   const { client, setRoute } = createFeedbinFixture();
-  setRoute(`${API_URL}/entries.json?ids=7,8`, { body: [ENTRY] });
+  setRoute(`${API_URL}/entries.json?ids=7,8&include_enclosure=true`, { body: [ENTRY] });
 
   const articles = await client.fetchArticles(['7', '8']);
 
   expect(articles).toEqual([{ ...EXPECTED_ARTICLE, remoteId: '7', remoteFeedId: '4' }]);
+});
+
+test('reads an enclosure', async () => {
+  const { client, setRoute } = createFeedbinFixture();
+  const enclosure = { enclosure_url: 'https://harbor.test/horn', enclosure_type: 'audio/mpeg' };
+  setRoute(`${API_URL}/entries.json`, { body: [{ ...ENTRY, enclosure }] });
+
+  const [{ enclosures }] = await client.fetchArticles(['7']);
+
+  expect(enclosures).toEqual([{ url: 'https://harbor.test/horn', type: 'audio/mpeg' }]);
+});
+
+test.each([
+  [{ body: [ENTRY] }, [EXPECTED_ARTICLE]],
+  [{ status: 404 }, []],
+])('reads the last page of a feed’s entries, case %#', async (response, articles) => {
+  const { client, setRoute } = createFeedbinFixture();
+  setRoute(`${API_URL}/feeds/4/entries.json`, response);
+
+  expect(await client.fetchHistory('4')).toMatchObject({ articles });
 });
 
 test('accepts an entry whose title, author and content are null', async () => {

@@ -125,9 +125,59 @@ test('writes with the long id and the token', async () => {
   });
 });
 
-test('does not star an item that is already starred', async () => {
-  const { client, setRoute, getLastRequest } = await logIn();
-  setRoute(`${API_URL}/stream/items/ids`, { body: { itemRefs: [{ id: '20' }] } });
+/** Logs in to a service whose API is at the root of `origin`. */
+async function logInAtRoot(type, origin, listIds) {
+  const fixture = createClientFixture({ type });
+  fixture.setRoute(`${origin}/accounts/ClientLogin`, { body: 'Auth=ada/9f' });
+  const bodies = {
+    token: 'token',
+    'edit-tag': 'OK',
+    'subscription/list': { subscriptions: [SUBSCRIPTION] },
+  };
+  for (const [path, body] of Object.entries(bodies)) {
+    fixture.setRoute(`${origin}/reader/api/0/${path}`, { body });
+  }
+  fixture.setRoute(`${origin}/reader/api/0/stream/items/ids`, ({ url }) => ({
+    body: listIds(url.searchParams),
+  }));
+  await fixture.client.login();
+  return fixture;
+}
+
+test('marks an item read on Miniflux without listing any ids', async () => {
+  const listIds = jest.fn();
+  const { client } = await logInAtRoot('miniflux', 'https://reader.test', listIds);
+
+  await client.pushDirty({ field: 'read', value: true, remoteIds: [ITEM_ID] });
+
+  expect(listIds).not.toHaveBeenCalled();
+});
+
+test('lists 25,000 unread ids from BazQux, and reports the set as truncated', async () => {
+  const { client } = await logInAtRoot('bazQux', 'https://bazqux.com', (query) => {
+    const startId = Number(query.get('c'));
+    const length = query.has('xt') ? Number(query.get('n')) : 0;
+    const itemRefs = Array.from({ length }, (_, index) => ({ id: startId + index }));
+    return { itemRefs, continuation: startId + length };
+  });
+
+  const { unreadIds, truncatedFeedIds } = await client.pullChanges(null);
+
+  expect([unreadIds.length, truncatedFeedIds]).toEqual([25_000, ['feed/4']]);
+});
+
+test('reads FreshRSS’s 400 for an invalid user name as a failed login', async () => {
+  const { client, setRoute } = await logIn();
+  setRoute(`${ENDPOINT}/accounts/ClientLogin`, { status: 400 });
+  setRoute('https://reader.test/p/api/greader.php/accounts/ClientLogin', { status: 404 });
+
+  await expect(client.login()).rejects.toMatchObject({ code: 'authentication' });
+});
+
+test('does not star an item on Miniflux that is already starred', async () => {
+  const { client, getLastRequest } = await logInAtRoot('miniflux', 'https://reader.test', () => ({
+    itemRefs: [{ id: '20' }],
+  }));
 
   await client.pushDirty({ field: 'saved', value: true, remoteIds: [ITEM_ID] });
 

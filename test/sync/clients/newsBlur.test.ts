@@ -26,7 +26,7 @@ async function logIn() {
     headers: { 'set-cookie': 'newsblur_sessionid=k3y; Domain=.newsblur.com; HttpOnly' },
     body: { code: 1, authenticated: true },
   });
-  setBody('feeds', { feeds: { 4: FEED }, flat_folders: { ' ': [], News: [4] } });
+  setBody('feeds', { feeds: { 4: FEED }, flat_folders_with_inactive: { ' ': [], News: [4] } });
   setBody('unread_story_hashes', { unread_feed_story_hashes: { 4: ['4:aaaaaa'] } });
   setBody('starred_story_hashes', { starred_story_hashes: [['4:bbbbbb', '1700000000']] });
   await fixture.client.login();
@@ -72,6 +72,40 @@ test('reports a feed with 500 unread hashes as truncated', async () => {
   setBody('unread_story_hashes', { unread_feed_story_hashes: { 4: hashes } });
 
   expect((await client.pullChanges(null)).truncatedFeedIds).toEqual(['4']);
+});
+
+test('lists a muted feed, whose unread set is unknown', async () => {
+  const { client, setBody } = await logIn();
+  setBody('feeds?flat=true&include_inactive=true', {
+    feeds: {},
+    inactive_feeds: { 4: FEED },
+    flat_folders_with_inactive: { News: [4] },
+  });
+
+  expect(await client.pullChanges(null)).toMatchObject({
+    feeds: [EXPECTED_FEED],
+    truncatedFeedIds: ['4'],
+  });
+});
+
+test('does not star a starred story, which would erase its notes', async () => {
+  const { client, getLastRequest } = await logIn();
+
+  await client.pushDirty({ field: 'saved', value: true, remoteIds: ['4:bbbbbb'] });
+
+  expect(getLastRequest().method).toBe('GET');
+});
+
+test('fetches the read stories of a feed by hash', async () => {
+  const { client, setBody } = await logIn();
+  setBody('unread_story_hashes?feed_id=4&read_filter=all&include_timestamps=true', {
+    unread_feed_story_hashes: { 4: [['4:cccccc', 1_700_000_000]] },
+  });
+  setBody('river_stories?h=4%3Acccccc&include_hidden=true', {
+    stories: [{ ...STORY, story_hash: '4:cccccc' }],
+  });
+
+  expect((await client.fetchHistory('4')).articles).toMatchObject([EXPECTED_ARTICLE]);
 });
 
 test('reports when each story was saved', async () => {
@@ -133,7 +167,10 @@ test('unsubscribes in any folder', async () => {
 
 test('unsubscribes once for each folder that has the feed', async () => {
   const { client, setBody, requests } = await logIn();
-  setBody('feeds', { feeds: { 4: FEED }, flat_folders: { News: [4], Local: [4], Sport: [5] } });
+  setBody('feeds', {
+    feeds: { 4: FEED },
+    flat_folders_with_inactive: { News: [4], Local: [4], Sport: [5] },
+  });
   setBody('delete_feed', { code: 1 });
 
   await client.subscriptions.removeFeed('4');

@@ -46,6 +46,31 @@ test('pulls the unread and starred items at first', async () => {
   });
 });
 
+test('reads the enclosure, thumbnail and media description of a feed’s item', async () => {
+  const { client, setRoute } = createNextcloudFixture();
+  const media = {
+    enclosureLink: 'https://harbor.test/horn',
+    enclosureMime: 'video/mp4',
+    mediaThumbnail: 'https://harbor.test/still',
+    mediaDescription: 'The horn.',
+  };
+  setRoute(`${API_URL}/items?type=0&id=4&getRead=true&batchSize=50&offset=0`, {
+    body: { items: [{ ...ITEM, ...media, body: '' }] },
+  });
+
+  const { articles } = await client.fetchHistory('4');
+
+  expect(articles).toMatchObject([
+    {
+      html: 'The horn.',
+      enclosures: [
+        { url: media.mediaThumbnail, type: 'image' },
+        { url: media.enclosureLink, type: 'video/mp4' },
+      ],
+    },
+  ]);
+});
+
 test('keeps the cursor within a second that has not ended', async () => {
   const { client } = createNextcloudFixture(MODIFIED_TIME);
 

@@ -5,6 +5,7 @@ const ACCEPTED_LOGIN = { body: { auth: 1 } };
 function createRedirectFixture(status: number, location: string, origin = 'https://reader.test') {
   const serverUrl = `${origin}/api/fever.php`;
   const fixture = createClientFixture({ type: 'fever', serverUrl });
+  fixture.setRoute('https://reader.test/p/api/fever.php', { status: 404 });
   fixture.setRoute(new URL(location, origin).href, ACCEPTED_LOGIN);
   fixture.setRoute(serverUrl, { status, headers: { location } });
   fixture.setRoute(`${origin}/fever/`, { status: 404 });

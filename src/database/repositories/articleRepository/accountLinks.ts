@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { startOfMinute } from 'date-fns/startOfMinute';
-import { and, eq, inArray, isNotNull, not, notInArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, not, notInArray, type SQL, sql, gte, or } from 'drizzle-orm';
 import { uniq } from 'es-toolkit/array';
 import { isProtectedArticle } from '../../articleExpressions';
 import { isAnyOf } from '../../conditions';
@@ -14,6 +14,9 @@ export function isSyncedArticle(accountId: number): SQL {
   return sql`(${isNotNull(articles.remoteId)} and ${articles.feedId} in
     (select ${feeds.id} from ${feeds} where ${eq(feeds.accountId, accountId)}))`;
 }
+
+// The unary plus stops SQLite from scanning every local article through the index of remote ids.
+const isUnlinked = sql`+${articles.remoteId} is null`;
 
 function hasNoOutboxChange(field: 'read' | 'saved'): SQL {
   return sql`${articles.id} not in
@@ -45,6 +48,60 @@ export async function reconcileArticleStates(
   await setField('read', true, and(not(isUnread), notInArray(articles.feedId, truncatedFeeds)));
   await setField('saved', true, isSaved);
   await setField('saved', false, not(isSaved));
+}
+
+/** Lists the linked articles with a field that has no outbox row and disagrees with `state`. */
+export function listDifferingItems(
+  database: Database,
+  accountId: number,
+  state: RemoteState,
+): Promise<{ remoteId: string; remoteFeedId: string; read: boolean; saved: boolean }[]> {
+  const { remoteId, read, saved } = articles;
+  const differs = or(
+    and(sql`${read} = (${isAnyOf(remoteId, state.unreadIds)})`, hasNoOutboxChange('read')),
+    and(sql`${saved} <> (${isAnyOf(remoteId, state.savedIds)})`, hasNoOutboxChange('saved')),
+  );
+  return database
+    .select({
+      remoteId: sql<string>`${remoteId}`,
+      remoteFeedId: sql<string>`ifnull(${feeds.remoteId}, '')`,
+      read,
+      saved,
+    })
+    .from(articles)
+    .innerJoin(feeds, eq(feeds.id, articles.feedId))
+    .where(and(eq(feeds.accountId, accountId), isNotNull(remoteId), differs));
+}
+
+/** Marks the items read as the service's change, except those with an outbox row. */
+export async function markItemsRead(
+  database: Database,
+  accountId: number,
+  remoteIds: string[],
+): Promise<void> {
+  await database
+    .update(articles)
+    .set({ read: true })
+    .where(
+      and(
+        isSyncedArticle(accountId),
+        isAnyOf(articles.remoteId, remoteIds),
+        hasNoOutboxChange('read'),
+      ),
+    );
+}
+
+/** Lists the feed's articles with no remote id that were published from `startDate` on, oldest first. */
+export function listUnlinkedFeedArticles(
+  database: Database,
+  feedId: number,
+  startDate: Date,
+): Promise<Article[]> {
+  return database
+    .select()
+    .from(articles)
+    .where(and(eq(articles.feedId, feedId), isUnlinked, gte(articles.publishedAt, startDate)))
+    .orderBy(articles.publishedAt);
 }
 
 /** Lists the remote ids of the saves that were pushed and are not among `confirmedIds`. */
@@ -114,23 +171,28 @@ export async function listUnlinkedArticles(
     union
     select ${articles.id} from json_each(${JSON.stringify(uniq(times))}) cross join ${articles}
       where ${articles.publishedAt} between value and value + ${millisecondsInMinute - 1})`;
-  // The unary plus stops SQLite from scanning every local article through the index of remote ids.
-  const isUnlinked = sql`+${articles.remoteId} is null`;
   return database
     .select()
     .from(articles)
     .where(and(inArray(articles.id, candidateIds), isUnlinked));
 }
 
-/** Does nothing if the state changed after the article was loaded, as no outbox row records that. */
+/**
+ * Also sets each field that `item` has set. Does nothing if the state changed after the article was
+ * loaded, as no outbox row records that.
+ */
 export async function linkArticle(
   database: Database,
   { id, read, saved }: Article,
-  remoteId: string,
+  item: { remoteId: string; read?: boolean; saved?: boolean },
 ): Promise<void> {
   await database
     .update(articles)
-    .set({ remoteId })
+    .set({
+      remoteId: item.remoteId,
+      read: read || Boolean(item.read),
+      saved: saved || Boolean(item.saved),
+    })
     .where(and(eq(articles.id, id), eq(articles.read, read), eq(articles.saved, saved)));
 }
 

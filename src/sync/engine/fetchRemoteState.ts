@@ -1,0 +1,39 @@
+import { difference } from 'es-toolkit/array';
+import { listDifferingItems } from '../../database/repositories/articleRepository';
+import { listFeedIdsOfItems } from '../../database/repositories/downloadedItemRepository';
+import { listAccountFeeds } from '../../database/repositories/feedRepository';
+import type { RemoteState } from '../../database/schema';
+import type { SyncContext } from './syncContext';
+
+type Context = Pick<SyncContext, 'database' | 'account' | 'client'>;
+
+export function fetchRemoteState(
+  { database, account, client }: Context,
+  previousState: RemoteState | null,
+): Promise<RemoteState> {
+  return client.pullChanges(previousState, async () =>
+    previousState ? listDifferingItems(database, account.id, previousState) : [],
+  );
+}
+
+/**
+ * Has the client check the feeds with no id in the unread set, where absence is no proof of a read.
+ * The items of `state` must have been downloaded, because only an item names its feed.
+ */
+export async function completeRemoteState(
+  { database, account, client }: Context,
+  state: RemoteState,
+): Promise<RemoteState> {
+  if (!client.completeState) return state;
+  const feeds = await listAccountFeeds(database, account.id);
+  const remoteFeedIds = difference(
+    feeds.flatMap(({ remoteId }) => remoteId ?? []),
+    await listFeedIdsOfItems(database, account.id, state.unreadIds),
+  );
+  const differingItems =
+    remoteFeedIds.length > 0 ? await listDifferingItems(database, account.id, state) : [];
+  const items = differingItems.filter(
+    (item) => (!item.read || item.saved) && remoteFeedIds.includes(item.remoteFeedId),
+  );
+  return client.completeState(state, { remoteFeedIds, items });
+}

@@ -1,0 +1,216 @@
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
+import { range } from 'es-toolkit/math';
+import { articles, episodes } from '../../src/database/schema';
+import { SyncError } from '../../src/sync/syncError';
+import { buildEpisodeItem, buildRss } from '../feeds/feedFixtures';
+import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
+import { installFakeTimers } from './installFakeTimers';
+import { createAccountFixture, createSyncedFixture, createSyncFixture } from './syncFixture';
+
+installFakeTimers();
+
+/** The device has six unread articles of the account's feed. The service has read the first four. */
+async function createJoiningFixture() {
+  const fixture = await createAccountFixture();
+  const { database, server, remoteFeed } = fixture;
+  server.items.clear();
+  const feed = await insertTestFeed(database, { url: remoteFeed.url });
+  const items = range(6).map((index) =>
+    server.addItem(remoteFeed, { read: index < 4, publishedAt: subDays(new Date(), index + 2) }),
+  );
+  for (const { title, url, publishedAt } of items) {
+    await insertTestArticle(database, feed.id, { title, url, publishedAt });
+  }
+  const countUnread = async () => (await fixture.listArticles()).filter(({ read }) => !read).length;
+  return { ...fixture, feed, items, countUnread };
+}
+
+function failMethod(server, failingMethod, code) {
+  server.beforeResponse = (method) => {
+    if (method === failingMethod) throw new SyncError(code, 'Injected fault');
+  };
+}
+
+describe('a feed that joins the account', () => {
+  test('takes the reads of the service, also for a saved article', async () => {
+    const { sync, items, setSaved, countUnread } = await createJoiningFixture();
+    await setSaved(items[3].title);
+
+    await sync.syncAccounts();
+
+    expect(await countUnread()).toBe(2);
+  });
+
+  test.each([0, 1])('sends the save of a read item after %i syncs', async (syncCount) => {
+    const { sync, items, setSaved } = await createJoiningFixture();
+    if (syncCount > 0) await sync.syncAccounts();
+    await setSaved(items[3].title);
+
+    await sync.syncAccounts();
+
+    expect(items[3].saved).toBe(true);
+  });
+
+  test('is looked up again after an outage', async () => {
+    const { sync, server, countUnread } = await createJoiningFixture();
+    failMethod(server, 'fetchHistory', 'unreachable');
+    await sync.syncAccounts();
+    failMethod(server, null);
+
+    await sync.syncAccounts();
+
+    expect(await countUnread()).toBe(2);
+  });
+
+  test('is looked up only once for an old article that the service lacks', async () => {
+    const { sync, server, items } = await createJoiningFixture();
+    server.items.delete(items[0].remoteId);
+    await sync.syncAccounts();
+    server.calls = [];
+
+    await sync.syncAccounts();
+
+    expect(server.calls).toEqual(['pullChanges']);
+  });
+
+  test('links a recent article that the service fetches and reads later', async () => {
+    const { sync, server, database, feed, remoteFeed, getArticle } = await createJoiningFixture();
+    const fields = { title: 'Tide', url: 'https://harbor.test/tide', publishedAt: new Date() };
+    await insertTestArticle(database, feed.id, fields);
+    await sync.syncAccounts();
+    server.items.clear();
+    server.addItem(remoteFeed, { ...fields, read: true });
+
+    await sync.syncAccounts();
+
+    expect(await getArticle('Tide')).toMatchObject({ read: true });
+  });
+
+  test.each([
+    ['another title', 'Forecast for Tuesday'],
+    ['the same title', 'Forecast'],
+  ])('keeps a bulletin apart from a later issue at its link with %s', async (_case, title) => {
+    const { sync, database, remoteFeed, item, listArticles } = await createAccountFixture();
+    const feed = await insertTestFeed(database, { url: remoteFeed.url });
+    const publishedAt = subHours(new Date(), 24);
+    await insertTestArticle(database, feed.id, { title: 'Forecast', url: item.url, publishedAt });
+    await database.update(articles).set({ fetchedAt: subHours(new Date(), 23) });
+    item.title = title;
+
+    await sync.syncAccounts();
+
+    expect(await listArticles()).toHaveLength(2);
+  });
+});
+
+describe('a feed that the user had before the account', () => {
+  test('stays when the account is removed with its feeds', async () => {
+    const { sync, server, account, feed, listFeeds } = await createJoiningFixture();
+    server.addFeed();
+    await sync.syncAccounts();
+
+    await sync.removeAccount(account, { keepsFeeds: false });
+
+    expect(await listFeeds()).toMatchObject([{ id: feed.id, accountId: null }]);
+  });
+
+  test('stays, with a notice, when the service no longer lists it', async () => {
+    const { sync, server, remoteFeed, listArticles, shownNotices } = await createJoiningFixture();
+    await sync.syncAccounts();
+    server.removeFeed(remoteFeed.remoteId);
+
+    await sync.syncAccounts();
+
+    expect(await listArticles()).toHaveLength(6);
+    expect(shownNotices).toEqual([
+      { message: 'FreshRSS no longer lists Harbor Post. Kept on this device.' },
+    ]);
+  });
+});
+
+describe('a feed of the account that the service no longer lists', () => {
+  test('is deleted with a notice', async () => {
+    const { sync, server, remoteFeed, shownNotices } = await createSyncedFixture();
+    server.removeFeed(remoteFeed.remoteId);
+
+    await sync.syncAccounts();
+
+    expect(shownNotices).toEqual([
+      { message: 'FreshRSS no longer lists Harbor Post. Removed from this device.' },
+    ]);
+  });
+
+  test('has its files deleted', async () => {
+    const fixture = await createSyncedFixture();
+    const deleteOrphanedImages = jest.spyOn(fixture.articles, 'deleteOrphanedImages');
+    fixture.server.removeFeed(fixture.remoteFeed.remoteId);
+
+    await fixture.sync.syncAccounts();
+
+    expect(deleteOrphanedImages).toHaveBeenCalled();
+  });
+
+  test('stays if it is a show', async () => {
+    const { sync, server, httpServer, database, remoteFeed } = await createAccountFixture();
+    httpServer.setRoute(remoteFeed.url, { body: buildRss([buildEpisodeItem('Glacier')]) });
+    await sync.syncAccounts();
+    server.removeFeed(remoteFeed.remoteId);
+
+    await sync.syncAccounts();
+
+    expect(await database.$count(episodes)).toBe(1);
+  });
+});
+
+test('a deleted feed’s waiting changes are sent after an outage and a restart', async () => {
+  const fixture = await createSyncedFixture();
+  fixture.server.errorCode = 'unreachable';
+  await fixture.setRead('Ferry');
+  await fixture.library.deleteFeeds([(await fixture.listFeeds())[0].id]);
+  await fixture.sync.syncAccounts();
+  fixture.server.errorCode = null;
+
+  await (await createSyncFixture(fixture)).sync.syncAccounts();
+
+  expect(fixture.item.read).toBe(true);
+});
+
+describe('a feed that leaves the account', () => {
+  async function removeAndRefresh({ sync, feeds, httpServer, account, remoteFeed }, item) {
+    await sync.removeAccount(account, { keepsFeeds: true });
+    const itemXml = `<guid>1</guid><title>${item.title}</title><link>${item.url}?utm_source=rss</link>
+      <pubDate>${item.publishedAt.toISOString()}</pubDate>`;
+    httpServer.setRoute(remoteFeed.url, { body: buildRss([itemXml]) });
+    await feeds.refreshFeeds();
+  }
+
+  test('does not double an article whose link the service had stripped', async () => {
+    const fixture = await createSyncedFixture();
+
+    await removeAndRefresh(fixture, fixture.item);
+
+    expect(await fixture.listArticles()).toHaveLength(1);
+  });
+
+  test('does not get an article as unread that was read on the service today', async () => {
+    const fixture = await createSyncedFixture();
+    const item = fixture.server.addItem(fixture.remoteFeed, { title: 'Tide', read: true });
+
+    await removeAndRefresh(fixture, item);
+
+    expect(await fixture.listArticles()).toMatchObject([
+      { read: false },
+      { title: 'Tide', read: true },
+    ]);
+  });
+
+  test('becomes local although the service is gone', async () => {
+    const { sync, server, account, listFeeds } = await createSyncedFixture();
+    server.errorCode = 'unreachable';
+
+    await sync.removeAccount(account, { keepsFeeds: true });
+
+    expect(await listFeeds()).toMatchObject([{ accountId: null }]);
+  });
+});
