@@ -4,6 +4,8 @@ import { installFakeTimers } from './installFakeTimers';
 import { createSyncedFixture, createSyncFixture, CREDENTIALS } from './syncFixture';
 
 installFakeTimers();
+// The one test builds an app for each run and each restart.
+jest.setTimeout(120_000);
 
 const TITLES = ['Ferry', 'Bridge', 'Otters'];
 
