@@ -37,6 +37,10 @@ test('account form', async ({ page }) => {
   await pressButton(page, 'Test');
   await getStatus(page, 'It works').waitFor();
   await captureScreen(page, 'account-form-tested');
+  await page.getByLabel('User name').fill('listener@harbor.test');
+  await pressButton(page, 'Test');
+  await getStatus(page, 'instead of your email').waitFor();
+  await captureScreen(page, 'account-form-hint');
 });
 
 test('first sync', async ({ page }) => {
@@ -60,6 +64,8 @@ test('connected account', async ({ page, context }) => {
   await captureScreen(page, 'accounts-offline');
   await chooseMenuItem(page, 'Options for Fever', 'Remove');
   await captureScreen(page, 'accounts-remove');
+  await page.getByRole('switch', { name: /^Keep its sources/ }).click();
+  await captureScreen(page, 'accounts-remove-with-sources');
 });
 
 test('signed-out account', async ({ page }) => {

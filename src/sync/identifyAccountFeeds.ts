@@ -2,6 +2,7 @@ import type { CoreServices } from '../core/createCoreServices';
 import { deleteShowArticles } from '../database/repositories/articleRepository';
 import { listAccountFeeds } from '../database/repositories/feedRepository';
 import type { FeedService } from '../feeds/createFeedService';
+import { SYNC_GUID_PREFIX } from '../feeds/storing/matchItems';
 import { isSyntheticUrl } from '../feeds/syntheticUrls';
 import type { Emitter } from '../utils/createEmitter';
 import { mergeRedirectedFeed } from './engine/mergeRedirectedFeed';
@@ -24,5 +25,5 @@ export async function identifyAccountFeeds(
     await database.transaction((transaction) => mergeRedirectedFeed(transaction, redirect));
     feedDeletions.emit();
   }
-  await deleteShowArticles(database, accountId);
+  await deleteShowArticles(database, accountId, SYNC_GUID_PREFIX);
 }

@@ -7,7 +7,7 @@ import {
   buildRss,
   FEED_URL,
 } from '../feeds/feedFixtures';
-import { insertTestFeed } from '../support/libraryFixtures';
+import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 import { installFakeTimers } from './installFakeTimers';
 import { createAccountFixture, createSyncedFixture } from './syncFixture';
 
@@ -129,6 +129,16 @@ describe('a podcast', () => {
     await sync.syncAccounts();
 
     expect(await listArticles()).toEqual([]);
+  });
+
+  test('keeps the text posts of its own feed', async () => {
+    const { sync, database, remoteFeed, listArticles } = await createAccountFixture();
+    const show = await insertTestFeed(database, { kind: 'podcast', url: remoteFeed.url });
+    await insertTestArticle(database, show.id, { title: 'Summer break' });
+
+    await sync.syncAccounts();
+
+    expect(await listArticles()).toMatchObject([{ title: 'Summer break' }]);
   });
 
   test('has all its episodes after it is removed and added on the service', async () => {

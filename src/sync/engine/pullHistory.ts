@@ -10,6 +10,7 @@ import { listMissingIds } from '../../database/repositories/downloadedItemReposi
 import { listAccountFeeds, updateFeeds } from '../../database/repositories/feedRepository';
 import { getSnapshot } from '../../database/repositories/syncAccountRepository';
 import type { RemoteState } from '../../database/schema';
+import { isSuppliedBySync } from '../../feeds/storing/storeFeed';
 import type { Article } from '../../types';
 import type { RemoteArticle } from '../syncClient';
 import { hasErrorCode } from '../syncError';
@@ -56,7 +57,7 @@ async function scanHistory(
       const needsMore = await handlePage(items);
       if (!needsMore || items.every(({ publishedAt }) => publishedAt < startDate)) return;
     }
-    if (!nextCursor) return;
+    if (!nextCursor || nextCursor === cursor) return;
     cursor = nextCursor;
   }
 }
@@ -73,7 +74,8 @@ export async function linkReadItems(
   const { database, account } = context;
   const divergentArticles = [...knownArticles];
 
-  for (const { id, remoteId, unmatchedSince } of await listAccountFeeds(database, account.id)) {
+  const feeds = (await listAccountFeeds(database, account.id)).filter(isSuppliedBySync);
+  for (const { id, remoteId, unmatchedSince } of feeds) {
     if (!remoteId || !unmatchedSince) continue;
 
     /** Returns the feed's divergent articles, and those with no match. */

@@ -1,6 +1,18 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { startOfMinute } from 'date-fns/startOfMinute';
-import { and, eq, inArray, isNotNull, not, notInArray, type SQL, sql, gte, or } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  inArray,
+  isNotNull,
+  not,
+  notInArray,
+  type SQL,
+  sql,
+  gte,
+  like,
+  or,
+} from 'drizzle-orm';
 import { uniq } from 'es-toolkit/array';
 import { isProtectedArticle } from '../../articleExpressions';
 import { isAnyOf } from '../../conditions';
@@ -196,8 +208,15 @@ export async function linkArticle(
     .where(and(eq(articles.id, id), eq(articles.read, read), eq(articles.saved, saved)));
 }
 
-/** Deletes the items that were stored as articles before their feed was identified as a show. */
-export async function deleteShowArticles(database: Database, accountId: number): Promise<void> {
+/**
+ * Deletes the items that were stored as articles before their feed was identified as a show. Their
+ * guids have `guidPrefix`, unlike those of the text posts that the show's own feed supplies.
+ */
+export async function deleteShowArticles(
+  database: Database,
+  accountId: number,
+  guidPrefix: string,
+): Promise<void> {
   const shows = database
     .select({ id: feeds.id })
     .from(feeds)
@@ -207,6 +226,7 @@ export async function deleteShowArticles(database: Database, accountId: number):
     .where(
       and(
         inArray(articles.feedId, shows),
+        like(articles.guid, `${guidPrefix}%`),
         not(isProtectedArticle),
         hasNoOutboxChange('read'),
         hasNoOutboxChange('saved'),
