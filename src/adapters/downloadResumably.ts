@@ -29,12 +29,14 @@ export async function downloadResumably(
   const isAndroid = Platform.OS === 'android';
   const resumeData = isAndroid ? getResumeOffset(partialFile) : await takeResumeData(resumeFile);
   if (signal?.aborted) throw new Error(`The download of ${destination.name} was aborted`);
+  // iOS would move a background session to mobile data while the app cannot enforce Wi-Fi only.
+  const options = { onProgress, sessionType: 'foreground' } as const;
   const task = resumeData
     ? DownloadTask.fromSavable(
         { url, fileUri: partialFile.uri, isDirectory: false, resumeData },
-        { headers: { ...headers, 'If-Range': version.validator }, onProgress },
+        { headers: { ...headers, 'If-Range': version.validator }, ...options },
       )
-    : new DownloadTask(url, partialFile, { headers, onProgress });
+    : new DownloadTask(url, partialFile, { headers, ...options });
 
   // The task's own `signal` option cancels it, which discards the bytes on iOS.
   const pauseTask = (): void => task.pause();

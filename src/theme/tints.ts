@@ -30,8 +30,10 @@ function formatColor(channels: Channels): string {
 function createTint(color: string, luminance: number): string {
   const channels = parseColor(color);
   const maxValue = Math.max(...channels);
+  // Averaging dulls a cover's colours. A dark tint restores their saturation, and a light one is pastel.
+  const exponent = luminance < 0.2 ? 2.2 : 0.6;
   const hue = mapChannels(channels, (value) =>
-    maxValue === 0 ? 1 : WHITE_SHARE + ((1 - WHITE_SHARE) * value) / maxValue,
+    maxValue === 0 ? 1 : WHITE_SHARE + (1 - WHITE_SHARE) * (value / maxValue) ** exponent,
   );
   const hueLuminance = 0.2126 * hue[0] + 0.7152 * hue[1] + 0.0722 * hue[2];
   return formatColor(

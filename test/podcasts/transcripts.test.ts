@@ -66,6 +66,12 @@ test.each([
   ['SubRip with CRLF', SRT.replaceAll('\n', '\r\n')],
   ['SubRip without empty lines', SRT.replaceAll('\n\n', '\n')],
   ['JSON', JSON.stringify({ segments: SEGMENTS })],
+  [
+    'JSON with an untimed segment in HTML',
+    JSON.stringify({
+      segments: [SEGMENTS[0], { startTime: null, body: 'the <b>radar</b>?' }, SEGMENTS[2]],
+    }),
+  ],
 ])('the cues of %s are joined into sentences under their speakers', (_format, text) => {
   expect(parseTranscript(text)).toMatchObject({
     speakers: ['Imogen', 'Tomas'],
@@ -100,9 +106,15 @@ test('overlapping cues keep the sentences in order', () => {
 });
 
 test('a long turn is split into paragraphs under one name', () => {
-  const segments = [{ speaker: 'Tomas', startTime: 0, body: 'The ice is very deep. '.repeat(40) }];
+  const segments = Array.from({ length: 400 }, (_, startTime) => ({
+    speaker: 'Tomas',
+    startTime,
+    body: 'The ice is very deep.',
+  }));
 
-  expect(parseTranscript(JSON.stringify({ segments })).speakers).toEqual(['Tomas', null, null]);
+  const { speakers } = parseTranscript(JSON.stringify({ segments }));
+
+  expect(speakers).toEqual(['Tomas', ...Array(27).fill(null)]);
 });
 
 test.each([

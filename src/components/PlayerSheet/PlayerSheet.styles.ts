@@ -21,7 +21,7 @@ export const useStyles = createStyleHook((colors) => ({
     marginHorizontal: SPACING.gutter,
     marginBottom: SPACING.md,
   },
-  tabs: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs },
+  tabs: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
   notes: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.lg },
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1, gap: SPACING.xxs },

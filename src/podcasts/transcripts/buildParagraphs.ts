@@ -14,6 +14,10 @@ interface Turn {
 
 /** A paragraph ends with the sentence that reaches this many characters. */
 const PARAGRAPH_LENGTH = 320;
+/** A monologue is cut at the first sentence end after this length, to bound one step's duration. */
+const TURN_LENGTH = 5000;
+/** A short word before a period may be an abbreviation. */
+const SENTENCE_END_PATTERN = /(?:\p{Ll}{4}\.|[!?。])$/u;
 
 /** Joins `cues` into sentences under their speakers. It is lazy, so that a caller can yield. */
 export function* buildParagraphs(cues: Cue[], language: string): Generator<TranscriptParagraph> {
@@ -22,17 +26,22 @@ export function* buildParagraphs(cues: Cue[], language: string): Generator<Trans
 
 function joinIntoTurns(cues: Cue[]): Turn[] {
   const turns: Turn[] = [];
+  let currentSpeaker: string | null = null;
+  let isTurnFull = false;
   for (const { speaker, text, startSec, endSec } of cues) {
     let turn = turns.at(-1);
     const previousSpan = turn?.spans.at(-1);
-    if (!turn || (speaker !== null && speaker !== turn.speaker)) {
-      turn = { speaker, text: '', spans: [] };
+    const isNewSpeaker = speaker !== null && speaker !== currentSpeaker;
+    currentSpeaker = speaker ?? currentSpeaker;
+    if (!turn || isNewSpeaker || isTurnFull) {
+      turn = { speaker: isNewSpeaker ? speaker : null, text: '', spans: [] };
       turns.push(turn);
     }
     if (turn.text !== '') turn.text += ' ';
     const startOffset = turn.text.length;
     turn.text += text;
     const endOffset = turn.text.length;
+    isTurnFull = endOffset > TURN_LENGTH && SENTENCE_END_PATTERN.test(text);
 
     // Some hosts make a cue of each line of a caption, all with the caption's times.
     if (startOffset > 0 && previousSpan?.startSec === startSec) {

@@ -16,7 +16,7 @@ const secondsSchema = z.union([z.number(), z.string().transform(parseTimestamp)]
 const transcriptSchema = z.object({
   segments: z.array(
     z.object({
-      startTime: secondsSchema,
+      startTime: secondsSchema.nullish(),
       endTime: secondsSchema.nullish(),
       speaker: z.union([z.string(), z.number().transform((index) => `Speaker ${index}`)]).nullish(),
       body: z.string().nullish(),
@@ -49,7 +49,9 @@ function parseTimestamp(timestamp: string): number {
 }
 
 function normalizeText(text: string): string {
-  return decodeHTMLStrict(text).replace(/\s+/g, ' ').trim();
+  return decodeHTMLStrict(text.replace(MARKUP_PATTERN, ''))
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 function normalizeSpeaker(name: string | null | undefined): string | null {
@@ -58,12 +60,20 @@ function normalizeSpeaker(name: string | null | undefined): string | null {
 
 function parseJsonCues(json: string): Cue[] {
   const [, transcript] = attempt(() => transcriptSchema.parse(JSON.parse(json)));
-  return (transcript?.segments ?? []).map(({ startTime, endTime, speaker, body }) => ({
-    startSec: startTime,
-    endSec: endTime ?? startTime,
-    speaker: normalizeSpeaker(speaker),
-    text: normalizeText(body ?? ''),
-  }));
+  const segments = transcript?.segments ?? [];
+  if (!segments.some(({ startTime }) => typeof startTime === 'number')) return [];
+  const cues: Cue[] = [];
+  for (const { startTime, endTime, speaker, body } of segments) {
+    // An aligner leaves a word that it cannot place, such as a number, without times.
+    const startSec = startTime ?? cues.at(-1)?.endSec ?? 0;
+    cues.push({
+      startSec,
+      endSec: endTime ?? startSec,
+      speaker: normalizeSpeaker(speaker),
+      text: normalizeText(body ?? ''),
+    });
+  }
+  return cues;
 }
 
 /** In both formats, a cue's text is the lines between its timing and the next empty line. */
@@ -92,7 +102,7 @@ function isCueText(lines: string[], index: number): boolean {
 }
 
 function parsePayload(payload: string, hasVoiceTags: boolean): Pick<Cue, 'speaker' | 'text'> {
-  const text = normalizeText(payload.replace(MARKUP_PATTERN, ''));
+  const text = normalizeText(payload);
   if (hasVoiceTags) {
     return { speaker: normalizeSpeaker(VOICE_TAG_PATTERN.exec(payload)?.[1]), text };
   }

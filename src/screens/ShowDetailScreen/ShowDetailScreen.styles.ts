@@ -20,7 +20,7 @@ export const useStyles = createStyleHook((colors) => ({
   cover: { borderRadius: RADII.thumbnail, ...FLOATING_SHADOW },
   centeredText: { textAlign: 'center' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
+  button: { flexGrow: 1, minWidth: '48%' },
   filters: {
     ...CENTERED_COLUMN,
     flexDirection: 'row',
