@@ -23,6 +23,8 @@ export const articles = sqliteTable(
     characterCount: integer().notNull().default(0),
     sentenceCount: integer().notNull().default(0),
     paragraphCount: integer().notNull().default(0),
+    /** Whether the feed's text breaks off, although it is too long for an excerpt. */
+    isTruncated: columnTypes.boolean(),
     videoOnly: columnTypes.boolean(),
     extractState: text({ enum: ['pending', 'ok', 'failed'] })
       .notNull()

@@ -1,0 +1,1 @@
+ALTER TABLE `articles` ADD `is_truncated` integer DEFAULT false NOT NULL;
