@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { AccessibilityInfo } from 'react-native';
 import { App } from '../../App';
 import { createServices } from '../../src/createServices';
 import { startForegroundRefresh } from '../../src/library/startForegroundRefresh';
@@ -13,6 +14,9 @@ import { hasBrowserVoices } from './createBrowserVoice';
 import { emulateTouchPresses } from './emulateTouchPresses';
 import { enableTouchDragging } from './enableTouchDragging';
 import { takeOverFromOtherTabs } from './takeOverFromOtherTabs';
+
+// react-native-web cannot detect a screen reader, and always reports one.
+AccessibilityInfo.isScreenReaderEnabled = async () => false;
 
 const parameters = new URLSearchParams(window.location.search);
 const addresses = getDevelopmentAddresses(window.location.href);

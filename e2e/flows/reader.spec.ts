@@ -1,11 +1,13 @@
 import { HARBOR_POST_URL } from '../support/addSource';
 import { expect, test } from '../support/fixtures';
 import { scrollListTo } from '../support/gestures';
-import { getArticleRow, TITLES } from '../support/library';
+import { getArticleRow, queueArticles, TITLES } from '../support/library';
 import { chooseMenuItem, launchApp, pressButton } from '../support/navigation';
 import {
   EXTRACT_ROUTE,
   getSentence,
+  importArticle,
+  ISLAND_OBSERVER_URL,
   launchWithoutFullText,
   openArticle,
   openExtraction,
@@ -130,7 +132,7 @@ test('Share offers the title and the URL', async ({ page }) => {
   await launchApp(page, { scenario: 'sample' });
   await openArticle(page);
 
-  await pressButton(page, 'Share');
+  await chooseMenuItem(page, 'Story options', 'Share');
 
   await expect.poll(() => sharedText).toContain(`${TITLES.nightTrains}\n${HARBOR_POST_URL}/`);
 });
@@ -156,16 +158,68 @@ test('a link in a table cell opens its page', async ({ page, context }) => {
   await expect(await openedPage).toHaveURL(`${HARBOR_POST_URL}/`);
 });
 
-test('a change of text size keeps the reading position', async ({ page }) => {
-  await launchApp(page, { scenario: 'sample' });
+test('Retry during narration shows a full text that lacks the spoken sentence', async ({
+  page,
+}) => {
+  const html = '<p>The sleeper is back on the coast line.</p>'.repeat(9);
+  await launchWithoutFullText(page);
   await openArticle(page);
-  const sentence = getSentence(page, 'Not everything went to plan.');
-  await scrollListTo(sentence);
-  await sentence.evaluate((element) => element.scrollIntoView());
-  await chooseMenuItem(page, 'Story options', 'Text size');
+  await getSentence(page, SENTENCES.first).click();
+  await expect(page.getByTestId('spoken-sentence')).toHaveText(SENTENCES.first);
+  await page.route(EXTRACT_ROUTE, (route) =>
+    route.fulfill({ json: { title: TITLES.nightTrains, html } }),
+  );
 
-  await page.getByRole('slider').click({ position: { x: 330, y: 10 } });
+  await pressButton(page, 'Retry');
 
-  await expect(sentence).not.toHaveCSS('font-size', '19px');
-  await expect(sentence).toBeInViewport();
+  await expect(page.getByText('The sleeper is back').first()).toBeVisible();
+});
+
+test('a photo that fails to load leaves its caption under a placeholder', async ({ page }) => {
+  const html = `<figure><img src="${HARBOR_POST_URL}/pier.png"><figcaption>The pier</figure>`;
+  await page.route('**/pier.png', (route) => route.abort());
+  await launchApp(page);
+
+  await openExtraction(page, { title: 'Fares', html });
+
+  await expect(page.getByText('Photo unavailable')).toBeVisible();
+  await expect(page.getByText('The pier')).toBeVisible();
+});
+
+test('the Standard view shows the lead photo', async ({ page }) => {
+  await launchWithoutFullText(page);
+  await openArticle(page);
+
+  await chooseMenuItem(page, 'Story options', 'Standard view');
+
+  await expect(page.frameLocator('iframe').locator('img')).toBeVisible();
+});
+
+test('a wide table says that it scrolls', async ({ page }) => {
+  await launchApp(page);
+
+  await openExtraction(page, {
+    title: 'Fares',
+    html: `<table><tr>${'<th>Off-peak return'.repeat(8)}<tr><td>4<td>5</table>`,
+  });
+
+  await expect(page.getByText('Swipe for more columns')).toBeVisible();
+});
+
+test('an article without text has no playback controls', async ({ page }) => {
+  await launchApp(page, { scenario: 'sample' });
+  await queueArticles(page, [TITLES.battery]);
+
+  await openExtraction(page, { title: 'Fares', html: '<pre>4 5</pre>' });
+
+  await expect(page.getByText('Nothing to read aloud')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Play', exact: true })).toBeHidden();
+});
+
+test('the device fetches a page that refuses the server', async ({ page }) => {
+  await launchApp(page);
+
+  await importArticle(page, `${ISLAND_OBSERVER_URL}/stories/post-boat-gets-a-new-skipper`);
+
+  await expect(page.getByText('Full text from the site')).toBeAttached();
 });

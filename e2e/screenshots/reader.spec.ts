@@ -6,6 +6,9 @@ import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navi
 import {
   EXTRACT_ROUTE,
   getSentence,
+  importArticle,
+  ISLAND_OBSERVER_URL,
+  scrollToEnd,
   launchWithoutFullText,
   openArticle,
   SENTENCES,
@@ -32,8 +35,9 @@ test('Reader text', async ({ page }) => {
   await captureScreen(page, 'reader-menu');
   await page.getByRole('menuitem', { name: 'Standard view' }).click();
   await captureScreen(page, 'reader-standard');
-  await chooseMenuItem(page, 'Story options', 'Text size');
-  await captureScreen(page, 'reader-text-size');
+  await chooseMenuItem(page, 'Story options', 'Enhanced view');
+  await pressButton(page, 'Appearance');
+  await captureScreen(page, 'reader-appearance');
 });
 
 test('Reader blocks', async ({ page }) => {
@@ -77,7 +81,15 @@ test('Reader while another article plays', async ({ page }) => {
   await launchApp(page, { scenario: 'sample' });
   await pressButton(page, 'Play all');
   await openArticle(page, TITLES.battery);
-  await captureScreen(page, 'reader-mini-player');
+  await scrollToEnd(page);
+  await captureScreen(page, 'reader-end');
+});
+
+test('Reader with a paywalled article', async ({ page }) => {
+  await launchApp(page);
+  await importArticle(page, `${ISLAND_OBSERVER_URL}/stories/who-owns-the-causeway`);
+  await page.getByText('The rest of this story is for subscribers').waitFor();
+  await captureScreen(page, 'reader-preview');
 });
 
 test('Reader with a deleted article', async ({ page }) => {

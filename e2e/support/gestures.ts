@@ -75,9 +75,10 @@ export async function longPressElement(target: Locator) {
 }
 
 /** A virtualized list renders only the rows near the viewport, so `target` may not exist yet. */
-export async function scrollListTo(target: Locator) {
-  const { mouse } = target.page();
-  await mouse.move(8, 400);
+export async function scrollListTo(target: Locator, pane: 'left' | 'right' = 'left') {
+  const page = target.page();
+  const { mouse } = page;
+  await mouse.move(pane === 'left' ? 8 : page.viewportSize()!.width - 8, 400);
   await expect(async () => {
     await mouse.wheel(0, 300);
     await expect(target).toBeAttached({ timeout: 200 });

@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
+import { addresses } from './addresses';
 import { expect } from './fixtures';
+import { scrollListTo } from './gestures';
 import { getArticleRow, TITLES } from './library';
 import { chooseMenuItem, launchApp, pressButton } from './navigation';
 
 export const EXTRACT_ROUTE = '**/extract';
+export const ISLAND_OBSERVER_URL = `${addresses.standInUrl}/publishers/island-observer`;
 
 /** The first sentences of the article that `openArticle` opens by default. */
 export const SENTENCES = {
@@ -42,4 +45,22 @@ export async function openExtraction(page: Page, extraction: { title: string; ht
 
 export function getSentence(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true });
+}
+
+/** Scrolls up a little, under a pointer that is already over the Reader. */
+export async function revealBars(page: Page) {
+  await expect(page.getByRole('button', { name: 'Story options' })).not.toBeInViewport();
+  await page.mouse.wheel(0, -100);
+  await expect(page.getByRole('button', { name: 'Story options' })).toBeInViewport({ ratio: 1 });
+}
+
+export async function scrollToEnd(page: Page) {
+  await scrollListTo(page.getByRole('button', { name: 'Tags', exact: true }).last(), 'right');
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByRole('button', { name: /^Next: / })).toBeInViewport({
+      ratio: 1,
+      timeout: 200,
+    });
+  }).toPass();
 }

@@ -102,7 +102,7 @@ export function buildArticleDocument(article: DocumentSource): ArticleDocument {
 
 /** Returns the article's thumbnail, to be shown above `blocks` if they have no picture. */
 export function getLeadImage(
-  { imageUrl, videoOnly }: ArticleDetail,
+  { imageUrl, videoOnly }: Pick<Article, 'imageUrl' | 'videoOnly'>,
   blocks: Block[],
 ): ArticleImage | null {
   if (!imageUrl || videoOnly || listImages(blocks).length > 0) return null;

@@ -86,10 +86,12 @@ const MAX_MATCH_COUNT = 2000;
 
 /** Returns a subquery for the ids of the articles that have every term of `query`. */
 export function selectMatchIds(database: Database, query: string): SQLWrapper {
+  // An empty expression is a syntax error, and an empty phrase matches nothing.
+  const expression = buildMatchExpression(query) || '""';
   return database
     .select({ rowid: articleSearch.rowid })
     .from(articleSearch)
-    .where(sql`${articleSearch} match ${buildMatchExpression(query)}`)
+    .where(sql`${articleSearch} match ${expression}`)
     .orderBy(desc(articleSearch.rowid))
     .limit(MAX_MATCH_COUNT);
 }

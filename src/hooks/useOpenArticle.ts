@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useId, useState } from 'react';
+import type { ArticleListDefinition } from '../database/repositories/articleRepository';
+import { createEmitter } from '../utils/createEmitter';
 import { useIsTablet } from './useIsTablet';
 
 interface OpenArticle {
@@ -8,26 +10,39 @@ interface OpenArticle {
   openArticle: (articleId: number) => void;
 }
 
-/** Opens an article beside the list on a tablet, and on the Reader screen on a phone. */
-export function useOpenArticle(): OpenArticle {
+/** After a rotation, the Reader screen takes a pane's article, or gives the pane its own. */
+export const paneChanges = createEmitter<{ paneId: string; articleId: number | null }>();
+
+/** Opens an article of `list` beside it on a tablet, and on the Reader screen on a phone. */
+export function useOpenArticle(list: ArticleListDefinition): OpenArticle {
   const navigation = useNavigation();
   const isTablet = useIsTablet();
-  const [articleId, setArticleId] = useState<number | null>(null);
-
-  // When a rotation removes the second pane, its article moves to the Reader screen.
-  useEffect(() => {
-    if (!isTablet && articleId !== null && navigation.isFocused()) {
-      navigation.navigate('Reader', { articleId });
-    }
-  }, [isTablet, articleId, navigation]);
+  const paneId = useId();
+  const [paneArticleId, setPaneArticleId] = useState<number | null>(null);
 
   const openArticle = useCallback(
-    (openedId: number) => {
-      setArticleId(isTablet ? openedId : null);
-      if (!isTablet) navigation.navigate('Reader', { articleId: openedId });
+    (articleId: number) => {
+      if (isTablet) setPaneArticleId(articleId);
+      else navigation.navigate('Reader', { articleId, list, paneId });
     },
-    [isTablet, navigation],
+    [isTablet, list, navigation, paneId],
   );
 
-  return { paneArticleId: isTablet ? articleId : null, openArticle };
+  const moveToScreen = useEffectEvent(() => {
+    if (paneArticleId === null || !navigation.isFocused()) return;
+    navigation.navigate('Reader', { articleId: paneArticleId, list, paneId });
+  });
+  useEffect(() => {
+    if (!isTablet) moveToScreen();
+  }, [isTablet]);
+
+  useEffect(
+    () =>
+      paneChanges.subscribe((change) => {
+        if (change.paneId === paneId) setPaneArticleId(change.articleId);
+      }),
+    [paneId],
+  );
+
+  return { paneArticleId: isTablet ? paneArticleId : null, openArticle };
 }

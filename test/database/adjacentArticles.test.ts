@@ -19,6 +19,7 @@ test.each([
   [{ filter: { view: 'all', searchText: 'ferry' } }, ['Ferry 5', 'Ferry 1']],
   [{ filter: { view: 'unread' } }, ['Tide 4', 'Ferry 1']],
   [{ filter: { view: 'unread' }, readSinceMs: 1 }, ['Tide 4', 'Tide 2']],
+  [{ filter: { view: 'all', searchText: '?' } }, [undefined, undefined]],
   [{ filter: { view: 'saved' } }, [undefined, undefined]],
 ])('finds in the list %j the articles %j', async (list, expectedTitles) => {
   expect(await findAdjacentTitles(list)).toEqual(expectedTitles);

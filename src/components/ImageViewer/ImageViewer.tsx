@@ -13,7 +13,7 @@ import { IconButton } from '../IconButton';
 import { ModalLayer } from '../ModalLayer';
 import { RichTextView } from '../RichTextView';
 import { styles } from './ImageViewer.styles';
-import { ZoomablePhoto } from './ZoomablePhoto';
+import { MAX_ZOOM_SCALE, ZoomablePhoto } from './ZoomablePhoto';
 
 interface ImageViewerProps {
   images: ArticleImage[];
@@ -68,6 +68,7 @@ export function ImageViewer({
               data={images}
               initialIndex={initialIndex}
               windowSize={3}
+              maxScale={MAX_ZOOM_SCALE}
               onIndexChange={setCurrentIndex}
               renderItem={(image) => (
                 <ZoomablePhoto image={image} articleId={articleId} {...size} />

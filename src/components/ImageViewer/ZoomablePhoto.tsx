@@ -13,12 +13,12 @@ interface ZoomablePhotoProps {
 
 /** With `allowDownscaling={false}` there is no bound, and Android crashes past 25 megapixels. */
 const MAX_DECODED_PIXEL_COUNT = 20_000_000;
-const MAX_OVERSAMPLING = 4;
+export const MAX_ZOOM_SCALE = 4;
 
 /** An image is decoded at the size of its view, so a larger view, scaled down, stays sharp in a zoom. */
 export function ZoomablePhoto({ width, height, ...imageProps }: ZoomablePhotoProps): ReactNode {
   const pixelCount = width * height * PixelRatio.get() ** 2;
-  const factor = Math.min(MAX_OVERSAMPLING, Math.sqrt(MAX_DECODED_PIXEL_COUNT / pixelCount));
+  const factor = Math.min(MAX_ZOOM_SCALE, Math.sqrt(MAX_DECODED_PIXEL_COUNT / pixelCount));
   return (
     <View style={[styles.page, { width, height }]}>
       <ArticleImageView

@@ -1,7 +1,7 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { groupBy } from 'es-toolkit/array';
 import { type ReactNode, useCallback, useMemo } from 'react';
-import { View } from 'react-native';
+import { type NativeScrollEvent, View } from 'react-native';
 import type { Block, TextRange } from '../../articles/blocks';
 import { getPassageRange } from '../../articles/passages';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
@@ -10,8 +10,8 @@ import { Text } from '../Text';
 import { FollowButton } from './FollowButton';
 import { useStyles } from './NarratedList.styles';
 import { NarratedParagraph, type SentenceHandlers } from './NarratedParagraph';
-import { useFollowScroll } from './useFollowScroll';
-import { useScrollAnchor } from './useScrollAnchor';
+import type { Insets, PositionStore } from './textPositions';
+import { useListScroll } from './useListScroll';
 
 /** The arrays and functions must keep their identity, or all visible blocks re-render. */
 interface NarratedListProps<Sentence extends TextRange> extends SentenceHandlers<Sentence> {
@@ -29,7 +29,14 @@ interface NarratedListProps<Sentence extends TextRange> extends SentenceHandlers
   header?: ReactNode;
   footer?: ReactNode;
   overlay?: ReactNode;
+  /** Shares the position of the first visible text, at which the list also opens. */
+  positionStore?: PositionStore;
+  insets?: Insets;
+  /** Not called for a scroll that only makes up for a change of layout. */
+  onScroll?: (event: NativeScrollEvent) => void;
 }
+
+const NO_INSETS = { top: 0, bottom: 0 };
 
 /** A player has a type of its own, so that it is not recycled while it plays out of view. */
 function getRecyclingType(block: Block, index: number): string {
@@ -48,6 +55,9 @@ export function NarratedList<Sentence extends TextRange>({
   header,
   footer,
   overlay,
+  positionStore,
+  insets = NO_INSETS,
+  onScroll,
   selectSpokenRange,
   onPressSentence,
   onLongPressSentence,
@@ -57,10 +67,13 @@ export function NarratedList<Sentence extends TextRange>({
     () => groupBy(sentences ?? [], ({ blockIndex }) => blockIndex),
     [sentences],
   );
-  const { listRef, listHandlers, offscreenDirection, resumeFollowing } = useFollowScroll(
-    usePlaybackState(selectSpokenRange),
-  );
-  const anchorHandlers = useScrollAnchor(listRef, fontSize);
+  const { listProps, offscreenDirection, resumeFollowing } = useListScroll({
+    spokenRange: usePlaybackState(selectSpokenRange),
+    fontSize,
+    positionStore,
+    insets,
+    onScroll,
+  });
 
   const renderRow = useCallback<ListRenderItem<Block>>(
     ({ item: block, index }) => {
@@ -107,19 +120,23 @@ export function NarratedList<Sentence extends TextRange>({
   return (
     <View style={styles.container}>
       <FlashList
-        ref={listRef}
-        {...listHandlers}
-        {...anchorHandlers}
+        {...listProps}
         data={blocks}
         renderItem={renderRow}
         keyExtractor={(_, index) => String(index)}
         getItemType={getRecyclingType}
-        ListHeaderComponent={<View style={styles.row}>{header}</View>}
-        ListFooterComponent={<View style={[styles.row, styles.footer]}>{footer}</View>}
+        ListHeaderComponent={<View style={[styles.row, { paddingTop: insets.top }]}>{header}</View>}
+        ListFooterComponent={
+          <View style={[styles.row, styles.footer, { marginBottom: insets.bottom }]}>{footer}</View>
+        }
       />
       {overlay}
       {offscreenDirection && (
-        <FollowButton direction={offscreenDirection} onPress={resumeFollowing} />
+        <FollowButton
+          direction={offscreenDirection}
+          bottomInset={insets.bottom}
+          onPress={resumeFollowing}
+        />
       )}
     </View>
   );

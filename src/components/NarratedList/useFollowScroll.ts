@@ -1,17 +1,20 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { Block, TextRange } from '../../articles/blocks';
+import type { TextRange } from '../../articles/blocks';
+import {
+  type BlockList,
+  estimateTop,
+  type Insets,
+  type PositionStore,
+  scrollToPosition,
+} from './textPositions';
 
-type BlockList = FlashListRef<Block>;
 export type Direction = 'up' | 'down';
 
 interface FollowScroll {
-  listRef: RefObject<BlockList | null>;
-  listHandlers: Pick<ScrollViewProps, 'onScroll' | 'onScrollBeginDrag' | 'onScrollEndDrag'> & {
-    onLoad: () => void;
-  };
+  dragHandlers: Pick<ScrollViewProps, 'onScrollBeginDrag' | 'onScrollEndDrag'>;
+  handleScroll: (offset: number) => void;
   /** Where the spoken sentence is, once the user has scrolled it out of view. */
   offscreenDirection: Direction | null;
   resumeFollowing: () => void;
@@ -22,51 +25,48 @@ const TARGET_POSITION = 0.25;
 const MIN_POSITION = 0.05;
 const MAX_POSITION = 0.65;
 
-/** Nested text has no layout, so the line is estimated from the sentence's offset in its block. */
-function estimateSentenceTop(list: BlockList, { blockIndex, startOffset }: TextRange): number {
-  const block = list.props.data?.[blockIndex];
-  const layout = list.getLayout(blockIndex);
-  if (block?.type !== 'text' || !layout) return 0;
-  return list.getFirstItemOffset() + layout.y + (layout.height * startOffset) / block.text.length;
-}
-
-async function scrollToSentence(
-  list: BlockList,
-  range: TextRange,
-  animated: boolean,
-): Promise<void> {
-  const { startIndex, endIndex } = list.computeVisibleIndices();
-  // A distant block has only an estimated layout until `scrollToIndex` has rendered it.
-  if (range.blockIndex < startIndex - 2 || range.blockIndex > endIndex + 2) {
-    await list.scrollToIndex({ index: range.blockIndex, viewPosition: TARGET_POSITION, animated });
-  }
-  const offset = estimateSentenceTop(list, range) - list.getWindowSize().height * TARGET_POSITION;
-  list.scrollToOffset({ offset: Math.max(0, offset), animated });
+interface FollowOptions {
+  spokenRange: TextRange | null;
+  isLoaded: boolean;
+  positionStore: PositionStore;
+  insets: Insets;
 }
 
 /** Keeps `spokenRange` in view until the user scrolls away from it. */
-export function useFollowScroll(spokenRange: TextRange | null): FollowScroll {
-  const listRef = useRef<BlockList>(null);
+export function useFollowScroll(
+  listRef: RefObject<BlockList | null>,
+  { spokenRange, isLoaded, positionStore, insets }: FollowOptions,
+): FollowScroll {
   const scrollRef = useRef({ offset: 0, isDragging: false, isAutomatic: false });
-  const [isLoaded, setIsLoaded] = useState(false);
-  const [offscreenDirection, setOffscreenDirection] = useState<Direction | null>(null);
+  // A user who has read past the spoken sentence resumes at the reading position.
+  const [offscreenDirection, setOffscreenDirection] = useState<Direction | null>(() =>
+    spokenRange && positionStore.getState().blockIndex > spokenRange.blockIndex ? 'up' : null,
+  );
   const isMotionReduced = useReducedMotion();
   if (!spokenRange && offscreenDirection) setOffscreenDirection(null);
+
+  function getViewportHeight(list: BlockList): number {
+    return list.getWindowSize().height - insets.top - insets.bottom;
+  }
 
   /** From 0 at the top of the viewport to 1 at its bottom. */
   function getSentencePosition(): number {
     const list = listRef.current;
     if (!list || !spokenRange) return TARGET_POSITION;
     return (
-      (estimateSentenceTop(list, spokenRange) - scrollRef.current.offset) /
-      list.getWindowSize().height
+      (estimateTop(list, spokenRange) - insets.top - scrollRef.current.offset) /
+      getViewportHeight(list)
     );
   }
 
   function revealSentence(): void {
     if (!listRef.current || !spokenRange) return;
     scrollRef.current.isAutomatic = true;
-    void scrollToSentence(listRef.current, spokenRange, !isMotionReduced).finally(() => {
+    const margin = insets.top + getViewportHeight(listRef.current) * TARGET_POSITION;
+    void scrollToPosition(listRef.current, spokenRange, {
+      margin,
+      animated: !isMotionReduced,
+    }).finally(() => {
       scrollRef.current.isAutomatic = false;
     });
   }
@@ -94,15 +94,13 @@ export function useFollowScroll(spokenRange: TextRange | null): FollowScroll {
   }, [spokenRange, isLoaded]);
 
   return {
-    listRef,
+    handleScroll,
     offscreenDirection,
     resumeFollowing() {
       setOffscreenDirection(null);
       revealSentence();
     },
-    listHandlers: {
-      onLoad: () => setIsLoaded(true),
-      onScroll: ({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y),
+    dragHandlers: {
       onScrollBeginDrag: () => (scrollRef.current.isDragging = true),
       onScrollEndDrag: () => (scrollRef.current.isDragging = false),
     },

@@ -1,23 +1,48 @@
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useRef } from 'react';
-import type { Block } from '../../articles/blocks';
+import type { NativeScrollEvent } from 'react-native';
+import { TITLE_BLOCK_INDEX } from '../../articles/blocks';
+import { type BlockList, estimatePosition, estimateTop, type PositionStore } from './textPositions';
 
-/** Keeps the first visible block at the top when `fontSize` changes the height of every block. */
+interface ScrollAnchorOptions {
+  positionStore: PositionStore;
+  /** The height of a bar that covers the top of the list. */
+  topInset: number;
+  /** Null until the list has loaded. */
+  width: number | null;
+  /** Changes with anything else that changes the height of every block. */
+  styleKey: string;
+}
+
+/**
+ * Scrolls to the position in `positionStore` whenever the layout changes. Returns a scroll handler
+ * that stores the new position, or returns false if it was the layout that caused the event.
+ */
 export function useScrollAnchor(
-  listRef: RefObject<FlashListRef<Block> | null>,
-  fontSize: number,
-): Pick<FlashListProps<Block>, 'onViewableItemsChanged'> {
-  const anchorIndexRef = useRef(0);
+  listRef: RefObject<BlockList | null>,
+  { positionStore, topInset, width, styleKey }: ScrollAnchorOptions,
+): (event: NativeScrollEvent) => boolean {
+  const restorationCountRef = useRef(0);
 
   useEffect(() => {
-    const index = anchorIndexRef.current;
-    // Scrolling to the first block would hide the header above it.
-    if (index > 0) void listRef.current?.scrollToIndex({ index, animated: false });
-  }, [fontSize, listRef]);
+    const list = listRef.current;
+    const position = positionStore.getState();
+    if (!list || width === null || position.blockIndex === TITLE_BLOCK_INDEX) return;
+    restorationCountRef.current += 1;
+    // The first scroll renders the block, so that the second has its measured height.
+    void list
+      .scrollToIndex({ index: position.blockIndex, viewOffset: -topInset, animated: false })
+      .then(() => {
+        restorationCountRef.current -= 1;
+        if (listRef.current) {
+          list.scrollToOffset({ offset: estimateTop(list, position) - topInset, animated: false });
+        }
+      });
+  }, [listRef, positionStore, styleKey, topInset, width]);
 
-  return {
-    onViewableItemsChanged({ viewableItems }) {
-      anchorIndexRef.current = viewableItems[0]?.index ?? 0;
-    },
+  return ({ contentOffset, layoutMeasurement }) => {
+    const isResizing = width === null || Math.abs(layoutMeasurement.width - width) > 1;
+    if (!listRef.current || isResizing || restorationCountRef.current > 0) return false;
+    positionStore.setState(estimatePosition(listRef.current, contentOffset.y + topInset));
+    return true;
   };
 }

@@ -1,92 +1,128 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import type { ArticleDetail } from '../../database/repositories/articleRepository';
-import { useServices } from '../../hooks/useServices';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type {
+  ArticleDetail,
+  ArticleListDefinition,
+  ReadingPosition,
+} from '../../database/repositories/articleRepository';
+import { useReadingStyle } from '../../hooks/useReadingStyle';
 import { useSetting } from '../../hooks/useSetting';
-import type { Utterance } from '../../narration/buildNarration';
-import type { PlaybackState } from '../../playback/playbackStore';
-import { useCommand } from '../../queries/useCommand';
-import { NarratedList } from '../NarratedList';
-import { NarrationControls } from '../NarrationControls';
+import { ReadingStyleContext } from '../../theme';
+import { NarratedList, START_POSITION } from '../NarratedList';
 import { ArticleFooter } from './ArticleFooter';
 import { ArticleHeader } from './ArticleHeader';
-import { selectArticleSpokenRange } from './articleSelectors';
 import { PassageAppBar } from './PassageAppBar';
 import { PassageControls } from './PassageControls';
-import { useStyles } from './Reader.styles';
+import { APP_BAR_HEIGHT, CONTROL_BAR_HEIGHT, useStyles } from './Reader.styles';
 import { ReaderAppBar } from './ReaderAppBar';
-import { ReaderMiniPlayer } from './ReaderMiniPlayer';
+import { ReaderControls } from './ReaderControls';
+import { SlidingBar } from './SlidingBar';
 import { StandardArticle } from './StandardArticle';
+import { useArticlePlayback } from './useArticlePlayback';
 import { useArticleText } from './useArticleText';
 import { useFullText } from './useFullText';
+import { useListNavigation } from './useListNavigation';
 import { usePassageSelection } from './usePassageSelection';
+import { useReadingPosition } from './useReadingPosition';
+import { useSlidingBars } from './useSlidingBars';
 
-interface ArticleViewProps {
+export interface ArticleViewProps {
   article: ArticleDetail;
-  isFullScreen: boolean;
+  storedPosition: ReadingPosition | undefined;
+  /** The list that the article was opened from. */
+  list: ArticleListDefinition | undefined;
+  /** Replaces the article, with another of `list` or with the one that the queue has advanced to. */
+  onOpenArticle: (articleId: number) => void;
+  /** Adds the back button and the playing item's controls, which a second pane does not need. */
+  isFullScreen?: boolean;
 }
 
-export function ArticleView({ article, isFullScreen }: ArticleViewProps): ReactNode {
+export function ArticleView({
+  article,
+  storedPosition,
+  list,
+  onOpenArticle,
+  isFullScreen = false,
+}: ArticleViewProps): ReactNode {
   const styles = useStyles();
-  const { playback } = useServices();
   const [textSize] = useSetting('textSize');
+  const insets = { top: APP_BAR_HEIGHT, bottom: CONTROL_BAR_HEIGHT + useSafeAreaInsets().bottom };
+  const readingStyle = useReadingStyle();
   const [isStandardView, setIsStandardView] = useState(false);
+  const [switchCount, setSwitchCount] = useState(0);
+  const positionStore = useReadingPosition(article.id, storedPosition);
+  const listNavigation = useListNavigation(article, list, onOpenArticle);
+  const { isSpoken, selectSpokenRange, playFrom } = useArticlePlayback(article.id);
   const articleText = useArticleText(article);
-  const fullText = useFullText(article, articleText.document);
+  const fullText = useFullText(article, articleText.document, restartText);
   const { selection, startSelection, extendSelection, clearSelection } = usePassageSelection(
     articleText.narration,
   );
+  // The voice scrolls the text too, and Pause must stay within reach.
+  const bars = useSlidingBars(isSpoken || isStandardView || selection !== null);
   const narration = selection?.narration ?? articleText.narration;
   const document = narration?.document ?? articleText.document;
-  const articleId = article.id;
   const contentProps = { article, document, fullText };
 
-  const selectSpokenRange = useCallback(
-    (state: PlaybackState) => selectArticleSpokenRange(state, articleId),
-    [articleId],
-  );
-  const { mutate: playFrom } = useCommand({
-    mutationFn: (sentence: Utterance) =>
-      playback.playItemFrom({ refType: 'article', refId: articleId }, sentence),
-  });
+  /** No position in one of an article's texts corresponds to a position in the other. */
+  function restartText(): void {
+    positionStore.setState(START_POSITION);
+    setSwitchCount(switchCount + 1);
+    if (isSpoken) playFrom(START_POSITION);
+  }
 
   return (
-    <View style={styles.fill}>
-      {selection ? (
-        <PassageAppBar article={article} selection={selection} onClose={clearSelection} />
-      ) : (
-        <ReaderAppBar
-          article={article}
-          fullText={fullText}
-          hasBackButton={isFullScreen}
-          isStandardView={isStandardView}
-          onToggleView={() => setIsStandardView(!isStandardView)}
-        />
-      )}
-      <View style={styles.fill}>
+    <View style={styles.reader}>
+      <SlidingBar edge="top" isHidden={bars.isHidden}>
+        {selection ? (
+          <PassageAppBar article={article} selection={selection} onClose={clearSelection} />
+        ) : (
+          <ReaderAppBar
+            article={article}
+            fullText={fullText}
+            listNavigation={listNavigation}
+            hasBackButton={isFullScreen}
+            isStandardView={isStandardView}
+            onToggleView={() => setIsStandardView(!isStandardView)}
+          />
+        )}
+        {(bars.isScrolled || isStandardView) && <View style={styles.divider} />}
+      </SlidingBar>
+      <ReadingStyleContext value={readingStyle}>
         {isStandardView ? (
-          <StandardArticle {...contentProps} />
+          <StandardArticle {...contentProps} positionStore={positionStore} />
         ) : (
           <NarratedList
-            articleId={articleId}
+            key={switchCount}
+            articleId={article.id}
             blocks={document.blocks}
             sentences={narration?.utterances}
             selectedSentences={selection?.sentences}
             fontSize={textSize}
             header={<ArticleHeader {...contentProps} />}
-            footer={<ArticleFooter {...contentProps} />}
+            footer={<ArticleFooter {...contentProps} listNavigation={listNavigation} />}
+            positionStore={positionStore}
+            insets={insets}
             selectSpokenRange={selectSpokenRange}
+            onScroll={bars.handleScroll}
             onPressSentence={selection ? extendSelection : playFrom}
             onLongPressSentence={startSelection}
           />
         )}
-        {isFullScreen && <ReaderMiniPlayer articleId={articleId} />}
-      </View>
-      {selection ? (
-        <PassageControls article={article} selection={selection} />
-      ) : (
-        <NarrationControls itemRef={{ refType: 'article', refId: articleId }} />
-      )}
+      </ReadingStyleContext>
+      <SlidingBar edge="bottom" isHidden={bars.isHidden}>
+        {selection ? (
+          <PassageControls article={article} selection={selection} />
+        ) : (
+          <ReaderControls
+            articleId={article.id}
+            hasText={fullText.isFetching || document.blocks.some(({ type }) => type === 'text')}
+            isFullScreen={isFullScreen}
+            listNavigation={listNavigation}
+          />
+        )}
+      </SlidingBar>
     </View>
   );
 }

@@ -3,29 +3,28 @@ import FileX from 'lucide-react-native/icons/file-x';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
-import { useArticleQuery } from '../../queries/articleQueries';
+import { useArticleQuery, useReadingPositionQuery } from '../../queries/articleQueries';
 import { AppBar } from '../AppBar';
 import { EmptyState } from '../EmptyState';
 import { QueryContent } from '../QueryContent';
-import { ArticleView } from './ArticleView';
+import { ArticleView, type ArticleViewProps } from './ArticleView';
 import { useStyles } from './Reader.styles';
 import { TextSkeleton } from './TextSkeleton';
 import { useFollowQueue } from './useFollowQueue';
 
-interface ReaderProps {
+interface ReaderProps extends Omit<ArticleViewProps, 'article' | 'storedPosition'> {
+  /** Must also be the element's `key`. */
   articleId: number;
-  /** Called when the queue advances from this article to another, so that the Reader follows it. */
-  onOpenArticle: (articleId: number) => void;
-  /** Adds the back button and the mini player, which a tablet's second pane does not need. */
-  isFullScreen?: boolean;
 }
 
 /** An article with its app bar and playback controls. Showing it marks it read. */
-export function Reader({ articleId, onOpenArticle, isFullScreen = false }: ReaderProps): ReactNode {
+export function Reader({ articleId, ...viewProps }: ReaderProps): ReactNode {
+  const { isFullScreen, onOpenArticle } = viewProps;
   const styles = useStyles();
   const navigation = useNavigation();
   const { articles, notices } = useServices();
   const query = useArticleQuery(articleId);
+  const { data: position, isPending: isPositionPending } = useReadingPositionQuery(articleId);
 
   useEffect(() => {
     articles.setRead([articleId], true).catch(notices.showError);
@@ -33,7 +32,11 @@ export function Reader({ articleId, onOpenArticle, isFullScreen = false }: Reade
   useFollowQueue(articleId, onOpenArticle);
 
   if (query.data) {
-    return <ArticleView key={articleId} article={query.data} isFullScreen={isFullScreen} />;
+    return (
+      !isPositionPending && (
+        <ArticleView {...viewProps} article={query.data} storedPosition={position ?? undefined} />
+      )
+    );
   }
   return (
     <View style={styles.fill}>

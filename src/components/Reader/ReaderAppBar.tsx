@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import Share2 from 'lucide-react-native/icons/share-2';
+import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { useCommand } from '../../queries/useCommand';
 import { AppBar } from '../AppBar';
 import { IconButton } from '../IconButton';
 import { SaveButton } from '../SaveButton';
+import { AppearanceSheet } from './AppearanceSheet';
 import { ReaderMenu, type ReaderMenuProps } from './ReaderMenu';
 import { TranslateButton } from './TranslateButton';
 
@@ -15,16 +16,21 @@ interface ReaderAppBarProps extends ReaderMenuProps {
 }
 
 export function ReaderAppBar({ hasBackButton, ...menuProps }: ReaderAppBarProps): ReactNode {
-  const { id, saved, title, url } = menuProps.article;
+  const { id, saved } = menuProps.article;
   const navigation = useNavigation();
-  const { articles, shareText } = useServices();
+  const { articles } = useServices();
+  const [isAppearanceOpen, setIsAppearanceOpen] = useState(false);
   const { mutate: toggleSaved } = useCommand({
     mutationFn: () => articles.setSaved([id], !saved),
   });
-  const { mutate: shareArticle } = useCommand({ mutationFn: () => shareText(`${title}\n${url}`) });
 
   return (
     <AppBar leading={hasBackButton ? undefined : null}>
+      <IconButton
+        icon={CaseSensitive}
+        label="Appearance"
+        onPress={() => setIsAppearanceOpen(true)}
+      />
       <TranslateButton article={menuProps.article} />
       <IconButton
         icon={Sparkles}
@@ -32,8 +38,8 @@ export function ReaderAppBar({ hasBackButton, ...menuProps }: ReaderAppBarProps)
         onPress={() => navigation.navigate('Summaries', { articleIds: [id] })}
       />
       <SaveButton isSaved={saved} onPress={toggleSaved} />
-      {url !== null && <IconButton icon={Share2} label="Share" onPress={shareArticle} />}
       <ReaderMenu {...menuProps} />
+      {isAppearanceOpen && <AppearanceSheet onClose={() => setIsAppearanceOpen(false)} />}
     </AppBar>
   );
 }

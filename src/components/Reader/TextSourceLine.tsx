@@ -16,22 +16,18 @@ function describeText({ content, feed, isPreview, url }: ArticleDetail): string 
 }
 
 /** Says which of an article's two texts is shown, and switches to the other. */
-export function TextSourceLine({ article, fullText }: ArticleContentProps): ReactNode {
+export function TextSourceLine({
+  article,
+  fullText: { switchAction },
+}: ArticleContentProps): ReactNode {
   const styles = useStyles();
-  const { content } = article;
-  const hasOtherText = content.fullHtml === null || content.excerptHtml.trim() !== '';
   return (
     <View style={styles.textSource}>
       <Text variant="secondary" color="onSurfaceVariant">
         {describeText(article)}
-        {hasOtherText && ' ·'}
+        {switchAction && ' ·'}
       </Text>
-      {hasOtherText &&
-        (content.fullHtml === null ? (
-          <TextLink label="Show the site’s text" onPress={() => fullText.switchText('page')} />
-        ) : (
-          <TextLink label="Show the feed’s text" onPress={() => fullText.switchText('feed')} />
-        ))}
+      {switchAction && <TextLink {...switchAction} />}
     </View>
   );
 }

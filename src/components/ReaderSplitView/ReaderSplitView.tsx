@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import type { ArticleListDefinition } from '../../database/repositories/articleRepository';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { EmptyState } from '../EmptyState';
 import { Reader } from '../Reader';
@@ -7,12 +8,14 @@ import { useStyles } from './ReaderSplitView.styles';
 
 interface ReaderSplitViewProps extends PropsWithChildren {
   articleId: number | null;
+  list: ArticleListDefinition;
   onOpenArticle: (articleId: number) => void;
 }
 
 /** Shows `children`, a list, alone on a phone and beside the Reader on a tablet. */
 export function ReaderSplitView({
   articleId,
+  list,
   onOpenArticle,
   children,
 }: ReaderSplitViewProps): ReactNode {
@@ -26,7 +29,12 @@ export function ReaderSplitView({
           {articleId === null ? (
             <EmptyState title="Choose a story" message="It opens here, to read or to hear." />
           ) : (
-            <Reader articleId={articleId} onOpenArticle={onOpenArticle} />
+            <Reader
+              key={articleId}
+              articleId={articleId}
+              list={list}
+              onOpenArticle={onOpenArticle}
+            />
           )}
         </View>
       )}

@@ -1,7 +1,9 @@
-import { createStyleHook, OPACITY, RADII, SPACING } from '../../theme';
+import { createStyleHook, FLOATING_SHADOW, OPACITY, RADII, SPACING } from '../../theme';
 
 export const useStyles = createStyleHook((colors) => ({
+  clearBackdrop: { backgroundColor: 'transparent' },
   background: {
+    ...FLOATING_SHADOW,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,

@@ -20,6 +20,8 @@ interface SheetFrameProps {
   isFullScreen?: boolean;
   /** Limits the height of a full-height sheet, in dp. */
   maxHeight?: number;
+  /** Leaves the screen behind it undimmed, for a sheet that changes how that screen looks. */
+  hasClearBackdrop?: boolean;
   children: ReactNode;
 }
 
@@ -48,6 +50,10 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[style, useStyles().background]} />;
 }
 
+function ClearBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <Backdrop {...props} style={[props.style, useStyles().clearBackdrop]} />;
+}
+
 function Handle(): ReactNode {
   return <View style={useStyles().handle} />;
 }
@@ -59,6 +65,7 @@ export function SheetFrame({
   isFullScreen = false,
   isFullHeight = isFullScreen,
   maxHeight,
+  hasClearBackdrop = false,
   children,
 }: SheetFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -79,7 +86,7 @@ export function SheetFrame({
         activeOffsetY={VERTICAL_ACTIVATION_RANGE}
         topInset={insets.top + SPACING.xl}
         onClose={onClose}
-        backdropComponent={Backdrop}
+        backdropComponent={hasClearBackdrop ? ClearBackdrop : Backdrop}
         backgroundComponent={Background}
         handleComponent={Handle}
         style={{ marginHorizontal }}

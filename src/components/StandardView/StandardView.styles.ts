@@ -1,11 +1,19 @@
-import { type Colors, LAYOUT, SPACING } from '../../theme';
+import { type Colors, LAYOUT, LINE_SPACINGS, type ReadingStyle, SPACING } from '../../theme';
 
-export function buildStyleSheet(colors: Colors, fontSize: number): string {
+/** A web view cannot load the app's fonts. */
+const FONT_FAMILIES = { serif: 'Georgia, serif', sans: 'Avenir, sans-serif', system: 'system-ui' };
+
+export function buildStyleSheet(
+  colors: Colors,
+  fontSize: number,
+  { typeface, lineSpacing }: ReadingStyle,
+): string {
   return `
 html { background: ${colors.background}; -webkit-text-size-adjust: none; }
 body {
-  max-width: ${LAYOUT.columnWidth}px; margin: 0 auto; padding: 0 ${SPACING.gutter}px ${LAYOUT.miniPlayerClearance}px;
-  color: ${colors.onSurface}; font: ${fontSize * 0.9}px/1.6 Georgia, serif; overflow-wrap: break-word;
+  max-width: ${LAYOUT.columnWidth}px; margin: 0 auto; padding: ${SPACING.sm}px ${SPACING.gutter}px ${LAYOUT.miniPlayerClearance + SPACING.xxl}px;
+  color: ${colors.onSurface}; font: ${fontSize * 0.9}px/${LINE_SPACINGS[lineSpacing]} ${FONT_FAMILIES[typeface]};
+  overflow-wrap: break-word;
 }
 p, h2, h3, h4, pre, blockquote { unicode-bidi: plaintext; }
 h1, h2, h3, h4 { line-height: 1.25; }
@@ -23,6 +31,10 @@ mark { color: ${colors.onHighlight}; background: ${colors.highlight}; }
 figure, section, aside { margin: 1.2em 0; }
 img, video, audio { display: block; max-width: 100%; }
 img { height: auto; }
+.missing::before {
+  content: 'Photo unavailable'; display: block; padding: 3em; text-align: center;
+  color: ${colors.onSurfaceVariant}; background: ${colors.surfaceVariant}; font: 0.76em system-ui;
+}
 blockquote { margin: 1em 0; padding-inline-start: 1em; border-inline-start: 3px solid ${colors.outline}; }
 hr { border: 0; border-top: 1px solid ${colors.outline}; }
 pre, table { display: block; overflow-x: auto; font-size: 0.85em; }

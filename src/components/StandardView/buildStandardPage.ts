@@ -1,9 +1,10 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
-import { TITLE_BLOCK_INDEX } from '../../articles/blocks';
+import { type ArticleImage, TITLE_BLOCK_INDEX } from '../../articles/blocks';
 import type { ArticleDocument } from '../../articles/buildArticleDocument';
-import { renderTextElement } from '../../articles/renderElement';
+import { renderElement, renderTextElement } from '../../articles/renderElement';
 import { serializeBlocks } from '../../articles/serializeBlocks';
+import type { TextPosition } from '../../narration/buildNarration';
 import { PAGE_SCRIPT } from './pageScript';
 
 /** Allows media, the inline style sheet and, by its hash, `PAGE_SCRIPT` alone. */
@@ -18,10 +19,17 @@ function buildContentSecurityPolicy(): string {
   ].join('; ');
 }
 
+interface PageOptions {
+  byline: string;
+  leadImage: ArticleImage | null;
+  styleSheet: string;
+  /** The page opens at this position. */
+  position: TextPosition;
+}
+
 export function buildStandardPage(
   document: ArticleDocument,
-  byline: string,
-  styleSheet: string,
+  { byline, leadImage, styleSheet, position }: PageOptions,
 ): string {
   return `<!doctype html>
 <meta charset="utf-8">
@@ -29,11 +37,12 @@ export function buildStandardPage(
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <base target="_blank">
 <style>${styleSheet}</style>
-<script>${PAGE_SCRIPT}</script>
+${renderElement('script', PAGE_SCRIPT, { 'data-position': JSON.stringify(position) })}
 <header>
 ${renderTextElement('p', document.sourceName)}
 ${renderTextElement('h1', document.title, { 'data-index': TITLE_BLOCK_INDEX, dir: 'auto' })}
 ${renderTextElement('p', byline)}
 </header>
+${leadImage ? serializeBlocks([{ type: 'image', image: leadImage }]) : ''}
 <article dir="auto">${serializeBlocks(document.blocks)}</article>`;
 }

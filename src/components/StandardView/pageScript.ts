@@ -1,8 +1,46 @@
 /**
- * Runs in the Standard view's page. It hides images that fail, and marks the `TextRange` in each
+ * Opens the page at the `TextPosition` in the script's `data-position`, and posts each new one. The
+ * anchor is a point in a block, which stays at the top when images load or the width changes.
+ */
+const POSITION_SCRIPT = `
+const { blockIndex, startOffset } = JSON.parse(document.currentScript.dataset.position);
+let anchor = null;
+let anchorWidth = innerWidth;
+
+function scrollToAnchor() {
+  anchorWidth = innerWidth;
+  const box = anchor?.block.getBoundingClientRect();
+  const distance = box ? box.top + anchor.fraction * box.height : 0;
+  if (Math.abs(distance) > 1) scrollBy(0, distance);
+}
+
+addEventListener('DOMContentLoaded', () => {
+  const blocks = [...document.querySelectorAll('[data-index]')];
+  const block = blocks.find(({ dataset }) => dataset.index >= blockIndex) ?? blocks.at(-1);
+  if (blockIndex >= 0) {
+    const offset = Number(block.dataset.index) === blockIndex ? startOffset : 0;
+    anchor = { block, fraction: offset / block.textContent.length };
+  }
+  new ResizeObserver(scrollToAnchor).observe(document.documentElement);
+
+  addEventListener('scroll', () => {
+    const block = blocks.find((element) => element.getBoundingClientRect().bottom > 0);
+    if (!block || innerWidth !== anchorWidth) return;
+    const { top, height } = block.getBoundingClientRect();
+    anchor = { block, fraction: -top / height };
+    window.ReactNativeWebView?.postMessage(JSON.stringify({
+      blockIndex: Number(block.dataset.index),
+      startOffset: Math.max(0, Math.round(anchor.fraction * block.textContent.length)),
+    }));
+  });
+});
+`;
+
+/**
+ * Runs in the Standard view's page. It removes images that fail, and marks the `TextRange` in each
  * message. It follows the voice only while the previous sentence is in view.
  */
-export const PAGE_SCRIPT = `
+export const PAGE_SCRIPT = `${POSITION_SCRIPT}
 function markRange({ blockIndex, startOffset, endOffset }) {
   const block = document.querySelector('[data-index="' + blockIndex + '"]');
   if (!block) return;
@@ -38,6 +76,9 @@ addEventListener('message', ({ data }) => {
 });
 
 addEventListener('error', ({ target }) => {
-  if (target.nodeName === 'IMG') target.closest('figure').remove();
+  if (target.nodeName !== 'IMG') return;
+  const figure = target.closest('figure');
+  figure.className = 'missing';
+  (figure.querySelector('figcaption') ? target : figure).remove();
 }, true);
 `;

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { QueryContent } from '../../components/QueryContent';
@@ -34,7 +34,8 @@ export function HomeScreen(): ReactNode {
   const listQuery = useArticleListQuery(filter, loadedAt);
   const isLibraryEmpty = useIsLibraryEmpty();
   const selection = useMultiSelection();
-  const { paneArticleId, openArticle } = useOpenArticle();
+  const list = useMemo(() => ({ filter, readSinceMs: loadedAt.getTime() }), [filter, loadedAt]);
+  const { paneArticleId, openArticle } = useOpenArticle(list);
   const { isRefreshing, refreshLibrary } = useLibraryRefresh(reloadList);
   const loadNextPage = useNextPageLoader(listQuery);
   const hasArticles = Boolean(listQuery.data?.length);
@@ -84,7 +85,7 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Screen>
-      <ReaderSplitView articleId={paneArticleId} onOpenArticle={openArticle}>
+      <ReaderSplitView articleId={paneArticleId} list={list} onOpenArticle={openArticle}>
         {selection.selectedIds ? (
           <ArticleSelectionBar
             articleIds={selection.selectedIds}

@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { AppBar } from '../../components/AppBar';
 import { EmptyState } from '../../components/EmptyState';
 import { ReaderSplitView } from '../../components/ReaderSplitView';
@@ -15,11 +15,12 @@ const SEARCH_DELAY_MS = 60;
 export function SearchScreen(): ReactNode {
   const [input, setInput] = useState('');
   const query = useDebouncedValue(input.trim(), SEARCH_DELAY_MS);
-  const { paneArticleId, openArticle } = useOpenArticle();
+  const list = useMemo(() => ({ filter: { view: 'all', searchText: query } }) as const, [query]);
+  const { paneArticleId, openArticle } = useOpenArticle(list);
 
   return (
     <Screen>
-      <ReaderSplitView articleId={paneArticleId} onOpenArticle={openArticle}>
+      <ReaderSplitView articleId={paneArticleId} list={list} onOpenArticle={openArticle}>
         <AppBar
           title={
             <SearchField label="Search stories" value={input} onChangeText={setInput} autoFocus />

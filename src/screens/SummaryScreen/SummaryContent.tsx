@@ -4,6 +4,7 @@ import { DocumentHeader } from '../../components/DocumentHeader';
 import { Icon } from '../../components/Icon';
 import { NarratedList } from '../../components/NarratedList';
 import { NarrationControls } from '../../components/NarrationControls';
+import { useReadingStyle } from '../../hooks/useReadingStyle';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import { useSummaryByline } from '../../hooks/useSummaryByline';
@@ -12,12 +13,14 @@ import { type PlaybackState, selectItemUtterance } from '../../playback/playback
 import { useCommand } from '../../queries/useCommand';
 import { buildSummaryDocument } from '../../summaries/buildSummaryDocument';
 import { PROVIDER_NAMES } from '../../summaries/providers';
+import { ReadingStyleContext } from '../../theme';
 import type { QueueRef, Summary } from '../../types';
 import { joinMetadata } from '../../utils/formatting';
 
 export function SummaryContent({ summary }: { summary: Summary }): ReactNode {
   const { playback } = useServices();
   const [textSize] = useSetting('textSize');
+  const readingStyle = useReadingStyle();
   const byline = useSummaryByline(summary);
   const itemRef = useMemo<QueueRef>(
     () => ({ refType: 'summary', refId: summary.id }),
@@ -33,7 +36,7 @@ export function SummaryContent({ summary }: { summary: Summary }): ReactNode {
   });
 
   return (
-    <>
+    <ReadingStyleContext value={readingStyle}>
       <NarratedList
         blocks={narration.document.blocks}
         sentences={narration.utterances}
@@ -51,6 +54,6 @@ export function SummaryContent({ summary }: { summary: Summary }): ReactNode {
         onPressSentence={playFrom}
       />
       <NarrationControls itemRef={itemRef} />
-    </>
+    </ReadingStyleContext>
   );
 }

@@ -17,7 +17,7 @@ export interface ArticleFilter {
   tagIds?: number[];
   /** Omits videos and the previews of paywalled articles. */
   isListenableOnly?: boolean;
-  /** Keeps the articles that `searchArticles` finds for this text, which must have a word. */
+  /** Keeps the articles that `searchArticles` finds for this text. */
   searchText?: string;
   isOldestFirst?: boolean;
 }
@@ -142,8 +142,9 @@ export function buildFilterCondition(
   if (isListenableOnly) {
     conditions.push(eq(articles.videoOnly, false), eq(articles.isPreview, false));
   }
-  if (searchText) conditions.push(inArray(articles.id, selectMatchIds(database, searchText)));
-  if (view !== 'saved' && !isNarrowedFilter({ folderId, feedId, tagIds })) {
+  if (searchText !== undefined) {
+    conditions.push(inArray(articles.id, selectMatchIds(database, searchText)));
+  } else if (view !== 'saved' && !isNarrowedFilter({ folderId, feedId, tagIds })) {
     const omittedIds = database
       .select({ id: feeds.id })
       .from(feeds)

@@ -28,5 +28,7 @@ export async function saveReadingPosition(
       sql`select ${articles.id}, ${blockIndex}, ${startOffset} from ${articles}
       where ${eq(articles.id, id)}`,
     )
-    .onConflictDoUpdate({ target: readingPositions.articleId, set: { blockIndex, startOffset } });
+    .onConflictDoUpdate({ target: readingPositions.articleId, set: { blockIndex, startOffset } })
+    // `await` alone would start the statement a microtask later, behind a Reader that loads it.
+    .run();
 }

@@ -1,0 +1,61 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { clamp } from 'es-toolkit/math';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { type Block, TITLE_BLOCK_INDEX } from '../../articles/blocks';
+import type { TextPosition } from '../../narration/buildNarration';
+
+export type BlockList = FlashListRef<Block>;
+
+/** The heights of the bars that cover the ends of a list. */
+export interface Insets {
+  top: number;
+  bottom: number;
+}
+
+/** Holds the first character in view. A view starts at it, and updates it as the user scrolls. */
+export type PositionStore = StoreApi<TextPosition>;
+
+export const START_POSITION: TextPosition = { blockIndex: TITLE_BLOCK_INDEX, startOffset: 0 };
+
+export function createPositionStore(position = START_POSITION): PositionStore {
+  return createStore(() => position);
+}
+
+/** An offset into a block without text, such as a photo, is a percentage of its height. */
+function getBlockLength(list: BlockList, blockIndex: number): number {
+  const block = list.props.data?.[blockIndex];
+  return block?.type === 'text' ? block.text.length : 100;
+}
+
+/** Nested text has no layout, so a character's line is estimated from its offset in its block. */
+export function estimateTop(list: BlockList, { blockIndex, startOffset }: TextPosition): number {
+  const layout = list.getLayout(blockIndex);
+  if (!layout) return 0;
+  const fraction = startOffset / getBlockLength(list, blockIndex);
+  return list.getFirstItemOffset() + layout.y + layout.height * fraction;
+}
+
+/** The inverse of `estimateTop`, for a `top` in the viewport. */
+export function estimatePosition(list: BlockList, top: number): TextPosition {
+  const y = top - list.getFirstItemOffset();
+  const blockIndex =
+    list.props.data?.findLastIndex((_, index) => (list.getLayout(index)?.y ?? Infinity) < y) ?? -1;
+  const layout = list.getLayout(blockIndex);
+  if (!layout) return START_POSITION;
+  const fraction = clamp((y - layout.y) / layout.height, 0, 1);
+  return { blockIndex, startOffset: Math.round(fraction * getBlockLength(list, blockIndex)) };
+}
+
+/** Scrolls `position` to `margin` below the top of the viewport. */
+export async function scrollToPosition(
+  list: BlockList,
+  position: TextPosition,
+  { margin, animated }: { margin: number; animated: boolean },
+): Promise<void> {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  // A distant block has only an estimated layout until `scrollToIndex` has rendered it.
+  if (position.blockIndex < startIndex - 2 || position.blockIndex > endIndex + 2) {
+    await list.scrollToIndex({ index: position.blockIndex, viewOffset: -margin, animated });
+  }
+  list.scrollToOffset({ offset: Math.max(0, estimateTop(list, position) - margin), animated });
+}
