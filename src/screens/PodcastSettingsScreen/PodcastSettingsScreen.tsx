@@ -1,4 +1,3 @@
-import Headphones from 'lucide-react-native/icons/headphones';
 import Trash from 'lucide-react-native/icons/trash';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
@@ -9,12 +8,10 @@ import { ScrollColumn } from '../../components/ScrollColumn';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useSetting } from '../../hooks/useSetting';
-import { SEEK_STEP_SEC } from '../../playback/playbackService';
 
 export function PodcastSettingsScreen(): ReactNode {
   const [isWifiOnly, setIsWifiOnly] = useSetting('downloadOnWifiOnly');
   const [deletesPlayed, setDeletesPlayed] = useSetting('deletePlayedDownloads');
-  const [skipButtonsSeek, setSkipButtonsSeek] = useSetting('skipButtonsSeek');
   return (
     <Screen>
       <AppBar title="Podcast settings" />
@@ -34,17 +31,6 @@ export function PodcastSettingsScreen(): ReactNode {
               subtitle="Frees the space of played episodes"
               value={deletesPlayed}
               onChange={setDeletesPlayed}
-            />
-          </Card>
-        </Section>
-        <Section title="Headset and steering wheel">
-          <Card>
-            <SwitchRow
-              icon={Headphones}
-              title="Skip buttons jump"
-              subtitle={`Next and previous move ${SEEK_STEP_SEC} s in an episode and one paragraph in a story`}
-              value={skipButtonsSeek}
-              onChange={setSkipButtonsSeek}
             />
           </Card>
         </Section>

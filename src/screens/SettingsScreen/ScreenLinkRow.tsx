@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
 
 const ROWS_BY_SCREEN = {
-  PodcastSettings: { icon: Podcast, title: 'Podcasts', subtitle: 'Downloads and headset buttons' },
+  PodcastSettings: { icon: Podcast, title: 'Podcasts', subtitle: 'Downloads and mobile data' },
   AiKeys: { icon: KeyRound, title: 'AI keys', subtitle: 'Your own keys for summaries' },
   Backup: {
     icon: Archive,

@@ -11,6 +11,7 @@ import { AccountsRow } from './AccountsRow';
 import { NotificationSettingsSection } from './NotificationSettingsSection';
 import { ProStatusRow } from './ProStatusRow';
 import { ScreenLinkRow } from './ScreenLinkRow';
+import { SkipButtonsRow } from './SkipButtonsRow';
 import { TranslationRow } from './TranslationRow';
 import { VoiceRow } from './VoiceRow';
 
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactNode {
             <VoiceRow />
             <TranslationRow />
             <ScreenLinkRow screen="PodcastSettings" />
+            <SkipButtonsRow />
           </Card>
         </Section>
         <NotificationSettingsSection />
