@@ -10,14 +10,20 @@ interface IconLabelProps {
   icon: LucideIcon;
   label: string;
   color?: ColorName;
+  numberOfLines?: number;
 }
 
-/** One line of metadata after a small icon. */
-export function IconLabel({ icon, label, color = 'onSurfaceVariant' }: IconLabelProps): ReactNode {
+/** Metadata after a small icon. */
+export function IconLabel({
+  icon,
+  label,
+  color = 'onSurfaceVariant',
+  numberOfLines = 1,
+}: IconLabelProps): ReactNode {
   return (
     <View style={styles.row}>
       <Icon icon={icon} size={13} color={color} />
-      <Text variant="metadata" color={color} numberOfLines={1} style={styles.label}>
+      <Text variant="metadata" color={color} numberOfLines={numberOfLines} style={styles.label}>
         {label}
       </Text>
     </View>

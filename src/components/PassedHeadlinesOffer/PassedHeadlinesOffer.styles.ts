@@ -3,12 +3,16 @@ import { createStyleHook, RADII, SPACING } from '../../theme';
 export const useStyles = createStyleHook((colors) => ({
   offer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
     paddingStart: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.outline,
   },
-  text: { flex: 1, marginEnd: SPACING.sm },
+  text: { flexGrow: 1, flexShrink: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center' },
 }));

@@ -36,8 +36,10 @@ export function PassedHeadlinesOffer({
           Still unread
         </Text>
       </View>
-      <Button label="Mark read" variant="tonal" onPress={markRead} />
-      <IconButton icon={X} label="Keep unread" color="onSurfaceVariant" onPress={keepUnread} />
+      <View style={styles.actions}>
+        <Button label="Mark read" variant="tonal" onPress={markRead} />
+        <IconButton icon={X} label="Keep unread" color="onSurfaceVariant" onPress={keepUnread} />
+      </View>
     </View>
   );
 }
