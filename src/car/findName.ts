@@ -67,9 +67,12 @@ function isMeantAsName(words: string[], otherWords: string[]): boolean {
 function findPartialName(requestWords: string[], titleWords: string[]): NameMatch[] {
   const isKnownWord = (word: string): boolean => !isUnknownWord(word);
   const spokenWords = dropRightWhile(dropWhile(requestWords, isKnownWord), isKnownWord);
-  const similarities = listSpans(titleWords, spokenWords.length).map(({ words }) =>
-    measureSimilarity(spokenWords, words),
-  );
+  const similarities = listSpans(titleWords, spokenWords.length).map(({ words }) => {
+    const similarity = measureSimilarity(spokenWords, words);
+    // A single word often resembles one of a long title's, as "context" does "Contest".
+    const mustBeExact = spokenWords.length === 1 && words[0] !== titleWords.find(isUnknownWord);
+    return mustBeExact && similarity < 1 ? 0 : similarity;
+  });
   const score = Math.max(0, ...similarities) * PARTIAL_NAME_WEIGHT;
   const otherWords = requestWords.filter((word) => !spokenWords.includes(word));
   return score >= MIN_SIMILARITY ? [{ score, otherWords }] : [];

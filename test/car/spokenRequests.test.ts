@@ -18,6 +18,7 @@ const FEED_TITLES = [
   'Circuit Weekly - All content',
   'Latest Headlines',
   'Le Phare',
+  'The Short Fiction Contest',
   'El Faro del Norte',
 ];
 
@@ -47,6 +48,7 @@ test.each([
 
 test.each([
   ['harbour coast', 'Harbor Post'],
+  ['harbour', 'Harbor Post'],
   ['harborpost', 'Harbor Post'],
   ['daily briefs', 'Daily Brief'],
   ['kusten blatt', 'Küstenblatt'],
@@ -114,6 +116,7 @@ const REQUESTS_BY_LANGUAGE = {
     ['play Daily Gazette with Earshot', null],
     ['play Science Sunday', null],
     ['play Summit News', null],
+    ['play Everything in Context', null],
     ['headlines from Coast Weekly', null],
     ['the latest headlines from Summit Times', null],
     ['can you play Field Recordings', null],
