@@ -6,7 +6,7 @@ import { listUnfinishedItems } from '../database/repositories/queueRepository';
 import { getEpisodeRemainingSec } from '../podcasts/describeEpisode';
 import type { QueueService } from '../queue/createQueueService';
 import { matchQueuedItems } from '../queue/matchQueuedItems';
-import { isSameRef } from '../queue/queueRefs';
+import { isSameRef, listArticleRefIds } from '../queue/queueRefs';
 import { estimateArticleSec } from '../speech/listeningTime';
 import type { QueueRef } from '../types';
 import {
@@ -129,7 +129,7 @@ async function selectDistinctArticles(
 function createTextLoader(database: Database): (refs: QueueRef[]) => Promise<ComparedText[]> {
   const textsById = new Map<number, ComparedText>();
   return async (refs) => {
-    const ids = refs.flatMap(({ refType, refId }) => (refType === 'article' ? refId : []));
+    const ids = listArticleRefIds(refs);
     const missingIds = ids.filter((id) => !textsById.has(id));
     for (const { id, feed, bodyText } of await listArticleTexts(database, missingIds)) {
       textsById.set(id, { id, feedId: feed.id, shingles: listShingles(bodyText) });

@@ -1,4 +1,5 @@
 import { UNSPACED_CHARACTER_PATTERN } from '../../utils/countWords';
+import { splitIntoWords } from '../../utils/splitIntoWords';
 
 /** A prefix of this length stands for every inflection of its word. */
 const STEM_LENGTH = 5;
@@ -6,21 +7,15 @@ const STEM_LENGTH = 5;
 const MIN_KEYWORD_LENGTH = 4;
 const MIN_SHARED_PAIR_FRACTION = 0.6;
 
-/** Each Chinese or Japanese character counts as a word. */
-function listWords(text: string): string[] {
-  const spacedText = text.toLowerCase().replace(UNSPACED_CHARACTER_PATTERN, ' $& ');
-  return spacedText.match(/[\p{L}\p{M}\d]+/gu) ?? [];
-}
-
 /** Returns the pairs of adjacent words, which two texts share mostly where one quotes the other. */
 function listWordPairs(text: string): Set<string> {
-  const words = listWords(text);
+  const words = splitIntoWords(text);
   return new Set(words.slice(1).map((word, index) => `${words[index]} ${word}`));
 }
 
 /** Returns the terms that two texts on one subject share, even if their wording differs. */
 export function listKeywords(text: string): Set<string> {
-  const stems = listWords(text)
+  const stems = splitIntoWords(text)
     .filter((word) => word.length >= MIN_KEYWORD_LENGTH)
     .map((word) => word.slice(0, STEM_LENGTH));
   const unspacedText = text.match(UNSPACED_CHARACTER_PATTERN)?.join('') ?? '';

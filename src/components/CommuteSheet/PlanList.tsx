@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { type CommuteItem, type CommuteRequest, sumDurations } from '../../commute/commutePlan';
+import { isArticleRef } from '../../queue/queueRefs';
 import { formatDuration } from '../../utils/formatting';
 import { Artwork } from '../Artwork';
 import { EmptyState } from '../EmptyState';
@@ -21,9 +22,10 @@ interface PlanListProps {
 }
 
 /** "5 min", or "20 of 41 min" for an episode that runs past the arrival. */
-function describeDuration({ refType, durationSec }: CommuteItem, overrunSec: number): string {
+function describeDuration(item: CommuteItem, overrunSec: number): string {
+  const { durationSec } = item;
   const duration = formatDuration(durationSec);
-  if (refType !== 'episode' || overrunSec < 60) return duration;
+  if (isArticleRef(item) || overrunSec < 60) return duration;
   const minutes = Math.max(0, Math.round((durationSec - overrunSec) / 60));
   return `${minutes} of ${Math.round(durationSec / 60)} min`;
 }

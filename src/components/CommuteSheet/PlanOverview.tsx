@@ -10,6 +10,7 @@ import {
   MIN_FILLED_FRACTION,
   sumDurations,
 } from '../../commute/commutePlan';
+import { isArticleRef } from '../../queue/queueRefs';
 import { ACCENT_COLORS } from '../../theme';
 import { formatCount, formatDuration, joinMetadata } from '../../utils/formatting';
 import { IconLabel } from '../IconLabel';
@@ -26,7 +27,7 @@ const SEGMENT_COLORS = Object.values(ACCENT_COLORS);
 /** The journey as a bar with a segment for each item, and whether the plan needs a connection. */
 export function PlanOverview({ items, request, isMeasuring }: PlanOverviewProps): ReactNode {
   const styles = useStyles();
-  const [articles, episodes] = partition(items, ({ refType }) => refType === 'article');
+  const [articles, episodes] = partition(items, isArticleRef);
   const freeSec = Math.max(0, request.durationSec - sumDurations(articles));
   const episodeSec = Math.min(freeSec, sumDurations(episodes));
   const isShort = sumDurations(items) < request.durationSec * MIN_FILLED_FRACTION;
@@ -58,7 +59,12 @@ export function PlanOverview({ items, request, isMeasuring }: PlanOverviewProps)
         {freeSec > episodeSec && <View style={[styles.segment, { flex: freeSec - episodeSec }]} />}
       </View>
       <View role="status" aria-live="polite">
-        <IconLabel icon={icon} color={color} label={joinMetadata(contents, label)} />
+        <IconLabel
+          icon={icon}
+          color={color}
+          label={joinMetadata(contents, label)}
+          numberOfLines={3}
+        />
       </View>
     </View>
   );

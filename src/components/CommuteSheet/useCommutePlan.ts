@@ -11,6 +11,7 @@ import { useServices } from '../../hooks/useServices';
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
 import { useCommutePlanQuery, useExcerptMeasurement } from '../../queries/commuteQueries';
 import { useIsOnline } from '../../queries/useIsOnline';
+import { listArticleRefIds } from '../../queue/queueRefs';
 import type { Folder, QueueRef } from '../../types';
 
 interface CommutePlanState {
@@ -36,8 +37,7 @@ export function useCommutePlan(folders: Folder[]): CommutePlanState {
   const planQuery = useCommutePlanQuery({ ...request, removedRefs, keptArticleIds });
 
   function removeItem({ refType, refId }: QueueRef): void {
-    const articles = (planQuery.data ?? []).filter((item) => item.refType === 'article');
-    setKept({ choices, articleIds: articles.map((item) => item.refId) });
+    setKept({ choices, articleIds: listArticleRefIds(planQuery.data ?? []) });
     setRemovedRefs([...removedRefs, { refType, refId }]);
   }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SpokenItem } from '../../queue/queueHandlers';
+import { isArticleRef } from '../../queue/queueRefs';
 import { Artwork } from '../Artwork';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -29,7 +30,7 @@ export function NarrationHeader({ item, onOpenArticle }: NarrationHeaderProps): 
 
   return (
     <SheetDragArea style={styles.header}>
-      {item.refType === 'article' ? (
+      {isArticleRef(item) ? (
         <Touchable
           accessibilityHint="Opens the story"
           onPress={() => onOpenArticle(item.refId)}

@@ -1,12 +1,13 @@
 import type { TextRange } from '../../articles/blocks';
 import { type PlaybackState, selectItemUtterance } from '../../playback/playbackStore';
+import { isArticleRef } from '../../queue/queueRefs';
 
 export function getPassageId(articleId: number): string {
   return `article-${articleId}`;
 }
 
 export function selectCurrentArticleId({ currentItem }: PlaybackState): number | null {
-  return currentItem?.refType === 'article' ? currentItem.refId : null;
+  return currentItem && isArticleRef(currentItem) ? currentItem.refId : null;
 }
 
 /** Returns the sentence to highlight in an article, from its selection or from the queue. */
