@@ -45,8 +45,9 @@ export async function executeCommand(
   }
 }
 
-function skipToNext({ playback, settingsStore }: CarDependencies): void {
-  if (settingsStore.getState().skipButtonsSeek) playback.seekByStep(1, 'paragraph');
+function skipToNext({ headlines, playback, settingsStore }: CarDependencies): void {
+  if (selectHeadlines(playback.store.getState())) headlines.skipIntendedHeadline();
+  else if (settingsStore.getState().skipButtonsSeek) playback.seekByStep(1, 'paragraph');
   else playback.skipToNext();
 }
 
@@ -59,9 +60,9 @@ async function skipToPrevious({
   if (headline) return headlines.playArticle(headline.id);
 
   const isIntroduction = selectHeadlines(playback.store.getState()) !== null;
-  if (isIntroduction || settingsStore.getState().skipButtonsSeek)
+  if (isIntroduction || settingsStore.getState().skipButtonsSeek) {
     playback.seekByStep(-1, 'paragraph');
-  else playback.skipToPrevious();
+  } else playback.skipToPrevious();
 }
 
 async function toggleSaved({ articles, headlines, playback }: CarDependencies): Promise<void> {

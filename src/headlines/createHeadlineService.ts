@@ -12,7 +12,7 @@ import {
 } from '../database/repositories/headlineRepository';
 import { saveNarrationPosition } from '../database/repositories/queueRepository';
 import { findIndexAtPosition } from '../narration/findUtterances';
-import { selectHeadlines } from '../playback/headlineSelectors';
+import { selectCurrentHeadline, selectHeadlines } from '../playback/headlineSelectors';
 import { buildNarrationPosition } from '../playback/narrationPositions';
 import type { PlaybackService } from '../playback/playbackService';
 import { UserError } from '../utils/userError';
@@ -25,6 +25,8 @@ export interface HeadlineService {
   playArticle(articleId: number): Promise<void>;
   /** Returns the headline that a headset's or a car's button refers to, or null outside a run. */
   getIntendedHeadline: HeadlineTracker;
+  /** Moves past the intended headline, which a late press finds already passed. */
+  skipIntendedHeadline(): void;
   /** Ends the run, marks its passed articles read, and offers to undo the latter. */
   markPassedRead(): Promise<void>;
   /** Ends the run and leaves its passed articles unread. */
@@ -41,8 +43,21 @@ export function createHeadlineService({
   database,
   playback,
 }: Dependencies): HeadlineService {
+  const getIntendedHeadline = createHeadlineTracker(playback.store);
+  /** Distinguishes a repeated press, which skips another headline, from a late one. */
+  let lastSkippedId: number | undefined;
+
   return {
-    getIntendedHeadline: createHeadlineTracker(playback.store),
+    getIntendedHeadline,
+
+    skipIntendedHeadline() {
+      const currentId = selectCurrentHeadline(playback.store.getState())?.id;
+      const intendedId = getIntendedHeadline()?.id;
+      const isLatePress =
+        currentId !== undefined && intendedId !== currentId && intendedId !== lastSkippedId;
+      lastSkippedId = isLatePress ? intendedId : currentId;
+      if (!isLatePress) playback.skipToNext();
+    },
     async playHeadlines(filter) {
       const candidates = await listHeadlineCandidates(database, filter);
       if (candidates.length === 0) throw new UserError('There are no headlines to read.');
@@ -61,11 +76,13 @@ export function createHeadlineService({
     },
     async playArticle(articleId) {
       const { currentItem: run } = playback.store.getState();
-      if (run?.medium !== 'speech' || !run.headlines) return;
-      const blockIndex = run.headlines.findIndex(({ id }) => id === articleId) + 1;
-      const nextIndex = findIndexAtPosition(run.narration, { blockIndex, startOffset: 0 });
+      if (run?.medium !== 'speech') return;
+      const headline = run.headlines?.find(({ id }) => id === articleId);
+      if (!headline) return;
+      const position = { blockIndex: headline.blockIndex, startOffset: 0 };
+      const nextIndex = findIndexAtPosition(run.narration, position) + 1;
       await Promise.all([
-        markHeadlineHeard(database, articleId),
+        markHeadlineHeard(database, headline),
         saveNarrationPosition(database, buildNarrationPosition(run, nextIndex)),
         playback.playItems([{ refType: 'article', refId: articleId }]),
       ]);

@@ -1,6 +1,6 @@
 import { countBy, groupBy, maxBy } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
-import { createTextBlock } from '../articles/blocks';
+import { createTextBlock, TITLE_BLOCK_INDEX } from '../articles/blocks';
 import { detectLanguage } from '../articles/detectLanguage';
 import { estimateSpeechSec, HEADLINE_PAUSE_MS } from '../speech/listeningTime';
 import { buildAnnouncement } from './buildAnnouncement';
@@ -9,6 +9,7 @@ import { translatePhrase, type Translations } from './phrases/buildPhrase';
 import { HEADLINE_PHRASES } from './phrases/headlines';
 
 export interface HeadlineText {
+  blockIndex: number;
   title: string;
   sourceName: string;
   /** The language to assume if the titles of the source do not show their own. */
@@ -20,11 +21,11 @@ type Line = Pick<Utterance, 'text' | 'voice'> & { language: string };
 
 /**
  * Returns an introduction, one utterance for each of `headlines`, and a closing note. The
- * `blockIndex` of a headline's utterance is its index in `headlines`.
+ * document has a block for each of `articleIds`, so that a saved position outlives a deletion.
  */
 export function buildHeadlineNarration(
   headlines: HeadlineText[],
-  { explainsButtons }: { explainsButtons: boolean },
+  { articleIds, explainsButtons }: { articleIds: number[]; explainsButtons: boolean },
 ): Narration {
   const lines = buildHeadlineLines(headlines);
   const language = findMainLanguage(lines);
@@ -34,14 +35,16 @@ export function buildHeadlineNarration(
   const utterances: Utterance[] = [];
   let durationSec = 0;
   for (const [index, line] of [opening, ...lines, buildOwnLine(closing, language)].entries()) {
-    const blockIndex = index - 1;
-    const headline = headlines[blockIndex];
+    const headline = headlines[index - 1];
+    const blockIndex =
+      index === 0 ? TITLE_BLOCK_INDEX : (headline?.blockIndex ?? articleIds.length);
     const range = { blockIndex, startOffset: 0, endOffset: headline?.title.length ?? 0 };
     utterances.push({ ...line, ...range, pause: 'sentence', startSec: durationSec });
     durationSec += estimateSpeechSec(line.text) + (headline ? HEADLINE_PAUSE_MS / 1000 : 0);
   }
 
-  const blocks = headlines.map(({ title }) => createTextBlock(title));
+  const titlesByIndex = new Map(headlines.map(({ blockIndex, title }) => [blockIndex, title]));
+  const blocks = articleIds.map((_id, index) => createTextBlock(titlesByIndex.get(index) ?? ''));
   const document = {
     title: 'Headlines',
     sourceName: '',

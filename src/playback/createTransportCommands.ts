@@ -45,7 +45,7 @@ export function createTransportCommands(
   function seekToUtterance(item: SpokenItem, index: number): void {
     const headline = selectCurrentHeadline(store.getState());
     if (headline && index > store.getState().utteranceIndex) {
-      markHeadlineHeard(database, headline.id).catch(notices.showError);
+      markHeadlineHeard(database, headline).catch(notices.showError);
     }
     if (index < item.narration.utterances.length) applyPosition(buildSpokenItemState(item, index));
     else engine.finishItem('skipped').catch(notices.showError);

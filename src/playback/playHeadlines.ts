@@ -2,22 +2,34 @@ import { type Headline, markHeadlineHeard } from '../database/repositories/headl
 import { HEADLINE_PAUSE_MS } from '../speech/listeningTime';
 import type { EngineContext } from './engineContext';
 import { selectCurrentHeadline } from './headlineSelectors';
-import { selectCurrentUtterance } from './playbackStore';
+import { buildSpokenItemState, selectCurrentUtterance } from './playbackStore';
 import { advanceUtterance, speakCurrentUtterance } from './playNarration';
 
 /** Speaks the store's headline run from its current headline until it ends or `signal` stops it. */
 export async function playHeadlines(context: EngineContext, signal: AbortSignal): Promise<void> {
   do {
+    adoptDeferredRun(context);
     const headline = selectCurrentHeadline(context.store.getState());
     if (headline) await speakHeadline(context, headline, signal);
     else await speakCurrentUtterance(context, signal);
   } while (!signal.aborted && advanceUtterance(context));
 }
 
+/** A run is deferred if its audible headline is deleted or retitled. */
+function adoptDeferredRun({ store }: EngineContext): void {
+  const { deferredItem: run } = store.getState();
+  const utterance = selectCurrentUtterance(store.getState());
+  if (!run || !utterance) return;
+  const index = run.narration.utterances.findIndex(
+    ({ blockIndex }) => blockIndex >= utterance.blockIndex,
+  );
+  store.setState({ ...buildSpokenItemState(run, index), deferredItem: null });
+}
+
 /** Omits a headline whose language has no voice, so that one source cannot fail the whole run. */
 async function speakHeadline(
   context: EngineContext,
-  { id }: Headline,
+  headline: Headline,
   signal: AbortSignal,
 ): Promise<void> {
   const { database, notices, speech, store } = context;
@@ -27,6 +39,6 @@ async function speakHeadline(
 
   await speakCurrentUtterance(context, signal);
   if (signal.aborted) return;
-  markHeadlineHeard(database, id).catch(notices.showError);
+  markHeadlineHeard(database, headline).catch(notices.showError);
   await speech.playSilence(Math.round(HEADLINE_PAUSE_MS / store.getState().speed), signal);
 }

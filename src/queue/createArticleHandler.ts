@@ -4,9 +4,7 @@ import type { CoreServices } from '../core/createCoreServices';
 import type { Database } from '../database/createDatabase';
 import {
   type ArticleDetail,
-  type ArticleLink,
   getArticle,
-  listArticleLinks,
   listStorySamples,
   setArticlesRead,
 } from '../database/repositories/articleRepository';
@@ -17,9 +15,9 @@ import { learnSource, SAMPLE_LIMITS } from '../narration/learnSource';
 import type { SpeechService } from '../speech/createSpeechService';
 import { selectPausePrefs } from '../speech/pauses';
 import { formatCount } from '../utils/formatting';
-import { getUrlKey } from '../utils/urlKeys';
 import { UserError } from '../utils/userError';
 import { createNarrationCache } from './createNarrationCache';
+import { findOriginalArticleIds } from './findOriginalArticleIds';
 import type { SpokenItemHandler } from './queueHandlers';
 export interface ArticleHandlerDependencies extends Pick<CoreServices, 'database'> {
   articles: Pick<
@@ -58,9 +56,7 @@ export function createArticleHandler({
         );
       }
     },
-    async findOriginalIds(transaction, ids) {
-      return mapCopiesToOriginals(await listArticleLinks(transaction, ids));
-    },
+    findOriginalIds: findOriginalArticleIds,
     async reopenItem(transaction, { refId, skippedUnread }) {
       if (skippedUnread) await setArticlesRead(transaction, [refId], false);
     },
@@ -89,20 +85,4 @@ async function narrateArticle(
     boilerplateKeys,
     ageDays: getAgeDays(publishedAt),
   });
-}
-
-/**
- * Maps the id of each article to that of the first one with its URL, if that is in another feed.
- * Articles of one feed are never copies, because some feeds link all their items to one page.
- */
-function mapCopiesToOriginals(links: ArticleLink[]): Map<number, number> {
-  const originalByUrl = new Map<string, ArticleLink>();
-  const originalIds = new Map<number, number>();
-  for (const link of links) {
-    const url = getUrlKey(link.url);
-    const original = originalByUrl.get(url);
-    if (!original) originalByUrl.set(url, link);
-    else if (original.feedId !== link.feedId) originalIds.set(link.id, original.id);
-  }
-  return originalIds;
 }

@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit/array';
+import { groupBy, keyBy } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { getSourceName } from '../articles/buildArticleDocument';
 import type { CoreServices } from '../core/createCoreServices';
@@ -13,6 +13,7 @@ import { getNarrationOptions } from '../narration/getNarrationOptions';
 import type { SpeechService } from '../speech/createSpeechService';
 import type { Feed } from '../types';
 import { createNarrationCache } from './createNarrationCache';
+import { findOriginalArticleIds } from './findOriginalArticleIds';
 import type { SpokenItemHandler } from './queueHandlers';
 
 export interface HeadlinesHandlerDependencies extends Pick<CoreServices, 'database'> {
@@ -25,15 +26,24 @@ export function createHeadlinesHandler({
 }: HeadlinesHandlerDependencies): SpokenItemHandler {
   const memoizeNarration = createNarrationCache();
 
+  async function listDistinctHeadlines(articleIds: number[]): Promise<Headline[]> {
+    const originalIds = await findOriginalArticleIds(database, articleIds);
+    const copiesById = groupBy([...originalIds], ([, originalId]) => originalId);
+    return (await listHeadlines(database, articleIds))
+      .filter(({ id }) => !originalIds.has(id))
+      .map((headline) => ({ ...headline, copyIds: copiesById[headline.id]?.map(([id]) => id) }));
+  }
+
   async function listHeadlineTexts(headlines: Headline[]): Promise<HeadlineText[]> {
     const feedsById = keyBy(await listAllFeeds(database), ({ id }) => id);
     const getOptions = memoize((feed: Feed) =>
       getNarrationOptions(feed, speech.voiceStore.getState()),
     );
-    return headlines.map(({ feedId, feedTitle, title, translatedLanguage, url }) => {
+    return headlines.map(({ blockIndex, feedId, feedTitle, title, translatedLanguage, url }) => {
       const feed = feedsById[feedId];
       const options = feed && getOptions(feed);
       return {
+        blockIndex,
         title,
         sourceName: feed ? getSourceName({ feed, url }) : feedTitle,
         expectedLanguage: feed?.language ?? null,
@@ -46,7 +56,7 @@ export function createHeadlinesHandler({
     async loadItem(entry) {
       const run = await getHeadlineRun(database, entry.refId);
       if (!run) return null;
-      const headlines = await listHeadlines(database, run.articleIds);
+      const headlines = await listDistinctHeadlines(run.articleIds);
       const texts = await listHeadlineTexts(headlines);
       const narration = await memoizeNarration([run.id, texts], () =>
         buildHeadlineNarration(texts, run),

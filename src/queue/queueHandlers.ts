@@ -10,7 +10,7 @@ export interface SpokenItem extends QueueEntry {
   medium: 'speech';
   refType: Exclude<RefType, AudioItem['refType']>;
   narration: Narration;
-  /** Of a headline run: the article of each block of `narration`. */
+  /** Of a headline run: the articles that `narration` announces, in order. */
   headlines?: Headline[];
 }
 

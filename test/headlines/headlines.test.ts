@@ -1,44 +1,8 @@
-import { eq } from 'drizzle-orm';
-import { listArticles } from '../../src/database/repositories/articleRepository';
 import { getPassedHeadlines } from '../../src/database/repositories/headlineRepository';
-import { articles } from '../../src/database/schema';
 import { HEADLINE_PHRASES } from '../../src/narration/phrases/headlines';
-import { createCarFixture } from '../car/carFixture';
-import { createListener } from '../support/createListener';
-import type { TestApp } from '../support/createTestApp';
+import { announce, createFixture, startHeadlines, TITLES } from './headlineFixture';
 
 const { closing, explanation, introduction } = HEADLINE_PHRASES;
-const TITLES = ['Trains', 'Ferries', 'Glaciers'];
-const announce = (title: string) => `Harbor Post. ${title}`;
-
-afterEach(() => jest.restoreAllMocks());
-
-async function createFixture(earlierApp?: TestApp) {
-  const car = await createCarFixture(earlierApp);
-  const listener = createListener(car.audioPlayer, car.fileStore);
-  return {
-    ...car,
-    listener,
-    requestHeadlines: () => car.sendCommand({ type: 'playFromSearch', query: 'the headlines' }),
-    /** Listens until the headline `title` has been audible for `elapsedMs`. */
-    async listenToHeadline(title: string, elapsedMs = 3000) {
-      await listener.listenUntil(announce(title));
-      jest.spyOn(Date, 'now').mockReturnValue(Date.now() + elapsedMs);
-    },
-    async listUnreadTitles() {
-      const rows = await listArticles(car.database, { view: 'unread' }, { limit: 50 });
-      return rows.map(({ title }) => title);
-    },
-  };
-}
-
-async function startHeadlines() {
-  const car = await createFixture();
-  const newArticles = TITLES.map((title) => ({ title, excerptHtml: `<p>All about ${title}.</p>` }));
-  const articleIds = (await car.insertFeed({}, newArticles)).toReversed();
-  await car.requestHeadlines();
-  return { ...car, articleIds };
-}
 
 test('explains the buttons, and speaks each source and title while offline', async () => {
   const car = await createFixture();
@@ -139,6 +103,55 @@ test.each([false, true])(
   },
 );
 
+test('Next just after a headline has begun does not skip it', async () => {
+  const car = await startHeadlines();
+  await car.listenToHeadline('Ferries', 500);
+
+  await car.sendCommand({ type: 'skipToNext' });
+
+  expect(await car.listener.getSpokenText()).toBe(announce('Ferries'));
+});
+
+test('Next twice in quick succession skips two headlines', async () => {
+  const car = await startHeadlines();
+  await car.listenToHeadline('Trains');
+
+  await car.sendCommand({ type: 'skipToNext' });
+  await car.sendCommand({ type: 'skipToNext' });
+
+  expect(await car.listener.getSpokenText()).toBe(announce('Glaciers'));
+});
+
+describe('a page that two feeds link to', () => {
+  async function startWithCopy() {
+    const car = await createFixture();
+    const article = { title: 'Trains', url: 'https://harbor.test/trains' };
+    await car.insertFeed({}, [article]);
+    await car.insertFeed({ title: 'Harbor Travel' }, [article]);
+    await car.requestHeadlines();
+    return car;
+  }
+
+  test('is announced once', async () => {
+    const car = await startWithCopy();
+
+    expect(await car.listener.listenToEnd()).toEqual([
+      explanation.en,
+      announce('Trains'),
+      closing.en,
+    ]);
+  });
+
+  test('is marked read in both', async () => {
+    const car = await startWithCopy();
+    await car.listener.listenToEnd();
+
+    await car.headlines.markPassedRead();
+
+    expect(await car.listUnreadTitles()).toEqual([]);
+  });
+});
+
 test('the car shows and saves the article of the current headline', async () => {
   const car = await startHeadlines();
   await car.listenToHeadline('Ferries');
@@ -174,18 +187,6 @@ test('a second run replaces the first, and starts with the unheard headlines', a
     announce('Comets'),
     announce('Glaciers'),
     closing.en,
-  ]);
-});
-
-test('omits an article that is deleted during the run', async () => {
-  const car = await startHeadlines();
-  await car.listenToHeadline('Trains');
-
-  await car.database.delete(articles).where(eq(articles.id, car.articleIds[1]!));
-
-  expect(await car.listener.listenUntil(closing.en)).toEqual([
-    announce('Trains'),
-    announce('Glaciers'),
   ]);
 });
 

@@ -23,6 +23,10 @@ export type HeadlineRun = typeof headlineRuns.$inferSelect;
 export interface Headline extends ArticleListItem {
   /** Null unless `title` is a translation. */
   translatedLanguage: string | null;
+  /** The index in the run's `articleIds`, which no deletion changes. */
+  blockIndex: number;
+  /** The run's unspoken articles that link to the same page. */
+  copyIds?: number[];
 }
 
 /** The articles of the latest run that the user heard the headline of and did not choose. */
@@ -84,14 +88,21 @@ export async function listHeadlines(database: Database, articleIds: number[]): P
     .leftJoin(articleContents, and(eq(articleId, articles.id), eq(translationActive, true)))
     .where(isAnyOf(articles.id, articleIds));
   const rowsById = new Map(rows.map((row) => [row.id, row]));
-  return articleIds.flatMap((id) => rowsById.get(id) ?? []);
+  return articleIds.flatMap((id, blockIndex) => {
+    const row = rowsById.get(id);
+    return row ? { ...row, blockIndex } : [];
+  });
 }
 
-/** Does nothing if the article has been deleted. */
-export async function markHeadlineHeard(database: Database, articleId: number): Promise<void> {
+/** Ignores the articles that have been deleted. */
+export async function markHeadlineHeard(
+  database: Database,
+  { id, copyIds = [] }: Headline,
+): Promise<void> {
+  const isMarked = isAnyOf(articles.id, [id, ...copyIds]);
   await database
     .insert(heardHeadlines)
-    .select(sql`select ${articles.id} from ${articles} where ${eq(articles.id, articleId)}`)
+    .select(sql`select ${articles.id} from ${articles} where ${isMarked}`)
     .onConflictDoNothing();
 }
 

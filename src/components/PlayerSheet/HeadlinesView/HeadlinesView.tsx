@@ -37,7 +37,9 @@ const UPCOMING_COUNT = 12;
 export function HeadlinesView({ run, headlines, onClose }: HeadlinesViewProps): ReactNode {
   const styles = useStyles();
 
-  const isLandscapePhone = useWindowDimensions().height < LAYOUT.compactHeight;
+  const { fontScale, height } = useWindowDimensions();
+  const isLandscapePhone = height < LAYOUT.compactHeight;
+  const fitsPreviousHeadline = height / fontScale >= LAYOUT.compactHeight;
   const { articles, playback } = useServices();
   const spokenIndex = usePlaybackState(selectHeadlineIndex);
   const index = Math.max(0, spokenIndex);
@@ -53,7 +55,7 @@ export function HeadlinesView({ run, headlines, onClose }: HeadlinesViewProps): 
     <Touchable
       key={neighbor.id}
       accessibilityHint="Continues from this headline"
-      onPress={() => playFrom(headlines.indexOf(neighbor))}
+      onPress={() => playFrom(neighbor.blockIndex)}
       style={styles.neighbor}
     >
       <Text variant="metadata" color="onSurfaceVariant" numberOfLines={1}>
@@ -90,7 +92,8 @@ export function HeadlinesView({ run, headlines, onClose }: HeadlinesViewProps): 
         </SheetDragArea>
         {/* The key returns the list to its top, where the current headline is. */}
         <ScrollView key={index} contentContainerStyle={styles.list}>
-          {!isLandscapePhone && headlines.slice(Math.max(0, index - 1), index).map(renderNeighbor)}
+          {fitsPreviousHeadline &&
+            headlines.slice(Math.max(0, index - 1), index).map(renderNeighbor)}
           {headline ? (
             <HeadlineCard headline={headline} isSpoken={index === spokenIndex} />
           ) : (

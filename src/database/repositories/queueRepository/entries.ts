@@ -71,6 +71,21 @@ const needsConnection = sql`iif(${articles.id} is null,
   not ${isStored},
   ${isExcerptArticle} and ${articles.extractFailureCount} = 0)`.mapWith(Boolean);
 
+const headlineCount = selectByRefType<number | null>({
+  article: null,
+  episode: null,
+  summary: null,
+  headlines: sql`(select count(*) from ${articles}
+    where ${articles.id} in (select value from json_each(${headlineRuns.articleIds})))`,
+});
+
+const feedSpeed = selectByRefType<number | null>({
+  article: feeds.voiceSpeed,
+  episode: sql`coalesce(${showPrefs.speed}, 1)`,
+  summary: null,
+  headlines: null,
+});
+
 /** Evaluates to 0 for an excerpt, and for an item that is not an article. */
 function selectIfComplete(column: SQLWrapper): SQL<number> {
   return sql`iif(${isExcerptArticle}, 0, coalesce(${column}, 0))`;
@@ -100,13 +115,13 @@ export async function listQueueEntries(database: Database, limit = -1): Promise<
       positionSec: sql<number>`
         coalesce(${episodes.positionSec}, ${narrationPositions.positionSec}, 0)`,
       durationSec: sql<number>`coalesce(${episodes.durationSec}, 0)`,
-      feedSpeed: sql<number | null>`coalesce(${showPrefs.speed}, ${feeds.voiceSpeed})`,
+      feedSpeed,
       needsConnection,
       characterCount: selectIfComplete(articles.characterCount),
       sentenceCount: selectIfComplete(articles.sentenceCount),
       paragraphCount: selectIfComplete(articles.paragraphCount),
       summaryText: summaries.text,
-      headlineCount: sql<number | null>`json_array_length(${headlineRuns.articleIds})`,
+      headlineCount,
     })
     .from(queueItems)
     .leftJoin(articles, refersToRow('article', articles.id))
@@ -130,7 +145,6 @@ export async function listQueueEntries(database: Database, limit = -1): Promise<
       row.headlineCount === null
         ? row.sourceName
         : formatCount(row.headlineCount, 'story', 'stories'),
-    feedSpeed: row.feedSpeed ?? (row.refType === 'episode' ? 1 : null),
   }));
 }
 
