@@ -15,6 +15,6 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
   },
   title: { flexGrow: 1, paddingTop: SPACING.xs },
-  compactTitle: { flex: 1, minWidth: 80 },
+  compactTitle: { flex: 1, minWidth: 80, paddingEnd: SPACING.xs },
   actions: { flexDirection: 'row', alignItems: 'center' },
 });

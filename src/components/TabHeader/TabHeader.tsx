@@ -27,7 +27,11 @@ export function TabHeader({
     <View style={styles.header}>
       <View style={styles.titleRow}>
         <View style={isCompact ? styles.compactTitle : styles.title}>
-          <Text variant={isCompact ? 'appBarTitle' : 'tabTitle'} role="heading" numberOfLines={1}>
+          <Text
+            variant={isCompact ? 'appBarTitle' : 'tabTitle'}
+            role="heading"
+            numberOfLines={subtitle === undefined ? 2 : 1}
+          >
             {title}
           </Text>
           {isCompact && subtitleText}

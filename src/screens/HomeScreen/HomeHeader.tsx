@@ -30,7 +30,7 @@ export function HomeHeader({ isCollapsed, ...props }: HomeHeaderProps): ReactNod
   return (
     <TabHeader
       title={isCompact ? filterName || 'All sources' : 'Home'}
-      subtitle={isCompact ? subtitle : undefined}
+      subtitle={isCollapsed ? subtitle : undefined}
       isCompact={isCompact}
     >
       {hasArticles && <PlayMenu filter={filter} />}
