@@ -32,7 +32,7 @@ class Show(ContentModel):
     category: str
     palette: str
     chapter_format: Literal["podlove", "json"] | None = None
-    transcript_format: Literal["vtt", "srt", "json"] | None = None
+    transcript_format: Literal["vtt", "srt", "json"]
     episodes: dict[str, Episode]
     """Keyed by slug, newest first."""
 

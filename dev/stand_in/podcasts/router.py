@@ -69,5 +69,5 @@ def get_chapters(episode: EpisodeDep) -> Response:
 
 @router.get("/episodes/{episode_slug}/transcript")
 def get_transcript(show: ShowDep, episode: EpisodeDep) -> Response:
-    media_type = get_or_404(MEDIA_TYPES, show.transcript_format or "")
+    media_type = MEDIA_TYPES[show.transcript_format]
     return Response(render_transcript(show, episode), media_type=media_type)

@@ -28,9 +28,7 @@ from stand_in.podcasts.transcripts import MEDIA_TYPES
       <content:encoded><![CDATA[<p>${episode.summary}</p>${episode.notes_html | n}]]></content:encoded>
       <enclosure url="${show_url}/episodes/${slug}.wav" length="${get_audio_size(episode)}" type="audio/wav"/>
       <itunes:duration>${episode.duration}</itunes:duration>
-      % if show.transcript_format:
       <podcast:transcript url="${show_url}/episodes/${slug}/transcript" type="${MEDIA_TYPES[show.transcript_format]}"/>
-      % endif
       % if episode.chapters and show.chapter_format == "podlove":
       <psc:chapters version="1.2">
         % for chapter in episode.chapters:
