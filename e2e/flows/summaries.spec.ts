@@ -6,6 +6,7 @@ import { ONLINE_VOICE_PREFS, presetVoicePrefs } from '../support/playback';
 import { startTrial } from '../support/pro';
 import { getSentence, openArticle, SENTENCES } from '../support/reader';
 import {
+  addApiKey,
   generateSavedSummary,
   launchWithApiKey,
   openSummaries,
@@ -140,4 +141,19 @@ test('a long list of models can be filtered', async ({ page }) => {
   await page.getByRole('searchbox').fill('250 MODEL');
 
   await expect(page.getByRole('radio')).toHaveText(['Model 250']);
+});
+
+test('looking at a provider with no key keeps the chosen one', async ({ page }) => {
+  await launchWithApiKey(page, 'earshot-valid');
+  await openTab(page, 'Settings');
+  await addApiKey(page, 'Mistral', 'earshot-valid');
+  await openSummaries(page);
+  await pressButton(page, /^Provider/);
+  await page.getByRole('radio', { name: /^Mistral/ }).click();
+
+  await pressButton(page, /^Provider/);
+  await page.getByRole('radio', { name: /^Groq/ }).click();
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: /^Provider/ })).toContainText('Mistral');
 });

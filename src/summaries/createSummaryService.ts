@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import {
   type ProviderId,
   requestModels,
@@ -7,11 +8,11 @@ import {
 import type { CoreServices } from '../core/createCoreServices';
 import {
   deleteSummary,
-  replaceDraftSummary,
+  insertDraftSummary,
   setSummarySaved,
 } from '../database/repositories/summaryRepository';
 import type { EntitlementService } from '../entitlements/createEntitlementService';
-import type { PersistedStore } from '../stores/createPersistedStore';
+import type { PersistedStore, ReadonlyStore } from '../stores/createPersistedStore';
 import { createSummaryPrefsStore, type SummaryPrefs } from '../stores/summaryPrefsStore';
 import { UserError } from '../utils/userError';
 import { formatSummaryInput } from './formatSummaryInput';
@@ -32,8 +33,10 @@ import { chooseModel } from './providers';
 
 export interface SummaryService {
   prefsStore: PersistedStore<SummaryPrefs>;
+  /** A request outlives the screen that started it. */
+  generationStore: ReadonlyStore<{ isRunning: boolean }>;
   listProvidersWithKey(): Promise<ProviderId[]>;
-  /** Rejects with a `UserError` if `input` cannot be a key. */
+  /** Rejects with a `UserError` if `input` cannot be a key, or is an unverified replacement. */
   saveKey(provider: ProviderId, input: string): Promise<void>;
   deleteKey(provider: ProviderId): Promise<void>;
   /** Also verifies the provider's key. */
@@ -52,6 +55,7 @@ interface Dependencies
 export function createSummaryService(dependencies: Dependencies): SummaryService {
   const { apiClient, database, entitlements, secretStore, settingsStorage } = dependencies;
   const prefsStore = createSummaryPrefsStore(settingsStorage);
+  const generationStore = createStore(() => ({ isRunning: false }));
 
   function listModels(provider: ProviderId): Promise<SummaryModel[]> {
     return sendWithKey(dependencies, provider, (key) => requestModels(apiClient, key, provider));
@@ -74,15 +78,21 @@ export function createSummaryService(dependencies: Dependencies): SummaryService
       requestSummary(apiClient, key, request),
     );
     const { scope, articleIds } = subject;
-    return replaceDraftSummary(database, { scope, articleIds, provider, model, title, text });
+    return insertDraftSummary(database, { scope, articleIds, provider, model, title, text });
   }
 
   return {
     prefsStore,
+    generationStore,
     listModels,
-    generateSummary,
+    generateSummary(provider, subject) {
+      generationStore.setState({ isRunning: true });
+      return generateSummary(provider, subject).finally(() =>
+        generationStore.setState({ isRunning: false }),
+      );
+    },
     listProvidersWithKey: () => listProvidersWithKey(secretStore),
-    saveKey: (provider, input) => saveProviderKey(secretStore, provider, input),
+    saveKey: (provider, input) => saveProviderKey(dependencies, provider, input),
     deleteKey: (provider) => deleteProviderKey(secretStore, provider),
     setSaved: (id, saved) => setSummarySaved(database, id, saved),
     deleteSummary: (id) => deleteSummary(database, id),

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { chunk } from 'es-toolkit/array';
 import { getBodyText } from '../articles/blocks';
 import { getSourceName } from '../articles/buildArticleDocument';
 import type { ArticleService } from '../articles/createArticleService';
@@ -14,7 +15,8 @@ import type { SourceText } from './formatSummaryInput';
 export const MAX_SUMMARY_ARTICLE_COUNT = 100;
 
 /** Bounds the wait before a summary. Further articles contribute the text that is stored. */
-const MAX_EXTRACTION_COUNT = 10;
+const MAX_EXTRACTION_DURATION_MS = 30_000;
+const EXTRACTION_BATCH_SIZE = 10;
 
 export interface SummarySubject {
   scope: Summary['scope'];
@@ -36,9 +38,7 @@ export async function loadSummarySource(
   if (articleIds.length > MAX_SUMMARY_ARTICLE_COUNT) {
     throw new UserError(`Select at most ${MAX_SUMMARY_ARTICLE_COUNT} stories`);
   }
-  if (!passage) {
-    await Promise.all(articleIds.slice(0, MAX_EXTRACTION_COUNT).map(articles.fetchFullText));
-  }
+  if (!passage) await fetchFullTexts(articles, articleIds);
   const texts = await loadTexts(database, articleIds);
   const [first] = texts;
   if (!first) throw new UserError('No stories to summarize');
@@ -50,6 +50,17 @@ export async function loadSummarySource(
     title: formatSummaryTitle(subject, first.title),
     texts: passage ? [{ ...first, body: passage }] : texts,
   };
+}
+
+async function fetchFullTexts(
+  articles: SourceDependencies['articles'],
+  articleIds: number[],
+): Promise<void> {
+  const deadline = Date.now() + MAX_EXTRACTION_DURATION_MS;
+  for (const batch of chunk(articleIds, EXTRACTION_BATCH_SIZE)) {
+    if (Date.now() > deadline) return;
+    await Promise.all(batch.map((id) => articles.fetchFullText(id)));
+  }
 }
 
 export function formatSummaryTitle(

@@ -1,6 +1,6 @@
-import { intersection } from 'es-toolkit/array';
+import { groupBy, intersection, minBy } from 'es-toolkit/array';
 import type { Database } from '../database/createDatabase';
-import { listWeekArticleIds } from '../database/repositories/articleRepository';
+import { listWeekArticles, type WeekArticle } from '../database/repositories/articleRepository';
 import { listSubscribedFeeds } from '../database/repositories/feedRepository';
 import type { Feed } from '../types';
 import { MAX_SUMMARY_ARTICLE_COUNT } from './loadSummarySource';
@@ -9,6 +9,8 @@ export interface WeekScope {
   availableFeeds: Feed[];
   selectedFeedCount: number;
   articleIds: number[];
+  /** Of the week, before the limit. */
+  totalCount: number;
 }
 
 /** Returns null, which selects all, in place of a selection whose every feed has been deleted. */
@@ -34,6 +36,32 @@ export async function loadWeekScope(
   );
   const feedIds =
     resolveFeedSelection(selectedFeedIds, availableFeeds) ?? availableFeeds.map(({ id }) => id);
-  const articleIds = await listWeekArticleIds(database, feedIds, MAX_SUMMARY_ARTICLE_COUNT);
-  return { availableFeeds, selectedFeedCount: feedIds.length, articleIds };
+  const weekArticles = await listWeekArticles(database, feedIds);
+  return {
+    availableFeeds,
+    selectedFeedCount: feedIds.length,
+    articleIds: sampleArticleIds(weekArticles),
+    totalCount: weekArticles.length,
+  };
+}
+
+/** Takes an article from each day in turn, each time from the feed that has supplied the fewest. */
+function sampleArticleIds(weekArticles: WeekArticle[]): number[] {
+  const days = Object.values(
+    groupBy(weekArticles, ({ publishedAt }) => publishedAt.toDateString()),
+  );
+  const countByFeedId = new Map<number, number>();
+  const getFeedCount = ({ feedId }: WeekArticle): number => countByFeedId.get(feedId) ?? 0;
+  const ids: number[] = [];
+
+  while (ids.length < Math.min(weekArticles.length, MAX_SUMMARY_ARTICLE_COUNT)) {
+    for (const dayArticles of days) {
+      const article = minBy(dayArticles, getFeedCount);
+      if (!article) continue;
+      dayArticles.splice(dayArticles.indexOf(article), 1);
+      countByFeedId.set(article.feedId, getFeedCount(article) + 1);
+      ids.push(article.id);
+    }
+  }
+  return ids.slice(0, MAX_SUMMARY_ARTICLE_COUNT);
 }

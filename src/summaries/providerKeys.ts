@@ -1,5 +1,5 @@
 import { ApiError } from '../api/apiError';
-import type { ProviderId } from '../api/summaryApi';
+import { type ProviderId, requestModels } from '../api/summaryApi';
 import type { CoreServices, SecretStore } from '../core/createCoreServices';
 import { UserError } from '../utils/userError';
 import { ProviderError } from './providerError';
@@ -27,15 +27,20 @@ export async function listProvidersWithKey(secretStore: SecretStore): Promise<Pr
   return PROVIDER_IDS.filter((_provider, index) => keys[index] !== null);
 }
 
+/** A key that replaces another is saved only if the provider accepts it. */
 export async function saveProviderKey(
-  secretStore: SecretStore,
+  dependencies: KeyDependencies,
   provider: ProviderId,
   input: string,
 ): Promise<void> {
+  const { apiClient, secretStore } = dependencies;
   const key = input.trim();
   if (key === '') throw new UserError('Paste your key first');
   if (!KEY_PATTERN.test(key)) {
     throw new UserError('Paste only the key, with no spaces or other text');
+  }
+  if ((await secretStore.getSecret(getSecretName(provider))) !== null) {
+    await sendSecurely(dependencies, () => requestModels(apiClient, key, provider));
   }
   await secretStore.setSecret(getSecretName(provider), key);
 }
@@ -46,19 +51,26 @@ export function deleteProviderKey(secretStore: SecretStore, provider: ProviderId
 
 /** The only way for a key to leave the keystore. A failure rejects with a `ProviderError`. */
 export async function sendWithKey<Result>(
-  { allowsInsecureServer, apiClient, networkMonitor, secretStore }: KeyDependencies,
+  dependencies: KeyDependencies,
   provider: ProviderId,
   sendRequest: (key: string) => Promise<Result>,
 ): Promise<Result> {
-  const key = await secretStore.getSecret(getSecretName(provider));
+  const key = await dependencies.secretStore.getSecret(getSecretName(provider));
   if (key === null) throw new ProviderError('missingKey');
+  return sendSecurely(dependencies, () => sendRequest(key));
+}
+
+async function sendSecurely<Result>(
+  { allowsInsecureServer, apiClient, networkMonitor }: KeyDependencies,
+  sendRequest: () => Promise<Result>,
+): Promise<Result> {
   if (!networkMonitor.getState().isOnline) throw new ProviderError('offline');
   const serverUrl = apiClient.getServerUrl();
   if (serverUrl && !serverUrl.startsWith('https://') && !allowsInsecureServer) {
     throw new ProviderError('insecureServer');
   }
   try {
-    return await sendRequest(key);
+    return await sendRequest();
   } catch (error) {
     throw error instanceof ApiError ? new ProviderError(error.code) : error;
   }

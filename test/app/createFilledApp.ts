@@ -1,6 +1,6 @@
 import { updateFeeds } from '../../src/database/repositories/feedRepository';
 import { listSubscribedShows } from '../../src/database/repositories/showRepository';
-import { replaceDraftSummary } from '../../src/database/repositories/summaryRepository';
+import { insertDraftSummary } from '../../src/database/repositories/summaryRepository';
 import { insertAccount } from '../../src/database/repositories/syncAccountRepository';
 import { ACCENT_COLORS } from '../../src/theme';
 import { SHOW_URL } from '../podcasts/podcastFixture';
@@ -23,7 +23,7 @@ export async function createFilledApp() {
     action: 'hide',
   });
   await insertAccount(database, { type: 'feedbin', username: 'ada', secretRef: 'account.ada' });
-  await replaceDraftSummary(database, {
+  await insertDraftSummary(database, {
     scope: 'single',
     articleIds: [1],
     provider: 'openai',

@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns/subDays';
+import { intersection } from 'es-toolkit/array';
 import { deleteFeeds } from '../../src/database/repositories/feedRepository';
 import { loadWeekScope } from '../../src/summaries/loadWeekScope';
 import { createTestApp } from '../support/createTestApp';
@@ -49,4 +50,30 @@ test('selects every feed once the only selected one is deleted', async () => {
   const { articleIds } = await loadWeekScope(database, [otherFeed.id]);
 
   expect(articleIds).toEqual([articleId]);
+});
+
+describe('with 151 articles in the week', () => {
+  async function loadBusyWeek() {
+    const { database, feed } = await createWeekFixture();
+    const idsByDay = [];
+    for (let dayIndex = 0; dayIndex < 3; dayIndex += 1) {
+      const publishedAt = subDays(new Date(), dayIndex);
+      idsByDay.push(
+        await Promise.all(
+          Array.from({ length: 50 }, () => insertTestArticle(database, feed.id, { publishedAt })),
+        ),
+      );
+    }
+    return { idsByDay, ...(await loadWeekScope(database, null)) };
+  }
+
+  test('shares the limit between the days', async () => {
+    const { articleIds, idsByDay } = await loadBusyWeek();
+
+    expect(idsByDay.map((ids) => intersection(ids, articleIds).length)).toEqual([33, 33, 33]);
+  });
+
+  test('counts the articles beyond the limit too', async () => {
+    expect((await loadBusyWeek()).totalCount).toBe(151);
+  });
 });

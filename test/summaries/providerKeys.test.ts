@@ -1,14 +1,11 @@
 import { inspect } from 'node:util';
-import {
-  deleteProviderKey,
-  listProvidersWithKey,
-  saveProviderKey,
-} from '../../src/summaries/providerKeys';
+import { deleteProviderKey, listProvidersWithKey } from '../../src/summaries/providerKeys';
+import { SERVER_URL } from '../fakes/createFakeAdapters';
 import { API_KEY, createSummaryFixture, SUMMARIZE_URL } from './summaryFixture';
 
 test('sends a pasted key without the whitespace around it', async () => {
-  const { httpServer, secretStore, generateSummary } = await createSummaryFixture();
-  await saveProviderKey(secretStore, 'openai', '\u00a0sk-pasted\r\n');
+  const { httpServer, summaries, generateSummary } = await createSummaryFixture();
+  await summaries.saveKey('openai', '\u00a0sk-pasted\r\n');
 
   await generateSummary();
 
@@ -16,9 +13,9 @@ test('sends a pasted key without the whitespace around it', async () => {
 });
 
 test.each(['', 'Bearer sk-1', '“sk-1”', 'sk-1…'])('does not save %j', async (input) => {
-  const { secretStore } = await createSummaryFixture();
+  const { secretStore, summaries } = await createSummaryFixture();
 
-  await expect(saveProviderKey(secretStore, 'groq', input)).rejects.toThrow(/^Paste/);
+  await expect(summaries.saveKey('groq', input)).rejects.toThrow(/^Paste/);
 
   expect(await listProvidersWithKey(secretStore)).toEqual(['openai']);
 });
@@ -51,4 +48,15 @@ test('keeps the key out of an error', async () => {
 
   expect(error).toBeInstanceOf(Error);
   expect(inspect(error, { depth: null, showHidden: true })).not.toContain(API_KEY);
+});
+
+test('keeps the working key if the provider rejects its replacement', async () => {
+  const { httpServer, secrets, summaries } = await createSummaryFixture();
+  httpServer.setRoute(`${SERVER_URL}/providers/openai/models`, {
+    status: 401,
+    body: { code: 'keyRejected' },
+  });
+
+  await expect(summaries.saveKey('openai', 'sk-mistyped')).rejects.toThrow('Key rejected');
+  expect([...secrets.values()]).toEqual([API_KEY]);
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 import type { ProviderId } from '../../api/summaryApi';
 import { Button } from '../../components/Button';
 import { useServices } from '../../hooks/useServices';
@@ -19,6 +20,7 @@ export function GenerateButton({ provider, subject }: GenerateButtonProps): Reac
   const navigation = useNavigation();
   const { notices, summaries } = useServices();
   const modelsQuery = useProviderModelsQuery(provider);
+  const { isRunning } = useStore(summaries.generationStore);
   const generation = useCommand({
     mutationFn: () => summaries.generateSummary(provider, subject),
     onSuccess(summaryId) {
@@ -43,8 +45,8 @@ export function GenerateButton({ provider, subject }: GenerateButtonProps): Reac
       {error && <FailureBanner error={error} />}
       <Button
         icon={Sparkles}
-        label={generation.isPending ? 'Writing your summary…' : 'Generate'}
-        isLoading={generation.isPending}
+        label={isRunning ? 'Writing your summary…' : 'Generate'}
+        isLoading={isRunning}
         onPress={generateSummary}
       />
     </>

@@ -26,8 +26,8 @@ export function ModelPicker({ provider, providers }: ModelPickerProps): ReactNod
   const model = chooseModel(models, modelByProvider[provider]);
 
   function selectProvider(selectedProvider: ProviderId): void {
-    prefsStore.setState({ provider: selectedProvider });
-    if (!providers.includes(selectedProvider)) navigation.navigate('AiKeys');
+    if (providers.includes(selectedProvider)) prefsStore.setState({ provider: selectedProvider });
+    else navigation.navigate('AiKeys');
   }
 
   return (

@@ -42,7 +42,7 @@ export function SummaryList(): ReactNode {
           <>
             <SummaryGroup
               title="Not saved"
-              note="Your next summary replaces any that aren’t in your Playlist."
+              note="Your ten most recent stay here. Save one to keep it."
               rows={rows.filter(({ saved }) => !saved)}
             />
             <SummaryGroup title="Saved" rows={rows.filter(({ saved }) => saved)} />

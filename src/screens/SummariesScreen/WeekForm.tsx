@@ -13,6 +13,12 @@ import { formatCount } from '../../utils/formatting';
 import { FeedPickerSheet } from './FeedPickerSheet';
 import { GenerationControls } from './GenerationControls';
 
+/** "20 stories", or "100 of 150 stories". */
+function describeSample(sampleCount: number, totalCount: number): string {
+  const total = formatCount(totalCount, 'story', 'stories');
+  return sampleCount < totalCount ? `${sampleCount} of ${total}` : total;
+}
+
 /** Summarizes the last 7 days of the feeds that the user chooses. */
 export function WeekForm(): ReactNode {
   const { prefsStore } = useServices().summaries;
@@ -22,13 +28,13 @@ export function WeekForm(): ReactNode {
 
   return (
     <QueryContent query={scopeQuery}>
-      {({ availableFeeds, selectedFeedCount, articleIds }) => (
+      {({ availableFeeds, selectedFeedCount, articleIds, totalCount }) => (
         <>
           <Card>
             <ListRow
               icon={CalendarDays}
               title="Last 7 days"
-              subtitle={`${formatCount(articleIds.length, 'story', 'stories')} from ${formatCount(selectedFeedCount, 'source')}`}
+              subtitle={`${describeSample(articleIds.length, totalCount)} from ${formatCount(selectedFeedCount, 'source')}`}
               isDisabled={availableFeeds.length === 0}
               onPress={() => setIsSheetOpen(true)}
             />

@@ -23,7 +23,7 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>): Re
             <EmptyState
               icon={FileX}
               title="This summary is gone"
-              message="It wasn’t saved, and a newer one replaced it."
+              message="It wasn’t saved, and newer ones replaced it."
               action={{ label: 'Go back', onPress: navigation.goBack }}
             />
           )

@@ -3,6 +3,7 @@ import { and, desc, eq, gte, inArray, not, or } from 'drizzle-orm';
 import { isExcerptArticle } from '../../articleExpressions';
 import { isAnyOf, rankWithinFeed } from '../../conditions';
 import type { Database } from '../../createDatabase';
+import type { Article } from '../../entities';
 import { isUnfinishedItem } from '../../queueConditions';
 import { articles, feeds } from '../../schema';
 import {
@@ -70,23 +71,16 @@ export function listCommuteArticles(
     .orderBy(...order);
 }
 
-/**
- * Lists the visible articles of the last 7 days, round-robin across the feeds and newest first
- * within each, so that one feed cannot exhaust `limit`.
- */
-export async function listWeekArticleIds(
-  database: Database,
-  feedIds: number[],
-  limit: number,
-): Promise<number[]> {
+export type WeekArticle = Pick<Article, 'id' | 'feedId' | 'publishedAt'>;
+
+/** Lists the visible articles of the last 7 days, newest first. */
+export function listWeekArticles(database: Database, feedIds: number[]): Promise<WeekArticle[]> {
   const { id, feedId, hidden, publishedAt } = articles;
-  const rows = await database
-    .select({ id })
+  return database
+    .select({ id, feedId, publishedAt })
     .from(articles)
     .where(
       and(gte(publishedAt, subDays(new Date(), 7)), isAnyOf(feedId, feedIds), eq(hidden, false)),
     )
-    .orderBy(rankWithinFeed(feedId, publishedAt), desc(publishedAt))
-    .limit(limit);
-  return rows.map((row) => row.id);
+    .orderBy(desc(publishedAt));
 }
