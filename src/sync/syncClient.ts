@@ -53,7 +53,7 @@ export interface SyncClient {
     listPushedItems: ListPushedItems,
   ): Promise<RemoteState>;
   /** Returns `state` with the ids of the feeds that the service omits from its id sets. */
-  completeState?(state: RemoteState, absences: Absences): Promise<RemoteState>;
+  completeState?(state: RemoteState, listAbsences: () => Promise<Absences>): Promise<RemoteState>;
   /** Pages through the read and unread items of a feed, or of every feed, from the newest. */
   fetchHistory(remoteFeedId: string | null, cursor?: string): Promise<HistoryPage>;
   /** Takes ids from the latest `pullChanges`, and omits the items that no longer exist. */

@@ -144,7 +144,8 @@ export function createFakeSyncClient(server: FakeSyncServer, credentials: Creden
         };
       }),
 
-    async completeState(state, { remoteFeedIds }) {
+    async completeState(state, listAbsences) {
+      const { remoteFeedIds } = await listAbsences();
       const { unreadIds, savedIds } = getIdSets(
         listItems((feedId) => server.omittedFeedIds.has(feedId) && remoteFeedIds.includes(feedId)),
       );

@@ -35,9 +35,7 @@ export function RemoveAccountDialog({
       <Card>
         <SwitchRow
           title="Keep its sources"
-          subtitle={
-            keepsFeeds ? 'Follow them on this device' : 'Those you had before it still stay'
-          }
+          subtitle={keepsFeeds ? 'Follow them on this device' : 'Only those you had before stay'}
           value={keepsFeeds}
           onChange={setKeepsFeeds}
         />

@@ -134,8 +134,8 @@ export function createFeverClient(options: ClientOptions): SyncClient {
       };
     },
 
-    completeState: async (state, absences) =>
-      isFreshRss ? completeFeverState(fetchItems, state, absences) : state,
+    completeState: async (state, listAbsences) =>
+      isFreshRss ? completeFeverState(fetchItems, state, await listAbsences()) : state,
 
     async fetchHistory(remoteFeedId, cursor) {
       const articles = await fetchOlderItems(remoteFeedId, cursor);

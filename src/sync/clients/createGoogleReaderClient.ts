@@ -135,8 +135,9 @@ export function createGoogleReaderClient(options: ClientOptions): SyncClient {
     },
 
     // An older FreshRSS reports no priority, so a feed whose articles are all absent is asked too.
-    async completeState(state, { items }) {
+    async completeState(state, listAbsences) {
       if (!isFreshRss()) return state;
+      const { items } = await listAbsences();
       const doubtfulFeedIds = new Set(items.map((item) => item.remoteFeedId));
       let { unreadIds, savedIds } = state;
       for (const { remoteId, needsOwnQuery } of state.feeds) {

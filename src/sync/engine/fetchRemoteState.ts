@@ -3,6 +3,7 @@ import { listDifferingItems } from '../../database/repositories/articleRepositor
 import { listFeedIdsOfItems } from '../../database/repositories/downloadedItemRepository';
 import { listAccountFeeds } from '../../database/repositories/feedRepository';
 import type { RemoteState } from '../../database/schema';
+import type { Absences } from '../syncClient';
 import type { SyncContext } from './syncContext';
 
 type Context = Pick<SyncContext, 'database' | 'account' | 'client'>;
@@ -21,10 +22,13 @@ export function fetchRemoteState(
  * The items of `state` must have been downloaded, because only an item names its feed.
  */
 export async function completeRemoteState(
-  { database, account, client }: Context,
+  context: Context,
   state: RemoteState,
 ): Promise<RemoteState> {
-  if (!client.completeState) return state;
+  return context.client.completeState?.(state, () => listAbsences(context, state)) ?? state;
+}
+
+async function listAbsences({ database, account }: Context, state: RemoteState): Promise<Absences> {
   const feeds = await listAccountFeeds(database, account.id);
   const remoteFeedIds = difference(
     feeds.flatMap(({ remoteId }) => remoteId ?? []),
@@ -35,5 +39,5 @@ export async function completeRemoteState(
   const items = differingItems.filter(
     (item) => (!item.read || item.saved) && remoteFeedIds.includes(item.remoteFeedId),
   );
-  return client.completeState(state, { remoteFeedIds, items });
+  return { remoteFeedIds, items };
 }

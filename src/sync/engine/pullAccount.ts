@@ -72,7 +72,9 @@ async function downloadArticles(
   if (previousState) {
     // A pruned article is downloaded again when it is saved on another device.
     const newlySavedIds = difference(state.savedIds, [...previousState.savedIds, ...handledIds]);
-    await deleteDownloadedItems(database, account.id, 'remoteId', newlySavedIds);
+    if (newlySavedIds.length > 0) {
+      await deleteDownloadedItems(database, account.id, 'remoteId', newlySavedIds);
+    }
   }
   const remoteIds = await listMissingIds(
     database,

@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array';
 import type { Database } from '../../database/createDatabase';
 import {
   insertArticleRows,
@@ -26,16 +27,16 @@ export async function storeRemoteArticles(
   items: SyncedArticle[],
   listedFeedIds: Set<string>,
 ): Promise<DivergentArticle[]> {
-  const remoteFeedIds = items.map((item) => item.remoteFeedId);
-  const feeds = await listFeedsByRemoteId(database, account.id, remoteFeedIds);
+  const itemsByFeed = groupBy(items, (item) => item.remoteFeedId);
+  const feeds = await listFeedsByRemoteId(database, account.id, Object.keys(itemsByFeed));
   const localArticles = await listUnlinkedArticles(database, items);
   const adoptLink = await createLinkAdopter(database, items);
   const newArticles: (SyncedArticle & { feedId: number })[] = [];
   const divergentArticles: DivergentArticle[] = [];
   for (const feed of feeds) {
     // A show's episodes come from its own feed, which has their audio and chapters.
-    const feedItems = items.filter(
-      (item) => item.remoteFeedId === feed.remoteId && (feed.kind !== 'podcast' || item.saved),
+    const feedItems = (itemsByFeed[feed.remoteId ?? ''] ?? []).filter(
+      (item) => feed.kind !== 'podcast' || item.saved,
     );
     const feedArticles = localArticles.filter((article) => article.feedId === feed.id);
     const result = await linkLocalArticles(database, feedArticles, feedItems, (item) =>
