@@ -31,9 +31,9 @@ export function PassedHeadlinesOffer({
   return (
     <View role="group" aria-label="Passed headlines" style={[styles.offer, style]}>
       <View style={styles.text}>
-        <Text variant="bodyBold">{formatCount(passed.articleIds.length, 'headline')} passed</Text>
+        <Text variant="bodyBold">{formatCount(passed.articleIds.length, 'headline')}</Text>
         <Text variant="metadata" color="onSurfaceVariant">
-          Still unread
+          Passed, still unread
         </Text>
       </View>
       <View style={styles.actions}>
