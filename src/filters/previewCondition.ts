@@ -1,10 +1,7 @@
-import type { Database } from '../database/createDatabase';
-import {
-  type FilterCandidate,
-  listFilterCandidates,
-  listNewestArticleIds,
-} from '../database/repositories/filterRuleRepository';
+import { type FilterCandidate, listFilterCandidates, listNewestArticleIds } from '../database/repositories/filterRuleRepository';
+import type { RuleDependencies } from './applyRule';
 import { compileCondition, type FilterCondition } from './compileCondition';
+import { findMatches } from './findMatches';
 
 export interface FilterPreview {
   testedCount: number;
@@ -16,7 +13,7 @@ const ARTICLE_COUNTS_BY_FIELD = { title: 100, author: 100, content: 20 };
 
 /** Tests `condition` on the feed's newest articles, and changes nothing. */
 export async function previewCondition(
-  database: Database,
+  { database, yieldToEventLoop }: RuleDependencies,
   feedId: number,
   condition: FilterCondition,
 ): Promise<FilterPreview> {
@@ -26,6 +23,6 @@ export async function previewCondition(
   const candidates = await listFilterCandidates(database, articleIds, condition.field);
   return {
     testedCount: candidates.length,
-    matches: candidates.filter(({ fieldValue }) => isMatch(fieldValue)),
+    matches: await findMatches(candidates, isMatch, yieldToEventLoop),
   };
 }

@@ -1,11 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import {
-  type FilterRuleDraft,
-  type FilterRuleListItem,
-  listFeedFilterRules,
-} from '../database/repositories/filterRuleRepository';
+import { type FilterRuleDraft, type FilterRuleListItem, listFeedFilterRules } from '../database/repositories/filterRuleRepository';
 import { articleContents, articles, filterRules, hideRuleMatches } from '../database/schema';
 import { type FilterPreview, previewCondition } from '../filters/previewCondition';
+import { useAllServices } from './servicesContext';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 export function useFilterRulesQuery(feedId: number): UseQueryResult<FilterRuleListItem[]> {
@@ -19,10 +16,11 @@ export function useFilterRulesQuery(feedId: number): UseQueryResult<FilterRuleLi
 export function useRulePreviewQuery(
   rule: FilterRuleDraft | null,
 ): UseQueryResult<FilterPreview | null> {
+  const services = useAllServices();
   return useDatabaseQuery({
     key: ['filterPreview', rule],
     tables: [articles, articleContents],
-    query: async (database) => rule && previewCondition(database, rule.feedId, rule),
+    query: async () => rule && previewCondition(services, rule.feedId, rule),
     keepsPreviousResult: true,
   });
 }

@@ -180,7 +180,20 @@ test.each([
   const article = { title: 'Otters', author: 'Ada Quill', excerptHtml: '<p>Below the weir.</p>' };
   await insertTestArticle(database, feedId, article);
 
-  const preview = await previewCondition(database, feedId, { field, op: 'contains', value });
+  const preview = await previewCondition({ database, yieldToEventLoop: async () => {} }, feedId, { field, op: 'contains', value });
 
   expect(preview).toMatchObject({ testedCount: 3, matches: [{ title: 'Otters' }] });
+});
+
+test('a preview yields to the event loop after each long article', async () => {
+  const { database, feedId } = await createFixture();
+  const article = { excerptHtml: '<p>Below the weir.</p>'.repeat(200) };
+  await insertTestArticle(database, feedId, article);
+  await insertTestArticle(database, feedId, article);
+  const yieldToEventLoop = jest.fn(async () => {});
+
+  const condition = { field: 'content', op: 'regex', value: 'otters?' } as const;
+  await previewCondition({ database, yieldToEventLoop }, feedId, condition);
+
+  expect(yieldToEventLoop).toHaveBeenCalledTimes(2);
 });
