@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildArticleDocument } from '../../src/articles/buildArticleDocument';
+import { parseFeedText } from '../../src/articles/feedText/parseFeedText';
 import { parseFeed } from '../../src/feeds/parseFeed';
 import { buildArticle } from '../../src/feeds/storing/buildArticle';
 import { identifyItems } from '../../src/feeds/storing/identifyItems';
@@ -38,12 +39,13 @@ export function narrateFeed(filePath: string): string[] {
 
   return articles.map((article, index) => {
     const { title, url = null, imageUrl = null, videoOnly = false, subtitle = null } = article;
+    const hasPage = url !== null && !videoOnly;
     const document = buildArticleDocument({
       title,
       url,
       imageUrl,
       videoOnly,
-      extractState: 'pending',
+      isExcerpt: hasPage && !parseFeedText({ title, url, content: article }).isComplete,
       isPreview: false,
       feed: { ...feed, title: feed.title ?? sourceHost },
       content: { ...UNFETCHED_CONTENT, subtitle, excerptHtml: article.excerptHtml },

@@ -1,16 +1,7 @@
-import { MAX_EXCERPT_WORD_COUNT } from '../database/articleExpressions';
 import type { ArticleDetail } from '../database/repositories/articleRepository';
 import type { Article } from '../types';
 import { getDisplayHost } from '../utils/urls';
-import {
-  type ArticleImage,
-  type Block,
-  createMediaBlock,
-  createTextBlock,
-  EMPTY_TEXT,
-  getBodyText,
-  listImages,
-} from './blocks';
+import { type ArticleImage, type Block, createMediaBlock, createTextBlock, EMPTY_TEXT, getBodyText, listImages } from './blocks';
 import { parseFeedText } from './feedText/parseFeedText';
 import { containsText } from './fullText/textSimilarity';
 import { parseBlocks } from './parseBlocks';
@@ -33,10 +24,10 @@ export interface ArticleDocument {
 const OPENING_BLOCK_COUNT = 4;
 const TRUNCATION_NOTE = 'This story is too long to show in full. Open the original for the rest.';
 
-export type ExtractionStatus = Pick<Article, 'extractState' | 'url' | 'videoOnly'>;
+type ExtractionStatus = Pick<Article, 'extractState' | 'url' | 'videoOnly'>;
 
 interface DocumentSource
-  extends ExtractionStatus, Pick<Article, 'title' | 'imageUrl' | 'isPreview'> {
+  extends Pick<ArticleDetail, 'title' | 'url' | 'imageUrl' | 'videoOnly' | 'isExcerpt' | 'isPreview'> {
   feed: Pick<ArticleDetail['feed'], 'kind' | 'title' | 'siteUrl'>;
   content: Pick<
     ArticleDetail['content'],
@@ -55,10 +46,6 @@ export function needsExtraction<Status extends ExtractionStatus>(
   article: Status,
 ): article is Status & { url: string } {
   return article.extractState !== 'ok' && article.url !== null && !article.videoOnly;
-}
-
-export function isExcerpt(article: ExtractionStatus & Pick<Article, 'wordCount'>): boolean {
-  return needsExtraction(article) && article.wordCount <= MAX_EXCERPT_WORD_COUNT;
 }
 
 /** A manual article has no publisher's feed, so its source is the host of its page. */
@@ -82,9 +69,9 @@ export function buildArticleDocument(article: DocumentSource): ArticleDocument {
   const { content } = article;
   const url = article.url ?? article.feed.siteUrl;
   const translation = content.translationActive && content.translatedHtml !== null ? content : null;
-  const feedText = content.fullHtml === null ? parseFeedText({ ...article, url }) : null;
+  const isFeedText = content.fullHtml === null && !translation;
   const html = translation?.translatedHtml ?? content.fullHtml ?? content.excerptHtml;
-  const blocks = feedText && !translation ? feedText.blocks : parseBlocks(html, url);
+  const blocks = isFeedText ? parseFeedText({ ...article, url }).blocks : parseBlocks(html, url);
   return {
     title: translation?.translatedTitle ?? article.title,
     sourceName: getSourceName(article),
@@ -94,7 +81,7 @@ export function buildArticleDocument(article: DocumentSource): ArticleDocument {
       ...blocks,
       ...(truncateHtml(html).isTruncated ? [createTextBlock(TRUNCATION_NOTE)] : []),
     ],
-    isExcerpt: needsExtraction(article) && feedText?.isComplete === false,
+    isExcerpt: article.isExcerpt,
     isPreview: article.isPreview,
     translatedLanguage: translation?.translatedLang ?? null,
   };

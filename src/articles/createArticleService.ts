@@ -1,26 +1,12 @@
 import { chunk } from 'es-toolkit/array';
 import type { CoreServices } from '../core/createCoreServices';
-import {
-  type ArticleFilter,
-  type ArticleScope,
-  listDueExtractionIds,
-  listUnreadArticleIds,
-  maintainSearchIndex,
-  type ReadingPosition,
-  saveReadingPosition,
-  setArticlesRead,
-  setArticlesSaved,
-} from '../database/repositories/articleRepository';
+import { type ArticleFilter, type ArticleScope, getArticle, listDueExtractionIds, listUnreadArticleIds, maintainSearchIndex, type ReadingPosition, saveReadingPosition, setArticlesRead, setArticlesSaved } from '../database/repositories/articleRepository';
 import { createEmitter } from '../utils/createEmitter';
 import { formatCount } from '../utils/formatting';
 import { type ArticleImages, createArticleImages } from './createArticleImages';
 import { createScheduler } from './createScheduler';
 import { createTextCommands, type TextCommands } from './fullText/createTextCommands';
-import {
-  extractFullText,
-  type ExtractionDependencies,
-  type ExtractionOutcome,
-} from './fullText/extractFullText';
+import { adoptStoredText, extractFullText, type ExtractionDependencies, type ExtractionOutcome } from './fullText/extractFullText';
 
 export interface ArticleService
   extends ArticleImages, TextCommands, Pick<ExtractionDependencies, 'outdatedTranslations'> {
@@ -61,18 +47,28 @@ const BATCH_SIZE = 6;
 export function createArticleService(dependencies: Dependencies): ArticleService {
   const { database, notices } = dependencies;
   const outdatedTranslations = createEmitter<number>();
-  const scheduleExtraction = createScheduler((id) =>
-    extractFullText({ ...dependencies, outdatedTranslations }, id),
-  );
+  const extractionDependencies = { ...dependencies, outdatedTranslations };
+  const scheduleExtraction = createScheduler((id) => extractFullText(extractionDependencies, id));
 
   async function fetchFullTextInBackground(id: number): Promise<ExtractionOutcome> {
     return (await scheduleExtraction(id, 'background')).outcome;
   }
 
   async function fetchUntilOutage(ids: number[]): Promise<void> {
-    for (const batch of chunk(ids, BATCH_SIZE)) {
+    for (const [index, batch] of chunk(ids, BATCH_SIZE).entries()) {
       const outcomes = await Promise.all(batch.map(fetchFullTextInBackground));
-      if (outcomes.includes('outage')) return;
+      if (outcomes.includes('outage')) return adoptStoredTexts(ids.slice((index + 1) * BATCH_SIZE));
+    }
+  }
+
+  /** A short article of a feed that carries whole ones needs no request, and must not wait for one. */
+  async function adoptStoredTexts(ids: number[]): Promise<void> {
+    for (const id of ids) {
+      const article = await getArticle(database, id);
+      // A failed extraction has already found no stored text.
+      if (article?.isExcerpt && article.extractState === 'pending') {
+        await adoptStoredText(extractionDependencies, article);
+      }
     }
   }
 

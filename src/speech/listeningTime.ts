@@ -1,5 +1,4 @@
-import { type ExtractionStatus, isExcerpt } from '../articles/buildArticleDocument';
-import type { Article } from '../types';
+import type { ArticleDetail } from '../database/repositories/articleRepository';
 import { countSpokenCharacters, type TextSize } from '../utils/measureText';
 import type { PausePrefs } from './pauses';
 import type { VoicePrefs } from './voiceStore';
@@ -8,7 +7,7 @@ export type PacePrefs = PausePrefs & Pick<VoicePrefs, 'speed'>;
 
 /** What the listening time of an article depends on. */
 export interface MeasuredArticle
-  extends TextSize, ExtractionStatus, Pick<Article, 'isPreview' | 'wordCount'> {
+  extends TextSize, Pick<ArticleDetail, 'isExcerpt' | 'isPreview' | 'videoOnly' | 'wordCount'> {
   /** Null unless the article's feed has its own speed. */
   feedSpeed: number | null;
 }
@@ -38,7 +37,7 @@ export function estimateListeningSec(size: TextSize, prefs: PacePrefs): number {
 
 /** Returns null for a video, and for an excerpt or a preview, which hides the article's length. */
 export function estimateArticleSec(article: MeasuredArticle, prefs: PacePrefs): number | null {
-  if (article.videoOnly || article.isPreview || article.wordCount === 0 || isExcerpt(article)) {
+  if (article.videoOnly || article.isPreview || article.wordCount === 0 || article.isExcerpt) {
     return null;
   }
   return estimateListeningSec(article, { ...prefs, speed: article.feedSpeed ?? prefs.speed });

@@ -16,10 +16,10 @@ const HTML = Array.from(
 
 function buildArticle(html: string, overrides: Partial<MeasuredArticle> = {}): MeasuredArticle {
   const text = convertHtmlToText(html);
-  const status = { extractState: 'ok', url: 'https://harbor.test/1', videoOnly: false } as const;
   return {
     ...measureText(text, html),
-    ...status,
+    videoOnly: false,
+    isExcerpt: false,
     wordCount: countWords(text),
     isPreview: false,
     feedSpeed: null,
@@ -67,8 +67,7 @@ test.each([
 });
 
 test.each([
-  { extractState: 'pending' },
-  { extractState: 'failed' },
+  { isExcerpt: true },
   { videoOnly: true },
   { isPreview: true },
 ] as const)('has no estimate for a short text with %j', (status) => {

@@ -1,13 +1,8 @@
 import { MAX_EXCERPT_WORD_COUNT } from '../../database/articleExpressions';
 import { countWords } from '../../utils/countWords';
-import {
-  applyDefaultCaption,
-  type Block,
-  createPlainText,
-  getBodyText,
-  listImages,
-} from '../blocks';
+import { applyDefaultCaption, type Block, createPlainText, getBodyText, listImages } from '../blocks';
 import { parseBlocks } from '../parseBlocks';
+import { READ_MORE_LABELS } from './footerPhrases';
 import { gatherRelatedLinks } from './gatherRelatedLinks';
 import { removeFooter } from './removeFooter';
 
@@ -27,6 +22,9 @@ export interface FeedText {
 }
 
 const ELLIPSIS_PATTERN = /(?:…|\.{3})[\])]?$/;
+/** Every truncated text has one of these among its last characters, which include any footer. */
+const TRUNCATION_HINT_PATTERN = new RegExp(`${READ_MORE_LABELS.join('|')}|[…→»]|\\.{3}`, 'i');
+const ENDING_LENGTH = 500;
 /** Unlike a file's name, a phrase has a space or final punctuation. */
 const PHRASE_PATTERN = /\s|[.!?。！？]$/;
 
@@ -56,4 +54,16 @@ export function parseFeedText({ content, title, url }: FeedItem): FeedText {
     isTruncated,
     isComplete: isLong && !isTruncated,
   };
+}
+
+/**
+ * Whether `item` is truncated although `plainText` is too long for an excerpt. It runs on every stored
+ * article, so it parses only the few that may be.
+ */
+export function isLongTruncatedText(item: FeedItem, plainText: string): boolean {
+  return (
+    TRUNCATION_HINT_PATTERN.test(plainText.slice(-ENDING_LENGTH)) &&
+    countWords(plainText) > MAX_EXCERPT_WORD_COUNT &&
+    parseFeedText(item).isTruncated
+  );
 }

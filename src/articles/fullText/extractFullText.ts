@@ -48,11 +48,7 @@ export async function extractFullText(
   const article = await getArticle(database, articleId);
   if (!article || !needsExtraction(article)) return { outcome: 'complete', articleId };
 
-  const storedText = await chooseStoredText(database, article);
-  if (storedText) {
-    await replaceText(dependencies, article, storedText);
-    return { outcome: 'complete', articleId };
-  }
+  if (await adoptStoredText(dependencies, article)) return { outcome: 'complete', articleId };
 
   try {
     if (!networkMonitor.getState().isOnline) {
@@ -74,6 +70,16 @@ export async function extractFullText(
     await recordExtractionFailure(database, articleId, { errorCode: error.code, isOutage });
     return { outcome: isOutage ? 'outage' : 'pageFailure', articleId };
   }
+}
+
+/** Completes the article's extraction if that takes no request. Returns whether it did. */
+export async function adoptStoredText(
+  dependencies: ExtractionDependencies,
+  article: ArticleDetail,
+): Promise<boolean> {
+  const storedText = await chooseStoredText(dependencies.database, article);
+  if (storedText) await replaceText(dependencies, article, storedText);
+  return storedText !== null;
 }
 
 /** Loads the article again, because a refresh may have changed it during the request. */

@@ -1,4 +1,5 @@
 import { escapeAttribute } from 'entities';
+import { isLongTruncatedText } from '../../articles/feedText/parseFeedText';
 import type { NewArticle } from '../../database/repositories/articleRepository';
 import { convertHtmlToText } from '../../utils/convertHtmlToText';
 import { limitHtml } from '../parsing/limitHtml';
@@ -15,6 +16,7 @@ export function buildArticle(item: ArticleSource): NewArticle {
   const { guid, title, url, author, publishedAt, isVideoPage = isVideoPageUrl(url) } = item;
   const contentHtml = limitHtml(item.contentHtml ?? '');
   const bodyText = convertHtmlToText(contentHtml);
+  const excerptHtml = buildExcerptHtml({ ...item, contentHtml, isVideoPage });
   return {
     guid,
     title,
@@ -23,7 +25,8 @@ export function buildArticle(item: ArticleSource): NewArticle {
     publishedAt,
     bodyText,
     subtitle: findSubtitle(item.summaryHtml, { title, bodyText }),
-    excerptHtml: buildExcerptHtml({ ...item, contentHtml, isVideoPage }),
+    excerptHtml,
+    isTruncated: isLongTruncatedText({ title, url, content: { excerptHtml } }, bodyText),
     imageUrl: item.imageUrl ?? findContentImage(contentHtml, url ?? undefined),
     videoOnly: isVideoPage || (Boolean(item.videoUrl) && bodyText === ''),
   };

@@ -4,6 +4,7 @@ import { convertHtmlToText } from '../../../utils/convertHtmlToText';
 import { countWords } from '../../../utils/countWords';
 import { measureText } from '../../../utils/measureText';
 import { addFailure, isRetryDue } from '../../../utils/retryPolicy';
+import { hasPageText } from '../../articleExpressions';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
 import { isInQueue } from '../../queueConditions';
@@ -90,8 +91,6 @@ export async function recordExtractionFailure(
  */
 export async function listDueExtractionIds(database: Database): Promise<number[]> {
   const isQueued = isInQueue('article', articles.id);
-  const hasOutdatedText = sql`(select ${articleContents.fullHtml} is not null from ${articleContents}
-    where ${articleContents.articleId} = ${articles.id})`;
   const rows = await database
     .select({ id: articles.id, ...RETRY_STATE_COLUMNS })
     .from(articles)
@@ -107,7 +106,7 @@ export async function listDueExtractionIds(database: Database): Promise<number[]
           eq(articles.saved, true),
           eq(feeds.kind, 'manual'),
           isQueued,
-          and(eq(articles.read, false), hasOutdatedText),
+          and(eq(articles.read, false), hasPageText),
         ),
       ),
     )

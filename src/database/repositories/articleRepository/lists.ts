@@ -1,7 +1,7 @@
 import { and, asc, desc, eq, gte, inArray, lt, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { isNarrowedFilter } from '../../../utils/isNarrowedFilter';
-import { displayedArticleTitle, isVisibleArticle } from '../../articleExpressions';
+import { displayedArticleTitle, isExcerptArticle, isVisibleArticle } from '../../articleExpressions';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
@@ -51,7 +51,7 @@ export const ARTICLE_LIST_COLUMNS = {
   paragraphCount: articles.paragraphCount,
   videoOnly: articles.videoOnly,
   isPreview: articles.isPreview,
-  extractState: articles.extractState,
+  isExcerpt: isExcerptArticle,
   read: articles.read,
   saved: articles.saved,
   feedTitle: feeds.title,

@@ -1,16 +1,16 @@
 import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
-import { displayedArticleTitle } from '../../articleExpressions';
+import { displayedArticleTitle, isExcerptArticle } from '../../articleExpressions';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import type { Article, ArticleContent, Feed } from '../../entities';
 import { articleContents, articles, feeds } from '../../schema';
 import { articleSearch, readBodyText } from '../../searchIndex';
 
-export type ArticleDetail = Article & { content: ArticleContent; feed: Feed };
+export type ArticleDetail = Article & { isExcerpt: boolean; content: ArticleContent; feed: Feed };
 
 export function getArticle(database: Database, id: number): Promise<ArticleDetail | undefined> {
   return database
-    .select({ ...getTableColumns(articles), content: articleContents, feed: feeds })
+    .select({ ...getTableColumns(articles), isExcerpt: isExcerptArticle, content: articleContents, feed: feeds })
     .from(articles)
     .innerJoin(articleContents, eq(articleContents.articleId, articles.id))
     .innerJoin(feeds, eq(feeds.id, articles.feedId))

@@ -14,12 +14,12 @@ import { NO_TRANSLATION } from './translation';
 export async function updateArticleSource(
   database: Database,
   id: number,
-  { guid, url, author, imageUrl, videoOnly, excerptHtml, subtitle }: NewArticle,
+  { guid, url, author, imageUrl, videoOnly, isTruncated, excerptHtml, subtitle }: NewArticle,
 ): Promise<void> {
   // An author or an image that the feed lacks may have come from the page.
   await database
     .update(articles)
-    .set({ guid, url, videoOnly, author: author ?? undefined, imageUrl: imageUrl ?? undefined })
+    .set({ guid, url, videoOnly, isTruncated, author: author ?? undefined, imageUrl: imageUrl ?? undefined })
     .where(eq(articles.id, id));
   await database
     .update(articleContents)
