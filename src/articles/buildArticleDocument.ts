@@ -1,7 +1,15 @@
 import type { ArticleDetail } from '../database/repositories/articleRepository';
 import type { Article } from '../types';
 import { getDisplayHost } from '../utils/urls';
-import { type ArticleImage, type Block, createMediaBlock, createTextBlock, EMPTY_TEXT, getBodyText, listImages } from './blocks';
+import {
+  type ArticleImage,
+  type Block,
+  createMediaBlock,
+  createTextBlock,
+  EMPTY_TEXT,
+  getBodyText,
+  listImages,
+} from './blocks';
 import { parseFeedText } from './feedText/parseFeedText';
 import { containsText } from './fullText/textSimilarity';
 import { parseBlocks } from './parseBlocks';
@@ -26,8 +34,10 @@ const TRUNCATION_NOTE = 'This story is too long to show in full. Open the origin
 
 type ExtractionStatus = Pick<Article, 'extractState' | 'url' | 'videoOnly'>;
 
-interface DocumentSource
-  extends Pick<ArticleDetail, 'title' | 'url' | 'imageUrl' | 'videoOnly' | 'isExcerpt' | 'isPreview'> {
+interface DocumentSource extends Pick<
+  ArticleDetail,
+  'title' | 'url' | 'imageUrl' | 'videoOnly' | 'isExcerpt' | 'isPreview'
+> {
   feed: Pick<ArticleDetail['feed'], 'kind' | 'title' | 'siteUrl'>;
   content: Pick<
     ArticleDetail['content'],

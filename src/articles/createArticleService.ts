@@ -1,12 +1,28 @@
 import { chunk } from 'es-toolkit/array';
 import type { CoreServices } from '../core/createCoreServices';
-import { type ArticleFilter, type ArticleScope, getArticle, listDueExtractionIds, listUnreadArticleIds, maintainSearchIndex, type ReadingPosition, saveReadingPosition, setArticlesRead, setArticlesSaved } from '../database/repositories/articleRepository';
+import {
+  type ArticleFilter,
+  type ArticleScope,
+  getArticle,
+  listDueExtractionIds,
+  listUnreadArticleIds,
+  maintainSearchIndex,
+  type ReadingPosition,
+  saveReadingPosition,
+  setArticlesRead,
+  setArticlesSaved,
+} from '../database/repositories/articleRepository';
 import { createEmitter } from '../utils/createEmitter';
 import { formatCount } from '../utils/formatting';
 import { type ArticleImages, createArticleImages } from './createArticleImages';
 import { createScheduler } from './createScheduler';
 import { createTextCommands, type TextCommands } from './fullText/createTextCommands';
-import { adoptStoredText, extractFullText, type ExtractionDependencies, type ExtractionOutcome } from './fullText/extractFullText';
+import {
+  adoptStoredText,
+  extractFullText,
+  type ExtractionDependencies,
+  type ExtractionOutcome,
+} from './fullText/extractFullText';
 
 export interface ArticleService
   extends ArticleImages, TextCommands, Pick<ExtractionDependencies, 'outdatedTranslations'> {

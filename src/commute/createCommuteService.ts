@@ -51,7 +51,9 @@ export function createCommuteService(dependencies: Dependencies): CommuteService
     for (const batch of chunk(candidates, EXTRACTION_BATCH_SIZE)) {
       if (signal?.aborted || measuredSec >= request.durationSec * SURPLUS_FACTOR) return;
       const outcomes = await Promise.all(
-        batch.filter(({ isExcerpt }) => isExcerpt).map(({ id }) => articles.fetchFullTextInBackground(id)),
+        batch
+          .filter(({ isExcerpt }) => isExcerpt)
+          .map(({ id }) => articles.fetchFullTextInBackground(id)),
       );
       if (outcomes.includes('outage')) return;
       measuredSec += sum(await Promise.all(batch.map((article) => getUsableSec(article, request))));

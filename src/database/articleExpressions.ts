@@ -10,7 +10,8 @@ export const hasPageText = sql`(select ${articleContents.fullHtml} is not null f
   where ${articleContents.articleId} = ${articles.id})`;
 
 /** Whether the stored text is a feed's short or truncated one, and the page may have more. */
-export const isExcerptArticle = sql`(${articles.extractState} != 'ok' and ${articles.url} is not null
+export const isExcerptArticle =
+  sql`(${articles.extractState} != 'ok' and ${articles.url} is not null
   and not ${articles.videoOnly}
   and (${articles.wordCount} <= ${MAX_EXCERPT_WORD_COUNT} or ${articles.isTruncated})
   and not ${hasPageText})`.mapWith(Boolean);

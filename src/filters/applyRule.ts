@@ -1,7 +1,15 @@
 import { chunk, difference } from 'es-toolkit/array';
 import type { CoreServices } from '../core/createCoreServices';
 import type { Database } from '../database/createDatabase';
-import { advanceFilterRule, deleteHideMatches, insertHideMatches, insertMarkReadMatches, listFilterCandidates, listStoredArticleIds, listUnfilteredArticleIds } from '../database/repositories/filterRuleRepository';
+import {
+  advanceFilterRule,
+  deleteHideMatches,
+  insertHideMatches,
+  insertMarkReadMatches,
+  listFilterCandidates,
+  listStoredArticleIds,
+  listUnfilteredArticleIds,
+} from '../database/repositories/filterRuleRepository';
 import type { FilterRule } from '../types';
 import { compileCondition } from './compileCondition';
 import { findMatches } from './findMatches';
@@ -9,7 +17,6 @@ import { findMatches } from './findMatches';
 export type RuleDependencies = Pick<CoreServices, 'database' | 'yieldToEventLoop'>;
 
 const BATCH_SIZE = 25;
-
 
 /** Applies `rule` to the articles that it has not been applied to. An interrupted run resumes. */
 export async function applyRule(

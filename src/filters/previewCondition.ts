@@ -1,4 +1,8 @@
-import { type FilterCandidate, listFilterCandidates, listNewestArticleIds } from '../database/repositories/filterRuleRepository';
+import {
+  type FilterCandidate,
+  listFilterCandidates,
+  listNewestArticleIds,
+} from '../database/repositories/filterRuleRepository';
 import type { RuleDependencies } from './applyRule';
 import { compileCondition, type FilterCondition } from './compileCondition';
 import { findMatches } from './findMatches';

@@ -21,7 +21,8 @@ export async function announceNote(
 ): Promise<void> {
   context.notices.showNotice(formatEnglishText(note));
   try {
-    await context.speech.speakPhrase(await buildNotePhrase(context, note), { signal });
+    const phrase = await buildNotePhrase(context, note);
+    await context.speech.speakPhrase(phrase, { signal, defersFallbackNotice: true });
   } catch (error) {
     // The voice may be what has failed, and the toast already says so.
     logUnexpectedError(error);

@@ -1,5 +1,5 @@
 import { subscribeToReconnection } from '../core/network';
-import { queueItems } from '../database/schema';
+import { articleContents, queueItems } from '../database/schema';
 import { subscribeToTables } from '../database/subscribeToTables';
 import { NOTES } from '../narration/phrases/notes';
 import { announceNote } from './announceNote';
@@ -22,7 +22,7 @@ export function createConnectionWaiter(context: EngineContext): ConnectionWaiter
   const { networkMonitor, speech, store, tableChanges } = context;
   let endInterval = (): void => {};
   subscribeToReconnection(networkMonitor, () => endInterval());
-  subscribeToTables(tableChanges, [queueItems], () => endInterval());
+  subscribeToTables(tableChanges, [queueItems, articleContents], () => endInterval());
 
   function buildStopPrelude(cause: string): Prelude {
     return async (signal) => {

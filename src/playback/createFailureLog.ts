@@ -13,34 +13,41 @@ interface Failure {
 /** The queue items that could not play. In one round, each item is tried at most once. */
 export interface FailureLog {
   /** Returns false if the item has failed before, or another in this round for the same cause. */
-  recordFailure(itemId: number, error: unknown): boolean;
+  recordFailure(entry: QueueEntry, error: unknown): boolean;
   getFailure(itemId: number): Failure | undefined;
   deleteFailure(itemId: number): void;
   clearFailures(): void;
   hasFailures(): boolean;
   startRound(): void;
+  /** Makes the items that have failed repeatedly due in the next round. */
+  clearRetryDelays(): void;
   /** Whether `entry` should not be tried now. */
   isBlocked(entry: QueueEntry): boolean;
 }
 
 /** An attempt can stall in silence, so an item that has failed twice is not tried in every round. */
 const REPEATED_FAILURE_DELAY_MS = 3 * 60_000;
+/** One page may be slow. All texts come from one server, so a further attempt would fail too. */
+const MAX_TEXT_FAILURES_PER_ROUND = 2;
 
 export function createFailureLog(): FailureLog {
   const failuresById = new Map<number, Failure>();
   const roundItemIds = new Set<number>();
+  let textFailureCount = 0;
 
   return {
-    recordFailure(itemId, error) {
+    recordFailure({ id: itemId, refType }, error) {
+      const isConnectionFailure = error instanceof ConnectionError;
       const message = getUserMessage(error);
       const isRepeated = failuresById.has(itemId);
       const isKnownCause = [...roundItemIds].some(
         (id) => failuresById.get(id)?.message === message,
       );
       roundItemIds.add(itemId);
+      if (isConnectionFailure && refType === 'article') textFailureCount += 1;
       failuresById.set(itemId, {
         message,
-        isConnectionFailure: error instanceof ConnectionError,
+        isConnectionFailure,
         retryTime: isRepeated ? Date.now() + REPEATED_FAILURE_DELAY_MS : 0,
       });
       return !isRepeated && !isKnownCause;
@@ -49,8 +56,19 @@ export function createFailureLog(): FailureLog {
     deleteFailure: (itemId) => void failuresById.delete(itemId),
     clearFailures: () => failuresById.clear(),
     hasFailures: () => failuresById.size > 0,
-    startRound: () => roundItemIds.clear(),
-    isBlocked({ id, needsConnection }) {
+
+    startRound() {
+      roundItemIds.clear();
+      textFailureCount = 0;
+    },
+
+    clearRetryDelays() {
+      for (const failure of failuresById.values()) failure.retryTime = 0;
+    },
+    isBlocked({ id, needsConnection, refType }) {
+      const needsText = needsConnection && refType === 'article';
+      if (needsText && textFailureCount >= MAX_TEXT_FAILURES_PER_ROUND) return true;
+
       const failure = failuresById.get(id);
       if (!failure || (failure.isConnectionFailure && !needsConnection)) return false;
       return roundItemIds.has(id) || Date.now() < failure.retryTime;

@@ -14,6 +14,7 @@ import { ConnectionError } from './connectionError';
 import { createConnectionWaiter } from './createConnectionWaiter';
 import { createFailureLog } from './createFailureLog';
 import type { EngineContext, Prelude } from './engineContext';
+import { isFullTextDue } from './isFullTextDue';
 
 /**
  * Decides which item is current when some cannot play. It never changes the queue's order, so an
@@ -35,6 +36,8 @@ export interface ItemSelector {
 }
 
 const MIN_STALL_MS = 5000;
+/** A dead zone and an outage of Earshot's server differ only in how long they last. */
+const SERVER_OUTAGE_THRESHOLD_MS = 2 * 60_000;
 
 export function createItemSelector(context: EngineContext): ItemSelector {
   const { database, networkMonitor, store } = context;
@@ -43,6 +46,8 @@ export function createItemSelector(context: EngineContext): ItemSelector {
   let requestedRefs: QueueRef[] = [];
   let isOfflineAnnounced = false;
   let statusChangeTime = 0;
+  let reconnectionTime = 0;
+  let isServerDown = false;
 
   function resetFailures(): void {
     failureLog.clearFailures();
@@ -83,10 +88,11 @@ export function createItemSelector(context: EngineContext): ItemSelector {
   }
 
   async function selectAfterFailure(
-    { id, title }: QueueEntry,
+    failedEntry: QueueEntry,
     error: unknown,
   ): Promise<Prelude | undefined> {
-    const isNewFailure = failureLog.recordFailure(id, error);
+    const { id, title } = failedEntry;
+    const isNewFailure = failureLog.recordFailure(failedEntry, error);
     const entries = await listOrderedEntries();
     const candidates = entries.filter((entry) => entry.id !== id && isAvailable(entry));
     // A quick, repeated failure is the publisher's, and must not postpone every other stream.
@@ -107,11 +113,16 @@ export function createItemSelector(context: EngineContext): ItemSelector {
     if (!entry) return;
     await selectEntry(entry);
     failureLog.startRound();
+    failureLog.clearRetryDelays();
     const cause = failureLog.getFailure(entry.id)?.message ?? 'You’re offline.';
     return isWorthWaiting(entry) ? waiter.buildWaitPrelude(cause) : waiter.buildStopPrelude(cause);
   }
 
-  subscribeToReconnection(networkMonitor, resetFailures);
+  subscribeToReconnection(networkMonitor, () => {
+    reconnectionTime = Date.now();
+    isServerDown = false;
+    resetFailures();
+  });
   store.subscribe(({ currentItem, status }, previous) => {
     if (status === previous.status) return;
     statusChangeTime = Date.now();
@@ -125,13 +136,18 @@ export function createItemSelector(context: EngineContext): ItemSelector {
     resetFailures,
     setRequestedRefs(refs) {
       requestedRefs = refs;
+      isServerDown = false;
       resetFailures();
     },
     async acceptsExcerpt(entry) {
       const isRequestedAlone =
         requestedRefs.length === 1 && isSameRef(entry, requestedRefs[0] ?? null);
       if (isRequestedAlone || !isOnline()) return isRequestedAlone;
-      // Earshot's server may be down for long, and excerpts are then better than silence.
+      const waitStartTime = Math.max(store.getState().waitStartTime ?? Infinity, reconnectionTime);
+      isServerDown ||= Date.now() - waitStartTime >= SERVER_OUTAGE_THRESHOLD_MS;
+      if (isFullTextDue(context, entry) && !isServerDown) return false;
+
+      // Without the server, excerpts are better than silence.
       const entries = await listOrderedEntries();
       return !entries.some((other) => !other.needsConnection && isAvailable(other));
     },

@@ -1,6 +1,7 @@
 import { listQueueEntries } from '../database/repositories/queueRepository';
 import { queueItems } from '../database/schema';
 import { subscribeToTables } from '../database/subscribeToTables';
+import { PRELOADED_ITEM_COUNT } from '../queue/createNarrationCache';
 import { createCoalescedTask } from '../utils/createCoalescedTask';
 import type { EngineContext } from './engineContext';
 import { type LoadedState, loadItemState, subscribeToItemChanges } from './loadCurrentItem';
@@ -9,22 +10,27 @@ import { type LoadedState, loadItemState, subscribeToItemChanges } from './loadC
 export type NextItemPreloader = (currentId: number) => LoadedState | null;
 
 /**
- * Keeps the next item loaded during playback, so that starting it needs no query. A query can wait
+ * Keeps the next items loaded during playback, so that starting one needs no query. A query can wait
  * for seconds behind a backup or a refresh.
  */
 export function createNextItemPreloader(context: EngineContext): NextItemPreloader {
   const { database, notices, queue, store, tableChanges } = context;
-  const preloading = createCoalescedTask(preloadNextItem, notices.showError);
-  let preloaded: { currentId: number; state: LoadedState; queueVersion: number } | null = null;
+  const preloading = createCoalescedTask(preloadNextItems, notices.showError);
+  let preloaded: { statesByPreviousId: Map<number, LoadedState>; queueVersion: number } | null =
+    null;
   let latestQueueVersion = 0;
   let isStale = true;
 
-  async function preloadNextItem(): Promise<void> {
+  async function preloadNextItems(): Promise<void> {
     const queueVersion = latestQueueVersion;
-    const [currentEntry, nextEntry] = await listQueueEntries(database, 2);
-    const item = nextEntry?.state === 'queued' ? await queue.loadItem(nextEntry) : null;
-    const state = item && (await loadItemState(context, item));
-    preloaded = currentEntry && state ? { currentId: currentEntry.id, state, queueVersion } : null;
+    const entries = await listQueueEntries(database, 1 + PRELOADED_ITEM_COUNT);
+    const statesByPreviousId = new Map<number, LoadedState>();
+    for (const [index, { id }] of entries.entries()) {
+      const nextEntry = entries[index + 1];
+      const item = nextEntry?.state === 'queued' ? await queue.loadItem(nextEntry) : null;
+      if (item) statesByPreviousId.set(id, await loadItemState(context, item));
+    }
+    preloaded = { statesByPreviousId, queueVersion };
   }
 
   function preloadIfDue(): void {
@@ -42,7 +48,7 @@ export function createNextItemPreloader(context: EngineContext): NextItemPreload
 
   // Only a change of the queue invalidates the state. The tracker corrects any other difference.
   return (currentId) =>
-    preloaded?.currentId === currentId && preloaded.queueVersion === latestQueueVersion
-      ? preloaded.state
+    preloaded?.queueVersion === latestQueueVersion
+      ? (preloaded.statesByPreviousId.get(currentId) ?? null)
       : null;
 }

@@ -4,6 +4,7 @@ import { getUserMessage, logUnexpectedError } from '../utils/userError';
 import type { ItemSelector } from './createItemSelector';
 import type { QueueTracker } from './createQueueTracker';
 import type { EngineContext, Prelude } from './engineContext';
+import { isFullTextDue } from './isFullTextDue';
 import { type PlaybackStatus, selectIsPlaying } from './playbackStore';
 import { playEpisode } from './playEpisode';
 import { playHeadlines } from './playHeadlines';
@@ -94,7 +95,7 @@ export function createPlaybackEngine(
 
   /** After a skip, the user expects the next item at once. */
   function getChime(reason: FinishReason): Prelude | undefined {
-    if (reason !== 'ended' || !speech.voiceStore.getState().playsChime) return undefined;
+    if (reason === 'skipped' || !speech.voiceStore.getState().playsChime) return undefined;
     return (signal) => speech.playTone('chime', signal);
   }
 
@@ -136,7 +137,8 @@ export function createPlaybackEngine(
       enterStatus('paused');
       store.setState({ sleepTimer: null });
     }
-    await finishItem('ended');
+    const { currentItem } = store.getState();
+    await finishItem(currentItem && isFullTextDue(context, currentItem) ? 'excerptEnded' : 'ended');
   }
 
   async function recoverFromFailure(

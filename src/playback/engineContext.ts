@@ -6,7 +6,7 @@ import type { PlaybackStore } from './playbackStore';
 
 export interface PlaybackDependencies extends Pick<
   CoreServices,
-  'database' | 'networkMonitor' | 'notices' | 'tableChanges'
+  'apiClient' | 'database' | 'networkMonitor' | 'notices' | 'tableChanges'
 > {
   audioPlayer: AudioPlayer;
   speech: SpeechService;

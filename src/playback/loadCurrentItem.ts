@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { ArticleDocument } from '../articles/buildArticleDocument';
@@ -46,7 +47,8 @@ export async function loadCurrentItem(
   if (!item) {
     store.setState({ ...EMPTY_ITEM_STATE, speed });
   } else if (loadedItem && isSameRef(item, loadedItem)) {
-    store.setState({ currentItem: updateEntryFields(loadedItem, entry), speed });
+    const fields = item.medium === 'audio' ? omit(item, ['chapters']) : entry;
+    store.setState({ currentItem: updateEntryFields(loadedItem, fields), speed });
     if (item.medium === 'speech') adoptChangedText(context, item);
   } else {
     const state = await loadItemState(context, item);

@@ -1,4 +1,4 @@
-import type { AudioItem, SkippedSeconds } from '../queue/queueHandlers';
+import type { AudioItem } from '../queue/queueHandlers';
 import type { AudioProgress } from '../speech/audioPlayer';
 import { UserError } from '../utils/userError';
 import { ConnectionError } from './connectionError';
@@ -12,11 +12,9 @@ export async function playEpisode(
   signal: AbortSignal,
 ): Promise<void> {
   const { networkMonitor, queue } = context;
-  const handler = queue.handlers[item.refType];
-  const skippedSeconds = await handler.getSkippedSeconds(item);
   try {
-    const uri = await handler.getAudioUri(item.refId);
-    if (!signal.aborted) await playWithSkips(context, uri, skippedSeconds, signal);
+    const uri = await queue.handlers[item.refType].getAudioUri(item);
+    if (!signal.aborted) await playWithSkips(context, uri, item, signal);
   } catch (cause) {
     if (cause instanceof UserError) throw cause;
     if (!item.needsConnection) {
@@ -32,7 +30,7 @@ export async function playEpisode(
 async function playWithSkips(
   { audioPlayer, store }: EngineContext,
   uri: string,
-  { skipStartSec, skipEndSec }: SkippedSeconds,
+  { skipStartSec, skipEndSec }: AudioItem,
   signal: AbortSignal,
 ): Promise<void> {
   const initialState = store.getState();

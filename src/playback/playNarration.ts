@@ -9,14 +9,15 @@ import { listUpcomingPhrases, PREPARED_PHRASE_COUNT, speakUtterance } from './sp
 
 /** Speaks the store's narration from its current sentence until it ends or `signal` stops it. */
 export async function playNarration(context: EngineContext, signal: AbortSignal): Promise<void> {
-  let hasUtterance = true;
-  while (hasUtterance && !signal.aborted) {
+  const advanceText = (): boolean => advanceUtterance(context) || advanceToFullText(context);
+  while (!signal.aborted) {
     await speakCurrentUtterance(context, signal);
-    if (signal.aborted) return;
-    hasUtterance = advanceUtterance(context) || advanceToFullText(context);
-  }
+    if (signal.aborted || advanceText()) continue;
 
-  await speakClosingNote(context, signal);
+    await speakClosingNote(context, signal);
+    // The full text can also arrive during the note.
+    if (signal.aborted || !advanceText()) return;
+  }
 }
 
 export function hasBodyText({ utterances }: Narration): boolean {

@@ -53,7 +53,7 @@ export interface PodcastService extends DownloadWorker {
   /** Returns null if the publisher offers none. Rejects with a `UserError` that names any other cause. */
   loadTranscript(episodeId: number): Promise<EpisodeTranscript | null>;
   /** Resolves the redirects of an `audioUrl` that has a login, so that it reaches no other host. */
-  getStreamUrl(episode: Episode): Promise<string>;
+  getStreamUrl(episode: Pick<Episode, 'audioUrl'>): Promise<string>;
   /** Requests the automatic downloads and the retries that are due. */
   updateDownloads(): Promise<void>;
   /** Returns null unless the episode's download is complete. */

@@ -1,5 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { type FilterRuleDraft, type FilterRuleListItem, listFeedFilterRules } from '../database/repositories/filterRuleRepository';
+import {
+  type FilterRuleDraft,
+  type FilterRuleListItem,
+  listFeedFilterRules,
+} from '../database/repositories/filterRuleRepository';
 import { articleContents, articles, filterRules, hideRuleMatches } from '../database/schema';
 import { type FilterPreview, previewCondition } from '../filters/previewCondition';
 import { useAllServices } from './servicesContext';

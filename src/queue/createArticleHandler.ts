@@ -63,7 +63,10 @@ export function createArticleHandler({
     async saveSpeed({ feedId }, voiceSpeed) {
       if (feedId !== null) await updateFeeds(database, [feedId], { voiceSpeed });
     },
-    finishItem: (transaction, id) => setArticlesRead(transaction, [id], true),
+    async finishItem(transaction, id, reason) {
+      if (reason !== 'excerptEnded') await setArticlesRead(transaction, [id], true);
+    },
+
     prefetchItems: articles.prefetchFullText,
     fetchFullText: articles.fetchFullText,
     setSaved: (id, saved) => articles.setSaved([id], saved),

@@ -6,7 +6,6 @@ import {
 } from '../database/repositories/episodeRepository';
 import { getShowPrefs } from '../database/repositories/showRepository';
 import type { PodcastService } from '../podcasts/createPodcastService';
-import { UserError } from '../utils/userError';
 import type { AudioItemHandler } from './queueHandlers';
 
 export interface EpisodeHandlerDependencies extends Pick<CoreServices, 'database'> {
@@ -23,22 +22,32 @@ export function createEpisodeHandler({
   podcasts,
 }: EpisodeHandlerDependencies): AudioItemHandler {
   return {
-    async loadItem({ feedId, ...entry }) {
-      if (feedId === null) return null;
-      return { ...entry, refType: 'episode', medium: 'audio', feedId, chapters: [] };
+    async loadItem(entry) {
+      const episode = await getEpisodeWithLogin(database, entry.refId);
+      if (!episode) return null;
+
+      const { id, feedId, audioUrl } = episode;
+      const { skipStartSec, skipEndSec } = await getShowPrefs(database, feedId);
+      return {
+        ...entry,
+        refType: 'episode',
+        medium: 'audio',
+        feedId,
+        audioUrl,
+        downloadedUri: await podcasts.getDownloadedUri(id),
+        skipStartSec,
+        skipEndSec,
+        chapters: [],
+      };
     },
+
     /** A skipped episode keeps its position unless it is played. */
     async finishItem(transaction, id, reason) {
       if (reason === 'ended') await saveEpisodeProgress(transaction, id, { played: true });
       await rewindPlayedEpisode(transaction, id);
     },
-    async getAudioUri(id) {
-      const episode = await getEpisodeWithLogin(database, id);
-      if (!episode) throw new UserError('The episode is no longer available.');
-      return (await podcasts.getDownloadedUri(id)) ?? podcasts.getStreamUrl(episode);
-    },
+    getAudioUri: async (item) => item.downloadedUri ?? podcasts.getStreamUrl(item),
 
-    getSkippedSeconds: ({ feedId }) => getShowPrefs(database, feedId),
     savePosition: (id, { positionSec, durationSec }) =>
       saveEpisodeProgress(database, id, {
         positionSec: Math.floor(positionSec),

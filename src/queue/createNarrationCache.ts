@@ -7,8 +7,10 @@ export type NarrationCache = (
   build: () => Narration | Promise<Narration>,
 ) => Promise<Narration>;
 
-/** The current item and the next one. */
-const CACHE_SIZE = 2;
+/** How many items after the current one are kept loaded. */
+export const PRELOADED_ITEM_COUNT = 3;
+
+const CACHE_SIZE = 1 + PRELOADED_ITEM_COUNT;
 
 export function createNarrationCache(): NarrationCache {
   let entries: { key: string; narration: Promise<Narration> }[] = [];

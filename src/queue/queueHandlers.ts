@@ -19,6 +19,11 @@ export interface AudioItem extends QueueEntry {
   medium: 'audio';
   refType: 'episode';
   feedId: number;
+  /** Can have a login. */
+  audioUrl: string;
+  downloadedUri: string | null;
+  skipStartSec: number;
+  skipEndSec: number;
   /** Empty until they have loaded. */
   chapters: Chapter[];
 }
@@ -26,7 +31,8 @@ export interface AudioItem extends QueueEntry {
 /** A queue entry with what playback needs of its content. */
 export type PlayableItem = SpokenItem | AudioItem;
 
-export type FinishReason = 'ended' | 'skipped';
+/** `excerptEnded` leaves an article unread, because its full text has yet to be heard. */
+export type FinishReason = 'ended' | 'excerptEnded' | 'skipped';
 
 /** What differs between the kinds of queue item. Each `id` is a `refId`. */
 interface ItemHandler<Item extends PlayableItem> {
@@ -52,15 +58,9 @@ export interface SpokenItemHandler extends ItemHandler<SpokenItem> {
   setSaved?(id: number, saved: boolean): Promise<void>;
 }
 
-export interface SkippedSeconds {
-  skipStartSec: number;
-  skipEndSec: number;
-}
-
 export interface AudioItemHandler extends ItemHandler<AudioItem> {
-  /** A stream's URL can have a login. */
-  getAudioUri(id: number): Promise<string>;
-  getSkippedSeconds(item: AudioItem): Promise<SkippedSeconds>;
+  /** Runs no query, which could wait behind a backup. */
+  getAudioUri(item: AudioItem): Promise<string>;
   loadChapters(id: number): Promise<Chapter[]>;
   /** `durationSec` is 0 while it is unknown. */
   savePosition(id: number, position: { positionSec: number; durationSec: number }): Promise<void>;

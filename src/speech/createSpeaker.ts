@@ -31,6 +31,8 @@ export interface SpeechOptions {
   onBufferingChange?: (isBuffering: boolean) => void;
   /** Spoken first if a device voice takes over from an online one at this phrase. */
   fallbackNote?: string | null;
+  /** Leaves the notice of a fallback to the next phrase, because this one has a toast of its own. */
+  defersFallbackNotice?: boolean;
 }
 
 /** The `speak` methods resolve when the speech has ended or `options.signal` has stopped it. */
@@ -94,14 +96,15 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     );
     if (options.signal.aborted) return;
     voiceResolver.reportSpeakingVoice({ voice, replacedVoice });
-    const isFallback = replacedVoice !== null;
+    const isFallback = options.defersFallbackNotice ? wasFallback : replacedVoice !== null;
     const startsFallback = isFallback && !wasFallback;
     wasFallback = isFallback;
     if (startsFallback) notices.showNotice(fallbackNotice);
     try {
       const { fallbackNote: text, signal } = options;
-      if (startsFallback && text)
+      if (startsFallback && text) {
         await speakContent({ text, pause: 'sentence' }, voice, { signal });
+      }
       if (signal.aborted) return;
       await speakContent(phrase, voice, options);
     } catch (error) {

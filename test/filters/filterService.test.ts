@@ -180,7 +180,11 @@ test.each([
   const article = { title: 'Otters', author: 'Ada Quill', excerptHtml: '<p>Below the weir.</p>' };
   await insertTestArticle(database, feedId, article);
 
-  const preview = await previewCondition({ database, yieldToEventLoop: async () => {} }, feedId, { field, op: 'contains', value });
+  const preview = await previewCondition({ database, yieldToEventLoop: async () => {} }, feedId, {
+    field,
+    op: 'contains',
+    value,
+  });
 
   expect(preview).toMatchObject({ testedCount: 3, matches: [{ title: 'Otters' }] });
 });

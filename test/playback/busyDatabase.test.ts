@@ -1,5 +1,6 @@
 import { getArticle } from '../../src/database/repositories/articleRepository';
 import { flushPromises } from '../support/createListener';
+import { createPlaybackFixture } from '../support/createPlaybackFixture';
 import { playQueueUntil } from './playQueueUntil';
 
 /** Reaches the last sentence of First, and then holds the database as a backup does. */
@@ -25,6 +26,38 @@ test('a skip takes effect without the database', async () => {
   playback.skipToNext();
 
   expect(await listener.getSpokenText()).toBe('Harbor Post. Second');
+});
+
+test('a second skip takes effect without the database', async () => {
+  const { playback, listener } = await holdDatabase();
+
+  playback.skipToNext();
+  playback.skipToNext();
+
+  expect(await listener.getSpokenText()).toBe('Harbor Post. Third');
+});
+
+test('the database catches up with two skips', async () => {
+  const { playback, listener, releaseDatabase, listUnfinishedTitles } = await holdDatabase();
+  playback.skipToNext();
+  playback.skipToNext();
+  await listener.listenUntil('Third ends.');
+
+  releaseDatabase();
+
+  expect(await listUnfinishedTitles()).toEqual(['Third']);
+  expect(await listener.getSpokenText()).toBe('Third ends.');
+});
+
+test('the next episode starts without the database', async () => {
+  const { database, playback, listener, addArticle, addEpisode } = await createPlaybackFixture();
+  await playback.playItems([await addArticle('Ferry'), await addEpisode('Glacier')]);
+  await listener.listenUntil('Ferry ends.');
+  void database.transaction(() => new Promise(() => {}));
+
+  playback.skipToNext();
+
+  expect(await listener.getSound()).toMatchObject({ uri: 'https://audio.test/Glacier.mp3' });
 });
 
 test('playback resumes after a prompt without the database', async () => {

@@ -1,5 +1,9 @@
 import { range } from 'es-toolkit';
-import { getArticle, resetTextChoices, storeFullText } from '../../src/database/repositories/articleRepository';
+import {
+  getArticle,
+  resetTextChoices,
+  storeFullText,
+} from '../../src/database/repositories/articleRepository';
 import { buildArticle } from '../../src/feeds/storing/buildArticle';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
@@ -44,7 +48,10 @@ test.each([
 test('a short page text that is due again does not wait', async () => {
   const { database, playback, addFeedItem, listWaitingTitles } = await createOfflineFixture();
   const ref = await addFeedItem('Brief', '<p>A teaser.</p>');
-  await storeFullText(database, ref.refId, { fullHtml: '<p>All of it.</p>', bodyText: 'All of it.' });
+  await storeFullText(database, ref.refId, {
+    fullHtml: '<p>All of it.</p>',
+    bodyText: 'All of it.',
+  });
   await resetTextChoices(database, (await getArticle(database, ref.refId))!.feedId);
 
   await playback.appendItems([ref]);

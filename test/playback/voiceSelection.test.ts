@@ -169,3 +169,15 @@ test.each([
     expect(await listener.getSound()).toMatchObject({ voiceId });
   },
 );
+
+test('the notice of a fallback voice does not replace that of a note being spoken', async () => {
+  const { app, playback, listener, addEpisode, listNoticeMessages } = await createOnlineFixture();
+  await playback.playItems([await addEpisode('Glacier')]);
+  app.networkMonitor.setState({ isOnline: false });
+
+  await listener.failSound();
+  const note = await listener.getSpokenText();
+
+  expect(listNoticeMessages()).toEqual([note]);
+  expect(await listener.listenToEnd()).toContain('Using the offline voice.');
+});

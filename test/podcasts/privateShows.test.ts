@@ -1,4 +1,5 @@
 import { listShowEpisodes } from '../../src/database/repositories/episodeRepository';
+import { getCurrentEntry } from '../../src/database/repositories/queueRepository';
 import type { FakeResponse } from '../fakes/createFakeHttpServer';
 import { buildShowXml, createPodcastFixture, EPISODES, SHOW_URL } from './podcastFixture';
 
@@ -28,9 +29,13 @@ describe.each([
   ],
 ])('a private show’s audio %s', (_condition, audioUrl, response, expectedUrl) => {
   test(`streams from ${expectedUrl}`, async () => {
-    const { queue, episodeId } = await createPrivateFixture(audioUrl, response);
+    const { database, queue, episodeId } = await createPrivateFixture(audioUrl, response);
+    await queue.appendItems([{ refType: 'episode', refId: episodeId }]);
+    const { loadItem, getAudioUri } = queue.handlers.episode;
 
-    expect(await queue.handlers.episode.getAudioUri(episodeId)).toBe(expectedUrl);
+    const item = await loadItem((await getCurrentEntry(database))!);
+
+    expect(await getAudioUri(item!)).toBe(expectedUrl);
   });
 
   test(`downloads from ${expectedUrl}`, async () => {

@@ -22,6 +22,8 @@ export function createCommuteMonitor(world: World, items: CommuteItem[], sqlDriv
   const positionsByTitle = new Map<string, { value: number; tolerance: number }>();
   const lastHeardByTitle = new Map<string, number>();
   const playedTitles = new Set<string>();
+  /** The articles whose full text was heard to its end, or whose end the driver stepped past. */
+  const completedTitles = new Set<string>();
   const skippedTitles = new Set<string>();
   const chosenTitles = new Set<string>();
   let expectedOrder = items.map(({ title }) => title);
@@ -61,12 +63,15 @@ export function createCommuteMonitor(world: World, items: CommuteItem[], sqlDriv
     return lastHeard === SENTENCE_COUNT || (kind !== 'stored' && lastHeard === 1);
   }
 
-  function checkSilence(expectsSound: boolean) {
-    const isAnyPlayable = rows.some(
+  function listPlayableRows() {
+    return rows.filter(
       ({ kind, isDone, isStored }) =>
         !isDone && (isStored || (world.hasSignal && kind !== 'deadLink')),
     );
-    if (!expectsSound || !isAnyPlayable) silenceStartMs = world.getTimeMs();
+  }
+
+  function checkSilence(expectsSound: boolean) {
+    if (!expectsSound || listPlayableRows().length === 0) silenceStartMs = world.getTimeMs();
     longestSilenceMs = Math.max(longestSilenceMs, world.getTimeMs() - silenceStartMs);
     if (longestSilenceMs > MAX_SILENCE_MS) reportViolation('silence while an item is playable');
   }
@@ -83,6 +88,14 @@ export function createCommuteMonitor(world: World, items: CommuteItem[], sqlDriv
     recordNotice(message: string) {
       if (message.includes(getUserMessage(new Error()))) reportViolation('an unexpected error');
     },
+    /** While the server fails, an article without its text is not playable. */
+    recordExtractionFailure() {
+      const needsServer = listPlayableRows().every(
+        (row) => row.refType === 'article' && !row.isStored,
+      );
+      if (needsServer) silenceStartMs = world.getTimeMs();
+    },
+
     recordSpeechStart(text: string) {
       silenceStartMs = world.getTimeMs();
       const { title, sentenceNumber = 0 } = parseSpokenText(text) ?? {};
@@ -99,6 +112,7 @@ export function createCommuteMonitor(world: World, items: CommuteItem[], sqlDriv
       silenceStartMs = world.getTimeMs();
       const sentence = parseSpokenText(text);
       if (sentence) lastHeardByTitle.set(sentence.title, sentence.sentenceNumber);
+      if (sentence?.sentenceNumber === SENTENCE_COUNT) completedTitles.add(sentence.title);
     },
     recordEpisodeStart(title: string, positionSec: number) {
       checkResume(title, positionSec);
@@ -113,8 +127,10 @@ export function createCommuteMonitor(world: World, items: CommuteItem[], sqlDriv
 
     recordSeek: (title: string) => void positionsByTitle.delete(title),
     /** A step past the last sentence ends the story, as if that sentence had been heard. */
-    recordSentenceSkip: (title: string, sentenceNumber: number) =>
-      void lastHeardByTitle.set(title, sentenceNumber),
+    recordStepPastEnd(title: string) {
+      lastHeardByTitle.set(title, SENTENCE_COUNT);
+      completedTitles.add(title);
+    },
     recordSkip: (title: string) => void skippedTitles.add(title),
     recordChoice(title: string) {
       chosenTitles.add(title);
@@ -140,6 +156,9 @@ export function createCommuteMonitor(world: World, items: CommuteItem[], sqlDriv
         if (hasEnded && isHeard(row)) playedTitles.add(row.title);
         if ((row.isDone || row.isRead) && !playedTitles.has(row.title) && !isSkipped) {
           reportViolation(`${row.title} is finished but was neither heard nor skipped`);
+        }
+        if (row.isRead && !completedTitles.has(row.title) && !isSkipped) {
+          reportViolation(`${row.title} is read although its full text was not heard`);
         }
       }
     },

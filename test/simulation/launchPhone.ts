@@ -36,7 +36,9 @@ export async function launchPhone(environment: PhoneEnvironment) {
     );
 
   const adapters = { ...createFakeAdapters(), ...storage };
-  const httpClient = axios.create({ adapter: createNetwork(world, adapters.httpServer, waitFor) });
+  const httpClient = axios.create({
+    adapter: createNetwork(environment, adapters.httpServer, waitFor),
+  });
   adapters.audioPlayer.playAudio = createPlayer(environment, waitFor);
   adapters.networkMonitor.setState({ isOnline: world.offlineTimeMs === null });
   adapters.mediaSession.carConnection.setState({ isConnected: true });
@@ -45,7 +47,11 @@ export async function launchPhone(environment: PhoneEnvironment) {
   return { ...app, killProcess: () => void (isKilled = true) };
 }
 
-function createNetwork(world: World, server: FakeHttpServer, waitFor: Wait): AxiosAdapter {
+function createNetwork(
+  { world, monitor }: PhoneEnvironment,
+  server: FakeHttpServer,
+  waitFor: Wait,
+): AxiosAdapter {
   server.setRoute(`${SERVER_URL}/extract`, ({ body }) => ({
     body: { title: '', html: buildStoryHtml(/Item\d/.exec(body!)?.[0] ?? 'News'), relatedCount: 0 },
   }));
@@ -60,6 +66,7 @@ function createNetwork(world: World, server: FakeHttpServer, waitFor: Wait): Axi
     const isSlow = !world.hasSignal || world.drawBoolean(0.15);
     await waitFor(isSlow ? world.drawNumber(7000, 15_000) : world.drawNumber(200, 2000));
     if (world.hasSignal && world.drawBoolean(0.85)) return server.adapter(config);
+    if (config.url === `${SERVER_URL}/extract`) monitor.recordExtractionFailure();
     throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
   };
 }

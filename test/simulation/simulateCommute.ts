@@ -2,6 +2,7 @@ import { pick } from 'es-toolkit/object';
 import { formatPlayableId } from '../../src/car/mediaIds';
 import type { TransportCommand } from '../../src/car/mediaSession';
 import { episodes } from '../../src/database/schema';
+import { selectNarration } from '../../src/playback/playbackStore';
 import { FEED_URL } from '../feeds/feedFixtures';
 import { flushPromises } from '../support/createListener';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
@@ -120,9 +121,10 @@ async function driveCommute(environment: PhoneEnvironment) {
       await sendCommand({ type: 'seekBack' });
     },
     async seekForward() {
-      const { utteranceIndex } = phone.playback.store.getState();
+      const state = phone.playback.store.getState();
+      const isAtEnd = selectNarration(state)?.utterances.length === state.utteranceIndex + 1;
       monitor.recordSeek(getCurrentTitle());
-      if (utteranceIndex > 0) monitor.recordSentenceSkip(getCurrentTitle(), utteranceIndex);
+      if (isAtEnd) monitor.recordStepPastEnd(getCurrentTitle());
       await sendCommand({ type: 'seekForward' });
     },
     async choose() {
@@ -144,7 +146,8 @@ async function driveCommute(environment: PhoneEnvironment) {
   void runDeadZones();
   await phone.playback.playItems(items);
   while (world.getTimeMs() < MAX_DURATION_MS) {
-    await passTime(world.drawNumber(500, 40_000));
+    // Most incidents end a silence, so some intervals must be far longer than the allowed one.
+    await passTime(world.drawNumber(500, world.drawBoolean(0.25) ? 300_000 : 40_000));
     const isFinished = monitor.listUnfinishedItems().every(({ kind }) => kind === 'deadLink');
     if (isFinished || monitor.violations.length > 0) break;
     await world.drawElement(Object.values(incidents))();

@@ -66,13 +66,12 @@ test.each([
   expect(formatDuration(durationSec!)).toBe(expected);
 });
 
-test.each([
-  { isExcerpt: true },
-  { videoOnly: true },
-  { isPreview: true },
-] as const)('has no estimate for a short text with %j', (status) => {
-  expect(estimateArticleSec(buildArticle('<p>The ferry left.</p>', status), PREFS)).toBeNull();
-});
+test.each([{ isExcerpt: true }, { videoOnly: true }, { isPreview: true }] as const)(
+  'has no estimate for a short text with %j',
+  (status) => {
+    expect(estimateArticleSec(buildArticle('<p>The ferry left.</p>', status), PREFS)).toBeNull();
+  },
+);
 
 test.each([
   [[600, 300], '15 min'],

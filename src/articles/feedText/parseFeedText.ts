@@ -1,6 +1,12 @@
 import { MAX_EXCERPT_WORD_COUNT } from '../../database/articleExpressions';
 import { countWords } from '../../utils/countWords';
-import { applyDefaultCaption, type Block, createPlainText, getBodyText, listImages } from '../blocks';
+import {
+  applyDefaultCaption,
+  type Block,
+  createPlainText,
+  getBodyText,
+  listImages,
+} from '../blocks';
 import { parseBlocks } from '../parseBlocks';
 import { READ_MORE_LABELS } from './footerPhrases';
 import { gatherRelatedLinks } from './gatherRelatedLinks';
@@ -32,8 +38,9 @@ const PHRASE_PATTERN = /\s|[.!?。！？]$/;
 function addComicCaption(blocks: Block[], articleTitle: string): Block[] {
   const [image, ...otherImages] = listImages(blocks);
   const title = image?.title;
-  if (!title || otherImages.length > 0 || title === articleTitle || !PHRASE_PATTERN.test(title))
+  if (!title || otherImages.length > 0 || title === articleTitle || !PHRASE_PATTERN.test(title)) {
     return blocks;
+  }
   return blocks.map((block) =>
     block.type === 'image'
       ? { ...block, image: applyDefaultCaption(block.image, createPlainText(title)) }

@@ -1,7 +1,11 @@
 import { and, asc, desc, eq, gte, inArray, lt, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { isNarrowedFilter } from '../../../utils/isNarrowedFilter';
-import { displayedArticleTitle, isExcerptArticle, isVisibleArticle } from '../../articleExpressions';
+import {
+  displayedArticleTitle,
+  isExcerptArticle,
+  isVisibleArticle,
+} from '../../articleExpressions';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';

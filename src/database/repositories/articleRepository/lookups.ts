@@ -10,7 +10,12 @@ export type ArticleDetail = Article & { isExcerpt: boolean; content: ArticleCont
 
 export function getArticle(database: Database, id: number): Promise<ArticleDetail | undefined> {
   return database
-    .select({ ...getTableColumns(articles), isExcerpt: isExcerptArticle, content: articleContents, feed: feeds })
+    .select({
+      ...getTableColumns(articles),
+      isExcerpt: isExcerptArticle,
+      content: articleContents,
+      feed: feeds,
+    })
     .from(articles)
     .innerJoin(articleContents, eq(articleContents.articleId, articles.id))
     .innerJoin(feeds, eq(feeds.id, articles.feedId))

@@ -19,7 +19,14 @@ export async function updateArticleSource(
   // An author or an image that the feed lacks may have come from the page.
   await database
     .update(articles)
-    .set({ guid, url, videoOnly, isTruncated, author: author ?? undefined, imageUrl: imageUrl ?? undefined })
+    .set({
+      guid,
+      url,
+      videoOnly,
+      isTruncated,
+      author: author ?? undefined,
+      imageUrl: imageUrl ?? undefined,
+    })
     .where(eq(articles.id, id));
   await database
     .update(articleContents)
