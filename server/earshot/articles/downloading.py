@@ -68,7 +68,7 @@ class ArticleDownloader:
     async def _append_further_pages(self, pages: list[ParsedPage]) -> None:
         total_length = len(pages[0].article.html)
         while (url := pages[-1].article.next_page_url) and len(pages) < MAX_PAGE_COUNT:
-            page = await self._download_page(url)
+            page = await self._download_page(url, is_further_page=True)
             # A redirect elsewhere leads to a login, a consent page or another story.
             if isinstance(page, Interstitial) or not has_same_path(page.url, url):
                 return
@@ -77,7 +77,9 @@ class ArticleDownloader:
                 return
             pages.append(page)
 
-    async def _download_page(self, url: str) -> ParsedPage | Interstitial:
+    async def _download_page(
+        self, url: str, *, is_further_page: bool = False
+    ) -> ParsedPage | Interstitial:
         secret_key = await self._key_store.get_key()
         async with self._limiter.acquire_slot(url):
             page = await self._fetcher.fetch_resource(
@@ -87,7 +89,7 @@ class ArticleDownloader:
                 message = f"Expected an HTML page, but the Content-Type is {page.media_type}."
                 raise ApiError(ErrorCode.UNSUPPORTED_CONTENT, message)
             return await self._process_pool.run_function(
-                parse_page, page.content, page.charset, page.final_url, secret_key
+                parse_page, page.content, page.charset, page.final_url, secret_key, is_further_page
             )
 
 

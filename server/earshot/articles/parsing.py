@@ -42,16 +42,16 @@ class Interstitial:
 
 
 def parse_page(
-    content: bytes, charset: str | None, url: str, secret_key: bytes
+    content: bytes, charset: str | None, url: str, secret_key: bytes, is_further_page: bool = False
 ) -> ParsedPage | Interstitial:
     """Parse a page that the server fetched, and give its images ids."""
-    page = parse_html(decode_page(content, charset), url)
+    page = parse_html(decode_page(content, charset), url, is_further_page)
     return page if isinstance(page, Interstitial) else add_image_ids(page, secret_key)
 
 
-def parse_html(html: str, url: str) -> ParsedPage | Interstitial:
+def parse_html(html: str, url: str, is_further_page: bool = False) -> ParsedPage | Interstitial:
     try:
-        article = extract_article(html, url)
+        article = extract_article(html, url, is_further_page)
     except NoArticleError as error:
         reject_challenge(html)
         if isinstance(error, InterstitialError):

@@ -23,14 +23,17 @@ def join_pages(pages: Sequence[ExtractedArticle]) -> ExtractedArticle:
                 links += iterate_links(element, "")
             else:
                 page_fragments.append(lxml.html.tostring(element, encoding="unicode").strip())
-        fragments += _trim_repeated_edges(page_fragments, set(fragments))
+        new_fragments = _trim_repeated_edges(page_fragments, set(fragments))
+        fragments += new_fragments
+        # Pages that repeat the article differ only in their comments or in a list of teasers.
+        next_page_url = page.next_page_url if new_fragments else None
     if related_links := deduplicate_links(links):
         fragments.append(render_blocks([build_related_box(related_links)]))
     return replace(
         pages[0],
         html=sanitize_html("\n".join(fragments)),
         related_count=len(related_links),
-        next_page_url=pages[-1].next_page_url,
+        next_page_url=next_page_url,
         is_preview=any(page.is_preview for page in pages),
     )
 

@@ -16,11 +16,17 @@ TRACKING_PARAMETER = re.compile(r"[?&](?:utm_\w+|wt_mc|ref|source)=[^&]*")
 URL_PUNCTUATION = re.compile(r"^https?:|[/?&]+")
 
 
-def find_next_page_url(document: Element, url: str, base_url: str) -> str | None:
+def find_next_page_url(
+    document: Element, url: str, base_url: str, is_further_page: bool
+) -> str | None:
     """Return the linked URL that differs from `url` only by the following page number.
 
     `rel="next"` is no evidence, because blogs also give it to the next post.
     """
+    number = PAGE_NUMBER.search(url)
+    # In an article's own URL, a number without a page word is an issue's, a chapter's or a day's.
+    if number and not is_further_page and not re.search(PAGE_WORD, number[0]):
+        return None
     article_key, page_number = _split_page_number(url)
     if not has_article_path(PAGE_NUMBER.sub("", url)):
         return None

@@ -49,15 +49,16 @@ class ExtractedArticle:
     is_preview: bool
 
 
-def extract_article(html: str, url: str) -> ExtractedArticle:
+def extract_article(html: str, url: str, is_further_page: bool = False) -> ExtractedArticle:
     """Return the article in `html`, the page at `url`, or raise `NoArticleError`.
 
     The error is an `InterstitialError` if the page only redirects to another.
+    `is_further_page` says that `url` is the `next_page_url` of an earlier page.
     """
     document = parse_document(html)
     metadata = read_metadata(document, url)
     redirect_url = find_redirect_url(document, url)
-    next_page_url = find_next_page_url(document, url, metadata.base_url)
+    next_page_url = find_next_page_url(document, url, metadata.base_url, is_further_page)
     strip_non_content(document)
     nodes = measure_document(document)
     mark_teasers(document, nodes, metadata)

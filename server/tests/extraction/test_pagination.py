@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 
 from earshot.extraction import extract_article, join_pages
@@ -17,9 +19,9 @@ from tests.extraction.pages import (
 CONTINUATION = "The second pair of stones will follow next winter, if the trust can pay for them."
 
 
-def find_next_page_url(url, reference):
+def find_next_page_url(url, reference, **options):
     html = build_page(f'<h1>{TITLE}</h1>{BODY}<nav><a rel="next" href="{reference}">Next</a></nav>')
-    return extract_article(html, url).next_page_url
+    return extract_article(html, url, **options).next_page_url
 
 
 def build_related_link(slug):
@@ -52,6 +54,8 @@ def test_link_with_the_following_page_number_is_the_next_page(url, expected):
         (f"{PAGE_URL}/3", f"{PAGE_URL}/2"),
         (f"{SITE_URL}/comic/12/", "/comic/13/"),
         (f"{SITE_URL}/2025/03/12/", "/2025/03/13/"),
+        (f"{SITE_URL}/2025/03/12.html", "/2025/03/13.html"),
+        (f"{SITE_URL}/weekly-mill-notes/41", "/weekly-mill-notes/42"),
         (f"{SITE_URL}/a-mill-diary-part-2", "/a-mill-diary-part-3"),
     ],
 )
@@ -83,3 +87,15 @@ def test_joined_pages_keep_a_subheading_that_each_page_has():
     second_page = extract_content(f"<p>{CONTINUATION}</p><h2>Verdict</h2><p>It works.</p>")
 
     assert get_block_texts(join_pages([first_page, second_page])).count("Verdict") == 2
+
+
+def test_further_page_continues_with_a_number_that_has_no_page_word():
+    expected = f"{PAGE_URL}/3"
+
+    assert find_next_page_url(f"{PAGE_URL}/2", expected, is_further_page=True) == expected
+
+
+def test_joined_pages_do_not_continue_after_a_page_that_repeats_the_article():
+    page = replace(extract_content(BODY), next_page_url=f"{PAGE_URL}?page=3")
+
+    assert join_pages([page, page]).next_page_url is None
