@@ -68,6 +68,7 @@ ROLE_KEYWORDS = {
     Role.CAPTION: """
         caption* credit credits cutline* bildunter* bildtext* legend legende copyright* imagedesc*
         imagedescription imagesource imageinfo imagetitle imagemeta imgdesc* photodesc* photoinfo
+        mediainfo mediadescription
     """,
     Role.WIDGET: """
         cookie* consent* gdpr* onetrust didomi borlabs privacy modal popup* popover overlay*

@@ -13,8 +13,10 @@ from earshot.extraction.text_patterns import (
     BIOGRAPHY_HEADING,
     BIOGRAPHY_PREDICATE,
     CONSENT_NOTICE,
+    COPULA,
     CREDIT_LINE,
     DONATION_APPEAL,
+    INVITATION,
     METADATA_LINE,
     SOLICITATION,
 )
@@ -55,13 +57,14 @@ def _count_signals(block: Block, is_at_edge: bool) -> int:
     text = remove_quotations(block.text).lower()
     is_linked = block.link_density >= MIN_LINK_DENSITY
     is_fragment = not block.is_heading and not has_sentence_end(block.text)
-    signal_count = sum((is_at_edge, is_linked, block.is_emphasized, is_fragment))
+    # A lead is both at an edge and emphasized, so these two are one signal.
+    signal_count = sum((is_at_edge or block.is_emphasized, is_linked, is_fragment))
     appeals = [SOLICITATION] if len(text) <= MAX_LINE_LENGTH else []
     if "cookie" in text:
         appeals.append(CONSENT_NOTICE)
-    # An appeal that opens the block addresses the visitor, which is a signal too.
+    # An appeal that opens the block addresses the visitor, which is enough for a note.
     if any(appeal.match(text) for appeal in appeals):
-        return signal_count + 1
+        return max(signal_count, 1)
     if signal_count and (_is_credit(text) or any(appeal.search(text) for appeal in appeals)):
         return signal_count
     return 0
@@ -73,13 +76,19 @@ def _is_credit(text: str) -> bool:
 
 
 def _is_closing_note(block: Block) -> bool:
-    """Match a biography, a donation appeal, or the linked italics that are customary for both."""
+    """Match a biography, an appeal, or the linked italics that are customary for both."""
     if block.tag != "p" or len(block.text) > MAX_NOTE_LENGTH:
         return False
-    is_appeal = DONATION_APPEAL.search(remove_quotations(block.text).lower()) is not None
-    return is_appeal or _is_biography(block.text) or (block.is_italic and bool(block.links))
+    text = remove_quotations(block.text).lower()
+    if DONATION_APPEAL.search(text) or (block.is_italic and block.links):
+        return True
+    # An invitation in the second half of a paragraph only follows the author's own conclusion.
+    invitation = INVITATION.search(text) if block.links or block.is_emphasized else None
+    return _is_biography(block) or (invitation is not None and invitation.start() <= len(text) / 2)
 
 
-def _is_biography(text: str) -> bool:
-    name = PERSON_NAME.match(text)
-    return name is not None and BIOGRAPHY_PREDICATE.match(text[name.end() :].lower()) is not None
+def _is_biography(block: Block) -> bool:
+    """Match `Name is …` with a writer's occupation, or in italics."""
+    name = PERSON_NAME.match(block.text)
+    predicate = COPULA if block.is_italic else BIOGRAPHY_PREDICATE
+    return name is not None and predicate.match(block.text[name.end() :].lower()) is not None

@@ -55,7 +55,9 @@ def _find_leads(candidates: list[Node], metadata: Metadata) -> list[Node]:
 
 
 def _convert_to_paragraph(standfirst: Node) -> None:
-    is_subtitle = standfirst.text_size < MIN_LEAD_SIZE and not _has_name(standfirst, LEAD_NAME)
+    is_subtitle = not _has_name(standfirst, LEAD_NAME) and (
+        standfirst.text_size < MIN_LEAD_SIZE or _has_name(standfirst, SUBTITLE_NAME)
+    )
     standfirst.element.tag = "p"
     standfirst.element.attrib.clear()
     standfirst.role = None

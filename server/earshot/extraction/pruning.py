@@ -35,6 +35,9 @@ def prune_boilerplate(root: Element, nodes: NodeIndex, media: MediaIndex) -> Non
 
 
 def _is_boilerplate(node: Node) -> bool:
+    # Prose under a name such as `read-more` is collapsed text, unless it leads somewhere.
+    if node.role is Role.RELATED and node.prose_size and node.element.find(".//a") is None:
+        return False
     if node.role in BOILERPLATE_ROLES:
         return not _is_part_of_text(node)
     return node.tag == "form" or (node.tag == "a" and _is_marker_link(node))

@@ -90,6 +90,8 @@ def _find_card(title: Node, headline_path: frozenset[Element]) -> Node:
         (parent := card.parent)
         and parent.text_size <= MAX_CARD_SIZE
         and parent.role is not Role.BODY
+        # A paragraph that a card is floated in is not the card's excerpt.
+        and parent.tag != "p"
         and parent.element not in headline_path
     ):
         card = parent

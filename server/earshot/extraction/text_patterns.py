@@ -48,11 +48,16 @@ PAYWALL_PROMPT = compile_phrases("paywall_prompts", WORD_START)
 CONSENT_NOTICE = compile_phrases("consent_notices", WORD_START)
 # The title of an error page or an interstitial.
 ERROR_TITLE = compile_phrases("error_titles", r"\W*")
+COPULA = re.compile("(?:is|ist|est|es|è|é|arbeitet) ")
 # What follows the author's name in a biography, such as "is a senior writer".
 BIOGRAPHY_PREDICATE = compile_phrases(
     "occupations",
-    r"(?:is|ist|est|es|è|é|arbeitet) (?:(?!not |nicht |suing |to |by )[\w'’-]+ ){0,5}",
+    COPULA.pattern + r"(?:(?!not |nicht |suing |to |by )[\w'’-]+ ){0,5}",
     r"\b(?!['’])",
 )
 BIOGRAPHY_HEADING = compile_phrases("biography_headings", "", r"\W*$")
+# The start of a sentence that asks the visitor to buy, to get in touch or to go elsewhere.
+INVITATION = compile_phrases(
+    "invitations", r"(?:^|[.!?] |^(?:if you|for |to )[^,.]{0,150}, )(?:please )?", r"(?!\w)"
+)
 DONATION_APPEAL = compile_phrases("donation_appeals", WORD_START)

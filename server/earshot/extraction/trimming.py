@@ -17,6 +17,10 @@ MAX_TRIMMED_LINE_COUNT = 6
 MAX_TRIMMED_SHARE = 0.15
 # Further down, "By Edda Quill" more often names the author of a reviewed work.
 BYLINE_SEARCH_BLOCK_COUNT = 4
+# A date and a time, which a second timestamp or a reading time can follow.
+TIMESTAMP_LINE = re.compile(
+    r"(?:\w+:? ){0,2}\d\d?[./]\d\d?[./]\d{4}\W{1,3}\d\d?:\d\d(?:\D{1,20}\d[\d\W]{0,16})?\D{0,5}"
+)
 NAME_WORD = r"[A-ZÀ-Þ][\w.'’-]*"
 BYLINE = re.compile(
     rf"(?i:by|von|par|por|di|door):? {NAME_WORD} {NAME_WORD}"
@@ -34,9 +38,9 @@ def remove_title(blocks: list[Block], titles: set[str]) -> list[Block]:
 
 
 def remove_byline(blocks: list[Block]) -> list[Block]:
-    """Remove a byline below the lead, which `trim_edges` does not reach."""
+    """Remove a byline or a timestamp below the lead, which `trim_edges` does not reach."""
     head, rest = blocks[:BYLINE_SEARCH_BLOCK_COUNT], blocks[BYLINE_SEARCH_BLOCK_COUNT:]
-    return [block for block in head if block.is_heading or not BYLINE.fullmatch(block.text)] + rest
+    return [block for block in head if not _is_byline(block)] + rest
 
 
 def trim_edges(blocks: list[Block]) -> list[Block]:
@@ -60,6 +64,11 @@ def trim_edges(blocks: list[Block]) -> list[Block]:
 def _repeats_title(block: Block, title: str) -> bool:
     text_key = normalize_text(block.text[: 2 * len(title)])
     return measure_overlap(text_key, normalize_text(title)) >= MIN_TITLE_OVERLAP
+
+
+def _is_byline(block: Block) -> bool:
+    patterns = () if block.is_heading else (BYLINE, TIMESTAMP_LINE)
+    return any(pattern.fullmatch(block.text) for pattern in patterns)
 
 
 def _is_prose(block: Block) -> bool:

@@ -145,6 +145,8 @@ def test_keeps_a_section_whose_markup_resembles_boilerplate(attribute):
     [
         '<h3><button aria-expanded="false" aria-controls="a1">Is it loud?</button></h3>',
         '<button aria-expanded="false" aria-controls="a1">Is it loud?</button>',
+        '<a class="faq__button" href="#a1" aria-controls="a1"><h3>Is it loud?</h3></a>',
+        '<div role="button" aria-controls="a1">Is it loud?</div>',
     ],
 )
 def test_keeps_a_collapsed_section_and_its_title(title):
@@ -155,3 +157,41 @@ def test_keeps_a_collapsed_section_and_its_title(title):
 
 def test_keeps_a_subheading_that_names_a_social_network():
     assert "Facebook" in get_block_texts(extract_between_paragraphs("<h2>Facebook</h2>"))
+
+
+def test_keeps_prose_that_a_read_more_element_collapses():
+    article = extract_between_paragraphs(f'<div class="read-more-text"><p>{FILLER}</p></div>')
+
+    assert get_block_texts(article) == [OPENING, FILLER.strip(), CLOSING]
+
+
+def test_keeps_a_paragraph_that_contains_a_teaser():
+    teaser = '<aside><h4><a href="/news/the-new-ferry">The new ferry has arrived</a></h4></aside>'
+
+    article = extract_content(f"{BODY}<p>{FILLER}{teaser}</p>{BODY}")
+
+    assert FILLER.strip() in get_block_texts(article)
+
+
+def test_removes_a_timestamp_below_the_lead():
+    article = extract_between_paragraphs("<p>15.04.2026 - 15:48 Uhr Lesedauer: 2 Min.</p>")
+
+    assert get_block_texts(article) == [OPENING, CLOSING]
+
+
+def test_keeps_an_entry_that_starts_with_a_timestamp():
+    entry = "12/03/2024 14:05 The first crew arrives at the mill."
+
+    assert entry in get_block_texts(extract_between_paragraphs(f"<p>{entry}</p>"))
+
+
+def test_keeps_a_question_whose_button_ends_with_an_icon():
+    article = extract_between_paragraphs(f"<button>Is it loud? <i>+</i></button><p>{FILLER}</p>")
+
+    assert get_block_texts(article)[1].startswith("Is it loud?")
+
+
+def test_keeps_a_button_that_is_the_term_of_a_definition():
+    markup = f"<dl><dt><button>Opening hours</button></dt><dd>{FILLER}</dd></dl>"
+
+    assert "Opening hours" in get_block_texts(extract_between_paragraphs(markup))

@@ -101,3 +101,41 @@ def test_phrase_with_several_more_signals_is_removed():
     article = extract_content(f'{BODY}<p>Sign up for <a href="/mail">our newsletter</a>.</p>')
 
     assert "newsletter" not in article.html
+
+
+@pytest.mark.parametrize(
+    "markup",
+    [
+        'Ready to bake your own bread? <a href="/shop">Get started</a> with our flour today.',
+        'Listen to Mill Talk live on weekdays at noon, or <a href="/radio">catch up</a> later.',
+        "<em>Edda Quill is a professor of history at Marlow College.</em>",
+        "Disclaimer: This article is no substitute for the advice of a millwright.",
+    ],
+)
+def test_closing_invitation_or_notice_becomes_a_note(markup):
+    article = extract_content(f"{BODY}<p>{markup}</p>")
+
+    assert (get_block_texts(article), len(get_note_texts(article))) == ([OPENING, CLOSING], 1)
+
+
+@pytest.mark.parametrize(
+    "markup",
+    [
+        "Ready to give up? The volunteers never were.",
+        f'{FILLER}Learn more <a href="/trust">here</a>.',
+    ],
+)
+def test_speaks_a_conclusion_that_has_the_words_of_an_invitation(markup):
+    assert len(get_block_texts(extract_content(f"{BODY}<p>{markup}</p>"))) == 3
+
+
+def test_shows_an_opening_sentence_that_starts_like_an_appeal():
+    text = "Sign up for a milling course in January and you will probably have left by March."
+
+    assert text in extract_content(f"<p>{text}</p>{BODY}").html
+
+
+def test_shows_an_emphasized_lead_that_starts_like_a_credit():
+    text = "Reporting by two newspapers showed that the council knew of the flaw for years."
+
+    assert text in extract_content(f"<p><strong>{text}</strong></p>{BODY}").html
