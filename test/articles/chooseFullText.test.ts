@@ -105,6 +105,29 @@ describe('the automatic choice', () => {
     ]);
   });
 
+  test('keeps the order of the paragraphs where the feed has more of them than the page', async () => {
+    const ending = '<p>Next spring a second vessel joins the route, and then…</p>';
+
+    const { id, loadDocument } = await openArticle(
+      { excerptHtml: ITEM.excerptHtml + ending },
+      { html: `<img src="/1.jpg">${ITEM.excerptHtml}` },
+    );
+
+    expect((await loadDocument(id)).blocks).toMatchObject([
+      { type: 'image' },
+      { text: expect.stringContaining('Despite winter storms') },
+      { text: expect.stringContaining('Next spring') },
+    ]);
+  });
+
+  test('refuses a redirect to the home page, although that has the excerpt', async () => {
+    const page = { html: ITEM.excerptHtml + ESSAY_HTML, finalUrl: 'https://harbor.test/' };
+
+    const { loadFullHtml } = await openArticle({}, { ...page, title: 'Harbor News' });
+
+    expect(await loadFullHtml()).toBeNull();
+  });
+
   test('links to the pages that the server did not include', async () => {
     const { id, loadDocument } = await openArticle(
       {},
@@ -207,6 +230,18 @@ describe('fetching the page again', () => {
     await articles.refetchPage(id);
 
     expect(httpServer.requests.at(-1)?.body).toContain('"bypassCache":true');
+  });
+
+  test('keeps a text that the user chose if the site now sends an unrelated page', async () => {
+    const { articles, httpServer, id, loadFullHtml } = await openArticle({
+      excerptHtml: ESSAY_HTML,
+    });
+    await articles.switchText(id, 'page');
+    httpServer.setRoute(EXTRACT_URL, { body: { ...EXTRACTED_PAGE, ...CONSENT_PAGE } });
+
+    await expect(articles.refetchPage(id)).rejects.toThrow('a different page');
+
+    expect(await loadFullHtml()).toBe(EXTRACTED_PAGE.html);
   });
 
   test('keeps the text if it fails', async () => {

@@ -206,3 +206,35 @@ describe('a short link', () => {
     expect(await listQueuedArticles()).toMatchObject([{ url: PAGE_URL }]);
   });
 });
+
+describe('a link that names its story', () => {
+  const STORY_URLS = [
+    'https://courier.test/news/ferry-keeps-its-timetable',
+    'https://courier.test/news/harbor-wall-needs-repairs',
+  ];
+  const OFFER_PAGE = { title: 'Choose your plan', html: '<p>Every plan has the crossword.</p>' };
+
+  test.each(['https://courier.test/plans', 'https://courier.test/'])(
+    'keeps its URL and gets no text from a redirect to %s',
+    async (finalUrl) => {
+      const { httpServer, imports, listQueuedArticles } = await createImportFixture();
+      httpServer.setRoute(EXTRACT_URL, { body: { ...EXTRACTED_PAGE, ...OFFER_PAGE, finalUrl } });
+
+      for (const url of STORY_URLS) await imports.importArticle(url);
+
+      expect(await listQueuedArticles()).toMatchObject(
+        STORY_URLS.map((url) => ({ url, content: { fullHtml: null } })),
+      );
+    },
+  );
+
+  test('follows a redirect to the new URL of that story', async () => {
+    const { httpServer, imports, listQueuedArticles } = await createImportFixture();
+    const finalUrl = 'https://courier.test/84213';
+    httpServer.setRoute(EXTRACT_URL, { body: { ...EXTRACTED_PAGE, finalUrl } });
+
+    await imports.importArticle(STORY_URLS[0]);
+
+    expect(await listQueuedArticles()).toMatchObject([{ url: finalUrl, extractState: 'ok' }]);
+  });
+});

@@ -63,7 +63,9 @@ export function chooseFullText(
   const feedText = parseFeedText(article);
   const pageBlocks = parseBlocks(page.html, article.url);
   const relation = comparePage({ article, feedText, page, pageText: getBodyText(pageBlocks) });
-  if (relation === 'unrelated' && article.textSource !== 'page') return null;
+  // The user can ask for a page that was refused, but it never replaces a page that is stored.
+  const isRequested = article.textSource === 'page' && article.content.fullHtml === null;
+  if (relation === 'unrelated' && !isRequested) return null;
 
   const chosenSource = getChosenSource(article);
   if (relation !== 'same') {

@@ -25,6 +25,7 @@ const MIN_SHARED_TITLE_FRACTION = 0.6;
 const MIN_SHARED_KEYWORD_FRACTIONS = { direct: 0.35, redirected: 0.6 };
 /** With fewer keywords in the item, a mismatch is no evidence against the page at its own address. */
 const MIN_KEYWORD_COUNT = 10;
+const MIN_SLUG_KEYWORD_COUNT = 3;
 const MIN_COMMENT_WORD_COUNT = 4;
 /** Any long page has most common words, so keywords are looked for only in its opening. */
 const OPENING_LENGTH = 3000;
@@ -32,6 +33,7 @@ const MAX_COMPARED_BLOCK_COUNT = 8;
 const FEED_SAMPLE_LENGTH = 500;
 const SENTENCE_END_PATTERN = /[.!?:。！？]["'”’»)]*$/;
 const DOMAIN_SUFFIX_PATTERN = /(?:\.(?:ac|com?|gov|net|org?))?\.[a-z]+$/;
+const SLUG_PATTERN = /[a-z]+(?:[-_][a-z]+){2,}/gi;
 const POST_ANCHOR_PATTERN = /#[\w-]*\d[\w-]*$/;
 
 /** Returns `harbor` for both `news.harbor.co.uk` and `harbor.com`. */
@@ -43,6 +45,20 @@ function hasSameTitle({ article, page }: PageComparison): boolean {
   return (
     getSharedFraction(listKeywords(article.title), listKeywords(page.title)) >=
     MIN_SHARED_TITLE_FRACTION
+  );
+}
+
+function isRedirected({ article, page }: PageComparison): boolean {
+  return getHostAndPath(page.finalUrl || article.url) !== getHostAndPath(article.url);
+}
+
+/** A site may redirect every page that it withholds to its home page, which has their teasers. */
+function isRedirectedToHomePage(comparison: PageComparison): boolean {
+  const { article, page } = comparison;
+  return (
+    isRedirected(comparison) &&
+    getSiteName(page.finalUrl) === getSiteName(article.url) &&
+    getUrlKey(page.finalUrl) === getUrlKey(new URL(page.finalUrl).origin)
   );
 }
 
@@ -73,22 +89,35 @@ function isSameArticle(comparison: PageComparison): boolean {
   if (containsText(pageText, feedSample)) return true;
 
   const keywords = listKeywords(`${article.title} ${feedSample}`);
-  const isRedirected = getHostAndPath(page.finalUrl || article.url) !== getHostAndPath(article.url);
-  if (!isRedirected && (!feedSample || keywords.size < MIN_KEYWORD_COUNT)) return true;
+  if (!isRedirected(comparison) && (!feedSample || keywords.size < MIN_KEYWORD_COUNT)) return true;
   const pageKeywords = listKeywords(`${page.title} ${pageText.slice(0, OPENING_LENGTH)}`);
   return (
     getSharedFraction(keywords, pageKeywords) >=
-    MIN_SHARED_KEYWORD_FRACTIONS[isRedirected ? 'redirected' : 'direct']
+    MIN_SHARED_KEYWORD_FRACTIONS[isRedirected(comparison) ? 'redirected' : 'direct']
   );
+}
+
+/** A manual article has only its URL to compare. That of a short link has no words. */
+function matchesSlug(comparison: PageComparison): boolean {
+  const { article, page, pageText } = comparison;
+  const slug = new URL(article.url).pathname.match(SLUG_PATTERN)?.at(-1) ?? '';
+  const keywords = listKeywords(slug);
+  if (!isRedirected(comparison) || keywords.size < MIN_SLUG_KEYWORD_COUNT) return true;
+  const pageKeywords = listKeywords(
+    `${getHostAndPath(page.finalUrl)} ${page.title} ${pageText.slice(0, OPENING_LENGTH)}`,
+  );
+  return getSharedFraction(keywords, pageKeywords) >= MIN_SHARED_KEYWORD_FRACTIONS.redirected;
 }
 
 /** Decides how the page at an item's link relates to the item. */
 export function comparePage(comparison: PageComparison): PageRelation {
   const { article, feedText } = comparison;
-  if (article.feed.kind === 'manual') return 'same';
+  if (isRedirectedToHomePage(comparison)) return 'unrelated';
+  if (article.feed.kind === 'manual') return matchesSlug(comparison) ? 'same' : 'unrelated';
   if (feedText.bodyText && !feedText.isTruncated) {
-    if (POST_ANCHOR_PATTERN.test(getUrlKey(article.url)) && !hasSameTitle(comparison))
+    if (POST_ANCHOR_PATTERN.test(getUrlKey(article.url)) && !hasSameTitle(comparison)) {
       return 'referenced';
+    }
     if (isOnAnotherSite(comparison) && isComment(comparison)) return 'referenced';
   }
   return isSameArticle(comparison) ? 'same' : 'unrelated';

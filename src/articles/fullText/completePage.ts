@@ -1,5 +1,6 @@
+import { takeWhile } from 'es-toolkit/array';
 import type { ExtractedPage } from '../../api/articleApi';
-import { type Block, getBodyText, listImages } from '../blocks';
+import { type Block, getBodyText, listImages, type TextBlock } from '../blocks';
 import type { FeedText } from '../feedText/parseFeedText';
 import { renderElement, renderTextElement } from '../renderElement';
 import { serializeBlocks } from '../serializeBlocks';
@@ -23,13 +24,19 @@ function listMissingImages({ blocks, bodyText }: FeedText, pageBlocks: Block[]):
     .map((image) => ({ type: 'image', image }));
 }
 
-/** The page of a photo story can lack the introduction that its feed has. */
-function listMissingParagraphs(feedText: FeedText, pageBlocks: Block[]): Block[] {
+/** The page can lack the feed's introduction, as a photo story's does, or its later paragraphs. */
+function listMissingParagraphs(
+  feedText: FeedText,
+  pageBlocks: Block[],
+): { leading: Block[]; trailing: Block[] } {
   const pageText = getBodyText(pageBlocks);
-  if (feedText.isComplete || pageText.length >= feedText.bodyText.length) return [];
-  return feedText.blocks.filter(
-    (block) => block.type === 'text' && !containsText(pageText, block.text),
-  );
+  if (feedText.isComplete || pageText.length >= feedText.bodyText.length) {
+    return { leading: [], trailing: [] };
+  }
+  const paragraphs = feedText.blocks.filter((block) => block.type === 'text');
+  const isMissing = ({ text }: TextBlock): boolean => !containsText(pageText, text);
+  const leading = takeWhile(paragraphs, isMissing);
+  return { leading, trailing: paragraphs.slice(leading.length).filter(isMissing) };
 }
 
 function renderContinuation({ nextPageUrl: href }: ExtractedPage): string {
@@ -38,10 +45,17 @@ function renderContinuation({ nextPageUrl: href }: ExtractedPage): string {
   return renderElement('aside', link, { 'data-skip-tts': '' });
 }
 
-/** Returns the HTML of `page`, preceded by the content that only the feed has. */
+/** Returns the HTML of `page`, with the content that only the feed has. */
 export function completePage(page: ExtractedPage, pageBlocks: Block[], feedText: FeedText): string {
-  const missingBlocks = [listMissingEnclosures, listMissingImages, listMissingParagraphs].flatMap(
-    (listBlocks) => listBlocks(feedText, pageBlocks),
-  );
-  return serializeBlocks(missingBlocks) + page.html + renderContinuation(page);
+  const { leading, trailing } = listMissingParagraphs(feedText, pageBlocks);
+  const media = [
+    ...listMissingEnclosures(feedText, pageBlocks),
+    ...listMissingImages(feedText, pageBlocks),
+  ];
+  return [
+    serializeBlocks([...media, ...leading]),
+    page.html,
+    serializeBlocks(trailing),
+    renderContinuation(page),
+  ].join('');
 }

@@ -118,15 +118,15 @@ async function replaceText(
 async function followRedirect(
   database: Database,
   id: number,
-  { finalUrl }: ExtractedPage,
+  page: ExtractedPage,
 ): Promise<number> {
   const article = await getArticle(database, id);
   // A server of an earlier release sends no `finalUrl`.
-  if (!finalUrl || article?.feed.kind !== 'manual' || !article.url) return id;
-  if (getUrlKey(finalUrl) === getUrlKey(article.url)) return id;
-  const url = normalizePageUrl(finalUrl);
-  // A site may redirect every page that it withholds to its home page.
-  if (getUrlKey(url) === getUrlKey(new URL(url).origin)) return id;
+  if (!page.finalUrl || article?.feed.kind !== 'manual' || !needsExtraction(article)) return id;
+  if (getUrlKey(page.finalUrl) === getUrlKey(article.url)) return id;
+  if (chooseFullText(article, page) === null) return id;
+
+  const url = normalizePageUrl(page.finalUrl);
   const originalId = await findArticleIdByUrl(database, url, id);
   if (originalId === undefined) await setManualArticleUrl(database, id, url);
   else await mergeArticles(database, { copyId: id, originalId });
