@@ -43,6 +43,7 @@ test('Follow along returns to the voice after scrolling away', async ({ page }) 
 test('the Reader follows the queue to the next article', async ({ page }) => {
   await queueArticles(page, [TITLES.nightTrains, TITLES.soilSamples]);
   await openArticle(page);
+  await getSentence(page, SENTENCES.first).click();
 
   await pressButton(page, 'Next');
 
