@@ -1,16 +1,17 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import type { VoiceOption, VoiceSource } from '../speech/voice';
+import type { VoiceListName } from '../speech/createVoiceCatalog';
+import type { VoiceOption } from '../speech/voice';
 import { useAllServices } from './servicesContext';
 import { useIsOnline } from './useIsOnline';
 
 /** Loads no online voices while the device is offline. */
-export function useVoicesQuery(source: VoiceSource): UseQueryResult<VoiceOption[]> {
+export function useVoicesQuery(listName: VoiceListName): UseQueryResult<VoiceOption[]> {
   const { speech } = useAllServices();
   return useQuery({
-    queryKey: ['voices', source],
-    queryFn: () => speech.listVoices(source),
-    enabled: useIsOnline() || source === 'device',
+    queryKey: ['voices', listName],
+    queryFn: () => speech.listVoices(listName),
+    enabled: useIsOnline() || listName === 'device',
   });
 }
 

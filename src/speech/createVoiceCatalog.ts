@@ -4,9 +4,12 @@ import type { Voice, VoiceDescriptor, VoiceOption, VoiceSource } from './voice';
 import { getVoiceLanguage, isSameVoice, nameVoices, sortVoices } from './voiceOptions';
 import type { VoicePrefs } from './voiceStore';
 
+/** `online` is the server's voices, and `network` the device's voices that need a connection. */
+export type VoiceListName = VoiceSource | 'network';
+
 export interface VoiceCatalog {
-  /** Lists the voices of `source`, those of the user's country first. */
-  listVoices(source: VoiceSource): Promise<VoiceOption[]>;
+  /** Lists the voices of `listName`, those of the user's country first. */
+  listVoices(listName: VoiceListName): Promise<VoiceOption[]>;
   /** Makes `voice` the voice of its language. */
   selectVoice(voice: VoiceOption): void;
   /**
@@ -27,30 +30,19 @@ interface Dependencies {
 export function createVoiceCatalog({ voices, voiceStore, locale }: Dependencies): VoiceCatalog {
   let knownDeviceVoices: VoiceOption[] = [];
 
-  async function listVoices(source: VoiceSource): Promise<VoiceOption[]> {
-    const descriptors = await (source === 'device'
-      ? listOfflineDescriptors()
-      : listOnlineDescriptors());
-    const options = sortVoices(nameVoices(descriptors, source), locale);
+  async function listVoices(listName: VoiceListName): Promise<VoiceOption[]> {
+    const source = listName === 'device' ? 'device' : 'online';
+    const options = sortVoices(nameVoices(await listDescriptors(listName), source), locale);
     if (source === 'device') knownDeviceVoices = options;
     return options;
   }
 
-  async function listOfflineDescriptors(): Promise<VoiceDescriptor[]> {
-    return (await voices.device.listVoices()).filter((voice) => !voice.requiresNetwork);
-  }
-
-  /** Rejects only if the server fails and the device has no network voice either. */
-  async function listOnlineDescriptors(): Promise<VoiceDescriptor[]> {
-    const [server, device] = await Promise.allSettled([
-      voices.online.listVoices(),
-      voices.device.listVoices(),
-    ]);
-    const networkVoices =
-      device.status === 'fulfilled' ? device.value.filter((voice) => voice.requiresNetwork) : [];
-    if (server.status === 'fulfilled') return [...server.value, ...networkVoices];
-    if (networkVoices.length === 0) throw server.reason;
-    return networkVoices;
+  async function listDescriptors(listName: VoiceListName): Promise<VoiceDescriptor[]> {
+    if (listName === 'online') return voices.online.listVoices();
+    const descriptors = await voices.device.listVoices();
+    return descriptors.filter(
+      (voice) => (voice.requiresNetwork ? 'network' : 'device') === listName,
+    );
   }
 
   function getSelectedVoice(language: string): VoiceOption | undefined {

@@ -160,7 +160,7 @@ test.each([
   'with a network voice of the device selected and isOnline %s, speaks with %s',
   async (isOnline, voiceId) => {
     const { app, playback, speech, listener, addArticles } = await createPlaybackFixture();
-    const [networkVoice] = await speech.listVoices('online');
+    const [networkVoice] = await speech.listVoices('network');
     speech.selectVoice(networkVoice!);
     app.networkMonitor.setState({ isOnline });
 

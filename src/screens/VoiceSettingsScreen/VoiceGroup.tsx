@@ -42,7 +42,9 @@ export function VoiceGroup(props: VoiceGroupProps): ReactNode {
 
 function VoiceGroupContent({ source, query, currentVoice }: VoiceGroupProps): ReactNode {
   const isReachable = useIsOnline() || source === 'device';
-  const voices = useVoicesQuery(source);
+  const voicesQuery = useVoicesQuery(source);
+  const { data: networkVoices = [] } = useVoicesQuery('network');
+  const voices = [...(voicesQuery.data ?? []), ...(source === 'online' ? networkVoices : [])];
   const language = useCurrentLanguage();
 
   if (!isReachable) {
@@ -50,23 +52,28 @@ function VoiceGroupContent({ source, query, currentVoice }: VoiceGroupProps): Re
       <Banner icon={CloudOff} title="Offline" detail="A device voice reads until you’re back." />
     );
   }
-  if (voices.isPending) {
+  if (voicesQuery.isPending) {
     return (
       <Card>
         <RowLayout title="Loading voices…" leading={<Spinner label="Loading" />} />
       </Card>
     );
   }
-  if (voices.isError) return <QueryErrorBanner query={voices} />;
-  if (voices.data.length === 0) {
-    return <Banner icon={Info} title="No voices" detail={GROUP_TEXT[source].emptyDetail} />;
+  const errorBanner = voicesQuery.isError ? <QueryErrorBanner query={voicesQuery} /> : null;
+  if (voices.length === 0) {
+    return (
+      errorBanner ?? (
+        <Banner icon={Info} title="No voices" detail={GROUP_TEXT[source].emptyDetail} />
+      )
+    );
   }
   return (
     <>
+      {errorBanner}
       {source === 'device' && query === '' && (
-        <BetterVoicesBanner voices={voices.data} language={language} />
+        <BetterVoicesBanner voices={voices} language={language} />
       )}
-      <VoiceList voices={filterVoices(voices.data, query)} currentVoice={currentVoice} />
+      <VoiceList voices={filterVoices(voices, query)} currentVoice={currentVoice} />
     </>
   );
 }

@@ -33,7 +33,9 @@ export function FeedVoiceSection({ feed }: { feed: Feed }): ReactNode {
       library.updateFeedSettings([feed.id], settings),
   });
   const deviceQuery = useVoicesQuery('device');
-  const voices = [...(useVoicesQuery('online').data ?? []), ...(deviceQuery.data ?? [])];
+  const voices = [useVoicesQuery('online'), useVoicesQuery('network'), deviceQuery].flatMap(
+    ({ data }) => data ?? [],
+  );
   const { voiceLanguage, voiceSpeed } = feed;
   const voice = parseVoiceOption(feed.voice);
 
