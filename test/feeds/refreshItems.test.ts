@@ -93,6 +93,21 @@ test('keeps the title that the user gave a feed', async () => {
   expect(await listFeeds()).toMatchObject([{ title: 'Local news' }]);
 });
 
+test.each([
+  ['Harbor Post - Sport', true],
+  ['Harbor Post - All the news from the northern coast', false],
+])('for the stored title %j, a refresh sets isRenamed to %s', async (title, isRenamed) => {
+  const { service, database, subscribeToItems, publishItems, listFeeds } =
+    await createFeedFixture();
+  const feed = await subscribeToItems([]);
+  await updateFeeds(database, [feed.id], { title });
+  publishItems([buildArticleItem('Ferry')]);
+
+  await service.refreshFeeds();
+
+  expect(await listFeeds()).toMatchObject([{ isRenamed }]);
+});
+
 test('stores nothing for a feed that is deleted during its download', async () => {
   const { service, database, httpServer, subscribeToItems, listArticles } =
     await createFeedFixture();

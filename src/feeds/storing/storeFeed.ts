@@ -24,6 +24,8 @@ export interface SubscriptionOptions {
   isTopic?: boolean;
 }
 
+const MAX_CUSTOM_TITLE_LENGTH = 40;
+
 export async function findSubscribedFeed(
   database: Database,
   url: string,
@@ -83,7 +85,10 @@ async function storeSubscription(database: Database, newFeed: NewFeed): Promise<
   if (subscribed && !hasNewLogin(newFeed.url, storedFeed)) return null;
 
   await updateFeeds(database, [id], { url: newFeed.url });
-  return upsertFeed(database, subscribed ? { ...newFeed, kind, title, folderId } : newFeed);
+  return upsertFeed(database, {
+    ...newFeed,
+    ...(subscribed ? { kind, title, folderId } : { isRenamed: false }),
+  });
 }
 
 /**
@@ -103,6 +108,7 @@ export async function updateSubscription(
     ...fetchState,
     kind: isUnclassified ? fetched.kind : feed.kind,
     title: (isUntitled && fetched.title) || feed.title,
+    isRenamed: feed.isRenamed || (!isUntitled && hasCustomTitle(feed, fetched)),
     description: fetched.description,
     language: fetched.language,
     siteUrl: fetched.siteUrl ?? feed.siteUrl,
@@ -113,6 +119,14 @@ export async function updateSubscription(
   const contentHash = storesItems ? fetched.contentHash : feed.contentHash;
   await updateFeeds(database, [feed.id], { ...changes, contentHash });
   return storesItems ? storeItems(database, updatedFeed, fetched.items) : 0;
+}
+
+/**
+ * Recognizes a name that was typed in another reader, or before `Feed.isRenamed` was recorded. A
+ * longer title that differs from the publisher's is more likely its earlier slogan.
+ */
+function hasCustomTitle({ title }: Feed, fetched: FetchedFeed): boolean {
+  return title !== (fetched.title ?? title) && title.length <= MAX_CUSTOM_TITLE_LENGTH;
 }
 
 async function storeItems(
