@@ -9,7 +9,7 @@ import {
   pressMiniPlayerButton,
   recordDeviceSpeech,
 } from '../support/playback';
-import { getSentence, openArticle, SENTENCES } from '../support/reader';
+import { getSentence, openArticle, openExtraction, SENTENCES } from '../support/reader';
 
 test('a pronunciation made from a selection is previewed and then spoken', async ({ page }) => {
   const spokenTexts = await recordDeviceSpeech(page);
@@ -36,4 +36,16 @@ test('the Player names the voice that speaks during a fallback', async ({ page }
   const player = await openPlayer(page);
 
   await expect(player.getByRole('button', { name: /^Voice, English \(/ })).toBeVisible();
+});
+
+test('a tap on a sentence that the voice omits reads it', async ({ page }) => {
+  const omittedText = 'Sign up for our weekly newsletter.';
+  const spokenTexts = await recordDeviceSpeech(page);
+  await launchWithQueue(page, [TITLES.nightTrains]);
+  await openExtraction(page, { title: 'Fog', html: `<p>It sailed.</p><p>${omittedText}</p>` });
+
+  await getSentence(page, omittedText).click();
+
+  await expect.poll(() => spokenTexts).toEqual([omittedText]);
+  await expect(page.getByRole('button', { name: 'Copy' })).toBeVisible();
 });

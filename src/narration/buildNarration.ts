@@ -21,6 +21,8 @@ export interface Utterance extends ScriptLine {
   voice?: VoiceOption | null;
   /** An estimate at speed 1, like `Narration.durationSec`. */
   startSec: number;
+  /** Set by `addOmittedSentences`. Such an utterance has no meaningful `startSec`. */
+  isOmitted?: boolean;
 }
 
 /** An article or a summary, prepared for the voice. */

@@ -24,6 +24,7 @@ import { useArticleText } from './useArticleText';
 import { useFullText } from './useFullText';
 import { useListNavigation } from './useListNavigation';
 import { usePassageSelection } from './usePassageSelection';
+import { usePlaySentence } from './usePlaySentence';
 import { useReadingPosition } from './useReadingPosition';
 import { useSlidingBars } from './useSlidingBars';
 
@@ -63,6 +64,7 @@ export function ArticleView({
   const bars = useSlidingBars(isSpoken || isStandardView || selection !== null);
   const narration = selection?.narration ?? articleText.narration;
   const document = narration?.document ?? articleText.document;
+  const playSentence = usePlaySentence(article, narration, { playFrom, startSelection });
   const contentProps = { article, document, fullText };
 
   /** No position in one of an article's texts corresponds to a position in the other. */
@@ -106,7 +108,7 @@ export function ArticleView({
             insets={insets}
             selectSpokenRange={selectSpokenRange}
             onScroll={bars.handleScroll}
-            onPressSentence={selection ? extendSelection : playFrom}
+            onPressSentence={selection ? extendSelection : playSentence}
             onLongPressSentence={startSelection}
           />
         )}

@@ -9,6 +9,7 @@ import { Button } from '../Button';
 import { ControlBar } from '../ControlBar';
 import { Text } from '../Text';
 import { getPassageId } from './articleSelectors';
+import { buildPassage } from './buildPassage';
 import { useStyles } from './Reader.styles';
 import type { PassageSelection } from './usePassageSelection';
 
@@ -33,13 +34,7 @@ export function PassageControls({ article, selection }: PassageControlsProps): R
   );
 
   function playSelection(): void {
-    playback.playPassage({
-      id,
-      language: selection.narration.language,
-      voice: selection.narration.voice,
-      speed: article.feed.voiceSpeed ?? undefined,
-      utterances: selection.sentences,
-    });
+    playback.playPassage(buildPassage(article, selection.narration, selection.sentences));
   }
 
   return (

@@ -6,6 +6,7 @@ import type { ArticleDetail } from '../../database/repositories/articleRepositor
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
+import { addOmittedSentences } from '../../narration/addOmittedSentences';
 import { buildNarration, type Narration } from '../../narration/buildNarration';
 import { getNarrationOptions } from '../../narration/getNarrationOptions';
 import { selectNarration } from '../../playback/playbackStore';
@@ -44,10 +45,11 @@ export function useArticleText(article: ArticleDetail): ArticleText {
   const [options, setOptions] = useState(currentOptions);
   if (!isEqual(options, currentOptions)) setOptions(currentOptions);
 
-  const narration = useMemo(
-    () =>
-      engineNarration ?? (isShown ? buildNarration(document, source.feed.language, options) : null),
-    [engineNarration, isShown, document, source, options],
-  );
+  const narration = useMemo(() => {
+    if (!engineNarration && !isShown) return null;
+    return addOmittedSentences(
+      engineNarration ?? buildNarration(document, source.feed.language, options),
+    );
+  }, [engineNarration, isShown, document, source, options]);
   return { document: narration?.document ?? document, narration };
 }
