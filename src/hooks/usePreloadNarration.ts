@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
-import { loadLanguageDetector } from '../articles/detectLanguage';
+import { preloadNarration } from '../narration/preloadNarration';
 
 /** After the first screen is painted, and before the user has chosen an article from it. */
 const PRELOAD_DELAY_MS = 1000;
 
-export function usePreloadLanguageDetector(): void {
+export function usePreloadNarration(): void {
   useEffect(() => {
-    const timeoutId = setTimeout(loadLanguageDetector, PRELOAD_DELAY_MS);
+    const timeoutId = setTimeout(preloadNarration, PRELOAD_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, []);
 }

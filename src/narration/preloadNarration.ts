@@ -1,0 +1,16 @@
+import { loadLanguageDetector } from '../articles/detectLanguage';
+import { parseBlocks } from '../articles/parseBlocks';
+import { buildNarration } from './buildNarration';
+
+const SAMPLE_HTML =
+  '<h2>Ferry</h2><p>It left at 9:30. Fares: $5.</p><p>“It’s late,” said Dr. Ames. It’s full.</p>';
+
+/** Loads and compiles what narration needs at its first use, so that the first Play does not wait. */
+export function preloadNarration(): void {
+  loadLanguageDetector();
+  const blocks = parseBlocks(SAMPLE_HTML);
+  buildNarration(
+    { title: 'Sample', sourceName: 'Earshot', blocks, isExcerpt: false, translatedLanguage: null },
+    'en',
+  );
+}
