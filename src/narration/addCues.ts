@@ -4,7 +4,7 @@ import type { Block, MediaBlock, TextBlock } from '../articles/blocks';
 import { countWords } from '../utils/countWords';
 import { describeSkippedBlocks } from './describeSkippedBlocks';
 import type { Sentence } from './listSentences';
-import { getQuoteId } from './omissions/paragraphs';
+import { getQuoteId, LEAD_IN_PATTERN } from './omissions/paragraphs';
 import { buildPhrase, type Sound } from './phrases/buildPhrase';
 import { BOUNDARY_CUES } from './phrases/cues';
 
@@ -22,7 +22,6 @@ export interface SpokenBlock {
 
 /** Around a shorter quote, the cues would be a large part of what is heard. */
 const MIN_LONG_QUOTE_WORD_COUNT = 15;
-export const LEAD_IN_PATTERN = /[:：]$/;
 
 /** Returns the sentences of `spokenBlocks` with cues for the other `blocks` and for long quotes. */
 export function addCues(

@@ -1,4 +1,5 @@
 import type { FormattedSpan, TextBlock, TextRange } from '../articles/blocks';
+import { convertToSuperscript } from '../articles/convertToSuperscript';
 import {
   isBoilerplateLine,
   isReadMoreLabel,
@@ -77,16 +78,26 @@ function blankUnspokenSpans({ text, spans }: TextBlock): string {
     .map((span) =>
       span.marks.includes('del') || isFootnoteMark(span, text) || isReadMoreLink(span, text)
         ? ' '.repeat(span.endOffset - span.startOffset)
-        : text.slice(span.startOffset, span.endOffset),
+        : getSpanText(span, text),
     )
     .join('');
 }
 
-/** An exponent or an ordinal's suffix is neither a link nor preceded by punctuation. */
+/** The digits of an exponent are raised, or 2<sup>16</sup> would be read as 216. */
+function getSpanText({ marks, startOffset, endOffset }: FormattedSpan, text: string): string {
+  const spanText = text.slice(startOffset, endOffset);
+  return marks.includes('sup') && /^\d+$/.test(spanText)
+    ? convertToSuperscript(spanText)
+    : spanText;
+}
+
+/** An exponent or an ordinal's suffix is neither a link nor preceded by punctuation or a word. */
 function isFootnoteMark(span: FormattedSpan, text: string): boolean {
   const { marks, href, startOffset, endOffset } = span;
   if (marks.includes('sup')) {
-    return href !== null || /[.,;:!?”"]/.test(text.charAt(startOffset - 1));
+    const precedingText = text.slice(Math.max(0, startOffset - 4), startOffset);
+    const followsWord = /[a-z]{4}/.test(precedingText) && /\d/.test(text.charAt(startOffset));
+    return href !== null || followsWord || /[.,;:!?”"]$/.test(precedingText);
   }
   const isLinkedNumber = href !== null && /^\d{1,3}$/.test(text.slice(startOffset, endOffset));
   return (

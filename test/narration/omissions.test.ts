@@ -7,6 +7,9 @@ const BODY = `<p>${FIRST}</p><p>${LAST}</p>`;
 test.each([
   '<p>This slideshow requires JavaScript.</p>',
   '<p>Advertisement</p>',
+  '<p>This guide contains affiliate links. They pay for our fuel.</p>',
+  '<p>Timetable: https://harbor.test/times</p>',
+  '<p>00:00 Introduction</p><p>02:15 The pier</p>',
   '<p>Read more: <a href="/b">Fares rise again</a></p>',
   '<p>LÄS OCKSÅ: <a href="/b">Färjan går igen efter tre dagar</a></p>',
   '<p>Lesen Sie auch: Die Fähre kommt</p>',
@@ -113,4 +116,55 @@ test('keeps the short lines of a recipe', () => {
   const html = `<p>${FIRST} ${LAST}</p><p>${lines.join('</p><p>')}</p><p>Stir.</p>`;
 
   expect(listBodyTexts(html).slice(2, -1)).toEqual(lines);
+});
+
+test('keeps a sentence of prose that is a link', () => {
+  const sentence = 'The board has agreed to pay for a second pier by the end of next year.';
+
+  expect(listBodyTexts(`${BODY}<p><a href="/a">${sentence}</a></p><p>Good.</p>`)).toContain(
+    sentence,
+  );
+});
+
+test('says a section that the page has twice once', () => {
+  const section = Array.from(
+    { length: 15 },
+    (_, day) => `<h2>Day ${day}</h2><p>${FIRST} ${day}.</p>`,
+  ).join('');
+
+  expect(listBodyTexts(section + section)).toEqual(listBodyTexts(section));
+});
+
+test('omits a line with a button under each item', () => {
+  const button = '<p>Fares: <a href="/a">Check the price</a></p>';
+
+  expect(listBodyTexts(`<p>${FIRST}</p>${button}<p>${LAST}</p>${button}<p>Good.</p>`)).toEqual([
+    FIRST,
+    LAST,
+    'Good.',
+  ]);
+});
+
+test('omits a heading whose section is omitted', () => {
+  const html = `<h2>Stay in touch</h2><p>Sign up for our free weekly newsletter.</p><h2>Fog</h2>${BODY}`;
+
+  expect(listBodyTexts(html)).toEqual(['Fog', FIRST, LAST]);
+});
+
+test('keeps a linked name above another heading', () => {
+  const html = `<h2><a href="/a">Northern Star</a></h2><h2>Why we like it</h2>${BODY}`;
+
+  expect(listBodyTexts(html)[0]).toBe('Northern Star');
+});
+
+test('keeps a schedule', () => {
+  expect(listBodyTexts(`<p>09:00 Ayr</p><p>10:30 Troon</p>${BODY}`)).toHaveLength(4);
+});
+
+test.each([
+  ['It has 2<sup>16</sup> routes.', 'It has 2 to the power of 16 routes.'],
+  ['One study<sup>12</sup> agrees.', 'One study agrees.'],
+  ['Itâ\u0080\u0099s late.', 'It’s late.'],
+])('reads %j as %j', (html, expectedText) => {
+  expect(listBodyTexts(`<p>${html}</p>`)).toEqual([expectedText]);
 });

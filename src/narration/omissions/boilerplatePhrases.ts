@@ -11,8 +11,9 @@ export const LABELS = [
   ...READ_MORE_LABELS, ...ATTRIBUTION_LINES,
   'advertisement', 'ads?', 'sponsored(?: content| links)?', '(?:story|article) continues(?: below| after).*',
   'advertisement ?[-–·.:|].*', 'anzeige', 'werbung', 'publicité', 'publicidade?', 'pubblicità', 'advertentie',
+  'reklama?', 'annonse?', 'реклама', '广告', '広告', '광고', '(?:\d\d?(?::\d\d){1,2}[ /]*){2,}', 'link zum \w+-inhalt', 'fig(?:ure|\.) ?\d+',
   'share(?: this| on \\w+| via \\w+| it)?(?: article| post| story)?', 'like this', 'tweet', 'pin it',
-  'print', 'e-?mail', 'permalink', 'copy link', 'subscribe(?: now)?', 'sign up', 'loading', 'teilen(?: mit)?',
+  'print', 'e-?mail', 'permalink', 'copy link', 'subscribe(?: now)?', 'sign up', 'loading(?: posts| comments)?', 'image source', 'weitere videos', 'current issue', 'teilen(?: mit)?',
   'gefällt mir', 'drucken', 'partager', 'compartir', 'condividi', 'delen',
   'facebook', 'twitter', 'linkedin', 'pinterest', 'whatsapp',
   'link\\W+comments', '(?:\\d+ |no |view |show )?comments?', 'leave a (?:comment|reply)', '(?:\\d+ |keine )?kommentare?',
@@ -22,6 +23,7 @@ export const LABELS = [
   'thank you! your submission.*', 'oops! something went wrong.*', 'posted from \\w+\\..*', 'via .{1,30} https?:\\S+', 'click to tweet',
   '(?:show|see|learn|view) more', 'click to (?:enlarge|expand)',
   '(?:buy|shop) now', 'view deal', '(?:scroll|swipe) for more', '[\\d.]+ from \\d+ votes?', 'embed', 'read in browser', 'visit (?:web)?site', 'listen to (?:this|the) (?:article|story)',
+  '(?:hosted|written|directed|produced|edited|graphics|(?:medically )?reviewed|fact.checked) by:? [^.]{3,50}', 'executive producers?: .+',
   'submitted by\\s+/?u/.+', '(?:article|comments) url: .+', 'points: \\d+', 'comments: \\d+',
 ];
 
@@ -34,7 +36,7 @@ export const LINE_PREFIXES = [
   'lesetipp', '(?:[àa] )?(?:lire|voir) (?:aussi|également)', '(?:lea|lee|leia|veja) (?:también|também|mais)',
   '(?:también )?te (?:puede|podría) interesar', 'leggi anche', 'lees ook',
   '(?:(?:featured|header|cover|lead|top) )?(?:photo(?:graph)?|image|picture|illustration)s?(?: credits?| sources?)?', 'credits?',
-  'sources?', 'via', '(?:titel|beitrags|symbol)?(?:foto|bild)(?:s|er|quelle|nachweis)?', 'quellen?', 'fuente', 'fonte', 'bron',
+  '(?:re)?sources?', 'via', 'sendung', 'newsletter', 'calories(?=.*\|)', '(?:titel|beitrags|symbol)?(?:foto|bild)(?:s|er|quelle|nachweis)?', 'quellen?', 'fuente', 'fonte', 'bron',
   '(?:press|media) contacts?', 'pressekontakt', 'video(?= \\|)', 'alt', 'more information', '责任编辑', '(?:题图|头图|图片)来源', '기사입력',
   'tags?', 'tagged(?: with)?', 'filed under', 'posted in', 'categor(?:y|ies)', 'keywords', 'schlagw(?:orte|örter)', 'kategorien?',
   '(?:last )?(?:updated|published|modified)(?: on)?(?=:.{0,32}$)',
@@ -49,11 +51,16 @@ export const SENTENCE_OPENINGS = [
   '(?:photo|image|foto)(?: credit)?: .{1,60}$', 'buy now\\b', 'also read\\b', '(?:then|for more[^,]{0,20},) check out:$',
   '(?:click|tap) here\\b', '(?:sign up|subscribe)\\b.{0,60}\\b(?:newsletters?|inbox|channel|mailing list)',
   'follow (?:us|me|@?\\w+(?: \\w+)?) on (?:twitter|x|facebook|instagram|linkedin|google news)\\b',
-  'this (?:article|story|post) (?:was )?(?:originally|first) (?:appeared|published)',
+  '(?:dieser|der) (?:artikel|text|beitrag) (?:ist|erschien|wurde) (?:zuerst|erstmals)',
+  '(?:editor.s note: )?this (?:article|story|(?:blog )?post) (?:was )?(?:originally|first|also) (?:appeared|published)', 'this work is licensed under',
   '(?:read|see|check out|find|get|learn|listen|watch|download|view|subscribe|register|sign up)\\b[^,]{0,50} here\\W*$',
   'by (?:submitting|signing up|subscribing)\\b.{0,60}\\b(?:agree|consent)', 'join [\\d,]+\\+? (?:\\w+ )?(?:subscribers|readers)',
   'as an amazon associate', '(?:disclosure: )?this (?:article|post|page) (?:may )?contains? affiliate', 'view this post on instagram', 'a post shared by',
 ];
+
+/** A paragraph that has this is an affiliate notice or a biography. */
+export const NOTICE_PATTERN =
+  /^\W?(?:affiliate (?:disclaimer|disclosure)|about the authors?)\W?:|contains? (?:affiliate|commissionable) links|at no (?:extra|additional) (?:cost|charge) to you/i;
 
 export const AFFILIATE_DISCLOSURE_PATTERN =
   /commission(?<=(?:\b(?:[Ww]e|I) (?:may|might|will|can) (?:earn|receive|get)|earns? (?:us|me)) (?:an? )?(?:small |affiliate )*commission)/;
@@ -61,10 +68,10 @@ export const AFFILIATE_DISCLOSURE_PATTERN =
 /** The heading of a section that a listener cannot use. */
 // prettier-ignore
 export const SECTION_HEADINGS = [
-  '(?:table of )?contents', 'in this (?:article|guide|post)', 'on this page', '(?:key |selected |\\w+ (?:and|&) )?references', '(?:references|sources) (?:and|&) \\w+(?: \\w+)?', 'nutrition facts', 'acknowledge?ments', 'sources', 'bibliography', 'works cited', 'footnotes',
+  '(?:table of )?contents', 'in this (?:article|guide|post)', 'on this page', '(?:key |selected |\\w+ (?:and|&) )?references', '(?:references|sources) (?:and|&) \\w+(?: \\w+)?', 'nutrition facts', '(?:special )?thanks to .{0,30}(?:supporters|patrons)', 'disclaimers?', 'disclosures?', 'acknowledge?ments', 'sources', 'bibliography', 'works (?:cited|consulted)', 'footnotes',
   'further reading', 'see also', 'external links', 'related(?: (?:articles|posts|stories|content|reading|links|resources)\\b.{0,30})?',
   'read (?:more|next)', 'you (?:may|might) also like', 'about the authors?', '(?:press|media) contacts?', 'pressekontakt',
-  'inhaltsverzeichnis', 'quellen', 'literatur(?:verzeichnis)?', 'einzelnachweise', 'fußnoten', 'weblinks', 'siehe auch', 'mehr zum thema',
+  'inhaltsverzeichnis', '(?:unsere |verwendete )?quellen', 'literatur(?:verzeichnis)?', 'einzelnachweise', 'fußnoten', 'weblinks', 'siehe auch', 'mehr zum thema',
   'weiterführende links', 'weitere informationen', 'ähnliche (?:artikel|beiträge)', 'sommaire', 'références', 'referencias', 'bibliografia', 'bronnen',
 ];
 

@@ -5,7 +5,7 @@ import { isHeading, isItalic, type Paragraph } from './paragraphs';
 const MAX_CAPTION_LENGTH = 300;
 const MAX_ITALIC_CAPTION_LENGTH = 120;
 const CREDIT_PATTERN =
-  /©|\b(?:photo|image|credit|foto|bild|quelle|source)s?:|\b(?:getty images|shutterstock|unsplash)\b|^(?:fig(?:ure|\.)|abb(?:ildung|\.)) ?\d+[.:]/i;
+  /©|\b(?:photo|image|credit|foto|bild|bildrechte|quelle|source)s?:|\b(?:getty images|shutterstock|unsplash)\b|^(?:fig(?:ure|\.)|abb(?:ildung|\.)) ?\d+[.:]/i;
 /** Chinese and Japanese have no italics, so a caption is a short line without a full stop. */
 const UNSPACED_CAPTION_PATTERN = /^(?=.*[\u3040-\u9fff])[^。！？：]{1,50}$/;
 

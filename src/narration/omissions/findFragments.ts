@@ -1,6 +1,6 @@
 import { takeRightWhile, takeWhile } from 'es-toolkit/array';
 import { countWords } from '../../utils/countWords';
-import { isHeading, isLink, type Paragraph } from './paragraphs';
+import { isHeading, isLink, listRuns, type Paragraph } from './paragraphs';
 
 /** In a story with no paragraph this long, such as a poem, short lines are the text. */
 const MIN_PROSE_LENGTH = 150;
@@ -52,12 +52,7 @@ export function findFragments(paragraphs: Paragraph[]): Paragraph[] {
 
 /** Finds the runs of fragments that have a bare figure in them, as a grid of prices does. */
 function findWidgets(paragraphs: Paragraph[]): Paragraph[] {
-  const runs: Paragraph[][] = [[]];
-  for (const paragraph of paragraphs) {
-    if (isFragment(paragraph)) runs.at(-1)?.push(paragraph);
-    else runs.push([]);
-  }
-  return runs
+  return listRuns(paragraphs, isFragment)
     .filter((run) => run.length >= MIN_WIDGET_FRAGMENT_COUNT)
     .filter((run) => run.some(({ block }) => FIGURE_PATTERN.test(block.text)))
     .flat();

@@ -1,6 +1,6 @@
-import { partition, takeRightWhile } from 'es-toolkit/array';
+import { countBy, partition, takeRightWhile } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import type { TextBlock } from '../../articles/blocks';
+import { listLinks, type TextBlock } from '../../articles/blocks';
 import { countWords } from '../../utils/countWords';
 import { isCallToAction } from './matchBoilerplate';
 import { isInList, isLink, type Paragraph } from './paragraphs';
@@ -9,7 +9,11 @@ import { isInList, isLink, type Paragraph } from './paragraphs';
 const MIN_PROSE_KEY_LENGTH = 120;
 const MAX_NAME_WORD_COUNT = 6;
 const MIN_HEADLINE_WORD_COUNT = 5;
+/** An author links one sentence. A headline has no full stop, and a teaser has several. */
+const MIN_PROSE_WORD_COUNT = 12;
 const LABEL_PATTERN = /^(?:[A-ZÀ-Þ][A-ZÀ-Þ ’']{3,30}(?::| [–—-])|[^|]{3,30}\|) ?/;
+const LABELLED_URL_PATTERN = /^(?!\d+[.)])(?:.{1,80}:\s*|.{1,80}\n)https?:\/\/\S+$/;
+const MAX_BUTTON_LINE_LENGTH = 80;
 const MIN_LINK_FRACTION = 0.7;
 
 /** Finds the paragraphs that are only a button or a link to another story, and a final list of links. */
@@ -20,13 +24,15 @@ export function findPromotionalLinks(paragraphs: Paragraph[]): Paragraph[] {
 
   const standaloneLinks = paragraphs.filter((paragraph, index) => {
     const { block } = paragraph;
+    if (LABELLED_URL_PATTERN.test(block.text)) return true;
     if (isInList(block)) return false;
     if (!linkSet.has(paragraph)) return isLabelledHeadline(block);
     const next = paragraphs[index + 1];
     const introducesProse = next !== undefined && !linkSet.has(next) && next.block.tag === 'p';
     if (block.tag !== 'p') return !introducesProse && isCallToAction(block.text);
+    const isProse = /^[^.]+\.$/.test(block.text) && countWords(block.text) >= MIN_PROSE_WORD_COUNT;
     const isName = countWords(block.text) <= MAX_NAME_WORD_COUNT || /^\d+[.)]/.test(block.text);
-    return !(isName && introducesProse) || isCallToAction(block.text);
+    return !(isProse || (isName && introducesProse)) || isCallToAction(block.text);
   });
 
   const ending = takeRightWhile(paragraphs, (item) => linkSet.has(item) || isInList(item.block));
@@ -43,4 +49,15 @@ function isLabelledHeadline(block: TextBlock): boolean {
     countWords(block.text.slice(labelLength)) >= MIN_HEADLINE_WORD_COUNT &&
     isLink({ ...block, spans })
   );
+}
+
+/** Finds the short lines with a button that recur, as under each item of a roundup. */
+export function findRepeatedButtons(paragraphs: Paragraph[]): Paragraph[] {
+  const buttons = paragraphs.filter(
+    ({ block }) =>
+      block.text.length <= MAX_BUTTON_LINE_LENGTH &&
+      listLinks(block).some(({ title }) => isCallToAction(title)),
+  );
+  const countByKey = countBy(buttons, ({ key }) => key);
+  return buttons.filter(({ key }) => (countByKey[key] ?? 0) > 1);
 }

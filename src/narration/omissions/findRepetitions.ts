@@ -1,7 +1,15 @@
-import { groupBy, maxBy, partition, uniq } from 'es-toolkit/array';
+import { groupBy, maxBy, partition, uniq, uniqBy } from 'es-toolkit/array';
 import { inRange, sumBy } from 'es-toolkit/math';
 import { buildComparisonKey } from '../buildComparisonKey';
-import { getQuoteId, isHeading, isInList, isLink, type Paragraph } from './paragraphs';
+import {
+  getQuoteId,
+  isHeading,
+  isInList,
+  isItalic,
+  isLink,
+  listRuns,
+  type Paragraph,
+} from './paragraphs';
 
 /** A shorter text, such as a refrain or a label in a series, is repeated on purpose. */
 const MIN_REPEATED_KEY_LENGTH = 60;
@@ -16,6 +24,8 @@ const MIN_TITLE_WORD_COUNT = 4;
 /** A second headline or a standfirst is among these. */
 const OPENING_PARAGRAPH_COUNT = 2;
 const MIN_CONTENTS_ITEM_COUNT = 3;
+/** A shorter run, such as the features that two products share, is repeated on purpose. */
+const MIN_SECTION_KEY_LENGTH = 800;
 
 /** Finds the copies of `title`, which may have a few words more or fewer. */
 export function findTitleCopies(paragraphs: Paragraph[], title: string): Paragraph[] {
@@ -58,6 +68,20 @@ export function findDuplicates(paragraphs: Paragraph[]): Paragraph[] {
   });
 }
 
+/** Finds the later copies of a run of paragraphs, which a page has once for each screen size. */
+export function findRepeatedSections(paragraphs: Paragraph[]): Paragraph[] {
+  const joinKeys = (run: Paragraph[]): string => run.map(({ key }) => key).join('');
+  const storyKey = joinKeys(paragraphs);
+  const originals = new Set(uniqBy(paragraphs, ({ key }) => key));
+  return listRuns(paragraphs, (paragraph) => !originals.has(paragraph))
+    .filter((run) => {
+      const runKey = joinKeys(run);
+      if (runKey.length < MIN_SECTION_KEY_LENGTH) return false;
+      return storyKey.indexOf(runKey) < storyKey.lastIndexOf(runKey);
+    })
+    .flat();
+}
+
 /** Finds the quotes and the standfirst that display words which the body has too. */
 export function findPullQuotes(paragraphs: Paragraph[]): Paragraph[] {
   const [quoted, unquoted] = partition(paragraphs, ({ block }) => getQuoteId(block) !== undefined);
@@ -89,9 +113,13 @@ export function findPullQuotes(paragraphs: Paragraph[]): Paragraph[] {
         (other) => other.key.length > key.length && other.key.includes(key),
       ),
   );
-  const standfirsts = unquoted.slice(0, 1).filter(({ key }) => {
+  const standfirsts = unquoted.slice(0, 1).filter(({ block, key }) => {
     const leads = unquoted.slice(1, 4).filter((lead) => lead.key.length > key.length);
-    return key.length >= MIN_REPEATED_KEY_LENGTH && isMostlyIn(key, leads);
+    const isExtract = unquoted.slice(2).some((other) => other.key === key);
+    return (
+      key.length >= MIN_REPEATED_KEY_LENGTH &&
+      ((isExtract && isItalic(block)) || isMostlyIn(key, leads))
+    );
   });
   return [...pullQuotes.flat(), ...unmarkedPullQuotes, ...standfirsts];
 }
@@ -99,11 +127,11 @@ export function findPullQuotes(paragraphs: Paragraph[]): Paragraph[] {
 function isMostlyIn(key: string, paragraphs: Paragraph[]): boolean {
   if (key.length < MIN_PULL_QUOTE_KEY_LENGTH) return false;
   const parts = key.match(KEY_PART_PATTERN) ?? [];
-  return paragraphs.some(
-    (paragraph) =>
-      parts.filter((part) => paragraph.key.includes(part)).length >=
-      parts.length * MIN_SHARED_FRACTION,
-  );
+  // A quotation in the body can continue in the next paragraph.
+  return paragraphs.some((paragraph, index) => {
+    const text = paragraph.key + (paragraphs[index + 1]?.key ?? '');
+    return parts.filter((part) => text.includes(part)).length >= parts.length * MIN_SHARED_FRACTION;
+  });
 }
 
 /** Finds the lists that only name the story's own headings. */

@@ -6,12 +6,14 @@ import {
   CLOSING_APPEALS,
   LABELS,
   LINE_PREFIXES,
+  NOTICE_PATTERN,
   SECTION_HEADINGS,
   SENTENCE_OPENINGS,
 } from './boilerplatePhrases';
 
 /** A longer line is prose, whatever it starts with. */
 const MAX_LINE_LENGTH = 300;
+const MAX_NOTICE_LENGTH = 600;
 
 const SYMBOLS = `${SYMBOL_CLASS}{0,12}`;
 
@@ -38,10 +40,14 @@ const READ_MORE_ENDING_PATTERN = new RegExp(
   'i',
 );
 const SIGNATURE_PATTERN =
-  /([.!?]["“”»]?) ?(?:\((?!sic|yet|not|lol)(?:[a-z]{2,3}|A[FN]?PA?|Reuters)(?:[/,] ?[A-Za-z]{2,8})*\)| (?:AFP|ANI|AP|IANS|PTI|dpa))$/;
+  /([.!?]["“”»]?) ?(?:\((?!sic|yet|not|lol)(?:[a-z]{2,3}|A[FN]?PA?|Reuters)(?:[/,] ?[A-Za-z]{2,8})*\)|\([^()]{2,80}, \d\d?\.\d\d?\.\d{4}\)| (?:AFP|ANI|AP|IANS|PTI|dpa))$/;
 
 export function isBoilerplateLine(line: string): boolean {
   return line.length <= MAX_LINE_LENGTH && LINE_PATTERNS.some((pattern) => pattern.test(line));
+}
+
+export function isNotice(text: string): boolean {
+  return text.length <= MAX_NOTICE_LENGTH && NOTICE_PATTERN.test(text);
 }
 
 export function isBoilerplateHeading(text: string): boolean {

@@ -1,5 +1,6 @@
 import type { Block, FormattedSpan, TextBlock } from '../../articles/blocks';
 import { buildComparisonKey } from '../buildComparisonKey';
+import type { Sentence } from '../listSentences';
 import { isSpeakable } from '../wording/cleanSpokenText';
 
 /** A text block with what the rules of omission compare. */
@@ -9,6 +10,13 @@ export interface Paragraph {
   /** The block's text as a comparison key. */
   key: string;
 }
+
+/** A text block with the sentences that the voice says for it. */
+export interface SpokenParagraph extends Omit<Paragraph, 'key'> {
+  sentences: Sentence[];
+}
+
+export const LEAD_IN_PATTERN = /[:：]$/;
 
 const MAX_BOLD_HEADING_LENGTH = 80;
 
@@ -62,4 +70,17 @@ export function getQuoteId({ containers }: TextBlock): number | undefined {
 
 export function isInList({ containers }: TextBlock): boolean {
   return containers.some(({ tag }) => tag === 'li');
+}
+
+/** Lists the maximal runs of consecutive `paragraphs` that satisfy `predicate`. */
+export function listRuns(
+  paragraphs: Paragraph[],
+  predicate: (paragraph: Paragraph) => boolean,
+): Paragraph[][] {
+  const runs: Paragraph[][] = [[]];
+  for (const paragraph of paragraphs) {
+    if (predicate(paragraph)) runs.at(-1)?.push(paragraph);
+    else runs.push([]);
+  }
+  return runs.filter((run) => run.length > 0);
 }

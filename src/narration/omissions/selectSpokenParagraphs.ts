@@ -1,18 +1,28 @@
 import { difference, takeRightWhile, takeWhile } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import type { TextBlock } from '../../articles/blocks';
 import type { ArticleDocument } from '../../articles/buildArticleDocument';
 import { findCaptions } from './findCaptions';
-import { findClosingAppeals } from './findClosingAppeals';
+import { findClosingAppeals, findClosingNotes } from './findClosingNotes';
 import { findFragments } from './findFragments';
-import { findPromotionalLinks } from './findPromotionalLinks';
+import { findPromotionalLinks, findRepeatedButtons } from './findPromotionalLinks';
 import {
   findDuplicates,
   findPullQuotes,
+  findRepeatedSections,
   findTablesOfContents,
   findTitleCopies,
 } from './findRepetitions';
-import { isBoilerplateHeading, isBoilerplateLine } from './matchBoilerplate';
-import { isCode, isHeading, isInList, isLink, listParagraphs, type Paragraph } from './paragraphs';
+import { isBoilerplateHeading, isBoilerplateLine, isNotice } from './matchBoilerplate';
+import {
+  isCode,
+  isHeading,
+  isInList,
+  isLink,
+  listParagraphs,
+  listRuns,
+  type Paragraph,
+} from './paragraphs';
 
 type OmissionRule = (paragraphs: Paragraph[]) => Paragraph[];
 
@@ -34,17 +44,22 @@ export function selectSpokenParagraphs(
   const rules: OmissionRule[] = [
     findBoilerplateSections,
     (paragraphs) => paragraphs.filter(({ block, key }) => !key || isBoilerplateLine(block.text)),
+    (paragraphs) => paragraphs.filter(({ block }) => isNotice(block.text)),
     (paragraphs) => findTitleCopies(paragraphs, title),
     (paragraphs) => [...takeWhile(paragraphs, isLearned), ...takeRightWhile(paragraphs, isLearned)],
     (paragraphs) =>
       paragraphs.filter(({ block }) => isCode(block) || FOOTNOTE_PATTERN.test(block.text)),
     (paragraphs) => findCaptions(paragraphs, blocks),
     findTablesOfContents,
+    findChapterLists,
+    findRepeatedSections,
     findPullQuotes,
+    findRepeatedButtons,
     findDuplicates,
     findPromotionalLinks,
     findClosingAppeals,
     findFragments,
+    findClosingNotes,
   ];
   return rules.reduce((paragraphs, findOmissions) => {
     const remaining = difference(paragraphs, findOmissions(paragraphs));
@@ -56,13 +71,23 @@ export function selectSpokenParagraphs(
 /** Finds each heading such as "References" with the entries under it. */
 function findBoilerplateSections(paragraphs: Paragraph[]): Paragraph[] {
   let isInSection = false;
-  return paragraphs.filter(({ block }, index) => {
+  let offset = 0;
+  const totalLength = sumBy(paragraphs, ({ key }) => key.length);
+  return paragraphs.filter(({ block, key }) => {
     // Early in a story, a paragraph under "Contents" is the story's introduction.
-    const isLate = index > paragraphs.length / 3;
+    const isLate = offset > totalLength / 3;
+    offset += key.length;
     isInSection &&= isInList(block) || isLink(block) || (isLate && isReference(block));
     isInSection ||= isBoilerplateHeading(block.text);
     return isInSection;
   });
+}
+
+/** Finds the chapters of a video. Unlike the times of a schedule, theirs start at zero. */
+function findChapterLists(paragraphs: Paragraph[]): Paragraph[] {
+  return listRuns(paragraphs, ({ block }) => /^\d\d?:\d\d/.test(block.text))
+    .filter(([first]) => /^[0:]+ .{1,60}(?:\n\d|$)/.test(first?.block.text ?? ''))
+    .flat();
 }
 
 function isReference(block: TextBlock): boolean {

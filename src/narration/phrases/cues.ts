@@ -4,8 +4,8 @@ import type { Translations } from './buildPhrase';
 // prettier-ignore
 export const BLOCK_CUES = {
   table: {
-    one: { en: 'A table.', de: 'Eine Tabelle.', fr: 'Un tableau.', es: 'Una tabla.', it: 'Una tabella.', pt: 'Um quadro.', nl: 'Een tabel.' },
-    other: { en: '{count} tables.', de: '{count} Tabellen.', fr: '{count} tableaux.', es: '{count} tablas.', it: '{count} tabelle.', pt: '{count} quadros.', nl: '{count} tabellen.' },
+    one: { en: 'A table.', de: 'Eine Tabelle.', fr: 'Un tableau.', es: 'Una tabla.', it: 'Una tabella.', pt: 'Uma tabela.', nl: 'Een tabel.' },
+    other: { en: '{count} tables.', de: '{count} Tabellen.', fr: '{count} tableaux.', es: '{count} tablas.', it: '{count} tabelle.', pt: 'Várias tabelas.', nl: '{count} tabellen.' },
   },
   code: {
     one: { en: 'A block of code.', de: 'Ein Codeblock.', fr: 'Un bloc de code.', es: 'Un bloque de código.', it: 'Un blocco di codice.', pt: 'Um bloco de código.', nl: 'Een codeblok.' },
@@ -41,7 +41,10 @@ export const BLOCK_CUES = {
   },
 } satisfies Record<string, Record<'one' | 'other', Translations>>;
 
-/** The numbers from 2, as they start a cue. An engine can read a leading digit as an ordinal. */
+/**
+ * The numbers from 2, as they start a cue. An engine can read a leading digit as an ordinal.
+ * Portuguese inflects 2 for gender, so its feminine cues have no count.
+ */
 export const COUNT_WORDS: Translations = {
   en: 'Two Three Four Five Six Seven Eight Nine',
   de: 'Zwei Drei Vier Fünf Sechs Sieben Acht Neun',

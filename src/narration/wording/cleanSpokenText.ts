@@ -12,6 +12,9 @@ const PLAIN_TEXT_PATTERN = /^["“„]?[a-z\d](?:[a-zà-ÿß\d,'’"“”„%]|
 /** What is there for the eye only. */
 // prettier-ignore
 const REMOVALS: [RegExp, string][] = [
+  // Punctuation that the publisher has encoded in UTF-8 twice.
+  [/â\u0080[\u0098\u0099]|â€™/g, '’'], [/â\u0080[\u0093\u0094]|â€[“”]/g, '—'], [/â\u0082¬/g, '€'],
+  [/â[\u0080-\u009f][\u0080-¿]|Â(?=\s|$)/g, ''],
   [/[\u0080-\u009f\u00ad\u200b\u200e\u200f\u2060-\u2069\ufeff®™℠]|^\u200d/g, ''],
   [/[;,]? ?\b(?:doi: ?10\.[^\s)]*\w|ISBN(?:-1[03])?:? ?[\d-]{9,16}[\dX])/gi, ''],
   [/\b(?:pic\.twitter\.com|https?:\/\/t\.co)\/\w+/g, ''],
@@ -20,13 +23,13 @@ const REMOVALS: [RegExp, string][] = [
   [/(?<=^|[\s.!])(?:[:;]-?[()DPp]+|<3|\^\^|xD)(?=$|[\s.,!])/g, ''],
   // Footnote marks, and the marks of editors and publishing systems.
   [/ ?\[(?:(?:note )?\d{1,3}(?:[,–-] ?\d{1,3})*|citation needed|edit|bearbeiten[^\]]*)\]|[†‡↩]|(?<=[.,;:!?”"])[⁰¹²³⁴-⁹]+/gi, ''],
-  [/\[\/[a-z_]+\]|\[[a-z_]+ [a-z_]+=[^\]]*\]|<\/?(?:a|b|i|p|br|div|em|img|span|strong)(?: [a-z-]+=[^<>]*| ?\/)>/g, ''],
+  [/\[\/[a-z_]+\]|\[[a-z_]+ [a-z_]+=[^\]]*\]|<\/?(?:a|b|i|p|br|div|em|img|span|strong)(?: [a-z-]+=[^<>]*| ?\/)>|<\/[a-z]+>/g, ''],
   [/[[(] ?(?:…|\.{3}) ?[\])]/g, '…'],
   [/ ?\([⌘⌥⇧⌃]\)|[(（]来源：[^)）]{1,30}[)）]/g, ''],
   // Citations, stock symbols, and asides about links and pictures.
   [/ ?\((?:(?:see |e\.g\.,? |vgl\. )?[A-Z][A-Za-zÀ-ž’'-]+(?: et al\.?,?| (?:&|and) [A-Z][A-Za-zÀ-ž’'-]+,?|,) (?:19|20)\d\d[a-z]?(?:[,:] ?(?:pp?\.|S\.)? ?[\d–-]+)?(?:; )?)+\)/g, ''],
   [/ ?\((?:(?:NYSE|NASDAQ|Nasdaq|TSX|LSE|ASX|OTC)\w*: ?[\w.]+|[A-Z\d]{1,6}\.[A-Z]{1,2})\)/g, ''],
-  [/,? ?\(?opens (?:in )?(?:a )?new (?:tab|window)\)?| ?[([](?:pdf|link|source|pictured[^()]{0,20}|(?:photo|image|foto|bild)(?: credit)?:[^()]{1,60})[)\]]/gi, ''],
+  [/,? ?\(?opens (?:in )?(?:a )?new (?:tab|window)\)?| ?[([](?:pdf|link|source|read more|pictured[^()]{0,20}|(?:photo|image|foto|bild)(?: credit)?:[^()]{1,60})[)\]]/gi, ''],
 ];
 
 /** Symbols that a voice would name, and the punctuation that their removal leaves behind. */
@@ -37,7 +40,7 @@ const SYMBOL_REPLACEMENTS: [RegExp, string][] = [
   [/(?<=\p{Ll})[*:_](?=in(?:nen)?\b)/gu, '-'],
   [/(?<=\d) ?~ ?(?=\d)/g, '–'],
   [/[*`]+|^#+ |(?<=^|\s)#(?=\p{L})/gu, ''],
-  [/<([a-z][^<>]{0,60})>/gi, ' $1'],
+  [/<([a-z][^<>]{0,60})>(?=\w)/gi, ' $1 '], [/<([a-z][^<>]{0,60})>/gi, ' $1'],
   [/[-–—=_~+#]{3,}|--/g, ' – '],
   [/[_~]+|(?<=^\d{1,2}\.|\p{Ll}{2}:)(?=\p{Lu}\p{L})/gu, ' '],
   [/^0(?=\d\. )/g, ''],

@@ -55,6 +55,8 @@ const ENGLISH_REPLACEMENTS: [RegExp, string][] = [
   [/\btl;dr\b/gi, 'In short'],
 ];
 
+const EXPONENT_PATTERN = /(\d)([⁰¹²³⁴-⁹]+)/g;
+
 /** Part of every match of `ENGLISH_REPLACEMENTS`, which are slow to try on each sentence. */
 const ENGLISH_SHORTHAND_PATTERN = /[/;⌘⌥⇧⌃]|bn/;
 
@@ -94,7 +96,10 @@ export function expandShorthand(sentence: string, language: string): string {
     return words ? `${words} ` : prefix;
   });
   if (language !== 'en') return text;
-  const words = expandStateNames(expandAmounts(text));
+  const words = expandStateNames(expandAmounts(text)).replace(
+    EXPONENT_PATTERN,
+    (_, base: string, exponent: string) => `${base} to the power of ${exponent.normalize('NFKC')}`,
+  );
   return ENGLISH_SHORTHAND_PATTERN.test(words)
     ? applyReplacements(words, ENGLISH_REPLACEMENTS)
     : words;
