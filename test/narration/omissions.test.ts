@@ -168,3 +168,11 @@ test.each([
 ])('reads %j as %j', (html, expectedText) => {
   expect(listBodyTexts(`<p>${html}</p>`)).toEqual([expectedText]);
 });
+
+test('says a paragraph that the standfirst copies in its own position', () => {
+  expect(listBodyTexts(`<p><em>${LAST}</em></p>${BODY}`)).toEqual([FIRST, LAST]);
+});
+
+test('omits a pull quote that joins two paragraphs', () => {
+  expect(listBodyTexts(`${BODY}<blockquote>${FIRST} ${LAST}</blockquote>`)).toEqual([FIRST, LAST]);
+});

@@ -68,7 +68,7 @@ export const AFFILIATE_DISCLOSURE_PATTERN =
 /** The heading of a section that a listener cannot use. */
 // prettier-ignore
 export const SECTION_HEADINGS = [
-  '(?:table of )?contents', 'in this (?:article|guide|post)', 'on this page', '(?:key |selected |\\w+ (?:and|&) )?references', '(?:references|sources) (?:and|&) \\w+(?: \\w+)?', 'nutrition facts', '(?:special )?thanks to .{0,30}(?:supporters|patrons)', 'disclaimers?', 'disclosures?', 'acknowledge?ments', 'sources', 'bibliography', 'works (?:cited|consulted)', 'footnotes',
+  '(?:table of )?contents', 'in this (?:article|guide|post)', 'on this page', '(?:key |selected |\\w+ (?:and|&) )?references', '(?:references|sources) (?:and|&) \\w+(?: \\w+)?', 'nutrition facts', '(?:special )?thanks to .{0,30}(?:supporters|patrons)', 'disclaimers?', 'disclosures?', 'acknowledge?ments', 'sources', 'bibliography', 'works cited', 'footnotes',
   'further reading', 'see also', 'external links', 'related(?: (?:articles|posts|stories|content|reading|links|resources)\\b.{0,30})?',
   'read (?:more|next)', 'you (?:may|might) also like', 'about the authors?', '(?:press|media) contacts?', 'pressekontakt',
   'inhaltsverzeichnis', '(?:unsere |verwendete )?quellen', 'literatur(?:verzeichnis)?', 'einzelnachweise', 'fußnoten', 'weblinks', 'siehe auch', 'mehr zum thema',
