@@ -14,6 +14,7 @@ export const FRESHRSS_URL = 'https://reader.test';
 export const FIRST_ITEM_ID = 1_700_000_000_000_000;
 
 const getFeedFields = (id: number) => ({ title: `Feed ${id}`, url: `https://harbor.test/${id}` });
+const getItemUrl = (id: number) => `https://harbor.test/stories/${id}`;
 
 function getParameters({ url, body = '' }: FakeRequest): URLSearchParams {
   return new URLSearchParams(`${url.search}&${body}`);
@@ -101,6 +102,7 @@ export function setFreshRssRoutes(httpServer: FakeHttpServer, content: FreshRssC
       items: findItems(query).map(({ id, feedId }) => ({
         id: String(id),
         title: `Story ${id}`,
+        canonical: [{ href: getItemUrl(id) }],
         origin: { streamId: `feed/${feedId}` },
       })),
     }),
@@ -133,6 +135,7 @@ function buildFeverItem({ id, feedId, read, saved }: Item): object {
     id: String(id),
     feed_id: feedId,
     title: `Story ${id}`,
+    url: getItemUrl(id),
     is_read: Number(read),
     is_saved: Number(saved),
   };

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { range } from 'es-toolkit/math';
 import { createTestApp } from '../support/createTestApp';
 import { installFakeTimers } from '../sync/installFakeTimers';
 import { createSyncDevice } from '../sync/syncFixture';
@@ -32,6 +33,7 @@ async function createDevice(articleCount = 3) {
   return {
     ...device,
     account,
+    addFeed,
     credentials,
     feedId,
     httpClient,
@@ -120,6 +122,37 @@ test('pulls two changes that leave the unread count the same', async () => {
   await sync.syncAccounts();
 
   expect(await listTitles('read')).toEqual(['Story 2']);
+});
+
+test.each([30, 210])(
+  'pulls two such changes before %i reads in another feed',
+  async (readCount) => {
+    const { sync, addFeed, updateEntries, listTitles } = await connectDevice();
+    updateEntries(MARK_READ, 'Story 1');
+    await sync.syncAccounts();
+    updateEntries('unread = true', 'Story 1');
+    updateEntries(MARK_READ, 'Story 2');
+    server.runSql(
+      `update ttrss_user_entries set ${MARK_READ} where feed_id = ${addFeed(readCount)}`,
+    );
+
+    await sync.syncAccounts();
+
+    expect(await listTitles('read')).toEqual(['Story 2']);
+  },
+);
+
+test('pulls a star and an unstar that precede 20 saves of this device', async () => {
+  const { sync, updateEntries, setSaved, getArticle } = await connectDevice(30);
+  updateEntries(MARK_STARRED, 'Story 1');
+  await sync.syncAccounts();
+  updateEntries('marked = false', 'Story 1');
+  updateEntries(MARK_STARRED, 'Story 2');
+  for (const number of range(10, 30)) await setSaved(`Story ${number}`);
+
+  await sync.syncAccounts();
+
+  expect(await getArticle('Story 2')).toMatchObject({ saved: true });
 });
 
 test('marks no other article read when 20 are read between two pages', async () => {

@@ -74,6 +74,19 @@ describe.each(['fever', 'freshRss'])('with the account type %s', (type) => {
       expect(await syncAndCount()).toEqual({ unreadCount: 120, savedCount: 1 });
     });
 
+    test('keeps the state of its oldest articles when it joins an account', async () => {
+      const { sync, feed, getAccount, storeAccount, syncAndCount } = await createFreshRssFixture(
+        type,
+        510,
+      );
+      await syncAndCount();
+      await sync.removeAccount(await getAccount(), { keepsFeeds: true });
+      feed.priority = 'feed';
+      await storeAccount({ ...CREDENTIALS, type });
+
+      expect(await syncAndCount()).toEqual({ unreadCount: 510, savedCount: 1 });
+    });
+
     test('gets a new article', async () => {
       const { feed, addItem, syncAndCount } = await createFreshRssFixture(type);
       feed.priority = 'feed';

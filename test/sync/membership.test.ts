@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 import { range } from 'es-toolkit/math';
-import { articles, episodes } from '../../src/database/schema';
+import { articles, episodes, feeds, syncAccounts } from '../../src/database/schema';
 import { SyncError } from '../../src/sync/syncError';
 import { buildEpisodeItem, buildRss } from '../feeds/feedFixtures';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
@@ -52,15 +52,27 @@ describe('a feed that joins the account', () => {
     expect(items[3].saved).toBe(true);
   });
 
-  test('is looked up again after an outage', async () => {
+  test.each(['unreachable', 'invalidResponse'])('is looked up again after %s', async (code) => {
     const { sync, server, countUnread } = await createJoiningFixture();
-    failMethod(server, 'fetchHistory', 'unreachable');
+    failMethod(server, 'fetchHistory', code);
     await sync.syncAccounts();
     failMethod(server, null);
 
     await sync.syncAccounts();
 
     expect(await countUnread()).toBe(2);
+  });
+
+  test('keeps its unread articles when a hosted service starts it with only the latest', async () => {
+    const { sync, server, database, account, feed, remoteFeed, countUnread } =
+      await createJoiningFixture();
+    await database.update(syncAccounts).set({ type: 'feedbin' });
+    server.addFeed = () => remoteFeed;
+
+    await sync.addFeedToAccount(feed.id, account.id);
+    await sync.syncAccounts();
+
+    expect(await countUnread()).toBe(6);
   });
 
   test('is looked up only once for an old article that the service lacks', async () => {
@@ -113,6 +125,38 @@ describe('a feed that the user had before the account', () => {
     await sync.removeAccount(account, { keepsFeeds: false });
 
     expect(await listFeeds()).toMatchObject([{ id: feed.id, accountId: null }]);
+  });
+
+  test('stays local while the service has muted it', async () => {
+    const { sync, feed, remoteFeed, listFeeds } = await createJoiningFixture();
+    remoteFeed.isMuted = true;
+
+    await sync.syncAccounts();
+
+    expect(await listFeeds()).toMatchObject([{ id: feed.id, accountId: null }]);
+  });
+
+  test('stays when the service identifies it with another such feed', async () => {
+    const { sync, server, database, account, remoteFeed, listFeeds } = await createJoiningFixture();
+    await sync.syncAccounts();
+    const secondFeed = await insertTestFeed(database);
+    server.addFeed = () => remoteFeed;
+
+    await sync.addFeedToAccount(secondFeed.id, account.id);
+    await sync.syncAccounts();
+
+    expect(await listFeeds()).toHaveLength(2);
+  });
+
+  test('keeps its articles when it redirects to a local feed', async () => {
+    const { sync, httpServer, database, feed, listArticles } = await createJoiningFixture();
+    const { url } = await insertTestFeed(database);
+    httpServer.setRoute(feed.url, { status: 301, headers: { location: url } });
+    httpServer.setRoute(url, { body: buildRss([]) });
+
+    await sync.syncAccounts();
+
+    expect(await listArticles()).toHaveLength(6);
   });
 
   test('stays, with a notice, when the service no longer lists it', async () => {
@@ -177,12 +221,13 @@ test('a deleted feed’s waiting changes are sent after an outage and a restart'
 });
 
 describe('a feed that leaves the account', () => {
-  async function removeAndRefresh({ sync, feeds, httpServer, account, remoteFeed }, item) {
+  async function removeAndRefresh(fixture, item) {
+    const { sync, httpServer, account, remoteFeed } = fixture;
     await sync.removeAccount(account, { keepsFeeds: true });
     const itemXml = `<guid>1</guid><title>${item.title}</title><link>${item.url}?utm_source=rss</link>
       <pubDate>${item.publishedAt.toISOString()}</pubDate>`;
     httpServer.setRoute(remoteFeed.url, { body: buildRss([itemXml]) });
-    await feeds.refreshFeeds();
+    await fixture.feeds.refreshFeeds();
   }
 
   test('does not double an article whose link the service had stripped', async () => {
@@ -203,6 +248,28 @@ describe('a feed that leaves the account', () => {
       { read: false },
       { title: 'Tide', read: true },
     ]);
+  });
+
+  test('gets an old article as unread that the service’s list was too short for', async () => {
+    const fixture = await createAccountFixture();
+    const { sync, server, remoteFeed, getArticle } = fixture;
+    server.truncatedFeedIds = [remoteFeed.remoteId];
+    await sync.syncAccounts();
+    const item = server.addItem(remoteFeed, { title: 'Tide', publishedAt: subDays(new Date(), 3) });
+
+    await removeAndRefresh(fixture, item);
+
+    expect(await getArticle('Tide')).toMatchObject({ read: false });
+  });
+
+  test('keeps a retention date that is later than the last sync', async () => {
+    const { sync, database, account, listFeeds } = await createSyncedFixture();
+    const prunedThrough = new Date();
+    await database.update(feeds).set({ prunedThrough });
+
+    await sync.removeAccount(account, { keepsFeeds: true });
+
+    expect(await listFeeds()).toMatchObject([{ prunedThrough }]);
   });
 
   test('becomes local although the service is gone', async () => {

@@ -12,6 +12,8 @@ export interface RemoteFeed {
   folderName: string | null;
   /** Whether the service is known to omit the feed from its global id sets. */
   needsOwnQuery?: boolean;
+  /** Whether the service has stopped supplying the feed's items. */
+  isMuted?: boolean;
 }
 
 /** An account's content on its service, without the article bodies. */

@@ -1,5 +1,6 @@
-import { partition, sampleSize, union } from 'es-toolkit/array';
+import { partition, sampleSize } from 'es-toolkit/array';
 import type { RemoteState } from '../../database/schema';
+import { addItemStates } from '../addItemStates';
 import type { Absences, ItemState, RemoteArticle, StoredItem } from '../syncClient';
 import { MAX_ITEMS_PER_RESPONSE } from './feverSchemas';
 
@@ -54,12 +55,8 @@ export async function completeFeverState(
     sampleSize(omittedItems, Math.min(omittedItems.length, MAX_ITEMS_PER_RESPONSE)),
   );
 
-  const selectIds = (field: keyof ItemState, value: boolean): string[] =>
-    [...statesById].flatMap(([id, itemState]) => (itemState[field] === value ? id : []));
   return {
-    ...state,
-    unreadIds: union(state.unreadIds, selectIds('read', false)),
-    savedIds: union(state.savedIds, selectIds('saved', true)),
+    ...addItemStates(state, statesById),
     omittedFeedIds: [...omittedFeedIds],
     cursor: advanceCursor(state, newArticles),
   };

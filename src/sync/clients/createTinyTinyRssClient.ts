@@ -8,6 +8,7 @@ import { addsToIdSet } from './idSets';
 import {
   ALL_ARTICLES_FEED_ID,
   type FetchHeadlines,
+  listRecentReadIds,
   listSavedIds,
   listUnreadIds,
   updateUnreadIds,
@@ -41,10 +42,13 @@ const ERROR_CODES: Record<string, SyncErrorCode> = {
   API_DISABLED: 'apiDisabled',
 };
 
-/** Derives `unreadIds`, and advances the cursor to the highest of them. */
-function addUnreadIds(state: Omit<RemoteState, 'unreadIds'>): RemoteState {
+/** Derives `unreadIds`, and advances the cursor to the highest of them and of `readIds`. */
+function addUnreadIds(state: Omit<RemoteState, 'unreadIds'>, readIds: string[] = []): RemoteState {
   const unreadIds = Object.values(state.unreadIdsByFeed ?? {}).flat();
-  const cursor = unreadIds.reduce((maxId, id) => Math.max(maxId, Number(id)), state.cursor ?? 0);
+  const cursor = [...unreadIds, ...readIds].reduce(
+    (maxId, id) => Math.max(maxId, Number(id)),
+    state.cursor ?? 0,
+  );
   return { ...state, unreadIds, cursor };
 }
 
@@ -104,11 +108,14 @@ export function createTinyTinyRssClient(options: ClientOptions): SyncClient {
       union(previousState.savedIds, listPushedIds(true)),
       listPushedIds(false),
     );
-    const savedIds = await verifySavedIds(fetchHeadlines, expectedSavedIds);
-    const expectedUnreadIds = await updateUnreadIds(fetchHeadlines, previousState, pushedItems);
+    const savedIds = await verifySavedIds(fetchHeadlines, expectedSavedIds, previousState.savedIds);
+    const { readIds, isComplete } = await listRecentReadIds(fetchHeadlines, previousState);
+    const expectedUnreadIds = isComplete
+      ? await updateUnreadIds(fetchHeadlines, previousState, pushedItems, readIds)
+      : await listUnreadIds(fetchHeadlines);
     const { feeds, unreadCounts } = await fetchFeeds();
     const unreadIdsByFeed = await verifyUnreadIds(fetchHeadlines, expectedUnreadIds, unreadCounts);
-    return addUnreadIds({ ...previousState, feeds, savedIds, unreadIdsByFeed });
+    return addUnreadIds({ ...previousState, feeds, savedIds, unreadIdsByFeed }, readIds);
   }
 
   return {

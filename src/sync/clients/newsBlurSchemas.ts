@@ -41,6 +41,7 @@ export const feedListSchema = z
         url: feed.feed_address,
         siteUrl: feed.feed_link,
         folderName: folders.find(([, feedIds]) => feedIds.includes(feed.id))?.[0].trim() || null,
+        ...(feed.id in body.inactive_feeds && { isMuted: true }),
       })),
       mutedFeedIds: Object.keys(body.inactive_feeds),
       /** Has a feed's id once for each of its folders. */

@@ -1,4 +1,4 @@
-import { groupBy, uniqBy } from 'es-toolkit/array';
+import { groupBy, isSubset, uniqBy } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import type { RemoteState } from '../../database/schema';
@@ -34,12 +34,13 @@ async function fetchAllPages(fetchHeadlines: FetchHeadlines, query: object): Pro
   let previousPage: Headline[] | undefined;
   for (let skip = 0; ;) {
     const page = await fetchHeadlines({ ...query, limit: HEADLINES_PER_PAGE, skip });
-    if (skip > 0 && !headlinesById.has(page[0]?.id ?? '')) {
+    const mayFollowGap = skip > 0 && !headlinesById.has(page[0]?.id ?? '');
+    page.forEach((headline) => headlinesById.set(headline.id, headline));
+    if (mayFollowGap) {
       previousPage = undefined;
       skip -= stride;
       continue;
     }
-    page.forEach((headline) => headlinesById.set(headline.id, headline));
     if (page.length < HEADLINES_PER_PAGE) return [...headlinesById.values()];
     if (isEqual(page, previousPage)) {
       throw new SyncError('invalidResponse', `getHeadlines ignored skip=${skip}`);
@@ -67,11 +68,31 @@ function groupIds(headlines: Headline[]): IdsByFeed {
   );
 }
 
+/**
+ * Lists the latest reads. `isComplete` is true if they reach back to the previous pull. A read that
+ * is not listed and a "mark unread" in the same feed would cancel out in its count.
+ */
+export async function listRecentReadIds(
+  fetchHeadlines: FetchHeadlines,
+  { unreadIds, cursor = 0 }: RemoteState,
+): Promise<{ readIds: string[]; isComplete: boolean }> {
+  let readIds: string[] = [];
+  for (const limit of [RECENT_HEADLINE_COUNT, HEADLINES_PER_PAGE]) {
+    readIds = getIds(await fetchHeadlines({ ...RECENTLY_READ_QUERY, limit }));
+    const oldestId = readIds[limit - 1];
+    if (!oldestId || (Number(oldestId) <= cursor && !unreadIds.includes(oldestId))) {
+      return { readIds, isComplete: true };
+    }
+  }
+  return { readIds, isComplete: false };
+}
+
 /** Applies this device's changes, the server's new articles and its latest reads to the previous set. */
 export async function updateUnreadIds(
   fetchHeadlines: FetchHeadlines,
   { unreadIdsByFeed = {}, cursor }: RemoteState,
   pushedItems: StoredItem[],
+  recentReadIds: string[],
 ): Promise<IdsByFeed> {
   const headlines = [
     ...Object.entries(unreadIdsByFeed).flatMap(([feed_id, ids]) =>
@@ -80,9 +101,8 @@ export async function updateUnreadIds(
     ...pushedItems.map((item) => ({ id: item.remoteId, feed_id: item.remoteFeedId })),
     ...(await fetchAllPages(fetchHeadlines, { ...UNREAD_QUERY, since_id: cursor })),
   ];
-  // Without the latest reads, a read and a "mark unread" in one feed would cancel out in its count.
   const readIds = new Set([
-    ...getIds(await fetchHeadlines({ ...RECENTLY_READ_QUERY, limit: RECENT_HEADLINE_COUNT })),
+    ...recentReadIds,
     ...pushedItems.filter((item) => item.read).map((item) => item.remoteId),
   ]);
   return groupIds(uniqBy(headlines, ({ id }) => id).filter(({ id }) => !readIds.has(id)));
@@ -106,16 +126,23 @@ export async function verifyUnreadIds(
   return { ...verifiedIds, ...(await listUnreadIds(fetchHeadlines, { feed_id: ARCHIVE_FEED_ID })) };
 }
 
-/** Returns `expectedIds` if the latest stars are among them and the server has as many. */
+/**
+ * Returns `expectedIds` if the latest stars are among them and reach back to `previousIds`, and the
+ * server has as many.
+ */
 export async function verifySavedIds(
   fetchHeadlines: FetchHeadlines,
   expectedIds: string[],
+  previousIds: string[],
 ): Promise<string[]> {
   const latestIds = getIds(
     await fetchHeadlines({ ...STARRED_QUERY, limit: RECENT_HEADLINE_COUNT }),
   );
-  if (latestIds.length < RECENT_HEADLINE_COUNT) return latestIds;
-  if (!latestIds.every((id) => expectedIds.includes(id))) return listSavedIds(fetchHeadlines);
+  const oldestId = latestIds[RECENT_HEADLINE_COUNT - 1];
+  if (!oldestId) return latestIds;
+  if (!previousIds.includes(oldestId) || !isSubset(expectedIds, latestIds)) {
+    return listSavedIds(fetchHeadlines);
+  }
   const lastPage = await fetchHeadlines({
     ...STARRED_QUERY,
     limit: 2,

@@ -37,8 +37,11 @@ export function matchFeeds(accountId: number, lists: FeedLists): FeedMatch[] {
     if (match.localFeed) return match;
     const urlKey = getUrlKey(match.remoteFeed.url);
     if (linkedUrlKeys.has(urlKey)) return [];
+    const localFeed = localFeedsByUrl.get(urlKey);
+    // The device does not refresh a linked feed, so a link to a muted one would end its articles.
+    if (match.remoteFeed.isMuted && localFeed?.subscribed && !localFeed.accountId) return [];
     linkedUrlKeys.add(urlKey);
-    return { ...match, localFeed: localFeedsByUrl.get(urlKey) };
+    return { ...match, localFeed };
   });
 }
 

@@ -7,16 +7,16 @@ import type { FeedRedirect } from '../../feeds/identifyFeeds';
 import { findSubscribedFeed, reloadSubscribedFeed } from '../../feeds/storing/storeFeed';
 
 /**
- * If a synced feed redirects to a local one, links the local feed instead, because it has the
+ * If an account's feed redirects to a local one, links the local feed instead, because it has the
  * user's settings and history. The next pull matches the service's items to its articles.
  */
 export async function mergeRedirectedFeed(
   database: Database,
   { feed, targetUrl }: FeedRedirect,
 ): Promise<void> {
-  const { accountId, remoteId } = (await reloadSubscribedFeed(database, feed)) ?? {};
+  const { accountId, remoteId, isFromAccount } = (await reloadSubscribedFeed(database, feed)) ?? {};
   const localFeed = await findSubscribedFeed(database, targetUrl);
-  if (!accountId || !remoteId || !localFeed || localFeed.accountId !== null) return;
+  if (!accountId || !remoteId || !isFromAccount || localFeed?.accountId !== null) return;
 
   await moveLink(database, { accountId, remoteId }, { sourceId: feed.id, targetId: localFeed.id });
 }

@@ -31,15 +31,15 @@ export async function pullAccount(context: SyncContext): Promise<DivergentArticl
   await pullFeeds(context, listedState, previousState?.feeds ?? []);
 
   const listedArticles = await downloadArticles(context, listedState, previousState);
-  const state = await completeRemoteState(context, listedState);
-  const omittedArticles =
-    state === listedState
-      ? []
-      : await downloadArticles(context, state, previousState, listIds(listedState));
-  const divergentArticles = await linkReadItems(context, state, [
-    ...listedArticles,
-    ...omittedArticles,
-  ]);
+  const completedState = await completeRemoteState(context, listedState);
+  const { state, divergentArticles } = await linkReadItems(context, completedState, listedArticles);
+  if (state !== listedState) {
+    const handledIds = [
+      ...listIds(listedState),
+      ...divergentArticles.map(({ item }) => item.remoteId),
+    ];
+    divergentArticles.push(...(await downloadArticles(context, state, previousState, handledIds)));
+  }
   await unlinkPurgedSaves(context, [...state.savedIds, ...(previousState?.savedIds ?? [])]);
 
   // A pull from a cursor delivers only changed items, so a missing one needs a full pull.

@@ -12,7 +12,8 @@ import { getSnapshot } from '../../database/repositories/syncAccountRepository';
 import type { RemoteState } from '../../database/schema';
 import { isSuppliedBySync } from '../../feeds/storing/storeFeed';
 import type { Article } from '../../types';
-import type { RemoteArticle } from '../syncClient';
+import { addItemStates } from '../addItemStates';
+import type { ItemState, RemoteArticle } from '../syncClient';
 import { hasErrorCode } from '../syncError';
 import { convertRemoteArticle, type SyncedArticle } from './convertRemoteArticle';
 import { fetchRemoteState } from './fetchRemoteState';
@@ -28,7 +29,7 @@ interface HistoryQuery {
   remoteFeedId: string | null;
   startDate: Date;
   /** Resolves with whether it needs further pages. */
-  handlePage(items: SyncedArticle[]): Promise<boolean>;
+  handlePage(items: SyncedArticle[], page: RemoteArticle[]): Promise<boolean>;
 }
 
 const MAX_PAGE_COUNT = 40;
@@ -54,7 +55,7 @@ async function scanHistory(
       .filter((article) => remoteFeedId === null || article.remoteFeedId === remoteFeedId)
       .map(convertArticle);
     if (items.length > 0) {
-      const needsMore = await handlePage(items);
+      const needsMore = await handlePage(items, articles);
       if (!needsMore || items.every(({ publishedAt }) => publishedAt < startDate)) return;
     }
     if (!nextCursor || nextCursor === cursor) return;
@@ -64,15 +65,17 @@ async function scanHistory(
 
 /**
  * Links the articles that a feed had before it joined the account to the service's read items.
- * Returns `knownArticles`, which are already matched, with the divergent ones that it finds.
+ * Returns `knownArticles`, which are already matched, with the divergent ones that it finds, and
+ * `state` with the unread and saved items that it finds.
  */
 export async function linkReadItems(
   context: HistoryContext,
   state: RemoteState,
   knownArticles: DivergentArticle[],
-): Promise<DivergentArticle[]> {
+): Promise<{ state: RemoteState; divergentArticles: DivergentArticle[] }> {
   const { database, account } = context;
   const divergentArticles = [...knownArticles];
+  const statesById = new Map<string, ItemState>();
 
   const feeds = (await listAccountFeeds(database, account.id)).filter(isSuppliedBySync);
   for (const { id, remoteId, unmatchedSince } of feeds) {
@@ -85,7 +88,8 @@ export async function linkReadItems(
       return partition(articles, (article) => divergentIds.has(article.id));
     };
 
-    const handlePage = async (items: SyncedArticle[]): Promise<boolean> => {
+    const handlePage = async (items: SyncedArticle[], page: RemoteArticle[]): Promise<boolean> => {
+      for (const item of page) if (item.state) statesById.set(item.remoteId, item.state);
       const [, articles] = await partitionArticles();
       const result = await linkMissingItems(context, articles, items);
       divergentArticles.push(...result.divergentArticles);
@@ -101,13 +105,14 @@ export async function linkReadItems(
     } catch (error) {
       // The next pull resumes after an outage. A feed whose history is refused must not block it.
       if (hasErrorCode(error, 'unreachable', 'rateLimited')) break;
-      if (!hasErrorCode(error, 'rejected', 'forbidden', 'invalidResponse')) throw error;
+      if (hasErrorCode(error, 'invalidResponse')) continue;
+      if (!hasErrorCode(error, 'rejected', 'forbidden')) throw error;
     }
     await updateFeeds(database, [id], {
       unmatchedSince: getNextStartDate(...(await partitionArticles())),
     });
   }
-  return divergentArticles;
+  return { state: addItemStates(state, statesById), divergentArticles };
 }
 
 function linkMissingItems(

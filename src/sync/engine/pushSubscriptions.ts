@@ -79,10 +79,11 @@ async function assertFeedSpecificFailure(client: SyncClient, error: unknown): Pr
 
 /** Links by id, because the service may list the feed under the URL that it redirects to. */
 function linkSubscription(
-  { database, account, feedDeletions }: SyncContext,
+  { database, account, notices, feedDeletions }: SyncContext,
   feed: Feed,
   remoteId: string,
 ): Promise<void> {
+  const { name, hostedUrl } = SERVICES[account.type];
   const link = { accountId: account.id, remoteId };
   return database.transaction(async (transaction) => {
     const currentFeed = await getFeed(transaction, feed.id);
@@ -90,16 +91,22 @@ function linkSubscription(
     if (currentFeed?.accountId && currentFeed.accountId !== account.id) return;
     const [linkedFeed] = await listFeedsByRemoteId(transaction, account.id, [remoteId]);
     if (linkedFeed && linkedFeed.id !== feed.id) {
-      // The account already has this feed, under another URL. The copy with the user's history stays.
-      const isOwnFeed = currentFeed?.subscribed && !currentFeed.isFromAccount;
-      if (isOwnFeed && (await getFeed(transaction, linkedFeed.id))?.isFromAccount) {
+      // The account already has this feed, under another URL. A copy with the user's history stays.
+      if (!currentFeed?.subscribed || currentFeed.isFromAccount) {
+        await deleteFeeds(transaction, [feed.id]);
+      } else if ((await getFeed(transaction, linkedFeed.id))?.isFromAccount) {
         await moveLink(transaction, link, { sourceId: linkedFeed.id, targetId: feed.id });
       } else {
-        await deleteFeeds(transaction, [feed.id]);
+        notices.showNotice(
+          `${name} has ${feed.title} under another address. It stays on this device.`,
+        );
       }
       feedDeletions.emit();
     } else if (currentFeed?.subscribed) {
-      await updateFeeds(transaction, [feed.id], { ...link, unmatchedSince: new Date(0) });
+      // A hosted service starts a subscription with only the latest items unread, so a lookup of
+      // the others would mark articles read that nobody has read.
+      const unmatchedSince = hostedUrl ? null : new Date(0);
+      await updateFeeds(transaction, [feed.id], { ...link, unmatchedSince });
       await deleteDownloadedItems(transaction, account.id, 'remoteFeedId', [remoteId]);
     } else {
       await insertPendingUnsubscription(transaction, { ...link, feedUrl: feed.url });

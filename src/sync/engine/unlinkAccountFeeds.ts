@@ -1,11 +1,16 @@
 import { subDays } from 'date-fns/subDays';
+import { difference } from 'es-toolkit/array';
 import type { Database } from '../../database/createDatabase';
 import {
   deleteFeeds,
   listAccountFeeds,
   updateFeeds,
 } from '../../database/repositories/feedRepository';
-import { getAccount, unlinkFeeds } from '../../database/repositories/syncAccountRepository';
+import {
+  getAccount,
+  getSnapshot,
+  unlinkFeeds,
+} from '../../database/repositories/syncAccountRepository';
 import { isSyntheticUrl } from '../../feeds/syntheticUrls';
 import type { Feed } from '../../types';
 import { MAX_POLL_INTERVAL_DAYS } from './syncContext';
@@ -20,7 +25,10 @@ export function outlivesAccount({ url, isFromAccount }: Feed, keepsFeeds: boolea
   return !isSyntheticUrl(url) && (keepsFeeds || !isFromAccount);
 }
 
-/** For feeds that leave the account: an old item that the device lacks was read on the service. */
+/**
+ * For feeds that leave the account: if the last pull listed all of a feed's unread items, an old
+ * item that the device lacks was read on the service.
+ */
 export async function markOldItemsRead(
   database: Database,
   accountId: number,
@@ -28,8 +36,17 @@ export async function markOldItemsRead(
 ): Promise<void> {
   const account = feeds.length > 0 ? await getAccount(database, accountId) : undefined;
   if (!account?.lastSync) return;
-  const feedIds = feeds.map(({ id }) => id);
-  await updateFeeds(database, feedIds, { prunedThrough: getCoveredDate(account.lastSync) });
+  const prunedThrough = getCoveredDate(account.lastSync);
+  const snapshot = await getSnapshot(database, accountId);
+  const completeFeedIds = difference(
+    snapshot?.feeds.map(({ remoteId }) => remoteId) ?? [],
+    snapshot?.truncatedFeedIds ?? [],
+  );
+  const feedIds = feeds
+    .filter((feed) => completeFeedIds.includes(feed.remoteId ?? ''))
+    .filter((feed) => !feed.prunedThrough || feed.prunedThrough < prunedThrough)
+    .map(({ id }) => id);
+  await updateFeeds(database, feedIds, { prunedThrough });
 }
 
 /** Makes the account's feeds local or deletes them. */

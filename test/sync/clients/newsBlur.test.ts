@@ -83,7 +83,7 @@ test('lists a muted feed, whose unread set is unknown', async () => {
   });
 
   expect(await client.pullChanges(null)).toMatchObject({
-    feeds: [EXPECTED_FEED],
+    feeds: [{ ...EXPECTED_FEED, isMuted: true }],
     truncatedFeedIds: ['4'],
   });
 });

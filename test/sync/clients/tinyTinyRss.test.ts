@@ -77,6 +77,20 @@ test.each([20, 300])(
   },
 );
 
+test('finishes when two pages order a tie differently', async () => {
+  let requestCount = 0;
+  const { client } = await logIn({
+    getHeadlines({ skip, limit }) {
+      requestCount += 1;
+      if (requestCount > 20) throw new Error('The paging does not end');
+      const page = UNREAD_HEADLINES.slice(skip, skip + limit);
+      return skip > 0 ? [page[1], page[0], ...page.slice(2)] : page;
+    },
+  });
+
+  expect((await client.pullChanges(null)).unreadIds).toHaveLength(450);
+});
+
 test('fails when the server ignores skip', async () => {
   const { client } = await logIn({ getHeadlines: () => UNREAD_HEADLINES.slice(0, 200) });
 
