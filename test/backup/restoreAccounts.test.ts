@@ -1,3 +1,4 @@
+import { insertTestFeed } from '../support/libraryFixtures';
 import { installFakeTimers } from '../sync/installFakeTimers';
 import { createSyncedFixture, CREDENTIALS } from '../sync/syncFixture';
 import { addBackupHelpers, editBackup } from './backupFixtures';
@@ -46,4 +47,17 @@ test('a sync that is running during a restore ends without an error', async () =
   await sync.syncAccounts();
 
   expect(shownNotices).toEqual([]);
+});
+
+test('removing a restored account deletes only the feeds that came from it', async () => {
+  const { sync, server, database, getAccount, listFeeds, exportBackup, restoreBackup } =
+    await createSyncedDevice();
+  const { url } = await insertTestFeed(database);
+  server.addFeed({ url });
+  await sync.syncAccounts();
+  await restoreBackup(await exportBackup());
+
+  await sync.removeAccount(await getAccount(), { keepsFeeds: false });
+
+  expect(await listFeeds()).toMatchObject([{ url }]);
 });

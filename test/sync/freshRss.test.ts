@@ -66,6 +66,15 @@ describe.each(['fever', 'freshRss'])('with the account type %s', (type) => {
       expect(await syncAndCount()).toEqual({ unreadCount: 120, savedCount: 1 });
     });
 
+    test('is downloaded although another feed has 600 later, read items', async () => {
+      const { feed, content, syncAndCount } = await createFreshRssFixture(type, 602);
+      feed.priority = 'feed';
+      content.feeds.push({ id: 2, priority: 'main' });
+      content.items.slice(2).forEach((item) => Object.assign(item, { feedId: 2, read: true }));
+
+      expect(await syncAndCount()).toEqual({ unreadCount: 2, savedCount: 1 });
+    });
+
     test('keeps the state of its stored articles', async () => {
       const { feed, syncAndCount } = await createFreshRssFixture(type, 120);
       await syncAndCount();
@@ -75,16 +84,15 @@ describe.each(['fever', 'freshRss'])('with the account type %s', (type) => {
     });
 
     test('keeps the state of its oldest articles when it joins an account', async () => {
-      const { sync, feed, getAccount, storeAccount, syncAndCount } = await createFreshRssFixture(
-        type,
-        510,
-      );
+      const { sync, feed, content, getAccount, storeAccount, syncAndCount } =
+        await createFreshRssFixture(type, 510);
       await syncAndCount();
+      content.items.at(-1).read = true;
       await sync.removeAccount(await getAccount(), { keepsFeeds: true });
       feed.priority = 'feed';
       await storeAccount({ ...CREDENTIALS, type });
 
-      expect(await syncAndCount()).toEqual({ unreadCount: 510, savedCount: 1 });
+      expect(await syncAndCount()).toEqual({ unreadCount: 509, savedCount: 1 });
     });
 
     test('gets a new article', async () => {

@@ -1,4 +1,4 @@
-import { partition, sampleSize } from 'es-toolkit/array';
+import { difference, partition, sampleSize } from 'es-toolkit/array';
 import type { RemoteState } from '../../database/schema';
 import { addItemStates } from '../addItemStates';
 import type { Absences, ItemState, RemoteArticle, StoredItem } from '../syncClient';
@@ -7,6 +7,7 @@ import { MAX_ITEMS_PER_RESPONSE } from './feverSchemas';
 type FetchItems = (query: string) => Promise<RemoteArticle[]>;
 
 const MAX_PAGES_PER_PULL = 10;
+const MAX_PAGES_PER_FIRST_PULL = 40;
 
 /**
  * FreshRSS omits some feeds from its id sets, and its Fever API does not say which. Only their
@@ -38,7 +39,9 @@ export async function completeFeverState(
     recordStates(await fetchItems(`&with_ids=${remoteIds.join()}`));
   }
 
-  const newArticles = await fetchNewArticles(fetchItems, remoteFeedIds, state.cursor);
+  const newArticles = state.cursor
+    ? await fetchLaterArticles(fetchItems, remoteFeedIds, state.cursor)
+    : await fetchNewestArticles(fetchItems, remoteFeedIds);
   recordStates(newArticles);
 
   const omittedItems: StoredItem[] = [];
@@ -62,20 +65,48 @@ export async function completeFeverState(
   };
 }
 
-/** Returns the items after `cursor` or, without one, the newest. */
-async function fetchNewArticles(
+async function fetchLaterArticles(
   fetchItems: FetchItems,
   remoteFeedIds: string[],
-  cursor: number | undefined,
+  cursor: number,
 ): Promise<RemoteArticle[]> {
   if (remoteFeedIds.length === 0) return [];
   const articles: RemoteArticle[] = [];
-  const parameter = cursor ? 'since_id' : 'max_id';
-  for (let pageIndex = 0; pageIndex < MAX_PAGES_PER_PULL; pageIndex += 1) {
-    const boundId = articles.at(-1)?.remoteId ?? (cursor || Number.MAX_SAFE_INTEGER);
-    const page = await fetchItems(`&feed_ids=${remoteFeedIds.join()}&${parameter}=${boundId}`);
+  for (let pageCount = 1; pageCount <= MAX_PAGES_PER_PULL; pageCount += 1) {
+    const sinceId = articles.at(-1)?.remoteId ?? cursor;
+    const page = await fetchItems(`&feed_ids=${remoteFeedIds.join()}&since_id=${sinceId}`);
     articles.push(...page);
     if (page.length < MAX_ITEMS_PER_RESPONSE) break;
+  }
+  return articles;
+}
+
+/**
+ * After `MAX_PAGES_PER_PULL` pages it continues only with the feeds that have shown no read item,
+ * so that frequently updated feeds do not displace the others.
+ */
+async function fetchNewestArticles(
+  fetchItems: FetchItems,
+  remoteFeedIds: string[],
+): Promise<RemoteArticle[]> {
+  const articles: RemoteArticle[] = [];
+  let feedIds = remoteFeedIds;
+  for (
+    let pageCount = 1;
+    pageCount <= MAX_PAGES_PER_FIRST_PULL && feedIds.length > 0;
+    pageCount += 1
+  ) {
+    const maxId = articles.at(-1)?.remoteId ?? Number.MAX_SAFE_INTEGER;
+    const page = await fetchItems(`&feed_ids=${feedIds.join()}&max_id=${maxId}`);
+    articles.push(...page);
+    if (page.length < MAX_ITEMS_PER_RESPONSE) break;
+    if (pageCount >= MAX_PAGES_PER_PULL) {
+      const readArticles = articles.filter(({ state }) => state?.read);
+      feedIds = difference(
+        feedIds,
+        readArticles.map(({ remoteFeedId }) => remoteFeedId),
+      );
+    }
   }
   return articles;
 }
