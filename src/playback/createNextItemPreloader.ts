@@ -16,21 +16,18 @@ export type NextItemPreloader = (currentId: number) => LoadedState | null;
 export function createNextItemPreloader(context: EngineContext): NextItemPreloader {
   const { database, notices, queue, store, tableChanges } = context;
   const preloading = createCoalescedTask(preloadNextItems, notices.showError);
-  let preloaded: { statesByPreviousId: Map<number, LoadedState>; queueVersion: number } | null =
-    null;
-  let latestQueueVersion = 0;
+  let statesByPreviousId = new Map<number, LoadedState>();
   let isStale = true;
 
   async function preloadNextItems(): Promise<void> {
-    const queueVersion = latestQueueVersion;
+    // If the queue changes during this run, its results go to the discarded map.
+    const states = statesByPreviousId;
     const entries = await listQueueEntries(database, 1 + PRELOADED_ITEM_COUNT);
-    const statesByPreviousId = new Map<number, LoadedState>();
     for (const [index, { id }] of entries.entries()) {
       const nextEntry = entries[index + 1];
       const item = nextEntry?.state === 'queued' ? await queue.loadItem(nextEntry) : null;
-      if (item) statesByPreviousId.set(id, await loadItemState(context, item));
+      if (item) states.set(id, await loadItemState(context, item));
     }
-    preloaded = { statesByPreviousId, queueVersion };
   }
 
   function preloadIfDue(): void {
@@ -39,16 +36,13 @@ export function createNextItemPreloader(context: EngineContext): NextItemPreload
     preloading.requestRun();
   }
 
-  subscribeToTables(tableChanges, [queueItems], () => (latestQueueVersion += 1));
+  subscribeToTables(tableChanges, [queueItems], () => (statesByPreviousId = new Map()));
   subscribeToItemChanges(context, () => {
     isStale = true;
     preloadIfDue();
   });
   store.subscribe(preloadIfDue);
 
-  // Only a change of the queue invalidates the state. The tracker corrects any other difference.
-  return (currentId) =>
-    preloaded?.queueVersion === latestQueueVersion
-      ? (preloaded.statesByPreviousId.get(currentId) ?? null)
-      : null;
+  // Only a change of the queue invalidates a state. The tracker corrects any other difference.
+  return (currentId) => statesByPreviousId.get(currentId) ?? null;
 }
