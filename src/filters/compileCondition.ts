@@ -3,6 +3,7 @@ import type { FilterRule } from '../types';
 import { convertHtmlToText } from '../utils/convertHtmlToText';
 import { normalizeForMatching } from '../utils/normalizeForMatching';
 import { UserError } from '../utils/userError';
+import { polyfillInt32ArrayFrom } from './polyfillInt32ArrayFrom';
 
 export type FilterCondition = Pick<FilterRule, 'field' | 'op' | 'value'>;
 
@@ -52,8 +53,8 @@ function compileRegex(pattern: string): TextPredicate {
   if (regex.programSize() > MAX_PROGRAM_SIZE) {
     throw new UserError('This pattern is too complex. Use smaller repeat counts.');
   }
-  // `regex.test` gives wrong results on Hermes.
-  return (text) => regex.matcher(text).find();
+  polyfillInt32ArrayFrom();
+  return (text) => regex.test(text);
 }
 
 function parseRegex(pattern: string): Re2js.RE2JS {
