@@ -1,4 +1,4 @@
-import { partition, sortBy, uniqBy } from 'es-toolkit';
+import { partition, sortBy, uniqBy } from 'es-toolkit/array';
 import type { ApiClient } from '../api/apiClient';
 import { type CatalogEntry, type CatalogKind, listPopularEntries } from '../api/catalogApi';
 import type { CoreServices } from '../core/createCoreServices';
@@ -76,7 +76,8 @@ async function followEntries(
 
   const failedEntries = entries.filter((_entry, index) => results[index]?.status === 'rejected');
   const message = `Couldn’t add ${failedEntries.map(({ title }) => title).join(', ')}.`;
-  if (failedEntries.length === entries.length)
+  if (failedEntries.length === entries.length) {
     throw new UserError(`${message} ${getUserMessage(failure.reason)}`);
+  }
   notices.showNotice(message);
 }

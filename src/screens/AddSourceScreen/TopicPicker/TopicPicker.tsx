@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array';
 import { type ReactNode, useState } from 'react';
 import { CatalogError } from '../../../components/CatalogError';
 import { ScrollColumn } from '../../../components/ScrollColumn';
