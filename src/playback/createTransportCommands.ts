@@ -37,7 +37,7 @@ export function createTransportCommands(
     applyPosition(
       currentItem?.medium === 'speech'
         ? buildSpokenItemState(currentItem, findIndexAtTime(currentItem.narration, positionSec))
-        : { positionSec: clamp(positionSec, 0, durationSec || Infinity) },
+        : { positionSec: clamp(positionSec, 0, durationSec || Infinity), hasSeeked: true },
     );
   }
 

@@ -36,8 +36,8 @@ async function playWithSkips(
   const initialState = store.getState();
   // An episode that the skips would cover, such as a trailer, plays whole.
   const isTooShort = (durationSec: number): boolean => durationSec <= skipStartSec + skipEndSec;
-  const skipsStart =
-    initialState.positionSec === 0 && !isTooShort(initialState.durationSec || Infinity);
+  const isUnstarted = initialState.positionSec === 0 && !initialState.hasSeeked;
+  const skipsStart = isUnstarted && !isTooShort(initialState.durationSec || Infinity);
   const startSec = skipsStart ? skipStartSec : initialState.positionSec;
   const controller = new AbortController();
   const stopAudio = (): void => controller.abort();

@@ -22,6 +22,8 @@ export interface ItemState {
   durationSec: number;
   /** Of a spoken item. It stays 0 for an audio item. */
   utteranceIndex: number;
+  /** Of an audio item. After a seek, position 0 no longer means that it is unstarted. */
+  hasSeeked: boolean;
 }
 
 export interface PlaybackState extends ItemState {
@@ -46,6 +48,7 @@ export const EMPTY_ITEM_STATE: ItemState = {
   positionSec: 0,
   durationSec: 0,
   utteranceIndex: 0,
+  hasSeeked: false,
 };
 
 export function createPlaybackStore(): PlaybackStore {
@@ -64,7 +67,7 @@ export function createPlaybackStore(): PlaybackStore {
 export function buildSpokenItemState(
   item: SpokenItem,
   index: number,
-): Omit<ItemState, 'deferredItem' | 'errorMessage'> {
+): Omit<ItemState, 'deferredItem' | 'errorMessage' | 'hasSeeked'> {
   const { utterances, durationSec } = item.narration;
   const utteranceIndex = clamp(index, 0, utterances.length - 1);
   const positionSec = utterances[utteranceIndex]?.startSec ?? 0;

@@ -11,7 +11,7 @@ async function playWithSettings(settings: ShowSettings, positionSec = 0) {
   await updateShowPrefs(database, (await getStoredEpisode()).feedId, settings);
   await saveEpisodeProgress(database, ref.refId, { positionSec });
   await playback.playItems([ref]);
-  return { listener, getStoredEpisode };
+  return { listener, playback, getStoredEpisode };
 }
 
 test.each([
@@ -26,6 +26,15 @@ test.each([
     expect(await listener.getSound()).toMatchObject({ startSec });
   },
 );
+
+test('a seek to 0 s plays the skipped start', async () => {
+  const { listener, playback } = await playWithSettings({ skipStartSec: 30 });
+  await listener.reportProgress(31);
+
+  playback.seekToTime(0);
+
+  expect(await listener.getSound()).toMatchObject({ startSec: 0 });
+});
 
 test('an episode is finished when its skipped ending begins', async () => {
   const { listener, getStoredEpisode } = await playWithSettings({ skipEndSec: 120 });
