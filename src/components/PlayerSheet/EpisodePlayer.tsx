@@ -14,13 +14,14 @@ import { EpisodeNotes } from '../EpisodeNotes';
 import { type MenuItem, OverflowMenu } from '../OverflowMenu';
 import { QueryContent } from '../QueryContent';
 import { SegmentedControl } from '../SegmentedControl';
+import { TintGradient } from '../TintGradient';
 import { ChapterControl } from './ChapterControl';
 import { EpisodeCover } from './EpisodeCover';
 import { EpisodeHeader } from './EpisodeHeader';
 import { EpisodeTranscriptView } from './EpisodeTranscriptView';
 import { PlayerLayout } from './PlayerLayout';
 import type { PlayerProps } from './playerProps';
-import { useStyles } from './PlayerSheet.styles';
+import { TOP_FADE_HEIGHT, useStyles } from './PlayerSheet.styles';
 import { PlayerSurface } from './PlayerSurface';
 
 const TABS = [
@@ -35,6 +36,7 @@ export function EpisodePlayer({ item, actions }: PlayerProps<AudioItem>): ReactN
   const { podcasts } = useServices();
   const palette = getPlayerPalette(useCoverColor(item.sourceName, item.imageUrl));
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('cover');
+  const [headerBottom, setHeaderBottom] = useState(0);
   const episodeQuery = useEpisodeQuery(item.refId);
   // It loads with the Player, so that it is ready when its tab is chosen.
   const transcriptQuery = useTranscriptQuery(item.refId);
@@ -54,7 +56,7 @@ export function EpisodePlayer({ item, actions }: PlayerProps<AudioItem>): ReactN
   return (
     <ThemeContext value={palette}>
       <StatusBar style="light" />
-      <PlayerSurface tint={palette.background}>
+      <PlayerSurface tint={{ color: palette.background, height: headerBottom }}>
         <PlayerLayout
           item={item}
           actions={actions}
@@ -62,25 +64,32 @@ export function EpisodePlayer({ item, actions }: PlayerProps<AudioItem>): ReactN
           chip={<ChapterControl chapters={item.chapters} />}
           showsUpNext={tab === 'cover'}
         >
-          <EpisodeHeader item={item} hasArtwork={tab !== 'cover'} />
-          <View style={styles.tabs}>
-            <SegmentedControl segments={TABS} value={tab} onChange={setTab} />
+          <View
+            onLayout={({ nativeEvent: { layout } }) => setHeaderBottom(layout.y + layout.height)}
+          >
+            <EpisodeHeader item={item} hasArtwork={tab !== 'cover'} />
+            <View style={styles.tabs}>
+              <SegmentedControl segments={TABS} value={tab} onChange={setTab} />
+            </View>
           </View>
-          {tab === 'cover' && <EpisodeCover item={item} />}
-          {tab === 'transcript' && (
-            <EpisodeTranscriptView
-              key={item.refId}
-              episodeId={item.refId}
-              query={transcriptQuery}
-            />
-          )}
-          {tab === 'notes' && (
-            <ScrollView key={item.refId} contentContainerStyle={styles.notes}>
-              <QueryContent query={episodeQuery}>
-                {(episode) => episode && <EpisodeNotes episode={episode} />}
-              </QueryContent>
-            </ScrollView>
-          )}
+          <View style={styles.content}>
+            {tab === 'cover' && <EpisodeCover item={item} />}
+            {tab === 'transcript' && (
+              <EpisodeTranscriptView
+                key={item.refId}
+                episodeId={item.refId}
+                query={transcriptQuery}
+              />
+            )}
+            {tab === 'notes' && (
+              <ScrollView key={item.refId} contentContainerStyle={styles.notes}>
+                <QueryContent query={episodeQuery}>
+                  {(episode) => episode && <EpisodeNotes episode={episode} />}
+                </QueryContent>
+              </ScrollView>
+            )}
+            <TintGradient color={palette.background} height={TOP_FADE_HEIGHT} />
+          </View>
         </PlayerLayout>
       </PlayerSurface>
     </ThemeContext>

@@ -1,6 +1,8 @@
 import { createStyleHook, RADII, SPACING } from '../../theme';
 
 export const HEADER_ARTWORK_SIZE = 64;
+/** Text that scrolls under the header fades out over this height. */
+export const TOP_FADE_HEIGHT = SPACING.gutter;
 
 export const useStyles = createStyleHook((colors) => ({
   surface: { flex: 1, backgroundColor: colors.surface },

@@ -1,12 +1,17 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CENTERED_COLUMN, LAYOUT } from '../../theme';
 import { TintGradient } from '../TintGradient';
 import { useStyles } from './PlayerSheet.styles';
 
+interface PlayerSurfaceProps extends PropsWithChildren {
+  /** `color` is solid for the first `height` of the content, and fades out below that. */
+  tint?: { color: string; height: number };
+}
+
 /** The Player's background, which extends behind the system's bars. */
-export function PlayerSurface({ tint, children }: PropsWithChildren<{ tint?: string }>): ReactNode {
+export function PlayerSurface({ tint, children }: PlayerSurfaceProps): ReactNode {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isLandscapePhone = useWindowDimensions().height < LAYOUT.compactHeight;
@@ -18,7 +23,14 @@ export function PlayerSurface({ tint, children }: PropsWithChildren<{ tint?: str
   };
   return (
     <View style={styles.surface}>
-      {tint !== undefined && <TintGradient color={tint} height="60%" />}
+      {tint && (
+        <View style={StyleSheet.absoluteFill}>
+          <View style={{ height: top + tint.height, backgroundColor: tint.color }} />
+          <View style={styles.column}>
+            <TintGradient color={tint.color} height="45%" />
+          </View>
+        </View>
+      )}
       <View style={[styles.column, !isLandscapePhone && CENTERED_COLUMN, padding]}>{children}</View>
     </View>
   );

@@ -4,14 +4,17 @@ import { useServices } from '../../hooks/useServices';
 import type { Utterance } from '../../narration/buildNarration';
 import { selectCurrentUtterance, selectNarration } from '../../playback/playbackStore';
 import { useCommand } from '../../queries/useCommand';
-import { TYPOGRAPHY } from '../../theme';
+import { TYPOGRAPHY, useColors } from '../../theme';
 import { NarratedList } from '../NarratedList';
+import { TintGradient } from '../TintGradient';
 import { BottomFade } from './BottomFade';
+import { TOP_FADE_HEIGHT } from './PlayerSheet.styles';
 import { useSettledWindowWidth } from './useSettledWindowWidth';
 
 /** The spoken text of the queue's current item, in large type. It fills its parent. */
 export function Transcript(): ReactNode {
   const { playback } = useServices();
+  const { surface } = useColors();
   const windowWidth = useSettledWindowWidth();
   const narration = usePlaybackState(selectNarration);
   const currentItem = usePlaybackState((state) => state.currentItem);
@@ -28,7 +31,12 @@ export function Transcript(): ReactNode {
       sentences={narration.utterances}
       fontSize={TYPOGRAPHY.transcript.fontSize}
       isTextOnly
-      overlay={<BottomFade />}
+      overlay={
+        <>
+          <TintGradient color={surface} height={TOP_FADE_HEIGHT} />
+          <BottomFade />
+        </>
+      }
       selectSpokenRange={selectCurrentUtterance}
       onPressSentence={playFrom}
     />
