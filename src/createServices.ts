@@ -53,6 +53,7 @@ import {
   type TranslationService,
 } from './translation/createTranslationService';
 import type { TranslationAdapters } from './translation/resolveTranslationSettings';
+import { removeLogins } from './utils/urlLogins';
 
 /** Everything that differs between a phone, the preview and a test. */
 export interface Adapters
@@ -182,7 +183,7 @@ export function createServices(adapters: Adapters): Services {
     notifier,
     readAverageColor: adapters.readAverageColor,
     restartApp,
-    shareText,
+    shareText: (text) => shareText(removeLogins(text)),
     carConnection: mediaSession.carConnection,
     entitlements,
     articles,

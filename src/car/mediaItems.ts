@@ -3,6 +3,7 @@ import type { EpisodeListItem } from '../database/repositories/episodeRepository
 import type { QueueEntry } from '../database/repositories/queueRepository';
 import { describeProgress } from '../podcasts/describeEpisode';
 import { formatDay, joinMetadata } from '../utils/formatting';
+import { removeLogins } from '../utils/urlLogins';
 import { formatHeadlinesId, formatMediaId, formatPlayableId, type MediaNode } from './mediaIds';
 import type { MediaItem } from './mediaSession';
 
@@ -13,7 +14,14 @@ export function buildBrowsableItem(
   node: MediaNode,
   { title, subtitle = '', artworkUrl = null }: ItemDetails,
 ): MediaItem {
-  return { mediaId: formatMediaId(node), title, subtitle, artworkUrl, isBrowsable: true };
+  return {
+    mediaId: formatMediaId(node),
+    title,
+    subtitle,
+    // Other apps can read a media session's items.
+    artworkUrl: artworkUrl && removeLogins(artworkUrl),
+    isBrowsable: true,
+  };
 }
 
 export function buildPlayableItem(node: MediaNode, details: ItemDetails): MediaItem {

@@ -12,15 +12,14 @@ import { deleteUnusedTranscripts } from '../database/repositories/episodeTranscr
 import { type ShowPrefs, updateShowPrefs } from '../database/repositories/showRepository';
 import type { Chapter } from '../database/schema';
 import type { Episode } from '../types';
-import { hasLogin } from '../utils/urlLogins';
 import {
   createDownloadWorker,
   type DownloadWorker,
   type WorkerDependencies,
 } from './createDownloadWorker';
+import { createStreamUrlResolver } from './createStreamUrlResolver';
 import { getFileLocation } from './episodeFiles';
 import { loadChapters } from './loadChapters';
-import { probeAudio } from './probeAudio';
 import {
   type RequestDependencies,
   requestDownloads,
@@ -112,11 +111,7 @@ export function createPodcastService(dependencies: Dependencies): PodcastService
       await worker.reconcileDownloads();
     },
 
-    async getStreamUrl({ audioUrl }) {
-      return hasLogin(audioUrl)
-        ? (await probeAudio(dependencies.httpClient, audioUrl)).url
-        : audioUrl;
-    },
+    getStreamUrl: createStreamUrlResolver(dependencies.httpClient),
     async getDownloadedUri(episodeId) {
       const download = await getDownload(database, episodeId);
       if (download?.state !== 'complete') return null;

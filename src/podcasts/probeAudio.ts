@@ -34,6 +34,10 @@ export async function probeAudio(
     if (isAxiosError(error)) return null;
     throw error;
   });
+  // An error status hides where a successful request, with the login, would be redirected.
+  if (result && result.response.status >= 300 && hasLogin(result.finalUrl)) {
+    throw new Error(`The host of a private episode answered with status ${result.response.status}`);
+  }
   if (result) {
     return { url: isPrivate ? result.finalUrl : audioUrl, version: readVersion(result.response) };
   }

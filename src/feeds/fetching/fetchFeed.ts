@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { CoreServices } from '../../core/createCoreServices';
 import { getUrlKey } from '../../utils/urlKeys';
-import { inheritLogin } from '../../utils/urlLogins';
+import { hasLogin, inheritLogin } from '../../utils/urlLogins';
 import { FeedError, rethrowUnlessFeedError } from '../feedError';
 import { type ParsedFeed, parseFeedAsync } from '../parseFeed';
 import { type Download, downloadDocument, type Validators } from './downloadDocument';
@@ -37,14 +37,16 @@ export async function parseDownload(
   return isSuccessor(target, feed) ? { ...target, ...NO_CHANGE_DETECTION } : feed;
 }
 
-/** False for a `target` that leads back to `feed`, or is an outdated copy of it. */
+/** False for a `target` that leads back to `feed`, or is an outdated or public copy of it. */
 function isSuccessor(target: FetchedFeed, feed: FetchedFeed): boolean {
   const leadsBack = [target.url, target.newFeedUrl ?? '']
     .map(getUrlKey)
     .includes(getUrlKey(feed.url));
   // Two hosts can date one episode in different time zones.
   const isCurrent = getNewestTime(target) >= getNewestTime(feed) - millisecondsInDay;
-  return target.kind === 'podcast' && isCurrent && !leadsBack;
+  // A private feed can repeat the tag of its public edition, which lacks the paid episodes.
+  const losesLogin = hasLogin(feed.url) && !hasLogin(target.url);
+  return target.kind === 'podcast' && isCurrent && !leadsBack && !losesLogin;
 }
 
 function getNewestTime({ items }: ParsedFeed): number {
