@@ -167,6 +167,27 @@ test('subscribing to a popular show opens its episodes', async ({ page }) => {
   await expect(getEpisodeRow(page, glacier)).toBeVisible();
 });
 
+test('a catalog show whose feed redirects loses its + once it is followed', async ({ page }) => {
+  const headers = {
+    'x-proxy-location': `${addresses.standInUrl}/podcasts/slow-science/feed?edition=2`,
+    'access-control-expose-headers': 'x-proxy-location',
+  };
+  await page.route(/proxy.*slow-science%2Ffeed&/, (route) =>
+    route.fulfill({ status: 301, headers }),
+  );
+  await launchApp(page);
+  await openTab(page, 'Podcasts');
+  await searchPodcasts(page, 'slow science');
+  await expect(page.getByRole('heading', { name: 'Popular' })).toBeHidden();
+  const redirectedRequest = page.waitForRequest(/edition/);
+
+  await pressButton(page, 'Subscribe to Slow Science');
+  await redirectedRequest;
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('img', { name: 'Subscribed' })).toBeVisible();
+});
+
 test('unsubscribing removes a show from the tab', async ({ page }) => {
   await launchWithShow(page);
 

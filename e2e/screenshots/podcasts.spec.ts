@@ -21,6 +21,13 @@ const EMPTY_SHOW_XML = `<rss xmlns:itunes="http://www.itunes.com/dtds/podcast-1.
   <title>The Very Long Night Shift at the Harbor Weather Station</title><itunes:category text="News"/>
   <description>${'Two forecasters talk until the morning boats leave. '.repeat(5)}</description>
   </channel></rss>`;
+const MIXED_SHOW_XML = EMPTY_SHOW_XML.replace(
+  '</channel>',
+  `<item><title>Fog at four</title><enclosure url="/fog.mp3" type="audio/mpeg"/></item>
+  <item><title>A gale warning</title><enclosure url="/gale.mp3" type="audio/mpeg"/></item>
+  <item><title>Open day at the station</title><description>Visit us in May.</description></item>
+  </channel>`,
+);
 
 test('the Podcasts tab and its lists', async ({ page }) => {
   await launchApp(page, { scenario: 'sample' });
@@ -119,6 +126,36 @@ test('the episode Player', async ({ page }) => {
   await captureScreen(page, 'episode-player-transcript');
   await pressButton(page, 'Close Player');
   await captureScreen(page, 'show-resume');
+});
+
+test('a transcript that is loading', async ({ page }) => {
+  await page.route(/proxy.*transcript/, () => {});
+  await launchWithShow(page);
+  await queueEpisode(page, glacier);
+  const player = await openPlayer(page);
+  await player.getByRole('tab', { name: 'Transcript' }).click();
+  await player.getByLabel('Loading the transcript').waitFor();
+  await captureScreen(page, 'episode-player-transcript-loading');
+});
+
+test('a show with a text post and no transcript, in the dark theme', async ({ page }) => {
+  await page.route(/proxy.*night-shift/, (route) => route.fulfill({ body: MIXED_SHOW_XML }));
+  await launchApp(page, { settings: { theme: 'dark' } });
+  await openTab(page, 'Podcasts');
+  await searchPodcasts(page, `${addresses.standInUrl}/podcasts/night-shift/feed`);
+  await pressButton(page, /^Open this podcast/);
+  await pressButton(page, 'Subscribe');
+  await queueEpisode(page, 'Fog at four');
+  await captureScreen(page, 'show-dark');
+  const player = await openPlayer(page);
+  await player.getByRole('tab', { name: 'Transcript' }).click();
+  await player.getByText('No transcript').waitFor();
+  await captureScreen(page, 'episode-player-no-transcript');
+  await pressButton(page, 'Close Player');
+  await player.waitFor({ state: 'hidden' });
+  await chooseMenuItem(page, 'More options', 'Stories from this show');
+  await page.getByText('Open day at the station').waitFor();
+  await captureScreen(page, 'show-stories');
 });
 
 test('the downloads of a show', async ({ page }) => {

@@ -44,11 +44,19 @@ export function useFeedPreviewQuery(address: string | null): UseQueryResult<Feed
 }
 
 export function useArticleFeedsQuery(): UseQueryResult<FeedListItem[]> {
+  // `articles` is omitted, so that marking one read causes no reload. Each insert of a show's text
+  // post also writes to `feeds`.
   return useDatabaseQuery({
     key: ['articleFeeds'],
     tables: [feeds, folders],
     query: listArticleFeeds,
   });
+}
+
+/** False for a show without text posts. */
+export function useHasArticles({ id, kind }: Pick<Feed, 'id' | 'kind'>): boolean {
+  const { data: articleFeeds = [] } = useArticleFeedsQuery();
+  return kind !== 'podcast' || articleFeeds.some((feed) => feed.id === id);
 }
 
 export function useFeedTreeQuery(): UseQueryResult<FeedTree> {

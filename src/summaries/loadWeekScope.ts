@@ -1,12 +1,11 @@
 import { groupBy, intersection, minBy } from 'es-toolkit/array';
 import type { Database } from '../database/createDatabase';
 import { listWeekArticles, type WeekArticle } from '../database/repositories/articleRepository';
-import { listSubscribedFeeds } from '../database/repositories/feedRepository';
-import type { Feed } from '../types';
+import { type FeedListItem, listArticleFeeds } from '../database/repositories/feedRepository';
 import { MAX_SUMMARY_ARTICLE_COUNT } from './loadSummarySource';
 
 export interface WeekScope {
-  availableFeeds: Feed[];
+  availableFeeds: FeedListItem[];
   selectedFeedCount: number;
   articleIds: number[];
   /** Of the week, before the limit. */
@@ -16,7 +15,7 @@ export interface WeekScope {
 /** Returns null, which selects all, in place of a selection whose every feed has been deleted. */
 export function resolveFeedSelection(
   selectedFeedIds: number[] | null,
-  availableFeeds: Feed[],
+  availableFeeds: FeedListItem[],
 ): number[] | null {
   if (!selectedFeedIds?.length) return selectedFeedIds;
   const feedIds = intersection(
@@ -26,14 +25,12 @@ export function resolveFeedSelection(
   return feedIds.length > 0 ? feedIds : null;
 }
 
-/** A null `selectedFeedIds` selects every feed that has articles rather than episodes. */
+/** A null `selectedFeedIds` selects every feed that has articles. */
 export async function loadWeekScope(
   database: Database,
   selectedFeedIds: number[] | null,
 ): Promise<WeekScope> {
-  const availableFeeds = (await listSubscribedFeeds(database)).filter(
-    ({ kind }) => kind !== 'podcast',
-  );
+  const availableFeeds = await listArticleFeeds(database);
   const feedIds =
     resolveFeedSelection(selectedFeedIds, availableFeeds) ?? availableFeeds.map(({ id }) => id);
   const weekArticles = await listWeekArticles(database, feedIds);

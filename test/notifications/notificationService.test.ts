@@ -66,6 +66,15 @@ test('shows the headlines of the chosen feeds on PRO', async () => {
   ]);
 });
 
+test('notifies of a show’s text post', async () => {
+  const { database, notifier, receiveArticle } = await createFixture();
+  const show = await insertTestFeed(database, { kind: 'podcast', lastFetched: new Date() });
+
+  await receiveArticle(show.id, { title: 'Tour dates' });
+
+  expect(notifier.shownNotifications).toMatchObject([[{ headlines: ['Tour dates'] }]]);
+});
+
 test('omits the headlines of a feed that disables them', async () => {
   const { database, notifier, feed, publishAndRefresh } = await createFixture();
   await updateFeeds(database, [feed.id], { showHeadlines: false });

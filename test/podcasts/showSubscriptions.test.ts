@@ -4,6 +4,7 @@ import {
   listShowEpisodes,
   saveEpisodeProgress,
 } from '../../src/database/repositories/episodeRepository';
+import { listArticleFeeds } from '../../src/database/repositories/feedRepository';
 import { getShow, listSubscribedShows } from '../../src/database/repositories/showRepository';
 import {
   buildShowXml,
@@ -147,4 +148,18 @@ describe('a show with a text post', () => {
       { title: 'Tour dates' },
     ]);
   });
+
+  test('is listed among the feeds with articles', async () => {
+    const { database, podcasts, showId } = await createMixedFixture();
+
+    await podcasts.subscribeToShow(showId);
+
+    expect(await listArticleFeeds(database)).toMatchObject([{ id: showId }]);
+  });
+});
+
+test('a show without a text post is not listed among the feeds with articles', async () => {
+  const { database } = await createShowFixture();
+
+  expect(await listArticleFeeds(database)).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import {
   and,
   eq,
+  exists,
   gt,
   isNotNull,
   isNull,
@@ -94,6 +95,13 @@ export type FeedListItem = Pick<Feed, 'id' | 'title' | 'imageUrl' | 'folderId'>;
 
 /** Lists the subscribed feeds that have articles, without the columns that each refresh changes. */
 export function listArticleFeeds(database: Database): Promise<FeedListItem[]> {
+  const isShowWithPosts = and(
+    eq(feeds.kind, 'podcast'),
+    exists(
+      database.select({ id: articles.id }).from(articles).where(eq(articles.feedId, feeds.id)),
+    ),
+  );
+  const hasArticles = or(notInArray(feeds.kind, ['podcast', 'manual']), isShowWithPosts);
   return database
     .select({
       id: feeds.id,
@@ -102,7 +110,7 @@ export function listArticleFeeds(database: Database): Promise<FeedListItem[]> {
       folderId: feeds.folderId,
     })
     .from(feeds)
-    .where(and(eq(feeds.subscribed, true), notInArray(feeds.kind, ['podcast', 'manual'])))
+    .where(and(eq(feeds.subscribed, true), hasArticles))
     .orderBy(sql`${feeds.title} collate nocase`);
 }
 

@@ -10,6 +10,7 @@ import { RenameFeedDialog } from '../../components/RenameFeedDialog';
 import { RowLayout } from '../../components/RowLayout';
 import { describeFeedError } from '../../feeds/feedError';
 import { isSyntheticUrl } from '../../feeds/syntheticUrls';
+import { useHasArticles } from '../../queries/feedQueries';
 import { useFoldersQuery } from '../../queries/folderQueries';
 import type { Feed } from '../../types';
 import { FeedAddressRow } from './FeedAddressRow';
@@ -18,6 +19,7 @@ import { TextSourceRow } from './TextSourceRow';
 
 export function FeedDetailsCard({ feed }: { feed: Feed }): ReactNode {
   const folder = useFoldersQuery().data?.find(({ id }) => id === feed.folderId);
+  const hasArticles = useHasArticles(feed);
   const [openDialog, setOpenDialog] = useState<'rename' | 'move' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
 
@@ -46,7 +48,7 @@ export function FeedDetailsCard({ feed }: { feed: Feed }): ReactNode {
           onPress={() => setOpenDialog('move')}
         />
         {feed.kind !== 'channel' && <TextSourceRow feed={feed} />}
-        {feed.kind !== 'podcast' && <ShowOnHomeRow feed={feed} />}
+        {hasArticles && <ShowOnHomeRow feed={feed} />}
       </Card>
       {openDialog === 'rename' && <RenameFeedDialog feed={feed} onClose={closeDialog} />}
       {openDialog === 'move' && <MoveFeedsSheet feeds={[feed]} onClose={closeDialog} />}

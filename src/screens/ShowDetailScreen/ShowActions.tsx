@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Globe from 'lucide-react-native/icons/globe';
+import Newspaper from 'lucide-react-native/icons/newspaper';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -9,8 +10,10 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { type MenuItem, OverflowMenu } from '../../components/OverflowMenu';
 import type { Show } from '../../database/repositories/showRepository';
+import { useOpenArticleList } from '../../hooks/useOpenArticleList';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useServices';
+import { useHasArticles } from '../../queries/feedQueries';
 import { useCommand } from '../../queries/useCommand';
 import { ShowSettingsSheet } from './ShowSettingsSheet';
 
@@ -18,6 +21,8 @@ export function ShowActions({ show }: { show: Show }): ReactNode {
   const { navigate } = useNavigation();
   const { podcasts, shareText } = useServices();
   const openLink = useOpenLink();
+  const openArticleList = useOpenArticleList();
+  const hasArticles = useHasArticles(show);
   const [isConfirming, setIsConfirming] = useState(false);
   const [areSettingsOpen, setAreSettingsOpen] = useState(false);
   const { id, title, siteUrl } = show;
@@ -27,6 +32,15 @@ export function ShowActions({ show }: { show: Show }): ReactNode {
   });
 
   const menuItems: MenuItem[] = [
+    ...(hasArticles
+      ? [
+          {
+            label: 'Stories from this show',
+            icon: Newspaper,
+            onPress: () => openArticleList({ view: 'all', feedId: id }),
+          },
+        ]
+      : []),
     { label: 'Mark all played', icon: CheckCheck, onPress: () => setIsConfirming(true) },
     ...(siteUrl
       ? [

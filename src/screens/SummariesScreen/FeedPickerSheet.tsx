@@ -3,10 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { Artwork } from '../../components/Artwork';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { ListSheet } from '../../components/ListSheet';
-import type { Feed } from '../../types';
+import type { FeedListItem } from '../../database/repositories/feedRepository';
 
 interface FeedPickerSheetProps {
-  feeds: Feed[];
+  feeds: FeedListItem[];
   /** Null selects all feeds. */
   selectedIds: number[] | null;
   onChange: (selectedIds: number[] | null) => void;
@@ -15,7 +15,7 @@ interface FeedPickerSheetProps {
 
 interface Choice {
   label: string;
-  feed: Feed | null;
+  feed: FeedListItem | null;
 }
 
 const ALL_FEEDS_CHOICE: Choice = { label: 'All sources', feed: null };

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, isNotNull, isNull, max, notInArray, or } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, isNull, max, ne, or } from 'drizzle-orm';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import type { Feed } from '../../entities';
@@ -24,7 +24,7 @@ export async function getRefreshBaseline(database: Database): Promise<RefreshBas
     .where(
       and(
         eq(feeds.subscribed, true),
-        notInArray(feeds.kind, ['manual', 'podcast']),
+        ne(feeds.kind, 'manual'),
         or(
           isNotNull(syncAccounts.lastSync),
           and(isNull(feeds.accountId), isNotNull(feeds.lastFetched)),

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
+import { useHasArticles } from '../../../queries/feedQueries';
 import type { Feed } from '../../../types';
 import { AlertsSection } from './AlertsSection';
 import { FilterRulesSection } from './FilterRulesSection';
 import { NewArticlesSection } from './NewArticlesSection';
 
-/** The sections of Feed Settings that need PRO. They act on articles, which a podcast lacks. */
+/** The sections of Feed Settings that need PRO. They act on articles, which most shows lack. */
 export function FeedProSettings({ feed }: { feed: Feed }): ReactNode {
-  if (feed.kind === 'podcast') return null;
+  const hasArticles = useHasArticles(feed);
+  if (!hasArticles) return null;
   return (
     <>
       <AlertsSection feed={feed} />
