@@ -1,5 +1,5 @@
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
-import { inheritLogin } from '../utils/urlLogins';
+import { inheritLogin, losesLogin } from '../utils/urlLogins';
 import { resolveHttpUrl } from '../utils/urls';
 
 export type HttpRequest = AxiosRequestConfig & { url: string };
@@ -15,7 +15,7 @@ interface RedirectResult {
   response: AxiosResponse;
   /** The URL that answered, after all redirects. */
   finalUrl: string;
-  /** The last URL that was reached through permanent redirects only. */
+  /** The last URL that was reached only through permanent redirects that keep any login. */
   permanentUrl: string;
 }
 
@@ -44,7 +44,8 @@ export async function followRedirects(
 
     assertAllowed?.(location, request.url);
     const url = inheritLogin(location, request.url);
-    if (permanentUrl === request.url && PERMANENT_STATUSES.includes(status)) permanentUrl = url;
+    const isPermanent = PERMANENT_STATUSES.includes(status) && !losesLogin(url, request.url);
+    if (permanentUrl === request.url && isPermanent) permanentUrl = url;
     request = { ...request, url, params: undefined };
     if (REDIRECT_TO_GET_STATUSES.includes(status)) {
       request = { ...request, method: 'GET', data: undefined };

@@ -15,6 +15,11 @@ export function hasLogin(url: string): boolean {
   return removeLogins(url) !== url;
 }
 
+/** Whether storing `targetUrl` in place of `sourceUrl` would discard the only copy of a login. */
+export function losesLogin(targetUrl: string, sourceUrl: string): boolean {
+  return hasLogin(sourceUrl) && !hasLogin(targetUrl);
+}
+
 /** Whether `targetUrl` has the host of `sourceUrl` and is no less secure. */
 export function canForwardLogin(targetUrl: string, sourceUrl: string): boolean {
   const target = new URL(targetUrl);

@@ -99,6 +99,19 @@ test('a private show does not move to a feed without a login', async () => {
   expect(show).toMatchObject({ url: PRIVATE_URL });
 });
 
+test('a private show keeps its URL after a permanent redirect to another host', async () => {
+  const { app, database, podcasts } = await createPodcastFixture();
+  app.httpServer.setRoute(SHOW_URL, {
+    status: 301,
+    headers: { location: 'https://cdn.test/feed' },
+  });
+  app.httpServer.setRoute('https://cdn.test/feed', { body: buildShowXml(EPISODES) });
+
+  const showId = await podcasts.loadShow(PRIVATE_URL);
+
+  expect(await getShow(database, showId)).toMatchObject({ url: PRIVATE_URL, episodeCount: 3 });
+});
+
 test('the car gets an artwork URL without its login', () => {
   const artworkUrl = 'https://ada:secret@slow.test/cover.png';
 

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { CoreServices } from '../../core/createCoreServices';
 import { getUrlKey } from '../../utils/urlKeys';
-import { hasLogin, inheritLogin } from '../../utils/urlLogins';
+import { inheritLogin, losesLogin } from '../../utils/urlLogins';
 import { FeedError, rethrowUnlessFeedError } from '../feedError';
 import { type ParsedFeed, parseFeedAsync } from '../parseFeed';
 import { type Download, downloadDocument, type Validators } from './downloadDocument';
@@ -45,8 +45,8 @@ function isSuccessor(target: FetchedFeed, feed: FetchedFeed): boolean {
   // Two hosts can date one episode in different time zones.
   const isCurrent = getNewestTime(target) >= getNewestTime(feed) - millisecondsInDay;
   // A private feed can repeat the tag of its public edition, which lacks the paid episodes.
-  const losesLogin = hasLogin(feed.url) && !hasLogin(target.url);
-  return target.kind === 'podcast' && isCurrent && !leadsBack && !losesLogin;
+  const isPublicCopy = losesLogin(target.url, feed.url);
+  return target.kind === 'podcast' && isCurrent && !leadsBack && !isPublicCopy;
 }
 
 function getNewestTime({ items }: ParsedFeed): number {
