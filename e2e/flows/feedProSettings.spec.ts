@@ -25,7 +25,7 @@ test.describe('with PRO', () => {
 
     await page.getByRole('textbox').fill('^(ferry|station) ');
 
-    await expect(page.getByText('Matches 2 of 4 recent stories')).toBeVisible();
+    await expect(page.getByText('Matches 2 of 4 stories')).toBeVisible();
   });
 
   test('removes the matches of a hide rule from Home', async ({ page }) => {

@@ -1,8 +1,8 @@
 import type * as Re2js from 're2js';
 import type { FilterRule } from '../types';
 import { convertHtmlToText } from '../utils/convertHtmlToText';
-import { normalizeForMatching } from '../utils/normalizeForMatching';
 import { UserError } from '../utils/userError';
+import { compileSubstring } from './compileSubstring';
 import { polyfillInt32ArrayFrom } from './polyfillInt32ArrayFrom';
 
 export type FilterCondition = Pick<FilterRule, 'field' | 'op' | 'value'>;
@@ -21,31 +21,21 @@ export function compileCondition({
   field,
   op,
   value,
-}: FilterCondition): (fieldValue: string | null) => boolean {
+}: FilterCondition): (fieldValue: string | null, displayedTitle?: string) => boolean {
   if (value.trim() === '') throw new UserError('Enter the text to look for.');
   if (value.length > MAX_VALUE_LENGTH) {
     throw new UserError(`Use at most ${MAX_VALUE_LENGTH} characters.`);
   }
   const isFoundIn = op === 'regex' ? compileRegex(value) : compileSubstring(value);
 
-  return (fieldValue) => {
+  return (fieldValue, displayedTitle = fieldValue ?? '') => {
     const storedText = fieldValue ?? '';
     const isFound = isFoundIn(field === 'content' ? convertHtmlToText(storedText) : storedText);
-    return op === 'notContains' ? !isFound : isFound;
+    // `notContains` ignores a translation, because it acts on a new article before one exists.
+    if (op === 'notContains') return !isFound;
+    const isTranslatedTitle = field === 'title' && displayedTitle !== storedText;
+    return isFound || (isTranslatedTitle && isFoundIn(displayedTitle));
   };
-}
-
-/** Publishers and phone keyboards each choose between straight and typographic quotation marks. */
-function normalizeText(text: string): string {
-  return normalizeForMatching(text)
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
-    .replace(/\s+/g, ' ');
-}
-
-function compileSubstring(value: string): TextPredicate {
-  const substring = normalizeText(value);
-  return (text) => normalizeText(text).includes(substring);
 }
 
 function compileRegex(pattern: string): TextPredicate {

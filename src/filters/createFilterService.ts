@@ -9,7 +9,7 @@ import type { EntitlementService } from '../entitlements/createEntitlementServic
 import type { FilterRule } from '../types';
 import { UserError } from '../utils/userError';
 import { applyRule, type RuleDependencies } from './applyRule';
-import { validateCondition } from './validateCondition';
+import { validateRule } from './validateRule';
 
 export interface FilterService {
   /** Applies every rule to the articles that arrived since it last ran, unless PRO is locked. */
@@ -40,7 +40,11 @@ export function createFilterService(dependencies: Dependencies): FilterService {
   }
 
   async function storeRule(draft: FilterRuleDraft): Promise<void> {
-    await mutex(() => upsertFilterRule(database, draft));
+    await mutex(async () => {
+      const errorMessage = validateRule(draft, await listAllFilterRules(database));
+      if (errorMessage) throw new UserError(errorMessage);
+      await upsertFilterRule(database, draft);
+    });
     await applyRules();
   }
 
@@ -48,8 +52,6 @@ export function createFilterService(dependencies: Dependencies): FilterService {
     applyRules,
     async saveRule(draft) {
       if (!entitlements.isProUnlocked()) throw new UserError('Filter rules need PRO.');
-      const errorMessage = validateCondition(draft);
-      if (errorMessage) throw new UserError(errorMessage);
       await storeRule(draft);
     },
     async deleteRule(rule) {

@@ -6,13 +6,13 @@ const CHARACTERS_PER_YIELD = 2000;
 /** Filters `candidates` without holding up playback or the screen. */
 export async function findMatches(
   candidates: FilterCandidate[],
-  isMatch: (fieldValue: string | null) => boolean,
+  isMatch: (fieldValue: string | null, displayedTitle: string) => boolean,
   yieldToEventLoop: () => Promise<void>,
 ): Promise<FilterCandidate[]> {
   const matches: FilterCandidate[] = [];
   let characterCount = 0;
   for (const candidate of candidates) {
-    if (isMatch(candidate.fieldValue)) matches.push(candidate);
+    if (isMatch(candidate.fieldValue, candidate.title)) matches.push(candidate);
     characterCount += candidate.fieldValue?.length ?? 0;
     if (characterCount < CHARACTERS_PER_YIELD) continue;
     characterCount = 0;

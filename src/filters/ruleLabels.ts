@@ -12,9 +12,7 @@ export const ACTION_LABELS = { hide: 'Hide', markRead: 'Mark read' };
 /** `Title contains “sponsored”`, `Author matches /^staff/`. */
 export function describeCondition({ field, op, value }: FilterCondition): string {
   const predicate =
-    op === 'regex'
-      ? `matches /${value}/`
-      : `${OPERATOR_LABELS[op].toLowerCase()} “${value.trim()}”`;
+    op === 'regex' ? `matches /${value}/` : `${OPERATOR_LABELS[op].toLowerCase()} “${value}”`;
   return `${FIELD_LABELS[field]} ${predicate}`;
 }
 

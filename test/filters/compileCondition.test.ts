@@ -28,6 +28,14 @@ test.each([
   expect(isMatch('<p class="sponsored">Fish &amp; <em>chips</em></p>')).toBe(expected);
 });
 
+test.each([
+  ['title', 'contains', true],
+  ['title', 'regex', true],
+  ['author', 'contains', false],
+] as const)('a word of the translated title matches %s %s: %s', (field, op, expected) => {
+  expect(compileCondition({ field, op, value: 'Fähre' })('Ferry', 'Fähre')).toBe(expected);
+});
+
 test('treats a missing author as empty text', () => {
   expect(compileCondition({ field: 'author', op: 'notContains', value: 'Ada' })(null)).toBe(true);
 });
@@ -38,7 +46,7 @@ test('matches a pattern where `Int32Array.from` ignores iterators, as on Hermes'
     .mockImplementation((source) => new Int32Array(Array.prototype.slice.call(source)));
   const isMatch = compileCondition({ field: 'title', op: 'regex', value: '\\d+% off' });
 
-  const results = ['Now 20% off', 'Ferry fares frozen'].map(isMatch);
+  const results = ['Now 20% off', 'Ferry fares frozen'].map((title) => isMatch(title));
   fromSpy.mockRestore();
 
   expect(results).toEqual([true, false]);

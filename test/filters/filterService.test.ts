@@ -201,3 +201,56 @@ test('a preview yields to the event loop after each long article', async () => {
 
   expect(yieldToEventLoop).toHaveBeenCalledTimes(2);
 });
+
+describe('a preview of a feed whose only match is older than its newest 100 articles', () => {
+  async function previewFeed(options: Parameters<typeof previewCondition>[3]) {
+    const { database, feedId } = await createFixture();
+    await insertTestArticle(database, feedId, { title: 'Otters', publishedAt: new Date(0) });
+    for (let index = 0; index < 100; index += 1) await insertTestArticle(database, feedId);
+    const dependencies = { database, yieldToEventLoop: async () => {} };
+    return previewCondition(dependencies, feedId, { ...FERRY_CONDITION, value: 'otters' }, options);
+  }
+
+  test('counts the untested articles in the scope "newest"', async () => {
+    expect(await previewFeed({ scope: 'newest' })).toMatchObject({
+      matchCount: 0,
+      untestedCount: 3,
+    });
+  });
+
+  test('finds the match in the scope "all"', async () => {
+    expect(await previewFeed({ scope: 'all' })).toMatchObject({ matchCount: 1, testedCount: 103 });
+  });
+
+  test('tests no batch after an abort', async () => {
+    const preview = await previewFeed({ scope: 'all', signal: AbortSignal.abort() });
+
+    expect(preview.testedCount).toBe(0);
+  });
+});
+
+describe('with a stored rule', () => {
+  test.each(['ferry', 'FERRY'])('the duplicate %j is refused', async (value) => {
+    const { saveRule } = await createFixture();
+    await saveRule();
+
+    await expect(saveRule({ value })).rejects.toThrow('This source already has this rule.');
+  });
+
+  test.each([{ value: ' ferry ' }, { action: 'markRead' }, { field: 'author' }] as const)(
+    'a rule that differs by %j is added',
+    async (overrides) => {
+      const { saveRule } = await createFixture();
+      await saveRule();
+
+      expect(await saveRule(overrides)).toMatchObject(overrides);
+    },
+  );
+
+  test('that rule can be saved unchanged', async () => {
+    const { saveRule } = await createFixture();
+    const rule = await saveRule();
+
+    expect(await saveRule(rule)).toEqual(rule);
+  });
+});

@@ -18,6 +18,7 @@ export function FilterRuleScreen({ route }: ScreenProps<'FilterRule'>): ReactNod
         {(rules) => (
           <RuleForm
             initialRule={rules.find(({ id }) => id === ruleId) ?? { ...NEW_RULE, feedId }}
+            storedRules={rules}
           />
         )}
       </QueryContent>

@@ -16,11 +16,14 @@ const ACTION_NOTES = {
   markRead: 'A story that you mark unread again stays unread.',
 };
 
-function getHint({ field, op }: FilterRuleDraft): string {
-  const hint = op === 'regex' ? 'Capitals are ignored.' : 'Capitals and accents are ignored.';
-  return field === 'content'
-    ? `${hint} Content is the text in the feed, which may be an excerpt.`
-    : hint;
+function getHint({ field, op, value }: FilterRuleDraft): string {
+  const sentences = [
+    op === 'regex' ? 'Capitals are ignored.' : 'Capitals and accents are ignored.',
+    op !== 'regex' && value !== value.trim() && 'A space at either end marks the edge of a word.',
+    field === 'title' && op === 'notContains' && 'This reads the title before any translation.',
+    field === 'content' && 'Content is the text in the feed, which may be an excerpt.',
+  ];
+  return sentences.filter(Boolean).join(' ');
 }
 
 export function RuleFields({ rule, errorMessage, onChange }: RuleFieldsProps): ReactNode {

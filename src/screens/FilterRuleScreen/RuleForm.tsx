@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import type { FilterRuleDraft } from '../../database/repositories/filterRuleRepository';
-import { validateCondition } from '../../filters/validateCondition';
+import { validateRule } from '../../filters/validateRule';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsProUnlocked } from '../../hooks/useIsProUnlocked';
 import { useServices } from '../../hooks/useServices';
@@ -17,16 +17,23 @@ import { RuleFields } from './RuleFields';
 import { styles } from './RuleForm.styles';
 import { RulePreview } from './RulePreview';
 
+interface RuleFormProps {
+  initialRule: FilterRuleDraft;
+  storedRules: FilterRuleDraft[];
+}
+
 const PREVIEW_DELAY_MS = 250;
 
-export function RuleForm({ initialRule }: { initialRule: FilterRuleDraft }): ReactNode {
+export function RuleForm({ initialRule, storedRules }: RuleFormProps): ReactNode {
   const { filters } = useServices();
   const navigation = useNavigation();
   const isProUnlocked = useIsProUnlocked();
   const [rule, setRule] = useState(initialRule);
+  // Saving adds `rule` to `storedRules`, where it would count as its own duplicate.
+  const [initialRules] = useState(storedRules);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const debouncedRule = useDebouncedValue(rule, PREVIEW_DELAY_MS);
-  const errorMessage = validateCondition(debouncedRule);
+  const errorMessage = validateRule(debouncedRule, initialRules);
   const save = useCommand({ mutationFn: () => filters.saveRule(rule) });
 
   // An effect, so that `DiscardGuard` is inactive by the time the screen closes.
@@ -36,7 +43,7 @@ export function RuleForm({ initialRule }: { initialRule: FilterRuleDraft }): Rea
 
   function submitRule(): void {
     setIsSubmitted(true);
-    if (validateCondition(rule) === null) save.mutate();
+    if (validateRule(rule, initialRules) === null) save.mutate();
   }
 
   const isChanged = (['field', 'op', 'value', 'action'] as const).some(

@@ -1,4 +1,5 @@
 import { and, desc, eq, gt, notExists } from 'drizzle-orm';
+import { displayedArticleTitle } from '../../articleExpressions';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import type { Article, FilterRule } from '../../entities';
@@ -11,7 +12,7 @@ import {
 } from '../../schema';
 import { setArticlesRead } from '../articleRepository';
 
-/** An article with the stored value of the field that a rule tests. */
+/** An article with its displayed title, and the stored value of the field that a rule tests. */
 export type FilterCandidate = Pick<Article, 'id' | 'title' | 'author' | 'publishedAt'> & {
   fieldValue: string | null;
 };
@@ -41,7 +42,8 @@ export function listFilterCandidates(
   articleIds: number[],
   field: FilterRule['field'],
 ): Promise<FilterCandidate[]> {
-  const { id, title, author, publishedAt } = articles;
+  const { id, author, publishedAt } = articles;
+  const title = displayedArticleTitle;
   return database
     .select({ id, title, author, publishedAt, fieldValue: FIELD_COLUMNS[field] })
     .from(articles)
@@ -64,18 +66,13 @@ export async function listStoredArticleIds(
   return rows.map(({ id }) => id);
 }
 
-/** Includes hidden articles. */
-export async function listNewestArticleIds(
-  database: Database,
-  feedId: number,
-  limit: number,
-): Promise<number[]> {
+/** Newest first. Includes hidden articles. */
+export async function listFeedArticleIds(database: Database, feedId: number): Promise<number[]> {
   const rows = await database
     .select({ id: articles.id })
     .from(articles)
     .where(eq(articles.feedId, feedId))
-    .orderBy(desc(articles.publishedAt))
-    .limit(limit);
+    .orderBy(desc(articles.publishedAt));
   return rows.map(({ id }) => id);
 }
 
