@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit/promise';
 import type { ArticleService } from '../articles/createArticleService';
 import type { CoreServices } from '../core/createCoreServices';
 import { subscribeToReconnection } from '../core/network';
@@ -47,6 +48,9 @@ export interface RefreshDependencies extends Pick<
 /** Finds its own work in the database, so it can run at any time and more than once. */
 type RefreshStep = () => Promise<unknown>;
 
+/** How long a notification waits for translated headlines. iOS can end a background task early. */
+const TRANSLATION_TIMEOUT_MS = 15_000;
+
 /** Runs `steps` in order. A failed step is logged, and the next refresh repeats it. */
 export async function runSteps(steps: RefreshStep[]): Promise<void> {
   for (const step of steps) await step().catch(console.error);
@@ -55,11 +59,13 @@ export async function runSteps(steps: RefreshStep[]): Promise<void> {
 export function createLibraryRefresher(dependencies: RefreshDependencies): LibraryRefresher {
   const { ready, networkMonitor, feeds, articles, sync, entitlements, filters, notifications } =
     dependencies;
+  // A rule can match a translated title.
+  const translationSteps = [dependencies.translation.translateFeeds, filters.applyRules];
   const followUpSteps: RefreshStep[] = [
     dependencies.queue.queueNewEpisodes,
     articles.fetchMissingFullText,
     dependencies.offline.saveArticles,
-    dependencies.translation.translateFeeds,
+    ...translationSteps,
     () => applyRetention(dependencies),
     articles.deleteOrphanedImages,
     dependencies.podcasts.updateDownloads,
@@ -69,6 +75,11 @@ export function createLibraryRefresher(dependencies: RefreshDependencies): Libra
   async function fetchArticles(): Promise<void> {
     await ready;
     await Promise.all([feeds.refreshFeeds(), sync.syncAccounts()]).finally(filters.applyRules);
+  }
+
+  async function fetchAndTranslateArticles(): Promise<void> {
+    await fetchArticles();
+    await Promise.race([runSteps(translationSteps), delay(TRANSLATION_TIMEOUT_MS)]);
   }
 
   function processStoredArticles(): Promise<void> {
@@ -82,7 +93,10 @@ export function createLibraryRefresher(dependencies: RefreshDependencies): Libra
   return {
     processStoredArticles,
     async refreshLibrary() {
-      await runSteps([() => notifications.refreshAndNotify(fetchArticles), ...followUpSteps]);
+      await runSteps([
+        () => notifications.refreshAndNotify(fetchAndTranslateArticles),
+        ...followUpSteps,
+      ]);
     },
     async fetchNewArticles() {
       if (!networkMonitor.getState().isOnline) throw new UserError('Offline');

@@ -12,10 +12,12 @@ interface NotificationContent {
 /** An expanded notification shows about this many lines. */
 const MAX_LINE_COUNT = 5;
 const DEFAULT_BODY = 'Tap to read or listen.';
+const MUTED_FEED_BODY = 'Includes sources that you muted, because PRO has ended.';
 
 export function formatNotification(groups: ArticleGroup[]): NotificationContent {
   const title = formatArticleCount(sumBy(groups, (group) => group.articleCount));
   const [firstGroup] = groups;
+  if (firstGroup?.includesMutedFeed) return { title, body: MUTED_FEED_BODY };
   if (!firstGroup?.feed) return { title, body: DEFAULT_BODY };
   if (groups.length > 1) {
     return { title, body: joinLines(groups.map(describeGroup), 'more source') };

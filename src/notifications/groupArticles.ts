@@ -3,7 +3,10 @@ import type { ArticleGroup } from './notifier';
 
 /** The free tier's grouping, which ignores each feed's alert settings. */
 export function groupAsTotal(articles: ArrivedArticle[]): ArticleGroup[] {
-  return articles.length > 0 ? [{ feed: null, articleCount: articles.length, headlines: [] }] : [];
+  if (articles.length === 0) return [];
+  const total = { feed: null, articleCount: articles.length, headlines: [] };
+  const includesMutedFeed = articles.some(({ feed }) => !feed.notify);
+  return [includesMutedFeed ? { ...total, includesMutedFeed } : total];
 }
 
 /** Returns a group for each feed whose alerts are enabled, in the order of `articles`. */

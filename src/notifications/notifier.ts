@@ -9,6 +9,8 @@ export interface ArticleGroup {
   articleCount: number;
   /** Newest first; empty if the feed's headlines are not to be shown. */
   headlines: string[];
+  /** Set if `articleCount` includes a feed whose alerts were disabled while PRO was unlocked. */
+  includesMutedFeed?: boolean;
 }
 
 export interface Notifier {

@@ -7,6 +7,7 @@ import {
   setTranslationActive,
   storeTranslation,
 } from '../database/repositories/articleRepository';
+import { rewindFilterRules } from '../database/repositories/filterRuleRepository';
 import type { ArticleContent } from '../types';
 import { UserError } from '../utils/userError';
 import type { ModelRegistry } from './createModelRegistry';
@@ -31,6 +32,7 @@ export interface TranslationResult {
 interface Inspection {
   status: TranslationResult['status'] | 'untranslated';
   languages: LanguagePair;
+  feedId: number;
   content: ArticleContent;
   original: ArticleDocument;
 }
@@ -48,7 +50,7 @@ export async function inspectArticle(
     content: { ...content, translationActive: false },
   });
   const languages = { source: detectDocumentLanguage(original, feed.language), target };
-  const details = { languages, content, original };
+  const details = { languages, feedId: feed.id, content, original };
 
   if (content.translatedLang === target && content.translatedHtml !== null) {
     return { ...details, status: 'translated' };
@@ -64,7 +66,7 @@ export async function translateArticle(
   articleId: number,
 ): Promise<TranslationResult> {
   const { database, deviceTranslator, mode } = context;
-  const { status, languages, content, original } = await inspectArticle(context, articleId);
+  const { status, languages, feedId, content, original } = await inspectArticle(context, articleId);
   const translatedLang = languages.target;
   if (status === 'translated') await setTranslationActive(database, articleId, true);
   if (status === 'sameLanguage') {
@@ -89,5 +91,7 @@ export async function translateArticle(
     translationEngine: mode === 'device' ? deviceTranslator.engine : 'server',
   });
   // The full text can replace the excerpt while the excerpt is being translated.
-  return isStored ? { status: 'translated', languages } : translateArticle(context, articleId);
+  if (!isStored) return translateArticle(context, articleId);
+  await rewindFilterRules(database, feedId, articleId);
+  return { status: 'translated', languages };
 }

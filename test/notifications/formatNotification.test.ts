@@ -36,3 +36,11 @@ test('counts the headlines after the fifth', () => {
 
   expect(body).toBe('A\nB\nC\nD\nE\nand 2 more headlines');
 });
+
+test('explains a count that includes a muted feed', () => {
+  const { body } = formatNotification([
+    { feed: null, articleCount: 3, headlines: [], includesMutedFeed: true },
+  ]);
+
+  expect(body).toBe('Includes sources that you muted, because PRO has ended.');
+});

@@ -52,7 +52,9 @@ test('shows one count across all feeds on the free tier', async () => {
 
   await publishAndRefresh('Ferry', 'Trains');
 
-  expect(notifier.shownNotifications).toEqual([[{ feed: null, articleCount: 3, headlines: [] }]]);
+  expect(notifier.shownNotifications).toEqual([
+    [{ feed: null, articleCount: 3, headlines: [], includesMutedFeed: true }],
+  ]);
 });
 
 test('shows the headlines of the chosen feeds on PRO', async () => {

@@ -1,4 +1,5 @@
 import { and, desc, eq, gt, isNotNull, isNull, max, ne, or } from 'drizzle-orm';
+import { displayedArticleTitle } from '../../articleExpressions';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import type { Feed } from '../../entities';
@@ -42,7 +43,7 @@ export function listArticlesSince(
 ): Promise<ArrivedArticle[]> {
   const { id, title, notify, showHeadlines } = feeds;
   return database
-    .select({ title: articles.title, feed: { id, title, notify, showHeadlines } })
+    .select({ title: displayedArticleTitle, feed: { id, title, notify, showHeadlines } })
     .from(articles)
     .innerJoin(feeds, eq(feeds.id, articles.feedId))
     .where(

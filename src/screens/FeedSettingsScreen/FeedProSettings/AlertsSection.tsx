@@ -26,6 +26,13 @@ export function AlertsSection({ feed }: { feed: Feed }): ReactNode {
           action={{ label: 'Turn on', onPress: () => setIsEnabled(true) }}
         />
       )}
+      {!isProUnlocked && isEnabled && !feed.notify && (
+        <Banner
+          icon={Bell}
+          title="No longer muted"
+          detail="Without PRO, notifications count this source’s stories too."
+        />
+      )}
       <Card>
         <ProSwitchRow
           icon={Bell}
