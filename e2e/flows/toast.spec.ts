@@ -1,6 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { queueArticles, TITLES } from '../support/library';
 import { chooseMenuItem, launchApp, pressButton } from '../support/navigation';
+import { openProScreen } from '../support/pro';
 
 test.beforeEach(({ page }) => launchApp(page, { scenario: 'sample' }));
 
@@ -18,6 +19,14 @@ test('a toast moves to the top when a sheet opens', async ({ page }) => {
   await chooseMenuItem(page, 'More options', 'Mark all read');
 
   await pressButton(page, 'Folder');
+
+  await expect.poll(async () => (await page.getByRole('alert').boundingBox())!.y).toBeLessThan(50);
+});
+
+test('a toast is at the top of the PRO screen, clear of its buttons', async ({ page }) => {
+  await openProScreen(page);
+
+  await pressButton(page, 'Restore purchases');
 
   await expect.poll(async () => (await page.getByRole('alert').boundingBox())!.y).toBeLessThan(50);
 });

@@ -19,6 +19,9 @@ test('PRO screen', async ({ page }) => {
   await startTrial(page);
   await pressButton(page, /^PRO is active/);
   await captureScreen(page, 'pro-trial');
+  await page.getByRole('radio', { name: /^Month/ }).click();
+  await captureScreen(page, 'pro-month-during-trial');
+  await page.getByRole('radio', { name: /^Forever/ }).click();
   await page.clock.fastForward('08:00:00');
   await captureScreen(page, 'pro-expired');
   await pressButton(page, 'Unlock forever');
@@ -74,6 +77,8 @@ test('filter rules', async ({ page }) => {
   await captureScreen(page, 'feed-settings-pro');
   await pressButton(page, /^Add a rule/);
   await captureScreen(page, 'filter-rule-new');
+  await page.getByRole('textbox').fill('Ferry');
+  await captureScreen(page, 'filter-rule-duplicate');
   await openTab(page, 'Regex');
   await page.getByRole('textbox').fill('(trains|sleeper');
   await captureScreen(page, 'filter-rule-invalid');

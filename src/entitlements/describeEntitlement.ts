@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatDay } from '../utils/formatting';
-import { type Entitlement, getRemainingMs } from './entitlement';
+import { createEntitlement, type Entitlement, getRemainingMs, type ProTier } from './entitlement';
 
 const DAY_NAMES_BY_OFFSET = new Map([
   [-1, 'yesterday'],
@@ -22,4 +22,12 @@ export function describeEntitlement(entitlement: Entitlement): { title: string; 
   return getRemainingMs(entitlement) > 0
     ? { title: 'PRO is active', subtitle: `Until ${formatExpiry(expiresAt)}` }
     : { title: 'PRO has ended', subtitle: `At ${formatExpiry(expiresAt)}` };
+}
+
+/** Says when `tier` would end if it were bought now. Null for a tier that does not end. */
+export function describePurchase(tier: ProTier, current: Entitlement): string | null {
+  const { expiresAt } = createEntitlement(tier);
+  if (!expiresAt) return null;
+  const period = `Starts now and ends at ${formatExpiry(expiresAt)}.`;
+  return getRemainingMs(current) > 0 ? `${period} Your remaining time isn’t added.` : period;
 }

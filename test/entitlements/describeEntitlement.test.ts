@@ -1,4 +1,4 @@
-import { describeEntitlement } from '../../src/entitlements/describeEntitlement';
+import { describeEntitlement, describePurchase } from '../../src/entitlements/describeEntitlement';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-03-01T08:20') }));
 afterEach(() => jest.useRealTimers());
@@ -12,4 +12,16 @@ test.each([
   const description = describeEntitlement({ tier: 'week', expiresAt: new Date(expiry) });
 
   expect(description).toEqual({ title, subtitle });
+});
+
+test('says when a month that is bought during a week ends', () => {
+  const week = { tier: 'week', expiresAt: new Date('2027-03-05T08:20') } as const;
+
+  expect(describePurchase('month', week)).toMatch(/on 31 March. Your remaining time isn’t added.$/);
+});
+
+test('mentions no remaining time on the free tier', () => {
+  expect(describePurchase('week', { tier: 'free', expiresAt: null })).toBe(
+    'Starts now and ends at 08:20 on 8 March.',
+  );
 });

@@ -5,10 +5,10 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import type { Notice } from '../../core/notices';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme';
-import { useHasOpenLayer } from '../ModalLayer';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useStyles } from './ToastHost.styles';
+import { useToastPosition } from './toastPosition';
 
 const MESSAGE_DURATION_MS = 3000;
 const ACTION_DURATION_MS = 7000;
@@ -51,8 +51,7 @@ export function ToastHost(): ReactNode {
   const { notices } = useServices();
   const insets = useSafeAreaInsets();
   const [notice, setNotice] = useState<Notice | null>(null);
-  // An open sheet has its controls at the bottom of the window, so the toast moves to the top.
-  const position = useHasOpenLayer() ? 'top' : 'bottom';
+  const position = useToastPosition();
 
   useEffect(() => notices.subscribe(setNotice), [notices]);
   useEffect(() => {

@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { Text } from '../../components/Text';
+import { useTopToasts } from '../../components/ToastHost';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import type { ScreenProps } from '../../types';
 import { FeatureList } from './FeatureList';
@@ -18,6 +19,7 @@ import { VideoOffer } from './VideoOffer';
 export function ProScreen({ navigation }: ScreenProps<'Pro'>): ReactNode {
   const styles = useStyles();
   const { tier } = useEntitlement();
+  useTopToasts();
   return (
     <Screen>
       <AppBar leading={<IconButton icon={X} label="Close" onPress={navigation.goBack} />} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import type { PurchasableTier } from '../../entitlements/billing';
+import { describePurchase } from '../../entitlements/describeEntitlement';
 import {
   createEntitlement,
   extendsEntitlement,
@@ -22,6 +23,7 @@ export function PurchaseOffer(): ReactNode {
   const entitlement = useEntitlement();
   const [chosenTier, setChosenTier] = useState<PurchasableTier>('forever');
   const selectedTier = isAvailable(chosenTier) ? chosenTier : 'forever';
+  const purchaseNote = describePurchase(selectedTier, entitlement);
   const purchase = useCommand({
     mutationFn: (tier: PurchasableTier) => entitlements.purchaseTier(tier),
     onSuccess({ status }, tier) {
@@ -51,6 +53,11 @@ export function PurchaseOffer(): ReactNode {
   return (
     <>
       <TierPicker selectedTier={selectedTier} isAvailable={isAvailable} onSelect={setChosenTier} />
+      {purchaseNote !== null && (
+        <Text variant="secondary" color="onSurfaceVariant" style={styles.note}>
+          {purchaseNote}
+        </Text>
+      )}
       {entitlements.isStoreConnected ? (
         <View style={styles.purchaseActions}>
           <Button
