@@ -1,4 +1,3 @@
-import { launchOnboarding } from '../support/addSource';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { swipeRow } from '../support/gestures';
@@ -50,9 +49,10 @@ test('Search', async ({ page }) => {
 
 for (const [state, errorMessage] of [['loading'], ['failed', 'disk I/O error']]) {
   test(`Home, ${state}`, async ({ page }) => {
-    await launchOnboarding(page);
+    await launchApp(page, { refresh: 'manual', settings: { hasCompletedOnboarding: false } });
     await interceptQueries(page, 'from "articles"', errorMessage);
     await pressButton(page, /^Skip/);
+    if (errorMessage) await page.getByText('This didn’t load').waitFor();
     await captureScreen(page, `home-${state}`);
   });
 

@@ -8,6 +8,8 @@ export interface PreviewOptions {
   /** With `false`, the page fetches the sample itself: slower, but subject to the test's routes. */
   usesSnapshot?: boolean;
   display?: 'car';
+  /** `manual` omits the refresh at launch. */
+  refresh?: 'manual';
 }
 
 const SAMPLE_LOADED_KEY = 'isSampleLoaded';
@@ -30,8 +32,12 @@ const getSampleSnapshot = once(async (browser: Browser) => {
 });
 
 export async function openPreview(page: Page, options: PreviewOptions) {
-  const { scenario, display, usesSnapshot = true } = options;
-  const query = new URLSearchParams({ ...(scenario && { scenario }), ...(display && { display }) });
+  const { scenario, display, refresh, usesSnapshot = true } = options;
+  const query = new URLSearchParams({
+    ...(scenario && { scenario }),
+    ...(display && { display }),
+    ...(refresh && { refresh }),
+  });
   const isFirstLaunch = page.url() === 'about:blank';
   if (!scenario || !usesSnapshot || !isFirstLaunch) {
     await page.goto(`/?${query}`);
