@@ -103,5 +103,9 @@ export function getLeadImage(
   blocks: Block[],
 ): ArticleImage | null {
   if (!imageUrl || videoOnly || listImages(blocks).length > 0) return null;
-  return { url: imageUrl, imageId: null, width: null, height: null, alt: '', caption: EMPTY_TEXT };
+  return createImageFromUrl(imageUrl);
+}
+
+export function createImageFromUrl(url: string): ArticleImage {
+  return { url, imageId: null, width: null, height: null, alt: '', caption: EMPTY_TEXT };
 }

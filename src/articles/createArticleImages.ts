@@ -8,7 +8,7 @@ import { downloadMediaFile } from '../core/downloadMediaFile';
 import type { FileLocation } from '../core/fileStore';
 import { getArticle, listExistingArticleIds } from '../database/repositories/articleRepository';
 import { type ArticleImage, listImages } from './blocks';
-import { buildArticleDocument, getLeadImage } from './buildArticleDocument';
+import { buildArticleDocument, createImageFromUrl, getLeadImage } from './buildArticleDocument';
 
 export interface ArticleImages {
   /** Lists the URIs to try, in order: the saved file, the server's cache and the publisher. */
@@ -84,6 +84,13 @@ export function createArticleImages({
       const results = await Promise.allSettled(
         uniqueImages.map((image) => limitConcurrency(saveImage, articleId, image)),
       );
+      const { imageUrl } = article;
+      if (imageUrl && images.every(({ url }) => url !== imageUrl)) {
+        // Only lists show this thumbnail, so the article is complete even if its download fails.
+        await Promise.allSettled([
+          limitConcurrency(saveImage, articleId, createImageFromUrl(imageUrl)),
+        ]);
+      }
       return results.every((result) => result.status === 'fulfilled');
     },
 

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { listImages } from '../../src/articles/blocks';
+import { createImageFromUrl } from '../../src/articles/buildArticleDocument';
 import { articles as articleTable } from '../../src/database/schema';
 import { SERVER_URL } from '../fakes/createFakeAdapters';
 import { CAPTIVE_PORTAL_RESPONSE, IMAGE_RESPONSE } from '../fakes/createFakeHttpServer';
@@ -67,4 +68,27 @@ test.each([
   await articles.saveImages(await insertArticle({ excerptHtml: IMAGE_HTML }));
 
   expect(await fileStore.listFiles('images')).toHaveLength(expectedCount);
+});
+
+describe('a thumbnail that is not in the text', () => {
+  const imageUrl = 'https://harbor.test/thumbnail.jpg';
+
+  test('is saved', async () => {
+    const { articles, httpServer, insertArticle } = await createArticleFixture();
+    const id = await insertArticle({ excerptHtml: IMAGE_HTML, imageUrl });
+    httpServer.setRoute(imageUrl, IMAGE_RESPONSE);
+
+    await articles.saveImages(id);
+
+    const [firstUri] = await articles.listImageUris(createImageFromUrl(imageUrl), id);
+    expect(firstUri).toMatch(/^file:/);
+  });
+
+  test('does not fail the save when it is unreachable', async () => {
+    const { articles, httpServer, insertArticle } = await createArticleFixture();
+    const id = await insertArticle({ excerptHtml: IMAGE_HTML, imageUrl });
+    httpServer.setRoute(CACHE_URL, IMAGE_RESPONSE);
+
+    expect(await articles.saveImages(id)).toBe(true);
+  });
 });
