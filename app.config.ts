@@ -55,6 +55,8 @@ const config: ExpoConfig = {
       'expo-build-properties',
       { android: { usesCleartextTraffic: true }, ios: { enableSceneSupport: true } },
     ],
+    // The interface is English, and its swipes and drag handles assume a left-to-right layout.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
+import { TAB_ROLE, Touchable } from '../components/Touchable';
 import { useStyles } from './TabButton.styles';
 
 interface TabButtonProps {
@@ -21,7 +21,12 @@ export function TabButton({ icon, label, isSelected, onPress, style }: TabButton
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'onSurfaceVariant';
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={[styles.tab, style]}>
+    <Touchable
+      role={TAB_ROLE}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.tab, style]}
+    >
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         <Icon icon={icon} color={color} />
       </View>

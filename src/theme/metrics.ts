@@ -2,7 +2,7 @@ export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 2
 
 export const RADII = { small: 6, thumbnail: 10, field: 12, card: 16, sheet: 24, pill: 999 };
 
-export const OPACITY = { pressed: 0.6, disabled: 0.4 };
+export const OPACITY = { pressed: 0.6, disabled: 0.4, ripple: 0.1 };
 
 export const LAYOUT = {
   touchTarget: 48,

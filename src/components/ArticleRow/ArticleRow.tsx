@@ -32,6 +32,7 @@ export function ArticleRow({
 
   return (
     <Touchable
+      kind="row"
       {...pressableProps}
       aria-label={labelParts.join(', ')}
       style={[

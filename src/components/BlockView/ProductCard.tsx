@@ -20,7 +20,7 @@ export function ProductCard({ block, articleId }: ProductCardProps): ReactNode {
   const openLink = useOpenLink();
   return (
     <Card>
-      <Touchable role="link" onPress={() => openLink(block.url)} style={styles.product}>
+      <Touchable kind="card" role="link" onPress={() => openLink(block.url)} style={styles.product}>
         {block.image && (
           <ArticleImageView image={block.image} articleId={articleId} style={styles.productImage} />
         )}

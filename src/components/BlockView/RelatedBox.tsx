@@ -39,6 +39,7 @@ export function RelatedBox({ block }: { block: RelatedBlock }): ReactNode {
       {block.links.map(({ title, url }, index) => (
         <Touchable
           key={index}
+          kind="row"
           role="link"
           onPress={() => openRelatedLink(url)}
           style={[styles.relatedLink, index > 0 && styles.separatedLink]}

@@ -6,6 +6,7 @@ import { COMMUTE_VIEW_NAMES } from '../../commute/commutePlan';
 import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { COMMUTE_MINUTE_RANGE, type Settings } from '../../stores/settingsStore';
 import { LAYOUT, SPACING } from '../../theme';
 import type { Folder } from '../../types';
@@ -34,6 +35,8 @@ export function CommuteChoices({ filter, folders }: CommuteChoicesProps): ReactN
   const scrollViewRef = useRef<ScrollView>(null);
   const { width: windowWidth } = useWindowDimensions();
   const { minimum, maximum, step } = COMMUTE_MINUTE_RANGE;
+  const minutesLabel = `${minutes} minutes`;
+  useVoiceOverAnnouncement(minutesLabel);
   const scopes: Scope[] = [
     { name: COMMUTE_VIEW_NAMES.unread, view: 'unread' },
     { name: COMMUTE_VIEW_NAMES.saved, view: 'saved' },
@@ -65,12 +68,7 @@ export function CommuteChoices({ filter, folders }: CommuteChoicesProps): ReactN
           isDisabled={minutes <= minimum}
           onPress={() => setMinutes(Math.max(minimum, minutes - step))}
         />
-        <View
-          accessible
-          aria-label={`${minutes} minutes`}
-          aria-live="polite"
-          style={styles.minutes}
-        >
+        <View accessible aria-label={minutesLabel} aria-live="polite" style={styles.minutes}>
           <Text variant="display">{minutes}</Text>
           <Text variant="headline">min</Text>
         </View>

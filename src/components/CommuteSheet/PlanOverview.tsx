@@ -10,6 +10,7 @@ import {
   MIN_FILLED_FRACTION,
   sumDurations,
 } from '../../commute/commutePlan';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { isArticleRef } from '../../queue/queueRefs';
 import { ACCENT_COLORS } from '../../theme';
 import { formatCount, formatDuration, joinMetadata } from '../../utils/formatting';
@@ -40,6 +41,8 @@ export function PlanOverview({ items, request, isMeasuring }: PlanOverviewProps)
     isShort && `only ${formatDuration(sumDurations(items))}`,
   );
   const { icon, label, color } = describeReadiness(items, isMeasuring);
+  const status = joinMetadata(contents, label);
+  useVoiceOverAnnouncement(status);
 
   return (
     <View style={styles.overview}>
@@ -59,12 +62,7 @@ export function PlanOverview({ items, request, isMeasuring }: PlanOverviewProps)
         {freeSec > episodeSec && <View style={[styles.segment, { flex: freeSec - episodeSec }]} />}
       </View>
       <View role="status" aria-live="polite">
-        <IconLabel
-          icon={icon}
-          color={color}
-          label={joinMetadata(contents, label)}
-          numberOfLines={3}
-        />
+        <IconLabel icon={icon} color={color} label={status} numberOfLines={3} />
       </View>
     </View>
   );

@@ -27,6 +27,7 @@ export function EpisodeRow({ episode, overline, leading, onPress }: EpisodeRowPr
     <SwipeableRow rightSwipeAction={queue} leftSwipeAction={download}>
       <View style={styles.row}>
         <Touchable
+          kind="row"
           accessibilityHint="Opens the show notes"
           screenReaderActions={[queue, download].map(({ accessibilityLabel, onPress }) => ({
             label: accessibilityLabel,

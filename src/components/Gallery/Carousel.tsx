@@ -44,6 +44,7 @@ export function Carousel({ images, articleId, onPress, onFailure }: CarouselProp
         contentContainerStyle={styles.slides}
         renderItem={({ item: image, index }) => (
           <Touchable
+            kind="card"
             aria-label={`View photo ${index + 1} of ${images.length}`}
             accessibilityHint={image.alt}
             onPress={() => onPress(index)}

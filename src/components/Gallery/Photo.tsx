@@ -22,6 +22,7 @@ export function Photo({ image, articleId, onPress, onFailure }: PhotoProps): Rea
   return (
     <>
       <Touchable
+        kind="card"
         aria-label={image.alt ? `View photo: ${image.alt}` : 'View photo'}
         onPress={onPress}
       >

@@ -28,6 +28,7 @@ export function ListRow({
   return (
     <View style={styles.row}>
       <Touchable
+        kind="row"
         role={role}
         aria-checked={isChecked}
         onPress={() => onPress()}

@@ -16,6 +16,7 @@ export function VideoPoster({ imageUrl, providerName, onPress }: VideoPosterProp
   const styles = useStyles();
   return (
     <Touchable
+      kind="card"
       aria-label={`Watch video from ${providerName}`}
       onPress={onPress}
       style={[styles.video, styles.poster]}

@@ -6,7 +6,7 @@ import { ReadingStyleContext } from '../../theme';
 import { BidiText } from '../BidiText';
 import { getFontStyle, isQuoted, useStyles } from './Paragraph.styles';
 
-interface ParagraphProps extends Omit<TextProps, 'aria-live'> {
+interface ParagraphProps extends TextProps {
   block: TextBlock;
   /** Of body text. Headings are scaled from it. */
   fontSize: number;

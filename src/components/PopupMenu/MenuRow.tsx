@@ -4,7 +4,7 @@ import type { ColorName } from '../../theme';
 import type { Action } from '../../types';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { MENU_ITEM_ROLE, Touchable } from '../Touchable';
 import { useStyles } from './PopupMenu.styles';
 
 interface MenuRowProps extends Required<Action> {
@@ -34,7 +34,13 @@ export function MenuRow({
   }
 
   return (
-    <Touchable role="menuitem" disabled={isDisabled} onPress={selectRow} style={styles.item}>
+    <Touchable
+      kind="row"
+      role={MENU_ITEM_ROLE}
+      disabled={isDisabled}
+      onPress={selectRow}
+      style={styles.item}
+    >
       <Icon icon={icon} size={20} color={isDestructive ? 'error' : iconColor} />
       <View style={styles.text}>
         <Text color={isDestructive ? 'error' : 'onSurface'}>{label}</Text>

@@ -1,6 +1,7 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useStyles } from './PopupMenu.styles';
 
 interface PopupMenuProps {
@@ -9,10 +10,16 @@ interface PopupMenuProps {
   children: (closeMenu: () => void) => ReactNode;
 }
 
+function MenuContent({ onClose, children }: PropsWithChildren<{ onClose: () => void }>): ReactNode {
+  // Paper's listener does not consume the event, so the navigator would also go back.
+  useBackButton(onClose);
+  return <View role="menu">{children}</View>;
+}
+
 export function PopupMenu({ renderAnchor, children }: PopupMenuProps): ReactNode {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  // Paper removes its back-button listener for good when `onDismiss` changes.
+  // Paper removes its listeners for good when `onDismiss` changes.
   const closeMenu = useCallback(() => setIsOpen(false), []);
   const anchor = renderAnchor(() => setIsOpen(true));
   // Rows of long lists have a menu each, so Paper's is mounted only while it is open.
@@ -28,7 +35,7 @@ export function PopupMenu({ renderAnchor, children }: PopupMenuProps): ReactNode
       onDismiss={closeMenu}
       contentStyle={styles.menu}
     >
-      <View role="menu">{children(closeMenu)}</View>
+      <MenuContent onClose={closeMenu}>{children(closeMenu)}</MenuContent>
     </Menu>
   );
 }

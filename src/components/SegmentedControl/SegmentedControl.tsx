@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type TextStyle, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Text } from '../Text';
+import { TAB_LIST_PROPS, TAB_ROLE } from '../Touchable';
 import { useStyles } from './SegmentedControl.styles';
 
 interface SegmentedControlProps<Value> {
@@ -17,13 +18,13 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.track}>
+    <View {...TAB_LIST_PROPS} style={styles.track}>
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         return (
           <TouchableRipple
             key={segment.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(segment.value)}
             borderless

@@ -29,6 +29,7 @@ export function ShowRow({
   return (
     <View style={styles.row}>
       <Touchable
+        kind="row"
         onPress={() => navigation.navigate('ShowDetail', { feedUrl: show.url })}
         style={styles.summary}
       >

@@ -6,8 +6,8 @@ import { formatSpeed } from '../../playback/formatPlayback';
 import { normalizeSpeed, VOICE_PREF_RANGES } from '../../speech/voiceStore';
 import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
+import { LiveText } from '../LiveText';
 import { Sheet } from '../Sheet';
-import { Text } from '../Text';
 import { styles } from './SpeedSheet.styles';
 
 export interface SpeedSheetProps {
@@ -30,9 +30,9 @@ export function SpeedSheet({ title, speed, onChange, onClose }: SpeedSheetProps)
           isDisabled={speed <= minimum}
           onPress={() => onChange(normalizeSpeed(speed - step))}
         />
-        <Text variant="display" aria-live="polite" style={styles.speed}>
+        <LiveText variant="display" style={styles.speed}>
           {formatSpeed(speed)}
-        </Text>
+        </LiveText>
         <IconButton
           icon={Plus}
           label="Faster"

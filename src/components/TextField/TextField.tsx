@@ -5,6 +5,7 @@ import { useColors } from '../../theme';
 import { isDarkPalette } from '../../theme/libraryThemes';
 import type { Action } from '../../types';
 import { Icon } from '../Icon';
+import { LiveText } from '../LiveText';
 import { Text } from '../Text';
 import { useStyles } from './TextField.styles';
 
@@ -26,7 +27,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const supportingText = errorMessage ?? hint;
+  const supportingText = errorMessage ?? hint ?? '';
   return (
     <View style={styles.field}>
       <Text variant="label" color="onSurfaceVariant" aria-hidden style={styles.caption}>
@@ -50,15 +51,15 @@ export function TextField({
           )
         }
       />
-      {Boolean(supportingText) && (
-        <Text
+      {supportingText !== '' && (
+        <LiveText
+          isAlert={Boolean(errorMessage)}
           variant="secondary"
           color={errorMessage ? 'error' : 'onSurfaceVariant'}
-          aria-live="polite"
           style={styles.caption}
         >
           {supportingText}
-        </Text>
+        </LiveText>
       )}
     </View>
   );

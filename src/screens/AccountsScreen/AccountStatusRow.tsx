@@ -12,6 +12,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
 import { useAccountStatus } from '../../hooks/useAccountStatus';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { type AccountStatus, formatTimeSince } from '../../sync/describeAccount';
 import type { ColorName } from '../../theme';
 import type { Action, SyncAccount } from '../../types';
@@ -39,6 +40,7 @@ export function AccountStatusRow({
   actionsByKind,
 }: AccountStatusRowProps): ReactNode {
   const { kind, label, detail, fraction } = useAccountStatus(account);
+  useVoiceOverAnnouncement(label);
   const { icon, color } = APPEARANCES[kind];
   const action = actionsByKind[kind];
   const isOutdated = kind !== 'ok' && kind !== 'syncing';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { LiveText } from '../../components/LiveText';
 import { RowLayout } from '../../components/RowLayout';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
@@ -22,9 +23,9 @@ export function OpmlReport({ report, onChooseFile }: OpmlReportProps): ReactNode
   return (
     <>
       <Card layout="padded">
-        <Text variant="sheetTitle" role="heading" aria-live="polite">
+        <LiveText isAlert variant="sheetTitle" role="heading">
           {summarizeImport(report)}
-        </Text>
+        </LiveText>
         {report.skippedCount > 0 && (
           <Text variant="secondary" color="onSurfaceVariant">
             Skipped sources were already in your library or repeated in the file.

@@ -3,8 +3,8 @@ import Download from 'lucide-react-native/icons/download';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { IconButton } from '../../components/IconButton';
+import { LiveText } from '../../components/LiveText';
 import { ProgressButton } from '../../components/ProgressButton';
-import { Text } from '../../components/Text';
 import { useNetworkRestriction } from '../../hooks/useNetworkRestriction';
 import { useServices } from '../../hooks/useServices';
 import { useOfflineQueueSummary } from '../../queries/queueQueries';
@@ -40,9 +40,9 @@ export function QueueDownloadButton(): ReactNode {
     const isWaiting = restriction && !isTransferring && !download.isPending;
     return (
       <>
-        <Text variant="metadata" color="onSurfaceVariant" aria-live="polite">
+        <LiveText variant="metadata" color="onSurfaceVariant">
           {isWaiting ? RESTRICTION_LABELS[restriction] : `${storedCount} of ${totalCount}`}
-        </Text>
+        </LiveText>
         <ProgressButton label="Cancel download" fraction={fraction} onPress={cancelDownload} />
       </>
     );
@@ -50,7 +50,7 @@ export function QueueDownloadButton(): ReactNode {
   if (failedCount > 0) {
     return (
       <>
-        <Text variant="metadata" color="error" aria-live="polite">{`${failedCount} failed`}</Text>
+        <LiveText isAlert variant="metadata" color="error">{`${failedCount} failed`}</LiveText>
         <IconButton
           icon={RotateCw}
           label="Retry download"

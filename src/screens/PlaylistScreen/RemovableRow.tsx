@@ -43,6 +43,7 @@ export function RemovableRow({
     <SwipeableRow leftSwipeAction={removeAction} rightSwipeAction={rightSwipeAction}>
       <View testID={`queue-entry-${entry.state}`} style={[styles.row, style]}>
         <Touchable
+          kind="row"
           onPress={onPress ?? (() => playEntry(entry))}
           screenReaderActions={[...screenReaderActions, removeAction]}
           style={styles.rowContent}

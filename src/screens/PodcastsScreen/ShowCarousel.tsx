@@ -54,6 +54,7 @@ function ShowCover({
   const { navigate } = useNavigation();
   return (
     <Touchable
+      kind="card"
       aria-label={feed.title}
       accessibilityHint={unplayedLabel === null ? undefined : `${unplayedLabel} unplayed`}
       onPress={() => navigate('ShowDetail', { feedUrl: feed.url })}

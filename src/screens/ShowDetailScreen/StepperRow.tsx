@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
+import { LiveText } from '../../components/LiveText';
 import { RowLayout } from '../../components/RowLayout';
-import { Text } from '../../components/Text';
 import { styles } from './StepperRow.styles';
 
 interface StepperRowProps {
@@ -36,9 +36,9 @@ export function StepperRow({
             isDisabled={value <= range.minimum}
             onPress={() => onChange(value - range.step)}
           />
-          <Text variant="bodyBold" aria-live="polite" style={styles.value}>
+          <LiveText variant="bodyBold" style={styles.value}>
             {formatValue(value)}
-          </Text>
+          </LiveText>
           <IconButton
             icon={Plus}
             label={`${title}: more`}

@@ -27,6 +27,7 @@ export function FolderRow({ node, folders }: FolderRowProps): ReactNode {
   return (
     <View style={styles.folderRow}>
       <Touchable
+        kind="row"
         aria-expanded={isExpanded}
         onPress={() => setCollapsedIds(xor(collapsedIds, [folder.id]))}
         style={styles.folderToggle}

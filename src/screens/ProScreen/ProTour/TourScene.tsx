@@ -3,6 +3,8 @@ import { ScrollView, View } from 'react-native';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
+import { joinMetadata } from '../../../utils/formatting';
 import { useStyles } from './ProTour.styles';
 import type { Scene } from './scenes';
 import { TourRow } from './TourRow';
@@ -19,6 +21,7 @@ const RESULT_INTERVAL_FRACTION = 0.15;
 
 export function TourScene({ scene, fraction }: TourSceneProps): ReactNode {
   const styles = useStyles();
+  useVoiceOverAnnouncement(joinMetadata(scene.title, scene.message), { isAlert: true });
   return (
     <ScrollView contentContainerStyle={styles.scene}>
       <Animated.View entering={FadeIn} aria-live="polite" style={styles.caption}>
