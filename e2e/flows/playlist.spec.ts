@@ -3,6 +3,7 @@ import { expect, test } from '../support/fixtures';
 import { dragElement, flickElement, swipeRow } from '../support/gestures';
 import { queueArticles, TITLES } from '../support/library';
 import { launchApp, openTab, pressButton } from '../support/navigation';
+import { getMiniPlayer } from '../support/playback';
 
 function getUpcomingEntries(page: Page) {
   return page.getByTestId('queue-entry-queued');
@@ -24,6 +25,11 @@ test.describe('with three queued articles', () => {
   test.beforeEach(async ({ page }) => {
     await queueArticles(page, [TITLES.nightTrains, TITLES.soilSamples, TITLES.battery]);
     await openTab(page, 'Playlist');
+  });
+
+  test('the current item has a card in place of the mini player', async ({ page }) => {
+    await expect(page.getByTestId('queue-entry-playing')).toContainText(TITLES.nightTrains);
+    await expect(getMiniPlayer(page)).toBeHidden();
   });
 
   test('the current item opens the Player', async ({ page }) => {

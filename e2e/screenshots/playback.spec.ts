@@ -1,12 +1,14 @@
 import type { Route } from '@playwright/test';
+import { addHours } from 'date-fns/addHours';
 import { captureScreen } from '../support/captureScreen';
 import { causeRenderError } from '../support/causeRenderError';
 import { expect, test } from '../support/fixtures';
 import { queueArticles, TITLES } from '../support/library';
-import { pressButton } from '../support/navigation';
+import { openTab, pressButton } from '../support/navigation';
 import {
   closeSheet,
   EPISODE_AUDIO_ROUTE,
+  getMiniPlayer,
   launchWithEpisode,
   launchWithQueue,
   openPlayer,
@@ -60,10 +62,20 @@ test('player while an episode loads and after it fails', async ({ page }) => {
   const player = await openPlayer(page);
   await captureScreen(page, 'player-loading');
 
+  await page.route(EPISODE_AUDIO_ROUTE, (route) => route.fulfill({ status: 404 }));
   await (await pendingRoute).fulfill({ status: 404 });
   await player.getByText('Retry').waitFor();
   await expect(page.getByRole('alert')).toBeHidden();
   await captureScreen(page, 'player-failed');
+  await pressButton(page, /^Up next/i);
+  await captureScreen(page, 'playlist-waiting');
+
+  await openTab(page, 'Home');
+  await page.clock.setSystemTime(addHours(Date.now(), 1));
+  await getMiniPlayer(page)
+    .getByRole('button', { name: 'Play', exact: true })
+    .waitFor({ timeout: 60_000 });
+  await captureScreen(page, 'mini-player-failed');
 });
 
 test('player offline with an episode that is not downloaded', async ({ page, context }) => {

@@ -9,6 +9,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { MiniPlayer } from '../components/MiniPlayer';
+import { TAB_LIST_PROPS } from '../components/Touchable';
 import { useIsTablet } from '../hooks/useIsTablet';
 import type { TabParams } from '../types';
 import { useStyles } from './TabBar.styles';
@@ -46,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     <>
       <SafeAreaView
         onLayout={({ nativeEvent }) => setBarSize(nativeEvent.layout)}
-        role="tablist"
+        {...TAB_LIST_PROPS}
         edges={isTablet ? ['top', 'left'] : ['bottom', 'left', 'right']}
         style={isTablet ? styles.rail : styles.bar}
       >
@@ -62,7 +63,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         ))}
       </SafeAreaView>
       <View style={[styles.playerArea, playerAreaStyle]}>
-        <MiniPlayer />
+        {/* The Playlist has its own card for the current item. */}
+        <MiniPlayer showsCurrentItem={selectedTab !== 'Playlist'} />
       </View>
     </>
   );

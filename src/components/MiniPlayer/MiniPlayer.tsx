@@ -10,10 +10,10 @@ import { CurrentItemButton } from './CurrentItemButton';
 import { useStyles } from './MiniPlayer.styles';
 
 /** Floats at the bottom of its parent while the queue has a current item, or ended with headlines. */
-export function MiniPlayer(): ReactNode {
+export function MiniPlayer({ showsCurrentItem = true }: { showsCurrentItem?: boolean }): ReactNode {
   const item = usePlaybackState((state) => state.currentItem);
   const styles = useStyles();
-  if (item) return <MiniPlayerCard item={item} />;
+  if (item) return showsCurrentItem && <MiniPlayerCard item={item} />;
 
   return (
     <View style={styles.overlay}>

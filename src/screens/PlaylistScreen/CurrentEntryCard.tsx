@@ -7,14 +7,13 @@ import { PlaybackProgress } from '../../components/PlaybackProgress';
 import { PlayButton } from '../../components/PlayButton';
 import { PlayerSheet } from '../../components/PlayerSheet';
 import type { QueueEntry } from '../../database/repositories/queueRepository';
-import { useRemainingTimeLabel } from '../../hooks/useRemainingTimeLabel';
-import { joinMetadata } from '../../utils/formatting';
+import { usePlaybackStatus } from '../../hooks/usePlaybackStatus';
 import { useStyles } from './PlaylistScreen.styles';
 import { RemovableRow } from './RemovableRow';
 
 export function CurrentEntryCard({ entry }: { entry: QueueEntry }): ReactNode {
   const styles = useStyles();
-  const remainingTimeLabel = useRemainingTimeLabel();
+  const status = usePlaybackStatus(entry.sourceName);
   const [isPlayerOpen, setIsPlayerOpen] = useState(false);
 
   return (
@@ -26,7 +25,7 @@ export function CurrentEntryCard({ entry }: { entry: QueueEntry }): ReactNode {
           onPress={() => setIsPlayerOpen(true)}
           style={styles.currentRow}
         >
-          <IconLabel icon={AudioLines} label={joinMetadata(entry.sourceName, remainingTimeLabel)} />
+          <IconLabel icon={AudioLines} {...status} />
           <PlaybackProgress style={styles.progress} />
         </RemovableRow>
       </Card>

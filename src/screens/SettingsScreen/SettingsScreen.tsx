@@ -44,11 +44,11 @@ export function SettingsScreen(): ReactNode {
             <ScreenLinkRow screen="AiKeys" />
             <ScreenLinkRow screen="Backup" />
             <ScreenLinkRow screen="Storage" />
+            <ScreenLinkRow screen="ServerSettings" />
           </Card>
         </Section>
         <Section title="About" note={`Earshot ${Constants.expoConfig?.version ?? ''}`}>
           <Card>
-            <ScreenLinkRow screen="ServerSettings" />
             <ScreenLinkRow screen="Privacy" />
             <ScreenLinkRow screen="Licenses" />
           </Card>
