@@ -109,6 +109,19 @@ test('Magazine has excerpts, which Standard omits', async ({ page }) => {
   await expect(row).not.toHaveText(excerptPattern);
 });
 
+test('a lead article whose image fails shows its excerpt', async ({ page }) => {
+  const row = getArticleRow(page, TITLES.nightTrains);
+  const excerptPattern = new RegExp(`${TITLES.nightTrains}.{30}`);
+  await expect(row).not.toHaveText(excerptPattern);
+
+  await page.route(/./, (route) =>
+    route.request().resourceType() === 'image' ? route.abort() : route.fallback(),
+  );
+  await page.reload();
+
+  await expect(row).toHaveText(excerptPattern);
+});
+
 test('Compact fits nine articles, under day headings', async ({ page }) => {
   await chooseListOption(page, 'Compact');
 

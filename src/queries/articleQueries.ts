@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
-import { addListExcerpts, type ExcerptedArticle } from '../articles/addListExcerpts';
 import { removeDeletedCriteria } from '../articles/removeDeletedCriteria';
 import {
   type AdjacentArticles,
@@ -28,6 +27,7 @@ import {
   readingPositions,
   tags,
 } from '../database/schema';
+import { addListExcerpts, type ExcerptedArticle } from '../library/addListExcerpts';
 import { useAllServices } from './servicesContext';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';

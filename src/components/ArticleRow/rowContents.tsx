@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ArticleListItem } from '../../database/repositories/articleRepository';
+import { useFailedImageUrls } from '../../hooks/useFailedImageUrls';
 import { RADII, type TextVariant } from '../../theme';
 import { BidiText } from '../BidiText';
 import { Thumbnail } from '../Thumbnail';
@@ -26,22 +27,28 @@ function ArticleTitle({ article, variant = 'headline', lineCount }: ArticleTitle
   );
 }
 
+/** `children` are shown only if the image is absent or fails to load. */
 function LeadContent({ article, age, children }: RowContentProps): ReactNode {
   const styles = useStyles();
+  const [failedUrls, addFailedUrl] = useFailedImageUrls();
+  const hasImage = article.imageUrl !== null && !failedUrls.includes(article.imageUrl);
   return (
     <View style={styles.lead}>
-      <Thumbnail
-        imageUrl={article.imageUrl}
-        size="wide"
-        cornerRadius={RADII.card}
-        isDimmed={article.read}
-      />
+      {hasImage && (
+        <Thumbnail
+          imageUrl={article.imageUrl}
+          size="wide"
+          cornerRadius={RADII.card}
+          isDimmed={article.read}
+          onError={addFailedUrl}
+        />
+      )}
       <View style={styles.leadText}>
         <ArticleByline article={article} age={age}>
           <ArticleStatus article={article} isInline />
         </ArticleByline>
         <ArticleTitle article={article} variant="sheetTitle" lineCount={4} />
-        {children}
+        {!hasImage && children}
       </View>
     </View>
   );

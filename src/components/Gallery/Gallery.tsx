@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import type { ArticleImage } from '../../articles/blocks';
-import { useIsOnline } from '../../queries/useIsOnline';
+import { useFailedImageUrls } from '../../hooks/useFailedImageUrls';
 import { ImageViewer } from '../ImageViewer';
 import { Carousel } from './Carousel';
 import { MissingPhotos } from './MissingPhotos';
@@ -13,21 +13,15 @@ interface GalleryProps {
 
 /** One photo or a row of them, which open in the viewer. A failed one is retried on reconnection. */
 export function Gallery({ images: allImages, articleId }: GalleryProps): ReactNode {
-  const [failedUrls, setFailedUrls] = useState<string[]>([]);
+  const [failedUrls, addFailedUrl] = useFailedImageUrls();
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
-  const isOnline = useIsOnline();
-  const [wasOnline, setWasOnline] = useState(isOnline);
-  if (isOnline !== wasOnline) {
-    setWasOnline(isOnline);
-    if (isOnline) setFailedUrls([]);
-  }
 
   const images = allImages.filter((image) => !failedUrls.includes(image.url));
   const [firstImage] = images;
   if (!firstImage) return <MissingPhotos images={allImages} />;
 
   function removeImage({ url }: ArticleImage): void {
-    setFailedUrls((urls) => [...urls, url]);
+    addFailedUrl(url);
   }
 
   return (

@@ -5,7 +5,4 @@ export const useStyles = createStyleHook((colors) => ({
   image: { width: '100%', aspectRatio: 10 / 3, backgroundColor: colors.surfaceVariant },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
   text: { flex: 1, gap: SPACING.xs },
-  source: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  sourceName: { flexShrink: 1, marginStart: SPACING.xxs },
-  details: { flexShrink: 0 },
 }));

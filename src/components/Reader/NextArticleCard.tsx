@@ -1,17 +1,15 @@
 import { Image } from 'expo-image';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Headphones from 'lucide-react-native/icons/headphones';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ArticleListItem } from '../../database/repositories/articleRepository';
 import { useClockText } from '../../hooks/useClockText';
-import { useListeningTime } from '../../hooks/useListeningTime';
+import { useFailedImageUrls } from '../../hooks/useFailedImageUrls';
 import { formatAge } from '../../utils/formatting';
-import { Artwork } from '../Artwork';
+import { ArticleByline, ArticleStatus } from '../ArticleRow';
 import { BidiText } from '../BidiText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
-import { IconLabel } from '../IconLabel';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useStyles } from './NextArticleCard.styles';
@@ -27,11 +25,10 @@ export function NextArticleCard({
   unreadCount,
   onPress,
 }: NextArticleCardProps): ReactNode {
-  const { feedImageUrl, feedTitle, imageUrl, publishedAt, title } = article;
+  const { feedTitle, imageUrl, publishedAt, title } = article;
   const styles = useStyles();
   const age = useClockText(() => formatAge(publishedAt));
-  const duration = useListeningTime(article);
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  const [failedUrls, addFailedUrl] = useFailedImageUrls();
 
   return (
     <View style={styles.section}>
@@ -40,27 +37,19 @@ export function NextArticleCard({
       </Text>
       <Card>
         <Touchable aria-label={`Next: ${title}, ${feedTitle}`} onPress={() => onPress()}>
-          {imageUrl !== null && imageUrl !== failedUrl && (
+          {imageUrl !== null && !failedUrls.includes(imageUrl) && (
             <Image
               source={imageUrl}
               accessibilityLabel=""
-              onError={() => setFailedUrl(imageUrl)}
+              onError={() => addFailedUrl(imageUrl)}
               style={styles.image}
             />
           )}
           <View style={styles.content}>
             <View style={styles.text}>
-              <View style={styles.source}>
-                <Artwork name={feedTitle} imageUrl={feedImageUrl} size={16} />
-                <Text variant="metadata" numberOfLines={1} style={styles.sourceName}>
-                  {feedTitle}
-                </Text>
-                <Text variant="metadata" color="onSurfaceVariant" style={styles.details}>
-                  · {age}
-                  {duration !== null && ' ·'}
-                </Text>
-                {duration !== null && <IconLabel icon={Headphones} label={duration} />}
-              </View>
+              <ArticleByline article={article} age={age}>
+                <ArticleStatus article={article} isInline />
+              </ArticleByline>
               <BidiText text={title} variant="headline" numberOfLines={3} />
             </View>
             <Icon icon={ArrowRight} color="primary" />

@@ -10,6 +10,7 @@ interface ThumbnailProps {
   cornerRadius?: number;
   /** Shown when there is no image or it fails to load. Without it the thumbnail collapses. */
   fallback?: ReactNode;
+  onError?: (imageUrl: string) => void;
 }
 
 const WIDE_ASPECT_RATIO = 2.1;
@@ -20,6 +21,7 @@ export function Thumbnail({
   isDimmed = false,
   cornerRadius = RADII.thumbnail,
   fallback = null,
+  onError,
 }: ThumbnailProps): ReactNode {
   const colors = useColors();
   // The URL is stored, not a flag, because lists recycle this component for other images.
@@ -32,7 +34,10 @@ export function Thumbnail({
       recyclingKey={imageUrl}
       cachePolicy="memory-disk"
       accessibilityLabel=""
-      onError={() => setFailedUrl(imageUrl)}
+      onError={() => {
+        setFailedUrl(imageUrl);
+        onError?.(imageUrl);
+      }}
       style={{
         ...(size === 'wide'
           ? { width: '100%', aspectRatio: WIDE_ASPECT_RATIO }

@@ -24,7 +24,7 @@ export const LABELS = [
   '(?:show|see|learn|view) more', 'click to (?:enlarge|expand)',
   '(?:buy|shop) now', 'view deal', '(?:scroll|swipe) for more', '[\\d.]+ from \\d+ votes?', 'embed', 'read in browser', 'visit (?:web)?site', 'listen to (?:this|the) (?:article|story)',
   '(?:hosted|written|directed|produced|edited|graphics|(?:medically )?reviewed|fact.checked) by:? [^.]{3,50}', 'executive producers?: .+',
-  'submitted by\\s+/?u/.+', '(?:article|comments) url: .+', 'points: \\d+', 'comments: \\d+',
+  'submitted by\\s+/?u/.+', '(?:article|comments) url: .+', 'points: \\d+', 'comments: \\d+', '\\d+ points?, \\d+ comments?',
 ];
 
 /** A line that starts with this and a colon, such as a credit or a pointer to another story. */

@@ -4,13 +4,13 @@ import BookmarkX from 'lucide-react-native/icons/bookmark-x';
 import Check from 'lucide-react-native/icons/check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { memo, type ReactNode } from 'react';
-import type { ExcerptedArticle } from '../../articles/addListExcerpts';
 import { ArticleRow, type ArticleRowVariant } from '../../components/ArticleRow';
 import { BidiText } from '../../components/BidiText';
 import { SelectionMark } from '../../components/SelectionMark';
 import { SwipeableRow } from '../../components/SwipeableRow';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
 import { useServices } from '../../hooks/useServices';
+import type { ExcerptedArticle } from '../../library/addListExcerpts';
 import { useAppendArticlesToQueue } from '../../queries/queueQueries';
 import { useCommand } from '../../queries/useCommand';
 
@@ -39,7 +39,7 @@ export const HomeArticleRow = memo(function HomeArticleRow({
     mutationFn: () => articles.setSaved([id], !saved),
   });
 
-  const showsExcerpt = variant === 'magazine' || (variant === 'lead' && article.imageUrl === null);
+  const showsExcerpt = variant === 'magazine' || variant === 'lead';
   const excerpt = showsExcerpt && article.excerpt !== null && (
     <BidiText
       text={article.excerpt}

@@ -1,6 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import type { ExcerptedArticle } from '../../articles/addListExcerpts';
 import type { ArticleRowVariant } from '../../components/ArticleRow';
+import type { ExcerptedArticle } from '../../library/addListExcerpts';
 import type { Settings } from '../../stores/settingsStore';
 
 export interface ArticleEntry {
