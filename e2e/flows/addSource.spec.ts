@@ -9,7 +9,7 @@ test('lists a feed added by URL in Sources, and its articles in Home', async ({ 
   await openAddSource(page, 'URL');
 
   await submitAddress(page, `${HARBOR_POST_URL}/feed`);
-  await pressButton(page, 'Subscribe');
+  await pressButton(page, 'Follow');
 
   await expect(getArticleRow(page, TITLES.nightTrains)).toBeVisible();
   await openTab(page, 'Sources');
@@ -24,7 +24,7 @@ test('adds a new feed to a folder created from its preview', async ({ page }) =>
   await pressButton(page, 'New folder');
   await page.getByRole('textbox', { name: 'Name' }).fill('Coast');
   await pressButton(page, 'Create');
-  await pressButton(page, 'Subscribe');
+  await pressButton(page, 'Follow');
 
   await openTab(page, 'Sources');
   await expect(page.getByRole('button', { name: /^Coast.*4/ })).toBeVisible();
@@ -51,7 +51,7 @@ test('pastes an address from the clipboard', async ({ page, context }) => {
 test('shows the address of a private feed without its login', async ({ page }) => {
   await openAddSource(page, 'URL');
   await submitAddress(page, `${HARBOR_POST_URL.replace('//', '//ada:hunter2@')}/feed`);
-  await pressButton(page, 'Subscribe');
+  await pressButton(page, 'Follow');
 
   await openFeedSettings(page, 'Harbor Post');
 
@@ -89,9 +89,9 @@ test('subscribes to a site found by a misspelled name', async ({ page }) => {
   await page.getByRole('radio', { name: 'Popular' }).waitFor({ state: 'hidden' });
 
   await pressButton(page, /^Harbor Post/);
-  await pressButton(page, 'Subscribe');
+  await pressButton(page, 'Follow');
 
-  await expect(page.getByRole('button', { name: /^Harbor Post.*Subscribed/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Harbor Post.*Following/ })).toBeVisible();
 });
 
 test('discovers the feed when a search query is an address', async ({ page }) => {
@@ -115,7 +115,7 @@ test('lists the videos of a followed channel in Home', async ({ page }) => {
   await openAddSource(page, 'Channel or topic');
 
   await submitAddress(page, `${addresses.standInUrl}/channels/workshop-hours/feed`);
-  await pressButton(page, 'Subscribe');
+  await pressButton(page, 'Follow');
 
   await expect(getArticleRow(page, 'Restoring a rusty hand plane')).toBeVisible();
 });
@@ -128,9 +128,9 @@ test('follows a topic through a publisher’s section feed', async ({ page }) =>
   await page.getByRole('radio', { name: 'Business' }).click();
 
   await pressButton(page, /^BBC News: Business/);
-  await pressButton(page, 'Subscribe');
+  await pressButton(page, 'Follow');
 
-  await expect(page.getByText('Subscribed to BBC News: Business')).toBeVisible();
+  await expect(page.getByText('Following BBC News: Business')).toBeVisible();
 });
 
 test('follows a catalog entry with one press', async ({ page }) => {
@@ -138,7 +138,7 @@ test('follows a catalog entry with one press', async ({ page }) => {
 
   await pressButton(page, 'Follow Harbor Post');
 
-  await expect(page.getByRole('button', { name: /^Harbor Post.*Subscribed/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Harbor Post.*Following/ })).toBeVisible();
 });
 
 test.describe('a feed that has moved', () => {
@@ -149,7 +149,7 @@ test.describe('a feed that has moved', () => {
     await page.route(/proxy.*old-feed/, (route) => route.fulfill({ body }));
     await openAddSource(page, 'URL');
     await submitAddress(page, `${addresses.standInUrl}/old-feed`);
-    await pressButton(page, 'Subscribe');
+    await pressButton(page, 'Follow');
     await getArticleRow(page, 'Tide tables go online').waitFor();
     await page.route(/proxy.*old-feed/, (route) => route.fulfill({ status: 404 }));
   });

@@ -22,7 +22,7 @@ async function playShortArticle(page: Page) {
   await presetVoicePrefs(page, { speed: 2, paragraphPauseMs: 3000 });
   await openAddSource(page, 'URL');
   await submitAddress(page, `${addresses.standInUrl}/publishers/daily-brief/feed`);
-  await pressButton(page, 'Subscribe');
+  await pressButton(page, 'Follow');
   await queueArticles(page, [SECOND_TITLE]);
   await openArticle(page, FIRST_TITLE);
   await expect(page.getByText('Related stories')).toBeAttached();

@@ -34,7 +34,7 @@ test("opens a feed's articles when a tap on its notification launches the app", 
 }) => {
   await openAddSource(page, 'URL');
   await submitAddress(page, HARBOR_POST_URL);
-  await pressButton(page, 'Subscribe');
+  await pressButton(page, 'Follow');
   await getArticleRow(page, TITLES.nightTrains).waitFor();
 
   await page.goto('/?tappedFeedId=1');

@@ -19,8 +19,8 @@ test.beforeEach(async ({ page }) => {
   await openAddSource(page, 'Search');
   await page.route(/proxy.*harbor-post/, (route) => route.fulfill({ body: buildLongFeed() }));
   await pressButton(page, /^Harbor Post/);
-  await pressButton(page, 'Subscribe');
-  await page.getByRole('button', { name: /^Harbor Post.*Subscribed/ }).waitFor();
+  await pressButton(page, 'Follow');
+  await page.getByRole('button', { name: /^Harbor Post.*Following/ }).waitFor();
   await pressButton(page, 'Back');
   await getArticleRow(page, 'Item 0').waitFor();
 });

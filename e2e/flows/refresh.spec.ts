@@ -9,7 +9,7 @@ const FEED_REQUEST_PATTERN = /proxy.*harbor-post/;
 test.beforeEach(async ({ page }) => {
   await openAddSource(page, 'URL');
   await submitAddress(page, `${HARBOR_POST_URL}/feed`);
-  await pressButton(page, 'Subscribe');
+  await pressButton(page, 'Follow');
   await getArticleRow(page, TITLES.nightTrains).waitFor();
 });
 

@@ -79,8 +79,8 @@ test('Feed preview: a site', async ({ page }) => {
   await pressButton(page, /^Harbor Post/);
   await page.getByText('Latest stories').waitFor();
   await captureScreen(page, 'feed-preview');
-  await pressButton(page, 'Subscribe');
-  await page.getByText('Subscribed', { exact: true }).waitFor();
+  await pressButton(page, 'Follow');
+  await page.getByText('Following', { exact: true }).waitFor();
   await captureScreen(page, 'add-source-subscribed');
   await pressButton(page, /^Harbor Post/);
   await captureScreen(page, 'feed-preview-subscribed');

@@ -20,8 +20,8 @@ for (const { name, theme, viewport } of VARIANTS) {
       await pressButton(page, /^Harbor Post/);
       await page.getByText('Latest stories').waitFor();
       await captureScreen(page, `${name}/feed-preview`);
-      await pressButton(page, 'Subscribe');
-      await page.getByText('Subscribed', { exact: true }).waitFor();
+      await pressButton(page, 'Follow');
+      await page.getByText('Following', { exact: true }).waitFor();
       await page.reload();
       await openTab(page, 'Sources');
       await pressButton(page, /^Add a source/);

@@ -20,10 +20,22 @@ test('topic picker', async ({ page }) => {
   await pressButton(page, /^Search sites/);
   await page.getByRole('checkbox').first().waitFor();
   await captureScreen(page, 'topics');
-  for (const name of ['Science', 'News'])
+  for (const name of ['Science', 'News']) {
     await page.getByRole('checkbox', { name, exact: true }).click();
+  }
   await page.getByRole('button', { name: 'Follow 5 and listen' }).waitFor();
   await captureScreen(page, 'topics-lineup');
+});
+
+test('topic picker without the server', async ({ page, context }) => {
+  await page.route(/\/catalog\//, (route) => route.abort());
+  await launchOnboarding(page);
+  await pressButton(page, /^Search sites/);
+  await page.getByRole('button', { name: 'Add by URL' }).waitFor();
+  await captureScreen(page, 'topics-server-down');
+  await context.setOffline(true);
+  await page.getByText('Connect to find new sources.').first().waitFor();
+  await captureScreen(page, 'topics-offline');
 });
 
 test('editing an address', async ({ page }) => {

@@ -12,6 +12,7 @@ import { useFeedPreviewQuery } from '../../queries/feedQueries';
 import { useCommand } from '../../queries/useCommand';
 import type { Feed } from '../../types';
 import { getUserMessage } from '../../utils/userError';
+import { getSubscriptionLabels } from './getSubscriptionLabels';
 import { SubscriptionSheet } from './SubscriptionSheet';
 
 interface AddressFormProps {
@@ -51,7 +52,7 @@ export function AddressForm({ submitLabel, ...fieldProps }: AddressFormProps): R
   }
 
   function handleSubscription(feed: Feed): void {
-    notices.showNotice(`Subscribed to ${feed.title}`);
+    notices.showNotice(`${getSubscriptionLabels(feed).confirmation} ${feed.title}`);
     // Home lists no episodes, so a podcast opens its own screen instead of going back.
     if (feed.kind === 'podcast') openFeed(feed);
     else navigation.goBack();

@@ -13,6 +13,7 @@ import { useSubscribedFeedLookup } from '../../queries/feedQueries';
 import { useCommand } from '../../queries/useCommand';
 import type { Feed } from '../../types';
 import { FolderChip } from './FolderChip';
+import { getSubscriptionLabels } from './getSubscriptionLabels';
 
 interface SubscriptionControlsProps {
   feed: FetchedFeed;
@@ -48,7 +49,7 @@ export function SubscriptionControls({
     return (
       <Banner
         icon={Check}
-        title="You already follow this source"
+        title={getSubscriptionLabels(subscribedFeed).duplicate}
         action={{ label: 'Open', onPress }}
       />
     );
@@ -59,7 +60,7 @@ export function SubscriptionControls({
       <View style={styles.mainControl}>
         <Button
           icon={Plus}
-          label="Subscribe"
+          label={getSubscriptionLabels(feed).action}
           isLoading={subscription.isPending}
           onPress={subscription.mutate}
         />

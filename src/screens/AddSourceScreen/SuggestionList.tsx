@@ -10,6 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSubscribedFeedLookup } from '../../queries/feedQueries';
 import type { Feed } from '../../types';
 import { FollowButton } from './FollowButton';
+import { getSubscriptionLabels } from './getSubscriptionLabels';
 import { SubscriptionSheet } from './SubscriptionSheet';
 
 export interface Suggestion {
@@ -30,10 +31,6 @@ export function SuggestionList({ suggestions }: { suggestions: Suggestion[] }): 
   const [previewTarget, setPreviewTarget] = useState<Suggestion | null>(null);
   const [redirects, setRedirects] = useState<Record<string, string>>({});
 
-  function isFollowed({ feedUrl }: Suggestion): boolean {
-    return findSubscribedFeed(redirects[feedUrl] ?? feedUrl) !== undefined;
-  }
-
   function openPreview(suggestion: Suggestion): void {
     Keyboard.dismiss();
     setPreviewTarget(suggestion);
@@ -41,38 +38,46 @@ export function SuggestionList({ suggestions }: { suggestions: Suggestion[] }): 
 
   function confirmSubscription({ feedUrl }: Suggestion, feed: Feed): void {
     setRedirects((previous) => ({ ...previous, [feedUrl]: feed.url }));
-    notices.showNotice(`Subscribed to ${feed.title}`, {
+    notices.showNotice(`${getSubscriptionLabels(feed).confirmation} ${feed.title}`, {
       label: 'Open',
       onPress: () => openFeed(feed),
     });
   }
 
+  function renderSuggestion(suggestion: Suggestion): ReactNode {
+    const { feedUrl, title, subtitle, imageUrl } = suggestion;
+    const subscribedFeed = findSubscribedFeed(redirects[feedUrl] ?? feedUrl);
+    return (
+      <ListRow
+        key={feedUrl}
+        title={title}
+        subtitle={subtitle}
+        leading={<Artwork name={title} imageUrl={imageUrl} size={40} />}
+        trailing={
+          subscribedFeed && (
+            <IconLabel
+              icon={Check}
+              label={getSubscriptionLabels(subscribedFeed).state}
+              color="primary"
+            />
+          )
+        }
+        accessory={
+          !subscribedFeed && (
+            <FollowButton
+              suggestion={suggestion}
+              onFollowed={(feed) => confirmSubscription(suggestion, feed)}
+            />
+          )
+        }
+        onPress={() => openPreview(suggestion)}
+      />
+    );
+  }
+
   return (
     <>
-      <Card>
-        {suggestions.map((suggestion) => (
-          <ListRow
-            key={suggestion.feedUrl}
-            title={suggestion.title}
-            subtitle={suggestion.subtitle}
-            leading={<Artwork name={suggestion.title} imageUrl={suggestion.imageUrl} size={40} />}
-            trailing={
-              isFollowed(suggestion) && (
-                <IconLabel icon={Check} label="Subscribed" color="primary" />
-              )
-            }
-            accessory={
-              !isFollowed(suggestion) && (
-                <FollowButton
-                  suggestion={suggestion}
-                  onFollowed={(feed) => confirmSubscription(suggestion, feed)}
-                />
-              )
-            }
-            onPress={() => openPreview(suggestion)}
-          />
-        ))}
-      </Card>
+      <Card>{suggestions.map(renderSuggestion)}</Card>
       {previewTarget && (
         <SubscriptionSheet
           target={previewTarget}

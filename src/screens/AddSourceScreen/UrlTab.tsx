@@ -13,7 +13,7 @@ export function UrlTab(): ReactNode {
       <AddressForm
         label="Site or feed address"
         placeholder="example.com"
-        hint="You’ll see a preview before you subscribe."
+        hint="You’ll see a preview before you follow it."
         inputMode="url"
         submitLabel="Find feed"
       />
