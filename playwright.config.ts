@@ -53,7 +53,8 @@ export default defineConfig({
     {
       name: 'tablet',
       testDir: 'e2e/flows',
-      testMatch: '{addSource,home,onboarding,readingOn,readingPosition,sources}.spec.ts',
+      testMatch:
+        '{addSource,home,onboarding,readerStates,readingOn,readingPosition,sources}.spec.ts',
       use: { viewport: VIEWPORTS.tablet },
     },
     {

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { Settings } from '../../src/stores/settingsStore';
 import { addresses } from './addresses';
 import { expect } from './fixtures';
 import { scrollListTo } from './gestures';
@@ -23,9 +24,9 @@ export async function openArticle(page: Page, title = TITLES.nightTrains) {
 }
 
 /** Loads the sample library while extraction fails, as it does until the route is removed. */
-export async function launchWithoutFullText(page: Page) {
+export async function launchWithoutFullText(page: Page, settings?: Partial<Settings>) {
   await page.route(EXTRACT_ROUTE, (route) => route.abort());
-  await launchApp(page, { scenario: 'sample', usesSnapshot: false });
+  await launchApp(page, { scenario: 'sample', usesSnapshot: false, settings });
 }
 
 /** Starts on Home. */
