@@ -9,6 +9,7 @@ import {
   TITLES,
 } from '../support/library';
 import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navigation';
+import { VIEWPORTS } from '../support/viewports';
 
 async function scrollList(page: Page, distance: number) {
   await getArticleRows(page).nth(4).waitFor();
@@ -120,6 +121,12 @@ test('a lead article whose image fails shows its excerpt', async ({ page }) => {
   await page.reload();
 
   await expect(row).toHaveText(excerptPattern);
+});
+
+test('a landscape phone shows the first title without a scroll', async ({ page }) => {
+  await page.setViewportSize(VIEWPORTS.landscapePhone);
+
+  await expect(page.getByText(TITLES.nightTrains)).toBeInViewport({ ratio: 1 });
 });
 
 test('Compact fits nine articles, under day headings', async ({ page }) => {

@@ -4,5 +4,6 @@ import { SPACING } from '../../theme';
 export const styles = StyleSheet.create({
   header: { gap: SPACING.sm },
   source: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  sourceName: { flex: 1 },
+  reversedSource: { flexDirection: 'row-reverse' },
+  sourceName: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { type TextRange, TITLE_BLOCK_INDEX } from '../../articles/blocks';
+import { isRightToLeft } from '../../articles/isRightToLeft';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import type { PlaybackState } from '../../playback/playbackStore';
 import { BidiText } from '../BidiText';
@@ -29,7 +30,7 @@ export function DocumentHeader({
   );
   return (
     <View style={styles.header}>
-      <View style={styles.source}>
+      <View style={[styles.source, isRightToLeft(title) && styles.reversedSource]}>
         {sourceIcon}
         <Text variant="sectionLabel" color="primary" numberOfLines={1} style={styles.sourceName}>
           {sourceName}

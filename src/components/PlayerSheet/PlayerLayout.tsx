@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsLandscapePhone } from '../../hooks/useIsLandscapePhone';
 import type { PlayableItem } from '../../queue/queueHandlers';
-import { LAYOUT } from '../../theme';
 import { IconButton } from '../IconButton';
 import { PassedHeadlinesOffer } from '../PassedHeadlinesOffer';
 import { Text } from '../Text';
@@ -34,7 +34,7 @@ export function PlayerLayout({
   children,
 }: PlayerLayoutProps): ReactNode {
   const styles = useStyles();
-  const isLandscapePhone = useWindowDimensions().height < LAYOUT.compactHeight;
+  const isLandscapePhone = useIsLandscapePhone();
   return (
     <View style={isLandscapePhone ? styles.row : styles.column}>
       <View style={styles.content}>

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CENTERED_COLUMN, LAYOUT } from '../../theme';
+import { useIsLandscapePhone } from '../../hooks/useIsLandscapePhone';
+import { CENTERED_COLUMN } from '../../theme';
 import { TintGradient } from '../TintGradient';
 import { useStyles } from './PlayerSheet.styles';
 
@@ -14,7 +15,7 @@ interface PlayerSurfaceProps extends PropsWithChildren {
 export function PlayerSurface({ tint, children }: PlayerSurfaceProps): ReactNode {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const isLandscapePhone = useWindowDimensions().height < LAYOUT.compactHeight;
+  const isLandscapePhone = useIsLandscapePhone();
   const padding = {
     paddingTop: top,
     paddingRight: right,

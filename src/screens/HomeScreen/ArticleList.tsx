@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { type NativeScrollEvent, type ScrollViewProps, View } from 'react-native';
+import { useIsLandscapePhone } from '../../hooks/useIsLandscapePhone';
 import { useIsProUnlocked } from '../../hooks/useIsProUnlocked';
 import { useSetting } from '../../hooks/useSetting';
 import type { ExcerptedArticle } from '../../library/addListExcerpts';
@@ -36,9 +37,10 @@ export function ArticleList({
   const styles = useStyles();
   const [layout] = useSetting('homeLayout');
   const hasBanner = !useIsProUnlocked();
+  const fitsLead = !useIsLandscapePhone();
   const rows = useMemo(
-    () => listHomeRows(articles, { layout, hasBanner }),
-    [articles, layout, hasBanner],
+    () => listHomeRows(articles, { layout, hasBanner, fitsLead }),
+    [articles, layout, hasBanner, fitsLead],
   );
   const listRef = useRef<FlashListRef<HomeRow>>(null);
   useScrollToTop(listRef);

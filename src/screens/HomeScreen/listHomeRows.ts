@@ -15,13 +15,20 @@ export type HomeRow =
   | { type: 'banner'; key: string }
   | { type: 'day'; key: string; date: Date };
 
+interface RowOptions {
+  layout: Settings['homeLayout'];
+  hasBanner: boolean;
+  /** Whether the window is tall enough for a lead article's image and title. */
+  fitsLead: boolean;
+}
+
 /**
  * The first row is a constant spacer, under the filter chips. The list keeps its first visible row
  * in position, so new articles push a list that is at its top and leave a scrolled one where it is.
  */
 export function listHomeRows(
   articles: ExcerptedArticle[],
-  { layout, hasBanner }: { layout: Settings['homeLayout']; hasBanner: boolean },
+  { layout, hasBanner, fitsLead }: RowOptions,
 ): HomeRow[] {
   const rows: HomeRow[] = [{ type: 'spacer', key: 'spacer' }];
   for (const [index, article] of articles.entries()) {
@@ -30,7 +37,7 @@ export function listHomeRows(
     if (layout === 'compact' && !(previous && isSameDay(previous.publishedAt, date))) {
       rows.push({ type: 'day', key: date.toDateString(), date });
     }
-    const type = layout === 'magazine' && index === 0 ? 'lead' : layout;
+    const type = layout === 'magazine' && fitsLead && index === 0 ? 'lead' : layout;
     rows.push({ type, key: String(article.id), article });
     // With a constant key, a list that is anchored on the banner would follow it to a new article.
     if (hasBanner && index === 0) rows.push({ type: 'banner', key: `banner-${article.id}` });

@@ -3,6 +3,7 @@ import SkipBack from 'lucide-react-native/icons/skip-back';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { Headline } from '../../../database/repositories/headlineRepository';
+import { useIsLandscapePhone } from '../../../hooks/useIsLandscapePhone';
 import { usePlaybackState } from '../../../hooks/usePlaybackState';
 import { useServices } from '../../../hooks/useServices';
 import { selectHeadlineIndex } from '../../../playback/headlineSelectors';
@@ -38,7 +39,7 @@ export function HeadlinesView({ run, headlines, onClose }: HeadlinesViewProps): 
   const styles = useStyles();
 
   const { fontScale, height } = useWindowDimensions();
-  const isLandscapePhone = height < LAYOUT.compactHeight;
+  const isLandscapePhone = useIsLandscapePhone();
   const fitsPreviousHeadline = height / fontScale >= LAYOUT.compactHeight;
   const { articles, playback } = useServices();
   const spokenIndex = usePlaybackState(selectHeadlineIndex);
