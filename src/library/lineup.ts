@@ -1,4 +1,5 @@
 import { partition, sortBy, uniqBy } from 'es-toolkit/array';
+import { delay } from 'es-toolkit/promise';
 import type { ApiClient } from '../api/apiClient';
 import { type CatalogEntry, type CatalogKind, listPopularEntries } from '../api/catalogApi';
 import type { CoreServices } from '../core/createCoreServices';
@@ -13,6 +14,8 @@ interface Dependencies extends Pick<CoreServices, 'notices'> {
 }
 
 const SITES_PER_CATEGORY = 2;
+/** How long the other entries are awaited after the first one has been followed. */
+const GRACE_PERIOD_MS = 3000;
 
 /** Keeps the catalog's order, which has the user's country first, within each language. */
 function sortByLanguage(entries: CatalogEntry[], { languageCode }: Locale): CatalogEntry[] {
@@ -46,8 +49,8 @@ export async function loadLineup(
 }
 
 /**
- * Follows `entries` and plays the headlines, without waiting for a show, whose feed can be large.
- * An entry that fails is named in a notice. Rejects if every site fails.
+ * Follows `entries` and plays the headlines, without waiting for a slow site, or for a show, whose
+ * feed can be large. An entry that fails is named in a notice. Rejects if every site fails.
  */
 export async function followLineup(
   dependencies: Dependencies,
@@ -64,13 +67,24 @@ export async function followLineup(
   }
 }
 
-async function followEntries(
-  { feeds, notices }: Dependencies,
-  entries: CatalogEntry[],
-): Promise<void> {
-  const results = await Promise.allSettled(
-    entries.map(({ feedUrl, title }) => feeds.subscribeToAddress(feedUrl, { title })),
+function followEntries(dependencies: Dependencies, entries: CatalogEntry[]): Promise<void> {
+  const subscriptions = entries.map(({ feedUrl, title }) =>
+    dependencies.feeds.subscribeToAddress(feedUrl, { title }),
   );
+  const completion = reportFailures(dependencies, entries, subscriptions);
+  const gracePeriod = Promise.any(subscriptions).then(
+    () => delay(GRACE_PERIOD_MS),
+    () => completion,
+  );
+  return Promise.race([completion, gracePeriod]);
+}
+
+async function reportFailures(
+  { notices }: Dependencies,
+  entries: CatalogEntry[],
+  subscriptions: Promise<unknown>[],
+): Promise<void> {
+  const results = await Promise.allSettled(subscriptions);
   const failure = results.find((result) => result.status === 'rejected');
   if (!failure) return;
 

@@ -1,6 +1,8 @@
 import { followLineup, loadLineup } from '../../src/library/lineup';
 import { buildArticleItem, createFeedFixture } from '../feeds/feedFixtures';
 
+afterEach(() => jest.useRealTimers());
+
 function buildEntry(title: string, overrides = {}) {
   const feedUrl = `https://${title}.test/feed`;
   return {
@@ -70,6 +72,23 @@ test('plays the headlines although a site fails, and names that site', async () 
 
   expect(app.headlines.playHeadlines).toHaveBeenCalled();
   expect(app.shownNotices).toMatchObject([{ message: 'Couldn’t add valley.' }]);
+});
+
+test('plays the headlines although a site does not answer', async () => {
+  const subscribeToAddress = jest
+    .fn()
+    .mockResolvedValueOnce({})
+    .mockReturnValueOnce(new Promise(() => {}));
+  const headlines = { playHeadlines: jest.fn() };
+  jest.useFakeTimers();
+
+  void followLineup({ feeds: { subscribeToAddress }, headlines, notices: {} }, [
+    buildEntry('harbor'),
+    buildEntry('valley'),
+  ]);
+  await jest.runAllTimersAsync();
+
+  expect(headlines.playHeadlines).toHaveBeenCalled();
 });
 
 test('rejects if every site fails', async () => {
