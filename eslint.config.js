@@ -65,7 +65,7 @@ const RESTRICTED_IMPORTS = {
     message: 'Domain modules import no React, React Native or Expo package.',
   },
   packageRoots: {
-    regex: '^(date-fns|lucide-react-native)$',
+    regex: '^(date-fns|es-toolkit|lucide-react-native|zod)$',
     allowTypeImports: true,
     message: 'Import by subpath: the package root adds every module to the bundle.',
   },

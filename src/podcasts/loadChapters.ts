@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { CoreServices } from '../core/createCoreServices';
 import { getEpisodeWithLogin, saveChapters } from '../database/repositories/episodeRepository';
 import type { Chapter } from '../database/schema';
@@ -9,7 +9,7 @@ import { downloadDocument } from '../feeds/fetching/downloadDocument';
 const chaptersSchema = z.object({
   chapters: z.array(
     z.object({
-      startTime: z.number().nonnegative(),
+      startTime: z.number().finite().nonnegative(),
       title: z.string().nullish(),
       toc: z.boolean().nullish(),
     }),

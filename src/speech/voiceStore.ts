@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit/math';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   createPersistedStore,
   type PersistedStore,

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -30,7 +30,7 @@ export interface AnyPersistedStore extends Persistence {
 export function createPersistedStore<State extends object>(
   storage: SettingsStorage,
   name: string,
-  schema: z.ZodType<State> & { shape: Persistence['fields'] },
+  schema: z.ZodType<State, z.ZodTypeDef, unknown> & { shape: Persistence['fields'] },
   fallbackState: Partial<NoInfer<State>> = {},
 ): PersistedStore<State> {
   let isHydrated = false;

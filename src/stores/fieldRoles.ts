@@ -1,21 +1,23 @@
-import { z } from 'zod';
+import type { z } from 'zod/v3';
 
 type FieldRole = 'deviceOnly' | 'rowIds';
 
-const roleRegistry = z.registry<{ role: FieldRole }>();
+const rolesByField = new Map<z.ZodType, FieldRole>();
 
 /** Declares a field of a persisted store that a backup omits and a restore leaves unchanged. */
 export function markDeviceOnly<Field extends z.ZodType>(field: Field): Field {
-  roleRegistry.add<z.ZodType>(field, { role: 'deviceOnly' });
+  rolesByField.set(field, 'deviceOnly');
   return field;
 }
 
 /** Declares a field that holds a row id or an array of them, which a restore renumbers. */
-export function markRowIds<Field extends z.ZodType<number | number[] | null>>(field: Field): Field {
-  roleRegistry.add<z.ZodType>(field, { role: 'rowIds' });
+export function markRowIds<
+  Field extends z.ZodType<number | number[] | null, z.ZodTypeDef, unknown>,
+>(field: Field): Field {
+  rolesByField.set(field, 'rowIds');
   return field;
 }
 
 export function getFieldRole(field: z.ZodType): FieldRole | undefined {
-  return roleRegistry.get(field)?.role;
+  return rolesByField.get(field);
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   createPersistedStore,
   type PersistedStore,
@@ -16,6 +16,7 @@ export const COMMUTE_MINUTE_RANGE = { minimum: 5, maximum: 180, step: 5, default
 export const UNKNOWN_SERVER_URL = '';
 
 const minuteOfDaySchema = z
+  .number()
   .int()
   .min(0)
   .lt(24 * 60);
@@ -32,11 +33,11 @@ export const settingsSchema = z.object({
   commuteMinutes: createRangeSchema(COMMUTE_MINUTE_RANGE),
   commuteView: z.enum(['unread', 'saved']).catch('unread'),
   /** Narrows the `unread` view. The folder may have been deleted. */
-  commuteFolderId: markRowIds(z.int().nullable().catch(null)),
+  commuteFolderId: markRowIds(z.number().int().nullable().catch(null)),
   commuteEndsWithEpisode: z.boolean().catch(false),
-  collapsedFolderIds: markRowIds(z.array(z.int()).catch([])),
+  collapsedFolderIds: markRowIds(z.array(z.number().int()).catch([])),
   /** Null keeps articles indefinitely, and so is the safe replacement of an invalid value. */
-  retentionDays: z.int().positive().nullable().default(90).catch(null),
+  retentionDays: z.number().int().positive().nullable().default(90).catch(null),
   /**
    * Null uses the address that the app was built with. A backup file must not redirect the app, and
    * with it the provider keys, to another server.

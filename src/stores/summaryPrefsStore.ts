@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   createPersistedStore,
   type PersistedStore,
@@ -10,7 +10,7 @@ const summaryPrefsSchema = z.object({
   provider: z.string().nullable().catch(null),
   modelByProvider: z.record(z.string(), z.string()).catch({}),
   /** The feeds of the week scope. Null selects all, including those that are added later. */
-  weekFeedIds: markRowIds(z.array(z.int()).nullable().catch(null)),
+  weekFeedIds: markRowIds(z.array(z.number().int()).nullable().catch(null)),
 });
 
 export type SummaryPrefs = z.infer<typeof summaryPrefsSchema>;

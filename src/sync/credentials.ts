@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { SecretStore } from '../core/createCoreServices';
 import type { SyncAccount } from '../types';
 import { computeMd5 } from '../utils/computeMd5';
@@ -24,13 +24,13 @@ const serverUrlSchema = z
   .trim()
   .min(1, 'Enter your server’s address.')
   .transform(parseTypedUrl)
-  .pipe(z.string('Enter a web address, such as https://reader.example.com.'))
+  .pipe(z.string({ message: 'Enter a web address, such as https://reader.example.com.' }))
   .transform(normalizeServerUrl);
 
 export function parseCredentials(
   type: ServiceType,
   fields: CredentialFields,
-): z.ZodSafeParseResult<Credentials> {
+): z.SafeParseReturnType<CredentialFields, Credentials> {
   const { hostedUrl, usernameLabel } = SERVICES[type];
   return z
     .object({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { CoreServices } from '../core/createCoreServices';
 import { createPersistedStore } from '../stores/createPersistedStore';
 import { UserError } from '../utils/userError';

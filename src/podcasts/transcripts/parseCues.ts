@@ -1,6 +1,6 @@
 import { decodeHTMLStrict } from 'entities';
 import { attempt } from 'es-toolkit/util';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** A timed piece of a transcript, from one word to several sentences. */
 export interface Cue {

@@ -1,6 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { z } from 'zod';
 import { useServices } from '../../hooks/useServices';
 import { useCommand } from '../../queries/useCommand';
 import { type CredentialFields, type Credentials, parseCredentials } from '../../sync/credentials';
@@ -54,7 +53,7 @@ export function useCredentialsForm(
   }
 
   return {
-    fieldErrors: hasAttempted && error ? z.flattenError(error).fieldErrors : {},
+    fieldErrors: hasAttempted && error ? error.flatten().fieldErrors : {},
     request,
     httpWarning: unconfirmedAction && {
       onConfirm: confirmHttp,

@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { RemoteFeed } from '../../database/schema';
 import type { RemoteArticle, SyncClient } from '../syncClient';
 import { addsToIdSet } from './idSets';
@@ -36,7 +36,7 @@ const entrySchema = z
     url: optionalTextSchema,
     author: optionalTextSchema,
     content: optionalTextSchema,
-    published: z.iso.datetime({ offset: true }).nullable().catch(null),
+    published: z.string().datetime({ offset: true }).nullable().catch(null),
     enclosure: enclosureSchema.optional().catch(undefined),
   })
   .transform(({ id, feed_id, content, published, enclosure, ...fields }): RemoteArticle => ({

@@ -1,5 +1,5 @@
 import type { AxiosResponse } from 'axios';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { SERVICES } from '../serviceTypes';
 import { SyncError } from '../syncError';
 import {

@@ -1,5 +1,5 @@
 import type { AxiosResponse } from 'axios';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 import type { RemoteArticle, SyncClient } from '../syncClient';
 import { SyncError } from '../syncError';
 import { selectDifferingIds } from './idSets';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { RemoteArticle } from '../syncClient';
 import { removeDownloadLinks } from './freshRssText';
 import {

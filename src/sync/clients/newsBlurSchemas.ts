@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { RemoteFeed } from '../../database/schema';
 import type { RemoteArticle } from '../syncClient';
 import { idSchema, optionalTextSchema, titleSchema, unixTimeSchema } from './wireSchemas';

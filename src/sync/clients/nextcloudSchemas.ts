@@ -1,5 +1,5 @@
 import { pick } from 'es-toolkit/object';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   buildEnclosures,
   idSchema,
@@ -11,7 +11,7 @@ import {
 export const versionSchema = z.object({ version: z.string() });
 
 export const foldersSchema = z.object({
-  folders: z.array(z.object({ id: z.int(), name: z.string() })),
+  folders: z.array(z.object({ id: z.number().int(), name: z.string() })),
 });
 
 export const feedsSchema = z.object({
@@ -21,7 +21,7 @@ export const feedsSchema = z.object({
       url: z.string(),
       title: titleSchema,
       link: optionalTextSchema,
-      folderId: z.int().nullish(),
+      folderId: z.number().int().nullish(),
     }),
   ),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { RemoteArticle } from '../syncClient';
 import {
   buildEnclosures,
@@ -8,7 +8,7 @@ import {
   unixTimeSchema,
 } from './wireSchemas';
 
-export const envelopeSchema = z.object({ status: z.int(), content: z.unknown() });
+export const envelopeSchema = z.object({ status: z.number().int(), content: z.unknown() });
 
 export const errorSchema = z.object({ error: z.string() });
 
@@ -70,5 +70,5 @@ export const articlesSchema = z.array(
 );
 
 export const subscribeResultSchema = z.object({
-  status: z.object({ code: z.int(), feed_id: idSchema.optional() }),
+  status: z.object({ code: z.number().int(), feed_id: idSchema.optional() }),
 });

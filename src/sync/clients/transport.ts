@@ -1,6 +1,6 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
-import { z } from 'zod';
+import type { z } from 'zod/v3';
 import type { HttpRequest } from '../../core/followRedirects';
 import type { ServiceType } from '../serviceTypes';
 import { SyncError, type SyncErrorCode } from '../syncError';
@@ -40,13 +40,19 @@ export function assertSuccess(
   throw new SyncError(code, `The response has status ${status}`);
 }
 
-export function parseBody<Body>(body: unknown, schema: z.ZodType<Body>): Body {
+export function parseBody<Body>(
+  body: unknown,
+  schema: z.ZodType<Body, z.ZodTypeDef, unknown>,
+): Body {
   const result = schema.safeParse(body);
-  if (!result.success) throw new SyncError('invalidResponse', z.prettifyError(result.error));
+  if (!result.success) throw new SyncError('invalidResponse', result.error.message);
   return result.data;
 }
 
-export function parseResponse<Body>(response: AxiosResponse, schema: z.ZodType<Body>): Body {
+export function parseResponse<Body>(
+  response: AxiosResponse,
+  schema: z.ZodType<Body, z.ZodTypeDef, unknown>,
+): Body {
   assertSuccess(response);
   return parseBody(response.data, schema);
 }

@@ -1,9 +1,9 @@
 import { fromUnixTime } from 'date-fns/fromUnixTime';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { RawEnclosure } from '../../feeds/parsing/rawFeed';
 
 /** Services send an id as a string or as a number. */
-export const idSchema = z.union([z.string(), z.int()]).transform(String);
+export const idSchema = z.union([z.string(), z.number().int().safe()]).transform(String);
 
 /** A missing or malformed descriptive field becomes null, so that one item cannot stop a sync. */
 export const optionalTextSchema = z
