@@ -1,21 +1,24 @@
-/** Exports the Android and iOS bundles, and fails if either contains development code. */
+/** Exports both phone bundles, prints their sizes, and fails if one contains development code. */
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist';
 const PLATFORMS = ['android', 'ios'];
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|e2e|benchmarks)\//;
 
-/** Lists the bundled modules, as paths from the repository root. */
-function listBundledSources(platform: string): string[] {
+/** Returns the path of the bundle: Hermes bytecode, or JavaScript where that cannot be compiled. */
+function findBundlePath(platform: string): string {
   const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
-  return readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap(
-      (fileName) => JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')).sources,
-    );
+  const fileName = readdirSync(directory).find((name) => !name.endsWith('.map'));
+  assert(fileName, `${directory} contains no bundle`);
+  return path.join(directory, fileName);
+}
+
+/** Lists the bundled modules, as paths from the repository root. */
+function listBundledSources(bundlePath: string): string[] {
+  return JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources;
 }
 
 // The Hermes compiler has no Linux build for Arm.
@@ -26,9 +29,13 @@ execFileSync('npx', ['expo', 'export', '--output-dir', OUTPUT_DIRECTORY, ...expo
 });
 
 for (const platform of PLATFORMS) {
-  const sources = listBundledSources(platform);
+  const bundlePath = findBundlePath(platform);
+  const sources = listBundledSources(bundlePath);
   assert(sources.includes('/index.ts'), `The ${platform} source map does not list /index.ts`);
   const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
   assert.deepEqual(developmentSources, [], `The ${platform} bundle contains ${developmentSources}`);
-  console.log(`${platform}: ${sources.length} modules, none of them development code`);
+  const sizeMb = (statSync(bundlePath).size / 1e6).toFixed(2);
+  console.log(
+    `${platform}: ${sizeMb} MB in ${sources.length} modules, none of them development code`,
+  );
 }

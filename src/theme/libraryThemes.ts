@@ -1,5 +1,5 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 import { type Colors, FIXED_COLORS, PALETTES } from './palettes';
 import { FONTS } from './typography';
 
@@ -7,11 +7,13 @@ export function isDarkPalette(colors: Colors): boolean {
   return colors !== PALETTES.light;
 }
 
-/** Sets every Material colour, so that no control shows Paper's default purple. */
-export function createPaperTheme(colors: Colors): MD3Theme {
+/**
+ * Sets every Material colour, so that no control shows Paper's default purple. `PaperProvider` adds
+ * the other fields. Paper's Babel plugin would bundle every component for `MD3LightTheme`.
+ */
+export function createPaperTheme(colors: Colors): Pick<MD3Theme, 'dark' | 'fonts' | 'colors'> {
   const { primary, onPrimary, primaryContainer, surface, surfaceVariant } = colors;
   return {
-    ...MD3LightTheme,
     dark: isDarkPalette(colors),
     fonts: configureFonts({
       config: { fontFamily: FONTS.sans, fontWeight: 'normal', letterSpacing: 0 },
