@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../theme';
 import { normalizeForMatching } from '../../utils/normalizeForMatching';
@@ -53,6 +53,8 @@ function FilterableSheet<Item extends LabeledItem>({
 }: ListSheetProps<Item>): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.gutter;
   const [filterText, setFilterText] = useState('');
+  // Until the sheet has measured itself its height is unbounded, and the list would mount every row.
+  const maxHeight = useWindowDimensions().height;
 
   return (
     <SheetFrame label={title} isFullHeight onClose={onClose}>
@@ -70,6 +72,7 @@ function FilterableSheet<Item extends LabeledItem>({
         ListEmptyComponent={<RowLayout title="Nothing matches" titleColor="onSurfaceVariant" />}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        style={{ maxHeight }}
         contentContainerStyle={{ paddingBottom }}
       />
     </SheetFrame>

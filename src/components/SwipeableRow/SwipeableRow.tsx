@@ -1,5 +1,5 @@
 import { impactAsync } from 'expo-haptics';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -38,6 +38,8 @@ export function SwipeableRow({
   leftSwipeAction,
   children,
 }: SwipeableRowProps): ReactNode {
+  // The panels' icons are expensive to mount, and most rows are never touched.
+  const [wasTouched, setWasTouched] = useState(false);
   const offset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const minimumOffset = leftSwipeAction ? -MAX_SWIPE_DISTANCE : 0;
@@ -51,6 +53,7 @@ export function SwipeableRow({
   const swipeGesture = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onBegin(() => scheduleOnRN(setWasTouched, true))
     .onUpdate(({ translationX }) => {
       const nextOffset = clamp(translationX, minimumOffset, maximumOffset);
       if (isPastThreshold(nextOffset) && !isPastThreshold(offset.get())) scheduleOnRN(playHaptic);
@@ -67,9 +70,13 @@ export function SwipeableRow({
     <GestureDetector gesture={swipeGesture} touchAction="pan-y">
       <View style={styles.viewport}>
         <Animated.View style={slideStyle}>
-          {rightSwipeAction && <SwipeActionPanel action={rightSwipeAction} side="left" />}
+          {wasTouched && rightSwipeAction && (
+            <SwipeActionPanel action={rightSwipeAction} side="left" />
+          )}
           {children}
-          {leftSwipeAction && <SwipeActionPanel action={leftSwipeAction} side="right" />}
+          {wasTouched && leftSwipeAction && (
+            <SwipeActionPanel action={leftSwipeAction} side="right" />
+          )}
         </Animated.View>
       </View>
     </GestureDetector>

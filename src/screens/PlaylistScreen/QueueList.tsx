@@ -21,12 +21,14 @@ interface QueueListProps {
 
 /** The drag gesture activates before the scroll view does, so it is limited to the handles. */
 const HANDLE_COLUMN = { right: 0, width: LAYOUT.touchTarget + SPACING.sm };
+/** In viewport heights. A dragged row must stay mounted while the list scrolls away from its index. */
+const WINDOW_SIZES = { idle: 3, dragging: 21 };
 
 export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode {
   const styles = useStyles();
   const listRef = useRef<FlatList<QueueEntry>>(null);
   useScrollToTop(listRef);
-  const { upcomingEntries, setListValues, pressHandle, liftRow, finishDrag } =
+  const { upcomingEntries, isDragging, setListValues, pressHandle, liftRow, finishDrag } =
     useQueueDrag(entries);
   const currentEntry = entries.find((entry) => entry.state === 'playing');
 
@@ -53,6 +55,7 @@ export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode
       ref={listRef}
       data={upcomingEntries}
       keyExtractor={(entry) => String(entry.id)}
+      windowSize={isDragging ? WINDOW_SIZES.dragging : WINDOW_SIZES.idle}
       activationDistance={5}
       dragHitSlop={HANDLE_COLUMN}
       onAnimValInit={setListValues}

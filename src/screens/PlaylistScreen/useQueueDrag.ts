@@ -7,6 +7,7 @@ import { type ListValues, useDragRelease } from './useDragRelease';
 
 interface QueueDrag {
   upcomingEntries: QueueEntry[];
+  isDragging: boolean;
   setListValues: (values: ListValues) => void;
   /** `startDrag` is the list's `drag` for the row of `entry`. */
   pressHandle: (entry: QueueEntry, startDrag: () => void) => void;
@@ -62,7 +63,8 @@ export function useQueueDrag(entries: QueueEntry[]): QueueDrag {
 
   const finishDrag = (): void => dropRow(releasedOffset.current);
   const liftRow = (): void => setHeldEntries(upcomingEntries);
-  return { upcomingEntries, setListValues, pressHandle, liftRow, finishDrag };
+  const isDragging = heldEntries !== null;
+  return { upcomingEntries, isDragging, setListValues, pressHandle, liftRow, finishDrag };
 }
 
 function moveByOffset(entries: QueueEntry[], entry: QueueEntry, indexOffset: number): QueueEntry[] {
