@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Table } from 'drizzle-orm';
+import { use } from 'react';
 import type { Database } from '../database/createDatabase';
 import { useErrorToast } from './queryErrors';
 import { useAllServices } from './servicesContext';
+import { VisibilityContext } from './visibilityContext';
 
 interface DatabaseQueryOptions<Result> {
   /** The query's name, followed by every value that `query` depends on. */
@@ -26,10 +28,12 @@ export function useDatabaseQuery<Result>({
   keepsPreviousResult = false,
 }: DatabaseQueryOptions<Result>): UseQueryResult<LoadedResult<Result>> {
   const { database } = useAllServices();
+  const isFocused = useIsFocused();
+  const isVisible = use(VisibilityContext);
   const result = useQuery({
     queryKey: key,
     queryFn: async () => ((await query(database)) ?? null) as LoadedResult<Result>,
-    enabled: useIsFocused(),
+    enabled: isFocused && isVisible,
     meta: { tables },
     placeholderData: keepsPreviousResult ? keepPreviousData : undefined,
   });

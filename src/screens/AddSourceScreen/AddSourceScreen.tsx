@@ -4,6 +4,7 @@ import { AppBar } from '../../components/AppBar';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { VisibilityContext } from '../../queries/visibilityContext';
 import type { ScreenProps } from '../../types';
 import { styles } from './AddSourceScreen.styles';
 import { ChannelTab } from './ChannelTab';
@@ -36,13 +37,15 @@ export function AddSourceScreen({ navigation, route }: ScreenProps<'AddSource'>)
       {/* Every tab stays mounted, so that typed text and a running import survive a switch. */}
       {TABS.map(({ value, Content }) => (
         <View key={value} style={value === selectedTab ? styles.selectedTab : styles.hiddenTab}>
-          {value === 'search' && route.params?.showsTopics ? (
-            <TopicPicker />
-          ) : (
-            <ScrollColumn>
-              <Content />
-            </ScrollColumn>
-          )}
+          <VisibilityContext value={value === selectedTab}>
+            {value === 'search' && route.params?.showsTopics ? (
+              <TopicPicker />
+            ) : (
+              <ScrollColumn>
+                <Content />
+              </ScrollColumn>
+            )}
+          </VisibilityContext>
         </View>
       ))}
     </Screen>
