@@ -8,7 +8,14 @@ import { articleSearch, readBodyText } from '../../searchIndex';
 
 export type ArticleDetail = Article & { isExcerpt: boolean; content: ArticleContent; feed: Feed };
 
-export function getArticle(database: Database, id: number): Promise<ArticleDetail | undefined> {
+interface ArticleQuery {
+  get(values: { id: number }): Promise<ArticleDetail | undefined>;
+}
+
+/** Building the SQL of three tables' columns takes several times as long as running it. */
+const articleQueries = new WeakMap<Database, ArticleQuery>();
+
+function prepareArticleQuery(database: Database): ArticleQuery {
   return database
     .select({
       ...getTableColumns(articles),
@@ -19,8 +26,14 @@ export function getArticle(database: Database, id: number): Promise<ArticleDetai
     .from(articles)
     .innerJoin(articleContents, eq(articleContents.articleId, articles.id))
     .innerJoin(feeds, eq(feeds.id, articles.feedId))
-    .where(eq(articles.id, id))
-    .get();
+    .where(eq(articles.id, sql.placeholder('id')))
+    .prepare();
+}
+
+export function getArticle(database: Database, id: number): Promise<ArticleDetail | undefined> {
+  const query = articleQueries.get(database) ?? prepareArticleQuery(database);
+  articleQueries.set(database, query);
+  return query.get({ id });
 }
 
 export async function listExistingArticleIds(database: Database, ids: number[]): Promise<number[]> {
