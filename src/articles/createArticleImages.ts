@@ -13,6 +13,7 @@ import { buildArticleDocument, createImageFromUrl, getLeadImage } from './buildA
 export interface ArticleImages {
   /** Lists the URIs to try, in order: the saved file, the server's cache and the publisher. */
   listImageUris(image: ArticleImage, articleId?: number): Promise<string[]>;
+  findSavedImageUri(articleId: number, imageUrl: string): Promise<string | null>;
   /** Downloads the article's images that are not saved yet. Returns whether all are now saved. */
   saveImages(articleId: number): Promise<boolean>;
   /** Deletes the saved images of articles that no longer exist. */
@@ -27,10 +28,10 @@ const MAX_SAVED_IMAGE_COUNT = 60;
 const MAX_IMAGE_BYTES = 10_000_000;
 const DOWNLOAD_CONCURRENCY = 3;
 
-function getLocation(articleId: number, image: ArticleImage): FileLocation {
+function getLocation(articleId: number, imageUrl: string): FileLocation {
   return {
     directory: 'images',
-    name: `${articleId}-${bytesToHex(sha256(utf8ToBytes(image.url)))}`,
+    name: `${articleId}-${bytesToHex(sha256(utf8ToBytes(imageUrl)))}`,
   };
 }
 
@@ -60,7 +61,7 @@ export function createArticleImages({
   }
 
   async function saveImage(articleId: number, image: ArticleImage): Promise<string> {
-    const location = getLocation(articleId, image);
+    const location = getLocation(articleId, image.url);
     const savedUri = await fileStore.getFileUri(location);
     if (savedUri) return savedUri;
     const cacheUrl = getCacheUrl(image);
@@ -68,9 +69,14 @@ export function createArticleImages({
     return downloadImage(location, cacheUrl).catch(() => downloadImage(location, image.url));
   }
 
+  function findSavedImageUri(articleId: number, imageUrl: string): Promise<string | null> {
+    return fileStore.getFileUri(getLocation(articleId, imageUrl));
+  }
+
   return {
+    findSavedImageUri,
     async listImageUris(image, articleId) {
-      const savedUri = articleId ? await fileStore.getFileUri(getLocation(articleId, image)) : null;
+      const savedUri = articleId ? await findSavedImageUri(articleId, image.url) : null;
       return [savedUri, getCacheUrl(image), image.url].filter((uri) => uri !== null);
     },
 

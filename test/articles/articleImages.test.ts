@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
 import { listImages } from '../../src/articles/blocks';
-import { createImageFromUrl } from '../../src/articles/buildArticleDocument';
 import { articles as articleTable } from '../../src/database/schema';
 import { SERVER_URL } from '../fakes/createFakeAdapters';
 import { CAPTIVE_PORTAL_RESPONSE, IMAGE_RESPONSE } from '../fakes/createFakeHttpServer';
@@ -80,8 +79,7 @@ describe('a thumbnail that is not in the text', () => {
 
     await articles.saveImages(id);
 
-    const [firstUri] = await articles.listImageUris(createImageFromUrl(imageUrl), id);
-    expect(firstUri).toMatch(/^file:/);
+    expect(await articles.findSavedImageUri(id, imageUrl)).toMatch(/^file:/);
   });
 
   test('does not fail the save when it is unreachable', async () => {

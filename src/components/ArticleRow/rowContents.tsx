@@ -4,10 +4,10 @@ import type { ArticleListItem } from '../../database/repositories/articleReposit
 import { useFailedImageUrls } from '../../hooks/useFailedImageUrls';
 import { RADII, type TextVariant } from '../../theme';
 import { BidiText } from '../BidiText';
-import { Thumbnail } from '../Thumbnail';
 import { ArticleByline } from './ArticleByline';
 import { useStyles } from './ArticleRow.styles';
 import { ArticleStatus } from './ArticleStatus';
+import { ArticleThumbnail } from './ArticleThumbnail';
 
 interface RowContentProps extends PropsWithChildren {
   article: ArticleListItem;
@@ -35,11 +35,10 @@ function LeadContent({ article, age, children }: RowContentProps): ReactNode {
   return (
     <View style={styles.lead}>
       {hasImage && (
-        <Thumbnail
-          imageUrl={article.imageUrl}
+        <ArticleThumbnail
+          article={article}
           size="wide"
           cornerRadius={RADII.card}
-          isDimmed={article.read}
           onError={addFailedUrl}
         />
       )}
@@ -65,7 +64,7 @@ function MagazineContent({ article, age, children }: RowContentProps): ReactNode
         <ArticleTitle article={article} lineCount={3} />
         {children}
       </View>
-      <Thumbnail imageUrl={article.imageUrl} size={76} isDimmed={article.read} />
+      <ArticleThumbnail article={article} size={76} />
     </>
   );
 }
@@ -80,7 +79,7 @@ function StandardContent({ article, age, children }: RowContentProps): ReactNode
         {children}
         <ArticleStatus article={article} />
       </View>
-      <Thumbnail imageUrl={article.imageUrl} size={84} isDimmed={article.read} />
+      <ArticleThumbnail article={article} size={84} />
     </>
   );
 }
@@ -95,12 +94,7 @@ function CompactContent({ article, age }: RowContentProps): ReactNode {
           <ArticleStatus article={article} isInline />
         </ArticleByline>
       </View>
-      <Thumbnail
-        imageUrl={article.imageUrl}
-        size={40}
-        cornerRadius={RADII.small}
-        isDimmed={article.read}
-      />
+      <ArticleThumbnail article={article} size={40} cornerRadius={RADII.small} />
     </>
   );
 }

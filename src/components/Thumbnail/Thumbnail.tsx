@@ -10,6 +10,8 @@ interface ThumbnailProps {
   cornerRadius?: number;
   /** Shown when there is no image or it fails to load. Without it the thumbnail collapses. */
   fallback?: ReactNode;
+  /** Resolves to a local copy of `imageUrl`, which is shown if `imageUrl` fails to load. */
+  findSavedUri?: (imageUrl: string) => Promise<string | null>;
   onError?: (imageUrl: string) => void;
 }
 
@@ -21,23 +23,33 @@ export function Thumbnail({
   isDimmed = false,
   cornerRadius = RADII.thumbnail,
   fallback = null,
+  findSavedUri,
   onError,
 }: ThumbnailProps): ReactNode {
   const colors = useColors();
   // The URL is stored, not a flag, because lists recycle this component for other images.
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  const [savedCopy, setSavedCopy] = useState<{ url: string; uri: string } | null>(null);
   if (!imageUrl || imageUrl === failedUrl) return fallback;
+  const source = savedCopy?.url === imageUrl ? savedCopy.uri : imageUrl;
+
+  async function handleError(url: string): Promise<void> {
+    const uri = source === url && (await findSavedUri?.(url));
+    if (uri) {
+      setSavedCopy({ url, uri });
+      return;
+    }
+    setFailedUrl(url);
+    onError?.(url);
+  }
 
   return (
     <Image
-      source={imageUrl}
+      source={source}
       recyclingKey={imageUrl}
       cachePolicy="memory-disk"
       accessibilityLabel=""
-      onError={() => {
-        setFailedUrl(imageUrl);
-        onError?.(imageUrl);
-      }}
+      onError={() => void handleError(imageUrl)}
       style={{
         ...(size === 'wide'
           ? { width: '100%', aspectRatio: WIDE_ASPECT_RATIO }
