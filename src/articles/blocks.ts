@@ -186,9 +186,9 @@ export function listLinks({
   const ranges: (CharacterRange & { url: string })[] = [];
   for (const { href, startOffset, endOffset } of spans) {
     const previous = ranges.at(-1);
-    if (previous?.url === href && previous.endOffset === startOffset)
+    if (previous?.url === href && previous.endOffset === startOffset) {
       previous.endOffset = endOffset;
-    else if (href) ranges.push({ url: href, startOffset, endOffset });
+    } else if (href) ranges.push({ url: href, startOffset, endOffset });
   }
   return ranges.map((range) => ({
     ...range,

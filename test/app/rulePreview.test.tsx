@@ -10,8 +10,9 @@ test('the preview of a rule counts a match that is older than the newest 100 art
   app.settingsStore.setState({ hasCompletedOnboarding: true });
   const { id: feedId } = await insertTestFeed(app.database);
   await insertTestArticle(app.database, feedId, { title: 'Otters', publishedAt: new Date(0) });
-  for (let index = 0; index < 100; index += 1)
+  for (let index = 0; index < 100; index += 1) {
     await insertTestArticle(app.database, feedId, { read: true });
+  }
   await renderApp(app);
   await openScreen('FilterRule', { feedId });
 

@@ -15,8 +15,9 @@ const ROW_NUMBERS = [1, 2, 3];
 
 /** Row `rowNumber` of each table has that id and refers to the rows with that id. */
 function createValueArbitrary(column: SQLiteColumn, rowNumber: number): fc.Arbitrary<unknown> {
-  if (isIdColumn(column) || (column.primary && column.dataType === 'number'))
+  if (isIdColumn(column) || (column.primary && column.dataType === 'number')) {
     return fc.constant(rowNumber);
+  }
   const arbitraries: Record<string, fc.Arbitrary<unknown>> = {
     boolean: fc.boolean(),
     date: fc.nat().map((time) => new Date(time)),

@@ -46,15 +46,17 @@ export function useEpisodeActions(
   }
 
   function getDownloadAction(): EpisodeAction {
-    if (downloadState === null)
+    if (downloadState === null) {
       return {
         ...request,
         icon: Download,
         label: 'Download',
         accessibilityLabel: `Download ${title}`,
       };
-    if (downloadState === 'complete')
+    }
+    if (downloadState === 'complete') {
       return { ...getLabels('Delete'), color: 'error', icon: Trash, onPress: confirmDeletion };
+    }
     return { ...removal, ...getLabels(downloadState === 'pending' ? 'Cancel' : 'Dismiss') };
   }
 

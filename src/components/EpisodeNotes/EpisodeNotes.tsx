@@ -26,8 +26,9 @@ export function EpisodeNotes({ episode }: { episode: EpisodeDetail }): ReactNode
     else playFrom(positionSec);
   }
 
-  if (blocks.length === 0)
+  if (blocks.length === 0) {
     return <Text color="onSurfaceVariant">This episode has no show notes.</Text>;
+  }
   return (
     <LinkHandlerContext value={handleLink}>
       <View style={styles.blocks}>

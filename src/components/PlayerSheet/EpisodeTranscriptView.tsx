@@ -50,12 +50,13 @@ export function EpisodeTranscriptView({ episodeId, query }: EpisodeTranscriptVie
       />
     );
   }
-  if (query.isFetching)
+  if (query.isFetching) {
     return (
       <View style={[styles.content, styles.notes]}>
         <TextSkeleton label="Loading the transcript" />
       </View>
     );
+  }
   return (
     <ScrollView>
       {query.isError ? (

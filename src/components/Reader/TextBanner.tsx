@@ -10,10 +10,11 @@ import type { ArticleContentProps } from './articleContentProps';
 /** Explains why the text is incomplete, if it is. */
 export function TextBanner({ article, fullText }: ArticleContentProps): ReactNode {
   const isOnline = useIsOnline();
-  if (article.isPreview)
+  if (article.isPreview) {
     return (
       <Banner icon={Lock} title="Preview" detail="The rest of this story is for subscribers." />
     );
+  }
   if (!fullText.hasFailed) return null;
   return (
     <Banner

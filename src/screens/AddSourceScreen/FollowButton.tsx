@@ -22,12 +22,13 @@ export function FollowButton({ suggestion, onFollowed }: FollowButtonProps): Rea
     onSuccess: onFollowed,
   });
 
-  if (subscription.isPending)
+  if (subscription.isPending) {
     return (
       <View style={styles.followState}>
         <Spinner label={`Adding ${title}`} />
       </View>
     );
+  }
   return (
     <IconButton
       icon={Plus}

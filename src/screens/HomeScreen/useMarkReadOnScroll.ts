@@ -24,8 +24,9 @@ export function useMarkReadOnScroll(rows: HomeRow[]): (firstVisibleIndex: number
     if (!isEnabled || previousKey === undefined || previousKey === firstVisibleKey.current) return;
 
     const passedIds = listPassedArticleIds(rows, previousKey, firstVisibleIndex);
-    if (passedIds.length > 0 && pendingIds.current.length === 0)
+    if (passedIds.length > 0 && pendingIds.current.length === 0) {
       setTimeout(markPendingRead, BATCH_DELAY_MS);
+    }
     pendingIds.current.push(...passedIds);
   };
 }

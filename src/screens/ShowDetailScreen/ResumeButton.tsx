@@ -21,8 +21,9 @@ export function ResumeButton({ show }: { show: Show }): ReactNode {
     mutationFn: (refId: number) => playback.playItems([{ refType: 'episode', refId }]),
   });
 
-  if (isPlaying)
+  if (isPlaying) {
     return <Button icon={Pause} isIconFilled label="Pause" onPress={playback.pausePlayback} />;
+  }
   return (
     <Button
       icon={Play}
