@@ -9,6 +9,7 @@ import { SettingsScreen } from '../screens/SettingsScreen';
 import { SourcesScreen } from '../screens/SourcesScreen';
 import type { TabParams } from '../types';
 import { TabBar } from './TabBar';
+import { TabThemeProvider } from './TabThemeProvider';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -18,6 +19,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <TabThemeProvider>{children}</TabThemeProvider>}
       screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
