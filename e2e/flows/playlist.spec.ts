@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import { dragElement, flickElement, swipeRow } from '../support/gestures';
+import { pressHeadsetButton } from '../support/headlines';
 import { queueArticles, TITLES } from '../support/library';
 import { launchApp, openTab, pressButton } from '../support/navigation';
 import { getMiniPlayer } from '../support/playback';
@@ -82,7 +83,7 @@ test('a drag that is held while the current item changes is saved', async ({ pag
   await page.mouse.down();
   await page.mouse.move(target.x + 24, target.y + target.height / 2, { steps: 10 });
 
-  await page.getByRole('button', { name: 'Next', exact: true }).dispatchEvent('click');
+  await pressHeadsetButton(page, 'Next');
   await expect(currentEntry).toContainText(nextTitle);
   await page.mouse.up();
 
