@@ -94,7 +94,7 @@ test('an article, an episode and an article play through in order', async ({ pag
   await pressButton(page, 'Back');
   await pressButton(page, 'Add podcast by URL');
   await submitAddress(page, `${addresses.standInUrl}/publishers/daily-brief/feed`);
-  await pressButton(page, 'Subscribe');
+  await pressButton(page, 'Follow');
   await openTab(page, 'Home');
   await queueArticles(page, ['Bridge reopens to cyclists']);
   await openTab(page, 'Podcasts');

@@ -1,5 +1,8 @@
 import { TextDecoder } from 'node:util';
 
+// React Native loads its modules at first use, so with a cold cache the first test transforms them.
+jest.setTimeout(180_000);
+
 // Expo's polyfill lacks the options that `@exodus/bytes` uses when it detects Node.
 Object.assign(globalThis, { TextDecoder });
 

@@ -69,5 +69,8 @@ export async function deletePendingUnsubscription(database: Database, id: number
 }
 
 export async function clearUnsentChanges(database: Database, id: number): Promise<void> {
-  await database.update(pendingUnsubscriptions).set({ unsentChanges: null }).where(eq(pendingUnsubscriptions.id, id));
+  await database
+    .update(pendingUnsubscriptions)
+    .set({ unsentChanges: null })
+    .where(eq(pendingUnsubscriptions.id, id));
 }
