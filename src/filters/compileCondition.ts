@@ -3,7 +3,6 @@ import type { FilterRule } from '../types';
 import { convertHtmlToText } from '../utils/convertHtmlToText';
 import { UserError } from '../utils/userError';
 import { compileSubstring } from './compileSubstring';
-import { polyfillInt32ArrayFrom } from './polyfillInt32ArrayFrom';
 
 export type FilterCondition = Pick<FilterRule, 'field' | 'op' | 'value'>;
 
@@ -43,8 +42,8 @@ function compileRegex(pattern: string): TextPredicate {
   if (regex.programSize() > MAX_PROGRAM_SIZE) {
     throw new UserError('This pattern is too complex. Use smaller repeat counts.');
   }
-  polyfillInt32ArrayFrom();
-  return (text) => regex.test(text);
+  // `regex.test` gives wrong results on Hermes.
+  return (text) => regex.matcher(text).find();
 }
 
 function parseRegex(pattern: string): Re2js.RE2JS {
