@@ -1,5 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { pressHeadsetButton } from '../support/headlines';
 import { queueArticles, TITLES } from '../support/library';
 import { launchApp, openTab, pressButton } from '../support/navigation';
 import { EPISODE_AUDIO_ROUTE, launchWithEpisode, pressMiniPlayerButton } from '../support/playback';
@@ -11,7 +12,8 @@ test('Playlist', async ({ page }) => {
   await pressButton(page, 'Fill my commute');
   await page.getByText('ready offline').waitFor();
   await pressButton(page, 'Add to end');
-  await pressButton(page, /^Next/);
+  await page.getByTestId('queue-entry-playing').waitFor();
+  await pressHeadsetButton(page, 'Next');
   await page.getByRole('alert').waitFor({ state: 'hidden' });
   await captureScreen(page, 'playlist');
   await pressButton(page, 'More options');

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import type { QueueEntry } from '../../database/repositories/queueRepository';
-import { Artwork } from '../Artwork';
 import { PlayerSheet } from '../PlayerSheet';
+import { QueueArtwork } from '../QueueArtwork';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useStyles } from './MiniPlayer.styles';
@@ -24,7 +24,7 @@ export function CurrentItemButton({
         onPress={() => setIsSheetOpen(true)}
         style={styles.summary}
       >
-        <Artwork name={item.sourceName} imageUrl={item.imageUrl} size={44} />
+        <QueueArtwork entry={item} size={44} />
         <View style={styles.text}>
           <Text variant="bodyBold" numberOfLines={1}>
             {item.title}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SpokenItem } from '../../queue/queueHandlers';
 import { isArticleRef } from '../../queue/queueRefs';
-import { Artwork } from '../Artwork';
+import { QueueArtwork } from '../QueueArtwork';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { HEADER_ARTWORK_SIZE, useStyles } from './PlayerSheet.styles';
@@ -19,7 +19,7 @@ export function NarrationHeader({ item, onOpenArticle }: NarrationHeaderProps): 
   const { document } = item.narration;
   const identity = (
     <>
-      <Artwork name={item.sourceName} imageUrl={item.imageUrl} size={HEADER_ARTWORK_SIZE} />
+      <QueueArtwork entry={item} size={HEADER_ARTWORK_SIZE} />
       <View style={styles.titles}>
         <Text variant="headline" numberOfLines={2}>
           {document.title}

@@ -2,8 +2,8 @@ import ListMusic from 'lucide-react-native/icons/list-music';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNextEntryQuery } from '../../queries/queueQueries';
-import { Artwork } from '../Artwork';
 import { Icon } from '../Icon';
+import { QueueArtwork } from '../QueueArtwork';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useStyles } from './PlayerSheet.styles';
@@ -13,7 +13,7 @@ export function UpNextCard({ onPress }: { onPress: () => void }): ReactNode {
   const { data: entry } = useNextEntryQuery();
   return (
     <Touchable accessibilityHint="Opens the Playlist" onPress={onPress} style={styles.upNext}>
-      {entry && <Artwork name={entry.sourceName} imageUrl={entry.imageUrl} size={36} />}
+      {entry && <QueueArtwork entry={entry} size={36} />}
       <View style={styles.titles}>
         <Text variant="sectionLabel" color="onSurfaceVariant">
           Up next

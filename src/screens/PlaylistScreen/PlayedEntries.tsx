@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconLabel } from '../../components/IconLabel';
+import { ENTRY_ICONS } from '../../components/QueueArtwork';
 import { Section } from '../../components/Section';
 import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { useQueueEdits } from '../../queries/queueQueries';
-import { ENTRY_ICONS } from './entryIcons';
 import { useStyles } from './PlaylistScreen.styles';
 import { RemovableRow } from './RemovableRow';
 

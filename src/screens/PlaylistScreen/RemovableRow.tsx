@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { Artwork } from '../../components/Artwork';
+import { QueueArtwork } from '../../components/QueueArtwork';
 import { SwipeableRow, type SwipeAction } from '../../components/SwipeableRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -48,7 +48,7 @@ export function RemovableRow({
           screenReaderActions={[...screenReaderActions, removeAction]}
           style={styles.rowContent}
         >
-          <Artwork name={entry.sourceName} imageUrl={entry.imageUrl} size={52} />
+          <QueueArtwork entry={entry} size={52} />
           <View style={styles.rowText}>
             <Text
               variant="headline"

@@ -4,6 +4,7 @@ import ListStart from 'lucide-react-native/icons/list-start';
 import type { ReactNode } from 'react';
 import { Icon } from '../../components/Icon';
 import { IconLabel } from '../../components/IconLabel';
+import { ENTRY_ICONS } from '../../components/QueueArtwork';
 import type { SwipeAction } from '../../components/SwipeableRow';
 import { Touchable } from '../../components/Touchable';
 import type { QueueEntry } from '../../database/repositories/queueRepository';
@@ -13,7 +14,6 @@ import { useQueueEdits } from '../../queries/queueQueries';
 import { getEntryRemainingSec } from '../../queue/getEntryRemainingSec';
 import { joinMetadata } from '../../utils/formatting';
 import { formatRemainingTime } from '../../utils/remainingTime';
-import { ENTRY_ICONS } from './entryIcons';
 import { useStyles } from './PlaylistScreen.styles';
 import { RemovableRow } from './RemovableRow';
 

@@ -1,0 +1,2 @@
+export { ENTRY_ICONS } from './entryIcons';
+export { QueueArtwork } from './QueueArtwork';
