@@ -1,7 +1,7 @@
 import { xor } from 'es-toolkit/array';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Artwork } from '../../components/Artwork';
 import { Chip } from '../../components/Chip';
 import { QueryErrorBanner } from '../../components/QueryErrorBanner';
@@ -111,7 +111,11 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
           />
         )}
       </ScrollView>
-      {failedQuery && <QueryErrorBanner title="Some filters didn’t load" query={failedQuery} />}
+      {failedQuery && (
+        <View style={styles.banners}>
+          <QueryErrorBanner title="Some filters didn’t load" query={failedQuery} />
+        </View>
+      )}
       {isChoosingTags && (
         <TagSheet
           title="Stories with all of these tags"
