@@ -82,6 +82,8 @@ export async function scrollListTo(target: Locator, pane: 'left' | 'right' = 'le
   await expect(async () => {
     await mouse.wheel(0, 300);
     await expect(target).toBeAttached({ timeout: 200 });
-  }).toPass({ intervals: [0], timeout: 30_000 });
-  await target.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    // The list can recycle the element for another row meanwhile, so the result is checked.
+    await target.evaluateAll(([element]) => element?.scrollIntoView({ block: 'center' }));
+    await expect(target).toBeInViewport({ timeout: 2000 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
 }
