@@ -34,6 +34,8 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // The report lists a flow that passes only on a retry as flaky.
+  retries: process.env.CI ? 2 : 0,
   // All workers share one server process and one stand-in process.
   workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
