@@ -23,6 +23,8 @@ export interface ArticleDocument {
   blocks: Block[];
   /** Whether the blocks are a feed's short text and the article's page may have more. */
   isExcerpt: boolean;
+  /** Set if the blocks are the feed's own text, as opposed to a page's. */
+  feedTextKind?: 'story' | 'video';
   /** Whether the rest of the text is behind a paywall. */
   isPreview?: boolean;
   /** Set if `title` and `blocks` are a translation. */
@@ -82,6 +84,7 @@ export function buildArticleDocument(article: DocumentSource): ArticleDocument {
   const isFeedText = content.fullHtml === null && !translation;
   const html = translation?.translatedHtml ?? content.fullHtml ?? content.excerptHtml;
   const blocks = isFeedText ? parseFeedText({ ...article, url }).blocks : parseBlocks(html, url);
+  const feedTextKind = article.videoOnly ? 'video' : 'story';
   return {
     title: translation?.translatedTitle ?? article.title,
     sourceName: getSourceName(article),
@@ -92,6 +95,7 @@ export function buildArticleDocument(article: DocumentSource): ArticleDocument {
       ...(truncateHtml(html).isTruncated ? [createTextBlock(TRUNCATION_NOTE)] : []),
     ],
     isExcerpt: article.isExcerpt,
+    feedTextKind: content.fullHtml === null ? feedTextKind : undefined,
     isPreview: article.isPreview,
     translatedLanguage: translation?.translatedLang ?? null,
   };

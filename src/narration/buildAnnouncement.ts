@@ -1,11 +1,12 @@
 import { uniqBy } from 'es-toolkit/array';
 import type { ArticleDocument } from '../articles/buildArticleDocument';
 import { buildComparisonKey } from './buildComparisonKey';
+import { cleanHeadline } from './items/cleanHeadline';
 import { translatePhrase } from './phrases/buildPhrase';
 import { describeAge } from './phrases/describeAge';
 import { PREVIEW_PHRASE } from './phrases/preview';
 import { cleanSpokenText } from './wording/cleanSpokenText';
-import { removeSourceName, shortenSourceName } from './wording/shortenSourceName';
+import { shortenSourceName } from './wording/shortenSourceName';
 
 export interface AnnouncementOptions {
   /** The host of the source's site, which tells its name from its slogan. */
@@ -27,11 +28,15 @@ export function buildAnnouncement(
   { sourceHost, isSourceRenamed, ageDays = 0 }: AnnouncementOptions = {},
 ): string {
   const name = isSourceRenamed ? sourceName : shortenSourceName(sourceName, sourceHost);
-  const headline = removeSourceName(title.slice(0, MAX_PART_LENGTH), name);
-  const parts = [name.slice(0, MAX_PART_LENGTH), headline, describeAge(ageDays, language) ?? ''];
+  const headline = cleanHeadline(title.slice(0, MAX_PART_LENGTH), name);
+  const parts = [
+    name.slice(0, MAX_PART_LENGTH),
+    ...headline.split(' | '),
+    describeAge(ageDays, language) ?? '',
+  ];
   if (isPreview) parts.push(translatePhrase(PREVIEW_PHRASE, language) ?? '');
   const spokenParts = uniqBy(parts, buildComparisonKey)
-    .map((part) => cleanSpokenText(part, language))
+    .map((part) => cleanSpokenText(part, language).replace(/ ?[,:;]$/, ''))
     .filter(Boolean);
   return spokenParts
     .map((part, index) => {

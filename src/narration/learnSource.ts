@@ -1,12 +1,18 @@
-import { union, uniqBy } from 'es-toolkit/array';
+import { uniq, uniqBy } from 'es-toolkit/array';
 import { detectLanguage } from '../articles/detectLanguage';
 import type { StorySample } from '../database/repositories/articleRepository/samples';
 import { convertHtmlToText } from '../utils/convertHtmlToText';
 import { buildComparisonKey } from './buildComparisonKey';
+import {
+  buildCutKey,
+  buildSentenceKey,
+  buildTemplateKey,
+  ROUGH_SENTENCE_PATTERN,
+} from './items/boilerplateKeys';
 
 /** What a source's stories have in common. */
 export interface SourceProfile {
-  /** The comparison keys of the paragraphs with which it opens or closes them. */
+  /** The keys of the paragraphs, sentences and cuts with which it opens or closes them. */
   boilerplateKeys: Set<string>;
   /** The ISO 639 code of their usual language. */
   language: string;
@@ -17,6 +23,10 @@ export const SAMPLE_LIMITS = { storyCount: 15, htmlLength: 5000 };
 const MIN_STORY_COUNT = 3;
 /** How many paragraphs at each end of a story can be boilerplate. */
 const EDGE_PARAGRAPH_COUNT = 4;
+/** More paragraphs count if they are short, as in a list of the publisher's addresses. */
+const EDGE_TEXT_LENGTH = 500;
+/** How many sentences of the outermost paragraph can be boilerplate by themselves. */
+const EDGE_SENTENCE_COUNT = 3;
 /** A longer paragraph is the story itself. */
 const MAX_PARAGRAPH_HTML_LENGTH = 2000;
 /** From each story, so that the detector's sample covers many of them. */
@@ -25,18 +35,38 @@ const LANGUAGE_SAMPLE_LENGTH = 150;
 /** An HTML parser would delay Play, because this runs on many stories at once. */
 const PARAGRAPH_BOUNDARY_PATTERN =
   /<\/?(?:p|div|li|h[1-6r]|blockquote|section|footer|img|td)\b[^<>]*>|(?:<br\s?\/?>\s*){2}/i;
+const LINE_BREAK_PATTERN = /<br\s?\/?>/i;
 const UNSPOKEN_ELEMENT_PATTERN = /<(aside|figure)\b[^]*?(?:<\/\1>|$)/gi;
 
-function listEdgeKeys(html: string, edge: 'start' | 'end'): string[] {
+/** Lists the text of the paragraphs at one end of `html`, outermost first. */
+function listEdgeParagraphs(html: string, edge: 'start' | 'end'): string[] {
   const fragments = html.replace(UNSPOKEN_ELEMENT_PATTERN, '<p>').split(PARAGRAPH_BOUNDARY_PATTERN);
-  const keys: string[] = [];
+  const paragraphs: string[] = [];
+  let totalLength = 0;
   for (const fragment of edge === 'start' ? fragments : fragments.reverse()) {
     if (fragment.length > MAX_PARAGRAPH_HTML_LENGTH) break;
-    const key = buildComparisonKey(convertHtmlToText(fragment));
-    if (key) keys.push(key);
-    if (keys.length === EDGE_PARAGRAPH_COUNT) break;
+    const text = fragment.split(LINE_BREAK_PATTERN).map(convertHtmlToText).join('\n').trim();
+    if (text) paragraphs.push(text);
+    totalLength += text.length;
+    if (paragraphs.length >= EDGE_PARAGRAPH_COUNT && totalLength >= EDGE_TEXT_LENGTH) break;
   }
-  return keys;
+  return paragraphs;
+}
+
+function listEdgeKeys({ title, openingHtml, closingHtml }: StorySample): string[] {
+  const titleKey = buildComparisonKey(title);
+  const opening = listEdgeParagraphs(openingHtml, 'start');
+  const closing = listEdgeParagraphs(closingHtml, 'end');
+  const sentences = [
+    ...(opening[0]?.match(ROUGH_SENTENCE_PATTERN)?.slice(0, EDGE_SENTENCE_COUNT) ?? []),
+    ...(closing[0]?.match(ROUGH_SENTENCE_PATTERN)?.slice(-EDGE_SENTENCE_COUNT) ?? []),
+  ];
+  return uniq([
+    ...opening.map(buildComparisonKey),
+    ...closing.map((text) => buildTemplateKey(text, titleKey)),
+    ...sentences.map(buildSentenceKey),
+    buildCutKey(closing[0] ?? ''),
+  ]).filter(Boolean);
 }
 
 /** Learns from `samples` of one source. `declaredLanguage` is the one that its feed states. */
@@ -47,9 +77,8 @@ export function learnSource(
   // The versions of one story share their text without it being boilerplate.
   const stories = uniqBy(samples, ({ title }) => title);
   const storyCounts = new Map<string, number>();
-  for (const { openingHtml, closingHtml } of stories) {
-    const keys = union(listEdgeKeys(openingHtml, 'start'), listEdgeKeys(closingHtml, 'end'));
-    for (const key of keys) storyCounts.set(key, (storyCounts.get(key) ?? 0) + 1);
+  for (const key of stories.flatMap(listEdgeKeys)) {
+    storyCounts.set(key, (storyCounts.get(key) ?? 0) + 1);
   }
   const frequentKeys = [...storyCounts].filter(([, count]) => count >= MIN_STORY_COUNT);
   const texts = stories.map(({ title, openingHtml }) =>

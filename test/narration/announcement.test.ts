@@ -1,3 +1,4 @@
+import { deriveTitle } from '../../src/feeds/storing/identifyItems';
 import { buildAnnouncement } from '../../src/narration/buildAnnouncement';
 
 const STORY = { sourceName: 'Harbor Post', title: 'Fares frozen' };
@@ -9,6 +10,12 @@ test.each([
   ['Harbor Post RSS Feed', '', 'Harbor Post'],
   ['Harbor Post: news from the coast', '', 'Harbor Post'],
   ['Notes from a small harbor', 'harbor.test', 'Notes from a small harbor'],
+  ['Harbor Post: Front Page', '', 'Harbor Post'],
+  ['Stories by Ann Lee on Quill', 'quill.test', 'Ann Lee'],
+  ['Posts on Harbor Notes', '', 'Harbor Notes'],
+  ['Ann Lee :verified:', '', 'Ann Lee'],
+  ['https://www.harborpost.test/rss.xml', '', 'harborpost.test'],
+  ['Blog', 'harborpost.test', 'harborpost.test'],
 ])('shortens the source %j at %j to %j', (sourceName, sourceHost, expectedName) => {
   expect(buildAnnouncement({ ...STORY, sourceName }, 'en', { sourceHost })).toBe(
     `${expectedName}. Fares frozen`,
@@ -23,10 +30,29 @@ test('keeps a name that the user gave', () => {
   );
 });
 
-test('omits the source at the end of the title', () => {
-  expect(buildAnnouncement({ ...STORY, title: 'Fares frozen | Harbor Post' }, 'en')).toBe(
-    'Harbor Post. Fares frozen',
-  );
+test.each([
+  'Fares frozen | Harbor Post',
+  'Harbor Post: Fares frozen',
+  'Fares frozen - courier.com',
+  'Fares frozen [85 comments]',
+  '[OC] Fares frozen [4032x3024]',
+  'Fares frozen (arXiv:2401.01234v1 [cs.CL])',
+  'Fares frozen (H+)',
+  'Fares frozen #ferry #boats',
+  'UPDATE 2-Fares frozen',
+])('announces only the headline of the title %j', (title) => {
+  expect(buildAnnouncement({ ...STORY, title }, 'en')).toBe('Harbor Post. Fares frozen');
+});
+
+test.each(['Tides explained (2019)', 'Fares frozen - for now', 'The rise of C++ (again)'])(
+  'announces the whole title %j',
+  (title) => {
+    expect(buildAnnouncement({ ...STORY, title }, 'en')).toBe(`Harbor Post. ${title}`);
+  },
+);
+
+test('announces only the source of an item with no title and no text', () => {
+  expect(buildAnnouncement({ ...STORY, title: deriveTitle('') }, 'fr')).toBe('Harbor Post.');
 });
 
 test.each([

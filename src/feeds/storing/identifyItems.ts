@@ -14,6 +14,9 @@ export type IdentifiedItem = ParsedItem & {
   declaredDate: Date | null;
 };
 
+/** The title of an item that has neither a title nor a text. */
+export const MISSING_TITLE = 'Untitled';
+
 const MAX_TITLE_LENGTH = 500;
 const MAX_DERIVED_TITLE_LENGTH = 80;
 /** UTF-8 cannot encode one, so the stored guid would not equal the item's. */
@@ -54,5 +57,5 @@ function dropCopies(items: IdentifiedItem[]): IdentifiedItem[] {
 /** Titles an untitled item, such as a microblog post, with the start of its text. */
 export function deriveTitle(contentHtml: string): string {
   const text = convertHtmlToText(limitHtml(contentHtml));
-  return truncateText(text, MAX_DERIVED_TITLE_LENGTH) || 'Untitled';
+  return truncateText(text, MAX_DERIVED_TITLE_LENGTH) || MISSING_TITLE;
 }

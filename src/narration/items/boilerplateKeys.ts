@@ -1,0 +1,34 @@
+import { buildComparisonKey } from '../buildComparisonKey';
+
+/** It also splits after an abbreviation, which is harmless, and is far faster than sentencex. */
+export const ROUGH_SENTENCE_PATTERN = /\S.*?(?:[.!?…\]](?= )|[。！？]|$)/gm;
+
+export const CUT_MARK_PATTERN = / ?(?:[[(] ?(?:…|\.{3}) ?[\])]\.?|…{1,2}|\.{3,4})$/;
+export const SENTENCE_END_PATTERN = /[.!?。！？]["'”’»“)」]{0,3}$/;
+/** The lengths, in characters, at which feeds cut a text without marking it. */
+const CUT_LENGTHS = [100, 120, 140, 150, 160, 200, 250, 255, 300, 350, 400, 500, 1000];
+
+/** A shorter sentence, such as "Free.", recurs in the stories themselves. */
+const MIN_SENTENCE_KEY_LENGTH = 12;
+/** No comparison key has punctuation. */
+const TITLE_PLACEHOLDER = '*';
+
+/** Returns the key of a paragraph that may be a template with the story's title in it. */
+export function buildTemplateKey(text: string, titleKey: string): string {
+  const key = buildComparisonKey(text);
+  return titleKey && key !== titleKey ? key.replace(titleKey, TITLE_PLACEHOLDER) : key;
+}
+
+/** Returns an empty string if `sentence` is too short to be boilerplate. */
+export function buildSentenceKey(sentence: string): string {
+  const key = buildComparisonKey(sentence);
+  return key.length >= MIN_SENTENCE_KEY_LENGTH ? key : '';
+}
+
+/** Returns a key for the way in which `lastParagraph` may have been cut, or else an empty string. */
+export function buildCutKey(lastParagraph: string): string {
+  if (CUT_MARK_PATTERN.test(lastParagraph)) return '…';
+  // A space at the cut has been trimmed.
+  const cutLength = CUT_LENGTHS.find((length) => [0, 1].includes(length - lastParagraph.length));
+  return cutLength && !SENTENCE_END_PATTERN.test(lastParagraph) ? `…${cutLength}` : '';
+}

@@ -1,0 +1,53 @@
+import { dropRightWhile } from 'es-toolkit/array';
+import { MISSING_TITLE } from '../../feeds/storing/identifyItems';
+import { countWords } from '../../utils/countWords';
+import { buildComparisonKey } from '../buildComparisonKey';
+import { isNameOfHost } from '../wording/shortenSourceName';
+import { COUNTER } from './generatedPhrases';
+
+const MAX_NAME_WORD_COUNT = 4;
+const HOST = '(?:[a-z\\d-]+\\.)+(?:com|org|net|edu|gov|info|dev|io|co|uk|de|fr)';
+
+/** What a title has in brackets for the eye: counters, sizes, identifiers, origins, paywall marks. */
+// prettier-ignore
+const TAGS = [
+  `${COUNTER}(?:, ${COUNTER})?`, '(?:score|points): \\d+', '\\d+ ?[x×] ?\\d{3,}', 'arxiv:\\S+(?: \\[\\S+\\])?(?: [a-z ]+)?',
+  HOST, '(?:x-?|cross-?)post[^()[\\]]*', 'via [^()[\\]]+', 'oc', 'u', '\\$', '[a-z]{1,8}(?<!disney|tv|lgbtq?|lgbtqia|opec)\\+',
+];
+
+// prettier-ignore
+const NOISE_PATTERNS = [
+  new RegExp(`(?:^| )(?:[[(](?:${TAGS.join('|')})[\\])])+`, 'gi'),
+  // Final hashtags, a wire service's revision, a paywall's mark, and a ticker's frame.
+  /(?: #\p{L}[^\s#]*){2,}$|(?<=[^\p{L}\d,]) #\p{L}[^\s#]*$| #shorts?$/iu,
+  /^(?:UPDATE|WRAPUP) \d+-|^(?:RPT|REFILE|CORRECTED)-|^\w+\+ \| | ?\+{3}/g,
+];
+const LEADING_TAG_PATTERN = /^\[([^[\]]{1,40})\]:? ?(?=[^\s[])/;
+/** A colon separates only a leading name. */
+const SEPARATOR_PATTERN = /( [-–—|»·•] | :: |｜)/;
+const LEADING_PART_PATTERN = /^(.{1,60}?)(?::| [-–—|»·•]) (?=\S)/;
+const HOST_PATTERN = new RegExp(`^${HOST}$`);
+
+/** Returns `title` without its tags, and without the name of its source, which precedes it. */
+export function cleanHeadline(title: string, sourceName: string): string {
+  if (title === MISSING_TITLE) return '';
+  const text = NOISE_PATTERNS.reduce((rest, pattern) => rest.replace(pattern, ''), title)
+    .trim()
+    .replace(LEADING_TAG_PATTERN, '$1: ');
+  return removeSourceName(text || title, sourceName);
+}
+
+function removeSourceName(headline: string, sourceName: string): string {
+  const sourceKey = buildComparisonKey(sourceName);
+  const isSuffix = (part: string): boolean =>
+    SEPARATOR_PATTERN.test(part) ||
+    HOST_PATTERN.test(part) ||
+    buildComparisonKey(part) === sourceKey ||
+    (countWords(part) <= MAX_NAME_WORD_COUNT && isNameOfHost(part, sourceName));
+  const [firstPart = '', ...otherParts] = headline
+    .replace(LEADING_PART_PATTERN, (prefix) =>
+      buildComparisonKey(prefix) === sourceKey ? '' : prefix,
+    )
+    .split(SEPARATOR_PATTERN);
+  return firstPart + dropRightWhile(otherParts, isSuffix).join('');
+}

@@ -1,0 +1,110 @@
+import { partition, takeRightWhile, union } from 'es-toolkit/array';
+import { listLinks } from '../../articles/blocks';
+import { countWords } from '../../utils/countWords';
+import { buildComparisonKey, SYMBOL_CLASS } from '../buildComparisonKey';
+import {
+  ENDINGS,
+  MAILING_FOOTER_PATTERN,
+  METADATA_LINES,
+  OPENING_LABEL_PATTERN,
+  STATUS_TERMS,
+} from './generatedPhrases';
+import { listMatches, listSpans, type Segment, sliceSegment } from './segments';
+
+const HEADER_LINE_COUNT = 4;
+const FOOTER_LINE_COUNT = 8;
+/** A longer text is prose. */
+const MAX_GENERATED_LENGTH = 300;
+const MAX_BUTTON_WORD_COUNT = 4;
+const MAX_ATTRIBUTION_WORD_COUNT = 25;
+
+function compileWholeText(phrases: string[]): RegExp {
+  const symbols = `${SYMBOL_CLASS}{0,8}`;
+  return new RegExp(`^${symbols}(?:${phrases.join('|')})${symbols}$`, 'i');
+}
+
+const METADATA_PATTERN = compileWholeText(METADATA_LINES);
+const ENDING_PATTERN = compileWholeText(ENDINGS);
+const STATUS_TERM_PATTERN = new RegExp(`\\b(?:${STATUS_TERMS.join('|')})\\b`, 'gi');
+/** A feed that strips its markup also loses the space between two paragraphs. */
+const SENTENCE_BREAK_PATTERN = /[.!?…。\]]["”’»]?(?: +|(?=[A-Z[(]))/g;
+const FINAL_HASHTAGS_PATTERN =
+  /(?<=^|[^\p{L}\d, ] |\/\S{1,200} )#\p{L}[^\s#]*$|(?<!\S)#\p{L}[^\s#]*(?: #[^\s#]+){1,30}$/gu;
+const FINAL_PARENTHESIS_PATTERN = /(?<=[.!?…]["”“»]? )\([^()]{1,120}\)$/g;
+
+/** Finds the metadata, counters, tags and footers around the text of a feed's item. */
+export function findGeneratedText(lines: Segment[], title: string): Segment[] {
+  const isQuoted = ({ block }: Segment): boolean => block.containers[0]?.tag === 'blockquote';
+  const header = lines.slice(0, HEADER_LINE_COUNT).filter((line) => !isQuoted(line));
+  const footer = lines.slice(-FOOTER_LINE_COUNT).filter((line) => !isQuoted(line));
+  const edges = union(header, footer);
+  const laterFooter = footer.filter((line) => line !== lines[0]);
+  const mailingIndex = laterFooter.findIndex(({ text }) => MAILING_FOOTER_PATTERN.test(text));
+  return [
+    ...header.flatMap((line) => listMatches(line, OPENING_LABEL_PATTERN)),
+    ...edges.filter(
+      ({ text }) => text.length <= MAX_GENERATED_LENGTH && METADATA_PATTERN.test(text),
+    ),
+    ...edges.flatMap(findEnding),
+    ...footer.flatMap((line) => listMatches(line, FINAL_HASHTAGS_PATTERN)),
+    ...footer.slice(-1).flatMap(findLinkedTags),
+    ...laterFooter.filter((line) => isAttribution(line, title)),
+    ...findFinalButtons(lines),
+    ...(mailingIndex >= 0 ? laterFooter.slice(mailingIndex) : []),
+  ];
+}
+
+/** Finds the generated sentences that end `line`, which may be all of it. */
+function findEnding(line: Segment): Segment[] {
+  const breaks = [...line.text.matchAll(SENTENCE_BREAK_PATTERN)];
+  const startIndexes = [0, ...breaks.map(({ 0: text, index }) => index + text.length)];
+  let endIndex = line.text.length;
+  for (const startIndex of startIndexes.reverse()) {
+    const text = line.text.slice(startIndex, endIndex).trim();
+    if (text.length > MAX_GENERATED_LENGTH) break;
+    if (ENDING_PATTERN.test(text) || isStatus(text, line)) endIndex = startIndex;
+  }
+  return endIndex < line.text.length ? [sliceSegment(line, endIndex)] : [];
+}
+
+/** With a full stop, or as a heading or in a list, "Discuss" or "3 points" is the author's. */
+function isStatus(text: string, { block }: Segment): boolean {
+  if (block.tag !== 'p' || block.listMarker !== null || /[.?:]$/.test(text)) return false;
+  const rest = text.replace(STATUS_TERM_PATTERN, '');
+  return rest !== text && buildComparisonKey(rest) === '';
+}
+
+/** Finds the links to topics that follow the last sentence in parentheses. */
+function findLinkedTags(line: Segment): Segment[] {
+  return listMatches(line, FINAL_PARENTHESIS_PATTERN).filter((tags) =>
+    listSpans(sliceSegment(tags, 1, tags.text.length - 1)).every(
+      ({ href, startOffset, endOffset }) =>
+        href !== null || line.block.text.slice(startOffset, endOffset) === ', ',
+    ),
+  );
+}
+
+/** In any language, a short line that links to the item by its title and to the site. */
+function isAttribution({ block, text }: Segment, title: string): boolean {
+  const [itemLinks, otherLinks] = partition(
+    listLinks(block),
+    (link) => buildComparisonKey(link.title) === buildComparisonKey(title),
+  );
+  return (
+    otherLinks.some((siteLink) => itemLinks[0]?.url.startsWith(siteLink.url)) &&
+    text === block.text &&
+    countWords(text) - countWords(title) <= MAX_ATTRIBUTION_WORD_COUNT
+  );
+}
+
+/** Finds the short links that end an item, such as "Source" or a tag, unless the text leads to them. */
+function findFinalButtons(lines: Segment[]): Segment[] {
+  const buttons = takeRightWhile(
+    lines,
+    (line) =>
+      countWords(line.text) <= MAX_BUTTON_WORD_COUNT && listSpans(line).every(({ href }) => href),
+  );
+  const previousLine = lines.at(-buttons.length - 1);
+  const isContinued = previousLine?.text.endsWith(':') || previousLine?.block.listMarker;
+  return previousLine && !isContinued ? buttons : [];
+}

@@ -1,0 +1,203 @@
+import { listLines } from '../../src/narration/items/segments';
+import { listUnmaskedLines, maskHtml } from './itemFixture';
+
+const BODY = 'The council voted on Tuesday to freeze the ferry fares for another year.';
+
+test('keeps the offsets of the text that remains', () => {
+  const { blocks } = maskHtml(`<p>Posted by Ann</p><p>Abstract: ${BODY}</p>`);
+
+  expect(listLines(blocks)).toMatchObject([{ blockIndex: 1, startOffset: 10, text: BODY }]);
+});
+
+describe('generated text', () => {
+  test.each([
+    '3 posts - 2 participants',
+    'Score: 152 | Comments | posted by ann',
+    'Statistics: Posted by ann — Fri Jan 05, 2024 10:15 am',
+    'Author(s): Ann Lee, Bob Ray',
+    'Ocean Letters, Published online: 05 January 2024',
+    'Journal of Tides, Volume 3, Issue 6, Page 45-52, January 2024.',
+    'Full Changelog: v2.2.0...v2.3.0',
+    'Discuss this article in our forums',
+    'Artykuł <a href="/ferry">Ferry</a> pochodzi z serwisu <a href="/">Port</a>.',
+    'You are receiving this email because you signed up.<br>1 Pier Road',
+    '<a href="/ferry">Source</a>',
+    'null',
+  ])('masks the line %s', (line) => {
+    expect(listUnmaskedLines(`<p>${BODY}</p><p>${line}</p>`)).toEqual([BODY]);
+  });
+
+  test.each([
+    'The post Ferry appeared first on Harbor Post.',
+    '[mehr]',
+    ' Leia mais (01/03/2025 - 23h00)',
+    ' (1,204 words)',
+    ' [via Courier]',
+    ' (<a href="/boats">Boats</a>, <a href="/fares">Fares</a>)',
+    ' #ferry #IslandLife',
+    ' .share a { margin: 0; } .Foot:hover { opacity: 1; }',
+  ])('masks the ending %j', (ending) => {
+    expect(listUnmaskedLines(BODY + ending)).toEqual([BODY]);
+  });
+
+  test.each([
+    'Posted on the door was a notice.',
+    'Fares should be free. Discuss.',
+    'The study was published online in a journal.',
+    'The post office is shut. It appeared on a map of 1820.',
+    'We are all at #HarborFest',
+    'Nobody minded. (See <a href="/map">the map</a>)',
+    'Write <code>.pier { margin: 0; }</code> there.',
+  ])('keeps the line %s', (line) => {
+    expect(listUnmaskedLines(`<p>${BODY}</p><p>${line}</p>`)).toEqual([
+      BODY,
+      line.replace(/<.*?>/g, ''),
+    ]);
+  });
+
+  test('keeps such a line in the text of a page', () => {
+    expect(listUnmaskedLines('3 points', { feedTextKind: undefined })).toEqual(['3 points']);
+  });
+
+  test.each([
+    'Fix the tides by <a href="/ann">@ann</a> in <a href="/12">#12</a>',
+    'Fix the tides (<a href="/12">#12</a>) (<a href="/a1">a1b2c3d</a>)',
+    '<a href="/a1">a1b2c3d</a> Fix the tides',
+  ])('masks the references of the change %s', (change) => {
+    expect(listUnmaskedLines(`<ul><li>${change}</li></ul>`)).toEqual(['Fix the tides']);
+  });
+
+  test('masks a list of sponsors', () => {
+    const html = `<p>This episode is sponsored by:</p><ul><li>Rope Shop.</li></ul><p>${BODY}</p>`;
+
+    expect(listUnmaskedLines(html)).toEqual([BODY]);
+  });
+});
+
+describe('learned text', () => {
+  const otherStories = {
+    Storm: '<p>It blew. Harbor Post is free to read.</p><p>Wpis Storm na Harbor</p>',
+    Regatta: '<p>They raced. Harbor Post is free to read.</p><p>Wpis Regatta na Harbor</p>',
+  };
+
+  test('masks a closing template that has the title in it', () => {
+    const html = `<p>${BODY}</p><p>Wpis Ferry na Harbor</p>`;
+
+    expect(listUnmaskedLines(html, { otherStories })).toEqual([BODY]);
+  });
+
+  test('masks a closing sentence that shares its paragraph', () => {
+    const footer = ' Harbor Post is free to read.';
+
+    const lines = listUnmaskedLines(BODY + footer, {
+      otherStories: { Storm: `It blew.${footer}`, Regatta: `They raced.${footer}` },
+    });
+
+    expect(lines).toEqual([BODY]);
+  });
+
+  test('masks a footer of many short paragraphs', () => {
+    const footer = [...'ABCDEFGH'].map((name) => `<p>Pier ${name}</p>`).join('');
+
+    const lines = listUnmaskedLines(BODY + footer, {
+      otherStories: { Storm: `It blew.${footer}`, Regatta: `They raced.${footer}` },
+    });
+
+    expect(lines).toEqual([BODY]);
+  });
+
+  test('keeps a text that the source has published three times', () => {
+    expect(listUnmaskedLines(BODY, { otherStories: { Storm: BODY, Regatta: BODY } })).toEqual([
+      BODY,
+    ]);
+  });
+});
+
+describe('a cut excerpt', () => {
+  test.each([' The mayor sai...', ' The mayor said […]', ' […]', ' The mayor thanked the'])(
+    'loses the ending %j',
+    (ending) => {
+      expect(listUnmaskedLines(BODY + ending)).toEqual([BODY]);
+    },
+  );
+
+  test('loses a partial first sentence', () => {
+    expect(listUnmaskedLines(`... of the island. ${BODY}`)).toEqual([BODY]);
+  });
+
+  test('ends its only sentence after the last whole clause', () => {
+    const clause = BODY.slice(0, -1);
+
+    expect(listUnmaskedLines(`${clause}, although the may…`)).toEqual([clause]);
+  });
+
+  test('keeps an ellipsis that ends several paragraphs', () => {
+    expect(listUnmaskedLines(`<p>${BODY}</p><p>If only…</p>`)).toEqual([BODY, 'If only…']);
+  });
+
+  test('loses that sentence if the source often ends so', () => {
+    const otherStories = { Storm: 'It ble…', Regatta: 'They rac…' };
+
+    expect(listUnmaskedLines(`<p>${BODY}</p><p>If only…</p>`, { otherStories })).toEqual([BODY]);
+  });
+
+  test('loses its last sentence if the source cuts at that length', () => {
+    const text = `${BODY} The mayor thanked everybody on the pier`.slice(0, 100);
+    const otherStories = { Storm: 'It blew'.padEnd(100, 'w'), Regatta: 'Hurra'.padEnd(100, 'a') };
+
+    expect(listUnmaskedLines(text, { otherStories })).toEqual([BODY]);
+  });
+
+  test('keeps the ellipsis of an untitled post', () => {
+    const text = `${BODY} If only…`;
+
+    expect(listUnmaskedLines(text, { title: 'The council voted…' })).toEqual([text]);
+  });
+});
+
+describe('the title', () => {
+  test.each(['. ', ' - ', ' '])('is masked where %j joins it to the text', (separator) => {
+    const title = 'Ferry fares will not rise';
+
+    expect(listUnmaskedLines(title + separator + BODY, { title })).toEqual([BODY]);
+  });
+
+  test('stays in the text as the subject of the first sentence', () => {
+    expect(listUnmaskedLines(BODY, { title: 'The council' })).toEqual([BODY]);
+  });
+
+  test('is empty if it was cut from the text', () => {
+    expect(maskHtml(BODY, { title: 'The council voted…' }).title).toBe('');
+  });
+
+  test.each([
+    ['37 – Tides explained', 'Tides explained'],
+    ['1984 – a review', '1984 – a review'],
+  ])('%j of an item with 37 votes becomes %j', (title, expectedTitle) => {
+    expect(maskHtml('37 points, 2 comments', { title }).title).toBe(expectedTitle);
+  });
+});
+
+describe('a description of a video', () => {
+  const listDescription = (text: string) =>
+    listUnmaskedLines(text.replaceAll('\n', '<p>'), { feedTextKind: 'video', isExcerpt: false });
+
+  test.each([
+    '\nThanks to Rope Shop for sponsoring this video!',
+    '\nOur ropes are the best. Get yours at https://rope.test/boat',
+    '\nWatch the whole series now!\nhttps://video.test/list',
+    '\nCHAPTERS\n0:00 Intro\n1:20 Will the plank bend at all?',
+    '\nEdited by Ann Lee and Bob Ray.',
+    '\nSupporters:\nAnn Lee\nBob Ray',
+    ' Want a mug? Visit https://shop.test 00:00 Intro 01:20 Does it float? 02:00 End',
+  ])('loses %j', (ending) => {
+    expect(listDescription(BODY + ending)).toEqual([BODY]);
+  });
+
+  test.each([
+    'The film was directed by a former ferry captain.',
+    'We tried the new chart (https://chart.test/new) on the way home.',
+  ])('keeps %j', (sentence) => {
+    expect(listDescription(`${BODY}\n${sentence}`)).toEqual([BODY, sentence]);
+  });
+});
