@@ -1,8 +1,8 @@
 import { filterRules } from '../database/schema';
 import type { FilterCondition } from './compileCondition';
 
-export const FIELD_LABELS = { title: 'Title', content: 'Content', author: 'Author' };
-export const OPERATOR_LABELS = {
+const FIELD_LABELS = { title: 'Title', content: 'Content', author: 'Author' };
+const OPERATOR_LABELS = {
   contains: 'Contains',
   notContains: 'Doesn’t contain',
   regex: 'Regex',

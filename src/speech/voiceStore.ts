@@ -36,7 +36,7 @@ const pronunciationSchema = z.object({
 
 export type Pronunciation = z.infer<typeof pronunciationSchema>;
 
-export const voicePrefsSchema = z.object({
+const voicePrefsSchema = z.object({
   /** The selected voice of each language, by ISO 639 code. */
   voiceByLanguage: z.record(z.string(), voiceOptionSchema).catch({}),
   speed: createRangeSchema(VOICE_PREF_RANGES.speed),

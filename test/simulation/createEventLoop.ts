@@ -25,5 +25,3 @@ export function createEventLoop(getWorkMs = () => 0) {
     },
   };
 }
-
-export type EventLoop = ReturnType<typeof createEventLoop>;
