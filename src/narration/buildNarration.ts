@@ -8,6 +8,7 @@ import type { ScriptLine } from './addCues';
 import { type AnnouncementOptions, buildAnnouncement } from './buildAnnouncement';
 import { buildComparisonKey } from './buildComparisonKey';
 import { buildScript, type ScriptOptions } from './buildScript';
+import { maskItem } from './items/maskItem';
 import { isHeading } from './omissions/paragraphs';
 import { cleanSpokenText } from './wording/cleanSpokenText';
 
@@ -58,10 +59,9 @@ export function buildNarration(
 ): Narration {
   const fixedLanguage = document.translatedLanguage ? null : options.language;
   const language = fixedLanguage ?? detectDocumentLanguage(document, expectedLanguage);
-  const body = buildScript(document, language, options);
-  const title = startsWithTitle(body, cleanSpokenText(document.title, language))
-    ? ''
-    : document.title;
+  const item = maskItem(document, language, options.boilerplateKeys);
+  const body = buildScript(item, language, options);
+  const title = startsWithTitle(body, cleanSpokenText(item.title, language)) ? '' : item.title;
   const announcement = {
     blockIndex: TITLE_BLOCK_INDEX,
     startOffset: 0,
