@@ -3,8 +3,8 @@ import { type Block, createTextBlock } from '../articles/blocks';
 import type { ArticleDocument } from '../articles/buildArticleDocument';
 import { addCues, type ScriptLine, type SpokenBlock } from './addCues';
 import { listSentences } from './listSentences';
+import { removePromotions } from './omissions/promotions/removePromotions';
 import { removeEmptyIntroductions } from './omissions/removeEmptyIntroductions';
-import { removeSolicitations } from './omissions/removeSolicitations';
 import { selectSpokenParagraphs } from './omissions/selectSpokenParagraphs';
 
 export interface ScriptOptions {
@@ -35,7 +35,8 @@ export function buildScript(
     },
   );
   // The source of a shared link is named after its host.
-  const prose = removeSolicitations(paragraphs, sourceHost || document.sourceName);
+  const host = sourceHost || document.sourceName;
+  const prose = removePromotions(paragraphs, { title: document.title, language, host });
   const posts = readsPosts ? listPosts(blocks, language) : [];
   const spokenBlocks = sortBy(
     [...removeEmptyIntroductions(prose, blocks), ...posts],

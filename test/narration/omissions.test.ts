@@ -98,12 +98,14 @@ test('keeps the introduction after an empty table of contents', () => {
   expect(listBodyTexts(`<h2>Contents</h2>${BODY}`)).toEqual([FIRST, LAST]);
 });
 
-test.each(['Did you sail that day? Tell us in the comments.', 'Wir freuen uns über jede Spende.'])(
-  'omits the closing appeal %j',
-  (appeal) => {
-    expect(listBodyTexts(`<p>It was cold.</p>${BODY}<p>${appeal}</p>`).at(-1)).toBe(LAST);
-  },
-);
+test.each([
+  ['Did you sail that day? Tell us in the comments.', 'en'],
+  ['Wir freuen uns über jede Spende.', 'de'],
+])('omits the closing appeal %j', (appeal, language) => {
+  const html = `<p>It was cold.</p>${BODY}<p>${appeal}</p>`;
+
+  expect(listBodyTexts(html, { language }).at(-1)).toBe(LAST);
+});
 
 test('keeps a paragraph that is repeated under a repeated label', () => {
   const section = `<p>In fog:</p><p>${LAST}</p>`;

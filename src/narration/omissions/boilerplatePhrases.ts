@@ -11,13 +11,13 @@ export const LABELS = [
   ...READ_MORE_LABELS, ...ATTRIBUTION_LINES,
   'advertisement', 'ads?', 'sponsored(?: content| links)?', '(?:story|article) continues(?: below| after).*',
   'advertisement ?[-–·.:|].*', 'anzeige', 'werbung', 'publicité', 'publicidade?', 'pubblicità', 'advertentie',
-  'reklama?', 'annonse?', 'реклама', '广告', '広告', '광고', '(?:\d\d?(?::\d\d){1,2}[ /]*){2,}', 'link zum \w+-inhalt', 'fig(?:ure|\.) ?\d+',
+  'reklama?', 'annonse?', 'реклама', '广告', '広告', '광고', '(?:\\d\\d?(?::\\d\\d){1,2}[ /]*){2,}', 'link zum \\w+-inhalt', 'fig(?:ure|\\.) ?\\d+',
   'share(?: this| on \\w+| via \\w+| it)?(?: article| post| story)?', 'like this', 'tweet', 'pin it',
   'print', 'e-?mail', 'permalink', 'copy link', 'subscribe(?: now)?', 'sign up', 'loading(?: posts| comments)?', 'image source', 'weitere videos', 'current issue', 'teilen(?: mit)?',
   'gefällt mir', 'drucken', 'partager', 'compartir', 'condividi', 'delen',
   'facebook', 'twitter', 'linkedin', 'pinterest', 'whatsapp',
   'link\\W+comments', '(?:\\d+ |no |view |show )?comments?', 'leave a (?:comment|reply)', '(?:\\d+ |keine )?kommentare?',
-  '\\d+[ -]min(?:ute)?s? read', '(?:reading time|lesezeit|lesedauer|temps de lecture)\\b.{0,20}',
+  '\\d+[ -]min(?:ute)?s? read', '(?:(?:estimated )?read(?:ing)? time|lesezeit|lesedauer|temps de lecture)\\b.{0,20}',
   'back to top', 'skip to \\w+(?: \\w+)?', 'jump to(?: \\w+)?', 'contents (?:hide|show)', 'hauptinhalt', 'symbol(?:bild|foto)', 'author', 'recent posts',
   '(?:beta )?(?:escucha|ascolta|écouter) (?:la |el |l.)\\S+', 'artikel anhören', '\\d+ (?:bewertungen|ratings|reviews|votes|shares|views)',
   'thank you! your submission.*', 'oops! something went wrong.*', 'posted from \\w+\\..*', 'via .{1,30} https?:\\S+', 'click to tweet',
@@ -31,12 +31,12 @@ export const LABELS = [
 // prettier-ignore
 export const LINE_PREFIXES = [
   'read (?:more|also|next)', 'also (?:read|see)', 'see (?:also|more)', 'more(?: from [^:]{1,30}| on this)?',
-  'related(?: \\w+)?', 'recommended(?: reading)?', 'don.t miss', 'must read', 'watch(?: also)?', 'further reading',
+  'related(?: \\w+)?', '(?:recommended|suggested)(?: reading| reads?| articles?| for you)?', 'icymi', 'related \\w+ \\w+', 'pic', 'don.t miss', 'must read', 'watch(?: also)?', 'further reading',
   'you (?:may|might) also like', 'learn more', '(?:lesen sie|lies|siehe) auch', 'auch (?:interessant|lesen)', 'mehr (?:zum thema|dazu)',
   'lesetipp', '(?:[àa] )?(?:lire|voir) (?:aussi|également)', '(?:lea|lee|leia|veja) (?:también|também|mais)',
   '(?:también )?te (?:puede|podría) interesar', 'leggi anche', 'lees ook',
   '(?:(?:featured|header|cover|lead|top) )?(?:photo(?:graph)?|image|picture|illustration)s?(?: credits?| sources?)?', 'credits?',
-  '(?:re)?sources?', 'via', 'sendung', 'newsletter', 'calories(?=.*\|)', '(?:titel|beitrags|symbol)?(?:foto|bild)(?:s|er|quelle|nachweis)?', 'quellen?', 'fuente', 'fonte', 'bron',
+  '(?:re)?sources?', 'via', 'sendung', 'newsletter', 'calories(?=.*kcal)', '(?:titel|beitrags|symbol)?(?:foto|bild)(?:s|er|quelle|nachweis)?', 'quellen?', 'fuente', 'fonte', 'bron',
   '(?:press|media) contacts?', 'pressekontakt', 'video(?= \\|)', 'alt', 'more information', '责任编辑', '(?:题图|头图|图片)来源', '기사입력',
   'tags?', 'tagged(?: with)?', 'filed under', 'posted in', 'categor(?:y|ies)', 'keywords', 'schlagw(?:orte|örter)', 'kategorien?',
   '(?:last )?(?:updated|published|modified)(?: on)?(?=:.{0,32}$)',
@@ -69,10 +69,20 @@ export const AFFILIATE_DISCLOSURE_PATTERN =
 // prettier-ignore
 export const SECTION_HEADINGS = [
   '(?:table of )?contents', 'in this (?:article|guide|post)', 'on this page', '(?:key |selected |\\w+ (?:and|&) )?references', '(?:references|sources) (?:and|&) \\w+(?: \\w+)?', 'nutrition facts', '(?:special )?thanks to .{0,30}(?:supporters|patrons)', 'disclaimers?', 'disclosures?', 'acknowledge?ments', 'sources', 'bibliography', 'works cited', 'footnotes',
-  'further reading', 'see also', 'external links', 'related(?: (?:articles|posts|stories|content|reading|links|resources)\\b.{0,30})?',
+  '(?:further|suggested|recommended|additional|more) (?:reading|articles|stories|posts)', '(?:further|additional|more|other|helpful|useful) (?:resources|links)', '(?:article )?sources?', 'citations', 'end ?notes', 'jump to(?: a)?(?: section)?', 'quick (?:links|navigation)', 'keep reading', 'up next', 'more (?:from|on) .{2,30}(?=:)', 'for more information', 'see also', 'external links', 'related(?: (?:articles|posts|stories|content|reading|links|resources)\\b.{0,30})?',
   'read (?:more|next)', 'you (?:may|might) also like', 'about the authors?', '(?:press|media) contacts?', 'pressekontakt',
   'inhaltsverzeichnis', '(?:unsere |verwendete )?quellen', 'literatur(?:verzeichnis)?', 'einzelnachweise', 'fußnoten', 'weblinks', 'siehe auch', 'mehr zum thema',
   'weiterführende links', 'weitere informationen', 'ähnliche (?:artikel|beiträge)', 'sommaire', 'références', 'referencias', 'bibliografia', 'bronnen',
+];
+
+/** The heading of a closing section whose paragraphs are not the story's, however long they are. */
+// prettier-ignore
+export const NOTE_HEADINGS = [
+  '(?:about|meet) (?:the|our) (?:authors?|writers?|contributors?|experts?|company|sponsor)', 'about (?:us|me)', 'who we are', 'author(?:.s)? bio(?:graphy)?', 'written by', 'why (?:you (?:should|can) |should you )?trust [^?]{2,30}',
+  '(?:\\w+ )?(?:disclaimers?|disclosures?)', 'acknowledge?ments?', 'funding (?:statement|information)', 'conflicts? of interests?(?: statement)?', 'competing interests', 'author contributions', 'permissions?(?: for use)?',
+  '(?:cautionary .{1,30})?forward.looking statements?', '(?:press|media|investor) (?:contacts?|[ei]nquiries|relations)', 'contacts?(?: us| information| details)?', 'notes? (?:to|for) editors',
+  'über (?:uns|mich|(?:den|die) autor(?:in|en)?)', 'zu[mr] autor(?:in)?', '(?:presse)?kontakt', 'ansprechpartner(?:in)?', 'in eigener sache', 'haftungsausschluss',
+  'à propos de l.aut(?:eure?|rice)', '(?:sobre|acerca) (?:de |del )?(?:el |la |o |a )?autora?', '(?:sull|l).aut(?:ore|rice)', 'over de auteur',
 ];
 
 /** The first word of a link that is a button, as opposed to the name of what the text describes. */
@@ -81,14 +91,4 @@ export const CALLS_TO_ACTION = [
   'book', 'browse', 'buy', 'check', 'click', 'contact', 'discover', 'donate', 'download', 'explore', 'find', 'follow', 'get', 'go',
   'join', 'learn', 'listen', 'order', 'read', 'register', 'request', 'see', 'send', 'shop', 'sign', 'start', 'subscribe', 'try',
   'via', 'view', 'visit', 'watch', 'hier', 'jetzt', 'mehr', 'zu[mr]', 'découvr\\w+', 'voir', 'descubre', 'ver', 'scopri',
-];
-
-/** Anywhere in one of a story's last paragraphs, these mark an appeal to the reader or a disclaimer. */
-// prettier-ignore
-export const CLOSING_APPEALS = [
-  '(?:our|my|unser\\w*|notre|nuestr[ao]|noss[ao]|nostra|onze)(?: \\S+){0,2} (?:newsletter|mailing list|youtube channel|nieuwsbrief|boletín)',
-  'follow (?:us|me) on', 'subscribe (?:to (?:our|my|the)|now|today)', '(?:your?|us|me)\\b.{0,80} in the comments', 'leave a comment', 'share this (?:article|post|story)',
-  'consider (?:donating|supporting|subscribing)', 'for (?:general )?informational purposes', 'substitute for (?:\\w+ ){1,2}advice', '^disclaimer:',
-  'folg(?:en sie|e|t) uns', 'jetzt (?:abonnieren|spenden)', '(?:ihre|deine|eure|jede) spende', '(?:uns|mir)\\b.{0,60} in (?:die|den) kommentare', '(?:artikel|beitrag) teilen',
-  'abonnez-vous', 'suivez-nous', 'suscríbete', 'síguenos', 'canal de (?:telegram|whatsapp)', 'iscriviti', 'seguici', 'inscreva-se', 'siga-nos', 'volg ons',
 ];

@@ -1,27 +1,29 @@
 import { takeRightWhile } from 'es-toolkit/array';
-import { hasClosingAppeal } from './matchBoilerplate';
-import { getQuoteId, isItalic, LEAD_IN_PATTERN, type Paragraph } from './paragraphs';
+import { sumBy } from 'es-toolkit/math';
+import { isNoteHeading } from './matchBoilerplate';
+import {
+  getQuoteId,
+  isHeading,
+  isInList,
+  isItalic,
+  LEAD_IN_PATTERN,
+  type Paragraph,
+} from './paragraphs';
 
 const CLOSING_PARAGRAPH_COUNT = 3;
-/** In a shorter story, the appeal may be the point. */
+/** In a shorter story, the note may be the point. */
 const MIN_BODY_PARAGRAPH_COUNT = 3;
-const MAX_APPEAL_LENGTH = 320;
 /** A shorter line in italics can be the story's last words. */
 const MIN_NOTE_LENGTH = 60;
+/** Of the story's length. */
+const MAX_NOTES_FRACTION = 0.3;
+/** A press release ends with a paragraph under "About" and the company's name. */
+const COMPANY_HEADING_PATTERN =
+  /^(?:About|ABOUT|Über|À propos de|Acerca de) (?!Th(?:e|is|at|ose) )([A-Z][\w&-]{2,})\S*(?: [A-Z&][^\s?]*){0,4}$/;
+const MAX_NAME_OFFSET = 60;
 const SMALL_PRINT_PATTERN = /^(?:\*\S|(?:[^.:]{0,20} )?(?:disclaimer|disclosure):)/i;
 /** A quotation, a correction or the author's own voice is part of the story, in italics too. */
 const STORY_TEXT_PATTERN = /^["“„«‘]|\b(?:I|you)\b|[Cc]orrect|[Uu]pdate|[Kk]orr(?:ektur|igiert)/;
-
-/** Finds the requests to subscribe, donate or comment, and the disclaimers, that end a story. */
-export function findClosingAppeals(paragraphs: Paragraph[]): Paragraph[] {
-  return paragraphs
-    .slice(MIN_BODY_PARAGRAPH_COUNT)
-    .slice(-CLOSING_PARAGRAPH_COUNT)
-    .filter(({ block }) => {
-      const isQuotation = /["“„«]/.test(block.text) || getQuoteId(block) !== undefined;
-      return block.text.length <= MAX_APPEAL_LENGTH && !isQuotation && hasClosingAppeal(block.text);
-    });
-}
 
 /** Finds the biographies, credits and small print that follow a story in italics or after a label. */
 export function findClosingNotes(paragraphs: Paragraph[]): Paragraph[] {
@@ -37,4 +39,26 @@ export function findClosingNotes(paragraphs: Paragraph[]): Paragraph[] {
       block.text.length >= MIN_NOTE_LENGTH &&
       (SMALL_PRINT_PATTERN.test(block.text) || !STORY_TEXT_PATTERN.test(block.text)),
   );
+}
+
+/** Finds the sections late in a story that are about its author, its publisher or its sponsor. */
+export function findNoteSections(paragraphs: Paragraph[]): Paragraph[] {
+  const maxLength = sumBy(paragraphs, ({ key }) => key.length) * MAX_NOTES_FRACTION;
+  let remainingLength = 0;
+  const ending = takeRightWhile(
+    paragraphs,
+    ({ key }) => (remainingLength += key.length) <= maxLength,
+  );
+  let isInSection = false;
+  return ending.filter(({ block }, index) => {
+    const [firstLine = ''] = block.text.split('\n', 1);
+    if (isHeading(block)) isInSection = false;
+    const companyName = COMPANY_HEADING_PATTERN.exec(firstLine)?.[1]?.toLowerCase();
+    const description = block.text.slice(firstLine.length) || (ending[index + 1]?.block.text ?? '');
+    isInSection ||=
+      companyName !== undefined &&
+      description.slice(0, MAX_NAME_OFFSET).toLowerCase().includes(companyName);
+    isInSection ||= (block.tag !== 'p' || !isInList(block)) && isNoteHeading(firstLine);
+    return isInSection;
+  });
 }

@@ -3,9 +3,9 @@ import { SYMBOL_CLASS } from '../buildComparisonKey';
 import {
   AFFILIATE_DISCLOSURE_PATTERN,
   CALLS_TO_ACTION,
-  CLOSING_APPEALS,
   LABELS,
   LINE_PREFIXES,
+  NOTE_HEADINGS,
   NOTICE_PATTERN,
   SECTION_HEADINGS,
   SENTENCE_OPENINGS,
@@ -32,15 +32,15 @@ const SENTENCE_PATTERNS = [
   AFFILIATE_DISCLOSURE_PATTERN,
 ];
 const SECTION_HEADING_PATTERN = compilePhrases(SECTION_HEADINGS, `${SYMBOLS}$`);
+const NOTE_HEADING_PATTERN = compilePhrases(NOTE_HEADINGS, `${SYMBOLS}$`);
 const READ_MORE_PATTERN = compilePhrases(READ_MORE_LABELS, '(?![a-zà-ÿ])');
-const CLOSING_APPEAL_PATTERN = new RegExp(`\\b(?:${CLOSING_APPEALS.join('|')})`, 'i');
 const CALL_TO_ACTION_PATTERN = compilePhrases(CALLS_TO_ACTION, '\\s');
 const READ_MORE_ENDING_PATTERN = new RegExp(
   `(…|\\.\\.\\.)\\]? ?\\[?(?:${READ_MORE_LABELS.join('|')})\\W*$`,
   'i',
 );
 const SIGNATURE_PATTERN =
-  /([.!?]["“”»]?) ?(?:\((?!sic|yet|not|lol)(?:[a-z]{2,3}|A[FN]?PA?|Reuters)(?:[/,] ?[A-Za-z]{2,8})*\)|\([^()]{2,80}, \d\d?\.\d\d?\.\d{4}\)| (?:AFP|ANI|AP|IANS|PTI|dpa))$/;
+  /([.!?]["“”»]?) ?(?:\((?!sic|yet|not|lol)(?:[a-z]{2,3}|A[FN]?PA?|Reuters)(?:[/,] ?[A-Za-z]{2,8})*\)|\([^()]{2,80}\bdoi: ?[^\s()]{1,80}\)|\([^()]{2,80}, \d\d?\.\d\d?\.\d{4}\)| (?:AFP|ANI|AP|IANS|PTI|dpa))$/;
 
 export function isBoilerplateLine(line: string): boolean {
   return line.length <= MAX_LINE_LENGTH && LINE_PATTERNS.some((pattern) => pattern.test(line));
@@ -54,12 +54,12 @@ export function isBoilerplateHeading(text: string): boolean {
   return SECTION_HEADING_PATTERN.test(text);
 }
 
-export function isReadMoreLabel(text: string): boolean {
-  return READ_MORE_PATTERN.test(text);
+export function isNoteHeading(text: string): boolean {
+  return NOTE_HEADING_PATTERN.test(text);
 }
 
-export function hasClosingAppeal(text: string): boolean {
-  return CLOSING_APPEAL_PATTERN.test(text);
+export function isReadMoreLabel(text: string): boolean {
+  return READ_MORE_PATTERN.test(text);
 }
 
 export function isCallToAction(text: string): boolean {

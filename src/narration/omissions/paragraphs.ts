@@ -55,6 +55,10 @@ export function isItalic(block: TextBlock): boolean {
   return isCoveredBy(block, ({ marks }) => marks.includes('em'));
 }
 
+export function isEmphasized(block: TextBlock): boolean {
+  return isCoveredBy(block, ({ marks }) => marks.includes('em') || marks.includes('strong'));
+}
+
 /** Whether `block` is a listing or a shell session that its author did not put in a `pre`. */
 export function isCode(block: TextBlock): boolean {
   if (block.tag !== 'p' || block.listMarker !== null || !/\w\W+\w/.test(block.text)) return false;

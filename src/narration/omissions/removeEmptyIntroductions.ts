@@ -1,10 +1,11 @@
 import type { Block } from '../../articles/blocks';
 import { countWords } from '../../utils/countWords';
 import { isCallToAction } from './matchBoilerplate';
-import { isLink, LEAD_IN_PATTERN, type SpokenParagraph } from './paragraphs';
+import { isInList, isLink, LEAD_IN_PATTERN, type SpokenParagraph } from './paragraphs';
 
 /** A longer sentence says something by itself. */
 const MAX_LEAD_IN_LENGTH = 120;
+const MAX_LABEL_WORD_COUNT = 5;
 const MIN_TEASER_WORD_COUNT = 7;
 /** The other blocks are content that a cue can name. */
 const SILENT_BLOCK_TYPES: Block['type'][] = ['text', 'related', 'note', 'divider'];
@@ -39,7 +40,12 @@ function listRemainingSentences(
     const isLeadIn = LEAD_IN_PATTERN.test(text) && text.length <= MAX_LEAD_IN_LENGTH;
     // Within a story, the cue "A link." completes the author's sentence.
     const hasCue = next && skippedBlocks.some((other) => other.type === 'text' && isLink(other));
-    const leadsToNothing = endsSection && hasLostContent && (!hasCue || isCallToAction(text));
+    const hasLostList =
+      skippedBlocks.some(
+        (other) => other.type === 'related' || (other.type === 'text' && isInList(other)),
+      ) && !(next && isInList(next.block));
+    const leadsToNothing =
+      (hasLostList || (endsSection && hasLostContent)) && (!hasCue || isCallToAction(text));
     return isLeadIn && leadsToNothing ? sentences.slice(0, -1) : sentences;
   }
   const isEmptySection = endsSection && (!next || next.block.tag <= block.tag);
@@ -52,5 +58,9 @@ function listRemainingSentences(
         ? countWords(other.text) >= MIN_TEASER_WORD_COUNT
         : other.type !== 'divider',
     );
-  return isEmptySection && (hasLostProse || isTeaser) ? [] : sentences;
+  const isLabel = !/[.!?…"”]$/.test(block.text) && countWords(block.text) <= MAX_LABEL_WORD_COUNT;
+  const endsParentSection = next !== undefined && next.block.tag < block.tag;
+  return isEmptySection && (hasLostProse || isTeaser || (isLabel && endsParentSection))
+    ? []
+    : sentences;
 }

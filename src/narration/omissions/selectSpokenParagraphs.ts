@@ -2,9 +2,12 @@ import { difference, takeRightWhile, takeWhile } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { TextBlock } from '../../articles/blocks';
 import type { ArticleDocument } from '../../articles/buildArticleDocument';
+import { findBylines } from './findBylines';
 import { findCaptions } from './findCaptions';
-import { findClosingAppeals, findClosingNotes } from './findClosingNotes';
+import { findCitations } from './findCitations';
+import { findClosingNotes, findNoteSections } from './findClosingNotes';
 import { findFragments } from './findFragments';
+import { findLinkLists } from './findLinkLists';
 import { findPromotionalLinks, findRepeatedButtons } from './findPromotionalLinks';
 import {
   findDuplicates,
@@ -43,6 +46,8 @@ export function selectSpokenParagraphs(
   const isLearned = ({ key }: Paragraph): boolean => boilerplateKeys.has(key);
   const rules: OmissionRule[] = [
     findBoilerplateSections,
+    findNoteSections,
+    findCitations,
     (paragraphs) => paragraphs.filter(({ block, key }) => !key || isBoilerplateLine(block.text)),
     (paragraphs) => paragraphs.filter(({ block }) => isNotice(block.text)),
     (paragraphs) => findTitleCopies(paragraphs, title),
@@ -57,7 +62,8 @@ export function selectSpokenParagraphs(
     findRepeatedButtons,
     findDuplicates,
     findPromotionalLinks,
-    findClosingAppeals,
+    findLinkLists,
+    findBylines,
     findFragments,
     findClosingNotes,
   ];
@@ -78,7 +84,7 @@ function findBoilerplateSections(paragraphs: Paragraph[]): Paragraph[] {
     const isLate = offset > totalLength / 3;
     offset += key.length;
     isInSection &&= isInList(block) || isLink(block) || (isLate && isReference(block));
-    isInSection ||= isBoilerplateHeading(block.text);
+    isInSection ||= (block.tag !== 'p' || !isInList(block)) && isBoilerplateHeading(block.text);
     return isInSection;
   });
 }
@@ -91,8 +97,10 @@ function findChapterLists(paragraphs: Paragraph[]): Paragraph[] {
 }
 
 function isReference(block: TextBlock): boolean {
+  const { text, spans } = block;
+  const isSentence = spans.length === 1 && /^\D*[.!?…]$/.test(text);
   return (
     !isHeading(block) &&
-    (block.text.length <= MAX_REFERENCE_LENGTH || CITATION_PATTERN.test(block.text))
+    ((text.length <= MAX_REFERENCE_LENGTH && !isSentence) || CITATION_PATTERN.test(text))
   );
 }

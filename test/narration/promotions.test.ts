@@ -77,3 +77,74 @@ test('keeps a closing correction in italics', () => {
 
   expect(listClosingTexts(`<p><em>${correction}</em></p>`)).toEqual([correction]);
 });
+
+test.each([
+  'Ada Marsh contributed to this report.',
+  'The views expressed are those of the author.',
+  'Nothing here is financial advice or a substitute for professional advice.',
+  'Our team is here to get you afloat.',
+  'Harbor Boats offers moorings on three piers.',
+  'Ada Marsh is a senior shipping reporter. She lives on a barge.',
+  'Ready to cast off?',
+])('omits %j only at the end of a story', (html) => {
+  const middleTexts = listBodyTexts(
+    `${BODY}<p>${html}</p>${BODY.replaceAll('Ferry', 'Tug')}`,
+    STORY,
+  );
+
+  expect(listClosingTexts(`<p>Tugs followed.</p><p>${html}</p>`)).toEqual(['Tugs followed.']);
+  expect(middleTexts.join(' ')).toContain(html);
+});
+
+test.each([
+  ['de', 'Abonnieren Sie jetzt unseren Hafen-Newsletter.'],
+  ['fr', 'Abonnez-vous pour ne rien manquer du port.'],
+  ['es', 'Suscríbete para recibir las mareas.'],
+  ['it', 'Iscriviti per ricevere le maree.'],
+  ['pt', 'Inscreva-se para receber as marés.'],
+  ['nl', 'Volg ons voor het laatste havennieuws.'],
+])('omits a closing appeal in the language %s', (language, text) => {
+  expect(listBodyTexts(`${BODY}<p>${text}</p>`, { ...STORY, language })).toEqual(BODY_SENTENCES);
+});
+
+test.each([
+  '“Follow us to the pier,” the guide shouted.',
+  'Contact us if you saw the boat, police urged.',
+  'Call your doctor today.',
+  'We hope that you never meet such fog.',
+])('keeps the closing prose %j', (html) => {
+  expect(listClosingTexts(`<p>${html}</p>`)).toHaveLength(1);
+});
+
+test('keeps the profession of a person in the story', () => {
+  const html = '<p>Marsh missed the last one.</p><p>Ada Marsh is a travel writer.</p>';
+
+  expect(listClosingTexts(html)).toHaveLength(2);
+});
+
+test('omits a pitch that precedes the frequent questions', () => {
+  const questions = '<h2>FAQ</h2><p>Is it wet?</p><p>Often.</p><p>Is it cold?</p><p>Always.</p>';
+
+  expect(listClosingTexts(`<p>Our team can guide you.</p>${questions}`)).toHaveLength(5);
+});
+
+test('resumes the story after a promotional box', () => {
+  const box = '<h3>Try Harbor Boats</h3><p>No credit card required</p>';
+
+  expect(listOpeningTexts(`${box}<p>Fog came.</p><h2>Ferries</h2>`)).toEqual([
+    'Fog came.',
+    'Ferries',
+  ]);
+});
+
+test('keeps the publisher as an entry of its own ranking', () => {
+  const html = '<h2>1. Harbor Boats</h2><p>Harbor Boats offers the most moorings.</p>';
+
+  expect(listOpeningTexts(html).at(-1)).toBe('Harbor Boats offers the most moorings.');
+});
+
+test('omits a pointer in parentheses', () => {
+  const html = '<p>Tie a bowline (see <a href="/knots">our knot guide</a>) at the stern.</p>';
+
+  expect(listOpeningTexts(html)).toEqual(['Tie a bowline at the stern.']);
+});

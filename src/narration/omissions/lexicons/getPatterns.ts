@@ -1,0 +1,40 @@
+import { memoize } from 'es-toolkit/function';
+import { mapValues } from 'es-toolkit/object';
+import { SYMBOL_CLASS } from '../../buildComparisonKey';
+import { DUTCH } from './dutch';
+import { ENGLISH } from './english';
+import { FRENCH } from './french';
+import { GERMAN } from './german';
+import { ITALIAN } from './italian';
+import type { Lexicon } from './lexicon';
+import { PORTUGUESE } from './portuguese';
+import { SPANISH } from './spanish';
+
+export type Patterns = Lexicon<RegExp>;
+
+const LEXICONS: Record<string, Lexicon> = {
+  de: GERMAN,
+  es: SPANISH,
+  fr: FRENCH,
+  it: ITALIAN,
+  nl: DUTCH,
+  pt: PORTUGUESE,
+};
+
+/** `\b` takes an accented letter for punctuation. */
+const LETTERS = 'a-zß-ÿ';
+const LEADING_SYMBOLS_PATTERN = new RegExp(`^${SYMBOL_CLASS}+`);
+const ANCHORED_KINDS: (keyof Lexicon)[] = ['continuations', 'biographies'];
+
+/** A language with no lexicon gets the English one, which the plug-ins of many sites speak. */
+export const getPatterns = memoize((language: string): Patterns =>
+  mapValues(LEXICONS[language] ?? ENGLISH, (phrases, kind) => {
+    const start = ANCHORED_KINDS.includes(kind) ? '^' : `(?:^|[^${LETTERS}])`;
+    return new RegExp(`${start}(?:${phrases.join('|')})(?![${LETTERS}])`);
+  }),
+);
+
+/** Returns `text` in the form that `Patterns` match. */
+export function normalizeText(text: string): string {
+  return text.toLowerCase().replace(LEADING_SYMBOLS_PATTERN, '').replace(/’/g, "'");
+}

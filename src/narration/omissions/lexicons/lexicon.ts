@@ -1,0 +1,37 @@
+/**
+ * The phrases of one language that are evidence of a promotion, as sources of regular expressions.
+ * They match whole words of a sentence in lower case, with straight apostrophes. No phrase omits a
+ * sentence by itself: `isPromotion` says which evidence must coincide.
+ */
+export interface Lexicon<Phrases = string[]> {
+  /** Asks the reader to subscribe, follow, comment, donate or contact the publisher. */
+  appeals: Phrases;
+  /** Small print: a disclosure, a disclaimer, a credit, or where the story first appeared. */
+  notices: Phrases;
+  /** Sends the reader to another text. */
+  pointers: Phrases;
+  /** A verb in the imperative that starts a call to action, but also a step of a guide. */
+  requests: Phrases;
+  /** The publisher describes what it does for its customers. */
+  pitches: Phrases;
+  /** What a pitch claims of a publisher that it names. */
+  benefits: Phrases;
+  /** Something that the publisher has written or sells. */
+  products: Phrases;
+  /** The terms and the urgency of an offer. */
+  incentives: Phrases;
+  /** Pronouns of the second person. */
+  reader: Phrases;
+  /** Pronouns of the first person plural. */
+  publisher: Phrases;
+  /** The start of a sentence that depends on the one before. */
+  continuations: Phrases;
+  /** Marks reported speech or a public service, which is the story's whatever else it has. */
+  exemptions: Phrases;
+  /** Part of the heading of a promotional section. */
+  headings: Phrases;
+  /** Part of a heading that follows the end of the story proper. */
+  appendices: Phrases;
+  /** What follows the author's name in a biography. */
+  biographies: Phrases;
+}

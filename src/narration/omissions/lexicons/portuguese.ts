@@ -1,0 +1,23 @@
+import type { Lexicon } from './lexicon';
+
+// prettier-ignore
+export const PORTUGUESE: Lexicon = {
+  appeals: [
+    '(?:inscreva|cadastre|registe)-se', '(?:siga|contacte|contate|apoie)-nos', 'nos siga', '^(?:assine|subscreva)', '(?:fale|contato|contacto) conn?osco', '(?:noss[ao]s?|minha)(?: \\S+)? (?:newsletters?|boletim)', 'canal (?:d[oa] \\S+ )?(?:no|do) (?:telegram|whatsapp)',
+    'receba .{1,80} no seu (?:e-?mail|celular|whatsapp)', 'exclusivo para assinantes', 'já é assinante', 'para continuar (?:lendo|a ler)', '(?:conte|opinião|compartilhe) .{0,60}nos comentários', 'deixe (?:um|o seu|seu) comentário', '(?:com)?partilhe este artigo', 'links? de afiliados?', 'faça uma doação',
+  ],
+  notices: ['est[ea] (?:artigo|conteúdo|texto|reportagem) foi (?:\\S+ )?(?:publicad|traduzid|produzid|patrocinad)[oa]', '^com informações d[aeo]', '^colabor(?:ou|aram)', 'não reflete,? necessariamente', 'fins informativos', 'direitos reservados'],
+  pointers: ['leia', 'veja', 'confira', 'assista', 'ouça', 'conheça', 'saiba (?:mais|como)', 'mais informações', 'para saber mais'],
+  requests: ['baixe', 'descarregue', 'experimente', 'reserve', 'compre', 'solicite', 'receba', 'visite', 'acesse', 'aproveite', 'clique', 'siga'],
+  pitches: ['(?:nós )?oferecemos', 'podemos (?:te )?ajud(?:ar|á-lo)', 'nossa equip[ea] (?:está|pode)'],
+  benefits: ['oferece', 'ajuda você', 'pode ajudar'],
+  products: ['(?:noss[ao]s?|meu|minha) (?:\\S+ )?(?:artigos?|guias?|análise|site|blog|podcast|app|aplicativo|serviços?|loja|canal)'],
+  incentives: ['grátis', 'gratuit\\w+', '(?:hoje|agora) mesmo', 'sem compromisso', 'desconto'],
+  reader: ['vocês?', 'te', 'teu', 'tua'],
+  publisher: ['nós', 'noss[ao]s?', 'conn?osco'],
+  continuations: ['lá', 'ou', 'obrigad[oa]'],
+  exemptions: ['disse', 'afirm(?:a|ou)', 'explic(?:a|ou)', 'segundo', 'polícia', 'suicídio'],
+  headings: ['sobre nós', 'quem somos', 'newsletter', 'precisa de ajuda'],
+  appendices: ['faq', 'perguntas frequentes'],
+  biographies: ['é (?:\\S+ ){0,3}(?:jornalista|redatora?|autora?|escritora?|repórter|colunista|professora?)'],
+};

@@ -1,0 +1,151 @@
+import { getQuoteId } from '../paragraphs';
+import {
+  bordersPromotion,
+  type Candidate,
+  hasContactDetails,
+  hasDeicticLink,
+  hasLink,
+  hasPhrase,
+  isBrief,
+  isDigression,
+  opensWithName,
+  isButton,
+  isClosing,
+  isOutsideBody,
+  isOutsideList,
+  isSetApart,
+  linksToPublisher,
+  namesPublisher,
+  type Signal,
+} from './signals';
+
+function requireAll(...signals: Signal[]): Signal {
+  return (candidate) => signals.every((signal) => signal(candidate));
+}
+
+function requireAny(...signals: Signal[]): Signal {
+  return (candidate) => signals.some((signal) => signal(candidate));
+}
+
+function requireTwo(...signals: Signal[]): Signal {
+  return (candidate) => signals.filter((signal) => signal(candidate)).length >= 2;
+}
+
+const addressesReader = hasPhrase('reader');
+const speaksAsPublisher = hasPhrase('publisher');
+const namesProduct = hasPhrase('products');
+const hasIncentive = hasPhrase('incentives');
+
+/** "Tell us what you think in the comments." */
+const isAppeal = requireAll(
+  requireAny(
+    isOutsideBody,
+    bordersPromotion,
+    isButton,
+    hasLink,
+    addressesReader,
+    speaksAsPublisher,
+    isSetApart,
+  ),
+  hasPhrase('appeals'),
+);
+
+/** "Ada Marsh contributed to this report." */
+const isNotice = requireAll(
+  requireAny(isOutsideBody, bordersPromotion, isSetApart),
+  hasPhrase('notices'),
+);
+
+/** "For more on knots, see our guide." */
+const isPointer = requireAll(
+  requireAny(hasLink, isButton, isClosing, bordersPromotion, speaksAsPublisher),
+  hasPhrase('pointers'),
+  requireAny(hasLink, namesProduct, namesPublisher, hasContactDetails),
+  requireTwo(
+    hasLink,
+    linksToPublisher,
+    hasDeicticLink,
+    namesProduct,
+    hasContactDetails,
+    isClosing,
+    isSetApart,
+    isBrief,
+    bordersPromotion,
+  ),
+);
+
+/** "Book a trip today." A request that does not serve the publisher is the author's advice. */
+const isCallToAction = requireAll(
+  isOutsideList,
+  hasPhrase('requests'),
+  requireAny(
+    linksToPublisher,
+    namesPublisher,
+    namesProduct,
+    hasDeicticLink,
+    requireAll(hasIncentive, requireAny(hasLink, speaksAsPublisher, isButton, bordersPromotion)),
+  ),
+  requireTwo(
+    requireAny(linksToPublisher, requireAll(hasLink, requireAny(namesProduct, hasIncentive))),
+    hasDeicticLink,
+    namesPublisher,
+    namesProduct,
+    hasIncentive,
+    hasContactDetails,
+    isClosing,
+    isButton,
+    bordersPromotion,
+  ),
+);
+
+/** The publisher describes what it offers, in the first person or by its name. */
+export const isSelfPraise = requireAny(
+  requireAll(speaksAsPublisher, hasPhrase('pitches')),
+  requireAll(isDigression, namesPublisher, hasPhrase('benefits')),
+);
+
+/** "At Harbor Boats, we help you to find a mooring." */
+const isPitch = requireAll(
+  isOutsideList,
+  isSelfPraise,
+  requireTwo(
+    requireAll(opensWithName, requireAny(isClosing, speaksAsPublisher)),
+    requireAll(namesPublisher, hasPhrase('pitches')),
+    requireAny(addressesReader, linksToPublisher),
+    isClosing,
+    isSetApart,
+    bordersPromotion,
+  ),
+);
+
+/** A sentence about the publisher between a closing promotion and the story belongs to the former. */
+const extendsPromotion = requireAll(
+  bordersPromotion,
+  isClosing,
+  isOutsideList,
+  requireAny(requireAll(isDigression, namesPublisher), requireAll(speaksAsPublisher, namesProduct)),
+);
+
+const isQuoted: Signal = ({ sentence, block }) => {
+  const markCount = block.text.slice(0, sentence.startOffset + 1).match(/["“”„«»]/g)?.length ?? 0;
+  return markCount % 2 === 1;
+};
+
+/** Publishers also use a `blockquote` as a box around a link to their own pages. */
+const isInQuotation: Signal = (candidate) =>
+  getQuoteId(candidate.block) !== undefined && !linksToPublisher(candidate);
+
+const hasEvidence = requireAny(
+  isAppeal,
+  isNotice,
+  isPointer,
+  isCallToAction,
+  isPitch,
+  extendsPromotion,
+);
+const isExempt = requireAny(isQuoted, isInQuotation, hasPhrase('exemptions'));
+
+/** Whether the sentence serves the publisher and not the story. Cheap signals are tested first. */
+export function isPromotion(candidate: Candidate): boolean {
+  return hasEvidence(candidate) && !isExempt(candidate);
+}

@@ -1,0 +1,155 @@
+import { difference, groupBy } from 'es-toolkit/array';
+import { inRange } from 'es-toolkit/math';
+import { listLinks } from '../../../articles/blocks';
+import type { Sentence } from '../../listSentences';
+import { getPatterns, normalizeText } from '../lexicons/getPatterns';
+import { isHeading, isInList, LEAD_IN_PATTERN, type SpokenParagraph } from '../paragraphs';
+import { buildNameMatcher } from './buildNameMatcher';
+import { findBiographies } from './findBiographies';
+import { findPromotionalSections } from './findPromotionalSections';
+import { isPromotion } from './isPromotion';
+import { type Candidate, hasLink, hasPhrase, type Publisher } from './signals';
+
+interface Story {
+  title: string;
+  language: string;
+  /** That of the publisher's site. */
+  host: string;
+}
+
+const OPENING_PARAGRAPH_COUNT = 3;
+const CLOSING_PARAGRAPH_COUNT = 3;
+/** A publisher that more of the paragraphs name is the story's subject. */
+const MAX_MENTION_FRACTION = 0.5;
+const ASIDE_PATTERN = / \([^()]{1,200}\)|(?<=\w) ?[—–;][^—–;]{1,200}(?=[.!]$)/g;
+
+/**
+ * Removes the sentences and sections in which the publisher addresses the reader on its own behalf:
+ * appeals, small print, pointers to other pages, calls to action and sales pitches.
+ */
+export function removePromotions(paragraphs: SpokenParagraph[], story: Story): SpokenParagraph[] {
+  const candidates = listCandidates(paragraphs, describePublisher(paragraphs, story));
+  const promotions = findPromotions(candidates);
+  const omitted = [
+    ...promotions,
+    ...findPromotionalSections(candidates, promotions),
+    ...findBiographies(candidates),
+  ];
+  const spokenByBlock = groupBy(
+    difference(candidates, omitted).map(removeAsides),
+    ({ blockIndex }) => blockIndex,
+  );
+
+  const remaining = paragraphs.flatMap((paragraph) => {
+    const sentences = spokenByBlock[paragraph.blockIndex];
+    return sentences ? { ...paragraph, sentences } : [];
+  });
+  return remaining.length > 0 ? remaining : paragraphs;
+}
+
+function describePublisher(
+  paragraphs: SpokenParagraph[],
+  { title, language, host }: Story,
+): Publisher {
+  const texts = paragraphs.map(({ block }) => block.text);
+  const hasName = buildNameMatcher(host, texts.join('\n'));
+  const maxMentionCount = Math.max(CLOSING_PARAGRAPH_COUNT, texts.length * MAX_MENTION_FRACTION);
+  const mentionCount = texts.filter(hasName).length;
+  const isSubject = hasName(title) || mentionCount > maxMentionCount;
+  return {
+    host,
+    hasName: mentionCount > 0 ? hasName : () => false,
+    isSubject,
+    patterns: getPatterns(language),
+  };
+}
+
+/** Removes "(see our guide)" and "– read the review" from a sentence that says something else. */
+function removeAsides(candidate: Candidate): Sentence {
+  const { sentence, publisher } = candidate;
+  if (!hasLink(candidate)) return sentence;
+  const titles = listLinks(candidate.block).map(({ title }) => title);
+  const text = sentence.text.replace(ASIDE_PATTERN, (aside) =>
+    normalizeText(aside).search(publisher.patterns.pointers) === 0 &&
+    titles.some((title) => aside.includes(title))
+      ? ''
+      : aside,
+  );
+  return { ...sentence, text };
+}
+
+function listCandidates(paragraphs: SpokenParagraph[], publisher: Publisher): Candidate[] {
+  const appendixIndex = paragraphs.findLastIndex(
+    ({ block }) =>
+      isHeading(block) && publisher.patterns.appendices.test(normalizeText(block.text)),
+  );
+  const getPosition = (index: number): Candidate['position'] => {
+    if (index < OPENING_PARAGRAPH_COUNT) return 'opening';
+    const isClosing = [appendixIndex, paragraphs.length].some((endIndex) =>
+      inRange(index, endIndex - CLOSING_PARAGRAPH_COUNT, endIndex),
+    );
+    return isClosing ? 'closing' : 'body';
+  };
+  return paragraphs.flatMap(({ block, sentences }, index) =>
+    sentences.map((sentence) => ({
+      sentence,
+      text: normalizeText(sentence.text),
+      block,
+      position: getPosition(index),
+      bordersPromotion: false,
+      publisher,
+    })),
+  );
+}
+
+/** Each promotion is evidence against its neighbours, so the set grows forwards and then backwards. */
+function findPromotions(candidates: Candidate[]): Set<Candidate> {
+  const promotions = new Set(candidates.filter(isPromotion));
+  const isPromotionByContext = (candidate: Candidate, promotion: Candidate): boolean =>
+    (candidate.block === promotion.block || candidate.position === 'closing') &&
+    !isHeading(candidate.block) &&
+    isPromotion({ ...candidate, bordersPromotion: true });
+  const pairs = candidates.flatMap((next, index) => {
+    const previous = candidates[index - 1];
+    return previous ? { previous, next } : [];
+  });
+
+  for (const { previous, next } of pairs) {
+    if (!promotions.has(previous)) continue;
+    if (isContinuation(previous, next) || isPromotionByContext(next, previous)) {
+      promotions.add(next);
+    }
+  }
+  for (const { previous, next } of pairs.reverse()) {
+    if (!promotions.has(next)) {
+      if (isIntroduction(previous, next)) promotions.delete(previous);
+    } else if (isLeadingQuestion(previous, next) || isPromotionByContext(previous, next)) {
+      promotions.add(previous);
+    }
+  }
+  return promotions;
+}
+
+function isContinuation(promotion: Candidate, next: Candidate): boolean {
+  if (next.block !== promotion.block) return false;
+  const continuesAddress =
+    next.position === 'closing' &&
+    !hasPhrase('pointers')(promotion) &&
+    (hasPhrase('reader')(next) || hasPhrase('publisher')(next));
+  return continuesAddress || hasPhrase('continuations')(next) || hasPhrase('notices')(promotion);
+}
+
+/** "Need a plumber?" is asked only for the promotion to answer it. */
+function isLeadingQuestion({ text, block, sentence }: Candidate, promotion: Candidate): boolean {
+  const isOwnParagraph = sentence.startOffset === 0 && block.tag === 'p' && !isInList(block);
+  return (
+    text.endsWith('?') &&
+    (block === promotion.block || (isOwnParagraph && promotion.position === 'closing'))
+  );
+}
+
+/** The text that is spoken needs its heading, and a list needs its lead-in. */
+function isIntroduction({ text, block, sentence }: Candidate, next: Candidate): boolean {
+  if (next.sentence.blockIndex !== sentence.blockIndex + 1) return false;
+  return block.tag === 'p' ? LEAD_IN_PATTERN.test(text) : next.block.tag === 'p';
+}

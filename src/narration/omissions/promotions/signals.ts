@@ -1,0 +1,91 @@
+import { listLinks, type TextBlock } from '../../../articles/blocks';
+import type { Sentence } from '../../listSentences';
+import type { Patterns } from '../lexicons/getPatterns';
+import { isEmphasized, isInList } from '../paragraphs';
+import type { NameMatcher } from './buildNameMatcher';
+
+export interface Publisher {
+  host: string;
+  hasName: NameMatcher;
+  /** Whether the story is about the publisher, so that praise of it is no digression. */
+  isSubject: boolean;
+  patterns: Patterns;
+}
+
+/** A sentence with what is known of its surroundings. */
+export interface Candidate {
+  sentence: Sentence;
+  /** From `normalizeText`. */
+  text: string;
+  block: TextBlock;
+  position: 'opening' | 'body' | 'closing';
+  /** Whether the sentence before or after it is a promotion. */
+  bordersPromotion: boolean;
+  publisher: Publisher;
+}
+
+/** One piece of evidence about a sentence. */
+export type Signal = (candidate: Candidate) => boolean;
+
+const MAX_BUTTON_LENGTH = 70;
+const MAX_BRIEF_LENGTH = 80;
+const MAX_SUBJECT_LENGTH = 36;
+const CONTACT_PATTERN = /\w@\w|\[email|\d{3}\)?[ .-]\d{3}[ .-]\d{4}|\bwww\.|(?:^|\s)@\w/;
+const DEICTIC_LINK_PATTERN = /\b(?:here|this (?:link|page|post|article)|hier|ici|aqu[ií]|qui)\W*$/i;
+
+export function hasPhrase(kind: keyof Patterns): Signal {
+  return ({ text, publisher }) => publisher.patterns[kind].test(text);
+}
+
+function listSentenceLinks({ sentence, block }: Candidate): ReturnType<typeof listLinks> {
+  return listLinks(block).filter(
+    (link) => link.startOffset < sentence.endOffset && link.endOffset > sentence.startOffset,
+  );
+}
+
+function getWrittenText({ sentence, block }: Candidate): string {
+  return block.text.slice(sentence.startOffset, sentence.endOffset);
+}
+
+export const hasLink: Signal = (candidate) => listSentenceLinks(candidate).length > 0;
+
+/** A link such as "here" leaves the listener with nothing. */
+export const hasDeicticLink: Signal = (candidate) =>
+  listSentenceLinks(candidate).some(({ title }) => DEICTIC_LINK_PATTERN.test(title));
+
+export const linksToPublisher: Signal = (candidate) => {
+  const { host } = candidate.publisher;
+  return host !== '' && listSentenceLinks(candidate).some(({ url }) => url.includes(host));
+};
+
+export const namesPublisher: Signal = (candidate) =>
+  candidate.publisher.hasName(getWrittenText(candidate));
+
+export const opensWithName: Signal = (candidate) =>
+  candidate.publisher.hasName(getWrittenText(candidate).slice(0, MAX_SUBJECT_LENGTH));
+
+export const isDigression: Signal = ({ publisher }) => !publisher.isSubject;
+
+export const isBrief: Signal = ({ text }) => text.length <= MAX_BRIEF_LENGTH;
+
+export const hasContactDetails: Signal = (candidate) =>
+  CONTACT_PATTERN.test(getWrittenText(candidate));
+
+export const isClosing: Signal = ({ position }) => position === 'closing';
+
+export const isOutsideBody: Signal = ({ position }) => position !== 'body';
+
+export const bordersPromotion: Signal = (candidate) => candidate.bordersPromotion;
+
+export const isOutsideList: Signal = ({ block }) => !isInList(block);
+
+/** Emphasis or brackets set a paragraph apart from the story. */
+export const isSetApart: Signal = ({ block }) =>
+  block.tag === 'p' && (isEmphasized(block) || /^[([*]/.test(block.text));
+
+/** A `button` element leaves a short paragraph with no final punctuation. */
+export const isButton: Signal = ({ block }) =>
+  block.tag === 'p' &&
+  block.text.length <= MAX_BUTTON_LENGTH &&
+  !isInList(block) &&
+  /[\w→»›>]$/.test(block.text);
