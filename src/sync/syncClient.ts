@@ -54,6 +54,8 @@ export interface SyncClient {
   ): Promise<RemoteState>;
   /** Returns `state` with the ids of the feeds that the service omits from its id sets. */
   completeState?(state: RemoteState, listAbsences: () => Promise<Absences>): Promise<RemoteState>;
+  /** Lists the items whose text may have changed between two pulls, if the protocol reports it. */
+  listRevisedIds?(state: RemoteState, previousState: RemoteState): string[];
   /** Pages through the read and unread items of a feed, or of every feed, from the newest. */
   fetchHistory(remoteFeedId: string | null, cursor?: string): Promise<HistoryPage>;
   /** Takes ids from the latest `pullChanges`, and omits the items that no longer exist. */

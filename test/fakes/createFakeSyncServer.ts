@@ -31,6 +31,7 @@ export function createFakeSyncServer() {
     items: new Map<string, FakeItem>(),
     calls: [] as MethodName[],
     downloadedIds: [] as string[],
+    revisedIds: [] as string[],
     /** While set, every call fails with it and has no effect. */
     errorCode: null as SyncErrorCode | null,
     /** Item ids and feed URLs whose changes are rejected. */
@@ -78,6 +79,11 @@ export function createFakeSyncServer() {
       server.items.set(item.remoteId, item);
       return item;
     },
+
+    reviseItem(item: FakeItem, changes: Partial<RemoteArticle>): void {
+      Object.assign(item, changes);
+      server.revisedIds.push(item.remoteId);
+    },
   };
   return server;
 }
@@ -123,6 +129,7 @@ export function createFakeSyncClient(server: FakeSyncServer, credentials: Creden
   return {
     subscriptions: server.canEditSubscriptions ? subscriptions : undefined,
     login: () => handleCall('login', () => undefined),
+    listRevisedIds: () => server.revisedIds,
     fetchSavedTimes: async () => server.savedTimes,
 
     pushDirty: ({ field, value, remoteIds }) =>

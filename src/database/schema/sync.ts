@@ -31,6 +31,8 @@ export interface RemoteState {
   cursor?: number;
   /** The feeds whose items have shown that the id sets omit them. */
   omittedFeedIds?: string[];
+  /** The items that the service lists as updated since their publication. */
+  updatedIds?: string[];
   unreadIdsByFeed?: Record<string, string[]>;
   nextFullPullTime?: number;
 }

@@ -5,18 +5,15 @@ import {
   listKnownArticles,
   type NewArticle,
   releasePrunedArticles,
-  reviseArticle,
-  updateArticleSource,
 } from '../../database/repositories/articleRepository';
-import { rewindFilterRules } from '../../database/repositories/filterRuleRepository';
 import type { Feed } from '../../types';
-import { convertHtmlToText } from '../../utils/convertHtmlToText';
 import { MAX_ITEMS_PER_INSERT } from '../limits';
 import { buildArticle, buildExcerptHtml } from './buildArticle';
 import { createLinkAdopter } from './createLinkAdopter';
 import type { IdentifiedItem } from './identifyItems';
 import { type ItemIdentity, matchItems } from './matchItems';
 import { matchPrunedArticles } from './matchPrunedArticles';
+import { updateArticle } from './updateArticle';
 
 /** Converting a batch's HTML blocks the JavaScript thread, which also starts each sentence. */
 const MAX_BATCH_HTML_LENGTH = 100_000;
@@ -35,8 +32,7 @@ export async function storeArticles(
   );
   for (const [item, article] of matches) {
     if (!hasChanged(article, item)) continue;
-    await updateArticle(database, article, item);
-    await rewindFilterRules(database, feed.id, article.id);
+    await updateArticle(database, feed.id, article, buildArticle(item));
   }
 
   const unmatchedItems = items.filter((item) => !matches.has(item));
@@ -75,17 +71,6 @@ function getIdentity(item: IdentifiedItem): ItemIdentity {
 function hasChanged(article: KnownArticle, item: IdentifiedItem): boolean {
   const identity = getIdentity(item);
   return (['guid', 'url', 'title', 'html'] as const).some((key) => article[key] !== identity[key]);
-}
-
-/** A change of markup or address alone does not outdate the full text or the translation. */
-async function updateArticle(
-  database: Database,
-  { id, title, html }: KnownArticle,
-  item: IdentifiedItem,
-): Promise<void> {
-  const article = buildArticle(item);
-  const isRevised = article.title !== title || article.bodyText !== convertHtmlToText(html);
-  await (isRevised ? reviseArticle : updateArticleSource)(database, id, article);
 }
 
 async function insertItems(

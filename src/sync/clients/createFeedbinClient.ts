@@ -1,4 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
+import { difference } from 'es-toolkit/array';
 import { z } from 'zod/v3';
 import type { RemoteFeed } from '../../database/schema';
 import type { RemoteArticle, SyncClient } from '../syncClient';
@@ -80,8 +81,13 @@ export function createFeedbinClient(options: ClientOptions): SyncClient {
     pullChanges: async () => ({
       unreadIds: parseResponse(await callApi('unread_entries.json'), idsSchema),
       savedIds: parseResponse(await callApi('starred_entries.json'), idsSchema),
+      updatedIds: parseResponse(await callApi('updated_entries.json'), idsSchema),
       feeds: await fetchFeeds(),
     }),
+
+    // Deleting an id from the service's list would also empty the user's "Updated" section there.
+    listRevisedIds: (state, previousState) =>
+      difference(state.updatedIds ?? [], previousState.updatedIds ?? []),
 
     async fetchArticles(remoteIds) {
       const params = { ids: remoteIds.join(), include_enclosure: true };

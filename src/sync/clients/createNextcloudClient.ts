@@ -121,6 +121,8 @@ export function createNextcloudClient(options: ClientOptions): SyncClient {
       };
     },
 
+    listRevisedIds: () => [...changedItems.keys()],
+
     fetchArticles: async (remoteIds) => remoteIds.flatMap((id) => changedItems.get(id) ?? []),
 
     async fetchHistory(remoteFeedId, offset = '0') {

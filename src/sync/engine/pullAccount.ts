@@ -20,6 +20,7 @@ import { completeRemoteState, fetchRemoteState } from './fetchRemoteState';
 import type { DivergentArticle } from './linkLocalArticles';
 import { pullFeeds } from './pullFeeds';
 import { linkReadItems } from './pullHistory';
+import { pullRevisions } from './pullRevisions';
 import { storeRemoteArticles } from './storeRemoteArticles';
 import { IDS_PER_REQUEST, type SyncContext } from './syncContext';
 
@@ -29,6 +30,7 @@ export async function pullAccount(context: SyncContext): Promise<DivergentArticl
   const previousState = await getSnapshot(database, account.id);
   const listedState = await fetchRemoteState(context, previousState);
   await pullFeeds(context, listedState, previousState?.feeds ?? []);
+  if (previousState) await pullRevisions(context, listedState, previousState);
 
   const listedArticles = await downloadArticles(context, listedState, previousState);
   const completedState = await completeRemoteState(context, listedState);

@@ -39,12 +39,22 @@ test('pulls feeds, folders and id sets', async () => {
   const { client, setRoute } = createFeedbinFixture();
   setRoute(`${API_URL}/unread_entries.json`, { body: [7, 8] });
   setRoute(`${API_URL}/starred_entries.json`, { body: [2] });
+  setRoute(`${API_URL}/updated_entries.json`, { body: [5] });
 
   expect(await client.pullChanges(null)).toEqual({
     feeds: [{ ...EXPECTED_FEED, remoteId: '4' }],
     unreadIds: ['7', '8'],
     savedIds: ['2'],
+    updatedIds: ['5'],
   });
+});
+
+test('reports only the entries that are newly listed as updated', () => {
+  const { client } = createFeedbinFixture();
+  const previousState = { feeds: [], unreadIds: [], savedIds: [], updatedIds: ['5'] };
+  const state = { ...previousState, updatedIds: ['6', '5'] };
+
+  expect(client.listRevisedIds?.(state, previousState)).toEqual(['6']);
 });
 
 test('reads an entry', async () => {

@@ -121,6 +121,16 @@ test('applies the changes since its cursor to the previous id sets', async () =>
   expect(state).toMatchObject({ unreadIds: ['8'], savedIds: ['7'] });
 });
 
+test('reports the items that changed since the cursor as possibly revised', async () => {
+  const { client, setRoute } = createNextcloudFixture();
+  const previousState = await client.pullChanges(null);
+  setRoute(`${API_URL}/items/updated`, { body: { items: [ITEM] } });
+
+  const state = await client.pullChanges(previousState);
+
+  expect(client.listRevisedIds?.(state, previousState)).toEqual(['7']);
+});
+
 test('returns the bodies that the pull delivered', async () => {
   const { client } = createNextcloudFixture();
   await client.pullChanges(null);

@@ -18,7 +18,8 @@ import { isProtectedArticle } from '../../articleExpressions';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
-import { articles, feeds, outboxChanges, type RemoteState } from '../../schema';
+import { articleContents, articles, feeds, outboxChanges, type RemoteState } from '../../schema';
+import type { KnownArticle } from './identities';
 import type { NewArticle } from './insertion';
 
 /** Matches the articles that are linked to an item of the account. */
@@ -83,6 +84,21 @@ export function listDifferingItems(
     .from(articles)
     .innerJoin(feeds, eq(feeds.id, articles.feedId))
     .where(and(eq(feeds.accountId, accountId), isNotNull(remoteId), differs));
+}
+
+export function listLinkedArticles(
+  database: Database,
+  accountId: number,
+  remoteIds: string[],
+): Promise<(KnownArticle & { feedId: number; remoteId: string })[]> {
+  const { id, feedId, guid, url, title, publishedAt } = articles;
+  const remoteId = sql<string>`${articles.remoteId}`;
+  const html = articleContents.excerptHtml;
+  return database
+    .select({ id, feedId, remoteId, guid, url, title, publishedAt, html })
+    .from(articles)
+    .innerJoin(articleContents, eq(articleContents.articleId, id))
+    .where(and(isSyncedArticle(accountId), isAnyOf(articles.remoteId, remoteIds)));
 }
 
 /** Marks the items read as the service's change, except those with an outbox row. */
