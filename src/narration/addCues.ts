@@ -22,6 +22,24 @@ export interface SpokenBlock {
 
 /** Around a shorter quote, the cues would be a large part of what is heard. */
 const MIN_LONG_QUOTE_WORD_COUNT = 15;
+/** A cue that a story has had this often is repeated only where the text leads in to it. */
+const MAX_CUE_REPETITION_COUNT = 3;
+
+/** Authors also use a `blockquote` for a remark of their own, which starts with such a label. */
+const CALLOUT_PATTERN =
+  /^(?:(?:pro |quick |side )?(?:note|tip)|caution|disclaimer|disclosure|important|in short|key takeaways?|update|warning|achtung|hinweis|tipp)\b ?[:!–—-]/i;
+/** Words with which a sentence points at a picture that follows it. */
+const POINTER_PATTERN = new RegExp(
+  [
+    '\\bbelow(?! (?:\\W?\\d|the|an?|its|their|that|average|zero|freezing|ground|normal|sea)\\b)',
+    'like (?:this|so)\\W*$|as follows|take a look|have a look|check (?:it|this) out|see for yourself',
+    '\\b(?:this|these|following|next) (?:chart|diagram|graph|graphic|illustration|image|infographic|map|photo|picture|screenshot)',
+    "^here(?:['’]s| is) (?:an?|the|my|our|what) .{0,40}(?:look|example|result|chart|graph|map|photo|picture|shot)",
+    '\\b(?:folgende|diese)[mnrs]? (?:abbildung|bild|diagramm|foto|grafik|karte|screenshot)|so aus\\W*$|wie folgt',
+    'ci-dessous|a continuación|qui sotto|a seguir|hieronder',
+  ].join('|'),
+  'i',
+);
 
 /** Returns the sentences of `spokenBlocks` with cues for the other `blocks` and for long quotes. */
 export function addCues(
@@ -33,6 +51,7 @@ export function addCues(
   const quoteStarts = new Set(longQuotes.map((quote) => quote[0]));
   const quoteEnds = new Set(longQuotes.map((quote) => quote.at(-1)));
   const lines: ScriptLine[] = [];
+  const cueCounts = new Map<string, number>();
 
   function addCue(sound: Sound | null, blockIndex: number, offset = 0): void {
     if (!sound) return;
@@ -69,10 +88,14 @@ export function addCues(
 
     const skippedBlocks = blocks.slice(blockIndex + 1, next?.blockIndex);
     if (skippedBlocks.length === 0) continue;
-    addCue(
-      describeSkippedBlocks(skippedBlocks, language, isLeadIn(spokenBlock, next)),
-      blockIndex + 1,
-    );
+    const isIntroduced =
+      isLeadIn(spokenBlock, next) ||
+      (pointsAhead(spokenBlock) && skippedBlocks[0]?.type !== 'text');
+    const cue = describeSkippedBlocks(skippedBlocks, language, isIntroduced);
+    if (!cue) continue;
+    const cueCount = cueCounts.get(cue.text) ?? 0;
+    cueCounts.set(cue.text, cueCount + 1);
+    if (isIntroduced || cueCount < MAX_CUE_REPETITION_COUNT) addCue(cue, blockIndex + 1);
   }
   return lines;
 }
@@ -86,7 +109,13 @@ function isLeadIn({ block, sentences }: SpokenBlock, next: SpokenBlock | undefin
   if (block.type !== 'text') return false;
   const nextTag = next?.block.type === 'text' ? next.block.tag : 'h2';
   const isEmptySection = block.tag !== 'p' && nextTag !== 'p' && nextTag <= block.tag;
-  return isEmptySection || LEAD_IN_PATTERN.test(sentences.at(-1)?.text ?? '');
+  const text = sentences.at(-1)?.text ?? '';
+  const isInterrupted = /[a-z,]$/.test(text) && /^[a-z]{2}/.test(next?.sentences[0]?.text ?? '');
+  return isEmptySection || isInterrupted || LEAD_IN_PATTERN.test(text);
+}
+
+function pointsAhead({ sentences }: SpokenBlock): boolean {
+  return sentences.slice(-2).some(({ text }) => POINTER_PATTERN.test(text));
 }
 
 function listLongQuotes(spokenBlocks: SpokenBlock[]): SpokenBlock[][] {
@@ -95,6 +124,7 @@ function listLongQuotes(spokenBlocks: SpokenBlock[]): SpokenBlock[][] {
   );
   return Object.values(quotes).filter((quote) => {
     const sentences = quote.flatMap((spokenBlock) => spokenBlock.sentences);
+    if (CALLOUT_PATTERN.test(sentences[0]?.text ?? '')) return false;
     return sumBy(sentences, ({ text }) => countWords(text)) >= MIN_LONG_QUOTE_WORD_COUNT;
   });
 }

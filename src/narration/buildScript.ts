@@ -6,6 +6,7 @@ import { listSentences } from './listSentences';
 import { removePromotions } from './omissions/promotions/removePromotions';
 import { removeEmptyIntroductions } from './omissions/removeEmptyIntroductions';
 import { selectSpokenParagraphs } from './omissions/selectSpokenParagraphs';
+import { readLabels } from './wording/readLabels';
 
 export interface ScriptOptions {
   /** Whether cues name the skipped blocks and enclose long quotes. The default is true. */
@@ -39,7 +40,7 @@ export function buildScript(
   const prose = removePromotions(paragraphs, { title: document.title, language, host });
   const posts = readsPosts ? listPosts(blocks, language) : [];
   const spokenBlocks = sortBy(
-    [...removeEmptyIntroductions(prose, blocks), ...posts],
+    [...readLabels(removeEmptyIntroductions(prose, blocks), language), ...posts],
     ['blockIndex'],
   );
   if (!speaksCues) return spokenBlocks.flatMap(({ sentences }) => sentences);

@@ -1,5 +1,4 @@
 import type { FormattedSpan, TextBlock, TextRange } from '../articles/blocks';
-import { convertToSuperscript } from '../articles/convertToSuperscript';
 import {
   isBoilerplateLine,
   isReadMoreLabel,
@@ -10,6 +9,13 @@ import { segmentSentences } from './segmentSentences';
 import { joinWrappedLines } from './sentences/joinWrappedLines';
 import { cleanSpokenText } from './wording/cleanSpokenText';
 import { readDateline } from './wording/readDateline';
+import {
+  applyRewordings,
+  getSpanText,
+  isFootnoteMark,
+  listRewordings,
+  maskRewordings,
+} from './wording/readFormatting';
 
 export interface Sentence extends TextRange {
   /** What the voice is given for the range. */
@@ -32,17 +38,22 @@ export function listSentences(block: TextBlock, context: BlockContext): Sentence
   const isParagraph = block.tag === 'p' && block.listMarker === null;
   const dateline = isOpening && isParagraph ? readDateline(block.text) : null;
   const bodyOffset = dateline?.length ?? 0;
-  const body = joinWrappedLines(blankUnspokenSpans(block).slice(bodyOffset));
+  const text = joinWrappedLines(blankUnspokenSpans(block));
+  const rewordings = listRewordings(block, language);
+  const body = maskRewordings(text, rewordings).slice(bodyOffset);
+
+  function buildSentence(startOffset: number, endOffset: number): Sentence {
+    const words = applyRewordings(text, { startOffset, endOffset }, rewordings);
+    const spokenText = cleanSpokenText(removeBoilerplate(words), language);
+    return { blockIndex, startOffset, endOffset, text: spokenText };
+  }
 
   const sentences = [...body.matchAll(/.+/g)]
     .filter(([line]) => !isBoilerplateLine(line))
     .flatMap(({ 0: line, index: lineOffset }) =>
-      segmentSentences(removeSignature(line), language).map(({ startOffset, endOffset }) => ({
-        blockIndex,
-        startOffset: bodyOffset + lineOffset + startOffset,
-        endOffset: bodyOffset + lineOffset + endOffset,
-        text: cleanSpokenText(removeBoilerplate(line.slice(startOffset, endOffset)), language),
-      })),
+      segmentSentences(removeSignature(line), language).map(({ startOffset, endOffset }) =>
+        buildSentence(bodyOffset + lineOffset + startOffset, bodyOffset + lineOffset + endOffset),
+      ),
     );
   if (dateline) {
     sentences.unshift({ blockIndex, startOffset: 0, endOffset: bodyOffset, text: dateline.text });
@@ -81,30 +92,6 @@ function blankUnspokenSpans({ text, spans }: TextBlock): string {
         : getSpanText(span, text),
     )
     .join('');
-}
-
-/** The digits of an exponent are raised, or 2<sup>16</sup> would be read as 216. */
-function getSpanText({ marks, startOffset, endOffset }: FormattedSpan, text: string): string {
-  const spanText = text.slice(startOffset, endOffset);
-  return marks.includes('sup') && /^\d+$/.test(spanText)
-    ? convertToSuperscript(spanText)
-    : spanText;
-}
-
-/** An exponent or an ordinal's suffix is neither a link nor preceded by punctuation or a word. */
-function isFootnoteMark(span: FormattedSpan, text: string): boolean {
-  const { marks, href, startOffset, endOffset } = span;
-  if (marks.includes('sup')) {
-    const precedingText = text.slice(Math.max(0, startOffset - 4), startOffset);
-    const followsWord = /[a-z]{4}/.test(precedingText) && /\d/.test(text.charAt(startOffset));
-    return href !== null || followsWord || /[.,;:!?”"]$/.test(precedingText);
-  }
-  const isLinkedNumber = href !== null && /^\d{1,3}$/.test(text.slice(startOffset, endOffset));
-  return (
-    isLinkedNumber &&
-    /^[\d, ]*\)/.test(text.slice(endOffset)) &&
-    /\([\d, ]*$/.test(text.slice(0, startOffset))
-  );
 }
 
 function isReadMoreLink({ href, startOffset, endOffset }: FormattedSpan, text: string): boolean {

@@ -7,7 +7,7 @@ test.each([
   ['We made it 🎉👩🏽‍🚀🇬🇧❤️ at last.', 'We made it at last.'],
   ['It sank.[12]', 'It sank.'],
   ['It sank.¹²', 'It sank.'],
-  ['The deck is 40 m² [roughly].', 'The deck is 40 m² [roughly].'],
+  ['The deck is 40 m² [roughly].', 'The deck is 40 square meters roughly.'],
   ['It cost $12.9bn.', 'It cost 12.9 billion dollars.'],
   ['It won a £5m grant.', 'It won a 5 million pound grant.'],
   ['Pay is $50k-$80k.', 'Pay is 50 thousand to 80 thousand dollars.'],

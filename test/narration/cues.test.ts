@@ -67,3 +67,27 @@ test('reads an embedded post with readsPosts', () => {
     'End of post.',
   ]);
 });
+
+test.each(['The map below has the route.', 'The route looks like this.'])(
+  'names the picture that %j points at',
+  (sentence) => {
+    expect(listBodyTexts(`<p>${sentence}</p>${IMAGE}`)).toEqual([sentence, 'A picture.']);
+  },
+);
+
+test('does not take a comparison for a pointer at a picture', () => {
+  expect(listBodyTexts(`<p>Fares fell below $5.</p>${IMAGE}`)).toEqual(['Fares fell below $5.']);
+});
+
+test('repeats a frequent cue only after a lead-in', () => {
+  const sentences = ['Ayr is first.', 'Troon is next.', 'Largs is third.', 'Oban is far.', 'Last:'];
+  const html = sentences.map((sentence) => `<p>${sentence}</p>${TABLE}`).join('');
+
+  expect(listBodyTexts(html).slice(-4)).toEqual(['A table.', 'Oban is far.', 'Last:', 'A table.']);
+});
+
+test('does not enclose the author’s own note as a quote', () => {
+  expect(listBodyTexts(`<blockquote>Warning: ${LONG_QUOTE}</blockquote>`)).toEqual([
+    `Warning: ${LONG_QUOTE}`,
+  ]);
+});

@@ -1,7 +1,12 @@
 import type { Tone } from '../../speech/tones';
 
-/** A text in each language that Earshot has words for. `{name}` is a placeholder. */
-export type Translations = Record<'en' | 'de' | 'fr' | 'es' | 'it' | 'pt' | 'nl', string>;
+const PHRASE_LANGUAGES = ['en', 'de', 'fr', 'es', 'it', 'pt', 'nl'] as const;
+
+/** A language that Earshot has words for. */
+export type PhraseLanguage = (typeof PHRASE_LANGUAGES)[number];
+
+/** `{name}` is a placeholder. */
+export type Translations = Record<PhraseLanguage, string>;
 
 type PlaceholderValues = Record<string, string | number>;
 
@@ -9,6 +14,10 @@ type PlaceholderValues = Record<string, string | number>;
 export interface Sound {
   text: string;
   tone?: Tone;
+}
+
+export function isPhraseLanguage(language: string): language is PhraseLanguage {
+  return PHRASE_LANGUAGES.some((phraseLanguage) => phraseLanguage === language);
 }
 
 /** Returns null if `translations` lacks `language`, an ISO 639 code. */

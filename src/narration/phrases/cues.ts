@@ -61,3 +61,9 @@ export const BOUNDARY_CUES = {
   quoteEnd: { en: 'End quote.', de: 'Zitat Ende.', fr: 'Fin de citation.', es: 'Fin de la cita.', it: 'Fine della citazione.', pt: 'Fim da citação.', nl: 'Einde citaat.' },
   postEnd: { en: 'End of post.', de: 'Ende des Beitrags.', fr: 'Fin de la publication.', es: 'Fin de la publicación.', it: 'Fine del post.', pt: 'Fim do post.', nl: 'Einde van het bericht.' },
 } satisfies Record<string, Translations>;
+
+// prettier-ignore
+export const INTERVIEW_LABELS = {
+  question: { en: 'Question', de: 'Frage', fr: 'Question', es: 'Pregunta', it: 'Domanda', pt: 'Pergunta', nl: 'Vraag' },
+  answer: { en: 'Answer', de: 'Antwort', fr: 'Réponse', es: 'Respuesta', it: 'Risposta', pt: 'Resposta', nl: 'Antwoord' },
+} satisfies Record<string, Translations>;

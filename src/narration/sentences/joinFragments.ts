@@ -1,4 +1,6 @@
 import type { CharacterRange } from '../../articles/blocks';
+import { isPhraseLanguage } from '../phrases/buildPhrase';
+import { expandPrefix } from '../wording/rules/abbreviationRules';
 import { isAbbreviation } from './abbreviations';
 
 /** These write "19th" as "19.". */
@@ -11,7 +13,9 @@ const LAST_WORD_PATTERN = /(?:^|[\s(„“«"-])([\p{L}\d.]{1,6})\.$/u;
 const LAST_WORD_SEARCH_LENGTH = 8;
 const INITIALS_PATTERN = /^(?:\p{Lu}\.)*\p{Lu}$/u;
 const NUMBER_PATTERN = /^\d{1,3}$/;
-const LIST_MARKER_PATTERN = /^(?:\d{1,3}|[IVX]{1,4})\.$/;
+const LIST_MARKER_PATTERN = /^(?:\d{1,3}|[IVX]{1,4}|[QA]\d{0,2}|Ans)\.$/;
+/** As in "4 lbs. 10 oz." and "Huntington, W. Va.". */
+const SPLIT_TERM_PATTERN = /\b(?:(?:ft|hrs?|lbs?|oz)\. [\d(]|W\. Va\.)/;
 const LOWER_CASE_WORD_PATTERN = /^\p{Ll}(?!\p{Lu})/u;
 /** Unlike a full stop, these also occur inside a sentence. */
 const EXPRESSIVE_ENDING_PATTERN = /(?:[?!…]|\.\.)\W?$/;
@@ -64,6 +68,8 @@ function endsWithAbbreviation(sentence: string, nextText: string, languageCode: 
     isInitial ||
     isOrdinal ||
     isAbbreviation(word, languageCode) ||
+    (isPhraseLanguage(languageCode) && expandPrefix(word, nextText, languageCode) !== undefined) ||
+    SPLIT_TERM_PATTERN.test(`${word}. ${nextText.slice(0, 3)}`) ||
     LOWER_CASE_WORD_PATTERN.test(nextText)
   );
 }

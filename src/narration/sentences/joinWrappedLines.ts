@@ -19,7 +19,8 @@ export function joinWrappedLines(text: string): string {
   const lines = text.split('\n');
   const isProse = lines.length === 2 && SENTENCE_END_PATTERN.test(text);
   return lines.reduce((joinedText, line, index) => {
-    const separator = isWrapped(lines[index - 1] ?? '', line, isProse) ? ' ' : '\n';
+    const previousLine = lines[index - 1] || (lines[index - 2] ?? '');
+    const separator = isWrapped(previousLine, line, isProse) ? ' ' : '\n';
     return joinedText + separator + line;
   });
 }

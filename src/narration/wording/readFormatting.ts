@@ -1,0 +1,94 @@
+import { upperFirst } from 'es-toolkit/string';
+import type { CharacterRange, FormattedSpan, TextBlock } from '../../articles/blocks';
+import { convertToSuperscript } from '../../articles/convertToSuperscript';
+import { readInlineCode } from './readInlineCode';
+
+/** Words that the voice says for a range of a block, which its formatting calls for. */
+export interface Rewording extends CharacterRange {
+  text: string;
+}
+
+/** After a phrase in bold, one of these words starts a sentence, and so the phrase is a heading. */
+const SENTENCE_OPENER_PATTERN =
+  /^ ?(?:A|An|As|At|For|I|If|In|It|Many|Most|Once|Our|Some|The|There|These|They|This|Use|We|When|While|With|You|Your)[ ’']/;
+const MAX_RUN_IN_HEADING_LENGTH = 80;
+/** Longer text in a code font is prose that its author wanted to look typed. */
+const MAX_INLINE_CODE_LENGTH = 200;
+
+/** Lists, in order, the inline code of `block` and the full stop after a heading that opens it. */
+export function listRewordings({ text, spans }: TextBlock, language: string): Rewording[] {
+  return spans.flatMap(({ marks, startOffset, endOffset }) => {
+    const spanText = text.slice(startOffset, endOffset);
+    // Authors often leave the punctuation of their sentence inside its last piece of code.
+    const words = spanText.trim().replace(/(?<=\w)[.,:]$/, '');
+    if (!words || marks.includes('del')) return [];
+    const wordsOffset = startOffset + spanText.indexOf(words);
+    const range = { startOffset: wordsOffset, endOffset: wordsOffset + words.length };
+
+    if (marks.includes('code') && words.length <= MAX_INLINE_CODE_LENGTH) {
+      return { ...range, text: readInlineCode(words, language) };
+    }
+    const isRunInHeading =
+      startOffset === 0 &&
+      endOffset <= MAX_RUN_IN_HEADING_LENGTH &&
+      marks.includes('strong') &&
+      /^.*\w ?$/.test(spanText) &&
+      SENTENCE_OPENER_PATTERN.test(text.slice(endOffset));
+    return isRunInHeading
+      ? { startOffset: range.endOffset, endOffset: range.endOffset, text: '. ' }
+      : [];
+  });
+}
+
+/** Hides the text of `rewordings`, whose punctuation ends no sentence. Every offset stays valid. */
+export function maskRewordings(text: string, rewordings: Rewording[]): string {
+  const masks = rewordings.map((rewording) => ({
+    ...rewording,
+    text: upperFirst('x'.repeat(rewording.endOffset - rewording.startOffset)),
+  }));
+  return applyRewordings(text, { startOffset: 0, endOffset: text.length }, masks);
+}
+
+/** Returns `range` of `text`, with the words of each of `rewordings` that starts in it. */
+export function applyRewordings(
+  text: string,
+  range: CharacterRange,
+  rewordings: Rewording[],
+): string {
+  let result = '';
+  let offset = range.startOffset;
+  for (const rewording of rewordings) {
+    if (rewording.startOffset < offset || rewording.startOffset >= range.endOffset) continue;
+    result += text.slice(offset, rewording.startOffset) + rewording.text;
+    offset = rewording.endOffset;
+  }
+  return result + text.slice(offset, range.endOffset);
+}
+
+/** The digits of an exponent are raised, or 2<sup>16</sup> would be read as 216. */
+export function getSpanText(
+  { marks, startOffset, endOffset }: FormattedSpan,
+  text: string,
+): string {
+  const spanText = text.slice(startOffset, endOffset);
+  return marks.includes('sup') && /^\d+$/.test(spanText)
+    ? convertToSuperscript(spanText)
+    : spanText;
+}
+
+export function isFootnoteMark(span: FormattedSpan, text: string): boolean {
+  const { marks, href, startOffset, endOffset } = span;
+  if (href === null && !marks.includes('sup')) return false;
+  const mark = text.slice(startOffset, endOffset);
+  const before = text.slice(Math.max(0, startOffset - 40), startOffset);
+  const after = text.slice(endOffset, endOffset + 40);
+  if (marks.includes('sup')) {
+    // An exponent or an ordinal's suffix follows a number or a symbol. Some authors raise whole words.
+    const followsBase = /(?:\d|\b\w{1,3})$/.test(before) && !/\d[,–-] ?\d/.test(mark);
+    const isNumberOrSign = !/\p{L}/u.test(mark) || /[.,;:!?”"]$/.test(before);
+    return !/\p{L}{5}/u.test(mark) && (href !== null || (isNumberOrSign && !followsBase));
+  }
+  if (/^\(\d{1,2}\)$/.test(mark)) return true;
+  const isInParentheses = /^[\d, ]*\)/.test(after) && /\([\d, ]*$/.test(before);
+  return /^\d{1,3}$/.test(mark) && (isInParentheses || /[a-z][.,;”"]+$|[a-z]{4}$/.test(before));
+}

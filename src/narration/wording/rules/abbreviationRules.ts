@@ -1,0 +1,50 @@
+import { lowerFirst, upperFirst } from 'es-toolkit/string';
+import type { PhraseLanguage } from '../../phrases/buildPhrase';
+import type { RuleMatch, RuleSet } from '../applyRules';
+import { ABBREVIATION_NAMES } from '../vocabulary/abbreviationNames';
+import { getFinalStop } from './grammar';
+
+/** "z. B.", "e.g." or a short word, with a full stop that is not inside a host's name. */
+const ABBREVIATION_PATTERN =
+  /(?:^|[\s(“„"[—–-])((?:(?:[A-Za-z]|Ph|EE)\. ?){1,2}[A-Za-zÄä]{1,3}|[A-Za-záéúü]{1,5})\.(?![A-Za-z])/g;
+/** These end a list, and so can end a sentence inside a quotation, which is one utterance. */
+const CLOSING_ABBREVIATION_PATTERN = /^(?:etc|usw|ecc|enz)$/;
+
+function findExpansion(expansions: Record<string, string>, key: string): string | undefined {
+  const lowerCaseExpansion = expansions[lowerFirst(key)];
+  // A single capital is an initial.
+  return (
+    expansions[key] ??
+    (key.length > 1 ? lowerCaseExpansion && upperFirst(lowerCaseExpansion) : undefined)
+  );
+}
+
+/** Returns the expansion of `abbreviation` if it belongs to the name or number that starts `nextText`. */
+export function expandPrefix(
+  abbreviation: string,
+  nextText: string,
+  language: PhraseLanguage,
+): string | undefined {
+  const { beforeName, beforeNumber } = ABBREVIATION_NAMES[language];
+  if (/^ ?[$£€]?\d/.test(nextText)) return findExpansion(beforeNumber, abbreviation);
+  return /^ ?[A-ZÀ-Þ]|^-elect/.test(nextText) ? findExpansion(beforeName, abbreviation) : undefined;
+}
+
+/** Writes out abbreviations. A voice spells them, and pauses at their full stops. */
+export function buildAbbreviationRules(language: PhraseLanguage): RuleSet[] {
+  function readAbbreviation(match: RuleMatch): string | null {
+    const { text, after } = match;
+    const [abbreviation = ''] = match.groups;
+    const key = abbreviation.replaceAll(' ', '');
+    const expansion =
+      expandPrefix(key, after, language) ??
+      findExpansion(ABBREVIATION_NAMES[language].anywhere, key);
+    // Inline code such as `/etc` has become words by now.
+    if (!expansion || /\b(?:dot|slash)$/i.test(match.before)) return null;
+    const endsSentence = CLOSING_ABBREVIATION_PATTERN.test(key) && /^ [A-Z]/.test(after);
+    const ending = /^[$£€]?\d/.test(after) ? ' ' : getFinalStop(match);
+    return text.slice(0, -abbreviation.length - 1) + expansion + (endsSentence ? '.' : ending);
+  }
+
+  return [{ trigger: /\./, rules: [[ABBREVIATION_PATTERN, readAbbreviation]] }];
+}

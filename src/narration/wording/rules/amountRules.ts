@@ -1,0 +1,75 @@
+import type { RuleMatch, RuleSet } from '../applyRules';
+import { inflectNoun, isAttributive, NUMBER, NUMBER_START } from './grammar';
+
+// prettier-ignore
+const CURRENCY_NAMES: Record<string, string> = {
+  $: 'dollar(s)', US$: 'US dollar(s)', USD: 'US dollar(s)',
+  A$: 'Australian dollar(s)', AU$: 'Australian dollar(s)', AUD: 'Australian dollar(s)',
+  C$: 'Canadian dollar(s)', CA$: 'Canadian dollar(s)', CAD: 'Canadian dollar(s)',
+  HK$: 'Hong Kong dollar(s)', HKD: 'Hong Kong dollar(s)', S$: 'Singapore dollar(s)', SGD: 'Singapore dollar(s)',
+  NZ$: 'New Zealand dollar(s)', NZD: 'New Zealand dollar(s)', NT$: 'Taiwan dollar(s)', R$: 'real|reais',
+  '£': 'pound(s)', GBP: 'pound(s)', '€': 'euro(s)', EUR: 'euro(s)', CHF: 'Swiss franc(s)',
+  '₹': 'rupee(s)', Rs: 'rupee(s)', INR: 'rupee(s)', JPY: 'yen', CNY: 'yuan', RMB: 'yuan', '₩': 'won',
+  '₦': 'naira', '₱': 'peso(s)', AED: 'dirham(s)', ZAR: 'rand', R: 'rand', N: 'naira', RM: 'ringgit',
+};
+// prettier-ignore
+const MAGNITUDE_NAMES: Record<string, string> = {
+  k: 'thousand', m: 'million', mm: 'million', mn: 'million', mln: 'million', b: 'billion', bn: 'billion',
+  bln: 'billion', t: 'trillion', tn: 'trillion', trn: 'trillion', cr: 'crore',
+};
+
+const CODE = 'USD|AUD|CAD|HKD|SGD|NZD|GBP|EUR|CHF|INR|JPY|CNY|RMB|AED|ZAR';
+const SYMBOL = '[$£€₹₩₦₱]';
+/** "R5" and "N95" are amounts only before "million" or the like. */
+const LETTER_SYMBOL = `\\b(?:RM?|N)(?=${NUMBER}(?: ?[mb]illion| ?bn|m\\b))`;
+const CURRENCY = `\\b(?:US|AU?|CA?|HK|NZ|NT|S|R)\\$|${SYMBOL}|\\b(?:${CODE}|Rs)|${LETTER_SYMBOL}`;
+const MAGNITUDE =
+  '[ -]?(?:[MmBb]illion|[Tt]rillion|thousand|lakh crore|lakh|crore)| ?(?:[MmBb]l?n|tr?n|[Cc]r)|MM|[kmbtKMBT]';
+const QUANTITY = `(${NUMBER})(${MAGNITUDE})?\\b`;
+/** "$12.9bn", "USD 40", "$10 CAD", "$500+", or a range such as "$50k-$80k" or "€2-3m". */
+const AMOUNT_PATTERN = new RegExp(
+  `(${CURRENCY})(?:(?<=Rs)\\.)? ?\\$?(?:${QUANTITY}(?:[-–]| [-–] | to )${SYMBOL}?)?${QUANTITY}(\\+(?!\\$?\\d))?(?: (?:dollars?|pounds|euros)\\b| ?(${CODE})\\b| \\((${CODE})\\))?`,
+  'g',
+);
+/** Before these nouns, an amount is singular whichever word precedes it. */
+const DESCRIBED_NOUN_PATTERN =
+  /^ (?:acquisition|bid|budget|contract|deal|fine|fund|grant|industry|investment|lawsuit|loan|loss|market|offer|order|package|plan|program|project|round|settlement|valuation)\b/i;
+
+export function formatQuantity(number = '', magnitude = ''): string {
+  const word = magnitude.replace(/^[ -]/, '').toLowerCase();
+  return `${number} ${MAGNITUDE_NAMES[word] ?? word}`.trim();
+}
+
+function readAmount(match: RuleMatch): string | null {
+  const [symbol = '', lowNumber, lowMagnitude, number, magnitude, plusSign, ...codes] =
+    match.groups;
+  const currency = codes.find(Boolean) ?? symbol;
+  // Engines read "$5" correctly.
+  if (/^[$£€]$/.test(currency) && !magnitude && !lowMagnitude) return null;
+  const rangeStart = lowNumber ? `${formatQuantity(lowNumber, lowMagnitude)} to ` : '';
+  const quantity = formatQuantity(number, magnitude);
+  const isSingular =
+    quantity === '1' || isAttributive(match) || DESCRIBED_NOUN_PATTERN.test(match.after);
+  const unit = inflectNoun(CURRENCY_NAMES[currency] ?? currency, isSingular);
+  return `${rangeStart}${quantity} ${unit}${plusSign ? ' plus' : ''}`;
+}
+
+/** Writes out English amounts of money. */
+export const AMOUNT_RULES: RuleSet[] = [
+  {
+    trigger: new RegExp(`${SYMBOL}|${CODE}|\\b(?:Rs|(?:RM?|N)\\d)`),
+    rules: [
+      [AMOUNT_PATTERN, readAmount],
+      [
+        // Few of the codes, because "20 CAD files" are drawings.
+        new RegExp(
+          `${NUMBER_START}(${NUMBER})(${MAGNITUDE})? ?(USD|AUD|GBP|EUR|CHF|INR|JPY|CNY|RMB)\\b`,
+          'g',
+        ),
+        ({ groups: [number, magnitude, code = ''] }) =>
+          `${formatQuantity(number, magnitude)} ${inflectNoun(CURRENCY_NAMES[code] ?? code, number === '1' && !magnitude)}`,
+      ],
+      [/\$ (?=\d)/g, '$'],
+    ],
+  },
+];

@@ -1,0 +1,85 @@
+import type { RuleMatch, RuleSet } from '../applyRules';
+
+const EMOJI_PATTERN =
+  /\p{Extended_Pictographic}[\ufe0e\ufe0f]?\u200d?|[\u{1f1e6}-\u{1f1ff}\u{e0020}-\u{e007f}]|[\u{1f3fb}-\u{1f3ff}]\u200d?/gu;
+
+const SURNAME = "(?:[a-z]{2,3} )?[A-Z][A-Za-zÀ-ž’'-]{1,30}";
+const AUTHORS = `${SURNAME}(?: et al\\.?,?|(?:, ${SURNAME}){0,4},? (?:&|and|und) ${SURNAME},?|,)`;
+const CITATION = `(?:see (?:also )?|e\\.g\\.,? |cf\\. |vgl\\. )?${AUTHORS} (?:(?:19|20)\\d\\d[a-z]?|n\\.d\\.)(?:[,:] ?(?:pp?\\.|S\\.)? ?[\\d–-]{1,9})?`;
+const CITATIONS_PATTERN = new RegExp(` ?[([]${CITATION}(?:; ${CITATION}){0,9}[)\\]]`, 'g');
+
+const EXCHANGE =
+  '(?:NYSE|NASDAQ|Nasdaq|AMEX|TSX|CSE|LSE|LON|ASX|OTC|NSE|BSE|JSE|HKEX|ETR|FRA|EPA|TYO|CRYPTO|ISIN|WKN)';
+const TICKER_PATTERN = new RegExp(
+  ` ?\\((?:${EXCHANGE}[\\w -]{0,9}: ?[A-Z\\d][^()]{0,40}|[A-Z\\d]{2,6}\\.[A-Z]{1,2}|[.^$][A-Z]{2,6}|[A-Z.]{1,6},? [+-]?\\d+\\.\\d\\d%)\\)`,
+  'g',
+);
+
+const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.split(' ');
+
+/** Legal prose repeats a number in digits: "three (3) days". */
+function removeRepeatedNumber({ groups: [digits], before }: RuleMatch): string | null {
+  const word = NUMBER_WORDS[Number(digits)];
+  return word && ` ${before.toLowerCase()}`.endsWith(` ${word}`) ? '' : null;
+}
+
+function convertStarsToFraction({ groups: [filled = '', half, empty = ''] }: RuleMatch): string {
+  const starCount = filled.length + (half ? 1 : 0) + empty.length;
+  // A style sheet often colours only some of five filled stars.
+  return starCount === 5 && filled.length < 5 ? ` ${filled.length}${half ? '.5' : ''}/5 ` : ', ';
+}
+
+/** Removes what is there for the eye only. */
+// prettier-ignore
+export const ANNOTATION_RULES: RuleSet[] = [
+  {
+    trigger: /[^ -~À-ž–—‘’“”„…]/,
+    rules: [
+      [/(★{1,9})(½?)(☆{0,9})/g, convertStarsToFraction],
+      [EMOJI_PATTERN, ' '],
+      [/¯\\?_\(ツ\)_\/¯| ?\([⌘⌥⇧⌃]\)|[(（]来源：[^)）]{1,30}[)）]|【\d{1,3}[^】]{0,30}】/g, ''],
+      // A raised number is a footnote mark unless it can be an exponent.
+      [/[†‡¶↩]|[⁰¹²³⁴-⁹](?<=(?:[.,;:!?”"%]|[A-Za-z]{4}).|[A-Za-z]¹)[⁰¹²³⁴-⁹]*(?:[,˒⁻][⁰¹²³⁴-⁹]+)*/g, ''],
+    ],
+  },
+  {
+    trigger: /[:;=]['-]?[()DPpO/|]|<3|\^|[xX]D/,
+    rules: [[/(?<=^|[\s.!])(?:[:;=]['-]?[()DPp]+|:-?[O/|]|<3(?! [a-z])|\^_?\^|xD)(?=$|[\s.,!])|(?<=[a-z])[:;]-?\)$/g, '']],
+  },
+  {
+    trigger: /doi|IS[BS]N|PMC?ID|arXiv|twitter\.com|:\/\//i,
+    rules: [
+      [/[;,]? ?\b(?:doi:? ?10\.\d{4,9}\/(?:[^\s()]|\(\w+\))*\w|IS[BS]N(?:-1[03])?:? ?[\d-]{8,16}[\dX]|PMC?ID:? ?\w{5,12}|arXiv: ?\d{4}\.\w+)/gi, ''],
+      [/\b(?:pic\.twitter\.com|https?:\/\/t\.co)\/\w+/g, ''],
+      [/!\[[^\]]{0,200}\]\(http[^\s)]*\)| ?[(<[]https?:\/\/[^\s)>\]]+[)>\]]/g, ''],
+    ],
+  },
+  {
+    // Footnote marks, and the marks of editors and publishing systems.
+    trigger: /[[<{]/,
+    rules: [
+      [/ ?\[(?:(?:note |\^)?\d{1,3}(?:[,;–-] ?\d{1,3})*|[a-z]{1,15} needed|edit|sic!?|bearbeiten[^\]]*|doi|pubmed|crossref|google scholar|pmc free article|\*+)\](?:[,–-](?= ?\[\d))?|(?<=[.,])\[(?:[a-z]|[ivx]{2,5})\]/gi, ''],
+      [/\[\/[a-z_]+\]|\[[a-z_-]+ [a-z_]+=[^\]]*\]|\{\{[^{}]{1,60}\}\}|^\[[ x]\] /g, ''],
+      [/<\/?(?:a|b|i|p|br|div|em|img|span|strong)(?: [a-z-]+=[^<>]*| ?\/)>|<\/[a-z]+>/g, ''],
+      [/\[!([A-Z])([A-Z]+)\]/g, ({ groups: [initial, rest = ''] }) => `${initial}${rest.toLowerCase()}:`],
+    ],
+  },
+  {
+    // A footnote number that has lost its formatting.
+    trigger: /[.,"”]\d/,
+    rules: [[/\d(?<= [a-z]{4,30}[.,]["”]?\d)\d?(?:[,–-]\d\d?){0,9}(?=$| [A-Z])/g, '']],
+  },
+  {
+    // Citations, stock symbols, and asides about links and pictures.
+    trigger: /[([]|opens /i,
+    rules: [
+      [/[[(] ?(?:…|\.{3}) ?[\])]/g, '…'],
+      [CITATIONS_PATTERN, ''],
+      [TICKER_PATTERN, ''],
+      [/\((?<=[a-z]{4}[.,]?\()\d{1,2}(?:, ?\d{1,2})*\)| \(\d{1,2}(?:, \d{1,2})+\)(?=\.$)| ?\((?:@\w{2,30}|TM|tm|sic!?|\*+|\${1,4})\)/g, ''],
+      [/ \((\d\d?)\)(?!%)/g, removeRepeatedNumber],
+      [/,? ?\(?opens (?:in )?(?:a )?new (?:tab|window)\)?| ?[([](?:pdf(?:,? [\d.,]+ ?[km]b)?|(?:affiliate |external )?link|link is external|source|read more|pictured[^()]{0,20}|(?:photo|image|foto|bild)(?: credit)?:[^()]{1,60})[)\]]/gi, ''],
+      [/ \((?:(?:see|siehe|s\.) )?(?:(?:fig(?:ure|\.)?|table|exhibit|chart|abb(?:ildung|\.)|tab(?:elle|\.)) S?\d{1,2}[a-z]?|(?:the )?(?:chart|graph|image|map|photo|picture|screenshot|table) (?:above|below))\)/gi, ''],
+    ],
+  },
+];

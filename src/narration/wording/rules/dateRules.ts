@@ -1,0 +1,75 @@
+import type { RuleMatch, RuleSet } from '../applyRules';
+import { getFinalStop } from './grammar';
+
+// prettier-ignore
+const MONTH_NAMES = [
+  'January', 'February', 'March', 'April', 'May', 'June', 'July', 'August', 'September', 'October',
+  'November', 'December',
+];
+const DAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+
+const SHORT_MONTH = 'Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec';
+const SHORT_DAY = 'Mon|Tues?|Wed|Thu(?:rs?)?|Fri|Sat|Sun';
+const MONTH = MONTH_NAMES.join('|');
+const CALENDAR_NAME = `${MONTH}|${DAY_NAMES.join('|')}|${SHORT_MONTH}|${SHORT_DAY}`;
+
+function expandName(prefix = ''): string {
+  return [...MONTH_NAMES, ...DAY_NAMES].find((name) => name.startsWith(prefix)) ?? prefix;
+}
+
+function readName(match: RuleMatch): string {
+  return expandName(match.groups[0]) + getFinalStop(match);
+}
+
+function formatDate(year = '', month = '', day = ''): string | null {
+  const monthName = MONTH_NAMES[Number(month) - 1];
+  return monthName && Number(day) <= 31 ? `${monthName} ${Number(day)}, ${year}` : null;
+}
+
+/** "3/4/2025" is in March or in April, so only a number above 12 shows which part is the day. */
+function readNumericDate({ groups: [first, second, year] }: RuleMatch): string | null {
+  if (Number(second) > 12) return formatDate(year, first, second);
+  return Number(first) > 12 ? formatDate(year, second, first) : null;
+}
+
+/** Writes out English dates. Without a number beside it, "Jan" or "Sun" is a name. */
+export const DATE_RULES: RuleSet[] = [
+  {
+    trigger: new RegExp(`\\b(?:${SHORT_MONTH}|May|${SHORT_DAY})`),
+    rules: [
+      [
+        new RegExp(
+          `\\b(${CALENDAR_NAME})\\.? ?[-–] ?(${CALENDAR_NAME})\\b(?:\\.(?= [a-z\\d]))?`,
+          'g',
+        ),
+        ({ groups: [first, last] }) => `${expandName(first)} to ${expandName(last)}`,
+      ],
+      [new RegExp(`\\b(${SHORT_MONTH})\\.?(?= ['’]?\\d)`, 'g'), readName],
+      [
+        new RegExp(
+          `\\b(${SHORT_MONTH})\\b(?<=\\b\\d\\d?(?:st|nd|rd|th)? \\w+)(?! [A-Z][a-z])`,
+          'g',
+        ),
+        readName,
+      ],
+      [
+        new RegExp(
+          `\\b(${SHORT_DAY})\\.?(?=,? (?:(?:${MONTH}) \\d\\d?\\b|\\d\\d? (?:${MONTH})))(?<![A-Za-z] Sun)`,
+          'g',
+        ),
+        readName,
+      ],
+      [new RegExp(`\\b((?:${MONTH}) \\d{1,4}) ?[-–] ?(?=${MONTH})`, 'g'), '$1 to '],
+    ],
+  },
+  {
+    trigger: /\d[-/]\d\d?[-/]\d/,
+    rules: [
+      [
+        /\b(?<![/-])((?:19|20)\d\d)-(\d\d)-(\d\d)\b(?![/-])/g,
+        ({ groups }) => formatDate(...groups),
+      ],
+      [/\b(?<!\/)(\d\d?)\/(\d\d?)\/((?:19|20)\d\d)\b(?!\/)/g, readNumericDate],
+    ],
+  },
+];

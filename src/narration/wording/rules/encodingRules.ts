@@ -1,0 +1,34 @@
+import { decodeHTMLStrict } from 'entities';
+import type { RuleSet } from '../applyRules';
+
+/** Repairs the characters that a publisher has encoded wrongly, or chosen for their looks. */
+// prettier-ignore
+export const ENCODING_RULES: RuleSet[] = [
+  {
+    // Text that was encoded in UTF-8 twice.
+    trigger: /[âÂÃïð]/,
+    rules: [
+      [/â\u0080[\u0098\u0099]|â€[™˜]/g, '’'], [/â\u0080[\u0093\u0094]|â€[“”]/g, '—'],
+      [/â[€\u0080][œ\u009c]/g, '“'], [/â[€\u0080]\u009d/g, '”'], [/â[€\u0080]¦/g, '…'], [/â[‚\u0082]¬/g, '€'],
+      [/â(?:[\u0080-\u009f][\u0080-¿]|[\u00a0-¿][\u0080-\u009f])|ï¸\u008f?|ð\u009f[\u0080-¿]{2}|Â(?=[\s£°«»]|$)/g, ''],
+      [/Ã[¡-¿]/g, ({ text }) => String.fromCharCode(text.charCodeAt(1) + 0x40)],
+    ],
+  },
+  {
+    // An entity that was escaped twice.
+    trigger: /&#?\w+;/,
+    rules: [[/&#?\w{2,8};/g, ({ text }) => decodeHTMLStrict(text)]],
+  },
+  {
+    trigger: /[^ -~À-ž–—‘’“”„…]/,
+    rules: [
+      [/[\u0080-\u009f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ue000-\uf8ff\ufeff\ufffc\ufffd®™℠]|\u034f|(?<=^|\s)[\u200c\u200d]+/g, ''],
+      [/[‐‑]/g, '-'], [/[‒―]/g, '–'], [/⁄/g, '/'], [/(?<=\d ?)[º˚](?= ?[CF]\b)/g, '°'],
+      [/(?<=[a-z])´(?=[a-z])/gi, '’'],
+      [/(\d)\ufe0f?\u20e3/g, '$1.'],
+      // Subscripts, ligatures, and the mathematical alphabets that posts use as bold type.
+      [/[₀-₉℃℉ﬀ-ﬆ\u{1d400}-\u{1d7ff}]+|\bCO²/gu, ({ text }) => text.normalize('NFKC')],
+      [/[a-z][\u0300-\u036f]/gi, ({ text }) => text.normalize()],
+    ],
+  },
+];

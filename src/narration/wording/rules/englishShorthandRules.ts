@@ -1,0 +1,53 @@
+import type { RuleSet } from '../applyRules';
+import { getFinalStop } from './grammar';
+
+// prettier-ignore
+const WORD_EXPANSIONS: Record<string, string> = {
+  vs: 'versus', Vs: 'versus', approx: 'approximately', Approx: 'Approximately', aka: 'also known as',
+  govt: 'government', Govt: 'Government', YoY: 'year over year', QoQ: 'quarter over quarter',
+  MoM: 'month over month', Hwy: 'Highway', Blvd: 'Boulevard', Ltd: 'Limited',
+  btw: 'by the way', BTW: 'By the way', imho: 'in my humble opinion', IMHO: 'in my humble opinion',
+  imo: 'in my opinion', tbh: 'to be honest', TBH: 'to be honest', FWIW: 'for what it’s worth',
+  IIRC: 'if I recall correctly', AFAIK: 'as far as I know', ICYMI: 'in case you missed it',
+};
+const WORD_SOURCE = `\\b(${Object.keys(WORD_EXPANSIONS).join('|')})\\b`;
+
+/** Writes out the English abbreviations that need no full stop. */
+export const ENGLISH_WORD_RULES: RuleSet[] = [
+  {
+    trigger: new RegExp(WORD_SOURCE),
+    rules: [
+      [
+        new RegExp(`(?<![./@])${WORD_SOURCE}(?!\\.[a-z])\\.?`, 'g'),
+        (match) => `${WORD_EXPANSIONS[match.groups.join('')]}${getFinalStop(match)}`,
+      ],
+    ],
+  },
+];
+
+/** Writes out the English shorthand that has a symbol in it. */
+// prettier-ignore
+export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
+  {
+    trigger: /[/;&@⌘⌥⇧⌃²³]| v\.? |\(s\)|at[)\]]/,
+    rules: [
+      [/(?<![\w/])([wW])\/o(?:ut)?\b/g, '$1ithout'],
+      [/(?<![\w/]|\d )([wW])\/(?: |(?=\w\w))/g, '$1ith '],
+      [/\bb\/c\b/g, 'because'],
+      [/\bc\/o\b/g, 'care of'],
+      [/\bh\/t\b/gi, 'hat tip'],
+      [/\bn\/a\b/gi, 'not applicable'],
+      [/\by\/y\b/gi, 'year over year'],
+      [/\bb&w\b|\bB&W(?= (?:film|image|photo|picture|print))/g, 'black and white'],
+      [/\bf\/(?=\d)/g, 'f '],
+      [/(?<![\w/])\/?([ru])\/(?=[A-Za-z]\w\w)/g, '$1 slash '],
+      [/\btl[;/]dr\b/gi, 'In short'],
+      [/(?<=[a-z]{2})\(s\)/g, 's'],
+      [/(?<=[A-Z][\w.]{1,20}) v\.? (?=[A-Z])/g, ' versus '],
+      [/ @ | ?[([]at[)\]] ?(?=[\w-]+(?:\.| ?[([]dot))/g, ' at '], [/ ?[([]dot[)\]] ?/g, '.'],
+      [/\b([a-ln-zA-Z]|mc)²/g, '$1 squared'], [/\b([a-ln-zA-Z])³/g, '$1 cubed'],
+      [/⌘[-+]?/g, 'Command '], [/⌥[-+]?/g, 'Option '], [/⇧[-+]?/g, 'Shift '], [/⌃[-+]?/g, 'Control '],
+    ],
+  },
+  { trigger: /v\d/, rules: [[/(?<![\w/.-])(?:[Vv]ersion )?v(?=\d+\.\d)/g, 'version ']] },
+];

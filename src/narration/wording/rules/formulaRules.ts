@@ -1,0 +1,26 @@
+import { translatePhrase } from '../../phrases/buildPhrase';
+import type { RuleMatch, RuleSet } from '../applyRules';
+import { SUBSTITUTE_WORDS } from '../vocabulary/signWords';
+
+/** TeX that a script would have typeset. Unlike a price, it has no space inside its dollar signs. */
+const FORMULA_PATTERN =
+  /\\\((.{1,400}?)\\\)|\\\[(.{1,400}?)\\\]|\$\$([^$]{1,400})\$\$|(?<![\w$])\$(?![\s$]|[\d.,]+(?:[\s/–-]|[kmb]))([^$]{0,200}[^\s$(/–-])\$(?![\w$])/gi;
+const GREEK_LETTER_PATTERN =
+  /\\(alpha|beta|gamma|delta|epsilon|theta|lambda|mu|pi|rho|sigma|tau|phi|omega)\b/gi;
+/** A listener can follow a few names, numbers and operators. */
+const SIMPLE_FORMULA_PATTERN = /^[\w\s=+<>(),.%²³]{1,30}$/;
+
+export function buildFormulaRules(language: string): RuleSet[] {
+  function readFormula({ groups }: RuleMatch): string {
+    const formula = groups
+      .join('')
+      .replace(GREEK_LETTER_PATTERN, ' $1 ')
+      .replace(/\^2\b/g, '²')
+      .replace(/\^3\b/g, '³')
+      .trim();
+    if (SIMPLE_FORMULA_PATTERN.test(formula)) return formula;
+    return translatePhrase(SUBSTITUTE_WORDS.formula, language) ?? '';
+  }
+
+  return [{ trigger: /\\[([]|\$[^$]*\S\$/, rules: [[FORMULA_PATTERN, readFormula]] }];
+}

@@ -1,0 +1,41 @@
+import type { RuleMatch } from '../applyRules';
+
+/** A number with its decimal and thousands separators, as the source of a pattern. */
+export const NUMBER = '\\d{1,12}(?:[.,]\\d{1,12}){0,4}';
+/** Asserts that a number is not part of a word, a longer number or an identifier such as "F-16". */
+export const NUMBER_START = '\\b(?=\\d)(?<![\\d#][.,]|[A-Z]-|#)';
+
+/** After these, and perhaps an adjective, a quantity describes a noun: "a 5 million dollar grant". */
+const DETERMINER_PATTERN =
+  /\b(?:an?|its|his|their|my|your|our|this|each)(?: (?:new|single|standard|large|small|big|huge|massive))? $/i;
+
+/** What can follow a quantity in English without being a noun that it describes. */
+const NO_NOUN_PATTERN = new RegExp(
+  '^(?! ["“]?[a-z\\d])|^ (?:a|above|across|after|ago|ahead|along|an|and|apart|are|around|as|at|' +
+    'away|back|because|before|behind|below|between|but|by|can|deep|down|during|each|east|every|' +
+    'for|from|has|have|heavier|high|higher|if|in|into|is|larger|last|later|left|less|lighter|long|' +
+    'longer|lower|more|north|of|off|old|on|or|out|outside|over|per|shorter|since|so|south|tall|' +
+    'than|that|the|thick|this|through|to|total|under|until|up|using|versus|was|west|when|which|' +
+    'while|wide|will|with|without|worth|would|x|[a-z]+ly)\\b',
+  'i',
+);
+
+export function precedesNoun({ after }: RuleMatch): boolean {
+  return !NO_NOUN_PATTERN.test(after);
+}
+
+/** Whether an English quantity takes the singular because it describes the noun after it. */
+export function isAttributive(match: RuleMatch): boolean {
+  return DETERMINER_PATTERN.test(match.before) && precedesNoun(match);
+}
+
+/** Returns the full stop that an abbreviation shares with the end of its sentence, if it does. */
+export function getFinalStop({ text, after }: RuleMatch): string {
+  return text.endsWith('.') && /^["”’“»)\]]*$/.test(after) ? '.' : '';
+}
+
+/** `forms` is a noun as "meter(s)", or as "foot|feet" if its plural is not a suffix. */
+export function inflectNoun(forms: string, isSingular: boolean): string {
+  const [singular = '', plural = singular] = forms.split('|');
+  return isSingular ? singular.replace(/\(\w+\)/g, '') : plural.replace(/[()]/g, '');
+}

@@ -1,0 +1,51 @@
+import type { RuleMatch, RuleSet } from '../applyRules';
+import { getStateName } from '../vocabulary/stateNames';
+import { getFinalStop } from './grammar';
+
+const PARTY_NAMES: Record<string, string> = { D: 'Democrat', R: 'Republican', I: 'independent' };
+
+const ABBREVIATION = '(?:W\\. ?Va|[A-Z]\\.[A-Z]|[A-Z][a-z]{1,4})\\.';
+/** The town does not start its sentence, as "Thanks" does in "Thanks, Pa.". */
+const TOWN_PATTERN = / [A-Z][A-Za-z]+$/;
+const LOCATED_TOWN_PATTERN = /\b(?:[Ii]n|near|outside|downtown)(?: [A-Z][A-Za-z.]+){1,3}$/;
+/** These codes are also degrees, words, cities or regions of other countries. */
+const AMBIGUOUS_CODE_PATTERN =
+  /AL|AR|CA|CO|CT|DE|GA|HI|ID|IN|LA|MA|MD|ME|MI|MS|MT|ND|NE|OK|OR|PA|SC|SD|TN|VA|WA/;
+
+function readPartyTag(match: RuleMatch): string | null {
+  const [party = '', state = ''] = match.groups;
+  const stateName = getStateName(state);
+  return stateName ? `${PARTY_NAMES[party]} of ${stateName}${getFinalStop(match)}` : null;
+}
+
+function readAbbreviation(match: RuleMatch): string | null {
+  const stateName = TOWN_PATTERN.test(match.before) && getStateName(match.groups.join(''));
+  return stateName ? `, ${stateName}${getFinalStop(match)}` : null;
+}
+
+function readPostalCode({ groups: [code = ''], before, after }: RuleMatch): string | null {
+  const isAddress =
+    /^ \d{5}\b/.test(after) ||
+    !AMBIGUOUS_CODE_PATTERN.test(code) ||
+    (LOCATED_TOWN_PATTERN.test(before) && !/LA|WA/.test(code));
+  const stateName = isAddress && /\b[A-Z][a-z]+$/.test(before) && getStateName(code);
+  return stateName ? `, ${stateName}` : null;
+}
+
+/** Writes out "in Dayton, Tenn.", "Austin, TX" and "D-Calif.". */
+export const STATE_RULES: RuleSet[] = [
+  {
+    trigger: /, [A-Z](?:[A-Z]\b|[a-z]{0,4}\.)|\b[DRI][-–][A-Z]/,
+    rules: [
+      [
+        new RegExp(
+          `(?<=, |\\()([DRI])[-–](${ABBREVIATION}|[A-Z]{2}\\b|[A-Z][a-z]+(?: [A-Z][a-z]+)?)`,
+          'g',
+        ),
+        readPartyTag,
+      ],
+      [new RegExp(`, (${ABBREVIATION})(?! [A-Z][a-z]|[A-Z])`, 'g'), readAbbreviation],
+      [/, ([A-Z]{2})\b(?! [A-Z]|[&/-])/g, readPostalCode],
+    ],
+  },
+];

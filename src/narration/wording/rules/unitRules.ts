@@ -1,0 +1,99 @@
+import { escapeRegExp } from 'es-toolkit/string';
+import type { PhraseLanguage } from '../../phrases/buildPhrase';
+import type { RuleMatch, RuleSet } from '../applyRules';
+import { LINKING_WORDS } from '../vocabulary/signWords';
+import { UNIT_NAMES } from '../vocabulary/unitNames';
+import {
+  getFinalStop,
+  inflectNoun,
+  isAttributive,
+  NUMBER,
+  NUMBER_START,
+  precedesNoun,
+} from './grammar';
+
+const LENGTH_UNIT = '(?: ?(?:[cm]?m|in(?:ch(?:es)?)?|ft|feet|px)\\.?)?';
+/** "4x4", "40in x 15in" or "30 × 20 cm", but not the hexadecimal "0x20". */
+const DIMENSION_PATTERN = new RegExp(
+  `(?<![A-Za-wyz\\d.,])(?!0x)(${NUMBER}${LENGTH_UNIT}(?: ?[WHDL])?)(?:[x×]| [xX×] )(?=\\d)`,
+  'g',
+);
+/** These measure ingredients, so they are plural before a noun: "200 grams flour". */
+const INGREDIENT_UNIT_PATTERN = /^(?:[mk]?g|m[lL]|oz|lbs?|[tT]b?sp|k?cal)$/;
+
+/** Whether a symbol that is also a word, an initial or part of a name is a unit in `match`. */
+function isUnit(
+  { groups: [number = '', separator, symbol], before, after, text }: RuleMatch,
+  language: string,
+): boolean {
+  if (/[$£€]$/.test(before)) return false;
+  switch (symbol) {
+    case 'in':
+      return (
+        !separator ||
+        (text.endsWith('.') && /^ [a-z(]|^[,)]/.test(after)) ||
+        (/\d by $/.test(before) && !/^ \w/.test(after))
+      );
+    case 'm':
+      // In English, "9m" can also be millions or minutes.
+      return (
+        language !== 'en' ||
+        separator === ' ' ||
+        /\d by $|m by $/.test(before) ||
+        /^ by \d/.test(after)
+      );
+    case 'g':
+      return !/^[2-6]$/.test(number) || !/^ (?:network|phone|connect|coverage|signal)/i.test(after);
+    case 's':
+      return number.includes('.');
+    case 'h':
+    case 'L':
+    case 'MP':
+    case 'V':
+    case 'W':
+      return !separator || (separator === ' ' && !/^\.? [A-Z\d]/.test(after));
+    default:
+      return true;
+  }
+}
+
+function isSingular(match: RuleMatch, language: string): boolean {
+  const [number, separator, symbol = ''] = match.groups;
+  if (number === '1' && !match.before.endsWith('.')) return true;
+  if (language !== 'en') return false;
+  if (separator === '-' || match.after.startsWith('-') || isAttributive(match)) return true;
+  // "16mm film" and "32GB storage", but not "10mins walk" or "20° Celsius".
+  const isCompact =
+    !separator && !INGREDIENT_UNIT_PATTERN.test(symbol) && !/[a-z]{2}s$/.test(symbol);
+  return isCompact && precedesNoun(match) && !/^ (?:Celsius|Fahrenheit)/.test(match.after);
+}
+
+/** Names the units of measurement, which a voice spells out. */
+export function buildUnitRules(language: PhraseLanguage): RuleSet[] {
+  const unitNames = UNIT_NAMES[language];
+  const symbols = Object.keys(unitNames).sort((first, second) => second.length - first.length);
+  const unitPattern = new RegExp(
+    `(${NUMBER_START}${NUMBER}|[¼-¾⅓-⅞])\\+?([ -]?)(${symbols.map(escapeRegExp).join('|')})(?![\\wÀ-ž²³&]|['’.][a-zA-Z]|-\\d)(?:\\.(?! [A-ZÀ-Þ“"]|\\.))?`,
+    'g',
+  );
+
+  function readUnit(match: RuleMatch): string | null {
+    if (!isUnit(match, language)) return null;
+    const [number, separator, symbol = ''] = match.groups;
+    const forms = unitNames[symbol] ?? symbol;
+    const quantity = match.text.includes('+') ? `${number}+` : number;
+    // The author has written both the symbol and its name: "85° degrees".
+    if (match.after.startsWith(` ${inflectNoun(forms, false)}`)) return `${quantity}`;
+    const name = inflectNoun(forms, isSingular(match, language));
+    return `${quantity}${separator || ' '}${name}${getFinalStop(match)}`;
+  }
+
+  function readDimension({ groups: [size], after }: RuleMatch): string {
+    return `${size} ${LINKING_WORDS[after.includes('=') ? 'times' : 'by'][language]} `;
+  }
+
+  return [
+    { trigger: /[xX×] ?\d/, rules: [[DIMENSION_PATTERN, readDimension]] },
+    { trigger: /[\d¼-¾⅓-⅞]/, rules: [[unitPattern, readUnit]] },
+  ];
+}

@@ -1,0 +1,88 @@
+import type { PhraseLanguage } from '../../phrases/buildPhrase';
+
+/** Expansions by abbreviation, which is written without spaces and without its last full stop. */
+type Expansions = Record<string, string>;
+
+interface AbbreviationNames {
+  anywhere: Expansions;
+  /** Elsewhere these are words or initials, as "No." and "Gen." are. */
+  beforeNumber: Expansions;
+  beforeName: Expansions;
+}
+
+/** It lacks those that every engine knows, such as "Mr." and "Dr.". */
+// prettier-ignore
+export const ABBREVIATION_NAMES: Record<PhraseLanguage, AbbreviationNames> = {
+  en: {
+    anywhere: {
+      'e.g': 'for example', eg: 'for example', 'i.e': 'that is', ie: 'that is', etc: 'et cetera',
+      'a.k.a': 'also known as', cf: 'compare', viz: 'namely', 'w.r.t': 'with respect to', incl: 'including',
+      excl: 'excluding', esp: 'especially', avg: 'average', misc: 'miscellaneous', dept: 'department',
+      assn: 'association', univ: 'university', intl: 'international', qty: 'quantity', pkg: 'package',
+      Ave: 'Avenue', Rd: 'Road', Ln: 'Lane', Pkwy: 'Parkway', Bros: 'Brothers', Jr: 'Junior', 'Ph.D': 'PhD',
+    },
+    beforeNumber: {
+      no: 'number', nos: 'numbers', fig: 'figure', figs: 'figures', vol: 'volume', p: 'page', pp: 'pages', pg: 'page',
+      ch: 'chapter', Sec: 'Section', Art: 'Article', para: 'paragraph', ep: 'episode', pt: 'part', eq: 'equation',
+      Op: 'Opus', Prop: 'Proposition', ext: 'extension', apt: 'apartment', Ste: 'Suite', Rte: 'Route',
+      tel: 'telephone', c: 'circa', ca: 'circa', reg: 'regularly', orig: 'originally', max: 'maximum',
+      min: 'minimum', ver: 'version',
+    },
+    beforeName: {
+      Gov: 'Governor', Sen: 'Senator', Sens: 'Senators', Rep: 'Representative', Reps: 'Representatives',
+      Pres: 'President', Amb: 'Ambassador', Atty: 'Attorney', Supt: 'Superintendent', Prof: 'Professor',
+      Asst: 'Assistant', Assoc: 'Associate', Rev: 'Reverend', Fr: 'Father', Msgr: 'Monsignor', Hon: 'Honorable',
+      Rt: 'Right', Gen: 'General', Brig: 'Brigadier', Col: 'Colonel', Maj: 'Major', Capt: 'Captain',
+      Lt: 'Lieutenant', Sgt: 'Sergeant', Cpl: 'Corporal', Pvt: 'Private', Adm: 'Admiral', Cmdr: 'Commander',
+      Det: 'Detective', Insp: 'Inspector', Mt: 'Mount', Ft: 'Fort', ft: 'featuring',
+    },
+  },
+  de: {
+    anywhere: {
+      'z.B': 'zum Beispiel', 'd.h': 'das heißt', 'u.a': 'unter anderem', 'v.a': 'vor allem', 'z.T': 'zum Teil',
+      'u.U': 'unter Umständen', 'i.d.R': 'in der Regel', 'o.ä': 'oder ähnliches', 'o.Ä': 'oder Ähnliches',
+      'u.ä': 'und ähnliches', 'u.Ä': 'und Ähnliches', 'u.v.m': 'und vieles mehr', uvm: 'und vieles mehr',
+      'm.E': 'meines Erachtens', 's.o': 'siehe oben', 's.u': 'siehe unten', 'a.D': 'außer Dienst',
+      'v.Chr': 'vor Christus', 'n.Chr': 'nach Christus', 'd.Red': 'der Redaktion', Anm: 'Anmerkung',
+      bzw: 'beziehungsweise', bspw: 'beispielsweise', bzgl: 'bezüglich', ca: 'circa', etc: 'et cetera',
+      usw: 'und so weiter', evtl: 'eventuell', ggf: 'gegebenenfalls', ggü: 'gegenüber', inkl: 'inklusive',
+      exkl: 'exklusive', zzgl: 'zuzüglich', sog: 'sogenannte', vgl: 'vergleiche', mind: 'mindestens',
+      insb: 'insbesondere', geb: 'geboren', engl: 'englisch', Hrsg: 'Herausgeber', Jh: 'Jahrhundert',
+      Mio: 'Millionen', Mrd: 'Milliarden', Tsd: 'Tausend', MwSt: 'Mehrwertsteuer', Str: 'Straße',
+    },
+    beforeNumber: {
+      Nr: 'Nummer', Abs: 'Absatz', Abb: 'Abbildung', Bd: 'Band', Kap: 'Kapitel', S: 'Seite', Tel: 'Telefon',
+      max: 'maximal', min: 'mindestens', rd: 'rund',
+    },
+    beforeName: { Prof: 'Professor', St: 'Sankt' },
+  },
+  fr: {
+    anywhere: { 'p.ex': 'par exemple', etc: 'et cetera', cf: 'voir', env: 'environ' },
+    beforeNumber: { p: 'page', art: 'article', vol: 'volume', tél: 'téléphone' },
+    beforeName: { MM: 'Messieurs', Pr: 'Professeur' },
+  },
+  es: {
+    anywhere: { 'p.ej': 'por ejemplo', etc: 'etcétera', aprox: 'aproximadamente', 'EE.UU': 'Estados Unidos', Ud: 'usted', Uds: 'ustedes' },
+    beforeNumber: { pág: 'página', núm: 'número', art: 'artículo', tel: 'teléfono' },
+    beforeName: { Sr: 'señor', Sra: 'señora', Dra: 'doctora', Prof: 'profesor', Gral: 'general', Av: 'avenida', Avda: 'avenida' },
+  },
+  it: {
+    anywhere: { ecc: 'eccetera', es: 'esempio', 'q.b': 'quanto basta', ca: 'circa' },
+    beforeNumber: { pag: 'pagina', n: 'numero', art: 'articolo', tel: 'telefono' },
+    beforeName: { sig: 'signor', dott: 'dottor', prof: 'professor', avv: 'avvocato', on: 'onorevole' },
+  },
+  pt: {
+    anywhere: { 'p.ex': 'por exemplo', etc: 'et cetera', aprox: 'aproximadamente' },
+    beforeNumber: { pág: 'página', art: 'artigo', tel: 'telefone' },
+    beforeName: { Sr: 'senhor', Sra: 'senhora', Dra: 'doutora', Prof: 'professor', Av: 'avenida' },
+  },
+  nl: {
+    anywhere: {
+      bijv: 'bijvoorbeeld', 'o.a': 'onder andere', 'd.w.z': 'dat wil zeggen', 'm.b.t': 'met betrekking tot',
+      'i.p.v': 'in plaats van', 't.o.v': 'ten opzichte van', enz: 'enzovoort', ca: 'circa', incl: 'inclusief',
+      excl: 'exclusief',
+    },
+    beforeNumber: { nr: 'nummer', blz: 'bladzijde', art: 'artikel' },
+    beforeName: { dhr: 'de heer', mevr: 'mevrouw', prof: 'professor' },
+  },
+};

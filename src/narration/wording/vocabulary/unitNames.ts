@@ -1,0 +1,122 @@
+import type { PhraseLanguage } from '../../phrases/buildPhrase';
+
+/** The names of units by symbol, in the notation of `inflectNoun`. */
+// prettier-ignore
+export const UNIT_NAMES: Record<PhraseLanguage, Record<string, string>> = {
+  en: {
+    // Length, area and volume.
+    nm: 'nanometer(s)', µm: 'micrometer(s)', μm: 'micrometer(s)', mm: 'millimeter(s)', cm: 'centimeter(s)',
+    m: 'meter(s)', km: 'kilometer(s)', kms: 'kilometer(s)', in: 'inch(es)', inch: 'inch(es)', ft: 'foot|feet',
+    yd: 'yard(s)', yds: 'yard(s)', mi: 'mile(s)',
+    'cm²': 'square centimeter(s)', 'm²': 'square meter(s)', m2: 'square meter(s)', sqm: 'square meter(s)',
+    'sq m': 'square meter(s)', 'km²': 'square kilometer(s)', km2: 'square kilometer(s)',
+    'sq km': 'square kilometer(s)', 'sq mi': 'square mile(s)', 'ft²': 'square foot|square feet',
+    ft2: 'square foot|square feet', sqft: 'square foot|square feet', 'sq ft': 'square foot|square feet',
+    'sq. ft': 'square foot|square feet', 'sq.ft': 'square foot|square feet', ha: 'hectare(s)',
+    'm³': 'cubic meter(s)', m3: 'cubic meter(s)', 'cu ft': 'cubic foot|cubic feet', 'cu. ft': 'cubic foot|cubic feet',
+    ml: 'milliliter(s)', mL: 'milliliter(s)', l: 'liter(s)', L: 'liter(s)', gal: 'gallon(s)', qt: 'quart(s)',
+    'fl oz': 'fluid ounce(s)', 'fl. oz': 'fluid ounce(s)', tsp: 'teaspoon(s)', Tsp: 'teaspoon(s)',
+    tbsp: 'tablespoon(s)', Tbsp: 'tablespoon(s)', TBSP: 'tablespoon(s)', tbs: 'tablespoon(s)', Tbs: 'tablespoon(s)',
+    // Mass.
+    mcg: 'microgram(s)', µg: 'microgram(s)', μg: 'microgram(s)', mg: 'milligram(s)', g: 'gram(s)', gm: 'gram(s)',
+    kg: 'kilogram(s)', Kg: 'kilogram(s)', kgs: 'kilogram(s)', oz: 'ounce(s)', lb: 'pound(s)', lbs: 'pound(s)',
+    // Time and speed.
+    ns: 'nanosecond(s)', µs: 'microsecond(s)', μs: 'microsecond(s)', ms: 'millisecond(s)', s: 'second(s)',
+    sec: 'second(s)', secs: 'second(s)', min: 'minute(s)', mins: 'minute(s)', h: 'hour(s)', hr: 'hour(s)',
+    hrs: 'hour(s)', wk: 'week(s)', wks: 'week(s)', mo: 'month(s)', mos: 'month(s)', yr: 'year(s)', yrs: 'year(s)',
+    'y.o': 'year(s) old', 'y/o': 'year(s) old', mph: 'mile(s) per hour', MPH: 'mile(s) per hour',
+    'km/h': 'kilometer(s) per hour', kph: 'kilometer(s) per hour', kmph: 'kilometer(s) per hour',
+    'm/s': 'meter(s) per second', 'm/s²': 'meter(s) per second squared', mpg: 'mile(s) per gallon',
+    bpm: 'beat(s) per minute', fps: 'frame(s) per second', FPS: 'frame(s) per second',
+    // Energy and electricity.
+    W: 'watt(s)', kW: 'kilowatt(s)', MW: 'megawatt(s)', GW: 'gigawatt(s)', Wh: 'watt-hour(s)',
+    kWh: 'kilowatt-hour(s)', MWh: 'megawatt-hour(s)', GWh: 'gigawatt-hour(s)', TWh: 'terawatt-hour(s)',
+    V: 'volt(s)', kV: 'kilovolt(s)', mA: 'milliamp(s)', mAh: 'milliamp-hour(s)', Ah: 'amp-hour(s)', Ω: 'ohm(s)',
+    hp: 'horsepower', bhp: 'brake horsepower', Nm: 'newton-meter(s)', 'lb-ft': 'pound-foot|pound-feet',
+    kcal: 'kilocalorie(s)', cal: 'calorie(s)', kJ: 'kilojoule(s)', Pa: 'pascal(s)', kPa: 'kilopascal(s)',
+    Hz: 'hertz', kHz: 'kilohertz', MHz: 'megahertz', GHz: 'gigahertz', dB: 'decibel(s)',
+    // Data.
+    kB: 'kilobyte(s)', KB: 'kilobyte(s)', MB: 'megabyte(s)', GB: 'gigabyte(s)', TB: 'terabyte(s)',
+    KiB: 'kibibyte(s)', MiB: 'mebibyte(s)', GiB: 'gibibyte(s)', kbps: 'kilobit(s) per second',
+    Kbps: 'kilobit(s) per second', Mbps: 'megabit(s) per second', Gbps: 'gigabit(s) per second',
+    px: 'pixel(s)', MP: 'megapixel(s)', ppi: 'pixel(s) per inch',
+    // Others.
+    '°': 'degree(s)', '¢': 'cent(s)', pct: 'percent', ppm: 'part(s) per million', ppb: 'part(s) per billion',
+    pts: 'point(s)', pcs: 'piece(s)', bd: 'bedroom(s)',
+  },
+  de: {
+    nm: 'Nanometer', mm: 'Millimeter', cm: 'Zentimeter', m: 'Meter', km: 'Kilometer', 'm²': 'Quadratmeter',
+    m2: 'Quadratmeter', qm: 'Quadratmeter', 'km²': 'Quadratkilometer', ha: 'Hektar', 'm³': 'Kubikmeter',
+    ml: 'Milliliter', cl: 'Zentiliter', l: 'Liter', EL: 'Esslöffel', TL: 'Teelöffel', Msp: 'Messerspitze(n)',
+    Pck: 'Päckchen', Stk: 'Stück', mg: 'Milligramm', g: 'Gramm', kg: 'Kilogramm', t: 'Tonne(n)',
+    ms: 'Millisekunde(n)', Sek: 'Sekunde(n)', min: 'Minute(n)', Min: 'Minute(n)', Std: 'Stunde(n)',
+    'km/h': 'Kilometer pro Stunde', 'm/s': 'Meter pro Sekunde', 'U/min': 'Umdrehung(en) pro Minute',
+    W: 'Watt', kW: 'Kilowatt', MW: 'Megawatt', GW: 'Gigawatt', Wh: 'Wattstunde(n)', kWh: 'Kilowattstunde(n)',
+    MWh: 'Megawattstunde(n)', GWh: 'Gigawattstunde(n)', TWh: 'Terawattstunde(n)', V: 'Volt',
+    mAh: 'Milliamperestunde(n)', Nm: 'Newtonmeter', kcal: 'Kilokalorie(n)', Hz: 'Hertz', MHz: 'Megahertz',
+    GHz: 'Gigahertz', dB: 'Dezibel', MB: 'Megabyte', GB: 'Gigabyte', GByte: 'Gigabyte', TB: 'Terabyte',
+    Mbit: 'Megabit', MBit: 'Megabit', Gbit: 'Gigabit', GBit: 'Gigabit', '°C': 'Grad Celsius', '° C': 'Grad Celsius',
+    '°': 'Grad', EUR: 'Euro', CHF: 'Franken', USD: 'US-Dollar', ct: 'Cent',
+  },
+  fr: {
+    mm: 'millimètre(s)', cm: 'centimètre(s)', m: 'mètre(s)', km: 'kilomètre(s)', 'm²': 'mètre(s) carré(s)',
+    m2: 'mètre(s) carré(s)', 'km²': 'kilomètre(s) carré(s)', ha: 'hectare(s)', ml: 'millilitre(s)',
+    cl: 'centilitre(s)', mg: 'milligramme(s)', g: 'gramme(s)', kg: 'kilo(s)', min: 'minute(s)',
+    'km/h': 'kilomètre(s) par heure', kWh: 'kilowattheure(s)', MW: 'mégawatt(s)', Mo: 'mégaoctet(s)',
+    Go: 'gigaoctet(s)', '°C': 'degré(s) Celsius', 'M€': 'million(s) d’euros', 'Md€': 'milliard(s) d’euros',
+  },
+  es: {
+    mm: 'milímetro(s)', cm: 'centímetro(s)', m: 'metro(s)', km: 'kilómetro(s)', 'm²': 'metro(s) cuadrado(s)',
+    m2: 'metro(s) cuadrado(s)', 'km²': 'kilómetro(s) cuadrado(s)', ml: 'mililitro(s)', mg: 'miligramo(s)',
+    g: 'gramo(s)', kg: 'kilo(s)', min: 'minuto(s)', 'km/h': 'kilómetro(s) por hora', kWh: 'kilovatio(s) hora',
+    MW: 'megavatio(s)', GB: 'gigabyte(s)', '°C': 'grado(s) Celsius', 'M€': 'millón de euros|millones de euros',
+  },
+  it: {
+    mm: 'millimetro|millimetri', cm: 'centimetro|centimetri', m: 'metro|metri', km: 'chilometro|chilometri',
+    'm²': 'metro quadrato|metri quadrati', mq: 'metro quadrato|metri quadrati', ml: 'millilitro|millilitri',
+    mg: 'milligrammo|milligrammi', g: 'grammo|grammi', gr: 'grammo|grammi', kg: 'chilo|chili', min: 'minuto|minuti',
+    'km/h': 'chilometro orario|chilometri orari', kWh: 'chilowattora', GB: 'gigabyte',
+    '°C': 'grado Celsius|gradi Celsius', mln: 'milione|milioni', mld: 'miliardo|miliardi',
+  },
+  pt: {
+    mm: 'milímetro(s)', cm: 'centímetro(s)', m: 'metro(s)', km: 'quilômetro(s)', 'm²': 'metro(s) quadrado(s)',
+    m2: 'metro(s) quadrado(s)', 'km²': 'quilômetro(s) quadrado(s)', ml: 'mililitro(s)', mg: 'miligrama(s)',
+    g: 'grama(s)', kg: 'quilo(s)', min: 'minuto(s)', 'km/h': 'quilômetro(s) por hora', kWh: 'quilowatt(s)-hora',
+    GB: 'gigabyte(s)', '°C': 'grau(s) Celsius', mi: 'milhão|milhões', bi: 'bilhão|bilhões',
+  },
+  nl: {
+    mm: 'millimeter', cm: 'centimeter', m: 'meter', km: 'kilometer', 'm²': 'vierkante meter', m2: 'vierkante meter',
+    'km²': 'vierkante kilometer', ml: 'milliliter', mg: 'milligram', g: 'gram', gr: 'gram', kg: 'kilo',
+    el: 'eetlepel(s)', tl: 'theelepel(s)', 'km/u': 'kilometer per uur', 'km/h': 'kilometer per uur',
+    kWh: 'kilowattuur', GB: 'gigabyte', '°C': 'graad Celsius|graden Celsius', mln: 'miljoen', mld: 'miljard',
+  },
+};
+
+/** What follows the slash of a rate, as in "$9/mo". A word that is its own name has no entry. */
+// prettier-ignore
+export const RATE_UNITS: Record<PhraseLanguage, { words: string; names: Record<string, string> }> = {
+  en: {
+    words: 'second minute hour day night week month quarter year annum user seat person head adult child member agent ' +
+      'license device site unit share piece serving session lesson class credit word visit game mile gallon liter ' +
+      'litre barrel pound ounce ton tonne acre foot meter watt',
+    names: {
+      s: 'second', sec: 'second', min: 'minute', h: 'hour', hr: 'hour', d: 'day', wk: 'week', mo: 'month', mth: 'month',
+      yr: 'year', g: 'gram', kg: 'kilogram', lb: 'pound', oz: 'ounce', l: 'liter', dl: 'deciliter', ml: 'milliliter',
+      gal: 'gallon', bbl: 'barrel', km: 'kilometer', mi: 'mile', ft: 'foot', 'sq ft': 'square foot',
+      'sq. ft': 'square foot', sqft: 'square foot', 'm²': 'square meter', m2: 'square meter', 'm³': 'cubic meter',
+      kwh: 'kilowatt-hour', mwh: 'megawatt-hour', gb: 'gigabyte', tb: 'terabyte',
+    },
+  },
+  de: {
+    words: 'Sekunde Minute Stunde Tag Nacht Woche Monat Jahr Person Kopf Stück Liter Tonne Quadratmeter',
+    names: {
+      s: 'Sekunde', min: 'Minute', h: 'Stunde', std: 'Stunde', kg: 'Kilogramm', l: 'Liter', km: 'Kilometer',
+      'm²': 'Quadratmeter', m2: 'Quadratmeter', qm: 'Quadratmeter', kwh: 'Kilowattstunde',
+    },
+  },
+  fr: { words: 'heure jour nuit semaine mois an personne', names: { h: 'heure', kg: 'kilo', 'm²': 'mètre carré' } },
+  es: { words: 'hora día noche semana mes año persona', names: { h: 'hora', kg: 'kilo', 'm²': 'metro cuadrado' } },
+  it: { words: 'ora giorno notte settimana mese anno persona', names: { h: 'ora', kg: 'chilo', mq: 'metro quadrato' } },
+  pt: { words: 'hora dia noite semana mês ano pessoa', names: { h: 'hora', kg: 'quilo', 'm²': 'metro quadrado' } },
+  nl: { words: 'uur dag nacht week maand jaar persoon', names: { u: 'uur', kg: 'kilo', 'm²': 'vierkante meter' } },
+};

@@ -1,0 +1,70 @@
+import { listBodyTexts } from '../narrationFixture';
+
+test.each([
+  ['SELECT *', 'SELECT star'],
+  ['--dry-run', 'dash dash dry-run'],
+  ['~/.ferry_log', 'tilde slash dot ferry log'],
+  ['ferry.sail()', 'ferry dot sail'],
+  ['Vec&lt;Port&gt;', 'Vec Port'],
+  ['a != b', 'a is not b'],
+  ['?', 'question mark'],
+  ['sail!', 'sail'],
+  ['s/^a.*$/b\\1/g', '(a piece of code)'],
+])('reads the inline code %j as %j', (code, expectedWords) => {
+  expect(listBodyTexts(`<p>Type <code>${code}</code> Monday.</p>`)).toEqual([
+    `Type ${expectedWords} Monday.`,
+  ]);
+});
+
+test('ends a sentence at a full stop that closes inline code', () => {
+  expect(listBodyTexts('<p>Type <code>sail.</code> It starts.</p>')).toEqual([
+    'Type sail.',
+    'It starts.',
+  ]);
+});
+
+test.each([
+  '<p>It sank<sup>1,2</sup> at dawn.</p>',
+  '<p>It sank<a href="/n">3</a> at dawn.</p>',
+  '<p>It sank <a href="/n">(4)</a> at dawn.</p>',
+])('omits the footnote mark in %s', (html) => {
+  expect(listBodyTexts(html)).toEqual(['It sank at dawn.']);
+});
+
+test('pauses after a heading in bold that opens a paragraph', () => {
+  expect(listBodyTexts('<p><b>Night ferry</b> The bar stays open.</p>')).toEqual([
+    'Night ferry. The bar stays open.',
+  ]);
+});
+
+test('does not pause after a name in bold', () => {
+  expect(listBodyTexts('<p><b>Coastline</b> Captain Ames retired.</p>')).toEqual([
+    'Coastline Captain Ames retired.',
+  ]);
+});
+
+test('names the questions and answers of an interview', () => {
+  expect(listBodyTexts('<p>Q. Is it late?</p><p>A: It always is.</p>')).toEqual([
+    'Question: Is it late?',
+    'Answer: It always is.',
+  ]);
+});
+
+test('does not take an option for an answer', () => {
+  expect(listBodyTexts('<p>A: Take the ferry.</p>')).toEqual(['A: Take the ferry.']);
+});
+
+test.each([
+  ['AYR, 24 SET (ANSA) - ', 'Ayr.'],
+  ['Ayr - ', 'Ayr.'],
+  ['Ayr / Troon – ', 'Ayr, Troon.'],
+  ['Salem, MA – ', 'Salem, Massachusetts.'],
+  ['SALEM, Mass., Jan. 5, 2026 /PRNewswire/ -- ', 'Salem, Massachusetts.'],
+  ['SALEM--(BUSINESS WIRE)--', 'Salem.'],
+  ['Port Ellen (CNN)', 'Port Ellen.'],
+])('reads the dateline %j as %j', (dateline, expectedText) => {
+  expect(listBodyTexts(`<p>${dateline}Fog closed the port.</p>`)).toEqual([
+    expectedText,
+    'Fog closed the port.',
+  ]);
+});

@@ -1,0 +1,121 @@
+import { cleanSpokenText } from '../../../src/narration/wording/cleanSpokenText';
+
+describe.each<[string, [string, string][]]>([
+  [
+    'an abbreviation',
+    [
+      ['Lt. Gov. Ada Marsh spoke.', 'Lieutenant Governor Ada Marsh spoke.'],
+      ['It is the No. 1 port.', 'It is the Number 1 port.'],
+      ['See Fig. 3 on pp. 4-6.', 'See Figure 3 on pages 4 to 6.'],
+      ['Bring gear, e.g. rope, oars, etc.', 'Bring gear, for example rope, oars, et cetera.'],
+      ['Sail vs. steam', 'Sail versus steam'],
+      ['It is approx. noon.', 'It is approximately noon.'],
+      ['Now $20 (reg. $35).', 'Now $20 (regularly $35).'],
+      ['Shot in b&w.', 'Shot in black and white.'],
+      ['Marsh v. Quay was heard.', 'Marsh versus Quay was heard.'],
+      ['Bring your ticket(s).', 'Bring your tickets.'],
+      ['Install v2.1 now.', 'Install version 2.1 now.'],
+      ['Ada Marsh (R-TX) agreed.', 'Ada Marsh (Republican of Texas) agreed.'],
+      ['It docked in Salem, MA.', 'It docked in Salem, Massachusetts.'],
+    ],
+  ],
+  [
+    'a sign',
+    [
+      ['The error is ±3%.', 'The error is plus or minus 3%.'],
+      ['Fog = delay', 'Fog equals delay'],
+      ['Children ≤12 ride free.', 'Children at most 12 ride free.'],
+      ['Fares went 5 → 8.', 'Fares went 5 to 8.'],
+      ['Open Settings > Tickets.', 'Open Settings, then Tickets.'],
+      ['See § 12.', 'See section 12.'],
+      ['Save a .pdf file.', 'Save a dot pdf file.'],
+      ['Post with #SaveTheFerry today.', 'Post with Save The Ferry today.'],
+    ],
+  ],
+  [
+    'a slash',
+    [
+      ['Bring oars and/or sails.', 'Bring oars and or sails.'],
+      ['Pay by cash/card.', 'Pay by cash or card.'],
+      ['She is a sailor/writer.', 'She is a sailor and writer.'],
+      ['Run an A/B test.', 'Run an A-B test.'],
+      ['It calls at Ayr/Troon/Largs.', 'It calls at Ayr, Troon, Largs.'],
+    ],
+  ],
+  [
+    'an address or identifier',
+    [
+      ['Book at ferry.com/tickets today.', 'Book at ferry.com today.'],
+      ['Tickets: https://bit.ly/3xYz', 'Tickets: a link'],
+      ['Its hash is 9f86d081884c7d659a2feaa0c55ad015.', 'Its hash is (a long identifier).'],
+      ['It is proven, doi:10.1000/s01(99)0004-2.', 'It is proven.'],
+      ['Coastline (CSTL +1.25%) rose.', 'Coastline rose.'],
+    ],
+  ],
+  [
+    'a formula',
+    [
+      ['Let $x = 5$ hold.', 'Let x equals 5 hold.'],
+      ['The drag is \\(\\frac{a}{b}\\) here.', 'The drag is (a formula) here.'],
+    ],
+  ],
+  [
+    'an annotation',
+    [
+      ['“[T]he ferry [sic] left [Ayr].”', '“The ferry left Ayr.”'],
+      ['It was the record.12', 'It was the record.'],
+      ['It sank [1], [2].', 'It sank.'],
+      ['Fog is common (Marsh, Quay & Ames, 2019; Pier, 2020).', 'Fog is common.'],
+      ['Fog is common (Figure 2).', 'Fog is common.'],
+      ['[!WARNING] The deck is wet.', 'Warning: The deck is wet.'],
+      ['Read [the log](https://ferry.test/log) first.', 'Read the log first.'],
+      ['Wait three (3) days.', 'Wait three days.'],
+    ],
+  ],
+  [
+    'damaged text',
+    [
+      ['Fish &amp; chips', 'Fish and chips'],
+      ['The cafÃ© is open.', 'The café is open.'],
+      ['It is 𝐥𝐚𝐭𝐞.', 'It is late.'],
+      ['Bring rope,oars and tea.', 'Bring rope, oars and tea.'],
+      ['It left in 2024.The port shut.', 'It left in 2024. The port shut.'],
+    ],
+  ],
+])('%s', (_kind, cases) => {
+  test.each(cases)('turns %j into %j', (sentence, expectedText) => {
+    expect(cleanSpokenText(sentence, 'en')).toBe(expectedText);
+  });
+});
+
+test.each([
+  'She said no.',
+  'Ada P. Marsh spoke.',
+  'Ask Ada Marsh, MD, about it.',
+  'Jan Marsh reads The Sun.',
+  'The R&D team uses Node.js and C++.',
+  'It is $5 in May and $8 in June.',
+  'Ada (7) and Ben (5) waved.',
+])('leaves %j as it is', (sentence) => {
+  expect(cleanSpokenText(sentence, 'en')).toBe(sentence);
+});
+
+test.each([
+  ['de', 'Sie kostet z. B. 3 Mio. Euro.', 'Sie kostet zum Beispiel 3 Millionen Euro.'],
+  ['de', 'Sie kostet 1 Mrd. Euro.', 'Sie kostet eine Milliarde Euro.'],
+  ['de', 'Sie fährt ca. 20-30 km/h.', 'Sie fährt circa 20 bis 30 Kilometer pro Stunde.'],
+  ['de', 'Am 03.04.2024 stand es 2:1.', 'Am 3. April 2024 stand es 2 zu 1.'],
+  ['de', 'Um 22:12 zahlen FahrerInnen 5,- €.', 'Um 22:12 zahlen Fahrer-innen 5 €.'],
+  ['fr', 'Le quai n° 3 fait 2 km.', 'Le quai numéro 3 fait 2 kilomètres.'],
+  [
+    'es',
+    'La Sra. Mar vive en EE. UU. desde mayo.',
+    'La señora Mar vive en Estados Unidos desde mayo.',
+  ],
+  ['it', 'Servono 1-2 kg di sale.', 'Servono 1 a 2 chili di sale.'],
+  ['pt', 'Custa 5 euros/mês.', 'Custa 5 euros por mês.'],
+  ['nl', 'Hij vaart o.a. naar Texel.', 'Hij vaart onder andere naar Texel.'],
+  ['pl', 'Płynie 20-30 km/h.', 'Płynie 20-30 km/h.'],
+])('in %s, turns %j into %j', (language, sentence, expectedText) => {
+  expect(cleanSpokenText(sentence, language)).toBe(expectedText);
+});
