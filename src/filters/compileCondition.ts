@@ -1,8 +1,10 @@
+import { escapeRegExp } from 'es-toolkit/string';
 import type * as Re2js from 're2js';
 import type { FilterRule } from '../types';
 import { convertHtmlToText } from '../utils/convertHtmlToText';
 import { UserError } from '../utils/userError';
 import { compileSubstring } from './compileSubstring';
+import { listRequiredLiterals } from './listRequiredLiterals';
 
 export type FilterCondition = Pick<FilterRule, 'field' | 'op' | 'value'>;
 
@@ -42,8 +44,10 @@ function compileRegex(pattern: string): TextPredicate {
   if (regex.programSize() > MAX_PROGRAM_SIZE) {
     throw new UserError('This pattern is too complex. Use smaller repeat counts.');
   }
+  // re2js is interpreted, so a native search for literals first excludes most texts.
+  const prefilter = new RegExp(listRequiredLiterals(pattern).map(escapeRegExp).join('|'), 'iu');
   // `regex.test` gives wrong results on Hermes.
-  return (text) => regex.matcher(text).find();
+  return (text) => prefilter.test(text) && regex.matcher(text).find();
 }
 
 function parseRegex(pattern: string): Re2js.RE2JS {
