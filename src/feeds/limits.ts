@@ -16,9 +16,6 @@ export const MAX_TEXT_LENGTH = 10_000;
 /** Of an item's content. The rest is dropped. */
 export const MAX_HTML_LENGTH = 1_000_000;
 
-/** High enough for an article whose publisher leaves a tag open in every paragraph. */
-export const MAX_HTML_DEPTH = 1000;
-
 /** Building a batch of rows blocks the JavaScript thread, and inserting it does not. */
 export const MAX_ITEMS_PER_INSERT = 50;
 

@@ -1,3 +1,5 @@
+import { getBodyText } from '../../src/articles/blocks';
+import { parseBlocks } from '../../src/articles/parseBlocks';
 import { articleContents } from '../../src/database/schema';
 import { MAX_HTML_LENGTH, MAX_TEXT_LENGTH } from '../../src/feeds/limits';
 import {
@@ -10,7 +12,6 @@ import {
 } from './feedFixtures';
 
 const NESTED_HTML = `${'<div>'.repeat(50_000)}Fares are frozen.${'</div>'.repeat(50_000)}`;
-const FLATTENED_PATTERN = /^(?:<div>){1000} +Fares are frozen\. +$/;
 
 function buildDescription(html: string) {
   return `<description><![CDATA[${html}]]></description>`;
@@ -20,20 +21,20 @@ async function getExcerptHtml(database) {
   return (await database.select().from(articleContents).get()).excerptHtml;
 }
 
-test('keeps only the text of an article below 1,000 levels of nesting', async () => {
+test('keeps the text of an article inside 50,000 levels of nesting', async () => {
   const { subscribeToItems, database } = await createFeedFixture();
 
   await subscribeToItems([buildArticleItem('Ferry') + buildDescription(NESTED_HTML)]);
 
-  expect(await getExcerptHtml(database)).toMatch(FLATTENED_PATTERN);
+  expect(getBodyText(parseBlocks(await getExcerptHtml(database)))).toBe('Fares are frozen.');
 });
 
-test('keeps only the text of show notes below 1,000 levels of nesting', async () => {
+test('keeps the text of show notes inside 50,000 levels of nesting', async () => {
   const { subscribeToItems, listEpisodes } = await createFeedFixture();
 
   await subscribeToItems([buildEpisodeItem('Ferry') + buildDescription(NESTED_HTML)]);
 
-  expect((await listEpisodes())[0].notesHtml).toMatch(FLATTENED_PATTERN);
+  expect(getBodyText(parseBlocks((await listEpisodes())[0].notesHtml))).toBe('Fares are frozen.');
 });
 
 test('stores an article of many sibling elements unchanged', async () => {
