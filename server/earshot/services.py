@@ -79,7 +79,7 @@ async def open_services(settings: Settings) -> AsyncIterator[Services]:
             rate_limiter=rate_limiter,
             articles=ArticleService(cache, downloader, html_pool, settings),
             images=images,
-            artwork=ArtworkService(sessions, fetcher, images),
+            artwork=ArtworkService(sessions, fetcher, images, settings),
             providers=ProviderClientFactory(upstream_client, settings),
             speech=speech if settings.speech_engine_url else None,
             translation=translation if settings.translation_engine_url else None,

@@ -1,9 +1,11 @@
+import asyncio
 from io import BytesIO
 
 import pytest
 from PIL import Image
 
 from tests.media import build_image
+from tests.responses import get_error
 
 FEED_PREFIX = b"<rss><channel><image><url>/cover.jpg</url></image>"
 EXPIRE_ARTWORK = "UPDATE catalog_entries SET artwork_expires_at = now() - interval '1 second'"
@@ -45,6 +47,23 @@ async def test_caches_success_and_failure(client, publisher, artwork_path, faili
     await client.get(artwork_path)
 
     assert publisher.request_heads == []
+
+
+@pytest.mark.parametrize("setting_overrides", [{"fetch_timeout_seconds": 0.5}])
+@pytest.mark.parametrize("slow_path", ["/feed", "/cover.jpg"])
+async def test_does_not_cache_a_timeout(client, publisher, artwork_path, slow_path):
+    publisher.add_endless_response(slow_path, b" ", interval_seconds=0.1)
+    await client.get(artwork_path)
+
+    assert get_error(await client.get(artwork_path)) == (504, "fetchTimeout")
+
+
+async def test_simultaneous_requests_share_one_read_of_the_feed(app, publisher, artwork_path):
+    entry_id = int(artwork_path.split("/")[3])
+
+    await asyncio.gather(*(app.state.services.artwork.get_artwork(entry_id, 160) for _ in range(5)))
+
+    assert [head.split()[1] for head in publisher.request_heads] == ["/feed", "/cover.jpg"]
 
 
 async def test_retries_after_a_failure_expires(client, publisher, artwork_path, execute_sql):
