@@ -21,9 +21,10 @@ def get_image_path(directory: Path, url: str, width: int) -> Path:
 
 
 async def read_image_file(path: Path) -> bytes | None:
+    """Return None if the file is missing or unreadable. The write that follows logs any fault."""
     try:
         return await anyio.Path(path).read_bytes()
-    except FileNotFoundError:
+    except OSError:
         return None
 
 

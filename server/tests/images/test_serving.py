@@ -64,6 +64,12 @@ async def test_serves_an_image_after_the_directory_is_deleted(client, settings, 
     assert (await client.get(image_route)).status_code == 200
 
 
+async def test_serves_an_image_although_the_directory_is_unusable(client, settings, image_route):
+    settings.image_cache_directory.touch()
+
+    assert (await client.get(image_route)).status_code == 200
+
+
 async def test_refuses_an_endless_image(client, publisher, image_route):
     publisher.add_endless_response(PHOTO_PATH, bytes(100_000))
 
