@@ -107,6 +107,20 @@ async def test_refunds_any_failure_but_a_timeout(client, engine, route, error, e
     assert (await send_text(client, route, "b")).status_code == expected_status
 
 
+async def test_a_late_refund_does_not_enlarge_the_next_budget(client, engine, route, execute_sql):
+    engine.is_responding.clear()
+    failing_request = asyncio.create_task(send_text(client, route, "a" * BUDGET))
+    await engine.requests.get()
+    execute_sql("UPDATE rate_limit_counters SET expires_at = now()")
+    engine.error = httpx.ConnectError("refused")
+    engine.is_responding.set()
+    await failing_request
+
+    response = await send_text(client, route, "b" * (BUDGET + 1))
+
+    assert get_error(response) == (429, "budgetExhausted")
+
+
 async def test_keeps_an_engine_slot_for_another_client(client, other_client, engine, route):
     engine.is_responding.clear()
     async with asyncio.TaskGroup() as tasks:

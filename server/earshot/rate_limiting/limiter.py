@@ -19,6 +19,7 @@ from earshot.upstream import UpstreamTimeoutError
 INCREMENT = bindparam("increment", type_=BigInteger)
 WINDOW_END = func.now() + bindparam("window", type_=Interval)
 IS_WINDOW_OPEN = RateLimitCounter.expires_at > func.now()
+CURRENT_COUNT = case((IS_WINDOW_OPEN, RateLimitCounter.used_count), else_=0)
 REMAINING_SECONDS = extract("epoch", RateLimitCounter.expires_at - func.now())
 INCREMENT_COUNTER = (
     insert(RateLimitCounter)
@@ -26,7 +27,8 @@ INCREMENT_COUNTER = (
     .on_conflict_do_update(
         index_elements=[RateLimitCounter.client_digest, RateLimitCounter.limit_name],
         set_={
-            "used_count": case((IS_WINDOW_OPEN, RateLimitCounter.used_count), else_=0) + INCREMENT,
+            # A refund can arrive after the window of its charge has ended.
+            "used_count": func.greatest(CURRENT_COUNT + INCREMENT, 0),
             "expires_at": case((IS_WINDOW_OPEN, RateLimitCounter.expires_at), else_=WINDOW_END),
         },
     )
