@@ -95,12 +95,18 @@ async def test_reports_an_engine_failure(client, engine, outcome):
     assert get_error(response) == (502, "speechUnavailable")
 
 
-async def test_logs_the_cause_of_an_engine_failure(client, engine, caplog):
-    engine.mock(return_value=httpx.Response(401))
+@pytest.mark.parametrize(
+    ("status_code", "expected_cause"),
+    [(401, "the speech engine returned HTTP 401"), (200, "not a PCM WAV file")],
+)
+async def test_logs_the_cause_of_an_engine_failure(
+    client, engine, caplog, status_code, expected_cause
+):
+    engine.mock(return_value=httpx.Response(status_code))
 
     await client.post("/speech", json=SPEECH_REQUEST)
 
-    assert "the speech engine returned HTTP 401" in caplog.text
+    assert expected_cause in caplog.text
 
 
 @pytest.mark.parametrize("offset", [17, 27], ids=["chunk size", "sample rate"])

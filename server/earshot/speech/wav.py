@@ -1,8 +1,11 @@
+import logging
 import struct
 import wave
 from io import BytesIO
 
 from earshot.errors import ApiError, ErrorCode
+
+logger = logging.getLogger(__name__)
 
 
 def scale_sample_rate(content: bytes, factor: float) -> bytes:
@@ -19,5 +22,6 @@ def scale_sample_rate(content: bytes, factor: float) -> bytes:
             writer.writeframes(reader.readframes(reader.getnframes()))
     except (wave.Error, struct.error, EOFError, RuntimeError) as error:
         message = "The speech engine's response is not a PCM WAV file."
+        logger.warning(message)
         raise ApiError(ErrorCode.SPEECH_UNAVAILABLE, message) from error
     return output.getvalue()
