@@ -12,7 +12,7 @@ from earshot.extraction.text_patterns import (
     RELATED_PREFIX,
     SOLICITATION,
 )
-from earshot.extraction.urls import get_site_name
+from earshot.extraction.urls import is_same_site
 
 NON_ARTICLE_DIRECTORY = re.compile(
     r"/(?:tags?|topics?|them(?:a|en)|categor(?:y|ies)|kategorie|authors?|autor(?:en)?|profiles?"
@@ -43,7 +43,7 @@ def is_article_link(link: Link, page_url: str) -> bool:
 
 
 def is_internal_article_link(link: Link, page_url: str) -> bool:
-    return is_article_link(link, page_url) and get_site_name(link.url) == get_site_name(page_url)
+    return is_same_site(link.url, page_url) and is_article_link(link, page_url)
 
 
 def has_article_path(url: str) -> bool:

@@ -1,8 +1,9 @@
 """The article's block model and its HTML serialization."""
 
 import re
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Iterator, Mapping
 from html import escape
+from itertools import groupby
 from types import MappingProxyType
 from typing import NamedTuple
 
@@ -96,6 +97,12 @@ def wrap_inline(
 def build_note(blocks: list[Block]) -> Block:
     """Wrap `blocks` as text that is shown but not spoken."""
     return Block("aside", render_blocks(blocks), attributes={NOTE_ATTRIBUTE: ""})
+
+
+def wrap_text_as_notes(blocks: list[Block]) -> Iterator[Block]:
+    for is_text, group in groupby(blocks, key=lambda block: block.is_spoken):
+        run = list(group)
+        yield from [build_note(run)] if is_text else run
 
 
 def render_link(link: Link) -> str:

@@ -1,10 +1,11 @@
 """Finds the boxes in an article by their structure, where no class names their role."""
 
 import re
+from collections import defaultdict
 
-from earshot.extraction.document import Element, mark_as_note
+from earshot.extraction.document import HEADING_TAGS, Element, mark_as_note
 from earshot.extraction.markup_patterns import Role
-from earshot.extraction.measurement import Node, NodeIndex
+from earshot.extraction.measurement import LABEL_SIZE, Node, NodeIndex
 from earshot.extraction.roles import list_role_names
 
 AUTHOR_PAGE_URL = re.compile(r"/(?:authors?|autor(?:en)?|contributors?)/")
@@ -17,18 +18,29 @@ MIN_CONTENTS_LINK_DENSITY = 0.8
 MIN_FACT_BOX_SIZE = 300
 MAX_FACT_BOX_LINK_DENSITY = 0.15
 MIN_BODY_SHARE = 0.6
+MAX_NOTE_SHARE = 0.5
+LIST_ROLES = (Role.CHROME, Role.RELATED, Role.TEASER)
+MAX_LABEL_SIZE = 50
+INDIVISIBLE_TAGS = ("blockquote", "li", "table", *HEADING_TAGS)
+MEDIA_COUNT = "count(.//img | .//iframe | .//video)"
 
 
-def mark_boxes(root: Element, nodes: NodeIndex) -> None:
+def mark_boxes(root: Element, nodes: NodeIndex, marked_nodes: list[Node]) -> None:
+    """`marked_nodes` are the descendants of `root` that have a role, in document order."""
     _mark_sign_up_and_author_boxes(root, nodes)
     for element in root.iterdescendants("aside", "div", "ol", "ul"):
         node = nodes[element]
         if _is_table_of_contents(node):
             node.role = Role.CHROME
+            _mark_labelled_list(node)
         elif _is_fact_box(node):
             node.role = None
             mark_as_note(element)
-    _mark_boxes_after_body(root, nodes)
+    _mark_boxes_after_body(root, nodes, marked_nodes)
+    _mark_named_notes(nodes[root], marked_nodes)
+    for node in marked_nodes:
+        if node.role in LIST_ROLES and node.link_size > MAX_LABEL_SIZE:
+            _mark_labelled_list(node)
 
 
 def _mark_sign_up_and_author_boxes(root: Element, nodes: NodeIndex) -> None:
@@ -75,9 +87,42 @@ def _is_fact_box(node: Node) -> bool:
     return is_prose and not list_role_names(node.element, Role.TEASER)
 
 
-def _mark_boxes_after_body(root: Element, nodes: NodeIndex) -> None:
+def _mark_labelled_list(link_list: Node) -> None:
+    """Extend the role of `link_list` to a wrapper that adds only a label, such as "Topics"."""
+    box = _find_box(link_list, link_list.text_size + MAX_LABEL_SIZE)
+    has_label = box is not link_list and box.prose_size == link_list.prose_size
+    if has_label and box.tag in BOX_TAGS and link_list.element.xpath("count(.//a) > 1"):
+        has_own_media = box.element.xpath(MEDIA_COUNT) > link_list.element.xpath(MEDIA_COUNT)
+        box.role = box.role or (None if has_own_media else link_list.role)
+
+
+def _mark_named_notes(root: Node, marked_nodes: list[Node]) -> None:
+    groups = defaultdict(list)
+    for node in marked_nodes:
+        if node.role is Role.NOTE and node.text_size and not _is_phrase(node):
+            groups[node.tag, node.element.get("class")].append(node)
+    for notes in groups.values():
+        # The sections of a review can each be named after their rating.
+        title_count = sum(note.has_tag("h2", "h3") for note in notes)
+        prose_size = sum(note.prose_size for note in notes)
+        if title_count <= 1 and prose_size <= root.prose_size * MAX_NOTE_SHARE:
+            for note in notes:
+                mark_as_note(note.element)
+
+
+def _is_phrase(note: Node) -> bool:
+    """Match words that their sentence, list or table needs, unlike the text of a footnote."""
+    if next(note.element.iterancestors(*INDIVISIBLE_TAGS), None) is not None:
+        return True
+    block = note.get_block()
+    if block is note or block.own_text_size <= note.text_size:
+        return False
+    return note.text_size <= LABEL_SIZE or "note" not in note.element.get("class", "").lower()
+
+
+def _mark_boxes_after_body(root: Element, nodes: NodeIndex, marked_nodes: list[Node]) -> None:
     """Mark as notes the boxes that follow the elements that the page itself calls its body."""
-    bodies = [nodes[element] for element in root.iter() if nodes[element].role is Role.BODY]
+    bodies = [node for node in (nodes[root], *marked_nodes) if node.role is Role.BODY]
     if not any(body.prose_size > nodes[root].prose_size * MIN_BODY_SHARE for body in bodies):
         return
     path = [bodies[-1].element, *bodies[-1].element.iterancestors()]

@@ -18,11 +18,14 @@ from earshot.extraction.text_patterns import CAPTION_LABEL, TRAILING_CREDIT
 MAX_CAPTION_SIZE = 800
 MAX_UNLABELLED_CAPTION_SIZE = 300
 MAX_ITALIC_CAPTION_LENGTH = 140
+MAX_CENTERED_CAPTION_SIZE = 160
 MAX_CONTROLS_LENGTH = 60
 MAX_FIGURE_ELEMENT_COUNT = 100
 MAX_DISTANCE = 3
 MAX_LINE_COUNT = 10
 NON_CAPTION_TAG = re.compile(r"<(?!/?(?:a|br|sub|sup)\b)[^>]*>")
+CENTERING = re.compile(r"(?:^| )center(?: |$)|text-(?:align\W+)?center")
+PARENTHESIZED_LABEL = re.compile(r"\([^().!?]{1,60}\)")
 CAPTION_ROLES = {Role.CAPTION, Role.FIGURE}
 STRUCTURE_TAGS = ("table", "pre", "blockquote", "h1", "h2", "h3")
 
@@ -30,6 +33,7 @@ STRUCTURE_TAGS = ("table", "pre", "blockquote", "h1", "h2", "h3")
 def attach_captions(root: Element, nodes: NodeIndex, media: MediaIndex, base_url: str) -> None:
     """Add a `figcaption` to the figures in `media`, and remove the caption text from `root`."""
     _mark_unlabelled_figures(root, nodes, media)
+    _mark_centered_captions(nodes, media)
     captions: dict[Element, list[Block]] = defaultdict(list)
     for element in _find_captions(root, nodes, media):
         lines = _read_caption(element, nodes, base_url)
@@ -64,6 +68,37 @@ def _mark_unlabelled_figures(root: Element, nodes: NodeIndex, media: MediaIndex)
     for container in containers - {nodes[root]}:
         if _has_only_caption_text(container):
             container.role = container.role or Role.FIGURE
+
+
+def _mark_centered_captions(nodes: NodeIndex, media: MediaIndex) -> None:
+    """Mark each line that is centered below an image, unless it is a title or starts a poem."""
+    images = (nodes[element] for element, block in media.items() if block.is_image)
+    for line in {nodes.get(_find_wrapper(image).element.getnext()) for image in images}:
+        if line and _is_centered_line(line):
+            line.role = line.role or Role.CAPTION
+
+
+def _find_wrapper(image: Node) -> Node:
+    wrapper = image
+    while wrapper.parent and not wrapper.parent.text_size:
+        wrapper = wrapper.parent
+    return wrapper
+
+
+def _is_centered_line(line: Node) -> bool:
+    def is_centered(element: Element | None) -> bool:
+        return element is not None and bool(
+            CENTERING.search(element.get("style") or " ".join(element.values()))
+        )
+
+    if (
+        line.tag != "p"
+        or line.text_size > MAX_CENTERED_CAPTION_SIZE
+        or not is_centered(line.element)
+    ):
+        return False
+    is_bold = next(line.element.iter("b", "strong"), None) is not None
+    return not is_bold and not is_centered(line.element.getnext())
 
 
 def _has_only_caption_text(container: Node) -> bool:
@@ -131,6 +166,10 @@ def _is_caption_paragraph(block: Block, previous_block: Block) -> bool:
         return False
     if block.tag != "p" or len(block.text) > MAX_UNLABELLED_CAPTION_SIZE:
         return False
+    if block.text.endswith(":"):
+        return False
+    if PARENTHESIZED_LABEL.fullmatch(block.text):
+        return True
     is_italic_line = len(block.text) <= MAX_ITALIC_CAPTION_LENGTH and block.is_italic
     repeats_alt_text = f' alt="{escape(block.text)}"' in previous_block.inner_html
     return (

@@ -1,29 +1,38 @@
 """Converts an element tree into a flat list of blocks."""
 
 import re
-from collections.abc import Iterator, Mapping
+from collections.abc import Mapping
 from html import escape
-from itertools import groupby
 
-from earshot.extraction.blocks import NOTE_ATTRIBUTE, Block, build_note, wrap_blocks, wrap_inline
+from earshot.extraction.blocks import (
+    NOTE_ATTRIBUTE,
+    Block,
+    wrap_blocks,
+    wrap_inline,
+    wrap_text_as_notes,
+)
 from earshot.extraction.document import BLOCK_TAGS, Element
 from earshot.extraction.paragraphs import (
     LINE_BREAK,
     PLAIN_STYLE,
+    SPACE,
     TextRun,
     TextStyle,
     build_paragraphs,
+    needs_space,
 )
 from earshot.extraction.parsing import parse_document, strip_non_content
 from earshot.extraction.tables import convert_table, is_data_table
 from earshot.extraction.urls import resolve_url
 
-OUTPUT_HEADING_TAGS = {"h1": "h2", "h2": "h2", "h3": "h3", "h4": "h4", "h5": "h4", "h6": "h4"}
+OUTPUT_HEADING_TAGS = {
+    **{"h1": "h2", "h2": "h2", "h3": "h3"},
+    **dict.fromkeys(("h4", "h5", "h6", "summary"), "h4"),
+}
 STYLE_TAGS = {
     **{tag: tag for tag in ("strong", "em", "code", "sub", "sup")},
     **{"b": "strong", "i": "em", "kbd": "code", "samp": "code", "tt": "code"},
 }
-LABEL_TAGS = {"span", "a"}
 # The content of these is a fallback that browsers do not display.
 FALLBACK_TAGS = {"audio", "iframe", "video"}
 # A tag such as `[button size="big"]` or `[/button]` that the publishing system failed to expand.
@@ -50,6 +59,7 @@ class _Converter:
         self._base_url = base_url
         self._blocks: list[Block] = []
         self._runs: list[TextRun] = []
+        self._pending_blocks: list[Block] = []
 
     def convert_element(self, element: Element) -> list[Block]:
         self._visit_children(element, PLAIN_STYLE, "p")
@@ -62,31 +72,29 @@ class _Converter:
         return convert_children(element, self._media, self._base_url)
 
     def _visit_children(self, element: Element, style: TextStyle, block_tag: str) -> None:
-        self._add_text(element.text, style)
+        if text := element.text:
+            self._add_text(text, style)
         for child in element[:]:
-            if child.tag in LABEL_TAGS and self._starts_label(child):
-                self._add_text(" ", style)
             self._visit_element(child, style, block_tag)
-            self._add_text(child.tail, style)
+            if tail := child.tail:
+                self._add_text(tail, style)
 
-    def _starts_label(self, element: Element) -> bool:
-        """Match the second of `<span>Kicker</span><span>Title</span>`, which CSS separates."""
-        previous = element.getprevious()
-        if not self._runs or previous is None or previous.tail:
-            return False
-        return (element.text or "")[:1].isupper() and self._runs[-1].text[-1].islower()
-
-    def _add_text(self, text: str | None, style: TextStyle) -> None:
-        if text and "[" in text and "code" not in style.tags:
+    def _add_text(self, text: str, style: TextStyle) -> None:
+        if "[" in text and "code" not in style.tags:
             text = SHORTCODE.sub("", text)
         if text and (self._runs or not text.isspace()):
-            self._runs.append(TextRun(text, style))
+            run = TextRun(text, style)
+            if self._runs and needs_space(self._runs[-1], run):
+                self._runs.append(SPACE)
+            self._runs.append(run)
 
     def _visit_element(self, element: Element, style: TextStyle, block_tag: str) -> None:
         tag = element.tag
-        if (blocks := self._convert_structure(element)) is not None:
-            self._end_paragraph(block_tag)
-            self._blocks += blocks
+        if (blocks := self._convert_structure(element, tag)) is not None:
+            self._pending_blocks += blocks
+            # A footnote in the middle of a paragraph follows that paragraph.
+            if tag in BLOCK_TAGS or element in self._media:
+                self._end_paragraph(block_tag)
         elif tag in BLOCK_TAGS:
             self._end_paragraph(block_tag)
             child_block_tag = OUTPUT_HEADING_TAGS.get(tag, "p" if tag == "p" else block_tag)
@@ -103,13 +111,13 @@ class _Converter:
         tag = STYLE_TAGS.get(element.tag)
         return TextStyle((*style.tags, tag), style.url) if tag and tag not in style.tags else style
 
-    def _convert_structure(self, element: Element) -> list[Block] | None:
+    def _convert_structure(self, element: Element, tag: str) -> list[Block] | None:
         """Return the blocks of an element that keeps its structure, or None for any other."""
         if element in self._media:
             return [self._media[element]]
         if element.get(NOTE_ATTRIBUTE) is not None:
-            return list(_wrap_text_as_notes(self._convert_nested(element)))
-        match element.tag:
+            return list(wrap_text_as_notes(self._convert_nested(element)))
+        match tag:
             case "hr":
                 return [Block("hr")]
             case "pre":
@@ -135,12 +143,9 @@ class _Converter:
         if self._runs:
             self._blocks += build_paragraphs(tag, self._runs)
             self._runs = []
-
-
-def _wrap_text_as_notes(blocks: list[Block]) -> Iterator[Block]:
-    for is_text, group in groupby(blocks, key=lambda block: block.is_spoken):
-        run = list(group)
-        yield from [build_note(run)] if is_text else run
+        if self._pending_blocks:
+            self._blocks += self._pending_blocks
+            self._pending_blocks = []
 
 
 def _is_prose(blocks: list[Block]) -> bool:

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterator
+from functools import lru_cache
 from urllib.parse import unquote
 
 from earshot.extraction.document import Element
@@ -62,11 +63,15 @@ POST_CLASS = re.compile(
     r"twitter-(?:tweet|video)|instagram-media|fb-(?:post|video|xfbml)"
     r"|(?:tiktok|reddit|bluesky|mastodon)-(?:embed|card)"
 )
-PLACEHOLDER_CLASS = re.compile(r"youtube|vimeo|video|embed|player|consent", re.I)
+PLACEHOLDER_CLASS = re.compile(r"youtube|vimeo|video|embed|player|consent")
+# Bounds the size of the cache keys.
+MAX_CLASS_LENGTH = 300
 
 
 def find_embed_url(element: Element, base_url: str) -> str | None:
     """Return the canonical URL of the player or post that `element` embeds, if it embeds one."""
+    if element.tag == "div" and not _may_name_embed(element.get("class", "")[:MAX_CLASS_LENGTH]):
+        return None
     for reference in _iterate_references(element):
         for pattern, template in PROVIDERS:
             if "/" in reference and (match := pattern.search(reference, 0, MAX_URL_LENGTH)):
@@ -75,6 +80,11 @@ def find_embed_url(element: Element, base_url: str) -> str | None:
         return None
     url = resolve_url(element.get("data-src") or element.get("src"), base_url)
     return url if url and (OTHER_PLAYER_URL.search(url) or _is_player_frame(element)) else None
+
+
+@lru_cache(maxsize=1024)
+def _may_name_embed(class_names: str) -> bool:
+    return any(pattern.search(class_names.lower()) for pattern in (PLACEHOLDER_CLASS, POST_CLASS))
 
 
 def _is_player_frame(frame: Element) -> bool:
@@ -94,6 +104,6 @@ def _iterate_references(element: Element) -> Iterator[str]:
         # A post's permalink follows the links in its text.
         yield from reversed(element.xpath(".//a/@href"))
     elif element.tag in FRAME_TAGS or (
-        element.tag == "div" and PLACEHOLDER_CLASS.search(class_names)
+        element.tag == "div" and PLACEHOLDER_CLASS.search(class_names.lower())
     ):
         yield from element.values()

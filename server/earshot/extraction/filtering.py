@@ -1,4 +1,4 @@
-"""Removes interface labels and pull quotes."""
+"""Removes interface labels, stray numbers and pull quotes."""
 
 import re
 
@@ -10,11 +10,29 @@ MAX_LABEL_LENGTH = 60
 MIN_BUTTON_LINK_DENSITY = 0.9
 MIN_PULL_QUOTE_LENGTH = 25
 PULL_QUOTE_DISTANCE = 10
+ITEM_NUMBER = re.compile(r"[#0]?([1-9]\d?)[.)]?")
 QUOTATION_OR_SENTENCE = re.compile(r'^["“„«].|\w\w\.$')
 
 
 def remove_labels(blocks: list[Block]) -> list[Block]:
     return [block for block in blocks if not _is_label(block)]
+
+
+def join_item_numbers(blocks: list[Block]) -> list[Block]:
+    """Move the number of a listicle's item, which has a block of its own, into its heading."""
+    joined_blocks: list[Block] = []
+    for block in blocks:
+        number = (
+            block.is_heading and joined_blocks and ITEM_NUMBER.fullmatch(joined_blocks[-1].text)
+        )
+        if number:
+            prefix = f"{number[1]}. "
+            joined_blocks[-1] = block._replace(
+                inner_html=prefix + block.inner_html, text=prefix + block.text
+            )
+        else:
+            joined_blocks.append(block)
+    return joined_blocks
 
 
 def remove_pull_quotes(blocks: list[Block]) -> list[Block]:

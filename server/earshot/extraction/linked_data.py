@@ -5,7 +5,7 @@ import re
 from html import unescape
 
 from earshot.extraction.document import Element
-from earshot.extraction.text import remove_invalid_characters
+from earshot.extraction.text import collapse_whitespace, remove_invalid_characters
 
 # Each property, and the key that holds its text when its value is an object.
 PROPERTY_TEXT_KEYS = {
@@ -20,11 +20,25 @@ PROPERTY_TEXT_KEYS = {
 ARTICLE_TYPE = re.compile(r"Article|Posting|Report|Review|Recipe")
 # Publishers set this on the article, on its page or on a part of either.
 FREE_ACCESS = re.compile(r'"isAccessibleForFree"\s*:\s*"?(?:https?://schema\.org/)?(\w+)')
+MAX_INGREDIENT_COUNT = 100
 
 
 def read_linked_data(document: Element) -> dict[str, str]:
     """Return the properties of the first article entity, with the key prefix `ld:`."""
     return next(filter(None, map(_read_script, _list_sources(document))), {})
+
+
+def read_ingredients(document: Element) -> tuple[str, ...]:
+    """Return the ingredients of the page's recipe, or none if it has several recipes."""
+    sources = (source for source in _list_sources(document) if '"recipeIngredient"' in source)
+    values = (
+        entity.get("recipeIngredient") for source in sources for entity in _parse_entities(source)
+    )
+    recipes = [value for value in values if isinstance(value, list)]
+    lines = recipes[0][:MAX_INGREDIENT_COUNT] if len(recipes) == 1 else []
+    return tuple(
+        filter(None, (collapse_whitespace(_get_property_text(line, "name")) for line in lines))
+    )
 
 
 def declares_live_blog(document: Element) -> bool:
@@ -42,12 +56,7 @@ def _list_sources(document: Element) -> list[str]:
 
 
 def _read_script(source: str) -> dict[str, str]:
-    """Return no properties if `source` is malformed, since the page has other metadata."""
-    try:
-        entities = _parse_entities(source)
-        articles = [entity for entity in entities if ARTICLE_TYPE.search(str(entity.get("@type")))]
-    except (ValueError, RecursionError):
-        return {}
+    articles = list(filter(_is_article, _parse_entities(source)))
     if not articles:
         return {}
     return {
@@ -56,8 +65,18 @@ def _read_script(source: str) -> dict[str, str]:
     }
 
 
+def _is_article(entity: dict[str, object]) -> bool:
+    value = entity.get("@type")
+    names = value if isinstance(value, list) else [value]
+    return any(isinstance(name, str) and ARTICLE_TYPE.search(name) for name in names)
+
+
 def _parse_entities(source: str) -> list[dict[str, object]]:
-    value = json.loads(source, strict=False)
+    """Return no entities if `source` is malformed, since the page has other metadata."""
+    try:
+        value = json.loads(source, strict=False)
+    except (ValueError, RecursionError):
+        return []
     if isinstance(value, dict):
         value = value.get("@graph", value)
     entities = value if isinstance(value, list) else [value]

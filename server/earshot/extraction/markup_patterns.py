@@ -15,9 +15,13 @@ class Role(IntEnum):
     CAPTION = auto()
     WIDGET = auto()  # Boilerplate text, which may surround one of the article's embeds.
     HIDDEN = auto()
+    NOTE = auto()  # Text that accompanies the article, and so is shown but not spoken.
+    DROP_CAP = auto()
     GALLERY = auto()
     PRODUCT = auto()
     FIGURE = auto()
+    ENCODED_ADDRESS = auto()
+    LINE_BREAK = auto()
 
 
 BOILERPLATE_ROLES = {
@@ -39,6 +43,7 @@ TAG_ROLES = {
     "menu": Role.CHROME,
     "nav": Role.CHROME,
     "noscript": Role.HIDDEN,
+    "small": Role.NOTE,
 }
 
 # Words of class names, ids and ARIA roles. An entry also matches two adjacent words, so `readmore`
@@ -50,7 +55,8 @@ ROLE_KEYWORDS = {
     Role.RELATED: """
         related* recommend* recirc* readmore readnext readalso alsoread alsolike seealso morestories
         morearticles morenews moreposts morefrom moreon morelinks similar yarpp crp verwandt*
-        mehrzum lesetipp* empfehl* relacionad* lireaussi
+        mehrzum lesetipp* empfehl* relacionad* lireaussi correlati leggianche leiatambem
+        leesook gerelateerd* furtherreading mustread dontmiss
     """,
     Role.CHROME: """
         sidebar* footer* contentinfo nav navi navbar navigation* menu submenu menubar breadcrumb*
@@ -58,7 +64,10 @@ ROLE_KEYWORDS = {
         newsletter* subscribe subscription signup* mailchimp optin cta toaction donat* spenden
         ad ads advert* adsense* adsby* adslot* dfp* sponsor* werbung* anzeige publicid* outbrain*
         taboola* byline* author authors authorbox autor autoren bio avatar* tags taglist tagcloud
-        categories postmeta* logo like likes reactions feedback* helpful
+        categories postmeta* logo like likes reactions feedback* helpful calltoaction* upsell*
+        convertkit* formkit mailerlite mailpoet klaviyo leadmagnet* authorbio* authorinfo*
+        aboutauthor* auteur auteurs tableofcontent* lwptoc jumplinks jumpto skiplink skipto
+        inhaltsverzeichnis publicite pubblicita
     """,
     Role.TEASER: """
         complementary popular* trending* mostread* promo promos promobox promotion breakingnews
@@ -74,9 +83,17 @@ ROLE_KEYWORDS = {
         cookie* consent* gdpr* onetrust didomi borlabs privacy modal popup* popover overlay*
         social* follow meta metadata date timestamp readingtime btn button buttons print
         disclaimer* disclosure* editsection banner tools tooltip* share shares sharing* sharebar
-        sharebox sharedaddy sharethis shariff addthis* addtoany
+        sharebox sharedaddy sharethis shariff addthis* addtoany readtime readspeaker
+        beyondwords speechify texttospeech tts
     """,
     Role.HIDDEN: "sronly screenreader* visuallyhidden noprint offscreen elementinvisible",
+    Role.NOTE: """
+        footnote* endnote* sidenote* marginnote* fussnote* references reflist bibliograph*
+        citations sources acknowledgments rating ratings ratingblock
+        nutritionlabel nutritionfacts testimonial* smallprint fineprint boilerplate
+    """,
+    Role.DROP_CAP: "dropcap* initial initiale initialletter firstletter lettrine capitular",
+    Role.ENCODED_ADDRESS: "cfemail",
     Role.GALLERY: "galler* galeri* slideshow* carousel* slider* swiper",
     Role.PRODUCT: "product productcard produkt* affiliate deal buybox",
     Role.FIGURE: "image* img photo* picture* figure* bild foto* media video player",
@@ -85,6 +102,7 @@ ROLE_KEYWORDS = {
 NAME_ROLES = {
     **dict.fromkeys(("hidden", "hide", "invisible"), Role.HIDDEN),
     **dict.fromkeys(("widget", "print:hidden"), Role.WIDGET),
+    "br": Role.LINE_BREAK,
 }
 BODY_NAME = re.compile(r"(?:article|entry|post|story|news) ?(?:body|content|text)$")
 

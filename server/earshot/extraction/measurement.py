@@ -39,6 +39,10 @@ class Node:
     def link_density(self) -> float:
         return self.link_size / max(self.text_size, 1)
 
+    def has_tag(self, *tags: str) -> bool:
+        """Return whether the element or one of its descendants has one of `tags`."""
+        return next(self.element.iter(*tags), None) is not None
+
     def get_block(self) -> "Node":
         """Return this node or, if it is inline, its nearest block-level ancestor."""
         block = self
@@ -63,12 +67,16 @@ def measure_document(document: Element) -> NodeIndex:
     return nodes
 
 
-def classify_descendants(root: Element, nodes: NodeIndex) -> None:
-    """Set the roles under `root` that `measure_document` skips as irrelevant to scoring."""
+def classify_descendants(root: Element, nodes: NodeIndex) -> list[Node]:
+    """Set the roles that `measure_document` skips, and return the nodes under `root` with one."""
+    marked_nodes = []
     for element in root.iterdescendants():
         node = nodes[element]
         if not node.prose_size and not node.role:
             node.role = classify_element(element)
+        if node.role:
+            marked_nodes.append(node)
+    return marked_nodes
 
 
 def _measure_element(element: Element, parent: Node | None, nodes: NodeIndex) -> None:

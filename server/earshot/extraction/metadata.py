@@ -6,7 +6,12 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 
 from earshot.extraction.document import Element, get_text
-from earshot.extraction.linked_data import declares_live_blog, declares_paywall, read_linked_data
+from earshot.extraction.linked_data import (
+    declares_live_blog,
+    declares_paywall,
+    read_ingredients,
+    read_linked_data,
+)
 from earshot.extraction.text import collapse_whitespace
 from earshot.extraction.titles import find_headline, remove_site_name, select_title
 from earshot.extraction.urls import get_site_name, resolve_url
@@ -43,6 +48,7 @@ class Metadata:
     is_live_blog: bool
     declared_body: str
     declares_paywall: bool
+    ingredients: tuple[str, ...]
     author: str | None
     published_at: datetime | None
     language: str | None
@@ -73,7 +79,7 @@ def read_metadata(document: Element, url: str) -> Metadata:
     languages = filter(LANGUAGE_TAG.fullmatch, iterate_values(LANGUAGE_KEYS))
     image_urls = (resolve_url(reference, base_url) for reference in iterate_values(IMAGE_KEYS))
     return Metadata(
-        title=select_title(title, headline),
+        title=select_title(title, headline, site_names),
         headline=headline,
         headline_text="" if headline is None else get_text(headline),
         headline_path=frozenset(headline_path),
@@ -82,6 +88,7 @@ def read_metadata(document: Element, url: str) -> Metadata:
         is_live_blog=declares_live_blog(document),
         declared_body=fields.get("ld:articleBody", ""),
         declares_paywall=declares_paywall(document),
+        ingredients=read_ingredients(document),
         author=next(authors, None),
         published_at=next(filter(None, map(_parse_date, iterate_values(DATE_KEYS))), None),
         language=next((tag.replace("_", "-") for tag in languages), None),

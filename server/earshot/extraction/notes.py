@@ -7,7 +7,7 @@ block becomes a note, which is shown but not spoken, and with more it is removed
 import re
 from itertools import accumulate
 
-from earshot.extraction.blocks import Block, build_note
+from earshot.extraction.blocks import Block, build_note, wrap_text_as_notes
 from earshot.extraction.text import has_sentence_end, remove_quotations
 from earshot.extraction.text_patterns import (
     BIOGRAPHY_HEADING,
@@ -32,22 +32,39 @@ MIN_LINK_DENSITY = 0.25
 PERSON_NAME = re.compile(r"(?!(?:The|But|And|Now|Auch|Der|Die) )(?:[A-ZÀ-Þ][\w.'’-]* ){2,4}")
 
 
-def separate_notes(blocks: list[Block]) -> list[Block]:
+def separate_notes(blocks: list[Block], author: str | None) -> list[Block]:
     offsets = list(accumulate((len(block.text) for block in blocks), initial=0))
     edge_length = min(offsets[-1] * MAX_EDGE_SHARE, MAX_EDGE_LENGTH)
+    footer_index = _find_footer(blocks)
     kept_blocks: list[Block] = []
     for index, block in enumerate(blocks):
         remaining_length = offsets[-1] - offsets[index + 1]
         is_last_section = remaining_length <= min(MAX_NOTE_LENGTH, offsets[index])
-        if is_last_section and BIOGRAPHY_HEADING.match(block.text.lower()):
-            return [*kept_blocks, build_note([other for other in blocks[index:] if other.text])]
         is_closing = remaining_length <= edge_length
+        if (is_last_section and BIOGRAPHY_HEADING.match(block.text.lower())) or (
+            is_closing and (_introduces_author(block, author) or index == footer_index)
+        ):
+            return [*kept_blocks, *wrap_text_as_notes(blocks[index:])]
         signal_count = _count_signals(block, is_closing or offsets[index] <= edge_length)
         if signal_count == 1 or (not signal_count and is_closing and _is_closing_note(block)):
             kept_blocks.append(build_note([block]))
         elif not signal_count:
             kept_blocks.append(block)
     return kept_blocks
+
+
+def _introduces_author(block: Block, author: str | None) -> bool:
+    """Match a paragraph that opens with the name of `author`, unless as an interview's speaker."""
+    if not author or " " not in author or block.tag != "p" or len(block.text) > MAX_NOTE_LENGTH:
+        return False
+    return block.text.startswith((f"{author} ", f"{author},"))
+
+
+def _find_footer(blocks: list[Block]) -> int | None:
+    """Return the index of the first divider, if each paragraph below it is linked or italic."""
+    index = next((index for index, block in enumerate(blocks) if block.tag == "hr"), len(blocks))
+    paragraphs = [block for block in blocks[index:] if block.is_spoken and not block.is_heading]
+    return index if all(block.links or block.is_italic for block in paragraphs) else None
 
 
 def _count_signals(block: Block, is_at_edge: bool) -> int:

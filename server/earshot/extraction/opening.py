@@ -46,6 +46,7 @@ def _find_leads(candidates: list[Node], metadata: Metadata) -> list[Node]:
         node
         for node in candidates
         if node.own_text_size - node.own_link_size >= MIN_STANDFIRST_SIZE
+        or (node.tag == "span" and node.element.getprevious() is metadata.headline)
     ]
     standfirst = next((node for node in lines if _is_standfirst(node, metadata)), None)
     leads = [node for node in lines if node is standfirst or _is_long_sentence(node)]

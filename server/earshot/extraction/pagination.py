@@ -32,7 +32,8 @@ def find_next_page_url(
         return None
     # Most links fail this test, which is much cheaper than resolving them.
     next_number = re.compile(rf"{page_number + 1}(?<!\d{page_number + 1})(?![\w-])")
-    for reference in document.xpath("head/link/@href | descendant::a/@href", smart_strings=False):
+    for link in document.iter("link", "a"):
+        reference = link.get("href", "")
         if next_number.search(reference):
             next_url = resolve_url(reference.partition("#")[0], base_url)
             if next_url and _split_page_number(next_url) == (article_key, page_number + 1):

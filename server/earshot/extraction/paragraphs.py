@@ -1,5 +1,6 @@
 """Assembles styled text runs into paragraphs and headings."""
 
+import re
 from collections.abc import Iterator
 from html import escape
 from itertools import groupby
@@ -10,6 +11,11 @@ from earshot.extraction.blocks import Block, Link
 from earshot.extraction.text import collapse_whitespace
 
 INVISIBLE_CHARACTERS = " \u200b\u200c\u200d\u2060\ufeff"
+# The end of one word and the start of another, with `|` at the boundary of their elements.
+JOINED_WORDS = re.compile(
+    r"[a-zß-ÿ]{2}(?:[.,:!?]?\|[A-ZÀ-Þ][\w ’]|:?\|\d)|(?:\d[.:]?|[A-Z]{2}:?)\|[A-ZÀ-Þ][a-zß-ÿ]{2}"
+)
+UNSPACED_TAGS = {"code", "sub", "sup"}
 
 
 class TextStyle(NamedTuple):
@@ -24,6 +30,15 @@ class TextRun(NamedTuple):
 
 PLAIN_STYLE = TextStyle()
 LINE_BREAK = TextRun(" ", TextStyle(("br",)))
+SPACE = TextRun(" ", PLAIN_STYLE)
+
+
+def needs_space(previous: TextRun, run: TextRun) -> bool:
+    """Match the runs of `<b>Kicker</b><span>Title</span>`, which only CSS separates."""
+    if not (run.text[0].isupper() or run.text[0].isdigit()) or previous.text[-1].isspace():
+        return False
+    is_joined = JOINED_WORDS.search(f"{previous.text[-4:]}|{run.text[:3]}") is not None
+    return is_joined and UNSPACED_TAGS.isdisjoint(previous.style.tags + run.style.tags)
 
 
 def build_paragraphs(tag: str, runs: list[TextRun]) -> Iterator[Block]:

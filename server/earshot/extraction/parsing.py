@@ -20,6 +20,7 @@ SELF_CLOSED_SCRIPT = re.compile(rb"<script\b[^<>]*/>")
 SCRIPT_TAG = re.compile(rb"<(/?)script")
 # React streams a part of the page as a hidden `S:1`, which a script moves to `B:1` or `P:1`.
 STREAM_PLACEHOLDER_ID = re.compile(r"[BP](:\w+)")
+MENU_NAME = re.compile(r"(?<![a-z])(?:(?:sub)?menu|nav|navbar|navigation)(?![a-z])")
 MAX_SEGMENT_COUNT = 200
 MAX_ELEMENT_COUNT = 60_000
 # Keeps the recursive conversion into blocks within Python's recursion limit.
@@ -52,6 +53,9 @@ def strip_non_content(root: Element) -> None:
     for element in list(root.iter("nav", "footer")):
         if not _may_hold_content(element):
             remove_element(element)
+    for element in list(root.iter("ul")):
+        if MENU_NAME.search(element.get("class", "")) and not _may_hold_content(element):
+            remove_element(element)
 
 
 def _repair_markup(html: bytes) -> bytes:
@@ -76,8 +80,8 @@ def _insert_streamed_segments(document: Element) -> None:
 
 
 def _may_hold_content(element: Element) -> bool:
-    """An unclosed `nav` can hold the article, and an article's `footer` its related links."""
-    if element.tag == "nav":
+    """An unclosed menu can hold the article, and an article's `footer` its related links."""
+    if element.tag != "footer":
         return next(element.iter("p", "br", "h1", "h2", "h3"), None) is not None
     landmarks = chain(element.iterancestors("article", "main"), element.iter("h1", "h2", "h3"))
     return next(landmarks, None) is not None

@@ -1,5 +1,6 @@
 """Recognizes an article of which a paywall shows only the start."""
 
+import re
 from itertools import dropwhile, islice
 
 from earshot.extraction.blocks import Block
@@ -7,8 +8,8 @@ from earshot.extraction.document import Element, get_text
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.metadata import Metadata
-from earshot.extraction.text import remove_quotations
-from earshot.extraction.text_patterns import PAYWALL_PROMPT
+from earshot.extraction.text import has_sentence_end, remove_quotations
+from earshot.extraction.text_patterns import PAYWALL_PROMPT, SIGN_IN_PROMPT
 from earshot.extraction.validation import measure_body
 
 # Many pages declare a paywall and still deliver the whole text.
@@ -16,6 +17,7 @@ MAX_PREVIEW_SIZE = 1500
 # The prices and benefits that follow a prompt. More prose than this continues the article.
 MAX_OFFER_PROSE_SIZE = 400
 MAX_PROMPT_SIZE = 250
+MIN_PARAGRAPH_SIZE = 50
 # How far after the article's container a prompt can be.
 MAX_FOLLOWING_LINE_COUNT = 4
 UNRELATED_ROLES = (Role.HIDDEN, Role.COMMENTS, Role.RELATED)
@@ -26,12 +28,25 @@ def is_declared_preview(blocks: list[Block], metadata: Metadata) -> bool:
 
 
 def mark_paywall_prompt(root: Element, nodes: NodeIndex) -> bool:
-    """Mark as boilerplate a subscription prompt that ends the text, and return whether one does."""
+    """Mark a closing subscription prompt as boilerplate, and return whether it cuts the text."""
     lines = _list_closing_lines(root, nodes) + _list_following_lines(root, nodes)
-    offer = list(dropwhile(lambda line: not _is_prompt(line), lines))
+    offer = list(
+        dropwhile(lambda line: not _is_prompt(line, PAYWALL_PROMPT, SIGN_IN_PROMPT), lines)
+    )
     for line in offer:
         line.role = Role.CHROME
-    return bool(offer)
+    if any(_is_prompt(line, PAYWALL_PROMPT) for line in offer):
+        return True
+    return bool(offer) and _is_truncated(lines[: -len(offer)])
+
+
+def _is_truncated(lines: list[Node]) -> bool:
+    """Match `lines` whose last paragraph stops before the end of its sentence."""
+    paragraphs = [
+        line for line in lines if line.own_prose_size >= MIN_PARAGRAPH_SIZE and line.weight == 1
+    ]
+    text = get_text(paragraphs[-1].element) if paragraphs else "."
+    return not has_sentence_end(text) or text.rstrip("])").endswith(("…", "..."))
 
 
 def _list_closing_lines(root: Element, nodes: NodeIndex) -> list[Node]:
@@ -55,9 +70,10 @@ def _list_following_lines(root: Element, nodes: NodeIndex) -> list[Node]:
     return list(islice(lines, MAX_FOLLOWING_LINE_COUNT))
 
 
-def _is_prompt(line: Node) -> bool:
+def _is_prompt(line: Node, *patterns: re.Pattern[str]) -> bool:
     if line.text_size > MAX_PROMPT_SIZE:
         return False
-    if not PAYWALL_PROMPT.search(remove_quotations(get_text(line.element)).lower()):
+    text = remove_quotations(get_text(line.element)).lower()
+    if not any(pattern.search(text) for pattern in patterns):
         return False
     return all(node.role not in UNRELATED_ROLES for node in (line, *line.iterate_ancestors()))

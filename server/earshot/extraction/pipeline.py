@@ -10,7 +10,8 @@ from earshot.extraction.captions import attach_caption_paragraphs, attach_captio
 from earshot.extraction.conversion import convert_children, convert_text
 from earshot.extraction.document import Element
 from earshot.extraction.errors import InterstitialError, NoArticleError
-from earshot.extraction.filtering import remove_labels, remove_pull_quotes
+from earshot.extraction.filtering import join_item_numbers, remove_labels, remove_pull_quotes
+from earshot.extraction.insets import mark_insets
 from earshot.extraction.interstitials import find_redirect_url
 from earshot.extraction.link_collection import collect_article_links
 from earshot.extraction.measurement import NodeIndex, classify_descendants, measure_document
@@ -21,6 +22,7 @@ from earshot.extraction.pagination import find_next_page_url
 from earshot.extraction.parsing import parse_document, strip_non_content
 from earshot.extraction.paywalls import is_declared_preview, mark_paywall_prompt
 from earshot.extraction.pruning import prune_boilerplate
+from earshot.extraction.recipes import restore_ingredients
 from earshot.extraction.related import (
     build_related_box,
     deduplicate_links,
@@ -31,6 +33,7 @@ from earshot.extraction.scoring import score_nodes
 from earshot.extraction.selection import select_content
 from earshot.extraction.teasers import mark_teasers
 from earshot.extraction.trimming import remove_byline, remove_title, trim_edges
+from earshot.extraction.typography import restore_text
 from earshot.extraction.validation import is_article, is_conclusive, is_rendered_by_script
 from earshot.extraction.wrappers import clear_wrapper_roles
 
@@ -65,9 +68,13 @@ def extract_article(html: str, url: str, is_further_page: bool = False) -> Extra
     clear_wrapper_roles(nodes, metadata)
     score_nodes(nodes, metadata)
     root = select_content(nodes, metadata)
-    classify_descendants(root, nodes)
+    marked_nodes = classify_descendants(root, nodes)
+    restore_text(marked_nodes)
     is_cut_off = mark_paywall_prompt(root, nodes)
     collected_links = collect_article_links(root, nodes, metadata)
+    expand_accordions(root, nodes)
+    mark_boxes(root, nodes, marked_nodes)
+    mark_insets(root, nodes, metadata)
     blocks = _convert_content(root, nodes, metadata.base_url)
     if is_rendered_by_script(blocks, metadata):
         blocks = convert_text(metadata.declared_body, metadata.base_url)
@@ -93,8 +100,6 @@ def extract_article(html: str, url: str, is_further_page: bool = False) -> Extra
 
 
 def _convert_content(root: Element, nodes: NodeIndex, base_url: str) -> list[Block]:
-    expand_accordions(root, nodes)
-    mark_boxes(root, nodes)
     media = convert_media(root, nodes, base_url)
     attach_captions(root, nodes, media, base_url)
     group_galleries(root, nodes, media)
@@ -106,7 +111,9 @@ def _clean_blocks(blocks: list[Block], metadata: Metadata) -> list[Block]:
     blocks = remove_title(blocks, {metadata.title, metadata.headline_text})
     blocks = attach_caption_paragraphs(blocks)
     blocks = remove_labels(blocks)
+    blocks = join_item_numbers(blocks)
     blocks = remove_byline(blocks)
     blocks = remove_pull_quotes(blocks)
-    blocks = separate_notes(blocks)
+    blocks = separate_notes(blocks, metadata.author)
+    blocks = restore_ingredients(blocks, metadata.ingredients)
     return trim_edges(blocks)

@@ -7,6 +7,7 @@ from earshot.extraction.images import links_to_page
 from earshot.extraction.markup_patterns import BOILERPLATE_ROLES, Role
 from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.media import MediaIndex
+from earshot.extraction.roles import list_role_names
 
 # An element with more than this share of the prose is a wrapper, whatever its class says.
 MAX_REMOVED_SHARE = 0.4
@@ -15,6 +16,7 @@ MIN_SENTENCE_SIZE = 40
 MAX_MARKER_SIZE = 8
 # The text of a footnote reference, of its back link or of a heading's permalink.
 MARKER_TEXT = re.compile(r"\W*\d*\W*")
+FOOTNOTE_URL = re.compile(r"#[\w-]{0,20}?(?:note|fn|ftn|edn|ref|cite)", re.IGNORECASE)
 
 
 def prune_boilerplate(root: Element, nodes: NodeIndex, media: MediaIndex) -> None:
@@ -25,8 +27,9 @@ def prune_boilerplate(root: Element, nodes: NodeIndex, media: MediaIndex) -> Non
         # Syntax highlighters use class names such as `comment` and `meta`.
         if node.tag in ("pre", "code") and node.role is not Role.HIDDEN:
             continue
-        if node.weighted_prose_size > max_size or not _is_boilerplate(node):
-            pending.extend(node.element)
+        is_kept = node.weighted_prose_size > max_size or not _is_boilerplate(node)
+        if is_kept or _is_section_title(node, nodes):
+            pending += node.element[:]
         elif _holds_article_media(node, media):
             remove_text(node.element)
         else:
@@ -43,13 +46,25 @@ def _is_boilerplate(node: Node) -> bool:
     return node.tag == "form" or (node.tag == "a" and _is_marker_link(node))
 
 
-def _is_marker_link(node: Node) -> bool:
-    is_fragment_link = node.element.get("href", "").startswith("#")
-    if not is_fragment_link or not 0 < node.text_size <= MAX_MARKER_SIZE:
+def _is_section_title(node: Node, nodes: NodeIndex) -> bool:
+    """Match a heading above the article's prose, whatever a class such as `toc-target` suggests."""
+    if node.tag not in ("h2", "h3") or not any(
+        "toc" in name.lower() for name in list_role_names(node.element, node.role)
+    ):
         return False
-    text = get_text(node.element)
+    sibling = nodes.get(node.element.getnext())
+    return sibling is not None and sibling.tag == "p" and sibling.prose_size > 0
+
+
+def _is_marker_link(node: Node) -> bool:
+    if not 0 < node.text_size <= MAX_MARKER_SIZE:
+        return False
+    reference, text = node.element.get("href", ""), get_text(node.element)
     is_plain_number = text.isdigit() and not node.element.xpath("sup | parent::sup")
-    return not is_plain_number and MARKER_TEXT.fullmatch(text) is not None
+    is_marker = FOOTNOTE_URL.search(reference) or (
+        reference.startswith("#") and not is_plain_number
+    )
+    return bool(is_marker and MARKER_TEXT.fullmatch(text))
 
 
 def _is_part_of_text(node: Node) -> bool:
@@ -58,7 +73,8 @@ def _is_part_of_text(node: Node) -> bool:
         return False
     block = node.get_block()
     surrounding_size = block.own_text_size - max(block.own_link_size, node.text_size)
-    return surrounding_size >= MIN_SENTENCE_SIZE or block.tag in ("td", "th")
+    is_checklist_item = node.tag == "label" and block.tag == "li"
+    return surrounding_size >= MIN_SENTENCE_SIZE or block.tag in ("td", "th") or is_checklist_item
 
 
 def _holds_article_media(node: Node, media: MediaIndex) -> bool:

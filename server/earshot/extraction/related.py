@@ -13,6 +13,7 @@ from earshot.extraction.teasers import MIN_LISTICLE_ITEM_COUNT
 from earshot.extraction.text_patterns import RELATED_PREFIX
 
 MAX_LABEL_LENGTH = 60
+MAX_ITEM_NAME_LENGTH = 35
 MIN_LINK_DENSITY = 0.8
 # Allows for a bold kicker before each headline.
 MIN_LIST_LINK_DENSITY = 0.6
@@ -29,8 +30,12 @@ def separate_link_blocks(blocks: list[Block], page_url: str) -> tuple[list[Block
         is_title = index in item_titles
         if not is_title and (article_links := _get_article_links(block, page_url, follows_label)):
             links += article_links
-            if kept_blocks and _is_label(kept_blocks[-1]):
+            if kept_blocks and (
+                _is_label(kept_blocks[-1]) or _is_list_title(blocks[index - 1], block)
+            ):
                 kept_blocks.pop()
+            elif index and blocks[index - 1].text.endswith(":"):
+                kept_blocks.append(block)
         else:
             kept_blocks.append(block)
             follows_label = _is_label(block)
@@ -50,17 +55,29 @@ def build_related_box(links: list[Link]) -> Block:
     return wrap_blocks("aside", [items], {"data-block": "related", "data-skip-tts": ""})
 
 
+def _is_list_title(block: Block, link_block: Block) -> bool:
+    is_list = link_block.tag in ("ul", "ol") and len(link_block.links) > 1
+    is_title = block.is_heading or block.is_emphasized or block.text.endswith(":")
+    is_short = len(block.text) <= MAX_LABEL_LENGTH and not _is_sentence(block)
+    return is_list and is_title and is_short and not block.links
+
+
 def _find_item_titles(blocks: list[Block]) -> set[int]:
     """Return the indexes of a listicle's subheadings, each of which links to its item."""
     indexes = {
         index
         for index, (block, next_block) in enumerate(pairwise(blocks))
-        if block.is_heading
-        and block.links
+        if block.links
+        and _may_be_item_title(block)
         and not next_block.is_heading
         and not _is_labelled_line(block)
     }
     return indexes if len(indexes) >= MIN_LISTICLE_ITEM_COUNT else set()
+
+
+def _may_be_item_title(block: Block) -> bool:
+    is_bulleted_name = block.tag in ("ul", "ol") and len(block.text) <= MAX_ITEM_NAME_LENGTH
+    return block.is_heading or block.text.endswith(":") or is_bulleted_name
 
 
 def _get_article_links(block: Block, page_url: str, follows_label: bool) -> list[Link]:
@@ -72,7 +89,10 @@ def _get_article_links(block: Block, page_url: str, follows_label: bool) -> list
     is_link_only = block.link_density >= min_density and not _is_sentence(block)
     if _is_labelled_line(block) or (follows_label and (is_link_only or block.tag == "ul")):
         return [link for link in links if is_article_link(link, page_url)]
-    return [link for link in links if is_link_only and is_internal_article_link(link, page_url)]
+    is_pointer = is_link_only or _has_uppercase_label(block)
+    return (
+        [link for link in links if is_internal_article_link(link, page_url)] if is_pointer else []
+    )
 
 
 def _is_sentence(block: Block) -> bool:
@@ -90,3 +110,9 @@ def _is_labelled_line(block: Block) -> bool:
     if unlinked_length > MAX_LABEL_LENGTH or not RELATED_PREFIX.match(block.text.lower()):
         return False
     return LEADING_LABEL.match(block.text) is not None or not _is_sentence(block)
+
+
+def _has_uppercase_label(block: Block) -> bool:
+    """Match `LABEL: <a>Headline</a>` in a language that has no list of labels."""
+    label = block.text.removesuffix(block.links[0].text)
+    return block.tag == "p" and label.isupper() and LEADING_LABEL.fullmatch(label) is not None

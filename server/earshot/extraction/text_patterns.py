@@ -45,6 +45,8 @@ CREDIT_LINE = compile_phrases("credit_lines", r"\W*?")
 # An appeal to the visitor, anywhere in a short paragraph.
 SOLICITATION = compile_phrases("solicitations", WORD_START)
 PAYWALL_PROMPT = compile_phrases("paywall_prompts", WORD_START)
+# Unlike a paywall prompt, this also follows a text that is complete.
+SIGN_IN_PROMPT = compile_phrases("sign_in_prompts", WORD_START)
 CONSENT_NOTICE = compile_phrases("consent_notices", WORD_START)
 # The title of an error page or an interstitial.
 ERROR_TITLE = compile_phrases("error_titles", r"\W*")
@@ -61,3 +63,5 @@ INVITATION = compile_phrases(
     "invitations", r"(?:^|[.!?] |^(?:if you|for |to )[^,.]{0,150}, )(?:please )?", r"(?!\w)"
 )
 DONATION_APPEAL = compile_phrases("donation_appeals", WORD_START)
+INGREDIENTS_HEADING = compile_phrases("ingredients_headings", "", r"\b[^.]{0,30}$")
+METHOD_HEADING = compile_phrases("method_headings", "", r"\W*$")

@@ -13,11 +13,12 @@ from earshot.extraction.text import (
     normalize_text,
 )
 
-TITLE_SEPARATOR = re.compile(r"( [-|–—·•»›/:]+ |｜)")
+TITLE_SEPARATOR = re.compile(r"( [-|–—·•»›/:]+ |[｜ㅣ])")
 SOFT_HYPHEN = "\u00ad"
 MAX_HEADING_COUNT = 60
 MAX_TITLE_LENGTH = 500
 MIN_SITE_NAME_OVERLAP = 0.65
+MIN_SIGNATURE_OVERLAP = 0.45
 MIN_TITLE_OVERLAP = 0.4
 # A shorter title, such as "News", may be the same on every page of a site.
 MIN_SPECIFIC_TITLE_SIZE = 20
@@ -41,9 +42,9 @@ def find_headline(
     return rewordings[0] if len(rewordings) == 1 else None
 
 
-def select_title(declared_title: str, headline: Element | None) -> str:
+def select_title(declared_title: str, headline: Element | None, site_names: Iterable[str]) -> str:
     """Prefer the visible headline, unless it adds a kicker or a byline to `declared_title`."""
-    text = declared_title if headline is None else get_text(headline)
+    text = declared_title if headline is None else _remove_signature(get_text(headline), site_names)
     if headline is not None and declared_title in map(collapse_whitespace, headline.itertext()):
         text = declared_title or text
     return text.replace(SOFT_HYPHEN, "").removesuffix(" #").rstrip(" ¶")
@@ -57,14 +58,22 @@ def measure_overlap(first_key: str, second_key: str) -> float:
 
 def remove_site_name(title: str, site_names: Iterable[str]) -> str:
     """Return `title` without a first or last segment that names the site."""
-    parts = TITLE_SEPARATOR.split(title[:MAX_TITLE_LENGTH])
-    if len(parts) == 1:
-        return parts[0]
-    if _is_site_name(parts[-1], site_names):
-        return "".join(parts[:-2])
+    title = title[:MAX_TITLE_LENGTH]
+    unsigned_title = _remove_signature(title, site_names)
+    parts = TITLE_SEPARATOR.split(title)
+    if len(parts) == 1 or unsigned_title != title:
+        return unsigned_title
     if _is_site_name(parts[0], site_names):
         return "".join(parts[2:])
-    return "".join(parts[:-2] if parts[-2].strip() in "|｜" else parts)
+    return "".join(parts[:-2] if parts[-2].strip() in "|｜ㅣ" else parts)
+
+
+def _remove_signature(title: str, site_names: Iterable[str]) -> str:
+    """Return `title` without its last segments that name the site, as "Gazette Blog" does."""
+    parts = TITLE_SEPARATOR.split(title)
+    while len(parts) > 1 and _is_site_name(parts[-1], site_names, MIN_SIGNATURE_OVERLAP):
+        del parts[-2:]
+    return "".join(parts)
 
 
 def _find_candidates(headings: Iterable[Element], site_names: Iterable[str]) -> dict[Element, str]:
@@ -100,7 +109,9 @@ def _may_reword_title(heading: Element, titles: list[str], site_names: Iterable[
     return not specific_titles or any(measure_word_overlap(text, title) for title in titles)
 
 
-def _is_site_name(text: str, site_names: Iterable[str]) -> bool:
+def _is_site_name(
+    text: str, site_names: Iterable[str], min_overlap: float = MIN_SITE_NAME_OVERLAP
+) -> bool:
     key = normalize_text(text)
     overlaps = (measure_overlap(key, normalize_text(name)) for name in site_names)
-    return max(overlaps) >= MIN_SITE_NAME_OVERLAP
+    return max(overlaps) >= min_overlap

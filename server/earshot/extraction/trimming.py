@@ -1,9 +1,9 @@
 """Removes the title, bylines and interface labels that surround an article's prose."""
 
 import re
-from itertools import zip_longest
+from itertools import islice, pairwise, takewhile, zip_longest
 
-from earshot.extraction.blocks import Block
+from earshot.extraction.blocks import Block, build_note
 from earshot.extraction.text import has_sentence_end, normalize_text
 from earshot.extraction.titles import measure_overlap
 
@@ -26,6 +26,11 @@ BYLINE = re.compile(
     rf"(?i:by|von|par|por|di|door):? {NAME_WORD} {NAME_WORD}"
     rf"(?:(?:,| and| und| et| y| e| en| &)? {NAME_WORD}){{0,12}}(?<!\.)"
 )
+# The verb makes this a byline, whichever titles and affiliations follow the name.
+CONTRIBUTOR_LINE = re.compile(
+    r"(?i:(?:written|words|posted|edited|authored|fact.checked|(?:\w+ )?reviewed) by):? "
+    rf"{NAME_WORD} .{{2,200}}\w"
+)
 
 
 def remove_title(blocks: list[Block], titles: set[str]) -> list[Block]:
@@ -39,8 +44,22 @@ def remove_title(blocks: list[Block], titles: set[str]) -> list[Block]:
 
 def remove_byline(blocks: list[Block]) -> list[Block]:
     """Remove a byline or a timestamp below the lead, which `trim_edges` does not reach."""
-    head, rest = blocks[:BYLINE_SEARCH_BLOCK_COUNT], blocks[BYLINE_SEARCH_BLOCK_COUNT:]
-    return [block for block in head if not _is_byline(block)] + rest
+    text_indexes = (index for index, block in enumerate(blocks) if block.text)
+    end = next(islice(text_indexes, BYLINE_SEARCH_BLOCK_COUNT, None), len(blocks))
+    head, rest = blocks[:end], blocks[end:]
+    bylines = [block for block in head if _is_byline(block)]
+    # A roundup of books has such a line below each title.
+    if not bylines or any(
+        block.is_heading and BYLINE.fullmatch(line.text) for block, line in pairwise(rest)
+    ):
+        return blocks
+    # A heading above both the byline and the prose is a kicker or a subtitle.
+    header = list(takewhile(lambda block: not _is_prose(block), head[: head.index(bylines[-1])]))
+    return [
+        build_note([block]) if block.is_heading and block in header else block
+        for block in head
+        if block not in bylines
+    ] + rest
 
 
 def trim_edges(blocks: list[Block]) -> list[Block]:
@@ -67,7 +86,7 @@ def _repeats_title(block: Block, title: str) -> bool:
 
 
 def _is_byline(block: Block) -> bool:
-    patterns = () if block.is_heading else (BYLINE, TIMESTAMP_LINE)
+    patterns = () if block.is_heading else (BYLINE, CONTRIBUTOR_LINE, TIMESTAMP_LINE)
     return any(pattern.fullmatch(block.text) for pattern in patterns)
 
 

@@ -35,3 +35,10 @@ def get_site_name(url: str) -> str:
     host = urlsplit(url).hostname or ""
     labels = [label for label in host.split(".")[:-1] if label not in SECOND_LEVEL_LABELS]
     return labels[-1] if labels else host
+
+
+def is_same_site(url: str, page_url: str) -> bool:
+    site_name = get_site_name(page_url)
+    # Cutting off the path lets the URLs of one host share a cache entry.
+    origin = PLAIN_ABSOLUTE_URL.match(url)
+    return get_site_name(origin[1] if origin else url) == site_name

@@ -64,13 +64,21 @@ def _iterate_paragraphs(
     scope: Node, headline: Node, nodes: NodeIndex
 ) -> Iterator[tuple[int, list[Node]]]:
     """Yield the prose size of each possible body paragraph, and the boilerplate around it."""
+    marked_paths: dict[Node, list[Node]] = {}
     for element in dropwhile(lambda other: other is not headline.element, scope.element.iter()):
         paragraph = nodes[element]
         if paragraph.own_prose_size:
-            path = (paragraph, *paragraph.iterate_ancestors())
-            marked_nodes = [node for node in path if node.role in BOILERPLATE_ROLES]
+            marked_nodes = _list_marked_nodes(paragraph, marked_paths)
             if not any(map(_has_certain_role, marked_nodes)):
                 yield paragraph.own_prose_size, marked_nodes
+
+
+def _list_marked_nodes(node: Node, cache: dict[Node, list[Node]]) -> list[Node]:
+    """Return those of `node` and its ancestors that have a boilerplate role."""
+    if node not in cache:
+        ancestors = _list_marked_nodes(node.parent, cache) if node.parent else []
+        cache[node] = [node, *ancestors] if node.role in BOILERPLATE_ROLES else ancestors
+    return cache[node]
 
 
 def _has_certain_role(node: Node) -> bool:

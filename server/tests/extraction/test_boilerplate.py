@@ -89,9 +89,28 @@ def test_starts_after_the_title_and_the_byline():
     assert get_block_texts(article) == [OPENING, CLOSING]
 
 
-@pytest.mark.parametrize("byline", ["By Edda Quill and Tom Weir, Gazette", "Par Élise Moulin"])
+@pytest.mark.parametrize(
+    "byline",
+    [
+        "By Edda Quill and Tom Weir, Gazette",
+        "Par Élise Moulin",
+        "Reviewed by Tom Weir, head of milling",
+    ],
+)
 def test_removes_a_byline_below_the_lead(byline):
     assert get_block_texts(extract_between_paragraphs(f"<p>{byline}</p>")) == [OPENING, CLOSING]
+
+
+def test_does_not_speak_a_kicker_above_the_byline():
+    article = extract_content(f"<h2>Rural life</h2><p>By Edda Quill</p>{BODY}")
+
+    assert get_block_texts(article) == [OPENING, CLOSING]
+
+
+def test_keeps_the_author_of_each_book_in_a_roundup():
+    article = extract_between_paragraphs(f"<h2>Low Water</h2><p>by Tom Weir</p>{BODY}" * 3)
+
+    assert get_block_texts(article).count("by Tom Weir") == 3
 
 
 def test_keeps_a_salutation():

@@ -53,3 +53,40 @@ def test_box_after_the_declared_body_becomes_a_note():
     article = extract_content(f'<div class="article-body">{BODY * 3}</div><div>{FILLER * 5}</div>')
 
     assert get_note_texts(article) == [(FILLER * 5).strip()]
+
+
+@pytest.mark.parametrize(
+    "template",
+    [
+        '<section role="doc-endnotes"><ol><li>{}</li></ol></section>',
+        '<ul class="ref-list"><li>{}</li></ul>',
+        '<div class="recipe-rating">{}</div>',
+        "<p><small>{}</small></p>",
+    ],
+)
+def test_text_that_is_marked_up_as_secondary_becomes_a_note(template):
+    assert get_note_texts(extract_box(template.format(FILLER))) == [FILLER.strip()]
+
+
+def test_sidenote_leaves_its_sentence_whole():
+    article = extract_box(f'<p>The wheel<span class="sidenote">{FILLER}</span> turns.</p>')
+
+    assert '<p>The wheel turns.</p>\n<aside data-skip-tts="">' in article.html
+
+
+def test_speaks_a_rating_inside_a_sentence():
+    article = extract_box('<p>We gave it <span class="rating">four stars</span>.</p>')
+
+    assert "We gave it four stars." in get_block_texts(article)
+
+
+def test_removes_the_label_of_a_removed_list():
+    links = '<a href="/tag/mills">Mills and millers</a>' * 4
+
+    article = extract_box(f'<div><h4>In this story</h4><div class="tags">{links}</div></div>')
+
+    assert get_block_texts(article) == [OPENING, CLOSING] * 4
+
+
+def test_keeps_a_heading_that_is_named_as_a_target_of_the_contents():
+    assert "The wheel" in get_block_texts(extract_box('<h2 class="toc-target">The wheel</h2>'))

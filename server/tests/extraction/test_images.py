@@ -53,6 +53,7 @@ def test_removes_a_decorative_image(markup):
         f'{IMAGE}<p class="caption"><span class="sr-only">Caption</span>The mill pond</p>',
         f'{IMAGE}<div class="caption"><p>The mill…</p><p>The mill pond</p></div>',
         f"<p>{IMAGE}</p><p><em>The mill pond</em></p>",
+        f'<p>{IMAGE}</p><p style="text-align: center">The mill pond</p>',
     ],
 )
 def test_moves_a_caption_into_its_figure(markup):

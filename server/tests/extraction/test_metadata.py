@@ -96,3 +96,8 @@ def test_ignores_a_sole_heading_that_is_unrelated_to_the_title():
 
 def test_prefers_a_sole_heading_that_rewords_the_title():
     assert extract_page(f"<h1>Flour from the mill</h1>{BODY}").title == "Flour from the mill"
+
+
+@pytest.mark.parametrize("suffix", [" | Gazette", " - Gazette Stories", "ㅣGazette - Gazette"])
+def test_removes_the_site_name_from_the_headline(suffix):
+    assert extract_page(f"<h1>{TITLE}{suffix}</h1>{BODY}").title == TITLE

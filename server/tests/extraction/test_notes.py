@@ -7,6 +7,7 @@ from tests.extraction.pages import (
     OPENING,
     extract_between_paragraphs,
     extract_content,
+    extract_page,
     get_block_texts,
     get_note_texts,
     select_all,
@@ -139,3 +140,23 @@ def test_shows_an_emphasized_lead_that_starts_like_a_credit():
     text = "Reporting by two newspapers showed that the council knew of the flaw for years."
 
     assert text in extract_content(f"<p><strong>{text}</strong></p>{BODY}").html
+
+
+def test_closing_paragraph_about_the_declared_author_becomes_a_note():
+    text = "Edda Quill lives by the creek with two dogs."
+
+    article = extract_page(
+        f"<article>{BODY}<p>{text}</p></article>", head='<meta name="author" content="Edda Quill">'
+    )
+
+    assert get_note_texts(article) == [text]
+
+
+def test_linked_text_below_the_only_divider_becomes_a_note():
+    article = extract_content(f'{BODY * 3}<hr><p>Our <a href="/almanac">almanac</a> is out.</p>')
+
+    assert get_note_texts(article) == ["Our almanac is out."]
+
+
+def test_speaks_a_conclusion_below_a_divider():
+    assert get_block_texts(extract_content(f"{BODY * 3}<hr><p>It turns.</p>"))[-1] == "It turns."

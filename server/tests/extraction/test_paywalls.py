@@ -57,3 +57,17 @@ def test_text_that_ends_at_a_subscription_prompt_is_a_preview(template, prompt):
 )
 def test_text_that_no_prompt_cuts_off_is_complete(content):
     assert not extract_content(content).is_preview
+
+
+SIGN_IN_PROMPT = '<p>Already a subscriber? <a href="/login">Sign in</a></p>'
+
+
+def test_whole_text_above_a_sign_in_prompt_is_complete():
+    article = extract_content(BODY + SIGN_IN_PROMPT)
+
+    assert (article.is_preview, get_block_texts(article)[-1]) == (False, CLOSING)
+
+
+@pytest.mark.parametrize("ending", ["…", " [...]", " and"])
+def test_truncated_text_above_a_sign_in_prompt_is_a_preview(ending):
+    assert extract_content(f"{BODY}<p>{CLOSING[:-1]}{ending}</p>{SIGN_IN_PROMPT}").is_preview

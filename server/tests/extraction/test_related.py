@@ -24,6 +24,7 @@ RELATED_BOX = f'<aside data-block="related" data-skip-tts=""><ul><li>{LINK}</li>
     [
         f"<p>{LINK}</p>",
         f"<p><b>Read more:</b> {LINK}</p>",
+        f"<p>LUE MYÖS | {LINK}</p>",
         f"<p>Lesen Sie auch: {LINK}</p>",
         f'<p><a href="ferry-returns">RELATED: {HEADLINE}</a></p>',
         f"<h3>More on this story</h3><ul><li>{LINK}</li></ul>",
@@ -103,3 +104,21 @@ def test_a_list_of_headlines_may_have_kickers_but_not_sentences(template, expect
     article = extract_between_paragraphs(f"<ul><li>{item}</li><li>{item}</li></ul>")
 
     assert article.related_count == expected_count
+
+
+def test_removes_the_title_of_a_list_of_article_links():
+    article = extract_between_paragraphs(f"<h3>Our best</h3><ul><li>{LINK}<li>{LINK}</ul>")
+
+    assert get_block_texts(article) == [OPENING, CLOSING]
+
+
+def test_keeps_the_links_that_the_author_announces():
+    article = extract_between_paragraphs(f"<p>{FILLER}It began with:</p><ul><li>{LINK}</ul>")
+
+    assert HEADLINE in get_block_texts(article)
+
+
+def test_keeps_the_linked_names_of_a_roundup():
+    item = f'<ul><li><a href="/projects/oak-flour-bin">An oak flour bin</a></ul><p>{FILLER}</p>'
+
+    assert get_block_texts(extract_between_paragraphs(item * 4)).count("An oak flour bin") == 4
