@@ -11,7 +11,14 @@ export function preloadNarration(): void {
   loadLanguageDetector();
   const blocks = parseBlocks(SAMPLE_HTML);
   buildNarration(
-    { title: 'Sample', sourceName: 'Earshot', blocks, isExcerpt: false, translatedLanguage: null },
+    {
+      title: 'Sample',
+      sourceName: 'Earshot',
+      blocks,
+      isExcerpt: true,
+      feedTextKind: 'story',
+      translatedLanguage: null,
+    },
     'en',
   );
 }

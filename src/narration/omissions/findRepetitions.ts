@@ -1,6 +1,8 @@
 import { groupBy, maxBy, partition, uniq, uniqBy } from 'es-toolkit/array';
 import { inRange, sumBy } from 'es-toolkit/math';
+import type { TextBlock } from '../../articles/blocks';
 import { buildComparisonKey } from '../buildComparisonKey';
+import { ROUGH_SENTENCE_PATTERN } from '../items/boilerplateKeys';
 import {
   getQuoteId,
   isHeading,
@@ -20,11 +22,13 @@ const MAX_PULL_QUOTE_DISTANCE = 50;
 /** A pull quote is often shortened, or followed by its speaker's name, so it is compared in parts. */
 const KEY_PART_PATTERN = /.{12}/g;
 const MIN_SHARED_FRACTION = 0.7;
+/** This much of an unmarked pull quote is unchanged, which makes the search for its source fast. */
+const OPENING_KEY_LENGTH = 40;
 const MIN_TITLE_WORD_COUNT = 4;
 /** A second headline or a standfirst is among these. */
 const OPENING_PARAGRAPH_COUNT = 2;
 const MIN_CONTENTS_ITEM_COUNT = 3;
-/** A shorter run, such as the features that two products share, is repeated on purpose. */
+/** A shorter run, such as the features that two products share, is a copy only next to its original. */
 const MIN_SECTION_KEY_LENGTH = 800;
 
 /** Finds the copies of `title`, which may have a few words more or fewer. */
@@ -76,7 +80,8 @@ export function findRepeatedSections(paragraphs: Paragraph[]): Paragraph[] {
   return listRuns(paragraphs, (paragraph) => !originals.has(paragraph))
     .filter((run) => {
       const runKey = joinKeys(run);
-      if (runKey.length < MIN_SECTION_KEY_LENGTH) return false;
+      if (runKey.length < MIN_REPEATED_KEY_LENGTH) return false;
+      if (runKey.length < MIN_SECTION_KEY_LENGTH) return storyKey.includes(runKey + runKey);
       return storyKey.indexOf(runKey) < storyKey.lastIndexOf(runKey);
     })
     .flat();
@@ -97,31 +102,47 @@ export function findPullQuotes(paragraphs: Paragraph[]): Paragraph[] {
 
   const quotes = Object.values(groupBy(quoted, ({ block }) => getQuoteId(block) ?? 0));
   const pullQuotes = quotes.filter((quote) => {
-    const longestKey = maxBy(quote, ({ key }) => key.length)?.key ?? '';
+    // Its speaker's name is in a line of its own.
+    const lines = quote.flatMap(({ block }) => block.text.split('\n'));
+    const longestKey = buildComparisonKey(maxBy(lines, ({ length }) => length) ?? '');
     const isShort = sumBy(quote, ({ key }) => key.length) <= MAX_PULL_QUOTE_KEY_LENGTH;
     return isShort && isMostlyIn(longestKey, listNeighbours(quote[0]?.blockIndex ?? 0));
   });
-  const unmarkedPullQuotes = unquoted.filter(
-    ({ block, blockIndex, key }) =>
-      /^["“„«‘]/.test(block.text) &&
-      inRange(
-        key.length,
-        MIN_REPEATED_KEY_LENGTH * MIN_SHARED_FRACTION,
-        MAX_PULL_QUOTE_KEY_LENGTH,
-      ) &&
-      listNeighbours(blockIndex).some(
-        (other) => other.key.length > key.length && other.key.includes(key),
-      ),
-  );
-  const standfirsts = unquoted.slice(0, 1).filter(({ block, key }) => {
-    const leads = unquoted.slice(1, 4).filter((lead) => lead.key.length > key.length);
-    const isExtract = unquoted.slice(2).some((other) => other.key === key);
-    return (
-      key.length >= MIN_REPEATED_KEY_LENGTH &&
-      ((isExtract && isItalic(block)) || isMostlyIn(key, leads))
+  const unmarkedPullQuotes = unquoted.filter(({ block, blockIndex, key }) => {
+    const hasQuoteLength = inRange(key.length, OPENING_KEY_LENGTH, MAX_PULL_QUOTE_KEY_LENGTH);
+    if (!hasQuoteLength || !isDisplayedAsQuote(block)) return false;
+    const opening = key.slice(0, OPENING_KEY_LENGTH);
+    const sources = listNeighbours(blockIndex).filter(
+      (other) => other.key.length > key.length && other.key.includes(opening),
     );
+    return isMostlyIn(key, sources);
   });
-  return [...pullQuotes.flat(), ...unmarkedPullQuotes, ...standfirsts];
+  return [...pullQuotes.flat(), ...unmarkedPullQuotes, ...findStandfirst(unquoted)];
+}
+
+/** Outside a `blockquote`, a pull quote has quotation marks, or is a sentence with emphasis. */
+function isDisplayedAsQuote(block: TextBlock): boolean {
+  if (/^["“„«‘]/.test(block.text)) return true;
+  if (isInList(block) || !block.text.endsWith('.') || /^\d/.test(block.text)) return false;
+  return block.tag !== 'p' || block.spans.every(({ marks }) => marks.length > 0);
+}
+
+/** Finds a first paragraph that copies the lead, or that joins sentences from all over the body. */
+function findStandfirst([first, ...body]: Paragraph[]): Paragraph[] {
+  if (!first || first.key.length < MIN_REPEATED_KEY_LENGTH) return [];
+  const { block, key } = first;
+  const leads = body.slice(0, 3).filter((lead) => lead.key.length > key.length);
+  const isExtract = body.some((other) => other.key === key)
+    ? isItalic(block)
+    : isDigestOf(block.text, body);
+  return isExtract || isMostlyIn(key, leads) ? [first] : [];
+}
+
+function isDigestOf(text: string, paragraphs: Paragraph[]): boolean {
+  const sentenceKeys = text.match(ROUGH_SENTENCE_PATTERN)?.map(buildComparisonKey) ?? [];
+  return sentenceKeys.every((sentenceKey) =>
+    paragraphs.some(({ key }) => key.includes(sentenceKey)),
+  );
 }
 
 function isMostlyIn(key: string, paragraphs: Paragraph[]): boolean {
@@ -141,12 +162,16 @@ export function findTablesOfContents(paragraphs: Paragraph[]): Paragraph[] {
   const headingKeys = new Set(
     others.filter(({ block }) => isHeading(block)).map(({ key }) => removeNumber(key)),
   );
-  return Object.values(groupBy(items, ({ block }) => block.containers[0]?.id ?? 0))
-    .filter((list) => {
-      const count = list.filter(
-        ({ block, key }) => isLink(block) && headingKeys.has(removeNumber(key)),
-      ).length;
+  const namesHeading = ({ key }: Paragraph): boolean => headingKeys.has(removeNumber(key));
+  const lists = Object.values(groupBy(items, ({ block }) => block.containers[0]?.id ?? 0)).filter(
+    (list) => {
+      const count = list.filter((item) => isLink(item.block) && namesHeading(item)).length;
       return count >= Math.max(MIN_CONTENTS_ITEM_COUNT, list.length / 2);
-    })
-    .flat();
+    },
+  );
+  const unmarkedLists = listRuns(others, (other) => namesHeading(other) && !isHeading(other.block));
+  return [
+    ...lists,
+    ...unmarkedLists.filter(({ length }) => length >= MIN_CONTENTS_ITEM_COUNT),
+  ].flat();
 }
