@@ -59,6 +59,16 @@ test('the queue entry counts only the remaining articles', async () => {
   expect(await getCurrentEntry(car.database)).toMatchObject({ sourceName: '1 story' });
 });
 
+test('leaves the queue when its last article is deleted', async () => {
+  const car = await startHeadlines();
+  await car.listenToHeadline('Trains');
+
+  await deleteFirstArticles(car, 3);
+
+  expect(await getCurrentEntry(car.database)).toBeNull();
+  expect(await car.listener.listenToEnd()).toEqual([]);
+});
+
 test('continues at the same headline after a restore over another library', async () => {
   const car = await startHeadlines(await createDevice());
   await car.listenToHeadline('Ferries');

@@ -97,7 +97,7 @@ export async function listQueueEntries(database: Database, limit = -1): Promise<
     article: displayedArticleTitle,
     episode: episodes.title,
     summary: summaries.title,
-    headlines: sql`iif(${headlineRuns.id} is null, null, 'Headlines')`,
+    headlines: sql`iif(${headlineCount} > 0, 'Headlines', null)`,
   });
   const rows = await database
     .select({
