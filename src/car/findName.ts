@@ -1,4 +1,4 @@
-import { dropRightWhile, dropWhile, uniq } from 'es-toolkit/array';
+import { dropRightWhile, dropWhile, uniq, zip } from 'es-toolkit/array';
 import { distance } from 'fastest-levenshtein';
 import { splitIntoWords } from '../utils/splitIntoWords';
 import { isUnknownWord, listIntents } from './requestWords';
@@ -14,6 +14,7 @@ export interface NameMatch {
 const MIN_SIMILARITY = 0.7;
 /** Applies beside an unknown word, which may be the rest of another source's name. */
 const MIN_SIMILARITY_BESIDE_UNKNOWN_WORD = 0.85;
+const MIN_WORD_SIMILARITY = 0.55;
 /** A match with part of a name ranks below an equally close match with a whole name. */
 const PARTIAL_NAME_WEIGHT = 0.9;
 const MAX_TEXT_LENGTH = 200;
@@ -38,18 +39,42 @@ export function findName(requestWords: string[], title: string): NameMatch[] {
 function findWholeName(requestWords: string[], nameWords: string[]): NameMatch[] {
   return listSpans(requestWords, nameWords.length + 2).flatMap(({ words, startIndex }) => {
     const score = measureSimilarity(words, nameWords);
-    if (score < MIN_SIMILARITY) return [];
+    if (score < MIN_SIMILARITY || hasDifferentWord(words, nameWords)) return [];
 
     const otherWords = [
       ...requestWords.slice(0, startIndex),
       ...requestWords.slice(startIndex + words.length),
     ];
+    if (startsLongerName(words, requestWords[startIndex + words.length], otherWords)) return [];
     const minScore = otherWords.some(isUnknownWord) ? MIN_SIMILARITY_BESIDE_UNKNOWN_WORD : 0;
     const isMatch = words.some(isUnknownWord)
       ? score >= minScore
       : score === 1 && isMeantAsName(words, otherWords);
     return isMatch ? { score, otherWords } : [];
   });
+}
+
+/** A misheard word resembles the right one, so "This Week in Rowing" is not This Week in Fishing. */
+function hasDifferentWord(words: string[], nameWords: string[]): boolean {
+  if (words.length !== nameWords.length) return false;
+  return zip(words, nameWords).some(
+    (pair) =>
+      pair.every((word) => isUnknownWord(word) && /^\D{3}/.test(word)) &&
+      measureSimilarity([pair[0]], [pair[1]]) < MIN_WORD_SIMILARITY,
+  );
+}
+
+/**
+ * As "Tides" does in "play Tides Weekly". Without a known word, the request's language has no word
+ * list, and `nextWord` may be its verb.
+ */
+function startsLongerName(
+  words: string[],
+  nextWord: string | undefined,
+  otherWords: string[],
+): boolean {
+  if (!nextWord || otherWords.every(isUnknownWord)) return false;
+  return words.filter(isUnknownWord).length === 1 && isUnknownWord(nextWord);
 }
 
 /**

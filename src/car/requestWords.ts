@@ -48,19 +48,19 @@ const WORDS_BY_INTENT = {
   filler: [
     `Earshot app play read listen hear resume continue start put give tell fill catch please can
      could would will you I d want like let s what is are new latest newest recent top today todays
-     morning now some something anything a an the this me my us by for from in of on to up with using`,
+     morning now again aloud next first thanks some something anything a an the this me my us by for from in of on to up with using`,
     `spiel spiele spielen abspielen ab lies vor vorlesen hören starte fülle weiter bitte kannst du ich
-     möchte will mir mein meine meinen meinem neueste neuesten neues aktuellen heute etwas der die das
+     möchte will mir mein meine meinen meinem neueste neuesten neues aktuellen heute jetzt mal anhören starten etwas der die das
      den dem ein eine einen aus von vom mit auf`,
     `joue jouer lis lire lecture lance mets écouter écoute remplis reprends peux tu je veux voudrais
      moi il te vous plaît mon ma mes le la les l un une de des du gros dernier derniers dernière
-     dernières jour aujourd hui avec sur dans`,
+     dernières jour aujourd hui maintenant avec sur dans`,
     `pon ponme poner reproduce reproducir reproducción lee léeme leer escuchar oír llena por favor
-     puedes quiero mi mis el los las una del último últimos última últimas hoy algo con en`,
+     puedes quiero mi mis el los las una del último últimos última últimas hoy ahora algo con en`,
     `riproduci leggi leggimi metti ascoltare voglio puoi per favore mio mia miei gli di da ultime
-     ultimi oggi su`,
-    'toca tocar toque reproduzir leia ouvir quero pode meu meus minha o os as um uma do hoje com no',
-    'speel af lees voor luisteren naar ik wil horen mijn het een van laatste vandaag met op',
+     ultimi oggi ora adesso su`,
+    'toca tocar toque reproduzir leia ouvir quero pode meu meus minha o os as um uma do hoje agora com no',
+    'speel af lees voor luisteren naar ik wil horen mijn het een van laatste vandaag nu afspelen met op',
   ],
 };
 

@@ -20,6 +20,7 @@ const FEED_TITLES = [
   'Le Phare',
   'The Short Fiction Contest',
   'El Faro del Norte',
+  'This Week in Fishing',
 ];
 
 async function findBestMatch(query: string) {
@@ -116,6 +117,9 @@ const REQUESTS_BY_LANGUAGE = {
     ['play Daily Gazette with Earshot', null],
     ['play Science Sunday', null],
     ['play Summit News', null],
+    ['play This Week in Rowing', null],
+    ['play the Lantern Review', null],
+    ['play the Lantern again', 'The Lantern'],
     ['play Everything in Context', null],
     ['headlines from Coast Weekly', null],
     ['the latest headlines from Summit Times', null],
