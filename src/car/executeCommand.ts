@@ -1,5 +1,6 @@
+import { CAUSES } from '../playback/causes';
 import { selectHeadlines } from '../playback/headlineSelectors';
-import { UserError } from '../utils/userError';
+import { PlaybackError } from '../playback/playbackErrors';
 import type { CarDependencies } from './carDependencies';
 import type { TransportCommand } from './mediaSession';
 import { playMediaId, resumeQueue } from './playMediaId';
@@ -73,6 +74,6 @@ async function toggleSaved({ articles, headlines, playback }: CarDependencies): 
 
 async function playSpokenRequest(dependencies: CarDependencies, query: string): Promise<void> {
   const [bestMatch] = await searchSpokenRequest(dependencies.database, query);
-  if (!bestMatch) throw new UserError('That isn’t one of your sources.');
+  if (!bestMatch) throw new PlaybackError(CAUSES.unknownFeed);
   await playMediaId(dependencies, bestMatch.mediaId);
 }

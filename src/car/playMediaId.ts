@@ -1,14 +1,16 @@
 import type { Database } from '../database/createDatabase';
 import { findEpisodeToPlay } from '../database/repositories/episodeRepository';
+import type { Translations } from '../narration/phrases/buildPhrase';
+import { CAUSES } from '../playback/causes';
+import { PlaybackError } from '../playback/playbackErrors';
 import type { PlaybackService } from '../playback/playbackService';
 import type { QueueRef } from '../types';
-import { UserError } from '../utils/userError';
 import type { CarDependencies } from './carDependencies';
 import { isHeadlinesId, type MediaNode, parseMediaId } from './mediaIds';
 import { getNodeFilter, listNodeArticles } from './nodeQueries';
 
 export function resumeQueue(playback: PlaybackService): void {
-  if (!playback.store.getState().currentItem) throw new UserError('Your Playlist is empty.');
+  if (!playback.store.getState().currentItem) throw new PlaybackError(CAUSES.emptyQueue);
   playback.startPlayback();
 }
 
@@ -21,7 +23,7 @@ export async function playMediaId(
   mediaId: string,
 ): Promise<void> {
   const node = parseMediaId(mediaId);
-  if (!node) throw new UserError('That item is no longer available.');
+  if (!node) throw new PlaybackError(CAUSES.missingItem);
   if (isHeadlinesId(mediaId)) return headlines.playHeadlines(getNodeFilter(node));
   if (node.type === 'commute') return commute.playCommute();
 
@@ -39,19 +41,16 @@ async function selectRefs(database: Database, node: MediaNode): Promise<QueueRef
       return [{ refType: node.type, refId: node.id }];
     case 'show':
     case 'podcasts':
-      return requireRefs(await listEpisodeRefs(database, node), 'There are no unplayed episodes.');
+      return requireRefs(await listEpisodeRefs(database, node), CAUSES.noEpisodes);
     case 'saved':
-      return requireRefs(
-        await listArticleRefs(database, node),
-        'There are no saved stories to read.',
-      );
+      return requireRefs(await listArticleRefs(database, node), CAUSES.noSavedArticles);
     default:
-      return requireRefs(await listUnreadRefs(database, node), 'There are no new stories to read.');
+      return requireRefs(await listUnreadRefs(database, node), CAUSES.noUnreadArticles);
   }
 }
 
-function requireRefs(refs: QueueRef[], emptyMessage: string): QueueRef[] {
-  if (refs.length === 0) throw new UserError(emptyMessage);
+function requireRefs(refs: QueueRef[], emptyCause: Translations): QueueRef[] {
+  if (refs.length === 0) throw new PlaybackError(emptyCause);
   return refs;
 }
 

@@ -12,10 +12,11 @@ import {
 } from '../database/repositories/headlineRepository';
 import { saveNarrationPosition } from '../database/repositories/queueRepository';
 import { findIndexAtPosition } from '../narration/findUtterances';
+import { CAUSES } from '../playback/causes';
 import { selectCurrentHeadline, selectHeadlines } from '../playback/headlineSelectors';
 import { buildNarrationPosition } from '../playback/narrationPositions';
+import { PlaybackError } from '../playback/playbackErrors';
 import type { PlaybackService } from '../playback/playbackService';
-import { UserError } from '../utils/userError';
 import { createHeadlineTracker, type HeadlineTracker } from './createHeadlineTracker';
 
 export interface HeadlineService {
@@ -60,7 +61,7 @@ export function createHeadlineService({
     },
     async playHeadlines(filter) {
       const candidates = await listHeadlineCandidates(database, filter);
-      if (candidates.length === 0) throw new UserError('There are no headlines to read.');
+      if (candidates.length === 0) throw new PlaybackError(CAUSES.noHeadlines);
 
       // The heard headlines stay in the run, so that its end offers to mark them read too.
       const [heard, unheard] = partition(candidates, ({ isHeard }) => isHeard);

@@ -1,5 +1,5 @@
+import { compact } from 'es-toolkit/array';
 import { type Translations, translatePhrase } from '../narration/phrases/buildPhrase';
-import type { Phrase } from '../speech/createSpeaker';
 import { logUnexpectedError } from '../utils/userError';
 import type { EngineContext } from './engineContext';
 import { selectNarration } from './playbackStore';
@@ -7,10 +7,10 @@ import { selectNarration } from './playbackStore';
 /** What playback has done by itself, or why it cannot do what the user asked. */
 export interface PlaybackNote {
   translations?: Translations;
-  /** Fills the placeholder of `translations`. */
-  title?: string;
-  /** An error's message, which exists only in English. */
-  cause?: string;
+  /** Fills the placeholders of `translations`. */
+  values?: Record<string, string>;
+  /** Precedes `translations`. */
+  cause?: Translations;
 }
 
 /** Shows `note` as a toast and speaks it, because a driver cannot read one. */
@@ -19,29 +19,33 @@ export async function announceNote(
   note: PlaybackNote,
   signal: AbortSignal,
 ): Promise<void> {
-  context.notices.showNotice(formatEnglishText(note));
+  context.notices.showNotice(formatNote(note, 'en'));
   try {
-    const phrase = await buildNotePhrase(context, note);
-    await context.speech.speakPhrase(phrase, { signal, defersFallbackNotice: true });
+    await speakNote(context, note, signal);
   } catch (error) {
     // The voice may be what has failed, and the toast already says so.
     logUnexpectedError(error);
   }
 }
 
-function formatEnglishText({ translations, title = '', cause }: PlaybackNote): string {
-  const action = translations && translatePhrase(translations, 'en', { title });
-  return [cause, action].filter(Boolean).join(' ');
+/** Returns an empty string if Earshot has no words in `language`. */
+function formatNote({ cause, translations, values }: PlaybackNote, language: string): string {
+  const texts = [cause, translations].map(
+    (part) => part && translatePhrase(part, language, values),
+  );
+  return compact(texts).join(' ');
 }
 
-/** Uses the current story's language if it has a translation and a voice, and else the app's. */
-async function buildNotePhrase(
+/** Uses the current story's language if it has a voice, and else the app's. */
+async function speakNote(
   { speech, store }: EngineContext,
   note: PlaybackNote,
-): Promise<Phrase> {
-  const { translations = {}, title = '' } = note;
-  const language = selectNarration(store.getState())?.language ?? 'en';
-  const text = language === 'en' ? null : translatePhrase(translations, language, { title });
-  if (text && (await speech.findVoice(language))) return { text, language };
-  return { text: formatEnglishText(note), language: 'en' };
+  signal: AbortSignal,
+): Promise<void> {
+  const storyLanguage = selectNarration(store.getState())?.language ?? 'en';
+  const language =
+    storyLanguage !== 'en' && (await speech.findVoice(storyLanguage)) ? storyLanguage : 'en';
+  const text = formatNote(note, language);
+  if (text) await speech.speakPhrase({ text, language }, { signal, defersFallbackNotice: true });
+  else await speech.playTone('cue', signal);
 }

@@ -1,10 +1,9 @@
 import type { QueueEntry } from '../database/repositories/queueRepository';
-import { getUserMessage } from '../utils/userError';
-import { ConnectionError } from './connectionError';
+import type { Translations } from '../narration/phrases/buildPhrase';
+import { ConnectionError, translateError } from './playbackErrors';
 
 interface Failure {
-  /** In the user's words. */
-  message: string;
+  cause: Translations;
   isConnectionFailure: boolean;
   /** In milliseconds since the epoch. */
   retryTime: number;
@@ -38,15 +37,15 @@ export function createFailureLog(): FailureLog {
   return {
     recordFailure({ id: itemId, refType }, error) {
       const isConnectionFailure = error instanceof ConnectionError;
-      const message = getUserMessage(error);
+      const cause = translateError(error);
       const isRepeated = failuresById.has(itemId);
       const isKnownCause = [...roundItemIds].some(
-        (id) => failuresById.get(id)?.message === message,
+        (id) => failuresById.get(id)?.cause.en === cause.en,
       );
       roundItemIds.add(itemId);
       if (isConnectionFailure && refType === 'article') textFailureCount += 1;
       failuresById.set(itemId, {
-        message,
+        cause,
         isConnectionFailure,
         retryTime: isRepeated ? Date.now() + REPEATED_FAILURE_DELAY_MS : 0,
       });

@@ -8,13 +8,13 @@ import {
 import { NOTES } from '../narration/phrases/notes';
 import { isSameRef } from '../queue/queueRefs';
 import type { QueueRef } from '../types';
-import { getUserMessage } from '../utils/userError';
 import { announceNote } from './announceNote';
-import { ConnectionError } from './connectionError';
+import { CAUSES } from './causes';
 import { createConnectionWaiter } from './createConnectionWaiter';
 import { createFailureLog } from './createFailureLog';
 import type { EngineContext, Prelude } from './engineContext';
 import { isFullTextDue } from './isFullTextDue';
+import { ConnectionError, translateError } from './playbackErrors';
 
 /**
  * Decides which item is current when some cannot play. It never changes the queue's order, so an
@@ -104,7 +104,7 @@ export function createItemSelector(context: EngineContext): ItemSelector {
     await selectEntry(substitute);
     if (!isNewFailure) return;
     isOfflineAnnounced ||= !isOnline() && error instanceof ConnectionError;
-    const note = { translations: NOTES.skipped, title, cause: getUserMessage(error) };
+    const note = { translations: NOTES.skipped, values: { title }, cause: translateError(error) };
     return (signal) => announceNote(context, note, signal);
   }
 
@@ -114,7 +114,7 @@ export function createItemSelector(context: EngineContext): ItemSelector {
     await selectEntry(entry);
     failureLog.startRound();
     failureLog.clearRetryDelays();
-    const cause = failureLog.getFailure(entry.id)?.message ?? 'You’re offline.';
+    const cause = failureLog.getFailure(entry.id)?.cause ?? CAUSES.offline;
     return isWorthWaiting(entry) ? waiter.buildWaitPrelude(cause) : waiter.buildStopPrelude(cause);
   }
 

@@ -1,9 +1,10 @@
 import { getVoiceSample } from '../speech/getVoiceSample';
 import type { VoiceOption } from '../speech/voice';
-import { getUserMessage, logUnexpectedError } from '../utils/userError';
+import { logUnexpectedError } from '../utils/userError';
 import { announceNote } from './announceNote';
 import type { PlaybackEngine } from './createPlaybackEngine';
 import type { EngineContext } from './engineContext';
+import { translateError } from './playbackErrors';
 import type { Passage, PlaybackService } from './playbackService';
 import { selectIsPlaying } from './playbackStore';
 import { listUpcomingPhrases, speakUtterance } from './speakUtterance';
@@ -54,7 +55,7 @@ export function createPassageCommands(
     announceError(error) {
       logUnexpectedError(error);
       const announce = (signal: AbortSignal): Promise<void> =>
-        announceNote(context, { cause: getUserMessage(error) }, signal);
+        announceNote(context, { cause: translateError(error) }, signal);
       if (store.getState().status === 'paused') {
         void speakWhilePaused(
           (signal) => audioPlayer.activateSession().then(() => announce(signal)),

@@ -1,8 +1,9 @@
 import type { AudioItem } from '../queue/queueHandlers';
 import type { AudioProgress } from '../speech/audioPlayer';
 import { UserError } from '../utils/userError';
-import { ConnectionError } from './connectionError';
+import { CAUSES } from './causes';
 import type { EngineContext } from './engineContext';
+import { ConnectionError, PlaybackError } from './playbackErrors';
 import { buildBufferingState } from './playbackStore';
 
 /** Plays the episode from the store's position until it ends or `signal` stops it. */
@@ -17,13 +18,9 @@ export async function playEpisode(
     if (!signal.aborted) await playWithSkips(context, uri, item, signal);
   } catch (cause) {
     if (cause instanceof UserError) throw cause;
-    if (!item.needsConnection) {
-      throw new UserError('The episode’s file couldn’t be played.', { cause });
-    }
-    const message = networkMonitor.getState().isOnline
-      ? 'The episode’s audio couldn’t be loaded.'
-      : 'You’re offline and the episode isn’t downloaded.';
-    throw new ConnectionError(message, { cause });
+    if (!item.needsConnection) throw new PlaybackError(CAUSES.audioUnplayable, { cause });
+    const { isOnline } = networkMonitor.getState();
+    throw new ConnectionError(isOnline ? CAUSES.audioUnreachable : CAUSES.audioOffline, { cause });
   }
 }
 

@@ -1,8 +1,11 @@
 import { type Headline, markHeadlineHeard } from '../database/repositories/headlineRepository';
+import { NOTES } from '../narration/phrases/notes';
 import { HEADLINE_PAUSE_MS } from '../speech/listeningTime';
+import { getLanguageName } from '../utils/locales';
+import { announceNote } from './announceNote';
 import type { EngineContext } from './engineContext';
 import { selectCurrentHeadline } from './headlineSelectors';
-import { buildSpokenItemState, selectCurrentUtterance } from './playbackStore';
+import { buildSpokenItemState, selectCurrentUtterance, selectNarration } from './playbackStore';
 import { advanceUtterance, speakCurrentUtterance } from './playNarration';
 
 /** Speaks the store's headline run from its current headline until it ends or `signal` stops it. */
@@ -35,10 +38,26 @@ async function speakHeadline(
   const { database, notices, speech, store } = context;
   const { language = 'en', voice } = selectCurrentUtterance(store.getState()) ?? {};
   const hasVoice = Boolean(voice ?? (await speech.findVoice(language)));
-  if (!hasVoice || signal.aborted) return;
+  if (signal.aborted) return;
+  if (!hasVoice) return announceMissingVoice(context, language, signal);
 
   await speakCurrentUtterance(context, signal);
   if (signal.aborted) return;
   markHeadlineHeard(database, headline).catch(notices.showError);
   await speech.playSilence(Math.round(HEADLINE_PAUSE_MS / store.getState().speed), signal);
+}
+
+/** Explains the omission once, at the run's first headline in `language`. */
+async function announceMissingVoice(
+  context: EngineContext,
+  language: string,
+  signal: AbortSignal,
+): Promise<void> {
+  const state = context.store.getState();
+  const firstIndex = selectNarration(state)?.utterances.findIndex(
+    (utterance) => utterance.language === language && !utterance.voice,
+  );
+  if (firstIndex !== state.utteranceIndex) return;
+  const values = { language: getLanguageName(language) };
+  await announceNote(context, { translations: NOTES.skippedHeadlines, values }, signal);
 }

@@ -1,9 +1,9 @@
 import type { SpokenItem } from '../queue/queueHandlers';
-import { UserError } from '../utils/userError';
-import { ConnectionError } from './connectionError';
+import { CAUSES } from './causes';
 import type { ItemSelector } from './createItemSelector';
 import type { QueueTracker } from './createQueueTracker';
 import type { EngineContext } from './engineContext';
+import { ConnectionError, PlaybackError } from './playbackErrors';
 import type { PlaybackState } from './playbackStore';
 import { hasBodyText } from './playNarration';
 
@@ -28,10 +28,8 @@ export async function requireText(
   if (!item) return;
   const isAccepted = !item.needsConnection || (await selector.acceptsExcerpt(item));
   if (isAccepted && hasBodyText(item.narration)) return;
-  const message = networkMonitor.getState().isOnline
-    ? 'The story’s text couldn’t be fetched.'
-    : 'You’re offline and the story isn’t downloaded.';
-  throw item.needsConnection ? new ConnectionError(message) : new UserError(message);
+  const cause = networkMonitor.getState().isOnline ? CAUSES.textUnreachable : CAUSES.textOffline;
+  throw item.needsConnection ? new ConnectionError(cause) : new PlaybackError(cause);
 }
 
 function selectUnstartedExcerpt({ currentItem, utteranceIndex }: PlaybackState): SpokenItem | null {

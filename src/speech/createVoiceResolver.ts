@@ -8,6 +8,8 @@ import type { VoiceCatalog } from './createVoiceCatalog';
 import type { VoiceOption } from './voice';
 import type { VoicePrefs } from './voiceStore';
 
+export class MissingVoiceError extends UserError {}
+
 interface ResolvedVoice {
   voice: VoiceOption;
   /** The online voice that the user selected, if `voice` is its fallback. */
@@ -64,7 +66,7 @@ export function createVoiceResolver(
     async resolveVoice(language, preferredVoice) {
       const voice = await catalog.findVoice(language, preferredVoice);
       if (!voice) {
-        throw new UserError(
+        throw new MissingVoiceError(
           `This device has no ${getLanguageName(language)} voice. Install one, or choose an online voice.`,
         );
       }

@@ -39,3 +39,19 @@ test('speaks why a chosen episode does not play', async () => {
     'The episode’s audio couldn’t be loaded. Skipped “Glacier” for now.',
   );
 });
+
+test.each([
+  ['de', { text: 'Diese Quelle ist nicht abonniert.', voiceId: 'device-de' }],
+  ['ru', { tone: 'cue' }],
+])(
+  'reports a failed command during a story in %s with %j',
+  async (voiceLanguage, expectedSound) => {
+    const { car, listener } = await createListeningCar();
+    await car.insertFeed({ title: 'Mayak', voiceLanguage }, [{ title: 'Sturm' }]);
+    await car.selectItem('Feeds', 'Mayak', 'Sturm');
+
+    await car.sendCommand({ type: 'playFromSearch', query: 'Quartz Gazette' });
+
+    expect(await listener.getSound()).toMatchObject(expectedSound);
+  },
+);
