@@ -28,7 +28,7 @@ export const feedsSchema = z.object({
     z.object({ id: idSchema, title: titleSchema, url: z.string(), site_url: optionalTextSchema }),
   ),
 });
-const flagSchema = z.coerce.number().catch(0).transform(Boolean);
+const flagSchema = z.unknown().transform((flag) => Boolean(Number(flag)));
 const itemSchema = z
   .object({
     id: idSchema,

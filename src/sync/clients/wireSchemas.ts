@@ -2,15 +2,15 @@ import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { z } from 'zod/v3';
 import type { RawEnclosure } from '../../feeds/parsing/rawFeed';
 
-/** Services send an id as a string or as a number. */
-export const idSchema = z.union([z.string(), z.number().int().safe()]).transform(String);
+/** Services send an id as a string or as a number. `z.union` would build an issue for each number. */
+export const idSchema = z
+  .custom((id) => typeof id === 'string' || Number.isSafeInteger(id))
+  .transform(String);
 
 /** A missing or malformed descriptive field becomes null, so that one item cannot stop a sync. */
 export const optionalTextSchema = z
-  .string()
-  .nullish()
-  .catch(null)
-  .transform((text) => text || null);
+  .unknown()
+  .transform((text) => (typeof text === 'string' && text !== '' ? text : null));
 
 export const unixTimeSchema = z.coerce
   .number()
