@@ -6,7 +6,7 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError, ProgrammingError
 from sqlalchemy.exc import TimeoutError as DatabaseTimeoutError
 from starlette.exceptions import HTTPException
 
@@ -48,12 +48,14 @@ def register_error_handlers(app: FastAPI) -> None:
         code = CODE_BY_HTTP_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
         return build_error_response(ApiError(code, error.detail, error.headers), error.status_code)
 
+    # A missing migration or privilege raises `ProgrammingError`.
+    @app.exception_handler(ProgrammingError)
     @app.exception_handler(OperationalError)
     @app.exception_handler(DatabaseTimeoutError)
     async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
         logger.error("A database operation failed: %s", error)
         return build_error_response(
-            ApiError(ErrorCode.DATABASE_UNAVAILABLE, "The database is unreachable.")
+            ApiError(ErrorCode.DATABASE_UNAVAILABLE, "The database is unreachable or not migrated.")
         )
 
     # Starlette re-raises the exception after this handler, so the ASGI server logs it.

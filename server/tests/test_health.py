@@ -33,3 +33,9 @@ async def test_reports_a_database_that_lacks_a_migration(client, execute_sql, ta
     response = await client.get("/health")
 
     assert get_error(response) == (503, "databaseUnavailable")
+
+
+async def test_another_route_reports_a_missing_migration_as_an_outage(client, execute_sql):
+    execute_sql("DROP TABLE secret_keys")
+
+    assert get_error(await client.get("/providers")) == (503, "databaseUnavailable")
