@@ -11,9 +11,11 @@ from pydantic import (
     PositiveFloat,
     PositiveInt,
     SecretStr,
+    field_validator,
     model_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
 
 from earshot.summaries.providers import ProviderId
 
@@ -78,6 +80,16 @@ class Settings(BaseSettings):
     @property
     def cache_table_bytes(self) -> int:
         return self.cache_table_megabytes * 1024**2
+
+    @field_validator("database_url")
+    @classmethod
+    def require_parsable_url(cls, database_url: str) -> str:
+        try:
+            make_url(database_url)
+        except ValueError:
+            # The original message can quote a part of the password.
+            raise ValueError("The URL is malformed. Percent-encode its password.") from None
+        return database_url
 
     @model_validator(mode="after")
     def require_voices_for_engine(self) -> Self:

@@ -49,3 +49,8 @@ def test_rejects_a_malformed_origin(load_settings, origin):
 def test_rejects_a_database_that_is_not_postgresql():
     with pytest.raises(ValidationError, match="database_url"):
         Settings(database_url="sqlite:///earshot.db")
+
+
+def test_rejects_a_database_password_that_needs_percent_encoding():
+    with pytest.raises(ValidationError, match="database_url"):
+        Settings(database_url="postgresql://earshot:a@b:c/d@database.test/earshot")
