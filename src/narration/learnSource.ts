@@ -1,4 +1,4 @@
-import { uniq, uniqBy } from 'es-toolkit/array';
+import { compact, uniq, uniqBy } from 'es-toolkit/array';
 import { detectLanguage } from '../articles/detectLanguage';
 import type { StorySample } from '../database/repositories/articleRepository/samples';
 import { convertHtmlToText } from '../utils/convertHtmlToText';
@@ -16,6 +16,11 @@ export interface SourceProfile {
   boilerplateKeys: Set<string>;
   /** The ISO 639 code of their usual language. */
   language: string;
+}
+
+interface EdgeKeys {
+  paragraphKeys: string[];
+  sentenceKeys: string[];
 }
 
 export const SAMPLE_LIMITS = { storyCount: 15, htmlLength: 5000 };
@@ -53,7 +58,7 @@ function listEdgeParagraphs(html: string, edge: 'start' | 'end'): string[] {
   return paragraphs;
 }
 
-function listEdgeKeys({ title, openingHtml, closingHtml }: StorySample): string[] {
+function listEdgeKeys({ title, openingHtml, closingHtml }: StorySample): EdgeKeys {
   const titleKey = buildComparisonKey(title);
   const opening = listEdgeParagraphs(openingHtml, 'start');
   const closing = listEdgeParagraphs(closingHtml, 'end');
@@ -61,12 +66,22 @@ function listEdgeKeys({ title, openingHtml, closingHtml }: StorySample): string[
     ...(opening[0]?.match(ROUGH_SENTENCE_PATTERN)?.slice(0, EDGE_SENTENCE_COUNT) ?? []),
     ...(closing[0]?.match(ROUGH_SENTENCE_PATTERN)?.slice(-EDGE_SENTENCE_COUNT) ?? []),
   ];
-  return uniq([
-    ...opening.map(buildComparisonKey),
-    ...closing.map((text) => buildTemplateKey(text, titleKey)),
-    ...sentences.map(buildSentenceKey),
-    buildCutKey(closing[0] ?? ''),
-  ]).filter(Boolean);
+  return {
+    paragraphKeys: [
+      ...opening.map(buildComparisonKey),
+      ...closing.map((text) => buildTemplateKey(text, titleKey)),
+      buildCutKey(closing[0] ?? ''),
+    ],
+    sentenceKeys: sentences.map(buildSentenceKey),
+  };
+}
+
+function listFrequentKeys(keysByStory: string[][], minStoryCount: number): string[] {
+  const storyCounts = new Map<string, number>();
+  for (const key of keysByStory.flatMap((keys) => uniq(compact(keys)))) {
+    storyCounts.set(key, (storyCounts.get(key) ?? 0) + 1);
+  }
+  return [...storyCounts].flatMap(([key, count]) => (count >= minStoryCount ? key : []));
 }
 
 /** Learns from `samples` of one source. `declaredLanguage` is the one that its feed states. */
@@ -76,11 +91,9 @@ export function learnSource(
 ): SourceProfile {
   // The versions of one story share their text without it being boilerplate.
   const stories = uniqBy(samples, ({ title }) => title);
-  const storyCounts = new Map<string, number>();
-  for (const key of stories.flatMap(listEdgeKeys)) {
-    storyCounts.set(key, (storyCounts.get(key) ?? 0) + 1);
-  }
-  const frequentKeys = [...storyCounts].filter(([, count]) => count >= MIN_STORY_COUNT);
+  const edges = stories.map(listEdgeKeys);
+  // A sentence recurs more easily than a paragraph in stories such as forecasts.
+  const minSentenceCount = Math.max(MIN_STORY_COUNT, stories.length / 2);
   const texts = stories.map(({ title, openingHtml }) =>
     `${title}. ${convertHtmlToText(openingHtml.slice(0, 4 * LANGUAGE_SAMPLE_LENGTH))}`.slice(
       0,
@@ -88,7 +101,16 @@ export function learnSource(
     ),
   );
   return {
-    boilerplateKeys: new Set(frequentKeys.map(([key]) => key)),
+    boilerplateKeys: new Set([
+      ...listFrequentKeys(
+        edges.map(({ paragraphKeys }) => paragraphKeys),
+        MIN_STORY_COUNT,
+      ),
+      ...listFrequentKeys(
+        edges.map(({ sentenceKeys }) => sentenceKeys),
+        minSentenceCount,
+      ),
+    ]),
     language: detectLanguage(texts.join(' '), declaredLanguage),
   };
 }

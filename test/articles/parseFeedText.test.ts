@@ -33,6 +33,22 @@ test('removes a link to the rest from the end of a paragraph', () => {
   );
 });
 
+test('removes a link to the item after its last sentence, in any language', () => {
+  expect(parseItem('Färjan gick. <a href="/ferry">Läs mer</a>').bodyText).toBe('Färjan gick.');
+});
+
+test.each([
+  ['&lt;p&gt;It left.&lt;/p&gt;', 'It left.'],
+  ['Use &lt;br&gt; sparingly.', 'Use <br> sparingly.'],
+  ['Flat to let\n2 rooms\n\nIt is near the pier.', 'Flat to let\n2 rooms\nIt is near the pier.'],
+  [
+    'The first ferry of the year left the northern pier on\nMonday.',
+    'The first ferry of the year left the northern pier on Monday.',
+  ],
+])('reads the text without markup %j as %j', (html, expectedText) => {
+  expect(parseItem(html).bodyText).toBe(expectedText);
+});
+
 test.each([
   '<p>The post office appeared first on a map of 1820.</p>',
   '<p>You can <a href="https://courier.test/">read more</a></p>',

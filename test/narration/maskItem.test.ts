@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { parseBlocks } from '../../src/articles/parseBlocks';
 import { listLines } from '../../src/narration/items/segments';
 import { listUnmaskedLines, maskHtml } from './itemFixture';
 
@@ -7,6 +9,43 @@ test('keeps the offsets of the text that remains', () => {
   const { blocks } = maskHtml(`<p>Posted by Ann</p><p>Abstract: ${BODY}</p>`);
 
   expect(listLines(blocks)).toMatchObject([{ blockIndex: 1, startOffset: 10, text: BODY }]);
+});
+
+test('changes no character except to a space', () => {
+  const parts = [
+    BODY,
+    '<p>',
+    '<li>',
+    '<br>',
+    '…',
+    '#fog',
+    '0:00',
+    '3 points',
+    '🎉',
+    'https://a.test/b',
+    'Abstract:',
+  ];
+  const htmlArbitrary = fc.array(fc.constantFrom(...parts)).map((words) => words.join(' '));
+  const property = fc.property(
+    htmlArbitrary,
+    fc.constantFrom('story', 'video'),
+    (html, feedTextKind) => {
+      const originalBlocks = parseBlocks(html);
+
+      for (const { blockIndex, startOffset, text } of listLines(
+        maskHtml(html, { feedTextKind }).blocks,
+      )) {
+        const original = originalBlocks[blockIndex];
+        const originalText = original?.type === 'text' ? original.text.slice(startOffset) : '';
+
+        expect(text.replace(/ /g, (_space, index: number) => originalText.charAt(index))).toBe(
+          originalText.slice(0, text.length),
+        );
+      }
+    },
+  );
+
+  fc.assert(property, { seed: 16, numRuns: 200 });
 });
 
 describe('generated text', () => {
@@ -34,8 +73,10 @@ describe('generated text', () => {
     ' (1,204 words)',
     ' [via Courier]',
     ' (<a href="/boats">Boats</a>, <a href="/fares">Fares</a>)',
+    ' Continue reading Ferry →',
+    ' <a href="/boats">boats</a>, <a href="/fares">fares</a>',
     ' #ferry #IslandLife',
-    ' .share a { margin: 0; } .Foot:hover { opacity: 1; }',
+    ' .share a {<br>margin: 0; } .Foot:hover { opacity: 1; }',
   ])('masks the ending %j', (ending) => {
     expect(listUnmaskedLines(BODY + ending)).toEqual([BODY]);
   });
@@ -65,6 +106,10 @@ describe('generated text', () => {
     '<a href="/a1">a1b2c3d</a> Fix the tides',
   ])('masks the references of the change %s', (change) => {
     expect(listUnmaskedLines(`<ul><li>${change}</li></ul>`)).toEqual(['Fix the tides']);
+  });
+
+  test('masks a byline', () => {
+    expect(listUnmaskedLines(`by Ann Lee, Bob Ray<br>${BODY}`)).toEqual([BODY]);
   });
 
   test('masks a list of sponsors', () => {
@@ -104,6 +149,15 @@ describe('learned text', () => {
     });
 
     expect(lines).toEqual([BODY]);
+  });
+
+  test('keeps a closing sentence that is in a minority of the stories', () => {
+    const forecast = 'Winds will be light.';
+    const otherStories = Object.fromEntries(
+      [...'ABCDEFG'].map((name, index) => [name, `Day ${name}. ${index < 2 ? forecast : ''}`]),
+    );
+
+    expect(listUnmaskedLines(`Fog. ${forecast}`, { otherStories })).toEqual([`Fog. ${forecast}`]);
   });
 
   test('keeps a text that the source has published three times', () => {

@@ -11,6 +11,7 @@ import { parseBlocks } from '../parseBlocks';
 import { READ_MORE_LABELS } from './footerPhrases';
 import { gatherRelatedLinks } from './gatherRelatedLinks';
 import { removeFooter } from './removeFooter';
+import { restoreMarkup } from './restoreMarkup';
 
 interface FeedItem {
   title: string;
@@ -50,7 +51,7 @@ function addComicCaption(blocks: Block[], articleTitle: string): Block[] {
 
 /** Parses the HTML of a feed's item, and does to it what the server's extraction does to a page. */
 export function parseFeedText({ content, title, url }: FeedItem): FeedText {
-  const body = removeFooter(parseBlocks(content.excerptHtml, url), url);
+  const body = removeFooter(parseBlocks(restoreMarkup(content.excerptHtml), url), url);
   const blocks = gatherRelatedLinks(body.blocks);
   const bodyText = getBodyText(blocks);
   const isLong = countWords(bodyText) > MAX_EXCERPT_WORD_COUNT;

@@ -23,7 +23,7 @@ const NOISE_PATTERNS = [
   /^(?:UPDATE|WRAPUP) \d+-|^(?:RPT|REFILE|CORRECTED)-|^\w+\+ \| | ?\+{3}/g,
 ];
 const LEADING_TAG_PATTERN = /^\[([^[\]]{1,40})\]:? ?(?=[^\s[])/;
-/** A colon separates only a leading name. */
+const FINAL_TAG_PATTERN = / \[([^[\]]{1,60})\]$/;
 const SEPARATOR_PATTERN = /( [-–—|»·•] | :: |｜)/;
 const LEADING_PART_PATTERN = /^(.{1,60}?)(?::| [-–—|»·•]) (?=\S)/;
 const HOST_PATTERN = new RegExp(`^${HOST}$`);
@@ -33,7 +33,8 @@ export function cleanHeadline(title: string, sourceName: string): string {
   if (title === MISSING_TITLE) return '';
   const text = NOISE_PATTERNS.reduce((rest, pattern) => rest.replace(pattern, ''), title)
     .trim()
-    .replace(LEADING_TAG_PATTERN, '$1: ');
+    .replace(LEADING_TAG_PATTERN, '$1: ')
+    .replace(FINAL_TAG_PATTERN, ' ($1)');
   return removeSourceName(text || title, sourceName);
 }
 

@@ -3,6 +3,7 @@ import { listLinks } from '../../articles/blocks';
 import { countWords } from '../../utils/countWords';
 import { buildComparisonKey, SYMBOL_CLASS } from '../buildComparisonKey';
 import {
+  BYLINE_PATTERN,
   ENDINGS,
   MAILING_FOOTER_PATTERN,
   METADATA_LINES,
@@ -27,10 +28,9 @@ const METADATA_PATTERN = compileWholeText(METADATA_LINES);
 const ENDING_PATTERN = compileWholeText(ENDINGS);
 const STATUS_TERM_PATTERN = new RegExp(`\\b(?:${STATUS_TERMS.join('|')})\\b`, 'gi');
 /** A feed that strips its markup also loses the space between two paragraphs. */
-const SENTENCE_BREAK_PATTERN = /[.!?…。\]]["”’»]?(?: +|(?=[A-Z[(]))/g;
+const SENTENCE_BREAK_PATTERN = /[.!?…。\]]["”’»)]?(?: +|(?=[A-Z[(]))/g;
 const FINAL_HASHTAGS_PATTERN =
   /(?<=^|[^\p{L}\d, ] |\/\S{1,200} )#\p{L}[^\s#]*$|(?<!\S)#\p{L}[^\s#]*(?: #[^\s#]+){1,30}$/gu;
-const FINAL_PARENTHESIS_PATTERN = /(?<=[.!?…]["”“»]? )\([^()]{1,120}\)$/g;
 
 /** Finds the metadata, counters, tags and footers around the text of a feed's item. */
 export function findGeneratedText(lines: Segment[], title: string): Segment[] {
@@ -45,9 +45,11 @@ export function findGeneratedText(lines: Segment[], title: string): Segment[] {
     ...edges.filter(
       ({ text }) => text.length <= MAX_GENERATED_LENGTH && METADATA_PATTERN.test(text),
     ),
-    ...edges.flatMap(findEnding),
+    ...lines
+      .slice(0, 1)
+      .filter(({ block, text }) => block.tag === 'p' && BYLINE_PATTERN.test(text)),
+    ...edges.flatMap((line) => findEnding(line, title, line === lines.at(-1))),
     ...footer.flatMap((line) => listMatches(line, FINAL_HASHTAGS_PATTERN)),
-    ...footer.slice(-1).flatMap(findLinkedTags),
     ...laterFooter.filter((line) => isAttribution(line, title)),
     ...findFinalButtons(lines),
     ...(mailingIndex >= 0 ? laterFooter.slice(mailingIndex) : []),
@@ -55,14 +57,17 @@ export function findGeneratedText(lines: Segment[], title: string): Segment[] {
 }
 
 /** Finds the generated sentences that end `line`, which may be all of it. */
-function findEnding(line: Segment): Segment[] {
+function findEnding(line: Segment, title: string, isLast: boolean): Segment[] {
   const breaks = [...line.text.matchAll(SENTENCE_BREAK_PATTERN)];
   const startIndexes = [0, ...breaks.map(({ 0: text, index }) => index + text.length)];
   let endIndex = line.text.length;
   for (const startIndex of startIndexes.reverse()) {
-    const text = line.text.slice(startIndex, endIndex).trim();
+    const ending = sliceSegment(line, startIndex, endIndex);
+    const text = ending.text.trim();
     if (text.length > MAX_GENERATED_LENGTH) break;
-    if (ENDING_PATTERN.test(text) || isStatus(text, line)) endIndex = startIndex;
+    // A label such as "Continue reading" is often followed by the title.
+    const isPhrase = ENDING_PATTERN.test(text) || ENDING_PATTERN.test(text.replace(title, ''));
+    if (isPhrase || isStatus(text, line) || (isLast && isTagList(ending))) endIndex = startIndex;
   }
   return endIndex < line.text.length ? [sliceSegment(line, endIndex)] : [];
 }
@@ -74,14 +79,13 @@ function isStatus(text: string, { block }: Segment): boolean {
   return rest !== text && buildComparisonKey(rest) === '';
 }
 
-/** Finds the links to topics that follow the last sentence in parentheses. */
-function findLinkedTags(line: Segment): Segment[] {
-  return listMatches(line, FINAL_PARENTHESIS_PATTERN).filter((tags) =>
-    listSpans(sliceSegment(tags, 1, tags.text.length - 1)).every(
-      ({ href, startOffset, endOffset }) =>
-        href !== null || line.block.text.slice(startOffset, endOffset) === ', ',
-    ),
-  );
+/** Whether `segment` is only short links, in parentheses or with commas between them. */
+function isTagList(segment: Segment): boolean {
+  if (!/^\(.*\)$|, .*[^.!?]$/.test(segment.text)) return false;
+  return listSpans(segment).every(({ href, startOffset, endOffset }) => {
+    const text = segment.block.text.slice(Math.max(startOffset, segment.startOffset), endOffset);
+    return href ? countWords(text) <= MAX_BUTTON_WORD_COUNT : buildComparisonKey(text) === '';
+  });
 }
 
 /** In any language, a short line that links to the item by its title and to the site. */

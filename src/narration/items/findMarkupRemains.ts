@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array';
 import { listMatches, listSpans, type Segment } from './segments';
 
 const CHANGE_ID =
@@ -27,8 +28,13 @@ const CHANGE_REFERENCE_PATTERN = new RegExp([
 /** Finds what is meant for software and not for a reader, anywhere in a feed's text. */
 export function findMarkupRemains(lines: Segment[]): Segment[] {
   const listItems = lines.filter(({ block }) => block.listMarker !== null);
+  // A rule of a style sheet can have several lines.
+  const paragraphs = uniqBy(lines, ({ block }) => block).map((line) => {
+    const { text } = line.block;
+    return { ...line, text, startOffset: 0, endOffset: text.length };
+  });
   return [
-    ...lines
+    ...paragraphs
       .filter(({ text }) => /[{[|]|:[a-z]/.test(text))
       .flatMap((line) => listMatches(line, UNRENDERED_PATTERN))
       .filter((match) => listSpans(match).every(({ marks }) => !marks.includes('code'))),

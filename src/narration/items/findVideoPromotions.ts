@@ -41,8 +41,16 @@ export function findVideoPromotions(
   const descriptions = candidates.map((line) => describeLine(line, language));
   const longestWordCount = Math.max(1, ...descriptions.map((line) => line.proseWordCount));
   const minWordCount = Math.min(longestWordCount, MIN_INDEPENDENT_WORD_COUNT);
+  const otherLines = new Set(difference(lines, candidates));
+  // A short sentence under a label or an address belongs to it.
+  const strayLines = lines.filter(
+    ({ text }, index) =>
+      countWords(text) < Math.min(longestWordCount / 2, MIN_UNPUNCTUATED_WORD_COUNT) &&
+      lines.slice(Math.max(0, index - 1), index).some((previous) => otherLines.has(previous)),
+  );
   return [
-    ...difference(lines, candidates),
+    ...otherLines,
+    ...strayLines,
     ...descriptions.flatMap(({ line, promotions, proseWordCount }) =>
       promotions.length > 0 && proseWordCount < minWordCount ? line : promotions,
     ),

@@ -14,7 +14,7 @@ const UNPUNCTUATED_REST = '(?:(?![a-z]{4}[.!?] ).){1,140}(?<![.!?:…])$';
 // prettier-ignore
 export const STATUS_TERMS = [
   COUNTER, `(?:score|${COUNTED_NOUN}):? ?\\(?\\d+`, '(?:posted|submitted) by \\S+', 'last post(?:er| by).*',
-  'permalink', '(?:add (?:a|new) |no )?comments?', 'discuss(?:ion)?', 'trackbacks?',
+  'read \\d+ remaining paragraphs', '\\d+ chars', 'permalink', '(?:add (?:a|new) |no )?comments?', 'discuss(?:ion)?', 'trackbacks?',
   '(?:e-?mail|digg|share|tweet|print) this', '(?:add|save) to [\\w.]+', 'share on \\w+',
 ];
 
@@ -27,6 +27,7 @@ export const ENDINGS = [
   `(?:${READ_MORE_LABELS.join('|')})(?: \\([^a-z]+h?\\d*\\)| (?:on|at|auf|bei|sur|en|su|em|op) \\S+(?: \\S+){0,3})?`,
   `(?:read|view|see) (?:more of )?(?:this|the (?:full|entire|original|complete))(?: ${STORY_NOUN})? (?:on|at) \\S+(?: \\S+){0,3}`,
   `(?:view |read )?(?:the )?(?:full|entire|original) ${STORY_NOUN}(?: here)?`,
+  'lire l.article(?: complet)?(?: sur \\S+)?', '(?<=\\[ ?)(?:this is a content summary only|contains quote post)[^\\]]*',
   '(?<=[[(])(?:more|mehr|weiter|suite|más|mais|meer)', '(?:more|mehr|weiter|suite|meer)(?= ?(?:\\.{3}|[…»›→>]))',
   `(?:discuss|comment on) this ${STORY_NOUN}.{0,30}`, 'log in (?:or register )?to post comments', '(?:reply|respond|comment)(?: to this \\w+)? (?:via|by) e-?mail',
   '(?<=[[(])(?:via|h/t)\\b[^()[\\]]{0,60}', '(?:via|h/t|hat tip):? \\S+(?: \\S+){0,2}',
@@ -38,7 +39,8 @@ export const METADATA_LINES = [
   `(?:statistics: )?(?:posted|submitted|uploaded|filed) (?:by|on|in|under|at|to) ${UNPUNCTUATED_REST}`,
   `(?:statistik: )?(?:verfasst|geschrieben|gepostet|publié|posté|publicado|postado|pubblicato|geplaatst) (?:von|par|por|da|door) ${UNPUNCTUATED_REST}`,
   'this entry was posted (?:on|in) .+', '.+ is a post from:? .{1,60}',
-  '(?:author(?:s|\\(s\\))?|publication date|date published|pmc?id|doi|issn|sku|guid|full changelog|url|web(?:site)?|permalink|file ?size|labels?) ?:.*',
+  '(?:author(?:s|\\(s\\))?|publication date|date published|pmc?id|doi|issn|sku|guid|full changelog|url|web(?:site)?|permalink|file ?size|labels?|podcast(?=: play in)|\\w+ tags) ?:.*',
+  '\\d{4}-\\d\\d-\\d\\d[ t]\\d\\d:[\\d:+z-]+', 'download(?: \\w+){0,3} \\(.{0,20}\\d ?mb', 'no related posts',
   // The citation that a journal puts before an abstract.
   '.{0,100}published online: .+', '.{0,100}[,.] (?:online )?(?:ahead of print|early ?view)', '[^.]{0,100}, volume \\d+, issue \\d+(?:, .{0,50})?',
   '.{0,60}\\. \\d{4}[ ;].{0,60} doi: .+', '\\[[^\\]]{1,80}\\] published \\w{3} .{1,20}',
@@ -47,8 +49,12 @@ export const METADATA_LINES = [
   '\\S{0,60}\\d+×\\d+ [\\d.]+ [km]b', 're: https?:\\S+',
   // What is addressed to the recipient of a mailing or the subscriber of a feed.
   '(?:view|read|open) (?:this |it )?(?:e-?mail |newsletter |issue )?(?:in (?:your|a) (?:web )?browser|on the web|online)',
+  '(?:the use of )?this (?:rss )?feed is (?:for|intended|only)\\b.*',
   'thank(?:s| you) for (?:reading|subscribing|using|keeping|following)\\b.{0,60}\\b(?:rss|feed)\\b.*',
 ];
+
+/** A line of names. */
+export const BYLINE_PATTERN = /^[Bb]y:?(?: (?:and |& )?\p{Lu}[\p{L}.'’-]{0,30},?){2,40}$(?<![.,])/u;
 
 /** The line that starts the footer of a mailing. */
 export const MAILING_FOOTER_PATTERN =

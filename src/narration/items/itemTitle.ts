@@ -17,7 +17,9 @@ export function isDerivedTitle(title: string, lines: Segment[]): boolean {
   const texts = lines.slice(0, MAX_TITLE_LINE_COUNT).map(({ text }) => text);
   const openingKey = buildComparisonKey(texts.join(''));
   const titleKey = buildComparisonKey(title);
-  return isCut ? openingKey.startsWith(titleKey) : openingKey === titleKey;
+  if (isCut) return openingKey.startsWith(titleKey);
+  // A label, as for a repost, can precede the text.
+  return titleKey.endsWith(openingKey) && openingKey.length > titleKey.length / 2;
 }
 
 /** Removes an aggregator's count of votes, which starts both `title` and the text. */

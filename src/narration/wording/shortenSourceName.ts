@@ -5,8 +5,8 @@ import { buildComparisonKey } from '../buildComparisonKey';
 
 const SEPARATOR_PATTERN = /\s+(?:[-–—|»>·•/]|::)\s+|\s*\|\s*/;
 const SUBTITLE_PATTERN = /(?:\s?:\s|\s[([]|（).*/;
-/** The name of a custom emoji, and the quotation marks around a search. */
-const DECORATION_PATTERN = / :\w+:|"/g;
+/** An account's handle before its name, a custom emoji, and the quotation marks around a search. */
+const DECORATION_PATTERN = /^@\S+ - | :\w+:|"/g;
 const URL_PATTERN = /^(?:https?:\/\/(?:www\.)?|www\.)([^\s/]+)\S*$/;
 
 /** Words that describe the feed instead of naming its publisher. */
@@ -59,7 +59,9 @@ export function shortenSourceName(title: string, host = ''): string {
     (host || title);
   const shortName = name.replace(SUBTITLE_PATTERN, '');
   if (countWords(shortName) <= MAX_UNDIVIDED_WORD_COUNT) return shortName;
-  return findHostName(shortName, host) ?? shortName.replace(/, .*/, '');
+  const clause = shortName.replace(/, .*/, '');
+  const isDescription = host !== '' && countWords(clause) > MAX_UNDIVIDED_WORD_COUNT;
+  return findHostName(shortName, host) ?? (isDescription ? host : clause);
 }
 
 function listNameParts(title: string): string[] {
