@@ -70,7 +70,8 @@ function listEdgeKeys({ title, openingHtml, closingHtml }: StorySample): EdgeKey
     paragraphKeys: [
       ...opening.map(buildComparisonKey),
       ...closing.map((text) => buildTemplateKey(text, titleKey)),
-      buildCutKey(closing[0] ?? ''),
+      // A link to the rest can follow the cut.
+      ...closing.slice(0, 2).map(buildCutKey),
     ],
     sentenceKeys: sentences.map(buildSentenceKey),
   };

@@ -190,7 +190,7 @@ describe('a cut excerpt', () => {
   });
 
   test('loses that sentence if the source often ends so', () => {
-    const otherStories = { Storm: 'It ble…', Regatta: 'They rac…' };
+    const otherStories = { Storm: 'It ble… Read more', Regatta: '<p>They rac…</p><p>Source</p>' };
 
     expect(listUnmaskedLines(`<p>${BODY}</p><p>If only…</p>`, { otherStories })).toEqual([BODY]);
   });
@@ -243,7 +243,7 @@ describe('a description of a video', () => {
     '\nCHAPTERS\n0:00 Intro\n1:20 Will the plank bend at all?',
     '\nEdited by Ann Lee and Bob Ray.',
     '\nSupporters:\nAnn Lee\nBob Ray',
-    ' Want a mug? Visit https://shop.test 00:00 Intro 01:20 Does it float? 02:00 End',
+    ' Want a mug? Visit https://shop.test 00:20 Intro 01:20 Does it float? 02:00 End',
   ])('loses %j', (ending) => {
     expect(listDescription(BODY + ending)).toEqual([BODY]);
   });

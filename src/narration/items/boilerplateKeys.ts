@@ -1,9 +1,14 @@
+import { READ_MORE_LABELS } from '../../articles/feedText/footerPhrases';
 import { buildComparisonKey } from '../buildComparisonKey';
 
 /** It also splits after an abbreviation, which is harmless, and is far faster than sentencex. */
 export const ROUGH_SENTENCE_PATTERN = /\S.*?(?:[.!?…\]](?= )|[。！？]|$)/gm;
 
 export const CUT_MARK_PATTERN = / ?(?:[[(] ?(?:…|\.{3}) ?[\])]\.?|…{1,2}|\.{3,4})$/;
+const LABELLED_CUT_PATTERN = new RegExp(
+  `(?:…|\\.{3})\\W{0,4}(?:${READ_MORE_LABELS.join('|')})`,
+  'i',
+);
 export const SENTENCE_END_PATTERN = /[.!?。！？]["'”’»“)」]{0,3}$/;
 /** The lengths, in characters, at which feeds cut a text without marking it. */
 const CUT_LENGTHS = [100, 120, 140, 150, 160, 200, 250, 255, 300, 350, 400, 500, 1000];
@@ -27,7 +32,7 @@ export function buildSentenceKey(sentence: string): string {
 
 /** Returns a key for the way in which `lastParagraph` may have been cut, or else an empty string. */
 export function buildCutKey(lastParagraph: string): string {
-  if (CUT_MARK_PATTERN.test(lastParagraph)) return '…';
+  if (CUT_MARK_PATTERN.test(lastParagraph) || LABELLED_CUT_PATTERN.test(lastParagraph)) return '…';
   // A space at the cut has been trimmed.
   const cutLength = CUT_LENGTHS.find((length) => [0, 1].includes(length - lastParagraph.length));
   return cutLength && !SENTENCE_END_PATTERN.test(lastParagraph) ? `…${cutLength}` : '';

@@ -7,6 +7,8 @@ import { type Segment, sliceSegment, splitSentences } from './segments';
 const MIN_CUT_WORD_COUNT = 14;
 /** Fewer words in whole sentences say too little without the unfinished one. */
 const MIN_REMAINING_WORD_COUNT = 6;
+/** A longer clause can have the main verb. */
+const MAX_CLAUSE_WORD_COUNT = 12;
 
 /** An author's ellipsis has neither brackets nor a space before it. */
 const DETACHED_MARK_PATTERN = /[[( ](?:…|\.{3}) ?[\])]?\.?$/;
@@ -58,7 +60,10 @@ function findUnfinishedSentence(line: Segment, language: string): Segment[] {
 function findUnfinishedClause(sentence: Segment): Segment[] {
   const text = sentence.text.replace(CUT_MARK_PATTERN, '');
   const clauseEndIndex = [...text.matchAll(CLAUSE_END_PATTERN)].at(-1)?.index ?? 0;
-  if (clauseEndIndex > text.length / 2) return [sliceSegment(sentence, clauseEndIndex)];
+  const isMinorClause =
+    clauseEndIndex > text.length / 2 &&
+    countWords(text.slice(clauseEndIndex)) <= MAX_CLAUSE_WORD_COUNT;
+  if (isMinorClause) return [sliceSegment(sentence, clauseEndIndex)];
   const lastWords = LAST_WORDS_PATTERN.exec(text);
   return lastWords ? [sliceSegment(sentence, lastWords.index, text.length)] : [];
 }

@@ -27,8 +27,8 @@ function compileWholeText(phrases: string[]): RegExp {
 const METADATA_PATTERN = compileWholeText(METADATA_LINES);
 const ENDING_PATTERN = compileWholeText(ENDINGS);
 const STATUS_TERM_PATTERN = new RegExp(`\\b(?:${STATUS_TERMS.join('|')})\\b`, 'gi');
-/** A feed that strips its markup also loses the space between two paragraphs. */
-const SENTENCE_BREAK_PATTERN = /[.!?…。\]]["”’»)]?(?: +|(?=[A-Z[(]))/g;
+/** Also before a final parenthesis. A feed that strips its markup loses the space between paragraphs. */
+const SENTENCE_BREAK_PATTERN = /[.!?…。\]]["”’»)]?(?:\s+|(?=[A-Z[(]))| (?=\([^()]{1,120}\)$)/g;
 const FINAL_HASHTAGS_PATTERN =
   /(?<=^|[^\p{L}\d, ] |\/\S{1,200} )#\p{L}[^\s#]*$|(?<!\S)#\p{L}[^\s#]*(?: #[^\s#]+){1,30}$/gu;
 

@@ -20,9 +20,9 @@ const MIN_INDEPENDENT_WORD_COUNT = 30;
 
 const SENTENCE_END_PATTERN = /(?:[^\s.]{2}\.|[!?…。！？]|\.{3})[^\p{L}\d]{0,12}$/u;
 const URL_LINE_PATTERN = /^[^\p{L}\d]{0,8}(?:https?:\/\/|www\.)\S+$/u;
-/** A line that starts or ends with a time, or what follows the first chapter within a line. */
+/** A line that starts or ends with a time, or the rest of a line from the first of three times. */
 const CHAPTERS_PATTERN =
-  /^\W{0,4}\d\d?:\d\d.*|^.{1,60} \(?\d\d?(?::\d\d){1,2}\)?$|(?<!\S)0?0:00.*/g;
+  /^\W{0,4}\d\d?:\d\d.*|^.{1,60} \(?\d\d?(?::\d\d){1,2}\)?$|(?<!\S)0\d?:\d\d(?:.{1,200}? \d\d?:\d\d){2}.*/g;
 
 /**
  * Finds everything in a video's description but its prose. Most of such a text is links, sponsors,

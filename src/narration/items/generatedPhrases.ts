@@ -54,7 +54,8 @@ export const METADATA_LINES = [
 ];
 
 /** A line of names. */
-export const BYLINE_PATTERN = /^[Bb]y:?(?: (?:and |& )?\p{Lu}[\p{L}.'’-]{0,30},?){2,40}$(?<![.,])/u;
+export const BYLINE_PATTERN =
+  /^(?:[Bb]y|Von|Par|Por):?(?: (?:and |& )?\p{Lu}[\p{L}.'’-]{0,30},?){2,40}$(?<![.,])/u;
 
 /** The line that starts the footer of a mailing. */
 export const MAILING_FOOTER_PATTERN =
