@@ -51,6 +51,9 @@ const MIN_PREFIX_LENGTH = 20;
 /** A title that was cut from the body is no longer than this many of its sentences. */
 const MAX_TITLE_SENTENCE_COUNT = 8;
 
+/** A layout often puts the number of a list's item in a block of its own. */
+const ITEM_NUMBER_PATTERN = /^(?:number )?\d\d?[.):]?$/i;
+
 /** `expectedLanguage` is the language to assume if the text does not show its own. */
 export function buildNarration(
   document: ArticleDocument,
@@ -92,7 +95,7 @@ function startsWithTitle(body: ScriptLine[], title: string): boolean {
 
 function choosePause(line: ScriptLine, next: ScriptLine | undefined, blocks: Block[]): Pause {
   if (!next) return 'paragraph';
-  if (next.blockIndex === line.blockIndex) return 'sentence';
+  if (next.blockIndex === line.blockIndex || ITEM_NUMBER_PATTERN.test(line.text)) return 'sentence';
   const startsSection = blocks
     .slice(line.blockIndex + 1, next.blockIndex + 1)
     .some((block) => block.type === 'divider' || (block.type === 'text' && isHeading(block)));

@@ -91,3 +91,17 @@ test('does not enclose the author’s own note as a quote', () => {
     `Warning: ${LONG_QUOTE}`,
   ]);
 });
+
+test('does not enclose a quote that names its speaker', () => {
+  const quote = `“${LONG_QUOTE.slice(0, -1)},” said Ames.`;
+
+  expect(listBodyTexts(`<blockquote>${quote}</blockquote>`)).toEqual([quote]);
+});
+
+test('does not open a story with the cue for a table', () => {
+  expect(listBodyTexts(`${TABLE}<p>It sailed.</p>`)).toEqual(['It sailed.']);
+});
+
+test('opens a story with the cue for a post above it', () => {
+  expect(listBodyTexts(`${POST}<p>So it was.</p>`)).toEqual(['A post from X.', 'So it was.']);
+});

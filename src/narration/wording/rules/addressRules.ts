@@ -1,6 +1,6 @@
 import { translatePhrase } from '../../phrases/buildPhrase';
 import type { RuleMatch, RuleSet } from '../applyRules';
-import { SUBSTITUTE_WORDS } from '../vocabulary/signWords';
+import { CODE_SYMBOL_NAMES, SUBSTITUTE_WORDS } from '../vocabulary/signWords';
 
 export const URL_PATTERN = /\b(?:https?:\/\/(?:www\.)?|www\.)([\w-]+(?:\.[\w-]+)*)(?:\S*[\w/=])?/gi;
 const SCHEMELESS_URL_PATTERN =
@@ -18,6 +18,8 @@ export function buildAddressRules(language: string): RuleSet[] {
   const getSubstitute = (kind: keyof typeof SUBSTITUTE_WORDS): string | null =>
     translatePhrase(SUBSTITUTE_WORDS[kind], language);
 
+  const atWord = translatePhrase(CODE_SYMBOL_NAMES['@'] ?? {}, language);
+
   function readHost({ groups: [host = ''] }: RuleMatch): string {
     return (SHORTENER_PATTERN.test(host) && getSubstitute('link')) || host;
   }
@@ -34,6 +36,7 @@ export function buildAddressRules(language: string): RuleSet[] {
         ],
       ],
     },
+    { trigger: /\w@\w/, rules: [[/(?<=\w)@(?=\w)/g, () => atWord && ` ${atWord} `]] },
     {
       trigger: /\d[a-z]|\[email/i,
       rules: [

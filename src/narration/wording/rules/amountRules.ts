@@ -9,7 +9,7 @@ const CURRENCY_NAMES: Record<string, string> = {
   HK$: 'Hong Kong dollar(s)', HKD: 'Hong Kong dollar(s)', S$: 'Singapore dollar(s)', SGD: 'Singapore dollar(s)',
   NZ$: 'New Zealand dollar(s)', NZD: 'New Zealand dollar(s)', NT$: 'Taiwan dollar(s)', R$: 'real|reais',
   '£': 'pound(s)', GBP: 'pound(s)', '€': 'euro(s)', EUR: 'euro(s)', CHF: 'Swiss franc(s)',
-  '₹': 'rupee(s)', Rs: 'rupee(s)', INR: 'rupee(s)', JPY: 'yen', CNY: 'yuan', RMB: 'yuan', '₩': 'won',
+  '₹': 'rupee(s)', RS: 'rupee(s)', INR: 'rupee(s)', JPY: 'yen', CNY: 'yuan', RMB: 'yuan', '₩': 'won',
   '₦': 'naira', '₱': 'peso(s)', AED: 'dirham(s)', ZAR: 'rand', R: 'rand', N: 'naira', RM: 'ringgit',
 };
 // prettier-ignore
@@ -22,7 +22,7 @@ const CODE = 'USD|AUD|CAD|HKD|SGD|NZD|GBP|EUR|CHF|INR|JPY|CNY|RMB|AED|ZAR';
 const SYMBOL = '[$£€₹₩₦₱]';
 /** "R5" and "N95" are amounts only before "million" or the like. */
 const LETTER_SYMBOL = `\\b(?:RM?|N)(?=${NUMBER}(?: ?[mb]illion| ?bn|m\\b))`;
-const CURRENCY = `\\b(?:US|AU?|CA?|HK|NZ|NT|S|R)\\$|${SYMBOL}|\\b(?:${CODE}|Rs)|${LETTER_SYMBOL}`;
+const CURRENCY = `\\b(?:U[Ss]|AU?|CA?|HK|NZ|NT|S|R)\\$|${SYMBOL}|\\b(?:${CODE}|Rs)|${LETTER_SYMBOL}`;
 const MAGNITUDE =
   '[ -]?(?:[MmBb]illion|[Tt]rillion|thousand|lakh crore|lakh|crore)| ?(?:[MmBb]l?n|tr?n|[Cc]r)|MM|[kmbtKMBT]';
 const QUANTITY = `(${NUMBER})(${MAGNITUDE})?\\b`;
@@ -50,7 +50,7 @@ function readAmount(match: RuleMatch): string | null {
   const quantity = formatQuantity(number, magnitude);
   const isSingular =
     quantity === '1' || isAttributive(match) || DESCRIBED_NOUN_PATTERN.test(match.after);
-  const unit = inflectNoun(CURRENCY_NAMES[currency] ?? currency, isSingular);
+  const unit = inflectNoun(CURRENCY_NAMES[currency.toUpperCase()] ?? currency, isSingular);
   return `${rangeStart}${quantity} ${unit}${plusSign ? ' plus' : ''}`;
 }
 

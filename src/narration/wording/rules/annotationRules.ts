@@ -61,6 +61,8 @@ export const ANNOTATION_RULES: RuleSet[] = [
       [/ ?\[(?:(?:note |\^)?\d{1,3}(?:[,;–-] ?\d{1,3})*|[a-z]{1,15} needed|edit|sic!?|bearbeiten[^\]]*|doi|pubmed|crossref|google scholar|pmc free article|\*+)\](?:[,–-](?= ?\[\d))?|(?<=[.,])\[(?:[a-z]|[ivx]{2,5})\]/gi, ''],
       [/\[\/[a-z_]+\]|\[[a-z_-]+ [a-z_]+=[^\]]*\]|\{\{[^{}]{1,60}\}\}|^\[[ x]\] /g, ''],
       [/<\/?(?:a|b|i|p|br|div|em|img|span|strong)(?: [a-z-]+=[^<>]*| ?\/)>|<\/[a-z]+>/g, ''],
+      // An editor's change to part of a word: "[T]he".
+      [/\[([a-z]{1,4})\](?=[a-z])|(?<=[a-z]{2})\[([a-z]{1,4})\]/gi, '$1$2'],
       [/\[!([A-Z])([A-Z]+)\]/g, ({ groups: [initial, rest = ''] }) => `${initial}${rest.toLowerCase()}:`],
     ],
   },
@@ -76,7 +78,7 @@ export const ANNOTATION_RULES: RuleSet[] = [
       [/[[(] ?(?:…|\.{3}) ?[\])]/g, '…'],
       [CITATIONS_PATTERN, ''],
       [TICKER_PATTERN, ''],
-      [/\((?<=[a-z]{4}[.,]?\()\d{1,2}(?:, ?\d{1,2})*\)| \(\d{1,2}(?:, \d{1,2})+\)(?=\.$)| ?\((?:@\w{2,30}|TM|tm|sic!?|\*+|\${1,4})\)/g, ''],
+      [/\((?<=[a-z]{4}[.,]?\()\d{1,2}(?:, ?\d{1,2})*\)| \(\d{1,2}(?:, \d{1,2})+\)(?=\.$)| ?\((?:@\w{2,30}|TM|tm|sic!?|\*+|[?!]{1,3}|(?:see |siehe )?(?:above|below|oben|unten))\)/g, ''],
       [/ \((\d\d?)\)(?!%)/g, removeRepeatedNumber],
       [/,? ?\(?opens (?:in )?(?:a )?new (?:tab|window)\)?| ?[([](?:pdf(?:,? [\d.,]+ ?[km]b)?|(?:affiliate |external )?link|link is external|source|read more|pictured[^()]{0,20}|(?:photo|image|foto|bild)(?: credit)?:[^()]{1,60})[)\]]/gi, ''],
       [/ \((?:(?:see|siehe|s\.) )?(?:(?:fig(?:ure|\.)?|table|exhibit|chart|abb(?:ildung|\.)|tab(?:elle|\.)) S?\d{1,2}[a-z]?|(?:the )?(?:chart|graph|image|map|photo|picture|screenshot|table) (?:above|below))\)/gi, ''],

@@ -22,7 +22,7 @@ export const ENCODING_RULES: RuleSet[] = [
   {
     trigger: /[^ -~À-ž–—‘’“”„…]/,
     rules: [
-      [/[\u0080-\u009f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ue000-\uf8ff\ufeff\ufffc\ufffd®™℠]|\u034f|(?<=^|\s)[\u200c\u200d]+/g, ''],
+      [/[\u0080-\u009f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ue000-\uf8ff\ufeff\ufffc\ufffd®™℠]|\u034f|(?<=^|[\sA-Za-z])[\u200c\u200d]+/g, ''],
       [/[‐‑]/g, '-'], [/[‒―]/g, '–'], [/⁄/g, '/'], [/(?<=\d ?)[º˚](?= ?[CF]\b)/g, '°'],
       [/(?<=[a-z])´(?=[a-z])/gi, '’'],
       [/(\d)\ufe0f?\u20e3/g, '$1.'],

@@ -1,15 +1,17 @@
 import type { RuleSet } from '../applyRules';
-import { getFinalStop } from './grammar';
+import { getFinalStop, inflectNoun } from './grammar';
 
 // prettier-ignore
 const WORD_EXPANSIONS: Record<string, string> = {
   vs: 'versus', Vs: 'versus', approx: 'approximately', Approx: 'Approximately', aka: 'also known as',
+  etc: 'et cetera', 'et al': 'and others', avg: 'average',
   govt: 'government', Govt: 'Government', YoY: 'year over year', QoQ: 'quarter over quarter',
   MoM: 'month over month', Hwy: 'Highway', Blvd: 'Boulevard', Ltd: 'Limited',
   btw: 'by the way', BTW: 'By the way', imho: 'in my humble opinion', IMHO: 'in my humble opinion',
   imo: 'in my opinion', tbh: 'to be honest', TBH: 'to be honest', FWIW: 'for what it’s worth',
   IIRC: 'if I recall correctly', AFAIK: 'as far as I know', ICYMI: 'in case you missed it',
 };
+const DIRECTION_NAMES: Record<string, string> = { N: 'North', S: 'South', E: 'East', W: 'West' };
 const WORD_SOURCE = `\\b(${Object.keys(WORD_EXPANSIONS).join('|')})\\b`;
 
 /** Writes out the English abbreviations that need no full stop. */
@@ -18,7 +20,7 @@ export const ENGLISH_WORD_RULES: RuleSet[] = [
     trigger: new RegExp(WORD_SOURCE),
     rules: [
       [
-        new RegExp(`(?<![./@])${WORD_SOURCE}(?!\\.[a-z])\\.?`, 'g'),
+        new RegExp(`(?<![./@]|slash )${WORD_SOURCE}(?!\\.[a-z]|(?<=etc)\\.)\\.?`, 'g'),
         (match) => `${WORD_EXPANSIONS[match.groups.join('')]}${getFinalStop(match)}`,
       ],
     ],
@@ -29,7 +31,7 @@ export const ENGLISH_WORD_RULES: RuleSet[] = [
 // prettier-ignore
 export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
   {
-    trigger: /[/;&@⌘⌥⇧⌃²³]| v\.? |\(s\)|at[)\]]/,
+    trigger: /[/;&@⌘⌥⇧⌃²³]| v\.? |\(-?s\)|at[)\]]/,
     rules: [
       [/(?<![\w/])([wW])\/o(?:ut)?\b/g, '$1ithout'],
       [/(?<![\w/]|\d )([wW])\/(?: |(?=\w\w))/g, '$1ith '],
@@ -42,11 +44,22 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
       [/\bf\/(?=\d)/g, 'f '],
       [/(?<![\w/])\/?([ru])\/(?=[A-Za-z]\w\w)/g, '$1 slash '],
       [/\btl[;/]dr\b/gi, 'In short'],
-      [/(?<=[a-z]{2})\(s\)/g, 's'],
+      [/(?<=[a-z]{2})\(-?s\)/g, 's'],
       [/(?<=[A-Z][\w.]{1,20}) v\.? (?=[A-Z])/g, ' versus '],
       [/ @ | ?[([]at[)\]] ?(?=[\w-]+(?:\.| ?[([]dot))/g, ' at '], [/ ?[([]dot[)\]] ?/g, '.'],
       [/\b([a-ln-zA-Z]|mc)²/g, '$1 squared'], [/\b([a-ln-zA-Z])³/g, '$1 cubed'],
       [/⌘[-+]?/g, 'Command '], [/⌥[-+]?/g, 'Option '], [/⇧[-+]?/g, 'Shift '], [/⌃[-+]?/g, 'Control '],
+    ],
+  },
+  // A price level.
+  { trigger: /\$[$)]/, rules: [[/(?<=\()\$(?=\))|(?<![\w$])\${2,5}(?![\w$])/g, ({ text }) => `${text.length} ${inflectNoun('dollar sign(s)', text.length === 1)}`]] },
+  { trigger: /FY/, rules: [[/\bFY ?['’]?(?:20)?(\d\d)\b/g, 'fiscal year 20$1']] },
+  {
+    trigger: /\b(?:St|[NSEW])\./,
+    rules: [
+      [/(?<=\d\d )([NSEW])\.(?= [A-Z\d])/g, ({ groups: [letter = ''] }) => DIRECTION_NAMES[letter] ?? null],
+      // Before a name, "St." is a saint.
+      [/(?<= (?:[A-Z][a-z]+|\d+(?:st|nd|rd|th)) )St\.(?! ?[A-Z][a-z])/g, (match) => `Street${getFinalStop(match)}`],
     ],
   },
   { trigger: /v\d/, rules: [[/(?<![\w/.-])(?:[Vv]ersion )?v(?=\d+\.\d)/g, 'version ']] },

@@ -4,7 +4,7 @@ import { SUBSTITUTE_WORDS } from '../vocabulary/signWords';
 
 /** TeX that a script would have typeset. Unlike a price, it has no space inside its dollar signs. */
 const FORMULA_PATTERN =
-  /\\\((.{1,400}?)\\\)|\\\[(.{1,400}?)\\\]|\$\$([^$]{1,400})\$\$|(?<![\w$])\$(?![\s$]|[\d.,]+(?:[\s/–-]|[kmb]))([^$]{0,200}[^\s$(/–-])\$(?![\w$])/gi;
+  /\\\((.{1,400}?)\\\)|\\\[(.{1,400}?)\\\]|\$\$((?=[^$]{0,400}[\\^_=])[^$]{1,400})\$\$|(?<![\w$])\$(?![\s$),]|[\d.,]+(?:[\s/–-]|[kmb]))([^$]{0,200}[^\s$(/–-])\$(?![\w$])/gi;
 const GREEK_LETTER_PATTERN =
   /\\(alpha|beta|gamma|delta|epsilon|theta|lambda|mu|pi|rho|sigma|tau|phi|omega)\b/gi;
 /** A listener can follow a few names, numbers and operators. */

@@ -4,12 +4,12 @@ import type { RuleSet } from '../applyRules';
 // prettier-ignore
 export const PUNCTUATION_RULES: RuleSet[] = [
   {
-    trigger: /[*`#<>~_|=+^\\¦·•\u2190-\u2bff]|[-–—]{2}/,
+    trigger: /[*`#@<>~_|=+^\\¦·•※\u2190-\u2bff]|[-–—]{2}/,
     rules: [
       [/(?<=\d) ?\* ?(?=\d)/g, ' × '],
       [/(?<=\d) ?~ ?(?=\d)/g, '–'],
-      // The words of a hashtag.
-      [/(?<![\w&])#([A-Za-z]\w*)/g, ({ groups: [tag = ''] }) => tag.replace(/(?<=\w[a-z])(?=[A-Z\d])/g, ' ')],
+      // The words of a hashtag or a handle.
+      [/(?<![\w&])[#@]([A-Za-z]\w*)/g, ({ groups: [tag = ''] }) => tag.replace(/(?<=\w[a-z])(?=[A-Z\d])/g, ' ')],
       [/(?<=[a-z])`(?=(?:s|t|ll|re|ve)\b)/g, '’'],
       [/[*`]+|^#+ |(?<=^|\s)#(?=\p{L})|^\^ |\\(?=['"_*[\]])/gu, ''],
       [/<([a-z][^<>]{0,60})>(?=\w)/gi, ' $1 '], [/<([a-z][^<>]{0,60})>/gi, ' $1'],

@@ -5,16 +5,22 @@ import { isAttributive, NUMBER, NUMBER_START } from './grammar';
 /** Before these, "5m" and "4K" are counts, not a length and a resolution. */
 const COUNTED_NOUN_PATTERN =
   /^\+|^ (?:[a-z]+ )?(?:accounts|adults|barrels|businesses|children|clicks|copies|customers|devices|dollars|doses|downloads|emails|employees|euros|fans|followers|homes|households|impressions|installs|jobs|likes|listeners|members|miles|parameters?|passengers|people|players|pounds|readers|records|requests|residents|reviews|rows|shares|stars|steps|students|subscribers|tokens?|tonnes|tons|units|users|viewers|views|visitors|visits|votes|words|workers|years)\b/i;
-const LENGTH_ADJECTIVE_PATTERN = /^ (?:above|away|below|deep|high|long|tall|wide)\b/;
+const LENGTH_SUFFIX_PATTERN =
+  /^ (?:above|apart|away|backstroke|below|breaststroke|butterfly|deep|final|freestyle|high|hurdles|long|medley|race|relay|sprint|tall|underground|wide)\b/;
+const LENGTH_PREFIX_PATTERN =
+  /\b(?:altitude|depth|distance|elevation|height|length|men['’]s|radius|resistan\w+|waterproof|width|within)\b[a-z: ]{1,12}$/i;
 const TEMPERATURE_PATTERN = /bake|boil|cold|cook|cool|fever|freez|heat|hot\b|oven|roast|temp|warm/i;
+const RATE_CONTEXT_PATTERN = /\b(?:cut|hike|margin|rate|spread|yield)/i;
+const TIME_ZONE_NAMES: Record<string, string> = { E: 'Eastern', P: 'Pacific' };
 const TEMPERATURE_SCALES: Record<string, string> = { C: 'Celsius', F: 'Fahrenheit' };
 
 function buildNumberPattern(suffix: string): RegExp {
   return new RegExp(`${NUMBER_START}(${NUMBER})${suffix}`, 'g');
 }
 
-function readMagnitude({ groups: [number = '', letter], after }: RuleMatch): string | null {
-  if (letter === 'm' && LENGTH_ADJECTIVE_PATTERN.test(after)) return `${number} m`;
+function readMagnitude({ groups: [number = '', letter], before, after }: RuleMatch): string | null {
+  const isLength = LENGTH_SUFFIX_PATTERN.test(after) || LENGTH_PREFIX_PATTERN.test(before);
+  if (letter === 'm' && isLength && !COUNTED_NOUN_PATTERN.test(after)) return `${number} m`;
   const isName = /^(?:401k|[48]k (?!f|s|u|v)|3M [ce])/i.test(`${number}${letter}${after}`);
   return !isName && COUNTED_NOUN_PATTERN.test(after) ? formatQuantity(number, letter) : null;
 }
@@ -48,7 +54,7 @@ export const QUANTITY_RULES: RuleSet[] = [
     rules: [
       [/\b(\d)['’′] ?(\d\d?(?:\.\d)?)(?:["”″]|['’]{2}|\b(?!\d))/g, '$1 foot $2'],
       [buildNumberPattern('(["”″]|\'\')(?=\\W|[xWHDL]\\b|x\\d|$)'), readInchMark],
-      [buildNumberPattern("(?:′|['’](?= ?[x×] ?\\d| (?:deep|high|long|tall|wide)\\b)|['’](?<=[x×] ?[\\d.]+.))"), '$1ft'],
+      [buildNumberPattern("(?:′|['’](?= ?[x×] ?\\d| (?:deep|high|long|tall|wide)\\b)|['’](?<=[\\d'’ t][x×] ?[\\d.]+.)(?!\\w))"), '$1ft'],
     ],
   },
   {
@@ -64,6 +70,8 @@ export const QUANTITY_RULES: RuleSet[] = [
           TEMPERATURE_PATTERN.test(before + after) ? `${number}° ${TEMPERATURE_SCALES[letter]}` : null,
       ],
       [/(\d)(?:([⁰¹²³⁴-⁹]+)|\^(-?\d+))/g, ({ groups: [base, raised = '', typed] }) => `${base} to the power of ${raised.normalize('NFKC')}${typed}`],
+      [buildNumberPattern(' ?bps\\b'), ({ groups: [number], before, after }) => (RATE_CONTEXT_PATTERN.test(before + after) ? `${number} basis points` : null)],
+      [/(?<=\d ?(?:[ap]\.?m\.?|[AP]\.?M\.?)) ([EP])[SD]?T\b/g, ({ groups: [letter = ''] }) => ` ${TIME_ZONE_NAMES[letter]} Time`],
       [/\b1:1\b(?![:.]\d)/g, 'one-to-one'],
       // After a capitalized word, such a pair is a chapter and a verse.
       [buildNumberPattern(':(\\d|10(?<=16:10)|1?000?(?<!:00))(?![\\w:–-]|\\.\\d)(?<!(?:[A-Z][a-z]+ |[:;])[\\d,]+:\\d+)'), '$1 to $2'],

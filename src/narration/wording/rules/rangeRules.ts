@@ -50,7 +50,7 @@ function isRange({ groups, before, after }: RuleMatch): boolean {
   const isPhoneNumber = /^\d{3}-\d{4}$/.test(`${low}-${high}`) && !/[05]0$/.test(high);
   const isPostalCode = /^\d{5}$/.test(low) || /^0\d/.test(low) || /\d{3}\)? $/.test(before);
   const isScore =
-    high.length <= 3 &&
+    high.length <= Math.min(3, low.length + 1) &&
     SCORE_PATTERN.test(`${before.slice(-30)} ${after.slice(0, 15)}`) &&
     !PLURAL_NOUN_PATTERN.test(after);
   return !isPhoneNumber && !isPostalCode && !isScore;
@@ -60,8 +60,11 @@ function isRange({ groups, before, after }: RuleMatch): boolean {
 export function buildRangeRules(language: PhraseLanguage): RuleSet[] {
   const betweenPattern = new RegExp(`\\b${LINKING_WORDS.between[language]} $`, 'i');
 
-  function joinRange(start: string, { before }: RuleMatch): string {
-    return `${start} ${LINKING_WORDS[betweenPattern.test(before) ? 'and' : 'to'][language]} `;
+  const andPattern = new RegExp(`^\\S+ ${LINKING_WORDS.and[language]} \\d`);
+
+  function joinRange(start: string, { before, after }: RuleMatch): string {
+    const lacksAnd = betweenPattern.test(before) && !andPattern.test(after);
+    return `${start} ${LINKING_WORDS[lacksAnd ? 'and' : 'to'][language]} `;
   }
 
   /** The second number takes the currency or the century that it shares with the first. */

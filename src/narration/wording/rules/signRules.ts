@@ -14,7 +14,7 @@ const SIGN_PATTERNS: [RegExp, keyof typeof LINKING_WORDS][] = [
   [/>(?<![^\s(].) ?(?=[$£€]?\d)(?<!^> )/g, 'moreThan'],
   [/#(?<!&#|\b[CF]#) ?(?=\d+\b)|№|\b[nN]\.?[°º] ?(?=\d)/g, 'number'],
   [/§§?/g, 'section'],
-  [/×|\*(?<=\d ?\*)(?= ?\d)|x(?<= x)(?=\d\d?\b(?<!x86|x64|x16))/g, 'times'],
+  [/×|\*(?<=\d ?\*)(?= ?\d)|x(?<= x)(?=(?:[2-9]|10)\b)/g, 'times'],
   [/÷/g, 'dividedBy'],
   [/=(?<=[\w\s)%(]=)={0,2}(?![=>])(?= ?\S)/g, 'equals'],
   [/−|[-–](?<=[a-z:] .|\(.)(?=[$£€]?\d)/g, 'minus'],

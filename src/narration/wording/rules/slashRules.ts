@@ -8,7 +8,7 @@ import { getFinalStop } from './grammar';
 const WORD = "[A-Za-zÀ-ž\\d][A-Za-zÀ-ž\\d'’+#-]{0,30}";
 /** The lookarounds exclude the segments of a path. */
 const WORD_LIST_PATTERN = new RegExp(
-  `(?<![^\\s("“„‘—])${WORD}(?:\\/${WORD}){1,6}(?![A-Za-zÀ-ž\\d/_]|\\.[a-z])`,
+  `(?<![^\\s("“„‘—,:…])${WORD}(?:\\/${WORD}){1,6}(?![A-Za-zÀ-ž\\d/_²³]|\\.[a-z])`,
   'g',
 );
 /** A number and at most three words, or the first part of a rate such as "$9/user/month". */

@@ -46,6 +46,10 @@ function isUnit(
       return !/^[2-6]$/.test(number) || !/^ (?:network|phone|connect|coverage|signal)/i.test(after);
     case 's':
       return number.includes('.');
+    case 'BA':
+    case 'BD':
+    case 'BR':
+      return !separator;
     case 'h':
     case 'L':
     case 'MP':

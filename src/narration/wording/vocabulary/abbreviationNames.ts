@@ -17,7 +17,7 @@ export const ABBREVIATION_NAMES: Record<PhraseLanguage, AbbreviationNames> = {
     anywhere: {
       'e.g': 'for example', eg: 'for example', 'i.e': 'that is', ie: 'that is', etc: 'et cetera',
       'a.k.a': 'also known as', cf: 'compare', viz: 'namely', 'w.r.t': 'with respect to', incl: 'including',
-      excl: 'excluding', esp: 'especially', avg: 'average', misc: 'miscellaneous', dept: 'department',
+      excl: 'excluding', esp: 'especially', misc: 'miscellaneous', dept: 'department',
       assn: 'association', univ: 'university', intl: 'international', qty: 'quantity', pkg: 'package',
       Ave: 'Avenue', Rd: 'Road', Ln: 'Lane', Pkwy: 'Parkway', Bros: 'Brothers', Jr: 'Junior', 'Ph.D': 'PhD',
     },
@@ -44,6 +44,7 @@ export const ABBREVIATION_NAMES: Record<PhraseLanguage, AbbreviationNames> = {
       'u.ä': 'und ähnliches', 'u.Ä': 'und Ähnliches', 'u.v.m': 'und vieles mehr', uvm: 'und vieles mehr',
       'm.E': 'meines Erachtens', 's.o': 'siehe oben', 's.u': 'siehe unten', 'a.D': 'außer Dienst',
       'v.Chr': 'vor Christus', 'n.Chr': 'nach Christus', 'd.Red': 'der Redaktion', Anm: 'Anmerkung',
+      mtl: 'monatlich', tägl: 'täglich', ehem: 'ehemals', allg: 'allgemein', lt: 'laut', incl: 'inklusive',
       bzw: 'beziehungsweise', bspw: 'beispielsweise', bzgl: 'bezüglich', ca: 'circa', etc: 'et cetera',
       usw: 'und so weiter', evtl: 'eventuell', ggf: 'gegebenenfalls', ggü: 'gegenüber', inkl: 'inklusive',
       exkl: 'exklusive', zzgl: 'zuzüglich', sog: 'sogenannte', vgl: 'vergleiche', mind: 'mindestens',

@@ -42,7 +42,7 @@ export const UNIT_NAMES: Record<PhraseLanguage, Record<string, string>> = {
     px: 'pixel(s)', MP: 'megapixel(s)', ppi: 'pixel(s) per inch',
     // Others.
     '°': 'degree(s)', '¢': 'cent(s)', pct: 'percent', ppm: 'part(s) per million', ppb: 'part(s) per billion',
-    pts: 'point(s)', pcs: 'piece(s)', bd: 'bedroom(s)',
+    pts: 'point(s)', pcs: 'piece(s)', bd: 'bedroom(s)', BD: 'bedroom(s)', BR: 'bedroom(s)', BA: 'bathroom(s)',
   },
   de: {
     nm: 'Nanometer', mm: 'Millimeter', cm: 'Zentimeter', m: 'Meter', km: 'Kilometer', 'm²': 'Quadratmeter',
@@ -104,14 +104,15 @@ export const RATE_UNITS: Record<PhraseLanguage, { words: string; names: Record<s
       yr: 'year', g: 'gram', kg: 'kilogram', lb: 'pound', oz: 'ounce', l: 'liter', dl: 'deciliter', ml: 'milliliter',
       gal: 'gallon', bbl: 'barrel', km: 'kilometer', mi: 'mile', ft: 'foot', 'sq ft': 'square foot',
       'sq. ft': 'square foot', sqft: 'square foot', 'm²': 'square meter', m2: 'square meter', 'm³': 'cubic meter',
-      kwh: 'kilowatt-hour', mwh: 'megawatt-hour', gb: 'gigabyte', tb: 'terabyte',
+      'cm³': 'cubic centimeter', kwh: 'kilowatt-hour', mwh: 'megawatt-hour', gb: 'gigabyte', tb: 'terabyte',
     },
   },
   de: {
     words: 'Sekunde Minute Stunde Tag Nacht Woche Monat Jahr Person Kopf Stück Liter Tonne Quadratmeter',
     names: {
       s: 'Sekunde', min: 'Minute', h: 'Stunde', std: 'Stunde', kg: 'Kilogramm', l: 'Liter', km: 'Kilometer',
-      'm²': 'Quadratmeter', m2: 'Quadratmeter', qm: 'Quadratmeter', kwh: 'Kilowattstunde',
+      'm²': 'Quadratmeter', m2: 'Quadratmeter', qm: 'Quadratmeter', 'm³': 'Kubikmeter', 'cm³': 'Kubikzentimeter',
+      kwh: 'Kilowattstunde',
     },
   },
   fr: { words: 'heure jour nuit semaine mois an personne', names: { h: 'heure', kg: 'kilo', 'm²': 'mètre carré' } },

@@ -1,0 +1,27 @@
+import type { Block } from '../../articles/blocks';
+import type { SpokenBlock } from '../addCues';
+import { LEAD_IN_PATTERN } from '../omissions/paragraphs';
+
+/** Words with which a sentence points at a picture that follows it. */
+const POINTER_PATTERN = new RegExp(
+  [
+    '\\bbelow(?! (?:\\W?\\d|the|an?|its|their|that|average|zero|freezing|ground|normal|sea)\\b)',
+    'like (?:this|so)\\W*$|as follows|take a look|have a look|check (?:it|this) out|see for yourself',
+    '\\b(?:this|these|following|next) (?:chart|diagram|graph|graphic|illustration|image|infographic|map|photo|picture|screenshot)',
+    "^here(?:['’]s| is) (?:an?|the|my|our|what) .{0,40}(?:look|example|result|chart|graph|map|photo|picture|shot)",
+    '\\b(?:folgende|diese)[mnrs]? (?:abbildung|bild|diagramm|foto|grafik|karte|screenshot)|so aus\\W*$|wie folgt',
+    'ci-dessous|a continuación|qui sotto|a seguir|hieronder',
+  ].join('|'),
+  'i',
+);
+
+/** Whether a listener expects `skippedBlocks` after `current`, which `next` follows. */
+export function isLeadIn(current: SpokenBlock, skippedBlocks: Block[], next: SpokenBlock | undefined): boolean {
+  const { block, sentences } = current;
+  if (block.type !== 'text') return false;
+  const nextTag = next?.block.type === 'text' ? next.block.tag : 'h2';
+  const isEmptySection = block.tag !== 'p' && nextTag !== 'p' && nextTag <= block.tag;
+  const pointsAtContent =
+    skippedBlocks[0]?.type !== 'text' && sentences.slice(-2).some(({ text }) => POINTER_PATTERN.test(text));
+  return isEmptySection || pointsAtContent || LEAD_IN_PATTERN.test(sentences.at(-1)?.text ?? '');
+}

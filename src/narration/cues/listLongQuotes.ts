@@ -1,0 +1,25 @@
+import { groupBy } from 'es-toolkit/array';
+import { getQuoteId } from '../omissions/paragraphs';
+import { countWords } from '../../utils/countWords';
+import type { SpokenBlock } from '../addCues';
+
+/** Around a shorter quote, the cues would be a large part of what is heard. */
+const MIN_LONG_QUOTE_WORD_COUNT = 15;
+
+/** Authors also use a `blockquote` for a remark of their own, which starts with such a label. */
+const CALLOUT_PATTERN =
+  /^(?:(?:pro |quick |side )?(?:note|tip)|caution|disclaimer|disclosure|important|in short|key takeaways?|update|warning|achtung|hinweis|tipp)\b ?[:!–—-]/i;
+/** A quote that ends with its speaker needs no cue. */
+const ATTRIBUTION_PATTERN = /,["”] [^"“”]{0,80}\b(?:said|says|added|explained|told|wrote)\b[^"“”]{0,200}$/;
+
+/** Lists the quotes that a listener could take for the author's own words. */
+export function listLongQuotes(spokenBlocks: SpokenBlock[]): SpokenBlock[][] {
+  const { unquoted, ...quotes } = groupBy(spokenBlocks, ({ block }) =>
+    String((block.type === 'text' ? getQuoteId(block) : undefined) ?? 'unquoted'),
+  );
+  return Object.values(quotes).filter((quote) => {
+    const text = quote.flatMap(({ sentences }) => sentences.map((sentence) => sentence.text)).join(' ');
+    const isAttributed = /^["“]/.test(text) && ATTRIBUTION_PATTERN.test(text);
+    return countWords(text) >= MIN_LONG_QUOTE_WORD_COUNT && !isAttributed && !CALLOUT_PATTERN.test(text);
+  });
+}
