@@ -72,4 +72,3 @@ export function addCues(
   }
   return lines;
 }
-

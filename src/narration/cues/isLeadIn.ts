@@ -16,12 +16,17 @@ const POINTER_PATTERN = new RegExp(
 );
 
 /** Whether a listener expects `skippedBlocks` after `current`, which `next` follows. */
-export function isLeadIn(current: SpokenBlock, skippedBlocks: Block[], next: SpokenBlock | undefined): boolean {
+export function isLeadIn(
+  current: SpokenBlock,
+  skippedBlocks: Block[],
+  next: SpokenBlock | undefined,
+): boolean {
   const { block, sentences } = current;
   if (block.type !== 'text') return false;
   const nextTag = next?.block.type === 'text' ? next.block.tag : 'h2';
   const isEmptySection = block.tag !== 'p' && nextTag !== 'p' && nextTag <= block.tag;
   const pointsAtContent =
-    skippedBlocks[0]?.type !== 'text' && sentences.slice(-2).some(({ text }) => POINTER_PATTERN.test(text));
+    skippedBlocks[0]?.type !== 'text' &&
+    sentences.slice(-2).some(({ text }) => POINTER_PATTERN.test(text));
   return isEmptySection || pointsAtContent || LEAD_IN_PATTERN.test(sentences.at(-1)?.text ?? '');
 }

@@ -10,7 +10,8 @@ const MIN_LONG_QUOTE_WORD_COUNT = 15;
 const CALLOUT_PATTERN =
   /^(?:(?:pro |quick |side )?(?:note|tip)|caution|disclaimer|disclosure|important|in short|key takeaways?|update|warning|achtung|hinweis|tipp)\b ?[:!–—-]/i;
 /** A quote that ends with its speaker needs no cue. */
-const ATTRIBUTION_PATTERN = /,["”] [^"“”]{0,80}\b(?:said|says|added|explained|told|wrote)\b[^"“”]{0,200}$/;
+const ATTRIBUTION_PATTERN =
+  /,["”] [^"“”]{0,80}\b(?:said|says|added|explained|told|wrote)\b[^"“”]{0,200}$/;
 
 /** Lists the quotes that a listener could take for the author's own words. */
 export function listLongQuotes(spokenBlocks: SpokenBlock[]): SpokenBlock[][] {
@@ -18,8 +19,12 @@ export function listLongQuotes(spokenBlocks: SpokenBlock[]): SpokenBlock[][] {
     String((block.type === 'text' ? getQuoteId(block) : undefined) ?? 'unquoted'),
   );
   return Object.values(quotes).filter((quote) => {
-    const text = quote.flatMap(({ sentences }) => sentences.map((sentence) => sentence.text)).join(' ');
+    const text = quote
+      .flatMap(({ sentences }) => sentences.map((sentence) => sentence.text))
+      .join(' ');
     const isAttributed = /^["“]/.test(text) && ATTRIBUTION_PATTERN.test(text);
-    return countWords(text) >= MIN_LONG_QUOTE_WORD_COUNT && !isAttributed && !CALLOUT_PATTERN.test(text);
+    return (
+      countWords(text) >= MIN_LONG_QUOTE_WORD_COUNT && !isAttributed && !CALLOUT_PATTERN.test(text)
+    );
   });
 }

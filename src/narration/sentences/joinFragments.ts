@@ -21,8 +21,9 @@ const LOWER_CASE_WORD_PATTERN = /^\p{Ll}(?!\p{Lu})/u;
 const EXPRESSIVE_ENDING_PATTERN = /(?:[?!…]|\.\.)\W?$/;
 /** A mark that closes or continues the sentence, as in `“Stop!” she said` and `Yahoo!: a history`. */
 const TRAILING_PUNCTUATION_PATTERN = /^[.?!…](?:[”’)\]:;,]|['"“«»](?![\p{L}\d]))/u;
-/** As in "ASP.NET" and "/search?Q=1". A capitalized word there is a sentence that lacks its space. */
-const PUNCTUATION_IN_WORD_PATTERN = /^[.?!](?!\p{Lu}\p{Ll})[\p{Lu}\p{Ll}\d/]/u;
+/** As in "ASP.NET", "Mon.-Fri." and "/search?Q=1". A capitalized word there is a sentence that lacks its space. */
+const PUNCTUATION_IN_WORD_PATTERN =
+  /^[.?!](?!\p{Lu}\p{Ll})[\p{Lu}\p{Ll}\d/ºª]|^\.[-–]\p{Lu}\p{Ll}{1,4}\./u;
 
 /**
  * Removes the false boundaries between `fragments`. A doubtful one is removed too: a speech engine

@@ -14,6 +14,7 @@ import { GERMAN_RULES } from './rules/germanRules';
 import { PUNCTUATION_RULES } from './rules/punctuationRules';
 import { QUANTITY_RULES } from './rules/quantityRules';
 import { buildRangeRules } from './rules/rangeRules';
+import { ROMANCE_RULES } from './rules/romanceRules';
 import { buildSignRules } from './rules/signRules';
 import { buildSlashRules } from './rules/slashRules';
 import { STATE_RULES } from './rules/stateRules';
@@ -48,6 +49,7 @@ const listRules = memoize((language: string): RuleSet[] => {
     ...buildRangeRules(language),
     ...selectEnglish(QUANTITY_RULES),
     ...buildUnitRules(language),
+    ...(ROMANCE_RULES[language] ?? []),
     ...selectEnglish(FRACTION_RULES),
     ...buildSlashRules(language),
     ...buildAbbreviationRules(language),

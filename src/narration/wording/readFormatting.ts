@@ -2,15 +2,13 @@ import { upperFirst } from 'es-toolkit/string';
 import type { CharacterRange, FormattedSpan, TextBlock } from '../../articles/blocks';
 import { convertToSuperscript } from '../../articles/convertToSuperscript';
 import { readInlineCode } from './readInlineCode';
+import { SENTENCE_OPENER_PATTERN } from './rules/grammar';
 
 /** Words that the voice says for a range of a block, which its formatting calls for. */
 export interface Rewording extends CharacterRange {
   text: string;
 }
 
-/** After a phrase in bold, one of these words starts a sentence, and so the phrase is a heading. */
-const SENTENCE_OPENER_PATTERN =
-  /^ ?(?:A|An|As|At|For|I|If|In|It|Many|Most|Once|Our|Some|The|There|These|They|This|Use|We|When|While|With|You|Your)[ ’']/;
 const MAX_RUN_IN_HEADING_LENGTH = 80;
 /** Longer text in a code font is prose that its author wanted to look typed. */
 const MAX_INLINE_CODE_LENGTH = 200;

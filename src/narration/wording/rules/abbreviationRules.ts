@@ -27,7 +27,9 @@ export function expandPrefix(
 ): string | undefined {
   const { beforeName, beforeNumber } = ABBREVIATION_NAMES[language];
   if (/^ ?[$£€]?\d/.test(nextText)) return findExpansion(beforeNumber, abbreviation);
-  return /^ ?[A-ZÀ-Þ]|^-elect/.test(nextText) ? findExpansion(beforeName, abbreviation) : undefined;
+  return /^ ?(?![XYZ]\b)[A-ZÀ-Þ]|^-elect/.test(nextText)
+    ? findExpansion(beforeName, abbreviation)
+    : undefined;
 }
 
 /** Writes out abbreviations. A voice spells them, and pauses at their full stops. */

@@ -11,6 +11,8 @@ const SHORTENER_PATTERN =
 /** A hash, a UUID, a key or a wallet's address. */
 const IDENTIFIER_PATTERN =
   /\b(?:[\da-f]{8}(?:-[\da-f]{4}){4}[\da-f]{8}|(?:0x)?[\da-f]{16,}|[a-z\d]{26,})\b/gi;
+const LONG_PATH_PATTERN =
+  /(?<![^\s("“])(?:[~.]{0,2}|[A-Z]:|HK[A-Z_]{2,20})(?:[/\\][\w.{}%-]{0,60}[\w}%]){4,30}[/\\]?/g;
 const MIXED_CHARACTERS_PATTERN = /\d[a-z-]+\d+[a-z-]/i;
 
 /** Shortens the addresses and identifiers that a voice would spell out. */
@@ -36,6 +38,7 @@ export function buildAddressRules(language: string): RuleSet[] {
         ],
       ],
     },
+    { trigger: /[/\\]/, rules: [[LONG_PATH_PATTERN, () => getSubstitute('path')]] },
     { trigger: /\w@\w/, rules: [[/(?<=\w)@(?=\w)/g, () => atWord && ` ${atWord} `]] },
     {
       trigger: /\d[a-z]|\[email/i,

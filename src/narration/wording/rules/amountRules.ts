@@ -9,7 +9,7 @@ const CURRENCY_NAMES: Record<string, string> = {
   HK$: 'Hong Kong dollar(s)', HKD: 'Hong Kong dollar(s)', S$: 'Singapore dollar(s)', SGD: 'Singapore dollar(s)',
   NZ$: 'New Zealand dollar(s)', NZD: 'New Zealand dollar(s)', NT$: 'Taiwan dollar(s)', R$: 'real|reais',
   '£': 'pound(s)', GBP: 'pound(s)', '€': 'euro(s)', EUR: 'euro(s)', CHF: 'Swiss franc(s)',
-  '₹': 'rupee(s)', RS: 'rupee(s)', INR: 'rupee(s)', JPY: 'yen', CNY: 'yuan', RMB: 'yuan', '₩': 'won',
+  '₹': 'rupee(s)', RS: 'rupee(s)', INR: 'rupee(s)', '¥': 'yen', JPY: 'yen', CNY: 'yuan', RMB: 'yuan', '₩': 'won',
   '₦': 'naira', '₱': 'peso(s)', AED: 'dirham(s)', ZAR: 'rand', R: 'rand', N: 'naira', RM: 'ringgit',
 };
 // prettier-ignore
@@ -19,7 +19,7 @@ const MAGNITUDE_NAMES: Record<string, string> = {
 };
 
 const CODE = 'USD|AUD|CAD|HKD|SGD|NZD|GBP|EUR|CHF|INR|JPY|CNY|RMB|AED|ZAR';
-const SYMBOL = '[$£€₹₩₦₱]';
+const SYMBOL = '[$£€¥₹₩₦₱]';
 /** "R5" and "N95" are amounts only before "million" or the like. */
 const LETTER_SYMBOL = `\\b(?:RM?|N)(?=${NUMBER}(?: ?[mb]illion| ?bn|m\\b))`;
 const CURRENCY = `\\b(?:U[Ss]|AU?|CA?|HK|NZ|NT|S|R)\\$|${SYMBOL}|\\b(?:${CODE}|Rs)|${LETTER_SYMBOL}`;
@@ -33,7 +33,7 @@ const AMOUNT_PATTERN = new RegExp(
 );
 /** Before these nouns, an amount is singular whichever word precedes it. */
 const DESCRIBED_NOUN_PATTERN =
-  /^ (?:acquisition|bid|budget|contract|deal|fine|fund|grant|industry|investment|lawsuit|loan|loss|market|offer|order|package|plan|program|project|round|settlement|valuation)\b/i;
+  /^-[a-z]|^ (?:acquisition|bid|budget|contract|deal|fine|fund|grant|industry|investment|lawsuit|loan|loss|market|offer|order|package|plan|program|project|round|settlement|valuation)\b/i;
 
 export function formatQuantity(number = '', magnitude = ''): string {
   const word = magnitude.replace(/^[ -]/, '').toLowerCase();
@@ -45,7 +45,7 @@ function readAmount(match: RuleMatch): string | null {
     match.groups;
   const currency = codes.find(Boolean) ?? symbol;
   // Engines read "$5" correctly.
-  if (/^[$£€]$/.test(currency) && !magnitude && !lowMagnitude) return null;
+  if (/^[$£€¥]$/.test(currency) && !magnitude && !lowMagnitude) return null;
   const rangeStart = lowNumber ? `${formatQuantity(lowNumber, lowMagnitude)} to ` : '';
   const quantity = formatQuantity(number, magnitude);
   const isSingular =

@@ -1,7 +1,8 @@
 import type { RuleMatch, RuleSet } from '../applyRules';
+import { SENTENCE_OPENER_PATTERN } from './grammar';
 
 const EMOJI_PATTERN =
-  /\p{Extended_Pictographic}[\ufe0e\ufe0f]?\u200d?|[\u{1f1e6}-\u{1f1ff}\u{e0020}-\u{e007f}]|[\u{1f3fb}-\u{1f3ff}]\u200d?/gu;
+  /(?:[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}\u{e0020}-\u{e007f}\u{1f3fb}-\u{1f3ff}][\ufe0e\ufe0f]?\u200d?)+/gu;
 
 const SURNAME = "(?:[a-z]{2,3} )?[A-Z][A-Za-zÀ-ž’'-]{1,30}";
 const AUTHORS = `${SURNAME}(?: et al\\.?,?|(?:, ${SURNAME}){0,4},? (?:&|and|und) ${SURNAME},?|,)`;
@@ -23,6 +24,11 @@ function removeRepeatedNumber({ groups: [digits], before }: RuleMatch): string |
   return word && ` ${before.toLowerCase()}`.endsWith(` ${word}`) ? '' : null;
 }
 
+/** Posts often have an emoji in place of a full stop. */
+function removeEmoji({ before, after }: RuleMatch): string {
+  return / [a-z]{2,} ?$/.test(before) && SENTENCE_OPENER_PATTERN.test(after) ? '. ' : ' ';
+}
+
 function convertStarsToFraction({ groups: [filled = '', half, empty = ''] }: RuleMatch): string {
   const starCount = filled.length + (half ? 1 : 0) + empty.length;
   // A style sheet often colours only some of five filled stars.
@@ -36,7 +42,8 @@ export const ANNOTATION_RULES: RuleSet[] = [
     trigger: /[^ -~À-ž–—‘’“”„…]/,
     rules: [
       [/(★{1,9})(½?)(☆{0,9})/g, convertStarsToFraction],
-      [EMOJI_PATTERN, ' '],
+      [/(?<=\b(?:I|[Ww]e) )[❤♥]\ufe0f?(?= \w)/g, 'love'],
+      [EMOJI_PATTERN, removeEmoji],
       [/¯\\?_\(ツ\)_\/¯| ?\([⌘⌥⇧⌃]\)|[(（]来源：[^)）]{1,30}[)）]|【\d{1,3}[^】]{0,30}】/g, ''],
       // A raised number is a footnote mark unless it can be an exponent.
       [/[†‡¶↩]|[⁰¹²³⁴-⁹](?<=(?:[.,;:!?”"%]|[A-Za-z]{4}).|[A-Za-z]¹)[⁰¹²³⁴-⁹]*(?:[,˒⁻][⁰¹²³⁴-⁹]+)*/g, ''],

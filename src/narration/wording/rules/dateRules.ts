@@ -35,6 +35,12 @@ function readNumericDate({ groups: [first, second, year] }: RuleMatch): string |
 /** Writes out English dates. Without a number beside it, "Jan" or "Sun" is a name. */
 export const DATE_RULES: RuleSet[] = [
   {
+    trigger: /\([bd]\./,
+    rules: [
+      [/\(([bd])\.(?= \d{4})/g, ({ groups: [letter] }) => (letter === 'b' ? '(born' : '(died')],
+    ],
+  },
+  {
     trigger: new RegExp(`\\b(?:${SHORT_MONTH}|May|${SHORT_DAY})`),
     rules: [
       [

@@ -1,3 +1,4 @@
+import { escapeRegExp } from 'es-toolkit/string';
 import type { RuleSet } from '../applyRules';
 import { getFinalStop, inflectNoun } from './grammar';
 
@@ -5,14 +6,15 @@ import { getFinalStop, inflectNoun } from './grammar';
 const WORD_EXPANSIONS: Record<string, string> = {
   vs: 'versus', Vs: 'versus', approx: 'approximately', Approx: 'Approximately', aka: 'also known as',
   etc: 'et cetera', 'et al': 'and others', avg: 'average',
-  govt: 'government', Govt: 'Government', YoY: 'year over year', QoQ: 'quarter over quarter',
+  Ctrl: 'Control', Cmd: 'Command', 'per hr': 'per hour', 'per lb': 'per pound', 'per kg': 'per kilogram',
+  'per kWh': 'per kilowatt-hour', 'per sq ft': 'per square foot', 'per sq. ft': 'per square foot', govt: 'government', Govt: 'Government', YoY: 'year over year', QoQ: 'quarter over quarter',
   MoM: 'month over month', Hwy: 'Highway', Blvd: 'Boulevard', Ltd: 'Limited',
   btw: 'by the way', BTW: 'By the way', imho: 'in my humble opinion', IMHO: 'in my humble opinion',
   imo: 'in my opinion', tbh: 'to be honest', TBH: 'to be honest', FWIW: 'for what it’s worth',
   IIRC: 'if I recall correctly', AFAIK: 'as far as I know', ICYMI: 'in case you missed it',
 };
 const DIRECTION_NAMES: Record<string, string> = { N: 'North', S: 'South', E: 'East', W: 'West' };
-const WORD_SOURCE = `\\b(${Object.keys(WORD_EXPANSIONS).join('|')})\\b`;
+const WORD_SOURCE = `\\b(${Object.keys(WORD_EXPANSIONS).map(escapeRegExp).join('|')})\\b`;
 
 /** Writes out the English abbreviations that need no full stop. */
 export const ENGLISH_WORD_RULES: RuleSet[] = [
@@ -51,6 +53,9 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
       [/⌘[-+]?/g, 'Command '], [/⌥[-+]?/g, 'Option '], [/⇧[-+]?/g, 'Shift '], [/⌃[-+]?/g, 'Control '],
     ],
   },
+  { trigger: /[a-z]\*/i, rules: [[/\b(?:[a-z]{1,7}\*{2,6}[a-z]{1,5}\b(?!\*)|(?:f\*c?k|sh\*t|b\*tch|d\*mn)[a-z]*|(?:f|sh?)\*{2,6})/gi, '(expletive)']] },
+  // A command's option, and a stock's symbol.
+  { trigger: /--[a-z]|\$[A-Z]/, rules: [[/(?<=^|[ (“"])--(?=[a-z]{2})(?!.*\w-- )/g, 'dash dash '], [/\$(?=[A-Z]{2,})/g, '']] },
   // A price level.
   { trigger: /\$[$)]/, rules: [[/(?<=\()\$(?=\))|(?<![\w$])\${2,5}(?![\w$])/g, ({ text }) => `${text.length} ${inflectNoun('dollar sign(s)', text.length === 1)}`]] },
   { trigger: /FY/, rules: [[/\bFY ?['’]?(?:20)?(\d\d)\b/g, 'fiscal year 20$1']] },

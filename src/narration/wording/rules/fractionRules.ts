@@ -30,7 +30,8 @@ function readFraction({ groups, before, after }: RuleMatch): string | null {
   const [numerator = '', denominator = ''] = fraction.normalize('NFKC').split(/[/⁄]/);
   const forms = DENOMINATOR_NAMES[denominator];
   if (!forms || Number(numerator) >= Number(denominator)) return null;
-  const isCertain = measure !== '' || fraction.length === 1 || /^ (?:of|the) /.test(after);
+  const isCertain =
+    measure !== '' || fraction.length === 1 || /^ (?:majority|of|the)\b/.test(after);
   if (!isCertain && (RATING_SCALES.includes(denominator) || DATE_OR_NAME_PATTERN.test(before))) {
     return null;
   }

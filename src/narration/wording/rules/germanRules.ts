@@ -5,6 +5,7 @@ const MONTH_NAMES = [
   'Januar', 'Februar', 'März', 'April', 'Mai', 'Juni', 'Juli', 'August', 'September', 'Oktober',
   'November', 'Dezember',
 ];
+const DAY_NAMES = ['Montag', 'Dienstag', 'Mittwoch', 'Donnerstag', 'Freitag', 'Samstag', 'Sonntag'];
 // prettier-ignore
 const FRACTION_NAMES: Record<string, string> = {
   '1/2': 'einhalb', '1/3': 'ein Drittel', '2/3': 'zwei Drittel', '1/4': 'ein Viertel', '3/4': 'drei Viertel',
@@ -21,6 +22,18 @@ export const GERMAN_RULES: RuleSet[] = [
       [/(?<=[a-zäöüß])(?:[*:_·]|\/-?)[iI](?=n(?:nen[a-zäöüß]*)?\b)|(?<=[a-z]{3})I(?=nnen\b)/g, '-i'],
       [/(?<=[a-z])\((in(?:nen)?)\)/g, '-$1'],
       [/(?<=e)(?:[*:_]|\/-?)([rn])\b/g, '$1'],
+    ],
+  },
+  {
+    trigger: /[-–/]|str\./,
+    rules: [
+      [
+        /\b(Mo|Di|Mi|Do|Fr|Sa)\.? ?[-–] ?(Di|Mi|Do|Fr|Sa|So)\b\.?(?=[:,]? (?:\d|von))/g,
+        ({ groups }) => groups.map((prefix) => DAY_NAMES.find((name) => name.startsWith(prefix))).join(' bis '),
+      ],
+      [/(?<=[a-zß])str\.(?= \d)/g, 'straße'],
+      [/\bUS-?\$/g, 'US-Dollar'],
+      [/ \([mw]\/[mw](?:\/[dx])?\)/g, ''],
     ],
   },
   {

@@ -5,6 +5,10 @@ export const NUMBER = '\\d{1,12}(?:[.,]\\d{1,12}){0,4}';
 /** Asserts that a number is not part of a word, a longer number or an identifier such as "F-16". */
 export const NUMBER_START = '\\b(?=\\d)(?<![\\d#][.,]|[A-Z]-|#)';
 
+/** These English words have a capital only at the start of a sentence. */
+export const SENTENCE_OPENER_PATTERN =
+  /^ ?(?:A|An|As|At|For|If|In|It|Many|Most|Once|Our|Some|The|There|These|They|This|Use|We|When|While|With|You|Your)[ ’']/;
+
 /** After these, and perhaps an adjective, a quantity describes a noun: "a 5 million dollar grant". */
 const DETERMINER_PATTERN =
   /\b(?:an?|its|his|their|my|your|our|this|each)(?: (?:new|single|standard|large|small|big|huge|massive))? $/i;

@@ -1,10 +1,13 @@
 import type { RuleSet } from '../applyRules';
 
+const ASIDE_PATTERN =
+  /[,:]|added$|^(?:\S+ ){4}|^(?:applause|crosstalk|expletive|inaudible|lacht|laugh\w+|music|pause|redacted)$/i;
+
 /** Removes the symbols that a voice would name, and the punctuation that other rules leave behind. */
 // prettier-ignore
 export const PUNCTUATION_RULES: RuleSet[] = [
   {
-    trigger: /[*`#@<>~_|=+^\\¦·•※\u2190-\u2bff]|[-–—]{2}/,
+    trigger: /[*`#@<>~_|=+^\\¦·•※\u2190-\u2bff]|[-–—]{2}|::/,
     rules: [
       [/(?<=\d) ?\* ?(?=\d)/g, ' × '],
       [/(?<=\d) ?~ ?(?=\d)/g, '–'],
@@ -15,14 +18,14 @@ export const PUNCTUATION_RULES: RuleSet[] = [
       [/<([a-z][^<>]{0,60})>(?=\w)/gi, ' $1 '], [/<([a-z][^<>]{0,60})>/gi, ' $1'],
       [/ ?(?:<?[-=]+>|<-+|[|¦•※\u2190-\u21ff\u2500-\u27bf\u27f0-\u27ff\u2b00-\u2bff]+|>>+|<<+|<>) ?| [·∙⋅›>] /g, ', '],
       [/[-–—=_~+#]{3,}|[-–]{2}/g, ' – '],
-      [/[_~]+/g, ' '],
+      [/[_~]+|(?<=\w)::(?=\w)/g, ' '],
     ],
   },
   {
     trigger: /[[\]{}()]/,
     rules: [
       // An editor's insertion is read as part of its quotation, and a longer remark as an aside.
-      [/\[([^[\]]{1,200})\]/g, ({ groups: [words = ''] }) => (/[,:]|added|(?: .+){4}/.test(words.slice(0, 40)) ? `(${words})` : words)],
+      [/\[([^[\]]{1,200})\]/g, ({ groups: [words = ''] }) => (ASIDE_PATTERN.test(words) ? `(${words})` : words)],
       [/[[\]{}]/g, ' '],
       [/\(([A-Za-zÀ-ž][a-zà-ž]{0,20}-?)\)(?=[a-zà-ž]{3}|(?<=-\))[A-ZÀ-Þ])/g, '$1'],
       [/\([\s,;]*\)/g, ''],

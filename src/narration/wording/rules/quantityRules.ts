@@ -6,9 +6,11 @@ import { isAttributive, NUMBER, NUMBER_START } from './grammar';
 const COUNTED_NOUN_PATTERN =
   /^\+|^ (?:[a-z]+ )?(?:accounts|adults|barrels|businesses|children|clicks|copies|customers|devices|dollars|doses|downloads|emails|employees|euros|fans|followers|homes|households|impressions|installs|jobs|likes|listeners|members|miles|parameters?|passengers|people|players|pounds|readers|records|requests|residents|reviews|rows|shares|stars|steps|students|subscribers|tokens?|tonnes|tons|units|users|viewers|views|visitors|visits|votes|words|workers|years)\b/i;
 const LENGTH_SUFFIX_PATTERN =
-  /^ (?:above|apart|away|backstroke|below|breaststroke|butterfly|deep|final|freestyle|high|hurdles|long|medley|race|relay|sprint|tall|underground|wide)\b/;
+  /^ (?:above|apart|away|backstroke|below|breaststroke|butterfly|deep|final|freestyle|high|hurdles|long|medley|race|relay|repeats|sprint|tall|underground|wide)\b/;
 const LENGTH_PREFIX_PATTERN =
   /\b(?:altitude|depth|distance|elevation|height|length|men['’]s|radius|resistan\w+|waterproof|width|within)\b[a-z: ]{1,12}$/i;
+const RACE_OR_VIDEO_PATTERN =
+  /\b(?:camera|display|distance|marathon|race|ran\b|resolution|run|screen|trail|ultra|video)/i;
 const TEMPERATURE_PATTERN = /bake|boil|cold|cook|cool|fever|freez|heat|hot\b|oven|roast|temp|warm/i;
 const RATE_CONTEXT_PATTERN = /\b(?:cut|hike|margin|rate|spread|yield)/i;
 const TIME_ZONE_NAMES: Record<string, string> = { E: 'Eastern', P: 'Pacific' };
@@ -22,7 +24,12 @@ function readMagnitude({ groups: [number = '', letter], before, after }: RuleMat
   const isLength = LENGTH_SUFFIX_PATTERN.test(after) || LENGTH_PREFIX_PATTERN.test(before);
   if (letter === 'm' && isLength && !COUNTED_NOUN_PATTERN.test(after)) return `${number} m`;
   const isName = /^(?:401k|[48]k (?!f|s|u|v)|3M [ce])/i.test(`${number}${letter}${after}`);
-  return !isName && COUNTED_NOUN_PATTERN.test(after) ? formatQuantity(number, letter) : null;
+  const isCount =
+    COUNTED_NOUN_PATTERN.test(after) ||
+    (/^(?:\d+\.\d+[kKMB]|(?:[2-9][05]|\d{3})[kK])$/.test(number + letter) &&
+      !RACE_OR_VIDEO_PATTERN.test(before + after)) ||
+    (letter === 'M' && /^\d{2,3}$/.test(number) && /^ [a-z]{3,}s\b/.test(after) && !isLength);
+  return isCount && !isName ? formatQuantity(number, letter) : null;
 }
 
 /** A mark after a number closes a quotation if one is open. */
@@ -70,6 +77,8 @@ export const QUANTITY_RULES: RuleSet[] = [
           TEMPERATURE_PATTERN.test(before + after) ? `${number}° ${TEMPERATURE_SCALES[letter]}` : null,
       ],
       [/(\d)(?:([⁰¹²³⁴-⁹]+)|\^(-?\d+))/g, ({ groups: [base, raised = '', typed] }) => `${base} to the power of ${raised.normalize('NFKC')}${typed}`],
+      [buildNumberPattern('pp\\b'), ({ groups: [number], before }) => `${number} ${/[$£€]$/.test(before) ? 'per person' : 'percentage points'}`],
+      [/(?<=\d\/\d) c\.(?= [a-z])/g, ' cup'],
       [buildNumberPattern(' ?bps\\b'), ({ groups: [number], before, after }) => (RATE_CONTEXT_PATTERN.test(before + after) ? `${number} basis points` : null)],
       [/(?<=\d ?(?:[ap]\.?m\.?|[AP]\.?M\.?)) ([EP])[SD]?T\b/g, ({ groups: [letter = ''] }) => ` ${TIME_ZONE_NAMES[letter]} Time`],
       [/\b1:1\b(?![:.]\d)/g, 'one-to-one'],

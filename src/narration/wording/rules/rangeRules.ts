@@ -19,10 +19,12 @@ const RANGE_PATTERN = new RegExp(
   'g',
 );
 
-/** Near these words, or near a pair that descends, two small numbers are a score. */
-const SCORE_PATTERN =
-  /\b(?:beat(?:en|ing)?|defeat(?:ed)?|loss|lost|punch|record|scored?|trail(?:ed|ing)|victory|win|won)\b/i;
-const PLURAL_NOUN_PATTERN = /^[\d.,]+(?:%| ?(?!as\b|is\b|was\b|his\b|this\b|loss\b)[a-z]+s\b)/;
+/** In English, two small numbers are a score or a team's record unless such words surround them. */
+const RANGE_PREFIX_PATTERN =
+  /(?:^|: |\b(?:about|aged?s?|approximately|around|between|chapters|days?|episodes|every|from|grades|levels|makes|pages|pp\.|range of|roughly|scale of|serves|sizes?|steps|typically|usually|weeks?|within|years?|January|February|March|April|May|June|July|August|[SOND][a-z]+ber) )$/i;
+const MEASURED_NOUN_PATTERN =
+  /^[\d.]+(?:[%+°"”″/]|[A-Za-z]|[ -](?:[A-Z]{1,2}\b|[A-Z][a-z]+s\b|Tb?sp|[GMk](?:Hz|Wh|bps)|(?!(?:after|against|and|as|at|before|but|by|decision|defeat|deficit|down|draw|for|from|heading|home|in|last|lead|loss|mark|on|over|overall|punch|record|road|ruling|run|score|season|series|since|start|team|this|to|victory|vote|when|win|with)\b)[a-z%]))/;
+const SCORE_VERB_PATTERN = /\b(?:are|down|fell|finished|is|lost|trail(?:ed|ing)|went|were|won) $/;
 
 function parseValue(text: string): number {
   const [numerator = '', denominator = '1'] = text.normalize('NFKC').split(/[/⁄]/);
@@ -35,6 +37,15 @@ function isShortYearRange(low: string, high: string): boolean {
   return /^(?:1\d|20)\d\d$/.test(low) && high.length === 2;
 }
 
+function isEnglishScore({ groups, before, after }: RuleMatch): boolean {
+  const [currency, low = '', suffix, , , high = ''] = groups;
+  if (currency || suffix || !/^(?:\d\d?|1[0-4]\d)-(?:\d\d?|1[0-4][1-9])$/.test(`${low}-${high}`))
+    return false;
+  if (SCORE_VERB_PATTERN.test(before))
+    return !/^\d+(?:%|[a-z]| (?:[a-z]+s|feet|percent|kg|[ck]m)\b(?<! as| this))/.test(after);
+  return !RANGE_PREFIX_PATTERN.test(before) && !MEASURED_NOUN_PATTERN.test(after);
+}
+
 function isRange({ groups, before, after }: RuleMatch): boolean {
   const [currency, low = '', suffix = '', dash = '', highCurrency, high = ''] = groups;
   if (currency && highCurrency) return true;
@@ -45,15 +56,13 @@ function isRange({ groups, before, after }: RuleMatch): boolean {
     if (before !== '' || highCurrency || !/^[\d.,]+ ?[a-z%]/.test(after)) return false;
   }
   if (isShortYearRange(low, high)) return Number(high) > Number(low) % 100;
-  if (!(parseValue(low) < parseValue(high))) return /^[kK]$/.test(suffix) && /^[\d.]+M/.test(after);
+  // "500k-1M" and "300-200 BC" ascend although their numbers do not.
+  if (!(parseValue(low) < parseValue(high)))
+    return /^(?:[kK][\d.]+M|\d+ B\.?C)/.test(suffix + after);
   if (currency || suffix) return true;
   const isPhoneNumber = /^\d{3}-\d{4}$/.test(`${low}-${high}`) && !/[05]0$/.test(high);
   const isPostalCode = /^\d{5}$/.test(low) || /^0\d/.test(low) || /\d{3}\)? $/.test(before);
-  const isScore =
-    high.length <= Math.min(3, low.length + 1) &&
-    SCORE_PATTERN.test(`${before.slice(-30)} ${after.slice(0, 15)}`) &&
-    !PLURAL_NOUN_PATTERN.test(after);
-  return !isPhoneNumber && !isPostalCode && !isScore;
+  return !isPhoneNumber && !isPostalCode;
 }
 
 /** Writes out the dash of a range, which a voice names or skips. */
@@ -69,7 +78,7 @@ export function buildRangeRules(language: PhraseLanguage): RuleSet[] {
 
   /** The second number takes the currency or the century that it shares with the first. */
   function readRange(match: RuleMatch): string | null {
-    if (!isRange(match)) return null;
+    if (!isRange(match) || (language === 'en' && isEnglishScore(match))) return null;
     const [currency = '', low = '', suffix = '', , highCurrency, high = ''] = match.groups;
     const century = isShortYearRange(low, high) ? low.slice(0, 2) : '';
     return joinRange(currency + low + suffix, match) + (highCurrency ? '' : currency) + century;
@@ -77,8 +86,9 @@ export function buildRangeRules(language: PhraseLanguage): RuleSet[] {
 
   return [
     {
-      trigger: /[-–—] ?(?:[$£€]?[\d¼½¾⅓⅔]|noon|midnight)/,
+      trigger: /[-–—] ?(?:[$£€]?[\d¼½¾⅓⅔]|noon|midnight|[Pp]resent)/,
       rules: [
+        [/\b(\d{4}) ?[-–] ?(?=[Pp]resent\b)/g, `$1 ${LINKING_WORDS.to[language]} `],
         [TIME_RANGE_PATTERN, (match) => joinRange(match.groups.join(''), match)],
         [RANGE_PATTERN, readRange],
       ],

@@ -12,7 +12,7 @@ const SIGN_PATTERNS: [RegExp, keyof typeof LINKING_WORDS][] = [
   [/≈|[~∼](?<![^\s(].|\d .) ?(?=[$£€]?\d)/g, 'about'],
   [/<(?<![^\s(a-zA-Z].) ?(?=[$£€]?\.?\d)/g, 'lessThan'],
   [/>(?<![^\s(].) ?(?=[$£€]?\d)(?<!^> )/g, 'moreThan'],
-  [/#(?<!&#|\b[CF]#) ?(?=\d+\b)|№|\b[nN]\.?[°º] ?(?=\d)/g, 'number'],
+  [/#(?<!&#|\b[CF]#) ?(?=\d+\b)|#(?<= #)(?=:| of )|№|\b[nN]\.?[°º] ?(?=\d)/g, 'number'],
   [/§§?/g, 'section'],
   [/×|\*(?<=\d ?\*)(?= ?\d)|x(?<= x)(?=(?:[2-9]|10)\b)/g, 'times'],
   [/÷/g, 'dividedBy'],

@@ -33,10 +33,10 @@ export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
 
   function readWordList({ text }: RuleMatch): string | null {
     const parts = text.split('/');
-    if (parts.every((part) => /^[\d-]+$/.test(part))) return null;
+    if (/^[\d-]+\/\d/.test(text)) return null;
     if (text.toLowerCase() === `${and}/${or}`) return parts.join(' ');
     // "A/B", "TCP/IP" and "HTTP/2" are single terms.
-    if (parts.length === 2 && /^[A-Z]+\/[A-Z\d]+(?![a-z]{2})|^.\/|\/.$/.test(text)) {
+    if (parts.length === 2 && /^[A-Z]+\/[A-Z\d]+(?![a-z]{2})|^\D\/|\/\D$/.test(text)) {
       return parts.join(/\/\d/.test(text) ? ' ' : '-');
     }
     if (parts.length > 2 || !/\/[a-zà-ž]+(?![A-Z])\b/.test(text)) return parts.join(', ');
@@ -48,7 +48,10 @@ export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
       trigger: /\//,
       rules: [
         [
-          new RegExp(` ?\\/ ?(?:${per} )?(${rateUnit})(?![\\wÀ-ž²³-])(?:\\.(?! [A-Z]))?`, 'gi'),
+          new RegExp(
+            ` ?\\/ ?(?:${per} )?(${rateUnit}|100(?= [A-Za-z]))(?![\\wÀ-ž²³-])(?:\\.(?! [A-Z]))?`,
+            'gi',
+          ),
           readRate,
         ],
         // A season or a financial year.

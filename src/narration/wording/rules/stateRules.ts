@@ -35,11 +35,11 @@ function readPostalCode({ groups: [code = ''], before, after }: RuleMatch): stri
 /** Writes out "in Dayton, Tenn.", "Austin, TX" and "D-Calif.". */
 export const STATE_RULES: RuleSet[] = [
   {
-    trigger: /, [A-Z](?:[A-Z]\b|[a-z]{0,4}\.)|\b[DRI][-–][A-Z]/,
+    trigger: /, [A-Z](?:[A-Z]\b|[a-z]{0,4}\.)|\b[DRI](?:[-–]|\., )[A-Z]/,
     rules: [
       [
         new RegExp(
-          `(?<=, |\\()([DRI])[-–](${ABBREVIATION}|[A-Z]{2}\\b|[A-Z][a-z]+(?: [A-Z][a-z]+)?)`,
+          `(?<=, |\\()([DRI])(?:[-–]|\\., )(${ABBREVIATION}|[A-Z]{2}\\b|[A-Z][a-z]+(?: [A-Z][a-z]+)?)`,
           'g',
         ),
         readPartyTag,

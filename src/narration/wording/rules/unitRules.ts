@@ -45,7 +45,7 @@ function isUnit(
     case 'g':
       return !/^[2-6]$/.test(number) || !/^ (?:network|phone|connect|coverage|signal)/i.test(after);
     case 's':
-      return number.includes('.');
+      return /[.,]\d\d?$/.test(number);
     case 'BA':
     case 'BD':
     case 'BR':

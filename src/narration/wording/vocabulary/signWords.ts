@@ -31,6 +31,7 @@ export const SUBSTITUTE_WORDS = {
   link: { en: 'a link', de: 'Link', fr: 'un lien', es: 'un enlace', it: 'un link', pt: 'um link', nl: 'een link' },
   email: { en: 'an email address', de: 'E-Mail-Adresse', fr: 'une adresse e-mail', es: 'una dirección de correo', it: 'un indirizzo e-mail', pt: 'um endereço de e-mail', nl: 'een e-mailadres' },
   identifier: { en: '(a long identifier)', de: '(eine lange Kennung)', fr: '(un long identifiant)', es: '(un identificador largo)', it: '(un lungo identificativo)', pt: '(um identificador longo)', nl: '(een lange code)' },
+  path: { en: '(a long path)', de: '(ein langer Pfad)', fr: '(un long chemin)', es: '(una ruta larga)', it: '(un lungo percorso)', pt: '(um caminho longo)', nl: '(een lang pad)' },
   code: { en: '(a piece of code)', de: '(ein Stück Code)', fr: '(un extrait de code)', es: '(un fragmento de código)', it: '(un frammento di codice)', pt: '(um trecho de código)', nl: '(een stukje code)' },
   formula: { en: '(a formula)', de: '(eine Formel)', fr: '(une formule)', es: '(una fórmula)', it: '(una formula)', pt: '(uma fórmula)', nl: '(een formule)' },
 } satisfies Record<string, Translations>;

@@ -42,6 +42,7 @@ export const UNIT_NAMES: Record<PhraseLanguage, Record<string, string>> = {
     px: 'pixel(s)', MP: 'megapixel(s)', ppi: 'pixel(s) per inch',
     // Others.
     '°': 'degree(s)', '¢': 'cent(s)', pct: 'percent', ppm: 'part(s) per million', ppb: 'part(s) per billion',
+    mmHg: 'millimeter(s) of mercury', mmol: 'millimole(s)', IU: 'international unit(s)',
     pts: 'point(s)', pcs: 'piece(s)', bd: 'bedroom(s)', BD: 'bedroom(s)', BR: 'bedroom(s)', BA: 'bathroom(s)',
   },
   de: {
@@ -56,7 +57,7 @@ export const UNIT_NAMES: Record<PhraseLanguage, Record<string, string>> = {
     mAh: 'Milliamperestunde(n)', Nm: 'Newtonmeter', kcal: 'Kilokalorie(n)', Hz: 'Hertz', MHz: 'Megahertz',
     GHz: 'Gigahertz', dB: 'Dezibel', MB: 'Megabyte', GB: 'Gigabyte', GByte: 'Gigabyte', TB: 'Terabyte',
     Mbit: 'Megabit', MBit: 'Megabit', Gbit: 'Gigabit', GBit: 'Gigabit', '°C': 'Grad Celsius', '° C': 'Grad Celsius',
-    '°': 'Grad', EUR: 'Euro', CHF: 'Franken', USD: 'US-Dollar', ct: 'Cent',
+    '°': 'Grad', EUR: 'Euro', CHF: 'Franken', USD: 'US-Dollar', ct: 'Cent', s: 'Sekunde(n)', Pkt: 'Punkt(e)',
   },
   fr: {
     mm: 'millimètre(s)', cm: 'centimètre(s)', m: 'mètre(s)', km: 'kilomètre(s)', 'm²': 'mètre(s) carré(s)',
@@ -64,6 +65,7 @@ export const UNIT_NAMES: Record<PhraseLanguage, Record<string, string>> = {
     cl: 'centilitre(s)', mg: 'milligramme(s)', g: 'gramme(s)', kg: 'kilo(s)', min: 'minute(s)',
     'km/h': 'kilomètre(s) par heure', kWh: 'kilowattheure(s)', MW: 'mégawatt(s)', Mo: 'mégaoctet(s)',
     Go: 'gigaoctet(s)', '°C': 'degré(s) Celsius', 'M€': 'million(s) d’euros', 'Md€': 'milliard(s) d’euros',
+    'Mds€': 'milliard(s) d’euros',
   },
   es: {
     mm: 'milímetro(s)', cm: 'centímetro(s)', m: 'metro(s)', km: 'kilómetro(s)', 'm²': 'metro(s) cuadrado(s)',
@@ -97,7 +99,7 @@ export const UNIT_NAMES: Record<PhraseLanguage, Record<string, string>> = {
 export const RATE_UNITS: Record<PhraseLanguage, { words: string; names: Record<string, string> }> = {
   en: {
     words: 'second minute hour day night week month quarter year annum user seat person head adult child member agent ' +
-      'license device site unit share piece serving session lesson class credit word visit game mile gallon liter ' +
+      'license device site unit share piece serving session lesson class credit click word visit game mile gallon liter ' +
       'litre barrel pound ounce ton tonne acre foot meter watt',
     names: {
       s: 'second', sec: 'second', min: 'minute', h: 'hour', hr: 'hour', d: 'day', wk: 'week', mo: 'month', mth: 'month',
