@@ -114,7 +114,7 @@ test('keeps a paragraph that is repeated under a repeated label', () => {
 });
 
 test('keeps the short lines of a recipe', () => {
-  const lines = ['2', 'eggs', '300 ml', 'milk'];
+  const lines = ['2', 'eggs', '300 milliliters', 'milk'];
   const html = `<p>${FIRST} ${LAST}</p><p>${lines.join('</p><p>')}</p><p>Stir.</p>`;
 
   expect(listBodyTexts(html).slice(2, -1)).toEqual(lines);

@@ -82,7 +82,7 @@ test.each([
   'Ada Marsh contributed to this report.',
   'The views expressed are those of the author.',
   'Nothing here is financial advice or a substitute for professional advice.',
-  'Our team is here to get you afloat.',
+  'We are here to get you afloat.',
   'Harbor Boats offers moorings on three piers.',
   'Ada Marsh is a senior shipping reporter. She lives on a barge.',
   'Ready to cast off?',
@@ -147,4 +147,36 @@ test('omits a pointer in parentheses', () => {
   const html = '<p>Tie a bowline (see <a href="/knots">our knot guide</a>) at the stern.</p>';
 
   expect(listOpeningTexts(html)).toEqual(['Tie a bowline at the stern.']);
+});
+
+test.each([
+  'Harbor Boats can help you to find a mooring.',
+  'Worth a look: <a href="https://harborboats.test/b">Why the night ferry is late</a>',
+  '>> The <a href="https://harborboats.test/b">fare finder</a> has every route.',
+])('omits the plug %j', (html) => {
+  expect(listOpeningTexts(`<p>${html}</p>`)).toEqual([]);
+});
+
+test('keeps what a story about the publisher says of it', () => {
+  const text = 'Harbor Boats offers moorings on three piers.';
+  const story = { ...STORY, title: 'Harbor Boats opens a pier' };
+
+  expect(listBodyTexts(`${BODY}<p>${text}</p>`, story).at(-1)).toBe(text);
+});
+
+test('keeps the description of a product that resembles a biography', () => {
+  expect(
+    listClosingTexts('<p>Tugs followed.</p><p>Quaylock is a password manager.</p>'),
+  ).toHaveLength(2);
+});
+
+test('omits a pitch that several other promotions separate from the end', () => {
+  const texts = [
+    'Our team can guide you.',
+    'Follow us on Mastodon.',
+    'Leave a comment.',
+    'Donate today.',
+  ];
+
+  expect(listClosingTexts(`<p>${texts.join('</p><p>')}</p>`)).toEqual([]);
 });

@@ -20,7 +20,7 @@ export const LABELS = [
   '\\d+[ -]min(?:ute)?s? read', '(?:(?:estimated )?read(?:ing)? time|lesezeit|lesedauer|temps de lecture)\\b.{0,20}',
   'back to top', 'skip to \\w+(?: \\w+)?', 'jump to(?: \\w+)?', 'contents (?:hide|show)', 'hauptinhalt', 'symbol(?:bild|foto)', 'author', 'recent posts',
   '(?:beta )?(?:escucha|ascolta|écouter) (?:la |el |l.)\\S+', 'artikel anhören', '\\d+ (?:bewertungen|ratings|reviews|votes|shares|views)',
-  'thank you! your submission.*', 'oops! something went wrong.*', 'posted from \\w+\\..*', 'via .{1,30} https?:\\S+', 'click to tweet',
+  'thank you! your submission.*', 'oops! something went wrong.*', 'posted from \\w+\\..*', 'via .{1,30} https?:\\S+', 'click to tweet', '(?:image|photo|slide|bild|foto|page|seite) \\d+ (?:of|von|de|di|van) \\d+', '(?:now|save) \\d+% ?(?:off)?', 'by', 'autor', 'lesetipps?', '.{0,40}무단 ?전재.{0,40}', 'full .{1,40} review', 'where to buy', 'jump to (?:recipe|video)', '(?:print|pin|save|rate) (?:this )?recipe', '\\d+ (?:minutes?|hours?|days?) ago',
   '(?:show|see|learn|view) more', 'click to (?:enlarge|expand)',
   '(?:buy|shop) now', 'view deal', '(?:scroll|swipe) for more', '[\\d.]+ from \\d+ votes?', 'embed', 'read in browser', 'visit (?:web)?site', 'listen to (?:this|the) (?:article|story)',
   '(?:hosted|written|directed|produced|edited|graphics|(?:medically )?reviewed|fact.checked) by:? [^.]{3,50}', 'executive producers?: .+',
@@ -47,7 +47,7 @@ export const LINE_PREFIXES = [
 export const SENTENCE_OPENINGS = [
   'continue reading (?:on|at)\\b', 'this slideshow requires', '(?:please )?enable javascript', 'your browser (?:does not|doesn.t) support',
   '(?:copyright )?(?:[©ⓒ]|\\(c\\) \\d{4})', 'copyright \\d{4}', 'all rights reserved', 'alle rechte vorbehalten', 'this material may not be published',
-  '(?:additional )?reporting by .+', '(?:photo(?:graph)?|image|illustration)s? (?:by|courtesy|via)\\b',
+  '(?:additional )?reporting by .+', '(?:photo(?:graph)?|image|picture|illustration)s? (?:by|courtesy|via)\\b',
   '(?:photo|image|foto)(?: credit)?: .{1,60}$', 'buy now\\b', 'also read\\b', '(?:then|for more[^,]{0,20},) check out:$',
   '(?:click|tap) here\\b', '(?:sign up|subscribe)\\b.{0,60}\\b(?:newsletters?|inbox|channel|mailing list)',
   'follow (?:us|me|@?\\w+(?: \\w+)?) on (?:twitter|x|facebook|instagram|linkedin|google news)\\b',
@@ -72,16 +72,16 @@ export const SECTION_HEADINGS = [
   '(?:further|suggested|recommended|additional|more) (?:reading|articles|stories|posts)', '(?:further|additional|more|other|helpful|useful) (?:resources|links)', '(?:article )?sources?', 'citations', 'end ?notes', 'jump to(?: a)?(?: section)?', 'quick (?:links|navigation)', 'keep reading', 'up next', 'more (?:from|on) .{2,30}(?=:)', 'for more information', 'see also', 'external links', 'related(?: (?:articles|posts|stories|content|reading|links|resources)\\b.{0,30})?',
   'read (?:more|next)', 'you (?:may|might) also like', 'about the authors?', '(?:press|media) contacts?', 'pressekontakt',
   'inhaltsverzeichnis', '(?:unsere |verwendete )?quellen', 'literatur(?:verzeichnis)?', 'einzelnachweise', 'fußnoten', 'weblinks', 'siehe auch', 'mehr zum thema',
-  'weiterführende links', 'weitere informationen', 'ähnliche (?:artikel|beiträge)', 'sommaire', 'références', 'referencias', 'bibliografia', 'bronnen',
+  'weiterführende links', 'weitere (?:informationen|artikel|beiträge|themen)', '(?:das|diese \\S+) könnten? (?:sie|dich|euch) (?:auch )?interessieren', 'mehr (?:themen|news|artikel|nachrichten)\\b.{0,30}', 'ähnliche (?:artikel|beiträge)', 'sommaire', 'références', 'referencias', 'bibliografia', 'bronnen',
 ];
 
 /** The heading of a closing section whose paragraphs are not the story's, however long they are. */
 // prettier-ignore
 export const NOTE_HEADINGS = [
-  '(?:about|meet) (?:the|our) (?:authors?|writers?|contributors?|experts?|company|sponsor)', 'about (?:us|me)', 'who we are', 'author(?:.s)? bio(?:graphy)?', 'written by', 'why (?:you (?:should|can) |should you )?trust [^?]{2,30}',
+  '(?:about|meet) (?:the|our) (?:authors?|writers?|contributors?|experts?|company|sponsor)', 'about (?:us|me)', 'who we are', 'call for comments', 'author(?:.s)? bio(?:graphy)?', 'written by', 'why (?:you (?:should|can) |should you )?trust [^?]{2,30}',
   '(?:\\w+ )?(?:disclaimers?|disclosures?)', 'acknowledge?ments?', 'funding (?:statement|information)', 'conflicts? of interests?(?: statement)?', 'competing interests', 'author contributions', 'permissions?(?: for use)?',
   '(?:cautionary .{1,30})?forward.looking statements?', '(?:press|media|investor) (?:contacts?|[ei]nquiries|relations)', 'contacts?(?: us| information| details)?', 'notes? (?:to|for) editors',
-  'über (?:uns|mich|(?:den|die) autor(?:in|en)?)', 'zu[mr] autor(?:in)?', '(?:presse)?kontakt', 'ansprechpartner(?:in)?', 'in eigener sache', 'haftungsausschluss',
+  'über (?:uns|mich|(?:den|die) autor(?:in|en)?)', 'zu[mr] autor(?:in)?', '(?:presse)?kontakt', 'ansprechpartner(?:in)?', 'in eigener sache', 'haftungsausschluss', 'risikohinweis', '(?:\\w+ )?credits(?: \\w+)?(?=:)',
   'à propos de l.aut(?:eure?|rice)', '(?:sobre|acerca) (?:de |del )?(?:el |la |o |a )?autora?', '(?:sull|l).aut(?:ore|rice)', 'over de auteur',
 ];
 

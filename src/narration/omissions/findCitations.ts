@@ -1,6 +1,6 @@
 import { isHeading, type Paragraph } from './paragraphs';
 
-const MAX_CITATION_LENGTH = 500;
+export const MAX_CITATION_LENGTH = 400;
 /** An entry's number, and then "Marsh AB, " or "Marsh, A." */
 const AUTHOR_PATTERN =
   /^(?:\[?\d{1,3}[.\])]? ?)?(?:[A-ZÀ-Þ][^\s,.]+ ){0,2}[A-ZÀ-Þ][^\s,.]+(?: [A-Z]{1,3}[,.]|, [A-Z]\.)/;

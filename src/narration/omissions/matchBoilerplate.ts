@@ -40,7 +40,7 @@ const READ_MORE_ENDING_PATTERN = new RegExp(
   'i',
 );
 const SIGNATURE_PATTERN =
-  /([.!?]["“”»]?) ?(?:\((?!sic|yet|not|lol)(?:[a-z]{2,3}|A[FN]?PA?|Reuters)(?:[/,] ?[A-Za-z]{2,8})*\)|\([^()]{2,80}\bdoi: ?[^\s()]{1,80}\)|\([^()]{2,80}, \d\d?\.\d\d?\.\d{4}\)| (?:AFP|ANI|AP|IANS|PTI|dpa))$/;
+  /([.!?]["“”»]?) ?(?:\((?!sic|yet|not|lol)(?:[a-z]{2,3}|A[FN]?PA?|Reuters)(?:[/,] ?[A-Za-z]{2,8})*\)|\([^()]{2,80}\bdoi: ?[^\s()]{1,80}\)|\([^()]{2,80}, \d\d?\.\d\d?\.\d{4}\)| (?:AFP|ANI|AP|IANS|PTI|dpa)|(?<=[a-z]{4}\.["”]?) [A-Z]{2,3})$/;
 
 export function isBoilerplateLine(line: string): boolean {
   return line.length <= MAX_LINE_LENGTH && LINE_PATTERNS.some((pattern) => pattern.test(line));

@@ -58,7 +58,8 @@ function listRemainingSentences(
         ? countWords(other.text) >= MIN_TEASER_WORD_COUNT
         : other.type !== 'divider',
     );
-  const isLabel = !/[.!?…"”]$/.test(block.text) && countWords(block.text) <= MAX_LABEL_WORD_COUNT;
+  const isLabel =
+    !/\d|[.!?…"”]$/.test(block.text) && countWords(block.text) <= MAX_LABEL_WORD_COUNT;
   const endsParentSection = next !== undefined && next.block.tag < block.tag;
   return isEmptySection && (hasLostProse || isTeaser || (isLabel && endsParentSection))
     ? []

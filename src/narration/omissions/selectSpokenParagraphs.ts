@@ -4,7 +4,7 @@ import type { TextBlock } from '../../articles/blocks';
 import type { ArticleDocument } from '../../articles/buildArticleDocument';
 import { findBylines } from './findBylines';
 import { findCaptions } from './findCaptions';
-import { findCitations } from './findCitations';
+import { findCitations, MAX_CITATION_LENGTH } from './findCitations';
 import { findClosingNotes, findNoteSections } from './findClosingNotes';
 import { findFragments } from './findFragments';
 import { findLinkLists } from './findLinkLists';
@@ -101,6 +101,7 @@ function isReference(block: TextBlock): boolean {
   const isSentence = spans.length === 1 && /^\D*[.!?…]$/.test(text);
   return (
     !isHeading(block) &&
-    ((text.length <= MAX_REFERENCE_LENGTH && !isSentence) || CITATION_PATTERN.test(text))
+    ((text.length <= MAX_REFERENCE_LENGTH && !isSentence) ||
+      (CITATION_PATTERN.test(text) && text.length <= MAX_CITATION_LENGTH))
   );
 }

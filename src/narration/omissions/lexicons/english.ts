@@ -3,7 +3,7 @@ import type { Lexicon } from './lexicon';
 const CONDITION =
   '(?:if|to|for(?! example| instance)|whether|(?:once|when) you.re ready|while you.re here|before you go|now that|in the meantime|meanwhile)';
 const POLITE_FORMULA =
-  "(?:please|(?:be|make) sure (?:to|you)|feel free to|do(?:n't| not) (?:hesitate|forget) to|why not|you (?:can|may|might|should)(?: also| always| even)?(?: want to| like to)?|(?:we|i) (?:recommend|suggest|invite|encourage)(?: that)? you(?: to)?)";
+  "(?:please|(?:be|make) sure (?:to|you)|feel free to|do(?:n't| not) (?:hesitate|forget) to|why not|you (?:can|may|might|should)(?: also| always| even)?(?: want to| like to)?|(?:we|i) (?:highly |also |strongly )?(?:recommend|suggest|invite|encourage)(?: that)? you(?: to)?)";
 const CONNECTIVE = '(?:so|and|or|but|then|also|just|simply|now|next|plus|finally|go|come|do)';
 /** English has no form for the imperative, so a verb is one where it starts a clause. */
 const CLAUSE_START = `(?:^(?:${CONNECTIVE},? )?${CONDITION} .{0,160}, |^|^.{3,45}(?:[:—–…] ?| - )|${POLITE_FORMULA} )(?:${CONNECTIVE},? ){0,2}`;
@@ -18,9 +18,9 @@ const STAFF =
 const NETWORK =
   '(?:twitter|x|facebook|instagram|linkedin|youtube|tiktok|pinterest|threads|bluesky|mastodon|discord|telegram|whatsapp|flipboard|google news|social media|socials)';
 const THIS_STORY =
-  '(?:this|the above) (?:article|story|(?:blog )?post|blog|piece|report|guide|review|recipe|content|column|interview|page|(?:web)?site|video|episode|(?:press )?release)';
+  '(?:this|the above) (?:article|story|(?:blog )?post|blog|piece|report|guide|review|recipe|content|column|interview|page|(?:web)?site|video|episode|work|(?:press )?release)';
 const PROFESSION =
-  '(?:writer|author|editor|reporter|journalist|correspondent|columnist|contributor|blogger|copywriter|critic|producer|photographer|freelancer|(?:co-?)?founder|strategist|marketer|creator|enthusiast|intern|fellow|professor|lecturer|director|manager|ceo|president|specialist|expert|consultant|engineer|developer|researcher|analyst|coach|dietitian|student|graduate)';
+  '(?:writer|author|editor|reporter|journalist|correspondent|columnist|contributor|blogger|copywriter|critic|producer|photographer|freelancer|(?:co-?)?founder|strategist|marketer|creator|enthusiast|intern|fellow|professor|lecturer|director|manager|executive|officer|head of|ceo|president|specialist|expert|consultant|engineer|developer|researcher|analyst|coach|dietitian|student|graduate)';
 
 function inImperative(verbs: string[]): string {
   return `${CLAUSE_START}(?:${verbs.join('|')})`;
@@ -34,14 +34,15 @@ export const ENGLISH: Lexicon = {
       '(?:contact|call|e-?mail|text|message|visit|follow|support|join|tag|tweet|dm) us', '(?:contact|e-?mail|follow|tag|dm) me', '(?:contact|call|e-?mail) (?:one of )?our',
       '(?:talk|speak|chat|reach out|write|get in touch|connect|partner|work) (?:to|with) (?:us|me|(?:one of )?our)', 'reach (?:us|me)',
       '(?:give|drop|send|shoot|leave) (?:us|me) (?:an?|your)', 'share (?:this|it with|with your)', 'pin (?:this|it|me)', 'spread the word',
-      'subscribe (?:now|today|here|below|for|on|and|to (?:our|my|get|receive|read|continue|unlock))', 'sign.?up (?:now|today|here|below|for (?:free|our|my)|to (?:our|my|get|receive))',
+      'subscribe (?:now|today|here|below|for|on|and|wherever|so you|to (?:our|my|get|receive|read|continue|unlock))', 'sign.?up (?:now|today|here|below|for (?:free|our|my)|to (?:our|my|get|receive))',
       '(?:fill (?:out|in)|complete|use) (?:our|the) (?:\\w+ )?form below', '(?:click|tap|hit) (?:on )?(?:here|(?:the|this) (?:\\w+ )?(?:link|button|banner) (?:below|above))',
-      '(?:shop|browse|check out) (?:all |the rest of |some of )?(?:our|my)(?!.* below)', 'stay tuned', 'donate (?:now|today|here)', 'become an? (?:\\w+ )?(?:member|patron|subscriber|supporter)', 'support (?:our|my|independent|local journalism)',
+      '(?:shop|browse|check out) (?:all |the rest of |some of )?(?:our|my)(?!.* below)', 'click (?:through (?:for|to|each)|on (?:an?|any|each) (?:\\w+ )?(?:link|section|image|photo))', '(?:click|tap|expand) (?:to (?:jump|enlarge|expand|view|play)|for)', 'use (?:the |my |our )?(?:promo |discount |coupon )?code .{1,60} (?:off|discount)', 'stay tuned', 'donate (?:now|today|here)', 'become an? (?:\\w+ )?(?:member|patron|subscriber|supporter)', 'support (?:our|my|independent|local journalism)',
     ]),
+    'give us a (?:call|ring|shout)', '(?:or|and) (?:contact|call|e-?mail) us', '(?:contact|call) us (?:today|now|at|on|for)', 'stay (?:connected|in touch) with (?:us|me)',
     'can be (?:reached|contacted) (?:at|on|by|via)', '(?:reach|contact|e-?mail) (?:him|her|the (?:author|reporter|writer)) (?:at|on|by|via)',
     '(?:have|got) an? (?:news |story |confidential )(?:tip|idea)', '(?:have|got) a (?:tip|story)(?=\\?| to (?:share|tell)\\?| for us)',
     // Subscriptions
-    "(?:our|my)(?: \\S+){0,3} (?:newsletters?|(?:e-?)?mail(?:ing)? list|youtube channel|patreon|substack|facebook (?:group|page)|discord (?:server|community)|(?:whatsapp|telegram) (?:channel|group))",
+    "(?:subscrib\\w+|sign\\w*|join\\w*|get|receive|follow|you).{0,100} (?:our|my)(?: \\S+){0,3} (?:newsletters?|(?:e-?)?mail(?:ing)? list|youtube channel|patreon|substack|facebook (?:group|page)|discord (?:server|community)|(?:whatsapp|telegram) (?:channel|group))",
     '(?:straight|directly|right|delivered|sent) (?:in)?to your inbox', '(?:get|receive) .{1,80} (?:in|to) your inbox', 'unsubscribe (?:at )?any ?time', 'already (?:a (?:subscriber|member)|have an account)(?=\\?)',
     '(?:log|sign) in to (?:read|continue|comment)', 'to (?:continue|keep) reading', 'never miss (?:an?|another) (?:story|post|update|recipe|episode)', 'preferred source (?:on|in) google',
     `(?:follow|find|like|join|tag|connect with|reach out to) (?:us|me|along) (?:\\S+ ){0,2}on ${NETWORK}`, `^(?:follow|connect with) .{1,50} on ${NETWORK}`, 'tag (?:me|us)',
@@ -51,20 +52,20 @@ export const ENGLISH: Lexicon = {
     `if you(?:'ve)? (?:enjoy(?:ed)?|liked?|loved?|found|find) ${THIS_STORY}`,
     // Donations and commissions
     'consider (?:donating|supporting (?:us|me|our|my)|subscribing|making a donation|becoming an? (?:\\w+ ){0,3}(?:subscriber|supporter|patron))', 'buy(?:ing)? me a coffee', 'support(?:s|ing)? (?:our (?:journalism|reporting)|this (?:blog|(?:web)?site))', 'reader.supported', 'readers like you',
-    '(?:contains?|includes?|(?:we|i) use|links .{0,40}(?:are|be)) (?:\\w+ ){0,2}affiliate links?', '(?:earns?|receives?|get|make) (?:an? )?(?:small|affiliate) commissions?', 'qualifying purchases', 'no credit card (?:is )?(?:required|needed)',
+    '(?:contains?|includes?|(?:we|i) use|links .{0,40}(?:are|be)) (?:\\w+ ){0,2}affiliate links?', '(?:earns?|receives?|get|make) (?:an? )?(?:small|affiliate) commissions?', 'qualifying purchases', '(?:discount|promo|coupon) code(?=:)', 'no credit card (?:is )?(?:required|needed)',
     // Consent
     '(?:disable|turn off) your ad.?blocker', '(?:we|this (?:web)?site) uses? cookies', 'thank you for (?:subscribing|signing up|completing|your (?:feedback|submission))',
   ],
   notices: [
-    `^(?:.{3,20}: )?${THIS_STORY} (?:was|is|has been) (?:\\w+ly |first |last |also )?(?:(?:re)?published|posted|reprinted|written|authored|produced|created|distributed|sponsored|supported|funded|paid for|brought to you|edited|condensed|adapted|translated|generated|reviewed|made possible|provided|syndicated|part of|not (?:intended|sponsored))`,
-    '^(?:originally|first) (?:published|posted|appeared)', '(?:republished|reprinted|reproduced|used) (?:here )?(?:with|by) (?:kind )?permission', 'may not be (?:reproduced|republished|copied)', '^a version of this', 'has not been edited by',
+    `^(?:.{3,20}: )?${THIS_STORY} (?:was|is|has been) (?:\\w+ly |first |last |also )?(?:(?:re)?published|posted|reprinted|written|authored|produced|created|distributed|sponsored|supported|funded|paid for|brought to you|edited|condensed|adapted|translated|generated|reviewed|made possible|provided|syndicated|based (?:up)?on|excerpted|part of|not (?:intended|sponsored))`,
+    '^this is an? (?:guest|sponsored|paid|contributed) (?:post|article|blog)', '^thank(?:s| you)(?: again)? to .{2,60} for sponsoring', 'all (?:images|photos|photographs|opinions) (?:are|were|by|courtesy)', '(?:not|never|n.t) (?:get |been )?(?:paid|compensated|sponsored) (?:for|to|by) .{0,30}(?:reviews?|write|post)', '^(?:originally|first) (?:published|posted|appeared)', '(?:republished|reprinted|reproduced|used) (?:here )?(?:with|by) (?:kind )?permission', 'may not be (?:reproduced|republished|copied)', '^a version of this', 'has not been edited by',
     'contributed (?:reporting|to (?:this|the) (?:report|story|article))', '^.{5,80} contributed(?: from .{3,40})?(?=\\.?$)', '^(?:additional |with )?(?:reporting|editing|writing|files|inputs?) (?:by|from)',
     '(?:views|opinions) (?:and \\w+ )?(?:expressed|are (?:my|his|her|their|our) own)', 'not necessarily (?:reflect|represent|those)', '(?:information(?:al)?|education(?:al)?|entertainment) purposes',
     'not (?:\\w+ ){0,5}(?:legal|medical|financial|investment|tax|professional)(?:,? \\w+){0,3} advice', 'substitute for (?:\\w+ ){1,3}advice', 'past performance (?:is|does)', '(?:accurate|correct|in stock) (?:as of|at) (?:the )?time of',
     'as a service to our readers', 'affiliate (?:links?|partners?(?:hips)?|programs?)', 'editorial (?:policy|guidelines|standards|independence)', '(?:registered )?trademarks? of', 'forward-looking statements',
     '(?:declares?|reports?|have|has) no (?:\\w+ ){0,2}(?:conflicts? of interest|competing interests)', '(?:our|the) (?:terms of (?:use|service)) and privacy policy', 'protected by recaptcha',
-    '^(?:catch|get|find|stay (?:updated|up.to.date|informed) (?:with|on)) (?:all )?the latest', '^(?:as always, )?thank(?:s| you)(?: so much)? for (?:reading|stopping by|visiting|being here)', '^for (?:media|press) [ei]nquiries',
-    '^(?:so,? )?(?:are you )?ready (?:to|for) .*(?=\\?$)', 'let (?:us|me) know', '^if you have any (?:\\w+ )?(?:questions|comments|feedback|suggestions).{0,80} (?:us|me|we|i|reach out|ask)', '(?:comments|feedback) (?:are|is) (?:always )?welcomed?', '^(?:so,? )?what (?:do you (?:guys )?think|are your thoughts)',
+    '^(?:catch|get|find|stay (?:updated|up.to.date|informed) (?:with|on)) (?:all )?the latest', '^(?:as always, )?thank(?:s| you)(?: so much| again)? for (?:reading|listening|watching|joining|your (?:interest|support)|stopping by|visiting|being here)', '^for (?:media|press) [ei]nquiries',
+    '^(?:so,? )?(?:are you )?ready (?:to|for) .*(?=\\?$)', 'let (?:us|me) know', '^(?:looking for|want|need|hungry for|craving) (?:even )?more .*(?=\\?$)', '^if you have any (?:\\w+ )?(?:questions|comments|feedback|suggestions).{0,80} (?:us|me|we|i|reach out|ask)', '(?:comments|feedback) (?:are|is) (?:always )?welcomed?', '^(?:so,? )?what (?:do you (?:guys )?think|are your thoughts|about you)', "^what(?:'s| is) your take",
   ],
   pointers: [
     inImperative([
@@ -85,11 +86,11 @@ export const ENGLISH: Lexicon = {
   pitches: [
     "we(?: also| proudly| can| will|'ll)? (?:offer|provide|deliver|speciali[sz]e|help|assist|serve|pride ourselves|guarantee|make it (?:easy|simple)|take pride|work (?:closely )?with you|handle|guide you|tailor|carry a)",
     "we(?:'re| are)(?: always)? (?:here (?:to|for)|(?:happy|ready|glad) to (?:help|assist|answer)|(?:committed|dedicated) to|passionate about|proud to (?:offer|serve)|experts)", "we(?:'ve| have) (?:helped|(?:got )?you covered|partnered with|spent .{1,20} helping)",
-    "we(?:'d| would) (?:love|be (?:happy|glad|delighted)) to", 'we (?:want|look forward) to help(?:ing)?', 'let us help', "together, we(?:'ll| will| can)", 'with us today', 'can help(?=[.!]$)', 'is here to help', "that(?:'s| is) where .{2,30} comes? in",
-    `our ${MODIFIERS}(?:${STAFF}|${SERVICE}) (?:\\S+ ){0,5}(?:can|will|helps?|offers?|provides?|delivers?|ensures?|makes? it|gives? you|lets? you|allows? you|works? with|speciali[sz]es?|(?:is|are) (?:always )?(?:here|ready|happy|available|designed|dedicated|committed|standing by))`,
+    "we(?:'d| would) (?:love|be (?:happy|glad|delighted)) to", 'we (?:want|look forward) to help(?:ing)?', 'let us help', "together, we(?:'ll| will| can)", 'with us today', '^(?:here )?at .{3,40}, (?:we (?:understand|believe|know|work with|take|focus|strive|pride)|our (?:goal|mission))', 'can help(?=[.!]$)', 'is here to help', "that(?:'s| is) where .{2,30} comes? in",
+    `our ${MODIFIERS}(?:${STAFF}|${SERVICE}),? (?:\\S+ ){0,5}(?:can|will|helps?|offers?|provides?|delivers?|ensures?|makes? it|gives? you|lets? you|allows? you|works? with|speciali[sz]es?|(?:is|are) (?:always )?(?:here|ready|happy|available|designed|dedicated|committed|standing by))`,
   ],
   benefits: [
-    'helps', '(?:can|to|will) help', 'helped', 'offers', 'provides', 'delivers', 'speciali[sz]es', 'serves', 'supports', 'simplif(?:y|ies)', 'streamlines?', 'automates?', 'empowers?', 'enables?', 'ensures?', 'connects', 'combines', 'makes? (?:it|this|that)', '(?:gives?|lets?|allows?) you', 'you (?:can|get)',
+    'helps', '(?:can|to|will) help', 'helped', 'offers', 'provides', 'delivers', 'speciali[sz]es', 'serves', 'supports', 'simplif(?:y|ies)', 'streamlines?', 'automates?', 'empowers?', 'enables?', 'ensures?', 'connects', 'combines', 'makes? (?:it|this|that)', '(?:gives?|lets?|allows?) you', '^use', '(?:tools?|software|platforms?|solutions?|services?|apps?|providers?),? (?:like|such as)', 'years of experience', 'expertise', 'tailored', '^with .{3,40} you',
     '(?:is|are) (?:here|designed|built|committed|dedicated|your)', 'has (?:you covered|everything|the)', 'comes in', 'stands out', 'trusted', 'leading', 'powerful', 'all-in-one', 'seamless(?:ly)?', 'partner', 'look no further', '^(?:here )?at .{3,40} (?:we|our)',
   ],
   products: [
@@ -109,7 +110,7 @@ export const ENGLISH: Lexicon = {
     '(?<!that |being )said', 'says', 'told', 'according to', 'police', 'sheriff', 'crime ?stoppers', '(?:help|hot|life|crisis )line', 'samaritans', 'suicide', '911', '988',
   ],
   headings: [
-    '(?:choose|trust|contact|about|with|follow|support|join|visit|call|to) us', '(?:work|connect) with me', 'about me', 'who we are', 'we (?:can )?help', "we're here", 'our (?:services|solutions)', 'why (?:you (?:can|should) )?trust', 'meet (?:the|our) (?:author|experts?|team)',
+    '(?:choose|trust|contact|about|with|follow|support|join|visit|call|to) us', '(?:work|connect) with me', 'about me', 'who we are', 'we (?:can )?help', 'can help(?=$)', 'can (?:we|i) help', 'let (?:us|our)', "let's (?:talk|connect|work together)", "we're here", 'our (?:services|solutions)', 'why (?:you (?:can|should) )?trust', 'meet (?:the|our) (?:author|experts?|team)',
     '^(?:are you )?ready (?:to|for)', '^(?:need|want|looking for|interested in|have|got|still have) .*(?=\\?)', 'get in touch', 'stay (?:connected|in touch|updated|in the loop)', 'share your', 'join the (?:conversation|discussion|community)', 'over to you', 'subscribe', 'newsletter', 'free (?:trial|demo|consultation|quote)', 'shameless plug', '^(?:our |from our )?sponsors?',
   ],
   appendices: ['faqs?', 'frequently asked', 'common questions', 'people also ask'],

@@ -29,7 +29,7 @@ export const GERMAN: Lexicon = {
   notices: [
     `${THIS_STORY} (?:ist|wurde|erschien|stammt|entstand) .{0,80}(?:zuerst|erstmals|ursprünglich|original|erschienen|veröffentlicht|erstellt|übersetzt|kooperation|zusammenarbeit|gesendet)`,
     '^das (?:gespräch|interview) führten?', '^die fragen stellten?', '^(?:mit (?:material|informationen)|aufgezeichnet von|übersetzung|übersetzt von|aus dem \\w+ von|mitarbeit(?=:)|redaktion(?=:))', '^über dieses thema berichtete?', '^dieses thema im programm',
-    'ohne gewähr', 'keine (?:anlage|rechts|steuer)(?:beratung|empfehlung)', 'ersetz(?:t|en) .{0,40}(?:arzt|arztbesuch|ärztliche\\w*)', 'übernehmen (?:wir )?keine (?:haftung|gewähr)', 'urheberrechtlich geschützt', '^transparenzhinweis', '^original-content von', 'danke fürs lesen',
+    'ohne gewähr', 'keine aufforderung zum kauf', 'ersetz(?:t|en) keine \\S* ?beratung', 'keine (?:anlage|rechts|steuer)(?:beratung|empfehlung)', 'ersetz(?:t|en) .{0,40}(?:arzt|arztbesuch|ärztliche\\w*)', 'übernehmen (?:wir )?keine (?:haftung|gewähr)', 'urheberrechtlich geschützt', '^transparenzhinweis', '^original-content von', 'danke fürs lesen',
   ],
   pointers: [
     '(?:lesen|erfahren|finden|sehen|hören|entdecken|verfolgen) sie', '(?:liest|erfährst|findest|siehst) du', '(?:lest|erfahrt|findet|seht) ihr', '^(?:lies|lest|schaut?)', '(?:können sie|kannst du|könnt ihr) .{0,60}(?:nachlesen|lesen|ansehen|anhören|herunterladen)',

@@ -5,6 +5,8 @@ import type { Candidate } from './signals';
 /** A name with its title and degrees, as in "Dr. Ada van Marsh, PhD, ". */
 const NAME_PATTERN =
   /^(?:(?:Dr|Prof)\.? )*((?:(?:[A-ZÀ-Þ][^\s,]*|van|von|der?) ){0,3}[A-ZÀ-Þ][^\s,]+)(?:(?:, [A-Z][A-Za-z.]{1,6})+,| \([^()]{1,40}\))? /;
+const MAX_CREDIT_LENGTH = 200;
+const PERSONAL_PRONOUN_PATTERN = /\b(?:s?he|his|her|who|er|sie|il|elle|sus?|ele|ela|hij|zij)\b/i;
 const PRONOUN_PATTERN =
   /^(?:s?he|his|her|they|it|this|that|there|here|the|an?|er|sie|es|das|il|elle|hij|zij|when s?he)\b/i;
 
@@ -38,12 +40,18 @@ function readSubject({ sentence, block, publisher }: Candidate): string | null {
   if (!prefix || !name || PRONOUN_PATTERN.test(name) || getQuoteId(block) !== undefined) {
     return null;
   }
+  // "Quaylock is a password manager" has the form of a biography too.
+  const isCredit = name.includes(' ') && block.text.length <= MAX_CREDIT_LENGTH;
+  if (!isCredit && !PERSONAL_PRONOUN_PATTERN.test(block.text)) return null;
   return publisher.patterns.biographies.test(normalizeText(sentence.text.slice(prefix.length)))
     ? name
     : null;
 }
 
+/** A line with no full stop, such as the name above a biography, is not part of the story. */
 function isMentioned(name: string, candidates: Candidate[]): boolean {
   const surname = name.slice(name.lastIndexOf(' ') + 1);
-  return candidates.some(({ sentence }) => sentence.text.includes(surname));
+  return candidates.some(
+    ({ sentence, block }) => /[.!?]/.test(block.text) && sentence.text.includes(surname),
+  );
 }

@@ -16,7 +16,7 @@ const MAX_SECTION_PARAGRAPH_COUNT = 20;
 const LATE_FRACTION = 0.6;
 const MAX_BOX_LENGTH = 500;
 const MIN_PUBLISHER_FRACTION = 0.5;
-/** The publisher is often an entry in its own ranking, under a number or just its name. */
+const MIN_UNANNOUNCED_FRACTION = 0.7;
 const NUMBERED_HEADING_PATTERN = /^(?:\w+ )?#?\d/;
 const MIN_SLOGAN_WORD_COUNT = 4;
 
@@ -33,45 +33,69 @@ export function findPromotionalSections(
     groupBy(candidates, ({ sentence }) => sentence.blockIndex),
   ) as Sentences[];
   const maxLength = Math.min(MAX_SECTION_LENGTH, measureLength(candidates) * MAX_SECTION_FRACTION);
-  const isEvidence = (candidate: Candidate): boolean =>
-    promotions.has(candidate) ||
-    isSelfPraise(candidate) ||
-    (isClosing(candidate) && namesPublisher(candidate) && hasPhrase('reader')(candidate));
-  const isAboutPublisher = (candidate: Candidate): boolean =>
-    promotions.has(candidate) ||
-    isInList(candidate.block) ||
-    namesPublisher(candidate) ||
-    hasPhrase('publisher')(candidate);
 
   return paragraphs.flatMap((heading, index) => {
-    if (!isHeading(heading[0].block) || !heading.some(announcesPromotion)) return [];
-    // A box has no end tag in the text, so the story resumes under its heading.
-    const body = dropRightWhile(
-      listSectionBody(
-        heading[0],
-        paragraphs.slice(index + 1, index + 1 + MAX_SECTION_PARAGRAPH_COUNT),
-      ),
-      (sentences) => !sentences.some(isAboutPublisher) && !isClosing(sentences[0]),
-    );
-    const prose = body.filter(([{ block }]) => !isHeading(block));
+    if (!isHeading(heading[0].block)) return [];
+    const following = paragraphs.slice(index + 1, index + 1 + MAX_SECTION_PARAGRAPH_COUNT);
+    const body = listSectionBody(heading[0], following);
+    const pitch = heading.some(announcesPromotion)
+      ? selectAnnouncedPitch(body, promotions)
+      : selectClosingPitch(body.flat(), promotions);
     const isLate = index >= paragraphs.length * LATE_FRACTION;
-    const isPromotional =
-      measureLength(body.flat()) <= Math.min(maxLength, isLate ? Infinity : MAX_BOX_LENGTH) &&
-      body.flat().some(isEvidence) &&
-      prose.filter((sentences) => sentences.some(isAboutPublisher)).length >=
-        prose.length * MIN_PUBLISHER_FRACTION;
-    return isPromotional ? [...heading, ...body.flat()] : [];
+    const isShort = measureLength(pitch) <= Math.min(maxLength, isLate ? Infinity : MAX_BOX_LENGTH);
+    return pitch.length > 0 && isShort ? [...heading, ...pitch] : [];
   });
 }
 
+function isAboutPublisher(candidate: Candidate, promotions: ReadonlySet<Candidate>): boolean {
+  return (
+    promotions.has(candidate) || namesPublisher(candidate) || hasPhrase('publisher')(candidate)
+  );
+}
+
+/** Returns the part of `body` that bears out its promotional heading, which may be nothing. */
+function selectAnnouncedPitch(body: Sentences[], promotions: ReadonlySet<Candidate>): Candidate[] {
+  const isPart = (sentences: Sentences): boolean =>
+    isInList(sentences[0].block) ||
+    sentences.some((candidate) => isAboutPublisher(candidate, promotions));
+  // A box has no end tag in the text, so the story resumes under its heading.
+  const pitch = dropRightWhile(body, (sentences) => !isPart(sentences) && !isClosing(sentences[0]));
+  const prose = pitch.filter(([{ block }]) => !isHeading(block));
+  const hasEvidence = pitch
+    .flat()
+    .some(
+      (candidate) =>
+        promotions.has(candidate) ||
+        isSelfPraise(candidate) ||
+        (isClosing(candidate) && hasPhrase('reader')(candidate)),
+    );
+  return hasEvidence && prose.filter(isPart).length >= prose.length * MIN_PUBLISHER_FRACTION
+    ? pitch.flat()
+    : [];
+}
+
+/** Returns `body` if it closes the story and most of its sentences are about the publisher. */
+function selectClosingPitch(body: Candidate[], promotions: ReadonlySet<Candidate>): Candidate[] {
+  const hasEvidence = body.some(
+    (candidate) => isClosing(candidate) && promotions.has(candidate) && isSelfPraise(candidate),
+  );
+  if (!hasEvidence) return [];
+  const pitch = body.filter((candidate) => isAboutPublisher(candidate, promotions));
+  return measureLength(pitch) >= measureLength(body) * MIN_UNANNOUNCED_FRACTION ? body : [];
+}
+
+/** The publisher is often an entry in its own ranking, under a number or just its name. */
+export function isEntryHeading(text: string): boolean {
+  return NUMBERED_HEADING_PATTERN.test(text) || countWords(text) < MIN_SLOGAN_WORD_COUNT;
+}
+
 function announcesPromotion(heading: Candidate): boolean {
-  if (NUMBERED_HEADING_PATTERN.test(heading.block.text)) return false;
+  const isQuestion = heading.text.endsWith('?');
+  if (!isQuestion && NUMBERED_HEADING_PATTERN.test(heading.block.text)) return false;
   if (hasPhrase('headings')(heading)) return true;
   if (!namesPublisher(heading)) return false;
-  return (
-    hasPhrase('requests')(heading) ||
-    (isDigression(heading) && countWords(heading.text) >= MIN_SLOGAN_WORD_COUNT)
-  );
+  if (hasPhrase('requests')(heading)) return true;
+  return isDigression(heading) && (isQuestion || !isEntryHeading(heading.text));
 }
 
 /** A heading in bold has the tag `p`, which sorts after the others, as the lowest level. */

@@ -1,6 +1,11 @@
 import { getQuoteId } from '../paragraphs';
 import {
   bordersPromotion,
+  endsParagraph,
+  isIncidental,
+  isLabelledLink,
+  startsWithArrow,
+  linksToProfiles,
   type Candidate,
   hasContactDetails,
   hasDeicticLink,
@@ -18,6 +23,9 @@ import {
   namesPublisher,
   type Signal,
 } from './signals';
+
+/** A longer text is several sentences that were not split. */
+const MAX_SENTENCE_LENGTH = 360;
 
 function requireAll(...signals: Signal[]): Signal {
   return (candidate) => signals.every((signal) => signal(candidate));
@@ -53,7 +61,14 @@ const isAppeal = requireAll(
 /** "Ada Marsh contributed to this report." */
 const isNotice = requireAll(
   requireAny(isOutsideBody, bordersPromotion, isSetApart),
-  hasPhrase('notices'),
+  requireAny(hasPhrase('notices'), linksToProfiles),
+);
+
+/** "Our boats are serviced every week.", in italics after the story. */
+const isPostscript = requireAll(
+  isClosing,
+  isSetApart,
+  requireAny(requireAll(speaksAsPublisher, namesProduct), requireAll(isDigression, namesPublisher)),
 );
 
 /** "For more on knots, see our guide." */
@@ -98,23 +113,40 @@ const isCallToAction = requireAll(
   ),
 );
 
-/** The publisher describes what it offers, in the first person or by its name. */
-export const isSelfPraise = requireAny(
-  requireAll(speaksAsPublisher, hasPhrase('pitches')),
-  requireAll(isDigression, namesPublisher, hasPhrase('benefits')),
+/** "Worth a read: Fares rise again", or "Our chart has every buoy", with a link to the same site. */
+const isCrossLink = requireAll(
+  linksToPublisher,
+  isOutsideList,
+  requireAny(
+    isLabelledLink,
+    startsWithArrow,
+    requireAll(isClosing, endsParagraph, speaksAsPublisher, namesProduct),
+  ),
 );
+
+const isFirstPersonPraise = requireAll(speaksAsPublisher, hasPhrase('pitches'));
+const isThirdPersonPraise = requireAll(isDigression, namesPublisher, hasPhrase('benefits'));
+export const isSelfPraise = requireAny(isFirstPersonPraise, isThirdPersonPraise);
 
 /** "At Harbor Boats, we help you to find a mooring." */
 const isPitch = requireAll(
   isOutsideList,
   isSelfPraise,
-  requireTwo(
-    requireAll(opensWithName, requireAny(isClosing, speaksAsPublisher)),
+  requireAny(
     requireAll(namesPublisher, hasPhrase('pitches')),
-    requireAny(addressesReader, linksToPublisher),
-    isClosing,
-    isSetApart,
-    bordersPromotion,
+    requireAll(isClosing, requireAny(opensWithName, requireAll(namesPublisher, speaksAsPublisher))),
+    requireAll(
+      endsParagraph,
+      isIncidental,
+      addressesReader,
+      requireAny(namesPublisher, namesProduct),
+    ),
+    requireTwo(
+      requireAny(addressesReader, linksToPublisher),
+      isClosing,
+      isSetApart,
+      bordersPromotion,
+    ),
   ),
 );
 
@@ -139,6 +171,8 @@ const hasEvidence = requireAny(
   isAppeal,
   isNotice,
   isPointer,
+  isCrossLink,
+  isPostscript,
   isCallToAction,
   isPitch,
   extendsPromotion,
@@ -147,5 +181,7 @@ const isExempt = requireAny(isQuoted, isInQuotation, hasPhrase('exemptions'));
 
 /** Whether the sentence serves the publisher and not the story. Cheap signals are tested first. */
 export function isPromotion(candidate: Candidate): boolean {
-  return hasEvidence(candidate) && !isExempt(candidate);
+  return (
+    candidate.text.length <= MAX_SENTENCE_LENGTH && hasEvidence(candidate) && !isExempt(candidate)
+  );
 }

@@ -1,26 +1,14 @@
 import { difference, groupBy } from 'es-toolkit/array';
-import { inRange } from 'es-toolkit/math';
 import { listLinks } from '../../../articles/blocks';
 import type { Sentence } from '../../listSentences';
-import { getPatterns, normalizeText } from '../lexicons/getPatterns';
+import { normalizeText } from '../lexicons/getPatterns';
 import { isHeading, isInList, LEAD_IN_PATTERN, type SpokenParagraph } from '../paragraphs';
-import { buildNameMatcher } from './buildNameMatcher';
 import { findBiographies } from './findBiographies';
 import { findPromotionalSections } from './findPromotionalSections';
 import { isPromotion } from './isPromotion';
-import { type Candidate, hasLink, hasPhrase, type Publisher } from './signals';
+import { listCandidates, type Story } from './listCandidates';
+import { type Candidate, hasLink, hasPhrase } from './signals';
 
-interface Story {
-  title: string;
-  language: string;
-  /** That of the publisher's site. */
-  host: string;
-}
-
-const OPENING_PARAGRAPH_COUNT = 3;
-const CLOSING_PARAGRAPH_COUNT = 3;
-/** A publisher that more of the paragraphs name is the story's subject. */
-const MAX_MENTION_FRACTION = 0.5;
 const ASIDE_PATTERN = / \([^()]{1,200}\)|(?<=\w) ?[—–;][^—–;]{1,200}(?=[.!]$)/g;
 
 /**
@@ -28,7 +16,7 @@ const ASIDE_PATTERN = / \([^()]{1,200}\)|(?<=\w) ?[—–;][^—–;]{1,200}(?=[
  * appeals, small print, pointers to other pages, calls to action and sales pitches.
  */
 export function removePromotions(paragraphs: SpokenParagraph[], story: Story): SpokenParagraph[] {
-  const candidates = listCandidates(paragraphs, describePublisher(paragraphs, story));
+  const candidates = listCandidates(paragraphs, story);
   const promotions = findPromotions(candidates);
   const omitted = [
     ...promotions,
@@ -47,23 +35,6 @@ export function removePromotions(paragraphs: SpokenParagraph[], story: Story): S
   return remaining.length > 0 ? remaining : paragraphs;
 }
 
-function describePublisher(
-  paragraphs: SpokenParagraph[],
-  { title, language, host }: Story,
-): Publisher {
-  const texts = paragraphs.map(({ block }) => block.text);
-  const hasName = buildNameMatcher(host, texts.join('\n'));
-  const maxMentionCount = Math.max(CLOSING_PARAGRAPH_COUNT, texts.length * MAX_MENTION_FRACTION);
-  const mentionCount = texts.filter(hasName).length;
-  const isSubject = hasName(title) || mentionCount > maxMentionCount;
-  return {
-    host,
-    hasName: mentionCount > 0 ? hasName : () => false,
-    isSubject,
-    patterns: getPatterns(language),
-  };
-}
-
 /** Removes "(see our guide)" and "– read the review" from a sentence that says something else. */
 function removeAsides(candidate: Candidate): Sentence {
   const { sentence, publisher } = candidate;
@@ -76,30 +47,6 @@ function removeAsides(candidate: Candidate): Sentence {
       : aside,
   );
   return { ...sentence, text };
-}
-
-function listCandidates(paragraphs: SpokenParagraph[], publisher: Publisher): Candidate[] {
-  const appendixIndex = paragraphs.findLastIndex(
-    ({ block }) =>
-      isHeading(block) && publisher.patterns.appendices.test(normalizeText(block.text)),
-  );
-  const getPosition = (index: number): Candidate['position'] => {
-    if (index < OPENING_PARAGRAPH_COUNT) return 'opening';
-    const isClosing = [appendixIndex, paragraphs.length].some((endIndex) =>
-      inRange(index, endIndex - CLOSING_PARAGRAPH_COUNT, endIndex),
-    );
-    return isClosing ? 'closing' : 'body';
-  };
-  return paragraphs.flatMap(({ block, sentences }, index) =>
-    sentences.map((sentence) => ({
-      sentence,
-      text: normalizeText(sentence.text),
-      block,
-      position: getPosition(index),
-      bordersPromotion: false,
-      publisher,
-    })),
-  );
 }
 
 /** Each promotion is evidence against its neighbours, so the set grows forwards and then backwards. */
@@ -140,11 +87,13 @@ function isContinuation(promotion: Candidate, next: Candidate): boolean {
 }
 
 /** "Need a plumber?" is asked only for the promotion to answer it. */
-function isLeadingQuestion({ text, block, sentence }: Candidate, promotion: Candidate): boolean {
+function isLeadingQuestion(question: Candidate, promotion: Candidate): boolean {
+  const { text, block, sentence, position } = question;
+  if (!text.endsWith('?')) return false;
   const isOwnParagraph = sentence.startOffset === 0 && block.tag === 'p' && !isInList(block);
   return (
-    text.endsWith('?') &&
-    (block === promotion.block || (isOwnParagraph && promotion.position === 'closing'))
+    block === promotion.block ||
+    (isOwnParagraph && position === 'closing' && hasPhrase('reader')(question))
   );
 }
 

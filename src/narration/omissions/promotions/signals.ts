@@ -1,4 +1,5 @@
 import { listLinks, type TextBlock } from '../../../articles/blocks';
+import { countWords } from '../../../utils/countWords';
 import type { Sentence } from '../../listSentences';
 import type { Patterns } from '../lexicons/getPatterns';
 import { isEmphasized, isInList } from '../paragraphs';
@@ -9,6 +10,8 @@ export interface Publisher {
   hasName: NameMatcher;
   /** Whether the story is about the publisher, so that praise of it is no digression. */
   isSubject: boolean;
+  /** Whether the story names the publisher only in passing, and not as an entry of a ranking. */
+  isIncidental: boolean;
   patterns: Patterns;
 }
 
@@ -30,6 +33,11 @@ export type Signal = (candidate: Candidate) => boolean;
 const MAX_BUTTON_LENGTH = 70;
 const MAX_BRIEF_LENGTH = 80;
 const MAX_SUBJECT_LENGTH = 36;
+const MIN_HEADLINE_WORD_COUNT = 5;
+const LINK_LABEL_PATTERN = /^[^.\d]{3,60}: ?["“„«]?$/;
+const ARROW_PATTERN = /^(?:>|»(?= )|\+\+\+|[→⇒►▶➤➔➜➡]|👉)/;
+const NETWORK_PATTERN =
+  /^(?:twitter|x|facebook|instagram|linkedin|youtube|tiktok|pinterest|threads|bluesky|mastodon|telegram|whatsapp|spotify|apple podcasts|google news|rss)\W?$/i;
 const CONTACT_PATTERN = /\w@\w|\[email|\d{3}\)?[ .-]\d{3}[ .-]\d{4}|\bwww\.|(?:^|\s)@\w/;
 const DEICTIC_LINK_PATTERN = /\b(?:here|this (?:link|page|post|article)|hier|ici|aqu[ií]|qui)\W*$/i;
 
@@ -65,6 +73,31 @@ export const opensWithName: Signal = (candidate) =>
   candidate.publisher.hasName(getWrittenText(candidate).slice(0, MAX_SUBJECT_LENGTH));
 
 export const isDigression: Signal = ({ publisher }) => !publisher.isSubject;
+
+export const isIncidental: Signal = ({ publisher }) => publisher.isIncidental;
+
+export const endsParagraph: Signal = ({ sentence, block }) =>
+  sentence.endOffset >= block.text.length;
+
+/** As in "Worth a read: " before the linked headline of another story, in any language. */
+export const isLabelledLink: Signal = ({ block }) => {
+  const [link] = listLinks(block);
+  if (
+    !link ||
+    link.endOffset < block.text.length - 2 ||
+    countWords(link.title) < MIN_HEADLINE_WORD_COUNT
+  ) {
+    return false;
+  }
+  return block.tag === 'p' && LINK_LABEL_PATTERN.test(block.text.slice(0, link.startOffset));
+};
+
+export const startsWithArrow: Signal = ({ block }) => ARROW_PATTERN.test(block.text);
+
+export const linksToProfiles: Signal = (candidate) =>
+  listSentenceLinks(candidate).filter(
+    ({ title, url }) => NETWORK_PATTERN.test(title) && !url.includes(candidate.publisher.host),
+  ).length > 1;
 
 export const isBrief: Signal = ({ text }) => text.length <= MAX_BRIEF_LENGTH;
 
