@@ -43,9 +43,11 @@ export function buildAbbreviationRules(language: PhraseLanguage): RuleSet[] {
       findExpansion(ABBREVIATION_NAMES[language].anywhere, key);
     // Inline code such as `/etc` has become words by now.
     if (!expansion || /\b(?:dot|slash)$/i.test(match.before)) return null;
+    // Some authors write "for e.g.".
+    const words = /\bfor$/i.test(match.before) ? expansion.replace(/^for /, '') : expansion;
     const endsSentence = CLOSING_ABBREVIATION_PATTERN.test(key) && /^ [A-Z]/.test(after);
     const ending = /^[$£€]?\d/.test(after) ? ' ' : getFinalStop(match);
-    return text.slice(0, -abbreviation.length - 1) + expansion + (endsSentence ? '.' : ending);
+    return text.slice(0, -abbreviation.length - 1) + words + (endsSentence ? '.' : ending);
   }
 
   return [{ trigger: /\./, rules: [[ABBREVIATION_PATTERN, readAbbreviation]] }];

@@ -7,6 +7,7 @@ const MONTH_NAMES = [
   'November', 'December',
 ];
 const DAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+const TIME_ZONE_NAMES: Record<string, string> = { E: 'Eastern', P: 'Pacific' };
 
 const SHORT_MONTH = 'Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec';
 const SHORT_DAY = 'Mon|Tues?|Wed|Thu(?:rs?)?|Fri|Sat|Sun';
@@ -34,6 +35,15 @@ function readNumericDate({ groups: [first, second, year] }: RuleMatch): string |
 
 /** Writes out English dates. Without a number beside it, "Jan" or "Sun" is a name. */
 export const DATE_RULES: RuleSet[] = [
+  {
+    trigger: / [EP][SD]?T/,
+    rules: [
+      [
+        /(?<=\d ?(?:[ap]\.?m\.?|[AP]\.?M\.?)) ([EP])[SD]?T\b/g,
+        ({ groups: [letter = ''] }) => ` ${TIME_ZONE_NAMES[letter]} Time`,
+      ],
+    ],
+  },
   {
     trigger: /\([bd]\./,
     rules: [

@@ -55,7 +55,7 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
   },
   { trigger: /[a-z]\*/i, rules: [[/\b(?:[a-z]{1,7}\*{2,6}[a-z]{1,5}\b(?!\*)|(?:f\*c?k|sh\*t|b\*tch|d\*mn)[a-z]*|(?:f|sh?)\*{2,6})/gi, '(expletive)']] },
   // A command's option, and a stock's symbol.
-  { trigger: /--[a-z]|\$[A-Z]/, rules: [[/(?<=^|[ (“"])--(?=[a-z]{2})(?!.*\w-- )/g, 'dash dash '], [/\$(?=[A-Z]{2,})/g, '']] },
+  { trigger: /--[a-z]|\$[A-Z]/, rules: [[/(?<=^|[ (“"])--(?=[a-z]{2})(?!.{0,80}\w-- )/g, 'dash dash '], [/\$(?=[A-Z]{2,})/g, '']] },
   // A price level.
   { trigger: /\$[$)]/, rules: [[/(?<=\()\$(?=\))|(?<![\w$])\${2,5}(?![\w$])/g, ({ text }) => `${text.length} ${inflectNoun('dollar sign(s)', text.length === 1)}`]] },
   { trigger: /FY/, rules: [[/\bFY ?['’]?(?:20)?(\d\d)\b/g, 'fiscal year 20$1']] },

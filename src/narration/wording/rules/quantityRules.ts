@@ -13,7 +13,6 @@ const RACE_OR_VIDEO_PATTERN =
   /\b(?:camera|display|distance|marathon|race|ran\b|resolution|run|screen|trail|ultra|video)/i;
 const TEMPERATURE_PATTERN = /bake|boil|cold|cook|cool|fever|freez|heat|hot\b|oven|roast|temp|warm/i;
 const RATE_CONTEXT_PATTERN = /\b(?:cut|hike|margin|rate|spread|yield)/i;
-const TIME_ZONE_NAMES: Record<string, string> = { E: 'Eastern', P: 'Pacific' };
 const TEMPERATURE_SCALES: Record<string, string> = { C: 'Celsius', F: 'Fahrenheit' };
 
 function buildNumberPattern(suffix: string): RegExp {
@@ -53,6 +52,16 @@ function readMultiplier(match: RuleMatch): string | null {
     : `${number} times`;
 }
 
+function readTemperature({
+  groups: [number, letter = ''],
+  before,
+  after,
+}: RuleMatch): string | null {
+  return TEMPERATURE_PATTERN.test(before + after)
+    ? `${number}° ${TEMPERATURE_SCALES[letter]}`
+    : null;
+}
+
 /** Rewrites the English notations of quantities. The rules of units then name their symbols. */
 // prettier-ignore
 export const QUANTITY_RULES: RuleSet[] = [
@@ -65,26 +74,36 @@ export const QUANTITY_RULES: RuleSet[] = [
     ],
   },
   {
-    trigger: /\d(?: ?[A-Za-z×°]|[⁰¹²³⁴-⁹^+:])/,
+    trigger: /\d ?[bkKmMBt](?:l?n)?\b/,
     rules: [
       [buildNumberPattern(' ?(bn|tn|mn|mln|bln)\\b'), ({ groups }) => formatQuantity(...groups)],
       [buildNumberPattern('([kKmMB])\\b'), readMagnitude],
-      [buildNumberPattern('([xX×])(?!\\w| ?[$£€]?\\d)'), readMultiplier],
+    ],
+  },
+  { trigger: /\d[xX×]/, rules: [[buildNumberPattern('([xX×])(?!\\w| ?[$£€]?\\d)'), readMultiplier]] },
+  {
+    trigger: /[\d° ][CF]\b/,
+    rules: [
       [/(?:° ?| degrees? )([CF])\b/g, ({ groups: [letter = ''] }) => `° ${TEMPERATURE_SCALES[letter]}`],
-      [
-        buildNumberPattern(' ?([CF])\\b(?![+#-])'),
-        ({ groups: [number, letter = ''], before, after }) =>
-          TEMPERATURE_PATTERN.test(before + after) ? `${number}° ${TEMPERATURE_SCALES[letter]}` : null,
-      ],
+      [buildNumberPattern(' ?([CF])\\b(?![+#-])'), readTemperature],
+    ],
+  },
+  {
+    trigger: /\d[⁰¹²³⁴-⁹^:]/,
+    rules: [
       [/(\d)(?:([⁰¹²³⁴-⁹]+)|\^(-?\d+))/g, ({ groups: [base, raised = '', typed] }) => `${base} to the power of ${raised.normalize('NFKC')}${typed}`],
-      [buildNumberPattern('pp\\b'), ({ groups: [number], before }) => `${number} ${/[$£€]$/.test(before) ? 'per person' : 'percentage points'}`],
-      [/(?<=\d\/\d) c\.(?= [a-z])/g, ' cup'],
-      [buildNumberPattern(' ?bps\\b'), ({ groups: [number], before, after }) => (RATE_CONTEXT_PATTERN.test(before + after) ? `${number} basis points` : null)],
-      [/(?<=\d ?(?:[ap]\.?m\.?|[AP]\.?M\.?)) ([EP])[SD]?T\b/g, ({ groups: [letter = ''] }) => ` ${TIME_ZONE_NAMES[letter]} Time`],
       [/\b1:1\b(?![:.]\d)/g, 'one-to-one'],
       // After a capitalized word, such a pair is a chapter and a verse.
       [buildNumberPattern(':(\\d|10(?<=16:10)|1?000?(?<!:00))(?![\\w:–-]|\\.\\d)(?<!(?:[A-Z][a-z]+ |[:;])[\\d,]+:\\d+)'), '$1 to $2'],
-      [/\b((?:over|more than|at least) [$£€]?[\d.,]{1,15}(?:%| [a-z]+ion| thousand)?)\+/gi, '$1'],
     ],
   },
+  {
+    trigger: /\d(?:pp| ?bps| c\.)/,
+    rules: [
+      [buildNumberPattern('pp\\b'), ({ groups: [number], before }) => `${number} ${/[$£€]$/.test(before) ? 'per person' : 'percentage points'}`],
+      [buildNumberPattern(' ?bps\\b'), ({ groups: [number], before, after }) => (RATE_CONTEXT_PATTERN.test(before + after) ? `${number} basis points` : null)],
+      [/(?<=\d\/\d) c\.(?= [a-z])/g, ' cup'],
+    ],
+  },
+  { trigger: /\+/, rules: [[/\b((?:over|more than|at least) [$£€]?[\d.,]{1,15}(?:%| [a-z]+ion| thousand)?)\+/gi, '$1']] },
 ];

@@ -23,8 +23,11 @@ const RANGE_PATTERN = new RegExp(
 const RANGE_PREFIX_PATTERN =
   /(?:^|: |\b(?:about|aged?s?|approximately|around|between|chapters|days?|episodes|every|from|grades|levels|makes|pages|pp\.|range of|roughly|scale of|serves|sizes?|steps|typically|usually|weeks?|within|years?|January|February|March|April|May|June|July|August|[SOND][a-z]+ber) )$/i;
 const MEASURED_NOUN_PATTERN =
-  /^[\d.]+(?:[%+°"”″/]|[A-Za-z]|[ -](?:[A-Z]{1,2}\b|[A-Z][a-z]+s\b|Tb?sp|[GMk](?:Hz|Wh|bps)|(?!(?:after|against|and|as|at|before|but|by|decision|defeat|deficit|down|draw|for|from|heading|home|in|last|lead|loss|mark|on|over|overall|punch|record|road|ruling|run|score|season|series|since|start|team|this|to|victory|vote|when|win|with)\b)[a-z%]))/;
-const SCORE_VERB_PATTERN = /\b(?:are|down|fell|finished|is|lost|trail(?:ed|ing)|went|were|won) $/;
+  /^[\d.]+(?:[%+°"”″/]|[A-Za-z]|[ -](?:[A-Z]{1,2}\b|[A-Z][a-z]+s\b|Tb?sp|[GMk](?:Hz|Wh|bps)|(?!(?:after|against|and|as|at|away|before|but|by|decision|defeat|deficit|down|draw|for|from|heading|home|in|last|lead|loss|mark|on|over|overall|punch|record|road|ruling|run|score|season|series|since|start|team|this|to|today|tonight|victory|vote|when|win|with|yesterday)\b)[a-z%]))/;
+/** From here on, a bare pair is more often an age group, unless a contest is near. */
+const MIN_ADULT_AGE = 18;
+const CONTEST_PATTERN =
+  /\b(?:defeat|fell|finish|game|lead|los[st]|overall|record|season|trail|vot|went|w[io]n)|[A-Z][a-z]+s \(\d/;
 
 function parseValue(text: string): number {
   const [numerator = '', denominator = '1'] = text.normalize('NFKC').split(/[/⁄]/);
@@ -41,9 +44,8 @@ function isEnglishScore({ groups, before, after }: RuleMatch): boolean {
   const [currency, low = '', suffix, , , high = ''] = groups;
   if (currency || suffix || !/^(?:\d\d?|1[0-4]\d)-(?:\d\d?|1[0-4][1-9])$/.test(`${low}-${high}`))
     return false;
-  if (SCORE_VERB_PATTERN.test(before))
-    return !/^\d+(?:%|[a-z]| (?:[a-z]+s|feet|percent|kg|[ck]m)\b(?<! as| this))/.test(after);
-  return !RANGE_PREFIX_PATTERN.test(before) && !MEASURED_NOUN_PATTERN.test(after);
+  if (RANGE_PREFIX_PATTERN.test(before) || MEASURED_NOUN_PATTERN.test(after)) return false;
+  return Number(low) < MIN_ADULT_AGE || CONTEST_PATTERN.test(before + after);
 }
 
 function isRange({ groups, before, after }: RuleMatch): boolean {

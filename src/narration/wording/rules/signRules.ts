@@ -35,7 +35,7 @@ export function buildSignRules(language: PhraseLanguage): RuleSet[] {
         [/(?<=\d%?) ?(?:→|->) ?(?=[$£€]?\d)/g, ` ${LINKING_WORDS.to[language]} `],
         // A path through menus: "Settings > Privacy".
         [
-          /(?<=\b[A-Z][\w-]{1,20}(?: [a-z]{1,15})?["”]?) (?:[→⇒➔➜›>]|-+>) (?=["“]?[A-Z])/g,
+          /(?<=\b[A-Z][\w-]{1,20}(?: [a-z]{1,15})?["”]?) (?:[→⇒➔➜›>]|-{1,2}>) (?=["“]?[A-Z])/g,
           `, ${LINKING_WORDS.then[language]} `,
         ],
       ],
@@ -44,7 +44,12 @@ export function buildSignRules(language: PhraseLanguage): RuleSet[] {
     {
       // A name that starts with a dot: ".NET", ".pdf".
       trigger: /(?:^|[ (])\.[a-z]/i,
-      rules: [[/(?<=^|[ (])\.(?=[a-z]{2}|[A-Z]{2})/g, `${CODE_SYMBOL_NAMES['.']?.[language]} `]],
+      rules: [
+        [
+          /(?<=[ (])\.(?=[a-z]{2}|[A-Z]{2})|^\.(?=[A-Z]{2})/g,
+          `${CODE_SYMBOL_NAMES['.']?.[language]} `,
+        ],
+      ],
     },
   ];
 }

@@ -49,7 +49,7 @@ export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
       rules: [
         [
           new RegExp(
-            ` ?\\/ ?(?:${per} )?(${rateUnit}|100(?= [A-Za-z]))(?![\\wÀ-ž²³-])(?:\\.(?! [A-Z]))?`,
+            ` ?\\/ ?(?:${per} )?(${rateUnit}|100(?= (?:kilo|gram|mill?i)))(?![\\wÀ-ž²³-])(?:\\.(?! [A-Z]))?`,
             'gi',
           ),
           readRate,
@@ -60,7 +60,9 @@ export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
           language === 'en' ? `$1 ${to} $2$3` : '$1, $2$3',
         ],
         [WORD_LIST_PATTERN, readWordList],
-        [/ \/\/? (?!\d)|(?<!\d) \/\/? |(?<=[a-z])\/ /g, ', '],
+        // One price in two currencies.
+        [/(?<=\d) ?\/ ?(?=[$£€]\d)/g, ` ${or} `],
+        [/(?<=[a-z]) \/(?=[A-Z\d]\w*(?: |$))| \/\/? (?!\d)|(?<!\d) \/\/? |(?<=[a-z])\/ /g, ', '],
       ],
     },
   ];
