@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 
 from earshot.extraction.document import HEADING_TAGS, Element, mark_as_note
+from earshot.extraction.labels import find_labelled_box, mark_list_labels
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import LABEL_SIZE, Node, NodeIndex
 from earshot.extraction.roles import list_role_names
@@ -19,10 +20,7 @@ MIN_FACT_BOX_SIZE = 300
 MAX_FACT_BOX_LINK_DENSITY = 0.15
 MIN_BODY_SHARE = 0.6
 MAX_NOTE_SHARE = 0.5
-LIST_ROLES = (Role.CHROME, Role.RELATED, Role.TEASER)
-MAX_LABEL_SIZE = 50
 INDIVISIBLE_TAGS = ("blockquote", "li", "table", *HEADING_TAGS)
-MEDIA_COUNT = "count(.//img | .//iframe | .//video)"
 
 
 def mark_boxes(root: Element, nodes: NodeIndex, marked_nodes: list[Node]) -> None:
@@ -32,15 +30,13 @@ def mark_boxes(root: Element, nodes: NodeIndex, marked_nodes: list[Node]) -> Non
         node = nodes[element]
         if _is_table_of_contents(node):
             node.role = Role.CHROME
-            _mark_labelled_list(node)
+            mark_list_labels([node], nodes)
         elif _is_fact_box(node):
             node.role = None
             mark_as_note(element)
     _mark_boxes_after_body(root, nodes, marked_nodes)
     _mark_named_notes(nodes[root], marked_nodes)
-    for node in marked_nodes:
-        if node.role in LIST_ROLES and node.link_size > MAX_LABEL_SIZE:
-            _mark_labelled_list(node)
+    mark_list_labels(marked_nodes, nodes)
 
 
 def _mark_sign_up_and_author_boxes(root: Element, nodes: NodeIndex) -> None:
@@ -52,7 +48,7 @@ def _mark_sign_up_and_author_boxes(root: Element, nodes: NodeIndex) -> None:
         # Above the body, an author's link is the byline, whose box can hold the standfirst too.
         follows_body = preceding_size > nodes[root].prose_size / 2
         if node.tag == "form" or (node.tag == "a" and follows_body and _is_author_link(node)):
-            box = _find_box(node, max_size)
+            box = node.find_wrapper(max_size)
             if box.tag in BOX_TAGS:
                 box.role = box.role or Role.CHROME
 
@@ -63,12 +59,6 @@ def _is_author_link(link: Node) -> bool:
     if element.get("rel") != "author" and not AUTHOR_PAGE_URL.search(element.get("href", "")):
         return False
     return not link.get_block().own_prose_size
-
-
-def _find_box(node: Node, max_size: float) -> Node:
-    while node.parent and node.parent.text_size <= max_size and node.parent.role is not Role.BODY:
-        node = node.parent
-    return node
 
 
 def _is_table_of_contents(node: Node) -> bool:
@@ -87,27 +77,22 @@ def _is_fact_box(node: Node) -> bool:
     return is_prose and not list_role_names(node.element, Role.TEASER)
 
 
-def _mark_labelled_list(link_list: Node) -> None:
-    """Extend the role of `link_list` to a wrapper that adds only a label, such as "Topics"."""
-    box = _find_box(link_list, link_list.text_size + MAX_LABEL_SIZE)
-    has_label = box is not link_list and box.prose_size == link_list.prose_size
-    if has_label and box.tag in BOX_TAGS and link_list.element.xpath("count(.//a) > 1"):
-        has_own_media = box.element.xpath(MEDIA_COUNT) > link_list.element.xpath(MEDIA_COUNT)
-        box.role = box.role or (None if has_own_media else link_list.role)
-
-
 def _mark_named_notes(root: Node, marked_nodes: list[Node]) -> None:
     groups = defaultdict(list)
     for node in marked_nodes:
-        if node.role is Role.NOTE and node.text_size and not _is_phrase(node):
+        # A caption with a heading is not moved into its figure.
+        is_note = node.role is Role.NOTE or (
+            node.role is Role.CAPTION and node.has_tag("h1", "h2", "h3")
+        )
+        if is_note and node.text_size and not _is_phrase(node):
             groups[node.tag, node.element.get("class")].append(node)
     for notes in groups.values():
         # The sections of a review can each be named after their rating.
-        title_count = sum(note.has_tag("h2", "h3") for note in notes)
+        title_count = sum(note.has_tag("h1", "h2", "h3") for note in notes)
         prose_size = sum(note.prose_size for note in notes)
         if title_count <= 1 and prose_size <= root.prose_size * MAX_NOTE_SHARE:
             for note in notes:
-                mark_as_note(note.element)
+                mark_as_note((find_labelled_box(note) if note.prose_size else note).element)
 
 
 def _is_phrase(note: Node) -> bool:

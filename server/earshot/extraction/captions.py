@@ -73,16 +73,9 @@ def _mark_unlabelled_figures(root: Element, nodes: NodeIndex, media: MediaIndex)
 def _mark_centered_captions(nodes: NodeIndex, media: MediaIndex) -> None:
     """Mark each line that is centered below an image, unless it is a title or starts a poem."""
     images = (nodes[element] for element, block in media.items() if block.is_image)
-    for line in {nodes.get(_find_wrapper(image).element.getnext()) for image in images}:
+    for line in {nodes.get(image.find_wrapper(0).element.getnext()) for image in images}:
         if line and _is_centered_line(line):
             line.role = line.role or Role.CAPTION
-
-
-def _find_wrapper(image: Node) -> Node:
-    wrapper = image
-    while wrapper.parent and not wrapper.parent.text_size:
-        wrapper = wrapper.parent
-    return wrapper
 
 
 def _is_centered_line(line: Node) -> bool:
@@ -97,7 +90,7 @@ def _is_centered_line(line: Node) -> bool:
         or not is_centered(line.element)
     ):
         return False
-    is_bold = next(line.element.iter("b", "strong"), None) is not None
+    is_bold = line.has_tag("b", "strong")
     return not is_bold and not is_centered(line.element.getnext())
 
 

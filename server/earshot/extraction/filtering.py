@@ -19,19 +19,21 @@ def remove_labels(blocks: list[Block]) -> list[Block]:
 
 
 def join_item_numbers(blocks: list[Block]) -> list[Block]:
-    """Move the number of a listicle's item, which has a block of its own, into its heading."""
+    """Move the number of an item or a step, which has a block of its own, into the next block."""
     joined_blocks: list[Block] = []
+    number = None
+    last_number = 0
     for block in blocks:
-        number = (
-            block.is_heading and joined_blocks and ITEM_NUMBER.fullmatch(joined_blocks[-1].text)
-        )
-        if number:
-            prefix = f"{number[1]}. "
-            joined_blocks[-1] = block._replace(
-                inner_html=prefix + block.inner_html, text=prefix + block.text
-            )
+        # Above a paragraph, a number out of sequence is a statistic.
+        is_step = number == last_number + 1 and block.tag == "p" and block.text[:1].isupper()
+        if number and (block.is_heading or is_step):
+            html, text = f"{number}. {block.inner_html}", f"{number}. {block.text}"
+            joined_blocks[-1] = block._replace(inner_html=html, text=text)
+            last_number = number
         else:
             joined_blocks.append(block)
+        match = ITEM_NUMBER.fullmatch(joined_blocks[-1].text)
+        number = int(match[1]) if match else None
     return joined_blocks
 
 

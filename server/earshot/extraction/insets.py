@@ -6,7 +6,7 @@ Only their structure identifies them, which leaves doubt, so they are shown but 
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
-from itertools import dropwhile, pairwise
+from itertools import dropwhile, pairwise, takewhile
 
 from earshot.extraction.article_links import has_article_path
 from earshot.extraction.document import HEADING_TAGS, Element, get_text, mark_as_note
@@ -20,7 +20,7 @@ from earshot.extraction.urls import is_same_site, resolve_url
 # Insets with more of the prose than this are the article itself, such as a roundup of cards.
 MAX_INSET_SHARE = 0.4
 MAX_BANNER_SIZE = 300
-MAX_EXCERPT_SIZE = 300
+MAX_EXCERPT_SIZE = 350
 MAX_NOTICE_SIZE = 600
 MAX_MEDIA_LABEL_SIZE = 200
 # These two bound the work on a page with very many boxes.
@@ -30,7 +30,7 @@ BUTTON_NAME = re.compile(r"btn|button|(?<![a-z])cta|cta(?![a-z])", re.IGNORECASE
 MEDIA_NAME = re.compile(r"embed|video|player|galler|slideshow|carousel", re.IGNORECASE)
 EDITORIAL_NAME = re.compile(
     "answer|conclusion|correction|faq|fazit|ingredient|paragraph|quote|recipe|summary|takeaway"
-    "|verdict",
+    "|verdict|paywall|premium|gated",
     re.IGNORECASE,
 )
 
@@ -90,16 +90,12 @@ class _InsetFinder:
 
     def _is_notice(self, box: Node, previous_node: Node) -> bool:
         """Match a short box with a class, unless it is a quotation, has a title or is announced."""
-        if (
-            _is_editorial(box)
-            or box.has_tag("blockquote")
-            or box.own_prose_size
-            or not box.element.get("class")
-        ):
+        is_paragraph = box.own_prose_size > 0 or not box.element.get("class")
+        if is_paragraph or _is_editorial(box) or box.has_tag("blockquote"):
             return False
         if _is_title(previous_node) or get_text(previous_node.element).endswith(":"):
             return False
-        is_section = box.has_tag(*HEADING_TAGS) and not box.link_size
+        is_section = box.has_tag(*HEADING_TAGS) and not box.has_tag("a")
         return (box.text_size <= MAX_NOTICE_SIZE and not is_section) or self._is_banner(box)
 
     def _measure_prose(self, box: Node) -> int:
@@ -114,7 +110,7 @@ class _InsetFinder:
 
     def _is_banner(self, box: Node) -> bool:
         """Match a text with a button that leads to another page of this site."""
-        return not _is_title(box) and any(
+        return any(
             element.tag == "button" or BUTTON_NAME.search(element.get("class", ""))
             for link, _ in self._iterate_site_links(box)
             for element in (link, link.getparent(), *link)
@@ -143,7 +139,8 @@ class _InsetFinder:
         for link in box.element.iter("a"):
             node = self.nodes[link]
             is_in_sentence = node.get_block().own_prose_size and node.role not in BOILERPLATE_ROLES
-            if not is_in_sentence and (node.text_size or not node.has_tag("img")):
+            is_image = not node.text_size and node.has_tag("img")
+            if not (is_in_sentence or is_image or _is_in_nested_boilerplate(node, box)):
                 url = resolve_url(link.get("href"), self.metadata.base_url)
                 if url and "#" not in url and is_same_site(url, self.metadata.url):
                     yield link, url
@@ -159,7 +156,16 @@ def _is_media_label(box: Node) -> bool:
 
 
 def _is_editorial(box: Node) -> bool:
-    return EDITORIAL_NAME.search(box.element.get("class", "")) is not None
+    return box.role is Role.BODY or bool(EDITORIAL_NAME.search(box.element.get("class", "")))
+
+
+def _is_in_nested_boilerplate(link: Node, box: Node) -> bool:
+    """Such a `link` belongs to a box of its own, and says nothing about the rest of `box`."""
+    return any(
+        node.role in (Role.RELATED, Role.TEASER)
+        or (node.role in BOILERPLATE_ROLES and node.prose_size)
+        for node in takewhile(lambda ancestor: ancestor is not box, link.iterate_ancestors())
+    )
 
 
 def _is_named_teaser(box: Node) -> bool:

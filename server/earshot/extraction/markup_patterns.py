@@ -84,13 +84,14 @@ ROLE_KEYWORDS = {
         social* follow meta metadata date timestamp readingtime btn button buttons print
         disclaimer* disclosure* editsection banner tools tooltip* share shares sharing* sharebar
         sharebox sharedaddy sharethis shariff addthis* addtoany readtime readspeaker
-        beyondwords speechify texttospeech tts
+        beyondwords speechify texttospeech tts postviews viewcount
     """,
     Role.HIDDEN: "sronly screenreader* visuallyhidden noprint offscreen elementinvisible",
     Role.NOTE: """
         footnote* endnote* sidenote* marginnote* fussnote* references reflist bibliograph*
         citations sources acknowledgments rating ratings ratingblock
-        nutritionlabel nutritionfacts testimonial* smallprint fineprint boilerplate
+        nutritionlabel nutritionfacts testimonial* smallprint fineprint boilerplate factbox*
+        faktaboks* infokasten* clicktotweet* bctt poll supportus fundraising affiliatenotice
     """,
     Role.DROP_CAP: "dropcap* initial initiale initialletter firstletter lettrine capitular",
     Role.ENCODED_ADDRESS: "cfemail",

@@ -50,6 +50,15 @@ class Node:
             block = block.parent
         return block
 
+    def find_wrapper(self, max_size: float) -> "Node":
+        """Return the outermost ancestor inside the body with at most `max_size`, or this node."""
+        node = self
+        while (
+            node.parent and node.parent.text_size <= max_size and node.parent.role is not Role.BODY
+        ):
+            node = node.parent
+        return node
+
     def iterate_ancestors(self) -> Iterator["Node"]:
         ancestor = self.parent
         while ancestor:

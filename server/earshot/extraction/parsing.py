@@ -21,6 +21,7 @@ SCRIPT_TAG = re.compile(rb"<(/?)script")
 # React streams a part of the page as a hidden `S:1`, which a script moves to `B:1` or `P:1`.
 STREAM_PLACEHOLDER_ID = re.compile(r"[BP](:\w+)")
 MENU_NAME = re.compile(r"(?<![a-z])(?:(?:sub)?menu|nav|navbar|navigation)(?![a-z])")
+MIN_MENU_LINK_COUNT = 10
 MAX_SEGMENT_COUNT = 200
 MAX_ELEMENT_COUNT = 60_000
 # Keeps the recursive conversion into blocks within Python's recursion limit.
@@ -50,12 +51,10 @@ def parse_document(html: str) -> Element:
 def strip_non_content(root: Element) -> None:
     etree.strip_elements(root, *NON_CONTENT_TAGS, with_tail=False)
     # Menus hold a large share of a page's elements, so they are removed before measurement.
-    for element in list(root.iter("nav", "footer")):
-        if not _may_hold_content(element):
-            remove_element(element)
-    for element in list(root.iter("ul")):
-        if MENU_NAME.search(element.get("class", "")) and not _may_hold_content(element):
-            remove_element(element)
+    for tags in (("nav", "header", "footer"), ("ul",)):
+        for element in list(root.iter(*tags)):
+            if _is_menu(element):
+                remove_element(element)
 
 
 def _repair_markup(html: bytes) -> bytes:
@@ -79,12 +78,16 @@ def _insert_streamed_segments(document: Element) -> None:
             placeholder.addprevious(segment)
 
 
-def _may_hold_content(element: Element) -> bool:
+def _is_menu(element: Element) -> bool:
     """An unclosed menu can hold the article, and an article's `footer` its related links."""
-    if element.tag != "footer":
-        return next(element.iter("p", "br", "h1", "h2", "h3"), None) is not None
-    landmarks = chain(element.iterancestors("article", "main"), element.iter("h1", "h2", "h3"))
-    return next(landmarks, None) is not None
+    if element.tag == "ul" and not MENU_NAME.search(element.get("class", "")):
+        return False
+    if element.tag == "header" and len(element.findall(".//a")) < MIN_MENU_LINK_COUNT:
+        return False
+    content_tags = ("h1", "h2", "h3") if element.tag == "footer" else ("p", "br", "h1", "h2", "h3")
+    is_edge = element.tag in ("header", "footer")
+    landmarks = element.iterancestors("article", "main") if is_edge else ()
+    return next(chain(landmarks, element.iter(*content_tags)), None) is None
 
 
 def _flatten_descendants(root: Element) -> None:

@@ -2,7 +2,7 @@
 
 import re
 
-from earshot.extraction.document import Element, get_text, remove_element, remove_text
+from earshot.extraction.document import HEADING_TAGS, Element, get_text, remove_element, remove_text
 from earshot.extraction.images import links_to_page
 from earshot.extraction.markup_patterns import BOILERPLATE_ROLES, Role
 from earshot.extraction.measurement import Node, NodeIndex
@@ -53,7 +53,7 @@ def _is_section_title(node: Node, nodes: NodeIndex) -> bool:
     ):
         return False
     sibling = nodes.get(node.element.getnext())
-    return sibling is not None and sibling.tag == "p" and sibling.prose_size > 0
+    return sibling is not None and (sibling.prose_size > 0 or sibling.tag in HEADING_TAGS)
 
 
 def _is_marker_link(node: Node) -> bool:
@@ -73,8 +73,17 @@ def _is_part_of_text(node: Node) -> bool:
         return False
     block = node.get_block()
     surrounding_size = block.own_text_size - max(block.own_link_size, node.text_size)
-    is_checklist_item = node.tag == "label" and block.tag == "li"
-    return surrounding_size >= MIN_SENTENCE_SIZE or block.tag in ("td", "th") or is_checklist_item
+    return (
+        surrounding_size >= MIN_SENTENCE_SIZE or block.tag in ("td", "th") or _is_list_content(node)
+    )
+
+
+def _is_list_content(node: Node) -> bool:
+    """Match the label of a checklist's item, or the date of a timeline's."""
+    if node.role is not Role.WIDGET or not node.parent or node.parent.tag != "li":
+        return False
+    is_date = list_role_names(node.element, node.role) == ["date"]
+    return node.tag == "label" or (is_date and node.parent.prose_size > 0)
 
 
 def _holds_article_media(node: Node, media: MediaIndex) -> bool:

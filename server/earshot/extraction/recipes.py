@@ -47,4 +47,9 @@ def _find_insertion_index(blocks: list[Block]) -> int:
         for index, block in enumerate(blocks):
             if pattern.match(block.text.lower()):
                 return index + offset
-    return next((index for index, block in enumerate(blocks) if block.tag == "ol"), len(blocks))
+    steps = (
+        index
+        for index, block in enumerate(blocks)
+        if block.tag == "ol" or block.text.startswith("1. ")
+    )
+    return next(steps, len(blocks))

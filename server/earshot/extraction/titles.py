@@ -2,10 +2,14 @@
 
 import re
 from collections.abc import Iterable
+from copy import deepcopy
 from itertools import islice
 
-from earshot.extraction.document import Element, get_text
-from earshot.extraction.parsing import NON_CONTENT_TAGS
+from earshot.extraction.conversion import convert_children
+from earshot.extraction.document import Element, get_text, remove_element
+from earshot.extraction.markup_patterns import BOILERPLATE_ROLES, Role
+from earshot.extraction.parsing import NON_CONTENT_TAGS, strip_non_content
+from earshot.extraction.roles import classify_element
 from earshot.extraction.text import (
     collapse_whitespace,
     measure_text,
@@ -44,7 +48,11 @@ def find_headline(
 
 def select_title(declared_title: str, headline: Element | None, site_names: Iterable[str]) -> str:
     """Prefer the visible headline, unless it adds a kicker or a byline to `declared_title`."""
-    text = declared_title if headline is None else _remove_signature(get_text(headline), site_names)
+    text = (
+        declared_title
+        if headline is None
+        else _remove_signature(_read_headline(headline), site_names)
+    )
     if headline is not None and declared_title in map(collapse_whitespace, headline.itertext()):
         text = declared_title or text
     return text.replace(SOFT_HYPHEN, "").removesuffix(" #").rstrip(" ¶")
@@ -68,6 +76,23 @@ def remove_site_name(title: str, site_names: Iterable[str]) -> str:
     return "".join(parts[:-2] if parts[-2].strip() in "|｜ㅣ" else parts)
 
 
+def _read_headline(headline: Element) -> str:
+    """Return the text of `headline` as it is displayed, without a byline or an icon's title."""
+    if not len(headline):
+        return get_text(headline)
+    copy = deepcopy(headline)
+    strip_non_content(copy)
+    max_length = len(normalize_text(get_text(copy))) / 2
+    for element in list(copy.iterdescendants()):
+        is_in_sentence = bool((element.tail or "").strip())
+        # Hidden punctuation separates a kicker from the title.
+        is_label = 0 < len(normalize_text(get_text(element))) < max_length
+        if is_label and not is_in_sentence and classify_element(element) in BOILERPLATE_ROLES:
+            remove_element(element)
+    lines = (block.text for block in convert_children(copy, {}, ""))
+    return collapse_whitespace("\n".join(lines).replace("\n:", ":"))
+
+
 def _remove_signature(title: str, site_names: Iterable[str]) -> str:
     """Return `title` without its last segments that name the site, as "Gazette Blog" does."""
     parts = TITLE_SEPARATOR.split(title)
@@ -84,6 +109,7 @@ def _find_candidates(headings: Iterable[Element], site_names: Iterable[str]) -> 
         if (key := normalize_text(get_text(heading)[:MAX_TITLE_LENGTH]))
         and not _is_site_name(key, site_names)
         and next(heading.iterancestors(*NON_CONTENT_TAGS), None) is None
+        and (heading.tag == "h1" or classify_element(heading) is not Role.COMMENTS)
     }
 
 

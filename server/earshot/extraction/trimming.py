@@ -72,10 +72,16 @@ def trim_edges(blocks: list[Block]) -> list[Block]:
     if head and _is_marginal(head, blocks):
         head = [block for block in head if _is_unspoken(block) or _is_introduction(block, head)]
     if tail and _is_marginal(tail, blocks):
+        # A field such as "Price: £4" belongs to the last item if the other items have it too.
+        labels = {
+            block.text.partition(":")[0] for block in body if block.tag == "p" and ":" in block.text
+        }
         tail = [
             block
             for block, next_block in zip_longest(tail, tail[1:])
-            if _is_unspoken(block) or _introduces_media(block, next_block)
+            if _is_unspoken(block)
+            or _introduces_media(block, next_block)
+            or block.text.partition(": ")[0] in labels
         ]
     return head + body + tail
 

@@ -214,3 +214,9 @@ def test_keeps_a_button_that_is_the_term_of_a_definition():
     markup = f"<dl><dt><button>Opening hours</button></dt><dd>{FILLER}</dd></dl>"
 
     assert "Opening hours" in get_block_texts(extract_between_paragraphs(markup))
+
+
+def test_keeps_a_field_of_the_last_item_that_the_other_items_have():
+    article = extract_content(f"{BODY}<p>Price: £4</p>{BODY}<p>Price: £6</p>")
+
+    assert get_block_texts(article)[-1] == "Price: £6"

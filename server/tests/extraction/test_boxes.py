@@ -90,3 +90,12 @@ def test_removes_the_label_of_a_removed_list():
 
 def test_keeps_a_heading_that_is_named_as_a_target_of_the_contents():
     assert "The wheel" in get_block_texts(extract_box('<h2 class="toc-target">The wheel</h2>'))
+
+
+@pytest.mark.parametrize(("following", "is_kept"), [("<h2>Flour</h2>", False), ("", True)])
+def test_removes_a_heading_only_if_a_removed_list_was_its_whole_section(following, is_kept):
+    contents = "<ul>" + '<li><a href="#wheel">The wheel and its stones</a>' * 3 + "</ul>"
+
+    article = extract_box(f"<h2>Overview</h2>{contents}{following}")
+
+    assert ("Overview" in get_block_texts(article)) is is_kept

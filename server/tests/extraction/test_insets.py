@@ -76,6 +76,8 @@ def test_does_not_speak_the_profile_of_the_declared_author():
         pytest.param(f"{CARDS}{BODY}", id="items of a roundup"),
         pytest.param(BANNER.replace("/trial", "https://shop.test/") + BODY, id="reviewed product"),
         pytest.param(f'<div class="verdict"><p>{TEXT}</p></div>', id="verdict"),
+        pytest.param(f'<div class="paywall"><p>{TEXT}</p></div>', id="rest of the body"),
+        pytest.param(f"<div><p>{TEXT}</p><aside>{BANNER}</aside></div>", id="beside a banner"),
         pytest.param(f'<div class="box"><h2>Outlook</h2><p>{TEXT}</p></div>', id="last section"),
         pytest.param(f'<h2>Outlook</h2><div class="box"><p>{TEXT}</p></div>', id="below a heading"),
         pytest.param(f'<p>It reads:</p><div class="box"><p>{TEXT}</p></div>', id="announced"),

@@ -101,3 +101,16 @@ def test_prefers_a_sole_heading_that_rewords_the_title():
 @pytest.mark.parametrize("suffix", [" | Gazette", " - Gazette Stories", "ㅣGazette - Gazette"])
 def test_removes_the_site_name_from_the_headline(suffix):
     assert extract_page(f"<h1>{TITLE}{suffix}</h1>{BODY}").title == TITLE
+
+
+@pytest.mark.parametrize(
+    "headline",
+    [
+        "<h1>The tide mill<br>turns again</h1>",
+        f"<h1><style>.a {{color: red}}</style>{TITLE}</h1>",
+        '<h1>The <em>tide mill</em> turns again<span class="byline">by Edda</span></h1>',
+        f'<h2 class="comments-title">4 replies to “{TITLE}”</h2>',
+    ],
+)
+def test_title_has_only_the_displayed_words_of_the_headline(headline):
+    assert extract_page(headline + BODY).title == TITLE

@@ -77,3 +77,21 @@ def test_keeps_the_label_of_a_checklist_item():
 @pytest.mark.parametrize("reference", ["#footnote-1", "https://gazette.example/mill#fn1"])
 def test_removes_a_footnote_mark_that_is_a_plain_number(reference):
     assert extract_texts(f'<p>It turns.<a href="{reference}">1</a></p>') == ["It turns."]
+
+
+def test_moves_the_number_of_each_step_into_its_paragraph():
+    markup = "<div>1</div><p>Mix.</p><div>2</div><p>Bake.</p>"
+
+    assert extract_texts(markup) == ["1. Mix.", "2. Bake."]
+
+
+def test_keeps_a_statistic_apart_from_its_label():
+    assert extract_texts("<div>45</div><p>Mills remain.</p>") == ["45", "Mills remain."]
+
+
+def test_keeps_the_date_of_a_timeline_entry():
+    entry = "The wheel stopped, and the last miller left the creek."
+
+    texts = extract_texts(f'<ul><li><div class="date">May 1966</div><p>{entry}</p></li></ul>')
+
+    assert texts == [f"May 1966 {entry}"]

@@ -1,0 +1,48 @@
+"""Finds the title of a list of links, which would introduce nothing once the list is removed."""
+
+from collections.abc import Iterable
+
+from earshot.extraction.document import HEADING_TAGS, Element
+from earshot.extraction.markup_patterns import BOILERPLATE_ROLES, Role
+from earshot.extraction.measurement import Node, NodeIndex
+
+LIST_ROLES = (Role.CHROME, Role.RELATED, Role.TEASER)
+MAX_LABEL_SIZE = 50
+MEDIA_COUNT = "count(.//img) + count(.//iframe) + count(.//video)"
+
+
+def mark_list_labels(marked_nodes: list[Node], nodes: NodeIndex) -> None:
+    for link_list in filter(_is_link_list, marked_nodes):
+        box = find_labelled_box(link_list)
+        box.role = box.role or link_list.role
+        if title := _find_title(box, nodes):
+            title.role = link_list.role
+
+
+def find_labelled_box(node: Node) -> Node:
+    """Return the wrapper that adds only a label, such as "Topics", to `node`, or else `node`."""
+    box = node.find_wrapper(node.text_size + MAX_LABEL_SIZE)
+    if box is node or box.tag not in ("div", "section") or box.prose_size > node.prose_size:
+        return node
+    return node if box.element.xpath(MEDIA_COUNT) > node.element.xpath(MEDIA_COUNT) else box
+
+
+def _is_link_list(node: Node) -> bool:
+    if node.link_size <= MAX_LABEL_SIZE or node.role not in LIST_ROLES:
+        return False
+    is_nested = any(ancestor.role in BOILERPLATE_ROLES for ancestor in node.iterate_ancestors())
+    return not is_nested and len(node.element.findall(".//a")) > 1
+
+
+def _find_title(box: Node, nodes: NodeIndex) -> Node | None:
+    """Return the heading of the section that consists of `box`, which may also interrupt one."""
+
+    def find_heading(siblings: Iterable[Element]) -> Node | None:
+        node = next((nodes[sibling] for sibling in siblings if nodes[sibling].text_size), None)
+        return node if node and node.tag in HEADING_TAGS else None
+
+    title = find_heading(box.element.itersiblings(preceding=True))
+    next_title = find_heading(box.element.itersiblings())
+    has_bare_text = box.parent is not None and box.parent.own_prose_size > 0
+    is_section = title and next_title and next_title.tag <= title.tag and not has_bare_text
+    return title if is_section else None
