@@ -21,6 +21,8 @@ test.each([
   ['ru', ['Музей им. А. С. Пушкина закрыт, т.е. пуст.', 'Он откроется в мае.']],
   ['sv', ['Färjan går kl. 9 till bl.a. Visby.', 'Den är full.']],
   ['en', ['1. Install ASP.NET from https://a.test/get?V=2 today.', 'It is free.']],
+  ['en', ['2.1. The night ferry']],
+  ['en', ['It weighs 4 lbs. 10 oz. and is in Fig. 3 now.', 'It floats.']],
   ['ja', ['電車が戻った。', '満席だった。']],
 ])('splits %s text into %j', (language, expectedSentences) => {
   expect(listSentences(expectedSentences.join(' '), language)).toEqual(expectedSentences);

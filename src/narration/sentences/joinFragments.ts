@@ -13,7 +13,7 @@ const LAST_WORD_PATTERN = /(?:^|[\s(„“«"-])([\p{L}\d.]{1,6})\.$/u;
 const LAST_WORD_SEARCH_LENGTH = 8;
 const INITIALS_PATTERN = /^(?:\p{Lu}\.)*\p{Lu}$/u;
 const NUMBER_PATTERN = /^\d{1,3}$/;
-const LIST_MARKER_PATTERN = /^(?:\d{1,3}|[IVX]{1,4}|[QA]\d{0,2}|Ans)\.$/;
+const LIST_MARKER_PATTERN = /^(?:\d{1,3}(?:\.\d\d?){0,3}|[IVX]{1,4}|[QA]\d{0,2}|Ans)\.$/;
 /** As in "4 lbs. 10 oz." and "Huntington, W. Va.". */
 const SPLIT_TERM_PATTERN = /\b(?:(?:ft|hrs?|lbs?|oz)\. [\d(]|W\. Va\.)/;
 const LOWER_CASE_WORD_PATTERN = /^\p{Ll}(?!\p{Lu})/u;

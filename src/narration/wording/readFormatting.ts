@@ -15,7 +15,7 @@ const MAX_INLINE_CODE_LENGTH = 200;
 
 /** Lists, in order, the inline code of `block` and the full stop after a heading that opens it. */
 export function listRewordings({ text, spans }: TextBlock, language: string): Rewording[] {
-  return spans.flatMap(({ marks, startOffset, endOffset }) => {
+  return spans.flatMap(({ marks, startOffset, endOffset }, index) => {
     const spanText = text.slice(startOffset, endOffset);
     // Authors often leave the punctuation of their sentence inside its last piece of code.
     const words = spanText.trim().replace(/(?<=\w)[.,:]$/, '');
@@ -27,7 +27,9 @@ export function listRewordings({ text, spans }: TextBlock, language: string): Re
       return { ...range, text: readInlineCode(words, language) };
     }
     const isRunInHeading =
-      startOffset === 0 &&
+      index === 0 &&
+      spans[1]?.marks.length === 0 &&
+      spans[1].href === null &&
       endOffset <= MAX_RUN_IN_HEADING_LENGTH &&
       marks.includes('strong') &&
       /^.*\w ?$/.test(spanText) &&

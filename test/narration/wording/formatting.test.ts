@@ -43,6 +43,12 @@ test('does not pause after a name in bold', () => {
   ]);
 });
 
+test('does not pause where the emphasis of a bold sentence changes', () => {
+  expect(listBodyTexts('<p><b>This is <i>The Night Ferry</i>.</b></p>')).toEqual([
+    'This is The Night Ferry.',
+  ]);
+});
+
 test('names the questions and answers of an interview', () => {
   expect(listBodyTexts('<p>Q. Is it late?</p><p>A: It always is.</p>')).toEqual([
     'Question: Is it late?',

@@ -12,6 +12,7 @@ describe.each<[string, [string, string][]]>([
       ['It is approx. noon.', 'It is approximately noon.'],
       ['Now $20 (reg. $35).', 'Now $20 (regularly $35).'],
       ['It is at 12 W. Quay St., by the pier.', 'It is at 12 West Quay Street, by the pier.'],
+      ['15 N Quay St, Ayr', '15 North Quay Street, Ayr'],
       ['Marsh et al. agree.', 'Marsh and others agree.'],
       ['Shot in b&w.', 'Shot in black and white.'],
       ['Marsh v. Quay was heard.', 'Marsh versus Quay was heard.'],
@@ -30,6 +31,7 @@ describe.each<[string, [string, string][]]>([
       ['Fares went 5 → 8.', 'Fares went 5 to 8.'],
       ['Open Settings > Tickets.', 'Open Settings, then Tickets.'],
       ['The galley ($$) is open.', 'The galley (2 dollar signs) is open.'],
+      ['Grade: B-', 'Grade: B minus'],
       ['See § 12.', 'See section 12.'],
       ['Save a .pdf file.', 'Save a dot pdf file.'],
       ['Post with #SaveTheFerry today.', 'Post with Save The Ferry today.'],
@@ -62,6 +64,7 @@ describe.each<[string, [string, string][]]>([
   [
     'a formula',
     [
+      ['It returns {"port": "Ayr"} at once.', 'It returns (a piece of code) at once.'],
       ['Let $x = 5$ hold.', 'Let x equals 5 hold.'],
       ['The drag is \\(\\frac{a}{b}\\) here.', 'The drag is (a formula) here.'],
     ],
@@ -101,6 +104,7 @@ describe.each<[string, [string, string][]]>([
 
 test.each([
   'She said no.',
+  'They sang Ave Maria in Port St Mary.',
   'Ada P. Marsh spoke.',
   'Ask Ada Marsh, MD, about it.',
   'Jan Marsh reads The Sun.',

@@ -8,7 +8,7 @@ const WORD_EXPANSIONS: Record<string, string> = {
   etc: 'et cetera', 'et al': 'and others', avg: 'average',
   Ctrl: 'Control', Cmd: 'Command', 'per hr': 'per hour', 'per lb': 'per pound', 'per kg': 'per kilogram',
   'per kWh': 'per kilowatt-hour', 'per sq ft': 'per square foot', 'per sq. ft': 'per square foot', govt: 'government', Govt: 'Government', YoY: 'year over year', QoQ: 'quarter over quarter',
-  MoM: 'month over month', Hwy: 'Highway', Blvd: 'Boulevard', Ltd: 'Limited',
+  MoM: 'month over month', Ave: 'Avenue', Rd: 'Road', Hwy: 'Highway', Blvd: 'Boulevard', Ltd: 'Limited',
   btw: 'by the way', BTW: 'By the way', imho: 'in my humble opinion', IMHO: 'in my humble opinion',
   imo: 'in my opinion', tbh: 'to be honest', TBH: 'to be honest', FWIW: 'for what it’s worth',
   IIRC: 'if I recall correctly', AFAIK: 'as far as I know', ICYMI: 'in case you missed it',
@@ -22,7 +22,7 @@ export const ENGLISH_WORD_RULES: RuleSet[] = [
     trigger: new RegExp(WORD_SOURCE),
     rules: [
       [
-        new RegExp(`(?<![./@]|slash )${WORD_SOURCE}(?!\\.[a-z]|(?<=etc)\\.)\\.?`, 'g'),
+        new RegExp(`(?<![./@]|slash )${WORD_SOURCE}(?!\\.[a-z]|(?<=etc)\\.| Maria)\\.?`, 'g'),
         (match) => `${WORD_EXPANSIONS[match.groups.join('')]}${getFinalStop(match)}`,
       ],
     ],
@@ -60,11 +60,11 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
   { trigger: /\$[$)]/, rules: [[/(?<=\()\$(?=\))|(?<![\w$])\${2,5}(?![\w$])/g, ({ text }) => `${text.length} ${inflectNoun('dollar sign(s)', text.length === 1)}`]] },
   { trigger: /FY/, rules: [[/\bFY ?['’]?(?:20)?(\d\d)\b/g, 'fiscal year 20$1']] },
   {
-    trigger: /\b(?:St|[NSEW])\./,
+    trigger: /\bSt\b|\d [NSEW]\b/,
     rules: [
-      [/(?<=\d\d )([NSEW])\.(?= [A-Z\d])/g, ({ groups: [letter = ''] }) => DIRECTION_NAMES[letter] ?? null],
+      [/(?<=\d\d )([NSEW])(?:\.(?= [A-Z\d])|(?= \w+ (?:St|Street|Avenue|Road|Boulevard)\b))/g, ({ groups: [letter = ''] }) => DIRECTION_NAMES[letter] ?? null],
       // Before a name, "St." is a saint.
-      [/(?<= (?:[A-Z][a-z]+|\d+(?:st|nd|rd|th)) )St\.(?! ?[A-Z][a-z])/g, (match) => `Street${getFinalStop(match)}`],
+      [/(?<= (?:[A-Z][a-z]+|\d+(?:st|nd|rd|th)) )St\b(?!\.? ?[A-Z][a-z]|-)\.?/g, (match) => `Street${getFinalStop(match)}`],
     ],
   },
   { trigger: /v\d/, rules: [[/(?<![\w/.-])(?:[Vv]ersion )?v(?=\d+\.\d)/g, 'version ']] },

@@ -9,7 +9,9 @@ const GREEK_LETTER_PATTERN =
   /\\(alpha|beta|gamma|delta|epsilon|theta|lambda|mu|pi|rho|sigma|tau|phi|omega)\b/gi;
 /** A listener can follow a few names, numbers and operators. */
 const SIMPLE_FORMULA_PATTERN = /^[\w\s=+<>(),.%²³]{1,30}$/;
+const JSON_PATTERN = /\{ ?["“][\w@-]{1,40}["”]:.{0,500}\}/g;
 
+/** Replaces the formulas and data in prose that a listener could not follow. */
 export function buildFormulaRules(language: string): RuleSet[] {
   function readFormula({ groups }: RuleMatch): string {
     const formula = groups
@@ -22,5 +24,5 @@ export function buildFormulaRules(language: string): RuleSet[] {
     return translatePhrase(SUBSTITUTE_WORDS.formula, language) ?? '';
   }
 
-  return [{ trigger: /\\[([]|\$[^$]*\S\$/, rules: [[FORMULA_PATTERN, readFormula]] }];
+  return [{ trigger: /\{ ?["“]/, rules: [[JSON_PATTERN, translatePhrase(SUBSTITUTE_WORDS.code, language) ?? '']] }, { trigger: /\\[([]|\$[^$]*\S\$/, rules: [[FORMULA_PATTERN, readFormula]] }];
 }

@@ -20,13 +20,14 @@ function buildNumberPattern(suffix: string): RegExp {
 }
 
 function readMagnitude({ groups: [number = '', letter], before, after }: RuleMatch): string | null {
+  if (letter === 'K' && /^[1-9],?\d00$/.test(number)) return `${number} kelvin`;
   const isLength = LENGTH_SUFFIX_PATTERN.test(after) || LENGTH_PREFIX_PATTERN.test(before);
   if (letter === 'm' && isLength && !COUNTED_NOUN_PATTERN.test(after)) return `${number} m`;
   const isName = /^(?:401k|[48]k (?!f|s|u|v)|3M [ce])/i.test(`${number}${letter}${after}`);
   const isCount =
     COUNTED_NOUN_PATTERN.test(after) ||
     (/^(?:\d+\.\d+[kKMB]|(?:[2-9][05]|\d{3})[kK])$/.test(number + letter) &&
-      !RACE_OR_VIDEO_PATTERN.test(before + after)) ||
+      !/^ [A-Z]/.test(after) && !RACE_OR_VIDEO_PATTERN.test(before + after)) ||
     (letter === 'M' && /^\d{2,3}$/.test(number) && /^ [a-z]{3,}s\b/.test(after) && !isLength);
   return isCount && !isName ? formatQuantity(number, letter) : null;
 }

@@ -17,7 +17,7 @@ const SIGN_PATTERNS: [RegExp, keyof typeof LINKING_WORDS][] = [
   [/×|\*(?<=\d ?\*)(?= ?\d)|x(?<= x)(?=(?:[2-9]|10)\b)/g, 'times'],
   [/÷/g, 'dividedBy'],
   [/=(?<=[\w\s)%(]=)={0,2}(?![=>])(?= ?\S)/g, 'equals'],
-  [/−|[-–](?<=[a-z:] .|\(.)(?=[$£€]?\d)/g, 'minus'],
+  [/−|[-–](?<=[a-z:] .|\(.)(?=[$£€]?\d)|-(?<=(?:[Gg]rade:?|[Rr]ating:?|rated) [A-D]-)(?!\w)/g, 'minus'],
   [/ \+ |\+(?<=[a-z\d%]\+)(?![+\d])|\+(?<=\d\+)(?=\d)/g, 'plus'],
   [/ &&? /g, 'and'],
 ];
@@ -40,7 +40,7 @@ export function buildSignRules(language: PhraseLanguage): RuleSet[] {
         ],
       ],
     },
-    { trigger: /[±≤≥≠≈~∼<>#№°º§×*÷=−+&]|[ (][x–-][$£€]?\d/, rules: signRules },
+    { trigger: /[±≤≥≠≈~∼<>#№°º§×*÷=−+&]|[ (][x–-][$£€]?\d| [A-D]-/, rules: signRules },
     {
       // A name that starts with a dot: ".NET", ".pdf".
       trigger: /(?:^|[ (])\.[a-z]/i,

@@ -19,7 +19,7 @@ export const ABBREVIATION_NAMES: Record<PhraseLanguage, AbbreviationNames> = {
       'a.k.a': 'also known as', cf: 'compare', viz: 'namely', 'w.r.t': 'with respect to', incl: 'including',
       excl: 'excluding', esp: 'especially', misc: 'miscellaneous', dept: 'department',
       assn: 'association', univ: 'university', intl: 'international', qty: 'quantity', pkg: 'package', ea: 'each',
-      Ave: 'Avenue', Rd: 'Road', Ln: 'Lane', Pkwy: 'Parkway', Bros: 'Brothers', Jr: 'Junior', 'Ph.D': 'PhD',
+      Ln: 'Lane', Pkwy: 'Parkway', Bros: 'Brothers', Jr: 'Junior', 'Ph.D': 'PhD',
     },
     beforeNumber: {
       no: 'number', nos: 'numbers', fig: 'figure', figs: 'figures', vol: 'volume', p: 'page', pp: 'pages', pg: 'page',
