@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit/array';
-import { getQuoteId } from '../omissions/paragraphs';
 import { countWords } from '../../utils/countWords';
 import type { SpokenBlock } from '../addCues';
+import { getQuoteId } from '../omissions/paragraphs';
 
 /** Around a shorter quote, the cues would be a large part of what is heard. */
 const MIN_LONG_QUOTE_WORD_COUNT = 15;

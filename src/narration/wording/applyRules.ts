@@ -2,6 +2,9 @@ export interface RuleMatch {
   text: string;
   /** The capture groups. One that did not participate is empty. */
   groups: string[];
+  /** The whole text, and the offset of the match in it. */
+  input: string;
+  startOffset: number;
   /** The text on each side of the match, up to `CONTEXT_LENGTH` characters. */
   before: string;
   after: string;
@@ -37,6 +40,8 @@ function applyRule(input: string, [pattern, replacement]: Rule): string {
     const match = {
       text,
       groups: details.slice(0, -2).map((group) => group ?? ''),
+      input,
+      startOffset,
       before: input.slice(Math.max(0, startOffset - CONTEXT_LENGTH), startOffset),
       after: input.slice(endOffset, endOffset + CONTEXT_LENGTH),
     };

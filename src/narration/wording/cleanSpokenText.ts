@@ -11,6 +11,7 @@ import { ENGLISH_SHORTHAND_RULES, ENGLISH_WORD_RULES } from './rules/englishShor
 import { buildFormulaRules } from './rules/formulaRules';
 import { FRACTION_RULES } from './rules/fractionRules';
 import { GERMAN_RULES } from './rules/germanRules';
+import { MAGNITUDE_RULES } from './rules/magnitudeRules';
 import { PUNCTUATION_RULES } from './rules/punctuationRules';
 import { QUANTITY_RULES } from './rules/quantityRules';
 import { buildRangeRules } from './rules/rangeRules';
@@ -47,7 +48,7 @@ const listRules = memoize((language: string): RuleSet[] => {
     ...selectEnglish(STATE_RULES, ENGLISH_WORD_RULES, ENGLISH_SHORTHAND_RULES),
     ...selectEnglish(DATE_RULES, AMOUNT_RULES),
     ...buildRangeRules(language),
-    ...selectEnglish(QUANTITY_RULES),
+    ...selectEnglish(MAGNITUDE_RULES, QUANTITY_RULES),
     ...buildUnitRules(language),
     ...(ROMANCE_RULES[language] ?? []),
     ...selectEnglish(FRACTION_RULES),

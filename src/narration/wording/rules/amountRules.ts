@@ -1,5 +1,5 @@
 import type { RuleMatch, RuleSet } from '../applyRules';
-import { inflectNoun, isAttributive, NUMBER, NUMBER_START } from './grammar';
+import { buildNumberPattern, inflectNoun, isAttributive, NUMBER } from './grammar';
 
 // prettier-ignore
 const CURRENCY_NAMES: Record<string, string> = {
@@ -62,10 +62,7 @@ export const AMOUNT_RULES: RuleSet[] = [
       [AMOUNT_PATTERN, readAmount],
       [
         // Few of the codes, because "20 CAD files" are drawings.
-        new RegExp(
-          `${NUMBER_START}(${NUMBER})(${MAGNITUDE})? ?(USD|AUD|GBP|EUR|CHF|INR|JPY|CNY|RMB)\\b`,
-          'g',
-        ),
+        buildNumberPattern(`(${MAGNITUDE})? ?(USD|AUD|GBP|EUR|CHF|INR|JPY|CNY|RMB)\\b`),
         ({ groups: [number, magnitude, code = ''] }) =>
           `${formatQuantity(number, magnitude)} ${inflectNoun(CURRENCY_NAMES[code] ?? code, number === '1' && !magnitude)}`,
       ],

@@ -24,5 +24,11 @@ export function buildFormulaRules(language: string): RuleSet[] {
     return translatePhrase(SUBSTITUTE_WORDS.formula, language) ?? '';
   }
 
-  return [{ trigger: /\{ ?["“]/, rules: [[JSON_PATTERN, translatePhrase(SUBSTITUTE_WORDS.code, language) ?? '']] }, { trigger: /\\[([]|\$[^$]*\S\$/, rules: [[FORMULA_PATTERN, readFormula]] }];
+  return [
+    {
+      trigger: /\{ ?["“]/,
+      rules: [[JSON_PATTERN, translatePhrase(SUBSTITUTE_WORDS.code, language) ?? '']],
+    },
+    { trigger: /\\[([]|\$[^$]*\S\$/, rules: [[FORMULA_PATTERN, readFormula]] },
+  ];
 }

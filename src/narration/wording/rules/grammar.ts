@@ -24,6 +24,11 @@ const NO_NOUN_PATTERN = new RegExp(
   'i',
 );
 
+/** Matches a number, as the first group, and the pattern whose source is `suffix`. */
+export function buildNumberPattern(suffix: string): RegExp {
+  return new RegExp(`${NUMBER_START}(${NUMBER})${suffix}`, 'g');
+}
+
 export function precedesNoun({ after }: RuleMatch): boolean {
   return !NO_NOUN_PATTERN.test(after);
 }

@@ -1,39 +1,22 @@
 import type { RuleMatch, RuleSet } from '../applyRules';
-import { formatQuantity } from './amountRules';
-import { isAttributive, NUMBER, NUMBER_START } from './grammar';
+import { buildNumberPattern, isAttributive } from './grammar';
 
-/** Before these, "5m" and "4K" are counts, not a length and a resolution. */
-const COUNTED_NOUN_PATTERN =
-  /^\+|^ (?:[a-z]+ )?(?:accounts|adults|barrels|businesses|children|clicks|copies|customers|devices|dollars|doses|downloads|emails|employees|euros|fans|followers|homes|households|impressions|installs|jobs|likes|listeners|members|miles|parameters?|passengers|people|players|pounds|readers|records|requests|residents|reviews|rows|shares|stars|steps|students|subscribers|tokens?|tonnes|tons|units|users|viewers|views|visitors|visits|votes|words|workers|years)\b/i;
-const LENGTH_SUFFIX_PATTERN =
-  /^ (?:above|apart|away|backstroke|below|breaststroke|butterfly|deep|final|freestyle|high|hurdles|long|medley|race|relay|repeats|sprint|tall|underground|wide)\b/;
-const LENGTH_PREFIX_PATTERN =
-  /\b(?:altitude|depth|distance|elevation|height|length|men['’]s|radius|resistan\w+|waterproof|width|within)\b[a-z: ]{1,12}$/i;
-const RACE_OR_VIDEO_PATTERN =
-  /\b(?:camera|display|distance|marathon|race|ran\b|resolution|run|screen|trail|ultra|video)/i;
+const MAX_QUOTATION_LENGTH = 500;
+/** With a higher number, "pp" is the length of a book. */
+const MAX_PERCENTAGE_POINT_COUNT = 30;
+
 const TEMPERATURE_PATTERN = /bake|boil|cold|cook|cool|fever|freez|heat|hot\b|oven|roast|temp|warm/i;
 const RATE_CONTEXT_PATTERN = /\b(?:cut|hike|margin|rate|spread|yield)/i;
 const TEMPERATURE_SCALES: Record<string, string> = { C: 'Celsius', F: 'Fahrenheit' };
 
-function buildNumberPattern(suffix: string): RegExp {
-  return new RegExp(`${NUMBER_START}(${NUMBER})${suffix}`, 'g');
-}
-
-function readMagnitude({ groups: [number = '', letter], before, after }: RuleMatch): string | null {
-  if (letter === 'K' && /^[1-9],?\d00$/.test(number)) return `${number} kelvin`;
-  const isLength = LENGTH_SUFFIX_PATTERN.test(after) || LENGTH_PREFIX_PATTERN.test(before);
-  if (letter === 'm' && isLength && !COUNTED_NOUN_PATTERN.test(after)) return `${number} m`;
-  const isName = /^(?:401k|[48]k (?!f|s|u|v)|3M [ce])/i.test(`${number}${letter}${after}`);
-  const isCount =
-    COUNTED_NOUN_PATTERN.test(after) ||
-    (/^(?:\d+\.\d+[kKMB]|(?:[2-9][05]|\d{3})[kK])$/.test(number + letter) &&
-      !/^ [A-Z]/.test(after) && !RACE_OR_VIDEO_PATTERN.test(before + after)) ||
-    (letter === 'M' && /^\d{2,3}$/.test(number) && /^ [a-z]{3,}s\b/.test(after) && !isLength);
-  return isCount && !isName ? formatQuantity(number, letter) : null;
-}
-
 /** A mark after a number closes a quotation if one is open. */
-function readInchMark({ groups: [number, mark], before, after }: RuleMatch): string | null {
+function readInchMark({
+  groups: [number, mark],
+  input,
+  startOffset,
+  after,
+}: RuleMatch): string | null {
+  const before = input.slice(Math.max(0, startOffset - MAX_QUOTATION_LENGTH), startOffset);
   const isInQuotation = /(?:“|(?:^|[\s(])")[^"”]*$/.test(before);
   const endsSentence = /^[.,]?$|^ (?:s?he|they|said)\b/.test(after);
   const isInches = mark === '″' || (!isInQuotation && !endsSentence && Number(number) < 200);
@@ -63,6 +46,11 @@ function readTemperature({
     : null;
 }
 
+function readPpSuffix({ groups: [number], before }: RuleMatch): string {
+  if (/[$£€]$/.test(before)) return `${number} per person`;
+  return `${number} ${Number(number) > MAX_PERCENTAGE_POINT_COUNT ? 'pages' : 'percentage points'}`;
+}
+
 /** Rewrites the English notations of quantities. The rules of units then name their symbols. */
 // prettier-ignore
 export const QUANTITY_RULES: RuleSet[] = [
@@ -72,13 +60,6 @@ export const QUANTITY_RULES: RuleSet[] = [
       [/\b(\d)['’′] ?(\d\d?(?:\.\d)?)(?:["”″]|['’]{2}|\b(?!\d))/g, '$1 foot $2'],
       [buildNumberPattern('(["”″]|\'\')(?=\\W|[xWHDL]\\b|x\\d|$)'), readInchMark],
       [buildNumberPattern("(?:′|['’](?= ?[x×] ?\\d| (?:deep|high|long|tall|wide)\\b)|['’](?<=[\\d'’ t][x×] ?[\\d.]+.)(?!\\w))"), '$1ft'],
-    ],
-  },
-  {
-    trigger: /\d ?[bkKmMBt](?:l?n)?\b/,
-    rules: [
-      [buildNumberPattern(' ?(bn|tn|mn|mln|bln)\\b'), ({ groups }) => formatQuantity(...groups)],
-      [buildNumberPattern('([kKmMB])\\b'), readMagnitude],
     ],
   },
   { trigger: /\d[xX×]/, rules: [[buildNumberPattern('([xX×])(?!\\w| ?[$£€]?\\d)'), readMultiplier]] },
@@ -101,7 +82,7 @@ export const QUANTITY_RULES: RuleSet[] = [
   {
     trigger: /\d(?:pp| ?bps| c\.)/,
     rules: [
-      [buildNumberPattern('pp\\b'), ({ groups: [number], before }) => `${number} ${/[$£€]$/.test(before) ? 'per person' : 'percentage points'}`],
+      [buildNumberPattern('pp\\b'), readPpSuffix],
       [buildNumberPattern(' ?bps\\b'), ({ groups: [number], before, after }) => (RATE_CONTEXT_PATTERN.test(before + after) ? `${number} basis points` : null)],
       [/(?<=\d\/\d) c\.(?= [a-z])/g, ' cup'],
     ],

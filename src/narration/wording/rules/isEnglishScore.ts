@@ -1,0 +1,30 @@
+import type { RuleMatch } from '../applyRules';
+
+/** No side scores 150, and few a round hundred. */
+const PLAUSIBLE_SCORE_PATTERN = /^(?:\d\d?|1[0-4]\d)-(?:\d\d?|1[0-4][1-9])$/;
+const RANGE_PREFIX_PATTERN = new RegExp(
+  '(?:^|: |\\b(?:about|aged?s?|approximately|around|between|chapters|days?|episodes|every|from|' +
+    'grades|levels|makes|pages|pp\\.|range of|roughly|scale of|serves|sizes?|steps|typically|' +
+    'usually|weeks?|within|years?|January|February|March|April|May|June|July|August|September|' +
+    'October|November|December) )$',
+  'i',
+);
+const SCORE_SUFFIX =
+  'after|against|and|as|at|away|before|but|by|decision|defeat|deficit|down|draw|for|from|heading|' +
+  'home|in|last|lead|loss|mark|on|over|overall|punch|record|road|ruling|run|score|season|series|' +
+  'since|start|team|this|to|today|tonight|victory|vote|when|win|with|yesterday';
+/** The second number with a unit or a noun that it counts. */
+const QUANTITY_PATTERN = new RegExp(
+  `^\\d+(?:[%+°"”″/A-Za-z]|[ -](?:[A-Z]{1,2}\\b|[A-Z][a-z]+s\\b|Tb?sp|[GM](?:Hz|Wh|bps)|(?!(?:${SCORE_SUFFIX})\\b)[a-z%]))`,
+);
+/** From this number on, a bare pair is more often an age group, unless a contest is near. */
+const MIN_ADULT_AGE = 18;
+const CONTEST_PATTERN =
+  /\b(?:defeat|fell|finish|game|lead|los[st]|overall|record|season|trail|vot|went|w[io]n)|[A-Z][a-z]+s \(\d/;
+
+/** Whether `low` and `high` are a score or a team's record. `after` starts with `high`. */
+export function isEnglishScore(low: string, high: string, { before, after }: RuleMatch): boolean {
+  if (!PLAUSIBLE_SCORE_PATTERN.test(`${low}-${high}`)) return false;
+  if (RANGE_PREFIX_PATTERN.test(before) || QUANTITY_PATTERN.test(after)) return false;
+  return Number(low) < MIN_ADULT_AGE || CONTEST_PATTERN.test(before + after);
+}

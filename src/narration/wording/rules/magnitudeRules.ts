@@ -1,0 +1,49 @@
+import type { RuleMatch, RuleSet } from '../applyRules';
+import { formatQuantity } from './amountRules';
+import { buildNumberPattern } from './grammar';
+
+const COUNTED_NOUN_PATTERN = new RegExp(
+  '^\\+|^ (?:[a-z]+ )?(?:accounts|adults|barrels|businesses|children|clicks|copies|customers|' +
+    'devices|dollars|doses|downloads|emails|employees|euros|fans|followers|homes|households|' +
+    'impressions|installs|jobs|likes|listeners|members|miles|parameters?|passengers|people|players|' +
+    'pounds|readers|records|requests|residents|results|reviews|rows|shares|stars|steps|students|' +
+    'subscribers|tokens?|tonnes|tons|units|users|viewers|views|visitors|visits|votes|words|workers|' +
+    'years)\\b',
+  'i',
+);
+/** A pension plan, a resolution and a company: "401k accounts", "4K players", "3M employees". */
+const NAME_PATTERN =
+  /^(?:401k|[48]k (?!followers|stars|steps|subscribers|users|views)|3M (?:customers|employees|shares|workers))/i;
+/** "1.6M", "50k" and "236k" are counts whichever word follows, unless they name a race or a product. */
+const COUNT_PATTERN = /^(?:\d+\.\d+[kKMB]|(?:[2-9][05]|\d{3})[kK])\b(?! [A-Z])/;
+const RACE_OR_VIDEO_PATTERN =
+  /\b(?:camera|display|distance|marathon|race|ran\b|resolution|run|screen|trail|ultra|video)/i;
+const LENGTH_SUFFIX_PATTERN =
+  /^ (?:above|apart|away|backstroke|below|breaststroke|butterfly|deep|final|freestyle|high|hurdles|long|medley|race|relay|repeats|sprint|tall|underground|wide)\b/;
+const LENGTH_PREFIX_PATTERN =
+  /\b(?:altitude|depth|distance|elevation|height|length|(?:wo)?men['’]s|radius|resistan\w+|waterproof|width|within)\b[a-z: ]{1,12}$/i;
+const COLOR_TEMPERATURE_PATTERN = /^[1-9],?\d00K$/;
+
+function readLetter({ text, groups, before, after }: RuleMatch): string | null {
+  const [number, letter] = groups;
+  if (NAME_PATTERN.test(text + after)) return null;
+  const isCount =
+    COUNTED_NOUN_PATTERN.test(after) ||
+    (COUNT_PATTERN.test(text + after) && !RACE_OR_VIDEO_PATTERN.test(before + after));
+  if (isCount) return formatQuantity(number, letter);
+  if (COLOR_TEMPERATURE_PATTERN.test(text)) return `${number} kelvin`;
+  const isLength = LENGTH_SUFFIX_PATTERN.test(after) || LENGTH_PREFIX_PATTERN.test(before);
+  // With a space before it, the rules of units take "m" for meters.
+  return letter === 'm' && isLength ? `${number} m` : null;
+}
+
+/** Writes out the "k", "m" and "bn" after an English number, where its context shows the meaning. */
+export const MAGNITUDE_RULES: RuleSet[] = [
+  {
+    trigger: /\d ?[bkKmMBt](?:l?n)?\b/,
+    rules: [
+      [buildNumberPattern(' ?(bn|tn|mn|mln|bln)\\b'), ({ groups }) => formatQuantity(...groups)],
+      [buildNumberPattern('([kKmMB])\\b'), readLetter],
+    ],
+  },
+];
