@@ -24,7 +24,7 @@ import { buildUnitRules } from './rules/unitRules';
 const SPEAKABLE_PATTERN = /[\p{L}\p{N}]/u;
 /** Most sentences have only words and simple punctuation, so that few rules can apply to them. */
 const PLAIN_TEXT_PATTERN =
-  /^["“„]?[a-z](?:[a-zà-ÿß'’"“”„]|[ -](?![ .,-])|,(?![a-z,]))*[.?!]?["”“]?$/i;
+  /^["“„]?[a-z](?:[a-zàáã-ÿß'’"“”„]|[ -](?![ .,-])|,(?![a-z,]))*[.?!]?["”“]?$/i;
 
 const listPlainTextRules = memoize((language: string): RuleSet[] => [
   ...(language === 'en' ? [...STATE_RULES, ...ENGLISH_WORD_RULES] : []),

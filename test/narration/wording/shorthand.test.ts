@@ -89,6 +89,7 @@ describe.each<[string, [string, string][]]>([
   [
     'damaged text',
     [
+      ['The ferriesÂ are late.', 'The ferries are late.'],
       ['Fish &amp; chips', 'Fish and chips'],
       ['The cafÃ© is open.', 'The café is open.'],
       ['It is 𝐥𝐚𝐭𝐞.', 'It is late.'],
@@ -132,6 +133,7 @@ test.each([
   ['de', 'Mo.–Fr. 9–17 Uhr, Hafenstr. 5', 'Montag bis Freitag 9 bis 17 Uhr, Hafenstraße 5'],
   ['fr', 'Les passager·ère·s attendent.', 'Les passagers attendent.'],
   ['pt', 'Custa R$ 2,5 bi.', 'Custa 2,5 bilhões de reais.'],
+  ['de', '1 Pck. Zucker', '1 Päckchen Zucker'],
   ['nl', 'Hij vaart o.a. naar Texel.', 'Hij vaart onder andere naar Texel.'],
   ['pl', 'Płynie 20-30 km/h.', 'Płynie 20-30 km/h.'],
 ])('in %s, turns %j into %j', (language, sentence, expectedText) => {

@@ -53,6 +53,8 @@ export const GERMAN_RULES: RuleSet[] = [
       [/\b(?<!:)(\d\d?(?=:\d\b)|2[5-9]|[3-9]\d):(\d\d?)\b(?![:,]\d| Min| Stunden)/g, '$1 zu $2'],
       [/\b(?<![/.,])\d\/\d\b(?!\/)/g, ({ text }) => FRACTION_NAMES[text] ?? null],
       [/\b(\d{1,3}) ?x(?= [A-Za-zÄÖÜäöü])/g, '$1-mal'],
+      // The capital of the ingredient after such a measure starts no sentence.
+      [/(?<=\d (?:Msp|Pck|Stk))\.(?= )/g, ''],
       [/(?<=\d) ?%-?(?=ig)/g, '-prozent'],
       [/\b(?<![.,])1 M(io|rd)\b\.?(?=.)/g, ({ groups: [suffix] }) => (suffix === 'io' ? 'eine Million' : 'eine Milliarde')],
       [/(?<=\d) ?(Mio|Mrd)\b(?!\.)/g, ' $1.'],
