@@ -179,7 +179,10 @@ def _is_caption(node: Node, nodes: NodeIndex, media: MediaIndex) -> bool:
     if node.role is Role.CAPTION:
         return len(media_keys) <= 1
     has_label = any(nodes[element].role is Role.CAPTION for element in node.element.iter())
-    return len(media_keys) == 1 and not has_label and node.text_size <= MAX_UNLABELLED_CAPTION_SIZE
+    is_unlabelled_figure = len(media_keys) == 1 and not has_label
+    is_credited_text = not media_keys and has_label
+    is_short = node.text_size <= MAX_UNLABELLED_CAPTION_SIZE
+    return is_short and (is_unlabelled_figure or is_credited_text)
 
 
 def _find_figure(caption: Element, media: MediaIndex) -> Element | None:

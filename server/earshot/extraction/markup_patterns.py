@@ -88,7 +88,7 @@ ROLE_KEYWORDS = {
     """,
     Role.HIDDEN: "sronly screenreader* visuallyhidden noprint offscreen elementinvisible",
     Role.NOTE: """
-        footnote* endnote* sidenote* marginnote* fussnote* references reflist bibliograph*
+        footnote* endnote* sidenote* marginnote* fussnote* references reflist bibliograph* fngroup
         citations sources acknowledgments rating ratings ratingblock
         nutritionlabel nutritionfacts testimonial* smallprint fineprint boilerplate factbox*
         faktaboks* infokasten* clicktotweet* bctt poll supportus fundraising affiliatenotice

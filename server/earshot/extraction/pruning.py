@@ -73,6 +73,9 @@ def _is_part_of_text(node: Node) -> bool:
         return False
     block = node.get_block()
     surrounding_size = block.own_text_size - max(block.own_link_size, node.text_size)
+    # A recipe's quantities are controls that the visitor can adjust.
+    if surrounding_size > 0 and node.role is Role.WIDGET and get_text(node.element).isdigit():
+        return True
     return (
         surrounding_size >= MIN_SENTENCE_SIZE or block.tag in ("td", "th") or _is_list_content(node)
     )

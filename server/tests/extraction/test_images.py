@@ -123,3 +123,11 @@ def test_keeps_a_paragraph_that_an_image_floats_in(tag):
     article = extract_between_paragraphs(f"<{tag}><span>The pond is full. {IMAGE}</span></{tag}>")
 
     assert select_all(article, "p[2]/text()") == ["The pond is full."]
+
+
+def test_moves_the_text_beside_a_credit_into_the_figure():
+    text = '<div class="image-text">The pond. <span class="credit">Edda Quill</span></div>'
+
+    article = extract_between_paragraphs(IMAGE + text)
+
+    assert select_all(article, "figure/figcaption/text()") == ["The pond. Edda Quill"]

@@ -95,3 +95,7 @@ def test_keeps_the_date_of_a_timeline_entry():
     texts = extract_texts(f'<ul><li><div class="date">May 1966</div><p>{entry}</p></li></ul>')
 
     assert texts == [f"May 1966 {entry}"]
+
+
+def test_keeps_an_adjustable_quantity():
+    assert extract_texts('<p>Makes <span class="tooltip">2</span> loaves</p>') == ["Makes 2 loaves"]
