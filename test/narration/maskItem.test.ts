@@ -84,6 +84,7 @@ describe('generated text', () => {
   test.each([
     'Posted on the door was a notice.',
     'Fares should be free. Discuss.',
+    'Via Roma is shut.',
     'The study was published online in a journal.',
     'The post office is shut. It appeared on a map of 1820.',
     'We are all at #HarborFest',

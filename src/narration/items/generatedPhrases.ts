@@ -30,7 +30,7 @@ export const ENDINGS = [
   'lire l.article(?: complet)?(?: sur \\S+)?', '(?<=\\[ ?)(?:this is a content summary only|contains quote post)[^\\]]*',
   '(?<=[[(])(?:more|mehr|weiter|suite|más|mais|meer)', '(?:more|mehr|weiter|suite|meer)(?= ?(?:\\.{3}|[…»›→>]))',
   `(?:discuss|comment on) this ${STORY_NOUN}.{0,30}`, 'log in (?:or register )?to post comments', '(?:reply|respond|comment)(?: to this \\w+)? (?:via|by) e-?mail',
-  '(?<=[[(])(?:via|h/t)\\b[^()[\\]]{0,60}', '(?:via|h/t|hat tip):? \\S+(?: \\S+){0,2}',
+  '(?:via|h/t|hat tip)(?!.*[.!?]$)(?::? \\S+){0,3}',
 ];
 
 /** These are a whole line. */
