@@ -98,6 +98,7 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     voiceResolver.reportSpeakingVoice({ voice, replacedVoice });
     const isFallback = options.defersFallbackNotice ? wasFallback : replacedVoice !== null;
     const startsFallback = isFallback && !wasFallback;
+    const isOnlineRetry = wasFallback && voice.source === 'online';
     wasFallback = isFallback;
     if (startsFallback) notices.showNotice(fallbackNotice);
     try {
@@ -114,6 +115,8 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
       const replacement = await voiceResolver.resolveVoice(phrase.language, phrase.voice);
       if (replacement.voice.id === voice.id) throw error;
       const isBudgetSpent = error instanceof SpeechBudgetError;
+      // A failed retry continues the fallback unannounced. Only a spent budget is reported again.
+      if (isOnlineRetry && !isBudgetSpent) wasFallback = true;
       await speakPhrase(
         phrase,
         options,

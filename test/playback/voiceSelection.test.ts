@@ -106,6 +106,20 @@ test('the device voice says that it has taken over', async () => {
   ]);
 });
 
+test('a failed retry of the online voice does not repeat the notice', async () => {
+  const { app, playback, listener, addArticles, listNoticeMessages } = await createOnlineFixture();
+  app.httpServer.setRoute(`${SERVER_URL}/speech`, { status: 502 });
+  await playback.appendItems(await addArticles('Second'));
+  playback.startPlayback();
+  await listener.listenUntil('First ends.');
+
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 4 * 60_000);
+  await listener.listenUntil('Second ends.');
+  clock.mockRestore();
+
+  expect(listNoticeMessages()).toEqual(['Using offline voice']);
+});
+
 test('one notice says that the online budget is spent', async () => {
   const { playback, listener, listNoticeMessages } =
     await createOnlineFixture(SPENT_BUDGET_RESPONSE);
