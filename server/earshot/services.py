@@ -69,10 +69,12 @@ async def open_services(settings: Settings) -> AsyncIterator[Services]:
         image_pool = ProcessPool(settings.parser_process_count)
         downloader = ArticleDownloader(fetcher, html_pool, key_store, settings)
         images = ImageService(cache, fetcher, image_pool, image_pruning, settings)
-        speech = SpeechService(SpeechEngine(upstream_client, settings), rate_limiter, settings)
-        translation = TranslationService(
-            TranslationEngine(upstream_client, settings), cache, html_pool, rate_limiter, settings
-        )
+        speech = translation = None
+        if settings.speech_engine_url:
+            speech = SpeechService(SpeechEngine(upstream_client, settings), rate_limiter, settings)
+        if settings.translation_engine_url:
+            engine = TranslationEngine(upstream_client, settings)
+            translation = TranslationService(engine, cache, html_pool, rate_limiter, settings)
         yield Services(
             database=database,
             sessions=sessions,
@@ -81,6 +83,6 @@ async def open_services(settings: Settings) -> AsyncIterator[Services]:
             images=images,
             artwork=ArtworkService(sessions, fetcher, images, settings),
             providers=ProviderClientFactory(upstream_client, settings),
-            speech=speech if settings.speech_engine_url else None,
-            translation=translation if settings.translation_engine_url else None,
+            speech=speech,
+            translation=translation,
         )
