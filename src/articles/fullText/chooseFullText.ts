@@ -27,17 +27,25 @@ function isPageBetter(feedText: FeedText, pageBlocks: Block[]): boolean {
   return hasMoreMedia && (!feedText.isComplete || lengthFraction >= MIN_EQUAL_LENGTH_FRACTION);
 }
 
+interface PageContent {
+  pageHtml: string | null;
+  /** The body text of `pageHtml`, if the caller has already parsed it. */
+  pageText?: string;
+  isPaywalled: boolean;
+}
+
 /** Shows the text of `source`, and keeps `pageHtml` in either case, so that a switch needs no request. */
 export function buildFullText(
   feedText: FeedText,
   source: TextSource,
-  { pageHtml, isPaywalled }: { pageHtml: string | null; isPaywalled: boolean },
+  { pageHtml, pageText, isPaywalled }: PageContent,
 ): FullText {
   const fullHtml = source === 'page' ? pageHtml : null;
   return {
     fullHtml,
     unusedPageHtml: source === 'page' ? null : pageHtml,
-    bodyText: fullHtml === null ? feedText.bodyText : getBodyText(parseBlocks(fullHtml)),
+    bodyText:
+      fullHtml === null ? feedText.bodyText : (pageText ?? getBodyText(parseBlocks(fullHtml))),
     isPaywalled,
     // A subscriber's feed has the text that the page withholds.
     isPreview: isPaywalled && (source === 'page' || !feedText.isComplete),
@@ -62,7 +70,8 @@ export function chooseFullText(
 ): FullText | null {
   const feedText = parseFeedText(article);
   const pageBlocks = parseBlocks(page.html, article.url);
-  const relation = comparePage({ article, feedText, page, pageText: getBodyText(pageBlocks) });
+  const pageText = getBodyText(pageBlocks);
+  const relation = comparePage({ article, feedText, page, pageText });
   // The user can ask for a page that was refused, but it never replaces a page that is stored.
   const isRequested = article.textSource === 'page' && article.content.fullHtml === null;
   if (relation === 'unrelated' && !isRequested) return null;
@@ -78,6 +87,10 @@ export function chooseFullText(
   const pageHtml = completePage(page, pageBlocks, feedText);
   return {
     ...getMetadata(article, page),
-    ...buildFullText(feedText, source, { pageHtml, isPaywalled: page.isPreview }),
+    ...buildFullText(feedText, source, {
+      pageHtml,
+      pageText: pageHtml === page.html ? pageText : undefined,
+      isPaywalled: page.isPreview,
+    }),
   };
 }

@@ -1,9 +1,12 @@
+import { MAX_EXCERPT_WORD_COUNT } from '../../database/articleExpressions';
 import type { Database } from '../../database/createDatabase';
 import {
   type ArticleDetail,
   type FullText,
   listLatestFeedItems,
 } from '../../database/repositories/articleRepository';
+import { convertHtmlToText } from '../../utils/convertHtmlToText';
+import { countWords } from '../../utils/countWords';
 import { type FeedText, parseFeedText } from '../feedText/parseFeedText';
 import { buildFullText, getChosenSource } from './chooseFullText';
 
@@ -23,8 +26,14 @@ async function isWholeArticle(
 ): Promise<boolean> {
   if (!feedText.bodyText || feedText.isTruncated) return false;
   const samples = await listLatestFeedItems(database, feedId, SAMPLE_SIZE);
-  const completeSamples = samples.filter((item) => parseFeedText(item).isComplete);
-  return completeSamples.length >= MIN_COMPLETE_COUNT;
+  let completeCount = 0;
+  for (const item of samples) {
+    // Counting words costs a fraction of a parse, and this runs for every queued article.
+    const isLong = countWords(convertHtmlToText(item.content.excerptHtml)) > MAX_EXCERPT_WORD_COUNT;
+    if (isLong && parseFeedText(item).isComplete) completeCount += 1;
+    if (completeCount === MIN_COMPLETE_COUNT) return true;
+  }
+  return false;
 }
 
 /** Returns the article's text if the device has it already, so that no request is needed. */

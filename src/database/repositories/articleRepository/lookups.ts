@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { displayedArticleTitle, isExcerptArticle } from '../../articleExpressions';
+import { cachePreparedQuery } from '../../cachePreparedQuery';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import type { Article, ArticleContent, Feed } from '../../entities';
@@ -8,15 +9,8 @@ import { articleSearch, readBodyText } from '../../searchIndex';
 
 export type ArticleDetail = Article & { isExcerpt: boolean; content: ArticleContent; feed: Feed };
 
-interface ArticleQuery {
-  get(values: { id: number }): Promise<ArticleDetail | undefined>;
-}
-
-/** Building the SQL of three tables' columns takes several times as long as running it. */
-const articleQueries = new WeakMap<Database, ArticleQuery>();
-
-function prepareArticleQuery(database: Database): ArticleQuery {
-  return database
+const prepareArticleQuery = cachePreparedQuery((database) =>
+  database
     .select({
       ...getTableColumns(articles),
       isExcerpt: isExcerptArticle,
@@ -27,13 +21,11 @@ function prepareArticleQuery(database: Database): ArticleQuery {
     .innerJoin(articleContents, eq(articleContents.articleId, articles.id))
     .innerJoin(feeds, eq(feeds.id, articles.feedId))
     .where(eq(articles.id, sql.placeholder('id')))
-    .prepare();
-}
+    .prepare(),
+);
 
 export function getArticle(database: Database, id: number): Promise<ArticleDetail | undefined> {
-  const query = articleQueries.get(database) ?? prepareArticleQuery(database);
-  articleQueries.set(database, query);
-  return query.get({ id });
+  return prepareArticleQuery(database).get({ id });
 }
 
 export async function listExistingArticleIds(database: Database, ids: number[]): Promise<number[]> {
