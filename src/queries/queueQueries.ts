@@ -28,6 +28,7 @@ import type { QueueRef } from '../types';
 import { useAllServices } from './servicesContext';
 import { useCommand } from './useCommand';
 import { useDatabaseQuery } from './useDatabaseQuery';
+
 export function useQueueEntriesQuery(): UseQueryResult<QueueEntry[]> {
   return useDatabaseQuery({
     key: ['queueEntries'],
@@ -78,36 +79,40 @@ export function useAppendArticlesToQueue(): (articleIds: number[]) => void {
   return (articleIds) => appendToQueue(articleIds.map((refId) => ({ refType: 'article', refId })));
 }
 
-interface QueueEdits {
-  playEntry: (entry: QueueEntry) => void;
-  insertNext: (itemRef: QueueRef) => void;
-  moveEntry: (entry: QueueEntry, toIndex: number) => void;
-  removeEntry: (entryId: number) => void;
-  clearPlayed: () => void;
-  clearAll: () => void;
+export function usePlayItem(): (itemRef: QueueRef) => void {
+  const { playback } = useAllServices();
+  return useCommand({ mutationFn: (itemRef: QueueRef) => playback.playItems([itemRef]) }).mutate;
 }
 
-/** The queue's commands, with a toast for a failure and Undo for a removal. */
-export function useQueueEdits(): QueueEdits {
+export function useInsertNext(): (itemRef: QueueRef) => void {
   const { playback, notices } = useAllServices();
-  const play = useCommand({ mutationFn: (entry: QueueEntry) => playback.playItems([entry]) });
-  const insertion = useCommand({
+  const { mutate } = useCommand({
     mutationFn: (itemRef: QueueRef) => playback.insertItemsNext([itemRef]),
     onSuccess: () => notices.showNotice('Plays next'),
   });
-  const move = useCommand({
+  return mutate;
+}
+
+export function useMoveEntry(): (entry: QueueEntry, toIndex: number) => void {
+  const { playback } = useAllServices();
+  const { mutate } = useCommand({
     mutationFn: ({ id, toIndex }: { id: number; toIndex: number }) =>
       playback.moveItem(id, toIndex),
   });
+  return ({ id }, toIndex) => mutate({ id, toIndex });
+}
 
-  return {
-    playEntry: play.mutate,
-    insertNext: insertion.mutate,
-    moveEntry: ({ id }, toIndex) => move.mutate({ id, toIndex }),
-    removeEntry: useUndoableRemoval('Removed from Playlist', playback.removeItem),
-    clearPlayed: useUndoableRemoval<void>('Played items cleared', playback.clearPlayedItems),
-    clearAll: useUndoableRemoval<void>('Playlist cleared', playback.clearQueue),
-  };
+export function useRemoveEntry(): (entryId: number) => void {
+  return useUndoableRemoval('Removed from Playlist', useAllServices().playback.removeItem);
+}
+
+export function useClearPlayed(): () => void {
+  const { playback } = useAllServices();
+  return useUndoableRemoval<void>('Played items cleared', playback.clearPlayedItems);
+}
+
+export function useClearQueue(): () => void {
+  return useUndoableRemoval<void>('Playlist cleared', useAllServices().playback.clearQueue);
 }
 
 function useUndoableRemoval<Variables>(

@@ -7,7 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import type { EpisodeListItem } from '../../database/repositories/episodeRepository';
 import { useServices } from '../../hooks/useServices';
 import { isFailedDownload } from '../../podcasts/describeEpisode';
-import { useAppendToQueue, useQueueEdits } from '../../queries/queueQueries';
+import { useAppendToQueue, useRemoveEntry } from '../../queries/queueQueries';
 import { useCommand } from '../../queries/useCommand';
 import type { SwipeAction } from '../SwipeableRow';
 
@@ -31,7 +31,7 @@ export function useEpisodeActions(
 ): EpisodeActions {
   const { podcasts } = useServices();
   const appendToQueue = useAppendToQueue();
-  const { removeEntry } = useQueueEdits();
+  const removeEntry = useRemoveEntry();
   const { mutate: requestDownloads } = useCommand({
     mutationFn: (ids: number[]) => podcasts.requestDownloads(ids),
   });

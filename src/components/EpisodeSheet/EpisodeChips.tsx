@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import type { EpisodeDetail } from '../../database/repositories/episodeRepository';
 import { useServices } from '../../hooks/useServices';
-import { useQueueEdits } from '../../queries/queueQueries';
+import { useInsertNext } from '../../queries/queueQueries';
 import { useCommand } from '../../queries/useCommand';
 import { Chip } from '../Chip';
 import { DeleteDownloadDialog, useEpisodeActions } from '../EpisodeControls';
@@ -23,7 +23,7 @@ export function EpisodeChips({ episode, onOpenShow }: EpisodeChipsProps): ReactN
   const { mutate: togglePlayed } = useCommand({
     mutationFn: () => podcasts.setEpisodePlayed(id, !played),
   });
-  const { insertNext } = useQueueEdits();
+  const insertNext = useInsertNext();
   const [isConfirming, setIsConfirming] = useState(false);
   const { queue, download, retry } = useEpisodeActions(episode, () => setIsConfirming(true));
 

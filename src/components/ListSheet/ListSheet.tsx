@@ -67,7 +67,7 @@ function FilterableSheet<Item extends LabeledItem>({
       <FlashList
         // The key resets the scroll offset for each new result.
         key={filterText}
-        data={items.filter((item) => matchesFilter(item, filterText))}
+        data={filterText === '' ? items : items.filter((item) => matchesFilter(item, filterText))}
         renderItem={({ item }) => renderItem(item)}
         ListEmptyComponent={<RowLayout title="Nothing matches" titleColor="onSurfaceVariant" />}
         keyboardShouldPersistTaps="handled"

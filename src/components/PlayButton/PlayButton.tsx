@@ -7,7 +7,7 @@ import { useIsCurrentItem } from '../../hooks/useIsCurrentItem';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
 import { selectIsPlaying } from '../../playback/playbackStore';
-import { useCommand } from '../../queries/useCommand';
+import { usePlayItem } from '../../queries/queueQueries';
 import type { QueueRef } from '../../types';
 import { Icon } from '../Icon';
 import { Spinner } from '../Spinner';
@@ -43,9 +43,7 @@ export function PlayButton({
   const isCurrent = useIsCurrentItem(itemRef);
   const isPlaying = usePlaybackState((state) => isCurrent && selectIsPlaying(state));
   const isBuffering = useIsBuffering(itemRef);
-  const { mutate: playItem } = useCommand({
-    mutationFn: (ref: QueueRef) => playback.playItems([ref]),
-  });
+  const playItem = usePlayItem();
 
   const isTonal = isAlwaysTonal || (isTonalWhilePaused && !isPlaying);
   const { diameter, iconSize } = SIZES[size];

@@ -14,7 +14,7 @@ import type { ArticleDetail } from '../../database/repositories/articleRepositor
 import { useIsCurrentItem } from '../../hooks/useIsCurrentItem';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
-import { useAppendToQueue, useQueueEdits } from '../../queries/queueQueries';
+import { useAppendToQueue, useInsertNext } from '../../queries/queueQueries';
 import { useCommand } from '../../queries/useCommand';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { type MenuItem, OverflowMenu } from '../OverflowMenu';
@@ -43,7 +43,7 @@ export function ReaderMenu({
   const route = useRoute();
   const { articles, library } = useServices();
   const queueItems = useAppendToQueue();
-  const { insertNext } = useQueueEdits();
+  const insertNext = useInsertNext();
   const itemRef = { refType: 'article', refId: id } as const;
   const isCurrent = useIsCurrentItem(itemRef);
   const [overlay, setOverlay] = useState<'tags' | 'deletion' | null>(null);

@@ -31,6 +31,8 @@ export function HomeScreen(): ReactNode {
   const styles = useStyles();
   const [filter, setFilter] = useHomeFilter();
   const [loadedAt, setLoadedAt] = useState(() => new Date());
+  /** Removes from the Unread view the articles that were read since the last reload. */
+  const reloadList = (): void => setLoadedAt(new Date());
   const listQuery = useArticleListQuery(filter, loadedAt);
   const isLibraryEmpty = useIsLibraryEmpty();
   const selection = useMultiSelection();
@@ -59,11 +61,6 @@ export function HomeScreen(): ReactNode {
   if (filterKey !== previousFilterKey) {
     setPreviousFilterKey(filterKey);
     selection.endSelection();
-  }
-
-  /** Removes from the Unread view the articles that were read since the last reload. */
-  function reloadList(): void {
-    setLoadedAt(new Date());
   }
 
   function changeFilter(nextFilter: ArticleFilter): void {

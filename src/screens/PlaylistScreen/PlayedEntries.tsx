@@ -6,7 +6,7 @@ import { IconLabel } from '../../components/IconLabel';
 import { ENTRY_ICONS } from '../../components/QueueArtwork';
 import { Section } from '../../components/Section';
 import type { QueueEntry } from '../../database/repositories/queueRepository';
-import { useQueueEdits } from '../../queries/queueQueries';
+import { useClearPlayed } from '../../queries/queueQueries';
 import { useStyles } from './PlaylistScreen.styles';
 import { RemovableRow } from './RemovableRow';
 
@@ -15,7 +15,7 @@ const MAX_ROW_COUNT = 20;
 
 export function PlayedEntries({ entries }: { entries: QueueEntry[] }): ReactNode {
   const styles = useStyles();
-  const { clearPlayed } = useQueueEdits();
+  const clearPlayed = useClearPlayed();
   if (entries.length === 0) return null;
 
   const recentEntries = entries.slice(-MAX_ROW_COUNT).reverse();

@@ -5,14 +5,15 @@ import { OverflowMenu } from '../../components/OverflowMenu';
 import { TabHeader } from '../../components/TabHeader';
 import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
-import { useQueueEdits } from '../../queries/queueQueries';
+import { useClearPlayed, useClearQueue } from '../../queries/queueQueries';
 import { getEntryRemainingSec } from '../../queue/getEntryRemainingSec';
 import { formatTotalDuration, joinMetadata } from '../../utils/formatting';
 import { QueueDownloadButton } from './QueueDownloadButton';
 
 export function PlaylistHeader({ entries }: { entries: QueueEntry[] }): ReactNode {
   const voicePrefs = useVoicePrefs((prefs) => prefs);
-  const { clearPlayed, clearAll } = useQueueEdits();
+  const clearPlayed = useClearPlayed();
+  const clearAll = useClearQueue();
   if (entries.length === 0) return <TabHeader title="Playlist" />;
 
   const unplayedEntries = entries.filter((entry) => entry.state !== 'done');

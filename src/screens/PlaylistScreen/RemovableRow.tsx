@@ -6,7 +6,7 @@ import { SwipeableRow, type SwipeAction } from '../../components/SwipeableRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { QueueEntry } from '../../database/repositories/queueRepository';
-import { useQueueEdits } from '../../queries/queueQueries';
+import { usePlayItem, useRemoveEntry } from '../../queries/queueQueries';
 import type { Action } from '../../types';
 import { useStyles } from './PlaylistScreen.styles';
 
@@ -31,7 +31,8 @@ export function RemovableRow({
   children,
 }: RemovableRowProps): ReactNode {
   const styles = useStyles();
-  const { playEntry, removeEntry } = useQueueEdits();
+  const playEntry = usePlayItem();
+  const removeEntry = useRemoveEntry();
   const removeAction: SwipeAction = {
     label: 'Remove',
     icon: Trash,

@@ -1,8 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
 import ListStart from 'lucide-react-native/icons/list-start';
 import type { ReactNode } from 'react';
-import { Icon } from '../../components/Icon';
 import { IconLabel } from '../../components/IconLabel';
 import { ENTRY_ICONS } from '../../components/QueueArtwork';
 import type { SwipeAction } from '../../components/SwipeableRow';
@@ -10,10 +8,11 @@ import { Touchable } from '../../components/Touchable';
 import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { useNetworkRestriction } from '../../hooks/useNetworkRestriction';
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
-import { useQueueEdits } from '../../queries/queueQueries';
+import { useMoveEntry } from '../../queries/queueQueries';
 import { getEntryRemainingSec } from '../../queue/getEntryRemainingSec';
 import { joinMetadata } from '../../utils/formatting';
 import { formatRemainingTime } from '../../utils/remainingTime';
+import { GripIcon } from './GripIcon';
 import { useStyles } from './PlaylistScreen.styles';
 import { RemovableRow } from './RemovableRow';
 
@@ -35,7 +34,7 @@ export function UpcomingEntryRow({
   const remainingSec = useVoicePrefs((prefs) => getEntryRemainingSec(entry, prefs));
   const isWaiting = useNetworkRestriction() === 'offline' && entry.needsConnection;
   const status = isWaiting ? 'Needs a connection' : formatRemainingTime(remainingSec, entry);
-  const { moveEntry } = useQueueEdits();
+  const moveEntry = useMoveEntry();
 
   const moveByOffset = (offset: number): void =>
     moveEntry(entry, Math.max(0, (getIndex() ?? 0) + offset));
@@ -68,7 +67,7 @@ export function UpcomingEntryRow({
           screenReaderActions={moveActions}
           style={styles.accessory}
         >
-          <Icon icon={GripHorizontal} color="onSurfaceVariant" />
+          <GripIcon />
         </Touchable>
       }
     >

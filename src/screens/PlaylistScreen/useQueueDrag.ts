@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit/math';
 import { useCallback, useRef, useState } from 'react';
 import { State } from 'react-native-gesture-handler';
 import type { QueueEntry } from '../../database/repositories/queueRepository';
-import { useQueueEdits } from '../../queries/queueQueries';
+import { useMoveEntry } from '../../queries/queueQueries';
 import { type ListValues, useDragRelease } from './useDragRelease';
 
 interface QueueDrag {
@@ -20,7 +20,7 @@ interface QueueDrag {
  * change, and loses one that ends before it has rendered the lifted row.
  */
 export function useQueueDrag(entries: QueueEntry[]): QueueDrag {
-  const { moveEntry } = useQueueEdits();
+  const moveEntry = useMoveEntry();
   const [listValues, setListValues] = useState<ListValues>();
   const { disabled, panGestureState } = listValues ?? {};
   const releasedOffset = useRef(0);
