@@ -1,9 +1,13 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Both plugins reduce the bundle's size.
+  // These plugins reduce the bundle's size.
   env: {
     production: {
-      plugins: ['react-native-paper/babel', require.resolve('./scripts/babelPluginJsonParse')],
+      plugins: [
+        'react-native-paper/babel',
+        require.resolve('./scripts/babelPluginJsonParse'),
+        require.resolve('./scripts/babelPluginRuntimeRegExp'),
+      ],
     },
   },
 };

@@ -1,0 +1,23 @@
+import { runInNewContext } from 'node:vm';
+import { transformSync } from '@babel/core';
+import createRuntimeRegExpPlugin from '../../scripts/babelPluginRuntimeRegExp';
+
+function compileSource(source: string) {
+  return transformSync(source, { configFile: false, plugins: [createRuntimeRegExpPlugin] }).code;
+}
+
+test('compiles a literal with a Unicode property to a `RegExp` call with the same value', () => {
+  const literal = String(/\p{L}+\/"é"\\\d/giu);
+
+  const code = compileSource(literal);
+
+  expect(code.startsWith('new RegExp(')).toBe(true);
+  expect(String(runInNewContext(code))).toBe(literal);
+});
+
+test.each([
+  ['has no Unicode property', '/[a-z]/u'],
+  ['is in a function', '(text) => /\\p{L}/u.test(text)'],
+])('keeps a literal that %s', (_description, source) => {
+  expect(compileSource(source).includes('RegExp')).toBe(false);
+});
