@@ -13,6 +13,7 @@ const config: ExpoConfig = {
   version,
   platforms: ['android', 'ios'],
   userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
   icon: './assets/icon.png',
   android: {
     package: APPLICATION_ID,

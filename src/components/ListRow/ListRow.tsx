@@ -15,6 +15,8 @@ export interface ListRowProps extends RowLayoutProps {
   accessory?: ReactNode;
 }
 
+const CHEVRON = <Icon icon={ChevronRight} size={18} color="onSurfaceVariant" />;
+
 /** A pressable row. It ends in a chevron unless `trailing` is given; null removes the chevron. */
 export function ListRow({
   role = 'button',
@@ -22,7 +24,7 @@ export function ListRow({
   onPress,
   isDisabled,
   accessory,
-  trailing = <Icon icon={ChevronRight} size={18} color="onSurfaceVariant" />,
+  trailing = CHEVRON,
   ...layoutProps
 }: ListRowProps): ReactNode {
   return (

@@ -30,7 +30,7 @@ export function useSlidingBars(mustStayVisible: boolean): SlidingBars {
   }: NativeScrollEvent): void {
     const offset = contentOffset.y;
     const distanceToEnd = contentSize.height - layoutMeasurement.height - offset;
-    offsetRef.current ??= offset;
+    if (offsetRef.current === null) offsetRef.current = offset;
     const distance = offset - offsetRef.current;
     const hasMoved = Math.abs(distance) >= MIN_SCROLL_DISTANCE;
     if (hasMoved) offsetRef.current = offset;

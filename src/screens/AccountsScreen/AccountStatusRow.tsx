@@ -12,6 +12,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
 import { useAccountStatus } from '../../hooks/useAccountStatus';
+import { useClockText } from '../../hooks/useClockText';
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { type AccountStatus, formatTimeSince } from '../../sync/describeAccount';
 import type { ColorName } from '../../theme';
@@ -44,9 +45,11 @@ export function AccountStatusRow({
   const { icon, color } = APPEARANCES[kind];
   const action = actionsByKind[kind];
   const isOutdated = kind !== 'ok' && kind !== 'syncing';
-  const metadata = joinMetadata(
-    isOutdated && account.lastSync && `Last synced ${formatTimeSince(account.lastSync)}`,
-    outboxCount > 0 && `${formatCount(outboxCount, 'change')} waiting`,
+  const metadata = useClockText(() =>
+    joinMetadata(
+      isOutdated && account.lastSync && `Last synced ${formatTimeSince(account.lastSync)}`,
+      outboxCount > 0 && `${formatCount(outboxCount, 'change')} waiting`,
+    ),
   );
 
   return (

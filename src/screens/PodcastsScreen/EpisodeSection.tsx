@@ -4,13 +4,14 @@ import { Artwork } from '../../components/Artwork';
 import { EpisodeRow } from '../../components/EpisodeRow';
 import { ErrorState } from '../../components/ErrorState';
 import { Section } from '../../components/Section';
+import type { EpisodeListItem } from '../../database/repositories/episodeRepository';
+import { useClockText } from '../../hooks/useClockText';
 import { type EpisodeListName, useEpisodeListQuery } from '../../queries/episodeQueries';
 import { formatAge, joinMetadata } from '../../utils/formatting';
 import { styles } from './PodcastsScreen.styles';
 
 export interface SectionDefinition {
   title: string;
-
   listName: EpisodeListName;
 }
 
@@ -38,16 +39,25 @@ export function EpisodeSection({ title, listName, onOpenEpisode }: EpisodeSectio
     >
       <View style={styles.episodes}>
         {(isExpanded ? episodes : episodes.slice(0, COLLAPSED_ROW_COUNT)).map((episode) => (
-          <EpisodeRow
-            key={episode.id}
-            episode={episode}
-            overline={joinMetadata(episode.showTitle, formatAge(episode.publishedAt))}
-            leading={<Artwork name={episode.showTitle} imageUrl={episode.imageUrl} size={52} />}
-
-            onPress={() => onOpenEpisode(episode.id)}
-          />
+          <SectionRow key={episode.id} episode={episode} onOpenEpisode={onOpenEpisode} />
         ))}
       </View>
     </Section>
+  );
+}
+
+interface SectionRowProps extends Pick<EpisodeSectionProps, 'onOpenEpisode'> {
+  episode: EpisodeListItem;
+}
+
+function SectionRow({ episode, onOpenEpisode }: SectionRowProps): ReactNode {
+  const age = useClockText(() => formatAge(episode.publishedAt));
+  return (
+    <EpisodeRow
+      episode={episode}
+      overline={joinMetadata(episode.showTitle, age)}
+      leading={<Artwork name={episode.showTitle} imageUrl={episode.imageUrl} size={52} />}
+      onPress={() => onOpenEpisode(episode.id)}
+    />
   );
 }

@@ -6,6 +6,7 @@ import type { RowLayoutProps } from '../../components/RowLayout';
 import { Text } from '../../components/Text';
 import { describeFeedError } from '../../feeds/feedError';
 import type { FeedWithCount } from '../../feeds/feedTree';
+import { useClockText } from '../../hooks/useClockText';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
 import { useOpenFeed } from '../../hooks/useOpenFeed';
 import { FeedMenu } from './FeedMenu';
@@ -17,9 +18,10 @@ interface FeedRowProps {
 
 export function FeedRow({ feed, selection }: FeedRowProps): ReactNode {
   const openFeed = useOpenFeed();
+  const errorText = useClockText(() => describeFeedError(feed) ?? '');
   const content: RowLayoutProps = {
     title: feed.title,
-    subtitle: describeFeedError(feed) ?? undefined,
+    subtitle: errorText,
     subtitleColor: 'error',
     leading: <Artwork name={feed.title} imageUrl={feed.imageUrl} size={28} />,
     trailing: feed.unreadCount > 0 && (
