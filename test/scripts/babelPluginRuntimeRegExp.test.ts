@@ -7,7 +7,7 @@ function compileSource(source: string) {
 }
 
 test('compiles a literal with a Unicode property to a `RegExp` call with the same value', () => {
-  const literal = String(/\p{L}+\/"é"\\\d/giu);
+  const literal = String.raw`/\p{L}+\/"é"\\\d/giu`;
 
   const code = compileSource(literal);
 
