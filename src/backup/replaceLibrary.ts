@@ -1,8 +1,9 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { Database } from '../database/createDatabase';
 import { listAccounts, updateAccount } from '../database/repositories/syncAccountRepository';
+import { runWithRollbackJournal } from '../database/runWithRollbackJournal';
 import { pendingRestores } from '../database/schema';
-import { clearSearchIndex } from '../database/searchIndex';
+import { rebuildSearchIndex } from '../database/searchIndex';
 import { buildSecretRef } from '../sync/credentials';
 import { runWithAttachedBackup } from './attachedBackup';
 import { idSequences, isGeneratedId, LIBRARY_TABLES } from './backupTables';
@@ -21,21 +22,25 @@ export function replaceLibrary(
   { path, manifest }: ValidatedBackup,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  return runWithAttachedBackup(database, path, () =>
-    database.transaction(async (transaction) => {
-      const secretRefs = (await listAccounts(transaction)).map(({ secretRef }) => secretRef);
-      const idOffset = await computeIdOffset(transaction);
-      const preferenceChanges = buildPreferenceChanges(
-        preferenceStores,
-        manifest.preferences,
-        idOffset,
-      );
-      await transaction.insert(pendingRestores).values({ preferenceChanges, secretRefs });
+  async function replaceRows(transaction: Database): Promise<void> {
+    const secretRefs = (await listAccounts(transaction)).map(({ secretRef }) => secretRef);
+    const idOffset = await computeIdOffset(transaction);
+    const preferenceChanges = buildPreferenceChanges(
+      preferenceStores,
+      manifest.preferences,
+      idOffset,
+    );
+    await transaction.insert(pendingRestores).values({ preferenceChanges, secretRefs });
+    await rebuildSearchIndex(transaction, async () => {
       await deleteLibrary(transaction);
       await copyBackupRows(transaction, manifest, { idOffset, onProgress });
-      await restoreIdSequences(transaction, idOffset);
-      await signOutAccounts(transaction);
-    }),
+    });
+    await restoreIdSequences(transaction, idOffset);
+    await signOutAccounts(transaction);
+  }
+
+  return runWithAttachedBackup(database, path, () =>
+    runWithRollbackJournal(database, () => database.transaction(replaceRows)),
   );
 }
 
@@ -51,7 +56,6 @@ async function computeIdOffset(database: Database): Promise<number> {
 }
 
 async function deleteLibrary(database: Database): Promise<void> {
-  await clearSearchIndex(database);
   for (const table of [...LIBRARY_TABLES].reverse()) await database.delete(table);
 }
 

@@ -11,16 +11,31 @@ export const articleSearch = sqliteTable('article_search', {
   body: text().notNull(),
 });
 
-/** Empties the index by recreating it, because a DELETE tokenizes every row again. */
-export async function clearSearchIndex(database: Database): Promise<void> {
+/** The more segments FTS5 merges at once, the less often it rewrites each, and the more a search reads. */
+const MERGE_SEGMENT_COUNT = 16;
+const REBUILD_MERGE_SEGMENT_COUNT = 64;
+
+/** Replaces the index with the entries that `insertEntries` adds. */
+export async function rebuildSearchIndex(
+  database: Database,
+  insertEntries: () => Promise<void>,
+): Promise<void> {
   const [createStatement] = await database.get<[string]>(
     sql`select sql from sqlite_schema where name = ${getTableName(articleSearch)}`,
   );
+  // A DELETE would tokenize every row again.
   await database.run(sql`drop table ${articleSearch}`);
   await database.run(sql.raw(createStatement));
-  // Merging 16 segments at a time, instead of 4, halves the number of times that each is rewritten.
+  await setOption(database, 'crisismerge', REBUILD_MERGE_SEGMENT_COUNT);
+  await setOption(database, 'automerge', 0);
+  await insertEntries();
+  await setOption(database, 'automerge', MERGE_SEGMENT_COUNT);
+}
+
+async function setOption(database: Database, name: string, value: number): Promise<void> {
+  // A driver may bind a number as a real, which FTS5 rejects.
   await database.run(
-    sql`insert into ${articleSearch} (${articleSearch}, rank) values ('automerge', 16)`,
+    sql`insert into ${articleSearch} (${articleSearch}, rank) values (${name}, cast(${value} as integer))`,
   );
 }
 
