@@ -19,6 +19,12 @@ test.each([
   expect(listBodyTexts(html)).toEqual([FIRST, SECOND, LAST]);
 });
 
+test('keeps a repeated sentence that the author introduces', () => {
+  const html = `${BODY}<p>Consider that again:</p><blockquote>${LAST}</blockquote>`;
+
+  expect(listBodyTexts(html).slice(-2)).toEqual(['Consider that again:', LAST]);
+});
+
 test('omits a standfirst that joins sentences of the body', () => {
   expect(listBodyTexts(`<p>${FIRST} ${LAST}</p>${BODY}`)).toEqual([FIRST, SECOND, LAST]);
 });

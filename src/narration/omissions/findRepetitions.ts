@@ -9,6 +9,7 @@ import {
   isInList,
   isItalic,
   isLink,
+  LEAD_IN_PATTERN,
   listRuns,
   type Paragraph,
 } from './paragraphs';
@@ -53,14 +54,21 @@ function listWords(text: string): string[] {
   return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
-/** Finds the paragraphs that repeat an earlier one, except under a label that is repeated too. */
+/** Returns the indexes of the blocks after a colon, where the author repeats a text on purpose. */
+function findIntroducedIndexes(paragraphs: Paragraph[]): Set<number> {
+  const leadIns = paragraphs.filter(({ block }) => LEAD_IN_PATTERN.test(block.text));
+  return new Set(leadIns.map(({ blockIndex }) => blockIndex + 1));
+}
+
+/** Finds the paragraphs that repeat an earlier one, except after a colon or a repeated label. */
 export function findDuplicates(paragraphs: Paragraph[]): Paragraph[] {
   const earlierKeys = new Set<string>();
+  const introducedIndexes = findIntroducedIndexes(paragraphs);
   let followsRepeatedLabel = false;
-  return paragraphs.filter(({ block, key }, index) => {
+  return paragraphs.filter(({ block, blockIndex, key }, index) => {
     const isRepeated = earlierKeys.has(key);
-    const isLongRepetition =
-      isRepeated && key.length >= MIN_REPEATED_KEY_LENGTH && !followsRepeatedLabel;
+    const isIntroduced = followsRepeatedLabel || introducedIndexes.has(blockIndex);
+    const isLongRepetition = isRepeated && key.length >= MIN_REPEATED_KEY_LENGTH && !isIntroduced;
     followsRepeatedLabel = isRepeated && !isLongRepetition;
     const isImmediateRepetition = key === paragraphs[index - 1]?.key;
     const isEchoedHeading =
@@ -117,7 +125,11 @@ export function findPullQuotes(paragraphs: Paragraph[]): Paragraph[] {
     );
     return isMostlyIn(key, sources);
   });
-  return [...pullQuotes.flat(), ...unmarkedPullQuotes, ...findStandfirst(unquoted)];
+  const introducedIndexes = findIntroducedIndexes(paragraphs);
+  const copies = [...pullQuotes, ...unmarkedPullQuotes.map((quote) => [quote])].filter(
+    (quote) => !introducedIndexes.has(quote[0]?.blockIndex ?? 0),
+  );
+  return [...copies.flat(), ...findStandfirst(unquoted)];
 }
 
 /** Outside a `blockquote`, a pull quote has quotation marks, or is a sentence with emphasis. */
