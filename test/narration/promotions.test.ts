@@ -180,3 +180,16 @@ test('omits a pitch that several other promotions separate from the end', () => 
 
   expect(listClosingTexts(`<p>${texts.join('</p><p>')}</p>`)).toEqual([]);
 });
+
+test('keeps a pointer that the next sentence refers to', () => {
+  const html =
+    '<p>See <a href="/knots">our guide</a> to the bowline and the hitch. Both hold well.</p>';
+
+  expect(listOpeningTexts(html)).toHaveLength(2);
+});
+
+test.each(['-', 'our ', 'if a, ', '(see ', 'At Ayr '])('narrates a long run of %j', (token) => {
+  const html = `<p>Fog ${token.repeat(5000)}came.</p>`;
+
+  expect(listBodyTexts(BODY + html, STORY)).toEqual(expect.arrayContaining(BODY_SENTENCES));
+});

@@ -20,7 +20,7 @@ export const LABELS = [
   '\\d+[ -]min(?:ute)?s? read', '(?:(?:estimated )?read(?:ing)? time|lesezeit|lesedauer|temps de lecture)\\b.{0,20}',
   'back to top', 'skip to \\w+(?: \\w+)?', 'jump to(?: \\w+)?', 'contents (?:hide|show)', 'hauptinhalt', 'symbol(?:bild|foto)', 'author', 'recent posts',
   '(?:beta )?(?:escucha|ascolta|écouter) (?:la |el |l.)\\S+', 'artikel anhören', '\\d+ (?:bewertungen|ratings|reviews|votes|shares|views)',
-  'thank you! your submission.*', 'oops! something went wrong.*', 'posted from \\w+\\..*', 'via .{1,30} https?:\\S+', 'click to tweet', '(?:image|photo|slide|bild|foto|page|seite) \\d+ (?:of|von|de|di|van) \\d+', '(?:now|save) \\d+% ?(?:off)?', 'by', 'autor', 'lesetipps?', '.{0,40}무단 ?전재.{0,40}', 'full .{1,40} review', 'where to buy', 'jump to (?:recipe|video)', '(?:print|pin|save|rate) (?:this )?recipe', '\\d+ (?:minutes?|hours?|days?) ago',
+  'thank you! your submission.*', 'oops! something went wrong.*', 'posted from \\w+\\..*', 'via .{1,30} https?:\\S+', 'click to tweet', '(?:image|photo|slide|bild|foto|page|seite) \\d+ (?:of|von|de|di|van) \\d+', '(?:now|save) \\d+% ?(?:off)?', 'by', 'autor', 'lesetipps?', '.{0,80}무단 ?전재.{0,40}', '사진=.{1,60}', '(?:编辑|设计|责编)丨.{1,20}', 'full .{1,40} review', 'where to buy', 'jump to (?:recipe|video)', '(?:print|pin|save|rate) (?:this )?recipe', '\\d+ (?:minutes?|hours?|days?) ago',
   '(?:show|see|learn|view) more', 'click to (?:enlarge|expand)',
   '(?:buy|shop) now', 'view deal', '(?:scroll|swipe) for more', '[\\d.]+ from \\d+ votes?', 'embed', 'read in browser', 'visit (?:web)?site', 'listen to (?:this|the) (?:article|story)',
   '(?:hosted|written|directed|produced|edited|graphics|(?:medically )?reviewed|fact.checked) by:? [^.]{3,50}', 'executive producers?: .+',
@@ -78,7 +78,7 @@ export const SECTION_HEADINGS = [
 /** The heading of a closing section whose paragraphs are not the story's, however long they are. */
 // prettier-ignore
 export const NOTE_HEADINGS = [
-  '(?:about|meet) (?:the|our) (?:authors?|writers?|contributors?|experts?|company|sponsor)', 'about (?:us|me)', 'who we are', 'call for comments', 'author(?:.s)? bio(?:graphy)?', 'written by', 'why (?:you (?:should|can) |should you )?trust [^?]{2,30}',
+  '(?:about|meet) (?:the|our) (?:authors?|writers?|contributors?|experts?|company|sponsor)', 'about (?:us|me)', 'who we are', 'works consulted', 'call for comments', 'author(?:.s)? bio(?:graphy)?', 'written by', 'why (?:you (?:should|can) |should you )?trust [^?]{2,30}',
   '(?:\\w+ )?(?:disclaimers?|disclosures?)', 'acknowledge?ments?', 'funding (?:statement|information)', 'conflicts? of interests?(?: statement)?', 'competing interests', 'author contributions', 'permissions?(?: for use)?',
   '(?:cautionary .{1,30})?forward.looking statements?', '(?:press|media|investor) (?:contacts?|[ei]nquiries|relations)', 'contacts?(?: us| information| details)?', 'notes? (?:to|for) editors',
   'über (?:uns|mich|(?:den|die) autor(?:in|en)?)', 'zu[mr] autor(?:in)?', '(?:presse)?kontakt', 'ansprechpartner(?:in)?', 'in eigener sache', 'haftungsausschluss', 'risikohinweis', '(?:\\w+ )?credits(?: \\w+)?(?=:)',

@@ -36,8 +36,13 @@ export function findPromotionalLinks(paragraphs: Paragraph[]): Paragraph[] {
   });
 
   const ending = takeRightWhile(paragraphs, (item) => linkSet.has(item) || isInList(item.block));
-  const linkCount = ending.filter((item) => linkSet.has(item)).length;
+  const linkCount = ending.filter(({ block }) => isMostlyLink(block)).length;
   return [...standaloneLinks, ...(linkCount >= ending.length * MIN_LINK_FRACTION ? ending : [])];
+}
+
+function isMostlyLink(block: TextBlock): boolean {
+  const [link] = listLinks(block);
+  return isLink(block) || (link?.startOffset === 0 && link.endOffset > block.text.length / 2);
 }
 
 /** As in "MUST READ: " before the linked headline of another story, in any language. */

@@ -16,6 +16,7 @@ export const DUTCH: Lexicon = {
   reader: ['je', 'jij', 'jouw?', 'uw?', 'jullie'],
   publisher: ['wij', 'we', 'ons', 'onze'],
   continuations: ['daar(?:in)?', 'of', 'bedankt'],
+  dependents: ['deze', 'dit', 'daarna', 'maar'],
   exemptions: ['zei', 'zegt', 'aldus', 'volgens', 'politie', 'zelfmoord\\w*', 'zelfdoding'],
   headings: ['over ons', 'nieuwsbrief', 'hulp nodig', 'meer weten'],
   appendices: ['faq', 'veelgestelde vragen'],

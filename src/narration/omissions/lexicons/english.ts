@@ -6,7 +6,7 @@ const POLITE_FORMULA =
   "(?:please|(?:be|make) sure (?:to|you)|feel free to|do(?:n't| not) (?:hesitate|forget) to|why not|you (?:can|may|might|should)(?: also| always| even)?(?: want to| like to)?|(?:we|i) (?:highly |also |strongly )?(?:recommend|suggest|invite|encourage)(?: that)? you(?: to)?)";
 const CONNECTIVE = '(?:so|and|or|but|then|also|just|simply|now|next|plus|finally|go|come|do)';
 /** English has no form for the imperative, so a verb is one where it starts a clause. */
-const CLAUSE_START = `(?:^(?:${CONNECTIVE},? )?${CONDITION} .{0,160}, |^|^.{3,45}(?:[:—–…] ?| - )|${POLITE_FORMULA} )(?:${CONNECTIVE},? ){0,2}`;
+const CLAUSE_START = `(?:^(?:${CONNECTIVE},? )?${CONDITION} .{0,160}, |^|^\\D{3,45}(?:[:—–…] ?| - )|${POLITE_FORMULA} )(?:${CONNECTIVE},? ){0,2}`;
 
 const MODIFIERS = '(?:(?!(?:an?|the|to|of|in|on|is|are|was|with|for|that) )\\S+ ){0,5}';
 const PUBLICATION =
@@ -45,26 +45,26 @@ export const ENGLISH: Lexicon = {
     "(?:subscrib\\w+|sign\\w*|join\\w*|get|receive|follow|you).{0,100} (?:our|my)(?: \\S+){0,3} (?:newsletters?|(?:e-?)?mail(?:ing)? list|youtube channel|patreon|substack|facebook (?:group|page)|discord (?:server|community)|(?:whatsapp|telegram) (?:channel|group))",
     '(?:straight|directly|right|delivered|sent) (?:in)?to your inbox', '(?:get|receive) .{1,80} (?:in|to) your inbox', 'unsubscribe (?:at )?any ?time', 'already (?:a (?:subscriber|member)|have an account)(?=\\?)',
     '(?:log|sign) in to (?:read|continue|comment)', 'to (?:continue|keep) reading', 'never miss (?:an?|another) (?:story|post|update|recipe|episode)', 'preferred source (?:on|in) google',
-    `(?:follow|find|like|join|tag|connect with|reach out to) (?:us|me|along) (?:\\S+ ){0,2}on ${NETWORK}`, `^(?:follow|connect with) .{1,50} on ${NETWORK}`, 'tag (?:me|us)',
+    `(?:follow|find|like|join|tag|connect with|reach out to) (?:us|me|along) (?:\\S+ ){0,2}on ${NETWORK}`, inImperative([`(?:follow|connect with) .{1,50} on ${NETWORK}`]), 'tag (?:me|us)',
     // Comments
     "(?:let (?:us|me) know|tell (?:us|me)|share|leave|drop|post|ask|sound off|to (?:hear|know)) .{0,100}(?:in the comments?|comments? (?:section |box )?below)", '(?:leave|drop) (?:me |us )?a (?:\\w+ )?(?:comment|rating)', 'comment below',
     "(?:we|i)(?:'d| would)? (?:love|like|want) to hear (?:from you|(?:about )?your|what you|how)", 'let (?:us|me) know (?:what you|how (?:it|you)|your|if (?:you|this))', 'rate this (?:recipe|article|post)', `shar(?:e|ing) ${THIS_STORY}`,
     `if you(?:'ve)? (?:enjoy(?:ed)?|liked?|loved?|found|find) ${THIS_STORY}`,
     // Donations and commissions
     'consider (?:donating|supporting (?:us|me|our|my)|subscribing|making a donation|becoming an? (?:\\w+ ){0,3}(?:subscriber|supporter|patron))', 'buy(?:ing)? me a coffee', 'support(?:s|ing)? (?:our (?:journalism|reporting)|this (?:blog|(?:web)?site))', 'reader.supported', 'readers like you',
-    '(?:contains?|includes?|(?:we|i) use|links .{0,40}(?:are|be)) (?:\\w+ ){0,2}affiliate links?', '(?:earns?|receives?|get|make) (?:an? )?(?:small|affiliate) commissions?', 'qualifying purchases', '(?:discount|promo|coupon) code(?=:)', 'no credit card (?:is )?(?:required|needed)',
+    '(?:contains?|includes?|(?:we|i) use|links .{0,40}(?:are|be)) (?:\\w+ ){0,2}affiliate links?', '(?:earns?|receives?|get|make) (?:an? )?(?:small|affiliate) commissions?', 'qualifying purchases', '(?:discount|promo|coupon) code(?=:)', 'with (?:the )?(?:offer|promo|discount|coupon) code', 'like to support (?:us|me|our|my)', '^to contact (?:us|the (?:author|reporter|editor))', 'off your first (?:order|purchase|box|month)', '^(?:learn|read|find out) more (?:about|in|on|at)', 'no credit card (?:is )?(?:required|needed)',
     // Consent
     '(?:disable|turn off) your ad.?blocker', '(?:we|this (?:web)?site) uses? cookies', 'thank you for (?:subscribing|signing up|completing|your (?:feedback|submission))',
   ],
   notices: [
-    `^(?:.{3,20}: )?${THIS_STORY} (?:was|is|has been) (?:\\w+ly |first |last |also )?(?:(?:re)?published|posted|reprinted|written|authored|produced|created|distributed|sponsored|supported|funded|paid for|brought to you|edited|condensed|adapted|translated|generated|reviewed|made possible|provided|syndicated|based (?:up)?on|excerpted|part of|not (?:intended|sponsored))`,
-    '^this is an? (?:guest|sponsored|paid|contributed) (?:post|article|blog)', '^thank(?:s| you)(?: again)? to .{2,60} for sponsoring', 'all (?:images|photos|photographs|opinions) (?:are|were|by|courtesy)', '(?:not|never|n.t) (?:get |been )?(?:paid|compensated|sponsored) (?:for|to|by) .{0,30}(?:reviews?|write|post)', '^(?:originally|first) (?:published|posted|appeared)', '(?:republished|reprinted|reproduced|used) (?:here )?(?:with|by) (?:kind )?permission', 'may not be (?:reproduced|republished|copied)', '^a version of this', 'has not been edited by',
+    `^(?:.{3,20}: )?${THIS_STORY} (?:was|is|has been) (?:\\w+ly |first |last |also )?(?:(?:re)?published|posted|reprinted|written|authored|produced|created|distributed|sponsored|supported|funded|paid for|brought to you|edited|condensed|adapted|translated|generated|reviewed|made possible|provided|syndicated|based (?:up)?on|excerpted|(?:a )?part of|not (?:intended|sponsored))`,
+    '^this is an? (?:guest|sponsored|paid|contributed) (?:post|article|blog)', '^(?:my |our |many )?thank(?:s| you)(?: again)? to .{2,60} for sponsoring', 'all (?:images|photos|photographs|opinions) (?:are|were|by|courtesy)', '(?:not|never|n.t) (?:get |been )?(?:paid|compensated|sponsored) (?:for|to|by) .{0,30}(?:reviews?|write|post)', '^(?:the (?:article|post) was )?(?:originally|first) (?:published|posted|appeared)', '(?:republished|reprinted|reproduced|used) (?:here )?(?:with|by) (?:kind )?permission', 'you may (?:reproduce|republish)', '^nutrition(?:al)? (?:information|facts|values) .{0,40}(?:estimates?|calculated)', `^${THIS_STORY} (?:has been|was|will be) updated(?=\\.?$)`, '^this is a (?:developing|breaking)(?: news)? story', 'check back (?:\\w+ )?for (?:\\w+ )?updates', 'feel free to (?:ask|reach out|get in touch)', 'may not be (?:reproduced|republished|copied)', '^a version of this', 'has not been edited by',
     'contributed (?:reporting|to (?:this|the) (?:report|story|article))', '^.{5,80} contributed(?: from .{3,40})?(?=\\.?$)', '^(?:additional |with )?(?:reporting|editing|writing|files|inputs?) (?:by|from)',
     '(?:views|opinions) (?:and \\w+ )?(?:expressed|are (?:my|his|her|their|our) own)', 'not necessarily (?:reflect|represent|those)', '(?:information(?:al)?|education(?:al)?|entertainment) purposes',
     'not (?:\\w+ ){0,5}(?:legal|medical|financial|investment|tax|professional)(?:,? \\w+){0,3} advice', 'substitute for (?:\\w+ ){1,3}advice', 'past performance (?:is|does)', '(?:accurate|correct|in stock) (?:as of|at) (?:the )?time of',
     'as a service to our readers', 'affiliate (?:links?|partners?(?:hips)?|programs?)', 'editorial (?:policy|guidelines|standards|independence)', '(?:registered )?trademarks? of', 'forward-looking statements',
     '(?:declares?|reports?|have|has) no (?:\\w+ ){0,2}(?:conflicts? of interest|competing interests)', '(?:our|the) (?:terms of (?:use|service)) and privacy policy', 'protected by recaptcha',
-    '^(?:catch|get|find|stay (?:updated|up.to.date|informed) (?:with|on)) (?:all )?the latest', '^(?:as always, )?thank(?:s| you)(?: so much| again)? for (?:reading|listening|watching|joining|your (?:interest|support)|stopping by|visiting|being here)', '^for (?:media|press) [ei]nquiries',
+    '^(?:catch|get|find|stay (?:updated|up.to.date|informed) (?:with|on)) (?:all )?the latest', '^(?:as always, )?thank(?:s| you)(?: so much| again)? for (?:reading|listening|watching|joining|your (?:interest|support)|(?:stopping|dropping) by|visiting|being here)', '^for (?:media|press) [ei]nquiries',
     '^(?:so,? )?(?:are you )?ready (?:to|for) .*(?=\\?$)', 'let (?:us|me) know', '^(?:looking for|want|need|hungry for|craving) (?:even )?more .*(?=\\?$)', '^if you have any (?:\\w+ )?(?:questions|comments|feedback|suggestions).{0,80} (?:us|me|we|i|reach out|ask)', '(?:comments|feedback) (?:are|is) (?:always )?welcomed?', '^(?:so,? )?what (?:do you (?:guys )?think|are your thoughts|about you)', "^what(?:'s| is) your take",
   ],
   pointers: [
@@ -79,8 +79,8 @@ export const ENGLISH: Lexicon = {
   requests: [
     inImperative([
       'apply', 'book', 'browse', 'buy', 'call', 'claim', 'contact', 'create (?:an?|your) (?:free|account)', 'discover', 'download', 'e-?mail', 'enroll?', 'experience', 'explore', 'find (?:out|an?|your)', 'follow', 'give .{1,30} a (?:try|go|call|test drive)',
-      'get (?:started|in touch|more|an?|your|our|my|the|access|instant)', 'grab', 'install (?:our|my)', 'join', 'learn (?:more|how)', 'let .{1,40} (?:help|handle|take care|guide|show)', 'order', 'partner with', 'pre-?order', 'reach out', 'register', 'request', 'reserve', 'schedule',
-      'see (?:how|what|why|if|for yourself|it in)', 'shop', 'sign.?up', 'start (?:an?|your|for|\\w+ing .{0,60}(?:today|now|free))', 'stop by', 'submit your', 'subscribe', 'place your order', '(?:talk|speak|chat|connect) (?:to|with)', 'take (?:our|the (?:first|next) step)', 'trust', 'try', 'unlock', 'upgrade', 'use (?:our|my|(?:the |promo |discount )?code)', 'visit',
+      'get (?:started|in touch|more|an?|your|our|my|the|access|instant)', 'get .{0,30}(?:updates|alerts|news)', 'grab', 'install (?:our|my)', 'join', 'learn (?:more|how)', 'let .{1,40} (?:help|handle|take care|guide|show)', 'order', 'partner with', 'pre-?order', 'reach out', 'register', 'request', 'reserve', 'schedule',
+      'see (?:how|what|why|if|for yourself|it in)', 'shop', 'sign.?up', 'start (?:an?|your|for|\\w+ing .{0,60}(?:today|now|free|with (?:this|our|my)))', 'stop by', 'submit your', 'subscribe', 'place your order', '(?:talk|speak|chat|connect) (?:to|with)', 'take (?:our|the (?:first|next) step)', 'trust', 'try', 'unlock', 'upgrade', 'use (?:our|my|(?:the |promo |discount )?code)', 'visit',
     ]),
     ],
   pitches: [
@@ -103,9 +103,10 @@ export const ENGLISH: Lexicon = {
   reader: ['you', 'your', 'yours(?:elf)?'],
   publisher: ['we', 'our', 'us'],
   continuations: [
-    "it(?! is| was|'s| may| might| can be| seems| takes)", "it(?:'s| is) (?:free|packed|full|got|a great)", "they(?:'ll| will| have| cover)", "(?:there|in it|inside|here),? (?:you|we|i)", "you(?:'ll| will) (?:also )?(?:get|find|learn|receive|love|be glad)", "you won't regret",
+    "it(?! is| was|'s| may| might| can be| seems| takes)", "it(?:'s| is) (?:free|packed|full|got|an?|the|\\w+ly \\w+ed)", 'its', "they(?:'ll| will| have| cover)", "(?:there|in it|inside|here),? (?:you|we|i)", "you(?:'ll| will) (?:also )?(?:get|find|learn|receive|love|be glad)", "you won't regret",
     `(?:this|that|the) (?:\\w+ )?${PUBLICATION}`, 'thank(?:s| you)(?! to)', 'or', "(?:we|i)(?:'d| would) (?:love|be happy)", 'i promise',
   ],
+  dependents: ['these', 'those', 'this', 'that', 'both', 'each', 'then', 'afterwards', 'but', 'however', 'aside from', 'in short', 'i'],
   exemptions: [
     '(?<!that |being )said', 'says', 'told', 'according to', 'police', 'sheriff', 'crime ?stoppers', '(?:help|hot|life|crisis )line', 'samaritans', 'suicide', '911', '988',
   ],

@@ -17,6 +17,7 @@ export const FRENCH: Lexicon = {
   reader: ['vous', 'votre', 'vos'],
   publisher: ['nous', 'notre', 'nos'],
   continuations: ['vous y', 'ou', 'merci'],
+  dependents: ['ces', 'cela', 'ensuite', 'mais'],
   exemptions: ['déclaré', 'expliqué?e?', 'selon', 'police', 'gendarmerie', 'suicide'],
   headings: ['à propos de nous', 'qui sommes-nous', 'newsletter', "besoin d'aide", 'nous (?:choisir|contacter|soutenir)'],
   appendices: ['faq', 'questions fréquentes'],

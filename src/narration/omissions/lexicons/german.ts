@@ -19,21 +19,21 @@ export const GERMAN: Lexicon = {
     '(?:jetzt|hier) (?:\\S+ ){0,3}(?:abonnieren|anmelden|registrieren|spenden|bestellen|testen|weiterlesen|herunterladen|sichern|unterstützen|mitglied werden)(?=[.!:]?$| und)', 'in (?:ihr|dein|euer) (?:e-mail-)?postfach',
     `folg(?:en sie|e|t) .{1,40} (?:auf|bei) ${NETWORK}`, '(?:bereits|schon) (?:\\S*abonnent(?:in)?|ein \\S*(?:abo|konto))(?=\\?)', 'um (?:diesen artikel )?weiter ?zu ?lesen', '(?:nichts|keine \\S+) mehr (?:zu )?verpassen',
     // Comments
-    '(?:uns|mir|schreibt?) .{0,80}in (?:die|den) kommentaren?', 'hinterlass\\w* .{0,30}kommentar', 'freuen? (?:uns|mich) (?:\\S+ ){0,2}(?:über|auf) (?:ihre?n?|deine?n?|eure?n?|euer|jede) \\S*(?:kommentare?|feedback|meinung|nachricht|anfrage|unterstützung|besuch|spende)',
+    '(?:uns|mir|mich|schreibt?) .{0,80}in (?:die|den) kommentaren?', 'hinterlass\\w* .{0,30}kommentar', 'freuen? (?:uns|mich) (?:\\S+ ){0,2}(?:über|auf) (?:ihre?n?|deine?n?|eure?n?|euer|jede) \\S*(?:kommentare?|feedback|meinung|nachricht|anfrage|unterstützung|besuch|spende)',
     '(?:artikel|beitrag) teilen', `teil(?:en sie|e|t) ${THIS_STORY}`, `(?:ihnen|dir|euch) ${THIS_STORY} gefallen`, 'diskutier(?:en sie|e|t) mit(?=[.!:]| uns)', 'was (?:meint|denkt|haltet|sagt) ihr', 'wie (?:seht|findet) ihr',
     // Donations and commissions
-    '(?:ihrer?|deiner?|eurer?|jeder?) spende', 'spendenkonto', 'unterstütz(?:en sie|e|t) (?:unsere|meine|unabhängigen)', '(?:affiliate|partner|provisions|werbe)-?links?', '(?:erhalten|bekommen) wir .{0,40}provision', 'wir (?:erhalten|bekommen) .{0,40}provision',
+    '(?:ihrer?|deiner?|eurer?|jeder?) spende', 'spendenkonto', 'brauch(?:en|t) .{0,30}(?:deine|eure) (?:unterstützung|hilfe)', '(?:brauchen wir|wir brauchen) ihre unterstützung', 'unterstütz(?:en sie|e|t) (?:unsere|meine|unabhängigen)', '(?:affiliate|partner|provisions|werbe)-?links?', '(?:erhalten|bekommen) wir .{0,40}provision', 'wir (?:erhalten|bekommen) .{0,40}provision',
     // Consent
     'externe[nr]? inhalte?', 'daten an drittplattformen', '(?:aktivieren|deaktivieren) sie .{0,20}(?:javascript|ad-?blocker|cookies)', 'unserer? datenschutz(?:erklärung|hinweisen?)', '(?:verwenden|verwendet|nutzen|nutzt) cookies',
   ],
   notices: [
-    `${THIS_STORY} (?:ist|wurde|erschien|stammt|entstand) .{0,80}(?:zuerst|erstmals|ursprünglich|original|erschienen|veröffentlicht|erstellt|übersetzt|kooperation|zusammenarbeit|gesendet)`,
+    `${THIS_STORY} (?:ist|wurde|erschien|stammt|entstand) .{0,80}(?:zuerst|erstmals|ursprünglich|aktualisiert am|original|erschienen|veröffentlicht|erstellt|übersetzt|kooperation|zusammenarbeit|gesendet)`,
     '^das (?:gespräch|interview) führten?', '^die fragen stellten?', '^(?:mit (?:material|informationen)|aufgezeichnet von|übersetzung|übersetzt von|aus dem \\w+ von|mitarbeit(?=:)|redaktion(?=:))', '^über dieses thema berichtete?', '^dieses thema im programm',
-    'ohne gewähr', 'keine aufforderung zum kauf', 'ersetz(?:t|en) keine \\S* ?beratung', 'keine (?:anlage|rechts|steuer)(?:beratung|empfehlung)', 'ersetz(?:t|en) .{0,40}(?:arzt|arztbesuch|ärztliche\\w*)', 'übernehmen (?:wir )?keine (?:haftung|gewähr)', 'urheberrechtlich geschützt', '^transparenzhinweis', '^original-content von', 'danke fürs lesen',
+    'ohne gewähr', 'keine aufforderung zum kauf', 'ersetz(?:t|en) keine \\S* ?beratung', 'keine (?:anlage|rechts|steuer)(?:beratung|empfehlung)', 'ersetz(?:t|en) .{0,40}(?:arzt|arztbesuch|ärztliche\\w*)', 'übernehmen (?:wir )?keine (?:haftung|gewähr)', 'urheberrechtlich geschützt', '^transparenzhinweis', '^original-content von', 'danke .{0,20}fürs lesen', '^dieser artikel gehört zum?',
   ],
   pointers: [
     '(?:lesen|erfahren|finden|sehen|hören|entdecken|verfolgen) sie', '(?:liest|erfährst|findest|siehst) du', '(?:lest|erfahrt|findet|seht) ihr', '^(?:lies|lest|schaut?)', '(?:können sie|kannst du|könnt ihr) .{0,60}(?:nachlesen|lesen|ansehen|anhören|herunterladen)',
-    "hier (?:geht|gibt)(?: es|'?s)", "gibt(?: es|'?s) hier", '^(?:mehr|weitere|alle|nähere|ausführliche) (?:dazu|zum?|zur|über|infos?|informationen|details|news|nachrichten|tipps|artikel)', '^(?:auch|ebenfalls) (?:interessant|lesenswert|spannend)', '^passend (?:dazu|zum thema)', '^siehe',
+    "^(?:und )?hier (?:geht|gibt)(?: es|'?s)", "gibt(?: es|'?s) hier", '^(?:mehr|weitere|alle|nähere|ausführliche) (?:dazu|zum?|zur|über|infos?|informationen|details|news|nachrichten|tipps|artikel)', '^(?:auch|ebenfalls) (?:interessant|lesenswert|spannend)', '^passend (?:dazu|zum thema)', '^siehe',
   ],
   requests: [
     '(?:abonnieren|bestellen|besuchen|buchen|entdecken|holen|informieren|kontaktieren|laden|melden|nutzen|profitieren|registrieren|sichern|starten|testen|vereinbaren|werden|fordern) sie',
@@ -50,6 +50,7 @@ export const GERMAN: Lexicon = {
   reader: ['\\w+en sie', 'ihnen', 'du', 'dich', 'dir', 'dein\\w*', 'euch', 'eure\\w*', 'euer'],
   publisher: ['wir', 'uns', 'unser\\w*'],
   continuations: ['dort', 'darin', 'oder', '(?:vielen |herzlichen )?danke?', 'für (?:sie|dich|euch)'],
+  dependents: ['diese?s?', 'beide', 'dann', 'danach', 'aber', 'doch'],
   exemptions: ['sagten?', 'sagt(?! ihr| uns)', 'erklärte', 'laut', 'polizei\\w*', 'zeugen', '\\w*seelsorge', 'notruf', 'suizid\\w*'],
   headings: ['(?:über|sie) uns', 'über mich', 'newsletter', 'in eigener sache', '(?:ihre|deine|eure) meinung', '^kontakt', '^jetzt .{0,40}(?:testen|sichern|anmelden|bestellen)', 'empfohlener (?:redaktioneller |externer )?inhalt'],
   appendices: ['faqs?', 'häufig(?:e| gestellte) fragen'],

@@ -24,7 +24,7 @@ const LEXICONS: Record<string, Lexicon> = {
 /** `\b` takes an accented letter for punctuation. */
 const LETTERS = 'a-zß-ÿ';
 const LEADING_SYMBOLS_PATTERN = new RegExp(`^${SYMBOL_CLASS}+`);
-const ANCHORED_KINDS: (keyof Lexicon)[] = ['continuations', 'biographies'];
+const ANCHORED_KINDS: (keyof Lexicon)[] = ['continuations', 'dependents', 'biographies'];
 
 /** A language with no lexicon gets the English one, which the plug-ins of many sites speak. */
 export const getPatterns = memoize((language: string): Patterns =>

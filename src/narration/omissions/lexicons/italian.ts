@@ -16,6 +16,7 @@ export const ITALIAN: Lexicon = {
   reader: ['ti', 'tu[aoe]?', 'tuoi', 'voi', 'vostr[aoie]'],
   publisher: ['noi', 'nostr[aoie]'],
   continuations: ['lì', 'oppure', 'grazie(?! a)'],
+  dependents: ['quest[ioe]', 'poi', 'ma'],
   exemptions: ['detto', 'dichiarato', 'spiega(?:to)?', 'polizia', 'carabinieri', 'suicidio'],
   headings: ['chi siamo', 'newsletter', 'bisogno di aiuto', 'perché sceglierci'],
   appendices: ['faq', 'domande frequenti'],

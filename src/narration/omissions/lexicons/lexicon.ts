@@ -24,8 +24,10 @@ export interface Lexicon<Phrases = string[]> {
   reader: Phrases;
   /** Pronouns of the first person plural. */
   publisher: Phrases;
-  /** The start of a sentence that depends on the one before. */
+  /** The start of a sentence that says more of what a promotion offers. */
   continuations: Phrases;
+  /** The start of a sentence of the story that makes no sense without the one before. */
+  dependents: Phrases;
   /** Marks reported speech or a public service, which is the story's whatever else it has. */
   exemptions: Phrases;
   /** Part of the heading of a promotional section. */

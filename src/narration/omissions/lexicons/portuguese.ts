@@ -4,7 +4,7 @@ import type { Lexicon } from './lexicon';
 export const PORTUGUESE: Lexicon = {
   appeals: [
     '(?:inscreva|cadastre|registe)-se', '(?:siga|contacte|contate|apoie)-nos', 'nos siga', '^(?:assine|subscreva)', '(?:fale|contato|contacto) conn?osco', '(?:noss[ao]s?|minha)(?: \\S+)? (?:newsletters?|boletim)', 'canal (?:d[oa] \\S+ )?(?:no|do) (?:telegram|whatsapp)',
-    'receba .{1,80} no seu (?:e-?mail|celular|whatsapp)', 'exclusivo para assinantes', 'já é assinante', 'para continuar (?:lendo|a ler)', '(?:conte|opinião|compartilhe) .{0,60}nos comentários', 'deixe (?:um|o seu|seu) comentário', '(?:com)?partilhe este artigo', 'links? de afiliados?', 'faça uma doação',
+    'receba .{1,80} no seu (?:e-?mail|celular|whatsapp)', 'exclusivo para assinantes', 'já é assinante', 'para continuar (?:lendo|a ler)', '(?:conte|opinião|compartilhe) .{0,60}nos comentários', 'deixe (?:um|o seu|seu|suas?) (?:comentário|dúvidas|opinião)', '(?:com)?partilhe este artigo', 'links? de afiliados?', 'faça uma doação',
   ],
   notices: ['est[ea] (?:artigo|conteúdo|texto|reportagem) foi (?:\\S+ )?(?:publicad|traduzid|produzid|patrocinad)[oa]', '^com informações d[aeo]', '^colabor(?:ou|aram)', 'não reflete,? necessariamente', 'fins informativos', 'direitos reservados'],
   pointers: ['leia', 'veja', 'confira', 'assista', 'ouça', 'conheça', 'saiba (?:mais|como)', 'mais informações', 'para saber mais'],
@@ -16,6 +16,7 @@ export const PORTUGUESE: Lexicon = {
   reader: ['vocês?', 'te', 'teu', 'tua'],
   publisher: ['nós', 'noss[ao]s?', 'conn?osco'],
   continuations: ['lá', 'ou', 'obrigad[oa]'],
+  dependents: ['ess[ea]s', 'isso', 'depois', 'mas'],
   exemptions: ['disse', 'afirm(?:a|ou)', 'explic(?:a|ou)', 'segundo', 'polícia', 'suicídio'],
   headings: ['sobre nós', 'quem somos', 'newsletter', 'precisa de ajuda'],
   appendices: ['faq', 'perguntas frequentes'],

@@ -17,6 +17,7 @@ export const SPANISH: Lexicon = {
   reader: ['te', 'tus?', 'tú', 'ti', 'usted(?:es)?'],
   publisher: ['nosotros', 'nos', 'nuestr[ao]s?'],
   continuations: ['allí', 'o', 'gracias(?! a)'],
+  dependents: ['est[oa]s', 'esto', 'luego', 'pero'],
   exemptions: ['dijo', 'afirm[aó]', 'explic[aó]', 'según', 'policía', 'guardia civil', 'suicidio'],
   headings: ['sobre nosotros', 'quiénes somos', 'newsletter', 'necesitas ayuda', 'por qué elegirnos'],
   appendices: ['faq', 'preguntas frecuentes'],

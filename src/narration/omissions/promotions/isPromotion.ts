@@ -11,6 +11,8 @@ import {
   hasDeicticLink,
   hasLink,
   hasPhrase,
+  hasPublisherAddress,
+  isBanner,
   isBrief,
   isDigression,
   opensWithName,
@@ -61,7 +63,7 @@ const isAppeal = requireAll(
 /** "Ada Marsh contributed to this report." */
 const isNotice = requireAll(
   requireAny(isOutsideBody, bordersPromotion, isSetApart),
-  requireAny(hasPhrase('notices'), linksToProfiles),
+  requireAny(hasPhrase('notices'), linksToProfiles, hasPublisherAddress),
 );
 
 /** "Our boats are serviced every week.", in italics after the story. */
@@ -92,6 +94,7 @@ const isPointer = requireAll(
 /** "Book a trip today." A request that does not serve the publisher is the author's advice. */
 const isCallToAction = requireAll(
   isOutsideList,
+  requireAny(hasLink, isOutsideBody, isButton, bordersPromotion, speaksAsPublisher, namesPublisher),
   hasPhrase('requests'),
   requireAny(
     linksToPublisher,
@@ -133,7 +136,7 @@ const isPitch = requireAll(
   isOutsideList,
   isSelfPraise,
   requireAny(
-    requireAll(namesPublisher, hasPhrase('pitches')),
+    requireAll(namesPublisher, requireAny(hasPhrase('pitches'), isBanner)),
     requireAll(isClosing, requireAny(opensWithName, requireAll(namesPublisher, speaksAsPublisher))),
     requireAll(
       endsParagraph,
@@ -155,7 +158,14 @@ const extendsPromotion = requireAll(
   bordersPromotion,
   isClosing,
   isOutsideList,
-  requireAny(requireAll(isDigression, namesPublisher), requireAll(speaksAsPublisher, namesProduct)),
+  requireAny(
+    requireAll(
+      isDigression,
+      namesPublisher,
+      requireAny(addressesReader, speaksAsPublisher, linksToPublisher),
+    ),
+    requireAll(speaksAsPublisher, namesProduct),
+  ),
 );
 
 const isQuoted: Signal = ({ sentence, block }) => {

@@ -1,3 +1,4 @@
+import { listLinks } from '../../../articles/blocks';
 import { getPatterns, normalizeText } from '../lexicons/getPatterns';
 import { isHeading, type SpokenParagraph } from '../paragraphs';
 import { buildNameMatcher } from './buildNameMatcher';
@@ -17,6 +18,8 @@ const CLOSING_PARAGRAPH_COUNT = 3;
 /** Of the paragraphs, those that name the publisher. */
 const MIN_SUBJECT_FRACTION = 0.5;
 const MAX_INCIDENTAL_FRACTION = 0.2;
+/** What a sentence quotes or adds in parentheses is no evidence against the rest of it. */
+const INSERTION_PATTERN = / \([^()]{1,200}\)| “[^“”]{30,300}”/g;
 
 /** Lists the sentences of `paragraphs`, each with its position in the story. */
 export function listCandidates(paragraphs: SpokenParagraph[], story: Story): Candidate[] {
@@ -26,10 +29,14 @@ export function listCandidates(paragraphs: SpokenParagraph[], story: Story): Can
   let followingCount = 0;
   for (const [index, { block, sentences }] of [...paragraphs.entries()].reverse()) {
     const position = choosePosition(index, followingCount);
+    const links = listLinks(block);
     const candidates = sentences.map((sentence) => ({
       sentence,
-      text: normalizeText(sentence.text),
+      text: normalizeText(sentence.text.replace(INSERTION_PATTERN, '')),
       block,
+      links: links.filter(
+        (link) => link.startOffset < sentence.endOffset && link.endOffset > sentence.startOffset,
+      ),
       position,
       bordersPromotion: false,
       publisher,

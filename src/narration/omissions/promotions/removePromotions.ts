@@ -1,13 +1,12 @@
 import { difference, groupBy } from 'es-toolkit/array';
-import { listLinks } from '../../../articles/blocks';
 import type { Sentence } from '../../listSentences';
 import { normalizeText } from '../lexicons/getPatterns';
 import { isHeading, isInList, LEAD_IN_PATTERN, type SpokenParagraph } from '../paragraphs';
 import { findBiographies } from './findBiographies';
 import { findPromotionalSections } from './findPromotionalSections';
-import { isPromotion } from './isPromotion';
+import { isPromotion, isSelfPraise } from './isPromotion';
 import { listCandidates, type Story } from './listCandidates';
-import { type Candidate, hasLink, hasPhrase } from './signals';
+import { type Candidate, hasLink, hasPhrase, isBanner } from './signals';
 
 const ASIDE_PATTERN = / \([^()]{1,200}\)|(?<=\w) ?[—–;][^—–;]{1,200}(?=[.!]$)/g;
 
@@ -39,7 +38,7 @@ export function removePromotions(paragraphs: SpokenParagraph[], story: Story): S
 function removeAsides(candidate: Candidate): Sentence {
   const { sentence, publisher } = candidate;
   if (!hasLink(candidate)) return sentence;
-  const titles = listLinks(candidate.block).map(({ title }) => title);
+  const titles = candidate.links.map(({ title }) => title);
   const text = sentence.text.replace(ASIDE_PATTERN, (aside) =>
     normalizeText(aside).search(publisher.patterns.pointers) === 0 &&
     titles.some((title) => aside.includes(title))
@@ -69,7 +68,7 @@ function findPromotions(candidates: Candidate[]): Set<Candidate> {
   }
   for (const { previous, next } of pairs.reverse()) {
     if (!promotions.has(next)) {
-      if (isIntroduction(previous, next)) promotions.delete(previous);
+      if (promotions.has(previous) && isNeededBy(previous, next)) promotions.delete(previous);
     } else if (isLeadingQuestion(previous, next) || isPromotionByContext(previous, next)) {
       promotions.add(previous);
     }
@@ -79,6 +78,7 @@ function findPromotions(candidates: Candidate[]): Set<Candidate> {
 
 function isContinuation(promotion: Candidate, next: Candidate): boolean {
   if (next.block !== promotion.block) return false;
+  if (isBanner(next) || (isSelfPraise(promotion) && hasPhrase('publisher')(next))) return true;
   const continuesAddress =
     next.position === 'closing' &&
     !hasPhrase('pointers')(promotion) &&
@@ -97,8 +97,13 @@ function isLeadingQuestion(question: Candidate, promotion: Candidate): boolean {
   );
 }
 
-/** The text that is spoken needs its heading, and a list needs its lead-in. */
-function isIntroduction({ text, block, sentence }: Candidate, next: Candidate): boolean {
-  if (next.sentence.blockIndex !== sentence.blockIndex + 1) return false;
+/** Spoken text needs its heading, its lead-in and the sentence that it refers to. */
+function isNeededBy(promotion: Candidate, next: Candidate): boolean {
+  const { text, block, sentence, position } = promotion;
+  if (next.block === block) {
+    if (hasPhrase('appeals')(promotion)) return false;
+    return hasPhrase('dependents')(next) || (position !== 'closing' && isSelfPraise(promotion));
+  }
+  if (next.sentence.blockIndex !== sentence.blockIndex + 1 || isBanner(promotion)) return false;
   return block.tag === 'p' ? LEAD_IN_PATTERN.test(text) : next.block.tag === 'p';
 }

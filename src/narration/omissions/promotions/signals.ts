@@ -1,4 +1,4 @@
-import { listLinks, type TextBlock } from '../../../articles/blocks';
+import type { listLinks, TextBlock } from '../../../articles/blocks';
 import { countWords } from '../../../utils/countWords';
 import type { Sentence } from '../../listSentences';
 import type { Patterns } from '../lexicons/getPatterns';
@@ -21,6 +21,8 @@ export interface Candidate {
   /** From `normalizeText`. */
   text: string;
   block: TextBlock;
+  /** Those that overlap the sentence. */
+  links: ReturnType<typeof listLinks>;
   position: 'opening' | 'body' | 'closing';
   /** Whether the sentence before or after it is a promotion. */
   bordersPromotion: boolean;
@@ -45,25 +47,19 @@ export function hasPhrase(kind: keyof Patterns): Signal {
   return ({ text, publisher }) => publisher.patterns[kind].test(text);
 }
 
-function listSentenceLinks({ sentence, block }: Candidate): ReturnType<typeof listLinks> {
-  return listLinks(block).filter(
-    (link) => link.startOffset < sentence.endOffset && link.endOffset > sentence.startOffset,
-  );
-}
-
 function getWrittenText({ sentence, block }: Candidate): string {
   return block.text.slice(sentence.startOffset, sentence.endOffset);
 }
 
-export const hasLink: Signal = (candidate) => listSentenceLinks(candidate).length > 0;
+export const hasLink: Signal = (candidate) => candidate.links.length > 0;
 
 /** A link such as "here" leaves the listener with nothing. */
 export const hasDeicticLink: Signal = (candidate) =>
-  listSentenceLinks(candidate).some(({ title }) => DEICTIC_LINK_PATTERN.test(title));
+  candidate.links.some(({ title }) => DEICTIC_LINK_PATTERN.test(title));
 
 export const linksToPublisher: Signal = (candidate) => {
   const { host } = candidate.publisher;
-  return host !== '' && listSentenceLinks(candidate).some(({ url }) => url.includes(host));
+  return host !== '' && candidate.links.some(({ url }) => url.includes(host));
 };
 
 export const namesPublisher: Signal = (candidate) =>
@@ -80,8 +76,7 @@ export const endsParagraph: Signal = ({ sentence, block }) =>
   sentence.endOffset >= block.text.length;
 
 /** As in "Worth a read: " before the linked headline of another story, in any language. */
-export const isLabelledLink: Signal = ({ block }) => {
-  const [link] = listLinks(block);
+export const isLabelledLink: Signal = ({ block, links: [link] }) => {
   if (
     !link ||
     link.endOffset < block.text.length - 2 ||
@@ -95,7 +90,7 @@ export const isLabelledLink: Signal = ({ block }) => {
 export const startsWithArrow: Signal = ({ block }) => ARROW_PATTERN.test(block.text);
 
 export const linksToProfiles: Signal = (candidate) =>
-  listSentenceLinks(candidate).filter(
+  candidate.links.filter(
     ({ title, url }) => NETWORK_PATTERN.test(title) && !url.includes(candidate.publisher.host),
   ).length > 1;
 
@@ -112,9 +107,19 @@ export const bordersPromotion: Signal = (candidate) => candidate.bordersPromotio
 
 export const isOutsideList: Signal = ({ block }) => !isInList(block);
 
+/** A heading as long as a sentence is the text of an advertisement. */
+export const isBanner: Signal = ({ block }) =>
+  block.tag !== 'p' && block.text.length > MAX_BRIEF_LENGTH && /[.!]$/.test(block.text);
+
 /** Emphasis or brackets set a paragraph apart from the story. */
-export const isSetApart: Signal = ({ block }) =>
-  block.tag === 'p' && (isEmphasized(block) || /^[([*]/.test(block.text));
+export const isSetApart: Signal = (candidate) => {
+  const { block } = candidate;
+  return block.tag === 'p' ? isEmphasized(block) || /^[([*]/.test(block.text) : isBanner(candidate);
+};
+
+export const hasPublisherAddress: Signal = (candidate) =>
+  candidate.publisher.host !== '' &&
+  getWrittenText(candidate).toLowerCase().includes(`@${candidate.publisher.host}`);
 
 /** A `button` element leaves a short paragraph with no final punctuation. */
 export const isButton: Signal = ({ block }) =>
