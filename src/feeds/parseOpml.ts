@@ -1,4 +1,5 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniq, uniqBy } from 'es-toolkit/array';
+import { countBy } from 'es-toolkit/set';
 import { type Opml, parseOpml as parseOpmlDocument } from 'feedsmith';
 import type { PickedFile } from '../core/fileExchange';
 import { decodeText } from '../utils/decodeText';
@@ -26,7 +27,6 @@ export interface ParsedOpml {
   feeds: OpmlFeed[];
   /** In document order, with the empty folders. */
   folderNames: string[];
-  invalidCount: number;
   /** The names of the entries that have no http(s) URL. */
   invalidTitles: string[];
 }
@@ -64,8 +64,11 @@ export function parseOpml(bytes: Uint8Array): ParsedOpml {
     if (url && resolveHttpUrl(url)) {
       feeds.push({ url, title: title === outline.xmlUrl ? null : title, path });
       folderPaths.add(path);
-    } else if (isFeed) invalidTitles.push(title ?? 'Unnamed entry');
-    else if (isEmptyFolder(outline)) folderPaths.add(childPath);
+    } else if (isFeed) {
+      invalidTitles.push(title ?? 'Unnamed entry');
+    } else if (isEmptyFolder(outline)) {
+      folderPaths.add(childPath);
+    }
     outline.outlines?.forEach((child) => visitOutline(child, childPath));
   }
 
@@ -84,8 +87,7 @@ export function parseOpml(bytes: Uint8Array): ParsedOpml {
       ...feed,
       folderName: namesByPath.get(path) ?? null,
     })),
-    folderNames: [...new Set(namesByPath.values())],
-    invalidCount: invalidTitles.length,
+    folderNames: uniq([...namesByPath.values()]),
     invalidTitles,
   };
 }
@@ -103,14 +105,11 @@ function isEmptyFolder({ outlines, type, url, htmlUrl }: Opml.Outline<string>): 
 function nameFolders(paths: FolderPath[]): Map<FolderPath, string> {
   const getFullName = (path: FolderPath): string => path.join(' / ');
   const getShortName = (path: FolderPath): string => path.at(-1) ?? '';
-  const counts = new Map<string, number>();
-  for (const path of uniqBy(paths, (candidate) => getFullName(candidate).toLowerCase())) {
-    const key = getShortName(path).toLowerCase();
-    counts.set(key, (counts.get(key) ?? 0) + 1);
-  }
+  const distinctPaths = new Set(uniqBy(paths, (path) => getFullName(path).toLowerCase()));
+  const countsByName = countBy(distinctPaths, (path) => getShortName(path).toLowerCase());
   return new Map(
     paths.map((path) => {
-      const isUnique = counts.get(getShortName(path).toLowerCase()) === 1;
+      const isUnique = countsByName.get(getShortName(path).toLowerCase()) === 1;
       return [path, isUnique ? getShortName(path) : getFullName(path)];
     }),
   );

@@ -8,7 +8,7 @@ import { getUrlKey } from '../utils/urlKeys';
 import { addSiteIcon } from './discovery/addSiteIcon';
 import { type FeedError, rethrowUnlessFeedError } from './feedError';
 import { createRequestLimiter } from './fetching/createRequestLimiter';
-import { type Download, downloadDocument } from './fetching/downloadDocument';
+import { type Download, downloadDocument, type Validators } from './fetching/downloadDocument';
 import { type FetchDependencies, type FetchedFeed, parseDownload } from './fetching/fetchFeed';
 import { hashBytes } from './fetching/hashBytes';
 import { type ProgressStore, trackProgress } from './progressStore';
@@ -54,9 +54,10 @@ export async function refreshFeed(dependencies: Dependencies, feed: Feed): Promi
   try {
     const download = await downloadDocument(httpClient, feed.url, { validators: feed });
     const newItemCount = await processDownload(dependencies, feed, download);
-    // This also covers a publisher that ignores its validators, or dates every response.
-    const wasNeedless = !download.isNotModified && newItemCount === 0;
-    return { feed, error: null, delayMs: wasNeedless ? Infinity : download.freshnessMs };
+    // A whole response with no new item is deferred as long as possible. A publisher that ignores
+    // validators, or changes a timestamp in every response, sends one at each refresh.
+    const isRedundant = !download.isNotModified && newItemCount === 0;
+    return { feed, error: null, delayMs: isRedundant ? Infinity : download.freshnessMs };
   } catch (error) {
     const feedError = rethrowUnlessFeedError(error);
     // A connection that was lost during the refresh is no fault of the feed.
@@ -94,7 +95,7 @@ async function storeRefresh(
   const url = await chooseFeedUrl(database, feed, fetched?.url ?? download.permanentUrl);
   const fetchState = {
     ...getSuccessState(),
-    ...(download.isNotModified ? {} : download.validators),
+    ...getNewValidators(download),
     ...(fetched && { etag: fetched.etag, lastModified: fetched.lastModified }),
     url,
     aliasUrlKey: feed.aliasUrlKey ?? (url === feed.url ? null : getUrlKey(feed.url)),
@@ -104,9 +105,14 @@ async function storeRefresh(
   return 0;
 }
 
+/** A 304 response may omit its validators, and the stored ones stay valid. */
+function getNewValidators({ isNotModified, validators }: Download): Partial<Validators> {
+  return isNotModified ? {} : validators;
+}
+
 /** Whether `feed` has anything to store after a `download` with no new content. */
-function hasNewState(feed: Feed, { isNotModified, validators, permanentUrl }: Download): boolean {
-  const state = { ...NO_FAILURE, ...(isNotModified ? {} : validators), url: permanentUrl };
+function hasNewState(feed: Feed, download: Download): boolean {
+  const state = { ...NO_FAILURE, ...getNewValidators(download), url: download.permanentUrl };
   return feed.lastFetched === null || !isEqual({ ...feed, ...state }, feed);
 }
 

@@ -1,4 +1,4 @@
-import { millisecondsInHour as HOUR_MS, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { subDays } from 'date-fns/subDays';
 import type { Database } from '../database/createDatabase';
 import {
@@ -11,17 +11,22 @@ import { isBeforeDeadline } from '../utils/retryPolicy';
 
 export interface Deferral {
   feed: Feed;
-  /** How long the feed is not worth requesting, if it publishes rarely enough. */
+  /** The delay before the next background request. `getMaxDelayMs` shortens it for an active feed. */
   delayMs: number;
 }
 
-const MAX_DELAY_MS = 6 * HOUR_MS;
+const MAX_DELAY_MS = 6 * millisecondsInHour;
 /** Refreshes are 30 minutes apart, so an article arrives at most an hour later than without it. */
-const DAILY_FEED_DELAY_MS = 1.5 * HOUR_MS;
+const DAILY_FEED_DELAY_MS = 1.5 * millisecondsInHour;
 /** A delay up to this one ends before the next background refresh, and is not worth a write. */
-const MIN_DELAY_MS = HOUR_MS / 2;
-/** A refresh that the system starts slightly early must not leave a feed to the one after it. */
+const MIN_DELAY_MS = millisecondsInHour / 2;
+/** The system may start a refresh slightly early, which must not skip a feed that is nearly due. */
 const TOLERANCE_MS = 10 * millisecondsInMinute;
+/** A feed that has published within this time is never deferred. */
+const ACTIVE_FEED_MAX_IDLE_HOURS = 2;
+/** A feed is daily if it meets either of these. */
+const DAILY_FEED_MAX_IDLE_HOURS = 36;
+const DAILY_FEED_MIN_ITEMS_PER_WEEK = 3;
 
 /** Whether a background refresh skips `feed`. */
 export function isDeferred({ nextRefreshAt }: Feed): boolean {
@@ -49,8 +54,10 @@ export async function deferFeeds(
 /** `weekActivity` is undefined for a feed that has published nothing in the last 7 days. */
 function getMaxDelayMs(weekActivity: FeedActivity | undefined, now: number): number {
   if (!weekActivity) return MAX_DELAY_MS;
-  const idleHours = (now - weekActivity.newestTime) / HOUR_MS;
-  if (idleHours < 2) return 0;
-  const isDaily = weekActivity.itemCount >= 3 || idleHours < 36;
+  const idleHours = (now - weekActivity.newestTime) / millisecondsInHour;
+  if (idleHours < ACTIVE_FEED_MAX_IDLE_HOURS) return 0;
+  const isDaily =
+    weekActivity.itemCount >= DAILY_FEED_MIN_ITEMS_PER_WEEK ||
+    idleHours < DAILY_FEED_MAX_IDLE_HOURS;
   return isDaily ? DAILY_FEED_DELAY_MS : MAX_DELAY_MS;
 }

@@ -1,18 +1,18 @@
-import { listFeedTreeRows } from '../../src/feeds/feedTree';
+import { type FeedTree, listFeedTreeRows } from '../../src/feeds/feedTree';
 
 const NEWS = { id: 1, name: 'News', sort: 0 };
 const TRAVEL = { id: 2, name: 'Travel', sort: 1 };
-const SOURCES = {
+const FEED_TREE = {
   folders: [NEWS, TRAVEL],
   feeds: [
     { id: 1, title: 'Field Notes', folderId: null, unreadCount: 1 },
     { id: 2, title: 'Harbor Post', folderId: NEWS.id, unreadCount: 2 },
     { id: 3, title: 'Küstenblatt', folderId: NEWS.id, unreadCount: 4 },
   ],
-} as Sources;
+} as FeedTree;
 
 function listNames({ filterText = '', collapsedFolderIds = [] as number[] }) {
-  const rows = listFeedTreeRows(SOURCES, { filterText, collapsedFolderIds });
+  const rows = listFeedTreeRows(FEED_TREE, { filterText, collapsedFolderIds });
   return rows.map((row) => (row.type === 'folder' ? row.folder.name : row.feed.title));
 }
 
@@ -25,7 +25,7 @@ test('omits the feeds of a collapsed folder', () => {
 });
 
 test('sums the unread counts of a collapsed folder', () => {
-  const [row] = listFeedTreeRows(SOURCES, { filterText: '', collapsedFolderIds: [NEWS.id] });
+  const [row] = listFeedTreeRows(FEED_TREE, { filterText: '', collapsedFolderIds: [NEWS.id] });
 
   expect(row).toMatchObject({ unreadCount: 6 });
 });

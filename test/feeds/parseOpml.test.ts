@@ -41,17 +41,17 @@ test('ignores a title that only repeats the URL', () => {
 });
 
 test.each(['xmlUrl="ftp://harbor.test/feed"', 'xmlUrl="not a url"', 'type="rss"'])(
-  'counts an entry with %s as invalid',
+  'lists an entry with %s as invalid',
   (attribute) => {
     expect(parseOutlines(`<outline text="Gazette" ${attribute}/>`)).toMatchObject({
       feeds: [],
-      invalidCount: 1,
+      invalidTitles: ['Gazette'],
     });
   },
 );
 
 test('accepts an export with no feeds', () => {
-  expect(parseOutlines('')).toMatchObject({ feeds: [], invalidCount: 0 });
+  expect(parseOutlines('')).toMatchObject({ feeds: [], invalidTitles: [] });
 });
 
 test.each([

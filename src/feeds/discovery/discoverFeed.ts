@@ -23,12 +23,10 @@ export async function discoverFeed(
   address: string,
 ): Promise<FeedPreview> {
   const download = await downloadAddress(dependencies.httpClient, address.trim());
-  try {
-    return { feed: await parseDownload(dependencies, download), otherFeeds: [] };
-  } catch (error) {
-    if (rethrowUnlessFeedError(error).code !== 'notAFeed') throw error;
-    return discoverFromPage(dependencies, download);
-  }
+  const result = await parseDownload(dependencies, download).catch(rethrowUnlessFeedError);
+  if (!(result instanceof FeedError)) return { feed: result, otherFeeds: [] };
+  if (result.code !== 'notAFeed') throw result;
+  return discoverFromPage(dependencies, download);
 }
 
 async function discoverFromPage(
@@ -46,10 +44,12 @@ async function discoverFromPage(
   const deadline = Date.now() + DOWNLOAD_TIMEOUT_MS;
   let firstError: FeedError | undefined;
   for (const [index, url] of urls.entries()) {
-    const feed = await fetchFeed(dependencies, url).catch(rethrowUnlessFeedError);
-    if (!(feed instanceof FeedError)) return { feed, otherFeeds: declaredFeeds.slice(index + 1) };
-    firstError ??= feed;
-    if (feed.code === 'timeout' || Date.now() > deadline) break;
+    const result = await fetchFeed(dependencies, url).catch(rethrowUnlessFeedError);
+    if (!(result instanceof FeedError)) {
+      return { feed: result, otherFeeds: declaredFeeds.slice(index + 1) };
+    }
+    firstError ??= result;
+    if (result.code === 'timeout' || Date.now() > deadline) break;
   }
   throw isGuessing ? new FeedError('notAFeed') : firstError;
 }

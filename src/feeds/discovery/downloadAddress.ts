@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import { FEED_SCHEME_PATTERN, parseTypedUrl } from '../../utils/urls';
 import { UserError } from '../../utils/userError';
-import { rethrowUnlessFeedError } from '../feedError';
+import { FeedError } from '../feedError';
 import { type Download, downloadDocument } from '../fetching/downloadDocument';
 import { expandYoutubeName, getYoutubeFeedUrl } from './youtubeUrls';
 
@@ -15,7 +15,8 @@ export async function downloadAddress(httpClient: AxiosInstance, input: string):
   } catch (error) {
     // As in a browser, a site typed without a scheme may be served over http only.
     const allowsHttp = !channelUrl && !/^https?:/i.test(address) && !new URL(url).username;
-    if (!allowsHttp || rethrowUnlessFeedError(error).code !== 'unreachable') throw error;
+    const isUnreachable = error instanceof FeedError && error.code === 'unreachable';
+    if (!allowsHttp || !isUnreachable) throw error;
     return downloadDocument(httpClient, url.replace('https:', 'http:'));
   }
 }

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array';
 import type { Chapter } from '../../database/schema';
 import { resolveHttpUrl } from '../../utils/urls';
 import { convertToPlainText } from './feedText';
@@ -44,7 +45,7 @@ export function normalizeItem(item: RawItem, feedBaseUrl: string): ParsedItem {
     title: convertToPlainText(item.title),
     url,
     author: convertToPlainText(item.author),
-    publishedAt: item.dates.reduce<Date | null>((date, text) => date ?? parseFeedDate(text), null),
+    publishedAt: parseFirstValidDate(item.dates),
     contentHtml: item.contentHtml ?? null,
     summaryHtml: item.summaryHtml,
     imageUrl: resolveHttpUrl(item.imageUrl ?? findMedium(media, 'image')?.url, baseUrl),
@@ -73,6 +74,14 @@ export function findMedium(
   });
 }
 
+function parseFirstValidDate(texts: RawItem['dates']): Date | null {
+  for (const text of texts) {
+    const date = parseFeedDate(text);
+    if (date) return date;
+  }
+  return null;
+}
+
 /** A Bing News link differs on every fetch, and has the publisher's URL as a parameter. */
 function unwrapRedirectUrl(url: string | null): string | null {
   if (!url || !/^https?:\/\/(?:www\.)?bing\.com\/news\/apiclick/.test(url)) return url;
@@ -84,6 +93,5 @@ function normalizeChapters(rawChapters: RawItem['chapters'] = []): Chapter[] | n
     const startSec = parseDuration(start);
     return title && startSec !== null ? [{ title, startSec }] : [];
   });
-  chapters.sort((first, second) => first.startSec - second.startSec);
-  return chapters.length > 0 ? chapters : null;
+  return chapters.length > 0 ? sortBy(chapters, ['startSec']) : null;
 }

@@ -4,7 +4,7 @@ import { MAX_FEED_ITEM_COUNT, MAX_FEED_TAG_COUNT } from '../limits';
 /** Each batch has a fixed cost of about a tenth of its parsing time. */
 export const BATCH_LENGTH = 100_000;
 
-const ITEM_TAG_PATTERN = /<(\/?)(?:item|entry)[\s>]/y;
+const ITEM_TAG_PATTERN = /<\/?(?:item|entry)[\s>]/y;
 
 /** Splits a feed into complete documents, each with all its metadata and a batch of its items. */
 export function splitXml(xml: string): string[] {
@@ -35,13 +35,14 @@ export function splitXml(xml: string): string[] {
 function findItemBoundaries(xml: string): number[] {
   const starts: number[] = [];
   const ends: number[] = [];
-  let isAfterItem = false;
+  let followsItem = false;
   for (const offset of findTagOffsets(xml)) {
-    if (isAfterItem) ends.push(offset);
+    if (followsItem) ends.push(offset);
     ITEM_TAG_PATTERN.lastIndex = offset;
-    const slash = ITEM_TAG_PATTERN.exec(xml)?.[1];
-    if (slash === '') starts.push(offset);
-    isAfterItem = slash === '/';
+    const isItemTag = ITEM_TAG_PATTERN.test(xml);
+    const isItemEndTag = isItemTag && xml.startsWith('</', offset);
+    if (isItemTag && !isItemEndTag) starts.push(offset);
+    followsItem = isItemEndTag;
   }
   if (starts.length > MAX_FEED_ITEM_COUNT) throw new FeedError('tooLarge');
 

@@ -85,7 +85,7 @@ function limitNotes(details: EpisodeDetails): EpisodeDetails {
 
 /** Keeps the duration that the player measured, and the chapters that were downloaded. */
 function keepLoadedDetails(details: EpisodeDetails, episode: Episode): EpisodeDetails {
-  const measuredSec = episode.lastPlayedAt && episode.durationSec;
+  const measuredSec = episode.lastPlayedAt ? episode.durationSec : null;
   const hasSameChapterFile =
     details.chaptersUrl !== null && details.chaptersUrl === episode.chaptersUrl;
   return {

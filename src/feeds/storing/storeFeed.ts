@@ -107,7 +107,7 @@ export async function updateSubscription(
   const changes = {
     ...fetchState,
     kind: isUnclassified ? fetched.kind : feed.kind,
-    title: (isUntitled && fetched.title) || feed.title,
+    title: isUntitled ? (fetched.title ?? feed.title) : feed.title,
     isRenamed: feed.isRenamed || (!isUntitled && hasCustomTitle(feed, fetched)),
     description: fetched.description,
     language: fetched.language,
@@ -126,7 +126,8 @@ export async function updateSubscription(
  * longer title that differs from the publisher's is more likely its earlier slogan.
  */
 function hasCustomTitle({ title }: Feed, fetched: FetchedFeed): boolean {
-  return title !== (fetched.title ?? title) && title.length <= MAX_CUSTOM_TITLE_LENGTH;
+  if (fetched.title === null) return false;
+  return title !== fetched.title && title.length <= MAX_CUSTOM_TITLE_LENGTH;
 }
 
 async function storeItems(
@@ -137,7 +138,7 @@ async function storeItems(
   const items = identifyItems(parsedItems);
   if (feed.kind !== 'podcast') return storeArticles(database, feed, items);
   const textItems = items.filter(({ audioUrl }) => audioUrl === null);
-  return (
-    (await storeEpisodes(database, feed, items)) + (await storeArticles(database, feed, textItems))
-  );
+  const newEpisodeCount = await storeEpisodes(database, feed, items);
+  const newArticleCount = await storeArticles(database, feed, textItems);
+  return newEpisodeCount + newArticleCount;
 }

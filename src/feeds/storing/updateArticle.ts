@@ -16,6 +16,7 @@ export async function updateArticle(
   article: NewArticle,
 ): Promise<void> {
   const isRevised = article.title !== title || article.bodyText !== convertHtmlToText(html);
-  await (isRevised ? reviseArticle : updateArticleSource)(database, id, article);
+  if (isRevised) await reviseArticle(database, id, article);
+  else await updateArticleSource(database, id, article);
   await rewindFilterRules(database, feedId, id);
 }

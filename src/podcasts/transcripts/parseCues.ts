@@ -1,6 +1,7 @@
 import { decodeHTMLStrict } from 'entities';
 import { attempt } from 'es-toolkit/util';
 import { z } from 'zod/v3';
+import { parseTimestamp } from '../../feeds/parsing/parseDuration';
 
 /** A timed piece of a transcript, from one word to several sentences. */
 export interface Cue {
@@ -39,13 +40,6 @@ export function parseCues(text: string): Cue[] {
   return cues
     .filter((cue) => cue.text !== '' && Number.isFinite(cue.startSec + cue.endSec))
     .sort((first, second) => first.startSec - second.startSec);
-}
-
-function parseTimestamp(timestamp: string): number {
-  return timestamp
-    .replace(',', '.')
-    .split(':')
-    .reduce((total, field) => total * 60 + Number(field), 0);
 }
 
 function normalizeText(text: string): string {

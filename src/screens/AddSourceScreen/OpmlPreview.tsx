@@ -33,14 +33,15 @@ function summarizeFeeds(feeds: OpmlFeed[]): string {
 
 export function OpmlPreview({
   fileName,
-  opml: { feeds, folderNames, invalidCount },
+  opml: { feeds, folderNames, invalidTitles },
   isImporting,
   onImport,
   onChooseFile,
 }: OpmlPreviewProps): ReactNode {
   const groupNames = uniq([...folderNames, ...feeds.map((feed) => feed.folderName)]);
   const invalidNote =
-    invalidCount > 0 && formatCount(invalidCount, 'invalid entry', 'invalid entries');
+    invalidTitles.length > 0 &&
+    formatCount(invalidTitles.length, 'invalid entry', 'invalid entries');
   return (
     <>
       <Card layout="padded">
