@@ -1,6 +1,6 @@
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type RemoteCallback, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
-import { once } from 'es-toolkit/function';
+import { noop, once } from 'es-toolkit/function';
 import pLimit from 'p-limit';
 import { createEmitter, type Emitter } from '../utils/createEmitter';
 import { ignoreRedundantRollbacks } from './ignoreRedundantRollbacks';
@@ -58,9 +58,11 @@ export function createDatabase(sqlDriver: SqlDriver): DatabaseConnection {
     runExclusively(() => unguardedDatabase.transaction(operation));
 
   const suspendDatabase = once(async () => {
-    const drained = mutex(() => unguardedDatabase);
-    void mutex(() => new Promise(() => {}));
-    return drained;
+    const pendingQueries = mutex(noop);
+    // This task never settles, so it holds `mutex` against every later query.
+    void mutex(() => new Promise(noop));
+    await pendingQueries;
+    return unguardedDatabase;
   });
 
   return { database, tableChanges, migrated, suspendDatabase };

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit/array';
+
 type Substitution = [typed: string, written: string];
 
 /**
@@ -28,12 +30,13 @@ export function listSpellings(term: string): string[] {
     term.normalize('NFC').toLowerCase(),
   );
   const spellings = ALPHABETS.flatMap((alphabet) => applySubstitutions(typedTerm, alphabet));
-  return [...new Set([term.toLowerCase(), ...spellings])];
+  return uniq([term.toLowerCase(), ...spellings]);
 }
 
 /** Breadth first, so that the limit drops the spellings with the most substitutions. */
 function applySubstitutions(term: string, substitutions: Substitution[]): string[] {
   const spellings = new Set([term]);
+  // The iterator of a `Set` also visits the values that the loop adds.
   for (const spelling of spellings) {
     for (const [typed, written] of substitutions) {
       for (const { index } of spelling.matchAll(new RegExp(`(?=${typed})`, 'g'))) {

@@ -1,6 +1,7 @@
+import { sortBy } from 'es-toolkit/array';
 import { z } from 'zod/v3';
 import type { CoreServices } from '../core/createCoreServices';
-import { getEpisodeWithLogin, saveChapters } from '../database/repositories/episodeRepository';
+import { getEpisodeWithLogin, updateEpisode } from '../database/repositories/episodeRepository';
 import type { Chapter } from '../database/schema';
 import { FeedError } from '../feeds/feedError';
 import { downloadDocument } from '../feeds/fetching/downloadDocument';
@@ -19,12 +20,11 @@ const chaptersSchema = z.object({
 const PUBLISHER_ERROR_TYPES = [FeedError, SyntaxError, z.ZodError];
 
 function parseChapters(bytes: Uint8Array): Chapter[] {
-  return chaptersSchema
-    .parse(JSON.parse(new TextDecoder().decode(bytes)))
-    .chapters.flatMap(({ startTime, title, toc }) =>
-      title && toc !== false ? { title, startSec: startTime } : [],
-    )
-    .sort((first, second) => first.startSec - second.startSec);
+  const file = chaptersSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
+  const chapters = file.chapters.flatMap(({ startTime, title, toc }) =>
+    title && toc !== false ? { title, startSec: startTime } : [],
+  );
+  return sortBy(chapters, ['startSec']);
 }
 
 /**
@@ -42,7 +42,7 @@ export async function loadChapters(
   try {
     const { bytes } = await downloadDocument(httpClient, episode.chaptersUrl);
     const chapters = parseChapters(bytes);
-    await saveChapters(database, episodeId, chapters);
+    await updateEpisode(database, episodeId, { chapters });
     return chapters;
   } catch (error) {
     if (PUBLISHER_ERROR_TYPES.some((errorType) => error instanceof errorType)) return [];

@@ -1,4 +1,4 @@
-import { getEpisode, saveChapters } from '../../src/database/repositories/episodeRepository';
+import { getEpisode, updateEpisode } from '../../src/database/repositories/episodeRepository';
 import type { Chapter } from '../../src/database/schema';
 import { flushPromises } from '../support/createListener';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
@@ -11,7 +11,7 @@ export async function playEpisode({
   const fixture = await createPlaybackFixture();
   if (downloadedUri) fixture.podcasts.getDownloadedUri = async () => downloadedUri;
   const episode = await fixture.addEpisode('Glacier');
-  if (chapters) await saveChapters(fixture.database, episode.refId, chapters);
+  if (chapters) await updateEpisode(fixture.database, episode.refId, { chapters });
   await fixture.playback.playItems([episode, await fixture.addArticle('Ferry')]);
 
   async function getStoredEpisode() {

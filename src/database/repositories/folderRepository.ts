@@ -17,10 +17,9 @@ export function getOrCreateFolder(database: Database, name: string): Promise<Fol
     const match = existingFolders.find(
       (folder) => folder.name.toLowerCase() === storedName.toLowerCase(),
     );
+    if (match) return match;
     const sort = sql`(select coalesce(max(${folders.sort}) + 1, 0) from ${folders})`;
-    return (
-      match ?? transaction.insert(folders).values({ name: storedName, sort }).returning().get()
-    );
+    return transaction.insert(folders).values({ name: storedName, sort }).returning().get();
   });
 }
 

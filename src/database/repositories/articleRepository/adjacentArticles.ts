@@ -1,11 +1,7 @@
+import type { PageCursor } from '../../conditions';
 import type { Database } from '../../createDatabase';
-import {
-  type ArticleCursor,
-  type ArticleFilter,
-  type ArticleListItem,
-  countArticles,
-  listArticles,
-} from './lists';
+import type { ArticleFilter } from './filters';
+import { type ArticleListItem, countArticles, listArticles } from './lists';
 
 /** The arguments of `listArticles` for a list on screen, in a form that can be a route parameter. */
 export interface ArticleListDefinition {
@@ -24,7 +20,7 @@ export interface AdjacentArticles {
 export async function getAdjacentArticles(
   database: Database,
   { filter, readSinceMs }: ArticleListDefinition,
-  cursor: ArticleCursor,
+  cursor: PageCursor,
 ): Promise<AdjacentArticles> {
   const page = { limit: 1, cursor, readSince: readSinceMs ? new Date(readSinceMs) : undefined };
   const [previous] = await listArticles(

@@ -17,6 +17,12 @@ export interface ArrivedArticle {
   feed: Pick<Feed, 'id' | 'title' | 'notify' | 'showHeadlines'>;
 }
 
+/** Returns 0 for an empty library. */
+export async function getMaxArticleId(database: Database): Promise<number> {
+  const [row] = await database.select({ id: max(articles.id) }).from(articles);
+  return row?.id ?? 0;
+}
+
 export async function getRefreshBaseline(database: Database): Promise<RefreshBaseline> {
   const fetchedFeeds = await database
     .select({ id: feeds.id })
@@ -32,8 +38,8 @@ export async function getRefreshBaseline(database: Database): Promise<RefreshBas
         ),
       ),
     );
-  const [lastArticle] = await database.select({ id: max(articles.id) }).from(articles);
-  return { lastArticleId: lastArticle?.id ?? 0, fetchedFeedIds: fetchedFeeds.map(({ id }) => id) };
+  const lastArticleId = await getMaxArticleId(database);
+  return { lastArticleId, fetchedFeedIds: fetchedFeeds.map(({ id }) => id) };
 }
 
 /** Lists the unread, unhidden articles that arrived in the baseline's feeds, newest first. */

@@ -6,13 +6,8 @@ import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
 import { isUnfinishedItem } from '../../queueConditions';
 import { articles, feeds } from '../../schema';
-import {
-  ARTICLE_LIST_COLUMNS,
-  type ArticleFilter,
-  type ArticleListItem,
-  buildFilterCondition,
-  listArticles,
-} from './lists';
+import { type ArticleFilter, buildFilterCondition } from './filters';
+import { ARTICLE_LIST_COLUMNS, type ArticleListItem, listArticles } from './lists';
 
 const MAX_PLAY_ALL_COUNT = 50;
 

@@ -4,6 +4,7 @@ export * from './arrivals';
 export * from './candidates';
 export * from './deletion';
 export * from './extraction';
+export * from './filters';
 export * from './identities';
 export * from './insertion';
 export * from './lists';

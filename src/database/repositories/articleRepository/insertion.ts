@@ -8,15 +8,22 @@ import { articleSearch, insertTokenSeparators } from '../../searchIndex';
 import { selectRows } from '../../selectRows';
 import { type NewFeed, upsertFeed } from '../feedRepository';
 
+type ArticleSize = TextSize & Pick<Article, 'wordCount'>;
+
 export type NewArticle = Omit<
   typeof articles.$inferInsert,
-  'id' | 'feedId' | 'fetchedAt' | 'wordCount' | keyof TextSize
+  'id' | 'feedId' | 'fetchedAt' | keyof ArticleSize
 > & {
   excerptHtml: string;
   subtitle?: string | null;
   /** `excerptHtml` as plain text, for the search index and the word count. */
   bodyText: string;
 };
+
+/** Computes the size columns of an article whose `html` has the plain text `bodyText`. */
+export function measureArticle(bodyText: string, html?: string): ArticleSize {
+  return { wordCount: countWords(bodyText), ...measureText(bodyText, html) };
+}
 
 export function insertArticles(
   database: Database,
@@ -37,8 +44,7 @@ export async function insertArticleRows(
   const rows = newArticles.map((article) => ({
     ...article,
     fetchedAt,
-    wordCount: countWords(article.bodyText),
-    ...measureText(article.bodyText, article.excerptHtml),
+    ...measureArticle(article.bodyText, article.excerptHtml),
   }));
   // `Map` keeps the last entry of a duplicate key and the table keeps the first, so the entries are
   // reversed.

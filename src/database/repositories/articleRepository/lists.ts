@@ -1,30 +1,11 @@
-import { and, asc, desc, eq, gte, inArray, lt, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
-import { isNarrowedFilter } from '../../../utils/isNarrowedFilter';
-import {
-  displayedArticleTitle,
-  isExcerptArticle,
-  isVisibleArticle,
-} from '../../articleExpressions';
-import { isAnyOf } from '../../conditions';
+import { displayedArticleTitle, isExcerptArticle } from '../../articleExpressions';
+import { isAfterCursor, isAnyOf, type PageCursor } from '../../conditions';
 import type { Database } from '../../createDatabase';
-import type { Article } from '../../entities';
 import { isUnfinishedItem } from '../../queueConditions';
-import { articles, articleTags, feeds } from '../../schema';
-import { selectMatchIds } from '../../searchIndex';
-
-export interface ArticleFilter {
-  view: 'unread' | 'saved' | 'all';
-  folderId?: number;
-  feedId?: number;
-  /** An article must have all of these tags. */
-  tagIds?: number[];
-  /** Omits videos and the previews of paywalled articles. */
-  isListenableOnly?: boolean;
-  /** Keeps the articles that `searchArticles` finds for this text. */
-  searchText?: string;
-  isOldestFirst?: boolean;
-}
+import { articles, feeds } from '../../schema';
+import { type ArticleFilter, buildFilterCondition, getListOrder, unindexedFeedId } from './filters';
 
 /** Restricts a bulk change to a part of a list. */
 export interface ArticleScope {
@@ -32,12 +13,10 @@ export interface ArticleScope {
   feedIds?: number[];
 }
 
-export type ArticleCursor = Pick<Article, 'publishedAt' | 'id'>;
-
 interface PageOptions {
   limit: number;
   /** The last article of the previous page. */
-  cursor?: ArticleCursor;
+  cursor?: PageCursor;
   /** The `unread` view also keeps the articles that were read at or after this time. */
   readSince?: Date;
 }
@@ -66,31 +45,22 @@ export const ARTICLE_LIST_COLUMNS = {
 
 export type ArticleListItem = SelectResultFields<typeof ARTICLE_LIST_COLUMNS>;
 
-export const NEWEST_FIRST = [desc(articles.publishedAt), desc(articles.id)];
-const OLDEST_FIRST = [asc(articles.publishedAt), asc(articles.id)];
-
-export function getListOrder({ isOldestFirst }: ArticleFilter): SQL[] {
-  return isOldestFirst ? OLDEST_FIRST : NEWEST_FIRST;
-}
-
-/** The unary plus stops SQLite from reading by feed, which would sort every matching article. */
-const unindexedFeedId = sql`+${articles.feedId}`;
-
 /** Lists the articles that match `filter`, in its order. */
 export function listArticles(
   database: Database,
   filter: ArticleFilter,
   { limit, cursor, readSince }: PageOptions,
 ): Promise<ArticleListItem[]> {
-  const operator = filter.isOldestFirst ? sql`>` : sql`<`;
-  const isAfterCursor =
-    cursor &&
-    sql`(${articles.publishedAt}, ${articles.id}) ${operator} (${cursor.publishedAt.getTime()}, ${cursor.id})`;
   // Choosing the ids first computes the other columns only for the rows of the page.
   const pageIds = database
     .select({ id: articles.id })
     .from(articles)
-    .where(and(buildFilterCondition(database, filter, readSince), isAfterCursor))
+    .where(
+      and(
+        buildFilterCondition(database, filter, readSince),
+        isAfterCursor(articles, cursor, filter.isOldestFirst),
+      ),
+    )
     .orderBy(...getListOrder(filter))
     .limit(limit);
   return database
@@ -127,50 +97,6 @@ export async function listUnreadArticleIds(
       ),
     );
   return rows.map(({ id }) => id);
-}
-
-export function buildFilterCondition(
-  database: Database,
-  { view, folderId, feedId, tagIds = [], isListenableOnly, searchText }: ArticleFilter,
-  readSince?: Date,
-): SQL | undefined {
-  const viewConditions = {
-    unread: or(eq(articles.read, false), readSince && gte(articles.readAt, readSince)),
-    saved: eq(articles.saved, true),
-    all: undefined,
-  };
-  const conditions = [viewConditions[view]];
-
-  const omitsAllHidden = view === 'unread' && tagIds.length === 0;
-  conditions.push(omitsAllHidden ? eq(articles.hidden, false) : isVisibleArticle);
-  if (isListenableOnly) {
-    conditions.push(eq(articles.videoOnly, false), eq(articles.isPreview, false));
-  }
-  if (searchText !== undefined) {
-    conditions.push(inArray(articles.id, selectMatchIds(database, searchText)));
-  } else if (view !== 'saved' && !isNarrowedFilter({ folderId, feedId, tagIds })) {
-    const omittedIds = database
-      .select({ id: feeds.id })
-      .from(feeds)
-      .where(eq(feeds.showsOnHome, false));
-    conditions.push(notInArray(unindexedFeedId, omittedIds));
-  }
-  if (feedId !== undefined) conditions.push(eq(unindexedFeedId, feedId));
-  if (folderId !== undefined) {
-    const feedIds = database
-      .select({ id: feeds.id })
-      .from(feeds)
-      .where(eq(feeds.folderId, folderId));
-    conditions.push(inArray(unindexedFeedId, feedIds));
-  }
-  for (const tagId of tagIds) {
-    const taggedIds = database
-      .select({ id: articleTags.articleId })
-      .from(articleTags)
-      .where(eq(articleTags.tagId, tagId));
-    conditions.push(inArray(articles.id, taggedIds));
-  }
-  return and(...conditions);
 }
 
 export async function getUnreadCountsByFeedId(database: Database): Promise<Map<number, number>> {

@@ -29,6 +29,7 @@ export async function saveReadingPosition(
       where ${eq(articles.id, id)}`,
     )
     .onConflictDoUpdate({ target: readingPositions.articleId, set: { blockIndex, startOffset } })
-    // `await` alone would start the statement a microtask later, behind a Reader that loads it.
+    // `run` queues the statement at once. `await` alone would queue it a microtask later, after the
+    // `getReadingPosition` of a Reader that mounts at the same time.
     .run();
 }

@@ -1,12 +1,10 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { countWords } from '../../../utils/countWords';
-import { measureText } from '../../../utils/measureText';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
 import { articleContents, articles, articleTags, offlineSaves, queueItems } from '../../schema';
 import { updateSearchEntry } from '../../searchIndex';
 import { PENDING_EXTRACTION } from './extraction';
-import type { NewArticle } from './insertion';
+import { measureArticle, type NewArticle } from './insertion';
 import { setArticlesSaved } from './state';
 import { NO_TRANSLATION } from './translation';
 
@@ -48,10 +46,7 @@ async function replaceFeedText(database: Database, id: number, article: NewArtic
   if (!stored) return;
 
   await updateArticleSource(database, id, article);
-  const size = !stored.hasFullText && {
-    wordCount: countWords(bodyText),
-    ...measureText(bodyText, article.excerptHtml),
-  };
+  const size = stored.hasFullText ? {} : measureArticle(bodyText, article.excerptHtml);
   await database
     .update(articles)
     .set({ title, ...size })

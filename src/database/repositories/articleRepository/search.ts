@@ -9,7 +9,8 @@ import {
   removeTokenSeparators,
   selectMatchIds,
 } from '../../searchIndex';
-import { ARTICLE_LIST_COLUMNS, type ArticleListItem, NEWEST_FIRST } from './lists';
+import { NEWEST_FIRST } from './filters';
+import { ARTICLE_LIST_COLUMNS, type ArticleListItem } from './lists';
 import { indexMissingExcerpts } from './searchMaintenance';
 
 export type ArticleSearchResult = ArticleListItem & {
@@ -19,6 +20,7 @@ export type ArticleSearchResult = ArticleListItem & {
 
 const MATCH_DELIMITER = '\u001f';
 const SNIPPET_TOKEN_COUNT = 16;
+
 function splitSnippet(snippet: string): string[] {
   return removeTokenSeparators(snippet).replace(/\s+/g, ' ').split(MATCH_DELIMITER);
 }

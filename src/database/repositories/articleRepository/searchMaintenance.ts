@@ -1,10 +1,11 @@
-import { and, gt, isNotNull, max, sql } from 'drizzle-orm';
+import { and, gt, isNotNull, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array';
 import { convertHtmlToText } from '../../../utils/convertHtmlToText';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import { articleContents, articles, searchIndexStates } from '../../schema';
 import { articleSearch, updateSearchEntry } from '../../searchIndex';
+import { getMaxArticleId } from './arrivals';
 
 type IndexState = typeof searchIndexStates.$inferSelect;
 
@@ -30,11 +31,6 @@ export async function maintainSearchIndex(database: Database): Promise<void> {
 
 async function getState(database: Database): Promise<IndexState> {
   return (await database.select().from(searchIndexStates).get()) ?? INITIAL_STATE;
-}
-
-async function getMaxArticleId(database: Database): Promise<number> {
-  const [row] = await database.select({ id: max(articles.id) }).from(articles);
-  return row?.id ?? 0;
 }
 
 async function updateState(database: Database, changes: Partial<IndexState>): Promise<void> {
@@ -76,8 +72,10 @@ export async function indexMissingExcerpts(database: Database): Promise<void> {
  * continues it, and a step that changes fewer than two rows had nothing left to merge.
  */
 async function mergeSegments(database: Database): Promise<void> {
-  let pageCount = -PAGES_PER_MERGE_STEP;
-  while ((await runMergeStep(database, pageCount)) >= 2) pageCount = PAGES_PER_MERGE_STEP;
+  let changedRowCount = await runMergeStep(database, -PAGES_PER_MERGE_STEP);
+  while (changedRowCount >= 2) {
+    changedRowCount = await runMergeStep(database, PAGES_PER_MERGE_STEP);
+  }
 }
 
 function runMergeStep(database: Database, pageCount: number): Promise<number> {

@@ -16,7 +16,7 @@ export async function takeEpisodesToQueue(database: Database): Promise<number[]>
   if (rows.length > 0) {
     await database.update(episodes).set({ awaitsQueueing: false }).where(isAwaiting);
   }
-  return rows.flatMap(({ id, played }) => (played ? [] : id));
+  return rows.filter(({ played }) => !played).map(({ id }) => id);
 }
 
 /** Lists the newest `downloadCount` episodes of each followed show. */

@@ -1,5 +1,6 @@
 import { and, asc, desc, eq, gt, inArray, isNotNull, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit/array';
+import { isAfterCursor, type PageCursor } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import type { Episode } from '../../entities';
 import { isUnfinished, refersToRow } from '../../queueConditions';
@@ -26,11 +27,10 @@ export interface EpisodeDetail extends EpisodeListItem {
   siteUrl: string | null;
 }
 
-type EpisodeCursor = Pick<Episode, 'id' | 'publishedAt'>;
-
 interface EpisodeSelection {
   condition: SQL | undefined;
   order: SQL[];
+  /** SQLite applies no limit for -1. */
   limit: number;
 }
 
@@ -38,6 +38,12 @@ export interface EpisodeFilter {
   subset: keyof typeof SUBSET_CONDITIONS;
   /** Words that the title or the notes must all contain. */
   searchText: string;
+}
+
+interface PageOptions extends Partial<EpisodeFilter> {
+  oldestFirst: boolean;
+  /** The last episode of the previous page. */
+  cursor?: PageCursor;
 }
 
 export const EPISODE_PAGE_SIZE = 50;
@@ -106,27 +112,17 @@ export async function getEpisodeDetail(
   return listItem && details && { ...listItem, ...details };
 }
 
-/** Lists one page of a show. `cursor` is the last episode of the previous page. */
+/** Lists one page of a show. */
 export function listShowEpisodes(
   database: Database,
   feedId: number,
-  {
-    oldestFirst,
-    cursor,
-    subset = 'all',
-    searchText = '',
-  }: Partial<EpisodeFilter> & { oldestFirst: boolean; cursor?: EpisodeCursor },
+  { oldestFirst, cursor, subset = 'all', searchText = '' }: PageOptions,
 ): Promise<EpisodeListItem[]> {
   const direction = oldestFirst ? asc : desc;
-  const operator = oldestFirst ? sql`>` : sql`<`;
-  const isAfterCursor =
-    cursor &&
-    sql`(${episodes.publishedAt}, ${episodes.id})
-      ${operator} (${cursor.publishedAt.getTime()}, ${cursor.id})`;
   return selectEpisodes(database, {
     condition: and(
       eq(episodes.feedId, feedId),
-      isAfterCursor,
+      isAfterCursor(episodes, cursor, oldestFirst),
       SUBSET_CONDITIONS[subset],
       ...(searchText.match(/\S+/g) ?? []).map(containsWord),
     ),
@@ -149,7 +145,8 @@ export async function findEpisodeToResume(
   });
   if (startedEpisode) return startedEpisode;
   const order = [episodes.publishedAt, episodes.id].map(oldestFirst ? asc : desc);
-  return (await selectEpisodes(database, { condition: isUnplayed, order, limit: 1 }))[0];
+  const [firstEpisode] = await selectEpisodes(database, { condition: isUnplayed, order, limit: 1 });
+  return firstEpisode;
 }
 
 /** Lists the started, unplayed episodes, the most recently played first. */

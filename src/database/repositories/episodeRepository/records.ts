@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { hasLogin, inheritLogin } from '../../../utils/urlLogins';
 import type { Database } from '../../createDatabase';
 import type { Episode } from '../../entities';
-import { type Chapter, episodes, feeds } from '../../schema';
+import { episodes, feeds } from '../../schema';
 import { selectRows } from '../../selectRows';
 
 export type NewEpisode = typeof episodes.$inferInsert;
@@ -25,14 +25,6 @@ export async function updateEpisode(
   changes: Partial<NewEpisode>,
 ): Promise<void> {
   await database.update(episodes).set(changes).where(eq(episodes.id, id));
-}
-
-export async function saveChapters(
-  database: Database,
-  id: number,
-  chapters: Chapter[],
-): Promise<void> {
-  await database.update(episodes).set({ chapters }).where(eq(episodes.id, id));
 }
 
 /** Like `getEpisode`, with the login of a private show in each URL that is on the feed's host. */
