@@ -35,7 +35,6 @@ import type { Notifier } from './notifications/notifier';
 import { createOfflineService, type OfflineService } from './offline/createOfflineService';
 import { createPlaybackService } from './playback/createPlaybackService';
 import type { PlaybackService } from './playback/playbackService';
-import type { CoverAdapters } from './podcasts/coverColor';
 import { createPodcastService, type PodcastService } from './podcasts/createPodcastService';
 import { createQueueService, type QueueService } from './queue/createQueueService';
 import {
@@ -60,7 +59,6 @@ export interface Adapters
   extends
     CarAdapters,
     CoreAdapters,
-    CoverAdapters,
     RecoveryAdapters,
     SharingAdapters,
     SpeechAdapters,
@@ -69,6 +67,8 @@ export interface Adapters
   billing: Billing;
   databaseFileStore: DatabaseFileStore;
   notifier: Notifier;
+  /** Returns the average colour of an image as `#RRGGBB`. Rejects if the image cannot be loaded. */
+  readAverageColor(imageUrl: string): Promise<string>;
   /** Replaces the clients of the real sync services. */
   createSyncClient?: SyncDependencies['createClient'];
 }

@@ -7,7 +7,7 @@ import type { Database } from '../database/createDatabase';
 import type { PlaybackService } from '../playback/playbackService';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
 import { isCorruptionError, isStorageFullError } from '../utils/storageErrors';
-import { UserError } from '../utils/userError';
+import { STORAGE_FULL_MESSAGE, UserError } from '../utils/userError';
 import { appendChecksum } from './checksum';
 import type { DatabaseFileStore } from './databaseFileStore';
 import { finishRestore, type RestoreTargets } from './finishRestore';
@@ -67,7 +67,7 @@ export function createBackupService(dependencies: Dependencies): BackupService {
   async function cleanUpAndRethrow(error: unknown): Promise<never> {
     await databaseFileStore.deleteAllFiles();
     if (!isStorageFullError(error)) throw error;
-    throw createFailure('This device is out of space. Free some and try again.', error);
+    throw createFailure(STORAGE_FULL_MESSAGE, error);
   }
 
   function runOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
@@ -98,7 +98,8 @@ export function createBackupService(dependencies: Dependencies): BackupService {
     playback.pausePlayback();
     restoreStore.setState({ progress: 0 });
     try {
-      await finishRestore(await restoreRows(backup).catch(cleanUpAndRethrow));
+      const targets = await restoreRows(backup).catch(cleanUpAndRethrow);
+      await finishRestore(targets);
       if (replacementDatabase) await dependencies.restartApp();
     } finally {
       restoreStore.setState({ progress: null });

@@ -12,7 +12,7 @@ function mayHaveLogin(column: SQLiteColumn): SQL {
   return sql`${column} glob '*://*@*'`;
 }
 
-/** Lists the logins in the library's addresses. An example in an article's text is not one. */
+/** Lists the logins in URL, guid and JSON columns. One that only an article's text has is an example. */
 export async function listLibraryLogins(database: Database): Promise<string[]> {
   const addressColumns = LIBRARY_TABLES.flatMap(listTextColumns).filter(
     ({ name, dataType }) => /(?:url|guid)$/i.test(name) || dataType === 'json',
@@ -27,13 +27,17 @@ export async function listLibraryLogins(database: Database): Promise<string[]> {
   return [...logins];
 }
 
-/** Matches the rows of `table` that have one of `logins` in any column. It is never null. */
+/**
+ * Matches the rows of `table` that have one of `logins` in any column. It never evaluates to NULL, so
+ * its negation matches all other rows.
+ */
 export function containsAnyLogin(table: SQLiteTable, logins: string[]): SQL {
+  if (logins.length === 0) return sql`false`;
   const conditions = listTextColumns(table).map(
     (column) => sql`(${mayHaveLogin(column)} and exists
       (select 1 from json_each(${JSON.stringify(logins)}) as login where instr(${column}, login.value)))`,
   );
-  return (logins.length > 0 && or(...conditions)) || sql`false`;
+  return or(...conditions) ?? sql`false`;
 }
 
 /** Each of `rows` holds the driver's value of each column of `table`, in column order. */

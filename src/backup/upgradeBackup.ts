@@ -47,7 +47,8 @@ async function loadRows(database: Database, { rowCounts }: BackupManifest): Prom
         where tables.schema = 'main' and tables.type = 'table' group by tables.name`,
   );
   for (const [name, columnList] of tables.filter(([tableName]) => tableName in rowCounts)) {
-    const [table, columns] = [sql.identifier(name), sql.raw(columnList)];
+    const table = sql.identifier(name);
+    const columns = sql.raw(columnList);
     await database.run(
       sql`insert into main.${table} (${columns}) select ${columns} from backup.${table}`,
     );

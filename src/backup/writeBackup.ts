@@ -40,10 +40,13 @@ async function writeTables(database: Database): Promise<void> {
 /** Returns the query of the rows that the backup's `table` gets, without a WHERE clause. */
 function selectSourceRows(table: SQLiteTable): SQL {
   const columns = sql.join(Object.values(getTableColumns(table)), sql`, `);
-  let source = sql`main.${table}`;
-  if (table === searchText) source = sql`(select rowid as article_id, * from ${articleSearch})`;
-  if (table === idSequences) source = sql`main.sqlite_sequence`;
-  return sql`select ${columns} from ${source} as ${table}`;
+  return sql`select ${columns} from ${getSourceTable(table)} as ${table}`;
+}
+
+function getSourceTable(table: SQLiteTable): SQL {
+  if (table === searchText) return sql`(select rowid as article_id, * from ${articleSearch})`;
+  if (table === idSequences) return sql`main.sqlite_sequence`;
+  return sql`main.${table}`;
 }
 
 async function writeManifest(

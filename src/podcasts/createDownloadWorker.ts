@@ -35,11 +35,8 @@ export function createDownloadWorker(dependencies: WorkerDependencies): Download
   const mutex = pLimit(1);
 
   function canTransfer({ state, allowsMobileData }: EpisodeDownload): boolean {
-    const { downloadOnWifiOnly } = settingsStore.getState();
-    const restriction = getNetworkRestriction(networkMonitor.getState(), downloadOnWifiOnly);
-    return (
-      state === 'pending' && (!restriction || (restriction === 'wifiOnly' && allowsMobileData))
-    );
+    const isWifiOnly = settingsStore.getState().downloadOnWifiOnly && !allowsMobileData;
+    return state === 'pending' && !getNetworkRestriction(networkMonitor.getState(), isWifiOnly);
   }
 
   async function runTransfer(download: EpisodeDownload): Promise<void> {
@@ -56,10 +53,11 @@ export function createDownloadWorker(dependencies: WorkerDependencies): Download
     const { id, episodeId, fileName } = download;
     controllersByFileName.delete(fileName);
     percentageStore.setState({ [episodeId]: undefined });
-    const isCounted = state === 'failed' && networkMonitor.getState().isOnline;
+    // A transfer that fails offline does not use up an automatic retry.
+    const countsAsFailure = state === 'failed' && networkMonitor.getState().isOnline;
     await updateDownloads(database, [id], {
       state,
-      ...(isCounted && addFailure(pick(download, ['failureCount', 'failedAt']))),
+      ...(countsAsFailure && addFailure(pick(download, ['failureCount', 'failedAt']))),
     });
   }
 

@@ -29,7 +29,6 @@ import {
 import {
   deleteUnusedShows,
   loadShow,
-  setAutomaticQueueing,
   type ShowDependencies,
   subscribeToShow,
 } from './showSubscriptions';
@@ -44,6 +43,7 @@ export interface PodcastService extends DownloadWorker {
   loadShow(feedUrl: string): Promise<number>;
   subscribeToShow(feedId: number): Promise<void>;
   updateShowSettings(feedId: number, settings: ShowSettings): Promise<void>;
+  /** Enabling it queues none of the episodes that the show already has. */
   setAutomaticQueueing(feedId: number, isEnabled: boolean): Promise<void>;
   /** Resets the episode's position. A played episode also leaves the queue. */
   setEpisodePlayed(episodeId: number, isPlayed: boolean): Promise<void>;
@@ -87,7 +87,8 @@ export function createPodcastService(dependencies: Dependencies): PodcastService
       await updateShowPrefs(database, feedId, settings);
       if (settings.downloadCount !== undefined) await updateAutomaticDownloads(database);
     },
-    setAutomaticQueueing: (feedId, isEnabled) => setAutomaticQueueing(database, feedId, isEnabled),
+    setAutomaticQueueing: (feedId, isEnabled) =>
+      updateShowPrefs(database, feedId, { queueingEnabledAt: isEnabled ? new Date() : null }),
     setEpisodePlayed: (episodeId, isPlayed) =>
       isPlayed ? markEpisodePlayed(database, episodeId) : markEpisodeUnplayed(database, episodeId),
     markShowPlayed: (feedId) => markShowPlayed(database, feedId),
@@ -97,11 +98,8 @@ export function createPodcastService(dependencies: Dependencies): PodcastService
     removeDownloads: (episodeIds) => declineDownloads(database, episodeIds),
 
     async deleteAllDownloads() {
-      const downloads = await listDownloads(database);
-      await declineDownloads(
-        database,
-        downloads.map(({ episodeId }) => episodeId),
-      );
+      const episodeIds = (await listDownloads(database)).map(({ episodeId }) => episodeId);
+      await declineDownloads(database, episodeIds);
       await worker.reconcileDownloads();
     },
 

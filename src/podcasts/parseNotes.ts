@@ -8,7 +8,7 @@ const LINE_MARKUP_PATTERN = /<(?:p|br|div|li|h\d|table|pre)[\s/>]/i;
 /** "7:30" or "1:07:30", but not a time of day such as "7:30 pm". */
 const TIMESTAMP_PATTERN =
   /(?<![\w:.])(?:\d{1,2}:[0-5]\d|\d{1,3}):[0-5]\d(?!\w|:\d|\s?(?:[ap]\.?m|uhr|utc|gmt)\b)/gi;
-/** A media fragment, which no link of a publisher can be: those are absolute. */
+/** A media fragment. No publisher's link starts with it, because `parseBlocks` makes those absolute. */
 const TIMESTAMP_HREF_PREFIX = '#t=';
 
 /** Returns the seconds in the `href` of a timestamp, or null for any other link. */

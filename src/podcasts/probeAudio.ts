@@ -34,15 +34,17 @@ export async function probeAudio(
     if (isAxiosError(error)) return null;
     throw error;
   });
+  if (!result) {
+    if (isPrivate) throw new Error('The host of a private episode did not answer');
+    return { url: audioUrl };
+  }
+
+  const { response, finalUrl } = result;
   // An error status hides where a successful request, with the login, would be redirected.
-  if (result && result.response.status >= 300 && hasLogin(result.finalUrl)) {
-    throw new Error(`The host of a private episode answered with status ${result.response.status}`);
+  if (response.status >= 300 && hasLogin(finalUrl)) {
+    throw new Error(`The host of a private episode answered with status ${response.status}`);
   }
-  if (result) {
-    return { url: isPrivate ? result.finalUrl : audioUrl, version: readVersion(result.response) };
-  }
-  if (isPrivate) throw new Error('The host of a private episode did not answer');
-  return { url: audioUrl };
+  return { url: isPrivate ? finalUrl : audioUrl, version: readVersion(response) };
 }
 
 function readVersion({ status, headers }: AxiosResponse): FileVersion | undefined {
@@ -50,8 +52,8 @@ function readVersion({ status, headers }: AxiosResponse): FileVersion | undefine
   const isStrongEtag = String(headers.etag).startsWith('"');
   const validator: unknown = isStrongEtag ? headers.etag : headers['last-modified'];
   if (status >= 300 || typeof validator !== 'string') return undefined;
-  const totalLength = /\d+$/.exec(
-    String(headers['content-range'] ?? headers['content-length']),
-  )?.[0];
+  // The total length ends both headers, as in `bytes 0-0/1234`.
+  const lengthHeader = String(headers['content-range'] ?? headers['content-length']);
+  const totalLength = /\d+$/.exec(lengthHeader)?.[0];
   return { validator, byteCount: Number(totalLength ?? 0) };
 }

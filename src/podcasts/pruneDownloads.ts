@@ -51,7 +51,7 @@ async function deletePartialFiles(
   }
 }
 
-/** `played` is set at 95%, while the player still reads the file, so the queue must be past it. */
+/** `played` is set at 95%, while the player still reads the file, so `isQueued` must be false too. */
 function isFinished({ episode, isQueued, wasPlayed }: EpisodeDownload): boolean {
   return episode.played && !isQueued && !wasPlayed;
 }

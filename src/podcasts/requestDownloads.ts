@@ -3,6 +3,7 @@ import type { CoreServices } from '../core/createCoreServices';
 import type { Database } from '../database/createDatabase';
 import {
   deleteDownloads,
+  type EpisodeDownload,
   listDownloads,
   updateDownloads,
   upsertDownload,
@@ -41,31 +42,30 @@ export function updateAutomaticDownloads(database: Database): Promise<void> {
   return database.transaction(async (transaction) => {
     const newestEpisodes = await listNewestEpisodes(transaction);
     const downloads = await listDownloads(transaction);
-    const replaceableIds = downloads.flatMap(({ episodeId, episode, isAutomatic, isQueued }) =>
-      isAutomatic && !isQueued && episode.positionSec === 0 ? episodeId : [],
-    );
-    const replacedIds = difference(
-      replaceableIds,
-      newestEpisodes.map(({ id }) => id),
-    );
+    const newestIds = newestEpisodes.map(({ id }) => id);
+    const requestedIds = downloads.map(({ episodeId }) => episodeId);
+
+    const replaceableIds = downloads.filter(isReplaceable).map(({ episodeId }) => episodeId);
+    const replacedIds = difference(replaceableIds, newestIds);
     if (replacedIds.length > 0) await deleteDownloads(transaction, replacedIds);
 
-    const eligibleIds = newestEpisodes.flatMap(({ id, played, isDownloadDeclined }) =>
-      played || isDownloadDeclined ? [] : id,
-    );
-    const missingIds = difference(
-      eligibleIds,
-      downloads.map(({ episodeId }) => episodeId),
-    );
+    const eligibleIds = newestEpisodes
+      .filter(({ played, isDownloadDeclined }) => !played && !isDownloadDeclined)
+      .map(({ id }) => id);
+    const missingIds = difference(eligibleIds, requestedIds);
     await storeRequests(transaction, missingIds, { isAutomatic: true });
   });
 }
 
+function isReplaceable({ episode, isAutomatic, isQueued }: EpisodeDownload): boolean {
+  return isAutomatic && !isQueued && episode.positionSec === 0;
+}
+
 export async function retryDueDownloads(database: Database): Promise<void> {
   const downloads = await listDownloads(database);
-  const dueIds = downloads.flatMap((download) =>
-    download.state === 'failed' && isRetryDue(download) ? download.id : [],
-  );
+  const dueIds = downloads
+    .filter((download) => download.state === 'failed' && isRetryDue(download))
+    .map(({ id }) => id);
   await updateDownloads(database, dueIds, { state: 'pending' });
 }
 

@@ -1,11 +1,7 @@
 import type { CoreServices } from '../core/createCoreServices';
 import type { Database } from '../database/createDatabase';
 import { deleteFeeds, getFeed, updateFeeds } from '../database/repositories/feedRepository';
-import {
-  findShowByAlias,
-  listUnusedShowIds,
-  updateShowPrefs,
-} from '../database/repositories/showRepository';
+import { findShowByAlias, listUnusedShowIds } from '../database/repositories/showRepository';
 import type { FeedService } from '../feeds/createFeedService';
 import {
   type FetchDependencies,
@@ -25,19 +21,27 @@ export interface ShowDependencies
 }
 
 export async function loadShow(dependencies: ShowDependencies, feedUrl: string): Promise<number> {
+  const feed = await findOrPreviewFeed(dependencies, feedUrl);
+  if (feed?.kind !== 'podcast') throw new UserError('You already follow this feed in Sources.');
+  return feed.id;
+}
+
+async function findOrPreviewFeed(
+  dependencies: ShowDependencies,
+  feedUrl: string,
+): Promise<Feed | undefined> {
   const { database } = dependencies;
   const storedFeed =
     (await findStoredFeed(database, feedUrl)) ??
     (await findShowByAlias(database, getUrlKey(feedUrl)));
-  const feed = storedFeed?.subscribed
-    ? storedFeed
-    : await storePreview(dependencies, feedUrl).catch((error: unknown) => {
-        // An earlier preview still has its downloads and positions.
-        if (error instanceof UserError && storedFeed?.kind === 'podcast') return storedFeed;
-        throw error;
-      });
-  if (feed?.kind !== 'podcast') throw new UserError('You already follow this feed in Sources.');
-  return feed.id;
+  if (storedFeed?.subscribed) return storedFeed;
+  try {
+    return await storePreview(dependencies, feedUrl);
+  } catch (error) {
+    // An earlier preview still has its downloads and positions.
+    if (error instanceof UserError && storedFeed?.kind === 'podcast') return storedFeed;
+    throw error;
+  }
 }
 
 /** Stores the show unsubscribed, so that its episodes play, queue and download like any others. */
@@ -88,13 +92,4 @@ export async function subscribeToShow(
 export async function deleteUnusedShows(database: Database): Promise<void> {
   const feedIds = await listUnusedShowIds(database);
   if (feedIds.length > 0) await deleteFeeds(database, feedIds);
-}
-
-/** Enabling it queues none of the episodes that the show already has. */
-export async function setAutomaticQueueing(
-  database: Database,
-  feedId: number,
-  isEnabled: boolean,
-): Promise<void> {
-  await updateShowPrefs(database, feedId, { queueingEnabledAt: isEnabled ? new Date() : null });
 }

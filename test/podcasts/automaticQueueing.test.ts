@@ -1,6 +1,5 @@
 import { deleteAllQueueItems } from '../../src/database/repositories/queueRepository';
 import { omitBackCatalog } from '../../src/feeds/storing/omitBackCatalog';
-import { setAutomaticQueueing } from '../../src/podcasts/showSubscriptions';
 import { createShowFixture, EPISODES } from './podcastFixture';
 
 const NEW_EPISODES = [
@@ -10,7 +9,7 @@ const NEW_EPISODES = [
 
 async function createQueueingFixture({ isEnabled = true } = {}) {
   const fixture = await createShowFixture();
-  await setAutomaticQueueing(fixture.database, fixture.showId, isEnabled);
+  await fixture.podcasts.setAutomaticQueueing(fixture.showId, isEnabled);
 
   async function refreshShow(addedEpisodes: typeof EPISODES) {
     fixture.publishEpisodes([...addedEpisodes, ...EPISODES]);
