@@ -1,8 +1,8 @@
 import { createSystemVoice } from '../../src/adapters/createSystemVoice';
 import { type ClipOutput, createClipVoice } from '../../src/speech/createClipVoice';
-import { createSilentWav } from '../../src/speech/createSilentWav';
 import { estimateSpeechSec } from '../../src/speech/listeningTime';
 import type { SpeechSynthesizer, Voice } from '../../src/speech/voice';
+import { createSilentWav } from '../../src/speech/wav';
 
 // prettier-ignore
 const SILENT_VOICE_LOCALES = [

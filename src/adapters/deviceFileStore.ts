@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import type { DirectoryName, FileLocation, FileStore } from '../core/fileStore';
+import type { DirectoryName, DownloadOptions, FileLocation, FileStore } from '../core/fileStore';
 import { extractLogin } from '../utils/urlLogins';
 import { downloadResumably } from './downloadResumably';
 import { escapeDownloadUrl } from './escapeDownloadUrl';
@@ -21,6 +21,22 @@ function deleteIfExists(file: File): void {
   if (file.exists) file.delete();
 }
 
+/** Android writes directly to the destination, so an interruption would leave a truncated file. */
+async function downloadAtomically(
+  destination: File,
+  partialName: string,
+  { url, ...options }: DownloadOptions & { url: string; headers?: Record<string, string> },
+): Promise<void> {
+  const partialFile = new File(Paths.cache, partialName);
+  try {
+    await File.downloadFileAsync(url, partialFile, { ...options, idempotent: true });
+    await partialFile.move(destination, { overwrite: true });
+  } catch (error) {
+    deleteIfExists(partialFile);
+    throw error;
+  }
+}
+
 export const deviceFileStore: FileStore = {
   async writeFile(location, content) {
     const file = resolveFile(location);
@@ -30,26 +46,10 @@ export const deviceFileStore: FileStore = {
 
   async downloadFile(location, sourceUrl, { version, ...options } = {}) {
     const file = resolveFile(location);
-    const { url, headers } = extractLogin(escapeDownloadUrl(sourceUrl));
-    if (version) {
-      await downloadResumably(file, openDirectory('partials'), {
-        ...options,
-        url,
-        headers,
-        version,
-      });
-      return file.uri;
-    }
-    // Android writes directly to the destination, so an interruption would leave a truncated file.
-    const partialFile = new File(Paths.cache, `${location.directory}-${location.name}.partial`);
-    try {
-      await File.downloadFileAsync(url, partialFile, { ...options, headers, idempotent: true });
-      await partialFile.move(file, { overwrite: true });
-      return file.uri;
-    } catch (error) {
-      deleteIfExists(partialFile);
-      throw error;
-    }
+    const request = { ...options, ...extractLogin(escapeDownloadUrl(sourceUrl)) };
+    if (version) await downloadResumably(file, openDirectory('partials'), { ...request, version });
+    else await downloadAtomically(file, `${location.directory}-${location.name}.partial`, request);
+    return file.uri;
   },
 
   async getFileUri(location) {

@@ -5,7 +5,7 @@ import { computeMd5 } from '../utils/computeMd5';
 
 interface ResumableRequest extends DownloadOptions {
   url: string;
-  headers: Record<string, string> | undefined;
+  headers?: Record<string, string>;
   version: FileVersion;
 }
 
@@ -15,7 +15,8 @@ export async function downloadResumably(
   partialDirectory: Directory,
   { url, headers, version, signal, onProgress }: ResumableRequest,
 ): Promise<void> {
-  const partialName = `${destination.name}.${computeMd5(`${version.validator} ${version.byteCount}`)}`;
+  const versionHash = computeMd5(`${version.validator} ${version.byteCount}`);
+  const partialName = `${destination.name}.${versionHash}`;
   for (const entry of partialDirectory.list()) {
     const isOtherVersion =
       entry.name.startsWith(`${destination.name}.`) && !entry.name.startsWith(partialName);

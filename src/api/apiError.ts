@@ -11,3 +11,7 @@ export class ApiError extends Error {
     this.code = code;
   }
 }
+
+export function hasApiErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}

@@ -50,8 +50,9 @@ export function detectLanguage(text: string, expectedLanguage: string | null): s
   const isDetectable = Object.values(detector.info().Languages).includes(expectedCode);
   const result = detector.detect(sample);
   if (!isDetectable || !result.isReliable()) return expectedCode;
-  const { [expectedCode]: expectedScore = 0, [result.language]: bestScore = 0 } =
-    result.getScores();
+  const scores = result.getScores();
+  const expectedScore = scores[expectedCode] ?? 0;
+  const bestScore = scores[result.language] ?? 0;
   const isUndecided =
     sample.length < SHORT_TEXT_LENGTH && expectedScore > bestScore * CLOSE_SCORE_RATIO;
   return isUndecided && expectedLanguage ? expectedCode : result.language;
@@ -63,8 +64,11 @@ function findLanguageByMarkers(text: string, expectedCode: string): string | und
     code,
     count: text.match(pattern)?.length ?? 0,
   })).filter(({ count }) => count > threshold);
-  // `expectedCode` wins a tie.
-  return maxBy(candidates, ({ code, count }) => count + Number(code === expectedCode) / 2)?.code;
+  const best = maxBy(candidates, ({ count }) => count);
+  const isExpectedAmongBest = candidates.some(
+    ({ code, count }) => code === expectedCode && count === best?.count,
+  );
+  return isExpectedAmongBest ? expectedCode : best?.code;
 }
 
 /** The first call blocks the thread while it builds a table of 50,000 n-grams. */

@@ -88,6 +88,7 @@ function visitFigure(figure: Element, context: TextContext, state: ParserState):
 
   const mergedBlocks = mergeFigure(blocks.slice(startIndex), readRichText(caption, baseUrl));
   if (mergedBlocks) {
+    // `splice` would take each block as an argument, and a figure can have thousands.
     blocks.length = startIndex;
     mergedBlocks.forEach((block) => blocks.push(block));
   } else if (caption) {

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { describeCommute } from '../commute/commutePlan';
 import type { Database } from '../database/createDatabase';
@@ -49,13 +50,12 @@ export async function listChildren(
     case 'feed':
       return listArticleItems(database, node);
     case 'folder':
-      return (await listShowItems(database, node.id)).concat(
-        await listArticleItems(database, node),
-      );
+      return [
+        ...(await listShowItems(database, node.id)),
+        ...(await listArticleItems(database, node)),
+      ];
     case 'show':
-      return (await listShowEpisodes(database, node.id, { oldestFirst: false })).map(
-        buildEpisodeItem,
-      );
+      return listEpisodeItems(database, node.id);
     default:
       return [];
   }
@@ -84,7 +84,7 @@ async function listFeedItems(database: Database, settings: Settings): Promise<Me
   const tree = await loadFeedTree(database);
   const feeds = tree.feeds.filter(isTextFeed);
   // A moving car truncates its lists, so feeds with something to play come first.
-  feeds.sort((first, second) => Math.sign(second.unreadCount) - Math.sign(first.unreadCount));
+  const [unreadFeeds, readFeeds] = partition(feeds, (feed) => feed.unreadCount > 0);
   const subtitle = describeContents(feeds.filter((feed) => feed.showsOnHome));
   const commuteItem = buildPlayableItem(
     { type: 'commute' },
@@ -94,13 +94,16 @@ async function listFeedItems(database: Database, settings: Settings): Promise<Me
     ...(tree.feeds.length > 0 ? [commuteItem] : []),
     buildBrowsableItem({ type: 'unread' }, { title: 'All sources', subtitle }),
     buildBrowsableItem({ type: 'saved' }, { title: 'Saved' }),
-    ...feeds.map((feed) =>
-      buildBrowsableItem(
-        { type: 'feed', id: feed.id },
-        { title: feed.title, subtitle: describeContents([feed]), artworkUrl: feed.imageUrl },
-      ),
-    ),
+    ...unreadFeeds.map(buildFeedItem),
+    ...readFeeds.map(buildFeedItem),
   ];
+}
+
+function buildFeedItem(feed: FeedWithCount): MediaItem {
+  return buildBrowsableItem(
+    { type: 'feed', id: feed.id },
+    { title: feed.title, subtitle: describeContents([feed]), artworkUrl: feed.imageUrl },
+  );
 }
 
 async function listFolderItems(database: Database): Promise<MediaItem[]> {
@@ -118,6 +121,11 @@ async function listShowItems(database: Database, folderId?: number): Promise<Med
     .map(({ id, title, imageUrl }) =>
       buildBrowsableItem({ type: 'show', id }, { title, artworkUrl: imageUrl }),
     );
+}
+
+async function listEpisodeItems(database: Database, feedId: number): Promise<MediaItem[]> {
+  const episodes = await listShowEpisodes(database, feedId, { oldestFirst: false });
+  return episodes.map(buildEpisodeItem);
 }
 
 async function listArticleItems(database: Database, node: MediaNode): Promise<MediaItem[]> {

@@ -31,12 +31,7 @@ export function findDuplicateIds(texts: ComparedText[]): number[] {
   const duplicateIds: number[] = [];
 
   for (const text of texts) {
-    const sharedCounts = new Map<ComparedText, number>();
-    for (const original of text.shingles.flatMap(
-      (shingle) => originalsByShingle.get(shingle) ?? [],
-    )) {
-      sharedCounts.set(original, (sharedCounts.get(original) ?? 0) + 1);
-    }
+    const sharedCounts = countSharedShingles(text, originalsByShingle);
     if ([...sharedCounts].some(([original, count]) => isDuplicate(text, original, count))) {
       duplicateIds.push(text.id);
       continue;
@@ -46,6 +41,17 @@ export function findDuplicateIds(texts: ComparedText[]): number[] {
     }
   }
   return duplicateIds;
+}
+
+function countSharedShingles(
+  { shingles }: ComparedText,
+  originalsByShingle: Map<string, ComparedText[]>,
+): Map<ComparedText, number> {
+  const countsByOriginal = new Map<ComparedText, number>();
+  for (const original of shingles.flatMap((shingle) => originalsByShingle.get(shingle) ?? [])) {
+    countsByOriginal.set(original, (countsByOriginal.get(original) ?? 0) + 1);
+  }
+  return countsByOriginal;
 }
 
 function isDuplicate(text: ComparedText, original: ComparedText, sharedCount: number): boolean {

@@ -1,12 +1,11 @@
 import { partition } from 'es-toolkit/array';
 import type { Database } from '../database/createDatabase';
-import { listArticleTexts, listCommuteArticles } from '../database/repositories/articleRepository';
+import { listCommuteArticles } from '../database/repositories/articleRepository';
 import { listCommuteEpisodes } from '../database/repositories/episodeRepository';
-import { listUnfinishedItems } from '../database/repositories/queueRepository';
 import { getEpisodeRemainingSec } from '../podcasts/describeEpisode';
 import type { QueueService } from '../queue/createQueueService';
 import { matchQueuedItems } from '../queue/matchQueuedItems';
-import { isSameRef, listArticleRefIds } from '../queue/queueRefs';
+import { isSameRef } from '../queue/queueRefs';
 import { estimateArticleSec } from '../speech/listeningTime';
 import type { QueueRef } from '../types';
 import {
@@ -16,8 +15,7 @@ import {
   MIN_FILLED_FRACTION,
   sumDurations,
 } from './commutePlan';
-import { type ComparedText, findDuplicateIds, listShingles } from './findDuplicateIds';
-import { selectFittingItems, type TimeBudget } from './selectFittingItems';
+import { selectDistinctArticles } from './selectDistinctArticles';
 
 export interface PlanningDependencies {
   database: Database;
@@ -27,8 +25,6 @@ export interface PlanningDependencies {
 /** The articles leave this share of the commute to an episode that is long enough to fill it. */
 const EPISODE_SHARE = 0.5;
 const MAX_CANDIDATE_COUNT = 500;
-/** How many of the first queued articles a planned one is compared with. */
-const MAX_COMPARED_QUEUED_COUNT = 50;
 
 /** Chooses articles of known length from varied feeds, and then an episode if one is requested. */
 export async function planCommute(
@@ -97,43 +93,4 @@ async function listArticleItems(
   const matches = await matchQueuedItems(database, queue.handlers, items);
   const distinctRefs = new Set(matches.flatMap(({ queuedItem, ref }) => (queuedItem ? [] : ref)));
   return items.filter((item) => distinctRefs.has(item));
-}
-
-interface ArticleSelection {
-  candidates: CommuteItem[];
-  budget: TimeBudget;
-  /** No selected article repeats the text of one of these, or of a queued one. */
-  excludedRefs: QueueRef[];
-}
-
-/** Loads only the texts of the selected articles, and selects again while any is a duplicate. */
-async function selectDistinctArticles(
-  database: Database,
-  { candidates, budget, excludedRefs }: ArticleSelection,
-): Promise<CommuteItem[]> {
-  const queuedItems = (await listUnfinishedItems(database)).slice(0, MAX_COMPARED_QUEUED_COUNT);
-  const loadTexts = createTextLoader(database);
-  let remainingCandidates = candidates;
-  for (;;) {
-    const items = selectFittingItems(remainingCandidates, budget);
-    const duplicateIds = findDuplicateIds(
-      await loadTexts([...queuedItems, ...excludedRefs, ...items]),
-    );
-    const isDistinct = ({ refId }: QueueRef): boolean => !duplicateIds.includes(refId);
-    if (items.every(isDistinct)) return items;
-    remainingCandidates = remainingCandidates.filter(isDistinct);
-  }
-}
-
-/** The returned function lists the texts of the articles in `refs`, and loads each only once. */
-function createTextLoader(database: Database): (refs: QueueRef[]) => Promise<ComparedText[]> {
-  const textsById = new Map<number, ComparedText>();
-  return async (refs) => {
-    const ids = listArticleRefIds(refs);
-    const missingIds = ids.filter((id) => !textsById.has(id));
-    for (const { id, feed, bodyText } of await listArticleTexts(database, missingIds)) {
-      textsById.set(id, { id, feedId: feed.id, shingles: listShingles(bodyText) });
-    }
-    return ids.flatMap((id) => textsById.get(id) ?? []);
-  };
 }

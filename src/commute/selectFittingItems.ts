@@ -1,5 +1,3 @@
-import { minBy } from 'es-toolkit/array';
-
 /** In whole seconds. */
 export interface TimeBudget {
   /** The least total that counts as filled. */
@@ -25,8 +23,9 @@ export function selectFittingItems<Item extends { durationSec: number }>(
   candidates: Item[],
   budget: TimeBudget,
 ): Item[] {
-  const { targetSec, maxSec } = budget;
+  const { minSec, targetSec, maxSec } = budget;
   const selectionsByTotal = new Map<number, Selection<Item> | null>([[0, null]]);
+  /** The longest total within `targetSec`. */
   let bestSec = 0;
 
   for (const item of candidates) {
@@ -39,13 +38,15 @@ export function selectFittingItems<Item extends { durationSec: number }>(
     }
   }
 
-  const overrunSec = minBy(
-    [...selectionsByTotal.keys()].filter((totalSec) => totalSec >= budget.minSec),
-    (totalSec) => totalSec,
-  );
   const chosenSec =
-    bestSec >= budget.minSec ? bestSec : (overrunSec ?? Math.max(...selectionsByTotal.keys()));
+    bestSec >= minSec ? bestSec : findClosestTotal([...selectionsByTotal.keys()], minSec);
   return listItems(selectionsByTotal.get(chosenSec) ?? null);
+}
+
+/** Returns the shortest of `totals` that reaches `minSec`, or the longest if none does. */
+function findClosestTotal(totals: number[], minSec: number): number {
+  const sufficientTotals = totals.filter((totalSec) => totalSec >= minSec);
+  return sufficientTotals.length > 0 ? Math.min(...sufficientTotals) : Math.max(...totals);
 }
 
 function listItems<Item>(selection: Selection<Item> | null): Item[] {

@@ -34,14 +34,12 @@ export function compileSubstring(value: string): (text: string) => boolean {
   if (substring === '') return () => false;
   return (rawText) => {
     const text = normalizeText(rawText);
-    for (
-      let index = text.indexOf(substring);
-      index >= 0;
-      index = text.indexOf(substring, index + 1)
-    ) {
-      if (startsWord && continuesWord(text.charAt(index - 1))) continue;
-      if (endsWord && continuesWord(text.charAt(index + substring.length))) continue;
-      return true;
+    let index = text.indexOf(substring);
+    while (index >= 0) {
+      const isStartValid = !startsWord || !continuesWord(text.charAt(index - 1));
+      const isEndValid = !endsWord || !continuesWord(text.charAt(index + substring.length));
+      if (isStartValid && isEndValid) return true;
+      index = text.indexOf(substring, index + 1);
     }
     return false;
   };

@@ -3,7 +3,7 @@ import type { FilterCandidate } from '../database/repositories/filterRuleReposit
 /** Matching this many characters takes a regular expression some tens of milliseconds. */
 const CHARACTERS_PER_YIELD = 2000;
 
-/** Filters `candidates` without holding up playback or the screen. */
+/** Filters `candidates`, and awaits `yieldToEventLoop` so that playback and rendering are not blocked. */
 export async function findMatches(
   candidates: FilterCandidate[],
   isMatch: (fieldValue: string | null, displayedTitle: string) => boolean,

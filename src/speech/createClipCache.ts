@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function';
 import { sumBy } from 'es-toolkit/math';
 import { deleteAllFiles, type FileLocation, type FileStore } from '../core/fileStore';
 
@@ -28,16 +29,12 @@ export function createClipCache(
   const clips = new Map<string, Clip>();
   const pendingUris = new Map<string, Promise<string>>();
   let fileCount = 0;
-  let cleanup: Promise<void> | undefined;
-
-  function deleteFilesOfEarlierRuns(): Promise<void> {
-    cleanup ??= deleteAllFiles(fileStore, 'clips');
-    return cleanup;
-  }
+  const deleteFilesOfEarlierRuns = once(() => deleteAllFiles(fileStore, 'clips'));
 
   async function findStoredUri(key: string): Promise<string | null> {
     const clip = clips.get(key);
     if (!clip) return null;
+    // Inserting the key again moves it to the end of `clips`.
     clips.delete(key);
     clips.set(key, clip);
     return fileStore.getFileUri(clip.location);

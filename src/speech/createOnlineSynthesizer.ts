@@ -1,5 +1,5 @@
 import type { ApiClient } from '../api/apiClient';
-import { ApiError } from '../api/apiError';
+import { hasApiErrorCode } from '../api/apiError';
 import { requestSpeech, requestVoices } from '../api/speechApi';
 import { UserError } from '../utils/userError';
 import type { SpeechSynthesizer } from './voice';
@@ -14,7 +14,7 @@ export function createOnlineSynthesizer(apiClient: ApiClient): SpeechSynthesizer
       try {
         return await requestVoices(apiClient);
       } catch (error) {
-        if (error instanceof ApiError && error.code === 'speechNotConfigured') return [];
+        if (hasApiErrorCode(error, 'speechNotConfigured')) return [];
         return throwUnavailableError(error);
       }
     },
@@ -27,7 +27,7 @@ export function createOnlineSynthesizer(apiClient: ApiClient): SpeechSynthesizer
 }
 
 function throwUnavailableError(cause: unknown): never {
-  if (cause instanceof ApiError && cause.code === 'budgetExhausted') {
+  if (hasApiErrorCode(cause, 'budgetExhausted')) {
     throw new SpeechBudgetError('Online voices are used up for today.', { cause });
   }
   throw new UserError('Online voices can’t be reached right now.', { cause });

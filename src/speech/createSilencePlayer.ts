@@ -1,5 +1,5 @@
 import type { ClipOutput } from './createClipVoice';
-import { createSilentWav } from './createSilentWav';
+import { createSilentWav } from './wav';
 
 /**
  * Measures time by playing silence. On a locked phone, Android stops JavaScript timers and iOS

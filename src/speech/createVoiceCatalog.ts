@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import type { PersistedStore } from '../stores/createPersistedStore';
 import type { Locale } from '../utils/locales';
 import type { Voice, VoiceDescriptor, VoiceOption, VoiceSource } from './voice';
@@ -14,7 +15,7 @@ export interface VoiceCatalog {
   selectVoice(voice: VoiceOption): void;
   /**
    * Returns `preferredVoice` if it speaks `language`, or else the voice selected for that language,
-   * or else the device's best one, if it has any.
+   * or else the device's best one. Returns null if no voice speaks `language`.
    */
   findVoice(language: string, preferredVoice?: VoiceOption | null): Promise<VoiceOption | null>;
   /** Returns the selected or the best voice of `language` among those that work offline. */
@@ -40,9 +41,10 @@ export function createVoiceCatalog({ voices, voiceStore, locale }: Dependencies)
   async function listDescriptors(listName: VoiceListName): Promise<VoiceDescriptor[]> {
     if (listName === 'online') return voices.online.listVoices();
     const descriptors = await voices.device.listVoices();
-    return descriptors.filter(
-      (voice) => (voice.requiresNetwork ? 'network' : 'device') === listName,
+    const [networkVoices, offlineVoices] = partition(descriptors, (voice) =>
+      Boolean(voice.requiresNetwork),
     );
+    return listName === 'network' ? networkVoices : offlineVoices;
   }
 
   function getSelectedVoice(language: string): VoiceOption | undefined {

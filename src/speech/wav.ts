@@ -11,7 +11,7 @@ const CHANNEL_COUNT = 1;
 /** 8-bit samples are unsigned, so their silence is the midpoint. */
 const UNSIGNED_SILENCE = 0x80;
 
-export function countSamples(durationMs: number, sampleRate = SAMPLE_RATE): number {
+function countSamples(durationMs: number, sampleRate: number): number {
   return Math.round((sampleRate * durationMs) / 1000);
 }
 
@@ -35,6 +35,10 @@ export function encodeWav(samples: Int16Array): Uint8Array<ArrayBuffer> {
   header.setUint32(40, samples.byteLength, true);
   new Int16Array(bytes.buffer, HEADER_BYTE_COUNT).set(samples);
   return bytes;
+}
+
+export function createSilentWav(durationMs: number): Uint8Array<ArrayBuffer> {
+  return encodeWav(new Int16Array(countSamples(durationMs, SAMPLE_RATE)));
 }
 
 /**

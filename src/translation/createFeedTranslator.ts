@@ -29,7 +29,7 @@ export interface FeedTranslatorDependencies extends Pick<
   CoreServices,
   'appLifecycle' | 'database'
 > {
-  articles: Pick<ArticleService, 'fetchFullText' | 'fetchFullTextInBackground'>;
+  articles: Pick<ArticleService, 'fetchFullTextInBackground'>;
   entitlements: Pick<EntitlementService, 'isProUnlocked'>;
 }
 

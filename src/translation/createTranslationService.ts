@@ -18,7 +18,7 @@ import {
 import { type OnlineDependencies, TranslationBudgetError } from './translateOnline';
 
 export interface TranslationService extends FeedTranslator, Pick<ModelRegistry, 'downloadModel'> {
-  /** By article id: whether a new text is being translated, because the one that it replaced was. */
+  /** By article id: whether a translation is being redone, because the article's text has changed. */
   renewalStore: ReadonlyStore<Record<number, boolean | undefined>>;
   /** Switches the Reader and the voice to the translation, if the result is `translated`. */
   showTranslation(articleId: number): Promise<TranslationResult>;
@@ -29,7 +29,7 @@ type Dependencies = FeedTranslatorDependencies &
   OnlineDependencies &
   TranslationAdapters &
   Pick<CoreServices, 'notices' | 'settingsStorage' | 'settingsStore'> & {
-    articles: Pick<ArticleService, 'outdatedTranslations'>;
+    articles: Pick<ArticleService, 'fetchFullText' | 'outdatedTranslations'>;
   };
 
 export function createTranslationService(dependencies: Dependencies): TranslationService {

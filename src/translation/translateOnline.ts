@@ -15,6 +15,7 @@ export class TranslationOutageError extends UserError {}
 
 /** The server's daily budget for this client is spent. */
 export class TranslationBudgetError extends TranslationOutageError {}
+
 const MAX_HTML_LENGTH = 500_000;
 
 const FAILURE_MESSAGE = 'This story couldn’t be translated';

@@ -1,5 +1,5 @@
 import { createDeviceVoice } from '../../src/adapters/createDeviceVoice';
-import { createSilentWav } from '../../src/speech/createSilentWav';
+import { createSilentWav } from '../../src/speech/wav';
 import { endUtterance, synthesizer } from '../fakes/native/expoSpeech';
 import { createListener, flushPromises } from '../support/createListener';
 import { createTestApp } from '../support/createTestApp';

@@ -7,7 +7,7 @@ import type { Block } from '../blocks';
 import type { FeedText } from '../feedText/parseFeedText';
 import { containsText, getSharedFraction, listKeywords } from './textSimilarity';
 
-export interface PageComparison {
+interface PageComparison {
   article: ArticleDetail & { url: string };
   feedText: FeedText;
   page: ExtractedPage;
@@ -18,7 +18,7 @@ export interface PageComparison {
  * A `referenced` page is not the item's own: the item comments on it, as in a link blog, or is one
  * of its many posts. An `unrelated` page is a consent wall, a home page or another article.
  */
-export type PageRelation = 'same' | 'referenced' | 'unrelated';
+type PageRelation = 'same' | 'referenced' | 'unrelated';
 
 const MIN_SHARED_TITLE_FRACTION = 0.6;
 /** A page that a redirect led to needs more evidence than the one at the item's own address. */
@@ -97,7 +97,7 @@ function isSameArticle(comparison: PageComparison): boolean {
   );
 }
 
-/** A manual article has only its URL to compare. That of a short link has no words. */
+/** A manual article has only the words of its URL to compare. A short link has none, and matches. */
 function matchesSlug(comparison: PageComparison): boolean {
   const { article, page, pageText } = comparison;
   const slug = new URL(article.url).pathname.match(SLUG_PATTERN)?.at(-1) ?? '';

@@ -1,5 +1,5 @@
 import { type AxiosResponse, isAxiosError } from 'axios';
-import { ApiError, type ApiErrorCode } from '../../api/apiError';
+import { ApiError, type ApiErrorCode, hasApiErrorCode } from '../../api/apiError';
 import { type ExtractedPage, requestExtraction } from '../../api/articleApi';
 import type { CoreServices } from '../../core/createCoreServices';
 import { followRedirects, type HttpRequest } from '../../core/followRedirects';
@@ -19,7 +19,7 @@ async function assertPublicUrl({ apiClient }: Dependencies, url: string): Promis
   try {
     await requestExtraction(apiClient, { url });
   } catch (error) {
-    if (!(error instanceof ApiError && ANSWERED_CODES.includes(error.code))) throw error;
+    if (!hasApiErrorCode(error, ...ANSWERED_CODES)) throw error;
   }
 }
 
@@ -79,7 +79,7 @@ export async function fetchPage(
   try {
     return await requestExtraction(dependencies.apiClient, request);
   } catch (error) {
-    if (!(error instanceof ApiError && error.code === 'publisherRefused')) throw error;
+    if (!hasApiErrorCode(error, 'publisherRefused')) throw error;
     return fetchOnDevice(dependencies, request.url);
   }
 }

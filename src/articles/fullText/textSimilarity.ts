@@ -24,7 +24,8 @@ export function listKeywords(text: string): Set<string> {
 
 /** Returns the fraction of `terms` that are in `otherTerms`, or 0 if there are no `terms`. */
 export function getSharedFraction(terms: Set<string>, otherTerms: Set<string>): number {
-  return [...terms].filter((term) => otherTerms.has(term)).length / (terms.size || 1);
+  if (terms.size === 0) return 0;
+  return [...terms].filter((term) => otherTerms.has(term)).length / terms.size;
 }
 
 /** Whether `text` has most of the wording of `part`. */

@@ -25,9 +25,9 @@ function sliceText(text: string, { startOffset, endOffset, spans }: TextRun): Ri
 /** Splits `content` into parts of at most `MAX_BLOCK_LENGTH` code points. */
 export function splitLongText(content: RichText): RichText[] {
   if (content.text.length <= MAX_BLOCK_LENGTH) return [content];
-  const ranges = [...content.text.matchAll(PART_PATTERN)].map(({ 0: part, index }) => ({
-    startOffset: index,
-    endOffset: index + part.trimEnd().length,
+  const ranges = [...content.text.matchAll(PART_PATTERN)].map((match) => ({
+    startOffset: match.index,
+    endOffset: match.index + match[0].trimEnd().length,
   }));
   return splitIntoRuns(content, ranges)
     .map((run) => sliceText(content.text, run))
