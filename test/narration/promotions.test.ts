@@ -193,3 +193,9 @@ test.each(['-', 'our ', 'if a, ', '(see ', 'At Ayr '])('narrates a long run of %
 
   expect(listBodyTexts(BODY + html, STORY)).toEqual(expect.arrayContaining(BODY_SENTENCES));
 });
+
+test('omits a sentence that ends with a link named "here"', () => {
+  const html = '<p>Fog came. If you sail often, the tide table is <a href="/tides">here</a>.</p>';
+
+  expect(listOpeningTexts(html)).toEqual(['Fog came.']);
+});

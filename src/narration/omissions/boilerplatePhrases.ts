@@ -68,7 +68,7 @@ export const AFFILIATE_DISCLOSURE_PATTERN =
 /** The heading of a section that a listener cannot use. */
 // prettier-ignore
 export const SECTION_HEADINGS = [
-  '(?:table of )?contents', 'in this (?:article|guide|post)', 'on this page', '(?:key |selected |\\w+ (?:and|&) )?references', '(?:references|sources) (?:and|&) \\w+(?: \\w+)?', 'nutrition facts', '(?:special )?thanks to .{0,30}(?:supporters|patrons)', 'disclaimers?', 'disclosures?', 'acknowledge?ments', 'sources', 'bibliography', 'works cited', 'footnotes',
+  '(?:table of )?contents', '.{3,40}: table of contents', 'in this (?:article|guide|post)', 'on this page', '(?:key |selected |\\w+ (?:and|&) )?references', '(?:references|sources) (?:and|&) \\w+(?: \\w+)?', 'nutrition facts', '(?:special )?thanks to .{0,30}(?:supporters|patrons)', 'disclaimers?', 'disclosures?', 'acknowledge?ments', 'sources', 'bibliography', 'works cited', 'footnotes',
   '(?:further|suggested|recommended|additional|more) (?:reading|articles|stories|posts)', '(?:further|additional|more|other|helpful|useful) (?:resources|links)', '(?:article )?sources?', 'citations', 'end ?notes', 'jump to(?: a)?(?: section)?', 'quick (?:links|navigation)', 'keep reading', 'up next', 'more (?:from|on) .{2,30}(?=:)', 'for more information', 'see also', 'external links', 'related(?: (?:articles|posts|stories|content|reading|links|resources)\\b.{0,30})?',
   'read (?:more|next)', 'you (?:may|might) also like', 'about the authors?', '(?:press|media) contacts?', 'pressekontakt',
   'inhaltsverzeichnis', '(?:unsere |verwendete )?quellen', 'literatur(?:verzeichnis)?', 'einzelnachweise', 'fußnoten', 'weblinks', 'siehe auch', 'mehr zum thema',

@@ -36,7 +36,7 @@ export const ENGLISH: Lexicon = {
       '(?:give|drop|send|shoot|leave) (?:us|me) (?:an?|your)', 'share (?:this|it with|with your)', 'pin (?:this|it|me)', 'spread the word',
       'subscribe (?:now|today|here|below|for|on|and|wherever|so you|to (?:our|my|get|receive|read|continue|unlock))', 'sign.?up (?:now|today|here|below|for (?:free|our|my)|to (?:our|my|get|receive))',
       '(?:fill (?:out|in)|complete|use) (?:our|the) (?:\\w+ )?form below', '(?:click|tap|hit) (?:on )?(?:here|(?:the|this) (?:\\w+ )?(?:link|button|banner) (?:below|above))',
-      '(?:shop|browse|check out) (?:all |the rest of |some of )?(?:our|my)(?!.* below)', 'click (?:through (?:for|to|each)|on (?:an?|any|each) (?:\\w+ )?(?:link|section|image|photo))', '(?:click|tap|expand) (?:to (?:jump|enlarge|expand|view|play)|for)', 'use (?:the |my |our )?(?:promo |discount |coupon )?code .{1,60} (?:off|discount)', 'stay tuned', 'donate (?:now|today|here)', 'become an? (?:\\w+ )?(?:member|patron|subscriber|supporter)', 'support (?:our|my|independent|local journalism)',
+      '(?:shop|browse|download|check out) (?:all |the rest of |some of )?(?:our|my)(?!.* below)', 'click (?:through (?:for|to|each)|on (?:an?|any|each) (?:\\w+ )?(?:link|section|image|photo))', '(?:click|tap|expand) (?:to (?:jump|enlarge|expand|view|play)|for)', 'use (?:the |my |our )?(?:promo |discount |coupon )?code .{1,60} (?:off|discount)', 'stay tuned', 'donate (?:now|today|here)', 'become an? (?:\\w+ )?(?:member|patron|subscriber|supporter)', 'support (?:our|my|independent|local journalism)',
     ]),
     'give us a (?:call|ring|shout)', '(?:or|and) (?:contact|call|e-?mail) us', '(?:contact|call) us (?:today|now|at|on|for)', 'stay (?:connected|in touch) with (?:us|me)',
     'can be (?:reached|contacted) (?:at|on|by|via)', '(?:reach|contact|e-?mail) (?:him|her|the (?:author|reporter|writer)) (?:at|on|by|via)',
@@ -69,7 +69,7 @@ export const ENGLISH: Lexicon = {
   ],
   pointers: [
     inImperative([
-      'check (?:\\w+ )?out', 'check (?:our|my|this)', 'read(?! on)', '(?<!you \\w{3,6} )see', '(?:see|view) (?:all|more|our|my|the full)', 'watch(?! out| for|$)', 'listen to(?! your)', 'browse', 'refer to', '(?:take|have) a (?:\\w+ )?(?:look|peek)', '(?:head|hop|pop|go) (?:on )?(?:over )?to (?:our|my|this)', '(?:visit|try) (?:our|my)',
+      'check (?:\\w+ )?out', 'checkout (?:our|my)', 'check (?:the )?price', 'check (?:our|my|this)', 'read(?! on)', '(?<!you \\w{3,6} )see', '(?:see|view) (?:all|more|our|my|the full)', 'watch(?! out| for|$)', 'listen to(?! your)', 'browse', 'refer to', '(?:take|have) a (?:\\w+ )?(?:look|peek)', '(?:head|hop|pop|go) (?:on )?(?:over )?to (?:our|my|this)', '(?:visit|try) (?:our|my)',
       '(?:learn|find out|discover|hear) (?:more|all|how|why|what|about|everything)', 'find (?:more|all|our|my|the (?:full|complete))', '(?:explore|discover) (?:more|our|my)', "don't miss", 'dive (?:deeper )?into', 'catch up',
     ]),
     'for (?:even )?(?:more|further|additional)(?! than)(?: (?:info(?:rmation)?|details|on|about|tips|ideas|inspiration|insights?|news|updates|reading)|(?=[,.:]))', 'to (?:learn|read|find out|know) more', '(?:learn|read|find out) more',

@@ -2,6 +2,7 @@ import { getQuoteId } from '../paragraphs';
 import {
   bordersPromotion,
   endsParagraph,
+  endsWithDeicticLink,
   isIncidental,
   isLabelledLink,
   startsWithArrow,
@@ -182,6 +183,7 @@ const hasEvidence = requireAny(
   isNotice,
   isPointer,
   isCrossLink,
+  requireAll(isOutsideList, endsWithDeicticLink),
   isPostscript,
   isCallToAction,
   isPitch,

@@ -6,7 +6,7 @@ import { findBiographies } from './findBiographies';
 import { findPromotionalSections } from './findPromotionalSections';
 import { isPromotion, isSelfPraise } from './isPromotion';
 import { listCandidates, type Story } from './listCandidates';
-import { type Candidate, hasLink, hasPhrase, isBanner } from './signals';
+import { type Candidate, DEICTIC_LINK_PATTERN, hasLink, hasPhrase, isBanner } from './signals';
 
 const ASIDE_PATTERN = / \([^()]{1,200}\)|(?<=\w) ?[—–;][^—–;]{1,200}(?=[.!]$)/g;
 
@@ -40,7 +40,8 @@ function removeAsides(candidate: Candidate): Sentence {
   if (!hasLink(candidate)) return sentence;
   const titles = candidate.links.map(({ title }) => title);
   const text = sentence.text.replace(ASIDE_PATTERN, (aside) =>
-    normalizeText(aside).search(publisher.patterns.pointers) === 0 &&
+    (normalizeText(aside).search(publisher.patterns.pointers) === 0 ||
+      DEICTIC_LINK_PATTERN.test(aside)) &&
     titles.some((title) => aside.includes(title))
       ? ''
       : aside,

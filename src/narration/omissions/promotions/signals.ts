@@ -34,6 +34,7 @@ export type Signal = (candidate: Candidate) => boolean;
 
 const MAX_BUTTON_LENGTH = 70;
 const MAX_BRIEF_LENGTH = 80;
+const MAX_POINTER_LENGTH = 130;
 const MAX_SUBJECT_LENGTH = 36;
 const MIN_HEADLINE_WORD_COUNT = 5;
 const LINK_LABEL_PATTERN = /^[^.\d]{3,60}: ?["“„«]?$/;
@@ -41,7 +42,8 @@ const ARROW_PATTERN = /^(?:>|»(?= )|\+\+\+|[→⇒►▶➤➔➜➡]|👉)/;
 const NETWORK_PATTERN =
   /^(?:twitter|x|facebook|instagram|linkedin|youtube|tiktok|pinterest|threads|bluesky|mastodon|telegram|whatsapp|spotify|apple podcasts|google news|rss)\W?$/i;
 const CONTACT_PATTERN = /\w@\w|\[email|\d{3}\)?[ .-]\d{3}[ .-]\d{4}|\bwww\.|(?:^|\s)@\w/;
-const DEICTIC_LINK_PATTERN = /\b(?:here|this (?:link|page|post|article)|hier|ici|aqu[ií]|qui)\W*$/i;
+export const DEICTIC_LINK_PATTERN =
+  /\b(?:here|this (?:link|page|post|article)|hier|ici|aqu[ií]|qui)\W*$/i;
 
 export function hasPhrase(kind: keyof Patterns): Signal {
   return ({ text, publisher }) => publisher.patterns[kind].test(text);
@@ -56,6 +58,11 @@ export const hasLink: Signal = (candidate) => candidate.links.length > 0;
 /** A link such as "here" leaves the listener with nothing. */
 export const hasDeicticLink: Signal = (candidate) =>
   candidate.links.some(({ title }) => DEICTIC_LINK_PATTERN.test(title));
+
+export const endsWithDeicticLink: Signal = (candidate) =>
+  candidate.text.length <= MAX_POINTER_LENGTH &&
+  hasDeicticLink(candidate) &&
+  DEICTIC_LINK_PATTERN.test(candidate.text);
 
 export const linksToPublisher: Signal = (candidate) => {
   const { host } = candidate.publisher;
