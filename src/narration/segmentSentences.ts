@@ -17,8 +17,15 @@ const SPACE_AFTER_QUOTE_PATTERN = /(?<=\.["”’])\s+(?=["“‘]?\p{Lu})/u;
 const SPACE_BEFORE_OPENING_WORD_PATTERN =
   /(?<=\.)(?<!\b(?:e\.g|i\.e|vs?)\.)\s+(?=(?:And|But|Did|He|How|If|In|It|She|That|The|There|They|This|We|What|When|Why|You) )/;
 
+/** A heading or a single sentence in the Latin alphabet, which needs no segmenter. */
+const SINGLE_SENTENCE_PATTERN =
+  /^[^\s.!?\u0250-\u200f\u2024-\uffff][^.!?\n\u0250-\u200f\u2024-\uffff]*[\w.!?:]$/;
+
 /** Returns the ranges of the sentences in `text`. Only whitespace lies outside them. */
 export function segmentSentences(text: string, language: string): CharacterRange[] {
+  if (SINGLE_SENTENCE_PATTERN.test(text)) {
+    return splitLongSentence(text, { startOffset: 0, endOffset: text.length });
+  }
   const { languageCode } = parseLocale(language);
   const sentences: CharacterRange[] = [];
   let startOffset = 0;

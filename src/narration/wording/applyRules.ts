@@ -19,17 +19,18 @@ export type Rule = [RegExp, string | Replacer];
 export interface RuleSet {
   /** Matches every text that one of `rules` matches. It spares most sentences the slower patterns. */
   trigger: RegExp;
-  rules: Rule[];
+  rules: (Rule | RuleSet)[];
 }
 
 const CONTEXT_LENGTH = 60;
 
-export function applyRules(text: string, ruleSets: RuleSet[]): string {
-  return ruleSets.reduce(
-    (result, { trigger, rules }) =>
-      trigger.test(result) ? rules.reduce(applyRule, result) : result,
-    text,
-  );
+export function applyRules(text: string, rules: (Rule | RuleSet)[]): string {
+  let result = text;
+  for (const rule of rules) {
+    if (Array.isArray(rule)) result = applyRule(result, rule);
+    else if (rule.trigger.test(result)) result = applyRules(result, rule.rules);
+  }
+  return result;
 }
 
 function applyRule(input: string, [pattern, replacement]: Rule): string {
