@@ -1,3 +1,4 @@
+import { takeWhile } from 'es-toolkit/array';
 import type { FormattedSpan, TextBlock, TextRange } from '../articles/blocks';
 import {
   isBoilerplateLine,
@@ -16,6 +17,7 @@ import {
   listRewordings,
   maskRewordings,
 } from './wording/readFormatting';
+import { listPointerLinks, removeLinkPointer } from './wording/removeLinkPointer';
 
 export interface Sentence extends TextRange {
   /** What the voice is given for the range. */
@@ -29,7 +31,6 @@ interface BlockContext {
   isOpening?: boolean;
 }
 
-const POINTER_PATTERN = /^[^,]{0,60} (?:here|hier|ici|aqu[ií]|qui)[.!]?$/i;
 const NUMBERED_TEXT_PATTERN = /^(?:\p{L}+ )?\(?\d+[.):]/u;
 
 /** Lists what the voice says for `block`, without the sentences that are boilerplate. */
@@ -40,12 +41,16 @@ export function listSentences(block: TextBlock, context: BlockContext): Sentence
   const bodyOffset = dateline?.length ?? 0;
   const text = joinWrappedLines(blankUnspokenSpans(block));
   const rewordings = listRewordings(block, language);
+  const pointerLinks = listPointerLinks(block);
   const body = maskRewordings(text, rewordings).slice(bodyOffset);
 
   function buildSentence(startOffset: number, endOffset: number): Sentence {
-    const words = applyRewordings(text, { startOffset, endOffset }, rewordings);
+    // The sentences come in order, so each takes its own from the start of `rewordings`.
+    const rewordingCount = takeWhile(rewordings, (item) => item.startOffset < endOffset).length;
+    const range = { startOffset, endOffset };
+    const words = applyRewordings(text, range, rewordings.splice(0, rewordingCount));
     const spokenText = cleanSpokenText(removeBoilerplate(words), language);
-    return { blockIndex, startOffset, endOffset, text: spokenText };
+    return { blockIndex, ...range, text: removeLinkPointer(spokenText, range, pointerLinks) };
   }
 
   const sentences = [...body.matchAll(/.+/g)]
@@ -59,19 +64,8 @@ export function listSentences(block: TextBlock, context: BlockContext): Sentence
     sentences.unshift({ blockIndex, startOffset: 0, endOffset: bodyOffset, text: dateline.text });
   }
   return addItemNumber(
-    sentences.filter((sentence) => sentence.text !== '' && !isPointerToLink(sentence, block)),
+    sentences.filter((sentence) => sentence.text !== ''),
     block,
-  );
-}
-
-/** As in "The full report is here.", which a listener cannot follow. */
-function isPointerToLink({ text, endOffset }: Sentence, { spans }: TextBlock): boolean {
-  const offset = endOffset - 2;
-  return (
-    POINTER_PATTERN.test(text) &&
-    spans.some(
-      (span) => span.href !== null && span.startOffset <= offset && offset < span.endOffset,
-    )
   );
 }
 

@@ -1,10 +1,11 @@
 import { memoize } from 'es-toolkit/function';
-import { isPhraseLanguage } from '../phrases/buildPhrase';
+import { isPhraseLanguage, type PhraseLanguage } from '../phrases/buildPhrase';
 import { applyRules, type RuleSet } from './applyRules';
 import { buildAbbreviationRules } from './rules/abbreviationRules';
 import { buildAddressRules, URL_PATTERN } from './rules/addressRules';
 import { AMOUNT_RULES } from './rules/amountRules';
 import { ANNOTATION_RULES } from './rules/annotationRules';
+import { CAPITALS_RULES } from './rules/capitalsRules';
 import { DATE_RULES } from './rules/dateRules';
 import { ENCODING_RULES } from './rules/encodingRules';
 import { ENGLISH_SHORTHAND_RULES, ENGLISH_WORD_RULES } from './rules/englishShorthandRules';
@@ -28,7 +29,7 @@ const PLAIN_TEXT_PATTERN =
 
 const listPlainTextRules = memoize((language: string): RuleSet[] => [
   ...(language === 'en' ? [...STATE_RULES, ...ENGLISH_WORD_RULES] : []),
-  ...(isPhraseLanguage(language) ? buildAbbreviationRules(language) : []),
+  ...(isPhraseLanguage(language) ? [...buildAbbreviationRules(language), ...CAPITALS_RULES] : []),
 ]);
 
 const listRemovalRules = memoize((language: string): RuleSet[] => [
@@ -38,23 +39,32 @@ const listRemovalRules = memoize((language: string): RuleSet[] => [
 ]);
 
 /** The order matters: "$5-$8/mo" is an amount before it is a range, and a range before a rate. */
+function listNumberRules(language: PhraseLanguage): RuleSet[] {
+  if (language !== 'en') return [...buildRangeRules(language), ...buildUnitRules(language)];
+  return [
+    ...AMOUNT_RULES,
+    ...buildRangeRules(language),
+    ...MAGNITUDE_RULES,
+    ...QUANTITY_RULES,
+    ...buildUnitRules(language),
+    ...FRACTION_RULES,
+  ];
+}
+
 const listRules = memoize((language: string): RuleSet[] => {
   if (!isPhraseLanguage(language)) return [...buildAddressRules(language), ...PUNCTUATION_RULES];
-  const selectEnglish = (...ruleSets: RuleSet[][]): RuleSet[] =>
-    language === 'en' ? ruleSets.flat() : [];
   return [
     ...buildAddressRules(language),
     ...(language === 'de' ? GERMAN_RULES : []),
-    ...selectEnglish(STATE_RULES, ENGLISH_WORD_RULES, ENGLISH_SHORTHAND_RULES),
-    ...selectEnglish(DATE_RULES, AMOUNT_RULES),
-    ...buildRangeRules(language),
-    ...selectEnglish(MAGNITUDE_RULES, QUANTITY_RULES),
-    ...buildUnitRules(language),
+    ...(language === 'en'
+      ? [...STATE_RULES, ...ENGLISH_WORD_RULES, ...ENGLISH_SHORTHAND_RULES, ...DATE_RULES]
+      : []),
+    { trigger: /[\d¼-¾⅓-⅞]|°/, rules: listNumberRules(language) },
     ...(ROMANCE_RULES[language] ?? []),
-    ...selectEnglish(FRACTION_RULES),
     ...buildSlashRules(language),
     ...buildAbbreviationRules(language),
     ...buildSignRules(language),
+    ...CAPITALS_RULES,
     ...PUNCTUATION_RULES,
   ];
 });

@@ -20,6 +20,8 @@ describe.each<[string, [string, string][]]>([
     'a unit',
     [
       ['The pier is 2.5 km long.', 'The pier is 2.5 kilometers long.'],
+      ['It is a rough 10 km (6-mile) trip.', 'It is a rough 10 kilometer (6-mile) trip.'],
+      ['It takes 1h30m.', 'It takes 1 hour 30 minutes.'],
       ['It carries 1 kg.', 'It carries 1 kilogram.'],
       ['She has a 40 ft mast.', 'She has a 40 foot mast.'],
       ['The crate is 75 lbs. when full.', 'The crate is 75 pounds when full.'],
@@ -73,6 +75,10 @@ describe.each<[string, [string, string][]]>([
     'an amount',
     [
       ['It cost USD 4.5 billion.', 'It cost 4.5 billion US dollars.'],
+      ['It gave $5 million to 20 ports.', 'It gave 5 million dollars to 20 ports.'],
+      ['It cost $2m - 20% more.', 'It cost 2 million dollars - 20% more.'],
+      ['It costs $5 to 10 million.', 'It costs 5 to 10 million dollars.'],
+      ['It costs $50 dollars.', 'It costs 50 dollars.'],
       ['It cost $30 CAD.', 'It cost 30 Canadian dollars.'],
       ['It cost Rs. 40 crore.', 'It cost 40 crore rupees.'],
       ['It cost R5 million.', 'It cost 5 million rand.'],
@@ -123,6 +129,26 @@ test.each([
   'Read John 3:1 aloud.',
   'Wear an N95 mask.',
   'The flag is 0x20.',
+  'It paid $50 to 2 million people.',
+  'A 737-800 landed.',
+  'She signed Senate Bill 24-205 on Monday.',
+  'They trailed 0-2 early.',
+  'The phase 2/3 trial ended.',
+  'The ferry story (1/2)',
+  'It runs on Playbox 4/5 too.',
+  'Read John 1:1 aloud.',
+  'She is a 10x engineer.',
+  'We play Harborhammer 40K.',
+  'Update to 1.0.1g now.',
+  'There were 9,000 TB cases.',
+  'The 5g rollout failed.',
 ])('leaves %j as it is', (sentence) => {
   expect(cleanSpokenText(sentence, 'en')).toBe(sentence);
+});
+
+test.each([
+  ['nl', 'Texel won met 1-2 van Urk.'],
+  ['es', 'Los marineros –30 en total– zarparon.'],
+])('in %s, leaves %j as it is', (language, sentence) => {
+  expect(cleanSpokenText(sentence, language)).toBe(sentence);
 });

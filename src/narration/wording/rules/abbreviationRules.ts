@@ -2,7 +2,7 @@ import { lowerFirst, upperFirst } from 'es-toolkit/string';
 import type { PhraseLanguage } from '../../phrases/buildPhrase';
 import type { RuleMatch, RuleSet } from '../applyRules';
 import { ABBREVIATION_NAMES } from '../vocabulary/abbreviationNames';
-import { getFinalStop } from './grammar';
+import { getFinalStop, SENTENCE_OPENER_PATTERN } from './grammar';
 
 /** "z. B.", "e.g." or a short word, with a full stop that is not inside a host's name. */
 const ABBREVIATION_PATTERN =
@@ -27,9 +27,9 @@ export function expandPrefix(
 ): string | undefined {
   const { beforeName, beforeNumber } = ABBREVIATION_NAMES[language];
   if (/^ ?[$£€]?\d/.test(nextText)) return findExpansion(beforeNumber, abbreviation);
-  return /^ ?(?![XYZ]\b)[A-ZÀ-Þ]|^-elect/.test(nextText)
-    ? findExpansion(beforeName, abbreviation)
-    : undefined;
+  const precedesName =
+    /^ ?(?![XYZ]\b)[A-ZÀ-Þ]|^-elect/.test(nextText) && !SENTENCE_OPENER_PATTERN.test(nextText);
+  return precedesName ? findExpansion(beforeName, abbreviation) : undefined;
 }
 
 /** Writes out abbreviations. A voice spells them, and pauses at their full stops. */
@@ -50,5 +50,5 @@ export function buildAbbreviationRules(language: PhraseLanguage): RuleSet[] {
     return text.slice(0, -abbreviation.length - 1) + words + (endsSentence ? '.' : ending);
   }
 
-  return [{ trigger: /\./, rules: [[ABBREVIATION_PATTERN, readAbbreviation]] }];
+  return [{ trigger: /\.(?<![A-Za-z]{6}\.)/, rules: [[ABBREVIATION_PATTERN, readAbbreviation]] }];
 }

@@ -26,14 +26,16 @@ const CURRENCY = `\\b(?:U[Ss]|AU?|CA?|HK|NZ|NT|S|R)\\$|${SYMBOL}|\\b(?:${CODE}|R
 const MAGNITUDE =
   '[ -]?(?:[MmBb]illion|[Tt]rillion|thousand|lakh crore|lakh|crore)| ?(?:[MmBb]l?n|tr?n|[Cc]r)|MM|[kmbtKMBT]';
 const QUANTITY = `(${NUMBER})(${MAGNITUDE})?\\b`;
+/** In "$5m to 20 charities" and "$5m - 20% more", the second number is no amount. */
+const RANGE_SEPARATOR = `[-–]${SYMBOL}?| [-–] ${SYMBOL}|(?<=\\d) (?:[-–]|to) (?=${NUMBER}(?:${MAGNITUDE}))`;
 /** "$12.9bn", "USD 40", "$10 CAD", "$500+", or a range such as "$50k-$80k" or "€2-3m". */
 const AMOUNT_PATTERN = new RegExp(
-  `(${CURRENCY})(?:(?<=Rs)\\.)? ?\\$?(?:${QUANTITY}(?:[-–]| [-–] | to )${SYMBOL}?)?${QUANTITY}(\\+(?!\\$?\\d))?(?: (?:dollars?|pounds|euros)\\b| ?(${CODE})\\b| \\((${CODE})\\))?`,
+  `(${CURRENCY})(?:(?<=Rs)\\.)? ?\\$?(?:${QUANTITY}(?:${RANGE_SEPARATOR}))?${QUANTITY}(\\+(?!\\$?\\d))?(?: (?:dollars?|pounds|euros)\\b| ?(${CODE})\\b| \\((${CODE})\\))?`,
   'g',
 );
 /** Before these nouns, an amount is singular whichever word precedes it. */
 const DESCRIBED_NOUN_PATTERN =
-  /^-[a-z]|^ (?:acquisition|bid|budget|contract|deal|fine|fund|grant|industry|investment|lawsuit|loan|loss|market|offer|order|package|plan|program|project|round|settlement|valuation)\b/i;
+  /^-[a-z]|^ (?:acquisition|bid|budget|contract|deal|fine|fund|grant|industry|investment|lawsuit|loan|loss|market|offer|order|package|plan|program|project|range|renovation|revamp|round|settlement|valuation)\b/i;
 
 export function formatQuantity(number = '', magnitude = ''): string {
   const word = magnitude.replace(/^[ -]/, '').toLowerCase();
@@ -46,6 +48,9 @@ function readAmount(match: RuleMatch): string | null {
   const currency = codes.find(Boolean) ?? symbol;
   // Engines read "$5" correctly.
   if (/^[$£€¥]$/.test(currency) && !magnitude && !lowMagnitude) return null;
+  const isDescending = parseFloat(lowNumber ?? '') >= parseFloat(number ?? '');
+  // "It paid $50 to 2 million people."
+  if (isDescending && !lowMagnitude && match.text.includes(' to ')) return null;
   const rangeStart = lowNumber ? `${formatQuantity(lowNumber, lowMagnitude)} to ` : '';
   const quantity = formatQuantity(number, magnitude);
   const isSingular =
@@ -67,6 +72,7 @@ export const AMOUNT_RULES: RuleSet[] = [
           `${formatQuantity(number, magnitude)} ${inflectNoun(CURRENCY_NAMES[code] ?? code, number === '1' && !magnitude)}`,
       ],
       [/\$ (?=\d)/g, '$'],
+      [/\$(?=[\d.,]{1,15} (?:bucks|dollars)\b)/g, ''],
     ],
   },
 ];

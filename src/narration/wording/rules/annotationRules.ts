@@ -1,18 +1,14 @@
 import type { RuleMatch, RuleSet } from '../applyRules';
 import { SENTENCE_OPENER_PATTERN } from './grammar';
+import { isCitationList } from './isCitationList';
 
 const EMOJI_PATTERN =
   /(?:[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}\u{e0020}-\u{e007f}\u{1f3fb}-\u{1f3ff}][\ufe0e\ufe0f]?\u200d?)+/gu;
 
-const SURNAME = "(?:[a-z]{2,3} )?[A-Z][A-Za-zÀ-ž’'-]{1,30}";
-const AUTHORS = `${SURNAME}(?: et al\\.?,?|(?:, ${SURNAME}){0,4},? (?:&|and|und) ${SURNAME},?|,)`;
-const CITATION = `(?:see (?:also )?|e\\.g\\.,? |cf\\. |vgl\\. )?${AUTHORS} (?:(?:19|20)\\d\\d[a-z]?|n\\.d\\.)(?:[,:] ?(?:pp?\\.|S\\.)? ?[\\d–-]{1,9})?`;
-const CITATIONS_PATTERN = new RegExp(` ?[([]${CITATION}(?:; ${CITATION}){0,9}[)\\]]`, 'g');
-
 const EXCHANGE =
   '(?:NYSE|NASDAQ|Nasdaq|AMEX|TSX|CSE|LSE|LON|ASX|OTC|NSE|BSE|JSE|HKEX|ETR|FRA|EPA|TYO|CRYPTO|ISIN|WKN)';
 const TICKER_PATTERN = new RegExp(
-  ` ?\\((?:${EXCHANGE}[\\w -]{0,9}: ?[A-Z\\d][^()]{0,40}|[A-Z\\d]{2,6}\\.[A-Z]{1,2}|[.^$][A-Z]{2,6}|[A-Z.]{1,6},? [+-]?\\d+\\.\\d\\d%)\\)`,
+  ` ?\\((?:${EXCHANGE}[\\w -]{0,9}: ?[A-Z\\d][^()]{0,40}|[A-Z\\d]{2,6}\\.[A-Z]{1,2}|(?!\.NET)[.^$][A-Z]{2,6}|[A-Z.]{1,6},? [+-]?\\d+\\.\\d\\d%)\\)`,
   'g',
 );
 
@@ -51,22 +47,22 @@ export const ANNOTATION_RULES: RuleSet[] = [
   },
   {
     trigger: /[:;=]['-]?[()DPpO/|]|<3|\^|[xX]D/,
-    rules: [[/(?<=^|[\s.!])(?:[:;=]['-]?[()DPp]+|:-?[O/|]|<3(?! [a-z])|\^_?\^|xD)(?=$|[\s.,!])|(?<=[a-z])(?:[:;]-?\)$|\^\^)/g, '']],
+    rules: [[/(?<=\b(?:I|[Ww]e) )<3(?= \w)/g, 'love'], [/(?<=^|[\s.!])(?:[:;=]['-]?[()DPp]+|:-?[O/|]|<3(?! [a-z])|\^_?\^|xD)(?=$|[\s.,!])|(?<=[a-z])(?:[:;]-?\)$|\^\^)/g, '']],
   },
   {
     trigger: /doi|IS[BS]N|PMC?ID|arXiv|twitter\.com|:\/\//i,
     rules: [
       [/[;,]? ?\b(?:doi:? ?10\.\d{4,9}\/(?:[^\s()]|\(\w+\))*\w|IS[BS]N(?:-1[03])?:? ?[\d-]{8,16}[\dX]|PMC?ID:? ?\w{5,12}|arXiv: ?\d{4}\.\w+)/gi, ''],
       [/\b(?:pic\.twitter\.com|https?:\/\/t\.co)\/\w+/g, ''],
-      [/!\[[^\]]{0,200}\]\(http[^\s)]*\)| ?[(<[]https?:\/\/[^\s)>\]]+[)>\]]/g, ''],
+      [/!\[[^\]]{0,200}\]\(http[^\s()]*\)| ?[(<[]https?:\/\/[^\s()<>[\]]+[)>\]]/g, ''],
     ],
   },
   {
     // Footnote marks, and the marks of editors and publishing systems.
     trigger: /[[<{]/,
     rules: [
-      [/ ?\[(?:(?:note |\^)?\d{1,3}(?:[,;–-] ?\d{1,3})*|[a-z]{1,15} needed|edit|sic!?|bearbeiten[^\]]*|doi|pubmed|crossref|google scholar|pmc free article|\*+)\](?:[,–-](?= ?\[\d))?|(?<=[.,])\[(?:[a-z]|[ivx]{2,5})\]/gi, ''],
-      [/\[\/[a-z_]+\]|\[[a-z_-]+ [a-z_]+=[^\]]*\]|\{\{[^{}]{1,60}\}\}|^\[[ x]\] /g, ''],
+      [/ ?\[(?:(?:note |\^)?[1-9]\d{0,2}(?:[,;–-] ?\d{1,3})*|[a-z]{1,15} needed|edit|sic!?|bearbeiten[^[\]]*|doi|pubmed|crossref|google scholar|pmc free article|\*+)\](?:[,–-](?= ?\[\d))?|(?<=[.,])\[(?:[a-z]|[ivx]{2,5})\]/gi, ''],
+      [/\[\/[a-z_]+\]|\[[a-z_-]+ [a-z_]+=[^[\]]*\]|\{\{[^{}]{1,60}\}\}|^\[[ x]\] /g, ''],
       [/<\/?(?:a|b|i|p|br|div|em|img|span|strong)(?: [a-z-]+=[^<>]*| ?\/)>|<\/[a-z]+>/g, ''],
       // An editor's change to part of a word: "[T]he".
       [/\[([a-z]{1,4})\](?=[a-z])|(?<=[a-z]{2})\[([a-z]{1,4})\]/gi, '$1$2'],
@@ -83,9 +79,9 @@ export const ANNOTATION_RULES: RuleSet[] = [
     trigger: /[([]|opens /i,
     rules: [
       [/[[(] ?(?:…|\.{3}) ?[\])]/g, '…'],
-      [CITATIONS_PATTERN, ''],
+      [/ ?[([]([^()[\]]{6,400})[)\]]/g, ({ groups: [text = ''] }) => (isCitationList(text) ? '' : null)],
       [TICKER_PATTERN, ''],
-      [/\((?<=[a-z]{4}[.,]?\()\d{1,2}(?:, ?\d{1,2})*\)| \(\d{1,2}(?:, \d{1,2})+\)(?=\.$)| ?\((?:@\w{2,30}|TM|tm|sic!?|\*+|[?!]{1,3}|(?:see |siehe )?(?:above|below|oben|unten))\)/g, ''],
+      [/\((?<=[a-z]{4}[.,]?\()\d{1,2}(?:, ?\d{1,2})*\)| \((?<!\b(?:at|is|of|to) \()[1-9]\d?(?:, \d{1,2})+\)(?=\.$)| ?\((?:@\w{2,30}|TM|tm|sic!?|\*+|[?!]{1,3}|(?:see |siehe )?(?:above|below|oben|unten))\)/g, ''],
       [/ \((\d\d?)\)(?!%)/g, removeRepeatedNumber],
       [/,? ?\(?opens (?:in )?(?:a )?new (?:tab|window)\)?| ?[([](?:pdf(?:,? [\d.,]+ ?[km]b)?|(?:affiliate |external )?link|link is external|source|read more|pictured[^()]{0,20}|(?:photo|image|foto|bild)(?: credit)?:[^()]{1,60})[)\]]/gi, ''],
       [/ \((?:(?:see|siehe|s\.) )?(?:(?:fig(?:ure|\.)?|table|exhibit|chart|abb(?:ildung|\.)|tab(?:elle|\.)) S?\d{1,2}[a-z]?|(?:the )?(?:chart|graph|image|map|photo|picture|screenshot|table) (?:above|below))\)/gi, ''],

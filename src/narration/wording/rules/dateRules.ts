@@ -1,5 +1,5 @@
 import type { RuleMatch, RuleSet } from '../applyRules';
-import { getFinalStop } from './grammar';
+import { getFinalStop, WORD_END } from './grammar';
 
 // prettier-ignore
 const MONTH_NAMES = [
@@ -55,7 +55,7 @@ export const DATE_RULES: RuleSet[] = [
     rules: [
       [
         new RegExp(
-          `\\b(${CALENDAR_NAME})\\.? ?[-–] ?(${CALENDAR_NAME})\\b(?:\\.(?= [a-z\\d]))?`,
+          `\\b(${CALENDAR_NAME})\\.? ?[-–] ?(${CALENDAR_NAME})${WORD_END}(?:\\.(?= [a-z\\d]))?`,
           'g',
         ),
         ({ groups: [first, last] }) => `${expandName(first)} to ${expandName(last)}`,
@@ -63,7 +63,7 @@ export const DATE_RULES: RuleSet[] = [
       [new RegExp(`\\b(${SHORT_MONTH})\\.?(?= ['’]?\\d)`, 'g'), readName],
       [
         new RegExp(
-          `\\b(${SHORT_MONTH})\\b(?<=\\b\\d\\d?(?:st|nd|rd|th)? \\w+)(?! [A-Z][a-z])`,
+          `\\b(${SHORT_MONTH})${WORD_END}(?<=\\b\\d\\d?(?:st|nd|rd|th)? \\w+)(?! [A-Z][a-z])`,
           'g',
         ),
         readName,
@@ -82,7 +82,7 @@ export const DATE_RULES: RuleSet[] = [
     trigger: /\d[-/]\d\d?[-/]\d/,
     rules: [
       [
-        /\b(?<![/-])((?:19|20)\d\d)-(\d\d)-(\d\d)\b(?![/-])/g,
+        /\b(?<![/-])((?:19|20)\d\d)[-/](\d\d)[-/](\d\d)\b(?![/-])/g,
         ({ groups }) => formatDate(...groups),
       ],
       [/\b(?<!\/)(\d\d?)\/(\d\d?)\/((?:19|20)\d\d)\b(?!\/)/g, readNumericDate],

@@ -1,6 +1,6 @@
 import { escapeRegExp } from 'es-toolkit/string';
 import type { RuleSet } from '../applyRules';
-import { getFinalStop, inflectNoun } from './grammar';
+import { getFinalStop, inflectNoun, WORD_END } from './grammar';
 
 // prettier-ignore
 const WORD_EXPANSIONS: Record<string, string> = {
@@ -14,7 +14,7 @@ const WORD_EXPANSIONS: Record<string, string> = {
   IIRC: 'if I recall correctly', AFAIK: 'as far as I know', ICYMI: 'in case you missed it',
 };
 const DIRECTION_NAMES: Record<string, string> = { N: 'North', S: 'South', E: 'East', W: 'West' };
-const WORD_SOURCE = `\\b(${Object.keys(WORD_EXPANSIONS).map(escapeRegExp).join('|')})\\b`;
+const WORD_SOURCE = `\\b(${Object.keys(WORD_EXPANSIONS).map(escapeRegExp).join('|')})${WORD_END}`;
 
 /** Writes out the English abbreviations that need no full stop. */
 export const ENGLISH_WORD_RULES: RuleSet[] = [
@@ -22,7 +22,10 @@ export const ENGLISH_WORD_RULES: RuleSet[] = [
     trigger: new RegExp(WORD_SOURCE),
     rules: [
       [
-        new RegExp(`(?<![./@]|slash )${WORD_SOURCE}(?!\\.[a-z]|(?<=etc)\\.| Maria)\\.?`, 'g'),
+        new RegExp(
+          `(?<![./@]|slash )${WORD_SOURCE}(?!\\.[a-z]|(?<=etc)\\.| Maria|(?<=Rd)\\.? \\d\\d?\\b)\\.?`,
+          'g',
+        ),
         (match) => `${WORD_EXPANSIONS[match.groups.join('')]}${getFinalStop(match)}`,
       ],
     ],
@@ -33,11 +36,12 @@ export const ENGLISH_WORD_RULES: RuleSet[] = [
 // prettier-ignore
 export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
   {
-    trigger: /[/;&@⌘⌥⇧⌃²³]| v\.? |\(-?s\)|at[)\]]/,
+    trigger: /[/;&@⌘⌥⇧⌃²³]| v\.? |\(ex|\(-?s\)|at[)\]]/,
     rules: [
       [/(?<![\w/])([wW])\/o(?:ut)?\b/g, '$1ithout'],
       [/(?<![\w/]|\d )([wW])\/(?: |(?=\w\w))/g, '$1ith '],
       [/\bb\/c\b/g, 'because'],
+      [/\(ex[.:] (?!VAT|GST)/g, '(for example '],
       [/\bc\/o\b/g, 'care of'],
       [/\bh\/t\b/gi, 'hat tip'],
       [/\bn\/a\b/gi, 'not applicable'],
@@ -54,17 +58,20 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
     ],
   },
   { trigger: /[a-z]\*/i, rules: [[/\b(?:[a-z]{1,7}\*{2,6}[a-z]{1,5}\b(?!\*)|(?:f\*c?k|sh\*t|b\*tch|d\*mn)[a-z]*|(?:f|sh?)\*{2,6})/gi, '(expletive)']] },
+  { trigger: /[*#]/, rules: [[/\b([1-5A])\*(?= [a-z]{2})(?<!\*[^*]{1,80}\*)/g, '$1-star'], [/\b([A-G])#(?![\w#])/g, '$1 sharp']] },
+  { trigger: /__/, rules: [[/(?<=[a-z,:] ?)_{3,80}(?=[ .,?!”"])/g, ' blank']] },
+  { trigger: / No \d/, rules: [[/(?<=[a-z\d,] )No(?= \d{1,3}\b(?![%.,]\d|%|-))/g, 'Number']] },
   // A command's option, and a stock's symbol.
   { trigger: /--[a-z]|\$[A-Z]/, rules: [[/(?<=^|[ (“"])--(?=[a-z]{2})(?!.{0,80}\w-- )/g, 'dash dash '], [/\$(?=[A-Z]{2,})/g, '']] },
   // A price level.
   { trigger: /\$[$)]/, rules: [[/(?<=\()\$(?=\))|(?<![\w$])\${2,5}(?![\w$])/g, ({ text }) => `${text.length} ${inflectNoun('dollar sign(s)', text.length === 1)}`]] },
-  { trigger: /FY/, rules: [[/\bFY ?['’]?(?:20)?(\d\d)\b/g, 'fiscal year 20$1']] },
+  { trigger: /FY/, rules: [[/\bFY ?['’]?(?:20)?([0-4]\d)\b/g, 'fiscal year 20$1']] },
   {
     trigger: /\bSt\b|\d [NSEW]\b/,
     rules: [
       [/(?<=\d\d )([NSEW])(?:\.(?= [A-Z\d])|(?= \w+ (?:St|Street|Avenue|Road|Boulevard)\b))/g, ({ groups: [letter = ''] }) => DIRECTION_NAMES[letter] ?? null],
-      // Before a name, "St." is a saint.
-      [/(?<= (?:[A-Z][a-z]+|\d+(?:st|nd|rd|th)) )St\b(?!\.? ?[A-Z][a-z]|-)\.?/g, (match) => `Street${getFinalStop(match)}`],
+      // Before a name, "St." is a saint, and after a state's, a university.
+      [/St(?<=(?:(?:\d| on| off)(?: \w{1,20}){1,3}|High|Main|Wall) St)(?<! [a-z]+ St)(?![\wÀ-ž-]|\.? ?[A-Z][a-z])\.?/g, (match) => `Street${getFinalStop(match)}`],
     ],
   },
   { trigger: /v\d/, rules: [[/(?<![\w/.-])(?:[Vv]ersion )?v(?=\d+\.\d)/g, 'version ']] },

@@ -21,20 +21,22 @@ const FRACTION_PATTERN = new RegExp(
   `(?<![\\w/.,])(?:(\\d{1,3})(?:[ -]| and |(?=[¼-¾⅓-⅞])))?(\\d\\/\\d\\d?|[¼-¾⅓-⅞])(?:th|rd)?s?(?![\\w/]|[.,]\\d)(?:([ -])(${MEASURE})(?:e?s)?\\b)?`,
   'gi',
 );
-/** After these, "3/4" is a date or a pair of versions. */
+/** After these, "3/4" is a date or a pair, as in "phase 2/3" and "for Playbox 4/5". */
 const DATE_OR_NAME_PATTERN =
-  /(?:\b(?:[Oo]n|since|through|until|[Ee]nds|due)|[a-z] [A-Z][a-z]+|day,?) $/;
+  /(?:\b(?:[Oo]n|since|through|until|[Ee]nds|due|[Pp]hase|[Ss]tage|[Tt]ype)|[a-z] [A-Z][A-Za-z]+|day,?) $/;
+/** A fraction with no measure is certain only at the start of an ingredient, or as an estimate. */
+const QUANTIFIER_PATTERN = /^$|\b(?:about|add|almost|approximately|around|nearly|only|roughly) $/i;
 
 function readFraction({ groups, before, after }: RuleMatch): string | null {
   const [whole, fraction = '', separator = '', measure = ''] = groups;
   const [numerator = '', denominator = ''] = fraction.normalize('NFKC').split(/[/⁄]/);
   const forms = DENOMINATOR_NAMES[denominator];
   if (!forms || Number(numerator) >= Number(denominator)) return null;
-  const isCertain =
-    measure !== '' || fraction.length === 1 || /^ (?:majority|of|the)\b/.test(after);
-  if (!isCertain && (RATING_SCALES.includes(denominator) || DATE_OR_NAME_PATTERN.test(before))) {
-    return null;
-  }
+  const isQuantity =
+    /^ (?:majority|of|the)\b/.test(after) ||
+    (!RATING_SCALES.includes(denominator) && (whole !== '' || QUANTIFIER_PATTERN.test(before)));
+  const isCertain = measure !== '' || fraction.length === 1;
+  if (!isCertain && (!isQuantity || DATE_OR_NAME_PATTERN.test(before))) return null;
 
   const part = inflectNoun(forms, numerator === '1');
   const article = part === 'eighth' ? 'an' : 'a';
@@ -51,9 +53,9 @@ function readFraction({ groups, before, after }: RuleMatch): string | null {
   return `${part === 'half' ? part : `${words} of`} ${measureArticle} ${measure}`;
 }
 
-function readRating({ groups: [score, scale], before }: RuleMatch): string | null {
-  const isDate = /\b(?:[Oo]n|since|through|until|day,?) $/.test(before);
-  return !isDate && Number(score) <= Number(scale) ? `${score} out of ${scale}` : null;
+function readRating({ groups: [score = '', scale], before }: RuleMatch): string | null {
+  const isDateOrName = score.length === 1 && DATE_OR_NAME_PATTERN.test(before);
+  return !isDateOrName && Number(score) <= Number(scale) ? `${score} out of ${scale}` : null;
 }
 
 /** Writes out the English numbers that have a slash, which a voice names or takes for a date. */

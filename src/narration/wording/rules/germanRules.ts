@@ -48,6 +48,7 @@ export const GERMAN_RULES: RuleSet[] = [
           return monthName ? `${Number(day)}. ${monthName} ${year}` : null;
         },
       ],
+      [/\b0(?=\d\. [JFMASOND][a-zä]{2})(?<![\d.,:]0)/g, ''],
       [/\b(\d\d?\.) ?[-–] ?(?=\d\d?\.)/g, '$1 bis '],
       // A score. The minutes of a time have two digits, and its hours end at 24.
       [/\b(?<!:)(\d\d?(?=:\d\b)|2[5-9]|[3-9]\d):(\d\d?)\b(?![:,]\d| Min| Stunden)/g, '$1 zu $2'],

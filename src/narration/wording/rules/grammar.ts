@@ -5,13 +5,18 @@ export const NUMBER = '\\d{1,12}(?:[.,]\\d{1,12}){0,4}';
 /** Asserts that a number is not part of a word, a longer number or an identifier such as "F-16". */
 export const NUMBER_START = '\\b(?=\\d)(?<![\\d#][.,]|[A-Z]-|#)';
 
+/** `\b` takes an accented letter for the end of a word. */
+export const WORD_END = '(?![\\wÀ-ž])';
+
 /** These English words have a capital only at the start of a sentence. */
 export const SENTENCE_OPENER_PATTERN =
-  /^ ?(?:A|An|As|At|For|If|In|It|Many|Most|Once|Our|Some|The|There|These|They|This|Use|We|When|While|With|You|Your)[ ’']/;
+  /^ ?(?:A|An|And|As|At|But|For|Her?|His|If|In|It|Many|Most|Once|Our|She|Some|That|The|There|These|They|This|Use|We|When|While|With|You|Your)[ ’']/;
 
 /** After these, and perhaps an adjective, a quantity describes a noun: "a 5 million dollar grant". */
 const DETERMINER_PATTERN =
-  /\b(?:an?|its|his|their|my|your|our|this|each)(?: (?:new|single|standard|large|small|big|huge|massive))? $/i;
+  /\b(?:an?(?: [a-z]+)?|(?:its|his|their|my|your|our|this|each)(?: new)?) $/i;
+/** The same quantity in another unit, as in "a 10 km (6-mile) walk". */
+const CONVERSION_PATTERN = /^ \([$£€]?\d[^()]*\)/;
 
 /** What can follow a quantity in English without being a noun that it describes. */
 const NO_NOUN_PATTERN = new RegExp(
@@ -30,7 +35,7 @@ export function buildNumberPattern(suffix: string): RegExp {
 }
 
 export function precedesNoun({ after }: RuleMatch): boolean {
-  return !NO_NOUN_PATTERN.test(after);
+  return !NO_NOUN_PATTERN.test(after.replace(CONVERSION_PATTERN, ''));
 }
 
 /** Whether an English quantity takes the singular because it describes the noun after it. */

@@ -3,7 +3,7 @@ import { formatQuantity } from './amountRules';
 import { buildNumberPattern } from './grammar';
 
 const COUNTED_NOUN_PATTERN = new RegExp(
-  '^\\+|^ (?:[a-z]+ )?(?:accounts|adults|barrels|businesses|children|clicks|copies|customers|' +
+  '^\\+|^ (?:[a-z]+ )?(?:accounts|adults|barrels|businesses|children|clicks|contacts|copies|customers|' +
     'devices|dollars|doses|downloads|emails|employees|euros|fans|followers|homes|households|' +
     'impressions|installs|jobs|likes|listeners|members|miles|parameters?|passengers|people|players|' +
     'pounds|readers|records|requests|residents|results|reviews|rows|shares|stars|steps|students|' +
@@ -16,6 +16,7 @@ const NAME_PATTERN =
   /^(?:401k|[48]k (?!followers|stars|steps|subscribers|users|views)|3M (?:customers|employees|shares|workers))/i;
 /** "1.6M", "50k" and "236k" are counts whichever word follows, unless they name a race or a product. */
 const COUNT_PATTERN = /^(?:\d+\.\d+[kKMB]|(?:[2-9][05]|\d{3})[kK])\b(?! [A-Z])/;
+const NAME_PREFIX_PATTERN = /\b(?!About|Almost|Nearly|Only|Over)[A-Z][a-z]+ $/;
 const RACE_OR_VIDEO_PATTERN =
   /\b(?:camera|display|distance|marathon|race|ran\b|resolution|run|screen|trail|ultra|video)/i;
 const LENGTH_SUFFIX_PATTERN =
@@ -27,9 +28,9 @@ const COLOR_TEMPERATURE_PATTERN = /^[1-9],?\d00K$/;
 function readLetter({ text, groups, before, after }: RuleMatch): string | null {
   const [number, letter] = groups;
   if (NAME_PATTERN.test(text + after)) return null;
+  const canBeName = NAME_PREFIX_PATTERN.test(before) || RACE_OR_VIDEO_PATTERN.test(before + after);
   const isCount =
-    COUNTED_NOUN_PATTERN.test(after) ||
-    (COUNT_PATTERN.test(text + after) && !RACE_OR_VIDEO_PATTERN.test(before + after));
+    COUNTED_NOUN_PATTERN.test(after) || (COUNT_PATTERN.test(text + after) && !canBeName);
   if (isCount) return formatQuantity(number, letter);
   if (COLOR_TEMPERATURE_PATTERN.test(text)) return `${number} kelvin`;
   const isLength = LENGTH_SUFFIX_PATTERN.test(after) || LENGTH_PREFIX_PATTERN.test(before);

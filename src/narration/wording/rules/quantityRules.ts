@@ -1,12 +1,15 @@
 import type { RuleMatch, RuleSet } from '../applyRules';
-import { buildNumberPattern, isAttributive } from './grammar';
+import { buildNumberPattern } from './grammar';
 
 const MAX_QUOTATION_LENGTH = 500;
 /** With a higher number, "pp" is the length of a book. */
 const MAX_PERCENTAGE_POINT_COUNT = 30;
 
-const TEMPERATURE_PATTERN = /bake|boil|cold|cook|cool|fever|freez|heat|hot\b|oven|roast|temp|warm/i;
+const TEMPERATURE_PATTERN =
+  /bake|boil|cold|cook|cool|fever|freez|heat|hot\b|oven|roast|temp|warm|\d[CF] ?[()]/i;
 const RATE_CONTEXT_PATTERN = /\b(?:cut|hike|margin|rate|spread|yield)/i;
+const COMPARISON_PATTERN = /^ (?:(?!developer|engineer|multiplier)[a-z]+er|more|less|as|the)\b/i;
+const CHANGE_PATTERN = /^ (?:boost|drop|gain|growth|improvement|increase|jump|reduction|rise)/i;
 const TEMPERATURE_SCALES: Record<string, string> = { C: 'Celsius', F: 'Fahrenheit' };
 
 /** A mark after a number closes a quotation if one is open. */
@@ -28,12 +31,15 @@ function readMultiplier(match: RuleMatch): string | null {
   // "777x" and "the 4X genre" are names.
   const isName =
     /^\d{2,}[1-46-9]$|^\d\d?[1-9]\d\d$/.test(number) ||
-    (sign === 'X' && !/^ (?:[a-z]+er|more|less|as|the|growth|increase)\b/i.test(match.after));
-  if (isName) return null;
-  return isAttributive(match) &&
-    /^ (?:boost|drop|gain|growth|improvement|increase|jump|reduction|rise)/.test(match.after)
-    ? `${number}-fold`
-    : `${number} times`;
+    (sign === 'X' && !COMPARISON_PATTERN.test(match.after) && !CHANGE_PATTERN.test(match.after));
+  const isVerb =
+    /^ (?:your|our|my)\b/.test(match.after) && /\b(?:can|to|will) $/.test(match.before);
+  if (isName || isVerb || match.before.endsWith('@')) return null;
+  if (!/\ban? $/i.test(match.before) || COMPARISON_PATTERN.test(match.after)) {
+    return `${number} times`;
+  }
+  // People say "a 10x engineer" as it is written.
+  return CHANGE_PATTERN.test(match.after) ? `${number}-fold` : null;
 }
 
 function readTemperature({
@@ -58,6 +64,7 @@ export const QUANTITY_RULES: RuleSet[] = [
     trigger: /\d ?['’′"”″]/,
     rules: [
       [/\b(\d)['’′] ?(\d\d?(?:\.\d)?)(?:["”″]|['’]{2}|\b(?!\d))/g, '$1 foot $2'],
+      [/(?<=\d foot) 0\b(?!\.\d)/g, ''],
       [buildNumberPattern('(["”″]|\'\')(?=\\W|[xWHDL]\\b|x\\d|$)'), readInchMark],
       [buildNumberPattern("(?:′|['’](?= ?[x×] ?\\d| (?:deep|high|long|tall|wide)\\b)|['’](?<=[\\d'’ t][x×] ?[\\d.]+.)(?!\\w))"), '$1ft'],
     ],
@@ -74,9 +81,9 @@ export const QUANTITY_RULES: RuleSet[] = [
     trigger: /\d[⁰¹²³⁴-⁹^:]/,
     rules: [
       [/(\d)(?:([⁰¹²³⁴-⁹]+)|\^(-?\d+))/g, ({ groups: [base, raised = '', typed] }) => `${base} to the power of ${raised.normalize('NFKC')}${typed}`],
-      [/\b1:1\b(?![:.]\d)/g, 'one-to-one'],
       // After a capitalized word, such a pair is a chapter and a verse.
-      [buildNumberPattern(':(\\d|10(?<=16:10)|1?000?(?<!:00))(?![\\w:–-]|\\.\\d)(?<!(?:[A-Z][a-z]+ |[:;])[\\d,]+:\\d+)'), '$1 to $2'],
+      [/\b1:1\b(?![:.–-]\d)(?<![A-Z][a-z]{1,20} 1:1)/g, 'one-to-one'],
+      [buildNumberPattern(':(\\d|10(?<=16:10)|1?000?(?<!:00))(?![\\w:–-]|\\.\\d)(?<!(?:[A-Z][a-z]{1,20} |[:;])[\\d,]{1,20}:\\d+)'), '$1 to $2'],
     ],
   },
   {

@@ -2,7 +2,7 @@ import type { PhraseLanguage } from '../../phrases/buildPhrase';
 import type { RuleMatch, RuleSet } from '../applyRules';
 import { LINKING_WORDS } from '../vocabulary/signWords';
 import { NUMBER } from './grammar';
-import { isEnglishScore } from './isEnglishScore';
+import { isScore } from './isScore';
 
 const MERIDIEM = ' ?(?:[ap]\\.m\\.|[ap]m\\b|[AP]M\\b)';
 const HOUR = '\\d\\d?(?:[:.]\\d\\d)?';
@@ -21,6 +21,10 @@ const RANGE_PATTERN = new RegExp(
 );
 
 const YEAR_PATTERN = /^(?:1\d|20)\d\d$/;
+/** A range follows the plural of these words. */
+const LABEL_PATTERN =
+  /\b(?:act|alert|article|bill|boeing|case|code|figure|flight|form|law|model|no\.|order|ordinance|resolution|route|rule|section|table) \(?$/i;
+const AIRLINER_PATTERN = /^7\d7-\d00$/;
 
 function parseValue(text: string): number {
   const [numerator = '', denominator = '1'] = text.normalize('NFKC').split(/[/⁄]/);
@@ -52,10 +56,16 @@ function isRange(match: RuleMatch): boolean {
   if (!(parseValue(low) < parseValue(high))) {
     return /^(?:[kK][\d.]+M|\d+ B\.?C)/.test(suffix + after);
   }
-  if (currency || suffix) return true;
-  const isPhoneNumber = /^\d{3}-\d{4}$/.test(`${low}-${high}`) && !/[05]0$/.test(high);
+  return Boolean(currency || suffix) || !isIdentifier(low, high, match);
+}
+
+function isIdentifier(low: string, high: string, { before, after }: RuleMatch): boolean {
+  const pair = `${low}-${high}`;
+  const isPhoneNumber = /^\d{3}-\d{4}$/.test(pair) && !/[05]0$/.test(high);
   const isPostalCode = /^\d{5}$/.test(low) || /^0\d/.test(low) || /\d{3}\)? $/.test(before);
-  return !isPhoneNumber && !isPostalCode;
+  // "Order 2-3 dishes" counts something.
+  const isLabelled = LABEL_PATTERN.test(before) && !/^[\d.,]+(?:%| [a-z]{3,}s\b)/.test(after);
+  return isPhoneNumber || isPostalCode || isLabelled || AIRLINER_PATTERN.test(pair);
 }
 
 /** Writes out the dash of a range, which a voice names or skips. */
@@ -71,8 +81,9 @@ export function buildRangeRules(language: PhraseLanguage): RuleSet[] {
   /** The second number takes the currency or the century that it shares with the first. */
   function readRange(match: RuleMatch): string | null {
     const [currency = '', low = '', suffix = '', , highCurrency, high = ''] = match.groups;
-    const isScore = language === 'en' && !currency && !suffix && isEnglishScore(low, high, match);
-    if (isScore || !isRange(match)) return null;
+    if (isScore(`${currency}${low}${suffix}-${high}`, match, language) || !isRange(match)) {
+      return null;
+    }
     const century = isShortYearRange(low, high) ? low.slice(0, 2) : '';
     return joinRange(currency + low + suffix, match) + (highCurrency ? '' : currency) + century;
   }

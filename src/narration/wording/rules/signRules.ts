@@ -17,7 +17,8 @@ const SIGN_PATTERNS: [RegExp, keyof typeof LINKING_WORDS][] = [
   [/×|\*(?<=\d ?\*)(?= ?\d)|x(?<= x)(?=(?:[2-9]|10)\b)/g, 'times'],
   [/÷/g, 'dividedBy'],
   [/=(?<=[\w\s)%(]=)={0,2}(?![=>])(?= ?\S)/g, 'equals'],
-  [/−|[-–](?<=[a-z:] .|\(.)(?=[$£€]?\d)|-(?<=(?:[Gg]rade:?|[Rr]ating:?|rated) [A-D]-)(?!\w)/g, 'minus'],
+  // A longer dash can also open an aside.
+  [/−|(?:-(?=[$£€]?\d)|–(?=[\d.,]{1,12} ?(?:%|degree|[Gg]rad)))(?<=[a-z:] .|\(.)|-(?<=(?:[Gg]rade:?|[Rr]ating:?|rated) [A-D]-)(?!\w)/g, 'minus'],
   [/ \+ |\+(?<=[a-z\d%]\+)(?![+\d])|\+(?<=\d\+)(?=\d)/g, 'plus'],
   [/ &&? /g, 'and'],
 ];

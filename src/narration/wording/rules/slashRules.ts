@@ -1,9 +1,9 @@
-import { escapeRegExp } from 'es-toolkit/string';
+import { escapeRegExp, lowerFirst } from 'es-toolkit/string';
 import type { PhraseLanguage } from '../../phrases/buildPhrase';
 import type { RuleMatch, RuleSet } from '../applyRules';
 import { LINKING_WORDS } from '../vocabulary/signWords';
 import { RATE_UNITS } from '../vocabulary/unitNames';
-import { getFinalStop } from './grammar';
+import { getFinalStop, precedesNoun } from './grammar';
 
 const WORD = "[A-Za-zÀ-ž\\d][A-Za-zÀ-ž\\d'’+#-]{0,30}";
 /** The lookarounds exclude the segments of a path. */
@@ -13,9 +13,22 @@ const WORD_LIST_PATTERN = new RegExp(
 );
 /** A number and at most three words, or the first part of a rate such as "$9/user/month". */
 const QUANTITY_PATTERN = /\d[%+€$£]*(?: ?[A-Za-zÀ-ž€$£/-]+){0,3}$|\b(?:cost|price|per \w+)$/i;
-/** These pairs name both of their parts, as do two occupations: "singer/songwriter". */
-const CONJUNCTION_PATTERN =
-  /^(?:copy\/paste|cut\/paste|drag\/drop|input\/output|read\/write|request\/response|import\/export|audio\/video|pros\/cons|risk\/reward|cost\/benefit|client\/server|start\/stop|[a-z]+(?:er|or|ist)s?\/[a-z]+(?:er|or|ist)s?)$/;
+/** These pairs are compounds, as are two occupations: "singer/songwriter". */
+const COMPOUND_PATTERN =
+  /^(?:copy\/paste|cut\/paste|input\/output|read\/write|request\/response|import\/export|audio\/video|pros\/cons|risk\/reward|cost\/benefit|client\/server|start\/stop|work\/life|[a-z]+(?:er|or|ist)s?\/[a-z]+(?:er|or|ist)s?)$/;
+/** "A/B", "TCP/IP" and "HTTP/2" are single terms. */
+const ACRONYM_PAIR_PATTERN = /^(?:[A-Z]+\/[A-Z]+|[A-Z]{2,}\/\d+)(?![A-Za-z]*[a-z]{2})/;
+const COMMON_WORD_PAIR_PATTERN = /^.[a-zà-ž'’-]+\/[a-zà-ž'’-]{2,}$/;
+/** Pronouns, and a word with its opposite: "his/her", "lock/unlock". */
+const ALTERNATIVES_PATTERN = /^(?:s?he|hi[ms]|her)\/|^(?:en)?(\w{3,})\/(?:de|dis|un)\1$/i;
+/** After these, a pair often means both of its parts: "a singer/actress". */
+const CONJUNCTION_CONTEXT_PATTERN = /\b(?:an?|between|both|of) $/i;
+
+/** Before a noun, as in "the risk/return ratio", an English slash can mean anything, so it is spoken. */
+function isAmbiguousPair(match: RuleMatch): boolean {
+  if (ALTERNATIVES_PATTERN.test(match.text)) return false;
+  return precedesNoun(match) || CONJUNCTION_CONTEXT_PATTERN.test(match.before);
+}
 
 /** Replaces a slash with the word or the pause that it stands for. */
 export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
@@ -31,16 +44,18 @@ export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
     return ` ${per} ${names[unit.toLowerCase()] ?? unit}${getFinalStop(match)}`;
   }
 
-  function readWordList({ text }: RuleMatch): string | null {
+  function readWordList(match: RuleMatch): string | null {
+    const { text } = match;
     const parts = text.split('/');
     if (/^[\d-]+\/\d/.test(text)) return null;
+    if (parts.length > 2) return parts.join(', ');
     if (text.toLowerCase() === `${and}/${or}`) return parts.join(' ');
-    // "A/B", "TCP/IP" and "HTTP/2" are single terms.
-    if (parts.length === 2 && /^[A-Z]+\/[A-Z\d]+(?![a-z]{2})|^\D\/|\/\D$/.test(text)) {
-      return parts.join(/\/\d/.test(text) ? ' ' : '-');
-    }
-    if (parts.length > 2 || !/\/[a-zà-ž]+(?![A-Z])\b/.test(text)) return parts.join(', ');
-    return parts.join(` ${CONJUNCTION_PATTERN.test(text.toLowerCase()) ? and : or} `);
+    if (ACRONYM_PAIR_PATTERN.test(text)) return parts.join(/\/\d/.test(text) ? ' ' : '-');
+    // A single letter is a variable or part of an abbreviation.
+    if (/^\D\/|\/\D$/.test(text)) return null;
+    if (language === 'en' && COMPOUND_PATTERN.test(lowerFirst(text))) return parts.join('-');
+    if (language === 'en' && !/\/\d/.test(text) && isAmbiguousPair(match)) return null;
+    return parts.join(COMMON_WORD_PAIR_PATTERN.test(text) ? ` ${or} ` : ', ');
   }
 
   return [

@@ -20,13 +20,15 @@ const DIMENSION_PATTERN = new RegExp(
 );
 /** These measure ingredients, so they are plural before a noun: "200 grams flour". */
 const INGREDIENT_UNIT_PATTERN = /^(?:[mk]?g|m[lL]|oz|lbs?|[tT]b?sp|k?cal)$/;
+const MOBILE_NETWORK_PATTERN = /network|phone|connect|coverage|signal|rollout|wi-?fi|mobile/i;
 
 /** Whether a symbol that is also a word, an initial or part of a name is a unit in `match`. */
 function isUnit(
   { groups: [number = '', separator, symbol], before, after, text }: RuleMatch,
   language: string,
 ): boolean {
-  if (/[$£€]$/.test(before)) return false;
+  const isVersion = /\.\d\d?\./.test(number);
+  if (isVersion || /[$£€]$/.test(before)) return false;
   switch (symbol) {
     case 'in':
       return (
@@ -43,7 +45,19 @@ function isUnit(
         /^ by \d/.test(after)
       );
     case 'g':
-      return !/^[2-6]$/.test(number) || !/^ (?:network|phone|connect|coverage|signal)/i.test(after);
+      return !/^[2-6]$/.test(number) || !MOBILE_NETWORK_PATTERN.test(before + after);
+    case 'cal':
+      return !before.endsWith('.');
+    case 'pc':
+      return number.includes('.');
+    case 'GB':
+    case 'TB':
+      // "9,000 TB cases".
+      return (
+        separator !== ' ' || language !== 'en' || !/^ [a-z]{3,}s\b(?<!versus|plus)/.test(after)
+      );
+    case 'MP':
+      return separator !== ' ' || /camera|image|lens|photo|sensor/i.test(before + after);
     case 's':
       return /[.,]\d\d?$/.test(number);
     case 'BA':
@@ -52,7 +66,6 @@ function isUnit(
       return !separator;
     case 'h':
     case 'L':
-    case 'MP':
     case 'V':
     case 'W':
       return !separator || (separator === ' ' && !/^\.? [A-Z\d]/.test(after));
@@ -77,7 +90,7 @@ export function buildUnitRules(language: PhraseLanguage): RuleSet[] {
   const unitNames = UNIT_NAMES[language];
   const symbols = Object.keys(unitNames).sort((first, second) => second.length - first.length);
   const unitPattern = new RegExp(
-    `(${NUMBER_START}${NUMBER}|[¼-¾⅓-⅞])\\+?([ -]?)(${symbols.map(escapeRegExp).join('|')})(?![\\wÀ-ž²³&]|['’.][a-zA-Z]|-\\d)(?:\\.(?! [A-ZÀ-Þ“"]|\\.))?`,
+    `(${NUMBER_START}${NUMBER}|[¼-¾⅓-⅞])\\+?([ -]?)(${symbols.map(escapeRegExp).join('|')})(?![\\wÀ-ž²³&]|['’.][a-zA-Z]|[-+]\\d)(?:\\.(?! [A-ZÀ-Þ“"]|\\.))?`,
     'g',
   );
 
@@ -98,6 +111,8 @@ export function buildUnitRules(language: PhraseLanguage): RuleSet[] {
 
   return [
     { trigger: /[xX×] ?\d/, rules: [[DIMENSION_PATTERN, readDimension]] },
+    // "1h30m".
+    { trigger: /h\d/, rules: [[/\b(\d\d?h)(\d\d?)m(?:in)?\b/g, '$1 $2 min']] },
     { trigger: /[\d¼-¾⅓-⅞]/, rules: [[unitPattern, readUnit]] },
   ];
 }

@@ -22,7 +22,7 @@ export const ABBREVIATION_NAMES: Record<PhraseLanguage, AbbreviationNames> = {
       Ln: 'Lane', Pkwy: 'Parkway', Bros: 'Brothers', Jr: 'Junior', 'Ph.D': 'PhD',
     },
     beforeNumber: {
-      no: 'number', nos: 'numbers', fig: 'figure', figs: 'figures', vol: 'volume', p: 'page', pp: 'pages', pg: 'page',
+      No: 'Number', Nos: 'Numbers', fig: 'figure', figs: 'figures', vol: 'volume', p: 'page', pp: 'pages', pg: 'page',
       ch: 'chapter', Sec: 'Section', Art: 'Article', para: 'paragraph', ep: 'episode', pt: 'part', eq: 'equation',
       Op: 'Opus', Prop: 'Proposition', ext: 'extension', apt: 'apartment', Ste: 'Suite', Rte: 'Route',
       tel: 'telephone', c: 'circa', ca: 'circa', reg: 'regularly', orig: 'originally', max: 'maximum',
@@ -55,7 +55,7 @@ export const ABBREVIATION_NAMES: Record<PhraseLanguage, AbbreviationNames> = {
       Nr: 'Nummer', Abs: 'Absatz', Abb: 'Abbildung', Bd: 'Band', Kap: 'Kapitel', S: 'Seite', Tel: 'Telefon',
       max: 'maximal', min: 'mindestens', rd: 'rund',
     },
-    beforeName: { Prof: 'Professor', St: 'Sankt' },
+    beforeName: { Prof: 'Professor' },
   },
   fr: {
     anywhere: { 'p.ex': 'par exemple', etc: 'et cetera', cf: 'voir', env: 'environ' },
@@ -70,7 +70,7 @@ export const ABBREVIATION_NAMES: Record<PhraseLanguage, AbbreviationNames> = {
   it: {
     anywhere: { ecc: 'eccetera', es: 'esempio', 'q.b': 'quanto basta', ca: 'circa' },
     beforeNumber: { pag: 'pagina', n: 'numero', art: 'articolo', tel: 'telefono' },
-    beforeName: { sig: 'signor', dott: 'dottor', prof: 'professor', avv: 'avvocato', on: 'onorevole' },
+    beforeName: { sig: 'signor', dott: 'dottor', prof: 'professor', avv: 'avvocato' },
   },
   pt: {
     anywhere: { 'p.ex': 'por exemplo', etc: 'et cetera', aprox: 'aproximadamente' },

@@ -24,7 +24,7 @@ export const UNIT_NAMES: Record<PhraseLanguage, Record<string, string>> = {
     ns: 'nanosecond(s)', µs: 'microsecond(s)', μs: 'microsecond(s)', ms: 'millisecond(s)', s: 'second(s)',
     sec: 'second(s)', secs: 'second(s)', min: 'minute(s)', mins: 'minute(s)', h: 'hour(s)', hr: 'hour(s)',
     hrs: 'hour(s)', wk: 'week(s)', wks: 'week(s)', mo: 'month(s)', mos: 'month(s)', yr: 'year(s)', yrs: 'year(s)',
-    'y.o': 'year(s) old', 'y/o': 'year(s) old', mph: 'mile(s) per hour', MPH: 'mile(s) per hour',
+    yo: 'year(s) old', 'y.o': 'year(s) old', 'y/o': 'year(s) old', mph: 'mile(s) per hour', MPH: 'mile(s) per hour',
     'km/h': 'kilometer(s) per hour', kph: 'kilometer(s) per hour', kmph: 'kilometer(s) per hour',
     'm/s': 'meter(s) per second', 'm/s²': 'meter(s) per second squared', mpg: 'mile(s) per gallon',
     bpm: 'beat(s) per minute', fps: 'frame(s) per second', FPS: 'frame(s) per second',
@@ -41,7 +41,7 @@ export const UNIT_NAMES: Record<PhraseLanguage, Record<string, string>> = {
     Kbps: 'kilobit(s) per second', Mbps: 'megabit(s) per second', Gbps: 'gigabit(s) per second',
     px: 'pixel(s)', MP: 'megapixel(s)', ppi: 'pixel(s) per inch',
     // Others.
-    '°': 'degree(s)', '¢': 'cent(s)', pct: 'percent', ppm: 'part(s) per million', ppb: 'part(s) per billion',
+    '°': 'degree(s)', '¢': 'cent(s)', pct: 'percent', pc: 'percent', ppm: 'part(s) per million', ppb: 'part(s) per billion',
     mmHg: 'millimeter(s) of mercury', mmol: 'millimole(s)', IU: 'international unit(s)',
     pts: 'point(s)', pcs: 'piece(s)', bd: 'bedroom(s)', BD: 'bedroom(s)', BR: 'bedroom(s)', BA: 'bathroom(s)',
   },

@@ -10,7 +10,8 @@ const RANGE_PREFIX_PATTERN = new RegExp(
   'i',
 );
 const SCORE_SUFFIX =
-  'after|against|and|as|at|away|before|but|by|decision|defeat|deficit|down|draw|for|from|heading|' +
+  'after|against|and|as|at|attacks|away|before|but|by|decision|defeat|defense|deficit|despite|down|' +
+  'draw|during|early|finish|for|from|heading|late|majority|midway|split|store|through|under|while|' +
   'home|in|last|lead|loss|mark|on|over|overall|punch|record|road|ruling|run|score|season|series|' +
   'since|start|team|this|to|today|tonight|victory|vote|when|win|with|yesterday';
 /** The second number with a unit or a noun that it counts. */
@@ -22,9 +23,14 @@ const MIN_ADULT_AGE = 18;
 const CONTEST_PATTERN =
   /\b(?:defeat|fell|finish|game|lead|los[st]|overall|record|season|trail|vot|went|w[io]n)|[A-Z][a-z]+s \(\d/;
 
-/** Whether `low` and `high` are a score or a team's record. `after` starts with `high`. */
-export function isEnglishScore(low: string, high: string, { before, after }: RuleMatch): boolean {
-  if (!PLAUSIBLE_SCORE_PATTERN.test(`${low}-${high}`)) return false;
+/**
+ * Whether `pair` is a score or a team's record that would be misread as a range. The other languages
+ * write a score differently, or read both alike. `after` starts with the second number.
+ */
+export function isScore(pair: string, { before, after }: RuleMatch, language: string): boolean {
+  if (!PLAUSIBLE_SCORE_PATTERN.test(pair)) return false;
+  if (language === 'nl') return /(?:\b(?:de|met|op|stond|werd) |\()$/i.test(before);
+  if (language !== 'en') return false;
   if (RANGE_PREFIX_PATTERN.test(before) || QUANTITY_PATTERN.test(after)) return false;
-  return Number(low) < MIN_ADULT_AGE || CONTEST_PATTERN.test(before + after);
+  return parseInt(pair, 10) < MIN_ADULT_AGE || CONTEST_PATTERN.test(before + after);
 }

@@ -1,0 +1,36 @@
+import { type CharacterRange, listLinks, type TextBlock } from '../../articles/blocks';
+
+const HERE = '\\b(?:here|hier|ici|aqu[ií]|qui)(?![a-zà-ž])';
+const HERE_PATTERN = new RegExp(HERE, 'i');
+const ASIDE_PATTERN = / \([^()]{1,80}\)/g;
+const ENDING_PATTERN = new RegExp(` ${HERE}[.!]?$`, 'i');
+/** The second half of "It was a long trip, and you can see the log here." */
+const CLAUSE_PATTERN =
+  /(?:,|;| ?[—–]| -) ?(?:and |but |so |which )?(?:you can|read|see|more|details) [^,;—–]{0,80}$/i;
+/** A longer sentence says more than where its link leads, unless it starts with a condition. */
+const POINTER_PATTERN = /^(?:(?:if|for|to) [^,]{1,100}, [^,]{1,100}|[^,]{1,66})$/i;
+
+/** Lists the links of `block` whose text has the word "here". */
+export function listPointerLinks(block: TextBlock): CharacterRange[] {
+  return listLinks(block).filter(({ title }) => HERE_PATTERN.test(title));
+}
+
+/**
+ * Returns `sentence`, which is spoken for `range`, without what only points at one of `links`, as
+ * "The full report is here." does. The result may be empty.
+ */
+export function removeLinkPointer(
+  sentence: string,
+  range: CharacterRange,
+  links: CharacterRange[],
+): string {
+  const link = links.findLast(
+    ({ startOffset, endOffset }) => startOffset < range.endOffset && endOffset > range.startOffset,
+  );
+  if (!link) return sentence;
+
+  const text = sentence.replace(ASIDE_PATTERN, (aside) => (HERE_PATTERN.test(aside) ? '' : aside));
+  const endsWithLink = link.endOffset >= range.endOffset - 1 && ENDING_PATTERN.test(text);
+  if (!endsWithLink) return text;
+  return POINTER_PATTERN.test(text) ? '' : text.replace(CLAUSE_PATTERN, '.');
+}

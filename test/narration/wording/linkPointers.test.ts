@@ -1,0 +1,18 @@
+import { listBodyTexts } from '../narrationFixture';
+
+const HERE = '<a href="https://other.test/">here</a>';
+const CLAUSE = 'Much has been said about the winter in which the harbor froze';
+
+test.each([
+  ['an aside', `The soup (recipe ${HERE}) was hot.`, ['The soup was hot.']],
+  ['a closing clause', `${CLAUSE}, but you can find the log ${HERE}.`, [`${CLAUSE}.`]],
+  ['a conditional sentence', `It sank. If the log matters to you, it is ${HERE}.`, ['It sank.']],
+])('omits %s that only points at a link', (_kind, html, expectedTexts) => {
+  expect(listBodyTexts(`<p>${html}</p>`)).toEqual(expectedTexts);
+});
+
+test('keeps "here" if it is no link', () => {
+  expect(listBodyTexts('<p>The soup (made here) is sold here.</p>')).toEqual([
+    'The soup (made here) is sold here.',
+  ]);
+});
