@@ -10,22 +10,20 @@ import type { ReadonlyStore } from '../stores/createPersistedStore';
 import type { Feed } from '../types';
 import { createEmitter, type Emitter } from '../utils/createEmitter';
 import { UserError } from '../utils/userError';
+import { createOpmlImporter, type OpmlImporter } from './createOpmlImporter';
 import { addSiteIcon } from './discovery/addSiteIcon';
 import { discoverFeed, type FeedPreview } from './discovery/discoverFeed';
 import { exportOpml } from './exportOpml';
 import type { FetchDependencies, FetchedFeed } from './fetching/fetchFeed';
 import { type FeedRedirect, identifyFeeds } from './identifyFeeds';
-import { importOpml, type ImportReport } from './importOpml';
-import { type OpmlFile, readOpmlFile } from './parseOpml';
 import { createProgressStore, type Progress } from './progressStore';
 import { refreshFeed, refreshFeeds } from './refreshFeeds';
 import { changeFeedUrl } from './storing/changeFeedUrl';
 import { hasNewLogin } from './storing/findFeed';
 import { addSubscription, findSubscribedFeed, type SubscriptionOptions } from './storing/storeFeed';
 
-export interface FeedService {
+export interface FeedService extends OpmlImporter {
   refreshStore: ReadonlyStore<{ progress: Progress | null }>;
-  importStore: ReadonlyStore<{ progress: Progress | null }>;
   /** Emits the ids of the feeds that the user has just followed or imported. */
   subscriptionsAdded: Emitter<number[]>;
   /** Finds and fetches the feed for an address as the user types it. Stores nothing. */
@@ -46,7 +44,6 @@ export interface FeedService {
   pruneArticles(): Promise<void>;
   /** Counts the articles that `pruneArticles` would delete with this setting. */
   countExpiredArticles(retentionDays: number): Promise<number>;
-  importOpml(file: OpmlFile): Promise<ImportReport>;
   exportOpml(): Promise<void>;
 }
 
@@ -59,7 +56,6 @@ type Dependencies = FetchDependencies &
 export function createFeedService(dependencies: Dependencies): FeedService {
   const { database, httpClient, networkMonitor, settingsStore } = dependencies;
   const refreshStore = createProgressStore();
-  const importStore = createProgressStore();
   const subscriptionsAdded = createEmitter<number[]>();
   let runningRefresh: { isBackground: boolean; result: Promise<void> } | null = null;
 
@@ -95,8 +91,8 @@ export function createFeedService(dependencies: Dependencies): FeedService {
   }
 
   return {
+    ...createOpmlImporter({ ...dependencies, subscriptionsAdded }),
     refreshStore,
-    importStore,
     subscriptionsAdded,
 
     previewFeed,
@@ -129,10 +125,6 @@ export function createFeedService(dependencies: Dependencies): FeedService {
 
     countExpiredArticles: (retentionDays) =>
       countExpiredArticles(database, subDays(new Date(), retentionDays)),
-    async importOpml(file) {
-      const opml = await readOpmlFile(file);
-      return importOpml({ ...dependencies, subscriptionsAdded }, opml, importStore);
-    },
 
     exportOpml: () => exportOpml(dependencies),
   };

@@ -17,7 +17,7 @@ import type { OpmlFeed, ParsedOpml } from './parseOpml';
 import { type ProgressStore, trackProgress } from './progressStore';
 import { addPendingSubscription, addSubscription } from './storing/storeFeed';
 
-interface Dependencies extends FetchDependencies, Pick<CoreServices, 'database'> {
+export interface ImportDependencies extends FetchDependencies, Pick<CoreServices, 'database'> {
   subscriptionsAdded: Emitter<number[]>;
 }
 
@@ -42,7 +42,7 @@ interface EntryResult {
 const INVALID_URL_MESSAGE = 'It has no http or https address.';
 
 export async function importOpml(
-  dependencies: Dependencies,
+  dependencies: ImportDependencies,
   { feeds, folderNames, invalidTitles }: ParsedOpml,
   progressStore: ProgressStore,
 ): Promise<ImportReport> {
@@ -111,7 +111,7 @@ async function createFolders(
 }
 
 async function importEntry(
-  dependencies: Dependencies,
+  dependencies: ImportDependencies,
   entry: OpmlFeed,
   folderId: number | undefined,
 ): Promise<EntryResult> {

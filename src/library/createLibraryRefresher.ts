@@ -30,7 +30,7 @@ export interface RefreshDependencies extends Pick<
   CoreServices,
   'database' | 'isClockConfirmed' | 'ready' | 'networkMonitor' | 'settingsStore'
 > {
-  feeds: Pick<FeedService, 'refreshFeeds'>;
+  feeds: Pick<FeedService, 'refreshFeeds' | 'resumeImport'>;
   articles: Pick<
     ArticleService,
     'fetchMissingFullText' | 'deleteOrphanedImages' | 'maintainSearchIndex'
@@ -62,6 +62,7 @@ export function createLibraryRefresher(dependencies: RefreshDependencies): Libra
   // A rule can match a translated title.
   const translationSteps = [dependencies.translation.translateFeeds, filters.applyRules];
   const followUpSteps: RefreshStep[] = [
+    feeds.resumeImport,
     dependencies.queue.queueNewEpisodes,
     articles.fetchMissingFullText,
     dependencies.offline.saveArticles,

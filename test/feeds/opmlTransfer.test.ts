@@ -2,6 +2,7 @@ import { getOrCreateFolder, listFolders } from '../../src/database/repositories/
 import { summarizeImport } from '../../src/feeds/importOpml';
 import { parseOpml } from '../../src/feeds/parseOpml';
 import { buildSyntheticUrl } from '../../src/feeds/syntheticUrls';
+import { restartTestApp } from '../support/createTestApp';
 import { insertTestFeed } from '../support/libraryFixtures';
 import {
   buildArticleItem,
@@ -34,6 +35,31 @@ test('imports a feed into its folder, under the title in the file', async () => 
 
   const [folder] = await listFolders(database);
   expect(await listFeeds()).toMatchObject([{ title: 'Mine', folderId: folder.id }]);
+});
+
+test('the refresh after a restart completes an interrupted import', async () => {
+  const fixture = await createOpmlFixture();
+  await new Promise<void>((resolve) => {
+    fixture.httpServer.setRoute(FEED_URL, () => new Promise(() => resolve()));
+    void fixture.importOutlines(FEED_OUTLINE);
+  });
+  fixture.publishItems([buildArticleItem('Ferry')]);
+  const { library } = await restartTestApp(fixture);
+
+  await library.refreshLibrary();
+
+  expect(await fixture.listArticles()).toMatchObject([{ title: 'Ferry' }]);
+});
+
+test('a restart does not repeat a completed import', async () => {
+  const fixture = await createOpmlFixture();
+  const { addedFeeds } = await fixture.importOutlines(FEED_OUTLINE);
+  await fixture.library.deleteFeeds([addedFeeds[0].id]);
+  const { library } = await restartTestApp(fixture);
+
+  await library.refreshLibrary();
+
+  expect(await fixture.listFeeds()).toEqual([]);
 });
 
 test('skips a feed that the file repeats', async () => {
