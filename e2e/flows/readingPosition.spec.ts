@@ -3,7 +3,7 @@ import { expect, test } from '../support/fixtures';
 import { scrollListTo } from '../support/gestures';
 import { getArticleRow, TITLES } from '../support/library';
 import { chooseMenuItem, launchApp, pressButton } from '../support/navigation';
-import { getSentence, openArticle, revealBars } from '../support/reader';
+import { getSentence, openArticle, revealBars, scrollToEnd } from '../support/reader';
 import { VIEWPORTS } from '../support/viewports';
 
 const LATE_SENTENCE = 'Not everything went to plan.';
@@ -39,6 +39,19 @@ test('an article reopens at its position', async ({ page }) => {
   await pressButton(page, 'Previous story');
 
   await expect(getLateSentence(page)).toBeInViewport();
+});
+
+test('an article that was read to its end reopens at its start', async ({ page }) => {
+  await scrollToEnd(page);
+  await pressButton(page, /^Next: /);
+  await expect(page.getByRole('heading', { name: TITLES.soilSamples })).toBeVisible();
+
+  await pressButton(page, 'Previous story');
+
+  // The Standard view opens at the same position, and unlike the list has no first frame at the top.
+  await expect(page.getByRole('heading', { name: TITLES.nightTrains })).toBeVisible();
+  await chooseMenuItem(page, 'Story options', 'Standard view');
+  await expect(getStandardText(page, TITLES.nightTrains)).toBeInViewport();
 });
 
 test('a change of text size keeps the position', async ({ page }) => {

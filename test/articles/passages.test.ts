@@ -1,7 +1,7 @@
 import { parseBlocks } from '../../src/articles/parseBlocks';
 import { getPassageText } from '../../src/articles/passages';
 
-test('joins the selected parts of paragraphs and omits the blocks that are not text', () => {
+test('joins the selected parts of paragraphs and omits code', () => {
   const blocks = parseBlocks('<p>One. Two.</p><pre>code</pre><p>Three. Four.</p>');
   const sentences = [
     { blockIndex: 0, startOffset: 5, endOffset: 9 },
@@ -9,4 +9,10 @@ test('joins the selected parts of paragraphs and omits the blocks that are not t
   ];
 
   expect(getPassageText(sentences, blocks)).toBe('Two.\n\nThree.');
+});
+
+test('returns the selected part of a caption', () => {
+  const blocks = parseBlocks('<figure><img src="https://harbor.test/a.jpg"><figcaption>One. Two.</figcaption></figure>');
+
+  expect(getPassageText([{ blockIndex: 0, startOffset: 5, endOffset: 9 }], blocks)).toBe('Two.');
 });

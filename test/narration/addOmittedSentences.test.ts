@@ -24,3 +24,12 @@ test('adds an omitted sentence with its range', () => {
 test('adds nothing for a footnote mark', () => {
   expect(listBodySentences('<p>It sailed.<sup>1</sup> It sank.</p>')).toHaveLength(2);
 });
+
+test('adds the sentences of a caption', () => {
+  const figure = '<figure><img src="https://harbor.test/a.jpg"><figcaption>The pier. It is new.</figcaption></figure>';
+
+  expect(listBodySentences(`<p>It sailed.</p>${figure}`).slice(1)).toMatchObject([
+    { text: 'The pier.', blockIndex: 1, isOmitted: true },
+    { text: 'It is new.', blockIndex: 1, startOffset: 10 },
+  ]);
+});

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { applyDefaultCaption, type Block } from '../../articles/blocks';
+import { BlockText } from '../BlockText';
 import { DataTable } from '../DataTable';
 import { Gallery } from '../Gallery';
 import { MediaCard } from '../MediaCard';
 import { getBlockFont, Paragraph } from '../Paragraph';
-import { RichTextView } from '../RichTextView';
 import { Text } from '../Text';
 import { TextSpans } from '../TextSpans';
 import { useStyles } from './BlockView.styles';
@@ -48,7 +48,7 @@ export function BlockView({ block, fontSize, articleId }: BlockViewProps): React
     case 'related':
       return <RelatedBox block={block} />;
     case 'note':
-      return <RichTextView content={block.content} variant="secondary" color="onSurfaceVariant" />;
+      return <BlockText content={block.content} variant="secondary" color="onSurfaceVariant" />;
     case 'divider':
       return <View role="separator" style={styles.divider} />;
     case 'code':

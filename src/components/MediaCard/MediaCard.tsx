@@ -9,10 +9,10 @@ import { resolvePlayer } from '../../articles/resolvePlayer';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useServices';
 import { useIsOnline } from '../../queries/useIsOnline';
+import { BlockText } from '../BlockText';
 import { Caption } from '../Caption';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
-import { RichTextView } from '../RichTextView';
 import { Text } from '../Text';
 import { TextLink } from '../TextLink';
 import { WebView } from '../WebView';
@@ -63,7 +63,7 @@ export function MediaCard({ block }: { block: MediaBlock }): ReactNode {
           />
         )}
         {!isLoaded && block.post.text !== '' && (
-          <RichTextView content={block.post} style={styles.postText} />
+          <BlockText content={block.post} style={styles.postText} />
         )}
         <View style={styles.footer}>
           <Icon icon={ICONS_BY_FORMAT[format]} size={18} color="onSurfaceVariant" />

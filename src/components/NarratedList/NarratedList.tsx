@@ -5,13 +5,14 @@ import { type NativeScrollEvent, View } from 'react-native';
 import type { Block, TextRange } from '../../articles/blocks';
 import { getPassageRange } from '../../articles/passages';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
-import { BlockView } from '../BlockView';
 import { Text } from '../Text';
 import { FollowButton } from './FollowButton';
+import { NarratedBlock } from './NarratedBlock';
 import { useStyles } from './NarratedList.styles';
-import { NarratedParagraph, type SentenceHandlers } from './NarratedParagraph';
+import { NarratedParagraph } from './NarratedParagraph';
 import type { Insets, PositionStore } from './textPositions';
 import { useListScroll } from './useListScroll';
+import type { SentenceHandlers } from './useNarratedText';
 
 /** The arrays and functions must keep their identity, or all visible blocks re-render. */
 interface NarratedListProps<Sentence extends TextRange> extends SentenceHandlers<Sentence> {
@@ -78,6 +79,14 @@ export function NarratedList<Sentence extends TextRange>({
   const renderRow = useCallback<ListRenderItem<Block>>(
     ({ item: block, index }) => {
       if (block.type !== 'text' && isTextOnly) return null;
+      const narration = {
+        blockIndex: index,
+        sentences: sentencesByBlock[index],
+        selectedRange: getPassageRange(selectedSentences ?? [], index),
+        selectSpokenRange,
+        onPressSentence,
+        onLongPressSentence,
+      };
       return (
         <View style={styles.row}>
           {blockLabels?.[index] && (
@@ -86,19 +95,10 @@ export function NarratedList<Sentence extends TextRange>({
             </Text>
           )}
           {block.type === 'text' ? (
-            <NarratedParagraph
-              block={block}
-              blockIndex={index}
-              fontSize={fontSize}
-              sentences={sentencesByBlock[index]}
-              selectedRange={getPassageRange(selectedSentences ?? [], index)}
-              selectSpokenRange={selectSpokenRange}
-              onPressSentence={onPressSentence}
-              onLongPressSentence={onLongPressSentence}
-            />
+            <NarratedParagraph {...narration} block={block} fontSize={fontSize} />
           ) : (
             // The key resets the block's state when the list recycles its row.
-            <BlockView key={index} block={block} fontSize={fontSize} articleId={articleId} />
+            <NarratedBlock key={index} narration={narration} block={block} fontSize={fontSize} articleId={articleId} />
           )}
         </View>
       );

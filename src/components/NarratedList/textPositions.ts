@@ -1,7 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { clamp } from 'es-toolkit/math';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { type Block, TITLE_BLOCK_INDEX } from '../../articles/blocks';
+import { type Block, type TextRange, TITLE_BLOCK_INDEX } from '../../articles/blocks';
+import { getBlockText } from '../../articles/passages';
 import type { TextPosition } from '../../narration/buildNarration';
 
 export type BlockList = FlashListRef<Block>;
@@ -12,8 +13,14 @@ export interface Insets {
   bottom: number;
 }
 
-/** Holds the first character in view. A view starts at it, and updates it as the user scrolls. */
-export type PositionStore = StoreApi<TextPosition>;
+/** The first character in view. */
+export interface ViewPosition extends TextPosition {
+  /** Whether the user has scrolled to the end of the last paragraph. */
+  isAtEnd?: boolean;
+}
+
+/** A view starts at the position that this holds, and updates it as the user scrolls. */
+export type PositionStore = StoreApi<ViewPosition>;
 
 export const START_POSITION: TextPosition = { blockIndex: TITLE_BLOCK_INDEX, startOffset: 0 };
 
@@ -21,10 +28,29 @@ export function createPositionStore(position = START_POSITION): PositionStore {
   return createStore(() => position);
 }
 
-/** An offset into a block without text, such as a photo, is a percentage of its height. */
+function isAllText({ type }: Block): boolean {
+  return type === 'text' || type === 'note';
+}
+
+/** Unless a block `isAllText`, an offset into it is a percentage of its height. */
 function getBlockLength(list: BlockList, blockIndex: number): number {
   const block = list.props.data?.[blockIndex];
-  return block?.type === 'text' ? block.text.length : 100;
+  return block && isAllText(block) ? getBlockText(block).length : 100;
+}
+
+/** Returns the position at which `range` is shown. A caption is at the bottom of its block. */
+export function getRangePosition(list: BlockList, range: TextRange): TextPosition {
+  const { blockIndex, startOffset, endOffset } = range;
+  const block = list.props.data?.[blockIndex];
+  if (!block || isAllText(block)) return { blockIndex, startOffset };
+  const isCaption = endOffset > (block.type === 'media' ? block.post.text.length : 0);
+  return { blockIndex, startOffset: isCaption ? 100 : 0 };
+}
+
+/** Whether the last paragraph ends above `bottom`, an offset into the list's content. */
+export function endsAbove(list: BlockList, bottom: number): boolean {
+  const layout = list.getLayout(list.props.data?.findLastIndex(({ type }) => type === 'text') ?? -1);
+  return layout !== undefined && list.getFirstItemOffset() + layout.y + layout.height <= bottom;
 }
 
 /** Nested text has no layout, so a character's line is estimated from its offset in its block. */

@@ -5,6 +5,7 @@ import type { TextRange } from '../../articles/blocks';
 import {
   type BlockList,
   estimateTop,
+  getRangePosition,
   type Insets,
   type PositionStore,
   scrollToPosition,
@@ -54,7 +55,7 @@ export function useFollowScroll(
     const list = listRef.current;
     if (!list || !spokenRange) return TARGET_POSITION;
     return (
-      (estimateTop(list, spokenRange) - insets.top - scrollRef.current.offset) /
+      (estimateTop(list, getRangePosition(list, spokenRange)) - insets.top - scrollRef.current.offset) /
       getViewportHeight(list)
     );
   }
@@ -63,7 +64,7 @@ export function useFollowScroll(
     if (!listRef.current || !spokenRange) return;
     scrollRef.current.isAutomatic = true;
     const margin = insets.top + getViewportHeight(listRef.current) * TARGET_POSITION;
-    void scrollToPosition(listRef.current, spokenRange, {
+    void scrollToPosition(listRef.current, getRangePosition(listRef.current, spokenRange), {
       margin,
       animated: !isMotionReduced,
     }).finally(() => {

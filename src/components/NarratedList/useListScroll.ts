@@ -42,7 +42,7 @@ export function useListScroll({
   const styleKey = JSON.stringify([fontSize, use(ReadingStyleContext)]);
   const storePosition = useScrollAnchor(listRef, {
     positionStore,
-    topInset: insets.top,
+    insets,
     width: isLoaded ? width : null,
     styleKey,
   });

@@ -1,12 +1,11 @@
 import { type RefObject, useEffect, useRef } from 'react';
 import type { NativeScrollEvent } from 'react-native';
 import { TITLE_BLOCK_INDEX } from '../../articles/blocks';
-import { type BlockList, estimatePosition, estimateTop, type PositionStore } from './textPositions';
+import { type BlockList, endsAbove, estimatePosition, estimateTop, type Insets, type PositionStore } from './textPositions';
 
 interface ScrollAnchorOptions {
   positionStore: PositionStore;
-  /** The height of a bar that covers the top of the list. */
-  topInset: number;
+  insets: Insets;
   /** Null until the list has loaded. */
   width: number | null;
   /** Changes with anything else that changes the height of every block. */
@@ -19,8 +18,9 @@ interface ScrollAnchorOptions {
  */
 export function useScrollAnchor(
   listRef: RefObject<BlockList | null>,
-  { positionStore, topInset, width, styleKey }: ScrollAnchorOptions,
+  { positionStore, insets, width, styleKey }: ScrollAnchorOptions,
 ): (event: NativeScrollEvent) => boolean {
+  const topInset = insets.top;
   const restorationCountRef = useRef(0);
 
   useEffect(() => {
@@ -42,7 +42,11 @@ export function useScrollAnchor(
   return ({ contentOffset, layoutMeasurement }) => {
     const isResizing = width === null || Math.abs(layoutMeasurement.width - width) > 1;
     if (!listRef.current || isResizing || restorationCountRef.current > 0) return false;
-    positionStore.setState(estimatePosition(listRef.current, contentOffset.y + topInset));
+    const bottom = contentOffset.y + layoutMeasurement.height - insets.bottom;
+    positionStore.setState({
+      ...estimatePosition(listRef.current, contentOffset.y + topInset),
+      isAtEnd: endsAbove(listRef.current, bottom),
+    });
     return true;
   };
 }
