@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { difference, sortBy, uniq } from 'es-toolkit/array';
 import { escapeRegExp } from 'es-toolkit/string';
 import { NO_FORMAT, type RichText, type TextFormat, type FormattedSpan } from '../articles/blocks';
 import type { DeviceTranslator } from './deviceTranslator';
@@ -8,7 +8,8 @@ type Fragment = TextFormat & { text: string };
 
 /**
  * The engine takes no markup, so each text is translated both whole and fragment by fragment. The
- * whole translation reads better, and is used if it contains each formatted fragment.
+ * fragments locate the formats in the whole translation. Joined, they would keep the original's
+ * word order, so they replace it only if the engine has altered code.
  */
 export async function translateOnDevice(
   translator: Pick<DeviceTranslator, 'translateTexts'>,
@@ -28,7 +29,11 @@ export async function translateOnDevice(
     const fragments = splitIntoFragments(original).map((fragment) =>
       isTranslatable(fragment) ? { ...fragment, text: getTranslation(fragment.text) } : fragment,
     );
-    return applyFormats(getTranslation(original.text), fragments) ?? joinFragments(fragments);
+    const text = getTranslation(original.text);
+    const hasAlteredCode = fragments.some(
+      (fragment) => fragment.marks.includes('code') && !text.includes(fragment.text.trim()),
+    );
+    return joinFragments(hasAlteredCode ? fragments : applyFormats(text, fragments));
   });
 }
 
@@ -58,21 +63,32 @@ function joinFragments(fragments: Fragment[]): RichText {
   return joined;
 }
 
-/** Returns null unless `text` contains each formatted fragment once, and none overlaps another. */
-function applyFormats(text: string, fragments: Fragment[]): RichText | null {
+/** A link whose words have no unique match in `text` follows it as a footnote mark, which is not spoken. */
+function applyFormats(text: string, fragments: Fragment[]): Fragment[] {
   const matches = fragments
     .filter(({ marks, href }) => marks.length > 0 || href !== null)
-    .map((fragment) => findUniqueSpan(text, fragment));
-  if (!matches.every((match) => match !== null)) return null;
+    .flatMap((fragment) => findUniqueSpan(text, fragment) ?? []);
 
   const spans: FormattedSpan[] = [];
   let startOffset = 0;
-  for (const match of matches.sort((first, second) => first.startOffset - second.startOffset)) {
-    if (match.startOffset < startOffset) return null;
+  for (const match of sortBy(matches, ['startOffset'])) {
+    if (match.startOffset < startOffset) continue;
     spans.push({ ...NO_FORMAT, startOffset, endOffset: match.startOffset }, match);
     startOffset = match.endOffset;
   }
-  return { text, spans: [...spans, { ...NO_FORMAT, startOffset, endOffset: text.length }] };
+  spans.push({ ...NO_FORMAT, startOffset, endOffset: text.length });
+
+  const footnotes = difference(listHrefs(fragments), listHrefs(spans)).flatMap(
+    (href, index): Fragment[] => [
+      { ...NO_FORMAT, text: ' ' },
+      { marks: ['sup'], href, text: `[${index + 1}]` },
+    ],
+  );
+  return [...splitIntoFragments({ text, spans }), ...footnotes];
+}
+
+function listHrefs(formats: TextFormat[]): string[] {
+  return uniq(formats.flatMap(({ href }) => href ?? []));
 }
 
 /** Ignores case outside code, because an engine may capitalize a fragment like a sentence. */
