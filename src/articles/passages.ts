@@ -1,5 +1,11 @@
 import { compact, uniq } from 'es-toolkit/array';
-import { applyDefaultCaption, type Block, type CharacterRange, type RichText, type TextRange } from './blocks';
+import {
+  applyDefaultCaption,
+  type Block,
+  type CharacterRange,
+  type RichText,
+  type TextRange,
+} from './blocks';
 
 function listTextParts(block: Block): RichText[] {
   switch (block.type) {

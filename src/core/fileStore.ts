@@ -3,7 +3,8 @@
  * interrupted downloads, under names that start with their file's, and `quarantine` the files of
  * corrupt databases.
  */
-export type DirectoryName = 'clips' | 'exports' | 'imports' | 'episodes' | 'partials' | 'images' | 'quarantine';
+export type DirectoryName =
+  'clips' | 'exports' | 'imports' | 'episodes' | 'partials' | 'images' | 'quarantine';
 
 export interface FileLocation {
   directory: DirectoryName;

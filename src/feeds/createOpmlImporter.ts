@@ -45,7 +45,9 @@ export function createOpmlImporter(
     async resumeImport() {
       const [file] = await fileStore.listFiles(PENDING_FILE.directory);
       if (!file || hasStartedImport) return;
-      await runImport(async () => parseOpml(await fileStore.readFileHeader(PENDING_FILE, file.byteCount)));
+      await runImport(async () =>
+        parseOpml(await fileStore.readFileHeader(PENDING_FILE, file.byteCount)),
+      );
     },
   };
 }

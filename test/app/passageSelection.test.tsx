@@ -42,7 +42,9 @@ test.each([
 });
 
 test('reads the selected caption of a gallery’s second photo', async () => {
-  const { playPassage } = await openReader(`<figure>${buildFigure('The bow')}${buildFigure(TEXT)}</figure>`);
+  const { playPassage } = await openReader(
+    `<figure>${buildFigure('The bow')}${buildFigure(TEXT)}</figure>`,
+  );
   const slide = screen.getByLabelText('View photo 2 of 2');
   fireEvent.scroll(slide, {
     nativeEvent: {

@@ -12,7 +12,9 @@ test('joins the selected parts of paragraphs and omits code', () => {
 });
 
 test('returns the selected part of a caption', () => {
-  const blocks = parseBlocks('<figure><img src="https://harbor.test/a.jpg"><figcaption>One. Two.</figcaption></figure>');
+  const blocks = parseBlocks(
+    '<figure><img src="https://harbor.test/a.jpg"><figcaption>One. Two.</figcaption></figure>',
+  );
 
   expect(getPassageText([{ blockIndex: 0, startOffset: 5, endOffset: 9 }], blocks)).toBe('Two.');
 });

@@ -26,7 +26,8 @@ test('adds nothing for a footnote mark', () => {
 });
 
 test('adds the sentences of a caption', () => {
-  const figure = '<figure><img src="https://harbor.test/a.jpg"><figcaption>The pier. It is new.</figcaption></figure>';
+  const figure =
+    '<figure><img src="https://harbor.test/a.jpg"><figcaption>The pier. It is new.</figcaption></figure>';
 
   expect(listBodySentences(`<p>It sailed.</p>${figure}`).slice(1)).toMatchObject([
     { text: 'The pier.', blockIndex: 1, isOmitted: true },

@@ -98,7 +98,13 @@ export function NarratedList<Sentence extends TextRange>({
             <NarratedParagraph {...narration} block={block} fontSize={fontSize} />
           ) : (
             // The key resets the block's state when the list recycles its row.
-            <NarratedBlock key={index} narration={narration} block={block} fontSize={fontSize} articleId={articleId} />
+            <NarratedBlock
+              key={index}
+              narration={narration}
+              block={block}
+              fontSize={fontSize}
+              articleId={articleId}
+            />
           )}
         </View>
       );

@@ -49,7 +49,9 @@ export function getRangePosition(list: BlockList, range: TextRange): TextPositio
 
 /** Whether the last paragraph ends above `bottom`, an offset into the list's content. */
 export function endsAbove(list: BlockList, bottom: number): boolean {
-  const layout = list.getLayout(list.props.data?.findLastIndex(({ type }) => type === 'text') ?? -1);
+  const layout = list.getLayout(
+    list.props.data?.findLastIndex(({ type }) => type === 'text') ?? -1,
+  );
   return layout !== undefined && list.getFirstItemOffset() + layout.y + layout.height <= bottom;
 }
 

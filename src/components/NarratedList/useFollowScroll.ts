@@ -55,7 +55,9 @@ export function useFollowScroll(
     const list = listRef.current;
     if (!list || !spokenRange) return TARGET_POSITION;
     return (
-      (estimateTop(list, getRangePosition(list, spokenRange)) - insets.top - scrollRef.current.offset) /
+      (estimateTop(list, getRangePosition(list, spokenRange)) -
+        insets.top -
+        scrollRef.current.offset) /
       getViewportHeight(list)
     );
   }

@@ -1,5 +1,10 @@
 import { type ComponentProps, type ReactNode, useMemo, useRef } from 'react';
-import { type GestureResponderHandlers, type PressableProps, Text, type TextProps } from 'react-native';
+import {
+  type GestureResponderHandlers,
+  type PressableProps,
+  Text,
+  type TextProps,
+} from 'react-native';
 import type { CharacterRange, RichText, TextRange } from '../../articles/blocks';
 import { splitIntoRuns, type TextRun } from '../../articles/splitIntoRuns';
 import { usePlaybackState } from '../../hooks/usePlaybackState';

@@ -1,7 +1,14 @@
 import { type RefObject, useEffect, useRef } from 'react';
 import type { NativeScrollEvent } from 'react-native';
 import { TITLE_BLOCK_INDEX } from '../../articles/blocks';
-import { type BlockList, endsAbove, estimatePosition, estimateTop, type Insets, type PositionStore } from './textPositions';
+import {
+  type BlockList,
+  endsAbove,
+  estimatePosition,
+  estimateTop,
+  type Insets,
+  type PositionStore,
+} from './textPositions';
 
 interface ScrollAnchorOptions {
   positionStore: PositionStore;
