@@ -55,6 +55,19 @@ test.describe('with three queued articles', () => {
     await expect(page.getByTestId('queue-entry-playing')).toContainText(TITLES.battery);
   });
 
+  test('a held drag whose first move is long reorders the queue', async ({ page }) => {
+    const handle = page.getByRole('button', { name: `Reorder ${TITLES.soilSamples}` });
+    await handle.hover();
+    const { x, y, width, height } = (await handle.boundingBox())!;
+
+    await page.mouse.down();
+    await page.mouse.move(x + width / 2, y + height / 2 + 120, { steps: 3 });
+    await expect.poll(async () => (await handle.boundingBox())?.y).toBeGreaterThan(y + 40);
+    await page.mouse.up();
+
+    await expect(getUpcomingEntries(page)).toContainText([TITLES.battery, TITLES.soilSamples]);
+  });
+
   test('a right swipe plays an article next', async ({ page }) => {
     await swipeRow(getUpcomingEntries(page).nth(1), 'right');
 

@@ -16,10 +16,10 @@ async function openReader(html: string) {
   app.settingsStore.setState({ hasCompletedOnboarding: true });
   const feed = await insertTestFeed(app.database);
   const excerptHtml = `<p>The ferry left on time.</p>${html}`;
-  const article = await insertTestArticle(app.database, feed.id, { excerptHtml, url: null });
+  const articleId = await insertTestArticle(app.database, feed.id, { excerptHtml, url: null });
   const playPassage = jest.spyOn(app.playback, 'playPassage');
   await renderApp(app);
-  await openScreen('Reader', { articleId: article.id });
+  await openScreen('Reader', { articleId });
   return { playPassage };
 }
 

@@ -21,6 +21,8 @@ interface QueueListProps {
 
 /** The drag gesture activates before the scroll view does, so it is limited to the handles. */
 const HANDLE_COLUMN = { right: 0, width: LAYOUT.touchTarget + SPACING.sm };
+/** The scroll view's gesture handler would cancel a drag whose first move exceeds the touch slop. */
+const SCROLL_HANDLER_PROPS = { enabled: false };
 /** In viewport heights. A dragged row must stay mounted while the list scrolls away from its index. */
 const WINDOW_SIZES = { idle: 3, dragging: 21 };
 
@@ -52,6 +54,7 @@ export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode
 
   return (
     <DraggableFlatList
+      {...SCROLL_HANDLER_PROPS}
       ref={listRef}
       data={upcomingEntries}
       keyExtractor={(entry) => String(entry.id)}
