@@ -26,7 +26,7 @@ async function openReader(html: string) {
 async function readSelection(text: string) {
   fireEvent(screen.getByText(text), 'longPress');
   await settleApp();
-  fireEvent.press(screen.getByText('Read selection'));
+  fireEvent.press(screen.getByLabelText('Read selection'));
   await settleApp();
 }
 

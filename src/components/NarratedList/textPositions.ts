@@ -15,7 +15,7 @@ export interface Insets {
 
 /** The first character in view. */
 export interface ViewPosition extends TextPosition {
-  /** Whether the user has scrolled to the end of the last paragraph. */
+  /** Whether the user has scrolled to the bottom of the view. */
   isAtEnd?: boolean;
 }
 
@@ -45,14 +45,6 @@ export function getRangePosition(list: BlockList, range: TextRange): TextPositio
   if (!block || isAllText(block)) return { blockIndex, startOffset };
   const isCaption = endOffset > (block.type === 'media' ? block.post.text.length : 0);
   return { blockIndex, startOffset: isCaption ? 100 : 0 };
-}
-
-/** Whether the last paragraph ends above `bottom`, an offset into the list's content. */
-export function endsAbove(list: BlockList, bottom: number): boolean {
-  const layout = list.getLayout(
-    list.props.data?.findLastIndex(({ type }) => type === 'text') ?? -1,
-  );
-  return layout !== undefined && list.getFirstItemOffset() + layout.y + layout.height <= bottom;
 }
 
 /** Nested text has no layout, so a character's line is estimated from its offset in its block. */

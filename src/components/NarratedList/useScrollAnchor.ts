@@ -3,7 +3,6 @@ import type { NativeScrollEvent } from 'react-native';
 import { TITLE_BLOCK_INDEX } from '../../articles/blocks';
 import {
   type BlockList,
-  endsAbove,
   estimatePosition,
   estimateTop,
   type Insets,
@@ -18,6 +17,8 @@ interface ScrollAnchorOptions {
   /** Changes with anything else that changes the height of every block. */
   styleKey: string;
 }
+
+const END_TOLERANCE = 64;
 
 /**
  * Scrolls to the position in `positionStore` whenever the layout changes. Returns a scroll handler
@@ -46,13 +47,13 @@ export function useScrollAnchor(
       });
   }, [listRef, positionStore, styleKey, topInset, width]);
 
-  return ({ contentOffset, layoutMeasurement }) => {
+  return ({ contentOffset, contentSize, layoutMeasurement }) => {
     const isResizing = width === null || Math.abs(layoutMeasurement.width - width) > 1;
     if (!listRef.current || isResizing || restorationCountRef.current > 0) return false;
-    const bottom = contentOffset.y + layoutMeasurement.height - insets.bottom;
+    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
     positionStore.setState({
       ...estimatePosition(listRef.current, contentOffset.y + topInset),
-      isAtEnd: endsAbove(listRef.current, bottom),
+      isAtEnd: distanceToEnd < END_TOLERANCE,
     });
     return true;
   };

@@ -31,7 +31,7 @@ addEventListener('DOMContentLoaded', () => {
     window.ReactNativeWebView?.postMessage(JSON.stringify({
       blockIndex: Number(block.dataset.index),
       startOffset: Math.max(0, Math.round(anchor.fraction * block.textContent.length)),
-      isAtEnd: blocks.at(-1).getBoundingClientRect().bottom <= innerHeight,
+      isAtEnd: document.querySelector('article').getBoundingClientRect().bottom <= innerHeight,
     }));
   });
 });
