@@ -11,8 +11,12 @@ import type { SyncAccount } from '../types';
 import { UserError } from '../utils/userError';
 import type { SyncScheduler } from './createSyncScheduler';
 import { buildSecretRef, type Credentials } from './credentials';
-import { storeReadItems } from './engine/pullHistory';
-import { getCoveredDate, outlivesAccount, unlinkAccountFeeds } from './engine/unlinkAccountFeeds';
+import { storeReadItems } from './engine/storeReadItems';
+import {
+  getCoveredDate,
+  isKeptAfterRemoval,
+  unlinkAccountFeeds,
+} from './engine/unlinkAccountFeeds';
 import type { SyncDependencies } from './syncDependencies';
 import { SyncError } from './syncError';
 
@@ -64,7 +68,7 @@ export function createAccountManager(
       return;
     }
     const feeds = await listAccountFeeds(database, accountId);
-    if (!feeds.some((feed) => feed.subscribed && outlivesAccount(feed, keepsFeeds))) return;
+    if (!feeds.some((feed) => feed.subscribed && isKeptAfterRemoval(feed, keepsFeeds))) return;
 
     const abortController = new AbortController();
     const timer = setTimeout(() => abortController.abort(), FINAL_PULL_TIMEOUT_MS);

@@ -7,6 +7,7 @@ import {
   insertPendingUnsubscription,
 } from '../database/repositories/pendingSubscriptionRepository';
 import { listAccounts, unlinkFeeds } from '../database/repositories/syncAccountRepository';
+import type { Feed } from '../types';
 import { canLeaveDevice } from '../utils/canLeaveDevice';
 import type { SyncScheduler } from './createSyncScheduler';
 import { SERVICES } from './serviceTypes';
@@ -33,10 +34,10 @@ export function createSubscriptionManager(
   { database, notices, feeds }: SyncDependencies,
   scheduler: SyncScheduler,
 ): SubscriptionManager {
-  async function addFeedToAccount(
+  async function requestSubscription(
     feedId: number,
     accountId: number,
-    { isFromAccount } = { isFromAccount: false },
+    { isFromAccount }: Pick<Feed, 'isFromAccount'>,
   ): Promise<void> {
     await updateFeeds(database, [feedId], { isFromAccount });
     await insertPendingSubscription(database, accountId, feedId);
@@ -49,7 +50,7 @@ export function createSubscriptionManager(
     if (!feed || feed.kind === 'podcast' || !canLeaveDevice(feed.url, 'fetch')) return;
     const accounts = await scheduler.listUnlockedAccounts();
     const account = accounts.find(({ type }) => SERVICES[type].canEditSubscriptions);
-    if (account) await addFeedToAccount(feedId, account.id, { isFromAccount: true });
+    if (account) await requestSubscription(feedId, account.id, { isFromAccount: true });
   }
 
   feeds.subscriptionsAdded.subscribe((feedIds) => {
@@ -57,7 +58,8 @@ export function createSubscriptionManager(
   });
 
   return {
-    addFeedToAccount,
+    addFeedToAccount: (feedId, accountId) =>
+      requestSubscription(feedId, accountId, { isFromAccount: false }),
 
     async removeFeedsFromAccounts(transaction, feedIds) {
       for (const { id, accountId, remoteId, url } of await listSubscribedFeeds(transaction)) {

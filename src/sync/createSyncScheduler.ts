@@ -30,7 +30,7 @@ export interface SyncScheduler {
   stopAccount(account: SyncAccount): Promise<void>;
 }
 
-/** Merges a run of swipes into one push. */
+/** The changes that the user makes within this time share one push. */
 const PUSH_DELAY_MS = 2000;
 
 /** Decides when each account syncs: on request, on reconnect, and soon after a local change. */
@@ -108,7 +108,7 @@ export function createSyncScheduler(dependencies: SyncDependencies): SyncSchedul
     syncAccounts,
     requestSync,
     async stopAccount(account) {
-      await getWorker(account).stop();
+      await getWorker(account).stopOperations();
       workersByAccountId.delete(account.id);
     },
   };

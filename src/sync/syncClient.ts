@@ -19,15 +19,15 @@ export type ItemState = Record<'read' | 'saved', boolean>;
 export type StoredItem = Pick<RemoteArticle, 'remoteId' | 'remoteFeedId'> & ItemState;
 
 /** Lists the items whose acknowledged state on this device differs from `previousState`. */
-export type ListPushedItems = () => Promise<StoredItem[]>;
+type ListPushedItems = () => Promise<StoredItem[]>;
 
-export interface HistoryPage {
+interface HistoryPage {
   articles: RemoteArticle[];
   /** Absent on the last page. */
   nextCursor?: string;
 }
 
-/** What the id sets of a pull leave in doubt. */
+/** The feeds and items that the id sets of a pull lack, which may not mean that they are read. */
 export interface Absences {
   /** The feeds with no id in the unread set: each is read, or omitted from the sets. */
   remoteFeedIds: string[];

@@ -1,8 +1,9 @@
-import { difference, partition, sampleSize } from 'es-toolkit/array';
+import { difference, partition, shuffle } from 'es-toolkit/array';
 import type { RemoteState } from '../../database/schema';
 import { addItemStates } from '../addItemStates';
 import type { Absences, ItemState, RemoteArticle, StoredItem } from '../syncClient';
 import { MAX_ITEMS_PER_RESPONSE } from './feverSchemas';
+import { getHighestId } from './idSets';
 
 type FetchItems = (query: string) => Promise<RemoteArticle[]>;
 
@@ -45,18 +46,17 @@ export async function completeFeverState(
   recordStates(newArticles);
 
   const omittedItems: StoredItem[] = [];
-  for (let pendingItems = items; pendingItems.length > 0;) {
-    const [knownItems, doubtfulItems] = partition(pendingItems, (item) =>
+  let pendingItems = items;
+  while (pendingItems.length > 0) {
+    const [knownItems, unverifiedItems] = partition(pendingItems, (item) =>
       omittedFeedIds.has(item.remoteFeedId),
     );
     omittedItems.push(...knownItems);
-    await verifyItems(doubtfulItems.slice(0, MAX_ITEMS_PER_RESPONSE));
-    pendingItems = doubtfulItems.slice(MAX_ITEMS_PER_RESPONSE);
+    await verifyItems(unverifiedItems.slice(0, MAX_ITEMS_PER_RESPONSE));
+    pendingItems = unverifiedItems.slice(MAX_ITEMS_PER_RESPONSE);
   }
-  // These are absent at every pull, so each pull verifies one request's worth of them.
-  await verifyItems(
-    sampleSize(omittedItems, Math.min(omittedItems.length, MAX_ITEMS_PER_RESPONSE)),
-  );
+  // The id sets lack `omittedItems` at every pull, so each pull verifies a sample in one request.
+  await verifyItems(shuffle(omittedItems).slice(0, MAX_ITEMS_PER_RESPONSE));
 
   return {
     ...addItemStates(state, statesById),
@@ -91,35 +91,27 @@ async function fetchNewestArticles(
 ): Promise<RemoteArticle[]> {
   const articles: RemoteArticle[] = [];
   let feedIds = remoteFeedIds;
-  for (
-    let pageCount = 1;
-    pageCount <= MAX_PAGES_PER_FIRST_PULL && feedIds.length > 0;
-    pageCount += 1
-  ) {
+  for (let pageCount = 1; pageCount <= MAX_PAGES_PER_FIRST_PULL; pageCount += 1) {
+    if (feedIds.length === 0) break;
     const maxId = articles.at(-1)?.remoteId ?? Number.MAX_SAFE_INTEGER;
     const page = await fetchItems(`&feed_ids=${feedIds.join()}&max_id=${maxId}`);
     articles.push(...page);
     if (page.length < MAX_ITEMS_PER_RESPONSE) break;
     if (pageCount >= MAX_PAGES_PER_PULL) {
       const readArticles = articles.filter(({ state }) => state?.read);
-      feedIds = difference(
-        feedIds,
-        readArticles.map(({ remoteFeedId }) => remoteFeedId),
-      );
+      const finishedFeedIds = readArticles.map(({ remoteFeedId }) => remoteFeedId);
+      feedIds = difference(feedIds, finishedFeedIds);
     }
   }
   return articles;
 }
 
-/** FreshRSS's ids increase with the time of arrival. The cursor passes no item that is unseen. */
-function advanceCursor(
-  { cursor = 0, unreadIds }: RemoteState,
-  newArticles: RemoteArticle[],
-): number {
+/** FreshRSS's ids increase with the time of arrival. The cursor stays below any unfetched item. */
+function advanceCursor({ cursor, unreadIds }: RemoteState, newArticles: RemoteArticle[]): number {
   const hasMorePages = newArticles.length === MAX_PAGES_PER_PULL * MAX_ITEMS_PER_RESPONSE;
   const seenIds = [
     ...newArticles.map(({ remoteId }) => remoteId),
     ...(hasMorePages ? [] : unreadIds),
   ];
-  return seenIds.reduce((maxId, id) => Math.max(maxId, Number(id)), cursor);
+  return getHighestId(seenIds, cursor);
 }

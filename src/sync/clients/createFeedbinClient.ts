@@ -8,13 +8,13 @@ import {
   assertSuccess,
   type ClientOptions,
   createBasicAuthSender,
+  HISTORY_PAGE_SIZE,
   parseBody,
   parseResponse,
 } from './transport';
 import { buildEnclosures, idSchema, optionalTextSchema, titleSchema } from './wireSchemas';
 
 const ID_SET_NAMES = { read: 'unread_entries', saved: 'starred_entries' };
-const HISTORY_ENTRIES_PER_PAGE = 50;
 const STATUS_ALREADY_SUBSCRIBED = 302;
 
 const idsSchema = z.array(idSchema);
@@ -96,12 +96,12 @@ export function createFeedbinClient(options: ClientOptions): SyncClient {
 
     async fetchHistory(remoteFeedId, page = '1') {
       const path = remoteFeedId ? `feeds/${remoteFeedId}/entries.json` : 'entries.json';
-      const params = { page, per_page: HISTORY_ENTRIES_PER_PAGE, include_enclosure: true };
+      const params = { page, per_page: HISTORY_PAGE_SIZE, include_enclosure: true };
       const response = await callApi(path, { params });
       // A page past the end has this status.
       if (response.status === 404) return { articles: [] };
       const articles = parseResponse(response, z.array(entrySchema));
-      const isFull = articles.length >= HISTORY_ENTRIES_PER_PAGE;
+      const isFull = articles.length >= HISTORY_PAGE_SIZE;
       return { articles, nextCursor: isFull ? String(Number(page) + 1) : undefined };
     },
 

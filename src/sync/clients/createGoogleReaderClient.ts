@@ -19,6 +19,7 @@ import {
   assertSuccess,
   type ClientOptions,
   type FormFields,
+  HISTORY_PAGE_SIZE,
   parseBody,
   parseResponse,
 } from './transport';
@@ -35,7 +36,6 @@ const UNREAD_FILTER = { xt: STATE_TAGS.read };
 const SAVED_FILTER = { it: STATE_TAGS.saved };
 
 const IDS_PER_PAGE = 10_000;
-const HISTORY_IDS_PER_PAGE = 50;
 /** BazQux asks clients to list no more than this. */
 const MAX_BAZQUX_UNREAD_IDS = 25_000;
 
@@ -76,10 +76,8 @@ export function createGoogleReaderClient(options: ClientOptions): SyncClient {
 
   /** FreshRSS does not list a feed that is set to "Do not show", but still serves its items. */
   async function fetchFeeds(previousFeeds: RemoteFeed[] = []): Promise<RemoteFeed[]> {
-    const feeds = parseResponse(
-      await sendGet('subscription/list'),
-      subscriptionsSchema,
-    ).subscriptions;
+    const response = await sendGet('subscription/list');
+    const feeds = parseResponse(response, subscriptionsSchema).subscriptions;
     if (!isFreshRss()) return feeds;
     for (const feed of differenceBy(previousFeeds, feeds, ({ remoteId }) => remoteId)) {
       const { ids } = await fetchIdPage({ s: feed.remoteId }, 1);
@@ -134,14 +132,14 @@ export function createGoogleReaderClient(options: ClientOptions): SyncClient {
       return { unreadIds, savedIds, feeds, truncatedFeedIds };
     },
 
-    // An older FreshRSS reports no priority, so a feed whose articles are all absent is asked too.
+    // An older FreshRSS reports no priority, so a feed with absent items gets its own query too.
     async completeState(state, listAbsences) {
       if (!isFreshRss()) return state;
       const { items } = await listAbsences();
-      const doubtfulFeedIds = new Set(items.map((item) => item.remoteFeedId));
+      const unverifiedFeedIds = new Set(items.map((item) => item.remoteFeedId));
       let { unreadIds, savedIds } = state;
       for (const { remoteId, needsOwnQuery } of state.feeds) {
-        if (!needsOwnQuery && !doubtfulFeedIds.has(remoteId)) continue;
+        if (!needsOwnQuery && !unverifiedFeedIds.has(remoteId)) continue;
         unreadIds = union(unreadIds, await fetchIdSet({ s: remoteId, ...UNREAD_FILTER }));
         savedIds = union(savedIds, await fetchIdSet({ s: remoteId, ...SAVED_FILTER }));
       }
@@ -150,7 +148,7 @@ export function createGoogleReaderClient(options: ClientOptions): SyncClient {
 
     async fetchHistory(remoteFeedId, cursor) {
       const query = { s: remoteFeedId ?? READING_LIST };
-      const { ids, nextCursor } = await fetchIdPage(query, HISTORY_IDS_PER_PAGE, cursor);
+      const { ids, nextCursor } = await fetchIdPage(query, HISTORY_PAGE_SIZE, cursor);
       return { articles: await fetchArticles(ids), nextCursor };
     },
 

@@ -1,4 +1,5 @@
 import type { AxiosResponse } from 'axios';
+import { partition } from 'es-toolkit/array';
 import type { z } from 'zod/v3';
 import type { RemoteArticle, SyncClient } from '../syncClient';
 import { SyncError } from '../syncError';
@@ -19,12 +20,12 @@ import {
   type ClientOptions,
   encodeForm,
   type FormFields,
+  HISTORY_PAGE_SIZE,
   parseBody,
   parseResponse,
 } from './transport';
 
 const MAX_UNREAD_HASHES_PER_FEED = 500;
-const HISTORY_STORIES_PER_PAGE = 50;
 const SESSION_COOKIE_PATTERN = /newsblur_sessionid=[^;,\s]+/;
 const WRITE_PATHS = {
   read: { set: 'mark_story_hashes_as_read', clear: 'mark_story_hash_as_unread' },
@@ -67,7 +68,7 @@ export function createNewsBlurClient(options: ClientOptions): SyncClient {
     return parseBody(body, feedListSchema);
   }
 
-  async function fetchStories(path: string, hashes: string[]): Promise<RemoteArticle[]> {
+  async function fetchByHashes(path: string, hashes: string[]): Promise<RemoteArticle[]> {
     if (hashes.length === 0) return [];
     const body = await sendGet(path, { h: hashes, include_hidden: 'true' });
     return parseBody(body, storiesSchema).stories;
@@ -124,9 +125,9 @@ export function createNewsBlurClient(options: ClientOptions): SyncClient {
         historyHashes = parseBody(await sendGet('unread_story_hashes', query), historyHashesSchema);
       }
       const startIndex = Number(cursor ?? 0);
-      const endIndex = startIndex + HISTORY_STORIES_PER_PAGE;
+      const endIndex = startIndex + HISTORY_PAGE_SIZE;
       return {
-        articles: await fetchStories('river_stories', historyHashes.slice(startIndex, endIndex)),
+        articles: await fetchByHashes('river_stories', historyHashes.slice(startIndex, endIndex)),
         nextCursor: endIndex < historyHashes.length ? String(endIndex) : undefined,
       };
     },
@@ -134,11 +135,10 @@ export function createNewsBlurClient(options: ClientOptions): SyncClient {
     async fetchArticles(remoteIds) {
       // NewsBlur stores a starred story as a copy, which remains after `river_stories` stops
       // returning the original.
-      const savedHashes = remoteIds.filter((hash) => savedTimes.has(hash));
-      const otherHashes = remoteIds.filter((hash) => !savedTimes.has(hash));
+      const [savedHashes, otherHashes] = partition(remoteIds, (hash) => savedTimes.has(hash));
       return [
-        ...(await fetchStories('starred_stories', savedHashes)),
-        ...(await fetchStories('river_stories', otherHashes)),
+        ...(await fetchByHashes('starred_stories', savedHashes)),
+        ...(await fetchByHashes('river_stories', otherHashes)),
       ];
     },
 

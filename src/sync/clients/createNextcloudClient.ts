@@ -14,12 +14,12 @@ import {
   assertSuccess,
   type ClientOptions,
   createBasicAuthSender,
+  HISTORY_PAGE_SIZE,
   parseBody,
   parseResponse,
 } from './transport';
 
 const ITEMS_PER_PAGE = 200;
-const HISTORY_ITEMS_PER_PAGE = 50;
 const QUERY_TYPES = { feed: 0, starred: 2, all: 3 };
 const STATUS_ALREADY_SUBSCRIBED = 409;
 const WRITE_ACTIONS = { read: 'read', saved: 'star' };
@@ -129,9 +129,9 @@ export function createNextcloudClient(options: ClientOptions): SyncClient {
       const query = remoteFeedId
         ? { type: QUERY_TYPES.feed, id: remoteFeedId }
         : { type: QUERY_TYPES.all };
-      const params = { ...query, getRead: true, batchSize: HISTORY_ITEMS_PER_PAGE, offset };
+      const params = { ...query, getRead: true, batchSize: HISTORY_PAGE_SIZE, offset };
       const { items } = parseResponse(await callApi('items', { params }), itemsSchema);
-      return { articles: items, nextCursor: items[HISTORY_ITEMS_PER_PAGE - 1]?.remoteId };
+      return { articles: items, nextCursor: items[HISTORY_PAGE_SIZE - 1]?.remoteId };
     },
 
     subscriptions: {

@@ -1,10 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { difference, union } from 'es-toolkit/array';
 import type { RemoteFeed, RemoteState } from '../../database/schema';
 import { isBeforeDeadline } from '../../utils/retryPolicy';
 import type { StoredItem, SyncClient } from '../syncClient';
 import { SyncError, type SyncErrorCode } from '../syncError';
 import { getSiteRoot, loginAtFirstEndpoint } from './endpoints';
-import { addsToIdSet } from './idSets';
+import { addsToIdSet, getHighestId } from './idSets';
 import {
   ALL_ARTICLES_FEED_ID,
   type FetchHeadlines,
@@ -25,12 +26,11 @@ import {
   loginSchema,
   subscribeResultSchema,
 } from './tinyTinyRssSchemas';
-import { type ClientOptions, parseBody, parseResponse } from './transport';
+import { type ClientOptions, HISTORY_PAGE_SIZE, parseBody, parseResponse } from './transport';
 
-const HISTORY_ARTICLES_PER_PAGE = 50;
 const ALL_FEEDS_CATEGORY_ID = -3;
 /** Bounds the age of any error that the counts cannot reveal. */
-const FULL_PULL_INTERVAL_MS = 24 * 60 * 60_000;
+const FULL_PULL_INTERVAL_MS = millisecondsInDay;
 /** `updateArticle` numbers the unread flag 2 and the starred flag 0. */
 const FIELD_NUMBERS = { read: 2, saved: 0 };
 /** 0 is an existing subscription and 1 a new one. */
@@ -45,10 +45,7 @@ const ERROR_CODES: Record<string, SyncErrorCode> = {
 /** Derives `unreadIds`, and advances the cursor to the highest of them and of `readIds`. */
 function addUnreadIds(state: Omit<RemoteState, 'unreadIds'>, readIds: string[] = []): RemoteState {
   const unreadIds = Object.values(state.unreadIdsByFeed ?? {}).flat();
-  const cursor = [...unreadIds, ...readIds].reduce(
-    (maxId, id) => Math.max(maxId, Number(id)),
-    state.cursor ?? 0,
-  );
+  const cursor = getHighestId([...unreadIds, ...readIds], state.cursor);
   return { ...state, unreadIds, cursor };
 }
 
@@ -141,10 +138,9 @@ export function createTinyTinyRssClient(options: ClientOptions): SyncClient {
 
     async pullChanges(previousState, listPushedItems) {
       const deadline = new Date(previousState?.nextFullPullTime ?? 0);
-      return previousState?.cursor !== undefined &&
-        isBeforeDeadline(deadline, FULL_PULL_INTERVAL_MS)
-        ? updateState(previousState, await listPushedItems())
-        : pullFullState();
+      const isFullPullDue = !isBeforeDeadline(deadline, FULL_PULL_INTERVAL_MS);
+      if (previousState?.cursor === undefined || isFullPullDue) return pullFullState();
+      return updateState(previousState, await listPushedItems());
     },
 
     async fetchHistory(remoteFeedId, cursor) {
@@ -155,11 +151,11 @@ export function createTinyTinyRssClient(options: ClientOptions): SyncClient {
         order_by: 'feed_dates',
         show_content: true,
         include_attachments: true,
-        limit: HISTORY_ARTICLES_PER_PAGE,
+        limit: HISTORY_PAGE_SIZE,
         skip,
       });
       const articles = parseBody(content, articlesSchema);
-      const isFull = articles.length === HISTORY_ARTICLES_PER_PAGE;
+      const isFull = articles.length === HISTORY_PAGE_SIZE;
       return { articles, nextCursor: isFull ? String(skip + articles.length) : undefined };
     },
 

@@ -10,3 +10,8 @@ export function selectDifferingIds(change: StateChange, idSet: string[]): string
   const currentIds = new Set(idSet);
   return change.remoteIds.filter((remoteId) => currentIds.has(remoteId) !== addsToIdSet(change));
 }
+
+/** Returns the highest of `cursor` and the numeric `remoteIds`, which may be too many to spread. */
+export function getHighestId(remoteIds: string[], cursor = 0): number {
+  return remoteIds.reduce((highestId, id) => Math.max(highestId, Number(id)), cursor);
+}

@@ -32,7 +32,8 @@ async function fetchAllPages(fetchHeadlines: FetchHeadlines, query: object): Pro
   const headlinesById = new Map<string, Headline>();
   const stride = HEADLINES_PER_PAGE - 1;
   let previousPage: Headline[] | undefined;
-  for (let skip = 0; ;) {
+  let skip = 0;
+  for (;;) {
     const page = await fetchHeadlines({ ...query, limit: HEADLINES_PER_PAGE, skip });
     const mayFollowGap = skip > 0 && !headlinesById.has(page[0]?.id ?? '');
     page.forEach((headline) => headlinesById.set(headline.id, headline));

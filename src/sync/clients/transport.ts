@@ -18,6 +18,9 @@ export interface ClientOptions {
 /** An array value repeats its field. */
 export type FormFields = Record<string, string | string[]>;
 
+/** The count of items, with their bodies, that `fetchHistory` requests at once. */
+export const HISTORY_PAGE_SIZE = 50;
+
 // 404 is not `rejected`: a reverse proxy answers it while the service behind it is down.
 const ERROR_CODES_BY_STATUS: Record<number, SyncErrorCode> = {
   400: 'rejected',

@@ -17,7 +17,7 @@ export interface AccountWorker {
   /** Does nothing after a failure: the retry or the next sign-in sends the changes. */
   runPush(): Promise<void>;
   /** Aborts the current request and resolves when no operation runs. The worker stays stopped. */
-  stop(): Promise<void>;
+  stopOperations(): Promise<void>;
 }
 
 interface Dependencies extends Pick<CoreServices, 'database' | 'secretStore' | 'notices'> {
@@ -105,7 +105,7 @@ export function createAccountWorker(dependencies: Dependencies): AccountWorker {
       enqueueTask(async (account) => {
         if (account.status === 'ok') await runOperation(account, pushAccount);
       }),
-    stop() {
+    stopOperations() {
       abortController.abort();
       return mutex(() => clearTimeout(retryTimer));
     },

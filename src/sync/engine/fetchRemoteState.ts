@@ -4,12 +4,10 @@ import { listFeedIdsOfItems } from '../../database/repositories/downloadedItemRe
 import { listAccountFeeds } from '../../database/repositories/feedRepository';
 import type { RemoteState } from '../../database/schema';
 import type { Absences } from '../syncClient';
-import type { SyncContext } from './syncContext';
-
-type Context = Pick<SyncContext, 'database' | 'account' | 'client'>;
+import type { ClientContext } from './syncContext';
 
 export function fetchRemoteState(
-  { database, account, client }: Context,
+  { database, account, client }: ClientContext,
   previousState: RemoteState | null,
 ): Promise<RemoteState> {
   return client.pullChanges(previousState, async () =>
@@ -22,13 +20,16 @@ export function fetchRemoteState(
  * The items of `state` must have been downloaded, because only an item names its feed.
  */
 export async function completeRemoteState(
-  context: Context,
+  context: ClientContext,
   state: RemoteState,
 ): Promise<RemoteState> {
   return context.client.completeState?.(state, () => listAbsences(context, state)) ?? state;
 }
 
-async function listAbsences({ database, account }: Context, state: RemoteState): Promise<Absences> {
+async function listAbsences(
+  { database, account }: ClientContext,
+  state: RemoteState,
+): Promise<Absences> {
   const feeds = await listAccountFeeds(database, account.id);
   const remoteFeedIds = difference(
     feeds.flatMap(({ remoteId }) => remoteId ?? []),

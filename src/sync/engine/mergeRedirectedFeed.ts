@@ -14,9 +14,12 @@ export async function mergeRedirectedFeed(
   database: Database,
   { feed, targetUrl }: FeedRedirect,
 ): Promise<void> {
-  const { accountId, remoteId, isFromAccount } = (await reloadSubscribedFeed(database, feed)) ?? {};
+  const syncedFeed = await reloadSubscribedFeed(database, feed);
+  if (!syncedFeed?.isFromAccount) return;
+  const { accountId, remoteId } = syncedFeed;
+  if (!accountId || !remoteId) return;
   const localFeed = await findSubscribedFeed(database, targetUrl);
-  if (!accountId || !remoteId || !isFromAccount || localFeed?.accountId !== null) return;
+  if (!localFeed || localFeed.accountId !== null) return;
 
   await moveLink(database, { accountId, remoteId }, { sourceId: feed.id, targetId: localFeed.id });
 }

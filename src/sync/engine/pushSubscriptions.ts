@@ -78,12 +78,8 @@ async function assertFeedSpecificFailure(client: SyncClient, error: unknown): Pr
 }
 
 /** Links by id, because the service may list the feed under the URL that it redirects to. */
-function linkSubscription(
-  { database, account, notices, feedDeletions }: SyncContext,
-  feed: Feed,
-  remoteId: string,
-): Promise<void> {
-  const { name, hostedUrl } = SERVICES[account.type];
+function linkSubscription(context: SyncContext, feed: Feed, remoteId: string): Promise<void> {
+  const { database, account, feedDeletions } = context;
   const link = { accountId: account.id, remoteId };
   return database.transaction(async (transaction) => {
     const currentFeed = await getFeed(transaction, feed.id);
@@ -91,25 +87,39 @@ function linkSubscription(
     if (currentFeed?.accountId && currentFeed.accountId !== account.id) return;
     const [linkedFeed] = await listFeedsByRemoteId(transaction, account.id, [remoteId]);
     if (linkedFeed && linkedFeed.id !== feed.id) {
-      // The account already has this feed, under another URL. A copy with the user's history stays.
-      if (!currentFeed?.subscribed || currentFeed.isFromAccount) {
-        await deleteFeeds(transaction, [feed.id]);
-      } else if ((await getFeed(transaction, linkedFeed.id))?.isFromAccount) {
-        await moveLink(transaction, link, { sourceId: linkedFeed.id, targetId: feed.id });
-      } else {
-        notices.showNotice(
-          `${name} has ${feed.title} under another address. It stays on this device.`,
-        );
-      }
+      await mergeDuplicateFeed({ ...context, database: transaction }, feed, {
+        linkedFeedId: linkedFeed.id,
+        remoteId,
+      });
       feedDeletions.emit();
     } else if (currentFeed?.subscribed) {
       // A hosted service starts a subscription with only the latest items unread, so a lookup of
       // the others would mark articles read that nobody has read.
-      const unmatchedSince = hostedUrl ? null : new Date(0);
+      const unmatchedSince = SERVICES[account.type].hostedUrl ? null : new Date(0);
       await updateFeeds(transaction, [feed.id], { ...link, unmatchedSince });
       await deleteDownloadedItems(transaction, account.id, 'remoteFeedId', [remoteId]);
     } else {
       await insertPendingUnsubscription(transaction, { ...link, feedUrl: feed.url });
     }
   });
+}
+
+/** The account already has `feed` under another URL. A copy with the user's history is never deleted. */
+async function mergeDuplicateFeed(
+  { database, account, notices }: SyncContext,
+  feed: Feed,
+  { linkedFeedId, remoteId }: { linkedFeedId: number; remoteId: string },
+): Promise<void> {
+  const currentFeed = await getFeed(database, feed.id);
+  if (!currentFeed?.subscribed || currentFeed.isFromAccount) {
+    return deleteFeeds(database, [feed.id]);
+  }
+
+  const linkedFeed = await getFeed(database, linkedFeedId);
+  if (linkedFeed?.isFromAccount) {
+    const link = { accountId: account.id, remoteId };
+    return moveLink(database, link, { sourceId: linkedFeedId, targetId: feed.id });
+  }
+  const { name } = SERVICES[account.type];
+  notices.showNotice(`${name} has ${feed.title} under another address. It stays on this device.`);
 }

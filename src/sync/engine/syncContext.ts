@@ -12,6 +12,9 @@ export interface SyncContext extends Pick<CoreServices, 'database' | 'notices'> 
   reportProgress(progress: Progress): void;
 }
 
+/** The part of a `SyncContext` that needs no running sync. */
+export type ClientContext = Pick<SyncContext, 'database' | 'account' | 'client'>;
+
 /** The smallest limit of any service on the ids in one request. Fever's client splits further. */
 export const IDS_PER_REQUEST = 100;
 

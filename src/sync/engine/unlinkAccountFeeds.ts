@@ -20,8 +20,8 @@ export function getCoveredDate(lastSync: Date): Date {
   return subDays(lastSync, MAX_POLL_INTERVAL_DAYS);
 }
 
-/** A feed that the user had before the account always stays. One that only the service has cannot. */
-export function outlivesAccount({ url, isFromAccount }: Feed, keepsFeeds: boolean): boolean {
+/** A feed that the user had before the account is always kept, and one with a synthetic URL never. */
+export function isKeptAfterRemoval({ url, isFromAccount }: Feed, keepsFeeds: boolean): boolean {
   return !isSyntheticUrl(url) && (keepsFeeds || !isFromAccount);
 }
 
@@ -57,7 +57,9 @@ export async function unlinkAccountFeeds(
 ): Promise<void> {
   const feeds = await listAccountFeeds(database, accountId);
   const feedIds = feeds.map(({ id }) => id);
-  const deletedIds = feeds.filter((feed) => !outlivesAccount(feed, keepsFeeds)).map(({ id }) => id);
+  const deletedIds = feeds
+    .filter((feed) => !isKeptAfterRemoval(feed, keepsFeeds))
+    .map(({ id }) => id);
   await unlinkFeeds(database, feedIds);
   await markOldItemsRead(database, accountId, feeds);
   await deleteFeeds(database, deletedIds);
