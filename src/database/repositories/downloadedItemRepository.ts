@@ -3,7 +3,7 @@ import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
 import { articles, downloadedItems } from '../schema';
 import { selectRows } from '../selectRows';
-import { isSyncedArticle } from './articleRepository';
+import { isSyncedArticle } from '../syncConditions';
 
 type DownloadedItem = Omit<typeof downloadedItems.$inferInsert, 'accountId'>;
 

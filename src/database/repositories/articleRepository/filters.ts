@@ -15,7 +15,7 @@ import { isNarrowedFilter } from '../../../utils/isNarrowedFilter';
 import { isVisibleArticle } from '../../articleExpressions';
 import type { Database } from '../../createDatabase';
 import { articles, articleTags, feeds } from '../../schema';
-import { selectMatchIds } from '../../searchIndex';
+import { selectMatchIds } from '../../searchQuery';
 
 export interface ArticleFilter {
   view: 'unread' | 'saved' | 'all';

@@ -1,4 +1,5 @@
 export * from './accountLinks';
+export * from './accountStates';
 export * from './adjacentArticles';
 export * from './arrivals';
 export * from './candidates';

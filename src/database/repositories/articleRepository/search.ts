@@ -3,12 +3,8 @@ import { isVisibleArticle } from '../../articleExpressions';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import { articles, feeds } from '../../schema';
-import {
-  articleSearch,
-  buildMatchExpression,
-  removeTokenSeparators,
-  selectMatchIds,
-} from '../../searchIndex';
+import { articleSearch, removeTokenSeparators } from '../../searchIndex';
+import { buildMatchExpression, selectMatchIds } from '../../searchQuery';
 import { NEWEST_FIRST } from './filters';
 import { ARTICLE_LIST_COLUMNS, type ArticleListItem } from './lists';
 import { indexMissingExcerpts } from './searchMaintenance';
