@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_FEED_BYTES = 20 * BYTES_PER_MEGABYTE;
@@ -19,8 +21,8 @@ export const MAX_HTML_LENGTH = 1_000_000;
 /** Building a batch of rows blocks the JavaScript thread, and inserting it does not. */
 export const MAX_ITEMS_PER_INSERT = 50;
 
-/** Keeps a wrong `Retry-After` from ending a feed. */
-export const MAX_RETRY_AFTER_MS = 24 * 60 * 60_000;
+/** Without it, a wrong `Retry-After` would stop a feed's refreshes indefinitely. */
+export const MAX_RETRY_AFTER_MS = millisecondsInDay;
 
 export const MAX_OPML_BYTES = 2 * BYTES_PER_MEGABYTE;
 

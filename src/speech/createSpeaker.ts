@@ -17,7 +17,7 @@ export interface Phrase {
   language: string;
   /** The silence after `text`. There is none by default. */
   pause?: Pause;
-  /** A source's own voice, which replaces that of `language` if it speaks it. */
+  /** A feed's own voice, which replaces that of `language` if it speaks it. */
   voice?: VoiceOption | null;
   /** Replaces the speed of the voice preferences. */
   speed?: number;
@@ -90,30 +90,26 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
     options: SpeechOptions,
     fallbackNotice = 'Using offline voice',
   ): Promise<void> {
+    const { defersFallbackNotice, fallbackNote, signal } = options;
     const { voice, replacedVoice } = await voiceResolver.resolveVoice(
       phrase.language,
       phrase.voice,
     );
-    if (options.signal.aborted) return;
+    if (signal.aborted) return;
     voiceResolver.reportSpeakingVoice({ voice, replacedVoice });
-    const isFallback = options.defersFallbackNotice ? wasFallback : replacedVoice !== null;
+    const isFallback = defersFallbackNotice ? wasFallback : replacedVoice !== null;
     const startsFallback = isFallback && !wasFallback;
     const isOnlineRetry = wasFallback && voice.source === 'online';
     wasFallback = isFallback;
     if (startsFallback) notices.showNotice(fallbackNotice);
     try {
-      const { fallbackNote: text, signal } = options;
-      if (startsFallback && text) {
-        await speakContent({ text, pause: 'sentence' }, voice, { signal });
+      if (startsFallback && fallbackNote) {
+        await speakContent({ text: fallbackNote, pause: 'sentence' }, voice, { signal });
       }
       if (signal.aborted) return;
       await speakContent(phrase, voice, options);
     } catch (error) {
-      // Listing again removes a device voice that the user has deleted since the last listing.
-      if (voice.source === 'device') await catalog.listVoices('device');
-      else voiceResolver.reportOnlineFailure(voice, error);
-      const replacement = await voiceResolver.resolveVoice(phrase.language, phrase.voice);
-      if (replacement.voice.id === voice.id) throw error;
+      if (!(await replaceFailedVoice(phrase, voice, error))) throw error;
       const isBudgetSpent = error instanceof SpeechBudgetError;
       // A failed retry continues the fallback unannounced. Only a spent budget is reported again.
       if (isOnlineRetry && !isBudgetSpent) wasFallback = true;
@@ -123,6 +119,19 @@ export function createSpeaker(dependencies: Dependencies): Speaker {
         isBudgetSpent ? `${error.message} ${fallbackNotice}.` : fallbackNotice,
       );
     }
+  }
+
+  /** Returns whether `phrase` now resolves to another voice than `failedVoice`. */
+  async function replaceFailedVoice(
+    phrase: Phrase,
+    failedVoice: VoiceOption,
+    error: unknown,
+  ): Promise<boolean> {
+    // Listing again removes a device voice that the user has deleted since the last listing.
+    if (failedVoice.source === 'device') await catalog.listVoices('device');
+    else voiceResolver.reportOnlineFailure(failedVoice, error);
+    const { voice } = await voiceResolver.resolveVoice(phrase.language, phrase.voice);
+    return voice.id !== failedVoice.id;
   }
 
   async function preparePhrase(phrase: Phrase): Promise<void> {
