@@ -12,6 +12,7 @@ interface SkippedContent {
 
 /** The voice passes over other content in silence, unless the text has introduced it. */
 const ALWAYS_NAMED_KINDS = new Set(['table', 'code', 'post', 'video', 'audio']);
+const FINAL_URL_PATTERN = /\shttps?:\S+$/;
 
 function listContents(block: Block): SkippedContent[] {
   switch (block.type) {
@@ -29,7 +30,7 @@ function listContents(block: Block): SkippedContent[] {
     }
     case 'text':
       if (isCode(block)) return [{ kind: 'code' }];
-      return isLink(block) ? [{ kind: 'link' }] : [];
+      return isLink(block) || FINAL_URL_PATTERN.test(block.text) ? [{ kind: 'link' }] : [];
     default:
       return [];
   }

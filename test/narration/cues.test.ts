@@ -23,6 +23,7 @@ test.each([
 test.each([
   ['A picture.', IMAGE],
   ['A link.', '<p>https://ferry.test/map</p>'],
+  ['A link.', '<p>Map shop: https://ferry.test/map</p>'],
 ])('says %j after a lead-in', (cue, html) => {
   expect(listBodyTexts(`<p>This is the route:</p>${html}<p>It is short.</p>`)).toEqual([
     'This is the route:',

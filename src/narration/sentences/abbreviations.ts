@@ -6,7 +6,7 @@ const ABBREVIATIONS_BY_LANGUAGE: Record<string, string | undefined> = {
   cs: 'č čl doc gen ing judr mgr mj mudr nám např odst phdr prof resp str sv tj tzv ul',
   da: 'bl.a ca dvs f.eks hhv inkl jf kl nr sct skt',
   de: 'abb abs anm bd bspw dt eidg evtl exkl gem ggf hl hrsg ing inkl mio mrd msp pck rd sog stellv stk tel tsd vgl zzgl',
-  en: 'approx apt aug avg dec dr est feb fri mon nov oct rec sept st ste thurs tr tues vol www',
+  en: 'approx apt aug avg dec dr eg est feb fri ie mon nov oct rec sept st ste thurs tr tues vol vs www',
   es: 'art av avda dña dra gral ing lic núm pág sra sta',
   fi: 'esim klo ks mm n ns prof ts',
   fr: 'art av cf env mgr mm p st ste',

@@ -7,7 +7,7 @@ const SCHEMELESS_URL_PATTERN =
   /\b(?<![.-])((?:[a-z\d-]{1,40}\.){1,4}(?:com|org|net|gov|edu|info|app|dev|ai|at|au|be|ca|ch|co|de|ee|es|eu|fm|fr|gg|gl|in|io|it|ly|me|nl|to|tv|uk|us|za))\/(?:\S*[\w/=])?/gi;
 /** Their names tell a listener nothing about a link. */
 const SHORTENER_PATTERN =
-  /^(?:amzn\.(?:to|eu)|(?:bit|buff|cutt|ow)\.ly|(?:maps\.app\.)?goo\.gl|forms\.gle|geni\.us|lnkd\.in|tinyurl\.com|youtu\.be)$/i;
+  /^(?:amzn\.(?:to|eu)|(?:bit|buff|cutt|ow)\.ly|(?:maps\.app\.)?goo\.gl|fave\.co|forms\.gle|geni\.us|lnkd\.in|tinyurl\.com|youtu\.be)$/i;
 /** A hash, a UUID, a key or a wallet's address. */
 const IDENTIFIER_PATTERN =
   /\b(?:[\da-f]{8}(?:-[\da-f]{4}){4}[\da-f]{8}|(?:0x)?[\da-f]{16,}|[a-z\d]{26,})\b/gi;
@@ -22,8 +22,10 @@ export function buildAddressRules(language: string): RuleSet[] {
 
   const atWord = translatePhrase(CODE_SYMBOL_NAMES['@'] ?? {}, language);
 
-  function readHost({ groups: [host = ''] }: RuleMatch): string {
-    return (SHORTENER_PATTERN.test(host) && getSubstitute('link')) || host;
+  function readHost({ groups: [host = ''], before, after }: RuleMatch): string {
+    if (!SHORTENER_PATTERN.test(host)) return host;
+    const isAppended = after === '' && /(?:[\d.!)]|\b[A-Z]\w+) $/.test(before);
+    return isAppended && before.trim().includes(' ') ? '' : (getSubstitute('link') ?? host);
   }
 
   return [

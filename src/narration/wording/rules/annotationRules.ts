@@ -47,7 +47,10 @@ export const ANNOTATION_RULES: RuleSet[] = [
   },
   {
     trigger: /[:;=]['-]?[()DPpO/|]|<3|\^|[xX]D/,
-    rules: [[/(?<=\b(?:I|[Ww]e) )<3(?= \w)/g, 'love'], [/(?<=^|[\s.!])(?:[:;=]['-]?[()DPp]+|:-?[O/|]|<3(?! [a-z])|\^_?\^|xD)(?=$|[\s.,!])|(?<=[a-z])(?:[:;]-?\)$|\^\^)/g, '']],
+    rules: [
+      [/(?<=\b(?:I|[Ww]e) )<3(?= \w)/g, 'love'],
+      [/(?<=^|[\s.!])(?:[:;=]['-]?[()DPp]+|:-?[O/|]|<3(?! [a-z])|\^_?\^|xD)(?=$|[\s.,!])|(?<=[a-z])(?:[:;]-?\)$|\^\^)/g, ''],
+    ],
   },
   {
     trigger: /doi|IS[BS]N|PMC?ID|arXiv|twitter\.com|:\/\//i,
@@ -81,7 +84,9 @@ export const ANNOTATION_RULES: RuleSet[] = [
       [/[[(] ?(?:…|\.{3}) ?[\])]/g, '…'],
       [/ ?[([]([^()[\]]{6,400})[)\]]/g, ({ groups: [text = ''] }) => (isCitationList(text) ? '' : null)],
       [TICKER_PATTERN, ''],
-      [/\((?<=[a-z]{4}[.,]?\()\d{1,2}(?:, ?\d{1,2})*\)| \((?<!\b(?:at|is|of|to) \()[1-9]\d?(?:, \d{1,2})+\)(?=\.$)| ?\((?:@\w{2,30}|TM|tm|sic!?|\*+|[?!]{1,3}|(?:see |siehe )?(?:above|below|oben|unten))\)/g, ''],
+      // Numbers of references and of a manual's sections.
+      [/\((?<=[a-z]{4}[.,]?\()(?<!(?:clause|graph|ection)\()\d{1,2}(?:, ?\d{1,2})*\)| \((?<!\b(?:at|is|of|to) \()[1-9]\d?(?:, \d{1,2})+\)(?=\.$)/g, ''],
+      [/ ?\((?:@\w{2,30}|TM|tm|sic!?|\*+|[?!]{1,3}|(?:see |siehe )?(?:above|below|oben|unten))\)/g, ''],
       [/ \((\d\d?)\)(?!%)/g, removeRepeatedNumber],
       [/,? ?\(?opens (?:in )?(?:a )?new (?:tab|window)\)?| ?[([](?:pdf(?:,? [\d.,]+ ?[km]b)?|(?:affiliate |external )?link|link is external|source|read more|pictured[^()]{0,20}|(?:photo|image|foto|bild)(?: credit)?:[^()]{1,60})[)\]]/gi, ''],
       [/ \((?:(?:see|siehe|s\.) )?(?:(?:fig(?:ure|\.)?|table|exhibit|chart|abb(?:ildung|\.)|tab(?:elle|\.)) S?\d{1,2}[a-z]?|(?:the )?(?:chart|graph|image|map|photo|picture|screenshot|table) (?:above|below))\)/gi, ''],

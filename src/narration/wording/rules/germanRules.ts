@@ -1,4 +1,4 @@
-import type { RuleSet } from '../applyRules';
+import type { RuleMatch, RuleSet } from '../applyRules';
 
 // prettier-ignore
 const MONTH_NAMES = [
@@ -11,6 +11,11 @@ const FRACTION_NAMES: Record<string, string> = {
   '1/2': 'einhalb', '1/3': 'ein Drittel', '2/3': 'zwei Drittel', '1/4': 'ein Viertel', '3/4': 'drei Viertel',
   '1/8': 'ein Achtel',
 };
+
+function readSingleMagnitude({ groups: [suffix], before }: RuleMatch): string {
+  const isDative = /\b(?:ab|bei|mit|von|zu) (?:etwa |fast |knapp |rund |über )?$/i.test(before);
+  return `${isDative ? 'einer' : 'eine'} ${suffix === 'io' ? 'Million' : 'Milliarde'}`;
+}
 
 /** Writes out the notations that are particular to German. */
 // prettier-ignore
@@ -57,7 +62,7 @@ export const GERMAN_RULES: RuleSet[] = [
       // The capital of the ingredient after such a measure starts no sentence.
       [/(?<=\d (?:Msp|Pck|Stk))\.(?= )/g, ''],
       [/(?<=\d) ?%-?(?=ig)/g, '-prozent'],
-      [/\b(?<![.,])1 M(io|rd)\b\.?(?=.)/g, ({ groups: [suffix] }) => (suffix === 'io' ? 'eine Million' : 'eine Milliarde')],
+      [/\b(?<![.,])1 M(io|rd)\b\.?(?=.)/g, readSingleMagnitude],
       [/(?<=\d) ?(Mio|Mrd)\b(?!\.)/g, ' $1.'],
     ],
   },

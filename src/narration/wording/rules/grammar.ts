@@ -14,7 +14,7 @@ export const SENTENCE_OPENER_PATTERN =
 
 /** After these, and perhaps an adjective, a quantity describes a noun: "a 5 million dollar grant". */
 const DETERMINER_PATTERN =
-  /\b(?:an?(?: [a-z]+)?|(?:its|his|their|my|your|our|this|each)(?: new)?) $/i;
+  /\b(?:an?(?: (?!additional|combined|estimated|extra|further|mere|reported|whopping)[a-z]+)?|(?:its|his|their|my|your|our|this|each)(?: new)?) $/i;
 /** The same quantity in another unit, as in "a 10 km (6-mile) walk". */
 const CONVERSION_PATTERN = /^ \([$£€]?\d[^()]*\)/;
 
@@ -25,7 +25,8 @@ const NO_NOUN_PATTERN = new RegExp(
     'for|from|has|have|heavier|high|higher|if|in|into|is|larger|last|later|left|less|lighter|long|' +
     'longer|lower|more|north|of|off|old|on|or|out|outside|over|per|shorter|since|so|south|tall|' +
     'than|that|the|thick|this|through|to|total|under|until|up|using|versus|was|west|when|which|' +
-    'while|wide|will|with|without|worth|would|x|[a-z]+ly)\\b',
+    'while|wide|will|with|without|worth|would|x|came|could|following|had|including|went|were|' +
+    '[a-z]+ly)\\b',
   'i',
 );
 

@@ -9,11 +9,12 @@ const RANGE_PREFIX_PATTERN = new RegExp(
     'October|November|December) )$',
   'i',
 );
+const RESULT_PREFIX_PATTERN = /\b(?:defeated|failed|lost|passed|rejected|voted|vote of|won) $/;
 const SCORE_SUFFIX =
-  'after|against|and|as|at|attacks|away|before|but|by|decision|defeat|defense|deficit|despite|down|' +
-  'draw|during|early|finish|for|from|heading|late|majority|midway|split|store|through|under|while|' +
-  'home|in|last|lead|loss|mark|on|over|overall|punch|record|road|ruling|run|score|season|series|' +
-  'since|start|team|this|to|today|tonight|victory|vote|when|win|with|yesterday';
+  'after|against|and|as|at|attacks|away|before|but|by|decision|defeat|defense|deficit|despite|' +
+  'down|draw|during|early|finish|for|from|heading|home|in|last|late|lead|loss|majority|mark|' +
+  'midway|on|over|overall|punch|record|road|ruling|run|score|season|series|since|split|start|' +
+  'store|team|this|through|to|today|tonight|under|victory|vote|when|while|win|with|yesterday';
 /** The second number with a unit or a noun that it counts. */
 const QUANTITY_PATTERN = new RegExp(
   `^\\d+(?:[%+°"”″/A-Za-z]|[ -](?:[A-Z]{1,2}\\b|[A-Z][a-z]+s\\b|Tb?sp|[GM](?:Hz|Wh|bps)|(?!(?:${SCORE_SUFFIX})\\b)[a-z%]))`,
@@ -28,6 +29,9 @@ const CONTEST_PATTERN =
  * write a score differently, or read both alike. `after` starts with the second number.
  */
 export function isScore(pair: string, { before, after }: RuleMatch, language: string): boolean {
+  if (language === 'en' && RESULT_PREFIX_PATTERN.test(before) && /^\d+-\d+$/.test(pair)) {
+    return !QUANTITY_PATTERN.test(after);
+  }
   if (!PLAUSIBLE_SCORE_PATTERN.test(pair)) return false;
   if (language === 'nl') return /(?:\b(?:de|met|op|stond|werd) |\()$/i.test(before);
   if (language !== 'en') return false;

@@ -80,9 +80,11 @@ function isSingular(match: RuleMatch, language: string): boolean {
   if (language !== 'en') return false;
   if (separator === '-' || match.after.startsWith('-') || isAttributive(match)) return true;
   // "16mm film" and "32GB storage", but not "10mins walk" or "20° Celsius".
-  const isCompact =
-    !separator && !INGREDIENT_UNIT_PATTERN.test(symbol) && !/[a-z]{2}s$/.test(symbol);
-  return isCompact && precedesNoun(match) && !/^ (?:Celsius|Fahrenheit)/.test(match.after);
+  const canDescribeNoun =
+    (!separator || symbol === 'mm' || symbol === 'MP') &&
+    !INGREDIENT_UNIT_PATTERN.test(symbol) &&
+    !/[a-z]{2}s$/.test(symbol);
+  return canDescribeNoun && precedesNoun(match) && !/^ (?:Celsius|Fahrenheit)/.test(match.after);
 }
 
 /** Names the units of measurement, which a voice spells out. */

@@ -55,7 +55,7 @@ export const ABBREVIATION_NAMES: Record<PhraseLanguage, AbbreviationNames> = {
       Nr: 'Nummer', Abs: 'Absatz', Abb: 'Abbildung', Bd: 'Band', Kap: 'Kapitel', S: 'Seite', Tel: 'Telefon',
       max: 'maximal', min: 'mindestens', rd: 'rund',
     },
-    beforeName: { Prof: 'Professor' },
+    beforeName: { Prof: 'Professor', geb: 'geborene' },
   },
   fr: {
     anywhere: { 'p.ex': 'par exemple', etc: 'et cetera', cf: 'voir', env: 'environ' },
