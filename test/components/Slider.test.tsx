@@ -1,5 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { Slider } from '../../src/components/Slider';
 
@@ -9,6 +9,8 @@ function renderSlider() {
     <Slider
       label="Position"
       value={0}
+      valueText="0:00"
+      screenReaderStep={60}
       minimumValue={0}
       maximumValue={10_800}
       onSlidingComplete={onSlidingComplete}
@@ -17,12 +19,31 @@ function renderSlider() {
   return { nativeProps: screen.UNSAFE_getByType(NativeSlider).props, onSlidingComplete };
 }
 
-test('on Android, a change without a touch, as TalkBack makes, is complete', () => {
+test('on Android, a change without a touch, as a keyboard makes, is complete', () => {
   const { nativeProps, onSlidingComplete } = renderSlider();
 
   nativeProps.onValueChange(540);
 
   expect(onSlidingComplete.mock.calls).toEqual(Platform.OS === 'android' ? [[540]] : []);
+});
+
+test('a screen reader finds the label and the value’s text', () => {
+  renderSlider();
+
+  expect(screen.getByRole('adjustable', { name: 'Position' })).toHaveAccessibilityValue({
+    text: '0:00',
+  });
+});
+
+test.each([
+  ['increment', 60],
+  ['decrement', 0],
+])('a screen reader’s %s from the minimum completes at %d', (actionName, expected) => {
+  const { onSlidingComplete } = renderSlider();
+
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
+
+  expect(onSlidingComplete.mock.calls).toEqual([[expected]]);
 });
 
 test('a drag is complete only at its release', () => {

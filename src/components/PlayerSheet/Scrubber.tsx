@@ -8,6 +8,8 @@ import { Slider } from '../Slider';
 import { Text } from '../Text';
 import { useStyles } from './PlayerSheet.styles';
 
+const SCREEN_READER_STEP_SEC = 30;
+
 export function Scrubber(): ReactNode {
   const styles = useStyles();
   const { playback } = useServices();
@@ -32,6 +34,7 @@ export function Scrubber(): ReactNode {
         value={drag?.startSec ?? positionSec}
         minimumValue={0}
         maximumValue={Math.max(durationSec, positionSec, 1)}
+        screenReaderStep={SCREEN_READER_STEP_SEC}
         onSlidingStart={() => setDrag({ startSec: positionSec, currentSec: positionSec })}
         onValueChange={(currentSec) => setDrag((current) => current && { ...current, currentSec })}
         onSlidingComplete={finishDrag}
