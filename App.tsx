@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { StartupGate } from './src/components/StartupGate';
 import { ThemeProvider } from './src/components/ThemeProvider';
+import { TimePickerRowContext, type TimePickerRowProps } from './src/components/TimePickerRow';
 import { ToastHost } from './src/components/ToastHost';
 import { WebViewContext, type WebViewProps } from './src/components/WebView';
 import type { Services } from './src/createServices';
@@ -13,10 +14,11 @@ import { ServicesContext } from './src/queries/servicesContext';
 
 interface AppProps {
   services: Services;
+  timePickerRow: ComponentType<TimePickerRowProps>;
   webView: ComponentType<WebViewProps>;
 }
 
-export function App({ services, webView }: AppProps): ReactNode {
+export function App({ services, timePickerRow, webView }: AppProps): ReactNode {
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
@@ -26,7 +28,9 @@ export function App({ services, webView }: AppProps): ReactNode {
               <ErrorBoundary>
                 <StartupGate>
                   <WebViewContext value={webView}>
-                    <RootNavigator />
+                    <TimePickerRowContext value={timePickerRow}>
+                      <RootNavigator />
+                    </TimePickerRowContext>
                   </WebViewContext>
                 </StartupGate>
               </ErrorBoundary>

@@ -43,6 +43,7 @@ const config: ExpoConfig = {
   plugins: [
     // Mods run in reverse order, so these come first in order to edit the packages' output.
     ...(isCarPlayEnabled ? ['./plugins/withCarPlay'] : []),
+    ['./plugins/withAccentColor', { light: BRAND_COLOR, dark: '#E39A5B' }],
     './plugins/withHeadlessLaunch',
     './plugins/withPlaybackAppLoader',
     './plugins/withoutPushEntitlement',

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { App } from '../App';
 import { createPhoneAdapters } from '../src/adapters/createPhoneAdapters';
+import { PhoneTimePickerRow } from '../src/adapters/PhoneTimePickerRow';
 import { PhoneWebView } from '../src/adapters/PhoneWebView';
 import { scheduleRefreshes } from '../src/adapters/scheduleRefreshes';
 import { createServices } from '../src/createServices';
@@ -16,4 +17,6 @@ const services = createServices({
 });
 
 scheduleRefreshes(services);
-registerRootComponent(() => <App services={services} webView={PhoneWebView} />);
+registerRootComponent(() => (
+  <App services={services} timePickerRow={PhoneTimePickerRow} webView={PhoneWebView} />
+));

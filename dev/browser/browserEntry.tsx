@@ -8,11 +8,12 @@ import { getDevelopmentAddresses } from '../addresses';
 import { CarSimulator } from '../car/CarSimulator';
 import { listenToMediaKeys } from '../car/listenToMediaKeys';
 import { loadSampleLibrary } from '../scenarios/loadSampleLibrary';
+import { addPreviewStyles } from './addPreviewStyles';
+import { BrowserTimePickerRow } from './BrowserTimePickerRow';
 import { BrowserWebView } from './BrowserWebView';
 import { createBrowserAdapters } from './createBrowserAdapters';
 import { hasBrowserVoices } from './createBrowserVoice';
 import { emulateTouchPresses } from './emulateTouchPresses';
-import { enableTouchDragging } from './enableTouchDragging';
 import { takeOverFromOtherTabs } from './takeOverFromOtherTabs';
 
 // react-native-web cannot detect a screen reader, and always reports one.
@@ -56,13 +57,13 @@ const previewServices = { ...services, ready: services.ready.then(loadScenario) 
 
 takeOverFromOtherTabs();
 emulateTouchPresses();
-enableTouchDragging();
+addPreviewStyles();
 listenToMediaKeys();
 if (parameters.get('refresh') !== 'manual') startForegroundRefresh(services);
 registerRootComponent(() =>
   parameters.get('display') === 'car' ? (
     <CarSimulator services={previewServices} />
   ) : (
-    <App services={previewServices} webView={BrowserWebView} />
+    <App services={previewServices} timePickerRow={BrowserTimePickerRow} webView={BrowserWebView} />
   ),
 );

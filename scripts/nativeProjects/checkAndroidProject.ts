@@ -5,7 +5,7 @@ import { assertIncludes, checkAutolinking } from './generatedProjects';
 
 type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;
 
-const { Manifest, Permissions } = AndroidConfig;
+const { Manifest, Permissions, Styles } = AndroidConfig;
 
 export async function checkAndroidProject(projectRoot: string): Promise<void> {
   checkAutolinking(projectRoot, 'android', [
@@ -19,6 +19,15 @@ export async function checkAndroidProject(projectRoot: string): Promise<void> {
   checkApplication(appManifest);
   checkAppPermissions(appManifest);
   checkShareFilter(appManifest);
+  await checkAccentColor(projectRoot);
+}
+
+async function checkAccentColor(projectRoot: string): Promise<void> {
+  const styles = await Styles.readStylesXMLAsync({
+    path: await Styles.getProjectStylesXMLPathAsync(projectRoot),
+  });
+  const appTheme = Styles.getStylesGroupAsObject(styles, Styles.getAppThemeGroup());
+  assert.equal(appTheme?.colorAccent, '@color/colorAccent');
 }
 
 function readManifest(projectRoot: string, gradleProject: string): Promise<AndroidManifest> {

@@ -12,6 +12,7 @@ import type {
 } from '../stores/createPersistedStore';
 import { createSettingsStore, type Settings, UNKNOWN_SERVER_URL } from '../stores/settingsStore';
 import type { Emitter } from '../utils/createEmitter';
+import { setClockFormat } from '../utils/formatting';
 import { createClockCheck } from './createClockCheck';
 import type { FileExchange } from './fileExchange';
 import type { FileStore } from './fileStore';
@@ -38,8 +39,8 @@ export interface SecretStore {
 export interface CoreAdapters {
   /** The address of Earshot's server, unless the settings override it. */
   serverUrl: string | null;
-  /** The user's preferred language (ISO 639) and country (ISO 3166). */
-  locale: { languageCode: string; regionCode: string | null };
+  /** The user's preferred language (ISO 639), country (ISO 3166) and clock format. */
+  locale: { languageCode: string; regionCode: string | null; uses24HourClock: boolean };
   sqlDriver: SqlDriver;
   /** Reaches publishers and sync services. */
   httpClient: AxiosInstance;
@@ -72,6 +73,7 @@ export interface CoreServices extends CoreAdapters {
 }
 
 export function createCoreServices(adapters: CoreAdapters): CoreServices {
+  setClockFormat(adapters.locale);
   const libraryHealthStore = createLibraryHealthStore();
   const { database, tableChanges, migrated, suspendDatabase } = createDatabase(
     monitorCorruption(adapters.sqlDriver, libraryHealthStore),

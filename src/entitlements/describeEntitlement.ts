@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { format } from 'date-fns/format';
-import { formatDay } from '../utils/formatting';
+import { formatDay, formatTime } from '../utils/formatting';
 import { createEntitlement, type Entitlement, getRemainingMs, type ProTier } from './entitlement';
 
 const DAY_NAMES_BY_OFFSET = new Map([
@@ -12,7 +11,7 @@ const DAY_NAMES_BY_OFFSET = new Map([
 /** "16:20 today", "16:20 on 15 January". */
 function formatExpiry(date: Date): string {
   const dayName = DAY_NAMES_BY_OFFSET.get(differenceInCalendarDays(date, Date.now()));
-  return `${format(date, 'HH:mm')} ${dayName ?? `on ${formatDay(date)}`}`;
+  return `${formatTime(date)} ${dayName ?? `on ${formatDay(date)}`}`;
 }
 
 export function describeEntitlement(entitlement: Entitlement): { title: string; subtitle: string } {

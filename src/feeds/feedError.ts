@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import type { FeedErrorCode } from '../database/schema';
 import type { Feed } from '../types';
-import { formatDay } from '../utils/formatting';
+import { formatDay, formatTime } from '../utils/formatting';
 import { UserError } from '../utils/userError';
 
 /** `message` explains a failure; `status` labels a followed feed that is failing. */
@@ -67,7 +67,7 @@ export function describeFeedError(
 
 function formatStartTime(date: Date, now: Date): string {
   const dayCount = differenceInCalendarDays(now, date);
-  if (dayCount < 1) return format(date, 'HH:mm');
+  if (dayCount < 1) return formatTime(date);
   if (dayCount === 1) return 'yesterday';
   return dayCount < 7 ? format(date, 'EEEE') : formatDay(date);
 }

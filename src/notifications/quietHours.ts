@@ -1,4 +1,5 @@
 import type { Settings } from '../stores/settingsStore';
+import { formatMinuteOfDay } from '../utils/formatting';
 
 type QuietHours = Pick<Settings, 'quietHoursEnabled' | 'quietStartMinute' | 'quietEndMinute'>;
 
@@ -11,12 +12,6 @@ export function isWithinQuietHours(date: Date, quietHours: QuietHours): boolean 
   const isBeforeEnd = minuteOfDay < quietEndMinute;
   const crossesMidnight = quietStartMinute > quietEndMinute;
   return crossesMidnight ? isAfterStart || isBeforeEnd : isAfterStart && isBeforeEnd;
-}
-
-/** "07:00". */
-export function formatMinuteOfDay(minuteOfDay: number): string {
-  const parts = [Math.floor(minuteOfDay / 60), minuteOfDay % 60];
-  return parts.map((part) => String(part).padStart(2, '0')).join(':');
 }
 
 /** "22:00 to 07:00", or "Off". */

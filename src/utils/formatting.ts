@@ -3,6 +3,9 @@ import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
+import { enGB } from 'date-fns/locale/en-GB';
+import { enUS } from 'date-fns/locale/en-US';
+import { setDefaultOptions } from 'date-fns/setDefaultOptions';
 import { sumBy } from 'es-toolkit/math';
 
 const MINUTES_PER_HOUR = 60;
@@ -34,6 +37,21 @@ export function formatDay(date: Date): string {
   if (isToday(date)) return 'Today';
   if (isYesterday(date)) return 'Yesterday';
   return format(date, isThisYear(date) ? 'd MMMM' : 'd MMMM yyyy');
+}
+
+/** Selects the format of `formatTime`, for the whole app. */
+export function setClockFormat({ uses24HourClock }: { uses24HourClock: boolean }): void {
+  setDefaultOptions({ locale: uses24HourClock ? enGB : enUS });
+}
+
+/** "19:05" or "7:05 PM". */
+export function formatTime(date: Date): string {
+  return format(date, 'p');
+}
+
+export function formatMinuteOfDay(minuteOfDay: number): string {
+  // Today could lack that time, because of daylight saving time.
+  return formatTime(new Date(2001, 0, 1, 0, minuteOfDay));
 }
 
 /** "just now", "12m ago", "3h ago", "2d ago"; the day itself after a week. */

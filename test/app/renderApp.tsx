@@ -18,7 +18,7 @@ export async function settleApp() {
 
 /** Renders the whole app. The test file must use fake timers. */
 export async function renderApp(services: Services) {
-  render(<App services={services} webView={View} />);
+  render(<App services={services} timePickerRow={View} webView={View} />);
   await settleApp();
 }
 

@@ -1,4 +1,7 @@
 import { describeEntitlement, describePurchase } from '../../src/entitlements/describeEntitlement';
+import { setClockFormat } from '../../src/utils/formatting';
+
+beforeAll(() => setClockFormat({ uses24HourClock: true }));
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-03-01T08:20') }));
 afterEach(() => jest.useRealTimers());

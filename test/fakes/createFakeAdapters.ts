@@ -33,7 +33,7 @@ export function createFakeAdapters() {
 
   const adapters = {
     serverUrl: SERVER_URL,
-    locale: { languageCode: 'en', regionCode: 'GB' },
+    locale: { languageCode: 'en', regionCode: 'GB', uses24HourClock: true },
     sqlDriver,
     quarantineDatabase: async (): Promise<SqlDriver> => createNodeSqlDriver(),
     restartApp: async () => {},

@@ -1,4 +1,7 @@
 import { describeFeedError } from '../../src/feeds/feedError';
+import { setClockFormat } from '../../src/utils/formatting';
+
+beforeAll(() => setClockFormat({ uses24HourClock: true }));
 
 const FRIDAY_NOON = new Date('2024-03-08T12:00');
 

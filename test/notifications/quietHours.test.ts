@@ -1,4 +1,7 @@
 import { describeQuietHours, isWithinQuietHours } from '../../src/notifications/quietHours';
+import { setClockFormat } from '../../src/utils/formatting';
+
+beforeAll(() => setClockFormat({ uses24HourClock: true }));
 
 function buildQuietHours(startHour: number, endHour: number, quietHoursEnabled = true) {
   return { quietHoursEnabled, quietStartMinute: startHour * 60, quietEndMinute: endHour * 60 };

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { describeBackupContent, describeRestoreEffects } from '../../backup/describeBackup';
 import type { ValidatedBackup } from '../../backup/validateBackup';
 import { useServices } from '../../hooks/useServices';
+import { formatTime } from '../../utils/formatting';
 import { Card } from '../Card';
 import { Dialog } from '../Dialog';
 import { ProgressBar } from '../ProgressBar';
@@ -24,6 +25,7 @@ export function RestoreDialog({
   ...dialogProps
 }: RestoreDialogProps): ReactNode {
   const { progress } = useStore(useServices().backup.restoreStore);
+  const { createdAt } = backup.manifest;
   const question = replacesLibrary ? 'Replace your library?' : 'Restore this backup?';
   return (
     <Dialog
@@ -40,7 +42,7 @@ export function RestoreDialog({
     >
       <Card>
         <RowLayout
-          title={format(backup.manifest.createdAt, 'd MMMM yyyy, HH:mm')}
+          title={`${format(createdAt, 'd MMMM yyyy')}, ${formatTime(createdAt)}`}
           subtitle={describeBackupContent(backup)}
         />
       </Card>

@@ -12,7 +12,6 @@ export const useStyles = createStyleHook((colors) => ({
   row: { ...ARTICLE_COLUMN, paddingBottom: SPACING.lg },
   // Lets the last block scroll clear of the floating controls.
   footer: { minHeight: LAYOUT.miniPlayerClearance },
-  paragraph: { userSelect: 'none' },
   dimmedText: { color: colors.onSurfaceVariant },
   selectedText: { color: colors.onSurface, backgroundColor: colors.primaryContainer },
   followButton: {

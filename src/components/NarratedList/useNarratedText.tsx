@@ -102,7 +102,6 @@ export function useNarratedText<Sentence extends TextRange>(
       accessible: false,
       onPress: () => reportPress(touchedOffsetRef.current, false),
       onLongPress: () => reportPress(touchedOffsetRef.current, true),
-      style: styles.paragraph,
     },
     textProps: {
       accessible: true,

@@ -54,5 +54,5 @@ export const useStyles = createStyleHook((colors) => ({
   // Extends through the gap between two blocks.
   continuedQuoteBar: { marginTop: -SPACING.lg },
   marker: { justifyContent: 'flex-end', paddingHorizontal: SPACING.sm },
-  text: { flex: 1, minWidth: 0 },
+  text: { flex: 1 },
 }));

@@ -1,7 +1,6 @@
-import { format } from 'date-fns/format';
 import type { ArticleDetail } from '../../database/repositories/articleRepository';
 import { useListeningTime } from '../../hooks/useListeningTime';
-import { formatDay, joinMetadata } from '../../utils/formatting';
+import { formatDay, formatTime, joinMetadata } from '../../utils/formatting';
 
 function preventWrapping(text: string): string {
   return text.replaceAll(' ', '\u00a0');
@@ -15,7 +14,7 @@ export function useByline(article: ArticleDetail): string {
     content.translationEngine === 'google' ? 'Powered by Google Translate' : 'Translated';
   return joinMetadata(
     author,
-    preventWrapping(`${formatDay(publishedAt)}, ${format(publishedAt, 'HH:mm')}`),
+    preventWrapping(`${formatDay(publishedAt)}, ${formatTime(publishedAt)}`),
     duration && preventWrapping(`${duration} listen`),
     content.translationActive && preventWrapping(translationLabel),
   );

@@ -11,12 +11,9 @@ export const useStyles = createStyleHook((colors) => ({
   },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: LAYOUT.touchTarget,
     fontFamily: FONTS.sans,
     fontSize: TYPOGRAPHY.body.fontSize,
     color: colors.onSurface,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

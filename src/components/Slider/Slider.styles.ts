@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-  slider: { height: 40, flexGrow: 0, flexBasis: 'auto' },
+  slider: { height: 40 },
 });

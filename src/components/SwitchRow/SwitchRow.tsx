@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { Switch } from 'react-native-paper';
 import { ListRow } from '../ListRow';
 import { type RowLayoutProps } from '../RowLayout';
-import { useStyles } from './SwitchRow.styles';
 
 interface SwitchRowProps extends Omit<RowLayoutProps, 'trailing'> {
   value: boolean;
@@ -11,9 +10,8 @@ interface SwitchRowProps extends Omit<RowLayoutProps, 'trailing'> {
   isDisabled?: boolean;
 }
 
-/** The whole row is the switch, so its touch target and its label are the row's. */
+/** The whole row toggles the switch, and a screen reader finds the two as one control. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
-  const styles = useStyles();
   return (
     <ListRow
       {...rowProps}
@@ -21,14 +19,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       isChecked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View style={[styles.track, value && styles.checkedTrack]}>
-          <Animated.View
-            style={[
-              styles.thumb,
-              value && styles.checkedThumb,
-              { transitionProperty: 'transform', transitionDuration: 120 },
-            ]}
-          />
+        <View aria-hidden>
+          <Switch value={value} disabled={rowProps.isDisabled} onValueChange={onChange} />
         </View>
       }
     />

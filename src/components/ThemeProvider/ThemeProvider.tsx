@@ -1,11 +1,18 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSetting } from '../../hooks/useSetting';
 import { PALETTES, ThemeContext } from '../../theme';
 import { createPaperTheme, isDarkPalette } from '../../theme/libraryThemes';
+
+const COLOR_SCHEMES = {
+  system: 'unspecified',
+  light: 'light',
+  dark: 'dark',
+  amoled: 'dark',
+} as const;
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const [theme] = useSetting('theme');
@@ -16,6 +23,11 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     setBackgroundColorAsync(colors.background).catch(console.error);
   }, [colors]);
+
+  useEffect(() => {
+    // This themes Android's dialogs. On iOS it would crash while a CarPlay scene is connected.
+    if (Platform.OS === 'android') Appearance.setColorScheme(COLOR_SCHEMES[theme]);
+  }, [theme]);
 
   return (
     <ThemeContext value={colors}>

@@ -28,5 +28,5 @@ export const useStyles = createStyleHook((colors) => ({
     paddingEnd: SPACING.sm,
     paddingVertical: SPACING.lg,
   },
-  folderName: { flex: 1, minWidth: 0 },
+  folderName: { flex: 1 },
 }));

@@ -1,14 +1,12 @@
 import Moon from 'lucide-react-native/icons/moon';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { TimePickerRow } from '../../../components/TimePickerRow';
 import { useSetting } from '../../../hooks/useSetting';
-import { formatMinuteOfDay } from '../../../notifications/quietHours';
 import { formatDuration } from '../../../utils/formatting';
-import { TimePicker } from './TimePicker';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -22,7 +20,6 @@ export function QuietHoursSheet({ onClose }: { onClose: () => void }): ReactNode
   const [isEnabled, setIsEnabled] = useSetting('quietHoursEnabled');
   const [startMinute, setStartMinute] = useSetting('quietStartMinute');
   const [endMinute, setEndMinute] = useSetting('quietEndMinute');
-  const [editedBound, setEditedBound] = useState<'start' | 'end'>('start');
   return (
     <Sheet title="Quiet hours" layout="padded" onClose={onClose}>
       <Card>
@@ -33,24 +30,13 @@ export function QuietHoursSheet({ onClose }: { onClose: () => void }): ReactNode
           value={isEnabled}
           onChange={setIsEnabled}
         />
+        {isEnabled && (
+          <TimePickerRow title="From" minuteOfDay={startMinute} onChange={setStartMinute} />
+        )}
+        {isEnabled && (
+          <TimePickerRow title="Until" minuteOfDay={endMinute} onChange={setEndMinute} />
+        )}
       </Card>
-      {isEnabled && (
-        <>
-          <SegmentedControl
-            segments={[
-              { value: 'start', label: `From ${formatMinuteOfDay(startMinute)}` },
-              { value: 'end', label: `Until ${formatMinuteOfDay(endMinute)}` },
-            ]}
-            value={editedBound}
-            onChange={setEditedBound}
-          />
-          {editedBound === 'start' ? (
-            <TimePicker minuteOfDay={startMinute} onChange={setStartMinute} />
-          ) : (
-            <TimePicker minuteOfDay={endMinute} onChange={setEndMinute} />
-          )}
-        </>
-      )}
       <Button label="Done" onPress={onClose} />
     </Sheet>
   );

@@ -1,0 +1,1 @@
+export { TimePickerRow, TimePickerRowContext, type TimePickerRowProps } from './TimePickerRow';
