@@ -1,30 +1,54 @@
+import { type QueryFilters, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect } from 'react';
 import { getUserMessage } from '../utils/userError';
 import { useAllServices } from './servicesContext';
 
-/** The errors that the user has been shown, on a screen or in a toast. */
-const shownErrors = new WeakSet<Error>();
+/** One fault fails a screen's queries in turn, so a toast waits for the others. */
+const TOAST_DELAY_MS = 500;
+
+const FAILED_DATABASE_QUERIES: QueryFilters = {
+  type: 'active',
+  predicate: ({ meta, state }) => meta?.tables !== undefined && state.status === 'error',
+};
+
+const renderedErrors = new WeakSet<Error>();
+const toastedErrors = new WeakSet<Error>();
 
 /** For a component that renders `error`, which then needs no toast. */
 export function useMarkErrorShown(error: unknown): void {
-  // Layout effects run before the effect of `useErrorToast`.
   useLayoutEffect(() => {
-    if (error instanceof Error) shownErrors.add(error);
+    if (error instanceof Error) renderedErrors.add(error);
   }, [error]);
 }
 
-/** Shows a query's error in a toast unless a component renders it, so it never passes for no data. */
-export function useErrorToast({
-  error,
-  refetch,
-}: {
-  error: Error | null;
-  refetch: () => Promise<unknown>;
-}): void {
+/** Returns a function that also retries the screen's failed database queries, which have no toast. */
+export function useRetry({ refetch }: { refetch: () => Promise<unknown> }): () => Promise<unknown> {
+  const client = useQueryClient();
+  return () =>
+    Promise.all([
+      refetch(),
+      client.refetchQueries(FAILED_DATABASE_QUERIES, { cancelRefetch: false }),
+    ]);
+}
+
+/** Shows a database query's error in a toast unless the screen renders one, so it never passes for no data. */
+export function useErrorToast({ error }: { error: Error | null }): void {
   const { notices } = useAllServices();
+  const client = useQueryClient();
   useEffect(() => {
-    if (!error || shownErrors.has(error)) return;
-    shownErrors.add(error);
-    notices.showNotice(getUserMessage(error), { label: 'Retry', onPress: refetch });
-  }, [error, notices, refetch]);
+    if (!error) return undefined;
+    const timeoutId = setTimeout(() => {
+      const failedQueries = client.getQueryCache().findAll(FAILED_DATABASE_QUERIES);
+      const isRendered = failedQueries.some(
+        ({ state }) => state.error && renderedErrors.has(state.error),
+      );
+      if (isRendered || renderedErrors.has(error) || toastedErrors.has(error)) return;
+      toastedErrors.add(error);
+      notices.showNotice(getUserMessage(error), {
+        label: 'Retry',
+        onPress: () => client.refetchQueries(FAILED_DATABASE_QUERIES),
+      });
+    }, TOAST_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [client, error, notices]);
 }

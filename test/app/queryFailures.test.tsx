@@ -47,6 +47,23 @@ test('Retry loads the failed query again', async () => {
   expect(screen.queryByText('Some filters didn’t load')).toBeNull();
 });
 
+test('shows one error when every query of a screen fails', async () => {
+  const { shownNotices } = await renderWithFailingQuery('from "articles"');
+
+  expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
+  expect(shownNotices.filter(({ action }) => action?.label === 'Retry')).toEqual([]);
+});
+
+test('that error’s Retry loads every failed query', async () => {
+  const { endFailure } = await renderWithFailingQuery('from "articles"');
+  endFailure();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await settleApp();
+
+  expect(screen.getByRole('radio', { name: 'Unread 1' })).toBeOnTheScreen();
+});
+
 test('shows any other error in a toast', async () => {
   const { shownNotices } = await renderWithFailingQuery('from "pending_subscriptions"');
 

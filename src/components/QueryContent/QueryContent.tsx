@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useRetry } from '../../queries/queryErrors';
 import { ErrorState } from '../ErrorState';
 import { ListSkeleton } from '../ListSkeleton';
 
@@ -15,7 +16,8 @@ export function QueryContent<Result>({
   children,
   skeleton = <ListSkeleton />,
 }: QueryContentProps<Result>): ReactNode {
+  const retry = useRetry(query);
   if (query.isPending) return skeleton;
-  if (query.isError) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+  if (query.isError) return <ErrorState error={query.error} onRetry={retry} />;
   return children(query.data);
 }

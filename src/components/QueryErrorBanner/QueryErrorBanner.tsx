@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useMarkErrorShown } from '../../queries/queryErrors';
+import { useMarkErrorShown, useRetry } from '../../queries/queryErrors';
 import { getUserMessage } from '../../utils/userError';
 import { Banner } from '../Banner';
 
@@ -17,6 +17,6 @@ export function QueryErrorBanner({
   title = getUserMessage(query.error),
 }: QueryErrorBannerProps): ReactNode {
   useMarkErrorShown(query.error);
-  const action = { label: 'Retry', onPress: query.refetch };
+  const action = { label: 'Retry', onPress: useRetry(query) };
   return <Banner icon={TriangleAlert} title={title} action={action} isError />;
 }

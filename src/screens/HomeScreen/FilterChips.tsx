@@ -18,6 +18,8 @@ import { useFilterName } from './useFilterName';
 
 interface FilterChipsProps {
   filter: ArticleFilter;
+  /** Whether the list shows an error, whose Retry also loads the filters. */
+  hasListFailed: boolean;
   onChange: (filter: ArticleFilter) => void;
 }
 
@@ -27,7 +29,7 @@ const VIEWS = [
   { view: 'all', label: 'All' },
 ] as const;
 
-export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
+export function FilterChips({ filter, hasListFailed, onChange }: FilterChipsProps): ReactNode {
   const styles = useStyles();
   const queries = [useFoldersQuery(), useArticleFeedsQuery(), useTagsQuery()] as const;
   const [{ data: folders = [] }, { data: feeds = [] }, { data: tags = [] }] = queries;
@@ -111,7 +113,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
           />
         )}
       </ScrollView>
-      {failedQuery && (
+      {failedQuery && !hasListFailed && (
         <View style={styles.banners}>
           <QueryErrorBanner title="Some filters didn’t load" query={failedQuery} />
         </View>

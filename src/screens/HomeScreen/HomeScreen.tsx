@@ -107,7 +107,11 @@ export function HomeScreen(): ReactNode {
               height={chipBarHeight}
               onHeightChange={setChipBarHeight}
             >
-              <FilterChips filter={filter} onChange={changeFilter} />
+              <FilterChips
+                filter={filter}
+                hasListFailed={listQuery.isError}
+                onChange={changeFilter}
+              />
             </ChipBar>
           )}
           <RefreshProgress />
