@@ -14,6 +14,7 @@ export const useStyles = createStyleHook((colors) => ({
   activeRow: { backgroundColor: colors.surfaceVariant },
   lead: { flex: 1 },
   leadText: { gap: SPACING.xs, paddingTop: SPACING.md },
+  leadThumbnail: { paddingTop: SPACING.md },
   text: { flex: 1, gap: SPACING.xs },
   compactText: { flex: 1, gap: SPACING.xxs },
   byline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, overflow: 'hidden' },

@@ -5,7 +5,7 @@ import { Thumbnail } from '../Thumbnail';
 
 interface ArticleThumbnailProps extends Pick<
   ComponentProps<typeof Thumbnail>,
-  'size' | 'cornerRadius' | 'onError'
+  'size' | 'cornerRadius' | 'onError' | 'onLoad'
 > {
   article: ArticleListItem;
 }

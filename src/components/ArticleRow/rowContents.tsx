@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ArticleListItem } from '../../database/repositories/articleRepository';
-import { useFailedImageUrls } from '../../hooks/useFailedImageUrls';
+import { useWideImage } from '../../hooks/useWideImage';
 import { RADII, type TextVariant } from '../../theme';
 import { BidiText } from '../BidiText';
 import { ArticleByline } from './ArticleByline';
@@ -27,29 +27,35 @@ function ArticleTitle({ article, variant = 'headline', lineCount }: ArticleTitle
   );
 }
 
-/** `children` are shown only if the image is absent or fails to load. */
+/** `children` are shown only if there is no wide image. */
 function LeadContent({ article, age, children }: RowContentProps): ReactNode {
   const styles = useStyles();
-  const [failedUrls, addFailedUrl] = useFailedImageUrls();
-  const hasImage = article.imageUrl !== null && !failedUrls.includes(article.imageUrl);
+  const { status, ...imageHandlers } = useWideImage(article.imageUrl);
   return (
-    <View style={styles.lead}>
-      {hasImage && (
-        <ArticleThumbnail
-          article={article}
-          size="wide"
-          cornerRadius={RADII.card}
-          onError={addFailedUrl}
-        />
-      )}
-      <View style={styles.leadText}>
-        <ArticleByline article={article} age={age}>
-          <ArticleStatus article={article} isInline />
-        </ArticleByline>
-        <ArticleTitle article={article} variant="sheetTitle" lineCount={4} />
-        {!hasImage && children}
+    <>
+      <View style={styles.lead}>
+        {status === 'wide' && (
+          <ArticleThumbnail
+            article={article}
+            size="wide"
+            cornerRadius={RADII.card}
+            {...imageHandlers}
+          />
+        )}
+        <View style={styles.leadText}>
+          <ArticleByline article={article} age={age}>
+            <ArticleStatus article={article} isInline />
+          </ArticleByline>
+          <ArticleTitle article={article} variant="sheetTitle" lineCount={4} />
+          {status !== 'wide' && children}
+        </View>
       </View>
-    </View>
+      {status === 'small' && (
+        <View style={styles.leadThumbnail}>
+          <ArticleThumbnail article={article} size={76} />
+        </View>
+      )}
+    </>
   );
 }
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ArticleListItem } from '../../database/repositories/articleRepository';
 import { useClockText } from '../../hooks/useClockText';
-import { useFailedImageUrls } from '../../hooks/useFailedImageUrls';
+import { useWideImage } from '../../hooks/useWideImage';
 import { formatAge } from '../../utils/formatting';
 import { ArticleByline, ArticleStatus } from '../ArticleRow';
 import { BidiText } from '../BidiText';
@@ -28,7 +28,7 @@ export function NextArticleCard({
   const { feedTitle, imageUrl, publishedAt, title } = article;
   const styles = useStyles();
   const age = useClockText(() => formatAge(publishedAt));
-  const [failedUrls, addFailedUrl] = useFailedImageUrls();
+  const { status, ...imageHandlers } = useWideImage(imageUrl);
 
   return (
     <View style={styles.section}>
@@ -36,12 +36,16 @@ export function NextArticleCard({
         {unreadCount ? `Next · ${unreadCount} unread` : 'Next'}
       </Text>
       <Card>
-        <Touchable aria-label={`Next: ${title}, ${feedTitle}`} onPress={() => onPress()}>
-          {imageUrl !== null && !failedUrls.includes(imageUrl) && (
+        <Touchable
+          kind="card"
+          aria-label={`Next: ${title}, ${feedTitle}`}
+          onPress={() => onPress()}
+        >
+          {status === 'wide' && (
             <Image
               source={imageUrl}
               accessibilityLabel=""
-              onError={() => addFailedUrl(imageUrl)}
+              {...imageHandlers}
               style={styles.image}
             />
           )}

@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import { OPACITY, RADII, useColors } from '../../theme';
 
-interface ThumbnailProps {
+interface ThumbnailProps extends Pick<ImageProps, 'onLoad'> {
   imageUrl: string | null | undefined;
   /** The side of a square, or `wide` for a picture that spans its parent. */
   size: number | 'wide';
@@ -12,7 +12,7 @@ interface ThumbnailProps {
   fallback?: ReactNode;
   /** Resolves to a local copy of `imageUrl`, which is shown if `imageUrl` fails to load. */
   findSavedUri?: (imageUrl: string) => Promise<string | null>;
-  onError?: (imageUrl: string) => void;
+  onError?: () => void;
 }
 
 const WIDE_ASPECT_RATIO = 2.1;
@@ -25,6 +25,7 @@ export function Thumbnail({
   fallback = null,
   findSavedUri,
   onError,
+  onLoad,
 }: ThumbnailProps): ReactNode {
   const colors = useColors();
   // The URL is stored, not a flag, because lists recycle this component for other images.
@@ -40,7 +41,7 @@ export function Thumbnail({
       return;
     }
     setFailedUrl(url);
-    onError?.(url);
+    onError?.();
   }
 
   return (
@@ -50,6 +51,7 @@ export function Thumbnail({
       cachePolicy="memory-disk"
       accessibilityLabel=""
       onError={() => void handleError(imageUrl)}
+      onLoad={onLoad}
       style={{
         ...(size === 'wide'
           ? { width: '100%', aspectRatio: WIDE_ASPECT_RATIO }

@@ -91,7 +91,7 @@ export function deleteFeeds(database: Database, ids: number[]): Promise<void> {
   });
 }
 
-export type FeedListItem = Pick<Feed, 'id' | 'title' | 'imageUrl' | 'folderId'>;
+export type FeedListItem = Pick<Feed, 'id' | 'title' | 'imageUrl' | 'folderId' | 'showsOnHome'>;
 
 /** Lists the subscribed feeds that have articles, without the columns that each refresh changes. */
 export function listArticleFeeds(database: Database): Promise<FeedListItem[]> {
@@ -108,6 +108,7 @@ export function listArticleFeeds(database: Database): Promise<FeedListItem[]> {
       title: feeds.title,
       imageUrl: feeds.imageUrl,
       folderId: feeds.folderId,
+      showsOnHome: feeds.showsOnHome,
     })
     .from(feeds)
     .where(and(eq(feeds.subscribed, true), hasArticles))

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Funnel from 'lucide-react-native/icons/funnel';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { useIsLibraryEmpty } from '../../queries/articleQueries';
+import { useArticleFeedsQuery } from '../../queries/feedQueries';
 import { useIsOnline } from '../../queries/useIsOnline';
 import { isNarrowedFilter } from '../../utils/isNarrowedFilter';
 import { useRefreshFailures } from './useRefreshFailures';
@@ -23,11 +25,26 @@ export function HomeEmptyState({ filter, onChangeFilter }: HomeEmptyStateProps):
   const isNarrowed = isNarrowedFilter(filter);
   const isOnline = useIsOnline();
   const { failingFeeds, failingAccounts } = useRefreshFailures();
+  const { data: feeds = [] } = useArticleFeedsQuery();
+  const areAllFeedsOffHome = feeds.length > 0 && feeds.every((feed) => !feed.showsOnHome);
   const showAllAction = {
     label: 'Show all stories',
     onPress: () => onChangeFilter({ ...filter, view: 'all' }),
   };
 
+  if (areAllFeedsOffHome && filter.view !== 'saved' && !isNarrowed) {
+    return (
+      <EmptyState
+        icon={EyeOff}
+        title="Your sources are kept off Home"
+        message="Open one in Sources, or turn on Show on Home in its settings."
+        action={{
+          label: 'Open Sources',
+          onPress: () => navigation.navigate('Tabs', { screen: 'Sources' }),
+        }}
+      />
+    );
+  }
   if (isLibraryEmpty || (filter.view === 'all' && !isNarrowed)) {
     return (
       <EmptyState

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Headline } from '../../../database/repositories/headlineRepository';
 import { useListeningTime } from '../../../hooks/useListeningTime';
+import { useServices } from '../../../hooks/useServices';
 import { formatAge, joinMetadata } from '../../../utils/formatting';
 import { Artwork } from '../../Artwork';
 import { Text } from '../../Text';
@@ -14,13 +15,19 @@ interface HeadlineCardProps {
 
 export function HeadlineCard({ headline, isSpoken }: HeadlineCardProps): ReactNode {
   const styles = useStyles();
+  const { articles } = useServices();
   const listeningTime = useListeningTime(headline);
   const { feedImageUrl, feedTitle, imageUrl, publishedAt, title } = headline;
 
   return (
     <View role="group" aria-label="Current headline" style={styles.card}>
       <View style={styles.source}>
-        <Artwork name={feedTitle} imageUrl={imageUrl ?? feedImageUrl} size={52} />
+        <Artwork
+          name={feedTitle}
+          imageUrl={imageUrl ?? feedImageUrl}
+          size={52}
+          findSavedUri={(url) => articles.findSavedImageUri(headline.id, url)}
+        />
         <View style={styles.sourceText}>
           <Text variant="bodyBold" numberOfLines={1}>
             {feedTitle}

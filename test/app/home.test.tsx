@@ -1,0 +1,53 @@
+import { act, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { createPlaybackFixture } from '../support/createPlaybackFixture';
+import { openScreen, renderApp, settleApp } from './renderApp';
+
+jest.useFakeTimers();
+
+const IMAGE_URL = 'https://harbor.test/ferry.jpg';
+const SAVED_URI = 'file:///images/ferry';
+
+async function createAppWithArticle() {
+  const { app, addArticle } = await createPlaybackFixture();
+  app.settingsStore.setState({ hasCompletedOnboarding: true });
+  return { app, articleRef: await addArticle('Ferry', { imageUrl: IMAGE_URL }) };
+}
+
+function listImages(source: string) {
+  return screen.UNSAFE_queryAllByType(Image).filter(({ props }) => props.source === source);
+}
+
+test('says so when every source is kept off Home', async () => {
+  const { app } = await createAppWithArticle();
+  await app.feeds.setShowsOnHome(1, false);
+
+  await renderApp(app);
+
+  expect(screen.getByText('Your sources are kept off Home')).toBeOnTheScreen();
+});
+
+test.each([
+  [1200, '100%'],
+  [150, 76],
+])('a lead image of %d pixels has the width %s', async (width, expected) => {
+  await renderApp((await createAppWithArticle()).app);
+
+  act(() => listImages(IMAGE_URL)[0].props.onLoad({ source: { width } }));
+
+  expect(listImages(IMAGE_URL).map(({ props }) => props.style.width)).toEqual([expected]);
+});
+
+test('the Playlist shows the saved copy of an image that fails to load', async () => {
+  const { app, articleRef } = await createAppWithArticle();
+  jest.spyOn(app.articles, 'findSavedImageUri').mockResolvedValue(SAVED_URI);
+  await app.feeds.setShowsOnHome(1, false);
+  await app.playback.appendItems([articleRef]);
+  await renderApp(app);
+  await openScreen('Tabs', { screen: 'Playlist' });
+
+  listImages(IMAGE_URL)[0].props.onError();
+  await settleApp();
+
+  expect(listImages(SAVED_URI)).toHaveLength(1);
+});
