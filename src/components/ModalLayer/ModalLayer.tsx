@@ -24,7 +24,6 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps): React
       <View
         {...useLayerAccessibility(layerId)}
         role="dialog"
-        aria-modal
         aria-label={label}
         onAccessibilityEscape={onClose}
         collapsable={false}

@@ -67,7 +67,7 @@ export function SwipeableRow({
     });
 
   return (
-    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+    <GestureDetector gesture={swipeGesture}>
       <View style={styles.viewport}>
         <Animated.View style={slideStyle}>
           {wasTouched && rightSwipeAction && (
