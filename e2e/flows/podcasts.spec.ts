@@ -142,9 +142,7 @@ for (const address of ['slow.example/feed', 'slow.example']) {
 
     await searchPodcasts(page, address);
 
-    await expect(
-      page.getByRole('button', { name: 'Open this podcast slow.example' }),
-    ).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Open this show slow.example' })).toBeVisible();
   });
 }
 

@@ -14,6 +14,7 @@ for (const theme of ['light', 'dark'] as const) {
     await pressButton(page, /^Harbor Post Site having trouble/);
     await pressButton(page, 'Back');
     await chooseMenuItem(page, 'More options', 'Mark all read');
+    await page.getByText('Nothing unread so far').waitFor();
     await captureScreen(page, `home-empty-after-failure-${theme}`);
     await openTab(page, 'Sources');
     await pressButton(page, /^News/);

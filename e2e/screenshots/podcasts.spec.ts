@@ -50,7 +50,7 @@ test('finding a show', async ({ page, context }) => {
   await page.getByRole('button', { name: 'Subscribe to Slow Science' }).waitFor();
   await captureScreen(page, 'podcasts-empty');
   await searchPodcasts(page, 'qqqzzz');
-  await page.getByText('No podcasts found').waitFor();
+  await page.getByText('No shows found').waitFor();
   await captureScreen(page, 'podcasts-search-empty');
   await searchPodcasts(page, 'science');
   await page.getByRole('button', { name: /^Slow Science/ }).waitFor();
@@ -68,7 +68,7 @@ test('a show that loads, fails or is empty', async ({ page }) => {
   await searchPodcasts(page, `${addresses.standInUrl}/podcasts/night-shift/feed`);
   await captureScreen(page, 'podcasts-search-url');
   await page.route(FEED_ROUTE, (route) => route.abort());
-  await pressButton(page, /^Open this podcast/);
+  await pressButton(page, /^Open this show/);
   await captureScreen(page, 'show-failed');
   await page.route(
     FEED_ROUTE,
@@ -143,7 +143,7 @@ test('a show with a text post and no transcript, in the dark theme', async ({ pa
   await launchApp(page, { settings: { theme: 'dark' } });
   await openTab(page, 'Podcasts');
   await searchPodcasts(page, `${addresses.standInUrl}/podcasts/night-shift/feed`);
-  await pressButton(page, /^Open this podcast/);
+  await pressButton(page, /^Open this show/);
   await pressButton(page, 'Subscribe');
   await queueEpisode(page, 'Fog at four');
   await captureScreen(page, 'show-dark');
@@ -187,7 +187,7 @@ test('a download that loses its connection', async ({ page, context }) => {
   await context.setOffline(true);
   await captureScreen(page, 'playlist-download-waiting');
   await openTab(page, 'Podcasts');
-  await page.getByText('Connect to find new sources.').scrollIntoViewIfNeeded();
+  await page.getByText('Connect to find new shows.').scrollIntoViewIfNeeded();
   await captureScreen(page, 'podcasts-offline');
   await openShow(page, 'Slow Science');
   await captureScreen(page, 'show-offline');

@@ -9,8 +9,14 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePick
   open: (options: object) => mockOpenDialog(options),
 }));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);
 
 const getTimestamp = (time: string) => Date.parse(`2001-01-01T${time}Z`);
 

@@ -12,10 +12,11 @@ import { styles } from './CatalogError.styles';
 
 interface CatalogErrorProps {
   title: string;
+  noun?: 'sources' | 'shows';
   onRetry: () => void;
 }
 
-export function CatalogError({ title, onRetry }: CatalogErrorProps): ReactNode {
+export function CatalogError({ title, noun = 'sources', onRetry }: CatalogErrorProps): ReactNode {
   const navigation = useNavigation();
   const addByUrlAction = useAddByUrlAction();
   const isOnline = useIsOnline();
@@ -24,7 +25,7 @@ export function CatalogError({ title, onRetry }: CatalogErrorProps): ReactNode {
       <EmptyState
         icon={CloudOff}
         title="Offline"
-        message="Connect to find new sources."
+        message={`Connect to find new ${noun}.`}
         action={{ label: 'Retry', icon: RotateCw, onPress: onRetry }}
       />
     );
@@ -34,7 +35,7 @@ export function CatalogError({ title, onRetry }: CatalogErrorProps): ReactNode {
     <EmptyState
       icon={CloudOff}
       title={title}
-      message="Earshot’s server can’t be reached. You can still add sources yourself."
+      message={`Earshot’s server can’t be reached. You can still add ${noun} yourself.`}
     >
       <View style={styles.alternatives}>
         <Button {...addByUrlAction} />

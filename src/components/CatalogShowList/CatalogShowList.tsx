@@ -30,7 +30,7 @@ export function CatalogShowList({
   const getArtworkUrl = useCatalogArtworkLookup();
   const findSubscribedFeed = useSubscribedFeedLookup();
   if (entries.isPending) return <ListSkeleton layout="listRow" />;
-  if (entries.isError) return <CatalogError title={errorTitle} onRetry={onRetry} />;
+  if (entries.isError) return <CatalogError title={errorTitle} noun="shows" onRetry={onRetry} />;
   if (entries.data.length === 0) return <NoShowsFound />;
 
   return (

@@ -8,7 +8,7 @@ export function NoShowsFound(): ReactNode {
   return (
     <EmptyState
       icon={Search}
-      title="No podcasts found"
+      title="No shows found"
       message="You can add any show by the address of its feed."
       action={addByUrlAction}
     />

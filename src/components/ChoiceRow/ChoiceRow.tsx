@@ -19,7 +19,7 @@ export function ChoiceRow({ isSelected, leading, ...rowProps }: ChoiceRowProps):
         isChecked={isSelected}
         leading={
           <>
-            <SelectionMark isSelected={isSelected} />
+            <SelectionMark kind={rowProps.role} isSelected={isSelected} />
             {leading}
           </>
         }

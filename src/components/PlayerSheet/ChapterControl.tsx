@@ -1,3 +1,4 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import List from 'lucide-react-native/icons/list';
 import { type ReactNode, useState } from 'react';
 import type { Chapter } from '../../database/schema';
@@ -6,7 +7,9 @@ import { useServices } from '../../hooks/useServices';
 import { formatTimecode } from '../../playback/formatPlayback';
 import { selectChapterIndex } from '../../playback/playbackStore';
 import { Chip } from '../Chip';
-import { OptionSheet } from '../OptionSheet';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { ListSheet } from '../ListSheet';
 
 export function ChapterControl({ chapters }: { chapters: Chapter[] }): ReactNode {
   const { playback } = useServices();
@@ -18,15 +21,27 @@ export function ChapterControl({ chapters }: { chapters: Chapter[] }): ReactNode
     <>
       <Chip icon={List} label="Chapters" onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && (
-        <OptionSheet
+        <ListSheet
           title="Chapters"
-          options={chapters.map(({ title, startSec }, index) => ({
-            value: index,
+          items={chapters.map(({ title, startSec }, index) => ({
             label: title,
-            detail: formatTimecode(startSec),
+            startSec,
+            isCurrent: index === currentIndex,
           }))}
-          selectedValue={currentIndex}
-          onSelect={(index) => playback.seekToTime(chapters[index]?.startSec ?? 0)}
+          renderItem={({ label, startSec, isCurrent }) => (
+            <ListRow
+              role="radio"
+              isChecked={isCurrent}
+              title={label}
+              titleColor={isCurrent ? 'primary' : undefined}
+              subtitle={formatTimecode(startSec)}
+              trailing={isCurrent && <Icon icon={AudioLines} color="primary" />}
+              onPress={() => {
+                setIsSheetOpen(false);
+                playback.seekToTime(startSec);
+              }}
+            />
+          )}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

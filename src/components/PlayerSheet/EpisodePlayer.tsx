@@ -15,6 +15,7 @@ import { type MenuItem, OverflowMenu } from '../OverflowMenu';
 import { QueryContent } from '../QueryContent';
 import { SegmentedControl } from '../SegmentedControl';
 import { TintGradient } from '../TintGradient';
+import { BottomFade } from './BottomFade';
 import { ChapterControl } from './ChapterControl';
 import { EpisodeCover } from './EpisodeCover';
 import { EpisodeHeader } from './EpisodeHeader';
@@ -88,6 +89,7 @@ export function EpisodePlayer({ item, actions }: PlayerProps<AudioItem>): ReactN
                 </QueryContent>
               </ScrollView>
             )}
+            {tab === 'notes' && <BottomFade />}
             <TintGradient color={palette.background} height={TOP_FADE_HEIGHT} />
           </View>
         </PlayerLayout>

@@ -15,7 +15,7 @@ export function NarrationPlayer({ item, actions }: PlayerProps<SpokenItem>): Rea
   return (
     <PlayerSurface>
       {item.headlines ? (
-        <HeadlinesView run={item} headlines={item.headlines} onClose={actions.closePlayer} />
+        <HeadlinesView run={item} headlines={item.headlines} />
       ) : (
         <PlayerLayout
           item={item}

@@ -1,11 +1,10 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsLandscapePhone } from '../../hooks/useIsLandscapePhone';
 import type { PlayableItem } from '../../queue/queueHandlers';
-import { IconButton } from '../IconButton';
 import { PassedHeadlinesOffer } from '../PassedHeadlinesOffer';
 import { Text } from '../Text';
+import { ClosePlayerButton } from './ClosePlayerButton';
 import { CurrentSpeedControl } from './CurrentSpeedControl';
 import { PlaybackErrorBanner } from './PlaybackErrorBanner';
 import type { PlayerProps } from './playerProps';
@@ -39,7 +38,7 @@ export function PlayerLayout({
     <View style={isLandscapePhone ? styles.row : styles.column}>
       <View style={styles.content}>
         <SheetDragArea style={styles.bar}>
-          <IconButton icon={ChevronDown} label="Close Player" onPress={actions.closePlayer} />
+          <ClosePlayerButton />
           <Text
             variant="sectionLabel"
             color="onSurfaceVariant"

@@ -24,7 +24,12 @@ export const useStyles = createStyleHook((colors) => ({
     marginBottom: SPACING.md,
   },
   tabs: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
-  notes: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.lg },
+  // The last line scrolls clear of the fade.
+  notes: {
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.lg,
+    paddingBottom: 2 * SPACING.xxl,
+  },
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1, gap: SPACING.xxs },
   cover: { flex: 1, alignItems: 'center', justifyContent: 'center', margin: SPACING.gutter },

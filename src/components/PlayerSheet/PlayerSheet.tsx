@@ -14,7 +14,6 @@ export function PlayerSheet({ onClose }: { onClose: () => void }): ReactNode {
 
   // The sheet's portal is outside the screen's navigation context.
   const actions: PlayerActions = {
-    closePlayer: onClose,
     openArticle(articleId) {
       onClose();
       navigation.navigate('Reader', { articleId });

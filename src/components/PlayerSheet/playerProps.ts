@@ -2,7 +2,6 @@ import type { PlayableItem } from '../../queue/queueHandlers';
 
 /** Each closes the Player. */
 export interface PlayerActions {
-  closePlayer: () => void;
   openArticle: (articleId: number) => void;
   openShow: (feedUrl: string) => void;
   openVoiceSettings: () => void;

@@ -1,12 +1,19 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { Icon } from '../Icon';
 
-export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactNode {
+interface SelectionMarkProps {
+  kind: 'radio' | 'checkbox';
+  isSelected: boolean;
+}
+
+export function SelectionMark({ kind, isSelected }: SelectionMarkProps): ReactNode {
   return isSelected ? (
-    <Icon icon={CircleCheck} color="primary" />
+    <Icon icon={kind === 'radio' ? CircleCheck : SquareCheck} color="primary" />
   ) : (
-    <Icon icon={Circle} color="onSurfaceVariant" />
+    <Icon icon={kind === 'radio' ? Circle : Square} color="onSurfaceVariant" />
   );
 }

@@ -55,7 +55,7 @@ export function OpmlTab(): ReactNode {
   return (
     <EmptyState
       icon={selection.isError ? TriangleAlert : FileUp}
-      title={selection.isError ? getUserMessage(selection.error) : 'Bring your feeds with you'}
+      title={selection.isError ? getUserMessage(selection.error) : 'Bring your sources with you'}
       message="Export your subscriptions from another reader or podcast app as OPML, then choose that file."
       action={{ label: 'Choose file', onPress: selection.mutate }}
     />

@@ -54,7 +54,7 @@ export function SuggestionList({ suggestions }: { suggestions: Suggestion[] }): 
         subtitle={subtitle}
         leading={<Artwork name={title} imageUrl={imageUrl} size={40} />}
         trailing={
-          subscribedFeed && (
+          subscribedFeed !== undefined && (
             <IconLabel
               icon={Check}
               label={getSubscriptionLabels(subscribedFeed).state}

@@ -13,7 +13,7 @@ import { styles } from './RulePreview.styles';
 function describePreview(preview: FilterPreview | null): string {
   if (!preview) return 'Matching stories appear here as you type.';
   const { matchCount, testedCount, untestedCount } = preview;
-  if (testedCount === 0) return 'This feed has no stories to try the rule on yet.';
+  if (testedCount === 0) return 'This source has no stories to try the rule on yet.';
   const result = `Matches ${matchCount} of ${formatCount(testedCount, 'story', 'stories')}`;
   return joinMetadata(result, untestedCount > 0 && `checking ${untestedCount} older…`);
 }

@@ -58,7 +58,7 @@ export const HomeArticleRow = memo(function HomeArticleRow({
         role="checkbox"
         aria-checked={isSelected}
         isActive={isSelected}
-        leading={<SelectionMark isSelected={isSelected} />}
+        leading={<SelectionMark kind="checkbox" isSelected={isSelected} />}
         onPress={() => selection.toggleId(id)}
       >
         {excerpt}

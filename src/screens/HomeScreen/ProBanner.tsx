@@ -11,7 +11,7 @@ export function ProBanner(): ReactNode {
   const navigation = useNavigation();
 
   return (
-    <Touchable onPress={() => navigation.navigate('Pro')} style={styles.banner}>
+    <Touchable kind="row" onPress={() => navigation.navigate('Pro')} style={styles.banner}>
       <Badge value="Ad" />
       <Text variant="secondary" color="onSurfaceVariant" style={styles.text}>
         <Text variant="label">Earshot PRO</Text> · 8 hours free

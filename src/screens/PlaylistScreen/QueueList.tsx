@@ -6,6 +6,7 @@ import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable
 import type { FlatList } from 'react-native-gesture-handler';
 import { Section } from '../../components/Section';
 import type { QueueEntry } from '../../database/repositories/queueRepository';
+import { useScrollHairline } from '../../hooks/useScrollHairline';
 import { LAYOUT, SPACING } from '../../theme';
 import type { Action } from '../../types';
 import { CurrentEntryCard } from './CurrentEntryCard';
@@ -30,6 +31,7 @@ export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode
   const styles = useStyles();
   const listRef = useRef<FlatList<QueueEntry>>(null);
   useScrollToTop(listRef);
+  const hairline = useScrollHairline();
   const { upcomingEntries, isDragging, setListValues, pressHandle, liftRow, finishDrag } =
     useQueueDrag(entries);
   const currentEntry = entries.find((entry) => entry.state === 'playing');
@@ -65,7 +67,8 @@ export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode
       onDragBegin={beginDrag}
       onPlaceholderIndexChange={() => selectionAsync().catch(console.error)}
       onDragEnd={finishDrag}
-      containerStyle={styles.column}
+      onScrollOffsetChange={hairline.setOffset}
+      containerStyle={[styles.column, hairline.style]}
       contentContainerStyle={styles.list}
       renderItem={renderEntry}
       ListHeaderComponent={

@@ -25,7 +25,7 @@ export function SearchResults({ query }: { query: string }): ReactNode {
       <Card>
         <ListRow
           icon={Rss}
-          title="Open this podcast"
+          title="Open this show"
           subtitle={getDisplayHost(feedUrl)}
           onPress={() => navigation.navigate('ShowDetail', { feedUrl })}
         />

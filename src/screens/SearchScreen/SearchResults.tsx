@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { Text } from '../../components/Text';
+import { useScrollHairline } from '../../hooks/useScrollHairline';
 import { useArticleSearchQuery } from '../../queries/articleQueries';
 import { useAppendArticlesToQueue } from '../../queries/queueQueries';
 import { styles } from './SearchScreen.styles';
@@ -18,7 +19,7 @@ interface SearchResultsProps {
   onOpen: (articleId: number) => void;
 }
 
-export const EXCERPT_NOTE = 'Stories you haven’t opened are searched by their excerpt.';
+const EXCERPT_NOTE = 'Stories you haven’t opened are searched by their excerpt.';
 const PAGE_SIZE = 50;
 
 export function SearchResults({ query, openArticleId, onOpen }: SearchResultsProps): ReactNode {
@@ -27,6 +28,7 @@ export function SearchResults({ query, openArticleId, onOpen }: SearchResultsPro
   const [paging, setPaging] = useState({ query, limit: PAGE_SIZE });
   const limit = paging.query === query ? paging.limit : PAGE_SIZE;
   const resultsQuery = useArticleSearchQuery(query, limit);
+  const hairline = useScrollHairline();
 
   return (
     <QueryContent query={resultsQuery}>
@@ -36,7 +38,7 @@ export function SearchResults({ query, openArticleId, onOpen }: SearchResultsPro
             <EmptyState
               icon={SearchX}
               title="No stories found"
-              message={`Nothing matches “${query}”. Try fewer or different words. ${EXCERPT_NOTE}`}
+              message={`Nothing matches “${query}”. ${EXCERPT_NOTE}`}
             />
           </ScrollColumn>
         ) : (
@@ -46,6 +48,8 @@ export function SearchResults({ query, openArticleId, onOpen }: SearchResultsPro
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={{ disabled: true }}
+            style={hairline.style}
+            onScroll={hairline.onScroll}
             ListHeaderComponent={
               <Text variant="metadata" color="onSurfaceVariant" style={styles.note}>
                 {EXCERPT_NOTE}

@@ -8,7 +8,7 @@ import { ScrollColumn } from '../../components/ScrollColumn';
 import { SearchField } from '../../components/SearchField';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useOpenArticle } from '../../hooks/useOpenArticle';
-import { EXCERPT_NOTE, SearchResults } from './SearchResults';
+import { SearchResults } from './SearchResults';
 
 const SEARCH_DELAY_MS = 60;
 
@@ -31,7 +31,7 @@ export function SearchScreen(): ReactNode {
             <EmptyState
               icon={Search}
               title="Search every story"
-              message={`Headlines and text from all your sources, even when you’re offline. ${EXCERPT_NOTE}`}
+              message="Headlines and text from all your sources, even when you’re offline."
             />
           </ScrollColumn>
         ) : (

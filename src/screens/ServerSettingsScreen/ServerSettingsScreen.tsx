@@ -50,7 +50,7 @@ export function ServerSettingsScreen(): ReactNode {
       <ScrollColumn>
         <Text color="onSurfaceVariant">
           The server fetches full text, and provides search, online voices, online translation and
-          summaries. Without it, Earshot still refreshes your feeds and reads them aloud.
+          summaries. Without it, Earshot still refreshes your sources and reads them aloud.
         </Text>
         {customUrl === UNKNOWN_SERVER_URL && (
           <Banner

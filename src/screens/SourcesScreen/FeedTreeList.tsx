@@ -14,6 +14,7 @@ import {
 } from '../../feeds/feedTree';
 import { useLibraryRefresh } from '../../hooks/useLibraryRefresh';
 import type { MultiSelection } from '../../hooks/useMultiSelection';
+import { useScrollHairline } from '../../hooks/useScrollHairline';
 import { useSetting } from '../../hooks/useSetting';
 import { FeedTreeItem } from './FeedTreeItem';
 import { GroupChoiceRow } from './GroupChoiceRow';
@@ -37,6 +38,7 @@ export function FeedTreeList({ tree, selection }: FeedTreeListProps): ReactNode 
   const { isRefreshing, refreshLibrary } = useLibraryRefresh();
   const listRef = useRef<FlashListRef<FeedTreeRow>>(null);
   useScrollToTop(listRef);
+  const hairline = useScrollHairline();
 
   const selectAllRow = selection.selectedIds && (
     <View style={[styles.row, styles.firstRow, styles.lastRow]}>
@@ -61,6 +63,8 @@ export function FeedTreeList({ tree, selection }: FeedTreeListProps): ReactNode 
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
+        style={hairline.style}
+        onScroll={hairline.onScroll}
         contentContainerStyle={styles.list}
         refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshLibrary} />}
         ListHeaderComponent={selectAllRow}

@@ -1,4 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -19,6 +18,7 @@ import { SaveButton } from '../../SaveButton';
 import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
 import { BottomFade } from '../BottomFade';
+import { ClosePlayerButton } from '../ClosePlayerButton';
 import { PlaybackErrorBanner } from '../PlaybackErrorBanner';
 import { SheetDragArea } from '../SheetDragArea';
 import { ClosingCard } from './ClosingCard';
@@ -29,13 +29,12 @@ import { useStyles } from './HeadlinesView.styles';
 interface HeadlinesViewProps {
   run: QueueRef;
   headlines: Headline[];
-  onClose: () => void;
 }
 
 const UPCOMING_COUNT = 12;
 
 /** The Player during a headline run. */
-export function HeadlinesView({ run, headlines, onClose }: HeadlinesViewProps): ReactNode {
+export function HeadlinesView({ run, headlines }: HeadlinesViewProps): ReactNode {
   const styles = useStyles();
 
   const { fontScale, height } = useWindowDimensions();
@@ -76,7 +75,7 @@ export function HeadlinesView({ run, headlines, onClose }: HeadlinesViewProps): 
     <View style={isLandscapePhone ? styles.row : styles.column}>
       <View style={styles.column}>
         <SheetDragArea style={styles.header}>
-          <IconButton icon={ChevronDown} label="Close Player" onPress={onClose} />
+          <ClosePlayerButton />
           <Text
             variant="sectionLabel"
             color="onSurfaceVariant"

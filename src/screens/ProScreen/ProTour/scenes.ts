@@ -73,7 +73,7 @@ export const SCENES: Scene[] = [
   {
     icon: Funnel,
     title: 'Only what matters to you',
-    message: 'Filter each feed by title, text or author, and choose which ones alert you.',
+    message: 'Filter each source by title, text or author, and choose which ones alert you.',
     rows: [
       {
         source: 'Tech',
@@ -95,7 +95,7 @@ export const SCENES: Scene[] = [
   {
     icon: Download,
     title: 'No signal needed',
-    message: 'Whole feeds saved with their pictures. Plus several accounts at once, and no ads.',
+    message: 'Whole sources saved with their pictures. Plus several accounts at once, and no ads.',
     rows: [
       {
         source: 'Travel',

@@ -25,7 +25,7 @@ export function NotificationSettingsSection(): ReactNode {
         <SwitchRow
           icon={Bell}
           title="New stories"
-          subtitle={isProUnlocked ? 'From the feeds you choose' : 'A count across all feeds'}
+          subtitle={isProUnlocked ? 'From the sources you choose' : 'A count across all sources'}
           value={isEnabled && !isBlocked}
           isDisabled={isBlocked}
           onChange={setIsEnabled}
