@@ -28,7 +28,11 @@ export function createBrowserAdapters({ serverUrl, standInUrl }: DevelopmentAddr
   return {
     serverUrl,
     allowsInsecureServer: true,
-    locale: getDeviceLocale(),
+    locale: {
+      ...getDeviceLocale(),
+      // expo-localization reports no clock format in a browser.
+      uses24HourClock: !Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions().hour12,
+    },
     mediaSession: simulatedCar.mediaSession,
     sqlDriver: wasmSqlDriver,
     quarantineDatabase: quarantineWasmDatabase,

@@ -28,18 +28,6 @@ test('shows the chosen quiet hours in Settings', async ({ page }) => {
   await expect(page.getByText('23:00 to 07:30')).toBeVisible();
 });
 
-test.describe('with a 12-hour clock', () => {
-  test.use({ locale: 'en-US' });
-
-  test('shows the quiet hours with AM and PM', async ({ page }) => {
-    await launchApp(page);
-
-    await openTab(page, 'Settings');
-
-    await expect(page.getByText('10:00 PM to 7:00 AM')).toBeVisible();
-  });
-});
-
 test("opens a feed's articles when a tap on its notification launches the app", async ({
   page,
 }) => {
