@@ -23,7 +23,6 @@ test.each([
 test.each([
   ['A picture.', IMAGE],
   ['A link.', '<p>https://ferry.test/map</p>'],
-  ['A link.', '<p>Map shop: https://ferry.test/map</p>'],
 ])('says %j after a lead-in', (cue, html) => {
   expect(listBodyTexts(`<p>This is the route:</p>${html}<p>It is short.</p>`)).toEqual([
     'This is the route:',
@@ -37,6 +36,18 @@ test.each([
   ['the related box', '<aside data-block="related"><a href="/b">Other</a></aside>'],
 ])('has no cue for %s', (_name, html) => {
   expect(listBodyTexts(`<p>It sailed.</p>${html}`)).toEqual(['It sailed.']);
+});
+
+test('says "A link." for a labelled address that is omitted', () => {
+  const html = `<p>${LONG_QUOTE.repeat(12)}</p><p>This is the route:</p><p>Map: https://ferry.test/map</p><p>It is short.</p>`;
+
+  expect(listBodyTexts(html).slice(-3)).toEqual(['This is the route:', 'A link.', 'It is short.']);
+});
+
+test('takes no comparison with "below" for a lead-in', () => {
+  expect(listBodyTexts(`<p>Fares are 10% below your budget.</p>${IMAGE}<p>It sailed.</p>`)).toEqual(
+    ['Fares are 10% below your budget.', 'It sailed.'],
+  );
 });
 
 test('has no cue in a story without text', () => {

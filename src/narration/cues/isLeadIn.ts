@@ -5,7 +5,7 @@ import { LEAD_IN_PATTERN } from '../omissions/paragraphs';
 /** Words with which a sentence points at a picture that follows it. */
 const POINTER_PATTERN = new RegExp(
   [
-    '\\bbelow(?! (?:\\W?\\d|the|an?|its|their|that|average|zero|freezing|ground|normal|sea)\\b)',
+    '\\bbelow(?<!(?:%|far|well) below)(?! (?:\\W?\\d+|the|an?|its|his|her|my|y?our|their|that|those|what|average|zero|freezing|ground|normal|sea)\\b)',
     'like (?:this|so)\\W*$|as follows|take a look|have a look|check (?:it|this) out|see for yourself',
     '\\b(?:this|these|following|next) (?:chart|diagram|graph|graphic|illustration|image|infographic|map|photo|picture|screenshot)',
     "^here(?:['’]s| is) (?:an?|the|my|our|what) .{0,40}(?:look|example|result|chart|graph|map|photo|picture|shot)",

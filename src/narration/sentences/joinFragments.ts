@@ -24,6 +24,9 @@ const TRAILING_PUNCTUATION_PATTERN = /^[.?!…](?:[”’)\]:;,]|['"“«»](?![
 /** As in "ASP.NET", "Mon.-Fri." and "/search?Q=1". A capitalized word there is a sentence that lacks its space. */
 const PUNCTUATION_IN_WORD_PATTERN =
   /^[.?!](?!\p{Lu}\p{Ll})[\p{Lu}\p{Ll}\d/ºª]|^\.[-–]\p{Lu}\p{Ll}{1,4}\./u;
+/** Code in prose, where the name before the dot is no word or the one after it is called: "fmt.Print". */
+const PACKAGE_NAME_PATTERN = /\b(?:io|os|[b-df-hj-np-tv-xz]{3,5})\.$/;
+const METHOD_CALL_PATTERN = /^\.\w+\(/;
 
 /**
  * Removes the false boundaries between `fragments`. A doubtful one is removed too: a speech engine
@@ -42,6 +45,9 @@ export function joinFragments(
     return (
       PUNCTUATION_IN_WORD_PATTERN.test(boundary) ||
       TRAILING_PUNCTUATION_PATTERN.test(boundary) ||
+      METHOD_CALL_PATTERN.test(boundary) ||
+      (sentence.endOffset === fragment.startOffset &&
+        PACKAGE_NAME_PATTERN.test(sliceText(sentence))) ||
       (LOWER_CASE_WORD_PATTERN.test(sliceText(fragment)) &&
         EXPRESSIVE_ENDING_PATTERN.test(sliceText(sentence))) ||
       endsWithAbbreviation(sliceText(sentence), sliceText(fragment), languageCode)

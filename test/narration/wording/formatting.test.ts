@@ -16,6 +16,13 @@ test.each([
   ]);
 });
 
+test.each([
+  ['Call os.Create first.', 'Call os.Create first.'],
+  ['Call ferry.Sail() first.', 'Call ferry.Sail first.'],
+])('ends no sentence inside the unformatted code of %j', (text, expectedText) => {
+  expect(listBodyTexts(`<p>${text}</p>`)).toEqual([expectedText]);
+});
+
 test('ends a sentence at a full stop that closes inline code', () => {
   expect(listBodyTexts('<p>Type <code>sail.</code> It starts.</p>')).toEqual([
     'Type sail.',

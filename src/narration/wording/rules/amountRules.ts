@@ -35,7 +35,7 @@ const AMOUNT_PATTERN = new RegExp(
 );
 /** Before these nouns, an amount is singular whichever word precedes it. */
 const DESCRIBED_NOUN_PATTERN =
-  /^-[a-z]|^ (?:acquisition|bid|budget|contract|deal|fine|fund|grant|industry|investment|lawsuit|loan|loss|market|offer|order|package|plan|program|project|range|renovation|revamp|round|settlement|valuation)\b/i;
+  /^-[a-z]|^ (?:acquisition|bid|budget|contract|deal|deficit|fine|fund|grant|increase|industry|investment|lawsuit|loan|loss|market|offer|order|package|plan|program|project|range|renovation|revamp|round|settlement|shortfall|valuation)\b/i;
 
 export function formatQuantity(number = '', magnitude = ''): string {
   const word = magnitude.replace(/^[ -]/, '').toLowerCase();

@@ -86,7 +86,7 @@ export const ANNOTATION_RULES: RuleSet[] = [
       [TICKER_PATTERN, ''],
       // Numbers of references and of a manual's sections.
       [/\((?<=[a-z]{4}[.,]?\()(?<!(?:clause|graph|ection)\()\d{1,2}(?:, ?\d{1,2})*\)| \((?<!\b(?:at|is|of|to) \()[1-9]\d?(?:, \d{1,2})+\)(?=\.$)/g, ''],
-      [/ ?\((?:@\w{2,30}|TM|tm|sic!?|\*+|[?!]{1,3}|(?:see |siehe )?(?:above|below|oben|unten))\)/g, ''],
+      [/ ?\((?:@\w{2,30}|TM|tm|sic!?|\*+|[?!]{1,3}|(?:see |siehe |(?:as )?s(?:een|hown) )?(?:above|below|oben|unten))\)/g, ''],
       [/ \((\d\d?)\)(?!%)/g, removeRepeatedNumber],
       [/,? ?\(?opens (?:in )?(?:a )?new (?:tab|window)\)?| ?[([](?:pdf(?:,? [\d.,]+ ?[km]b)?|(?:affiliate |external )?link|link is external|source|read more|pictured[^()]{0,20}|(?:photo|image|foto|bild)(?: credit)?:[^()]{1,60})[)\]]/gi, ''],
       [/ \((?:(?:see|siehe|s\.) )?(?:(?:fig(?:ure|\.)?|table|exhibit|chart|abb(?:ildung|\.)|tab(?:elle|\.)) S?\d{1,2}[a-z]?|(?:the )?(?:chart|graph|image|map|photo|picture|screenshot|table) (?:above|below))\)/gi, ''],

@@ -28,7 +28,6 @@ export const PUNCTUATION_RULES: RuleSet[] = [
       [/\[([^[\]]{1,200})\]/g, ({ groups: [words = ''] }) => (ASIDE_PATTERN.test(words) ? `(${words})` : words)],
       [/[[\]{}]/g, ' '],
       [/\(([A-Za-zÀ-ž][a-zà-ž]{0,20}-?)\)(?=[a-zà-ž]{3}|(?<=-\))[A-ZÀ-Þ])/g, '$1'],
-      [/\([\s,;]*\)/g, ''],
       [/\([\s,]+/g, '('], [/[\s,]{1,4}\)/g, ')'],
     ],
   },
@@ -38,9 +37,11 @@ export const PUNCTUATION_RULES: RuleSet[] = [
     rules: [
       [/^(\d\d?\.)(?=[A-ZÀ-ÞΑ-ΩА-Я])/g, '$1 '],
       [/(?<=[a-zà-ž]{2}[:!?]|[a-zà-ž]{3}\.\)| [A-Za-z]{2,20}\))(?=[A-ZÀ-Þ][A-Za-zà-ž ])|(?<=[a-zà-ž]{2}(?:,|…|\.{3}))(?=[A-Za-zÀ-ž])/g, ' '],
-      [/(?<= (?:[a-zà-ž]{2,20}|\d{4})\.)(?=[A-ZÀ-Þ][a-zà-ž]{0,12},? )/g, ' '],
+      [/(?<= (?:[a-zà-ž]{2,20}|\d{4})\.)(?<! (?:io|os|[b-df-hj-np-tv-xz]{3,5})\.)(?=[A-ZÀ-Þ][a-zà-ž]{0,12},? )/g, ' '],
     ],
   },
+  // Empty parentheses go only now, because they show that the dot of "ferry.Sail()" lacks no space.
+  { trigger: /\(/, rules: [[/\([\s,;]*\)/g, '']] },
   {
     trigger: /[!?]{2}|\. ?\./,
     rules: [[/([!?])[!?]+/g, '$1'], [/\.{4,}|(?:\. ){2,}\.|…\.+/g, '…'], [/(?<=\w)\.\.(?= |$)/g, '.']],
