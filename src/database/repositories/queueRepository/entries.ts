@@ -2,6 +2,7 @@ import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { formatCount } from '../../../utils/formatting';
 import { measureText, type TextSize } from '../../../utils/measureText';
 import { displayedArticleTitle, isExcerptArticle } from '../../articleExpressions';
+import { cachePreparedQuery } from '../../cachePreparedQuery';
 import type { Database } from '../../createDatabase';
 import type { QueueItem, QueueRef } from '../../entities';
 import { isUnfinished, refersToRow, selectByRefType } from '../../queueConditions';
@@ -91,52 +92,58 @@ function selectIfComplete(column: SQLWrapper): SQL<number> {
   return sql`iif(${isExcerptArticle}, 0, coalesce(${column}, 0))`;
 }
 
-/** Lists the current item, the upcoming ones in order, and then the played ones, oldest first. */
-export async function listQueueEntries(database: Database, limit = -1): Promise<QueueEntry[]> {
+const prepareEntriesQuery = cachePreparedQuery((database) => {
   const title = selectByRefType<string>({
     article: displayedArticleTitle,
     episode: episodes.title,
     summary: summaries.title,
     headlines: sql`iif(${headlineCount} > 0, 'Headlines', null)`,
   });
-  const rows = await database
-    .select({
-      id: queueItems.id,
-      refType: queueItems.refType,
-      refId: queueItems.refId,
-      order: queueItems.order,
-      state: queueItems.state,
-      title,
-      feedId: feeds.id,
-      sourceName: sql<string>`coalesce(${feeds.title}, 'Summary')`,
-      imageUrl: sql<string | null>`
+  return (
+    database
+      .select({
+        id: queueItems.id,
+        refType: queueItems.refType,
+        refId: queueItems.refId,
+        order: queueItems.order,
+        state: queueItems.state,
+        title,
+        feedId: feeds.id,
+        sourceName: sql<string>`coalesce(${feeds.title}, 'Summary')`,
+        imageUrl: sql<string | null>`
         coalesce(${articles.imageUrl}, ${episodes.imageUrl}, ${feeds.imageUrl})`,
-      saved: sql`coalesce(${articles.saved}, ${summaries.saved}, 0)`.mapWith(Boolean),
-      positionSec: sql<number>`
+        saved: sql`coalesce(${articles.saved}, ${summaries.saved}, 0)`.mapWith(Boolean),
+        positionSec: sql<number>`
         coalesce(${episodes.positionSec}, ${narrationPositions.positionSec}, 0)`,
-      durationSec: sql<number>`coalesce(${episodes.durationSec}, 0)`,
-      feedSpeed,
-      needsConnection,
-      characterCount: selectIfComplete(articles.characterCount),
-      sentenceCount: selectIfComplete(articles.sentenceCount),
-      paragraphCount: selectIfComplete(articles.paragraphCount),
-      summaryText: summaries.text,
-      headlineCount,
-    })
-    .from(queueItems)
-    .leftJoin(articles, refersToRow('article', articles.id))
-    .leftJoin(episodes, refersToRow('episode', episodes.id))
-    .leftJoin(summaries, refersToRow('summary', summaries.id))
-    .leftJoin(headlineRuns, refersToRow('headlines', headlineRuns.id))
-    .leftJoin(feeds, eq(feeds.id, sql`coalesce(${articles.feedId}, ${episodes.feedId})`))
-    .leftJoin(showPrefs, eq(showPrefs.feedId, episodes.feedId))
-    .leftJoin(narrationPositions, eq(narrationPositions.queueItemId, queueItems.id))
-    .leftJoin(episodeDownloads, eq(episodeDownloads.episodeId, episodes.id))
-    // Undo can restore an item whose article was deleted in the meantime.
-    .where(sql`${title} is not null`)
-    .orderBy(...PLAYBACK_ORDER)
-    .limit(limit);
+        durationSec: sql<number>`coalesce(${episodes.durationSec}, 0)`,
+        feedSpeed,
+        needsConnection,
+        characterCount: selectIfComplete(articles.characterCount),
+        sentenceCount: selectIfComplete(articles.sentenceCount),
+        paragraphCount: selectIfComplete(articles.paragraphCount),
+        summaryText: summaries.text,
+        headlineCount,
+      })
+      .from(queueItems)
+      .leftJoin(articles, refersToRow('article', articles.id))
+      .leftJoin(episodes, refersToRow('episode', episodes.id))
+      .leftJoin(summaries, refersToRow('summary', summaries.id))
+      .leftJoin(headlineRuns, refersToRow('headlines', headlineRuns.id))
+      .leftJoin(feeds, eq(feeds.id, sql`coalesce(${articles.feedId}, ${episodes.feedId})`))
+      .leftJoin(showPrefs, eq(showPrefs.feedId, episodes.feedId))
+      .leftJoin(narrationPositions, eq(narrationPositions.queueItemId, queueItems.id))
+      .leftJoin(episodeDownloads, eq(episodeDownloads.episodeId, episodes.id))
+      // Undo can restore an item whose article was deleted in the meantime.
+      .where(sql`${title} is not null`)
+      .orderBy(...PLAYBACK_ORDER)
+      .limit(sql.placeholder('limit'))
+      .prepare()
+  );
+});
 
+/** Lists the current item, the upcoming ones in order, and then the played ones, oldest first. */
+export async function listQueueEntries(database: Database, limit = -1): Promise<QueueEntry[]> {
+  const rows = await prepareEntriesQuery(database).all({ limit });
   return rows.map(({ summaryText, ...row }, index) => ({
     ...row,
     state: index === 0 && row.state === 'queued' ? 'playing' : row.state,
