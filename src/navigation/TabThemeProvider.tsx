@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { ThemeContext, useColors } from '../theme/themeContext';
+import { TabThemeContext, useColors } from '../theme/themeContext';
 
 /** Keeps a tab's palette until the tab is selected, so that a theme change renders only one tab. */
 export function TabThemeProvider({ children }: PropsWithChildren): ReactNode {
@@ -13,5 +13,5 @@ export function TabThemeProvider({ children }: PropsWithChildren): ReactNode {
   const isFocused = useIsFocused();
   if ((isFocused || isSelected) && tabColors !== appColors) setTabColors(appColors);
 
-  return <ThemeContext value={tabColors}>{children}</ThemeContext>;
+  return <TabThemeContext value={tabColors}>{children}</TabThemeContext>;
 }

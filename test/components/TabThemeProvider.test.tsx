@@ -5,14 +5,20 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Text } from '../../src/components/Text';
 import { TabThemeProvider } from '../../src/navigation/TabThemeProvider';
 import { PALETTES } from '../../src/theme/palettes';
-import { ThemeContext } from '../../src/theme/themeContext';
+import { ThemeContext, useColors } from '../../src/theme/themeContext';
 
 jest.useFakeTimers();
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
-const HomeScreen = () => <Text>Headline</Text>;
+const recordHomeRender = jest.fn();
+
+function HomeScreen() {
+  recordHomeRender(useColors());
+  return <Text>Headline</Text>;
+}
+
 const EmptyScreen = () => null;
 
 function Tabs() {
@@ -51,9 +57,11 @@ function getHeadline() {
 test('a theme change does not render an unselected tab', () => {
   const { openTab, selectDarkTheme } = renderNavigators();
   openTab('Settings');
+  recordHomeRender.mockClear();
 
   selectDarkTheme();
 
+  expect(recordHomeRender).not.toHaveBeenCalled();
   expect(getHeadline()).toHaveStyle({ color: PALETTES.light.onSurface });
 });
 
