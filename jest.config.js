@@ -28,6 +28,8 @@ const REACT_NATIVE_PACKAGES = [
   'standard-navigation',
 ];
 
+const APP_SOURCE_PATTERN = '^(?!.*/node_modules/).*/(App|src/.+)\\.tsx?$';
+
 /** Matches a dependency's file unless its innermost package is one of `packageNames`. */
 function createIgnorePattern(packageNames) {
   return `/node_modules/(?!(.*/node_modules/)?(${packageNames.join('|')})/)`;
@@ -43,6 +45,8 @@ const nodeProject = {
 
 /** Renders components with the React Native code of `platform` and mocks of the native modules. */
 function createPlatformProject(platform) {
+  // The preset's own caller lacks `supportsReactCompiler`, which Metro takes from app.config.ts.
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -51,7 +55,7 @@ function createPlatformProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPlatformMocks.ts'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: { [APP_SOURCE_PATTERN]: ['babel-jest', { caller }], '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       createIgnorePattern([...ESM_ONLY_PACKAGES, ...REACT_NATIVE_PACKAGES]),
     ],

@@ -1,5 +1,5 @@
 import { xor } from 'es-toolkit/array';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 export interface MultiSelection {
   /** Null outside selection mode. */
@@ -12,14 +12,11 @@ export interface MultiSelection {
 
 export function useMultiSelection(): MultiSelection {
   const [selectedIds, setSelectedIds] = useState<number[] | null>(null);
-  return useMemo(
-    () => ({
-      selectedIds,
-      setSelectedIds,
-      startSelection: () => setSelectedIds([]),
-      endSelection: () => setSelectedIds(null),
-      toggleId: (id) => setSelectedIds((ids) => xor(ids ?? [], [id])),
-    }),
-    [selectedIds],
-  );
+  return {
+    selectedIds,
+    setSelectedIds,
+    startSelection: () => setSelectedIds([]),
+    endSelection: () => setSelectedIds(null),
+    toggleId: (id) => setSelectedIds((ids) => xor(ids ?? [], [id])),
+  };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useId, useState } from 'react';
+import { useEffect, useEffectEvent, useId, useState } from 'react';
 import type { ArticleListDefinition } from '../database/repositories/articleRepository';
 import { createEmitter } from '../utils/createEmitter';
 import { useIsTablet } from './useIsTablet';
@@ -20,13 +20,10 @@ export function useOpenArticle(list: ArticleListDefinition): OpenArticle {
   const paneId = useId();
   const [paneArticleId, setPaneArticleId] = useState<number | null>(null);
 
-  const openArticle = useCallback(
-    (articleId: number) => {
-      if (isTablet) setPaneArticleId(articleId);
-      else navigation.navigate('Reader', { articleId, list, paneId });
-    },
-    [isTablet, list, navigation, paneId],
-  );
+  const openArticle = (articleId: number): void => {
+    if (isTablet) setPaneArticleId(articleId);
+    else navigation.navigate('Reader', { articleId, list, paneId });
+  };
 
   const moveToScreen = useEffectEvent(() => {
     if (paneArticleId === null || !navigation.isFocused()) return;

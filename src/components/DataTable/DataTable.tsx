@@ -18,6 +18,7 @@ export function DataTable({ block }: { block: TableBlock }): ReactNode {
   const [shownRowCount, setShownRowCount] = useState(ROWS_PER_PAGE);
   const [visibleWidth, setVisibleWidth] = useState(Infinity);
   const [contentWidth, setContentWidth] = useState(0);
+  // React Compiler would also repeat `layOutTable` for each measured width.
   const layout = useMemo(
     () => layOutTable(block.rows.slice(0, shownRowCount)),
     [block, shownRowCount],

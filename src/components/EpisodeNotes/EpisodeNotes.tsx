@@ -15,6 +15,7 @@ export function EpisodeNotes({ episode }: { episode: EpisodeDetail }): ReactNode
   const [textSize] = useSetting('textSize');
   const openLink = useOpenLink();
   const playFrom = usePlayEpisodeFrom(id);
+  // React Compiler would also repeat `parseNotes` when `openLink` or `textSize` changes.
   const blocks = useMemo(
     () => parseNotes({ notesHtml, siteUrl, durationSec }),
     [notesHtml, siteUrl, durationSec],

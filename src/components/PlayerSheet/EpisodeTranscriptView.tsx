@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import CaptionsOff from 'lucide-react-native/icons/captions-off';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { usePlayEpisodeFrom } from '../../hooks/usePlayEpisodeFrom';
 import type { PlaybackState } from '../../playback/playbackStore';
@@ -28,12 +28,9 @@ export function EpisodeTranscriptView({ episodeId, query }: EpisodeTranscriptVie
   const styles = useStyles();
   const transcript = query.data;
   const playFrom = usePlayEpisodeFrom(episodeId);
-  const playSentence = useCallback(({ startSec }: TimedSentence) => playFrom(startSec), [playFrom]);
-  const selectSpokenRange = useCallback(
-    ({ positionSec }: PlaybackState) =>
-      findSentenceAtTime(transcript?.sentences ?? [], positionSec),
-    [transcript],
-  );
+  const playSentence = ({ startSec }: TimedSentence): void => playFrom(startSec);
+  const selectSpokenRange = ({ positionSec }: PlaybackState): TimedSentence | null =>
+    findSentenceAtTime(transcript?.sentences ?? [], positionSec);
   const windowWidth = useSettledWindowWidth();
 
   if (transcript) {

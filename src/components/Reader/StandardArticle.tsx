@@ -18,6 +18,7 @@ export function StandardArticle({
   const styles = useStyles();
   const byline = useByline(article);
   const { imageUrl, videoOnly } = article;
+  // React Compiler does not memoize this value, and a new object would reload the page.
   const leadImage = useMemo(
     () => getLeadImage({ imageUrl, videoOnly }, document.blocks),
     [imageUrl, videoOnly, document],

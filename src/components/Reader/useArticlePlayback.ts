@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import type { TextRange } from '../../articles/blocks';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
@@ -19,10 +18,8 @@ export function useArticlePlayback(articleId: number): ArticlePlayback {
   const isSpoken = usePlaybackState(
     (state) => selectCurrentArticleId(state) === articleId && selectIsPlaying(state),
   );
-  const selectSpokenRange = useCallback(
-    (state: PlaybackState) => selectArticleSpokenRange(state, articleId),
-    [articleId],
-  );
+  const selectSpokenRange = (state: PlaybackState): TextRange | null =>
+    selectArticleSpokenRange(state, articleId);
   const { mutate: playFrom } = useCommand({
     mutationFn(position: TextPosition) {
       // The engine adopts a deferred text at a pause.

@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit/predicate';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useStore } from 'zustand';
 import { type ArticleDocument, buildArticleDocument } from '../../articles/buildArticleDocument';
 import type { ArticleDetail } from '../../database/repositories/articleRepository';
@@ -37,7 +37,7 @@ export function useArticleText(article: ArticleDetail): ArticleText {
   const [source, setSource] = useState(article);
   const hasChanged = DOCUMENT_FIELDS.some((field) => source[field] !== article[field]);
   if (hasChanged && !isTranslating) setSource(article);
-  const document = useMemo(() => buildArticleDocument(source), [source]);
+  const document = buildArticleDocument(source);
 
   const isShown = useDeferredValue<ArticleDocument | null>(document, null) === document;
   const prefs = useVoicePrefs((state) => state);
@@ -45,11 +45,8 @@ export function useArticleText(article: ArticleDetail): ArticleText {
   const [options, setOptions] = useState(currentOptions);
   if (!isEqual(options, currentOptions)) setOptions(currentOptions);
 
-  const narration = useMemo(() => {
-    if (!engineNarration && !isShown) return null;
-    return addOmittedSentences(
-      engineNarration ?? buildNarration(document, source.feed.language, options),
-    );
-  }, [engineNarration, isShown, document, source, options]);
+  const spokenNarration =
+    engineNarration ?? (isShown ? buildNarration(document, source.feed.language, options) : null);
+  const narration = spokenNarration && addOmittedSentences(spokenNarration);
   return { document: narration?.document ?? document, narration };
 }

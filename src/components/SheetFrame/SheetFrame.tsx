@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT, SPACING } from '../../theme';
@@ -69,7 +69,7 @@ export function SheetFrame({
   children,
 }: SheetFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const snapPoints = useMemo(() => [maxHeight ?? '100%'], [maxHeight]);
+  const snapPoints = [maxHeight ?? '100%'];
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - LAYOUT.columnWidth) / 2);
 
   return (

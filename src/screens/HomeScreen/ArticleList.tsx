@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { type NativeScrollEvent, type ScrollViewProps, View } from 'react-native';
 import { useIsLandscapePhone } from '../../hooks/useIsLandscapePhone';
 import { useIsProUnlocked } from '../../hooks/useIsProUnlocked';
@@ -38,10 +38,7 @@ export function ArticleList({
   const [layout] = useSetting('homeLayout');
   const hasBanner = !useIsProUnlocked();
   const fitsLead = !useIsLandscapePhone();
-  const rows = useMemo(
-    () => listHomeRows(articles, { layout, hasBanner, fitsLead }),
-    [articles, layout, hasBanner, fitsLead],
-  );
+  const rows = listHomeRows(articles, { layout, hasBanner, fitsLead });
   const listRef = useRef<FlashListRef<HomeRow>>(null);
   useScrollToTop(listRef);
   const markPassedRead = useMarkReadOnScroll(rows);

@@ -3,7 +3,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkX from 'lucide-react-native/icons/bookmark-x';
 import Check from 'lucide-react-native/icons/check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ArticleRow, type ArticleRowVariant } from '../../components/ArticleRow';
 import { BidiText } from '../../components/BidiText';
 import { SelectionMark } from '../../components/SelectionMark';
@@ -22,7 +22,7 @@ interface HomeArticleRowProps {
   onOpen: (articleId: number) => void;
 }
 
-export const HomeArticleRow = memo(function HomeArticleRow({
+export function HomeArticleRow({
   article,
   variant,
   isOpen,
@@ -102,4 +102,4 @@ export const HomeArticleRow = memo(function HomeArticleRow({
       </ArticleRow>
     </SwipeableRow>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { QueryContent } from '../../components/QueryContent';
@@ -36,7 +36,7 @@ export function HomeScreen(): ReactNode {
   const listQuery = useArticleListQuery(filter, loadedAt);
   const isLibraryEmpty = useIsLibraryEmpty();
   const selection = useMultiSelection();
-  const list = useMemo(() => ({ filter, readSinceMs: loadedAt.getTime() }), [filter, loadedAt]);
+  const list = { filter, readSinceMs: loadedAt.getTime() };
   const { paneArticleId, openArticle } = useOpenArticle(list);
   const { isRefreshing, refreshLibrary } = useLibraryRefresh(reloadList);
   const loadNextPage = useNextPageLoader(listQuery);

@@ -1,6 +1,5 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
-import { useMemo } from 'react';
 import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { useSetting } from '../../hooks/useSetting';
 import { useValidFilterQuery } from '../../queries/articleQueries';
@@ -14,6 +13,6 @@ export function useHomeFilter(): [ArticleFilter, (filter: ArticleFilter) => void
   const requestedFilter = useRoute<RouteProp<TabParams, 'Home'>>().params?.filter ?? DEFAULT_FILTER;
   const { data: filter = requestedFilter } = useValidFilterQuery(requestedFilter);
   const [isOldestFirst] = useSetting('isOldestFirst');
-  const orderedFilter = useMemo(() => ({ ...filter, isOldestFirst }), [filter, isOldestFirst]);
+  const orderedFilter = { ...filter, isOldestFirst };
   return [orderedFilter, (nextFilter) => navigation.setParams({ filter: nextFilter })];
 }

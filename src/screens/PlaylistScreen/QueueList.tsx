@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { impactAsync, selectionAsync } from 'expo-haptics';
-import { type ReactNode, useCallback, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
@@ -36,17 +36,18 @@ export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode
     useQueueDrag(entries);
   const currentEntry = entries.find((entry) => entry.state === 'playing');
 
-  // Its identity is stable, so the position that each sentence saves re-renders no other row.
-  const renderEntry = useCallback(
-    ({ item, getIndex, drag, isActive }: RenderItemParams<QueueEntry>) => (
-      <UpcomingEntryRow
-        entry={item}
-        getIndex={getIndex}
-        isDragged={isActive}
-        onDragStart={() => pressHandle(item, drag)}
-      />
-    ),
-    [pressHandle],
+  const renderEntry = ({
+    item,
+    getIndex,
+    drag,
+    isActive,
+  }: RenderItemParams<QueueEntry>): ReactNode => (
+    <UpcomingEntryRow
+      entry={item}
+      getIndex={getIndex}
+      isDragged={isActive}
+      onDragStart={() => pressHandle(item, drag)}
+    />
   );
 
   function beginDrag(): void {

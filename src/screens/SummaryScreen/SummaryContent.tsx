@@ -1,5 +1,5 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { type ReactNode, useCallback, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { DocumentHeader } from '../../components/DocumentHeader';
 import { Icon } from '../../components/Icon';
 import { NarratedList } from '../../components/NarratedList';
@@ -22,15 +22,10 @@ export function SummaryContent({ summary }: { summary: Summary }): ReactNode {
   const [textSize] = useSetting('textSize');
   const readingStyle = useReadingStyle();
   const byline = useSummaryByline(summary);
-  const itemRef = useMemo<QueueRef>(
-    () => ({ refType: 'summary', refId: summary.id }),
-    [summary.id],
-  );
-  const narration = useMemo(() => buildNarration(buildSummaryDocument(summary), null), [summary]);
-  const selectSpokenRange = useCallback(
-    (state: PlaybackState) => selectItemUtterance(state, itemRef),
-    [itemRef],
-  );
+  const itemRef: QueueRef = { refType: 'summary', refId: summary.id };
+  const narration = buildNarration(buildSummaryDocument(summary), null);
+  const selectSpokenRange = (state: PlaybackState): Utterance | null =>
+    selectItemUtterance(state, itemRef);
   const { mutate: playFrom } = useCommand({
     mutationFn: (sentence: Utterance) => playback.playItemFrom(itemRef, sentence),
   });

@@ -1,0 +1,20 @@
+import { act, screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+import { createTestApp } from '../support/createTestApp';
+import { openScreen, renderApp } from './renderApp';
+
+jest.useFakeTimers({ now: new Date(2027, 0, 9, 12) });
+
+test('updates the day of the PRO expiry on return to the app', async () => {
+  const app = await createTestApp();
+  app.settingsStore.setState({ hasCompletedOnboarding: true });
+  await app.entitlements.purchaseTier('week');
+  await renderApp(app);
+  await openScreen('Pro');
+  act(() => app.appLifecycle.setState({ isForeground: false }));
+
+  jest.setSystemTime(addDays(new Date(), 6));
+  act(() => app.appLifecycle.setState({ isForeground: true }));
+
+  expect(screen.getByText(/^Until .+ tomorrow$/)).toBeOnTheScreen();
+});
