@@ -1,6 +1,7 @@
 import type { QueueEntry } from '../database/repositories/queueRepository';
-import { queueItems, summaries } from '../database/schema';
+import { articleContents, articles, feeds, queueItems, summaries } from '../database/schema';
 import { subscribeToTables } from '../database/subscribeToTables';
+import { createCoalescedTask } from '../utils/createCoalescedTask';
 import type { CarDependencies } from './carDependencies';
 import type { SessionState } from './mediaSession';
 import { listUnfinishedEntries } from './nodeQueries';
@@ -17,6 +18,7 @@ const MAX_POSITION_DRIFT_SEC = 3;
 /** Keeps the media session's state equal to the playback store's. */
 export function createStateMirror(dependencies: CarDependencies): StateMirror {
   const { database, mediaSession, notices, playback, tableChanges } = dependencies;
+  const queueReload = createCoalescedTask(reloadQueue, notices.showError);
   let unfinishedEntries: QueueEntry[] = [];
   let publishedState = IDLE_STATE;
   let publishedAt = Date.now();
@@ -40,16 +42,21 @@ export function createStateMirror(dependencies: CarDependencies): StateMirror {
     publishIfChanged();
   }
 
+  /** Only a car displays the upcoming titles, and every refresh writes to their tables. */
+  function reloadIfConnected(): void {
+    if (mediaSession.carConnection.getState().isConnected) queueReload.requestRun();
+  }
+
   playback.store.subscribe(({ errorMessage }, previousState) => {
     publishIfChanged();
     if (errorMessage && errorMessage !== previousState.errorMessage) {
       mediaSession.showMessage(errorMessage);
     }
   });
-  subscribeToTables(tableChanges, [queueItems, summaries], () => {
-    reloadQueue().catch(notices.showError);
-  });
-  playback.ready.then(reloadQueue).catch(notices.showError);
+  subscribeToTables(tableChanges, [queueItems, summaries], queueReload.requestRun);
+  subscribeToTables(tableChanges, [articles, articleContents, feeds], reloadIfConnected);
+  mediaSession.carConnection.subscribe(reloadIfConnected);
+  playback.ready.then(queueReload.requestRun).catch(notices.showError);
 
   return { publishState };
 }

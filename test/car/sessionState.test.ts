@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+import { articles } from '../../src/database/schema';
 import { flushPromises } from '../support/createListener';
 import { createCarFixture } from './carFixture';
 
@@ -75,6 +77,42 @@ test('stays active between two articles', async () => {
 
   const statuses = new Set(car.session.publishedStates.map(({ status }) => status));
   expect(statuses).toEqual(new Set(['buffering', 'playing']));
+});
+
+describe('an upcoming article whose title changes', () => {
+  async function startArticles() {
+    const car = await createCarFixture();
+    await car.insertFeed({}, [{ title: 'Trains' }, { title: 'Story from harbor.test' }]);
+    await car.selectItem('Feeds', 'All sources', 'Play all');
+
+    async function setUpcomingTitle(title: string) {
+      await car.database
+        .update(articles)
+        .set({ title })
+        .where(eq(articles.title, 'Story from harbor.test'));
+      await flushPromises();
+    }
+    return { ...car, setUpcomingTitle };
+  }
+
+  test('has the new title in the queue of a connected car', async () => {
+    const car = await startArticles();
+
+    await car.setUpcomingTitle('Ferries');
+
+    expect(car.getQueueTitles()).toEqual(['Trains', 'Ferries']);
+  });
+
+  test('has the new title in the queue of a car that connects later', async () => {
+    const car = await startArticles();
+    car.session.carConnection.setState({ isConnected: false });
+    await car.setUpcomingTitle('Ferries');
+
+    car.session.carConnection.setState({ isConnected: true });
+    await flushPromises();
+
+    expect(car.getQueueTitles()).toEqual(['Trains', 'Ferries']);
+  });
 });
 
 test('resumes the stored queue when a car starts the app', async () => {
