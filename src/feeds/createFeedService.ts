@@ -19,8 +19,8 @@ import { type FeedRedirect, identifyFeeds } from './identifyFeeds';
 import { createProgressStore, type Progress } from './progressStore';
 import { refreshFeed, refreshFeeds } from './refreshFeeds';
 import { changeFeedUrl } from './storing/changeFeedUrl';
-import { hasNewLogin } from './storing/findFeed';
-import { addSubscription, findSubscribedFeed, type SubscriptionOptions } from './storing/storeFeed';
+import { findSubscribedFeed, hasNewLogin } from './storing/findFeed';
+import { addSubscription, type SubscriptionOptions } from './storing/storeFeed';
 
 export interface FeedService extends OpmlImporter {
   refreshStore: ReadonlyStore<{ progress: Progress | null }>;

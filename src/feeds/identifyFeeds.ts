@@ -8,7 +8,8 @@ import { createRequestLimiter } from './fetching/createRequestLimiter';
 import { type FetchDependencies, fetchFeed } from './fetching/fetchFeed';
 import { MAX_RETRY_AFTER_MS } from './limits';
 import { getFailureState, getSuccessState, isWaitingForRetry } from './storing/fetchState';
-import { reloadSubscribedFeed, updateSubscription } from './storing/storeFeed';
+import { reloadSubscribedFeed } from './storing/findFeed';
+import { updateSubscription } from './storing/storeFeed';
 
 type Dependencies = FetchDependencies & Pick<CoreServices, 'database' | 'networkMonitor'>;
 

@@ -19,8 +19,8 @@ import {
   isWaitingForRetry,
   NO_FAILURE,
 } from './storing/fetchState';
-import { findStoredFeed } from './storing/findFeed';
-import { isSuppliedBySync, reloadSubscribedFeed, updateSubscription } from './storing/storeFeed';
+import { findStoredFeed, reloadSubscribedFeed } from './storing/findFeed';
+import { isSuppliedBySync, updateSubscription } from './storing/storeFeed';
 
 type Dependencies = FetchDependencies & Pick<CoreServices, 'database' | 'networkMonitor'>;
 

@@ -9,8 +9,8 @@ import {
   NO_CHANGE_DETECTION,
 } from '../feeds/fetching/fetchFeed';
 import { refreshFeed } from '../feeds/refreshFeeds';
-import { findStoredFeed } from '../feeds/storing/findFeed';
-import { addSubscription, findSubscribedFeed } from '../feeds/storing/storeFeed';
+import { findStoredFeed, findSubscribedFeed } from '../feeds/storing/findFeed';
+import { addSubscription } from '../feeds/storing/storeFeed';
 import type { Feed } from '../types';
 import { getUrlKey } from '../utils/urlKeys';
 import { UserError } from '../utils/userError';

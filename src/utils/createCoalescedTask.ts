@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 /** A task that never overlaps itself. All requests made before a run starts share that run. */
-export interface CoalescedTask {
+interface CoalescedTask {
   requestRun(): void;
   /** Resolves when the task has run for every request made so far. */
   waitUntilIdle(): Promise<void>;

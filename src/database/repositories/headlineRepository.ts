@@ -18,7 +18,7 @@ import {
   getListOrder,
 } from './articleRepository';
 
-export type HeadlineRun = typeof headlineRuns.$inferSelect;
+type HeadlineRun = typeof headlineRuns.$inferSelect;
 
 export interface Headline extends ArticleListItem {
   /** Null unless `title` is a translation. */

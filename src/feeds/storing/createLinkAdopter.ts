@@ -8,7 +8,7 @@ import type { Article } from '../../types';
 import { getUrlKey } from '../../utils/urlKeys';
 
 /** Moves the manual article at the URL of `article` into the feed and returns it, if there is one. */
-export type LinkAdopter = (feedId: number, article: NewArticle) => Promise<Article | undefined>;
+type LinkAdopter = (feedId: number, article: NewArticle) => Promise<Article | undefined>;
 
 /**
  * For the links that the user saved before a feed listed them among `articles`. Adopting one,

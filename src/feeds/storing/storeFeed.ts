@@ -1,6 +1,5 @@
 import type { Database } from '../../database/createDatabase';
 import {
-  getFeed,
   type NewFeed,
   UNFETCHED_STATE,
   updateFeeds,
@@ -25,20 +24,6 @@ export interface SubscriptionOptions {
 }
 
 const MAX_CUSTOM_TITLE_LENGTH = 40;
-
-export async function findSubscribedFeed(
-  database: Database,
-  url: string,
-): Promise<Feed | undefined> {
-  const feed = await findStoredFeed(database, url);
-  return feed?.subscribed ? feed : undefined;
-}
-
-/** Returns null if `feed` was deleted, or replaced by a restore, since it was read. */
-export async function reloadSubscribedFeed(database: Database, feed: Feed): Promise<Feed | null> {
-  const currentFeed = await getFeed(database, feed.id);
-  return currentFeed?.subscribed && currentFeed.url === feed.url ? currentFeed : null;
-}
 
 /** A sync service supplies the articles of its feeds, but no episodes. */
 export function isSuppliedBySync({ accountId, kind }: Feed): boolean {

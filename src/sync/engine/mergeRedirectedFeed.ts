@@ -4,7 +4,7 @@ import { deleteDownloadedItems } from '../../database/repositories/downloadedIte
 import { deleteFeeds, updateFeeds } from '../../database/repositories/feedRepository';
 import { unlinkFeeds } from '../../database/repositories/syncAccountRepository';
 import type { FeedRedirect } from '../../feeds/identifyFeeds';
-import { findSubscribedFeed, reloadSubscribedFeed } from '../../feeds/storing/storeFeed';
+import { findSubscribedFeed, reloadSubscribedFeed } from '../../feeds/storing/findFeed';
 
 /**
  * If an account's feed redirects to a local one, links the local feed instead, because it has the

@@ -4,7 +4,7 @@ import {
   listPendingUnsubscriptions,
 } from '../../database/repositories/pendingSubscriptionRepository';
 import type { RemoteFeed } from '../../database/schema';
-import { findSubscribedFeed } from '../../feeds/storing/storeFeed';
+import { findSubscribedFeed } from '../../feeds/storing/findFeed';
 import { getUrlKey } from '../../utils/urlKeys';
 
 /**
