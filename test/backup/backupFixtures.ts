@@ -7,6 +7,8 @@ import { createNodeDatabaseFileStore } from '../support/createNodeDatabaseFileSt
 import { restartTestApp, type TestAdapters, type TestApp } from '../support/createTestApp';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 
+export const ACCOUNT = { type: 'fever', username: 'listener', secretRef: 'account.first' } as const;
+
 const rootDirectory = mkdtempSync(path.join(tmpdir(), 'earshot-backup-'));
 
 afterAll(() => rmSync(rootDirectory, { recursive: true }));

@@ -5,9 +5,12 @@ import { getUserMessage } from '../../src/utils/userError';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { createNodeSqlDriver } from '../support/createNodeSqlDriver';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
-import { addBackupHelpers, createDevice, createTemporaryFileStore } from './backupFixtures';
-
-const ACCOUNT = { type: 'fever', username: 'listener', secretRef: 'account.first' } as const;
+import {
+  ACCOUNT,
+  addBackupHelpers,
+  createDevice,
+  createTemporaryFileStore,
+} from './backupFixtures';
 
 // The services log the queries that fail at their start.
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));

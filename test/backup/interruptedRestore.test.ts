@@ -1,8 +1,6 @@
 import { syncAccounts } from '../../src/database/schema';
 import type { TestApp } from '../support/createTestApp';
-import { createDevice } from './backupFixtures';
-
-const ACCOUNT = { type: 'fever', username: 'listener', secretRef: 'account.first' } as const;
+import { ACCOUNT, createDevice } from './backupFixtures';
 
 /** A device whose restore stopped after the transaction, before the settings were applied. */
 async function createInterruptedDevice() {

@@ -10,12 +10,10 @@ test('offers four tabs', async () => {
   expect(await car.listTitles()).toEqual(['Feeds', 'Folders', 'Playlist', 'Podcasts']);
 });
 
-test('lists feeds with unread articles first, and no show or video channel', async () => {
+test('lists feeds with unread articles first', async () => {
   const car = await createCarFixture();
   await car.insertFeed({ title: 'Field Notes' });
   await car.insertFeed({ title: 'Harbor Post' }, [{}, {}]);
-  await car.insertFeed({ title: 'Workshop Hours', kind: 'channel' }, [{ videoOnly: true }]);
-  await car.insertShow({ title: 'Slow Science' });
 
   expect(await car.listItems('Feeds')).toMatchObject([
     { title: 'Fill my commute', subtitle: '30 min · All unread' },
@@ -23,6 +21,20 @@ test('lists feeds with unread articles first, and no show or video channel', asy
     { title: 'Saved' },
     { title: 'Harbor Post', subtitle: '2 unread stories' },
     { title: 'Field Notes', subtitle: 'All caught up' },
+  ]);
+});
+
+test('lists no show or video channel among the feeds', async () => {
+  const car = await createCarFixture();
+  await car.insertFeed({ title: 'Harbor Post' }, [{}]);
+  await car.insertFeed({ title: 'Workshop Hours', kind: 'channel' }, [{ videoOnly: true }]);
+  await car.insertShow({ title: 'Slow Science' });
+
+  expect(await car.listTitles('Feeds')).toEqual([
+    'Fill my commute',
+    'All sources',
+    'Saved',
+    'Harbor Post',
   ]);
 });
 

@@ -8,7 +8,7 @@ import {
   buildJsonFeed,
   buildRss,
   createFeedFixture,
-  parseFeedText,
+  parseFeedDocument,
 } from './feedFixtures';
 
 const NESTED_HTML = `${'<div>'.repeat(50_000)}Fares are frozen.${'</div>'.repeat(50_000)}`;
@@ -66,11 +66,11 @@ test('keeps the text after an inline image that exceeds the length limit', async
 test('truncates the description of a feed at the length limit', () => {
   const rss = buildRss([], buildDescription('a'.repeat(MAX_TEXT_LENGTH + 1)));
 
-  expect(parseFeedText(rss).description).toHaveLength(MAX_TEXT_LENGTH);
+  expect(parseFeedDocument(rss).description).toHaveLength(MAX_TEXT_LENGTH);
 });
 
 test('converts plain text to HTML only up to the length limit', () => {
   const json = buildJsonFeed([{ content_text: `${'a'.repeat(MAX_HTML_LENGTH)}\nFares` }]);
 
-  expect(parseFeedText(json).items[0].contentHtml).not.toContain('Fares');
+  expect(parseFeedDocument(json).items[0].contentHtml).not.toContain('Fares');
 });

@@ -50,12 +50,12 @@ export function buildOpml(outlines: string) {
   return `<?xml version="1.0"?>\n<opml version="2.0">\n<body>${outlines}</body>\n</opml>`;
 }
 
-export function parseFeedText(text: string) {
+export function parseFeedDocument(text: string) {
   return parseFeed({ bytes: Buffer.from(text), feedUrl: FEED_URL });
 }
 
 export function parseRssItem(item: string) {
-  return parseFeedText(buildRss([item])).items[0];
+  return parseFeedDocument(buildRss([item])).items[0];
 }
 
 export async function createFeedFixture() {

@@ -4,13 +4,13 @@ import {
   MAX_FEED_TAG_COUNT,
   MAX_XML_NODE_LENGTH,
 } from '../../src/feeds/limits';
-import { buildJsonFeed, buildRss, parseFeedText } from './feedFixtures';
+import { buildJsonFeed, buildRss, parseFeedDocument } from './feedFixtures';
 
 const RSS = buildRss(['<description>Fares are frozen.</description>']);
 const EXCESS_TAGS = '<a/>'.repeat(MAX_FEED_TAG_COUNT);
 
 function expectErrorCode(text: string, code: string) {
-  expect(() => parseFeedText(text)).toThrow(expect.objectContaining({ code }));
+  expect(() => parseFeedDocument(text)).toThrow(expect.objectContaining({ code }));
 }
 
 test.each([

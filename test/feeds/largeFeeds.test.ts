@@ -6,7 +6,7 @@ import {
   buildRss,
   createFeedFixture,
   FEED_URL,
-  parseFeedText,
+  parseFeedDocument,
 } from './feedFixtures';
 
 const TITLES = Array.from({ length: 1000 }, (_, index) => `Item-${index}`);
@@ -26,7 +26,7 @@ function buildLargeAtom() {
 }
 
 function parseTitles(text: string) {
-  return parseFeedText(text).items.map(({ title }) => title);
+  return parseFeedDocument(text).items.map(({ title }) => title);
 }
 
 describe.each([
@@ -57,11 +57,11 @@ test.each([
 });
 
 test('applies xml:base to the last batch', () => {
-  expect(parseFeedText(buildLargeAtom()).items.at(-1).url).toBe('https://quay.test/a');
+  expect(parseFeedDocument(buildLargeAtom()).items.at(-1).url).toBe('https://quay.test/a');
 });
 
 test('reads the metadata that follows the items', () => {
-  expect(parseFeedText(buildLargeAtom()).title).toBe('Quay News');
+  expect(parseFeedDocument(buildLargeAtom()).title).toBe('Quay News');
 });
 
 test.each([

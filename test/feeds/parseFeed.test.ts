@@ -4,7 +4,7 @@ import {
   buildRss,
   FEED_URL,
   FILE_VARIANTS,
-  parseFeedText,
+  parseFeedDocument,
   parseRssItem,
 } from './feedFixtures';
 
@@ -32,7 +32,7 @@ test.each([
   ['Atom', buildAtom('<link href="/cafe"/><updated>2024-03-05T10:30:00+01:00</updated>')],
   ['JSON Feed', JSON_FEED],
 ])('parses %s', (_format, text) => {
-  expect(parseFeedText(text)).toMatchObject({
+  expect(parseFeedDocument(text)).toMatchObject({
     title: 'Harbor Post',
     items: [
       {
@@ -45,12 +45,12 @@ test.each([
 });
 
 test.each(FILE_VARIANTS)('gives the same result with %s', (_variant, encodeText) => {
-  expect(parseFeed({ bytes: encodeText(RSS), feedUrl: FEED_URL })).toEqual(parseFeedText(RSS));
+  expect(parseFeed({ bytes: encodeText(RSS), feedUrl: FEED_URL })).toEqual(parseFeedDocument(RSS));
 });
 
 test('ignores a server warning before the XML', () => {
-  expect(parseFeedText(`<br><b>Warning</b>: headers already sent<br>${RSS}`)).toEqual(
-    parseFeedText(RSS),
+  expect(parseFeedDocument(`<br><b>Warning</b>: headers already sent<br>${RSS}`)).toEqual(
+    parseFeedDocument(RSS),
   );
 });
 
@@ -87,7 +87,7 @@ test.each([
 test('resolves a link against xml:base', () => {
   const atom = buildAtom('<link href="cafe"/>', 'xml:base="https://quay.test/news/"');
 
-  expect(parseFeedText(atom).items[0].url).toBe('https://quay.test/news/cafe');
+  expect(parseFeedDocument(atom).items[0].url).toBe('https://quay.test/news/cafe');
 });
 
 test('drops a link that is not http(s)', () => {
@@ -112,7 +112,7 @@ test('keeps the password of a private feed out of its links', () => {
 test('escapes plain-text content', () => {
   const atom = buildAtom('<content type="text">1 &lt; 2\nAlways.</content>');
 
-  expect(parseFeedText(atom).items[0].contentHtml).toBe('<p>1 &lt; 2</p><p>Always.</p>');
+  expect(parseFeedDocument(atom).items[0].contentHtml).toBe('<p>1 &lt; 2</p><p>Always.</p>');
 });
 
 test.each([
@@ -144,7 +144,7 @@ test('keeps the entities of an HTML summary element in a CDATA section', () => {
 test('parses an Atom feed whose content quotes RSS', () => {
   const atom = buildAtom('<content><![CDATA[Start with <rss version="2.0">.]]></content>');
 
-  expect(parseFeedText(atom).items).toHaveLength(1);
+  expect(parseFeedDocument(atom).items).toHaveLength(1);
 });
 
 test('keeps an RSS 1.0 item that the channel’s sequence omits', () => {
@@ -154,7 +154,7 @@ test('keeps an RSS 1.0 item that the channel’s sequence omits', () => {
     <item rdf:about="/ferry"><title>Ferry</title></item>`,
   );
 
-  expect(parseFeedText(rdf).items).toMatchObject([{ title: 'Ferry' }, { title: 'Café opens' }]);
+  expect(parseFeedDocument(rdf).items).toMatchObject([{ title: 'Ferry' }, { title: 'Café opens' }]);
 });
 
 test('does not read an item with a length element as an array of that length', () => {
@@ -164,7 +164,7 @@ test('does not read an item with a length element as an array of that length', (
 test('does not expand a declared entity', () => {
   const rss = `<!DOCTYPE rss [<!ENTITY name "Ferry">]>${buildRss(['<title>&name;</title>'])}`;
 
-  expect(parseFeedText(rss).items[0].title).toBe('&name;');
+  expect(parseFeedDocument(rss).items[0].title).toBe('&name;');
 });
 
 test.each([

@@ -2,7 +2,7 @@ import {
   buildArticleItem,
   buildEpisodeItem,
   buildRss,
-  parseFeedText,
+  parseFeedDocument,
   parseRssItem,
 } from './feedFixtures';
 
@@ -13,7 +13,7 @@ test.each([
   ['occasional audio', [buildEpisodeItem('One'), buildArticleItem('Two')], 'rss'],
   ['links to videos', ['<link>https://www.youtube.com/watch?v=abc</link>'], 'channel'],
 ])('classifies a feed with %s', (_content, items, expectedKind) => {
-  expect(parseFeedText(buildRss(items)).kind).toBe(expectedKind);
+  expect(parseFeedDocument(buildRss(items)).kind).toBe(expectedKind);
 });
 
 test.each([

@@ -10,7 +10,7 @@ import {
   buildOpml,
   buildRss,
   FEED_URL,
-  parseFeedText,
+  parseFeedDocument,
 } from './feedFixtures';
 
 const PARAMETERS = { seed: 7, numRuns: 1000 };
@@ -44,7 +44,7 @@ function getUnexpectedError(operation: () => unknown) {
 }
 
 function convertToArticles(text: string) {
-  return identifyItems(parseFeedText(text).items).map(buildArticle);
+  return identifyItems(parseFeedDocument(text).items).map(buildArticle);
 }
 
 const rssDocuments = generateMutations(

@@ -1,10 +1,11 @@
+import { addHours } from 'date-fns/addHours';
 import { insertTestFeed } from '../support/libraryFixtures';
 import { createFeedFixture, FEED_URL } from './feedFixtures';
 
 const FAILING_FEED = {
   url: FEED_URL,
   errorCode: 'rateLimited',
-  retryAfter: new Date('2999-01-01'),
+  retryAfter: addHours(new Date(), 1),
 } as const;
 
 test('refreshes a feed during its retry delay', async () => {

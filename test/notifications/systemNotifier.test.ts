@@ -39,14 +39,24 @@ test('treats a blocked channel as a denied permission', async () => {
   expect(await systemNotifier.getPermission()).toBe('denied');
 });
 
-test('reports and clears the tap that launched the app', () => {
-  const listener = jest.fn();
-  setResult(Notifications.getLastNotificationResponse, {
-    notification: { request: { content: { data: { feedId: 7 } } } },
+describe('the tap that launched the app', () => {
+  beforeEach(() =>
+    setResult(Notifications.getLastNotificationResponse, {
+      notification: { request: { content: { data: { feedId: 7 } } } },
+    }),
+  );
+
+  test('is reported to a subscriber', () => {
+    const listener = jest.fn();
+
+    systemNotifier.subscribeToTaps(listener);
+
+    expect(listener.mock.calls).toEqual([[7]]);
   });
 
-  systemNotifier.subscribeToTaps(listener);
+  test('is cleared once it is reported', () => {
+    systemNotifier.subscribeToTaps(jest.fn());
 
-  expect(listener.mock.calls).toEqual([[7]]);
-  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+    expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  });
 });

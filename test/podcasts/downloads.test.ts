@@ -8,13 +8,20 @@ test('a complete download has a local URI with the extension of its audio', asyn
   expect(await podcasts.getDownloadedUri(episodeId)).toMatch(/^file:.*\.m4a$/);
 });
 
-test('a running download reports its percentage and has no URI', async () => {
+test('a running download reports its percentage', async () => {
   const { podcasts, episodeId, requestDownloads, transfers } = await createShowFixture();
   await requestDownloads(episodeId);
 
   transfers[0]!.onProgress!({ bytesWritten: 250, totalBytes: 1000 });
 
   expect(podcasts.percentageStore.getState()[episodeId]).toBe(25);
+});
+
+test('a running download has no local URI', async () => {
+  const { podcasts, episodeId, requestDownloads } = await createShowFixture();
+
+  await requestDownloads(episodeId);
+
   expect(await podcasts.getDownloadedUri(episodeId)).toBeNull();
 });
 

@@ -113,15 +113,6 @@ test('rejects more than 100 articles', async () => {
   );
 });
 
-test('keeps the ten newest summaries that are neither saved nor queued', async () => {
-  const { generateSummary, listSummaryIds } = await createSummaryFixture();
-  const ids = [];
-
-  for (let index = 0; index < 11; index += 1) ids.unshift(await generateSummary());
-
-  expect(await listSummaryIds()).toEqual(ids.slice(0, 10));
-});
-
 test('reports a request as running until it ends', async () => {
   const { generateSummary, summaries } = await createSummaryFixture();
   const states = [];
@@ -132,24 +123,47 @@ test('reports a request as running until it ends', async () => {
   expect(states).toEqual([true, false]);
 });
 
-test('keeps a saved summary', async () => {
-  const { database, generateSummary, listSummaryIds } = await createSummaryFixture();
-  const savedId = await generateSummary();
-  await setSummarySaved(database, savedId, true);
+describe('after ten newer summaries', () => {
+  async function createPruningFixture() {
+    const fixture = await createSummaryFixture();
+    const oldestId = await fixture.generateSummary();
 
-  await generateSummary();
+    /** Returns their ids, newest first. */
+    async function generateTenSummaries() {
+      const ids: number[] = [];
+      while (ids.length < 10) ids.unshift(await fixture.generateSummary());
+      return ids;
+    }
+    return { ...fixture, oldestId, generateTenSummaries };
+  }
 
-  expect(await listSummaryIds()).toContain(savedId);
-});
+  test('deletes a summary that is neither saved nor queued', async () => {
+    const { generateTenSummaries, listSummaryIds } = await createPruningFixture();
 
-test('keeps a queued summary', async () => {
-  const { database, generateSummary, listSummaryIds } = await createSummaryFixture();
-  const queuedId = await generateSummary();
-  await database.insert(queueItems).values({ refType: 'summary', refId: queuedId, order: 0 });
+    const newerIds = await generateTenSummaries();
 
-  await generateSummary();
+    expect(await listSummaryIds()).toEqual(newerIds);
+  });
 
-  expect(await listSummaryIds()).toContain(queuedId);
+  test('keeps a saved summary', async () => {
+    const { database, oldestId, generateTenSummaries, listSummaryIds } =
+      await createPruningFixture();
+    await setSummarySaved(database, oldestId, true);
+
+    await generateTenSummaries();
+
+    expect(await listSummaryIds()).toContain(oldestId);
+  });
+
+  test('keeps a queued summary', async () => {
+    const { database, oldestId, generateTenSummaries, listSummaryIds } =
+      await createPruningFixture();
+    await database.insert(queueItems).values({ refType: 'summary', refId: oldestId, order: 0 });
+
+    await generateTenSummaries();
+
+    expect(await listSummaryIds()).toContain(oldestId);
+  });
 });
 
 test('refuses an article that has only a title', async () => {

@@ -1,6 +1,7 @@
 import { getBodyText } from '../../src/articles/blocks';
 import { parseBlocks } from '../../src/articles/parseBlocks';
 import { EXTRACT_URL, EXTRACTED_PAGE } from '../articles/articleFixture';
+import { flushPromises } from '../support/createListener';
 import { restartTestApp } from '../support/createTestApp';
 import { createTranslationFixture, ENGLISH_TO_GERMAN, TRANSLATE_URL } from './translationFixture';
 
@@ -41,7 +42,7 @@ test('translates a full text that replaces a translated excerpt', async () => {
   httpServer.setRoute(EXTRACT_URL, { body: EXTRACTED_PAGE });
 
   await articles.fetchFullText(id);
-  await new Promise(setImmediate);
+  await flushPromises();
 
   expect(getBodyText((await loadDocument(id)).blocks)).toBe(TRANSLATED_FULL_TEXT);
 });
