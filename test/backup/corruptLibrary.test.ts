@@ -3,6 +3,7 @@ import { createServices } from '../../src/createServices';
 import { articles, entitlements, syncAccounts } from '../../src/database/schema';
 import { getUserMessage } from '../../src/utils/userError';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
+import { flushPromises } from '../support/createListener';
 import { createNodeSqlDriver } from '../support/createNodeSqlDriver';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 import {
@@ -65,6 +66,7 @@ async function startCorruptDevice(tableName = 'article_contents') {
   };
   const services = createServices(adapters);
   await Promise.allSettled([services.ready, services.playback.ready]);
+  await flushPromises();
   return {
     ...addBackupHelpers({ ...adapters, ...services }),
     backupPath,
