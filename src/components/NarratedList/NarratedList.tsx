@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { groupBy } from 'es-toolkit/array';
-import { type ReactNode, useCallback, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { type NativeScrollEvent, View } from 'react-native';
 import type { Block, TextRange } from '../../articles/blocks';
 import { getPassageRange } from '../../articles/passages';
@@ -64,10 +64,7 @@ export function NarratedList<Sentence extends TextRange>({
   onLongPressSentence,
 }: NarratedListProps<Sentence>): ReactNode {
   const styles = useStyles();
-  const sentencesByBlock = useMemo(
-    () => groupBy(sentences ?? [], ({ blockIndex }) => blockIndex),
-    [sentences],
-  );
+  const sentencesByBlock = groupBy(sentences ?? [], ({ blockIndex }) => blockIndex);
   const { listProps, offscreenDirection, resumeFollowing } = useListScroll({
     spokenRange: usePlaybackState(selectSpokenRange),
     fontSize,
@@ -76,52 +73,38 @@ export function NarratedList<Sentence extends TextRange>({
     onScroll,
   });
 
-  const renderRow = useCallback<ListRenderItem<Block>>(
-    ({ item: block, index }) => {
-      if (block.type !== 'text' && isTextOnly) return null;
-      const narration = {
-        blockIndex: index,
-        sentences: sentencesByBlock[index],
-        selectedRange: getPassageRange(selectedSentences ?? [], index),
-        selectSpokenRange,
-        onPressSentence,
-        onLongPressSentence,
-      };
-      return (
-        <View style={styles.row}>
-          {blockLabels?.[index] && (
-            <Text variant="sectionLabel" color="onSurfaceVariant" numberOfLines={1}>
-              {blockLabels[index]}
-            </Text>
-          )}
-          {block.type === 'text' ? (
-            <NarratedParagraph {...narration} block={block} fontSize={fontSize} />
-          ) : (
-            // The key resets the block's state when the list recycles its row.
-            <NarratedBlock
-              key={index}
-              narration={narration}
-              block={block}
-              fontSize={fontSize}
-              articleId={articleId}
-            />
-          )}
-        </View>
-      );
-    },
-    [
-      articleId,
-      blockLabels,
-      fontSize,
-      isTextOnly,
-      onLongPressSentence,
-      onPressSentence,
+  const renderRow: ListRenderItem<Block> = ({ item: block, index }) => {
+    if (block.type !== 'text' && isTextOnly) return null;
+    const narration = {
+      blockIndex: index,
+      sentences: sentencesByBlock[index],
+      selectedRange: getPassageRange(selectedSentences ?? [], index),
       selectSpokenRange,
-      selectedSentences,
-      sentencesByBlock,
-      styles,
-    ],
-  );
+      onPressSentence,
+      onLongPressSentence,
+    };
+    return (
+      <View style={styles.row}>
+        {blockLabels?.[index] && (
+          <Text variant="sectionLabel" color="onSurfaceVariant" numberOfLines={1}>
+            {blockLabels[index]}
+          </Text>
+        )}
+        {block.type === 'text' ? (
+          <NarratedParagraph {...narration} block={block} fontSize={fontSize} />
+        ) : (
+          // The key resets the block's state when the list recycles its row.
+          <NarratedBlock
+            key={index}
+            narration={narration}
+            block={block}
+            fontSize={fontSize}
+            articleId={articleId}
+          />
+        )}
+      </View>
+    );
+  };
 
   return (
     <View style={styles.container}>

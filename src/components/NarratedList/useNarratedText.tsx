@@ -49,6 +49,7 @@ export function useNarratedText<Sentence extends TextRange>(
   }: BlockNarration<Sentence>,
 ): { pressableProps: PressableProps; textProps: TextProps } {
   const styles = useStyles();
+  // React Compiler does not memoize this value.
   const runs = useMemo(
     () => splitIntoRuns(content, sentences ?? []).filter(({ spans }) => spans.length > 0),
     [content, sentences],

@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import type { Narration, Utterance } from '../../narration/buildNarration';
 
 export interface PassageSelection {
@@ -30,16 +30,13 @@ export function usePassageSelection(currentNarration: Narration | null): Selecti
   const [selection, setSelection] = useState<PassageSelection | null>(null);
   const narration = selection?.narration ?? currentNarration;
 
-  const startSelection = useCallback(
-    (anchor: Utterance) => {
-      setSelection(narration && { narration, anchor, sentences: [anchor] });
-      selectionAsync().catch(console.error);
-    },
-    [narration],
-  );
-  const extendSelection = useCallback((sentence: Utterance) => {
+  const startSelection = (anchor: Utterance): void => {
+    setSelection(narration && { narration, anchor, sentences: [anchor] });
+    selectionAsync().catch(console.error);
+  };
+  const extendSelection = (sentence: Utterance): void => {
     setSelection((current) => current && extendTo(current, sentence));
-  }, []);
+  };
 
   return { selection, startSelection, extendSelection, clearSelection: () => setSelection(null) };
 }

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSetting } from '../../hooks/useSetting';
@@ -18,7 +18,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const [theme] = useSetting('theme');
   const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colors = PALETTES[theme === 'system' ? systemTheme : theme];
-  const paperTheme = useMemo(() => createPaperTheme(colors), [colors]);
+  const paperTheme = createPaperTheme(colors);
 
   useEffect(() => {
     setBackgroundColorAsync(colors.background).catch(console.error);

@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit/math';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { State } from 'react-native-gesture-handler';
 import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { useMoveEntry } from '../../queries/queueQueries';
@@ -33,16 +33,13 @@ export function useQueueDrag(entries: QueueEntry[]): QueueDrag {
   const upcomingEntries =
     heldEntries ?? (drop?.entries === entries ? drop.upcomingEntries : queuedEntries);
 
-  const pressHandle = useCallback(
-    (entry: QueueEntry, startDrag: () => void) => {
-      if (disabled?.get()) return;
-      pressedEntry.current = entry;
-      releasedOffset.current = 0;
-      // On a busy JavaScript thread the press can arrive after the gesture has ended.
-      if (panGestureState?.get() !== State.END) startDrag();
-    },
-    [disabled, panGestureState],
-  );
+  const pressHandle = (entry: QueueEntry, startDrag: () => void): void => {
+    if (disabled?.get()) return;
+    pressedEntry.current = entry;
+    releasedOffset.current = 0;
+    // On a busy JavaScript thread the press can arrive after the gesture has ended.
+    if (panGestureState?.get() !== State.END) startDrag();
+  };
 
   function dropRow(indexOffset: number): void {
     const entry = pressedEntry.current;

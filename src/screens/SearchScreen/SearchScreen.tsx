@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { AppBar } from '../../components/AppBar';
 import { EmptyState } from '../../components/EmptyState';
 import { ReaderSplitView } from '../../components/ReaderSplitView';
@@ -15,7 +15,7 @@ const SEARCH_DELAY_MS = 60;
 export function SearchScreen(): ReactNode {
   const [input, setInput] = useState('');
   const query = useDebouncedValue(input.trim(), SEARCH_DELAY_MS);
-  const list = useMemo(() => ({ filter: { view: 'all', searchText: query } }) as const, [query]);
+  const list = { filter: { view: 'all', searchText: query } } as const;
   const { paneArticleId, openArticle } = useOpenArticle(list);
 
   return (
