@@ -15,7 +15,7 @@ const SPACE_AFTER_QUOTE_PATTERN = /(?<=\.["”’])\s+(?=["“‘]?\p{Lu})/u;
 
 /** It also takes "May.", "man." and "Co." for abbreviations, whichever word follows them. */
 const SPACE_BEFORE_OPENING_WORD_PATTERN =
-  /(?<=\.)(?<!\b(?:e\.g|i\.e|vs?)\.)\s+(?=(?:And|But|Did|He|How|If|In|It|She|That|The|There|They|This|We|What|When|Why|You) )/;
+  /(?<=\.)(?<!\b(?:e\.?g|i\.?e|vs?)\.)\s+(?=(?:And|As|But|Did|Her?|His|How|If|In|It|Now|She|That|The|There|They|This|We|What|When|Why|You)[ '’])/;
 
 /** A heading or a single sentence in the Latin alphabet, which needs no segmenter. */
 const SINGLE_SENTENCE_PATTERN =

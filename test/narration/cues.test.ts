@@ -67,6 +67,18 @@ test('encloses a long quote', () => {
   );
 });
 
+test('encloses adjacent quotes as one', () => {
+  const html = `<blockquote>${LONG_QUOTE}</blockquote><blockquote>Never again.</blockquote>`;
+
+  expect(listBodyTexts(html)).toEqual(['Quote.', LONG_QUOTE, 'Never again.', 'End quote.']);
+});
+
+test('does not enclose a callout whose label has its own line', () => {
+  const html = `<blockquote><p>Summary</p><p>${LONG_QUOTE}</p></blockquote>`;
+
+  expect(listBodyTexts(html)).toEqual(['Summary', LONG_QUOTE]);
+});
+
 test('does not enclose a short quote', () => {
   expect(listBodyTexts('<blockquote>Never again.</blockquote>')).toEqual(['Never again.']);
 });

@@ -14,6 +14,8 @@ const POINTER_PATTERN = new RegExp(
   ].join('|'),
   'i',
 );
+/** A greeting also ends with a comma, but has fewer words. */
+const OPEN_CLAUSE_PATTERN = /,$(?<=(?: \S+){4})/;
 
 /** Whether a listener expects `skippedBlocks` after `current`, which `next` follows. */
 export function isLeadIn(
@@ -28,5 +30,7 @@ export function isLeadIn(
   const pointsAtContent =
     skippedBlocks[0]?.type !== 'text' &&
     sentences.slice(-2).some(({ text }) => POINTER_PATTERN.test(text));
-  return isEmptySection || pointsAtContent || LEAD_IN_PATTERN.test(sentences.at(-1)?.text ?? '');
+  const lastText = sentences.at(-1)?.text ?? '';
+  const isUnfinished = LEAD_IN_PATTERN.test(lastText) || OPEN_CLAUSE_PATTERN.test(lastText);
+  return isEmptySection || pointsAtContent || isUnfinished;
 }

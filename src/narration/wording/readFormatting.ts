@@ -24,7 +24,9 @@ export function listRewordings({ text, spans }: TextBlock, language: string): Re
     const range = { startOffset: wordsOffset, endOffset: wordsOffset + words.length };
 
     if (marks.includes('code') && words.length <= MAX_INLINE_CODE_LENGTH) {
-      return { ...range, text: readInlineCode(words, language) };
+      // A change of emphasis splits a piece of code, and the names of its symbols need spaces.
+      const separator = spans[index - 1]?.marks.includes('code') ? ' ' : '';
+      return { ...range, text: separator + readInlineCode(words, language) };
     }
     const isRunInHeading =
       index === 0 &&

@@ -7,7 +7,7 @@ import {
 } from './vocabulary/signWords';
 
 /** A listener cannot follow code with more symbols. */
-const MAX_SYMBOL_COUNT = 7;
+const MAX_SYMBOL_COUNT = 5;
 
 const SYMBOL_PATTERN = /[-=]>|[!<>]=|[!-/:-@[-`{-~]/g;
 /** A voice reads these correctly, or the rules for prose shorten them. */

@@ -23,6 +23,12 @@ test.each([
   expect(listBodyTexts(`<p>${text}</p>`)).toEqual([expectedText]);
 });
 
+test('separates the parts of inline code whose emphasis changes', () => {
+  expect(listBodyTexts('<p>Open <code><em>port</em>.sql</code> first.</p>')).toEqual([
+    'Open port dot sql first.',
+  ]);
+});
+
 test('ends a sentence at a full stop that closes inline code', () => {
   expect(listBodyTexts('<p>Type <code>sail.</code> It starts.</p>')).toEqual([
     'Type sail.',

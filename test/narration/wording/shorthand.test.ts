@@ -9,6 +9,9 @@ describe.each<[string, [string, string][]]>([
       ['See Fig. 3 on pp. 4-6.', 'See Figure 3 on pages 4 to 6.'],
       ['Bring gear, e.g. rope, oars, etc.', 'Bring gear, for example rope, oars, et cetera.'],
       ['It is the world No 2 port.', 'It is the world Number 2 port.'],
+      ['U.S. Sen. Ada Marsh spoke.', 'U.S. Senator Ada Marsh spoke.'],
+      ['It sank, i.e. it is gone.', 'It sank, that is, it is gone.'],
+      ['It sank, i.e., it is gone.', 'It sank, that is, it is gone.'],
       ['Sail vs. steam', 'Sail versus steam'],
       ['It is approx. noon.', 'It is approximately noon.'],
       ['Now $20 (reg. $35).', 'Now $20 (regularly $35).'],
@@ -49,6 +52,7 @@ describe.each<[string, [string, string][]]>([
       ['Pay by cash/card.', 'Pay by cash or card.'],
       ['She is a sailor/writer.', 'She is a sailor-writer.'],
       ['Ask his/her mate to lock/unlock doors.', 'Ask his or her mate to lock or unlock doors.'],
+      ['Stow your bags/etc here.', 'Stow your bags, et cetera here.'],
       ['Run an A/B test.', 'Run an A-B test.'],
       ['It calls at Ayr/Troon/Largs.', 'It calls at Ayr, Troon, Largs.'],
     ],
@@ -72,6 +76,7 @@ describe.each<[string, [string, string][]]>([
     'a formula',
     [
       ['It returns {"port": "Ayr"} at once.', 'It returns (a piece of code) at once.'],
+      ['It is max(f(1), g(2)) at most.', 'It is (a formula) at most.'],
       ['Let $x = 5$ hold.', 'Let x equals 5 hold.'],
       ['The drag is \\(\\frac{a}{b}\\) here.', 'The drag is (a formula) here.'],
     ],
@@ -121,6 +126,8 @@ describe.each<[string, [string, string][]]>([
 
 test.each([
   'She said no.',
+  'Coastline/Quayside will be closed.',
+  'It is sent as text/plain.',
   'She said no. 5 people left.',
   'He quoted Ada Sen. He was right.',
   'It is a book by Ada Stålberg about 5 Marías.',

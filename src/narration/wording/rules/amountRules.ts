@@ -1,5 +1,5 @@
 import type { RuleMatch, RuleSet } from '../applyRules';
-import { buildNumberPattern, inflectNoun, isAttributive, NUMBER } from './grammar';
+import { buildNumberPattern, inflectNoun, isAttributive, NUMBER, precedesNoun } from './grammar';
 
 // prettier-ignore
 const CURRENCY_NAMES: Record<string, string> = {
@@ -35,11 +35,24 @@ const AMOUNT_PATTERN = new RegExp(
 );
 /** Before these nouns, an amount is singular whichever word precedes it. */
 const DESCRIBED_NOUN_PATTERN =
-  /^-[a-z]|^ (?:acquisition|bid|budget|contract|deal|deficit|fine|fund|grant|increase|industry|investment|lawsuit|loan|loss|market|offer|order|package|plan|program|project|range|renovation|revamp|round|settlement|shortfall|valuation)\b/i;
+  /^-[a-z]|^ (?:acquisition|bid|budget|buyout|contract|deal|deficit|fine|fund|grant|increase|industry|investment|lawsuit|loan|loss|market|merger|offer|order|package|plan|program|project|range|renovation|revamp|round|settlement|shortfall|stake|takeover|valuation)\b/i;
 
 export function formatQuantity(number = '', magnitude = ''): string {
   const word = magnitude.replace(/^[ -]/, '').toLowerCase();
   return `${number} ${MAGNITUDE_NAMES[word] ?? word}`.trim();
+}
+
+function describesNoun(match: RuleMatch): boolean {
+  if (isAttributive(match) || DESCRIBED_NOUN_PATTERN.test(match.after)) return true;
+  // "The $5m refit", but not "the $5m raised" or "the $5m they owe".
+  const startsClause = /^ (?:\w+(?:ed|ing)|I|s?he|it|lost|paid|spent|they|we|you)\b/.test(
+    match.after,
+  );
+  return (
+    /(?:\bthe|\w{2}['’]s(?<!(?:it|that|here).s)) $/i.test(match.before) &&
+    precedesNoun(match) &&
+    !startsClause
+  );
 }
 
 function readAmount(match: RuleMatch): string | null {
@@ -53,8 +66,7 @@ function readAmount(match: RuleMatch): string | null {
   if (isDescending && !lowMagnitude && match.text.includes(' to ')) return null;
   const rangeStart = lowNumber ? `${formatQuantity(lowNumber, lowMagnitude)} to ` : '';
   const quantity = formatQuantity(number, magnitude);
-  const isSingular =
-    quantity === '1' || isAttributive(match) || DESCRIBED_NOUN_PATTERN.test(match.after);
+  const isSingular = quantity === '1' || describesNoun(match);
   const unit = inflectNoun(CURRENCY_NAMES[currency.toUpperCase()] ?? currency, isSingular);
   return `${rangeStart}${quantity} ${unit}${plusSign ? ' plus' : ''}`;
 }
@@ -64,6 +76,7 @@ export const AMOUNT_RULES: RuleSet[] = [
   {
     trigger: new RegExp(`${SYMBOL}|${CODE}|\\b(?:Rs|(?:RM?|N)\\d)`),
     rules: [
+      [new RegExp(`(?<=\\d)(?=(?:${CODE})\\b)`, 'g'), ' '],
       [AMOUNT_PATTERN, readAmount],
       [
         // Few of the codes, because "20 CAD files" are drawings.

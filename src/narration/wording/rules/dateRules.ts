@@ -75,6 +75,7 @@ export const DATE_RULES: RuleSet[] = [
         ),
         readName,
       ],
+      [new RegExp(`\\b((?:${MONTH}) \\d\\d?)—(?=\\d\\d?\\b(?! [a-z]{4}|%))`, 'g'), '$1–'],
       [new RegExp(`\\b((?:${MONTH}) \\d{1,4}) ?[-–] ?(?=${MONTH})`, 'g'), '$1 to '],
     ],
   },

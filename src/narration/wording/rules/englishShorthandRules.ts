@@ -57,10 +57,19 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
       [/⌘[-+]?/g, 'Command '], [/⌥[-+]?/g, 'Option '], [/⇧[-+]?/g, 'Shift '], [/⌃[-+]?/g, 'Control '],
     ],
   },
-  { trigger: /[a-z]\*/i, rules: [[/\b(?:[a-z]{1,7}\*{2,6}[a-z]{1,5}\b(?!\*)|(?:f\*c?k|sh\*t|b\*tch|d\*mn)[a-z]*|(?:f|sh?)\*{2,6})/gi, '(expletive)']] },
-  { trigger: /[*#]/, rules: [[/\b([1-5A])\*(?= [a-z]{2})(?<!\*[^*]{1,80}\*)/g, '$1-star'], [/\b([A-G])#(?![\w#])/g, '$1 sharp']] },
+  {
+    trigger: /\w[*#]/,
+    rules: [
+      [/(?<=\b[A-Za-z])\*(?=word)/g, '-'],
+      [/\b(?:[a-z]{1,7}\*{2,6}[a-z]{1,5}\b(?!\*)|(?:f\*c?k|sh\*t|b\*tch|d\*mn)[a-z]*|(?:f|sh?)\*{2,6})/gi, '(expletive)'],
+      // A hotel's rating or a grade, unless the asterisk closes an emphasis.
+      [/\b([1-5A])\*(?= [a-z]{2})(?<!\*\w[^*]{0,80}\*)/g, '$1-star'],
+      [/\b([A-G])#(?![\w#])/g, '$1 sharp'],
+    ],
+  },
   { trigger: /__/, rules: [[/(?<=[a-z,:] ?)_{3,80}(?=[ .,?!”"])/g, ' blank']] },
-  { trigger: / No \d/, rules: [[/(?<=[a-z\d,] )No(?= \d{1,3}\b(?![%.,]\d|%|-))/g, 'Number']] },
+  // British copy writes "No 10" without a full stop.
+  { trigger: / No \d/, rules: [[/(?<=[a-z\d,] )No(?= \d{1,3}\b(?![.,]\d|[%-]))/g, 'Number']] },
   // A command's option, and a stock's symbol.
   { trigger: /--[a-z]|\$[A-Z]/, rules: [[/(?<=^|[ (“"])--(?=[a-z]{2})(?!.{0,80}\w-- )/g, 'dash dash '], [/\$(?=[A-Z]{2,})/g, '']] },
   // A price level.

@@ -10,6 +10,8 @@ const GREEK_LETTER_PATTERN =
 /** A listener can follow a few names, numbers and operators. */
 const SIMPLE_FORMULA_PATTERN = /^[\w\s=+<>(),.%²³]{1,30}$/;
 const JSON_PATTERN = /\{ ?["“][\w@-]{1,40}["”]:.{0,500}\}/g;
+/** A call that has another call among its arguments. */
+const NESTED_CALL_PATTERN = /\b[\w.]{1,40}\((?:[^()]{0,60}\w\([^()]{0,60}\)){1,6}[^()]{0,60}\)/g;
 
 /** Replaces the formulas and data in prose that a listener could not follow. */
 export function buildFormulaRules(language: string): RuleSet[] {
@@ -28,6 +30,10 @@ export function buildFormulaRules(language: string): RuleSet[] {
     {
       trigger: /\{ ?["“]/,
       rules: [[JSON_PATTERN, translatePhrase(SUBSTITUTE_WORDS.code, language) ?? '']],
+    },
+    {
+      trigger: /\w\([^()]{0,60}\w\(/,
+      rules: [[NESTED_CALL_PATTERN, translatePhrase(SUBSTITUTE_WORDS.formula, language) ?? '']],
     },
     { trigger: /\\[([]|\$[^$]*\S\$/, rules: [[FORMULA_PATTERN, readFormula]] },
   ];

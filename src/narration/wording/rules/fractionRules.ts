@@ -61,9 +61,9 @@ function readRating({ groups: [score = '', scale], before }: RuleMatch): string 
 /** Writes out the English numbers that have a slash, which a voice names or takes for a date. */
 export const FRACTION_RULES: RuleSet[] = [
   {
-    trigger: /\d ?\/ ?\d|24[x-]7|[¼-¾⅓-⅞]/,
+    trigger: /\d ?\/ ?\d|24[x×-]7|[¼-¾⅓-⅞]/,
     rules: [
-      [/\b24(?:x7\b|-7(?= (?:access|availab|care|monitor|service|support)))/g, '24/7'],
+      [/\b24(?:[x×]7\b|-7(?= (?:access|availab|care|monitor|service|support)))/g, '24/7'],
       [/\b(?<![/.])\d\d?\/\d\d?(?:\/365)?\b(?!\/)/g, ({ text }) => IDIOMS[text] ?? null],
       [FRACTION_PATTERN, readFraction],
       [/\b(?<![/.])(\d{1,3}(?:\.\d\d?)?) ?\/ ?(5|100?)(?:\.0)?\b(?![.,/]\d)/g, readRating],

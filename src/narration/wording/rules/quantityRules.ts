@@ -35,7 +35,7 @@ function readMultiplier(match: RuleMatch): string | null {
   const isVerb =
     /^ (?:your|our|my)\b/.test(match.after) && /\b(?:can|to|will) $/.test(match.before);
   if (isName || isVerb || match.before.endsWith('@')) return null;
-  if (!/\ban? $/i.test(match.before) || COMPARISON_PATTERN.test(match.after)) {
+  if (!/\b(?:an?|the|their) $/i.test(match.before) || COMPARISON_PATTERN.test(match.after)) {
     return `${number} times`;
   }
   // People say "a 10x engineer" as it is written.
@@ -87,11 +87,12 @@ export const QUANTITY_RULES: RuleSet[] = [
     ],
   },
   {
-    trigger: /\d(?:pp| ?bps| c\.)/,
+    trigger: /\d(?:pp| ?bps)| c\./,
     rules: [
       [buildNumberPattern('pp\\b'), readPpSuffix],
       [buildNumberPattern(' ?bps\\b'), ({ groups: [number], before, after }) => (RATE_CONTEXT_PATTERN.test(before + after) ? `${number} basis points` : null)],
-      [/(?<=\d\/\d) c\.(?= [a-z])/g, ' cup'],
+      [/(?<=\d\/\d|[¼-¾⅓-⅞]|\b1) c\.(?= [a-z])/g, ' cup'],
+      [/(?<=\b[2-9]) c\.(?= [a-z])/g, ' cups'],
     ],
   },
   { trigger: /\+/, rules: [[/\b((?:over|more than|at least) [$£€]?[\d.,]{1,15}(?:%| [a-z]+ion| thousand)?)\+/gi, '$1']] },

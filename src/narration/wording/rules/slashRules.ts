@@ -15,18 +15,25 @@ const WORD_LIST_PATTERN = new RegExp(
 const QUANTITY_PATTERN = /\d[%+€$£]*(?: ?[A-Za-zÀ-ž€$£/-]+){0,3}$|\b(?:cost|price|per \w+)$/i;
 /** These pairs are compounds, as are two occupations: "singer/songwriter". */
 const COMPOUND_PATTERN =
-  /^(?:copy\/paste|cut\/paste|input\/output|read\/write|request\/response|import\/export|audio\/video|pros\/cons|risk\/reward|cost\/benefit|client\/server|start\/stop|work\/life|[a-z]+(?:er|or|ist)s?\/[a-z]+(?:er|or|ist)s?)$/;
+  /^(?:copy\/paste|cut\/paste|input\/output|read\/write|request\/response|import\/export|audio\/video|pros\/cons|risk\/reward|cost\/benefit|client\/server|start\/stop|work\/life|[a-z]+(?:er|or|ist)\/[a-z]+(?:er|or|ist))$/;
 /** "A/B", "TCP/IP" and "HTTP/2" are single terms. */
-const ACRONYM_PAIR_PATTERN = /^(?:[A-Z]+\/[A-Z]+|[A-Z]{2,}\/\d+)(?![A-Za-z]*[a-z]{2})/;
+const ACRONYM_PAIR_PATTERN = /^(?:[A-Z]+\/[A-Z]+|[A-Z]{2,}\/\d+)(?![A-Za-z]*[a-z]{2}|\+)/;
 const COMMON_WORD_PAIR_PATTERN = /^.[a-zà-ž'’-]+\/[a-zà-ž'’-]{2,}$/;
 /** Pronouns, and a word with its opposite: "his/her", "lock/unlock". */
 const ALTERNATIVES_PATTERN = /^(?:s?he|hi[ms]|her)\/|^(?:en)?(\w{3,})\/(?:de|dis|un)\1$/i;
+const MEDIA_TYPE_PATTERN = /^(?:application|image|text)\//;
 /** After these, a pair often means both of its parts: "a singer/actress". */
 const CONJUNCTION_CONTEXT_PATTERN = /\b(?:an?|between|both|of) $/i;
 
-/** Before a noun, as in "the risk/return ratio", an English slash can mean anything, so it is spoken. */
+/**
+ * Between names, or before a noun as in "the risk/return ratio", an English slash can mean anything,
+ * so it is left for the voice to name.
+ */
 function isAmbiguousPair(match: RuleMatch): boolean {
   if (ALTERNATIVES_PATTERN.test(match.text)) return false;
+  if (!COMMON_WORD_PAIR_PATTERN.test(match.text) || MEDIA_TYPE_PATTERN.test(match.text)) {
+    return true;
+  }
   return precedesNoun(match) || CONJUNCTION_CONTEXT_PATTERN.test(match.before);
 }
 
@@ -48,7 +55,9 @@ export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
     const { text } = match;
     const parts = text.split('/');
     if (/^[\d-]+\/\d/.test(text)) return null;
-    if (parts.length > 2) return parts.join(', ');
+    if (parts.length > 2 || parts[1] === 'etc') {
+      return parts.join(', ').replace(/ etc$/, ' et cetera');
+    }
     if (text.toLowerCase() === `${and}/${or}`) return parts.join(' ');
     if (ACRONYM_PAIR_PATTERN.test(text)) return parts.join(/\/\d/.test(text) ? ' ' : '-');
     // A single letter is a variable or part of an abbreviation.

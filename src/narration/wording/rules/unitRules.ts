@@ -15,11 +15,12 @@ import {
 const LENGTH_UNIT = '(?: ?(?:[cm]?m|in(?:ch(?:es)?)?|ft|feet|px)\\.?)?';
 /** "4x4", "40in x 15in" or "30 × 20 cm", but not the hexadecimal "0x20". */
 const DIMENSION_PATTERN = new RegExp(
-  `(?<![A-Za-wyz\\d.,])(?!0x)(${NUMBER}${LENGTH_UNIT}(?: ?[WHDL])?)(?:[x×]| [xX×] )(?=\\d)`,
+  `(?<![A-Za-wyz\\d.,])(?!0x|24[x×]7\\b)(${NUMBER}${LENGTH_UNIT}(?: ?[WHDL])?)(?:[x×]| [xX×] )(?=\\d)`,
   'g',
 );
 /** These measure ingredients, so they are plural before a noun: "200 grams flour". */
 const INGREDIENT_UNIT_PATTERN = /^(?:[mk]?g|m[lL]|oz|lbs?|[tT]b?sp|k?cal)$/;
+const MIN_WATT_COUNT = 45;
 const MOBILE_NETWORK_PATTERN = /network|phone|connect|coverage|signal|rollout|wi-?fi|mobile/i;
 
 /** Whether a symbol that is also a word, an initial or part of a name is a unit in `match`. */
@@ -48,6 +49,9 @@ function isUnit(
       return !/^[2-6]$/.test(number) || !MOBILE_NETWORK_PATTERN.test(before + after);
     case 'cal':
       return !before.endsWith('.');
+    case 'w':
+      // A small number of "w" is weeks.
+      return !separator && Number(number) >= MIN_WATT_COUNT;
     case 'pc':
       return number.includes('.');
     case 'GB':

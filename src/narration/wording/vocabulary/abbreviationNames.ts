@@ -15,7 +15,7 @@ interface AbbreviationNames {
 export const ABBREVIATION_NAMES: Record<PhraseLanguage, AbbreviationNames> = {
   en: {
     anywhere: {
-      'e.g': 'for example', eg: 'for example', 'i.e': 'that is', ie: 'that is', etc: 'et cetera',
+      'e.g': 'for example', eg: 'for example', 'i.e': 'that is,', ie: 'that is,', etc: 'et cetera',
       'a.k.a': 'also known as', cf: 'compare', viz: 'namely', 'w.r.t': 'with respect to', incl: 'including',
       excl: 'excluding', esp: 'especially', misc: 'miscellaneous', dept: 'department',
       assn: 'association', univ: 'university', intl: 'international', qty: 'quantity', pkg: 'package', ea: 'each',

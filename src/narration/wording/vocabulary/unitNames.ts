@@ -6,7 +6,7 @@ export const UNIT_NAMES: Record<PhraseLanguage, Record<string, string>> = {
   en: {
     // Length, area and volume.
     nm: 'nanometer(s)', µm: 'micrometer(s)', μm: 'micrometer(s)', mm: 'millimeter(s)', cm: 'centimeter(s)',
-    m: 'meter(s)', km: 'kilometer(s)', kms: 'kilometer(s)', in: 'inch(es)', inch: 'inch(es)', ft: 'foot|feet',
+    m: 'meter(s)', km: 'kilometer(s)', kms: 'kilometer(s)', KM: 'kilometer(s)', in: 'inch(es)', inch: 'inch(es)', ft: 'foot|feet',
     yd: 'yard(s)', yds: 'yard(s)', mi: 'mile(s)',
     'cm²': 'square centimeter(s)', 'm²': 'square meter(s)', m2: 'square meter(s)', sqm: 'square meter(s)',
     'sq m': 'square meter(s)', 'km²': 'square kilometer(s)', km2: 'square kilometer(s)',
@@ -27,9 +27,9 @@ export const UNIT_NAMES: Record<PhraseLanguage, Record<string, string>> = {
     yo: 'year(s) old', 'y.o': 'year(s) old', 'y/o': 'year(s) old', mph: 'mile(s) per hour', MPH: 'mile(s) per hour',
     'km/h': 'kilometer(s) per hour', kph: 'kilometer(s) per hour', kmph: 'kilometer(s) per hour',
     'm/s': 'meter(s) per second', 'm/s²': 'meter(s) per second squared', mpg: 'mile(s) per gallon',
-    bpm: 'beat(s) per minute', fps: 'frame(s) per second', FPS: 'frame(s) per second',
+    bpm: 'beat(s) per minute', BPM: 'beat(s) per minute', fps: 'frame(s) per second', FPS: 'frame(s) per second',
     // Energy and electricity.
-    W: 'watt(s)', kW: 'kilowatt(s)', MW: 'megawatt(s)', GW: 'gigawatt(s)', Wh: 'watt-hour(s)',
+    W: 'watt(s)', w: 'watt(s)', kW: 'kilowatt(s)', MW: 'megawatt(s)', GW: 'gigawatt(s)', Wh: 'watt-hour(s)',
     kWh: 'kilowatt-hour(s)', MWh: 'megawatt-hour(s)', GWh: 'gigawatt-hour(s)', TWh: 'terawatt-hour(s)',
     V: 'volt(s)', kV: 'kilovolt(s)', mA: 'milliamp(s)', mAh: 'milliamp-hour(s)', Ah: 'amp-hour(s)', Ω: 'ohm(s)',
     hp: 'horsepower', bhp: 'brake horsepower', Nm: 'newton-meter(s)', 'lb-ft': 'pound-foot|pound-feet',
@@ -65,7 +65,7 @@ export const UNIT_NAMES: Record<PhraseLanguage, Record<string, string>> = {
     cl: 'centilitre(s)', mg: 'milligramme(s)', g: 'gramme(s)', kg: 'kilo(s)', min: 'minute(s)',
     'km/h': 'kilomètre(s) par heure', kWh: 'kilowattheure(s)', MW: 'mégawatt(s)', Mo: 'mégaoctet(s)',
     Go: 'gigaoctet(s)', '°C': 'degré(s) Celsius', 'M€': 'million(s) d’euros', 'Md€': 'milliard(s) d’euros',
-    'Mds€': 'milliard(s) d’euros',
+    'k€': 'mille euros', 'K€': 'mille euros', 'Mds€': 'milliard(s) d’euros',
   },
   es: {
     mm: 'milímetro(s)', cm: 'centímetro(s)', m: 'metro(s)', km: 'kilómetro(s)', 'm²': 'metro(s) cuadrado(s)',
