@@ -25,7 +25,7 @@ export const browserNotifier: Notifier = {
     storePermission(getQueryParameter('notifications') === 'denied' ? 'denied' : 'granted');
   },
   openSystemSettings: async () => storePermission('granted'),
-  notifyNewStories: async (groups) => console.info('Notification', formatNotification(groups)),
+  notifyNewArticles: async (groups) => console.info('Notification', formatNotification(groups)),
   subscribeToTaps(listener) {
     const feedId = getQueryParameter('tappedFeedId');
     if (feedId) listener(Number(feedId));

@@ -33,7 +33,7 @@ export const systemNotifier: Notifier = {
 
   openSystemSettings: () => Linking.openSettings(),
 
-  async notifyNewStories(groups) {
+  async notifyNewArticles(groups) {
     const { title, body, feedId } = formatNotification(groups);
     await ensureChannel();
     await Notifications.scheduleNotificationAsync({

@@ -45,7 +45,7 @@ export function createNotificationService(dependencies: Dependencies): Notificat
 
     const articles = await listArticlesSince(database, baseline);
     const groups = entitlements.isProUnlocked() ? groupByFeed(articles) : groupAsTotal(articles);
-    if (groups.length > 0) await notifier.notifyNewStories(groups);
+    if (groups.length > 0) await notifier.notifyNewArticles(groups);
   }
 
   return { refreshAndNotify: (refresh) => mutex(refreshAndNotify, refresh) };

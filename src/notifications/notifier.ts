@@ -19,7 +19,7 @@ export interface Notifier {
   requestPermission(): Promise<void>;
   openSystemSettings(): Promise<void>;
   /** Shows one notification for `groups`, which replaces the previous one. */
-  notifyNewStories(groups: ArticleGroup[]): Promise<void>;
+  notifyNewArticles(groups: ArticleGroup[]): Promise<void>;
   /**
    * Reports each tap, including one that launched the app. `feedId` is set if the notification named
    * a single feed. Returns a function that unsubscribes.

@@ -12,7 +12,7 @@ export function createFakeNotifier() {
     getPermission: async () => permission,
     requestPermission: async () => {},
     openSystemSettings: async () => {},
-    notifyNewStories: async (groups) => void shownNotifications.push(groups),
+    notifyNewArticles: async (groups) => void shownNotifications.push(groups),
     subscribeToTaps: () => () => {},
   };
 
