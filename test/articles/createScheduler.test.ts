@@ -1,4 +1,5 @@
 import { createScheduler } from '../../src/articles/createScheduler';
+import { flushPromises } from '../support/createListener';
 
 function createSchedulerFixture() {
   const resolversById = new Map<number, () => void>();
@@ -9,7 +10,7 @@ function createSchedulerFixture() {
     scheduleTask,
     finishTask: (id: number) => resolversById.get(id)!(),
     async listStartedIds() {
-      await new Promise(setImmediate);
+      await flushPromises();
       return [...resolversById.keys()];
     },
   };
@@ -26,7 +27,7 @@ test('runs three background tasks at a time', async () => {
 test('starts the next task when one finishes', async () => {
   const { scheduleTask, finishTask, listStartedIds } = createSchedulerFixture();
   [1, 2, 3, 4, 5].forEach((id) => scheduleTask(id, 'background'));
-  await new Promise(setImmediate);
+  await flushPromises();
 
   finishTask(2);
 

@@ -1,5 +1,6 @@
 import { articleContents } from '../../src/database/schema';
 import { CAPTIVE_PORTAL_RESPONSE } from '../fakes/createFakeHttpServer';
+import { flushPromises } from '../support/createListener';
 import { createArticleFixture, EXTRACT_URL, EXTRACTED_PAGE } from './articleFixture';
 
 test('stores the extracted text with its word count and author', async () => {
@@ -102,7 +103,7 @@ test('saving an article requests its full text', async () => {
   const id = await insertArticle({ url: 'https://harbor.test/ferry' });
 
   await articles.setSaved([id], true);
-  await new Promise(setImmediate);
+  await flushPromises();
 
   expect(httpServer.requests).toMatchObject([{ body: '{"url":"https://harbor.test/ferry"}' }]);
 });

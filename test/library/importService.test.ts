@@ -2,6 +2,7 @@ import { listUnfinishedItems } from '../../src/database/repositories/queueReposi
 import { articles as articleTable } from '../../src/database/schema';
 import { createArticleFixture, EXTRACT_URL, EXTRACTED_PAGE } from '../articles/articleFixture';
 import { buildItem, buildRss } from '../feeds/feedFixtures';
+import { flushPromises } from '../support/createListener';
 import { insertTestFeed } from '../support/libraryFixtures';
 
 const PAGE_URL = 'https://courier.test/ferry';
@@ -11,7 +12,7 @@ async function createImportFixture() {
   return {
     ...fixture,
     async listQueuedArticles() {
-      await new Promise(setImmediate);
+      await flushPromises();
       const queuedRefs = await listUnfinishedItems(fixture.database);
       return Promise.all(queuedRefs.map(({ refId }) => fixture.loadArticle(refId)));
     },
@@ -60,7 +61,7 @@ test('refuses a shared link to a file', async () => {
   imports.receiveSharedLinks();
 
   deliverSharedText('https://courier.test/timetable.pdf');
-  await new Promise(setImmediate);
+  await flushPromises();
 
   expect(await database.select().from(articleTable)).toEqual([]);
   expect(shownNotices.at(-1)).toMatchObject({ message: 'The link is to a file, not a web page.' });

@@ -6,9 +6,9 @@ import { createSyncDevice, CREDENTIALS } from './syncFixture';
 
 installFakeTimers();
 
-const url = 'https://harbor.test/feed';
+const FEED_URL = 'https://harbor.test/feed';
 
-/** Two accounts list the feed at `url`. It synced with the first, and the user has deleted it. */
+/** Two accounts list the feed at `FEED_URL`. It synced with the first, and the user has deleted it. */
 async function createDeletedFeedFixture() {
   const servers = { first: createFakeSyncServer(), second: createFakeSyncServer() };
   const device = createSyncDevice(
@@ -19,7 +19,7 @@ async function createDeletedFeedFixture() {
   );
   device.setProUnlocked(true);
   for (const [username, server] of Object.entries(servers)) {
-    server.addItem(server.addFeed({ url }), { title: 'Ferry' });
+    server.addItem(server.addFeed({ url: FEED_URL }), { title: 'Ferry' });
     await device.storeAccount({ ...CREDENTIALS, username });
     await device.sync.syncAccounts();
   }
@@ -44,7 +44,7 @@ test('only the account that synced the feed unsubscribes', async () => {
 
 test('following the feed again restores its articles', async () => {
   const { sync, database, listArticles } = await createDeletedFeedFixture();
-  await insertTestFeed(database, { url });
+  await insertTestFeed(database, { url: FEED_URL });
 
   await sync.syncAccounts();
 
@@ -53,11 +53,11 @@ test('following the feed again restores its articles', async () => {
 
 test('subscribing again on the service restores the feed', async () => {
   const { sync, servers, listFeeds } = await createDeletedFeedFixture();
-  servers.first.addFeed({ url });
+  servers.first.addFeed({ url: FEED_URL });
 
   await sync.syncAccounts();
 
-  expect(await listFeeds()).toMatchObject([{ url }]);
+  expect(await listFeeds()).toMatchObject([{ url: FEED_URL }]);
 });
 
 test('a feed that the second account links during a subscription request stays with it', async () => {
@@ -66,7 +66,10 @@ test('a feed that the second account links during a subscription request stays w
   servers.first.beforeResponse = (method) =>
     method === 'addFeed' && jest.advanceTimersByTimeAsync(0);
 
-  await sync.addFeedToAccount((await insertTestFeed(database, { url })).id, firstAccount.id);
+  await sync.addFeedToAccount(
+    (await insertTestFeed(database, { url: FEED_URL })).id,
+    firstAccount.id,
+  );
   await sync.syncAccounts();
 
   expect(await listFeeds()).toMatchObject([{ accountId: firstAccount.id + 1 }]);
