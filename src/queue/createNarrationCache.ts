@@ -10,7 +10,8 @@ export type NarrationCache = (
 /** How many items after the current one are kept loaded. */
 export const PRELOADED_ITEM_COUNT = 3;
 
-const CACHE_SIZE = 1 + PRELOADED_ITEM_COUNT;
+/** Has room for an item that is put first. Otherwise each item after it would evict the next. */
+const CACHE_SIZE = 2 + PRELOADED_ITEM_COUNT;
 
 export function createNarrationCache(): NarrationCache {
   let entries: { key: string; narration: Promise<Narration> }[] = [];
