@@ -37,7 +37,7 @@ export function buildScript(
   );
   // The source of a shared link is named after its host.
   const host = sourceHost || document.sourceName;
-  const prose = removePromotions(paragraphs, { title: document.title, language, host });
+  const prose = removePromotions(paragraphs, { ...document, language, host });
   const posts = readsPosts ? listPosts(blocks, language) : [];
   const spokenBlocks = sortBy(
     [...readLabels(removeEmptyIntroductions(prose, blocks), language), ...posts],

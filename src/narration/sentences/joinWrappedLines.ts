@@ -5,7 +5,7 @@ const SENTENCE_END_PATTERN = /[.!?:…。！？]["'”’»“)]*\s*$/;
 const LOWER_CASE_START_PATTERN = /^\s*(?!https?:|www\.|\p{Ll}[.)] )\p{Ll}(?!\p{Lu})/u;
 /** No sentence or line of verse ends with an article or with these connectives. */
 const OPEN_ENDING_PATTERN =
-  / (?:an?|the|of|and|or|der|die|das|und|von|les?|la|et|el|los|y|il|di|het|een|van|de)\s*$/;
+  /(?:^(?:At|The|With)| (?:an?|the|of|and|or|der|die|das|und|von|les?|la|et|el|los|y|il|di|het|een|van|de))\s*$/;
 
 function isWrapped(line: string, nextLine: string, isProse: boolean): boolean {
   if (SENTENCE_END_PATTERN.test(line)) return false;

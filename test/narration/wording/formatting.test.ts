@@ -50,6 +50,12 @@ test('pauses after a heading in bold that opens a paragraph', () => {
   ]);
 });
 
+test('does not pause at a line break after an opening preposition', () => {
+  expect(listBodyTexts('<p>At<br>Port Ellen, it rained.</p>')).toEqual([
+    'At Port Ellen, it rained.',
+  ]);
+});
+
 test('does not pause after a name in bold', () => {
   expect(listBodyTexts('<p><b>Coastline</b> Captain Ames retired.</p>')).toEqual([
     'Coastline Captain Ames retired.',

@@ -35,6 +35,7 @@ describe.each<[string, [string, string][]]>([
       ['Fares went 5 → 8.', 'Fares went 5 to 8.'],
       ['Open Settings > Tickets.', 'Open Settings, then Tickets.'],
       ['The galley ($$) is open.', 'The galley (2 dollar signs) is open.'],
+      ['Grade: B+', 'Grade: B plus'],
       ['Grade: B-', 'Grade: B minus'],
       ['It is a 5* hotel.', 'It is a 5-star hotel.'],
       ['It is written in C#.', 'It is written in C sharp.'],

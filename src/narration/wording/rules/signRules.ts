@@ -19,7 +19,7 @@ const SIGN_PATTERNS: [RegExp, keyof typeof LINKING_WORDS][] = [
   [/=(?<=[\w\s)%(]=)={0,2}(?![=>])(?= ?\S)/g, 'equals'],
   // A longer dash can also open an aside.
   [/−|(?:-(?=[$£€]?\d)|–(?=[\d.,]{1,12} ?(?:%|degree|[Gg]rad)))(?<=[a-z:] .|\(.)|-(?<=(?:[Gg]rade:?|[Rr]ating:?|rated) [A-D]-)(?!\w)/g, 'minus'],
-  [/ \+ |\+(?<=[a-z\d%]\+)(?!\+)/g, 'plus'],
+  [/ \+ |\+(?<=[\w%]\+)(?!\+)/g, 'plus'],
   [/ &&? /g, 'and'],
 ];
 
