@@ -1,4 +1,4 @@
-import { type AnyNode, type Element, isTag, isText } from 'domhandler';
+import { type AnyNode, type Document, type Element, isTag, isText } from 'domhandler';
 import type { Block } from './blocks';
 import { convertElement } from './parsing/convertElement';
 import { type BlockBuffer, createBlockBuffer } from './parsing/createBlockBuffer';
@@ -24,8 +24,17 @@ const EMOJI_CLASS_PATTERN = /\b(?:emoji|wp-smiley)\b/;
  * resolved against `baseUrl`, and dropped unless they are http(s).
  */
 export function parseBlocks(html: string, baseUrl?: string | null): Block[] {
+  return convertToBlocks(parseDocument(html), baseUrl);
+}
+
+/** The first step of `parseBlocks`, for a caller that annotates the elements. */
+export function parseDocument(html: string): Document {
+  return parseVisibleHtml(truncateHtml(html).html);
+}
+
+export function convertToBlocks(document: Document, baseUrl?: string | null): Block[] {
   const state = { ...createBlockBuffer(), baseUrl: baseUrl ?? undefined, nextElementId: 0 };
-  visitBlockContent(parseVisibleHtml(truncateHtml(html).html).children, ROOT_CONTEXT, state);
+  visitBlockContent(document.children, ROOT_CONTEXT, state);
   return state.blocks;
 }
 

@@ -21,7 +21,8 @@ export const ATTRIBUTION_LINES = [
 /** What introduces links to other articles. */
 // prettier-ignore
 export const RELATED_LABELS = [
-  'related(?: \\w+)?', 'read (?:more|also|next)', 'also (?:read|see)', 'see also', 'previously',
+  'related(?: \\w+)?', '(?:relevant|similar) (?:articles|links|posts|stories)', 'read (?:more|also|next)',
+  'also (?:read|see)', 'see also', 'previously', '(?:also|previously) on [^:]{1,30}(?=:)',
   'more (?:stories|on this|from [^:]{1,30})', 'you (?:may|might) also like', '(?:lesen sie|lies|siehe) auch',
   'mehr zum thema', 'ähnliche (?:artikel|beiträge)', '(?:[àa] )?(?:lire|voir) (?:aussi|également)',
   '(?:lea|lee|leia|veja) (?:también|também)', 'leggi anche', 'lees ook', '相关(?:阅读|文章)', '関連記事',

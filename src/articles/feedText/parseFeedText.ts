@@ -7,9 +7,10 @@ import {
   getBodyText,
   listImages,
 } from '../blocks';
-import { parseBlocks } from '../parseBlocks';
+import { convertToBlocks, parseDocument } from '../parseBlocks';
 import { READ_MORE_LABELS } from './footerPhrases';
 import { gatherRelatedLinks } from './gatherRelatedLinks';
+import { markNotes } from './markNotes';
 import { removeFooter } from './removeFooter';
 import { restoreMarkup } from './restoreMarkup';
 
@@ -51,7 +52,9 @@ function addComicCaption(blocks: Block[], articleTitle: string): Block[] {
 
 /** Parses the HTML of a feed's item, and does to it what the server's extraction does to a page. */
 export function parseFeedText({ content, title, url }: FeedItem): FeedText {
-  const body = removeFooter(parseBlocks(restoreMarkup(content.excerptHtml), url), url);
+  const document = parseDocument(restoreMarkup(content.excerptHtml));
+  markNotes(document);
+  const body = removeFooter(convertToBlocks(document, url), url);
   const blocks = gatherRelatedLinks(body.blocks);
   const bodyText = getBodyText(blocks);
   const isLong = countWords(bodyText) > MAX_EXCERPT_WORD_COUNT;
