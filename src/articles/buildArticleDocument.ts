@@ -1,6 +1,6 @@
 import type { ArticleDetail } from '../database/repositories/articleRepository';
 import type { Article } from '../types';
-import { getDisplayHost } from '../utils/urls';
+import { getDisplayHost, resolveHttpUrl } from '../utils/urls';
 import {
   type ArticleImage,
   type Block,
@@ -77,6 +77,14 @@ function listPlayerBlocks({ imageUrl, url, videoOnly }: DocumentSource, blocks: 
   return lacksPlayer && url ? [createMediaBlock(url, { posterUrl: imageUrl })] : [];
 }
 
+/** A blog's item can link to a video too, but its text is the blog's own prose. */
+function isVideoDescription({ feed, videoOnly, url }: DocumentSource): boolean {
+  if (!videoOnly) return false;
+  const siteUrl = resolveHttpUrl(feed.siteUrl);
+  if (feed.kind === 'channel' || !siteUrl || !url) return true;
+  return getDisplayHost(siteUrl) === getDisplayHost(url);
+}
+
 export function buildArticleDocument(article: DocumentSource): ArticleDocument {
   const { content } = article;
   const url = article.url ?? article.feed.siteUrl;
@@ -84,7 +92,7 @@ export function buildArticleDocument(article: DocumentSource): ArticleDocument {
   const isFeedText = content.fullHtml === null && !translation;
   const html = translation?.translatedHtml ?? content.fullHtml ?? content.excerptHtml;
   const blocks = isFeedText ? parseFeedText({ ...article, url }).blocks : parseBlocks(html, url);
-  const feedTextKind = article.videoOnly ? 'video' : 'story';
+  const feedTextKind = isVideoDescription(article) ? 'video' : 'story';
   return {
     title: translation?.translatedTitle ?? article.title,
     sourceName: getSourceName(article),
