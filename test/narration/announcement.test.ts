@@ -40,6 +40,7 @@ test.each([
   'Fares frozen (H+)',
   'Fares frozen #ferry #boats',
   'UPDATE 2-Fares frozen',
+  'Link: Fares frozen',
 ])('announces only the headline of the title %j', (title) => {
   expect(buildAnnouncement({ ...STORY, title }, 'en')).toBe('Harbor Post. Fares frozen');
 });

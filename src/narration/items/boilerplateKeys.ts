@@ -4,7 +4,8 @@ import { buildComparisonKey } from '../buildComparisonKey';
 /** It also splits after an abbreviation, which is harmless, and is far faster than sentencex. */
 export const ROUGH_SENTENCE_PATTERN = /\S.*?(?:[.!?…\]](?= )|[。！？]|$)/gm;
 
-export const CUT_MARK_PATTERN = / ?(?:[[(] ?(?:…|\.{3}) ?[\])]\.?|…{1,2}|\.{3,4})$/;
+/** An encoding that lacks the ellipsis turns "[…]" into "[?]". */
+export const CUT_MARK_PATTERN = /\s?(?:[[(] ?(?:…|\.{3}) ?[\])]\.?|\[\?\]|…{1,2}|\.{3,4})$/;
 const LABELLED_CUT_PATTERN = new RegExp(
   `(?:…|\\.{3})\\W{0,4}(?:${READ_MORE_LABELS.join('|')})`,
   'i',
@@ -17,6 +18,7 @@ const CUT_LENGTHS = [100, 120, 140, 150, 160, 200, 250, 255, 300, 350, 400, 500,
 const MIN_SENTENCE_KEY_LENGTH = 12;
 /** No comparison key has punctuation. */
 const TITLE_PLACEHOLDER = '*';
+export const ELLIPSIS_KEY = '…';
 
 /** Returns the key of a paragraph that may be a template with the story's title in it. */
 export function buildTemplateKey(text: string, titleKey: string): string {
@@ -32,7 +34,9 @@ export function buildSentenceKey(sentence: string): string {
 
 /** Returns a key for the way in which `lastParagraph` may have been cut, or else an empty string. */
 export function buildCutKey(lastParagraph: string): string {
-  if (CUT_MARK_PATTERN.test(lastParagraph) || LABELLED_CUT_PATTERN.test(lastParagraph)) return '…';
+  if (CUT_MARK_PATTERN.test(lastParagraph) || LABELLED_CUT_PATTERN.test(lastParagraph)) {
+    return ELLIPSIS_KEY;
+  }
   // A space at the cut has been trimmed.
   const cutLength = CUT_LENGTHS.find((length) => [0, 1].includes(length - lastParagraph.length));
   return cutLength && !SENTENCE_END_PATTERN.test(lastParagraph) ? `…${cutLength}` : '';

@@ -12,7 +12,7 @@ const HOST = '(?:[a-z\\d-]+\\.)+(?:com|org|net|edu|gov|info|dev|io|co|uk|de|fr)'
 // prettier-ignore
 const TAGS = [
   `${COUNTER}(?:, ${COUNTER})?`, '(?:score|points): \\d+', '\\d+ ?[x×] ?\\d{3,}', 'arxiv:\\S+(?: \\[\\S+\\])?(?: [a-z ]+)?',
-  HOST, '(?:x-?|cross-?)post[^()[\\]]*', 'via [^()[\\]]+', 'oc', 'u', '\\$', '[a-z]{1,8}(?<!disney|tv|lgbtq?|lgbtqia|opec)\\+',
+  HOST, '(?:x-?|cross-?)post[^()[\\]]*', 'via [^()[\\]]+', 'oc', 'u', 'link', '\\$', '[a-z]{1,8}(?<!disney|tv|lgbtq?|lgbtqia|opec)\\+',
 ];
 
 // prettier-ignore
@@ -21,6 +21,8 @@ const NOISE_PATTERNS = [
   // Final hashtags, a wire service's revision, a paywall's mark, and a ticker's frame.
   /(?: #\p{L}[^\s#]*){2,}$|(?<=[^\p{L}\d,]) #\p{L}[^\s#]*$| #shorts?$/iu,
   /^(?:UPDATE|WRAPUP) \d+-|^(?:RPT|REFILE|CORRECTED)-|^\w+\+ \| | ?\+{3}/g,
+  // The kind of a post that comments on another site's story.
+  /^Link: /,
 ];
 const LEADING_TAG_PATTERN = /^\[([^[\]]{1,40})\]:? ?(?=[^\s[])/;
 const FINAL_TAG_PATTERN = / \[([^[\]]{1,60})\]$/;

@@ -1,6 +1,11 @@
 import { sumBy } from 'es-toolkit/math';
 import { countWords } from '../../utils/countWords';
-import { buildCutKey, CUT_MARK_PATTERN, SENTENCE_END_PATTERN } from './boilerplateKeys';
+import {
+  buildCutKey,
+  CUT_MARK_PATTERN,
+  ELLIPSIS_KEY,
+  SENTENCE_END_PATTERN,
+} from './boilerplateKeys';
 import { type Segment, sliceSegment, splitSentences } from './segments';
 
 /** No feed cuts a shorter text, so its ellipsis is the author's. */
@@ -11,10 +16,10 @@ const MIN_REMAINING_WORD_COUNT = 6;
 const MAX_CLAUSE_WORD_COUNT = 12;
 
 /** An author's ellipsis has neither brackets nor a space before it. */
-const DETACHED_MARK_PATTERN = /[[( ](?:…|\.{3}) ?[\])]?\.?$/;
+const DETACHED_MARK_PATTERN = /[[(\s](?:…|\.{3}) ?[\])]?\.?$/;
 /** No sentence ends with a comma, an article or one of these conjunctions. */
 const OPEN_ENDING_PATTERN =
-  /(?:,| (?:an?|the|and|or|und|oder|eine[mnrs]?|une|et|los|het|een))(?:…|\.{3})?$/;
+  /(?:,| (?:an?|the|and|or|und|oder|eine[mnrs]?|une|et|het|een))(?:…|\.{3})?$/;
 const CUT_START_PATTERN = /^(?:…|\.{3}) ?\p{Ll}/u;
 const CLAUSE_END_PATTERN = /[,;:] | [-–] | ?—|[，、；]/g;
 /** The last word may be cut too, and the short words before it lead to nothing. */
@@ -31,10 +36,11 @@ export function findCutOffSentences(
   const wordCount = sumBy(lines, ({ text }) => countWords(text));
   if (!firstLine || !lastLine || wordCount < MIN_CUT_WORD_COUNT) return [];
 
-  const opening = CUT_START_PATTERN.test(firstLine.text)
-    ? splitSentences(firstLine, language).slice(0, 1)
-    : [];
   const isCut = boilerplateKeys.has(buildCutKey(lastLine.block.text)) || showsCut(lastLine, lines);
+  // Unless the source cuts its texts, an opening ellipsis continues the title.
+  const startsWithCut =
+    CUT_START_PATTERN.test(firstLine.text) && (isCut || boilerplateKeys.has(ELLIPSIS_KEY));
+  const opening = startsWithCut ? splitSentences(firstLine, language).slice(0, 1) : [];
   const ending = isCut ? findUnfinishedSentence(lastLine, language) : [];
   const sentences = [...opening, ...ending];
   const remainingWordCount = wordCount - sumBy(sentences, ({ text }) => countWords(text));

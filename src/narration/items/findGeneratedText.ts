@@ -5,6 +5,7 @@ import { buildComparisonKey, SYMBOL_CLASS } from '../buildComparisonKey';
 import {
   BYLINE_PATTERN,
   ENDINGS,
+  LABELLED_ADDRESS_PATTERN,
   MAILING_FOOTER_PATTERN,
   METADATA_LINES,
   OPENING_LABEL_PATTERN,
@@ -18,6 +19,7 @@ const FOOTER_LINE_COUNT = 8;
 const MAX_GENERATED_LENGTH = 300;
 const MAX_BUTTON_WORD_COUNT = 4;
 const MAX_ATTRIBUTION_WORD_COUNT = 25;
+const MIN_ADDRESS_COUNT = 2;
 
 function compileWholeText(phrases: string[]): RegExp {
   const symbols = `${SYMBOL_CLASS}{0,8}`;
@@ -45,13 +47,12 @@ export function findGeneratedText(lines: Segment[], title: string): Segment[] {
     ...edges.filter(
       ({ text }) => text.length <= MAX_GENERATED_LENGTH && METADATA_PATTERN.test(text),
     ),
-    ...lines
-      .slice(0, 1)
-      .filter(({ block, text }) => block.tag === 'p' && BYLINE_PATTERN.test(text)),
+    ...header.filter(({ block, text }) => block.tag === 'p' && BYLINE_PATTERN.test(text)),
     ...edges.flatMap((line) => findEnding(line, title, line === lines.at(-1))),
     ...footer.flatMap((line) => listMatches(line, FINAL_HASHTAGS_PATTERN)),
     ...laterFooter.filter((line) => isAttribution(line, title)),
     ...findFinalButtons(lines),
+    ...findFinalAddresses(lines),
     ...(mailingIndex >= 0 ? laterFooter.slice(mailingIndex) : []),
   ];
 }
@@ -72,9 +73,9 @@ function findEnding(line: Segment, title: string, isLast: boolean): Segment[] {
   return endIndex < line.text.length ? [sliceSegment(line, endIndex)] : [];
 }
 
-/** With a full stop, or as a heading or in a list, "Discuss" or "3 points" is the author's. */
+/** With a full stop, in quotes, as a heading or in a list, "Discuss" or "3 points" is the author's. */
 function isStatus(text: string, { block }: Segment): boolean {
-  if (block.tag !== 'p' || block.listMarker !== null || /[.?:]$/.test(text)) return false;
+  if (block.tag !== 'p' || block.listMarker !== null || /[.?:"”]$/.test(text)) return false;
   const rest = text.replace(STATUS_TERM_PATTERN, '');
   return rest !== text && buildComparisonKey(rest) === '';
 }
@@ -111,4 +112,12 @@ function findFinalButtons(lines: Segment[]): Segment[] {
   const previousLine = lines.at(-buttons.length - 1);
   const isContinued = previousLine?.text.endsWith(':') || previousLine?.block.listMarker;
   return previousLine && !isContinued ? buttons : [];
+}
+
+/** Finds the publisher's sites, accounts and telephone numbers in a list after the text. */
+function findFinalAddresses(lines: Segment[]): Segment[] {
+  const addresses = takeRightWhile(lines.slice(1), ({ text }) =>
+    LABELLED_ADDRESS_PATTERN.test(text),
+  );
+  return addresses.length >= MIN_ADDRESS_COUNT ? addresses : [];
 }

@@ -23,13 +23,15 @@ export const STATUS_TERMS = [
 export const ENDINGS = [
   ...ATTRIBUTION_LINES,
   `this ${STORY_NOUN}\\b.{0,200} (?:first appeared|appeared first|was (?:originally |first )(?:posted|published)) (?:on|in|at) .+`,
+  // The title before this is not part of the match.
+  'was (?:originally|first) (?:posted|published) (?:on|in|at|by) .+',
   // A pointer to the rest, with the site's name or the time.
   `(?:${READ_MORE_LABELS.join('|')})(?: \\([^a-z]+h?\\d*\\)| (?:on|at|auf|bei|sur|en|su|em|op) \\S+(?: \\S+){0,3})?`,
   `(?:read|view|see) (?:more of )?(?:this|the (?:full|entire|original|complete))(?: ${STORY_NOUN})? (?:on|at) \\S+(?: \\S+){0,3}`,
   `(?:view |read )?(?:the )?(?:full|entire|original) ${STORY_NOUN}(?: here)?`,
   'lire l.article(?: complet)?(?: sur \\S+)?', '(?<=\\[ ?)(?:this is a content summary only|contains quote post)[^\\]]*',
   '(?<=[[(])(?:more|mehr|weiter|suite|más|mais|meer)', '(?:more|mehr|weiter|suite|meer)(?= ?(?:\\.{3}|[…»›→>]))',
-  `(?:discuss|comment on) this ${STORY_NOUN}.{0,30}`, 'log in (?:or register )?to post comments', '(?:reply|respond|comment)(?: to this \\w+)? (?:via|by) e-?mail',
+  `(?:discuss|comment on) this ${STORY_NOUN}.{0,30}`, 'discuss on(?: \\S+){1,5}', 'log in (?:or register )?to post comments', '(?:reply|respond|comment)(?: to this \\w+)? (?:via|by) e-?mail',
   '(?:via|h/t|hat tip)(?!.*[.!?]$)(?::? \\S+){0,3}',
 ];
 
@@ -38,9 +40,9 @@ export const ENDINGS = [
 export const METADATA_LINES = [
   `(?:statistics: )?(?:posted|submitted|uploaded|filed) (?:by|on|in|under|at|to) ${UNPUNCTUATED_REST}`,
   `(?:statistik: )?(?:verfasst|geschrieben|gepostet|publié|posté|publicado|postado|pubblicato|geplaatst) (?:von|par|por|da|door) ${UNPUNCTUATED_REST}`,
-  'this entry was posted (?:on|in) .+', '.+ is a post from:? .{1,60}',
-  '(?:author(?:s|\\(s\\))?|publication date|date published|pmc?id|doi|issn|sku|guid|full changelog|url|web(?:site)?|permalink|file ?size|labels?|podcast(?=: play in)|\\w+ tags) ?:.*',
-  '\\d{4}-\\d\\d-\\d\\d[ t]\\d\\d:[\\d:+z-]+', 'download(?: \\w+){0,3} \\(.{0,20}\\d ?mb', 'no related posts',
+  'this entry was posted (?:on|in) .+', '.+ is a post from: .{1,60}', 'pages?:(?: \\d\\d?){2,}',
+  '(?:author(?:s|\\(s\\))?|publication date|date published|pmc?id|doi|issn|sku|vendor|guid|full changelog|url|web(?:site)?|permalink|file ?size|labels?|podcast(?=: play in)|\\w+ tags) ?:.*',
+  '\\d{4}-\\d\\d-\\d\\d[ t]\\d\\d:[\\d:+z-]+', '.{0,200} \\w{3}, \\d\\d/\\d\\d/\\d{4} - \\d\\d:\\d\\d', 'download(?: \\w+){0,3} \\(.{0,20}\\d ?mb', 'no related posts',
   // The citation that a journal puts before an abstract.
   '.{0,100}published online: .+', '.{0,100}[,.] (?:online )?(?:ahead of print|early ?view)', '[^.]{0,100}, volume \\d+, issue \\d+(?:, .{0,50})?',
   '.{0,60}\\. \\d{4}[ ;].{0,60} doi: .+', '\\[[^\\]]{1,80}\\] published \\w{3} .{1,20}',
@@ -55,7 +57,11 @@ export const METADATA_LINES = [
 
 /** A line of names. */
 export const BYLINE_PATTERN =
-  /^(?:[Bb]y|Von|Par|Por):?(?: (?:and |& )?\p{Lu}[\p{L}.'’-]{0,30},?){2,40}$(?<![.,])/u;
+  /^(?:[Bb]y|Von|Par|Por):?(?: (?:(?:and|und|et|e|y|&) )?\p{Lu}[\p{L}.'’-]{0,30},?){2,40}$(?<![.,])/u;
+
+/** A label with a URL, a host, an e-mail address, a handle or an international telephone number. */
+export const LABELLED_ADDRESS_PATTERN =
+  /^[^:]{1,40}: ?(?:https?:\/\/\S+|[\w.@-]{1,80}\.[a-z]{2,6}(?:\/\S*)?|@\w+|\+[\d ()-]{8,20})$/;
 
 /** The line that starts the footer of a mailing. */
 export const MAILING_FOOTER_PATTERN =

@@ -1,10 +1,12 @@
 import type { TextRange } from '../../articles/blocks';
 import type { ArticleDocument } from '../../articles/buildArticleDocument';
 import { findCutOffSentences } from './findCutOffSentences';
+import { findFootnotes } from './findFootnotes';
 import { findGeneratedText } from './findGeneratedText';
 import { findLearnedText } from './findLearnedText';
 import { findMarkupRemains } from './findMarkupRemains';
-import { findSponsorLists } from './findSponsorLists';
+import { findReferenceLinks } from './findReferenceLinks';
+import { findSponsors } from './findSponsors';
 import { findVideoPromotions } from './findVideoPromotions';
 import { findLeadingTitle, isDerivedTitle, removeScore } from './itemTitle';
 import { maskRanges } from './maskRanges';
@@ -33,8 +35,9 @@ export function maskItem(
     rules.unshift((lines) => findVideoPromotions(lines, language, boilerplateKeys));
   }
   if (feedTextKind) {
-    rules.push(findMarkupRemains, findSponsorLists, (lines) => findGeneratedText(lines, title));
+    rules.push(findMarkupRemains, findSponsors, (lines) => findGeneratedText(lines, title));
   }
+  rules.push(findFootnotes, findReferenceLinks);
   if (!isUntitled) rules.push((lines) => findLeadingTitle(lines, title));
   // An untitled post is whole, so its final ellipsis is the author's.
   if (isExcerpt && !isUntitled) {

@@ -55,3 +55,13 @@ export function splitSentences(line: Segment, language: string): Segment[] {
 export function listSpans({ block, startOffset, endOffset }: Segment): FormattedSpan[] {
   return block.spans.filter((span) => span.startOffset < endOffset && span.endOffset > startOffset);
 }
+
+export function getUnlinkedText(segment: Segment): string {
+  const { text, startOffset } = segment;
+  return listSpans(segment)
+    .filter(({ href }) => href === null)
+    .map((span) =>
+      text.slice(Math.max(0, span.startOffset - startOffset), span.endOffset - startOffset),
+    )
+    .join('');
+}
