@@ -11,7 +11,7 @@ export interface FileLocation {
   name: string;
 }
 
-export interface StoredFile {
+interface StoredFile {
   name: string;
   byteCount: number;
 }

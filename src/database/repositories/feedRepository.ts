@@ -30,13 +30,15 @@ export const UNFETCHED_STATE = {
   contentHash: null,
 };
 
+const TITLE_ORDER = sql`${feeds.title} collate nocase`;
+
 /** Lists the feeds and shows that the user follows, by title. */
 export function listSubscribedFeeds(database: Database): Promise<Feed[]> {
   return database
     .select()
     .from(feeds)
     .where(and(eq(feeds.subscribed, true), ne(feeds.kind, 'manual')))
-    .orderBy(sql`${feeds.title} collate nocase`);
+    .orderBy(TITLE_ORDER);
 }
 
 export function getFeed(database: Database, id: number): Promise<Feed | undefined> {
@@ -112,10 +114,8 @@ export function listArticleFeeds(database: Database): Promise<FeedListItem[]> {
     })
     .from(feeds)
     .where(and(eq(feeds.subscribed, true), hasArticles))
-    .orderBy(sql`${feeds.title} collate nocase`);
+    .orderBy(TITLE_ORDER);
 }
-
-export type LinkedFeed = Pick<Feed, 'id' | 'remoteId' | 'kind' | 'prunedThrough'>;
 
 /** Includes the unsubscribed feeds that remain for their protected articles. */
 export function listAllFeeds(database: Database): Promise<Feed[]> {
@@ -125,6 +125,8 @@ export function listAllFeeds(database: Database): Promise<Feed[]> {
 export function listAccountFeeds(database: Database, accountId: number): Promise<Feed[]> {
   return database.select().from(feeds).where(eq(feeds.accountId, accountId));
 }
+
+type LinkedFeed = Pick<Feed, 'id' | 'remoteId' | 'kind' | 'prunedThrough'>;
 
 export function listFeedsByRemoteId(
   database: Database,
@@ -148,7 +150,7 @@ export function listFailingFeeds(database: Database): Promise<FailingFeed[]> {
     .select({ id, title, imageUrl, errorCode, failingSince })
     .from(feeds)
     .where(and(eq(feeds.subscribed, true), isNotNull(errorCode), isFetchedByDevice))
-    .orderBy(sql`${title} collate nocase`);
+    .orderBy(TITLE_ORDER);
 }
 
 export interface FeedActivity {
