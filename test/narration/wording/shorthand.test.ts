@@ -170,6 +170,7 @@ test.each([
   ['pt', 'Custa R$ 2,5 bi.', 'Custa 2,5 bilhões de reais.'],
   ['de', 'Sie fährt mit 1 Mio. Gästen.', 'Sie fährt mit einer Million Gästen.'],
   ['de', 'Ada Marsch, geb. Kai, fährt.', 'Ada Marsch, geborene Kai, fährt.'],
+  ['de', 'Z.B. gilt die 2G+-Regel.', 'Zum Beispiel gilt die 2G plus-Regel.'],
   ['de', '1 Pck. Zucker', '1 Päckchen Zucker'],
   ['nl', 'Hij vaart o.a. naar Texel.', 'Hij vaart onder andere naar Texel.'],
   ['pl', 'Płynie 20-30 km/h.', 'Płynie 20-30 km/h.'],

@@ -4,9 +4,12 @@ import type { RuleMatch, RuleSet } from '../applyRules';
 import { ABBREVIATION_NAMES } from '../vocabulary/abbreviationNames';
 import { getFinalStop, SENTENCE_OPENER_PATTERN } from './grammar';
 
-/** "z. B.", "e.g." or a short word, with a full stop that is not inside a host's name. */
+/**
+ * "z. B.", "e.g." or a short word, with a full stop that is not inside a host's name. "U.S. Sen." is
+ * two abbreviations.
+ */
 const ABBREVIATION_PATTERN =
-  /(?:^|[\s(“„"[—–-])(?![A-Z]\.[A-Z]\. )((?:(?:[A-Za-z]|Ph|EE)\. ?){1,2}[A-Za-zÄä]{1,3}|[A-Za-záéúü]{1,5})\.(?![A-Za-z])/g;
+  /(?:^|[\s(“„"[—–-])(?![A-Z]\.[A-Z]\. [A-Z][a-z]{1,2}\.)((?:(?:[A-Za-z]|Ph|EE)\. ?){1,2}[A-Za-zÄä]{1,3}|[A-Za-záéúü]{1,5})\.(?![A-Za-z])/g;
 /** These end a list, and so can end a sentence inside a quotation, which is one utterance. */
 const CLOSING_ABBREVIATION_PATTERN = /^(?:etc|usw|ecc|enz)$/;
 

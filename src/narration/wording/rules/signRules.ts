@@ -27,7 +27,7 @@ export function buildSignRules(language: PhraseLanguage): RuleSet[] {
   const signRules = SIGN_PATTERNS.map(([pattern, name]): Rule => [
     pattern,
     ({ after }) =>
-      ` ${LINKING_WORDS[name][language]}${/^["”“’:;!?]+(?:\W|$)/.test(after) ? '' : ' '}`,
+      ` ${LINKING_WORDS[name][language]}${/^["”“’:;!?]+(?:\W|$)|^-[A-Za-z]/.test(after) ? '' : ' '}`,
   ]);
   return [
     {
