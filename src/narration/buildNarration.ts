@@ -101,5 +101,7 @@ function choosePause(line: ScriptLine, next: ScriptLine | undefined, blocks: Blo
     .some((block) => block.type === 'divider' || (block.type === 'text' && isHeading(block)));
   if (startsSection) return 'section';
   const continuesSentence = /[\p{Ll},]$/u.test(line.text) && /^\p{Ll}{2}/u.test(next.text);
-  return continuesSentence ? 'sentence' : 'paragraph';
+  const nextBlock = blocks[next.blockIndex];
+  const startsItem = nextBlock?.type === 'text' && nextBlock.listMarker !== null;
+  return continuesSentence && !startsItem ? 'sentence' : 'paragraph';
 }

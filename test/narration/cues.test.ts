@@ -79,6 +79,14 @@ test('does not enclose a callout whose label has its own line', () => {
   expect(listBodyTexts(html)).toEqual(['Summary', LONG_QUOTE]);
 });
 
+test('repeats the cue for code that continues a sentence', () => {
+  const html = ['Ayr', 'Oban', 'Troon', 'Largs']
+    .map((port) => `<p>For ${port}, type</p><pre>sail</pre>`)
+    .join('');
+
+  expect(listBodyTexts(html).slice(-2)).toEqual(['For Largs, type', 'A block of code.']);
+});
+
 test('does not enclose a short quote', () => {
   expect(listBodyTexts('<blockquote>Never again.</blockquote>')).toEqual(['Never again.']);
 });

@@ -32,5 +32,7 @@ export function isLeadIn(
     sentences.slice(-2).some(({ text }) => POINTER_PATTERN.test(text));
   const lastText = sentences.at(-1)?.text ?? '';
   const isUnfinished = LEAD_IN_PATTERN.test(lastText) || OPEN_CLAUSE_PATTERN.test(lastText);
-  return isEmptySection || pointsAtContent || isUnfinished;
+  const continuesInCode =
+    block.tag === 'p' && skippedBlocks[0]?.type === 'code' && /[a-z]$/.test(lastText);
+  return isEmptySection || pointsAtContent || isUnfinished || continuesInCode;
 }

@@ -25,7 +25,7 @@ const TRAILING_PUNCTUATION_PATTERN = /^[.?!…](?:[”’)\]:;,]|['"“«»](?![
 const PUNCTUATION_IN_WORD_PATTERN =
   /^[.?!](?!\p{Lu}\p{Ll})[\p{Lu}\p{Ll}\d/ºª]|^\.[-–]\p{Lu}\p{Ll}{1,4}\./u;
 /** Code in prose, where the name before the dot is no word or the one after it is called: "fmt.Print". */
-const PACKAGE_NAME_PATTERN = /\b(?:io|os|[b-df-hj-np-tv-xz]{3,5})\.$/;
+const PACKAGE_NAME_PATTERN = /\b(?:io|os|[A-Z]{2}|[b-df-hj-np-tv-xz]{3,5})\.$/;
 const METHOD_CALL_PATTERN = /^\.\w+\(/;
 
 /**

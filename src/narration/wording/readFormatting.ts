@@ -12,6 +12,8 @@ export interface Rewording extends CharacterRange {
 const MAX_RUN_IN_HEADING_LENGTH = 80;
 /** Longer text in a code font is prose that its author wanted to look typed. */
 const MAX_INLINE_CODE_LENGTH = 200;
+/** Where such a pair spans an end of inline code, the symbol's name needs a space. */
+const SYMBOL_BESIDE_WORD_PATTERN = /\w[./\\@=*]|[./\\@=*]\w/;
 
 /** Lists, in order, the inline code of `block` and the full stop after a heading that opens it. */
 export function listRewordings({ text, spans }: TextBlock, language: string): Rewording[] {
@@ -24,9 +26,10 @@ export function listRewordings({ text, spans }: TextBlock, language: string): Re
     const range = { startOffset: wordsOffset, endOffset: wordsOffset + words.length };
 
     if (marks.includes('code') && words.length <= MAX_INLINE_CODE_LENGTH) {
-      // A change of emphasis splits a piece of code, and the names of its symbols need spaces.
-      const separator = spans[index - 1]?.marks.includes('code') ? ' ' : '';
-      return { ...range, text: separator + readInlineCode(words, language) };
+      const [prefix, suffix] = [range.startOffset, range.endOffset].map((offset) =>
+        SYMBOL_BESIDE_WORD_PATTERN.test(text.charAt(offset - 1) + text.charAt(offset)) ? ' ' : '',
+      );
+      return { ...range, text: `${prefix}${readInlineCode(words, language)}${suffix}` };
     }
     const isRunInHeading =
       index === 0 &&
@@ -86,7 +89,8 @@ export function isFootnoteMark(span: FormattedSpan, text: string): boolean {
   const after = text.slice(endOffset, endOffset + 40);
   if (marks.includes('sup')) {
     // An exponent or an ordinal's suffix follows a number or a symbol. Some authors raise whole words.
-    const followsBase = /(?:\d|\b\w{1,3})$/.test(before) && !/\d[,–-] ?\d/.test(mark);
+    const followsBase =
+      /(?:[\d|]|\b\w{1,3}|[+−-] ?\w\))$/.test(before) && !/\d[,–-] ?\d/.test(mark);
     const isNumberOrSign = !/\p{L}/u.test(mark) || /[.,;:!?”"]$/.test(before);
     return !/\p{L}{5}/u.test(mark) && (href !== null || (isNumberOrSign && !followsBase));
   }

@@ -1,4 +1,4 @@
-import { listBodyTexts } from '../narrationFixture';
+import { listBodyTexts, narrateHtml } from '../narrationFixture';
 
 test.each([
   ['SELECT *', 'SELECT star'],
@@ -54,6 +54,24 @@ test('does not pause at a line break after an opening preposition', () => {
   expect(listBodyTexts('<p>At<br>Port Ellen, it rained.</p>')).toEqual([
     'At Port Ellen, it rained.',
   ]);
+});
+
+test('separates a symbol in inline code from the words around it', () => {
+  expect(listBodyTexts('<p>Open <i>port</i><code>/</code><i>pier</i> first.</p>')).toEqual([
+    'Open port slash pier first.',
+  ]);
+});
+
+test('keeps the exponent of a sum', () => {
+  expect(listBodyTexts('<p>It is (a+b)<sup>2</sup> wide.</p>')).toEqual([
+    'It is (a plus b) squared wide.',
+  ]);
+});
+
+test('pauses between the items of a list in lower case', () => {
+  const { utterances } = narrateHtml('<ul><li>a long rope</li><li>two short oars</li></ul>');
+
+  expect(utterances[1]).toMatchObject({ text: 'a long rope', pause: 'paragraph' });
 });
 
 test('does not pause after a name in bold', () => {

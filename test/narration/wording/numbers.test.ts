@@ -44,6 +44,7 @@ describe.each<[string, [string, string][]]>([
       ['Cut it to 8.5" × 11" at most.', 'Cut it to 8.5 inches by 11 inches at most.'],
       ['The radar shows 1280x720.', 'The radar shows 1280 by 720.'],
       ['The mate is 6\'2" tall.', 'The mate is 6 foot 2 tall.'],
+      ['It has 5×10²⁰ states.', 'It has 5 times 10 to the power of 20 states.'],
       ['So 3 x 4 = 12.', 'So 3 times 4 equals 12.'],
     ],
   ],

@@ -65,7 +65,7 @@ export const ANNOTATION_RULES: RuleSet[] = [
     trigger: /[[<{]/,
     rules: [
       [/ ?\[(?:(?:note |\^)?[1-9]\d{0,2}(?:[,;–-] ?\d{1,3})*|[a-z]{1,15} needed|edit|sic!?|bearbeiten[^[\]]*|doi|pubmed|crossref|google scholar|pmc free article|\*+)\](?:[,–-](?= ?\[\d))?|(?<=[.,])\[(?:[a-z]|[ivx]{2,5})\]/gi, ''],
-      [/\[\/[a-z_]+\]|\[[a-z_-]+ [a-z_]+=[^[\]]*\]|\{\{[^{}]{1,60}\}\}|^\[[ x]\] /g, ''],
+      [/\[\/[a-z_]+\]|\[[a-z_-]+ [a-z_-]+=[^[\]]*\]|\{\{[^{}]{1,60}\}\}|^\[[ x]\] /g, ''],
       [/<\/?(?:a|b|i|p|br|div|em|img|span|strong)(?: [a-z-]+=[^<>]*| ?\/)>|<\/[a-z]+>/g, ''],
       // An editor's change to part of a word: "[T]he".
       [/\[([a-z]{1,4})\](?=[a-z])|(?<=[a-z]{2})\[([a-z]{1,4})\]/gi, '$1$2'],

@@ -53,7 +53,7 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
       [/(?<=[a-z]{2})\(-?s\)/g, 's'],
       [/(?<=[A-Z][\w.]{1,20}) v\.? (?=[A-Z])/g, ' versus '],
       [/ @ | ?[([]at[)\]] ?(?=[\w-]+(?:\.| ?[([]dot))/g, ' at '], [/ ?[([]dot[)\]] ?/g, '.'],
-      [/\b([a-ln-zA-Z]|mc)²/g, '$1 squared'], [/\b([a-ln-zA-Z])³/g, '$1 cubed'],
+      [/(\b[a-ln-zA-Z]|\bmc|\||[+−-] ?\w\))²/g, '$1 squared'], [/\b([a-ln-zA-Z])³/g, '$1 cubed'],
       [/⌘[-+]?/g, 'Command '], [/⌥[-+]?/g, 'Option '], [/⇧[-+]?/g, 'Shift '], [/⌃[-+]?/g, 'Control '],
     ],
   },

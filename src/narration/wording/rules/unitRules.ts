@@ -112,7 +112,7 @@ export function buildUnitRules(language: PhraseLanguage): RuleSet[] {
   }
 
   function readDimension({ groups: [size], after }: RuleMatch): string {
-    return `${size} ${LINKING_WORDS[after.includes('=') ? 'times' : 'by'][language]} `;
+    return `${size} ${LINKING_WORDS[/=|^10(?:[⁰¹²³⁴-⁹^]| to the)/.test(after) ? 'times' : 'by'][language]} `;
   }
 
   return [
