@@ -13,7 +13,7 @@ export const LABELS = [
   'advertisement ?[-–·.:|].*', 'anzeige', 'werbung', 'publicité', 'publicidade?', 'pubblicità', 'advertentie',
   'reklama?', 'annonse?', 'реклама', '广告', '広告', '광고', '(?:\\d\\d?(?::\\d\\d){1,2}[ /]*){2,}', 'link zum \\w+-inhalt', 'fig(?:ure|\\.) ?\\d+',
   'share(?: this| on \\w+| via \\w+| it)?(?: article| post| story)?', 'like this', 'tweet', 'pin it',
-  'print', 'e-?mail', 'permalink', 'copy link', 'subscribe(?: now)?', 'sign up', 'loading(?: posts| comments)?', 'image source', 'weitere videos', 'current issue', 'teilen(?: mit)?',
+  'print', 'e-?mail', 'permalink', 'copy link', 'subscribe(?: now)?', 'sign up', 'loading(?: posts| comments|(?: \\w+){1,5}(?=…|\\.{3}))?', '(?:image )?placeholder(?: image\\S*)?', '(?:show|see) less', 'topics', 'image source', 'weitere videos', 'current issue', 'teilen(?: mit)?',
   'gefällt mir', 'drucken', 'partager', 'compartir', 'condividi', 'delen',
   'facebook', 'twitter', 'linkedin', 'pinterest', 'whatsapp',
   'link\\W+comments', '(?:\\d+ |no |view |show )?comments?', 'leave a (?:comment|reply)', '(?:\\d+ |keine )?kommentare?',
@@ -36,7 +36,7 @@ export const LINE_PREFIXES = [
   'lesetipp', '(?:[àa] )?(?:lire|voir) (?:aussi|également)', '(?:lea|lee|leia|veja) (?:también|também|mais)',
   '(?:también )?te (?:puede|podría) interesar', 'leggi anche', 'lees ook',
   '(?:(?:featured|header|cover|lead|top) )?(?:photo(?:graph)?|image|picture|illustration)s?(?: credits?| sources?)?', 'credits?',
-  '(?:re)?sources?', 'via', 'sendung', 'newsletter', 'calories(?=.*kcal)', '(?:titel|beitrags|symbol)?(?:foto|bild)(?:s|er|quelle|nachweis)?', 'quellen?', 'fuente', 'fonte', 'bron',
+  'sources?', 'resources?(?=.{0,80}$)', 'via', 'sendung', 'newsletter', 'calories(?=.*kcal)', '(?:titel|beitrags|symbol)?(?:foto|bild)(?:s|er|quelle|nachweis)?', 'quellen?', 'fuente', 'fonte', 'bron',
   '(?:press|media) contacts?', 'pressekontakt', 'video(?= \\|)', 'alt', 'more information', '责任编辑', '(?:题图|头图|图片)来源', '기사입력',
   'tags?', 'tagged(?: with)?', 'filed under', 'posted in', 'categor(?:y|ies)', 'keywords', 'schlagw(?:orte|örter)', 'kategorien?',
   '(?:last )?(?:updated|published|modified)(?: on)?(?=:.{0,32}$)',
@@ -45,7 +45,7 @@ export const LINE_PREFIXES = [
 /** A sentence that starts with this. */
 // prettier-ignore
 export const SENTENCE_OPENINGS = [
-  'continue reading (?:on|at)\\b', 'this slideshow requires', '(?:please )?enable javascript', 'your browser (?:does not|doesn.t) support',
+  'continue reading (?:on|at)\\b', 'this slideshow requires', '(?:we apologi[sz]e, but |sorry, )?(?:this|the) (?:video|audio|player|content) (?:has failed to load|failed to load|could not be loaded|is (?:currently )?(?:unavailable|not available)(?: in your \\w+)?\\W*$)', '(?:please )?enable javascript', 'your browser (?:does not|doesn.t) support',
   '(?:copyright )?(?:[©ⓒ]|\\(c\\) \\d{4})', 'copyright \\d{4}', 'all rights reserved', 'alle rechte vorbehalten', 'this material may not be published',
   '(?:additional )?reporting by .+', '(?:photo(?:graph)?|image|picture|illustration)s? (?:by|courtesy|via)\\b',
   '(?:photo|image|foto)(?: credit)?: .{1,60}$', 'buy now\\b', 'also read\\b', '(?:then|for more[^,]{0,20},) check out:$',
@@ -69,7 +69,7 @@ export const AFFILIATE_DISCLOSURE_PATTERN =
 // prettier-ignore
 export const SECTION_HEADINGS = [
   '(?:table of )?contents', '.{3,40}: table of contents', 'in this (?:article|guide|post)', 'on this page', '(?:key |selected |\\w+ (?:and|&) )?references', '(?:references|sources) (?:and|&) \\w+(?: \\w+)?', 'nutrition facts', '(?:special )?thanks to .{0,30}(?:supporters|patrons)', 'disclaimers?', 'disclosures?', 'acknowledge?ments', 'sources', 'bibliography', 'works cited', 'footnotes',
-  '(?:further|suggested|recommended|additional|more) (?:reading|articles|stories|posts)', '(?:further|additional|more|other|helpful|useful) (?:resources|links)', '(?:article )?sources?', 'citations', 'end ?notes', 'jump to(?: a)?(?: section)?', 'quick (?:links|navigation)', 'keep reading', 'up next', 'more (?:from|on) .{2,30}(?=:)', 'for more information', 'see also', 'external links', 'related(?: (?:articles|posts|stories|content|reading|links|resources)\\b.{0,30})?',
+  '(?:further|suggested|recommended|additional|more|trending|popular) (?:reading|articles|stories|posts|videos)', 'downloads', '(?:further|additional|more|other|helpful|useful) (?:resources|links)', '(?:article )?sources?', 'citations', 'end ?notes', 'jump to(?: a)?(?: section)?', 'quick (?:links|navigation)', 'keep reading', 'up next', 'more (?:from|on) .{2,30}(?=:)', 'for more information', 'see also', 'external links', 'related(?: (?:articles|posts|stories|content|reading|links|resources)\\b.{0,30})?',
   'read (?:more|next)', 'you (?:may|might) also like', 'about the authors?', '(?:press|media) contacts?', 'pressekontakt',
   'inhaltsverzeichnis', '(?:unsere |verwendete )?quellen', 'literatur(?:verzeichnis)?', 'einzelnachweise', 'fußnoten', 'weblinks', 'siehe auch', 'mehr zum thema',
   'weiterführende links', 'weitere (?:informationen|artikel|beiträge|themen)', '(?:das|diese \\S+) könnten? (?:sie|dich|euch) (?:auch )?interessieren', 'mehr (?:themen|news|artikel|nachrichten)\\b.{0,30}', 'ähnliche (?:artikel|beiträge)', 'sommaire', 'références', 'referencias', 'bibliografia', 'bronnen',

@@ -5,7 +5,7 @@ import { isHeading, isItalic, type Paragraph } from './paragraphs';
 const MAX_CAPTION_LENGTH = 300;
 const MAX_ITALIC_CAPTION_LENGTH = 120;
 const CREDIT_PATTERN =
-  /©|\b(?:photo|image|pic|picture|screenshot|illustration|credit|foto|grafik|bild|bildrechte|quelle|source)s?:|\b(?:getty images|shutterstock|unsplash|pixabay|pexels|istock|wikimedia commons|courtesy of)\b|\((?:from )?(?:left|right|above|pictured|v\. ?l\.|links|rechts)[^)]{0,12}\)|^(?:above|pictured|(?:from |top |bottom )?left(?: to right)?)[:,]/i;
+  /©|\b(?:photo|image|pic|picture|screenshot|illustration|credit|foto|grafik|bild|bildrechte|quelle|source)s?:|\b(?:getty images|shutterstock|unsplash|pixabay|pexels|istock|wikimedia commons|courtesy of)\b|\((?:from )?(?:left|right|above|pictured|v\. ?l\.|links|rechts)[^)]{0,12}\)|^(?:photo|image)s? from \S+$|^(?:above|pictured|(?:from |top |bottom )?left(?: to right)?)[:,]/i;
 const FIGURE_LABEL_PATTERN = /^(?:fig(?:ure|ura|\.)|abb(?:ildung|\.)|chart|exhibit) ?#?\d+[.:] /i;
 /** Chinese and Japanese have no italics, so a caption is a short line without a full stop. */
 const UNSPACED_CAPTION_PATTERN = /^(?=.*[\u3040-\u9fff])[^。！？：]{1,50}$/;
@@ -13,10 +13,11 @@ const UNSPACED_CAPTION_PATTERN = /^(?=.*[\u3040-\u9fff])[^。！？：]{1,50}$/;
 /** Finds the captions that their author wrote as a paragraph under the picture. */
 export function findCaptions(paragraphs: Paragraph[], blocks: Block[]): Paragraph[] {
   return paragraphs.filter(({ block, blockIndex, key }) => {
-    const [image] = listImages(blocks.slice(Math.max(0, blockIndex - 1), blockIndex));
     const { text } = block;
     if (text.length > MAX_CAPTION_LENGTH) return false;
     if (FIGURE_LABEL_PATTERN.test(text)) return true;
+    const previous = blocks[blockIndex - 1];
+    const [image] = previous && previous.type !== 'text' ? listImages([previous]) : [];
     if (!image) return false;
     if (isHeading(block) || block.containers.length > 0) return false;
     return (

@@ -1,4 +1,4 @@
-import { takeRightWhile } from 'es-toolkit/array';
+import { takeRightWhile, takeWhile } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { isNoteHeading } from './matchBoilerplate';
 import {
@@ -20,10 +20,15 @@ const MAX_NOTES_FRACTION = 0.3;
 /** A press release ends with a paragraph under "About" and the company's name. */
 const COMPANY_HEADING_PATTERN =
   /^(?:About|ABOUT|Über|À propos de|Acerca de) (?!Th(?:e|is|at|ose) )([A-Z][\w&-]{2,})\S*(?: [A-Z&][^\s?]*){0,4}$/;
+const COMMENT_HEADING_PATTERN =
+  /^\d+ (?:(?:(?:user|reader|customer) reviews|comments|kommentare|commentaires|coment[aá]rios|commenti|reacties)(?:$| (?:for|on|to|zu|sur|en|su|op) )|(?:thoughts|responses|replies|antworten) (?:on|to|zu) [“„"])/i;
 const MAX_NAME_OFFSET = 60;
 const SMALL_PRINT_PATTERN = /^(?:\*\S|(?:[^.:]{0,20} )?(?:disclaimer|disclosure):)/i;
 /** A quotation, a correction or the author's own voice is part of the story, in italics too. */
 const STORY_TEXT_PATTERN = /^["“„«‘]|\b(?:I|you)\b|[Cc]orrect|[Uu]pdate|[Kk]orr(?:ektur|igiert)/;
+
+/** A note that has no link has a name, a date or a second sentence, or speaks of the text. */
+const CREDIT_PATTERN = / [A-ZÀ-Þ¡¿]|\d|\b(?:[Ww]e|[Oo]ur|article|content|information|post|story)\b/;
 
 /** Finds the biographies, credits and small print that follow a story in italics or after a label. */
 export function findClosingNotes(paragraphs: Paragraph[]): Paragraph[] {
@@ -37,8 +42,24 @@ export function findClosingNotes(paragraphs: Paragraph[]): Paragraph[] {
   return notes.filter(
     ({ block }) =>
       block.text.length >= MIN_NOTE_LENGTH &&
-      (SMALL_PRINT_PATTERN.test(block.text) || !STORY_TEXT_PATTERN.test(block.text)),
+      (SMALL_PRINT_PATTERN.test(block.text) ||
+        (!STORY_TEXT_PATTERN.test(block.text) &&
+          (block.spans.length > 1 || CREDIT_PATTERN.test(block.text)))),
   );
+}
+
+/** Finds the readers' comments, from the heading that counts them to the end of its section. */
+export function findCommentSection(paragraphs: Paragraph[]): Paragraph[] {
+  const headingIndex = paragraphs.findIndex(
+    ({ block }, index) =>
+      index >= MIN_BODY_PARAGRAPH_COUNT &&
+      block.tag !== 'p' &&
+      COMMENT_HEADING_PATTERN.test(block.text),
+  );
+  const [heading, ...following] = headingIndex < 0 ? [] : paragraphs.slice(headingIndex);
+  return heading
+    ? [heading, ...takeWhile(following, ({ block }) => block.tag > heading.block.tag)]
+    : [];
 }
 
 /** Finds the sections late in a story that are about its author, its publisher or its sponsor. */

@@ -1,4 +1,4 @@
-import { takeRightWhile, takeWhile } from 'es-toolkit/array';
+import { countBy, takeRightWhile, takeWhile } from 'es-toolkit/array';
 import { countWords } from '../../utils/countWords';
 import { isHeading, isLink, listRuns, type Paragraph } from './paragraphs';
 
@@ -25,6 +25,7 @@ function isFragment({ block }: Paragraph): boolean {
   return (
     block.tag === 'p' &&
     block.containers.length === 0 &&
+    block.text.length < MIN_PROSE_LENGTH &&
     !SENTENCE_END_PATTERN.test(block.text) &&
     countWords(block.text) <= MAX_FRAGMENT_WORD_COUNT &&
     !/\p{Extended_Pictographic}|[:;]-?[)D]/u.test(block.text)
@@ -60,7 +61,15 @@ function findWidgets(paragraphs: Paragraph[]): Paragraph[] {
 
 /** The fragments after a heading or a colon are a list, and so part of the story. */
 function findSignOff(paragraphs: Paragraph[]): Paragraph[] {
-  const fragments = takeRightWhile(paragraphs, isFragment);
+  // The last item of a series has the same labelled facts as the others.
+  const getLabel = ({ block: { text } }: Paragraph): string =>
+    text.slice(0, text.indexOf(': ') + 1);
+  const countByLabel = countBy(paragraphs, getLabel);
+  const isFact = (label: string): boolean => label !== '' && (countByLabel[label] ?? 0) > 1;
+  const fragments = takeRightWhile(
+    paragraphs,
+    (paragraph) => isFragment(paragraph) && !isFact(getLabel(paragraph)),
+  );
   const previous = paragraphs.at(-fragments.length - 1)?.block;
   return previous && (isHeading(previous) || previous.text.endsWith(':')) ? [] : fragments;
 }

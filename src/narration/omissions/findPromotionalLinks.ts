@@ -1,9 +1,9 @@
-import { countBy, partition, takeRightWhile } from 'es-toolkit/array';
+import { partition, takeRightWhile } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import { listLinks, type TextBlock } from '../../articles/blocks';
+import type { TextBlock } from '../../articles/blocks';
 import { countWords } from '../../utils/countWords';
 import { isCallToAction } from './matchBoilerplate';
-import { isInList, isLink, type Paragraph } from './paragraphs';
+import { isInList, isLink, isMostlyLink, type Paragraph } from './paragraphs';
 
 /** A story with less text outside its links, such as a reading list, consists of those links. */
 const MIN_PROSE_KEY_LENGTH = 120;
@@ -13,7 +13,6 @@ const MIN_HEADLINE_WORD_COUNT = 5;
 const MIN_PROSE_WORD_COUNT = 12;
 const LABEL_PATTERN = /^(?:[A-ZÀ-Þ][A-ZÀ-Þ ’']{3,30}(?::| [–—-])|[^|]{3,30}\|) ?/;
 const LABELLED_URL_PATTERN = /^(?!\d+[.)])(?:.{1,80}:\s*|.{1,80}\n)https?:\/\/\S+$/;
-const MAX_BUTTON_LINE_LENGTH = 80;
 const MIN_LINK_FRACTION = 0.7;
 
 /** Finds the paragraphs that are only a button or a link to another story, and a final list of links. */
@@ -24,7 +23,7 @@ export function findPromotionalLinks(paragraphs: Paragraph[]): Paragraph[] {
 
   const standaloneLinks = paragraphs.filter((paragraph, index) => {
     const { block } = paragraph;
-    if (LABELLED_URL_PATTERN.test(block.text)) return true;
+    if (block.text.includes('://') && LABELLED_URL_PATTERN.test(block.text)) return true;
     if (isInList(block)) return false;
     if (!linkSet.has(paragraph)) return isLabelledHeadline(block);
     const next = paragraphs[index + 1];
@@ -40,11 +39,6 @@ export function findPromotionalLinks(paragraphs: Paragraph[]): Paragraph[] {
   return [...standaloneLinks, ...(linkCount >= ending.length * MIN_LINK_FRACTION ? ending : [])];
 }
 
-function isMostlyLink(block: TextBlock): boolean {
-  const [link] = listLinks(block);
-  return isLink(block) || (link?.startOffset === 0 && link.endOffset > block.text.length / 2);
-}
-
 /** As in "MUST READ: " before the linked headline of another story, in any language. */
 function isLabelledHeadline(block: TextBlock): boolean {
   const labelLength = LABEL_PATTERN.exec(block.text)?.[0].length;
@@ -54,15 +48,4 @@ function isLabelledHeadline(block: TextBlock): boolean {
     countWords(block.text.slice(labelLength)) >= MIN_HEADLINE_WORD_COUNT &&
     isLink({ ...block, spans })
   );
-}
-
-/** Finds the short lines with a button that recur, as under each item of a roundup. */
-export function findRepeatedButtons(paragraphs: Paragraph[]): Paragraph[] {
-  const buttons = paragraphs.filter(
-    ({ block }) =>
-      block.text.length <= MAX_BUTTON_LINE_LENGTH &&
-      listLinks(block).some(({ title }) => isCallToAction(title)),
-  );
-  const countByKey = countBy(buttons, ({ key }) => key);
-  return buttons.filter(({ key }) => (countByKey[key] ?? 0) > 1);
 }

@@ -20,6 +20,8 @@ const MIN_PULL_QUOTE_KEY_LENGTH = 24;
 const MAX_PULL_QUOTE_KEY_LENGTH = 320;
 /** In blocks. The bound keeps the time linear. */
 const MAX_PULL_QUOTE_DISTANCE = 50;
+/** In blocks. A plain paragraph is a pull quote only as an exact copy of a quotation this near. */
+const MAX_PLAIN_QUOTE_DISTANCE = 4;
 /** A pull quote is often shortened, or followed by its speaker's name, so it is compared in parts. */
 const KEY_PART_PATTERN = /.{12}/g;
 const MIN_SHARED_FRACTION = 0.7;
@@ -56,8 +58,13 @@ function listWords(text: string): string[] {
 
 /** Returns the indexes of the blocks after a colon, where the author repeats a text on purpose. */
 function findIntroducedIndexes(paragraphs: Paragraph[]): Set<number> {
-  const leadIns = paragraphs.filter(({ block }) => LEAD_IN_PATTERN.test(block.text));
+  const leadIns = paragraphs.filter(({ block }) => LEAD_IN_PATTERN.test(block.text.slice(-1)));
   return new Set(leadIns.map(({ blockIndex }) => blockIndex + 1));
+}
+
+/** Each item of a series has its question, or its fact after a label. */
+function isTemplateField({ text, spans }: TextBlock): boolean {
+  return spans.every(({ href }) => href === null) && /^[^.:]{3,30}: |\?$/.test(text);
 }
 
 /** Finds the paragraphs that repeat an earlier one, except after a colon or a repeated label. */
@@ -67,7 +74,10 @@ export function findDuplicates(paragraphs: Paragraph[]): Paragraph[] {
   let followsRepeatedLabel = false;
   return paragraphs.filter(({ block, blockIndex, key }, index) => {
     const isRepeated = earlierKeys.has(key);
-    const isIntroduced = followsRepeatedLabel || introducedIndexes.has(blockIndex);
+    const isIntroduced =
+      followsRepeatedLabel ||
+      introducedIndexes.has(blockIndex) ||
+      (isRepeated && isTemplateField(block));
     const isLongRepetition = isRepeated && key.length >= MIN_REPEATED_KEY_LENGTH && !isIntroduced;
     followsRepeatedLabel = isRepeated && !isLongRepetition;
     const isImmediateRepetition = key === paragraphs[index - 1]?.key;
@@ -100,12 +110,9 @@ export function findPullQuotes(paragraphs: Paragraph[]): Paragraph[] {
   const [quoted, unquoted] = partition(paragraphs, ({ block }) => getQuoteId(block) !== undefined);
   const unquotedByIndex: Paragraph[] = [];
   for (const paragraph of unquoted) unquotedByIndex[paragraph.blockIndex] = paragraph;
-  const listNeighbours = (blockIndex: number): Paragraph[] =>
+  const listNeighbours = (blockIndex: number, distance = MAX_PULL_QUOTE_DISTANCE): Paragraph[] =>
     unquotedByIndex
-      .slice(
-        Math.max(0, blockIndex - MAX_PULL_QUOTE_DISTANCE),
-        blockIndex + MAX_PULL_QUOTE_DISTANCE,
-      )
+      .slice(Math.max(0, blockIndex - distance), blockIndex + distance)
       .filter(Boolean);
 
   const quotes = Object.values(groupBy(quoted, ({ block }) => getQuoteId(block) ?? 0));
@@ -118,10 +125,20 @@ export function findPullQuotes(paragraphs: Paragraph[]): Paragraph[] {
   });
   const unmarkedPullQuotes = unquoted.filter(({ block, blockIndex, key }) => {
     const hasQuoteLength = inRange(key.length, OPENING_KEY_LENGTH, MAX_PULL_QUOTE_KEY_LENGTH);
-    if (!hasQuoteLength || !isDisplayedAsQuote(block)) return false;
+    if (!hasQuoteLength) return false;
+    const isMarked = isDisplayedAsQuote(block);
+    if (!isMarked && (block.tag !== 'p' || isInList(block) || !block.text.endsWith('.')))
+      return false;
     const opening = key.slice(0, OPENING_KEY_LENGTH);
-    const sources = listNeighbours(blockIndex).filter(
-      (other) => other.key.length > key.length && other.key.includes(opening),
+    const sources = listNeighbours(
+      blockIndex,
+      isMarked ? undefined : MAX_PLAIN_QUOTE_DISTANCE,
+    ).filter(
+      (other) =>
+        other.key.length > key.length &&
+        (isMarked
+          ? other.key.includes(opening)
+          : other.key.includes(key) && /["”“»]/.test(other.block.text)),
     );
     return isMostlyIn(key, sources);
   });

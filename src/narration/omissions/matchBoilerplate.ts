@@ -13,6 +13,7 @@ import {
 
 /** A longer line is prose, whatever it starts with. */
 const MAX_LINE_LENGTH = 300;
+const MAX_HEADING_LENGTH = 80;
 const MAX_NOTICE_LENGTH = 600;
 
 const SYMBOLS = `${SYMBOL_CLASS}{0,12}`;
@@ -51,11 +52,11 @@ export function isNotice(text: string): boolean {
 }
 
 export function isBoilerplateHeading(text: string): boolean {
-  return SECTION_HEADING_PATTERN.test(text);
+  return text.length <= MAX_HEADING_LENGTH && SECTION_HEADING_PATTERN.test(text);
 }
 
 export function isNoteHeading(text: string): boolean {
-  return NOTE_HEADING_PATTERN.test(text);
+  return text.length <= MAX_HEADING_LENGTH && NOTE_HEADING_PATTERN.test(text);
 }
 
 export function isReadMoreLabel(text: string): boolean {

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { Block, FormattedSpan, TextBlock } from '../../articles/blocks';
 import { buildComparisonKey } from '../buildComparisonKey';
 import type { Sentence } from '../listSentences';
@@ -31,8 +32,12 @@ function isCoveredBy(
   { text, spans }: TextBlock,
   predicate: (span: FormattedSpan) => boolean,
 ): boolean {
-  return spans.every(
-    (span) => predicate(span) || !isSpeakable(text.slice(span.startOffset, span.endOffset)),
+  // Most blocks have no such span, which is faster to find than a word outside of one.
+  return (
+    spans.some(predicate) &&
+    spans.every(
+      (span) => predicate(span) || !isSpeakable(text.slice(span.startOffset, span.endOffset)),
+    )
   );
 }
 
@@ -48,7 +53,13 @@ export function isHeading(block: TextBlock): boolean {
 }
 
 export function isLink(block: TextBlock): boolean {
-  return isSpeakable(block.text) && isCoveredBy(block, ({ href }) => href !== null);
+  return isCoveredBy(block, ({ href }) => href !== null) && isSpeakable(block.text);
+}
+
+export function isMostlyLink({ text, spans }: TextBlock): boolean {
+  return (
+    sumBy(spans, (span) => (span.href ? span.endOffset - span.startOffset : 0)) > text.length / 2
+  );
 }
 
 export function isItalic(block: TextBlock): boolean {
@@ -77,14 +88,17 @@ export function isInList({ containers }: TextBlock): boolean {
 }
 
 /** Lists the maximal runs of consecutive `paragraphs` that satisfy `predicate`. */
-export function listRuns(
-  paragraphs: Paragraph[],
-  predicate: (paragraph: Paragraph) => boolean,
-): Paragraph[][] {
-  const runs: Paragraph[][] = [[]];
+export function listRuns<Item>(
+  paragraphs: Item[],
+  predicate: (paragraph: Item) => boolean,
+): Item[][] {
+  const runs: Item[][] = [];
+  let isInRun = false;
   for (const paragraph of paragraphs) {
-    if (predicate(paragraph)) runs.at(-1)?.push(paragraph);
-    else runs.push([]);
+    const isMatch = predicate(paragraph);
+    if (isMatch && !isInRun) runs.push([]);
+    if (isMatch) runs.at(-1)?.push(paragraph);
+    isInRun = isMatch;
   }
-  return runs.filter((run) => run.length > 0);
+  return runs;
 }

@@ -1,12 +1,22 @@
 import type { Block } from '../../articles/blocks';
 import { countWords } from '../../utils/countWords';
 import { isCallToAction } from './matchBoilerplate';
-import { isInList, isLink, LEAD_IN_PATTERN, type SpokenParagraph } from './paragraphs';
+import {
+  isCode,
+  isHeading,
+  isInList,
+  isLink,
+  LEAD_IN_PATTERN,
+  type SpokenParagraph,
+} from './paragraphs';
 
 /** A longer sentence says something by itself. */
 const MAX_LEAD_IN_LENGTH = 120;
 const MAX_LABEL_WORD_COUNT = 5;
 const MIN_TEASER_WORD_COUNT = 7;
+/** The heading of what a page loads with a script. */
+const EMBED_HEADING_PATTERN =
+  /^(?:\w+ )?(?:videos?|audio|gallery|galerie|map|poll|notes|nutrition)$/i;
 /** The other blocks are content that a cue can name. */
 const SILENT_BLOCK_TYPES: Block['type'][] = ['text', 'related', 'note', 'divider'];
 
@@ -35,7 +45,20 @@ function listRemainingSentences(
   // Adjacent headings of one level are often a title and its subtitle.
   const hasLostContent = !next || skippedBlocks.some(({ type }) => type !== 'divider');
 
+  // A product's name is often followed by only a button, and then by "Pros" at the same level.
+  const hasLostProse = skippedBlocks.some((other) =>
+    other.type === 'text'
+      ? countWords(other.text) >= MIN_TEASER_WORD_COUNT
+      : other.type !== 'divider',
+  );
+
   if (block.tag === 'p') {
+    const hasLostAnswer =
+      hasLostProse &&
+      skippedBlocks[0]?.type === 'text' &&
+      !isCode(skippedBlocks[0]) &&
+      (!next || isHeading(next.block));
+    if (hasLostAnswer && isHeading(block) && !/\d/.test(block.text)) return [];
     const text = sentences.at(-1)?.text ?? '';
     const isLeadIn = LEAD_IN_PATTERN.test(text) && text.length <= MAX_LEAD_IN_LENGTH;
     // Within a story, the cue "A link." completes the author's sentence.
@@ -50,18 +73,16 @@ function listRemainingSentences(
   }
   const isEmptySection = endsSection && (!next || next.block.tag <= block.tag);
   const isTeaser = isLink(block) && countWords(block.text) >= MIN_TEASER_WORD_COUNT;
-  // A product's name is often followed by only a button, and then by "Pros" at the same level.
-  const hasLostProse =
-    !next ||
-    skippedBlocks.some((other) =>
-      other.type === 'text'
-        ? countWords(other.text) >= MIN_TEASER_WORD_COUNT
-        : other.type !== 'divider',
-    );
   const isLabel =
-    !/\d|[.!?…"”]$/.test(block.text) && countWords(block.text) <= MAX_LABEL_WORD_COUNT;
+    !/\d|[.!?…"”]$/.test(block.text) &&
+    (countWords(block.text) <= MAX_LABEL_WORD_COUNT || isCallToAction(block.text));
   const endsParentSection = next !== undefined && next.block.tag < block.tag;
-  return isEmptySection && (hasLostProse || isTeaser || (isLabel && endsParentSection))
+  return isEmptySection &&
+    (!next ||
+      hasLostProse ||
+      isTeaser ||
+      EMBED_HEADING_PATTERN.test(block.text) ||
+      (isLabel && endsParentSection))
     ? []
     : sentences;
 }

@@ -5,10 +5,11 @@ import type { ArticleDocument } from '../../articles/buildArticleDocument';
 import { findBylines } from './findBylines';
 import { findCaptions } from './findCaptions';
 import { findCitations, MAX_CITATION_LENGTH } from './findCitations';
-import { findClosingNotes, findNoteSections } from './findClosingNotes';
+import { findClosingNotes, findCommentSection, findNoteSections } from './findClosingNotes';
 import { findFragments } from './findFragments';
 import { findLinkLists } from './findLinkLists';
-import { findPromotionalLinks, findRepeatedButtons } from './findPromotionalLinks';
+import { findPromotionalLinks } from './findPromotionalLinks';
+import { findRecurringWidgets } from './findRecurringWidgets';
 import {
   findDuplicates,
   findPullQuotes,
@@ -45,6 +46,7 @@ export function selectSpokenParagraphs(
 ): Paragraph[] {
   const isLearned = ({ key }: Paragraph): boolean => boilerplateKeys.has(key);
   const rules: OmissionRule[] = [
+    findCommentSection,
     findBoilerplateSections,
     findNoteSections,
     findCitations,
@@ -59,7 +61,7 @@ export function selectSpokenParagraphs(
     findChapterLists,
     findRepeatedSections,
     findPullQuotes,
-    findRepeatedButtons,
+    findRecurringWidgets,
     findDuplicates,
     findPromotionalLinks,
     findLinkLists,
@@ -68,7 +70,9 @@ export function selectSpokenParagraphs(
     findClosingNotes,
   ];
   return rules.reduce((paragraphs, findOmissions) => {
-    const remaining = difference(paragraphs, findOmissions(paragraphs));
+    const omissions = findOmissions(paragraphs);
+    if (omissions.length === 0) return paragraphs;
+    const remaining = difference(paragraphs, omissions);
     // A rule that matches the whole story has mistaken it.
     return remaining.length > 0 ? remaining : paragraphs;
   }, listParagraphs(blocks));

@@ -17,8 +17,11 @@ export const DUTCH: Lexicon = {
   publisher: ['wij', 'we', 'ons', 'onze'],
   continuations: ['daar(?:in)?', 'of', 'bedankt'],
   dependents: ['deze', 'dit', 'daarna', 'maar'],
+  contrasts: ['(?<=, )maar'],
+  pageReferences: ['hieronder', 'klik\\w*', 'link', 'nieuwsbrief', 'abonn\\w+', 'redactie'],
   exemptions: ['zei', 'zegt', 'aldus', 'volgens', 'politie', 'zelfmoord\\w*', 'zelfdoding'],
   headings: ['over ons', 'nieuwsbrief', 'hulp nodig', 'meer weten'],
+  conclusions: ['conclusie', 'tot slot'],
   appendices: ['faq', 'veelgestelde vragen'],
   biographies: ['is (?:\\S+ ){0,3}\\S*(?:journalist|redacteur|auteur|schrij(?:ver|fster)|verslaggever|correspondent|columnist)', 'schrijft (?:over|voor)'],
 };

@@ -3,7 +3,7 @@ import type { Lexicon } from './lexicon';
 const CONDITION =
   '(?:if|to|for(?! example| instance)|whether|(?:once|when) you.re ready|while you.re here|before you go|now that|in the meantime|meanwhile)';
 const POLITE_FORMULA =
-  "(?:please|(?:be|make) sure (?:to|you)|feel free to|do(?:n't| not) (?:hesitate|forget) to|why not|you (?:can|may|might|should)(?: also| always| even)?(?: want to| like to)?|(?:we|i) (?:highly |also |strongly )?(?:recommend|suggest|invite|encourage)(?: that)? you(?: to)?)";
+  "(?:please|(?:be|make) sure (?:to|you)|feel free to|do(?:n't| not) (?:hesitate|forget) to|why not|you(?<!(?:so|where|that|when|how|what|because) you) (?:can|may|might|should)(?: also| always| even)?(?: want to| like to)?|(?:we|i) (?:highly |also |strongly )?(?:recommend|suggest|invite|encourage)(?: that)? you(?: to)?)";
 const CONNECTIVE = '(?:so|and|or|but|then|also|just|simply|now|next|plus|finally|go|come|do)';
 /** English has no form for the imperative, so a verb is one where it starts a clause. */
 const CLAUSE_START = `(?:^(?:${CONNECTIVE},? )?${CONDITION} .{0,160}, |^|^\\D{3,45}(?:[:—–…] ?| - )|${POLITE_FORMULA} )(?:${CONNECTIVE},? ){0,2}`;
@@ -18,7 +18,7 @@ const STAFF =
 const NETWORK =
   '(?:twitter|x|facebook|instagram|linkedin|youtube|tiktok|pinterest|threads|bluesky|mastodon|discord|telegram|whatsapp|flipboard|google news|social media|socials)';
 const THIS_STORY =
-  '(?:this|the above) (?:article|story|(?:blog )?post|blog|piece|report|guide|review|recipe|content|column|interview|page|(?:web)?site|video|episode|work|(?:press )?release)';
+  '(?:this|the above) (?:sponsored )?(?:list|article|story|(?:blog )?post|blog|piece|report|guide|review|recipe|content|column|interview|page|(?:web)?site|video|episode|work|press release)';
 const PROFESSION =
   '(?:writer|author|editor|reporter|journalist|correspondent|columnist|contributor|blogger|copywriter|critic|producer|photographer|freelancer|(?:co-?)?founder|strategist|marketer|creator|enthusiast|intern|fellow|professor|lecturer|director|manager|executive|officer|head of|ceo|president|specialist|expert|consultant|engineer|developer|researcher|analyst|coach|dietitian|student|graduate)';
 
@@ -32,40 +32,40 @@ export const ENGLISH: Lexicon = {
     // Contact
     inImperative([
       '(?:contact|call|e-?mail|text|message|visit|follow|support|join|tag|tweet|dm) us', '(?:contact|e-?mail|follow|tag|dm) me', '(?:contact|call|e-?mail) (?:one of )?our',
-      '(?:talk|speak|chat|reach out|write|get in touch|connect|partner|work) (?:to|with) (?:us|me|(?:one of )?our)', 'reach (?:us|me)',
+      '(?:talk|speak|chat|reach out|write|get in touch|connect|partner|work) (?:to|with) (?:us|me|(?:one of )?our)', 'reach (?:us|me)', `(?:follow|connect with) .{1,50} on ${NETWORK}`,
       '(?:give|drop|send|shoot|leave) (?:us|me) (?:an?|your)', 'share (?:this|it with|with your)', 'pin (?:this|it|me)', 'spread the word',
       'subscribe (?:now|today|here|below|for|on|and|wherever|so you|to (?:our|my|get|receive|read|continue|unlock))', 'sign.?up (?:now|today|here|below|for (?:free|our|my)|to (?:our|my|get|receive))',
       '(?:fill (?:out|in)|complete|use) (?:our|the) (?:\\w+ )?form below', '(?:click|tap|hit) (?:on )?(?:here|(?:the|this) (?:\\w+ )?(?:link|button|banner) (?:below|above))',
-      '(?:shop|browse|download|check out) (?:all |the rest of |some of )?(?:our|my)(?!.* below)', 'click (?:through (?:for|to|each)|on (?:an?|any|each) (?:\\w+ )?(?:link|section|image|photo))', '(?:click|tap|expand) (?:to (?:jump|enlarge|expand|view|play)|for)', 'use (?:the |my |our )?(?:promo |discount |coupon )?code .{1,60} (?:off|discount)', 'stay tuned', 'donate (?:now|today|here)', 'become an? (?:\\w+ )?(?:member|patron|subscriber|supporter)', 'support (?:our|my|independent|local journalism)',
+      '(?:shop|browse|download|check out) (?:all |the rest of |some of )?(?:our|my)(?!.* below)', 'click (?:through (?:for|to|each)|on (?:an?|any|each) (?:\\w+ )?(?:link|section|image|photo))', 'watch (?:my|our) (?:\\w+ )?video below', '(?:click|tap|expand) (?:to (?:jump|enlarge|expand|view|play)|for)', 'use (?:the |my |our )?(?:promo |discount |coupon )?code .{1,60} (?:off|discount)', 'stay tuned', '(?:jump|skip) (?:ahead |down |straight |right )?to (?:our|my|the end|.{1,50} section)', 'donate (?:now|today|here)', 'become an? (?:\\w+ )?(?:member|patron|subscriber|supporter)', 'support (?:our|my|independent|local journalism)',
     ]),
     'give us a (?:call|ring|shout)', '(?:or|and) (?:contact|call|e-?mail) us', '(?:contact|call) us (?:today|now|at|on|for)', 'stay (?:connected|in touch) with (?:us|me)',
     'can be (?:reached|contacted) (?:at|on|by|via)', '(?:reach|contact|e-?mail) (?:him|her|the (?:author|reporter|writer)) (?:at|on|by|via)',
     '(?:have|got) an? (?:news |story |confidential )(?:tip|idea)', '(?:have|got) a (?:tip|story)(?=\\?| to (?:share|tell)\\?| for us)',
     // Subscriptions
-    "(?:subscrib\\w+|sign\\w*|join\\w*|get|receive|follow|you).{0,100} (?:our|my)(?: \\S+){0,3} (?:newsletters?|(?:e-?)?mail(?:ing)? list|youtube channel|patreon|substack|facebook (?:group|page)|discord (?:server|community)|(?:whatsapp|telegram) (?:channel|group))",
+    "(?:subscrib\\w+|sign\\w*|join\\w*|get|receive|follow(?!.up)|you).{0,100} (?:our|my)(?: \\S+){0,3} (?:newsletters?|(?:e-?)?mail(?:ing)? list|youtube channel|patreon|substack|facebook (?:group|page)|discord (?:server|community)|(?:whatsapp|telegram) (?:channel|group))",
     '(?:straight|directly|right|delivered|sent) (?:in)?to your inbox', '(?:get|receive) .{1,80} (?:in|to) your inbox', 'unsubscribe (?:at )?any ?time', 'already (?:a (?:subscriber|member)|have an account)(?=\\?)',
     '(?:log|sign) in to (?:read|continue|comment)', 'to (?:continue|keep) reading', 'never miss (?:an?|another) (?:story|post|update|recipe|episode)', 'preferred source (?:on|in) google',
-    `(?:follow|find|like|join|tag|connect with|reach out to) (?:us|me|along) (?:\\S+ ){0,2}on ${NETWORK}`, inImperative([`(?:follow|connect with) .{1,50} on ${NETWORK}`]), 'tag (?:me|us)',
+    `(?:follow|find|like|join|tag|connect with|reach out to) (?:us|me|along) (?:\\S+ ){0,2}on ${NETWORK}`, 'tag (?:me|us)',
     // Comments
-    "(?:let (?:us|me) know|tell (?:us|me)|share|leave|drop|post|ask|sound off|to (?:hear|know)) .{0,100}(?:in the comments?|comments? (?:section |box )?below)", '(?:leave|drop) (?:me |us )?a (?:\\w+ )?(?:comment|rating)', 'comment below',
+    "(?:let (?:us|me) know|tell (?:us|me)|share|leave|drop|post|ask|sound off|to (?:hear|know)) .{0,100}(?:in the comments?|comments? (?:section |box )?below)", '(?:leave|drop) (?:me |us )?a (?:\\w+ )?(?:comment|rating)', 'comment below', '(?:questions?|thoughts|feedback) down below',
     "(?:we|i)(?:'d| would)? (?:love|like|want) to hear (?:from you|(?:about )?your|what you|how)", 'let (?:us|me) know (?:what you|how (?:it|you)|your|if (?:you|this))', 'rate this (?:recipe|article|post)', `shar(?:e|ing) ${THIS_STORY}`,
     `if you(?:'ve)? (?:enjoy(?:ed)?|liked?|loved?|found|find) ${THIS_STORY}`,
     // Donations and commissions
-    'consider (?:donating|supporting (?:us|me|our|my)|subscribing|making a donation|becoming an? (?:\\w+ ){0,3}(?:subscriber|supporter|patron))', 'buy(?:ing)? me a coffee', 'support(?:s|ing)? (?:our (?:journalism|reporting)|this (?:blog|(?:web)?site))', 'reader.supported', 'readers like you',
-    '(?:contains?|includes?|(?:we|i) use|links .{0,40}(?:are|be)) (?:\\w+ ){0,2}affiliate links?', '(?:earns?|receives?|get|make) (?:an? )?(?:small|affiliate) commissions?', 'qualifying purchases', '(?:discount|promo|coupon) code(?=:)', 'with (?:the )?(?:offer|promo|discount|coupon) code', 'like to support (?:us|me|our|my)', '^to contact (?:us|the (?:author|reporter|editor))', 'off your first (?:order|purchase|box|month)', '^(?:learn|read|find out) more (?:about|in|on|at)', 'no credit card (?:is )?(?:required|needed)',
+    'help (?:us|me) by donating', 'hit (?:the|that) (?:like|subscribe) button', 'consider (?:donating|supporting (?:us|me|our|my)|subscribing|making a donation|becoming an? (?:\\w+ ){0,3}(?:subscriber|supporter|patron))', 'buy(?:ing)? me a coffee', 'support(?:s|ing)? (?:our (?:journalism|reporting)|(?:this|the) (?:blog|(?:web)?site))', 'reader.supported', 'readers like you',
+    '(?:contains?|includes?|(?:we|i) use|links .{0,40}(?:are|be)) (?:\\w+ ){0,2}affiliate links?', '(?:earns?|receives?|get|make) (?:an? )?(?:small|affiliate) commissions?', '(?:earns? (?:us|me)|(?:we|i) (?:may|might|will|can) (?:earn|receive)) an? (?:\\w+ )?commission', 'qualifying purchases', '(?:discount|promo|coupon) code(?=:)', 'with (?:the )?(?:offer|promo|discount|coupon) code', 'like to support (?:us|me|our|my)', '^to contact (?:us|the (?:author|reporter|editor))', 'off your first (?:order|purchase|box|month)', '^(?:learn|read|find out) more (?:about|in|on|at)', 'no credit card (?:is )?(?:required|needed)',
     // Consent
     '(?:disable|turn off) your ad.?blocker', '(?:we|this (?:web)?site) uses? cookies', 'thank you for (?:subscribing|signing up|completing|your (?:feedback|submission))',
   ],
   notices: [
     `^(?:.{3,20}: )?${THIS_STORY} (?:was|is|has been) (?:\\w+ly |first |last |also )?(?:(?:re)?published|posted|reprinted|written|authored|produced|created|distributed|sponsored|supported|funded|paid for|brought to you|edited|condensed|adapted|translated|generated|reviewed|made possible|provided|syndicated|based (?:up)?on|excerpted|(?:a )?part of|not (?:intended|sponsored))`,
-    '^this is an? (?:guest|sponsored|paid|contributed) (?:post|article|blog)', '^(?:my |our |many )?thank(?:s| you)(?: again)? to .{2,60} for sponsoring', 'all (?:images|photos|photographs|opinions) (?:are|were|by|courtesy)', '(?:not|never|n.t) (?:get |been )?(?:paid|compensated|sponsored) (?:for|to|by) .{0,30}(?:reviews?|write|post)', '^(?:the (?:article|post) was )?(?:originally|first) (?:published|posted|appeared)', '(?:republished|reprinted|reproduced|used) (?:here )?(?:with|by) (?:kind )?permission', 'you may (?:reproduce|republish)', '^nutrition(?:al)? (?:information|facts|values) .{0,40}(?:estimates?|calculated)', `^${THIS_STORY} (?:has been|was|will be) updated(?=\\.?$)`, '^this is a (?:developing|breaking)(?: news)? story', 'check back (?:\\w+ )?for (?:\\w+ )?updates', 'feel free to (?:ask|reach out|get in touch)', 'may not be (?:reproduced|republished|copied)', '^a version of this', 'has not been edited by',
+    '^(?:the above|this) sponsored', '^(?:feature|header|cover)d? (?:image|photo) (?:by|via|courtesy)', '^(?:his|her|their) (?:writing|work) has (?:also )?(?:appeared|been (?:featured|published))', 'not constitute (?:an? )?(?:endorsement|offer|recommendation)', '^this is an? (?:guest|sponsored|paid|contributed) (?:post|article|blog)', '^(?:my |our |many )?thank(?:s| you)(?: again)? to .{2,60} for sponsoring', 'all (?:images|photos|photographs|opinions) (?:are|were|by|courtesy)', '(?:not|never|n.t) (?:get |been )?(?:paid|compensated|sponsored) (?:for|to|by) .{0,30}(?:reviews?|write|post)', '^(?:the (?:article|post) was )?(?:originally|first) (?:published|posted|appeared)', '(?:republished|reprinted|reproduced|used) (?:here )?(?:with|by) (?:kind )?permission', 'you may (?:reproduce|republish)', '^nutrition(?:al)? (?:information|facts|values) .{0,40}(?:estimates?|calculated)', `^${THIS_STORY} (?:has been|was|will be) updated(?=\\.?$)`, '^this is a (?:developing|breaking)(?: news)? story', 'check back (?:\\w+ )?for (?:\\w+ )?updates', 'feel free to (?:ask|reach out|get in touch)', 'may not be (?:reproduced|republished|copied)', '^a version of this', 'has not been edited by',
     'contributed (?:reporting|to (?:this|the) (?:report|story|article))', '^.{5,80} contributed(?: from .{3,40})?(?=\\.?$)', '^(?:additional |with )?(?:reporting|editing|writing|files|inputs?) (?:by|from)',
     '(?:views|opinions) (?:and \\w+ )?(?:expressed|are (?:my|his|her|their|our) own)', 'not necessarily (?:reflect|represent|those)', '(?:information(?:al)?|education(?:al)?|entertainment) purposes',
     'not (?:\\w+ ){0,5}(?:legal|medical|financial|investment|tax|professional)(?:,? \\w+){0,3} advice', 'substitute for (?:\\w+ ){1,3}advice', 'past performance (?:is|does)', '(?:accurate|correct|in stock) (?:as of|at) (?:the )?time of',
-    'as a service to our readers', 'affiliate (?:links?|partners?(?:hips)?|programs?)', 'editorial (?:policy|guidelines|standards|independence)', '(?:registered )?trademarks? of', 'forward-looking statements',
+    'as a service to our readers', 'before making any \\w+ decisions?, .{0,20}consult', 'affiliate (?:links?|partners?(?:hips)?|programs?)', 'editorial (?:policy|guidelines|standards|independence)', '(?:registered )?trademarks? of', 'forward-looking statements',
     '(?:declares?|reports?|have|has) no (?:\\w+ ){0,2}(?:conflicts? of interest|competing interests)', '(?:our|the) (?:terms of (?:use|service)) and privacy policy', 'protected by recaptcha',
-    '^(?:catch|get|find|stay (?:updated|up.to.date|informed) (?:with|on)) (?:all )?the latest', '^(?:as always, )?thank(?:s| you)(?: so much| again)? for (?:reading|listening|watching|joining|your (?:interest|support)|(?:stopping|dropping) by|visiting|being here)', '^for (?:media|press) [ei]nquiries',
-    '^(?:so,? )?(?:are you )?ready (?:to|for) .*(?=\\?$)', 'let (?:us|me) know', '^(?:looking for|want|need|hungry for|craving) (?:even )?more .*(?=\\?$)', '^if you have any (?:\\w+ )?(?:questions|comments|feedback|suggestions).{0,80} (?:us|me|we|i|reach out|ask)', '(?:comments|feedback) (?:are|is) (?:always )?welcomed?', '^(?:so,? )?what (?:do you (?:guys )?think|are your thoughts|about you)', "^what(?:'s| is) your take",
+    '^(?:catch|get|find|stay (?:updated|up.to.date|informed) (?:with|on)) (?:all )?the latest', '^(?:.{3,14}[,–—-] )?thank(?:s| you)(?: so much| again)? for (?:reading|listening|watching|joining|your (?:interest|support)|(?:stopping|dropping) by|visiting|being here)', '^for (?:media|press) [ei]nquiries',
+    '^(?:so,? )?(?:are you )?ready (?:to|for) .*(?=\\?$)', 'let(?<!(?:he|they|to|who) let) (?:us|me) know', '^(?:looking for|want|need|hungry for|craving) (?:even )?more .*(?=\\?$)', '^if you have any (?:\\w+ )?(?:questions|comments|feedback|suggestions).{0,80} (?:us|me|we|i|reach out|ask)', '(?:comments|feedback) (?:are|is) (?:always )?welcomed?', '^(?:so,? )?what (?:do you (?:guys )?think|are your thoughts|about you)', "^what(?:'s| is) your take",
   ],
   pointers: [
     inImperative([
@@ -73,20 +73,20 @@ export const ENGLISH: Lexicon = {
       '(?:learn|find out|discover|hear) (?:more|all|how|why|what|about|everything)', 'find (?:more|all|our|my|the (?:full|complete))', '(?:explore|discover) (?:more|our|my)', "don't miss", 'dive (?:deeper )?into', 'catch up',
     ]),
     'for (?:even )?(?:more|further|additional)(?! than)(?: (?:info(?:rmation)?|details|on|about|tips|ideas|inspiration|insights?|news|updates|reading)|(?=[,.:]))', 'to (?:learn|read|find out|know) more', '(?:learn|read|find out) more',
-    'you (?:may|might|will|would) also (?:like|enjoy|love|be interested)', "you'll also (?:like|love)", 'recommend (?:reading|checking out)', '^full .{1,40} review', '^more (?:on|about|from|info(?:rmation)?|details|[^:]{3,30}(?=:))', "here(?:'s| is) (?:our|my) (?:full|guide|review|post|article)",
+    'you (?:may|might|will|would) also (?:like|enjoy|love|be interested)', "you'll also (?:like|love)", 'recommend (?:reading|checking out)', 'check out (?:our|my|this)(?!.{0,30} below)', 'can be found (?:in|on|at) (?:our|my|this)', "^(?:if [^,]{1,100}, )?(?:we|i)(?:'ve| have)(?: also)? (?:written|shared) (?:an? |about)\\w*", '^full .{1,40} review', '^more (?:on|about|from|info(?:rmation)?|details|[^:]{3,30}(?=:))', "here(?:'s| is) (?:our|my) (?:full|guide|review|post|article)",
     "(?:we|i)(?:'ve| have)(?: also)? (?:got |written |put together )?an? (?:whole|entire|full|separate|dedicated|detailed|complete) (?:\\w+ )?(?:post|article|guide)",
   ],
   requests: [
     inImperative([
-      'apply', 'book', 'browse', 'buy', 'call', 'claim', 'contact', 'create (?:an?|your) (?:free|account)', 'discover', 'download', 'e-?mail', 'enroll?', 'experience', 'explore', 'find (?:out|an?|your)', 'follow', 'give .{1,30} a (?:try|go|call|test drive)',
+      'access (?:our|the full)', 'apply', 'book', 'browse', 'buy', 'call', 'claim', 'contact', 'create (?:an?|your) (?:free|account)', 'discover', 'download', 'e-?mail', 'enroll?', 'experience', 'explore', 'find (?:out|an?|your)', 'follow', 'give .{1,30} a (?:try|go|call|test drive)',
       'get (?:started|in touch|more|an?|your|our|my|the|access|instant)', 'get .{0,30}(?:updates|alerts|news)', 'grab', 'install (?:our|my)', 'join', 'learn (?:more|how)', 'let .{1,40} (?:help|handle|take care|guide|show)', 'order', 'partner with', 'pre-?order', 'reach out', 'register', 'request', 'reserve', 'schedule',
-      'see (?:how|what|why|if|for yourself|it in)', 'shop', 'sign.?up', 'start (?:an?|your|for|\\w+ing .{0,60}(?:today|now|free|with (?:this|our|my)))', 'stop by', 'submit your', 'subscribe', 'place your order', '(?:talk|speak|chat|connect) (?:to|with)', 'take (?:our|the (?:first|next) step)', 'trust', 'try', 'unlock', 'upgrade', 'use (?:our|my|(?:the |promo |discount )?code)', 'visit',
+      'see (?:how|what|why|if|for yourself|it in)', 'shop', 'sign.?up', 'start (?:an?|your|for|\\w+ing .{0,60}(?:today|now|free|with (?:this|our|my)))', 'stop by', 'tag', 'submit your', 'subscribe', 'place your order', '(?:talk|speak|chat|connect) (?:to|with)', 'take (?:our|the (?:first|next) step)', 'trust', 'try', 'unlock', 'upgrade', 'use (?:our|my|(?:the |promo |discount )?code)', 'visit',
     ]),
     ],
   pitches: [
     "we(?: also| proudly| can| will|'ll)? (?:offer|provide|deliver|speciali[sz]e|help|assist|serve|pride ourselves|guarantee|make it (?:easy|simple)|take pride|work (?:closely )?with you|handle|guide you|tailor|carry a)",
     "we(?:'re| are)(?: always)? (?:here (?:to|for)|(?:happy|ready|glad) to (?:help|assist|answer)|(?:committed|dedicated) to|passionate about|proud to (?:offer|serve)|experts)", "we(?:'ve| have) (?:helped|(?:got )?you covered|partnered with|spent .{1,20} helping)",
-    "we(?:'d| would) (?:love|be (?:happy|glad|delighted)) to", 'we (?:want|look forward) to help(?:ing)?', 'let us help', "together, we(?:'ll| will| can)", 'with us today', '^(?:here )?at .{3,40}, (?:we (?:understand|believe|know|work with|take|focus|strive|pride)|our (?:goal|mission))', 'can help(?=[.!]$)', 'is here to help', "that(?:'s| is) where .{2,30} comes? in",
+    "we(?:'d| would) (?:love|be (?:happy|glad|delighted)) to", 'we (?:want|look forward) to help(?:ing)?', 'let us help', "together, we(?:'ll| will| can)", 'with us today', '^(?:here )?at .{3,40}, (?:we (?:understand|believe|know|work with|take|focus|strive|pride)|our (?:goal|mission))', 'can help(?=[.!]$)', 'is here (?:to help|for (?:all )?(?:of )?your)', "that(?:'s| is) where .{2,30} comes? in",
     `our ${MODIFIERS}(?:${STAFF}|${SERVICE}),? (?:\\S+ ){0,5}(?:can|will|helps?|offers?|provides?|delivers?|ensures?|makes? it|gives? you|lets? you|allows? you|works? with|speciali[sz]es?|(?:is|are) (?:always )?(?:here|ready|happy|available|designed|dedicated|committed|standing by))`,
   ],
   benefits: [
@@ -103,17 +103,20 @@ export const ENGLISH: Lexicon = {
   reader: ['you', 'your', 'yours(?:elf)?'],
   publisher: ['we', 'our', 'us'],
   continuations: [
-    "it(?! is| was|'s| may| might| can be| seems| takes)", "it(?:'s| is) (?:free|packed|full|got|an?|the|\\w+ly \\w+ed)", 'its', "they(?:'ll| will| have| cover)", "(?:there|in it|inside|here),? (?:you|we|i)", "you(?:'ll| will) (?:also )?(?:get|find|learn|receive|love|be glad)", "you won't regret",
-    `(?:this|that|the) (?:\\w+ )?${PUBLICATION}`, 'thank(?:s| you)(?! to)', 'or', "(?:we|i)(?:'d| would) (?:love|be happy)", 'i promise',
+    "it(?! is| was|'s| may| might| can be| seems| takes)", "it(?:'s| is) (?:free|packed|full|got|an?|the|\\w+ly \\w+ed)", 'its', "they(?:'ll| will| have| cover)", "(?:there|in it|inside|here),? (?:you|we|i)", "you(?:'ll| will) (?:also )?(?:get|find|learn|receive|love|be glad)", "you won't regret", "we(?:'ll| will) \\w+ you", '(?:be sure to |go |do )?check (?:it|them) out',
+    `(?:this|that|the) (?:\\w+ )?${PUBLICATION}`, 'thank(?:s| you)(?! to)', 'or', 'otherwise, (?:read on|keep reading)', "(?:we|i)(?:'d| would) (?:love|be happy)", 'i promise',
   ],
-  dependents: ['these', 'those', 'this', 'that', 'both', 'each', 'then', 'afterwards', 'but', 'however', 'aside from', 'in short', 'i'],
+  dependents: ['these', 'those', 'this', 'that', 'both', 'each', 'then', 'afterwards', 'but', 'however', 'aside from', 'in short', 'i', 'and', 'on top of', '(?:\\S+ ){1,2}also'],
+  contrasts: ['but(?<=[,–—-] but) (?!you|if|for|to|please|feel|do|be|check|we have|i have)\\w+', '(?<=, )which is why'],
+  pageReferences: ['below(?! \\W?\\d| the| an?)', 'click\\w*', 'links?', 'newsletters?', 'subscri\\w+', 'download', 'this (?:web)?site', 'endorsement', 'purposes', 'editorial', '(?:this|above) sponsored', 'contact'],
   exemptions: [
     '(?<!that |being )said', 'says', 'told', 'according to', 'police', 'sheriff', 'crime ?stoppers', '(?:help|hot|life|crisis )line', 'samaritans', 'suicide', '911', '988',
   ],
   headings: [
     '(?:choose|trust|contact|about|with|follow|support|join|visit|call|to) us', '(?:work|connect) with me', 'about me', 'who we are', 'we (?:can )?help', 'can help(?=$)', 'can (?:we|i) help', 'let (?:us|our)', "let's (?:talk|connect|work together)", "we're here", 'our (?:services|solutions)', 'why (?:you (?:can|should) )?trust', 'meet (?:the|our) (?:author|experts?|team)',
-    '^(?:are you )?ready (?:to|for)', '^(?:need|want|looking for|interested in|have|got|still have) .*(?=\\?)', 'get in touch', 'stay (?:connected|in touch|updated|in the loop)', 'share your', 'join the (?:conversation|discussion|community)', 'over to you', 'subscribe', 'newsletter', 'free (?:trial|demo|consultation|quote)', 'shameless plug', '^(?:our |from our )?sponsors?',
+    '^(?:are you )?ready (?:to|for)', '^(?:\\w+: |are you |do you )?(?:need|want|looking (?:for|to)|interested in|curious (?:about|how)|tired of|not sure|have(?! you)|got|still have) .*(?=\\?)', 'get in touch', '^get involved', '(?:what you were|find what you.re) looking for', '^listen to (?:this|the) (?:episode|podcast)', 'stay (?:connected|in touch|updated|in the loop)', 'share your', 'join the (?:conversation|discussion|community)', 'over to you', 'subscribe', 'newsletter', 'free (?:trial|demo|consultation|quote)', 'shameless plug', '^(?:our |from our )?sponsors?',
   ],
+  conclusions: ['conclusions?', 'final (?:thoughts?|words?)', 'summary', 'takeaways?', 'bottom line', 'verdict', 'wrap\\w*.up'],
   appendices: ['faqs?', 'frequently asked', 'common questions', 'people also ask'],
   biographies: [
     `(?:is|was|works as|serves as) (?:an?|the|\\S+'s) (?:\\S+ ){0,7}${PROFESSION}`, `is (?:\\S+ ){0,2}${PROFESSION}`, '(?:writes|reports|blogs) (?:about|on|for)', 'covers .{3,80} for',

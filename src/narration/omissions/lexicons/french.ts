@@ -18,8 +18,11 @@ export const FRENCH: Lexicon = {
   publisher: ['nous', 'notre', 'nos'],
   continuations: ['vous y', 'ou', 'merci'],
   dependents: ['ces', 'cela', 'ensuite', 'mais'],
+  contrasts: ['(?<=, )mais'],
+  pageReferences: ['ci-dessous', 'cliqu\\w+', 'liens?', 'newsletters?', 'abonn\\S+', 'rédaction'],
   exemptions: ['déclaré', 'expliqué?e?', 'selon', 'police', 'gendarmerie', 'suicide'],
   headings: ['à propos de nous', 'qui sommes-nous', 'newsletter', "besoin d'aide", 'nous (?:choisir|contacter|soutenir)'],
+  conclusions: ['conclusion', 'en résumé'],
   appendices: ['faq', 'questions fréquentes'],
   biographies: ['est (?:\\S+ ){0,3}(?:journaliste|rédact(?:eur|rice)|aut(?:eure?|rice)|correspondante?|chroniqueu(?:r|se))'],
 };

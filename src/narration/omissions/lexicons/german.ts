@@ -33,7 +33,7 @@ export const GERMAN: Lexicon = {
   ],
   pointers: [
     '(?:lesen|erfahren|finden|sehen|hören|entdecken|verfolgen) sie', '(?:liest|erfährst|findest|siehst) du', '(?:lest|erfahrt|findet|seht) ihr', '^(?:lies|lest|schaut?)', '(?:können sie|kannst du|könnt ihr) .{0,60}(?:nachlesen|lesen|ansehen|anhören|herunterladen)',
-    "^(?:und )?hier (?:geht|gibt)(?: es|'?s)", "gibt(?: es|'?s) hier", '^(?:mehr|weitere|alle|nähere|ausführliche) (?:dazu|zum?|zur|über|infos?|informationen|details|news|nachrichten|tipps|artikel)', '^(?:auch|ebenfalls) (?:interessant|lesenswert|spannend)', '^passend (?:dazu|zum thema)', '^siehe',
+    "^(?:und )?hier (?:geht|gibt)(?: es|'?s)", "gibt(?: es|'?s) hier", '^(?:mehr|weitere|alle|nähere|ausführliche) (?:dazu|zum?|zur|über|infos?|informationen|details|news|nachrichten|tipps|artikel)', '^(?:auch|ebenfalls) (?:interessant|lesenswert|spannend)', '^passend (?:dazu|zum thema)', '^siehe', 'hier (?:entlang|der link)',
   ],
   requests: [
     '(?:abonnieren|bestellen|besuchen|buchen|entdecken|holen|informieren|kontaktieren|laden|melden|nutzen|profitieren|registrieren|sichern|starten|testen|vereinbaren|werden|fordern) sie',
@@ -51,8 +51,11 @@ export const GERMAN: Lexicon = {
   publisher: ['wir', 'uns', 'unser\\w*'],
   continuations: ['dort', 'darin', 'oder', '(?:vielen |herzlichen )?danke?', 'für (?:sie|dich|euch)'],
   dependents: ['diese?s?', 'beide', 'dann', 'danach', 'aber', 'doch'],
+  contrasts: ['(?<=, )(?:aber|doch)'],
+  pageReferences: ['unten', 'klick\\w*', 'link', '\\S*newsletter', 'abo(?:nn\\w+)?', 'download', 'homepage', 'web(?:site|seite)', 'redaktion', 'kontakt', 'rückfragen'],
   exemptions: ['sagten?', 'sagt(?! ihr| uns)', 'erklärte', 'laut', 'polizei\\w*', 'zeugen', '\\w*seelsorge', 'notruf', 'suizid\\w*'],
   headings: ['(?:über|sie) uns', 'über mich', 'newsletter', 'in eigener sache', '(?:ihre|deine|eure) meinung', '^kontakt', '^jetzt .{0,40}(?:testen|sichern|anmelden|bestellen)', 'empfohlener (?:redaktioneller |externer )?inhalt'],
+  conclusions: ['fazit', 'zusammenfassung'],
   appendices: ['faqs?', 'häufig(?:e| gestellte) fragen'],
   biographies: [`(?:ist|war|arbeitet) (?:\\S+ ){0,6}${PROFESSION}`, '(?:schreibt|berichtet|bloggt) (?:seit|für|über|als)', 'lebt und arbeitet'],
 };

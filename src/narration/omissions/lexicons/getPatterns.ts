@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { mapValues } from 'es-toolkit/object';
 import { SYMBOL_CLASS } from '../../buildComparisonKey';
@@ -23,14 +24,21 @@ const LEXICONS: Record<string, Lexicon> = {
 
 /** `\b` takes an accented letter for punctuation. */
 const LETTERS = 'a-zß-ÿ';
+const WORD_START = `(?:^|[^${LETTERS}])(?! )`;
 const LEADING_SYMBOLS_PATTERN = new RegExp(`^${SYMBOL_CLASS}+`);
 const ANCHORED_KINDS: (keyof Lexicon)[] = ['continuations', 'dependents', 'biographies'];
 
 /** A language with no lexicon gets the English one, which the plug-ins of many sites speak. */
 export const getPatterns = memoize((language: string): Patterns =>
   mapValues(LEXICONS[language] ?? ENGLISH, (phrases, kind) => {
-    const start = ANCHORED_KINDS.includes(kind) ? '^' : `(?:^|[^${LETTERS}])`;
-    return new RegExp(`${start}(?:${phrases.join('|')})(?![${LETTERS}])`);
+    // The anchored phrases have a group of their own, so that they are not tried at each word.
+    const phrasesByStart = groupBy(phrases, (phrase) =>
+      ANCHORED_KINDS.includes(kind) || phrase.startsWith('^') ? '^' : WORD_START,
+    );
+    const groups = Object.entries(phrasesByStart).map(
+      ([start, group]) => `${start}(?:${group.join('|')})`,
+    );
+    return new RegExp(`(?:${groups.join('|')})(?![${LETTERS}])`);
   }),
 );
 

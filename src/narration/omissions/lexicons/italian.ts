@@ -17,8 +17,11 @@ export const ITALIAN: Lexicon = {
   publisher: ['noi', 'nostr[aoie]'],
   continuations: ['lì', 'oppure', 'grazie(?! a)'],
   dependents: ['quest[ioe]', 'poi', 'ma'],
+  contrasts: ['(?<=, )ma'],
+  pageReferences: ['qui sotto', 'clicc\\w+', 'link', 'newsletter', 'abbona\\w+', 'redazione'],
   exemptions: ['detto', 'dichiarato', 'spiega(?:to)?', 'polizia', 'carabinieri', 'suicidio'],
   headings: ['chi siamo', 'newsletter', 'bisogno di aiuto', 'perché sceglierci'],
+  conclusions: ['conclusion[ei]', 'in sintesi'],
   appendices: ['faq', 'domande frequenti'],
   biographies: ["è (?:\\S+ ){0,3}(?:un')?(?:giornalista|redatt(?:ore|rice)|aut(?:ore|rice)|scritt(?:ore|rice)|corrispondente)", 'scrive (?:di|per)'],
 };

@@ -28,10 +28,16 @@ export interface Lexicon<Phrases = string[]> {
   continuations: Phrases;
   /** The start of a sentence of the story that makes no sense without the one before. */
   dependents: Phrases;
+  /** Starts the clause in which the author returns from a pointer to the story. */
+  contrasts: Phrases;
+  /** Refers to the page that the text is on. */
+  pageReferences: Phrases;
   /** Marks reported speech or a public service, which is the story's whatever else it has. */
   exemptions: Phrases;
   /** Part of the heading of a promotional section. */
   headings: Phrases;
+  /** Part of the heading of the story's last section. */
+  conclusions: Phrases;
   /** Part of a heading that follows the end of the story proper. */
   appendices: Phrases;
   /** What follows the author's name in a biography. */

@@ -17,8 +17,11 @@ export const PORTUGUESE: Lexicon = {
   publisher: ['nós', 'noss[ao]s?', 'conn?osco'],
   continuations: ['lá', 'ou', 'obrigad[oa]'],
   dependents: ['ess[ea]s', 'isso', 'depois', 'mas'],
+  contrasts: ['(?<=, )mas'],
+  pageReferences: ['abaixo', 'clique', 'links?', 'newsletters?', 'assinantes?', 'redação'],
   exemptions: ['disse', 'afirm(?:a|ou)', 'explic(?:a|ou)', 'segundo', 'polícia', 'suicídio'],
   headings: ['sobre nós', 'quem somos', 'newsletter', 'precisa de ajuda'],
+  conclusions: ['conclusão', 'considerações finais'],
   appendices: ['faq', 'perguntas frequentes'],
   biographies: ['é (?:\\S+ ){0,3}(?:jornalista|redatora?|autora?|escritora?|repórter|colunista|professora?)'],
 };

@@ -18,8 +18,11 @@ export const SPANISH: Lexicon = {
   publisher: ['nosotros', 'nos', 'nuestr[ao]s?'],
   continuations: ['allí', 'o', 'gracias(?! a)'],
   dependents: ['est[oa]s', 'esto', 'luego', 'pero'],
+  contrasts: ['(?<=, )pero'],
+  pageReferences: ['abajo', 'clic', 'enlaces?', 'newsletters?', 'suscri\\S+', 'redacción'],
   exemptions: ['dijo', 'afirm[aó]', 'explic[aó]', 'según', 'policía', 'guardia civil', 'suicidio'],
   headings: ['sobre nosotros', 'quiénes somos', 'newsletter', 'necesitas ayuda', 'por qué elegirnos'],
+  conclusions: ['conclusi[oó]n(?:es)?', 'en resumen'],
   appendices: ['faq', 'preguntas frecuentes'],
   biographies: ['es (?:\\S+ ){0,3}(?:periodista|redactora?|autora?|escritora?|corresponsal|columnista|profesora?)'],
 };

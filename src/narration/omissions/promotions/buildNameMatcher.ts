@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit/array';
-import { deburr } from 'es-toolkit/string';
+import { capitalize, deburr } from 'es-toolkit/string';
 import { buildComparisonKey } from '../../buildComparisonKey';
 
 export type NameMatcher = (text: string) => boolean;
@@ -7,15 +7,20 @@ export type NameMatcher = (text: string) => boolean;
 const PUBLIC_SUFFIX_PATTERN = /(?:\.(?:com?|org|net|gov|edu|ac))?\.[a-z]+$/;
 /** What a company adds to its name when the plain domain is taken. */
 const DOMAIN_AFFIX_PATTERN =
-  /^(?:the|get|try|use|join)(?=.{4})|(?<=.{4})(?:hq|app|inc|llc|group|blog)$/g;
+  /^(?:the|get|try|use|join|with|hello|weare)(?=.{4})|(?<=.{4})(?:hq|app|inc|llc|group|blog|bank|labs|agency|software|online)$/g;
 const SELF_INTRODUCTION_PATTERN =
-  /\b(?:(?:At|With) (?=[\w &]{4,40}, (?:we|our|you)\b)|[Hh]ere at )([A-Z]\w{3,})|\bat ([A-Z]\w+ [A-Z]\w+)|^([A-Z]\w{3,})[^.]{0,40} is your\b/gm;
+  /\b(?:(?:At|With) (?=[\w &]{4,40}, (?:we|our|you)\b)|[Hh]ere at )([A-Z]\w{3,})|\bat ([A-Z]\w+ [A-Z]\w+)|^([A-Z]\w{3,})[^.]{0,40} is your\b/g;
 const MIN_NAME_LENGTH = 3;
 
 /** Returns a test for the publisher's name: the label of `host`, or its start if `storyText` has "At Name, we". */
 export function buildNameMatcher(host: string, storyText: string): NameMatcher {
   const label = buildComparisonKey(host.replace(PUBLIC_SUFFIX_PATTERN, '').split('.').at(-1) ?? '');
-  const shortNames = [...storyText.matchAll(SELF_INTRODUCTION_PATTERN)]
+  const prefix = label.slice(0, MIN_NAME_LENGTH);
+  const [capitalized, upperCase] = [capitalize(prefix), prefix.toUpperCase()];
+  const shortNames = storyText
+    .split('\n')
+    .filter((line) => line.includes(capitalized) || line.includes(upperCase))
+    .flatMap((line) => [...line.matchAll(SELF_INTRODUCTION_PATTERN)])
     .map(([, ...names]) => buildComparisonKey(names.join('')))
     .filter((key) => label.startsWith(key));
   const sources = uniq([label, label.replace(DOMAIN_AFFIX_PATTERN, ''), ...shortNames])
@@ -37,5 +42,5 @@ function isCommonWord(key: string, storyText: string): boolean {
 function buildNameSource(key: string): string {
   return [...key]
     .map((letter, index) => `[${letter.toUpperCase()}${index > 0 ? letter : ''}]`)
-    .join("[ .&+’'-]{0,3}");
+    .join("[ .&+’'-]*");
 }

@@ -1,12 +1,20 @@
-import { dropRightWhile, groupBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { dropRightWhile, dropWhile, takeWhile } from 'es-toolkit/array';
 import { countWords } from '../../../utils/countWords';
 import { isHeading, isInList } from '../paragraphs';
 import { isSelfPraise } from './isPromotion';
-import { type Candidate, hasPhrase, isClosing, isDigression, namesPublisher } from './signals';
-
-/** The sentences of one block. */
-type Sentences = [Candidate, ...Candidate[]];
+import {
+  type Candidate,
+  hasPhrase,
+  isButton,
+  isClosing,
+  isDigression,
+  isIncidental,
+  measureLength,
+  namesPublisher,
+  requireAll,
+  requireAny,
+  type Sentences,
+} from './signals';
 
 /** A longer section is part of the story, whatever it is about. */
 const MAX_SECTION_LENGTH = 2000;
@@ -15,36 +23,52 @@ const MAX_SECTION_PARAGRAPH_COUNT = 20;
 /** Of the story's paragraphs. Before it, only a short box is a promotion. */
 const LATE_FRACTION = 0.6;
 const MAX_BOX_LENGTH = 500;
+const MIN_CONCLUSION_LENGTH = 200;
 const MIN_PUBLISHER_FRACTION = 0.5;
 const MIN_UNANNOUNCED_FRACTION = 0.7;
 const NUMBERED_HEADING_PATTERN = /^(?:\w+ )?#?\d/;
 const MIN_SLOGAN_WORD_COUNT = 4;
 
-function measureLength(candidates: Candidate[]): number {
-  return sumBy(candidates, ({ text }) => text.length);
-}
+const addressesCustomer = requireAll(
+  hasPhrase('reader'),
+  requireAny(isClosing, namesPublisher, hasPhrase('products')),
+);
 
-/** Finds the sentences of sections such as "Why choose us?", given the `promotions` among `candidates`. */
+/** Finds the sentences of sections such as "Why choose us?", given the `promotions` in `paragraphs`. */
 export function findPromotionalSections(
-  candidates: Candidate[],
+  paragraphs: Sentences[],
   promotions: ReadonlySet<Candidate>,
 ): Candidate[] {
-  const paragraphs = Object.values(
-    groupBy(candidates, ({ sentence }) => sentence.blockIndex),
-  ) as Sentences[];
-  const maxLength = Math.min(MAX_SECTION_LENGTH, measureLength(candidates) * MAX_SECTION_FRACTION);
+  const maxLength = Math.min(
+    MAX_SECTION_LENGTH,
+    measureLength(paragraphs.flat()) * MAX_SECTION_FRACTION,
+  );
 
   return paragraphs.flatMap((heading, index) => {
-    if (!isHeading(heading[0].block)) return [];
+    if (!isSectionHeading(heading[0]) || heading.some(hasPhrase('conclusions'))) return [];
     const following = paragraphs.slice(index + 1, index + 1 + MAX_SECTION_PARAGRAPH_COUNT);
     const body = listSectionBody(heading[0], following);
-    const pitch = heading.some(announcesPromotion)
-      ? selectAnnouncedPitch(body, promotions)
-      : selectClosingPitch(body.flat(), promotions);
     const isLate = index >= paragraphs.length * LATE_FRACTION;
-    const isShort = measureLength(pitch) <= Math.min(maxLength, isLate ? Infinity : MAX_BOX_LENGTH);
-    return pitch.length > 0 && isShort ? [...heading, ...pitch] : [];
+    const lengthLimit = Math.min(maxLength, isLate ? Infinity : MAX_BOX_LENGTH);
+    const pitches = heading.some((candidate) => announcesPromotion(candidate, body))
+      ? listAnnouncedPitches(heading, body, promotions)
+      : [selectClosingPitch(body, promotions)];
+    const pitch = pitches.find((other) => measureLength(other.flat()) <= lengthLimit);
+    if (!pitch?.length) return [];
+
+    // A slogan with the publisher's name often heads the story's conclusion too.
+    const isConclusion = (sentences: Sentences): boolean =>
+      !heading.some(hasPhrase('headings')) &&
+      !isInList(sentences[0].block) &&
+      measureLength(sentences) >= MIN_CONCLUSION_LENGTH &&
+      !sentences.some((candidate) => isAboutPublisher(candidate, promotions));
+    return [...heading, ...dropRightWhile(dropWhile(pitch, isConclusion), isConclusion).flat()];
   });
+}
+
+/** The heading of a box is often a plain line. */
+function isSectionHeading(candidate: Candidate): boolean {
+  return isHeading(candidate.block) || (isButton(candidate) && hasPhrase('headings')(candidate));
 }
 
 function isAboutPublisher(candidate: Candidate, promotions: ReadonlySet<Candidate>): boolean {
@@ -53,35 +77,44 @@ function isAboutPublisher(candidate: Candidate, promotions: ReadonlySet<Candidat
   );
 }
 
-/** Returns the part of `body` that bears out its promotional heading, which may be nothing. */
-function selectAnnouncedPitch(body: Sentences[], promotions: ReadonlySet<Candidate>): Candidate[] {
+/** Lists the parts of `body` that bear out its promotional `heading`, the longest first. */
+function listAnnouncedPitches(
+  heading: Sentences,
+  body: Sentences[],
+  promotions: ReadonlySet<Candidate>,
+): Sentences[][] {
+  const isStockHeading = heading.some(hasPhrase('headings'));
   const isPart = (sentences: Sentences): boolean =>
     isInList(sentences[0].block) ||
-    sentences.some((candidate) => isAboutPublisher(candidate, promotions));
+    sentences.some((candidate) => isAboutPublisher(candidate, promotions)) ||
+    (isStockHeading &&
+      body.length === 1 &&
+      sentences.some(requireAll(isClosing, addressesCustomer)));
+  const isEvidence = (candidate: Candidate): boolean =>
+    promotions.has(candidate) || isSelfPraise(candidate) || addressesCustomer(candidate);
+
   // A box has no end tag in the text, so the story resumes under its heading.
-  const pitch = dropRightWhile(body, (sentences) => !isPart(sentences) && !isClosing(sentences[0]));
-  const prose = pitch.filter(([{ block }]) => !isHeading(block));
-  const hasEvidence = pitch
-    .flat()
-    .some(
-      (candidate) =>
-        promotions.has(candidate) ||
-        isSelfPraise(candidate) ||
-        (isClosing(candidate) && hasPhrase('reader')(candidate)),
+  const section = dropRightWhile(body, (other) => !isPart(other) && !isClosing(other[0]));
+  const box = takeWhile(body, (other) => !isInList(other[0].block) && other.some(isEvidence));
+  return (isStockHeading ? [section, box] : [section]).filter((pitch) => {
+    const prose = pitch.filter(([{ block }]) => !isHeading(block));
+    return (
+      pitch.flat().some(isEvidence) &&
+      prose.filter(isPart).length >= prose.length * MIN_PUBLISHER_FRACTION
     );
-  return hasEvidence && prose.filter(isPart).length >= prose.length * MIN_PUBLISHER_FRACTION
-    ? pitch.flat()
-    : [];
+  });
 }
 
 /** Returns `body` if it closes the story and most of its sentences are about the publisher. */
-function selectClosingPitch(body: Candidate[], promotions: ReadonlySet<Candidate>): Candidate[] {
-  const hasEvidence = body.some(
+function selectClosingPitch(body: Sentences[], promotions: ReadonlySet<Candidate>): Sentences[] {
+  if (!body.some(([first]) => isClosing(first))) return [];
+  const candidates = body.flat();
+  const hasEvidence = candidates.some(
     (candidate) => isClosing(candidate) && promotions.has(candidate) && isSelfPraise(candidate),
   );
   if (!hasEvidence) return [];
-  const pitch = body.filter((candidate) => isAboutPublisher(candidate, promotions));
-  return measureLength(pitch) >= measureLength(body) * MIN_UNANNOUNCED_FRACTION ? body : [];
+  const pitch = candidates.filter((candidate) => isAboutPublisher(candidate, promotions));
+  return measureLength(pitch) >= measureLength(candidates) * MIN_UNANNOUNCED_FRACTION ? body : [];
 }
 
 /** The publisher is often an entry in its own ranking, under a number or just its name. */
@@ -89,13 +122,15 @@ export function isEntryHeading(text: string): boolean {
   return NUMBERED_HEADING_PATTERN.test(text) || countWords(text) < MIN_SLOGAN_WORD_COUNT;
 }
 
-function announcesPromotion(heading: Candidate): boolean {
+function announcesPromotion(heading: Candidate, body: Sentences[]): boolean {
   const isQuestion = heading.text.endsWith('?');
   if (!isQuestion && NUMBERED_HEADING_PATTERN.test(heading.block.text)) return false;
   if (hasPhrase('headings')(heading)) return true;
   if (!namesPublisher(heading)) return false;
   if (hasPhrase('requests')(heading)) return true;
-  return isDigression(heading) && (isQuestion || !isEntryHeading(heading.text));
+  const isOffTopic =
+    isIncidental(heading) || (isDigression(heading) && body.some(([first]) => isClosing(first)));
+  return isOffTopic && (isQuestion || !isEntryHeading(heading.text));
 }
 
 /** A heading in bold has the tag `p`, which sorts after the others, as the lowest level. */

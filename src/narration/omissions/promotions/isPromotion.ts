@@ -6,6 +6,7 @@ import {
   isIncidental,
   isLabelledLink,
   startsWithArrow,
+  linksToOffer,
   linksToProfiles,
   type Candidate,
   hasContactDetails,
@@ -15,6 +16,7 @@ import {
   hasPublisherAddress,
   isBanner,
   isBrief,
+  isBriefParagraph,
   isDigression,
   opensWithName,
   isButton,
@@ -24,27 +26,20 @@ import {
   isSetApart,
   linksToPublisher,
   namesPublisher,
+  requireAll,
+  requireAny,
+  requireTwo,
+  startsParagraph,
   type Signal,
 } from './signals';
 
 /** A longer text is several sentences that were not split. */
 const MAX_SENTENCE_LENGTH = 360;
 
-function requireAll(...signals: Signal[]): Signal {
-  return (candidate) => signals.every((signal) => signal(candidate));
-}
-
-function requireAny(...signals: Signal[]): Signal {
-  return (candidate) => signals.some((signal) => signal(candidate));
-}
-
-function requireTwo(...signals: Signal[]): Signal {
-  return (candidate) => signals.filter((signal) => signal(candidate)).length >= 2;
-}
-
 const addressesReader = hasPhrase('reader');
 const speaksAsPublisher = hasPhrase('publisher');
 const namesProduct = hasPhrase('products');
+const refersToPage = requireAll(isBrief, hasPhrase('pageReferences'));
 const hasIncentive = hasPhrase('incentives');
 
 /** "Tell us what you think in the comments." */
@@ -53,10 +48,11 @@ const isAppeal = requireAll(
     isOutsideBody,
     bordersPromotion,
     isButton,
-    hasLink,
     addressesReader,
     speaksAsPublisher,
     isSetApart,
+    refersToPage,
+    requireAll(hasLink, requireAny(isBrief, hasPhrase('pointers'), hasPhrase('requests'))),
   ),
   hasPhrase('appeals'),
 );
@@ -96,7 +92,10 @@ const isPointer = requireAll(
 const isCallToAction = requireAll(
   isOutsideList,
   requireAny(hasLink, isOutsideBody, isButton, bordersPromotion, speaksAsPublisher, namesPublisher),
-  hasPhrase('requests'),
+  requireAny(
+    hasPhrase('requests'),
+    requireAll(linksToOffer, requireAny(speaksAsPublisher, namesPublisher)),
+  ),
   requireAny(
     linksToPublisher,
     namesPublisher,
@@ -176,7 +175,9 @@ const isQuoted: Signal = ({ sentence, block }) => {
 
 /** Publishers also use a `blockquote` as a box around a link to their own pages. */
 const isInQuotation: Signal = (candidate) =>
-  getQuoteId(candidate.block) !== undefined && !linksToPublisher(candidate);
+  getQuoteId(candidate.block) !== undefined &&
+  !linksToPublisher(candidate) &&
+  !hasPublisherAddress(candidate);
 
 const hasEvidence = requireAny(
   isAppeal,
@@ -189,11 +190,38 @@ const hasEvidence = requireAny(
   isPitch,
   extendsPromotion,
 );
-const isExempt = requireAny(isQuoted, isInQuotation, hasPhrase('exemptions'));
+
+/** "Our review has the details, but in short it is fast." */
+const hasOwnClaim: Signal = (candidate) =>
+  hasLink(candidate) && !isClosing(candidate) && hasPhrase('contrasts')(candidate);
+
+const isExempt = requireAny(isQuoted, isInQuotation, hasOwnClaim, hasPhrase('exemptions'));
+
+/** Within the story, a promotion has a link or the publisher's name, or is at a paragraph's edge. */
+const isExposed = requireAny(
+  isOutsideBody,
+  hasLink,
+  bordersPromotion,
+  namesPublisher,
+  isSetApart,
+  requireAll(
+    requireAny(endsParagraph, startsParagraph),
+    isOutsideList,
+    requireAny(
+      isButton,
+      speaksAsPublisher,
+      requireAll(isBriefParagraph, addressesReader),
+      refersToPage,
+    ),
+  ),
+);
 
 /** Whether the sentence serves the publisher and not the story. Cheap signals are tested first. */
 export function isPromotion(candidate: Candidate): boolean {
   return (
-    candidate.text.length <= MAX_SENTENCE_LENGTH && hasEvidence(candidate) && !isExempt(candidate)
+    candidate.text.length <= MAX_SENTENCE_LENGTH &&
+    isExposed(candidate) &&
+    hasEvidence(candidate) &&
+    !isExempt(candidate)
   );
 }

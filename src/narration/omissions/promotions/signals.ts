@@ -1,8 +1,10 @@
+import { sumBy } from 'es-toolkit/math';
 import type { listLinks, TextBlock } from '../../../articles/blocks';
 import { countWords } from '../../../utils/countWords';
 import type { Sentence } from '../../listSentences';
 import type { Patterns } from '../lexicons/getPatterns';
-import { isEmphasized, isInList } from '../paragraphs';
+import { isCallToAction } from '../matchBoilerplate';
+import { isInList } from '../paragraphs';
 import type { NameMatcher } from './buildNameMatcher';
 
 export interface Publisher {
@@ -26,8 +28,16 @@ export interface Candidate {
   position: 'opening' | 'body' | 'closing';
   /** Whether the sentence before or after it is a promotion. */
   bordersPromotion: boolean;
+  namesPublisher: boolean;
+  /** Whether emphasis or brackets distinguish its paragraph from the story. */
+  isSetApart: boolean;
   publisher: Publisher;
+  /** The cache of `hasPhrase`. */
+  matchByKind: Partial<Record<keyof Patterns, boolean>>;
 }
+
+/** The sentences of one block. */
+export type Sentences = [Candidate, ...Candidate[]];
 
 /** One piece of evidence about a sentence. */
 export type Signal = (candidate: Candidate) => boolean;
@@ -43,10 +53,27 @@ const NETWORK_PATTERN =
   /^(?:twitter|x|facebook|instagram|linkedin|youtube|tiktok|pinterest|threads|bluesky|mastodon|telegram|whatsapp|spotify|apple podcasts|google news|rss)\W?$/i;
 const CONTACT_PATTERN = /\w@\w|\[email|\d{3}\)?[ .-]\d{3}[ .-]\d{4}|\bwww\.|(?:^|\s)@\w/;
 export const DEICTIC_LINK_PATTERN =
-  /\b(?:here|this (?:link|page|post|article)|hier|ici|aqu[ií]|qui)\W*$/i;
+  /\b(?:here|this (?:link|page|(?:blog )?post|article|guide|webinar)|diesem link|hier|ici|aqu[ií]|qui)\W*$/i;
+
+export function requireAll(...signals: Signal[]): Signal {
+  return (candidate) => signals.every((signal) => signal(candidate));
+}
+
+export function requireAny(...signals: Signal[]): Signal {
+  return (candidate) => signals.some((signal) => signal(candidate));
+}
+
+export function requireTwo(...signals: Signal[]): Signal {
+  return (candidate) => signals.filter((signal) => signal(candidate)).length >= 2;
+}
 
 export function hasPhrase(kind: keyof Patterns): Signal {
-  return ({ text, publisher }) => publisher.patterns[kind].test(text);
+  return ({ text, publisher, matchByKind }) =>
+    (matchByKind[kind] ??= publisher.patterns[kind].test(text));
+}
+
+export function measureLength(candidates: Candidate[]): number {
+  return sumBy(candidates, ({ text }) => text.length);
 }
 
 function getWrittenText({ sentence, block }: Candidate): string {
@@ -69,8 +96,17 @@ export const linksToPublisher: Signal = (candidate) => {
   return host !== '' && candidate.links.some(({ url }) => url.includes(host));
 };
 
-export const namesPublisher: Signal = (candidate) =>
-  candidate.publisher.hasName(getWrittenText(candidate));
+/** A link such as "start a free trial" is a button, wherever it is in its sentence. */
+export const linksToOffer: Signal = ({ links, publisher: { host, patterns } }) =>
+  links.some(
+    ({ title, url }) =>
+      host !== '' &&
+      url.includes(host) &&
+      isCallToAction(title) &&
+      patterns.incentives.test(title.toLowerCase()),
+  );
+
+export const namesPublisher: Signal = (candidate) => candidate.namesPublisher;
 
 export const opensWithName: Signal = (candidate) =>
   candidate.publisher.hasName(getWrittenText(candidate).slice(0, MAX_SUBJECT_LENGTH));
@@ -78,6 +114,8 @@ export const opensWithName: Signal = (candidate) =>
 export const isDigression: Signal = ({ publisher }) => !publisher.isSubject;
 
 export const isIncidental: Signal = ({ publisher }) => publisher.isIncidental;
+
+export const startsParagraph: Signal = ({ sentence }) => sentence.startOffset === 0;
 
 export const endsParagraph: Signal = ({ sentence, block }) =>
   sentence.endOffset >= block.text.length;
@@ -101,7 +139,11 @@ export const linksToProfiles: Signal = (candidate) =>
     ({ title, url }) => NETWORK_PATTERN.test(title) && !url.includes(candidate.publisher.host),
   ).length > 1;
 
+export const isQuestion: Signal = ({ text }) => text.endsWith('?');
+
 export const isBrief: Signal = ({ text }) => text.length <= MAX_BRIEF_LENGTH;
+
+export const isBriefParagraph: Signal = ({ block }) => block.text.length <= 2 * MAX_BRIEF_LENGTH;
 
 export const hasContactDetails: Signal = (candidate) =>
   CONTACT_PATTERN.test(getWrittenText(candidate));
@@ -118,11 +160,7 @@ export const isOutsideList: Signal = ({ block }) => !isInList(block);
 export const isBanner: Signal = ({ block }) =>
   block.tag !== 'p' && block.text.length > MAX_BRIEF_LENGTH && /[.!]$/.test(block.text);
 
-/** Emphasis or brackets set a paragraph apart from the story. */
-export const isSetApart: Signal = (candidate) => {
-  const { block } = candidate;
-  return block.tag === 'p' ? isEmphasized(block) || /^[([*]/.test(block.text) : isBanner(candidate);
-};
+export const isSetApart: Signal = (candidate) => candidate.isSetApart || isBanner(candidate);
 
 export const hasPublisherAddress: Signal = (candidate) =>
   candidate.publisher.host !== '' &&

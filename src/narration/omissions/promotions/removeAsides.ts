@@ -1,0 +1,40 @@
+import { countBy } from 'es-toolkit/array';
+import type { Sentence } from '../../listSentences';
+import { normalizeText } from '../lexicons/getPatterns';
+import { isCallToAction } from '../matchBoilerplate';
+import { type Candidate, DEICTIC_LINK_PATTERN, endsParagraph, hasLink } from './signals';
+
+const ASIDE_PATTERN = / \([^()]{1,200}\)|(?<=\w) ?[—–;][^—–;]{1,200}(?=[.!]$)/g;
+const MIN_RECURRENCE_COUNT = 4;
+
+/** Lists, in parentheses, the texts that many links have, such as "(Review)" after each item. */
+export function listRecurringAsides(candidates: Candidate[]): Set<string> {
+  const titles = candidates.flatMap(({ links }) => links).map(({ title }) => `(${title})`);
+  const countByTitle = countBy(titles, (title) => title);
+  return new Set(titles.filter((title) => (countByTitle[title] ?? 0) >= MIN_RECURRENCE_COUNT));
+}
+
+/** Removes "(see our guide)", "– read the review" and buttons from a sentence that says more. */
+export function removeAsides(candidate: Candidate, recurringAsides: Set<string>): Sentence {
+  const { sentence, publisher, links } = candidate;
+  if (!hasLink(candidate)) return sentence;
+  if (recurringAsides.has(sentence.text)) return { ...sentence, text: '' };
+  const isPointer = (aside: string): boolean =>
+    links.some(({ title }) => aside.includes(title)) &&
+    (recurringAsides.has(aside.trim()) ||
+      DEICTIC_LINK_PATTERN.test(aside) ||
+      normalizeText(aside).search(publisher.patterns.pointers) === 0);
+  const text = removeButtons(candidate).replace(ASIDE_PATTERN, (aside) =>
+    isPointer(aside) ? '' : aside,
+  );
+  return { ...sentence, text };
+}
+
+/** A button is an unpunctuated link that follows a price or a bracket, and not a word. */
+function removeButtons(candidate: Candidate): string {
+  const { sentence, links } = candidate;
+  const button = links.find(({ title }) => /^[A-Z]/.test(title) && isCallToAction(title));
+  if (!button || !endsParagraph(candidate) || !/\w$/.test(sentence.text)) return sentence.text;
+  const [prose = ''] = sentence.text.split(` ${button.title}`, 1);
+  return /[\d),]$/.test(prose) ? prose : sentence.text;
+}

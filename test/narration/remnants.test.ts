@@ -1,0 +1,165 @@
+import { listBodyTexts } from './narrationFixture';
+
+function listSentences(vessel: string) {
+  return Array.from(
+    { length: 8 },
+    (_, index) =>
+      `${vessel} ${index} left the northern pier on time, with every seat sold and with a hold full of mail, timber and flour for the villages on the far side of the sound.`,
+  );
+}
+
+const OPENING = listSentences('Ferry');
+const ENDING = listSentences('Tug');
+
+function listTexts(...parts: (string | string[])[]) {
+  const html = parts.map((part) =>
+    typeof part === 'string' ? part : `<p>${part.join('</p><p>')}</p>`,
+  );
+  return listBodyTexts(html.join(''), { sourceHost: 'harborboats.test' }).slice(OPENING.length);
+}
+
+function listMiddleTexts(html: string) {
+  return listTexts(OPENING, html, ENDING).slice(0, -ENDING.length);
+}
+
+function listClosingTexts(html: string) {
+  return listTexts(OPENING, html);
+}
+
+function buildLink(title: string) {
+  return `<a href="https://harborboats.test/a">${title}</a>`;
+}
+
+function buildRoundup(buildEntry: (name: string) => string) {
+  return ['Gull', 'Tern', 'Skua', 'Auk']
+    .map((name) => `<h2>${name}</h2>${buildEntry(name)}`)
+    .join('');
+}
+
+describe('a promotion of several sentences', () => {
+  test.each([
+    ['a teaser', `<p>Tired of wet feet? Every boot is rated in our ${buildLink('guide')}.</p>`],
+    [
+      'the question before a stock request',
+      '<p>Did a friend send you this? Sign up to get it in your inbox.</p>',
+    ],
+    [
+      'the rest of a disclosure',
+      '<p><em>Boats are picked on merit. We may earn a commission from these links.</em></p>',
+    ],
+    [
+      'a sentence between two requests',
+      `<p>Download our ${buildLink('knot guide')}. Knots are hard. Check out our ${buildLink('rope list')}.</p>`,
+    ],
+    [
+      'the links that a pointer introduces',
+      `<p>Check out our other guides:</p><ul><li>${buildLink('Ayr')}</li><li>${buildLink('Troon')} too</li></ul>`,
+    ],
+    [
+      'a box under a plain line',
+      '<p>Why you can trust us</p><p>Harbor Boats has sold you tickets for years.</p>',
+    ],
+  ])('omits %s', (_name, html) => {
+    expect(listMiddleTexts(html)).toEqual([]);
+  });
+
+  test('omits a bold heading whose text is omitted', () => {
+    const html = `<p><b>Your way to sea</b></p><p>For more on sailing, see ${buildLink('our guide')}.</p><h2>Tugs</h2>`;
+
+    expect(listMiddleTexts(html)).toEqual(['Tugs']);
+  });
+});
+
+describe('the end of a story', () => {
+  const appeal = '<p>Follow us on Mastodon.</p>';
+
+  test.each([
+    ['a signature', `<p>Ada</p>${appeal}`],
+    ['a slogan', `<p><b>More sea, less fuss.</b></p>${appeal}`],
+    ['links', `<ul><li>${buildLink('Fares')}</li><li>${buildLink('Piers')}</li></ul>${appeal}`],
+    ['a note on the page', `<p>You help us with each link below.</p>${appeal}`],
+    ['a prompt', '<p><b>Which crossing do you like best?</b></p>'],
+    ['comments', '<h2>2 comments on “Ferry”</h2><p>I was on it.</p><p>So was I.</p>'],
+  ])('omits %s', (_name, html) => {
+    expect(listClosingTexts(html)).toEqual([]);
+  });
+
+  test.each([
+    'Is that the port we want?',
+    'The wreck lies below the pier.',
+    'The mayor declined to speak to Harbor Boats.',
+  ])('keeps the last words %j', (text) => {
+    expect(listClosingTexts(`<p>${text}</p>${appeal}`)).toEqual([text]);
+  });
+
+  test('keeps a last sentence in italics', () => {
+    const text = 'Sadly, that was only the first of many crossings to end in the same fog.';
+
+    expect(listClosingTexts(`<p><em>${text}</em></p>`)).toEqual([text]);
+  });
+
+  test('keeps the conclusion under a slogan', () => {
+    const conclusion = listSentences('Barge').slice(0, 2);
+    const html = `<h2>Go to sea with Harbor Boats</h2><p>${conclusion.join(' ')}</p><p>Contact us today.</p>`;
+
+    expect(listClosingTexts(html)).toEqual(conclusion);
+  });
+});
+
+describe('prose around a link', () => {
+  test('keeps a pointer that goes on to make a claim', () => {
+    const html = `<p>You can read our ${buildLink('full review')}, but the short version is that it floats.</p>`;
+
+    expect(listMiddleTexts(html)).toHaveLength(1);
+  });
+
+  test('keeps a pointer that is the topic of a long paragraph', () => {
+    const html = `<p>See the ${buildLink('harbor log')}. ${listSentences('Barge').slice(0, 2).join(' ')}</p>`;
+
+    expect(listMiddleTexts(html)[0]).toBe('See the harbor log.');
+  });
+});
+
+describe('a roundup', () => {
+  test.each([
+    ['a status line', '<p>Fetching the fares…</p>'],
+    ['a list of shops', '<p>Sold at</p><ul><li><a href="https://a.test">Quay Stores</a></li></ul>'],
+  ])('omits %s under each entry', (_name, widget) => {
+    const listEntryTexts = (ending: string) =>
+      listClosingTexts(buildRoundup((name) => `<p>${name} floats.</p>${ending}`));
+
+    expect(listEntryTexts(widget)).toEqual(listEntryTexts(''));
+  });
+
+  test('omits a button after a fact', () => {
+    const html = '<p>Seats: 40 <a href="https://a.test">Buy at Quay Stores</a></p>';
+
+    expect(listMiddleTexts(html)).toEqual(['Seats: 40']);
+  });
+
+  test('omits a link in parentheses that each entry has', () => {
+    const html = buildRoundup((name) => `<p>${name} (${buildLink('Review')}) floats.</p>`);
+
+    expect(listClosingTexts(html).at(-1)).toBe('Auk floats.');
+  });
+
+  test('keeps the labelled fact of the last entry', () => {
+    const html = buildRoundup((name) => `<p>${name} floats.</p><p>Home port: Ayr</p>`);
+
+    expect(listClosingTexts(html).at(-1)).toBe('Home port: Ayr');
+  });
+
+  test('keeps the question that each entry answers', () => {
+    const question =
+      'Which crossing would you recommend to somebody who has never been to sea before?';
+    const html = buildRoundup((name) => `<p>${question}</p><p>${name} Point.</p>`);
+
+    expect(listClosingTexts(html).filter((text) => text === question)).toHaveLength(4);
+  });
+});
+
+test('omits a plain copy of a quotation', () => {
+  const words = 'No crossing has been cancelled since the new pier was opened in the spring.';
+
+  expect(listMiddleTexts(`<p>She said: “${words}”</p><p>${words}</p>`)).toHaveLength(1);
+});
