@@ -101,6 +101,6 @@ function visitFigure(figure: Element, context: TextContext, state: ParserState):
     blocks.length = startIndex;
     mergedBlocks.forEach((block) => blocks.push(block));
   } else if (caption) {
-    visitBlockContent(caption.children, context, state);
+    visitElement(caption, context, state);
   }
 }

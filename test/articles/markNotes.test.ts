@@ -31,6 +31,7 @@ test.each([
 
 test.each([
   '<div class="author-bio"><p>Ann sails.</p></div>',
+  '<figure><img src="data:,"><figcaption>At dawn.</figcaption></figure>',
   '<form><p>Join 900 readers.</p></form>',
   '<noscript>Turn on scripts.</noscript>',
   '<ul><li><a href="#fares">Fares</a></li><li><a href="#costs">Costs</a></li></ul>',
@@ -48,6 +49,10 @@ test('keeps the numbers of footnotes', () => {
 
 test.each([
   ['a body with the class of a widget', `<div class="post tag-sharing">${BODY_HTML}</div>`],
+  [
+    'the speaker of a quote',
+    `${BODY_HTML}<figure><blockquote>Aye.</blockquote><figcaption>Ann</figcaption></figure>`,
+  ],
   ['a centered body', `<center>${IMAGE_HTML}${BODY}</center>`],
   ['centered text that follows no image', `${BODY_HTML}<center>It left.</center>`],
   ['a centered heading', `${BODY_HTML}<center>${IMAGE_HTML}<b>The costs</b></center>`],

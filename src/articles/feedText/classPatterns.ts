@@ -11,7 +11,11 @@ export const HIDDEN_CLASS_PATTERN = compileWords([
   'sr-only', 'screen-reader-text', 'visually-?hidden', 'element-invisible',
 ]);
 
-export const CAPTION_CLASS_PATTERN = compileWords(['(?:fig|image|photo)?caption', 'credits?']);
+export const CAPTION_CLASS_PATTERN = compileWords([
+  '(?:fig|image|photo)?caption',
+  'image-description',
+  'credits?',
+]);
 
 // prettier-ignore
 export const NOTE_CLASS_PATTERN = compileWords([
@@ -20,7 +24,7 @@ export const NOTE_CLASS_PATTERN = compileWords([
   // What a template puts around every story.
   'author-?(?:bio|box|info)', 'byline', '(?:entry|feed|post|rss)-(?:footer|meta|tags)', 'feedflare', 'page-links', 'toc', 'table-of-contents',
   // Buttons, forms and advertisements.
-  'buttons?', 'cta', 'share', 'sharedaddy', 'sharing', 'sign-?up', 'subscribe', 'subscription', 'advert(?:isement)?', 'promo',
+  'buttons?', 'call-to-action', 'cta', 'share', 'sharedaddy', 'sharing', 'sign-?up', 'subscribe', 'subscription', 'advert(?:isement)?', 'promo',
   // The preview of a link.
   'bookmark-card', 'embedded-content', 'link-(?:card|preview)', 'onebox',
 ]);

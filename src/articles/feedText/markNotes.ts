@@ -78,9 +78,17 @@ function isGutter(element: Element): boolean {
 
 function isNote(element: Element): boolean {
   if (NOTE_TAGS.has(element.name) || isTableOfContents(element)) return true;
-  if (hasClass(element, CAPTION_CLASS_PATTERN)) return measureText([element]) <= MAX_CAPTION_LENGTH;
+  if (isCaption(element)) return measureText([element]) <= MAX_CAPTION_LENGTH;
   return (
     isBlockElement(element) && hasClass(element, NOTE_CLASS_PATTERN) && !isReadMoreButton(element)
+  );
+}
+
+/** The caption of a quote names its speaker, and is spoken. */
+function isCaption(element: Element): boolean {
+  return (
+    (element.name === 'figcaption' || hasClass(element, CAPTION_CLASS_PATTERN)) &&
+    prevElementSibling(element)?.name !== 'blockquote'
   );
 }
 
