@@ -3,8 +3,8 @@ const PREVIEW_STYLES = `
   body { user-select: none; -webkit-user-select: none }
   [role="searchbox"] { min-width: 0; outline: none }
 
-  /* Yoga lets a text shrink below its longest word. */
-  [dir] { min-width: 0 }
+  /* Yoga lets a text shrink below its longest word. A style's own minWidth takes precedence. */
+  :where([dir]) { min-width: 0 }
 
   /* A browser decides at the start of a touch whether it scrolls. Gesture Handler forbids that on a
      swipeable row, and the Playlist's list would cancel the drag of a handle. */
