@@ -163,3 +163,23 @@ test('omits a plain copy of a quotation', () => {
 
   expect(listMiddleTexts(`<p>She said: “${words}”</p><p>${words}</p>`)).toHaveLength(1);
 });
+
+test('omits a banner in a heading with no text under it', () => {
+  const banner =
+    'Become a certified skipper this winter and take the helm of any boat on the sound.';
+
+  expect(listMiddleTexts(`<h2>${banner}</h2><h2>Tugs</h2>`)).toEqual(['Tugs']);
+});
+
+test('omits a button with its label', () => {
+  const html = '<p>Tickets: <a href="https://a.test">Buy at Quay Stores</a></p>';
+
+  expect(listMiddleTexts(html)).toEqual([]);
+});
+
+test('keeps a late question that repeats the title', () => {
+  const title = 'What is a cable ferry?';
+  const html = `<p>${[...OPENING, ...ENDING].join('</p><p>')}</p><h2>${title}</h2><p>A boat.</p>`;
+
+  expect(listBodyTexts(html, { title }).at(-2)).toBe(title);
+});

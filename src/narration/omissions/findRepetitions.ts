@@ -30,6 +30,7 @@ const OPENING_KEY_LENGTH = 40;
 const MIN_TITLE_WORD_COUNT = 4;
 /** A second headline or a standfirst is among these. */
 const OPENING_PARAGRAPH_COUNT = 2;
+const HEADER_PARAGRAPH_COUNT = 10;
 const MIN_CONTENTS_ITEM_COUNT = 3;
 /** A shorter run, such as the features that two products share, is a copy only next to its original. */
 const MIN_SECTION_KEY_LENGTH = 800;
@@ -39,6 +40,8 @@ export function findTitleCopies(paragraphs: Paragraph[], title: string): Paragra
   const titleKey = buildComparisonKey(title);
   const titleWords = listWords(title);
   return paragraphs.filter(({ block, key }, index) => {
+    // A list of frequent questions often has the one in the title.
+    if (index >= HEADER_PARAGRAPH_COUNT && block.text.endsWith('?')) return false;
     if (key === titleKey) return true;
     const isOpening = index < OPENING_PARAGRAPH_COUNT && !/[.!…:。]["”“»]?$/.test(block.text);
     if (titleWords.length < MIN_TITLE_WORD_COUNT || key.length > 2 * titleKey.length) return false;
@@ -127,8 +130,9 @@ export function findPullQuotes(paragraphs: Paragraph[]): Paragraph[] {
     const hasQuoteLength = inRange(key.length, OPENING_KEY_LENGTH, MAX_PULL_QUOTE_KEY_LENGTH);
     if (!hasQuoteLength) return false;
     const isMarked = isDisplayedAsQuote(block);
-    if (!isMarked && (block.tag !== 'p' || isInList(block) || !block.text.endsWith('.')))
+    if (!isMarked && (block.tag !== 'p' || isInList(block) || !block.text.endsWith('.'))) {
       return false;
+    }
     const opening = key.slice(0, OPENING_KEY_LENGTH);
     const sources = listNeighbours(
       blockIndex,

@@ -13,6 +13,9 @@ import {
 /** A longer sentence says something by itself. */
 const MAX_LEAD_IN_LENGTH = 120;
 const MAX_LABEL_WORD_COUNT = 5;
+const MIN_BANNER_LENGTH = 80;
+/** Among the first blocks, a sentence in a heading is the standfirst. */
+const STANDFIRST_BLOCK_COUNT = 4;
 const MIN_TEASER_WORD_COUNT = 7;
 /** The heading of what a page loads with a script. */
 const EMBED_HEADING_PATTERN =
@@ -76,11 +79,17 @@ function listRemainingSentences(
   const isLabel =
     !/\d|[.!?…"”]$/.test(block.text) &&
     (countWords(block.text) <= MAX_LABEL_WORD_COUNT || isCallToAction(block.text));
+  const isBanner =
+    blockIndex >= STANDFIRST_BLOCK_COUNT &&
+    sentences.length === 1 &&
+    block.text.length >= MIN_BANNER_LENGTH &&
+    /\w[.!]$/.test(block.text);
   const endsParentSection = next !== undefined && next.block.tag < block.tag;
   return isEmptySection &&
     (!next ||
       hasLostProse ||
       isTeaser ||
+      isBanner ||
       EMBED_HEADING_PATTERN.test(block.text) ||
       (isLabel && endsParentSection))
     ? []

@@ -39,7 +39,7 @@ export function isTeaser(sentences: Sentences): boolean {
     first.block.text.length <= MAX_TEASER_LENGTH &&
     !isInList(first.block) &&
     hasPhrase('headings')(first) &&
-    sentences.some(hasLink) &&
+    sentences.some(requireAny(hasLink, namesPublisher)) &&
     sentences.some(servesPublisher)
   );
 }

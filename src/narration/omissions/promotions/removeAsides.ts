@@ -5,6 +5,7 @@ import { isCallToAction } from '../matchBoilerplate';
 import { type Candidate, DEICTIC_LINK_PATTERN, endsParagraph, hasLink } from './signals';
 
 const ASIDE_PATTERN = / \([^()]{1,200}\)|(?<=\w) ?[—–;][^—–;]{1,200}(?=[.!]$)/g;
+const LABEL_PATTERN = /^[^\d:]{1,20}:$/;
 const MIN_RECURRENCE_COUNT = 4;
 
 /** Lists, in parentheses, the texts that many links have, such as "(Review)" after each item. */
@@ -30,11 +31,12 @@ export function removeAsides(candidate: Candidate, recurringAsides: Set<string>)
   return { ...sentence, text };
 }
 
-/** A button is an unpunctuated link that follows a price or a bracket, and not a word. */
+/** A button is an unpunctuated link that follows a label, a price or a bracket, and not a word. */
 function removeButtons(candidate: Candidate): string {
   const { sentence, links } = candidate;
   const button = links.find(({ title }) => /^[A-Z]/.test(title) && isCallToAction(title));
   if (!button || !endsParagraph(candidate) || !/\w$/.test(sentence.text)) return sentence.text;
   const [prose = ''] = sentence.text.split(` ${button.title}`, 1);
+  if (LABEL_PATTERN.test(prose)) return '';
   return /[\d),]$/.test(prose) ? prose : sentence.text;
 }
