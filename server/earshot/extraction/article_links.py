@@ -38,7 +38,7 @@ MAX_HEADLINE_LENGTH = 200
 
 def is_article_link(link: Link, page_url: str) -> bool:
     return (
-        _is_headline(link.text) and _has_article_url(link) and not _is_same_page(link.url, page_url)
+        _is_headline(link.text) and _has_article_url(link) and not is_same_page(link.url, page_url)
     )
 
 
@@ -49,6 +49,11 @@ def is_internal_article_link(link: Link, page_url: str) -> bool:
 def has_article_path(url: str) -> bool:
     parts = urlsplit(url)
     return not _is_excluded_url(url) and ARTICLE_PATH.search(parts.path + parts.query) is not None
+
+
+def is_same_page(url: str, page_url: str) -> bool:
+    target, page = urlsplit(url), urlsplit(page_url)
+    return target.path.rstrip("/") == page.path.rstrip("/") and target.query == page.query
 
 
 def remove_link_label(link: Link) -> Link:
@@ -67,11 +72,6 @@ def _has_article_url(link: Link) -> bool:
 
 def _is_excluded_url(url: str) -> bool:
     return any(pattern.search(url.lower()) for pattern in (NON_ARTICLE_DIRECTORY, NON_ARTICLE_URL))
-
-
-def _is_same_page(url: str, page_url: str) -> bool:
-    target, page = urlsplit(url), urlsplit(page_url)
-    return target.path.rstrip("/") == page.path.rstrip("/") and target.query == page.query
 
 
 def _is_headline(text: str) -> bool:

@@ -7,17 +7,14 @@ from earshot.extraction.document import HEADING_TAGS, Element, mark_as_note
 from earshot.extraction.labels import find_labelled_box, mark_list_labels
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import LABEL_SIZE, Node, NodeIndex
-from earshot.extraction.roles import list_role_names
 
 AUTHOR_PAGE_URL = re.compile(r"/(?:authors?|autor(?:en)?|contributors?)/")
+MEDIA_TITLE_NAME = re.compile("galler|video|player", re.IGNORECASE)
 BOX_TAGS = ("div", "section")
 MAX_BOX_SIZE = 800
 MAX_BOX_SHARE = 0.3
 MIN_CONTENTS_LINK_COUNT = 3
 MIN_CONTENTS_LINK_DENSITY = 0.8
-# A shorter `aside` is usually a pull quote or a promotion.
-MIN_FACT_BOX_SIZE = 300
-MAX_FACT_BOX_LINK_DENSITY = 0.15
 MIN_BODY_SHARE = 0.6
 MAX_NOTE_SHARE = 0.5
 INDIVISIBLE_TAGS = ("blockquote", "li", "table", *HEADING_TAGS)
@@ -31,9 +28,6 @@ def mark_boxes(root: Element, nodes: NodeIndex, marked_nodes: list[Node]) -> Non
         if _is_table_of_contents(node):
             node.role = Role.CHROME
             mark_list_labels([node], nodes)
-        elif _is_fact_box(node):
-            node.role = None
-            mark_as_note(element)
     _mark_boxes_after_body(root, nodes, marked_nodes)
     _mark_named_notes(nodes[root], marked_nodes)
     mark_list_labels(marked_nodes, nodes)
@@ -69,22 +63,10 @@ def _is_table_of_contents(node: Node) -> bool:
     return has_only_fragments and len(references) >= MIN_CONTENTS_LINK_COUNT
 
 
-def _is_fact_box(node: Node) -> bool:
-    """Match an `aside` of prose that only its tag marks as boilerplate."""
-    if node.tag != "aside" or node.role is not Role.TEASER or node.prose_size < MIN_FACT_BOX_SIZE:
-        return False
-    is_prose = node.link_density <= MAX_FACT_BOX_LINK_DENSITY
-    return is_prose and not list_role_names(node.element, Role.TEASER)
-
-
 def _mark_named_notes(root: Node, marked_nodes: list[Node]) -> None:
     groups = defaultdict(list)
     for node in marked_nodes:
-        # A caption with a heading is not moved into its figure.
-        is_note = node.role is Role.NOTE or (
-            node.role is Role.CAPTION and node.has_tag("h1", "h2", "h3")
-        )
-        if is_note and node.text_size and not _is_phrase(node):
+        if node.text_size and _is_named_note(node) and not _is_phrase(node):
             groups[node.tag, node.element.get("class")].append(node)
     for notes in groups.values():
         # The sections of a review can each be named after their rating.
@@ -93,6 +75,15 @@ def _mark_named_notes(root: Node, marked_nodes: list[Node]) -> None:
         if title_count <= 1 and prose_size <= root.prose_size * MAX_NOTE_SHARE:
             for note in notes:
                 mark_as_note((find_labelled_box(note) if note.prose_size else note).element)
+
+
+def _is_named_note(node: Node) -> bool:
+    # A caption with a heading is not moved into its figure.
+    if node.role is Role.CAPTION:
+        return node.has_tag("h1", "h2", "h3")
+    if node.role in (Role.GALLERY, Role.FIGURE) and node.tag in ("h2", "h3"):
+        return MEDIA_TITLE_NAME.search(node.element.get("class", "")) is not None
+    return node.role is Role.NOTE
 
 
 def _is_phrase(note: Node) -> bool:

@@ -13,7 +13,7 @@ from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import LABEL_SIZE, Node, NodeIndex
 from earshot.extraction.media import MediaIndex
 from earshot.extraction.scoring import TEXT_TAGS
-from earshot.extraction.text_patterns import CAPTION_LABEL, TRAILING_CREDIT
+from earshot.extraction.text_patterns import CAPTION_LABEL, CAPTION_PREFIX, TRAILING_CREDIT
 
 MAX_CAPTION_SIZE = 800
 MAX_UNLABELLED_CAPTION_SIZE = 300
@@ -55,7 +55,7 @@ def attach_caption_paragraphs(blocks: list[Block]) -> list[Block]:
     for block in blocks:
         if merged_blocks and _is_caption_paragraph(block, merged_blocks[-1]):
             merged_blocks[-1] = _add_caption(merged_blocks[-1], [block])
-        else:
+        elif not (merged_blocks and _repeats_caption(block, merged_blocks[-1])):
             merged_blocks.append(block)
     return merged_blocks
 
@@ -103,10 +103,11 @@ def _has_only_caption_text(container: Node) -> bool:
 
 
 def _find_captions(parent: Element, nodes: NodeIndex, media: MediaIndex) -> Iterator[Element]:
-    for element in parent:
-        if _is_caption(nodes[element], nodes, media):
+    for element in parent[:]:
+        node = nodes[element]
+        if node.role in CAPTION_ROLES and _is_caption(node, nodes, media):
             yield element
-        elif nodes[element].text_size and len(element):
+        elif node.text_size and len(element):
             yield from _find_captions(element, nodes, media)
 
 
@@ -154,14 +155,20 @@ def _add_caption(figure: Block, lines: list[Block]) -> Block:
     return figure._replace(inner_html=f"{figure.inner_html}<figcaption>{html}</figcaption>")
 
 
+def _repeats_caption(block: Block, previous_block: Block) -> bool:
+    if block.tag != "p" or len(block.text) <= LABEL_SIZE or not previous_block.has_caption:
+        return False
+    return f"<figcaption>{escape(block.text, quote=False)}" in previous_block.inner_html
+
+
 def _is_caption_paragraph(block: Block, previous_block: Block) -> bool:
     if not previous_block.is_image or previous_block.has_caption:
         return False
     if block.tag != "p" or len(block.text) > MAX_UNLABELLED_CAPTION_SIZE:
         return False
-    if block.text.endswith(":"):
+    if block.text.rstrip('"”').endswith((":", "?")):
         return False
-    if PARENTHESIZED_LABEL.fullmatch(block.text):
+    if PARENTHESIZED_LABEL.fullmatch(block.text) or CAPTION_PREFIX.match(block.text.lower()):
         return True
     is_italic_line = len(block.text) <= MAX_ITALIC_CAPTION_LENGTH and block.is_italic
     repeats_alt_text = f' alt="{escape(block.text)}"' in previous_block.inner_html
@@ -171,7 +178,7 @@ def _is_caption_paragraph(block: Block, previous_block: Block) -> bool:
 
 
 def _is_caption(node: Node, nodes: NodeIndex, media: MediaIndex) -> bool:
-    if node.role not in CAPTION_ROLES or not 0 < node.text_size <= MAX_CAPTION_SIZE:
+    if not 0 < node.text_size <= MAX_CAPTION_SIZE:
         return False
     if next(node.element.iterdescendants(*STRUCTURE_TAGS), None) is not None:
         return node.tag == "figcaption"

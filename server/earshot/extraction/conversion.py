@@ -12,6 +12,7 @@ from earshot.extraction.blocks import (
     wrap_text_as_notes,
 )
 from earshot.extraction.document import BLOCK_TAGS, Element
+from earshot.extraction.mojibake import repair_mojibake
 from earshot.extraction.paragraphs import (
     LINE_BREAK,
     PLAIN_STYLE,
@@ -83,7 +84,7 @@ class _Converter:
         if "[" in text and "code" not in style.tags:
             text = SHORTCODE.sub("", text)
         if text and (self._runs or not text.isspace()):
-            run = TextRun(text, style)
+            run = TextRun(text if text.isascii() else repair_mojibake(text), style)
             if self._runs and needs_space(self._runs[-1], run):
                 self._runs.append(SPACE)
             self._runs.append(run)
@@ -136,6 +137,8 @@ class _Converter:
         flattened_blocks = [block for blocks in items for block in blocks]
         if not _is_prose(flattened_blocks):
             return flattened_blocks
+        if element.tag == "ol":
+            items = [_remove_number(blocks, number) for number, blocks in enumerate(items, 1)]
         children = [wrap_inline("li", blocks) for blocks in items]
         return [wrap_blocks(element.tag, children, {"start": element.get("start")})]
 
@@ -150,6 +153,11 @@ class _Converter:
 
 def _is_prose(blocks: list[Block]) -> bool:
     return bool(blocks) and all(block.text for block in blocks)
+
+
+def _remove_number(item: list[Block], number: int) -> list[Block]:
+    """Remove the block in which a template repeats the `number` of a list's `item`."""
+    return item[1:] if len(item) > 1 and item[0].text.rstrip(".)") == str(number) else item
 
 
 def _convert_code(element: Element) -> list[Block]:

@@ -1,6 +1,7 @@
 """Operations on a page's element tree."""
 
 from collections.abc import Iterator
+from itertools import islice
 from typing import TypeAlias
 
 from lxml import etree
@@ -28,9 +29,10 @@ def get_text(element: Element) -> str:
 def iterate_links(element: Element, base_url: str) -> Iterator[Link]:
     for anchor in element.iter("a"):
         if url := resolve_url(anchor.get("href"), base_url):
-            # A card's link also wraps its excerpt and date.
-            titles = (child for child in anchor.iterdescendants() if _is_title(child))
-            yield Link(collapse_whitespace(" ".join(next(titles, anchor).itertext())), url)
+            # A card's link also wraps its excerpt and date, and a kicker can precede the title.
+            titles = list(islice(filter(_is_title, anchor.iterdescendants()), 2)) or [anchor]
+            texts = (collapse_whitespace(" ".join(title.itertext())) for title in titles)
+            yield Link(max(texts, key=len), url)
 
 
 def _is_title(element: Element) -> bool:

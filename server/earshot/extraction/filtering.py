@@ -1,15 +1,12 @@
-"""Removes interface labels, stray numbers and pull quotes."""
+"""Removes interface labels and stray numbers."""
 
 import re
 
 from earshot.extraction.blocks import Block
-from earshot.extraction.text import normalize_text
 from earshot.extraction.text_patterns import CALL_TO_ACTION, INTERFACE_LABEL, RELATED_LABEL
 
 MAX_LABEL_LENGTH = 60
 MIN_BUTTON_LINK_DENSITY = 0.9
-MIN_PULL_QUOTE_LENGTH = 25
-PULL_QUOTE_DISTANCE = 10
 ITEM_NUMBER = re.compile(r"[#0]?([1-9]\d?)[.)]?")
 QUOTATION_OR_SENTENCE = re.compile(r'^["“„«].|\w\w\.$')
 
@@ -35,23 +32,6 @@ def join_item_numbers(blocks: list[Block]) -> list[Block]:
         match = ITEM_NUMBER.fullmatch(joined_blocks[-1].text)
         number = int(match[1]) if match else None
     return joined_blocks
-
-
-def remove_pull_quotes(blocks: list[Block]) -> list[Block]:
-    """Remove each quotation that repeats a passage of a nearby paragraph."""
-    return [
-        block
-        for index, block in enumerate(blocks)
-        if block.tag != "blockquote" or not _is_repeated(blocks, index)
-    ]
-
-
-def _is_repeated(blocks: list[Block], index: int) -> bool:
-    key = normalize_text(blocks[index].text)
-    neighbours = blocks[max(index - PULL_QUOTE_DISTANCE, 0) : index + PULL_QUOTE_DISTANCE]
-    return len(key) >= MIN_PULL_QUOTE_LENGTH and any(
-        key in normalize_text(block.text) for block in neighbours if block.tag == "p"
-    )
 
 
 def _is_label(block: Block) -> bool:

@@ -8,19 +8,27 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import dropwhile, pairwise, takewhile
 
-from earshot.extraction.article_links import has_article_path
+from earshot.extraction.article_links import has_article_path, is_same_page
 from earshot.extraction.document import HEADING_TAGS, Element, get_text, mark_as_note
+from earshot.extraction.listicles import (
+    MAX_EXCERPT_SIZE,
+    find_counted_items,
+    find_items,
+    is_named_teaser,
+    is_numbered_item,
+    is_short_item,
+)
 from earshot.extraction.markup_patterns import BOILERPLATE_ROLES, Role
 from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.metadata import Metadata
-from earshot.extraction.outline import Part, find_sections, find_series, get_style_key, list_parts
+from earshot.extraction.outline import Part, find_sections, get_style_key, list_parts
 from earshot.extraction.scoring import TEXT_TAGS
+from earshot.extraction.text import has_ellipsis_end
 from earshot.extraction.urls import is_same_site, resolve_url
 
 # Insets with more of the prose than this are the article itself, such as a roundup of cards.
 MAX_INSET_SHARE = 0.4
 MAX_BANNER_SIZE = 300
-MAX_EXCERPT_SIZE = 350
 MAX_NOTICE_SIZE = 600
 MAX_MEDIA_LABEL_SIZE = 200
 # These two bound the work on a page with very many boxes.
@@ -36,7 +44,9 @@ EDITORIAL_NAME = re.compile(
 
 
 def mark_insets(root: Element, nodes: NodeIndex, metadata: Metadata) -> None:
-    insets = list(_InsetFinder(nodes[root], nodes, metadata).iterate_insets())
+    boxes = list(_InsetFinder(nodes[root], nodes, metadata).iterate_insets())
+    items = find_counted_items(boxes, metadata)
+    insets = [box for box in boxes if box not in items and not is_numbered_item(box)]
     size = sum(box.weighted_prose_size for box in insets)
     if size <= nodes[root].weighted_prose_size * MAX_INSET_SHARE:
         for box in insets:
@@ -54,7 +64,7 @@ class _InsetFinder:
         parts = list_parts(self.root, self.nodes)
         body = list(dropwhile(lambda part: not self._measure_prose(part.node), parts))
         promotions = [part for part in body[1:] if part.is_box and self._is_promotion(part)]
-        items = {part for part in find_series(promotions) if not _is_named_teaser(part.node)}
+        items = find_items(promotions)
         # Where every paragraph has a box of its own, a larger one is a section of the article.
         insets = {
             part
@@ -71,6 +81,7 @@ class _InsetFinder:
             box = part.node
             if part.is_box and (
                 self._is_in_card_grid(box)
+                or self._is_excerpt(box)
                 or self._is_author_profile(box)
                 or (part not in sections and self._is_notice(box, previous_part.node))
             ):
@@ -83,9 +94,10 @@ class _InsetFinder:
         if _is_editorial(box):
             return False
         if part.is_in_running_text:
-            return self._is_banner(box) or self._is_card(box) or _is_media_label(box)
+            is_linked = self._is_banner(box) or self._is_card(box)
+            return (is_linked and not is_short_item(box, self.nodes)) or _is_media_label(box)
         return self._is_banner(box) or (
-            box.link_size > 0 and _is_named_teaser(box) and self._is_card(box)
+            box.link_size > 0 and is_named_teaser(box) and self._is_card(box)
         )
 
     def _is_notice(self, box: Node, previous_node: Node) -> bool:
@@ -118,17 +130,35 @@ class _InsetFinder:
 
     def _is_card(self, box: Node) -> bool:
         """Match a title or a thumbnail with a link to another article, and at most an excerpt."""
-        if not any(has_article_path(url) for _, url in self._iterate_site_links(box)):
+        if not self._links_to_article(box):
             return False
-        headings = (self.nodes[element] for element in box.element.iter(*HEADING_TAGS))
-        title_count = sum(heading.text_size < box.text_size for heading in headings)
+        title_count = self._count_titles(box)
         is_short = self._measure_prose(box) <= MAX_EXCERPT_SIZE * max(title_count, 1)
         return is_short and (title_count > 0 or box.has_tag("img"))
 
+    def _is_excerpt(self, box: Node) -> bool:
+        """Match a link to another article beside only truncated paragraphs."""
+        nodes = (self.nodes[element] for element in box.element.iter())
+        texts = [get_text(node.element) for node in nodes if node.own_prose_size]
+        is_truncated = bool(texts) and all(map(has_ellipsis_end, texts))
+        return is_truncated and self._links_to_article(box)
+
+    def _links_to_article(self, box: Node) -> bool:
+        return any(has_article_path(url) for _, url in self._iterate_site_links(box))
+
+    def _count_titles(self, box: Node) -> int:
+        headings = (self.nodes[element] for element in box.element.iter(*HEADING_TAGS))
+        return sum(heading.text_size < box.text_size for heading in headings)
+
     def _is_in_card_grid(self, box: Node) -> bool:
-        """Match an illustrated card, if its siblings of the same style are cards too."""
+        """Match a row of illustrated cards, or one whose siblings of the same style are cards."""
         if not (box.has_tag("img") and box.has_tag(*HEADING_TAGS) and self._is_card(box)):
             return False
+        if (
+            len({url for _, url in self._iterate_site_links(box)}) > 1
+            and self._count_titles(box) > 1
+        ):
+            return True
         key = get_style_key(box.element)
         siblings = box.element.getparent()[:MAX_GRID_LENGTH]
         cards = [self.nodes[sibling] for sibling in siblings if get_style_key(sibling) == key]
@@ -142,8 +172,11 @@ class _InsetFinder:
             is_image = not node.text_size and node.has_tag("img")
             if not (is_in_sentence or is_image or _is_in_nested_boilerplate(node, box)):
                 url = resolve_url(link.get("href"), self.metadata.base_url)
-                if url and "#" not in url and is_same_site(url, self.metadata.url):
+                if url and self._is_other_page_of_site(url):
                     yield link, url
+
+    def _is_other_page_of_site(self, url: str) -> bool:
+        return is_same_site(url, self.metadata.url) and not is_same_page(url, self.metadata.url)
 
 
 def _is_media_label(box: Node) -> bool:
@@ -166,11 +199,6 @@ def _is_in_nested_boilerplate(link: Node, box: Node) -> bool:
         or (node.role in BOILERPLATE_ROLES and node.prose_size)
         for node in takewhile(lambda ancestor: ancestor is not box, link.iterate_ancestors())
     )
-
-
-def _is_named_teaser(box: Node) -> bool:
-    """The name is no signal without a link, because German pages also give it to the lead."""
-    return any("teaser" in element.get("class", "").lower() for element in box.element.iter("div"))
 
 
 def _is_title(node: Node) -> bool:

@@ -23,10 +23,12 @@ def collect_article_links(root: Element, nodes: NodeIndex, metadata: Metadata) -
     inner_boxes = (
         element
         for element in root.iterdescendants()
-        if (nodes[element].role in BOX_ROLES or _is_unboxed_headline(element, nodes))
+        if (node := nodes[element]).link_size
+        and (node.role in BOX_ROLES or _is_unboxed_headline(element, nodes))
         and not _is_in_excluded_region(element, root, nodes)
     )
-    page_boxes = (node.element for node in nodes.values() if node.role is Role.RELATED)
+    marked_nodes = [node for node in nodes.values() if node.role]
+    page_boxes = (node.element for node in marked_nodes if node.role is Role.RELATED)
     return [
         *_iterate_article_links(inner_boxes, metadata),
         *islice(_iterate_article_links(page_boxes, metadata), MAX_SURROUNDING_LINK_COUNT),

@@ -23,16 +23,23 @@ FREE_ACCESS = re.compile(r'"isAccessibleForFree"\s*:\s*"?(?:https?://schema\.org
 MAX_INGREDIENT_COUNT = 100
 
 
-def read_linked_data(document: Element) -> dict[str, str]:
+def list_linked_data_sources(document: Element) -> list[str]:
+    scripts = document.iterfind(".//script[@type='application/ld+json']")
+    return [script.text or "" for script in scripts]
+
+
+def read_linked_data(sources: list[str]) -> dict[str, str]:
     """Return the properties of the first article entity, with the key prefix `ld:`."""
-    return next(filter(None, map(_read_script, _list_sources(document))), {})
+    return next(filter(None, map(_read_script, sources)), {})
 
 
-def read_ingredients(document: Element) -> tuple[str, ...]:
+def read_ingredients(sources: list[str]) -> tuple[str, ...]:
     """Return the ingredients of the page's recipe, or none if it has several recipes."""
-    sources = (source for source in _list_sources(document) if '"recipeIngredient"' in source)
+    recipe_sources = (source for source in sources if '"recipeIngredient"' in source)
     values = (
-        entity.get("recipeIngredient") for source in sources for entity in _parse_entities(source)
+        entity.get("recipeIngredient")
+        for source in recipe_sources
+        for entity in _parse_entities(source)
     )
     recipes = [value for value in values if isinstance(value, list)]
     lines = recipes[0][:MAX_INGREDIENT_COUNT] if len(recipes) == 1 else []
@@ -41,18 +48,13 @@ def read_ingredients(document: Element) -> tuple[str, ...]:
     )
 
 
-def declares_live_blog(document: Element) -> bool:
-    return any('"LiveBlogPosting"' in source for source in _list_sources(document))
+def declares_live_blog(sources: list[str]) -> bool:
+    return any('"LiveBlogPosting"' in source for source in sources)
 
 
-def declares_paywall(document: Element) -> bool:
-    access = next(filter(None, map(FREE_ACCESS.search, _list_sources(document))), None)
+def declares_paywall(sources: list[str]) -> bool:
+    access = next(filter(None, map(FREE_ACCESS.search, sources)), None)
     return access is not None and access[1].lower() == "false"
-
-
-def _list_sources(document: Element) -> list[str]:
-    scripts = document.iterfind(".//script[@type='application/ld+json']")
-    return [script.text or "" for script in scripts]
 
 
 def _read_script(source: str) -> dict[str, str]:

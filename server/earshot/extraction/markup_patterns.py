@@ -51,6 +51,7 @@ TAG_ROLES = {
 ROLE_KEYWORDS = {
     Role.COMMENTS: """
         comment* kommentar* comentario* disqus* respond replies trackback* pingback*
+        userreview userreviews customerreview customerreviews
     """,
     Role.RELATED: """
         related* recommend* recirc* readmore readnext readalso alsoread alsolike seealso morestories
@@ -67,7 +68,7 @@ ROLE_KEYWORDS = {
         categories postmeta* logo like likes reactions feedback* helpful calltoaction* upsell*
         convertkit* formkit mailerlite mailpoet klaviyo leadmagnet* authorbio* authorinfo*
         aboutauthor* auteur auteurs tableofcontent* lwptoc jumplinks jumpto skiplink skipto
-        inhaltsverzeichnis publicite pubblicita
+        inhaltsverzeichnis postcta* subnav publicite pubblicita
     """,
     Role.TEASER: """
         complementary popular* trending* mostread* promo promos promobox promotion breakingnews
@@ -84,7 +85,8 @@ ROLE_KEYWORDS = {
         social* follow meta metadata date timestamp readingtime btn button buttons print
         disclaimer* disclosure* editsection banner tools tooltip* share shares sharing* sharebar
         sharebox sharedaddy sharethis shariff addthis* addtoany readtime readspeaker
-        beyondwords speechify texttospeech tts postviews viewcount
+        beyondwords speechify texttospeech tts postviews viewcount jwplayer* vjs videofallback
+        placeholderimage imageplaceholder
     """,
     Role.HIDDEN: "sronly screenreader* visuallyhidden noprint offscreen elementinvisible",
     Role.NOTE: """
@@ -92,6 +94,7 @@ ROLE_KEYWORDS = {
         citations sources acknowledgments rating ratings ratingblock
         nutritionlabel nutritionfacts testimonial* smallprint fineprint boilerplate factbox*
         faktaboks* infokasten* clicktotweet* bctt poll supportus fundraising affiliatenotice
+        whytrust trustheader storyhighlights
     """,
     Role.DROP_CAP: "dropcap* initial initiale initialletter firstletter lettrine capitular",
     Role.ENCODED_ADDRESS: "cfemail",

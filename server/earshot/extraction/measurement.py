@@ -6,7 +6,7 @@ from typing import TypeAlias
 
 from earshot.extraction.document import BLOCK_TAGS, HEADING_TAGS, Element
 from earshot.extraction.markup_patterns import Role
-from earshot.extraction.roles import classify_element
+from earshot.extraction.roles import classify_element, list_role_names
 from earshot.extraction.text import measure_text
 
 # Deducted from every block's prose, so that many short labels do not add up to an article.
@@ -76,16 +76,23 @@ def measure_document(document: Element) -> NodeIndex:
     return nodes
 
 
-def classify_descendants(root: Element, nodes: NodeIndex) -> list[Node]:
+def classify_descendants(root: Element, nodes: NodeIndex, layout_names: set[str]) -> list[Node]:
     """Set the roles that `measure_document` skips, and return the nodes under `root` with one."""
     marked_nodes = []
     for element in root.iterdescendants():
         node = nodes[element]
         if not node.prose_size and not node.role:
             node.role = classify_element(element)
+            if node.role and layout_names and _has_only_layout_names(node, layout_names):
+                node.role = None
         if node.role:
             marked_nodes.append(node)
     return marked_nodes
+
+
+def _has_only_layout_names(node: Node, layout_names: set[str]) -> bool:
+    names = list_role_names(node.element, node.role)
+    return bool(names) and layout_names.issuperset(names) and not node.link_size
 
 
 def _measure_element(element: Element, parent: Node | None, nodes: NodeIndex) -> None:

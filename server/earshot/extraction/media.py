@@ -14,6 +14,7 @@ from earshot.extraction.urls import resolve_url
 
 MediaIndex: TypeAlias = dict[Element, Block]
 
+MEDIA_TAGS = {"video", "audio", *CARRIER_TAGS}
 MAX_PLACEHOLDER_SIZE = 600
 # Allows for a slide's counter and buttons. More text than this is part of the article.
 MAX_TEXT_LENGTH_PER_SLIDE = 60
@@ -25,7 +26,9 @@ def convert_media(root: Element, nodes: NodeIndex, base_url: str) -> MediaIndex:
     pending = list(reversed(root))
     while pending:
         element = pending.pop()
-        if block := _convert_node(nodes[element], base_url):
+        node = nodes[element]
+        may_be_media = node.tag in MEDIA_TAGS or node.role is Role.PRODUCT or not node.text_size
+        if may_be_media and (block := _convert_node(node, base_url)):
             media[element] = block
             remove_element(element)
         else:

@@ -9,6 +9,7 @@ from earshot.extraction.document import Element, get_text
 from earshot.extraction.linked_data import (
     declares_live_blog,
     declares_paywall,
+    list_linked_data_sources,
     read_ingredients,
     read_linked_data,
 )
@@ -58,7 +59,8 @@ class Metadata:
 
 
 def read_metadata(document: Element, url: str) -> Metadata:
-    fields = _read_meta_tags(document) | read_linked_data(document)
+    sources = list_linked_data_sources(document)
+    fields = _read_meta_tags(document) | read_linked_data(sources)
 
     def iterate_values(keys: tuple[str, ...]) -> Iterator[str]:
         for key in keys:
@@ -85,10 +87,10 @@ def read_metadata(document: Element, url: str) -> Metadata:
         headline_path=frozenset(headline_path),
         article=next((element for element in headline_path if element.tag == "article"), None),
         descriptions=tuple(iterate_values(DESCRIPTION_KEYS)),
-        is_live_blog=declares_live_blog(document),
+        is_live_blog=declares_live_blog(sources),
         declared_body=fields.get("ld:articleBody", ""),
-        declares_paywall=declares_paywall(document),
-        ingredients=read_ingredients(document),
+        declares_paywall=declares_paywall(sources),
+        ingredients=read_ingredients(sources),
         author=next(authors, None),
         published_at=next(filter(None, map(_parse_date, iterate_values(DATE_KEYS))), None),
         language=next((tag.replace("_", "-") for tag in languages), None),

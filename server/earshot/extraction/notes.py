@@ -10,12 +10,12 @@ from itertools import accumulate
 from earshot.extraction.blocks import Block, build_note, wrap_text_as_notes
 from earshot.extraction.text import has_sentence_end, remove_quotations
 from earshot.extraction.text_patterns import (
-    BIOGRAPHY_HEADING,
     BIOGRAPHY_PREDICATE,
     CONSENT_NOTICE,
     COPULA,
     CREDIT_LINE,
     DONATION_APPEAL,
+    FOOTER_HEADING,
     INVITATION,
     METADATA_LINE,
     SOLICITATION,
@@ -30,6 +30,8 @@ MIN_LINK_DENSITY = 0.25
 
 # Two to four capitalized words, of which the first does not start an ordinary sentence.
 PERSON_NAME = re.compile(r"(?!(?:The|But|And|Now|Auch|Der|Die) )(?:[A-ZÀ-Þ][\w.'’-]* ){2,4}")
+# A press release quotes the person or the organization that it names as its author.
+STATEMENT = re.compile(r'\b(?:said|says|added|sagte?)\b|: ?["“„«]')
 
 
 def separate_notes(blocks: list[Block], author: str | None) -> list[Block]:
@@ -41,7 +43,7 @@ def separate_notes(blocks: list[Block], author: str | None) -> list[Block]:
         remaining_length = offsets[-1] - offsets[index + 1]
         is_last_section = remaining_length <= min(MAX_NOTE_LENGTH, offsets[index])
         is_closing = remaining_length <= edge_length
-        if (is_last_section and BIOGRAPHY_HEADING.match(block.text.lower())) or (
+        if (is_last_section and FOOTER_HEADING.match(block.text.lower())) or (
             is_closing and (_introduces_author(block, author) or index == footer_index)
         ):
             return [*kept_blocks, *wrap_text_as_notes(blocks[index:])]
@@ -54,10 +56,10 @@ def separate_notes(blocks: list[Block], author: str | None) -> list[Block]:
 
 
 def _introduces_author(block: Block, author: str | None) -> bool:
-    """Match a paragraph that opens with the name of `author`, unless as an interview's speaker."""
+    """Match a paragraph that opens with the name of `author`, unless as a speaker."""
     if not author or " " not in author or block.tag != "p" or len(block.text) > MAX_NOTE_LENGTH:
         return False
-    return block.text.startswith((f"{author} ", f"{author},"))
+    return block.text.startswith((f"{author} ", f"{author},")) and not STATEMENT.search(block.text)
 
 
 def _find_footer(blocks: list[Block]) -> int | None:
@@ -99,9 +101,15 @@ def _is_closing_note(block: Block) -> bool:
     text = remove_quotations(block.text).lower()
     if DONATION_APPEAL.search(text) or (block.is_italic and block.links):
         return True
-    # An invitation in the second half of a paragraph only follows the author's own conclusion.
-    invitation = INVITATION.search(text) if block.links or block.is_emphasized else None
-    return _is_biography(block) or (invitation is not None and invitation.start() <= len(text) / 2)
+    return _is_biography(block) or (
+        bool(block.links or block.is_emphasized) and _is_invitation(text)
+    )
+
+
+def _is_invitation(text: str) -> bool:
+    """A long `text`, or one whose second half invites, has the author's own conclusion too."""
+    invitation = INVITATION.search(text) if len(text) <= MAX_LINE_LENGTH else None
+    return invitation is not None and invitation.start() <= len(text) / 2
 
 
 def _is_biography(block: Block) -> bool:

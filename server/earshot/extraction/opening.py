@@ -12,7 +12,9 @@ from earshot.extraction.roles import classify_element
 from earshot.extraction.text import has_sentence_end, normalize_text, remove_invalid_characters
 
 LEAD_NAME = re.compile(r"standfirst|ingress|chapo|vorspann|(?<![a-z])(?:lead|lede|intro)(?![a-z])")
-SUBTITLE_NAME = re.compile(r"sub-?(?:title|head)|(?<![a-z])dec?k(?![a-z])")
+SUBTITLE_NAME = re.compile(
+    r"sub-?(?:title|head)|(?<![a-z])dec?k(?![a-z])|(?:post|entry)-(?:excerpt|summary)"
+)
 MIN_STANDFIRST_SIZE = 40
 MAX_STANDFIRST_SIZE = 1000
 # A description is often truncated, so only its start is compared.

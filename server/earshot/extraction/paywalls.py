@@ -8,7 +8,7 @@ from earshot.extraction.document import Element, get_text
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.metadata import Metadata
-from earshot.extraction.text import has_sentence_end, remove_quotations
+from earshot.extraction.text import has_ellipsis_end, has_sentence_end, remove_quotations
 from earshot.extraction.text_patterns import PAYWALL_PROMPT, SIGN_IN_PROMPT
 from earshot.extraction.validation import measure_body
 
@@ -46,7 +46,7 @@ def _is_truncated(lines: list[Node]) -> bool:
         line for line in lines if line.own_prose_size >= MIN_PARAGRAPH_SIZE and line.weight == 1
     ]
     text = get_text(paragraphs[-1].element) if paragraphs else "."
-    return not has_sentence_end(text) or text.rstrip("])").endswith(("…", "..."))
+    return not has_sentence_end(text) or has_ellipsis_end(text)
 
 
 def _list_closing_lines(root: Element, nodes: NodeIndex) -> list[Node]:

@@ -10,10 +10,12 @@ from earshot.extraction.captions import attach_caption_paragraphs, attach_captio
 from earshot.extraction.conversion import convert_children, convert_text
 from earshot.extraction.document import Element
 from earshot.extraction.errors import InterstitialError, NoArticleError
-from earshot.extraction.filtering import join_item_numbers, remove_labels, remove_pull_quotes
+from earshot.extraction.fact_boxes import keep_fact_boxes
+from earshot.extraction.filtering import join_item_numbers, remove_labels
 from earshot.extraction.insets import mark_insets
 from earshot.extraction.interstitials import find_redirect_url
 from earshot.extraction.link_collection import collect_article_links
+from earshot.extraction.listicles import keep_product_items
 from earshot.extraction.measurement import NodeIndex, classify_descendants, measure_document
 from earshot.extraction.media import convert_media, group_galleries, remove_duplicate_media
 from earshot.extraction.metadata import Metadata, read_metadata
@@ -28,6 +30,7 @@ from earshot.extraction.related import (
     deduplicate_links,
     separate_link_blocks,
 )
+from earshot.extraction.repetitions import mark_layout_copies, remove_pull_quotes
 from earshot.extraction.sanitizer import sanitize_html
 from earshot.extraction.scoring import score_nodes
 from earshot.extraction.selection import select_content
@@ -65,20 +68,23 @@ def extract_article(html: str, url: str, is_further_page: bool = False) -> Extra
     strip_non_content(document)
     nodes = measure_document(document)
     mark_teasers(document, nodes, metadata)
-    clear_wrapper_roles(nodes, metadata)
+    layout_names = clear_wrapper_roles(nodes, metadata)
     score_nodes(nodes, metadata)
     root = select_content(nodes, metadata)
-    marked_nodes = classify_descendants(root, nodes)
+    marked_nodes = classify_descendants(root, nodes, layout_names)
     restore_text(marked_nodes)
     is_cut_off = mark_paywall_prompt(root, nodes)
     collected_links = collect_article_links(root, nodes, metadata)
     expand_accordions(root, nodes)
     mark_boxes(root, nodes, marked_nodes)
+    mark_layout_copies(root, nodes)
     mark_insets(root, nodes, metadata)
+    keep_fact_boxes(root, nodes)
+    keep_product_items(marked_nodes, metadata)
     blocks = _convert_content(root, nodes, metadata.base_url)
     if is_rendered_by_script(blocks, metadata):
         blocks = convert_text(metadata.declared_body, metadata.base_url)
-    blocks, standalone_links = separate_link_blocks(blocks, url)
+    blocks, standalone_links = separate_link_blocks(blocks, url, metadata.title)
     blocks = _clean_blocks(blocks, metadata)
     if redirect_url and not is_conclusive(blocks):
         raise InterstitialError(redirect_url)

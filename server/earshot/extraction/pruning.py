@@ -16,6 +16,7 @@ MIN_SENTENCE_SIZE = 40
 MAX_MARKER_SIZE = 8
 # The text of a footnote reference, of its back link or of a heading's permalink.
 MARKER_TEXT = re.compile(r"\W*\d*\W*")
+TOOLTIP_MARKERS = ("?", "*", "i")
 FOOTNOTE_URL = re.compile(r"#[\w-]{0,20}?(?:note|fn|ftn|edn|ref|cite)", re.IGNORECASE)
 
 
@@ -27,8 +28,9 @@ def prune_boilerplate(root: Element, nodes: NodeIndex, media: MediaIndex) -> Non
         # Syntax highlighters use class names such as `comment` and `meta`.
         if node.tag in ("pre", "code") and node.role is not Role.HIDDEN:
             continue
-        is_kept = node.weighted_prose_size > max_size or not _is_boilerplate(node)
-        if is_kept or _is_section_title(node, nodes):
+        is_candidate = node.role or node.tag in ("a", "form")
+        is_kept = not is_candidate or node.weighted_prose_size > max_size
+        if is_kept or not _is_boilerplate(node) or _is_section_title(node, nodes):
             pending += node.element[:]
         elif _holds_article_media(node, media):
             remove_text(node.element)
@@ -70,6 +72,8 @@ def _is_marker_link(node: Node) -> bool:
 def _is_part_of_text(node: Node) -> bool:
     """Match a table cell or a phrase inside a sentence, such as a date or an author's name."""
     if node.role is Role.HIDDEN or not 0 < node.text_size <= MAX_PHRASE_SIZE:
+        return False
+    if node.text_size == 1 and get_text(node.element) in TOOLTIP_MARKERS:
         return False
     block = node.get_block()
     surrounding_size = block.own_text_size - max(block.own_link_size, node.text_size)

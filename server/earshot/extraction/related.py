@@ -9,6 +9,7 @@ from earshot.extraction.article_links import (
     remove_link_label,
 )
 from earshot.extraction.blocks import Block, Link, render_link, wrap_blocks
+from earshot.extraction.listicles import ITEM_NUMBER, has_item_count
 from earshot.extraction.teasers import MIN_LISTICLE_ITEM_COUNT
 from earshot.extraction.text_patterns import RELATED_PREFIX
 
@@ -20,12 +21,14 @@ MIN_LIST_LINK_DENSITY = 0.6
 MAX_LINK_COUNT = 30
 
 
-def separate_link_blocks(blocks: list[Block], page_url: str) -> tuple[list[Block], list[Link]]:
+def separate_link_blocks(
+    blocks: list[Block], page_url: str, title: str
+) -> tuple[list[Block], list[Link]]:
     """Return `blocks` without those that only point to other articles, and the links of those."""
     kept_blocks: list[Block] = []
     links: list[Link] = []
     follows_label = False
-    item_titles = _find_item_titles(blocks)
+    item_titles = _find_item_titles(blocks, title)
     for index, block in enumerate(blocks):
         is_title = index in item_titles
         if not is_title and (article_links := _get_article_links(block, page_url, follows_label)):
@@ -62,7 +65,7 @@ def _is_list_title(block: Block, link_block: Block) -> bool:
     return is_list and is_title and is_short and not block.links
 
 
-def _find_item_titles(blocks: list[Block]) -> set[int]:
+def _find_item_titles(blocks: list[Block], title: str) -> set[int]:
     """Return the indexes of a listicle's subheadings, each of which links to its item."""
     indexes = {
         index
@@ -72,7 +75,9 @@ def _find_item_titles(blocks: list[Block]) -> set[int]:
         and not next_block.is_heading
         and not _is_labelled_line(block)
     }
-    return indexes if len(indexes) >= MIN_LISTICLE_ITEM_COUNT else set()
+    if len(indexes) >= MIN_LISTICLE_ITEM_COUNT or has_item_count(title, len(indexes)):
+        return indexes
+    return {index for index in indexes if ITEM_NUMBER.match(blocks[index].text)}
 
 
 def _may_be_item_title(block: Block) -> bool:

@@ -23,6 +23,7 @@ NAME_ATTRIBUTES = {"class", "role", "itemprop", "itemtype", "data-component", "d
 NAME_WORD = re.compile(r"[A-Z]?[a-z]+|[A-Z]+(?![a-z])")
 # A generated part of a name, such as `43ad`, which spells a keyword only by chance.
 HASH = re.compile(r"\b(?:\w*\d[A-Za-z]\w*|[a-f\d]{3,}\d)\b")
+DIGITS = frozenset("0123456789")
 # A utility class with a condition or a value, such as `print:px-6` or `top-[--nav-height]`.
 UTILITY_NAME = re.compile(r":(?!//)|[\[(]")
 HIDING_STYLE = re.compile(r"display:\s*none|visibility:\s*hidden")
@@ -72,7 +73,9 @@ def _is_generated_id(element: Element, element_id: str) -> bool:
 def _classify_markup(tag: str, names: str) -> Role | None:
     if tag in ("html", "body", "main"):
         return None
-    roles = {TAG_ROLES.get(tag), *map(_classify_name, names.split())}
+    # The tag of a custom element, such as `newsletter-form`, is a name too.
+    tag_role = _classify_name(tag) if "-" in tag else TAG_ROLES.get(tag)
+    roles = {tag_role, *map(_classify_name, names.split())}
     if Role.HIDDEN in roles and DISPLAYABLE_NAME.search(names):
         roles.remove(Role.HIDDEN)
     return min(filter(None, roles), default=None)
@@ -82,10 +85,11 @@ def _classify_markup(tag: str, names: str) -> Role | None:
 def _classify_name(name: str) -> Role | None:
     if name in NAME_ROLES or UTILITY_NAME.search(name):
         return NAME_ROLES.get(name)
-    phrase = " ".join(NAME_WORD.findall(HASH.sub("", name.replace("_", "-")))).lower()
+    # Most names have no digit, and that test is much cheaper than `HASH`.
+    stem = name if DIGITS.isdisjoint(name) else HASH.sub("", name.replace("_", "-"))
+    phrase = " ".join(NAME_WORD.findall(stem)).lower()
     words = phrase.split()
-    roles = [_classify_word(word) for word in words]
-    roles += [KEYWORD_ROLES.get(first + second) for first, second in pairwise(words)]
+    roles = [*map(_classify_word, words), *map(KEYWORD_ROLES.get, map("".join, pairwise(words)))]
     if not any(roles):
         return Role.BODY if BODY_NAME.search(phrase) else None
     return None if NEUTRAL_NAME.search(phrase) else min(filter(None, roles))

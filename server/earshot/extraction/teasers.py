@@ -5,6 +5,7 @@ from collections.abc import Iterator
 
 from earshot.extraction.article_links import is_internal_article_link
 from earshot.extraction.document import HEADING_TAGS, Element, get_text, iterate_links
+from earshot.extraction.listicles import find_counted_items
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.metadata import Metadata
@@ -17,14 +18,14 @@ MIN_LINK_DENSITY = 0.9
 
 
 def mark_teasers(document: Element, nodes: NodeIndex, metadata: Metadata) -> None:
-    cards = set(_find_cards(document, nodes, metadata))
+    cards = dict.fromkeys(_find_cards(document, nodes, metadata)).keys()
     card_counts = Counter(card.parent for card in cards)
     listicles = {
         parent
         for parent, card_count in card_counts.items()
         if parent and card_count >= MIN_LISTICLE_ITEM_COUNT and _is_main_content(parent, metadata)
     }
-    for card in cards:
+    for card in cards - find_counted_items(cards, metadata):
         if card.parent not in listicles and card.role is not Role.RELATED:
             card.role = Role.TEASER
     # A live blog's entries are `article` elements too.

@@ -9,7 +9,7 @@ QUOTATION = re.compile(r'["“„«].*?(?:["”“»]|$)')
 # The stem of a word that is longer than most particles, or a character of an unspaced script.
 SIGNIFICANT_WORD = re.compile(r"[\u3040-\ud7af]|\b[^\W\u3040-\ud7af]{4,5}")
 # Informal writing ends sentences with an emoji or an emoticon.
-SENTENCE_END = re.compile(r"(?:[.!?…。！？؟।☀-➿🌀-🫿]|[:;=]-?[)D])[\"'”’“»«)\]」』）]*$")
+SENTENCE_END = re.compile(r"(?:[.!?…。！？؟।☀-➿🇦-🫿\ufe0f]|[:;=]-?[)D])[\"'”’“»«)\]」』）]*$")
 
 
 def collapse_whitespace(text: str) -> str:
@@ -44,3 +44,7 @@ def measure_word_overlap(first_text: str, second_text: str) -> float:
 
 def has_sentence_end(text: str) -> bool:
     return SENTENCE_END.search(text[-5:]) is not None
+
+
+def has_ellipsis_end(text: str) -> bool:
+    return text.rstrip("])").endswith(("…", "..."))

@@ -36,6 +36,8 @@ CALL_TO_ACTION = compile_phrases("calls_to_action", WORD_START)
 INTERFACE_LABEL = compile_phrases("interface_labels", r"[\W_]*", r"?\W*$")
 # The whole text of an element inside a caption.
 CAPTION_LABEL = compile_phrases("caption_labels", "", r"[.,…]*$")
+# The start of a caption.
+CAPTION_PREFIX = compile_phrases("caption_prefixes", r"\W?")
 # A photo credit at the end of a caption.
 TRAILING_CREDIT = compile_phrases("trailing_credits", r"(?<!\w)", r".{2,60}$")
 # The start of a short line about the article.
@@ -57,7 +59,8 @@ BIOGRAPHY_PREDICATE = compile_phrases(
     COPULA.pattern + r"(?:(?!not |nicht |suing |to |by )[\w'’-]+ ){0,5}",
     r"\b(?!['’])",
 )
-BIOGRAPHY_HEADING = compile_phrases("biography_headings", "", r"\W*$")
+# The title of a biography or of a legal notice.
+FOOTER_HEADING = compile_phrases("footer_headings", "", r"\W*$")
 # The start of a sentence that asks the visitor to buy, to get in touch or to go elsewhere.
 INVITATION = compile_phrases(
     "invitations", r"(?:^|[.!?] |^(?:if you|for |to )[^,.]{0,150}, )(?:please )?", r"(?!\w)"

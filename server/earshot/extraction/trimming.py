@@ -4,6 +4,7 @@ import re
 from itertools import islice, pairwise, takewhile, zip_longest
 
 from earshot.extraction.blocks import Block, build_note
+from earshot.extraction.listicles import ITEM_NUMBER
 from earshot.extraction.text import has_sentence_end, normalize_text
 from earshot.extraction.titles import measure_overlap
 
@@ -67,7 +68,8 @@ def trim_edges(blocks: list[Block]) -> list[Block]:
     prose_indexes = [index for index, block in enumerate(blocks) if _is_prose(block)]
     if not prose_indexes:
         return blocks
-    start, end = prose_indexes[0], prose_indexes[-1] + 1
+    lead_in_indexes = (index for index in range(prose_indexes[0]) if _is_lead_in(blocks[index]))
+    start, end = next(lead_in_indexes, prose_indexes[0]), prose_indexes[-1] + 1
     head, body, tail = blocks[:start], blocks[start:end], blocks[end:]
     if head and _is_marginal(head, blocks):
         head = [block for block in head if _is_unspoken(block) or _is_introduction(block, head)]
@@ -76,12 +78,14 @@ def trim_edges(blocks: list[Block]) -> list[Block]:
         labels = {
             block.text.partition(":")[0] for block in body if block.tag == "p" and ":" in block.text
         }
+        item_numbers = set(filter(None, map(_read_item_number, body)))
         tail = [
             block
             for block, next_block in zip_longest(tail, tail[1:])
             if _is_unspoken(block)
             or _introduces_media(block, next_block)
             or block.text.partition(": ")[0] in labels
+            or _read_item_number(block) - 1 in item_numbers
         ]
     return head + body + tail
 
@@ -106,6 +110,16 @@ def _is_prose(block: Block) -> bool:
         return False
     is_phrase = size >= MIN_PHRASE_SIZE and not any(mark in block.text for mark in ":|·•/")
     return has_sentence_end(block.text) or (not block.links and (is_phrase or block.tag != "p"))
+
+
+def _read_item_number(block: Block) -> int:
+    """Return the number that opens the line in `block`, or 0."""
+    match = ITEM_NUMBER.match(block.text) if block.tag == "p" else None
+    return int(match[1]) if match else 0
+
+
+def _is_lead_in(block: Block) -> bool:
+    return block.tag == "p" and block.text.endswith(":") and block.unlinked_size >= MIN_PHRASE_SIZE
 
 
 def _is_unspoken(block: Block) -> bool:

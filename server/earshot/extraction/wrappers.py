@@ -2,7 +2,7 @@
 
 from collections import Counter, defaultdict
 from collections.abc import Iterator
-from itertools import dropwhile, islice
+from itertools import chain, dropwhile, islice
 
 from earshot.extraction.markup_patterns import BOILERPLATE_ROLES, TAG_ROLES, Role
 from earshot.extraction.measurement import Node, NodeIndex
@@ -21,18 +21,21 @@ MAX_LINK_DENSITY = 0.25
 SAMPLE_COUNT = 1000
 
 
-def clear_wrapper_roles(nodes: NodeIndex, metadata: Metadata) -> None:
+def clear_wrapper_roles(nodes: NodeIndex, metadata: Metadata) -> set[str]:
+    """Return the names that imply a role elsewhere, but belong to this page's layout."""
     if metadata.headline is None:
-        return
+        return set()
     headline = nodes[metadata.headline]
     for node in (headline, *headline.iterate_ancestors()):
         if node.role in (Role.CAPTION, *BOILERPLATE_ROLES):
             node.role = None
-    for node in _find_body_sections(headline, nodes):
+    sections = _find_body_sections(headline, nodes)
+    for node in chain.from_iterable(sections.values()):
         node.role = None
+    return set(sections)
 
 
-def _find_body_sections(headline: Node, nodes: NodeIndex) -> list[Node]:
+def _find_body_sections(headline: Node, nodes: NodeIndex) -> dict[str, set[Node]]:
     """Return the nodes of each name that dominates the prose after `headline`."""
     scope = _find_scope(headline)
     sections: dict[str, set[Node]] = defaultdict(set)
@@ -50,7 +53,7 @@ def _find_body_sections(headline: Node, nodes: NodeIndex) -> list[Node]:
     max_size = max(total_size * MAX_BOILERPLATE_SHARE, MAX_BOILERPLATE_SIZE)
     if scope.tag == "article":
         max_size = min(max_size, total_size * MAX_BOILERPLATE_SHARE_OF_SHORT_ARTICLE)
-    return [node for name, size in sizes.items() if size > max_size for node in sections[name]]
+    return {name: sections[name] for name, size in sizes.items() if size > max_size}
 
 
 def _find_scope(headline: Node) -> Node:

@@ -5,6 +5,7 @@ from tests.extraction.pages import (
     CLOSING,
     FILLER,
     OPENING,
+    extract_between_paragraphs,
     extract_content,
     get_block_texts,
     get_note_texts,
@@ -41,12 +42,6 @@ def test_keeps_a_standfirst_beside_the_link_to_the_author():
     article = extract_content(f'<div><p>{FILLER}</p><a href="/author/q">Edda</a></div>{BODY * 3}')
 
     assert get_block_texts(article)[0] == FILLER.strip()
-
-
-def test_fact_box_becomes_a_note():
-    article = extract_box(f"<aside><h3>Facts</h3><p>{FILLER * 4}</p></aside>")
-
-    assert get_note_texts(article) == [f"Facts {FILLER * 4}".strip()]
 
 
 def test_box_after_the_declared_body_becomes_a_note():
@@ -99,3 +94,28 @@ def test_removes_a_heading_only_if_a_removed_list_was_its_whole_section(followin
     article = extract_box(f"<h2>Overview</h2>{contents}{following}")
 
     assert ("Overview" in get_block_texts(article)) is is_kept
+
+
+@pytest.mark.parametrize(
+    "markup",
+    [
+        pytest.param(f"<newsletter-form><p>{FILLER}</p></newsletter-form>", id="custom element"),
+        pytest.param('<h3 class="gallery__headline">Ten mills to see</h3>', id="gallery title"),
+    ],
+)
+def test_does_not_speak_a_named_box(markup):
+    assert get_block_texts(extract_between_paragraphs(markup)) == [OPENING, CLOSING]
+
+
+def test_removes_the_marker_of_a_tooltip():
+    article = extract_content(f'<p>{OPENING}<span class="tooltip">?</span></p><p>{CLOSING}</p>')
+
+    assert get_block_texts(article) == [OPENING, CLOSING]
+
+
+def test_keeps_a_heading_whose_box_has_the_name_of_the_body_sections():
+    sections = (f"<p>{OPENING * 4}</p>", "<h2>Flour</h2>", f"<p>{CLOSING * 4}</p>")
+
+    article = extract_content("".join(f'<div class="widget">{html}</div>' for html in sections))
+
+    assert "Flour" in get_block_texts(article)

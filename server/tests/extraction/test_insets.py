@@ -20,7 +20,7 @@ BANNER = f"<div><h3>Grain Ledger</h3><p>{TEXT}</p>{BUTTON}</div>"
 def build_card(title):
     return (
         f'<div class="tile"><img src="/{len(title)}.jpg"><h3>{title}</h3><p>{TEXT}</p>'
-        '<a href="/news/ferry-returns"></a></div>'
+        f'<a href="/news/the-{title}-reopens"></a></div>'
     )
 
 
@@ -97,3 +97,20 @@ def test_speaks_a_last_box_with_the_style_of_the_body():
 
 def test_speaks_cards_that_are_most_of_the_article():
     assert get_block_texts(extract_content(BODY + CARDS * 3)).count(TEXT) == 9
+
+
+def test_does_not_speak_closing_rows_of_cards():
+    article = extract_content(
+        f'<div class="row">{BODY}<p>{OPENING * 6}</p></div><div class="row">{CARDS}</div>'
+    )
+
+    assert TEXT not in get_block_texts(article)
+
+
+def test_does_not_speak_closing_excerpts():
+    excerpts = "".join(
+        f'<div><a href="/news/ferry-returns">{title}</a><p>{TEXT[:-1]} […]</p></div>'
+        for title in ("Ferry", "Bridge", "Harbour")
+    )
+
+    assert get_block_texts(extract_content(BODY * 3 + excerpts)) == [OPENING, CLOSING] * 3

@@ -5,6 +5,7 @@ from tests.extraction.pages import (
     CLOSING,
     FILLER,
     OPENING,
+    TITLE,
     extract_between_paragraphs,
     extract_content,
     extract_page,
@@ -160,3 +161,28 @@ def test_linked_text_below_the_only_divider_becomes_a_note():
 
 def test_speaks_a_conclusion_below_a_divider():
     assert get_block_texts(extract_content(f"{BODY * 3}<hr><p>It turns.</p>"))[-1] == "It turns."
+
+
+def test_closing_disclaimer_becomes_a_note():
+    article = extract_content(f"{BODY}<h2>Disclaimer:</h2><p>{FILLER}</p>")
+
+    assert get_block_texts(article) == [OPENING, CLOSING]
+
+
+def test_keeps_a_closing_statement_of_the_declared_author():
+    statement = "Marlow Council said that the footpath will reopen in May."
+
+    article = extract_page(
+        f"<article><h1>{TITLE}</h1>{BODY}<p>{statement}</p></article>",
+        head='<meta name="author" content="Marlow Council">',
+    )
+
+    assert get_block_texts(article)[-1] == statement
+
+
+def test_keeps_a_long_conclusion_that_opens_like_an_invitation():
+    article = extract_content(
+        f'{BODY}<p>Want to bake with <a href="/rye">rye</a>? {FILLER * 4}</p>'
+    )
+
+    assert get_block_texts(article)[-1].startswith("Want to bake with rye?")

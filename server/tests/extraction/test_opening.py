@@ -74,3 +74,11 @@ def test_headline_is_not_its_own_subtitle():
     article = extract_page(f'<h1 class="subtitle">{SUBTITLE}</h1><div>{BODY * 5}</div>', head="")
 
     assert get_note_texts(article) == []
+
+
+def test_keeps_an_opening_lead_in_above_a_short_line():
+    lead_in = "When you choose a millstone, keep these two things in mind:"
+
+    article = extract_content(f"<p>{lead_in}</p><p>Weight</p>{BODY}<p>{FILLER * 4}</p>")
+
+    assert get_block_texts(article)[:2] == [lead_in, "Weight"]

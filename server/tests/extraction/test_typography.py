@@ -1,6 +1,13 @@
 import pytest
 
-from tests.extraction.pages import extract_between_paragraphs, get_block_texts
+from tests.extraction.pages import (
+    CLOSING,
+    OPENING,
+    extract_between_paragraphs,
+    extract_content,
+    get_block_texts,
+    select_all,
+)
 
 
 def extract_texts(markup):
@@ -99,3 +106,15 @@ def test_keeps_the_date_of_a_timeline_entry():
 
 def test_keeps_an_adjustable_quantity():
     assert extract_texts('<p>Makes <span class="tooltip">2</span> loaves</p>') == ["Makes 2 loaves"]
+
+
+def test_removes_the_number_that_a_list_item_repeats():
+    article = extract_between_paragraphs("<ol><li><span>1</span><p>Open the sluice.</p></li></ol>")
+
+    assert select_all(article, "ol/li/text()") == ["Open the sluice."]
+
+
+def test_keeps_the_last_line_of_a_numbered_series():
+    article = extract_content(f"<p>1) {OPENING}</p><p>2) {CLOSING}</p><p>3) Upton mill</p>")
+
+    assert get_block_texts(article)[-1] == "3) Upton mill"

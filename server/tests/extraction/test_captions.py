@@ -1,0 +1,25 @@
+import pytest
+
+from tests.extraction.pages import (
+    extract_between_paragraphs,
+    select_all,
+)
+
+IMAGE = '<p><img src="/wheel.jpg"></p>'
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["Figure 2. The wheel at low tide.", "Pictured: the miller.", "Von links: Edda und Tom."],
+)
+def test_labelled_paragraph_below_an_image_becomes_its_caption(text):
+    article = extract_between_paragraphs(f"{IMAGE}<p><b>{text}</b></p>")
+
+    assert select_all(article, "figure/figcaption/text()") == [text]
+
+
+@pytest.mark.parametrize(
+    "text", ["Figure 2 shows the wheel at low tide.", "<em>“Will it ever turn?”</em>"]
+)
+def test_sentence_below_an_image_is_not_its_caption(text):
+    assert select_all(extract_between_paragraphs(f"{IMAGE}<p>{text}</p>"), "//figcaption") == []
