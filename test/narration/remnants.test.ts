@@ -183,3 +183,9 @@ test('keeps a late question that repeats the title', () => {
 
   expect(listBodyTexts(html, { title }).at(-2)).toBe(title);
 });
+
+test('omits a button in the last line of a paragraph', () => {
+  const html = '<p>It floats.<br><a href="https://a.test">Buy at Quay Stores</a></p>';
+
+  expect(listMiddleTexts(html)).toEqual(['It floats.']);
+});

@@ -2,7 +2,13 @@ import { countBy } from 'es-toolkit/array';
 import type { Sentence } from '../../listSentences';
 import { normalizeText } from '../lexicons/getPatterns';
 import { isCallToAction } from '../matchBoilerplate';
-import { type Candidate, DEICTIC_LINK_PATTERN, endsParagraph, hasLink } from './signals';
+import {
+  type Candidate,
+  DEICTIC_LINK_PATTERN,
+  endsParagraph,
+  hasLink,
+  startsParagraph,
+} from './signals';
 
 const ASIDE_PATTERN = / \([^()]{1,200}\)|(?<=\w) ?[—–;][^—–;]{1,200}(?=[.!]$)/g;
 const LABEL_PATTERN = /^[^\d:]{1,20}:$/;
@@ -31,12 +37,13 @@ export function removeAsides(candidate: Candidate, recurringAsides: Set<string>)
   return { ...sentence, text };
 }
 
-/** A button is an unpunctuated link that follows a label, a price or a bracket, and not a word. */
+/** A button is an unpunctuated link after a line break, a label, a price or a bracket. */
 function removeButtons(candidate: Candidate): string {
   const { sentence, links } = candidate;
   const button = links.find(({ title }) => /^[A-Z]/.test(title) && isCallToAction(title));
   if (!button || !endsParagraph(candidate) || !/\w$/.test(sentence.text)) return sentence.text;
-  const [prose = ''] = sentence.text.split(` ${button.title}`, 1);
-  if (LABEL_PATTERN.test(prose)) return '';
+  const prose = sentence.text.split(button.title, 1).join('').trimEnd();
+  const isOwnLine = prose === '' && !startsParagraph(candidate);
+  if (isOwnLine || LABEL_PATTERN.test(prose)) return '';
   return /[\d),]$/.test(prose) ? prose : sentence.text;
 }
