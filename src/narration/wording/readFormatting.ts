@@ -12,8 +12,11 @@ export interface Rewording extends CharacterRange {
 const MAX_RUN_IN_HEADING_LENGTH = 80;
 /** Longer text in a code font is prose that its author wanted to look typed. */
 const MAX_INLINE_CODE_LENGTH = 200;
-/** Where such a pair spans an end of inline code, the symbol's name needs a space. */
-const SYMBOL_BESIDE_WORD_PATTERN = /\w[./\\@=*]|[./\\@=*]\w/;
+/** The name of a symbol at an end of inline code needs a space to separate it from a word. */
+const WORD_THEN_SYMBOL_PATTERN = /\w[./\\@=*-]/;
+const SYMBOL_THEN_WORD_PATTERN = /[./\\@=*-]\w/;
+/** Other raised letters after a number are an ordinal's suffix or a unit of time. */
+const EXPONENT_PATTERN = /^[-−]?(?:\d+|\d?[knx](?:[-−+]\d)?)$/;
 
 /** Lists, in order, the inline code of `block` and the full stop after a heading that opens it. */
 export function listRewordings({ text, spans }: TextBlock, language: string): Rewording[] {
@@ -26,9 +29,9 @@ export function listRewordings({ text, spans }: TextBlock, language: string): Re
     const range = { startOffset: wordsOffset, endOffset: wordsOffset + words.length };
 
     if (marks.includes('code') && words.length <= MAX_INLINE_CODE_LENGTH) {
-      const [prefix, suffix] = [range.startOffset, range.endOffset].map((offset) =>
-        SYMBOL_BESIDE_WORD_PATTERN.test(text.charAt(offset - 1) + text.charAt(offset)) ? ' ' : '',
-      );
+      const getPair = (offset: number): string => text.charAt(offset - 1) + text.charAt(offset);
+      const prefix = WORD_THEN_SYMBOL_PATTERN.test(getPair(range.startOffset)) ? ' ' : '';
+      const suffix = SYMBOL_THEN_WORD_PATTERN.test(getPair(range.endOffset)) ? ' ' : '';
       return { ...range, text: `${prefix}${readInlineCode(words, language)}${suffix}` };
     }
     const isRunInHeading =
@@ -70,15 +73,15 @@ export function applyRewordings(
   return result + text.slice(offset, range.endOffset);
 }
 
-/** The digits of an exponent are raised, or 2<sup>16</sup> would be read as 216. */
+/** The characters of an exponent are raised, or 2<sup>16</sup> would be read as 216. */
 export function getSpanText(
   { marks, startOffset, endOffset }: FormattedSpan,
   text: string,
 ): string {
   const spanText = text.slice(startOffset, endOffset);
-  return marks.includes('sup') && /^\d+$/.test(spanText)
-    ? convertToSuperscript(spanText)
-    : spanText;
+  if (!marks.includes('sup')) return spanText;
+  const pattern = /\d/.test(text.charAt(startOffset - 1)) ? EXPONENT_PATTERN : /^\d+$/;
+  return pattern.test(spanText) ? convertToSuperscript(spanText) : spanText;
 }
 
 export function isFootnoteMark(span: FormattedSpan, text: string): boolean {

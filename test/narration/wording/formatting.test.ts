@@ -68,6 +68,18 @@ test('keeps the exponent of a sum', () => {
   ]);
 });
 
+test.each([
+  ['2<sup>n</sup>', '2 to the power of n'],
+  ['2<sup>k+1</sup>', '2 to the power of k plus 1'],
+  ['10<sup>-9</sup>', '10 to the power of minus 9'],
+])('reads the exponent in %s', (html, expected) => {
+  expect(listBodyTexts(`<p>It is ${html} at most.</p>`)).toEqual([`It is ${expected} at most.`]);
+});
+
+test('adds no space between inline code and the full stop after it', () => {
+  expect(listBodyTexts('<p>(It calls <code>moor</code>.)</p>')).toEqual(['(It calls moor.)']);
+});
+
 test('pauses between the items of a list in lower case', () => {
   const { utterances } = narrateHtml('<ul><li>a long rope</li><li>two short oars</li></ul>');
 
