@@ -35,6 +35,7 @@ describe('reference links', () => {
     'The pump (shown in this {video}) works.',
     'The mayor ({Ann Lee}) agreed.',
     'The talk (video) was long.',
+    'The pump failed again. {↩}',
     'We thank Capt. {Ann Lee}',
     'The pump failed again. {Nobody noticed.}',
     'It sank. {Video} of the rescue is rare.',

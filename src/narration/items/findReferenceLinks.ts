@@ -98,6 +98,7 @@ function isAppended(link: Segment, line: Segment): boolean {
     after === '' &&
     STATEMENT_END_PATTERN.test(before) &&
     countWords(link.text) <= MAX_LABEL_WORD_COUNT &&
+    /\w/.test(link.text) &&
     !/[.!?:…]$/.test(link.text)
   );
 }
