@@ -38,6 +38,12 @@ test.each([
   expect(listBodyTexts(`<p>It sailed.</p>${html}`)).toEqual(['It sailed.']);
 });
 
+test('has no cue for a picture between a heading with a colon and its prose', () => {
+  const html = `<h2>The route:</h2>${IMAGE}<p>It is short.</p>`;
+
+  expect(listBodyTexts(html)).toEqual(['The route:', 'It is short.']);
+});
+
 test('says "A link." for a labelled address that is omitted', () => {
   const html = `<p>${LONG_QUOTE.repeat(12)}</p><p>This is the route:</p><p>Map: https://ferry.test/map</p><p>It is short.</p>`;
 

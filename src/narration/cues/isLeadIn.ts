@@ -1,6 +1,6 @@
 import type { Block } from '../../articles/blocks';
 import type { SpokenBlock } from '../addCues';
-import { LEAD_IN_PATTERN } from '../omissions/paragraphs';
+import { isHeading, LEAD_IN_PATTERN } from '../omissions/paragraphs';
 
 /** Words with which a sentence points at a picture that follows it. */
 const POINTER_PATTERN = new RegExp(
@@ -31,7 +31,10 @@ export function isLeadIn(
     skippedBlocks[0]?.type !== 'text' &&
     sentences.slice(-2).some(({ text }) => POINTER_PATTERN.test(text));
   const lastText = sentences.at(-1)?.text ?? '';
-  const isUnfinished = LEAD_IN_PATTERN.test(lastText) || OPEN_CLAUSE_PATTERN.test(lastText);
+  // The colon of a heading introduces the prose of its section.
+  const headsProse = isHeading(block) && next?.block.type === 'text' && !isHeading(next.block);
+  const isUnfinished =
+    (LEAD_IN_PATTERN.test(lastText) && !headsProse) || OPEN_CLAUSE_PATTERN.test(lastText);
   const continuesInCode =
     block.tag === 'p' && skippedBlocks[0]?.type === 'code' && /[a-z]$/.test(lastText);
   return isEmptySection || pointsAtContent || isUnfinished || continuesInCode;
