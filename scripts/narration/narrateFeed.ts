@@ -29,7 +29,7 @@ export function narrateFeed(filePath: string): string[] {
   });
   if (feed.kind === 'podcast') return [`=== ${filePath} is a podcast, which is not narrated\n`];
   const articles = identifyItems(feed.items).map(buildArticle);
-  const samples = articles.slice(0, SAMPLE_LIMITS.storyCount).map(({ title, excerptHtml }) => ({
+  const samples = articles.slice(0, SAMPLE_LIMITS.articleCount).map(({ title, excerptHtml }) => ({
     title,
     openingHtml: excerptHtml.slice(0, SAMPLE_LIMITS.htmlLength),
     closingHtml: excerptHtml.slice(-SAMPLE_LIMITS.htmlLength),

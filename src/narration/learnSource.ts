@@ -1,6 +1,6 @@
 import { compact, uniq, uniqBy } from 'es-toolkit/array';
 import { detectLanguage } from '../articles/detectLanguage';
-import type { StorySample } from '../database/repositories/articleRepository/samples';
+import type { ArticleSample } from '../database/repositories/articleRepository/samples';
 import { convertHtmlToText } from '../utils/convertHtmlToText';
 import { buildComparisonKey } from './buildComparisonKey';
 import {
@@ -10,7 +10,7 @@ import {
   ROUGH_SENTENCE_PATTERN,
 } from './items/boilerplateKeys';
 
-/** What a source's stories have in common. */
+/** What a source's articles have in common. */
 export interface SourceProfile {
   /** The keys of the paragraphs, sentences and cuts with which it opens or closes them. */
   boilerplateKeys: Set<string>;
@@ -23,21 +23,21 @@ interface EdgeKeys {
   sentenceKeys: string[];
 }
 
-export const SAMPLE_LIMITS = { storyCount: 15, htmlLength: 5000 };
+export const SAMPLE_LIMITS = { articleCount: 15, htmlLength: 5000 };
 
-const MIN_STORY_COUNT = 3;
-/** How many paragraphs at each end of a story can be boilerplate. */
+const MIN_ARTICLE_COUNT = 3;
+/** How many paragraphs at each end of an article can be boilerplate. */
 const EDGE_PARAGRAPH_COUNT = 4;
 /** More paragraphs count if they are short, as in a list of the publisher's addresses. */
 const EDGE_TEXT_LENGTH = 500;
 /** How many sentences of the outermost paragraph can be boilerplate by themselves. */
 const EDGE_SENTENCE_COUNT = 3;
-/** A longer paragraph is the story itself. */
+/** A longer paragraph is the article itself. */
 const MAX_PARAGRAPH_HTML_LENGTH = 2000;
-/** From each story, so that the detector's sample covers many of them. */
+/** From each article, so that the detector's sample covers many of them. */
 const LANGUAGE_SAMPLE_LENGTH = 150;
 
-/** An HTML parser would delay Play, because this runs on many stories at once. */
+/** An HTML parser would delay Play, because this runs on many articles at once. */
 const PARAGRAPH_BOUNDARY_PATTERN =
   /<\/?(?:p|div|li|h[1-6r]|blockquote|section|footer|img|td)\b[^<>]*>|(?:<br\s?\/?>\s*){2}/i;
 const LINE_BREAK_PATTERN = /<br\s?\/?>/i;
@@ -58,7 +58,7 @@ function listEdgeParagraphs(html: string, edge: 'start' | 'end'): string[] {
   return paragraphs;
 }
 
-function listEdgeKeys({ title, openingHtml, closingHtml }: StorySample): EdgeKeys {
+function listEdgeKeys({ title, openingHtml, closingHtml }: ArticleSample): EdgeKeys {
   const titleKey = buildComparisonKey(title);
   const opening = listEdgeParagraphs(openingHtml, 'start');
   const closing = listEdgeParagraphs(closingHtml, 'end');
@@ -77,25 +77,25 @@ function listEdgeKeys({ title, openingHtml, closingHtml }: StorySample): EdgeKey
   };
 }
 
-function listFrequentKeys(keysByStory: string[][], minStoryCount: number): string[] {
-  const storyCounts = new Map<string, number>();
-  for (const key of keysByStory.flatMap((keys) => uniq(compact(keys)))) {
-    storyCounts.set(key, (storyCounts.get(key) ?? 0) + 1);
+function listFrequentKeys(keysByArticle: string[][], minArticleCount: number): string[] {
+  const articleCounts = new Map<string, number>();
+  for (const key of keysByArticle.flatMap((keys) => uniq(compact(keys)))) {
+    articleCounts.set(key, (articleCounts.get(key) ?? 0) + 1);
   }
-  return [...storyCounts].flatMap(([key, count]) => (count >= minStoryCount ? key : []));
+  return [...articleCounts].flatMap(([key, count]) => (count >= minArticleCount ? key : []));
 }
 
 /** Learns from `samples` of one source. `declaredLanguage` is the one that its feed states. */
 export function learnSource(
-  samples: StorySample[],
+  samples: ArticleSample[],
   declaredLanguage: string | null,
 ): SourceProfile {
-  // The versions of one story share their text without it being boilerplate.
-  const stories = uniqBy(samples, ({ title }) => title);
-  const edges = stories.map(listEdgeKeys);
-  // A sentence recurs more easily than a paragraph in stories such as forecasts.
-  const minSentenceCount = Math.max(MIN_STORY_COUNT, stories.length / 2);
-  const texts = stories.map(({ title, openingHtml }) =>
+  // The versions of one article share their text without it being boilerplate.
+  const articles = uniqBy(samples, ({ title }) => title);
+  const edges = articles.map(listEdgeKeys);
+  // A sentence recurs more easily than a paragraph in articles such as forecasts.
+  const minSentenceCount = Math.max(MIN_ARTICLE_COUNT, articles.length / 2);
+  const texts = articles.map(({ title, openingHtml }) =>
     `${title}. ${convertHtmlToText(openingHtml.slice(0, 4 * LANGUAGE_SAMPLE_LENGTH))}`.slice(
       0,
       LANGUAGE_SAMPLE_LENGTH,
@@ -105,7 +105,7 @@ export function learnSource(
     boilerplateKeys: new Set([
       ...listFrequentKeys(
         edges.map(({ paragraphKeys }) => paragraphKeys),
-        MIN_STORY_COUNT,
+        MIN_ARTICLE_COUNT,
       ),
       ...listFrequentKeys(
         edges.map(({ sentenceKeys }) => sentenceKeys),

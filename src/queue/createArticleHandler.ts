@@ -5,7 +5,7 @@ import type { Database } from '../database/createDatabase';
 import {
   type ArticleDetail,
   getArticle,
-  listStorySamples,
+  listArticleSamples,
   setArticlesRead,
 } from '../database/repositories/articleRepository';
 import { updateFeeds } from '../database/repositories/feedRepository';
@@ -81,7 +81,7 @@ async function narrateArticle(
   const { feed, publishedAt } = article;
   // The manual feed holds the pages of unrelated sites.
   const samples =
-    feed.kind === 'manual' ? [] : await listStorySamples(database, article, SAMPLE_LIMITS);
+    feed.kind === 'manual' ? [] : await listArticleSamples(database, article, SAMPLE_LIMITS);
   const { boilerplateKeys, language } = learnSource(samples, feed.language);
   return buildNarration(buildArticleDocument(article), language, {
     ...options,

@@ -4,12 +4,12 @@ import type { Article } from '../../entities';
 import { articleContents, articles } from '../../schema';
 
 interface SampleLimits {
-  storyCount: number;
+  articleCount: number;
   htmlLength: number;
 }
 
-/** The two ends of a story's text. In a short story they overlap. */
-export interface StorySample {
+/** The two ends of an article's text. In a short article they overlap. */
+export interface ArticleSample {
   title: string;
   openingHtml: string;
   closingHtml: string;
@@ -19,11 +19,11 @@ export interface StorySample {
  * Samples `article` and the others of its feed that arrived nearest to it. Those whose text has the
  * same origin, the page or the feed, come first, because each origin has its own boilerplate.
  */
-export function listStorySamples(
+export function listArticleSamples(
   database: Database,
   article: Pick<Article, 'id' | 'feedId' | 'extractState'>,
-  { storyCount, htmlLength }: SampleLimits,
-): Promise<StorySample[]> {
+  { articleCount, htmlLength }: SampleLimits,
+): Promise<ArticleSample[]> {
   const nearestIds = database
     .select({ id: articles.id })
     .from(articles)
@@ -32,7 +32,7 @@ export function listStorySamples(
       sql`(${articles.extractState} = 'ok') != ${Number(article.extractState === 'ok')}`,
       sql`abs(${articles.id} - ${article.id})`,
     )
-    .limit(storyCount);
+    .limit(articleCount);
   const html = sql`coalesce(${articleContents.fullHtml}, ${articleContents.excerptHtml})`;
   return database
     .select({
