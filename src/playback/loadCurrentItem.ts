@@ -40,7 +40,9 @@ export async function loadCurrentItem(
   const { database, queue, store } = context;
   const entry = await getCurrentEntry(database);
   const item = entry && (await queue.loadItem(entry));
-  if (isStoreAhead()) return;
+  // A deletion between the two queries requests another run, and must not pass for an empty queue.
+  const isEntryDeleted = entry && !item && (await getCurrentEntry(database))?.id !== entry.id;
+  if (isEntryDeleted || isStoreAhead()) return;
   const loadedItem = store.getState().currentItem;
   const speed = getSpeed(context, item);
 

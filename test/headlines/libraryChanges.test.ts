@@ -86,3 +86,13 @@ test('continues at the same headline after a restore over another library', asyn
     announce('Glaciers'),
   ]);
 });
+
+test('continues with the queue when the passed articles are marked read at the closing note', async () => {
+  const car = await startHeadlines();
+  await car.playback.appendItems([{ refType: 'article', refId: car.articleIds[1]! }]);
+  await car.listener.listenUntil(closing.en);
+
+  await car.headlines.markPassedRead();
+
+  expect(await car.listener.listenToEnd()).toContain('All about Ferries.');
+});
