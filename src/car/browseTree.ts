@@ -4,6 +4,7 @@ import { describeCommute } from '../commute/commutePlan';
 import type { Database } from '../database/createDatabase';
 import { listShowEpisodes } from '../database/repositories/episodeRepository';
 import { listSubscribedFeeds } from '../database/repositories/feedRepository';
+import { listListenableFolders } from '../database/repositories/folderRepository';
 import { type FeedWithCount, loadFeedTree } from '../feeds/feedTree';
 import type { Settings } from '../stores/settingsStore';
 import type { Feed } from '../types';
@@ -86,9 +87,10 @@ async function listFeedItems(database: Database, settings: Settings): Promise<Me
   // A moving car truncates its lists, so feeds with something to play come first.
   const [unreadFeeds, readFeeds] = partition(feeds, (feed) => feed.unreadCount > 0);
   const subtitle = describeContents(feeds.filter((feed) => feed.showsOnHome));
+  const commuteFolders = await listListenableFolders(database);
   const commuteItem = buildPlayableItem(
     { type: 'commute' },
-    { title: 'Fill my commute', subtitle: describeCommute(settings, tree.folders) },
+    { title: 'Fill my commute', subtitle: describeCommute(settings, commuteFolders) },
   );
   return [
     ...(tree.feeds.length > 0 ? [commuteItem] : []),

@@ -7,7 +7,7 @@ import {
   getArticle,
   listCommuteArticles,
 } from '../database/repositories/articleRepository';
-import { listFolders } from '../database/repositories/folderRepository';
+import { listListenableFolders } from '../database/repositories/folderRepository';
 import type { PlaybackService } from '../playback/playbackService';
 import type { SpeechService } from '../speech/createSpeechService';
 import { estimateArticleSec } from '../speech/listeningTime';
@@ -75,7 +75,7 @@ export function createCommuteService(dependencies: Dependencies): CommuteService
     planCommute: (request) => planCommute(dependencies, request),
     async playCommute() {
       const request = {
-        ...getCommuteChoices(settingsStore.getState(), await listFolders(database)),
+        ...getCommuteChoices(settingsStore.getState(), await listListenableFolders(database)),
         isOnline: networkMonitor.getState().isOnline,
         pacePrefs: speech.voiceStore.getState(),
       };

@@ -1,4 +1,5 @@
 import { storeFullText } from '../../src/database/repositories/articleRepository';
+import { getOrCreateFolder } from '../../src/database/repositories/folderRepository';
 import { createListener } from '../support/createListener';
 import { buildText, createCommuteFixture } from './commuteFixture';
 
@@ -19,6 +20,18 @@ test('plans from all unread articles once the remembered folder is deleted', asy
   const car = await createCommuteFixture();
   await car.insertArticle(5, { title: 'Unread' });
   car.settingsStore.setState({ commuteFolderId: 99 });
+
+  await car.selectItem('Feeds', 'Fill my commute');
+
+  expect(car.getQueueTitles()).toEqual(['Unread']);
+});
+
+test('plans from all unread articles if the remembered folder has only videos', async () => {
+  const car = await createCommuteFixture();
+  const { id: folderId } = await getOrCreateFolder(car.database, 'Videos');
+  await car.insertArticle(5, { videoOnly: true }, await car.insertOtherFeed({ folderId }));
+  await car.insertArticle(5, { title: 'Unread' });
+  car.settingsStore.setState({ commuteFolderId: folderId });
 
   await car.selectItem('Feeds', 'Fill my commute');
 

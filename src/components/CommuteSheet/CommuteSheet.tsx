@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../hooks/useServices';
-import { useFoldersQuery } from '../../queries/folderQueries';
+import { useListenableFoldersQuery } from '../../queries/folderQueries';
 import { useCommand } from '../../queries/useCommand';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
@@ -25,7 +25,7 @@ export function CommuteSheet({ onClose }: { onClose: () => void }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { notices, playback } = useServices();
-  const { data: folders = [] } = useFoldersQuery();
+  const { data: folders = [] } = useListenableFoldersQuery();
   const { planQuery, request, isMeasuring, removeItem } = useCommutePlan(folders);
   const items = planQuery.data ?? [];
   const { mutate: playNow } = useCommand({

@@ -7,7 +7,7 @@ import { describeCommute } from '../../commute/commutePlan';
 import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { useServices } from '../../hooks/useServices';
 import { useVoicePrefs } from '../../hooks/useVoicePrefs';
-import { useFoldersQuery } from '../../queries/folderQueries';
+import { useListenableFoldersQuery } from '../../queries/folderQueries';
 import { useHeadlineCountQuery } from '../../queries/headlineQueries';
 import { usePlayableArticlesQuery } from '../../queries/queueQueries';
 import { estimateArticleSec, estimateHeadlinesSec } from '../../speech/listeningTime';
@@ -39,7 +39,7 @@ export function PlayMenuRows({
   const settings = useStore(useServices().settingsStore);
   const { data: articles = [] } = usePlayableArticlesQuery(filter);
   const { data: headlineCount = 0 } = useHeadlineCountQuery(filter);
-  const { data: folders = [] } = useFoldersQuery();
+  const { data: folders = [] } = useListenableFoldersQuery();
   const storyCount = formatCount(articles.length, 'story', 'stories');
   const storyTime = formatTotalDuration(articles.map((item) => estimateArticleSec(item, prefs)));
   const headlineTime =

@@ -1,12 +1,22 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, exists, sql } from 'drizzle-orm';
 import type { Database } from '../createDatabase';
 import type { Folder } from '../entities';
-import { folders } from '../schema';
+import { articles, feeds, folders } from '../schema';
 
 export const MAX_FOLDER_NAME_LENGTH = 60;
 
 export function listFolders(database: Database): Promise<Folder[]> {
   return database.select().from(folders).orderBy(folders.sort);
+}
+
+/** Omits the folders that are empty, or have only episodes and videos. */
+export function listListenableFolders(database: Database): Promise<Folder[]> {
+  const textArticles = database
+    .select({ id: articles.id })
+    .from(feeds)
+    .innerJoin(articles, eq(articles.feedId, feeds.id))
+    .where(and(eq(feeds.folderId, folders.id), eq(articles.videoOnly, false)));
+  return database.select().from(folders).where(exists(textArticles)).orderBy(folders.sort);
 }
 
 /** Returns the folder named `name`, ignoring case, or appends it. A longer name is truncated. */

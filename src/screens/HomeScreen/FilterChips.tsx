@@ -40,7 +40,9 @@ export function FilterChips({ filter, hasListFailed, onChange }: FilterChipsProp
   const { tagIds = [] } = filter;
 
   const tagNames = useFilterName({ view: filter.view, tagIds });
-  const folderOptions = folders.map(({ id, name }) => ({ value: id, label: name }));
+  const folderOptions = folders
+    .filter(({ id }) => id === filter.folderId || feeds.some((feed) => feed.folderId === id))
+    .map(({ id, name }) => ({ value: id, label: name }));
   const feedOptions = feeds
     .filter((feed) => filter.folderId === undefined || feed.folderId === filter.folderId)
     .map(({ id, title, imageUrl }) => ({
