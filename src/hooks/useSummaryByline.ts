@@ -2,6 +2,7 @@ import { estimateListeningSec } from '../speech/listeningTime';
 import type { Summary } from '../types';
 import { formatCount, formatDay, formatDuration, joinMetadata } from '../utils/formatting';
 import { measureText } from '../utils/measureText';
+import { useClockText } from './useClockText';
 import { useVoicePrefs } from './useVoicePrefs';
 
 /** "Today · 12 stories · 3 min listen". */
@@ -9,8 +10,9 @@ export function useSummaryByline({ articleIds, createdAt, text }: Summary): stri
   const duration = formatDuration(
     useVoicePrefs((prefs) => estimateListeningSec(measureText(text), prefs)),
   );
+  const day = useClockText(() => formatDay(createdAt));
   return joinMetadata(
-    formatDay(createdAt),
+    day,
     formatCount(articleIds.length, 'story', 'stories'),
     `${duration} listen`,
   );

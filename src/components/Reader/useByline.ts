@@ -1,4 +1,5 @@
 import type { ArticleDetail } from '../../database/repositories/articleRepository';
+import { useClockText } from '../../hooks/useClockText';
 import { useListeningTime } from '../../hooks/useListeningTime';
 import { formatDay, formatTime, joinMetadata } from '../../utils/formatting';
 
@@ -10,11 +11,12 @@ function preventWrapping(text: string): string {
 export function useByline(article: ArticleDetail): string {
   const { author, content, feed, publishedAt } = article;
   const duration = useListeningTime({ ...article, feedSpeed: feed.voiceSpeed });
+  const day = useClockText(() => formatDay(publishedAt));
   const translationLabel =
     content.translationEngine === 'google' ? 'Powered by Google Translate' : 'Translated';
   return joinMetadata(
     author,
-    preventWrapping(`${formatDay(publishedAt)}, ${formatTime(publishedAt)}`),
+    preventWrapping(`${day}, ${formatTime(publishedAt)}`),
     duration && preventWrapping(`${duration} listen`),
     content.translationActive && preventWrapping(translationLabel),
   );

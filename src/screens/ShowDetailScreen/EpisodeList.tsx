@@ -5,8 +5,9 @@ import { EpisodeRow } from '../../components/EpisodeRow';
 import { EpisodeSheet } from '../../components/EpisodeSheet';
 import { QueryContent } from '../../components/QueryContent';
 import { RefreshControl } from '../../components/RefreshControl';
-import type { EpisodeFilter } from '../../database/repositories/episodeRepository';
+import type { EpisodeFilter, EpisodeListItem } from '../../database/repositories/episodeRepository';
 import type { Show } from '../../database/repositories/showRepository';
+import { useClockText } from '../../hooks/useClockText';
 import { useLibraryRefresh } from '../../hooks/useLibraryRefresh';
 import { useNextPageLoader } from '../../hooks/useNextPageLoader';
 import { useShowEpisodesQuery } from '../../queries/episodeQueries';
@@ -26,6 +27,11 @@ interface EpisodeListProps {
   header: ReactNode;
 }
 
+function DatedEpisodeRow(props: { episode: EpisodeListItem; onPress: () => void }): ReactNode {
+  const day = useClockText(() => formatDay(props.episode.publishedAt));
+  return <EpisodeRow {...props} overline={day} />;
+}
+
 export function EpisodeList({ show, searchText, header }: EpisodeListProps): ReactNode {
   const styles = useStyles();
   const [subset, setSubset] = useState<EpisodeFilter['subset']>('all');
@@ -43,11 +49,7 @@ export function EpisodeList({ show, searchText, header }: EpisodeListProps): Rea
             keyExtractor={(episode) => String(episode.id)}
             renderItem={({ item }) => (
               <View style={CENTERED_COLUMN}>
-                <EpisodeRow
-                  episode={item}
-                  overline={formatDay(item.publishedAt)}
-                  onPress={() => setOpenEpisodeId(item.id)}
-                />
+                <DatedEpisodeRow episode={item} onPress={() => setOpenEpisodeId(item.id)} />
               </View>
             )}
             ListHeaderComponent={

@@ -10,6 +10,7 @@ import { ScrollColumn } from '../../components/ScrollColumn';
 import { ShowRow } from '../../components/ShowRow';
 import type { ShowListItem } from '../../database/repositories/showRepository';
 import { describeFeedError } from '../../feeds/feedError';
+import { useClockText } from '../../hooks/useClockText';
 import { useSubscribedShowsQuery, useUnplayedLabelLookup } from '../../queries/showQueries';
 import { formatDay, joinMetadata } from '../../utils/formatting';
 
@@ -39,6 +40,17 @@ function describeShow(
   );
 }
 
+interface SubscribedShowRowProps {
+  show: ShowListItem;
+  unplayedLabel: string | null;
+}
+
+function SubscribedShowRow({ show, unplayedLabel }: SubscribedShowRowProps): ReactNode {
+  const subtitle = useClockText(() => describeShow(show, unplayedLabel));
+  const subtitleColor = show.feed.errorCode ? 'error' : undefined;
+  return <ShowRow show={show.feed} subtitle={subtitle} subtitleColor={subtitleColor} />;
+}
+
 function ShowList({ shows }: { shows: ShowListItem[] }): ReactNode {
   const { navigate } = useNavigation();
   const getUnplayedLabel = useUnplayedLabelLookup();
@@ -56,11 +68,10 @@ function ShowList({ shows }: { shows: ShowListItem[] }): ReactNode {
   return (
     <View>
       {shows.map((show) => (
-        <ShowRow
+        <SubscribedShowRow
           key={show.feed.id}
-          show={show.feed}
-          subtitle={describeShow(show, getUnplayedLabel(show.feed.id))}
-          subtitleColor={show.feed.errorCode ? 'error' : undefined}
+          show={show}
+          unplayedLabel={getUnplayedLabel(show.feed.id)}
         />
       ))}
     </View>

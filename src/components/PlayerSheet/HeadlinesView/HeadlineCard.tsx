@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Headline } from '../../../database/repositories/headlineRepository';
+import { useClockText } from '../../../hooks/useClockText';
 import { useListeningTime } from '../../../hooks/useListeningTime';
 import { useServices } from '../../../hooks/useServices';
 import { formatAge, joinMetadata } from '../../../utils/formatting';
@@ -18,6 +19,7 @@ export function HeadlineCard({ headline, isSpoken }: HeadlineCardProps): ReactNo
   const { articles } = useServices();
   const listeningTime = useListeningTime(headline);
   const { feedImageUrl, feedTitle, imageUrl, publishedAt, title } = headline;
+  const age = useClockText(() => formatAge(publishedAt));
 
   return (
     <View role="group" aria-label="Current headline" style={styles.card}>
@@ -33,7 +35,7 @@ export function HeadlineCard({ headline, isSpoken }: HeadlineCardProps): ReactNo
             {feedTitle}
           </Text>
           <Text variant="metadata" color="onSurfaceVariant">
-            {joinMetadata(formatAge(publishedAt), listeningTime && `${listeningTime} listen`)}
+            {joinMetadata(age, listeningTime && `${listeningTime} listen`)}
           </Text>
         </View>
       </View>
