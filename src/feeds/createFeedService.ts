@@ -50,7 +50,13 @@ export interface FeedService extends OpmlImporter {
 type Dependencies = FetchDependencies &
   Pick<
     CoreServices,
-    'appLifecycle' | 'database' | 'networkMonitor' | 'settingsStore' | 'fileStore' | 'fileExchange'
+    | 'appLifecycle'
+    | 'database'
+    | 'networkMonitor'
+    | 'settingsStore'
+    | 'fileStore'
+    | 'fileExchange'
+    | 'notices'
   >;
 
 export function createFeedService(dependencies: Dependencies): FeedService {

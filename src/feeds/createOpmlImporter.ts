@@ -1,6 +1,7 @@
 import type { CoreServices } from '../core/createCoreServices';
 import type { FileLocation } from '../core/fileStore';
 import type { ReadonlyStore } from '../stores/createPersistedStore';
+import { truncateText } from '../utils/truncateText';
 import { type ImportDependencies, importOpml, type ImportReport } from './importOpml';
 import { type OpmlFile, type ParsedOpml, parseOpml, readOpmlFile } from './parseOpml';
 import { createProgressStore, type Progress } from './progressStore';
@@ -15,10 +16,19 @@ export interface OpmlImporter {
 /** A copy of the file, which exists until its import has settled. */
 const PENDING_FILE: FileLocation = { directory: 'imports', name: 'pending.opml' };
 
+const MAX_TITLES_LENGTH = 80;
+
+/** Gives no counts, because `report` counts the feeds from before the interruption as skipped. */
+function describeResumedImport(report: ImportReport): string {
+  if (report.errors.length === 0) return 'Import finished';
+  const titles = report.errors.map(({ title }) => title).join(', ');
+  return `Import finished. Couldn’t add ${truncateText(titles, MAX_TITLES_LENGTH)}`;
+}
+
 export function createOpmlImporter(
-  dependencies: ImportDependencies & Pick<CoreServices, 'fileStore'>,
+  dependencies: ImportDependencies & Pick<CoreServices, 'fileStore' | 'notices'>,
 ): OpmlImporter {
-  const { fileStore } = dependencies;
+  const { fileStore, notices } = dependencies;
   const importStore = createProgressStore();
   /** Once true, `PENDING_FILE` is this process's own. */
   let hasStartedImport = false;
@@ -45,9 +55,10 @@ export function createOpmlImporter(
     async resumeImport() {
       const [file] = await fileStore.listFiles(PENDING_FILE.directory);
       if (!file || hasStartedImport) return;
-      await runImport(async () =>
+      const report = await runImport(async () =>
         parseOpml(await fileStore.readFileHeader(PENDING_FILE, file.byteCount)),
       );
+      notices.showNotice(describeResumedImport(report));
     },
   };
 }

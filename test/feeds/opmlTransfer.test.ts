@@ -37,18 +37,35 @@ test('imports a feed into its folder, under the title in the file', async () => 
   expect(await listFeeds()).toMatchObject([{ title: 'Mine', folderId: folder.id }]);
 });
 
-test('the refresh after a restart completes an interrupted import', async () => {
+async function createInterruptedImport() {
   const fixture = await createOpmlFixture();
   await new Promise<void>((resolve) => {
     fixture.httpServer.setRoute(FEED_URL, () => new Promise(() => resolve()));
     void fixture.importOutlines(FEED_OUTLINE);
   });
+  return fixture;
+}
+
+test('the refresh after a restart completes an interrupted import', async () => {
+  const fixture = await createInterruptedImport();
   fixture.publishItems([buildArticleItem('Ferry')]);
   const { library } = await restartTestApp(fixture);
 
   await library.refreshLibrary();
 
   expect(await fixture.listArticles()).toMatchObject([{ title: 'Ferry' }]);
+});
+
+test('a resumed import names the feeds that it could not add', async () => {
+  const fixture = await createInterruptedImport();
+  fixture.httpServer.setRoute(FEED_URL, { status: 404 });
+  const { library, shownNotices } = await restartTestApp(fixture);
+
+  await library.refreshLibrary();
+
+  expect(shownNotices).toMatchObject([
+    { message: `Import finished. Couldn’t add ${new URL(FEED_URL).host}` },
+  ]);
 });
 
 test('a restart does not repeat a completed import', async () => {
