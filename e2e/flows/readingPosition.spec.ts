@@ -88,6 +88,18 @@ test('the Enhanced view takes the position of the Standard view', async ({ page 
   await expect(page.getByRole('heading', { name: TITLES.nightTrains })).not.toBeInViewport();
 });
 
+test('the Standard view keeps a position within a gallery', async ({ page }) => {
+  const caption = getStandardText(page, 'First light on the red cliffs.');
+  await chooseMenuItem(page, 'Story options', 'Standard view');
+  await expect(getStandardText(page)).toBeInViewport();
+  await caption.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await chooseMenuItem(page, 'Story options', 'Enhanced view');
+
+  await chooseMenuItem(page, 'Story options', 'Standard view');
+
+  await expect(caption).toBeInViewport();
+});
+
 test.describe('on a tablet', () => {
   test.use({ viewport: VIEWPORTS.tablet });
   test.beforeEach(async ({ page }) => {

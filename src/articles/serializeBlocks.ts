@@ -16,11 +16,17 @@ import { renderElement, renderStartTag, renderTextElement } from './renderElemen
 
 /**
  * Converts blocks to escaped HTML in the server's format, from which `parseBlocks` restores them.
- * The element of each text block has its index in `data-index`.
+ * The element of each text block has its index in `data-index`. `wrapBlock` can replace the HTML of
+ * each block.
  */
-export function serializeBlocks(blocks: Block[]): string {
+export function serializeBlocks(
+  blocks: Block[],
+  wrapBlock: (html: string, block: Block, index: number) => string = (html) => html,
+): string {
   const elements = blocks.map(
-    (block, index) => renderContainerTags(blocks[index - 1], block) + renderBlock(block, index),
+    (block, index) =>
+      renderContainerTags(blocks[index - 1], block) +
+      wrapBlock(renderBlock(block, index), block, index),
   );
   return elements.join('') + renderContainerTags(blocks.at(-1), undefined);
 }

@@ -33,8 +33,7 @@ function isAllText({ type }: Block): boolean {
 }
 
 /** Unless a block `isAllText`, an offset into it is a percentage of its height. */
-function getBlockLength(list: BlockList, blockIndex: number): number {
-  const block = list.props.data?.[blockIndex];
+export function getBlockLength(block: Block | undefined): number {
   return block && isAllText(block) ? getBlockText(block).length : 100;
 }
 
@@ -51,7 +50,7 @@ export function getRangePosition(list: BlockList, range: TextRange): TextPositio
 export function estimateTop(list: BlockList, { blockIndex, startOffset }: TextPosition): number {
   const layout = list.getLayout(blockIndex);
   if (!layout) return 0;
-  const fraction = startOffset / getBlockLength(list, blockIndex);
+  const fraction = startOffset / getBlockLength(list.props.data?.[blockIndex]);
   return list.getFirstItemOffset() + layout.y + layout.height * fraction;
 }
 
@@ -63,7 +62,8 @@ export function estimatePosition(list: BlockList, top: number): TextPosition {
   const layout = list.getLayout(blockIndex);
   if (!layout) return START_POSITION;
   const fraction = clamp((y - layout.y) / layout.height, 0, 1);
-  return { blockIndex, startOffset: Math.round(fraction * getBlockLength(list, blockIndex)) };
+  const blockLength = getBlockLength(list.props.data?.[blockIndex]);
+  return { blockIndex, startOffset: Math.round(fraction * blockLength) };
 }
 
 /** Scrolls `position` to `margin` below the top of the viewport. */

@@ -1,10 +1,11 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
-import { type ArticleImage, TITLE_BLOCK_INDEX } from '../../articles/blocks';
+import { type ArticleImage, type Block, TITLE_BLOCK_INDEX } from '../../articles/blocks';
 import type { ArticleDocument } from '../../articles/buildArticleDocument';
 import { renderElement, renderTextElement } from '../../articles/renderElement';
 import { serializeBlocks } from '../../articles/serializeBlocks';
 import type { TextPosition } from '../../narration/buildNarration';
+import { getBlockLength } from '../NarratedList/textPositions';
 import { PAGE_SCRIPT } from './pageScript';
 
 /** Allows media, the inline style sheet and, by its hash, `PAGE_SCRIPT` alone. */
@@ -17,6 +18,12 @@ function buildContentSecurityPolicy(): string {
     "style-src 'unsafe-inline'",
     `script-src 'sha256-${scriptHash}'`,
   ].join('; ');
+}
+
+/** Lets a position lie in a gallery, a table or code, as it can in a text block's own element. */
+function addPositionWrapper(html: string, block: Block, index: number): string {
+  if (block.type === 'text') return html;
+  return renderElement('div', html, { 'data-index': index, 'data-length': getBlockLength(block) });
 }
 
 interface PageOptions {
@@ -44,5 +51,5 @@ ${renderTextElement('h1', document.title, { 'data-index': TITLE_BLOCK_INDEX, dir
 ${renderTextElement('p', byline)}
 </header>
 ${leadImage ? serializeBlocks([{ type: 'image', image: leadImage }]) : ''}
-<article dir="auto">${serializeBlocks(document.blocks)}</article>`;
+<article dir="auto">${serializeBlocks(document.blocks, addPositionWrapper)}</article>`;
 }

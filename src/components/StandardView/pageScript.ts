@@ -1,16 +1,21 @@
 /**
  * Opens the page at the `TextPosition` in the script's `data-position`, and posts each new one. The
- * anchor is a point in a block, which stays at the top when images load or the width changes.
+ * anchor is a point in a block, which stays `margin` below the top when images load or the width
+ * changes.
  */
 const POSITION_SCRIPT = `
 const { blockIndex, startOffset } = JSON.parse(document.currentScript.dataset.position);
 let anchor = null;
 let anchorWidth = innerWidth;
 
+function getBlockLength(block) {
+  return Number(block.dataset.length ?? block.textContent.length);
+}
+
 function scrollToAnchor() {
   anchorWidth = innerWidth;
   const box = anchor?.block.getBoundingClientRect();
-  const distance = box ? box.top + anchor.fraction * box.height : 0;
+  const distance = box ? box.top + anchor.fraction * box.height - anchor.margin : 0;
   if (Math.abs(distance) > 1) scrollBy(0, distance);
 }
 
@@ -19,7 +24,7 @@ addEventListener('DOMContentLoaded', () => {
   const block = blocks.find(({ dataset }) => dataset.index >= blockIndex) ?? blocks.at(-1);
   if (blockIndex >= 0) {
     const offset = Number(block.dataset.index) === blockIndex ? startOffset : 0;
-    anchor = { block, fraction: offset / block.textContent.length };
+    anchor = { block, fraction: offset / getBlockLength(block), margin: 0 };
   }
   new ResizeObserver(scrollToAnchor).observe(document.documentElement);
 
@@ -27,10 +32,10 @@ addEventListener('DOMContentLoaded', () => {
     const block = blocks.find((element) => element.getBoundingClientRect().bottom > 0);
     if (!block || innerWidth !== anchorWidth) return;
     const { top, height } = block.getBoundingClientRect();
-    anchor = { block, fraction: -top / height };
+    anchor = { block, fraction: Math.max(0, -top / height), margin: Math.max(0, top) };
     window.ReactNativeWebView?.postMessage(JSON.stringify({
       blockIndex: Number(block.dataset.index),
-      startOffset: Math.max(0, Math.round(anchor.fraction * block.textContent.length)),
+      startOffset: Math.round(anchor.fraction * getBlockLength(block)),
       isAtEnd: document.querySelector('article').getBoundingClientRect().bottom <= innerHeight,
     }));
   });
@@ -43,7 +48,7 @@ addEventListener('DOMContentLoaded', () => {
  */
 export const PAGE_SCRIPT = `${POSITION_SCRIPT}
 function markRange({ blockIndex, startOffset, endOffset }) {
-  const block = document.querySelector('[data-index="' + blockIndex + '"]');
+  const block = document.querySelector('[data-index="' + blockIndex + '"]:not([data-length])');
   if (!block) return;
   const walker = document.createTreeWalker(block);
   const ranges = [];
