@@ -1,5 +1,6 @@
 import type { ImageLoadEventData } from 'expo-image';
 import { useState } from 'react';
+import { PixelRatio } from 'react-native';
 import { useFailedImageUrls } from './useFailedImageUrls';
 
 interface WideImage {
@@ -11,6 +12,8 @@ interface WideImage {
 
 /** In pixels. A narrower image would be blurred at the width of a column. */
 const MIN_WIDE_IMAGE_WIDTH = 400;
+/** In points, on the narrowest phone. */
+const MIN_COLUMN_WIDTH = 280;
 
 /** Decides whether `imageUrl` can span a column, from the events of the image that shows it. */
 export function useWideImage(imageUrl: string | null): WideImage {
@@ -26,7 +29,9 @@ export function useWideImage(imageUrl: string | null): WideImage {
   return {
     status: getStatus(),
     onLoad({ source }) {
-      if (source.width < MIN_WIDE_IMAGE_WIDTH) setSmallUrl(imageUrl);
+      // Android reports the width after downscaling to the view, which is narrow at a low density.
+      const columnWidth = PixelRatio.getPixelSizeForLayoutSize(MIN_COLUMN_WIDTH);
+      if (source.width < Math.min(MIN_WIDE_IMAGE_WIDTH, columnWidth)) setSmallUrl(imageUrl);
     },
     onError() {
       if (imageUrl !== null) addFailedUrl(imageUrl);

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { PixelRatio } from 'react-native';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
 import { openScreen, renderApp, settleApp } from './renderApp';
 
@@ -36,6 +37,15 @@ test.each([
   act(() => listImages(IMAGE_URL)[0].props.onLoad({ source: { width } }));
 
   expect(listImages(IMAGE_URL).map(({ props }) => props.style.width)).toEqual([expected]);
+});
+
+test('a lead image that was downscaled to a low-density column stays wide', async () => {
+  await renderApp((await createAppWithArticle()).app);
+  jest.spyOn(PixelRatio, 'get').mockReturnValueOnce(1);
+
+  act(() => listImages(IMAGE_URL)[0].props.onLoad({ source: { width: 340 } }));
+
+  expect(listImages(IMAGE_URL).map(({ props }) => props.style.width)).toEqual(['100%']);
 });
 
 test('the Playlist shows the saved copy of an image that fails to load', async () => {
