@@ -12,13 +12,19 @@ import { useCommand } from '../../queries/useCommand';
 
 export function ResumeButton({ show }: { show: Show }): ReactNode {
   const { playback } = useServices();
-  const { data: episode } = useEpisodeToResumeQuery(show);
+  const { data: episode, refetch } = useEpisodeToResumeQuery(show);
   const isPlaying = usePlaybackState(
     (state) =>
       selectIsPlaying(state) && selectIsAudio(state) && state.currentItem?.feedId === show.id,
   );
   const { mutate: playEpisode } = useCommand({
-    mutationFn: (refId: number) => playback.playItems([{ refType: 'episode', refId }]),
+    async mutationFn() {
+      // A press can precede the query's first result.
+      const loadedEpisode = episode ?? (await refetch()).data;
+      if (loadedEpisode) {
+        await playback.playItems([{ refType: 'episode', refId: loadedEpisode.id }]);
+      }
+    },
   });
 
   if (isPlaying) {
@@ -30,7 +36,7 @@ export function ResumeButton({ show }: { show: Show }): ReactNode {
       isIconFilled
       label={getLabel(episode, show)}
       isDisabled={episode === null}
-      onPress={() => episode && playEpisode(episode.id)}
+      onPress={playEpisode}
     />
   );
 }
