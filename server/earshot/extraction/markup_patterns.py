@@ -67,7 +67,7 @@ ROLE_KEYWORDS = {
         taboola* byline* author authors authorbox autor autoren bio avatar* tags taglist tagcloud
         categories postmeta* logo like likes reactions feedback* helpful calltoaction* upsell*
         convertkit* formkit mailerlite mailpoet klaviyo leadmagnet* authorbio* authorinfo*
-        aboutauthor* auteur auteurs tableofcontent* lwptoc jumplinks jumpto skiplink skipto
+        aboutauthor* auteur auteurs tableofcontent* lwptoc jumpto skiplink skipto
         inhaltsverzeichnis postcta* subnav publicite pubblicita
     """,
     Role.TEASER: """

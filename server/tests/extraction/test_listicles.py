@@ -78,3 +78,11 @@ def test_does_not_speak_a_series_of_links_with_one_kicker():
     article = extract_guide(TITLE, f"{card}<p>{DESCRIPTION}</p>")
 
     assert set(get_block_texts(article)) == {OPENING, CLOSING, *DESCRIPTIONS}
+
+
+def test_speaks_the_described_chapters_of_a_guide():
+    chapters = "".join(f"<h3>{name}</h3><p>{DESCRIPTION.format(name=name)}</p>" for name in NAMES)
+
+    article = extract_content(f'{BODY}<section class="jumplinks">{chapters}</section>{BODY}')
+
+    assert set(get_block_texts(article)) >= DESCRIPTIONS
