@@ -12,7 +12,6 @@ from earshot.extraction.blocks import (
     wrap_text_as_notes,
 )
 from earshot.extraction.document import BLOCK_TAGS, Element
-from earshot.extraction.mojibake import repair_mojibake
 from earshot.extraction.paragraphs import (
     LINE_BREAK,
     PLAIN_STYLE,
@@ -84,7 +83,7 @@ class _Converter:
         if "[" in text and "code" not in style.tags:
             text = SHORTCODE.sub("", text)
         if text and (self._runs or not text.isspace()):
-            run = TextRun(text if text.isascii() else repair_mojibake(text), style)
+            run = TextRun(text, style)
             if self._runs and needs_space(self._runs[-1], run):
                 self._runs.append(SPACE)
             self._runs.append(run)

@@ -8,7 +8,6 @@ from itertools import islice
 from earshot.extraction.conversion import convert_children
 from earshot.extraction.document import Element, get_text, remove_element
 from earshot.extraction.markup_patterns import BOILERPLATE_ROLES, Role
-from earshot.extraction.mojibake import repair_mojibake
 from earshot.extraction.parsing import NON_CONTENT_TAGS, strip_non_content
 from earshot.extraction.roles import classify_element
 from earshot.extraction.text import (
@@ -56,7 +55,7 @@ def select_title(declared_title: str, headline: Element | None, site_names: Iter
     )
     if headline is not None and declared_title in map(collapse_whitespace, headline.itertext()):
         text = declared_title or text
-    return repair_mojibake(text).replace(SOFT_HYPHEN, "").removesuffix(" #").rstrip(" ¶")
+    return text.replace(SOFT_HYPHEN, "").removesuffix(" #").rstrip(" ¶")
 
 
 def measure_overlap(first_key: str, second_key: str) -> float:

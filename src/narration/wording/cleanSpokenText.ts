@@ -6,8 +6,8 @@ import { buildAddressRules, URL_PATTERN } from './rules/addressRules';
 import { AMOUNT_RULES } from './rules/amountRules';
 import { ANNOTATION_RULES } from './rules/annotationRules';
 import { CAPITALS_RULES } from './rules/capitalsRules';
+import { CHARACTER_RULES } from './rules/characterRules';
 import { DATE_RULES } from './rules/dateRules';
-import { ENCODING_RULES } from './rules/encodingRules';
 import { ENGLISH_SHORTHAND_RULES, ENGLISH_WORD_RULES } from './rules/englishShorthandRules';
 import { buildFormulaRules } from './rules/formulaRules';
 import { FRACTION_RULES } from './rules/fractionRules';
@@ -33,7 +33,7 @@ const listPlainTextRules = memoize((language: string): RuleSet[] => [
 ]);
 
 const listRemovalRules = memoize((language: string): RuleSet[] => [
-  ...ENCODING_RULES,
+  ...CHARACTER_RULES,
   ...buildFormulaRules(language),
   ...ANNOTATION_RULES,
 ]);

@@ -1,8 +1,6 @@
 import { and, desc, eq, inArray, isNotNull, ne, notInArray, or, sql } from 'drizzle-orm';
 import type { ApiErrorCode } from '../../../api/apiError';
 import { convertHtmlToText } from '../../../utils/convertHtmlToText';
-import { countWords } from '../../../utils/countWords';
-import { measureText } from '../../../utils/measureText';
 import { addFailure, isRetryDue } from '../../../utils/retryPolicy';
 import { hasPageText } from '../../articleExpressions';
 import type { Database } from '../../createDatabase';
@@ -10,6 +8,7 @@ import type { Article } from '../../entities';
 import { isInQueue } from '../../queueConditions';
 import { articleContents, articles, feeds, offlineSaves } from '../../schema';
 import { updateSearchEntry } from '../../searchIndex';
+import { measureArticle } from './insertion';
 import { NO_TRANSLATION } from './translation';
 
 /** The same request would fail again, so only the user's Retry repeats it. */
@@ -132,10 +131,10 @@ export function storeFullText(database: Database, id: number, fullText: FullText
       .set({ fullHtml, unusedPageHtml })
       .where(eq(articleContents.articleId, id))
       .returning({ excerptHtml: articleContents.excerptHtml });
-    const size = measureText(bodyText, fullHtml ?? content?.excerptHtml);
+    const size = measureArticle(bodyText, fullHtml ?? content?.excerptHtml);
     await transaction
       .update(articles)
-      .set({ ...metadata, ...size, extractState: 'ok', wordCount: countWords(bodyText) })
+      .set({ ...metadata, ...size, extractState: 'ok' })
       .where(eq(articles.id, id));
     const excerptText = fullHtml === null ? '' : convertHtmlToText(content?.excerptHtml ?? '');
     await updateSearchEntry(transaction, id, { title: metadata.title, bodyText, excerptText });

@@ -1,19 +1,9 @@
 import { decodeHTMLStrict } from 'entities';
 import type { RuleSet } from '../applyRules';
 
-/** Repairs the characters that a publisher has encoded wrongly, or chosen for their looks. */
+/** Replaces the characters that are invisible, escaped, or chosen for their looks. */
 // prettier-ignore
-export const ENCODING_RULES: RuleSet[] = [
-  {
-    // Text that was encoded in UTF-8 twice.
-    trigger: /[âÂÃïð]/,
-    rules: [
-      [/â\u0080[\u0098\u0099]|â€[™˜]/g, '’'], [/â\u0080[\u0093\u0094]|â€[“”]/g, '—'],
-      [/â[€\u0080][œ\u009c]/g, '“'], [/â[€\u0080]\u009d/g, '”'], [/â[€\u0080]¦/g, '…'], [/â[‚\u0082]¬/g, '€'],
-      [/â(?:[\u0080-\u009f][\u0080-¿]|[\u00a0-¿][\u0080-\u009f])|ï¸\u008f?|ð\u009f[\u0080-¿]{2}|Â(?=[\s£°«»]|$)/g, ''],
-      [/Ã[¡-¿]/g, ({ text }) => String.fromCharCode(text.charCodeAt(1) + 0x40)],
-    ],
-  },
+export const CHARACTER_RULES: RuleSet[] = [
   {
     // An entity that was escaped twice.
     trigger: /&#?\w+;/,
