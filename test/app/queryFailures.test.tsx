@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFilledApp } from './createFilledApp';
 import { openScreen, renderApp, settleApp } from './renderApp';
 
@@ -70,4 +70,21 @@ test('shows any other error in a toast', async () => {
   await openScreen('FeedSettings', { feedId: 1 });
 
   expect(shownNotices).toMatchObject([{ action: { label: 'Retry' } }]);
+});
+
+test('no toast repeats the message of the screen’s error state', async () => {
+  const { notices } = await renderWithFailingQuery('from "articles"');
+
+  act(() => notices.showError(new Error('disk I/O error')));
+
+  expect(screen.getAllByText(/^Something went wrong/)).toHaveLength(1);
+});
+
+test('the error state of an unfocused screen suppresses no toast', async () => {
+  const { notices } = await renderWithFailingQuery('from "articles"');
+  await openScreen('Privacy');
+
+  act(() => notices.showError(new Error('disk I/O error')));
+
+  expect(screen.getAllByText(/^Something went wrong/)).toHaveLength(1);
 });

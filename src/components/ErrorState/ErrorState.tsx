@@ -6,6 +6,7 @@ import { useMarkErrorShown } from '../../queries/queryErrors';
 import { joinMetadata } from '../../utils/formatting';
 import { getUserMessage } from '../../utils/userError';
 import { EmptyState } from '../EmptyState';
+import { useSuppressToast } from '../ToastHost';
 
 interface ErrorStateProps {
   error: unknown;
@@ -20,6 +21,7 @@ export function ErrorState({
 }: ErrorStateProps): ReactNode {
   useMarkErrorShown(error);
   const message = getUserMessage(error);
+  useSuppressToast(message);
   useVoiceOverAnnouncement(joinMetadata(title, message), { isAlert: true });
   return (
     <EmptyState

@@ -1,15 +1,85 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useEffect, useId } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { useLayerAccessibility } from './layerStack';
+import Animated, { FadeOut } from 'react-native-reanimated';
+import {
+  HostIdContext,
+  type Layer,
+  removeLayer,
+  useHasOpenLayer,
+  useIsTopLayer,
+  useLayers,
+} from './layerStack';
+import { styles } from './ModalHost.styles';
+
+export const EXIT_DURATION_MS = 200;
+/** Reanimated skips it when the system reduces motion. */
+const EXIT_ANIMATION = FadeOut.duration(EXIT_DURATION_MS);
+
+/** React Native's `View` ignores `aria-modal`, so all but the top layer are hidden explicitly. */
+function getAccessibilityProps(isHidden: boolean): AccessibilityProps {
+  return {
+    accessibilityElementsHidden: isHidden,
+    importantForAccessibility: isHidden ? 'no-hide-descendants' : 'no',
+  };
+}
+
+/**
+ * An `exiting` view keeps its last props. Its parent therefore outlives it, unlike that of Paper's
+ * `Portal`, and excludes it from touches and screen readers.
+ */
+function LayerView({ id, content }: Layer): ReactNode {
+  const isTopLayer = useIsTopLayer(id);
+  const isClosing = content === null;
+
+  useEffect(() => {
+    if (!isClosing) return undefined;
+    const timeoutId = setTimeout(() => removeLayer(id), EXIT_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [id, isClosing]);
+
+  return (
+    <View
+      {...getAccessibilityProps(!isTopLayer)}
+      role="dialog"
+      aria-label={content?.label}
+      // `false` would override `accessibilityElementsHidden`.
+      aria-hidden={isClosing || undefined}
+      onAccessibilityEscape={content?.onClose}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, isClosing && styles.closingLayer]}
+    >
+      {content && (
+        <Animated.View exiting={EXIT_ANIMATION} style={StyleSheet.absoluteFill}>
+          {content.children}
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+function LayerStack({ hostId }: { hostId: string }): ReactNode {
+  const layers = useLayers().filter((layer) => layer.hostId === hostId);
+  return layers.map((layer) => <LayerView key={layer.id} {...layer} />);
+}
 
 /** Renders each `ModalLayer` within `children` on top of them. */
 export function ModalHost({ children }: PropsWithChildren): ReactNode {
+  const hostId = useId();
+  const isCovered = useHasOpenLayer();
   return (
-    <Portal.Host>
-      <View {...useLayerAccessibility()} collapsable={false} style={StyleSheet.absoluteFill}>
-        {children}
-      </View>
-    </Portal.Host>
+    <HostIdContext value={hostId}>
+      {/* Menus render in this host, where they have the same contexts as the layers. */}
+      <Portal.Host>
+        <View
+          {...getAccessibilityProps(isCovered)}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
+          {children}
+        </View>
+        <LayerStack hostId={hostId} />
+      </Portal.Host>
+    </HostIdContext>
   );
 }

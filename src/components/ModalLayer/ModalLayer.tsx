@@ -1,36 +1,16 @@
-import { type PropsWithChildren, type ReactNode, useId, useLayoutEffect } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { type ReactNode, use, useId, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
-import { pushLayer, useLayerAccessibility } from './layerStack';
+import { HostIdContext, type LayerContent, upsertLayer } from './layerStack';
 
-interface ModalLayerProps extends PropsWithChildren {
-  /** Announced by screen readers. */
-  label: string;
-  /** Called for the back button and a screen reader's escape gesture. */
-  onClose: () => void;
-}
-
-/** Covers the window while it is mounted. */
-export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactNode {
-  const layerId = useId();
-  useBackButton(onClose);
-  useLayoutEffect(() => pushLayer(layerId), [layerId]);
-  // A layout effect precedes the portal's content, so a field with `autoFocus` keeps its focus.
+/** Covers the window while it is mounted, and then fades out. `ModalHost` renders its children. */
+export function ModalLayer(content: LayerContent): ReactNode {
+  const id = useId();
+  const hostId = use(HostIdContext);
+  useBackButton(content.onClose);
+  useLayoutEffect(() => upsertLayer({ id, hostId, content }), [id, hostId, content]);
+  useLayoutEffect(() => () => upsertLayer({ id, hostId, content: null }), [id, hostId]);
+  // This runs before `ModalHost` mounts the children, so a field with `autoFocus` keeps its focus.
   useLayoutEffect(() => Keyboard.dismiss(), []);
-
-  return (
-    <Portal>
-      <View
-        {...useLayerAccessibility(layerId)}
-        role="dialog"
-        aria-label={label}
-        onAccessibilityEscape={onClose}
-        collapsable={false}
-        style={StyleSheet.absoluteFill}
-      >
-        {children}
-      </View>
-    </Portal>
-  );
+  return null;
 }

@@ -1,28 +1,51 @@
-import type { AccessibilityProps } from 'react-native';
+import { createContext, type PropsWithChildren } from 'react';
 import { createStore, useStore } from 'zustand';
 
-/** The ids of the open layers, from bottom to top. */
-const layerStore = createStore<{ layerIds: string[] }>(() => ({ layerIds: [] }));
-
-/** Returns a function that removes `layerId` from the stack. */
-export function pushLayer(layerId: string): () => void {
-  layerStore.setState(({ layerIds }) => ({ layerIds: [...layerIds, layerId] }));
-  return () =>
-    layerStore.setState(({ layerIds }) => ({ layerIds: layerIds.filter((id) => id !== layerId) }));
+export interface LayerContent extends PropsWithChildren {
+  /** Announced by screen readers. */
+  label: string;
+  /** Called for the back button and a screen reader's escape gesture. */
+  onClose: () => void;
 }
 
-/**
- * Returns the props that hide the layer `layerId`, or without it the screens, from screen readers
- * while another layer is on top. React Native's `View` ignores `aria-modal`.
- */
-export function useLayerAccessibility(layerId?: string): AccessibilityProps {
-  const isCovered = useStore(layerStore, ({ layerIds }) => layerIds.at(-1) !== layerId);
-  return {
-    accessibilityElementsHidden: isCovered,
-    importantForAccessibility: isCovered ? 'no-hide-descendants' : 'no',
-  };
+export interface Layer {
+  id: string;
+  hostId: string;
+  /** Null during the exit animation. */
+  content: LayerContent | null;
+}
+
+/** Keeps the host of an error boundary's fallback from rendering the layers of the failed tree. */
+export const HostIdContext = createContext('');
+
+/** `layers` is ordered from bottom to top. */
+const layerStore = createStore<{ layers: Layer[] }>(() => ({ layers: [] }));
+
+/** Replaces the layer with the same `id`, or else adds `layer` on top. */
+export function upsertLayer(layer: Layer): void {
+  layerStore.setState(({ layers }) => ({
+    layers: layers.some(({ id }) => id === layer.id)
+      ? layers.map((other) => (other.id === layer.id ? layer : other))
+      : [...layers, layer],
+  }));
+}
+
+export function removeLayer(layerId: string): void {
+  layerStore.setState(({ layers }) => ({ layers: layers.filter(({ id }) => id !== layerId) }));
+}
+
+function findTopLayerId({ layers }: { layers: Layer[] }): string | undefined {
+  return layers.findLast(({ content }) => content !== null)?.id;
+}
+
+export function useLayers(): Layer[] {
+  return useStore(layerStore).layers;
+}
+
+export function useIsTopLayer(layerId: string): boolean {
+  return useStore(layerStore, (state) => findTopLayerId(state) === layerId);
 }
 
 export function useHasOpenLayer(): boolean {
-  return useStore(layerStore, ({ layerIds }) => layerIds.length > 0);
+  return useStore(layerStore, (state) => findTopLayerId(state) !== undefined);
 }

@@ -1,7 +1,15 @@
-import { createStyleHook, FLOATING_SHADOW, OPACITY, RADII, SPACING } from '../../theme';
+import {
+  createStyleHook,
+  FIXED_COLORS,
+  FLOATING_SHADOW,
+  OPACITY,
+  RADII,
+  SPACING,
+} from '../../theme';
 
 export const useStyles = createStyleHook((colors) => ({
-  clearBackdrop: { backgroundColor: 'transparent' },
+  backdrop: { backgroundColor: 'transparent' },
+  scrim: { backgroundColor: FIXED_COLORS.scrim },
   background: {
     ...FLOATING_SHADOW,
     borderTopLeftRadius: RADII.sheet,

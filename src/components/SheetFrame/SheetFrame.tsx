@@ -4,10 +4,16 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  clamp,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT, SPACING } from '../../theme';
-import { ModalLayer } from '../ModalLayer';
+import { EXIT_DURATION_MS, ModalLayer } from '../ModalLayer';
 import { useStyles } from './SheetFrame.styles';
 
 interface SheetFrameProps {
@@ -35,23 +41,24 @@ const FULL_SCREEN_PROPS = {
   style: undefined,
 };
 
+const EXIT_ANIMATION = SlideOutDown.duration(EXIT_DURATION_MS);
+
+/** Only receives the press. It slides out with the sheet, so `SheetFrame` draws the scrim. */
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const styles = useStyles();
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessibilityLabel="Close sheet"
+      style={[props.style, styles.backdrop]}
     />
   );
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[style, useStyles().background]} />;
-}
-
-function ClearBackdrop(props: BottomSheetBackdropProps): ReactNode {
-  return <Backdrop {...props} style={[props.style, useStyles().clearBackdrop]} />;
 }
 
 function Handle(): ReactNode {
@@ -68,32 +75,41 @@ export function SheetFrame({
   hasClearBackdrop = false,
   children,
 }: SheetFrameProps): ReactNode {
+  const styles = useStyles();
+  const animatedIndex = useSharedValue(-1);
+  const scrimOpacity = useAnimatedStyle(() => ({ opacity: clamp(animatedIndex.get() + 1, 0, 1) }));
   const insets = useSafeAreaInsets();
   const snapPoints = [maxHeight ?? '100%'];
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - LAYOUT.columnWidth) / 2);
 
   return (
     <ModalLayer label={label} onClose={onClose}>
-      <BottomSheet
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        snapPoints={isFullHeight ? snapPoints : undefined}
-        enableDynamicSizing={!isFullHeight}
-        // A full-height sheet holds sliders and its own scrolling, so only its handle drags it.
-        enableContentPanningGesture={!isFullHeight}
-        enablePanDownToClose
-        activeOffsetY={VERTICAL_ACTIVATION_RANGE}
-        topInset={insets.top + SPACING.xl}
-        onClose={onClose}
-        backdropComponent={hasClearBackdrop ? ClearBackdrop : Backdrop}
-        backgroundComponent={Background}
-        handleComponent={Handle}
-        style={{ marginHorizontal }}
-        {...(isFullScreen && FULL_SCREEN_PROPS)}
-      >
-        {children}
-      </BottomSheet>
+      {!hasClearBackdrop && (
+        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimOpacity]} />
+      )}
+      <Animated.View exiting={EXIT_ANIMATION} style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          animatedIndex={animatedIndex}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          snapPoints={isFullHeight ? snapPoints : undefined}
+          enableDynamicSizing={!isFullHeight}
+          // A full-height sheet holds sliders and its own scrolling, so only its handle drags it.
+          enableContentPanningGesture={!isFullHeight}
+          enablePanDownToClose
+          activeOffsetY={VERTICAL_ACTIVATION_RANGE}
+          topInset={insets.top + SPACING.xl}
+          onClose={onClose}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          style={{ marginHorizontal }}
+          {...(isFullScreen && FULL_SCREEN_PROPS)}
+        >
+          {children}
+        </BottomSheet>
+      </Animated.View>
     </ModalLayer>
   );
 }

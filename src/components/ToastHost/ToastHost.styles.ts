@@ -11,9 +11,10 @@ export const useStyles = createStyleHook((colors) => ({
     paddingVertical: SPACING.md,
     borderRadius: RADII.sheet,
     backgroundColor: colors.onSurface,
-    // Only the action receives touches, so that the controls under the toast stay usable.
-    pointerEvents: 'box-none',
   },
+  // Only the action receives touches, so that the controls under the toast stay usable.
+  visible: { pointerEvents: 'box-none' },
+  closing: { pointerEvents: 'none' },
   messageArea: { flexShrink: 1, pointerEvents: 'none' },
   message: { fontFamily: FONTS.sansMedium },
   action: { textDecorationLine: 'underline' },

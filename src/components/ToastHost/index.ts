@@ -1,2 +1,3 @@
+export { useSuppressToast } from './renderedMessages';
 export { ToastHost } from './ToastHost';
 export { useTopToasts } from './toastPosition';
