@@ -26,12 +26,18 @@ function formatColor(channels: Channels): string {
   return `#${bytes.map((byte) => byte.toString(16).padStart(2, '0')).join('')}`;
 }
 
-/** Returns the hue of `color` at a relative `luminance`, which alone decides a WCAG contrast. */
-function createTint(color: string, luminance: number): string {
+/**
+ * Returns the hue of `color` at a relative `luminance`, which alone decides a WCAG contrast.
+ * Averaging dulls a cover's colours. The default `exponent` restores their saturation in a dark
+ * tint, and makes a light one pastel.
+ */
+function createTint(
+  color: string,
+  luminance: number,
+  exponent = luminance < 0.2 ? 2.2 : 0.6,
+): string {
   const channels = parseColor(color);
   const maxValue = Math.max(...channels);
-  // Averaging dulls a cover's colours. A dark tint restores their saturation, and a light one is pastel.
-  const exponent = luminance < 0.2 ? 2.2 : 0.6;
   const hue = mapChannels(channels, (value) =>
     maxValue === 0 ? 1 : WHITE_SHARE + (1 - WHITE_SHARE) * (value / maxValue) ** exponent,
   );
@@ -48,6 +54,11 @@ function createTint(color: string, luminance: number): string {
 /** The top of a show's page. Only `onSurface` has the required contrast on it. */
 export function getPageTint(coverColor: string, colors: Colors): string {
   return createTint(coverColor, isDarkPalette(colors) ? 0.03 : 0.68);
+}
+
+/** The hue of `iconColor` at the luminance of `ACCENT_COLORS`, which is visible in every theme. */
+export function getAccentTint(iconColor: string): string {
+  return createTint(iconColor, 0.13, 1.4);
 }
 
 /** The episode Player is dark in every theme. One object per colour, as `createStyleHook` needs. */

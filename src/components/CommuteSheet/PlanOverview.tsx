@@ -12,18 +12,16 @@ import {
 } from '../../commute/commutePlan';
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { isArticleRef } from '../../queue/queueRefs';
-import { ACCENT_COLORS } from '../../theme';
 import { formatCount, formatDuration, joinMetadata } from '../../utils/formatting';
 import { IconLabel } from '../IconLabel';
 import { useStyles } from './CommuteSheet.styles';
+import { SourceSegment } from './SourceSegment';
 
 interface PlanOverviewProps {
   items: CommuteItem[];
   request: CommuteRequest;
   isMeasuring: boolean;
 }
-
-const SEGMENT_COLORS = Object.values(ACCENT_COLORS);
 
 /** The journey as a bar with a segment for each item, and whether the plan needs a connection. */
 export function PlanOverview({ items, request, isMeasuring }: PlanOverviewProps): ReactNode {
@@ -47,14 +45,8 @@ export function PlanOverview({ items, request, isMeasuring }: PlanOverviewProps)
   return (
     <View style={styles.overview}>
       <View aria-hidden style={styles.timeline}>
-        {articles.map(({ refId, durationSec }, index) => (
-          <View
-            key={refId}
-            style={[
-              styles.segment,
-              { flex: durationSec, backgroundColor: SEGMENT_COLORS[index % SEGMENT_COLORS.length] },
-            ]}
-          />
+        {articles.map((item) => (
+          <SourceSegment key={item.refId} item={item} />
         ))}
         {episodeSec > 0 && (
           <View style={[styles.segment, styles.episodeSegment, { flex: episodeSec }]} />
