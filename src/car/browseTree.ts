@@ -76,7 +76,7 @@ function describeContents(feeds: FeedWithCount[]): string {
   const showCount = feeds.filter(isShow).length;
   const description = joinMetadata(
     unreadCount > 0 && formatCount(unreadCount, 'unread story', 'unread stories'),
-    showCount > 0 && formatCount(showCount, 'podcast'),
+    showCount > 0 && formatCount(showCount, 'show'),
   );
   return description || 'All caught up';
 }
