@@ -157,3 +157,12 @@ test('looking at a provider with no key keeps the chosen one', async ({ page }) 
 
   await expect(page.getByRole('button', { name: /^Provider/ })).toContainText('Mistral');
 });
+
+test('Summarize has the PRO badge and opens PRO on the free tier', async ({ page }) => {
+  await launchApp(page, { scenario: 'sample' });
+  await openArticle(page);
+
+  await pressButton(page, 'Summarize, PRO');
+
+  await expect(page.getByRole('button', { name: 'Unlock forever' })).toBeVisible();
+});

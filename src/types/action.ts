@@ -6,3 +6,9 @@ export interface Action {
   onPress: () => void;
   icon?: LucideIcon;
 }
+
+/** An action of a bar or a menu. */
+export interface IconAction extends Required<Action> {
+  /** Shows the PRO badge. */
+  isLocked?: boolean;
+}

@@ -7,4 +7,6 @@ export const useStyles = createStyleHook((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.primaryContainer,
   },
+  compactBadge: { paddingHorizontal: SPACING.xs, paddingVertical: 0 },
+  compactText: { fontSize: 9, letterSpacing: 0.4 },
 }));

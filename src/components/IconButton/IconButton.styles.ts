@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { LAYOUT, RADII } from '../../theme';
+import { LAYOUT, RADII, SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
   button: {
@@ -9,4 +9,5 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  badge: { position: 'absolute', bottom: SPACING.xxs },
 });

@@ -1,11 +1,11 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
 import type { ColorName } from '../../theme';
-import type { Action } from '../../types';
+import type { IconAction } from '../../types';
 import { IconButton } from '../IconButton';
 import { MenuRow, PopupMenu } from '../PopupMenu';
 
-export interface MenuItem extends Required<Action> {
+export interface MenuItem extends IconAction {
   isDestructive?: boolean;
   isDisabled?: boolean;
 }

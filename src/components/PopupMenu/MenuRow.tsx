@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../../theme';
-import type { Action } from '../../types';
+import type { IconAction } from '../../types';
+import { Badge } from '../Badge';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { MENU_ITEM_ROLE, Touchable } from '../Touchable';
 import { useStyles } from './PopupMenu.styles';
 
-interface MenuRowProps extends Required<Action> {
+interface MenuRowProps extends IconAction {
   /** Called before `onPress`. */
   onClose: () => void;
   detail?: string;
@@ -25,6 +26,7 @@ export function MenuRow({
   iconColor = 'onSurfaceVariant',
   isDestructive,
   isDisabled,
+  isLocked,
 }: MenuRowProps): ReactNode {
   const styles = useStyles();
 
@@ -50,6 +52,7 @@ export function MenuRow({
           </Text>
         )}
       </View>
+      {isLocked && <Badge value="PRO" />}
     </Touchable>
   );
 }

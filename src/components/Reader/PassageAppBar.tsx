@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import Speech from 'lucide-react-native/icons/speech';
 import type { ReactNode } from 'react';
 import { getPassageText } from '../../articles/passages';
 import { useServices } from '../../hooks/useServices';
+import { useSummarizeAction } from '../../hooks/useSummarizeAction';
 import { useCommand } from '../../queries/useCommand';
 import type { Article } from '../../types';
 import { SelectionBar } from '../SelectionBar';
@@ -25,6 +25,7 @@ export function PassageAppBar({ article, selection, onClose }: PassageAppBarProp
   const passage = getPassageText(selection.sentences, selection.narration.document.blocks);
   const sentences = selection.sentences.flatMap(({ text, isCue }) => (isCue ? [] : text));
   const { language } = selection.narration;
+  const summarizeAction = useSummarizeAction({ articleIds: [article.id], passage });
   const { mutate: copyPassage } = useCommand({
     mutationFn: () => setStringAsync(passage),
     onSuccess() {
@@ -40,11 +41,7 @@ export function PassageAppBar({ article, selection, onClose }: PassageAppBarProp
     <SelectionBar
       selectedCount={sentences.length}
       actions={[
-        {
-          label: 'Summarize',
-          icon: Sparkles,
-          onPress: () => navigation.navigate('Summaries', { articleIds: [article.id], passage }),
-        },
+        summarizeAction,
         {
           label: 'Fix pronunciation',
           icon: Speech,

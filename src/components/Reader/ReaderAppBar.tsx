@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
+import { useSummarizeAction } from '../../hooks/useSummarizeAction';
 import { useCommand } from '../../queries/useCommand';
 import { AppBar } from '../AppBar';
 import { IconButton } from '../IconButton';
@@ -17,7 +16,7 @@ interface ReaderAppBarProps extends ReaderMenuProps {
 
 export function ReaderAppBar({ hasBackButton, ...menuProps }: ReaderAppBarProps): ReactNode {
   const { id, saved } = menuProps.article;
-  const navigation = useNavigation();
+  const summarizeAction = useSummarizeAction({ articleIds: [id] });
   const { articles } = useServices();
   const [isAppearanceOpen, setIsAppearanceOpen] = useState(false);
   const { mutate: toggleSaved } = useCommand({
@@ -32,11 +31,7 @@ export function ReaderAppBar({ hasBackButton, ...menuProps }: ReaderAppBarProps)
         onPress={() => setIsAppearanceOpen(true)}
       />
       <TranslateButton article={menuProps.article} />
-      <IconButton
-        icon={Sparkles}
-        label="Summarize"
-        onPress={() => navigation.navigate('Summaries', { articleIds: [id] })}
-      />
+      <IconButton {...summarizeAction} />
       <SaveButton isSaved={saved} onPress={toggleSaved} />
       <ReaderMenu {...menuProps} />
       {isAppearanceOpen && <AppearanceSheet onClose={() => setIsAppearanceOpen(false)} />}

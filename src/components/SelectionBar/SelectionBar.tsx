@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { CENTERED_COLUMN } from '../../theme';
-import type { Action } from '../../types';
+import type { IconAction } from '../../types';
 import { AppBar } from '../AppBar';
 import { IconButton } from '../IconButton';
 
 interface SelectionBarProps {
   selectedCount: number;
-  actions: Required<Action>[];
+  actions: IconAction[];
   onClose: () => void;
 }
 

@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Check from 'lucide-react-native/icons/check';
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { SelectionBar } from '../../components/SelectionBar';
 import { useServices } from '../../hooks/useServices';
+import { useSummarizeAction } from '../../hooks/useSummarizeAction';
 import { useAppendArticlesToQueue } from '../../queries/queueQueries';
 import { useCommand } from '../../queries/useCommand';
 
@@ -16,7 +15,7 @@ interface ArticleSelectionBarProps {
 
 export function ArticleSelectionBar({ articleIds, onClose }: ArticleSelectionBarProps): ReactNode {
   const { articles } = useServices();
-  const navigation = useNavigation();
+  const summarizeAction = useSummarizeAction({ articleIds });
   const queueArticles = useAppendArticlesToQueue();
   const { mutate: markSelectedRead } = useCommand({
     mutationFn: () => articles.setRead(articleIds, true),
@@ -33,8 +32,9 @@ export function ArticleSelectionBar({ articleIds, onClose }: ArticleSelectionBar
   }
 
   function summarizeSelected(): void {
-    navigation.navigate('Summaries', { articleIds });
-    onClose();
+    summarizeAction.onPress();
+    // The selection stays, so that it can be summarized after an unlock.
+    if (!summarizeAction.isLocked) onClose();
   }
 
   return (
@@ -42,7 +42,7 @@ export function ArticleSelectionBar({ articleIds, onClose }: ArticleSelectionBar
       selectedCount={articleIds.length}
       onClose={onClose}
       actions={[
-        { label: 'Summarize selected', icon: Sparkles, onPress: summarizeSelected },
+        { ...summarizeAction, label: 'Summarize selected', onPress: summarizeSelected },
         { label: 'Add selected to Playlist', icon: ListPlus, onPress: queueSelected },
         { label: 'Save selected', icon: Bookmark, onPress: saveSelected },
         { label: 'Mark selected read', icon: Check, onPress: markSelectedRead },

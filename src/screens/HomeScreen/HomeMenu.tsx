@@ -11,6 +11,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useState } from 'react';
 import { OverflowMenu } from '../../components/OverflowMenu';
 import type { ArticleFilter } from '../../database/repositories/articleRepository';
+import { useIsProUnlocked } from '../../hooks/useIsProUnlocked';
 import { useServices } from '../../hooks/useServices';
 import { useCommand } from '../../queries/useCommand';
 import { ImportArticleDialog } from './ImportArticleDialog';
@@ -35,6 +36,7 @@ export function HomeMenu({
 }: HomeMenuProps): ReactNode {
   const { articles } = useServices();
   const navigation = useNavigation();
+  const isProUnlocked = useIsProUnlocked();
   const [isChoosingView, setIsChoosingView] = useState(false);
   const [isImporting, setIsImporting] = useState(false);
   const { mutate: markListRead } = useCommand({
@@ -71,7 +73,13 @@ export function HomeMenu({
             onPress: () => markListRead(7),
           },
           { label: 'Select', icon: ListChecks, isDisabled, onPress: onSelect },
-          { label: 'Summaries', icon: Sparkles, onPress: () => navigation.navigate('Summaries') },
+          {
+            label: 'Summaries',
+            icon: Sparkles,
+            isLocked: !isProUnlocked,
+            // Existing summaries stay readable without PRO. The screen's `LockedRow` opens PRO.
+            onPress: () => navigation.navigate('Summaries'),
+          },
           { label: 'Import story by URL', icon: Link, onPress: () => setIsImporting(true) },
         ]}
       />
