@@ -10,6 +10,7 @@ import type { Show } from '../../database/repositories/showRepository';
 import { useClockText } from '../../hooks/useClockText';
 import { useLibraryRefresh } from '../../hooks/useLibraryRefresh';
 import { useNextPageLoader } from '../../hooks/useNextPageLoader';
+import { useScrollHairline } from '../../hooks/useScrollHairline';
 import { useShowEpisodesQuery } from '../../queries/episodeQueries';
 import { CENTERED_COLUMN } from '../../theme';
 import { formatDay } from '../../utils/formatting';
@@ -34,6 +35,7 @@ function DatedEpisodeRow(props: { episode: EpisodeListItem; onPress: () => void 
 
 export function EpisodeList({ show, searchText, header }: EpisodeListProps): ReactNode {
   const styles = useStyles();
+  const hairline = useScrollHairline();
   const [subset, setSubset] = useState<EpisodeFilter['subset']>('all');
   const query = useShowEpisodesQuery(show, { subset, searchText });
   const loadNextPage = useNextPageLoader(query);
@@ -67,10 +69,13 @@ export function EpisodeList({ show, searchText, header }: EpisodeListProps): Rea
             onEndReachedThreshold={2}
             refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshLibrary} />}
             maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+            onScroll={hairline.onScroll}
             contentContainerStyle={styles.list}
           />
         )}
       </QueryContent>
+      {/* As the list's own border, it would leave a gap in the tint while it is transparent. */}
+      <View style={[styles.hairline, hairline.style]} />
       {openEpisodeId !== null && (
         <EpisodeSheet episodeId={openEpisodeId} onClose={() => setOpenEpisodeId(null)} />
       )}

@@ -1,10 +1,12 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { DocumentHeader } from '../../components/DocumentHeader';
 import { Icon } from '../../components/Icon';
 import { NarratedList } from '../../components/NarratedList';
 import { NarrationControls } from '../../components/NarrationControls';
 import { useReadingStyle } from '../../hooks/useReadingStyle';
+import { useScrollHairline } from '../../hooks/useScrollHairline';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import { useSummaryByline } from '../../hooks/useSummaryByline';
@@ -22,6 +24,7 @@ export function SummaryContent({ summary }: { summary: Summary }): ReactNode {
   const [textSize] = useSetting('textSize');
   const readingStyle = useReadingStyle();
   const byline = useSummaryByline(summary);
+  const hairline = useScrollHairline();
   const itemRef: QueueRef = { refType: 'summary', refId: summary.id };
   const narration = buildNarration(buildSummaryDocument(summary), null);
   const selectSpokenRange = (state: PlaybackState): Utterance | null =>
@@ -32,6 +35,7 @@ export function SummaryContent({ summary }: { summary: Summary }): ReactNode {
 
   return (
     <ReadingStyleContext value={readingStyle}>
+      <View style={hairline.style} />
       <NarratedList
         blocks={narration.document.blocks}
         sentences={narration.utterances}
@@ -47,6 +51,7 @@ export function SummaryContent({ summary }: { summary: Summary }): ReactNode {
         }
         selectSpokenRange={selectSpokenRange}
         onPressSentence={playFrom}
+        onScroll={({ contentOffset }) => hairline.setOffset(contentOffset.y)}
       />
       <NarrationControls itemRef={itemRef} />
     </ReadingStyleContext>
