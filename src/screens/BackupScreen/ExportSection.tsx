@@ -13,7 +13,7 @@ export function ExportSection(): ReactNode {
   return (
     <Section
       title="Backup"
-      note="The backup leaves out AI keys, PRO, downloaded files and the passwords of accounts and private feeds."
+      note="The backup leaves out AI keys, PRO, downloaded files and the passwords of accounts and private sources."
     >
       <Card layout="padded">
         <Text variant="sheetTitle">Your library in one file</Text>

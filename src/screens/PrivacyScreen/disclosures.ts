@@ -29,7 +29,7 @@ export const DISCLOSURE_SECTIONS = [
       {
         title: 'A story’s address',
         subtitle:
-          'When you open it or the story before it, save it or queue it, or its feed is saved offline or translated. The page is cached with no link to you. A source set to “Feed’s text” sends none.',
+          'When you open it or the story before it, save it or queue it, or its source is saved offline or translated. The page is cached with no link to you. A source set to “Feed’s text” sends none.',
       },
       {
         title: 'A page that this device fetched',

@@ -12,9 +12,9 @@ import { useStyles } from './ProScreen.styles';
 
 const FEATURES = [
   { icon: Sparkles, label: 'AI summaries with your own key' },
-  { icon: Languages, label: 'Translate whole feeds' },
-  { icon: Funnel, label: 'Filters and alerts for each feed' },
-  { icon: Download, label: 'Save feeds for offline' },
+  { icon: Languages, label: 'Translate whole sources' },
+  { icon: Funnel, label: 'Filters and alerts for each source' },
+  { icon: Download, label: 'Save sources for offline' },
   { icon: Users, label: 'Several accounts at once' },
   { icon: EyeOff, label: 'No ads' },
 ];

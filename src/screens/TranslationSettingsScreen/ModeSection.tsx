@@ -11,7 +11,7 @@ export function ModeSection(): ReactNode {
   return (
     <Section
       title="Where to translate"
-      note="With PRO, you can translate a whole feed in its settings."
+      note="With PRO, you can translate a whole source in its settings."
     >
       <Card>
         <ChoiceRow

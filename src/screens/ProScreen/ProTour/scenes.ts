@@ -50,7 +50,7 @@ export const SCENES: Scene[] = [
   },
   {
     icon: Languages,
-    title: 'Any feed, in your language',
+    title: 'Any source, in your language',
     message: 'New stories arrive translated, and are read in a voice to match.',
     rows: [
       {
