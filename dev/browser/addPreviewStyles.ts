@@ -6,6 +6,9 @@ const PREVIEW_STYLES = `
   /* Yoga lets a text shrink below its longest word. A style's own minWidth takes precedence. */
   :where([dir]) { min-width: 0 }
 
+  /* On a phone, a closing overlay's pointerEvents: 'none' applies to all of its descendants. */
+  :is([role="dialog"], [role="alert"])[aria-hidden="true"] * { pointer-events: none !important }
+
   /* A browser decides at the start of a touch whether it scrolls. Gesture Handler forbids that on a
      swipeable row, and the Playlist's list would cancel the drag of a handle. */
   [style*="touch-action: none"]:not([role="dialog"] *) { touch-action: pan-y !important }
