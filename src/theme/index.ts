@@ -17,6 +17,6 @@ export {
   type Typeface,
   TYPEFACES,
 } from './readingStyle';
-export { getPageTint, getPlayerPalette } from './tints';
+export { getAccentTint, getPageTint, getPlayerPalette } from './tints';
 export { ThemeContext, useColors } from './themeContext';
 export { FONT_ASSETS, FONTS, type TextVariant, TYPOGRAPHY } from './typography';

@@ -1,2 +1,3 @@
 export { Artwork } from './Artwork';
+export { selectBackgroundColor } from './Monogram';
 export { useCoverColor } from './useCoverColor';

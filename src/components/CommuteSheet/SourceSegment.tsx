@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CommuteItem } from '../../commute/commutePlan';
 import { useCoverColorQuery } from '../../queries/showQueries';
-import { getAccentTint } from '../../theme/tints';
-import { selectBackgroundColor } from '../Artwork/Monogram';
+import { getAccentTint } from '../../theme';
+import { selectBackgroundColor } from '../Artwork';
 import { useStyles } from './CommuteSheet.styles';
 
 /** The share of `item` in the timeline, in the hue of its source's icon or monogram. */
