@@ -18,8 +18,10 @@ const licenses = Object.keys(dependencies).map((name) => {
   const paragraphs = text
     .replace(MARKDOWN_DECORATION_PATTERN, '')
     .split(/\n\s*\n/)
-    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim());
-  return { name, version, license, text: paragraphs.join('\n\n').trim() };
+    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
+    .filter(Boolean);
+  // Hermes stores each distinct string once, and most licences share their paragraphs.
+  return { name, version, license, paragraphs };
 });
 
 writeFileSync('src/screens/LicensesScreen/licenses.generated.json', JSON.stringify(licenses));

@@ -35,7 +35,8 @@ export function LicensesScreen(): ReactNode {
       {openDependency && (
         <Sheet title={openDependency.name} layout="padded" onClose={() => setOpenName(null)}>
           <Text variant="secondary">
-            {openDependency.text || `Published under the ${openDependency.license} licence.`}
+            {openDependency.paragraphs.join('\n\n') ||
+              `Published under the ${openDependency.license} licence.`}
           </Text>
         </Sheet>
       )}
