@@ -8,9 +8,13 @@ const MULTIPLIER = 0x5bd1e995;
 export function hashBytes(bytes: Uint8Array): string {
   const words = new Int32Array(Math.ceil(bytes.length / BYTES_PER_WORD));
   new Uint8Array(words.buffer).set(bytes);
-  const hash = words.reduce((state, word) => {
-    const product = Math.imul(state ^ word, MULTIPLIER);
-    return product ^ (product >>> 15);
-  }, 0);
+  // In an interpreter, these two property lookups would take half of the loop's time.
+  const { imul } = Math;
+  const wordCount = words.length;
+  let hash = 0;
+  for (let index = 0; index < wordCount; index += 1) {
+    const product = imul(hash ^ (words[index] ?? 0), MULTIPLIER);
+    hash = product ^ (product >>> 15);
+  }
   return `${bytes.length}:${hash}`;
 }
