@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { type RefObject, useEffect, useEffectEvent } from 'react';
 import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
 import { State } from 'react-native-gesture-handler';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
@@ -18,17 +18,20 @@ interface DragRelease {
 const TYPICAL_ROW_HEIGHT = 80;
 const LISTENER_ID = 1;
 
-/** Calls `onRelease` when a drag of the list with `listValues` ends, even if it lifted no row. */
+/**
+ * Calls `onRelease` when a drag of the list ends, even if it lifted no row. The list sets
+ * `listValues` in its mount effect, which runs before this hook's.
+ */
 export function useDragRelease(
-  listValues: ListValues | undefined,
+  listValues: RefObject<ListValues | null>,
   onRelease: (release: DragRelease) => void,
 ): void {
   const handleRelease = useEffectEvent(onRelease);
 
   useEffect(() => {
-    if (!listValues) return;
+    if (!listValues.current) return;
     const { activeCellSize, activeIndexAnim, panGestureState, spacerIndexAnim, touchTranslate } =
-      listValues;
+      listValues.current;
     const reportRelease = (release: DragRelease): void => handleRelease(release);
     // `useAnimatedReaction` would run after the list's drop animation has changed `touchTranslate`.
     scheduleOnUI(() => {

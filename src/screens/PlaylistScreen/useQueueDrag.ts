@@ -21,8 +21,7 @@ interface QueueDrag {
  */
 export function useQueueDrag(entries: QueueEntry[]): QueueDrag {
   const moveEntry = useMoveEntry();
-  const [listValues, setListValues] = useState<ListValues>();
-  const { disabled, panGestureState } = listValues ?? {};
+  const listValues = useRef<ListValues>(null);
   const releasedOffset = useRef(0);
   const pressedEntry = useRef<QueueEntry>(null);
   const [heldEntries, setHeldEntries] = useState<QueueEntry[] | null>(null);
@@ -33,7 +32,12 @@ export function useQueueDrag(entries: QueueEntry[]): QueueDrag {
   const upcomingEntries =
     heldEntries ?? (drop?.entries === entries ? drop.upcomingEntries : queuedEntries);
 
+  const setListValues = (values: ListValues): void => {
+    listValues.current = values;
+  };
+
   const pressHandle = (entry: QueueEntry, startDrag: () => void): void => {
+    const { disabled, panGestureState } = listValues.current ?? {};
     if (disabled?.get()) return;
     pressedEntry.current = entry;
     releasedOffset.current = 0;
