@@ -13,11 +13,11 @@ interface EpisodeRowProps {
   /** Starts the line above the title. */
   overline: string;
   leading?: ReactNode;
-  onPress: () => void;
+  onOpen: (episodeId: number) => void;
 }
 
 /** A swipe to the right queues the episode, and one to the left downloads it. */
-export function EpisodeRow({ episode, overline, leading, onPress }: EpisodeRowProps): ReactNode {
+export function EpisodeRow({ episode, overline, leading, onOpen }: EpisodeRowProps): ReactNode {
   const styles = useStyles();
   // The list can recycle the row for another episode while the dialog is open.
   const [episodeToDelete, setEpisodeToDelete] = useState<EpisodeListItem | null>(null);
@@ -33,7 +33,7 @@ export function EpisodeRow({ episode, overline, leading, onPress }: EpisodeRowPr
             label: accessibilityLabel,
             onPress,
           }))}
-          onPress={onPress}
+          onPress={() => onOpen(episode.id)}
           style={styles.summary}
         >
           {leading}

@@ -57,7 +57,7 @@ function SectionRow({ episode, onOpenEpisode }: SectionRowProps): ReactNode {
       episode={episode}
       overline={joinMetadata(episode.showTitle, age)}
       leading={<Artwork name={episode.showTitle} imageUrl={episode.imageUrl} size={52} />}
-      onPress={() => onOpenEpisode(episode.id)}
+      onOpen={onOpenEpisode}
     />
   );
 }

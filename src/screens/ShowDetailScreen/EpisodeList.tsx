@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { EpisodeRow } from '../../components/EpisodeRow';
 import { EpisodeSheet } from '../../components/EpisodeSheet';
@@ -21,6 +21,8 @@ import { SubsetChips } from './SubsetChips';
 
 /** Anchoring would follow the first row to the end of the list when the sort order is reversed. */
 const NO_SCROLL_ANCHORING = { disabled: true };
+/** Below a `ListHeaderComponent`, FlashList mounts as many rows as if the header had no height. */
+const HEADER_ROW = 'header' as const;
 
 interface EpisodeListProps {
   show: Show;
@@ -28,7 +30,7 @@ interface EpisodeListProps {
   header: ReactNode;
 }
 
-function DatedEpisodeRow(props: { episode: EpisodeListItem; onPress: () => void }): ReactNode {
+function DatedEpisodeRow(props: Omit<ComponentProps<typeof EpisodeRow>, 'overline'>): ReactNode {
   const day = useClockText(() => formatDay(props.episode.publishedAt));
   return <EpisodeRow {...props} overline={day} />;
 }
@@ -42,27 +44,30 @@ export function EpisodeList({ show, searchText, header }: EpisodeListProps): Rea
   const [openEpisodeId, setOpenEpisodeId] = useState<number | null>(null);
   const { isRefreshing, refreshLibrary } = useLibraryRefresh();
 
+  const renderRow = ({ item }: { item: EpisodeListItem | typeof HEADER_ROW }): ReactElement =>
+    item === HEADER_ROW ? (
+      <>
+        {header}
+        {show.episodeCount > 0 && <SubsetChips show={show} subset={subset} onChange={setSubset} />}
+      </>
+    ) : (
+      <View style={CENTERED_COLUMN}>
+        <DatedEpisodeRow episode={item} onOpen={setOpenEpisodeId} />
+      </View>
+    );
+
   return (
-    <>
+    <View style={styles.content}>
       <QueryContent query={query} skeleton={<ShowSkeleton />}>
         {(episodes) => (
           <FlashList
-            data={episodes}
-            keyExtractor={(episode) => String(episode.id)}
-            renderItem={({ item }) => (
-              <View style={CENTERED_COLUMN}>
-                <DatedEpisodeRow episode={item} onPress={() => setOpenEpisodeId(item.id)} />
-              </View>
-            )}
-            ListHeaderComponent={
-              <>
-                {header}
-                {show.episodeCount > 0 && (
-                  <SubsetChips show={show} subset={subset} onChange={setSubset} />
-                )}
-              </>
+            data={[HEADER_ROW, ...episodes]}
+            keyExtractor={(row) => (row === HEADER_ROW ? row : String(row.id))}
+            getItemType={(row) => (row === HEADER_ROW ? row : 'episode')}
+            renderItem={renderRow}
+            ListFooterComponent={
+              episodes.length === 0 ? <NoEpisodes subset={subset} searchText={searchText} /> : null
             }
-            ListEmptyComponent={<NoEpisodes subset={subset} searchText={searchText} />}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             onEndReached={loadNextPage}
@@ -79,6 +84,6 @@ export function EpisodeList({ show, searchText, header }: EpisodeListProps): Rea
       {openEpisodeId !== null && (
         <EpisodeSheet episodeId={openEpisodeId} onClose={() => setOpenEpisodeId(null)} />
       )}
-    </>
+    </View>
   );
 }

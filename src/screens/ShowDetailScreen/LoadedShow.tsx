@@ -6,8 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppBar } from '../../components/AppBar';
 import { useCoverColor } from '../../components/Artwork';
 import { IconButton } from '../../components/IconButton';
-import { MiniPlayer } from '../../components/MiniPlayer';
-import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import type { Show } from '../../database/repositories/showRepository';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -28,8 +26,10 @@ export function LoadedShow({ show }: { show: Show }): ReactNode {
   const debouncedText = useDebouncedValue(searchText ?? '', SEARCH_DELAY_MS);
 
   return (
-    <Screen>
-      <View style={[styles.statusBar, { height: insets.top, backgroundColor: tint }]} />
+    <>
+      <View
+        style={[styles.statusBar, { top: -insets.top, height: insets.top, backgroundColor: tint }]}
+      />
       <View style={{ backgroundColor: tint }}>
         {searchText === null ? (
           <AppBar>
@@ -46,15 +46,12 @@ export function LoadedShow({ show }: { show: Show }): ReactNode {
           />
         )}
       </View>
-      <View style={styles.content}>
-        <EpisodeList
-          show={show}
-          searchText={searchText === null ? '' : debouncedText.trim()}
-          header={searchText === null && <ShowHeader show={show} tint={tint} />}
-        />
-        <MiniPlayer />
-      </View>
-    </Screen>
+      <EpisodeList
+        show={show}
+        searchText={searchText === null ? '' : debouncedText.trim()}
+        header={searchText === null && <ShowHeader show={show} tint={tint} />}
+      />
+    </>
   );
 }
 

@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { useLayoutState } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../theme';
@@ -8,7 +9,7 @@ import { useStyles } from './ShowDetailScreen.styles';
 const COLLAPSED_LENGTH = 85;
 
 export function ShowDescription({ description }: { description: string }): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useLayoutState(false);
   const textProps = {
     variant: 'secondary',
     color: 'onSurfaceVariant',

@@ -14,17 +14,23 @@ export function ShowDetailScreen({ route }: ScreenProps<'ShowDetail'>): ReactNod
   const feedId = useShowIdQuery(route.params.feedUrl);
   const show = useShowQuery(feedId.data);
   const styles = useStyles();
-  if (show.data) return <LoadedShow key={show.data.id} show={show.data} />;
-
   const failedQuery = [feedId, show].find(({ isError }) => isError);
+  const placeholder = failedQuery ? (
+    <ErrorState error={failedQuery.error} onRetry={() => failedQuery.refetch()} />
+  ) : (
+    <ShowSkeleton />
+  );
+
   return (
     <Screen>
-      <AppBar />
       <View style={styles.content}>
-        {failedQuery ? (
-          <ErrorState error={failedQuery.error} onRetry={() => failedQuery.refetch()} />
+        {show.data ? (
+          <LoadedShow key={show.data.id} show={show.data} />
         ) : (
-          <ShowSkeleton />
+          <>
+            <AppBar />
+            {placeholder}
+          </>
         )}
         <MiniPlayer />
       </View>
