@@ -26,7 +26,7 @@ import type { PlaybackRemoval } from '../playback/playbackService';
 import { type OfflineQueueSummary, summarizeOfflineQueue } from '../queue/summarizeOfflineQueue';
 import type { QueueRef } from '../types';
 import { useAllServices } from './servicesContext';
-import { useCommand } from './useCommand';
+import { useCommandCallback } from './useCommand';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 export function useQueueEntriesQuery(): UseQueryResult<QueueEntry[]> {
@@ -66,12 +66,11 @@ export function useOfflineQueueSummary(): OfflineQueueSummary {
 /** Returns a function that appends items to the queue and confirms it with a toast. */
 export function useAppendToQueue(): (refs: QueueRef[]) => void {
   const { playback, notices } = useAllServices();
-  const { mutate } = useCommand({
+  return useCommandCallback({
     mutationFn: (refs: QueueRef[]) => playback.appendItems(refs),
     onSuccess: (addedCount) =>
       notices.showNotice(addedCount > 0 ? 'Added to Playlist' : 'Already in Playlist'),
   });
-  return mutate;
 }
 
 export function useAppendArticlesToQueue(): (articleIds: number[]) => void {
@@ -81,25 +80,24 @@ export function useAppendArticlesToQueue(): (articleIds: number[]) => void {
 
 export function usePlayItem(): (itemRef: QueueRef) => void {
   const { playback } = useAllServices();
-  return useCommand({ mutationFn: (itemRef: QueueRef) => playback.playItems([itemRef]) }).mutate;
+  return useCommandCallback({ mutationFn: (itemRef: QueueRef) => playback.playItems([itemRef]) });
 }
 
 export function useInsertNext(): (itemRef: QueueRef) => void {
   const { playback, notices } = useAllServices();
-  const { mutate } = useCommand({
+  return useCommandCallback({
     mutationFn: (itemRef: QueueRef) => playback.insertItemsNext([itemRef]),
     onSuccess: () => notices.showNotice('Plays next'),
   });
-  return mutate;
 }
 
 export function useMoveEntry(): (entry: QueueEntry, toIndex: number) => void {
   const { playback } = useAllServices();
-  const { mutate } = useCommand({
+  const moveItem = useCommandCallback({
     mutationFn: ({ id, toIndex }: { id: number; toIndex: number }) =>
       playback.moveItem(id, toIndex),
   });
-  return ({ id }, toIndex) => mutate({ id, toIndex });
+  return ({ id }, toIndex) => moveItem({ id, toIndex });
 }
 
 export function useRemoveEntry(): (entryId: number) => void {
@@ -120,7 +118,7 @@ function useUndoableRemoval<Variables>(
   removeItems: (variables: Variables) => Promise<PlaybackRemoval>,
 ): (variables: Variables) => void {
   const { playback, notices } = useAllServices();
-  const { mutate } = useCommand({
+  return useCommandCallback({
     mutationFn: removeItems,
     onSuccess: (removedItems) =>
       notices.showNotice(message, {
@@ -128,5 +126,4 @@ function useUndoableRemoval<Variables>(
         onPress: () => playback.restoreItems(removedItems),
       }),
   });
-  return mutate;
 }

@@ -8,7 +8,7 @@ import type { EpisodeListItem } from '../../database/repositories/episodeReposit
 import { useServices } from '../../hooks/useServices';
 import { isFailedDownload } from '../../podcasts/describeEpisode';
 import { useAppendToQueue, useRemoveEntry } from '../../queries/queueQueries';
-import { useCommand } from '../../queries/useCommand';
+import { useCommandCallback } from '../../queries/useCommand';
 import type { SwipeAction } from '../SwipeableRow';
 
 export interface EpisodeAction extends SwipeAction {
@@ -32,10 +32,10 @@ export function useEpisodeActions(
   const { podcasts } = useServices();
   const appendToQueue = useAppendToQueue();
   const removeEntry = useRemoveEntry();
-  const { mutate: requestDownloads } = useCommand({
+  const requestDownloads = useCommandCallback({
     mutationFn: (ids: number[]) => podcasts.requestDownloads(ids),
   });
-  const { mutate: removeDownloads } = useCommand({
+  const removeDownloads = useCommandCallback({
     mutationFn: (ids: number[]) => podcasts.removeDownloads(ids),
   });
   const request = { color: 'success', onPress: () => requestDownloads([id]) } as const;

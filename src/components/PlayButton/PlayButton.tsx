@@ -42,7 +42,7 @@ export function PlayButton({
   const { playback } = useServices();
   const isCurrent = useIsCurrentItem(itemRef);
   const isPlaying = usePlaybackState((state) => isCurrent && selectIsPlaying(state));
-  const isBuffering = useIsBuffering(itemRef);
+  const isBuffering = useIsBuffering(isCurrent);
   const playItem = usePlayItem();
 
   const isTonal = isAlwaysTonal || (isTonalWhilePaused && !isPlaying);

@@ -12,7 +12,7 @@ import type { MultiSelection } from '../../hooks/useMultiSelection';
 import { useServices } from '../../hooks/useServices';
 import type { ExcerptedArticle } from '../../library/addListExcerpts';
 import { useAppendArticlesToQueue } from '../../queries/queueQueries';
-import { useCommand } from '../../queries/useCommand';
+import { useCommandCallback } from '../../queries/useCommand';
 
 interface HomeArticleRowProps {
   article: ExcerptedArticle;
@@ -32,10 +32,10 @@ export function HomeArticleRow({
   const { articles } = useServices();
   const { id, read, saved } = article;
   const queueArticles = useAppendArticlesToQueue();
-  const { mutate: toggleRead } = useCommand({
+  const toggleRead = useCommandCallback({
     mutationFn: () => articles.setRead([id], !read),
   });
-  const { mutate: toggleSaved } = useCommand({
+  const toggleSaved = useCommandCallback({
     mutationFn: () => articles.setSaved([id], !saved),
   });
 
