@@ -64,6 +64,8 @@ export function addCues(
     const skippedBlocks = blocks.slice(blockIndex + 1, next?.blockIndex);
     if (skippedBlocks.length === 0) continue;
     const isIntroduced = isLeadIn(spokenBlock, skippedBlocks, next);
+    // A cue ends a story only if it completes the last sentence.
+    if (!next && !isIntroduced) continue;
     const cue = describeSkippedBlocks(skippedBlocks, language, isIntroduced);
     if (!cue) continue;
     const cueCount = cueCounts.get(cue.text) ?? 0;

@@ -36,6 +36,11 @@ function listContents(block: Block): SkippedContent[] {
   }
 }
 
+/** Whether `block` has a cue. `isIntroduced` is as for `describeSkippedBlocks`. */
+export function hasCue(block: Block, isIntroduced: boolean): boolean {
+  return listContents(block).some(({ kind }) => isIntroduced || ALWAYS_NAMED_KINDS.has(kind));
+}
+
 /**
  * Returns the cue for consecutive `blocks` that are not spoken, or null if they need none.
  * `isIntroduced` is whether the text before them would otherwise lead to nothing.
@@ -49,7 +54,10 @@ export function describeSkippedBlocks(
   const [mainContents, otherContents] = partition(contents, ({ kind }) =>
     ALWAYS_NAMED_KINDS.has(kind),
   );
-  const namedContents = mainContents.length === 0 && isIntroduced ? otherContents : mainContents;
+  const namedContents =
+    mainContents.length === 0 && isIntroduced
+      ? otherContents.filter(({ kind }) => kind === otherContents[0]?.kind)
+      : mainContents;
   const groups = groupBy(namedContents, ({ kind, provider }) => `${kind} ${provider}`);
   const phrases = Object.values(groups).flatMap(([content, ...others]) =>
     content ? describeContent(content, others.length + 1, language) : [],
@@ -64,7 +72,8 @@ function describeContent(
   count: number,
   language: string,
 ): Sound {
-  const countWord = translatePhrase(COUNT_WORDS, language)?.split(' ')[count - 2];
+  const countWords = translatePhrase(COUNT_WORDS, language)?.split(' ') ?? [];
+  const countWord = countWords[count - 2] ?? countWords.at(-1);
   const translations = BLOCK_CUES[kind][count === 1 ? 'one' : 'other'];
   return buildPhrase(translations, language, { provider, count: countWord ?? count });
 }

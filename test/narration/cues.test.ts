@@ -5,6 +5,8 @@ const IMAGE = '<img src="/pier.png">';
 const POST =
   '<figure data-block="embed" data-url="https://x.com/harbor/status/1"><blockquote>We are late.</blockquote></figure>';
 const LONG_QUOTE = 'We waited at the pier for three hours and nobody came to tell us why.';
+const ADVICE =
+  'If you are prone to seasickness, sit on the lower deck and face the bow of the boat.';
 
 test.each([
   ['A table.', TABLE],
@@ -64,7 +66,7 @@ test.each([
   ['de', 'Eine Tabelle.'],
   ['pl', '(cue)'],
 ])('gives a cue in %s as %j', (language, expectedCue) => {
-  expect(listBodyTexts(`<p>Prom.</p>${TABLE}`, { language })).toEqual(['Prom.', expectedCue]);
+  expect(listBodyTexts(`<p>Prom:</p>${TABLE}`, { language })).toEqual(['Prom:', expectedCue]);
 });
 
 test('encloses a long quote', () => {
@@ -135,6 +137,48 @@ test('does not enclose a quote that names its speaker', () => {
 
   expect(listBodyTexts(`<blockquote>${quote}</blockquote>`)).toEqual([quote]);
 });
+
+test('does not count more than three blocks', () => {
+  const images = Array.from({ length: 12 }, (_, index) => `<img src="/${index}.png">`).join('');
+
+  expect(listBodyTexts(`<p>The fleet:</p>${images}<p>It is old.</p>`)[1]).toBe('Several pictures.');
+});
+
+test('names only the first kind of minor content after a lead-in', () => {
+  const html = `<p>This is the route:</p>${IMAGE}<p>https://ferry.test/map</p><p>It is short.</p>`;
+
+  expect(listBodyTexts(html)[1]).toBe('A picture.');
+});
+
+test('repeats a frequent cue after a sentence that announces the content', () => {
+  const sentences = ['Ayr is first.', 'Troon is next.', 'Largs is third.', 'Here are the fares.'];
+  const html = sentences.map((sentence) => `<p>${sentence}</p>${TABLE}`).join('');
+
+  expect(listBodyTexts(html).at(-1)).toBe('A table.');
+});
+
+test('does not end a story with a cue that nothing introduces', () => {
+  expect(listBodyTexts(`<p>It sailed.</p>${TABLE}`)).toEqual(['It sailed.']);
+});
+
+test.each([
+  ['a label', `Fun fact: ${LONG_QUOTE}`],
+  ['advice', ADVICE],
+])('does not enclose an aside with %s', (_name, text) => {
+  expect(listBodyTexts(`<p>It sailed.</p><blockquote>${text}</blockquote>`)).toEqual([
+    'It sailed.',
+    text,
+  ]);
+});
+
+test.each(['From the log:', 'Ames wrote to the crew.', 'Ames has <a href="/b">a view</a> on it.'])(
+  'encloses advice after %j',
+  (introduction) => {
+    expect(listBodyTexts(`<p>${introduction}</p><blockquote>${ADVICE}</blockquote>`)).toContain(
+      'Quote.',
+    );
+  },
+);
 
 test('does not open a story with the cue for a table', () => {
   expect(listBodyTexts(`${TABLE}<p>It sailed.</p>`)).toEqual(['It sailed.']);

@@ -27,7 +27,7 @@ test('plays a tone for a cue in a language without translations', async () => {
   const { playback, listener, addArticle } = await createPlaybackFixture();
   const sentence = 'Первый ночной поезд ушёл по расписанию и прибыл на побережье к завтраку.';
   await playback.playItems([
-    await addArticle('Поезд', { excerptHtml: `<p>${sentence}</p><pre>1</pre>` }),
+    await addArticle('Поезд', { excerptHtml: `<p>${sentence}</p><pre>1</pre><p>Конец.</p>` }),
   ]);
   await listener.listenUntil(sentence);
 

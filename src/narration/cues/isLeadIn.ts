@@ -1,19 +1,22 @@
 import type { Block } from '../../articles/blocks';
 import type { SpokenBlock } from '../addCues';
+import { hasCue } from '../describeSkippedBlocks';
 import { isHeading, LEAD_IN_PATTERN } from '../omissions/paragraphs';
 
-/** Words with which a sentence points at a picture that follows it. */
+/** Words with which a sentence points at content that follows it. */
 const POINTER_PATTERN = new RegExp(
   [
     '\\bbelow(?<!(?:%|far|well) below)(?! (?:\\W?\\d+|the|an?|its|his|her|my|y?our|their|that|those|what|average|zero|freezing|ground|normal|sea)\\b)',
     'like (?:this|so)\\W*$|as follows|take a look|have a look|check (?:it|this) out|see for yourself',
     '\\b(?:this|these|following|next) (?:chart|diagram|graph|graphic|illustration|image|infographic|map|photo|picture|screenshot)',
-    "^here(?:['’]s| is) (?:an?|the|my|our|what) .{0,40}(?:look|example|result|chart|graph|map|photo|picture|shot)",
+    "^here(?:['’]s| is) (?:an?|the|my|our|what) .{0,40}(?:look|example|result|chart|data|diagram|graph|map|photo|picture|shot|timeline)",
     '\\b(?:folgende|diese)[mnrs]? (?:abbildung|bild|diagramm|foto|grafik|karte|screenshot)|so aus\\W*$|wie folgt',
     'ci-dessous|a continuación|qui sotto|a seguir|hieronder',
   ].join('|'),
   'i',
 );
+/** These are as often about the prose after a decorative picture, so they count only before data. */
+const WEAK_POINTER_PATTERN = /^here\b|\b(?:the following|folgende)/i;
 /** A greeting also ends with a comma, but has fewer words. */
 const OPEN_CLAUSE_PATTERN = /,$(?<=(?: \S+){4})/;
 
@@ -37,5 +40,7 @@ export function isLeadIn(
     (LEAD_IN_PATTERN.test(lastText) && !headsProse) || OPEN_CLAUSE_PATTERN.test(lastText);
   const continuesInCode =
     block.tag === 'p' && skippedBlocks[0]?.type === 'code' && /[a-z]$/.test(lastText);
-  return isEmptySection || pointsAtContent || isUnfinished || continuesInCode;
+  const pointsAtData =
+    WEAK_POINTER_PATTERN.test(lastText) && skippedBlocks.some((other) => hasCue(other, false));
+  return isEmptySection || pointsAtContent || pointsAtData || isUnfinished || continuesInCode;
 }

@@ -13,18 +13,33 @@ export const LABELS = [
   'advertisement ?[-–·.:|].*', 'anzeige', 'werbung', 'publicité', 'publicidade?', 'pubblicità', 'advertentie',
   'reklama?', 'annonse?', 'реклама', '广告', '広告', '광고', '(?:\\d\\d?(?::\\d\\d){1,2}[ /]*){2,}', 'link zum \\w+-inhalt', 'fig(?:ure|\\.) ?\\d+',
   'share(?: this| on \\w+| via \\w+| it)?(?: article| post| story)?', 'like this', 'tweet', 'pin it',
-  'print', 'e-?mail', 'permalink', 'copy link', 'subscribe(?: now)?', 'sign up', 'loading(?: posts| comments|(?: \\w+){1,5}(?=…|\\.{3}))?', '(?:image )?placeholder(?: image\\S*)?', '(?:show|see) less', 'topics', 'image source', 'weitere videos', 'current issue', 'teilen(?: mit)?',
+  'permalink', 'subscribe(?: now)?', 'sign up', 'loading(?: posts| comments|(?: \\w+){1,5}(?=…|\\.{3}))?', '(?:image )?placeholder(?: image\\S*)?', 'topics', 'image source', 'weitere videos', 'current issue', 'teilen(?: mit)?',
   'gefällt mir', 'drucken', 'partager', 'compartir', 'condividi', 'delen',
-  'facebook', 'twitter', 'linkedin', 'pinterest', 'whatsapp',
   'link\\W+comments', '(?:\\d+ |no |view |show )?comments?', 'leave a (?:comment|reply)', '(?:\\d+ |keine )?kommentare?',
   '\\d+[ -]min(?:ute)?s? read', '(?:(?:estimated )?read(?:ing)? time|lesezeit|lesedauer|temps de lecture)\\b.{0,20}',
-  'back to top', 'skip to \\w+(?: \\w+)?', 'jump to(?: \\w+)?', 'contents (?:hide|show)', 'hauptinhalt', 'symbol(?:bild|foto)', 'author', 'recent posts',
+  'back to top', '(?:skip|jump) (?:to|ahead|ad\\w*)(?: \\w+){0,2}', 'contents (?:hide|show)', 'hauptinhalt', 'symbol(?:bild|foto)', 'author', 'recent posts',
   '(?:beta )?(?:escucha|ascolta|écouter) (?:la |el |l.)\\S+', 'artikel anhören', '\\d+ (?:bewertungen|ratings|reviews|votes|shares|views)',
-  'thank you! your submission.*', 'oops! something went wrong.*', 'posted from \\w+\\..*', 'via .{1,30} https?:\\S+', 'click to tweet', '(?:image|photo|slide|bild|foto|page|seite) \\d+ (?:of|von|de|di|van) \\d+', '(?:now|save) \\d+% ?(?:off)?', 'by', 'autor', 'lesetipps?', '.{0,80}무단 ?전재.{0,40}', '사진=.{1,60}', '(?:编辑|设计|责编)丨.{1,20}', 'full .{1,40} review', 'where to buy', 'jump to (?:recipe|video)', '(?:print|pin|save|rate) (?:this )?recipe', '\\d+ (?:minutes?|hours?|days?) ago',
-  '(?:show|see|learn|view) more', 'click to (?:enlarge|expand)',
-  '(?:buy|shop) now', 'view deal', '(?:scroll|swipe) for more', '[\\d.]+ from \\d+ votes?', 'embed', 'read in browser', 'visit (?:web)?site', 'listen to (?:this|the) (?:article|story)',
+  'thank you! your submission.*', 'oops! something went wrong.*', 'posted from \\w+\\..*', 'via .{1,30} https?:\\S+', 'click to tweet', '(?:image|photo|slide|bild|foto|page|seite) \\d+ (?:of|von|de|di|van) \\d+', '(?:now|save) \\d+% ?(?:off)?', 'by', 'autor', 'lesetipps?', '.{0,80}무단 ?전재.{0,40}', '사진=.{1,60}', '(?:编辑|设计|责编)丨.{1,20}', 'full .{1,40} review', 'where to buy', '(?:print|pin|save|rate) (?:this )?recipe', '\\d+ (?:minutes?|hours?|days?) ago',
+  '(?:show|see|learn|view|load) (?:more|less)', '(?:click|tap|hover|scroll|swipe)\\b.{0,25} (?:to (?:enlarge|expand|zoom|scroll|continue(?= with| reading))|for more)(?: \\w+){0,2}',
+  '(?:buy|shop) now', 'view deal', '[\\d.]+ from \\d+ votes?', 'embed', 'read in browser', 'visit (?:web)?site', 'listen to (?:this|the) (?:article|story)',
   '(?:hosted|written|directed|produced|edited|graphics|(?:medically )?reviewed|fact.checked) by:? [^.]{3,50}', 'executive producers?: .+',
   'submitted by\\s+/?u/.+', '(?:article|comments) url: .+', 'points: \\d+', 'comments: \\d+', '\\d+ points?, \\d+ comments?',
+];
+
+/** The label of a control. In a heading or a list, the same words can be the author's. */
+// prettier-ignore
+export const CONTROL_LABELS = [
+  'print', 'e-?mail', 'facebook', 'twitter', 'linkedin', 'pinterest', 'whatsapp', 'bookmark', 'saved?(?: for later)?', 'close', 'expand', '(?:text|font) size',
+  'copy(?: link| code| to clipboard)?', '(?:link )?copied', '(?:gift|save|edit) this \\w+', 'was this (?:\\w+ )?helpful', 'comments are closed', 'scroll to continue', 'continue reading below', 'enter your e-?mail.{0,20}', 'thanks for your feedback',
+  'accept and continue', '(?:manage )?cookie (?:settings|preferences)', '(?:externer|empfohlener \\w+) inhalt',
+  '(?:(?:previous|next)(?: page| slide| post| article)?\\b(?!:)\\W{0,3}){1,2}', '\\d+ of \\d+', '(?:show|see|view) all(?: \\w+){0,2}', 'mehr anzeigen', '(?:bild|zum) vergrößern.{0,15}',
+  '(?:show|hide|toggle|view|open|enlarge) (?:this |full )?(?:images?|caption|gallery|transcript|nutrition)(?: \\w+){0,2}', 'file photo', 'get the data', 'created with datawrapper',
+  // Players
+  'play(?: video)?', '(?:un)?mute', 'now playing', '(?:watch|listen) (?:now|on \\w+)', '(?:listen|duration|current time)\\W+\\d+:\\d\\d', '0:\\d\\d',
+  // Recipes
+  'cook mode.{0,40}', '(?:prevent|keep) (?:your )?screen .{1,20}', '(?:[\\d./]+x ?){3}', 'us customary\\W*metric', '(?:tried|made|did you (?:make|try)) this recipe',
+  // Shops
+  'add to (?:cart|basket|\\w+ list)', '(?:check|see|view) (?:\\w+ )?prices?(?: (?:at|on) \\w+)?', '(?:see|view|buy) (?:it )?(?:at|on) \\w+', 'today.s best .{0,40}deals',
 ];
 
 /** A line that starts with this and a colon, such as a credit or a pointer to another story. */
@@ -45,7 +60,9 @@ export const LINE_PREFIXES = [
 /** A sentence that starts with this. */
 // prettier-ignore
 export const SENTENCE_OPENINGS = [
-  'continue reading (?:on|at)\\b', 'this slideshow requires', '(?:we apologi[sz]e, but |sorry, )?(?:this|the) (?:video|audio|player|content) (?:has failed to load|failed to load|could not be loaded|is (?:currently )?(?:unavailable|not available)(?: in your \\w+)?\\W*$)', '(?:please )?enable javascript', 'your browser (?:does not|doesn.t) support',
+  'continue reading (?:on|at)\\b', 'this slideshow requires', '(?:we apologi[sz]e, but |sorry, )?(?:this|the) (?:video|audio|player|content) (?:has failed to load|failed to load|could not be loaded|is (?:currently )?(?:unavailable|not available)(?: in your \\w+)?\\W*$)', '(?:please )?enable javascript', 'to (?:view|watch|display) this (?:video|content)\\b.*(?:javascript|cookies)', 'this is a modal window', 'video player is loading', 'this audio is auto',
+  'nutrition\\w* (?:information|values?|facts) (?:is|are) (?:auto|only|an estimate|estimate|approx)', 'percent daily values are', 'prices (?:are|were) (?:accurate|correct) a[st]', 'an dieser stelle finde\\w+ .{0,20}externe',
+  'your browser (?:does not|doesn.t) support',
   '(?:copyright )?(?:[©ⓒ]|\\(c\\) \\d{4})', 'copyright \\d{4}', 'all rights reserved', 'alle rechte vorbehalten', 'this material may not be published',
   '(?:additional )?reporting by .+', '(?:photo(?:graph)?|image|picture|illustration)s? (?:by|courtesy|via)\\b',
   '(?:photo|image|foto)(?: credit)?: .{1,60}$', 'buy now\\b', 'also read\\b', '(?:then|for more[^,]{0,20},) check out:$',

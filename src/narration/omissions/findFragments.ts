@@ -1,16 +1,22 @@
 import { countBy, takeRightWhile, takeWhile } from 'es-toolkit/array';
 import { countWords } from '../../utils/countWords';
-import { isHeading, isLink, listRuns, type Paragraph } from './paragraphs';
+import { isHeading, isInList, isLink, listRuns, type Paragraph } from './paragraphs';
 
 /** In a story with no paragraph this long, such as a poem, short lines are the text. */
 const MIN_PROSE_LENGTH = 150;
 const MAX_FRAGMENT_WORD_COUNT = 5;
+const MAX_CELL_WORD_COUNT = 9;
 const MIN_WIDGET_FRAGMENT_COUNT = 4;
+const MIN_TAB_COUNT = 3;
 const HEADER_PARAGRAPH_COUNT = 4;
 
 const SENTENCE_END_PATTERN = /[.!?…:,;。！？：]["'”’»“)」]*$/;
 /** A price or a percentage. A plain number could be a quantity in a recipe. */
 const FIGURE_PATTERN = /^(?:[$£€] ?\d[\d.,]*|\d[\d.,]* ?[%€])$/;
+const RATING_PATTERN = /^(?:\d\.\d|N\/A)$/;
+/** The name of a tab, a column or a series of a chart. */
+const TAB_PATTERN = /^[A-Z][A-Za-z-]*(?: [A-Za-z-]+)?$/;
+const LIST_INTRODUCTION_PATTERN = /\b(?:here|these|following|below|list|include)\b/i;
 const DATE =
   /(?:\d\d?[./]\d\d?[./]\d{4}|\d{4}-\d\d-\d\d|\d\d?\.? [A-Za-zÀ-ž]+\.?,? \d{4}|[A-Za-z]+\.? \d\d?, \d{4})/
     .source;
@@ -21,13 +27,13 @@ const TIMESTAMP_PATTERNS = [
   new RegExp(`^.{0,30}${DATE}.{1,6}\\d\\d?[:.]\\d\\d.{0,40}(?<![a-z]{3}[.!?])$`),
 ];
 
-function isFragment({ block }: Paragraph): boolean {
+function isFragment({ block }: Paragraph, maxWordCount = MAX_FRAGMENT_WORD_COUNT): boolean {
   return (
     block.tag === 'p' &&
     block.containers.length === 0 &&
     block.text.length < MIN_PROSE_LENGTH &&
     !SENTENCE_END_PATTERN.test(block.text) &&
-    countWords(block.text) <= MAX_FRAGMENT_WORD_COUNT &&
+    countWords(block.text) <= maxWordCount &&
     !/\p{Extended_Pictographic}|[:;]-?[)D]/u.test(block.text)
   );
 }
@@ -51,12 +57,32 @@ export function findFragments(paragraphs: Paragraph[]): Paragraph[] {
   ];
 }
 
-/** Finds the runs of fragments that have a bare figure in them, as a grid of prices does. */
+/** Finds the runs of short lines that are the cells of a grid or a row of tabs. */
 function findWidgets(paragraphs: Paragraph[]): Paragraph[] {
-  return listRuns(paragraphs, isFragment)
-    .filter((run) => run.length >= MIN_WIDGET_FRAGMENT_COUNT)
-    .filter((run) => run.some(({ block }) => FIGURE_PATTERN.test(block.text)))
+  return listRuns(paragraphs, (paragraph) => isFragment(paragraph, MAX_CELL_WORD_COUNT))
+    .filter((run) => isGrid(run) || isTabRow(run, paragraphs))
     .flat();
+}
+
+/** A single rating heads the labelled facts of a review. */
+function isGrid(run: Paragraph[]): boolean {
+  return (
+    run.length >= MIN_WIDGET_FRAGMENT_COUNT &&
+    (run.some(({ block }) => FIGURE_PATTERN.test(block.text)) ||
+      run.filter(({ block }) => RATING_PATTERN.test(block.text)).length > 1)
+  );
+}
+
+/** Whether `run` is bare names that nothing introduces as a list. */
+function isTabRow(run: Paragraph[], paragraphs: Paragraph[]): boolean {
+  if (!run[0] || run.length < MIN_TAB_COUNT) return false;
+  if (!run.every(({ block }) => TAB_PATTERN.test(block.text) && !isHeading(block))) return false;
+  const index = paragraphs.indexOf(run[0]);
+  const previousText = paragraphs[index - 1]?.block.text ?? '';
+  const next = paragraphs[index + run.length]?.block;
+  const followsProse = previousText.endsWith('.') && !LIST_INTRODUCTION_PATTERN.test(previousText);
+  const headsColumns = next !== undefined && isInList(next) && !previousText.endsWith(':');
+  return followsProse || headsColumns;
 }
 
 /** The fragments after a heading or a colon are a list, and so part of the story. */

@@ -3,6 +3,7 @@ import { SYMBOL_CLASS } from '../buildComparisonKey';
 import {
   AFFILIATE_DISCLOSURE_PATTERN,
   CALLS_TO_ACTION,
+  CONTROL_LABELS,
   LABELS,
   LINE_PREFIXES,
   NOTE_HEADINGS,
@@ -32,6 +33,7 @@ const SENTENCE_PATTERNS = [
   compilePhrases(READ_MORE_LABELS, `${SYMBOLS}$`),
   AFFILIATE_DISCLOSURE_PATTERN,
 ];
+const CONTROL_LABEL_PATTERN = compilePhrases(CONTROL_LABELS, `${SYMBOLS}$`);
 const SECTION_HEADING_PATTERN = compilePhrases(SECTION_HEADINGS, `${SYMBOLS}$`);
 const NOTE_HEADING_PATTERN = compilePhrases(NOTE_HEADINGS, `${SYMBOLS}$`);
 const READ_MORE_PATTERN = compilePhrases(READ_MORE_LABELS, '(?![a-zà-ÿ])');
@@ -45,6 +47,10 @@ const SIGNATURE_PATTERN =
 
 export function isBoilerplateLine(line: string): boolean {
   return line.length <= MAX_LINE_LENGTH && LINE_PATTERNS.some((pattern) => pattern.test(line));
+}
+
+export function isControlLabel(text: string): boolean {
+  return text.length <= MAX_HEADING_LENGTH && CONTROL_LABEL_PATTERN.test(text);
 }
 
 export function isNotice(text: string): boolean {

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 import type { Block, FormattedSpan, TextBlock } from '../../articles/blocks';
+import { countWords } from '../../utils/countWords';
 import { buildComparisonKey } from '../buildComparisonKey';
 import type { Sentence } from '../listSentences';
 import { isSpeakable } from '../wording/cleanSpokenText';
@@ -20,6 +21,7 @@ export interface SpokenParagraph extends Omit<Paragraph, 'key'> {
 export const LEAD_IN_PATTERN = /[:：]$/;
 
 const MAX_BOLD_HEADING_LENGTH = 80;
+const MIN_CONTENT_WORD_COUNT = 7;
 
 export function listParagraphs(blocks: Block[]): Paragraph[] {
   return blocks.flatMap((block, blockIndex) =>
@@ -50,6 +52,11 @@ export function isHeading(block: TextBlock): boolean {
     !/[.!"”]$/.test(block.text) &&
     isCoveredBy(block, ({ marks }) => marks.includes('strong'))
   );
+}
+
+/** Whether `block` is more than a button or a label such as "Advertisement". */
+export function isContent(block: Block): boolean {
+  return block.type !== 'text' || countWords(block.text) >= MIN_CONTENT_WORD_COUNT;
 }
 
 export function isLink(block: TextBlock): boolean {

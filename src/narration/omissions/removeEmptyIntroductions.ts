@@ -1,97 +1,73 @@
 import type { Block } from '../../articles/blocks';
-import { countWords } from '../../utils/countWords';
-import { isCallToAction } from './matchBoilerplate';
-import {
-  isCode,
-  isHeading,
-  isInList,
-  isLink,
-  LEAD_IN_PATTERN,
-  type SpokenParagraph,
-} from './paragraphs';
+import { hasCue } from '../describeSkippedBlocks';
+import { isContent, isHeading, isLink, type SpokenParagraph } from './paragraphs';
+import { type ParagraphContext, removeEmptyLeadIn } from './removeEmptyLeadIn';
 
-/** A longer sentence says something by itself. */
-const MAX_LEAD_IN_LENGTH = 120;
-const MAX_LABEL_WORD_COUNT = 5;
 const MIN_BANNER_LENGTH = 80;
 /** Among the first blocks, a sentence in a heading is the standfirst. */
 const STANDFIRST_BLOCK_COUNT = 4;
-const MIN_TEASER_WORD_COUNT = 7;
 /** The heading of what a page loads with a script. */
 const EMBED_HEADING_PATTERN =
   /^(?:\w+ )?(?:videos?|audio|gallery|galerie|map|poll|notes|nutrition)$/i;
-/** The other blocks are content that a cue can name. */
-const SILENT_BLOCK_TYPES: Block['type'][] = ['text', 'related', 'note', 'divider'];
 
-/** Removes the headings, and the sentences that end with a colon, that introduce only omitted text. */
+/** Removes the headings and lead-ins that would be followed by neither their content nor a cue. */
 export function removeEmptyIntroductions(
   paragraphs: SpokenParagraph[],
   blocks: Block[],
 ): SpokenParagraph[] {
+  const headings = paragraphs.filter(({ block }) => block.tag !== 'p');
   // From last to first, because removing a paragraph can empty the section around it.
   const remaining: SpokenParagraph[] = [];
-  for (const paragraph of [...paragraphs].reverse()) {
-    const sentences = listRemainingSentences(paragraph, remaining.at(-1), blocks);
+  for (const [index, paragraph] of [...paragraphs.entries()].reverse()) {
+    if (paragraph === headings.at(-1)) headings.pop();
+    const next = remaining.at(-1);
+    const skippedBlocks = blocks
+      .slice(paragraph.blockIndex + 1, next?.blockIndex)
+      .filter(({ type }) => type !== 'divider');
+    const previous = paragraphs[index - 1];
+    const context = {
+      skippedBlocks,
+      next: next?.block,
+      followsProse: previous !== undefined && !isHeading(previous.block),
+      sectionTag: headings.at(-1)?.block.tag,
+    };
+    if (isEmptyHeading(paragraph, context)) continue;
+    const sentences = removeEmptyLeadIn(paragraph, context);
     if (sentences.length > 0) remaining.push({ ...paragraph, sentences });
   }
   return remaining.length > 0 ? remaining.reverse() : paragraphs;
 }
 
-function listRemainingSentences(
+function isEmptyHeading(
   { block, blockIndex, sentences }: SpokenParagraph,
-  next: SpokenParagraph | undefined,
-  blocks: Block[],
-): SpokenParagraph['sentences'] {
-  const skippedBlocks = blocks.slice(blockIndex + 1, next?.blockIndex);
-  if (skippedBlocks.some(({ type }) => !SILENT_BLOCK_TYPES.includes(type))) return sentences;
-  const endsSection = next?.block.tag !== 'p';
-  // Adjacent headings of one level are often a title and its subtitle.
-  const hasLostContent = !next || skippedBlocks.some(({ type }) => type !== 'divider');
-
+  { skippedBlocks, next, followsProse }: ParagraphContext,
+): boolean {
+  if ((next && !isHeading(next)) || !isHeading(block)) return false;
+  const isAppendix = !next && followsProse;
+  const hasCuedContent = skippedBlocks.some((other) => hasCue(other, other.type !== 'text'));
+  if (hasCuedContent && !isAppendix) return false;
   // A product's name is often followed by only a button, and then by "Pros" at the same level.
-  const hasLostProse = skippedBlocks.some((other) =>
-    other.type === 'text'
-      ? countWords(other.text) >= MIN_TEASER_WORD_COUNT
-      : other.type !== 'divider',
-  );
-
+  const hasLostContent = skippedBlocks.some(isContent);
   if (block.tag === 'p') {
-    const hasLostAnswer =
-      hasLostProse &&
-      skippedBlocks[0]?.type === 'text' &&
-      !isCode(skippedBlocks[0]) &&
-      (!next || isHeading(next.block));
-    if (hasLostAnswer && isHeading(block) && !/\d/.test(block.text)) return [];
-    const text = sentences.at(-1)?.text ?? '';
-    const isLeadIn = LEAD_IN_PATTERN.test(text) && text.length <= MAX_LEAD_IN_LENGTH;
-    // Within a story, the cue "A link." completes the author's sentence.
-    const hasCue = next && skippedBlocks.some((other) => other.type === 'text' && isLink(other));
-    const hasLostList =
-      skippedBlocks.some(
-        (other) => other.type === 'related' || (other.type === 'text' && isInList(other)),
-      ) && !(next && isInList(next.block));
-    const leadsToNothing =
-      (hasLostList || (endsSection && hasLostContent)) && (!hasCue || isCallToAction(text));
-    return isLeadIn && leadsToNothing ? sentences.slice(0, -1) : sentences;
+    return hasLostContent && (!next || skippedBlocks[0]?.type === 'text') && !/\d/.test(block.text);
   }
-  const isEmptySection = endsSection && (!next || next.block.tag <= block.tag);
-  const isTeaser = isLink(block) && countWords(block.text) >= MIN_TEASER_WORD_COUNT;
-  const isLabel =
-    !/\d|[.!?…"”]$/.test(block.text) &&
-    (countWords(block.text) <= MAX_LABEL_WORD_COUNT || isCallToAction(block.text));
+  if (!next) return true;
+  if (next.tag === 'p' || next.tag > block.tag) return false;
+
+  const isStandfirst = blockIndex < STANDFIRST_BLOCK_COUNT;
+  const isTeaser = isLink(block) && isContent(block);
+  const isLabel = !/\d|[.!?…"”]$/.test(block.text) && !(isStandfirst && isContent(block));
   const isBanner =
-    blockIndex >= STANDFIRST_BLOCK_COUNT &&
+    !isStandfirst &&
     sentences.length === 1 &&
     block.text.length >= MIN_BANNER_LENGTH &&
     /\w[.!]$/.test(block.text);
-  const endsParentSection = next !== undefined && next.block.tag < block.tag;
-  return isEmptySection &&
-    (!next ||
-      hasLostProse ||
-      isTeaser ||
-      isBanner ||
-      EMBED_HEADING_PATTERN.test(block.text) ||
-      (isLabel && endsParentSection))
-    ? []
-    : sentences;
+  return (
+    hasLostContent ||
+    isTeaser ||
+    isBanner ||
+    EMBED_HEADING_PATTERN.test(block.text) ||
+    // Adjacent headings of one level are often a title and its subtitle.
+    (isLabel && next.tag < block.tag)
+  );
 }

@@ -17,7 +17,12 @@ import {
   findTablesOfContents,
   findTitleCopies,
 } from './findRepetitions';
-import { isBoilerplateHeading, isBoilerplateLine, isNotice } from './matchBoilerplate';
+import {
+  isBoilerplateHeading,
+  isBoilerplateLine,
+  isControlLabel,
+  isNotice,
+} from './matchBoilerplate';
 import {
   isCode,
   isHeading,
@@ -51,7 +56,7 @@ export function selectSpokenParagraphs(
     findNoteSections,
     findCitations,
     (paragraphs) => paragraphs.filter(({ block, key }) => !key || isBoilerplateLine(block.text)),
-    (paragraphs) => paragraphs.filter(({ block }) => isNotice(block.text)),
+    (paragraphs) => paragraphs.filter(({ block }) => isNotice(block.text) || isControl(block)),
     (paragraphs) => findTitleCopies(paragraphs, title),
     (paragraphs) => [...takeWhile(paragraphs, isLearned), ...takeRightWhile(paragraphs, isLearned)],
     (paragraphs) =>
@@ -98,6 +103,14 @@ function findChapterLists(paragraphs: Paragraph[]): Paragraph[] {
   return listRuns(paragraphs, ({ block }) => /^\d\d?:\d\d/.test(block.text))
     .filter(([first]) => /^[0:]+ .{1,60}(?:\n\d|$)/.test(first?.block.text ?? ''))
     .flat();
+}
+
+function isControl(block: TextBlock): boolean {
+  if (block.tag !== 'p' || !isControlLabel(block.text)) return false;
+  return (
+    isLink(block) ||
+    (!isHeading(block) && block.containers.length === 0 && !block.text.endsWith(':'))
+  );
 }
 
 function isReference(block: TextBlock): boolean {

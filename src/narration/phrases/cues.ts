@@ -42,17 +42,17 @@ export const BLOCK_CUES = {
 } satisfies Record<string, Record<'one' | 'other', Translations>>;
 
 /**
- * The numbers from 2, as they start a cue. An engine can read a leading digit as an ordinal.
+ * The counts 2, 3 and more, as they start a cue. An engine can read a leading digit as an ordinal.
  * Portuguese inflects 2 for gender, so its feminine cues have no count.
  */
 export const COUNT_WORDS: Translations = {
-  en: 'Two Three Four Five Six Seven Eight Nine',
-  de: 'Zwei Drei Vier Fünf Sechs Sieben Acht Neun',
-  fr: 'Deux Trois Quatre Cinq Six Sept Huit Neuf',
-  es: 'Dos Tres Cuatro Cinco Seis Siete Ocho Nueve',
-  it: 'Due Tre Quattro Cinque Sei Sette Otto Nove',
-  pt: 'Dois Três Quatro Cinco Seis Sete Oito Nove',
-  nl: 'Twee Drie Vier Vijf Zes Zeven Acht Negen',
+  en: 'Two Three Several',
+  de: 'Zwei Drei Mehrere',
+  fr: 'Deux Trois Plusieurs',
+  es: 'Dos Tres Múltiples',
+  it: 'Due Tre Più',
+  pt: 'Dois Três Vários',
+  nl: 'Twee Drie Meerdere',
 };
 
 // prettier-ignore
