@@ -7,6 +7,7 @@ import { removePromotions } from './omissions/promotions/removePromotions';
 import { removeEmptyIntroductions } from './omissions/removeEmptyIntroductions';
 import { selectSpokenParagraphs } from './omissions/selectSpokenParagraphs';
 import { readLabels } from './wording/readLabels';
+import { removeCitationNumbers } from './wording/removeCitationNumbers';
 
 export interface ScriptOptions {
   /** Whether cues name the skipped blocks and enclose long quotes. The default is true. */
@@ -37,7 +38,11 @@ export function buildScript(
   );
   // The source of a shared link is named after its host.
   const host = sourceHost || document.sourceName;
-  const prose = removePromotions(paragraphs, { ...document, language, host });
+  const prose = removePromotions(removeCitationNumbers(paragraphs), {
+    ...document,
+    language,
+    host,
+  });
   const posts = readsPosts ? listPosts(blocks, language) : [];
   const spokenBlocks = sortBy(
     [...readLabels(removeEmptyIntroductions(prose, blocks), language), ...posts],

@@ -19,11 +19,11 @@ const SPLIT_TERM_PATTERN = /\b(?:(?:ft|hrs?|lbs?|oz)\. [\d(]|W\. Va\.)/;
 const LOWER_CASE_WORD_PATTERN = /^\p{Ll}(?!\p{Lu})/u;
 /** Unlike a full stop, these also occur inside a sentence. */
 const EXPRESSIVE_ENDING_PATTERN = /(?:[?!…]|\.\.)\W?$/;
-/** A mark that closes or continues the sentence, as in `“Stop!” she said` and `Yahoo!: a history`. */
-const TRAILING_PUNCTUATION_PATTERN = /^[.?!…](?:[”’)\]:;,]|['"“«»](?![\p{L}\d]))/u;
-/** As in "ASP.NET", "Mon.-Fri." and "/search?Q=1". A capitalized word there is a sentence that lacks its space. */
+/** A mark that closes or continues the sentence, as in `“Stop!” she said` and `It sank.(2)`. */
+const TRAILING_PUNCTUATION_PATTERN = /^[.?!…](?:[”’)\]:;,]|['"“«»](?![\p{L}\d])|\(\d)/u;
+/** As in "ASP.NET", "Mon.-Fri.", "<!--" and "/search?Q=1". A capitalized word there is a sentence that lacks its space. */
 const PUNCTUATION_IN_WORD_PATTERN =
-  /^[.?!](?!\p{Lu}\p{Ll})[\p{Lu}\p{Ll}\d/ºª]|^\.[-–]\p{Lu}\p{Ll}{1,4}\./u;
+  /^[.?!](?!\p{Lu}\p{Ll})[\p{Lu}\p{Ll}\d/ºª]|^\.[-–]\p{Lu}\p{Ll}{1,4}\.|^!(?:--|\[CDATA)/u;
 /** Code in prose, where the name before the dot is no word or the one after it is called: "fmt.Print". */
 const PACKAGE_NAME_PATTERN = /\b(?:io|os|[A-Z]{2}|[b-df-hj-np-tv-xz]{3,5})\.$/;
 const METHOD_CALL_PATTERN = /^\.\w+\(/;

@@ -8,7 +8,11 @@ import { ANNOTATION_RULES } from './rules/annotationRules';
 import { CAPITALS_RULES } from './rules/capitalsRules';
 import { CHARACTER_RULES } from './rules/characterRules';
 import { DATE_RULES } from './rules/dateRules';
-import { ENGLISH_SHORTHAND_RULES, ENGLISH_WORD_RULES } from './rules/englishShorthandRules';
+import {
+  ENGLISH_PICTOGRAPH_RULES,
+  ENGLISH_SHORTHAND_RULES,
+  ENGLISH_WORD_RULES,
+} from './rules/englishShorthandRules';
 import { buildFormulaRules } from './rules/formulaRules';
 import { FRACTION_RULES } from './rules/fractionRules';
 import { GERMAN_RULES } from './rules/germanRules';
@@ -35,6 +39,7 @@ const listPlainTextRules = memoize((language: string): RuleSet[] => [
 const listRemovalRules = memoize((language: string): RuleSet[] => [
   ...CHARACTER_RULES,
   ...buildFormulaRules(language),
+  ...(language === 'en' ? ENGLISH_PICTOGRAPH_RULES : []),
   ...ANNOTATION_RULES,
 ]);
 

@@ -17,8 +17,10 @@ const WORD_THEN_SYMBOL_PATTERN = /\w[./\\@=*-]/;
 const SYMBOL_THEN_WORD_PATTERN = /[./\\@=*-]\w/;
 /** Other raised letters after a number are an ordinal's suffix or a unit of time. */
 const EXPONENT_PATTERN = /^[-−]?(?:\d+|\d?[knx](?:[-−+]\d)?)$/;
+/** A negative exponent, or the charge of an ion. */
+const SIGNED_NUMBER_PATTERN = /^(?:[-−]\d|\d[-−+])$/;
 
-/** Lists, in order, the inline code of `block` and the full stop after a heading that opens it. */
+/** Lists, in order, the inline code and the indices of `block`, and the full stop after a heading that opens it. */
 export function listRewordings({ text, spans }: TextBlock, language: string): Rewording[] {
   return spans.flatMap(({ marks, startOffset, endOffset }, index) => {
     const spanText = text.slice(startOffset, endOffset);
@@ -34,6 +36,8 @@ export function listRewordings({ text, spans }: TextBlock, language: string): Re
       const suffix = SYMBOL_THEN_WORD_PATTERN.test(getPair(range.endOffset)) ? ' ' : '';
       return { ...range, text: `${prefix}${readInlineCode(words, language)}${suffix}` };
     }
+    // Without a space, x<sub>i</sub> would be read as "xi".
+    if (marks.includes('sub') && /^[a-z]{1,3}$/.test(words)) return { ...range, text: ` ${words}` };
     const isRunInHeading =
       index === 0 &&
       spans[1]?.marks.length === 0 &&
@@ -80,8 +84,7 @@ export function getSpanText(
 ): string {
   const spanText = text.slice(startOffset, endOffset);
   if (!marks.includes('sup')) return spanText;
-  const pattern = /\d/.test(text.charAt(startOffset - 1)) ? EXPONENT_PATTERN : /^\d+$/;
-  return pattern.test(spanText) ? convertToSuperscript(spanText) : spanText;
+  return EXPONENT_PATTERN.test(spanText) ? convertToSuperscript(spanText) : spanText;
 }
 
 export function isFootnoteMark(span: FormattedSpan, text: string): boolean {
@@ -91,6 +94,8 @@ export function isFootnoteMark(span: FormattedSpan, text: string): boolean {
   const before = text.slice(Math.max(0, startOffset - 40), startOffset);
   const after = text.slice(endOffset, endOffset + 40);
   if (marks.includes('sup')) {
+    const isIsotope = /(?:^|[ ([])$/.test(before) && /^[B-HK-Z]\b/.test(after);
+    if (href === null && (isIsotope || SIGNED_NUMBER_PATTERN.test(mark))) return false;
     // An exponent or an ordinal's suffix follows a number or a symbol. Some authors raise whole words.
     const followsBase =
       /(?:[\d|]|\b\w{1,3}|[+−-] ?\w\))$/.test(before) && !/\d[,–-] ?\d/.test(mark);

@@ -1,6 +1,6 @@
 import { translatePhrase } from '../../phrases/buildPhrase';
 import type { RuleMatch, RuleSet } from '../applyRules';
-import { CODE_SYMBOL_NAMES, SUBSTITUTE_WORDS } from '../vocabulary/signWords';
+import { getSymbolName, SUBSTITUTE_WORDS } from '../vocabulary/signWords';
 
 export const URL_PATTERN = /\b(?:https?:\/\/(?:www\.)?|www\.)([\w-]+(?:\.[\w-]+)*)(?:\S*[\w/=])?/gi;
 const SCHEMELESS_URL_PATTERN =
@@ -10,7 +10,10 @@ const SHORTENER_PATTERN =
   /^(?:amzn\.(?:to|eu)|(?:bit|buff|cutt|ow)\.ly|(?:maps\.app\.)?goo\.gl|fave\.co|forms\.gle|geni\.us|lnkd\.in|tinyurl\.com|youtu\.be)$/i;
 /** A hash, a UUID, a key or a wallet's address. */
 const IDENTIFIER_PATTERN =
-  /\b(?:[\da-f]{8}(?:-[\da-f]{4}){4}[\da-f]{8}|(?:0x)?[\da-f]{16,}|[a-z\d]{26,})\b/gi;
+  /\b(?:[\da-f]{8}(?:-[\da-f]{4}){4}[\da-f]{8}|(?:0x)?[\da-f]{16,}|[a-z\d]{20,})\b/gi;
+/** An IPv6 or MAC address, a trial's or an advisory's number, or a commit's short hash. */
+const FORMATTED_IDENTIFIER_PATTERN =
+  /\b(?:(?:[\dA-Fa-f]{2,4}::?){4,7}[\dA-Fa-f]{1,4}|(?:NCT|CRD|ISRCTN|ACTRN|ChiCTR|DRKS)\d{8,14}|GHSA(?:-\w{4}){3}|(?=\w{0,12}\d[a-f]+\d)[\da-f]{7,15})\b/g;
 const LONG_PATH_PATTERN =
   /(?<![^\s("“])(?:[~.]{0,2}|[A-Z]:|HK[A-Z_]{2,20})(?:[/\\][\w.{}%-]{0,60}[\w}%]){4,30}[/\\]?/g;
 const MIXED_CHARACTERS_PATTERN = /\d[a-z-]+\d+[a-z-]/i;
@@ -20,12 +23,17 @@ export function buildAddressRules(language: string): RuleSet[] {
   const getSubstitute = (kind: keyof typeof SUBSTITUTE_WORDS): string | null =>
     translatePhrase(SUBSTITUTE_WORDS[kind], language);
 
-  const atWord = translatePhrase(CODE_SYMBOL_NAMES['@'] ?? {}, language);
+  const atWord = getSymbolName('@', language);
 
   function readHost({ groups: [host = ''], before, after }: RuleMatch): string {
     if (!SHORTENER_PATTERN.test(host)) return host;
     const isAppended = after === '' && /(?:[\d.!)]|\b[A-Z]\w+) $/.test(before);
     return isAppended && before.trim().includes(' ') ? '' : (getSubstitute('link') ?? host);
+  }
+
+  /** Alone in parentheses, an identifier needs no substitute. */
+  function readIdentifier({ before, after }: RuleMatch): string | null {
+    return before.endsWith('(') && after.startsWith(')') ? '' : getSubstitute('identifier');
   }
 
   return [
@@ -43,12 +51,13 @@ export function buildAddressRules(language: string): RuleSet[] {
     { trigger: /[/\\]/, rules: [[LONG_PATH_PATTERN, () => getSubstitute('path')]] },
     { trigger: /\w@\w/, rules: [[/(?<=\w)@(?=\w)/g, () => atWord && ` ${atWord} `]] },
     {
-      trigger: /\d[a-z]|\[email/i,
+      trigger: /\d[a-z]|\d{8}|\[email/i,
       rules: [
         [
           IDENTIFIER_PATTERN,
-          ({ text }) => (MIXED_CHARACTERS_PATTERN.test(text) ? getSubstitute('identifier') : null),
+          (match) => (MIXED_CHARACTERS_PATTERN.test(match.text) ? readIdentifier(match) : null),
         ],
+        [FORMATTED_IDENTIFIER_PATTERN, readIdentifier],
         // A content delivery network puts this in place of an address.
         [/\[email\sprotected\]/g, () => getSubstitute('email') ?? ''],
       ],

@@ -3,7 +3,7 @@ import { SENTENCE_OPENER_PATTERN } from './grammar';
 import { isCitationList } from './isCitationList';
 
 const EMOJI_PATTERN =
-  /(?:[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}\u{e0020}-\u{e007f}\u{1f3fb}-\u{1f3ff}][\ufe0e\ufe0f]?\u200d?)+/gu;
+  /(?:(?!↔ ?\w)[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}\u{e0020}-\u{e007f}\u{1f3fb}-\u{1f3ff}][\ufe0e\ufe0f]?\u200d?)+/gu;
 
 const EXCHANGE =
   '(?:NYSE|NASDAQ|Nasdaq|AMEX|TSX|CSE|LSE|LON|ASX|OTC|NSE|BSE|JSE|HKEX|ETR|FRA|EPA|TYO|CRYPTO|ISIN|WKN)';
@@ -38,17 +38,15 @@ export const ANNOTATION_RULES: RuleSet[] = [
     trigger: /[^ -~À-ž–—‘’“”„…]/,
     rules: [
       [/(★{1,9})(½?)(☆{0,9})/g, convertStarsToFraction],
-      [/(?<=\b(?:I|[Ww]e) )[❤♥]\ufe0f?(?= \w)/g, 'love'],
       [EMOJI_PATTERN, removeEmoji],
       [/¯\\?_\(ツ\)_\/¯| ?\([⌘⌥⇧⌃]\)|[(（]来源：[^)）]{1,30}[)）]|【\d{1,3}[^】]{0,30}】/g, ''],
       // A raised number is a footnote mark unless it can be an exponent.
-      [/[†‡¶↩]|[⁰¹²³⁴-⁹](?<=(?:[.,;:!?”"%]|[A-Za-z]{4}).|[A-Za-z]¹)[⁰¹²³⁴-⁹]*(?:[,˒⁻][⁰¹²³⁴-⁹]+)*/g, ''],
+      [/[†‡¶↩]|[⁰¹²³⁴-⁹](?<=(?:[.,;:!?”"%]|[A-Za-z]{3}|[A-Z]-\d\d?|\b(?:19|20)\d\d).|[A-Za-z]¹|[A-Za-z]{2}[⁴-⁹])(?<!\b(?:chi|cos|log|sin|tan).)[⁰¹²³⁴-⁹]*(?:[,˒⁻][⁰¹²³⁴-⁹]+)*/g, ''],
     ],
   },
   {
     trigger: /[:;=]['-]?[()DPpO/|]|<3|\^|[xX]D/,
     rules: [
-      [/(?<=\b(?:I|[Ww]e) )<3(?= \w)/g, 'love'],
       [/(?<=^|[\s.!])(?:[:;=]['-]?[()DPp]+|:-?[O/|]|<3(?! [a-z])|\^_?\^|xD)(?=$|[\s.,!])|(?<=[a-z])(?:[:;]-?\)$|\^\^)/g, ''],
     ],
   },
@@ -64,18 +62,23 @@ export const ANNOTATION_RULES: RuleSet[] = [
     // Footnote marks, and the marks of editors and publishing systems.
     trigger: /[[<{]/,
     rules: [
+      // BBCode, and a relative link in Markdown.
+      [/\[([biu])\](?=.{1,400}\[\/\1\])|\[([^[\]]{1,200})\]\([/#][^\s()]*\)/g, '$2'],
       [/ ?\[(?:(?:note |\^)?[1-9]\d{0,2}(?:[,;–-] ?\d{1,3})*|[a-z]{1,15} needed|edit|sic!?|bearbeiten[^[\]]*|doi|pubmed|crossref|google scholar|pmc free article|\*+)\](?:[,–-](?= ?\[\d))?|(?<=[.,])\[(?:[a-z]|[ivx]{2,5})\]/gi, ''],
       [/\[\/[a-z_]+\]|\[[a-z_-]+ [a-z_-]+=[^[\]]*\]|\{\{[^{}]{1,60}\}\}|^\[[ x]\] /g, ''],
-      [/<\/?(?:a|b|i|p|br|div|em|img|span|strong)(?: [a-z-]+=[^<>]*| ?\/)>|<\/[a-z]+>/g, ''],
-      // An editor's change to part of a word: "[T]he".
-      [/\[([a-z]{1,4})\](?=[a-z])|(?<=[a-z]{2})\[([a-z]{1,4})\]/gi, '$1$2'],
+      [/<\/?(?:a|b|i|p|br|div|em|img|span|strong)(?: [a-z-]+=[^<>]*| ?\/)>|<\/[a-z]+>|<(?:b|i|p|br|em|li|strong)>(?=[\w<])|(?<=\S)<br>|<!--.{0,200}?-->|<!\[CDATA\[|\]\]>/g, ' '],
+      // An editor's change to part of a word, as in "[T]he", and a preprint's escaped tilde.
+      [/\[([a-z]{1,4})\](?=[a-z])|(?<=[a-z]{2})\[(?![ijk]\])([a-z]{1,4})\]|\[(~)\]/gi, '$1$2$3'],
       [/\[!([A-Z])([A-Z]+)\]/g, ({ groups: [initial, rest = ''] }) => `${initial}${rest.toLowerCase()}:`],
     ],
   },
   {
     // A footnote number that has lost its formatting.
     trigger: /[.,"”]\d/,
-    rules: [[/\d(?<= [a-z]{4,30}[.,]["”]?\d)\d?(?:[,–-]\d\d?){0,9}(?=$| [A-Z])/g, '']],
+    rules: [
+      [/\d(?<=(?:[ -][a-zß-ž]{4,30}|[a-z] (?!Article|Chapter|Figure|Section|Table)[A-Z][a-zß-ž]{4,30}(?=\.)|\w[)%])[.,]["”]?\d)\d?(?:[,–-]\d\d?){0,9}(?=$| [A-Z]| (?:although|and|but|which|while|with) \D)/g, ''],
+      [/\d(?<= et al\.\d)\d?\b|\d(?<= [a-z]{5,30}\d)\d?(?:,\d\d?){1,9}(?=[.;]?$|, | and )/g, ''],
+    ],
   },
   {
     // Citations, stock symbols, and asides about links and pictures.
@@ -86,7 +89,7 @@ export const ANNOTATION_RULES: RuleSet[] = [
       [TICKER_PATTERN, ''],
       // Numbers of references and of a manual's sections.
       [/\((?<=[a-z]{4}[.,]?\()(?<!(?:clause|graph|ection)\()\d{1,2}(?:, ?\d{1,2})*\)| \((?<!\b(?:at|is|of|to) \()[1-9]\d?(?:, \d{1,2})+\)(?=\.$)/g, ''],
-      [/ ?\((?:@\w{2,30}|TM|tm|sic!?|\*+|[?!]{1,3}|(?:see |siehe |(?:as )?s(?:een|hown) )?(?:above|below|oben|unten))\)/g, ''],
+      [/ ?\((?:@\w{2,30}|#\d{4,6}|refs?\.? \d[\d, –-]{0,20}|TM|tm|sic!?|\*+|[?!]{1,3}|(?:see |siehe |(?:as )?s(?:een|hown) )?(?:above|below|oben|unten))\)/g, ''],
       [/ \((\d\d?)\)(?!%)/g, removeRepeatedNumber],
       [/,? ?\(?opens (?:in )?(?:a )?new (?:tab|window)\)?| ?[([](?:pdf(?:,? [\d.,]+ ?[km]b)?|(?:affiliate |external )?link|link is external|source|read more|pictured[^()]{0,20}|(?:photo|image|foto|bild)(?: credit)?:[^()]{1,60})[)\]]/gi, ''],
       [/ \((?:(?:see|siehe|s\.) )?(?:(?:fig(?:ure|\.)?|table|exhibit|chart|abb(?:ildung|\.)|tab(?:elle|\.)) S?\d{1,2}[a-z]?|(?:the )?(?:chart|graph|image|map|photo|picture|screenshot|table) (?:above|below))\)/gi, ''],

@@ -5,15 +5,15 @@ import type { RuleSet } from '../applyRules';
 // prettier-ignore
 export const CHARACTER_RULES: RuleSet[] = [
   {
-    // An entity that was escaped twice.
+    // An entity that was escaped more than once.
     trigger: /&#?\w+;/,
-    rules: [[/&#?\w{2,8};/g, ({ text }) => decodeHTMLStrict(text)]],
+    rules: [[/&(?:amp;){0,3}(#?\w{2,8};)/g, ({ groups: [name] }) => decodeHTMLStrict(`&${name}`)]],
   },
   {
     trigger: /[^ -~À-ž–—‘’“”„…]/,
     rules: [
       [/[\u0080-\u009f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ue000-\uf8ff\ufeff\ufffc\ufffd®™℠]|\u034f|(?<=^|[\sA-Za-z])[\u200c\u200d]+/g, ''],
-      [/[‐‑]/g, '-'], [/[‒―]/g, '–'], [/⁄/g, '/'], [/(?<=\d ?)[º˚](?= ?[CF]\b)/g, '°'],
+      [/[‐‑]/g, '-'], [/[‒―]/g, '–'], [/⁄/g, '/'], [/♯/g, '#'], [/(?<=\d ?)[º˚](?= ?[CF]\b)/g, '°'],
       [/(?<=[a-z])´(?=[a-z])/gi, '’'],
       [/(\d)\ufe0f?\u20e3/g, '$1.'],
       // Subscripts, ligatures, and the mathematical alphabets that posts use as bold type.

@@ -1,6 +1,6 @@
 import { escapeRegExp } from 'es-toolkit/string';
 import type { RuleSet } from '../applyRules';
-import { getFinalStop, inflectNoun, WORD_END } from './grammar';
+import { getFinalStop, inflectNoun, isAttributive, WORD_END } from './grammar';
 
 // prettier-ignore
 const WORD_EXPANSIONS: Record<string, string> = {
@@ -32,9 +32,37 @@ export const ENGLISH_WORD_RULES: RuleSet[] = [
   },
 ];
 
+/** Writes out the pictographs that stand for an English word. The others are decoration. */
+// prettier-ignore
+export const ENGLISH_PICTOGRAPH_RULES: RuleSet[] = [
+  {
+    trigger: /[★-⭐]|<3/,
+    rules: [
+      [/(?<=\b(?:I|[Ww]e) )(?:[❤♥]\ufe0f?|<3)(?= \w)/g, 'love'],
+      [/(?<=: )[✓✔✅]\ufe0f?(?! ?\w)/g, 'yes'], [/(?<=: )[✗✘✖❌]\ufe0f?(?! ?\w)/g, 'no'],
+      [/\b(\d(?:\.\d)?)[★⭐](?!\ufe0f?[★☆⭐])\ufe0f?/g, (match) => `${match.groups[0]}${isAttributive(match) ? '-star' : ' stars'}`],
+    ],
+  },
+];
+
 /** Writes out the English shorthand that has a symbol in it. */
 // prettier-ignore
 export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
+  {
+    trigger: /[↑↓▲▼♭′·^⁻⁰⁴-⁹ᵏⁿˣ]|\d(?:\*\*|[eE]-)|10[-−]/,
+    rules: [
+      [/(?<=\b(?:[A-Za-z]|[ck]m))\^2\b/g, '²'],
+      [/(?:(?<=[ (=<]\d)e|(?<=[ (=<]\d\.\d{1,4})[eE])-0?(?=\d\d?\b(?!-))/g, ' × 10^-'], [/(?<=\d ?[x×] ?10)[-−](?=\d\b)|(?<=\.\d{1,3} ?[x×] ?10)[-−](?=\d)/g, '^-'],
+      [/\b(?<=\d ?(?:[A-Za-zµμ⁻¹²³]{1,7} ){0,3})([A-Za-z]{1,5})⁻¹(?![⁰¹²³⁴-⁹])/g, 'per $1'],
+      [/(?<=\b[a-z])[⁰⁴-⁹ᵏⁿˣ]|(?<=[a-z])⁻[¹²³⁴-⁹]/g, ({ text }) => ` to the power of ${text.normalize('NFKC')}`],
+      [/(?<=[\w)])\^(?=-?[\w(])|(?<=\d)(?: \^ |\*\*)(?=\d)/g, ' to the power of '],
+      [/[↑▲](?= ?[\d.]{1,8}%)|(?<=\w )↑(?= (?!arrow|key)\w)/g, ' up '], [/[↓▼](?= ?[\d.]{1,8}%)|(?<=\w )↓(?= (?!arrow|key)\w)/g, ' down '],
+      [/(?<=[A-G])♭/g, ' flat'],
+      // An end of a strand of DNA, and the decimal point of medical journals.
+      [/(?<=\b[35])′(?=[ -]?(?:end|UTR|untranslated|cap|splice|termin))/g, ' prime '],
+      [/(?<=[ (–=<-]\d{1,4})·(?=\d{1,5}(?:[%–;,)]| (?!to the|=)[a-z]))|(?<=\b0)·(?=\d)/g, '.'],
+    ],
+  },
   {
     trigger: /[/;&@⌘⌥⇧⌃²³]| v\.? |\(ex|\(-?s\)|at[)\]]/,
     rules: [

@@ -1,5 +1,5 @@
 import { translatePhrase } from '../../phrases/buildPhrase';
-import type { RuleMatch, RuleSet } from '../applyRules';
+import type { Rule, RuleMatch, RuleSet } from '../applyRules';
 import { SUBSTITUTE_WORDS } from '../vocabulary/signWords';
 
 /** TeX that a script would have typeset. Unlike a price, it has no space inside its dollar signs. */
@@ -8,8 +8,24 @@ const FORMULA_PATTERN =
 const GREEK_LETTER_PATTERN =
   /\\(alpha|beta|gamma|delta|epsilon|theta|lambda|mu|pi|rho|sigma|tau|phi|omega)\b/gi;
 /** A listener can follow a few names, numbers and operators. */
-const SIMPLE_FORMULA_PATTERN = /^[\w\s=+<>(),.%²³]{1,30}$/;
+const SIMPLE_FORMULA_PATTERN = /^[\w\s=+<>(),.%²³^≈×≤≥±°−-]{1,30}$/;
+// prettier-ignore
+const TEX_SIGNS = new Map(Object.entries({
+  approx: '≈', sim: '≈', times: '×', cdot: '×', le: '≤', leq: '≤', ge: '≥', geq: '≥', pm: '±', log: ' log',
+}));
+/** Removes the escapes of Markdown and JSON, and the commands of TeX that only style their text. */
+// prettier-ignore
+const ESCAPE_RULES: Rule[] = [
+  [/[ ~]?\\cite[pt]?\{[^{}]{1,200}\}/g, ''],
+  [/(?:\\(?:emph|url|(?:text|math)[a-z]{0,3})\{|\{\\(?:bf|em|it|rm) )([^{}]{1,200})\}/g, '$1'],
+  [/\$\\([a-z]+)\$|\\([a-z]+)(?=[ \d$])/g, ({ groups }) => TEX_SIGNS.get(groups.join('')) ?? null],
+  [/(?<=\w)\\"(?=[aou])|\\(?=['"_*%&#])/g, ''],
+  [/(?<=[.,!?])(?:\\[nr])+|(?:\\[nr]){2,}/g, ' '],
+];
 const JSON_PATTERN = /\{ ?["“][\w@-]{1,40}["”]:.{0,500}\}/g;
+/** A whole line that is a shell command with several options, or a statement, without code's formatting. */
+const CODE_LINE_PATTERN =
+  /^(?:\$|apt|apt-get|brew|cargo|curl|docker|git|kubectl|np[mx]|pip3?|python3?|sudo|wget) (?=.{30})(?=.{0,200} --?\w.{0,200} (?:--?\w|\||&&)).*[^.:?!]$|^(?:(?:const|let|var) \w+ =|(?:for|if|while) \().{20,}(?:\);|[{}])$/g;
 /** A call that has another call among its arguments. */
 const NESTED_CALL_PATTERN = /\b[\w.]{1,40}\((?:[^()]{0,60}\w\([^()]{0,60}\)){1,6}[^()]{0,60}\)/g;
 
@@ -19,14 +35,21 @@ export function buildFormulaRules(language: string): RuleSet[] {
     const formula = groups
       .join('')
       .replace(GREEK_LETTER_PATTERN, ' $1 ')
+      .replace(/([_^])\{(-?\w+)\}/g, '$1$2')
       .replace(/\^2\b/g, '²')
       .replace(/\^3\b/g, '³')
+      .replace(/(?<!\^)-/g, '−')
       .trim();
     if (SIMPLE_FORMULA_PATTERN.test(formula)) return formula;
     return translatePhrase(SUBSTITUTE_WORDS.formula, language) ?? '';
   }
 
   return [
+    {
+      trigger: /^[$a-z]/,
+      rules: [[CODE_LINE_PATTERN, () => translatePhrase(SUBSTITUTE_WORDS.code, language)]],
+    },
+    { trigger: /\\/, rules: ESCAPE_RULES },
     {
       trigger: /\{ ?["“]/,
       rules: [[JSON_PATTERN, translatePhrase(SUBSTITUTE_WORDS.code, language) ?? '']],

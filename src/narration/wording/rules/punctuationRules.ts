@@ -14,10 +14,11 @@ export const PUNCTUATION_RULES: RuleSet[] = [
       // The words of a hashtag or a handle.
       [/(?<![\w&À-ӿ])[#@]([A-Za-z]\w*)/g, ({ groups: [tag = ''] }) => tag.replace(/(?<=\w[a-z])(?=[A-Z\d])/g, ' ')],
       [/(?<=[a-z])`(?=(?:s|t|ll|re|ve)\b)/g, '’'],
-      [/[*`]+|^#+ |(?<=^|\s)#(?=[\p{L}\d])|^\^ |\\(?=['"_*[\]])/gu, ''],
+      [/(?<=[\w:.]{2})\*\*(?=\w\w)/g, ' '],
+      [/[*`]+|^#+ |(?<=^|\s)#(?=[\p{L}\d])|^\^ |\\(?=[[\]])/gu, ''],
       [/<([a-z][^<>]{0,60})>(?=\w)/gi, ' $1 '], [/<([a-z][^<>]{0,60})>/gi, ' $1'],
       [/ ?(?:<?[-=]{1,4}>|<-{1,4}|[|¦丨｜ᐅᐊ•※\u2190-\u21ff\u2500-\u27bf\u27f0-\u27ff\u2b00-\u2bff]+|>>+|<<+|<>) ?| [·∙⋅›>] /g, ', '],
-      [/[-–—=_~+#]{3,}|[-–]{2}/g, ' – '],
+      [/[-–—=_~#]{3,}|(?<![\w+])\+{3,}|[-–]{2}/g, ' – '],
       [/[_~]+|(?<=\w)::(?=\w)/g, ' '],
     ],
   },
@@ -25,7 +26,7 @@ export const PUNCTUATION_RULES: RuleSet[] = [
     trigger: /[[\]{}()]/,
     rules: [
       // An editor's insertion is read as part of its quotation, and a longer remark as an aside.
-      [/\[([^[\]]{1,200})\]/g, ({ groups: [words = ''] }) => (ASIDE_PATTERN.test(words) ? `(${words})` : words)],
+      [/\[([^[\]]{1,200})\]/g, ({ groups: [words = ''], before }) => `${/\w$/.test(before) && /^\w/.test(words) ? ' ' : ''}${ASIDE_PATTERN.test(words) ? `(${words})` : words}`],
       [/[[\]{}]/g, ' '],
       [/\(([A-Za-zÀ-ž][a-zà-ž]{0,20}-?)\)(?=[a-zà-ž]{3}|(?<=-\))[A-ZÀ-Þ])/g, '$1'],
       [/\([\s,]+/g, '('], [/[\s,]{1,4}\)/g, ')'],

@@ -78,9 +78,9 @@ export const QUANTITY_RULES: RuleSet[] = [
     ],
   },
   {
-    trigger: /\d[⁰¹²³⁴-⁹⁻ᵏⁿˣ^:]/,
+    trigger: /\d[⁰¹²³⁴-⁹⁻ᵏⁿˣ:]/,
     rules: [
-      [/(\d)(?:(⁻?[⁰¹²³⁴-⁹ᵏⁿˣ]+(?:[⁺⁻][¹²³⁴-⁹])?)|\^(-?\d+))/g, ({ groups: [base, raised = '', typed] }) => `${base} to the power of ${raised.normalize('NFKC')}${typed}`],
+      [/(\d)(⁻?[⁰¹²³⁴-⁹ᵏⁿˣ]+(?:[⁺⁻][¹²³⁴-⁹])?)/g, ({ groups: [base, raised = ''] }) => `${base} to the power of ${raised.normalize('NFKC')}`],
       // After a capitalized word, such a pair is a chapter and a verse.
       [/\b1:1\b(?![:.–-]\d)(?<![A-Z][a-z]{1,20} 1:1)/g, 'one-to-one'],
       [buildNumberPattern(':(\\d|10(?<=16:10)|1?000?(?<!:00))(?![\\w:–-]|\\.\\d)(?<!(?:[A-Z][a-z]{1,20} |[:;])[\\d,]{1,20}:\\d+)'), '$1 to $2'],

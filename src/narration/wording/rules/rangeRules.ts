@@ -56,7 +56,8 @@ function isRange(match: RuleMatch): boolean {
   if (!(parseValue(low) < parseValue(high))) {
     return /^(?:[kK][\d.]+M|\d+ B\.?C)/.test(suffix + after);
   }
-  return Boolean(currency || suffix) || !isIdentifier(low, high, match);
+  // A capital letter is no unit in "Flight 6E-21".
+  return Boolean(currency || suffix.replace(/^[A-Z]$/, '')) || !isIdentifier(low, high, match);
 }
 
 function isIdentifier(low: string, high: string, { before, after }: RuleMatch): boolean {

@@ -1,4 +1,4 @@
-import type { Translations } from '../../phrases/buildPhrase';
+import { translatePhrase, type Translations } from '../../phrases/buildPhrase';
 
 // prettier-ignore
 export const LINKING_WORDS = {
@@ -55,18 +55,28 @@ export const CODE_SYMBOL_NAMES: Record<string, Translations> = {
   '->': { en: 'arrow', de: 'Pfeil', fr: 'flèche', es: 'flecha', it: 'freccia', pt: 'seta', nl: 'pijl' },
   '=': LINKING_WORDS.equals, '!=': LINKING_WORDS.differsFrom, '+': LINKING_WORDS.plus,
   '<': LINKING_WORDS.lessThan, '>': { ...LINKING_WORDS.moreThan, en: 'greater than' },
-  '<=': LINKING_WORDS.atMost, '>=': LINKING_WORDS.atLeast,
+  '&&': LINKING_WORDS.and, '<=': LINKING_WORDS.atMost, '>=': LINKING_WORDS.atLeast,
 };
 
-/** These only structure the words of inline code, so they are named only if it has no words. */
+/** These mostly structure words, so they are named only where they are operators or stand alone. */
 // prettier-ignore
 export const CODE_PUNCTUATION_NAMES: Record<string, Partial<Translations>> = {
   _: { en: 'underscore', de: 'Unterstrich' }, ',': { en: 'comma', de: 'Komma' },
   ':': { en: 'colon', de: 'Doppelpunkt' }, ';': { en: 'semicolon', de: 'Semikolon' },
   '?': { en: 'question mark', de: 'Fragezeichen' }, '!': { en: 'exclamation mark', de: 'Ausrufezeichen' },
   '"': { en: 'double quote', de: 'Anführungszeichen' }, "'": { en: 'quote', de: 'Hochkomma' },
+  '←': { en: 'left arrow', de: 'Pfeil links' }, '→': { en: 'right arrow', de: 'Pfeil rechts' },
+  '↑': { en: 'up arrow', de: 'Pfeil hoch' }, '↓': { en: 'down arrow', de: 'Pfeil runter' },
   '`': { en: 'backtick', de: 'Backtick' },
   '(': { en: 'open parenthesis', de: 'Klammer auf' }, ')': { en: 'close parenthesis', de: 'Klammer zu' },
   '[': { en: 'open bracket', de: 'eckige Klammer auf' }, ']': { en: 'close bracket', de: 'eckige Klammer zu' },
   '{': { en: 'open brace', de: 'geschweifte Klammer auf' }, '}': { en: 'close brace', de: 'geschweifte Klammer zu' },
 };
+
+/** Returns null if `symbol` has no name in `language`. */
+export function getSymbolName(symbol: string, language: string): string | null {
+  return translatePhrase(
+    CODE_SYMBOL_NAMES[symbol] ?? CODE_PUNCTUATION_NAMES[symbol] ?? {},
+    language,
+  );
+}
