@@ -74,9 +74,14 @@ test.each([
   'Start node1. Then stop node2. Last comes node3.',
   'The grades are calm (1), rough (2), and wild (3).',
   'git log -p -n shows each change that the crew made.',
+  'Fares rose 10%,20',
   'Flight 6E-21 is late.',
 ])('leaves %j as it is', (text) => {
   expect(readParagraph(text)).toBe(text);
+});
+
+test('does not read the asterisks of a name as products', () => {
+  expect(readParagraph('We saw M*A*S*T twice.')).toBe('We saw MAST twice.');
 });
 
 test('does not read a separator between numbers as a product', () => {

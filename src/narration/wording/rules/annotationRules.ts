@@ -66,7 +66,7 @@ export const ANNOTATION_RULES: RuleSet[] = [
       [/\[([biu])\](?=.{1,400}\[\/\1\])|\[([^[\]]{1,200})\]\([/#][^\s()]*\)/g, '$2'],
       [/ ?\[(?:(?:note |\^)?[1-9]\d{0,2}(?:[,;–-] ?\d{1,3})*|[a-z]{1,15} needed|edit|sic!?|bearbeiten[^[\]]*|doi|pubmed|crossref|google scholar|pmc free article|\*+)\](?:[,–-](?= ?\[\d))?|(?<=[.,])\[(?:[a-z]|[ivx]{2,5})\]/gi, ''],
       [/\[\/[a-z_]+\]|\[[a-z_-]+ [a-z_-]+=[^[\]]*\]|\{\{[^{}]{1,60}\}\}|^\[[ x]\] /g, ''],
-      [/<\/?(?:a|b|i|p|br|div|em|img|span|strong)(?: [a-z-]+=[^<>]*| ?\/)>|<\/[a-z]+>|<(?:b|i|p|br|em|li|strong)>(?=[\w<])|(?<=\S)<br>|<!--.{0,200}?-->|<!\[CDATA\[|\]\]>/g, ' '],
+      [/<\/?(?:a|b|i|p|br|div|em|img|span|strong)(?: [a-z-]+=[^<>]*| ?\/)>|<\/[a-z]+>|<(?:b|i|p|br|em|li|strong)>(?=[\w<])|(?<=\S)<br>|<!--.{0,200}?-->|<!\[CDATA\[|\]\]>/g, ({ text }) => (/^<\/?(?:br|div|li|p)\b/.test(text) ? ' ' : '')],
       // An editor's change to part of a word, as in "[T]he", and a preprint's escaped tilde.
       [/\[([a-z]{1,4})\](?=[a-z])|(?<=[a-z]{2})\[(?![ijk]\])([a-z]{1,4})\]|\[(~)\]/gi, '$1$2$3'],
       [/\[!([A-Z])([A-Z]+)\]/g, ({ groups: [initial, rest = ''] }) => `${initial}${rest.toLowerCase()}:`],
@@ -76,7 +76,7 @@ export const ANNOTATION_RULES: RuleSet[] = [
     // A footnote number that has lost its formatting.
     trigger: /[.,"”]\d/,
     rules: [
-      [/\d(?<=(?:[ -][a-zß-ž]{4,30}|[a-z] (?!Article|Chapter|Figure|Section|Table)[A-Z][a-zß-ž]{4,30}(?=\.)|\w[)%])[.,]["”]?\d)\d?(?:[,–-]\d\d?){0,9}(?=$| [A-Z]| (?:although|and|but|which|while|with) \D)/g, ''],
+      [/\d(?<=(?:[ -][a-zß-ž]{4,30}|[a-z] (?!Article|Chapter|Figure|Section|Table)[A-Z][a-zß-ž]{4,30}(?=\.)|\w[)%](?=\.))[.,]["”]?\d)\d?(?:[,–-]\d\d?){0,9}(?=$| [A-Z]| (?:although|and|but|which|while|with) \D)/g, ''],
       [/\d(?<= et al\.\d)\d?\b|\d(?<= [a-z]{5,30}\d)\d?(?:,\d\d?){1,9}(?=[.;]?$|, | and )/g, ''],
     ],
   },

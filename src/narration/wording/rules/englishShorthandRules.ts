@@ -55,12 +55,12 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
       [/(?:(?<=[ (=<]\d)e|(?<=[ (=<]\d\.\d{1,4})[eE])-0?(?=\d\d?\b(?!-))/g, ' × 10^-'], [/(?<=\d ?[x×] ?10)[-−](?=\d\b)|(?<=\.\d{1,3} ?[x×] ?10)[-−](?=\d)/g, '^-'],
       [/\b(?<=\d ?(?:[A-Za-zµμ⁻¹²³]{1,7} ){0,3})([A-Za-z]{1,5})⁻¹(?![⁰¹²³⁴-⁹])/g, 'per $1'],
       [/(?<=\b[a-z])[⁰⁴-⁹ᵏⁿˣ]|(?<=[a-z])⁻[¹²³⁴-⁹]/g, ({ text }) => ` to the power of ${text.normalize('NFKC')}`],
-      [/(?<=[\w)])\^(?=-?[\w(])|(?<=\d)(?: \^ |\*\*)(?=\d)/g, ' to the power of '],
+      [/(?<=[\d)]|\b[A-Za-z]{1,2})\^(?=-?[\w(])|(?<=\d)(?: \^ |\*\*)(?=\d)/g, ' to the power of '],
       [/[↑▲](?= ?[\d.]{1,8}%)|(?<=\w )↑(?= (?!arrow|key)\w)/g, ' up '], [/[↓▼](?= ?[\d.]{1,8}%)|(?<=\w )↓(?= (?!arrow|key)\w)/g, ' down '],
       [/(?<=[A-G])♭/g, ' flat'],
       // An end of a strand of DNA, and the decimal point of medical journals.
       [/(?<=\b[35])′(?=[ -]?(?:end|UTR|untranslated|cap|splice|termin))/g, ' prime '],
-      [/(?<=[ (–=<-]\d{1,4})·(?=\d{1,5}(?:[%–;,)]| (?!to the|=)[a-z]))|(?<=\b0)·(?=\d)/g, '.'],
+      [/(?<=[ (–=<-]\d{1,4})·(?=\d{1,5}(?:[%–;,)]|\.$| (?!to the|=)[a-z]))|(?<=\b0)·(?=\d)/g, '.'],
     ],
   },
   {

@@ -20,7 +20,7 @@ const ESCAPE_RULES: Rule[] = [
   [/(?:\\(?:emph|url|(?:text|math)[a-z]{0,3})\{|\{\\(?:bf|em|it|rm) )([^{}]{1,200})\}/g, '$1'],
   [/\$\\([a-z]+)\$|\\([a-z]+)(?=[ \d$])/g, ({ groups }) => TEX_SIGNS.get(groups.join('')) ?? null],
   [/(?<=\w)\\"(?=[aou])|\\(?=['"_*%&#])/g, ''],
-  [/(?<=[.,!?])(?:\\[nr])+|(?:\\[nr]){2,}/g, ' '],
+  [/(?<=[.,!?])(?:\\[nr])+|(?<=\w)(?:\\[nr]){2,}/g, ' '],
 ];
 const JSON_PATTERN = /\{ ?["“][\w@-]{1,40}["”]:.{0,500}\}/g;
 /** A whole line that is a shell command with several options, or a statement, without code's formatting. */

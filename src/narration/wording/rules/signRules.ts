@@ -16,7 +16,7 @@ const SIGN_PATTERNS: [RegExp, keyof typeof LINKING_WORDS][] = [
   [/§§?/g, 'section'],
   [/×|\*(?<=\d ?\*)(?= ?\d)|x(?<= x)(?=(?:[2-9]|10)\b)/g, 'times'],
   // Both signs also separate the items of a list, so a variable or an equation must show a product.
-  [/[*·](?<=[ (][bcknrxz] .)(?= \w)|[*·](?<=\w .)(?= [bcknrxz]\b)|[*·](?<=[ (][kmnxA-Z].)(?=\w\b)(?<![AFS]\*)|·(?<=\d·)(?=\d)|\*(?<==.{0,60}[\w)] \*)(?= [\w(])/g, 'times'],
+  [/[*·](?<=[ (][bcknrxz] .)(?= \w)|[*·](?<=\w .)(?= [bcknrxz]\b)|[*·](?<=[ (](?:[kmnxXY].|[A-Z]·))(?=\w\b)|·(?<=\d·)(?=\d)|\*(?<==.{0,60}[\w)] \*)(?= [\w(])/g, 'times'],
   [/÷/g, 'dividedBy'],
   [/=(?<=[\w\s)%(]=)={0,2}(?![=>])(?= ?\S)/g, 'equals'],
   // A longer dash can also open an aside.
