@@ -1,5 +1,6 @@
 import { countBy, takeRightWhile, takeWhile } from 'es-toolkit/array';
 import { countWords } from '../../utils/countWords';
+import { EMOJI_PATTERN } from '../emojiPattern';
 import { isHeading, isInList, isLink, listRuns, type Paragraph } from './paragraphs';
 
 /** In a story with no paragraph this long, such as a poem, short lines are the text. */
@@ -34,7 +35,8 @@ function isFragment({ block }: Paragraph, maxWordCount = MAX_FRAGMENT_WORD_COUNT
     block.text.length < MIN_PROSE_LENGTH &&
     !SENTENCE_END_PATTERN.test(block.text) &&
     countWords(block.text) <= maxWordCount &&
-    !/\p{Extended_Pictographic}|[:;]-?[)D]/u.test(block.text)
+    !block.text.match(EMOJI_PATTERN) &&
+    !/[:;]-?[)D]/.test(block.text)
   );
 }
 

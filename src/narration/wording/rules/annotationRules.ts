@@ -1,9 +1,7 @@
+import { EMOJI_PATTERN } from '../../emojiPattern';
 import type { RuleMatch, RuleSet } from '../applyRules';
 import { SENTENCE_OPENER_PATTERN } from './grammar';
 import { isCitationList } from './isCitationList';
-
-const EMOJI_PATTERN =
-  /(?:(?!↔ ?\w)[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}\u{e0020}-\u{e007f}\u{1f3fb}-\u{1f3ff}][\ufe0e\ufe0f]?\u200d?)+/gu;
 
 const EXCHANGE =
   '(?:NYSE|NASDAQ|Nasdaq|AMEX|TSX|CSE|LSE|LON|ASX|OTC|NSE|BSE|JSE|HKEX|ETR|FRA|EPA|TYO|CRYPTO|ISIN|WKN)';
