@@ -7,9 +7,9 @@ const ANSWER_LABEL_PATTERN = /^A(?:ns)?\d?\d?(?:[:.)]| [-–—]) (?=\S)/;
 
 /** Writes out the "Q:" and "A:" of an interview. Without a question before it, "A:" names an option. */
 export function readLabels(paragraphs: SpokenParagraph[], language: string): SpokenParagraph[] {
-  const question = translatePhrase(INTERVIEW_LABELS.question, language);
-  const answer = translatePhrase(INTERVIEW_LABELS.answer, language);
-  if (!question) return paragraphs;
+  const questionLabel = translatePhrase(INTERVIEW_LABELS.question, language);
+  const answerLabel = translatePhrase(INTERVIEW_LABELS.answer, language);
+  if (!questionLabel) return paragraphs;
   let awaitsAnswer = false;
 
   function readLabel(text: string, { block }: SpokenParagraph): string {
@@ -17,11 +17,11 @@ export function readLabels(paragraphs: SpokenParagraph[], language: string): Spo
     // "Q3: Sales rose" is a quarter.
     if (label && (!number || block.text.includes('?'))) {
       awaitsAnswer = true;
-      return `${number ? `${question} ${number}` : question}: ${text.slice(label.length)}`;
+      return `${number ? `${questionLabel} ${number}` : questionLabel}: ${text.slice(label.length)}`;
     }
     if (!awaitsAnswer || !ANSWER_LABEL_PATTERN.test(text)) return text;
     awaitsAnswer = false;
-    return text.replace(ANSWER_LABEL_PATTERN, `${answer}: `);
+    return text.replace(ANSWER_LABEL_PATTERN, `${answerLabel}: `);
   }
 
   return paragraphs.map((paragraph) => ({
