@@ -20,6 +20,8 @@ import { renderTextElement } from './renderElement';
 export interface ArticleDocument {
   title: string;
   sourceName: string;
+  /** What the voice says in place of a `sourceName` that is a host. */
+  siteName?: string | null;
   blocks: Block[];
   /** Whether the blocks are a feed's short text and the article's page may have more. */
   isExcerpt: boolean;
@@ -40,6 +42,7 @@ interface DocumentSource extends Pick<
   ArticleDetail,
   'title' | 'url' | 'imageUrl' | 'videoOnly' | 'isExcerpt' | 'isPreview'
 > {
+  siteName?: string | null;
   feed: Pick<ArticleDetail['feed'], 'kind' | 'title' | 'siteUrl'>;
   content: Pick<
     ArticleDetail['content'],
@@ -96,6 +99,7 @@ export function buildArticleDocument(article: DocumentSource): ArticleDocument {
   return {
     title: translation?.translatedTitle ?? article.title,
     sourceName: getSourceName(article),
+    siteName: article.siteName,
     blocks: [
       ...listPlayerBlocks(article, blocks),
       ...(translation ? [] : listSubtitleBlocks(content.subtitle, blocks)),

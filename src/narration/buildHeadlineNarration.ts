@@ -12,6 +12,7 @@ export interface HeadlineText {
   blockIndex: number;
   title: string;
   sourceName: string;
+  siteName?: string | null;
   /** The language to assume if the titles of the source do not show their own. */
   expectedLanguage: string | null;
   options: NarrationOptions;

@@ -1,4 +1,4 @@
-"""Reads an article's title, author, date, language and lead image."""
+"""Reads an article's title, site, author, date, language and lead image."""
 
 import re
 from collections.abc import Iterator
@@ -13,6 +13,7 @@ from earshot.extraction.linked_data import (
     read_ingredients,
     read_linked_data,
 )
+from earshot.extraction.site_names import find_site_name
 from earshot.extraction.text import collapse_whitespace
 from earshot.extraction.titles import find_headline, remove_site_name, select_title
 from earshot.extraction.urls import get_site_name, resolve_url
@@ -50,6 +51,7 @@ class Metadata:
     declared_body: str
     declares_paywall: bool
     ingredients: tuple[str, ...]
+    site_name: str | None
     author: str | None
     published_at: datetime | None
     language: str | None
@@ -71,7 +73,8 @@ def read_metadata(document: Element, url: str) -> Metadata:
 
     base_url = resolve_url(next(iterate_values(("html:base",)), None), url) or url
     titles = list(iterate_values(TITLE_KEYS))
-    site_names = (fields.get("og:site_name", ""), get_site_name(url))
+    declared_site_name = next(iterate_values(("og:site_name",)), "")
+    site_names = (declared_site_name, get_site_name(url))
     headline = find_headline(document, titles, site_names)
     headline_path = [] if headline is None else [headline, *headline.iterancestors()]
     title = remove_site_name(next(iter(titles), ""), site_names)
@@ -91,6 +94,7 @@ def read_metadata(document: Element, url: str) -> Metadata:
         declared_body=fields.get("ld:articleBody", ""),
         declares_paywall=declares_paywall(sources),
         ingredients=read_ingredients(sources),
+        site_name=find_site_name(declared_site_name, titles, url),
         author=next(authors, None),
         published_at=next(filter(None, map(_parse_date, iterate_values(DATE_KEYS))), None),
         language=next((tag.replace("_", "-") for tag in languages), None),
