@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useEffect } from 'react';
 import { ModalHost } from '../components/ModalLayer';
 import { SettingsResetDialog } from '../components/SettingsResetDialog';
-import { usePreloadNarration } from '../hooks/usePreloadNarration';
+import { usePreloadPlayback } from '../hooks/usePreloadPlayback';
 import { useServices } from '../hooks/useServices';
 import { useSetting } from '../hooks/useSetting';
 import { AccountFormScreen } from '../screens/AccountFormScreen';
@@ -44,7 +44,7 @@ export function RootNavigator(): ReactNode {
   const [hasCompletedOnboarding] = useSetting('hasCompletedOnboarding');
   const { imports } = useServices();
   useEffect(() => imports.receiveSharedLinks(), [imports]);
-  usePreloadNarration();
+  usePreloadPlayback();
 
   return (
     <NavigationContainer theme={createNavigationTheme(colors)}>
