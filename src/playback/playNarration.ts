@@ -1,7 +1,7 @@
 import { getNextEntry } from '../database/repositories/queueRepository';
-import type { Narration } from '../narration/buildNarration';
+import { buildClosingNote } from '../narration/buildClosingNote';
 import { findFirstNewIndex } from '../narration/findUtterances';
-import { buildPhrase, translatePhrase } from '../narration/phrases/buildPhrase';
+import { translatePhrase } from '../narration/phrases/buildPhrase';
 import { NOTES } from '../narration/phrases/notes';
 import type { EngineContext } from './engineContext';
 import { buildBufferingState, buildSpokenItemState, selectNarration } from './playbackStore';
@@ -20,21 +20,15 @@ export async function playNarration(context: EngineContext, signal: AbortSignal)
   }
 }
 
-export function hasBodyText({ utterances }: Narration): boolean {
-  return utterances.length > 1;
-}
-
 async function speakClosingNote(
   { speech, store }: EngineContext,
   signal: AbortSignal,
 ): Promise<void> {
   const narration = selectNarration(store.getState());
-  if (!narration || (hasBodyText(narration) && !narration.document.isExcerpt)) return;
+  const note = narration && buildClosingNote(narration);
+  if (!note) return;
   const { language, voice } = narration;
-  const { text, tone } = buildPhrase(
-    hasBodyText(narration) ? NOTES.excerpt : NOTES.noText,
-    language,
-  );
+  const { text, tone } = note;
   if (tone) await speech.playTone(tone, signal);
   else {
     await speech.speakPhrase({ text, language, voice, speed: store.getState().speed }, { signal });

@@ -1,3 +1,4 @@
+import { hasBodyText } from '../narration/buildClosingNote';
 import type { SpokenItem } from '../queue/queueHandlers';
 import { CAUSES } from './causes';
 import type { ItemSelector } from './createItemSelector';
@@ -5,7 +6,6 @@ import type { QueueTracker } from './createQueueTracker';
 import type { EngineContext } from './engineContext';
 import { ConnectionError, PlaybackError } from './playbackErrors';
 import type { PlaybackState } from './playbackStore';
-import { hasBodyText } from './playNarration';
 
 const FULL_TEXT_TIMEOUT_MS = 6000;
 
