@@ -46,6 +46,7 @@ class ExtractedArticle:
     title: str
     html: str
     related_count: int
+    site_name: str | None
     author: str | None
     published_at: datetime | None
     language: str | None
@@ -96,6 +97,7 @@ def extract_article(html: str, url: str, is_further_page: bool = False) -> Extra
         title=metadata.title,
         html=sanitize_html(render_blocks(blocks)),
         related_count=len(related_links),
+        site_name=metadata.site_name,
         author=metadata.author,
         published_at=metadata.published_at,
         language=metadata.language,
