@@ -16,6 +16,8 @@ export interface AnnouncementOptions {
   ageDays?: number;
 }
 
+type AnnouncedDocument = Pick<ArticleDocument, 'sourceName' | 'siteName' | 'title' | 'isPreview'>;
+
 /** Speech engines limit the length of a request, and a feed does not limit that of a title. */
 const MAX_PART_LENGTH = 480;
 
@@ -23,11 +25,11 @@ const FINAL_PUNCTUATION_PATTERN = /[.!?…。！？]["'”’»“)]*$/;
 
 /** Returns the words that introduce a story: its source, its `title` unless empty, and its age. */
 export function buildAnnouncement(
-  { sourceName, title, isPreview }: Pick<ArticleDocument, 'sourceName' | 'title' | 'isPreview'>,
+  { sourceName, siteName, title, isPreview }: AnnouncedDocument,
   language: string,
   { sourceHost, isSourceRenamed, ageDays = 0 }: AnnouncementOptions = {},
 ): string {
-  const name = isSourceRenamed ? sourceName : shortenSourceName(sourceName, sourceHost);
+  const name = isSourceRenamed ? sourceName : shortenSourceName(siteName ?? sourceName, sourceHost);
   const headline = cleanHeadline(title.slice(0, MAX_PART_LENGTH), name);
   const parts = [
     name.slice(0, MAX_PART_LENGTH),

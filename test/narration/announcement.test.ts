@@ -22,6 +22,12 @@ test.each([
   );
 });
 
+test('announces a shared link by the name of its site instead of its host', () => {
+  const story = { ...STORY, sourceName: 'news.harborpost.test', siteName: 'The Harbor Post' };
+
+  expect(buildAnnouncement(story, 'en')).toBe('The Harbor Post. Fares frozen');
+});
+
 test('keeps a name that the user gave', () => {
   const story = { ...STORY, sourceName: 'Harbor Post - Sport' };
 
