@@ -1,65 +1,73 @@
-import segment from 'sentencex';
 import type { CharacterRange } from '../articles/blocks';
 import { parseLocale } from '../utils/locales';
-import { joinFragments } from './sentences/joinFragments';
+import { endsSentence } from './sentences/endsSentence';
 import { splitLongSentence } from './sentences/splitLongSentence';
 
+/** Those of the Latin, Chinese, Arabic, Indic, Armenian, Ethiopic, Burmese and Khmer scripts. */
+const TERMINATORS = '.!?…‼⁇-⁉。！？．｡؟۔।॥։።፧။។';
+
 /**
- * The time that sentencex takes is quadratic in the length of its input, so it is given at most
- * 1,000 code points at a time, ending between two words if there is a space.
+ * Captures a spaced ellipsis or a run of `terminators`, the marks that close a quotation or a
+ * bracket after it, and the whitespace. A footnote mark such as "[12]" stays with its sentence.
  */
-const WINDOW_PATTERN = /.{1,1000}(?=\s|$)|.{1000}/suy;
+function buildEndingPattern(terminators: string): RegExp {
+  const closer = '[”’)\\]）」』》]|["\'“‘»«›‹](?![\\wÀ-ӿ\\u3040-\\ud7af])|\\s»(?=[\\s.,]|$)';
+  return new RegExp(
+    `((?:\\. ){2,5}\\.|[${terminators}]+)((?:${closer}){0,4})(?:\\[\\d{1,3}\\]|[*†¹²³⁰-₉\\u200b\\u2060]){0,20}(\\s*)`,
+    'g',
+  );
+}
 
-/** sentencex never ends a sentence at a closing quotation mark. */
-const SPACE_AFTER_QUOTE_PATTERN = /(?<=\.["”’])\s+(?=["“‘]?\p{Lu})/u;
+const ENDING_PATTERN = buildEndingPattern(TERMINATORS);
+const ENDING_PATTERNS_BY_LANGUAGE: Record<string, RegExp | undefined> = {
+  el: buildEndingPattern(`${TERMINATORS};\u037e`),
+  hy: buildEndingPattern('!?:։՜'),
+  my: buildEndingPattern(`${TERMINATORS}၏`),
+};
 
-/** It also takes "May.", "man." and "Co." for abbreviations, whichever word follows them. */
-const SPACE_BEFORE_OPENING_WORD_PATTERN =
-  /(?<=\.)(?<!\b(?:e\.?g|i\.?e|vs?)\.)\s+(?=(?:And|As|But|Did|Her?|His|How|If|In|It|Now|She|That|The|There|They|This|We|What|When|Why|You)[ '’])/;
-
-/** A heading or a single sentence in the Latin alphabet, which needs no segmenter. */
-const SINGLE_SENTENCE_PATTERN =
-  /^[^\s.!?\u0250-\u200f\u2024-\uffff][^.!?\n\u0250-\u200f\u2024-\uffff]*[\w.!?:]$/;
+const ENCLOSURE_PATTERN =
+  /\([^()]*\)|\[[^[\]]*\]|（[^（）]*）|「[^「」]*」|《[^《》]*》|„[^„“”"]*[“”"]|“[^“”]*”|(?<![^\s(—–])(?:"[^"]*"|«[^«»]*»|»[^«»]*«|›[^‹›]*‹|['‘](?:[^'‘’]|['’](?=[a-z])){1,100}['’])/g;
+/** A quotation or a parenthesis up to this length is a title, a slogan or an aside, and stays whole. */
+const MAX_ENCLOSURE_LENGTH = 120;
+/** How much text `endsSentence` is given on each side, which keeps the time linear. */
+const CONTEXT_LENGTH = 40;
 
 /** Returns the ranges of the sentences in `text`. Only whitespace lies outside them. */
 export function segmentSentences(text: string, language: string): CharacterRange[] {
-  if (SINGLE_SENTENCE_PATTERN.test(text)) {
-    return splitLongSentence(text, { startOffset: 0, endOffset: text.length });
-  }
   const { languageCode } = parseLocale(language);
   const sentences: CharacterRange[] = [];
-  let startOffset = 0;
-  while (startOffset < text.length) {
-    const endOffset = findWindowEnd(text, startOffset);
-    const fragments = segmentWindow(text, { startOffset, endOffset }, languageCode);
-    const ranges = joinFragments(text, fragments, languageCode);
-    // The window may end inside its last sentence, so the next window starts with that sentence.
-    const openSentence = endOffset < text.length && ranges.length > 1 ? ranges.pop() : undefined;
-    sentences.push(...ranges);
-    startOffset = openSentence?.startOffset ?? endOffset;
+  let startOffset = text.length - text.trimStart().length;
+  let enclosureMask: Uint8Array | undefined;
+
+  for (const match of text.matchAll(ENDING_PATTERNS_BY_LANGUAGE[languageCode] ?? ENDING_PATTERN)) {
+    const [{ length }, terminator = '', closers = '', space = ''] = match;
+    const nextOffset = match.index + length;
+    if (nextOffset === text.length) break;
+    const before = text.slice(Math.max(startOffset, match.index - CONTEXT_LENGTH), match.index);
+    const after = text.slice(nextOffset, nextOffset + CONTEXT_LENGTH);
+    const firstCharacter = text.charAt(startOffset);
+    if (
+      !endsSentence({ firstCharacter, before, terminator, closers, space, after }, languageCode)
+    ) {
+      continue;
+    }
+    const endOffset = nextOffset - space.length;
+    enclosureMask ??= buildEnclosureMask(text);
+    if (enclosureMask[endOffset]) continue;
+    sentences.push({ startOffset, endOffset });
+    startOffset = nextOffset;
   }
+
+  const endOffset = text.trimEnd().length;
+  if (startOffset < endOffset) sentences.push({ startOffset, endOffset });
   return sentences.flatMap((sentence) => splitLongSentence(text, sentence));
 }
 
-function findWindowEnd(text: string, startOffset: number): number {
-  WINDOW_PATTERN.lastIndex = startOffset;
-  return WINDOW_PATTERN.test(text) ? WINDOW_PATTERN.lastIndex : text.length;
-}
-
-function segmentWindow(
-  text: string,
-  window: CharacterRange,
-  languageCode: string,
-): CharacterRange[] {
-  let endOffset = window.startOffset;
-  return segment(languageCode, text.slice(window.startOffset, window.endOffset))
-    .flatMap((sentence) => sentence.split(SPACE_AFTER_QUOTE_PATTERN))
-    .flatMap((sentence) => sentence.split(SPACE_BEFORE_OPENING_WORD_PATTERN))
-    .map((sentence) => sentence.trim())
-    .filter(Boolean)
-    .map((sentence) => {
-      const startOffset = text.indexOf(sentence, endOffset);
-      endOffset = startOffset + sentence.length;
-      return { startOffset, endOffset };
-    });
+/** Has 1 at each offset of `text` that is inside a short quotation or parenthesis. */
+function buildEnclosureMask(text: string): Uint8Array {
+  const mask = new Uint8Array(text.length);
+  for (const { 0: enclosure, index } of text.matchAll(ENCLOSURE_PATTERN)) {
+    if (enclosure.length <= MAX_ENCLOSURE_LENGTH) mask.fill(1, index + 1, index + enclosure.length);
+  }
+  return mask;
 }

@@ -24,11 +24,40 @@ test.each([
   ['en', ['2.1. The night ferry']],
   ['en', ['It weighs 4 lbs. 10 oz. and is in Fig. 3 now.', 'It floats.']],
   ['ja', ['電車が戻った。', '満席だった。']],
+  ['en', ['“It floats,” she told me.', 'Nobody believed her.']],
+  ['en', ['They sell boats in the U.S.', 'Inspired by that, the U.S. Navy bought one.']],
+  ['en', ['Sailors lack vitamin C.', 'Limes help, says J. R. Ames.']],
+  ['en', ['“Is it late?” I asked.', '“Is it full?” Ames said.', '“Who knows?”', 'The gate shut.']],
+  ['en', ['(It was late.)', 'Passengers waited for 300 (!) Euro vouchers.']],
+  ['en', ['The “Fog. We like it.” campaign is over.']],
+  ['en', ['A report by E! News shows the ID. Buzz on deck.']],
+  ['en', ['There is fog – lots of it! – on the coast.']],
+  ['en', ['The crew uses Harbor.Chat on board.']],
+  ['en', ['The first boat . . . was not good.']],
+  ['en', ['It floats.', 'harbor.test has the details.']],
+  ['de', ['Sie begann mit 19.', 'Mit 30 war sie Kapitänin.']],
+  [
+    'de',
+    ['Die Fähre fährt seit 2007.', '2013 wurde sie verkauft.', 'Über den Preis schweigt man.'],
+  ],
+  ['de', ['Das sagte sie der F.A.Z.', 'Neben ihr stand Dr. Ames.']],
+  ['es', ['El barco navega bien.', 'Muchos lo dudaban.']],
+  ['fr', ['« Il flotte. », écrit-elle.', '« Il est plein. »', 'Le port est fermé.']],
+  ['el', ['Πού είναι το πλοίο;', 'Έφυγε.']],
+  ['ja', ['「満席だ。」と船長は言った。']],
 ])('splits %s text into %j', (language, expectedSentences) => {
   expect(listSentences(expectedSentences.join(' '), language)).toEqual(expectedSentences);
 });
 
-test('keeps sentences whole in a paragraph of many windows', () => {
+test('splits sentences that lack the space between them', () => {
+  expect(listSentences('It sailed today.Crowds came on Monday.They left.')).toEqual([
+    'It sailed today.',
+    'Crowds came on Monday.',
+    'They left.',
+  ]);
+});
+
+test('keeps sentences whole in a long paragraph', () => {
   const expectedSentences = Array.from(
     { length: 200 },
     (_, index) => `Dr. Ames saw ${index} ships.`,

@@ -1,30 +1,72 @@
-/**
- * Abbreviations that precede a name or a number, and so do not end a sentence, by ISO 639 code.
- * They supplement the lists of sentencex, and are in lower case without their last full stop.
- */
-const ABBREVIATIONS_BY_LANGUAGE: Record<string, string | undefined> = {
-  cs: 'č čl doc gen ing judr mgr mj mudr nám např odst phdr prof resp str sv tj tzv ul',
-  da: 'bl.a ca dvs f.eks hhv inkl jf kl nr sct skt',
-  de: 'abb abs anm bd bspw dt eidg evtl exkl gem ggf hl hrsg ing inkl mio mrd msp pck rd sog stellv stk tel tsd vgl zzgl',
-  en: 'approx apt aug avg dec dr eg est feb fri ie mon nov oct rec sept st ste thurs tr tues vol vs www',
-  es: 'art av avda dña dra gral ing lic núm pág sra sta',
-  fi: 'esim klo ks mm n ns prof ts',
-  fr: 'art av cf env mgr mm p st ste',
-  hr: 'br čl dr mr npr prof sv tj tzv',
-  hu: 'dr id ifj ill kb pl prof szt ún',
-  it: 'art avv dott ing mons n on pag prof sen sig',
-  nl: 'bijv blz ca dhr dr drs ir mevr mr nr o.a prof st',
-  no: 'bl.a ca dr dvs f.eks inkl jf kl nr st',
-  pl: 'al art ds dr dyr gen godz hab im inż kpt ks m.in mec mł np nr ok pl por prof red sierż st św tel tj tzn tzw ul ust woj ws',
-  pt: 'art av dr dra eng pág prof sr sra sta',
-  ro: 'alin art dl dna dr nr prof sf str',
-  ru: 'им напр ок проф св см ст стр т.е т.н тыс ул',
-  sv: 'bl.a ca dvs inkl kl nr s.k t.ex',
-  tr: 'av doç dr örn prof sn yrd',
-  uk: 'вул ім м напр проф св ст тис',
+import { memoize } from 'es-toolkit/function';
+import segment from 'sentencex';
+import { isPhraseLanguage } from '../phrases/buildPhrase';
+import { expandPrefix } from '../wording/rules/abbreviationRules';
+
+/** By ISO 639 code, in lower case and without the last full stop. `all` applies to every language. */
+type AbbreviationLists = Record<string, string | undefined>;
+
+/** These introduce what follows them, and so never end a sentence. */
+const PREFIXES: AbbreviationLists = {
+  all: 'cf e.g eg i.e ie mr mrs prof vs www',
+  cs: 'mj např resp tj tzv',
+  da: 'bl.a dvs f.eks hhv hr inkl jf',
+  de: 'bspw bzgl bzw ca d.h evtl exkl ggf inkl sog u.a v.a vgl z.b zzgl',
+  en: 'a.k.a incl viz',
+  nl: 'bijv d.w.z o.a',
+  no: 'bl.a dvs f.eks inkl jf',
+  pl: 'm.in np pt tj tzn tzw',
+  sv: 'bl.a dvs inkl s.k t.ex',
 };
 
-export function isAbbreviation(word: string, languageCode: string): boolean {
-  const abbreviations = ABBREVIATIONS_BY_LANGUAGE[languageCode]?.split(' ') ?? [];
-  return abbreviations.includes(word.toLowerCase());
+/** These may also end a sentence. They supplement the lists of sentencex. */
+const ABBREVIATIONS: AbbreviationLists = {
+  all: 'al ca dr etc inc ltd nr st tel vol',
+  cs: 'čl doc gen ing judr mgr mudr nám odst phdr str sv ul',
+  da: 'adm co fru kl pga sct skt',
+  de: 'abb abs abt allg anm aufl az bauj bd bes dipl dt ehem eidg eigtl einschl engl entspr erw ev event franz geb gem gest getr ggü gr hl hrsg ing insb insg int ital jh jur kant kath kl lat max med min mind mio mrd msp mtl nat österr pck phil rd rer sächs sogen stellv stk stv theol tsd urspr urt usw verh versch zit',
+  en: 'amb approx apt assoc aug ave avg dec dept dir ed eds esp est ex excl feb fri gal hrs inst intl lb lbs mon nov oct oz rec sept ste thu thurs tr trans tue tues',
+  es: 'aprox art av avda dña dra ee ej gral ing lic núm pág sr sra sta ud uds',
+  fi: 'esim huom klo ks mm ns ts',
+  fr: 'apr art av boul éd env ex mgr mm ste',
+  hr: 'br čl npr sv tj tzv',
+  hu: 'id ifj ill kb pl szt ún',
+  id: 'dll dsb hj ir jl',
+  it: 'arch art avv cav dott ecc es gen geom ing mons on pag rag sen sig sigg',
+  nl: 'blz dhr drs enz excl incl ing ir mevr zgn',
+  no: 'kl pga',
+  pl: 'art ds dyr gen godz hab im inż itd itp kpt ks mec mł ok pl por red sierż św ul ust woj ws',
+  pt: 'art av dra eng ex exmo pág profa sr sra sta',
+  ro: 'alin art dl dna sf str',
+  ru: 'им напр ок проф св см ст стр тыс ул',
+  sv: 'kl',
+  tr: 'av doç örn sn yrd',
+  uk: 'вул ім напр проф св ст тис',
+};
+
+const MAX_ABBREVIATION_LENGTH = 7;
+/** An initial, letters with full stops between them, "Tbsp" with no vowel, and "Hauptstr". */
+const ABBREVIATED_FORM_PATTERN =
+  /^(?:[A-Za-zÀ-ӿ]{1,2}\.)+[A-Za-zÀ-ӿ]{1,2}$|^[A-Za-zÀ-ÞЀ-џ]$|^[B-DF-HJ-NP-TV-XZ][b-df-hj-np-tv-xz]{1,4}$|^(?:ID|Pkwy)$|(?:[gnt]tl|str)$/;
+/** sentencex lists many ordinary words, such as "me", "mass" and "bien", for their capitalized forms. */
+const ORDINARY_WORD_PATTERN = /^(?=.*[aeiouyà-ÿ])[a-zß-ž]+$/;
+
+function buildLookup(lists: AbbreviationLists): (word: string, languageCode: string) => boolean {
+  const getWords = memoize(
+    (languageCode: string) => new Set([lists.all, lists[languageCode]].join(' ').match(/\S+/g)),
+  );
+  return (word, languageCode) => getWords(languageCode).has(word.toLowerCase());
+}
+
+export const isPrefixAbbreviation = buildLookup(PREFIXES);
+const isListedAbbreviation = buildLookup(ABBREVIATIONS);
+
+/** Whether the full stop between `word` and `nextText` can be that of an abbreviation. */
+export function isAbbreviation(word: string, nextText: string, languageCode: string): boolean {
+  if (ABBREVIATED_FORM_PATTERN.test(word)) return true;
+  if (word.length > MAX_ABBREVIATION_LENGTH) return false;
+  if (isListedAbbreviation(word, languageCode)) return true;
+  if (ORDINARY_WORD_PATTERN.test(word) && !/^[$£€]?\d/.test(nextText)) return false;
+  if (isPhraseLanguage(languageCode) && expandPrefix(word, nextText, languageCode)) return true;
+  return segment(languageCode, `${word}. A`).length === 1;
 }

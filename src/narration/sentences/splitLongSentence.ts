@@ -5,34 +5,36 @@ const MAX_PART_LENGTH = 400;
 /** A pause in mid-sentence is worse than a clip that is a little longer. */
 const MAX_WHOLE_SENTENCE_LENGTH = 560;
 
-// Each pattern matches up to its last break point after 100 characters.
-/** sentencex does not split inside quotation marks or parentheses. A short word may be abbreviated. */
-const SENTENCE_BREAK_PATTERN = /^.{100,}(?:(?:\p{L}\p{Ll}{3}\.|[!?])\s(?![\p{Ll}\d])|[。！？])/su;
+/** From the best break point to the worst. Each matches up to its last one after 100 characters. */
 const BREAK_PATTERNS = [
-  SENTENCE_BREAK_PATTERN,
-  /^.{100,}(?:[;:–—]\s|；)/s,
-  /^.{100,}(?:,\s|[，、])/s,
+  /^.{100,}(?:[;•|]\s|[；。！？])/s,
+  /^.{100,}(?:[:–—]\s|\s-\s|—)/s,
+  // A comma before a clause, as opposed to one in an enumeration.
+  /^.{100,},\s(?=(?:and|but|or|so|because|while|which|who|where|und|aber|dass|weil|obwohl|sondern|et|mais|qui|y|pero|que|e|ma|che|mas|maar)\s)/s,
+  /^.{100,}(?:,\s|[，、،])/s,
   /^.{100,}\s/s,
 ];
+/** A text with no space is cut after this many code points, as engines limit a request's length. */
+const UNBROKEN_PART_PATTERN = /^.{1,1000}/su;
+const MAX_UNBROKEN_PART_LENGTH = 2000;
 
-/** Splits a `sentence` that is too long for one clip, but never inside a word. */
+/** Splits a `sentence` that is too long for one clip. */
 export function splitLongSentence(text: string, sentence: CharacterRange): CharacterRange[] {
-  const length = sentence.endOffset - sentence.startOffset;
-  const patterns = length > MAX_WHOLE_SENTENCE_LENGTH ? BREAK_PATTERNS : [SENTENCE_BREAK_PATTERN];
-  return splitRange(text, sentence, patterns);
+  const { endOffset } = sentence;
+  let { startOffset } = sentence;
+  const parts: CharacterRange[] = [];
+  while (endOffset - startOffset > MAX_WHOLE_SENTENCE_LENGTH) {
+    const part = findFirstPart(
+      text.slice(startOffset, Math.min(endOffset, startOffset + MAX_UNBROKEN_PART_LENGTH)),
+    );
+    parts.push({ startOffset, endOffset: startOffset + part.trimEnd().length });
+    startOffset = endOffset - text.slice(startOffset + part.length, endOffset).trimStart().length;
+  }
+  return startOffset < endOffset ? [...parts, { startOffset, endOffset }] : parts;
 }
 
-function splitRange(text: string, range: CharacterRange, patterns: RegExp[]): CharacterRange[] {
-  const { startOffset, endOffset } = range;
-  if (endOffset - startOffset <= MAX_PART_LENGTH) return [range];
-
-  const prefix = text.slice(startOffset, startOffset + MAX_PART_LENGTH);
-  const [firstPart] = patterns.flatMap((pattern) => pattern.exec(prefix)?.[0] ?? []);
-  if (!firstPart) return [range];
-
-  const remainder = text.slice(startOffset + firstPart.length, endOffset).trimStart();
-  return [
-    { startOffset, endOffset: startOffset + firstPart.trimEnd().length },
-    ...splitRange(text, { startOffset: endOffset - remainder.length, endOffset }, patterns),
-  ];
+function findFirstPart(text: string): string {
+  const prefix = text.slice(0, MAX_PART_LENGTH);
+  const [part] = BREAK_PATTERNS.flatMap((pattern) => pattern.exec(prefix)?.[0] ?? []);
+  return part ?? UNBROKEN_PART_PATTERN.exec(text)?.[0] ?? text;
 }

@@ -1,0 +1,106 @@
+import { isAbbreviation, isPrefixAbbreviation } from './abbreviations';
+import { startsWithOpeningWord } from './openingWords';
+
+/** Punctuation that may end a sentence, with the text around it. */
+export interface Boundary {
+  /** Of the sentence that would end. */
+  firstCharacter: string;
+  before: string;
+  terminator: string;
+  /** Closing quotation marks and brackets. */
+  closers: string;
+  space: string;
+  after: string;
+}
+
+/** These write "19th" as "19.". */
+// prettier-ignore
+const DOTTED_ORDINAL_LANGUAGES = [
+  'cs', 'da', 'de', 'et', 'fi', 'hr', 'hu', 'is', 'lv', 'no', 'pl', 'sk', 'sl', 'sr', 'tr',
+];
+const ORDINAL_PATTERN = /^(?:\d{1,3}|\d\d?\.\d\d?|[IVX]{1,5})$/;
+const LIST_MARKER_PATTERN =
+  /^[^\wÀ-ӿ]{0,2}(?:\d{1,3}(?:\.\d\d?){0,3}|[IVX]{1,4}|[a-z]|[QA]\d{0,2}|Ans)$|[:;] 1$/;
+const WORD_SEPARATOR_PATTERN = /[\s([/„“”«»"‘‑–—-]/;
+/** No sentence starts with these. */
+const CONTINUATION_PATTERN = /^(?:[,)\]=%&、，]|[;:@](?!\S)|[.?!](?!\w|\.\.))/;
+/** Punctuation, and a remark such as "[laughter]". */
+const LEADING_MARKS_PATTERN = /^(?:\[[a-z.… ]+\]|[\s"'“„‘«»([.…–—-])+/;
+const EXCLAMATORY_NAME_PATTERN =
+  /(?:^|\W)(?:E|Yahoo|Yum|Jeopardy|Joomla|Kahoot|Wham|Panic|FRITZ|Fritz|HELLO|OK|Mamma Mia|Moulin Rouge|Oklahoma|Airplane|Shazam|Kerrang|Chips Ahoy|Yu-Gi-Oh|Democracy Now|Live|Pop|osu)$/;
+/** What precedes no name: the letter of "vitamin D", the Polish "2007 r", and "etc". */
+const FINAL_ABBREVIATION_PATTERN =
+  /\b(?:[Vv]itamin[ae]?|[Pp]lan|[Tt]ype?|Series|Serie|Gen|Generation|Model|Class|Group|Gruppe|Größe|[Hh]epatitis|USB)[ -][A-Z]$|\b(?:on|auf|sur|platform|Plattform) X$|\d [glmrгр]$| (?:etc|usw|ecc|enz|itd|itp|osv|dll|dsb)$/;
+/** The narrator's "I asked" after a quotation. */
+const ATTRIBUTION_PATTERN =
+  /^I(?:['’]d)? (?:ask|sa[iy]|repl|respond|shout|yell|cr[iy]|wonder|th[io]|t[eo]l|exclaim|whisper)/;
+/** "today.The" lacks a space, unlike "Rocket.Chat", "fmt.Print", "ferry.Sail()" and addresses. */
+const PROSE_ENDING_PATTERN = /(?:^|\s)(?=\S*[aeiouyà-ӿ])[a-zß-žа-џ'’-]{3,}$|\s\d{4}$/;
+const PROSE_START_PATTERN = /^\(?[A-ZÀ-ÞЀ-Я][a-zß-žа-џ]+[ ,:'’]/;
+
+/**
+ * Whether a sentence ends at `boundary`. A doubtful one does not: a speech engine still pauses at a
+ * full stop inside its text, but cannot join two texts.
+ */
+export function endsSentence(boundary: Boundary, languageCode: string): boolean {
+  const { before, terminator, closers, space, after } = boundary;
+  if (before === '' || CONTINUATION_PATTERN.test(after)) return false;
+  if (!/^[.!?…]/.test(terminator)) return endsWithOtherTerminator(boundary);
+  if (space === '') return lacksSpace(boundary, languageCode);
+  // An editor's "(!)" or "[…]".
+  if (/[([]$/.test(before)) return false;
+
+  const nextText = after.replace(LEADING_MARKS_PATTERN, '');
+  if (/^[”’]?$/.test(nextText)) return false;
+  const isBracketed = closers.includes(')') || closers.includes(']');
+  if (isBracketed && !'(['.includes(boundary.firstCharacter)) {
+    return startsWithOpeningWord(nextText, languageCode) && !LIST_MARKER_PATTERN.test(before);
+  }
+  if (terminator === '.') return endsWithFullStop(boundary, nextText, languageCode);
+  if (startsInLowerCase(nextText)) return false;
+  // English capitalizes "I", and the name of the speaker after a quotation.
+  if (/[.…]$/.test(terminator)) return !/^I\b/.test(nextText);
+  if (EXCLAMATORY_NAME_PATTERN.test(before) || (closers && languageCode === 'en' && !isBracketed)) {
+    if (nextText !== after) return /^["“]/.test(after);
+    return startsWithOpeningWord(nextText, languageCode) && !ATTRIBUTION_PATTERN.test(nextText);
+  }
+  return true;
+}
+
+/** A name such as "iPhone" or "harbor.test" has no capital even at the start of a sentence. */
+function startsInLowerCase(text: string): boolean {
+  const letter = text.charAt(0);
+  return letter !== letter.toUpperCase() && !/^[a-z]{1,3}[A-Z]|^[\w-]{3,}[.@:][a-z/]{2}/.test(text);
+}
+
+function endsWithFullStop(
+  { before, closers }: Boundary,
+  nextText: string,
+  languageCode: string,
+): boolean {
+  const word = before.split(WORD_SEPARATOR_PATTERN).at(-1) ?? '';
+  // A short word before a lower-case one is an abbreviation, whether a list has it or not.
+  if (startsInLowerCase(nextText)) return /^[^\d.]{7,}$/.test(word) && closers === '';
+  if (LIST_MARKER_PATTERN.test(before) || isPrefixAbbreviation(word, languageCode)) return false;
+  const isOrdinal = ORDINAL_PATTERN.test(word) && DOTTED_ORDINAL_LANGUAGES.includes(languageCode);
+  if (!isOrdinal && !isAbbreviation(word, nextText, languageCode)) return true;
+  return startsWithOpeningWord(nextText, languageCode) || FINAL_ABBREVIATION_PATTERN.test(before);
+}
+
+/** These need no space after them. A quotation is followed directly by its attribution. */
+function endsWithOtherTerminator({ before, terminator, closers, space, after }: Boundary): boolean {
+  const isInNumber = '．:'.includes(terminator) && /^[\d０-９]{2}/.test(before.slice(-1) + after);
+  return !isInNumber && (closers === '' || space !== '' || /^[「“]/.test(after));
+}
+
+function lacksSpace(
+  { before, terminator, closers, after }: Boundary,
+  languageCode: string,
+): boolean {
+  if (closers || !/^[.!?]$/.test(terminator)) return false;
+  if (/^[\u3040-\u9fff]/.test(after)) return terminator !== '.';
+  const isCertainStart =
+    startsWithOpeningWord(after, languageCode) || /^(?:[DHM]r|Mr?s)\. /.test(after);
+  if (isCertainStart) return /(?:^|\s)[^\s./]{2,}$/.test(before);
+  return PROSE_START_PATTERN.test(after) && PROSE_ENDING_PATTERN.test(before);
+}
