@@ -51,7 +51,9 @@ def select_title(declared_title: str, headline: Element | None, site_names: Iter
     text = (
         declared_title
         if headline is None
-        else _remove_signature(_read_headline(headline), site_names)
+        else _remove_signature(
+            _punctuate_kicker(_read_headline(headline), declared_title), site_names
+        )
     )
     if headline is not None and declared_title in map(collapse_whitespace, headline.itertext()):
         text = declared_title or text
@@ -93,6 +95,14 @@ def _read_headline(headline: Element) -> str:
     return collapse_whitespace("\n".join(lines).replace("\n:", ":"))
 
 
+def _punctuate_kicker(headline_text: str, declared_title: str) -> str:
+    """Restore the colon of `declared_title`, which a page replaces with a change of style."""
+    kicker, colon, _ = declared_title.partition(": ")
+    rest = headline_text.removeprefix(f"{kicker} ")
+    has_kicker = colon and rest != headline_text and rest[:1].isupper()
+    return f"{kicker}: {rest}" if has_kicker else headline_text
+
+
 def _remove_signature(title: str, site_names: Iterable[str]) -> str:
     """Return `title` without its last segments that name the site, as "Gazette Blog" does."""
     parts = TITLE_SEPARATOR.split(title)
@@ -132,7 +142,9 @@ def _may_reword_title(heading: Element, titles: list[str], site_names: Iterable[
         if measure_text(title) >= MIN_SPECIFIC_TITLE_SIZE and not _is_site_name(title, site_names)
     ]
     text = get_text(heading)
-    return not specific_titles or any(measure_word_overlap(text, title) for title in titles)
+    return not specific_titles or any(
+        measure_word_overlap(text, title) for title in specific_titles
+    )
 
 
 def _is_site_name(

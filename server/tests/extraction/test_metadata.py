@@ -94,6 +94,20 @@ def test_ignores_a_sole_heading_that_is_unrelated_to_the_title():
     assert extract_page(f"{BODY}<h1>0 Comments</h1>").title == TITLE
 
 
+def test_ignores_a_sole_heading_that_shares_only_the_site_name_with_the_title():
+    head = f"<title>{TITLE} - Gazette</title>"
+
+    assert extract_page(f"<h1>Back to the Gazette shop</h1>{BODY}", head=head).title == TITLE
+
+
+def test_separates_a_kicker_from_the_headline_as_the_title_does():
+    headline = "<h1><span>Heritage</span> <span>The mill turns</span></h1>"
+
+    article = extract_page(headline + BODY, head=f"<title>Heritage: {TITLE}</title>")
+
+    assert article.title == "Heritage: The mill turns"
+
+
 def test_prefers_a_sole_heading_that_rewords_the_title():
     assert extract_page(f"<h1>Flour from the mill</h1>{BODY}").title == "Flour from the mill"
 
