@@ -3,7 +3,7 @@ import { buildPhrase, type Sound } from './phrases/buildPhrase';
 import { NOTES } from './phrases/notes';
 
 export function hasBodyText({ utterances }: Narration): boolean {
-  return utterances.length > 1;
+  return utterances.some(({ isCue }, index) => index > 0 && !isCue);
 }
 
 /** Returns what tells the listener that `narration` was not the whole story, or else null. */
