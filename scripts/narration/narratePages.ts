@@ -10,6 +10,7 @@ interface ExtractedFile {
   title: string;
   html: string;
   language: string | null;
+  siteName: string | null;
 }
 
 export const PAGE_EXTENSION_PATTERN = /\.html?(?:\.gz)?$/;
@@ -38,7 +39,7 @@ function extractFiles(filePaths: string[]): (ExtractedFile | null)[] {
     .map((line) => JSON.parse(line));
 }
 
-/** Returns the script of each saved page. As for a shared link, the source is the page's host. */
+/** Returns the script of each saved page. Its source is that of a shared link. */
 export function narratePages(filePaths: string[]): string[] {
   const articles = extractFiles(filePaths);
   return filePaths.map((filePath, index) => {
@@ -48,6 +49,7 @@ export function narratePages(filePaths: string[]): string[] {
     const document = {
       title: article.title,
       sourceName: getDisplayHost(url),
+      siteName: article.siteName,
       blocks: parseBlocks(article.html, url),
       isExcerpt: false,
       translatedLanguage: null,

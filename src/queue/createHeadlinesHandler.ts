@@ -39,13 +39,15 @@ export function createHeadlinesHandler({
     const getOptions = memoize((feed: Feed) =>
       getNarrationOptions(feed, speech.voiceStore.getState()),
     );
-    return headlines.map(({ blockIndex, feedId, feedTitle, title, translatedLanguage, url }) => {
+    return headlines.map((headline) => {
+      const { blockIndex, feedId, feedTitle, siteName, title, translatedLanguage, url } = headline;
       const feed = feedsById[feedId];
       const options = feed && getOptions(feed);
       return {
         blockIndex,
         title,
         sourceName: feed ? getSourceName({ feed, url }) : feedTitle,
+        siteName,
         expectedLanguage: feed?.language ?? null,
         options: { ...options, language: translatedLanguage ?? options?.language },
       };

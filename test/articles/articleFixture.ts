@@ -10,6 +10,7 @@ export const EXTRACTED_PAGE = {
   html: '<p>The ferry left on time. It reached the island at noon.</p>',
   author: 'Ada Marsh',
   leadImageUrl: null,
+  siteName: null,
 };
 
 /** Creates the app with a server that returns `EXTRACTED_PAGE` for every URL. */

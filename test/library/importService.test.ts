@@ -2,7 +2,7 @@ import { listUnfinishedItems } from '../../src/database/repositories/queueReposi
 import { articles as articleTable } from '../../src/database/schema';
 import { createArticleFixture, EXTRACT_URL, EXTRACTED_PAGE } from '../articles/articleFixture';
 import { buildItem, buildRss } from '../feeds/feedFixtures';
-import { flushPromises } from '../support/createListener';
+import { createListener, flushPromises } from '../support/createListener';
 import { insertTestFeed } from '../support/libraryFixtures';
 
 const PAGE_URL = 'https://courier.test/ferry';
@@ -27,6 +27,19 @@ test('imports an address typed without a scheme as a saved, queued manual articl
   expect(await listQueuedArticles()).toMatchObject([
     { url: PAGE_URL, title: EXTRACTED_PAGE.title, saved: true, feed: { kind: 'manual' } },
   ]);
+});
+
+test('announces an imported article by the name of its site', async () => {
+  const { audioPlayer, fileStore, httpServer, imports, playback } = await createImportFixture();
+  httpServer.setRoute(EXTRACT_URL, { body: { ...EXTRACTED_PAGE, siteName: 'The Harbor Courier' } });
+  const refId = await imports.importArticle(PAGE_URL);
+  await flushPromises();
+
+  await playback.playItems([{ refType: 'article', refId }]);
+
+  expect(await createListener(audioPlayer, fileStore).getSpokenText()).toBe(
+    `The Harbor Courier. ${EXTRACTED_PAGE.title}`,
+  );
 });
 
 test('reuses the article that the library has for a link with tracking parameters', async () => {

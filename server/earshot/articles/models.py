@@ -12,6 +12,7 @@ class CachedArticle(ExpiringRow):
     title: Mapped[str]
     html: Mapped[str]
     related_count: Mapped[int]
+    site_name: Mapped[str | None]
     author: Mapped[str | None]
     published_at: Mapped[datetime | None]
     language: Mapped[str | None]

@@ -31,6 +31,7 @@ class ExtractResponse(ApiModel):
         description="Sanitized HTML. The first 500 images of a fetched page have a `data-image-id`."
     )
     related_count: int
+    site_name: str | None = Field(description="What the site calls itself, without its slogan.")
     author: str | None
     published_at: datetime | None
     language: str | None

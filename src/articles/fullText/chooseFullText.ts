@@ -60,7 +60,7 @@ function getMetadata(article: ArticleDetail, page: ExtractedPage): Partial<FullT
   };
   if (article.feed.kind !== 'manual') return metadata;
   const publishedAt = page.publishedAt ? min([page.publishedAt, article.fetchedAt]) : undefined;
-  return { ...metadata, title: page.title || article.title, publishedAt };
+  return { ...metadata, title: page.title || article.title, siteName: page.siteName, publishedAt };
 }
 
 /** Chooses between the feed's text and `page`. Returns null if `page` is unrelated to the article. */

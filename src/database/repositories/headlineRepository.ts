@@ -21,6 +21,7 @@ import {
 type HeadlineRun = typeof headlineRuns.$inferSelect;
 
 export interface Headline extends ArticleListItem {
+  siteName: string | null;
   /** Null unless `title` is a translation. */
   translatedLanguage: string | null;
   /** The index in the run's `articleIds`, which no deletion changes. */
@@ -82,7 +83,11 @@ export function getHeadlineRun(database: Database, id: number): Promise<Headline
 export async function listHeadlines(database: Database, articleIds: number[]): Promise<Headline[]> {
   const { articleId, translatedLang, translationActive } = articleContents;
   const rows = await database
-    .select({ ...ARTICLE_LIST_COLUMNS, translatedLanguage: translatedLang })
+    .select({
+      ...ARTICLE_LIST_COLUMNS,
+      siteName: articles.siteName,
+      translatedLanguage: translatedLang,
+    })
     .from(articles)
     .innerJoin(feeds, eq(feeds.id, articles.feedId))
     .leftJoin(articleContents, and(eq(articleId, articles.id), eq(translationActive, true)))

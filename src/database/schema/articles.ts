@@ -13,6 +13,8 @@ export const articles = sqliteTable(
     remoteId: text(),
     title: text().notNull(),
     url: text(),
+    /** What the page of a manual article calls its site. */
+    siteName: text(),
     author: text(),
     imageUrl: text(),
     publishedAt: columnTypes.timestamp().notNull(),

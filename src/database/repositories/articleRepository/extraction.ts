@@ -114,7 +114,10 @@ export async function listDueExtractionIds(database: Database): Promise<number[]
 }
 
 export type FullText = Partial<
-  Pick<Article, 'title' | 'author' | 'imageUrl' | 'publishedAt' | 'isPaywalled' | 'isPreview'>
+  Pick<
+    Article,
+    'title' | 'siteName' | 'author' | 'imageUrl' | 'publishedAt' | 'isPaywalled' | 'isPreview'
+  >
 > & {
   /** Null keeps the feed's own text as the article's body. */
   fullHtml: string | null;

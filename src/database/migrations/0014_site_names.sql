@@ -1,0 +1,1 @@
+ALTER TABLE `articles` ADD `site_name` text;
