@@ -1,6 +1,7 @@
-import type { Block, MediaBlock, TextBlock } from '../articles/blocks';
-import { isLeadIn } from './cues/isLeadIn';
-import { listLongQuotes } from './cues/listLongQuotes';
+import type { MediaBlock, TextBlock } from '../articles/blocks';
+import type { ArticleDocument } from '../articles/buildArticleDocument';
+import { createCueChooser, findSubject } from './cues/chooseCue';
+import { listQuotations } from './cues/listQuotations';
 import { describeSkippedBlocks } from './describeSkippedBlocks';
 import type { Sentence } from './listSentences';
 import { buildPhrase, type Sound } from './phrases/buildPhrase';
@@ -18,20 +19,18 @@ export interface SpokenBlock {
   sentences: Sentence[];
 }
 
-/** A cue that a story has had this often is repeated only where the text leads in to it. */
-const MAX_CUE_REPETITION_COUNT = 3;
-
-/** Returns the sentences of `spokenBlocks` with cues for the other `blocks` and for long quotes. */
+/** Returns the sentences of `spokenBlocks` with cues for the other `blocks` and for quotations. */
 export function addCues(
   spokenBlocks: SpokenBlock[],
-  blocks: Block[],
+  { blocks, feedTextKind }: Pick<ArticleDocument, 'blocks' | 'feedTextKind'>,
   language: string,
 ): ScriptLine[] {
-  const longQuotes = listLongQuotes(spokenBlocks);
-  const quoteStarts = new Set(longQuotes.map((quote) => quote[0]));
-  const quoteEnds = new Set(longQuotes.map((quote) => quote.at(-1)));
+  const quotations = listQuotations(spokenBlocks);
+  const quoteStarts = new Set(quotations.map((sentences) => sentences[0]));
+  const quoteEnds = new Set(quotations.map((sentences) => sentences.at(-1)));
+  const subject = findSubject(spokenBlocks, blocks, feedTextKind === 'video');
+  const chooseCue = createCueChooser(subject, language);
   const lines: ScriptLine[] = [];
-  const cueCounts = new Map<string, number>();
 
   function addCue(sound: Sound | null, blockIndex: number, offset = 0): void {
     if (!sound) return;
@@ -39,38 +38,36 @@ export function addCues(
     lines.push({ text, tone, blockIndex, startOffset: offset, endOffset: offset, isCue: true });
   }
 
-  // A story may comment on a post above it. A player or a table there only repeats or sums it up.
-  const leadingPosts = blocks
-    .slice(0, spokenBlocks[0]?.blockIndex ?? 0)
-    .filter((block) => block.type === 'media' && block.post.text !== '');
-  addCue(describeSkippedBlocks(leadingPosts, language, false), 0);
+  function addGapCue(previous: SpokenBlock | undefined, next: SpokenBlock | undefined): void {
+    const startIndex = previous ? previous.blockIndex + 1 : 0;
+    const skippedBlocks = blocks.slice(startIndex, next?.blockIndex);
+    if (skippedBlocks.length === 0) return;
+    const blockAfterNext = next && blocks[next.blockIndex + 1];
+    addCue(chooseCue({ previous, skippedBlocks, next, blockAfterNext }), startIndex);
+  }
 
-  for (const [index, spokenBlock] of spokenBlocks.entries()) {
-    const { block, blockIndex, sentences } = spokenBlock;
-    const next = spokenBlocks[index + 1];
-    const endOffset = sentences.at(-1)?.endOffset;
-    const isPost = block.type === 'media';
-
-    if (quoteStarts.has(spokenBlock)) {
-      addCue(buildPhrase(BOUNDARY_CUES.quoteStart, language), blockIndex);
+  function addSentence(sentence: Sentence): void {
+    const { blockIndex, startOffset, endOffset } = sentence;
+    if (quoteStarts.has(sentence)) {
+      addCue(buildPhrase(BOUNDARY_CUES.quoteStart, language), blockIndex, startOffset);
     }
-    if (isPost) addCue(describeSkippedBlocks([block], language, true), blockIndex);
-    lines.push(...sentences);
-    if (isPost) addCue(buildPhrase(BOUNDARY_CUES.postEnd, language), blockIndex, endOffset);
-    if (quoteEnds.has(spokenBlock)) {
+    lines.push(sentence);
+    if (quoteEnds.has(sentence)) {
       addCue(buildPhrase(BOUNDARY_CUES.quoteEnd, language), blockIndex, endOffset);
     }
+  }
 
-    const skippedBlocks = blocks.slice(blockIndex + 1, next?.blockIndex);
-    if (skippedBlocks.length === 0) continue;
-    const isIntroduced = isLeadIn(spokenBlock, skippedBlocks, next);
-    // A cue ends a story only if it completes the last sentence.
-    if (!next && !isIntroduced) continue;
-    const cue = describeSkippedBlocks(skippedBlocks, language, isIntroduced);
-    if (!cue) continue;
-    const cueCount = cueCounts.get(cue.text) ?? 0;
-    cueCounts.set(cue.text, cueCount + 1);
-    if (isIntroduced || cueCount < MAX_CUE_REPETITION_COUNT) addCue(cue, blockIndex + 1);
+  addGapCue(undefined, spokenBlocks[0]);
+  for (const [index, spokenBlock] of spokenBlocks.entries()) {
+    const { block, blockIndex, sentences } = spokenBlock;
+    const isPost = block.type === 'media';
+    if (isPost) addCue(describeSkippedBlocks([block], language, {}), blockIndex);
+    sentences.forEach(addSentence);
+    if (isPost) {
+      const postEnd = buildPhrase(BOUNDARY_CUES.postEnd, language);
+      addCue(postEnd, blockIndex, sentences.at(-1)?.endOffset);
+    }
+    addGapCue(spokenBlock, spokenBlocks[index + 1]);
   }
   return lines;
 }

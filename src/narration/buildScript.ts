@@ -2,6 +2,9 @@ import { sortBy } from 'es-toolkit/array';
 import { type Block, createTextBlock } from '../articles/blocks';
 import type { ArticleDocument } from '../articles/buildArticleDocument';
 import { addCues, type ScriptLine, type SpokenBlock } from './addCues';
+import { removeFigureClauses } from './cues/removeFigureClauses';
+import { replaceData } from './cues/replaceData';
+import { restorePromisedLinks } from './cues/restorePromisedLinks';
 import { listSentences } from './listSentences';
 import { removePromotions } from './omissions/promotions/removePromotions';
 import { removeEmptyIntroductions } from './omissions/removeEmptyIntroductions';
@@ -28,7 +31,6 @@ export function buildScript(
   language: string,
   { speaksCues = true, readsPosts = false, boilerplateKeys, sourceHost }: ScriptOptions,
 ): ScriptLine[] {
-  const { blocks } = document;
   const paragraphs = selectSpokenParagraphs(document, boilerplateKeys).flatMap(
     ({ block, blockIndex }, index) => {
       const isOpening = index < OPENING_PARAGRAPH_COUNT;
@@ -43,13 +45,19 @@ export function buildScript(
     language,
     host,
   });
-  const posts = readsPosts ? listPosts(blocks, language) : [];
-  const spokenBlocks = sortBy(
-    [...readLabels(removeEmptyIntroductions(prose, blocks), language), ...posts],
-    ['blockIndex'],
+  const { blocks, paragraphs: remaining } = replaceData(
+    restorePromisedLinks(prose, document.blocks, language),
+    document.blocks,
   );
+  const edited = removeEmptyIntroductions(removeFigureClauses(remaining, language), {
+    blocks,
+    language,
+    isAudible: (block) => speaksCues || (readsPosts && block.type === 'media' && !!block.post.text),
+  });
+  const posts = readsPosts ? listPosts(blocks, language) : [];
+  const spokenBlocks = sortBy([...readLabels(edited, language), ...posts], ['blockIndex']);
   if (!speaksCues) return spokenBlocks.flatMap(({ sentences }) => sentences);
-  return addCues(spokenBlocks, blocks, language);
+  return addCues(spokenBlocks, { ...document, blocks }, language);
 }
 
 function listPosts(blocks: Block[], language: string): SpokenBlock[] {

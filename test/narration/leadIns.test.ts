@@ -33,7 +33,7 @@ describe('a lead-in', () => {
   test.each([
     ['The reason is simple:', '<p>Advertisement</p>'],
     ['Watch the launch below.', '<video src="/a.mp4"></video>'],
-    ['As the chart below shows, fares have doubled.', RELATED_BOX],
+    ['The chart below shows that fares have doubled.', RELATED_BOX],
   ])('keeps %j before %s', (text, html) => {
     expect(listMiddleTexts(`<p>${text}</p>${html}`)[0]).toBe(text);
   });

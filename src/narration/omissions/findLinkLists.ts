@@ -17,7 +17,7 @@ const MIN_HEADLINE_WORD_COUNT = 5;
 const MIN_MENU_LINK_COUNT = 3;
 const MAX_MENU_LABEL_LENGTH = 30;
 const MAX_INTRODUCTION_LENGTH = 120;
-const FURTHER_READING_PATTERN =
+export const FURTHER_READING_PATTERN =
   /\b(?:more|related|other|read(?:ing)?|articles|posts|stories|resources|mehr|weitere|lesen|aussi|lire|también|más|anche|também|mais|ook|meer)\b/i;
 
 /** Finds the menus and the lists of other stories within prose, with the line that introduces them. */

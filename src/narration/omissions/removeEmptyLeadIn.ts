@@ -1,5 +1,10 @@
+import { dropRightWhile } from 'es-toolkit/array';
 import type { Block, TextBlock } from '../../articles/blocks';
-import { hasCue } from '../describeSkippedBlocks';
+import { countWords } from '../../utils/countWords';
+import { deliversContent } from '../cues/findExpectation';
+import { findReference, isAnnouncement } from '../cues/findReference';
+import { isLinkPointer, isMediaPointer, removePointerClause } from '../cues/pointers';
+import { hasCue, isMedia } from '../describeSkippedBlocks';
 import type { Sentence } from '../listSentences';
 import { isCallToAction } from './matchBoilerplate';
 import { isContent, isInList, isLink, LEAD_IN_PATTERN, type SpokenParagraph } from './paragraphs';
@@ -8,16 +13,25 @@ import { isContent, isInList, isLink, LEAD_IN_PATTERN, type SpokenParagraph } fr
 export interface ParagraphContext {
   /** The blocks between the paragraph and `next`, without dividers. */
   skippedBlocks: Block[];
+  /** Whether `skippedBlocks` could have a cue, had the listener not switched cues off. */
+  hasMutedContent: boolean;
   /** The next block that is spoken. */
   next: TextBlock | undefined;
+  /** The next few paragraphs that are spoken. */
+  followingParagraphs: SpokenParagraph[];
   /** Whether the spoken block before the paragraph is not a heading. */
   followsProse: boolean;
   /** The tag of the last heading before the paragraph. */
   sectionTag: string | undefined;
+  language: string;
 }
 
 /** A longer sentence says something by itself. */
 const MAX_LEAD_IN_LENGTH = 120;
+const MIN_STATEMENT_WORD_COUNT = 6;
+/** A word after which a sentence needs its object. */
+const OPEN_ENDING_PATTERN =
+  /\b(?:is|are|was|be|as|by|like|to|with|using|use|run|type|try|get|see|add|call|includ\w+|example|this|these|sa(?:id|ys)|wr[io]tes?|posted|tweeted|added|replied)\.$/;
 /** A sentence without a colon that only sends the reader to what follows it. */
 const POINTER_PATTERN =
   /(?:^(?:find|read|see|view)|\b(?:check (?:\w+ )?out|take a look|click|links?|button|form|list|resources|table|chart|map|gallery|photos?|videos?|trailer))\b[^,]{0,50} below(?: (?:to|for) [^,]{1,30})?\W{0,3}$/i;
@@ -32,10 +46,44 @@ export function removeEmptyLeadIn(
   context: ParagraphContext,
 ): Sentence[] {
   const last = sentences.at(-1);
-  if (!last || block.tag !== 'p' || !isEmptyLeadIn(last.text, context)) return sentences;
+  if (!last || block.tag !== 'p') return sentences;
+  const text = context.hasMutedContent
+    ? closeMutedLeadIn(last.text, block, context)
+    : closeLeadIn(last.text, context);
+  if (text === last.text) return sentences;
   const others = sentences.slice(0, -1);
-  if (last.text.length <= MAX_LEAD_IN_LENGTH || /(?:below|here):$/.test(last.text)) return others;
-  return [...others, { ...last, text: last.text.replace(LEAD_IN_PATTERN, '.') }];
+  // The lead-in was the answer to a question before it.
+  return text
+    ? [...others, { ...last, text }]
+    : dropRightWhile(others, (sentence) => sentence.text.endsWith('?'));
+}
+
+/** Returns what `text` says by itself, which may be nothing, if its content is missing. */
+function closeLeadIn(text: string, context: ParagraphContext): string {
+  if (!isEmptyLeadIn(text, context)) return text;
+  const statement = removePointerClause(text);
+  if (statement !== text) return statement;
+  const isPointer = text.length <= MAX_LEAD_IN_LENGTH || /(?:below|here):$/.test(text);
+  return isPointer ? '' : text.replace(LEAD_IN_PATTERN, '.');
+}
+
+/** As `closeLeadIn`, for the author's own content, whose lead-in is more often a statement. */
+function closeMutedLeadIn(
+  text: string,
+  block: TextBlock,
+  { skippedBlocks, next, language }: ParagraphContext,
+): string {
+  if (isMediaPointer(text)) return '';
+  const isDecoration =
+    !skippedBlocks.some((other) => hasCue(other, false)) && deliversContent(block, next, language);
+  if (isDecoration || !LEAD_IN_PATTERN.test(text)) return text;
+  const statement = removePointerClause(text).replace(LEAD_IN_PATTERN, '.');
+  const isComplete =
+    countWords(statement) >= MIN_STATEMENT_WORD_COUNT &&
+    !OPEN_ENDING_PATTERN.test(statement) &&
+    !findReference(statement, language) &&
+    !isAnnouncement(statement, language);
+  return isComplete || text.length > MAX_LEAD_IN_LENGTH ? statement : '';
 }
 
 function isEmptyLeadIn(
@@ -44,6 +92,10 @@ function isEmptyLeadIn(
 ): boolean {
   if (skippedBlocks.some((block) => hasCue(block, false))) return false;
   if (PLAYER_POINTER_PATTERN.test(text)) return true;
+  if (!skippedBlocks.some(isMedia)) {
+    if (isMediaPointer(text) && !(next && isInList(next) && /table|chart/.test(text))) return true;
+    if (isLinkPointer(text) && !(next && (isInList(next) || isLink(next)))) return true;
+  }
   const hasColon = LEAD_IN_PATTERN.test(text);
   const [content] = skippedBlocks;
   if (next && !content) {

@@ -1,0 +1,121 @@
+/** What a sentence can call the content that it refers to. */
+export const REFERENT_KINDS = ['image', 'chart', 'table', 'video', 'audio', 'code'] as const;
+
+export type ReferentKind = (typeof REFERENT_KINDS)[number];
+
+/** Each value is the source of a pattern for whole words in lower case. */
+export interface ReferenceWords extends Record<ReferentKind, string> {
+  /** Before a noun, these make it a part of the page: "this chart". */
+  determiners: string;
+  /** Before or after a noun: "the chart above". */
+  above: string;
+  below: string;
+  /** These point at what follows, with no noun. */
+  pointers: string;
+  /** These comment on what precedes, with no noun. */
+  comments: string;
+  /** These are as often about the prose that follows. */
+  announcements: string;
+}
+
+// prettier-ignore
+export const REFERENCE_WORDS: Record<string, ReferenceWords> = {
+  en: {
+    image: '(?:image|picture|pic|photo|photograph|screenshot|screen ?grab|shot|snapshot|close-up|illustration|drawing|painting|sketch|rendering|mock-?up|animation|gif|meme|cartoon|comic|map|slide|slideshow|gallery|collage|diagram|schematic|flowchart|figure|exhibit)s?',
+    chart: '(?:chart|graph|graphic|infographic|plot|histogram|visuali[sz]ation)s?',
+    table: 'tables?|matrix|spreadsheet',
+    video: '(?:video|clip|trailer|screencast|livestream|vlog)s?',
+    audio: 'recordings?|playlists?',
+    code: 'code|snippets?|listing',
+    determiners: "this|these|following|next|accompanying|attached|today's|here(?:'s| is| are)(?: an?| the| my| our| some| another)?",
+    above: 'above|previous|preceding',
+    below: 'below',
+    pointers: "like (?:this|so)\\W*$|looks? (?:\\w+ )?like this|as follows|^(?:take|have) a look|check (?:it|this) out|see for yourself|(?:see|seen|shown|pictured|illustrated|provided|examples?|look at [a-z ]{1,30}) below|^here(?:'s| is) (?:an?|the|my|our|what|how) .{0,40}(?:look(?:s|ed)?|example|result|data|timeline|view|final|finished)",
+    comments: '(?:see|seen|shown|pictured|illustrated|examples?|at the|in the) above|as (?:you|we) can see|^(?:here,? )?(?:you|we) can see (?:that|how|the)|^(?:notice|note) (?:how|the)|^notice that|^pictured|^(?:top|bottom) (?:left|right)|^(?:from|on the) left',
+    announcements: '^here|below|the following|(?:take|have) a look',
+  },
+  de: {
+    image: 'bild(?:er|ern)?|fotos?|screenshots?|aufnahmen?|zeichnung|skizze|karte|(?:bilder|foto)?galerie|impressionen',
+    chart: '(?:info)?grafik(?:en)?|diagramme?|schaubild|abbildung(?:en)?|abb',
+    table: 'tabellen?|übersicht',
+    video: 'videos?|clips?|trailer',
+    audio: 'mitschnitt|hörprobe|playlists?',
+    code: 'code|listing|skript',
+    determiners: '(?:diese|(?:nach)?folgende|nächste|nachstehende|untenstehende)[mnrs]?|hier (?:ist |sind )?(?:eine?|das|die|der|ein paar)',
+    above: 'oben|obige[mnrs]?',
+    below: 'unten',
+    pointers: 'so aus\\W*$|^so s(?:ieht|ah|ehen) .{1,60} aus\\W*$|wie folgt|folgendermaßen|seht selbst|sehen sie selbst|unten (?:zu sehen|abgebildet)',
+    comments: 'oben (?:zu sehen|abgebildet|im bild)|wie man (?:hier )?(?:sieht|sehen kann)|wie (?:ihr seht|sie sehen|du siehst)|^hier (?:sieht man|seht ihr|sehen sie)|^(?:im|auf dem) (?:bild|foto)',
+    announcements: '^hier|folgende[mnrs]?',
+  },
+  fr: {
+    image: "(?:image|photo|illustration|dessin|carte|galerie)s?|captures? d'écran",
+    chart: '(?:graphique|infographie|diagramme|schéma|figure)s?',
+    table: 'tableaux?',
+    video: 'vidéos?|bande-annonce',
+    audio: 'enregistrements?',
+    code: 'code|script',
+    determiners: 'ce|cet|cette|ces|voici(?: une?| l[ae]| les| quelques)?',
+    above: 'ci-dessus|précédente?s?',
+    below: 'ci-dessous|ci-après|suivante?s?',
+    pointers: 'comme (?:ceci|suit)|ressemble à (?:ceci|ça)|voir ci-dessous',
+    comments: 'voir ci-dessus|comme (?:on le voit|vous pouvez le voir)',
+    announcements: '^voici|ci-dessous|suivante?s?',
+  },
+  es: {
+    image: 'imagen|imágenes|(?:foto|fotografía|captura|dibujo|mapa|galería)s?|ilustración',
+    chart: '(?:gráfic[oa]|infografía|diagrama|esquema|figura)s?',
+    table: 'tablas?|cuadros?',
+    video: 'v[ií]deos?|tráiler',
+    audio: 'grabación|audios?',
+    code: 'código',
+    determiners: 'est[ae]|est[ao]s|siguientes?',
+    above: '(?:de )?arriba|anterior|superior',
+    below: '(?:de )?abajo|siguientes?|inferior|a continuación',
+    pointers: 'como sigue|se ve así|(?:ver|muestra) a continuación',
+    comments: 'como (?:se puede|puedes|podemos) ver',
+    announcements: '^aquí|a continuación|siguientes?',
+  },
+  it: {
+    image: 'immagin[ei]|foto|fotografi[ae]|schermat[ae]|screenshot|disegno|mappa|galleria',
+    chart: 'grafic[oi]|infografica|diagramma|schema|figura',
+    table: 'tabell[ae]',
+    video: 'video|filmato|trailer',
+    audio: 'registrazione',
+    code: 'codice',
+    determiners: "quest[aeio']|seguent[ei]|ecco(?: una?| il| la| alcune)?",
+    above: '(?:qui )?sopra|precedente',
+    below: '(?:qui )?sotto|seguent[ei]|sottostante',
+    pointers: 'come segue|(?:vedere|mostrato) (?:qui sotto|di seguito)',
+    comments: 'come (?:si vede|(?:si può|potete|puoi) vedere)',
+    announcements: '^ecco|qui sotto|di seguito|seguent[ei]',
+  },
+  pt: {
+    image: 'image(?:m|ns)|(?:foto|fotografia|captura|desenho|mapa|galeria)s?|ilustração',
+    chart: '(?:gráfico|infográfico|diagrama|esquema|figura)s?',
+    table: 'tabelas?|quadros?',
+    video: 'vídeos?|trailer',
+    audio: 'gravação|áudios?',
+    code: 'código',
+    determiners: '[dn]?es[st][ae]s?|seguintes?|(?:veja|confira|assista) (?:[ao]s?|ao)',
+    above: 'acima|anterior',
+    below: 'abaixo|a seguir|seguintes?',
+    pointers: 'como segue|(?:veja|confira) (?:abaixo|a seguir)',
+    comments: 'como (?:se pode|você pode|podemos) ver',
+    announcements: '^aqui|^veja|^confira|a seguir|seguintes?',
+  },
+  nl: {
+    image: "afbeelding(?:en)?|foto(?:'s)?|plaatjes?|screenshots?|tekening|kaart|galerij",
+    chart: 'grafiek(?:en)?|infographic|diagram|schema|figuur',
+    table: 'tabel(?:len)?|overzicht',
+    video: "video(?:'s)?|filmpjes?|trailer",
+    audio: 'opname',
+    code: 'code',
+    determiners: 'deze|dit|volgende',
+    above: 'hierboven|bovenstaande?',
+    below: 'hieronder|onderstaande?',
+    pointers: 'als volgt|er zo uit|(?:zie|kijk) hieronder|hieronder (?:zie je|te zien)',
+    comments: 'zoals je (?:ziet|kunt zien)|hierboven (?:zie je|te zien)',
+    announcements: '^hier|hieronder|volgende',
+  },
+};
