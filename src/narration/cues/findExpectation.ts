@@ -21,7 +21,7 @@ const OPEN_CLAUSE_PATTERN = /,$(?<=(?: \S+){4})/;
 /** "1. Ayr", "Step 1" or "number 1". */
 export const FIRST_ITEM_PATTERN = /^(?:\S+ ){0,2}1(?![\d%]|[.,]\d)/;
 const LIST_PROMISE_PATTERN =
-  /\b(?:two|three|four|five|six|seven|eight|nine|ten|few|several|some|certain|various|includ\w+)\b[^.]{0,100}:$/i;
+  /\b(?:two|three|four|five|six|seven|eight|nine|ten|few|several|some(?= of| (?:\w+ )?\w+s\b)|certain|various|includ\w+)\b[^.]{0,100}:$/i;
 /** An item that is not in a list: a label with its description, or a title. */
 const ITEM_PATTERN = /^(?!(?:note|tip|source)\b)[^.:!?]{3,40}(?:: \S|$)/i;
 
@@ -50,9 +50,12 @@ function findLeadIn({ previous, skippedBlocks, next }: Gap, language: string): R
     const reference = listReferences(sentences.slice(-NEARBY_SENTENCE_COUNT), language).findLast(
       ({ direction }) => direction !== 'above',
     );
-    // Without a noun, the sentence may be about its own link.
-    const endsWithLink = block.spans.slice(-2).some(({ href }) => href !== null);
-    if (reference?.kind || (reference && !isDecoration && !endsWithLink)) return reference;
+    if (reference?.kind) return reference;
+    if (!isDecoration && !endsWithLink(block)) {
+      if (reference) return reference;
+      const kind = isAnnouncement(lastText, language) && findNamedKind(lastText, language);
+      if (kind) return { kind };
+    }
   }
 
   if (block.tag !== 'p') {
@@ -65,6 +68,11 @@ function findLeadIn({ previous, skippedBlocks, next }: Gap, language: string): R
   }
   const announcesContent = hasMainContent && isAnnouncement(lastText, language);
   return announcesContent || OPEN_CLAUSE_PATTERN.test(lastText) ? {} : null;
+}
+
+/** A sentence that ends with a link may be about that link. */
+function endsWithLink({ spans, text }: TextBlock): boolean {
+  return spans.some(({ href, endOffset }) => href !== null && endOffset >= text.length - 1);
 }
 
 /** Whether `next` is what `leadIn` promises, so that a picture between them is decoration. */

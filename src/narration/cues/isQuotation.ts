@@ -61,6 +61,11 @@ export function isQuotation(quote: BlockQuote): boolean {
   if (text.split('\n').length > MAX_REMARK_SENTENCE_COUNT) return true;
   if (FIRST_PERSON_PATTERN.test(text) && !isFirstPersonStory) return true;
   // A link log quotes the page that it has just linked.
-  const linksSource = !isInList(previous) && previous.spans.some(({ href }) => href !== null);
-  return linksSource && !LABEL_PATTERN.test(text);
+  const linksSource = !isInList(previous) && hasLink(previous);
+  const isRecommendation = text.startsWith('If you') && blocks.some(hasLink);
+  return linksSource && !LABEL_PATTERN.test(text) && !isRecommendation;
+}
+
+function hasLink({ spans }: TextBlock): boolean {
+  return spans.some(({ href }) => href !== null);
 }

@@ -27,7 +27,7 @@ export const REFERENCE_WORDS: Record<string, ReferenceWords> = {
     video: '(?:video|clip|trailer|screencast|livestream|vlog)s?',
     audio: 'recordings?|playlists?',
     code: 'code|snippets?|listing',
-    determiners: "this|these|following|next|accompanying|attached|today's|here(?:'s| is| are)(?: an?| the| my| our| some| another)?",
+    determiners: "this|these|following|next|accompanying|attached|today's|watch (?:my|our|the)|here(?:'s| is| are)(?: an?| the| my| our| some| another)?",
     above: 'above|previous|preceding',
     below: 'below',
     pointers: "like (?:this|so)\\W*$|looks? (?:\\w+ )?like this|as follows|^(?:take|have) a look|check (?:it|this) out|see for yourself|(?:see|seen|shown|pictured|illustrated|provided|examples?|look at [a-z ]{1,30}) below|^here(?:'s| is) (?:an?|the|my|our|what|how) .{0,40}(?:look(?:s|ed)?|example|result|data|timeline|view|final|finished)",
