@@ -23,7 +23,7 @@ export function findSubject(
   const length = sumBy(spokenBlocks, ({ sentences }) =>
     sumBy(sentences, ({ text }) => text.length),
   );
-  if (length === 0 || (length > MAX_DESCRIPTION_LENGTH && !isVideoDescription)) return undefined;
+  if (length > MAX_DESCRIPTION_LENGTH && !isVideoDescription) return undefined;
   return blocks.find((block) => listContentKinds(block).some((kind) => SUBJECT_KINDS.has(kind)));
 }
 

@@ -32,7 +32,7 @@ export const REFERENCE_WORDS: Record<string, ReferenceWords> = {
     below: 'below',
     pointers: "like (?:this|so)\\W*$|looks? (?:\\w+ )?like this|as follows|^(?:take|have) a look|check (?:it|this) out|see for yourself|(?:see|seen|shown|pictured|illustrated|provided|examples?|look at [a-z ]{1,30}) below|^here(?:'s| is) (?:an?|the|my|our|what|how) .{0,40}(?:look(?:s|ed)?|example|result|data|timeline|view|final|finished)",
     comments: '(?:see|seen|shown|pictured|illustrated|examples?|at the|in the) above|as (?:you|we) can see|^(?:here,? )?(?:you|we) can see (?:that|how|the)|^(?:notice|note) (?:how|the)|^notice that|^pictured|^(?:top|bottom) (?:left|right)|^(?:from|on the) left',
-    announcements: '^here|below|the following|(?:take|have) a look',
+    announcements: '^here|below(?! (?:\\W?\\d|(?:the|an?|its|their|y?our) ))|the following|(?:take|have) a look',
   },
   de: {
     image: 'bild(?:er|ern)?|fotos?|screenshots?|aufnahmen?|zeichnung|skizze|karte|(?:bilder|foto)?galerie|impressionen',

@@ -82,6 +82,10 @@ test.each([
   expect(listBodyTexts(`${html}<p>It sailed.</p>`)).toEqual([expectedCue, 'It sailed.']);
 });
 
+test('names the video that is all of its item', () => {
+  expect(listBodyTexts('<video src="/a.mp4"></video>')).toEqual(['A video.']);
+});
+
 test('names every block of code', () => {
   const html = ['Ayr', 'Oban', 'Troon', 'Largs'].map((port) => `<p>${port} is next.</p>${CODE}`);
 
