@@ -1,34 +1,12 @@
 import { listBodyTexts } from './narrationFixture';
-
-function listSentences(vessel: string) {
-  return Array.from(
-    { length: 8 },
-    (_, index) =>
-      `${vessel} ${index} left the northern pier on time, with every seat sold and with a hold full of mail, timber and flour for the villages on the far side of the sound.`,
-  );
-}
-
-const OPENING = listSentences('Ferry');
-const ENDING = listSentences('Tug');
-
-function listTexts(...parts: (string | string[])[]) {
-  const html = parts.map((part) =>
-    typeof part === 'string' ? part : `<p>${part.join('</p><p>')}</p>`,
-  );
-  return listBodyTexts(html.join(''), { sourceHost: 'harborboats.test' }).slice(OPENING.length);
-}
-
-function listMiddleTexts(html: string) {
-  return listTexts(OPENING, html, ENDING).slice(0, -ENDING.length);
-}
-
-function listClosingTexts(html: string) {
-  return listTexts(OPENING, html);
-}
-
-function buildLink(title: string) {
-  return `<a href="https://harborboats.test/a">${title}</a>`;
-}
+import {
+  buildLink,
+  ENDING,
+  listClosingTexts,
+  listMiddleTexts,
+  listSentences,
+  OPENING,
+} from './storyFixture';
 
 function buildRoundup(buildEntry: (name: string) => string) {
   return ['Gull', 'Tern', 'Skua', 'Auk']

@@ -42,3 +42,67 @@ test('omits a table of contents that is neither a list nor linked', () => {
 
   expect(listBodyTexts(contents + sections).slice(0, 2)).toEqual(['Fog', 'On Fog.']);
 });
+
+test('omits the speaker of an omitted pull quote', () => {
+  const html = `<p>${FIRST} ${SECOND}</p><blockquote>${SECOND}</blockquote><p>Ann Lee, pilot</p><p>${LAST}</p>`;
+
+  expect(listBodyTexts(html)).toEqual([FIRST, SECOND, LAST]);
+});
+
+test('omits a plain callout that shortens a later sentence', () => {
+  const callout = 'Thick fog had covered the sound since the evening before.';
+  const html = `<p>${FIRST}</p><p>${callout}</p><p>${SECOND} ${LAST}</p>`;
+
+  expect(listBodyTexts(html)).toEqual([FIRST, SECOND, LAST]);
+});
+
+test('omits a standfirst that rewords the lead', () => {
+  const standfirst =
+    'Fog meant that the first ferry of the year left the northern pier an hour late.';
+
+  expect(listBodyTexts(`<p>${standfirst}</p>${BODY}`)).toEqual([FIRST, SECOND, LAST]);
+});
+
+test('keeps the first of several reports that differ in their numbers', () => {
+  const reports = [4, 12].map((count) => `${FIRST.slice(0, -1)}, and it carried ${count} cars.`);
+
+  expect(listBodyTexts(`<p>${reports.join('</p><p>')}</p>`)).toEqual(reports);
+});
+
+test('says a sentence that a paragraph has twice once', () => {
+  expect(listBodyTexts(`<p>${FIRST} ${FIRST} ${LAST}</p>`)).toEqual([FIRST, LAST]);
+});
+
+test('says a sentence that a template adds to each entry once', () => {
+  const html = ['Gull', 'Tern', 'Skua'].map((name) => `<p>${name} sailed. ${LAST}</p>`).join('');
+
+  expect(listBodyTexts(html)).toEqual(['Gull sailed.', LAST, 'Tern sailed.', 'Skua sailed.']);
+});
+
+test('keeps the numbered one of two equal headings', () => {
+  const html = `<h2>Northern Star</h2><h3>2. Northern star</h3><p>${LAST}</p>`;
+
+  expect(listBodyTexts(html).join(' ')).toBe(`2. Northern star ${LAST}`);
+});
+
+test('omits a speaker and a quoted name that repeat the title', () => {
+  const html = `<p>Ada Marsh<br>"Steering small ferries through fog."</p><p>${LAST}</p>`;
+
+  expect(listBodyTexts(html, { title: 'Ada Marsh on Steering Ferries in Fog' })).toEqual([LAST]);
+});
+
+test('keeps a heading that asks about the subject of the title', () => {
+  const html = `<h2>What are cable ferries?</h2><p>${LAST}</p>`;
+
+  expect(listBodyTexts(html, { title: 'Cable ferries are what we need' })).toHaveLength(2);
+});
+
+test('keeps the steps that two variants share', () => {
+  const steps = Array.from(
+    { length: 15 },
+    (_, day) => `<h3>Day ${day}</h3><p>${FIRST} ${day}.</p>`,
+  );
+  const html = ['Ayr', 'Oban'].map((name) => `<h2>${name}</h2>${steps.join('')}`).join('');
+
+  expect(listBodyTexts(html).filter((text) => text === 'Day 14')).toHaveLength(2);
+});

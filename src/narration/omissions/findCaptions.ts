@@ -1,45 +1,83 @@
 import { type Block, listImages } from '../../articles/blocks';
 import { buildComparisonKey } from '../buildComparisonKey';
-import { isHeading, isItalic, type Paragraph } from './paragraphs';
+import { getItemNumber, isHeading, isItalic, type Paragraph } from './paragraphs';
+import { readsAsProse } from './readsAsProse';
 
 const MAX_CAPTION_LENGTH = 300;
 const MAX_UNCREDITED_CAPTION_LENGTH = 120;
 const CREDIT_PATTERN =
-  /©|\b(?:photo|image|pic|picture|screenshot|illustration|credit|foto|grafik|bild|bildrechte|quelle|source)s?:|\b(?:getty images|shutterstock|unsplash|pixabay|pexels|istock|wikimedia commons|courtesy of)\b|\((?:from )?(?:left|right|above|pictured|v\. ?l\.|links|rechts)[^)]{0,12}\)|^(?:photo|image)s? from \S+$|^(?:above|pictured|(?:from |top |bottom )?left(?: to right)?)[:,]/i;
+  /©|\b(?:photo|image|pic|picture|screenshot|illustration|credit|foto|grafik|bild|bildrechte|quelle|source)s?:(?!$)|\b(?:getty images|shutterstock|unsplash|pixabay|pexels|istock|wikimedia commons|courtesy of)\b/i;
+/** Says where in the picture someone or something is. */
+const POSITION_PATTERN =
+  /\((?:from )?(?:left|right|above|pictured|v\. ?l\.|links|rechts)[^)]{0,12}\)|^(?:photo|image)s? from \S+$|^(?:above|pictured|(?:from |top |bottom )?left(?: to right)?)[:,]/i;
 const FIGURE_LABEL_PATTERN = /^(?:fig(?:ure|ura|\.)|abb(?:ildung|\.)|chart|exhibit) ?#?\d+[.:] /i;
 /** Five words or more in sentence case, without punctuation. A heading is often a question. */
 const PLAIN_CAPTION_PATTERN = /^(?!Wh|How)[A-Z][a-z]*(?: [A-Za-z-]+){3,} [a-z-]+$/;
 /** A line under a picture among the first blocks is the standfirst. */
 const HEADER_BLOCK_COUNT = 4;
 /** Chinese and Japanese have no italics, so a caption is a short line without a full stop. */
-const UNSPACED_CAPTION_PATTERN = /^(?=.*[\u3040-\u9fff])[^。！？：]{1,50}$/;
+const UNSPACED_CAPTION_PATTERN = /^(?=.*[\u3040-\u9fff])[^。！？：]{1,60}$/;
+/** The position in a slideshow, or the credit that a video site adds to its player. */
+const PLAYER_LINE_PATTERN = /^\d\d? ?\/ ?\d\d?$| from .{2,60} on Vimeo\.?$/;
+/** A credit ends its caption. */
+const MAX_CREDIT_LENGTH = 120;
+const MAX_CREDITED_CAPTION_LENGTH = MAX_CAPTION_LENGTH + MAX_CREDIT_LENGTH;
+/** As in "(AP Photo/Ada Marsh)", "REUTERS/Ada Marsh" and "Ada Marsh via Getty Images". */
+const AGENCY_CREDIT_PATTERN =
+  /(?:\((?:AP|AFP|Staff|File) [Pp]hoto|REUTERS|THE CANADIAN PRESS|EPA(?:-EFE)?) ?\/[^.]{3,60}$|(?:\/ ?| via )(?:Getty(?: Images)?|EPA|PA Wire|Shutterstock|Alamy|Unsplash)\)?$/;
 
 /** Finds the captions that their author wrote as a paragraph under the picture. */
 export function findCaptions(paragraphs: Paragraph[], blocks: Block[]): Paragraph[] {
-  return paragraphs.filter(({ block, blockIndex, key }) => {
+  return paragraphs.filter((paragraph) => {
+    const { block, blockIndex } = paragraph;
     const { text } = block;
-    if (text.length > MAX_CAPTION_LENGTH) return false;
-    if (FIGURE_LABEL_PATTERN.test(text)) return true;
+    if (text.length <= MAX_CAPTION_LENGTH && FIGURE_LABEL_PATTERN.test(text)) return true;
+    if (text.length <= MAX_CREDITED_CAPTION_LENGTH && hasAgencyCredit(text)) return true;
     const previous = blocks[blockIndex - 1];
-    const [image] = previous && previous.type !== 'text' ? listImages([previous]) : [];
-    if (!image) return false;
+    if (!previous || previous.type === 'text') return false;
     if (isHeading(block) || block.containers.length > 0) return false;
-    const introduction = blocks[blockIndex - 2];
-    const interruptsProse =
-      blockIndex >= HEADER_BLOCK_COUNT &&
-      blocks[blockIndex + 1]?.type === 'text' &&
-      introduction?.type === 'text' &&
-      /[.:]$/.test(introduction.text);
+    if (getItemNumber(text) !== undefined) return false;
+
+    const [image] = listImages([previous]);
+    if (!image) {
+      const isLabel = isItalic(block) && /[^.!?:…"”“»]$/.test(text);
+      return previous.type === 'media' && (isLabel || PLAYER_LINE_PATTERN.test(text));
+    }
+    if (paragraph.key === buildComparisonKey(image.caption.text)) return true;
+    if (text.length > MAX_CAPTION_LENGTH) {
+      const credit = text.slice(-MAX_CREDIT_LENGTH);
+      return text.length <= MAX_CREDITED_CAPTION_LENGTH && hasCredit(credit);
+    }
     return (
-      (interruptsProse &&
-        text.length <= MAX_UNCREDITED_CAPTION_LENGTH &&
-        PLAIN_CAPTION_PATTERN.test(text)) ||
-      key === buildComparisonKey(image.caption.text) ||
-      CREDIT_PATTERN.test(text) ||
-      UNSPACED_CAPTION_PATTERN.test(text) ||
-      (text.length <= MAX_UNCREDITED_CAPTION_LENGTH &&
-        !/^["“„«]|[!?:]$/.test(text) &&
-        isItalic(block))
+      hasCredit(text) ||
+      [POSITION_PATTERN, UNSPACED_CAPTION_PATTERN, PLAYER_LINE_PATTERN].some((pattern) =>
+        pattern.test(text),
+      ) ||
+      (text.length <= MAX_UNCREDITED_CAPTION_LENGTH && hasCaptionForm(paragraph, blocks))
     );
   });
+}
+
+function hasCredit(text: string): boolean {
+  const match = CREDIT_PATTERN.exec(text);
+  return match !== null && !readsAsProse(text.slice(match.index + match[0].length));
+}
+
+/** Such a credit marks a caption even where the document lacks its picture. */
+function hasAgencyCredit(text: string): boolean {
+  return !text.endsWith('.') && AGENCY_CREDIT_PATTERN.test(text.slice(-MAX_CREDIT_LENGTH));
+}
+
+/** A line in italics, or an unpunctuated one that interrupts prose. */
+function hasCaptionForm({ block, blockIndex }: Paragraph, blocks: Block[]): boolean {
+  const { text } = block;
+  if (isItalic(block)) return !/^["“„«(]|[!?:]$/.test(text);
+  const introduction = blocks[blockIndex - 2];
+  return (
+    blockIndex >= HEADER_BLOCK_COUNT &&
+    blocks[blockIndex + 1]?.type === 'text' &&
+    introduction?.type === 'text' &&
+    /[.:]$/.test(introduction.text) &&
+    PLAIN_CAPTION_PATTERN.test(text)
+  );
 }

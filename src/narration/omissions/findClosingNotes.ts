@@ -1,34 +1,21 @@
 import { takeRightWhile, takeWhile } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
-import { isNoteHeading } from './matchBoilerplate';
-import {
-  getQuoteId,
-  isHeading,
-  isInList,
-  isItalic,
-  LEAD_IN_PATTERN,
-  type Paragraph,
-} from './paragraphs';
+import { getQuoteId, isItalic, LEAD_IN_PATTERN, type Paragraph } from './paragraphs';
 
 const CLOSING_PARAGRAPH_COUNT = 3;
 /** In a shorter story, the note may be the point. */
 const MIN_BODY_PARAGRAPH_COUNT = 3;
 /** A shorter line in italics can be the story's last words. */
 const MIN_NOTE_LENGTH = 60;
-/** Of the story's length. */
-const MAX_NOTES_FRACTION = 0.3;
-/** A press release ends with a paragraph under "About" and the company's name. */
-const COMPANY_HEADING_PATTERN =
-  /^(?:About|ABOUT|Über|À propos de|Acerca de) (?!Th(?:e|is|at|ose) )([A-Z][\w&-]{2,})\S*(?: [A-Z&][^\s?]*){0,4}$/;
 const COMMENT_HEADING_PATTERN =
   /^\d+ (?:(?:(?:user|reader|customer) reviews|comments|kommentare|commentaires|coment[aá]rios|commenti|reacties)(?:$| (?:for|on|to|zu|sur|en|su|op) )|(?:thoughts|responses|replies|antworten) (?:on|to|zu) [“„"])/i;
-const MAX_NAME_OFFSET = 60;
 const SMALL_PRINT_PATTERN = /^(?:\*\S|(?:[^.:]{0,20} )?(?:disclaimer|disclosure):)/i;
 /** A quotation, a correction or the author's own voice is part of the story, in italics too. */
-const STORY_TEXT_PATTERN = /^["“„«‘]|\b(?:I|you)\b|[Cc]orrect|[Uu]pdate|[Kk]orr(?:ektur|igiert)/;
+const STORY_TEXT_PATTERN =
+  /^["“„«‘]|\b(?:I|you|[Ii]ch|mir|mich)\b|[Cc]orrect|[Uu]pdate|[Kk]orr(?:ektur|igiert)/;
 
-/** A note that has no link has a name, a date or a second sentence, or speaks of the text. */
-const CREDIT_PATTERN = / [A-ZÀ-Þ¡¿]|\d|\b(?:[Ww]e|[Oo]ur|article|content|information|post|story)\b/;
+/** A note that has no link names a person, has a date or a second sentence, or speaks of the text. */
+const CREDIT_PATTERN =
+  /^(?:[A-ZÀ-Þ]\S+ ){2}|(?:[.!?:]| by| to) [A-ZÀ-Þ¡¿]|\d|\b(?:[Ww]e|[Oo]ur|article|content|information|post|story)\b/;
 
 /** Finds the biographies, credits and small print that follow a story in italics or after a label. */
 export function findClosingNotes(paragraphs: Paragraph[]): Paragraph[] {
@@ -60,26 +47,4 @@ export function findCommentSection(paragraphs: Paragraph[]): Paragraph[] {
   return heading
     ? [heading, ...takeWhile(following, ({ block }) => block.tag > heading.block.tag)]
     : [];
-}
-
-/** Finds the sections late in a story that are about its author, its publisher or its sponsor. */
-export function findNoteSections(paragraphs: Paragraph[]): Paragraph[] {
-  const maxLength = sumBy(paragraphs, ({ key }) => key.length) * MAX_NOTES_FRACTION;
-  let remainingLength = 0;
-  const ending = takeRightWhile(
-    paragraphs,
-    ({ key }) => (remainingLength += key.length) <= maxLength,
-  );
-  let isInSection = false;
-  return ending.filter(({ block }, index) => {
-    const [firstLine = ''] = block.text.split('\n', 1);
-    if (isHeading(block)) isInSection = false;
-    const companyName = COMPANY_HEADING_PATTERN.exec(firstLine)?.[1]?.toLowerCase();
-    const description = block.text.slice(firstLine.length) || (ending[index + 1]?.block.text ?? '');
-    isInSection ||=
-      companyName !== undefined &&
-      description.slice(0, MAX_NAME_OFFSET).toLowerCase().includes(companyName);
-    isInSection ||= (block.tag !== 'p' || !isInList(block)) && isNoteHeading(firstLine);
-    return isInSection;
-  });
 }

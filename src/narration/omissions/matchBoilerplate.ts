@@ -2,8 +2,10 @@ import { READ_MORE_LABELS } from '../../articles/feedText/footerPhrases';
 import { SYMBOL_CLASS } from '../buildComparisonKey';
 import {
   AFFILIATE_DISCLOSURE_PATTERN,
+  BOX_HEADINGS,
   CALLS_TO_ACTION,
   CONTROL_LABELS,
+  CREDIT_OPENINGS,
   LABELS,
   LINE_PREFIXES,
   NOTE_HEADINGS,
@@ -11,6 +13,7 @@ import {
   SECTION_HEADINGS,
   SENTENCE_OPENINGS,
 } from './boilerplatePhrases';
+import { readsAsProse } from './readsAsProse';
 
 /** A longer line is prose, whatever it starts with. */
 const MAX_LINE_LENGTH = 300;
@@ -26,6 +29,8 @@ function compilePhrases(phrases: string[], ending: string): RegExp {
 const LINE_PATTERNS = [
   compilePhrases(LABELS, `${SYMBOLS}$`),
   compilePhrases(LINE_PREFIXES, '\\s?(?:[:：|»]|>>)'),
+  // The issuer of a press release.
+  /^SOURCE [A-Z][a-z].{0,60}$/,
   /^\s*(?:#\p{L}[^\s#]*\s*)+$/u,
 ];
 const SENTENCE_PATTERNS = [
@@ -33,9 +38,11 @@ const SENTENCE_PATTERNS = [
   compilePhrases(READ_MORE_LABELS, `${SYMBOLS}$`),
   AFFILIATE_DISCLOSURE_PATTERN,
 ];
+const CREDIT_OPENING_PATTERN = compilePhrases(CREDIT_OPENINGS, '');
 const CONTROL_LABEL_PATTERN = compilePhrases(CONTROL_LABELS, `${SYMBOLS}$`);
 const SECTION_HEADING_PATTERN = compilePhrases(SECTION_HEADINGS, `${SYMBOLS}$`);
 const NOTE_HEADING_PATTERN = compilePhrases(NOTE_HEADINGS, `${SYMBOLS}$`);
+const BOX_HEADING_PATTERN = compilePhrases(BOX_HEADINGS, `${SYMBOLS}$`);
 const READ_MORE_PATTERN = compilePhrases(READ_MORE_LABELS, '(?![a-zà-ÿ])');
 const CALL_TO_ACTION_PATTERN = compilePhrases(CALLS_TO_ACTION, '\\s');
 const READ_MORE_ENDING_PATTERN = new RegExp(
@@ -43,10 +50,18 @@ const READ_MORE_ENDING_PATTERN = new RegExp(
   'i',
 );
 const SIGNATURE_PATTERN =
-  /([.!?]["“”»]?) ?(?:\((?!sic|yet|not|lol)(?:[a-z]{2,3}|A[FN]?PA?|Reuters)(?:[/,] ?[A-Za-z]{2,8})*\)|\([^()]{2,80}\bdoi: ?[^\s()]{1,80}\)|\([^()]{2,80}, \d\d?\.\d\d?\.\d{4}\)| (?:AFP|ANI|AP|IANS|PTI|dpa)|(?<=[a-z]{4}\.["”]?) [A-Z]{2,3})$/;
+  /([.!?]["“”»]?) ?(?:\((?!sic|yet|not|lol)(?:[a-z]{2,3}|A[FN]?PA?|Reuters)(?:[/,] ?[A-Za-z]{2,8})*\)|\([\w.]{2,40}@[\w.-]{3,40}\)|\([^()]{2,80}\bdoi: ?[^\s()]{1,80}\)|\([^()]{2,80}, \d\d?\.\d\d?\.\d{4}\)| (?:AFP|ANI|AP|IANS|PTI|dpa)|(?<=[a-z]{4}\.["”]?) [A-Z]{2,3})$/;
+
+function isCredit(text: string): boolean {
+  const opening = CREDIT_OPENING_PATTERN.exec(text)?.[0];
+  return opening !== undefined && !readsAsProse(text.slice(opening.length));
+}
 
 export function isBoilerplateLine(line: string): boolean {
-  return line.length <= MAX_LINE_LENGTH && LINE_PATTERNS.some((pattern) => pattern.test(line));
+  return (
+    line.length <= MAX_LINE_LENGTH &&
+    (LINE_PATTERNS.some((pattern) => pattern.test(line)) || isCredit(line))
+  );
 }
 
 export function isControlLabel(text: string): boolean {
@@ -65,6 +80,10 @@ export function isNoteHeading(text: string): boolean {
   return text.length <= MAX_HEADING_LENGTH && NOTE_HEADING_PATTERN.test(text);
 }
 
+export function isBoxHeading(text: string): boolean {
+  return text.length <= MAX_HEADING_LENGTH && BOX_HEADING_PATTERN.test(text);
+}
+
 export function isReadMoreLabel(text: string): boolean {
   return READ_MORE_PATTERN.test(text);
 }
@@ -80,6 +99,6 @@ export function removeSignature(line: string): string {
 
 /** Returns what remains of `sentence`, which may be nothing. */
 export function removeBoilerplate(sentence: string): string {
-  if (SENTENCE_PATTERNS.some((pattern) => pattern.test(sentence))) return '';
+  if (isCredit(sentence) || SENTENCE_PATTERNS.some((pattern) => pattern.test(sentence))) return '';
   return sentence.replace(READ_MORE_ENDING_PATTERN, '$1');
 }

@@ -20,6 +20,7 @@ export interface SpokenParagraph extends Omit<Paragraph, 'key'> {
 
 export const LEAD_IN_PATTERN = /[:：]$/;
 
+const ITEM_NUMBER_PATTERN = /^(?:[A-Z][a-z]+ )?(?:#(\d\d?)\b|(\d\d?)[.):](?!\d))/;
 const MAX_BOLD_HEADING_LENGTH = 80;
 const MIN_CONTENT_WORD_COUNT = 7;
 
@@ -92,6 +93,18 @@ export function getQuoteId({ containers }: TextBlock): number | undefined {
 
 export function isInList({ containers }: TextBlock): boolean {
   return containers.some(({ tag }) => tag === 'li');
+}
+
+/** Returns the number with which an entry of a series starts, as in "3. ", "#3 " or "Step 3: ". */
+export function getItemNumber(text: string): number | undefined {
+  const [, hashNumber, itemNumber = hashNumber] = ITEM_NUMBER_PATTERN.exec(text) ?? [];
+  return itemNumber === undefined ? undefined : Number(itemNumber);
+}
+
+/** Returns the indexes of the blocks after a colon, where the author repeats a text on purpose. */
+export function findIntroducedIndexes(paragraphs: Paragraph[]): Set<number> {
+  const leadIns = paragraphs.filter(({ block }) => LEAD_IN_PATTERN.test(block.text.slice(-1)));
+  return new Set(leadIns.map(({ blockIndex }) => blockIndex + 1));
 }
 
 /** Lists the maximal runs of consecutive `paragraphs` that satisfy `predicate`. */

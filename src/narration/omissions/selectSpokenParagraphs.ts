@@ -5,18 +5,13 @@ import type { ArticleDocument } from '../../articles/buildArticleDocument';
 import { findBylines } from './findBylines';
 import { findCaptions } from './findCaptions';
 import { findCitations, MAX_CITATION_LENGTH } from './findCitations';
-import { findClosingNotes, findCommentSection, findNoteSections } from './findClosingNotes';
+import { findClosingNotes, findCommentSection } from './findClosingNotes';
+import { findFootnotes } from './findFootnotes';
 import { findFragments } from './findFragments';
 import { findLinkLists } from './findLinkLists';
+import { findBoxes, findNoteSections } from './findNoteSections';
 import { findPromotionalLinks } from './findPromotionalLinks';
 import { findRecurringWidgets } from './findRecurringWidgets';
-import {
-  findDuplicates,
-  findPullQuotes,
-  findRepeatedSections,
-  findTablesOfContents,
-  findTitleCopies,
-} from './findRepetitions';
 import {
   isBoilerplateHeading,
   isBoilerplateLine,
@@ -28,17 +23,30 @@ import {
   isHeading,
   isInList,
   isLink,
+  LEAD_IN_PATTERN,
   listParagraphs,
   listRuns,
   type Paragraph,
 } from './paragraphs';
+import {
+  findDoubledHeadings,
+  findDuplicates,
+  findRepeatedSections,
+} from './repetitions/findDuplicates';
+import { findExtracts } from './repetitions/findExtracts';
+import { findTablesOfContents } from './repetitions/findTablesOfContents';
+import { findTitleCopies } from './repetitions/findTitleCopies';
 
 type OmissionRule = (paragraphs: Paragraph[]) => Paragraph[];
 
 /** A longer paragraph outside a list is the story resuming after a box of references. */
 const MAX_REFERENCE_LENGTH = 120;
-/** A footnote ends with a link back to its mark, which the voice has omitted. */
-const FOOTNOTE_PATTERN = /↩\S?$/;
+/** A short line that ends with an arrow is a link or a breadcrumb, even without its address. */
+const ARROW_LINE_PATTERN = /^[^«‹<»›]{3,90} (?:>{1,2}|[»›→➔➜])$/;
+const LABEL_VALUE_PATTERN = /^.{1,100}[^.!?:…"”“»。]$/;
+/** Of the story's length. */
+const APPENDIX_START_FRACTION = 0.75;
+const TOPIC_HEADING_PATTERN = /^(?:references|sources|citations|downloads|disclosures?):?$/i;
 const CITATION_PATTERN = /\b(?:19|20)\d\d[).;,]|https?:|\bdoi\b/;
 
 /**
@@ -52,22 +60,24 @@ export function selectSpokenParagraphs(
   const isLearned = ({ key }: Paragraph): boolean => boilerplateKeys.has(key);
   const rules: OmissionRule[] = [
     findCommentSection,
-    findBoilerplateSections,
     findNoteSections,
+    findBoilerplateSections,
+    (paragraphs) => findBoxes(paragraphs, blocks),
     findCitations,
-    (paragraphs) => paragraphs.filter(({ block, key }) => !key || isBoilerplateLine(block.text)),
+    findBoilerplateLines,
     (paragraphs) => paragraphs.filter(({ block }) => isNotice(block.text) || isControl(block)),
     (paragraphs) => findTitleCopies(paragraphs, title),
     (paragraphs) => [...takeWhile(paragraphs, isLearned), ...takeRightWhile(paragraphs, isLearned)],
-    (paragraphs) =>
-      paragraphs.filter(({ block }) => isCode(block) || FOOTNOTE_PATTERN.test(block.text)),
+    (paragraphs) => paragraphs.filter(({ block }) => isCode(block)),
+    (paragraphs) => findFootnotes(paragraphs, blocks),
     (paragraphs) => findCaptions(paragraphs, blocks),
     findTablesOfContents,
     findChapterLists,
     findRepeatedSections,
-    findPullQuotes,
+    findExtracts,
     findRecurringWidgets,
     findDuplicates,
+    findDoubledHeadings,
     findPromotionalLinks,
     findLinkLists,
     findBylines,
@@ -88,13 +98,37 @@ function findBoilerplateSections(paragraphs: Paragraph[]): Paragraph[] {
   let isInSection = false;
   let offset = 0;
   const totalLength = sumBy(paragraphs, ({ key }) => key.length);
-  return paragraphs.filter(({ block, key }) => {
+  return paragraphs.filter(({ block, key }, index) => {
     // Early in a story, a paragraph under "Contents" is the story's introduction.
     const isLate = offset > totalLength / 3;
     offset += key.length;
     isInSection &&= isInList(block) || isLink(block) || (isLate && isReference(block));
-    isInSection ||= (block.tag !== 'p' || !isInList(block)) && isBoilerplateHeading(block.text);
+    isInSection ||=
+      (block.tag !== 'p' || !isInList(block)) &&
+      isBoilerplateHeading(block.text) &&
+      (offset > totalLength * APPENDIX_START_FRACTION || !headsTopic(block, paragraphs[index + 1]));
     return isInSection;
+  });
+}
+
+/** Whether `heading` is such as "Sources" above a list of foods, and not above one of citations. */
+function headsTopic(heading: TextBlock, next: Paragraph | undefined): boolean {
+  if (!next || !TOPIC_HEADING_PATTERN.test(heading.text)) return false;
+  return next.block.spans.every(({ href }) => !href) && !CITATION_PATTERN.test(next.block.text);
+}
+
+/** Finds the stock lines, and the value of a label such as "Photo:" that has a block of its own. */
+function findBoilerplateLines(paragraphs: Paragraph[]): Paragraph[] {
+  return paragraphs.flatMap((line, index) => {
+    if (line.key && !isBoilerplateLine(line.block.text)) return [];
+    const next = paragraphs[index + 1];
+    const hasValue =
+      next?.blockIndex === line.blockIndex + 1 &&
+      LEAD_IN_PATTERN.test(line.block.text) &&
+      !isHeading(next.block) &&
+      !isInList(next.block) &&
+      LABEL_VALUE_PATTERN.test(next.block.text);
+    return hasValue ? [line, next] : line;
   });
 }
 
@@ -106,7 +140,8 @@ function findChapterLists(paragraphs: Paragraph[]): Paragraph[] {
 }
 
 function isControl(block: TextBlock): boolean {
-  if (block.tag !== 'p' || !isControlLabel(block.text)) return false;
+  if (block.tag !== 'p') return false;
+  if (!isControlLabel(block.text) && !ARROW_LINE_PATTERN.test(block.text)) return false;
   return (
     isLink(block) ||
     (!isHeading(block) && block.containers.length === 0 && !block.text.endsWith(':'))

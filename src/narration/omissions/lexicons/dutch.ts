@@ -7,6 +7,8 @@ export const DUTCH: Lexicon = {
     'ontvang .{1,80} in (?:je|uw) (?:inbox|mailbox)', 'al abonnee', 'om verder te lezen', 'laat .{0,60}in de (?:reacties|comments)', 'laat een reactie achter', 'deel dit (?:artikel|bericht)', 'affiliate.?links?', 'doneer', 'cookies (?:te )?accepteren',
   ],
   notices: ['dit (?:artikel|verhaal|bericht) (?:verscheen|is|werd|kwam) .{0,60}(?:eerder|eerst|oorspronkelijk|gesponsord|vertaald|samenwerking)', '^met medewerking van', 'geen rechten worden ontleend', 'rechten voorbehouden'],
+  pageNotes: ['klik op de (?:foto|afbeelding|link)', '^dit artikel verscheen (?:eerder|eerst)', 'met (?:de|onze) kortingscode', '(?:tekst|artikel) gaat (?:verder|door) onder', '^lees verder onder'],
+  profiles: ['is (?:een|de|het) (?:\\S+ ){0,3}\\S*(?:bedrijf|leverancier|organisatie|marktleider|vereniging)', 'hoofdkantoor in'],
   pointers: ['^(?:lees|bekijk|ontdek|luister|beluister|check)', '(?:lees|vind|zie) je', '(?:leest|vindt) u', 'meer (?:informatie|weten|lezen)'],
   requests: ['^(?:download|probeer|boek|bestel|koop|vraag|ontvang|bezoek|ontdek|volg|klik)'],
   pitches: ['(?:wij|we) (?:helpen|bieden|adviseren) (?:je|jou|u)', 'ons team (?:helpt|staat)'],

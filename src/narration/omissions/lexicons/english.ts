@@ -22,6 +22,9 @@ const THIS_STORY =
 const PROFESSION =
   '(?:writer|author|editor|reporter|journalist|correspondent|columnist|contributor|blogger|copywriter|critic|producer|photographer|freelancer|(?:co-?)?founder|strategist|marketer|creator|enthusiast|intern|fellow|professor|lecturer|director|manager|executive|officer|head of|ceo|president|specialist|expert|consultant|engineer|developer|researcher|analyst|coach|dietitian|student|graduate)';
 
+/** Unlike `CLAUSE_START`, it does not match the step of a tutorial after a label or a connective. */
+const NAVIGATION_START = '(?:^(?:if [^,]{1,80}, )?|feel free to |you can |, or )';
+
 function inImperative(verbs: string[]): string {
   return `${CLAUSE_START}(?:${verbs.join('|')})`;
 }
@@ -39,6 +42,7 @@ export const ENGLISH: Lexicon = {
       '(?:shop|browse|download|check out) (?:all |the rest of |some of )?(?:our|my)(?!.* below)', 'click (?:through (?:for|to|each)|on (?:an?|any|each) (?:\\w+ )?(?:link|section|image|photo))', 'watch (?:my|our) (?:\\w+ )?video below', '(?:click|tap|expand) (?:to (?:jump|enlarge|expand|view|play)|for)', 'use (?:the |my |our )?(?:promo |discount |coupon )?code .{1,60} (?:off|discount)', 'stay tuned', '(?:jump|skip) (?:ahead |down |straight |right )?to (?:our|my|the end|.{1,50} section)', 'donate (?:now|today|here)', 'become an? (?:\\w+ )?(?:member|patron|subscriber|supporter)', 'support (?:our|my|independent|local journalism)',
     ]),
     'give us a (?:call|ring|shout)', '(?:or|and) (?:contact|call|e-?mail) us', '(?:contact|call) us (?:today|now|at|on|for)', 'stay (?:connected|in touch) with (?:us|me)',
+    'join \\S+ for free to', 'share (?:with us your|your .{1,40} with us)', 'forget to subscribe', "(?:i|we)(?:'d| would) love an? (?:\\w+ )?(?:comment|rating|review)",
     'can be (?:reached|contacted) (?:at|on|by|via)', '(?:reach|contact|e-?mail) (?:him|her|the (?:author|reporter|writer)) (?:at|on|by|via)',
     '(?:have|got) an? (?:news |story |confidential )(?:tip|idea)', '(?:have|got) a (?:tip|story)(?=\\?| to (?:share|tell)\\?| for us)',
     // Subscriptions
@@ -59,13 +63,35 @@ export const ENGLISH: Lexicon = {
   notices: [
     `^(?:.{3,20}: )?${THIS_STORY} (?:was|is|has been) (?:\\w+ly |first |last |also )?(?:(?:re)?published|posted|reprinted|written|authored|produced|created|distributed|sponsored|supported|funded|paid for|brought to you|edited|condensed|adapted|translated|generated|reviewed|made possible|provided|syndicated|based (?:up)?on|excerpted|(?:a )?part of|not (?:intended|sponsored))`,
     '^(?:the above|this) sponsored', '^(?:feature|header|cover)d? (?:image|photo) (?:by|via|courtesy)', '^(?:his|her|their) (?:writing|work) has (?:also )?(?:appeared|been (?:featured|published))', 'not constitute (?:an? )?(?:endorsement|offer|recommendation)', '^this is an? (?:guest|sponsored|paid|contributed) (?:post|article|blog)', '^(?:my |our |many )?thank(?:s| you)(?: again)? to .{2,60} for sponsoring', 'all (?:images|photos|photographs|opinions) (?:are|were|by|courtesy)', '(?:not|never|n.t) (?:get |been )?(?:paid|compensated|sponsored) (?:for|to|by) .{0,30}(?:reviews?|write|post)', '^(?:the (?:article|post) was )?(?:originally|first) (?:published|posted|appeared)', '(?:republished|reprinted|reproduced|used) (?:here )?(?:with|by) (?:kind )?permission', 'you may (?:reproduce|republish)', '^nutrition(?:al)? (?:information|facts|values) .{0,40}(?:estimates?|calculated)', `^${THIS_STORY} (?:has been|was|will be) updated(?=\\.?$)`, '^this is a (?:developing|breaking)(?: news)? story', 'check back (?:\\w+ )?for (?:\\w+ )?updates', 'feel free to (?:ask|reach out|get in touch)', 'may not be (?:reproduced|republished|copied)', '^a version of this', 'has not been edited by',
-    'contributed (?:reporting|to (?:this|the) (?:report|story|article))', '^.{5,80} contributed(?: from .{3,40})?(?=\\.?$)', '^(?:additional |with )?(?:reporting|editing|writing|files|inputs?) (?:by|from)',
-    '(?:views|opinions) (?:and \\w+ )?(?:expressed|are (?:my|his|her|their|our) own)', 'not necessarily (?:reflect|represent|those)', '(?:information(?:al)?|education(?:al)?|entertainment) purposes',
-    'not (?:\\w+ ){0,5}(?:legal|medical|financial|investment|tax|professional)(?:,? \\w+){0,3} advice', 'substitute for (?:\\w+ ){1,3}advice', 'past performance (?:is|does)', '(?:accurate|correct|in stock) (?:as of|at) (?:the )?time of',
-    'as a service to our readers', 'before making any \\w+ decisions?, .{0,20}consult', 'affiliate (?:links?|partners?(?:hips)?|programs?)', 'editorial (?:policy|guidelines|standards|independence)', '(?:registered )?trademarks? of', 'forward-looking statements',
+    'contributed (?:reporting|to (?:this|the) (?:report|story|article))', "^.{0,30}(?:(?:writer|reporter|journalist|correspondent|editor)s?|news'|press') .{5,100} contributed", '^.{5,80} contributed from \\D{3,25}(?=$)', '^(?:additional |with )?(?:reporting|editing|writing|files|inputs?) (?:by|from)',
+    '(?:views|opinions) (?:and \\w+ )?(?:expressed|are (?:my|his|her|their|our) own)', 'not necessarily (?:reflect|represent|those)', '(?:is|are|intended|provided|solely|only) for (?:\\w+ ){0,3}(?:information(?:al)?|education(?:al)?|entertainment) purposes', 'purposes only',
+    'not (?:\\w+ ){0,5}(?:legal|medical|financial|investment|tax|professional)(?:,? \\w+){0,3} advice', 'substitute for (?:\\w+ ){1,3}advice', 'past performance (?:is|does)', 'no positions? in (?:any of )?the (?:stocks|securities|shares|companies) mentioned', 'has a disclosure policy', '^(?:all )?invest(?:ing|ments) (?:involves?|carr(?:y|ies)) risks?', '(?:we are|is) not (?:responsible|liable) for (?:the (?:\\w+ )?(?:accuracy|content)|any (?:loss|errors))', '^write to .{3,40} at \\S+ ?(?:@|at) ?\\w+', '^(?:discuss|comment on) (?:this (?:post|article) )?on (?:hacker news|reddit|lobste\\.?rs|mastodon)', '(?:accurate|correct|in stock) (?:as of|at) (?:the )?time of',
+    'as a service to our readers', 'before making any \\w+ decisions?, .{0,20}consult', 'affiliate (?:links?|partners?(?:hips)?|programs?)', 'editorial (?:policy|guidelines|standards|independence)', '(?:is a|are|or) (?:registered )?trademarks? of', 'forward-looking statements',
     '(?:declares?|reports?|have|has) no (?:\\w+ ){0,2}(?:conflicts? of interest|competing interests)', '(?:our|the) (?:terms of (?:use|service)) and privacy policy', 'protected by recaptcha',
     '^(?:catch|get|find|stay (?:updated|up.to.date|informed) (?:with|on)) (?:all )?the latest', '^(?:.{3,14}[,–—-] )?thank(?:s| you)(?: so much| again)? for (?:reading|listening|watching|joining|your (?:interest|support)|(?:stopping|dropping) by|visiting|being here)', '^for (?:media|press) [ei]nquiries',
-    '^(?:so,? )?(?:are you )?ready (?:to|for) .*(?=\\?$)', 'let(?<!(?:he|they|to|who) let) (?:us|me) know', '^(?:looking for|want|need|hungry for|craving) (?:even )?more .*(?=\\?$)', '^if you have any (?:\\w+ )?(?:questions|comments|feedback|suggestions).{0,80} (?:us|me|we|i|reach out|ask)', '(?:comments|feedback) (?:are|is) (?:always )?welcomed?', '^(?:so,? )?what (?:do you (?:guys )?think|are your thoughts|about you)', "^what(?:'s| is) your take",
+    '^(?:so,? )?(?:are you )?ready (?:to|for) .*(?=\\?$)', 'let(?<!(?:he|they|to|who) let) (?:us|me) know', '^(?:looking for|want|need|hungry for|craving) (?:even )?more .*(?=\\?$)', '^if you have any (?:\\w+ )?(?:questions|comments|feedback|suggestions).{0,80} (?:us|me|we|i|reach out|ask)', '(?:comments|feedback) (?:are|is) (?:always )?welcomed?', '^(?:so,? )?what (?:do you (?:guys )?think(?=\\?| of| about)|are your thoughts|about you)', "^what(?:'s| is) your take",
+  ],
+  pageNotes: [
+    // Navigation
+    `${NAVIGATION_START}(?:${[
+      '(?:scroll (?:back )?(?:up|down|on)|(?:keep|continue) scrolling)(?: to (?:read|find out|learn|see (?:our|my|more|for)|the (?:\\w+ )?(?:recipe|tip|(?:bottom|end) of this))| for|(?=\\W*$))',
+      '(?:skip|jump) (?:(?:ahead|down|straight|right) )?(?:to [^,]{1,60} )?(?:below|section)',
+      '(?:click|tap)(?:ing)? (?:on )?(?:the|an?|any|each|their|these) (?:\\w+ ){0,2}(?:links?|titles?|names?|head(?:er|ing)s?|images?|photos?|pictures?) (?:below|above|will take you|for|to (?:enlarge|jump|read|learn))',
+      '(?:use|follow|see) (?:the|our|my) (?:\\w+ )?(?:(?:links?|table of contents) (?:below|above)|sidebar (?:links|for))',
+    ].join('|')})`,
+    '(?:using|via|through|at|in) the (?:links?|recipe card) below(?! the)', '(?:^\\w+|more|details|photos|rest|continues) after the jump', '^(?:click|tap) to zoom', '^you can now listen to .{1,40} articles', '^edit this page',
+    // Production
+    `^(?:.{3,20}: )?this (?:article|story|(?:blog )?post|entry|piece|interview|transcript|summary) (?:was|is|has been) (?:\\w+ly |first |last |also |being )?(?:(?:re)?published (?:in|on|by|at|with|from)|posted in|cross-?posted|(?:created|written|produced|generated|translated) (?:using|by ai|with (?:the )?(?:help|assistance|ai))|(?:sponsored|paid for|brought to you|reviewed|fact.checked) by|updated (?:at|on|with|to (?:include|add|reflect)))`,
+    '^this .{1,30} is copyrighted', '^(?:note: )?(?:(?:all |new )?comments (?:are|will be|cannot be) (?:closed|moderated|posted)|we are (?:\\w+ )?moderating)', '^our standards(?=: the)',
+    // Consent
+    '^this (?:content|embed|video) .{0,60}(?:privacy|cookie) (?:preferences|settings|choices)', '^we need your (?:consent|permission) to (?:load|show|display)', 'cookies on your device(?=\\W*$)',
+    // Subscriptions
+    '^thanks for reading [^,.]{3,40}(?=!$)', '^this post is public', 'is a reader-supported publication', '^(?:enjoying|enjoyed|like|liked) (?:this (?:article|story|post)|what you.re reading)(?=\\?)', '^(?:did you find|was) this (?:article|page|post) (?:helpful|useful)', '^want to save this', "^enter your e-?mail .{0,30}(?:we|i)(?:'ll| will) send", '^get .{3,60} delivered (?:daily|weekly|every (?:weekday|morning))',
+    // Commissions
+    '(?:(?:^(?:just |simply )?(?:use|mention|enter) the)|(?:use|using|with) (?:my|our)) (?:exclusive )?(?:discount|promo|coupon|referral) code', '(?:discount|promo|coupon) code \\S+ (?:for|to (?:get|save)) \\$?\\d+', 'through (?:the included|(?:one of )?(?:my|our)) (?:affiliate )?links?', 'helps? (?:to )?support (?:this|my|our) (?:blog|(?:web)?site)', 'independently (?:selected|chosen) by our editors', '(?:we|i) may (?:receive|earn) compensation',
+  ],
+  profiles: [
+    "is (?:an?|the|one of the|\\S+'s) (?:\\S+ ){0,6}(?:provider|leader|manufacturer|supplier|company|organi[sz]ation|non-?profit|charity|firm|agency|association)", 'headquartered in', 'employs (?:around|about|over|more than|approximately|some)', 'for (?:more than|over) (?:\\d+|\\w+) (?:years|decades)',
   ],
   pointers: [
     inImperative([
@@ -74,12 +100,13 @@ export const ENGLISH: Lexicon = {
     ]),
     'for (?:even )?(?:more|further|additional)(?! than)(?: (?:info(?:rmation)?|details|on|about|tips|ideas|inspiration|insights?|news|updates|reading)|(?=[,.:]))', 'to (?:learn|read|find out|know) more', '(?:learn|read|find out) more',
     'you (?:may|might|will|would) also (?:like|enjoy|love|be interested)', "you'll also (?:like|love)", 'recommend (?:reading|checking out)', 'check out (?:our|my|this)(?!.{0,30} below)', 'can be found (?:in|on|at) (?:our|my|this)', "^(?:if [^,]{1,100}, )?(?:we|i)(?:'ve| have)(?: also)? (?:written|shared) (?:an? |about)\\w*", '^full .{1,40} review', '^more (?:on|about|from|info(?:rmation)?|details|[^:]{3,30}(?=:))', "here(?:'s| is) (?:our|my) (?:full|guide|review|post|article)",
-    "(?:we|i)(?:'ve| have)(?: also)? (?:got |written |put together )?an? (?:whole|entire|full|separate|dedicated|detailed|complete) (?:\\w+ )?(?:post|article|guide)",
+    "(?:we|i)(?:'ve| have)(?: also)? (?:got |written |put together )?an? (?:whole|entire|full|separate|dedicated|detailed|complete) (?:\\w+ )?(?:post|article|guide|comparison|review|tutorial)",
+    '^(?:we|i) (?:also )?(?:wrote|published|compiled|put together) (?:an?|another) (?:\\w+ ){0,2}(?:post|article|guide|blog|tutorial)', '^(?:we|i) cover .{3,120} in (?:this|our|my) (?:\\w+ )?(?:post|article|guide)', '(?:place to start|starting point) is (?:our|my|this)', "here(?:'s| is) (?:an?|the) (?:\\w+ )?link", '^(?:additional|further|full) (?:details|information)', '^(?:relevant |related |full |official )?(?:reviews?|articles?|links?|homepage|website|wikipedia)(?=:)',
   ],
   requests: [
     inImperative([
       'access (?:our|the full)', 'apply', 'book', 'browse', 'buy', 'call', 'claim', 'contact', 'create (?:an?|your) (?:free|account)', 'discover', 'download', 'e-?mail', 'enroll?', 'experience', 'explore', 'find (?:out|an?|your)', 'follow', 'give .{1,30} a (?:try|go|call|test drive)',
-      'get (?:started|in touch|more|an?|your|our|my|the|access|instant)', 'get .{0,30}(?:updates|alerts|news)', 'grab', 'install (?:our|my)', 'join', 'learn (?:more|how)', 'let .{1,40} (?:help|handle|take care|guide|show)', 'order', 'partner with', 'pre-?order', 'reach out', 'register', 'request', 'reserve', 'schedule',
+      'get (?:started|in touch|more|an?|your|our|my|the|access|instant)', 'get .{0,30}(?:updates|alerts|news)', 'grab', 'install (?:our|my)', 'join', 'learn (?:more|how)', 'let .{1,40} (?:help|handle|take care|guide|show)', 'order', 'partner with', 'pre-?order', 'reach out', 'register', 'request', 'reserve', 'rsvp', 'schedule',
       'see (?:how|what|why|if|for yourself|it in)', 'shop', 'sign.?up', 'start (?:an?|your|for|\\w+ing .{0,60}(?:today|now|free|with (?:this|our|my)))', 'stop by', 'tag', 'submit your', 'subscribe', 'place your order', '(?:talk|speak|chat|connect) (?:to|with)', 'take (?:our|the (?:first|next) step)', 'trust', 'try', 'unlock', 'upgrade', 'use (?:our|my|(?:the |promo |discount )?code)', 'visit',
     ]),
     ],
@@ -108,7 +135,7 @@ export const ENGLISH: Lexicon = {
   ],
   dependents: ['these', 'those', 'this', 'that', 'both', 'each', 'then', 'afterwards', 'but', 'however', 'aside from', 'in short', 'i', 'and', 'on top of', '(?:\\S+ ){1,2}also'],
   contrasts: ['but(?<=[,–—-] but) (?!you|if|for|to|please|feel|do|be|check|we have|i have)\\w+', '(?<=, )which is why'],
-  pageReferences: ['below(?! \\W?\\d| the| an?)', 'click\\w*', 'links?', 'newsletters?', 'subscri\\w+', 'download', 'this (?:web)?site', 'endorsement', 'purposes', 'editorial', '(?:this|above) sponsored', 'contact'],
+  pageReferences: ['below(?! \\W?\\d| the| an?)', 'click\\w*', 'links?', 'newsletters?', 'subscri\\w+', 'download', 'this (?:web)?site', 'endorsement', 'scroll\\w*', 'skip', 'jump', 'coupon', 'discount', 'purposes', 'editorial', '(?:this|above) sponsored', 'contact'],
   exemptions: [
     '(?<!that |being )said', 'says', 'told', 'according to', 'police', 'sheriff', 'crime ?stoppers', '(?:help|hot|life|crisis )line', 'samaritans', 'suicide', '911', '988',
   ],

@@ -8,6 +8,8 @@ export const FRENCH: Lexicon = {
     'faites un don', "liens? (?:affiliés?|d'affiliation)", 'accepte[rz] les cookies', 'bloqueur de publicités?',
   ],
   notices: ['cet article (?:a été|est) (?:\\S+ )?(?:publié|republié|traduit|rédigé|réalisé|paru|sponsorisé)', '^propos recueillis par', '^avec (?:l.)?(?:afp|reuters)', "n'engagent que", 'à titre (?:informatif|indicatif)', 'tous droits réservés'],
+  pageNotes: ['cliquez sur (?:l.image|la photo|le lien)', '^(?:cet )?article,? (?:a été )?(?:initialement|mis à jour le)', 'avec (?:le|notre) code promo', 'ce contenu est bloqué', 'pour afficher ce contenu'],
+  profiles: ['est (?:une?|le|la|l.une? des) (?:\\S+ ){0,3}(?:leaders?|entreprise|société|groupe|association|acteur)', 'siège (?:social )?(?:est )?(?:situé )?à'],
   pointers: ['lisez', 'découvrez', 'consultez', 'retrouvez', 'regardez', 'écoutez', '(?:lire|voir) (?:aussi|également|notre)', '^[àa] (?:re)?(?:lire|voir)', 'en savoir plus', "plus d'info(?:rmation)?s", 'pour aller plus loin'],
   requests: ['téléchargez', 'essayez', 'réservez', 'commandez', 'profitez', 'demandez', 'contactez', 'recevez', 'rejoignez', 'découvrez', 'cliquez'],
   pitches: ['nous vous (?:proposons|aidons|accompagnons|offrons)', '(?:notre équipe|nos experts) (?:vous|est à votre|sont à votre)'],

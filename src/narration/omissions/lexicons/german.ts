@@ -29,9 +29,15 @@ export const GERMAN: Lexicon = {
   notices: [
     `${THIS_STORY} (?:ist|wurde|erschien|stammt|entstand) .{0,80}(?:zuerst|erstmals|ursprünglich|aktualisiert am|original|erschienen|veröffentlicht|erstellt|übersetzt|kooperation|zusammenarbeit|gesendet)`,
     '^das (?:gespräch|interview) führten?', '^die fragen stellten?', '^(?:mit (?:material|informationen)|aufgezeichnet von|übersetzung|übersetzt von|aus dem \\w+ von|mitarbeit(?=:)|redaktion(?=:))', '^über dieses thema berichtete?', '^dieses thema im programm',
-    'ohne gewähr', 'keine aufforderung zum kauf', 'ersetz(?:t|en) keine \\S* ?beratung', 'keine (?:anlage|rechts|steuer)(?:beratung|empfehlung)', 'ersetz(?:t|en) .{0,40}(?:arzt|arztbesuch|ärztliche\\w*)', 'übernehmen (?:wir )?keine (?:haftung|gewähr)', 'urheberrechtlich geschützt', '^transparenzhinweis', '^original-content von', 'danke .{0,20}fürs lesen', '^dieser artikel gehört zum?',
+    'ohne gewähr', 'totalverlust des eingesetzten kapitals', '^(?:aktien|investments|investitionen|kapitalanlagen).{0,80} mit (?:einem )?risik(?:o|en) verbunden', 'bildmaterial .{0,80}zur verfügung gestellt', 'keine aufforderung zum kauf', 'ersetz(?:t|en) keine \\S* ?beratung', 'keine (?:anlage|rechts|steuer)(?:beratung|empfehlung)', 'ersetz(?:t|en) .{0,40}(?:arzt|arztbesuch|ärztliche\\w*)', 'übernehmen (?:wir )?keine (?:haftung|gewähr)', 'urheberrechtlich geschützt', '^transparenzhinweis', '^original-content von', 'danke .{0,20}fürs lesen', '^dieser artikel gehört zum?',
   ],
+  pageNotes: [
+    `^${THIS_STORY} (?:ist|wurde|erschien|stammt) .{0,60}(?:zuerst|erstmals|ursprünglich|im original|mit (?:hilfe|unterstützung) (?:von|einer) ki)`, 'klick(?:en sie|e|t) (?:einfach )?auf (?:das|die|den|ein) \\S*(?:bild|bilder|foto|logo|link|grafik)',
+    '^wir benötigen (?:ihre|deine) (?:zustimmung|einwilligung)', 'laden (?:der|von|des) (?:externen )?inhalt\\w* .{0,40}(?:blockiert|zustimm\\w+)', '(?:ihre|deine) (?:zustimmung|einwilligung) .{0,40}jederzeit widerrufen', 'sie können diesen inhalt sehen', 'mit (?:dem|unserem|meinem) (?:gutschein|rabatt)-?code', 'im verlinkten (?:beitrag|artikel)',
+  ],
+  profiles: ['(?:ist|sind) (?:eine?r?s?|der|die|das) (?:\\S+ ){0,5}\\S*(?:anbieter|hersteller|unternehmen|marktführer|verband|verein|organisation|zusammenschluss|interessenvertretung)', 'mit (?:haupt)?sitz in', 'beschäftigt (?:rund|über|mehr als|etwa|weltweit)'],
   pointers: [
+    'finde[nt] sich i[mn] (?:dem |diesem |unserem |meinem )?(?:artikel|beitrag)', '^(?:links?|homepage|web(?:site|seite)|internet|wikipedia\\S*)(?=:)',
     '(?:lesen|erfahren|finden|sehen|hören|entdecken|verfolgen) sie', '(?:liest|erfährst|findest|siehst) du', '(?:lest|erfahrt|findet|seht) ihr', '^(?:lies|lest|schaut?)', '(?:können sie|kannst du|könnt ihr) .{0,60}(?:nachlesen|lesen|ansehen|anhören|herunterladen)',
     "^(?:und )?hier (?:geht|gibt)(?: es|'?s)", "gibt(?: es|'?s) hier", '^(?:mehr|weitere|alle|nähere|ausführliche) (?:dazu|zum?|zur|über|infos?|informationen|details|news|nachrichten|tipps|artikel)', '^(?:auch|ebenfalls) (?:interessant|lesenswert|spannend)', '^passend (?:dazu|zum thema)', '^siehe', 'hier (?:entlang|der link)',
   ],
@@ -57,5 +63,5 @@ export const GERMAN: Lexicon = {
   headings: ['(?:über|sie) uns', 'über mich', 'newsletter', 'in eigener sache', '(?:ihre|deine|eure) meinung', '^kontakt', '^jetzt .{0,40}(?:testen|sichern|anmelden|bestellen)', 'empfohlener (?:redaktioneller |externer )?inhalt'],
   conclusions: ['fazit', 'zusammenfassung'],
   appendices: ['faqs?', 'häufig(?:e| gestellte) fragen'],
-  biographies: [`(?:ist|war|arbeitet) (?:\\S+ ){0,6}${PROFESSION}`, '(?:schreibt|berichtet|bloggt) (?:seit|für|über|als)', 'lebt und arbeitet'],
+  biographies: [`(?:ist|war|arbeitet) (?:\\S+ ){0,6}${PROFESSION}`, '(?:schreibt|berichtet|bloggt) (?:seit|für|über|als)', 'lebt und arbeitet', '(?:studierte|hat .{3,60} studiert)'],
 };

@@ -28,9 +28,8 @@ const WORD_START = `(?:^|[^${LETTERS}])(?! )`;
 const LEADING_SYMBOLS_PATTERN = new RegExp(`^${SYMBOL_CLASS}+`);
 const ANCHORED_KINDS: (keyof Lexicon)[] = ['continuations', 'dependents', 'biographies'];
 
-/** A language with no lexicon gets the English one, which the plug-ins of many sites speak. */
-export const getPatterns = memoize((language: string): Patterns =>
-  mapValues(LEXICONS[language] ?? ENGLISH, (phrases, kind) => {
+const compileLexicon = memoize((lexicon: Lexicon): Patterns =>
+  mapValues(lexicon, (phrases, kind) => {
     // The anchored phrases have a group of their own, so that they are not tried at each word.
     const phrasesByStart = groupBy(phrases, (phrase) =>
       ANCHORED_KINDS.includes(kind) || phrase.startsWith('^') ? '^' : WORD_START,
@@ -41,6 +40,11 @@ export const getPatterns = memoize((language: string): Patterns =>
     return new RegExp(`(?:${groups.join('|')})(?![${LETTERS}])`);
   }),
 );
+
+/** A language with no lexicon gets the English one, which the plug-ins of many sites speak. */
+export function getPatterns(language: string): Patterns {
+  return compileLexicon(LEXICONS[language] ?? ENGLISH);
+}
 
 /** Returns `text` in the form that `Patterns` match. */
 export function normalizeText(text: string): string {

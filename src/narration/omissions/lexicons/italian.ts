@@ -7,6 +7,8 @@ export const ITALIAN: Lexicon = {
     'riservato agli abbonati', 'sei già abbonato', 'per continuare a leggere', '(?:fa(?:cc|tec)(?:i|elo) sapere|di(?:cc|tec)(?:i|elo)) .{0,60}nei commenti', 'lascia(?:te)? un commento', "condividi (?:questo |l')articolo", 'link di affiliazione', 'fai una donazione',
   ],
   notices: ['questo articolo è (?:stato )?(?:\\S+ )?(?:pubblicato|tradotto|realizzato|apparso|uscito)', 'riproduzione riservata', '^(?:ha collaborato|traduzione di)', 'scopo informativo', 'diritti riservati'],
+  pageNotes: ['clicca (?:sull.immagine|sulla foto|sul link)', '^questo articolo è stato pubblicato (?:originariamente|per la prima volta)', 'con il (?:nostro )?codice sconto', 'per visualizzare questo contenuto'],
+  profiles: ['è (?:una?|il|la) ?(?:\\S+ ){0,3}\\S*(?:leader|azienda|società|gruppo|associazione)', 'con sede (?:a|in)'],
   pointers: ['^(?:leggi|guarda|scopri|consulta|ascolta)', '(?:puoi|potete) (?:leggere|trovare|consultare)', "da(?:i|te) un'occhiata", 'potrebbe interessar[tv]i', 'per (?:saperne di più|approfondire)', '(?:maggiori|ulteriori) informazioni'],
   requests: ['^(?:scarica|prova|prenota|acquista|richiedi|contatta|ricevi|visita|scopri|segui)', 'unisciti', 'clicca'],
   pitches: ['[tv]i (?:offriamo|aiutiamo)', 'possiamo aiutar[tv]i', 'il nostro team (?:[tv]i|è a)'],

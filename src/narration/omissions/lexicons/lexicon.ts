@@ -8,6 +8,10 @@ export interface Lexicon<Phrases = string[]> {
   appeals: Phrases;
   /** Small print: a disclosure, a disclaimer, a credit, or where the story first appeared. */
   notices: Phrases;
+  /** Says how to operate the page, how it was made or how it earns, wherever in a story it stands. */
+  pageNotes: Phrases;
+  /** Describes an organization, as the last paragraph of its press releases does. */
+  profiles: Phrases;
   /** Sends the reader to another text. */
   pointers: Phrases;
   /** A verb in the imperative that starts a call to action, but also a step of a guide. */

@@ -7,6 +7,8 @@ export const PORTUGUESE: Lexicon = {
     'receba .{1,80} no seu (?:e-?mail|celular|whatsapp)', 'exclusivo para assinantes', 'já é assinante', 'para continuar (?:lendo|a ler)', '(?:conte|opinião|compartilhe) .{0,60}nos comentários', 'deixe (?:um|o seu|seu|suas?) (?:comentário|dúvidas|opinião)', '(?:com)?partilhe este artigo', 'links? de afiliados?', 'faça uma doação',
   ],
   notices: ['est[ea] (?:artigo|conteúdo|texto|reportagem) foi (?:\\S+ )?(?:publicad|traduzid|produzid|patrocinad)[oa]', '^com informações d[aeo]', '^colabor(?:ou|aram)', 'não reflete,? necessariamente', 'fins informativos', 'direitos reservados'],
+  pageNotes: ['clique n[ao] (?:imagem|foto|link)', '^est[ea] (?:artigo|texto|reportagem) foi publicad[oa] originalmente', 'com o (?:nosso )?cupom', 'para (?:ver|visualizar) este conteúdo'],
+  profiles: ['é (?:uma?|[oa]) (?:\\S+ ){0,3}(?:líder|empresa|companhia|organização|associação)', 'com sede (?:em|n[oa])'],
   pointers: ['leia', 'veja', 'confira', 'assista', 'ouça', 'conheça', 'saiba (?:mais|como)', 'mais informações', 'para saber mais'],
   requests: ['baixe', 'descarregue', 'experimente', 'reserve', 'compre', 'solicite', 'receba', 'visite', 'acesse', 'aproveite', 'clique', 'siga'],
   pitches: ['(?:nós )?oferecemos', 'podemos (?:te )?ajud(?:ar|á-lo)', 'nossa equip[ea] (?:está|pode)'],

@@ -8,6 +8,8 @@ export const SPANISH: Lexicon = {
     'enlaces? de afiliad[oa]s?', 'necesitamos tu apoyo', 'acepta(?:r)? las cookies',
   ],
   notices: ['este (?:artículo|contenido|texto) (?:fue|ha sido|se) (?:\\S+ )?(?:publicado|publicó|traducido|elaborado|patrocinado)', '^con información de', 'opiniones (?:expresadas|vertidas)', 'fines informativos', 'derechos reservados'],
+  pageNotes: ['(?:haz|haga) clic en (?:la|el) (?:imagen|foto|enlace)', '^este artículo (?:fue|se) public(?:ado|ó) originalmente', 'con (?:el|nuestro) código de descuento', 'para ver este contenido'],
+  profiles: ['es (?:una?|el|la) (?:\\S+ ){0,3}(?:líder|empresa|compañía|organización|asociación|proveedor)', 'con sede en'],
   pointers: ['^(?:lee|lea|mira|consulta|descubre|conoce)', 'puedes? (?:leer|consultar|ver)', 'echa un vistazo', '(?:te|le) (?:puede|podría) interesar', 'más información', 'para saber más', 'sigue leyendo'],
   requests: ['^(?:descarga|prueba|reserva|compra|solicita|contacta|recibe|visita|descubre|sigue)', 'únete', 'descárgate', 'haz clic'],
   pitches: ['(?:te|le) (?:ofrecemos|ayudamos|asesoramos)', 'podemos ayudar[tl]e', 'nuestro equipo (?:te|le|está)'],

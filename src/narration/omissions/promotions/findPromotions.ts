@@ -5,9 +5,10 @@ import {
   isTeaser,
   MAX_REMAINDER_LENGTH,
 } from './findRemainders';
-import { isPromotion, isSelfPraise } from './isPromotion';
+import { isProfile, isPromotion, isSelfPraise } from './isPromotion';
 import {
   type Candidate,
+  consistsOfLinks,
   hasPhrase,
   isBanner,
   isClosing,
@@ -23,6 +24,7 @@ export function findPromotions(paragraphs: Sentences[]): Set<Candidate> {
   const promotions = new Set([
     ...candidates.filter(isPromotion),
     ...paragraphs.filter(isTeaser).flat(),
+    ...paragraphs.filter(([first]) => isProfile(first) && isPromotion(first)).flat(),
   ]);
   if (promotions.size === 0) return promotions;
   const pairs = candidates.flatMap((next, index) => {
@@ -70,7 +72,8 @@ function isPromotionByContext(candidate: Candidate, promotion: Candidate): boole
 function isContinuation(promotion: Candidate, next: Candidate): boolean {
   if (next.block !== promotion.block) return false;
   if (isBanner(next) || (isSelfPraise(promotion) && hasPhrase('publisher')(next))) return true;
-  if (hasPhrase('continuations')(next)) return true;
+  const sharesLink = next.links.some((link) => promotion.links.includes(link));
+  if ((sharesLink && consistsOfLinks(next)) || hasPhrase('continuations')(next)) return true;
   if ((isOutsideBody(next) || isSetApart(next)) && hasPhrase('notices')(promotion)) return true;
   // A request that an earlier step has removed cannot be restored for the sentence that needs it.
   const isStranded = promotion.sentence.text === '' && hasPhrase('dependents')(next);
@@ -99,7 +102,8 @@ function isNeededBy(promotion: Candidate, next: Candidate): boolean {
     const isTopic =
       sentence.startOffset === 0 &&
       block.text.length - sentence.endOffset > MAX_REMAINDER_LENGTH &&
-      !hasPhrase('notices')(promotion);
+      !hasPhrase('notices')(promotion) &&
+      !hasPhrase('pageNotes')(promotion);
     return (
       isTopic ||
       (isQuestion(promotion) && !isPromotion(promotion)) ||

@@ -9,8 +9,10 @@ import {
   isOutsideBody,
   isQuestion,
   isSetApart,
+  leadsToLink,
   measureLength,
   namesPublisher,
+  requireAll,
   requireAny,
   type Sentences,
 } from './signals';
@@ -19,10 +21,12 @@ import {
 export const MAX_REMAINDER_LENGTH = 160;
 const MAX_TEASER_LENGTH = 260;
 const MIN_ITEM_COUNT = 2;
-const MIN_LINK_FRACTION = 0.8;
+const MIN_LINK_FRACTION = 0.75;
 
 const isAboutPublisher = requireAny(namesPublisher, hasPhrase('publisher'));
 const isPointer = requireAny(isQuestion, hasPhrase('pointers'));
+const isSmallPrint = requireAny(hasPhrase('notices'), hasPhrase('pageNotes'));
+const isInvitation = requireAny(isQuestion, hasPhrase('requests'), hasPhrase('pointers'));
 const servesPublisher = requireAny(
   namesPublisher,
   hasDeicticLink,
@@ -40,7 +44,7 @@ export function isTeaser(sentences: Sentences): boolean {
     !isInList(first.block) &&
     hasPhrase('headings')(first) &&
     sentences.some(requireAny(hasLink, namesPublisher)) &&
-    sentences.some(servesPublisher)
+    sentences.some(requireAny(servesPublisher, requireAll(leadsToLink, isInvitation)))
   );
 }
 
@@ -51,6 +55,10 @@ export function findRemainder(sentences: Sentences, promotions: Set<Candidate>):
   const [kept, omitted] = partition(sentences, isKept);
   if (kept.some(hasPhrase('exemptions'))) return [];
   const [first] = sentences;
+  const noticeCount = sentences.filter(isSmallPrint).length;
+  if (noticeCount > 1 && !sentences.some(isQuestion) && (isClosing(first) || !isKept(first))) {
+    return kept;
+  }
   const omittedLength = measureLength(omitted);
 
   // A disclosure is a paragraph, whereas a pointer is often appended to the author's own point.
@@ -83,7 +91,8 @@ export function findPromotionalLists(
   );
   return listRuns(paragraphs, ([{ block }]) => isInList(block))
     .filter((items) => {
-      if (items.length < MIN_ITEM_COUNT || !items.every((item) => item.some(hasLink))) return false;
+      const linkedCount = items.filter((item) => item.some(hasLink)).length;
+      if (linkedCount < Math.max(MIN_ITEM_COUNT, items.length * MIN_LINK_FRACTION)) return false;
       const count = items.filter((item) => item.every((other) => promotions.has(other))).length;
       return (
         count >= Math.max(MIN_ITEM_COUNT, items.length / 2) ||

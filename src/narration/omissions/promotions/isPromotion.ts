@@ -1,7 +1,11 @@
 import { getQuoteId } from '../paragraphs';
 import {
   bordersPromotion,
+  consistsOfLinks,
   endsParagraph,
+  isButtonLink,
+  isQuestion,
+  leadsToLink,
   endsWithDeicticLink,
   isIncidental,
   isLabelledLink,
@@ -80,6 +84,7 @@ const isPointer = requireAll(
     linksToPublisher,
     hasDeicticLink,
     namesProduct,
+    consistsOfLinks,
     hasContactDetails,
     isClosing,
     isSetApart,
@@ -109,6 +114,8 @@ const isCallToAction = requireAll(
     namesPublisher,
     namesProduct,
     hasIncentive,
+    consistsOfLinks,
+    isSetApart,
     hasContactDetails,
     isClosing,
     isButton,
@@ -125,6 +132,31 @@ const isCrossLink = requireAll(
     startsWithArrow,
     requireAll(isClosing, endsParagraph, speaksAsPublisher, namesProduct),
   ),
+);
+
+/** "Sail for less with these ten tips.", in bold or italics and with a link to the same site. */
+const isPlug = requireAll(
+  isSetApart,
+  isOutsideList,
+  leadsToLink,
+  linksToPublisher,
+  requireAny(addressesReader, namesProduct, isQuestion, hasPhrase('requests')),
+);
+
+/** "Scroll down for the recipe." */
+const isPageNote = requireAll(
+  requireAny(startsParagraph, endsParagraph, bordersPromotion),
+  hasPhrase('pageNotes'),
+);
+
+/** "Harbor Boats is a leading supplier of dinghies.", after the story. */
+export const isProfile = requireAll(
+  isClosing,
+  startsParagraph,
+  isOutsideList,
+  namesPublisher,
+  opensWithName,
+  hasPhrase('profiles'),
 );
 
 const isFirstPersonPraise = requireAll(speaksAsPublisher, hasPhrase('pitches'));
@@ -184,6 +216,9 @@ const hasEvidence = requireAny(
   isNotice,
   isPointer,
   isCrossLink,
+  isButtonLink,
+  isPlug,
+  isProfile,
   requireAll(isOutsideList, endsWithDeicticLink),
   isPostscript,
   isCallToAction,
@@ -220,8 +255,7 @@ const isExposed = requireAny(
 export function isPromotion(candidate: Candidate): boolean {
   return (
     candidate.text.length <= MAX_SENTENCE_LENGTH &&
-    isExposed(candidate) &&
-    hasEvidence(candidate) &&
+    ((isExposed(candidate) && hasEvidence(candidate)) || isPageNote(candidate)) &&
     !isExempt(candidate)
   );
 }

@@ -12,6 +12,11 @@ import {
 
 const ASIDE_PATTERN = / \([^()]{1,200}\)|(?<=\w) ?[—–;][^—–;]{1,200}(?=[.!]$)/g;
 const LABEL_PATTERN = /^[^\d:]{1,20}:$/;
+/** Says what kind of link precedes it, or is the link itself. */
+const LINK_NOTE_PATTERN =
+  /^ \((?:[^()]{0,25}\b(?:affiliate|referral|paid|gift) links?|link\b[^()]{0,30}|sources?|quelle|pdf\b[^()]{0,20}|paywall(?:ed)?|sub(?:scription)?\.? req\w*\.?|like this|this one[^()]{0,20}|archived?|screenshot|anzeige|werbung)\)$/i;
+/** A label that follows a value, as "Where to buy:" follows a price. */
+const FINAL_LABEL_PATTERN = /(?<=\d) [A-Z][^\d:]{1,20}:$/;
 const MIN_RECURRENCE_COUNT = 4;
 
 /** Lists, in parentheses, the texts that many links have, such as "(Review)" after each item. */
@@ -27,10 +32,11 @@ export function removeAsides(candidate: Candidate, recurringAsides: Set<string>)
   if (!hasLink(candidate)) return sentence;
   if (recurringAsides.has(sentence.text)) return { ...sentence, text: '' };
   const isPointer = (aside: string): boolean =>
-    links.some(({ title }) => aside.includes(title)) &&
-    (recurringAsides.has(aside.trim()) ||
-      DEICTIC_LINK_PATTERN.test(aside) ||
-      normalizeText(aside).search(publisher.patterns.pointers) === 0);
+    LINK_NOTE_PATTERN.test(aside) ||
+    (links.some(({ title }) => aside.includes(title)) &&
+      (recurringAsides.has(aside.trim()) ||
+        DEICTIC_LINK_PATTERN.test(aside) ||
+        normalizeText(aside).search(publisher.patterns.pointers) === 0));
   const text = removeButtons(candidate).replace(ASIDE_PATTERN, (aside) =>
     isPointer(aside) ? '' : aside,
   );
@@ -42,7 +48,11 @@ function removeButtons(candidate: Candidate): string {
   const { sentence, links } = candidate;
   const button = links.find(({ title }) => /^[A-Z]/.test(title) && isCallToAction(title));
   if (!button || !endsParagraph(candidate) || !/\w$/.test(sentence.text)) return sentence.text;
-  const prose = sentence.text.split(button.title, 1).join('').trimEnd();
+  const prose = sentence.text
+    .split(button.title, 1)
+    .join('')
+    .trimEnd()
+    .replace(FINAL_LABEL_PATTERN, '');
   const isOwnLine = prose === '' && !startsParagraph(candidate);
   if (isOwnLine || LABEL_PATTERN.test(prose)) return '';
   return /[\d),]$/.test(prose) ? prose : sentence.text;

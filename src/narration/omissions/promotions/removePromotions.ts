@@ -1,9 +1,11 @@
 import type { SpokenParagraph } from '../paragraphs';
+import { removeRepeatedSentences } from '../repetitions/removeRepeatedSentences';
 import type { Story } from './describePublisher';
 import { findBiographies } from './findBiographies';
 import { findFurniture } from './findFurniture';
 import { findPromotionalSections } from './findPromotionalSections';
 import { findPromotions } from './findPromotions';
+import { findSeriesEntries } from './findSeriesEntries';
 import { listCandidates } from './listCandidates';
 import { listRecurringAsides, removeAsides } from './removeAsides';
 
@@ -23,6 +25,9 @@ export function removePromotions(paragraphs: SpokenParagraph[], story: Story): S
   for (const candidate of findFurniture(candidatesByParagraph, omitted, story.blocks)) {
     omitted.add(candidate);
   }
+  for (const candidate of findSeriesEntries(candidatesByParagraph, omitted)) {
+    omitted.delete(candidate);
+  }
 
   const recurringAsides = listRecurringAsides(candidates);
   const remaining = paragraphs.flatMap((paragraph, index) => {
@@ -32,5 +37,5 @@ export function removePromotions(paragraphs: SpokenParagraph[], story: Story): S
       .filter(({ text }) => text !== '');
     return sentences?.length ? { ...paragraph, sentences } : [];
   });
-  return remaining.length > 0 ? remaining : paragraphs;
+  return removeRepeatedSentences(remaining.length > 0 ? remaining : paragraphs);
 }

@@ -4,7 +4,7 @@ import { countWords } from '../../../utils/countWords';
 import type { Sentence } from '../../listSentences';
 import type { Patterns } from '../lexicons/getPatterns';
 import { isCallToAction } from '../matchBoilerplate';
-import { isInList } from '../paragraphs';
+import { getItemNumber, isInList } from '../paragraphs';
 import type { NameMatcher } from './buildNameMatcher';
 
 export interface Publisher {
@@ -47,6 +47,11 @@ const MAX_BRIEF_LENGTH = 80;
 const MAX_POINTER_LENGTH = 130;
 const MAX_SUBJECT_LENGTH = 36;
 const MIN_HEADLINE_WORD_COUNT = 5;
+const MAX_PLUG_LENGTH = 200;
+const MIN_PLUG_WORD_COUNT = 4;
+const MIN_LINK_FRACTION = 0.7;
+/** In a list, a link that starts with a verb but names no shop is the title of a book or a course. */
+const SHOP_PATTERN = /^\w+(?: it| now| price)? (?:at|on|from|bei) [A-Z]/;
 const LINK_LABEL_PATTERN = /^[^.\d]{3,60}: ?["“„«]?$/;
 const ARROW_PATTERN = /^(?:>|»(?= )|\+\+\+|[→⇒►▶➤➔➜➡]|👉)/;
 const NETWORK_PATTERN =
@@ -105,6 +110,39 @@ export const linksToOffer: Signal = ({ links, publisher: { host, patterns } }) =
       isCallToAction(title) &&
       patterns.incentives.test(title.toLowerCase()),
   );
+
+/** Whether most of the sentence is the text of links. */
+export const consistsOfLinks: Signal = ({ links, sentence }) =>
+  sumBy(links, ({ title }) => title.length) >=
+  (sentence.endOffset - sentence.startOffset) * MIN_LINK_FRACTION;
+
+/** A link such as "Get it at Quay Stores" is a button. */
+export const isButtonLink: Signal = (candidate) => {
+  const { links, sentence, block } = candidate;
+  const [link] = links;
+  return (
+    link !== undefined &&
+    Math.abs(link.startOffset - sentence.startOffset) <= 1 &&
+    link.endOffset <= sentence.endOffset + 1 &&
+    block.tag === 'p' &&
+    getItemNumber(sentence.text) === undefined &&
+    /^[A-Z]/.test(link.title) &&
+    isCallToAction(link.title) &&
+    (!isInList(block) || SHOP_PATTERN.test(link.title)) &&
+    consistsOfLinks(candidate)
+  );
+};
+
+/** The link of a plug is a phrase, and the last words of its short paragraph. */
+export const leadsToLink: Signal = ({ block, links }) => {
+  const link = links.at(-1);
+  return (
+    link !== undefined &&
+    block.text.length <= MAX_PLUG_LENGTH &&
+    link.endOffset >= block.text.length - 2 &&
+    countWords(link.title) >= MIN_PLUG_WORD_COUNT
+  );
+};
 
 export const namesPublisher: Signal = (candidate) => candidate.namesPublisher;
 
