@@ -2,7 +2,7 @@ import { cleanSpokenText } from '../../src/narration/wording/cleanSpokenText';
 
 test.each([
   ['Book at https://www.ferry.test/tickets?day=2&seat=4.', 'Book at ferry.test.'],
-  ['See (www.ferry.test/map) first.', 'See (ferry.test) first.'],
+  ['See (www.ferry.test/map) first.', 'See (ferry.test slash map) first.'],
   ['https://ferry.test/tickets', ''],
   ['We made it 🎉👩🏽‍🚀🇬🇧❤️ at last.', 'We made it at last.'],
   ['It sank.[12]', 'It sank.'],

@@ -8,6 +8,7 @@ import { ANNOTATION_RULES } from './rules/annotationRules';
 import { CAPITALS_RULES } from './rules/capitalsRules';
 import { CHARACTER_RULES } from './rules/characterRules';
 import { DATE_RULES } from './rules/dateRules';
+import { buildDurationRules } from './rules/durationRules';
 import {
   ENGLISH_PICTOGRAPH_RULES,
   ENGLISH_SHORTHAND_RULES,
@@ -17,6 +18,7 @@ import { buildFormulaRules } from './rules/formulaRules';
 import { FRACTION_RULES } from './rules/fractionRules';
 import { GERMAN_RULES } from './rules/germanRules';
 import { MAGNITUDE_RULES } from './rules/magnitudeRules';
+import { buildNumeralRules } from './rules/numeralRules';
 import { PUNCTUATION_RULES } from './rules/punctuationRules';
 import { QUANTITY_RULES } from './rules/quantityRules';
 import { buildRangeRules } from './rules/rangeRules';
@@ -33,7 +35,9 @@ const PLAIN_TEXT_PATTERN =
 
 const listPlainTextRules = memoize((language: string): RuleSet[] => [
   ...(language === 'en' ? [...STATE_RULES, ...ENGLISH_WORD_RULES] : []),
-  ...(isPhraseLanguage(language) ? [...buildAbbreviationRules(language), ...CAPITALS_RULES] : []),
+  ...(isPhraseLanguage(language)
+    ? [...buildAbbreviationRules(language), ...buildNumeralRules(language), ...CAPITALS_RULES]
+    : []),
 ]);
 
 const listRemovalRules = memoize((language: string): RuleSet[] => [
@@ -60,6 +64,7 @@ const listRules = memoize((language: string): RuleSet[] => {
   if (!isPhraseLanguage(language)) return [...buildAddressRules(language), ...PUNCTUATION_RULES];
   return [
     ...buildAddressRules(language),
+    ...buildDurationRules(language),
     ...(language === 'de' ? GERMAN_RULES : []),
     ...(language === 'en'
       ? [...STATE_RULES, ...ENGLISH_WORD_RULES, ...ENGLISH_SHORTHAND_RULES, ...DATE_RULES]
@@ -68,6 +73,7 @@ const listRules = memoize((language: string): RuleSet[] => {
     ...(ROMANCE_RULES[language] ?? []),
     ...buildSlashRules(language),
     ...buildAbbreviationRules(language),
+    ...buildNumeralRules(language),
     ...buildSignRules(language),
     ...CAPITALS_RULES,
     ...PUNCTUATION_RULES,
@@ -75,8 +81,8 @@ const listRules = memoize((language: string): RuleSet[] => {
 });
 
 /**
- * Rewrites what a voice would spell out or misread. Of a URL, only the host remains. Returns an
- * empty string if `sentence` has nothing else to say.
+ * Rewrites what a voice would spell out or misread. Returns an empty string
+ * if `sentence` has nothing else to say.
  */
 export function cleanSpokenText(sentence: string, language: string): string {
   if (PLAIN_TEXT_PATTERN.test(sentence)) return applyRules(sentence, listPlainTextRules(language));

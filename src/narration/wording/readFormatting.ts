@@ -1,28 +1,65 @@
 import { upperFirst } from 'es-toolkit/string';
-import type { CharacterRange, FormattedSpan, TextBlock } from '../../articles/blocks';
+import type { CharacterRange, FormattedSpan, Mark, TextBlock } from '../../articles/blocks';
 import { convertToSuperscript } from '../../articles/convertToSuperscript';
+import { translatePhrase } from '../phrases/buildPhrase';
 import { readInlineCode } from './readInlineCode';
-import { SENTENCE_OPENER_PATTERN } from './rules/grammar';
+import { LINKING_WORDS } from './vocabulary/signWords';
 
 /** Words that the voice says for a range of a block, which its formatting calls for. */
 export interface Rewording extends CharacterRange {
   text: string;
 }
 
-const MAX_RUN_IN_HEADING_LENGTH = 80;
 /** Longer text in a code font is prose that its author wanted to look typed. */
 const MAX_INLINE_CODE_LENGTH = 200;
-/** The name of a symbol at an end of inline code needs a space to separate it from a word. */
-const WORD_THEN_SYMBOL_PATTERN = /\w[./\\@=*-]/;
-const SYMBOL_THEN_WORD_PATTERN = /[./\\@=*-]\w/;
-/** Other raised letters after a number are an ordinal's suffix or a unit of time. */
-const EXPONENT_PATTERN = /^[-−]?(?:\d+|\d?[knx](?:[-−+]\d)?)$/;
+const EXPONENT_PATTERN = /^[-−]?\d+$/;
+/** An exponent with a variable: "n", "2k+1". A raised "e", "o", "a" or "h" ends an ordinal or an hour. */
+const VARIABLE_EXPONENT_PATTERN = /^(?![aeho]$)[-−–]?\d?[A-Za-z](?: ?[-−–+/] ?\w)?$/;
 /** A negative exponent, or the charge of an ion. */
 const SIGNED_NUMBER_PATTERN = /^(?:[-−]\d|\d[-−+])$/;
 
-/** Lists, in order, the inline code and the indices of `block`, and the full stop after a heading that opens it. */
+/** Joins the spans of one piece of code or one exponent whose emphasis changes. */
+function mergeSpans(spans: FormattedSpan[]): FormattedSpan[] {
+  const mergedSpans: FormattedSpan[] = [];
+  for (const span of spans) {
+    const previous = mergedSpans.at(-1);
+    const continuesPrevious =
+      previous?.href === span.href &&
+      previous.marks.includes('del') === span.marks.includes('del') &&
+      span.marks.some((mark) => /code|sup/.test(mark) && previous.marks.includes(mark));
+    if (previous && continuesPrevious) previous.endOffset = span.endOffset;
+    else mergedSpans.push({ ...span });
+  }
+  return mergedSpans;
+}
+
+/** A symbol at an end of `range` needs a space to separate its name, or the word that it hid, from the next word. */
+function readCodeRange(text: string, range: CharacterRange, language: string): string {
+  const code = text.slice(range.startOffset, range.endOffset);
+  const prefix = /^\w\W/.test(text.charAt(range.startOffset - 1) + code.charAt(0)) ? ' ' : '';
+  const suffix = /^\W(?!s\b)\w/.test(text.slice(range.endOffset - 1, range.endOffset + 2))
+    ? ' '
+    : '';
+  return `${prefix}${readInlineCode(code, language)}${suffix}`;
+}
+
+/** Returns null unless `words`, which are raised or lowered after `base`, would merge with it. */
+function readIndex(words: string, marks: Mark[], base: string, language: string): string | null {
+  if (marks.includes('sup')) {
+    const isExponent = VARIABLE_EXPONENT_PATTERN.test(words) && /(?:[\d)]|\b[A-Za-z])$/.test(base);
+    const power = translatePhrase(LINKING_WORDS.power, language) ?? '';
+    return isExponent ? ` ${power} ${words.replace(/[-–]/g, '−')}` : null;
+  }
+  if (/^\d+$/.test(words) && /\d$/.test(base)) {
+    return ` ${translatePhrase(LINKING_WORDS.base, language) ?? ''} ${words}`;
+  }
+  return /^[a-z]{1,3}$/.test(words) ? ` ${words}` : null;
+}
+
+/** Lists, in order, the inline code and the indices of `block`. */
 export function listRewordings({ text, spans }: TextBlock, language: string): Rewording[] {
-  return spans.flatMap(({ marks, startOffset, endOffset }, index) => {
+  return mergeSpans(spans).flatMap(({ marks, href, startOffset, endOffset }) => {
+    if (marks.length === 0) return [];
     const spanText = text.slice(startOffset, endOffset);
     // Authors often leave the punctuation of their sentence inside its last piece of code.
     const words = spanText.trim().replace(/(?<=\w)[.,:]$/, '');
@@ -31,24 +68,12 @@ export function listRewordings({ text, spans }: TextBlock, language: string): Re
     const range = { startOffset: wordsOffset, endOffset: wordsOffset + words.length };
 
     if (marks.includes('code') && words.length <= MAX_INLINE_CODE_LENGTH) {
-      const getPair = (offset: number): string => text.charAt(offset - 1) + text.charAt(offset);
-      const prefix = WORD_THEN_SYMBOL_PATTERN.test(getPair(range.startOffset)) ? ' ' : '';
-      const suffix = SYMBOL_THEN_WORD_PATTERN.test(getPair(range.endOffset)) ? ' ' : '';
-      return { ...range, text: `${prefix}${readInlineCode(words, language)}${suffix}` };
+      return { ...range, text: readCodeRange(text, range, language) };
     }
-    // Without a space, x<sub>i</sub> would be read as "xi".
-    if (marks.includes('sub') && /^[a-z]{1,3}$/.test(words)) return { ...range, text: ` ${words}` };
-    const isRunInHeading =
-      index === 0 &&
-      spans[1]?.marks.length === 0 &&
-      spans[1].href === null &&
-      endOffset <= MAX_RUN_IN_HEADING_LENGTH &&
-      marks.includes('strong') &&
-      /^.*\w ?$/.test(spanText) &&
-      SENTENCE_OPENER_PATTERN.test(text.slice(endOffset));
-    return isRunInHeading
-      ? { startOffset: range.endOffset, endOffset: range.endOffset, text: '. ' }
-      : [];
+    if (href !== null || !(marks.includes('sup') || marks.includes('sub'))) return [];
+    const base = text.slice(Math.max(0, wordsOffset - 2), wordsOffset);
+    const indexText = readIndex(words, marks, base, language);
+    return indexText ? { ...range, text: indexText } : [];
   });
 }
 

@@ -10,8 +10,9 @@ const CLAUSE_PATTERN =
 /** A longer sentence says more than where its link leads, unless it starts with a condition. */
 const POINTER_PATTERN = /^(?:(?:if|for|to) [^,]{1,100}, [^,]{1,100}|[^,]{1,66})$/i;
 
-/** Lists the links of `block` whose text has the word "here". */
+/** Lists the links of `block` whose text has the word "here". A numbered step keeps its own. */
 export function listPointerLinks(block: TextBlock): CharacterRange[] {
+  if (block.containers.at(-1)?.itemNumber !== undefined) return [];
   return listLinks(block).filter(({ title }) => HERE_PATTERN.test(title));
 }
 

@@ -16,3 +16,9 @@ test('keeps "here" if it is no link', () => {
     'The soup (made here) is sold here.',
   ]);
 });
+
+test('keeps a numbered step that ends with a link named "here"', () => {
+  const html = '<ol><li>Buy a ticket <a href="/tickets">here</a>.</li><li>Board.</li></ol>';
+
+  expect(listBodyTexts(html)).toEqual(['1. Buy a ticket here.', '2. Board.']);
+});

@@ -22,7 +22,7 @@ describe.each<[string, [string, string][]]>([
       ['The horn sounds a B♭ twice.', 'The horn sounds a B flat twice.'],
       ['Pets on deck: ❌', 'Pets on deck: no'],
       ['It is a 4★ hotel.', 'It is a 4-star hotel.'],
-      ['Test <code>!moored</code> first.', 'Test exclamation mark moored first.'],
+      ['Test <code>!moored</code> first.', 'Test not moored first.'],
     ],
   ],
   [

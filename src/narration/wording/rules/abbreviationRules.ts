@@ -9,7 +9,7 @@ import { getFinalStop, SENTENCE_OPENER_PATTERN } from './grammar';
  * two abbreviations.
  */
 const ABBREVIATION_PATTERN =
-  /(?:^|[\s(“„"[—–-])(?![A-Z]\.[A-Z]\. [A-Z][a-z]{1,2}\.)((?:(?:[A-Za-z]|Ph|EE)\. ?){1,2}[A-Za-zÄä]{1,3}|[A-Za-záéúü]{1,5})\.(?![A-Za-z])/g;
+  /(?:^|[\s(“„"[—–-])(?![A-Z]\.[A-Z]\. [A-Z][a-z]{1,2}\.)((?:(?:[A-Za-z]|Ph|EE)\. ?){1,2}[A-Za-zÄä]{1,3}|[A-Za-záäéöúü]{1,6})\.(?![A-Za-z])/g;
 /** These end a list, and so can end a sentence inside a quotation, which is one utterance. */
 const CLOSING_ABBREVIATION_PATTERN = /^(?:etc|usw|ecc|enz)$/;
 
@@ -53,5 +53,5 @@ export function buildAbbreviationRules(language: PhraseLanguage): RuleSet[] {
     return text.slice(0, -abbreviation.length - 1) + words + (endsSentence ? '.' : ending);
   }
 
-  return [{ trigger: /\.(?<![A-Za-z]{6}\.)/, rules: [[ABBREVIATION_PATTERN, readAbbreviation]] }];
+  return [{ trigger: /\.(?<![A-Za-z]{7}\.)/, rules: [[ABBREVIATION_PATTERN, readAbbreviation]] }];
 }

@@ -8,6 +8,17 @@ const SCHEMELESS_URL_PATTERN =
 /** Their names tell a listener nothing about a link. */
 const SHORTENER_PATTERN =
   /^(?:amzn\.(?:to|eu)|(?:bit|buff|cutt|ow)\.ly|(?:maps\.app\.)?goo\.gl|fave\.co|forms\.gle|geni\.us|lnkd\.in|tinyurl\.com|youtu\.be)$/i;
+/** A path of one or two words is meant to be passed on by word of mouth. */
+const SHORT_PATH_PATTERN =
+  /^\/((?!index)[a-z]{3,20}(?:[-.](?!(?:aspx?|html?|jsp|pdf|php)$)[a-z]{2,12})?)\/?$/i;
+/** These hosts have everyone's projects, so only the path tells their addresses apart. */
+const REPOSITORY_HOST_PATTERN = /^(?:codeberg\.org|git(?:hub|lab)\.com|pkg\.go\.dev)$/;
+const REPOSITORY_PATH_PATTERN = /^\/(?:\w+\.\w+\/)?([\w-]{1,25}(?:\/[A-Za-z][\w-]{1,25}){0,2})\/?$/;
+/** A short sentence that only hands over an address that is not spoken whole. */
+const LINK_POINTER_PATTERN =
+  /^[^,;]{0,80}\b(?:here|hier|ici|aqu[ií]|qui|link): (?:https?:\/\/)?[\w.-]{4,60}\/(?![a-z-]{0,25}\/?\.?$)\S+$/gi;
+const PREPOSITION_PATTERN =
+  /(?:^| )(?:at|from|is|on|see|to|via|visit|auf|unter|sur|en|em|su|op) $/i;
 /** A hash, a UUID, a key or a wallet's address. */
 const IDENTIFIER_PATTERN =
   /\b(?:[\da-f]{8}(?:-[\da-f]{4}){4}[\da-f]{8}|(?:0x)?[\da-f]{16,}|[a-z\d]{20,})\b/gi;
@@ -24,11 +35,23 @@ export function buildAddressRules(language: string): RuleSet[] {
     translatePhrase(SUBSTITUTE_WORDS[kind], language);
 
   const atWord = getSymbolName('@', language);
+  const slashWord = getSymbolName('/', language);
 
-  function readHost({ groups: [host = ''], before, after }: RuleMatch): string {
-    if (!SHORTENER_PATTERN.test(host)) return host;
-    const isAppended = after === '' && /(?:[\d.!)]|\b[A-Z]\w+) $/.test(before);
-    return isAppended && before.trim().includes(' ') ? '' : (getSubstitute('link') ?? host);
+  function readShortenedUrl({ before, after }: RuleMatch): string {
+    const isAppended = /^\.?$/.test(after) && !PREPOSITION_PATTERN.test(before);
+    const isAside = before.endsWith('(') && after.startsWith(')');
+    return isAppended || isAside ? '' : (getSubstitute('link') ?? '');
+  }
+
+  function readUrl(match: RuleMatch): string {
+    const [host = ''] = match.groups;
+    if (SHORTENER_PATTERN.test(host)) return readShortenedUrl(match);
+    const path = match.text.slice(match.text.indexOf(host) + host.length);
+    const [, name] =
+      (REPOSITORY_HOST_PATTERN.test(host) ? REPOSITORY_PATH_PATTERN : SHORT_PATH_PATTERN).exec(
+        path,
+      ) ?? [];
+    return name && slashWord ? `${host} ${slashWord} ${name.replaceAll('/', ' ')}` : host;
   }
 
   /** Alone in parentheses, an identifier needs no substitute. */
@@ -40,12 +63,18 @@ export function buildAddressRules(language: string): RuleSet[] {
     {
       trigger: /\/|www\./i,
       rules: [
-        [URL_PATTERN, readHost],
+        [LINK_POINTER_PATTERN, ''],
+        [URL_PATTERN, readUrl],
         // "ASP.NET/Java" is a pair of names.
         [
           SCHEMELESS_URL_PATTERN,
-          (match) => (/\.[A-Z]+\//.test(match.text) ? null : readHost(match)),
+          (match) => (/\.[A-Z]+\//.test(match.text) ? null : readUrl(match)),
         ],
+        // A ticket in a bug tracker's own scheme.
+        [/\b[a-z]{2,12}:\/\/\d{5,12}\b/g, readIdentifier],
+        // The label or the colon that introduced an omitted link.
+        [/^\S+(?: \S+){0,2}: \.?$/g, ''],
+        [/: \.?$/g, '.'],
       ],
     },
     { trigger: /[/\\]/, rules: [[LONG_PATH_PATTERN, () => getSubstitute('path')]] },
@@ -53,6 +82,8 @@ export function buildAddressRules(language: string): RuleSet[] {
     {
       trigger: /\d[a-z]|\d{8}|\[email/i,
       rules: [
+        // The commit at the end of a version.
+        [/(?<=\d\.\d{1,14})(?:-\d{14})?[.+-](?=\d{0,6}[a-f])[\da-f]{7,12}\b/g, ''],
         [
           IDENTIFIER_PATTERN,
           (match) => (MIXED_CHARACTERS_PATTERN.test(match.text) ? readIdentifier(match) : null),

@@ -33,26 +33,18 @@ const AMOUNT_PATTERN = new RegExp(
   `(${CURRENCY})(?:(?<=Rs)\\.)? ?\\$?(?:${QUANTITY}(?:${RANGE_SEPARATOR}))?${QUANTITY}(\\+(?!\\$?\\d))?(?: (?:dollars?|pounds|euros)\\b| ?(${CODE})\\b| \\((${CODE})\\))?`,
   'g',
 );
-/** Before these nouns, an amount is singular whichever word precedes it. */
-const DESCRIBED_NOUN_PATTERN =
-  /^-[a-z]|^ (?:acquisition|bid|budget|buyout|contract|deal|deficit|fine|fund|grant|increase|industry|investment|lawsuit|loan|loss|market|merger|offer|order|package|plan|program|project|range|renovation|revamp|round|settlement|shortfall|stake|takeover|valuation)\b/i;
 
 export function formatQuantity(number = '', magnitude = ''): string {
   const word = magnitude.replace(/^[ -]/, '').toLowerCase();
   return `${number} ${MAGNITUDE_NAMES[word] ?? word}`.trim();
 }
 
+/** A noun follows an amount directly only if the amount describes it. A verb can follow too. */
 function describesNoun(match: RuleMatch): boolean {
-  if (isAttributive(match) || DESCRIBED_NOUN_PATTERN.test(match.after)) return true;
-  // "The $5m refit", but not "the $5m raised" or "the $5m they owe".
-  const startsClause = /^ (?:\w+(?:ed|ing)|I|s?he|it|lost|paid|spent|they|we|you)\b/.test(
-    match.after,
-  );
-  return (
-    /(?:\bthe|\w{2}['’]s(?<!(?:it|that|here).s)) $/i.test(match.before) &&
-    precedesNoun(match) &&
-    !startsClause
-  );
+  const { before, after } = match;
+  if (isAttributive(match) || /^-[a-z]/.test(after)) return true;
+  if (/\ban? $/i.test(before)) return /^,? [a-z]/.test(after);
+  return precedesNoun(match) && !/^ \w+(?:ed|ing|[^s]s)\b/.test(after);
 }
 
 function readAmount(match: RuleMatch): string | null {
@@ -68,7 +60,8 @@ function readAmount(match: RuleMatch): string | null {
   const quantity = formatQuantity(number, magnitude);
   const isSingular = quantity === '1' || describesNoun(match);
   const unit = inflectNoun(CURRENCY_NAMES[currency.toUpperCase()] ?? currency, isSingular);
-  return `${rangeStart}${quantity} ${unit}${plusSign ? ' plus' : ''}`;
+  const suffix = plusSign && (isSingular ? '-plus' : ' or more');
+  return `${rangeStart}${quantity} ${unit}${suffix}`;
 }
 
 /** Writes out English amounts of money. */
@@ -77,6 +70,9 @@ export const AMOUNT_RULES: RuleSet[] = [
     trigger: new RegExp(`${SYMBOL}|${CODE}|\\b(?:Rs|(?:RM?|N)\\d)`),
     rules: [
       [new RegExp(`(?<=\\d)(?=(?:${CODE})\\b)`, 'g'), ' '],
+      // "$380+ billion" and "368 K€" take the usual order.
+      [/(?<=[$£€][\d.,]{1,12})\+( (?:[mb]|tr)illion)/gi, '$1+'],
+      [buildNumberPattern(' ?([kKM]|bn) ?([$£€])(?!\\d)'), '$3$1$2'],
       [AMOUNT_PATTERN, readAmount],
       [
         // Few of the codes, because "20 CAD files" are drawings.

@@ -13,9 +13,11 @@ const TICKER_PATTERN = new RegExp(
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.split(' ');
 
 /** Legal prose repeats a number in digits: "three (3) days". */
-function removeRepeatedNumber({ groups: [digits], before }: RuleMatch): string | null {
-  const word = NUMBER_WORDS[Number(digits)];
-  return word && ` ${before.toLowerCase()}`.endsWith(` ${word}`) ? '' : null;
+function readRepeatedNumber({
+  groups: [word = '', digits, percentSign],
+}: RuleMatch): string | null {
+  if (NUMBER_WORDS[Number(digits)] !== word.toLowerCase()) return null;
+  return percentSign ? `${digits}%` : word;
 }
 
 /** Posts often have an emoji in place of a full stop. */
@@ -38,14 +40,17 @@ export const ANNOTATION_RULES: RuleSet[] = [
       [/(★{1,9})(½?)(☆{0,9})/g, convertStarsToFraction],
       [EMOJI_PATTERN, removeEmoji],
       [/¯\\?_\(ツ\)_\/¯| ?\([⌘⌥⇧⌃]\)|[(（]来源：[^)）]{1,30}[)）]|【\d{1,3}[^】]{0,30}】/g, ''],
+      // A pronunciation in the phonetic alphabet.
+      [/[/[][^/[\]]{0,40}[ˈˌː][^/[\]]{0,60}[/\]]/g, ''],
       // A raised number is a footnote mark unless it can be an exponent.
       [/[†‡¶↩]|[⁰¹²³⁴-⁹](?<=(?:[.,;:!?”"%]|[A-Za-z]{3}|[A-Z]-\d\d?|\b(?:19|20)\d\d).|[A-Za-z]¹|[A-Za-z]{2}[⁴-⁹])(?<!\b(?:chi|cos|log|sin|tan).)[⁰¹²³⁴-⁹]*(?:[,˒⁻][⁰¹²³⁴-⁹]+)*/g, ''],
     ],
   },
   {
-    trigger: /[:;=]['-]?[()DPpO/|]|<3|\^|[xX]D/,
+    trigger: /[:;=]['-]?[()DPpO/|]|<3|\^|[xX]D|\)\)/,
     rules: [
       [/(?<=^|[\s.!])(?:[:;=]['-]?[()DPp]+|:-?[O/|]|<3(?! [a-z])|\^_?\^|xD)(?=$|[\s.,!])|(?<=[a-z])(?:[:;]-?\)$|\^\^)/g, ''],
+      [/\)(?<!\(.{0,400})\){1,20}/g, ''],
     ],
   },
   {
@@ -60,6 +65,8 @@ export const ANNOTATION_RULES: RuleSet[] = [
     // Footnote marks, and the marks of editors and publishing systems.
     trigger: /[[<{]/,
     rules: [
+      // A transcript's timestamp.
+      [/ ?\[\d\d?:\d\d(?::\d\d)?\]/g, ''],
       // BBCode, and a relative link in Markdown.
       [/\[([biu])\](?=.{1,400}\[\/\1\])|\[([^[\]]{1,200})\]\([/#][^\s()]*\)/g, '$2'],
       [/ ?\[(?:(?:note |\^)?[1-9]\d{0,2}(?:[,;–-] ?\d{1,3})*|[a-z]{1,15} needed|edit|sic!?|bearbeiten[^[\]]*|doi|pubmed|crossref|google scholar|pmc free article|\*+)\](?:[,–-](?= ?\[\d))?|(?<=[.,])\[(?:[a-z]|[ivx]{2,5})\]/gi, ''],
@@ -83,12 +90,15 @@ export const ANNOTATION_RULES: RuleSet[] = [
     trigger: /[([]|opens /i,
     rules: [
       [/[[(] ?(?:…|\.{3}) ?[\])]/g, '…'],
-      [/ ?[([]([^()[\]]{6,400})[)\]]/g, ({ groups: [text = ''] }) => (isCitationList(text) ? '' : null)],
+      [/ ?[([]([^()[\]]{4,400})[)\]]/g, ({ groups: [text = ''] }) => (isCitationList(text) ? '' : null)],
       [TICKER_PATTERN, ''],
+      [/(?:,| [-–—]) source(?=\))/gi, ''],
       // Numbers of references and of a manual's sections.
       [/\((?<=[a-z]{4}[.,]?\()(?<!(?:clause|graph|ection)\()\d{1,2}(?:, ?\d{1,2})*\)| \((?<!\b(?:at|is|of|to) \()[1-9]\d?(?:, \d{1,2})+\)(?=\.$)/g, ''],
       [/ ?\((?:@\w{2,30}|#\d{4,6}|refs?\.? \d[\d, –-]{0,20}|TM|tm|sic!?|\*+|[?!]{1,3}|(?:see |siehe |(?:as )?s(?:een|hown) )?(?:above|below|oben|unten))\)/g, ''],
-      [/ \((\d\d?)\)(?!%)/g, removeRepeatedNumber],
+      [/\b([A-Za-z]{3,5}) \((\d\d?)\)(%?)/g, readRepeatedNumber],
+      // The year of a cited work, and a shop's stock number.
+      [/(?<=et al\.) \((?:19|20)\d\d[a-z]?\)|, #\d{5,9}(?=\))/g, ''],
       [/,? ?\(?opens (?:in )?(?:a )?new (?:tab|window)\)?| ?[([](?:pdf(?:,? [\d.,]+ ?[km]b)?|(?:affiliate |external )?link|link is external|source|read more|pictured[^()]{0,20}|(?:photo|image|foto|bild)(?: credit)?:[^()]{1,60})[)\]]/gi, ''],
       [/ \((?:(?:see|siehe|s\.) )?(?:(?:fig(?:ure|\.)?|table|exhibit|chart|abb(?:ildung|\.)|tab(?:elle|\.)) S?\d{1,2}[a-z]?|(?:the )?(?:chart|graph|image|map|photo|picture|screenshot|table) (?:above|below))\)/gi, ''],
     ],

@@ -7,7 +7,12 @@ const MONTH_NAMES = [
   'November', 'December',
 ];
 const DAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
-const TIME_ZONE_NAMES: Record<string, string> = { E: 'Eastern', P: 'Pacific' };
+const TIME_ZONE_NAMES: Record<string, string> = {
+  C: 'Central',
+  E: 'Eastern',
+  M: 'Mountain',
+  P: 'Pacific',
+};
 
 const SHORT_MONTH = 'Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec';
 const SHORT_DAY = 'Mon|Tues?|Wed|Thu(?:rs?)?|Fri|Sat|Sun';
@@ -33,13 +38,22 @@ function readNumericDate({ groups: [first, second, year] }: RuleMatch): string |
   return Number(first) > 12 ? formatDate(year, second, first) : null;
 }
 
+/** Without a year, only a preposition and a day above 12 tell "11/25" from a fraction. */
+function readMonthAndDay({ groups }: RuleMatch): string | null {
+  const [month = 0, day = 0] = groups.map(Number).sort((first, second) => first - second);
+  const monthName = MONTH_NAMES[month - 1];
+  return monthName && day > 12 && day <= 31 ? `${monthName} ${day}` : null;
+}
+
 /** Writes out English dates. Without a number beside it, "Jan" or "Sun" is a name. */
 export const DATE_RULES: RuleSet[] = [
   {
-    trigger: / [EP][SD]?T/,
+    trigger: / [CEMP][SD]?T/,
     rules: [
+      [/\b(\d\d?(?::\d\d)?)([ap])(?= [CEMP][SD]?T\b)/g, '$1 $2.m.'],
+      [/(?<= [CEMP][SD]?T) ?\/ ?(?=\d)/g, ', '],
       [
-        /(?<=\d ?(?:[ap]\.?m\.?|[AP]\.?M\.?)) ([EP])[SD]?T\b/g,
+        /(?<=\d ?(?:[ap]\.?m\.?|[AP]\.?M\.?)) ([EMP]|C(?!ST))[SD]?T\b/g,
         ({ groups: [letter = ''] }) => ` ${TIME_ZONE_NAMES[letter]} Time`,
       ],
     ],
@@ -60,7 +74,7 @@ export const DATE_RULES: RuleSet[] = [
         ),
         ({ groups: [first, last] }) => `${expandName(first)} to ${expandName(last)}`,
       ],
-      [new RegExp(`\\b(${SHORT_MONTH})\\.?(?= ['’]?\\d)`, 'g'), readName],
+      [new RegExp(`\\b(${SHORT_MONTH})(?:\\.?(?= ['’]?\\d)|\\.(?= [a-z]|,))`, 'g'), readName],
       [
         new RegExp(
           `\\b(${SHORT_MONTH})${WORD_END}(?<=\\b\\d\\d?(?:st|nd|rd|th)? \\w+)(?! [A-Z][a-z])`,
@@ -80,10 +94,19 @@ export const DATE_RULES: RuleSet[] = [
     ],
   },
   {
-    trigger: /\d[-/]\d\d?[-/]\d/,
+    trigger: /\d\/\d/,
     rules: [
       [
-        /\b(?<![/-])((?:19|20)\d\d)[-/](\d\d)[-/](\d\d)\b(?![/-])/g,
+        /\b(?=\d)(?<=\b(?:[Oo]n|since|through|until|[Ee]nds|due|\w{3,6}day,?) )(?!24\/7)(\d\d?)\/(\d\d?)\b(?!\/| of| [a-z]+s\b)/g,
+        readMonthAndDay,
+      ],
+    ],
+  },
+  {
+    trigger: /\d[-/.]\d\d?[-/.]\d/,
+    rules: [
+      [
+        /\b(?<![/.-]|ersion )((?:19|20)\d\d)[-/.](\d\d)[-/.](\d\d)\b(?![/-]|\.\d)/g,
         ({ groups }) => formatDate(...groups),
       ],
       [/\b(?<!\/)(\d\d?)\/(\d\d?)\/((?:19|20)\d\d)\b(?!\/)/g, readNumericDate],

@@ -1,6 +1,6 @@
 import { escapeRegExp } from 'es-toolkit/string';
 import type { RuleSet } from '../applyRules';
-import { getFinalStop, inflectNoun, isAttributive, WORD_END } from './grammar';
+import { getFinalStop, isAttributive, WORD_END } from './grammar';
 
 // prettier-ignore
 const WORD_EXPANSIONS: Record<string, string> = {
@@ -12,11 +12,22 @@ const WORD_EXPANSIONS: Record<string, string> = {
   btw: 'by the way', BTW: 'By the way', imho: 'in my humble opinion', IMHO: 'in my humble opinion',
   imo: 'in my opinion', tbh: 'to be honest', TBH: 'to be honest', FWIW: 'for what it’s worth',
   IIRC: 'if I recall correctly', AFAIK: 'as far as I know', ICYMI: 'in case you missed it',
+  Imho: 'In my humble opinion', Imo: 'In my opinion', Btw: 'By the way', Tbh: 'To be honest', fwiw: 'for what it’s worth',
+  iirc: 'if I recall correctly', afaik: 'as far as I know', AFAICT: 'as far as I can tell', YMMV: 'your mileage may vary',
+  idk: 'I don’t know', IDK: 'I don’t know', irl: 'in real life', pov: 'point of view', WIP: 'work in progress',
+  TIFU: 'Today I messed up', ELI5: 'Explain like I’m five', IANAL: 'I am not a lawyer', OTOH: 'on the other hand',
+  wrt: 'with respect to', ppl: 'people', pls: 'please', thx: 'thanks', esp: 'especially', mgmt: 'management',
+  bldg: 'building', flr: 'floor', Apts: 'Apartments', pcm: 'per month', Pkwy: 'Parkway',
+};
+// prettier-ignore
+const SIZE_NAMES: Record<string, string> = {
+  XXS: 'double extra small', XS: 'extra small', S: 'small', M: 'medium', L: 'large', XL: 'extra large', XXL: 'double XL',
 };
 const DIRECTION_NAMES: Record<string, string> = { N: 'North', S: 'South', E: 'East', W: 'West' };
 const WORD_SOURCE = `\\b(${Object.keys(WORD_EXPANSIONS).map(escapeRegExp).join('|')})${WORD_END}`;
 
 /** Writes out the English abbreviations that need no full stop. */
+// prettier-ignore
 export const ENGLISH_WORD_RULES: RuleSet[] = [
   {
     trigger: new RegExp(WORD_SOURCE),
@@ -28,6 +39,15 @@ export const ENGLISH_WORD_RULES: RuleSet[] = [
         ),
         (match) => `${WORD_EXPANSIONS[match.groups.join('')]}${getFinalStop(match)}`,
       ],
+    ],
+  },
+  {
+    trigger: /\b(?:TIL|Lt|Sgt|Maj|Capt|Cpl|Det|Insp|Supt|Cllr|Prof|Rev)\b|X[SL]\b/,
+    rules: [
+      [/^TIL\b:?(?= [A-Za-z][a-z ])/g, 'Today I learned:'],
+      // British copy writes a rank without its full stop. The rules of abbreviations expand it.
+      [/\b(?:Lt|Sgt|Capt|Cpl|Insp|Supt|Cllr|Prof|Det(?= (?:Insp|Sgt|Supt))|Maj(?= Gen)|(?<=(?:Lt|Maj|Sgt) )(?:Col|Gen|Maj)|(?<=[Tt]he )Rev)(?= [A-Z][a-z])/g, '$&.'],
+      [/\b(\d?X{0,2}S|M) ?[-–] ?(\d?X{1,3}L|(?<=XS.{1,3})(?:\dX|L))\b/g, ({ groups }) => groups.map((size) => SIZE_NAMES[size] ?? size).join(' to ')],
     ],
   },
 ];
@@ -64,12 +84,12 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
     ],
   },
   {
-    trigger: /[/;&@⌘⌥⇧⌃²³]| v\.? |\(ex|\(-?s\)|at[)\]]/,
+    trigger: /[/;&@⌘⌥⇧⌃²³]| v\.? |\bex[.:]|\(-?s\)|at[)\]]/,
     rules: [
       [/(?<![\w/])([wW])\/o(?:ut)?\b/g, '$1ithout'],
       [/(?<![\w/]|\d )([wW])\/(?: |(?=\w\w))/g, '$1ith '],
       [/\bb\/c\b/g, 'because'],
-      [/\(ex[.:] (?!VAT|GST)/g, '(for example '],
+      [/(?<=\()ex[.:] (?!VAT|GST)|(?<=[,–—-] )ex: /g, 'for example '],
       [/\bc\/o\b/g, 'care of'],
       [/\bh\/t\b/gi, 'hat tip'],
       [/\bn\/a\b/gi, 'not applicable'],
@@ -77,7 +97,8 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
       [/\bb&w\b|\bB&W(?= (?:film|image|photo|picture|print))/g, 'black and white'],
       [/\bf\/(?=\d)/g, 'f '],
       [/(?<![\w/])\/?([ru])\/(?=[A-Za-z]\w\w)/g, '$1 slash '],
-      [/\btl[;/]dr\b/gi, 'In short'],
+      [/\btl[;/] ?dn?r\b/gi, ({ before, after }) => (/(?:^|[^\w ] ?)$/.test(before) && !/^ (?:of|version)/.test(after) ? 'In short' : 'summary')],
+      [/\b(K|BB|HR?|SO)\/9\b/g, '$1 per nine'],
       [/(?<=[a-z]{2})\(-?s\)/g, 's'],
       [/(?<=[A-Z][\w.]{1,20}) v\.? (?=[A-Z])/g, ' versus '],
       [/ @ | ?[([]at[)\]] ?(?=[\w-]+(?:\.| ?[([]dot))/g, ' at '], [/ ?[([]dot[)\]] ?/g, '.'],
@@ -92,7 +113,7 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
       [/\b(?:[a-z]{1,7}\*{2,6}[a-z]{1,5}\b(?!\*)|(?:f\*c?k|sh\*t|b\*tch|d\*mn)[a-z]*|(?:f|sh?)\*{2,6})/gi, '(expletive)'],
       // A hotel's rating or a grade, unless the asterisk closes an emphasis.
       [/\b([1-5A])\*(?= [a-z]{2})(?<!\*\w[^*]{0,80}\*)/g, '$1-star'],
-      [/\b([A-G])#(?![\w#])/g, '$1 sharp'],
+      [/\b([ADG])#(?![\w#])/g, '$1 sharp'],
     ],
   },
   { trigger: /__/, rules: [[/(?<=[a-z,:] ?)_{3,80}(?=[ .,?!”"])/g, ' blank']] },
@@ -101,7 +122,7 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
   // A command's option, and a stock's symbol.
   { trigger: /--[a-z]|\$[A-Z]/, rules: [[/(?<=^|[ (“"])--(?=[a-z]{2})(?!.{0,80}\w-- )/g, 'dash dash '], [/\$(?=[A-Z]{2,})/g, '']] },
   // A price level.
-  { trigger: /\$[$)]/, rules: [[/(?<=\()\$(?=\))|(?<![\w$])\${2,5}(?![\w$])/g, ({ text }) => `${text.length} ${inflectNoun('dollar sign(s)', text.length === 1)}`]] },
+  { trigger: /\$[$)]/, rules: [[/(?<=\(|: )\${1,5}(?=[).,]|$)/g, ({ text }) => `price level ${text.length}`], [/(?<![\w$])\${2,5}(?![\w$])/g, ({ text }) => `${text.length} dollar signs`]] },
   { trigger: /FY/, rules: [[/\bFY ?['’]?(?:20)?([0-4]\d)\b/g, 'fiscal year 20$1']] },
   {
     trigger: /\bSt\b|\d [NSEW]\b/,

@@ -26,8 +26,20 @@ const JSON_PATTERN = /\{ ?["“][\w@-]{1,40}["”]:.{0,500}\}/g;
 /** A whole line that is a shell command with several options, or a statement, without code's formatting. */
 const CODE_LINE_PATTERN =
   /^(?:\$|apt|apt-get|brew|cargo|curl|docker|git|kubectl|np[mx]|pip3?|python3?|sudo|wget) (?=.{30})(?=.{0,200} --?\w.{0,200} (?:--?\w|\||&&)).*[^.:?!]$|^(?:(?:const|let|var) \w+ =|(?:for|if|while) \().{20,}(?:\);|[{}])$/g;
-/** A call that has another call among its arguments. */
-const NESTED_CALL_PATTERN = /\b[\w.]{1,40}\((?:[^()]{0,60}\w\([^()]{0,60}\)){1,6}[^()]{0,60}\)/g;
+/** Parentheses, nested up to six deep. */
+const GROUP = [2, 3, 4, 5, 6].reduce(
+  (inner) => `\\((?:[^()]|${inner}){0,80}\\)`,
+  '\\([^()]{0,80}\\)',
+);
+/** A call, a group that is no remark in words, or a name. */
+const TERM = `(?:\\w[\\w.]{0,40}|(?=\\((?![^()]{0,80}[a-z]{3} [a-z])))(?:${GROUP}){1,4}|\\w{1,40}`;
+const EXPRESSION_PATTERN = new RegExp(
+  `(?:^= )?(?<![\\w.])(?:${TERM})(?: ?[=+−–*/·×^-] ?(?:${TERM})){0,30}`,
+  'g',
+);
+/** Parentheses are silent, so a listener cannot follow nested calls, or a product or quotient of sums. */
+const NESTING_PATTERN =
+  /\w\([^()]{0,60}\w\(|[+−–][^()]{1,20}\) ?[/*·×]? ?\([^()]{1,20}[+−–]|\(\([^()]{1,20}[+−–]/;
 
 /** Replaces the formulas and data in prose that a listener could not follow. */
 export function buildFormulaRules(language: string): RuleSet[] {
@@ -44,6 +56,11 @@ export function buildFormulaRules(language: string): RuleSet[] {
     return translatePhrase(SUBSTITUTE_WORDS.formula, language) ?? '';
   }
 
+  function readExpression({ text }: RuleMatch): string | null {
+    const isFormula = NESTING_PATTERN.test(text) && /[A-Za-z]/.test(text);
+    return isFormula ? (translatePhrase(SUBSTITUTE_WORDS.formula, language) ?? '') : null;
+  }
+
   return [
     {
       trigger: /^[$a-z]/,
@@ -55,8 +72,8 @@ export function buildFormulaRules(language: string): RuleSet[] {
       rules: [[JSON_PATTERN, translatePhrase(SUBSTITUTE_WORDS.code, language) ?? '']],
     },
     {
-      trigger: /\w\([^()]{0,60}\w\(/,
-      rules: [[NESTED_CALL_PATTERN, translatePhrase(SUBSTITUTE_WORDS.formula, language) ?? '']],
+      trigger: /\([^()]{0,60}(?:\(|\) ?[/*·×]? ?\()/,
+      rules: [[EXPRESSION_PATTERN, readExpression]],
     },
     { trigger: /\\[([]|\$[^$]*\S\$/, rules: [[FORMULA_PATTERN, readFormula]] },
   ];

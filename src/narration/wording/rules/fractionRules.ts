@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit/math';
 import type { RuleMatch, RuleSet } from '../applyRules';
 import { inflectNoun } from './grammar';
 
@@ -55,18 +56,31 @@ function readFraction({ groups, before, after }: RuleMatch): string | null {
 
 function readRating({ groups: [score = '', scale], before }: RuleMatch): string | null {
   const isDateOrName = score.length === 1 && DATE_OR_NAME_PATTERN.test(before);
-  return !isDateOrName && Number(score) <= Number(scale) ? `${score} out of ${scale}` : null;
+  return !isDateOrName && parseFloat(score) <= Number(scale) ? `${score} out of ${scale}` : null;
+}
+
+/** Shares that add up to 100, as in "a 50/30/20 budget", are no date. */
+function readShares({ text }: RuleMatch): string | null {
+  const shares = text.split('/');
+  return sum(shares.map(Number)) === 100 ? shares.join('-') : null;
 }
 
 /** Writes out the English numbers that have a slash, which a voice names or takes for a date. */
 export const FRACTION_RULES: RuleSet[] = [
   {
-    trigger: /\d ?\/ ?\d|24[x×-]7|[¼-¾⅓-⅞]/,
+    trigger: /\ds? ?\/ ?\.?\d|24[x×-]7|[¼-¾⅓-⅞]/,
     rules: [
       [/\b24(?:[x×]7\b|-7(?= (?:access|availab|care|monitor|service|support)))/g, '24/7'],
       [/\b(?<![/.])\d\d?\/\d\d?(?:\/365)?\b(?!\/)/g, ({ text }) => IDIOMS[text] ?? null],
+      [/\b(?<![/.])\d\d?(?:\/\d\d?){1,3}\b(?!\/)/g, readShares],
+      // A blood pressure, and a batter's averages.
+      [
+        /\b(9\d|1\d\d)\/(\d{2,3})(?= millimeters? of mercury|(?<=pressure.{1,50})\b)/g,
+        '$1 over $2',
+      ],
+      [/(?<!\d)\.(\d{3})\/\.(\d{3})\/\.(\d{3})\b/g, '$1, $2, $3'],
       [FRACTION_PATTERN, readFraction],
-      [/\b(?<![/.])(\d{1,3}(?:\.\d\d?)?) ?\/ ?(5|100?)(?:\.0)?\b(?![.,/]\d)/g, readRating],
+      [/\b(?<![/.])(\d{1,3}(?:\.\d\d?|s)?) ?\/ ?(5|100?)(?:\.0)?\b(?![.,/]\d)/g, readRating],
     ],
   },
 ];

@@ -1,4 +1,5 @@
 import type { RuleMatch, RuleSet } from '../applyRules';
+import { getFinalStop } from './grammar';
 
 // prettier-ignore
 const MONTH_NAMES = [
@@ -9,8 +10,41 @@ const DAY_NAMES = ['Montag', 'Dienstag', 'Mittwoch', 'Donnerstag', 'Freitag', 'S
 // prettier-ignore
 const FRACTION_NAMES: Record<string, string> = {
   '1/2': 'einhalb', '1/3': 'ein Drittel', '2/3': 'zwei Drittel', '1/4': 'ein Viertel', '3/4': 'drei Viertel',
-  '1/8': 'ein Achtel',
+  '1/5': 'ein Fünftel', '1/8': 'ein Achtel',
 };
+
+/** "3.5." is also a version or a section at the end of a sentence. */
+const DATE_PREFIX_PATTERN =
+  /(?:\b(?:[Aa][bm]|bis|de[mn]|[Ss]eit|[Vv]om|zum|\w+tag,?|Mittwoch,?|Stand:?) |\()$/;
+/** These show two numbers with a colon to be a score, though they could be a time. */
+const SCORE_PREFIX_PATTERN =
+  /(?:\b(?:mit|zum|beim|das|dem|ein(?:em)?|Maßstab|Verhältnis|Faktor) |\d:\d\d? \()$/i;
+
+function readDate(match: RuleMatch): string | null {
+  const [day = '', month = '', year = ''] = match.groups;
+  const monthName = MONTH_NAMES[Number(month) - 1];
+  const isCertain =
+    year.length === 4 ||
+    /^0\d\.\d\d|^\d\d\.0/.test(match.text) ||
+    DATE_PREFIX_PATTERN.test(match.before) ||
+    /^ (?:bis|um) \d/.test(match.after);
+  if (!monthName || !isCertain || Number(day) > 31) return null;
+  return `${Number(day)}. ${monthName}${year ? ` ${year}` : getFinalStop(match)}`;
+}
+
+/** The minutes of a time have two digits, and its hours end at 24. */
+function readScore({ groups: [first = '', second = ''], before, after }: RuleMatch): string | null {
+  const startsCompound = /^-[A-ZÄÖÜ](?!hr)/.test(after);
+  const canBeTime = second.length === 2 && Number(first) <= 24;
+  const isScore = !canBeTime || startsCompound || SCORE_PREFIX_PATTERN.test(before);
+  if (!isScore || /^0\d/.test(second)) return null;
+  return [first, 'zu', second].join(startsCompound ? '-' : ' ');
+}
+
+function expandName(names: string[], match: RuleMatch): string {
+  const [prefix = ''] = match.groups;
+  return `${names.find((name) => name.startsWith(prefix))}${getFinalStop(match)}`;
+}
 
 function readSingleMagnitude({ groups: [suffix], before }: RuleMatch): string {
   const isDative = /\b(?:ab|bei|mit|von|zu) (?:etwa |fast |knapp |rund |über )?$/i.test(before);
@@ -46,17 +80,13 @@ export const GERMAN_RULES: RuleSet[] = [
     trigger: /\d/,
     rules: [
       [/(?<=\d)[.,][-–]{1,2}(?![\d\w])|(?<=\d)['’](?=\d{3}\b)/g, ''],
-      [
-        /\b(?<!\.)(\d\d?)\.(\d\d?)\.((?:19|20)\d\d)\b/g,
-        ({ groups: [day, month, year] }) => {
-          const monthName = MONTH_NAMES[Number(month) - 1];
-          return monthName ? `${Number(day)}. ${monthName} ${year}` : null;
-        },
-      ],
-      [/\b0(?=\d\. [JFMASOND][a-zä]{2})(?<![\d.,:]0)/g, ''],
       [/\b(\d\d?\.) ?[-–] ?(?=\d\d?\.)/g, '$1 bis '],
-      // A score. The minutes of a time have two digits, and its hours end at 24.
-      [/\b(?<!:)(\d\d?(?=:\d\b)|2[5-9]|[3-9]\d):(\d\d?)\b(?![:,]\d| Min| Stunden)/g, '$1 zu $2'],
+      [/\b(?<!\.)(\d\d?)\.(\d\d?)\.((?:19|20)?\d\d\b)?(?!\w|\.\d| Uhr)/g, readDate],
+      [/\b(Jan|Febr?|Apr|Aug|Sept?|Okt|Nov|Dez)\b(?:(?<=(?:\d\.|ab|bis|Ende|Anfang|Mitte|von) \w+)(?<!Jan)\.?|(?<=\d\. Jan)\.|\.?(?= \d{4}))/g, (match) => expandName(MONTH_NAMES, match)],
+      [/\b(Mo|Di|Mi|Do|Fr|Sa|So)(?:\.?[,:]|(?<!Fr)\.|\.(?= \d\d?\. ))(?= (?:\d|und|bis|von|ab ))/g, (match) => `${expandName(DAY_NAMES, match)}${match.text.replace(/^\w+\.?/, '')}`],
+      [/\b0(?=\d\. [JFMASOND][a-zä]{2})(?<![\d.,:]0)/g, ''],
+      [/\b(?<!:)(\d{1,3}):(\d{1,3})\b(?![:,]\d| Uhr)/g, readScore],
+      [/(?<=\d) ?(?:\.{3}|…) ?(?=\+?\d)/g, ' bis '],
       [/\b(?<![/.,])\d\/\d\b(?!\/)/g, ({ text }) => FRACTION_NAMES[text] ?? null],
       [/\b(\d{1,3}) ?x(?= [A-Za-zÄÖÜäöü])/g, '$1-mal'],
       // The capital of the ingredient after such a measure starts no sentence.

@@ -12,22 +12,31 @@ export const WORD_END = '(?![\\wÀ-ž])';
 export const SENTENCE_OPENER_PATTERN =
   /^ ?(?:A|An|And|As|At|But|For|Her?|His|If|In|It|Many|Most|Once|Our|She|Some|That|The|There|These|They|This|Use|We|When|While|With|You|Your)[ ’']/;
 
-/** After these, and perhaps an adjective, a quantity describes a noun: "a 5 million dollar grant". */
+/** A determiner and up to three more words, as the first group and the second. */
 const DETERMINER_PATTERN =
-  /\b(?:an?(?: (?!additional|combined|estimated|extra|further|mere|reported|whopping)[a-z]+)?|(?:its|his|their|my|your|our|this|each)(?: new)?) $/i;
+  /\b(an?|another|each|its|his|my|no|our|the|their|this|your)((?: (?!(?:an?|the) )[a-z-]+){0,3}) $/i;
+/** After these, a quantity stands alone: "a further 5 million dollars". */
+const QUANTIFIER_PATTERN =
+  /^ (?:additional|combined|cool|estimated|extra|final|first|full|further|good|last|mere|next|other|remaining|reported|staggering|whopping)$/;
+/** The first half of a range or of a dimension, as in "a 4 by 8 ft bed". */
+const LEADING_QUANTITY_PATTERN = /\d[\d.,]{0,12}(?: ?[a-z.]{1,12})? (?:by|to|–) $/;
 /** The same quantity in another unit, as in "a 10 km (6-mile) walk". */
 const CONVERSION_PATTERN = /^ \([$£€]?\d[^()]*\)/;
 
-/** What can follow a quantity in English without being a noun that it describes. */
-const NO_NOUN_PATTERN = new RegExp(
-  '^(?! ["“]?[a-z\\d])|^ (?:a|above|across|after|ago|ahead|along|an|and|apart|are|around|as|at|' +
-    'away|back|because|before|behind|below|between|but|by|can|deep|down|during|each|east|every|' +
-    'for|from|has|have|heavier|high|higher|if|in|into|is|larger|last|later|left|less|lighter|long|' +
-    'longer|lower|more|north|of|off|old|on|or|out|outside|over|per|shorter|since|so|south|tall|' +
-    'than|that|the|thick|this|through|to|total|under|until|up|using|versus|was|west|when|which|' +
-    'while|wide|will|with|without|worth|would|x|came|could|following|had|including|went|were|' +
-    '[a-z]+ly)\\b',
-  'i',
+/** The English words that are neither a noun that a quantity describes nor an adjective before it. */
+const FUNCTION_WORDS = new Set(
+  (
+    'a about above abroad across after again against ago ahead all alone along already amid among an and ' +
+    'apart apiece are around as at away back because been before behind below between beyond both but by ' +
+    'came can compared could deep depending despite did does down due during each earlier east even every ' +
+    'following for from had has have he heavier her here high higher his i if in including instead into is ' +
+    'it its just larger last later left less lighter long longer lost lower made may might more most must near ' +
+    'next north not now of off old on once onto or out outside over overall overnight paid past per plus ' +
+    'said she shorter should since so south spent tall than that the then there they thick this though ' +
+    'through throughout to today total toward towards under unless until up upfront upon using versus via ' +
+    'was we went were west when where which while who wide will with within without worldwide worth would ' +
+    'x yesterday yet you monday tuesday wednesday thursday friday saturday sunday'
+  ).split(' '),
 );
 
 /** Matches a number, as the first group, and the pattern whose source is `suffix`. */
@@ -36,12 +45,21 @@ export function buildNumberPattern(suffix: string): RegExp {
 }
 
 export function precedesNoun({ after }: RuleMatch): boolean {
-  return !NO_NOUN_PATTERN.test(after.replace(CONVERSION_PATTERN, ''));
+  const word = /^ ["“]?([a-z\d]+)/.exec(after.replace(CONVERSION_PATTERN, '').toLowerCase())?.[1];
+  return word !== undefined && !FUNCTION_WORDS.has(word) && !word.endsWith('ly');
 }
 
 /** Whether an English quantity takes the singular because it describes the noun after it. */
 export function isAttributive(match: RuleMatch): boolean {
-  return DETERMINER_PATTERN.test(match.before) && precedesNoun(match);
+  const before = match.before.replace(LEADING_QUANTITY_PATTERN, '');
+  const [, determiner, modifiers = ''] = DETERMINER_PATTERN.exec(before) ?? [];
+  if (!determiner || !precedesNoun(match) || QUANTIFIER_PATTERN.test(modifiers)) return false;
+  if (modifiers.split(' ').some((word) => FUNCTION_WORDS.has(word) || /[^su]s$/.test(word))) {
+    return false;
+  }
+  // "The $5m raised" and "a firm earned $5m selling oars" have verbs, unlike "a $5m funding round".
+  const canPrecedeVerb = /^the$/i.test(determiner) || /(?<!ly) [a-z-]+ed$/.test(modifiers);
+  return !canPrecedeVerb || !/^ \w+(?:ed|ing)\b/.test(match.after);
 }
 
 /** Returns the full stop that an abbreviation shares with the end of its sentence, if it does. */

@@ -11,8 +11,19 @@ const CITATION_MARK_PATTERN = /[,:]|et al| (?:&|and|und) |^(?:see|cf\.|vgl\.) |^
 const DATE_PATTERN =
   /\b(?:(?:Jan|Febr?)(?:uary?)?|Mar(?:ch)?|März|Apr(?:il)?|Ma[iy]|Ju[nl][eiy]?|Aug(?:ust)?|(?:Sept?|Nov|De[cz])(?:ember)?|O[ck]t(?:ober)?|Spring|Summer|Autumn|Fall|Winter)\.?,? \d/;
 
-/** Whether `text`, which is in brackets, only cites works by author and year. */
+/** These give a place in a work, or a court's file. */
+const LOCATOR_PATTERN =
+  /\b(?:(?:pp?|S|Rd?n|Tz|[Vv]ol|Ch)\. ?\d|(?:[Ii]bid|[Ee]bd|op\. cit|a\.? ?a\.? ?O|et al|Az)\b|Aktenzeichen|(?:Urt|Beschl)\w*\.? v\.)/;
+const LOWER_CASE_WORD_PATTERN = /(?:^| )(?!page|also|siehe|ibid|nach|auch)[a-zß-ž]{4}/g;
+/** A citation is names and numbers. A remark that has a citation in it has more words than this. */
+const MAX_WORD_SHARE = 0.1;
+
+/** Whether `text`, which is in brackets, only cites works or judgments. */
 export function isCitationList(text: string): boolean {
+  if (LOCATOR_PATTERN.test(text)) {
+    const wordCount = text.match(LOWER_CASE_WORD_PATTERN)?.length ?? 0;
+    return wordCount <= text.split(' ').length * MAX_WORD_SHARE;
+  }
   return (
     /\d{4}|n\.d\./.test(text) &&
     CITATION_MARK_PATTERN.test(text) &&

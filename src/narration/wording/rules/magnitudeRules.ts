@@ -3,19 +3,19 @@ import { formatQuantity } from './amountRules';
 import { buildNumberPattern } from './grammar';
 
 const COUNTED_NOUN_PATTERN = new RegExp(
-  '^\\+|^ (?:[a-z]+ )?(?:accounts|adults|barrels|businesses|children|clicks|contacts|copies|customers|' +
+  '^\\+|^ (?:[a-z]+ )?(?:accounts|adults|barrels|businesses|bytes|cars|cases|children|clicks|contacts|copies|customers|' +
     'devices|dollars|doses|downloads|emails|employees|euros|fans|followers|homes|households|' +
     'impressions|installs|jobs|likes|listeners|members|miles|parameters?|passengers|people|players|' +
     'pounds|readers|records|requests|residents|results|reviews|rows|shares|stars|steps|students|' +
     'subscribers|tokens?|tonnes|tons|units|users|viewers|views|visitors|visits|votes|words|workers|' +
-    'years)\\b',
+    'vehicles|voters|years)\\b',
   'i',
 );
 /** A pension plan, a resolution and a company: "401k accounts", "4K players", "3M employees". */
 const NAME_PATTERN =
   /^(?:401k|[48]k (?!followers|stars|steps|subscribers|users|views)|3M (?:customers|employees|shares|workers))/i;
-/** "1.6M", "50k" and "236k" are counts whichever word follows, unless they name a race or a product. */
-const COUNT_PATTERN = /^(?:\d+\.\d+[kKMB]|(?:[2-9][05]|\d{3})[kK])\b(?! [A-Z])/;
+/** "1.6M", "50k" and "236k" count the word that follows, unless they name a race or a product. */
+const COUNT_PATTERN = /^(?:\d+\.\d+[kKMB]\b(?! [A-Z])|(?:[2-9][05]|\d{3})[kK] (?![A-Z][a-z]))/;
 const NAME_PREFIX_PATTERN = /\b(?!About|Almost|Nearly|Only|Over)[A-Z][a-z]+ $/;
 const RACE_OR_VIDEO_PATTERN =
   /\b(?:camera|display|distance|marathon|race|ran\b|resolution|run|screen|trail|ultra|video)/i;

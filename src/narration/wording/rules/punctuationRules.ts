@@ -1,7 +1,7 @@
 import type { RuleSet } from '../applyRules';
 
 const ASIDE_PATTERN =
-  /[,:]|added$|^(?:\S+ ){4}|^(?:applause|crosstalk|expletive|inaudible|lacht|laugh\w+|music|pause|redacted)$/i;
+  /[,:]|\d [a-zß-ž]|[ ’]\d|added$|^(?:\S+ ){4}|^(?:applause|crosstalk|expletive|inaudible|lacht|laugh\w+|music|pause|redacted)$/i;
 
 /** Removes the symbols that a voice would name, and the punctuation that other rules leave behind. */
 // prettier-ignore
@@ -34,8 +34,9 @@ export const PUNCTUATION_RULES: RuleSet[] = [
   },
   {
     // A missing space.
-    trigger: /[.,:!?…)][A-Za-zÀ-ӿ]/,
+    trigger: /[.,:!?…)][A-Za-zÀ-ӿ]|[A-Za-z]\(/,
     rules: [
+      [/(?<=[A-Za-z]{3})\((?=[A-Z]{2}|[A-Za-z]{3,20} [A-Za-z])/g, ' ('],
       [/^(\d\d?\.)(?=[A-ZÀ-ÞΑ-ΩА-Я])/g, '$1 '],
       [/(?<=[a-zà-ž]{2}[:!?]|[a-zà-ž]{3}\.\)| [A-Za-z]{2,20}\))(?=[A-ZÀ-Þ][A-Za-zà-ž ])|(?<=[a-zà-ž]{2}(?:,|…|\.{3}))(?=[A-Za-zÀ-ž])/g, ' '],
       [/(?<= (?:[a-zà-ž]{2,20}|\d{4})\.)(?<! (?:io|os|[b-df-hj-np-tv-xz]{3,5})\.)(?=[A-ZÀ-Þ][a-zà-ž]{0,12},? )/g, ' '],

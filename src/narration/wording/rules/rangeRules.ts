@@ -45,11 +45,9 @@ function isSeparator({ groups, before, after }: RuleMatch): boolean {
 }
 
 function isRange(match: RuleMatch): boolean {
-  const { groups, before, after } = match;
+  const { groups, after } = match;
   const [currency, low = '', suffix = '', dash = '', highCurrency, high = ''] = groups;
   if (currency && highCurrency) return true;
-  // In "from 1-2 to 3-4", a third "to" would hide which numbers belong together.
-  if (/\d to $/.test(before) || /^[\d.,]+ to \d/.test(after)) return false;
   if (dash.length > 1 && isSeparator(match)) return false;
   if (isShortYearRange(low, high)) return Number(high) > Number(low) % 100;
   // "500k-1M" and "300-200 BC" ascend although their numbers do not.
@@ -84,6 +82,10 @@ export function buildRangeRules(language: PhraseLanguage): RuleSet[] {
     const [currency = '', low = '', suffix = '', , highCurrency, high = ''] = match.groups;
     if (isScore(`${currency}${low}${suffix}-${high}`, match, language) || !isRange(match)) {
       return null;
+    }
+    // In "from 1-2 to 3-4", a third "to" would hide which numbers belong together.
+    if (/\d to $/.test(match.before) || /^[\d.,]+ to \d/.test(match.after)) {
+      return low.includes('.') ? `between ${currency}${low}${suffix} and ` : null;
     }
     const century = isShortYearRange(low, high) ? low.slice(0, 2) : '';
     return joinRange(currency + low + suffix, match) + (highCurrency ? '' : currency) + century;

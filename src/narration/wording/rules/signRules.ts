@@ -1,6 +1,6 @@
 import { type PhraseLanguage } from '../../phrases/buildPhrase';
 import type { Rule, RuleMatch, RuleSet } from '../applyRules';
-import { getSymbolName, LINKING_WORDS } from '../vocabulary/signWords';
+import { getSymbolName, GREEK_LETTER_NAMES, LINKING_WORDS } from '../vocabulary/signWords';
 
 /** The signs that some engines skip and others name by their shape, with what they mean. */
 // prettier-ignore
@@ -17,12 +17,16 @@ const SIGN_PATTERNS: [RegExp, keyof typeof LINKING_WORDS][] = [
   [/×|\*(?<=\d ?\*)(?= ?\d)|x(?<= x)(?=(?:[2-9]|10)\b)/g, 'times'],
   // Both signs also separate the items of a list, so a variable or an equation must show a product.
   [/[*·](?<=[ (][bcknrxz] .)(?= \w)|[*·](?<=\w .)(?= [bcknrxz]\b)|[*·](?<=[ (](?:[kmnxXY].|[A-Z]·))(?=\w\b)|·(?<=\d·)(?=\d)|\*(?<==.{0,60}[\w)] \*)(?= [\w(])/g, 'times'],
-  [/÷/g, 'dividedBy'],
-  [/=(?<=[\w\s)%(]=)={0,2}(?![=>])(?= ?\S)/g, 'equals'],
+  [/÷/g, 'dividedBy'], [/¬(?= ?[A-Za-z(])(?<![\wÀ-ž]¬)/g, 'not'], [/∨/g, 'or'], [/√(?=[\w(])/g, 'root'], [/∈/g, 'elementOf'], [/∞/g, 'infinity'],
+  [/=(?<=\(=)(?= ?[\w$£€])/g, 'thatIs'],
+  [/=(?<=[\w\s)%(!]=|^=(?= ))={0,2}(?![=>])(?= ?\S)/g, 'equals'],
   // A longer dash can also open an aside.
   [/−|(?:-(?=[$£€]?\d)|–(?=[\d.,]{1,12} ?(?:%|degree|[Gg]rad)))(?<=[a-z:] .|\(.)|-(?<=(?:[Gg]rade:?|[Rr]ating:?|rated) [A-D]-)(?!\w)/g, 'minus'],
-  [/ \+ |\+(?<=[\w%]\+)(?!\+)/g, 'plus'],
-  [/ &&? |(?:↔|<->)(?<=\w ?(?:↔|<->))(?= ?\w)/g, 'and'],
+  [/[-–](?<=[ (+][ijknxy] ?.| N–)(?= ?\d(?![\w.,%-]\w))/g, 'minus'],
+  // Between two words, outside an equation and a keyboard shortcut, a plus sign is a conjunction.
+  [/ \+ (?<=[A-Za-zß-ž]{3} \+ )(?<!(?:Alt|Command|Control|Option|Shift|Strg|Win(?:dows)?|equals .{1,80}) \+ )(?=[A-Za-zÀ-ž]{2})(?!.{1,80} equals )/g, 'and'],
+  [/ \+ |\+(?<=[\w%]\+)(?!\+)|\+(?<=\(\+)(?= ?\w)/g, 'plus'],
+  [/ &&? |∧|(?:↔|<->)(?<=\w ?(?:↔|<->))(?= ?\w)/g, 'and'],
 ];
 
 /** A symbol that is read by its name: "the * key", "~/bin", "*.txt". */
@@ -31,6 +35,15 @@ const NAMED_SYMBOL_PATTERN =
 /** The steps of a process, or a path through menus: "Settings > Privacy". A link's pointer is neither. */
 const STEP_SEPARATOR_PATTERN =
   /(?<=[\w)"”]) (?:[→⟶⇒➔➜]|-{1,2}>|=>) (?=["“]?\w)(?!a link|[\w-]+\.[a-z])|(?<=\b[A-Z][\w-]{1,20}(?: [a-z]{1,15})?["”]?) [›>] (?=["“]?[A-Z])/g;
+
+const STEP_CONTEXT_PATTERN =
+  /[→⟶⇒➔➜›>]|\b(?:choose|click|go to|menu|navigate|open|select|settings|tap|under)\b/i;
+
+function readGreekLetter({ text, before, after }: RuleMatch): string | null {
+  const name = GREEK_LETTER_NAMES[text];
+  if (!name) return null;
+  return `${/\w$/.test(before) ? ' ' : ''}${name}${/^\w/.test(after) ? ' ' : ''}`;
+}
 
 export function buildSignRules(language: PhraseLanguage): RuleSet[] {
   const signRules = SIGN_PATTERNS.map(([pattern, name]): Rule => [
@@ -44,16 +57,28 @@ export function buildSignRules(language: PhraseLanguage): RuleSet[] {
     return `${/\w$/.test(before) ? ' ' : ''}${names}${/^(?:\/|\.?\w)/.test(after) ? ' ' : ''}`;
   }
 
+  /** A single arrow outside a menu shows a change from one thing to another. */
+  function readStepSeparator({ text, before, after }: RuleMatch): string {
+    const isChange = !/ [›>] /.test(text) && !STEP_CONTEXT_PATTERN.test(before + after);
+    return isChange && language === 'en' ? ' to ' : `, ${LINKING_WORDS.then[language]} `;
+  }
+
   return [
+    { trigger: /[Α-ω]/, rules: [[/(?<![Ά-ώ])[Α-ω](?![Ά-ώ])/g, readGreekLetter]] },
     {
       trigger: /[*|_~^<>←-↓⟶⇒➔➜›]/,
       rules: [
         [NAMED_SYMBOL_PATTERN, readSymbolNames],
         [/(?<=\d%?) ?(?:→|->) ?(?=[$£€]?\d)|(?<=\w)→(?=\w)/g, ` ${LINKING_WORDS.to[language]} `],
-        [STEP_SEPARATOR_PATTERN, `, ${LINKING_WORDS.then[language]} `],
+        [STEP_SEPARATOR_PATTERN, readStepSeparator],
       ],
     },
-    { trigger: /[±≤⩽≦≥⩾≧≠≈≃↔·~∼<>#№°º§×*÷=−+&]|[ (][x–-][$£€]?\d| [A-D]-/, rules: signRules },
+    {
+      trigger: /[±≤⩽≦≥⩾≧≠≈≃↔·~∼<>#№°º§×*÷=−+&¬∧∨√∈∞]|[ (][x–-][$£€]?\d| [A-D]-|\b[ijknxyN] ?[-–]/,
+      rules: signRules,
+    },
+    // Programming languages keep their English names.
+    { trigger: /[CF]#/, rules: [[/\b([CF])#(?![\w#])/g, '$1 sharp']] },
     {
       // A name that starts with a dot: ".NET", ".pdf".
       trigger: /(?:^|[ (])\.[a-z]/i,

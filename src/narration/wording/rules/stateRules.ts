@@ -1,8 +1,10 @@
 import type { RuleMatch, RuleSet } from '../applyRules';
-import { getStateName } from '../vocabulary/stateNames';
+import { getStateName, LARGEST_CITIES } from '../vocabulary/stateNames';
 import { getFinalStop } from './grammar';
 
 const PARTY_NAMES: Record<string, string> = { D: 'Democrat', R: 'Republican', I: 'independent' };
+const OFFICE_PATTERN =
+  /\b(?:Attorney|Congress\w*|Del|Delegate|Gov|Governor|Leader|Mayor|Rep|Representative|Secretary|Sen|Senator|Speaker)\b/;
 
 const ABBREVIATION = '(?:W\\. ?Va|[A-Z]\\.[A-Z]|[A-Z][a-z]{1,4})\\.';
 /** The town does not start its sentence, as "Thanks" does in "Thanks, Pa.". */
@@ -10,7 +12,7 @@ const TOWN_PATTERN = / [A-Z][A-Za-z]+$/;
 const LOCATED_TOWN_PATTERN = /\b(?:[Ii]n|near|outside|downtown)(?: [A-Z][A-Za-z.]+){1,3}$/;
 /** These codes are also degrees, words, cities or regions of other countries. */
 const AMBIGUOUS_CODE_PATTERN =
-  /AL|AR|CA|CO|CT|DE|GA|HI|ID|IN|LA|MA|MD|ME|MI|MS|MT|ND|NE|OK|OR|PA|SC|SD|TN|VA|WA/;
+  /AB|AL|AR|CA|CO|CT|DE|GA|HI|ID|IN|LA|MA|MD|ME|MI|MS|MT|ND|NE|OK|ON|OR|PA|QC|SC|SD|TN|VA|WA/;
 
 function readPartyTag(match: RuleMatch): string | null {
   const [party = '', state = ''] = match.groups;
@@ -27,13 +29,20 @@ function readPostalCode({ groups: [code = ''], before, after }: RuleMatch): stri
   const isAddress =
     /^ \d{5}\b/.test(after) ||
     !AMBIGUOUS_CODE_PATTERN.test(code) ||
+    LARGEST_CITIES[code]?.split(', ').some((city) => before.endsWith(city)) ||
     (LOCATED_TOWN_PATTERN.test(before) && !/LA|WA/.test(code));
   const stateName = isAddress && /\b[A-Z][a-z]+$/.test(before) && getStateName(code);
   return stateName ? `, ${stateName}` : null;
 }
 
+/** Without an office before the name, "(R)" is a position in a photograph or a trademark. */
+function readPartyLetter({ groups: [party = ''], before }: RuleMatch): string | null {
+  return OFFICE_PATTERN.test(before) ? ` (${PARTY_NAMES[party]})` : null;
+}
+
 /** Writes out "in Dayton, Tenn.", "Austin, TX" and "D-Calif.". */
 export const STATE_RULES: RuleSet[] = [
+  { trigger: /\([DR]\)/, rules: [[/ \(([DR])\)/g, readPartyLetter]] },
   {
     trigger: /, [A-Z](?:[A-Z]\b|[a-z]{0,4}\.)|\b[DRI](?:[-–]|\., )[A-Z]/,
     rules: [

@@ -18,8 +18,14 @@ const DIMENSION_PATTERN = new RegExp(
   `(?<![A-Za-wyz\\d.,])(?!0x|24[x×]7\\b)(${NUMBER}${LENGTH_UNIT}(?: ?[WHDL])?)(?:[x×]| [xX×] )(?=\\d)`,
   'g',
 );
+/** What follows the sign of a product: an equation, a power of ten, or a measure that is no length. */
+const FACTOR_PATTERN = /=|^10(?:[⁰¹²³⁴-⁹^]| to the)|^[\d.]+ ?(?:[mk]?g|m[lL]|oz|lb|[GT]B|W)\b/;
 /** These measure ingredients, so they are plural before a noun: "200 grams flour". */
 const INGREDIENT_UNIT_PATTERN = /^(?:[mk]?g|m[lL]|oz|lbs?|[tT]b?sp|k?cal)$/;
+const DURATION_PREFIX_PATTERN =
+  /(?:\b(?:about|after|by|every|for|from|in|just|only|takes?|time of|to|took|under|within|nach|um|von)|[:+(]) ?$/i;
+const DURATION_SUFFIX_PATTERN =
+  /^ (?:ahead|behind|clear|delay|faster|off|per|quicker|slower|timeout)/;
 const MIN_WATT_COUNT = 45;
 const MOBILE_NETWORK_PATTERN = /network|phone|connect|coverage|signal|rollout|wi-?fi|mobile/i;
 
@@ -63,7 +69,13 @@ function isUnit(
     case 'MP':
       return separator !== ' ' || /camera|image|lens|photo|sensor/i.test(before + after);
     case 's':
-      return /[.,]\d\d?$/.test(number);
+      // The letter also makes a plural: "in her 20s", "two 747s".
+      return (
+        !/^\d*0$|^\d{3}/.test(number) &&
+        (DURATION_PREFIX_PATTERN.test(before) || DURATION_SUFFIX_PATTERN.test(after))
+      );
+    case 'st':
+      return /^ \d\d? ?lb/.test(after);
     case 'BA':
     case 'BD':
     case 'BR':
@@ -72,7 +84,8 @@ function isUnit(
     case 'L':
     case 'V':
     case 'W':
-      return !separator || (separator === ' ' && !/^\.? [A-Z\d]/.test(after));
+      if (!separator) return before !== '' || !after.startsWith(':');
+      return separator === ' ' && !/^\.? [A-Z\d]/.test(after);
     default:
       return true;
   }
@@ -111,8 +124,14 @@ export function buildUnitRules(language: PhraseLanguage): RuleSet[] {
     return `${quantity}${separator || ' '}${name}${getFinalStop(match)}`;
   }
 
+  /** A voice says "5 pounds (lbs)" as the same word twice. */
+  function removeRepeatedSymbol({ groups: [symbol = ''], before }: RuleMatch): string | null {
+    const forms = unitNames[symbol];
+    return forms && before.endsWith(inflectNoun(forms, false)) ? '' : null;
+  }
+
   function readDimension({ groups: [size], after }: RuleMatch): string {
-    return `${size} ${LINKING_WORDS[/=|^10(?:[⁰¹²³⁴-⁹^]| to the)/.test(after) ? 'times' : 'by'][language]} `;
+    return `${size} ${LINKING_WORDS[FACTOR_PATTERN.test(after) ? 'times' : 'by'][language]} `;
   }
 
   return [
@@ -120,5 +139,6 @@ export function buildUnitRules(language: PhraseLanguage): RuleSet[] {
     // "1h30m".
     { trigger: /h\d/, rules: [[/\b(\d\d?h)(\d\d?)m(?:in)?\b/g, '$1 $2 min']] },
     { trigger: /[\d¼-¾⅓-⅞]/, rules: [[unitPattern, readUnit]] },
+    { trigger: /[a-z] \(/, rules: [[/ \(([A-Za-zµ²³/]{1,5})\.?\)/g, removeRepeatedSymbol]] },
   ];
 }

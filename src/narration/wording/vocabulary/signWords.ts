@@ -22,6 +22,13 @@ export const LINKING_WORDS = {
   atLeast: { en: 'at least', de: 'mindestens', fr: 'au moins', es: 'al menos', it: 'almeno', pt: 'pelo menos', nl: 'minstens' },
   number: { en: 'number', de: 'Nummer', fr: 'numéro', es: 'número', it: 'numero', pt: 'número', nl: 'nummer' },
   section: { en: 'section', de: 'Paragraf', fr: 'paragraphe', es: 'párrafo', it: 'paragrafo', pt: 'parágrafo', nl: 'paragraaf' },
+  not: { en: 'not', de: 'nicht', fr: 'non', es: 'no', it: 'non', pt: 'não', nl: 'niet' },
+  thatIs: { en: 'that is,', de: 'also', fr: 'soit', es: 'es decir,', it: 'cioè', pt: 'ou seja,', nl: 'oftewel' },
+  power: { en: 'to the power of', de: 'hoch', fr: 'puissance', es: 'elevado a', it: 'elevato a', pt: 'elevado a', nl: 'tot de macht' },
+  base: { en: 'in base', de: 'zur Basis', fr: 'en base', es: 'en base', it: 'in base', pt: 'na base', nl: 'met grondtal' },
+  root: { en: 'the square root of', de: 'Wurzel aus', fr: 'racine de', es: 'raíz de', it: 'radice di', pt: 'raiz de', nl: 'wortel' },
+  elementOf: { en: 'in', de: 'aus', fr: 'dans', es: 'en', it: 'in', pt: 'em', nl: 'in' },
+  infinity: { en: 'infinity', de: 'unendlich', fr: 'infini', es: 'infinito', it: 'infinito', pt: 'infinito', nl: 'oneindig' },
   then: { en: 'then', de: 'dann', fr: 'puis', es: 'luego', it: 'poi', pt: 'depois', nl: 'dan' },
 } satisfies Record<string, Translations>;
 
@@ -35,6 +42,9 @@ export const SUBSTITUTE_WORDS = {
   code: { en: '(a piece of code)', de: '(ein Stück Code)', fr: '(un extrait de code)', es: '(un fragmento de código)', it: '(un frammento di codice)', pt: '(um trecho de código)', nl: '(een stukje code)' },
   formula: { en: '(a formula)', de: '(eine Formel)', fr: '(une formule)', es: '(una fórmula)', it: '(una formula)', pt: '(uma fórmula)', nl: '(een formule)' },
 } satisfies Record<string, Translations>;
+
+// prettier-ignore
+const ARROW_NAMES = { en: 'arrow', de: 'Pfeil', fr: 'flèche', es: 'flecha', it: 'freccia', pt: 'seta', nl: 'pijl' };
 
 /** How programmers name the symbols of inline code. */
 // prettier-ignore
@@ -52,10 +62,15 @@ export const CODE_SYMBOL_NAMES: Record<string, Translations> = {
   '@': { en: 'at', de: 'at', fr: 'arobase', es: 'arroba', it: 'chiocciola', pt: 'arroba', nl: 'apenstaartje' },
   '~': { en: 'tilde', de: 'Tilde', fr: 'tilde', es: 'virgulilla', it: 'tilde', pt: 'til', nl: 'tilde' },
   '^': { en: 'caret', de: 'Zirkumflex', fr: 'accent circonflexe', es: 'circunflejo', it: 'circonflesso', pt: 'circunflexo', nl: 'dakje' },
-  '->': { en: 'arrow', de: 'Pfeil', fr: 'flèche', es: 'flecha', it: 'freccia', pt: 'seta', nl: 'pijl' },
-  '=': LINKING_WORDS.equals, '!=': LINKING_WORDS.differsFrom, '+': LINKING_WORDS.plus,
+  '->': ARROW_NAMES, '=>': ARROW_NAMES, '=': LINKING_WORDS.equals, '+': LINKING_WORDS.plus,
   '<': LINKING_WORDS.lessThan, '>': { ...LINKING_WORDS.moreThan, en: 'greater than' },
-  '&&': LINKING_WORDS.and, '<=': LINKING_WORDS.atMost, '>=': LINKING_WORDS.atLeast,
+};
+
+/** Between operands, these are read by their meaning. */
+// prettier-ignore
+export const CODE_OPERATOR_NAMES: Record<string, Translations | undefined> = {
+  '!': LINKING_WORDS.not, '&&': LINKING_WORDS.and, '||': LINKING_WORDS.or,
+  '!=': LINKING_WORDS.differsFrom, '<=': LINKING_WORDS.atMost, '>=': LINKING_WORDS.atLeast,
 };
 
 /** These mostly structure words, so they are named only where they are operators or stand alone. */
@@ -64,13 +79,21 @@ export const CODE_PUNCTUATION_NAMES: Record<string, Partial<Translations>> = {
   _: { en: 'underscore', de: 'Unterstrich' }, ',': { en: 'comma', de: 'Komma' },
   ':': { en: 'colon', de: 'Doppelpunkt' }, ';': { en: 'semicolon', de: 'Semikolon' },
   '?': { en: 'question mark', de: 'Fragezeichen' }, '!': { en: 'exclamation mark', de: 'Ausrufezeichen' },
-  '"': { en: 'double quote', de: 'Anführungszeichen' }, "'": { en: 'quote', de: 'Hochkomma' },
+  '"': { en: 'double quote', de: 'Anführungszeichen' }, "'": { en: 'apostrophe', de: 'Hochkomma' },
   '←': { en: 'left arrow', de: 'Pfeil links' }, '→': { en: 'right arrow', de: 'Pfeil rechts' },
   '↑': { en: 'up arrow', de: 'Pfeil hoch' }, '↓': { en: 'down arrow', de: 'Pfeil runter' },
   '`': { en: 'backtick', de: 'Backtick' },
   '(': { en: 'open parenthesis', de: 'Klammer auf' }, ')': { en: 'close parenthesis', de: 'Klammer zu' },
   '[': { en: 'open bracket', de: 'eckige Klammer auf' }, ']': { en: 'close bracket', de: 'eckige Klammer zu' },
   '{': { en: 'open brace', de: 'geschweifte Klammer auf' }, '}': { en: 'close brace', de: 'geschweifte Klammer zu' },
+};
+
+/** The Greek letters that science uses as symbols. The seven languages say their names alike. */
+// prettier-ignore
+export const GREEK_LETTER_NAMES: Record<string, string | undefined> = {
+  α: 'alpha', β: 'beta', γ: 'gamma', δ: 'delta', Δ: 'delta', ε: 'epsilon', ζ: 'zeta', η: 'eta', θ: 'theta', Θ: 'theta',
+  κ: 'kappa', λ: 'lambda', Λ: 'lambda', π: 'pi', ρ: 'rho', σ: 'sigma', Σ: 'sigma', τ: 'tau', φ: 'phi', χ: 'chi',
+  ψ: 'psi', ω: 'omega',
 };
 
 /** Returns null if `symbol` has no name in `language`. */

@@ -1,4 +1,4 @@
-/** Each US state's name, postal code, and abbreviation in news copy if it has one. */
+/** The name of each US state and of Canada's large provinces, its postal code, and its abbreviation in news copy. */
 // prettier-ignore
 const STATES = [
   ['Alabama', 'AL', 'Ala'], ['Alaska', 'AK'], ['Arizona', 'AZ', 'Ariz'], ['Arkansas', 'AR', 'Ark'],
@@ -16,7 +16,24 @@ const STATES = [
   ['Tennessee', 'TN', 'Tenn'], ['Texas', 'TX', 'Tex'], ['Utah', 'UT'], ['Vermont', 'VT', 'Vt'],
   ['Virginia', 'VA', 'Va'], ['Washington', 'WA', 'Wash'], ['West Virginia', 'WV', 'W.Va'],
   ['Wisconsin', 'WI', 'Wis'], ['Wyoming', 'WY', 'Wyo'],
+  ['Alberta', 'AB', 'Alta'], ['Ontario', 'ON', 'Ont'], ['Quebec', 'QC', 'Que'],
 ];
+
+/** By postal code, for the codes that have other meanings. A city that is also a surname is left out before a degree. */
+// prettier-ignore
+export const LARGEST_CITIES: Record<string, string | undefined> = {
+  AB: 'Calgary, Edmonton', ON: 'Hamilton, London, Mississauga, Ottawa, Toronto', QC: 'Montreal, Quebec City',
+  AL: 'Birmingham, Huntsville, Mobile, Montgomery', AR: 'Bentonville, Fayetteville, Little Rock',
+  CA: 'Anaheim, Berkeley, Fresno, Irvine, Long Beach, Los Angeles, Mountain View, Oakland, Palo Alto, Pasadena, Sacramento, San Diego, San Francisco, San Jose',
+  CO: 'Aurora, Boulder, Colorado Springs, Denver, Fort Collins', CT: 'Bridgeport, Hartford, New Haven, Stamford', DE: 'Dover, Wilmington',
+  GA: 'Athens, Atlanta, Augusta, Savannah', HI: 'Honolulu, Maui', ID: 'Boise', IN: 'Bloomington, Fort Wayne, Indianapolis, Lafayette, South Bend',
+  LA: 'Baton Rouge, Lafayette, New Orleans, Shreveport', MA: 'Amherst, Boston, Cambridge, Salem, Springfield, Worcester',
+  MD: 'Annapolis, Baltimore, Bethesda, College Park, Rockville, Silver Spring', ME: 'Bangor, Portland', MI: 'Ann Arbor, Detroit, Grand Rapids, Lansing',
+  MS: 'Biloxi, Gulfport', MT: 'Billings, Bozeman, Missoula', ND: 'Bismarck, Fargo', NE: 'Lincoln, Omaha', OK: 'Oklahoma City, Tulsa',
+  OR: 'Bend, Eugene, Portland, Salem', PA: 'Allentown, Harrisburg, Philadelphia, Pittsburgh', SC: 'Charleston, Columbia, Greenville',
+  SD: 'Rapid City, Sioux Falls', TN: 'Chattanooga, Knoxville, Memphis, Nashville',
+  VA: 'Alexandria, Arlington, Charlottesville, Norfolk, Reston, Richmond, Virginia Beach', WA: 'Bellevue, Redmond, Seattle, Spokane, Tacoma',
+};
 
 /** `spelling` is a state's name, postal code or abbreviation. */
 export function getStateName(spelling: string): string | undefined {
