@@ -9,11 +9,8 @@ import { CAPITALS_RULES } from './rules/capitalsRules';
 import { CHARACTER_RULES } from './rules/characterRules';
 import { DATE_RULES } from './rules/dateRules';
 import { buildDurationRules } from './rules/durationRules';
-import {
-  ENGLISH_PICTOGRAPH_RULES,
-  ENGLISH_SHORTHAND_RULES,
-  ENGLISH_WORD_RULES,
-} from './rules/englishShorthandRules';
+import { ENGLISH_PICTOGRAPH_RULES, ENGLISH_SHORTHAND_RULES } from './rules/englishShorthandRules';
+import { ENGLISH_WORD_RULES } from './rules/englishWordRules';
 import { buildFormulaRules } from './rules/formulaRules';
 import { FRACTION_RULES } from './rules/fractionRules';
 import { GERMAN_RULES } from './rules/germanRules';

@@ -22,6 +22,8 @@ const SYMBOL_PATTERN = /[-=]>|[!<>]=|&&|\|\||[!-/:-@[-`{-~]/g;
 const PROSE_PATTERN = /^(?:https?:\/\/\S+|[\w.-]+@[\w.-]+|\$?[\d.,]+%?)$/;
 /** A hyphen or an apostrophe inside a word, or the point of a number. */
 const WORD_JOINER_PATTERN = /^(?:\w[-']\w|\d\.\d)$/;
+/** A symbol, between its two neighbors, that is an operator: "!done", "a - b", "f(-1)". */
+const OPERATOR_PATTERN = /^(?:[ (]![\w(]| - |[(=]-\d)$/;
 /** Punctuation, between its two neighbors, that has a meaning: "a ? b : c", "80:8080", "int?", `":"`. */
 const MEANINGFUL_PUNCTUATION_PATTERN = /^(?:[ ?][?:][ ?]|\d:\d|\w\?|"[^"]"|'[^']')$/;
 
@@ -49,7 +51,7 @@ function findSymbolName(
 ): string | null {
   const context = ` ${code}`.slice(offset, offset + 3);
   const operatorNames = CODE_OPERATOR_NAMES[symbol];
-  if (operatorNames && (symbol !== '!' || /^[ (]![\w(]/.test(context))) {
+  if (operatorNames && (symbol.length > 1 || OPERATOR_PATTERN.test(context))) {
     return translatePhrase(operatorNames, language);
   }
   const isUnpairedQuote = symbol === "'" && code.indexOf("'") === code.lastIndexOf("'");

@@ -16,6 +16,7 @@ describe.each([
   ['en', 'It is 90 centimeters wide.', 'It has 21m of rope.', 'It has 21 meters of rope.'],
   ['en', 'It cost 2 million pounds.', 'It has 4m Scots aboard.', 'It has 4 million Scots aboard.'],
   ['en', 'The temperature rose.', 'It hit 75C.', 'It hit 75 degrees Celsius.'],
+  ['en', 'A berth is £9.', 'Tea is 80p.', 'Tea is 80 pence.'],
   ['en', 'Stocks fell.', 'Coastline (CSTL) rose.', 'Coastline rose.'],
   ['en', 'See Erie, Ohio and Waco, Texas.', 'See Gary, IN too.', 'See Gary, Indiana too.'],
   ['de', 'Zur Halbzeit regnete es.', 'Kai (90.+2) traf.', 'Kai (92. Minute) traf.'],

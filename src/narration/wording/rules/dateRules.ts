@@ -59,8 +59,10 @@ export const DATE_RULES: RuleSet[] = [
     ],
   },
   {
-    trigger: /\([bd]\./,
+    trigger: /\([bd]\.|[Ee]st\. /,
     rules: [
+      [/\b([Ee])st\.(?= (?:1[6-9]|20)\d\d\b)/g, '$1stablished'],
+      [/\b([Ee])st\.(?= [$£€\da-z])/g, '$1stimated'],
       [/\(([bd])\.(?= \d{4})/g, ({ groups: [letter] }) => (letter === 'b' ? '(born' : '(died')],
     ],
   },
@@ -73,6 +75,14 @@ export const DATE_RULES: RuleSet[] = [
           'g',
         ),
         ({ groups: [first, last] }) => `${expandName(first)} to ${expandName(last)}`,
+      ],
+      [
+        new RegExp(`\\b(?:${SHORT_DAY})(?:/(?:${SHORT_DAY}))+\\b`, 'g'),
+        ({ text }) =>
+          text
+            .split('/')
+            .map((name) => expandName(name))
+            .join(', '),
       ],
       [new RegExp(`\\b(${SHORT_MONTH})(?:\\.?(?= ['’]?\\d)|\\.(?= [a-z]|,))`, 'g'), readName],
       [

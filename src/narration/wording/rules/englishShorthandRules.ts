@@ -1,56 +1,8 @@
-import { escapeRegExp } from 'es-toolkit/string';
 import type { RuleSet } from '../applyRules';
-import { getFinalStop, isAttributive, WORD_END } from './grammar';
+import { getFinalStop, isAttributive } from './grammar';
 
-// prettier-ignore
-const WORD_EXPANSIONS: Record<string, string> = {
-  vs: 'versus', Vs: 'versus', approx: 'approximately', Approx: 'Approximately', aka: 'also known as',
-  etc: 'et cetera', 'et al': 'and others', avg: 'average',
-  Ctrl: 'Control', Cmd: 'Command', 'per hr': 'per hour', 'per lb': 'per pound', 'per kg': 'per kilogram',
-  'per kWh': 'per kilowatt-hour', 'per sq ft': 'per square foot', 'per sq. ft': 'per square foot', govt: 'government', Govt: 'Government', YoY: 'year over year', QoQ: 'quarter over quarter',
-  MoM: 'month over month', Ave: 'Avenue', Rd: 'Road', Hwy: 'Highway', Blvd: 'Boulevard', Ltd: 'Limited',
-  btw: 'by the way', BTW: 'By the way', imho: 'in my humble opinion', IMHO: 'in my humble opinion',
-  imo: 'in my opinion', tbh: 'to be honest', TBH: 'to be honest', FWIW: 'for what it’s worth',
-  IIRC: 'if I recall correctly', AFAIK: 'as far as I know', ICYMI: 'in case you missed it',
-  Imho: 'In my humble opinion', Imo: 'In my opinion', Btw: 'By the way', Tbh: 'To be honest', fwiw: 'for what it’s worth',
-  iirc: 'if I recall correctly', afaik: 'as far as I know', AFAICT: 'as far as I can tell', YMMV: 'your mileage may vary',
-  idk: 'I don’t know', IDK: 'I don’t know', irl: 'in real life', pov: 'point of view', WIP: 'work in progress',
-  TIFU: 'Today I messed up', ELI5: 'Explain like I’m five', IANAL: 'I am not a lawyer', OTOH: 'on the other hand',
-  wrt: 'with respect to', ppl: 'people', pls: 'please', thx: 'thanks', esp: 'especially', mgmt: 'management',
-  bldg: 'building', flr: 'floor', Apts: 'Apartments', pcm: 'per month', Pkwy: 'Parkway',
-};
-// prettier-ignore
-const SIZE_NAMES: Record<string, string> = {
-  XXS: 'double extra small', XS: 'extra small', S: 'small', M: 'medium', L: 'large', XL: 'extra large', XXL: 'double XL',
-};
 const DIRECTION_NAMES: Record<string, string> = { N: 'North', S: 'South', E: 'East', W: 'West' };
-const WORD_SOURCE = `\\b(${Object.keys(WORD_EXPANSIONS).map(escapeRegExp).join('|')})${WORD_END}`;
-
-/** Writes out the English abbreviations that need no full stop. */
-// prettier-ignore
-export const ENGLISH_WORD_RULES: RuleSet[] = [
-  {
-    trigger: new RegExp(WORD_SOURCE),
-    rules: [
-      [
-        new RegExp(
-          `(?<![./@]|slash )${WORD_SOURCE}(?!\\.[a-z]|(?<=etc)\\.| Maria|(?<=Rd)\\.? \\d\\d?\\b)\\.?`,
-          'g',
-        ),
-        (match) => `${WORD_EXPANSIONS[match.groups.join('')]}${getFinalStop(match)}`,
-      ],
-    ],
-  },
-  {
-    trigger: /\b(?:TIL|Lt|Sgt|Maj|Capt|Cpl|Det|Insp|Supt|Cllr|Prof|Rev)\b|X[SL]\b/,
-    rules: [
-      [/^TIL\b:?(?= [A-Za-z][a-z ])/g, 'Today I learned:'],
-      // British copy writes a rank without its full stop. The rules of abbreviations expand it.
-      [/\b(?:Lt|Sgt|Capt|Cpl|Insp|Supt|Cllr|Prof|Det(?= (?:Insp|Sgt|Supt))|Maj(?= Gen)|(?<=(?:Lt|Maj|Sgt) )(?:Col|Gen|Maj)|(?<=[Tt]he )Rev)(?= [A-Z][a-z])/g, '$&.'],
-      [/\b(\d?X{0,2}S|M) ?[-–] ?(\d?X{1,3}L|(?<=XS.{1,3})(?:\dX|L))\b/g, ({ groups }) => groups.map((size) => SIZE_NAMES[size] ?? size).join(' to ')],
-    ],
-  },
-];
+const RATE_EXPONENTS: Record<string, string> = { 1: '', 2: '²', 3: '³' };
 
 /** Writes out the pictographs that stand for an English word. The others are decoration. */
 // prettier-ignore
@@ -69,11 +21,13 @@ export const ENGLISH_PICTOGRAPH_RULES: RuleSet[] = [
 // prettier-ignore
 export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
   {
-    trigger: /[↑↓▲▼♭′·^⁻⁰⁴-⁹ᵏⁿˣ]|\d(?:\*\*|[eE]-)|10[-−]/,
+    trigger: /[↑↓▲▼♭′·^⁻⁰⁴-⁹ᵏⁿˣ]|\d(?:\*\*|[eE]-)|10[-−]|[msghdLr][-−][123]/,
     rules: [
       [/(?<=\b(?:[A-Za-z]|[ck]m))\^2\b/g, '²'],
       [/(?:(?<=[ (=<]\d)e|(?<=[ (=<]\d\.\d{1,4})[eE])-0?(?=\d\d?\b(?!-))/g, ' × 10^-'], [/(?<=\d ?[x×] ?10)[-−](?=\d\b)|(?<=\.\d{1,3} ?[x×] ?10)[-−](?=\d)/g, '^-'],
-      [/\b(?<=\d ?(?:[A-Za-zµμ⁻¹²³]{1,7} ){0,3})([A-Za-z]{1,5})⁻¹(?![⁰¹²³⁴-⁹])/g, 'per $1'],
+      // A unit with a negative exponent is a rate.
+      [/[ ·]?(c?m|s|h|d|kg|g|m?L|yr)(?:[-−]([123])|⁻([¹²³]))(?![\d⁰¹²³⁴-⁹])(?<=\d ?[A-Za-zµμ]{1,5}[ ·](?:\w{1,2}[-−⁻].[ ·]?){1,3})/g, ({ groups: [unit, ...exponent] }) => `/${unit}${RATE_EXPONENTS[exponent.join('').normalize('NFKC')]}`],
+      [/\b(?<=\d ?(?:[A-Za-zµμ⁻¹²³/]{1,9} ){0,3})([A-Za-z]{1,5})⁻¹(?![⁰¹²³⁴-⁹])/g, 'per $1'],
       [/(?<=\b[a-z])[⁰⁴-⁹ᵏⁿˣ]|(?<=[a-z])⁻[¹²³⁴-⁹]/g, ({ text }) => ` to the power of ${text.normalize('NFKC')}`],
       [/(?<=[\d)]|\b[A-Za-z]{1,2})\^(?=-?[\w(])|(?<=\d)(?: \^ |\*\*)(?=\d)/g, ' to the power of '],
       [/[↑▲](?= ?[\d.]{1,8}%)|(?<=\w )↑(?= (?!arrow|key)\w)/g, ' up '], [/[↓▼](?= ?[\d.]{1,8}%)|(?<=\w )↓(?= (?!arrow|key)\w)/g, ' down '],
@@ -93,7 +47,7 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
       [/\bc\/o\b/g, 'care of'],
       [/\bh\/t\b/gi, 'hat tip'],
       [/\bn\/a\b/gi, 'not applicable'],
-      [/\by\/y\b/gi, 'year over year'],
+      [/\by\/y\b/gi, 'year over year'], [/\bq\/q\b/gi, 'quarter over quarter'], [/(?<=% )m\/m\b/gi, 'month over month'],
       [/\bb&w\b|\bB&W(?= (?:film|image|photo|picture|print))/g, 'black and white'],
       [/\bf\/(?=\d)/g, 'f '],
       [/(?<![\w/])\/?([ru])\/(?=[A-Za-z]\w\w)/g, '$1 slash '],
@@ -117,13 +71,16 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
     ],
   },
   { trigger: /__/, rules: [[/(?<=[a-z,:] ?)_{3,80}(?=[ .,?!”"])/g, ' blank']] },
-  // British copy writes "No 10" without a full stop.
-  { trigger: / No \d/, rules: [[/(?<=[a-z\d,] )No(?= \d{1,3}\b(?![.,]\d|[%-]))/g, 'Number']] },
+  // British copy writes "No 10" without a full stop. A "no." after a verb ends a sentence.
+  { trigger: / No \d|no\. ?\d/, rules: [[/(?<=\(|[,–—] |[A-Z][a-z]{2,20} )no\. ?(?=\d)/g, 'number '], [/(?<=[a-z\d,] )No(?= \d{1,3}\b(?![.,]\d|[%-]))/g, 'Number']] },
   // A command's option, and a stock's symbol.
   { trigger: /--[a-z]|\$[A-Z]/, rules: [[/(?<=^|[ (“"])--(?=[a-z]{2})(?!.{0,80}\w-- )/g, 'dash dash '], [/\$(?=[A-Z]{2,})/g, '']] },
   // A price level.
   { trigger: /\$[$)]/, rules: [[/(?<=\(|: )\${1,5}(?=[).,]|$)/g, ({ text }) => `price level ${text.length}`], [/(?<![\w$])\${2,5}(?![\w$])/g, ({ text }) => `${text.length} dollar signs`]] },
   { trigger: /FY/, rules: [[/\bFY ?['’]?(?:20)?([0-4]\d)\b/g, 'fiscal year 20$1']] },
+  // A quarter or a half of a year: "2Q25", "Q2'25".
+  { trigger: /[1-4][QH]|[QH][1-4]['’]/, rules: [[/\b(?:([1-4])([QH])['’]?|([QH][1-4])['’])(?:20)?([12]\d)\b/g, '$2$1$3 20$4']] },
+  { trigger: /° ?[NSEW]/, rules: [[/° ?([NSEW])\b/g, ({ groups: [letter = ''] }) => ` degrees ${DIRECTION_NAMES[letter]}`]] },
   {
     trigger: /\bSt\b|\d [NSEW]\b/,
     rules: [

@@ -13,6 +13,13 @@ const FRACTION_NAMES: Record<string, string> = {
   '1/5': 'ein Fünftel', '1/8': 'ein Achtel',
 };
 
+// prettier-ignore
+const ADJECTIVE_STEMS: Record<string, string> = {
+  sog: 'sogenannt', ehem: 'ehemalig', hl: 'heilig', dt: 'deutsch', ev: 'evangelisch', evang: 'evangelisch',
+  kath: 'katholisch', stellv: 'stellvertretend', stv: 'stellvertretend', kant: 'kantonal', eidg: 'eidgenössisch',
+};
+const WEAK_ENDING_PREFIX_PATTERN =
+  /(?:\b(?:[Aa]m|aus|[Bb]eim?|[Dd]e[mns]|[Ee]ine[mnrs]|[Ii][mn]|[Mm]it|[Vv]o[mn]|[Zz]u[mr]?)|\b(?:an|auf|aus|bei|[Ii]n|mit|nach|von|[A-Z]\S+) der) $/;
 /** "3.5." is also a version or a section at the end of a sentence. */
 const DATE_PREFIX_PATTERN =
   /(?:\b(?:[Aa][bm]|bis|de[mn]|[Ss]eit|[Vv]om|zum|\w+tag,?|Mittwoch,?|Stand:?) |\()$/;
@@ -46,6 +53,14 @@ function expandName(names: string[], match: RuleMatch): string {
   return `${names.find((name) => name.startsWith(prefix))}${getFinalStop(match)}`;
 }
 
+/** The word before an adjective shows most of its endings, without the gender of its noun. */
+function readAdjective({ groups: [abbreviation = ''], before, after }: RuleMatch): string {
+  const stem = ADJECTIVE_STEMS[abbreviation.toLowerCase()];
+  if (/\b[Ee]in $/.test(before)) return `${stem}er`;
+  const isPlural = /\b[Dd]ie $/.test(before) && /^ \S+(?:en|s)\b/.test(after);
+  return `${stem}${isPlural || WEAK_ENDING_PREFIX_PATTERN.test(before) ? 'en' : 'e'}`;
+}
+
 function readSingleMagnitude({ groups: [suffix], before }: RuleMatch): string {
   const isDative = /\b(?:ab|bei|mit|von|zu) (?:etwa |fast |knapp |rund |über )?$/i.test(before);
   return `${isDative ? 'einer' : 'eine'} ${suffix === 'io' ? 'Million' : 'Milliarde'}`;
@@ -77,6 +92,10 @@ export const GERMAN_RULES: RuleSet[] = [
     ],
   },
   {
+    trigger: /[gmlhtv]\. /,
+    rules: [[/\b(?<!\.)([Ss]og|ehem|[Hh]l|dt|ev|evang|kath|stellv|stv|kant|eidg)\.(?= [„"»]?[A-ZÄÖÜ]|(?<=og\.) )(?<!\d hl\.)/g, readAdjective]],
+  },
+  {
     trigger: /\d/,
     rules: [
       [/(?<=\d)[.,][-–]{1,2}(?![\d\w])|(?<=\d)['’](?=\d{3}\b)/g, ''],
@@ -85,6 +104,7 @@ export const GERMAN_RULES: RuleSet[] = [
       [/\b(Jan|Febr?|Apr|Aug|Sept?|Okt|Nov|Dez)\b(?:(?<=(?:\d\.|ab|bis|Ende|Anfang|Mitte|von) \w+)(?<!Jan)\.?|(?<=\d\. Jan)\.|\.?(?= \d{4}))/g, (match) => expandName(MONTH_NAMES, match)],
       [/\b(Mo|Di|Mi|Do|Fr|Sa|So)(?:\.?[,:]|(?<!Fr)\.|\.(?= \d\d?\. ))(?= (?:\d|und|bis|von|ab ))/g, (match) => `${expandName(DAY_NAMES, match)}${match.text.replace(/^\w+\.?/, '')}`],
       [/\b0(?=\d\. [JFMASOND][a-zä]{2})(?<![\d.,:]0)/g, ''],
+      [/(?<=:\d\)? )n\. ?V\./g, 'nach Verlängerung'], [/(?<=:\d )i\. ?E\./g, 'im Elfmeterschießen'],
       [/\b(?<!:)(\d{1,3}):(\d{1,3})\b(?![:,]\d| Uhr)/g, readScore],
       [/(?<=\d) ?(?:\.{3}|…) ?(?=\+?\d)/g, ' bis '],
       [/\b(?<![/.,])\d\/\d\b(?!\/)/g, ({ text }) => FRACTION_NAMES[text] ?? null],

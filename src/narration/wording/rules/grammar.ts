@@ -20,8 +20,8 @@ const QUANTIFIER_PATTERN =
   /^ (?:additional|combined|cool|estimated|extra|final|first|full|further|good|last|mere|next|other|remaining|reported|staggering|whopping)$/;
 /** The first half of a range or of a dimension, as in "a 4 by 8 ft bed". */
 const LEADING_QUANTITY_PATTERN = /\d[\d.,]{0,12}(?: ?[a-z.]{1,12})? (?:by|to|–) $/;
-/** The same quantity in another unit, as in "a 10 km (6-mile) walk". */
-const CONVERSION_PATTERN = /^ \([$£€]?\d[^()]*\)/;
+/** The second half of a dimension, or the same quantity in another unit: "a 10 km (6-mile) walk". */
+const TRAILING_QUANTITY_PATTERN = /^ \([$£€]?\d[^()]*\)|^ by [\d.]+ ?[a-z]{1,4}\b\.?/;
 
 /** The English words that are neither a noun that a quantity describes nor an adjective before it. */
 const FUNCTION_WORDS = new Set(
@@ -45,7 +45,9 @@ export function buildNumberPattern(suffix: string): RegExp {
 }
 
 export function precedesNoun({ after }: RuleMatch): boolean {
-  const word = /^ ["“]?([a-z\d]+)/.exec(after.replace(CONVERSION_PATTERN, '').toLowerCase())?.[1];
+  const word = /^ ["“]?([a-z\d]+)/.exec(
+    after.replace(TRAILING_QUANTITY_PATTERN, '').toLowerCase(),
+  )?.[1];
   return word !== undefined && !FUNCTION_WORDS.has(word) && !word.endsWith('ly');
 }
 

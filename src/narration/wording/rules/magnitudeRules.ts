@@ -16,6 +16,8 @@ const NAME_PATTERN =
   /^(?:401k|[48]k (?!followers|stars|steps|subscribers|users|views)|3M (?:customers|employees|shares|workers))/i;
 /** "1.6M", "50k" and "236k" count the word that follows, unless they name a race or a product. */
 const COUNT_PATTERN = /^(?:\d+\.\d+[kKMB]\b(?! [A-Z])|(?:[2-9][05]|\d{3})[kK] (?![A-Z][a-z]))/;
+const ESTIMATE_PREFIX_PATTERN =
+  /\b(?:about|almost|approximately|around|nearly|over|roughly|than) $/i;
 const NAME_PREFIX_PATTERN = /\b(?!About|Almost|Nearly|Only|Over)[A-Z][a-z]+ $/;
 const RACE_OR_VIDEO_PATTERN =
   /\b(?:camera|display|distance|marathon|race|ran\b|resolution|run|screen|trail|ultra|video)/i;
@@ -30,7 +32,11 @@ function readLetter({ text, groups, before, after }: RuleMatch): string | null {
   if (NAME_PATTERN.test(text + after)) return null;
   const canBeName = NAME_PREFIX_PATTERN.test(before) || RACE_OR_VIDEO_PATTERN.test(before + after);
   const isCount =
-    COUNTED_NOUN_PATTERN.test(after) || (COUNT_PATTERN.test(text + after) && !canBeName);
+    COUNTED_NOUN_PATTERN.test(after) ||
+    (ESTIMATE_PREFIX_PATTERN.test(before) &&
+      /^(?![2458][kK]|10[kK]).*[^m]$/.test(text) &&
+      !canBeName) ||
+    (COUNT_PATTERN.test(text + after) && !canBeName);
   if (isCount) return formatQuantity(number, letter);
   if (COLOR_TEMPERATURE_PATTERN.test(text)) return `${number} kelvin`;
   const isLength = LENGTH_SUFFIX_PATTERN.test(after) || LENGTH_PREFIX_PATTERN.test(before);

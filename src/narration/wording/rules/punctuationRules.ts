@@ -7,10 +7,12 @@ const ASIDE_PATTERN =
 // prettier-ignore
 export const PUNCTUATION_RULES: RuleSet[] = [
   {
-    trigger: /[*`#@<>~_|=+^\\¦丨｜ᐅᐊ·›•※\u2190-\u2bff]|[-–—]{2}|::/,
+    trigger: /[*`#@<>~_|=+^\\¦丨｜＝ᐅᐊ·›•※\u2190-\u2bff]|[-–—]{2}|::/,
     rules: [
       [/(?<=\d) ?\* ?(?=\d)/g, ' × '],
       [/(?<=\d) ?~ ?(?=\d)/g, '–'],
+      // Japanese and Korean news set off an apposition with an equals sign.
+      [/[=＝](?=[\u3040-\u30ff\uac00-\ud7a3])|＝(?=[\u4e00-\u9fff])/g, ', '],
       // The words of a hashtag or a handle.
       [/(?<![\w&À-ӿ])[#@]([A-Za-z]\w*)/g, ({ groups: [tag = ''] }) => tag.replace(/(?<=\w[a-z])(?=[A-Z\d])/g, ' ')],
       [/(?<=[a-z])`(?=(?:s|t|ll|re|ve)\b)/g, '’'],

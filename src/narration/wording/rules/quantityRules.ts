@@ -6,7 +6,7 @@ const MAX_QUOTATION_LENGTH = 500;
 const MAX_PERCENTAGE_POINT_COUNT = 30;
 
 const TEMPERATURE_PATTERN =
-  /bake|boil|cold|cook|cool|fever|freez|heat|hot\b|oven|roast|temp|warm|\d[CF] ?[()]/i;
+  /bake|boil|cold|cook|cool|fever|freez|heat|hot\b|oven|roast|temp|warm|\b(?:highs?|lows?) of|\d[CF] ?[()]/i;
 const MATCH_PATTERN = /\b(?:card|goal|half|header|lead|minute|penalty|scor|sub)/i;
 const RATE_CONTEXT_PATTERN = /\b(?:cut|hike|margin|rate|spread|yield)/i;
 const COMPARISON_PATTERN = /^ (?:(?!developer|engineer|multiplier)[a-z]+er|more|less|as|the)\b/i;
@@ -94,8 +94,8 @@ export const QUANTITY_RULES: RuleSet[] = [
       // In a range of ratios, hyphens show which numbers belong together.
       [/\b(\d\d?):1( to | and |[-–])(\d\d?):1\b/g, ({ groups: [low, joiner = '', high] }) => `${low}-to-1${joiner.includes('and') ? joiner : ' up to '}${high}-to-1`],
       // After a capitalized word, such a pair is a chapter and a verse.
-      [/\b1:1\b(?![:.–-]\d)(?<![A-Z][a-z]{1,20} 1:1)/g, 'one-to-one'],
-      [buildNumberPattern(':(\\d|1?000?(?<!:00))(?![\\w:–-]|\\.\\d)(?<!(?:[A-Z][a-z]{1,20} |[:;])[\\d,]{1,20}:\\d+)'), '$1 to $2'],
+      [/\b1:1\b(?![:.,–-]\d)(?<![A-Z][a-z]{1,20} 1:1)/g, 'one-to-one'],
+      [buildNumberPattern(':(\\d(?:\\d{0,2},000)?|1?000?(?<!:00))(?![\\w:–-]|\\.\\d)(?<!(?:[A-Z][a-z]{1,20} |[:;])[\\d,]{1,20}:\\d+)'), '$1 to $2'],
     ],
   },
   {

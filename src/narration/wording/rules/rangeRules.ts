@@ -98,6 +98,8 @@ export function buildRangeRules(language: PhraseLanguage): RuleSet[] {
         [/\b(\d{4}) ?[-–] ?(?=[Pp]resent\b)/g, `$1 ${LINKING_WORDS.to[language]} `],
         [TIME_RANGE_PATTERN, (match) => joinRange(match.groups.join(''), match)],
         [RANGE_PATTERN, readRange],
+        // Two shares of a vote.
+        [/(?<=\d%)[-–](?=[\d.]{1,5}%)/g, language === 'en' ? ' to ' : '$&'],
       ],
     },
   ];

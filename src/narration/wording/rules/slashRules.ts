@@ -79,6 +79,7 @@ export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
       trigger: /\//,
       rules: [
         [RATE_PATTERN, readRate],
+        [/\bt\/m\b/g, language === 'nl' ? 'tot en met' : '$&'],
         // A season or a financial year.
         [
           /\b(?<!\/)((19|20)\d\d)\/(?:\2)?(\d\d)\b(?!\/)/g,

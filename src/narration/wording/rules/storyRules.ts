@@ -61,11 +61,13 @@ const buildSectionNumberRules: StoryRuleBuilder = (story) => {
   };
 };
 
-/** "40m" is a length or a count, and "60C" a temperature or a name. */
+/** "40m" is a length or a count, "60C" a temperature or a name, and "50p" a price or a frame rate. */
 const buildUnitLetterRules: StoryRuleBuilder = (story) => {
   const hasLengths = buildStoryTest(story, /\d (?:centi|kilo|milli)?met(?:er|re)/);
   const hasMillions = buildStoryTest(story, /\d [mb]illion/);
   const hasTemperatures = buildStoryTest(story, /temperature|\d degrees|\bheat/i);
+  const hasPounds = buildStoryTest(story, /£|illion pound/);
+  const hasVideoModes = buildStoryTest(story, /1080p|[468]K/);
 
   function readLetterM(match: RuleMatch): string | null {
     const [number] = match.groups;
@@ -85,10 +87,15 @@ const buildUnitLetterRules: StoryRuleBuilder = (story) => {
   }
 
   return {
-    trigger: /\d[mCF]\b/,
+    trigger: /\d[mpCF]\b/,
     rules: [
       [/(?<![^\s(])(\d[\d.,]{0,8})m\b(?![/'’-]| \d)/g, readLetterM],
       [/(?<![^\s(])(\d{2,3}(?:\.\d)?|\d\.\d)([CF])\b(?![/'’+#-])/g, readTemperature],
+      [
+        /(?<![^\s(])(\d{1,3}(?:\.\d\d?)?)p\b(?!\.m)/g,
+        ({ groups: [number] }) =>
+          hasPounds() && !hasVideoModes() && number !== '1' ? `${number} pence` : null,
+      ],
     ],
   };
 };

@@ -71,7 +71,7 @@ function isUnit(
     case 's':
       // The letter also makes a plural: "in her 20s", "two 747s".
       return (
-        !/^\d*0$|^\d{3}/.test(number) &&
+        !/^[\d,]*0$|^\d{3}/.test(number) &&
         (DURATION_PREFIX_PATTERN.test(before) || DURATION_SUFFIX_PATTERN.test(after))
       );
     case 'st':
@@ -131,13 +131,20 @@ export function buildUnitRules(language: PhraseLanguage): RuleSet[] {
   }
 
   function readDimension({ groups: [size], after }: RuleMatch): string {
+    // Portuguese writes a score as "2 x 1".
+    if (
+      language === 'pt' &&
+      /^\d \d\b(?![.,]\d| ?[cm]?m\b| metros)(?<!4 4)/.test(`${size} ${after}`)
+    ) {
+      return `${size} a `;
+    }
     return `${size} ${LINKING_WORDS[FACTOR_PATTERN.test(after) ? 'times' : 'by'][language]} `;
   }
 
   return [
     { trigger: /[xX×] ?\d/, rules: [[DIMENSION_PATTERN, readDimension]] },
     // "1h30m".
-    { trigger: /h\d/, rules: [[/\b(\d\d?h)(\d\d?)m(?:in)?\b/g, '$1 $2 min']] },
+    { trigger: /h ?\d/, rules: [[/\b(\d\d?h) ?(\d\d?)m(?:in)?\b/g, '$1 $2 min']] },
     { trigger: /[\d¼-¾⅓-⅞]/, rules: [[unitPattern, readUnit]] },
     { trigger: /[a-z] \(/, rules: [[/ \(([A-Za-zµ²³/]{1,5})\.?\)/g, removeRepeatedSymbol]] },
   ];

@@ -50,7 +50,7 @@ export const ABBREVIATION_NAMES: Record<PhraseLanguage, AbbreviationNames> = {
       mtl: 'monatlich', tägl: 'täglich', ehem: 'ehemals', allg: 'allgemein', lt: 'laut', incl: 'inklusive',
       bzw: 'beziehungsweise', bspw: 'beispielsweise', bzgl: 'bezüglich', ca: 'circa', etc: 'et cetera',
       usw: 'und so weiter', evtl: 'eventuell', ggf: 'gegebenenfalls', ggü: 'gegenüber', inkl: 'inklusive',
-      exkl: 'exklusive', zzgl: 'zuzüglich', sog: 'sogenannte', vgl: 'vergleiche', mind: 'mindestens',
+      exkl: 'exklusive', zzgl: 'zuzüglich', vgl: 'vergleiche', mind: 'mindestens',
       insb: 'insbesondere', geb: 'geboren', engl: 'englisch', Hrsg: 'Herausgeber', Jh: 'Jahrhundert',
       Mio: 'Millionen', Mrd: 'Milliarden', Tsd: 'Tausend', MwSt: 'Mehrwertsteuer', Str: 'Straße',
       'i.V.m': 'in Verbindung mit', 'i.S.d': 'im Sinne des', 'i.S.v': 'im Sinne von', 'i.H.v': 'in Höhe von', 'a.F': 'alte Fassung',

@@ -69,7 +69,7 @@ export const CODE_SYMBOL_NAMES: Record<string, Translations> = {
 /** Between operands, these are read by their meaning. */
 // prettier-ignore
 export const CODE_OPERATOR_NAMES: Record<string, Translations | undefined> = {
-  '!': LINKING_WORDS.not, '&&': LINKING_WORDS.and, '||': LINKING_WORDS.or,
+  '!': LINKING_WORDS.not, '-': LINKING_WORDS.minus, '&&': LINKING_WORDS.and, '||': LINKING_WORDS.or,
   '!=': LINKING_WORDS.differsFrom, '<=': LINKING_WORDS.atMost, '>=': LINKING_WORDS.atLeast,
 };
 
