@@ -1,7 +1,12 @@
+import { meanBy } from 'es-toolkit/math';
+import { countWords } from '../../utils/countWords';
+
 /** No list with fewer rows is too long to hear. */
 export const MIN_ROW_COUNT = 6;
 const MIN_GRID_CELL_COUNT = 8;
 const MIN_SCHEDULE_ROW_COUNT = 12;
+const MIN_LOG_ROW_COUNT = 20;
+const MAX_HANDLE_WORD_COUNT = 3;
 const MIN_ROSTER_ROW_COUNT = 40;
 /** In rows that fill in one template, at most this share of the words is distinct. */
 const MAX_TEMPLATE_WORD_FRACTION = 0.3;
@@ -11,7 +16,9 @@ const FIGURE_PATTERN =
   /^(?=.*(?:[$£€%]|\d ?\/ ?(?:5|10|100)$|out of|^\d\.\d$))(?:[^a-z]|out of|to)+$/i;
 /** A user name, a code name, a symbol of a program or a hash. */
 const IDENTIFIER_PATTERN =
-  /(?:^|[ (])(?:@\w|[a-z]+\d+[a-z\d]*\b|[a-z]{2,}[A-Z][a-z]|[\da-f]{7,}\b)|[a-z]_[a-z]|\w::\w|\(#\d+\)/;
+  /(?:^|[ (])(?:@\w|[a-z]+\d+[a-z\d]*\b|[a-z]{2,}[A-Z][a-z]|[\da-f]{7,}\b)|[a-z]_[a-z]|\w::\w|\(#\d+\)|#\d{3}|\bCommit\./;
+/** At least three fields in a row that is no sentence. */
+const COLUMNS_PATTERN = / [-–|·] [^.]{1,40} [-–|·] .*[^.!?]$/;
 const MONTH = '(?:jan|feb|m[aä]r|apr|ma[iy]|jun|jul|aug|sep|o[ck]t|nov|de[cz])';
 /** A day and its month, in either order, after at most a weekday. */
 const DATED_ROW_PATTERN = new RegExp(
@@ -38,17 +45,36 @@ export function classifyRows(rows: string[], isMainText: boolean): 'table' | 'li
   if (rows.length < MIN_ROW_COUNT) return null;
   const figureFraction = getMatchFraction(rows, FIGURE_PATTERN);
   if (rows.length >= MIN_GRID_CELL_COUNT && figureFraction >= 1 / 3) return 'table';
-  if (getMatchFraction(rows, IDENTIFIER_PATTERN) >= 1 / 2) return 'list';
-
-  // The rows of a timeline are sentences.
-  const isSchedule =
-    getMatchFraction(rows, /[a-z]{3}\.$/) < 1 / 2 &&
-    getMatchFraction(rows, DATED_ROW_PATTERN) >= 3 / 4 &&
-    (rows.length >= MIN_SCHEDULE_ROW_COUNT ||
-      getDistinctWordFraction(rows) <= MAX_TEMPLATE_WORD_FRACTION);
   const isRoster =
     rows.length >= MIN_ROSTER_ROW_COUNT &&
     !isMainText &&
     getMatchFraction(rows, NAME_PATTERN) >= 3 / 4;
-  return isSchedule || isRoster ? 'list' : null;
+  return isRoster || isIdentifierList(rows) || isSchedule(rows) ? 'list' : null;
+}
+
+/** A few changes that are described in words are worth hearing, whatever their ticket numbers. */
+function isIdentifierList(rows: string[]): boolean {
+  const identifierFraction = getMatchFraction(rows, IDENTIFIER_PATTERN);
+  if (identifierFraction < 1 / 4) return false;
+  if (getMatchFraction(rows, COLUMNS_PATTERN) >= 1 / 3) return true;
+  return (
+    identifierFraction >= 1 / 2 &&
+    (rows.length >= MIN_LOG_ROW_COUNT || meanBy(rows, countWords) <= MAX_HANDLE_WORD_COUNT)
+  );
+}
+
+/** The dated rows of a timeline are sentences. */
+function isSchedule(rows: string[]): boolean {
+  return (
+    getMatchFraction(rows, DATED_ROW_PATTERN) >= 3 / 4 &&
+    getMatchFraction(rows, /[a-z]{3}\.$/) < 1 / 2 &&
+    (rows.length >= MIN_SCHEDULE_ROW_COUNT ||
+      getDistinctWordFraction(rows) <= MAX_TEMPLATE_WORD_FRACTION)
+  );
+}
+
+/** Whether `text` ends as the row of a table does: with a border, or with four bare numbers. */
+export function isTableRow(text: string): boolean {
+  if (text.startsWith('|')) return text.endsWith('|');
+  return /\d/.test(text.slice(-1)) && /(?: (?:[–—] )?[-+]?[\d.]+){4}$/.test(text.slice(-40));
 }

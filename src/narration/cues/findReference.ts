@@ -28,6 +28,7 @@ const getPatterns = memoize((language: string) => {
     suffix: new RegExp(`^(?: [a-z]+(?:ed|wn))? (?:(${above})|(${below}))${WORD_END}(?!${OBJECT})`),
     pointer: compileWords(words.pointers),
     comment: compileWords(words.comments),
+    directive: new RegExp(`^(?:and )?(?:${words.directives})${WORD_END}`),
     announcement: compileWords(words.announcements),
   };
 });
@@ -73,4 +74,10 @@ export function findNamedKind(text: string, language: string): ReferentKind | un
 /** Whether `sentence` promises something, as "Here are the fares." does. */
 export function isAnnouncement(sentence: string, language: string): boolean {
   return getPatterns(language)?.announcement.test(normalizeText(sentence)) ?? false;
+}
+
+/** Whether `sentence` starts by sending the reader somewhere, as "Watch the launch." does. */
+export function isDirective(sentence: string, language: string): boolean {
+  const opening = normalizeText(sentence.slice(0, QUALIFIER_LENGTH));
+  return getPatterns(language)?.directive.test(opening) ?? false;
 }

@@ -34,6 +34,9 @@ const EMBED_HEADING_PATTERN =
   /^(?:\w+ )?(?:videos?|audio|gallery|galerie|map|poll|notes|nutrition)$/i;
 /** "3. Troon" or "Step 3:", whose absence would be a gap in the count. */
 const NUMBERED_PATTERN = /^(?:#?\d+[.):]|\S+ #?\d+(?:[.):]|$| [–—-]))/;
+const SOURCE_PATTERN = /^(?:sources?|quellen?|fuentes?|font[ei]|bron) ?:/i;
+/** A period, a unit or a breakdown. A credited photo can also follow the heading of a section. */
+const CHART_TITLE_PATTERN = /\b(?:19|20)\d\d\b|%| (?:by|per|vs\.?) [a-z]/;
 
 function isData(block: Block | undefined): boolean {
   return block?.type === 'table' || block?.type === 'code';
@@ -65,9 +68,7 @@ export function isEmptyHeading(
   const { block } = paragraph;
   const { skippedBlocks, next, followsProse, hasMutedContent } = context;
   if (!isHeading(block)) return false;
-  if (next && !isHeading(next)) {
-    return skippedBlocks[0]?.type === 'note' && EMBED_HEADING_PATTERN.test(block.text);
-  }
+  if (next && !isHeading(next)) return isInsetTitle(block, skippedBlocks);
   if (next && block.tag !== 'p' && (next.tag === 'p' || next.tag > block.tag)) return false;
   const isAppendix = !next && followsProse;
   if (isAppendix || !skippedBlocks.some(isMedia)) return headsNothing(paragraph, context);
@@ -78,6 +79,14 @@ export function isEmptyHeading(
   if (outline.dataHeadings.has(paragraph)) return true;
   if (!hasMutedContent && skippedBlocks.some((other) => hasCue(other, false))) return false;
   return !outline.isMostlyHeadings && isMediaTitle(paragraph, context);
+}
+
+/** Whether `heading` belongs to an unheard box or chart, and not to the prose that resumes after it. */
+function isInsetTitle(heading: TextBlock, [content, credit]: Block[]): boolean {
+  if (content?.type === 'note') return EMBED_HEADING_PATTERN.test(heading.text);
+  if (content?.type !== 'image' || heading.tag !== 'p') return false;
+  const creditText = credit?.type === 'text' ? credit.text : content.image.caption.text;
+  return SOURCE_PATTERN.test(creditText) && CHART_TITLE_PATTERN.test(heading.text);
 }
 
 /** Whether the headings of the same level that follow `heading` are parts of its section. */
@@ -130,8 +139,14 @@ function headsNothing(
     sentences.length === 1 &&
     block.text.length >= MIN_BANNER_LENGTH &&
     /\w[.!]$/.test(block.text);
+  const isUnanswered =
+    block.text.endsWith('?') &&
+    blockIndex >= STANDFIRST_BLOCK_COUNT &&
+    !NUMBERED_PATTERN.test(block.text) &&
+    (next.tag < block.tag || next.text.endsWith('?'));
   return (
     hasLostContent ||
+    isUnanswered ||
     isTeaser ||
     isBanner ||
     EMBED_HEADING_PATTERN.test(block.text) ||

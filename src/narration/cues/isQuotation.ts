@@ -36,8 +36,9 @@ const LABEL_PATTERN = /^\w\S{0,30}(?: \S{1,30}){0,5}(?::\s|[a-z]\n)/;
 const ELISION_PATTERN = /[[(](?:…|\.{3})[\])]/;
 const REPORTING_PATTERN =
   /\b(?:sa(?:id|ys?)|wr[io]tes?|told|asked|add(?:ed|s)|note[ds]|explain\w*|state[dms]\w*|argue[ds]|report(?:s|ed)|puts? it|reads|quot\w+|according|words|sagte?|schr(?:eibt|ieb)|erklärte?|heißt es|zit(?:at|iert)|laut|écrit|déclar\w+|selon|dijo|escrib\w+|según|scrive|detto|disse|afirm\w+|zegt|schrijft|volgens)\b/i;
-/** A list's marker that is written as text. */
-const MARKER_PATTERN = /^[1Aa][.)] /;
+const FULL_NAME_PATTERN = / [A-Z][a-z]+ [A-Z][a-z]/;
+/** A list's marker that is written as text, or the emoji of a callout. */
+const MARKER_PATTERN = /^(?:[1Aa][.)] |[\u2139\u2600-\u27bf\ud83c-\ud83e])/;
 /** An equation, in a text that has no two words in a row. */
 const FORMULA_PATTERN = /^(?![^\n]{0,40}[a-z]{3} [a-z]{3})[^\n=]{1,40}=/;
 
@@ -54,6 +55,7 @@ export function isQuotation(quote: BlockQuote): boolean {
   const isBox =
     blocks[0]?.tag !== 'p' || blocks.every(isInList) || MARKER_PATTERN.test(writtenText);
   if (isBox) return isReported;
+  if (blocks.every(isBold)) return isReported || FULL_NAME_PATTERN.test(previous?.text ?? '');
   if (!previous) return !LABEL_PATTERN.test(text);
   if (isReported || /[:：,…?]$/.test(previous.text) || getQuoteId(previous) !== undefined) {
     return true;
@@ -68,4 +70,8 @@ export function isQuotation(quote: BlockQuote): boolean {
 
 function hasLink({ spans }: TextBlock): boolean {
   return spans.some(({ href }) => href !== null);
+}
+
+function isBold({ spans }: TextBlock): boolean {
+  return spans.every(({ marks }) => marks.includes('strong'));
 }

@@ -5,6 +5,9 @@ import { getQuoteId, isCode } from '../omissions/paragraphs';
 const COMMANDS =
   'sudo|apt|apt-get|dnf|yum|pacman|brew|pkg|winget|choco|npm|npx|pnpm|pip3?|pipx|conda|rustup|cargo (?:add|build|install|new|run|test)|go (?:build|get|install|mod|run|test)|yarn (?:add|build|dev|install)|dotnet|mvn|gradle|git|docker|kubectl|terraform|gcloud|ollama|curl|wget|ssh|scp|rsync|mkdir|chmod|chown|cd|ls|rm|cp|mv|grep|systemctl|journalctl|python3?|ffmpeg';
 
+const TAB_PATTERN =
+  /^(?:bash|bun|c|c#|c\+\+|console|cpp|csharp|css|curl|dockerfile|go|html|java|javascript|js|json|jsx|kotlin|npm|php|plaintext|pnpm|powershell|python|ruby|rust|sh|shell|sql|swift|terminal|text|toml|ts|tsx|typescript|xml|yaml|yarn)$/i;
+
 const LINE_PATTERN = new RegExp(
   [
     // A shell command.
@@ -19,7 +22,7 @@ const LINE_PATTERN = new RegExp(
     // A line of markup.
     '^<(?:/[a-z]|[a-z][^>]*="|[a-z][^>]*>[^<]*</).*>$',
     // The start or the end of a body.
-    '^.*(?:\\{|\\w\\([^()]*\\);)$',
+    '^.*(?:\\{|; ?\\}|\\w\\([^()]*\\);)$',
     '^[)\\]}]+[;,]?$',
   ].join('|'),
 );
@@ -33,6 +36,12 @@ export function isSourceCode(block: TextBlock): boolean {
   if (block.listMarker !== null) {
     return /[ /]/.test(block.text) && isCode({ ...block, listMarker: null });
   }
+  if (block.text.includes('{\n') && block.text.endsWith('}')) return true;
   const lines = block.text.split('\n');
   return lines.filter((line) => LINE_PATTERN.test(line.trim())).length >= lines.length / 2;
+}
+
+/** Whether `block` could be the tab above a block of code, which names its language or its tool. */
+export function isCodeTab({ tag, text, containers }: TextBlock): boolean {
+  return tag === 'p' && containers.length === 0 && TAB_PATTERN.test(text);
 }

@@ -1,36 +1,59 @@
-import { findNamedKind, findReference } from './findReference';
+import type { TextBlock } from '../../articles/blocks';
+import { findNamedKind, findReference, isAnnouncement, isDirective } from './findReference';
+import type { ReferentKind } from './referenceWords';
 
 /** A longer sentence says something besides pointing. */
 const MAX_POINTER_LENGTH = 160;
 const MIN_STATEMENT_LENGTH = 30;
 
-/** "Here is a photo of the pier", "Watch the clip below" or "The table below lists the fares". */
-const MEDIA_POINTER_PATTERN =
-  /^(?:here(?:['’]s| is| are) |(?:below|above) (?:is|are) |pictured\b|(?:you can )?(?:watch|see|view|check out|take a look at|have a look at|refer to) )|^(?:the|this) (?:\S+ ){0,2}(?:below|above) (?:shows|lists|compares|summari[sz]es|illustrates|includes|outlines|gives|provides|breaks down)\b/i;
-/** "This chart compares the fares:" */
-const DESCRIPTION_PATTERN = /^(?:this|these|the following) .*:$/i;
+/** "The table below lists the fares." */
+const DESCRIPTION_PATTERN =
+  /^Th\w+ (?:\S+ ){0,2}(?:below|above) (?:shows|lists|compares|summari[sz]es|illustrates|includes|outlines|gives|provides|breaks down)\b/;
 /** A finding, which is worth hearing without its figure. */
 const FINDING_PATTERN = /\bthat\b|\d(?:%| percent)/;
-/** The number of characters at the start of a pointer in which it names its content. */
-const SUBJECT_LENGTH = 40;
+/** The number of words at the start of a pointer in which it names its content. */
+const SUBJECT_WORD_COUNT = 5;
 
 /** "You can download it here:" and its equivalents. */
 const LINK_POINTER_PATTERN =
-  /\b(?:available|buy|check|download|find|found|get|grab|listen(?= to| here)|order|read|register|see|sign up|try|view|watch|finde[nst]*|gibt es|lesen)\b[^:]{0,60} (?:here|hier):$|\blinks?\b[^:]{0,40}:$/i;
+  /\b(?:available|buy|check|download|find|found|get|grab|listen(?= to| here)|order|read|register|see|sign up|try|view|watch|finde[nst]*|gibt es|lesen|sehen)\b[^:]{0,60} (?:here|hier):$|\blinks?\b[^:]{0,40}:$/i;
+/** A lead-in that promises one exhibit, as opposed to a series of points. */
+const EXHIBIT_PATTERN =
+  /\b(?:like (?:this|so)|this (?:command|code|snippet|script)|here it is|here['’]s the (?:\w+ )?(?:code|output|result)|the following (?:command|code|line|snippet)s?|(?:add|paste|run) the following[^:]{0,60}|it out(?: below)?):$/i;
+/** Prose that starts so comes after an exhibit, and is not the exhibit itself. */
+const SEQUEL_PATTERN =
+  /^(?:Now|Then|Next|Once|After (?:that|this)|Finally|As you can see|Notice|Th(?:is|at) (?:will|should)|That['’]s it)\b/;
 /** ", which you can buy here:" or ", as Ames explains in this video:" */
 const POINTER_CLAUSE_PATTERN =
   /(?:,(["”]?) (?:which|as|and|so|like) [^,]{0,60}| as shown )\b(?:here|below|this(?: \w+)?|so):$/;
 
 /** Whether `sentence` does nothing but present a picture, a player or a table. */
-export function isMediaPointer(sentence: string): boolean {
+export function isMediaPointer(sentence: string, language: string): boolean {
   if (sentence.length > MAX_POINTER_LENGTH) return false;
-  if (!MEDIA_POINTER_PATTERN.test(sentence) && !DESCRIPTION_PATTERN.test(sentence)) return false;
-  if (FINDING_PATTERN.test(sentence)) return false;
-  const subject = sentence.slice(0, SUBJECT_LENGTH);
-  const kind = /^(?:below|above) /i.test(subject)
-    ? findNamedKind(subject, 'en')
-    : findReference(subject, 'en')?.kind;
-  return (kind !== undefined && kind !== 'code') || /^pictured/i.test(subject);
+  if (sentence.startsWith('Pictured')) return true;
+  const hasColon = sentence.endsWith(':');
+  if (isDirective(sentence, language)) {
+    const reference = findReference(sentence, language);
+    // "Check out the trailer:", but not "Here are some tips for better photos:"
+    const namesObject =
+      (hasColon || isAnnouncement(sentence, language)) &&
+      isMediaKind(findNamedKind(sentence.split(' ', SUBJECT_WORD_COUNT).join(' '), language));
+    return (namesObject || isMediaKind(reference?.kind)) && !FINDING_PATTERN.test(sentence);
+  }
+  if (!hasColon && !DESCRIPTION_PATTERN.test(sentence)) return false;
+  const subject = sentence.split(' ', SUBJECT_WORD_COUNT).join(' ');
+  return isMediaKind(findReference(subject, language)?.kind) && !FINDING_PATTERN.test(sentence);
+}
+
+/** Code can also be written as the next paragraph. */
+function isMediaKind(kind: ReferentKind | undefined): boolean {
+  return kind !== undefined && kind !== 'code';
+}
+
+/** Whether `leadIn` promises an exhibit that `next`, the block right after it, cannot be. */
+export function lacksExhibit(leadIn: string, next: TextBlock, sectionTag = 'h2'): boolean {
+  const endsSection = next.tag !== 'p' && next.tag <= sectionTag;
+  return (endsSection || SEQUEL_PATTERN.test(next.text)) && EXHIBIT_PATTERN.test(leadIn);
 }
 
 /** Whether `sentence` ends by presenting a link. */

@@ -16,23 +16,26 @@ export interface ReferenceWords extends Record<ReferentKind, string> {
   comments: string;
   /** These are as often about the prose that follows. */
   announcements: string;
+  /** These start a sentence that only sends the reader to its object. */
+  directives: string;
 }
 
 // prettier-ignore
 export const REFERENCE_WORDS: Record<string, ReferenceWords> = {
   en: {
-    image: '(?:image|picture|pic|photo|photograph|screenshot|screen ?grab|shot|snapshot|close-up|illustration|drawing|painting|sketch|rendering|mock-?up|animation|gif|meme|cartoon|comic|map|slide|slideshow|gallery|collage|diagram|schematic|flowchart|figure|exhibit)s?',
+    image: '(?:image|picture|pic|photo|photograph|screenshot|screen ?grab|shot|snapshot|close-up|illustration|drawing|painting|sketch|rendering|mock-?up|animation|gif|meme|cartoon|comic|map|slide|slideshow|gallery|collage|diagram|schematic|flowchart|exhibit)s?|figure|figures(?= \\d)',
     chart: '(?:chart|graph|graphic|infographic|plot|histogram|visuali[sz]ation)s?',
     table: 'tables?|matrix|spreadsheet',
-    video: '(?:video|clip|trailer|screencast|livestream|vlog)s?',
+    video: '(?:video|clip|trailer|screencast|livestream|player(?= above| below)|vlog)s?',
     audio: 'recordings?|playlists?',
     code: 'code|snippets?|listing',
     determiners: "this|these|following|next|accompanying|attached|today's|watch (?:my|our|the)|here(?:'s| is| are)(?: an?| the| my| our| some| another)?",
     above: 'above|previous|preceding',
     below: 'below',
     pointers: "like (?:this|so)\\W*$|looks? (?:\\w+ )?like this|as follows|^(?:take|have) a look|check (?:it|this) out|see for yourself|(?:see|seen|shown|pictured|illustrated|provided|examples?|look at [a-z ]{1,30}) below|^here(?:'s| is) (?:an?|the|my|our|what|how) .{0,40}(?:look(?:s|ed)?|example|result|data|timeline|view|final|finished)",
-    comments: '(?:see|seen|shown|pictured|illustrated|examples?|at the|in the) above|as (?:you|we) can see|^(?:here,? )?(?:you|we) can see (?:that|how|the)|^(?:notice|note) (?:how|the)|^notice that|^pictured|^(?:top|bottom) (?:left|right)|^(?:from|on the) left',
+    comments: '(?:see|seen|shown|pictured|illustrated|examples?|at the|in the) above|as (?:you|we) can see|^(?:here,? )?(?:you|we) can see (?:that|how|the)|^(?:notice|note) (?:how|the)|^notice that|^pictured|^(?:top|bottom) (?:left|right)|^(?:from|on the) left|in the foreground|[xy]-axis|^the (?:red|blue|green|orange|yellow|purple|gr[ae]y|dotted|dashed|shaded) (?:line|bar|dot|area|arrow|box|curve)s? (?:is|are|shows?|marks?|represents?|indicates?)',
     announcements: '^here|below(?! (?:\\W?\\d|(?:the|an?|its|their|y?our) ))|the following|(?:take|have) a look',
+    directives: "here(?:'s| is| are)|(?:below|above) (?:is|are)|(?:you can )?(?:also )?(?:watch|see|view|check out|listen to|browse|(?:click|flip|scroll|swipe) through|(?:take|have) a look at|refer to)",
   },
   de: {
     image: 'bild(?:er|ern)?|fotos?|screenshots?|aufnahmen?|zeichnung|skizze|karte|(?:bilder|foto)?galerie|impressionen',
@@ -47,6 +50,7 @@ export const REFERENCE_WORDS: Record<string, ReferenceWords> = {
     pointers: 'so aus\\W*$|^so s(?:ieht|ah|ehen) .{1,60} aus\\W*$|wie folgt|folgendermaßen|seht selbst|sehen sie selbst|unten (?:zu sehen|abgebildet)',
     comments: 'oben (?:zu sehen|abgebildet|im bild)|wie man (?:hier )?(?:sieht|sehen kann)|wie (?:ihr seht|sie sehen|du siehst)|^hier (?:sieht man|seht ihr|sehen sie)|^(?:im|auf dem) (?:bild|foto)',
     announcements: '^hier|folgende[mnrs]?',
+    directives: 'hier(?= (?:ist|sind|eine?|das|die|der|sehen|seht|geht|gibt) )|(?:sehen|schauen|hören|klicken) sie|seht|schaut',
   },
   fr: {
     image: "(?:image|photo|illustration|dessin|carte|galerie)s?|captures? d'écran",
@@ -61,6 +65,7 @@ export const REFERENCE_WORDS: Record<string, ReferenceWords> = {
     pointers: 'comme (?:ceci|suit)|ressemble à (?:ceci|ça)|voir ci-dessous',
     comments: 'voir ci-dessus|comme (?:on le voit|vous pouvez le voir)',
     announcements: '^voici|ci-dessous|suivante?s?',
+    directives: 'voici|regardez|découvrez|écoutez|retrouvez',
   },
   es: {
     image: 'imagen|imágenes|(?:foto|fotografía|captura|dibujo|mapa|galería)s?|ilustración',
@@ -75,6 +80,7 @@ export const REFERENCE_WORDS: Record<string, ReferenceWords> = {
     pointers: 'como sigue|se ve así|(?:ver|muestra) a continuación',
     comments: 'como (?:se puede|puedes|podemos) ver',
     announcements: '^aquí|a continuación|siguientes?',
+    directives: 'aquí (?:está|tienes|puedes ver)|mir[aáe]|vea|escuch[ae]',
   },
   it: {
     image: 'immagin[ei]|foto|fotografi[ae]|schermat[ae]|screenshot|disegno|mappa|galleria',
@@ -89,6 +95,7 @@ export const REFERENCE_WORDS: Record<string, ReferenceWords> = {
     pointers: 'come segue|(?:vedere|mostrato) (?:qui sotto|di seguito)',
     comments: 'come (?:si vede|(?:si può|potete|puoi) vedere)',
     announcements: '^ecco|qui sotto|di seguito|seguent[ei]',
+    directives: 'ecco|guarda(?:te)?|ascolta(?:te)?',
   },
   pt: {
     image: 'image(?:m|ns)|(?:foto|fotografia|captura|desenho|mapa|galeria)s?|ilustração',
@@ -103,6 +110,7 @@ export const REFERENCE_WORDS: Record<string, ReferenceWords> = {
     pointers: 'como segue|(?:veja|confira) (?:abaixo|a seguir)',
     comments: 'como (?:se pode|você pode|podemos) ver',
     announcements: '^aqui|^veja|^confira|a seguir|seguintes?',
+    directives: 'veja|confira|assista|ouça',
   },
   nl: {
     image: "afbeelding(?:en)?|foto(?:'s)?|plaatjes?|screenshots?|tekening|kaart|galerij",
@@ -117,5 +125,6 @@ export const REFERENCE_WORDS: Record<string, ReferenceWords> = {
     pointers: 'als volgt|er zo uit|(?:zie|kijk) hieronder|hieronder (?:zie je|te zien)',
     comments: 'zoals je (?:ziet|kunt zien)|hierboven (?:zie je|te zien)',
     announcements: '^hier|hieronder|volgende',
+    directives: 'bekijk|kijk|beluister|hier (?:is|zie je)',
   },
 };

@@ -9,8 +9,8 @@ import {
   type TextBlock,
 } from '../../articles/blocks';
 import { isHeading, isMostlyLink, listRuns, type SpokenParagraph } from '../omissions/paragraphs';
-import { classifyRows } from './classifyRows';
-import { isSourceCode } from './isSourceCode';
+import { classifyRows, isTableRow } from './classifyRows';
+import { isCodeTab, isSourceCode } from './isSourceCode';
 
 /** A short command, or the signature that heads an entry of a manual, is said in a few words. */
 const MAX_SPOKEN_CODE_LENGTH = 40;
@@ -31,16 +31,30 @@ export function replaceData(
   const isSpoken = ({ blockIndex }: SpokenParagraph): boolean =>
     newBlocks[blockIndex]?.type === 'text';
 
+  function hideParagraph({ block, blockIndex }: SpokenParagraph): void {
+    newBlocks[blockIndex] = { type: 'note', content: block };
+  }
+
   function replaceRun(run: SpokenParagraph[], replacement: Block | null): void {
-    if (!replacement) return;
-    for (const [index, { block, blockIndex }] of run.entries()) {
-      newBlocks[blockIndex] = index === 0 ? replacement : { type: 'note', content: block };
-    }
+    if (!run[0] || !replacement) return;
+    run.forEach(hideParagraph);
+    newBlocks[run[0].blockIndex] = replacement;
   }
 
   for (const run of listRuns(paragraphs, ({ block }) => isSourceCode(block))) {
     const code = listLines(run).join('\n');
     if (code.length > MAX_SPOKEN_CODE_LENGTH) replaceRun(run, { type: 'code', code });
+  }
+  for (const run of listRuns(paragraphs, ({ block }) => isCodeTab(block))) {
+    const nextIndex = (run.at(-1)?.blockIndex ?? 0) + 1;
+    const next = newBlocks[nextIndex];
+    if (next?.type === 'code' || (next?.type === 'text' && /^copy(?: code)?$/i.test(next.text))) {
+      run.forEach(hideParagraph);
+    }
+  }
+  for (const run of listRuns(paragraphs, ({ block }) => isTableRow(block.text))) {
+    const rows = listLines(run);
+    if (rows.length > 1) replaceRun(run, createTable(rows, 'table'));
   }
   const storyLength = measureLength(paragraphs);
   for (const run of listRuns(paragraphs, (item) => isSpoken(item) && hasRows(item.block))) {

@@ -1,9 +1,9 @@
 import { dropRightWhile } from 'es-toolkit/array';
 import type { Block, TextBlock } from '../../articles/blocks';
 import { countWords } from '../../utils/countWords';
-import { deliversContent } from '../cues/findExpectation';
+import { deliversContent, FIRST_ITEM_PATTERN } from '../cues/findExpectation';
 import { findReference, isAnnouncement } from '../cues/findReference';
-import { isLinkPointer, isMediaPointer, removePointerClause } from '../cues/pointers';
+import { isLinkPointer, isMediaPointer, lacksExhibit, removePointerClause } from '../cues/pointers';
 import { hasCue, isMedia } from '../describeSkippedBlocks';
 import type { Sentence } from '../listSentences';
 import { isCallToAction } from './matchBoilerplate';
@@ -73,7 +73,7 @@ function closeMutedLeadIn(
   block: TextBlock,
   { skippedBlocks, next, language }: ParagraphContext,
 ): string {
-  if (isMediaPointer(text)) return '';
+  if (isMediaPointer(text, language)) return '';
   const isDecoration =
     !skippedBlocks.some((other) => hasCue(other, false)) && deliversContent(block, next, language);
   if (isDecoration || !LEAD_IN_PATTERN.test(text)) return text;
@@ -88,17 +88,20 @@ function closeMutedLeadIn(
 
 function isEmptyLeadIn(
   text: string,
-  { skippedBlocks, next, sectionTag }: ParagraphContext,
+  { skippedBlocks, next, sectionTag, language }: ParagraphContext,
 ): boolean {
   if (skippedBlocks.some((block) => hasCue(block, false))) return false;
   if (PLAYER_POINTER_PATTERN.test(text)) return true;
   if (!skippedBlocks.some(isMedia)) {
-    if (isMediaPointer(text) && !(next && isInList(next) && /table|chart/.test(text))) return true;
-    if (isLinkPointer(text) && !(next && (isInList(next) || isLink(next)))) return true;
+    // A list can be the table, or the links, that the sentence presents.
+    const hasList = next !== undefined && (isInList(next) || FIRST_ITEM_PATTERN.test(next.text));
+    if (isMediaPointer(text, language) && (!hasList || text.startsWith('This '))) return true;
+    if (isLinkPointer(text) && !hasList && !(next && isLink(next))) return true;
   }
   const hasColon = LEAD_IN_PATTERN.test(text);
   const [content] = skippedBlocks;
   if (next && !content) {
+    if (hasColon && lacksExhibit(text, next, sectionTag)) return true;
     // Where the section ends, the content was a widget that the document does not have.
     if (!hasColon || next.tag === 'p' || /\b1\b/.test(next.text)) return false;
     return sectionTag

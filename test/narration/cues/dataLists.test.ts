@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit/math';
 import { classifyRows } from '../../../src/narration/cues/classifyRows';
-import { buildElements, buildList, listMiddleTexts } from './storyFixture';
+import { buildElements, buildList, CODE, listMiddleTexts } from './storyFixture';
 
 function buildRows(rowCount: number, buildRow: (name: string, index: number) => string) {
   return range(rowCount).map((index) =>
@@ -10,7 +10,7 @@ function buildRows(rowCount: number, buildRow: (name: string, index: number) => 
 
 test.each([
   ['code names', buildRows(6, (name, index) => `${name} - kr${index}x - maintainer: ames`)],
-  ['changes', buildRows(6, (name, index) => `Fix the ${name} driver (#${index})`)],
+  ['changes', buildRows(20, (name, index) => `Fix the ${name} driver (#${index})`)],
   ['tour dates', buildRows(12, (name, index) => `June ${index} – ${name} Town Hall`)],
   ['a weekly class', buildRows(8, (_name, index) => `May ${index} 12pm to 1pm Pier Hall Ann Ames`)],
   ['names', buildRows(40, (name) => `${name} Shipping`)],
@@ -23,6 +23,7 @@ test.each([
   ['a ranking', buildRows(50, (name, index) => `${index}. ${name} Shipping`)],
   ['a timeline', buildRows(15, (name, index) => `June ${index}: The ferry reaches ${name}.`)],
   ['specifications', buildRows(8, (name, index) => `${name}: ${index}00MHz, 16GB`)],
+  ['a few changes', buildRows(6, (name, index) => `Fix the ${name} driver (#${index})`)],
   ['a dozen names', buildRows(12, (name) => name)],
 ])('reads %s', (_name, rows) => {
   expect(classifyRows(rows, false)).toBeNull();
@@ -48,6 +49,8 @@ test('names a list of data with its length', () => {
 
 test.each([
   ['scores', buildRows(4, (name, index) => `${name}</p><p>${index}.5/5`)],
+  ['standings', ['Ayr 12 9 2 29', 'Oban 12 8 2 26']],
+  ['bordered cells', ['| Port | Fare |', '| Ayr | $5 |']],
   ['numbers', ['1: 4% 2: 5% 3: 11% 4: 13% 5: 14% 6: 15% 7: 20%']],
 ])('names a grid of %s as a table', (_name, texts) => {
   expect(listMiddleTexts(buildElements('p', texts))).toEqual(['A table.']);
@@ -68,4 +71,8 @@ test('reads a sentence that starts with the name of a program', () => {
   const text = 'git keeps every version of the timetable that we ever had.';
 
   expect(listMiddleTexts(`<p>${text}</p>`)).toEqual([text]);
+});
+
+test('omits the name of the language above a block of code', () => {
+  expect(listMiddleTexts(`<p>bash</p>${CODE}`)).toEqual(['A block of code.']);
 });

@@ -6,6 +6,8 @@ const STATEMENT = 'I waited at the pier for three hours and nobody came to tell 
 
 test.each([
   ['a highlighted remark', `<blockquote>${FACT}</blockquote>`],
+  ['a point in bold', `<p>It comes to this:</p><blockquote><b>${FACT}</b></blockquote>`],
+  ['a callout with an emoji', `<p>Remember this:</p><blockquote>💡 ${FACT}</blockquote>`],
   ['a German tip', `<p>Kurz:</p><blockquote>Schon gewusst? ${FACT}</blockquote>`],
   ['a list', `<p>It has two rules:</p><blockquote>${buildList([FACT, 'Be early.'])}</blockquote>`],
   [

@@ -64,8 +64,33 @@ describe('a pointer', () => {
     'This graph compares the fares:',
     'The table below lists the fares.',
     'You can download it here:',
+    'Check out the trailer:',
+    'Scroll through the gallery above for more.',
   ])('%j is omitted if the story lacks its content', (text) => {
     expect(listMiddleTexts(`<p>It sailed. ${text}</p>`)).toEqual(['It sailed.']);
+  });
+
+  test.each([
+    ['de', 'Hier der Trailer:'],
+    ['fr', 'Regardez la vidéo ci-dessous :'],
+    ['es', 'Mira el video aquí:'],
+    ['it', 'Ecco il video:'],
+    ['pt', 'Veja o vídeo abaixo:'],
+    ['nl', 'Bekijk de video hieronder:'],
+  ])('in %s is omitted if the story lacks its video', (language, text) => {
+    expect(listMiddleTexts(`<p>${text}</p>`, { language })).toEqual([]);
+  });
+
+  test('is omitted if the next step follows instead of its code', () => {
+    const html = '<p>Add the following to the file:</p><p>Then restart it.</p>';
+
+    expect(listMiddleTexts(html)).toEqual(['Then restart it.']);
+  });
+
+  test('is kept before the prose that it presents', () => {
+    const html = '<p>The story goes like this:</p><p>A tug sank.</p>';
+
+    expect(listMiddleTexts(html)).toHaveLength(2);
   });
 
   test('leaves the statement that it ends', () => {

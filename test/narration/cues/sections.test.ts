@@ -1,4 +1,4 @@
-import { buildList, IMAGE, listMiddleTexts, TABLE } from './storyFixture';
+import { buildElements, buildList, IMAGE, listMiddleTexts, TABLE } from './storyFixture';
 
 test('omits the heading of a picture', () => {
   const html = `<p>It was cold.</p><h2>Brass lantern</h2>${IMAGE}<h2>Tugs</h2>`;
@@ -39,4 +39,17 @@ test('omits the question that an omitted lead-in answers', () => {
   const html = '<p>It sailed. How does it look now? Here is a photo of it:</p>';
 
   expect(listMiddleTexts(html)).toEqual(['It sailed.']);
+});
+
+test('omits the title of a chart', () => {
+  const html = `<p><b>Fares by port</b></p>${IMAGE}<p>Source: Harbor Board</p>`;
+
+  expect(listMiddleTexts(html)).toEqual([]);
+});
+
+test('omits a question that has no answer', () => {
+  const prose = ['It was cold.', 'It was wet.', 'It was dark.'];
+  const html = `${buildElements('p', prose)}<h2>Is it safe?</h2><h2>Is it fast?</h2>`;
+
+  expect(listMiddleTexts(html)).toEqual([...prose, 'Is it fast?']);
 });
