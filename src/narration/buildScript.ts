@@ -9,8 +9,8 @@ import { listSentences } from './listSentences';
 import { removePromotions } from './omissions/promotions/removePromotions';
 import { removeEmptyIntroductions } from './omissions/removeEmptyIntroductions';
 import { selectSpokenParagraphs } from './omissions/selectSpokenParagraphs';
-import { readLabels } from './wording/readLabels';
 import { removeCitationNumbers } from './wording/removeCitationNumbers';
+import { rewordStory } from './wording/rewordStory';
 
 export interface ScriptOptions {
   /** Whether cues name the skipped blocks and enclose long quotes. The default is true. */
@@ -55,7 +55,7 @@ export function buildScript(
     isAudible: (block) => speaksCues || (readsPosts && block.type === 'media' && !!block.post.text),
   });
   const posts = readsPosts ? listPosts(blocks, language) : [];
-  const spokenBlocks = sortBy([...readLabels(edited, language), ...posts], ['blockIndex']);
+  const spokenBlocks = sortBy([...rewordStory(edited, language), ...posts], ['blockIndex']);
   if (!speaksCues) return spokenBlocks.flatMap(({ sentences }) => sentences);
   return addCues(spokenBlocks, { ...document, blocks }, language);
 }

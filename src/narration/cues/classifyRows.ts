@@ -16,7 +16,10 @@ const FIGURE_PATTERN =
   /^(?=.*(?:[$£€%]|\d ?\/ ?(?:5|10|100)$|out of|^\d\.\d$))(?:[^a-z]|out of|to)+$/i;
 /** A user name, a code name, a symbol of a program or a hash. */
 const IDENTIFIER_PATTERN =
-  /(?:^|[ (])(?:@\w|[a-z]+\d+[a-z\d]*\b|[a-z]{2,}[A-Z][a-z]|[\da-f]{7,}\b)|[a-z]_[a-z]|\w::\w|\(#\d+\)|#\d{3}|\bCommit\./;
+  /(?:^|[ (])(?:@\w|[a-z]+\d+[a-z\d]*\b|[a-z]{2,}[A-Z][a-z]|[\da-f]{7,}\b)|[a-z]_[a-z]|\w::\w|\(#\d+\)|#\d{3}/;
+/** The subject of a commit, after at most the name of its component. */
+const CHANGE_PATTERN =
+  /^(?:\S+[:\]] )?(?:add|allow|avoid|bump|don't|drop|fix|implement|make|move|port|refactor|remove|rename|replace|revert|update|use)(?:e?[ds])? /i;
 /** At least three fields in a row that is no sentence. */
 const COLUMNS_PATTERN = / [-–|·] [^.]{1,40} [-–|·] .*[^.!?]$/;
 const MONTH = '(?:jan|feb|m[aä]r|apr|ma[iy]|jun|jul|aug|sep|o[ck]t|nov|de[cz])';
@@ -45,11 +48,17 @@ export function classifyRows(rows: string[], isMainText: boolean): 'table' | 'li
   if (rows.length < MIN_ROW_COUNT) return null;
   const figureFraction = getMatchFraction(rows, FIGURE_PATTERN);
   if (rows.length >= MIN_GRID_CELL_COUNT && figureFraction >= 1 / 3) return 'table';
-  const isRoster =
-    rows.length >= MIN_ROSTER_ROW_COUNT &&
-    !isMainText &&
-    getMatchFraction(rows, NAME_PATTERN) >= 3 / 4;
-  return isRoster || isIdentifierList(rows) || isSchedule(rows) ? 'list' : null;
+  return isRoster(rows, isMainText) || isIdentifierList(rows) || isSchedule(rows) ? 'list' : null;
+}
+
+/** Whether `rows` are very many commits, or names that their story is not about. */
+function isRoster(rows: string[], isMainText: boolean): boolean {
+  if (rows.length < MIN_ROSTER_ROW_COUNT) return false;
+  // A list of tips has the same verbs as a changelog, but no identifiers.
+  const isChangelog =
+    getMatchFraction(rows, CHANGE_PATTERN) >= 1 / 3 &&
+    getMatchFraction(rows, IDENTIFIER_PATTERN) >= 1 / 20;
+  return isChangelog || (!isMainText && getMatchFraction(rows, NAME_PATTERN) >= 3 / 4);
 }
 
 /** A few changes that are described in words are worth hearing, whatever their ticket numbers. */

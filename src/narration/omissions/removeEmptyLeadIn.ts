@@ -29,9 +29,9 @@ export interface ParagraphContext {
 /** A longer sentence says something by itself. */
 const MAX_LEAD_IN_LENGTH = 120;
 const MIN_STATEMENT_WORD_COUNT = 6;
-/** A word after which a sentence needs its object. */
+/** A word after which a sentence needs its object, or a clause that presents one. */
 const OPEN_ENDING_PATTERN =
-  /\b(?:is|are|was|be|as|by|like|to|with|using|use|run|type|try|get|see|add|call|includ\w+|example|this|these|sa(?:id|ys)|wr[io]tes?|posted|tweeted|added|replied)\.$/;
+  /\b(?:is|are|was|be|as|by|like|to|with|using|use|run|type|try|get|see|add|call|includ\w+|example|this|these|sa(?:id|ys)|wr[io]tes?|posted|tweeted|added|replied)\.$|\bhere(?:['’]s| is| are) /;
 /** A sentence without a colon that only sends the reader to what follows it. */
 const POINTER_PATTERN =
   /(?:^(?:find|read|see|view)|\b(?:check (?:\w+ )?out|take a look|click|links?|button|form|list|resources|table|chart|map|gallery|photos?|videos?|trailer))\b[^,]{0,50} below(?: (?:to|for) [^,]{1,30})?\W{0,3}$/i;
@@ -47,9 +47,8 @@ export function removeEmptyLeadIn(
 ): Sentence[] {
   const last = sentences.at(-1);
   if (!last || block.tag !== 'p') return sentences;
-  const text = context.hasMutedContent
-    ? closeMutedLeadIn(last.text, block, context)
-    : closeLeadIn(last.text, context);
+  const closedText = closeLeadIn(last.text, context);
+  const text = context.hasMutedContent ? closeMutedLeadIn(closedText, block, context) : closedText;
   if (text === last.text) return sentences;
   const others = sentences.slice(0, -1);
   // The lead-in was the answer to a question before it.

@@ -11,6 +11,7 @@ function buildRows(rowCount: number, buildRow: (name: string, index: number) => 
 test.each([
   ['code names', buildRows(6, (name, index) => `${name} - kr${index}x - maintainer: ames`)],
   ['changes', buildRows(20, (name, index) => `Fix the ${name} driver (#${index})`)],
+  ['commits', buildRows(40, (name, index) => `Fix ${index % 9 ? name : 'dockShip'} at low tide`)],
   ['tour dates', buildRows(12, (name, index) => `June ${index} – ${name} Town Hall`)],
   ['a weekly class', buildRows(8, (_name, index) => `May ${index} 12pm to 1pm Pier Hall Ann Ames`)],
   ['names', buildRows(40, (name) => `${name} Shipping`)],
@@ -24,6 +25,7 @@ test.each([
   ['a timeline', buildRows(15, (name, index) => `June ${index}: The ferry reaches ${name}.`)],
   ['specifications', buildRows(8, (name, index) => `${name}: ${index}00MHz, 16GB`)],
   ['a few changes', buildRows(6, (name, index) => `Fix the ${name} driver (#${index})`)],
+  ['many tips', buildRows(40, (name) => `Avoid ${name} at low tide`)],
   ['a dozen names', buildRows(12, (name) => name)],
 ])('reads %s', (_name, rows) => {
   expect(classifyRows(rows, false)).toBeNull();
