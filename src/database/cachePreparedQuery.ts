@@ -1,8 +1,8 @@
 import type { Database } from './createDatabase';
 
 /**
- * Returns a function that calls `prepareQuery` once for each database or transaction. Building the
- * SQL of a query with many columns takes several times as long as running it.
+ * Returns a function that calls `prepareQuery` once for a database, and once for its transactions.
+ * Building the SQL of a query with many columns takes several times as long as running it.
  */
 export function cachePreparedQuery<Query>(
   prepareQuery: (database: Database) => Query,

@@ -13,6 +13,8 @@ import type { SqlDriver } from './sqlDriver';
  */
 export type Database = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 
+type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+
 export interface DatabaseConnection {
   database: Database;
   /** Emits the names of the tables that a statement or a finished transaction wrote to. */
@@ -54,8 +56,14 @@ export function createDatabase(sqlDriver: SqlDriver): DatabaseConnection {
   const database = createQueryBuilder({
     executeStatement: (...statement) => runExclusively(() => executeStatement(...statement)),
   });
+  // Drizzle's transaction object has no state. Reusing one keeps its `cachePreparedQuery` entries.
+  let sharedTransaction: Transaction | undefined;
   database.transaction = (operation) =>
-    runExclusively(() => unguardedDatabase.transaction(operation));
+    runExclusively(() =>
+      unguardedDatabase.transaction((transaction) =>
+        operation((sharedTransaction ??= transaction)),
+      ),
+    );
 
   const suspendDatabase = once(async () => {
     const pendingQueries = mutex(noop);

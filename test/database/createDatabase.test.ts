@@ -1,3 +1,4 @@
+import { cachePreparedQuery } from '../../src/database/cachePreparedQuery';
 import { createDatabase } from '../../src/database/createDatabase';
 import { getLibraryUsage } from '../../src/database/getLibraryUsage';
 import { getOrCreateFolder, listFolders } from '../../src/database/repositories/folderRepository';
@@ -31,6 +32,17 @@ test('publishes the tables of a transaction once', async () => {
   });
 
   expect(listener.mock.calls).toEqual([[['folders']]]);
+});
+
+test('prepares a cached query once for all transactions', async () => {
+  const { database } = createDatabase(createNodeSqlDriver());
+  const prepareQuery = jest.fn(() => ({}));
+  const getQuery = cachePreparedQuery(prepareQuery);
+
+  await database.transaction(async (transaction) => getQuery(transaction));
+  await database.transaction(async (transaction) => getQuery(transaction));
+
+  expect(prepareQuery).toHaveBeenCalledTimes(1);
 });
 
 test('publishes nothing for a read', async () => {
