@@ -8,6 +8,7 @@ import {
 } from './omissions/matchBoilerplate';
 import { segmentSentences } from './segmentSentences';
 import { joinWrappedLines } from './sentences/joinWrappedLines';
+import { splitIntoLines } from './structure/splitIntoLines';
 import { cleanSpokenText } from './wording/cleanSpokenText';
 import { readDateline } from './wording/readDateline';
 import {
@@ -31,18 +32,16 @@ interface BlockContext {
   isOpening?: boolean;
 }
 
-const NUMBERED_TEXT_PATTERN = /^(?:\p{L}+ )?\(?\d+[.):]/u;
-
 /** Lists what the voice says for `block`, without the sentences that are boilerplate. */
 export function listSentences(block: TextBlock, context: BlockContext): Sentence[] {
   const { blockIndex, language, isOpening } = context;
   const isParagraph = block.tag === 'p' && block.listMarker === null;
   const dateline = isOpening && isParagraph ? readDateline(block.text) : null;
   const bodyOffset = dateline?.length ?? 0;
-  const text = joinWrappedLines(blankUnspokenSpans(block));
+  const text = joinWrappedLines(blankUnspokenSpans(block), language);
   const rewordings = listRewordings(block, language);
   const pointerLinks = listPointerLinks(block);
-  const body = maskRewordings(text, rewordings).slice(bodyOffset);
+  const body = maskRewordings(text, rewordings).slice(bodyOffset).padStart(text.length, '\n');
 
   function buildSentence(startOffset: number, endOffset: number): Sentence {
     // The sentences come in order, so each takes its own from the start of `rewordings`.
@@ -53,28 +52,17 @@ export function listSentences(block: TextBlock, context: BlockContext): Sentence
     return { blockIndex, ...range, text: removeLinkPointer(spokenText, range, pointerLinks) };
   }
 
-  const sentences = [...body.matchAll(/.+/g)]
-    .filter(([line]) => !isBoilerplateLine(line))
-    .flatMap(({ 0: line, index: lineOffset }) =>
-      segmentSentences(removeSignature(line), language).map(({ startOffset, endOffset }) =>
-        buildSentence(bodyOffset + lineOffset + startOffset, bodyOffset + lineOffset + endOffset),
+  const sentences = splitIntoLines(body, block, language)
+    .filter((line) => !isBoilerplateLine(line.text))
+    .flatMap((line) =>
+      segmentSentences(removeSignature(line.text), language).map(({ startOffset, endOffset }) =>
+        buildSentence(line.startOffset + startOffset, line.startOffset + endOffset),
       ),
     );
   if (dateline) {
     sentences.unshift({ blockIndex, startOffset: 0, endOffset: bodyOffset, text: dateline.text });
   }
-  return addItemNumber(
-    sentences.filter((sentence) => sentence.text !== ''),
-    block,
-  );
-}
-
-function addItemNumber(sentences: Sentence[], { listMarker }: TextBlock): Sentence[] {
-  const [first, ...others] = sentences;
-  if (!first || !listMarker?.endsWith('.') || NUMBERED_TEXT_PATTERN.test(first.text)) {
-    return sentences;
-  }
-  return [{ ...first, text: `${listMarker} ${first.text}` }, ...others];
+  return sentences.filter((sentence) => sentence.text !== '');
 }
 
 /** Replaces deleted text and footnote marks with spaces, which keeps every offset valid. */

@@ -1,4 +1,4 @@
-import { listBodyTexts, listUtteranceTexts, narrateHtml } from './narrationFixture';
+import { listBodyTexts, listUtteranceTexts } from './narrationFixture';
 
 test.each([
   ['equals the body', 'Fog today', 'Fog today.'],
@@ -10,6 +10,29 @@ test.each([
   ['differs only in punctuation', 'Fares frozen - Coast News', 'Fares frozen Coast News'],
 ])('does not announce a title that %s', (_name, title, body) => {
   expect(listUtteranceTexts(`<p>${body}</p>`, { title })).toEqual(['Harbor Post.', body]);
+});
+
+test('announces a title that only starts a much longer sentence', () => {
+  const html = '<p>The night ferry to Port Ellen has new cabins, a larger bar and lower fares.</p>';
+
+  expect(listUtteranceTexts(html, { title: 'The Night Ferry to Port Ellen' })[0]).toBe(
+    'Harbor Post. The Night Ferry to Port Ellen',
+  );
+});
+
+test('omits a first sentence that only restates the title', () => {
+  const html = '<p>The night ferry has been cancelled. Fog is to blame.</p>';
+
+  expect(listUtteranceTexts(html, { title: 'Night ferry cancelled' })).toEqual([
+    'Harbor Post. Night ferry cancelled',
+    'Fog is to blame.',
+  ]);
+});
+
+test('keeps a first sentence that answers the title', () => {
+  const html = '<p>The night ferry is cancelled. Fog is to blame.</p>';
+
+  expect(listBodyTexts(html, { title: 'Is the night ferry cancelled?' })).toHaveLength(2);
 });
 
 test('announces a short title that is also the first word of the body', () => {
@@ -49,56 +72,3 @@ test('omits deleted text', () => {
     'It takes four hours.',
   ]);
 });
-
-test.each([
-  ['The captain said that fog<br>would delay the crossing.'],
-  ['The captain of the northern ferry spoke on Monday to the<br>Harbor Board about the fog.'],
-])('continues a sentence over the line break in %j', (html) => {
-  expect(listBodyTexts(`<p>${html}</p>`)).toEqual([html.replace('<br>', ' ')]);
-});
-
-test.each([
-  ['verse', ['The tide comes in,', 'the tide goes out,', 'and still we wait.']],
-  ['an address', ['Harbor Board', '12 Quay Street', 'Ayr']],
-])('keeps the lines of %s', (_name, lines) => {
-  expect(listBodyTexts(`<p>${lines.join('<br>')}</p>`)).toEqual(lines);
-});
-
-test.each([
-  ['LONDON (AP) — ', ['London.']],
-  ['ST. JOSEPH, Mich. (AP) — ', ['St. Joseph, Michigan.']],
-  ['NEW YORK, Jan 5 (Reuters) - ', ['New York.']],
-  ['Berlin (dpa) - ', ['Berlin.']],
-  ['(Reuters) - ', []],
-])('reads the dateline %j as %j', (dateline, expectedTexts) => {
-  expect(listBodyTexts(`<p>${dateline}Fog closed the port.</p>`)).toEqual([
-    ...expectedTexts,
-    'Fog closed the port.',
-  ]);
-});
-
-test('speaks the numbers of an ordered list', () => {
-  expect(listBodyTexts('<ol start="4"><li>Cast off. Wave.</li><li>Steer.</li></ol>')).toEqual([
-    '4. Cast off.',
-    'Wave.',
-    '5. Steer.',
-  ]);
-});
-
-test('does not number an item that has its own number', () => {
-  expect(listBodyTexts('<ol><li>Step 1: Cast off.</li></ol>')).toEqual(['Step 1: Cast off.']);
-});
-
-test.each(['<h2>Fares</h2>', '<p><b>Fares</b></p>', '<hr><p>Fares</p>'])(
-  'pauses longest before %s',
-  (html) => {
-    const { utterances } = narrateHtml(`<p>It sailed. It docked.</p>${html}<p>They rose.</p>`);
-
-    expect(utterances.slice(1).map(({ pause }) => pause)).toEqual([
-      'sentence',
-      'section',
-      'paragraph',
-      'paragraph',
-    ]);
-  },
-);

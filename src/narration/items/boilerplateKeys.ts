@@ -1,5 +1,6 @@
 import { READ_MORE_LABELS } from '../../articles/feedText/footerPhrases';
 import { buildComparisonKey } from '../buildComparisonKey';
+import { SENTENCE_END_PATTERN } from '../sentences/textEndings';
 
 /** It also splits after an abbreviation, which is harmless, and is far faster than sentencex. */
 export const ROUGH_SENTENCE_PATTERN = /\S.*?(?:[.!?…\]](?= )|[。！？]|$)/gm;
@@ -10,7 +11,6 @@ const LABELLED_CUT_PATTERN = new RegExp(
   `(?:…|\\.{3})\\W{0,4}(?:${READ_MORE_LABELS.join('|')})`,
   'i',
 );
-export const SENTENCE_END_PATTERN = /[.!?。！？]["'”’»“)」]{0,3}$/;
 /** The lengths, in characters, at which feeds cut a text without marking it. */
 const CUT_LENGTHS = [100, 120, 140, 150, 160, 200, 250, 255, 300, 350, 400, 500, 1000];
 

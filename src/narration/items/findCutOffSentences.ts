@@ -1,11 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 import { countWords } from '../../utils/countWords';
-import {
-  buildCutKey,
-  CUT_MARK_PATTERN,
-  ELLIPSIS_KEY,
-  SENTENCE_END_PATTERN,
-} from './boilerplateKeys';
+import { SENTENCE_END_PATTERN } from '../sentences/textEndings';
+import { buildCutKey, CUT_MARK_PATTERN, ELLIPSIS_KEY } from './boilerplateKeys';
 import { type Segment, sliceSegment, splitSentences } from './segments';
 
 /** No feed cuts a shorter text, so its ellipsis is the author's. */

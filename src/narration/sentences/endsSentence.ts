@@ -59,7 +59,7 @@ export function endsSentence(boundary: Boundary, languageCode: string): boolean 
   if (terminator === '.') return endsWithFullStop(boundary, nextText, languageCode);
   if (startsInLowerCase(nextText)) return false;
   // English capitalizes "I", and the name of the speaker after a quotation.
-  if (/[.…]$/.test(terminator)) return !/^I\b/.test(nextText);
+  if (/…|\. ?\. ?\./.test(terminator)) return !/^I\b/.test(nextText);
   if (EXCLAMATORY_NAME_PATTERN.test(before) || (closers && languageCode === 'en' && !isBracketed)) {
     if (nextText !== after) return /^["“]/.test(after);
     return startsWithOpeningWord(nextText, languageCode) && !ATTRIBUTION_PATTERN.test(nextText);

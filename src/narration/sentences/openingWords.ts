@@ -21,7 +21,7 @@ const OPENING_WORDS: Record<string, string | undefined> = {
     'A About According Across Add After Again All Along Already Also Although Among An And Another Any ' +
     'Are Around As At Because Before Besides Between Both But By Could Despite Did Does Don’t During ' +
     'Each Earlier Either Even Every Everyone Everything Few Following For From Furthermore Given Had Has ' +
-    'Have Having He Her Here His How However I If In Indeed Instead Is It Its Just Last Later Let Like ' +
+    'Have Having He Her Here His How However I If In Indeed Instead Is It Its Just Last Lastly Later Let Like ' +
     'Many Maybe Meanwhile More Moreover Most Much My Neither Nevertheless No Nobody None Nor Not Nothing ' +
     'Now Of Often On Once One Only Or Other Others Otherwise Our Over Overall Perhaps Please Plus Rather ' +
     'Several She Should Since So Some Sometimes Soon Still Such Thanks That The Their Then There ' +

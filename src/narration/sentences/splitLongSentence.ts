@@ -8,7 +8,7 @@ const MAX_WHOLE_SENTENCE_LENGTH = 560;
 /** From the best break point to the worst. Each matches up to its last one after 100 characters. */
 const BREAK_PATTERNS = [
   /^.{100,}(?:[;•|]\s|[；。！？])/s,
-  /^.{100,}(?:[:–—]\s|\s-\s|—)/s,
+  /^.{100,}(?:[:–—]\s|\s-\s)/s,
   // A comma before a clause, as opposed to one in an enumeration.
   /^.{100,},\s(?=(?:and|but|or|so|because|while|which|who|where|und|aber|dass|weil|obwohl|sondern|et|mais|qui|y|pero|que|e|ma|che|mas|maar)\s)/s,
   /^.{100,}(?:,\s|[，、،])/s,

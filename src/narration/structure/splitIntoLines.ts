@@ -1,0 +1,85 @@
+import type { CharacterRange, TextBlock } from '../../articles/blocks';
+import { startsWithOpeningWord } from '../sentences/openingWords';
+import { hasOpenEnding } from '../sentences/textEndings';
+
+/** A part of a block that no sentence crosses. */
+export interface Line {
+  text: string;
+  startOffset: number;
+}
+
+const MAX_HEADING_LENGTH = 100;
+const NEXT_TEXT_LENGTH = 40;
+
+/** With no punctuation after it, the voice would run on. */
+const UNPUNCTUATED_HEADING_PATTERN = /^(?=.*[A-Za-zÀ-ӿ]{2}).*[\wÀ-ӿ][)"”“]?$/;
+/** The title of a box. */
+const LABEL_PATTERN =
+  /^(?:note|(?:pro )?tipp?|hint|warning|caution|important|info|update|edit|example|summary|abstract|background|methods?|results?|conclusions?|verdict|hinweis|achtung|wichtig|fazit|beispiel|remarque|astuce|nota|consejo)(?: .*\d.*)?$/i;
+/** The next capital cannot continue a name. */
+const COMPLETE_TITLE_PATTERN = /^\d\d?[.)] |[)"”]$| [a-z-]{4,}$/;
+/** The bullets of a list that has lost its line breaks. */
+const FLATTENED_LIST_PATTERN = /(?:^|: )([-•*]) \S/;
+
+/** Splits `text`, which has the offsets of `block`, at its line breaks and after its run-in headings. */
+export function splitIntoLines(text: string, block: TextBlock, language: string): Line[] {
+  const headings = listHighlightedRanges(block).filter((range) =>
+    isRunInHeading(text, range, language, block),
+  );
+  const startOffsets = [0, ...headings.map(({ endOffset }) => endOffset)];
+  return startOffsets.flatMap((startOffset, index) => {
+    const part = restoreListLines(text.slice(startOffset, startOffsets[index + 1]));
+    return [...part.matchAll(/.+/g)].map((match) => ({
+      text: match[0],
+      startOffset: startOffset + match.index,
+    }));
+  });
+}
+
+function restoreListLines(text: string): string {
+  const bullet = FLATTENED_LIST_PATTERN.exec(text)?.[1];
+  if (!bullet || text.includes('\n')) return text;
+  const items = text.split(` ${bullet} `);
+  return items.length > 2 ? items.join(`\n${bullet} `) : text;
+}
+
+interface HighlightedRange extends CharacterRange {
+  isBold: boolean;
+}
+
+/** Lists the runs of bold text, and the link that opens `block`, unless they end it. */
+function listHighlightedRanges({ spans, text }: TextBlock): HighlightedRange[] {
+  const ranges: HighlightedRange[] = [];
+  for (const { marks, href, startOffset, endOffset } of spans) {
+    const isBold = marks.includes('strong');
+    const previous = ranges.at(-1);
+    if (isBold && previous?.endOffset === startOffset) previous.endOffset = endOffset;
+    else if (isBold || (href && startOffset === 0)) ranges.push({ startOffset, endOffset, isBold });
+  }
+  return ranges.filter(
+    ({ startOffset, endOffset }) =>
+      endOffset < text.length && endOffset - startOffset <= MAX_HEADING_LENGTH,
+  );
+}
+
+function isRunInHeading(
+  text: string,
+  { startOffset, endOffset, isBold }: HighlightedRange,
+  language: string,
+  { tag }: TextBlock,
+): boolean {
+  const heading = text.slice(startOffset, endOffset).trim();
+  const nextText = text.slice(endOffset, endOffset + NEXT_TEXT_LENGTH).replace(/^ ?["“„]?/, '');
+  const startsSentence = /^$|[.!?] $|\n$/.test(
+    text.slice(Math.max(0, startOffset - 2), startOffset),
+  );
+  if (!startsSentence || !/^[A-ZÀ-ÞЀ-Я]/.test(nextText)) return false;
+  if (!UNPUNCTUATED_HEADING_PATTERN.test(heading) || hasOpenEnding(heading)) return false;
+  if (LABEL_PATTERN.test(heading)) return true;
+  // "I" has a capital everywhere.
+  if (startsWithOpeningWord(nextText, language)) return !/^I\b/.test(nextText);
+  if (!/^[A-Z]+[a-z]/.test(nextText)) return false;
+  if (!isBold) return tag !== 'p';
+  // Other languages capitalize their nouns, or set the first clause of a paragraph in bold.
+  return language === 'en' && COMPLETE_TITLE_PATTERN.test(heading);
+}
