@@ -16,6 +16,14 @@ test.each([
   ['Ann Lee :verified:', '', 'Ann Lee'],
   ['https://www.harborpost.test/rss.xml', '', 'harborpost.test'],
   ['Blog', 'harborpost.test', 'harborpost.test'],
+  ['World News', 'harborpost.test', 'harborpost.test'],
+  ['Sport - Latest - Harbor Post', 'hp.test', 'Harbor Post'],
+  ['Latest Boat News -- HarborPost', 'harborpost.test', 'HarborPost'],
+  ['Latest & Breaking News on Harbor Post', '', 'Harbor Post'],
+  ['www.harborpost.test - TOP', '', 'harborpost.test'],
+  ['.:: Harbor Post ::.', '', 'Harbor Post'],
+  ['harbor!post', '', 'harbor post'],
+  ['Harbor toc', 'harbor.test', 'Harbor'],
 ])('shortens the source %j at %j to %j', (sourceName, sourceHost, expectedName) => {
   expect(buildAnnouncement({ ...STORY, sourceName }, 'en', { sourceHost })).toBe(
     `${expectedName}. Fares frozen`,

@@ -25,7 +25,7 @@ const ABBREVIATIONS: AbbreviationLists = {
   cs: 'čl doc gen ing judr mgr mudr nám odst phdr str sv ul',
   da: 'adm co fru kl pga sct skt',
   de: 'abb abs abt allg anm aufl az bauj bd bes dipl dt ehem eidg eigtl einschl engl entspr erw ev event franz geb gem gest getr ggü gr hl hrsg ing insb insg int ital jh jur kant kath kl lat max med min mind mio mrd msp mtl nat österr pck phil rd rer sächs sogen stellv stk stv theol tsd urspr urt usw verh versch zit',
-  en: 'amb approx apt assoc aug ave avg dec dept dir ed eds esp est ex excl feb fri gal hrs inst intl lb lbs mon nov oct oz rec sept ste thu thurs tr trans tue tues',
+  en: 'amb approx apt assoc aug ave avg dec dept dir ed eds esp est ex excl feb fri gal hrs inst intl lb lbs mon nov oct oz pty rec sept ste tbsp thu thurs tr trans tsp tue tues',
   es: 'aprox art av avda dña dra ee ej gral ing lic núm pág sr sra sta ud uds',
   fi: 'esim huom klo ks mm ns ts',
   fr: 'apr art av boul éd env ex mgr mm ste',
@@ -47,9 +47,26 @@ const ABBREVIATIONS: AbbreviationLists = {
 const MAX_ABBREVIATION_LENGTH = 7;
 /** An initial, letters with full stops between them, "Tbsp" with no vowel, and "Hauptstr". */
 const ABBREVIATED_FORM_PATTERN =
-  /^(?:[A-Za-zÀ-ӿ]{1,2}\.)+[A-Za-zÀ-ӿ]{1,2}$|^[A-Za-zÀ-ÞЀ-џ]$|^[B-DF-HJ-NP-TV-XZ][b-df-hj-np-tv-xz]{1,4}$|^(?:ID|Pkwy)$|(?:[gnt]tl|str)$/;
+  /^(?:[A-Za-zÀ-ӿ]{1,2}\.)+[A-Za-zÀ-ӿ]{1,2}$|^[A-Za-zÀ-ÞЀ-џ]$|^[B-DF-HJ-NP-TV-XZ][b-df-hj-np-tv-xz]{1,4}$|^(?:ID|Pkwy|Sat|Wed)$|(?:[gnt]tl|str)$/;
 /** sentencex lists many ordinary words, such as "me", "mass" and "bien", for their capitalized forms. */
 const ORDINARY_WORD_PATTERN = /^(?=.*[aeiouyà-ÿ])[a-zß-ž]+$/;
+
+/** Pairs of a text before a full stop and of the text after it, which cannot be part of its phrase. */
+// prettier-ignore
+const FINAL_ABBREVIATIONS: [RegExp, RegExp][] = [
+  [/ (?:etc|usw|ecc|enz|itd|itp|osv|dll|dsb)$|\bNo$/, /^\D/],
+  // A letter that is not an initial, and a unit.
+  [/\b(?:[Vv]itamin[ae]?|[Pp]lan|[Tt]ype?|Series?|Gen|Generation|Model|Class|Group|Gruppe|Größe|[Hh]epatitis|USB|War|an)[ -][A-Z]$|\b(?:on|auf|sur|platform|Plattform) X$|\d [CFglmrгр]$/, /^\D\w|^[À-ӿ]/],
+  // A number that is not an ordinal.
+  [/\b(?:Seite|Platz|Rang|Nummer|Version|Windows|Android|iOS|iPhone|Covid|Staffel|Folge|Kapitel|Stufe)[ -]\d+$/i, /^/],
+  [/\d [ap]\.m$/, /^(?![A-Z][a-z]+day|(?:East|West)ern|Central|Mountain|Pacific|Jan|Feb|Ma[ry]|Apr|Ju[ln]|Aug|Sep|Oct|Nov|Dec|[HM]r)[A-Z][a-z]+ (?![Tt]ime)/],
+  // The end of a name, before a plural and its verb.
+  [/\b(?:Inc|Corp|Ltd|[JS]r|Ave|Blvd|Rd|Ph\.D|(?:in|across|outside|throughout) the U\.[KS])$/, /^[A-Z][a-z]+[^s]s [a-z]/],
+];
+
+export function isFinalAbbreviation(before: string, nextText: string): boolean {
+  return FINAL_ABBREVIATIONS.some(([ending, start]) => ending.test(before) && start.test(nextText));
+}
 
 function buildLookup(lists: AbbreviationLists): (word: string, languageCode: string) => boolean {
   const getWords = memoize(

@@ -1,4 +1,4 @@
-import { isAbbreviation, isPrefixAbbreviation } from './abbreviations';
+import { isAbbreviation, isFinalAbbreviation, isPrefixAbbreviation } from './abbreviations';
 import { startsWithOpeningWord } from './openingWords';
 
 /** Punctuation that may end a sentence, with the text around it. */
@@ -28,9 +28,6 @@ const CONTINUATION_PATTERN = /^(?:[,)\]=%&、，]|[;:@](?!\S)|[.?!](?!\w|\.\.))/
 const LEADING_MARKS_PATTERN = /^(?:\[[a-z.… ]+\]|[\s"'“„‘«»([.…–—-])+/;
 const EXCLAMATORY_NAME_PATTERN =
   /(?:^|\W)(?:E|Yahoo|Yum|Jeopardy|Joomla|Kahoot|Wham|Panic|FRITZ|Fritz|HELLO|OK|Mamma Mia|Moulin Rouge|Oklahoma|Airplane|Shazam|Kerrang|Chips Ahoy|Yu-Gi-Oh|Democracy Now|Live|Pop|osu)$/;
-/** What precedes no name: the letter of "vitamin D", the Polish "2007 r", and "etc". */
-const FINAL_ABBREVIATION_PATTERN =
-  /\b(?:[Vv]itamin[ae]?|[Pp]lan|[Tt]ype?|Series|Serie|Gen|Generation|Model|Class|Group|Gruppe|Größe|[Hh]epatitis|USB)[ -][A-Z]$|\b(?:on|auf|sur|platform|Plattform) X$|\d [glmrгр]$| (?:etc|usw|ecc|enz|itd|itp|osv|dll|dsb)$/;
 /** The narrator's "I asked" after a quotation. */
 const ATTRIBUTION_PATTERN =
   /^I(?:['’]d)? (?:ask|sa[iy]|repl|respond|shout|yell|cr[iy]|wonder|th[io]|t[eo]l|exclaim|whisper)/;
@@ -84,7 +81,9 @@ function endsWithFullStop(
   if (LIST_MARKER_PATTERN.test(before) || isPrefixAbbreviation(word, languageCode)) return false;
   const isOrdinal = ORDINAL_PATTERN.test(word) && DOTTED_ORDINAL_LANGUAGES.includes(languageCode);
   if (!isOrdinal && !isAbbreviation(word, nextText, languageCode)) return true;
-  return startsWithOpeningWord(nextText, languageCode) || FINAL_ABBREVIATION_PATTERN.test(before);
+  // In a heading such as "Why the U.S. Is Late", a capital shows nothing.
+  if (languageCode === 'en' && !/ [a-z]{4}|[a-z]\.(?: |$)/.test(`${before} ${nextText}`)) return false;
+  return startsWithOpeningWord(nextText, languageCode) || isFinalAbbreviation(before, nextText);
 }
 
 /** These need no space after them. A quotation is followed directly by its attribution. */

@@ -14,7 +14,7 @@ const OPENING_WORDS: Record<string, string | undefined> = {
     'Dieser Dieses Doch Dort Du Durch Ein Eine Einen Einige Er Erst Es Etwa Für Gegen Gleichzeitig Heute ' +
     'Hier Hinzu Ich Ihr Ihre Im In Insgesamt Inzwischen Ist Jede Jeder Jedoch Jetzt Kein Keine Laut Man ' +
     'Mehr Mein Meine Mit Nach Nachdem Natürlich Neben Nicht Noch Nun Nur Ob Obwohl Oder Ohne Schon ' +
-    'Schließlich Seine Seit Seitdem Sie So Somit Später Trotz Trotzdem Um Und Unser Unsere Unter Viele ' +
+    'Schließlich Sein Seine Seit Seitdem Sie So Somit Später Trotz Trotzdem Um Und Unser Unsere Unter Viele ' +
     'Vom Von Vor Warum Was Weil Weitere Wenn Wer Wie Wir Wo Während Zu Zudem Zuletzt Zum Zunächst Zur ' +
     'Zusammen Zuvor Zwar Zwischen Über',
   en:

@@ -18,6 +18,12 @@ const LABEL_PATTERN =
   /^(?:note|(?:pro )?tipp?|hint|warning|caution|important|info|update|edit|example|summary|abstract|background|methods?|results?|conclusions?|verdict|hinweis|achtung|wichtig|fazit|beispiel|remarque|astuce|nota|consejo)(?: .*\d.*)?$/i;
 /** The next capital cannot continue a name. */
 const COMPLETE_TITLE_PATTERN = /^\d\d?[.)] |[)"”]$| [a-z-]{4,}$/;
+/**
+ * An English sentence that starts after no punctuation, as where a feed has stripped the tags around
+ * a heading. After a short word or one such as "called", the capital is that of a title.
+ */
+const FLATTENED_PARAGRAPH_PATTERN =
+  / (Th(?:e|ere|ese|ey|is)|Our|We)(?=(?:['’][a-z]+)? [a-z]+ [a-z]+ [a-z])(?<=\w{4} \w+)(?<!(?:called|named|titled|like|with|from|about|However|said|says) \w+)/g;
 /** The bullets of a list that has lost its line breaks. */
 const FLATTENED_LIST_PATTERN = /(?:^|: )([-•*]) \S/;
 
@@ -26,14 +32,19 @@ export function splitIntoLines(text: string, block: TextBlock, language: string)
   const headings = listHighlightedRanges(block).filter((range) =>
     isRunInHeading(text, range, language, block),
   );
+  const restoredText = restoreListLines(language === 'en' ? restoreParagraphs(text) : text);
   const startOffsets = [0, ...headings.map(({ endOffset }) => endOffset)];
   return startOffsets.flatMap((startOffset, index) => {
-    const part = restoreListLines(text.slice(startOffset, startOffsets[index + 1]));
+    const part = restoredText.slice(startOffset, startOffsets[index + 1]);
     return [...part.matchAll(/.+/g)].map((match) => ({
       text: match[0],
       startOffset: startOffset + match.index,
     }));
   });
+}
+
+function restoreParagraphs(text: string): string {
+  return text.replace(FLATTENED_PARAGRAPH_PATTERN, '\n$1');
 }
 
 function restoreListLines(text: string): string {
