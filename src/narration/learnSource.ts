@@ -7,12 +7,13 @@ import {
   buildCutKey,
   buildSentenceKey,
   buildTemplateKey,
+  buildTitleSuffixKey,
   ROUGH_SENTENCE_PATTERN,
 } from './items/boilerplateKeys';
 
 /** What a source's articles have in common. */
 export interface SourceProfile {
-  /** The keys of the paragraphs, sentences and cuts with which it opens or closes them. */
+  /** The keys of the paragraphs, sentences, cuts and title suffixes that it adds to them. */
   boilerplateKeys: Set<string>;
   /** The ISO 639 code of their usual language. */
   language: string;
@@ -73,7 +74,7 @@ function listEdgeKeys({ title, openingHtml, closingHtml }: ArticleSample): EdgeK
       // A link to the rest can follow the cut.
       ...closing.slice(0, 2).map(buildCutKey),
     ],
-    sentenceKeys: sentences.map(buildSentenceKey),
+    sentenceKeys: [...sentences.map(buildSentenceKey), buildTitleSuffixKey(title)],
   };
 }
 

@@ -16,7 +16,7 @@ test.each([
   ['Ann Lee :verified:', '', 'Ann Lee'],
   ['https://www.harborpost.test/rss.xml', '', 'harborpost.test'],
   ['Blog', 'harborpost.test', 'harborpost.test'],
-  ['World News', 'harborpost.test', 'harborpost.test'],
+  ['World News', 'harborpost.test', 'World News'],
   ['Sport - Latest - Harbor Post', 'hp.test', 'Harbor Post'],
   ['Latest Boat News -- HarborPost', 'harborpost.test', 'HarborPost'],
   ['Latest & Breaking News on Harbor Post', '', 'Harbor Post'],
@@ -65,6 +65,20 @@ test.each(['Tides explained (2019)', 'Fares frozen - for now', 'The rise of C++ 
     expect(buildAnnouncement({ ...STORY, title }, 'en')).toBe(`Harbor Post. ${title}`);
   },
 );
+
+test.each([
+  [
+    'Fares frozen on the night ferry, the day ferry, the ...',
+    'Fares frozen on the night ferry, the day ferry',
+  ],
+  [
+    'The night ferry has reported a sharp change of the …',
+    'The night ferry has reported a sharp change',
+  ],
+  ['And the winner of the race is…', 'And the winner of the race is…'],
+])('announces the unfinished title %j as %j', (title, expectedHeadline) => {
+  expect(buildAnnouncement({ ...STORY, title }, 'en')).toBe(`Harbor Post. ${expectedHeadline}`);
+});
 
 test('announces only the source of an item with no title and no text', () => {
   expect(buildAnnouncement({ ...STORY, title: deriveTitle('') }, 'fr')).toBe('Harbor Post.');

@@ -1,4 +1,4 @@
-import { listUnmaskedLines } from './itemFixture';
+import { listUnmaskedLines, maskHtml } from './itemFixture';
 
 const BODY = 'The council voted on Tuesday to freeze the ferry fares for another year.';
 
@@ -32,6 +32,18 @@ describe('learned text', () => {
     });
 
     expect(lines).toEqual([BODY]);
+  });
+
+  test('removes the suffix that most titles have', () => {
+    const { title } = maskHtml(BODY, {
+      title: 'Ferry - Coast and Sea',
+      otherStories: {
+        'Storm - Coast and Sea': 'It blew.',
+        'Regatta - Coast and Sea': 'They raced.',
+      },
+    });
+
+    expect(title).toBe('Ferry');
   });
 
   test('keeps a closing sentence that is in a minority of the stories', () => {

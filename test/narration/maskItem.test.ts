@@ -206,3 +206,9 @@ describe('a description of a video', () => {
     expect(listDescription(`${BODY}\n${sentence}`)).toEqual([BODY, sentence]);
   });
 });
+
+test('masks a byline that ends an excerpt', () => {
+  expect(listUnmaskedLines('<p>Fog closed the port. By Ann Lee.</p>')).toEqual([
+    'Fog closed the port.',
+  ]);
+});

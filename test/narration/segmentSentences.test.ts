@@ -27,7 +27,14 @@ test.each([
   ['en', ['“It floats,” she told me.', 'Nobody believed her.']],
   ['en', ['They sell boats in the U.S.', 'Inspired by that, the U.S. Navy bought one.']],
   ['en', ['Why the U.S. Is Building Ferries']],
-  ['en', ['It sails at 7 p.m. Friday and at 9 a.m.', 'Tickets are sold by Ferry Inc.', 'Critics object.']],
+  [
+    'en',
+    [
+      'It sails at 7 p.m. Friday and at 9 a.m.',
+      'Tickets are sold by Ferry Inc.',
+      'Critics object.',
+    ],
+  ],
   ['en', ['Sailors lack vitamin C.', 'Limes help, says J. R. Ames.']],
   ['en', ['“Is it late?” I asked.', '“Is it full?” Ames said.', '“Who knows?”', 'The gate shut.']],
   ['en', ['(It was late.)', 'Passengers waited for 300 (!) Euro vouchers.']],

@@ -11,6 +11,7 @@ const LABELLED_CUT_PATTERN = new RegExp(
   `(?:…|\\.{3})\\W{0,4}(?:${READ_MORE_LABELS.join('|')})`,
   'i',
 );
+export const TITLE_SUFFIX_PATTERN = /(?: [-–—»·•] | ?[|｜] ?)(?!.{0,60} - )[^–—»·•|｜]{2,60}$/;
 /** The lengths, in characters, at which feeds cut a text without marking it. */
 const CUT_LENGTHS = [100, 120, 140, 150, 160, 200, 250, 255, 300, 350, 400, 500, 1000];
 
@@ -30,6 +31,12 @@ export function buildTemplateKey(text: string, titleKey: string): string {
 export function buildSentenceKey(sentence: string): string {
   const key = buildComparisonKey(sentence);
   return key.length >= MIN_SENTENCE_KEY_LENGTH ? key : '';
+}
+
+/** Returns a key for the part of `title` after its last separator, or else an empty string. */
+export function buildTitleSuffixKey(title: string): string {
+  const suffix = TITLE_SUFFIX_PATTERN.exec(title)?.[0];
+  return suffix ? `|${buildComparisonKey(suffix)}` : '';
 }
 
 /** Returns a key for the way in which `lastParagraph` may have been cut, or else an empty string. */

@@ -2,10 +2,13 @@ import { dropRightWhile } from 'es-toolkit/array';
 import { MISSING_TITLE } from '../../feeds/storing/identifyItems';
 import { countWords } from '../../utils/countWords';
 import { buildComparisonKey } from '../buildComparisonKey';
+import { hasOpenEnding } from '../sentences/textEndings';
 import { isNameOfHost } from '../wording/shortenSourceName';
 import { COUNTER } from './generatedPhrases';
 
 const MAX_NAME_WORD_COUNT = 4;
+/** No aggregator cuts a shorter title. */
+const MIN_CUT_LENGTH = 40;
 const HOST = '(?:[a-z\\d-]+\\.)+(?:com|org|net|edu|gov|info|dev|io|co|uk|de|fr)';
 
 /** What a title has in brackets for the eye: counters, sizes, identifiers, origins, paywall marks. */
@@ -28,6 +31,9 @@ const LEADING_TAG_PATTERN = /^\[([^[\]]{1,40})\]:? ?(?=[^\s[])/;
 const FINAL_TAG_PATTERN = / \[([^[\]]{1,60})\]$/;
 const SEPARATOR_PATTERN = /( [-–—|»·•] | :: |｜)/;
 const LEADING_PART_PATTERN = /^(.{1,60}?)(?::| [-–—|»·•]) (?=\S)/;
+/** An author's ellipsis has no space before it. */
+const CUT_MARK_PATTERN = / (?:…|\.{3})$/;
+const LAST_PHRASE_PATTERN = /(?:[,;:]| [-–—|]) [^,;:–—|]*$/;
 const HOST_PATTERN = new RegExp(`^${HOST}$`);
 
 /** Returns `title` without its tags, and without the name of its source, which precedes it. */
@@ -37,7 +43,16 @@ export function cleanHeadline(title: string, sourceName: string): string {
     .trim()
     .replace(LEADING_TAG_PATTERN, '$1: ')
     .replace(FINAL_TAG_PATTERN, ' ($1)');
-  return removeSourceName(text || title, sourceName);
+  return removeCutPhrase(removeSourceName(text || title, sourceName));
+}
+
+/** Ends a headline that an aggregator has cut with its last whole phrase. */
+function removeCutPhrase(headline: string): string {
+  const text = headline.replace(CUT_MARK_PATTERN, '');
+  if (text === headline || text.length < MIN_CUT_LENGTH) return headline;
+  const phraseEndIndex = text.search(LAST_PHRASE_PATTERN);
+  if (phraseEndIndex > text.length / 2) return text.slice(0, phraseEndIndex);
+  return dropRightWhile(text.split(' '), hasOpenEnding).join(' ');
 }
 
 function removeSourceName(headline: string, sourceName: string): string {

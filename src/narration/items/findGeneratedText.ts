@@ -68,7 +68,10 @@ function findEnding(line: Segment, title: string, isLast: boolean): Segment[] {
     if (text.length > MAX_GENERATED_LENGTH) break;
     // A label such as "Continue reading" is often followed by the title.
     const isPhrase = ENDING_PATTERN.test(text) || ENDING_PATTERN.test(text.replace(title, ''));
-    if (isPhrase || isStatus(text, line) || (isLast && isTagList(ending))) endIndex = startIndex;
+    const isByline = BYLINE_PATTERN.test(text.replace(/\.$/, ''));
+    if (isPhrase || isStatus(text, line) || (isLast && (isTagList(ending) || isByline))) {
+      endIndex = startIndex;
+    }
   }
   return endIndex < line.text.length ? [sliceSegment(line, endIndex)] : [];
 }

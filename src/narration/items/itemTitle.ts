@@ -1,5 +1,6 @@
 import { countWords } from '../../utils/countWords';
 import { buildComparisonKey } from '../buildComparisonKey';
+import { buildTitleSuffixKey, TITLE_SUFFIX_PATTERN } from './boilerplateKeys';
 import { type Segment, sliceSegment } from './segments';
 
 /** A title that was cut from the text is no longer than this many of its lines. */
@@ -27,6 +28,13 @@ export function removeScore(title: string, [firstLine]: Segment[]): string {
   const [prefix = '', score] = /^[[(]?(\d+)[\])]? (?:[-–—|] )?/.exec(title) ?? [];
   const textScore = /^(\d+) (?:points?|votes?)\W+\d+ comment/.exec(firstLine?.text ?? '')?.[1];
   return score && score === textScore ? title.slice(prefix.length) : title;
+}
+
+/** Removes the site's name or the slogan with which the source ends most of its titles. */
+export function removeLearnedSuffix(title: string, boilerplateKeys: ReadonlySet<string>): string {
+  return boilerplateKeys.has(buildTitleSuffixKey(title))
+    ? title.replace(TITLE_SUFFIX_PATTERN, '')
+    : title;
 }
 
 /** Finds a copy of `title` that runs into the text, or that starts a list of similar headlines. */

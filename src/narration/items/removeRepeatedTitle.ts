@@ -47,7 +47,7 @@ function restatesTitle(sentence: string, title: string): boolean {
   );
 }
 
-/** Whether `title` was cut from the start of `body`, or is most of its first sentences. */
+/** Whether `title` was cut from the start of `body`, or is most of a short body's opening. */
 function startsWithTitle(body: ScriptLine[], title: string): boolean {
   const titleKey = buildComparisonKey(title);
   let openingKey = '';
@@ -56,5 +56,7 @@ function startsWithTitle(body: ScriptLine[], title: string): boolean {
   }
   if (titleKey.length < MIN_PREFIX_LENGTH) return openingKey === titleKey;
   const isCut = /(?:…|\.{3})$/.test(title);
-  return openingKey.startsWith(titleKey) && (isCut || openingKey.length <= 2 * titleKey.length);
+  const isMostOfOpening =
+    body.length <= MAX_TITLE_SENTENCE_COUNT && openingKey.length <= 2 * titleKey.length;
+  return openingKey === titleKey || (openingKey.startsWith(titleKey) && (isCut || isMostOfOpening));
 }

@@ -11,7 +11,7 @@ const PREFIXES: AbbreviationLists = {
   all: 'cf e.g eg i.e ie mr mrs prof vs www',
   cs: 'mj např resp tj tzv',
   da: 'bl.a dvs f.eks hhv hr inkl jf',
-  de: 'bspw bzgl bzw ca d.h evtl exkl ggf inkl sog u.a v.a vgl z.b zzgl',
+  de: 'bspw bzgl bzw ca d.h diesbzgl evtl exkl ggf inkl sog u.a v.a vgl z.b zzgl',
   en: 'a.k.a incl viz',
   nl: 'bijv d.w.z o.a',
   no: 'bl.a dvs f.eks inkl jf',
@@ -56,7 +56,7 @@ const ORDINARY_WORD_PATTERN = /^(?=.*[aeiouyà-ÿ])[a-zß-ž]+$/;
 const FINAL_ABBREVIATIONS: [RegExp, RegExp][] = [
   [/ (?:etc|usw|ecc|enz|itd|itp|osv|dll|dsb)$|\bNo$/, /^\D/],
   // A letter that is not an initial, and a unit.
-  [/\b(?:[Vv]itamin[ae]?|[Pp]lan|[Tt]ype?|Series?|Gen|Generation|Model|Class|Group|Gruppe|Größe|[Hh]epatitis|USB|War|an)[ -][A-Z]$|\b(?:on|auf|sur|platform|Plattform) X$|\d [CFglmrгр]$/, /^\D\w|^[À-ӿ]/],
+  [/\b(?:[Vv]itamin[ae]?|[Pp]lan|[Tt]ype?|Series?|Gen|Generation|Model|Class|Group|Gruppe|Größe|[Hh]epatitis|OS|USB|War|an)[ -][A-Z]$|\b(?:on|auf|sur|platform|Plattform) X$|\d [CFglmrгр]$/, /^\D\w|^[À-ӿ]/],
   // A number that is not an ordinal.
   [/\b(?:Seite|Platz|Rang|Nummer|Version|Windows|Android|iOS|iPhone|Covid|Staffel|Folge|Kapitel|Stufe)[ -]\d+$/i, /^/],
   [/\d [ap]\.m$/, /^(?![A-Z][a-z]+day|(?:East|West)ern|Central|Mountain|Pacific|Jan|Feb|Ma[ry]|Apr|Ju[ln]|Aug|Sep|Oct|Nov|Dec|[HM]r)[A-Z][a-z]+ (?![Tt]ime)/],

@@ -76,13 +76,15 @@ function endsWithFullStop(
   languageCode: string,
 ): boolean {
   const word = before.split(WORD_SEPARATOR_PATTERN).at(-1) ?? '';
+  if (LIST_MARKER_PATTERN.test(before) || isPrefixAbbreviation(word, languageCode)) return false;
   // A short word before a lower-case one is an abbreviation, whether a list has it or not.
   if (startsInLowerCase(nextText)) return /^[^\d.]{7,}$/.test(word) && closers === '';
-  if (LIST_MARKER_PATTERN.test(before) || isPrefixAbbreviation(word, languageCode)) return false;
   const isOrdinal = ORDINAL_PATTERN.test(word) && DOTTED_ORDINAL_LANGUAGES.includes(languageCode);
   if (!isOrdinal && !isAbbreviation(word, nextText, languageCode)) return true;
   // In a heading such as "Why the U.S. Is Late", a capital shows nothing.
-  if (languageCode === 'en' && !/ [a-z]{4}|[a-z]\.(?: |$)/.test(`${before} ${nextText}`)) return false;
+  if (languageCode === 'en' && !/ [a-z]{4}|[a-z]\.(?: |$)/.test(`${before} ${nextText}`)) {
+    return false;
+  }
   return startsWithOpeningWord(nextText, languageCode) || isFinalAbbreviation(before, nextText);
 }
 

@@ -51,7 +51,9 @@ export function joinWrappedLines(text: string, language: string): string {
   if (!text.includes('\n')) return text;
   const lines = text.split('\n');
   const trimmedLines = lines.map((line) => line.trim());
-  const isVerse = trimmedLines.filter((line) => line.endsWith(',')).length > 1;
+  const isVerse =
+    trimmedLines.every(({ length }) => length < MIN_WRAPPED_LINE_LENGTH) &&
+    trimmedLines.filter((line) => line.endsWith(',')).length > 1;
   return lines.reduce((joinedText, line, index) => {
     // A footnote mark can leave a blank line.
     const previousLine = trimmedLines[index - 1] || (trimmedLines[index - 2] ?? '');

@@ -63,7 +63,9 @@ function choosePause(passages: Passage[], index: number, blocks: Block[]): Pause
   if (startsSection) return isMarkedHeading(passage) ? 'paragraph' : 'section';
   // Some authors separate their paragraphs with a line break.
   const endsParagraph =
-    next.blockIndex !== passage.blockIndex || isProse(passage) || isUnmarkedHeading(passages, index);
+    next.blockIndex !== passage.blockIndex ||
+    isProse(passage) ||
+    isUnmarkedHeading(passages, index);
   return endsParagraph ? 'paragraph' : 'sentence';
 }
 
@@ -106,7 +108,8 @@ function isUnmarkedHeading(passages: Passage[], index: number): boolean {
   const previous = passages[index - 1];
   const isAttribution =
     previous?.block?.containers[0]?.tag === 'blockquote' || /^[-–—~]/.test(passage.block.text);
-  if (isAttribution) return false;
+  // A line after the announcement is a subtitle.
+  if (isAttribution || index === 1) return false;
   return (
     (endsWithSentence(previous) || Boolean(previous?.block?.listMarker)) &&
     (isProse(next) || Boolean(next?.block?.listMarker))

@@ -27,13 +27,14 @@ const FLATTENED_PARAGRAPH_PATTERN =
 /** The bullets of a list that has lost its line breaks. */
 const FLATTENED_LIST_PATTERN = /(?:^|: )([-•*]) \S/;
 
-/** Splits `text`, which has the offsets of `block`, at its line breaks and after its run-in headings. */
+/** Splits `text`, which has the offsets of `block`, at its line breaks, run-in headings and fields. */
 export function splitIntoLines(text: string, block: TextBlock, language: string): Line[] {
-  const headings = listHighlightedRanges(block).filter((range) =>
-    isRunInHeading(text, range, language, block),
-  );
+  const breakOffsets = listHighlightedRanges(block).flatMap((range) => {
+    if (isRunInHeading(text, range, language, block)) return range.endOffset;
+    return isFieldLabel(text, range) ? range.startOffset : [];
+  });
   const restoredText = restoreListLines(language === 'en' ? restoreParagraphs(text) : text);
-  const startOffsets = [0, ...headings.map(({ endOffset }) => endOffset)];
+  const startOffsets = [0, ...breakOffsets];
   return startOffsets.flatMap((startOffset, index) => {
     const part = restoredText.slice(startOffset, startOffsets[index + 1]);
     return [...part.matchAll(/.+/g)].map((match) => ({
@@ -70,6 +71,14 @@ function listHighlightedRanges({ spans, text }: TextBlock): HighlightedRange[] {
   return ranges.filter(
     ({ startOffset, endOffset }) =>
       endOffset < text.length && endOffset - startOffset <= MAX_HEADING_LENGTH,
+  );
+}
+
+/** Whether `range` is a label such as "Price:" that follows another field's value in its line. */
+function isFieldLabel(text: string, { startOffset, endOffset }: CharacterRange): boolean {
+  return (
+    /^ ?[A-ZÀ-Þ][^:]{1,40}: ?.?$/.test(text.slice(startOffset, endOffset + 1)) &&
+    /:[^:\n]*[\w%)] ?$/.test(text.slice(Math.max(0, startOffset - MAX_HEADING_LENGTH), startOffset))
   );
 }
 

@@ -62,7 +62,9 @@ export function readDateline(paragraph: string): Dateline | null {
 
   const agencyLength = LEADING_AGENCY_PATTERN.exec(opening)?.[0].length;
   const placeOffset = agencyLength ?? LEADING_BYLINE_PATTERN.exec(opening)?.[0].length ?? 0;
-  const [match] = DATELINE_PATTERNS.map((pattern) => pattern.exec(opening.slice(placeOffset))).filter(Boolean);
+  const [match] = DATELINE_PATTERNS.map((pattern) =>
+    pattern.exec(opening.slice(placeOffset)),
+  ).filter(Boolean);
   if (!match) return agencyLength ? { length: agencyLength, text: '' } : null;
 
   const [dateline, place = '', region] = match;
@@ -71,7 +73,9 @@ export function readDateline(paragraph: string): Dateline | null {
   // "Berlin. In Berlin, …" would sound like a stutter.
   if (places.every((name) => opening.includes(name, length))) return { length, text: '' };
   const isRegion = region && !PUBLISHER_PATTERN.test(region);
-  const names = isRegion ? [...places, getStateName(region) ?? region.replace(/[A-Z]{4,}/g, convertToTitleCase)] : places;
+  const names = isRegion
+    ? [...places, getStateName(region) ?? region.replace(/[A-Z]{4,}/g, convertToTitleCase)]
+    : places;
   return { length, text: names.join(', ').replace(/\.?$/, '.') };
 }
 

@@ -64,7 +64,10 @@ export function shortenSourceName(title: string, host = ''): string {
     (countWords(title) > MAX_UNDIVIDED_WORD_COUNT ? findHostName(title, host) : undefined) ??
     parts[0] ??
     (host || title);
-  const shortName = removeSlug(name.replace(SUBTITLE_PATTERN, ''), host).replace(JOINER_PATTERN, ' ');
+  const shortName = removeSlug(name.replace(SUBTITLE_PATTERN, ''), host).replace(
+    JOINER_PATTERN,
+    ' ',
+  );
   if (countWords(shortName) <= MAX_UNDIVIDED_WORD_COUNT) return shortName;
   const clause = shortName.replace(/, .*/, '');
   const isDescription = host !== '' && countWords(clause) > MAX_UNDIVIDED_WORD_COUNT;
@@ -77,7 +80,12 @@ function listNameParts(title: string): string[] {
     title.replace(DECORATION_PATTERN, ''),
   );
   const removeFeedWords = (part: string): string =>
-    compact(part.replace(URL_PATTERN, '$1').split(/ ?: /).map((text) => text.replace(FEED_WORDS_PATTERN, ''))).join(': ');
+    compact(
+      part
+        .replace(URL_PATTERN, '$1')
+        .split(/ ?: /)
+        .map((text) => text.replace(FEED_WORDS_PATTERN, '')),
+    ).join(': ');
   return compact(name.split(SEPARATOR_PATTERN).map(removeFeedWords));
 }
 
