@@ -29,7 +29,9 @@ export function buildAnnouncement(
   language: string,
   { sourceHost, isSourceRenamed, ageDays = 0 }: AnnouncementOptions = {},
 ): string {
-  const name = isSourceRenamed ? sourceName : shortenSourceName(siteName ?? sourceName, sourceHost);
+  const name = isSourceRenamed
+    ? sourceName
+    : shortenSourceName((siteName ?? sourceName).slice(0, MAX_PART_LENGTH), sourceHost);
   const headline = cleanHeadline(title.slice(0, MAX_PART_LENGTH), name);
   const parts = [
     name.slice(0, MAX_PART_LENGTH),

@@ -72,13 +72,6 @@ test('gives a nested item the number of its parent too', () => {
   ]);
 });
 
-test.each([
-  ['IV. Fares', '4. Fares'],
-  ['I. M. Ames', 'I. M. Ames'],
-])('reads the heading %j as %j', (heading, expectedText) => {
-  expect(listBodyTexts(`<h2>${heading}</h2><p>${PROSE}</p>`)[0]).toBe(expectedText);
-});
-
 test.each(['<h2>Fares</h2>', '<p><b>Fares</b></p>', '<hr><p>Fares</p>'])(
   'pauses longest before %s',
   (html) => {

@@ -2,6 +2,7 @@ import { memoize } from 'es-toolkit/function';
 import segment from 'sentencex';
 import { isPhraseLanguage } from '../phrases/buildPhrase';
 import { expandPrefix } from '../wording/rules/abbreviationRules';
+import { ABBREVIATION_NAMES } from '../wording/vocabulary/abbreviationNames';
 
 /** By ISO 639 code, in lower case and without the last full stop. `all` applies to every language. */
 type AbbreviationLists = Record<string, string | undefined>;
@@ -82,8 +83,18 @@ const isListedAbbreviation = buildLookup(ABBREVIATIONS);
 export function isAbbreviation(word: string, nextText: string, languageCode: string): boolean {
   if (ABBREVIATED_FORM_PATTERN.test(word)) return true;
   if (word.length > MAX_ABBREVIATION_LENGTH) return false;
-  if (isListedAbbreviation(word, languageCode)) return true;
+  if (isListedAbbreviation(word, languageCode) || isExpanded(word, nextText, languageCode)) {
+    return true;
+  }
   if (ORDINARY_WORD_PATTERN.test(word) && !/^[$£€]?\d/.test(nextText)) return false;
-  if (isPhraseLanguage(languageCode) && expandPrefix(word, nextText, languageCode)) return true;
   return segment(languageCode, `${word}. A`).length === 1;
+}
+
+/** Whether the voice is given `word` written out. */
+function isExpanded(word: string, nextText: string, languageCode: string): boolean {
+  return (
+    isPhraseLanguage(languageCode) &&
+    (Object.hasOwn(ABBREVIATION_NAMES[languageCode].anywhere, word) ||
+      expandPrefix(word, nextText, languageCode) !== undefined)
+  );
 }

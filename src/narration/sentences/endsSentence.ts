@@ -19,6 +19,7 @@ const DOTTED_ORDINAL_LANGUAGES = [
   'cs', 'da', 'de', 'et', 'fi', 'hr', 'hu', 'is', 'lv', 'no', 'pl', 'sk', 'sl', 'sr', 'tr',
 ];
 const ORDINAL_PATTERN = /^(?:\d{1,3}|\d\d?\.\d\d?|[IVX]{1,5})$/;
+/** All that precedes the full stop is the label of an item, as in "2.1", "IV", "b" and "Q3". */
 const LIST_MARKER_PATTERN =
   /^[^\wÀ-ӿ]{0,2}(?:\d{1,3}(?:\.\d\d?){0,3}|[IVX]{1,4}|[a-z]|[QA]\d{0,2}|Ans)$|[:;] 1$/;
 const WORD_SEPARATOR_PATTERN = /[\s([/„“”«»"‘‑–—-]/;
@@ -26,6 +27,7 @@ const WORD_SEPARATOR_PATTERN = /[\s([/„“”«»"‘‑–—-]/;
 const CONTINUATION_PATTERN = /^(?:[,)\]=%&、，]|[;:@](?!\S)|[.?!](?!\w|\.\.))/;
 /** Punctuation, and a remark such as "[laughter]". */
 const LEADING_MARKS_PATTERN = /^(?:\[[a-z.… ]+\]|[\s"'“„‘«»([.…–—-])+/;
+/** Names that end with an exclamation mark. */
 const EXCLAMATORY_NAME_PATTERN =
   /(?:^|\W)(?:E|Yahoo|Yum|Jeopardy|Joomla|Kahoot|Wham|Panic|FRITZ|Fritz|HELLO|OK|Mamma Mia|Moulin Rouge|Oklahoma|Airplane|Shazam|Kerrang|Chips Ahoy|Yu-Gi-Oh|Democracy Now|Live|Pop|osu)$/;
 /** The narrator's "I asked" after a quotation. */
@@ -55,8 +57,8 @@ export function endsSentence(boundary: Boundary, languageCode: string): boolean 
   }
   if (terminator === '.') return endsWithFullStop(boundary, nextText, languageCode);
   if (startsInLowerCase(nextText)) return false;
-  // English capitalizes "I", and the name of the speaker after a quotation.
   if (/…|\. ?\. ?\./.test(terminator)) return !/^I\b/.test(nextText);
+  // In English, the speaker's name can follow a quotation.
   if (EXCLAMATORY_NAME_PATTERN.test(before) || (closers && languageCode === 'en' && !isBracketed)) {
     if (nextText !== after) return /^["“]/.test(after);
     return startsWithOpeningWord(nextText, languageCode) && !ATTRIBUTION_PATTERN.test(nextText);

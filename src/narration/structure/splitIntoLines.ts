@@ -24,6 +24,9 @@ const COMPLETE_TITLE_PATTERN = /^\d\d?[.)] |[)"”]$| [a-z-]{4,}$/;
  */
 const FLATTENED_PARAGRAPH_PATTERN =
   / (Th(?:e|ere|ese|ey|is)|Our|We)(?=(?:['’][a-z]+)? [a-z]+ [a-z]+ [a-z])(?<=\w{4} \w+)(?<!(?:called|named|titled|like|with|from|about|However|said|says) \w+)/g;
+/** The colon may be the first character after the bold text. */
+const FIELD_LABEL_PATTERN = /^ ?[A-ZÀ-Þ][^:]{1,40}: ?.?$/;
+const FIELD_VALUE_PATTERN = /:[^:\n]*[\w%)] ?$/;
 /** The bullets of a list that has lost its line breaks. */
 const FLATTENED_LIST_PATTERN = /(?:^|: )([-•*]) \S/;
 
@@ -77,8 +80,8 @@ function listHighlightedRanges({ spans, text }: TextBlock): HighlightedRange[] {
 /** Whether `range` is a label such as "Price:" that follows another field's value in its line. */
 function isFieldLabel(text: string, { startOffset, endOffset }: CharacterRange): boolean {
   return (
-    /^ ?[A-ZÀ-Þ][^:]{1,40}: ?.?$/.test(text.slice(startOffset, endOffset + 1)) &&
-    /:[^:\n]*[\w%)] ?$/.test(text.slice(Math.max(0, startOffset - MAX_HEADING_LENGTH), startOffset))
+    FIELD_LABEL_PATTERN.test(text.slice(startOffset, endOffset + 1)) &&
+    FIELD_VALUE_PATTERN.test(text.slice(Math.max(0, startOffset - MAX_HEADING_LENGTH), startOffset))
   );
 }
 
