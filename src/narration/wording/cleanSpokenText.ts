@@ -13,6 +13,7 @@ import { ENGLISH_PICTOGRAPH_RULES, ENGLISH_SHORTHAND_RULES } from './rules/engli
 import { ENGLISH_WORD_RULES } from './rules/englishWordRules';
 import { buildFormulaRules } from './rules/formulaRules';
 import { FRACTION_RULES } from './rules/fractionRules';
+import { GERMAN_DATE_RULES } from './rules/germanDateRules';
 import { GERMAN_RULES } from './rules/germanRules';
 import { MAGNITUDE_RULES } from './rules/magnitudeRules';
 import { buildNumeralRules } from './rules/numeralRules';
@@ -62,7 +63,7 @@ const listRules = memoize((language: string): RuleSet[] => {
   return [
     ...buildAddressRules(language),
     ...buildDurationRules(language),
-    ...(language === 'de' ? GERMAN_RULES : []),
+    ...(language === 'de' ? [...GERMAN_DATE_RULES, ...GERMAN_RULES] : []),
     ...(language === 'en'
       ? [...STATE_RULES, ...ENGLISH_WORD_RULES, ...ENGLISH_SHORTHAND_RULES, ...DATE_RULES]
       : []),

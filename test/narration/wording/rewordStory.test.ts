@@ -17,6 +17,7 @@ describe.each([
   ['en', 'It cost 2 million pounds.', 'It has 4m Scots aboard.', 'It has 4 million Scots aboard.'],
   ['en', 'The temperature rose.', 'It hit 75C.', 'It hit 75 degrees Celsius.'],
   ['en', 'A berth is £9.', 'Tea is 80p.', 'Tea is 80 pence.'],
+  ['en', 'We sell ropes and oars.', 'Ropes/Oars', 'Ropes and Oars'],
   ['en', 'Stocks fell.', 'Coastline (CSTL) rose.', 'Coastline rose.'],
   ['en', 'See Erie, Ohio and Waco, Texas.', 'See Gary, IN too.', 'See Gary, Indiana too.'],
   ['de', 'Zur Halbzeit regnete es.', 'Kai (90.+2) traf.', 'Kai (92. Minute) traf.'],
@@ -28,6 +29,14 @@ describe.each([
   test(`is needed to change "${text}"`, () => {
     expect(rewordTexts([text], language)).toEqual([text]);
   });
+});
+
+test('reads the Roman numerals of sections', () => {
+  expect(rewordTexts(['I. Hulls', 'II. Sails'])).toEqual(['1. Hulls', '2. Sails']);
+});
+
+test('keeps an initial that looks like a numeral', () => {
+  expect(rewordTexts(['V. Marsh sails.'])).toEqual(['V. Marsh sails.']);
 });
 
 test('omits a reference number in parentheses', () => {

@@ -85,7 +85,6 @@ describe.each<[string, [string, string][]]>([
       ['Fog is common (Marsh, Quay & Ames, 2019; Pier, 2020).', 'Fog is common.'],
       ['Fog is common (Journal of Harbor Science, 2024).', 'Fog is common.'],
       ['Fog is common (Marsh et al. 2019, 2021; Quay 2020: 14).', 'Fog is common.'],
-      ['Fog is common (Figure 2).', 'Fog is common.'],
       ['It sank. [x-player video-id="a1"]', 'It sank.'],
       ['[!WARNING] The deck is wet.', 'Warning: The deck is wet.'],
       ['Read [the log](https://ferry.test/log) first.', 'Read the log first.'],

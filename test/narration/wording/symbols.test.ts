@@ -58,6 +58,7 @@ describe.each<[string, [string, string][]]>([
       ['Fog fell1. Ships slowed2. Crews froze3-5.', 'Fog fell. Ships slowed. Crews froze.'],
       ['It sank in 2019<sup>3</sup> at dawn.', 'It sank in 2019 at dawn.'],
       ['It sank in fog<sup>3</sup> at dawn.', 'It sank in fog at dawn.'],
+      ['Fog is common (Figure 2).', 'Fog is common.'],
       ['Ships slowed2,3.', 'Ships slowed.'],
       ['Fares rose by 5%.2', 'Fares rose by 5%.'],
       ['It sank.(7) Nobody knew.', 'It sank. Nobody knew.'],

@@ -47,10 +47,8 @@ export function buildAddressRules(language: string): RuleSet[] {
     const [host = ''] = match.groups;
     if (SHORTENER_PATTERN.test(host)) return readShortenedUrl(match);
     const path = match.text.slice(match.text.indexOf(host) + host.length);
-    const [, name] =
-      (REPOSITORY_HOST_PATTERN.test(host) ? REPOSITORY_PATH_PATTERN : SHORT_PATH_PATTERN).exec(
-        path,
-      ) ?? [];
+    const isRepository = REPOSITORY_HOST_PATTERN.test(host);
+    const name = (isRepository ? REPOSITORY_PATH_PATTERN : SHORT_PATH_PATTERN).exec(path)?.[1];
     return name && slashWord ? `${host} ${slashWord} ${name.replaceAll('/', ' ')}` : host;
   }
 
@@ -77,7 +75,14 @@ export function buildAddressRules(language: string): RuleSet[] {
         [/: \.?$/g, '.'],
       ],
     },
-    { trigger: /[/\\]/, rules: [[LONG_PATH_PATTERN, () => getSubstitute('path')]] },
+    {
+      trigger: /[/\\]/,
+      rules: [
+        [LONG_PATH_PATTERN, () => getSubstitute('path')],
+        // The home directory.
+        [/~\/(?=\.?\w)/g, ''],
+      ],
+    },
     { trigger: /\w@\w/, rules: [[/(?<=\w)@(?=\w)/g, () => atWord && ` ${atWord} `]] },
     {
       trigger: /\d[a-z]|\d{8}|\[email/i,

@@ -44,7 +44,7 @@ function describesNoun(match: RuleMatch): boolean {
   const { before, after } = match;
   if (isAttributive(match) || /^-[a-z]/.test(after)) return true;
   if (/\ban? $/i.test(before)) return /^,? [a-z]/.test(after);
-  return precedesNoun(match) && !/^ \w+(?:ed|ing|[^s]s)\b/.test(after);
+  return precedesNoun(match) && !/^ (?:\d|\w+(?:ed|ing|[^s]s)\b)/.test(after);
 }
 
 function readAmount(match: RuleMatch): string | null {

@@ -37,7 +37,7 @@ export const ANNOTATION_RULES: RuleSet[] = [
   {
     trigger: /[^ -~À-ž–—‘’“”„…]/,
     rules: [
-      [/(★{1,9})(½?)(☆{0,9})/g, convertStarsToFraction],
+      [/(★{1,9})(½?)(☆{0,9})(?: ?\(\d{1,6}\))?/g, convertStarsToFraction],
       [EMOJI_PATTERN, removeEmoji],
       [/¯\\?_\(ツ\)_\/¯| ?\([⌘⌥⇧⌃]\)|[(（]来源：[^)）]{1,30}[)）]|【\d{1,3}[^】]{0,30}】/g, ''],
       // A pronunciation in the phonetic alphabet.
@@ -100,7 +100,6 @@ export const ANNOTATION_RULES: RuleSet[] = [
       // The year of a cited work, and a shop's stock number.
       [/(?<=et al\.) \((?:19|20)\d\d[a-z]?\)|, #\d{5,9}(?=\))/g, ''],
       [/,? ?\(?opens (?:in )?(?:a )?new (?:tab|window)\)?| ?[([](?:pdf(?:,? [\d.,]+ ?[km]b)?|(?:affiliate |external )?link|link is external|source|read more|pictured[^()]{0,20}|(?:photo|image|foto|bild)(?: credit)?:[^()]{1,60})[)\]]/gi, ''],
-      [/ \((?:(?:see|siehe|s\.) )?(?:(?:fig(?:ure|\.)?|table|exhibit|chart|abb(?:ildung|\.)|tab(?:elle|\.)) S?\d{1,2}[a-z]?|(?:the )?(?:chart|graph|image|map|photo|picture|screenshot|table) (?:above|below))\)/gi, ''],
     ],
   },
 ];

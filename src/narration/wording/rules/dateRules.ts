@@ -107,7 +107,7 @@ export const DATE_RULES: RuleSet[] = [
     trigger: /\d\/\d/,
     rules: [
       [
-        /\b(?=\d)(?<=\b(?:[Oo]n|since|through|until|[Ee]nds|due|\w{3,6}day,?) )(?!24\/7)(\d\d?)\/(\d\d?)\b(?!\/| of| [a-z]+s\b)/g,
+        /\b(?=\d)(?<=\b(?:[Oo]n|since|through|until|[Ee]nds|due|\w{3,6}day,?) )(?!24\/7)(\d\d?)\/(\d\d?)\b(?![/"”″-]| (?:inch|of|scale)| [a-z]+s\b)/g,
         readMonthAndDay,
       ],
     ],

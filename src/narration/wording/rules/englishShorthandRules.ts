@@ -51,7 +51,7 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
       [/\bb&w\b|\bB&W(?= (?:film|image|photo|picture|print))/g, 'black and white'],
       [/\bf\/(?=\d)/g, 'f '],
       [/(?<![\w/])\/?([ru])\/(?=[A-Za-z]\w\w)/g, '$1 slash '],
-      [/\btl[;/] ?dn?r\b/gi, ({ before, after }) => (/(?:^|[^\w ] ?)$/.test(before) && !/^ (?:of|version)/.test(after) ? 'In short' : 'summary')],
+      [/\btl[;/] ?dn?r\b/gi, ({ before, after }) => (/(?:^|[^\w ]) *$/.test(before) && !/^ (?:of|version)/.test(after) ? 'In short' : 'summary')],
       [/\b(K|BB|HR?|SO)\/9\b/g, '$1 per nine'],
       [/(?<=[a-z]{2})\(-?s\)/g, 's'],
       [/(?<=[A-Z][\w.]{1,20}) v\.? (?=[A-Z])/g, ' versus '],

@@ -12,7 +12,7 @@ const WORD_EXPANSIONS: Record<string, string> = {
   btw: 'by the way', BTW: 'By the way', imho: 'in my humble opinion', IMHO: 'in my humble opinion',
   imo: 'in my opinion', tbh: 'to be honest', TBH: 'to be honest', FWIW: 'for what it’s worth',
   IIRC: 'if I recall correctly', AFAIK: 'as far as I know', ICYMI: 'in case you missed it',
-  Imho: 'In my humble opinion', Imo: 'In my opinion', Btw: 'By the way', Tbh: 'To be honest', fwiw: 'for what it’s worth',
+  Imho: 'In my humble opinion', Btw: 'By the way', Tbh: 'To be honest', fwiw: 'for what it’s worth',
   iirc: 'if I recall correctly', afaik: 'as far as I know', AFAICT: 'as far as I can tell', YMMV: 'your mileage may vary',
   idk: 'I don’t know', IDK: 'I don’t know', irl: 'in real life', pov: 'point of view', WIP: 'work in progress',
   TIFU: 'Today I messed up', ELI5: 'Explain like I’m five', IANAL: 'I am not a lawyer', OTOH: 'on the other hand',

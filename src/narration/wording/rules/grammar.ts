@@ -1,4 +1,5 @@
 import type { RuleMatch } from '../applyRules';
+import { FUNCTION_WORDS } from '../vocabulary/functionWords';
 
 /** A number with its decimal and thousands separators, as the source of a pattern. */
 export const NUMBER = '\\d{1,12}(?:[.,]\\d{1,12}){0,4}';
@@ -23,22 +24,6 @@ const LEADING_QUANTITY_PATTERN = /\d[\d.,]{0,12}(?: ?[a-z.]{1,12})? (?:by|to|–
 /** The second half of a dimension, or the same quantity in another unit: "a 10 km (6-mile) walk". */
 const TRAILING_QUANTITY_PATTERN = /^ \([$£€]?\d[^()]*\)|^ by [\d.]+ ?[a-z]{1,4}\b\.?/;
 
-/** The English words that are neither a noun that a quantity describes nor an adjective before it. */
-const FUNCTION_WORDS = new Set(
-  (
-    'a about above abroad across after again against ago ahead all alone along already amid among an and ' +
-    'apart apiece are around as at away back because been before behind below between beyond both but by ' +
-    'came can compared could deep depending despite did does down due during each earlier east even every ' +
-    'following for from had has have he heavier her here high higher his i if in including instead into is ' +
-    'it its just larger last later left less lighter long longer lost lower made may might more most must near ' +
-    'next north not now of off old on once onto or out outside over overall overnight paid past per plus ' +
-    'said she shorter should since so south spent tall than that the then there they thick this though ' +
-    'through throughout to today total toward towards under unless until up upfront upon using versus via ' +
-    'was we went were west when where which while who wide will with within without worldwide worth would ' +
-    'x yesterday yet you monday tuesday wednesday thursday friday saturday sunday'
-  ).split(' '),
-);
-
 /** Matches a number, as the first group, and the pattern whose source is `suffix`. */
 export function buildNumberPattern(suffix: string): RegExp {
   return new RegExp(`${NUMBER_START}(${NUMBER})${suffix}`, 'g');
@@ -59,9 +44,11 @@ export function isAttributive(match: RuleMatch): boolean {
   if (modifiers.split(' ').some((word) => FUNCTION_WORDS.has(word) || /[^su]s$/.test(word))) {
     return false;
   }
-  // "The $5m raised" and "a firm earned $5m selling oars" have verbs, unlike "a $5m funding round".
-  const canPrecedeVerb = /^the$/i.test(determiner) || /(?<!ly) [a-z-]+ed$/.test(modifiers);
-  return !canPrecedeVerb || !/^ \w+(?:ed|ing)\b/.test(match.after);
+  // "The $5m raised", "the road ran 5 km uphill" and "a bag weighing 5 kg" have verbs.
+  if (/^the$/i.test(determiner)) {
+    return !/ .* /.test(modifiers) && !/^ \w+(?:ed|ing)\b/.test(match.after);
+  }
+  return !/\w(?<!ly) [a-z]+(?:ed|ing)$/.test(modifiers);
 }
 
 /** Returns the full stop that an abbreviation shares with the end of its sentence, if it does. */

@@ -14,9 +14,10 @@ const DATE_PATTERN =
 /** These give a place in a work, or a court's file. */
 const LOCATOR_PATTERN =
   /\b(?:(?:pp?|S|Rd?n|Tz|[Vv]ol|Ch)\. ?\d|(?:[Ii]bid|[Ee]bd|op\. cit|a\.? ?a\.? ?O|et al|Az)\b|Aktenzeichen|(?:Urt|Beschl)\w*\.? v\.)/;
-const LOWER_CASE_WORD_PATTERN = /(?:^| )(?!page|also|siehe|ibid|nach|auch)[a-zß-ž]{4}/g;
+const LOWER_CASE_WORD_PATTERN =
+  /(?:^| )(?!(?:also|and|auch|ibid|nach|pages?|see|siehe|und|van|vo[mn])\b)[a-zß-ž]{3}(?!\.)/g;
 /** A citation is names and numbers. A remark that has a citation in it has more words than this. */
-const MAX_WORD_SHARE = 0.1;
+const MAX_WORD_SHARE = 0.15;
 
 /** Whether `text`, which is in brackets, only cites works or judgments. */
 export function isCitationList(text: string): boolean {

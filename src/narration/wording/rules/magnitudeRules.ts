@@ -6,7 +6,7 @@ const COUNTED_NOUN_PATTERN = new RegExp(
   '^\\+|^ (?:[a-z]+ )?(?:accounts|adults|barrels|businesses|bytes|cars|cases|children|clicks|contacts|copies|customers|' +
     'devices|dollars|doses|downloads|emails|employees|euros|fans|followers|homes|households|' +
     'impressions|installs|jobs|likes|listeners|members|miles|parameters?|passengers|people|players|' +
-    'pounds|readers|records|requests|residents|results|reviews|rows|shares|stars|steps|students|' +
+    'pounds|readers|records|requests|residents|results|reviews|rows|shares|stars|steps|stores|students|' +
     'subscribers|tokens?|tonnes|tons|units|users|viewers|views|visitors|visits|votes|words|workers|' +
     'vehicles|voters|years)\\b',
   'i',
@@ -44,13 +44,29 @@ function readLetter({ text, groups, before, after }: RuleMatch): string | null {
   return letter === 'm' && isLength ? `${number} m` : null;
 }
 
-/** Writes out the "k", "m" and "bn" after an English number, where its context shows the meaning. */
+/** A number that is no amount and counts nothing is a code, such as "ISO 27001". */
+function groupDigits({ text, before, after }: RuleMatch): string | null {
+  const isQuantity =
+    /[$£€]$/.test(before) || (COUNTED_NOUN_PATTERN.test(after) && !/[A-Z] $/.test(before));
+  return isQuantity ? text.replace(/\B(?=(?:\d{3})+$)/g, ',') : null;
+}
+
+/** Makes the magnitude of an English number audible, where its context shows the meaning. */
 export const MAGNITUDE_RULES: RuleSet[] = [
   {
     trigger: /\d ?[bkKmMBt](?:l?n)?\b/,
     rules: [
       [buildNumberPattern(' ?(bn|tn|mn|mln|bln)\\b'), ({ groups }) => formatQuantity(...groups)],
       [buildNumberPattern('([kKmMB])\\b'), readLetter],
+    ],
+  },
+  {
+    // A voice reads a long number digit by digit unless commas group it.
+    trigger: /\d{5}|\d\.\d{3}\.\d|\d, 000/,
+    rules: [
+      [/(?<![^ ($£€])[1-9]\d{4,11}\b/g, groupDigits],
+      [/(?<![\w.])([1-9]\d{0,2})\.(\d{3})\.(\d\d0)(?!\w|\.\d)/g, '$1,$2,$3'],
+      [/(?<=\d,) (?=000\b)/g, ''],
     ],
   },
 ];

@@ -23,9 +23,13 @@ export function parseRomanNumeral(numeral = ''): number | null {
   );
 }
 
-/** One letter can also be an initial, a variable or the English pronoun. */
+function canBePronoun({ groups: [, numeral, fullStop], after }: RuleMatch): boolean {
+  return numeral === 'I' && !fullStop && /^ (?!(?:and|of|or|study|trials?) )/.test(after);
+}
+
+/** One letter can also be an initial or a variable, and "XL" a size. */
 function isLabelNumber({ groups: [word = '', numeral = ''], after }: RuleMatch): boolean {
-  if (!NUMERAL_WORDS.labels.includes(word.toLowerCase())) return false;
+  if (!NUMERAL_WORDS.labels.includes(word.toLowerCase()) || numeral === 'XL') return false;
   if (numeral.length > 1) return true;
   return /[IV]/.test(numeral) && /^(?!Mark)[A-Z]/.test(word) && !/^ [A-Z]/.test(after);
 }
@@ -53,7 +57,7 @@ export function buildNumeralRules(language: PhraseLanguage): RuleSet[] {
   function readNumeral(match: RuleMatch): string | null {
     const [, numeral, fullStop] = match.groups;
     const value = parseRomanNumeral(numeral);
-    if (!value) return null;
+    if (!value || (language === 'en' && canBePronoun(match))) return null;
     if (isLabelNumber(match)) return ` ${value}${fullStop}`;
     const ordinal = ORDINAL_NAMES[language]?.[value - 1];
     if (!ordinal || !isRegnalNumber(match)) return null;
@@ -63,7 +67,7 @@ export function buildNumeralRules(language: PhraseLanguage): RuleSet[] {
 
   // "The XXth Games" and "XIXe siècle".
   const ordinalRule: Rule = [
-    /\b[IVX]{1,6}(?=th (?!time)|(?:e|ème) (?:siècle|arrondissement|République))/g,
+    /\b[IVX]{1,6}(?=th\b|(?:e|ème) (?:siècle|arrondissement|République))/g,
     ({ text }) => parseRomanNumeral(text)?.toString() ?? null,
   ];
   return [

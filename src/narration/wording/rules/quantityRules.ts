@@ -107,14 +107,5 @@ export const QUANTITY_RULES: RuleSet[] = [
       [/(?<=\b[2-9]) c\.(?= [a-z])/g, ' cups'],
     ],
   },
-  {
-    // A voice reads a long number digit by digit unless commas group it.
-    trigger: /\d{5}|\d\.\d{3}\.\d|\d, 000/,
-    rules: [
-      [/(?<=[$£€])[1-9]\d{4,11}\b|(?<![^ (])(?<![A-Z][a-z]{1,20} (?=\d{5} [A-Z]))[1-9]\d{4,11}(?= [A-Za-z]{3,20}[^su]s\b)/g, ({ text }) => text.replace(/\B(?=(?:\d{3})+$)/g, ',')],
-      [/(?<![\w.])[1-9]\d{0,2}\.\d{3}\.\d\d0(?!\w|\.\d)/g, ({ text }) => text.replaceAll('.', ',')],
-      [/(?<=\d,) (?=000\b)/g, ''],
-    ],
-  },
   { trigger: /\+/, rules: [[/\b((?:over|more than|at least) [$£€]?[\d.,]{1,15}(?:%| [a-z]+ion| thousand)?)\+/gi, '$1']] },
 ];

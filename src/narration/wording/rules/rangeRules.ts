@@ -40,7 +40,8 @@ function isShortYearRange(low: string, high: string): boolean {
 /** Whether a dash with spaces parts a label or a year from a number: "Day 1 – 20 miles". */
 function isSeparator({ groups, before, after }: RuleMatch): boolean {
   const [, low = '', , , highCurrency, high = ''] = groups;
-  if (highCurrency || (YEAR_PATTERN.test(low) && !YEAR_PATTERN.test(high))) return true;
+  if (highCurrency) return true;
+  if (YEAR_PATTERN.test(low)) return !YEAR_PATTERN.test(high);
   return before === '' ? !/^[\d.,]+ ?[a-z%]/.test(after) : /[A-Z][A-Za-zà-ž]* $/.test(before);
 }
 

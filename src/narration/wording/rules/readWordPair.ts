@@ -9,8 +9,9 @@ const COMPOUND_PATTERN =
 /** These nouns are about both parts of the pair before them: "the signal/noise ratio". */
 const RELATION_PATTERN =
   /^ (?:balance|blend|boundar|combination|combo|cycle|distinction|divide|hybrid|interface|mix|pair|ratio|relationship|spectrum|split|trade-?off)/;
-/** Pronouns, and a word with its opposite: "his/her", "lock/unlock". */
-const ALTERNATIVES_PATTERN = /^(?:s?he|hi[ms]|her)\/|^(?:en)?(\w{3,})\/(?:de|dis|un)\1$/i;
+/** Pronouns, answers, and a word with its opposite: "his/her", "lock/unlock". */
+const ALTERNATIVES_PATTERN =
+  /^(?:s?he|hi[ms]|her|yes|true|pass)\/|^(?:en)?(\w{3,})\/(?:de|dis|un)\1$/i;
 /** One person's pronouns. */
 const PRONOUN_SET_PATTERN = /^(?:he\/him|she\/her|they\/them|s?he\/they)$/i;
 /** The usual first segments of a path, a package or a media type. */

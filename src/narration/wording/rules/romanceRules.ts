@@ -15,6 +15,8 @@ export const ROMANCE_RULES: Record<string, RuleSet[] | undefined> = {
   fr: [{ trigger: /·/, rules: [[/(?<=[a-zé])·[a-zè]{1,5}?(?:·?(s))?(?![a-zè·])/g, '$1']] }],
   es: [buildAmountRules('\\bUS\\$', 'mil millones|millones|millón', 'dólares')],
   pt: [
+    // Brazilian news gives the day of the month after a weekday.
+    { trigger: /\(\d/, rules: [[/(?<=-feira|sábado|domingo|hoje|ontem|amanhã) \(\d\d?º?\)/g, '']] },
     buildAmountRules('\\bR\\$', PORTUGUESE_MAGNITUDE, 'reais'),
     buildAmountRules('\\bUS\\$', PORTUGUESE_MAGNITUDE, 'dólares'),
   ],

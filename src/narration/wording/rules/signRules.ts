@@ -22,16 +22,16 @@ const SIGN_PATTERNS: [RegExp, keyof typeof LINKING_WORDS][] = [
   [/=(?<=[\w\s)%(!]=|^=(?= ))={0,2}(?![=>])(?= ?\S)/g, 'equals'],
   // A longer dash can also open an aside.
   [/−|(?:-(?=[$£€]?\d)|–(?=[\d.,]{1,12} ?(?:%|degree|[Gg]rad)))(?<=[a-z:] .|\(.)|-(?<=(?:[Gg]rade:?|[Rr]ating:?|rated) [A-D]-)(?!\w)/g, 'minus'],
-  [/[-–](?<=[ (+][ijknxy] ?.| N–)(?= ?\d(?![\w.,%-]\w))/g, 'minus'],
+  [/[-–](?<=[ (+](?:[ijknxy] |[kn]).| N–)(?= ?\d(?![\w.,%-]\w))/g, 'minus'],
   // Between two words, outside an equation and a keyboard shortcut, a plus sign is a conjunction.
   [/ \+ (?<=[A-Za-zß-ž]{3} \+ )(?<!(?:Alt|Command|Control|Option|Shift|Strg|Win(?:dows)?|equals .{1,80}) \+ )(?=[A-Za-zÀ-ž]{2})(?!.{1,80} equals )/g, 'and'],
-  [/ \+ |\+(?<=[\w%]\+)(?!\+)|\+(?<=\(\+)(?= ?\w)/g, 'plus'],
+  [/ \+ |\+(?<=[\w%]\+)(?!\+)|\+(?<=\(\+)(?= ?\w)|\+(?<= \+)(?=[\d.,]{1,8} ?%)/g, 'plus'],
   [/ &&? |∧|(?:↔|<->)(?<=\w ?(?:↔|<->))(?= ?\w)/g, 'and'],
 ];
 
-/** A symbol that is read by its name: "the * key", "~/bin", "*.txt". */
+/** A symbol that is read by its name: "the * key", "*.txt". */
 const NAMED_SYMBOL_PATTERN =
-  /(?<=(?:^| )["“„‘'(])[*|_~^<>←-↓]{1,2}(?=["”“’')])|(?<=\b(?:an?|or|[Pp]ress|[Tt]he|[Uu]se|with|SELECT) )(?:[*|_~^←-↓]|[<>](?= s[iy]))(?=[ ,.)](?!\w\b|[$£€\d]))|~(?=\/)|~(?<=HEAD~)(?=\d)|\*(?<= \*)(?=\.[a-z])/g;
+  /(?<=(?:^| )["“„‘'(])[*|_~^<>←-↓]{1,2}(?=["”“’')])|(?<=\b(?:an?|or|[Pp]ress|[Tt]he|[Uu]se|with|SELECT) )(?:[*|_~^←-↓]|[<>](?= s[iy]))(?=[ ,.)](?!\w\b|[$£€\d]))|~(?<=HEAD~)(?=\d)|\*(?<= \*)(?=\.[a-z])/g;
 /** The steps of a process, or a path through menus: "Settings > Privacy". A link's pointer is neither. */
 const STEP_SEPARATOR_PATTERN =
   /(?<=[\w)"”]) (?:[→⟶⇒➔➜]|-{1,2}>|=>) (?=["“]?\w)(?!a link|[\w-]+\.[a-z])|(?<=\b[A-Z][\w-]{1,20}(?: [a-z]{1,15})?["”]?) [›>] (?=["“]?[A-Z])/g;
@@ -54,7 +54,7 @@ export function buildSignRules(language: PhraseLanguage): RuleSet[] {
 
   function readSymbolNames({ text, before, after }: RuleMatch): string {
     const names = [...text].map((symbol) => getSymbolName(symbol, language) ?? symbol).join(' ');
-    return `${/\w$/.test(before) ? ' ' : ''}${names}${/^(?:\/|\.?\w)/.test(after) ? ' ' : ''}`;
+    return `${/\w$/.test(before) ? ' ' : ''}${names}${/^\.?\w/.test(after) ? ' ' : ''}`;
   }
 
   /** A single arrow outside a menu shows a change from one thing to another. */
@@ -74,11 +74,17 @@ export function buildSignRules(language: PhraseLanguage): RuleSet[] {
       ],
     },
     {
+      // A brand or a programming language keeps its English name.
+      trigger: /[a-z]\+|[CF]#/,
+      rules: [
+        [/(?<=[A-Z][a-z]{2,20})\+(?![+\w-])/g, ' plus'],
+        [/\b([CF])#(?![\w#])/g, '$1 sharp'],
+      ],
+    },
+    {
       trigger: /[±≤⩽≦≥⩾≧≠≈≃↔·~∼<>#№°º§×*÷=−+&¬∧∨√∈∞]|[ (][x–-][$£€]?\d| [A-D]-|\b[ijknxyN] ?[-–]/,
       rules: signRules,
     },
-    // Programming languages keep their English names.
-    { trigger: /[CF]#/, rules: [[/\b([CF])#(?![\w#])/g, '$1 sharp']] },
     {
       // A name that starts with a dot: ".NET", ".pdf".
       trigger: /(?:^|[ (])\.[a-z]/i,

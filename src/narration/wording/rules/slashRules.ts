@@ -15,13 +15,13 @@ const WORD_LIST_PATTERN = new RegExp(
 const RATE_PATTERN =
   / ?\/ ?(?:per )?(sq\.? ft|100(?= (?:[Kk]ilo|[Gg]ram|[Mm]ill?i))|[A-Za-zÀ-ž]{1,20}[2²³]?)(?![\wÀ-ž-]|\.\w)(\.(?! [A-Z]))?/g;
 /** A number and at most three words, or the first part of a rate such as "$9/user/month". */
-const QUANTITY_PATTERN = /\d[%+€$£]*(?: ?[A-Za-zÀ-ž€$£/-]+){0,3}$|\b(?:cost|price|per \w+)$/i;
+const QUANTITY_PATTERN = /\d[%+€$£]*(?: ?[A-Za-zÀ-ž€$£²/-]+){0,3}$|\b(?:cost|price|per \w+)$/i;
 /** Any noun after a price and a slash is what the price is for. */
 const PRICE_PATTERN = /(?:[$£€][\d.,]+\+?|\d ?(?:€|Euro|Cent|Franken|dollars|euros))$/;
 /** "A/B", "TCP/IP" and "HTTP/2" are single terms. */
 const ACRONYM_PAIR_PATTERN = /^(?:[A-Z]+\/[A-Z]+|[A-Z]{2,}\/\d+)(?![A-Za-z]*[a-z]{2}|\+)/;
 /** An equation, or a variable that is divided by a number or another variable. */
-const DIVISION_PATTERN = /\s=\s|\w_\w+ \/ | \/ [a-z]+_\w|\b[b-z] \/ (?:\d|[b-z]\b)/;
+const DIVISION_PATTERN = /\s=\s|\w_\w+ \/ | \/ [a-z]+_\w|(?<!\d)[ (][b-z] \/ (?:\d|[b-z]\b)/;
 
 /** Replaces a slash with the word or the pause that it stands for. */
 export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
@@ -55,10 +55,12 @@ export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
     if (parts.length > 2 || parts[1] === 'etc') {
       return isPath(match) ? null : parts.join(', ').replace(/ etc$/, ' et cetera');
     }
+    if (text === 't/m' && language === 'nl') return 'tot en met';
     if (text.toLowerCase() === `${and}/${or}`) return parts.join(' ');
     if (ACRONYM_PAIR_PATTERN.test(text)) return parts.join(/\/\d/.test(text) ? ' ' : '-');
     // A single letter is a variable or part of an abbreviation.
     if (/^\D\/|\/\D$/.test(text)) return null;
+    if (parts.every((part) => unitNames.has(part))) return parts.join(` ${per} `);
     return /\/\d/.test(text) ? parts.join(', ') : readWordPair(match, language);
   }
 
@@ -79,7 +81,8 @@ export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
       trigger: /\//,
       rules: [
         [RATE_PATTERN, readRate],
-        [/\bt\/m\b/g, language === 'nl' ? 'tot en met' : '$&'],
+        // Two compounds that share their last part: "Ober-/Unterhitze".
+        [/(?<=[a-zß]-)\/(?=[A-Za-zÄÖÜ])/g, ` ${and} `],
         // A season or a financial year.
         [
           /\b(?<!\/)((19|20)\d\d)\/(?:\2)?(\d\d)\b(?!\/)/g,

@@ -11,6 +11,7 @@ import {
   NUMBER_START,
   precedesNoun,
 } from './grammar';
+import { isUnit } from './isUnit';
 
 const LENGTH_UNIT = '(?: ?(?:[cm]?m|in(?:ch(?:es)?)?|ft|feet|px)\\.?)?';
 /** "4x4", "40in x 15in" or "30 × 20 cm", but not the hexadecimal "0x20". */
@@ -20,76 +21,10 @@ const DIMENSION_PATTERN = new RegExp(
 );
 /** What follows the sign of a product: an equation, a power of ten, or a measure that is no length. */
 const FACTOR_PATTERN = /=|^10(?:[⁰¹²³⁴-⁹^]| to the)|^[\d.]+ ?(?:[mk]?g|m[lL]|oz|lb|[GT]B|W)\b/;
+/** Two single digits with no unit are a score, "2 x 1", except for the vehicle. */
+const PORTUGUESE_SCORE_PATTERN = /^(?!4 4)\d \d\b(?![.,]\d| ?[cm]?m\b| metros)/;
 /** These measure ingredients, so they are plural before a noun: "200 grams flour". */
 const INGREDIENT_UNIT_PATTERN = /^(?:[mk]?g|m[lL]|oz|lbs?|[tT]b?sp|k?cal)$/;
-const DURATION_PREFIX_PATTERN =
-  /(?:\b(?:about|after|by|every|for|from|in|just|only|takes?|time of|to|took|under|within|nach|um|von)|[:+(]) ?$/i;
-const DURATION_SUFFIX_PATTERN =
-  /^ (?:ahead|behind|clear|delay|faster|off|per|quicker|slower|timeout)/;
-const MIN_WATT_COUNT = 45;
-const MOBILE_NETWORK_PATTERN = /network|phone|connect|coverage|signal|rollout|wi-?fi|mobile/i;
-
-/** Whether a symbol that is also a word, an initial or part of a name is a unit in `match`. */
-function isUnit(
-  { groups: [number = '', separator, symbol], before, after, text }: RuleMatch,
-  language: string,
-): boolean {
-  const isVersion = /\.\d\d?\./.test(number);
-  if (isVersion || /[$£€]$/.test(before)) return false;
-  switch (symbol) {
-    case 'in':
-      return (
-        !separator ||
-        (text.endsWith('.') && /^ [a-z(]|^[,)]/.test(after)) ||
-        (/\d by $/.test(before) && !/^ \w/.test(after))
-      );
-    case 'm':
-      // In English, "9m" can also be millions or minutes.
-      return (
-        language !== 'en' ||
-        separator === ' ' ||
-        /\d by $|m by $/.test(before) ||
-        /^ by \d/.test(after)
-      );
-    case 'g':
-      return !/^[2-6]$/.test(number) || !MOBILE_NETWORK_PATTERN.test(before + after);
-    case 'cal':
-      return !before.endsWith('.');
-    case 'w':
-      // A small number of "w" is weeks.
-      return !separator && Number(number) >= MIN_WATT_COUNT;
-    case 'pc':
-      return number.includes('.');
-    case 'GB':
-    case 'TB':
-      // "9,000 TB cases".
-      return (
-        separator !== ' ' || language !== 'en' || !/^ [a-z]{3,}s\b(?<!versus|plus)/.test(after)
-      );
-    case 'MP':
-      return separator !== ' ' || /camera|image|lens|photo|sensor/i.test(before + after);
-    case 's':
-      // The letter also makes a plural: "in her 20s", "two 747s".
-      return (
-        !/^[\d,]*0$|^\d{3}/.test(number) &&
-        (DURATION_PREFIX_PATTERN.test(before) || DURATION_SUFFIX_PATTERN.test(after))
-      );
-    case 'st':
-      return /^ \d\d? ?lb/.test(after);
-    case 'BA':
-    case 'BD':
-    case 'BR':
-      return !separator;
-    case 'h':
-    case 'L':
-    case 'V':
-    case 'W':
-      if (!separator) return before !== '' || !after.startsWith(':');
-      return separator === ' ' && !/^\.? [A-Z\d]/.test(after);
-    default:
-      return true;
-  }
-}
 
 function isSingular(match: RuleMatch, language: string): boolean {
   const [number, separator, symbol = ''] = match.groups;
@@ -101,7 +36,11 @@ function isSingular(match: RuleMatch, language: string): boolean {
     (!separator || symbol === 'mm' || symbol === 'MP') &&
     !INGREDIENT_UNIT_PATTERN.test(symbol) &&
     !/[a-z]{2}s$/.test(symbol);
-  return canDescribeNoun && precedesNoun(match) && !/^ (?:Celsius|Fahrenheit)/.test(match.after);
+  return (
+    canDescribeNoun &&
+    precedesNoun(match) &&
+    !/^ (?:Celsius|Fahrenheit|\w+ed (?:at|by|in|on|to)\b)/.test(match.after)
+  );
 }
 
 /** Names the units of measurement, which a voice spells out. */
@@ -131,17 +70,21 @@ export function buildUnitRules(language: PhraseLanguage): RuleSet[] {
   }
 
   function readDimension({ groups: [size], after }: RuleMatch): string {
-    // Portuguese writes a score as "2 x 1".
-    if (
-      language === 'pt' &&
-      /^\d \d\b(?![.,]\d| ?[cm]?m\b| metros)(?<!4 4)/.test(`${size} ${after}`)
-    ) {
-      return `${size} a `;
-    }
+    if (language === 'pt' && PORTUGUESE_SCORE_PATTERN.test(`${size} ${after}`)) return `${size} a `;
     return `${size} ${LINKING_WORDS[FACTOR_PATTERN.test(after) ? 'times' : 'by'][language]} `;
   }
 
   return [
+    // A space between thousands would make two numbers.
+    {
+      trigger: /\d\s000/,
+      rules: [
+        [
+          /\b(?<!\d\s|[.,:/+-])[1-9]\d{0,2}(?:\s\d{3})?\s000\b(?!\s\d)/g,
+          ({ text }) => text.replace(/\s/g, language === 'en' ? ',' : ''),
+        ],
+      ],
+    },
     { trigger: /[xX×] ?\d/, rules: [[DIMENSION_PATTERN, readDimension]] },
     // "1h30m".
     { trigger: /h ?\d/, rules: [[/\b(\d\d?h) ?(\d\d?)m(?:in)?\b/g, '$1 $2 min']] },
