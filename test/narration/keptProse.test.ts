@@ -12,6 +12,9 @@ test.each([
   'Skip ahead a decade, and the pier was gone.',
   'Scroll down to the Privacy section and turn off tracking.',
   'Click the link in the email to confirm your account.',
+  'It is hard to keep reading when you are tired.',
+  'We use cookies to store the session.',
+  'You should leave a comment above a hard function.',
   'Shoppers who use the coupon code spend more.',
 ])('keeps %j, which resembles boilerplate', (text) => {
   expect(listMiddleTexts(`<p>${text}</p>`).join(' ')).toBe(text);
@@ -33,6 +36,10 @@ test.each([
 });
 
 test.each([
+  ['a verdict', '<p>Verdict: Buy it</p>'],
+  ['the history of a book', '<p>First published in 1851, the novel sold poorly.</p>'],
+  ['a finding', '<p>The results do not necessarily reflect conditions at sea.</p>'],
+  ['a report of advice', '<p>He was not given any legal advice.</p>'],
   ['a cause', '<p>High winds also contributed.</p>'],
   [
     'a line in italics',
@@ -42,6 +49,21 @@ test.each([
   ['a section on permissions', '<h2>Permissions</h2><p>The app asks for the camera.</p>'],
 ])('keeps %s at the end of a story', (_name, html) => {
   expect(listClosingTexts(html)).not.toEqual([]);
+});
+
+test.each([
+  ['de', 'Der Bericht wurde am Montag veröffentlicht.'],
+  ['de', 'Das Gespräch führte zu keinem Ergebnis.'],
+  ['de', 'Die Gemeinde hat ein Spendenkonto eingerichtet.'],
+  ['es', 'El grupo difundió el vídeo en su canal de Telegram.'],
+])('keeps a last sentence in the language %s: %j', (language, text) => {
+  expect(listClosingTexts(`<p>${text}</p>`, language)).toEqual([text]);
+});
+
+test('keeps the linked winner of an award', () => {
+  const html = `<p>Best overall: ${buildLink('Gull Pro Max Light Dinghy')}</p>`;
+
+  expect(listMiddleTexts(html)).toHaveLength(1);
 });
 
 test('keeps an entry of a numbered series that is a pitch', () => {

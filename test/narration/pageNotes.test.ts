@@ -12,6 +12,8 @@ test.each([
   ['the label of a source', buildLink('Source')],
   ['a plug', `<b>Cut your costs with ${buildLink('ten ways to sail for less')}.</b>`],
   ['a caption without its picture', 'The mayor opens the pier. (AP Photo/Ada Marsh)'],
+  ['a short referral', `Compare the two with this ${buildLink('guide')}.`],
+  ['a slogan before a button', `Stop missing your ferry! ${buildLink('Start a free trial!')}`],
   ['a credit in two blocks', 'Photo:</p><p>Ada Marsh'],
 ])('omits %s from the middle of a story', (_name, html) => {
   expect(listMiddleTexts(`<p>${html}</p>`)).toEqual([]);
@@ -42,6 +44,25 @@ test('resumes the story after a box that has no end', () => {
   const html = '<h2>Our track record</h2><p>We rode ninety ferries.</p><p>Fog came.</p>';
 
   expect(listMiddleTexts(html)).toEqual(['Fog came.']);
+});
+
+test('omits a banner that names the publisher', () => {
+  const banner =
+    'Go further with Harbor Boats and its plans, which are made for every kind of sailor!';
+
+  expect(listMiddleTexts(`<h4>${banner}</h4>`)).toEqual([]);
+});
+
+test('omits both copies of a caption', () => {
+  const caption = '<p>The pier at dawn, seen from the first ferry. Photo: Ada Marsh</p>';
+
+  expect(listMiddleTexts(`<img src="/pier.png">${caption}${caption}`)).toEqual([]);
+});
+
+test('omits the initials that sign a report', () => {
+  expect(listClosingTexts('<p>Die Fähre fährt wieder. am/tq</p>', 'de')).toEqual([
+    'Die Fähre fährt wieder.',
+  ]);
 });
 
 test('omits a footnote whose mark is not spoken', () => {

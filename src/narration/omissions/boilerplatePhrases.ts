@@ -18,7 +18,7 @@ export const LABELS = [
   'gefällt mir', 'drucken', 'partager', 'compartir', 'condividi', 'delen',
   'link\\W+comments', '(?:\\d+|no|view|show) comments?', 'leave a (?:comment|reply)', '(?:\\d+ |keine )?kommentare?',
   '\\d+[ -]min(?:ute)?s? read', '(?:(?:estimated )?read(?:ing)? time|lesezeit|lesedauer|temps de lecture)\\b.{0,20}',
-  'back to top', '(?:skip|jump) (?:to|ahead|ad\\w*)(?: \\w+){0,2}', 'contents (?:hide|show)', 'hauptinhalt', 'symbol(?:bild|foto)', 'author', 'recent posts',
+  'back to top', '(?:skip|jump) (?:to|ahead|ad\\w*)(?: \\w+){0,2}', 'contents (?:hide|show)', 'hauptinhalt', 'for immediate release', 'teile mich', '(?:presse(?:mitteilung|information) )?(?:nr\\. )?\\d{1,3}/20\\d\\d', 'symbol(?:bild|foto)', 'author', 'recent posts',
   '(?:beta )?(?:escucha|ascolta|écouter) (?:la |el |l.)\\S+', 'artikel anhören', '\\d+ (?:bewertungen|ratings|reviews|votes|shares|views)',
   'thank you! your submission.*', 'oops! something went wrong.*', 'posted from \\w+\\..*', 'via .{1,30} https?:\\S+', 'click to tweet', '(?:image|photo|slide|bild|foto|page|seite) \\d+ (?:of|von|de|di|van) \\d+', '(?:now|save) \\d+% ?(?:off)?', 'by', 'autor', 'lesetipps?', '.{0,80}무단 ?전재.{0,40}', '사진=.{1,60}', '(?:编辑|设计|责编)丨.{1,20}', 'full .{1,40} review', 'where to buy', '(?:print|pin|save|rate) (?:this )?recipe', '\\d+ (?:minutes?|hours?|days?) ago',
   '(?:show|see|learn|view|load) (?:more|less)', '(?:click|tap|hover|scroll|swipe)\\b.{0,25} (?:to (?:enlarge|expand|zoom|scroll|continue(?= with| reading))|for more)(?: \\w+){0,2}',
@@ -36,7 +36,7 @@ export const CONTROL_LABELS = [
   '(?:(?:previous|next)(?: page| slide| post| article)?\\b(?!:)\\W{0,3}){1,2}', '\\d+ of \\d+', '(?:show|see|view) all(?: \\w+){0,2}', 'mehr anzeigen', '(?:bild|zum) vergrößern.{0,15}',
   '(?:show|hide|toggle|view|open|enlarge) (?:this |full )?(?:images?|caption|gallery|transcript|nutrition)(?: \\w+){0,2}', 'file photo', 'get the data', 'created with datawrapper',
   'get started(?: (?:now|today|for free|free))?', 'try (?:it )?(?:now|(?:for )?free)', '(?:get|request) (?:an? |your )?(?:free )?(?:quotes?|demo|estimate)', '(?:apply|book|call|download|enroll|join|order|register|donate) (?:now|today)', 'request info(?:rmation)?', '(?:log|sign) ?in', 'follow(?: us)?', 'submit', 'download(?: (?:as )?pdf)?', 'go to top', 'report (?:an error|a typo|this \\w+|ad)',
-  '(?:jump|skip|go|back|return) to (?:the )?(?:recipe|video|list|review|content|top|table of contents|index|menu)', '(?:view|see|read|show) (?:full |more |all )?(?:details|specs|bio|profile)', 'mehr (?:details|erfahren|infos?|informationen)', 'teile (?:mich|das|diesen \\w+)', '(?:zurück )?(?:nach oben|zur übersicht|zum seitenanfang)', '(?:weitere \\S+|mehr) laden', 'artikel (?:drucken|teilen|merken|speichern)', 'en savoir plus', 'imprimer', 'imprimir', 'ver m[áa]i?s', 'meer informatie',
+  '(?:jump|skip|go|back|return) to (?:the )?(?:recipe|video|list|review|content|top|table of contents|index|menu)', '(?:view|see|read|show) (?:full |more |all )?(?:details|specs|bio|profile)', 'mehr (?:details|erfahren|infos?|informationen)', 'teile (?:das|diesen \\w+)', '(?:zurück )?(?:nach oben|zur übersicht|zum seitenanfang)', '(?:weitere \\S+|mehr) laden', 'artikel (?:drucken|teilen|merken|speichern)', 'en savoir plus', 'imprimer', 'imprimir', 'ver m[áa]i?s', 'meer informatie',
   // Players
   'play(?: video)?', '(?:un)?mute', 'now playing', '(?:watch|listen) (?:now|on \\w+)', '(?:listen|duration|current time)\\W+\\d+:\\d\\d', '0:\\d\\d',
   // Recipes
@@ -76,7 +76,7 @@ export const SENTENCE_OPENINGS = [
   'nutrition\\w* (?:information|values?|facts) (?:is|are) (?:auto|only|an estimate|estimate|approx)', 'percent daily values are', 'prices (?:are|were) (?:accurate|correct) a[st]', 'an dieser stelle finde\\w+ .{0,20}externe',
   'your browser (?:does not|doesn.t) support',
   '(?:copyright )?(?:[©ⓒ]|\\(c\\) \\d{4})', 'copyright \\d{4}', 'all rights reserved', 'alle rechte vorbehalten', 'this material may not be published',
-  'buy now\\b(?!,? pay| or| and)', 'bookmark the permalink', 'also read\\b', '(?:then|for more[^,]{0,20},) check out:$',
+  'buy now\\b(?!,? pay| or| and)', 'bookmark the permalink', 'full .{1,40} review(?:…|\\.{3})$', 'also read\\b', '(?:then|for more[^,]{0,20},) check out:$',
   '(?:click|tap) here\\b', '(?:sign up|subscribe)\\b.{0,60}\\b(?:newsletters?|inbox|channel|mailing list)',
   'follow (?:us|me|@?\\w+(?: \\w+)?) on (?:twitter|x|facebook|instagram|linkedin|google news)\\b',
   '(?:dieser|der) (?:artikel|text|beitrag) (?:ist|erschien|wurde) (?:zuerst|erstmals)',
@@ -96,7 +96,7 @@ export const AFFILIATE_DISCLOSURE_PATTERN =
 /** The heading of a section that a listener cannot use. */
 // prettier-ignore
 export const SECTION_HEADINGS = [
-  '(?:table of )?contents', '.{3,40}: table of contents', 'in this (?:article|guide|post)', 'on this page', '(?:key |selected |(?:notes|(?:re)?sources|links) (?:and|&) )?references', '(?:references|sources) (?:and|&) (?:\\w+ )?(?:reading|notes|(?:re)?sources|links|citations|methodology)', 'nutrition facts', '(?:special )?thanks to .{0,30}(?:supporters|patrons)', 'disclaimers?', 'disclosures?', 'acknowledge?ments', 'sources', 'bibliography', 'works cited', 'footnotes',
+  '(?:table of )?contents', '.{3,40}: table of contents', 'in this (?:article|guide|post)', 'on this page', '(?:key |selected |(?:notes|(?:re)?sources|links) (?:and|&) )?references', '(?:references|sources) (?:and|&) (?:\\w+ )?(?:reading|notes|(?:re)?sources|links|citations|methodology)', '\\d\\d?\\.? (?:references|bibliography|literatur)', 'links? zu[mr] (?:thema|sendung|folge|artikel)', 'nutrition facts', '(?:special )?thanks to .{0,30}(?:supporters|patrons)', 'disclaimers?', 'disclosures?', 'acknowledge?ments', 'sources', 'bibliography', 'works cited', 'footnotes',
   '(?:further|suggested|recommended|additional|more|trending|popular) (?:reading|articles|stories|posts|videos)', 'downloads', '(?:further|additional|more|other|helpful|useful) (?:resources|links)', '(?:article )?sources?', 'citations', 'end ?notes', 'jump to(?: a)?(?: section)?', '(?:jump|skip) ahead', 'newsletter:.{0,40}', 'quick (?:links|navigation)', 'keep reading', 'up next', 'more (?:from|on) .{2,30}(?=:)', 'for more information', 'see also', 'external links', 'related(?: (?:articles|posts|stories|content|reading|links|resources)\\b.{0,30})?',
   'read (?:more|next)', 'you (?:may|might) also like', 'about the authors?', '(?:press|media) contacts?', 'pressekontakt',
   'inhaltsverzeichnis', '(?:unsere |verwendete )?quellen', 'literatur(?:verzeichnis)?', 'einzelnachweise', 'fußnoten', 'weblinks', 'siehe auch', 'mehr zum thema',

@@ -1,6 +1,6 @@
 import { type Block, listImages } from '../../articles/blocks';
 import { buildComparisonKey } from '../buildComparisonKey';
-import { getItemNumber, isHeading, isItalic, type Paragraph } from './paragraphs';
+import { getItemNumber, isHeading, isInList, isItalic, type Paragraph } from './paragraphs';
 import { readsAsProse } from './readsAsProse';
 
 const MAX_CAPTION_LENGTH = 300;
@@ -10,6 +10,8 @@ const CREDIT_PATTERN =
 /** Says where in the picture someone or something is. */
 const POSITION_PATTERN =
   /\((?:from )?(?:left|right|above|pictured|v\. ?l\.|links|rechts)[^)]{0,12}\)|^(?:photo|image)s? from \S+$|^(?:above|pictured|(?:from |top |bottom )?left(?: to right)?)[:,]/i;
+/** Markdown has no captions, so an author may use a quote instead. */
+const PICTURE_REFERENCE_PATTERN = /\b(?:this|the above) (?:image|photo|picture|screenshot)\b/i;
 const FIGURE_LABEL_PATTERN = /^(?:fig(?:ure|ura|\.)|abb(?:ildung|\.)|chart|exhibit) ?#?\d+[.:] /i;
 /** Five words or more in sentence case, without punctuation. A heading is often a question. */
 const PLAIN_CAPTION_PATTERN = /^(?!Wh|How)[A-Z][a-z]*(?: [A-Za-z-]+){3,} [a-z-]+$/;
@@ -28,34 +30,44 @@ const AGENCY_CREDIT_PATTERN =
 
 /** Finds the captions that their author wrote as a paragraph under the picture. */
 export function findCaptions(paragraphs: Paragraph[], blocks: Block[]): Paragraph[] {
-  return paragraphs.filter((paragraph) => {
-    const { block, blockIndex } = paragraph;
-    const { text } = block;
-    if (text.length <= MAX_CAPTION_LENGTH && FIGURE_LABEL_PATTERN.test(text)) return true;
-    if (text.length <= MAX_CREDITED_CAPTION_LENGTH && hasAgencyCredit(text)) return true;
-    const previous = blocks[blockIndex - 1];
-    if (!previous || previous.type === 'text') return false;
-    if (isHeading(block) || block.containers.length > 0) return false;
-    if (getItemNumber(text) !== undefined) return false;
+  const captions = paragraphs.filter((paragraph) => isCaption(paragraph, blocks));
+  // A page often has a second copy of a caption for its enlarged picture.
+  const keyByIndex = new Map(captions.map(({ blockIndex, key }) => [blockIndex + 1, key]));
+  return [
+    ...captions,
+    ...paragraphs.filter(({ blockIndex, key }) => keyByIndex.get(blockIndex) === key),
+  ];
+}
 
-    const [image] = listImages([previous]);
-    if (!image) {
-      const isLabel = isItalic(block) && /[^.!?:…"”“»]$/.test(text);
-      return previous.type === 'media' && (isLabel || PLAYER_LINE_PATTERN.test(text));
-    }
-    if (paragraph.key === buildComparisonKey(image.caption.text)) return true;
-    if (text.length > MAX_CAPTION_LENGTH) {
-      const credit = text.slice(-MAX_CREDIT_LENGTH);
-      return text.length <= MAX_CREDITED_CAPTION_LENGTH && hasCredit(credit);
-    }
-    return (
-      hasCredit(text) ||
-      [POSITION_PATTERN, UNSPACED_CAPTION_PATTERN, PLAYER_LINE_PATTERN].some((pattern) =>
-        pattern.test(text),
-      ) ||
-      (text.length <= MAX_UNCREDITED_CAPTION_LENGTH && hasCaptionForm(paragraph, blocks))
-    );
-  });
+function isCaption(paragraph: Paragraph, blocks: Block[]): boolean {
+  const { block, blockIndex } = paragraph;
+  const { text } = block;
+  if (text.length <= MAX_CAPTION_LENGTH && FIGURE_LABEL_PATTERN.test(text)) return true;
+  if (text.length <= MAX_CREDITED_CAPTION_LENGTH && hasAgencyCredit(text)) return true;
+  const previous = blocks[blockIndex - 1];
+  if (!previous || previous.type === 'text') return false;
+  if (isHeading(block) || isInList(block)) return false;
+  if (getItemNumber(text) !== undefined) return false;
+
+  const [image] = listImages([previous]);
+  if (!image) {
+    const isLabel = isItalic(block) && /[^.!?:…"”“»]$/.test(text);
+    return previous.type === 'media' && (isLabel || PLAYER_LINE_PATTERN.test(text));
+  }
+  if (paragraph.key === buildComparisonKey(image.caption.text)) return true;
+  if (block.containers.length > 0)
+    return text.length <= MAX_UNCREDITED_CAPTION_LENGTH && PICTURE_REFERENCE_PATTERN.test(text);
+  if (text.length > MAX_CAPTION_LENGTH) {
+    const credit = text.slice(-MAX_CREDIT_LENGTH);
+    return text.length <= MAX_CREDITED_CAPTION_LENGTH && hasCredit(credit);
+  }
+  return (
+    hasCredit(text) ||
+    [POSITION_PATTERN, UNSPACED_CAPTION_PATTERN, PLAYER_LINE_PATTERN].some((pattern) =>
+      pattern.test(text),
+    ) ||
+    (text.length <= MAX_UNCREDITED_CAPTION_LENGTH && hasCaptionForm(paragraph, blocks))
+  );
 }
 
 function hasCredit(text: string): boolean {

@@ -1,7 +1,7 @@
 import { countBy, takeRightWhile, takeWhile } from 'es-toolkit/array';
 import { countWords } from '../../utils/countWords';
 import { EMOJI_PATTERN } from '../emojiPattern';
-import { isHeading, isInList, isLink, listRuns, type Paragraph } from './paragraphs';
+import { isHeading, isLink, listRuns, type Paragraph } from './paragraphs';
 
 /** In a story with no paragraph this long, such as a poem, short lines are the text. */
 const MIN_PROSE_LENGTH = 150;
@@ -15,9 +15,9 @@ const SENTENCE_END_PATTERN = /[.!?…:,;。！？：]["'”’»“)」]*$/;
 /** A price or a percentage. A plain number could be a quantity in a recipe. */
 const FIGURE_PATTERN = /^(?:[$£€] ?\d[\d.,]*|\d[\d.,]* ?[%€])$/;
 const RATING_PATTERN = /^(?:\d\.\d|N\/A)$/;
-/** The name of a tab, a column or a series of a chart. */
-const TAB_PATTERN = /^[A-Z][A-Za-z-]*(?: [A-Za-z-]+)?$/;
-const LIST_INTRODUCTION_PATTERN = /\b(?:here|these|following|below|list|include)\b/i;
+/** The verdict of a review, the yield of a recipe or the result of a match. */
+const RESULT_PATTERN =
+  /^(?:(?:final |my |overall )?(?:rating|verdict|grade|score)|fazit|wertung):(?!.*vote)|^(?:serves|makes) \d|^\D+ \d\d?, \D+ \d\d?$/i;
 const DATE =
   /(?:\d\d?[./]\d\d?[./]\d{4}|\d{4}-\d\d-\d\d|\d\d?\.? [A-Za-zÀ-ž]+\.?,? \d{4}|[A-Za-z]+\.? \d\d?, \d{4})/
     .source;
@@ -59,10 +59,10 @@ export function findFragments(paragraphs: Paragraph[]): Paragraph[] {
   ];
 }
 
-/** Finds the runs of short lines that are the cells of a grid or a row of tabs. */
+/** Finds the runs of short lines that are the cells of a grid. */
 function findWidgets(paragraphs: Paragraph[]): Paragraph[] {
   return listRuns(paragraphs, (paragraph) => isFragment(paragraph, MAX_CELL_WORD_COUNT))
-    .filter((run) => isGrid(run) || isTabRow(run, paragraphs))
+    .filter(isGrid)
     .flat();
 }
 
@@ -75,18 +75,6 @@ function isGrid(run: Paragraph[]): boolean {
   );
 }
 
-/** Whether `run` is bare names that nothing introduces as a list. */
-function isTabRow(run: Paragraph[], paragraphs: Paragraph[]): boolean {
-  if (!run[0] || run.length < MIN_TAB_COUNT) return false;
-  if (!run.every(({ block }) => TAB_PATTERN.test(block.text) && !isHeading(block))) return false;
-  const index = paragraphs.indexOf(run[0]);
-  const previousText = paragraphs[index - 1]?.block.text ?? '';
-  const next = paragraphs[index + run.length]?.block;
-  const followsProse = previousText.endsWith('.') && !LIST_INTRODUCTION_PATTERN.test(previousText);
-  const headsColumns = next !== undefined && isInList(next) && !previousText.endsWith(':');
-  return followsProse || headsColumns;
-}
-
 /** The fragments after a heading or a colon are a list, and so part of the story. */
 function findSignOff(paragraphs: Paragraph[]): Paragraph[] {
   // The last item of a series has the same labelled facts as the others.
@@ -96,7 +84,10 @@ function findSignOff(paragraphs: Paragraph[]): Paragraph[] {
   const isFact = (label: string): boolean => label !== '' && (countByLabel[label] ?? 0) > 1;
   const fragments = takeRightWhile(
     paragraphs,
-    (paragraph) => isFragment(paragraph) && !isFact(getLabel(paragraph)),
+    (paragraph) =>
+      isFragment(paragraph) &&
+      !isFact(getLabel(paragraph)) &&
+      !RESULT_PATTERN.test(paragraph.block.text),
   );
   const previous = paragraphs.at(-fragments.length - 1)?.block;
   return previous && (isHeading(previous) || previous.text.endsWith(':')) ? [] : fragments;

@@ -5,9 +5,13 @@ import { isHeading, isInList, isLink, type Paragraph } from './paragraphs';
 
 const MAX_LINE_LENGTH = 80;
 const MIN_RECURRENCE_COUNT = 3;
+const MIN_ENDING_FRACTION = 0.3;
 const MAX_SHOP_COUNT = 8;
 /** A number is a fact about the item, and final punctuation makes a sentence of the author's. */
 const CONTENT_PATTERN = /\d|:|(?<!\.)[.!?"”“»。！？]$/;
+
+/** After a heading or a short label, a line is that label's value. */
+const PROSE_PATTERN = /^[^]{120}|[.!]$/;
 
 /** Finds what a template puts under each item of a roundup: buttons, status lines and shops. */
 export function findRecurringWidgets(paragraphs: Paragraph[]): Paragraph[] {
@@ -23,14 +27,17 @@ export function findRecurringWidgets(paragraphs: Paragraph[]): Paragraph[] {
     if (buttons.length > 1) return buttons;
     if (occurrences.length < MIN_RECURRENCE_COUNT) return [];
 
-    const isStatusLine = occurrences.every(
-      ({ line: { block }, index }) =>
-        paragraphs[index + 1]?.block.tag !== 'p' &&
-        paragraphs[index - 1]?.block.text.endsWith('.') &&
-        !isHeading(block) &&
-        block.containers.length === 0 &&
-        !CONTENT_PATTERN.test(block.text),
-    );
+    // A line that often ends a section is not the label of what follows it.
+    const endings = occurrences.filter(({ index }) => paragraphs[index + 1]?.block.tag !== 'p');
+    const isStatusLine =
+      endings.length >= occurrences.length * MIN_ENDING_FRACTION &&
+      occurrences.every(
+        ({ line: { block }, index }) =>
+          PROSE_PATTERN.test(paragraphs[index - 1]?.block.text ?? '') &&
+          !isHeading(block) &&
+          block.containers.length === 0 &&
+          !CONTENT_PATTERN.test(block.text),
+      );
     if (isStatusLine) return copies;
 
     const shopLists = occurrences.map(({ index }) =>

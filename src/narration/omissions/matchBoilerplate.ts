@@ -18,6 +18,7 @@ import { readsAsProse } from './readsAsProse';
 /** A longer line is prose, whatever it starts with. */
 const MAX_LINE_LENGTH = 300;
 const MAX_HEADING_LENGTH = 80;
+const MAX_PREFIX_LENGTH = 50;
 const MAX_NOTICE_LENGTH = 600;
 
 const SYMBOLS = `${SYMBOL_CLASS}{0,12}`;
@@ -28,11 +29,12 @@ function compilePhrases(phrases: string[], ending: string): RegExp {
 
 const LINE_PATTERNS = [
   compilePhrases(LABELS, `${SYMBOLS}$`),
-  compilePhrases(LINE_PREFIXES, '\\s?(?:[:：|»]|>>)'),
   // The issuer of a press release.
   /^SOURCE [A-Z][a-z].{0,60}$/,
   /^\s*(?:#\p{L}[^\s#]*\s*)+$/u,
 ];
+const SEPARATOR_PATTERN = /[:：|»>]/;
+const LINE_PREFIX_PATTERN = compilePhrases(LINE_PREFIXES, '\\s?(?:[:：|»]|>>)');
 const SENTENCE_PATTERNS = [
   compilePhrases(SENTENCE_OPENINGS, ''),
   compilePhrases(READ_MORE_LABELS, `${SYMBOLS}$`),
@@ -50,7 +52,7 @@ const READ_MORE_ENDING_PATTERN = new RegExp(
   'i',
 );
 const SIGNATURE_PATTERN =
-  /([.!?]["“”»]?) ?(?:\((?!sic|yet|not|lol)(?:[a-z]{2,3}|A[FN]?PA?|Reuters)(?:[/,] ?[A-Za-z]{2,8})*\)|\([\w.]{2,40}@[\w.-]{3,40}\)|\([^()]{2,80}\bdoi: ?[^\s()]{1,80}\)|\([^()]{2,80}, \d\d?\.\d\d?\.\d{4}\)| (?:AFP|ANI|AP|IANS|PTI|dpa)|(?<=[a-z]{4}\.["”]?) [A-Z]{2,3})$/;
+  /([.!?]["“”»]?) ?(?:\((?!sic|yet|not|lol)(?:[a-z]{2,3}|A[FN]?PA?|Reuters)(?:[/,] ?[A-Za-z]{2,8})*\)|\([\w.]{2,40}@[\w.-]{3,40}\)|\([^()]{2,80}\bdoi: ?[^\s()]{1,80}\)|\([^()]{2,80}, \d\d?\.\d\d?\.\d{4}\)| (?:AFP|ANI|AP|IANS|PTI|dpa)|(?<=[a-z]{4}\.["”]?) [A-Z]{2,3}|(?<=(?:[a-z]{4}|\))\.["”“]?) [a-z]{2,3}(?:\/[a-z]{2,4}){0,3})$/;
 
 function isCredit(text: string): boolean {
   const opening = CREDIT_OPENING_PATTERN.exec(text)?.[0];
@@ -60,7 +62,9 @@ function isCredit(text: string): boolean {
 export function isBoilerplateLine(line: string): boolean {
   return (
     line.length <= MAX_LINE_LENGTH &&
-    (LINE_PATTERNS.some((pattern) => pattern.test(line)) || isCredit(line))
+    (LINE_PATTERNS.some((pattern) => pattern.test(line)) ||
+      isCredit(line) ||
+      (SEPARATOR_PATTERN.test(line.slice(0, MAX_PREFIX_LENGTH)) && LINE_PREFIX_PATTERN.test(line)))
   );
 }
 

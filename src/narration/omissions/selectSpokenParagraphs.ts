@@ -46,7 +46,7 @@ const ARROW_LINE_PATTERN = /^[^«‹<»›]{3,90} (?:>{1,2}|[»›→➔➜])$/;
 const LABEL_VALUE_PATTERN = /^.{1,100}[^.!?:…"”“»。]$/;
 /** Of the story's length. */
 const APPENDIX_START_FRACTION = 0.75;
-const TOPIC_HEADING_PATTERN = /^(?:references|sources|citations|downloads|disclosures?):?$/i;
+const TOPIC_HEADING_PATTERN = /^[\d. ]*(?:references|sources|citations|downloads|disclosures?):?$/i;
 const CITATION_PATTERN = /\b(?:19|20)\d\d[).;,]|https?:|\bdoi\b/;
 
 /**

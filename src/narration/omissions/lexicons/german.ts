@@ -3,7 +3,7 @@ import type { Lexicon } from './lexicon';
 const PUBLICATION =
   '\\S*(?:artikeln?|beitr[aä]g(?:en?)?|ratgeber|tests?|bericht(?:en?)?|übersicht|überblick|vergleich|liste|blog|ticker|podcasts?|folge|videos?|ausgabe|magazin|heft|dossier|seite|website|rezepte?|anleitung|guide|galerie|app|shop|angebote?|kurse?|team|e-paper)';
 const THIS_STORY =
-  '(?:diese[rsn]?|de[rn]|das) (?:artikel|text|beitrag|interview|inhalt|bericht|meldung|nachricht)';
+  '(?:diese[rsn]? (?:interview|inhalt|bericht|meldung|nachricht)|(?:diese|de)[rn] (?:artikel|text|beitrag))';
 const NETWORK =
   '(?:twitter|x|facebook|instagram|linkedin|youtube|tiktok|pinterest|mastodon|telegram|whatsapp|google news)';
 const PROFESSION =
@@ -22,18 +22,20 @@ export const GERMAN: Lexicon = {
     '(?:uns|mir|mich|schreibt?) .{0,80}in (?:die|den) kommentaren?', 'hinterlass\\w* .{0,30}kommentar', 'freuen? (?:uns|mich) (?:\\S+ ){0,2}(?:über|auf) (?:ihre?n?|deine?n?|eure?n?|euer|jede) \\S*(?:kommentare?|feedback|meinung|nachricht|anfrage|unterstützung|besuch|spende)',
     '(?:artikel|beitrag) teilen', `teil(?:en sie|e|t) ${THIS_STORY}`, `(?:ihnen|dir|euch) ${THIS_STORY} gefallen`, 'diskutier(?:en sie|e|t) mit(?=[.!:]| uns)', 'was (?:meint|denkt|haltet|sagt) ihr', 'wie (?:seht|findet) ihr',
     // Donations and commissions
-    '(?:ihrer?|deiner?|eurer?|jeder?) spende', 'spendenkonto', 'brauch(?:en|t) .{0,30}(?:deine|eure) (?:unterstützung|hilfe)', '(?:brauchen wir|wir brauchen) ihre unterstützung', 'unterstütz(?:en sie|e|t) (?:unsere|meine|unabhängigen)', '(?:affiliate|partner|provisions|werbe)-?links?', '(?:erhalten|bekommen) wir .{0,40}provision', 'wir (?:erhalten|bekommen) .{0,40}provision',
+    '(?:deiner?|eurer?|jeder?) spende', 'ihrer? spende(?=.* (?:uns|sie|wir))', '(?:uns|wir)\\w* .{0,60}ihrer? spende', 'unser spendenkonto', 'spendenkonto(?=:)', 'brauch(?:en|t) .{0,30}(?:deine|eure) (?:unterstützung|hilfe)', '(?:brauchen wir|wir brauchen) ihre unterstützung', 'unterstütz(?:en sie|e|t) (?:unsere|meine|unabhängigen)', '(?:affiliate|partner|provisions|werbe)-?links?', '(?:erhalten|bekommen) wir .{0,40}provision', 'wir (?:erhalten|bekommen) .{0,40}provision',
+    'mit (?:dem|unserem|meinem) (?:gutschein|rabatt)-?code', 'im verlinkten (?:beitrag|artikel)', '(?:kannst du|könnt ihr|können sie) (?:unsere|meine) arbeit unterstützen',
     // Consent
     'externe[nr]? inhalte?', 'daten an drittplattformen', '(?:aktivieren|deaktivieren) sie .{0,20}(?:javascript|ad-?blocker|cookies)', 'unserer? datenschutz(?:erklärung|hinweisen?)', '(?:verwenden|verwendet|nutzen|nutzt) cookies',
   ],
   notices: [
     `${THIS_STORY} (?:ist|wurde|erschien|stammt|entstand) .{0,80}(?:zuerst|erstmals|ursprünglich|aktualisiert am|original|erschienen|veröffentlicht|erstellt|übersetzt|kooperation|zusammenarbeit|gesendet)`,
-    '^das (?:gespräch|interview) führten?', '^die fragen stellten?', '^(?:mit (?:material|informationen)|aufgezeichnet von|übersetzung|übersetzt von|aus dem \\w+ von|mitarbeit(?=:)|redaktion(?=:))', '^über dieses thema berichtete?', '^dieses thema im programm',
+    '^das (?:gespräch|interview) führten?(?! (?:zu[mr]?|nicht|dazu|aber|jedoch|er|sie)\\b)', '^die fragen stellten?(?! (?:vor|die|sich|auch|er|sie)\\b)', '^(?:mit (?:material|informationen) (?:von|der|des)|aufgezeichnet von|übersetzung|übersetzt von|aus dem \\S+ischen von|mitarbeit(?=:)|redaktion(?=:))', '^über dieses thema berichtete?', '^dieses thema im programm',
+    '(?:ihre|deine) (?:zustimmung|einwilligung) .{0,40}jederzeit widerrufen', `^${THIS_STORY} .{0,120}von \\S+ geprüft`, 'wir vermitteln .{0,30}(?:expert|interview|gesprächspartner)\\w*',
     'ohne gewähr', 'totalverlust des eingesetzten kapitals', '^(?:aktien|investments|investitionen|kapitalanlagen).{0,80} mit (?:einem )?risik(?:o|en) verbunden', 'bildmaterial .{0,80}zur verfügung gestellt', 'keine aufforderung zum kauf', 'ersetz(?:t|en) keine \\S* ?beratung', 'keine (?:anlage|rechts|steuer)(?:beratung|empfehlung)', 'ersetz(?:t|en) .{0,40}(?:arzt|arztbesuch|ärztliche\\w*)', 'übernehmen (?:wir )?keine (?:haftung|gewähr)', 'urheberrechtlich geschützt', '^transparenzhinweis', '^original-content von', 'danke .{0,20}fürs lesen', '^dieser artikel gehört zum?',
   ],
   pageNotes: [
-    `^${THIS_STORY} (?:ist|wurde|erschien|stammt) .{0,60}(?:zuerst|erstmals|ursprünglich|im original|mit (?:hilfe|unterstützung) (?:von|einer) ki)`, 'klick(?:en sie|e|t) (?:einfach )?auf (?:das|die|den|ein) \\S*(?:bild|bilder|foto|logo|link|grafik)',
-    '^wir benötigen (?:ihre|deine) (?:zustimmung|einwilligung)', 'laden (?:der|von|des) (?:externen )?inhalt\\w* .{0,40}(?:blockiert|zustimm\\w+)', '(?:ihre|deine) (?:zustimmung|einwilligung) .{0,40}jederzeit widerrufen', 'sie können diesen inhalt sehen', 'mit (?:dem|unserem|meinem) (?:gutschein|rabatt)-?code', 'im verlinkten (?:beitrag|artikel)',
+    `^${THIS_STORY} (?:ist|wurde|erschien|stammt) .{0,60}(?:zuerst|erstmals|ursprünglich|im original|mit (?:hilfe|unterstützung) (?:von|einer) ki)`, '^klick(?:en sie|e|t) (?:einfach )?auf (?:das|die|den|ein) \\S*(?:bild|bilder|foto|logo|link|grafik)',
+    '^wir benötigen (?:ihre|deine) (?:zustimmung|einwilligung)', '^um (?:ihre|deine) (?:\\S+ )?(?:daten|privatsphäre) zu schützen, haben wir', '^sie können diesen inhalt sehen', '^mit diesem button',
   ],
   profiles: ['(?:ist|sind) (?:eine?r?s?|der|die|das) (?:\\S+ ){0,5}\\S*(?:anbieter|hersteller|unternehmen|marktführer|verband|verein|organisation|zusammenschluss|interessenvertretung)', 'mit (?:haupt)?sitz in', 'beschäftigt (?:rund|über|mehr als|etwa|weltweit)'],
   pointers: [
@@ -60,7 +62,7 @@ export const GERMAN: Lexicon = {
   contrasts: ['(?<=, )(?:aber|doch)'],
   pageReferences: ['unten', 'klick\\w*', 'link', '\\S*newsletter', 'abo(?:nn\\w+)?', 'download', 'homepage', 'web(?:site|seite)', 'redaktion', 'kontakt', 'rückfragen'],
   exemptions: ['sagten?', 'sagt(?! ihr| uns)', 'erklärte', 'laut', 'polizei\\w*', 'zeugen', '\\w*seelsorge', 'notruf', 'suizid\\w*'],
-  headings: ['(?:über|sie) uns', 'über mich', 'newsletter', 'in eigener sache', '(?:ihre|deine|eure) meinung', '^kontakt', '^jetzt .{0,40}(?:testen|sichern|anmelden|bestellen)', 'empfohlener (?:redaktioneller |externer )?inhalt'],
+  headings: ['(?:über|sie) uns', 'über mich', 'newsletter', 'in eigener sache', '(?:ihre|deine|eure) meinung', '^kontakt', '^unterstütze(?:n sie)?', '^jetzt .{0,40}(?:testen|sichern|anmelden|bestellen)', 'empfohlener (?:redaktioneller |externer )?inhalt'],
   conclusions: ['fazit', 'zusammenfassung'],
   appendices: ['faqs?', 'häufig(?:e| gestellte) fragen'],
   biographies: [`(?:ist|war|arbeitet) (?:\\S+ ){0,6}${PROFESSION}`, '(?:schreibt|berichtet|bloggt) (?:seit|für|über|als)', 'lebt und arbeitet', '(?:studierte|hat .{3,60} studiert)'],

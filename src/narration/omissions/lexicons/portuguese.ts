@@ -3,7 +3,7 @@ import type { Lexicon } from './lexicon';
 // prettier-ignore
 export const PORTUGUESE: Lexicon = {
   appeals: [
-    '(?:inscreva|cadastre|registe)-se', '(?:siga|contacte|contate|apoie)-nos', 'nos siga', '^(?:assine|subscreva)', '(?:fale|contato|contacto) conn?osco', '(?:noss[ao]s?|minha)(?: \\S+)? (?:newsletters?|boletim)', 'canal (?:d[oa] \\S+ )?(?:no|do) (?:telegram|whatsapp)',
+    '(?:inscreva|cadastre|registe)-se', '(?:siga|contacte|contate|apoie)-nos', 'nos siga', '^(?:assine|subscreva)', '(?:fale|contato|contacto) conn?osco', '(?:noss[ao]s?|minha)(?: \\S+)? (?:newsletters?|boletim)', '(?:nosso|(?:siga|acesse) o|entre no|participe do) canal (?:d[oa] \\S+ )?(?:no|do) (?:telegram|whatsapp)',
     'receba .{1,80} no seu (?:e-?mail|celular|whatsapp)', 'exclusivo para assinantes', 'já é assinante', 'para continuar (?:lendo|a ler)', '(?:conte|opinião|compartilhe) .{0,60}nos comentários', 'deixe (?:um|o seu|seu|suas?) (?:comentário|dúvidas|opinião)', '(?:com)?partilhe este artigo', 'links? de afiliados?', 'faça uma doação',
   ],
   notices: ['est[ea] (?:artigo|conteúdo|texto|reportagem) foi (?:\\S+ )?(?:publicad|traduzid|produzid|patrocinad)[oa]', '^com informações d[aeo]', '^colabor(?:ou|aram)', 'não reflete,? necessariamente', 'fins informativos', 'direitos reservados'],

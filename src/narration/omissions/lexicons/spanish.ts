@@ -3,7 +3,7 @@ import type { Lexicon } from './lexicon';
 // prettier-ignore
 export const SPANISH: Lexicon = {
   appeals: [
-    'suscríb[ae](?:te|se)', 'regístr[ae](?:te|se)', 'apúntate', '(?:síg[ua]e?|contácta|escríbe|lláma|apóya|cuénta|déja)nos', 'hazte (?:socio|socia|suscriptor)', '(?:nuestr[ao]s?|mi)(?: \\S+)? (?:newsletters?|bolet[ií]n(?:es)?)', 'canal de (?:telegram|whatsapp)',
+    'suscríb[ae](?:te|se)', 'regístr[ae](?:te|se)', 'apúntate', '(?:síg[ua]e?|contácta|escríbe|lláma|apóya|cuénta|déja)nos', 'hazte (?:socio|socia|suscriptor)', '(?:nuestr[ao]s?|mi)(?: \\S+)? (?:newsletters?|bolet[ií]n(?:es)?)', '(?:nuestro|tenemos(?: un)?|(?:únete|sigue|súmate) (?:al|el)) canal de .{0,30}(?:telegram|whatsapp)',
     'recibe .{1,80} en tu (?:correo|email|bandeja)', '(?:exclusivo|solo) para suscriptores', 'ya eres (?:suscriptor|socio)', 'para seguir leyendo', '(?:opinión|comparte|dinos) .{0,60}en los comentarios', 'deja (?:un|tu) comentario', 'comparte este artículo',
     'enlaces? de afiliad[oa]s?', 'necesitamos tu apoyo', 'acepta(?:r)? las cookies',
   ],

@@ -2,7 +2,10 @@ import { partition, takeRightWhile, takeWhile } from 'es-toolkit/array';
 import { isInList, isMostlyLink, listRuns } from '../paragraphs';
 import {
   type Candidate,
+  endsParagraph,
   hasDeicticLink,
+  isBrief,
+  isButtonLink,
   hasLink,
   hasPhrase,
   isClosing,
@@ -25,6 +28,7 @@ const MIN_LINK_FRACTION = 0.75;
 
 const isAboutPublisher = requireAny(namesPublisher, hasPhrase('publisher'));
 const isPointer = requireAny(isQuestion, hasPhrase('pointers'));
+const isSlogan = requireAll(isBrief, hasPhrase('reader'), ({ text }) => text.endsWith('!'));
 const isSmallPrint = requireAny(hasPhrase('notices'), hasPhrase('pageNotes'));
 const isInvitation = requireAny(isQuestion, hasPhrase('requests'), hasPhrase('pointers'));
 const servesPublisher = requireAny(
@@ -68,6 +72,9 @@ export function findRemainder(sentences: Sentences, promotions: Set<Candidate>):
   if (isNote && measureLength(kept) <= Math.min(MAX_REMAINDER_LENGTH, 2 * omittedLength)) {
     return kept;
   }
+
+  const endsWithButton = omitted.some(requireAll(endsParagraph, isButtonLink));
+  if (endsWithButton && kept.length === 1 && kept.every(isSlogan)) return kept;
 
   const following = kept.slice(takeWhile(sentences, isKept).length);
   const isOwnParagraph =

@@ -2,6 +2,7 @@ import { getQuoteId } from '../paragraphs';
 import {
   bordersPromotion,
   consistsOfLinks,
+  DEICTIC_LINK_PATTERN,
   endsParagraph,
   isButtonLink,
   isQuestion,
@@ -39,6 +40,7 @@ import {
 
 /** A longer text is several sentences that were not split. */
 const MAX_SENTENCE_LENGTH = 360;
+const MAX_REFERRAL_LENGTH = 60;
 
 const addressesReader = hasPhrase('reader');
 const speaksAsPublisher = hasPhrase('publisher');
@@ -156,8 +158,24 @@ export const isProfile = requireAll(
   isOutsideList,
   namesPublisher,
   opensWithName,
+  (candidate) => !isBrief(candidate) || !endsParagraph(candidate),
   hasPhrase('profiles'),
 );
+
+/** "Get afloat with Harbor Boats, and see the plans that suit you!", as a heading. */
+const isBrandBanner = requireAll(
+  isBanner,
+  namesPublisher,
+  isDigression,
+  ({ position }) => position !== 'opening',
+);
+
+/** "Compare the two with this guide." A longer sentence makes a claim of its own. */
+const isShortReferral: Signal = (candidate) =>
+  candidate.text.length <= MAX_REFERRAL_LENGTH &&
+  linksToPublisher(candidate) &&
+  DEICTIC_LINK_PATTERN.test(candidate.text) &&
+  namesProduct(candidate);
 
 const isFirstPersonPraise = requireAll(speaksAsPublisher, hasPhrase('pitches'));
 const isThirdPersonPraise = requireAll(isDigression, namesPublisher, hasPhrase('benefits'));
@@ -218,6 +236,8 @@ const hasEvidence = requireAny(
   isCrossLink,
   isButtonLink,
   isPlug,
+  isBrandBanner,
+  isShortReferral,
   isProfile,
   requireAll(isOutsideList, endsWithDeicticLink),
   isPostscript,

@@ -52,7 +52,9 @@ const MIN_PLUG_WORD_COUNT = 4;
 const MIN_LINK_FRACTION = 0.7;
 /** In a list, a link that starts with a verb but names no shop is the title of a book or a course. */
 const SHOP_PATTERN = /^\w+(?: it| now| price)? (?:at|on|from|bei) [A-Z]/;
-const LINK_LABEL_PATTERN = /^[^.\d]{3,60}: ?["“„«]?$/;
+/** After an award such as "Best overall:", the link is the name of its winner. */
+const LINK_LABEL_PATTERN =
+  /^(?!.*\b(?:best|winner|pick|runner|cheapest)\b)[^.\d]{3,60}: ?["“„«]?$/i;
 const ARROW_PATTERN = /^(?:>|»(?= )|\+\+\+|[→⇒►▶➤➔➜➡]|👉)/;
 const NETWORK_PATTERN =
   /^(?:twitter|x|facebook|instagram|linkedin|youtube|tiktok|pinterest|threads|bluesky|mastodon|telegram|whatsapp|spotify|apple podcasts|google news|rss)\W?$/i;
@@ -60,12 +62,13 @@ const CONTACT_PATTERN = /\w@\w|\[email|\d{3}\)?[ .-]\d{3}[ .-]\d{4}|\bwww\.|(?:^
 export const DEICTIC_LINK_PATTERN =
   /\b(?:here|this (?:link|page|(?:blog )?post|article|guide|webinar)|diesem link|hier|ici|aqu[ií]|qui)\W*$/i;
 
+/** The signals are chained once, because `every` would create a closure for each sentence. */
 export function requireAll(...signals: Signal[]): Signal {
-  return (candidate) => signals.every((signal) => signal(candidate));
+  return signals.reduceRight((rest, signal) => (candidate) => signal(candidate) && rest(candidate));
 }
 
 export function requireAny(...signals: Signal[]): Signal {
-  return (candidate) => signals.some((signal) => signal(candidate));
+  return signals.reduceRight((rest, signal) => (candidate) => signal(candidate) || rest(candidate));
 }
 
 export function requireTwo(...signals: Signal[]): Signal {
@@ -194,9 +197,11 @@ export const bordersPromotion: Signal = (candidate) => candidate.bordersPromotio
 
 export const isOutsideList: Signal = ({ block }) => !isInList(block);
 
-/** A heading as long as a sentence is the text of an advertisement. */
-export const isBanner: Signal = ({ block }) =>
-  block.tag !== 'p' && block.text.length > MAX_BRIEF_LENGTH && /[.!]$/.test(block.text);
+/** A heading that is a long sentence, or a request with a link, is the text of an advertisement. */
+export const isBanner: Signal = ({ block, links }) =>
+  block.tag !== 'p' &&
+  /[.!]$/.test(block.text) &&
+  (block.text.length > MAX_BRIEF_LENGTH || (links.length > 0 && isCallToAction(block.text)));
 
 export const isSetApart: Signal = (candidate) => candidate.isSetApart || isBanner(candidate);
 
