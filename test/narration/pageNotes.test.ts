@@ -14,6 +14,9 @@ test.each([
   ['a caption without its picture', 'The mayor opens the pier. (AP Photo/Ada Marsh)'],
   ['a short referral', `Compare the two with this ${buildLink('guide')}.`],
   ['a slogan before a button', `Stop missing your ferry! ${buildLink('Start a free trial!')}`],
+  ['headlines under a label', `MUST SEE<br>${buildLink('Why the night ferry is late')}`],
+  ['a price at a shop', buildLink('$49 at Quay')],
+  ['the message of a form', 'Your email address will not be published.'],
   ['a credit in two blocks', 'Photo:</p><p>Ada Marsh'],
 ])('omits %s from the middle of a story', (_name, html) => {
   expect(listMiddleTexts(`<p>${html}</p>`)).toEqual([]);
@@ -72,6 +75,7 @@ test('omits a footnote whose mark is not spoken', () => {
 });
 
 test.each([
+  ['a time of publication', '<p>Published - March 03, 2025 10:15 am GMT</p>'],
   ['a profile', '<p>Harbor Boats is a family-owned company. Its yard is in Ayr.</p>'],
   ['a run-in profile', '<p>About Quay Lines: Founded in Ayr, it runs nine ships.</p>'],
   ['the subsections of a note', '<h2>For more information</h2><h3>Desk</h3><p>It is open.</p>'],

@@ -18,7 +18,7 @@ export const LABELS = [
   'gefällt mir', 'drucken', 'partager', 'compartir', 'condividi', 'delen',
   'link\\W+comments', '(?:\\d+|no|view|show) comments?', 'leave a (?:comment|reply)', '(?:\\d+ |keine )?kommentare?',
   '\\d+[ -]min(?:ute)?s? read', '(?:(?:estimated )?read(?:ing)? time|lesezeit|lesedauer|temps de lecture)\\b.{0,20}',
-  'back to top', '(?:skip|jump) (?:to|ahead|ad\\w*)(?: \\w+){0,2}', 'contents (?:hide|show)', 'hauptinhalt', 'for immediate release', 'teile mich', '(?:presse(?:mitteilung|information) )?(?:nr\\. )?\\d{1,3}/20\\d\\d', 'symbol(?:bild|foto)', 'author', 'recent posts',
+  'back to top', '(?:skip|jump) (?:to|ahead|ad\\w*)(?: \\w+){0,2}', 'contents (?:hide|show)', 'hauptinhalt', '(?:skip past|after) newsletter promotion', '(?:image|media) (?:caption|source),.*', 'getting your .{3,20} player ready', 'for immediate release', 'teile mich', '(?:presse(?:mitteilung|information) )?(?:nr\\. )?\\d{1,3}/20\\d\\d', 'symbol(?:bild|foto)', 'author', 'recent posts',
   '(?:beta )?(?:escucha|ascolta|écouter) (?:la |el |l.)\\S+', 'artikel anhören', '\\d+ (?:bewertungen|ratings|reviews|votes|shares|views)',
   'thank you! your submission.*', 'oops! something went wrong.*', 'posted from \\w+\\..*', 'via .{1,30} https?:\\S+', 'click to tweet', '(?:image|photo|slide|bild|foto|page|seite) \\d+ (?:of|von|de|di|van) \\d+', '(?:now|save) \\d+% ?(?:off)?', 'by', 'autor', 'lesetipps?', '.{0,80}무단 ?전재.{0,40}', '사진=.{1,60}', '(?:编辑|设计|责编)丨.{1,20}', 'full .{1,40} review', 'where to buy', '(?:print|pin|save|rate) (?:this )?recipe', '\\d+ (?:minutes?|hours?|days?) ago',
   '(?:show|see|learn|view|load) (?:more|less)', '(?:click|tap|hover|scroll|swipe)\\b.{0,25} (?:to (?:enlarge|expand|zoom|scroll|continue(?= with| reading))|for more)(?: \\w+){0,2}',
@@ -30,7 +30,7 @@ export const LABELS = [
 /** The label of a control. In a heading or a list, the same words can be the author's. */
 // prettier-ignore
 export const CONTROL_LABELS = [
-  'ads', 'share', 'tweet', 'subscribe', 'sign up', 'topics', 'embed', 'comments?', 'print', 'e-?mail', 'facebook', 'twitter', 'linkedin', 'pinterest', 'whatsapp', 'bookmark', 'saved?(?: for later)?', 'close', 'expand', '(?:text|font) size',
+  '(?:remove )?ads', 'share', 'tweet', 'subscribe', 'sign up', 'topics', 'embed', 'comments?', 'print', 'e-?mail', 'facebook', 'twitter', 'linkedin', 'pinterest', 'whatsapp', 'bookmark', 'saved?(?: for later)?', 'close', 'expand', '(?:text|font) size',
   'copy(?: link| code| to clipboard)?', '(?:link )?copied', '(?:gift|save|edit) this \\w+', 'was this (?:\\w+ )?helpful', 'comments are closed', 'scroll to continue', 'continue reading below', 'enter your e-?mail.{0,20}', 'thanks for your feedback',
   'accept and continue', '(?:manage )?cookie (?:settings|preferences)', '(?:externer|empfohlener \\w+) inhalt',
   '(?:(?:previous|next)(?: page| slide| post| article)?\\b(?!:)\\W{0,3}){1,2}', '\\d+ of \\d+', '(?:show|see|view) all(?: \\w+){0,2}', 'mehr anzeigen', '(?:bild|zum) vergrößern.{0,15}',
@@ -42,7 +42,7 @@ export const CONTROL_LABELS = [
   // Recipes
   'cook mode.{0,40}', '(?:prevent|keep) (?:your )?screen .{1,20}', '(?:[\\d./]+x ?){3}', 'us customary\\W*metric', '(?:tried|made|did you (?:make|try)) this recipe',
   // Shops
-  'add to (?:cart|basket|\\w+ list)', '(?:check|see|view) (?:\\w+ )?prices?(?: (?:at|on) \\w+)?', '(?:see|view|buy|also) (?:it )?(?:at|on) \\w+', 'today.s best .{0,40}deals', '(?:see|view|get) (?:the |this )?(?:deal|offer)s?', 'in den warenkorb', 'zum (?:angebot|shop|anbieter|preisvergleich)', 'inkl\\. mwst.{0,30}',
+  'add to (?:cart|basket|\\w+ list)', '(?:check|see|view) (?:\\w+ )?prices?(?: (?:at|on) \\w+)?', '(?:see|view|buy|also) (?:it )?(?:at|on) \\w+', 'today.s best .{0,40}deals', '(?:see|view|get) (?:the |this )?(?:deal|offer)s?', '(?<=[$£€])[\\d.,]+ (?:at|from) (?!the)[a-z][\\w.’\']+(?: \\w+)?', 'in den warenkorb', 'zum (?:angebot|shop|anbieter|preisvergleich)', 'inkl\\. mwst.{0,30}',
 ];
 
 /** A line that starts with this and a colon, such as a credit or a pointer to another story. */
@@ -72,17 +72,19 @@ export const CREDIT_OPENINGS = [
 /** A sentence that starts with this. */
 // prettier-ignore
 export const SENTENCE_OPENINGS = [
-  'continue reading (?:on|at)\\b', 'this slideshow requires', '(?:we apologi[sz]e, but |sorry, )?(?:this|the) (?:video|audio|player|content) (?:has failed to load|failed to load|could not be loaded|is (?:currently )?(?:unavailable|not available)(?: in your \\w+)?\\W*$)', '(?:please )?enable javascript', 'to (?:view|watch|display) this (?:video|content)\\b.*(?:javascript|cookies)', 'this is a modal window', 'video player is loading', 'this audio is auto',
+  'continue reading (?:on|at)\\b', 'this slideshow requires', '(?:we apologi[sz]e, but |sorry, )?(?:this|the) (?:video|audio|player|(?:embedded )?content) (?:has failed to load|failed to load|could not be loaded|is(?: currently)?(?: unavailable|(?: not|n.t) available)(?: in your \\w+| any ?more)?\\W*$)', '(?:please )?enable javascript', 'to (?:view|watch|display) this (?:video|content)\\b.*(?:javascript|cookies)', 'this is a modal window', 'video player is loading', 'this audio is auto',
   'nutrition\\w* (?:information|values?|facts) (?:is|are) (?:auto|only|an estimate|estimate|approx)', 'percent daily values are', 'prices (?:are|were) (?:accurate|correct) a[st]', 'an dieser stelle finde\\w+ .{0,20}externe',
-  'your browser (?:does not|doesn.t) support',
+  '(?:your|this) browser (?:does not|doesn.t) support (?:the (?:video|audio)|html5|iframes|embedded|this|playing|video|audio)',
   '(?:copyright )?(?:[©ⓒ]|\\(c\\) \\d{4})', 'copyright \\d{4}', 'all rights reserved', 'alle rechte vorbehalten', 'this material may not be published',
-  'buy now\\b(?!,? pay| or| and)', 'bookmark the permalink', 'full .{1,40} review(?:…|\\.{3})$', 'also read\\b', '(?:then|for more[^,]{0,20},) check out:$',
+  'buy now\\b(?!,? pay| or| and)', 'bookmark the permalink', '(?<=\\()(?:related|read more|see also): ',
+  'this advertisement has not loaded', 'there was an error submitting your', '(?:success! )?now check your e-?mail to confirm', 'your e-?mail address will not be published', 'required fields are marked', '(?:no spam\\W+)?unsubscribe (?:at )?any ?time', 'you(?:.re| are) receiving this (?:e-?mail|newsletter) because', 'having trouble viewing this', 'view (?:it|this e-?mail) in (?:your|a) browser', '(?:note: )?content may be edited for style', 'materials provided by [^,]{3,80}(?<! (?:was|were|shows?|are|is) .*)$',
+  'full .{1,40} review(?:…|\\.{3})$', 'also read\\b', '(?:then|for more[^,]{0,20},) check out:$',
   '(?:click|tap) here\\b', '(?:sign up|subscribe)\\b.{0,60}\\b(?:newsletters?|inbox|channel|mailing list)',
   'follow (?:us|me|@?\\w+(?: \\w+)?) on (?:twitter|x|facebook|instagram|linkedin|google news)\\b',
   '(?:dieser|der) (?:artikel|text|beitrag) (?:ist|erschien|wurde) (?:zuerst|erstmals)',
   '(?:editor.s note: )?this (?:article|story|(?:blog )?post) (?:was )?(?:originally|first|also) (?:appeared|published)', 'this work is licensed under',
   '(?:read|see|check out|find|get|learn|listen|watch|download|view|subscribe|register|sign up)\\b[^,]{0,50}(?<! of| from| to) here\\W*$',
-  'by (?:submitting|signing up|subscribing)\\b.{0,60}\\b(?:agree|consent)', 'join [\\d,]+\\+? (?:\\w+ )?(?:subscribers|readers)',
+  'by (?:submitting|clicking \\W?(?:sign up|subscribe|submit)|signing up|subscribing)\\b.{0,60}\\b(?:agree|consent)', 'join [\\d,]+\\+? (?:\\w+ )?(?:subscribers|readers)',
   'as an amazon associate', '(?:disclosure: )?this (?:article|post|page) (?:may )?contains? affiliate', 'view this post on instagram', 'a post shared by',
 ];
 
@@ -97,7 +99,7 @@ export const AFFILIATE_DISCLOSURE_PATTERN =
 // prettier-ignore
 export const SECTION_HEADINGS = [
   '(?:table of )?contents', '.{3,40}: table of contents', 'in this (?:article|guide|post)', 'on this page', '(?:key |selected |(?:notes|(?:re)?sources|links) (?:and|&) )?references', '(?:references|sources) (?:and|&) (?:\\w+ )?(?:reading|notes|(?:re)?sources|links|citations|methodology)', '\\d\\d?\\.? (?:references|bibliography|literatur)', 'links? zu[mr] (?:thema|sendung|folge|artikel)', 'nutrition facts', '(?:special )?thanks to .{0,30}(?:supporters|patrons)', 'disclaimers?', 'disclosures?', 'acknowledge?ments', 'sources', 'bibliography', 'works cited', 'footnotes',
-  '(?:further|suggested|recommended|additional|more|trending|popular) (?:reading|articles|stories|posts|videos)', 'downloads', '(?:further|additional|more|other|helpful|useful) (?:resources|links)', '(?:article )?sources?', 'citations', 'end ?notes', 'jump to(?: a)?(?: section)?', '(?:jump|skip) ahead', 'newsletter:.{0,40}', 'quick (?:links|navigation)', 'keep reading', 'up next', 'more (?:from|on) .{2,30}(?=:)', 'for more information', 'see also', 'external links', 'related(?: (?:articles|posts|stories|content|reading|links|resources)\\b.{0,30})?',
+  '(?:further|suggested|recommended|additional|more|trending|popular) (?:reading|articles|stories|posts|videos)', 'downloads', '(?:further|additional|more|other|helpful|useful) (?:resources|links)', '(?:article )?sources?', 'citations', 'end ?notes', 'jump to(?: a)?(?: section)?', '(?:jump|skip) ahead', 'newsletter:.{0,40}', 'quick (?:links|navigation)', 'most (?:read|viewed)', 'trending now', 'recommended for you', 'keep reading', 'up next', 'more (?:from|on) .{2,30}(?=:)', 'for more information', 'see also', 'external links', 'related(?: (?:articles|posts|stories|content|reading|links|resources)\\b.{0,30})?',
   'read (?:more|next)', 'you (?:may|might) also like', 'about the authors?', '(?:press|media) contacts?', 'pressekontakt',
   'inhaltsverzeichnis', '(?:unsere |verwendete )?quellen', 'literatur(?:verzeichnis)?', 'einzelnachweise', 'fußnoten', 'weblinks', 'siehe auch', 'mehr zum thema',
   'weiterführende links', 'weitere (?:informationen|artikel|beiträge|themen)', '(?:das|diese \\S+) könnten? (?:sie|dich|euch) (?:auch )?interessieren', 'mehr (?:themen|news|artikel|nachrichten)\\b.{0,30}', 'ähnliche (?:artikel|beiträge)', 'sommaire', 'références', 'referencias', 'bibliografia', 'bronnen',

@@ -55,8 +55,9 @@ function isCaption(paragraph: Paragraph, blocks: Block[]): boolean {
     return previous.type === 'media' && (isLabel || PLAYER_LINE_PATTERN.test(text));
   }
   if (paragraph.key === buildComparisonKey(image.caption.text)) return true;
-  if (block.containers.length > 0)
+  if (block.containers.length > 0) {
     return text.length <= MAX_UNCREDITED_CAPTION_LENGTH && PICTURE_REFERENCE_PATTERN.test(text);
+  }
   if (text.length > MAX_CAPTION_LENGTH) {
     const credit = text.slice(-MAX_CREDIT_LENGTH);
     return text.length <= MAX_CREDITED_CAPTION_LENGTH && hasCredit(credit);

@@ -11,7 +11,7 @@ const MAX_NAME_WORD_COUNT = 6;
 const MIN_HEADLINE_WORD_COUNT = 5;
 /** An author links one sentence. A headline has no full stop, and a teaser has several. */
 const MIN_PROSE_WORD_COUNT = 12;
-const LABEL_PATTERN = /^(?:[A-ZÀ-Þ][A-ZÀ-Þ ’']{3,30}(?::| [–—-])|[^|]{3,30}\|) ?/;
+const LABEL_PATTERN = /^(?:[A-ZÀ-Þ][A-ZÀ-Þ ’']{3,30}(?::| [–—-]|\n)|[^|]{3,30}\|) ?/;
 const LABELLED_URL_PATTERN = /^(?!\d+[.)])(?:.{1,80}:\s*|.{1,80}(?:\n|\d ))https?:\/\/\S+$/;
 const SOURCE_LABEL_PATTERN =
   /^\W?(?:sources?|link|via|proof|more|mehr|quelle|fuente|fonte|bron)\W{0,3}$/i;

@@ -1,19 +1,10 @@
 import { getQuoteId } from '../paragraphs';
+import { isReferral } from './isReferral';
 import {
   bordersPromotion,
-  consistsOfLinks,
-  DEICTIC_LINK_PATTERN,
-  endsParagraph,
-  isButtonLink,
-  isQuestion,
-  leadsToLink,
-  endsWithDeicticLink,
-  isIncidental,
-  isLabelledLink,
-  startsWithArrow,
-  linksToOffer,
-  linksToProfiles,
   type Candidate,
+  consistsOfLinks,
+  endsParagraph,
   hasContactDetails,
   hasDeicticLink,
   hasLink,
@@ -22,25 +13,27 @@ import {
   isBanner,
   isBrief,
   isBriefParagraph,
-  isDigression,
-  opensWithName,
   isButton,
   isClosing,
+  isDigression,
+  isIncidental,
   isOutsideBody,
   isOutsideList,
   isSetApart,
+  linksToOffer,
+  linksToProfiles,
   linksToPublisher,
   namesPublisher,
+  opensWithName,
   requireAll,
   requireAny,
   requireTwo,
-  startsParagraph,
   type Signal,
+  startsParagraph,
 } from './signals';
 
 /** A longer text is several sentences that were not split. */
 const MAX_SENTENCE_LENGTH = 360;
-const MAX_REFERRAL_LENGTH = 60;
 
 const addressesReader = hasPhrase('reader');
 const speaksAsPublisher = hasPhrase('publisher');
@@ -76,25 +69,6 @@ const isPostscript = requireAll(
   requireAny(requireAll(speaksAsPublisher, namesProduct), requireAll(isDigression, namesPublisher)),
 );
 
-/** "For more on knots, see our guide." */
-const isPointer = requireAll(
-  requireAny(hasLink, isButton, isClosing, bordersPromotion, speaksAsPublisher),
-  hasPhrase('pointers'),
-  requireAny(hasLink, namesProduct, namesPublisher, hasContactDetails),
-  requireTwo(
-    hasLink,
-    linksToPublisher,
-    hasDeicticLink,
-    namesProduct,
-    consistsOfLinks,
-    hasContactDetails,
-    isClosing,
-    isSetApart,
-    isBrief,
-    bordersPromotion,
-  ),
-);
-
 /** "Book a trip today." A request that does not serve the publisher is the author's advice. */
 const isCallToAction = requireAll(
   isOutsideList,
@@ -125,26 +99,6 @@ const isCallToAction = requireAll(
   ),
 );
 
-/** "Worth a read: Fares rise again", or "Our chart has every buoy", with a link to the same site. */
-const isCrossLink = requireAll(
-  linksToPublisher,
-  isOutsideList,
-  requireAny(
-    isLabelledLink,
-    startsWithArrow,
-    requireAll(isClosing, endsParagraph, speaksAsPublisher, namesProduct),
-  ),
-);
-
-/** "Sail for less with these ten tips.", in bold or italics and with a link to the same site. */
-const isPlug = requireAll(
-  isSetApart,
-  isOutsideList,
-  leadsToLink,
-  linksToPublisher,
-  requireAny(addressesReader, namesProduct, isQuestion, hasPhrase('requests')),
-);
-
 /** "Scroll down for the recipe." */
 const isPageNote = requireAll(
   requireAny(startsParagraph, endsParagraph, bordersPromotion),
@@ -169,13 +123,6 @@ const isBrandBanner = requireAll(
   isDigression,
   ({ position }) => position !== 'opening',
 );
-
-/** "Compare the two with this guide." A longer sentence makes a claim of its own. */
-const isShortReferral: Signal = (candidate) =>
-  candidate.text.length <= MAX_REFERRAL_LENGTH &&
-  linksToPublisher(candidate) &&
-  DEICTIC_LINK_PATTERN.test(candidate.text) &&
-  namesProduct(candidate);
 
 const isFirstPersonPraise = requireAll(speaksAsPublisher, hasPhrase('pitches'));
 const isThirdPersonPraise = requireAll(isDigression, namesPublisher, hasPhrase('benefits'));
@@ -232,14 +179,9 @@ const isInQuotation: Signal = (candidate) =>
 const hasEvidence = requireAny(
   isAppeal,
   isNotice,
-  isPointer,
-  isCrossLink,
-  isButtonLink,
-  isPlug,
+  isReferral,
   isBrandBanner,
-  isShortReferral,
   isProfile,
-  requireAll(isOutsideList, endsWithDeicticLink),
   isPostscript,
   isCallToAction,
   isPitch,
