@@ -50,6 +50,7 @@ test.each([
     ['Die Fähre fährt seit 2007.', '2013 wurde sie verkauft.', 'Über den Preis schweigt man.'],
   ],
   ['de', ['Das sagte sie der F.A.Z.', 'Neben ihr stand Dr. Ames.']],
+  ['de', ['Der Verein „Mehr Fähren!“ (MF) klagt gegen Linie Nord-2.', 'Anwohner auch.']],
   ['es', ['El barco navega bien.', 'Muchos lo dudaban.']],
   ['fr', ['« Il flotte. », écrit-elle.', '« Il est plein. »', 'Le port est fermé.']],
   ['el', ['Πού είναι το πλοίο;', 'Έφυγε.']],
@@ -86,6 +87,12 @@ describe('a sentence of more than 400 characters', () => {
 
     expect(firstPart!.length).toBeLessThanOrEqual(400);
     expect(firstPart!.slice(-expectedEnd.length)).toBe(expectedEnd);
+  });
+
+  test('is not split at a comma inside a title', () => {
+    const parts = listSentences('we saw “Fog, at Dawn” at sea, '.repeat(20));
+
+    expect(parts[0]).toMatch(/at sea,$/);
   });
 
   test('is not split inside a surrogate pair', () => {

@@ -59,7 +59,7 @@ const FINAL_ABBREVIATIONS: [RegExp, RegExp][] = [
   // A letter that is not an initial, and a unit.
   [/\b(?:[Vv]itamin[ae]?|[Pp]lan|[Tt]ype?|Series?|Gen|Generation|Model|Class|Group|Gruppe|Größe|[Hh]epatitis|OS|USB|War|an)[ -][A-Z]$|\b(?:on|auf|sur|platform|Plattform) X$|\d [CFglmrгр]$/, /^\D\w|^[À-ӿ]/],
   // A number that is not an ordinal.
-  [/\b(?:Seite|Platz|Rang|Nummer|Version|Windows|Android|iOS|iPhone|Covid|Staffel|Folge|Kapitel|Stufe)[ -]\d+$/i, /^/],
+  [/\b(?:Seite|Platz|Rang|Nummer|Version|Windows|Android|iOS|iPhone|Staffel|Folge|Kapitel|Stufe) \d+$|[a-z]-\d+$/i, /^/],
   [/\d [ap]\.m$/, /^(?![A-Z][a-z]+day|(?:East|West)ern|Central|Mountain|Pacific|Jan|Feb|Ma[ry]|Apr|Ju[ln]|Aug|Sep|Oct|Nov|Dec|[HM]r)[A-Z][a-z]+ (?![Tt]ime)/],
   // The end of a name, before a plural and its verb.
   [/\b(?:Inc|Corp|Ltd|[JS]r|Ave|Blvd|Rd|Ph\.D|(?:in|across|outside|throughout) the U\.[KS])$/, /^[A-Z][a-z]+[^s]s [a-z]/],

@@ -25,8 +25,8 @@ const LIST_MARKER_PATTERN =
 const WORD_SEPARATOR_PATTERN = /[\s([/„“”«»"‘‑–—-]/;
 /** No sentence starts with these. */
 const CONTINUATION_PATTERN = /^(?:[,)\]=%&、，]|[;:@](?!\S)|[.?!](?!\w|\.\.))/;
-/** Punctuation, and a remark such as "[laughter]". */
-const LEADING_MARKS_PATTERN = /^(?:\[[a-z.… ]+\]|[\s"'“„‘«»([.…–—-])+/;
+/** Punctuation, and a remark such as "[laughter]" or "(1998)". */
+const LEADING_MARKS_PATTERN = /^(?:\[[a-z.… ]+\]|\([^().!?]+\)(?= \w)|[\s"'“„‘«»([.…–—-])+/;
 /** Names that end with an exclamation mark. */
 const EXCLAMATORY_NAME_PATTERN =
   /(?:^|\W)(?:E|Yahoo|Yum|Jeopardy|Joomla|Kahoot|Wham|Panic|FRITZ|Fritz|HELLO|OK|Mamma Mia|Moulin Rouge|Oklahoma|Airplane|Shazam|Kerrang|Chips Ahoy|Yu-Gi-Oh|Democracy Now|Live|Pop|osu)$/;

@@ -11,6 +11,8 @@ const BREAK_PATTERNS = [
   /^.{100,}(?:[:–—]\s|\s-\s)/s,
   // A comma before a clause, as opposed to one in an enumeration.
   /^.{100,},\s(?=(?:and|but|or|so|because|while|which|who|where|und|aber|dass|weil|obwohl|sondern|et|mais|qui|y|pero|que|e|ma|che|mas|maar)\s)/s,
+  // A comma outside a short quotation or parenthesis.
+  /^.{100,},\s(?<!(?:[„«(]|\s[“"])[^“”»")]{0,80})/s,
   /^.{100,}(?:,\s|[，、،])/s,
   /^.{100,}\s/s,
 ];
