@@ -5,7 +5,7 @@ module.exports = {
     production: {
       plugins: [
         'react-native-paper/babel',
-        require.resolve('./scripts/babelPluginJsonParse'),
+        require.resolve('./scripts/babelPluginPackedTable'),
         require.resolve('./scripts/babelPluginRuntimeRegExp'),
       ],
     },
