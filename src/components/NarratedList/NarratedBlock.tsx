@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import type { RichText, TextRange } from '../../articles/blocks';
+import type { RichText } from '../../articles/blocks';
 import { getBlockText } from '../../articles/passages';
 import { TYPOGRAPHY } from '../../theme';
 import { BidiText } from '../BidiText';
@@ -8,8 +8,8 @@ import { type BlockTextProps, BlockTextRendererContext } from '../BlockText';
 import { BlockView } from '../BlockView';
 import { type BlockNarration, useNarratedText } from './useNarratedText';
 
-interface NarrationProps<Sentence extends TextRange> {
-  narration: BlockNarration<Sentence>;
+interface NarrationProps {
+  narration: BlockNarration;
 }
 
 /** Returns `part` with the offsets that it has in `blockText`. */
@@ -24,13 +24,13 @@ function locatePart(part: RichText, blockText: string): RichText {
   return { text: blockText, spans };
 }
 
-function NarratedPart<Sentence extends TextRange>({
+function NarratedPart({
   content,
   blockText,
   narration,
   variant = 'body',
   ...styleProps
-}: BlockTextProps & NarrationProps<Sentence> & { blockText: string }): ReactNode {
+}: BlockTextProps & NarrationProps & { blockText: string }): ReactNode {
   const { pressableProps, textProps } = useNarratedText(
     locatePart(content, blockText),
     { fontSize: TYPOGRAPHY[variant].fontSize, typeface: 'sans' },
@@ -44,10 +44,10 @@ function NarratedPart<Sentence extends TextRange>({
 }
 
 /** A block other than a paragraph. Its note, captions or post can be selected and heard. */
-export function NarratedBlock<Sentence extends TextRange>({
+export function NarratedBlock({
   narration,
   ...viewProps
-}: ComponentProps<typeof BlockView> & NarrationProps<Sentence>): ReactNode {
+}: ComponentProps<typeof BlockView> & NarrationProps): ReactNode {
   const blockText = getBlockText(viewProps.block);
   const renderPart = (props: BlockTextProps): ReactNode => (
     <NarratedPart {...props} blockText={blockText} narration={narration} />

@@ -5,6 +5,7 @@ import { type NativeScrollEvent, View } from 'react-native';
 import type { Block, TextRange } from '../../articles/blocks';
 import { getPassageRange } from '../../articles/passages';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
+import type { PlaybackState } from '../../playback/playbackStore';
 import { Text } from '../Text';
 import { FollowButton } from './FollowButton';
 import { NarratedBlock } from './NarratedBlock';
@@ -12,14 +13,14 @@ import { useStyles } from './NarratedList.styles';
 import { NarratedParagraph } from './NarratedParagraph';
 import type { Insets, PositionStore } from './textPositions';
 import { useListScroll } from './useListScroll';
-import type { SentenceHandlers } from './useNarratedText';
+import { type SentenceHandlers, useTextPressHandler } from './useTextPressHandler';
 
 /** The arrays and functions must keep their identity, or all visible blocks re-render. */
 interface NarratedListProps<Sentence extends TextRange> extends SentenceHandlers<Sentence> {
   blocks: Block[];
   /** Shown above the block of the same index, such as a speaker's name. */
   blockLabels?: (string | null)[];
-  /** Until they are given, the text is shown but does not respond to presses. */
+  /** Until they are given, the text is shown and a press on it is deferred. */
   sentences: Sentence[] | undefined;
   selectedSentences?: Sentence[];
   fontSize: number;
@@ -33,6 +34,7 @@ interface NarratedListProps<Sentence extends TextRange> extends SentenceHandlers
   /** Shares the position of the first visible text, at which the list also opens. */
   positionStore?: PositionStore;
   insets?: Insets;
+  selectSpokenRange: (state: PlaybackState) => TextRange | null;
   /** Not called for a scroll that only makes up for a change of layout. */
   onScroll?: (event: NativeScrollEvent) => void;
 }
@@ -65,6 +67,10 @@ export function NarratedList<Sentence extends TextRange>({
 }: NarratedListProps<Sentence>): ReactNode {
   const styles = useStyles();
   const sentencesByBlock = groupBy(sentences ?? [], ({ blockIndex }) => blockIndex);
+  const onPressText = useTextPressHandler(blocks, sentences, {
+    onPressSentence,
+    onLongPressSentence,
+  });
   const { listProps, offscreenDirection, resumeFollowing } = useListScroll({
     spokenRange: usePlaybackState(selectSpokenRange),
     fontSize,
@@ -79,9 +85,9 @@ export function NarratedList<Sentence extends TextRange>({
       blockIndex: index,
       sentences: sentencesByBlock[index],
       selectedRange: getPassageRange(selectedSentences ?? [], index),
+      isSelectable: onLongPressSentence !== undefined,
       selectSpokenRange,
-      onPressSentence,
-      onLongPressSentence,
+      onPressText,
     };
     return (
       <View style={styles.row}>

@@ -1,19 +1,15 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import type { TextBlock, TextRange } from '../../articles/blocks';
+import type { TextBlock } from '../../articles/blocks';
 import { getBlockFont, Paragraph } from '../Paragraph';
 import { type BlockNarration, useNarratedText } from './useNarratedText';
 
-interface NarratedParagraphProps<Sentence extends TextRange> extends BlockNarration<Sentence> {
+interface NarratedParagraphProps extends BlockNarration {
   block: TextBlock;
   fontSize: number;
 }
 
-function SubscribedParagraph<Sentence extends TextRange>({
-  block,
-  fontSize,
-  ...narration
-}: NarratedParagraphProps<Sentence>): ReactNode {
+function SubscribedParagraph({ block, fontSize, ...narration }: NarratedParagraphProps): ReactNode {
   const fontProps = { font: getBlockFont(block), fontSize };
   const { pressableProps, textProps } = useNarratedText(block, fontProps, narration);
   return (
@@ -23,5 +19,4 @@ function SubscribedParagraph<Sentence extends TextRange>({
   );
 }
 
-// `memo` drops the type parameter.
-export const NarratedParagraph = memo(SubscribedParagraph) as typeof SubscribedParagraph;
+export const NarratedParagraph = memo(SubscribedParagraph);

@@ -12,21 +12,29 @@ import type { PlaybackState } from '../../playback/playbackStore';
 import { SpokenText } from '../SpokenText';
 import { TextSpans } from '../TextSpans';
 import { useStyles } from './NarratedList.styles';
+import type { TextPress } from './useTextPressHandler';
 
-export interface SentenceHandlers<Sentence extends TextRange> {
-  selectSpokenRange: (state: PlaybackState) => TextRange | null;
-  onPressSentence: (sentence: Sentence) => void;
-  onLongPressSentence?: (sentence: Sentence) => void;
-}
-
-export interface BlockNarration<Sentence extends TextRange> extends SentenceHandlers<Sentence> {
+export interface BlockNarration {
   blockIndex: number;
-  sentences: Sentence[] | undefined;
+  sentences: CharacterRange[] | undefined;
   selectedRange: CharacterRange | null;
+  isSelectable: boolean;
+  selectSpokenRange: (state: PlaybackState) => TextRange | null;
+  onPressText: (press: TextPress) => void;
 }
 
 const SELECT_ACTION = { name: 'longpress', label: 'Select text' };
 const ACTIVATE_ACTION = { name: 'activate' };
+
+const FRAGMENT_PATTERN = /[^\p{Sentence_Terminal}…\n]+[\p{Sentence_Terminal}…]*\s*/gu;
+
+/** Splits `text` wherever a sentence could end, so that a press is located without its sentences. */
+function listFragments(text: string): CharacterRange[] {
+  return [...text.matchAll(FRAGMENT_PATTERN)].map(({ 0: fragment, index }) => ({
+    startOffset: index,
+    endOffset: index + fragment.length,
+  }));
+}
 
 function isInRange({ startOffset }: TextRun, range: CharacterRange | null): boolean {
   return range !== null && startOffset >= range.startOffset && startOffset < range.endOffset;
@@ -36,22 +44,25 @@ function isInRange({ startOffset }: TextRun, range: CharacterRange | null): bool
  * Renders the range of a block's text that `content.spans` cover, as sentences. It subscribes to the
  * block's own part of the playback state, so that no other block re-renders.
  */
-export function useNarratedText<Sentence extends TextRange>(
+export function useNarratedText(
   content: RichText,
   fontProps: Omit<ComponentProps<typeof TextSpans>, keyof RichText>,
   {
     blockIndex,
     sentences,
     selectedRange,
+    isSelectable,
     selectSpokenRange,
-    onPressSentence,
-    onLongPressSentence,
-  }: BlockNarration<Sentence>,
+    onPressText,
+  }: BlockNarration,
 ): { pressableProps: PressableProps; textProps: TextProps } {
   const styles = useStyles();
   // React Compiler does not memoize this value.
   const runs = useMemo(
-    () => splitIntoRuns(content, sentences ?? []).filter(({ spans }) => spans.length > 0),
+    () =>
+      splitIntoRuns(content, sentences ?? listFragments(content.text)).filter(
+        ({ spans }) => spans.length > 0,
+      ),
     [content, sentences],
   );
   const touchedOffsetRef = useRef(0);
@@ -65,20 +76,17 @@ export function useNarratedText<Sentence extends TextRange>(
 
   function reportPress(touchedOffset: number, isLongPress: boolean): void {
     const offset = Math.max(touchedOffset, runs[0]?.startOffset ?? 0);
-    const sentence =
-      sentences?.findLast(({ startOffset }) => startOffset <= offset) ?? sentences?.[0];
-    const handler = isLongPress ? onLongPressSentence : onPressSentence;
-    if (sentence) handler?.(sentence);
+    onPressText({ blockIndex, offset, isLongPress });
   }
 
   function renderRun(run: TextRun): ReactNode {
     const spans = <TextSpans {...fontProps} text={content.text} spans={run.spans} />;
     const isDimmed = wasBlockSpoken || run.endOffset <= (spokenRange?.startOffset ?? 0);
-    // A text run's touch handler only records its sentence. The enclosing `Pressable` handles the
-    // gesture.
+    // A text run's touch handler only records its last offset: a fragment can start with the previous
+    // sentence's quotation mark. The enclosing `Pressable` handles the gesture.
     const touchHandlers: GestureResponderHandlers = {
       onStartShouldSetResponder() {
-        touchedOffsetRef.current = run.startOffset;
+        touchedOffsetRef.current = run.endOffset - 1;
         return false;
       },
     };
@@ -106,9 +114,7 @@ export function useNarratedText<Sentence extends TextRange>(
     },
     textProps: {
       accessible: true,
-      accessibilityActions: onLongPressSentence
-        ? [ACTIVATE_ACTION, SELECT_ACTION]
-        : [ACTIVATE_ACTION],
+      accessibilityActions: isSelectable ? [ACTIVATE_ACTION, SELECT_ACTION] : [ACTIVATE_ACTION],
       onAccessibilityAction: ({ nativeEvent }) =>
         reportPress(0, nativeEvent.actionName === SELECT_ACTION.name),
       children: runs.map(renderRun),
