@@ -13,7 +13,7 @@ import {
   setArticlesSaved,
 } from '../database/repositories/articleRepository';
 import { createEmitter } from '../utils/createEmitter';
-import { formatCount } from '../utils/formatting';
+import { formatArticleCount } from '../utils/formatting';
 import { type ArticleImages, createArticleImages } from './createArticleImages';
 import { createScheduler } from './createScheduler';
 import { createTextCommands, type TextCommands } from './fullText/createTextCommands';
@@ -95,7 +95,7 @@ export function createArticleService(dependencies: Dependencies): ArticleService
   async function markReadWithUndo(ids: number[]): Promise<void> {
     if (ids.length === 0) return notices.showNotice('Nothing to mark read');
     await setArticlesRead(database, ids, true);
-    notices.showNotice(`${formatCount(ids.length, 'story', 'stories')} marked read`, {
+    notices.showNotice(`${formatArticleCount(ids.length)} marked read`, {
       label: 'Undo',
       onPress: () => setArticlesRead(database, ids, false),
     });

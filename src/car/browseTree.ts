@@ -8,7 +8,7 @@ import { listListenableFolders } from '../database/repositories/folderRepository
 import { type FeedWithCount, loadFeedTree } from '../feeds/feedTree';
 import type { Settings } from '../stores/settingsStore';
 import type { Feed } from '../types';
-import { formatCount, joinMetadata } from '../utils/formatting';
+import { formatArticleCount, formatCount, joinMetadata } from '../utils/formatting';
 import { type MediaNode, parseMediaId } from './mediaIds';
 import {
   buildArticleItem,
@@ -133,7 +133,7 @@ async function listEpisodeItems(database: Database, feedId: number): Promise<Med
 async function listArticleItems(database: Database, node: MediaNode): Promise<MediaItem[]> {
   const items = (await listNodeArticles(database, node)).map(buildArticleItem);
   if (items.length < 2) return items;
-  const subtitle = formatCount(items.length, 'story', 'stories');
+  const subtitle = formatArticleCount(items.length);
   return [
     buildPlayableItem(node, { title: 'Play all', subtitle }),
     buildHeadlinesItem(node, {

@@ -1,6 +1,6 @@
 import { estimateListeningSec } from '../speech/listeningTime';
 import type { Summary } from '../types';
-import { formatCount, formatDay, formatDuration, joinMetadata } from '../utils/formatting';
+import { formatArticleCount, formatDay, formatDuration, joinMetadata } from '../utils/formatting';
 import { measureText } from '../utils/measureText';
 import { useClockText } from './useClockText';
 import { useVoicePrefs } from './useVoicePrefs';
@@ -11,9 +11,5 @@ export function useSummaryByline({ articleIds, createdAt, text }: Summary): stri
     useVoicePrefs((prefs) => estimateListeningSec(measureText(text), prefs)),
   );
   const day = useClockText(() => formatDay(createdAt));
-  return joinMetadata(
-    day,
-    formatCount(articleIds.length, 'story', 'stories'),
-    `${duration} listen`,
-  );
+  return joinMetadata(day, formatArticleCount(articleIds.length), `${duration} listen`);
 }

@@ -15,7 +15,7 @@ const DEFAULT_BODY = 'Tap to read or listen.';
 const MUTED_FEED_BODY = 'Includes sources that you muted, because PRO has ended.';
 
 export function formatNotification(groups: ArticleGroup[]): NotificationContent {
-  const title = formatArticleCount(sumBy(groups, (group) => group.articleCount));
+  const title = formatNewArticleCount(sumBy(groups, (group) => group.articleCount));
   const [firstGroup] = groups;
   if (firstGroup?.includesMutedFeed) return { title, body: MUTED_FEED_BODY };
   if (!firstGroup?.feed) return { title, body: DEFAULT_BODY };
@@ -29,12 +29,12 @@ export function formatNotification(groups: ArticleGroup[]): NotificationContent 
   };
 }
 
-function formatArticleCount(articleCount: number): string {
+function formatNewArticleCount(articleCount: number): string {
   return formatCount(articleCount, 'new story', 'new stories');
 }
 
 function describeGroup({ feed, articleCount, headlines: [headline] }: ArticleGroup): string {
-  if (!headline) return `${feed?.title}: ${formatArticleCount(articleCount)}`;
+  if (!headline) return `${feed?.title}: ${formatNewArticleCount(articleCount)}`;
   return `${feed?.title}: ${headline}${articleCount > 1 ? ` (+${articleCount - 1})` : ''}`;
 }
 

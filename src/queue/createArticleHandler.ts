@@ -14,7 +14,7 @@ import { getAgeDays, getNarrationOptions } from '../narration/getNarrationOption
 import { learnSource, SAMPLE_LIMITS } from '../narration/learnSource';
 import type { SpeechService } from '../speech/createSpeechService';
 import { selectPausePrefs } from '../speech/pauses';
-import { formatCount } from '../utils/formatting';
+import { formatArticleCount } from '../utils/formatting';
 import { UserError } from '../utils/userError';
 import { createNarrationCache } from './createNarrationCache';
 import { findOriginalArticleIds } from './findOriginalArticleIds';
@@ -51,9 +51,7 @@ export function createArticleHandler({
       const outcomes = await Promise.all(ids.map(articles.fetchFullTextInBackground));
       const failedCount = outcomes.filter((outcome) => outcome !== 'complete').length;
       if (failedCount > 0) {
-        throw new UserError(
-          `Full text unavailable for ${formatCount(failedCount, 'story', 'stories')}`,
-        );
+        throw new UserError(`Full text unavailable for ${formatArticleCount(failedCount)}`);
       }
     },
     findOriginalIds: findOriginalArticleIds,

@@ -2,7 +2,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { Progress } from '../feeds/progressStore';
 import type { SyncAccount } from '../types';
-import { formatCount, joinMetadata } from '../utils/formatting';
+import { formatArticleCount, joinMetadata } from '../utils/formatting';
 import { getDisplayHost } from '../utils/urls';
 import { SYNC_ERROR_MESSAGES } from './syncError';
 
@@ -47,7 +47,7 @@ export function formatTimeSince(date: Date, now = new Date()): string {
 function describeProgress({ completedCount, totalCount }: Progress): AccountStatus {
   const status = { kind: 'syncing', label: 'Syncing…' } as const;
   if (totalCount === 0) return status;
-  const total = formatCount(totalCount, 'story', 'stories');
+  const total = formatArticleCount(totalCount);
   const detail = `${completedCount.toLocaleString('en')} of ${total}`;
   return { ...status, detail, fraction: completedCount / totalCount };
 }

@@ -16,6 +16,10 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
 }
 
+export function formatArticleCount(count: number): string {
+  return formatCount(count, 'story', 'stories');
+}
+
 /** "4 min", "1 h 5 min". Any shorter duration is "1 min". */
 export function formatDuration(seconds: number): string {
   const totalMinutes = Math.max(1, Math.round(seconds / 60));

@@ -12,7 +12,7 @@ import {
 } from '../../commute/commutePlan';
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { isArticleRef } from '../../queue/queueRefs';
-import { formatCount, formatDuration, joinMetadata } from '../../utils/formatting';
+import { formatArticleCount, formatDuration, joinMetadata } from '../../utils/formatting';
 import { IconLabel } from '../IconLabel';
 import { useStyles } from './CommuteSheet.styles';
 import { SourceSegment } from './SourceSegment';
@@ -31,7 +31,7 @@ export function PlanOverview({ items, request, isMeasuring }: PlanOverviewProps)
   const episodeSec = Math.min(freeSec, sumDurations(episodes));
   const isShort = sumDurations(items) < request.durationSec * MIN_FILLED_FRACTION;
   const counts = [
-    articles.length > 0 && formatCount(articles.length, 'story', 'stories'),
+    articles.length > 0 && formatArticleCount(articles.length),
     request.endsWithEpisode && (episodes.length > 0 ? '1 episode' : 'no episode'),
   ];
   const contents = joinMetadata(

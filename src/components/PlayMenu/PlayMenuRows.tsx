@@ -12,7 +12,7 @@ import { useHeadlineCountQuery } from '../../queries/headlineQueries';
 import { usePlayableArticlesQuery } from '../../queries/queueQueries';
 import { estimateArticleSec, estimateHeadlinesSec } from '../../speech/listeningTime';
 import {
-  formatCount,
+  formatArticleCount,
   formatDuration,
   formatTotalDuration,
   joinMetadata,
@@ -40,7 +40,7 @@ export function PlayMenuRows({
   const { data: articles = [] } = usePlayableArticlesQuery(filter);
   const { data: headlineCount = 0 } = useHeadlineCountQuery(filter);
   const { data: folders = [] } = useListenableFoldersQuery();
-  const storyCount = formatCount(articles.length, 'story', 'stories');
+  const storyCount = formatArticleCount(articles.length);
   const storyTime = formatTotalDuration(articles.map((item) => estimateArticleSec(item, prefs)));
   const headlineTime =
     headlineCount > 0 && formatDuration(estimateHeadlinesSec(headlineCount, prefs.speed));

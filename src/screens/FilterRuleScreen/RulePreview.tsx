@@ -7,14 +7,14 @@ import { Section } from '../../components/Section';
 import type { FilterRuleDraft } from '../../database/repositories/filterRuleRepository';
 import type { FilterPreview } from '../../filters/previewCondition';
 import { useFullRulePreviewQuery, useRulePreviewQuery } from '../../queries/filterRuleQueries';
-import { formatCount, formatDay, joinMetadata } from '../../utils/formatting';
+import { formatArticleCount, formatDay, joinMetadata } from '../../utils/formatting';
 import { styles } from './RulePreview.styles';
 
 function describePreview(preview: FilterPreview | null): string {
   if (!preview) return 'Matching stories appear here as you type.';
   const { matchCount, testedCount, untestedCount } = preview;
   if (testedCount === 0) return 'This source has no stories to try the rule on yet.';
-  const result = `Matches ${matchCount} of ${formatCount(testedCount, 'story', 'stories')}`;
+  const result = `Matches ${matchCount} of ${formatArticleCount(testedCount)}`;
   return joinMetadata(result, untestedCount > 0 && `checking ${untestedCount} older…`);
 }
 

@@ -6,12 +6,12 @@ import { PlayMenu } from '../../components/PlayMenu';
 import { TabHeader } from '../../components/TabHeader';
 import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { useArticleCountQuery, useIsLibraryEmpty } from '../../queries/articleQueries';
-import { formatCount } from '../../utils/formatting';
+import { formatArticleCount, formatCount } from '../../utils/formatting';
 import { HomeMenu, type HomeMenuProps } from './HomeMenu';
 import { useFilterName } from './useFilterName';
 
 function describeCount(count: number, view: ArticleFilter['view']): string {
-  return view === 'all' ? formatCount(count, 'story', 'stories') : formatCount(count, view, view);
+  return view === 'all' ? formatArticleCount(count) : formatCount(count, view, view);
 }
 
 interface HomeHeaderProps extends HomeMenuProps {

@@ -6,7 +6,7 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import { useCommand } from '../../queries/useCommand';
-import { formatCount } from '../../utils/formatting';
+import { formatArticleCount } from '../../utils/formatting';
 
 interface PendingChange {
   dayCount: number;
@@ -62,7 +62,7 @@ export function RetentionRow(): ReactNode {
       )}
       {pendingChange && (
         <ConfirmDialog
-          title={`Delete ${formatCount(pendingChange.expiredCount, 'story', 'stories')}?`}
+          title={`Delete ${formatArticleCount(pendingChange.expiredCount)}?`}
           message={`Stories that arrived more than ${pendingChange.dayCount} days ago are deleted, read or not.`}
           confirmLabel="Delete"
           onConfirm={() => applyChange(pendingChange)}

@@ -11,7 +11,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useServices } from '../../hooks/useServices';
 import type { StorageUsage } from '../../library/loadStorageUsage';
-import { formatCount, joinMetadata } from '../../utils/formatting';
+import { formatArticleCount, joinMetadata } from '../../utils/formatting';
 import { DirectoryUsageRow } from './DirectoryUsageRow';
 import { RetentionRow } from './RetentionRow';
 
@@ -23,7 +23,7 @@ interface UsageSectionsProps {
 export function UsageSections({ usage, onCleared }: UsageSectionsProps): ReactNode {
   const { backup, offline, podcasts, speech } = useServices();
   const { articleCount, byteCounts } = usage;
-  const articleCountLabel = formatCount(articleCount, 'story', 'stories');
+  const articleCountLabel = formatArticleCount(articleCount);
   return (
     <>
       <Card layout="padded">

@@ -9,13 +9,13 @@ import { QueryContent } from '../../components/QueryContent';
 import { useServices } from '../../hooks/useServices';
 import { useWeekScopeQuery } from '../../queries/summaryQueries';
 import { resolveFeedSelection } from '../../summaries/loadWeekScope';
-import { formatCount } from '../../utils/formatting';
+import { formatArticleCount, formatCount } from '../../utils/formatting';
 import { FeedPickerSheet } from './FeedPickerSheet';
 import { GenerationControls } from './GenerationControls';
 
 /** "20 stories", or "100 of 150 stories". */
 function describeSample(sampleCount: number, totalCount: number): string {
-  const total = formatCount(totalCount, 'story', 'stories');
+  const total = formatArticleCount(totalCount);
   return sampleCount < totalCount ? `${sampleCount} of ${total}` : total;
 }
 

@@ -9,7 +9,7 @@ import { TagSwatch } from '../../components/TagSwatch';
 import type { TagWithCount } from '../../database/repositories/tagRepository';
 import { useOpenArticleList } from '../../hooks/useOpenArticleList';
 import { useServices } from '../../hooks/useServices';
-import { formatCount } from '../../utils/formatting';
+import { formatArticleCount } from '../../utils/formatting';
 
 export function TagRow({ tag }: { tag: TagWithCount }): ReactNode {
   const { tags } = useServices();
@@ -21,7 +21,7 @@ export function TagRow({ tag }: { tag: TagWithCount }): ReactNode {
     <>
       <ListRow
         title={tag.name}
-        subtitle={formatCount(tag.articleCount, 'story', 'stories')}
+        subtitle={formatArticleCount(tag.articleCount)}
         leading={<TagSwatch color={tag.color} />}
         trailing={null}
         onPress={() => openArticleList({ view: 'all', tagIds: [tag.id] })}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Headline } from '../../../database/repositories/headlineRepository';
-import { formatCount, joinMetadata } from '../../../utils/formatting';
+import { formatArticleCount, joinMetadata } from '../../../utils/formatting';
 import { Text } from '../../Text';
 import { useStyles } from './HeadlinesView.styles';
 
@@ -15,7 +15,7 @@ export function ClosingCard({ headlines }: { headlines: Headline[] }): ReactNode
       <Text variant="sheetTitle">That was the last headline</Text>
       <Text color="onSurfaceVariant">
         {joinMetadata(
-          formatCount(headlines.length, 'story', 'stories'),
+          formatArticleCount(headlines.length),
           queuedCount > 0 && `${queuedCount} in Playlist`,
           savedCount > 0 && `${savedCount} saved`,
         )}

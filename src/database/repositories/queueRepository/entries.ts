@@ -1,5 +1,5 @@
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { formatCount } from '../../../utils/formatting';
+import { formatArticleCount } from '../../../utils/formatting';
 import { measureText, type TextSize } from '../../../utils/measureText';
 import { displayedArticleTitle, isExcerptArticle } from '../../articleExpressions';
 import { cachePreparedQuery } from '../../cachePreparedQuery';
@@ -148,10 +148,7 @@ export async function listQueueEntries(database: Database, limit = -1): Promise<
     ...row,
     state: index === 0 && row.state === 'queued' ? 'playing' : row.state,
     ...(summaryText !== null && measureText(summaryText)),
-    sourceName:
-      row.headlineCount === null
-        ? row.sourceName
-        : formatCount(row.headlineCount, 'story', 'stories'),
+    sourceName: row.headlineCount === null ? row.sourceName : formatArticleCount(row.headlineCount),
   }));
 }
 

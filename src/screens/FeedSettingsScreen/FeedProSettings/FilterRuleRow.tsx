@@ -11,7 +11,7 @@ import { ACTION_LABELS, describeCondition } from '../../../filters/ruleLabels';
 import { useIsProUnlocked } from '../../../hooks/useIsProUnlocked';
 import { useServices } from '../../../hooks/useServices';
 import { useCommand } from '../../../queries/useCommand';
-import { formatCount, joinMetadata } from '../../../utils/formatting';
+import { formatArticleCount, joinMetadata } from '../../../utils/formatting';
 
 export function FilterRuleRow({ rule }: { rule: FilterRuleListItem }): ReactNode {
   const { filters, notices } = useServices();
@@ -36,7 +36,7 @@ export function FilterRuleRow({ rule }: { rule: FilterRuleListItem }): ReactNode
       title={title}
       subtitle={joinMetadata(
         ACTION_LABELS[rule.action],
-        isHideRule && formatCount(rule.hiddenCount, 'story', 'stories'),
+        isHideRule && formatArticleCount(rule.hiddenCount),
       )}
       trailing={isProUnlocked ? null : <Badge value="PRO" />}
       accessory={

@@ -6,7 +6,7 @@ import { Section } from '../../../components/Section';
 import { useIsProUnlocked } from '../../../hooks/useIsProUnlocked';
 import { useFeedSettingsMutation, useOfflineArticleCountQuery } from '../../../queries/feedQueries';
 import type { Feed } from '../../../types';
-import { formatCount } from '../../../utils/formatting';
+import { formatArticleCount } from '../../../utils/formatting';
 import { MissingModelBanner } from './MissingModelBanner';
 import { OfflineFailureBanner } from './OfflineFailureBanner';
 import { ProSwitchRow } from './ProSwitchRow';
@@ -31,7 +31,7 @@ export function NewArticlesSection({ feed }: { feed: Feed }): ReactNode {
           title="Save for offline"
           subtitle={
             offlineCount
-              ? `${formatCount(offlineCount, 'story', 'stories')} ready offline`
+              ? `${formatArticleCount(offlineCount)} ready offline`
               : 'Full text and pictures'
           }
           value={feed.offlineSave}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { describeExtractionFailure } from '../../../articles/describeExtractionFailure';
 import { useServices } from '../../../hooks/useServices';
 import { useOfflineSaveFailureQuery } from '../../../queries/feedQueries';
-import { formatCount } from '../../../utils/formatting';
+import { formatArticleCount } from '../../../utils/formatting';
 import { RetryBanner } from '../RetryBanner';
 
 export function OfflineFailureBanner({ feedId }: { feedId: number }): ReactNode {
@@ -13,7 +13,7 @@ export function OfflineFailureBanner({ feedId }: { feedId: number }): ReactNode 
     : 'Some pictures didn’t download.';
   return (
     <RetryBanner
-      title={`${formatCount(failure?.articleCount ?? 0, 'story', 'stories')} not ready offline`}
+      title={`${formatArticleCount(failure?.articleCount ?? 0)} not ready offline`}
       cause={failure && cause}
       onRetry={() => offline.retrySaves(feedId)}
     />

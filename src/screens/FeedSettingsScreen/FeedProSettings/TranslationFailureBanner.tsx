@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../../hooks/useServices';
-import { formatCount } from '../../../utils/formatting';
+import { formatArticleCount } from '../../../utils/formatting';
 import { RetryBanner } from '../RetryBanner';
 
 export function TranslationFailureBanner({ feedId }: { feedId: number }): ReactNode {
@@ -9,7 +9,7 @@ export function TranslationFailureBanner({ feedId }: { feedId: number }): ReactN
   const failure = useStore(translation.failureStore, (failures) => failures[feedId]);
   return (
     <RetryBanner
-      title={`${formatCount(failure?.articleCount ?? 0, 'story', 'stories')} not translated`}
+      title={`${formatArticleCount(failure?.articleCount ?? 0)} not translated`}
       cause={failure?.message}
       onRetry={translation.retryTranslations}
     />
