@@ -31,6 +31,8 @@ class Block(NamedTuple):
     attributes: Mapping[str, str | None] = NO_ATTRIBUTES
     # Equal for all copies and sizes of one image, player or embed.
     media_key: str | None = None
+    # The class of the `div` or `section` that holds a paragraph in place of a `p` element.
+    container_class: str = ""
 
     @property
     def has_caption(self) -> bool:
@@ -73,6 +75,10 @@ class Block(NamedTuple):
     @property
     def unlinked_size(self) -> float:
         return measure_text(self.text) * (1 - self.link_density)
+
+
+def has_only_text(blocks: list[Block]) -> bool:
+    return bool(blocks) and all(block.text for block in blocks)
 
 
 def wrap_blocks(

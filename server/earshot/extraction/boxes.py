@@ -2,17 +2,20 @@
 
 import re
 from collections import defaultdict
+from collections.abc import Iterator
 
-from earshot.extraction.document import HEADING_TAGS, Element, mark_as_note
+from earshot.extraction.document import HEADING_TAGS, Element, get_text, mark_as_note
 from earshot.extraction.labels import find_labelled_box, mark_list_labels
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import LABEL_SIZE, Node, NodeIndex
+from earshot.extraction.products import PRICE
 
 AUTHOR_PAGE_URL = re.compile(r"/(?:authors?|autor(?:en)?|contributors?)/")
 MEDIA_TITLE_NAME = re.compile("galler|video|player", re.IGNORECASE)
 BOX_TAGS = ("div", "section")
 MAX_BOX_SIZE = 800
 MAX_BOX_SHARE = 0.3
+MIN_CONSENT_LABEL_SIZE = 80
 MIN_CONTENTS_LINK_COUNT = 3
 MIN_CONTENTS_LINK_DENSITY = 0.8
 MIN_BODY_SHARE = 0.6
@@ -28,6 +31,8 @@ def mark_boxes(root: Element, nodes: NodeIndex, marked_nodes: list[Node]) -> Non
         if _is_table_of_contents(node):
             node.role = Role.CHROME
             mark_list_labels([node], nodes)
+        elif _is_product_grid(node, nodes):
+            mark_as_note(element)
     _mark_boxes_after_body(root, nodes, marked_nodes)
     _mark_named_notes(nodes[root], marked_nodes)
     mark_list_labels(marked_nodes, nodes)
@@ -35,16 +40,30 @@ def mark_boxes(root: Element, nodes: NodeIndex, marked_nodes: list[Node]) -> Non
 
 def _mark_sign_up_and_author_boxes(root: Element, nodes: NodeIndex) -> None:
     max_size = min(MAX_BOX_SIZE, nodes[root].text_size * MAX_BOX_SHARE)
-    preceding_size = 0
-    for element in root.iterdescendants():
-        node = nodes[element]
-        preceding_size += node.own_prose_size
+    candidates = [nodes[element] for element in root.iterdescendants("a", "form", "label")]
+    markers = [node for node in candidates if node.tag == "form" or _is_consent_label(node)]
+    if author_links := {node for node in candidates if node.tag == "a" and _is_author_link(node)}:
         # Above the body, an author's link is the byline, whose box can hold the standfirst too.
-        follows_body = preceding_size > nodes[root].prose_size / 2
-        if node.tag == "form" or (node.tag == "a" and follows_body and _is_author_link(node)):
-            box = node.find_wrapper(max_size)
-            if box.tag in BOX_TAGS:
-                box.role = box.role or Role.CHROME
+        markers += author_links.intersection(_iterate_second_half(root, nodes))
+    for marker in markers:
+        box = marker.find_wrapper(max_size)
+        if box.tag in BOX_TAGS:
+            box.role = box.role or Role.CHROME
+
+
+def _iterate_second_half(root: Element, nodes: NodeIndex) -> Iterator[Node]:
+    remaining_size = nodes[root].prose_size / 2
+    for element in root.iterdescendants():
+        remaining_size -= nodes[element].own_prose_size
+        if remaining_size < 0:
+            yield nodes[element]
+
+
+def _is_consent_label(node: Node) -> bool:
+    """Match the sentence beside a checkbox, unless it is an item of a checklist."""
+    if node.tag != "label" or node.text_size < MIN_CONSENT_LABEL_SIZE:
+        return False
+    return next(node.element.iterancestors("li"), None) is None
 
 
 def _is_author_link(link: Node) -> bool:
@@ -63,16 +82,29 @@ def _is_table_of_contents(node: Node) -> bool:
     return has_only_fragments and len(references) >= MIN_CONTENTS_LINK_COUNT
 
 
+def _is_product_grid(node: Node, nodes: NodeIndex) -> bool:
+    """Match a row of cards that each have a link, an image and a price, but no description."""
+    if node.prose_size or not node.link_size or len(node.element) < 2 or not node.has_tag("img"):
+        return False
+    cards = (nodes[element] for element in node.element)
+    return all(
+        card.link_size and card.has_tag("img") and PRICE.search(get_text(card.element))
+        for card in cards
+    )
+
+
 def _mark_named_notes(root: Node, marked_nodes: list[Node]) -> None:
     groups = defaultdict(list)
     for node in marked_nodes:
-        if node.text_size and _is_named_note(node) and not _is_phrase(node):
+        is_note = node.text_size and (_is_named_note(node) or _is_carousel(node))
+        if is_note and not _is_phrase(node):
             groups[node.tag, node.element.get("class")].append(node)
     for notes in groups.values():
         # The sections of a review can each be named after their rating.
         title_count = sum(note.has_tag("h1", "h2", "h3") for note in notes)
         prose_size = sum(note.prose_size for note in notes)
-        if title_count <= 1 and prose_size <= root.prose_size * MAX_NOTE_SHARE:
+        max_share = MAX_BOX_SHARE if notes[0].role is Role.GALLERY else MAX_NOTE_SHARE
+        if title_count <= 1 and prose_size <= root.prose_size * max_share:
             for note in notes:
                 mark_as_note((find_labelled_box(note) if note.prose_size else note).element)
 
@@ -84,6 +116,13 @@ def _is_named_note(node: Node) -> bool:
     if node.role in (Role.GALLERY, Role.FIGURE) and node.tag in ("h2", "h3"):
         return MEDIA_TITLE_NAME.search(node.element.get("class", "")) is not None
     return node.role is Role.NOTE
+
+
+def _is_carousel(node: Node) -> bool:
+    """Match the outermost box of slides, which hold testimonials, products, teasers or captions."""
+    if node.role is not Role.GALLERY or node.tag not in BOX_TAGS:
+        return False
+    return all(ancestor.role is not Role.GALLERY for ancestor in node.iterate_ancestors())
 
 
 def _is_phrase(note: Node) -> bool:

@@ -18,13 +18,17 @@ from earshot.extraction.text_patterns import CAPTION_LABEL, CAPTION_PREFIX, TRAI
 MAX_CAPTION_SIZE = 800
 MAX_UNLABELLED_CAPTION_SIZE = 300
 MAX_ITALIC_CAPTION_LENGTH = 140
-MAX_CENTERED_CAPTION_SIZE = 160
+MAX_STYLED_CAPTION_SIZE = 160
 MAX_CONTROLS_LENGTH = 60
 MAX_FIGURE_ELEMENT_COUNT = 100
 MAX_DISTANCE = 3
 MAX_LINE_COUNT = 10
 NON_CAPTION_TAG = re.compile(r"<(?!/?(?:a|br|sub|sup)\b)[^>]*>")
-CENTERING = re.compile(r"(?:^| )center(?: |$)|text-(?:align\W+)?center")
+# Centered, small or muted text.
+CAPTION_STYLE = re.compile(
+    r"(?:^| )(?:center|small)(?: |$)|text-(?:(?:align\W+)?center|xs\b|sm\b|small|muted)|small-font"
+    r"|font-size: ?(?:(?:[89]|1[0-2])px|(?:x+-)?small|0?\.[5-8]\d*r?em)"
+)
 PARENTHESIZED_LABEL = re.compile(r"\([^().!?]{1,60}\)")
 CAPTION_ROLES = {Role.CAPTION, Role.FIGURE}
 STRUCTURE_TAGS = ("table", "pre", "blockquote", "h1", "h2", "h3")
@@ -33,7 +37,7 @@ STRUCTURE_TAGS = ("table", "pre", "blockquote", "h1", "h2", "h3")
 def attach_captions(root: Element, nodes: NodeIndex, media: MediaIndex, base_url: str) -> None:
     """Add a `figcaption` to the figures in `media`, and remove the caption text from `root`."""
     _mark_unlabelled_figures(root, nodes, media)
-    _mark_centered_captions(nodes, media)
+    _mark_styled_captions(nodes, media)
     captions: dict[Element, list[Block]] = defaultdict(list)
     for element in _find_captions(root, nodes, media):
         lines = _read_caption(element, nodes, base_url)
@@ -70,28 +74,28 @@ def _mark_unlabelled_figures(root: Element, nodes: NodeIndex, media: MediaIndex)
             container.role = container.role or Role.FIGURE
 
 
-def _mark_centered_captions(nodes: NodeIndex, media: MediaIndex) -> None:
-    """Mark each line that is centered below an image, unless it is a title or starts a poem."""
+def _mark_styled_captions(nodes: NodeIndex, media: MediaIndex) -> None:
+    """Mark each line in `CAPTION_STYLE` below an image, unless it is a title or starts a poem."""
     images = (nodes[element] for element, block in media.items() if block.is_image)
     for line in {nodes.get(image.find_wrapper(0).element.getnext()) for image in images}:
-        if line and _is_centered_line(line):
+        if line and _is_styled_line(line):
             line.role = line.role or Role.CAPTION
 
 
-def _is_centered_line(line: Node) -> bool:
-    def is_centered(element: Element | None) -> bool:
+def _is_styled_line(line: Node) -> bool:
+    def has_caption_style(element: Element | None) -> bool:
         return element is not None and bool(
-            CENTERING.search(element.get("style") or " ".join(element.values()))
+            CAPTION_STYLE.search(element.get("style") or " ".join(element.values()))
         )
 
     if (
         line.tag != "p"
-        or line.text_size > MAX_CENTERED_CAPTION_SIZE
-        or not is_centered(line.element)
+        or line.text_size > MAX_STYLED_CAPTION_SIZE
+        or not has_caption_style(line.element)
     ):
         return False
     is_bold = line.has_tag("b", "strong")
-    return not is_bold and not is_centered(line.element.getnext())
+    return not is_bold and not has_caption_style(line.element.getnext())
 
 
 def _has_only_caption_text(container: Node) -> bool:

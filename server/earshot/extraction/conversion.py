@@ -2,16 +2,17 @@
 
 import re
 from collections.abc import Mapping
-from html import escape
 
 from earshot.extraction.blocks import (
     NOTE_ATTRIBUTE,
     Block,
+    has_only_text,
     wrap_blocks,
-    wrap_inline,
     wrap_text_as_notes,
 )
+from earshot.extraction.code_blocks import convert_code
 from earshot.extraction.document import BLOCK_TAGS, Element
+from earshot.extraction.lists import convert_list
 from earshot.extraction.paragraphs import (
     LINE_BREAK,
     PLAIN_STYLE,
@@ -19,20 +20,20 @@ from earshot.extraction.paragraphs import (
     TextRun,
     TextStyle,
     build_paragraphs,
+    extend_style,
     needs_space,
+    starts_field,
 )
 from earshot.extraction.parsing import parse_document, strip_non_content
 from earshot.extraction.tables import convert_table, is_data_table
-from earshot.extraction.urls import resolve_url
+from earshot.extraction.text import has_sentence_end
 
 OUTPUT_HEADING_TAGS = {
     **{"h1": "h2", "h2": "h2", "h3": "h3"},
     **dict.fromkeys(("h4", "h5", "h6", "summary"), "h4"),
 }
-STYLE_TAGS = {
-    **{tag: tag for tag in ("strong", "em", "code", "sub", "sup")},
-    **{"b": "strong", "i": "em", "kbd": "code", "samp": "code", "tt": "code"},
-}
+SENTENCE_REST = re.compile(r"\s*[a-zß-ÿ,.;)]")
+CONTAINER_TAGS = {"div", "figure", "header", "section"}
 # The content of these is a fallback that browsers do not display.
 FALLBACK_TAGS = {"audio", "iframe", "video"}
 # A tag such as `[button size="big"]` or `[/button]` that the publishing system failed to expand.
@@ -60,6 +61,7 @@ class _Converter:
         self._blocks: list[Block] = []
         self._runs: list[TextRun] = []
         self._pending_blocks: list[Block] = []
+        self._container_class = ""
 
     def convert_element(self, element: Element) -> list[Block]:
         self._visit_children(element, PLAIN_STYLE, "p")
@@ -92,24 +94,29 @@ class _Converter:
         tag = element.tag
         if (blocks := self._convert_structure(element, tag)) is not None:
             self._pending_blocks += blocks
-            # A footnote in the middle of a paragraph follows that paragraph.
-            if tag in BLOCK_TAGS or element in self._media:
+            # A footnote or an image in the middle of a sentence follows its paragraph.
+            if tag in BLOCK_TAGS or (element in self._media and not self._is_in_sentence(element)):
                 self._end_paragraph(block_tag)
         elif tag in BLOCK_TAGS:
             self._end_paragraph(block_tag)
             child_block_tag = OUTPUT_HEADING_TAGS.get(tag, "p" if tag == "p" else block_tag)
+            outer_class = self._container_class
+            is_container = tag in CONTAINER_TAGS and child_block_tag == "p"
+            self._container_class = element.get("class", outer_class) if is_container else ""
             self._visit_children(element, style, child_block_tag)
             self._end_paragraph(child_block_tag)
+            self._container_class = outer_class
         elif tag == "br":
             self._runs.append(LINE_BREAK)
         elif tag not in FALLBACK_TAGS:
-            self._visit_children(element, self._extend_style(style, element), block_tag)
+            if self._runs and starts_field(element, self._runs[-1]):
+                self._runs.append(SPACE)
+            self._visit_children(element, extend_style(style, element, self._base_url), block_tag)
 
-    def _extend_style(self, style: TextStyle, element: Element) -> TextStyle:
-        if element.tag == "a":
-            return TextStyle(style.tags, resolve_url(element.get("href"), self._base_url))
-        tag = STYLE_TAGS.get(element.tag)
-        return TextStyle((*style.tags, tag), style.url) if tag and tag not in style.tags else style
+    def _is_in_sentence(self, element: Element) -> bool:
+        text = self._runs[-1].text.rstrip() if self._runs else ""
+        continues = SENTENCE_REST.match(element.tail or "") is not None
+        return continues and bool(text) and not has_sentence_end(text)
 
     def _convert_structure(self, element: Element, tag: str) -> list[Block] | None:
         """Return the blocks of an element that keeps its structure, or None for any other."""
@@ -121,46 +128,22 @@ class _Converter:
             case "hr":
                 return [Block("hr")]
             case "pre":
-                return _convert_code(element)
+                return convert_code(element)
             case "blockquote":
                 children = self._convert_nested(element)
-                return [wrap_blocks("blockquote", children)] if _is_prose(children) else children
+                return (
+                    [wrap_blocks("blockquote", children)] if has_only_text(children) else children
+                )
             case "ul" | "ol" if element.find("li") is not None:
-                return self._convert_list(element)
+                return convert_list(element, self._convert_nested)
             case "table" if is_data_table(element):
                 return [convert_table(element, self._convert_nested)]
         return None
 
-    def _convert_list(self, element: Element) -> list[Block]:
-        items = [blocks for child in element if (blocks := self._convert_nested(child))]
-        flattened_blocks = [block for blocks in items for block in blocks]
-        if not _is_prose(flattened_blocks):
-            return flattened_blocks
-        if element.tag == "ol":
-            items = [_remove_number(blocks, number) for number, blocks in enumerate(items, 1)]
-        children = [wrap_inline("li", blocks) for blocks in items]
-        return [wrap_blocks(element.tag, children, {"start": element.get("start")})]
-
     def _end_paragraph(self, tag: str) -> None:
         if self._runs:
-            self._blocks += build_paragraphs(tag, self._runs)
+            self._blocks += build_paragraphs(tag, self._runs, self._container_class)
             self._runs = []
         if self._pending_blocks:
             self._blocks += self._pending_blocks
             self._pending_blocks = []
-
-
-def _is_prose(blocks: list[Block]) -> bool:
-    return bool(blocks) and all(block.text for block in blocks)
-
-
-def _remove_number(item: list[Block], number: int) -> list[Block]:
-    """Remove the block in which a template repeats the `number` of a list's `item`."""
-    return item[1:] if len(item) > 1 and item[0].text.rstrip(".)") == str(number) else item
-
-
-def _convert_code(element: Element) -> list[Block]:
-    for line_break in element.iter("br"):
-        line_break.text = "\n"
-    code = "".join(element.itertext()).strip("\n").rstrip()
-    return [Block("pre", escape(code), code)] if code else []

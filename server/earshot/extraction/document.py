@@ -26,6 +26,12 @@ def get_text(element: Element) -> str:
     return collapse_whitespace(text)
 
 
+def get_preceding_text(element: Element) -> str:
+    """Return the text between `element` and its previous sibling or its parent's start."""
+    sibling = element.getprevious()
+    return (element.getparent().text if sibling is None else sibling.tail) or ""
+
+
 def iterate_links(element: Element, base_url: str) -> Iterator[Link]:
     for anchor in element.iter("a"):
         if url := resolve_url(anchor.get("href"), base_url):

@@ -8,6 +8,8 @@ from earshot.extraction.text_patterns import CALL_TO_ACTION, INTERFACE_LABEL, RE
 MAX_LABEL_LENGTH = 60
 MIN_BUTTON_LINK_DENSITY = 0.9
 ITEM_NUMBER = re.compile(r"[#0]?([1-9]\d?)[.)]?")
+# A tag such as `[ad_1]` or `{{cta}}` that the publishing system failed to expand.
+TEMPLATE_TAG = re.compile(r"\[[a-z]+(?:[_-]\w+| \w+=)[^\]]*\]|\{\{[^{}]+\}\}")
 QUOTATION_OR_SENTENCE = re.compile(r'^["“„«].|\w\w\.$')
 
 
@@ -42,4 +44,6 @@ def _is_label(block: Block) -> bool:
         return True
     if len(block.text) > MAX_LABEL_LENGTH or QUOTATION_OR_SENTENCE.search(block.text):
         return False
+    if TEMPLATE_TAG.fullmatch(block.inner_html):
+        return True
     return any(pattern.match(block.text.lower()) for pattern in (INTERFACE_LABEL, RELATED_LABEL))

@@ -6,8 +6,13 @@ Only their structure identifies them, which leaves doubt, so they are shown but 
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
-from itertools import dropwhile, pairwise, takewhile
+from itertools import dropwhile, pairwise
 
+from earshot.extraction.advertisements import (
+    BUTTON_NAME,
+    is_advertisement,
+    is_in_nested_boilerplate,
+)
 from earshot.extraction.article_links import has_article_path, is_same_page
 from earshot.extraction.document import HEADING_TAGS, Element, get_text, mark_as_note
 from earshot.extraction.listicles import (
@@ -29,12 +34,12 @@ from earshot.extraction.urls import is_same_site, resolve_url
 # Insets with more of the prose than this are the article itself, such as a roundup of cards.
 MAX_INSET_SHARE = 0.4
 MAX_BANNER_SIZE = 300
+MAX_BUTTON_SIZE = 40
 MAX_NOTICE_SIZE = 600
 MAX_MEDIA_LABEL_SIZE = 200
 # These two bound the work on a page with very many boxes.
 MAX_FOOTER_PART_COUNT = 30
 MAX_GRID_LENGTH = 20
-BUTTON_NAME = re.compile(r"btn|button|(?<![a-z])cta|cta(?![a-z])", re.IGNORECASE)
 MEDIA_NAME = re.compile(r"embed|video|player|galler|slideshow|carousel", re.IGNORECASE)
 EDITORIAL_NAME = re.compile(
     "answer|conclusion|correction|faq|fazit|ingredient|paragraph|quote|recipe|summary|takeaway"
@@ -94,7 +99,11 @@ class _InsetFinder:
         if _is_editorial(box):
             return False
         if part.is_in_running_text:
-            is_linked = self._is_banner(box) or self._is_card(box)
+            is_linked = (
+                self._is_banner(box)
+                or self._is_card(box)
+                or is_advertisement(box, self.nodes, self.metadata)
+            )
             return (is_linked and not is_short_item(box, self.nodes)) or _is_media_label(box)
         return self._is_banner(box) or (
             box.link_size > 0 and is_named_teaser(box) and self._is_card(box)
@@ -112,7 +121,7 @@ class _InsetFinder:
 
     def _measure_prose(self, box: Node) -> int:
         """Return the size of the prose in `box` that is not boilerplate."""
-        nodes = (self.nodes[element] for element in box.element.iter())
+        nodes = (self.nodes[element] for element in box.element.iter()) if box.prose_size else ()
         paragraphs = (node for node in nodes if node.own_prose_size)
         return sum(node.own_prose_size for node in paragraphs if node.weight >= self.root.weight)
 
@@ -170,7 +179,7 @@ class _InsetFinder:
             node = self.nodes[link]
             is_in_sentence = node.get_block().own_prose_size and node.role not in BOILERPLATE_ROLES
             is_image = not node.text_size and node.has_tag("img")
-            if not (is_in_sentence or is_image or _is_in_nested_boilerplate(node, box)):
+            if not (is_in_sentence or is_image or is_in_nested_boilerplate(node, box)):
                 url = resolve_url(link.get("href"), self.metadata.base_url)
                 if url and self._is_other_page_of_site(url):
                     yield link, url
@@ -190,15 +199,6 @@ def _is_media_label(box: Node) -> bool:
 
 def _is_editorial(box: Node) -> bool:
     return box.role is Role.BODY or bool(EDITORIAL_NAME.search(box.element.get("class", "")))
-
-
-def _is_in_nested_boilerplate(link: Node, box: Node) -> bool:
-    """Such a `link` belongs to a box of its own, and says nothing about the rest of `box`."""
-    return any(
-        node.role in (Role.RELATED, Role.TEASER)
-        or (node.role in BOILERPLATE_ROLES and node.prose_size)
-        for node in takewhile(lambda ancestor: ancestor is not box, link.iterate_ancestors())
-    )
 
 
 def _is_title(node: Node) -> bool:

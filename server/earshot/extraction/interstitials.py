@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterator
+from itertools import islice
 
 from earshot.extraction.document import Element
 from earshot.extraction.urls import resolve_url
@@ -23,7 +24,7 @@ def find_redirect_url(document: Element, url: str) -> str | None:
 
 
 def _iterate_references(document: Element) -> Iterator[str]:
-    if document.xpath("boolean(descendant::a[$count + 1])", count=MAX_INTERSTITIAL_LINK_COUNT):
+    if next(islice(document.iter("a"), MAX_INTERSTITIAL_LINK_COUNT, None), None) is not None:
         return
     for tag in document.iter("meta"):
         is_refresh = tag.get("http-equiv", "").lower() == "refresh"

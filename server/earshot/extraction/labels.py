@@ -2,13 +2,15 @@
 
 from collections.abc import Iterable
 
+from lxml import etree
+
 from earshot.extraction.document import HEADING_TAGS, Element
 from earshot.extraction.markup_patterns import BOILERPLATE_ROLES, Role
 from earshot.extraction.measurement import Node, NodeIndex
 
 LIST_ROLES = (Role.CHROME, Role.RELATED, Role.TEASER)
 MAX_LABEL_SIZE = 50
-MEDIA_COUNT = "count(.//img) + count(.//iframe) + count(.//video)"
+MEDIA_COUNT = etree.XPath("count(.//img) + count(.//iframe) + count(.//video)")
 
 
 def mark_list_labels(marked_nodes: list[Node], nodes: NodeIndex) -> None:
@@ -24,7 +26,7 @@ def find_labelled_box(node: Node) -> Node:
     box = node.find_wrapper(node.text_size + MAX_LABEL_SIZE)
     if box is node or box.tag not in ("div", "section") or box.prose_size > node.prose_size:
         return node
-    return node if box.element.xpath(MEDIA_COUNT) > node.element.xpath(MEDIA_COUNT) else box
+    return node if MEDIA_COUNT(box.element) > MEDIA_COUNT(node.element) else box
 
 
 def _is_link_list(node: Node) -> bool:

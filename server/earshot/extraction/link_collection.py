@@ -27,7 +27,7 @@ def collect_article_links(root: Element, nodes: NodeIndex, metadata: Metadata) -
         and (node.role in BOX_ROLES or _is_unboxed_headline(element, nodes))
         and not _is_in_excluded_region(element, root, nodes)
     )
-    marked_nodes = [node for node in nodes.values() if node.role]
+    marked_nodes = [node for node in nodes.values() if node.role and node.link_size]
     page_boxes = (node.element for node in marked_nodes if node.role is Role.RELATED)
     return [
         *_iterate_article_links(inner_boxes, metadata),

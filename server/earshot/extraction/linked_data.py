@@ -24,8 +24,8 @@ MAX_INGREDIENT_COUNT = 100
 
 
 def list_linked_data_sources(document: Element) -> list[str]:
-    scripts = document.iterfind(".//script[@type='application/ld+json']")
-    return [script.text or "" for script in scripts]
+    scripts = document.iter("script")
+    return [script.text or "" for script in scripts if script.get("type") == "application/ld+json"]
 
 
 def read_linked_data(sources: list[str]) -> dict[str, str]:

@@ -15,6 +15,8 @@ from earshot.extraction.titles import MAX_TITLE_LENGTH
 # A number among the first words of a title or of its second part.
 ITEM_COUNT = re.compile(r"(?:^|[:–—-] )(?:[^\W\d]+ ){0,3}(\d\d?)[ :]")
 ITEM_NUMBER = re.compile(r"#?(\d\d?)[.):] \D")
+# As in "2. Tide mills" and "Step 2: Open the sluice".
+ITEM_HEADING = re.compile(rf"(?:[^\W\d]+ )?{ITEM_NUMBER.pattern}")
 # Below this share of the prose, a list of teasers matches a number in the title only by chance.
 MIN_ITEM_SHARE = 0.25
 MIN_TEASER_LINK_DENSITY = 0.5
@@ -77,7 +79,11 @@ def has_item_count(title: str, item_count: int) -> bool:
 
 def is_numbered_item(card: Node) -> bool:
     heading = next(card.element.iter(*HEADING_TAGS), None)
-    return heading is not None and ITEM_NUMBER.match(get_text(heading)) is not None
+    return (
+        heading is not None
+        and card.tag != "figure"
+        and ITEM_HEADING.match(get_text(heading)) is not None
+    )
 
 
 def _get_first_line(card: Node) -> str:

@@ -22,6 +22,9 @@ class Role(IntEnum):
     FIGURE = auto()
     ENCODED_ADDRESS = auto()
     LINE_BREAK = auto()
+    CODE = auto()
+    QUOTE = auto()
+    BLOCK = auto()  # An inline element that is displayed on a line of its own.
 
 
 BOILERPLATE_ROLES = {
@@ -68,7 +71,7 @@ ROLE_KEYWORDS = {
         categories postmeta* logo like likes reactions feedback* helpful calltoaction* upsell*
         convertkit* formkit mailerlite mailpoet klaviyo leadmagnet* authorbio* authorinfo*
         aboutauthor* auteur auteurs tableofcontent* lwptoc jumpto skiplink skipto
-        inhaltsverzeichnis postcta* subnav publicite pubblicita
+        inhaltsverzeichnis postcta* subnav publicite pubblicita reklam* annons* advertentie
     """,
     Role.TEASER: """
         complementary popular* trending* mostread* promo promos promobox promotion breakingnews
@@ -86,26 +89,41 @@ ROLE_KEYWORDS = {
         disclaimer* disclosure* editsection banner tools tooltip* share shares sharing* sharebar
         sharebox sharedaddy sharethis shariff addthis* addtoany readtime readspeaker
         beyondwords speechify texttospeech tts postviews viewcount jwplayer* vjs videofallback
-        placeholderimage imageplaceholder
+        placeholderimage imageplaceholder tabsheader hatnote codeheader codetitle
     """,
-    Role.HIDDEN: "sronly screenreader* visuallyhidden noprint offscreen elementinvisible",
+    Role.HIDDEN: """
+        sronly screenreader* visuallyhidden noprint offscreen elementinvisible assistivetext
+        katexhtml materialicons materialsymbols conditioninvisible dynempty mobileonly
+        hiddendesktop hidedesktop
+    """,
     Role.NOTE: """
         footnote* endnote* sidenote* marginnote* fussnote* references reflist bibliograph* fngroup
         citations sources acknowledgments rating ratings ratingblock
         nutritionlabel nutritionfacts testimonial* smallprint fineprint boilerplate factbox*
         faktaboks* infokasten* clicktotweet* bctt poll supportus fundraising affiliatenotice
-        whytrust trustheader storyhighlights
+        whytrust trustheader storyhighlights trustbox trustbar trustpanel editorialpolicy
+        editorialstandards coupon* offers aisummary sitealert sitenotice
+        announcementbar mediacontact presscontact* pressekontakt* contactbox appdownload
+        downloadapp googlenews preferredsource membershipbox supportbox affiliatetext
     """,
     Role.DROP_CAP: "dropcap* initial initiale initialletter firstletter lettrine capitular",
     Role.ENCODED_ADDRESS: "cfemail",
-    Role.GALLERY: "galler* galeri* slideshow* carousel* slider* swiper",
+    Role.GALLERY: "galler* galeri* slideshow* carousel* slider* swiper splide flickity",
     Role.PRODUCT: "product productcard produkt* affiliate deal buybox",
-    Role.FIGURE: "image* img photo* picture* figure* bild foto* media video player",
+    Role.FIGURE: "image* img pic photo* picture* figure* bild foto* media video player",
+    Role.QUOTE: "quote blockquote pullquote* liftout exergue zitat",
+    Role.CODE: """
+        monospace codeblock codesnippet codesample sourcecode codemirror cmeditor hljs terminal
+        crayonpre fontmono mermaid methodsynopsis
+    """,
 }
 # These imply a role only as a whole name: page builders call every section some kind of widget.
 NAME_ROLES = {
-    **dict.fromkeys(("hidden", "hide", "invisible"), Role.HIDDEN),
+    **dict.fromkeys(("hidden", "hide", "invisible", "d-none"), Role.HIDDEN),
+    # Only a phone displays these, in place of a copy for wider screens.
+    **dict.fromkeys(("md:hidden", "lg:hidden", "d-md-none", "d-lg-none"), Role.HIDDEN),
     **dict.fromkeys(("widget", "print:hidden"), Role.WIDGET),
+    **dict.fromkeys(("block", "d-block"), Role.BLOCK),
     "br": Role.LINE_BREAK,
 }
 BODY_NAME = re.compile(r"(?:article|entry|post|story|news) ?(?:body|content|text)$")
@@ -115,4 +133,10 @@ NEUTRAL_NAME = re.compile(
     r"^(?:tag|category|format|topic|type|status|series) "
     r"|\b(?:has|with|without|no|not|non|is|and|for) "
     r"|\b(?:enabled|disabled|free)$|commentary"
+)
+# The keywords that are also what a section of an article can be about.
+TOPIC_NAME = re.compile(
+    "advertising|banner|button|categories|feedback|login|logo|menu|meta|modal|navigation|overlay"
+    "|popular|popup|print|privacy|promotion|recommendation|search|sharing|social|subscription|tags"
+    "|tools|trending"
 )

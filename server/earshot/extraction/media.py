@@ -5,7 +5,7 @@ from typing import TypeAlias
 from earshot.extraction.blocks import Block, render_blocks, wrap_blocks
 from earshot.extraction.conversion import convert_children
 from earshot.extraction.document import Element, get_text, remove_element
-from earshot.extraction.embeds import CARRIER_TAGS, find_embed_url
+from earshot.extraction.embeds import CARRIER_TAGS, find_embed_url, find_thumbnail_video_url
 from earshot.extraction.images import convert_image, is_image
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import Node, NodeIndex
@@ -27,19 +27,19 @@ def convert_media(root: Element, nodes: NodeIndex, base_url: str) -> MediaIndex:
     while pending:
         element = pending.pop()
         node = nodes[element]
-        may_be_media = node.tag in MEDIA_TAGS or node.role is Role.PRODUCT or not node.text_size
+        may_be_media = node.tag in MEDIA_TAGS or node.role or not node.text_size
         if may_be_media and (block := _convert_node(node, base_url)):
             media[element] = block
             remove_element(element)
-        else:
+        elif node.tag != "pre":
             pending += element[::-1]
     return media
 
 
-def group_galleries(root: Element, nodes: NodeIndex, media: MediaIndex) -> None:
+def group_galleries(marked_nodes: list[Node], media: MediaIndex) -> None:
     """Add to `media` one gallery block for each element that holds several images and no prose."""
-    for element in list(root.iterdescendants()):
-        if element.tag != "figure" and nodes[element].role is not Role.GALLERY:
+    for node in marked_nodes:
+        if (element := node.element).tag != "figure" and node.role is not Role.GALLERY:
             continue
         blocks = [media[descendant] for descendant in element.iter() if descendant in media]
         figures = remove_duplicate_media(blocks)
@@ -67,7 +67,9 @@ def _is_gallery(element: Element, figures: list[Block]) -> bool:
 
 def _convert_node(node: Node, base_url: str) -> Block | None:
     if not node.text_size and is_image(node.element):
-        return convert_image(node.element, base_url)
+        figure = convert_image(node.element, base_url)
+        video_url = find_thumbnail_video_url(figure.media_key or "") if figure else None
+        return _build_embed(video_url, "") if video_url else figure
     if node.tag in ("video", "audio"):
         return _convert_player(node.element, base_url)
     if node.link_size and node.role is Role.PRODUCT:
@@ -94,4 +96,8 @@ def _convert_embed(element: Element, base_url: str) -> Block | None:
     quote = next(element.iter("blockquote"), None)
     paragraphs = [] if quote is None else convert_children(quote, {}, base_url)
     html = render_blocks([wrap_blocks("blockquote", paragraphs)]) if paragraphs else ""
+    return _build_embed(url, html)
+
+
+def _build_embed(url: str, html: str) -> Block:
     return Block("figure", html, attributes={"data-block": "embed", "data-url": url}, media_key=url)

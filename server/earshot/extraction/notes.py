@@ -74,6 +74,8 @@ def _count_signals(block: Block, is_at_edge: bool) -> int:
     if not (block.tag == "p" or block.is_heading) or len(block.text) > MAX_NOTE_LENGTH:
         return 0
     text = remove_quotations(block.text).lower()
+    if len(text) > MAX_LINE_LENGTH and "cookie" not in text:
+        return 0
     is_linked = block.link_density >= MIN_LINK_DENSITY
     is_fragment = not block.is_heading and not has_sentence_end(block.text)
     # A lead is both at an edge and emphasized, so these two are one signal.

@@ -30,7 +30,7 @@ def list_parts(root: Node, nodes: NodeIndex) -> list[Part]:
     def iterate_parts(parent: Node) -> Iterator[Part]:
         children = [nodes[element] for element in parent.element[:]]
         size = parent.own_prose_size + sum(node.prose_size for node in children if node.tag == "p")
-        is_running_text = size > root.prose_size * MIN_RUNNING_TEXT_SHARE
+        is_running_text = size > min(root.prose_size * MIN_RUNNING_TEXT_SHARE, MAX_BOX_SIZE)
         # `parent` stands for the text that has no element of its own.
         if parent.own_prose_size:
             yield Part(parent, False, is_running_text)

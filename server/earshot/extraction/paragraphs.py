@@ -8,13 +8,28 @@ from operator import attrgetter
 from typing import NamedTuple
 
 from earshot.extraction.blocks import Block, Link
+from earshot.extraction.document import Element
 from earshot.extraction.text import collapse_whitespace
+from earshot.extraction.urls import resolve_url
 
+STYLE_TAGS = {
+    **{tag: tag for tag in ("strong", "em", "code", "sub", "sup", "del")},
+    **{"b": "strong", "i": "em", "s": "del", "strike": "del"},
+    **dict.fromkeys(("kbd", "samp", "tt"), "code"),
+}
+# The styles that a word processor gives to a `span`. Each group is named after the equivalent tag.
+SPAN_STYLE = re.compile(
+    r"(?P<strong>font-weight: ?(?:bold|[7-9]00)|^strong$)|(?P<em>font-style: ?italic)"
+    r"|(?P<del>decoration(?:-line)?: ?line-through)"
+)
 INVISIBLE_CHARACTERS = " \u200b\u200c\u200d\u2060\ufeff"
 # The end of one word and the start of another, with `|` at the boundary of their elements.
 JOINED_WORDS = re.compile(
     r"[a-zß-ÿ]{2}(?:[.,:!?]?\|[A-ZÀ-Þ][\w ’]|:?\|\d)|(?:\d[.:]?|[A-Z]{2}:?)\|[A-ZÀ-Þ][a-zß-ÿ]{2}"
 )
+FIELD_NAME = re.compile(r"[a-z_ -]{3,}")
+# A shorter text can be a drop cap.
+MIN_FIELD_LENGTH = 3
 UNSPACED_TAGS = {"code", "sub", "sup"}
 
 
@@ -33,6 +48,18 @@ LINE_BREAK = TextRun(" ", TextStyle(("br",)))
 SPACE = TextRun(" ", PLAIN_STYLE)
 
 
+def extend_style(style: TextStyle, element: Element, base_url: str) -> TextStyle:
+    """Return the style of the text inside the inline `element`, whose parent has `style`."""
+    if element.tag == "a":
+        return TextStyle(style.tags, resolve_url(element.get("href"), base_url))
+    if element.tag == "span":
+        declaration = SPAN_STYLE.search(element.get("style") or element.get("class", ""))
+        tag = declaration.lastgroup if declaration else None
+    else:
+        tag = STYLE_TAGS.get(element.tag)
+    return TextStyle((*style.tags, tag), style.url) if tag and tag not in style.tags else style
+
+
 def needs_space(previous: TextRun, run: TextRun) -> bool:
     """Match the runs of `<b>Kicker</b><span>Title</span>`, which only CSS separates."""
     if not (run.text[0].isupper() or run.text[0].isdigit()) or previous.text[-1].isspace():
@@ -41,13 +68,32 @@ def needs_space(previous: TextRun, run: TextRun) -> bool:
     return is_joined and UNSPACED_TAGS.isdisjoint(previous.style.tags + run.style.tags)
 
 
-def build_paragraphs(tag: str, runs: list[TextRun]) -> Iterator[Block]:
+def starts_field(element: Element, previous: TextRun) -> bool:
+    """Match the second of two adjacent elements that a template names, such as `name` and `role`.
+
+    A word processor also divides words, but its class names are numbered.
+    """
+    if not previous.text[-MIN_FIELD_LENGTH:].isalpha() or len(previous.text) < MIN_FIELD_LENGTH:
+        return False
+    sibling, name = element.getprevious(), element.get("class", "")
+    if (
+        sibling is None
+        or sibling.tail
+        or sibling.get("class") == name
+        or "code" in previous.style.tags
+    ):
+        return False
+    return (element.text or "")[:1].isalnum() and FIELD_NAME.fullmatch(name) is not None
+
+
+def build_paragraphs(tag: str, runs: list[TextRun], container_class: str) -> Iterator[Block]:
     """Yield `runs` as `tag` blocks, starting a new block after each blank line."""
     run_groups = _split_at_blank_lines(runs) if LINE_BREAK in runs else [runs]
     for paragraph_runs in run_groups:
         text = _join_text(paragraph_runs)
         if text.strip(INVISIBLE_CHARACTERS):
-            yield _build_paragraph(tag, paragraph_runs, text)
+            html, links = _render_runs(paragraph_runs, text)
+            yield Block(tag, html, text, links, container_class=container_class)
 
 
 def _split_at_blank_lines(runs: list[TextRun]) -> Iterator[list[TextRun]]:
@@ -65,9 +111,10 @@ def _split_at_blank_lines(runs: list[TextRun]) -> Iterator[list[TextRun]]:
     yield paragraph_runs
 
 
-def _build_paragraph(tag: str, runs: list[TextRun], text: str) -> Block:
+def _render_runs(runs: list[TextRun], text: str) -> tuple[str, tuple[Link, ...]]:
+    """Return the HTML and the links of `runs`, whose joined text is `text`."""
     if all(run.style is PLAIN_STYLE for run in runs):
-        return Block(tag, escape(text, quote=False), text)
+        return escape(text, quote=False), ()
     fragments, links = [], []
     for url, group in groupby(runs, key=attrgetter("style.url")):
         group_runs = list(group)
@@ -76,7 +123,7 @@ def _build_paragraph(tag: str, runs: list[TextRun], text: str) -> Block:
             links.append(Link(link_text, url))
             fragment = f'<a href="{escape(url)}">{fragment}</a>'
         fragments.append(fragment)
-    return Block(tag, collapse_whitespace("".join(fragments)), text, tuple(links))
+    return collapse_whitespace("".join(fragments)), tuple(links)
 
 
 def _join_text(runs: list[TextRun]) -> str:

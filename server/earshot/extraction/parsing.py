@@ -1,7 +1,7 @@
 """Parses a page into an element tree of bounded size and depth."""
 
 import re
-from itertools import chain
+from itertools import chain, islice
 
 from lxml import etree
 
@@ -21,11 +21,14 @@ SCRIPT_TAG = re.compile(rb"<(/?)script")
 # React streams a part of the page as a hidden `S:1`, which a script moves to `B:1` or `P:1`.
 STREAM_PLACEHOLDER_ID = re.compile(r"[BP](:\w+)")
 MENU_NAME = re.compile(r"(?<![a-z])(?:(?:sub)?menu|nav|navbar|navigation)(?![a-z])")
+GIST_ORIGIN = "https://gist.github.com/"
 MIN_MENU_LINK_COUNT = 10
 MAX_SEGMENT_COUNT = 200
 MAX_ELEMENT_COUNT = 60_000
 # Keeps the recursive conversion into blocks within Python's recursion limit.
 MAX_DEPTH = 100
+ELEMENT_COUNT = etree.XPath("count(/descendant::*) - 1")
+DEEPEST_ELEMENTS = etree.XPath("/".join("*" * MAX_DEPTH))
 
 
 def parse_document(html: str) -> Element:
@@ -36,25 +39,39 @@ def parse_document(html: str) -> Element:
     parser = etree.HTMLParser(
         encoding="utf-8", remove_comments=True, remove_pis=True, huge_tree=True, collect_ids=False
     )
-    document = etree.fromstring(_repair_markup(html.encode(errors="replace")), parser)
-    element_count = 0 if document is None else int(document.xpath("count(/descendant::*) - 1"))
-    if not 0 < element_count <= MAX_ELEMENT_COUNT:
-        raise NoArticleError(f"html has {element_count} elements, not 1 to {MAX_ELEMENT_COUNT}")
+    content = _repair_markup(html.encode(errors="replace"))
+    document = etree.fromstring(content, parser)
+    if document is None:
+        raise NoArticleError("html has no elements")
+    # Counting the tags is cheaper than counting the elements, and nearly always suffices.
+    if content.count(b"<") > MAX_ELEMENT_COUNT and ELEMENT_COUNT(document) > MAX_ELEMENT_COUNT:
+        raise NoArticleError(f"html has more than {MAX_ELEMENT_COUNT} elements")
     # libxml2 starts another root element after an end tag that `_repair_markup` does not match.
     document.extend(list(document.itersiblings()))
     _insert_streamed_segments(document)
-    for element in document.xpath("/".join("*" * MAX_DEPTH)):
+    for element in DEEPEST_ELEMENTS(document):
         _flatten_descendants(element)
     return document
 
 
 def strip_non_content(root: Element) -> None:
+    _retag_markers(root)
     etree.strip_elements(root, *NON_CONTENT_TAGS, with_tail=False)
     # Menus hold a large share of a page's elements, so they are removed before measurement.
     for tags in (("nav", "header", "footer"), ("ul",)):
         for element in list(root.iter(*tags)):
             if _is_menu(element):
                 remove_element(element)
+
+
+def _retag_markers(root: Element) -> None:
+    """Keep the only trace of a sign-up box without a `form`, and of a listing that is a script."""
+    for element in list(root.iter("input", "script")):
+        if element.tag == "script":
+            if element.get("src", "").startswith(GIST_ORIGIN):
+                element.tag = "iframe"
+        elif element.get("type") == "email" or "mail" in element.get("placeholder", "").lower():
+            element.tag = "form"
 
 
 def _repair_markup(html: bytes) -> bytes:
@@ -82,9 +99,11 @@ def _is_menu(element: Element) -> bool:
     """An unclosed menu can hold the article, and an article's `footer` its related links."""
     if element.tag == "ul" and not MENU_NAME.search(element.get("class", "")):
         return False
-    if element.tag == "header" and len(element.findall(".//a")) < MIN_MENU_LINK_COUNT:
+    if element.tag == "header" and not list(
+        islice(element.iter("a"), MIN_MENU_LINK_COUNT - 1, MIN_MENU_LINK_COUNT)
+    ):
         return False
-    content_tags = ("h1", "h2", "h3") if element.tag == "footer" else ("p", "br", "h1", "h2", "h3")
+    content_tags = ("h1", "article") if element.tag == "footer" else ("p", "br", "h1", "h2", "h3")
     is_edge = element.tag in ("header", "footer")
     landmarks = element.iterancestors("article", "main") if is_edge else ()
     return next(chain(landmarks, element.iter(*content_tags)), None) is None

@@ -12,18 +12,23 @@ from earshot.extraction.document import Element
 from earshot.extraction.errors import InterstitialError, NoArticleError
 from earshot.extraction.fact_boxes import keep_fact_boxes
 from earshot.extraction.filtering import join_item_numbers, remove_labels
+from earshot.extraction.grids import convert_grids
+from earshot.extraction.implied_tags import restore_tags
 from earshot.extraction.insets import mark_insets
 from earshot.extraction.interstitials import find_redirect_url
 from earshot.extraction.link_collection import collect_article_links
 from earshot.extraction.listicles import keep_product_items
-from earshot.extraction.measurement import NodeIndex, classify_descendants, measure_document
+from earshot.extraction.measurement import Node, NodeIndex, classify_descendants, measure_document
 from earshot.extraction.media import convert_media, group_galleries, remove_duplicate_media
 from earshot.extraction.metadata import Metadata, read_metadata
+from earshot.extraction.misnamed_content import keep_misnamed_content
 from earshot.extraction.notes import separate_notes
 from earshot.extraction.pagination import find_next_page_url
 from earshot.extraction.parsing import parse_document, strip_non_content
 from earshot.extraction.paywalls import is_declared_preview, mark_paywall_prompt
+from earshot.extraction.popups import hide_popups
 from earshot.extraction.pruning import prune_boilerplate
+from earshot.extraction.quotations import join_attributions
 from earshot.extraction.recipes import restore_ingredients
 from earshot.extraction.related import (
     build_related_box,
@@ -35,6 +40,7 @@ from earshot.extraction.sanitizer import sanitize_html
 from earshot.extraction.scoring import score_nodes
 from earshot.extraction.selection import select_content
 from earshot.extraction.teasers import mark_teasers
+from earshot.extraction.template_lines import classify_template_lines
 from earshot.extraction.trimming import remove_byline, remove_title, trim_edges
 from earshot.extraction.typography import restore_text
 from earshot.extraction.validation import is_article, is_conclusive, is_rendered_by_script
@@ -74,15 +80,19 @@ def extract_article(html: str, url: str, is_further_page: bool = False) -> Extra
     root = select_content(nodes, metadata)
     marked_nodes = classify_descendants(root, nodes, layout_names)
     restore_text(marked_nodes)
+    restore_tags(root, nodes, marked_nodes)
     is_cut_off = mark_paywall_prompt(root, nodes)
     collected_links = collect_article_links(root, nodes, metadata)
-    expand_accordions(root, nodes)
+    expand_accordions(nodes, marked_nodes)
+    join_attributions(root, nodes)
+    hide_popups(root, nodes)
+    keep_misnamed_content(nodes, marked_nodes)
     mark_boxes(root, nodes, marked_nodes)
     mark_layout_copies(root, nodes)
     mark_insets(root, nodes, metadata)
     keep_fact_boxes(root, nodes)
     keep_product_items(marked_nodes, metadata)
-    blocks = _convert_content(root, nodes, metadata.base_url)
+    blocks = _convert_content(root, nodes, marked_nodes, metadata.base_url)
     if is_rendered_by_script(blocks, metadata):
         blocks = convert_text(metadata.declared_body, metadata.base_url)
     blocks, standalone_links = separate_link_blocks(blocks, url, metadata.title)
@@ -107,11 +117,14 @@ def extract_article(html: str, url: str, is_further_page: bool = False) -> Extra
     )
 
 
-def _convert_content(root: Element, nodes: NodeIndex, base_url: str) -> list[Block]:
+def _convert_content(
+    root: Element, nodes: NodeIndex, marked_nodes: list[Node], base_url: str
+) -> list[Block]:
     media = convert_media(root, nodes, base_url)
     attach_captions(root, nodes, media, base_url)
-    group_galleries(root, nodes, media)
+    group_galleries(marked_nodes, media)
     prune_boilerplate(root, nodes, media)
+    convert_grids(root, nodes, media, base_url)
     return remove_duplicate_media(convert_children(root, media, base_url))
 
 
@@ -124,4 +137,4 @@ def _clean_blocks(blocks: list[Block], metadata: Metadata) -> list[Block]:
     blocks = remove_pull_quotes(blocks)
     blocks = separate_notes(blocks, metadata.author)
     blocks = restore_ingredients(blocks, metadata.ingredients)
-    return trim_edges(blocks)
+    return classify_template_lines(trim_edges(blocks))

@@ -2,12 +2,20 @@
 
 import re
 
-from earshot.extraction.document import HEADING_TAGS, Element, get_text, remove_element, remove_text
+from earshot.extraction.document import (
+    HEADING_TAGS,
+    Element,
+    get_preceding_text,
+    get_text,
+    remove_element,
+    remove_text,
+)
 from earshot.extraction.images import links_to_page
 from earshot.extraction.markup_patterns import BOILERPLATE_ROLES, Role
 from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.media import MediaIndex
 from earshot.extraction.roles import list_role_names
+from earshot.extraction.text import has_sentence_end
 
 # An element with more than this share of the prose is a wrapper, whatever its class says.
 MAX_REMOVED_SHARE = 0.4
@@ -16,6 +24,7 @@ MIN_SENTENCE_SIZE = 40
 MAX_MARKER_SIZE = 8
 # The text of a footnote reference, of its back link or of a heading's permalink.
 MARKER_TEXT = re.compile(r"\W*\d*\W*")
+PERMALINK_NAME = re.compile(r"anchor|(?:hash|header|heading|perma)-?link", re.IGNORECASE)
 TOOLTIP_MARKERS = ("?", "*", "i")
 FOOTNOTE_URL = re.compile(r"#[\w-]{0,20}?(?:note|fn|ftn|edn|ref|cite)", re.IGNORECASE)
 
@@ -45,7 +54,9 @@ def _is_boilerplate(node: Node) -> bool:
         return False
     if node.role in BOILERPLATE_ROLES:
         return not _is_part_of_text(node)
-    return node.tag == "form" or (node.tag == "a" and _is_marker_link(node))
+    return node.tag == "form" or (
+        node.tag == "a" and (_is_marker_link(node) or _is_permalink(node))
+    )
 
 
 def _is_section_title(node: Node, nodes: NodeIndex) -> bool:
@@ -58,13 +69,23 @@ def _is_section_title(node: Node, nodes: NodeIndex) -> bool:
     return sibling is not None and (sibling.prose_size > 0 or sibling.tag in HEADING_TAGS)
 
 
+def _is_permalink(node: Node) -> bool:
+    """Match the link to its own section that follows the text of a heading."""
+    heading = node.parent
+    if heading is None or heading.tag not in HEADING_TAGS or node.text_size == heading.text_size:
+        return False
+    is_last = not (node.element.tail or "").strip() and node.element.getnext() is None
+    is_named = PERMALINK_NAME.search(node.element.get("class", "")) is not None
+    return is_last and is_named and "#" in node.element.get("href", "")
+
+
 def _is_marker_link(node: Node) -> bool:
     if not 0 < node.text_size <= MAX_MARKER_SIZE:
         return False
     reference, text = node.element.get("href", ""), get_text(node.element)
     is_plain_number = text.isdigit() and not node.element.xpath("sup | parent::sup")
     is_marker = FOOTNOTE_URL.search(reference) or (
-        reference.startswith("#") and not is_plain_number
+        reference.startswith(("#", "javascript:")) and not is_plain_number
     )
     return bool(is_marker and MARKER_TEXT.fullmatch(text))
 
@@ -80,9 +101,15 @@ def _is_part_of_text(node: Node) -> bool:
     # A recipe's quantities are controls that the visitor can adjust.
     if surrounding_size > 0 and node.role is Role.WIDGET and get_text(node.element).isdigit():
         return True
-    return (
-        surrounding_size >= MIN_SENTENCE_SIZE or block.tag in ("td", "th") or _is_list_content(node)
-    )
+    is_in_sentence = surrounding_size >= MIN_SENTENCE_SIZE and not _is_between_sentences(node)
+    return is_in_sentence or block.tag in ("td", "th") or _is_list_content(node)
+
+
+def _is_between_sentences(node: Node) -> bool:
+    element = node.find_wrapper(node.text_size).element
+    before, after = get_preceding_text(element).strip(), (element.tail or "").strip()
+    follows_sentence = has_sentence_end(before) or (not before and element.getprevious() is None)
+    return follows_sentence and (after[:1].isupper() or (not after and element.getnext() is None))
 
 
 def _is_list_content(node: Node) -> bool:

@@ -11,6 +11,7 @@ from earshot.extraction.article_links import (
 from earshot.extraction.blocks import Block, Link, render_link, wrap_blocks
 from earshot.extraction.listicles import ITEM_NUMBER, has_item_count
 from earshot.extraction.teasers import MIN_LISTICLE_ITEM_COUNT
+from earshot.extraction.text import measure_word_overlap
 from earshot.extraction.text_patterns import RELATED_PREFIX
 
 MAX_LABEL_LENGTH = 60
@@ -19,6 +20,7 @@ MIN_LINK_DENSITY = 0.8
 # Allows for a bold kicker before each headline.
 MIN_LIST_LINK_DENSITY = 0.6
 MAX_LINK_COUNT = 30
+MIN_TITLE_OVERLAP = 0.6
 
 
 def separate_link_blocks(
@@ -77,7 +79,22 @@ def _find_item_titles(blocks: list[Block], title: str) -> set[int]:
     }
     if len(indexes) >= MIN_LISTICLE_ITEM_COUNT or has_item_count(title, len(indexes)):
         return indexes
-    return {index for index in indexes if ITEM_NUMBER.match(blocks[index].text)}
+    return {
+        index
+        for index in indexes
+        if ITEM_NUMBER.match(blocks[index].text) or _is_described_below(blocks, index)
+    }
+
+
+def _is_described_below(blocks: list[Block], index: int) -> bool:
+    """Match a heading whose words recur in the next text, unlike another story's headline."""
+    heading = blocks[index]
+    text = next((block.text for block in blocks[index + 1 : index + 3] if block.text), "")
+    is_described = (
+        len(text) > len(heading.text)
+        and measure_word_overlap(heading.text, text) >= MIN_TITLE_OVERLAP
+    )
+    return heading.is_heading and is_described
 
 
 def _may_be_item_title(block: Block) -> bool:

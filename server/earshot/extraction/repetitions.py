@@ -1,11 +1,15 @@
 """Removes the text that a page's layout displays twice."""
 
+import re
+from html import unescape
+
 from earshot.extraction.blocks import Block
 from earshot.extraction.document import Element, get_text
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.text import QUOTATION, normalize_text
 
+TAG = re.compile(r"<[^>]*>")
 MIN_PULL_QUOTE_LENGTH = 25
 PULL_QUOTE_DISTANCE = 10
 MAX_ATTRIBUTION_LENGTH = 100
@@ -39,15 +43,15 @@ def _has_same_text(first: Element, second: Element) -> bool:
 
 
 def _is_pull_quote(blocks: list[Block], index: int) -> bool:
-    key = normalize_text(_remove_attribution(blocks[index].text))
+    key = normalize_text(_remove_attribution(blocks[index]))
     neighbours = blocks[max(index - PULL_QUOTE_DISTANCE, 0) : index + PULL_QUOTE_DISTANCE]
     return len(key) >= MIN_PULL_QUOTE_LENGTH and any(
         key in normalize_text(block.text) for block in neighbours if block.tag == "p"
     )
 
 
-def _remove_attribution(text: str) -> str:
-    quotation = QUOTATION.match(text)
-    if quotation is None or len(text) - quotation.end() > MAX_ATTRIBUTION_LENGTH:
-        return text
-    return quotation[0]
+def _remove_attribution(quote: Block) -> str:
+    """Return the text in the quotation marks or the first paragraph, if only a name follows it."""
+    quotation = QUOTATION.match(quote.text)
+    text = quotation[0] if quotation else unescape(TAG.sub("", quote.inner_html.partition("\n")[0]))
+    return text if len(quote.text) - len(text) <= MAX_ATTRIBUTION_LENGTH else quote.text

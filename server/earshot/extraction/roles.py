@@ -13,7 +13,6 @@ from earshot.extraction.markup_patterns import (
     TAG_ROLES,
     Role,
 )
-from earshot.extraction.text import normalize_text
 
 KEYWORD_ENTRIES = [(entry, role) for role, text in ROLE_KEYWORDS.items() for entry in text.split()]
 KEYWORD_ROLES = {entry.rstrip("*"): role for entry, role in KEYWORD_ENTRIES}
@@ -26,10 +25,16 @@ HASH = re.compile(r"\b(?:\w*\d[A-Za-z]\w*|[a-f\d]{3,}\d)\b")
 DIGITS = frozenset("0123456789")
 # A utility class with a condition or a value, such as `print:px-6` or `top-[--nav-height]`.
 UTILITY_NAME = re.compile(r":(?!//)|[\[(]")
-HIDING_STYLE = re.compile(r"display:\s*none|visibility:\s*hidden")
-# A hidden element is displayed at some screen widths (`md:block`), or when it is expanded.
+# Each group is named after the class that is equivalent to its style declaration.
+STYLE_DECLARATION = re.compile(
+    r"display:\s*(?:(?P<hidden>none)|(?P<block>block))"
+    r"|visibility:\s*(?P<invisible>hidden)|mono(?P<monospace>space)"
+)
+# A hidden element is displayed at some screen widths (`md:block`), when it is expanded,
+# or when it scrolls into view (`wow`).
 DISPLAYABLE_NAME = re.compile(
-    r"\b(?:sm|md|lg|xl):(?:block|flex|grid|inline)|accordion|collaps|faq|\bregion\b|until-found",
+    r"\b(?:sm|md|lg|xl)[:-](?:block|flex|grid|inline|table)|accordion|collaps|faq|\bregion\b"
+    r"|until-found|\bwow\b",
     re.IGNORECASE,
 )
 # Bounds the size of the cache keys.
@@ -54,8 +59,9 @@ def _read_names(element: Element) -> str:
             names += " " + value
         elif attribute == "hidden":
             names = f" hidden {value}{names}"
-        elif attribute == "style" and HIDING_STYLE.search(value):
-            names = " hidden" + names
+        elif attribute == "style":
+            for style_name in {match.lastgroup for match in STYLE_DECLARATION.finditer(value)}:
+                names = f" {style_name}{names}"
     return names[:MAX_ATTRIBUTE_LENGTH]
 
 
@@ -63,10 +69,16 @@ def _is_generated_id(element: Element, element_id: str) -> bool:
     """Match an id that a heading's text or an image's name determines, and so implies no role."""
     if element.tag == "span":
         return element.getparent().tag in HEADING_TAGS
-    if element.tag == "section" and "-" in element_id and len(element):
+    # A `div` with an id of two words, such as `related-posts`, can have the same title.
+    is_slug = element_id.count("-") >= (1 if element.tag == "section" else 2)
+    if is_slug and element.tag in ("div", "section") and len(element):
         is_heading = element[0].tag in HEADING_TAGS
-        return is_heading and normalize_text(get_text(element[0])) == normalize_text(element_id)
-    return element.tag in (*HEADING_TAGS, "img")
+        return is_heading and _read_letters(get_text(element[0])) == _read_letters(element_id)
+    return element.tag in (*HEADING_TAGS, "dt", "img")
+
+
+def _read_letters(text: str) -> str:
+    return "".join(filter(str.isalpha, text)).casefold()
 
 
 @lru_cache(maxsize=4096)

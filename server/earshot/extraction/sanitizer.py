@@ -7,7 +7,7 @@ import nh3
 ALLOWED_TAGS = {
     *("p", "h2", "h3", "h4", "ul", "ol", "li", "blockquote", "pre", "hr"),
     *("table", "caption", "thead", "tbody", "tr", "th", "td"),
-    *("a", "strong", "em", "code", "sub", "sup", "br"),
+    *("a", "strong", "em", "code", "sub", "sup", "del", "br"),
     *("figure", "figcaption", "img", "video", "audio", "section", "aside"),
 }
 ALLOWED_ATTRIBUTES = {

@@ -1,12 +1,12 @@
 """Selects the element that contains the article."""
 
-from itertools import chain
+from itertools import chain, islice
 
-from earshot.extraction.document import Element
+from earshot.extraction.document import Element, get_text
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.metadata import Metadata
-from earshot.extraction.opening import move_opening_elements
+from earshot.extraction.opening import MIN_LEAD_SIZE, move_opening_elements
 from earshot.extraction.scoring import TEXT_TAGS
 
 BODY_BONUS = 1.5
@@ -15,6 +15,7 @@ OWN_ARTICLE_BONUS = 2
 MIN_GAIN_SHARE = 0.3
 MIN_GAIN_SHARE_ABOVE_HEADLINE = 1.0
 MIN_GAIN_DENSITY = 0.3
+MAX_OPENING_DISTANCE = 5
 
 
 def select_content(nodes: NodeIndex, metadata: Metadata) -> Element:
@@ -50,7 +51,9 @@ def _expand_to_split_body(body: Node, metadata: Metadata) -> Node:
         text_gain = ancestor.weighted_text_size - body.weighted_text_size
         if prose_gain > text_gain * MIN_GAIN_DENSITY and (
             prose_gain > body.weighted_prose_size * min_share
-            or (not has_headline and _has_continuation(branch, body))
+            or (
+                not has_headline and (_has_continuation(branch, body) or _has_opening(branch, body))
+            )
         ):
             body = ancestor
         branch = ancestor
@@ -74,3 +77,15 @@ def _has_continuation(branch: Node, body: Node) -> bool:
         for sibling in siblings
         for element in sibling.iter()
     )
+
+
+def _has_opening(branch: Node, body: Node) -> bool:
+    """Match a `branch` below a paragraph whose container has the class of those in `body`."""
+    class_names = {
+        paragraph.getparent().get("class")
+        for sibling in islice(branch.element.itersiblings(preceding=True), MAX_OPENING_DISTANCE)
+        for paragraph in sibling.iterdescendants("p")
+        if len(get_text(paragraph)) >= MIN_LEAD_SIZE
+    } - {None, ""}
+    body_class_names = (paragraph.getparent().get("class") for paragraph in body.element.iter("p"))
+    return bool(class_names) and not class_names.isdisjoint(body_class_names)

@@ -65,11 +65,13 @@ def remove_byline(blocks: list[Block]) -> list[Block]:
 
 def trim_edges(blocks: list[Block]) -> list[Block]:
     """Remove the text fragments before the first block of prose and after the last."""
-    prose_indexes = [index for index, block in enumerate(blocks) if _is_prose(block)]
-    if not prose_indexes:
+    indexes = range(len(blocks))
+    end = next((index + 1 for index in reversed(indexes) if _is_prose(blocks[index])), 0)
+    if not end:
         return blocks
-    lead_in_indexes = (index for index in range(prose_indexes[0]) if _is_lead_in(blocks[index]))
-    start, end = next(lead_in_indexes, prose_indexes[0]), prose_indexes[-1] + 1
+    start = next(
+        index for index in indexes if _is_prose(blocks[index]) or _is_lead_in(blocks[index])
+    )
     head, body, tail = blocks[:start], blocks[start:end], blocks[end:]
     if head and _is_marginal(head, blocks):
         head = [block for block in head if _is_unspoken(block) or _is_introduction(block, head)]

@@ -47,3 +47,14 @@ def get_block_texts(article):
 def get_note_texts(article):
     notes = select_all(article, "aside[@data-skip-tts and not(@data-block)]")
     return [" ".join(note.text_content().split()) for note in notes]
+
+
+def extract_in_long_article(markup):
+    return extract_content(BODY * 4 + markup + BODY * 4)
+
+
+def list_inserted_blocks(markup):
+    """Return the tag and the text of each block that `markup` adds to a long article."""
+    blocks = select_all(extract_in_long_article(markup), "*[not(@data-block='related')]")
+    entries = [(block.tag, " ".join(block.text_content().split())) for block in blocks]
+    return [entry for entry in entries if entry[1] not in (OPENING, CLOSING)]

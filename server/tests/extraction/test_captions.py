@@ -23,3 +23,9 @@ def test_labelled_paragraph_below_an_image_becomes_its_caption(text):
 )
 def test_sentence_below_an_image_is_not_its_caption(text):
     assert select_all(extract_between_paragraphs(f"{IMAGE}<p>{text}</p>"), "//figcaption") == []
+
+
+def test_attaches_a_line_in_small_type_to_the_image_above():
+    article = extract_between_paragraphs('<img src="/pond.jpg"><p class="text-sm">The pond</p>')
+
+    assert select_all(article, "figure/figcaption/text()") == ["The pond"]

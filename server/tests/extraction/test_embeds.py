@@ -113,3 +113,37 @@ def test_keeps_the_player_of_the_publisher(path, attribute):
     article = extract_between_paragraphs(f'<iframe src="{path}" {attribute}></iframe>')
 
     assert select_all(article, EMBED_URL_XPATH) == [SITE_URL + path]
+
+
+@pytest.mark.parametrize(
+    "markup",
+    [
+        '<img src="https://i.ytimg.com/vi/mill-000001/0.jpg">',
+        '<div class="youtube-player" data-id="mill-000001"></div>',
+        '<div class="video" data-settings=\'{"url":"https:\\/\\/youtu.be\\/mill-000001"}\'></div>',
+        f'<div class="embed-wrapper">{VIDEO_URL}</div>',
+        f'<oembed url="{VIDEO_URL}"></oembed>',
+    ],
+    ids=["thumbnail", "id", "JSON settings", "URL as text", "oembed"],
+)
+def test_derives_a_video_from_its_placeholder(markup):
+    assert select_all(extract_between_paragraphs(markup), EMBED_URL_XPATH) == [VIDEO_URL]
+
+
+@pytest.mark.parametrize(
+    ("markup", "expected"),
+    [
+        ('<script src="https://gist.github.com/e/42.js"></script>', "https://gist.github.com/e/42"),
+        ('<iframe data-lazy-src="/player/42" src="about:blank"></iframe>', f"{SITE_URL}/player/42"),
+        (
+            '<div class="wistia_embed wistia_async_42"></div>',
+            "https://fast.wistia.net/embed/iframe/42",
+        ),
+        (
+            '<div class="flourish-embed" data-src="visualisation/42"></div>',
+            "https://flo.uri.sh/visualisation/42/embed",
+        ),
+    ],
+)
+def test_keeps_content_that_a_script_would_load(markup, expected):
+    assert select_all(extract_between_paragraphs(markup), EMBED_URL_XPATH) == [expected]

@@ -146,3 +146,12 @@ def test_keeps_the_summary_and_the_entries_of_a_live_blog(summary_tag, entry_cou
 
     expected = ["The wheel turns. The road is shut.", *[OPENING, CLOSING] * entry_count]
     assert get_block_texts(article) == expected
+
+
+def test_includes_an_opening_whose_container_has_the_class_of_the_sections():
+    opening = f'<section><div class="copy"><p>{FILLER * 2}</p></div></section>'
+    body = f'<section><div class="copy">{BODY}</div></section>' * 8
+
+    article = extract_page(f"<div>{opening}<div>{body}</div></div>")
+
+    assert get_block_texts(article)[0] == (FILLER * 2).strip()

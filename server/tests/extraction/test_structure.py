@@ -89,3 +89,11 @@ def test_separates_adjacent_labels_but_not_a_drop_cap(first, second, expected):
     markup = f"<h2><span>{first}</span><span>{second}</span></h2>"
 
     assert convert_markup(markup) == f"<h2>{expected}</h2>"
+
+
+def test_keeps_the_numbers_of_a_list_that_images_divide():
+    steps = "".join(
+        f'<li>Turn the {part}.<img src="/{part}.jpg"></li>' for part in ("key", "wheel")
+    )
+
+    assert select_all(extract_between_paragraphs(f"<ol>{steps}</ol>"), "ol/@start") == ["1", "2"]

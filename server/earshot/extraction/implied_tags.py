@@ -1,0 +1,67 @@
+"""Gives an element the tag that its class or its style stands for."""
+
+from earshot.extraction.document import BLOCK_TAGS, HEADING_TAGS, Element, get_text
+from earshot.extraction.markup_patterns import Role
+from earshot.extraction.measurement import LABEL_SIZE, Node, NodeIndex
+from earshot.extraction.text import has_sentence_end
+
+SCRIPT_TAGS = {"msub": "sub", "msup": "sup"}
+NON_CODE_TAGS = ("pre", "table", "img", "iframe", *HEADING_TAGS)
+# Some pages set all of their prose in a monospaced typeface.
+MAX_CODE_SHARE = 0.3
+MIN_QUOTATION_SIZE = 50
+MAX_QUOTATION_SIZE = 1000
+CODE_CHARACTERS = frozenset('={};$<>_"\\')
+
+
+def restore_tags(root: Element, nodes: NodeIndex, marked_nodes: list[Node]) -> None:
+    for node in marked_nodes:
+        if node.role is Role.CODE:
+            node.role = None
+            if node.text_size <= nodes[root].text_size * MAX_CODE_SHARE and _is_code_block(node):
+                node.tag = node.element.tag = "pre"
+        elif node.role is Role.QUOTE:
+            node.role = None
+            if _is_quotation(node):
+                node.tag = node.element.tag = "blockquote"
+        elif node.role is Role.BLOCK:
+            node.role = None
+            if _is_separate_line(node):
+                node.element.tag = "div"
+    for element in root.iter("code", *SCRIPT_TAGS):
+        if element.tag == "code":
+            if _is_listing(nodes[element]):
+                element.tag = "pre"
+        elif len(element) == 2:
+            element[1].tag = SCRIPT_TAGS[element.tag]
+
+
+def _is_code_block(node: Node) -> bool:
+    if node.tag not in ("div", "p") or node.has_tag(*NON_CODE_TAGS):
+        return False
+    text = get_text(node.element)
+    is_prose = has_sentence_end(text) or (text.endswith(":") and text[-2:-1].isalpha())
+    return not is_prose and not CODE_CHARACTERS.isdisjoint(text)
+
+
+def _is_quotation(node: Node) -> bool:
+    """Reject a button such as "Get a quote", and a callout with a link."""
+    if node.tag not in ("div", "p") or node.link_size or node.has_tag("form", "button"):
+        return False
+    is_nested = node.element.xpath("boolean(ancestor::blockquote | descendant::blockquote)")
+    return MIN_QUOTATION_SIZE <= node.text_size <= MAX_QUOTATION_SIZE and not is_nested
+
+
+def _is_listing(code: Node) -> bool:
+    """Match a `code` element that is the whole text of a paragraph."""
+    block = code.get_block()
+    fills_block = LABEL_SIZE < code.text_size == block.text_size and not block.link_size
+    return fills_block and block.tag in ("div", "figure", "p")
+
+
+def _is_separate_line(node: Node) -> bool:
+    """Match an inline element, unless its line break only wraps a sentence or a heading."""
+    if node.tag in BLOCK_TAGS or node.tag == "a" or not node.text_size:
+        return False
+    is_in_text = bool((node.element.tail or "").strip()) or get_text(node.element)[:1].islower()
+    return not is_in_text and node.get_block().tag not in ("pre", *HEADING_TAGS)

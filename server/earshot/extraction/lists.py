@@ -1,0 +1,39 @@
+"""Converts bulleted and numbered lists."""
+
+from collections.abc import Callable
+
+from earshot.extraction.blocks import Block, has_only_text, wrap_blocks, wrap_inline
+from earshot.extraction.document import Element
+
+MAX_NUMBER_LENGTH = 4
+
+
+def convert_list(
+    element: Element, convert_children: Callable[[Element], list[Block]]
+) -> list[Block]:
+    """Return `element` as one block, or as several if it has media or notes, which divide it."""
+    items = [blocks for child in element if (blocks := convert_children(child))]
+    if element.tag == "ol":
+        start = element.get("start", "")
+        first_number = int(start) if start.isdecimal() and len(start) <= MAX_NUMBER_LENGTH else 1
+        numbers = range(first_number, first_number + len(items))
+        items = list(map(_remove_number, items, numbers))
+        if not all(map(has_only_text, items)):
+            return [block for item in map(_split_item, items, numbers) for block in item]
+    blocks = [block for item in items for block in item]
+    if not has_only_text(blocks):
+        return blocks
+    children = [wrap_inline("li", item) for item in items]
+    return [wrap_blocks(element.tag, children, {"start": element.get("start")})]
+
+
+def _remove_number(item: list[Block], number: int) -> list[Block]:
+    """Remove the block in which a template repeats the `number` of a list's `item`."""
+    return item[1:] if len(item) > 1 and item[0].text.rstrip(".)") == str(number) else item
+
+
+def _split_item(item: list[Block], number: int) -> list[Block]:
+    """Return the opening paragraph of `item` as a list that starts at `number`, then the rest."""
+    if item[0].tag != "p":
+        return item
+    return [wrap_blocks("ol", [wrap_inline("li", item[:1])], {"start": str(number)}), *item[1:]]

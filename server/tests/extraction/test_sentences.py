@@ -1,0 +1,54 @@
+import pytest
+
+from tests.extraction.pages import list_inserted_blocks
+
+START = "At low tide the water leaves the pond by the"
+SENTENCE = f"{START} sluice and turns the wheel."
+DEFINITION = "A sliding gate that controls a flow of water."
+
+
+@pytest.mark.parametrize(
+    "markup",
+    [
+        f'<span class="tooltip">sluice<span class="tooltiptext">{DEFINITION * 3}</span></span>',
+        f"<span><button>sluice</button><span>{DEFINITION}</span></span>",
+        'sluice<span class="material-icons">water_drop</span>',
+        'sluice<sup><a href="javascript:void(0)">1</a></sup>',
+        'sluice <img src="/gate.png">',
+    ],
+    ids=["named popup", "unnamed popup", "icon font", "footnote marker", "image"],
+)
+def test_keeps_a_sentence_whole_around_an_insertion(markup):
+    blocks = list_inserted_blocks(f"<p>{START} {markup} and turns the wheel.</p>")
+
+    assert blocks[0] == ("p", SENTENCE)
+
+
+def test_removes_a_button_that_follows_the_last_sentence():
+    assert list_inserted_blocks(f"<p>{SENTENCE} <button>Expand</button></p>") == [("p", SENTENCE)]
+
+
+def test_removes_the_permalink_of_a_heading():
+    markup = '<h2>The pond<a class="headerlink" href="#pond">Link to this section</a></h2>'
+
+    assert list_inserted_blocks(markup) == [("h2", "The pond")]
+
+
+@pytest.mark.parametrize(
+    ("class_name", "expected"), [("description", "mill stone"), ("c2", "millstone")]
+)
+def test_separates_adjacent_elements_only_if_a_template_names_them(class_name, expected):
+    markup = f'<p><span>mill</span><span class="{class_name}">stone</span></p>'
+
+    assert list_inserted_blocks(markup) == [("p", expected)]
+
+
+@pytest.mark.parametrize("text", ["[ad_1]", "[letter form=42]", "{{banner}}"])
+def test_removes_an_unexpanded_template_tag(text):
+    assert list_inserted_blocks(f"<p>{text}</p>") == []
+
+
+def test_removes_the_copy_of_a_heading_for_phones():
+    markup = '<h2 class="d-none d-md-block">The pond</h2><h2 class="d-md-none">The pond</h2>'
+
+    assert list_inserted_blocks(markup) == [("h2", "The pond")]
