@@ -14,7 +14,8 @@ def convert_code(element: Element) -> list[Block]:
     # An editor's markup has an element for each line, in place of line breaks.
     if "\n" not in code.strip():
         for line in element.iterdescendants("div", "p"):
-            line.tail = line.tail or "\n"
+            if not line.tail:
+                line.tail = "\n"
         code = "".join(element.itertext())
     code = code.strip("\n").rstrip()
     is_in_table = next(element.iterancestors("td"), None) is not None

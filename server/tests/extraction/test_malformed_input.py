@@ -69,3 +69,7 @@ def test_accepts_a_control_character_in_the_class_of_the_body():
     article = extract_content(f'<div class="a\x01">{BODY * 5}</div><div><p>{FILLER}</p></div>')
 
     assert get_block_texts(article) == [OPENING, CLOSING] * 5
+
+
+def test_accepts_a_control_character_between_lines_of_code():
+    assert "<pre>" in extract_between_paragraphs("<pre><div>a</div>\x01<div>b</div></pre>").html
