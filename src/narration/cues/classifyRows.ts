@@ -85,5 +85,7 @@ function isSchedule(rows: string[]): boolean {
 /** Whether `text` ends as the row of a table does: with a border, or with four bare numbers. */
 export function isTableRow(text: string): boolean {
   if (text.startsWith('|')) return text.endsWith('|');
-  return /\d/.test(text.slice(-1)) && /(?: (?:[–—] )?[-+]?[\d.]+){4}$/.test(text.slice(-40));
+  return (
+    '0123456789'.includes(text.slice(-1)) && /(?: (?:[–—] )?[-+]?[\d.]+){4}$/.test(text.slice(-40))
+  );
 }

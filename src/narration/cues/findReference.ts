@@ -18,11 +18,13 @@ const QUALIFIER_LENGTH = 40;
 const getPatterns = memoize((language: string) => {
   const words = REFERENCE_WORDS[language];
   if (!words) return null;
-  const { above, below, determiners } = words;
-  const compileWords = (source: string, flags?: string): RegExp =>
-    new RegExp(`${WORD_START}(?:${source})${WORD_END}`, flags);
+  const { above, below, determiners, followers } = words;
+  const nouns = REFERENT_KINDS.map((kind) => `(${words[kind]})`).join('|');
+  const nounEnd = followers ? `(?! (?!(?:${followers})\\b)[a-z])` : '';
+  const compileWords = (source: string): RegExp =>
+    new RegExp(`${WORD_START}(?:${source})${WORD_END}`);
   return {
-    noun: compileWords(REFERENT_KINDS.map((kind) => `(${words[kind]})`).join('|'), 'g'),
+    noun: new RegExp(`${WORD_START}(?:${nouns})${WORD_END}${nounEnd}`, 'g'),
     // One adjective may separate a qualifier from its noun.
     prefix: new RegExp(`${WORD_START}(?:(${above})|(${below})|${determiners})(?: [^ ,.]{4,})?$`),
     suffix: new RegExp(`^(?: [a-z]+(?:ed|wn))? (?:(${above})|(${below}))${WORD_END}(?!${OBJECT})`),

@@ -11,7 +11,7 @@ const TAB_PATTERN =
 const LINE_PATTERN = new RegExp(
   [
     // A shell command.
-    `^(?:${COMMANDS})(?: [a-z~./$"'-]|$)`,
+    `^(?:${COMMANDS})(?!.* (?:and|are|is|the) )(?: [a-z~./$"'-]|$)`,
     // An assignment, or a call.
     '^[a-z_$][\\w.$[\\]"\']+ ?[-+:]?= ?\\S',
     '^[a-z_$][\\w.:$]*\\((?!s\\))(?:.*\\)[;,]?)?$',
@@ -43,5 +43,5 @@ export function isSourceCode(block: TextBlock): boolean {
 
 /** Whether `block` could be the tab above a block of code, which names its language or its tool. */
 export function isCodeTab({ tag, text, containers }: TextBlock): boolean {
-  return tag === 'p' && containers.length === 0 && TAB_PATTERN.test(text);
+  return tag === 'p' && containers.length === 0 && !text.includes(' ') && TAB_PATTERN.test(text);
 }

@@ -9,14 +9,21 @@ const MIN_STATEMENT_LENGTH = 30;
 /** "The table below lists the fares." */
 const DESCRIPTION_PATTERN =
   /^Th\w+ (?:\S+ ){0,2}(?:below|above) (?:shows|lists|compares|summari[sz]es|illustrates|includes|outlines|gives|provides|breaks down)\b/;
+const CAPTION_PATTERN = /^Pictured(?:[,:]| (?:above|below|here))/;
 /** A finding, which is worth hearing without its figure. */
-const FINDING_PATTERN = /\bthat\b|\d(?:%| percent)/;
+const FINDING_PATTERN = /\bthat\b|: |\d(?:%| percent)/;
 /** The number of words at the start of a pointer in which it names its content. */
 const SUBJECT_WORD_COUNT = 5;
 
 /** "You can download it here:" and its equivalents. */
-const LINK_POINTER_PATTERN =
-  /\b(?:available|buy|check|download|find|found|get|grab|listen(?= to| here)|order|read|register|see|sign up|try|view|watch|finde[nst]*|gibt es|lesen|sehen)\b[^:]{0,60} (?:here|hier):$|\blinks?\b[^:]{0,40}:$/i;
+const LINK_POINTER_PATTERN = new RegExp(
+  [
+    '(?:^|you can (?:also )?|please )(?:buy|check|download|find|get|grab|listen|order|read|register|see|sign up|try|view|watch)\\b[^:]{0,60} here:$',
+    '\\b(?:available|found|finde[nst]*|gibt es|lesen sie|sehen sie)\\b[^:]{0,60} (?:here|hier):$',
+    '\\b(?:this|these|following|some|few) links?\\b[^:]{0,40}:$',
+  ].join('|'),
+  'i',
+);
 /** A lead-in that promises one exhibit, as opposed to a series of points. */
 const EXHIBIT_PATTERN =
   /\b(?:like (?:this|so)|this (?:command|code|snippet|script)|here it is|here['’]s the (?:\w+ )?(?:code|output|result)|the following (?:command|code|line|snippet)s?|(?:add|paste|run) the following[^:]{0,60}|it out(?: below)?):$/i;
@@ -30,19 +37,21 @@ const POINTER_CLAUSE_PATTERN =
 /** Whether `sentence` does nothing but present a picture, a player or a table. */
 export function isMediaPointer(sentence: string, language: string): boolean {
   if (sentence.length > MAX_POINTER_LENGTH) return false;
-  if (sentence.startsWith('Pictured')) return true;
+  if (CAPTION_PATTERN.test(sentence)) return true;
   const hasColon = sentence.endsWith(':');
-  if (isDirective(sentence, language)) {
-    const reference = findReference(sentence, language);
-    // "Check out the trailer:", but not "Here are some tips for better photos:"
-    const namesObject =
-      (hasColon || isAnnouncement(sentence, language)) &&
-      isMediaKind(findNamedKind(sentence.split(' ', SUBJECT_WORD_COUNT).join(' '), language));
-    return (namesObject || isMediaKind(reference?.kind)) && !FINDING_PATTERN.test(sentence);
-  }
-  if (!hasColon && !DESCRIPTION_PATTERN.test(sentence)) return false;
+  const startsWithDirective = isDirective(sentence, language);
+  if (!startsWithDirective && !hasColon && !DESCRIPTION_PATTERN.test(sentence)) return false;
+  if (FINDING_PATTERN.test(sentence)) return false;
+
   const subject = sentence.split(' ', SUBJECT_WORD_COUNT).join(' ');
-  return isMediaKind(findReference(subject, language)?.kind) && !FINDING_PATTERN.test(sentence);
+  // The word after the subject shows whether its last noun is part of a compound.
+  const namesMedia = [subject, sentence].every((text) =>
+    isMediaKind(findNamedKind(text, language)),
+  );
+  if (!startsWithDirective) return namesMedia && findReference(subject, language) !== null;
+  if (namesMedia && (hasColon || isAnnouncement(sentence, language))) return true;
+  const reference = findReference(sentence, language);
+  return isMediaKind(reference?.kind) && (hasColon || reference?.direction !== undefined);
 }
 
 /** Code can also be written as the next paragraph. */

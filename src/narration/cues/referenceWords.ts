@@ -5,6 +5,8 @@ export type ReferentKind = (typeof REFERENT_KINDS)[number];
 
 /** Each value is the source of a pattern for whole words in lower case. */
 export interface ReferenceWords extends Record<ReferentKind, string> {
+  /** What may follow a noun, in a language whose compounds have spaces: "video game". */
+  followers?: string;
   /** Before a noun, these make it a part of the page: "this chart". */
   determiners: string;
   /** Before or after a noun: "the chart above". */
@@ -23,12 +25,13 @@ export interface ReferenceWords extends Record<ReferentKind, string> {
 // prettier-ignore
 export const REFERENCE_WORDS: Record<string, ReferenceWords> = {
   en: {
-    image: '(?:image|picture|pic|photo|photograph|screenshot|screen ?grab|shot|snapshot|close-up|illustration|drawing|painting|sketch|rendering|mock-?up|animation|gif|meme|cartoon|comic|map|slide|slideshow|gallery|collage|diagram|schematic|flowchart|exhibit)s?|figure|figures(?= \\d)',
+    image: '(?:image|(?<!big |bigger |full |whole )picture|pic|photo|photograph|screenshot|screen ?grab|(?<=this |these |a )shot|snapshot|close-up|illustration|drawing|painting|sketch|rendering|mock-?up|animation|gif|meme|cartoon|comic|map|slide|slideshow|gallery|collage|diagram|schematic|flowchart|exhibit)s?|figure|figures(?= \\d)',
     chart: '(?:chart|graph|graphic|infographic|plot|histogram|visuali[sz]ation)s?',
     table: 'tables?|matrix|spreadsheet',
     video: '(?:video|clip|trailer|screencast|livestream|player(?= above| below)|vlog)s?',
     audio: 'recordings?|playlists?',
     code: 'code|snippets?|listing',
+    followers: 'above|below|here|about|and|as|at|by|for|from|in|of|on|or|that|to|where|which|with|i|we|you|is|are|was|were|has|have|can|should|will|also|\\w{3,}ed|taken|(?:show|compar|demonstrat|depict|explain|giv|highlight|illustrat|list|look|outlin|provid|showcas|summari[sz])(?:e?s?|n|ing)|breaks',
     determiners: "this|these|following|next|accompanying|attached|today's|watch (?:my|our|the)|here(?:'s| is| are)(?: an?| the| my| our| some| another)?",
     above: 'above|previous|preceding',
     below: 'below',

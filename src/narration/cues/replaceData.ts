@@ -15,6 +15,7 @@ import { isCodeTab, isSourceCode } from './isSourceCode';
 /** A short command, or the signature that heads an entry of a manual, is said in a few words. */
 const MAX_SPOKEN_CODE_LENGTH = 40;
 const MAX_ROW_LENGTH = 160;
+const MIN_TABLE_ROW_COUNT = 3;
 const MIN_INLINE_LINK_COUNT = 20;
 /** At least twelve numbers, with no word among them. */
 const NUMBER_ROW_PATTERN = /^(?:\d[\d.,]*[^A-Za-zÀ-\uffff\d.,]+){11}[^A-Za-zÀ-\uffff]*$/;
@@ -54,7 +55,7 @@ export function replaceData(
   }
   for (const run of listRuns(paragraphs, ({ block }) => isTableRow(block.text))) {
     const rows = listLines(run);
-    if (rows.length > 1) replaceRun(run, createTable(rows, 'table'));
+    if (rows.length >= MIN_TABLE_ROW_COUNT) replaceRun(run, createTable(rows, 'table'));
   }
   const storyLength = measureLength(paragraphs);
   for (const run of listRuns(paragraphs, (item) => isSpoken(item) && hasRows(item.block))) {

@@ -9,6 +9,8 @@ const MAX_NAME_COUNT = 10;
 const MAX_NAME_WORD_COUNT = 5;
 /** A shorter lead-in is the label of a menu, such as "On this page:". */
 const MIN_LEAD_IN_WORD_COUNT = 8;
+/** A label such as "Region:", whose value is a link. */
+const MAX_FIELD_WORD_COUNT = 2;
 const PROMISE_PATTERN = /:$|\bthe following\b/;
 const NAVIGATION_PATTERN = /\b(?:click|jump|skip|links?|cover|this (?:article|guide|page|post))\b/i;
 
@@ -21,7 +23,7 @@ function isLinkedName(block: Block): block is TextBlock {
   );
 }
 
-/** Adds the omitted lists of linked names that complete a sentence of the author's. */
+/** Adds the omitted links whose names complete a sentence or a label of the author's. */
 export function restorePromisedLinks(
   paragraphs: SpokenParagraph[],
   blocks: Block[],
@@ -30,32 +32,35 @@ export function restorePromisedLinks(
   return paragraphs.flatMap((paragraph, index) => {
     const startIndex = paragraph.blockIndex + 1;
     const next = paragraphs[index + 1];
-    const items = takeWhile(
-      blocks.slice(startIndex, next?.blockIndex),
-      (block) => block.type === 'text' && isInList(block),
-    );
-    if (items.length < 2 || items.length > MAX_NAME_COUNT || !items.every(isLinkedName)) {
-      return paragraph;
-    }
+    if (next?.blockIndex === startIndex) return paragraph;
+    const links = listPromisedLinks(paragraph, blocks.slice(startIndex, next?.blockIndex));
     // The headings that follow a table of contents say the same.
-    const isRepeated = items.some(({ text }) => next?.block.text.endsWith(text));
-    if (isRepeated || !promisesList(paragraph)) return paragraph;
-    const names = items.map((block, itemIndex) => {
-      const blockIndex = startIndex + itemIndex;
+    if (links.some(({ text }) => next?.block.text.endsWith(text))) return paragraph;
+    const names = links.map((block, linkIndex) => {
+      const blockIndex = startIndex + linkIndex;
       return { block, blockIndex, sentences: listSentences(block, { blockIndex, language }) };
     });
     return [paragraph, ...names.filter(({ sentences }) => sentences.length > 0)];
   });
 }
 
-function promisesList({ block, sentences }: SpokenParagraph): boolean {
+function listPromisedLinks(
+  { block, sentences }: SpokenParagraph,
+  skippedBlocks: Block[],
+): TextBlock[] {
   const last = sentences.at(-1);
-  return (
-    block.tag === 'p' &&
-    last?.endOffset === block.text.length &&
-    PROMISE_PATTERN.test(last.text) &&
-    countWords(last.text) >= MIN_LEAD_IN_WORD_COUNT &&
-    !NAVIGATION_PATTERN.test(last.text) &&
-    !FURTHER_READING_PATTERN.test(last.text)
-  );
+  if (block.tag !== 'p' || last?.endOffset !== block.text.length) return [];
+  const { text } = last;
+  if (!PROMISE_PATTERN.test(text)) return [];
+  if (NAVIGATION_PATTERN.test(text) || FURTHER_READING_PATTERN.test(text)) return [];
+
+  const wordCount = countWords(text);
+  if (wordCount <= MAX_FIELD_WORD_COUNT && skippedBlocks.length === 1) {
+    return skippedBlocks.filter(isLinkedName);
+  }
+  const items = takeWhile(skippedBlocks, (other) => other.type === 'text' && isInList(other));
+  const isShortList = items.length > 1 && items.length <= MAX_NAME_COUNT;
+  return wordCount >= MIN_LEAD_IN_WORD_COUNT && isShortList && items.every(isLinkedName)
+    ? items
+    : [];
 }

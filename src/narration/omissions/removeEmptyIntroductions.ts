@@ -1,6 +1,6 @@
 import type { Block } from '../../articles/blocks';
 import { describeOutline, isEmptyHeading } from '../cues/isEmptyHeading';
-import { hasCue } from '../describeSkippedBlocks';
+import { listContentKinds } from '../describeSkippedBlocks';
 import { isHeading, type SpokenParagraph } from './paragraphs';
 import { removeEmptyLeadIn } from './removeEmptyLeadIn';
 
@@ -13,6 +13,8 @@ interface Story {
 
 /** The number of paragraphs after a heading in which its subject is expected. */
 const SECTION_OPENING_COUNT = 4;
+/** Keeps the pass linear where each removal lengthens the gap after the paragraph before it. */
+const MAX_SKIPPED_BLOCK_COUNT = 20;
 
 /** Removes the headings and lead-ins that would be followed by neither their content nor a cue. */
 export function removeEmptyIntroductions(
@@ -26,14 +28,17 @@ export function removeEmptyIntroductions(
   for (const [index, paragraph] of [...paragraphs.entries()].reverse()) {
     if (paragraph === headings.at(-1)) headings.pop();
     const next = remaining.at(-1);
+    const startIndex = paragraph.blockIndex + 1;
     const skippedBlocks = blocks
-      .slice(paragraph.blockIndex + 1, next?.blockIndex)
+      .slice(
+        startIndex,
+        Math.min(next?.blockIndex ?? Infinity, startIndex + MAX_SKIPPED_BLOCK_COUNT),
+      )
       .filter(({ type }) => type !== 'divider');
     const previous = paragraphs[index - 1];
     const context = {
       skippedBlocks,
-      hasMutedContent:
-        !skippedBlocks.some(isAudible) && skippedBlocks.some((block) => hasCue(block, true)),
+      hasMutedContent: isMuted(skippedBlocks, isAudible),
       next: next?.block,
       followingParagraphs: remaining.slice(-SECTION_OPENING_COUNT),
       followsProse: previous !== undefined && !isHeading(previous.block),
@@ -45,4 +50,11 @@ export function removeEmptyIntroductions(
     if (sentences.length > 0) remaining.push({ ...paragraph, sentences });
   }
   return remaining.length > 0 ? remaining.reverse() : paragraphs;
+}
+
+/** Whether `blocks` are content of which the listener hears nothing. "Several links." says nothing. */
+function isMuted(blocks: Block[], isAudible: Story['isAudible']): boolean {
+  const kinds = blocks.flatMap(listContentKinds);
+  const areLinks = kinds.length > 1 && kinds.every((kind) => kind === 'link');
+  return areLinks || (kinds.length > 0 && !blocks.some(isAudible));
 }

@@ -13,7 +13,7 @@ import { isContent, isInList, isLink, LEAD_IN_PATTERN, type SpokenParagraph } fr
 export interface ParagraphContext {
   /** The blocks between the paragraph and `next`, without dividers. */
   skippedBlocks: Block[];
-  /** Whether `skippedBlocks` could have a cue, had the listener not switched cues off. */
+  /** Whether `skippedBlocks` are content that gets no cue: several links, or any if cues are off. */
   hasMutedContent: boolean;
   /** The next block that is spoken. */
   next: TextBlock | undefined;
@@ -31,14 +31,14 @@ const MAX_LEAD_IN_LENGTH = 120;
 const MIN_STATEMENT_WORD_COUNT = 6;
 /** A word after which a sentence needs its object, or a clause that presents one. */
 const OPEN_ENDING_PATTERN =
-  /\b(?:is|are|was|be|as|by|like|to|with|using|use|run|type|try|get|see|add|call|includ\w+|example|this|these|sa(?:id|ys)|wr[io]tes?|posted|tweeted|added|replied)\.$|\bhere(?:['’]s| is| are) /;
+  /\b(?:is|are|was|be|as|by|like|to|with|using|use|run|type|try|get|see|add|call|includ\w+|example|this|these|sa(?:id|ys)|wr[io]tes?|posted|tweeted|added|replied)\.$|\b(?:here(?:['’]s| is| are)|these) /;
 /** A sentence without a colon that only sends the reader to what follows it. */
 const POINTER_PATTERN =
   /(?:^(?:find|read|see|view)|\b(?:check (?:\w+ )?out|take a look|click|links?|button|form|list|resources|table|chart|map|gallery|photos?|videos?|trailer))\b[^,]{0,50} below(?: (?:to|for) [^,]{1,30})?\W{0,3}$/i;
 const PLAYER_POINTER_PATTERN = /^(?:you can )?(?:watch|listen|hear|stream)\b[^,]{0,80} below\W?$/i;
 const LIST_POINTER_PATTERN = /^(?:(?:here|below) are|check out)\b[^:]*:?$/i;
 /** Before the first heading, a lead-in with one of these words is for a table of contents. */
-const CONTENTS_PATTERN = /\b(?:cover(?:ing|ed)?|jump|skip|topics|übersicht)\b/i;
+const CONTENTS_PATTERN = /\b(?:cover(?:ing|ed)?|jump|skip|topics)\b|übersicht/i;
 
 /** Returns the sentences of a paragraph, without a last one that introduces unspoken content. */
 export function removeEmptyLeadIn(

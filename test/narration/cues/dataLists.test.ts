@@ -51,8 +51,8 @@ test('names a list of data with its length', () => {
 
 test.each([
   ['scores', buildRows(4, (name, index) => `${name}</p><p>${index}.5/5`)],
-  ['standings', ['Ayr 12 9 2 29', 'Oban 12 8 2 26']],
-  ['bordered cells', ['| Port | Fare |', '| Ayr | $5 |']],
+  ['standings', ['Ayr 12 9 2 29', 'Oban 12 8 2 26', 'Wick 12 4 2 14']],
+  ['bordered cells', ['| Port | Fare |', '| Ayr | $5 |', '| Oban | $9 |']],
   ['numbers', ['1: 4% 2: 5% 3: 11% 4: 13% 5: 14% 6: 15% 7: 20%']],
 ])('names a grid of %s as a table', (_name, texts) => {
   expect(listMiddleTexts(buildElements('p', texts))).toEqual(['A table.']);

@@ -53,6 +53,15 @@ describe('a pointer', () => {
 
   test.each([
     'As you can see, I was wrong.',
+    'They opened an inquiry, as this video shows the mate asleep.',
+    'The film won twice (as Best Picture) that year.',
+    'Here is the problem with this chart: it starts at ninety.',
+    'Watch the video and you will notice the mate asleep.',
+    'Pictured as a hero for decades, he died in disgrace.',
+    'This video game has one flaw:',
+    'Here is the big picture:',
+    'The link between the two is clear:',
+    'We can see the pattern here:',
     'As this table is heavy, two of us carried it.',
     'The chart below shows that fares have doubled.',
   ])('is not found in %j', (text) => {

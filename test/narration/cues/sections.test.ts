@@ -53,3 +53,17 @@ test('omits a question that has no answer', () => {
 
   expect(listMiddleTexts(html)).toEqual([...prose, 'Is it fast?']);
 });
+
+test('ends a statement with a full stop instead of naming the links after it', () => {
+  const links = buildElements('p', ['https://shop.test/a', 'https://shop.test/b']);
+
+  expect(listMiddleTexts(`<p>A rope with knots is easier to grip:</p>${links}`)).toEqual([
+    'A rope with knots is easier to grip.',
+  ]);
+});
+
+test('reads the link that is the value of a label', () => {
+  const html = '<p>Region:</p><p><a href="/isles">Western Isles</a></p><h2>Tugs</h2>';
+
+  expect(listMiddleTexts(html)).toEqual(['Region:', 'Western Isles', 'Tugs']);
+});
