@@ -1,13 +1,14 @@
 import type { CoreServices } from '../core/createCoreServices';
 import type { Database } from '../database/createDatabase';
-import { deleteFeeds, getFeed, updateFeeds } from '../database/repositories/feedRepository';
+import {
+  deleteFeeds,
+  getFeed,
+  NO_CHANGE_DETECTION,
+  updateFeeds,
+} from '../database/repositories/feedRepository';
 import { findShowByAlias, listUnusedShowIds } from '../database/repositories/showRepository';
 import type { FeedService } from '../feeds/createFeedService';
-import {
-  type FetchDependencies,
-  type FetchedFeed,
-  NO_CHANGE_DETECTION,
-} from '../feeds/fetching/fetchFeed';
+import type { FetchDependencies, FetchedFeed } from '../feeds/fetching/fetchFeed';
 import { refreshFeed } from '../feeds/refreshFeeds';
 import { findStoredFeed, findSubscribedFeed } from '../feeds/storing/findFeed';
 import { addSubscription } from '../feeds/storing/storeFeed';

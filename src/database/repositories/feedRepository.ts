@@ -23,12 +23,7 @@ import { articles, episodes, feeds } from '../schema';
 export type NewFeed = Omit<typeof feeds.$inferInsert, 'id'>;
 
 /** Makes the next refresh download and parse a feed, whether or not it has changed. */
-export const UNFETCHED_STATE = {
-  lastFetched: null,
-  etag: null,
-  lastModified: null,
-  contentHash: null,
-};
+export const NO_CHANGE_DETECTION = { etag: null, lastModified: null, contentHash: null };
 
 const TITLE_ORDER = sql`${feeds.title} collate nocase`;
 
@@ -80,7 +75,12 @@ export function deleteFeeds(database: Database, ids: number[]): Promise<void> {
     await transaction
       .delete(episodes)
       .where(and(isAnyOf(episodes.feedId, ids), not(isInQueue('episode', episodes.id))));
-    await updateFeeds(transaction, ids, { ...UNFETCHED_STATE, subscribed: false, folderId: null });
+    await updateFeeds(transaction, ids, {
+      ...NO_CHANGE_DETECTION,
+      lastFetched: null,
+      subscribed: false,
+      folderId: null,
+    });
     await transaction
       .delete(feeds)
       .where(

@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { CoreServices } from '../../core/createCoreServices';
+import { NO_CHANGE_DETECTION } from '../../database/repositories/feedRepository';
 import { getUrlKey } from '../../utils/urlKeys';
 import { inheritLogin, losesLogin } from '../../utils/urlLogins';
 import { FeedError, rethrowUnlessFeedError } from '../feedError';
@@ -14,9 +15,6 @@ export interface FetchedFeed extends ParsedFeed, Validators {
 }
 
 export type FetchDependencies = Pick<CoreServices, 'httpClient' | 'yieldToEventLoop'>;
-
-/** Makes the next refresh parse a feed again, even if it has not changed. */
-export const NO_CHANGE_DETECTION = { etag: null, lastModified: null, contentHash: null };
 
 /** Returns the feed at a show's `itunes:new-feed-url` instead, once that one works. */
 export async function parseDownload(

@@ -1,7 +1,7 @@
 import type { Database } from '../../database/createDatabase';
 import {
   type NewFeed,
-  UNFETCHED_STATE,
+  NO_CHANGE_DETECTION,
   updateFeeds,
   upsertFeed,
 } from '../../database/repositories/feedRepository';
@@ -56,7 +56,7 @@ export function addPendingSubscription(
   feed: Pick<NewFeed, 'url' | 'title' | 'folderId'>,
   error: FeedError,
 ): Promise<Feed | null> {
-  const fetchState = { ...UNFETCHED_STATE, ...getFailureState(error) };
+  const fetchState = { ...NO_CHANGE_DETECTION, ...getFailureState(error), lastFetched: null };
   return database.transaction((transaction) =>
     storeSubscription(transaction, { ...feed, ...fetchState, kind: 'rss' }),
   );

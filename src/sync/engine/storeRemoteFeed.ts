@@ -1,7 +1,7 @@
 import type { Database } from '../../database/createDatabase';
 import { deleteDownloadedItems } from '../../database/repositories/downloadedItemRepository';
 import {
-  UNFETCHED_STATE,
+  NO_CHANGE_DETECTION,
   updateFeeds,
   upsertFeed,
 } from '../../database/repositories/feedRepository';
@@ -57,7 +57,12 @@ export async function storeRemoteFeed(
 async function changeUrl(database: Database, feed: Feed, url: string): Promise<boolean> {
   const storedFeed = await findStoredFeed(database, url);
   if (storedFeed && (storedFeed.id !== feed.id || losesLogin(url, feed.url))) return false;
-  await updateFeeds(database, [feed.id], { ...UNFETCHED_STATE, ...NO_FAILURE, url });
+  await updateFeeds(database, [feed.id], {
+    ...NO_CHANGE_DETECTION,
+    ...NO_FAILURE,
+    lastFetched: null,
+    url,
+  });
   return true;
 }
 
