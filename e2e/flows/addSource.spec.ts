@@ -1,8 +1,9 @@
+import { noop } from 'es-toolkit/function';
 import { addresses } from '../support/addresses';
 import { chooseFile, HARBOR_POST_URL, openAddSource, submitAddress } from '../support/addSource';
 import { expect, test } from '../support/fixtures';
 import { getArticleRow, TITLES } from '../support/library';
-import { chooseMenuItem, openTab, pressButton } from '../support/navigation';
+import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navigation';
 import { openFeedSettings } from '../support/pro';
 
 test('lists a feed added by URL in Sources, and its articles in Home', async ({ page }) => {
@@ -73,6 +74,26 @@ test('imports nine feeds and reports one error', async ({ page }) => {
   await pressButton(page, 'Import');
 
   await expect(page.getByText('9 added, 0 skipped, 1 error')).toBeVisible();
+});
+
+test('reports an interrupted import in Home once it has finished', async ({ page }) => {
+  await openAddSource(page, 'OPML');
+  await chooseFile(page, '/opml/one-invalid.opml');
+  await page.route('**/proxy?*', noop, { times: 1 });
+  await pressButton(page, 'Import');
+  await page.getByText('8 of 9').waitFor();
+
+  await page.reload();
+
+  await expect(page.getByText('Import finished · couldn’t add Broken Gazette')).toBeVisible();
+});
+
+test('dismisses the report of an interrupted import', async ({ page }) => {
+  await launchApp(page, { settings: { resumedImportReport: { failedTitles: [] } } });
+
+  await page.getByText('Dismiss').click();
+
+  await expect(page.getByText('Import finished')).toBeHidden();
 });
 
 test('refuses a file that is not OPML', async ({ page }) => {

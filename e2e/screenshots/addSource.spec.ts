@@ -9,7 +9,7 @@ import {
 } from '../support/addSource';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { openTab, pressButton } from '../support/navigation';
+import { launchApp, openTab, pressButton } from '../support/navigation';
 
 const PROXY_PATTERN = '**/proxy?*';
 
@@ -120,4 +120,10 @@ test('Add Source: OPML', async ({ page }) => {
   await pressButton(page, 'Import');
   await page.getByText('Not added').waitFor();
   await captureScreen(page, 'opml-report');
+});
+
+test('the report of a resumed import', async ({ page }) => {
+  const resumedImportReport = { failedTitles: ['Quay News', 'The Lighthouse Letter'] };
+  await launchApp(page, { scenario: 'sample', settings: { resumedImportReport } });
+  await captureScreen(page, 'home-import-report');
 });

@@ -50,13 +50,7 @@ export interface FeedService extends OpmlImporter {
 type Dependencies = FetchDependencies &
   Pick<
     CoreServices,
-    | 'appLifecycle'
-    | 'database'
-    | 'networkMonitor'
-    | 'settingsStore'
-    | 'fileStore'
-    | 'fileExchange'
-    | 'notices'
+    'appLifecycle' | 'database' | 'networkMonitor' | 'settingsStore' | 'fileStore' | 'fileExchange'
   >;
 
 export function createFeedService(dependencies: Dependencies): FeedService {

@@ -23,6 +23,13 @@ const minuteOfDaySchema = z
 
 export const settingsSchema = z.object({
   hasCompletedOnboarding: markDeviceOnly(z.boolean().catch(false)),
+  /** The result of a resumed OPML import, until the user dismisses it. */
+  resumedImportReport: markDeviceOnly(
+    z
+      .object({ failedTitles: z.array(z.string()) })
+      .nullable()
+      .catch(null),
+  ),
   theme: z.enum(['system', 'light', 'dark', 'amoled']).catch('system'),
   textSize: createRangeSchema(TEXT_SIZE_RANGE),
   typeface: z.enum(['serif', 'sans', 'system']).catch('serif'),

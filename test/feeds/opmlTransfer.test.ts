@@ -56,16 +56,18 @@ test('the refresh after a restart completes an interrupted import', async () => 
   expect(await fixture.listArticles()).toMatchObject([{ title: 'Ferry' }]);
 });
 
-test('a resumed import names the feeds that it could not add', async () => {
+test('the report of an import that was resumed in the background survives a restart', async () => {
   const fixture = await createInterruptedImport();
   fixture.httpServer.setRoute(FEED_URL, { status: 404 });
-  const { library, shownNotices } = await restartTestApp(fixture);
-
+  fixture.appLifecycle.setState({ isForeground: false });
+  const { library } = await restartTestApp(fixture);
   await library.refreshLibrary();
 
-  expect(shownNotices).toMatchObject([
-    { message: `Import finished. Couldn’t add ${new URL(FEED_URL).host}` },
-  ]);
+  const { settingsStore } = await restartTestApp(fixture);
+
+  expect(settingsStore.getState().resumedImportReport).toEqual({
+    failedTitles: [new URL(FEED_URL).host],
+  });
 });
 
 test('a restart does not repeat a completed import', async () => {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { useIsOnline } from '../../queries/useIsOnline';
 import { useStyles } from './HomeScreen.styles';
+import { ImportBanner } from './ImportBanner';
 import { RefreshFailureBanners } from './RefreshFailureBanners';
 import { SignInBanner } from './SignInBanner';
 
@@ -21,6 +22,7 @@ export function HomeBanners({ onRetry }: { onRetry: () => void }): ReactNode {
         />
       )}
       <SignInBanner />
+      <ImportBanner />
       {isOnline && <RefreshFailureBanners />}
       {/* Adds the gap below the last banner, and none when there is no banner. */}
       <View />
