@@ -1,8 +1,9 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { Database } from '../database/createDatabase';
 import { listAccounts, updateAccount } from '../database/repositories/syncAccountRepository';
+import { runWithoutIndexes } from '../database/runWithoutIndexes';
 import { runWithRollbackJournal } from '../database/runWithRollbackJournal';
-import { pendingRestores } from '../database/schema';
+import { articles, episodes, pendingRestores } from '../database/schema';
 import { rebuildSearchIndex } from '../database/searchIndex';
 import { buildSecretRef } from '../sync/credentials';
 import { runWithAttachedBackup } from './attachedBackup';
@@ -31,10 +32,12 @@ export function replaceLibrary(
       idOffset,
     );
     await transaction.insert(pendingRestores).values({ preferenceChanges, secretRefs });
-    await rebuildSearchIndex(transaction, async () => {
-      await deleteLibrary(transaction);
-      await copyBackupRows(transaction, manifest, { idOffset, onProgress });
-    });
+    await rebuildSearchIndex(transaction, () =>
+      runWithoutIndexes(transaction, [articles, episodes], async () => {
+        await deleteLibrary(transaction);
+        await copyBackupRows(transaction, manifest, { idOffset, onProgress });
+      }),
+    );
     await restoreIdSequences(transaction, idOffset);
     await signOutAccounts(transaction);
   }

@@ -56,6 +56,7 @@ test.each([
   ['a rowid out of range', editFile('UPDATE summaries SET rowid = 9999'), DAMAGED],
   ['search text of no article', editFile('UPDATE search_text SET article_id = rowid + 9'), DAMAGED],
   ['an article of no feed', editFile('UPDATE articles SET feed_id = 99'), DAMAGED],
+  ['a repeated guid', editFile("UPDATE articles SET guid = 'repeated'"), DAMAGED],
 ])('refuses %s and keeps the library', async (_description, damageFile, expectedMessage) => {
   const { filePath } = await createValidBackup();
   const target = await createDeviceWithArticle('Night trains');

@@ -41,6 +41,19 @@ test('writes no secret, entitlement or server address', async () => {
   expect(content).not.toMatch(/stored-password|forever|private\.test/);
 });
 
+test('keeps every index of the schema', async () => {
+  const device = await createDeviceWithArticle('Night trains');
+  const listIndexes = () =>
+    device.database.values(
+      `select name, sql from sqlite_schema where type = 'index' order by name`,
+    );
+  const expectedIndexes = await listIndexes();
+
+  await device.restoreBackup(await device.exportBackup());
+
+  expect(await listIndexes()).toEqual(expectedIndexes);
+});
+
 test('replaces the search index', async () => {
   const source = await createDeviceWithArticle('Night trains');
   const target = await createDeviceWithArticle('Night buses');
