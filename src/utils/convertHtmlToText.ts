@@ -29,7 +29,9 @@ export function convertHtmlToText(html: string): string {
   const text = html.replace(MARKUP_PATTERN, (_markup, _nonTextTagName, tagName?: string) =>
     tagName && !INLINE_TAGS.has(tagName.toLowerCase()) ? ' ' : '',
   );
+  // On Hermes, one pattern with both alternatives takes twice as long as these two.
   return decodeHTML(text)
-    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .replace(/[^\S ]/g, ' ')
+    .replace(/ {2,}/g, ' ')
     .trim();
 }

@@ -3,13 +3,19 @@ export const UNSPACED_CHARACTER_PATTERN = /[\u3040-\u30ff\u3400-\u9fff\uf900-\uf
 
 const UNSPACED_CHARACTERS_PER_WORD = 2;
 
+/** Allocating a match takes longer than scanning a word, so most words are matched in groups. */
+const WORDS_PER_GROUP = 16;
+const WORD_GROUP_PATTERN = new RegExp(String.raw`(?:\s*\S+\s){${WORDS_PER_GROUP}}`, 'gy');
+
 export function countWords(text: string): number {
   const spacedText = text.replace(UNSPACED_CHARACTER_PATTERN, '');
   const unspacedCharacterCount = text.length - spacedText.length;
-  // Splitting at a string takes two thirds of the time of a regex match for each word.
-  const spacedWordCount = spacedText
-    .replace(/[^\S ]/g, ' ')
-    .split(' ')
-    .filter(Boolean).length;
-  return spacedWordCount + Math.ceil(unspacedCharacterCount / UNSPACED_CHARACTERS_PER_WORD);
+  const unspacedWordCount = Math.ceil(unspacedCharacterCount / UNSPACED_CHARACTERS_PER_WORD);
+  return countSpacedWords(spacedText) + unspacedWordCount;
+}
+
+function countSpacedWords(text: string): number {
+  const groups = text.match(WORD_GROUP_PATTERN) ?? [];
+  const remainingWords = text.slice(groups.join('').length).match(/\S+/g) ?? [];
+  return groups.length * WORDS_PER_GROUP + remainingWords.length;
 }

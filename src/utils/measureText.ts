@@ -15,6 +15,8 @@ const WEIGHTED_CLASSES = [
   { name: 'Hangul', pattern: /[\uac00-\ud7a3]+/g, weight: 3 },
   { name: 'kana', pattern: /[\u3040-\u30ff]+/g, weight: 2 },
 ];
+/** A superset of `WEIGHTED_CLASSES`, so that a whole text is scanned only once. */
+const WEIGHTED_RUN_PATTERN = /[\d\u3040-\ufaff]+/g;
 const SENTENCE_END_PATTERN = /[.!?؟।]["'”’“»)]?\s(?![a-z\d])|[。！？](?!$)/g;
 const PARAGRAPH_START_PATTERN = /<(?:p|li|h[1-6])[\s>]/gi;
 
@@ -23,9 +25,10 @@ const PARAGRAPH_START_PATTERN = /<(?:p|li|h[1-6])[\s>]/gi;
  * nearly constant rate, whereas the length of a word depends on the language and the author.
  */
 export function countSpokenCharacters(text: string): number {
+  const weightedText = text.match(WEIGHTED_RUN_PATTERN)?.join('') ?? '';
   const extraCount = sumBy(
     WEIGHTED_CLASSES,
-    ({ pattern, weight }) => (text.match(pattern)?.join('').length ?? 0) * (weight - 1),
+    ({ pattern, weight }) => (weightedText.match(pattern)?.join('').length ?? 0) * (weight - 1),
   );
   return text.length + extraCount;
 }
