@@ -1,4 +1,5 @@
 import { parseFeedAsync } from '../../src/feeds/parseFeed';
+import { splitXml } from '../../src/feeds/parsing/splitXml';
 import {
   buildArticleItem,
   buildEpisodeItem,
@@ -54,6 +55,14 @@ test.each([
   ['another element', { channelElements: '<menu><item>Sport</item></menu>' }],
 ])('does not split a large feed at an item tag in %s', (_container, options) => {
   expect(parseTitles(buildLargeRss(options))).toEqual(TITLES);
+});
+
+test('puts more text in a batch if it is in CDATA sections', () => {
+  const content = TEXT.repeat(4);
+
+  const cdataBatches = splitXml(buildLargeRss({ content: `<![CDATA[${content}]]>` }));
+
+  expect(cdataBatches.length).toBeLessThan(splitXml(buildLargeRss({ content })).length / 2);
 });
 
 test('applies xml:base to the last batch', () => {

@@ -8,6 +8,9 @@ test.each([
   'Tue,\u00a005\u00a0Mar\u00a02024 20:00:00 +0530',
   'Tue, 05 Mar 2024 15:30:00 GMT+1',
   'Di, 05 März 2024 15:30:00 +01:00',
+  'Tue, 05 Mar 2024 20:00:00 IST',
+  'Tue, 05 Mar 2024 11:00:00 -0330',
+  'Wed, 06 Mar 2024 03:30:00 NZDT',
   'March 5th, 2024 2:30 PM',
   '2024-03-05T14:30:00.000Z',
   '2024-03-05T06:30:00-08:00',
@@ -21,9 +24,14 @@ test('reads a day with no time as midnight UTC', () => {
   expect(parseFeedDate('2024-03-05')).toEqual(new Date('2024-03-05T00:00:00Z'));
 });
 
-test.each(['', 'yesterday', '31 Feb 2024', '5 Xyz 2024', '05/03/2024'])(
-  'gives null for %j',
-  (text) => {
-    expect(parseFeedDate(text)).toBeNull();
-  },
-);
+test.each([
+  '',
+  'yesterday',
+  '31 Feb 2024',
+  '5 Xyz 2024',
+  '05/03/2024',
+  '2024-03-05 25:00',
+  '2024-03-05 14:60',
+])('gives null for %j', (text) => {
+  expect(parseFeedDate(text)).toBeNull();
+});

@@ -1,5 +1,6 @@
 const BYTES_PER_WORD = 4;
-const MULTIPLIER = 0x5bd1e995;
+/** Its product with a word is exact, so it needs no `Math.imul`, which would double the time. */
+const MULTIPLIER = 1_000_003;
 
 /**
  * A non-cryptographic hash that detects a changed download. It reads a word at a time because
@@ -8,12 +9,11 @@ const MULTIPLIER = 0x5bd1e995;
 export function hashBytes(bytes: Uint8Array): string {
   const words = new Int32Array(Math.ceil(bytes.length / BYTES_PER_WORD));
   new Uint8Array(words.buffer).set(bytes);
-  // In an interpreter, these two property lookups would take half of the loop's time.
-  const { imul } = Math;
+  // An interpreter would repeat this lookup in each iteration.
   const wordCount = words.length;
   let hash = 0;
   for (let index = 0; index < wordCount; index += 1) {
-    const product = imul(hash ^ (words[index] ?? 0), MULTIPLIER);
+    const product = ((hash ^ (words[index] ?? 0)) * MULTIPLIER) | 0;
     hash = product ^ (product >>> 15);
   }
   return `${bytes.length}:${hash}`;

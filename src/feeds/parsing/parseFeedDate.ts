@@ -1,5 +1,9 @@
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
+import {
+  millisecondsInSecond,
+  secondsInDay,
+  secondsInHour,
+  secondsInMinute,
+} from 'date-fns/constants';
 
 /** How each month's name starts in English, Dutch, French, German, Italian, Portuguese and Spanish. */
 // prettier-ignore
@@ -9,10 +13,10 @@ const MONTH_PATTERNS = [
 ];
 
 // prettier-ignore
-const ZONE_OFFSETS = new Map(Object.entries({
-  EST: '-05', EDT: '-04', CST: '-06', CDT: '-05', MST: '-07', MDT: '-06', PST: '-08', PDT: '-07',
-  BST: '+01', CET: '+01', CEST: '+02', EET: '+02', EEST: '+03', MSK: '+03', IST: '+0530',
-  JST: '+09', KST: '+09', AEST: '+10', AEDT: '+11', NZST: '+12', NZDT: '+13',
+const ZONE_OFFSET_HOURS = new Map(Object.entries({
+  EST: -5, EDT: -4, CST: -6, CDT: -5, MST: -7, MDT: -6, PST: -8, PDT: -7,
+  BST: 1, CET: 1, CEST: 2, EET: 2, EEST: 3, MSK: 3, IST: 5.5,
+  JST: 9, KST: 9, AEST: 10, AEDT: 11, NZST: 12, NZDT: 13,
 }));
 
 const DAY_PATTERNS = [
@@ -29,19 +33,22 @@ const MAX_DATE_LENGTH = 100;
  */
 export function parseFeedDate(text: string | undefined): Date | null {
   if (!text || text.length > MAX_DATE_LENGTH) return null;
-  const isoDay = readIsoDay(text);
-  if (!isoDay) return null;
-  const date = parseISO(`${isoDay}T${readIsoTime(text)}`);
-  return isValid(date) ? date : null;
+  const dayStart = readDayStart(text);
+  if (!dayStart) return null;
+  const timeSec = readUtcTimeSec(text);
+  return timeSec === null ? null : new Date(dayStart.getTime() + timeSec * millisecondsInSecond);
 }
 
-function readIsoDay(text: string): string | null {
+/** Returns midnight UTC, or null for a day that does not exist. */
+function readDayStart(text: string): Date | null {
   for (const pattern of DAY_PATTERNS) {
     const { year, month, day } = pattern.exec(text)?.groups ?? {};
     if (year && month && day) {
-      const monthNumber = Number(month) || findMonthNumber(month.toLowerCase());
+      const monthIndex = (Number(month) || findMonthNumber(month.toLowerCase())) - 1;
       const fullYear = year.padStart(4, Number(year) < 70 ? '20' : '19');
-      return `${fullYear}-${padNumber(monthNumber)}-${padNumber(day)}`;
+      const date = new Date(0);
+      date.setUTCFullYear(Number(fullYear), monthIndex, Number(day));
+      return date.getUTCMonth() === monthIndex ? date : null;
     }
   }
   return null;
@@ -51,20 +58,23 @@ function findMonthNumber(name: string): number {
   return MONTH_PATTERNS.findIndex((pattern) => pattern.test(name)) + 1;
 }
 
-function readIsoTime(text: string): string {
-  const [, hour = '0', minute = '00', second = '00', meridiem, zone = ''] =
+/** Returns the seconds since midnight UTC, or null for a time that does not exist. */
+function readUtcTimeSec(text: string): number | null {
+  const [, hour = '0', minute = '0', second = '0', meridiem, zone = ''] =
     TIME_PATTERN.exec(text) ?? [];
   const meridiemOffset = meridiem?.toLowerCase() === 'p' ? 12 : 0;
-  const hourOfDay = meridiem ? (Number(hour) % 12) + meridiemOffset : hour;
-  return `${padNumber(hourOfDay)}:${minute}:${second}${readIsoOffset(zone)}`;
+  const hourOfDay = meridiem ? (Number(hour) % 12) + meridiemOffset : Number(hour);
+  const localTimeSec = convertToSeconds(hourOfDay, Number(minute)) + Number(second);
+  const isValid = Number(minute) < 60 && Number(second) < 60 && localTimeSec <= secondsInDay;
+  return isValid ? localTimeSec - readOffsetSec(zone) : null;
 }
 
-function readIsoOffset(zone: string): string {
-  const [, sign, hours, minutes = '00'] = /([+-])(\d\d?):?(\d\d)?\b/.exec(zone) ?? [];
-  if (sign && hours) return `${sign}${padNumber(hours)}${minutes}`;
-  return ZONE_OFFSETS.get(zone.trim().toUpperCase()) ?? 'Z';
+function readOffsetSec(zone: string): number {
+  const [, sign, hours, minutes = '0'] = /([+-])(\d\d?):?(\d\d)?\b/.exec(zone) ?? [];
+  if (!sign) return convertToSeconds(ZONE_OFFSET_HOURS.get(zone.trim().toUpperCase()) ?? 0, 0);
+  return (sign === '-' ? -1 : 1) * convertToSeconds(Number(hours), Number(minutes));
 }
 
-function padNumber(value: number | string): string {
-  return String(value).padStart(2, '0');
+function convertToSeconds(hours: number, minutes: number): number {
+  return hours * secondsInHour + minutes * secondsInMinute;
 }
