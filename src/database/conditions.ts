@@ -1,8 +1,12 @@
-import { gt, lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { gt, lt, type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 /** Like Drizzle's `inArray`, but with one bound parameter, so `values` may have any length. */
-export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+export function isAnyOf(
+  column: SQLWrapper,
+  values: readonly (string | number)[] | Placeholder,
+): SQL {
+  const json = sql.param(values, { mapToDriverValue: JSON.stringify });
+  return sql`${column} in (select value from json_each(${json}))`;
 }
 
 /** 1 for the newest row of each feed, 2 for the one before it, and so on. */

@@ -14,11 +14,13 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import { isProtectedArticle } from '../articleExpressions';
+import { cachePreparedQuery } from '../cachePreparedQuery';
 import { isAnyOf } from '../conditions';
 import type { Database } from '../createDatabase';
 import type { Feed } from '../entities';
 import { isInQueue } from '../queueConditions';
 import { articles, episodes, feeds } from '../schema';
+import { selectRows } from '../selectRows';
 
 export type NewFeed = Omit<typeof feeds.$inferInsert, 'id'>;
 
@@ -36,16 +38,41 @@ export function listSubscribedFeeds(database: Database): Promise<Feed[]> {
     .orderBy(TITLE_ORDER);
 }
 
+const prepareFeedQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(feeds)
+    .where(eq(feeds.id, sql.placeholder('id')))
+    .prepare(),
+);
+
 export function getFeed(database: Database, id: number): Promise<Feed | undefined> {
-  return database.select().from(feeds).where(eq(feeds.id, id)).get();
+  return prepareFeedQuery(database).get({ id });
 }
+
+const prepareUrlSubstringQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(feeds)
+    .where(sql`instr(${feeds.url}, ${sql.placeholder('substring')}) > 0`)
+    .prepare(),
+);
 
 /** Includes unsubscribed feeds. */
 export function listFeedsByUrlSubstring(database: Database, substring: string): Promise<Feed[]> {
-  return database
-    .select()
-    .from(feeds)
-    .where(sql`instr(${feeds.url}, ${substring}) > 0`);
+  return prepareUrlSubstringQuery(database).all({ substring });
+}
+
+const prepareFeedInsertion = cachePreparedQuery((database) =>
+  database
+    .insert(feeds)
+    .select(selectRows(feeds, sql.placeholder('rows')))
+    .returning()
+    .prepare(),
+);
+
+export function insertFeed(database: Database, feed: NewFeed): Promise<Feed> {
+  return prepareFeedInsertion(database).get({ rows: [feed] });
 }
 
 /** Inserts `feed`, or updates and resubscribes the feed that has its URL. */

@@ -16,7 +16,7 @@ type LinkAdopter = (feedId: number, article: NewArticle) => Promise<Article | un
  */
 export async function createLinkAdopter(
   database: Database,
-  articles: NewArticle[],
+  articles: Pick<NewArticle, 'url'>[],
 ): Promise<LinkAdopter> {
   const urls = articles.flatMap(({ url }) => url ?? []);
   const links = await listManualArticleLinks(database, urls);

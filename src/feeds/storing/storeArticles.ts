@@ -37,12 +37,10 @@ export async function storeArticles(
 
   const unmatchedItems = items.filter((item) => !matches.has(item));
   const prunedGuids = await matchPrunedArticles(database, feed, unmatchedItems, getIdentity);
-  await releasePrunedArticles(database, feed.id, [...prunedGuids.values()]);
+  if (feed.prunedThrough) await releasePrunedArticles(database, feed.id, [...prunedGuids.values()]);
 
   const newItems = unmatchedItems.filter((item) => !prunedGuids.has(item));
-  for (const batch of splitIntoBatches(newItems)) {
-    await insertItems(database, feed, batch);
-  }
+  if (newItems.length > 0) await insertItems(database, feed, newItems);
   return newItems.length;
 }
 
@@ -78,15 +76,15 @@ async function insertItems(
   { id, prunedThrough }: Feed,
   items: IdentifiedItem[],
 ): Promise<void> {
-  const articles = items.map((item) => ({
-    ...buildArticle(item),
-    // The publisher may have listed a pruned article again after its record was released.
-    read: prunedThrough !== null && item.publishedAt <= prunedThrough,
-  }));
-  const adoptLink = await createLinkAdopter(database, articles);
-  const newArticles: NewArticle[] = [];
-  for (const article of articles) {
-    if (!(await adoptLink(id, article))) newArticles.push(article);
+  const adoptLink = await createLinkAdopter(database, items);
+  for (const batch of splitIntoBatches(items)) {
+    const newArticles: NewArticle[] = [];
+    for (const item of batch) {
+      // The publisher may have listed a pruned article again after its record was released.
+      const read = prunedThrough !== null && item.publishedAt <= prunedThrough;
+      const article = { ...buildArticle(item), read };
+      if (!(await adoptLink(id, article))) newArticles.push(article);
+    }
+    await insertArticles(database, id, newArticles);
   }
-  await insertArticles(database, id, newArticles);
 }

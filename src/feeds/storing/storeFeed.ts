@@ -1,5 +1,6 @@
 import type { Database } from '../../database/createDatabase';
 import {
+  insertFeed,
   type NewFeed,
   NO_CHANGE_DETECTION,
   updateFeeds,
@@ -65,7 +66,7 @@ export function addPendingSubscription(
 /** Reuses the row of any variant of the URL, so that its remaining articles are not duplicated. */
 async function storeSubscription(database: Database, newFeed: NewFeed): Promise<Feed | null> {
   const storedFeed = await findStoredFeed(database, newFeed.url);
-  if (!storedFeed) return upsertFeed(database, newFeed);
+  if (!storedFeed) return insertFeed(database, newFeed);
   const { id, subscribed, kind, title, folderId } = storedFeed;
   if (subscribed && !hasNewLogin(newFeed.url, storedFeed)) return null;
 

@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { and, desc, eq, ne, not, or, sql } from 'drizzle-orm';
 import { getHostAndPath, getUrlKey, normalizePageUrl } from '../../../utils/urlKeys';
+import { cachePreparedQuery } from '../../cachePreparedQuery';
 import { isAnyOf } from '../../conditions';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
@@ -11,31 +12,36 @@ type ListedItem = PrunedArticle & Pick<Article, 'publishedAt'>;
 
 export type KnownArticle = ListedItem & { id: number; html: string };
 
+const prepareKnownArticlesQuery = cachePreparedQuery((database) => {
+  const { id, guid, url, title, publishedAt } = articles;
+  const minute = sql`cast(${publishedAt} / ${millisecondsInMinute} as integer)`;
+  const hasCommonField = or(
+    isAnyOf(guid, sql.placeholder('guids')),
+    isAnyOf(url, sql.placeholder('urls')),
+    isAnyOf(title, sql.placeholder('titles')),
+    isAnyOf(minute, sql.placeholder('minutes')),
+  );
+  return database
+    .select({ id, guid, url, title, publishedAt, html: articleContents.excerptHtml })
+    .from(articles)
+    .innerJoin(articleContents, eq(articleContents.articleId, id))
+    .where(and(eq(articles.feedId, sql.placeholder('feedId')), hasCommonField))
+    .prepare();
+});
+
 /** Lists the feed's articles that have the guid, URL, title or minute of one of `items`. */
 export function listKnownArticles(
   database: Database,
   feedId: number,
   items: ListedItem[],
 ): Promise<KnownArticle[]> {
-  const { id, guid, url, title, publishedAt } = articles;
-  const guids = items.map((item) => item.guid);
-  const urls = items.flatMap((item) => item.url ?? []);
-  const titles = items.map((item) => item.title);
-  const minutes = items.map((item) =>
-    Math.trunc(item.publishedAt.getTime() / millisecondsInMinute),
-  );
-  const minute = sql`cast(${publishedAt} / ${millisecondsInMinute} as integer)`;
-  const hasCommonField = or(
-    isAnyOf(guid, guids),
-    isAnyOf(url, urls),
-    isAnyOf(title, titles),
-    isAnyOf(minute, minutes),
-  );
-  return database
-    .select({ id, guid, url, title, publishedAt, html: articleContents.excerptHtml })
-    .from(articles)
-    .innerJoin(articleContents, eq(articleContents.articleId, id))
-    .where(and(eq(articles.feedId, feedId), hasCommonField));
+  return prepareKnownArticlesQuery(database).all({
+    feedId,
+    guids: items.map((item) => item.guid),
+    urls: items.flatMap((item) => item.url ?? []),
+    titles: items.map((item) => item.title),
+    minutes: items.map((item) => Math.trunc(item.publishedAt.getTime() / millisecondsInMinute)),
+  });
 }
 
 /**
@@ -57,19 +63,24 @@ export async function findArticleIdByUrl(
   return findByKey(getUrlKey(url)) ?? findByKey(getUrlKey(normalizePageUrl(url)));
 }
 
+const prepareManualFeedQuery = cachePreparedQuery((database) =>
+  database.select({ id: feeds.id }).from(feeds).where(eq(feeds.kind, 'manual')).prepare(),
+);
+
 /** Lists the manual articles whose URL has the host and path of one of `urls`. */
-export function listManualArticleLinks(
+export async function listManualArticleLinks(
   database: Database,
   urls: string[],
 ): Promise<{ id: number; url: string }[]> {
+  const manualFeed = await prepareManualFeedQuery(database).get();
+  if (!manualFeed) return [];
   const substrings = JSON.stringify(urls.map(getHostAndPath));
-  const manualFeed = database.select({ id: feeds.id }).from(feeds).where(eq(feeds.kind, 'manual'));
   return database
     .select({ id: articles.id, url: sql<string>`${articles.url}` })
     .from(articles)
     .where(
       and(
-        eq(articles.feedId, manualFeed),
+        eq(articles.feedId, manualFeed.id),
         sql`exists (select 1 from json_each(${substrings}) where instr(${articles.url}, value))`,
       ),
     );
