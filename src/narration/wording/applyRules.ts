@@ -18,7 +18,7 @@ export type Rule = [RegExp, string | Replacer];
 
 export interface RuleSet {
   /** Matches every text that one of `rules` matches. It spares most sentences the slower patterns. */
-  trigger: RegExp;
+  trigger: Pick<RegExp, 'test'>;
   rules: (Rule | RuleSet)[];
 }
 

@@ -9,7 +9,8 @@ const ANSWER_LABEL_PATTERN = /^A(?:ns)?\d?\d?(?:[:.)]| [-–—]) (?=\S)/;
 export function readLabels(paragraphs: SpokenParagraph[], language: string): SpokenParagraph[] {
   const questionLabel = translatePhrase(INTERVIEW_LABELS.question, language);
   const answerLabel = translatePhrase(INTERVIEW_LABELS.answer, language);
-  if (!questionLabel) return paragraphs;
+  const hasQuestion = paragraphs.some(({ block }) => block.text.includes('Q'));
+  if (!questionLabel || !hasQuestion) return paragraphs;
   let awaitsAnswer = false;
 
   function readLabel(text: string, { block }: SpokenParagraph): string {

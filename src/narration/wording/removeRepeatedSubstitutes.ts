@@ -44,6 +44,10 @@ export function removeRepeatedSubstitutes(
   }
 
   return paragraphs.flatMap((paragraph) => {
+    if (!paragraph.sentences.some(({ text }) => text.includes('('))) {
+      previousText = '';
+      return paragraph;
+    }
     const sentences = paragraph.sentences.flatMap((sentence) => {
       const text = reduceText(sentence.text);
       const isRepeated = text === previousText && substitutes.includes(text);

@@ -53,5 +53,17 @@ export function buildAbbreviationRules(language: PhraseLanguage): RuleSet[] {
     return text.slice(0, -abbreviation.length - 1) + words + (endsSentence ? '.' : ending);
   }
 
-  return [{ trigger: /\.(?<![A-Za-z]{7}\.)/, rules: [[ABBREVIATION_PATTERN, readAbbreviation]] }];
+  /** Most sentences have one full stop, at the end, where a lookup is faster than the pattern. */
+  function canHaveAbbreviation(text: string): boolean {
+    const stopIndex = text.indexOf('.');
+    if (stopIndex < text.length - 1) return stopIndex >= 0;
+    const lastWord = text.slice(text.lastIndexOf(' ') + 1, -1).replace(/^.*[(“„"[—–-]/, '');
+    return [lastWord, lowerFirst(lastWord)].some(
+      (key) => key in ABBREVIATION_NAMES[language].anywhere,
+    );
+  }
+
+  return [
+    { trigger: { test: canHaveAbbreviation }, rules: [[ABBREVIATION_PATTERN, readAbbreviation]] },
+  ];
 }

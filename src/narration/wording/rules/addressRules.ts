@@ -83,7 +83,7 @@ export function buildAddressRules(language: string): RuleSet[] {
         [/~\/(?=\.?\w)/g, ''],
       ],
     },
-    { trigger: /\w@\w/, rules: [[/(?<=\w)@(?=\w)/g, () => atWord && ` ${atWord} `]] },
+    { trigger: /@\w/, rules: [[/(?<=\w)@(?=\w)/g, () => atWord && ` ${atWord} `]] },
     {
       trigger: /\d[a-z]|\d{8}|\[email/i,
       rules: [
