@@ -20,7 +20,7 @@ const MAX_SEPARATOR_COUNT = 2;
 const SYMBOL_PATTERN = /[-=]>|[!<>]=|&&|\|\||[!-/:-@[-`{-~]/g;
 /** A voice reads these correctly, or the rules for prose shorten them. */
 const PROSE_PATTERN =
-  /^(?:https?:\/\/\S+|[\w.-]+@[\w.-]+|\$?[\d.,]+%?|[A-Z][a-z]+(?: [A-Za-z\d-]+){4,})$/;
+  /^(?:(?:https?:\/\/|www\.)\S+|[\w.-]+@[\w.-]+|\$?[\d.,]+%?|[A-Z][a-z]+(?: [A-Za-z\d-]+){4,})$/;
 /** A hyphen or an apostrophe inside a word, or the point of a number. */
 const WORD_JOINER_PATTERN = /^(?:\w[-']\w|\d\.\d)$/;
 /** A symbol, between its two neighbors, that is an operator: "!done", "a - b", "f(-1)". */

@@ -18,6 +18,7 @@ describe.each([
   ['en', 'The temperature rose.', 'It hit 75C.', 'It hit 75 degrees Celsius.'],
   ['en', 'A berth is £9.', 'Tea is 80p.', 'Tea is 80 pence.'],
   ['en', 'We sell ropes and oars.', 'Ropes/Oars', 'Ropes and Oars'],
+  ['en', 'A wicket fell.', 'Ayr are 245/6.', 'Ayr are 245 for 6.'],
   ['en', 'Stocks fell.', 'Coastline (CSTL) rose.', 'Coastline rose.'],
   ['en', 'See Erie, Ohio and Waco, Texas.', 'See Gary, IN too.', 'See Gary, Indiana too.'],
   ['de', 'Zur Halbzeit regnete es.', 'Kai (90.+2) traf.', 'Kai (92. Minute) traf.'],

@@ -62,7 +62,7 @@ export const DATE_RULES: RuleSet[] = [
     trigger: /\([bd]\.|[Ee]st\. /,
     rules: [
       [/\b([Ee])st\.(?= (?:1[6-9]|20)\d\d\b)/g, '$1stablished'],
-      [/\b([Ee])st\.(?= [$£€\da-z])/g, '$1stimated'],
+      [/\b([Ee])st\.(?= [$£€\d])/g, '$1stimated'],
       [/\(([bd])\.(?= \d{4})/g, ({ groups: [letter] }) => (letter === 'b' ? '(born' : '(died')],
     ],
   },

@@ -40,6 +40,7 @@ export const GERMAN_DATE_RULES: RuleSet[] = [
         ({ groups }) => groups.map((prefix) => DAY_NAMES.find((name) => name.startsWith(prefix))).join(' bis '),
       ],
       [/\b(\d\d?\.) ?[-–] ?(?=\d\d?\.)/g, '$1 bis '],
+      [/\b(?<![./])(\d\d?)(?:\. |\/)(0?\d|1[0-2])(?:\. |\/)(?=(?:19|20)\d\d\b)/g, '$1.$2.'],
       [/\b(?<!\.)(\d\d?)\.(\d\d?)\.((?:19|20)?\d\d\b)?(?!\w|\.\d| Uhr)/g, readDate],
       // Without a number beside it, "Jan" is a name.
       [/\b(Jan|Febr?|Apr|Aug|Sept?|Okt|Nov|Dez)\b(?:(?<=(?:\d\.|ab|bis|Ende|Anfang|Mitte|von) \w+)(?<!Jan)\.?|(?<=\d\. Jan)\.|\.?(?= \d{4}))/g, (match) => expandName(MONTH_NAMES, match)],

@@ -45,11 +45,11 @@ function readSingleMagnitude({ groups: [suffix], before }: RuleMatch): string {
 export const GERMAN_RULES: RuleSet[] = [
   {
     // A word for all genders, such as "Leser*innen", is spoken with a short break.
-    trigger: /[*:_/·(]-?[iIrn]|Innen/,
+    trigger: /[*:_/·(]-?[eiIrn]|Innen/,
     rules: [
       [/(?<=[a-zäöüß])(?:[*:_·]|\/-?)[iI](?=n(?:nen[a-zäöüß]*)?\b)|(?<=[a-z]{3})I(?=nnen\b)/g, '-i'],
       [/(?<=[a-z])\((in(?:n|nen)?)\)/g, '-$1'],
-      [/(?<=e)\(([rn])\)/g, '$1'],
+      [/(?<=^1 [A-Za-zäöü]{2,20})\((?:e[nr]?|n)\)/g, ''], [/(?<=[a-z])\((e[nr]?|(?<=e\()[rn])\)/g, '$1'],
       [/(?<=e)(?:[*:_]|\/-?)([rn])\b/g, '$1'],
     ],
   },
@@ -76,6 +76,9 @@ export const GERMAN_RULES: RuleSet[] = [
       [/\b(\d{1,3}) ?x(?= [A-Za-zÄÖÜäöü])/g, '$1-mal'],
       // The capital of the ingredient after such a measure starts no sentence.
       [/(?<=\d (?:Msp|Pck|Stk))\.(?= )/g, ''],
+      [/\bCHF (\d[\d.,]{0,12}\d|\d)( M(?:io|rd)\.| Milli\w+)?(?!\w|[.,]\d| (?:\d|bis|und))/g, '$1$2 Franken'],
+      // Without a law after its number, "Art." is the noun at the end of a sentence.
+      [/\bArt\.(?= \d{1,3}[a-z]? (?:Abs|[A-Z]{2}|de[rs] ))/g, 'Artikel'],
       [/(?<=\d) ?%-?(?=ig)/g, '-prozent'],
       [/([$€])(\d[\d.,]{0,8}) ?(?:M|Mio\.?)(?!\w)/g, '$2 Mio. $1'],
       [/\b(?<![.,])1 M(io|rd)\b\.?(?=.)/g, readSingleMagnitude],

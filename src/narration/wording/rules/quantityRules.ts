@@ -107,5 +107,5 @@ export const QUANTITY_RULES: RuleSet[] = [
       [/(?<=\b[2-9]) c\.(?= [a-z])/g, ' cups'],
     ],
   },
-  { trigger: /\+/, rules: [[/\b((?:over|more than|at least) [$£€]?[\d.,]{1,15}(?:%| [a-z]+ion| thousand)?)\+/gi, '$1']] },
+  { trigger: /\+/, rules: [[/(?<=\d\.\d{1,3}\.\d{1,3})\+(?![\w+])/g, ' or later'], [/\b((?:over|more than|at least) [$£€]?[\d.,]{1,15}(?:%| [a-z]+ion| thousand)?)\+/gi, '$1']] },
 ];

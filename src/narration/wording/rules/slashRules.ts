@@ -85,7 +85,7 @@ export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
         [/(?<=[a-zß]-)\/(?=[A-Za-zÄÖÜ])/g, ` ${and} `],
         // A season or a financial year.
         [
-          /\b(?<!\/)((19|20)\d\d)\/(?:\2)?(\d\d)\b(?!\/)/g,
+          /\b(?<!\/)((1[5-9]|20)\d\d)\/(?:\2)?(\d\d)\b(?!\/)/g,
           ({ groups: [year, century, next] }) => {
             const yearCount = Number(`${century}${next}`) - Number(year);
             return yearCount > 0 && yearCount <= 10 ? `${year} ${to} ${century}${next}` : null;

@@ -94,6 +94,17 @@ function buildWordPairRules(story: string): RuleSet {
   };
 }
 
+/** In a report of cricket, "245/6" is the runs and the wickets. */
+function buildCricketScoreRules(story: string): RuleSet {
+  const isAboutCricket = once(() => story.includes('wicket'));
+
+  function readScore({ groups }: RuleMatch): string | null {
+    return isAboutCricket() ? groups.join(' for ') : null;
+  }
+
+  return { trigger: /\/\d\b/, rules: [[/(?<![^ (])(\d{2,3})\/(\d)(?![\w/]|\.\d)/g, readScore]] };
+}
+
 /** In a German report of a match, "(23.)" and "(90.+2)" are minutes. Elsewhere they are ranks or days. */
 function buildMatchMinuteRules(story: string): RuleSet {
   const isMatchReport = once(() => /Halbzeit|Elfmeter|Strafraum|Nachspielzeit|Abpfiff/.test(story));
@@ -110,7 +121,13 @@ function buildMatchMinuteRules(story: string): RuleSet {
 }
 
 const BUILDERS_BY_LANGUAGE: Record<string, StoryRuleBuilder[] | undefined> = {
-  en: [buildCodeRules, buildUnitLetterRules, buildStateCodeRules, buildWordPairRules],
+  en: [
+    buildCodeRules,
+    buildUnitLetterRules,
+    buildStateCodeRules,
+    buildWordPairRules,
+    buildCricketScoreRules,
+  ],
   de: [buildMatchMinuteRules],
 };
 

@@ -80,7 +80,7 @@ export function buildUnitRules(language: PhraseLanguage): RuleSet[] {
       trigger: /\d\s000/,
       rules: [
         [
-          /\b(?<!\d\s|[.,:/+-])[1-9]\d{0,2}(?:\s\d{3})?\s000\b(?!\s\d)/g,
+          /\b(?<!\d\s|[.,:/+-])[1-9]\d{0,2}(?:(?:\s\d{3})?\s000\b(?!\s\d)|\s0\d\d(?= [a-z])|[\u2009\u202f]\d{3}\b)/g,
           ({ text }) => text.replace(/\s/g, language === 'en' ? ',' : ''),
         ],
       ],

@@ -61,6 +61,7 @@ export const ABBREVIATION_NAMES: Record<PhraseLanguage, AbbreviationNames> = {
       Erw: 'Erwachsene', gest: 'gestorben', frz: 'französisch', ital: 'italienisch', lat: 'lateinisch', griech: 'griechisch',
       hg: 'herausgegeben', hrsg: 'herausgegeben', Hg: 'Herausgeber', Aufl: 'Auflage', Urt: 'Urteil', Beschl: 'Beschluss',
       Az: 'Aktenzeichen', ff: 'und folgende', Jhd: 'Jahrhundert', Lkr: 'Landkreis', Hbf: 'Hauptbahnhof', vs: 'gegen',
+      Jr: 'Junior',
     },
     beforeNumber: {
       Nr: 'Nummer', Abs: 'Absatz', Abb: 'Abbildung', Bd: 'Band', Kap: 'Kapitel', S: 'Seite', Tel: 'Telefon',

@@ -77,6 +77,7 @@ export const UNIT_NAMES: Record<PhraseLanguage, Record<string, string>> = {
     sec: 'Sekunde(n)', kWp: 'Kilowatt-Peak', MWp: 'Megawatt-Peak', kV: 'Kilovolt', VAC: 'Volt Wechselspannung',
     mA: 'Milliampere', Ah: 'Amperestunde(n)', kJ: 'Kilojoule', hPa: 'Hektopascal', kHz: 'Kilohertz', KB: 'Kilobyte',
     kB: 'Kilobyte', KByte: 'Kilobyte', MByte: 'Megabyte', TByte: 'Terabyte', fps: 'Bild(er) pro Sekunde', Rp: 'Rappen',
+    MP: 'Megapixel',
   },
   fr: {
     mm: 'millimètre(s)', cm: 'centimètre(s)', m: 'mètre(s)', km: 'kilomètre(s)', 'm²': 'mètre(s) carré(s)',
