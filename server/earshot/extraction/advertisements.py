@@ -17,7 +17,7 @@ MAX_BUTTON_SIZE = 40
 
 def is_advertisement(box: Node, nodes: NodeIndex, metadata: Metadata) -> bool:
     """Match a short text that is one link, or that has a button."""
-    if box.prose_size > MAX_EXCERPT_SIZE or _has_similar_neighbour(box):
+    if not 0 < box.prose_size <= MAX_EXCERPT_SIZE or _has_similar_neighbour(box):
         return False
     controls = (nodes[element] for element in box.element.iter("a", "button"))
     return any(
@@ -50,7 +50,7 @@ def _is_call_to_action(control: Node, box: Node, metadata: Metadata) -> bool:
     url = resolve_url(control.element.get("href"), metadata.base_url)
     if url is None or control.get_block().own_prose_size:
         return False
-    if control.prose_size == box.prose_size > 0:
+    if control.prose_size == box.prose_size:
         return True
     # A titled text with a link to a shop is the review of a product.
     if has_title and not is_same_site(url, metadata.url):
@@ -68,4 +68,4 @@ def _ends_box(control: Node, box: Node) -> bool:
     """Match a short `control` below the prose of `box`, which has no other link."""
     if box.link_size > control.link_size or control.text_size > MAX_BUTTON_SIZE:
         return False
-    return box.prose_size > 0 and get_text(box.element).endswith(get_text(control.element))
+    return get_text(box.element).endswith(get_text(control.element))

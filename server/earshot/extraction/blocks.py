@@ -121,6 +121,8 @@ def render_blocks(blocks: Iterable[Block]) -> str:
 
 def render_tag(tag: str, inner_html: str, attributes: Mapping[str, str | None]) -> str:
     """Serialize one element, omitting the `attributes` whose value is None."""
+    if not attributes and inner_html:
+        return f"<{tag}>{inner_html}</{tag}>"
     pairs = (f' {name}="{escape(text)}"' for name, text in attributes.items() if text is not None)
     start_tag = f"<{tag}{''.join(pairs)}>"
     return start_tag if tag in VOID_TAGS else f"{start_tag}{inner_html}</{tag}>"

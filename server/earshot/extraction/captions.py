@@ -6,6 +6,8 @@ from collections.abc import Iterator
 from html import escape
 from itertools import islice
 
+from lxml import etree
+
 from earshot.extraction.blocks import Block
 from earshot.extraction.conversion import convert_children
 from earshot.extraction.document import Element, get_text, remove_text
@@ -30,6 +32,7 @@ CAPTION_STYLE = re.compile(
     r"|font-size: ?(?:(?:[89]|1[0-2])px|(?:x+-)?small|0?\.[5-8]\d*r?em)"
 )
 PARENTHESIZED_LABEL = re.compile(r"\([^().!?]{1,60}\)")
+HAS_OWN_TEXT = etree.XPath("boolean(text()[normalize-space()])")
 CAPTION_ROLES = {Role.CAPTION, Role.FIGURE}
 STRUCTURE_TAGS = ("table", "pre", "blockquote", "h1", "h2", "h3")
 
@@ -103,7 +106,7 @@ def _has_only_caption_text(container: Node) -> bool:
     if container.tag not in ("div", "span") or container.text_size > MAX_UNLABELLED_CAPTION_SIZE:
         return False
     has_paragraph = next(container.element.iter(*TEXT_TAGS), None) is not None
-    return not has_paragraph and not container.element.xpath("text()[normalize-space()]")
+    return not has_paragraph and not HAS_OWN_TEXT(container.element)
 
 
 def _find_captions(parent: Element, nodes: NodeIndex, media: MediaIndex) -> Iterator[Element]:

@@ -103,6 +103,8 @@ def _iterate_attribute_sources(element: Element) -> Iterator[str]:
 
 def _fill_template(reference: str) -> str:
     """Request `TARGET_WIDTH` from a URL template such as `/{width}{suffix}/photo.jpg`."""
+    if "{" not in reference:
+        return reference
     return TEMPLATE_FIELD.sub(
         lambda field: str(TARGET_WIDTH) if "width" in field[0] else "", reference
     )

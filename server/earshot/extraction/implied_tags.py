@@ -1,6 +1,6 @@
 """Gives an element the tag that its class or its style stands for."""
 
-from earshot.extraction.document import BLOCK_TAGS, HEADING_TAGS, Element, get_text
+from earshot.extraction.document import BLOCK_TAGS, HEADING_TAGS, Element, get_text, remove_element
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import LABEL_SIZE, Node, NodeIndex
 from earshot.extraction.text import has_sentence_end
@@ -9,6 +9,7 @@ SCRIPT_TAGS = {"msub": "sub", "msup": "sup"}
 NON_CODE_TAGS = ("pre", "table", "img", "iframe", *HEADING_TAGS)
 # Some pages set all of their prose in a monospaced typeface.
 MAX_CODE_SHARE = 0.3
+MAX_SYMBOL_SIZE = 12
 MIN_QUOTATION_SIZE = 50
 MAX_QUOTATION_SIZE = 1000
 CODE_CHARACTERS = frozenset('={};$<>_"\\')
@@ -28,12 +29,24 @@ def restore_tags(root: Element, nodes: NodeIndex, marked_nodes: list[Node]) -> N
             node.role = None
             if _is_separate_line(node):
                 node.element.tag = "div"
-    for element in root.iter("code", *SCRIPT_TAGS):
-        if element.tag == "code":
-            if _is_listing(nodes[element]):
-                element.tag = "pre"
-        elif len(element) == 2:
-            element[1].tag = SCRIPT_TAGS[element.tag]
+    for element in root.iterdescendants("code", "math"):
+        if element.tag == "math":
+            _restore_formula(nodes[element])
+        elif _is_listing(nodes[element]):
+            element.tag = "pre"
+
+
+def _restore_formula(formula: Node) -> None:
+    for script in formula.element.iter(*SCRIPT_TAGS):
+        if len(script) == 2:
+            script[1].tag = SCRIPT_TAGS[script.tag]
+    # A sentence needs the text of a symbol that the page hides and displays as an image.
+    wrapper = formula.parent
+    if wrapper and wrapper.role is Role.HIDDEN and wrapper.text_size <= MAX_SYMBOL_SIZE:
+        image = wrapper.element.getnext()
+        if image is not None and image.tag == "img":
+            wrapper.role = None
+            remove_element(image)
 
 
 def _is_code_block(node: Node) -> bool:

@@ -4,9 +4,10 @@ from collections.abc import Iterable
 
 from lxml import etree
 
-from earshot.extraction.document import HEADING_TAGS, Element
+from earshot.extraction.document import HEADING_TAGS, Element, get_text
 from earshot.extraction.markup_patterns import BOILERPLATE_ROLES, Role
 from earshot.extraction.measurement import Node, NodeIndex
+from earshot.extraction.text_patterns import RELATED_LABEL
 
 LIST_ROLES = (Role.CHROME, Role.RELATED, Role.TEASER)
 MAX_LABEL_SIZE = 50
@@ -19,6 +20,18 @@ def mark_list_labels(marked_nodes: list[Node], nodes: NodeIndex) -> None:
         box.role = box.role or link_list.role
         if title := _find_title(box, nodes):
             title.role = link_list.role
+
+
+def mark_related_boxes(root: Element, nodes: NodeIndex, max_size: float) -> None:
+    """Mark each box of at most `max_size` that has links below a title such as "Read next"."""
+    for heading in root.iterdescendants(*HEADING_TAGS):
+        title = nodes[heading].find_wrapper(nodes[heading].text_size)
+        box = title.parent
+        if not box or not box.link_size or box.text_size > max_size or not box.element.get("class"):
+            continue
+        label = get_text(heading)
+        if RELATED_LABEL.match(label.lower()) and get_text(box.element).startswith(label):
+            box.role = Role.RELATED
 
 
 def find_labelled_box(node: Node) -> Node:

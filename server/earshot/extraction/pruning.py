@@ -106,6 +106,9 @@ def _is_part_of_text(node: Node) -> bool:
 
 
 def _is_between_sentences(node: Node) -> bool:
+    # A link shows later stages that its paragraph is an appeal.
+    if node.link_size:
+        return False
     element = node.find_wrapper(node.text_size).element
     before, after = get_preceding_text(element).strip(), (element.tail or "").strip()
     follows_sentence = has_sentence_end(before) or (not before and element.getprevious() is None)
@@ -114,10 +117,11 @@ def _is_between_sentences(node: Node) -> bool:
 
 def _is_list_content(node: Node) -> bool:
     """Match the label of a checklist's item, or the date of a timeline's."""
-    if node.role is not Role.WIDGET or not node.parent or node.parent.tag != "li":
+    item = next((ancestor for ancestor in node.iterate_ancestors() if ancestor.tag == "li"), None)
+    if node.role is not Role.WIDGET or item is None:
         return False
-    is_date = list_role_names(node.element, node.role) == ["date"]
-    return node.tag == "label" or (is_date and node.parent.prose_size > 0)
+    is_date = item is node.parent and list_role_names(node.element, node.role) == ["date"]
+    return node.tag == "label" or (is_date and item.prose_size > 0)
 
 
 def _holds_article_media(node: Node, media: MediaIndex) -> bool:

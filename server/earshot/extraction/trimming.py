@@ -36,8 +36,11 @@ CONTRIBUTOR_LINE = re.compile(
 
 def remove_title(blocks: list[Block], titles: set[str]) -> list[Block]:
     """Remove the block that repeats one of `titles`, and the labels above it."""
+    title_keys = list(map(normalize_text, titles))
+    max_length = 2 * max(map(len, titles))
     for index, block in enumerate(blocks[:TITLE_SEARCH_BLOCK_COUNT]):
-        if any(_repeats_title(block, title) for title in titles):
+        key = normalize_text(block.text) if len(block.text) <= max_length else ""
+        if any(measure_overlap(key, title_key) >= MIN_TITLE_OVERLAP for title_key in title_keys):
             content = [other for other in blocks[:index] if other.is_media or _is_prose(other)]
             return content + blocks[index + 1 :]
     return blocks
@@ -90,11 +93,6 @@ def trim_edges(blocks: list[Block]) -> list[Block]:
             or _read_item_number(block) - 1 in item_numbers
         ]
     return head + body + tail
-
-
-def _repeats_title(block: Block, title: str) -> bool:
-    text_key = normalize_text(block.text[: 2 * len(title)])
-    return measure_overlap(text_key, normalize_text(title)) >= MIN_TITLE_OVERLAP
 
 
 def _is_byline(block: Block) -> bool:

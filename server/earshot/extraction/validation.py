@@ -1,5 +1,7 @@
 """Decides whether the extracted blocks are the page's article."""
 
+from itertools import accumulate
+
 from earshot.extraction.blocks import Block
 from earshot.extraction.measurement import Node
 from earshot.extraction.metadata import Metadata
@@ -31,7 +33,8 @@ def is_rendered_by_script(blocks: list[Block], metadata: Metadata) -> bool:
 
 
 def is_conclusive(blocks: list[Block]) -> bool:
-    return measure_body(blocks) >= CONCLUSIVE_SIZE
+    sizes = accumulate(measure_body([block]) for block in blocks)
+    return any(size >= CONCLUSIVE_SIZE for size in sizes)
 
 
 def measure_body(blocks: list[Block]) -> float:

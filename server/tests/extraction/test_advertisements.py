@@ -26,3 +26,9 @@ def test_speaks_adjacent_items_that_each_have_a_button():
     item = f'<div class="item"><p>{TEXT}</p><a class="btn" href="https://shop.test/">Go</a></div>'
 
     assert list_inserted_blocks(item * 2) == [("p", TEXT)] * 2
+
+
+def test_removes_a_box_whose_title_announces_other_articles():
+    markup = f'<div class="x1"><h6>Read next</h6><p><a href="/ferry">Ferry</a> {TEXT}</p></div>'
+
+    assert list_inserted_blocks(markup) == []

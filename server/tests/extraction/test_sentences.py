@@ -52,3 +52,15 @@ def test_removes_the_copy_of_a_heading_for_phones():
     markup = '<h2 class="d-none d-md-block">The pond</h2><h2 class="d-md-none">The pond</h2>'
 
     assert list_inserted_blocks(markup) == [("h2", "The pond")]
+
+
+def test_restores_a_symbol_that_is_displayed_as_an_image():
+    markup = '<p>Let <span hidden><math><mi>h</mi></math></span><img src="/h.png"> be low.</p>'
+
+    assert list_inserted_blocks(markup) == [("p", "Let h be low.")]
+
+
+def test_keeps_a_label_that_is_nested_in_a_list_item():
+    markup = "<ul><li><div><label>Two eggs</label></div></li></ul>"
+
+    assert list_inserted_blocks(markup) == [("ul", "Two eggs")]
