@@ -80,6 +80,13 @@ test.each([
   expect(buildAnnouncement({ ...STORY, title }, 'en')).toBe(`Harbor Post. ${expectedHeadline}`);
 });
 
+test.each([
+  ['[News][Ferry] Fares frozen', 'News, Ferry: Fares frozen'],
+  ['Re: Re: Fares frozen', 'Re: Fares frozen'],
+])('merges the labels of the title %j', (title, expectedHeadline) => {
+  expect(buildAnnouncement({ ...STORY, title }, 'en')).toBe(`Harbor Post. ${expectedHeadline}`);
+});
+
 test('announces only the source of an item with no title and no text', () => {
   expect(buildAnnouncement({ ...STORY, title: deriveTitle('') }, 'fr')).toBe('Harbor Post.');
 });

@@ -7,9 +7,17 @@ test.each([
     'The first ferry of the day left…',
     'The first ferry of the day left late.',
   ],
-  ['differs only in punctuation', 'Fares frozen - Coast News', 'Fares frozen Coast News'],
 ])('does not announce a title that %s', (_name, title, body) => {
   expect(listUtteranceTexts(`<p>${body}</p>`, { title })).toEqual(['Harbor Post.', body]);
+});
+
+test('reads a body that is the title without its punctuation once, as the title', () => {
+  const title = 'Fares frozen - Coast News';
+
+  expect(listUtteranceTexts('<p>Fares frozen Coast News</p>', { title })).toEqual([
+    'Harbor Post.',
+    title,
+  ]);
 });
 
 test('announces a title that only starts a much longer sentence', () => {

@@ -11,6 +11,7 @@ test.each([
   ['By Ann Lee DOVER (Reuters) - ', ['Dover.']],
   ['From our correspondent<br>DOVER - ', ['Dover.']],
   ['(ANSA) - ROMA, 05 GEN - ', ['Roma.']],
+  ['By ANN LEE, Associated Press DOVER (AP) — ', ['Dover.']],
   ['Vigo.- ', ['Vigo.']],
   ['Kiel, (12.11.2021). ', ['Kiel.']],
   ['JAKARTA, Harbor.com - ', ['Jakarta.']],

@@ -212,3 +212,18 @@ test('masks a byline that ends an excerpt', () => {
     'Fog closed the port.',
   ]);
 });
+
+test.each(['By Ann Lee ', 'by Ann Lee | Jan 5, 2025 | News<br>'])(
+  'masks the opening byline %j',
+  (byline) => {
+    const lines = listUnmaskedLines(`<p>${byline}The port is shut.</p>`);
+
+    expect(lines).toEqual(['The port is shut.']);
+  },
+);
+
+test('masks a sentence that was cut after an abbreviation', () => {
+  const sentence = 'Fog closed the port for the third time in a week.';
+
+  expect(listUnmaskedLines(`${sentence} It will lift, said Dr. […]`)).toEqual([sentence]);
+});

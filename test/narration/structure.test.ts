@@ -38,6 +38,7 @@ test.each([
   ['<p>It sails. <b>Fares</b> They rose.</p>', ['It sails.', 'Fares', 'They rose.']],
   ['<p>Night ferry The bar is open late.</p>', ['Night ferry', 'The bar is open late.']],
   ['<p><b>Port:</b> Ayr <b>Sailing time:</b> Noon</p>', ['Port: Ayr', 'Sailing time: Noon']],
+  ['<p>Overview Ferries are slow.</p>', ['Overview', 'Ferries are slow.']],
   ['<p>Bring: - A coat - Dry socks</p>', ['Bring:', 'A coat', 'Dry socks']],
 ])('separates the parts of %s', (html, expectedTexts) => {
   expect(listBodyTexts(html)).toEqual(expectedTexts);

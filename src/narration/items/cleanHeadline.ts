@@ -26,6 +26,8 @@ const NOISE_PATTERNS = [
   /^(?:UPDATE|WRAPUP) \d+-|^(?:RPT|REFILE|CORRECTED)-|^\w+\+ \| | ?\+{3}/g,
   // The kind of a post that comments on another site's story.
   /^Link: /,
+  // A reply to a reply.
+  /^(?:(?:re|aw|fwd?): )+(?=re: )/i,
 ];
 const LEADING_TAG_PATTERN = /^\[([^[\]]{1,40})\]:? ?(?=[^\s[])/;
 const FINAL_TAG_PATTERN = / \[([^[\]]{1,60})\]$/;
@@ -41,6 +43,7 @@ export function cleanHeadline(title: string, sourceName: string): string {
   if (title === MISSING_TITLE) return '';
   const text = NOISE_PATTERNS.reduce((rest, pattern) => rest.replace(pattern, ''), title)
     .trim()
+    .replace(/\] ?\[/g, ', ')
     .replace(LEADING_TAG_PATTERN, '$1: ')
     .replace(FINAL_TAG_PATTERN, ' ($1)');
   return removeCutPhrase(removeSourceName(text || title, sourceName));

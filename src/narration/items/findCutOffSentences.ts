@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 import { countWords } from '../../utils/countWords';
+import { segmentSentences } from '../segmentSentences';
 import { SENTENCE_END_PATTERN } from '../sentences/textEndings';
 import { buildCutKey, CUT_MARK_PATTERN, ELLIPSIS_KEY } from './boilerplateKeys';
 import { type Segment, sliceSegment, splitSentences } from './segments';
@@ -55,8 +56,14 @@ function showsCut({ text }: Segment, lines: Segment[]): boolean {
 function findUnfinishedSentence(line: Segment, language: string): Segment[] {
   const markIndex = CUT_MARK_PATTERN.exec(line.text)?.index ?? line.text.length;
   const sentence = splitSentences(sliceSegment(line, 0, markIndex), language).at(-1);
-  const isUnfinished = sentence && !SENTENCE_END_PATTERN.test(sentence.text);
+  const isUnfinished = sentence && !isFinished(sentence.text, language);
   return [sliceSegment(line, isUnfinished ? sentence.startOffset - line.startOffset : markIndex)];
+}
+
+/** The full stop of "said Dr." would not end the sentence if a name followed it. */
+function isFinished(sentence: string, language: string): boolean {
+  if (!sentence.endsWith('.')) return SENTENCE_END_PATTERN.test(sentence);
+  return segmentSentences(`${sentence} Name`, language).length > 1;
 }
 
 function findUnfinishedClause(sentence: Segment): Segment[] {

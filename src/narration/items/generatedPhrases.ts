@@ -40,6 +40,7 @@ export const ENDINGS = [
 export const METADATA_LINES = [
   `(?:statistics: )?(?:posted|submitted|uploaded|filed) (?:by|on|in|under|at|to) ${UNPUNCTUATED_REST}`,
   `(?:statistik: )?(?:verfasst|geschrieben|gepostet|publié|posté|publicado|postado|pubblicato|geplaatst) (?:von|par|por|da|door) ${UNPUNCTUATED_REST}`,
+  'by [^|]{3,40} \\| .{0,30}\\d{4}(?: \\| .{0,80})?',
   'this entry was posted (?:on|in) .+', '.+ is a post from: .{1,60}', 'pages?:(?: \\d\\d?){2,}',
   '(?:author(?:s|\\(s\\))?|publication date|date published|pmc?id|doi|issn|sku|vendor|guid|full changelog|url|web(?:site)?|permalink|file ?size|labels?|podcast(?=: play in)|\\w+ tags) ?:.*',
   '\\d{4}-\\d\\d-\\d\\d[ t]\\d\\d:[\\d:+z-]+', '.{0,200} \\w{3}, \\d\\d/\\d\\d/\\d{4} - \\d\\d:\\d\\d', 'download(?: \\w+){0,3} \\(.{0,20}\\d ?mb', 'no related posts',
@@ -71,6 +72,7 @@ export const MAILING_FOOTER_PATTERN =
 // prettier-ignore
 export const OPENING_LABEL_PATTERN = new RegExp(`^(?:${[
   '(?:\\S+ Announce Type: \\S+ )?Abstract[:.]? (?=[A-Z])',
+  '[Bb]y(?: [A-Z][a-zà-ž]+| [A-Z]\\.){2,4} (?=(?:The|This|An?|In|It|When|As|If|After|For|On|We) [a-z])',
   '(?:Estimated r|R)eading [Tt]ime: (?:< )?\\d+ min(?:ute)?s? ',
   '(?:Listen|Watch) now(?: \\(\\d+ \\w+\\))? \\| ',
 ].join('|')})`, 'g');

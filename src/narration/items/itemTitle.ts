@@ -19,6 +19,8 @@ export function isDerivedTitle(title: string, lines: Segment[]): boolean {
   const openingKey = buildComparisonKey(texts.join(''));
   const titleKey = buildComparisonKey(title);
   if (isCut) return openingKey.startsWith(titleKey);
+  // An aggregator's title has a dash before the publisher, which its copy in the text lacks.
+  if (title.includes(' - ') && !texts.some((text) => text.includes('- '))) return false;
   // A label, as for a repost, can precede the text.
   return titleKey.endsWith(openingKey) && openingKey.length > titleKey.length / 2;
 }

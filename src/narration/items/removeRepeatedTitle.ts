@@ -1,5 +1,6 @@
 import type { ScriptLine } from '../addCues';
 import { buildComparisonKey } from '../buildComparisonKey';
+import { SENTENCE_END_PATTERN } from '../sentences/textEndings';
 import { cleanSpokenText } from '../wording/cleanSpokenText';
 
 interface Story {
@@ -26,7 +27,11 @@ export function removeRepeatedTitle(story: Story, language: string): Story {
   const [first, second] = body;
   if (first && !first.isCue && restatesTitle(first.text, spokenTitle)) {
     if (second && !second.isCue) return { title, body: body.slice(1) };
-    if (restatesTitle(spokenTitle, first.text)) return { title: '', body };
+    if (restatesTitle(spokenTitle, first.text)) {
+      // An aggregator's copy lacks the dash between the headline and its publisher.
+      const text = SENTENCE_END_PATTERN.test(first.text) ? first.text : spokenTitle;
+      return { title: '', body: [{ ...first, text }, ...body.slice(1)] };
+    }
   }
   return startsWithTitle(body, spokenTitle) ? { title: '', body } : story;
 }

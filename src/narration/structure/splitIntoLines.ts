@@ -24,6 +24,9 @@ const COMPLETE_TITLE_PATTERN = /^\d\d?[.)] |[)"”]$| [a-z-]{4,}$/;
  */
 const FLATTENED_PARAGRAPH_PATTERN =
   / (Th(?:e|ere|ese|ey|is)|Our|We)(?=(?:['’][a-z]+)? [a-z]+ [a-z]+ [a-z])(?<=\w{4} \w+)(?<!(?:called|named|titled|like|with|from|about|However|said|says) \w+)/g;
+/** The usual heading of a paper's or a post's section, before a sentence. */
+const FLATTENED_HEADING_PATTERN =
+  /((?:^|\. )(?:Introduction|Overview|Summary|Background|Objectives?|Purpose|Methods|Results|Conclusions?)) (?=[A-Z][a-z]* [a-z\d])/g;
 /** The colon may be the first character after the bold text. */
 const FIELD_LABEL_PATTERN = /^ ?[A-ZÀ-Þ][^:]{1,40}: ?.?$/;
 const FIELD_VALUE_PATTERN = /:[^:\n]*[\w%)] ?$/;
@@ -48,7 +51,9 @@ export function splitIntoLines(text: string, block: TextBlock, language: string)
 }
 
 function restoreParagraphs(text: string): string {
-  return text.replace(FLATTENED_PARAGRAPH_PATTERN, '\n$1');
+  return text
+    .replace(FLATTENED_PARAGRAPH_PATTERN, '\n$1')
+    .replace(FLATTENED_HEADING_PATTERN, '$1\n');
 }
 
 function restoreListLines(text: string): string {

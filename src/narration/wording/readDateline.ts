@@ -33,7 +33,7 @@ const LEADING_AGENCY_PATTERN = new RegExp(
 );
 /** The author, or a label such as "From our correspondent", before a place in capitals. */
 const LEADING_BYLINE_PATTERN =
-  /^(?:(?:By|Von|Par|Por)(?:,? (?:[A-Z][a-zà-ž]\S*|[A-Z]\.|and|und|et|y|e)){2,9}\s|.{0,30}(?:[CK]ORR[EI]SPOND|[CcK]orr[ei]spond|INVIAT).{0,20}\n)(?=[A-Z]{3})/;
+  /^(?:By [A-Z .,and-]{5,60}(?:Associated Press|AP [\w ]{3,20}Writers?)\s|(?:By|Von|Par|Por)(?:,? (?:[A-Z][a-zà-ž]\S*|[A-Z]\.|and|und|et|y|e)){2,9}\s|.{0,30}(?:[CK]ORR[EI]SPOND|[CcK]orr[ei]spond|INVIAT).{0,20}\n)(?=[A-Z]{3})/;
 /** The forms of Russian, Korean, Japanese and Chinese agencies, which are omitted whole. */
 // prettier-ignore
 const SCRIPT_CREDIT_PATTERN = new RegExp(`^(?:${[
