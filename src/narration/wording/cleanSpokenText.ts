@@ -9,6 +9,7 @@ import { CAPITALS_RULES } from './rules/capitalsRules';
 import { CHARACTER_RULES } from './rules/characterRules';
 import { DATE_RULES } from './rules/dateRules';
 import { buildDurationRules } from './rules/durationRules';
+import { buildEmojiRules } from './rules/emojiRules';
 import { ENGLISH_PICTOGRAPH_RULES, ENGLISH_SHORTHAND_RULES } from './rules/englishShorthandRules';
 import { ENGLISH_WORD_RULES } from './rules/englishWordRules';
 import { buildFormulaRules } from './rules/formulaRules';
@@ -42,6 +43,7 @@ const listRemovalRules = memoize((language: string): RuleSet[] => [
   ...CHARACTER_RULES,
   ...buildFormulaRules(language),
   ...(language === 'en' ? ENGLISH_PICTOGRAPH_RULES : []),
+  ...buildEmojiRules(language),
   ...ANNOTATION_RULES,
 ]);
 

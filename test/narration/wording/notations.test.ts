@@ -80,6 +80,7 @@ describe.each<[string, [string, string, string][]]>([
       ['en', 'It needs Tides 2.7.1+ now.', 'It needs Tides 2.7.1 or later now.'],
       ['de', 'Sie kostet CHF 3 Mio. im Jahr.', 'Sie kostet 3 Millionen Franken im Jahr.'],
       ['de', '1 Ei(er)', '1 Ei'],
+      ['de', 'Es klappt :) Dann segeln wir.', 'Es klappt. Dann segeln wir.'],
       ['de', 'Ein Knoten (= eine Seemeile) reicht.', 'Ein Knoten (also eine Seemeile) reicht.'],
     ],
   ],

@@ -1,8 +1,9 @@
 import { lowerFirst, upperFirst } from 'es-toolkit/string';
 import type { PhraseLanguage } from '../../phrases/buildPhrase';
+import { startsWithOpeningWord } from '../../sentences/openingWords';
 import type { RuleMatch, RuleSet } from '../applyRules';
 import { ABBREVIATION_NAMES } from '../vocabulary/abbreviationNames';
-import { getFinalStop, SENTENCE_OPENER_PATTERN } from './grammar';
+import { getFinalStop } from './grammar';
 
 /**
  * "z. B.", "e.g." or a short word, with a full stop that is not inside a host's name. "U.S. Sen." is
@@ -30,8 +31,9 @@ export function expandPrefix(
 ): string | undefined {
   const { beforeName, beforeNumber } = ABBREVIATION_NAMES[language];
   if (/^ ?[$£€]?\d/.test(nextText)) return findExpansion(beforeNumber, abbreviation);
-  const precedesName =
-    /^ ?(?![XYZ]\b)[A-ZÀ-Þ]|^-elect/.test(nextText) && !SENTENCE_OPENER_PATTERN.test(nextText);
+  // The opening words of other languages also start names: "Sr. De la Mar".
+  const startsSentence = language === 'en' && startsWithOpeningWord(nextText.trimStart(), language);
+  const precedesName = /^ ?(?![XYZ]\b)[A-ZÀ-Þ]|^-elect/.test(nextText) && !startsSentence;
   return precedesName ? findExpansion(beforeName, abbreviation) : undefined;
 }
 

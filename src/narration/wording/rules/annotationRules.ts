@@ -1,6 +1,4 @@
-import { EMOJI_PATTERN } from '../../emojiPattern';
 import type { RuleMatch, RuleSet } from '../applyRules';
-import { SENTENCE_OPENER_PATTERN } from './grammar';
 import { isCitationList } from './isCitationList';
 
 const EXCHANGE =
@@ -20,37 +18,17 @@ function readRepeatedNumber({
   return percentSign ? `${digits}%` : word;
 }
 
-/** Posts often have an emoji in place of a full stop. */
-function removeEmoji({ before, after }: RuleMatch): string {
-  return / [a-z]{2,} ?$/.test(before) && SENTENCE_OPENER_PATTERN.test(after) ? '. ' : ' ';
-}
-
-function convertStarsToFraction({ groups: [filled = '', half, empty = ''] }: RuleMatch): string {
-  const starCount = filled.length + (half ? 1 : 0) + empty.length;
-  // A style sheet often colours only some of five filled stars.
-  return starCount === 5 && filled.length < 5 ? ` ${filled.length}${half ? '.5' : ''}/5 ` : ', ';
-}
-
 /** Removes what is there for the eye only. */
 // prettier-ignore
 export const ANNOTATION_RULES: RuleSet[] = [
   {
     trigger: /[^ -~À-ž–—‘’“”„…]/,
     rules: [
-      [/(★{1,9})(½?)(☆{0,9})(?: ?\(\d{1,6}\))?/g, convertStarsToFraction],
-      [EMOJI_PATTERN, removeEmoji],
       [/¯\\?_\(ツ\)_\/¯| ?\([⌘⌥⇧⌃]\)|[(（]来源：[^)）]{1,30}[)）]|【\d{1,3}[^】]{0,30}】/g, ''],
       // A pronunciation in the phonetic alphabet.
       [/[/[][^/[\]]{0,40}[ˈˌː][^/[\]]{0,60}[/\]]/g, ''],
       // A raised number is a footnote mark unless it can be an exponent.
       [/[†‡¶↩]|[⁰¹²³⁴-⁹](?<=(?:[.,;:!?”"%]|[A-Za-z]{3}|[A-Z]-\d\d?|\b(?:19|20)\d\d).|[A-Za-z]¹|[A-Za-z]{2}[⁴-⁹])(?<!\b(?:chi|cos|log|sin|tan).)[⁰¹²³⁴-⁹]*(?:[,˒⁻][⁰¹²³⁴-⁹]+)*/g, ''],
-    ],
-  },
-  {
-    trigger: /[:;=]['-]?[()DPpO/|]|<3|\^|[xX]D|\)\)/,
-    rules: [
-      [/(?<=^|[\s.!])(?:[:;=]['-]?[()DPp]+|:-?[O/|]|<3(?! [a-z])|\^_?\^|xD)(?=$|[\s.,!])|(?<=[a-z])(?:[:;]-?\)$|\^\^)/g, ''],
-      [/\)(?<!\(.{0,400})\){1,20}/g, ''],
     ],
   },
   {

@@ -9,10 +9,6 @@ export const NUMBER_START = '\\b(?=\\d)(?<![\\d#][.,]|[A-Z]-|#)';
 /** `\b` takes an accented letter for the end of a word. */
 export const WORD_END = '(?![\\wÀ-ž])';
 
-/** These English words have a capital only at the start of a sentence. */
-export const SENTENCE_OPENER_PATTERN =
-  /^ ?(?:A|An|And|As|At|But|For|Her?|His|If|In|It|Many|Most|Once|Our|She|Some|That|The|There|These|They|This|Use|We|When|While|With|You|Your)[ ’']/;
-
 /** A determiner and up to three more words, as the first group and the second. */
 const DETERMINER_PATTERN =
   /\b(an?|another|each|its|his|my|no|our|the|their|this|your)((?: (?!(?:an?|the) )[a-z-]+){0,3}) $/i;
