@@ -60,6 +60,12 @@ test.each([
   expect(listClosingTexts(`<p>${text}</p>`, language)).toEqual([text]);
 });
 
+test('keeps a conclusion that compares the publisher with its rivals', () => {
+  const text = 'Tools like Harbor Boats or Gull suit you at first, and Tern or Skua later.';
+
+  expect(listClosingTexts(`<h2>1. Harbor Boats</h2><p>${text}</p>`).at(-1)).toBe(text);
+});
+
 test('keeps the linked winner of an award', () => {
   const html = `<p>Best overall: ${buildLink('Gull Pro Max Light Dinghy')}</p>`;
 

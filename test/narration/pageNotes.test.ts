@@ -17,6 +17,7 @@ test.each([
   ['headlines under a label', `MUST SEE<br>${buildLink('Why the night ferry is late')}`],
   ['a price at a shop', buildLink('$49 at Quay')],
   ['the message of a form', 'Your email address will not be published.'],
+  ['the label of a pointer', `<b>Note</b><br>For more on knots, see ${buildLink('our guide')}.`],
   ['a credit in two blocks', 'Photo:</p><p>Ada Marsh'],
 ])('omits %s from the middle of a story', (_name, html) => {
   expect(listMiddleTexts(`<p>${html}</p>`)).toEqual([]);

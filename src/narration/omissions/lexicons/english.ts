@@ -23,7 +23,7 @@ const PROFESSION =
   '(?:writer|author|editor|reporter|journalist|correspondent|columnist|contributor|blogger|copywriter|critic|producer|photographer|freelancer|(?:co-?)?founder|strategist|marketer|creator|enthusiast|intern|fellow|professor|lecturer|director|manager|executive|officer|head of|ceo|president|specialist|expert|consultant|engineer|developer|researcher|analyst|coach|dietitian|student|graduate)';
 
 /** Unlike `CLAUSE_START`, it does not match the step of a tutorial after a label or a connective. */
-const NAVIGATION_START = '(?:^(?:if [^,]{1,80}, )?|feel free to |you can |, or )';
+const NAVIGATION_START = '^(?:if [^,]{1,80}, )?(?:feel free to |you can )?';
 
 function inImperative(verbs: string[]): string {
   return `${CLAUSE_START}(?:${verbs.join('|')})`;
@@ -71,7 +71,7 @@ export const ENGLISH: Lexicon = {
     'not (?:(?:constitute|intended|meant|be|to|as|construed|considered|taken|provide|offer|an?) ){0,5}(?:legal|medical|financial|investment|tax|professional)(?:,? \\w+){0,3} advice', 'substitute for (?:\\w+ ){1,3}advice', 'past performance (?:is|does)', 'no positions? in (?:any of )?the (?:stocks|securities|shares|companies) mentioned', 'has a disclosure policy', '^(?:all )?invest(?:ing|ments) (?:involves?|carr(?:y|ies)) risks?', '(?:we are|is) not (?:responsible|liable) for (?:the (?:\\w+ )?(?:accuracy|content)|any (?:loss|errors))', '^write to .{3,40} at \\S+ ?(?:@|at) ?\\w+', '^(?:discuss|comment on) (?:this (?:post|article) )?on (?:hacker news|reddit|lobste\\.?rs|mastodon)', '(?:accurate|correct|in stock) (?:as of|at) (?:the )?time of',
     'as a service to our readers', 'before making any \\w+ decisions?, .{0,20}consult', 'affiliate links?', '(?:we|our|i|my|participant in)\\b.{0,60} affiliate (?:partners?(?:hips)?|programs?)', 'our editorial (?:policy|guidelines|standards|independence)', '(?:is a|are|or) (?:registered )?trademarks? of', 'forward-looking statements',
     '(?:declares?|reports?|have|has) no (?:\\w+ ){0,2}(?:conflicts? of interest|competing interests)', '(?:our|the) (?:terms of (?:use|service)) and privacy policy', 'protected by recaptcha',
-    '^(?:\\S+ co-?|(?:other|additional) (?:study )?|co-?)authors (?:\\S+ ){0,5}(?:included?|are|were)', '^the (?:study|research|work) was (?:funded|supported) .*grants? .*[a-z]\\w*\\d{3,}',
+    '^(?:\\S+ co-?|(?:other|additional) (?:study )?|co-?)authors (?:\\S+ ){0,5}(?:included?|are|were)',
     '^catch all the .{0,30}news', '^(?:catch|get|find|stay (?:updated|up.to.date|informed) (?:with|on)) (?:all )?the latest.{0,60} (?:news|updates|stories|headlines|scores)', '^(?:.{3,14}[,–—-] )?thank(?:s| you)(?: so much| again)? for (?:reading|listening|watching|joining|your (?:interest|support)|(?:stopping|dropping) by|visiting|being here)', '^for (?:media|press) [ei]nquiries',
     '^(?:so,? )?(?:are you )?ready (?:to|for (?:more|your)) .*(?=\\?$)', 'let(?<!(?:he|they|to|who) let) (?:us|me) know', '^(?:looking for|want|need|hungry for|craving) (?:even )?more .*(?=\\?$)', '^if you have any (?:\\w+ )?(?:questions|comments|feedback|suggestions).{0,80} (?:us|me|we|i|reach out|ask)', '(?:comments|feedback) (?:are|is) (?:always )?welcomed?', '^(?:so,? )?what (?:do you (?:guys )?think(?=\\?| of| about)|are your thoughts|about you)', "^what(?:'s| is) your take",
   ],

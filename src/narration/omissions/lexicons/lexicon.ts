@@ -1,7 +1,7 @@
 /**
  * The phrases of one language that are evidence of a promotion, as sources of regular expressions.
- * They match whole words of a sentence in lower case, with straight apostrophes. No phrase omits a
- * sentence by itself: `isPromotion` says which evidence must coincide.
+ * They match whole words of a sentence in lower case, with straight apostrophes. Only `pageNotes`
+ * omit a sentence by themselves: `isPromotion` says which evidence must coincide.
  */
 export interface Lexicon<Phrases = string[]> {
   /** Asks the reader to subscribe, follow, comment, donate or contact the publisher. */

@@ -23,6 +23,8 @@ import {
 /** A longer part of a paragraph is prose, whatever surrounds it. */
 export const MAX_REMAINDER_LENGTH = 160;
 const MAX_TEASER_LENGTH = 260;
+/** The label of a callout says nothing without its text. */
+const LABEL_PATTERN = /^(?:(?:\w+ )?(?:note|tipp?)|hinweis|bonus|p\.? ?s\.?):?$/;
 const MIN_ITEM_COUNT = 2;
 const MIN_LINK_FRACTION = 0.75;
 
@@ -72,6 +74,9 @@ export function findRemainder(sentences: Sentences, promotions: Set<Candidate>):
   if (isNote && measureLength(kept) <= Math.min(MAX_REMAINDER_LENGTH, 2 * omittedLength)) {
     return kept;
   }
+
+  const isBareLabel = kept.length === 1 && isKept(first) && LABEL_PATTERN.test(first.text);
+  if (isBareLabel) return kept;
 
   const endsWithButton = omitted.some(requireAll(endsParagraph, isButtonLink));
   if (endsWithButton && kept.length === 1 && kept.every(isSlogan)) return kept;

@@ -3,6 +3,7 @@ import { isReferral } from './isReferral';
 import {
   bordersPromotion,
   type Candidate,
+  comparesEntries,
   consistsOfLinks,
   endsParagraph,
   hasContactDetails,
@@ -125,7 +126,12 @@ const isBrandBanner = requireAll(
 );
 
 const isFirstPersonPraise = requireAll(speaksAsPublisher, hasPhrase('pitches'));
-const isThirdPersonPraise = requireAll(isDigression, namesPublisher, hasPhrase('benefits'));
+const isThirdPersonPraise = requireAll(
+  isDigression,
+  namesPublisher,
+  hasPhrase('benefits'),
+  (candidate) => !comparesEntries(candidate),
+);
 export const isSelfPraise = requireAny(isFirstPersonPraise, isThirdPersonPraise);
 
 /** "At Harbor Boats, we help you to find a mooring." */

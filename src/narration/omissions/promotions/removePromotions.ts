@@ -11,7 +11,8 @@ import { listRecurringAsides, removeAsides } from './removeAsides';
 
 /**
  * Removes the sentences and sections in which the publisher addresses the reader on its own behalf:
- * appeals, small print, pointers to other pages, calls to action and sales pitches.
+ * appeals, small print, pointers to other pages, calls to action and sales pitches. Then it
+ * removes the repeated sentences among the rest.
  */
 export function removePromotions(paragraphs: SpokenParagraph[], story: Story): SpokenParagraph[] {
   const candidatesByParagraph = listCandidates(paragraphs, story);

@@ -4,7 +4,7 @@ import { countWords } from '../../../utils/countWords';
 import type { Sentence } from '../../listSentences';
 import type { Patterns } from '../lexicons/getPatterns';
 import { isCallToAction } from '../matchBoilerplate';
-import { getItemNumber, isInList } from '../paragraphs';
+import { isInList } from '../paragraphs';
 import type { NameMatcher } from './buildNameMatcher';
 
 export interface Publisher {
@@ -55,6 +55,7 @@ const SHOP_PATTERN = /^\w+(?: it| now| price)? (?:at|on|from|bei) [A-Z]/;
 /** After an award such as "Best overall:", the link is the name of its winner. */
 const LINK_LABEL_PATTERN =
   /^(?!.*\b(?:best|winner|pick|runner|cheapest)\b)[^.\d]{3,60}: ?["“„«]?$/i;
+const JOINED_NAME_PATTERN = /(?:,| or| and) [A-Z]\w/g;
 const ARROW_PATTERN = /^(?:>|»(?= )|\+\+\+|[→⇒►▶➤➔➜➡]|👉)/;
 const NETWORK_PATTERN =
   /^(?:twitter|x|facebook|instagram|linkedin|youtube|tiktok|pinterest|threads|bluesky|mastodon|telegram|whatsapp|spotify|apple podcasts|google news|rss)\W?$/i;
@@ -128,7 +129,6 @@ export const isButtonLink: Signal = (candidate) => {
     Math.abs(link.startOffset - sentence.startOffset) <= 1 &&
     link.endOffset <= sentence.endOffset + 1 &&
     block.tag === 'p' &&
-    getItemNumber(sentence.text) === undefined &&
     /^[A-Z]/.test(link.title) &&
     isCallToAction(link.title) &&
     (!isInList(block) || SHOP_PATTERN.test(link.title)) &&
@@ -151,6 +151,12 @@ export const namesPublisher: Signal = (candidate) => candidate.namesPublisher;
 
 export const opensWithName: Signal = (candidate) =>
   candidate.publisher.hasName(getWrittenText(candidate).slice(0, MAX_SUBJECT_LENGTH));
+
+/** In a ranking of its own, the publisher is named among its rivals, as in "Gull, Tern or Skua". */
+export const comparesEntries: Signal = (candidate) =>
+  !candidate.publisher.isIncidental &&
+  !hasLink(candidate) &&
+  (getWrittenText(candidate).match(JOINED_NAME_PATTERN)?.length ?? 0) > 1;
 
 export const isDigression: Signal = ({ publisher }) => !publisher.isSubject;
 
