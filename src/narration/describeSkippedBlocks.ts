@@ -25,6 +25,11 @@ const FINAL_URL_PATTERN = /\shttps?:\S+$/;
 function listContents(block: Block): SkippedContent[] {
   switch (block.type) {
     case 'table': {
+      // A table with a link in each cell is a menu.
+      const isMenu = block.rows.every((row) =>
+        row.every(({ spans }) => spans.every(({ href }) => href)),
+      );
+      if (isMenu) return block.rows.map(() => ({ kind: 'link' }));
       const rowCount = block.rows.length;
       const isList = rowCount >= MIN_ROW_COUNT && block.rows.every((row) => row.length === 1);
       return [{ kind: isList ? 'list' : 'table', rowCount }];

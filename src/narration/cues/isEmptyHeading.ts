@@ -109,7 +109,7 @@ function isMediaTitle(
 ): boolean {
   const { text, tag } = paragraph.block;
   if (isStandfirst(paragraph) || /[.!"”]$/.test(text)) return false;
-  const hasLostText = skippedBlocks.some((other) => other.type === 'text' && isContent(other));
+  const hasLostText = skippedBlocks.some((other) => !isMedia(other) && isContent(other));
   if (hasLostText || next?.tag !== tag || findNamedKind(text, language)) return true;
   // A picture can separate a product's name from its subtitle, and the prose then repeats the name.
   const prose = followingParagraphs.map(({ block }) => block.text.toLowerCase()).join(' ');

@@ -31,7 +31,7 @@ export const REFERENCE_WORDS: Record<string, ReferenceWords> = {
     video: '(?:video|clip|trailer|screencast|livestream|player(?= above| below)|vlog)s?',
     audio: 'recordings?|playlists?',
     code: 'code|snippets?|listing',
-    followers: 'above|below|here|about|and|as|at|by|for|from|in|of|on|or|that|to|where|which|with|i|we|you|is|are|was|were|has|have|can|should|will|also|\\w{3,}ed|taken|(?:show|compar|demonstrat|depict|explain|giv|highlight|illustrat|list|look|outlin|provid|showcas|summari[sz])(?:e?s?|n|ing)|breaks',
+    followers: 's\\d+|above|below|here|about|and|as|at|by|for|from|in|of|on|or|that|to|where|which|with|i|we|you|is|are|was|were|has|have|can|should|will|also|\\w{3,}ed|taken|(?:show|compar|demonstrat|depict|explain|giv|highlight|illustrat|list|look|outlin|provid|showcas|summari[sz])(?:e?s?|n|ing)|breaks',
     determiners: "this|these|following|next|accompanying|attached|today's|watch (?:my|our|the)|here(?:'s| is| are)(?: an?| the| my| our| some| another)?",
     above: 'above|previous|preceding',
     below: 'below',
@@ -43,7 +43,7 @@ export const REFERENCE_WORDS: Record<string, ReferenceWords> = {
   de: {
     image: 'bild(?:er|ern)?|fotos?|screenshots?|aufnahmen?|zeichnung|skizze|karte|(?:bilder|foto)?galerie|impressionen',
     chart: '(?:info)?grafik(?:en)?|diagramme?|schaubild|abbildung(?:en)?|abb',
-    table: 'tabellen?|übersicht',
+    table: 'tab|tabellen?|übersicht',
     video: 'videos?|clips?|trailer',
     audio: 'mitschnitt|hörprobe|playlists?',
     code: 'code|listing|skript',

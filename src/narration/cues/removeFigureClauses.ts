@@ -15,7 +15,7 @@ const OPENING_CLAUSE_PATTERN = new RegExp(
 const CLOSING_CLAUSE_PATTERN = new RegExp(`, as ${CLAUSE}(?=\\.$)`);
 /** "(see chart)", "(Table 3)" or "(photos 4 and 5)". The group must name a figure. */
 const PARENTHESIS_PATTERN =
-  / \(((?:see|(?:as )?shown|siehe|vgl\.|voir|ver|véase|vedi|veja|zie) [^()]{1,30}|[^\s()]{3,10} (?:\d\d?[a-z]?(?:(?:,| and| to) \d\d?[a-z]?){0,3}|above|below))\)/gi;
+  / \(((?:see|(?:as )?shown|siehe|s\.|vgl\.|voir|ver|véase|vedi|veja|zie) [^()]{1,30}|[^\s()]{3,10} (?:S?\d\d?[a-z]?(?:(?:,| and| to) \d\d?[a-z]?){0,3}|above|below))\)/gi;
 
 function removeParentheses(sentence: string, language: string): string {
   if (!sentence.includes('(')) return sentence;

@@ -5,6 +5,7 @@ import {
   isHeading,
   isInList,
   isLink,
+  isMostlyLink,
   LEAD_IN_PATTERN,
   listRuns,
   type Paragraph,
@@ -17,6 +18,9 @@ const MIN_HEADLINE_WORD_COUNT = 5;
 const MIN_MENU_LINK_COUNT = 3;
 const MAX_MENU_LABEL_LENGTH = 30;
 const MAX_INTRODUCTION_LENGTH = 120;
+const MAX_TITLE_LENGTH = 120;
+const READING_LEAD_IN_PATTERN =
+  /\b(?:articles|guides|posts|stories|read on|artikel|beiträge|artículos|articoli|artigos|artikelen)\b[^.:]{0,40}:$/i;
 export const FURTHER_READING_PATTERN =
   /\b(?:more|related|other|read(?:ing)?|articles|posts|stories|resources|mehr|weitere|lesen|aussi|lire|también|más|anche|também|mais|ook|meer)\b/i;
 
@@ -29,8 +33,9 @@ export function findLinkLists(paragraphs: Paragraph[]): Paragraph[] {
   );
 
   const lists = listRuns(paragraphs, ({ block }) => isInList(block)).flatMap((list) => {
-    if (!list.every(({ block }) => isLink(block))) return [];
     const previous = list[0] && previousByParagraph.get(list[0]);
+    if (previous ? isReadingList(list, previous.block) : isQuestionMenu(list)) return list;
+    if (!list.every(({ block }) => isLink(block))) return [];
     if (previous && (isHeading(previous.block) || LEAD_IN_PATTERN.test(previous.block.text))) {
       const { text } = previous.block;
       return text.length <= MAX_INTRODUCTION_LENGTH && FURTHER_READING_PATTERN.test(text)
@@ -41,7 +46,52 @@ export function findLinkLists(paragraphs: Paragraph[]): Paragraph[] {
       ? list
       : [];
   });
-  return [...lists, ...paragraphs.filter(({ block }) => isMenu(block))];
+  return [
+    ...lists,
+    ...findTeaserRuns(paragraphs),
+    ...paragraphs.filter(({ block }) => isMenu(block)),
+  ];
+}
+
+function isTitle({ text }: TextBlock): boolean {
+  return text.length <= MAX_TITLE_LENGTH && !text.endsWith('.');
+}
+
+/** Whether `list` is the titles of other stories, of which some may have lost their links. */
+function isReadingList(list: Paragraph[], leadIn: TextBlock): boolean {
+  return (
+    READING_LEAD_IN_PATTERN.test(leadIn.text.slice(-MAX_INTRODUCTION_LENGTH)) &&
+    list.every(({ block }) => isTitle(block)) &&
+    list.filter(({ block }) => isMostlyLink(block)).length >= list.length / 2
+  );
+}
+
+/** Whether `list`, which opens its story, is a widget's questions without their answers. */
+function isQuestionMenu(list: Paragraph[]): boolean {
+  return list.length >= MIN_MENU_LINK_COUNT && list.every(({ block }) => block.text.endsWith('?'));
+}
+
+/** Finds the runs of linked headlines that have at most a line, such as a publisher, under each. */
+function findTeaserRuns(paragraphs: Paragraph[]): Paragraph[] {
+  const isHeadline = (paragraph: Paragraph | undefined): boolean =>
+    paragraph !== undefined && paragraph.block.tag !== 'p' && isLink(paragraph.block);
+  return listRuns(
+    [...paragraphs.entries()],
+    ([index, paragraph]) =>
+      isHeadline(paragraph) ||
+      (isHeadline(paragraphs[index - 1]) &&
+        paragraph.block.tag === 'p' &&
+        isTitle(paragraph.block)),
+  ).flatMap((entries) => {
+    const run = entries.map(([, paragraph]) => paragraph);
+    const headlines = run.filter(isHeadline);
+    const isTeaserRun =
+      headlines.length > MIN_MENU_LINK_COUNT &&
+      meanBy(headlines, ({ block }) => countWords(block.text)) >= MIN_HEADLINE_WORD_COUNT &&
+      // Numbered headings are the story's own ranking.
+      !headlines.some(({ block }) => /^\d+[.)]/.test(block.text));
+    return isTeaserRun ? run : [];
+  });
 }
 
 /** As in "Jump to: Fares | Piers | Weather". */

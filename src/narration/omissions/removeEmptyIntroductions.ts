@@ -55,6 +55,9 @@ export function removeEmptyIntroductions(
 /** Whether `blocks` are content of which the listener hears nothing. "Several links." says nothing. */
 function isMuted(blocks: Block[], isAudible: Story['isAudible']): boolean {
   const kinds = blocks.flatMap(listContentKinds);
-  const areLinks = kinds.length > 1 && kinds.every((kind) => kind === 'link');
+  const areLinks =
+    kinds[0] === 'link' &&
+    kinds.lastIndexOf('link') > 0 &&
+    kinds.every((kind) => kind === 'link' || kind === 'image');
   return areLinks || (kinds.length > 0 && !blocks.some(isAudible));
 }

@@ -31,7 +31,7 @@ const MAX_LEAD_IN_LENGTH = 120;
 const MIN_STATEMENT_WORD_COUNT = 6;
 /** A word after which a sentence needs its object, or a clause that presents one. */
 const OPEN_ENDING_PATTERN =
-  /\b(?:is|are|was|be|as|by|like|to|with|using|use|run|type|try|get|see|add|call|includ\w+|example|this|these|sa(?:id|ys)|wr[io]tes?|posted|tweeted|added|replied)\.$|\b(?:here(?:['’]s| is| are)|these) /;
+  /\b(?:is|are|was|be|as|at|by|for|from|in|of|on|out|like|to|with|using|use|run|type|try|get|see|add|call|includ\w+|example|this|these|sa(?:id|ys)|wr[io]tes?|posted|tweeted|added|replied)\.$|\b(?:here(?:['’]s| is| are)|these) /;
 /** A sentence without a colon that only sends the reader to what follows it. */
 const POINTER_PATTERN =
   /(?:^(?:find|read|see|view)|\b(?:check (?:\w+ )?out|take a look|click|links?|button|form|list|resources|table|chart|map|gallery|photos?|videos?|trailer))\b[^,]{0,50} below(?: (?:to|for) [^,]{1,30})?\W{0,3}$/i;
@@ -73,9 +73,13 @@ function closeMutedLeadIn(
   { skippedBlocks, next, language }: ParagraphContext,
 ): string {
   if (isMediaPointer(text, language)) return '';
-  const isDecoration =
-    !skippedBlocks.some((other) => hasCue(other, false)) && deliversContent(block, next, language);
-  if (isDecoration || !LEAD_IN_PATTERN.test(text)) return text;
+  // The content can still follow a decorative picture, or a table of contents.
+  const mayFollow = skippedBlocks.some(isMedia)
+    ? !skippedBlocks.some((other) => hasCue(other, false))
+    : next?.tag === 'p' || FIRST_ITEM_PATTERN.test(next?.text ?? '');
+  if (!LEAD_IN_PATTERN.test(text) || (mayFollow && deliversContent(block, next, language))) {
+    return text;
+  }
   const statement = removePointerClause(text).replace(LEAD_IN_PATTERN, '.');
   const isComplete =
     countWords(statement) >= MIN_STATEMENT_WORD_COUNT &&

@@ -46,6 +46,7 @@ describe('a pointer', () => {
     ['As the chart below shows, fares have doubled.', 'Fares have doubled.'],
     ['But as you can see above, it leaks.', 'But it leaks.'],
     ['Fares have doubled, as shown in Figure 2.', 'Fares have doubled.'],
+    ['Fares have doubled (Figure S3).', 'Fares have doubled.'],
     ['Fares have doubled (see Table 3) since May.', 'Fares have doubled since May.'],
   ])('is removed from %j', (text, expectedText) => {
     expect(listMiddleTexts(`<p>${text}</p>`)).toEqual([expectedText]);
