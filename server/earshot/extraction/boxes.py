@@ -4,7 +4,6 @@ import re
 from collections import defaultdict
 from collections.abc import Iterator
 
-from earshot.extraction.captions import MAX_CAPTION_SIZE
 from earshot.extraction.document import HEADING_TAGS, Element, get_text, mark_as_note
 from earshot.extraction.labels import find_labelled_box, mark_list_labels, mark_related_boxes
 from earshot.extraction.markup_patterns import Role
@@ -112,9 +111,9 @@ def _mark_named_notes(root: Node, marked_nodes: list[Node]) -> None:
 
 
 def _is_named_note(node: Node) -> bool:
-    # A caption that is long or has a heading is not moved into its figure.
+    # A caption with a heading is not moved into its figure.
     if node.role is Role.CAPTION:
-        return node.text_size > MAX_CAPTION_SIZE or node.has_tag("h1", "h2", "h3")
+        return node.has_tag("h1", "h2", "h3")
     if node.role in (Role.GALLERY, Role.FIGURE) and node.tag in ("h2", "h3"):
         return MEDIA_TITLE_NAME.search(node.element.get("class", "")) is not None
     return node.role is Role.NOTE

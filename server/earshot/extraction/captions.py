@@ -19,6 +19,7 @@ from earshot.extraction.text_patterns import CAPTION_LABEL, CAPTION_PREFIX, TRAI
 
 MAX_CAPTION_SIZE = 800
 MAX_UNLABELLED_CAPTION_SIZE = 300
+MAX_CAPTION_SHARE = 0.7
 MAX_ITALIC_CAPTION_LENGTH = 140
 MAX_STYLED_CAPTION_SIZE = 160
 MAX_CONTROLS_LENGTH = 60
@@ -42,7 +43,8 @@ def attach_captions(root: Element, nodes: NodeIndex, media: MediaIndex, base_url
     _mark_unlabelled_figures(root, nodes, media)
     _mark_styled_captions(nodes, media)
     captions: dict[Element, list[Block]] = defaultdict(list)
-    for element in _find_captions(root, nodes, media):
+    elements = list(_find_captions(root, nodes, media))
+    for element in _exclude_article_text(elements, nodes[root], nodes):
         lines = _read_caption(element, nodes, base_url)
         figure = _find_figure(element, media) if lines else None
         if figure is not None:
@@ -116,6 +118,16 @@ def _find_captions(parent: Element, nodes: NodeIndex, media: MediaIndex) -> Iter
             yield element
         elif node.text_size and len(element):
             yield from _find_captions(element, nodes, media)
+
+
+def _exclude_article_text(captions: list[Element], root: Node, nodes: NodeIndex) -> list[Element]:
+    """Return `captions` without the long ones, if those are most of the article's prose."""
+    long_captions = {
+        caption for caption in captions if nodes[caption].prose_size > MAX_UNLABELLED_CAPTION_SIZE
+    }
+    size = sum(nodes[caption].prose_size for caption in long_captions)
+    is_article_text = size > root.prose_size * MAX_CAPTION_SHARE
+    return [caption for caption in captions if not (is_article_text and caption in long_captions)]
 
 
 def _read_caption(caption: Element, nodes: NodeIndex, base_url: str) -> list[Block]:

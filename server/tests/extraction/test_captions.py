@@ -1,7 +1,9 @@
 import pytest
 
 from tests.extraction.pages import (
+    OPENING,
     extract_between_paragraphs,
+    get_block_texts,
     select_all,
 )
 
@@ -29,3 +31,10 @@ def test_attaches_a_line_in_small_type_to_the_image_above():
     article = extract_between_paragraphs('<img src="/pond.jpg"><p class="text-sm">The pond</p>')
 
     assert select_all(article, "figure/figcaption/text()") == ["The pond"]
+
+
+def test_speaks_long_captions_that_are_most_of_the_article():
+    text = " ".join([OPENING] * 3)
+    figure = f'<figure><img src="/pond.jpg"><figcaption>{text}</figcaption></figure>'
+
+    assert get_block_texts(extract_between_paragraphs(figure * 3)).count(text) == 3
