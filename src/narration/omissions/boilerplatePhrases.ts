@@ -1,4 +1,4 @@
-import { ATTRIBUTION_LINES, READ_MORE_LABELS } from '../../articles/feedText/footerPhrases';
+import { READ_MORE_LABELS } from '../../articles/feedText/footerPhrases';
 
 /**
  * The stock phrases of publishing systems, as sources of regular expressions. They serve stories
@@ -8,7 +8,7 @@ import { ATTRIBUTION_LINES, READ_MORE_LABELS } from '../../articles/feedText/foo
 /** A line that is only this. */
 // prettier-ignore
 export const LABELS = [
-  ...READ_MORE_LABELS, ...ATTRIBUTION_LINES,
+  ...READ_MORE_LABELS,
   'advertisement', 'ad', 'sponsored(?: content| links)?', '(?:story|article) continues(?: below| after).*',
   'advertisement ?[-–·.:|].*', 'anzeige', 'werbung', 'publicité', 'publicidade?', 'pubblicità', 'advertentie',
   'la suite (?:de (?:votre|l.)\\w* ?\\w* )?après (?:cette|la) (?:publicité|annonce)', 'continua (?:após a|depois da) publicidade', 'l.articolo continua (?:dopo|sotto).{0,20}', 'artikk?ele?n forts[äeæ]tter.{0,25}', 'dalsza część (?:artykułu|tekstu) pod.{0,25}', '(?:last )?(?:updated|published|posted|modified) (?:on )?\\w+\\.? \\w+,? \\d{4} by [^.]{3,40}',

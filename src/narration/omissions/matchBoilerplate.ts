@@ -1,4 +1,4 @@
-import { READ_MORE_LABELS } from '../../articles/feedText/footerPhrases';
+import { ATTRIBUTION_LINES, READ_MORE_LABELS } from '../../articles/feedText/footerPhrases';
 import { SYMBOL_CLASS } from '../buildComparisonKey';
 import {
   AFFILIATE_DISCLOSURE_PATTERN,
@@ -18,6 +18,8 @@ import { readsAsProse } from './readsAsProse';
 /** A longer line is prose, whatever it starts with. */
 const MAX_LINE_LENGTH = 300;
 const MAX_HEADING_LENGTH = 80;
+/** A longer line that ends with a full stop is no label, which spares most prose the largest pattern. */
+const MAX_LABEL_SENTENCE_LENGTH = 80;
 const MAX_PREFIX_LENGTH = 50;
 const MAX_NOTICE_LENGTH = 600;
 
@@ -33,6 +35,7 @@ const LINE_PATTERNS = [
   /^SOURCE [A-Z][a-z].{0,60}$/,
   /^\s*(?:#\p{L}[^\s#]*\s*)+$/u,
 ];
+const ATTRIBUTION_PATTERN = compilePhrases(ATTRIBUTION_LINES, `${SYMBOLS}$`);
 const SEPARATOR_PATTERN = /[:：|»>]/;
 const LINE_PREFIX_PATTERN = compilePhrases(LINE_PREFIXES, '\\s?(?:[:：|»]|>>)');
 const SENTENCE_PATTERNS = [
@@ -60,11 +63,13 @@ function isCredit(text: string): boolean {
 }
 
 export function isBoilerplateLine(line: string): boolean {
+  if (line.length > MAX_LINE_LENGTH) return false;
+  const isSentence = line.length > MAX_LABEL_SENTENCE_LENGTH && line.endsWith('.');
   return (
-    line.length <= MAX_LINE_LENGTH &&
-    (LINE_PATTERNS.some((pattern) => pattern.test(line)) ||
-      isCredit(line) ||
-      (SEPARATOR_PATTERN.test(line.slice(0, MAX_PREFIX_LENGTH)) && LINE_PREFIX_PATTERN.test(line)))
+    (!isSentence && LINE_PATTERNS.some((pattern) => pattern.test(line))) ||
+    ATTRIBUTION_PATTERN.test(line) ||
+    isCredit(line) ||
+    (SEPARATOR_PATTERN.test(line.slice(0, MAX_PREFIX_LENGTH)) && LINE_PREFIX_PATTERN.test(line))
   );
 }
 

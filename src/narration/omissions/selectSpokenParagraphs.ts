@@ -141,7 +141,8 @@ function findChapterLists(paragraphs: Paragraph[]): Paragraph[] {
 
 function isControl(block: TextBlock): boolean {
   if (block.tag !== 'p') return false;
-  if (!isControlLabel(block.text) && !ARROW_LINE_PATTERN.test(block.text)) return false;
+  const endsWithArrow = !block.text.endsWith('.') && ARROW_LINE_PATTERN.test(block.text);
+  if (!endsWithArrow && !isControlLabel(block.text)) return false;
   return (
     isLink(block) ||
     (!isHeading(block) && block.containers.length === 0 && !block.text.endsWith(':'))
