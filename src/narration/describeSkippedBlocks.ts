@@ -22,16 +22,7 @@ const AMBIGUOUS_KINDS = new Set(['image', 'content']);
 const COMIC_URL_PATTERN = /\/(?:web)?(?:comic|cartoon|strip)(?:s|_?images)?\//i;
 const FINAL_URL_PATTERN = /\shttps?:\S+$/;
 
-/** Several rules ask about each block, and `resolvePlayer` compiles a pattern for each provider. */
-const contentsByBlock = new WeakMap<Block, SkippedContent[]>();
-
 function listContents(block: Block): SkippedContent[] {
-  const contents = contentsByBlock.get(block) ?? identifyContents(block);
-  contentsByBlock.set(block, contents);
-  return contents;
-}
-
-function identifyContents(block: Block): SkippedContent[] {
   switch (block.type) {
     case 'table': {
       // A table with a link in each cell is a menu.

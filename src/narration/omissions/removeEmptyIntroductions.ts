@@ -38,7 +38,7 @@ export function removeEmptyIntroductions(
     const previous = paragraphs[index - 1];
     const context = {
       skippedBlocks,
-      hasMutedContent: isMuted(skippedBlocks, isAudible),
+      hasMutedContent: skippedBlocks.length > 0 && isMuted(skippedBlocks, isAudible),
       next: next?.block,
       followingParagraphs: remaining.slice(-SECTION_OPENING_COUNT),
       followsProse: previous !== undefined && !isHeading(previous.block),
