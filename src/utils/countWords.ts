@@ -4,8 +4,8 @@ export const UNSPACED_CHARACTER_PATTERN = /[\u3040-\u30ff\u3400-\u9fff\uf900-\uf
 const UNSPACED_CHARACTERS_PER_WORD = 2;
 
 /** Allocating a match takes longer than scanning a word, so most words are matched in groups. */
-const WORDS_PER_GROUP = 16;
-const WORD_GROUP_PATTERN = new RegExp(String.raw`(?:\s*\S+\s){${WORDS_PER_GROUP}}`, 'gy');
+const WORDS_PER_GROUP = 32;
+const WORD_GROUP_PATTERN = new RegExp(String.raw`(?:\S+\s+){${WORDS_PER_GROUP}}`, 'gy');
 
 export function countWords(text: string): number {
   const spacedText = text.replace(UNSPACED_CHARACTER_PATTERN, '');
@@ -15,7 +15,8 @@ export function countWords(text: string): number {
 }
 
 function countSpacedWords(text: string): number {
-  const groups = text.match(WORD_GROUP_PATTERN) ?? [];
-  const remainingWords = text.slice(groups.join('').length).match(/\S+/g) ?? [];
+  const trimmedText = text.trimStart();
+  const groups = trimmedText.match(WORD_GROUP_PATTERN) ?? [];
+  const remainingWords = trimmedText.slice(groups.join('').length).match(/\S+/g) ?? [];
   return groups.length * WORDS_PER_GROUP + remainingWords.length;
 }

@@ -8,6 +8,7 @@ const MIN_IMAGE_SIZE = 60;
 
 /** Returns the first image in `html` that is not a tracking pixel, an emoji or a button. */
 export function findContentImage(html: string, baseUrl: string | undefined): string | null {
+  if (html.search(IMAGE_TAG_PATTERN) === -1) return null;
   let imageUrl: string | null = null;
   const parser = new Parser({
     onopentag(_tagName, { src = '', width = '', height = '' }) {

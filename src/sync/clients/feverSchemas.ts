@@ -28,24 +28,26 @@ export const feedsSchema = z.object({
     z.object({ id: idSchema, title: titleSchema, url: z.string(), site_url: optionalTextSchema }),
   ),
 });
-const flagSchema = z.unknown().transform((flag) => Boolean(Number(flag)));
 const itemSchema = z
   .object({
     id: idSchema,
     feed_id: idSchema,
     title: titleSchema,
     author: authorSchema,
-    html: optionalTextSchema.transform(removeDownloadLinks),
+    html: optionalTextSchema,
     url: optionalTextSchema,
     created_on_time: unixTimeSchema,
-    is_read: flagSchema,
-    is_saved: flagSchema,
+    is_read: z.unknown(),
+    is_saved: z.unknown(),
   })
-  .transform(({ id, feed_id, created_on_time, is_read, is_saved, ...fields }): RemoteArticle => ({
-    ...fields,
-    remoteId: id,
-    remoteFeedId: feed_id,
-    publishedAt: created_on_time,
-    state: { read: is_read, saved: is_saved },
+  .transform((item): RemoteArticle => ({
+    remoteId: item.id,
+    remoteFeedId: item.feed_id,
+    title: item.title,
+    url: item.url,
+    author: item.author,
+    html: removeDownloadLinks(item.html),
+    publishedAt: item.created_on_time,
+    state: { read: Boolean(Number(item.is_read)), saved: Boolean(Number(item.is_saved)) },
   }));
 export const itemsSchema = z.object({ items: z.array(itemSchema) });
