@@ -13,6 +13,7 @@ PROPERTY_TEXT_KEYS = {
     "description": "@value",
     "articleBody": "@value",
     "author": "name",
+    "publisher": "name",
     "datePublished": "@value",
     "inLanguage": "alternateName",
     "image": "url",

@@ -19,6 +19,7 @@ from earshot.extraction.titles import find_headline, remove_site_name, select_ti
 from earshot.extraction.urls import get_site_name, resolve_url
 
 TITLE_KEYS = ("og:title", "ld:headline", "twitter:title", "html:title")
+SITE_NAME_KEYS = ("og:site_name", "ld:publisher")
 AUTHOR_KEYS = ("ld:author", "author", "article:author", "dc.creator", "html:author")
 DATE_KEYS = ("article:published_time", "ld:datePublished", "datepublished", "date", "html:time")
 LANGUAGE_KEYS = ("html:lang", "content-language", "og:locale", "ld:inLanguage")
@@ -73,8 +74,7 @@ def read_metadata(document: Element, url: str) -> Metadata:
 
     base_url = resolve_url(next(iterate_values(("html:base",)), None), url) or url
     titles = list(iterate_values(TITLE_KEYS))
-    declared_site_name = next(iterate_values(("og:site_name",)), "")
-    site_names = (declared_site_name, get_site_name(url))
+    site_names = (fields.get("og:site_name", ""), get_site_name(url))
     headline = find_headline(document, titles, site_names)
     headline_path = [] if headline is None else [headline, *headline.iterancestors()]
     title = remove_site_name(next(iter(titles), ""), site_names)
@@ -94,7 +94,7 @@ def read_metadata(document: Element, url: str) -> Metadata:
         declared_body=fields.get("ld:articleBody", ""),
         declares_paywall=declares_paywall(sources),
         ingredients=read_ingredients(sources),
-        site_name=find_site_name(declared_site_name, titles, url),
+        site_name=find_site_name(list(iterate_values(SITE_NAME_KEYS)), titles, url),
         author=next(authors, None),
         published_at=next(filter(None, map(_parse_date, iterate_values(DATE_KEYS))), None),
         language=next((tag.replace("_", "-") for tag in languages), None),

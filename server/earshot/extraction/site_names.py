@@ -18,14 +18,21 @@ MIN_HOST_OVERLAP = 0.4
 GENERIC_LABELS = {"www", "blog", "blogs", "news", "shop", "docs", "forum", "wiki", "com", "org"}
 
 
-def find_site_name(declared_name: str, titles: Sequence[str], url: str) -> str | None:
-    """Return `declared_name` without its slogan, or else the signature of one of `titles`."""
+def find_site_name(declared_names: Sequence[str], titles: Sequence[str], url: str) -> str | None:
+    """Return the segment of `declared_names` or `titles` that best names the site at `url`.
+
+    One that resembles the host is preferred, because another is often a slogan or a company.
+    """
     # Some sites declare each page's title as their name.
-    if declared_name not in titles[:1] and (names := _list_names(declared_name)):
-        return _find_host_name(names, url) or names[0]
+    names = [
+        name for text in declared_names if text not in titles[:1] for name in _list_names(text)
+    ]
     signed_titles = filter(TITLE_SEPARATOR.search, titles)
-    segments = [name for title in signed_titles for name in reversed(_list_names(title))]
-    return _find_host_name(segments, url)
+    signatures = [name for title in signed_titles for name in reversed(_list_names(title))]
+    labels = (urlsplit(url).hostname or "").split(".")[:-1]
+    label_keys = {normalize_text(label) for label in labels} - GENERIC_LABELS
+    host_names = [name for name in names + signatures if _resembles_host(name, label_keys)]
+    return min(host_names, key=_is_written_as_host, default=None) or next(iter(names), None)
 
 
 def _list_names(text: str) -> list[str]:
@@ -34,14 +41,14 @@ def _list_names(text: str) -> list[str]:
     return [name for name in names if NAME.fullmatch(name) and len(name.split()) <= MAX_WORD_COUNT]
 
 
-def _find_host_name(names: list[str], url: str) -> str | None:
-    """Return the first of `names` that a label of the host of `url` spells or abbreviates."""
-    labels = (urlsplit(url).hostname or "").split(".")[:-1]
-    label_keys = {normalize_text(label) for label in labels} - GENERIC_LABELS
-    for name in names:
-        unaccented_key = normalize_text(unicodedata.normalize("NFKD", name))
-        initials = "".join(word[0] for word in name.split() if word[0].isupper()).lower()
-        overlaps = (measure_overlap(unaccented_key, key) for key in label_keys)
-        if initials in label_keys or max(overlaps, default=0) >= MIN_HOST_OVERLAP:
-            return name
-    return None
+def _resembles_host(name: str, label_keys: set[str]) -> bool:
+    """Whether one of `label_keys` spells much of `name`, or is its initials."""
+    unaccented_key = normalize_text(unicodedata.normalize("NFKD", name))
+    initials = "".join(word[0] for word in name.split() if word[0].isupper()).lower()
+    overlaps = (measure_overlap(unaccented_key, key) for key in label_keys)
+    return initials in label_keys or max(overlaps, default=0) >= MIN_HOST_OVERLAP
+
+
+def _is_written_as_host(name: str) -> bool:
+    """A voice pronounces "Harbor Post" better than "harborpost" or "HarborPost.com"."""
+    return " " not in name and (name.islower() or "." in name)

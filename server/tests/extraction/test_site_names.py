@@ -22,14 +22,14 @@ def test_reads_the_declared_site_name():
     ],
 )
 def test_removes_what_surrounds_the_declared_name(declared_name, expected_name):
-    assert find_site_name(declared_name, ["Fares rise"], URL) == expected_name
+    assert find_site_name([declared_name], ["Fares rise"], URL) == expected_name
 
 
 @pytest.mark.parametrize(
     "declared_name", ["", "Fares rise", "https://harbor-post.example", "{$settings.site_name}"]
 )
 def test_rejects_a_declared_name_that_is_no_name(declared_name):
-    assert find_site_name(declared_name, ["Fares rise"], URL) is None
+    assert find_site_name([declared_name], ["Fares rise"], URL) is None
 
 
 @pytest.mark.parametrize(
@@ -41,8 +41,15 @@ def test_rejects_a_declared_name_that_is_no_name(declared_name):
     ],
 )
 def test_finds_the_signature_that_resembles_the_host(title, url, expected_name):
-    assert find_site_name("", [title], url) == expected_name
+    assert find_site_name([], [title], url) == expected_name
 
 
 def test_does_not_take_a_section_for_the_site():
-    assert find_site_name("", ["Fares rise | News"], URL) is None
+    assert find_site_name([], ["Fares rise | News"], URL) is None
+
+
+@pytest.mark.parametrize(
+    "declared_name", ["harborpost", "HarborPost.example", "News from the quay"]
+)
+def test_prefers_a_signature_that_is_a_better_name(declared_name):
+    assert find_site_name([declared_name], ["Fares rise | Harbor Post"], URL) == "Harbor Post"
