@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +8,7 @@ import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
 import { SheetFrame } from '../SheetFrame';
 import { Text } from '../Text';
+import { VirtualList } from '../VirtualList';
 import { styles } from './ListSheet.styles';
 
 interface LabeledItem {
@@ -64,7 +64,7 @@ function FilterableSheet<Item extends LabeledItem>({
         </Text>
         <SearchField label="Filter by name" value={filterText} onChangeText={setFilterText} />
       </View>
-      <FlashList
+      <VirtualList
         // The key resets the scroll offset for each new result.
         key={filterText}
         data={filterText === '' ? items : items.filter((item) => matchesFilter(item, filterText))}

@@ -1,7 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { type NativeScrollEvent, type ScrollViewProps, View } from 'react-native';
+import { VirtualList } from '../../components/VirtualList';
 import { useIsLandscapePhone } from '../../hooks/useIsLandscapePhone';
 import { useIsProUnlocked } from '../../hooks/useIsProUnlocked';
 import { useSetting } from '../../hooks/useSetting';
@@ -23,7 +24,7 @@ interface ArticleListProps {
   onEndReached: () => void;
 }
 
-/** FlashList's default is less than two Magazine rows, which a fling outruns. */
+/** The default is less than two Magazine rows, which a fling outruns. */
 const DRAW_DISTANCE = 500;
 
 export function ArticleList({
@@ -61,7 +62,7 @@ export function ArticleList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={rows}
       keyExtractor={(row) => row.key}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { ArticleRow } from '../../components/ArticleRow';
@@ -7,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { useScrollHairline } from '../../hooks/useScrollHairline';
 import { useArticleSearchQuery } from '../../queries/articleQueries';
 import { useAppendArticlesToQueue } from '../../queries/queueQueries';
@@ -42,7 +42,7 @@ export function SearchResults({ query, openArticleId, onOpen }: SearchResultsPro
             />
           </ScrollColumn>
         ) : (
-          <FlashList
+          <VirtualList
             data={results}
             keyExtractor={(article) => String(article.id)}
             keyboardShouldPersistTaps="handled"

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { EpisodeRow } from '../../components/EpisodeRow';
 import { EpisodeSheet } from '../../components/EpisodeSheet';
 import { QueryContent } from '../../components/QueryContent';
 import { RefreshControl } from '../../components/RefreshControl';
+import { VirtualList } from '../../components/VirtualList';
 import type { EpisodeFilter, EpisodeListItem } from '../../database/repositories/episodeRepository';
 import type { Show } from '../../database/repositories/showRepository';
 import { useClockText } from '../../hooks/useClockText';
@@ -60,7 +60,7 @@ export function EpisodeList({ show, searchText, header }: EpisodeListProps): Rea
     <View style={styles.content}>
       <QueryContent query={query} skeleton={<ShowSkeleton />}>
         {(episodes) => (
-          <FlashList
+          <VirtualList
             data={[HEADER_ROW, ...episodes]}
             keyExtractor={(row) => (row === HEADER_ROW ? row : String(row.id))}
             getItemType={(row) => (row === HEADER_ROW ? row : 'episode')}

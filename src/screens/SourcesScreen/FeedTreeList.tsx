@@ -1,11 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { RefreshControl } from '../../components/RefreshControl';
 import { SearchField } from '../../components/SearchField';
+import { VirtualList } from '../../components/VirtualList';
 import {
   type FeedTree,
   type FeedTreeRow,
@@ -55,7 +56,7 @@ export function FeedTreeList({ tree, selection }: FeedTreeListProps): ReactNode 
       <View style={styles.filter}>
         <SearchField label="Filter sources" value={filterText} onChangeText={setFilterText} />
       </View>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={listFeedTreeRows(tree, { filterText, collapsedFolderIds })}
         keyExtractor={getRowKey}
