@@ -4,6 +4,7 @@ import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'rea
 import { ApiError } from '../api/apiError';
 import type { Services } from '../createServices';
 import { logUnexpectedError } from '../utils/userError';
+import { createReloadScheduler } from './createReloadScheduler';
 import { reloadQueries } from './reloadQueries';
 import { reuseEqualParts } from './reuseEqualParts';
 import { useAllServices } from './servicesContext';
@@ -15,9 +16,6 @@ declare module '@tanstack/react-query' {
     mutationMeta: { rendersError: boolean };
   }
 }
-
-/** A refresh writes once per feed; this merges those writes into few query reloads. */
-const MIN_INVALIDATION_GAP_MS = 200;
 
 function createQueryClient({ notices }: Services): QueryClient {
   return new QueryClient({
@@ -46,22 +44,18 @@ function createQueryClient({ notices }: Services): QueryClient {
 }
 
 function subscribeToTableChanges({ tableChanges }: Services, client: QueryClient): () => void {
-  const changedTableNames = new Set<string>();
-  let nextAllowedTime = 0;
-
-  function invalidateQueries(): void {
-    nextAllowedTime = performance.now() + MIN_INVALIDATION_GAP_MS;
-    const tableNames = [...changedTableNames];
-    changedTableNames.clear();
-    void reloadQueries(client, tableNames);
-  }
-
-  return tableChanges.subscribe((tableNames) => {
-    if (changedTableNames.size === 0) {
-      setTimeout(invalidateQueries, nextAllowedTime - performance.now());
-    }
-    tableNames.forEach((tableName) => changedTableNames.add(tableName));
+  const { scheduleReload, flushReload } = createReloadScheduler(
+    (tableNames) => void reloadQueries(client, tableNames),
+  );
+  const unsubscribeFromWrites = tableChanges.subscribe(scheduleReload);
+  // The user is waiting to see what a command has written.
+  const unsubscribeFromCommands = client.getMutationCache().subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'success') flushReload();
   });
+  return () => {
+    unsubscribeFromWrites();
+    unsubscribeFromCommands();
+  };
 }
 
 /** Reloads each query after a write to its tables, whether a screen, the car or a sync made it. */
