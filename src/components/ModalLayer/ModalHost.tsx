@@ -1,7 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useId } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import Animated, { FadeOut } from 'react-native-reanimated';
+import Animated, { FadeOut, SlideOutDown } from 'react-native-reanimated';
 import {
   HostIdContext,
   type Layer,
@@ -12,9 +12,12 @@ import {
 } from './layerStack';
 import { styles } from './ModalHost.styles';
 
-export const EXIT_DURATION_MS = 200;
-/** Reanimated skips it when the system reduces motion. */
-const EXIT_ANIMATION = FadeOut.duration(EXIT_DURATION_MS);
+const EXIT_DURATION_MS = 200;
+/** Reanimated skips them when the system reduces motion. */
+const EXIT_ANIMATIONS = {
+  fade: FadeOut.duration(EXIT_DURATION_MS),
+  slide: SlideOutDown.duration(EXIT_DURATION_MS),
+};
 
 /** React Native's `View` ignores `aria-modal`, so all but the top layer are hidden explicitly. */
 function getAccessibilityProps(isHidden: boolean): AccessibilityProps {
@@ -49,8 +52,16 @@ function LayerView({ id, content }: Layer): ReactNode {
       collapsable={false}
       style={[StyleSheet.absoluteFill, isClosing && styles.closingLayer]}
     >
+      {content?.backdrop && (
+        <Animated.View exiting={EXIT_ANIMATIONS.fade} style={StyleSheet.absoluteFill}>
+          {content.backdrop}
+        </Animated.View>
+      )}
       {content && (
-        <Animated.View exiting={EXIT_ANIMATION} style={StyleSheet.absoluteFill}>
+        <Animated.View
+          exiting={EXIT_ANIMATIONS[content.exit ?? 'fade']}
+          style={StyleSheet.absoluteFill}
+        >
           {content.children}
         </Animated.View>
       )}

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { HostIdContext, type LayerContent, upsertLayer } from './layerStack';
 
-/** Covers the window while it is mounted, and then fades out. `ModalHost` renders its children. */
+/** Covers the window while it is mounted, and during its exit. `ModalHost` renders its children. */
 export function ModalLayer(content: LayerContent): ReactNode {
   const id = useId();
   const hostId = use(HostIdContext);

@@ -1,3 +1,3 @@
 export { useHasOpenLayer } from './layerStack';
-export { EXIT_DURATION_MS, ModalHost } from './ModalHost';
+export { ModalHost } from './ModalHost';
 export { ModalLayer } from './ModalLayer';

@@ -1,4 +1,4 @@
-import { createContext, type PropsWithChildren } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
 
 export interface LayerContent extends PropsWithChildren {
@@ -6,6 +6,10 @@ export interface LayerContent extends PropsWithChildren {
   label: string;
   /** Called for the back button and a screen reader's escape gesture. */
   onClose: () => void;
+  /** How `children` leave. By default they fade. */
+  exit?: 'fade' | 'slide';
+  /** Is drawn behind `children`, and fades out where it is. */
+  backdrop?: ReactNode;
 }
 
 export interface Layer {

@@ -5,15 +5,10 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, {
-  clamp,
-  SlideOutDown,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT, SPACING } from '../../theme';
-import { EXIT_DURATION_MS, ModalLayer } from '../ModalLayer';
+import { ModalLayer } from '../ModalLayer';
 import { useStyles } from './SheetFrame.styles';
 
 interface SheetFrameProps {
@@ -40,8 +35,6 @@ const FULL_SCREEN_PROPS = {
   backgroundComponent: null,
   style: undefined,
 };
-
-const EXIT_ANIMATION = SlideOutDown.duration(EXIT_DURATION_MS);
 
 /** Only receives the press. It slides out with the sheet, so `SheetFrame` draws the scrim. */
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -81,35 +74,31 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const snapPoints = [maxHeight ?? '100%'];
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - LAYOUT.columnWidth) / 2);
+  const scrim = <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimOpacity]} />;
 
   return (
-    <ModalLayer label={label} onClose={onClose}>
-      {!hasClearBackdrop && (
-        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimOpacity]} />
-      )}
-      <Animated.View exiting={EXIT_ANIMATION} style={StyleSheet.absoluteFill}>
-        <BottomSheet
-          animatedIndex={animatedIndex}
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          snapPoints={isFullHeight ? snapPoints : undefined}
-          enableDynamicSizing={!isFullHeight}
-          // A full-height sheet holds sliders and its own scrolling, so only its handle drags it.
-          enableContentPanningGesture={!isFullHeight}
-          enablePanDownToClose
-          activeOffsetY={VERTICAL_ACTIVATION_RANGE}
-          topInset={insets.top + SPACING.xl}
-          onClose={onClose}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          style={{ marginHorizontal }}
-          {...(isFullScreen && FULL_SCREEN_PROPS)}
-        >
-          {children}
-        </BottomSheet>
-      </Animated.View>
+    <ModalLayer label={label} exit="slide" backdrop={!hasClearBackdrop && scrim} onClose={onClose}>
+      <BottomSheet
+        animatedIndex={animatedIndex}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        snapPoints={isFullHeight ? snapPoints : undefined}
+        enableDynamicSizing={!isFullHeight}
+        // A full-height sheet holds sliders and its own scrolling, so only its handle drags it.
+        enableContentPanningGesture={!isFullHeight}
+        enablePanDownToClose
+        activeOffsetY={VERTICAL_ACTIVATION_RANGE}
+        topInset={insets.top + SPACING.xl}
+        onClose={onClose}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        style={{ marginHorizontal }}
+        {...(isFullScreen && FULL_SCREEN_PROPS)}
+      >
+        {children}
+      </BottomSheet>
     </ModalLayer>
   );
 }
