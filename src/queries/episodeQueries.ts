@@ -6,6 +6,7 @@ import {
   type EpisodeDetail,
   type EpisodeFilter,
   type EpisodeListItem,
+  type EpisodeToResume,
   findEpisodeToResume,
   getEpisodeDetail,
   listDownloadedEpisodes,
@@ -64,7 +65,7 @@ export function useShowEpisodesQuery(
 export function useEpisodeToResumeQuery({
   id,
   oldestFirst,
-}: Show): UseQueryResult<EpisodeListItem | null> {
+}: Show): UseQueryResult<EpisodeToResume | null> {
   return useDatabaseQuery({
     key: ['episodeToResume', id, oldestFirst],
     tables: EPISODE_LIST_TABLES,

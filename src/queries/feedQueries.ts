@@ -4,6 +4,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { hasAnyArticle } from '../database/repositories/articleRepository';
 import {
   type FailingFeed,
   type FeedListItem,
@@ -54,9 +55,13 @@ export function useArticleFeedsQuery(): UseQueryResult<FeedListItem[]> {
 }
 
 /** False for a show without text posts. */
-export function useHasArticles({ id, kind }: Pick<Feed, 'id' | 'kind'>): boolean {
-  const { data: articleFeeds = [] } = useArticleFeedsQuery();
-  return kind !== 'podcast' || articleFeeds.some((feed) => feed.id === id);
+export function useHasArticles({ id, kind, subscribed }: Feed): boolean {
+  const { data: hasArticles = false } = useDatabaseQuery({
+    key: ['hasAnyArticle', id],
+    tables: [articles],
+    query: (database) => hasAnyArticle(database, id),
+  });
+  return kind !== 'podcast' || (subscribed && hasArticles);
 }
 
 export function useFeedTreeQuery(): UseQueryResult<FeedTree> {

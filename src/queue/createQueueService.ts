@@ -2,7 +2,7 @@ import type { CoreServices } from '../core/createCoreServices';
 import { assertOnline } from '../core/network';
 import {
   type ArticleFilter,
-  listPlayableArticles,
+  listPlayableArticleIds,
 } from '../database/repositories/articleRepository';
 import { listOfflineQueueItems, type QueueEntry } from '../database/repositories/queueRepository';
 import type { QueueRef } from '../types';
@@ -61,7 +61,7 @@ export function createQueueService(dependencies: Dependencies): QueueService {
       );
     },
     async listPlayableArticles(filter) {
-      const rows = await listPlayableArticles(database, filter);
+      const rows = await listPlayableArticleIds(database, filter);
       return rows.map(({ id }) => ({ refType: 'article', refId: id }));
     },
   };

@@ -2,7 +2,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
-import type { EpisodeListItem } from '../../database/repositories/episodeRepository';
+import type { EpisodeToResume } from '../../database/repositories/episodeRepository';
 import type { Show } from '../../database/repositories/showRepository';
 import { usePlaybackState } from '../../hooks/usePlaybackState';
 import { useServices } from '../../hooks/useServices';
@@ -41,7 +41,7 @@ export function ResumeButton({ show }: { show: Show }): ReactNode {
   );
 }
 
-function getLabel(episode: EpisodeListItem | null | undefined, { oldestFirst }: Show): string {
+function getLabel(episode: EpisodeToResume | null | undefined, { oldestFirst }: Show): string {
   if (episode === null) return 'All played';
   if (episode && episode.positionSec > 0) return 'Resume';
   return oldestFirst ? 'Play oldest' : 'Play latest';

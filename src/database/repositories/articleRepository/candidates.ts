@@ -7,20 +7,24 @@ import type { Article } from '../../entities';
 import { isUnfinishedItem } from '../../queueConditions';
 import { articles, feeds } from '../../schema';
 import { type ArticleFilter, buildFilterCondition } from './filters';
-import { ARTICLE_LIST_COLUMNS, type ArticleListItem, listArticles } from './lists';
+import { ARTICLE_LIST_COLUMNS, type ArticleListItem, listArticleIds, listArticles } from './lists';
 
-const MAX_PLAY_ALL_COUNT = 50;
+const PLAY_ALL_PAGE = { limit: 50 };
 
 /** Lists what "Play all" queues: the first articles that match `filter` and have text to speak. */
 export function listPlayableArticles(
   database: Database,
   filter: ArticleFilter,
 ): Promise<ArticleListItem[]> {
-  return listArticles(
-    database,
-    { ...filter, isListenableOnly: true },
-    { limit: MAX_PLAY_ALL_COUNT },
-  );
+  return listArticles(database, { ...filter, isListenableOnly: true }, PLAY_ALL_PAGE);
+}
+
+/** Like `listPlayableArticles`, without the columns that only a list shows. */
+export function listPlayableArticleIds(
+  database: Database,
+  filter: ArticleFilter,
+): Promise<{ id: number }[]> {
+  return listArticleIds(database, { ...filter, isListenableOnly: true }, PLAY_ALL_PAGE);
 }
 
 interface CommuteSelection {

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import { and, eq, inArray, lt, type SQLWrapper } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { displayedArticleTitle, isExcerptArticle } from '../../articleExpressions';
 import { isAfterCursor, isAnyOf, type PageCursor } from '../../conditions';
@@ -45,14 +45,13 @@ export const ARTICLE_LIST_COLUMNS = {
 
 export type ArticleListItem = SelectResultFields<typeof ARTICLE_LIST_COLUMNS>;
 
-/** Lists the articles that match `filter`, in its order. */
-export function listArticles(
+/** Lists the ids of the articles that match `filter`, in its order. The result is also a subquery. */
+export function listArticleIds(
   database: Database,
   filter: ArticleFilter,
   { limit, cursor, readSince }: PageOptions,
-): Promise<ArticleListItem[]> {
-  // Choosing the ids first computes the other columns only for the rows of the page.
-  const pageIds = database
+): Promise<{ id: number }[]> & SQLWrapper {
+  return database
     .select({ id: articles.id })
     .from(articles)
     .where(
@@ -63,6 +62,16 @@ export function listArticles(
     )
     .orderBy(...getListOrder(filter))
     .limit(limit);
+}
+
+/** Lists the articles that match `filter`, in its order. */
+export function listArticles(
+  database: Database,
+  filter: ArticleFilter,
+  page: PageOptions,
+): Promise<ArticleListItem[]> {
+  // Choosing the ids first computes the other columns only for the rows of the page.
+  const pageIds = listArticleIds(database, filter, page);
   return database
     .select(ARTICLE_LIST_COLUMNS)
     .from(articles)
@@ -71,8 +80,10 @@ export function listArticles(
     .orderBy(...getListOrder(filter));
 }
 
-export async function hasAnyArticle(database: Database): Promise<boolean> {
-  const rows = await database.select({ id: articles.id }).from(articles).limit(1);
+/** Whether the library, or the feed with `feedId`, has an article. */
+export async function hasAnyArticle(database: Database, feedId?: number): Promise<boolean> {
+  const condition = feedId === undefined ? undefined : eq(articles.feedId, feedId);
+  const rows = await database.select({ id: articles.id }).from(articles).where(condition).limit(1);
   return rows.length > 0;
 }
 

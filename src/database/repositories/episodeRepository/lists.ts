@@ -21,6 +21,8 @@ export interface EpisodeListItem extends Pick<
   hasTranscript: boolean;
 }
 
+export type EpisodeToResume = Pick<Episode, 'id' | 'title' | 'positionSec'>;
+
 export interface EpisodeDetail extends EpisodeListItem {
   notesHtml: string;
   feedUrl: string;
@@ -136,17 +138,20 @@ export async function findEpisodeToResume(
   database: Database,
   feedId: number,
   { oldestFirst }: { oldestFirst: boolean },
-): Promise<EpisodeListItem | undefined> {
-  const isUnplayed = and(eq(episodes.feedId, feedId), eq(episodes.played, false));
-  const [startedEpisode] = await selectEpisodes(database, {
-    condition: and(isUnplayed, hasPosition),
-    order: [desc(episodes.lastPlayedAt)],
-    limit: 1,
-  });
-  if (startedEpisode) return startedEpisode;
-  const order = [episodes.publishedAt, episodes.id].map(oldestFirst ? asc : desc);
-  const [firstEpisode] = await selectEpisodes(database, { condition: isUnplayed, order, limit: 1 });
-  return firstEpisode;
+): Promise<EpisodeToResume | undefined> {
+  function findUnplayed(order: SQL[], condition?: SQL): Promise<EpisodeToResume | undefined> {
+    return database
+      .select({ id: episodes.id, title: episodes.title, positionSec: episodes.positionSec })
+      .from(episodes)
+      .where(and(eq(episodes.feedId, feedId), eq(episodes.played, false), condition))
+      .orderBy(...order)
+      .limit(1)
+      .get();
+  }
+
+  const startedEpisode = await findUnplayed([desc(episodes.lastPlayedAt)], hasPosition);
+  const listOrder = [episodes.publishedAt, episodes.id].map(oldestFirst ? asc : desc);
+  return startedEpisode ?? findUnplayed(listOrder);
 }
 
 /** Lists the started, unplayed episodes, the most recently played first. */

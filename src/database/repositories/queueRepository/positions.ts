@@ -1,19 +1,24 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { cachePreparedQuery } from '../../cachePreparedQuery';
 import type { Database } from '../../createDatabase';
 import { isUnfinished } from '../../queueConditions';
 import { narrationPositions, queueItems } from '../../schema';
 
 export type NarrationPosition = typeof narrationPositions.$inferSelect;
 
+const preparePositionQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(narrationPositions)
+    .where(eq(narrationPositions.queueItemId, sql.placeholder('queueItemId')))
+    .prepare(),
+);
+
 export function getNarrationPosition(
   database: Database,
   queueItemId: number,
 ): Promise<NarrationPosition | undefined> {
-  return database
-    .select()
-    .from(narrationPositions)
-    .where(eq(narrationPositions.queueItemId, queueItemId))
-    .get();
+  return preparePositionQuery(database).get({ queueItemId });
 }
 
 /** Does nothing if the queue item has been finished or removed. */
