@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useId, useState } from 'react';
+import { useEffect, useEffectEvent, useId, useRef, useState } from 'react';
 import type { ArticleListDefinition } from '../database/repositories/articleRepository';
 import { createEmitter } from '../utils/createEmitter';
 import { useIsTablet } from './useIsTablet';
@@ -20,9 +20,15 @@ export function useOpenArticle(list: ArticleListDefinition): OpenArticle {
   const paneId = useId();
   const [paneArticleId, setPaneArticleId] = useState<number | null>(null);
 
+  // If `openArticle` changed with `list`, each refresh would render every row again.
+  const listRef = useRef(list);
+  useEffect(() => {
+    listRef.current = list;
+  }, [list]);
+
   const openArticle = (articleId: number): void => {
     if (isTablet) setPaneArticleId(articleId);
-    else navigation.navigate('Reader', { articleId, list, paneId });
+    else navigation.navigate('Reader', { articleId, list: listRef.current, paneId });
   };
 
   const moveToScreen = useEffectEvent(() => {

@@ -25,12 +25,14 @@ export function CatalogShowList({
   errorTitle,
   isRanked = false,
   maxCount,
-  onRetry = entries.refetch,
+  onRetry,
 }: CatalogShowListProps): ReactNode {
   const getArtworkUrl = useCatalogArtworkLookup();
   const findSubscribedFeed = useSubscribedFeedLookup();
   if (entries.isPending) return <ListSkeleton layout="listRow" />;
-  if (entries.isError) return <CatalogError title={errorTitle} noun="shows" onRetry={onRetry} />;
+  if (entries.isError) {
+    return <CatalogError title={errorTitle} noun="shows" onRetry={onRetry ?? entries.refetch} />;
+  }
   if (entries.data.length === 0) return <NoShowsFound />;
 
   return (

@@ -24,32 +24,30 @@ export function EpisodeRow({ episode, overline, leading, onOpen }: EpisodeRowPro
   const { queue, download } = useEpisodeActions(episode, () => setEpisodeToDelete(episode));
 
   return (
-    <SwipeableRow rightSwipeAction={queue} leftSwipeAction={download}>
-      <View style={styles.row}>
-        <Touchable
-          kind="row"
-          accessibilityHint="Opens the show notes"
-          screenReaderActions={[queue, download].map(({ accessibilityLabel, onPress }) => ({
-            label: accessibilityLabel,
-            onPress,
-          }))}
-          onPress={() => onOpen(episode.id)}
-          style={styles.summary}
-        >
-          {leading}
-          <View style={styles.text}>
-            <EpisodeStatus episode={episode} prefix={overline} />
-            <Text
-              variant="headline"
-              color={episode.played ? 'onSurfaceVariant' : 'onSurface'}
-              numberOfLines={3}
-            >
-              {episode.title}
-            </Text>
-          </View>
-        </Touchable>
-        <EpisodePlayButton episode={episode} />
-      </View>
+    <SwipeableRow rightSwipeAction={queue} leftSwipeAction={download} style={styles.row}>
+      <Touchable
+        kind="row"
+        accessibilityHint="Opens the show notes"
+        screenReaderActions={[queue, download].map(({ accessibilityLabel, onPress }) => ({
+          label: accessibilityLabel,
+          onPress,
+        }))}
+        onPress={() => onOpen(episode.id)}
+        style={styles.summary}
+      >
+        {leading}
+        <View style={styles.text}>
+          <EpisodeStatus episode={episode} prefix={overline} />
+          <Text
+            variant="headline"
+            color={episode.played ? 'onSurfaceVariant' : 'onSurface'}
+            numberOfLines={3}
+          >
+            {episode.title}
+          </Text>
+        </View>
+      </Touchable>
+      <EpisodePlayButton episode={episode} />
       {episodeToDelete && (
         <DeleteDownloadDialog episode={episodeToDelete} onClose={() => setEpisodeToDelete(null)} />
       )}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { type ColorName, useColors } from '../../theme';
+import { styles } from './Icon.styles';
 
 interface IconProps {
   icon: LucideIcon;
@@ -21,13 +21,13 @@ export function Icon({
 }: IconProps): ReactNode {
   const colorValue = useColors()[color];
   return (
-    <View aria-hidden>
-      <Glyph
-        size={size}
-        color={colorValue}
-        fill={isFilled ? colorValue : 'none'}
-        strokeWidth={STROKE_WIDTH}
-      />
-    </View>
+    <Glyph
+      aria-hidden
+      size={size}
+      color={colorValue}
+      fill={isFilled ? colorValue : 'none'}
+      strokeWidth={STROKE_WIDTH}
+      style={styles.glyph}
+    />
   );
 }

@@ -27,18 +27,23 @@ export function ListRow({
   trailing = CHEVRON,
   ...layoutProps
 }: ListRowProps): ReactNode {
+  const pressableArea = (
+    <Touchable
+      kind="row"
+      role={role}
+      aria-checked={isChecked}
+      onPress={() => onPress()}
+      disabled={isDisabled}
+      style={Boolean(accessory) && styles.pressableArea}
+    >
+      <RowLayout {...layoutProps} trailing={trailing} />
+    </Touchable>
+  );
+  if (!accessory) return pressableArea;
+
   return (
     <View style={styles.row}>
-      <Touchable
-        kind="row"
-        role={role}
-        aria-checked={isChecked}
-        onPress={() => onPress()}
-        disabled={isDisabled}
-        style={styles.pressableArea}
-      >
-        <RowLayout {...layoutProps} trailing={trailing} />
-      </Touchable>
+      {pressableArea}
       {accessory}
     </View>
   );

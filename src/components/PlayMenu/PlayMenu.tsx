@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import type { ArticleFilter } from '../../database/repositories/articleRepository';
 import { useServices } from '../../hooks/useServices';
-import { useCommand } from '../../queries/useCommand';
+import { useCommandCallback } from '../../queries/useCommand';
 import { SPACING } from '../../theme';
 import { UserError } from '../../utils/userError';
 import { CommuteSheet } from '../CommuteSheet';
@@ -20,10 +20,10 @@ export function PlayMenu({ filter }: { filter: ArticleFilter }): ReactNode {
   const styles = useStyles();
   const { headlines, playback, queue } = useServices();
   const [isPlanningCommute, setIsPlanningCommute] = useState(false);
-  const { mutate: playHeadlines } = useCommand({
+  const playHeadlines = useCommandCallback({
     mutationFn: () => headlines.playHeadlines(filter),
   });
-  const { mutate: playAll } = useCommand({
+  const playAll = useCommandCallback({
     async mutationFn() {
       const refs = await queue.listPlayableArticles(filter);
       if (refs.length === 0) throw new UserError('Nothing here to read aloud');

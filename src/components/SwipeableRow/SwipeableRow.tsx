@@ -1,6 +1,6 @@
 import { impactAsync } from 'expo-haptics';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -15,6 +15,8 @@ import { type SwipeAction, SwipeActionPanel } from './SwipeActionPanel';
 interface SwipeableRowProps extends PropsWithChildren {
   rightSwipeAction?: SwipeAction;
   leftSwipeAction?: SwipeAction;
+  /** Lays out `children`, which then need no view of their own. */
+  style?: StyleProp<ViewStyle>;
 }
 
 const ACTIVATION_DISTANCE = 12;
@@ -36,6 +38,7 @@ function playHaptic(): void {
 export function SwipeableRow({
   rightSwipeAction,
   leftSwipeAction,
+  style,
   children,
 }: SwipeableRowProps): ReactNode {
   // The panels' icons are expensive to mount, and most rows are never touched.
@@ -69,7 +72,7 @@ export function SwipeableRow({
   return (
     <GestureDetector gesture={swipeGesture}>
       <View style={styles.viewport}>
-        <Animated.View style={slideStyle}>
+        <Animated.View style={[style, slideStyle]}>
           {wasTouched && rightSwipeAction && (
             <SwipeActionPanel action={rightSwipeAction} side="left" />
           )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { type ColorName, type TextVariant, TYPOGRAPHY, useColors } from '../../theme';
+import type { ColorName, TextVariant } from '../../theme';
+import { useColorStyles, variantStyles } from './Text.styles';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,8 +14,6 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactNode {
-  const colors = useColors();
-  return (
-    <NativeText {...textProps} style={[TYPOGRAPHY[variant], { color: colors[color] }, style]} />
-  );
+  const colorStyles = useColorStyles();
+  return <NativeText {...textProps} style={[variantStyles[variant], colorStyles[color], style]} />;
 }
