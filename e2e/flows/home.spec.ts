@@ -12,7 +12,7 @@ import { chooseMenuItem, launchApp, openTab, pressButton } from '../support/navi
 import { VIEWPORTS } from '../support/viewports';
 
 async function scrollList(page: Page, distance: number) {
-  await getArticleRows(page).nth(4).waitFor();
+  await getArticleRows(page).nth(3).waitFor();
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, distance);
 }
