@@ -19,7 +19,7 @@ export const MAX_TEXT_LENGTH = 10_000;
 export const MAX_HTML_LENGTH = 1_000_000;
 
 /** Building a batch of rows blocks the JavaScript thread, and inserting it does not. */
-export const MAX_ITEMS_PER_INSERT = 50;
+export const MAX_ITEMS_PER_INSERT = 100;
 
 /** Without it, a wrong `Retry-After` would stop a feed's refreshes indefinitely. */
 export const MAX_RETRY_AFTER_MS = millisecondsInDay;

@@ -46,11 +46,12 @@ export function createSubscriptionManager(
 
   /** Uses the oldest account that can subscribe. A show or a private feed stays on the device. */
   async function addFeedToDefaultAccount(feedId: number): Promise<void> {
-    const feed = await getFeed(database, feedId);
-    if (!feed || feed.kind === 'podcast' || !canLeaveDevice(feed.url, 'fetch')) return;
     const accounts = await scheduler.listUnlockedAccounts();
     const account = accounts.find(({ type }) => SERVICES[type].canEditSubscriptions);
-    if (account) await requestSubscription(feedId, account.id, { isFromAccount: true });
+    if (!account) return;
+    const feed = await getFeed(database, feedId);
+    if (!feed || feed.kind === 'podcast' || !canLeaveDevice(feed.url, 'fetch')) return;
+    await requestSubscription(feedId, account.id, { isFromAccount: true });
   }
 
   feeds.subscriptionsAdded.subscribe((feedIds) => {

@@ -10,10 +10,13 @@ const DURATION_ELEMENT_PATTERN = /<itunes:duration>(?:<!\[CDATA\[)?([^<\]]{1,50}
  * such as "45 min", and it reads escaped HTML several times slower than a CDATA section.
  */
 export function prepareXml(xml: string): string {
-  return normalizeDurations(xml).split(']]>').map(convertEscapedContent).join(']]>');
+  const normalizedXml = normalizeDurations(xml);
+  if (!normalizedXml.includes('&lt;')) return normalizedXml;
+  return normalizedXml.split(']]>').map(convertEscapedContent).join(']]>');
 }
 
 function normalizeDurations(xml: string): string {
+  if (!xml.includes('<itunes:duration>')) return xml;
   return xml.replace(
     DURATION_ELEMENT_PATTERN,
     (_element, duration: string) => `<itunes:duration>${parseDuration(duration) ?? ''}</`,
@@ -22,7 +25,8 @@ function normalizeDurations(xml: string): string {
 
 /** Skips the CDATA section at the end of `segment`, whose HTML can have a `summary` element. */
 function convertEscapedContent(segment: string): string {
-  const [markup = ''] = segment.split('<![CDATA[', 1);
+  const cdataIndex = segment.indexOf('<![CDATA[');
+  const markup = cdataIndex === -1 ? segment : segment.slice(0, cdataIndex);
   const convertedMarkup = markup.replace(
     CONTENT_ELEMENT_PATTERN,
     (_element, startTag: string, text: string) => startTag + convertToCdata(text),
