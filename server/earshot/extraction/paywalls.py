@@ -1,7 +1,7 @@
 """Recognizes an article of which a paywall shows only the start."""
 
 import re
-from itertools import dropwhile, islice
+from itertools import chain, dropwhile, islice
 
 from earshot.extraction.blocks import Block
 from earshot.extraction.document import Element, get_text
@@ -21,10 +21,20 @@ MIN_PARAGRAPH_SIZE = 50
 # How far after the article's container a prompt can be.
 MAX_FOLLOWING_LINE_COUNT = 4
 UNRELATED_ROLES = (Role.HIDDEN, Role.COMMENTS, Role.RELATED)
+# As in `has-paywall` and `members-only`, but not `no-paywall`.
+PAYWALL_NAME = re.compile(
+    r"(?<!no)(?<!no[_-])(?:(?:pay|reg)wall|(?:member|subscriber)s?[_-]?only"
+    r"|(?:gated|paid|premium|restricted)[_-]?(?:article|content))",
+    re.IGNORECASE,
+)
 
 
-def is_declared_preview(blocks: list[Block], metadata: Metadata) -> bool:
-    return metadata.declares_paywall and measure_body(blocks) <= MAX_PREVIEW_SIZE
+def is_preview(blocks: list[Block], root: Element, metadata: Metadata) -> bool:
+    """Match a short text behind a declared paywall, or one that ends at any with an ellipsis."""
+    if metadata.declares_paywall and measure_body(blocks) <= MAX_PREVIEW_SIZE:
+        return True
+    last_text = next((block.text for block in reversed(blocks) if block.is_spoken), "")
+    return has_ellipsis_end(last_text) and (metadata.declares_paywall or _has_paywall_markup(root))
 
 
 def mark_paywall_prompt(root: Element, nodes: NodeIndex) -> bool:
@@ -38,6 +48,16 @@ def mark_paywall_prompt(root: Element, nodes: NodeIndex) -> bool:
     if any(_is_prompt(line, PAYWALL_PROMPT) for line in offer):
         return True
     return bool(offer) and _is_truncated(lines[: -len(offer)])
+
+
+def _has_paywall_markup(root: Element) -> bool:
+    """Search around and in `root`, but not in other boxes, whose teasers have paywall badges."""
+    path = [root, *root.iterancestors()]
+    siblings = (sibling for ancestor in path for sibling in ancestor.itersiblings())
+    return any(
+        PAYWALL_NAME.search(f"{element.get('class', '')} {element.get('id', '')}")
+        for element in chain(path, siblings, root.iterdescendants("div", "section"))
+    )
 
 
 def _is_truncated(lines: list[Node]) -> bool:

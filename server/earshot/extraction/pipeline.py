@@ -25,7 +25,7 @@ from earshot.extraction.misnamed_content import keep_misnamed_content
 from earshot.extraction.notes import separate_notes
 from earshot.extraction.pagination import find_next_page_url
 from earshot.extraction.parsing import parse_document, strip_non_content
-from earshot.extraction.paywalls import is_declared_preview, mark_paywall_prompt
+from earshot.extraction.paywalls import is_preview, mark_paywall_prompt
 from earshot.extraction.popups import hide_popups
 from earshot.extraction.pruning import prune_boilerplate
 from earshot.extraction.quotations import join_attributions
@@ -113,7 +113,7 @@ def extract_article(html: str, url: str, is_further_page: bool = False) -> Extra
         language=metadata.language,
         lead_image_url=metadata.lead_image_url,
         next_page_url=next_page_url,
-        is_preview=is_cut_off or is_declared_preview(blocks, metadata),
+        is_preview=is_cut_off or is_preview(blocks, root, metadata),
     )
 
 

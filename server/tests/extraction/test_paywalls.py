@@ -71,3 +71,38 @@ def test_whole_text_above_a_sign_in_prompt_is_complete():
 @pytest.mark.parametrize("ending", ["…", " [...]", " and"])
 def test_truncated_text_above_a_sign_in_prompt_is_a_preview(ending):
     assert extract_content(f"{BODY}<p>{CLOSING[:-1]}{ending}</p>{SIGN_IN_PROMPT}").is_preview
+
+
+TRUNCATED_BODY = f"{BODY * 6}<p>{CLOSING[:-1]}…</p>"
+
+
+def test_long_text_that_ends_with_an_ellipsis_behind_a_declared_paywall_is_a_preview():
+    assert extract_declared(TRUNCATED_BODY, is_free=False).is_preview
+
+
+@pytest.mark.parametrize(
+    "template",
+    [
+        pytest.param('<div class="has-paywall">{}</div>', id="around the text"),
+        pytest.param('<div>{}<div id="regwall"></div></div>', id="in its container"),
+        pytest.param('<div>{}</div><div class="membersOnly"></div>', id="below its container"),
+    ],
+)
+def test_text_that_ends_with_an_ellipsis_at_paywall_markup_is_a_preview(template):
+    assert extract_content(template.format(TRUNCATED_BODY)).is_preview
+
+
+@pytest.mark.parametrize(
+    "template",
+    [
+        pytest.param("{}", id="no markup"),
+        pytest.param('<div class="no-paywall">{}</div>', id="negated name"),
+        pytest.param('<div>{}</div><aside><i class="icon-paywall"></i></aside>', id="badge"),
+    ],
+)
+def test_free_text_that_ends_with_an_ellipsis_is_complete(template):
+    assert not extract_content(template.format(TRUNCATED_BODY)).is_preview
+
+
+def test_whole_text_in_paywall_markup_is_complete():
+    assert not extract_content(f'<div class="paywall">{BODY}</div>').is_preview
