@@ -56,7 +56,9 @@ def _keep_title_series(titles: list[Node], nodes: NodeIndex) -> None:
 def _keep_title(title: Node, panel: Node) -> None:
     is_toggle = title.tag == "label" or _is_button(title)
     is_heading = title.has_tag(*HEADING_TAGS) or title.get_block().tag in HEADING_TAGS
-    if is_toggle or is_heading or title.text_size <= MAX_LINE_SIZE:
+    # An item's date or rating is named as a widget, unlike an advertisement's label or a byline.
+    is_item_detail = title.role is Role.WIDGET and title.text_size <= MAX_LINE_SIZE
+    if is_toggle or is_heading or is_item_detail:
         title.role = None
         if not is_heading:
             title.element.tag = "h4" if is_toggle else "p"

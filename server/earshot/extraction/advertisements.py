@@ -55,13 +55,8 @@ def _is_call_to_action(control: Node, box: Node, metadata: Metadata) -> bool:
     # A titled text with a link to a shop is the review of a product.
     if has_title and not is_same_site(url, metadata.url):
         return False
-    class_name, parent_class_name, box_class_name = (
-        element.get("class", "")
-        for element in (control.element, control.element.getparent(), box.element)
-    )
-    if BUTTON_NAME.search(f"{class_name} {parent_class_name}"):
-        return True
-    return (has_title or bool(class_name and box_class_name)) and _ends_box(control, box)
+    elements = (control.element, control.element.getparent())
+    return any(BUTTON_NAME.search(element.get("class", "")) for element in elements)
 
 
 def _ends_box(control: Node, box: Node) -> bool:

@@ -4,11 +4,10 @@ import re
 from collections import defaultdict
 from collections.abc import Iterator
 
-from earshot.extraction.document import HEADING_TAGS, Element, get_text, mark_as_note
+from earshot.extraction.document import HEADING_TAGS, Element, mark_as_note
 from earshot.extraction.labels import find_labelled_box, mark_list_labels, mark_related_boxes
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import LABEL_SIZE, Node, NodeIndex
-from earshot.extraction.products import PRICE
 
 AUTHOR_PAGE_URL = re.compile(r"/(?:authors?|autor(?:en)?|contributors?)/")
 MEDIA_TITLE_NAME = re.compile("galler|video|player", re.IGNORECASE)
@@ -31,8 +30,6 @@ def mark_boxes(root: Element, nodes: NodeIndex, marked_nodes: list[Node]) -> Non
         if _is_table_of_contents(node):
             node.role = Role.CHROME
             mark_list_labels([node], nodes)
-        elif _is_product_grid(node, nodes):
-            mark_as_note(element)
     mark_related_boxes(root, nodes, nodes[root].text_size * MAX_BOX_SHARE)
     _mark_boxes_after_body(root, nodes, marked_nodes)
     _mark_named_notes(nodes[root], marked_nodes)
@@ -81,17 +78,6 @@ def _is_table_of_contents(node: Node) -> bool:
     references = [link.get("href", "") for link in node.element.iter("a")]
     has_only_fragments = all(reference.startswith("#") for reference in references)
     return has_only_fragments and len(references) >= MIN_CONTENTS_LINK_COUNT
-
-
-def _is_product_grid(node: Node, nodes: NodeIndex) -> bool:
-    """Match a row of cards that each have a link, an image and a price, but no description."""
-    if node.prose_size or not node.link_size or len(node.element) < 2 or not node.has_tag("img"):
-        return False
-    cards = (nodes[element] for element in node.element)
-    return all(
-        card.link_size and card.has_tag("img") and PRICE.search(get_text(card.element))
-        for card in cards
-    )
 
 
 def _mark_named_notes(root: Node, marked_nodes: list[Node]) -> None:

@@ -22,7 +22,6 @@ from earshot.extraction.paragraphs import (
     build_paragraphs,
     extend_style,
     needs_space,
-    starts_field,
 )
 from earshot.extraction.parsing import parse_document, strip_non_content
 from earshot.extraction.tables import convert_table, is_data_table
@@ -105,12 +104,11 @@ class _Converter:
             self._container_class = element.get("class", outer_class) if is_container else ""
             self._visit_children(element, style, child_block_tag)
             self._end_paragraph(child_block_tag)
-            self._container_class = outer_class
+            # The text that follows a `p` in its container is the author's too.
+            self._container_class = "" if tag == "p" else outer_class
         elif tag == "br":
             self._runs.append(LINE_BREAK)
         elif tag not in FALLBACK_TAGS:
-            if self._runs and starts_field(element, self._runs[-1]):
-                self._runs.append(SPACE)
             self._visit_children(element, extend_style(style, element, self._base_url), block_tag)
 
     def _is_in_sentence(self, element: Element) -> bool:

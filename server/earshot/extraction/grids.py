@@ -9,6 +9,7 @@ from earshot.extraction.document import BLOCK_TAGS, Element, get_text, remove_el
 from earshot.extraction.filtering import ITEM_NUMBER
 from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.media import MediaIndex
+from earshot.extraction.products import PRICE
 from earshot.extraction.roles import MAX_ATTRIBUTE_LENGTH
 from earshot.extraction.text import has_sentence_end, remove_invalid_characters
 
@@ -16,10 +17,8 @@ MIN_ROW_COUNT = 3
 MAX_MEAN_CELL_SIZE = 50
 MAX_ROW_SIZE = 400
 STRUCTURE_TAGS = ("h1", "h2", "h3", "ul", "ol", "table", "pre")
-DIGIT = re.compile(r"\d")
 # An amount, a score or a range, with at most a short unit.
 VALUE = re.compile(r"\W{0,2}[\d¼-¾⅐-⅞][\d\W]{0,18}[^\W\d]{0,6}\W?")
-FIRST_ITEM_NUMBER = re.compile(r"\D{0,8}0?1\W?")
 INGREDIENT_NAME = re.compile("ingredient|zutat", re.IGNORECASE)
 
 
@@ -36,10 +35,18 @@ def convert_grids(root: Element, nodes: NodeIndex, media: MediaIndex, base_url: 
             if cell_count:
                 _convert_rows({row: rows[row] for row in group}, media, base_url)
     for term in list(root.iter("dt")):
-        value = term.getnext()
-        if value is not None and value.tag == "dd" and nodes[value].text_size <= MAX_MEAN_CELL_SIZE:
-            texts = get_text(term).rstrip(": "), get_text(value)
-            _replace_cells([term, value], ": ".join(filter(None, texts)), media)
+        _join_definition(term, nodes, media)
+
+
+def _join_definition(term: Element, nodes: NodeIndex, media: MediaIndex) -> None:
+    """Join `term` and its definition, if that is one short line and `term` is not a question."""
+    definition, label = nodes.get(term.getnext()), get_text(term).rstrip(": ")
+    if not definition or definition.tag != "dd" or not label or has_sentence_end(label):
+        return
+    if 0 < definition.text_size <= MAX_MEAN_CELL_SIZE and not definition.has_tag("br", "li", "p"):
+        _replace_cells(
+            [term, definition.element], f"{label}: {get_text(definition.element)}", media
+        )
 
 
 def _list_cells(row: Node, nodes: NodeIndex) -> list[Element]:
@@ -84,16 +91,12 @@ def _replace_cells(cells: list[Element], line: str, media: MediaIndex) -> None:
 
 
 def _is_data(texts: list[list[str]]) -> bool:
-    """Match rows of figures, but not quantities, numbered steps or questions with answers."""
+    """Match rows that give a label its value or its price, unlike steps, stanzas and dates."""
 
-    def is_data_row(cells: list[str]) -> bool:
-        has_values = len(cells) > 2 or any(map(DIGIT.search, cells))
-        return has_values and all(cells) and not any(map(has_sentence_end, cells))
+    def has_value(cells: list[str]) -> bool:
+        return any(map(VALUE.match, cells[1:])) or any(map(PRICE.search, cells))
 
-    is_list = len(texts[0]) == 2 and any(
-        pattern.fullmatch(texts[0][0]) for pattern in (VALUE, FIRST_ITEM_NUMBER)
-    )
-    return not is_list and sum(map(is_data_row, texts)) > len(texts) / 2
+    return sum(map(has_value, texts)) > len(texts) / 2
 
 
 def _join_cells(first_text: str, second_text: str, is_recipe: bool) -> str | None:

@@ -1,6 +1,15 @@
 """Gives an element the tag that its class or its style stands for."""
 
-from earshot.extraction.document import BLOCK_TAGS, HEADING_TAGS, Element, get_text, remove_element
+import re
+
+from earshot.extraction.document import (
+    BLOCK_TAGS,
+    HEADING_TAGS,
+    Element,
+    get_preceding_text,
+    get_text,
+    remove_element,
+)
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import LABEL_SIZE, Node, NodeIndex
 from earshot.extraction.text import has_sentence_end
@@ -12,7 +21,8 @@ MAX_CODE_SHARE = 0.3
 MAX_SYMBOL_SIZE = 12
 MIN_QUOTATION_SIZE = 50
 MAX_QUOTATION_SIZE = 1000
-CODE_CHARACTERS = frozenset('={};$<>_"\\')
+# An operator, a call or a shell's prompt.
+CODE_SYNTAX = re.compile(r"[={}<>_\\]|\w\(|\$\D")
 
 
 def restore_tags(root: Element, nodes: NodeIndex, marked_nodes: list[Node]) -> None:
@@ -54,7 +64,7 @@ def _is_code_block(node: Node) -> bool:
         return False
     text = get_text(node.element)
     is_prose = has_sentence_end(text) or (text.endswith(":") and text[-2:-1].isalpha())
-    return not is_prose and not CODE_CHARACTERS.isdisjoint(text)
+    return not is_prose and CODE_SYNTAX.search(text) is not None
 
 
 def _is_quotation(node: Node) -> bool:
@@ -66,15 +76,19 @@ def _is_quotation(node: Node) -> bool:
 
 
 def _is_listing(code: Node) -> bool:
-    """Match a `code` element that is the whole text of a paragraph."""
+    """Match a `code` element that is the whole text of a paragraph, unless it is a sentence."""
     block = code.get_block()
     fills_block = LABEL_SIZE < code.text_size == block.text_size and not block.link_size
-    return fills_block and block.tag in ("div", "figure", "p")
+    is_paragraph = fills_block and block.tag in ("div", "figure", "p")
+    return is_paragraph and not has_sentence_end(get_text(code.element))
 
 
 def _is_separate_line(node: Node) -> bool:
     """Match an inline element, unless its line break only wraps a sentence or a heading."""
     if node.tag in BLOCK_TAGS or node.tag == "a" or not node.text_size:
+        return False
+    preceding_text = get_preceding_text(node.element).strip()
+    if preceding_text and not has_sentence_end(preceding_text):
         return False
     is_in_text = bool((node.element.tail or "").strip()) or get_text(node.element)[:1].islower()
     return not is_in_text and node.get_block().tag not in ("pre", *HEADING_TAGS)

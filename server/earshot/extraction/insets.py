@@ -34,7 +34,6 @@ from earshot.extraction.urls import is_same_site, resolve_url
 # Insets with more of the prose than this are the article itself, such as a roundup of cards.
 MAX_INSET_SHARE = 0.4
 MAX_BANNER_SIZE = 300
-MAX_BUTTON_SIZE = 40
 MAX_NOTICE_SIZE = 600
 MAX_MEDIA_LABEL_SIZE = 200
 # These two bound the work on a page with very many boxes.

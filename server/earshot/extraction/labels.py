@@ -11,6 +11,7 @@ from earshot.extraction.text_patterns import RELATED_LABEL
 
 LIST_ROLES = (Role.CHROME, Role.RELATED, Role.TEASER)
 MAX_LABEL_SIZE = 50
+MIN_LINK_DENSITY = 0.1
 MEDIA_COUNT = etree.XPath("count(.//img) + count(.//iframe) + count(.//video)")
 
 
@@ -30,7 +31,8 @@ def mark_related_boxes(root: Element, nodes: NodeIndex, max_size: float) -> None
         if not box or not box.link_size or box.text_size > max_size or not box.element.get("class"):
             continue
         label = get_text(heading)
-        if RELATED_LABEL.match(label.lower()) and get_text(box.element).startswith(label):
+        is_titled = RELATED_LABEL.match(label.lower()) and get_text(box.element).startswith(label)
+        if is_titled and _has_headline_links(box, nodes):
             box.role = Role.RELATED
 
 
@@ -40,6 +42,12 @@ def find_labelled_box(node: Node) -> Node:
     if box is node or box.tag not in ("div", "section") or box.prose_size > node.prose_size:
         return node
     return node if MEDIA_COUNT(box.element) > MEDIA_COUNT(node.element) else box
+
+
+def _has_headline_links(box: Node, nodes: NodeIndex) -> bool:
+    """A review's section can be titled "Recommended" too, but its few links are in sentences."""
+    blocks = (nodes[link].get_block() for link in box.element.iter("a"))
+    return box.link_density >= MIN_LINK_DENSITY or not all(block.own_prose_size for block in blocks)
 
 
 def _is_link_list(node: Node) -> bool:

@@ -11,20 +11,41 @@ MAX_NUMBER_LENGTH = 4
 def convert_list(
     element: Element, convert_children: Callable[[Element], list[Block]]
 ) -> list[Block]:
-    """Return `element` as one block, or as several if it has media or notes, which divide it."""
-    items = [blocks for child in element if (blocks := convert_children(child))]
+    """Return `element` as one block, or as several if it counts down or has media or notes."""
+    items = _convert_items(element, convert_children)
     if element.tag == "ol":
-        start = element.get("start", "")
-        first_number = int(start) if start.isdecimal() and len(start) <= MAX_NUMBER_LENGTH else 1
-        numbers = range(first_number, first_number + len(items))
+        numbers = _list_numbers(element, len(items))
         items = list(map(_remove_number, items, numbers))
-        if not all(map(has_only_text, items)):
+        if numbers.step < 0 or not all(map(has_only_text, items)):
             return [block for item in map(_split_item, items, numbers) for block in item]
     blocks = [block for item in items for block in item]
     if not has_only_text(blocks):
         return blocks
     children = [wrap_inline("li", item) for item in items]
     return [wrap_blocks(element.tag, children, {"start": element.get("start")})]
+
+
+def _convert_items(
+    element: Element, convert_children: Callable[[Element], list[Block]]
+) -> list[list[Block]]:
+    items: list[list[Block]] = []
+    for child in element:
+        # Many editors put a nested list after its item, and not inside it.
+        if items and child.tag in ("ol", "ul"):
+            items[-1] += convert_list(child, convert_children)
+        elif blocks := convert_children(child):
+            items.append(blocks)
+    return items
+
+
+def _list_numbers(element: Element, item_count: int) -> range:
+    start, is_reversed = element.get("start", ""), "reversed" in element.attrib
+    has_start = start.isdecimal() and len(start) <= MAX_NUMBER_LENGTH
+    if is_reversed:
+        first_number = int(start) if has_start else item_count
+        return range(first_number, first_number - item_count, -1)
+    first_number = int(start) if has_start else 1
+    return range(first_number, first_number + item_count)
 
 
 def _remove_number(item: list[Block], number: int) -> list[Block]:

@@ -111,7 +111,10 @@ ROLE_KEYWORDS = {
     Role.GALLERY: "galler* galeri* slideshow* carousel* slider* swiper splide flickity",
     Role.PRODUCT: "product productcard produkt* affiliate deal buybox",
     Role.FIGURE: "image* img pic photo* picture* figure* bild foto* media video player",
-    Role.QUOTE: "quote blockquote pullquote* liftout exergue zitat",
+    Role.QUOTE: """
+        blockquote quoteblock articlequote contentquote textquote highlightquote pullquote* liftout
+        exergue zitat
+    """,
     Role.CODE: """
         monospace codeblock codesnippet codesample sourcecode codemirror cmeditor hljs terminal
         crayonpre fontmono mermaid methodsynopsis
@@ -125,6 +128,7 @@ NAME_ROLES = {
     **dict.fromkeys(("widget", "print:hidden"), Role.WIDGET),
     **dict.fromkeys(("block", "d-block"), Role.BLOCK),
     "br": Role.LINE_BREAK,
+    "quote": Role.QUOTE,
 }
 BODY_NAME = re.compile(r"(?:article|entry|post|story|news) ?(?:body|content|text)$")
 

@@ -35,8 +35,8 @@ def _holds_code(box: Node, nodes: NodeIndex) -> bool:
 
 
 def _is_announced(box: Node, previous_node: Node) -> bool:
-    """A promotion can be inserted below a colon too, but it has a link and is no quotation."""
-    is_text = box.has_tag("blockquote") or not box.link_size
+    """Match a quotation or an unlinked paragraph below a colon, but not a promotion there."""
+    is_text = box.has_tag("blockquote") or (box.tag == "p" and not box.link_size)
     return is_text and previous_node.tag == "p" and get_text(previous_node.element).endswith(":")
 
 

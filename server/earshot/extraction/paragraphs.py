@@ -27,9 +27,6 @@ INVISIBLE_CHARACTERS = " \u200b\u200c\u200d\u2060\ufeff"
 JOINED_WORDS = re.compile(
     r"[a-zß-ÿ]{2}(?:[.,:!?]?\|[A-ZÀ-Þ][\w ’]|:?\|\d)|(?:\d[.:]?|[A-Z]{2}:?)\|[A-ZÀ-Þ][a-zß-ÿ]{2}"
 )
-FIELD_NAME = re.compile(r"[a-z_ -]{3,}")
-# A shorter text can be a drop cap.
-MIN_FIELD_LENGTH = 3
 UNSPACED_TAGS = {"code", "sub", "sup"}
 
 
@@ -66,24 +63,6 @@ def needs_space(previous: TextRun, run: TextRun) -> bool:
         return False
     is_joined = JOINED_WORDS.search(f"{previous.text[-4:]}|{run.text[:3]}") is not None
     return is_joined and UNSPACED_TAGS.isdisjoint(previous.style.tags + run.style.tags)
-
-
-def starts_field(element: Element, previous: TextRun) -> bool:
-    """Match the second of two adjacent elements that a template names, such as `name` and `role`.
-
-    A word processor also divides words, but its class names are numbered.
-    """
-    if not previous.text[-MIN_FIELD_LENGTH:].isalpha() or len(previous.text) < MIN_FIELD_LENGTH:
-        return False
-    sibling, name = element.getprevious(), element.get("class", "")
-    if (
-        sibling is None
-        or sibling.tail
-        or sibling.get("class") == name
-        or "code" in previous.style.tags
-    ):
-        return False
-    return (element.text or "")[:1].isalnum() and FIELD_NAME.fullmatch(name) is not None
 
 
 def build_paragraphs(tag: str, runs: list[TextRun], container_class: str) -> Iterator[Block]:

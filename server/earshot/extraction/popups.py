@@ -3,10 +3,9 @@
 import re
 from itertools import takewhile
 
-from earshot.extraction.document import Element, get_preceding_text, get_text
+from earshot.extraction.document import Element
 from earshot.extraction.markup_patterns import Role
 from earshot.extraction.measurement import LABEL_SIZE, Node, NodeIndex
-from earshot.extraction.text import has_sentence_end
 
 POPUP_NAME = re.compile(
     r"(?:tooltip|popover|popup|glossary)[_-]{0,2}(?:text|content|body|inner|box|bubble|def)", re.I
@@ -29,23 +28,7 @@ def _list_inline_ancestors(span: Node) -> list[Node]:
 
 
 def _is_popup(span: Node) -> bool:
-    if span.get_block().own_text_size - span.text_size <= LABEL_SIZE:
-        return False
-    if span.element.get("role") == "tooltip" or POPUP_NAME.search(span.element.get("class", "")):
-        return True
-    return _interrupts_sentence(span)
-
-
-def _interrupts_sentence(span: Node) -> bool:
-    """Match a whole sentence that touches the word before it, inside another sentence."""
-    preceding_text = get_preceding_text(span.element)
-    if not (
-        preceding_text[-1].isalpha() if preceding_text else span.element.getprevious() is not None
-    ):
-        return False
-    tails = (node.element.tail for node in (span, *_list_inline_ancestors(span)))
-    following_text = next(filter(None, tails), "").lstrip()
-    if not (following_text[:1].islower() or following_text.startswith((",", ".", "-"))):
-        return False
-    text = get_text(span.element)
-    return text[:1].isupper() and has_sentence_end(text)
+    is_named = span.element.get("role") == "tooltip" or POPUP_NAME.search(
+        span.element.get("class", "")
+    )
+    return bool(is_named) and span.get_block().own_text_size - span.text_size > LABEL_SIZE

@@ -71,9 +71,10 @@ def _is_generated_id(element: Element, element_id: str) -> bool:
         return element.getparent().tag in HEADING_TAGS
     # A `div` with an id of two words, such as `related-posts`, can have the same title.
     is_slug = element_id.count("-") >= (1 if element.tag == "section" else 2)
-    if is_slug and element.tag in ("div", "section") and len(element):
-        is_heading = element[0].tag in HEADING_TAGS
-        return is_heading and _read_letters(get_text(element[0])) == _read_letters(element_id)
+    if is_slug and element.tag in ("div", "section"):
+        heading = next(element.iterchildren(*HEADING_TAGS), None)
+        title = "" if heading is None else _read_letters(get_text(heading))
+        return bool(title) and _read_letters(element_id).endswith(title)
     return element.tag in (*HEADING_TAGS, "dt", "img")
 
 

@@ -13,6 +13,7 @@ from earshot.extraction.blocks import Block, build_note
 from earshot.extraction.text import has_sentence_end, measure_text
 
 MAX_LINE_SIZE = 100
+MIN_STATEMENT_WORD_COUNT = 6
 MIN_SERIES_LENGTH = 3
 # More labels than this are the article itself, such as a poem or a list of results.
 MAX_LABEL_SHARE = 0.02
@@ -22,7 +23,10 @@ MAX_NEIGHBOUR_DISTANCE = 3
 HEADING_NAME = re.compile(
     r"tit(?:le|el|re|[uo]lo)|head(?!er[_-])|question|name(?![\w-])|\bh[1-6]\b", re.I
 )
-CONTENT_NAME = re.compile(r"ingredient|instruction|poem|verse|stanza|lyric|rich-?text", re.I)
+CONTENT_NAME = re.compile(
+    r"ingredient|instruction|\bparagraph\b|poem|verse|stanza|lyric|rich-?text", re.I
+)
+ATTRIBUTION_DASHES = ("—", "–", "-")
 KICKER_START = re.compile(r"[^\W\d]{2}")
 # A lead-in, a field such as "Price: £4", or several sentences.
 CLAUSE_BREAK = re.compile(r"[:：](?: |$)|\w\w[.!?] [A-Z]")
@@ -43,6 +47,8 @@ def classify_template_lines(blocks: list[Block]) -> list[Block]:
     text_length = sum(len(block.text) for block in blocks)
     if label_length > max(text_length * MAX_LABEL_SHARE, min(MAX_LABEL_LENGTH, text_length / 5)):
         labels.clear()
+    single_lines = (index for index in labels if labels.isdisjoint((index - 1, index + 1)))
+    labels -= {index for index in single_lines if _is_statement(blocks[index])}
     classified_blocks: list[Block] = []
     kept_indexes = (index for index in range(len(blocks)) if index not in kickers)
     for is_label, run_indexes in groupby(kept_indexes, key=lambda index: index in labels):
@@ -106,7 +112,7 @@ def _opens_section(blocks: list[Block], index: int) -> bool:
     line, next_block = blocks[index], blocks[_find_text_index(blocks, index, 1)]
     is_partly_bold = "<strong>" in line.inner_html and not line.is_emphasized
     is_value = sum(map(str.isalpha, line.text)) <= len(line.text) / 2
-    is_attribution = line.text.startswith(("—", "–", "-")) or " | " in line.text
+    is_attribution = line.text.startswith(ATTRIBUTION_DASHES) or " | " in line.text
     if is_partly_bold or is_value or is_attribution or line.text.endswith((".", ":")):
         return False
     is_text = not next_block.container_class or has_sentence_end(next_block.text)
@@ -133,8 +139,19 @@ def _add_kicker(heading: Block, kicker: str) -> Block:
 
 
 def _is_label(blocks: list[Block], index: int) -> bool:
-    """Reject a heading, a sentence, a field and the line that a paragraph announces."""
+    """Reject a heading, prose, and the line that completes the paragraph above it."""
     line, previous_block = blocks[index], blocks[_find_text_index(blocks, index, -1)]
-    is_announced = previous_block.text.endswith(":") and not previous_block.container_class
+    is_unfinished = previous_block.tag == "p" and not has_sentence_end(previous_block.text)
+    is_continuation = previous_block.text.endswith(":") or (
+        is_unfinished and line.text[0].islower()
+    )
+    is_announced = is_continuation and not previous_block.container_class
     is_prose = has_sentence_end(line.text) or CLAUSE_BREAK.search(line.text)
     return not (line.is_heading or is_announced or is_prose)
+
+
+def _is_statement(line: Block) -> bool:
+    """Match an attribution, or a warning or a verdict, which has no link and no number."""
+    words = line.text.split()
+    is_phrase = len(words) >= MIN_STATEMENT_WORD_COUNT and all(word[0].isalpha() for word in words)
+    return (is_phrase and not line.links) or line.text.startswith(ATTRIBUTION_DASHES)

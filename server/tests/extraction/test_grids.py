@@ -41,7 +41,27 @@ def test_speaks_numbered_steps():
     assert list_inserted_blocks(markup)[0] == ("p", "1. Open the gate")
 
 
-def test_does_not_speak_a_grid_of_product_cards():
-    card = '<div><a href="/sack"><img src="/sack.jpg"><h3>Sack</h3></a><span>£4</span></div>'
+@pytest.mark.parametrize(
+    "row",
+    [
+        pytest.param(("March 1912", "The mill opens"), id="timeline"),
+        pytest.param(("Grease the axle", "Allow 30 minutes a day"), id="tips"),
+        pytest.param(("The tide comes in,", "the wheel goes round,", "the flour falls"), id="poem"),
+    ],
+)
+def test_speaks_rows_of_phrases(row):
+    cells = "".join(f"<p>{text}</p>" for text in row)
 
-    assert {tag for tag, _ in list_inserted_blocks(f"<div>{card * 3}</div>")} == {"figure", "aside"}
+    assert list_inserted_blocks(f"<div>{cells}</div>" * 3) == [("p", text) for text in row] * 3
+
+
+@pytest.mark.parametrize(
+    ("markup", "expected"),
+    [
+        ("<dt>Is it open?</dt><dd>Yes.</dd>", ["Is it open?", "Yes."]),
+        ("<dt>Timber</dt><dd><p>Oak</p><p>Elm</p></dd>", ["Timber", "Oak", "Elm"]),
+    ],
+    ids=["question", "several lines"],
+)
+def test_keeps_the_lines_of_a_definition_that_is_not_a_field(markup, expected):
+    assert list_inserted_blocks(f"<dl>{markup}</dl>") == [("p", line) for line in expected]

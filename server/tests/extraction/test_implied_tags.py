@@ -30,8 +30,19 @@ def test_converts_a_listing_to_one_code_block(markup):
     assert select_all(extract_in_long_article(markup), "pre/text()") == [CODE]
 
 
-def test_speaks_prose_in_a_monospaced_typeface():
-    assert list_inserted_blocks('<p class="font-mono">It cost $4.</p>') == [("p", "It cost $4.")]
+@pytest.mark.parametrize("text", ["It cost $4.", "Parking costs $4 a day", '"Never again" it read'])
+def test_speaks_prose_in_a_monospaced_typeface(text):
+    assert list_inserted_blocks(f'<p class="font-mono">{text}</p>') == [("p", text)]
+
+
+def test_speaks_a_sentence_in_a_code_element():
+    assert list_inserted_blocks(f"<p><code>{TEXT}</code></p>") == [("p", TEXT)]
+
+
+def test_keeps_a_sentence_whole_around_an_element_that_is_displayed_as_a_block():
+    markup = '<p>The winner was <b class="block">Edda Quill</b><i>, the miller.</i></p>'
+
+    assert list_inserted_blocks(markup) == [("p", "The winner was Edda Quill, the miller.")]
 
 
 def test_separates_inline_elements_that_are_displayed_as_blocks():
@@ -73,3 +84,14 @@ def test_removes_the_speaker_with_a_pull_quote():
     markup = f"<div><blockquote>{OPENING[:80]}</blockquote><div>Edda Quill</div></div>"
 
     assert list_inserted_blocks(markup) == []
+
+
+def test_keeps_the_comment_of_the_author_outside_a_quotation():
+    markup = f"<div><blockquote>{TEXT}</blockquote><p>That was untrue.</p></div>"
+
+    assert list_inserted_blocks(markup) == [("blockquote", TEXT), ("p", "That was untrue.")]
+
+
+@pytest.mark.parametrize("class_name", ["stock-quote", "after-quote"])
+def test_keeps_a_paragraph_whose_class_only_mentions_a_quote(class_name):
+    assert list_inserted_blocks(f'<p class="{class_name}">{TEXT}</p>') == [("p", TEXT)]

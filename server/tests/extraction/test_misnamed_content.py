@@ -17,12 +17,22 @@ def build_series(template):
         pytest.param(
             f'<div id="2-share-the-flour"><h2>Share the flour</h2><p>{TEXT}</p></div>', id="slug"
         ),
+        pytest.param(
+            f'<section id="share-flour"><span id="a"></span><h2>Share flour</h2>{TEXT}</section>',
+            id="slug above an anchor",
+        ),
         pytest.param(f'<p>{TEXT} She wrote:</p><p class="author-words">{TEXT}</p>', id="announced"),
         pytest.param(f"<aside>{TEXT}</aside>", id="callout"),
     ],
 )
 def test_speaks_content_whose_markup_suggests_boilerplate(markup):
     assert ("p", TEXT) in list_inserted_blocks(markup)
+
+
+def test_removes_an_advertisement_below_a_lead_in():
+    markup = f'<p>{TEXT} She wrote:</p><div class="ad-slot">{TEXT}</div>'
+
+    assert list_inserted_blocks(markup) == [("p", f"{TEXT} She wrote:")]
 
 
 def test_removes_a_titled_box_whose_name_is_not_its_topic():
@@ -37,6 +47,10 @@ def test_keeps_a_series_of_different_titles(template):
     blocks = list_inserted_blocks(build_series(template + BODY))
 
     assert tuple(text for tag, text in blocks if tag != "aside") == TITLES
+
+
+def test_removes_a_series_of_different_advertisement_labels():
+    assert list_inserted_blocks(build_series('<div class="ad-label">{}</div>' + BODY)) == []
 
 
 def test_removes_a_series_of_equal_buttons():

@@ -11,17 +11,25 @@ DEFINITION = "A sliding gate that controls a flow of water."
     "markup",
     [
         f'<span class="tooltip">sluice<span class="tooltiptext">{DEFINITION * 3}</span></span>',
-        f"<span><button>sluice</button><span>{DEFINITION}</span></span>",
         'sluice<span class="material-icons">water_drop</span>',
         'sluice<sup><a href="javascript:void(0)">1</a></sup>',
         'sluice <img src="/gate.png">',
     ],
-    ids=["named popup", "unnamed popup", "icon font", "footnote marker", "image"],
+    ids=["popup", "icon font", "footnote marker", "image"],
 )
 def test_keeps_a_sentence_whole_around_an_insertion(markup):
     blocks = list_inserted_blocks(f"<p>{START} {markup} and turns the wheel.</p>")
 
     assert blocks[0] == ("p", SENTENCE)
+
+
+@pytest.mark.parametrize(
+    "name", ["Marlow Creek Milling Holdings Inc.", "Who Stopped the Great Wheel?"]
+)
+def test_keeps_a_styled_name_that_ends_like_a_sentence(name):
+    markup = f"<p><span>The village talked of </span><span>{name}</span> all winter.</p>"
+
+    assert list_inserted_blocks(markup) == [("p", f"The village talked of {name} all winter.")]
 
 
 def test_removes_a_button_that_follows_the_last_sentence():
@@ -34,13 +42,10 @@ def test_removes_the_permalink_of_a_heading():
     assert list_inserted_blocks(markup) == [("h2", "The pond")]
 
 
-@pytest.mark.parametrize(
-    ("class_name", "expected"), [("description", "mill stone"), ("c2", "millstone")]
-)
-def test_separates_adjacent_elements_only_if_a_template_names_them(class_name, expected):
-    markup = f'<p><span>mill</span><span class="{class_name}">stone</span></p>'
+def test_keeps_a_word_whole_across_styled_elements():
+    markup = '<p><span class="highlight">mill</span><span class="plain">stone</span></p>'
 
-    assert list_inserted_blocks(markup) == [("p", expected)]
+    assert list_inserted_blocks(markup) == [("p", "millstone")]
 
 
 @pytest.mark.parametrize("text", ["[ad_1]", "[letter form=42]", "{{banner}}"])

@@ -97,3 +97,15 @@ def test_keeps_the_numbers_of_a_list_that_images_divide():
     )
 
     assert select_all(extract_between_paragraphs(f"<ol>{steps}</ol>"), "ol/@start") == ["1", "2"]
+
+
+def test_keeps_the_numbers_of_a_list_that_counts_down():
+    html = convert_markup("<ol reversed><li>Rye</li><li>Spelt</li></ol>")
+
+    assert html == '<ol start="2"><li>Rye</li></ol><ol start="1"><li>Spelt</li></ol>'
+
+
+def test_does_not_number_a_nested_list_that_follows_its_item():
+    html = convert_markup("<ol><li>Open</li><ul><li>Slowly</li></ul><li>Grind</li></ol>")
+
+    assert html == "<ol><li>Open<ul><li>Slowly</li></ul></li><li>Grind</li></ol>"

@@ -40,6 +40,10 @@ def test_does_not_speak_the_label_of_a_widget():
     [
         pytest.param('<div class="x1">It turned.</div>', id="sentence"),
         pytest.param('<div class="x1">Height: 4 m</div>', id="field"),
+        pytest.param('<div class="x1">Never open the sluice at high tide</div>', id="warning"),
+        pytest.param('<div class="x1">— Edda, age 8</div>', id="attribution"),
+        pytest.param(f'<div class="x1"><p>{TEXT}</p>Yours, Edda</div>', id="beside paragraphs"),
+        pytest.param('<p>Power is</p><div class="x1">head times flow</div>', id="continuation"),
         pytest.param("<div>And then the tide</div>", id="no class"),
         pytest.param('<p>It read:</p><div class="x1">No entry</div>', id="announced"),
         pytest.param('<div class="x1">the tide comes in</div>' * 3, id="verse"),
