@@ -25,7 +25,7 @@ export function addCues(
   { blocks, feedTextKind }: Pick<ArticleDocument, 'blocks' | 'feedTextKind'>,
   language: string,
 ): ScriptLine[] {
-  const quotations = listQuotations(spokenBlocks);
+  const quotations = listQuotations(spokenBlocks, language);
   const quoteStarts = new Set(quotations.map((sentences) => sentences[0]));
   const quoteEnds = new Set(quotations.map((sentences) => sentences.at(-1)));
   const subject = findSubject(spokenBlocks, blocks, feedTextKind === 'video');

@@ -32,7 +32,7 @@ export function buildAnnouncement(
   const name = isSourceRenamed
     ? sourceName
     : shortenSourceName((siteName ?? sourceName).slice(0, MAX_PART_LENGTH), sourceHost);
-  const headline = cleanHeadline(title.slice(0, MAX_PART_LENGTH), name);
+  const headline = cleanHeadline(title.slice(0, MAX_PART_LENGTH), name, language);
   const parts = [
     name.slice(0, MAX_PART_LENGTH),
     ...headline.split(' | '),

@@ -3,8 +3,7 @@ import { type Block, createTextBlock } from '../articles/blocks';
 import type { ArticleDocument } from '../articles/buildArticleDocument';
 import { addCues, type ScriptLine, type SpokenBlock } from './addCues';
 import { removeFigureClauses } from './cues/removeFigureClauses';
-import { replaceData } from './cues/replaceData';
-import { restorePromisedLinks } from './cues/restorePromisedLinks';
+import { replaceSourceCode } from './cues/replaceSourceCode';
 import { listSentences } from './listSentences';
 import { removePromotions } from './omissions/promotions/removePromotions';
 import { removeEmptyIntroductions } from './omissions/removeEmptyIntroductions';
@@ -45,10 +44,7 @@ export function buildScript(
     language,
     host,
   });
-  const { blocks, paragraphs: remaining } = replaceData(
-    restorePromisedLinks(prose, document.blocks, language),
-    document.blocks,
-  );
+  const { blocks, paragraphs: remaining } = replaceSourceCode(prose, document.blocks);
   const edited = removeEmptyIntroductions(removeFigureClauses(remaining, language), {
     blocks,
     language,

@@ -87,6 +87,10 @@ test.each([
   expect(buildAnnouncement({ ...STORY, title }, 'en')).toBe(`Harbor Post. ${expectedHeadline}`);
 });
 
+test('keeps a hashtag that is the subject of the title', () => {
+  expect(buildAnnouncement({ ...STORY, title: 'Opinion: #Fog' }, 'en')).toContain('Fog');
+});
+
 test('announces only the source of an item with no title and no text', () => {
   expect(buildAnnouncement({ ...STORY, title: deriveTitle('') }, 'fr')).toBe('Harbor Post.');
 });

@@ -80,3 +80,11 @@ test('omits deleted text', () => {
     'It takes four hours.',
   ]);
 });
+
+test('keeps a first sentence that the title only reports', () => {
+  const texts = listBodyTexts('<p>Fog sinks small boats. So we were told.</p>', {
+    title: 'The myth that fog sinks small boats',
+  });
+
+  expect(texts[0]).toBe('Fog sinks small boats.');
+});

@@ -27,14 +27,10 @@ test.each([
   ['en', ['“It floats,” she told me.', 'Nobody believed her.']],
   ['en', ['They sell boats in the U.S.', 'Inspired by that, the U.S. Navy bought one.']],
   ['en', ['Why the U.S. Is Building Ferries']],
-  [
-    'en',
-    [
-      'It sails at 7 p.m. Friday and at 9 a.m.',
-      'Tickets are sold by Ferry Inc.',
-      'Critics object.',
-    ],
-  ],
+  ['en', ['It sails at 7 p.m. New York time and at 9 a.m.', 'The bar is shut.']],
+  ['en', ['Dr. He spoke for the crew in Ames v. The Harbor Board today.']],
+  ['en', ['Best. Trip. Ever.', 'We went home.']],
+  ['ta', ['"படகு வரும்!" என்று அவர் கூறினார்.', 'படகு வந்தது.']],
   ['en', ['Sailors lack vitamin C.', 'Limes help, says J. R. Ames.']],
   ['en', ['“Is it late?” I asked.', '“Is it full?” Ames said.', '“Who knows?”', 'The gate shut.']],
   ['en', ['(It was late.)', 'Passengers waited for 300 (!) Euro vouchers.']],

@@ -22,6 +22,7 @@ test.each([
 
 test.each([
   ['verse', ['The tide comes in,', 'the tide goes out,', 'and still we wait.']],
+  ['verse that ends with another language’s article', ['The wind will die', 'Tonight we sail']],
   ['a chat', ['ann: the night ferry to the islands is late again today', 'bob: as always']],
   ['an address', ['Harbor Board', '12 Quay Street', 'Ayr']],
 ])('keeps the lines of %s', (_name, lines) => {
@@ -30,26 +31,21 @@ test.each([
 
 test.each([
   ['<p><b>Night ferry</b> The bar stays open.</p>', ['Night ferry', 'The bar stays open.']],
-  [
-    '<p><b>Knot workshop </b>Weekly lessons for all.</p>',
-    ['Knot workshop', 'Weekly lessons for all.'],
-  ],
   ['<p><b>Tip</b> Cabins sell out.</p>', ['Tip', 'Cabins sell out.']],
   ['<p>It sails. <b>Fares</b> They rose.</p>', ['It sails.', 'Fares', 'They rose.']],
   ['<p>Night ferry The bar is open late.</p>', ['Night ferry', 'The bar is open late.']],
-  ['<p><b>Port:</b> Ayr <b>Sailing time:</b> Noon</p>', ['Port: Ayr', 'Sailing time: Noon']],
-  ['<p>Overview Ferries are slow.</p>', ['Overview', 'Ferries are slow.']],
-  ['<p>Bring: - A coat - Dry socks</p>', ['Bring:', 'A coat', 'Dry socks']],
 ])('separates the parts of %s', (html, expectedTexts) => {
   expect(listBodyTexts(html)).toEqual(expectedTexts);
 });
 
-test.each(['<b>Harbor Board</b> Chair Ann Lee resigned.', '<b>The boat</b> I bought sank.'])(
-  'does not take the bold subject of %s for a heading',
-  (html) => {
-    expect(listBodyTexts(`<p>${html}</p>`)).toHaveLength(1);
-  },
-);
+test.each([
+  '<b>Harbor Board</b> Chair Ann Lee resigned.',
+  '<b>Former captain</b> Ann Lee resigned.',
+  '<b>The boat</b> I bought sank.',
+  'Background Noise and echoes',
+])('does not take the subject of %s for a heading', (html) => {
+  expect(listBodyTexts(`<p>${html}</p>`)).toHaveLength(1);
+});
 
 test('speaks the numbers of an ordered list', () => {
   expect(listBodyTexts('<ol start="4"><li>Cast off. Wave.</li><li>Steer.</li></ol>')).toEqual([
@@ -65,6 +61,10 @@ test.each(['Step 1: Cast off.', 'First, cast off.'])(
     expect(listBodyTexts(`<ol><li>${text}</li></ol>`)).toEqual([text]);
   },
 );
+
+test.each(['1998: A year of fog.', 'Pier 11: It is shut.'])('numbers the item %j', (text) => {
+  expect(listBodyTexts(`<ol><li>${text}</li></ol>`)).toEqual([`1. ${text}`]);
+});
 
 test('gives a nested item the number of its parent too', () => {
   expect(listBodyTexts('<ol start="2"><li>Steer.<ol><li>Look.</li></ol></li></ol>')).toEqual([
@@ -93,10 +93,19 @@ test.each(['</p><p>', '<br>'])('pauses longest before a plain heading between %j
   expect(listBodyPauses(html)).toEqual(['section', 'paragraph']);
 });
 
-test('starts a section at the label above its heading', () => {
-  const html = `<p>${PROSE}</p><p>Best overall</p><h2>The Puffin</h2><p>${OTHER_PROSE}</p>`;
+test.each(['<p>It costs $5 at the pier</p>', '<p><b>Time: two weeks</b></p>'])(
+  'does not start a section at its predecessor’s last line %s',
+  (line) => {
+    const html = `<p>${PROSE}</p>${line}<h2>The Puffin</h2><p>${OTHER_PROSE}</p>`;
 
-  expect(listBodyPauses(html)).toEqual(['section', 'sentence', 'paragraph']);
+    expect(listBodyPauses(html)).toEqual(['paragraph', 'section', 'paragraph']);
+  },
+);
+
+test('takes no plain line for a heading in a story that marks its headings', () => {
+  const html = `<h2>Boats</h2><p>${PROSE}</p><p>A second boat</p><p>${OTHER_PROSE}</p>`;
+
+  expect(listBodyPauses(html)).not.toContain('section');
 });
 
 test('does not start another section at a subheading that follows a heading', () => {

@@ -20,6 +20,7 @@ const NEARBY_SENTENCE_COUNT = 3;
 const OPEN_CLAUSE_PATTERN = /,$(?<=(?: \S+){4})/;
 /** "1. Ayr", "Step 1" or "number 1". */
 export const FIRST_ITEM_PATTERN = /^(?:\S+ ){0,2}1(?![\d%]|[.,]\d)/;
+/** "It has two ports:" or "The stops include:" */
 const LIST_PROMISE_PATTERN =
   /\b(?:two|three|four|five|six|seven|eight|nine|ten|few|several|some(?= of| (?:\w+ )?\w+s\b)|certain|various|includ\w+)\b[^.]{0,100}:$/i;
 /** An item that is not in a list: a label with its description, or a title. */
@@ -47,7 +48,9 @@ function findLeadIn({ previous, skippedBlocks, next }: Gap, language: string): R
 
   // A figure can have a title of its own above it. A speaker does not refer to the page.
   if (skippedBlocks.slice(0, 2).some(isMedia) && !/["”]$/.test(lastText)) {
-    const reference = listReferences(sentences.slice(-NEARBY_SENTENCE_COUNT), language).findLast(
+    // A cue ends a story only if its last sentence calls for it.
+    const nearbySentences = sentences.slice(next ? -NEARBY_SENTENCE_COUNT : -1);
+    const reference = listReferences(nearbySentences, language).findLast(
       ({ direction }) => direction !== 'above',
     );
     if (reference?.kind) return reference;
@@ -85,8 +88,9 @@ export function deliversContent(
   if (next.containers.length > leadIn.containers.length) return true;
   if (FIRST_ITEM_PATTERN.test(next.text) || /^["“„«]/.test(next.text)) return true;
   if (isHeading(leadIn) && !LIST_PROMISE_PATTERN.test(leadIn.text)) return !isHeading(next);
+  // A heading of the top level starts another subject.
   return (
-    (next.tag !== 'p' || ITEM_PATTERN.test(next.text)) &&
+    (next.tag === 'p' ? ITEM_PATTERN.test(next.text) : next.tag > 'h2') &&
     LIST_PROMISE_PATTERN.test(leadIn.text) &&
     !findNamedKind(leadIn.text, language)
   );

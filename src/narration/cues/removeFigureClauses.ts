@@ -19,9 +19,11 @@ const PARENTHESIS_PATTERN =
 
 function removeParentheses(sentence: string, language: string): string {
   if (!sentence.includes('(')) return sentence;
-  return sentence.replace(PARENTHESIS_PATTERN, (match, words: string) =>
-    findNamedKind(words, language) || findReference(words, language) ? '' : match,
-  );
+  return sentence.replace(PARENTHESIS_PATTERN, (match, words: string) => {
+    const kind = findNamedKind(words, language);
+    // "(code 3)" is the number of an error.
+    return kind !== 'code' && (kind || findReference(words, language)) ? '' : match;
+  });
 }
 
 function removeClauses(sentence: string, language: string): string {

@@ -2,7 +2,7 @@ import { READ_MORE_LABELS } from '../../articles/feedText/footerPhrases';
 import { buildComparisonKey } from '../buildComparisonKey';
 import { SENTENCE_END_PATTERN } from '../sentences/textEndings';
 
-/** It also splits after an abbreviation, which is harmless, and is far faster than sentencex. */
+/** It also splits after an abbreviation, which is harmless, and is far faster than `segmentSentences`. */
 export const ROUGH_SENTENCE_PATTERN = /\S.*?(?:[.!?…\]](?= )|[。！？]|$)/gm;
 
 /** An encoding that lacks the ellipsis turns "[…]" into "[?]". */

@@ -15,14 +15,15 @@ const HOST = '(?:[a-z\\d-]+\\.)+(?:com|org|net|edu|gov|info|dev|io|co|uk|de|fr)'
 // prettier-ignore
 const TAGS = [
   `${COUNTER}(?:, ${COUNTER})?`, '(?:score|points): \\d+', '\\d+ ?[x×] ?\\d{3,}', 'arxiv:\\S+(?: \\[\\S+\\])?(?: [a-z ]+)?',
-  HOST, '(?:x-?|cross-?)post[^()[\\]]*', 'via [^()[\\]]+', 'oc', 'u', 'link', '\\$', '[a-z]{1,8}(?<!disney|tv|lgbtq?|lgbtqia|opec)\\+',
+  HOST, '(?:x-?|cross-?)post[^()[\\]]*', 'via [^()[\\]]+', 'oc', 'u', 'link', '\\$', '[f-z]\\+',
 ];
 
 // prettier-ignore
 const NOISE_PATTERNS = [
   new RegExp(`(?:^| )(?:[[(](?:${TAGS.join('|')})[\\])])+`, 'gi'),
-  // Final hashtags, a wire service's revision, a paywall's mark, and a ticker's frame.
-  /(?: #\p{L}[^\s#]*){2,}$|(?<=[^\p{L}\d,]) #\p{L}[^\s#]*$| #shorts?$/iu,
+  // Final hashtags. A single one that follows a word is part of the headline.
+  /(?: #\p{L}[^\s#]*){2,}$|(?<=[^\p{L}\d,:–—-]) #\p{L}[^\s#]*$| #shorts?$/iu,
+  // A wire service's "UPDATE 2-", a paywall's "Post+ | ", and a ticker's "+++".
   /^(?:UPDATE|WRAPUP) \d+-|^(?:RPT|REFILE|CORRECTED)-|^\w+\+ \| | ?\+{3}/g,
   // The kind of a post that comments on another site's story.
   /^Link: /,
@@ -39,23 +40,23 @@ const LAST_PHRASE_PATTERN = /(?:[,;:]| [-–—|]) [^,;:–—|]*$/;
 const HOST_PATTERN = new RegExp(`^${HOST}$`);
 
 /** Returns `title` without its tags, and without the name of its source, which precedes it. */
-export function cleanHeadline(title: string, sourceName: string): string {
+export function cleanHeadline(title: string, sourceName: string, language: string): string {
   if (title === MISSING_TITLE) return '';
   const text = NOISE_PATTERNS.reduce((rest, pattern) => rest.replace(pattern, ''), title)
     .trim()
     .replace(/\] ?\[/g, ', ')
     .replace(LEADING_TAG_PATTERN, '$1: ')
     .replace(FINAL_TAG_PATTERN, ' ($1)');
-  return removeCutPhrase(removeSourceName(text || title, sourceName));
+  return removeCutPhrase(removeSourceName(text || title, sourceName), language);
 }
 
 /** Ends a headline that an aggregator has cut with its last whole phrase. */
-function removeCutPhrase(headline: string): string {
+function removeCutPhrase(headline: string, language: string): string {
   const text = headline.replace(CUT_MARK_PATTERN, '');
   if (text === headline || text.length < MIN_CUT_LENGTH) return headline;
   const phraseEndIndex = text.search(LAST_PHRASE_PATTERN);
   if (phraseEndIndex > text.length / 2) return text.slice(0, phraseEndIndex);
-  return dropRightWhile(text.split(' '), hasOpenEnding).join(' ');
+  return dropRightWhile(text.split(' '), (word) => hasOpenEnding(word, language)).join(' ');
 }
 
 function removeSourceName(headline: string, sourceName: string): string {

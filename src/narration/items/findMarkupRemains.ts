@@ -7,12 +7,8 @@ const UNRENDERED_PATTERN = new RegExp([
   // The rules of a style sheet, and a script's call, whose element the feed has stripped.
   '(?<!\\S)[.#][A-Za-z][\\w\\s.#:,>-]{0,80}\\{\\s*[a-z-]+ ?:[^{}]{1,800}\\}',
   '\\(\\w+ ?= ?window\\.\\w+ ?\\|\\| ?\\[\\]\\)\\.push\\(\\{\\}\\);?',
-  // The delimiters of a figure, a table, a list item or small capitals in a preprint's abstract.
-  '(?:Graphical [Aa]bstract\\s+)?O_(?:FIG|TBL) (?:(?!O_(?:FIG|TBL) )[^]){1,3000}?C_(?:FIG|TBL)',
-  '[OC]_(?:LI(?!NK)|SCPLOW|SCPCAP|ST_ABS|TEXTBOX)',
-  // Shortcodes, the fields of a mailing, and the names of custom emoji.
+  // A shortcode, and the name of a custom emoji.
   '\\[(?:gallery|embed|audio|video|playlist|toc|[a-z]{2,20}(?:_[a-z\\d]{1,20}){1,4})\\]',
-  ' ?\\*\\|[A-Z_:\\d]{1,30}\\|\\*',
   '(?<!\\S):[a-z][a-z\\d_]{2,30}:(?!\\S)',
 ].join('|'), 'g');
 
@@ -24,7 +20,7 @@ export function findMarkupRemains(lines: Segment[]): Segment[] {
     return { ...line, text, startOffset: 0, endOffset: text.length };
   });
   return paragraphs
-    .filter(({ text }) => /[{[|]|:[a-z]|O_/.test(text))
+    .filter(({ text }) => /[{[]|:[a-z]/.test(text))
     .flatMap((line) => listMatches(line, UNRENDERED_PATTERN))
     .filter((match) => listSpans(match).every(({ marks }) => !marks.includes('code')));
 }

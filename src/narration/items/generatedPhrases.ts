@@ -24,7 +24,7 @@ export const ENDINGS = [
   ...ATTRIBUTION_LINES,
   `this ${STORY_NOUN}\\b.{0,200} (?:first appeared|appeared first|was (?:originally |first )(?:posted|published)) (?:on|in|at) .+`,
   // The title before this is not part of the match.
-  'was (?:originally|first) (?:posted|published) (?:on|in|at|by) .+',
+  'was (?:originally published (?:in|by) \\D+ on|first posted on) .+',
   // A pointer to the rest, with the site's name or the time.
   `(?:${READ_MORE_LABELS.join('|')})(?: \\([^a-z]+h?\\d*\\)| (?:on|at|auf|bei|sur|en|su|em|op) \\S+(?: \\S+){0,3})?`,
   `(?:read|view|see) (?:more of )?(?:this|the (?:full|entire|original|complete))(?: ${STORY_NOUN})? (?:on|at) \\S+(?: \\S+){0,3}`,
@@ -38,22 +38,22 @@ export const ENDINGS = [
 /** These are a whole line. */
 // prettier-ignore
 export const METADATA_LINES = [
-  `(?:statistics: )?(?:posted|submitted|uploaded|filed) (?:by|on|in|under|at|to) ${UNPUNCTUATED_REST}`,
+  `(?:statistics: )?(?:posted|submitted|uploaded|filed) (?:by|on|in|under|at|to) (?!the )${UNPUNCTUATED_REST}`,
   `(?:statistik: )?(?:verfasst|geschrieben|gepostet|publié|posté|publicado|postado|pubblicato|geplaatst) (?:von|par|por|da|door) ${UNPUNCTUATED_REST}`,
   'by [^|]{3,40} \\| .{0,30}\\d{4}(?: \\| .{0,80})?',
   'this entry was posted (?:on|in) .+', '.+ is a post from: .{1,60}', 'pages?:(?: \\d\\d?){2,}',
-  '(?:author(?:s|\\(s\\))?|publication date|date published|pmc?id|doi|issn|sku|vendor|guid|full changelog|url|web(?:site)?|permalink|file ?size|labels?|podcast(?=: play in)|\\w+ tags) ?:.*',
+  '(?:author(?:s|\\(s\\))?|publication date|date published|pmc?id|doi|issn|sku|vendor|guid|full changelog|url|web(?:site)?|permalink|file ?size|labels?|podcast(?=: play in)|\\w+ tags) ?:(?!.* [a-z]{3,}[.!?]["”]?$).*',
   '\\d{4}-\\d\\d-\\d\\d[ t]\\d\\d:[\\d:+z-]+', '.{0,200} \\w{3}, \\d\\d/\\d\\d/\\d{4} - \\d\\d:\\d\\d', 'download(?: \\w+){0,3} \\(.{0,20}\\d ?mb', 'no related posts',
   // The citation that a journal puts before an abstract.
-  '.{0,100}published online: .+', '.{0,100}[,.] (?:online )?(?:ahead of print|early ?view)', '[^.]{0,100}, volume \\d+, issue \\d+(?:, .{0,50})?',
+  '.{0,100}published online: .{0,20}\\d{4}.*', '.{0,100}[,.] (?:online )?(?:ahead of print|early ?view)', '[^.]{0,100}, volume \\d+, issue \\d+(?:, .{0,50})?',
   '.{0,60}\\. \\d{4}[ ;].{0,60} doi: .+', '\\[[^\\]]{1,80}\\] published \\w{3} .{1,20}',
   // What stands for a missing text, and the labels of fields.
   'null|undefined|n/a', 'no (?:content|description|abstract|summary)(?: (?:is )?(?:available|provided))?', 'abstract|tags|categories',
   '\\S{0,60}\\d+×\\d+ [\\d.]+ [km]b', 're: https?:\\S+',
   // What is addressed to the recipient of a mailing or the subscriber of a feed.
   '(?:view|read|open) (?:this |it )?(?:e-?mail |newsletter |issue )?(?:in (?:your|a) (?:web )?browser|on the web|online)',
-  '(?:the use of )?this (?:rss )?feed is (?:for|intended|only)\\b.*',
-  'thank(?:s| you) for (?:reading|subscribing|using|keeping|following)\\b.{0,60}\\b(?:rss|feed)\\b.*',
+  '(?:the use of )?this (?:rss )?feed is .{0,30}(?:personal|non-?commercial).*',
+  'thank(?:s| you) for (?:reading|subscribing|using|keeping|following)\\b.{0,60}\\b(?:rss|(?:my|our|the|this) feed)\\b.*',
 ];
 
 /** A line of names. */
@@ -66,12 +66,12 @@ export const LABELLED_ADDRESS_PATTERN =
 
 /** The line that starts the footer of a mailing. */
 export const MAILING_FOOTER_PATTERN =
-  /^(?:you(?: are|.re) receiving|you received) this (?:e-?mail|newsletter|message|because)|^this (?:e-?mail|message) was sent to|^our mailing address is|^want to change how you receive/i;
+  /^(?:you(?: are|.re) receiving|you received) this (?:e-?mail|newsletter|message|because you (?:subscribed|signed|opted))|^this (?:e-?mail|message) was sent to|^our mailing address is|^want to change how you receive/i;
 
 /** These precede the first sentence, in its line. */
 // prettier-ignore
 export const OPENING_LABEL_PATTERN = new RegExp(`^(?:${[
-  '(?:\\S+ Announce Type: \\S+ )?Abstract[:.]? (?=[A-Z])',
+  '(?:\\S+ Announce Type: \\S+ )?Abstract(?:[:.]|(?= (?:The|This|An?|In|We|Background) )) (?=[A-Z])',
   '[Bb]y(?: [A-Z][a-zà-ž]+| [A-Z]\\.){2,4} (?=(?:The|This|An?|In|It|When|As|If|After|For|On|We) [a-z])',
   '(?:Estimated r|R)eading [Tt]ime: (?:< )?\\d+ min(?:ute)?s? ',
   '(?:Listen|Watch) now(?: \\(\\d+ \\w+\\))? \\| ',

@@ -36,19 +36,21 @@ export function removeRepeatedTitle(story: Story, language: string): Story {
   return startsWithTitle(body, spokenTitle) ? { title: '', body } : story;
 }
 
+function listContentWords(text: string): string[] {
+  return text
+    .split(' ')
+    .map(buildComparisonKey)
+    .filter((word) => word !== '' && !FILLER_WORDS.has(word));
+}
+
+/** Whether `title`, or its part after a label such as "Guide:", starts with the words of `sentence`. */
 function restatesTitle(sentence: string, title: string): boolean {
-  const listWords = (text: string): string[] =>
-    text
-      .split(' ')
-      .map(buildComparisonKey)
-      .filter((word) => word !== '' && !FILLER_WORDS.has(word));
-  const words = listWords(sentence);
+  const words = listContentWords(sentence);
   // A statement answers a question instead of repeating it.
   const isAnswer = title.endsWith('?') && !sentence.endsWith('?');
-  return (
-    words.length >= MIN_RESTATED_WORD_COUNT &&
-    !isAnswer &&
-    ` ${listWords(title).join(' ')} `.includes(` ${words.join(' ')} `)
+  if (words.length < MIN_RESTATED_WORD_COUNT || isAnswer) return false;
+  return [title, title.replace(/^.*?[:.|–—-] /, '')].some((part) =>
+    `${listContentWords(part).join(' ')} `.startsWith(`${words.join(' ')} `),
   );
 }
 

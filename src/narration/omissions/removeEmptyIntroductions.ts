@@ -1,5 +1,5 @@
 import type { Block } from '../../articles/blocks';
-import { describeOutline, isEmptyHeading } from '../cues/isEmptyHeading';
+import { isEmptyHeading } from '../cues/isEmptyHeading';
 import { listContentKinds } from '../describeSkippedBlocks';
 import { isHeading, type SpokenParagraph } from './paragraphs';
 import { removeEmptyLeadIn } from './removeEmptyLeadIn';
@@ -22,7 +22,7 @@ export function removeEmptyIntroductions(
   { blocks, language, isAudible }: Story,
 ): SpokenParagraph[] {
   const headings = paragraphs.filter(({ block }) => block.tag !== 'p');
-  const outline = describeOutline(paragraphs, blocks);
+  const isMostlyHeadings = headings.length > paragraphs.length / 2;
   // From last to first, because removing a paragraph can empty the section around it.
   const remaining: SpokenParagraph[] = [];
   for (const [index, paragraph] of [...paragraphs.entries()].reverse()) {
@@ -40,12 +40,13 @@ export function removeEmptyIntroductions(
       skippedBlocks,
       hasMutedContent: skippedBlocks.length > 0 && isMuted(skippedBlocks, isAudible),
       next: next?.block,
-      followingParagraphs: remaining.slice(-SECTION_OPENING_COUNT),
+      followingBlocks: remaining.slice(-SECTION_OPENING_COUNT).map(({ block }) => block),
+      isMostlyHeadings,
       followsProse: previous !== undefined && !isHeading(previous.block),
       sectionTag: headings.at(-1)?.block.tag,
       language,
     };
-    if (isEmptyHeading(paragraph, context, outline)) continue;
+    if (isEmptyHeading(paragraph, context)) continue;
     const sentences = removeEmptyLeadIn(paragraph, context);
     if (sentences.length > 0) remaining.push({ ...paragraph, sentences });
   }

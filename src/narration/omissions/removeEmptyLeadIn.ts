@@ -3,7 +3,7 @@ import type { Block, TextBlock } from '../../articles/blocks';
 import { countWords } from '../../utils/countWords';
 import { deliversContent, FIRST_ITEM_PATTERN } from '../cues/findExpectation';
 import { findReference, isAnnouncement } from '../cues/findReference';
-import { isLinkPointer, isMediaPointer, lacksExhibit, removePointerClause } from '../cues/pointers';
+import { isLinkPointer, isMediaPointer, removePointerClause } from '../cues/pointers';
 import { hasCue, isMedia } from '../describeSkippedBlocks';
 import type { Sentence } from '../listSentences';
 import { isCallToAction } from './matchBoilerplate';
@@ -17,8 +17,10 @@ export interface ParagraphContext {
   hasMutedContent: boolean;
   /** The next block that is spoken. */
   next: TextBlock | undefined;
-  /** The next few paragraphs that are spoken. */
-  followingParagraphs: SpokenParagraph[];
+  /** The next few blocks that are spoken. */
+  followingBlocks: TextBlock[];
+  /** Whether the story has more headings than prose, as one with a heading for each picture does. */
+  isMostlyHeadings: boolean;
   /** Whether the spoken block before the paragraph is not a heading. */
   followsProse: boolean;
   /** The tag of the last heading before the paragraph. */
@@ -97,14 +99,17 @@ function isEmptyLeadIn(
   if (PLAYER_POINTER_PATTERN.test(text)) return true;
   if (!skippedBlocks.some(isMedia)) {
     // A list can be the table, or the links, that the sentence presents.
-    const hasList = next !== undefined && (isInList(next) || FIRST_ITEM_PATTERN.test(next.text));
+    const hasList =
+      next !== undefined &&
+      (isInList(next) ||
+        FIRST_ITEM_PATTERN.test(next.text) ||
+        (next.tag !== 'p' && text.startsWith('Here are the ')));
     if (isMediaPointer(text, language) && (!hasList || text.startsWith('This '))) return true;
     if (isLinkPointer(text) && !hasList && !(next && isLink(next))) return true;
   }
   const hasColon = LEAD_IN_PATTERN.test(text);
   const [content] = skippedBlocks;
   if (next && !content) {
-    if (hasColon && lacksExhibit(text, next, sectionTag)) return true;
     // Where the section ends, the content was a widget that the document does not have.
     if (!hasColon || next.tag === 'p' || /\b1\b/.test(next.text)) return false;
     return sectionTag

@@ -9,11 +9,11 @@ type AbbreviationLists = Record<string, string | undefined>;
 
 /** These introduce what follows them, and so never end a sentence. */
 const PREFIXES: AbbreviationLists = {
-  all: 'cf e.g eg i.e ie mr mrs prof vs www',
+  all: 'cf dr e.g eg i.e ie mr mrs prof vs www',
   cs: 'mj např resp tj tzv',
   da: 'bl.a dvs f.eks hhv hr inkl jf',
   de: 'bspw bzgl bzw ca d.h diesbzgl evtl exkl ggf inkl sog u.a v.a vgl z.b zzgl',
-  en: 'a.k.a incl viz',
+  en: 'a.k.a incl v viz',
   nl: 'bijv d.w.z o.a',
   no: 'bl.a dvs f.eks inkl jf',
   pl: 'm.in np pt tj tzn tzw',
@@ -22,7 +22,7 @@ const PREFIXES: AbbreviationLists = {
 
 /** These may also end a sentence. They supplement the lists of sentencex. */
 const ABBREVIATIONS: AbbreviationLists = {
-  all: 'al ca dr etc inc ltd nr st tel vol',
+  all: 'al ca etc inc ltd nr st tel vol',
   cs: 'čl doc gen ing judr mgr mudr nám odst phdr str sv ul',
   da: 'adm co fru kl pga sct skt',
   de: 'abb abs abt allg anm aufl az bauj bd bes dipl dt ehem eidg eigtl einschl engl entspr erw ev event franz geb gem gest getr ggü gr hl hrsg ing insb insg int ital jh jur kant kath kl lat max med min mind mio mrd msp mtl nat österr pck phil rd rer sächs sogen stellv stk stv theol tsd urspr urt usw verh versch zit',
@@ -55,14 +55,12 @@ const ORDINARY_WORD_PATTERN = /^(?=.*[aeiouyà-ÿ])[a-zß-ž]+$/;
 /** Pairs of a text before a full stop and of the text after it, which cannot be part of its phrase. */
 // prettier-ignore
 const FINAL_ABBREVIATIONS: [RegExp, RegExp][] = [
+  // "Et cetera", and a "No." that no number follows.
   [/ (?:etc|usw|ecc|enz|itd|itp|osv|dll|dsb)$|\bNo$/, /^\D/],
   // A letter that is not an initial, and a unit.
   [/\b(?:[Vv]itamin[ae]?|[Pp]lan|[Tt]ype?|Series?|Gen|Generation|Model|Class|Group|Gruppe|Größe|[Hh]epatitis|OS|USB|War|an)[ -][A-Z]$|\b(?:on|auf|sur|platform|Plattform) X$|\d [CFglmrгр]$/, /^\D\w|^[À-ӿ]/],
   // A number that is not an ordinal.
   [/\b(?:Seite|Platz|Rang|Nummer|Version|Windows|Android|iOS|iPhone|Staffel|Folge|Kapitel|Stufe) \d+$|[a-z]-\d+$/i, /^/],
-  [/\d [ap]\.m$/, /^(?![A-Z][a-z]+day|(?:East|West)ern|Central|Mountain|Pacific|Jan|Feb|Ma[ry]|Apr|Ju[ln]|Aug|Sep|Oct|Nov|Dec|[HM]r)[A-Z][a-z]+ (?![Tt]ime)/],
-  // The end of a name, before a plural and its verb.
-  [/\b(?:Inc|Corp|Ltd|[JS]r|Ave|Blvd|Rd|Ph\.D|(?:in|across|outside|throughout) the U\.[KS])$/, /^[A-Z][a-z]+[^s]s [a-z]/],
 ];
 
 export function isFinalAbbreviation(before: string, nextText: string): boolean {

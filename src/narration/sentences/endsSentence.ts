@@ -29,13 +29,18 @@ const CONTINUATION_PATTERN = /^(?:[,)\]=%&、，]|[;:@](?!\S)|[.?!](?!\w|\.\.))/
 const LEADING_MARKS_PATTERN = /^(?:\[[a-z.… ]+\]|\([^().!?]+\)(?= \w)|[\s"'“„‘«»([.…–—-])+/;
 /** Names that end with an exclamation mark. */
 const EXCLAMATORY_NAME_PATTERN =
-  /(?:^|\W)(?:E|Yahoo|Yum|Jeopardy|Joomla|Kahoot|Wham|Panic|FRITZ|Fritz|HELLO|OK|Mamma Mia|Moulin Rouge|Oklahoma|Airplane|Shazam|Kerrang|Chips Ahoy|Yu-Gi-Oh|Democracy Now|Live|Pop|osu)$/;
+  /(?:^|\W)(?:E|Yahoo|Yum|Jeopardy|Joomla|Kahoot|Wham|Panic|FRITZ|HELLO|Mamma Mia|Moulin Rouge|Democracy Now|Live)$/;
 /** The narrator's "I asked" after a quotation. */
 const ATTRIBUTION_PATTERN =
   /^I(?:['’]d)? (?:ask|sa[iy]|repl|respond|shout|yell|cr[iy]|wonder|th[io]|t[eo]l|exclaim|whisper)/;
 /** "today.The" lacks a space, unlike "Rocket.Chat", "fmt.Print", "ferry.Sail()" and addresses. */
 const PROSE_ENDING_PATTERN = /(?:^|\s)(?=\S*[aeiouyà-ӿ])[a-zß-žа-џ'’-]{3,}$|\s\d{4}$/;
 const PROSE_START_PATTERN = /^\(?[A-ZÀ-ÞЀ-Я][a-zß-žа-џ]+[ ,:'’]/;
+/** The word before and the word after a full stop that only adds emphasis: "Best. Day. Ever." */
+const SINGLE_WORD_BEFORE_PATTERN = /(?:^|\. )[^\s.]+$/;
+const SINGLE_WORD_AFTER_PATTERN = /^[^\s\d.]+(?:[.!]+(?: |$)|$)/;
+/** Hebrew, Arabic, the Indic scripts, Thai and Hangul, which have no capitals. */
+const CASELESS_START_PATTERN = /^[\u0590-\u0e7f\uac00-\ud7af]/;
 
 /**
  * Whether a sentence ends at `boundary`. A doubtful one does not: a speech engine still pauses at a
@@ -51,6 +56,8 @@ export function endsSentence(boundary: Boundary, languageCode: string): boolean 
 
   const nextText = after.replace(LEADING_MARKS_PATTERN, '');
   if (/^[”’]?$/.test(nextText)) return false;
+  // Without capitals, nothing tells a new sentence from the attribution of a quotation.
+  if (closers && CASELESS_START_PATTERN.test(after)) return false;
   const isBracketed = closers.includes(')') || closers.includes(']');
   if (isBracketed && !'(['.includes(boundary.firstCharacter)) {
     return startsWithOpeningWord(nextText, languageCode) && !LIST_MARKER_PATTERN.test(before);
@@ -79,6 +86,9 @@ function endsWithFullStop(
 ): boolean {
   const word = before.split(WORD_SEPARATOR_PATTERN).at(-1) ?? '';
   if (LIST_MARKER_PATTERN.test(before) || isPrefixAbbreviation(word, languageCode)) return false;
+  if (SINGLE_WORD_AFTER_PATTERN.test(nextText) && SINGLE_WORD_BEFORE_PATTERN.test(before)) {
+    return false;
+  }
   // A short word before a lower-case one is an abbreviation, whether a list has it or not.
   if (startsInLowerCase(nextText)) return /^[^\d.]{7,}$/.test(word) && closers === '';
   const isOrdinal = ORDINAL_PATTERN.test(word) && DOTTED_ORDINAL_LANGUAGES.includes(languageCode);

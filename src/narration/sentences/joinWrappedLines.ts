@@ -21,7 +21,7 @@ function isWrapped(
   const [nextLine = ''] = nextLines;
   if (SENTENCE_END_PATTERN.test(line) || /[:…]$/.test(line)) return false;
   if (ENTRY_START_PATTERN.test(nextLine)) return false;
-  if (hasOpenEnding(line)) return true;
+  if (hasOpenEnding(line, language)) return true;
   const isLong = line.length >= MIN_WRAPPED_LINE_LENGTH;
   if (LOWER_CASE_START_PATTERN.test(nextLine)) {
     return isLong || (!isVerse && completesSentence(nextLines));

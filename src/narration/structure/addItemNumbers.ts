@@ -1,9 +1,10 @@
 import type { Block, TextBlock } from '../../articles/blocks';
 import type { ScriptLine } from '../addCues';
+import { getItemNumber } from '../omissions/paragraphs';
 
-/** As in "Step 1:", "(2)", "ONE." and "Second,". */
+/** As in "(2)", "Step 1:", "ONE." and "Second,". */
 const NUMBERED_TEXT_PATTERN =
-  /^(?:[a-zà-ž]+ )?\(?\d+[.):](?!\d)|^step \d|^(?:one|two|three|four|five|six|seven|eight|nine|ten)[.:]|^(?:first|second|third|fourth|fifth)(?:ly)?[,:]/i;
+  /^\(?\d\d?[.):](?!\d)|^(?:number|step) \d|^(?:one|two|three|four|five|six|seven|eight|nine|ten)[.:]|^(?:first|second|third|fourth|fifth)(?:ly)?[,:]/i;
 
 /** Starts the first sentence of each item of an ordered list with the item's number. */
 export function addItemNumbers(lines: ScriptLine[], blocks: Block[]): ScriptLine[] {
@@ -18,6 +19,7 @@ export function addItemNumbers(lines: ScriptLine[], blocks: Block[]): ScriptLine
 
 /** A nested item has the numbers of its parents too, as in "2.1.", since the voice cannot indent. */
 function addNumber(text: string, { containers }: TextBlock): string {
-  if (NUMBERED_TEXT_PATTERN.test(text)) return text;
-  return `${containers.flatMap(({ itemNumber }) => itemNumber ?? []).join('.')}. ${text}`;
+  const numbers = containers.flatMap(({ itemNumber }) => itemNumber ?? []);
+  const isNumbered = NUMBERED_TEXT_PATTERN.test(text) || getItemNumber(text) === numbers.at(-1);
+  return isNumbered ? text : `${numbers.join('.')}. ${text}`;
 }

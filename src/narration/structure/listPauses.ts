@@ -2,33 +2,45 @@ import type { Block, TextBlock } from '../../articles/blocks';
 import type { Pause } from '../../speech/pauses';
 import type { ScriptLine } from '../addCues';
 import { isHeading } from '../omissions/paragraphs';
-import { hasOpenEnding, SENTENCE_END_PATTERN } from '../sentences/textEndings';
+import { SENTENCE_END_PATTERN } from '../sentences/textEndings';
 
 /** The utterances of one block, or of one line of a block that has several. */
 interface Passage {
   blockIndex: number;
-  /** Undefined for the cue of a skipped block. */
+  /** Undefined for the announcement, and for the cue of a skipped block. */
   block: TextBlock | undefined;
   text: string;
   utteranceCount: number;
 }
 
-const MAX_HEADING_LENGTH = 80;
-const MAX_KICKER_LENGTH = 40;
 /** A shorter line may be verse, a list's item or an address. */
 const MIN_PROSE_LENGTH = 100;
 
-/** It starts with a capital or a digit, and has no final punctuation. */
-const TITLE_PATTERN = /^[A-ZÀ-ÞЀ-Я\d](?:.*[\wÀ-ӿ)])?$/;
+/** A short line that starts with a capital or a digit, and has no final punctuation. */
+const TITLE_PATTERN = /^[A-ZÀ-ÞЀ-Я\d].{0,78}[\wÀ-ӿ]\)?$/;
 /** A layout often puts the number of a list's item in a block of its own. */
 const NUMBER_PATTERN = /^(?:(?:number|step) )?\d\d?[.):]?$/i;
 
 /** Returns the pause after each of `lines`, of which the first is the announcement. */
 export function listPauses(lines: ScriptLine[], blocks: Block[]): Pause[] {
   const passages = listPassages(lines, blocks);
-  return passages.flatMap(({ utteranceCount }, index) => [
-    ...Array<Pause>(utteranceCount - 1).fill('sentence'),
-    choosePause(passages, index, blocks),
+  const headings = findHeadings(passages, blocks);
+
+  function choosePause(passage: Passage, next: Passage | undefined): Pause {
+    if (!next) return 'paragraph';
+    if (NUMBER_PATTERN.test(passage.text)) return 'sentence';
+    // After a heading, a long pause would sound like an empty section.
+    if (headings.has(passage)) return 'paragraph';
+    const skippedBlocks = blocks.slice(passage.blockIndex + 1, next.blockIndex);
+    const hasDivider = skippedBlocks.some(({ type }) => type === 'divider');
+    if (hasDivider || headings.has(next)) return 'section';
+    const endsParagraph = next.blockIndex !== passage.blockIndex || isProse(passage);
+    return endsParagraph && !continuesSentence(next, passage) ? 'paragraph' : 'sentence';
+  }
+
+  return passages.flatMap((passage, index) => [
+    ...Array<Pause>(passage.utteranceCount - 1).fill('sentence'),
+    choosePause(passage, passages[index + 1]),
   ]);
 }
 
@@ -48,79 +60,50 @@ function listPassages(lines: ScriptLine[], blocks: Block[]): Passage[] {
   return passages;
 }
 
-/** Chooses the pause after `passages[index]`. */
-function choosePause(passages: Passage[], index: number, blocks: Block[]): Pause {
-  const [passage, next] = passages.slice(index, index + 2);
-  if (!passage || !next) return 'paragraph';
-  if (isContinued(passage, next) || isKicker(passages, index)) return 'sentence';
-  const startsSection =
-    isKicker(passages, index + 1) ||
-    isUnmarkedHeading(passages, index + 1) ||
-    blocks
-      .slice(passage.blockIndex + 1, next.blockIndex + 1)
-      .some((block) => block.type === 'divider' || (block.type === 'text' && isHeading(block)));
-  // After a heading, a long pause would sound like an empty section.
-  if (startsSection) return isMarkedHeading(passage) ? 'paragraph' : 'section';
-  // Some authors separate their paragraphs with a line break.
-  const endsParagraph =
-    next.blockIndex !== passage.blockIndex ||
-    isProse(passage) ||
-    isUnmarkedHeading(passages, index);
-  return endsParagraph ? 'paragraph' : 'sentence';
+/** In a story that marks its headings, any other short line is a caption or a label. */
+function findHeadings(passages: Passage[], blocks: Block[]): Set<Passage> {
+  const headings = passages.filter(({ block }, index) => {
+    if (!block || !isHeading(block)) return false;
+    // A field in bold, such as "Time: 2 weeks", can close a section.
+    const isField = block.tag === 'p' && block.text.includes(': ');
+    return !isField || !passages[index + 1]?.block?.tag.startsWith('h');
+  });
+  if (headings.length > 0) return new Set(headings);
+  return new Set(passages.filter((_passage, index) => isUnmarkedHeading(passages, index, blocks)));
 }
 
-function isContinued(passage: Passage, next: Passage): boolean {
-  if (NUMBER_PATTERN.test(passage.text)) return true;
-  if (!passage.block || next.block?.listMarker !== null) return false;
-  return (
-    isHeading(passage.block) === isHeading(next.block) &&
-    (hasOpenEnding(passage.text) ||
-      (/^[a-zß-ÿа-џ]{2}/.test(next.text) && /[\wÀ-ӿ,]/.test(passage.text.slice(-1))))
-  );
-}
-
-function isMarkedHeading(passage: Passage | undefined): boolean {
-  return passage?.block !== undefined && isHeading(passage.block);
-}
-
-function isProse(passage: Passage | undefined): boolean {
-  return (passage?.text.length ?? 0) >= MIN_PROSE_LENGTH && endsWithSentence(passage);
-}
-
-function endsWithSentence(passage: Passage | undefined): boolean {
-  return SENTENCE_END_PATTERN.test(passage?.text.slice(-4) ?? '');
-}
-
-function isTitle(passage: Passage | undefined, maxLength: number): passage is Passage {
-  return (
-    passage?.block !== undefined &&
-    passage.text.length <= maxLength &&
-    TITLE_PATTERN.test(passage.text) &&
-    !endsWithSentence(passage) &&
-    !isHeading(passage.block)
-  );
-}
-
-/** A heading with no markup is a short line between prose and more prose or a list. */
-function isUnmarkedHeading(passages: Passage[], index: number): boolean {
-  const [passage, next] = passages.slice(index, index + 2);
-  if (!isTitle(passage, MAX_HEADING_LENGTH) || passage.block?.containers.length !== 0) return false;
+/** A heading with no markup is a short line between a sentence and prose or a list. */
+function isUnmarkedHeading(passages: Passage[], index: number, blocks: Block[]): boolean {
   const previous = passages[index - 1];
+  const [passage, next] = passages.slice(index, index + 2);
+  if (!previous?.block || passage?.block?.containers.length !== 0 || !next) return false;
+  const isCaption = blocks[passage.blockIndex - 1]?.type === 'image';
   const isAttribution =
-    previous?.block?.containers[0]?.tag === 'blockquote' || /^[-–—~]/.test(passage.block.text);
-  // A line after the announcement is a subtitle.
-  if (isAttribution || index === 1) return false;
+    previous.block.containers[0]?.tag === 'blockquote' || /^[-–—~]/.test(passage.block.text);
   return (
-    (endsWithSentence(previous) || Boolean(previous?.block?.listMarker)) &&
-    (isProse(next) || Boolean(next?.block?.listMarker))
+    !isCaption &&
+    !isAttribution &&
+    TITLE_PATTERN.test(passage.text) &&
+    !continuesSentence(next, passage) &&
+    (endsWithSentence(previous) || previous.block.listMarker !== null) &&
+    (isProse(next) || Boolean(next.block?.listMarker))
   );
 }
 
-/** A kicker is a label above a heading, such as "Best overall", "Step 2" or an event's date. */
-function isKicker(passages: Passage[], index: number): boolean {
-  const [passage, next] = passages.slice(index, index + 2);
-  if (!isTitle(passage, MAX_KICKER_LENGTH) || !isMarkedHeading(next)) return false;
-  const container = passage.block?.containers.at(-1);
-  if (container !== next?.block?.containers.at(-1) || passage.text.includes(': ')) return false;
-  return Boolean(passage.block?.listMarker) || endsWithSentence(passages[index - 1]);
+/** Whether `passage` starts in lower case after a `previous` one that has no final punctuation. */
+function continuesSentence({ block, text }: Passage, previous: Passage): boolean {
+  return (
+    block?.listMarker === null &&
+    previous.block !== undefined &&
+    /^[a-zß-ÿа-џ]{2}/.test(text) &&
+    /[\wÀ-ӿ,]/.test(previous.text.slice(-1))
+  );
+}
+
+function isProse(passage: Passage): boolean {
+  return passage.text.length >= MIN_PROSE_LENGTH && endsWithSentence(passage);
+}
+
+function endsWithSentence({ text }: Passage): boolean {
+  return SENTENCE_END_PATTERN.test(text.slice(-4));
 }

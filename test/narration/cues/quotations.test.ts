@@ -22,6 +22,13 @@ test('encloses a statement in the first person in an impersonal story', () => {
   expect(listMiddleTexts(`<blockquote>${STATEMENT}</blockquote>`)[0]).toBe('Quote.');
 });
 
+test('encloses an unlabelled quote in a language whose reporting verbs are unknown', () => {
+  const html =
+    '<blockquote>Esperamos en el muelle durante tres horas y nadie vino a decirnos por qué no salía el barco.</blockquote>';
+
+  expect(listMiddleTexts(html, { language: 'es' })[0]).toBe('Cita.');
+});
+
 test.each([
   ['in the quote', `<blockquote><p>${STATEMENT}</p><p>Ann Ames, passenger</p></blockquote>`],
   ['on its last line', `<blockquote>${STATEMENT}<br>Ann Ames, passenger</blockquote>`],

@@ -1,17 +1,17 @@
-import type { TextBlock } from '../../articles/blocks';
-import { getQuoteId, isCode } from '../omissions/paragraphs';
+import type { Block, TextBlock } from '../../articles/blocks';
+import { getQuoteId, isCode, listRuns, type SpokenParagraph } from '../omissions/paragraphs';
+
+/** A short command, or the signature that heads an entry of a manual, is said in a few words. */
+const MAX_SPOKEN_CODE_LENGTH = 40;
 
 /** Programs whose names start no sentence in lower case. */
 const COMMANDS =
   'sudo|apt|apt-get|dnf|yum|pacman|brew|pkg|winget|choco|npm|npx|pnpm|pip3?|pipx|conda|rustup|cargo (?:add|build|install|new|run|test)|go (?:build|get|install|mod|run|test)|yarn (?:add|build|dev|install)|dotnet|mvn|gradle|git|docker|kubectl|terraform|gcloud|ollama|curl|wget|ssh|scp|rsync|mkdir|chmod|chown|cd|ls|rm|cp|mv|grep|systemctl|journalctl|python3?|ffmpeg';
 
-const TAB_PATTERN =
-  /^(?:bash|bun|c|c#|c\+\+|console|cpp|csharp|css|curl|dockerfile|go|html|java|javascript|js|json|jsx|kotlin|npm|php|plaintext|pnpm|powershell|python|ruby|rust|sh|shell|sql|swift|terminal|text|toml|ts|tsx|typescript|xml|yaml|yarn)$/i;
-
 const LINE_PATTERN = new RegExp(
   [
     // A shell command.
-    `^(?:${COMMANDS})(?!.* (?:and|are|is|the) )(?: [a-z~./$"'-]|$)`,
+    `^(?:${COMMANDS})(?: [a-z~./$"'-]|$)`,
     // An assignment, or a call.
     '^[a-z_$][\\w.$[\\]"\']+ ?[-+:]?= ?\\S',
     '^[a-z_$][\\w.:$]*\\((?!s\\))(?:.*\\)[;,]?)?$',
@@ -27,8 +27,32 @@ const LINE_PATTERN = new RegExp(
   ].join('|'),
 );
 
+/** A line such as "profit = the fares minus the fuel" only starts as code does. */
+const PROSE_PATTERN = / (?:and|are|is|of|the) /;
+
+/**
+ * Turns the paragraphs that are source code into blocks of code, which the voice skips and names.
+ * The result's `blocks` have the same indexes as `blocks`.
+ */
+export function replaceSourceCode(
+  paragraphs: SpokenParagraph[],
+  blocks: Block[],
+): { paragraphs: SpokenParagraph[]; blocks: Block[] } {
+  const newBlocks = [...blocks];
+  for (const run of listRuns(paragraphs, ({ block }) => isSourceCode(block))) {
+    const code = run.map(({ block }) => block.text).join('\n');
+    if (code.length <= MAX_SPOKEN_CODE_LENGTH || run.length === paragraphs.length) continue;
+    for (const [index, { block, blockIndex }] of run.entries()) {
+      newBlocks[blockIndex] =
+        index === 0 ? { type: 'code', code } : { type: 'note', content: block };
+    }
+  }
+  const prose = paragraphs.filter(({ blockIndex }) => newBlocks[blockIndex]?.type === 'text');
+  return { paragraphs: prose, blocks: newBlocks };
+}
+
 /** Whether `block` is a program or a command that its author wrote as a paragraph or a list item. */
-export function isSourceCode(block: TextBlock): boolean {
+function isSourceCode(block: TextBlock): boolean {
   if (block.tag !== 'p' || '.!?:'.includes(block.text.slice(-1))) return false;
   // A formula, which is often set as a quote, looks like an assignment.
   if (getQuoteId(block) !== undefined) return false;
@@ -38,10 +62,8 @@ export function isSourceCode(block: TextBlock): boolean {
   }
   if (block.text.includes('{\n') && block.text.endsWith('}')) return true;
   const lines = block.text.split('\n');
-  return lines.filter((line) => LINE_PATTERN.test(line.trim())).length >= lines.length / 2;
-}
-
-/** Whether `block` could be the tab above a block of code, which names its language or its tool. */
-export function isCodeTab({ tag, text, containers }: TextBlock): boolean {
-  return tag === 'p' && containers.length === 0 && !text.includes(' ') && TAB_PATTERN.test(text);
+  const codeLines = lines.filter(
+    (line) => LINE_PATTERN.test(line.trim()) && !PROSE_PATTERN.test(line),
+  );
+  return codeLines.length >= lines.length / 2;
 }
