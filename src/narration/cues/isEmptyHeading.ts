@@ -19,7 +19,6 @@ const EMBED_HEADING_PATTERN =
   /^(?:\w+ )?(?:videos?|audio|gallery|galerie|map|poll|notes|nutrition)$/i;
 /** One long sentence, as in an advertisement between two sections. */
 const BANNER_PATTERN = /^[^.!?]{80,}[.!]$/;
-const REVIEW_PART_PATTERN = /^(?:pros|specs|specifications|key features|overview|vorteile)\b/i;
 
 /** Whether `paragraph` is a heading under which the listener would hear nothing of use. */
 export function isEmptyHeading(paragraph: SpokenParagraph, context: ParagraphContext): boolean {
@@ -46,25 +45,17 @@ function isLabel({ block, blockIndex }: SpokenParagraph): boolean {
 }
 
 /** Whether a heading names only the unheard media under it. */
-function isMediaTitle(
-  paragraph: SpokenParagraph,
-  {
-    skippedBlocks,
-    hasMutedContent,
-    next,
-    followingBlocks,
-    isMostlyHeadings,
-    language,
-  }: ParagraphContext,
-): boolean {
+function isMediaTitle(paragraph: SpokenParagraph, context: ParagraphContext): boolean {
+  const { skippedBlocks, hasMutedContent, next, followingBlocks, isRecurring, language } = context;
   const { text, tag } = paragraph.block;
   // `removeEmptyLeadIn` judges a lead-in that is in bold.
   if (!isLabel(paragraph) || (tag === 'p' && LEAD_IN_PATTERN.test(text))) return false;
   if (!hasMutedContent && skippedBlocks.some((block) => hasCue(block, false))) return false;
-  if (isMostlyHeadings) return false;
+  if (context.isMostlyHeadings) return false;
   if (next?.tag !== tag || findNamedKind(text, language)) return true;
   // A picture can separate a product's name from its subtitle or the first part of its review.
-  if (FIRST_ITEM_PATTERN.test(next.text) || REVIEW_PART_PATTERN.test(next.text)) return false;
+  if (FIRST_ITEM_PATTERN.test(next.text) || (isRecurring(next) && !isRecurring(paragraph.block)))
+    return false;
   const prose = followingBlocks.map((block) => block.text.toLowerCase()).join(' ');
   const words = text.toLowerCase().match(/[^\s,:?()]{4,}/g) ?? [];
   return words.filter((word) => prose.includes(word)).length < words.length / 2;

@@ -1,4 +1,5 @@
-import type { Block } from '../../articles/blocks';
+import { countBy } from 'es-toolkit/array';
+import type { Block, TextBlock } from '../../articles/blocks';
 import { isEmptyHeading } from '../cues/isEmptyHeading';
 import { listContentKinds } from '../describeSkippedBlocks';
 import { isHeading, type SpokenParagraph } from './paragraphs';
@@ -23,6 +24,8 @@ export function removeEmptyIntroductions(
 ): SpokenParagraph[] {
   const headings = paragraphs.filter(({ block }) => block.tag !== 'p');
   const isMostlyHeadings = headings.length > paragraphs.length / 2;
+  const headingCounts = countBy(headings, ({ block }) => block.text);
+  const isRecurring = ({ text }: TextBlock): boolean => (headingCounts[text] ?? 0) > 1;
   // From last to first, because removing a paragraph can empty the section around it.
   const remaining: SpokenParagraph[] = [];
   for (const [index, paragraph] of [...paragraphs.entries()].reverse()) {
@@ -42,6 +45,7 @@ export function removeEmptyIntroductions(
       next: next?.block,
       followingBlocks: remaining.slice(-SECTION_OPENING_COUNT).map(({ block }) => block),
       isMostlyHeadings,
+      isRecurring,
       followsProse: previous !== undefined && !isHeading(previous.block),
       sectionTag: headings.at(-1)?.block.tag,
       language,

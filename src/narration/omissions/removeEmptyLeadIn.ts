@@ -21,6 +21,8 @@ export interface ParagraphContext {
   followingBlocks: TextBlock[];
   /** Whether the story has more headings than prose, as one with a heading for each picture does. */
   isMostlyHeadings: boolean;
+  /** Whether the story has several headings with the text of `heading`, such as "Pros". */
+  isRecurring: (heading: TextBlock) => boolean;
   /** Whether the spoken block before the paragraph is not a heading. */
   followsProse: boolean;
   /** The tag of the last heading before the paragraph. */
@@ -37,7 +39,9 @@ const OPEN_ENDING_PATTERN =
 /** A sentence without a colon that only sends the reader to what follows it. */
 const POINTER_PATTERN =
   /(?:^(?:find|read|see|view)|\b(?:check (?:\w+ )?out|take a look|click|links?|button|form|list|resources|table|chart|map|gallery|photos?|videos?|trailer))\b[^,]{0,50} below(?: (?:to|for) [^,]{1,30})?\W{0,3}$/i;
-const PLAYER_POINTER_PATTERN = /^(?:you can )?(?:watch|listen|hear|stream)\b[^,]{0,80} below\W?$/i;
+/** "Watch the launch below.", but not "You can hear it from the deck below." */
+const PLAYER_POINTER_PATTERN =
+  /^(?:you can )?(?:watch|listen|hear|stream)\b[^,]{0,80}(?<! from the \w+) below\W?$/i;
 const LIST_POINTER_PATTERN = /^(?:(?:here|below) are|check out)\b[^:]*:?$/i;
 /** Before the first heading, a lead-in with one of these words is for a table of contents. */
 const CONTENTS_PATTERN = /\b(?:cover(?:ing|ed)?|jump|skip|topics)\b|übersicht/i;

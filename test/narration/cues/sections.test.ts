@@ -47,3 +47,11 @@ test('ends a statement with a full stop instead of naming the links after it', (
     'A rope with knots is easier to grip.',
   ]);
 });
+
+test('keeps the names that a picture separates from a recurring subheading', () => {
+  const html = ['Skua Nine', 'Puffin Two']
+    .map((name, index) => `<h2>${name}</h2>${IMAGE}<h2>Features</h2><p>It has ${index} bars.</p>`)
+    .join('<p>It was cold.</p><p>It was wet.</p>');
+
+  expect(listMiddleTexts(html)).toEqual(expect.arrayContaining(['Skua Nine', 'Puffin Two']));
+});
