@@ -50,10 +50,8 @@ function readIndex(words: string, marks: Mark[], base: string, language: string)
     const power = translatePhrase(LINKING_WORDS.power, language) ?? '';
     return isExponent ? ` ${power} ${words.replace(/[-–]/g, '−')}` : null;
   }
-  if (/^\d+$/.test(words) && /\d$/.test(base)) {
-    return ` ${translatePhrase(LINKING_WORDS.base, language) ?? ''} ${words}`;
-  }
-  return /^[a-z]{1,3}$/.test(words) ? ` ${words}` : null;
+  const joinsNumbers = /^\d+$/.test(words) && /\d$/.test(base);
+  return joinsNumbers || /^[a-z]{1,3}$/.test(words) ? ` ${words}` : null;
 }
 
 /** Lists, in order, the inline code and the indices of `block`. */
@@ -71,6 +69,10 @@ export function listRewordings({ text, spans }: TextBlock, language: string): Re
       return { ...range, text: readCodeRange(text, range, language) };
     }
     if (href !== null || !(marks.includes('sup') || marks.includes('sub'))) return [];
+    // The numerator of a fraction is neither an exponent nor a footnote mark.
+    if (/^\d\d?[/⁄]\d/.test(text.slice(wordsOffset, endOffset + 2))) {
+      return { ...range, text: ` ${words}` };
+    }
     const base = text.slice(Math.max(0, wordsOffset - 2), wordsOffset);
     const indexText = readIndex(words, marks, base, language);
     return indexText ? { ...range, text: indexText } : [];
@@ -123,7 +125,8 @@ export function isFootnoteMark(span: FormattedSpan, text: string): boolean {
     if (href === null && (isIsotope || SIGNED_NUMBER_PATTERN.test(mark))) return false;
     // An exponent or an ordinal's suffix follows a number or a symbol. Some authors raise whole words.
     const followsBase =
-      /(?:[\d|]|\b\w{1,3}|[+−-] ?\w\))$/.test(before) && !/\d[,–-] ?\d/.test(mark);
+      /(?:[\d|]|\b\w{1,3}|feet|meters|metres|miles|[+−-] ?\w\))$/.test(before) &&
+      !/\d[,–-] ?\d/.test(mark);
     const isNumberOrSign = !/\p{L}/u.test(mark) || /[.,;:!?”"]$/.test(before);
     return !/\p{L}{5}/u.test(mark) && (href !== null || (isNumberOrSign && !followsBase));
   }

@@ -24,7 +24,7 @@ const PROSE_PATTERN =
 /** A hyphen or an apostrophe inside a word, or the point of a number. */
 const WORD_JOINER_PATTERN = /^(?:\w[-']\w|\d\.\d)$/;
 /** A symbol, between its two neighbors, that is an operator: "!done", "a - b", "f(-1)". */
-const OPERATOR_PATTERN = /^(?:[ (]![\w(]| - |[(=]-\d)$/;
+const OPERATOR_PATTERN = /^(?:[ (]![\w(]| - |[ (=]-\d)$/;
 /** Punctuation, between its two neighbors, that has a meaning: "a ? b : c", "80:8080", "int?", `":"`. */
 const MEANINGFUL_PUNCTUATION_PATTERN = /^(?:[ ?][?:][ ?]|\d:\d|\w\?|"[^"]"|'[^']')$/;
 
@@ -42,7 +42,7 @@ const SILENT_SYMBOL_RULES: Rule[] = [
   [/\.{3}|(?<![^ ])[~.]\/(?=\.?\w)|(?<=\w)\/$|^\.(?=\w+\()/g, ' '],
   [/[./\\](?<!^\/|\d\.(?=\d))/g, removeRepeatedSeparator],
   [/\b__([a-z]\w*?)__\b/g, 'dunder $1'],
-  [/={2,3}/g, '='],
+  [/!==/g, '!='],
 ];
 
 /** Returns the name of the `symbol` at `offset` of `code`, or null if it only structures words. */

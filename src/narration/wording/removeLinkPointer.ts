@@ -10,10 +10,18 @@ const CLAUSE_PATTERN =
 /** A longer sentence says more than where its link leads, unless it starts with a condition. */
 const POINTER_PATTERN = /^(?:(?:if|for|to) [^,]{1,100}, [^,]{1,100}|[^,]{1,66})$/i;
 
+/** An English sentence without one of these words can state a fact: "He admitted the fraud here." */
+const POINTER_WORD_PATTERN =
+  /\b(?:you|available|check|click|details|download|find|found|full|get|guide|listen|more|read|review|see|shop|sign|start|view|watch|written|wrote|(?:is|are) here|hier|ici|aqu[ií]|qui)(?![a-z])/i;
+/** A link with this text announces something: "the new timetable is finally here". */
+const ANNOUNCEMENT_PATTERN = /\b(?:is|are) (?:\w+ )?here/i;
+
 /** Lists the links of `block` whose text has the word "here". A numbered step keeps its own. */
 export function listPointerLinks(block: TextBlock): CharacterRange[] {
   if (block.containers.at(-1)?.itemNumber !== undefined) return [];
-  return listLinks(block).filter(({ title }) => HERE_PATTERN.test(title));
+  return listLinks(block).filter(
+    ({ title }) => HERE_PATTERN.test(title) && !ANNOUNCEMENT_PATTERN.test(title),
+  );
 }
 
 /**
@@ -32,6 +40,6 @@ export function removeLinkPointer(
 
   const text = sentence.replace(ASIDE_PATTERN, (aside) => (HERE_PATTERN.test(aside) ? '' : aside));
   const endsWithLink = link.endOffset >= range.endOffset - 1 && ENDING_PATTERN.test(text);
-  if (!endsWithLink) return text;
+  if (!endsWithLink || !POINTER_WORD_PATTERN.test(text)) return text;
   return POINTER_PATTERN.test(text) ? '' : text.replace(CLAUSE_PATTERN, '.');
 }

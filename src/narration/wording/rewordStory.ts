@@ -1,24 +1,45 @@
 import type { SpokenParagraph } from '../omissions/paragraphs';
-import { applyRules } from './applyRules';
-import { readLabels } from './readLabels';
-import { removeRepeatedSubstitutes } from './removeRepeatedSubstitutes';
-import { listStoryRules } from './rules/storyRules';
+import { translatePhrase } from '../phrases/buildPhrase';
+import { INTERVIEW_LABELS } from '../phrases/cues';
+import { parseRomanNumeral } from './rules/numeralRules';
 
-function applyStoryRules(paragraphs: SpokenParagraph[], language: string): SpokenParagraph[] {
-  const story = paragraphs.flatMap(({ sentences }) => sentences.map(({ text }) => text)).join('\n');
-  const rules = listStoryRules(story, language);
-  if (rules.length === 0) return paragraphs;
+/** "Q:", "Q3." or "Q – ". The group is the number. */
+const QUESTION_LABEL_PATTERN = /^Q ?(\d\d?)?(?:[:.)]| [-–—]) (?=\S)/;
+const ANSWER_LABEL_PATTERN = /^A(?:ns)?\d?\d?(?:[:.)]| [-–—]) (?=\S)/;
+/** The numeral of "IV. Sails", but not the first initial of "V. S. Marsh". */
+const SECTION_NUMERAL_PATTERN = /^[IVX]{1,5}(?=[.)](?: (?![A-Z]\.)|$))/;
+
+/** Writes out the labels that only other sentences identify: "A:" after "Q:", and "V." beside "II.". */
+export function rewordStory(paragraphs: SpokenParagraph[], language: string): SpokenParagraph[] {
+  const questionLabel = translatePhrase(INTERVIEW_LABELS.question, language);
+  const answerLabel = translatePhrase(INTERVIEW_LABELS.answer, language);
+  const hasSections = paragraphs.some(({ block }) => /^II[.)]/.test(block.text));
+  let awaitsAnswer = false;
+
+  function readLabel(text: string, { block }: SpokenParagraph): string {
+    const [label, number] = QUESTION_LABEL_PATTERN.exec(text) ?? [];
+    // "Q3: Sales rose" is a quarter.
+    if (questionLabel && label && (!number || block.text.includes('?'))) {
+      awaitsAnswer = true;
+      return `${number ? `${questionLabel} ${number}` : questionLabel}: ${text.slice(label.length)}`;
+    }
+    if (awaitsAnswer && ANSWER_LABEL_PATTERN.test(text)) {
+      awaitsAnswer = false;
+      return text.replace(ANSWER_LABEL_PATTERN, `${answerLabel}: `);
+    }
+    if (!hasSections) return text;
+    return text.replace(SECTION_NUMERAL_PATTERN, (numeral) =>
+      String(parseRomanNumeral(numeral) ?? numeral),
+    );
+  }
+
+  if (!hasSections && !paragraphs.some(({ block }) => block.text.includes('Q'))) return paragraphs;
   return paragraphs.map((paragraph) => ({
     ...paragraph,
-    sentences: paragraph.sentences.map((sentence) => {
-      const text = applyRules(sentence.text, rules);
-      return text === sentence.text ? sentence : { ...sentence, text };
-    }),
+    sentences: paragraph.sentences.map((sentence) =>
+      /^[AIQVX]/.test(sentence.text)
+        ? { ...sentence, text: readLabel(sentence.text, paragraph) }
+        : sentence,
+    ),
   }));
-}
-
-/** Rewrites what a sentence alone leaves uncertain, from the evidence of the story's other sentences. */
-export function rewordStory(paragraphs: SpokenParagraph[], language: string): SpokenParagraph[] {
-  const rewordedParagraphs = applyStoryRules(readLabels(paragraphs, language), language);
-  return removeRepeatedSubstitutes(rewordedParagraphs, language);
 }

@@ -1,3 +1,6 @@
+import type { TextBlock } from '../../../src/articles/blocks';
+import { parseBlocks } from '../../../src/articles/parseBlocks';
+import { listSentences } from '../../../src/narration/listSentences';
 import { listBodyTexts } from '../narrationFixture';
 
 const HERE = '<a href="https://other.test/">here</a>';
@@ -9,6 +12,17 @@ test.each([
   ['a conditional sentence', `It sank. If the log matters to you, it is ${HERE}.`, ['It sank.']],
 ])('omits %s that only points at a link', (_kind, html, expectedTexts) => {
   expect(listBodyTexts(`<p>${html}</p>`)).toEqual(expectedTexts);
+});
+
+test.each([
+  [`He admitted the fraud ${HERE}.`, 'He admitted the fraud here.'],
+  ['The new <a href="/f">ferry is here</a>.', 'The new ferry is here.'],
+])('keeps the statement %s', (html, expectedText) => {
+  const block = parseBlocks(`<p>${html}</p>`)[0] as TextBlock;
+
+  const sentences = listSentences(block, { blockIndex: 0, language: 'en' });
+
+  expect(sentences.map(({ text }) => text)).toEqual([expectedText]);
 });
 
 test('keeps "here" if it is no link', () => {

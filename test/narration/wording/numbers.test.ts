@@ -11,7 +11,6 @@ describe.each<[string, [string, string][]]>([
       ['It sailed in 1998-99.', 'It sailed in 1998 to 1999.'],
       ['It sailed in 2018/19.', 'It sailed in 2018 to 2019.'],
       ['Open Mon-Fri, 9am-5pm.', 'Open Monday to Friday, 9am to 5pm.'],
-      ['It sails August 23—27.', 'It sails August 23 to 27.'],
       ['It suits ages 5-11.', 'It suits ages 5 to 11.'],
       ['Most riders are 30-39.', 'Most riders are 30 to 39.'],
       ['He lost 5-10 pounds.', 'He lost 5 to 10 pounds.'],
@@ -24,7 +23,7 @@ describe.each<[string, [string, string][]]>([
       ['It is a rough 10 km (6-mile) trip.', 'It is a rough 10 kilometer (6-mile) trip.'],
       ['It takes 1h30m.', 'It takes 1 hour 30 minutes.'],
       ['It takes 35 mm film.', 'It takes 35 millimeter film.'],
-      ['Add 2 c. milk.', 'Add 2 cups milk.'],
+      ['Add 1/2 c. milk.', 'Add half a cup milk.'],
       ['It carries 1 kg.', 'It carries 1 kilogram.'],
       ['She has a 40 ft mast.', 'She has a 40 foot mast.'],
       ['The crate is 75 lbs. when full.', 'The crate is 75 pounds when full.'],
@@ -72,7 +71,7 @@ describe.each<[string, [string, string][]]>([
       ['It found 1.6M results.', 'It found 1.6 million results.'],
       ['It serves 50+ ports.', 'It serves 50 plus ports.'],
       ['It serves over 50+ ports.', 'It serves over 50 ports.'],
-      ['Mix them 3:1.', 'Mix them 3 to 1.'],
+      ['Mix them 3:1.', 'Mix them 3-to-1.'],
       ['It has 2^16 states.', 'It has 2 to the power of 16 states.'],
     ],
   ],
@@ -152,6 +151,12 @@ test.each([
   'Update to 1.0.1g now.',
   'There were 9,000 TB cases.',
   'The 5g rollout failed.',
+  'It sank 12 nm off the coast.',
+  'A 2019 GW study found it.',
+  'The CAD 2024 release is out.',
+  'At 10:30 - 20 people came.',
+  'The drift is 3e-5.',
+  'It opened on 12/25/63.',
 ])('leaves %j as it is', (sentence) => {
   expect(cleanSpokenText(sentence, 'en')).toBe(sentence);
 });

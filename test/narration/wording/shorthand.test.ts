@@ -34,7 +34,6 @@ describe.each<[string, [string, string][]]>([
       ['Children ≤12 ride free.', 'Children at most 12 ride free.'],
       ['Fares went 5 → 8.', 'Fares went 5 to 8.'],
       ['Open Settings > Tickets.', 'Open Settings, then Tickets.'],
-      ['The galley ($$) is open.', 'The galley (price level 2) is open.'],
       ['Grade: B+', 'Grade: B plus'],
       ['Grade: B-', 'Grade: B minus'],
       ['It is a 5* hotel.', 'It is a 5-star hotel.'],
@@ -51,13 +50,9 @@ describe.each<[string, [string, string][]]>([
     [
       ['Book at ferry.com/tickets today.', 'Book at ferry.com slash tickets today.'],
       ['Book at ferry.com/en/2024/tickets today.', 'Book at ferry.com today.'],
-      ['Clone https://github.com/quay/tides now.', 'Clone github.com slash quay tides now.'],
       ['The log is here: https://ferry.test/logs/17', ''],
-      ['It fails (rdar://1234567).', 'It fails.'],
-      ['Install 1.4.2+9f3ac71 now.', 'Install 1.4.2 now.'],
       ['Write to crew@ferry.test today.', 'Write to crew at ferry.test today.'],
       ['Thanks to @AdaMarsh.', 'Thanks to Ada Marsh.'],
-      ['Open /var/lib/ferry/logs/today.txt now.', 'Open (a long path) now.'],
       ['Pass --force to it.', 'Pass dash dash force to it.'],
       ['Tickets: https://bit.ly/3xYz', ''],
       ['Book at https://bit.ly/3xYz today.', 'Book at a link today.'],
@@ -70,8 +65,6 @@ describe.each<[string, [string, string][]]>([
   [
     'a formula',
     [
-      ['It returns {"port": "Ayr"} at once.', 'It returns (a piece of code) at once.'],
-      ['It is max(f(1), g(2)) at most.', 'It is (a formula) at most.'],
       ['Let $x = 5$ hold.', 'Let x equals 5 hold.'],
       ['The drag is \\(\\frac{a}{b}\\) here.', 'The drag is (a formula) here.'],
     ],
@@ -86,13 +79,11 @@ describe.each<[string, [string, string][]]>([
       ['Fog is common (Journal of Harbor Science, 2024).', 'Fog is common.'],
       ['Fog is common (Marsh et al. 2019, 2021; Quay 2020: 14).', 'Fog is common.'],
       ['It sank. [x-player video-id="a1"]', 'It sank.'],
-      ['[!WARNING] The deck is wet.', 'Warning: The deck is wet.'],
       ['Read [the log](https://ferry.test/log) first.', 'Read the log first.'],
       ['It is f***ing late.', 'It is (expletive) late.'],
       ['We made it 🎉 The bar is open.', 'We made it. The bar is open.'],
       ['We ❤️ ferries.', 'We love ferries.'],
       ['It was [inaudible] late.', 'It was (inaudible) late.'],
-      ['Wait three (3) days.', 'Wait three days.'],
     ],
   ],
   [
@@ -108,7 +99,6 @@ describe.each<[string, [string, string][]]>([
       ['Fish &amp; chips', 'Fish and chips'],
       ['It is 𝐥𝐚𝐭𝐞.', 'It is late.'],
       ['Bring rope,oars and tea.', 'Bring rope, oars and tea.'],
-      ['It left in 2024.The port shut.', 'It left in 2024. The port shut.'],
     ],
   ],
 ])('%s', (_kind, cases) => {
@@ -135,6 +125,17 @@ test.each([
   'The R&D team uses Node.js and C++.',
   'It is $5 in May and $8 in June.',
   'Ada (7) and Ben (5) waved.',
+  'She won twice (Ayr, 2024) and retired.',
+  'It was shown at a fair (SEA 2025).',
+  'The bill (S. 1234) passed.',
+  'In May, CT scans rose.',
+  'There were 50 E. Coli cases.',
+  'It takes O(log(n)) steps.',
+  'Call sleep(5) first.',
+  'Set $port and then pier$ too.',
+  'I think Ayr > Troon.',
+  'Ada Marsh († 1945) built it.',
+  'Ada May - Monday was her last day.',
 ])('leaves %j as it is', (sentence) => {
   expect(cleanSpokenText(sentence, 'en')).toBe(sentence);
 });

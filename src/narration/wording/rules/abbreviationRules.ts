@@ -48,6 +48,8 @@ export function buildAbbreviationRules(language: PhraseLanguage): RuleSet[] {
       findExpansion(ABBREVIATION_NAMES[language].anywhere, key);
     // Inline code such as `/etc` has become words by now.
     if (!expansion || /\b(?:dot|slash)$/i.test(match.before)) return null;
+    // A capital after a first name is an initial: "Peter S. 2019".
+    if (/^[A-Z]$/.test(key) && /\b[A-Z][a-zß-ž]+$/.test(match.before)) return null;
     // Some authors write "for e.g.".
     const words = /\bfor$/i.test(match.before) ? expansion.replace(/^for /, '') : expansion;
     const endsSentence = CLOSING_ABBREVIATION_PATTERN.test(key) && /^ [A-Z]/.test(after);

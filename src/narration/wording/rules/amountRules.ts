@@ -1,5 +1,5 @@
 import type { RuleMatch, RuleSet } from '../applyRules';
-import { buildNumberPattern, inflectNoun, isAttributive, NUMBER, precedesNoun } from './grammar';
+import { inflectNoun, isAttributive, NUMBER, precedesNoun } from './grammar';
 
 // prettier-ignore
 const CURRENCY_NAMES: Record<string, string> = {
@@ -53,6 +53,8 @@ function readAmount(match: RuleMatch): string | null {
   const currency = codes.find(Boolean) ?? symbol;
   // Engines read "$5" correctly.
   if (/^[$£€¥]$/.test(currency) && !magnitude && !lowMagnitude) return null;
+  // "CAD 2024" is a product.
+  if (/^[A-Z]{3} 20[1-9]\d$/.test(match.text)) return null;
   const isDescending = parseFloat(lowNumber ?? '') >= parseFloat(number ?? '');
   // "It paid $50 to 2 million people."
   if (isDescending && !lowMagnitude && match.text.includes(' to ')) return null;
@@ -69,18 +71,11 @@ export const AMOUNT_RULES: RuleSet[] = [
   {
     trigger: new RegExp(`${SYMBOL}|${CODE}|\\b(?:Rs|(?:RM?|N)\\d)`),
     rules: [
+      // "$795USD" and "$380+ billion" take the usual form.
       [new RegExp(`(?<=\\d)(?=(?:${CODE})\\b)`, 'g'), ' '],
-      // "$380+ billion" and "368 K€" take the usual order.
-      [/(?<=[$£€][\d.,]{1,12})\+( (?:[mb]|tr)illion)/gi, '$1+'],
-      [buildNumberPattern(' ?([kKM]|bn) ?([$£€])(?!\\d)'), '$3$1$2'],
+      [/(?<=\d)\+( (?:[mb]|tr)illion)/g, '$1+'],
       [AMOUNT_PATTERN, readAmount],
-      [
-        // Few of the codes, because "20 CAD files" are drawings.
-        buildNumberPattern(`(${MAGNITUDE})? ?(USD|AUD|GBP|EUR|CHF|INR|JPY|CNY|RMB)\\b`),
-        ({ groups: [number, magnitude, code = ''] }) =>
-          `${formatQuantity(number, magnitude)} ${inflectNoun(CURRENCY_NAMES[code] ?? code, number === '1' && !magnitude)}`,
-      ],
-      [/\$ (?=\d)/g, '$'],
+      // "$50 dollars" names its currency twice.
       [/\$(?=[\d.,]{1,15} (?:bucks|dollars)\b)/g, ''],
     ],
   },

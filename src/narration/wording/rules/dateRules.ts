@@ -7,24 +7,35 @@ const MONTH_NAMES = [
   'November', 'December',
 ];
 const DAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
-const TIME_ZONE_NAMES: Record<string, string> = {
-  C: 'Central',
-  E: 'Eastern',
-  M: 'Mountain',
-  P: 'Pacific',
-};
+const TIME_ZONE_NAMES = ['Central', 'Eastern', 'Mountain', 'Pacific'];
 
 const SHORT_MONTH = 'Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec';
 const SHORT_DAY = 'Mon|Tues?|Wed|Thu(?:rs?)?|Fri|Sat|Sun';
 const MONTH = MONTH_NAMES.join('|');
-const CALENDAR_NAME = `${MONTH}|${DAY_NAMES.join('|')}|${SHORT_MONTH}|${SHORT_DAY}`;
 
-function expandName(prefix = ''): string {
-  return [...MONTH_NAMES, ...DAY_NAMES].find((name) => name.startsWith(prefix)) ?? prefix;
+/** "Jan. 4", "Jan 2024" or "4 Jan". Without a number or a full stop, "Jan" is a name. */
+const SHORT_MONTH_PATTERN = new RegExp(
+  `\\b(${SHORT_MONTH})(?:\\.?(?= ['’]?\\d)|\\.(?= [a-z]|,)|${WORD_END}(?<=\\b\\d\\d?(?:st|nd|rd|th)? \\w+)(?! [A-Z][a-z]))`,
+  'g',
+);
+/** The day of "Sat., January 4". After a word, "Sun" is a newspaper. */
+const SHORT_DAY_PATTERN = new RegExp(
+  `\\b(${SHORT_DAY})\\.?(?=,? (?:(?:${MONTH}) \\d\\d?\\b|\\d\\d? (?:${MONTH})))(?<![A-Za-z] Sun)`,
+  'g',
+);
+/** What may be a range of days or months: "Mon-Fri", "October 30 – November". */
+const NAME_RANGE_PATTERN =
+  /\b([A-Z][a-z]{2,8})(?:\.|( \d{1,4}))? ?[-–] ?([A-Z][a-z]{2,8})(?![\wÀ-ž])(?:\.(?= [a-z\d]))?/g;
+
+function findName(names: string[], prefix = ''): string | undefined {
+  return names.find((name) => name.startsWith(prefix));
 }
 
-function readName(match: RuleMatch): string {
-  return expandName(match.groups[0]) + getFinalStop(match);
+function readNameRange({ groups: [first, number, last] }: RuleMatch): string | null {
+  const names = [MONTH_NAMES, DAY_NAMES].find(
+    (list) => findName(list, first) && findName(list, last),
+  );
+  return names ? `${findName(names, first)}${number} to ${findName(names, last)}` : null;
 }
 
 function formatDate(year = '', month = '', day = ''): string | null {
@@ -38,85 +49,34 @@ function readNumericDate({ groups: [first, second, year] }: RuleMatch): string |
   return Number(first) > 12 ? formatDate(year, second, first) : null;
 }
 
-/** Without a year, only a preposition and a day above 12 tell "11/25" from a fraction. */
-function readMonthAndDay({ groups }: RuleMatch): string | null {
-  const [month = 0, day = 0] = groups.map(Number).sort((first, second) => first - second);
-  const monthName = MONTH_NAMES[month - 1];
-  return monthName && day > 12 && day <= 31 ? `${monthName} ${day}` : null;
-}
-
-/** Writes out English dates. Without a number beside it, "Jan" or "Sun" is a name. */
+/** Writes out English dates. */
 export const DATE_RULES: RuleSet[] = [
   {
-    trigger: / [CEMP][SD]?T/,
+    trigger: / [CEMP][SD]?T\b/,
     rules: [
-      [/\b(\d\d?(?::\d\d)?)([ap])(?= [CEMP][SD]?T\b)/g, '$1 $2.m.'],
-      [/(?<= [CEMP][SD]?T) ?\/ ?(?=\d)/g, ', '],
       [
+        // "9 a.m. ET". "CST" is also China's time.
         /(?<=\d ?(?:[ap]\.?m\.?|[AP]\.?M\.?)) ([EMP]|C(?!ST))[SD]?T\b/g,
-        ({ groups: [letter = ''] }) => ` ${TIME_ZONE_NAMES[letter]} Time`,
+        ({ groups: [letter] }) => ` ${findName(TIME_ZONE_NAMES, letter)} Time`,
       ],
     ],
   },
   {
-    trigger: /\([bd]\.|[Ee]st\. /,
+    trigger: new RegExp(`\\b(?:${SHORT_MONTH}|${SHORT_DAY})`),
     rules: [
-      [/\b([Ee])st\.(?= (?:1[6-9]|20)\d\d\b)/g, '$1stablished'],
-      [/\b([Ee])st\.(?= [$£€\d])/g, '$1stimated'],
-      [/\(([bd])\.(?= \d{4})/g, ({ groups: [letter] }) => (letter === 'b' ? '(born' : '(died')],
+      [
+        SHORT_MONTH_PATTERN,
+        (match) => findName(MONTH_NAMES, match.groups[0]) + getFinalStop(match),
+      ],
+      [SHORT_DAY_PATTERN, ({ groups: [prefix] }) => findName(DAY_NAMES, prefix) ?? null],
+      [NAME_RANGE_PATTERN, readNameRange],
     ],
   },
   {
-    trigger: new RegExp(`\\b(?:${SHORT_MONTH}|May|${SHORT_DAY})`),
+    trigger: /\d[-/]\d\d?[-/]\d/,
     rules: [
       [
-        new RegExp(
-          `\\b(${CALENDAR_NAME})\\.? ?[-–] ?(${CALENDAR_NAME})${WORD_END}(?:\\.(?= [a-z\\d]))?`,
-          'g',
-        ),
-        ({ groups: [first, last] }) => `${expandName(first)} to ${expandName(last)}`,
-      ],
-      [
-        new RegExp(`\\b(?:${SHORT_DAY})(?:/(?:${SHORT_DAY}))+\\b`, 'g'),
-        ({ text }) =>
-          text
-            .split('/')
-            .map((name) => expandName(name))
-            .join(', '),
-      ],
-      [new RegExp(`\\b(${SHORT_MONTH})(?:\\.?(?= ['’]?\\d)|\\.(?= [a-z]|,))`, 'g'), readName],
-      [
-        new RegExp(
-          `\\b(${SHORT_MONTH})${WORD_END}(?<=\\b\\d\\d?(?:st|nd|rd|th)? \\w+)(?! [A-Z][a-z])`,
-          'g',
-        ),
-        readName,
-      ],
-      [
-        new RegExp(
-          `\\b(${SHORT_DAY})\\.?(?=,? (?:(?:${MONTH}) \\d\\d?\\b|\\d\\d? (?:${MONTH})))(?<![A-Za-z] Sun)`,
-          'g',
-        ),
-        readName,
-      ],
-      [new RegExp(`\\b((?:${MONTH}) \\d\\d?)—(?=\\d\\d?\\b(?! [a-z]{4}|%))`, 'g'), '$1–'],
-      [new RegExp(`\\b((?:${MONTH}) \\d{1,4}) ?[-–] ?(?=${MONTH})`, 'g'), '$1 to '],
-    ],
-  },
-  {
-    trigger: /\d\/\d/,
-    rules: [
-      [
-        /\b(?=\d)(?<=\b(?:[Oo]n|since|through|until|[Ee]nds|due|\w{3,6}day,?) )(?!24\/7)(\d\d?)\/(\d\d?)\b(?![/"”″-]| (?:inch|of|scale)| [a-z]+s\b)/g,
-        readMonthAndDay,
-      ],
-    ],
-  },
-  {
-    trigger: /\d[-/.]\d\d?[-/.]\d/,
-    rules: [
-      [
-        /\b(?<![/.-]|ersion )((?:19|20)\d\d)[-/.](\d\d)[-/.](\d\d)\b(?![/-]|\.\d)/g,
+        /\b(?<![/.-])((?:19|20)\d\d)[-/](\d\d)[-/](\d\d)\b(?![/-]|\.\d)/g,
         ({ groups }) => formatDate(...groups),
       ],
       [/\b(?<!\/)(\d\d?)\/(\d\d?)\/((?:19|20)\d\d)\b(?!\/)/g, readNumericDate],

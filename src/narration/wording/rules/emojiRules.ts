@@ -2,6 +2,10 @@ import { EMOJI_PATTERN } from '../../emojiPattern';
 import { startsWithOpeningWord } from '../../sentences/openingWords';
 import type { RuleMatch, RuleSet } from '../applyRules';
 
+/** ":-)", ";P", "<3" or "^_^" as a word, or a smile that is attached to the last word. */
+const EMOTICON_PATTERN =
+  /(?<=^|[\s.!])(?:[:;=]['-]?[()DPp]+|:-?[O/|]|<3(?! [a-z]|[.,])|\^_?\^|xD)(?=$|[\s.,!])|(?<=[a-z])(?:[:;]-?\)$|\^\^)/g;
+
 function convertStarsToFraction({ groups: [filled = '', half, empty = ''] }: RuleMatch): string {
   const starCount = filled.length + (half ? 1 : 0) + empty.length;
   // A style sheet often colours only some of five filled stars.
@@ -15,7 +19,6 @@ export function buildEmojiRules(language: string): RuleSet[] {
     return / [a-zß-ž]{2,} ?$/.test(before) && startsWithOpeningWord(after.trimStart(), language);
   }
 
-  // prettier-ignore
   return [
     {
       trigger: /[^ -~À-ž–—‘’“”„…]/,
@@ -25,12 +28,8 @@ export function buildEmojiRules(language: string): RuleSet[] {
       ],
     },
     {
-      trigger: /[:;=]['-]?[()DPpO/|]|<3|\^|[xX]D|\)\)/,
-      rules: [
-        [/(?<=^|[\s.!])(?:[:;=]['-]?[()DPp]+|:-?[O/|]|<3(?! [a-z])|\^_?\^|xD)(?=$|[\s.,!])|(?<=[a-z])(?:[:;]-?\)$|\^\^)/g, (match) => (endsSentence(match) ? '.' : '')],
-        // Russian writes a smile as closing parentheses.
-        [/\)(?<!\(.{0,400})\){1,20}/g, ''],
-      ],
+      trigger: /[:;=]['-]?[()DPpO/|]|<3|\^|xD/,
+      rules: [[EMOTICON_PATTERN, (match) => (endsSentence(match) ? '.' : '')]],
     },
   ];
 }

@@ -1,4 +1,3 @@
-import { sum } from 'es-toolkit/math';
 import type { RuleMatch, RuleSet } from '../applyRules';
 import { inflectNoun } from './grammar';
 
@@ -18,13 +17,14 @@ const RATING_SCALES = ['5', '10', '100'];
 
 const MEASURE =
   '(?:cup|teaspoon|tablespoon|pound|ounce|inch|mile|pint|quart|gallon|stick|acre|hour|liter)';
+/** "1 1/2 cups" or "¾". The groups are the whole number, the fraction, a separator and the measure. */
 const FRACTION_PATTERN = new RegExp(
   `(?<![\\w/.,])(?:(\\d{1,3})(?:[ -]| and |(?=[¼-¾⅓-⅞])))?(\\d\\/\\d\\d?|[¼-¾⅓-⅞])(?:th|rd)?s?(?![\\w/]|[.,]\\d)(?:([ -])(${MEASURE})(?:e?s)?\\b)?`,
   'gi',
 );
 /** After these, "3/4" is a date or a pair, as in "phase 2/3" and "for Playbox 4/5". */
 const DATE_OR_NAME_PATTERN =
-  /(?:\b(?:[Oo]n|since|through|until|[Ee]nds|due|[Pp]hase|[Ss]tage|[Tt]ype)|[a-z] [A-Z][A-Za-z]+|day,?) $/;
+  /(?:\b(?:[Oo]n|since|through|until|[Ee]nds|due|[Pp]art|[Pp]hase|[Ss]tage|[Tt]ype)|[a-z] [A-Z][A-Za-z]+|day,?) $/;
 /** A fraction with no measure is certain only at the start of an ingredient, or as an estimate. */
 const QUANTIFIER_PATTERN = /^$|\b(?:about|add|almost|approximately|around|nearly|only|roughly) $/i;
 
@@ -59,28 +59,20 @@ function readRating({ groups: [score = '', scale], before }: RuleMatch): string 
   return !isDateOrName && parseFloat(score) <= Number(scale) ? `${score} out of ${scale}` : null;
 }
 
-/** Shares that add up to 100, as in "a 50/30/20 budget", are no date. */
-function readShares({ text }: RuleMatch): string | null {
-  const shares = text.split('/');
-  return sum(shares.map(Number)) === 100 ? shares.join('-') : null;
-}
-
 /** Writes out the English numbers that have a slash, which a voice names or takes for a date. */
 export const FRACTION_RULES: RuleSet[] = [
   {
-    trigger: /\ds? ?\/ ?\.?\d|24[x×-]7|[¼-¾⅓-⅞]/,
+    trigger: /\d ?\/ ?\d|24[x×-]7|[¼-¾⅓-⅞]/,
     rules: [
       [/\b24(?:[x×]7\b|-7(?= (?:access|availab|care|monitor|service|support)))/g, '24/7'],
       [/\b(?<![/.])\d\d?\/\d\d?(?:\/365)?\b(?!\/)/g, ({ text }) => IDIOMS[text] ?? null],
-      [/\b(?<![/.])\d\d?(?:\/\d\d?){1,3}\b(?!\/)/g, readShares],
-      // A blood pressure, and a batter's averages.
-      [
-        /\b(9\d|1\d\d)\/(\d{2,3})(?= millimeters? of mercury|(?<=pressure.{1,50})\b)/g,
-        '$1 over $2',
-      ],
-      [/(?<!\d)\.(\d{3})\/\.(\d{3})\/\.(\d{3})\b/g, '$1, $2, $3'],
+      // A blood pressure.
+      [/\b(\d{2,3})\/(?=\d{2,3} millimeters? of mercury)/g, '$1 over '],
       [FRACTION_PATTERN, readFraction],
-      [/\b(?<![/.])(\d{1,3}(?:\.\d\d?|s)?) ?\/ ?(5|100?)(?:\.0)?\b(?![.,/]\d)/g, readRating],
+      [
+        /\b(?<![/.])(\d{1,3}(?:\.\d\d?)?) ?\/ ?(5|100?)(?:\.0)?\b(?![.,/]\d| sec| shutter)/g,
+        readRating,
+      ],
     ],
   },
 ];

@@ -24,28 +24,40 @@ function readDate(match: RuleMatch): string | null {
   return `${Number(day)}. ${monthName}${year ? ` ${year}` : getFinalStop(match)}`;
 }
 
-function expandName(names: string[], match: RuleMatch): string {
+function getDayName(prefix: string): string {
+  return DAY_NAMES.find((name) => name.startsWith(prefix)) ?? prefix;
+}
+
+function readMonth(match: RuleMatch): string {
   const [prefix = ''] = match.groups;
-  return `${names.find((name) => name.startsWith(prefix))}${getFinalStop(match)}`;
+  return `${MONTH_NAMES.find((name) => name.startsWith(prefix))}${getFinalStop(match)}`;
 }
 
 /** Writes out German dates. */
-// prettier-ignore
 export const GERMAN_DATE_RULES: RuleSet[] = [
   {
-    trigger: /\d/,
+    trigger: /\b(?:Mo|Di|Mi|Do|Fr|Sa|So)\b/,
     rules: [
       [
         /\b(Mo|Di|Mi|Do|Fr|Sa)\.? ?[-–] ?(Di|Mi|Do|Fr|Sa|So)\b\.?(?=[:,]? (?:\d|von))/g,
-        ({ groups }) => groups.map((prefix) => DAY_NAMES.find((name) => name.startsWith(prefix))).join(' bis '),
+        ({ groups }) => groups.map(getDayName).join(' bis '),
       ],
+      // "Sa., 22. Mai". Without the date, "So" is a word and "Fr. 20" an amount.
+      [
+        /\b(Mo|Di|Mi|Do|Fr|Sa|So)(?:\.|(?=,))(?=,? (?:de[mn] )?\d\d?\.(?: |\d\d?\.))/g,
+        ({ groups }) => getDayName(groups.join('')),
+      ],
+    ],
+  },
+  {
+    trigger: /\d\./,
+    rules: [
+      // "6.-7. März".
       [/\b(\d\d?\.) ?[-–] ?(?=\d\d?\.)/g, '$1 bis '],
-      [/\b(?<![./])(\d\d?)(?:\. |\/)(0?\d|1[0-2])(?:\. |\/)(?=(?:19|20)\d\d\b)/g, '$1.$2.'],
+      // "3.5." and "03.05.2024".
       [/\b(?<!\.)(\d\d?)\.(\d\d?)\.((?:19|20)?\d\d\b)?(?!\w|\.\d| Uhr)/g, readDate],
-      // Without a number beside it, "Jan" is a name.
-      [/\b(Jan|Febr?|Apr|Aug|Sept?|Okt|Nov|Dez)\b(?:(?<=(?:\d\.|ab|bis|Ende|Anfang|Mitte|von) \w+)(?<!Jan)\.?|(?<=\d\. Jan)\.|\.?(?= \d{4}))/g, (match) => expandName(MONTH_NAMES, match)],
-      // "So" is also a word, and "Fr. 20" an amount.
-      [/\b(Mo|Di|Mi|Do|Fr|Sa|So)(?:\.,|\.?:|,(?= \d\d?\.)|(?<!Fr)\.|\.(?= \d\d?\. ))(?= (?:\d|und|bis|von|ab ))/g, (match) => `${expandName(DAY_NAMES, match)}${match.text.replace(/^\w+\.?/, '')}`],
+      [/(?<=\d\. )(Jan|Febr?|Apr|Aug|Sept?|Okt|Nov|Dez)\./g, readMonth],
+      // The zero of "01. Mai".
       [/\b0(?=\d\. [JFMASOND][a-zä]{2})(?<![\d.,:]0)/g, ''],
     ],
   },

@@ -9,13 +9,13 @@ const FRACTION_NAMES: Record<string, string> = {
 // prettier-ignore
 const ADJECTIVE_STEMS: Record<string, string> = {
   sog: 'sogenannt', ehem: 'ehemalig', hl: 'heilig', dt: 'deutsch', evang: 'evangelisch',
-  kath: 'katholisch', stellv: 'stellvertretend', stv: 'stellvertretend', kant: 'kantonal', eidg: 'eidgenössisch',
+  kath: 'katholisch', stellv: 'stellvertretend', stv: 'stellvertretend',
 };
+/** After these words, an adjective ends in "-en". */
 const WEAK_ENDING_PREFIX_PATTERN =
   /(?:\b(?:[Aa]m|aus|[Bb]eim?|[Dd]e[mns]|[Ee]ine[mnrs]|[Ii][mn]|[Mm]it|[Vv]o[mn]|[Zz]u[mr]?)|\b(?:an|auf|aus|bei|[Ii]n|mit|nach|von|[A-Z][a-zäöüß]+) der) $/;
 /** These show two numbers with a colon to be a score, though they could be a time. */
-const SCORE_PREFIX_PATTERN =
-  /(?:\b(?:mit|zum|beim|das|dem|ein(?:em)?|Maßstab|Verhältnis|Faktor) |\d:\d\d? \()$/i;
+const SCORE_PREFIX_PATTERN = /(?:\b(?:mit|zum|beim|das|Maßstab|Verhältnis|Faktor) |\d:\d\d? \()$/i;
 
 /** The minutes of a time have two digits, and its hours end at 24. A quarter hour stays a time. */
 function readScore({ groups: [first = '', second = ''], before, after }: RuleMatch): string | null {
@@ -41,48 +41,52 @@ function readSingleMagnitude({ groups: [suffix], before }: RuleMatch): string {
 }
 
 /** Writes out the notations that are particular to German. */
-// prettier-ignore
 export const GERMAN_RULES: RuleSet[] = [
   {
-    // A word for all genders, such as "Leser*innen", is spoken with a short break.
-    trigger: /[*:_/·(]-?[eiIrn]|Innen/,
+    // A word for all genders is spoken with a short break: "Leser*innen", "LeserInnen", "Leser(innen)".
+    trigger: /[*:_/·(]-?[iIrn]|Innen/,
     rules: [
-      [/(?<=[a-zäöüß])(?:[*:_·]|\/-?)[iI](?=n(?:nen[a-zäöüß]*)?\b)|(?<=[a-z]{3})I(?=nnen\b)/g, '-i'],
+      [
+        /(?<=[a-zäöüß])(?:[*:_·]|\/-?)[iI](?=n(?:nen[a-zäöüß]*)?\b)|(?<=[a-z]{3})I(?=nnen\b)/g,
+        '-i',
+      ],
       [/(?<=[a-z])\((in(?:n|nen)?)\)/g, '-$1'],
-      [/(?<=^1 [A-Za-zäöü]{2,20})\((?:e[nr]?|n)\)/g, ''], [/(?<=[a-z])\((e[nr]?|(?<=e\()[rn])\)/g, '$1'],
-      [/(?<=e)(?:[*:_]|\/-?)([rn])\b/g, '$1'],
-    ],
-  },
-  {
-    trigger: /[-–/]|str\./,
-    rules: [
-      [/(?<=[a-zß])str\.(?= \d)/g, 'straße'],
-      [/\bUS-?\$/g, 'US-Dollar'], [/\b24\/7(?![\w/-])/g, 'rund um die Uhr'], [/(?<=Bündnis 90) ?\/ ?/g, ' '],
-      [/ \([mw]\/[mw](?:\/[dx])?\)/g, ''],
+      // "jede*r" and "jede(r)".
+      [/(?<=e)(?:(?:[*:_]|\/-?)([rn])\b|\(([rn])\))/g, '$1$2'],
     ],
   },
   {
     trigger: /[gmlhtv]\. /,
-    rules: [[/\b(?<!\.)([Ss]og|ehem|[Hh]l|dt|evang|kath|stellv|stv|kant|eidg)\.(?= [„"»]?[A-ZÄÖÜ]|(?<=og\.) )(?<!\d hl\.)/g, readAdjective]],
+    rules: [
+      [
+        /\b(?<!\.)([Ss]og|ehem|[Hh]l|dt|evang|kath|stellv|stv)\.(?= [„"»]?[A-ZÄÖÜ]|(?<=og\.) )(?<!\d hl\.)/g,
+        readAdjective,
+      ],
+    ],
   },
   {
     trigger: /\d/,
     rules: [
-      [/(?<=\d)[.,][-–]{1,2}(?![\d\w])|(?<=\d)['’](?=\d{3}\b)/g, ''],
-      [/(?<=:\d\)? )n\. ?V\./g, 'nach Verlängerung'], [/(?<=:\d )i\. ?E\./g, 'im Elfmeterschießen'],
+      [/([a-zß])str\.(?= \d)/g, '$1straße'],
+      // A pause would make two parties of "Bündnis 90/Die Grünen".
+      [/Bündnis 90 ?\/ ?/g, 'Bündnis 90 '],
+      // The dash of "5,- €", and the Swiss separator of "10’000".
+      [/(\d)(?:[.,][-–]{1,2}(?!\w)|['’](?=\d{3}\b))/g, '$1'],
       [/\b(?<!:)(\d{1,3}):(\d{1,3})\b(?![:,]\d| Uhr)/g, readScore],
-      [/(?<=\d) ?(?:\.{3}|…) ?(?=\+?\d\d)/g, ' bis '],
-      [/\b(?<![/.,])\d\/\d\b(?!\/)/g, ({ text }) => FRACTION_NAMES[text] ?? null],
+      // After a noun, the slash joins two numbers: "Klasse 3/4".
+      [
+        /\b\d\/\d\b(?!\/)(?<!(?:[/.,]|[A-ZÄÖÜ][a-zäöüß]{4,20} )...)/g,
+        ({ text }) => FRACTION_NAMES[text] ?? null,
+      ],
       [/\b(\d{1,3}) ?x(?= [A-Za-zÄÖÜäöü])/g, '$1-mal'],
       // The capital of the ingredient after such a measure starts no sentence.
-      [/(?<=\d (?:Msp|Pck|Stk))\.(?= )/g, ''],
-      [/\bCHF (\d[\d.,]{0,12}\d|\d)( M(?:io|rd)\.| Milli\w+)?(?!\w|[.,]\d| (?:\d|bis|und))/g, '$1$2 Franken'],
+      [/(\d (?:Msp|Pck|Stk))\.(?= )/g, '$1'],
       // Without a law after its number, "Art." is the noun at the end of a sentence.
       [/\bArt\.(?= \d{1,3}[a-z]? (?:Abs|[A-Z]{2}|de[rs] ))/g, 'Artikel'],
-      [/(?<=\d) ?%-?(?=ig)/g, '-prozent'],
-      [/([$€])(\d[\d.,]{0,8}) ?(?:M|Mio\.?)(?!\w)/g, '$2 Mio. $1'],
+      [/(\d) ?%-?(?=ig)/g, '$1-prozent'],
       [/\b(?<![.,])1 M(io|rd)\b\.?(?=.)/g, readSingleMagnitude],
-      [/(?<=\d) ?(Mio|Mrd)\b(?!\.)/g, ' $1.'],
+      // With their full stops, the rules of abbreviations expand these.
+      [/(\d) ?(Mio|Mrd)\b(?!\.)/g, '$1 $2.'],
     ],
   },
 ];

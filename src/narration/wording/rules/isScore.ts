@@ -9,7 +9,8 @@ const RANGE_PREFIX_PATTERN = new RegExp(
     'October|November|December) )$',
   'i',
 );
-const RESULT_PREFIX_PATTERN = /\b(?:defeated|failed|lost|passed|rejected|voted|vote of|won) $/;
+const RESULT_PREFIX_PATTERN =
+  /\b(?:defeated|failed|lost|passed|rejected|[Ss]core:?|voted|vote of|won) $/;
 const SCORE_SUFFIX =
   'after|against|and|as|at|attacks|away|before|but|by|decision|defeat|defense|deficit|despite|' +
   'down|draw|during|early|finish|for|from|heading|home|in|last|late|lead|loss|majority|mark|' +

@@ -1,5 +1,5 @@
 import type { PhraseLanguage } from '../../phrases/buildPhrase';
-import type { Rule, RuleMatch, RuleSet } from '../applyRules';
+import type { RuleMatch, RuleSet } from '../applyRules';
 import { NUMERAL_WORDS, ORDINAL_NAMES } from '../vocabulary/numeralWords';
 import { getFinalStop } from './grammar';
 
@@ -8,6 +8,7 @@ const NUMERAL_PATTERN = /^(?:XL|L?X{0,3})(?:IX|IV|V?I{0,3})$/;
 /** The first group is the word before the numeral. "I'm", "X-ray" and "V.I.P." are no numerals. */
 const WORD_AND_NUMERAL_PATTERN =
   / (?=[IVXL])(?<=([A-Za-zÀ-ž]{2,20}) )([IVXL]{1,7})(?![\wÀ-ž&/-]|['’][^s]|\.\w)(\.?)/g;
+/** A preposition or an article of the case, up to two titles, and the name. */
 const GERMAN_DATIVE_PATTERN =
   /\b(?:[Aa]us|[Bb]ei|dem|ihre[mr]|seine[mr]|[Mm]it|[Nn]ach|[Ss]eit|[Uu]nter|[Vv]o[mn]|[Zz]u) (?:[A-ZÄÖÜ]\S+ ){0,2}\S+$/;
 const GERMAN_ACCUSATIVE_PATTERN =
@@ -65,18 +66,13 @@ export function buildNumeralRules(language: PhraseLanguage): RuleSet[] {
     return ` ${inflectGermanOrdinal(ordinal, match)}${getFinalStop(match)}`;
   }
 
-  // "The XXth Games" and "XIXe siècle".
-  const ordinalRule: Rule = [
-    /\b[IVX]{1,6}(?=th\b|(?:e|ème) (?:siècle|arrondissement|République))/g,
-    ({ text }) => parseRomanNumeral(text)?.toString() ?? null,
-  ];
   return [
+    { trigger: / [IVXL]{1,7}\b(?!['’][^s])/, rules: [[WORD_AND_NUMERAL_PATTERN, readNumeral]] },
+    // "XIXe siècle".
     {
-      trigger: /[IVX](?:th|e|L)?\b/,
+      trigger: /e siècle/,
       rules: [
-        [/\bMk\.? ?(?=[IVX]{1,4}\b)/g, 'Mark '],
-        [WORD_AND_NUMERAL_PATTERN, readNumeral],
-        ordinalRule,
+        [/\b[IVX]{1,6}(?=(?:e|ème) siècle)/g, ({ text }) => `${parseRomanNumeral(text) ?? text}`],
       ],
     },
   ];

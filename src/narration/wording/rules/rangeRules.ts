@@ -6,9 +6,9 @@ import { isScore } from './isScore';
 
 const MERIDIEM = ' ?(?:[ap]\\.m\\.|[ap]m\\b|[AP]M\\b)';
 const HOUR = '\\d\\d?(?:[:.]\\d\\d)?';
-/** One of the two times has minutes or a meridiem, so the second may be the lower number. */
+/** "9am-5pm" or "10:00 – 17:00". Unlike in other ranges, the second number may be the lower one. */
 const TIME_RANGE_PATTERN = new RegExp(
-  `\\b(${HOUR}${MERIDIEM}|\\d\\d?:\\d\\d|${HOUR}(?= ?[-–] ?${HOUR}${MERIDIEM})) ?[-–] ?(?=${HOUR}(?:\\b|[ap]m|[AP]M)|noon|midnight)`,
+  `\\b(${HOUR}${MERIDIEM}|\\d\\d?:\\d\\d|${HOUR}(?= ?[-–] ?${HOUR}${MERIDIEM})) ?[-–] ?(?=\\d\\d?[:.]\\d\\d|${HOUR}(?:${MERIDIEM}| Uhr)|noon|midnight)`,
   'g',
 );
 
@@ -24,7 +24,8 @@ const YEAR_PATTERN = /^(?:1\d|20)\d\d$/;
 /** A range follows the plural of these words. */
 const LABEL_PATTERN =
   /\b(?:act|alert|article|bill|boeing|case|code|figure|flight|form|law|model|no\.|order|ordinance|resolution|route|rule|section|table) \(?$/i;
-const AIRLINER_PATTERN = /^7\d7-\d00$/;
+/** An airliner, and the prefix of a toll-free number. */
+const NAME_PATTERN = /^(?:7\d7-\d00|1-8(?:00|77|88))$/;
 
 function parseValue(text: string): number {
   const [numerator = '', denominator = '1'] = text.normalize('NFKC').split(/[/⁄]/);
@@ -46,15 +47,13 @@ function isSeparator({ groups, before, after }: RuleMatch): boolean {
 }
 
 function isRange(match: RuleMatch): boolean {
-  const { groups, after } = match;
-  const [currency, low = '', suffix = '', dash = '', highCurrency, high = ''] = groups;
+  const [currency, low = '', suffix = '', dash = '', highCurrency, high = ''] = match.groups;
   if (currency && highCurrency) return true;
+  // "3e-5" has an exponent.
+  if (suffix === 'e') return false;
   if (dash.length > 1 && isSeparator(match)) return false;
   if (isShortYearRange(low, high)) return Number(high) > Number(low) % 100;
-  // "500k-1M" and "300-200 BC" ascend although their numbers do not.
-  if (!(parseValue(low) < parseValue(high))) {
-    return /^(?:[kK][\d.]+M|\d+ B\.?C)/.test(suffix + after);
-  }
+  if (!(parseValue(low) < parseValue(high))) return false;
   // A capital letter is no unit in "Flight 6E-21".
   return Boolean(currency || suffix.replace(/^[A-Z]$/, '')) || !isIdentifier(low, high, match);
 }
@@ -65,7 +64,7 @@ function isIdentifier(low: string, high: string, { before, after }: RuleMatch): 
   const isPostalCode = /^\d{5}$/.test(low) || /^0\d/.test(low) || /\d{3}\)? $/.test(before);
   // "Order 2-3 dishes" counts something.
   const isLabelled = LABEL_PATTERN.test(before) && !/^[\d.,]+(?:%| [a-z]{3,}s\b)/.test(after);
-  return isPhoneNumber || isPostalCode || isLabelled || AIRLINER_PATTERN.test(pair);
+  return isPhoneNumber || isPostalCode || isLabelled || NAME_PATTERN.test(pair);
 }
 
 /** Writes out the dash of a range, which a voice names or skips. */
@@ -85,9 +84,7 @@ export function buildRangeRules(language: PhraseLanguage): RuleSet[] {
       return null;
     }
     // In "from 1-2 to 3-4", a third "to" would hide which numbers belong together.
-    if (/\d to $/.test(match.before) || /^[\d.,]+ to \d/.test(match.after)) {
-      return low.includes('.') ? `between ${currency}${low}${suffix} and ` : null;
-    }
+    if (/\d to $/.test(match.before) || /^[\d.,]+ to \d/.test(match.after)) return null;
     const century = isShortYearRange(low, high) ? low.slice(0, 2) : '';
     return joinRange(currency + low + suffix, match) + (highCurrency ? '' : currency) + century;
   }
@@ -99,8 +96,6 @@ export function buildRangeRules(language: PhraseLanguage): RuleSet[] {
         [/\b(\d{4}) ?[-–] ?(?=[Pp]resent\b)/g, `$1 ${LINKING_WORDS.to[language]} `],
         [TIME_RANGE_PATTERN, (match) => joinRange(match.groups.join(''), match)],
         [RANGE_PATTERN, readRange],
-        // Two shares of a vote.
-        [/(?<=\d%)[-–](?=[\d.]{1,5}%)/g, language === 'en' ? ' to ' : '$&'],
       ],
     },
   ];

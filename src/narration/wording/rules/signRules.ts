@@ -2,42 +2,15 @@ import { type PhraseLanguage } from '../../phrases/buildPhrase';
 import type { Rule, RuleMatch, RuleSet } from '../applyRules';
 import { getSymbolName, GREEK_LETTER_NAMES, LINKING_WORDS } from '../vocabulary/signWords';
 
-/** The signs that some engines skip and others name by their shape, with what they mean. */
-// prettier-ignore
-const SIGN_PATTERNS: [RegExp, keyof typeof LINKING_WORDS][] = [
-  [/±|\+\/[-−]/g, 'plusOrMinus'],
-  [/[≤⩽≦]| <= |<=(?= ?[$£€]?\d)/g, 'atMost'],
-  [/[≥⩾≧]| >= |>=(?= ?[$£€]?\d)/g, 'atLeast'],
-  [/≠| != /g, 'differsFrom'],
-  [/[≈≃]|[~∼](?<![^\s(].|\d .) ?(?=[$£€]?\d)/g, 'about'],
-  [/<(?<![^\s(a-zA-Z].) ?(?=[$£€]?\.?\d)|<(?<=[\w)] <)(?= \w)|<(?<=\d<)(?=[a-z]\b)/g, 'lessThan'],
-  [/>(?<=(?:^|[\s(])[A-Za-z]{0,4}>) ?(?=[$£€]?\.?\d)(?<!^> )|>(?<=\b[A-Za-z] >)(?= [A-Za-z]\b)/g, 'moreThan'],
-  [/#(?<!&#|\b[CF]#) ?(?=\d+\b)|#(?<= #)(?=:| of )|№|\b[nN]\.?[°º] ?(?=\d)/g, 'number'],
-  [/§§?/g, 'section'],
-  [/×|\*(?<=\d ?\*)(?= ?\d)|x(?<= x)(?=(?:[2-9]|10)\b)/g, 'times'],
-  // Both signs also separate the items of a list, so a variable or an equation must show a product.
-  [/[*·](?<=[ (][bcknrxz] .)(?= \w)|[*·](?<=\w .)(?= [bcknrxz]\b)|[*·](?<=[ (](?:[kmnxXY].|[A-Z]·))(?=\w\b)|·(?<=\d·)(?=\d)|\*(?<==.{0,60}[\w)] \*)(?= [\w(])/g, 'times'],
-  [/÷/g, 'dividedBy'], [/¬(?= ?[A-Za-z(])(?<![\wÀ-ž]¬)/g, 'not'], [/∨/g, 'or'], [/√(?=[\w(])/g, 'root'], [/∈/g, 'elementOf'], [/∞/g, 'infinity'],
-  [/=(?<=\(=)(?= ?[\w$£€])/g, 'thatIs'],
-  [/=(?<=[\w\s)%(!]=|^=(?= ))={0,2}(?![=>])(?= ?\S)/g, 'equals'],
-  // A longer dash can also open an aside.
-  [/−|(?:-(?=[$£€]?\d)|–(?=[\d.,]{1,12} ?(?:%|degree|[Gg]rad)))(?<=[a-z:] .|\(.)|-(?<=(?:[Gg]rade:?|[Rr]ating:?|rated) [A-D]-)(?!\w)/g, 'minus'],
-  [/[-–](?<=[ (+](?:[ijknxy] |[kn]).| N–)(?= ?\d(?![\w.,%-]\w))/g, 'minus'],
-  // Between two words, outside an equation and a keyboard shortcut, a plus sign is a conjunction.
-  [/ \+ (?<=[A-Za-zß-ž]{3} \+ )(?<!(?:Alt|Command|Control|Option|Shift|Strg|Win(?:dows)?|equals .{1,80}) \+ )(?=[A-Za-zÀ-ž]{2})(?!.{1,80} equals )/g, 'and'],
-  [/ \+ |\+(?<=[\w%]\+)(?!\+)|\+(?<=\(\+)(?= ?\w)|\+(?<= \+)(?=[\d.,]{1,8} ?%)/g, 'plus'],
-  [/ &&? |∧|(?:↔|<->)(?<=\w ?(?:↔|<->))(?= ?\w)/g, 'and'],
-];
-
-/** A symbol that is read by its name: "the * key", "*.txt". */
+/** A symbol that the sentence is about, in quotation marks or after an article: "the * key". */
 const NAMED_SYMBOL_PATTERN =
-  /(?<=(?:^| )["“„‘'(])[*|_~^<>←-↓]{1,2}(?=["”“’')])|(?<=\b(?:an?|or|[Pp]ress|[Tt]he|[Uu]se|with|SELECT) )(?:[*|_~^←-↓]|[<>](?= s[iy]))(?=[ ,.)](?!\w\b|[$£€\d]))|~(?<=HEAD~)(?=\d)|\*(?<= \*)(?=\.[a-z])/g;
-/** The steps of a process, or a path through menus: "Settings > Privacy". A link's pointer is neither. */
+  /(?<=(?:^| )["“„‘'(])[*|_~^<>←-↓]{1,2}(?=["”“’')])|(?<=\b(?:an?|or|[Pp]ress|[Tt]he|[Uu]se|with|SELECT) )[*|_~^←-↓](?=[ ,.)](?!\w\b|[$£€\d]))/g;
+/** An arrow between words, unless it points at a link. */
 const STEP_SEPARATOR_PATTERN =
-  /(?<=[\w)"”]) (?:[→⟶⇒➔➜]|-{1,2}>|=>) (?=["“]?\w)(?!a link|[\w-]+\.[a-z])|(?<=\b[A-Z][\w-]{1,20}(?: [a-z]{1,15})?["”]?) [›>] (?=["“]?[A-Z])/g;
-
+  /(?<=[\w)"”]) (?:[→⟶⇒➔➜›]|[-=]{0,2}>) (?=["“]?[A-Za-zÀ-ž]{2})(?![\w-]+\.[a-z])/g;
+/** A second arrow, or a word that introduces a path through menus. */
 const STEP_CONTEXT_PATTERN =
-  /[→⟶⇒➔➜›>]|\b(?:choose|click|go to|menu|navigate|open|select|settings|tap|under)\b/i;
+  /[→⟶⇒➔➜›>]|\b(?:choose|click|go to|menu|navigate|open|select|settings|tap|un[dt]er|einstellungen)\b/i;
 
 function readGreekLetter({ text, before, after }: RuleMatch): string | null {
   const name = GREEK_LETTER_NAMES[text];
@@ -45,45 +18,104 @@ function readGreekLetter({ text, before, after }: RuleMatch): string | null {
   return `${/\w$/.test(before) ? ' ' : ''}${name}${/^\w/.test(after) ? ' ' : ''}`;
 }
 
+/** Writes out the signs that some engines skip and others name by their shape. */
 export function buildSignRules(language: PhraseLanguage): RuleSet[] {
-  const signRules = SIGN_PATTERNS.map(([pattern, name]): Rule => [
-    pattern,
-    ({ after }) =>
-      ` ${LINKING_WORDS[name][language]}${/^["”“’:;!?]+(?:\W|$)|^-[A-Za-z]/.test(after) ? '' : ' '}`,
-  ]);
-
-  function readSymbolNames({ text, before, after }: RuleMatch): string {
-    const names = [...text].map((symbol) => getSymbolName(symbol, language) ?? symbol).join(' ');
-    return `${/\w$/.test(before) ? ' ' : ''}${names}${/^\.?\w/.test(after) ? ' ' : ''}`;
+  function buildRule(pattern: RegExp, meaning: keyof typeof LINKING_WORDS): Rule {
+    const words = ` ${LINKING_WORDS[meaning][language]}`;
+    // Closing punctuation and the rest of a compound stay attached.
+    return [
+      pattern,
+      ({ after }) => (/^["”“’:;!?]+(?:\W|$)|^-[A-Za-z]/.test(after) ? words : `${words} `),
+    ];
   }
 
-  /** A single arrow outside a menu shows a change from one thing to another. */
-  function readStepSeparator({ text, before, after }: RuleMatch): string {
-    const isChange = !/ [›>] /.test(text) && !STEP_CONTEXT_PATTERN.test(before + after);
-    return isChange && language === 'en' ? ' to ' : `, ${LINKING_WORDS.then[language]} `;
+  function readSymbolNames({ text }: RuleMatch): string {
+    return [...text].map((symbol) => getSymbolName(symbol, language) ?? symbol).join(' ');
+  }
+
+  /** A single arrow can mean "becomes", "implies" or "see", so it is a pause. A single ">" compares. */
+  function readStepSeparator({ text, before, after }: RuleMatch): string | null {
+    if (STEP_CONTEXT_PATTERN.test(`${before} ${after}`)) {
+      return `, ${LINKING_WORDS.then[language]} `;
+    }
+    return text === ' > ' ? null : ' – ';
   }
 
   return [
-    { trigger: /[Α-ω]/, rules: [[/(?<![Ά-ώ])[Α-ω](?![Ά-ώ])/g, readGreekLetter]] },
     {
       trigger: /[*|_~^<>←-↓⟶⇒➔➜›]/,
       rules: [
         [NAMED_SYMBOL_PATTERN, readSymbolNames],
-        [/(?<=\d%?) ?(?:→|->) ?(?=[$£€]?\d)|(?<=\w)→(?=\w)/g, ` ${LINKING_WORDS.to[language]} `],
+        // "*.log".
+        [/ \*(?=\.[a-z])/g, ` ${getSymbolName('*', language)} `],
+        // "5 → 8" and "Ayr→Troon".
+        buildRule(/(?<=\d%?) ?(?:→|->) ?(?=[$£€]?\d)|(?<=\w)→(?=\w)/g, 'to'),
         [STEP_SEPARATOR_PATTERN, readStepSeparator],
+        buildRule(/ <= |<=(?= ?[$£€]?\d)/g, 'atMost'),
+        buildRule(/ >= |>=(?= ?[$£€]?\d)/g, 'atLeast'),
+        // "20 ~ 25" is a range, and "~20" an estimate.
+        buildRule(/(?<=\d)(?:~| ~ )(?=\d)/g, 'to'),
+        buildRule(/(?<![^\s(])~ ?(?=[$£€]?\d)/g, 'about'),
+        // "<5", "p<.05" and "a < b". A ">" at the start of a line quotes it.
+        buildRule(/(?<![^\s(a-zA-Z])< ?(?=[$£€]?\.?\d)|(?<=[\w)] )<(?= \w)/g, 'lessThan'),
+        buildRule(
+          /(?!^> )(?<=(?:^|[\s(])[A-Za-z]{0,4})> ?(?=[$£€]?\.?\d)|(?<=[\w)] )>(?= [A-Za-z]\b)/g,
+          'moreThan',
+        ),
+        // "2*3" and "width * height". Before a capital, an asterisk separates items.
+        buildRule(/(?<=\d)\*(?=\d)|(?<=[\w)]) \* (?=[a-z\d(])/g, 'times'),
       ],
     },
     {
-      // A brand or a programming language keeps its English name.
-      trigger: /[a-z]\+|[CF]#/,
+      trigger: /[Α-ω±×÷¬·↔\u2200-\u22ff⩽⩾]/,
       rules: [
-        [/(?<=[A-Z][a-z]{2,20})\+(?![+\w-])/g, ' plus'],
-        [/\b([CF])#(?![\w#])/g, '$1 sharp'],
+        [/(?<![Ά-ώ])[Α-ω](?![Ά-ώ])/g, readGreekLetter],
+        buildRule(/±/g, 'plusOrMinus'),
+        buildRule(/[≤⩽≦]/g, 'atMost'),
+        buildRule(/[≥⩾≧]/g, 'atLeast'),
+        buildRule(/≠/g, 'differsFrom'),
+        buildRule(/[≈≃]|∼(?=\d)/g, 'about'),
+        // Outside an equation, a middle dot separates items.
+        buildRule(/×|·(?<==.{1,60})/g, 'times'),
+        buildRule(/÷/g, 'dividedBy'),
+        buildRule(/(?<![\wÀ-ž])¬(?= ?[A-Za-z(])/g, 'not'),
+        buildRule(/∨/g, 'or'),
+        buildRule(/∧|(?<=\w ?)↔(?= ?\w)/g, 'and'),
       ],
     },
     {
-      trigger: /[±≤⩽≦≥⩾≧≠≈≃↔·~∼<>#№°º§×*÷=−+&¬∧∨√∈∞]|[ (][x–-][$£€]?\d| [A-D]-|\b[ijknxyN] ?[-–]/,
-      rules: signRules,
+      trigger: /[#№°º§]/,
+      rules: [
+        // A programming language and a musical note keep their English names.
+        [/\b([ACDFG])#(?![\w#])/g, '$1 sharp'],
+        // "#1", "the # of" and "n° 3".
+        buildRule(/(?<!&)# ?(?=\d+\b)|(?<= )#(?=:| of )|№|\b[nN]\.?[°º] ?(?=\d)/g, 'number'),
+        buildRule(/§§?/g, 'section'),
+      ],
+    },
+    {
+      trigger: /[+=]/,
+      rules: [
+        buildRule(/\+\/[-−]/g, 'plusOrMinus'),
+        buildRule(/ != /g, 'differsFrom'),
+        // One to three signs, but neither an arrow nor a row of them.
+        buildRule(/(?<=[\w\s)%(!]|^(?== ))={1,3}(?![=>])(?= ?\S)/g, 'equals'),
+        // A brand keeps its English name: "Marea+".
+        [/\+(?<=[A-Z][a-z]{2,20}\+)(?![+\w-])/g, ' plus'],
+        // "a + b", "50+" and "+3%", but neither "C++" nor the telephone prefix "+44".
+        buildRule(/ \+ |(?<=[\w%])\+(?!\+)|(?<=\()\+(?= ?\w)| \+(?=[\d.,]{1,8} ?%)/g, 'plus'),
+      ],
+    },
+    { trigger: /&/, rules: [buildRule(/ &&? /g, 'and')] },
+    {
+      trigger: /−|[ (][–-][$£€]?\d/,
+      // An en dash can also open an aside, so it needs a unit: "–4%".
+      rules: [
+        buildRule(
+          /−|(?<=[a-z:] {1,3}|\()(?:-(?=[$£€]?\d)|–(?=[\d.,]{1,12} ?(?:%|degree|[Gg]rad)))/g,
+          'minus',
+        ),
+      ],
     },
     {
       // A name that starts with a dot: ".NET", ".pdf".

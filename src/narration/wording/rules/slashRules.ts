@@ -1,29 +1,43 @@
 import type { PhraseLanguage } from '../../phrases/buildPhrase';
 import type { RuleMatch, RuleSet } from '../applyRules';
+import { FUNCTION_WORDS } from '../vocabulary/functionWords';
 import { LINKING_WORDS } from '../vocabulary/signWords';
 import { RATE_UNITS, UNIT_NAMES } from '../vocabulary/unitNames';
-import { getFinalStop, inflectNoun } from './grammar';
-import { isPath, readWordPair } from './readWordPair';
+import { getFinalStop, inflectNoun, precedesNoun } from './grammar';
 
 const WORD = "[A-Za-zÀ-ž\\d][A-Za-zÀ-ž\\d'’+#-]{0,30}";
-/** The lookarounds exclude the segments of a path. */
+/** "cash/card" or "Ayr/Troon/Largs". The lookarounds exclude the segments of a longer path. */
 const WORD_LIST_PATTERN = new RegExp(
   `(?<![^\\s("“„‘—,:…])${WORD}(?:\\/${WORD}){1,6}(?![A-Za-zÀ-ž\\d/_²³]|\\.[a-z])`,
   'g',
 );
-/** What may be the unit of a rate, with the full stop of its symbol. */
+/** What may be the unit of a rate, with the full stop of its symbol: "/mo.", "/100 km". */
 const RATE_PATTERN =
   / ?\/ ?(?:per )?(sq\.? ft|100(?= (?:[Kk]ilo|[Gg]ram|[Mm]ill?i))|[A-Za-zÀ-ž]{1,20}[2²³]?)(?![\wÀ-ž-]|\.\w)(\.(?! [A-Z]))?/g;
-/** A number and at most three words, or the first part of a rate such as "$9/user/month". */
-const QUANTITY_PATTERN = /\d[%+€$£]*(?: ?[A-Za-zÀ-ž€$£²/-]+){0,3}$|\b(?:cost|price|per \w+)$/i;
-/** Any noun after a price and a slash is what the price is for. */
+/** A number and at most two words, or the first part of a rate such as "$9/user/month". */
+const QUANTITY_PATTERN =
+  /\d[%+A-Za-zÀ-ž€$£²/-]*(?: [A-Za-zÀ-ž€$£²/-]+){0,2}$|\b(?:cost|price|per \w+)$/i;
 const PRICE_PATTERN = /(?:[$£€][\d.,]+\+?|\d ?(?:€|Euro|Cent|Franken|dollars|euros))$/;
 /** "A/B", "TCP/IP" and "HTTP/2" are single terms. */
 const ACRONYM_PAIR_PATTERN = /^(?:[A-Z]+\/[A-Z]+|[A-Z]{2,}\/\d+)(?![A-Za-z]*[a-z]{2}|\+)/;
-/** An equation, or a variable that is divided by a number or another variable. */
-const DIVISION_PATTERN = /\s=\s|\w_\w+ \/ | \/ [a-z]+_\w|(?<!\d)[ (][b-z] \/ (?:\d|[b-z]\b)/;
+/** Words that exclude each other. Between any others, a slash can also mean "and", or join a name. */
+const ALTERNATIVES_PATTERN =
+  /^(?:he\/she|she\/he|hi[ms]\/her\w*|her\/hi[ms]|yes\/no|true\/false|der\/die|(?:er|ihn)\/sie|ja\/ne(?:e|in)|il\/elle)$/i;
+/** A bare number, a variable or an identifier after a slash is a divisor. */
+const DIVISOR_PATTERN = /^(?:[\d.,]+(?![\d.,]*[ :]?\w)|[b-zB-HJ-Z](?![\wÀ-ž'’-])|\w+_\w|\()/;
+const CALCULATION_PATTERN = / [*×] |\b(?:calculat|divid|equals|formula|ratio\b)/i;
+/** The usual first segments of a path, a package or a media type. */
+const PATH_START_PATTERN =
+  /^(?:application|bin|cmd|dev|encoding|etc|lib|net|origin|os|pkg|refs|src|text|usr|var)\//;
 
-/** Replaces a slash with the word or the pause that it stands for. */
+/** Whether an English pair opens a noun phrase and describes its noun: "a love/hate story". */
+function isCompoundModifier(match: RuleMatch): boolean {
+  const previousWord = /(\w+) $/.exec(match.before)?.[1] ?? '';
+  const areContentWords = match.text.split('/').every((word) => !FUNCTION_WORDS.has(word));
+  return FUNCTION_WORDS.has(previousWord.toLowerCase()) && areContentWords && precedesNoun(match);
+}
+
+/** Replaces a slash whose meaning is certain with its word, and one between list items with a pause. */
 export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
   const [and, or, per, to, dividedBy] = (['and', 'or', 'per', 'to', 'dividedBy'] as const).map(
     (name) => LINKING_WORDS[name][language],
@@ -36,44 +50,50 @@ export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
     const [unit = '', fullStop] = match.groups;
     const quantity = match.before.slice(-30);
     if (!QUANTITY_PATTERN.test(quantity)) return null;
-    const followsPrice = PRICE_PATTERN.test(quantity);
-    if (followsPrice && /^ea(?:ch)?$/.test(unit)) return ` each${getFinalStop(match)}`;
-    const expectsUnit =
-      followsPrice || (/\d [A-Za-z]+$/.test(quantity) && /^\/(?!in)../.test(match.text));
-    const forms = rateNames.get(unit.toLowerCase()) ?? (expectsUnit ? unitNames.get(unit) : null);
+    // Directly after one unit, the symbol of another is its divisor: "5 kilograms/kW".
+    const followsUnit = /\d [A-Za-z]+$/.test(quantity) && /^\/(?!in)../.test(match.text);
+    const forms = rateNames.get(unit.toLowerCase()) ?? (followsUnit && unitNames.get(unit));
     if (forms) return ` ${per} ${inflectNoun(forms, true)}${getFinalStop(match)}`;
-    const isRate =
-      rateWords.includes(unit.toLowerCase()) || (followsPrice && /^\/.[a-zß-ž]/.test(match.text));
+    // Any noun after a price and a slash is what the price is for.
+    const isPriceUnit = PRICE_PATTERN.test(quantity) && /^\/.[a-zß-ž]/.test(match.text);
+    if (isPriceUnit && /^ea(?:ch)?$/.test(unit)) return ` each${getFinalStop(match)}`;
+    const isRate = isPriceUnit || rateWords.includes(unit.toLowerCase());
     return isRate ? ` ${per} ${unit}${fullStop}` : null;
+  }
+
+  function readSeason({ groups: [year, century, nextYear] }: RuleMatch): string | null {
+    const isConsecutive = Number(`${century}${nextYear}`) === Number(year) + 1;
+    return isConsecutive ? `${year} ${to} ${century}${nextYear}` : null;
   }
 
   function readWordList(match: RuleMatch): string | null {
     const { text } = match;
     const parts = text.split('/');
     // A date, a fraction or the number of a case.
-    if (/^(?:[A-Z]?[\d-]+)\/\d/.test(text)) return null;
+    if (/^[A-Z]?[\d-]+\/\d/.test(text) || PATH_START_PATTERN.test(text)) return null;
     if (parts.length > 2 || parts[1] === 'etc') {
-      return isPath(match) ? null : parts.join(', ').replace(/ etc$/, ' et cetera');
+      return parts.join(', ').replace(/ etc$/, ' et cetera');
     }
     if (text === 't/m' && language === 'nl') return 'tot en met';
     if (text.toLowerCase() === `${and}/${or}`) return parts.join(' ');
     if (ACRONYM_PAIR_PATTERN.test(text)) return parts.join(/\/\d/.test(text) ? ' ' : '-');
-    // A single letter is a variable or part of an abbreviation.
-    if (/^\D\/|\/\D$/.test(text)) return null;
+    // A single letter is a variable or part of an abbreviation, and a number is a divisor.
+    if (/^\D\/|\/(?:\D|\d+)$/.test(text)) return null;
     if (parts.every((part) => unitNames.has(part))) return parts.join(` ${per} `);
-    return /\/\d/.test(text) ? parts.join(', ') : readWordPair(match, language);
+    if (ALTERNATIVES_PATTERN.test(text)) return parts.join(` ${or} `);
+    if (language !== 'en') return parts.join(', ');
+    // English speakers say "slash" too, so the voice may.
+    return isCompoundModifier(match) ? parts.join('-') : null;
   }
 
-  /** Several of these slashes separate fields or lines of verse. */
+  /** Such a slash separates fields, alternatives or lines of verse, unless it can be a quotient's. */
   function readSpacedSlash({ before, after }: RuleMatch): string | null {
-    if (DIVISION_PATTERN.test(`${before} / ${after}`)) return ` ${dividedBy} `;
-    if (/\d$/.test(before) && /^\d/.test(after)) return null;
-    if (/ \/ /.test(before + after)) return ', ';
-    // The slash is the subject, or is inside a name in a running sentence.
-    if (/\b(?:a|and|in|or|the|to)$/.test(before)) return null;
-    if (/^[A-Z]\S*(?: [A-Z]\S*)? [a-z]+ \S+ [a-z]/.test(after) && language === 'en') return null;
-    const joinsCommonWords = /\b[a-z]{3,}$/.test(before) && /^[a-z]{3}/.test(after);
-    return joinsCommonWords ? ` ${or} ` : ', ';
+    if ((before + after).includes(' = ')) return ` ${dividedBy} `;
+    const joinsNumbers = /\d$/.test(before) && /^\d/.test(after);
+    const canBeQuotient =
+      joinsNumbers || DIVISOR_PATTERN.test(after) || CALCULATION_PATTERN.test(before + after);
+    const isSubject = /\b(?:a|and|in|or|the|to)$/.test(before);
+    return canBeQuotient || isSubject ? null : ', ';
   }
 
   return [
@@ -82,21 +102,14 @@ export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
       rules: [
         [RATE_PATTERN, readRate],
         // Two compounds that share their last part: "Ober-/Unterhitze".
-        [/(?<=[a-zß]-)\/(?=[A-Za-zÄÖÜ])/g, ` ${and} `],
-        // A season or a financial year.
-        [
-          /\b(?<!\/)((1[5-9]|20)\d\d)\/(?:\2)?(\d\d)\b(?!\/)/g,
-          ({ groups: [year, century, next] }) => {
-            const yearCount = Number(`${century}${next}`) - Number(year);
-            return yearCount > 0 && yearCount <= 10 ? `${year} ${to} ${century}${next}` : null;
-          },
-        ],
+        [/(?<=[a-zß]-)\/(?=[A-Za-zÄÖÜ])/g, ', '],
+        // "2024/25".
+        [/\b(?<!\/)((1[5-9]|20)\d\d)\/(?:\2)?(\d\d)\b(?!\/)/g, readSeason],
         [WORD_LIST_PATTERN, readWordList],
-        // One price in two currencies, and a price for several things.
-        [/(?<=\d) ?\/ ?(?=[$£€]\d)/g, ` ${or} `],
-        [/(?<=[$£€][\d.,]{1,12}) ?\/ ?(?=[\d,]{1,9} [a-z]{2,20}s\b)/g, ` ${per} `],
-        [/ \/ /g, readSpacedSlash],
-        [/(?<=[a-z]) \/(?=[A-Z\d]\w*(?: |$))| \/\/ |(?<=[a-z])\/ /g, ', '],
+        // Two prices of one thing: "£6/$7".
+        [/(?<=\d)\/(?=[$£€]\d)/g, ` ${or} `],
+        [/ \/\/ /g, ', '],
+        [/ \/ |(?<=[a-z])(?:\/ | \/(?=[A-Z]\w*(?: |$)))/g, readSpacedSlash],
       ],
     },
   ];

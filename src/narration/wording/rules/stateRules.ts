@@ -1,5 +1,5 @@
 import type { RuleMatch, RuleSet } from '../applyRules';
-import { getStateName, LARGEST_CITIES } from '../vocabulary/stateNames';
+import { getStateName } from '../vocabulary/stateNames';
 import { getFinalStop } from './grammar';
 
 const PARTY_NAMES: Record<string, string> = { D: 'Democrat', R: 'Republican', I: 'independent' };
@@ -7,12 +7,17 @@ const OFFICE_PATTERN =
   /\b(?:Attorney|Congress\w*|Del|Delegate|Gov|Governor|Leader|Mayor|Rep|Representative|Secretary|Sen|Senator|Speaker)\b/;
 
 const ABBREVIATION = '(?:W\\. ?Va|[A-Z]\\.[A-Z]|[A-Z][a-z]{1,4})\\.';
+/** "D-Calif.", "R-TX" or "R., Ohio", after a name. */
+const PARTY_TAG_PATTERN = new RegExp(
+  `(?<=, |\\()([DRI])(?:[-–]|\\., )(${ABBREVIATION}|[A-Z]{2}\\b|[A-Z][a-z]+(?: [A-Z][a-z]+)?)`,
+  'g',
+);
 /** The town does not start its sentence, as "Thanks" does in "Thanks, Pa.". */
 const TOWN_PATTERN = / [A-Z][A-Za-z]+$/;
 const LOCATED_TOWN_PATTERN = /\b(?:[Ii]n|near|outside|downtown)(?: [A-Z][A-Za-z.]+){1,3}$/;
-/** These codes are also degrees, words, cities or regions of other countries. */
+/** These codes are also words, initialisms or degrees: "In May, CT scans rose", "Ada Marsh, MD". */
 const AMBIGUOUS_CODE_PATTERN =
-  /AB|AL|AR|CA|CO|CT|DE|GA|HI|ID|IN|LA|MA|MD|ME|MI|MS|MT|ND|NE|OK|ON|OR|PA|QC|SC|SD|TN|VA|WA/;
+  /AB|AL|AR|CA|CO|CT|DE|GA|HI|ID|IN|LA|MA|MD|ME|MI|MS|MT|ND|NE|OK|ON|OR|PA|QC|SC|SD|VA|WA/;
 
 function readPartyTag(match: RuleMatch): string | null {
   const [party = '', state = ''] = match.groups;
@@ -25,13 +30,14 @@ function readAbbreviation(match: RuleMatch): string | null {
   return stateName ? `, ${stateName}${getFinalStop(match)}` : null;
 }
 
-function readPostalCode({ groups: [code = ''], before, after }: RuleMatch): string | null {
-  const isAddress =
-    /^ \d{5}\b/.test(after) ||
-    !AMBIGUOUS_CODE_PATTERN.test(code) ||
-    LARGEST_CITIES[code]?.split(', ').some((city) => before.endsWith(city)) ||
-    (LOCATED_TOWN_PATTERN.test(before) && !/LA|WA/.test(code));
-  const stateName = isAddress && /\b[A-Z][a-z]+$/.test(before) && getStateName(code);
+function isPostalCode({ groups: [code = ''], before, after }: RuleMatch): boolean {
+  if (/^ \d{5}\b/.test(after) || !AMBIGUOUS_CODE_PATTERN.test(code)) return true;
+  // "LA" is also a city, and "WA" a state of Australia.
+  return LOCATED_TOWN_PATTERN.test(before) && /^(?:[,.;)]|$)/.test(after) && !/LA|WA/.test(code);
+}
+
+function readPostalCode(match: RuleMatch): string | null {
+  const stateName = isPostalCode(match) && getStateName(match.groups.join(''));
   return stateName ? `, ${stateName}` : null;
 }
 
@@ -46,15 +52,9 @@ export const STATE_RULES: RuleSet[] = [
   {
     trigger: /, [A-Z](?:[A-Z]\b|[a-z]{0,4}\.)|\b[DRI](?:[-–]|\., )[A-Z]/,
     rules: [
-      [
-        new RegExp(
-          `(?<=, |\\()([DRI])(?:[-–]|\\., )(${ABBREVIATION}|[A-Z]{2}\\b|[A-Z][a-z]+(?: [A-Z][a-z]+)?)`,
-          'g',
-        ),
-        readPartyTag,
-      ],
+      [PARTY_TAG_PATTERN, readPartyTag],
       [new RegExp(`, (${ABBREVIATION})(?! [A-Z][a-z]|[A-Z])`, 'g'), readAbbreviation],
-      [/, ([A-Z]{2})\b(?! [A-Z]|[&/-])/g, readPostalCode],
+      [/,(?<=\b[A-Z][a-z]{1,20},) ([A-Z]{2})\b(?! [A-Z]|[&/-])/g, readPostalCode],
     ],
   },
 ];

@@ -11,7 +11,6 @@ import {
   NUMBER_START,
   precedesNoun,
 } from './grammar';
-import { isUnit } from './isUnit';
 
 const LENGTH_UNIT = '(?: ?(?:[cm]?m|in(?:ch(?:es)?)?|ft|feet|px)\\.?)?';
 /** "4x4", "40in x 15in" or "30 × 20 cm", but not the hexadecimal "0x20". */
@@ -25,6 +24,55 @@ const FACTOR_PATTERN = /=|^10(?:[⁰¹²³⁴-⁹^]| to the)|^[\d.]+ ?(?:[mk]?g|
 const PORTUGUESE_SCORE_PATTERN = /^(?!4 4)\d \d\b(?![.,]\d| ?[cm]?m\b| metros)/;
 /** These measure ingredients, so they are plural before a noun: "200 grams flour". */
 const INGREDIENT_UNIT_PATTERN = /^(?:[mk]?g|m[lL]|oz|lbs?|[tT]b?sp|k?cal)$/;
+
+/** French and Spanish group thousands with a space, and a dot is a decimal point in Mexico. */
+const THOUSANDS_SEPARATORS: Record<string, string | undefined> = {
+  en: ',',
+  de: '.',
+  it: '.',
+  nl: '.',
+};
+
+/** Whether a symbol that is also a word, an initial or part of a name is a unit in `match`. */
+function isUnit({ groups, before, after, text }: RuleMatch, language: string): boolean {
+  const [number = '', separator, symbol] = groups;
+  // A price, a version, or a year before a name: "a 2019 GW study".
+  if (
+    /[$£€]$/.test(before) ||
+    /\.\d\d?\./.test(number) ||
+    /^(?:19|20)(?!00)\d\d [A-Z]/.test(text)
+  ) {
+    return false;
+  }
+  switch (symbol) {
+    case 'in':
+      // "4in", "4 in. wide" and "9 by 12 in.", but not "5 in 10".
+      if (!text.endsWith('.')) return !separator;
+      return !separator || /^ [a-z(]|^[,)]/.test(after) || /\d by $/.test(before);
+    case 'm':
+      // In English, "9m" can also be millions or minutes.
+      return (
+        language !== 'en' || separator === ' ' || /[\dm] by $/.test(before) || /^ by \d/.test(after)
+      );
+    case 'g':
+      return !/^[2-6]$/.test(number) || !/network|phone|coverage|rollout/.test(before + after);
+    case 'GB':
+    case 'TB':
+      // "9,000 TB cases".
+      return separator !== ' ' || language !== 'en' || !/^ [a-z]{2,}[^u ]s\b/.test(after);
+    case 's':
+      // After a whole number, the letter also makes a plural or a model: "in her 20s", "the 5s".
+      return /[.,]\d\d?$/.test(number) && /\b(?:by|in|of|to|took|um|von) $|[(+]$/.test(before);
+    case 'h':
+    case 'L':
+    case 'V':
+    case 'W':
+      // An initial or a label: "12 W. Quay Street", "1L: Contracts".
+      return separator ? separator === ' ' && !/^\.? [A-Z\d]/.test(after) : !after.startsWith(':');
+    default:
+      return true;
+  }
+}
 
 function isSingular(match: RuleMatch, language: string): boolean {
   const [number, separator, symbol = ''] = match.groups;
@@ -63,10 +111,8 @@ export function buildUnitRules(language: PhraseLanguage): RuleSet[] {
     return `${quantity}${separator || ' '}${name}${getFinalStop(match)}`;
   }
 
-  /** A voice says "5 pounds (lbs)" as the same word twice. */
-  function removeRepeatedSymbol({ groups: [symbol = ''], before }: RuleMatch): string | null {
-    const forms = unitNames[symbol];
-    return forms && before.endsWith(inflectNoun(forms, false)) ? '' : null;
+  function groupThousands({ text }: RuleMatch): string {
+    return text.replace(/\s/g, THOUSANDS_SEPARATORS[language] ?? ' ');
   }
 
   function readDimension({ groups: [size], after }: RuleMatch): string {
@@ -75,20 +121,14 @@ export function buildUnitRules(language: PhraseLanguage): RuleSet[] {
   }
 
   return [
-    // A space between thousands would make two numbers.
+    // A voice may read "24 000" as two numbers.
     {
       trigger: /\d\s000/,
-      rules: [
-        [
-          /\b(?<!\d\s|[.,:/+-])[1-9]\d{0,2}(?:(?:\s\d{3})?\s000\b(?!\s\d)|\s0\d\d(?= [a-z])|[\u2009\u202f]\d{3}\b)/g,
-          ({ text }) => text.replace(/\s/g, language === 'en' ? ',' : ''),
-        ],
-      ],
+      rules: [[/\b(?<!\d\s|[.,:/+-])[1-9]\d{0,2}(?:\s\d{3})?\s000\b(?!\s\d)/g, groupThousands]],
     },
     { trigger: /[xX×] ?\d/, rules: [[DIMENSION_PATTERN, readDimension]] },
     // "1h30m".
-    { trigger: /h ?\d/, rules: [[/\b(\d\d?h) ?(\d\d?)m(?:in)?\b/g, '$1 $2 min']] },
+    { trigger: /\dh ?\d/, rules: [[/\b(\d\d?h) ?(\d\d?)m(?:in)?\b/g, '$1 $2 min']] },
     { trigger: /[\d¼-¾⅓-⅞]/, rules: [[unitPattern, readUnit]] },
-    { trigger: /[a-z] \(/, rules: [[/ \(([A-Za-zµ²³/]{1,5})\.?\)/g, removeRepeatedSymbol]] },
   ];
 }

@@ -23,12 +23,7 @@ export const LINKING_WORDS = {
   number: { en: 'number', de: 'Nummer', fr: 'numéro', es: 'número', it: 'numero', pt: 'número', nl: 'nummer' },
   section: { en: 'section', de: 'Paragraf', fr: 'paragraphe', es: 'párrafo', it: 'paragrafo', pt: 'parágrafo', nl: 'paragraaf' },
   not: { en: 'not', de: 'nicht', fr: 'non', es: 'no', it: 'non', pt: 'não', nl: 'niet' },
-  thatIs: { en: 'that is,', de: 'also', fr: 'soit', es: 'es decir,', it: 'cioè', pt: 'ou seja,', nl: 'oftewel' },
   power: { en: 'to the power of', de: 'hoch', fr: 'puissance', es: 'elevado a', it: 'elevato a', pt: 'elevado a', nl: 'tot de macht' },
-  base: { en: 'in base', de: 'zur Basis', fr: 'en base', es: 'en base', it: 'in base', pt: 'na base', nl: 'met grondtal' },
-  root: { en: 'the square root of', de: 'Wurzel aus', fr: 'racine de', es: 'raíz de', it: 'radice di', pt: 'raiz de', nl: 'wortel' },
-  elementOf: { en: 'in', de: 'aus', fr: 'dans', es: 'en', it: 'in', pt: 'em', nl: 'in' },
-  infinity: { en: 'infinity', de: 'unendlich', fr: 'infini', es: 'infinito', it: 'infinito', pt: 'infinito', nl: 'oneindig' },
   then: { en: 'then', de: 'dann', fr: 'puis', es: 'luego', it: 'poi', pt: 'depois', nl: 'dan' },
 } satisfies Record<string, Translations>;
 
@@ -38,7 +33,6 @@ export const SUBSTITUTE_WORDS = {
   link: { en: 'a link', de: 'Link', fr: 'un lien', es: 'un enlace', it: 'un link', pt: 'um link', nl: 'een link' },
   email: { en: 'an email address', de: 'E-Mail-Adresse', fr: 'une adresse e-mail', es: 'una dirección de correo', it: 'un indirizzo e-mail', pt: 'um endereço de e-mail', nl: 'een e-mailadres' },
   identifier: { en: '(a long identifier)', de: '(eine lange Kennung)', fr: '(un long identifiant)', es: '(un identificador largo)', it: '(un lungo identificativo)', pt: '(um identificador longo)', nl: '(een lange code)' },
-  path: { en: '(a long path)', de: '(ein langer Pfad)', fr: '(un long chemin)', es: '(una ruta larga)', it: '(un lungo percorso)', pt: '(um caminho longo)', nl: '(een lang pad)' },
   code: { en: '(a piece of code)', de: '(ein Stück Code)', fr: '(un extrait de code)', es: '(un fragmento de código)', it: '(un frammento di codice)', pt: '(um trecho de código)', nl: '(een stukje code)' },
   formula: { en: '(a formula)', de: '(eine Formel)', fr: '(une formule)', es: '(una fórmula)', it: '(una formula)', pt: '(uma fórmula)', nl: '(een formule)' },
 } satisfies Record<string, Translations>;

@@ -1,11 +1,11 @@
 import type { PhraseLanguage } from '../../phrases/buildPhrase';
 
-/** The names of units by symbol, in the notation of `inflectNoun`. */
+/** The names of units by symbol, in the notation of `inflectNoun`. "nm" is also nautical miles, so it has none. */
 // prettier-ignore
 export const UNIT_NAMES: Record<PhraseLanguage, Record<string, string>> = {
   en: {
     // Length, area and volume.
-    nm: 'nanometer(s)', µm: 'micrometer(s)', μm: 'micrometer(s)', mm: 'millimeter(s)', cm: 'centimeter(s)',
+    µm: 'micrometer(s)', μm: 'micrometer(s)', mm: 'millimeter(s)', cm: 'centimeter(s)',
     m: 'meter(s)', km: 'kilometer(s)', kms: 'kilometer(s)', KM: 'kilometer(s)', in: 'inch(es)', inch: 'inch(es)', ft: 'foot|feet',
     Km: 'kilometer(s)', nmi: 'nautical mile(s)', yd: 'yard(s)', yds: 'yard(s)', mi: 'mile(s)',
     'cm²': 'square centimeter(s)', 'm²': 'square meter(s)', m2: 'square meter(s)', sqm: 'square meter(s)',
@@ -19,7 +19,7 @@ export const UNIT_NAMES: Record<PhraseLanguage, Record<string, string>> = {
     tbsp: 'tablespoon(s)', Tbsp: 'tablespoon(s)', TBSP: 'tablespoon(s)', tbs: 'tablespoon(s)', Tbs: 'tablespoon(s)',
     ltr: 'liter(s)', cl: 'centiliter(s)', dl: 'deciliter(s)', µl: 'microliter(s)', μl: 'microliter(s)', μL: 'microliter(s)',
     // Mass.
-    ng: 'nanogram(s)', KG: 'kilogram(s)', Gt: 'gigatonne(s)', st: 'stone', Oz: 'ounce(s)', Lbs: 'pound(s)', LBS: 'pound(s)',
+    ng: 'nanogram(s)', KG: 'kilogram(s)', Gt: 'gigatonne(s)', Lbs: 'pound(s)', LBS: 'pound(s)',
     mcg: 'microgram(s)', µg: 'microgram(s)', μg: 'microgram(s)', mg: 'milligram(s)', g: 'gram(s)', gm: 'gram(s)',
     kg: 'kilogram(s)', Kg: 'kilogram(s)', kgs: 'kilogram(s)', oz: 'ounce(s)', lb: 'pound(s)', lbs: 'pound(s)',
     // Time and speed.
@@ -29,38 +29,38 @@ export const UNIT_NAMES: Record<PhraseLanguage, Record<string, string>> = {
     yo: 'year(s) old', 'y.o': 'year(s) old', 'y/o': 'year(s) old', mph: 'mile(s) per hour', MPH: 'mile(s) per hour',
     'km/h': 'kilometer(s) per hour', kph: 'kilometer(s) per hour', kmph: 'kilometer(s) per hour',
     'm/s': 'meter(s) per second', 'm/s²': 'meter(s) per second squared', mpg: 'mile(s) per gallon',
-    bpm: 'beat(s) per minute', BPM: 'beat(s) per minute', fps: 'frame(s) per second', FPS: 'frame(s) per second',
+    bpm: 'beat(s) per minute', BPM: 'beat(s) per minute', fps: 'frame(s) per second',
     kts: 'knot(s)', kn: 'knot(s)', kmh: 'kilometer(s) per hour', rpm: 'RPM', wpm: 'word(s) per minute',
     // Energy and electricity.
-    W: 'watt(s)', w: 'watt(s)', kW: 'kilowatt(s)', MW: 'megawatt(s)', GW: 'gigawatt(s)', Wh: 'watt-hour(s)',
+    W: 'watt(s)', kW: 'kilowatt(s)', MW: 'megawatt(s)', GW: 'gigawatt(s)', Wh: 'watt-hour(s)',
     kWh: 'kilowatt-hour(s)', MWh: 'megawatt-hour(s)', GWh: 'gigawatt-hour(s)', TWh: 'terawatt-hour(s)',
     V: 'volt(s)', kV: 'kilovolt(s)', mA: 'milliamp(s)', mAh: 'milliamp-hour(s)', Ah: 'amp-hour(s)', Ω: 'ohm(s)',
     hp: 'horsepower', bhp: 'brake horsepower', Nm: 'newton-meter(s)', 'lb-ft': 'pound-foot|pound-feet',
-    kcal: 'kilocalorie(s)', cal: 'calorie(s)', kJ: 'kilojoule(s)', Pa: 'pascal(s)', kPa: 'kilopascal(s)',
+    kcal: 'kilocalorie(s)', kJ: 'kilojoule(s)', kPa: 'kilopascal(s)',
     Hz: 'hertz', kHz: 'kilohertz', MHz: 'megahertz', GHz: 'gigahertz', dB: 'decibel(s)',
     hz: 'hertz', khz: 'kilohertz', KHz: 'kilohertz', Khz: 'kilohertz', mhz: 'megahertz', Mhz: 'megahertz', ghz: 'gigahertz',
-    Ghz: 'gigahertz', THz: 'terahertz', db: 'decibel(s)', dBA: 'decibel(s)', dBa: 'decibel(s)', mW: 'milliwatt(s)',
+    Ghz: 'gigahertz', THz: 'terahertz', dBA: 'decibel(s)', dBa: 'decibel(s)', mW: 'milliwatt(s)',
     kw: 'kilowatt(s)', KW: 'kilowatt(s)', TW: 'terawatt(s)', kwh: 'kilowatt-hour(s)', KWh: 'kilowatt-hour(s)',
     mah: 'milliamp-hour(s)', mV: 'millivolt(s)', VAC: 'volt(s) AC', VDC: 'volt(s) DC', kΩ: 'kilohm(s)', MJ: 'megajoule(s)',
     eV: 'electronvolt(s)', GeV: 'gigaelectronvolt(s)', hPa: 'hectopascal(s)', MPa: 'megapascal(s)', GPa: 'gigapascal(s)',
-    atm: 'atmosphere(s)', psi: 'PSI', 'ft-lb': 'foot-pound(s)', 'ft-lbs': 'foot-pound(s)', lm: 'lumen(s)',
+    psi: 'PSI', 'ft-lb': 'foot-pound(s)', 'ft-lbs': 'foot-pound(s)', lm: 'lumen(s)',
     // Data.
     kB: 'kilobyte(s)', KB: 'kilobyte(s)', MB: 'megabyte(s)', GB: 'gigabyte(s)', TB: 'terabyte(s)',
     KiB: 'kibibyte(s)', MiB: 'mebibyte(s)', GiB: 'gibibyte(s)', kbps: 'kilobit(s) per second',
     Kbps: 'kilobit(s) per second', Mbps: 'megabit(s) per second', Gbps: 'gigabit(s) per second',
     Tbps: 'terabit(s) per second', mbps: 'megabit(s) per second', Mbit: 'megabit(s)', Gbit: 'gigabit(s)',
-    gb: 'gigabyte(s)', PB: 'petabyte(s)', TiB: 'tebibyte(s)', dpi: 'DPI',
+    gb: 'gigabyte(s)', TiB: 'tebibyte(s)', dpi: 'DPI',
     px: 'pixel(s)', MP: 'megapixel(s)', ppi: 'pixel(s) per inch',
     // Others.
-    '°': 'degree(s)', '¢': 'cent(s)', pct: 'percent', pc: 'percent', ppm: 'part(s) per million', ppb: 'part(s) per billion',
+    '°': 'degree(s)', '¢': 'cent(s)', pct: 'percent', ppm: 'part(s) per million', ppb: 'part(s) per billion',
     mmHg: 'millimeter(s) of mercury', mmol: 'millimole(s)', IU: 'international unit(s)',
     'mm Hg': 'millimeter(s) of mercury', µmol: 'micromole(s)', μmol: 'micromole(s)', umol: 'micromole(s)', nmol: 'nanomole(s)',
-    bpd: 'barrel(s) per day', reb: 'rebound(s)', ast: 'assist(s)', ppg: 'point(s) per game', rpg: 'rebound(s) per game',
-    apg: 'assist(s) per game', br: 'bedroom(s)', Br: 'bedroom(s)', Bd: 'bedroom(s)', ba: 'bathroom(s)', Ba: 'bathroom(s)',
-    pts: 'point(s)', pcs: 'piece(s)', bd: 'bedroom(s)', BD: 'bedroom(s)', BR: 'bedroom(s)', BA: 'bathroom(s)',
+    bpd: 'barrel(s) per day', reb: 'rebound(s)', ast: 'assist(s)', ppg: 'point(s) per game',
+    apg: 'assist(s) per game', br: 'bedroom(s)', ba: 'bathroom(s)',
+    pts: 'point(s)', pcs: 'piece(s)', bd: 'bedroom(s)', USD: 'US dollar(s)', EUR: 'euro(s)', GBP: 'pound(s)',
   },
   de: {
-    nm: 'Nanometer', mm: 'Millimeter', cm: 'Zentimeter', m: 'Meter', km: 'Kilometer', 'm²': 'Quadratmeter',
+    mm: 'Millimeter', cm: 'Zentimeter', m: 'Meter', km: 'Kilometer', 'm²': 'Quadratmeter',
     m2: 'Quadratmeter', qm: 'Quadratmeter', 'km²': 'Quadratkilometer', ha: 'Hektar', 'm³': 'Kubikmeter',
     ml: 'Milliliter', cl: 'Zentiliter', l: 'Liter', EL: 'Esslöffel', TL: 'Teelöffel', Msp: 'Messerspitze(n)',
     Pck: 'Päckchen', Stk: 'Stück', mg: 'Milligramm', g: 'Gramm', kg: 'Kilogramm', t: 'Tonne(n)',
@@ -151,7 +151,7 @@ export const RATE_UNITS: Record<PhraseLanguage, { words: string; names: Record<s
       yr: 'year', g: 'gram', kg: 'kilogram', lb: 'pound', oz: 'ounce', l: 'liter', dl: 'deciliter', ml: 'milliliter',
       gal: 'gallon', bbl: 'barrel', km: 'kilometer', mi: 'mile', ft: 'foot', 'sq ft': 'square foot',
       'sq. ft': 'square foot', sqft: 'square foot', 'm²': 'square meter', m2: 'square meter', 'm³': 'cubic meter',
-      'cm³': 'cubic centimeter', kwh: 'kilowatt-hour', mwh: 'megawatt-hour', gb: 'gigabyte', tb: 'terabyte',
+      'cm³': 'cubic centimeter', kwh: 'kilowatt-hour', mwh: 'megawatt-hour', gb: 'gigabyte', tb: 'terabyte', w: 'watt',
     },
   },
   de: {
