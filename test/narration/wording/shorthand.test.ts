@@ -96,6 +96,7 @@ describe.each<[string, [string, string][]]>([
   [
     'damaged text',
     [
+      ['[…] More came.', 'More came.'],
       ['Fish &amp; chips', 'Fish and chips'],
       ['It is 𝐥𝐚𝐭𝐞.', 'It is late.'],
       ['Bring rope,oars and tea.', 'Bring rope, oars and tea.'],

@@ -118,9 +118,8 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
     ],
   },
   {
-    trigger: / St\b|[\d°] ?[NSEW]\b/,
+    trigger: / St\b|\d [NSEW]\b/,
     rules: [
-      [/° ?([NSEW])\b/g, (match) => ` degrees ${readDirection(match)}`],
       [STREET_DIRECTION_PATTERN, readDirection],
       [STREET_PATTERN, (match) => `Street${getFinalStop(match)}`],
     ],

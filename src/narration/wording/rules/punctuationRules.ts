@@ -83,8 +83,8 @@ export const PUNCTUATION_RULES: RuleSet[] = [
       [/\s+/g, ' '],
       [/ (?=[.,](?:\s|$))/g, ''],
       [/([,:;]),+|,(?=\.$|:)/g, '$1'],
-      // A separator or a bullet at the start, and a separator or a link's arrow at the end.
-      [/^(?:[\s,:>·–—]|[-+»›] (?!.*[«‹])){1,12}/g, ''],
+      // A separator, a bullet or an ellipsis at the start, and a separator or an arrow at the end.
+      [/^(?:[\s,:>·–—…]|\.{3}|[-+»›] (?!.*[«‹])){1,12}/g, ''],
       [/(?:[\s>–—]|\s-|, ){1,12}$| »$(?<=^[^«]*)/g, ''],
     ],
   },
