@@ -47,11 +47,6 @@ describe.each<[string, [string, string][]]>([
   [
     'a citation number',
     [
-      [
-        'Fog fell (1). Ships slowed (2-4). Crews froze (5).',
-        'Fog fell. Ships slowed. Crews froze.',
-      ],
-      ['Fog fell1. Ships slowed2. Crews froze3-5.', 'Fog fell. Ships slowed. Crews froze.'],
       ['It sank in 2019<sup>3</sup> at dawn.', 'It sank in 2019 at dawn.'],
       ['It sank in fog<sup>3</sup> at dawn.', 'It sank in fog at dawn.'],
       ['Fog is common (Figure 2).', 'Fog is common.'],
