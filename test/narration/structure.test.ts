@@ -21,6 +21,20 @@ test.each([
 });
 
 test.each([
+  ['The captain said on Monday that fog', 'would delay the crossing.'],
+  ['The captain spoke on Monday to the', 'Harbor Board about the fog.'],
+])('joins the paragraphs %j and %j', (first, second) => {
+  expect(listBodyTexts(`<p>${first}</p><p>${second}</p>`)).toEqual([`${first} ${second}`]);
+});
+
+test.each([
+  ['Rated: Good', 'skua makes boots.'],
+  ['What we took with us on board', 'iPhones are useless at sea.'],
+])('keeps the paragraphs %j and %j apart', (first, second) => {
+  expect(listBodyTexts(`<p>${first}</p><p>${second}</p>`)).toEqual([first, second]);
+});
+
+test.each([
   ['verse', ['The tide comes in,', 'the tide goes out,', 'and still we wait.']],
   ['verse that ends with another language’s article', ['The wind will die', 'Tonight we sail']],
   ['a chat', ['ann: the night ferry to the islands is late again today', 'bob: as always']],

@@ -35,7 +35,7 @@ export function listPauses(lines: ScriptLine[], blocks: Block[]): Pause[] {
     const hasDivider = skippedBlocks.some(({ type }) => type === 'divider');
     if (hasDivider || headings.has(next)) return 'section';
     const endsParagraph = next.blockIndex !== passage.blockIndex || isProse(passage);
-    return endsParagraph && !continuesSentence(next, passage) ? 'paragraph' : 'sentence';
+    return endsParagraph ? 'paragraph' : 'sentence';
   }
 
   return passages.flatMap((passage, index) => [
@@ -84,19 +84,8 @@ function isUnmarkedHeading(passages: Passage[], index: number, blocks: Block[]):
     !isCaption &&
     !isAttribution &&
     TITLE_PATTERN.test(passage.text) &&
-    !continuesSentence(next, passage) &&
     (endsWithSentence(previous) || previous.block.listMarker !== null) &&
     (isProse(next) || Boolean(next.block?.listMarker))
-  );
-}
-
-/** Whether `passage` starts in lower case after a `previous` one that has no final punctuation. */
-function continuesSentence({ block, text }: Passage, previous: Passage): boolean {
-  return (
-    block?.listMarker === null &&
-    previous.block !== undefined &&
-    /^[a-zß-ÿа-џ]{2}/.test(text) &&
-    /[\wÀ-ӿ,]/.test(previous.text.slice(-1))
   );
 }
 
