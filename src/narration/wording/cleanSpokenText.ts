@@ -40,9 +40,14 @@ const listPlainTextRules = memoize((language: string): RuleSet[] => [
 ]);
 
 const listRemovalRules = memoize((language: string): RuleSet[] => [
-  ...CHARACTER_RULES,
-  ...buildFormulaRules(language),
-  ...(language === 'en' ? ENGLISH_PICTOGRAPH_RULES : []),
+  {
+    trigger: /[^ -~À-ž–—‘’“”„…]|[$&<\\]/,
+    rules: [
+      ...CHARACTER_RULES,
+      ...buildFormulaRules(language),
+      ...(language === 'en' ? ENGLISH_PICTOGRAPH_RULES : []),
+    ],
+  },
   ...buildEmojiRules(language),
   ...ANNOTATION_RULES,
 ]);

@@ -61,7 +61,7 @@ export function buildAbbreviationRules(language: PhraseLanguage): RuleSet[] {
   function canHaveAbbreviation(text: string): boolean {
     const stopIndex = text.indexOf('.');
     if (stopIndex < text.length - 1) return stopIndex >= 0;
-    const lastWord = text.slice(text.lastIndexOf(' ') + 1, -1).replace(/^.*[(“„"[—–-]/, '');
+    const lastWord = text.slice(text.lastIndexOf(' ') + 1, -1);
     return [lastWord, lowerFirst(lastWord)].some(
       (key) => key in ABBREVIATION_NAMES[language].anywhere,
     );

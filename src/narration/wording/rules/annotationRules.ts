@@ -83,7 +83,7 @@ export const ANNOTATION_RULES: RuleSet[] = [
       [/ ?[([]([^()[\]]{4,400})[)\]]/g, (match) => (isCitationList(match) ? '' : null)],
       [/(?<=et al\.) \((?:19|20)\d\d[a-z]?\)/g, ''],
       // A footnote's number: "It sank.(7)".
-      [/([a-z]{4}\.)\(\d\d?\)/g, '$1'],
+      [/\((?<=[a-z]{4}\.\()\d\d?\)/g, ''],
       [TICKER_PATTERN, ''],
       [MEDIA_ASIDE_PATTERN, ''],
       // A handle, a mark, or a position on the page: "(@ada)", "(!)", "(see below)".

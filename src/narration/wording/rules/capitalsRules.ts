@@ -37,5 +37,5 @@ function readPassage({ text }: RuleMatch): string | null {
 
 /** A voice spells out some words of a passage in capitals, such as "IT" and "ON". */
 export const CAPITALS_RULES: RuleSet[] = [
-  { trigger: /[A-Z]{2}[,:!]? [A-Z][A-Z ]/, rules: [[PASSAGE_PATTERN, readPassage]] },
+  { trigger: /[A-Z][A-Z][,:!]? [A-Z][A-Z ]/, rules: [[PASSAGE_PATTERN, readPassage]] },
 ];

@@ -1,5 +1,5 @@
 import type { PhraseLanguage } from '../../phrases/buildPhrase';
-import type { RuleMatch, RuleSet } from '../applyRules';
+import type { Rule, RuleMatch, RuleSet } from '../applyRules';
 import { NUMERAL_WORDS, ORDINAL_NAMES } from '../vocabulary/numeralWords';
 import { getFinalStop } from './grammar';
 
@@ -23,6 +23,12 @@ export function parseRomanNumeral(numeral = ''): number | null {
     0,
   );
 }
+
+/** "XIXe siècle". */
+const FRENCH_CENTURY_RULE: Rule = [
+  /\b[IVX]{1,6}(?=(?:e|ème) siècle)/g,
+  ({ text }) => `${parseRomanNumeral(text) ?? text}`,
+];
 
 function canBePronoun({ groups: [, numeral, fullStop], after }: RuleMatch): boolean {
   return numeral === 'I' && !fullStop && /^ (?!(?:and|of|or|study|trials?) )/.test(after);
@@ -66,14 +72,6 @@ export function buildNumeralRules(language: PhraseLanguage): RuleSet[] {
     return ` ${inflectGermanOrdinal(ordinal, match)}${getFinalStop(match)}`;
   }
 
-  return [
-    { trigger: / [IVXL]{1,7}\b(?!['’][^s])/, rules: [[WORD_AND_NUMERAL_PATTERN, readNumeral]] },
-    // "XIXe siècle".
-    {
-      trigger: /e siècle/,
-      rules: [
-        [/\b[IVX]{1,6}(?=(?:e|ème) siècle)/g, ({ text }) => `${parseRomanNumeral(text) ?? text}`],
-      ],
-    },
-  ];
+  const rules: Rule[] = [[WORD_AND_NUMERAL_PATTERN, readNumeral], FRENCH_CENTURY_RULE];
+  return [{ trigger: /[IVX](?:L|e|ème)?\b/, rules }];
 }
