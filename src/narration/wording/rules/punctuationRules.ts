@@ -84,7 +84,7 @@ export const PUNCTUATION_RULES: RuleSet[] = [
       [/ (?=[.,](?:\s|$))/g, ''],
       [/([,:;]),+|,(?=\.$|:)/g, '$1'],
       // A separator, a bullet or an ellipsis at the start, and a separator or an arrow at the end.
-      [/^(?:[\s,:>·–—…]|\.{3}|[-+»›] (?!.*[«‹])){1,12}/g, ''],
+      [/^(?:[\s,:>·–—…]|\.{3}|\. |[-+»›] (?!.*[«‹])){1,12}/g, ''],
       [/(?:[\s>–—]|\s-|, ){1,12}$| »$(?<=^[^«]*)/g, ''],
     ],
   },
