@@ -30,7 +30,7 @@ test.each([
 });
 
 test.each([
-  '<h2>About Quay Lines</h2><p>The company runs nine ships from four ports.</p>',
+  '<h2>About Quay Lines</h2><p>Quay Lines runs nine ships from four ports.</p>',
   '<h2>Why you should trust us</h2><p>Nobody has ridden more ferries.</p>',
 ])('omits the closing section %s', (html) => {
   expect(listTextsWith(html, SENTENCES.length)).toEqual(SENTENCES);

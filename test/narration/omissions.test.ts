@@ -80,7 +80,9 @@ test('says the headline once', () => {
 });
 
 test.each([
-  ['a timestamp', `<p>Published Monday, 5 January 2026, 10:30 am</p><p>${FIRST} ${LAST}</p>`],
+  ['a label before it', `<p>Main content</p><p>${FIRST} ${LAST}</p>`],
+  ['a timestamp', `<p>Monday, 5 January 2026, 10:30 am</p><p>${FIRST} ${LAST}</p>`],
+  ['a sign-off', `<p>${FIRST} ${LAST}</p><p>Coast Press Agency</p>`],
   ['a pointer to a link', `<p>${FIRST} ${LAST} The form is <a href="/form">here</a>.</p>`],
 ])('omits from prose %s', (_name, html) => {
   expect(listBodyTexts(html)).toEqual([FIRST, LAST]);

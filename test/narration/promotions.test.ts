@@ -39,6 +39,13 @@ test('keeps the prose before a request', () => {
   expect(listOpeningTexts(html)).toEqual(['Fog is common.']);
 });
 
+test('omits a closing pitch with its heading', () => {
+  const html =
+    '<h2>Set sail</h2><p>Harbor Boats has the boat for you.</p><p>Book <a href="https://harborboats.test/trips">a trip</a> today!</p>';
+
+  expect(listClosingTexts(html)).toEqual([]);
+});
+
 test('omits the sentence that refers to a closing request', () => {
   expect(listClosingTexts('<p>Try <a href="/app">our app</a>. It has every tide.</p>')).toEqual([]);
 });
@@ -59,6 +66,7 @@ test.each([
 test.each([
   '<em>Ada Marsh teaches navigation at Coast College and lives on a barge.</em>',
   'About the author: Ada Marsh teaches navigation.',
+  '*Fares are those of the winter season and can change without any notice.',
   'These guides can take things further:',
 ])('omits the closing note %j', (html) => {
   expect(listClosingTexts(`<p>${html}</p>`)).toEqual([]);
@@ -75,8 +83,9 @@ test.each([
   'The views expressed are those of the author.',
   'Nothing here is financial advice or a substitute for professional advice.',
   'We are here to get you afloat.',
-  'At Harbor Boats, we offer moorings on three piers.',
+  'Harbor Boats offers moorings on three piers.',
   'Ada Marsh is a senior shipping reporter. She lives on a barge.',
+  'Ready to cast off?',
 ])('omits %j only at the end of a story', (html) => {
   const middleTexts = listBodyTexts(
     `${BODY}<p>${html}</p>${BODY.replaceAll('Ferry', 'Tug')}`,
@@ -119,6 +128,15 @@ test('omits a pitch that precedes the frequent questions', () => {
   expect(listClosingTexts(`<p>Our team can guide you.</p>${questions}`)).toHaveLength(5);
 });
 
+test('resumes the story after a promotional box', () => {
+  const box = '<h3>Try Harbor Boats</h3><p>No credit card required</p>';
+
+  expect(listOpeningTexts(`${box}<p>Fog came.</p><h2>Ferries</h2>`)).toEqual([
+    'Fog came.',
+    'Ferries',
+  ]);
+});
+
 test('keeps the publisher as an entry of its own ranking', () => {
   const html = '<h2>1. Harbor Boats</h2><p>Harbor Boats offers the most moorings.</p>';
 
@@ -129,6 +147,14 @@ test('omits a pointer in parentheses', () => {
   const html = '<p>Tie a bowline (see <a href="/knots">our knot guide</a>) at the stern.</p>';
 
   expect(listOpeningTexts(html)).toEqual(['Tie a bowline at the stern.']);
+});
+
+test.each([
+  'Harbor Boats can help you to find a mooring.',
+  'Worth a look: <a href="https://harborboats.test/b">Why the night ferry is late</a>',
+  '>> The <a href="https://harborboats.test/b">fare finder</a> has every route.',
+])('omits the plug %j', (html) => {
+  expect(listOpeningTexts(`<p>${html}</p>`)).toEqual([]);
 });
 
 test('keeps what a story about the publisher says of it', () => {

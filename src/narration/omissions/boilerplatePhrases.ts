@@ -9,101 +9,118 @@ import { READ_MORE_LABELS } from '../../articles/feedText/footerPhrases';
 // prettier-ignore
 export const LABELS = [
   ...READ_MORE_LABELS,
-  // Advertisements
-  'advertisement(?: ?[-–·|].*)?', 'sponsored(?: content| links)?', '(?:story|article) continues(?: below| after).*', 'anzeige', 'werbung', 'publicité', 'publicidade?', 'pubblicità', 'advertentie', 'reklama?', 'annonse?', 'реклама', '广告', '広告', '광고',
-  'la suite .{0,20}après (?:cette|la) (?:publicité|annonce)', 'continua (?:após a|depois da) publicidade', 'l.articolo continua (?:dopo|sotto).{0,20}', 'artikk?ele?n forts[äeæ]tter.{0,25}', 'dalsza część (?:artykułu|tekstu) pod.{0,25}',
-  // Sharing and counters
-  'share (?:this|on \\w+|via \\w+)(?: article| post| story)?', 'click to tweet', 'teilen mit', 'gefällt mir(?=:)', 'link\\W+comments', '(?:\\d+|no|view|show) comments', '1 comment', 'leave a (?:comment|reply)', '(?:\\d+|keine) kommentare?', '\\d+ (?:bewertungen|ratings|shares|views)', '[\\d.]+ from \\d+ votes?',
-  // Aggregators
-  'submitted by\\s+/?u/.+', '(?:article|comments) url: .+', 'points: \\d+', 'comments: \\d+', '\\d+ points?, \\d+ comments?', 'via .{1,30} https?:\\S+',
-  // Metadata
-  '\\d+[ -]min(?:ute)?s? read', '(?:(?:estimated )?read(?:ing)? time|lesezeit|lesedauer|temps de lecture)\\W+(?:ca\\. )?\\d.{0,15}', '(?:last )?(?:updated|published|modified)(?: on)?: .{0,20}\\d{4}.{0,12}', 'for immediate release', 'fig(?:ure|\\.) ?\\d+', '(?:image|media) (?:caption|source),.*', 'symbol(?:bild|foto)',
-  '(?:hosted|produced|(?:medically )?reviewed|fact.checked) by:? [^.]{3,50}$', '.{0,80}무단 ?전재.{0,40}', '사진=.{1,60}',
-  // Navigation
-  'back to top', 'skip (?:to (?:main )?content|advertisement)', '(?:skip past|after) newsletter promotion', '(?:image|photo|slide|bild|foto|page|seite) \\d+ (?:of|von|de|di|van) \\d+', '(?:show|see|view|load) (?:more|less)', 'loading(?: \\w+){0,5}(?=…|\\.{3})', 'weitere videos', 'link zum \\w+-inhalt',
-  '(?:click|tap|hover|scroll|swipe)\\b.{0,25} to (?:enlarge|expand|zoom)(?: \\w+){0,2}$', 'listen to (?:this|the) (?:article|story)', 'artikel anhören', '(?:print|pin|save|rate) (?:this )?recipe', '(?:buy|shop|subscribe) now', 'view deal', 'full [^:]{1,40} review', 'read in browser', 'visit (?:web)?site',
-  // Forms and players
-  'thank you! your submission.*', 'oops! something went wrong.*', 'getting your .{3,20} player ready',
+  'advertisement', 'ad', 'sponsored(?: content| links)?', '(?:story|article) continues(?: below| after).*',
+  'advertisement ?[-–·.:|].*', 'anzeige', 'werbung', 'publicité', 'publicidade?', 'pubblicità', 'advertentie',
+  'la suite (?:de (?:votre|l.)\\w* ?\\w* )?après (?:cette|la) (?:publicité|annonce)', 'continua (?:após a|depois da) publicidade', 'l.articolo continua (?:dopo|sotto).{0,20}', 'artikk?ele?n forts[äeæ]tter.{0,25}', 'dalsza część (?:artykułu|tekstu) pod.{0,25}', '(?:last )?(?:updated|published|posted|modified) (?:on )?\\w+\\.? \\w+,? \\d{4} by [^.]{3,40}',
+  'reklama?', 'annonse?', 'реклама', '广告', '広告', '광고', '(?:\\d\\d?(?::\\d\\d){1,2}[ /]*){2,}', 'link zum \\w+-inhalt', 'fig(?:ure|\\.) ?\\d+',
+  'share(?= )(?: this| on \\w+| via \\w+)?(?: article| post| story)?', 'like this', 'pin it',
+  'permalink', 'subscribe now', 'loading(?: posts| comments|(?: \\w+){1,5}(?=…|\\.{3}))?', '(?:image )?placeholder(?: image\\S*)?', 'image source', 'weitere videos', 'current issue', 'teilen(?: mit)?',
+  'gefällt mir', 'drucken', 'partager', 'compartir', 'condividi', 'delen',
+  'link\\W+comments', '(?:\\d+|no|view|show) comments?', 'leave a (?:comment|reply)', '(?:\\d+ |keine )?kommentare?',
+  '\\d+[ -]min(?:ute)?s? read', '(?:(?:estimated )?read(?:ing)? time|lesezeit|lesedauer|temps de lecture)\\b.{0,20}',
+  'back to top', '(?:skip|jump) (?:to|ahead|ad\\w*)(?: \\w+){0,2}', 'contents (?:hide|show)', 'hauptinhalt', '(?:skip past|after) newsletter promotion', '(?:image|media) (?:caption|source),.*', 'getting your .{3,20} player ready', 'for immediate release', 'teile mich', '(?:presse(?:mitteilung|information) )?(?:nr\\. )?\\d{1,3}/20\\d\\d', 'symbol(?:bild|foto)', 'author', 'recent posts',
+  '(?:beta )?(?:escucha|ascolta|écouter) (?:la |el |l.)\\S+', 'artikel anhören', '\\d+ (?:bewertungen|ratings|reviews|votes|shares|views)',
+  'thank you! your submission.*', 'oops! something went wrong.*', 'posted from \\w+\\..*', 'via .{1,30} https?:\\S+', 'click to tweet', '(?:image|photo|slide|bild|foto|page|seite) \\d+ (?:of|von|de|di|van) \\d+', '(?:now|save) \\d+% ?(?:off)?', 'by', 'autor', 'lesetipps?', '.{0,80}무단 ?전재.{0,40}', '사진=.{1,60}', '(?:编辑|设计|责编)丨.{1,20}', 'full .{1,40} review', 'where to buy', '(?:print|pin|save|rate) (?:this )?recipe', '\\d+ (?:minutes?|hours?|days?) ago',
+  '(?:show|see|learn|view|load) (?:more|less)', '(?:click|tap|hover|scroll|swipe)\\b.{0,25} (?:to (?:enlarge|expand|zoom|scroll|continue(?= with| reading))|for more)(?: \\w+){0,2}',
+  '(?:buy|shop) now', 'view deal', '[\\d.]+ from \\d+ votes?', 'embed(?=:)', 'read in browser', 'visit (?:web)?site', 'listen to (?:this|the) (?:article|story)',
+  '(?:hosted|written|directed|produced|edited|graphics|(?:medically )?reviewed|fact.checked) by:? [^.]{3,50}$', 'executive producers?: .+',
+  'submitted by\\s+/?u/.+', '(?:article|comments) url: .+', 'points: \\d+', 'comments: \\d+', '\\d+ points?, \\d+ comments?',
 ];
 
 /** The label of a control. In a heading or a list, the same words can be the author's. */
 // prettier-ignore
 export const CONTROL_LABELS = [
-  // A short line that ends with an arrow is a link or a breadcrumb, even without its address.
-  '[^«‹<»›]{3,80} (?:>{1,2}|[»›→➔➜])$',
-  'ads?', 'share', 'tweet', 'facebook', 'twitter', 'linkedin', 'pinterest', 'whatsapp', 'pin it', 'subscribe', 'sign up', '(?:log|sign) ?in', 'follow(?: us)?', 'embed', 'comments?', 'permalink', 'author', 'print', 'bookmark', 'save(?: for later)?', 'close', 'expand', 'copy(?: link| code| to clipboard)?', '(?:link )?copied', 'learn more',
-  '(?:gift|save|edit|report) this \\w+', 'comments are closed', 'scroll to continue.{0,15}', 'continue reading below', 'accept and continue', '(?:manage )?cookie (?:settings|preferences)', 'download(?: (?:as )?pdf)?',
-  '(?:(?:previous|next)(?: page| slide| post| article)?\\W{0,3}){1,2}', '(?:jump|skip|go|back) (?:ahead|to (?:the )?(?:recipe|video|top|table of contents))', '(?:show|hide|toggle|view|open|enlarge) (?:this |full )?(?:images?|caption|gallery|transcript|bio|all)(?: \\w+){0,2}',
-  'get started(?: (?:now|today|for free))?', 'try (?:it )?(?:now|for free)', '(?:get|request) a (?:free )?(?:quote|demo)', '(?:apply|book|download|join|order|register|donate) now',
-  'play video', '0:\\d\\d', '(?:un)?mute', '(?:watch|listen) now', 'cook mode.{0,40}', '(?:[\\d./]{1,4}x ?){3}', 'add to (?:cart|basket)', '(?:check|view) prices?(?: (?:at|on) \\w+)?', '(?:view|buy) (?:at|on) \\w+', '(?<=[$£€])[\\d.,]+ at (?!the)[a-z]\\S+(?: \\w+)?',
-  'teilen', 'drucken', 'kommentare', 'mehr (?:anzeigen|details|laden)', '(?:externer|empfohlener \\w+) inhalt', '(?:zurück )?(?:nach oben|zur übersicht|zum inhaltsverzeichnis)', 'artikel (?:drucken|teilen|merken)', 'in den warenkorb', 'zum (?:angebot|shop)', 'partager', 'imprimer', 'en savoir plus', 'compartir', 'imprimir', 'condividi', 'delen',
+  '(?:remove )?ads', 'share', 'tweet', 'subscribe', 'sign up', 'topics', 'embed', 'comments?', 'print', 'e-?mail', 'facebook', 'twitter', 'linkedin', 'pinterest', 'whatsapp', 'bookmark', 'saved?(?: for later)?', 'close', 'expand', '(?:text|font) size',
+  'copy(?: link| code| to clipboard)?', '(?:link )?copied', '(?:gift|save|edit) this \\w+', 'was this (?:\\w+ )?helpful', 'comments are closed', 'scroll to continue', 'continue reading below', 'enter your e-?mail.{0,20}', 'thanks for your feedback',
+  'accept and continue', '(?:manage )?cookie (?:settings|preferences)', '(?:externer|empfohlener \\w+) inhalt',
+  '(?:(?:previous|next)(?: page| slide| post| article)?\\b(?!:)\\W{0,3}){1,2}', '\\d+ of \\d+', '(?:show|see|view) all(?: \\w+){0,2}', 'mehr anzeigen', '(?:bild|zum) vergrößern.{0,15}',
+  '(?:show|hide|toggle|view|open|enlarge) (?:this |full )?(?:images?|caption|gallery|transcript|nutrition)(?: \\w+){0,2}', 'file photo', 'get the data', 'created with datawrapper',
+  'get started(?: (?:now|today|for free|free))?', 'try (?:it )?(?:now|(?:for )?free)', '(?:get|request) (?:an? |your )?(?:free )?(?:quotes?|demo|estimate)', '(?:apply|book|call|download|enroll|join|order|register|donate) (?:now|today)', 'request info(?:rmation)?', '(?:log|sign) ?in', 'follow(?: us)?', 'submit', 'download(?: (?:as )?pdf)?', 'go to top', 'report (?:an error|a typo|this \\w+|ad)',
+  '(?:jump|skip|go|back|return) to (?:the )?(?:recipe|video|list|review|content|top|table of contents|index|menu)', '(?:view|see|read|show) (?:full |more |all )?(?:details|specs|bio|profile)', 'mehr (?:details|erfahren|infos?|informationen)', 'teile (?:das|diesen \\w+)', '(?:zurück )?(?:nach oben|zur übersicht|zum seitenanfang)', '(?:weitere \\S+|mehr) laden', 'artikel (?:drucken|teilen|merken|speichern)', 'en savoir plus', 'imprimer', 'imprimir', 'ver m[áa]i?s', 'meer informatie',
+  // Players
+  'play(?: video)?', '(?:un)?mute', 'now playing', '(?:watch|listen) (?:now|on \\w+)', '(?:listen|duration|current time)\\W+\\d+:\\d\\d', '0:\\d\\d',
+  // Recipes
+  'cook mode.{0,40}', '(?:prevent|keep) (?:your )?screen .{1,20}', '(?:[\\d./]+x ?){3}', 'us customary\\W*metric', '(?:tried|made|did you (?:make|try)) this recipe',
+  // Shops
+  'add to (?:cart|basket|\\w+ list)', '(?:check|see|view) (?:\\w+ )?prices?(?: (?:at|on) \\w+)?', '(?:see|view|buy|also) (?:it )?(?:at|on) \\w+', 'today.s best .{0,40}deals', '(?:see|view|get) (?:the |this )?(?:deal|offer)s?', '(?<=[$£€])[\\d.,]+ (?:at|from) (?!the)[a-z][\\w.’\']+(?: \\w+)?', 'in den warenkorb', 'zum (?:angebot|shop|anbieter|preisvergleich)', 'inkl\\. mwst.{0,30}',
 ];
 
-/** A line that starts with this and a colon points to another story, or is a credit. */
+/** A line that starts with this and a colon, such as a credit or a pointer to another story. */
 // prettier-ignore
 export const LINE_PREFIXES = [
-  'read (?:more|also|next)', 'also (?:read|see)', 'see (?:also|more)', 'related (?:articles?|stor(?:y|ies)|posts?|reading|content|video)', '(?:recommended|suggested|further) (?:reading|reads?|articles?)', 'must read', 'you (?:may|might) also like', 'learn more',
-  '(?:lesen sie|lies|siehe) auch', 'auch (?:interessant|lesen|lesenswert)', 'mehr (?:zum thema|dazu)', 'lesetipp', '(?:[àa] )?(?:lire|voir) (?:aussi|également)', 'sur le même (?:sujet|thème)',
-  '(?:lea|lee|leer|leia|ver|vea|veja|mira) (?:también|também|más|mais)', '(?:también )?te (?:puede|podría) interesar', 'saiba mais', 'leggi anche', 'potrebbe interessarti(?: anche)?', '(?:lees|bekijk) (?:ook|meer)',
-  '(?:czytaj|zobacz|przeczytaj) (?:też|także|również|więcej)', '(?:читай(?:те)?|смотрите) (?:также|також)', 'läs (?:också|även|mer)', 'l[eæ]s (?:også|mere?)', 'lue (?:myös|lisää)', '(?:přečtěte si|čtěte) také', 'cite[șş]te [șş]i', 'διαβάστε επίσης', '[iİ]lgili haber(?:ler)?', 'baca juga', 'xem thêm', '(?:ये|यह) भी पढ़ें', 'اقرأ أيض[اً]+', '関連記事', '延伸[閱阅][讀读]', '相关阅读', '관련 ?기사',
-  '(?:featured|header|cover) (?:photo|image)(?: credits?)?', '(?:photo|image|picture)s? (?:credit|source)s?', '(?:titel|beitrags|symbol)(?:foto|bild)', 'bild(?:quelle|nachweis)', 'crédits? photos?', '责任编辑', '(?:题图|头图|图片)来源', '기사입력',
-  '(?:press|media) contacts?', 'pressekontakt', 'doi', 'tagged(?: with)?', 'filed under', 'posted in', 'schlagw(?:orte|örter)',
+  'read (?:more|also|next)', 'also (?:read|see)', 'see (?:also|more)', 'more(?: from [^:]{1,30}| on this)?',
+  'related(?: \\w+)?', '(?:recommended|suggested)(?: reading| reads?| articles?| for you)?', 'icymi', 'related \\w+ \\w+', 'pic', 'don.t miss', 'must read', 'watch(?: also)?', 'further reading',
+  'you (?:may|might) also like', 'learn more', '(?:lesen sie|lies|siehe) auch', 'auch (?:interessant|lesen)', 'mehr (?:zum thema|dazu)',
+  'lesetipp', '(?:[àa] )?(?:lire|voir) (?:aussi|également)', '(?:lea|lee|leia|veja) (?:también|também|mais)',
+  '(?:también )?te (?:puede|podría) interesar', 'leggi anche', 'lees (?:ook|meer)', 'potrebbe interessarti(?: anche)?', 'sur le même (?:sujet|thème)', '(?:ver|vea|leer) (?:también|más)', 'saiba mais', 'puedes? leer', 'mira también', 'bekijk ook', 'zum thema', '(?:ebenfalls|auch) (?:spannend|lesenswert)',
+  '(?:czytaj|zobacz|przeczytaj) (?:też|także|również|więcej)', 'читай(?:те)? (?:также|також|ещ[её])', 'смотрите также', 'по теме', 'läs (?:också|även|mer)', 'l[eæ]s (?:også|mer|mere)', 'lue (?:myös|lisää)', '(?:přečtěte si|čtěte) také', 'cite[șş]te [șş]i', 'διαβάστε επίσης', '[iİ]lgili haber(?:ler)?', 'baca juga', 'xem thêm', '(?:ये|यह) भी पढ़ें', 'اقرأ أيض[اً]+', '関連記事', '延伸[閱阅][讀读]', '相关阅读', '관련 ?기사',
+  'фото', 'источник', 'джерело', 'zdjęci[ea]', 'źródło', 'fotoğraf', 'kaynak', 'källa', 'kilde', 'lähde', 'kuva', 'zdroj', 'forrás', 'sursa', 'πηγή', 'sumber', 'nguồn', 'imagen?m?', 'crédit(?:os?|s)?(?: photos?)?', 'beeld', 'grafik', '写真', '来源', '출처', '(?:checkout|coupon|promo|discount) code', 'latitude', 'longitude', 'doi', 'issn',
+  '(?:featured|header|cover|lead|top) (?:photo|image|picture|illustration)(?: credits?| sources?)?', '(?:photo|image|picture|illustration)s? (?:credit|source)s?',
+  'sources?', 'via', 'sendung', 'calories(?=.*kcal)', '(?:titel|beitrags|symbol)?(?:foto|bild)(?:s|er|quelle|nachweis)?', 'quellen?', 'fuente', 'fonte', 'bron',
+  '(?:press|media) contacts?', 'pressekontakt', 'video(?= \\|)', 'alt', 'more information', '责任编辑', '(?:题图|头图|图片)来源', '기사입력',
+  'tagged(?: with)?', 'filed under', 'posted in', 'schlagw(?:orte|örter)', 'kategorien?',
+  '(?:last )?(?:updated|published|modified)(?: on)?(?=:.{0,32}$)',
 ];
 
-/** The start of a credit, a pointer or a list of tags, but also of a sentence of the author's. */
+/** The start of a credit or a list of tags, but also of a sentence of the author's. */
 // prettier-ignore
 export const CREDIT_OPENINGS = [
-  '(?:photo(?:graph)?|image|picture|illustration)s? (?:by|courtesy|via)\\b', '(?:additional )?reporting by',
-  '(?:photo(?:graph)?|image|picture|pic|illustration|credit|source|tag|categorie|keyword)s? ?[:|]', '(?:via|related|more|watch|don.t miss|icymi) ?[:|]',
-  '(?:fotos?|bild(?:er)?|quellen?|kategorien?|fuente|fonte|imagen?m?|crédit|bron|beeld|фото|источник|джерело|zdjęci[ea]|źródło|fotoğraf|kaynak|källa|kilde|lähde|kuva|zdroj|forrás|sursa|πηγή|sumber|nguồn|写真|来源|출처) ?[:：|]',
+  '(?:photo(?:graph)?|image|picture|illustration|foto)s?(?: by\\b| courtesy| via\\b|(?: credit)? ?[:|])', '(?:additional )?reporting by',
+  '(?:credits?|tags?|categor(?:y|ies)|keywords|newsletter|resources?(?=.{0,80}$)) ?[:|]',
 ];
 
 /** A sentence that starts with this. */
 // prettier-ignore
 export const SENTENCE_OPENINGS = [
-  // Players
-  'this slideshow requires', '(?:we apologi[sz]e, but |sorry, )this video (?:has failed|is not|isn.t)', 'please enable javascript', 'to (?:view|watch|display) this (?:video|content)\\b.*(?:javascript|cookies)', 'video player is loading', 'your browser (?:does not|doesn.t) support (?:the |html5 )?(?:video|audio|iframes)', 'an dieser stelle finde\\w+ .{0,20}externe', 'this advertisement has not loaded',
-  // Forms and newsletters
-  'there was an error submitting your', 'your e-?mail address will not be published', 'required fields are marked', '(?:no spam\\W+)?unsubscribe (?:at )?any ?time', 'you(?:.re| are) receiving this (?:e-?mail|newsletter) because', 'view (?:it|this e-?mail) in (?:your|a) browser\\W?$', 'by (?:submitting|signing up|subscribing)\\b.{0,60}\\byou (?:agree|consent)',
-  // Small print
-  '(?:copyright )?(?:[©ⓒ]|\\(c\\) \\d{4})', 'copyright \\d{4}', 'all rights reserved', 'alle rechte vorbehalten', 'this material may not be published', 'this work is licensed under', 'nutrition\\w* (?:information|values?) (?:is|are) (?:auto|only|an estimate|approx)', 'as an amazon associate', '(?:if|when) you (?:buy|purchase|click|make a purchase)\\b.{0,100}\\b(?:we|i) (?:may |might |will )?(?:earn|receive|get) .{0,20}(?:commission|compensation)', '(?:disclosure: )?this (?:article|post|page) (?:may )?contains? affiliate',
-  // Origin and links
-  '(?:editor.s note: )?this (?:article|story|(?:blog )?post) (?:was )?(?:originally|first|also) (?:appeared|published)', 'dieser (?:artikel|text|beitrag) (?:ist|erschien|wurde) (?:zuerst|erstmals)', 'continue reading (?:on|at)\\b', '(?<=\\()(?:related|read more|see also): ', 'bookmark the permalink', 'view this post on instagram', 'a post shared by',
+  'continue reading (?:on|at)\\b', 'this slideshow requires', '(?:we apologi[sz]e, but |sorry, )?(?:this|the) (?:video|audio|player|(?:embedded )?content) (?:has failed to load|failed to load|could not be loaded|is(?: currently)?(?: unavailable|(?: not|n.t) available)(?: in your \\w+| any ?more)?\\W*$)', '(?:please )?enable javascript', 'to (?:view|watch|display) this (?:video|content)\\b.*(?:javascript|cookies)', 'this is a modal window', 'video player is loading', 'this audio is auto',
+  'nutrition\\w* (?:information|values?|facts) (?:is|are) (?:auto|only|an estimate|estimate|approx)', 'percent daily values are', 'prices (?:are|were) (?:accurate|correct) a[st]', 'an dieser stelle finde\\w+ .{0,20}externe',
+  '(?:your|this) browser (?:does not|doesn.t) support (?:the (?:video|audio)|html5|iframes|embedded|this|playing|video|audio)',
+  '(?:copyright )?(?:[©ⓒ]|\\(c\\) \\d{4})', 'copyright \\d{4}', 'all rights reserved', 'alle rechte vorbehalten', 'this material may not be published',
+  'buy now\\b(?!,? pay| or| and)', 'bookmark the permalink', '(?<=\\()(?:related|read more|see also): ',
+  'this advertisement has not loaded', 'there was an error submitting your', '(?:success! )?now check your e-?mail to confirm', 'your e-?mail address will not be published', 'required fields are marked', '(?:no spam\\W+)?unsubscribe (?:at )?any ?time', 'you(?:.re| are) receiving this (?:e-?mail|newsletter) because', 'having trouble viewing this', 'view (?:it|this e-?mail) in (?:your|a) browser', '(?:note: )?content may be edited for style', 'materials provided by [^,]{3,80}(?<! (?:was|were|shows?|are|is) .*)$',
+  'full .{1,40} review(?:…|\\.{3})$', 'also read\\b', '(?:then|for more[^,]{0,20},) check out:$',
+  '(?:click|tap) here\\b', '(?:sign up|subscribe)\\b.{0,60}\\b(?:newsletters?|inbox|channel|mailing list)',
+  'follow (?:us|me|@?\\w+(?: \\w+)?) on (?:twitter|x|facebook|instagram|linkedin|google news)\\b',
+  '(?:dieser|der) (?:artikel|text|beitrag) (?:ist|erschien|wurde) (?:zuerst|erstmals)',
+  '(?:editor.s note: )?this (?:article|story|(?:blog )?post) (?:was )?(?:originally|first|also) (?:appeared|published)', 'this work is licensed under',
+  '(?:read|see|check out|find|get|learn|listen|watch|download|view|subscribe|register|sign up)\\b[^,]{0,50}(?<! of| from| to) here\\W*$',
+  'by (?:submitting|clicking \\W?(?:sign up|subscribe|submit)|signing up|subscribing)\\b.{0,60}\\b(?:agree|consent)', 'join [\\d,]+\\+? (?:\\w+ )?(?:subscribers|readers)',
+  'as an amazon associate', '(?:disclosure: )?this (?:article|post|page) (?:may )?contains? affiliate', 'view this post on instagram', 'a post shared by',
 ];
 
-/** A paragraph that starts with this is an affiliate notice or a biography. */
+/** A paragraph that has this is an affiliate notice or a biography. */
 export const NOTICE_PATTERN =
-  /^\W?(?:affiliate (?:disclaimer|disclosure)|about the authors?)\W?:|^[^.]{0,60}contains? affiliate links/i;
+  /^\W?(?:affiliate (?:disclaimer|disclosure)|about the authors?)\W?:|contains? (?:affiliate|commissionable) links|at no (?:extra|additional) (?:cost|charge) to you/i;
+
+export const AFFILIATE_DISCLOSURE_PATTERN =
+  /commission(?<=(?:\b(?:[Ww]e|I) (?:may|might|will|can) (?:earn|receive|get)|earns? (?:us|me)) (?:an? )?(?:small |affiliate )*commission)/;
 
 /** The heading of a section that a listener cannot use. */
 // prettier-ignore
 export const SECTION_HEADINGS = [
-  // Contents
-  '(?:table of )?contents', 'in this (?:article|guide|post)', 'on this page', 'jump to(?: a)?(?: section)?', '(?:jump|skip) ahead', 'quick (?:links|navigation)', 'inhaltsverzeichnis', 'sommaire',
-  // References
-  '(?:\\d\\d?\\.? |(?:notes|(?:re)?sources|links) (?:and|&) )?references(?: (?:and|&) (?:\\w+ )?(?:reading|notes|(?:re)?sources|links))?', '(?:article )?sources?', 'citations', 'bibliography', 'works cited', '(?:foot|end)notes', 'acknowledge?ments', 'downloads',
-  '(?:unsere |verwendete )?quellen', 'literatur(?:verzeichnis)?', 'einzelnachweise', 'fußnoten', 'références', 'referencias', 'bibliografia', 'bronnen',
-  // Other pages
-  '(?:further|suggested|additional|more|trending|popular|recent) (?:reading|articles|stories|posts|videos)', '(?:further|additional|more|external|useful) (?:resources|links)', 'related(?: (?:articles|posts|stories|content|reading|links|resources))?', 'most (?:read|viewed)', 'recommended for you', 'see also', 'read (?:more|next)', 'you (?:may|might) also like',
-  'weblinks', 'siehe auch', 'mehr zum thema', 'weiterführende links', 'links? zu[mr] (?:thema|sendung|folge|artikel)', '(?:weitere|ähnliche) (?:informationen|artikel|beiträge|themen)', '(?:das|diese \\S+) könnten? (?:sie|dich|euch) (?:auch )?interessieren',
+  '(?:table of )?contents', '.{3,40}: table of contents', 'in this (?:article|guide|post)', 'on this page', '(?:key |selected |(?:notes|(?:re)?sources|links) (?:and|&) )?references', '(?:references|sources) (?:and|&) (?:\\w+ )?(?:reading|notes|(?:re)?sources|links|citations|methodology)', '\\d\\d?\\.? (?:references|bibliography|literatur)', 'links? zu[mr] (?:thema|sendung|folge|artikel)', 'nutrition facts', '(?:special )?thanks to .{0,30}(?:supporters|patrons)', 'disclaimers?', 'disclosures?', 'acknowledge?ments', 'sources', 'bibliography', 'works cited', 'footnotes',
+  '(?:further|suggested|recommended|additional|more|trending|popular) (?:reading|articles|stories|posts|videos)', 'downloads', '(?:further|additional|more|other|helpful|useful) (?:resources|links)', '(?:article )?sources?', 'citations', 'end ?notes', 'jump to(?: a)?(?: section)?', '(?:jump|skip) ahead', 'newsletter:.{0,40}', 'quick (?:links|navigation)', 'most (?:read|viewed)', 'trending now', 'recommended for you', 'keep reading', 'up next', 'more (?:from|on) .{2,30}(?=:)', 'for more information', 'see also', 'external links', 'related(?: (?:articles|posts|stories|content|reading|links|resources)\\b.{0,30})?',
+  'read (?:more|next)', 'you (?:may|might) also like', 'about the authors?', '(?:press|media) contacts?', 'pressekontakt',
+  'inhaltsverzeichnis', '(?:unsere |verwendete )?quellen', 'literatur(?:verzeichnis)?', 'einzelnachweise', 'fußnoten', 'weblinks', 'siehe auch', 'mehr zum thema',
+  'weiterführende links', 'weitere (?:informationen|artikel|beiträge|themen)', '(?:das|diese \\S+) könnten? (?:sie|dich|euch) (?:auch )?interessieren', 'mehr (?:themen|news|artikel|nachrichten)\\b.{0,30}', 'ähnliche (?:artikel|beiträge)', 'sommaire', 'références', 'referencias', 'bibliografia', 'bronnen',
 ];
 
 /** The heading of a closing section whose paragraphs are not the story's, however long they are. */
 // prettier-ignore
 export const NOTE_HEADINGS = [
-  // Authors and publishers
-  '(?:about|meet) (?:the|our) (?:authors?|writers?|contributors?|experts?|company|sponsor)', 'about (?:us|me)', 'author(?:.s)? bio(?:graphy)?', 'why (?:you (?:should|can) )?trust (?:us|me)', 'über (?:uns|mich|(?:den|die) autor(?:in|en)?)', 'zu[mr] autor(?:in)?', 'à propos de l.aut(?:eure?|rice)', '(?:sobre|acerca) (?:de |del )?(?:el |la |o |a )?autora?', 'sull.aut(?:ore|rice)', 'over de auteur',
-  // Contacts
-  '(?:press|media|investor) (?:contacts?|[ei]nquiries)', 'contact us', 'contacts?(?=:)', 'notes? (?:to|for) editors', 'pressekontakt', 'kontakt(?=:)', '(?:\\w+ für )?rückfragen(?: (?:und|&) kontakt)?', 'wissenschaftliche ansprechpartner\\S*', 'originalpublikation',
-  // Small print
-  '(?:legal |medical )?disclaimer', '(?:affiliate|advertiser) disclosures?', 'acknowledge?ments', '(?:funding|data availability|conflicts? of interest) statement', 'author contributions', 'works consulted', '(?:cautionary .{1,30})?forward.looking statements?', 'haftungsausschluss', 'risikohinweis',
+  '(?:about|meet) (?:the|our) (?:authors?|writers?|contributors?|experts?|company|sponsor)', 'about (?:us|me)', 'who we are', 'for more information', '(?:additional|further) resources', 'show notes', 'data availability(?: statement)?', 'publisher.s note', 'terms (?:and|&) conditions apply', '(?:adresse|kontakt) für (?:rückfragen|\\w*anfragen)', 'rückfragen(?: (?:und|&) kontakt)?', 'wissenschaftliche ansprechpartner\\S*', 'originalpublikation', 'works consulted', 'call for comments', 'author(?:.s)? bio(?:graphy)?', 'written by', 'why (?:you (?:should|can) |should you )?trust (?!your|matters|is |in |and )[^?]{2,30}',
+  '(?:\\w+ )?disclaimers?', '(?:(?:affiliate|advertiser|author|important) )?disclosures?', 'acknowledge?ments?', 'funding (?:statement|information)', 'conflicts? of interests? (?:statement|disclosures?)', 'competing interests', 'author contributions', 'permissions? for use',
+  '(?:cautionary .{1,30})?forward.looking statements?', '(?:press|media|investor) (?:contacts?|[ei]nquiries|relations)', 'contacts?(?: us| information| details)?', 'notes? (?:to|for) editors',
+  'über (?:uns|mich|(?:den|die) autor(?:in|en)?)', 'zu[mr] autor(?:in)?', '(?:presse)?kontakt', 'ansprechpartner(?:in)?', 'in eigener sache', 'haftungsausschluss', 'risikohinweis', '(?:\\w+ )?credits(?: \\w+)?(?=:)',
+  'à propos de l.aut(?:eure?|rice)', '(?:sobre|acerca) (?:de |del )?(?:el |la |o |a )?autora?', '(?:sull|l).aut(?:ore|rice)', 'over de auteur',
 ];
 
 /** The heading of a box, anywhere in a story, in which the publisher or a sponsor praises itself. */
 // prettier-ignore
 export const BOX_HEADINGS = [
-  'why (?:you can trust [^?]{2,30}|(?:you should )?trust (?:us|me))', 'our editorial (?:process|policy|standards)', '(?:advertiser|affiliate|editorial) disclosure', 'what our (?:users|customers|clients) (?:are saying|say)',
-  '.{0,70}[([](?:sponsor(?:ed)?|anzeige|werbung)', '(?:sponsored|anzeige): .{1,60}', '(?:an? (?:\\w+ )?(?:word|message) )?from (?:our|today.s|this week.s) sponsors?', '(?:today|this week).s sponsor', '(?:sponsored|brought to you) by .{2,40}',
+  'why (?:you (?:should|can) |should you )?trust (?!your|matters|is |in |and )[^?]{2,30}', 'our (?:track record|promise|editorial (?:process|policy|standards|independence))', 'how we make money', '(?:advertiser|affiliate|editorial) disclosure',
+  'what our (?:users|customers|clients|students|members) (?:are saying|say)(?: about us)?',
+  '.{0,70}[([](?:sponsor(?:ed)?|anzeige|werbung)', '(?:sponsored|anzeige): .{1,60}', '(?:an? (?:\\w+ )?(?:word|message) )?from (?:our|today.s|this week.s) (?:sponsors?|partners?)', '(?:today|this week).s sponsor', '(?:sponsored|presented|brought to you) by .{2,40}',
 ];
 
 /** The first word of a link that is a button, as opposed to the name of what the text describes. */

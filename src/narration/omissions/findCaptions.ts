@@ -1,70 +1,96 @@
 import { type Block, listImages } from '../../articles/blocks';
-import { countWords } from '../../utils/countWords';
 import { buildComparisonKey } from '../buildComparisonKey';
-import { getItemNumber, isHeading, isItalic, type Paragraph } from './paragraphs';
+import { getItemNumber, isHeading, isInList, isItalic, type Paragraph } from './paragraphs';
 import { readsAsProse } from './readsAsProse';
 
-const MAX_CAPTION_LENGTH = 400;
+const MAX_CAPTION_LENGTH = 300;
 const MAX_UNCREDITED_CAPTION_LENGTH = 120;
-const MIN_UNCREDITED_WORD_COUNT = 3;
+const CREDIT_PATTERN =
+  /©|\b(?:photo|image|pic|picture|screenshot|illustration|credit|foto|grafik|bild|bildrechte|quelle|source)s?:(?!$)|\b(?:getty images|shutterstock|unsplash|pixabay|pexels|istock|wikimedia commons|courtesy of)\b/i;
+/** Says where in the picture someone or something is. */
+const POSITION_PATTERN =
+  /\((?:from )?(?:left|right|above|pictured|v\. ?l\.|links|rechts)[^)]{0,12}\)|^(?:photo|image)s? from \S+$|^(?:above|pictured|(?:from |top |bottom )?left(?: to right)?)[:,]/i;
+/** Markdown has no captions, so an author may use a quote instead. */
+const PICTURE_REFERENCE_PATTERN = /\b(?:this|the above) (?:image|photo|picture|screenshot)\b/i;
+const FIGURE_LABEL_PATTERN = /^(?:fig(?:ure|ura|\.)|abb(?:ildung|\.)|chart|exhibit) ?#?\d+[.:] /i;
+/** Five words or more in sentence case, without punctuation. A heading is often a question. */
+const PLAIN_CAPTION_PATTERN = /^(?!Wh|How)[A-Z][a-z]*(?: [A-Za-z-]+){3,} [a-z-]+$/;
+/** A line under a picture among the first blocks is the standfirst. */
+const HEADER_BLOCK_COUNT = 4;
+/** Chinese and Japanese have no italics, so a caption is a short line without a full stop. */
+const UNSPACED_CAPTION_PATTERN = /^(?=.*[\u3040-\u9fff])[^。！？：]{1,60}$/;
+/** The position in a slideshow, or the credit that a video site adds to its player. */
+const PLAYER_LINE_PATTERN = /^\d\d? ?\/ ?\d\d?$| from .{2,60} on Vimeo\.?$/;
 /** A credit ends its caption. */
 const MAX_CREDIT_LENGTH = 120;
-
-/** "Figure 2: " */
-const FIGURE_LABEL_PATTERN = /^(?:fig(?:ure|ura|\.)|abb(?:ildung|\.)|chart) ?#?\d+[.:] /i;
-/** "(AP Photo/Ada Marsh)" or "Ada Marsh via Getty Images", which need no picture before them. */
+const MAX_CREDITED_CAPTION_LENGTH = MAX_CAPTION_LENGTH + MAX_CREDIT_LENGTH;
+/** As in "(AP Photo/Ada Marsh)", "REUTERS/Ada Marsh" and "Ada Marsh via Getty Images". */
 const AGENCY_CREDIT_PATTERN =
-  /(?:\((?:AP|AFP|Staff|File) [Pp]hoto|REUTERS|THE CANADIAN PRESS|EPA-EFE) ?\/[^.]{3,60}$|(?:\/ ?| via )(?:Getty(?: Images)?|PA Wire|Shutterstock|Alamy|Unsplash)\)?$/;
-/** "Photo:" or "Courtesy of" after punctuation, "via Pixabay", or a copyright sign. */
-const CREDIT_PATTERN =
-  /©|(?:^|[.!?|–—] |[(\n])(?:(?:photo|image|picture|screenshot|illustration|credit|foto|bild|bildrechte|quelle|source)s?:(?!$)|(?:photo |image )?courtesy of)|(?:via |[(/])(?:getty images|shutterstock|unsplash|pixabay|pexels|istock|wikimedia commons)/i;
-/** "(left)" or "Above:" says where in the picture someone or something is. */
-const POSITION_PATTERN =
-  /\((?:from )?(?:left|right|v\. ?l\.|links|rechts)\)|^(?:above|pictured|(?:from )?left to right|from left)[:,]/i;
-/** The position in a slideshow, or the credit that a video site adds to its player. */
-const PLAYER_LINE_PATTERN = /^1 ?\/ ?\d\d?$| from .{2,60} on Vimeo\.?$/;
-/** A quotation, an aside, an exclamation, a question or a lead-in. */
-const AUTHOR_VOICE_PATTERN = /^["“„«(]|[!?:]$/;
+  /(?:\((?:AP|AFP|Staff|File) [Pp]hoto|REUTERS|THE CANADIAN PRESS|EPA(?:-EFE)?) ?\/[^.]{3,60}$|(?:\/ ?| via )(?:Getty(?: Images)?|EPA|PA Wire|Shutterstock|Alamy|Unsplash)\)?$/;
 
 /** Finds the captions that their author wrote as a paragraph under the picture. */
 export function findCaptions(paragraphs: Paragraph[], blocks: Block[]): Paragraph[] {
-  return paragraphs.filter((paragraph) => {
-    const { text } = paragraph.block;
-    if (text.length > MAX_CAPTION_LENGTH) return false;
-    return (
-      FIGURE_LABEL_PATTERN.test(text) ||
-      (!text.endsWith('.') && AGENCY_CREDIT_PATTERN.test(text.slice(-MAX_CREDIT_LENGTH))) ||
-      describesPreviousBlock(paragraph, blocks)
-    );
-  });
+  const captions = paragraphs.filter((paragraph) => isCaption(paragraph, blocks));
+  // A page often has a second copy of a caption for its enlarged picture.
+  const keyByIndex = new Map(captions.map(({ blockIndex, key }) => [blockIndex + 1, key]));
+  return [
+    ...captions,
+    ...paragraphs.filter(({ blockIndex, key }) => keyByIndex.get(blockIndex) === key),
+  ];
 }
 
-function describesPreviousBlock({ block, blockIndex, key }: Paragraph, blocks: Block[]): boolean {
-  const { text, containers } = block;
+function isCaption(paragraph: Paragraph, blocks: Block[]): boolean {
+  const { block, blockIndex } = paragraph;
+  const { text } = block;
+  if (text.length <= MAX_CAPTION_LENGTH && FIGURE_LABEL_PATTERN.test(text)) return true;
+  if (text.length <= MAX_CREDITED_CAPTION_LENGTH && hasAgencyCredit(text)) return true;
   const previous = blocks[blockIndex - 1];
   if (!previous || previous.type === 'text') return false;
-  if (isHeading(block) || containers.length > 0 || getItemNumber(text) !== undefined) return false;
-  if (PLAYER_LINE_PATTERN.test(text)) return true;
+  if (isHeading(block) || isInList(block)) return false;
+  if (getItemNumber(text) !== undefined) return false;
 
   const [image] = listImages([previous]);
-  if (!image) return false;
-  if (key === buildComparisonKey(image.caption.text) || endsWithCredit(text)) return true;
-
-  const introduction = blocks[blockIndex - 2];
-  const isAnswer = introduction?.type === 'text' && introduction.text.endsWith('?');
+  if (!image) {
+    const isLabel = isItalic(block) && /[^.!?:…"”“»]$/.test(text);
+    return previous.type === 'media' && (isLabel || PLAYER_LINE_PATTERN.test(text));
+  }
+  if (paragraph.key === buildComparisonKey(image.caption.text)) return true;
+  if (block.containers.length > 0) {
+    return text.length <= MAX_UNCREDITED_CAPTION_LENGTH && PICTURE_REFERENCE_PATTERN.test(text);
+  }
+  if (text.length > MAX_CAPTION_LENGTH) {
+    const credit = text.slice(-MAX_CREDIT_LENGTH);
+    return text.length <= MAX_CREDITED_CAPTION_LENGTH && hasCredit(credit);
+  }
   return (
-    !isAnswer &&
-    image.caption.text === '' &&
-    text.length <= MAX_UNCREDITED_CAPTION_LENGTH &&
-    countWords(text) >= MIN_UNCREDITED_WORD_COUNT &&
-    !AUTHOR_VOICE_PATTERN.test(text) &&
-    (isItalic(block) || POSITION_PATTERN.test(text))
+    hasCredit(text) ||
+    [POSITION_PATTERN, UNSPACED_CAPTION_PATTERN, PLAYER_LINE_PATTERN].some((pattern) =>
+      pattern.test(text),
+    ) ||
+    (text.length <= MAX_UNCREDITED_CAPTION_LENGTH && hasCaptionForm(paragraph, blocks))
   );
 }
 
-function endsWithCredit(text: string): boolean {
+function hasCredit(text: string): boolean {
   const match = CREDIT_PATTERN.exec(text);
-  if (!match) return false;
-  const names = text.slice(match.index + match[0].length);
-  return names.length <= MAX_CREDIT_LENGTH && !readsAsProse(names);
+  return match !== null && !readsAsProse(text.slice(match.index + match[0].length));
+}
+
+/** Such a credit marks a caption even where the document lacks its picture. */
+function hasAgencyCredit(text: string): boolean {
+  return !text.endsWith('.') && AGENCY_CREDIT_PATTERN.test(text.slice(-MAX_CREDIT_LENGTH));
+}
+
+/** A line in italics, or an unpunctuated one that interrupts prose. */
+function hasCaptionForm({ block, blockIndex }: Paragraph, blocks: Block[]): boolean {
+  const { text } = block;
+  if (isItalic(block)) return !/^["“„«(]|[!?:]$/.test(text);
+  const introduction = blocks[blockIndex - 2];
+  return (
+    blockIndex >= HEADER_BLOCK_COUNT &&
+    blocks[blockIndex + 1]?.type === 'text' &&
+    introduction?.type === 'text' &&
+    /[.:]$/.test(introduction.text) &&
+    PLAIN_CAPTION_PATTERN.test(text)
+  );
 }

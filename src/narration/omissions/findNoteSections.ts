@@ -1,4 +1,5 @@
 import { takeRightWhile, takeWhile } from 'es-toolkit/array';
+import { once } from 'es-toolkit/function';
 import { sumBy } from 'es-toolkit/math';
 import type { Block } from '../../articles/blocks';
 import { isBoxHeading, isNoteHeading } from './matchBoilerplate';
@@ -7,12 +8,10 @@ import { isHeading, isInList, type Paragraph } from './paragraphs';
 /** Of the story's length. */
 const MAX_NOTES_FRACTION = 0.3;
 const MAX_BOX_BLOCK_COUNT = 12;
-/** A press release ends with a paragraph under or after "About Quay Lines". */
+/** A press release ends with a paragraph under or after "About" and the organization's name. */
 const COMPANY_HEADING_PATTERN =
-  /^(?:About|ABOUT|Über|À propos d[eu]|Acerca de|Sobre|Informazioni su) (?:[a-z]{1,3} )?(?!Th(?:is|at|ose) )[a-z]*[A-ZÀ-Þ\d][^\s:]*(?: (?:of|for|für|und|and|de|[A-ZÀ-Þ&][^\s?:]*)){0,6}(?::|$)/;
-/** That paragraph describes an organization, unlike the one under "About the Study". */
-const ORGANIZATION_PATTERN =
-  /compan|organi[sz]a|provider|leader|leading|platform|non-?profit|universit|associa|founded|headquarter|unternehmen|verband|verein|gegründet|entreprise|empresa|azienda/i;
+  /^(?:About|ABOUT|Über|À propos d[eu]|Acerca de|Sobre|Over|Informazioni su) (?:(?:the|d(?:en|ie|as)|[eo]l|la|[oa]) )?(?!Th(?:e|is|at|ose) |To )((?:[A-ZÀ-Þ]|[a-z]+[A-Z\d])[\wÀ-ÿ&-]+)[^\s:]*(?: (?:of|for|für|und|and|de|[A-ZÀ-Þ&][^\s?:]*)){0,6}(?::|$)/;
+const MAX_NAME_OFFSET = 60;
 /** Where a box has no end mark, a paragraph without one of these is the story resuming. */
 const FIRST_PERSON_PATTERN = /\b(?:we|our|us|wir|uns\w*)\b/i;
 
@@ -25,23 +24,32 @@ export function findNoteSections(paragraphs: Paragraph[]): Paragraph[] {
     ({ key }) => (remainingLength += key.length) <= maxLength,
   );
   // Each entry of a roundup can have such a heading.
-  const isRoundup = paragraphs
-    .slice(0, -ending.length)
-    .some(({ block }) => block.tag !== 'p' && COMPANY_HEADING_PATTERN.test(block.text));
+  const isRoundup = once(() =>
+    paragraphs
+      .slice(0, -ending.length)
+      .some(({ block }) => isHeading(block) && COMPANY_HEADING_PATTERN.test(block.text)),
+  );
   // A heading in bold has the tag `p`, which sorts after the others, as the lowest level.
   let sectionTag: string | undefined;
   return ending.filter(({ block }, index) => {
     if (sectionTag && block.tag <= sectionTag && isHeading(block)) sectionTag = undefined;
     const [firstLine = ''] = block.text.split('\n', 1);
-    const introducesCompany =
-      !isRoundup &&
-      COMPANY_HEADING_PATTERN.test(firstLine) &&
-      ORGANIZATION_PATTERN.test(block.text + (ending[index + 1]?.block.text ?? ''));
-    if (!isInList(block) && (introducesCompany || isNoteHeading(firstLine))) {
-      sectionTag ??= block.tag;
-    }
+    const description = block.text.slice(firstLine.length) || (ending[index + 1]?.block.text ?? '');
+    const startsSection =
+      (introducesCompany(firstLine, description) && !isRoundup()) ||
+      ((block.tag !== 'p' || !isInList(block)) && isNoteHeading(firstLine));
+    if (startsSection) sectionTag ??= block.tag;
     return sectionTag !== undefined;
   });
+}
+
+function introducesCompany(line: string, description: string): boolean {
+  const [heading, name] = COMPANY_HEADING_PATTERN.exec(line) ?? [];
+  if (!heading || !name) return false;
+  const isRunIn = heading.length < line.length && /^(?:About|Über)/.test(heading);
+  return (
+    isRunIn || description.slice(0, MAX_NAME_OFFSET).toLowerCase().includes(name.toLowerCase())
+  );
 }
 
 /** Finds the sponsors' messages, the testimonials and the boxes such as "Why you can trust us". */

@@ -1,6 +1,7 @@
 import { ATTRIBUTION_LINES, READ_MORE_LABELS } from '../../articles/feedText/footerPhrases';
 import { SYMBOL_CLASS } from '../buildComparisonKey';
 import {
+  AFFILIATE_DISCLOSURE_PATTERN,
   BOX_HEADINGS,
   CALLS_TO_ACTION,
   CONTROL_LABELS,
@@ -16,31 +17,32 @@ import { readsAsProse } from './readsAsProse';
 
 /** A longer line is prose, whatever it starts with. */
 const MAX_LINE_LENGTH = 300;
-const MAX_LABEL_LENGTH = 80;
+const MAX_HEADING_LENGTH = 80;
+/** A longer line that ends with a full stop is no label, which spares most prose the largest pattern. */
+const MAX_LABEL_SENTENCE_LENGTH = 80;
 const MAX_PREFIX_LENGTH = 50;
 const MAX_NOTICE_LENGTH = 600;
 
 const SYMBOLS = `${SYMBOL_CLASS}{0,12}`;
 
 function compilePhrases(phrases: string[], ending: string): RegExp {
-  // In quotation marks, the same words are dialogue or the story's subject.
-  return new RegExp(`^(?!["“„‘])${SYMBOLS}(?:${phrases.join('|')})${ending}`, 'i');
+  return new RegExp(`^${SYMBOLS}(?:${phrases.join('|')})${ending}`, 'i');
 }
 
 const LINE_PATTERNS = [
   compilePhrases(LABELS, `${SYMBOLS}$`),
   // The issuer of a press release.
   /^SOURCE [A-Z][a-z].{0,60}$/,
-  // Hashtags.
-  /^\s*(?:#[^\s#\d][^\s#]*\s*)+$/,
+  /^\s*(?:#\p{L}[^\s#]*\s*)+$/u,
 ];
 const ATTRIBUTION_PATTERN = compilePhrases(ATTRIBUTION_LINES, `${SYMBOLS}$`);
 const SEPARATOR_PATTERN = /[:：|»>]/;
 const LINE_PREFIX_PATTERN = compilePhrases(LINE_PREFIXES, '\\s?(?:[:：|»]|>>)');
-const SENTENCE_PATTERN = compilePhrases(
-  [...SENTENCE_OPENINGS, `(?:${READ_MORE_LABELS.join('|')})${SYMBOLS}$`],
-  '',
-);
+const SENTENCE_PATTERNS = [
+  compilePhrases(SENTENCE_OPENINGS, ''),
+  compilePhrases(READ_MORE_LABELS, `${SYMBOLS}$`),
+  AFFILIATE_DISCLOSURE_PATTERN,
+];
 const CREDIT_OPENING_PATTERN = compilePhrases(CREDIT_OPENINGS, '');
 const CONTROL_LABEL_PATTERN = compilePhrases(CONTROL_LABELS, `${SYMBOLS}$`);
 const SECTION_HEADING_PATTERN = compilePhrases(SECTION_HEADINGS, `${SYMBOLS}$`);
@@ -52,22 +54,8 @@ const READ_MORE_ENDING_PATTERN = new RegExp(
   `(…|\\.\\.\\.)\\]? ?\\[?(?:${READ_MORE_LABELS.join('|')})\\W*$`,
   'i',
 );
-const SIGNATURES = [
-  // "(dpa/kas)"
-  /\((?!sic|yet|not|lol|yes|no\))(?:[a-z]{2,3}|A[FN]?PA?|Reuters)(?:[/,] ?[A-Za-z]{2,8}){0,5}\)/,
-  // "(Coast Journal, 2022; doi: 10.1/a)" and "(Ada Marsh, 3.5.2024)"
-  /\([^()]{2,80}(?:\bdoi: ?[^\s()]{1,80}|, \d\d?\.\d\d?\.\d{4})\)/,
-  // "AFP" and "am/tq"
-  / (?:AFP|ANI|AP|IANS|PTI|dpa|[a-z]{2,3}(?:\/[a-z]{2,4}){1,3})/,
-];
-const SIGNATURE_PATTERN = new RegExp(
-  `([.!?]["“”»]?) ?(?:${SIGNATURES.map(({ source }) => source).join('|')})$`,
-);
-
-/** With a full stop, even "Close." or "Sources." is a sentence of the author's. */
-function isLabel(text: string): boolean {
-  return text.length <= MAX_LABEL_LENGTH && !text.endsWith('.');
-}
+const SIGNATURE_PATTERN =
+  /([.!?]["“”»]?) ?(?:\((?!sic|yet|not|lol)(?:[a-z]{2,3}|A[FN]?PA?|Reuters)(?:[/,] ?[A-Za-z]{2,8})*\)|\([\w.]{2,40}@[\w.-]{3,40}\)|\([^()]{2,80}\bdoi: ?[^\s()]{1,80}\)|\([^()]{2,80}, \d\d?\.\d\d?\.\d{4}\)| (?:AFP|ANI|AP|IANS|PTI|dpa)|(?<=[a-z]{4}\.["”]?) [A-Z]{2,3}|(?<=(?:[a-z]{4}|\))\.["”“]?) [a-z]{2,3}(?:\/[a-z]{2,4}){0,3})$/;
 
 function isCredit(text: string): boolean {
   const opening = CREDIT_OPENING_PATTERN.exec(text)?.[0];
@@ -76,7 +64,7 @@ function isCredit(text: string): boolean {
 
 export function isBoilerplateLine(line: string): boolean {
   if (line.length > MAX_LINE_LENGTH) return false;
-  const isSentence = line.length > MAX_LABEL_LENGTH && line.endsWith('.');
+  const isSentence = line.length > MAX_LABEL_SENTENCE_LENGTH && line.endsWith('.');
   return (
     (!isSentence && LINE_PATTERNS.some((pattern) => pattern.test(line))) ||
     ATTRIBUTION_PATTERN.test(line) ||
@@ -86,7 +74,7 @@ export function isBoilerplateLine(line: string): boolean {
 }
 
 export function isControlLabel(text: string): boolean {
-  return isLabel(text) && !/[?:]$/.test(text) && CONTROL_LABEL_PATTERN.test(text);
+  return text.length <= MAX_HEADING_LENGTH && CONTROL_LABEL_PATTERN.test(text);
 }
 
 export function isNotice(text: string): boolean {
@@ -94,15 +82,15 @@ export function isNotice(text: string): boolean {
 }
 
 export function isBoilerplateHeading(text: string): boolean {
-  return isLabel(text) && SECTION_HEADING_PATTERN.test(text);
+  return text.length <= MAX_HEADING_LENGTH && SECTION_HEADING_PATTERN.test(text);
 }
 
 export function isNoteHeading(text: string): boolean {
-  return isLabel(text) && NOTE_HEADING_PATTERN.test(text);
+  return text.length <= MAX_HEADING_LENGTH && NOTE_HEADING_PATTERN.test(text);
 }
 
 export function isBoxHeading(text: string): boolean {
-  return isLabel(text) && BOX_HEADING_PATTERN.test(text);
+  return text.length <= MAX_HEADING_LENGTH && BOX_HEADING_PATTERN.test(text);
 }
 
 export function isReadMoreLabel(text: string): boolean {
@@ -120,6 +108,6 @@ export function removeSignature(line: string): string {
 
 /** Returns what remains of `sentence`, which may be nothing. */
 export function removeBoilerplate(sentence: string): string {
-  if (isCredit(sentence) || SENTENCE_PATTERN.test(sentence)) return '';
+  if (isCredit(sentence) || SENTENCE_PATTERNS.some((pattern) => pattern.test(sentence))) return '';
   return sentence.replace(READ_MORE_ENDING_PATTERN, '$1');
 }

@@ -10,10 +10,10 @@ export interface Lexicon<Phrases = string[]> {
   notices: Phrases;
   /** Says how to operate the page, how it was made or how it earns, wherever in a story it stands. */
   pageNotes: Phrases;
+  /** Describes an organization, as the last paragraph of its press releases does. */
+  profiles: Phrases;
   /** Sends the reader to another text. */
   pointers: Phrases;
-  /** What a pointer promises without giving it. */
-  details: Phrases;
   /** A verb in the imperative that starts a call to action, but also a step of a guide. */
   requests: Phrases;
   /** The publisher describes what it does for its customers. */
@@ -32,10 +32,16 @@ export interface Lexicon<Phrases = string[]> {
   continuations: Phrases;
   /** The start of a sentence of the story that makes no sense without the one before. */
   dependents: Phrases;
-  /** Marks reported speech, a public service or a claim of the author's, which is always spoken. */
+  /** Starts the clause in which the author returns from a pointer to the story. */
+  contrasts: Phrases;
+  /** Refers to the page that the text is on. */
+  pageReferences: Phrases;
+  /** Marks reported speech or a public service, which is the story's whatever else it has. */
   exemptions: Phrases;
-  /** Part of the heading or the question that opens a promotion. */
+  /** Part of the heading of a promotional section. */
   headings: Phrases;
+  /** Part of the heading of the story's last section. */
+  conclusions: Phrases;
   /** Part of a heading that follows the end of the story proper. */
   appendices: Phrases;
   /** What follows the author's name in a biography. */

@@ -1,60 +1,38 @@
-import { uniq } from 'es-toolkit/array';
-import { buildComparisonKey } from '../../buildComparisonKey';
-import { getItemNumber, isHeading, type SpokenParagraph } from '../paragraphs';
+import type { Block } from '../../../articles/blocks';
+import { getPatterns } from '../lexicons/getPatterns';
+import { isHeading, type SpokenParagraph } from '../paragraphs';
+import { buildNameMatcher } from './buildNameMatcher';
+import { isEntryHeading } from './findPromotionalSections';
+import type { Publisher } from './signals';
 
 export interface Story {
   title: string;
   language: string;
   /** That of the publisher's site. */
   host: string;
+  blocks: Block[];
 }
 
-interface Publisher {
-  hasName: (text: string) => boolean;
-  /** Whether the story is about the publisher, or ranks it among others. */
-  isSubject: boolean;
-}
+/** Fewer mentions of the publisher are incidental, however short the story is. */
+const MIN_MENTION_COUNT = 4;
+/** Of the paragraphs, those that name the publisher. */
+const MIN_SUBJECT_FRACTION = 0.5;
+const MAX_INCIDENTAL_FRACTION = 0.2;
 
-/** As in ".com", ".co.uk" and ".github.io". */
-const PUBLIC_SUFFIX_PATTERN =
-  /(?:\.(?:com?|org|net|gov|edu|ac|github|substack|wordpress|blogspot|medium))?\.[a-z]+$/;
-/** What a company adds to its name when the plain domain is taken. */
-const DOMAIN_AFFIX_PATTERN =
-  /^(?:the|get|try|use|join)(?=.{4})|(?<=.{4})(?:hq|app|inc|group|blog|labs|agency|online)$/g;
-const MIN_NAME_LENGTH = 3;
-/** The paragraphs that name the subject of a story are at least this many, and this part of all. */
-const MIN_SUBJECT_COUNT = 4;
-const MIN_SUBJECT_FRACTION = 0.3;
-
-/** Derives the publisher's name from `host`, as "Harbor Boats" from "harborboats.example". */
+/** `mentions` are the `paragraphs` that name the publisher. */
 export function describePublisher(
   paragraphs: SpokenParagraph[],
-  { title, host }: Story,
-): Publisher {
-  const label = buildComparisonKey(host.replace(PUBLIC_SUFFIX_PATTERN, '').split('.').at(-1) ?? '');
-  const keys = uniq([label, label.replace(DOMAIN_AFFIX_PATTERN, '')]).filter(
-    (key) => key.length >= MIN_NAME_LENGTH && !isCommonWord(key, paragraphs),
-  );
-  if (keys.length === 0) return { hasName: () => false, isSubject: false };
-
-  const pattern = new RegExp(`\\b(?:${keys.map(buildNameSource).join('|')})\\b`);
-  const mentions = paragraphs.filter(({ block }) => pattern.test(block.text));
-  const isSubject =
-    pattern.test(title) ||
-    mentions.length >= Math.max(MIN_SUBJECT_COUNT, paragraphs.length * MIN_SUBJECT_FRACTION) ||
-    mentions.some(({ block }) => isHeading(block) && getItemNumber(block.text) !== undefined);
-  return { hasName: (text) => pattern.test(text), isSubject };
-}
-
-/** A site such as "ferries.example" is named after what its stories are about. */
-function isCommonWord(key: string, paragraphs: SpokenParagraph[]): boolean {
-  const word = ` ${key} `;
-  return paragraphs.some(({ block }) => block.text.includes(word));
-}
-
-/** A name starts with a capital, and has the spaces and punctuation that its `key` lacks. */
-function buildNameSource(key: string): string {
-  return [...key]
-    .map((letter, index) => `[${letter.toUpperCase()}${index > 0 ? letter : ''}]`)
-    .join("[ .&+’'-]{0,3}");
+  { title, language, host }: Story,
+): { publisher: Publisher; mentions: Set<SpokenParagraph> } {
+  const hasName = buildNameMatcher(host, paragraphs.map(({ block }) => block.text).join('\n'));
+  const mentions = paragraphs.filter(({ block }) => hasName(block.text));
+  const mentionFraction =
+    mentions.length >= MIN_MENTION_COUNT ? mentions.length / paragraphs.length : 0;
+  const isSubject = hasName(title) || mentionFraction > MIN_SUBJECT_FRACTION;
+  const isEntry = mentions.some(({ block }) => isHeading(block) && isEntryHeading(block.text));
+  const isIncidental = !isSubject && !isEntry && mentionFraction <= MAX_INCIDENTAL_FRACTION;
+  return {
+    publisher: { host, hasName, isSubject, isIncidental, patterns: getPatterns(language) },
+    mentions: new Set(mentions),
+  };
 }

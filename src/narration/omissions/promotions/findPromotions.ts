@@ -1,88 +1,117 @@
-import { isInList } from '../paragraphs';
-import { type Candidate, hasPhrase, isQuestion, measureLength, type Sentences } from './candidate';
-import { isExempt, isPromotion, isSelfPraise } from './isPromotion';
+import { isHeading, isInList, LEAD_IN_PATTERN } from '../paragraphs';
+import {
+  findPromotionalLists,
+  findRemainder,
+  isTeaser,
+  MAX_REMAINDER_LENGTH,
+} from './findRemainders';
+import { isProfile, isPromotion, isSelfPraise } from './isPromotion';
+import {
+  type Candidate,
+  consistsOfLinks,
+  hasPhrase,
+  isBanner,
+  isClosing,
+  isOutsideBody,
+  isQuestion,
+  isSetApart,
+  type Sentences,
+} from './signals';
 
-/** A longer paragraph is judged sentence by sentence. */
-const MAX_NOTE_LENGTH = 300;
-const MIN_PROMOTION_FRACTION = 0.5;
-
-/** Finds the promotions of one paragraph, with the sentences that make no sense without them. */
-export function findPromotions(sentences: Sentences): Candidate[] {
-  if (isAdvertisement(sentences)) return sentences;
-  const promotions = new Set(sentences.filter(isPromotion));
-  if (promotions.size === 0) return [];
-  if (isPromotionalNote(sentences, promotions)) return sentences;
-
-  const pairs = sentences.flatMap((next, index) => {
-    const previous = sentences[index - 1];
+/** Finds the promotions, with the sentences that would make no sense without them. */
+export function findPromotions(paragraphs: Sentences[]): Set<Candidate> {
+  const candidates = paragraphs.flat();
+  const promotions = new Set([
+    ...candidates.filter(isPromotion),
+    ...paragraphs.filter(isTeaser).flat(),
+    ...paragraphs.filter(([first]) => isProfile(first) && isPromotion(first)).flat(),
+  ]);
+  if (promotions.size === 0) return promotions;
+  const pairs = candidates.flatMap((next, index) => {
+    const previous = candidates[index - 1];
     return previous ? { previous, next } : [];
   });
+
+  // Each promotion is evidence against its neighbours, so the set grows forwards and then backwards.
   for (const { previous, next } of pairs) {
-    if (promotions.has(previous) && continuesPromotion(next, previous)) promotions.add(next);
+    if (!promotions.has(previous)) continue;
+    if (isContinuation(previous, next) || isPromotionByContext(next, previous)) {
+      promotions.add(next);
+    }
   }
-  for (const { previous, next } of pairs.reverse()) {
-    if (promotions.has(next)) {
-      if (introducesPromotion(previous)) promotions.add(previous);
-    } else if (promotions.has(previous) && dependsOn(next, previous)) {
+  const reversedPairs = [...pairs].reverse();
+  for (const { previous, next } of reversedPairs) {
+    if (!promotions.has(next)) continue;
+    if (isLeadingQuestion(previous, next) || isPromotionByContext(previous, next)) {
+      promotions.add(previous);
+    }
+  }
+  for (const sentences of paragraphs) {
+    for (const candidate of findRemainder(sentences, promotions)) promotions.add(candidate);
+  }
+  for (const candidate of findPromotionalLists(paragraphs, promotions)) promotions.add(candidate);
+
+  for (const { previous, next } of reversedPairs) {
+    if (promotions.has(previous) && !promotions.has(next) && isNeededBy(previous, next)) {
       promotions.delete(previous);
     }
   }
-  return [...promotions];
+  return promotions;
 }
 
-/** "Want to sail for less? Our guide has every route." Neither sentence has all the evidence. */
-function isAdvertisement(sentences: Sentences): boolean {
-  const [first] = sentences;
+function isPromotionByContext(candidate: Candidate, promotion: Candidate): boolean {
   return (
-    isQuestion(first) &&
-    first.position !== 'opening' &&
-    first.block.text.length <= MAX_NOTE_LENGTH &&
-    !isInList(first.block) &&
-    hasPhrase(first, 'headings') &&
-    sentences.some(
-      (other) =>
-        other.namesPublisher ||
-        (other.linksToPublisher && (hasPhrase(other, 'products') || hasPhrase(other, 'pointers'))),
-    )
+    (candidate.block === promotion.block ||
+      isClosing(candidate) ||
+      (isSetApart(candidate) && isSetApart(promotion))) &&
+    !isHeading(candidate.block) &&
+    isPromotion({ ...candidate, bordersPromotion: true })
   );
 }
 
-/** Whether a short paragraph in italics or brackets is mostly `promotions`, as a disclosure is. */
-function isPromotionalNote(sentences: Sentences, promotions: Set<Candidate>): boolean {
-  const length = measureLength(sentences);
-  // A pointer is often appended to the author's own tip.
-  const notices = [...promotions].filter((other) => !hasPhrase(other, 'pointers'));
+function isContinuation(promotion: Candidate, next: Candidate): boolean {
+  if (next.block !== promotion.block) return false;
+  if (isBanner(next) || (isSelfPraise(promotion) && hasPhrase('publisher')(next))) return true;
+  const sharesLink = next.links.some((link) => promotion.links.includes(link));
+  if ((sharesLink && consistsOfLinks(next)) || hasPhrase('continuations')(next)) return true;
+  if ((isOutsideBody(next) || isSetApart(next)) && hasPhrase('notices')(promotion)) return true;
+  // A request that an earlier step has removed cannot be restored for the sentence that needs it.
+  const isStranded = promotion.sentence.text === '' && hasPhrase('dependents')(next);
   return (
-    sentences[0].isSetApart &&
-    length <= MAX_NOTE_LENGTH &&
-    measureLength(notices) >= length * MIN_PROMOTION_FRACTION &&
-    !sentences.some(isExempt)
-  );
-}
-
-function continuesPromotion(candidate: Candidate, promotion: Candidate): boolean {
-  if (isExempt(candidate)) return false;
-  if (hasPhrase(candidate, 'continuations')) return true;
-  if (isSelfPraise(promotion) && hasPhrase(candidate, 'products')) return true;
-  // After a pointer, the author resumes the story.
-  if (candidate.position !== 'closing' || hasPhrase(promotion, 'pointers')) return false;
-  return (
-    candidate.namesPublisher ||
-    hasPhrase(candidate, 'reader') ||
-    (hasPhrase(candidate, 'publisher') && !hasPhrase(promotion, 'notices'))
+    (isStranded || (isClosing(next) && !hasPhrase('pointers')(promotion))) &&
+    (hasPhrase('reader')(next) || hasPhrase('publisher')(next))
   );
 }
 
 /** "Need a plumber?" is asked only for the promotion to answer it. */
-function introducesPromotion(candidate: Candidate): boolean {
-  if (isInList(candidate.block) || isExempt(candidate)) return false;
-  return isQuestion(candidate) || (candidate.position === 'closing' && isSelfPraise(candidate));
+function isLeadingQuestion(question: Candidate, promotion: Candidate): boolean {
+  const { block, sentence } = question;
+  if (!isQuestion(question)) return false;
+  const isOwnParagraph = sentence.startOffset === 0 && block.tag === 'p' && !isInList(block);
+  return (
+    block === promotion.block ||
+    (isOwnParagraph && isClosing(question) && hasPhrase('reader')(question))
+  );
 }
 
-/** Whether `candidate`, which is spoken, needs the `promotion` before it. */
-function dependsOn(candidate: Candidate, promotion: Candidate): boolean {
-  if (hasPhrase(promotion, 'notices') || hasPhrase(promotion, 'pageNotes')) return false;
-  if (promotion.position !== 'closing' && isSelfPraise(promotion)) return true;
-  const statesTopic = promotion.sentence.startOffset === 0 && !hasPhrase(promotion, 'appeals');
-  return statesTopic || hasPhrase(candidate, 'dependents');
+/** Spoken text needs its heading, its lead-in, its paragraph's topic and what it refers to. */
+function isNeededBy(promotion: Candidate, next: Candidate): boolean {
+  const { text, block, sentence } = promotion;
+  if (next.block === block) {
+    if (hasPhrase('appeals')(promotion) && !hasPhrase('continuations')(promotion)) return false;
+    const isTopic =
+      sentence.startOffset === 0 &&
+      block.text.length - sentence.endOffset > MAX_REMAINDER_LENGTH &&
+      !hasPhrase('notices')(promotion) &&
+      !hasPhrase('pageNotes')(promotion);
+    return (
+      isTopic ||
+      (isQuestion(promotion) && !isPromotion(promotion)) ||
+      hasPhrase('dependents')(next) ||
+      hasPhrase('continuations')(next) ||
+      (!isClosing(promotion) && (isSelfPraise(promotion) || hasPhrase('continuations')(promotion)))
+    );
+  }
+  if (next.sentence.blockIndex !== sentence.blockIndex + 1 || isBanner(promotion)) return false;
+  return next.block.tag === 'p' && (block.tag !== 'p' || LEAD_IN_PATTERN.test(text));
 }

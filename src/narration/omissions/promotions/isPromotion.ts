@@ -1,155 +1,229 @@
-import { sumBy } from 'es-toolkit/math';
-import { isCallToAction } from '../matchBoilerplate';
-import { getQuoteId, isInList } from '../paragraphs';
-import { type Candidate, hasPhrase } from './candidate';
+import { getQuoteId } from '../paragraphs';
+import { isReferral } from './isReferral';
+import {
+  bordersPromotion,
+  type Candidate,
+  comparesEntries,
+  consistsOfLinks,
+  endsParagraph,
+  hasContactDetails,
+  hasDeicticLink,
+  hasLink,
+  hasPhrase,
+  hasPublisherAddress,
+  isBanner,
+  isBrief,
+  isBriefParagraph,
+  isButton,
+  isClosing,
+  isDigression,
+  isIncidental,
+  isOutsideBody,
+  isOutsideList,
+  isSetApart,
+  linksToOffer,
+  linksToProfiles,
+  linksToPublisher,
+  namesPublisher,
+  opensWithName,
+  requireAll,
+  requireAny,
+  requireTwo,
+  type Signal,
+  startsParagraph,
+} from './signals';
 
-/** A longer sentence of each kind makes a claim of its own. */
-const MAX_PROMOTION_LENGTH = 300;
-const MAX_POINTER_LENGTH = 200;
-const MAX_BUTTON_LENGTH = 70;
-const MIN_LINK_FRACTION = 0.7;
-/** The bound keeps the time linear. */
-const MAX_QUOTATION_LENGTH = 1000;
+/** A longer text is several sentences that were not split. */
+const MAX_SENTENCE_LENGTH = 360;
 
-/** A link such as "here" or "this post" leaves the listener with nothing. */
-const DEICTIC_LINK_PATTERN =
-  /\b(?:here|this (?:link|page|(?:blog )?post|article|guide)|diesem link|hier|ici|aqu[ií]|qui)\W{0,3}$/i;
-/** A quotation mark at the start of a word, with none after it. */
-const OPEN_QUOTATION_PATTERN = /(?:^|[\s(])(?:["“„«]|»(?! ))[^"“”„«»]*$/;
-/** Dialogue in single quotation marks or after a dash. */
-const DIALOGUE_PATTERN = /^[‘'—]/;
+const addressesReader = hasPhrase('reader');
+const speaksAsPublisher = hasPhrase('publisher');
+const namesProduct = hasPhrase('products');
+const refersToPage = requireAll(isBrief, hasPhrase('pageReferences'));
+const hasIncentive = hasPhrase('incentives');
 
-/** Whether the sentence serves the publisher and not the story. */
-export function isPromotion(candidate: Candidate): boolean {
-  if (candidate.text.length > MAX_PROMOTION_LENGTH) return false;
-  const hasEvidence =
-    isNotice(candidate) ||
-    (isProminent(candidate) &&
-      (hasPhrase(candidate, 'appeals') ||
-        isLinkOnly(candidate) ||
-        isPointer(candidate) ||
-        isOffer(candidate) ||
-        isPitch(candidate)));
-  return hasEvidence && !isExempt(candidate);
-}
+/** "Tell us what you think in the comments." */
+const isAppeal = requireAll(
+  requireAny(
+    isOutsideBody,
+    bordersPromotion,
+    isButton,
+    addressesReader,
+    speaksAsPublisher,
+    isSetApart,
+    refersToPage,
+    requireAll(hasLink, requireAny(isBrief, hasPhrase('pointers'), hasPhrase('requests'))),
+  ),
+  hasPhrase('appeals'),
+);
 
-/** Whether the sentence is the story's whatever else it has, as a quotation or a helpline is. */
-export function isExempt(candidate: Candidate): boolean {
-  const { block, sentence, linksToPublisher } = candidate;
-  const precedingText = block.text.slice(0, sentence.startOffset + 1).slice(-MAX_QUOTATION_LENGTH);
-  return (
-    // Publishers also use a `blockquote` as a box around a link to their own pages.
-    (getQuoteId(block) !== undefined && !linksToPublisher) ||
-    DIALOGUE_PATTERN.test(block.text) ||
-    OPEN_QUOTATION_PATTERN.test(precedingText) ||
-    hasPhrase(candidate, 'exemptions')
-  );
-}
+/** "Ada Marsh contributed to this report." */
+const isNotice = requireAll(
+  requireAny(isOutsideBody, bordersPromotion, isSetApart),
+  requireAny(hasPhrase('notices'), linksToProfiles, hasPublisherAddress),
+);
 
-/** "We help you to find a mooring", or "Harbor Boats offers moorings". */
-export function isSelfPraise(candidate: Candidate): boolean {
-  if (candidate.isPublisherSubject) return false;
-  return (
-    (candidate.namesPublisher && hasPhrase(candidate, 'benefits')) ||
-    (hasPhrase(candidate, 'publisher') && hasPhrase(candidate, 'pitches'))
-  );
-}
+/** "Our boats are serviced every week.", in italics after the story. */
+const isPostscript = requireAll(
+  isClosing,
+  isSetApart,
+  requireAny(requireAll(speaksAsPublisher, namesProduct), requireAll(isDigression, namesPublisher)),
+);
 
-/** Any other sentence is prose, which spares most of a story the large patterns. */
-function isProminent(candidate: Candidate): boolean {
-  const { position, links, namesPublisher, isSetApart, block } = candidate;
-  if (position !== 'body' || links.length > 0 || namesPublisher || isSetApart) return true;
-  return (
-    endsParagraph(candidate) &&
-    !isInList(block) &&
-    (isButton(candidate) || hasPhrase(candidate, 'publisher'))
-  );
-}
-
-/** "Ada Marsh contributed to this report", or "Scroll down for the recipe". */
-function isNotice(candidate: Candidate): boolean {
-  const { position, isSetApart, sentence } = candidate;
-  const isAtParagraphEdge = sentence.startOffset === 0 || endsParagraph(candidate);
-  return (
-    (position === 'closing' && candidate.hasPublisherAddress) ||
-    ((position !== 'body' || isSetApart) && hasPhrase(candidate, 'notices')) ||
-    (isAtParagraphEdge && hasPhrase(candidate, 'pageNotes'))
-  );
-}
-
-/** "Get it at Quay Stores" or "(Review)" as a link. */
-function isLinkOnly(candidate: Candidate): boolean {
-  const { links, block, sentence } = candidate;
-  if (!links[0]) return false;
-  // As a heading or a list item, a link that starts with a verb is the title of a book or a course.
-  const isTitle = block.tag !== 'p' || (isInList(block) && sentence.startOffset === 0);
-  if (isTitle || !consistsOfLinks(candidate)) return false;
-  const { title } = links[0];
-  return /^\([^.]+$/.test(sentence.text) || (/^[A-Z]/.test(title) && isCallToAction(title));
-}
-
-/** "For more on knots, see our guide." A pointer with less evidence is a recommendation. */
-function isPointer(candidate: Candidate): boolean {
-  const { text, links, position, linksToPublisher, isSetApart } = candidate;
-  if (text.length > MAX_POINTER_LENGTH || !hasPhrase(candidate, 'pointers')) return false;
-  const namesProduct = hasPhrase(candidate, 'products');
-  const promisesDetails = hasPhrase(candidate, 'details');
-  if (links.length === 0) return namesProduct && (promisesDetails || position === 'closing');
-  return (
-    namesProduct ||
-    promisesDetails ||
-    isSetApart ||
-    hasDeicticLink(candidate) ||
-    (linksToPublisher && (text.length <= MAX_BUTTON_LENGTH || consistsOfLinks(candidate)))
-  );
-}
-
-/** "Book a free demo today." A request that does not serve the publisher is the author's advice. */
-function isOffer(candidate: Candidate): boolean {
-  const { block, links, position, linksToPublisher, namesPublisher, isSetApart } = candidate;
-  if (isInList(block) || !hasPhrase(candidate, 'requests')) return false;
-  const hasTarget = links.length > 0 || isButton(candidate) || hasPhrase(candidate, 'publisher');
-  const subjects = [
+/** "Book a trip today." A request that does not serve the publisher is the author's advice. */
+const isCallToAction = requireAll(
+  isOutsideList,
+  requireAny(hasLink, isOutsideBody, isButton, bordersPromotion, speaksAsPublisher, namesPublisher),
+  requireAny(
+    hasPhrase('requests'),
+    requireAll(linksToOffer, requireAny(speaksAsPublisher, namesPublisher)),
+  ),
+  requireAny(
+    linksToPublisher,
     namesPublisher,
-    hasDeicticLink(candidate),
-    hasPhrase(candidate, 'products'),
-    hasTarget && hasPhrase(candidate, 'incentives'),
-  ].filter(Boolean);
-  const isDisplayed =
-    linksToPublisher ||
-    position === 'closing' ||
-    isSetApart ||
-    isButton(candidate) ||
-    links.some(({ title }) => isCallToAction(title));
-  return subjects.length >= (isDisplayed ? 1 : 2);
-}
+    namesProduct,
+    hasDeicticLink,
+    requireAll(hasIncentive, requireAny(hasLink, speaksAsPublisher, isButton, bordersPromotion)),
+  ),
+  requireTwo(
+    requireAny(linksToPublisher, requireAll(hasLink, requireAny(namesProduct, hasIncentive))),
+    hasDeicticLink,
+    namesPublisher,
+    namesProduct,
+    hasIncentive,
+    consistsOfLinks,
+    isSetApart,
+    hasContactDetails,
+    isClosing,
+    isButton,
+    bordersPromotion,
+  ),
+);
 
-/** Unless a story ends by selling, what its publisher says of itself is mostly background. */
-function isPitch(candidate: Candidate): boolean {
-  const { block, position, namesPublisher, precedesPitch } = candidate;
-  if (isInList(block)) return false;
-  const addressesReader = hasPhrase(candidate, 'reader');
-  const hasContext =
-    position === 'closing' || precedesPitch
-      ? addressesReader || (namesPublisher && hasPhrase(candidate, 'publisher'))
-      : addressesReader && namesPublisher && position === 'body' && endsParagraph(candidate);
-  return hasContext && isSelfPraise(candidate);
-}
+/** "Scroll down for the recipe." */
+const isPageNote = requireAll(
+  requireAny(startsParagraph, endsParagraph, bordersPromotion),
+  hasPhrase('pageNotes'),
+);
 
-function hasDeicticLink({ links }: Candidate): boolean {
-  return links.some(({ title }) => DEICTIC_LINK_PATTERN.test(title));
-}
+/** "Harbor Boats is a leading supplier of dinghies.", after the story. */
+export const isProfile = requireAll(
+  isClosing,
+  startsParagraph,
+  isOutsideList,
+  namesPublisher,
+  opensWithName,
+  (candidate) => !isBrief(candidate) || !endsParagraph(candidate),
+  hasPhrase('profiles'),
+);
 
-function consistsOfLinks({ links, sentence }: Candidate): boolean {
-  const linkLength = sumBy(links, ({ title }) => title.length);
-  return linkLength >= (sentence.endOffset - sentence.startOffset) * MIN_LINK_FRACTION;
-}
+/** "Get afloat with Harbor Boats, and see the plans that suit you!", as a heading. */
+const isBrandBanner = requireAll(
+  isBanner,
+  namesPublisher,
+  isDigression,
+  ({ position }) => position !== 'opening',
+);
 
-function endsParagraph({ sentence, block }: Candidate): boolean {
-  return sentence.endOffset >= block.text.length;
-}
+const isFirstPersonPraise = requireAll(speaksAsPublisher, hasPhrase('pitches'));
+const isThirdPersonPraise = requireAll(
+  isDigression,
+  namesPublisher,
+  hasPhrase('benefits'),
+  (candidate) => !comparesEntries(candidate),
+);
+export const isSelfPraise = requireAny(isFirstPersonPraise, isThirdPersonPraise);
 
-/** A `button` element leaves a short paragraph with no final punctuation. */
-function isButton({ block: { tag, text } }: Candidate): boolean {
-  return tag === 'p' && text.length <= MAX_BUTTON_LENGTH && /[\w→»›>]$/.test(text);
+/** "At Harbor Boats, we help you to find a mooring." */
+const isPitch = requireAll(
+  isOutsideList,
+  isSelfPraise,
+  requireAny(
+    requireAll(namesPublisher, requireAny(hasPhrase('pitches'), isBanner)),
+    requireAll(isClosing, requireAny(opensWithName, requireAll(namesPublisher, speaksAsPublisher))),
+    requireAll(
+      endsParagraph,
+      isIncidental,
+      addressesReader,
+      requireAny(namesPublisher, namesProduct),
+    ),
+    requireTwo(
+      requireAny(addressesReader, linksToPublisher),
+      isClosing,
+      isSetApart,
+      bordersPromotion,
+    ),
+  ),
+);
+
+/** A sentence about the publisher between a closing promotion and the story belongs to the former. */
+const extendsPromotion = requireAll(
+  bordersPromotion,
+  isClosing,
+  isOutsideList,
+  requireAny(
+    requireAll(
+      isDigression,
+      namesPublisher,
+      requireAny(addressesReader, speaksAsPublisher, linksToPublisher),
+    ),
+    requireAll(speaksAsPublisher, namesProduct),
+  ),
+);
+
+const isQuoted: Signal = ({ sentence, block }) => {
+  const markCount = block.text.slice(0, sentence.startOffset + 1).match(/["“”„«»]/g)?.length ?? 0;
+  return markCount % 2 === 1;
+};
+
+/** Publishers also use a `blockquote` as a box around a link to their own pages. */
+const isInQuotation: Signal = (candidate) =>
+  getQuoteId(candidate.block) !== undefined &&
+  !linksToPublisher(candidate) &&
+  !hasPublisherAddress(candidate);
+
+const hasEvidence = requireAny(
+  isAppeal,
+  isNotice,
+  isReferral,
+  isBrandBanner,
+  isProfile,
+  isPostscript,
+  isCallToAction,
+  isPitch,
+  extendsPromotion,
+);
+
+/** "Our review has the details, but in short it is fast." */
+const hasOwnClaim: Signal = (candidate) =>
+  hasLink(candidate) && !isClosing(candidate) && hasPhrase('contrasts')(candidate);
+
+const isExempt = requireAny(isQuoted, isInQuotation, hasOwnClaim, hasPhrase('exemptions'));
+
+/** Within the story, a promotion has a link or the publisher's name, or is at a paragraph's edge. */
+const isExposed = requireAny(
+  isOutsideBody,
+  hasLink,
+  bordersPromotion,
+  namesPublisher,
+  isSetApart,
+  requireAll(
+    requireAny(endsParagraph, startsParagraph),
+    isOutsideList,
+    requireAny(
+      isButton,
+      speaksAsPublisher,
+      requireAll(isBriefParagraph, addressesReader),
+      refersToPage,
+    ),
+  ),
+);
+
+/** Whether the sentence serves the publisher and not the story. Cheap signals are tested first. */
+export function isPromotion(candidate: Candidate): boolean {
+  return (
+    candidate.text.length <= MAX_SENTENCE_LENGTH &&
+    ((isExposed(candidate) && hasEvidence(candidate)) || isPageNote(candidate)) &&
+    !isExempt(candidate)
+  );
 }

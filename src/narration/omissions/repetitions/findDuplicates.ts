@@ -1,56 +1,80 @@
-import { sumBy } from 'es-toolkit/math';
-import { isHeading, isInList, LEAD_IN_PATTERN, listRuns, type Paragraph } from '../paragraphs';
+import { uniqBy } from 'es-toolkit/array';
+import type { TextBlock } from '../../../articles/blocks';
+import {
+  findIntroducedIndexes,
+  isHeading,
+  isInList,
+  listRuns,
+  type Paragraph,
+} from '../paragraphs';
 
-/** A shorter text, such as a refrain or a reply in a dialogue, is repeated on purpose. */
-const MIN_COPY_KEY_LENGTH = 60;
+/** A shorter text, such as a refrain or a label in a series, is repeated on purpose. */
+const MIN_REPEATED_KEY_LENGTH = 60;
 /** A shorter run, such as the features that two products share, is a copy only next to its original. */
 const MIN_SECTION_KEY_LENGTH = 800;
-/** Each entry of a series has its fact after a label, or its question. */
-const TEMPLATE_FIELD_PATTERN = /^[^.:]{3,30}: |\?$/;
+/** A subtitle can stand between a heading and its copy. */
+const MAX_HEADING_DISTANCE = 2;
 
-/** Finds the later copies of a paragraph or a section, which a page can have for each screen size. */
+/** Each item of a series has its question, or its fact after a label. */
+function isTemplateField({ text, spans }: TextBlock): boolean {
+  return spans.every(({ href }) => href === null) && /^[^.:]{3,30}: |\?$/.test(text);
+}
+
+/** Finds the paragraphs that repeat an earlier one, except after a colon or a repeated label. */
 export function findDuplicates(paragraphs: Paragraph[]): Paragraph[] {
-  const firstIndexByKey = new Map<string, number>();
-  const entries = paragraphs.map((paragraph, index) => {
-    const firstIndex = firstIndexByKey.get(paragraph.key) ?? index;
-    firstIndexByKey.set(paragraph.key, firstIndex);
-    return { paragraph, previous: paragraphs[index - 1], distance: index - firstIndex };
+  const earlierKeys = new Set<string>();
+  const introducedIndexes = findIntroducedIndexes(paragraphs);
+  let followsRepeatedLabel = false;
+  return paragraphs.filter(({ block, blockIndex, key }, index) => {
+    const isRepeated = earlierKeys.has(key);
+    const isIntroduced =
+      followsRepeatedLabel ||
+      introducedIndexes.has(blockIndex) ||
+      (isRepeated && isTemplateField(block));
+    const isLongRepetition = isRepeated && key.length >= MIN_REPEATED_KEY_LENGTH && !isIntroduced;
+    followsRepeatedLabel = isRepeated && !isLongRepetition;
+    // Two quantities or scores in a row can be equal.
+    const isImmediateRepetition = key === paragraphs[index - 1]?.key && !/^\d/.test(key);
+    const isEchoedHeading =
+      isHeading(block) &&
+      /[.?!]$/.test(block.text) &&
+      paragraphs[index + 1]?.block.text.startsWith(`${block.text} `);
+    earlierKeys.add(key);
+    return !isInList(block) && (isLongRepetition || isImmediateRepetition || isEchoedHeading);
   });
-  return listRuns(entries, ({ distance }) => distance > 0).flatMap((run) => {
-    const [first] = run;
-    if (!first?.previous) return [];
-    const copies = run.map(({ paragraph }) => paragraph);
-    const isAdjacent = first.distance <= run.length;
-    const isCopy = isAdjacent ? isAdjacentCopy(copies) : isDistantCopy(copies, first.previous);
-    return isCopy ? copies : [];
-  });
 }
 
-function isAdjacentCopy(run: Paragraph[]): boolean {
-  return (
-    sumBy(run, ({ key }) => key.length) >= MIN_COPY_KEY_LENGTH ||
-    run.every(({ block }) => isHeading(block))
-  );
-}
-
-/** After a heading or a colon, the author repeats a text on purpose. */
-function isDistantCopy(run: Paragraph[], { block: previous }: Paragraph): boolean {
-  if (isHeading(previous) || LEAD_IN_PATTERN.test(previous.text)) return false;
-  return (
-    sumBy(run, ({ key }) => key.length) >= MIN_SECTION_KEY_LENGTH ||
-    run.every(
-      ({ block, key }) =>
-        key.length >= MIN_COPY_KEY_LENGTH &&
-        !isInList(block) &&
-        !TEMPLATE_FIELD_PATTERN.test(block.text),
-    )
-  );
-}
-
-/** Finds the headings that a neighbour has with a number, as "Ayr" next to "2. Ayr". */
+/** Finds the headings that another in the same stack has too, as "Ayr" next to "2. Ayr". */
 export function findDoubledHeadings(paragraphs: Paragraph[]): Paragraph[] {
-  return listRuns(paragraphs, ({ block }) => block.tag !== 'p').flatMap((headings) => {
-    const numberedKeys = new Set(headings.map(({ key }) => /^\d+(.*)/.exec(key)?.[1]));
-    return headings.filter(({ key }) => numberedKeys.has(key));
-  });
+  return listRuns(paragraphs, ({ block }) => isHeading(block)).flatMap((stack) =>
+    stack.filter(({ key }, index) => {
+      const previous = stack.slice(Math.max(0, index - MAX_HEADING_DISTANCE), index);
+      const following = stack.slice(index + 1, index + 1 + MAX_HEADING_DISTANCE);
+      return [...previous, ...following.filter((other) => other.key !== key)].some(
+        (other) => other.key === key || other.key.replace(/^\d+/, '') === key,
+      );
+    }),
+  );
+}
+
+/** Finds the later copies of a run of paragraphs, which a page has once for each screen size. */
+export function findRepeatedSections(paragraphs: Paragraph[]): Paragraph[] {
+  const joinKeys = (run: Paragraph[]): string => run.map(({ key }) => key).join('');
+  const storyKey = joinKeys(paragraphs);
+  const originals = new Set(uniqBy(paragraphs, ({ key }) => key));
+  // Two plans or variants can have the same content, each under a heading of its own.
+  const sectionStarts = new Set(
+    paragraphs.filter((_, index) => (paragraphs[index - 1]?.block.tag ?? 'p') !== 'p'),
+  );
+  return listRuns(paragraphs, (paragraph) => !originals.has(paragraph))
+    .filter((run) => {
+      const runKey = joinKeys(run);
+      if (runKey.length < MIN_REPEATED_KEY_LENGTH) return false;
+      const isVariant = run[0] !== undefined && sectionStarts.has(run[0]);
+      if (isVariant || runKey.length < MIN_SECTION_KEY_LENGTH) {
+        return storyKey.includes(runKey + runKey);
+      }
+      return storyKey.indexOf(runKey) < storyKey.lastIndexOf(runKey);
+    })
+    .flat();
 }

@@ -17,7 +17,6 @@ const MIN_QUOTE_KEY_LENGTH = 24;
 const MIN_CALLOUT_KEY_LENGTH = 40;
 const MAX_EXTRACT_KEY_LENGTH = 320;
 const MIN_STANDFIRST_KEY_LENGTH = 60;
-const MAX_STANDFIRST_KEY_LENGTH = 640;
 /** Of the word pairs. A pull quote is shortened, and a standfirst is reworded. */
 const MIN_OVERLAP = 0.7;
 const MIN_STANDFIRST_OVERLAP = 0.55;
@@ -26,6 +25,8 @@ const MAX_QUOTE_DISTANCE = 50;
 const MAX_CALLOUT_DISTANCE = 5;
 /** This much of an extract's start, middle or end is unchanged, which makes the search fast. */
 const ANCHOR_LENGTH = 16;
+/** A callout is one sentence of a paragraph that is this many times as long. */
+const MIN_SOURCE_LENGTH_RATIO = 2;
 const LEAD_PARAGRAPH_COUNT = 3;
 /** A quotation, and at most a short attribution after it. */
 const QUOTATION_PATTERN = /^["“„«]([^"“”„«»]+)["”“»][^"“”„«»]{0,50}$/;
@@ -85,10 +86,22 @@ function isUnquotedExtract(paragraph: Paragraph, listNeighbours: NeighbourLister
     return hasSource(QUOTATION_PATTERN.exec(text)?.[1] ?? text, longerKeys);
   }
   if (block.tag !== 'p' || isInList(block) || !text.endsWith('.')) return false;
-  // A plain copy of what a neighbour quotes.
-  return listNeighbours(blockIndex, MAX_CALLOUT_DISTANCE).some(
-    (other) =>
-      other.key.length > key.length && other.key.includes(key) && /["”“»]/.test(other.block.text),
+
+  const sources = listNeighbours(blockIndex, MAX_CALLOUT_DISTANCE).filter(
+    (other) => other.key.length > key.length,
+  );
+  if (sources.some((other) => other.key.includes(key) && /["”“»]/.test(other.block.text))) {
+    return true;
+  }
+  // Parallel sentences of the author's differ in a number or a name, which a callout never adds.
+  if (/[\d:]/.test(text)) return false;
+  const laterKeys = sources
+    .filter((other) => other.blockIndex > blockIndex)
+    .map((other) => other.key)
+    .filter(({ length }) => length >= key.length * MIN_SOURCE_LENGTH_RATIO);
+  return (
+    hasSource(text, laterKeys, key) &&
+    laterKeys.some((other) => measureOverlap(listWords(text), other) === 1)
   );
 }
 
@@ -101,8 +114,7 @@ function isDisplayedAsQuote(block: TextBlock): boolean {
 }
 
 /** Whether one of `sourceKeys` has most of the wording of `text`. */
-function hasSource(text: string, sourceKeys: string[]): boolean {
-  const key = buildComparisonKey(text);
+function hasSource(text: string, sourceKeys: string[], key = buildComparisonKey(text)): boolean {
   if (key.length < MIN_QUOTE_KEY_LENGTH) return false;
   const start = key.slice(0, ANCHOR_LENGTH);
   const middle = key.slice((key.length - ANCHOR_LENGTH) / 2).slice(0, ANCHOR_LENGTH);
@@ -119,19 +131,23 @@ function hasSource(text: string, sourceKeys: string[]): boolean {
 function findStandfirst([first, ...body]: Paragraph[]): Paragraph[] {
   if (!first || first.key.length < MIN_STANDFIRST_KEY_LENGTH) return [];
   const { block, key } = first;
-  if (key.length > MAX_STANDFIRST_KEY_LENGTH) return [];
   const isExtract = body.some((other) => other.key === key)
     ? isItalic(block)
     : isDigestOf(block.text, body);
   if (isExtract) return [first];
+  if (key.length > 2 * MAX_EXTRACT_KEY_LENGTH) return [];
 
   const pairs = listWordPairs(listWords(block.text));
+  const opening = key.slice(0, MIN_STANDFIRST_KEY_LENGTH);
   const rewordsLead = body
     .slice(0, LEAD_PARAGRAPH_COUNT)
     .filter(
       (lead) => lead.key.length > key.length && isSubset(listNumbers(lead), listNumbers(first)),
     )
-    .some((lead) => measureOverlap(pairs, lead.key) >= MIN_STANDFIRST_OVERLAP);
+    .some(
+      (lead) =>
+        lead.key.startsWith(opening) || measureOverlap(pairs, lead.key) >= MIN_STANDFIRST_OVERLAP,
+    );
   return rewordsLead ? [first] : [];
 }
 

@@ -1,20 +1,25 @@
-import { completesSentence } from '../completesSentence';
+import { groupBy, partition } from 'es-toolkit/array';
 import { isHeading, isInList, isLink, listRuns, type Paragraph } from '../paragraphs';
 
-const MIN_ENTRY_COUNT = 3;
+const MIN_CONTENTS_ITEM_COUNT = 3;
 
-/** Finds the lists of links, and the runs of plain lines, that only name the story's own headings. */
+/** Finds the lists that only name the story's own headings. */
 export function findTablesOfContents(paragraphs: Paragraph[]): Paragraph[] {
   const removeNumber = (key: string): string => key.replace(/^\d+/, '');
-  const headings = paragraphs.filter(({ block }) => isHeading(block) && !isInList(block));
-  if (headings.length < MIN_ENTRY_COUNT) return [];
-  const headingKeys = new Set(headings.map(({ key }) => removeNumber(key)));
-  const isEntry = ({ block, key }: Paragraph): boolean =>
-    headingKeys.has(removeNumber(key)) && (isInList(block) ? isLink(block) : !isHeading(block));
-  const paragraphByIndex = new Map(paragraphs.map((other) => [other.blockIndex, other]));
-
-  return listRuns(paragraphs, (paragraph) => isInList(paragraph.block) || isEntry(paragraph))
-    .filter((run) => run.filter(isEntry).length >= Math.max(MIN_ENTRY_COUNT, run.length / 2))
-    .filter((run) => !completesSentence(run, paragraphByIndex.get((run[0]?.blockIndex ?? 0) - 1)))
-    .flat();
+  const [items, others] = partition(paragraphs, ({ block }) => isInList(block));
+  const headingKeys = new Set(
+    others.filter(({ block }) => isHeading(block)).map(({ key }) => removeNumber(key)),
+  );
+  const namesHeading = ({ key }: Paragraph): boolean => headingKeys.has(removeNumber(key));
+  const lists = Object.values(groupBy(items, ({ block }) => block.containers[0]?.id ?? 0)).filter(
+    (list) => {
+      const count = list.filter((item) => isLink(item.block) && namesHeading(item)).length;
+      return count >= Math.max(MIN_CONTENTS_ITEM_COUNT, list.length / 2);
+    },
+  );
+  const unmarkedLists = listRuns(others, (other) => namesHeading(other) && !isHeading(other.block));
+  return [
+    ...lists,
+    ...unmarkedLists.filter(({ length }) => length >= MIN_CONTENTS_ITEM_COUNT),
+  ].flat();
 }

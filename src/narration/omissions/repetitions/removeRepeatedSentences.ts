@@ -1,19 +1,33 @@
-import type { SpokenParagraph } from '../paragraphs';
+import { getQuoteId, type SpokenParagraph } from '../paragraphs';
 
-/** A shorter sentence is repeated for effect. */
-const MIN_SENTENCE_LENGTH = 60;
-const OPENING_PARAGRAPH_COUNT = 3;
+/** A shorter sentence is repeated for effect, or is a fact that several entries share. */
+const MIN_SENTENCE_LENGTH = 50;
+/** A sentence that a story has this often comes from a template. */
+const MIN_TEMPLATE_COUNT = 3;
+/** A lead-in, a question, a quotation and a labelled fact belong to what surrounds them. */
+const DEPENDENT_PATTERN = /^[^.:]{3,30}: |[^.!。]$/;
 
-/** Removes the second copy of a sentence that the standfirst and the lead share. */
+/**
+ * Removes the later copies of a sentence that a template repeats, or that the same or the previous
+ * paragraph has. A paragraph's only sentence is left to `findDuplicates`.
+ */
 export function removeRepeatedSentences(paragraphs: SpokenParagraph[]): SpokenParagraph[] {
-  const earlierTexts = new Set<string>();
+  const countByText = new Map<string, number>();
+  for (const { text } of paragraphs.flatMap(({ sentences }) => sentences)) {
+    if (text.length >= MIN_SENTENCE_LENGTH) countByText.set(text, (countByText.get(text) ?? 0) + 1);
+  }
+  const lastIndexByText = new Map<string, number>();
   return paragraphs.map((paragraph, index) => {
-    if (index >= OPENING_PARAGRAPH_COUNT || paragraph.block.containers.length > 0) return paragraph;
-    const sentences = paragraph.sentences.filter(({ text }) => {
-      const isCopy = text.length >= MIN_SENTENCE_LENGTH && earlierTexts.has(text);
-      earlierTexts.add(text);
-      return !isCopy;
+    const sentences = paragraph.sentences.filter(({ text }, sentenceIndex) => {
+      const count = countByText.get(text) ?? 1;
+      if (count === 1 || DEPENDENT_PATTERN.test(text)) return true;
+      const lastIndex = lastIndexByText.get(text);
+      lastIndexByText.set(text, index);
+      if (lastIndex === undefined) return true;
+      // The rest of a paragraph depends on its first sentence.
+      return count < MIN_TEMPLATE_COUNT && (lastIndex < index - 1 || sentenceIndex === 0);
     });
-    return sentences.length > 0 ? { ...paragraph, sentences } : paragraph;
+    const isKeptWhole = sentences.length === 0 || getQuoteId(paragraph.block) !== undefined;
+    return isKeptWhole ? paragraph : { ...paragraph, sentences };
   });
 }
