@@ -8,7 +8,6 @@ import { listSentences } from './listSentences';
 import { removePromotions } from './omissions/promotions/removePromotions';
 import { removeEmptyIntroductions } from './omissions/removeEmptyIntroductions';
 import { selectSpokenParagraphs } from './omissions/selectSpokenParagraphs';
-import { removeCitationNumbers } from './wording/removeCitationNumbers';
 import { rewordStory } from './wording/rewordStory';
 
 export interface ScriptOptions {
@@ -39,11 +38,7 @@ export function buildScript(
   );
   // The source of a shared link is named after its host.
   const host = sourceHost || document.sourceName;
-  const prose = removePromotions(removeCitationNumbers(paragraphs), {
-    ...document,
-    language,
-    host,
-  });
+  const prose = removePromotions(paragraphs, { ...document, language, host });
   const { blocks, paragraphs: remaining } = replaceSourceCode(prose, document.blocks);
   const edited = removeEmptyIntroductions(removeFigureClauses(remaining, language), {
     blocks,

@@ -21,7 +21,7 @@ const MAX_INTRODUCTION_LENGTH = 120;
 const MAX_TITLE_LENGTH = 120;
 const READING_LEAD_IN_PATTERN =
   /\b(?:articles|guides|posts|stories|read on|artikel|beiträge|artículos|articoli|artigos|artikelen)\b[^.:]{0,40}:$/i;
-export const FURTHER_READING_PATTERN =
+const FURTHER_READING_PATTERN =
   /\b(?:more|related|other|read(?:ing)?|articles|posts|stories|resources|mehr|weitere|lesen|aussi|lire|también|más|anche|também|mais|ook|meer)\b/i;
 
 /** Finds the menus and the lists of other stories within prose, with the line that introduces them. */

@@ -84,7 +84,8 @@ function endsWithFullStop(
   nextText: string,
   languageCode: string,
 ): boolean {
-  const word = before.split(WORD_SEPARATOR_PATTERN).at(-1) ?? '';
+  const lastToken = before.slice(before.lastIndexOf(' ') + 1);
+  const word = lastToken.split(WORD_SEPARATOR_PATTERN).at(-1) ?? '';
   if (LIST_MARKER_PATTERN.test(before) || isPrefixAbbreviation(word, languageCode)) return false;
   if (SINGLE_WORD_AFTER_PATTERN.test(nextText) && SINGLE_WORD_BEFORE_PATTERN.test(before)) {
     return false;

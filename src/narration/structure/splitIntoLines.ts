@@ -31,6 +31,8 @@ export function splitIntoLines(text: string, block: TextBlock, language: string)
   const mayLackTags = language === 'en' && block.spans.length === 1;
   const restoredText = mayLackTags ? text.replace(STRIPPED_BREAK_PATTERN, '\n$1') : text;
   const startOffsets = [0, ...listHeadingEndOffsets(text, block, language)];
+  const isOneLine = startOffsets.length === 1 && !restoredText.includes('\n');
+  if (isOneLine) return [{ text, startOffset: 0 }];
   return startOffsets.flatMap((startOffset, index) => {
     const part = restoredText.slice(startOffset, startOffsets[index + 1]);
     return [...part.matchAll(/.+/g)].map((match) => ({
