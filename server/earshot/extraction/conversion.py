@@ -12,7 +12,7 @@ from earshot.extraction.blocks import (
 )
 from earshot.extraction.code_blocks import convert_code
 from earshot.extraction.document import BLOCK_TAGS, Element
-from earshot.extraction.lists import convert_list
+from earshot.extraction.lists import convert_list, is_list
 from earshot.extraction.paragraphs import (
     LINE_BREAK,
     PLAIN_STYLE,
@@ -132,7 +132,7 @@ class _Converter:
                 return (
                     [wrap_blocks("blockquote", children)] if has_only_text(children) else children
                 )
-            case "ul" | "ol" if element.find("li") is not None:
+            case "ul" | "ol" if is_list(element):
                 return convert_list(element, self._convert_nested)
             case "table" if is_data_table(element):
                 return [convert_table(element, self._convert_nested)]

@@ -1,18 +1,46 @@
 """Converts bulleted and numbered lists."""
 
 from collections.abc import Callable
+from html import escape
+from typing import TypeAlias
 
-from earshot.extraction.blocks import Block, has_only_text, wrap_blocks, wrap_inline
+from earshot.extraction.blocks import NOTE_ATTRIBUTE, Block, has_only_text, wrap_blocks, wrap_inline
 from earshot.extraction.document import Element
+from earshot.extraction.text import collapse_whitespace
+
+ChildConverter: TypeAlias = Callable[[Element], list[Block]]
 
 MAX_NUMBER_LENGTH = 4
 
 
-def convert_list(
-    element: Element, convert_children: Callable[[Element], list[Block]]
-) -> list[Block]:
+def is_list(element: Element) -> bool:
+    return element.tag in ("ol", "ul") and element.find("li") is not None
+
+
+def convert_list(element: Element, convert_children: ChildConverter) -> list[Block]:
     """Return `element` as one block, or as several if it counts down or has media or notes."""
     items = _convert_items(element, convert_children)
+    return _convert_bare_text(element.text) + _wrap_items(element, items)
+
+
+def _convert_items(element: Element, convert_children: ChildConverter) -> list[list[Block]]:
+    """Many editors put a nested list or further text after its `li`, and not inside it."""
+    items: list[list[Block]] = []
+    for child in element:
+        if items and is_list(child) and NOTE_ATTRIBUTE not in child.attrib:
+            items[-1] += convert_list(child, convert_children)
+        else:
+            items.append(convert_children(child))
+        items[-1] += _convert_bare_text(child.tail)
+    return [item for item in items if item]
+
+
+def _convert_bare_text(text: str | None) -> list[Block]:
+    line = collapse_whitespace(text or "")
+    return [Block("p", escape(line, quote=False), line)] if any(map(str.isalnum, line)) else []
+
+
+def _wrap_items(element: Element, items: list[list[Block]]) -> list[Block]:
     if element.tag == "ol":
         numbers = _list_numbers(element, len(items))
         items = list(map(_remove_number, items, numbers))
@@ -23,19 +51,6 @@ def convert_list(
         return blocks
     children = [wrap_inline("li", item) for item in items]
     return [wrap_blocks(element.tag, children, {"start": element.get("start")})]
-
-
-def _convert_items(
-    element: Element, convert_children: Callable[[Element], list[Block]]
-) -> list[list[Block]]:
-    items: list[list[Block]] = []
-    for child in element:
-        # Many editors put a nested list after its item, and not inside it.
-        if items and child.tag in ("ol", "ul"):
-            items[-1] += convert_list(child, convert_children)
-        elif blocks := convert_children(child):
-            items.append(blocks)
-    return items
 
 
 def _list_numbers(element: Element, item_count: int) -> range:

@@ -26,6 +26,10 @@ MAX_MARKER_SIZE = 8
 MARKER_TEXT = re.compile(r"\W*\d*\W*")
 PERMALINK_NAME = re.compile(r"anchor|(?:hash|header|heading|perma)-?link", re.IGNORECASE)
 TOOLTIP_MARKERS = ("?", "*", "i")
+# The number of a figure, an equation, a section or a table is a word of its sentence.
+CROSS_REFERENCE_URL = re.compile(
+    r"#(?:fig|eq|sec|tab|tbl|step|chap)(?!.*(?:note|fn))", re.IGNORECASE
+)
 FOOTNOTE_URL = re.compile(r"#[\w-]{0,20}?(?:note|fn|ftn|edn|ref|cite)", re.IGNORECASE)
 
 
@@ -87,7 +91,9 @@ def _is_marker_link(node: Node) -> bool:
     is_marker = FOOTNOTE_URL.search(reference) or (
         reference.startswith(("#", "javascript:")) and not is_plain_number
     )
-    return bool(is_marker and MARKER_TEXT.fullmatch(text))
+    return bool(is_marker and MARKER_TEXT.fullmatch(text)) and not CROSS_REFERENCE_URL.match(
+        reference
+    )
 
 
 def _is_part_of_text(node: Node) -> bool:

@@ -69,3 +69,9 @@ def test_keeps_a_label_that_is_nested_in_a_list_item():
     markup = "<ul><li><div><label>Two eggs</label></div></li></ul>"
 
     assert list_inserted_blocks(markup) == [("ul", "Two eggs")]
+
+
+def test_keeps_the_number_of_a_cross_reference():
+    markup = '<p>Equation <a href="#eq-flow">(3)</a> gives the flow.</p>'
+
+    assert list_inserted_blocks(markup) == [("p", "Equation (3) gives the flow.")]

@@ -109,3 +109,9 @@ def test_does_not_number_a_nested_list_that_follows_its_item():
     html = convert_markup("<ol><li>Open</li><ul><li>Slowly</li></ul><li>Grind</li></ol>")
 
     assert html == "<ol><li>Open<ul><li>Slowly</li></ul></li><li>Grind</li></ol>"
+
+
+def test_keeps_the_text_that_a_list_has_outside_its_items():
+    html = convert_markup("<ul>Bring these:<li>Rye</li>or spelt<ul>and salt</ul></ul>")
+
+    assert html == "<p>Bring these:</p><ul><li>Rye<p>or spelt</p></li><li>and salt</li></ul>"
