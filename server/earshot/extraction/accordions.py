@@ -89,5 +89,5 @@ def _is_button(node: Node) -> bool:
 def _is_section_title(button: Node) -> bool:
     block = button.get_block()
     fills_heading = block.tag in (*HEADING_TAGS, "dt") and block.text_size == button.text_size
-    has_heading = next(button.element.iter(*HEADING_TAGS), None) is not None
+    has_heading = button.has_tag(*HEADING_TAGS)
     return fills_heading or has_heading or bool(QUESTION_END.search(get_text(button.element)))

@@ -80,4 +80,5 @@ def _is_headline(text: str) -> bool:
     # Scripts that are written without spaces take three bytes per character.
     has_several_words = text.count(" ") >= 2 or measure_text(text) > 2 * len(text)
     patterns = (NON_HEADLINE, CATEGORY_LABEL, CALL_TO_ACTION, SOLICITATION)
-    return has_several_words and not any(pattern.search(text.lower()) for pattern in patterns)
+    lowercase_text = text.lower()
+    return has_several_words and not any(pattern.search(lowercase_text) for pattern in patterns)

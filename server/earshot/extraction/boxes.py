@@ -27,7 +27,7 @@ def mark_boxes(root: Element, nodes: NodeIndex, marked_nodes: list[Node]) -> Non
     _mark_sign_up_and_author_boxes(root, nodes)
     for element in root.iterdescendants("aside", "div", "ol", "ul"):
         node = nodes[element]
-        if _is_table_of_contents(node):
+        if node.link_size and _is_table_of_contents(node):
             node.role = Role.CHROME
             mark_list_labels([node], nodes)
     mark_related_boxes(root, nodes, nodes[root].text_size * MAX_BOX_SHARE)

@@ -107,8 +107,7 @@ def _has_only_caption_text(container: Node) -> bool:
     """Match a short text that has an element of its own, but not a paragraph's or a heading's."""
     if container.tag not in ("div", "span") or container.text_size > MAX_UNLABELLED_CAPTION_SIZE:
         return False
-    has_paragraph = next(container.element.iter(*TEXT_TAGS), None) is not None
-    return not has_paragraph and not HAS_OWN_TEXT(container.element)
+    return not container.has_tag(*TEXT_TAGS) and not HAS_OWN_TEXT(container.element)
 
 
 def _find_captions(parent: Element, nodes: NodeIndex, media: MediaIndex) -> Iterator[Element]:

@@ -10,7 +10,7 @@ from earshot.extraction.urls import MAX_URL_LENGTH, resolve_url
 
 IMAGE_URL = re.compile(r"[^\s\"{<]+\.(?:jpe?g|png|gif|webp|avif)(?:[?/]\S*)?$", re.IGNORECASE)
 LAZY_SOURCE_ATTRIBUTE = re.compile(r"data-(?:(?:[a-z]+-){0,2}src|original|lazy|lazyload)")
-SRCSET_CANDIDATE = re.compile(r"([^\s,]\S*?)(?:\s+(\d+(?:\.\d+)?)([wx])\s*(?:,|$)|,\s|\s|$)")
+SRCSET_CANDIDATE = re.compile(r"([^\s,](?:\S*[^\s,])?)(?:\s+(\d+(?:\.\d+)?)([wx])\s*(?:,|$))?")
 DECORATIVE_URL = re.compile(
     r"gravatar\.|/emoji/|smil(?:ey|ie)s?/|/icons?/|/avatars?/|doubleclick\.|feedburner\.|vgwort\."
     r"|[/_-](?:spacer|blank|pixel|1x1|placeholder|transparent|loading|loader|lazy)\.(?:gif|png|svg)"

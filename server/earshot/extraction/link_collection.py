@@ -5,9 +5,9 @@ from itertools import islice, takewhile
 
 from earshot.extraction.article_links import is_internal_article_link, remove_link_label
 from earshot.extraction.blocks import Link
-from earshot.extraction.document import BLOCK_TAGS, Element, iterate_links
+from earshot.extraction.document import Element, iterate_links
 from earshot.extraction.markup_patterns import Role
-from earshot.extraction.measurement import NodeIndex
+from earshot.extraction.measurement import Node, NodeIndex
 from earshot.extraction.metadata import Metadata
 
 BOX_ROLES = (Role.RELATED, Role.TEASER)
@@ -24,7 +24,7 @@ def collect_article_links(root: Element, nodes: NodeIndex, metadata: Metadata) -
         element
         for element in root.iterdescendants()
         if (node := nodes[element]).link_size
-        and (node.role in BOX_ROLES or _is_unboxed_headline(element, nodes))
+        and (node.role in BOX_ROLES or _is_unboxed_headline(node))
         and not _is_in_excluded_region(element, root, nodes)
     )
     marked_nodes = [node for node in nodes.values() if node.role and node.link_size]
@@ -35,10 +35,9 @@ def collect_article_links(root: Element, nodes: NodeIndex, metadata: Metadata) -
     ]
 
 
-def _is_unboxed_headline(element: Element, nodes: NodeIndex) -> bool:
-    if element.tag != "a" or nodes[element].link_size < MIN_UNBOXED_HEADLINE_SIZE:
-        return False
-    return not nodes[next(element.iterancestors(*BLOCK_TAGS))].own_prose_size
+def _is_unboxed_headline(node: Node) -> bool:
+    is_long_link = node.tag == "a" and node.link_size >= MIN_UNBOXED_HEADLINE_SIZE
+    return is_long_link and not node.get_block().own_prose_size
 
 
 def _is_in_excluded_region(element: Element, root: Element, nodes: NodeIndex) -> bool:

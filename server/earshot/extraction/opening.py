@@ -97,8 +97,7 @@ def _is_figure(node: Node) -> bool:
 
 def _is_photo(figure: Node, wrappers: set[Element]) -> bool:
     ancestors = takewhile(lambda element: element not in wrappers, figure.element.iterancestors())
-    has_image = next(figure.element.iter("img"), None) is not None
-    is_photo = has_image and figure.text_size <= MAX_FIGURE_TEXT_SIZE
+    is_photo = figure.has_tag("img") and figure.text_size <= MAX_FIGURE_TEXT_SIZE
     return is_photo and BOILERPLATE_ROLES.isdisjoint(map(classify_element, ancestors))
 
 

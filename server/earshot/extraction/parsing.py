@@ -20,6 +20,7 @@ SELF_CLOSED_SCRIPT = re.compile(rb"<script\b[^<>]*/>")
 SCRIPT_TAG = re.compile(rb"<(/?)script")
 # React streams a part of the page as a hidden `S:1`, which a script moves to `B:1` or `P:1`.
 STREAM_PLACEHOLDER_ID = re.compile(r"[BP](:\w+)")
+STREAMED_SEGMENTS = etree.XPath("body/div[@hidden][starts-with(@id, 'S:')]")
 MENU_NAME = re.compile(r"(?<![a-z])(?:(?:sub)?menu|nav|navbar|navigation)(?![a-z])")
 GIST_ORIGIN = "https://gist.github.com/"
 MIN_MENU_LINK_COUNT = 10
@@ -43,8 +44,7 @@ def parse_document(html: str) -> Element:
     document = etree.fromstring(content, parser)
     if document is None:
         raise NoArticleError("html has no elements")
-    # Counting the tags is cheaper than counting the elements, and nearly always suffices.
-    if content.count(b"<") > MAX_ELEMENT_COUNT and ELEMENT_COUNT(document) > MAX_ELEMENT_COUNT:
+    if ELEMENT_COUNT(document) > MAX_ELEMENT_COUNT:
         raise NoArticleError(f"html has more than {MAX_ELEMENT_COUNT} elements")
     # libxml2 starts another root element after an end tag that `_repair_markup` does not match.
     document.extend(list(document.itersiblings()))
@@ -83,12 +83,15 @@ def _repair_markup(html: bytes) -> bytes:
 
 
 def _insert_streamed_segments(document: Element) -> None:
+    segments = STREAMED_SEGMENTS(document)[:MAX_SEGMENT_COUNT]
+    if not segments:
+        return
     placeholders = {
         f"S{match[1]}": template
         for template in document.iter("template")
         if (match := STREAM_PLACEHOLDER_ID.fullmatch(template.get("id", "")))
     }
-    for segment in document.xpath("body/div[@hidden][starts-with(@id, 'S:')]")[:MAX_SEGMENT_COUNT]:
+    for segment in segments:
         placeholder = placeholders.get(segment.get("id"))
         segment.attrib.clear()
         if placeholder is not None and segment not in placeholder.iterancestors():

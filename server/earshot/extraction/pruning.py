@@ -24,7 +24,6 @@ MIN_SENTENCE_SIZE = 40
 MAX_MARKER_SIZE = 8
 # The text of a footnote reference, of its back link or of a heading's permalink.
 MARKER_TEXT = re.compile(r"\W*\d*\W*")
-PERMALINK_NAME = re.compile(r"anchor|(?:hash|header|heading|perma)-?link", re.IGNORECASE)
 TOOLTIP_MARKERS = ("?", "*", "i")
 # The number of a figure, an equation, a section or a table is a word of its sentence.
 CROSS_REFERENCE_URL = re.compile(
@@ -58,9 +57,7 @@ def _is_boilerplate(node: Node) -> bool:
         return False
     if node.role in BOILERPLATE_ROLES:
         return not _is_part_of_text(node)
-    return node.tag == "form" or (
-        node.tag == "a" and (_is_marker_link(node) or _is_permalink(node))
-    )
+    return node.tag == "form" or (node.tag == "a" and _is_marker_link(node))
 
 
 def _is_section_title(node: Node, nodes: NodeIndex) -> bool:
@@ -71,16 +68,6 @@ def _is_section_title(node: Node, nodes: NodeIndex) -> bool:
         return False
     sibling = nodes.get(node.element.getnext())
     return sibling is not None and (sibling.prose_size > 0 or sibling.tag in HEADING_TAGS)
-
-
-def _is_permalink(node: Node) -> bool:
-    """Match the link to its own section that follows the text of a heading."""
-    heading = node.parent
-    if heading is None or heading.tag not in HEADING_TAGS or node.text_size == heading.text_size:
-        return False
-    is_last = not (node.element.tail or "").strip() and node.element.getnext() is None
-    is_named = PERMALINK_NAME.search(node.element.get("class", "")) is not None
-    return is_last and is_named and "#" in node.element.get("href", "")
 
 
 def _is_marker_link(node: Node) -> bool:

@@ -45,9 +45,8 @@ def _has_same_text(first: Element, second: Element) -> bool:
 def _is_pull_quote(blocks: list[Block], index: int) -> bool:
     key = normalize_text(_remove_attribution(blocks[index]))
     neighbours = blocks[max(index - PULL_QUOTE_DISTANCE, 0) : index + PULL_QUOTE_DISTANCE]
-    return len(key) >= MIN_PULL_QUOTE_LENGTH and any(
-        key in normalize_text(block.text) for block in neighbours if block.tag == "p"
-    )
+    texts = (block.text for block in neighbours if block.tag == "p" and len(block.text) >= len(key))
+    return len(key) >= MIN_PULL_QUOTE_LENGTH and any(key in normalize_text(text) for text in texts)
 
 
 def _remove_attribution(quote: Block) -> str:

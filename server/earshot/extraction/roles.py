@@ -89,6 +89,8 @@ def _classify_markup(tag: str, names: str) -> Role | None:
     # The tag of a custom element, such as `newsletter-form`, is a name too.
     tag_role = _classify_name(tag) if "-" in tag else TAG_ROLES.get(tag)
     roles = {tag_role, *map(_classify_name, names.split())}
+    if not any(roles):
+        return None
     if Role.HIDDEN in roles and DISPLAYABLE_NAME.search(names):
         roles.remove(Role.HIDDEN)
     return min(filter(None, roles), default=None)

@@ -13,6 +13,9 @@ SENTENCE_END = re.compile(r"(?:[.!?…。！？؟।☀-➿🇦-🫿\ufe0f]|[:;=
 
 
 def collapse_whitespace(text: str) -> str:
+    # The space is the only printable whitespace, and these tests are cheaper than splitting.
+    if text.isprintable() and "  " not in text:
+        return text.strip()
     return " ".join(text.split())
 
 

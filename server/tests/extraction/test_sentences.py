@@ -37,7 +37,7 @@ def test_removes_a_button_that_follows_the_last_sentence():
 
 
 def test_removes_the_permalink_of_a_heading():
-    markup = '<h2>The pond<a class="headerlink" href="#pond">Link to this section</a></h2>'
+    markup = '<h2>The pond<a class="headerlink" href="#pond">¶</a></h2>'
 
     assert list_inserted_blocks(markup) == [("h2", "The pond")]
 
