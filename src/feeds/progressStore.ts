@@ -12,7 +12,10 @@ export function createProgressStore(): ProgressStore {
   return createStore<{ progress: Progress | null }>(() => ({ progress: null }));
 }
 
-/** Like `Promise.all`, but counts `tasks` in `store` and rejects only after all have settled. */
+/**
+ * Like `Promise.all`, but counts `tasks` in `store` and rejects only after all have settled. Each
+ * update renders a screen, so there is at most one for each percent.
+ */
 export async function trackProgress<Result>(
   store: ProgressStore,
   tasks: Promise<Result>[],
@@ -21,8 +24,11 @@ export async function trackProgress<Result>(
   if (totalCount === 0) return [];
   let completedCount = 0;
 
+  const getPercentage = (count: number): number => Math.floor((100 * count) / totalCount);
+
   function countCompletion(): void {
     completedCount += 1;
+    if (getPercentage(completedCount) === getPercentage(completedCount - 1)) return;
     store.setState({ progress: { completedCount, totalCount } });
   }
 
