@@ -3,7 +3,7 @@ import type { MediaBlock } from './blocks';
 
 interface Player {
   providerName: string;
-  format: 'video' | 'audio' | 'post' | 'content';
+  format: 'video' | 'audio' | 'post' | 'chart' | 'code' | 'content';
   /** The page or file to load. Null if the provider cannot embed this URL. */
   sourceUrl: string | null;
 }
@@ -27,10 +27,15 @@ const PLAYER_RULES: PlayerRule[] = [
     'https://player.vimeo.com/video/$1?h=$2&autoplay=1&dnt=1'],
   ['Vimeo', 'video', /vimeo\.com\/(?:video\/)?(\d+)/,
     'https://player.vimeo.com/video/$1?autoplay=1&dnt=1'],
+  ['Dailymotion', 'video', /dailymotion\.com\/(?:embed|player)\b/, '$&'],
+  ['Wistia', 'video', /wistia\.(?:net|com)\/embed\//, '$&'],
+  ['Vidyard', 'video', /play\.vidyard\.com\//, '$&'],
   ['X (Twitter)', 'post', /(?:twitter|x)\.com\/\w+\/status\/(\d+)/,
     'https://platform.twitter.com/embed/Tweet.html?id=$1&dnt=true'],
   ['Instagram', 'post', /instagram\.com\/((?:p|reel|tv)\/[\w-]+)/,
     'https://www.instagram.com/$1/embed/captioned/'],
+  ['Threads', 'post', /threads\.(?:net|com)\/(@[\w.]+\/post\/[\w-]+)/,
+    'https://www.threads.com/$1/embed/'],
   ['TikTok', 'post', /tiktok\.com\/@[\w.-]*\/video\/(\d+)/,
     'https://www.tiktok.com/player/v1/$1'],
   ['Facebook', 'post', /facebook\.com\/(?:v[\d.]+\/)?plugins\//, '$&'],
@@ -51,6 +56,12 @@ const PLAYER_RULES: PlayerRule[] = [
     'https://w.soundcloud.com/player/?url={url}'],
   ['Apple Podcasts', 'audio', /podcasts\.apple\.com\/(.+)/,
     'https://embed.podcasts.apple.com/$1'],
+  ['Apple Music', 'audio', /embed\.music\.apple\.com\//, '$&'],
+  ['Bandcamp', 'audio', /bandcamp\.com\/EmbeddedPlayer/, '$&'],
+  ['Datawrapper', 'chart', /datawrapper\.dwcdn\.net\//, '$&'],
+  ['Flourish', 'chart', /flo\.uri\.sh\//, '$&'],
+  // GitHub forbids framing its pages.
+  ['GitHub Gist', 'code', /gist\.github\.com\//, null],
   // These run on any host, so only the form of the path identifies them.
   ['PeerTube', 'video', /([\w.-]+)\/(?:w|videos\/(?:watch|embed))\/(\w{22}|[\da-f-]{36})(?![\w-])/,
     'https://$1/videos/embed/$2'],
@@ -58,7 +69,13 @@ const PLAYER_RULES: PlayerRule[] = [
     'https://$1/embed'],
 ];
 
-const VIDEO_URL_PATTERN = /video|player/i;
+/** The words in an unknown embed's URL that imply its format. The first match wins. */
+const FORMAT_RULES: [format: Player['format'], pattern: RegExp][] = [
+  ['video', /video/i],
+  ['audio', /^[^?]*[/.](?:audio|podcast)/i],
+  ['video', /player/i],
+];
+
 const SCHEME_AND_SUBDOMAINS = /^https?:\/\/(?:[\w-]+\.){0,3}?/;
 
 /** Identifies who serves `block` and how to play it. An unknown embed is its own player. */
@@ -78,6 +95,6 @@ export function resolvePlayer({ kind, url, post }: MediaBlock): Player {
     }
   }
   if (post.text) return { providerName: host, format: 'post', sourceUrl: null };
-  const format = VIDEO_URL_PATTERN.test(url) ? 'video' : 'content';
+  const format = FORMAT_RULES.find(([, pattern]) => pattern.test(url))?.[0] ?? 'content';
   return { providerName: host, format, sourceUrl: url };
 }

@@ -5,6 +5,8 @@ export const useStyles = createStyleHook((colors) => ({
   audio: { height: 176 },
   audioFile: { height: 72 },
   post: { height: 480 },
+  chart: { height: 480 },
+  code: { height: 400 },
   content: { height: 400 },
   poster: {
     alignItems: 'center',

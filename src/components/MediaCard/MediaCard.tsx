@@ -1,4 +1,6 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Code from 'lucide-react-native/icons/code';
 import Globe from 'lucide-react-native/icons/globe';
 import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
 import Video from 'lucide-react-native/icons/video';
@@ -24,6 +26,8 @@ const ICONS_BY_FORMAT = {
   video: Video,
   audio: AudioLines,
   post: MessageSquareQuote,
+  chart: ChartColumn,
+  code: Code,
   content: Globe,
 };
 
