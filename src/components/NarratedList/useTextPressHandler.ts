@@ -26,7 +26,10 @@ export function useTextPressHandler<Sentence extends TextRange>(
 
   function handlePress(press: TextPress): void {
     deferredRef.current = sentences ? null : { press, blocks };
-    const candidates = sentences?.filter(({ blockIndex }) => blockIndex === press.blockIndex) ?? [];
+    // A cue has an empty range, and no text to press.
+    const candidates = (sentences ?? []).filter(
+      (range) => range.blockIndex === press.blockIndex && range.startOffset < range.endOffset,
+    );
     const sentence =
       candidates.findLast(({ startOffset }) => startOffset <= press.offset) ?? candidates[0];
     const handler = press.isLongPress ? onLongPressSentence : onPressSentence;

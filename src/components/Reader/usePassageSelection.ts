@@ -17,13 +17,19 @@ interface SelectionControls {
   clearSelection: () => void;
 }
 
+/** A selection speaks the text that a cue replaces, and can hold only one of a quotation's two cues. */
+function removeCuesOfSpokenBlocks(utterances: Utterance[]): Utterance[] {
+  const spokenIndexes = new Set(
+    utterances.flatMap(({ blockIndex, isCue }) => (isCue ? [] : blockIndex)),
+  );
+  return utterances.filter(({ blockIndex, isCue }) => !isCue || !spokenIndexes.has(blockIndex));
+}
+
 function extendTo(selection: PassageSelection, sentence: Utterance): PassageSelection {
   const { utterances } = selection.narration;
   const endIndices = [utterances.indexOf(selection.anchor), utterances.indexOf(sentence)];
-  return {
-    ...selection,
-    sentences: utterances.slice(Math.min(...endIndices), Math.max(...endIndices) + 1),
-  };
+  const passage = utterances.slice(Math.min(...endIndices), Math.max(...endIndices) + 1);
+  return { ...selection, sentences: removeCuesOfSpokenBlocks(passage) };
 }
 
 export function usePassageSelection(currentNarration: Narration | null): SelectionControls {
