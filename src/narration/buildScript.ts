@@ -3,7 +3,7 @@ import { type Block, createTextBlock } from '../articles/blocks';
 import type { ArticleDocument } from '../articles/buildArticleDocument';
 import { addCues, type ScriptLine, type SpokenBlock } from './addCues';
 import { removeFigureClauses } from './cues/removeFigureClauses';
-import { replaceSourceCode } from './cues/replaceSourceCode';
+import { replaceData } from './cues/replaceData';
 import { listSentences } from './listSentences';
 import { removePromotions } from './omissions/promotions/removePromotions';
 import { removeEmptyIntroductions } from './omissions/removeEmptyIntroductions';
@@ -39,7 +39,7 @@ export function buildScript(
   // The source of a shared link is named after its host.
   const host = sourceHost || document.sourceName;
   const prose = removePromotions(paragraphs, { ...document, language, host });
-  const { blocks, paragraphs: remaining } = replaceSourceCode(prose, document.blocks);
+  const { blocks, paragraphs: remaining } = replaceData(prose, document.blocks);
   const edited = removeEmptyIntroductions(removeFigureClauses(remaining, language), {
     blocks,
     language,

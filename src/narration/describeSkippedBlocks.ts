@@ -2,6 +2,7 @@ import { groupBy, partition } from 'es-toolkit/array';
 import type { Block } from '../articles/blocks';
 import { resolvePlayer } from '../articles/resolvePlayer';
 import type { Reference } from './cues/findReference';
+import { MIN_ROW_COUNT } from './cues/isDataList';
 import { isCode, isLink } from './omissions/paragraphs';
 import { buildPhrase, type Sound, translatePhrase } from './phrases/buildPhrase';
 import { BLOCK_CUES, COUNT_WORDS } from './phrases/cues';
@@ -11,10 +12,11 @@ type ContentKind = keyof typeof BLOCK_CUES;
 interface SkippedContent {
   kind: ContentKind;
   provider?: string;
+  rowCount?: number;
 }
 
 /** The voice passes over other content in silence, unless the text has introduced it. */
-const ALWAYS_NAMED_KINDS = new Set(['table', 'code', 'post', 'video', 'audio']);
+const ALWAYS_NAMED_KINDS = new Set(['table', 'list', 'code', 'post', 'video', 'audio']);
 /** Only the text can tell that one of these is a chart, a table or a video's poster. */
 const AMBIGUOUS_KINDS = new Set(['image', 'content']);
 const COMIC_URL_PATTERN = /\/(?:web)?(?:comic|cartoon|strip)(?:s|_?images)?\//i;
@@ -27,7 +29,10 @@ function listContents(block: Block): SkippedContent[] {
       const isMenu = block.rows.every((row) =>
         row.every(({ spans }) => spans.every(({ href }) => href)),
       );
-      return isMenu ? block.rows.map(() => ({ kind: 'link' })) : [{ kind: 'table' }];
+      if (isMenu) return block.rows.map(() => ({ kind: 'link' }));
+      const rowCount = block.rows.length;
+      const isList = rowCount >= MIN_ROW_COUNT && block.rows.every((row) => row.length === 1);
+      return [{ kind: isList ? 'list' : 'table', rowCount }];
     }
     case 'code':
     case 'product':
@@ -96,12 +101,12 @@ function selectExpectedContents(contents: SkippedContent[], { kind }: Reference)
 }
 
 function describeContent(
-  { kind, provider = '' }: SkippedContent,
+  { kind, provider = '', rowCount = 0 }: SkippedContent,
   count: number,
   language: string,
 ): Sound {
   const countWords = translatePhrase(COUNT_WORDS, language)?.split(' ') ?? [];
   const countWord = countWords[count - 2] ?? countWords.at(-1);
   const translations = BLOCK_CUES[kind][count === 1 ? 'one' : 'other'];
-  return buildPhrase(translations, language, { provider, count: countWord ?? count });
+  return buildPhrase(translations, language, { provider, rowCount, count: countWord ?? count });
 }

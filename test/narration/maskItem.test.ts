@@ -178,6 +178,13 @@ describe('the title', () => {
   test('is empty if it was cut from the text', () => {
     expect(maskHtml(BODY, { title: 'The council voted…' }).title).toBe('');
   });
+
+  test.each([
+    ['37 – Tides explained', 'Tides explained'],
+    ['1984 – a review', '1984 – a review'],
+  ])('%j of an item with 37 votes becomes %j', (title, expectedTitle) => {
+    expect(maskHtml('37 points, 2 comments', { title }).title).toBe(expectedTitle);
+  });
 });
 
 describe('a description of a video', () => {

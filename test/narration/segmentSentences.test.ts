@@ -27,7 +27,14 @@ test.each([
   ['en', ['“It floats,” she told me.', 'Nobody believed her.']],
   ['en', ['They sell boats in the U.S.', 'Inspired by that, the U.S. Navy bought one.']],
   ['en', ['Why the U.S. Is Building Ferries']],
-  ['en', ['It sails at 7 p.m. New York time and at 9 a.m.', 'The bar is shut.']],
+  [
+    'en',
+    [
+      'It sails at 7 p.m. New York time and at 9 a.m.',
+      'Tickets are sold by Ferry Inc.',
+      'Critics object.',
+    ],
+  ],
   ['en', ['Dr. He spoke for the crew in Ames v. The Harbor Board today.']],
   ['en', ['Best. Trip. Ever.', 'We went home.']],
   ['ta', ['"படகு வரும்!" என்று அவர் கூறினார்.', 'படகு வந்தது.']],

@@ -45,9 +45,12 @@ test.each([
 
 test.each([
   ['<p><b>Night ferry</b> The bar stays open.</p>', ['Night ferry', 'The bar stays open.']],
+  ['<p><b>Stay warm </b>Bring a coat.</p>', ['Stay warm', 'Bring a coat.']],
   ['<p><b>Tip</b> Cabins sell out.</p>', ['Tip', 'Cabins sell out.']],
   ['<p>It sails. <b>Fares</b> They rose.</p>', ['It sails.', 'Fares', 'They rose.']],
   ['<p>Night ferry The bar is open late.</p>', ['Night ferry', 'The bar is open late.']],
+  ['<p><b>Port:</b> Ayr <b>Sailing time:</b> Noon</p>', ['Port: Ayr', 'Sailing time: Noon']],
+  ['<p>Bring: - A coat - Dry socks</p>', ['Bring:', 'A coat', 'Dry socks']],
 ])('separates the parts of %s', (html, expectedTexts) => {
   expect(listBodyTexts(html)).toEqual(expectedTexts);
 });

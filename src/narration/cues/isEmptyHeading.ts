@@ -50,12 +50,18 @@ function isMediaTitle(paragraph: SpokenParagraph, context: ParagraphContext): bo
   const { text, tag } = paragraph.block;
   // `removeEmptyLeadIn` judges a lead-in that is in bold.
   if (!isLabel(paragraph) || (tag === 'p' && LEAD_IN_PATTERN.test(text))) return false;
+  // Headings of the same level, such as "Step 1" or "Pros", can be the parts of its section.
+  const headsNext =
+    next?.tag === tag &&
+    !isRecurring(paragraph.block) &&
+    (FIRST_ITEM_PATTERN.test(next.text) || isRecurring(next));
+  if (headsNext) return false;
+  if (context.isInDataRun) return true;
   if (!hasMutedContent && skippedBlocks.some((block) => hasCue(block, false))) return false;
   if (context.isMostlyHeadings) return false;
-  if (next?.tag !== tag || findNamedKind(text, language)) return true;
-  // A picture can separate a product's name from its subtitle or the first part of its review.
-  if (FIRST_ITEM_PATTERN.test(next.text) || (isRecurring(next) && !isRecurring(paragraph.block)))
-    return false;
+  const hasLostText = skippedBlocks.some((block) => !isMedia(block) && isContent(block));
+  if (hasLostText || next?.tag !== tag || findNamedKind(text, language)) return true;
+  // A picture can separate a product's name from its subtitle, and the prose then repeats the name.
   const prose = followingBlocks.map((block) => block.text.toLowerCase()).join(' ');
   const words = text.toLowerCase().match(/[^\s,:?()]{4,}/g) ?? [];
   return words.filter((word) => prose.includes(word)).length < words.length / 2;
@@ -78,7 +84,7 @@ function headsNothing(
   const isTeaser = isLink(block) && isContent(block);
   if (hasLostContent || isTeaser || EMBED_HEADING_PATTERN.test(block.text)) return true;
   // Adjacent headings are a title and its subtitle, or the items of a list.
-  const isAlone = followsProse || skippedBlocks.length > 0;
+  const isAlone = followsProse || skippedBlocks.length > 0 || LEAD_IN_PATTERN.test(block.text);
   if (!isAlone) return false;
   if (next?.tag === block.tag) {
     const isInBody = paragraph.blockIndex >= STANDFIRST_BLOCK_COUNT;

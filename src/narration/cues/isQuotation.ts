@@ -36,6 +36,7 @@ const FORMULA_PATTERN = /^(?![^\n]{0,40}[a-z]{3} [a-z]{3})[^\n=]{1,40}=/;
 const QUOTATION_MARK_PATTERN = /^["“„«»‘'「]|[”“»]$|[[(](?:…|\.{3})[\])]/m;
 /** A list's marker that is written as text, or the emoji of a callout. */
 const MARKER_PATTERN = /^(?:[1Aa][.)] |[\u2139\u2600-\u27bf\ud83c-\ud83e])/;
+const FULL_NAME_PATTERN = / [A-Z][a-z]+ [A-Z][a-z]/;
 /** The words that introduce a quotation, by ISO 639 code. */
 const REPORTING_PATTERNS: Record<string, RegExp | undefined> = {
   de: /\b(?:(?:sag|erklär|beton|mein|erzähl)te?|schr(?:eibt|ieb)|heißt es|zit(?:at|iert)|laut)\b/i,
@@ -56,13 +57,14 @@ export function isQuotation(quote: BlockQuote, language: string): boolean {
   if (isBox) return false;
   if (!previous || !reportingPattern) return !LABEL_PATTERN.test(text);
   if (hasOwnSpeaker) return true;
-  if (blocks.every(isBold)) return false;
+  if (blocks.every(isBold)) return FULL_NAME_PATTERN.test(previous.text);
+  const isAside = LABEL_PATTERN.test(text) || (text.startsWith('If you') && blocks.some(hasLink));
   return (
     /[:：,…?]$/.test(previous.text) ||
     getQuoteId(previous) !== undefined ||
     text.split('\n').length > MAX_REMARK_SENTENCE_COUNT ||
     // A link log quotes the page that it has just linked.
-    (!isInList(previous) && hasLink(previous) && !LABEL_PATTERN.test(text))
+    (!isInList(previous) && hasLink(previous) && !isAside)
   );
 }
 

@@ -1,3 +1,4 @@
+import type { TextBlock } from '../../articles/blocks';
 import { findNamedKind, findReference, isAnnouncement, isDirective } from './findReference';
 import type { ReferentKind } from './referenceWords';
 
@@ -24,6 +25,12 @@ const LINK_POINTER_PATTERN = new RegExp(
   ].join('|'),
   'i',
 );
+/** A lead-in that promises one exhibit, as opposed to a series of points. */
+const EXHIBIT_PATTERN =
+  /\b(?:like (?:this|so)|this (?:command|code|snippet|script)|here it is|here['’]s the (?:\w+ )?(?:code|output|result)|the following (?:command|code|line|snippet)s?|(?:add|paste|run) the following[^:]{0,60}|it out(?: below)?):$/i;
+/** Prose that starts so comes after an exhibit, and is not the exhibit itself. */
+const SEQUEL_PATTERN =
+  /^(?:Now|Then|Next|Once|After (?:that|this)|Finally|As you can see|Notice|Th(?:is|at) (?:will|should)|That['’]s it)\b/;
 /** ", which you can buy here:" or ", as Ames explains in this video:" */
 const POINTER_CLAUSE_PATTERN =
   /(?:,(["”]?) (?:which|as|and|so|like) [^,]{0,60}| as shown )\b(?:here|below|this(?: \w+)?|so):$/;
@@ -51,6 +58,12 @@ export function isMediaPointer(sentence: string, language: string): boolean {
 /** Code can also be written as the next paragraph. */
 function isMediaKind(kind: ReferentKind | undefined): boolean {
   return kind !== undefined && kind !== 'code';
+}
+
+/** Whether `leadIn` promises an exhibit that `next`, the block right after it, cannot be. */
+export function lacksExhibit(leadIn: string, next: TextBlock, sectionTag = 'h2'): boolean {
+  const endsSection = next.tag !== 'p' && next.tag <= sectionTag;
+  return (endsSection || SEQUEL_PATTERN.test(next.text)) && EXHIBIT_PATTERN.test(leadIn);
 }
 
 /** Whether `sentence` ends by presenting a link. */

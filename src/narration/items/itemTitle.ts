@@ -25,6 +25,13 @@ export function isDerivedTitle(title: string, lines: Segment[]): boolean {
   return titleKey.endsWith(openingKey) && openingKey.length > titleKey.length / 2;
 }
 
+/** Removes an aggregator's count of votes, which starts both `title` and the text. */
+export function removeScore(title: string, [firstLine]: Segment[]): string {
+  const [prefix = '', score] = /^[[(]?(\d+)[\])]? (?:[-–—|] )?/.exec(title) ?? [];
+  const textScore = /^(\d+) (?:points?|votes?)\W+\d+ comment/.exec(firstLine?.text ?? '')?.[1];
+  return score && score === textScore ? title.slice(prefix.length) : title;
+}
+
 /** Removes the site's name or the slogan with which the source ends most of its titles. */
 export function removeLearnedSuffix(title: string, boilerplateKeys: ReadonlySet<string>): string {
   return boilerplateKeys.has(buildTitleSuffixKey(title))

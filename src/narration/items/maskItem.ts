@@ -8,7 +8,7 @@ import { findMarkupRemains } from './findMarkupRemains';
 import { findReferenceLinks } from './findReferenceLinks';
 import { findSponsors } from './findSponsors';
 import { findVideoPromotions } from './findVideoPromotions';
-import { findLeadingTitle, isDerivedTitle, removeLearnedSuffix } from './itemTitle';
+import { findLeadingTitle, isDerivedTitle, removeLearnedSuffix, removeScore } from './itemTitle';
 import { maskRanges } from './maskRanges';
 import { listLines, type Segment } from './segments';
 
@@ -27,7 +27,7 @@ export function maskItem(
   let { blocks } = document;
   let remainingLines = listLines(blocks);
   const isUntitled = isDerivedTitle(title, remainingLines);
-  const headline = removeLearnedSuffix(title, boilerplateKeys);
+  const headline = removeLearnedSuffix(removeScore(title, remainingLines), boilerplateKeys);
 
   const rules: MaskRule[] = [(lines) => findLearnedText(lines, title, boilerplateKeys)];
   if (feedTextKind === 'video') {

@@ -34,7 +34,7 @@ export function findLinkLists(paragraphs: Paragraph[]): Paragraph[] {
 
   const lists = listRuns(paragraphs, ({ block }) => isInList(block)).flatMap((list) => {
     const previous = list[0] && previousByParagraph.get(list[0]);
-    if (previous && isReadingList(list, previous.block)) return list;
+    if (previous ? isReadingList(list, previous.block) : isQuestionMenu(list)) return list;
     if (!list.every(({ block }) => isLink(block))) return [];
     if (previous && (isHeading(previous.block) || LEAD_IN_PATTERN.test(previous.block.text))) {
       const { text } = previous.block;
@@ -64,6 +64,11 @@ function isReadingList(list: Paragraph[], leadIn: TextBlock): boolean {
     list.every(({ block }) => isTitle(block)) &&
     list.filter(({ block }) => isMostlyLink(block)).length >= list.length / 2
   );
+}
+
+/** Whether `list`, which opens its story, is a widget's questions without their answers. */
+function isQuestionMenu(list: Paragraph[]): boolean {
+  return list.length >= MIN_MENU_LINK_COUNT && list.every(({ block }) => block.text.endsWith('?'));
 }
 
 /** Finds the runs of linked headlines that have at most a line, such as a publisher, under each. */

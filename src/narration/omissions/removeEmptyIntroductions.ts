@@ -2,7 +2,7 @@ import { countBy } from 'es-toolkit/array';
 import type { Block, TextBlock } from '../../articles/blocks';
 import { isEmptyHeading } from '../cues/isEmptyHeading';
 import { listContentKinds } from '../describeSkippedBlocks';
-import { isHeading, type SpokenParagraph } from './paragraphs';
+import { isHeading, listRuns, type SpokenParagraph } from './paragraphs';
 import { removeEmptyLeadIn } from './removeEmptyLeadIn';
 
 interface Story {
@@ -14,6 +14,8 @@ interface Story {
 
 /** The number of paragraphs after a heading in which its subject is expected. */
 const SECTION_OPENING_COUNT = 4;
+/** More consecutive sections of a heading and a cue sound like a fault. */
+const MAX_DATA_SECTION_COUNT = 2;
 /** Keeps the pass linear where each removal lengthens the gap after the paragraph before it. */
 const MAX_SKIPPED_BLOCK_COUNT = 20;
 
@@ -26,6 +28,7 @@ export function removeEmptyIntroductions(
   const isMostlyHeadings = headings.length > paragraphs.length / 2;
   const headingCounts = countBy(headings, ({ block }) => block.text);
   const isRecurring = ({ text }: TextBlock): boolean => (headingCounts[text] ?? 0) > 1;
+  const dataHeadings = findDataHeadings(paragraphs, blocks);
   // From last to first, because removing a paragraph can empty the section around it.
   const remaining: SpokenParagraph[] = [];
   for (const [index, paragraph] of [...paragraphs.entries()].reverse()) {
@@ -46,6 +49,7 @@ export function removeEmptyIntroductions(
       followingBlocks: remaining.slice(-SECTION_OPENING_COUNT).map(({ block }) => block),
       isMostlyHeadings,
       isRecurring,
+      isInDataRun: dataHeadings.has(paragraph),
       followsProse: previous !== undefined && !isHeading(previous.block),
       sectionTag: headings.at(-1)?.block.tag,
       language,
@@ -55,6 +59,17 @@ export function removeEmptyIntroductions(
     if (sentences.length > 0) remaining.push({ ...paragraph, sentences });
   }
   return remaining.length > 0 ? remaining.reverse() : paragraphs;
+}
+
+/** Finds the headings in each long run of sections that have nothing but a table or code. */
+function findDataHeadings(paragraphs: SpokenParagraph[], blocks: Block[]): Set<SpokenParagraph> {
+  const runs = listRuns([...paragraphs.entries()], ([index, { block, blockIndex }]) => {
+    const next = paragraphs[index + 1];
+    if (block.tag === 'p' || next?.block.tag === 'p') return false;
+    const skippedBlocks = blocks.slice(blockIndex + 1, next?.blockIndex);
+    return skippedBlocks.some(({ type }) => type === 'table' || type === 'code');
+  }).filter(({ length }) => length > MAX_DATA_SECTION_COUNT);
+  return new Set(runs.flat().map(([, heading]) => heading));
 }
 
 /** Whether `blocks` are content of which the listener hears nothing. "Several links." says nothing. */

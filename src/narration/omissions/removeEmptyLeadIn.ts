@@ -3,7 +3,7 @@ import type { Block, TextBlock } from '../../articles/blocks';
 import { countWords } from '../../utils/countWords';
 import { deliversContent, FIRST_ITEM_PATTERN } from '../cues/findExpectation';
 import { findReference, isAnnouncement } from '../cues/findReference';
-import { isLinkPointer, isMediaPointer, removePointerClause } from '../cues/pointers';
+import { isLinkPointer, isMediaPointer, lacksExhibit, removePointerClause } from '../cues/pointers';
 import { hasCue, isMedia } from '../describeSkippedBlocks';
 import type { Sentence } from '../listSentences';
 import { isCallToAction } from './matchBoilerplate';
@@ -23,6 +23,8 @@ export interface ParagraphContext {
   isMostlyHeadings: boolean;
   /** Whether the story has several headings with the text of `heading`, such as "Pros". */
   isRecurring: (heading: TextBlock) => boolean;
+  /** Whether it heads one of many consecutive sections that have nothing but a table or code. */
+  isInDataRun: boolean;
   /** Whether the spoken block before the paragraph is not a heading. */
   followsProse: boolean;
   /** The tag of the last heading before the paragraph. */
@@ -114,6 +116,7 @@ function isEmptyLeadIn(
   const hasColon = LEAD_IN_PATTERN.test(text);
   const [content] = skippedBlocks;
   if (next && !content) {
+    if (hasColon && lacksExhibit(text, next, sectionTag)) return true;
     // Where the section ends, the content was a widget that the document does not have.
     if (!hasColon || next.tag === 'p' || /\b1\b/.test(next.text)) return false;
     return sectionTag

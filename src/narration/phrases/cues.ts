@@ -7,6 +7,10 @@ export const BLOCK_CUES = {
     one: { en: 'A table.', de: 'Eine Tabelle.', fr: 'Un tableau.', es: 'Una tabla.', it: 'Una tabella.', pt: 'Uma tabela.', nl: 'Een tabel.' },
     other: { en: '{count} tables.', de: '{count} Tabellen.', fr: '{count} tableaux.', es: '{count} tablas.', it: '{count} tabelle.', pt: 'Várias tabelas.', nl: '{count} tabellen.' },
   },
+  list: {
+    one: { en: 'A list of {rowCount} entries.', de: 'Eine Liste mit {rowCount} Einträgen.', fr: 'Une liste de {rowCount} éléments.', es: 'Una lista de {rowCount} elementos.', it: 'Un elenco di {rowCount} voci.', pt: 'Uma lista com {rowCount} itens.', nl: 'Een lijst met {rowCount} items.' },
+    other: { en: '{count} lists.', de: '{count} Listen.', fr: '{count} listes.', es: '{count} listas.', it: '{count} elenchi.', pt: 'Várias listas.', nl: '{count} lijsten.' },
+  },
   code: {
     one: { en: 'A block of code.', de: 'Ein Codeblock.', fr: 'Un bloc de code.', es: 'Un bloque de código.', it: 'Un blocco di codice.', pt: 'Um bloco de código.', nl: 'Een codeblok.' },
     other: { en: '{count} blocks of code.', de: '{count} Codeblöcke.', fr: '{count} blocs de code.', es: '{count} bloques de código.', it: '{count} blocchi di codice.', pt: '{count} blocos de código.', nl: '{count} codeblokken.' },

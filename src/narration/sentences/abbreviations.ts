@@ -61,6 +61,10 @@ const FINAL_ABBREVIATIONS: [RegExp, RegExp][] = [
   [/\b(?:[Vv]itamin[ae]?|[Pp]lan|[Tt]ype?|Series?|Gen|Generation|Model|Class|Group|Gruppe|Größe|[Hh]epatitis|OS|USB|War|an)[ -][A-Z]$|\b(?:on|auf|sur|platform|Plattform) X$|\d [CFglmrгр]$/, /^\D\w|^[À-ӿ]/],
   // A number that is not an ordinal.
   [/\b(?:Seite|Platz|Rang|Nummer|Version|Windows|Android|iOS|iPhone|Staffel|Folge|Kapitel|Stufe) \d+$|[a-z]-\d+$/i, /^/],
+  // A time, unless its day, its zone or its event follows.
+  [/\d [ap]\.m$/, /^(?![A-Z][a-z]+day|(?:East|West)ern|Central|Mountain|Pacific|Mass|Jan|Feb|Ma[ry]|Apr|Ju[ln]|Aug|Sep|Oct|Nov|Dec)[A-Z][a-z]+ (?!time)[a-z]/],
+  // The end of a name, before a plural and its verb.
+  [/\b(?:Inc|Corp|Ltd|Ave|Blvd|Rd|Ph\.D)$/, /^[A-Z][a-z]+[^s]s [a-z]/],
 ];
 
 export function isFinalAbbreviation(before: string, nextText: string): boolean {

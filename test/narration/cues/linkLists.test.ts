@@ -32,6 +32,12 @@ test('keeps linked headings that have prose under them', () => {
   expect(listOmittedTexts(sections.join(''))).toEqual([]);
 });
 
+test('omits the unanswered questions that open a story', () => {
+  const questions = ['What is a ferry?', 'Who built it?', 'Why?'];
+
+  expect(listOmittedTexts(buildList(questions) + PROSE)).toEqual(questions);
+});
+
 test('has no cue for a table of links', () => {
   const row = `<tr><td>${buildLink('Ayr')}</td><td>${buildLink('Oban')}</td></tr>`;
 

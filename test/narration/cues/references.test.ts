@@ -111,6 +111,12 @@ describe('a pointer', () => {
     expect(listMiddleTexts(`<p>${text}</p>`, { language })).toEqual([]);
   });
 
+  test('is omitted if the next step follows instead of its code', () => {
+    const html = '<p>Add the following to the file:</p><p>Then restart it.</p>';
+
+    expect(listMiddleTexts(html)).toEqual(['Then restart it.']);
+  });
+
   test('is kept before the prose that it presents', () => {
     const html = '<p>The story goes like this:</p><p>A tug sank.</p>';
 

@@ -16,6 +16,12 @@ test('keeps a name that a picture separates from its subtitle', () => {
   ]);
 });
 
+test('names a run of sections that have only tables with one cue', () => {
+  const html = ['Ayr', 'Oban', 'Troon'].map((port) => `<h2>${port}</h2>${TABLE}`).join('');
+
+  expect(listMiddleTexts(`${html}<h2>Tugs</h2>`)).toEqual(['Three tables.', 'Tugs']);
+});
+
 test('has no cue for the table of facts under the heading of a ranked entry', () => {
   expect(listMiddleTexts(`<h2>1. Ayr</h2>${TABLE}`)).not.toContain('A table.');
 });

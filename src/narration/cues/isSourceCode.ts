@@ -1,8 +1,5 @@
-import type { Block, TextBlock } from '../../articles/blocks';
-import { getQuoteId, isCode, listRuns, type SpokenParagraph } from '../omissions/paragraphs';
-
-/** A short command, or the signature that heads an entry of a manual, is said in a few words. */
-const MAX_SPOKEN_CODE_LENGTH = 40;
+import type { TextBlock } from '../../articles/blocks';
+import { getQuoteId, isCode } from '../omissions/paragraphs';
 
 /** Programs whose names start no sentence in lower case. */
 const COMMANDS =
@@ -30,29 +27,8 @@ const LINE_PATTERN = new RegExp(
 /** A line such as "profit = the fares minus the fuel" only starts as code does. */
 const PROSE_PATTERN = / (?:and|are|is|of|the) /;
 
-/**
- * Turns the paragraphs that are source code into blocks of code, which the voice skips and names.
- * The result's `blocks` have the same indexes as `blocks`.
- */
-export function replaceSourceCode(
-  paragraphs: SpokenParagraph[],
-  blocks: Block[],
-): { paragraphs: SpokenParagraph[]; blocks: Block[] } {
-  const newBlocks = [...blocks];
-  for (const run of listRuns(paragraphs, ({ block }) => isSourceCode(block))) {
-    const code = run.map(({ block }) => block.text).join('\n');
-    if (code.length <= MAX_SPOKEN_CODE_LENGTH || run.length === paragraphs.length) continue;
-    for (const [index, { block, blockIndex }] of run.entries()) {
-      newBlocks[blockIndex] =
-        index === 0 ? { type: 'code', code } : { type: 'note', content: block };
-    }
-  }
-  const prose = paragraphs.filter(({ blockIndex }) => newBlocks[blockIndex]?.type === 'text');
-  return { paragraphs: prose, blocks: newBlocks };
-}
-
 /** Whether `block` is a program or a command that its author wrote as a paragraph or a list item. */
-function isSourceCode(block: TextBlock): boolean {
+export function isSourceCode(block: TextBlock): boolean {
   if (block.tag !== 'p' || '.!?:'.includes(block.text.slice(-1))) return false;
   // A formula, which is often set as a quote, looks like an assignment.
   if (getQuoteId(block) !== undefined) return false;
