@@ -60,6 +60,7 @@ test.each([
   '<b>Former captain</b> Ann Lee resigned.',
   '<b>The boat</b> I bought sank.',
   'Background Noise and echoes',
+  'Her book The art of the knot sold well.',
 ])('does not take the subject of %s for a heading', (html) => {
   expect(listBodyTexts(`<p>${html}</p>`)).toHaveLength(1);
 });

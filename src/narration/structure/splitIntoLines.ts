@@ -23,7 +23,7 @@ const LABEL_PATTERN =
  * After a short word or one such as "called", the capital is that of a title.
  */
 const STRIPPED_BREAK_PATTERN =
-  / (Th(?:e|ere|ese|ey|is)|Our|We)(?=(?:['’][a-z]+)? [a-z]+ [a-z]+ [a-z])(?<=\w{4} \w+)(?<!(?:called|named|titled|like|with|from|about|However|said|says) \w+)/g;
+  / (Th(?:e|ere|ese|ey|is)|Our|We)(?=(?:['’][a-z]+)? [a-z]+ [a-z]+ [a-z])(?<=\w{4} \w+)(?<!(?:book|novel|essay|poem|song|album|film|called|named|titled|like|with|from|about|However|said|says) \w+)/g;
 /** The first bullet of a list that has lost its line breaks: "Bring: - A coat - Dry socks". */
 const FLATTENED_LIST_PATTERN = /(?:^|: )([-•*]) \D/;
 /** A label such as "Price:". The colon may be the first character after the bold text. */
