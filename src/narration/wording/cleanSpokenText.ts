@@ -41,7 +41,7 @@ const listPlainTextRules = memoize((language: string): RuleSet[] => [
 
 const listRemovalRules = memoize((language: string): RuleSet[] => [
   {
-    trigger: /[^ -~À-ž–—‘’“”„…]|[$&<\\]/,
+    trigger: /[^ -~À-ž–—‘’“”„…]|[$&<{\\]/,
     rules: [
       ...CHARACTER_RULES,
       ...buildFormulaRules(language),

@@ -1,7 +1,9 @@
 import type { SpokenParagraph } from '../omissions/paragraphs';
 import { translatePhrase } from '../phrases/buildPhrase';
 import { INTERVIEW_LABELS } from '../phrases/cues';
+import { applyRules } from './applyRules';
 import { parseRomanNumeral } from './rules/numeralRules';
+import { listStoryRules } from './rules/storyRules';
 
 /** "Q:", "Q3." or "Q – ". The group is the number. */
 const QUESTION_LABEL_PATTERN = /^Q ?(\d\d?)?(?:[:.)]| [-–—]) (?=\S)/;
@@ -9,11 +11,13 @@ const ANSWER_LABEL_PATTERN = /^A(?:ns)?\d?\d?(?:[:.)]| [-–—]) (?=\S)/;
 /** The numeral of "IV. Sails", but not the first initial of "V. S. Marsh". */
 const SECTION_NUMERAL_PATTERN = /^[IVX]{1,5}(?=[.)](?: (?![A-Z]\.)|$))/;
 
-/** Writes out the labels that only other sentences identify: "A:" after "Q:", and "V." beside "II.". */
+/** Rewrites what only the other sentences identify, such as "A:" after "Q:", or "V." beside "II.". */
 export function rewordStory(paragraphs: SpokenParagraph[], language: string): SpokenParagraph[] {
   const questionLabel = translatePhrase(INTERVIEW_LABELS.question, language);
   const answerLabel = translatePhrase(INTERVIEW_LABELS.answer, language);
-  const hasSections = paragraphs.some(({ block }) => /^II[.)]/.test(block.text));
+  const story = paragraphs.flatMap(({ sentences }) => sentences.map(({ text }) => text)).join('\n');
+  const rules = language === 'en' ? listStoryRules(story) : [];
+  const hasSections = /^II[.)](?: |$)/m.test(story);
   let awaitsAnswer = false;
 
   function readLabel(text: string, { block }: SpokenParagraph): string {
@@ -33,13 +37,12 @@ export function rewordStory(paragraphs: SpokenParagraph[], language: string): Sp
     );
   }
 
-  if (!hasSections && !paragraphs.some(({ block }) => block.text.includes('Q'))) return paragraphs;
+  if (rules.length === 0 && !hasSections && !story.includes('Q')) return paragraphs;
   return paragraphs.map((paragraph) => ({
     ...paragraph,
-    sentences: paragraph.sentences.map((sentence) =>
-      /^[AIQVX]/.test(sentence.text)
-        ? { ...sentence, text: readLabel(sentence.text, paragraph) }
-        : sentence,
-    ),
+    sentences: paragraph.sentences.map((sentence) => {
+      const text = applyRules(readLabel(sentence.text, paragraph), rules);
+      return text === sentence.text ? sentence : { ...sentence, text };
+    }),
   }));
 }

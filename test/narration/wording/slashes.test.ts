@@ -5,15 +5,20 @@ describe.each<[string, [string, string][]]>([
     'alternatives',
     [
       ['Bring oars and/or sails.', 'Bring oars and or sails.'],
-      ['Ask his/her mate.', 'Ask his or her mate.'],
+      ['Ask his/her mate to lock/unlock doors.', 'Ask his or her mate to lock or unlock doors.'],
+      ['Keep your hands / feet inside.', 'Keep your hands or feet inside.'],
+      ['It lists to both port/starboard.', 'It lists to both port and starboard.'],
+      ['Bring ropes/cables.', 'Bring ropes or cables.'],
     ],
   ],
   [
     'a compound',
     [
+      ['She is a sailor/writer.', 'She is a sailor-writer.'],
       ['Mix the rum/lime sauce.', 'Mix the rum-lime sauce.'],
       ['Check its crew/guest ratio.', 'Check its crew-guest ratio.'],
       ['Run an A/B test.', 'Run an A-B test.'],
+      ['Use a 50/30/20 budget.', 'Use a 50-30-20 budget.'],
     ],
   ],
   [
@@ -43,7 +48,8 @@ test.each([
   'Coastline/Quayside will be closed.',
   'It is sent as text/plain.',
   'It moved to encoding/tide/v2 today.',
-  'List its strengths/weaknesses.',
+  'It sells hull/cargo insurance.',
+  'Clone the quay/tides repository.',
   'Take the length / 2.',
   'Calculate distance / time.',
 ])('keeps the slash of uncertain meaning in %j', (sentence) => {

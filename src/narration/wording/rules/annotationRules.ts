@@ -22,6 +22,16 @@ function removeFootnoteMark({ text, before }: RuleMatch): string | null {
   return isOperand && text.startsWith(' ') ? null : '';
 }
 
+const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.split(' ');
+
+/** Legal prose repeats a number in digits: "three (3) days". */
+function readRepeatedNumber({
+  groups: [word = '', digits, percentSign],
+}: RuleMatch): string | null {
+  if (NUMBER_WORDS[Number(digits)] !== word.toLowerCase()) return null;
+  return percentSign ? `${digits}%` : word;
+}
+
 /** Removes what is there for the eye only. */
 export const ANNOTATION_RULES: RuleSet[] = [
   {
@@ -84,6 +94,9 @@ export const ANNOTATION_RULES: RuleSet[] = [
       [/(?<=et al\.) \((?:19|20)\d\d[a-z]?\)/g, ''],
       // A footnote's number: "It sank.(7)".
       [/\((?<=[a-z]{4}\.\()\d\d?\)/g, ''],
+      [/\b([A-Za-z]{3,5}) \((\d\d?)\)(%?)/g, readRepeatedNumber],
+      // A link's label or a shop's stock number at the end of an aside.
+      [/(?:(?:,| [-–—]) source|, #\d{5,9})(?=\))/g, ''],
       [TICKER_PATTERN, ''],
       [MEDIA_ASIDE_PATTERN, ''],
       // A handle, a mark, or a position on the page: "(@ada)", "(!)", "(see below)".

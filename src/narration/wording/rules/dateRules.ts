@@ -54,6 +54,9 @@ export const DATE_RULES: RuleSet[] = [
   {
     trigger: / [CEMP][SD]?T\b/,
     rules: [
+      // "1p ET/10a PT".
+      [/\b(\d\d?(?::\d\d)?)([ap])(?= [CEMP][SD]?T\b)/g, '$1 $2.m.'],
+      [/(?<= [CEMP][SD]?T) ?\/ ?(?=\d)/g, ', '],
       [
         // "9 a.m. ET". "CST" is also China's time.
         /(?<=\d ?(?:[ap]\.?m\.?|[AP]\.?M\.?)) ([EMP]|C(?!ST))[SD]?T\b/g,

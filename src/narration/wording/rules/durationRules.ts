@@ -10,7 +10,9 @@ const DURATION_PATTERNS = [
   // "1:44.22" and "3:20 minutes". A comma without a unit can separate two verses.
   /\b(?<![:.])()(\d\d?):([0-5]\d(?:\.(?!\d00)\d{1,3}|(?:,\d{1,3})?(?= ?[Mm]in)))(?![\d:])(?: ?[Mm]in(?:s|ut[eio][ns]?)?\b)?/g,
   // "2:45 Stunden". The words for hours of the other languages also follow a time of day.
-  /\b(?<![:.])(\d\d?):([0-5]\d)() (?:Stunden|Std\b(?:\.(?= ))?)/g,
+  /\b(?<![:.])([0-5](?=:\d\d ?h\b)|\d\d?(?=:\d\d St)):([0-5]\d)() ?(?:h\b|Stunden|Std\b(?:\.(?= ))?)/g,
+  // 3h14'47" and 1'06", but not the height 5'11".
+  /\b(?![4-7].1[01])(?:(\d\d?)[h.:] ?)?(\d\d?)['‘’′] ?([0-5]\d)(?:['‘’]{2}|["”″])/g,
 ];
 /** A preposition of time or a date before a time of day. */
 const CLOCK_PREFIX_PATTERN =
@@ -30,7 +32,7 @@ export function buildDurationRules(language: PhraseLanguage): RuleSet[] {
 
   return [
     {
-      trigger: /\d:\d\d(?:[:.,]\d| ?(?:[Mm]in|St))/,
+      trigger: /\d:\d\d(?:[:.,]\d| ?(?:h\b|[Mm]in|St))|\d['‘’′] ?\d\d/,
       rules: DURATION_PATTERNS.map((pattern) => [pattern, readDuration]),
     },
   ];

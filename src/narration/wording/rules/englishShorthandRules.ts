@@ -6,7 +6,7 @@ const DIRECTION_NAMES: Record<string, string> = { N: 'North', S: 'South', E: 'Ea
 const KEY_NAMES: Record<string, string> = { '⌘': 'Command', '⌥': 'Option', '⇧': 'Shift', '⌃': 'Control' };
 // prettier-ignore
 const SLASH_ABBREVIATIONS: Record<string, string> = {
-  'b/c': 'because', 'c/o': 'care of', 'h/t': 'hat tip', 'n/a': 'N-A', 'w/o': 'without', 'y/y': 'year over year',
+  'b/c': 'because', 'c/o': 'care of', 'h/t': 'hat tip', 'n/a': 'not applicable', 'w/o': 'without', 'y/y': 'year over year',
 };
 
 /** "St" after a house number and a name. Before a name it is a saint, and after a state a university. */
@@ -14,7 +14,7 @@ const STREET_PATTERN =
   /St(?<=(?:(?:\d| on| off)(?: [A-Z\d]\w{0,20}){1,3}|High|Main|Wall) St)(?![\wÀ-ž-]|\.? ?[A-Z][a-z])\.?/g;
 /** The "W." of "12 W. Quay Street". */
 const STREET_DIRECTION_PATTERN =
-  /(?<=\d )([NSEW])\.?(?=(?: \w+){1,2} (?:St|Street|Avenue|Road|Boulevard)\b)/g;
+  /(?<=\d )([NSEW])\.?(?=(?: \w+){1,2} (?:St|Street|Avenue|Road|Boulevard|Drive|Way)\b)/g;
 
 function readDirection({ groups: [letter = ''] }: RuleMatch): string {
   return DIRECTION_NAMES[letter] ?? letter;
@@ -39,7 +39,9 @@ export const ENGLISH_PICTOGRAPH_RULES: RuleSet[] = [
       [/(?<=: )[✓✔✅]\ufe0f?(?! ?\w)/g, 'yes'],
       [/(?<=: )[✗✘✖❌]\ufe0f?(?! ?\w)/g, 'no'],
       [/\b(\d(?:\.\d)?)[★⭐](?!\ufe0f?[★☆⭐])\ufe0f?/g, readStarRating],
-      [/([⌘⌥⇧⌃])(?!\))[-+]?/g, ({ groups: [key = ''] }) => `${KEY_NAMES[key]} `],
+      // A key's symbol is silent after its name.
+      [/ ?\([⌘⌥⇧⌃]\)/g, ''],
+      [/([⌘⌥⇧⌃])[-+]?/g, ({ groups: [key = ''] }) => `${KEY_NAMES[key]} `],
       [/[↑▲](?= ?[\d.]{1,8}%)/g, ' up '],
       [/[↓▼](?= ?[\d.]{1,8}%)/g, ' down '],
       [/(?<=[A-G])♭/g, ' flat'],
@@ -76,12 +78,24 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
       ],
       [/(?<![\w/]|\d )([wW])\/(?=out\b)/g, '$1ith'],
       [/(?<![\w/]|\d )([wW])\/(?: |(?=\w\w))/g, '$1ith '],
+      // A forum or its user: "r/sailing".
+      [/(?<![\w/])\/?([ru])\/(?=[A-Za-z]\w\w)/g, '$1 slash '],
+      [/\b(K|BB|HR?)\/9\b/g, '$1 per nine'],
       // An aperture: "f/2.8".
       [/\bf\/(?=\d)/g, 'f '],
     ],
   },
-  { trigger: /[lL];/, rules: [[/\btl; ?dr\b/gi, readSummaryLabel]] },
-  { trigger: /\(s\)/, rules: [[/(?<=[a-z]{2})\(s\)/g, 's']] },
+  { trigger: /[lL];/, rules: [[/\btl; ?dn?r\b/gi, readSummaryLabel]] },
+  {
+    trigger: /\((?:-?s\)|[bd]\.|ex|at\)|\$[$)])/,
+    rules: [
+      [/(?<=[a-z]{2})\(-?s\)/g, 's'],
+      [/\(([bd])\.(?= \d{4})/g, ({ groups: [letter] }) => (letter === 'b' ? '(born' : '(died')],
+      [/\(ex[.:] (?!VAT|GST)/g, '(for example '],
+      [/ ?\(at\) ?(?=[\w-]+\.)/g, ' at '],
+      [/(?<=\()\${2,5}(?=\))/g, ({ text }) => `price level ${text.length}`],
+    ],
+  },
   // A command's option, unless the dashes open an aside.
   { trigger: /--[a-z]/, rules: [[/(?<=^|[ (“"])--(?=[a-z]{2})(?!.{0,80}\w-- )/g, 'dash dash ']] },
   {
@@ -99,6 +113,7 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
   {
     trigger: /\w\*|__/,
     rules: [
+      [/(?<=\b[A-Za-z])\*(?=word)/g, '-'],
       // A word with asterisks for some of its letters.
       [
         /\b(?:[a-z]{1,2}\*{2,6}[a-z]{1,4}\b(?!\*)|(?:f\*c?k|sh\*t|b\*tch|d\*mn)[a-z]*|(?:f|sh)\*{2,6})/gi,
@@ -114,6 +129,8 @@ export const ENGLISH_SHORTHAND_RULES: RuleSet[] = [
     rules: [
       // British copy writes "No 10" without a full stop.
       [/No(?<=[a-z\d,:] No)(?= \d{1,3}\b(?![.,]\d|[%-]))/g, 'Number'],
+      // After a verb, "no." ends a sentence.
+      [/no\.(?<=(?:\(|[,–—] |[A-Z][a-z]{2,20} )no\.) ?(?=\d)/g, 'number '],
       [/\bFY ?['’]?(?:20)?([0-4]\d)\b/g, 'fiscal year 20$1'],
     ],
   },

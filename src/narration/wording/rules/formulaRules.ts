@@ -46,6 +46,16 @@ export function buildFormulaRules(language: string): RuleSet[] {
         [FORMULA_PATTERN, readFormula],
       ],
     },
+    // An object in JSON.
+    {
+      trigger: /\{/,
+      rules: [
+        [
+          /\{ ?["“][\w@-]{1,40}["”]:.{0,500}\}/g,
+          translatePhrase(SUBSTITUTE_WORDS.code, language) ?? '',
+        ],
+      ],
+    },
     { trigger: /\S\$/, rules: [[INLINE_FORMULA_PATTERN, readFormula]] },
   ];
 }

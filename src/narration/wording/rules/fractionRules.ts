@@ -66,6 +66,8 @@ export const FRACTION_RULES: RuleSet[] = [
     rules: [
       [/\b24(?:[x×]7\b|-7(?= (?:access|availab|care|monitor|service|support)))/g, '24/7'],
       [/\b(?<![/.])\d\d?\/\d\d?(?:\/365)?\b(?!\/)/g, ({ text }) => IDIOMS[text] ?? null],
+      // Round shares are no date: "a 50/30/20 budget".
+      [/\b(?<![/.])([2-8]0)\/(\d0)\/(\d0)\b(?!\/)/g, '$1-$2-$3'],
       // A blood pressure.
       [/\b(\d{2,3})\/(?=\d{2,3} millimeters? of mercury)/g, '$1 over '],
       [FRACTION_PATTERN, readFraction],

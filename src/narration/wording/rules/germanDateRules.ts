@@ -42,6 +42,8 @@ export const GERMAN_DATE_RULES: RuleSet[] = [
         /\b(Mo|Di|Mi|Do|Fr|Sa)\.? ?[-–] ?(Di|Mi|Do|Fr|Sa|So)\b\.?(?=[:,]? (?:\d|von))/g,
         ({ groups }) => groups.map(getDayName).join(' bis '),
       ],
+      // Opening hours: "Sa: 9 bis 14 Uhr".
+      [/\b(?:Mo|Di|Mi|Do|Fr|Sa|So)(?=: \d)/g, ({ text }) => getDayName(text)],
       // "Sa., 22. Mai". Without the date, "So" is a word and "Fr. 20" an amount.
       [
         /\b(Mo|Di|Mi|Do|Fr|Sa|So)(?:\.|(?=,))(?=,? (?:de[mn] )?\d\d?\.(?: |\d\d?\.))/g,
@@ -50,10 +52,12 @@ export const GERMAN_DATE_RULES: RuleSet[] = [
     ],
   },
   {
-    trigger: /\d\./,
+    trigger: /\d[./]/,
     rules: [
       // "6.-7. März".
       [/\b(\d\d?\.) ?[-–] ?(?=\d\d?\.)/g, '$1 bis '],
+      // "27. 2. 2015" and "31/08/2019" take the usual form.
+      [/\b(?<![./])(\d\d?)(?:\. |\/)(0?\d|1[0-2])(?:\. |\/)(?=(?:19|20)\d\d\b)/g, '$1.$2.'],
       // "3.5." and "03.05.2024".
       [/\b(?<!\.)(\d\d?)\.(\d\d?)\.((?:19|20)?\d\d\b)?(?!\w|\.\d| Uhr)/g, readDate],
       [/(?<=\d\. )(Jan|Febr?|Apr|Aug|Sept?|Okt|Nov|Dez)\./g, readMonth],

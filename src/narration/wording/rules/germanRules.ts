@@ -70,6 +70,16 @@ export const GERMAN_RULES: RuleSet[] = [
       [/([a-zß])str\.(?= \d)/g, '$1straße'],
       // A pause would make two parties of "Bündnis 90/Die Grünen".
       [/Bündnis 90 ?\/ ?/g, 'Bündnis 90 '],
+      [/\b24\/7(?![\w/-])/g, 'rund um die Uhr'],
+      // The optional plural of an ingredient: "1 Ei(er)", "2 Ei(er)".
+      [
+        /^(\d+)( [A-Za-zäöü]{2,20})\((e[nr]?|n)\)/g,
+        ({ groups: [count, noun, ending] }) => `${count}${noun}${count === '1' ? '' : ending}`,
+      ],
+      // A technical range: "220...240 V".
+      [/(\d)(?:\.{3}|…)(?=\+?\d\d)/g, '$1 bis '],
+      // "$20M".
+      [/([$€])(\d[\d.,]{0,8}) ?(?:M|Mio\.?)(?!\w)/g, '$2 Mio. $1'],
       // The dash of "5,- €", and the Swiss separator of "10’000".
       [/(\d)(?:[.,][-–]{1,2}(?!\w)|['’](?=\d{3}\b))/g, '$1'],
       [/\b(?<!:)(\d{1,3}):(\d{1,3})\b(?![:,]\d| Uhr)/g, readScore],

@@ -30,6 +30,7 @@ export function isCitationList({ groups: [text = ''], before, after }: RuleMatch
   if (!/\d{4}|n\.d\./.test(text) || DATE_PATTERN.test(text)) return false;
   // A source closes its statement. A place, a film or a publisher follows the name that it explains.
   const closesStatement = /^$| [^A-Z ]+$/.test(before) && /^[.;]?$/.test(after);
-  const isCertain = CITATION_MARK_PATTERN.test(text) || (closesStatement && text.includes(','));
+  const isCertain =
+    CITATION_MARK_PATTERN.test(text) || (closesStatement && /,|^[A-Z]{3,5} \d/.test(text));
   return isCertain && text.split('; ').every((citation) => CITATION_PATTERN.test(citation));
 }

@@ -13,19 +13,35 @@ const COUNTED_NOUN_PATTERN = new RegExp(
 );
 /** A pension plan, a resolution and a company: "401k accounts", "4K players", "3M employees". */
 const NAME_PATTERN =
-  /^(?:401[kK]|[48][kK] (?!followers|stars|steps|subscribers|users|views)|3M (?:customers|employees|shares|workers))/;
+  /^(?:401k|[48]k (?!followers|stars|steps|subscribers|users|views)|3M (?:customers|employees|shares|workers))/i;
+/** "1.6M", "50k" and "236k" count the word that follows, unless they name a race or a product. */
+const COUNT_PATTERN = /^(?:\d+\.\d+[kKMB]\b(?! [A-Z])|(?:[2-9][05]|\d{3})[kK] (?![A-Z][a-z]))/;
+const ESTIMATE_PREFIX_PATTERN =
+  /\b(?:about|almost|approximately|around|nearly|over|roughly|than) $/i;
+const NAME_PREFIX_PATTERN = /\b(?!About|Almost|Nearly|Only|Over)[A-Z][a-z]+ $/;
+const RACE_OR_VIDEO_PATTERN =
+  /\b(?:camera|display|distance|marathon|race|ran\b|resolution|run|screen|trail|ultra|video)/i;
 const LENGTH_SUFFIX_PATTERN =
-  /^ (?:apart|away|backstroke|breaststroke|butterfly|deep|final|freestyle|high|hurdles|long|medley|race|relay|sprint|tall|underground|wide)(?![\w-])/;
+  /^ (?:above|apart|away|backstroke|below|breaststroke|butterfly|deep|final|freestyle|high|hurdles|long|medley|race|relay|repeats|sprint|tall|underground|wide)\b/;
 const LENGTH_PREFIX_PATTERN =
-  /\b(?:altitude|depth|distance|elevation|height|radius|width)\b[a-z: ]{1,12}$/i;
+  /\b(?:altitude|depth|distance|elevation|height|length|(?:wo)?men['’]s|radius|resistan\w+|waterproof|width|within)\b[a-z: ]{1,12}$/i;
+const COLOR_TEMPERATURE_PATTERN = /^[1-9],?\d00K$/;
 
-/** The letter of "10k" or "9m" can also name a race, a product or a length, so a noun must decide. */
-function readLetter({ text, groups: [number, letter], before, after }: RuleMatch): string | null {
+function readLetter({ text, groups, before, after }: RuleMatch): string | null {
+  const [number, letter] = groups;
   if (NAME_PATTERN.test(text + after)) return null;
+  const canBeName = NAME_PREFIX_PATTERN.test(before) || RACE_OR_VIDEO_PATTERN.test(before + after);
+  const isCount =
+    COUNTED_NOUN_PATTERN.test(after) ||
+    (ESTIMATE_PREFIX_PATTERN.test(before) &&
+      /^(?![2458][kK]|10[kK]).*[^m]$/.test(text) &&
+      !canBeName) ||
+    (COUNT_PATTERN.test(text + after) && !canBeName);
+  if (isCount) return formatQuantity(number, letter);
+  if (COLOR_TEMPERATURE_PATTERN.test(text)) return `${number} kelvin`;
   const isLength = LENGTH_SUFFIX_PATTERN.test(after) || LENGTH_PREFIX_PATTERN.test(before);
   // With a space before it, the rules of units take "m" for meters.
-  if (letter === 'm' && isLength) return `${number} m`;
-  return COUNTED_NOUN_PATTERN.test(after) ? formatQuantity(number, letter) : null;
+  return letter === 'm' && isLength ? `${number} m` : null;
 }
 
 /** A number that is no amount and counts nothing is a code, such as "ISO 27001". */
@@ -44,6 +60,13 @@ export const MAGNITUDE_RULES: RuleSet[] = [
       [buildNumberPattern('([kKmMB])\\b'), readLetter],
     ],
   },
-  // A voice reads a long number digit by digit unless commas group it.
-  { trigger: /\d{5}/, rules: [[/(?<![^ ($£€])[1-9]\d{4,11}\b/g, groupDigits]] },
+  {
+    // A voice reads a long number digit by digit unless commas group it.
+    trigger: /\d{5}|\d\.\d{3}\.\d|\d, 000/,
+    rules: [
+      [/(?<![^ ($£€])[1-9]\d{4,11}\b/g, groupDigits],
+      [/(?<![\w.])([1-9]\d{0,2})\.(\d{3})\.(\d\d0)(?!\w|\.\d)/g, '$1,$2,$3'],
+      [/(?<=\d,) (?=000\b)/g, ''],
+    ],
+  },
 ];

@@ -24,9 +24,9 @@ export function parseRomanNumeral(numeral = ''): number | null {
   );
 }
 
-/** "XIXe siècle". */
-const FRENCH_CENTURY_RULE: Rule = [
-  /\b[IVX]{1,6}(?=(?:e|ème) siècle)/g,
+/** "The XXth Games" and "XIXe siècle". */
+const ORDINAL_RULE: Rule = [
+  /\b[IVX]{1,6}(?=th\b|(?:e|ème) siècle)/g,
   ({ text }) => `${parseRomanNumeral(text) ?? text}`,
 ];
 
@@ -72,6 +72,10 @@ export function buildNumeralRules(language: PhraseLanguage): RuleSet[] {
     return ` ${inflectGermanOrdinal(ordinal, match)}${getFinalStop(match)}`;
   }
 
-  const rules: Rule[] = [[WORD_AND_NUMERAL_PATTERN, readNumeral], FRENCH_CENTURY_RULE];
-  return [{ trigger: /[IVX](?:L|e|ème)?\b/, rules }];
+  const rules: Rule[] = [
+    [/\bMk\.? ?(?=[IVX]{1,4}\b)/g, 'Mark '],
+    [WORD_AND_NUMERAL_PATTERN, readNumeral],
+    ORDINAL_RULE,
+  ];
+  return [{ trigger: /[IVX](?:L|th|e|ème)?\b/, rules }];
 }

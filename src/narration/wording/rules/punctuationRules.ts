@@ -1,3 +1,4 @@
+import { capitalize } from 'es-toolkit/string';
 import type { RuleMatch, RuleSet } from '../applyRules';
 
 /** The text in square brackets that is a remark, and no part of its sentence. */
@@ -49,7 +50,9 @@ export const PUNCTUATION_RULES: RuleSet[] = [
   {
     trigger: /[[\]{}()]/,
     rules: [
-      [/\[!?([^[\]]{1,200})\]/g, readBrackets],
+      // An alert in Markdown: "[!NOTE]".
+      [/\[!([A-Z]+)\]/g, ({ groups }) => `${capitalize(groups.join(''))}:`],
+      [/\[([^[\]]{1,200})\]/g, readBrackets],
       [/[[\]{}]/g, ' '],
       // An optional prefix: "(re)learning".
       [/\(([A-Za-zÀ-ž][a-zà-ž]{0,20}-?)\)(?=[a-zà-ž]{3}|(?<=-\))[A-ZÀ-Þ])/g, '$1'],

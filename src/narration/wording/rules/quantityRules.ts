@@ -44,7 +44,10 @@ export const QUANTITY_RULES: RuleSet[] = [
     rules: [
       // A person's height: 6'2".
       [/\b(\d)['’′] ?(1[01]|\d(?:\.\d)?)(?:["”″]|['’]{2}|\b)/g, '$1 foot $2'],
+      [/(?<=\d foot) 0\b(?!\.\d)/g, ''],
       [buildNumberPattern("([\"”″]|'')(?=\\W|[xWHDL]\\b|x\\d|$)"), readInchMark],
+      // A prime also marks an end of a strand of DNA, and minutes after degrees.
+      [/(?<=\d)′(?![ -]?(?:end|UTR|cap))(?<!° ?\d\d?′)/g, 'ft'],
       // An apostrophe is feet only in a dimension: 6' tall, 4' x 8'.
       [
         /(?<=\d)['’′](?= ?[x×] ?\d| (?:deep|high|long|tall|wide)\b|(?<=[x×] ?[\d.]{1,6}.)(?!\w))/gi,
@@ -63,13 +66,19 @@ export const QUANTITY_RULES: RuleSet[] = [
     ],
   },
   {
-    trigger: /\d:\d\b/,
+    trigger: /\d:(?:\d|10)\b/,
     rules: [
-      [/\b(16|21|32):9\b(?= [a-z])/g, '$1 by 9'],
+      [/\b(16|21|32):(9(?= [a-z])|10(?= (?:aspect|display|panel|screen)))/g, '$1 by $2'],
       // A ratio. After a capitalized word, such a pair is a chapter and a verse.
       [/(?<![^ (])(?<![A-Z][a-z]{1,20} |; )(\d[\d.,]{0,8}):(\d)(?![\w:–-]|\.\d)/g, '$1-to-$2'],
     ],
   },
+  { trigger: /\.\d+\+/, rules: [[/(\d\.\d{1,3}\.\d{1,3})\+(?![\w+])/g, '$1 or later']] },
   // "Over 50+" says the same thing twice.
-  { trigger: /\+/, rules: [[/\b((?:over|more than|at least) [$£€]?[\d.,]{1,15}%?)\+/gi, '$1']] },
+  {
+    trigger: /\+/,
+    rules: [
+      [/\b((?:over|more than|at least) [$£€]?[\d.,]{1,15}(?:%| [a-z]+ion| thousand)?)\+/gi, '$1'],
+    ],
+  },
 ];

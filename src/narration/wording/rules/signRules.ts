@@ -12,6 +12,10 @@ const STEP_SEPARATOR_PATTERN =
 const STEP_CONTEXT_PATTERN =
   /[→⟶⇒➔➜›>]|\b(?:choose|click|go to|menu|navigate|open|select|settings|tap|un[dt]er|einstellungen)\b/i;
 
+/** A plus sign between two words, outside an equation and a keyboard shortcut: "rope + oars". */
+const CONJUNCTION_PLUS_PATTERN =
+  / \+ (?<=[A-Za-zß-ž]{3} \+ )(?<!(?:Alt|Command|Control|Option|Shift|Strg|Win(?:dows)?|equals .{1,80}) \+ )(?=[A-Za-zÀ-ž]{2})(?!.{1,80} equals )/g;
+
 function readGreekLetter({ text, before, after }: RuleMatch): string | null {
   const name = GREEK_LETTER_NAMES[text];
   if (!name) return null;
@@ -98,13 +102,21 @@ export function buildSignRules(language: PhraseLanguage): RuleSet[] {
       rules: [
         buildRule(/\+\/[-−]/g, 'plusOrMinus'),
         buildRule(/ != /g, 'differsFrom'),
+        // An explanation: "a knot (= one mile an hour)".
+        buildRule(/(?<=\()=(?= ?[\w$£€])/g, 'thatIs'),
         // One to three signs, but neither an arrow nor a row of them.
         buildRule(/(?<=[\w\s)%(!]|^(?== ))={1,3}(?![=>])(?= ?\S)/g, 'equals'),
         // A brand keeps its English name: "Marea+".
         [/\+(?<=[A-Z][a-z]{2,20}\+)(?![+\w-])/g, ' plus'],
+        buildRule(CONJUNCTION_PLUS_PATTERN, 'and'),
         // "a + b", "50+" and "+3%", but neither "C++" nor the telephone prefix "+44".
         buildRule(/ \+ |(?<=[\w%])\+(?!\+)|(?<=\()\+(?= ?\w)| \+(?=[\d.,]{1,8} ?%)/g, 'plus'),
       ],
+    },
+    // "(x - 1)" and "k–1".
+    {
+      trigger: /[-–] ?\d/,
+      rules: [buildRule(/[-–](?<=[ (](?:[ijknxy] |[kn]).)(?= ?\d(?![\w.,%-]\w))/g, 'minus')],
     },
     { trigger: /&/, rules: [buildRule(/ &&? /g, 'and')] },
     {

@@ -1,9 +1,9 @@
 import type { PhraseLanguage } from '../../phrases/buildPhrase';
 import type { RuleMatch, RuleSet } from '../applyRules';
-import { FUNCTION_WORDS } from '../vocabulary/functionWords';
 import { LINKING_WORDS } from '../vocabulary/signWords';
 import { RATE_UNITS, UNIT_NAMES } from '../vocabulary/unitNames';
 import { getFinalStop, inflectNoun, precedesNoun } from './grammar';
+import { readWordPair } from './readWordPair';
 
 const WORD = "[A-Za-zÀ-ž\\d][A-Za-zÀ-ž\\d'’+#-]{0,30}";
 /** "cash/card" or "Ayr/Troon/Largs". The lookarounds exclude the segments of a longer path. */
@@ -20,22 +20,12 @@ const QUANTITY_PATTERN =
 const PRICE_PATTERN = /(?:[$£€][\d.,]+\+?|\d ?(?:€|Euro|Cent|Franken|dollars|euros))$/;
 /** "A/B", "TCP/IP" and "HTTP/2" are single terms. */
 const ACRONYM_PAIR_PATTERN = /^(?:[A-Z]+\/[A-Z]+|[A-Z]{2,}\/\d+)(?![A-Za-z]*[a-z]{2}|\+)/;
-/** Words that exclude each other. Between any others, a slash can also mean "and", or join a name. */
-const ALTERNATIVES_PATTERN =
-  /^(?:he\/she|she\/he|hi[ms]\/her\w*|her\/hi[ms]|yes\/no|true\/false|der\/die|(?:er|ihn)\/sie|ja\/ne(?:e|in)|il\/elle)$/i;
-/** A bare number, a variable or an identifier after a slash is a divisor. */
-const DIVISOR_PATTERN = /^(?:[\d.,]+(?![\d.,]*[ :]?\w)|[b-zB-HJ-Z](?![\wÀ-ž'’-])|\w+_\w|\()/;
-const CALCULATION_PATTERN = / [*×] |\b(?:calculat|divid|equals|formula|ratio\b)/i;
+/** A bare number, a variable or a group after a slash is a divisor. */
+const DIVISOR_PATTERN = /^(?:[\d.,]+(?![\d.,]*[ :]?\w)|[b-zB-HJ-Z](?![\wÀ-ž'’-])|\()/;
+const CALCULATION_PATTERN = / [*×] |\w_\w|\b(?:calculat|divid|equals|formula|ratio\b)/i;
 /** The usual first segments of a path, a package or a media type. */
 const PATH_START_PATTERN =
   /^(?:application|bin|cmd|dev|encoding|etc|lib|net|origin|os|pkg|refs|src|text|usr|var)\//;
-
-/** Whether an English pair opens a noun phrase and describes its noun: "a love/hate story". */
-function isCompoundModifier(match: RuleMatch): boolean {
-  const previousWord = /(\w+) $/.exec(match.before)?.[1] ?? '';
-  const areContentWords = match.text.split('/').every((word) => !FUNCTION_WORDS.has(word));
-  return FUNCTION_WORDS.has(previousWord.toLowerCase()) && areContentWords && precedesNoun(match);
-}
 
 /** Replaces a slash whose meaning is certain with its word, and one between list items with a pause. */
 export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
@@ -77,23 +67,25 @@ export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
     if (text === 't/m' && language === 'nl') return 'tot en met';
     if (text.toLowerCase() === `${and}/${or}`) return parts.join(' ');
     if (ACRONYM_PAIR_PATTERN.test(text)) return parts.join(/\/\d/.test(text) ? ' ' : '-');
-    // A single letter is a variable or part of an abbreviation, and a number is a divisor.
-    if (/^\D\/|\/(?:\D|\d+)$/.test(text)) return null;
+    // A single letter is a variable or part of an abbreviation, and a bare number is a divisor.
+    if (/^\D\/|\/\D$/.test(text) || (/\/\d+$/.test(text) && !precedesNoun(match))) return null;
     if (parts.every((part) => unitNames.has(part))) return parts.join(` ${per} `);
-    if (ALTERNATIVES_PATTERN.test(text)) return parts.join(` ${or} `);
-    if (language !== 'en') return parts.join(', ');
-    // English speakers say "slash" too, so the voice may.
-    return isCompoundModifier(match) ? parts.join('-') : null;
+    // Two measures: "48 volts/500 watts".
+    return /\/\d/.test(text) ? parts.join(', ') : readWordPair(match, language);
   }
 
   /** Such a slash separates fields, alternatives or lines of verse, unless it can be a quotient's. */
-  function readSpacedSlash({ before, after }: RuleMatch): string | null {
+  function readSpacedSlash({ text, before, after }: RuleMatch): string | null {
     if ((before + after).includes(' = ')) return ` ${dividedBy} `;
     const joinsNumbers = /\d$/.test(before) && /^\d/.test(after);
     const canBeQuotient =
       joinsNumbers || DIVISOR_PATTERN.test(after) || CALCULATION_PATTERN.test(before + after);
     const isSubject = /\b(?:a|and|in|or|the|to)$/.test(before);
-    return canBeQuotient || isSubject ? null : ', ';
+    if (canBeQuotient || isSubject) return null;
+    // No name or compound has spaces around its slash.
+    const joinsAlternatives =
+      /\b[a-z]{3,} \/ [a-z]{3}/.test(before + text + after) && !/ \/ /.test(before + after);
+    return joinsAlternatives ? ` ${or} ` : ', ';
   }
 
   return [
@@ -102,14 +94,16 @@ export function buildSlashRules(language: PhraseLanguage): RuleSet[] {
       rules: [
         [RATE_PATTERN, readRate],
         // Two compounds that share their last part: "Ober-/Unterhitze".
-        [/(?<=[a-zß]-)\/(?=[A-Za-zÄÖÜ])/g, ', '],
+        [/(?<=[a-zß]-)\/(?=[A-Za-zÄÖÜ])/g, ` ${and} `],
         // "2024/25".
         [/\b(?<!\/)((1[5-9]|20)\d\d)\/(?:\2)?(\d\d)\b(?!\/)/g, readSeason],
         [WORD_LIST_PATTERN, readWordList],
         // Two prices of one thing: "£6/$7".
         [/(?<=\d)\/(?=[$£€]\d)/g, ` ${or} `],
+        // A price for several things: "$11/25 users".
+        [/(?<=[$£€][\d.,]{1,12}) ?\/ ?(?=[\d,]{1,9} [a-z]{2,20}s\b)/g, ` ${per} `],
         [/ \/\/ /g, ', '],
-        [/ \/ |(?<=[a-z])(?:\/ | \/(?=[A-Z]\w*(?: |$)))/g, readSpacedSlash],
+        [/ \/ |(?<=[a-z])(?:\/ | \/(?=[A-Z\d]\w*(?: |$)))/g, readSpacedSlash],
       ],
     },
   ];

@@ -1,5 +1,5 @@
 import type { RuleMatch, RuleSet } from '../applyRules';
-import { getStateName } from '../vocabulary/stateNames';
+import { getStateName, LARGEST_CITIES } from '../vocabulary/stateNames';
 import { getFinalStop } from './grammar';
 
 const PARTY_NAMES: Record<string, string> = { D: 'Democrat', R: 'Republican', I: 'independent' };
@@ -32,6 +32,7 @@ function readAbbreviation(match: RuleMatch): string | null {
 
 function isPostalCode({ groups: [code = ''], before, after }: RuleMatch): boolean {
   if (/^ \d{5}\b/.test(after) || !AMBIGUOUS_CODE_PATTERN.test(code)) return true;
+  if (LARGEST_CITIES[code]?.split(', ').some((city) => before.endsWith(city))) return true;
   // "LA" is also a city, and "WA" a state of Australia.
   return LOCATED_TOWN_PATTERN.test(before) && /^(?:[,.;)]|$)/.test(after) && !/LA|WA/.test(code);
 }

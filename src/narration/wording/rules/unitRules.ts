@@ -25,6 +25,7 @@ const PORTUGUESE_SCORE_PATTERN = /^(?!4 4)\d \d\b(?![.,]\d| ?[cm]?m\b| metros)/;
 /** These measure ingredients, so they are plural before a noun: "200 grams flour". */
 const INGREDIENT_UNIT_PATTERN = /^(?:[mk]?g|m[lL]|oz|lbs?|[tT]b?sp|k?cal)$/;
 
+const MIN_WATT_COUNT = 45;
 /** French and Spanish group thousands with a space, and a dot is a decimal point in Mexico. */
 const THOUSANDS_SEPARATORS: Record<string, string | undefined> = {
   en: ',',
@@ -63,6 +64,16 @@ function isUnit({ groups, before, after, text }: RuleMatch, language: string): b
     case 's':
       // After a whole number, the letter also makes a plural or a model: "in her 20s", "the 5s".
       return /[.,]\d\d?$/.test(number) && /\b(?:by|in|of|to|took|um|von) $|[(+]$/.test(before);
+    case 'w':
+      // A small number of "w" is weeks.
+      return !separator && Number(number) >= MIN_WATT_COUNT;
+    case 'BA':
+    case 'BD':
+    case 'BR':
+    case 'FPS':
+    case 'Pa':
+      // "The top 10 FPS games".
+      return !separator;
     case 'h':
     case 'L':
     case 'V':
@@ -111,6 +122,12 @@ export function buildUnitRules(language: PhraseLanguage): RuleSet[] {
     return `${quantity}${separator || ' '}${name}${getFinalStop(match)}`;
   }
 
+  /** A voice says "5 pounds (lbs)" as the same word twice. */
+  function removeRepeatedSymbol({ groups: [symbol = ''], before }: RuleMatch): string | null {
+    const forms = unitNames[symbol];
+    return forms && before.endsWith(inflectNoun(forms, false)) ? '' : null;
+  }
+
   function groupThousands({ text }: RuleMatch): string {
     return text.replace(/\s/g, THOUSANDS_SEPARATORS[language] ?? ' ');
   }
@@ -130,5 +147,6 @@ export function buildUnitRules(language: PhraseLanguage): RuleSet[] {
     // "1h30m".
     { trigger: /\dh ?\d/, rules: [[/\b(\d\d?h) ?(\d\d?)m(?:in)?\b/g, '$1 $2 min']] },
     { trigger: /[\d¼-¾⅓-⅞]/, rules: [[unitPattern, readUnit]] },
+    { trigger: /[a-z] \(/, rules: [[/ \(([A-Za-zµ²³/]{1,5})\.?\)/g, removeRepeatedSymbol]] },
   ];
 }

@@ -23,6 +23,7 @@ export const LINKING_WORDS = {
   number: { en: 'number', de: 'Nummer', fr: 'numéro', es: 'número', it: 'numero', pt: 'número', nl: 'nummer' },
   section: { en: 'section', de: 'Paragraf', fr: 'paragraphe', es: 'párrafo', it: 'paragrafo', pt: 'parágrafo', nl: 'paragraaf' },
   not: { en: 'not', de: 'nicht', fr: 'non', es: 'no', it: 'non', pt: 'não', nl: 'niet' },
+  thatIs: { en: 'that is,', de: 'also', fr: 'soit', es: 'es decir,', it: 'cioè', pt: 'ou seja,', nl: 'oftewel' },
   power: { en: 'to the power of', de: 'hoch', fr: 'puissance', es: 'elevado a', it: 'elevato a', pt: 'elevado a', nl: 'tot de macht' },
   then: { en: 'then', de: 'dann', fr: 'puis', es: 'luego', it: 'poi', pt: 'depois', nl: 'dan' },
 } satisfies Record<string, Translations>;

@@ -19,6 +19,22 @@ const STATES = [
   ['Alberta', 'AB', 'Alta'], ['Ontario', 'ON', 'Ont'], ['Quebec', 'QC', 'Que'],
 ];
 
+/** By postal code, for the codes that have other meanings. A city that is also a surname is left out before a degree. */
+// prettier-ignore
+export const LARGEST_CITIES: Record<string, string | undefined> = {
+  AB: 'Calgary, Edmonton', ON: 'Hamilton, London, Mississauga, Ottawa, Toronto', QC: 'Montreal, Quebec City',
+  AL: 'Birmingham, Huntsville, Mobile, Montgomery', AR: 'Bentonville, Fayetteville, Little Rock',
+  CA: 'Anaheim, Berkeley, Fresno, Irvine, Long Beach, Los Angeles, Mountain View, Oakland, Palo Alto, Pasadena, Sacramento, San Diego, San Francisco, San Jose',
+  CO: 'Aurora, Boulder, Colorado Springs, Denver, Fort Collins', CT: 'Bridgeport, Hartford, New Haven, Stamford', DE: 'Dover, Wilmington',
+  GA: 'Athens, Atlanta, Augusta, Savannah', HI: 'Honolulu, Maui', ID: 'Boise', IN: 'Bloomington, Fort Wayne, Indianapolis, Lafayette, South Bend',
+  LA: 'Baton Rouge, Lafayette, New Orleans, Shreveport', MA: 'Amherst, Boston, Cambridge, Salem, Springfield, Worcester',
+  MD: 'Annapolis, Baltimore, Bethesda, College Park, Rockville, Silver Spring', ME: 'Bangor, Portland', MI: 'Ann Arbor, Detroit, Grand Rapids, Lansing',
+  MS: 'Biloxi, Gulfport', MT: 'Billings, Bozeman, Missoula', ND: 'Bismarck, Fargo', NE: 'Lincoln, Omaha', OK: 'Oklahoma City, Tulsa',
+  OR: 'Bend, Eugene, Portland, Salem', PA: 'Allentown, Harrisburg, Philadelphia, Pittsburgh', SC: 'Charleston, Columbia, Greenville',
+  SD: 'Rapid City, Sioux Falls', TN: 'Chattanooga, Knoxville, Memphis, Nashville',
+  VA: 'Alexandria, Arlington, Charlottesville, Norfolk, Reston, Richmond, Virginia Beach', WA: 'Bellevue, Redmond, Seattle, Spokane, Tacoma',
+};
+
 /** `spelling` is a state's name, postal code or abbreviation. */
 export function getStateName(spelling: string): string | undefined {
   const key = spelling.replace(/\.$/, '').replace('. ', '.');

@@ -52,6 +52,8 @@ export const UNIT_NAMES: Record<PhraseLanguage, Record<string, string>> = {
     gb: 'gigabyte(s)', TiB: 'tebibyte(s)', dpi: 'DPI',
     px: 'pixel(s)', MP: 'megapixel(s)', ppi: 'pixel(s) per inch',
     // Others.
+    w: 'watt(s)', Pa: 'pascal(s)', FPS: 'frame(s) per second', BD: 'bedroom(s)', BR: 'bedroom(s)', BA: 'bathroom(s)',
+    Bd: 'bedroom(s)', Br: 'bedroom(s)', Ba: 'bathroom(s)',
     '°': 'degree(s)', '¢': 'cent(s)', pct: 'percent', ppm: 'part(s) per million', ppb: 'part(s) per billion',
     mmHg: 'millimeter(s) of mercury', mmol: 'millimole(s)', IU: 'international unit(s)',
     'mm Hg': 'millimeter(s) of mercury', µmol: 'micromole(s)', μmol: 'micromole(s)', umol: 'micromole(s)', nmol: 'nanomole(s)',
