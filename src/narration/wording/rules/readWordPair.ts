@@ -14,6 +14,8 @@ const COMPOUND_PATTERN =
 /** These nouns are about both parts of the pair before them: "the signal/noise ratio". */
 const RELATION_PATTERN =
   /^ (?:balance|blend|boundar|combination|combo|cycle|divide|hybrid|mix|pair|ratio|relationship|split|trade-?off)/;
+/** The pair before one of these nouns is a path. */
+const PATH_NOUN_PATTERN = /^ (?:branch|director|endpoint|folder|module|package|repo)/;
 
 /**
  * Reads two words with a slash between them. Without evidence, it can mean "and" or "or", or be part of
@@ -23,6 +25,7 @@ export function readWordPair(match: RuleMatch, language: PhraseLanguage): string
   const { text, before, after } = match;
   if (ALTERNATIVES_PATTERN.test(text)) return text.replace('/', ` ${LINKING_WORDS.or[language]} `);
   if (language !== 'en') return text.replace('/', ', ');
+  if (PATH_NOUN_PATTERN.test(after)) return null;
   // One thing is both: "the rum/lime sauce".
   const describesOneThing =
     /\bthe $/i.test(before) && precedesNoun(match) && !/^ \w+[^s]s\b/.test(after);
