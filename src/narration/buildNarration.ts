@@ -10,7 +10,6 @@ import { buildScript, type ScriptOptions } from './buildScript';
 import { maskItem } from './items/maskItem';
 import { removeRepeatedTitle } from './items/removeRepeatedTitle';
 import { addItemNumbers } from './structure/addItemNumbers';
-import { joinSplitSentences } from './structure/joinSplitSentences';
 import { listPauses } from './structure/listPauses';
 
 /** A character of a document, as an offset into the text of one block. */
@@ -56,8 +55,7 @@ export function buildNarration(
   const fixedLanguage = document.translatedLanguage ? null : options.language;
   const language = fixedLanguage ?? detectDocumentLanguage(document, expectedLanguage);
   const item = maskItem(document, language, options.boilerplateKeys);
-  const sentences = joinSplitSentences(buildScript(item, language, options), item.blocks, language);
-  const script = addItemNumbers(sentences, item.blocks);
+  const script = addItemNumbers(buildScript(item, language, options), item.blocks);
   const { title, body } = removeRepeatedTitle({ title: item.title, body: script }, language);
   const announcement = {
     blockIndex: TITLE_BLOCK_INDEX,

@@ -107,7 +107,24 @@ describe('a short line', () => {
     expect(listMiddleTexts(html)).toEqual(['Facebook']);
   });
 
+  test('is omitted in a row of tabs', () => {
+    expect(listMiddleTexts(buildParagraphs(names))).toEqual([]);
+  });
+
   test('is kept in a list under a heading', () => {
     expect(listMiddleTexts(`<h2>Fleet</h2>${buildParagraphs(names)}`)).toEqual(['Fleet', ...names]);
+  });
+
+  test('is omitted in a grid of ratings', () => {
+    const cells = ['4.5', 'Up to 40 seats on two decks', '3.9', 'Up to 12 seats'];
+
+    expect(listMiddleTexts(buildParagraphs(cells))).toEqual([]);
+  });
+
+  test('is omitted as the plain caption of a picture', () => {
+    const sentences = ['It was cold.', 'It was wet.', 'It was dark.'];
+    const html = `${buildParagraphs(sentences)}${IMAGE}<p>The northern pier at low tide</p>`;
+
+    expect(listMiddleTexts(html)).toEqual(sentences);
   });
 });

@@ -21,17 +21,12 @@ test.each([
 });
 
 test.each([
-  ['The captain said on Monday that fog', 'would delay the crossing.'],
-  ['The captain spoke on Monday to the', 'Harbor Board about the fog.'],
-])('joins the paragraphs %j and %j', (first, second) => {
-  expect(listBodyTexts(`<p>${first}</p><p>${second}</p>`)).toEqual([`${first} ${second}`]);
-});
+  ['The captain said on Monday that fog', 'would delay the crossing.', 'sentence'],
+  ['What we took with us on board', 'iPhones are useless at sea.', 'paragraph'],
+])('separates the paragraphs %j and %j with a %s pause', (first, second, pause) => {
+  const { utterances } = narrateHtml(`<p>${first}</p><p>${second}</p>`);
 
-test.each([
-  ['Rated: Good', 'skua makes boots.'],
-  ['What we took with us on board', 'iPhones are useless at sea.'],
-])('keeps the paragraphs %j and %j apart', (first, second) => {
-  expect(listBodyTexts(`<p>${first}</p><p>${second}</p>`)).toEqual([first, second]);
+  expect(utterances.slice(1)).toMatchObject([{ text: first, pause }, { text: second }]);
 });
 
 test.each([

@@ -20,6 +20,9 @@ const MIN_PROSE_LENGTH = 100;
 const TITLE_PATTERN = /^[A-ZÀ-ÞЀ-Я\d].{0,78}[\wÀ-ӿ]\)?$/;
 /** A layout often puts the number of a list's item in a block of its own. */
 const NUMBER_PATTERN = /^(?:(?:number|step) )?\d\d?[.):]?$/i;
+const UNFINISHED_END_PATTERN = /[a-zß-žа-џ,]$/;
+/** An ordinary word in lower case, unlike "iPhone", an address or a speaker's "ann:". */
+const CONTINUATION_PATTERN = /^[a-zß-žа-џ'’]+,? /;
 
 /** Returns the pause after each of `lines`, of which the first is the announcement. */
 export function listPauses(lines: ScriptLine[], blocks: Block[]): Pause[] {
@@ -34,6 +37,7 @@ export function listPauses(lines: ScriptLine[], blocks: Block[]): Pause[] {
     const skippedBlocks = blocks.slice(passage.blockIndex + 1, next.blockIndex);
     const hasDivider = skippedBlocks.some(({ type }) => type === 'divider');
     if (hasDivider || headings.has(next)) return 'section';
+    if (continuesSentence(passage, next)) return 'sentence';
     const endsParagraph = next.blockIndex !== passage.blockIndex || isProse(passage);
     return endsParagraph ? 'paragraph' : 'sentence';
   }
@@ -86,6 +90,15 @@ function isUnmarkedHeading(passages: Passage[], index: number, blocks: Block[]):
     TITLE_PATTERN.test(passage.text) &&
     (endsWithSentence(previous) || previous.block.listMarker !== null) &&
     (isProse(next) || Boolean(next.block?.listMarker))
+  );
+}
+
+/** A layout can break a paragraph in mid-sentence. Each part stays an utterance, for its highlight. */
+function continuesSentence({ text }: Passage, next: Passage): boolean {
+  return (
+    next.block?.listMarker === null &&
+    UNFINISHED_END_PATTERN.test(text.slice(-1)) &&
+    CONTINUATION_PATTERN.test(next.text)
   );
 }
 
