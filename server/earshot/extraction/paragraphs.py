@@ -26,6 +26,7 @@ INVISIBLE_CHARACTERS = " \u200b\u200c\u200d\u2060\ufeff"
 # The end of one word and the start of another, with `|` at the boundary of their elements.
 JOINED_WORDS = re.compile(
     r"[a-zß-ÿ]{2}(?:[.,:!?]?\|[A-ZÀ-Þ][\w ’]|:?\|\d)|(?:\d[.:]?|[A-Z]{2}:?)\|[A-ZÀ-Þ][a-zß-ÿ]{2}"
+    r"|[A-Z]{2}\|(?:19|20)\d"
 )
 UNSPACED_TAGS = {"code", "sub", "sup"}
 

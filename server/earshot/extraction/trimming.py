@@ -77,7 +77,11 @@ def trim_edges(blocks: list[Block]) -> list[Block]:
     )
     head, body, tail = blocks[:start], blocks[start:end], blocks[end:]
     if head and _is_marginal(head, blocks):
-        head = [block for block in head if _is_unspoken(block) or _is_introduction(block, head)]
+        head = [
+            block
+            for index, block in enumerate(head)
+            if _is_unspoken(block) or _is_introduction(block, head) or _is_section_text(head, index)
+        ]
     if tail and _is_marginal(tail, blocks):
         # A field such as "Price: £4" belongs to the last item if the other items have it too.
         labels = {
@@ -130,6 +134,14 @@ def _is_introduction(block: Block, head: list[Block]) -> bool:
     """Match a heading, or a salutation or lead-in directly above the prose."""
     is_lead_in = block is head[-1] and block.text.endswith((",", ":", "："))
     return is_lead_in or (block.is_heading and not block.links)
+
+
+def _is_section_text(head: list[Block], index: int) -> bool:
+    """Match an unlinked line between two headings of one level."""
+    if not 0 < index < len(head) - 1:
+        return False
+    heading, line, next_block = head[index - 1 : index + 2]
+    return heading.is_heading and heading.tag == next_block.tag and not heading.links + line.links
 
 
 def _introduces_media(block: Block, next_block: Block | None) -> bool:

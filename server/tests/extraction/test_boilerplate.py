@@ -220,3 +220,15 @@ def test_keeps_a_field_of_the_last_item_that_the_other_items_have():
     article = extract_content(f"{BODY}<p>Price: £4</p>{BODY}<p>Price: £6</p>")
 
     assert get_block_texts(article)[-1] == "Price: £6"
+
+
+def test_keeps_the_only_line_of_an_opening_section():
+    article = extract_content(f"<h2>Grain</h2><p>Rye</p><h2>Method</h2>{BODY}")
+
+    assert get_block_texts(article)[:3] == ["Grain", "Rye", "Method"]
+
+
+def test_removes_the_title_of_a_table_of_contents_that_a_script_fills():
+    article = extract_content(f"<h2>On this page</h2><div></div>{BODY}")
+
+    assert get_block_texts(article) == [OPENING, CLOSING]

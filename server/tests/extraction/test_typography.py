@@ -37,6 +37,7 @@ def test_joins_a_drop_cap_with_its_word(markup, expected):
         ("<b>The Millers</b><em>Low Water</em>", "The Millers Low Water"),
         ("<b>Flour:</b>Two sacks", "Flour: Two sacks"),
         ("<span>Serves</span><span>4</span>", "Serves 4"),
+        ("<span>Marlow TV</span><span>2018</span>", "Marlow TV 2018"),
         ("It turns.<b>Then it stops.</b>", "It turns. Then it stops."),
     ],
 )
