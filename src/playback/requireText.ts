@@ -28,6 +28,8 @@ export async function requireText(
   if (!item) return;
   const isAccepted = !item.needsConnection || (await selector.acceptsExcerpt(item));
   if (isAccepted && hasBodyText(item.narration)) return;
+  // The page of a video or a comic has failed because it has no text, so a retry would fail too.
+  if (!item.needsConnection && item.narration.utterances.some(({ isCue }) => isCue)) return;
   const cause = networkMonitor.getState().isOnline ? CAUSES.textUnreachable : CAUSES.textOffline;
   throw item.needsConnection ? new ConnectionError(cause) : new PlaybackError(cause);
 }

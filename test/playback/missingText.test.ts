@@ -1,3 +1,4 @@
+import { SERVER_URL } from '../fakes/createFakeAdapters';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
 
 test('says that an article has no text', async () => {
@@ -24,4 +25,21 @@ test('offline, an article whose text is not fetched yet stays queued', async () 
   );
 
   expect(await listUnfinishedTitles()).toEqual(['Shared link']);
+});
+
+test('announces a video whose page has no article', async () => {
+  const { app, playback, listener, addArticle } = await createPlaybackFixture();
+  app.httpServer.setRoute(`${SERVER_URL}/extract`, {
+    status: 422,
+    body: { code: 'noArticle', message: 'The page has no article.' },
+  });
+  const excerptHtml = '<iframe src="https://www.youtube.com/embed/ab"></iframe>';
+
+  await playback.playItems([await addArticle('Bridge', { excerptHtml, extractState: 'pending' })]);
+
+  expect(await listener.listenToEnd()).toEqual([
+    'Harbor Post. Bridge',
+    'A video.',
+    'This story has no text to read.',
+  ]);
 });
