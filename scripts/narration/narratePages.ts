@@ -11,6 +11,7 @@ interface ExtractedFile {
   html: string;
   language: string | null;
   siteName: string | null;
+  isPreview: boolean;
 }
 
 export const PAGE_EXTENSION_PATTERN = /\.html?(?:\.gz)?$/;
@@ -52,6 +53,7 @@ export function narratePages(filePaths: string[]): string[] {
       siteName: article.siteName,
       blocks: parseBlocks(article.html, url),
       isExcerpt: false,
+      isPreview: article.isPreview,
       translatedLanguage: null,
     };
     return formatScript(filePath, buildNarration(document, article.language));
