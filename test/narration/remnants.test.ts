@@ -56,6 +56,9 @@ describe('the end of a story', () => {
     ['a slogan', `<p><b>More sea, less fuss.</b></p>${appeal}`],
     ['links', `<ul><li>${buildLink('Fares')}</li><li>${buildLink('Piers')}</li></ul>${appeal}`],
     ['a note on the page', `<p>You help us with each link below.</p>${appeal}`],
+    ['an address', '<p>Marsh can be reached at ada@quay.com.</p>'],
+    ['a request to share', '<p>Share this chart with your friends.</p>'],
+    ['a company that serves cities', '<h2>About Quay</h2><p>Quay is a smart city platform.</p>'],
     ['a prompt', '<p><b>Which crossing do you like best?</b></p>'],
     ['comments', '<h2>2 comments on “Ferry”</h2><p>I was on it.</p><p>So was I.</p>'],
   ])('omits %s', (_name, html) => {
@@ -81,6 +84,23 @@ describe('the end of a story', () => {
     const html = `<h2>Go to sea with Harbor Boats</h2><p>${conclusion.join(' ')}</p><p>Contact us today.</p>`;
 
     expect(listClosingTexts(html)).toEqual(conclusion);
+  });
+});
+
+describe('a promotional section', () => {
+  const pitch = 'At Harbor Boats, we help you to find a mooring.';
+
+  test('keeps the conclusion that starts its paragraph', () => {
+    const [conclusion] = listSentences('Barge');
+    const html = `<h2>Ready to sail?</h2><p>${conclusion} ${pitch}</p>`;
+
+    expect(listClosingTexts(html)).toEqual([conclusion]);
+  });
+
+  test.each(['How deep is the sound?', 'Recap'])('ends at the subheading %j', (subheading) => {
+    const html = `<h2>Need a mooring?</h2><p>${pitch}</p><h3>${subheading}</h3><p>We measured nine fathoms.</p>`;
+
+    expect(listClosingTexts(html).slice(-2)).toEqual([subheading, 'We measured nine fathoms.']);
   });
 });
 

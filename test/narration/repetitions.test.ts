@@ -106,3 +106,23 @@ test('keeps the steps that two variants share', () => {
 
   expect(listBodyTexts(html).filter((text) => text === 'Day 14')).toHaveLength(2);
 });
+
+test('keeps a reply that repeats the question', () => {
+  expect(listBodyTexts(`${BODY}<p>Sunk?</p><p>Sunk.</p>`).slice(-2)).toEqual(['Sunk?', 'Sunk.']);
+});
+
+test('keeps a last sentence that is the title', () => {
+  expect(listBodyTexts(`${BODY}<p>We sailed.</p>`, { title: 'We Sailed' }).at(-1)).toBe(
+    'We sailed.',
+  );
+});
+
+test('keeps a standfirst that ends with the name of its author', () => {
+  const html = `<p>The night ferry is ending. Ayr objects. By Ada Marsh</p>${BODY}`;
+
+  expect(listBodyTexts(html, { title: 'Why the night ferry is ending' })).toContain('Ayr objects.');
+});
+
+test('keeps a labelled summary that rewords the lead', () => {
+  expect(listBodyTexts(`<p>TL;DR: ${FIRST}</p>${BODY}`)).toHaveLength(4);
+});

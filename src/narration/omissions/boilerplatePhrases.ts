@@ -13,7 +13,7 @@ export const LABELS = [
   'advertisement ?[-–·.:|].*', 'anzeige', 'werbung', 'publicité', 'publicidade?', 'pubblicità', 'advertentie',
   'la suite (?:de (?:votre|l.)\\w* ?\\w* )?après (?:cette|la) (?:publicité|annonce)', 'continua (?:após a|depois da) publicidade', 'l.articolo continua (?:dopo|sotto).{0,20}', 'artikk?ele?n forts[äeæ]tter.{0,25}', 'dalsza część (?:artykułu|tekstu) pod.{0,25}', '(?:last )?(?:updated|published|posted|modified) (?:on )?\\w+\\.? \\w+,? \\d{4} by [^.]{3,40}',
   'reklama?', 'annonse?', 'реклама', '广告', '広告', '광고', '(?:\\d\\d?(?::\\d\\d){1,2}[ /]*){2,}', 'link zum \\w+-inhalt', 'fig(?:ure|\\.) ?\\d+',
-  'share(?= )(?: this| on \\w+| via \\w+)?(?: article| post| story)?', 'like this', 'pin it',
+  'share(?= )(?: this| on \\w+| via \\w+)?(?: article| post| story)?', 'like loading', 'pin it',
   'permalink', 'subscribe now', 'loading(?: posts| comments|(?: \\w+){1,5}(?=…|\\.{3}))?', '(?:image )?placeholder(?: image\\S*)?', 'image source', 'weitere videos', 'current issue', 'teilen(?: mit)?',
   'gefällt mir', 'drucken', 'partager', 'compartir', 'condividi', 'delen',
   'link\\W+comments', '(?:\\d+|no|view|show) comments?', 'leave a (?:comment|reply)', '(?:\\d+ |keine )?kommentare?',
@@ -54,19 +54,19 @@ export const LINE_PREFIXES = [
   'lesetipp', '(?:[àa] )?(?:lire|voir) (?:aussi|également)', '(?:lea|lee|leia|veja) (?:también|também|mais)',
   '(?:también )?te (?:puede|podría) interesar', 'leggi anche', 'lees (?:ook|meer)', 'potrebbe interessarti(?: anche)?', 'sur le même (?:sujet|thème)', '(?:ver|vea|leer) (?:también|más)', 'saiba mais', 'puedes? leer', 'mira también', 'bekijk ook', 'zum thema', '(?:ebenfalls|auch) (?:spannend|lesenswert)',
   '(?:czytaj|zobacz|przeczytaj) (?:też|także|również|więcej)', 'читай(?:те)? (?:также|також|ещ[её])', 'смотрите также', 'по теме', 'läs (?:också|även|mer)', 'l[eæ]s (?:også|mer|mere)', 'lue (?:myös|lisää)', '(?:přečtěte si|čtěte) také', 'cite[șş]te [șş]i', 'διαβάστε επίσης', '[iİ]lgili haber(?:ler)?', 'baca juga', 'xem thêm', '(?:ये|यह) भी पढ़ें', 'اقرأ أيض[اً]+', '関連記事', '延伸[閱阅][讀读]', '相关阅读', '관련 ?기사',
-  'фото', 'источник', 'джерело', 'zdjęci[ea]', 'źródło', 'fotoğraf', 'kaynak', 'källa', 'kilde', 'lähde', 'kuva', 'zdroj', 'forrás', 'sursa', 'πηγή', 'sumber', 'nguồn', 'imagen?m?', 'crédit(?:os?|s)?(?: photos?)?', 'beeld', 'grafik', '写真', '来源', '출처', '(?:checkout|coupon|promo|discount) code', 'latitude', 'longitude', 'doi', 'issn',
+  'фото', 'источник', 'джерело', 'zdjęci[ea]', 'źródło', 'fotoğraf', 'kaynak', 'källa', 'kilde', 'lähde', 'kuva', 'zdroj', 'forrás', 'sursa', 'πηγή', 'sumber', 'nguồn', 'imagen?m?', 'crédit(?:os?|s)?(?: photos?)?', 'beeld', '写真', '来源', '출처', '(?:checkout|coupon|promo|discount) code', 'latitude', 'longitude', 'doi', 'issn',
   '(?:featured|header|cover|lead|top) (?:photo|image|picture|illustration)(?: credits?| sources?)?', '(?:photo|image|picture|illustration)s? (?:credit|source)s?',
   'sources?', 'via', 'sendung', 'calories(?=.*kcal)', '(?:titel|beitrags|symbol)?(?:foto|bild)(?:s|er|quelle|nachweis)?', 'quellen?', 'fuente', 'fonte', 'bron',
   '(?:press|media) contacts?', 'pressekontakt', 'video(?= \\|)', 'alt', 'more information', '责任编辑', '(?:题图|头图|图片)来源', '기사입력',
   'tagged(?: with)?', 'filed under', 'posted in', 'schlagw(?:orte|örter)', 'kategorien?',
-  '(?:last )?(?:updated|published|modified)(?: on)?(?=:.{0,32}$)',
+  '(?:last )?(?:updated|published|modified)(?: on)?(?=:.{0,32}$)(?=.*(?:\\d|ago|day))',
 ];
 
 /** The start of a credit or a list of tags, but also of a sentence of the author's. */
 // prettier-ignore
 export const CREDIT_OPENINGS = [
   '(?:photo(?:graph)?|image|picture|illustration|foto)s?(?: by\\b| courtesy| via\\b|(?: credit)? ?[:|])', '(?:additional )?reporting by',
-  '(?:credits?|tags?|categor(?:y|ies)|keywords|newsletter|resources?(?=.{0,80}$)) ?[:|]',
+  '(?:credits?|grafik|tags?|categor(?:y|ies)|keywords|newsletter|resources?(?=.{0,80}$)) ?[:|]',
 ];
 
 /** A sentence that starts with this. */
@@ -78,12 +78,12 @@ export const SENTENCE_OPENINGS = [
   '(?:copyright )?(?:[©ⓒ]|\\(c\\) \\d{4})', 'copyright \\d{4}', 'all rights reserved', 'alle rechte vorbehalten', 'this material may not be published',
   'buy now\\b(?!,? pay| or| and)', 'bookmark the permalink', '(?<=\\()(?:related|read more|see also): ',
   'this advertisement has not loaded', 'there was an error submitting your', '(?:success! )?now check your e-?mail to confirm', 'your e-?mail address will not be published', 'required fields are marked', '(?:no spam\\W+)?unsubscribe (?:at )?any ?time', 'you(?:.re| are) receiving this (?:e-?mail|newsletter) because', 'having trouble viewing this', 'view (?:it|this e-?mail) in (?:your|a) browser', '(?:note: )?content may be edited for style', 'materials provided by [^,]{3,80}(?<! (?:was|were|shows?|are|is) .*)$',
-  'full .{1,40} review(?:…|\\.{3})$', 'also read\\b', '(?:then|for more[^,]{0,20},) check out:$',
-  '(?:click|tap) here\\b', '(?:sign up|subscribe)\\b.{0,60}\\b(?:newsletters?|inbox|channel|mailing list)',
+  'full .{1,40} review(?:…|\\.{3})$', 'also read\\b(?! the .*\\.$)', '(?:then|for more[^,]{0,20},) check out:$',
+  '(?:click|tap) here\\b', '(?:sign up|subscribe)\\b.{0,60}\\b(?:newsletters?|inbox|(?:our|my|youtube|whatsapp|telegram) .{0,20}channel|channel(?= for more|\\W*$)|mailing list)',
   'follow (?:us|me|@?\\w+(?: \\w+)?) on (?:twitter|x|facebook|instagram|linkedin|google news)\\b',
   '(?:dieser|der) (?:artikel|text|beitrag) (?:ist|erschien|wurde) (?:zuerst|erstmals)',
   '(?:editor.s note: )?this (?:article|story|(?:blog )?post) (?:was )?(?:originally|first|also) (?:appeared|published)', 'this work is licensed under',
-  '(?:read|see|check out|find|get|learn|listen|watch|download|view|subscribe|register|sign up)\\b[^,]{0,50}(?<! of| from| to) here\\W*$',
+  '(?:read|see|check out|find|get|learn|listen|watch|download|view|subscribe|register|sign up)\\b[^,]{0,50}(?<! (?:of|from|to|does|did|doing|going on|happen(?:s|ed|ing)|wrong|mean)|get (?:in|out|up|over|back|down)) here\\W*$',
   'by (?:submitting|clicking \\W?(?:sign up|subscribe|submit)|signing up|subscribing)\\b.{0,60}\\b(?:agree|consent)', 'join [\\d,]+\\+? (?:\\w+ )?(?:subscribers|readers)',
   'as an amazon associate', '(?:disclosure: )?this (?:article|post|page) (?:may )?contains? affiliate', 'view this post on instagram', 'a post shared by',
 ];
@@ -99,7 +99,7 @@ export const AFFILIATE_DISCLOSURE_PATTERN =
 // prettier-ignore
 export const SECTION_HEADINGS = [
   '(?:table of )?contents', '.{3,40}: table of contents', 'in this (?:article|guide|post)', 'on this page', '(?:key |selected |(?:notes|(?:re)?sources|links) (?:and|&) )?references', '(?:references|sources) (?:and|&) (?:\\w+ )?(?:reading|notes|(?:re)?sources|links|citations|methodology)', '\\d\\d?\\.? (?:references|bibliography|literatur)', 'links? zu[mr] (?:thema|sendung|folge|artikel)', 'nutrition facts', '(?:special )?thanks to .{0,30}(?:supporters|patrons)', 'disclaimers?', 'disclosures?', 'acknowledge?ments', 'sources', 'bibliography', 'works cited', 'footnotes',
-  '(?:further|suggested|recommended|additional|more|trending|popular) (?:reading|articles|stories|posts|videos)', 'downloads', '(?:further|additional|more|other|helpful|useful) (?:resources|links)', '(?:article )?sources?', 'citations', 'end ?notes', 'jump to(?: a)?(?: section)?', '(?:jump|skip) ahead', 'newsletter:.{0,40}', 'quick (?:links|navigation)', 'most (?:read|viewed)', 'trending now', 'recommended for you', 'keep reading', 'up next', 'more (?:from|on) .{2,30}(?=:)', 'for more information', 'see also', 'external links', 'related(?: (?:articles|posts|stories|content|reading|links|resources)\\b.{0,30})?',
+  '(?:further|suggested|recommended|additional|more|trending|popular) (?:reading|articles|stories|posts|videos)', 'downloads', '(?:further|additional|more|other|helpful|useful) (?:resources|links)', '(?:article )?sources?', 'citations', 'end ?notes', 'jump to(?: a)?(?: section)?', '(?:jump|skip) ahead', 'newsletter:.{0,40}', 'quick (?:links|navigation)', 'most (?:read|viewed)', 'trending now', 'recommended for you', 'keep reading', 'more (?:from|on) .{2,30}(?=:)', 'for more information', 'see also', 'external links', 'related(?: (?:articles|posts|stories|content|reading|links|resources)\\b.{0,30})?',
   'read (?:more|next)', 'you (?:may|might) also like', 'about the authors?', '(?:press|media) contacts?', 'pressekontakt',
   'inhaltsverzeichnis', '(?:unsere |verwendete )?quellen', 'literatur(?:verzeichnis)?', 'einzelnachweise', 'fußnoten', 'weblinks', 'siehe auch', 'mehr zum thema',
   'weiterführende links', 'weitere (?:informationen|artikel|beiträge|themen)', '(?:das|diese \\S+) könnten? (?:sie|dich|euch) (?:auch )?interessieren', 'mehr (?:themen|news|artikel|nachrichten)\\b.{0,30}', 'ähnliche (?:artikel|beiträge)', 'sommaire', 'références', 'referencias', 'bibliografia', 'bronnen',

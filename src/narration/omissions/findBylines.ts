@@ -16,6 +16,9 @@ const BYLINE_PATTERNS = [
     `^(?:[Bb]y|BY|[Vv]on|Par|Por|[Dd]i|Door):? ${NAME}(?: (?:and|und|et|y|e|en|&) ${NAME})?(?:$|(?:,| [|·•–—/(-]|\\n).{0,100}[^.!?]$)`,
   ),
 ];
+/** "Written by Ada Marsh, the novel sold poorly" credits the story's subject. */
+const MAIN_CLAUSE_PATTERN =
+  /, (?:it|th(?:e|is) (?:\S+ )?(?:book|novel|memoir|poem|play|film|movie|series|show|episode|song|album|game|report|study|paper|letter|bill)) /;
 
 /** Finds the lines at either end of a story that credit its authors. */
 export function findBylines(paragraphs: Paragraph[]): Paragraph[] {
@@ -26,6 +29,7 @@ export function findBylines(paragraphs: Paragraph[]): Paragraph[] {
     ({ block }) =>
       block.text.length <= MAX_BYLINE_LENGTH &&
       getQuoteId(block) === undefined &&
-      BYLINE_PATTERNS.some((pattern) => pattern.test(block.text)),
+      BYLINE_PATTERNS.some((pattern) => pattern.test(block.text)) &&
+      !MAIN_CLAUSE_PATTERN.test(block.text),
   );
 }

@@ -7,15 +7,17 @@ const MIN_BODY_PARAGRAPH_COUNT = 3;
 /** A shorter line in italics can be the story's last words. */
 const MIN_NOTE_LENGTH = 60;
 const COMMENT_HEADING_PATTERN =
-  /^\d+ (?:(?:(?:user|reader|customer) reviews|comments|kommentare|commentaires|coment[aá]rios|commenti|reacties)(?:$| (?:for|on|to|zu|sur|en|su|op) )|(?:thoughts|responses|replies|antworten) (?:on|to|zu) [“„"])/i;
+  /^\d+ (?:(?:(?:user|reader|customer) reviews|comments|kommentare|commentaires|coment[aá]rios|commenti|reacties)(?:$| (?:for|on|zu|sur|en|su|op) | to [“"])|(?:thoughts|responses|replies|antworten) (?:on|to|zu) [“„"])/i;
 const SMALL_PRINT_PATTERN = /^(?:\*\S|(?:[^.:]{0,20} )?(?:disclaimer|disclosure):)/i;
 /** A quotation, a correction or the author's own voice is part of the story, in italics too. */
 const STORY_TEXT_PATTERN =
   /^["“„«‘]|\b(?:I|you|[Ii]ch|mir|mich)\b|[Cc]orrect|[Uu]pdate|[Kk]orr(?:ektur|igiert)/;
 
-/** A note that has no link names a person, has a date or a second sentence, or speaks of the text. */
+/** A note that has no link names a person, has a second sentence, or speaks of the text. */
 const CREDIT_PATTERN =
-  /^(?:[A-ZÀ-Þ]\S+ ){2}|(?:[.!?:]| by| to) [A-ZÀ-Þ¡¿]|\d|\b(?:[Ww]e|[Oo]ur|article|content|information|post|story)\b/;
+  /^(?:[A-ZÀ-Þ]\S+ ){2}|(?:[.!?:]| by| to) [A-ZÀ-Þ¡¿]|\b(?:article|content|information|interview|post|story)\b/;
+/** A date or the first person marks a note too, except in the past tense, in which the story is told. */
+const ANNOUNCEMENT_PATTERN = /^(?!.* (?:was|were|had) ).*(?:\d|\b(?:[Ww]e|[Oo]ur)\b)/s;
 
 /** Finds the biographies, credits and small print that follow a story in italics or after a label. */
 export function findClosingNotes(paragraphs: Paragraph[]): Paragraph[] {
@@ -31,7 +33,9 @@ export function findClosingNotes(paragraphs: Paragraph[]): Paragraph[] {
       block.text.length >= MIN_NOTE_LENGTH &&
       (SMALL_PRINT_PATTERN.test(block.text) ||
         (!STORY_TEXT_PATTERN.test(block.text) &&
-          (block.spans.length > 1 || CREDIT_PATTERN.test(block.text)))),
+          (block.spans.length > 1 ||
+            CREDIT_PATTERN.test(block.text) ||
+            ANNOUNCEMENT_PATTERN.test(block.text)))),
   );
 }
 

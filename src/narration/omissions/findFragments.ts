@@ -3,6 +3,7 @@ import { countWords } from '../../utils/countWords';
 import { EMOJI_PATTERN } from '../emojiPattern';
 import { removeSignature } from './matchBoilerplate';
 import { isHeading, isInList, isLink, listRuns, type Paragraph } from './paragraphs';
+import { readsAsClause } from './readsAsProse';
 
 /** In a story with no paragraph this long, such as a poem, short lines are the text. */
 const MIN_PROSE_LENGTH = 150;
@@ -10,9 +11,10 @@ const MAX_FRAGMENT_WORD_COUNT = 5;
 const MAX_CELL_WORD_COUNT = 9;
 const MIN_WIDGET_FRAGMENT_COUNT = 4;
 const MIN_TAB_COUNT = 3;
+const MIN_QUESTION_COUNT = 3;
 const HEADER_PARAGRAPH_COUNT = 4;
 
-const SENTENCE_END_PATTERN = /[.!?…:,;。！？：]["'”’»“)」]*$/;
+const SENTENCE_END_PATTERN = /[.!?…:,;。！？：।॥؟۔።။]["'”’»“)」]*$/;
 /** A price or a percentage. A plain number could be a quantity in a recipe. */
 const FIGURE_PATTERN = /^(?:[$£€] ?\d[\d.,]*|\d[\d.,]* ?[%€])$/;
 const RATING_PATTERN = /^(?:\d\.\d|N\/A)$/;
@@ -22,6 +24,11 @@ const LIST_INTRODUCTION_PATTERN = /\b(?:here|these|following|below|list|include)
 /** The verdict of a review, the yield of a recipe or the result of a match. */
 const RESULT_PATTERN =
   /^(?:(?:final |my |overall )?(?:rating|verdict|grade|score)|fazit|wertung):(?!.*vote)|^(?:serves|makes) \d|^\D+ \d\d?, \D+ \d\d?$/i;
+/** A deadline, the date of an event or a price. */
+const FACT_PATTERN =
+  /^(?:\w* ?deadline|due|when|starts|ends|(?:closing|event|release) date|price|cost|\w*frist|\w+schluss|termin|wann|preis):/im;
+const DEDICATION_PATTERN =
+  /^(?:dedicated to|in (?:loving )?memory of|in memoriam|gewidmet|dédié à|dedica[dt][oa] a)/i;
 const DATE =
   /(?:\d\d?[./]\d\d?[./]\d{4}|\d{4}-\d\d-\d\d|\d\d?\.? [A-Za-zÀ-ž]+\.?,? \d{4}|[A-Za-z]+\.? \d\d?, \d{4})/
     .source;
@@ -48,11 +55,16 @@ function isFragment({ block }: Paragraph, maxWordCount = MAX_FRAGMENT_WORD_COUNT
   );
 }
 
+/** Whether `text` is the author's, although it is as short and unpunctuated as a label. */
+export function isStoryLine(text: string): boolean {
+  return FACT_PATTERN.test(text) || DEDICATION_PATTERN.test(text) || readsAsClause(text);
+}
+
 /** Finds what remains of a page's layout around prose: labels, timestamps, sign-offs and widgets. */
 export function findFragments(paragraphs: Paragraph[]): Paragraph[] {
   if (paragraphs.every(({ block }) => block.text.length < MIN_PROSE_LENGTH)) return [];
   const header = paragraphs.slice(0, HEADER_PARAGRAPH_COUNT);
-  return [
+  const openingLines = [
     ...takeWhile(
       header,
       (paragraph) =>
@@ -65,9 +77,9 @@ export function findFragments(paragraphs: Paragraph[]): Paragraph[] {
       ({ block }) =>
         !isHeading(block) && TIMESTAMP_PATTERNS.some((pattern) => pattern.test(block.text)),
     ),
-    ...findWidgets(paragraphs),
-    ...findSignOff(paragraphs),
   ];
+  const edgeLines = [...openingLines, ...findSignOff(paragraphs)];
+  return [...edgeLines.filter(({ block }) => !isStoryLine(block.text)), ...findWidgets(paragraphs)];
 }
 
 /** Finds the runs of short lines that are the cells of a grid or a row of tabs. */
@@ -98,7 +110,7 @@ function isTabRow(run: Paragraph[], paragraphs: Paragraph[]): boolean {
   return followsProse || headsColumns;
 }
 
-/** The fragments after a heading or a colon are a list, and so part of the story. */
+/** The fragments after a heading or a colon are a list, and those after a question its answer. */
 function findSignOff(paragraphs: Paragraph[]): Paragraph[] {
   // The last item of a series has the same labelled facts as the others.
   const getLabel = ({ block: { text } }: Paragraph): string =>
@@ -113,5 +125,11 @@ function findSignOff(paragraphs: Paragraph[]): Paragraph[] {
       !RESULT_PATTERN.test(paragraph.block.text),
   );
   const previous = paragraphs.at(-fragments.length - 1)?.block;
-  return previous && (isHeading(previous) || previous.text.endsWith(':')) ? [] : fragments;
+  if (!previous) return fragments;
+  const isAnswer = previous.text.endsWith('?') && isInterview(paragraphs);
+  return isAnswer || isHeading(previous) || previous.text.endsWith(':') ? [] : fragments;
+}
+
+function isInterview(paragraphs: Paragraph[]): boolean {
+  return paragraphs.filter(({ block }) => block.text.endsWith('?')).length >= MIN_QUESTION_COUNT;
 }

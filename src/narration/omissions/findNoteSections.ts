@@ -11,6 +11,13 @@ const MAX_BOX_BLOCK_COUNT = 12;
 /** A press release ends with a paragraph under or after "About" and the organization's name. */
 const COMPANY_HEADING_PATTERN =
   /^(?:About|ABOUT|Über|À propos d[eu]|Acerca de|Sobre|Over|Informazioni su) (?:(?:the|d(?:en|ie|as)|[eo]l|la|[oa]) )?(?!Th(?:e|is|at|ose) |To )((?:[A-ZÀ-Þ]|[a-z]+[A-Z\d])[\wÀ-ÿ&-]+)[^\s:]*(?: (?:of|for|für|und|and|de|[A-ZÀ-Þ&][^\s?:]*)){0,6}(?::|$)/;
+/** The description of a place or another topic defines it, locates it or tells its history. */
+const TOPIC_DESCRIPTION_PATTERN =
+  /^\s?(?:[A-ZÀ-Þ]\S* ){1,4}(?:was(?! (?:founded|established|formed|launched|created|born))|has had|lies|liegt|ist? (?:\S+ ){1,4}(?:(?:city|town|village|island|capital|region|disease|species)(?=[,.]| (?:of|in|on|off|near|with|that) )|\S*[Ss]tadt|Insel))[ ,.]/;
+/** These head a topic of the story too, such as an app's contacts. */
+const AMBIGUOUS_HEADING_PATTERN = /^(?:contacts|who we are)$/i;
+/** A sentence with no name, number or address. */
+const PLAIN_SENTENCE_PATTERN = /^[A-Z][a-z ,'’-]+\.(?: |$)/;
 const MAX_NAME_OFFSET = 60;
 /** Where a box has no end mark, a paragraph without one of these is the story resuming. */
 const FIRST_PERSON_PATTERN = /\b(?:we|our|us|wir|uns\w*)\b/i;
@@ -37,15 +44,25 @@ export function findNoteSections(paragraphs: Paragraph[]): Paragraph[] {
     const description = block.text.slice(firstLine.length) || (ending[index + 1]?.block.text ?? '');
     const startsSection =
       (introducesCompany(firstLine, description) && !isRoundup()) ||
-      ((block.tag !== 'p' || !isInList(block)) && isNoteHeading(firstLine));
+      ((block.tag !== 'p' || !isInList(block)) &&
+        isNoteHeading(firstLine) &&
+        !introducesTopic(firstLine, description));
     if (startsSection) sectionTag ??= block.tag;
     return sectionTag !== undefined;
   });
 }
 
+function introducesTopic(line: string, description: string): boolean {
+  return (
+    AMBIGUOUS_HEADING_PATTERN.test(line) &&
+    PLAIN_SENTENCE_PATTERN.test(description) &&
+    !FIRST_PERSON_PATTERN.test(description)
+  );
+}
+
 function introducesCompany(line: string, description: string): boolean {
   const [heading, name] = COMPANY_HEADING_PATTERN.exec(line) ?? [];
-  if (!heading || !name) return false;
+  if (!heading || !name || TOPIC_DESCRIPTION_PATTERN.test(description)) return false;
   const isRunIn = heading.length < line.length && /^(?:About|Über)/.test(heading);
   return (
     isRunIn || description.slice(0, MAX_NAME_OFFSET).toLowerCase().includes(name.toLowerCase())

@@ -2,6 +2,7 @@ import { partition, takeRightWhile } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { listLinks, type TextBlock } from '../../articles/blocks';
 import { countWords } from '../../utils/countWords';
+import { completesSentence } from './completesSentence';
 import { isCallToAction } from './matchBoilerplate';
 import { isInList, isLink, isMostlyLink, type Paragraph } from './paragraphs';
 
@@ -11,7 +12,8 @@ const MAX_NAME_WORD_COUNT = 6;
 const MIN_HEADLINE_WORD_COUNT = 5;
 /** An author links one sentence. A headline has no full stop, and a teaser has several. */
 const MIN_PROSE_WORD_COUNT = 12;
-const LABEL_PATTERN = /^(?:[A-ZÀ-Þ][A-ZÀ-Þ ’']{3,30}(?::| [–—-]|\n)|[^|]{3,30}\|) ?/;
+const LABEL_PATTERN =
+  /^(?!UPDATE|EDIT\b)(?:[A-ZÀ-Þ][A-ZÀ-Þ ’']{3,30}(?::| [–—-]|\n)|[^|]{3,30}\|) ?/;
 const LABELLED_URL_PATTERN = /^(?!\d+[.)])(?:.{1,80}:\s*|.{1,80}(?:\n|\d ))https?:\/\/\S+$/;
 const SOURCE_LABEL_PATTERN =
   /^\W?(?:sources?|link|via|proof|more|mehr|quelle|fuente|fonte|bron)\W{0,3}$/i;
@@ -61,7 +63,10 @@ export function findPromotionalLinks(paragraphs: Paragraph[]): Paragraph[] {
 
   const ending = takeRightWhile(paragraphs, (item) => linkSet.has(item) || isInList(item.block));
   const linkCount = ending.filter(({ block }) => isMostlyLink(block)).length;
-  return [...standaloneLinks, ...(linkCount >= ending.length * MIN_LINK_FRACTION ? ending : [])];
+  const isLinkList =
+    linkCount >= ending.length * MIN_LINK_FRACTION &&
+    !completesSentence(ending, paragraphs.at(-ending.length - 1));
+  return [...standaloneLinks, ...(isLinkList ? ending : [])];
 }
 
 /** A publisher's teasers lead to its own site, and the entries of a roundup to many. */

@@ -38,6 +38,14 @@ const LINE_PATTERNS = [
 const ATTRIBUTION_PATTERN = compilePhrases(ATTRIBUTION_LINES, `${SYMBOLS}$`);
 const SEPARATOR_PATTERN = /[:：|»>]/;
 const LINE_PREFIX_PATTERN = compilePhrases(LINE_PREFIXES, '\\s?(?:[:：|»]|>>)');
+/** "Related: the fog was thick." A headline or a name after the label would start with a capital. */
+const LABELLED_SENTENCE_PATTERN = /^(?:Sources|Watch|Related|Recommended|More): (?:[a-z]+|I) .*\.$/;
+/** The words of a stock phrase in quotation marks are speech, or the subject of the sentence. */
+const QUOTATION_START_PATTERN = /^["“„‘]/;
+/** A control has no full stop, unlike "Next." */
+const ONE_WORD_SENTENCE_PATTERN = /^\w+\.$/;
+/** "Why trust science?" has a common noun where a publisher has its name. */
+const TRUSTED_TOPIC_PATTERN = / trust (?!us|me|my|our|this)[a-z]+\W?$/;
 const SENTENCE_PATTERNS = [
   compilePhrases(SENTENCE_OPENINGS, ''),
   compilePhrases(READ_MORE_LABELS, `${SYMBOLS}$`),
@@ -69,12 +77,19 @@ export function isBoilerplateLine(line: string): boolean {
     (!isSentence && LINE_PATTERNS.some((pattern) => pattern.test(line))) ||
     ATTRIBUTION_PATTERN.test(line) ||
     isCredit(line) ||
-    (SEPARATOR_PATTERN.test(line.slice(0, MAX_PREFIX_LENGTH)) && LINE_PREFIX_PATTERN.test(line))
+    (SEPARATOR_PATTERN.test(line.slice(0, MAX_PREFIX_LENGTH)) &&
+      LINE_PREFIX_PATTERN.test(line) &&
+      !LABELLED_SENTENCE_PATTERN.test(line))
   );
 }
 
 export function isControlLabel(text: string): boolean {
-  return text.length <= MAX_HEADING_LENGTH && CONTROL_LABEL_PATTERN.test(text);
+  return (
+    text.length <= MAX_HEADING_LENGTH &&
+    CONTROL_LABEL_PATTERN.test(text) &&
+    !QUOTATION_START_PATTERN.test(text) &&
+    !ONE_WORD_SENTENCE_PATTERN.test(text)
+  );
 }
 
 export function isNotice(text: string): boolean {
@@ -86,11 +101,19 @@ export function isBoilerplateHeading(text: string): boolean {
 }
 
 export function isNoteHeading(text: string): boolean {
-  return text.length <= MAX_HEADING_LENGTH && NOTE_HEADING_PATTERN.test(text);
+  return (
+    text.length <= MAX_HEADING_LENGTH &&
+    NOTE_HEADING_PATTERN.test(text) &&
+    !TRUSTED_TOPIC_PATTERN.test(text)
+  );
 }
 
 export function isBoxHeading(text: string): boolean {
-  return text.length <= MAX_HEADING_LENGTH && BOX_HEADING_PATTERN.test(text);
+  return (
+    text.length <= MAX_HEADING_LENGTH &&
+    BOX_HEADING_PATTERN.test(text) &&
+    !TRUSTED_TOPIC_PATTERN.test(text)
+  );
 }
 
 export function isReadMoreLabel(text: string): boolean {
@@ -108,6 +131,8 @@ export function removeSignature(line: string): string {
 
 /** Returns what remains of `sentence`, which may be nothing. */
 export function removeBoilerplate(sentence: string): string {
-  if (isCredit(sentence) || SENTENCE_PATTERNS.some((pattern) => pattern.test(sentence))) return '';
+  const isStockPhrase =
+    isCredit(sentence) || SENTENCE_PATTERNS.some((pattern) => pattern.test(sentence));
+  if (isStockPhrase && !QUOTATION_START_PATTERN.test(sentence)) return '';
   return sentence.replace(READ_MORE_ENDING_PATTERN, '$1');
 }

@@ -86,6 +86,11 @@ export function isCode(block: TextBlock): boolean {
   );
 }
 
+/** Whether `block` is the author's own summary, which may repeat the story or name an offer. */
+export function isSummary({ text }: TextBlock): boolean {
+  return /^tl;? ?dr\b/i.test(text);
+}
+
 /** Returns the id of the outermost `blockquote` around `block`. */
 export function getQuoteId({ containers }: TextBlock): number | undefined {
   return containers.find(({ tag }) => tag === 'blockquote')?.id;

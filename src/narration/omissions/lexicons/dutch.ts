@@ -3,7 +3,7 @@ import type { Lexicon } from './lexicon';
 // prettier-ignore
 export const DUTCH: Lexicon = {
   appeals: [
-    '(?:volg|steun|mail|bel|tip) ons', 'abonneer (?:je|u)', '(?:schrijf|meld) (?:je|u) .{0,30}(?:in|aan) voor', 'neem .{0,30}contact (?:met ons )?op', '(?:onze|ons|mijn)(?: \\S+){0,2} (?:nieuwsbrief|whatsapp-?kanaal)', 'word (?:nu )?(?:lid|abonnee|donateur)',
+    '(?:volg|steun|mail|bel|tip) ons', 'abonneer (?:je|u)', '(?:schrijf|meld) (?:je|u) .{0,30}(?:in|aan) voor', 'neem .{0,30}contact (?:met ons )?op(?! met (?!ons|onze|mij|de redactie))', '(?:onze|ons|mijn)(?: \\S+){0,2} (?:nieuwsbrief|whatsapp-?kanaal)', 'word (?:nu )?(?:lid|abonnee|donateur)',
     'ontvang .{1,80} in (?:je|uw) (?:inbox|mailbox)', 'al abonnee', 'om verder te lezen', 'laat .{0,60}in de (?:reacties|comments)', 'laat een reactie achter', 'deel dit (?:artikel|bericht)', 'affiliate.?links?', 'doneer', 'cookies (?:te )?accepteren',
   ],
   notices: ['dit (?:artikel|verhaal|bericht) (?:verscheen|is|werd|kwam) .{0,60}(?:eerder|eerst|oorspronkelijk|gesponsord|vertaald|samenwerking)', '^met medewerking van', 'geen rechten worden ontleend', 'rechten voorbehouden'],

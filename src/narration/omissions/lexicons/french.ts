@@ -3,7 +3,7 @@ import type { Lexicon } from './lexicon';
 // prettier-ignore
 export const FRENCH: Lexicon = {
   appeals: [
-    '(?:abonnez|inscrivez|connectez)-vous', '(?:suivez|contactez|soutenez|rejoignez|écrivez|appelez|dites|retrouvez)-(?:nous|moi)', "n'hésitez pas à (?:nous|me|partager|laisser)", '(?:notre|nos|ma)(?: \\S+)? (?:newsletters?|infolettre|chaîne (?:whatsapp|youtube))',
+    '(?:abonnez|inscrivez)-vous', 'connectez-vous(?! (?:à|au|sur) (?!votre compte))', '(?:suivez|contactez|soutenez|rejoignez|écrivez|appelez|dites|retrouvez)-(?:nous|moi)', "n'hésitez pas à (?:nous|me|partager|laisser)", '(?:notre|nos|ma)(?: \\S+)? (?:newsletters?|infolettre|chaîne (?:whatsapp|youtube))',
     'dans votre boîte (?:mail|de réception)', '(?:réservée?|réservés) (?:aux|à nos) abonnés', 'déjà abonnée?', 'il vous reste \\d\\S* ?% de cet article', '(?:avis|nous|partagez) .{0,60}(?:en|dans les) commentaires?', 'laissez(?:-nous)? un commentaire', 'partagez cet article',
     'faites un don', "liens? (?:affiliés?|d'affiliation)", 'accepte[rz] les cookies', 'bloqueur de publicités?',
   ],

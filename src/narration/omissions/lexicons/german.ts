@@ -13,7 +13,7 @@ const PROFESSION =
 export const GERMAN: Lexicon = {
   appeals: [
     // Contact
-    '(?:kontaktieren|schreiben|besuchen|unterstützen|folgen|rufen|sprechen|senden|schicken) sie uns', '(?:^|dann |und |oder |bitte )(?:kontaktier|schreib|besuch|unterstütz|folg|schick)[et]? (?:uns|mir|mich)', 'nehmen sie .{0,30}kontakt',
+    '(?:kontaktieren|schreiben|besuchen|unterstützen|folgen|rufen|sprechen|senden|schicken) sie uns', '(?:^|dann |und |oder |bitte )(?:kontaktier|schreib|besuch|unterstütz|folg|schick)[et]? (?:uns|mir|mich)', 'nehmen sie .{0,30}kontakt(?<!(?:ihre[mr]|eine[mr]) \\S+ kontakt)(?! (?:mit|zu[mr]?) (?!uns|mir))',
     // Subscriptions
     '(?:unser|mein)\\w*(?: \\S+){0,2} \\S*(?:newsletters?|(?:whatsapp|telegram|youtube)-(?:kanal|channel))', 'newsletter .{0,40}(?:abonnieren|anmelden|bestellen)', '(?:abonnier|meld|bestell)(?:en sie|e|t) .{0,60}newsletter',
     '(?:jetzt|hier) (?:\\S+ ){0,3}(?:abonnieren|anmelden|registrieren|spenden|bestellen|testen|weiterlesen|herunterladen|sichern|unterstützen|mitglied werden)(?=[.!:]?$| und)', 'in (?:ihr|dein|euer) (?:e-mail-)?postfach',
@@ -25,13 +25,13 @@ export const GERMAN: Lexicon = {
     '(?:deiner?|eurer?|jeder?) spende', 'ihrer? spende(?=.* (?:uns|sie|wir))', '(?:uns|wir)\\w* .{0,60}ihrer? spende', 'unser spendenkonto', 'spendenkonto(?=:)', 'brauch(?:en|t) .{0,30}(?:deine|eure) (?:unterstützung|hilfe)', '(?:brauchen wir|wir brauchen) ihre unterstützung', 'unterstütz(?:en sie|e|t) (?:unsere|meine|unabhängigen)', '(?:affiliate|partner|provisions|werbe)-?links?', '(?:erhalten|bekommen) wir .{0,40}provision', 'wir (?:erhalten|bekommen) .{0,40}provision',
     'mit (?:dem|unserem|meinem) (?:gutschein|rabatt)-?code', 'im verlinkten (?:beitrag|artikel)', '(?:kannst du|könnt ihr|können sie) (?:unsere|meine) arbeit unterstützen',
     // Consent
-    'externe[nr]? inhalte?', 'daten an drittplattformen', '(?:aktivieren|deaktivieren) sie .{0,20}(?:javascript|ad-?blocker|cookies)', 'unserer? datenschutz(?:erklärung|hinweisen?)', '(?:verwenden|verwendet|nutzen|nutzt) cookies',
+    'externe[nr]? inhalte?', 'daten an drittplattformen', '(?:aktivieren|deaktivieren) sie .{0,20}(?:javascript|ad-?blocker|cookies)', 'unserer? datenschutz(?:erklärung|hinweisen?)', '(?:wir|(?:diese|unsere) \\S*s(?:ei|i)te) (?:verwende[nt]|nutz(?:en|t)) cookies',
   ],
   notices: [
     `${THIS_STORY} (?:ist|wurde|erschien|stammt|entstand) .{0,80}(?:zuerst|erstmals|ursprünglich|aktualisiert am|original|erschienen|veröffentlicht|erstellt|übersetzt|kooperation|zusammenarbeit|gesendet)`,
     '^das (?:gespräch|interview) führten?(?! (?:zu[mr]?|nicht|dazu|aber|jedoch|er|sie)\\b)', '^die fragen stellten?(?! (?:vor|die|sich|auch|er|sie)\\b)', '^(?:mit (?:material|informationen) (?:von|der|des)|aufgezeichnet von|übersetzung|übersetzt von|aus dem \\S+ischen von|mitarbeit(?=:)|redaktion(?=:))', '^über dieses thema berichtete?', '^dieses thema im programm',
     '(?:ihre|deine) (?:zustimmung|einwilligung) .{0,40}jederzeit widerrufen', `^${THIS_STORY} .{0,120}von \\S+ geprüft`, 'wir vermitteln .{0,30}(?:expert|interview|gesprächspartner)\\w*',
-    'ohne gewähr', 'totalverlust des eingesetzten kapitals', '^(?:aktien|investments|investitionen|kapitalanlagen).{0,80} mit (?:einem )?risik(?:o|en) verbunden', 'bildmaterial .{0,80}zur verfügung gestellt', 'keine aufforderung zum kauf', 'ersetz(?:t|en) keine \\S* ?beratung', 'keine (?:anlage|rechts|steuer)(?:beratung|empfehlung)', 'ersetz(?:t|en) .{0,40}(?:arzt|arztbesuch|ärztliche\\w*)', 'übernehmen (?:wir )?keine (?:haftung|gewähr)', 'urheberrechtlich geschützt', '^transparenzhinweis', '^original-content von', 'danke .{0,20}fürs lesen', '^dieser artikel gehört zum?',
+    'ohne gewähr', 'totalverlust des eingesetzten kapitals', '^(?:aktien|investments|investitionen|kapitalanlagen).{0,80} mit (?:einem )?risik(?:o|en) verbunden', 'bildmaterial .{0,80}zur verfügung gestellt', 'keine aufforderung zum kauf', 'ersetz(?:t|en) keine \\S* ?beratung', 'keine (?:anlage|rechts|steuer)(?:beratung|empfehlung)', 'ersetz(?:t|en) .{0,40}(?:arzt|arztbesuch|ärztliche\\w*)', 'übernehmen (?:wir )?keine (?:haftung|gewähr)', '(?:artikel|beitr[aä]ge?|texte?|inhalte?|bilder|fotos|material) .{0,60}urheberrechtlich geschützt', '^transparenzhinweis', '^original-content von', 'danke .{0,20}fürs lesen', '^dieser artikel gehört zum?',
   ],
   pageNotes: [
     `^${THIS_STORY} (?:ist|wurde|erschien|stammt) .{0,60}(?:zuerst|erstmals|ursprünglich|im original|mit (?:hilfe|unterstützung) (?:von|einer) ki)`, '^klick(?:en sie|e|t) (?:einfach )?auf (?:das|die|den|ein) \\S*(?:bild|bilder|foto|logo|link|grafik)',

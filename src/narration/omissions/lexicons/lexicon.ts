@@ -36,7 +36,7 @@ export interface Lexicon<Phrases = string[]> {
   contrasts: Phrases;
   /** Refers to the page that the text is on. */
   pageReferences: Phrases;
-  /** Marks reported speech or a public service, which is the story's whatever else it has. */
+  /** Marks reported speech, a public service or the notice of a release, which is always the story's. */
   exemptions: Phrases;
   /** Part of the heading of a promotional section. */
   headings: Phrases;

@@ -6,6 +6,8 @@ import type { Candidate } from './signals';
 const NAME_PATTERN =
   /^(?:(?:Dr|Prof)\.? )*((?:(?:[A-ZÀ-Þ][^\s,]*|van|von|der?) ){0,3}[A-ZÀ-Þ][^\s,]+)(?:(?:, [A-Z][A-Za-z.]{1,6})+,| \([^()]{1,40}\))? /;
 const MAX_CREDIT_LENGTH = 200;
+/** In sentences. Each name is searched for in the whole story, so the bound keeps the time linear. */
+const MAX_END_DISTANCE = 50;
 const PERSONAL_PRONOUN_PATTERN = /\b(?:s?he|his|her|who|er|sie|il|elle|sus?|ele|ela|hij|zij)\b/i;
 const PRONOUN_PATTERN =
   /^(?:s?he|his|her|they|it|this|that|there|here|the|an?|er|sie|es|das|il|elle|hij|zij|when s?he)\b/i;
@@ -20,7 +22,10 @@ export function findBiographies(candidates: Candidate[]): Candidate[] {
       previous !== undefined &&
       (previous.block === block || (position === 'closing' && PRONOUN_PATTERN.test(sentence.text)));
     const startsParagraph = block !== candidates[index - 1]?.block;
-    const name = position !== 'body' && startsParagraph ? readSubject(candidate) : null;
+    const isAtEdge =
+      position === 'opening' ||
+      (position === 'closing' && candidates.length - index <= MAX_END_DISTANCE);
+    const name = isAtEdge && startsParagraph ? readSubject(candidate) : null;
     const isStranger =
       name !== null &&
       !isMentioned(

@@ -1,4 +1,7 @@
+import { takeRightWhile } from 'es-toolkit/array';
 import type { Block } from '../../../articles/blocks';
+import { completesSentence, MAX_NAME_COUNT } from '../completesSentence';
+import { isStoryLine } from '../findFragments';
 import { getQuoteId, isHeading, isInList, isLink, LEAD_IN_PATTERN } from '../paragraphs';
 import {
   type Candidate,
@@ -60,6 +63,7 @@ export function findFurniture(
     const nextBlocks = blocks.slice(blockIndex + 1, blockIndex + 3);
     if (nextBlocks.some(({ type }) => CONTENT_BLOCK_TYPES.includes(type))) break;
     if (block.tag !== 'p') continue;
+    if (isInList(block) && endsAuthorList(paragraphs, index)) break;
 
     const previous = paragraphs[index - 1]?.findLast(isSpoken);
     const surroundings = {
@@ -72,6 +76,14 @@ export function findFurniture(
     furniture.push(...sentences);
   }
   return furniture;
+}
+
+function endsAuthorList(paragraphs: Sentences[], index: number): boolean {
+  const lines = paragraphs
+    .slice(Math.max(0, index - MAX_NAME_COUNT), index + 1)
+    .map(([first]) => first);
+  const items = takeRightWhile(lines, ({ block }) => isInList(block));
+  return completesSentence(items, lines.at(-items.length - 1));
 }
 
 function isFurniture(
@@ -114,7 +126,9 @@ function isStrayLine(sentences: Candidate[], surroundings: Surroundings): boolea
   }
   return sentences.every(({ text, block }) =>
     LABEL_PATTERN.test(text)
-      ? block.text.length <= MAX_LABEL_LENGTH && (precedesOmission || followsProse)
+      ? block.text.length <= MAX_LABEL_LENGTH &&
+        (precedesOmission || followsProse) &&
+        !isStoryLine(block.text)
       : block.text.length <= MAX_SLOGAN_LENGTH && precedesOmission && isEmphasized,
   );
 }

@@ -1,4 +1,4 @@
-import { dropRightWhile, dropWhile, takeWhile } from 'es-toolkit/array';
+import { difference, dropRightWhile, takeRightWhile, takeWhile } from 'es-toolkit/array';
 import { countWords } from '../../../utils/countWords';
 import { isHeading, isInList } from '../paragraphs';
 import { isSelfPraise } from './isPromotion';
@@ -23,7 +23,7 @@ const MAX_SECTION_PARAGRAPH_COUNT = 20;
 /** Of the story's paragraphs. Before it, only a short box is a promotion. */
 const LATE_FRACTION = 0.6;
 const MAX_BOX_LENGTH = 500;
-const MIN_CONCLUSION_LENGTH = 200;
+const MIN_CONCLUSION_LENGTH = 140;
 const MIN_PUBLISHER_FRACTION = 0.5;
 const MIN_UNANNOUNCED_FRACTION = 0.7;
 const NUMBERED_HEADING_PATTERN = /^(?:\w+ )?#?\d/;
@@ -33,6 +33,8 @@ const addressesCustomer = requireAll(
   hasPhrase('reader'),
   requireAny(isClosing, namesPublisher, hasPhrase('products')),
 );
+
+const isSalesHeading = requireAny(namesPublisher, hasPhrase('publisher'), hasPhrase('headings'));
 
 /** Finds the sentences of sections such as "Why choose us?", given the `promotions` in `paragraphs`. */
 export function findPromotionalSections(
@@ -56,14 +58,21 @@ export function findPromotionalSections(
     const pitch = pitches.find((other) => measureLength(other.flat()) <= lengthLimit);
     if (!pitch?.length) return [];
 
-    // A slogan with the publisher's name often heads the story's conclusion too.
-    const isConclusion = (sentences: Sentences): boolean =>
-      !heading.some(hasPhrase('headings')) &&
-      !isInList(sentences[0].block) &&
-      measureLength(sentences) >= MIN_CONCLUSION_LENGTH &&
-      !sentences.some((candidate) => isAboutPublisher(candidate, promotions));
-    return [...heading, ...dropRightWhile(dropWhile(pitch, isConclusion), isConclusion).flat()];
+    const section = takeWhile(pitch, ([first]) => !isHeading(first.block) || !resumesStory(first));
+    return [...heading, ...difference(section.flat(), findConclusion(section, promotions))];
   });
+}
+
+/** A slogan often heads the story's conclusion too, which precedes or follows the pitch proper. */
+function findConclusion(section: Sentences[], promotions: ReadonlySet<Candidate>): Candidate[] {
+  const isProse = (candidate: Candidate): boolean =>
+    !isInList(candidate.block) &&
+    !isHeading(candidate.block) &&
+    /[.!]$/.test(candidate.text) &&
+    !isAboutPublisher(candidate, promotions);
+  const opening = takeWhile(section.flat(), isProse);
+  const ending = takeRightWhile(section, (sentences) => sentences.every(isProse)).flat();
+  return [opening, ending].filter((part) => measureLength(part) >= MIN_CONCLUSION_LENGTH).flat();
 }
 
 /** The heading of a box is often a plain line. */
@@ -131,6 +140,14 @@ function announcesPromotion(heading: Candidate, body: Sentences[]): boolean {
   const isOffTopic =
     isIncidental(heading) || (isDigression(heading) && body.some(([first]) => isClosing(first)));
   return isOffTopic && (isQuestion || !isEntryHeading(heading.text));
+}
+
+/** A summary or a question about the subject is the story's, even under a promotional heading. */
+function resumesStory(subheading: Candidate): boolean {
+  return (
+    hasPhrase('conclusions')(subheading) ||
+    (subheading.text.endsWith('?') && !isSalesHeading(subheading))
+  );
 }
 
 /** A heading in bold has the tag `p`, which sorts after the others, as the lowest level. */

@@ -1,4 +1,4 @@
-import { getQuoteId } from '../paragraphs';
+import { getQuoteId, isSummary } from '../paragraphs';
 import { isReferral } from './isReferral';
 import {
   bordersPromotion,
@@ -20,6 +20,7 @@ import {
   isIncidental,
   isOutsideBody,
   isOutsideList,
+  isQuestion,
   isSetApart,
   linksToOffer,
   linksToProfiles,
@@ -38,6 +39,7 @@ const MAX_SENTENCE_LENGTH = 360;
 
 const addressesReader = hasPhrase('reader');
 const speaksAsPublisher = hasPhrase('publisher');
+const speaksAsAuthor: Signal = ({ text }) => text.includes(' my ');
 const namesProduct = hasPhrase('products');
 const refersToPage = requireAll(isBrief, hasPhrase('pageReferences'));
 const hasIncentive = hasPhrase('incentives');
@@ -57,9 +59,14 @@ const isAppeal = requireAll(
   hasPhrase('appeals'),
 );
 
-/** "Ada Marsh contributed to this report." */
+/** "Ada Marsh contributed to this report." An opening question leads into the story. */
 const isNotice = requireAll(
-  requireAny(isOutsideBody, bordersPromotion, isSetApart),
+  requireAny(
+    isClosing,
+    requireAll(isOutsideBody, (candidate) => !isQuestion(candidate)),
+    bordersPromotion,
+    isSetApart,
+  ),
   requireAny(hasPhrase('notices'), linksToProfiles, hasPublisherAddress),
 );
 
@@ -68,6 +75,20 @@ const isPostscript = requireAll(
   isClosing,
   isSetApart,
   requireAny(requireAll(speaksAsPublisher, namesProduct), requireAll(isDigression, namesPublisher)),
+);
+
+/** With nothing to act on, "Buy this book" is the verdict of a review. */
+const offersProduct = requireAll(
+  namesProduct,
+  requireAny(
+    hasLink,
+    speaksAsPublisher,
+    speaksAsAuthor,
+    hasIncentive,
+    isButton,
+    isSetApart,
+    bordersPromotion,
+  ),
 );
 
 /** "Book a trip today." A request that does not serve the publisher is the author's advice. */
@@ -81,7 +102,7 @@ const isCallToAction = requireAll(
   requireAny(
     linksToPublisher,
     namesPublisher,
-    namesProduct,
+    offersProduct,
     hasDeicticLink,
     requireAll(hasIncentive, requireAny(hasLink, speaksAsPublisher, isButton, bordersPromotion)),
   ),
@@ -173,7 +194,7 @@ const extendsPromotion = requireAll(
 
 const isQuoted: Signal = ({ sentence, block }) => {
   const markCount = block.text.slice(0, sentence.startOffset + 1).match(/["“”„«»]/g)?.length ?? 0;
-  return markCount % 2 === 1;
+  return markCount % 2 === 1 || block.text[sentence.startOffset] === '‘';
 };
 
 /** Publishers also use a `blockquote` as a box around a link to their own pages. */
@@ -198,7 +219,13 @@ const hasEvidence = requireAny(
 const hasOwnClaim: Signal = (candidate) =>
   hasLink(candidate) && !isClosing(candidate) && hasPhrase('contrasts')(candidate);
 
-const isExempt = requireAny(isQuoted, isInQuotation, hasOwnClaim, hasPhrase('exemptions'));
+const isExempt = requireAny(
+  isQuoted,
+  isInQuotation,
+  hasOwnClaim,
+  ({ block }) => isSummary(block),
+  hasPhrase('exemptions'),
+);
 
 /** Within the story, a promotion has a link or the publisher's name, or is at a paragraph's edge. */
 const isExposed = requireAny(

@@ -27,10 +27,20 @@ import {
 } from './signals';
 
 const MAX_REFERRAL_LENGTH = 60;
+/** A verb and the name of a work. After the name, "for" or "on" would say where to find something. */
+const RECOMMENDATION_PATTERN =
+  /^(?:Read|Watch|Listen to|Check out)(?! More| Now| Here)(?: [A-Z][a-z][\w'’-]*){1,4}(?:[.,]| if | by )/;
 
 const addressesReader = hasPhrase('reader');
 const speaksAsPublisher = hasPhrase('publisher');
 const namesProduct = hasPhrase('products');
+
+/** "Read Moby Dick.", with a link to another site. */
+const isRecommendation: Signal = (candidate) =>
+  RECOMMENDATION_PATTERN.test(candidate.sentence.text) &&
+  !linksToPublisher(candidate) &&
+  !namesPublisher(candidate) &&
+  !namesProduct(candidate);
 
 /** "For more on knots, see our guide." */
 const isPointer = requireAll(
@@ -49,6 +59,7 @@ const isPointer = requireAll(
     isBrief,
     bordersPromotion,
   ),
+  (candidate) => !isRecommendation(candidate),
 );
 
 /** "Worth a read: Fares rise again", or "Our chart has every buoy", with a link to the same site. */

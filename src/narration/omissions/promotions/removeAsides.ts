@@ -14,7 +14,7 @@ const ASIDE_PATTERN = / \([^()]{1,200}\)|(?<=\w) ?[—–;][^—–;]{1,200}(?=[
 const LABEL_PATTERN = /^[^\d:]{1,20}:$/;
 /** Says what kind of link precedes it, or is the link itself. */
 const LINK_NOTE_PATTERN =
-  /^ ?\((?:[^()]{0,25}\b(?:affiliate|referral|paid|gift) links?|link\b[^()]{0,30}|sources?|quelle|pdf\b[^()]{0,20}|paywall(?:ed)?|sub(?:scription)?\.? req\w*\.?|like this|this one[^()]{0,20}|archived?|screenshot|anzeige|werbung)\)$/i;
+  /^ ?\((?:[^()]{0,25}\b(?:affiliate|referral|paid|gift) links?|link\b[^()]{0,30}|source|quelle|pdf\b[^()]{0,20}|paywall(?:ed)?|sub(?:scription)?\.? req\w*\.?|like this|this one[^()]{0,20}|archived?|screenshot|anzeige|werbung)\)$/i;
 /** A label that follows a value, as "Where to buy:" follows a price. */
 const FINAL_LABEL_PATTERN = /(?<=\d) [A-Z][^\d:]{1,20}:$/;
 const MIN_RECURRENCE_COUNT = 4;
@@ -37,6 +37,7 @@ export function removeAsides(candidate: Candidate, recurringAsides: Set<string>)
     LINK_NOTE_PATTERN.test(aside) ||
     (links.some(({ title }) => aside.includes(title)) &&
       (recurringAsides.has(aside.trim()) ||
+        aside === ' (sources)' ||
         DEICTIC_LINK_PATTERN.test(aside) ||
         normalizeText(aside).search(publisher.patterns.pointers) === 0));
   const text = removeButtons(candidate).replace(ASIDE_PATTERN, (aside) =>

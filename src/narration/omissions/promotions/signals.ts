@@ -52,13 +52,17 @@ const MIN_PLUG_WORD_COUNT = 4;
 const MIN_LINK_FRACTION = 0.7;
 /** In a list, a link that starts with a verb but names no shop is the title of a book or a course. */
 const SHOP_PATTERN = /^\w+(?: it| now| price)? (?:at|on|from|bei) [A-Z]/;
-/** After an award such as "Best overall:", the link is the name of its winner. */
+/** After an award such as "Best overall:", a day of a plan or "Update:", the link is the story's. */
 const LINK_LABEL_PATTERN =
-  /^(?!.*\b(?:best|winner|pick|runner|cheapest)\b)[^.\d]{3,60}: ?["“„«]?$/i;
+  /^(?!.*\b(?:best|winner|pick|runner|cheapest)\b|(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|update|edit):)[^.\d]{3,60}: ?["“„«]?$/i;
 const JOINED_NAME_PATTERN = /(?:,| or| and) [A-Z]\w/g;
 const ARROW_PATTERN = /^(?:>|»(?= )|\+\+\+|[→⇒►▶➤➔➜➡]|👉)/;
 const NETWORK_PATTERN =
   /^(?:twitter|x|facebook|instagram|linkedin|youtube|tiktok|pinterest|threads|bluesky|mastodon|telegram|whatsapp|spotify|apple podcasts|google news|rss)\W?$/i;
+/** The address of one post on a network, as opposed to that of a profile. */
+const POST_URL_PATTERN = /\/(?:status|posts?|p|reel|video)\/|\/watch\?/;
+/** In "It floats, as I showed here", the link is only the source of a claim. */
+const SOURCE_CLAUSE_PATTERN = /, (?:as(?! well)|wie|comme|como|come|zoals) [^,]{1,40}$/;
 const CONTACT_PATTERN = /\w@\w|\[email|\d{3}\)?[ .-]\d{3}[ .-]\d{4}|\bwww\.|(?:^|\s)@\w/;
 export const DEICTIC_LINK_PATTERN =
   /\b(?:here|this (?:link|page|(?:blog )?post|article|guide|webinar)|diesem link|hier|ici|aqu[ií]|qui)\W*$/i;
@@ -98,7 +102,8 @@ export const hasDeicticLink: Signal = (candidate) =>
 export const endsWithDeicticLink: Signal = (candidate) =>
   candidate.text.length <= MAX_POINTER_LENGTH &&
   hasDeicticLink(candidate) &&
-  DEICTIC_LINK_PATTERN.test(candidate.text);
+  DEICTIC_LINK_PATTERN.test(candidate.text) &&
+  !SOURCE_CLAUSE_PATTERN.test(candidate.text);
 
 export const linksToPublisher: Signal = (candidate) => {
   const { host } = candidate.publisher;
@@ -183,7 +188,10 @@ export const startsWithArrow: Signal = ({ block }) => ARROW_PATTERN.test(block.t
 
 export const linksToProfiles: Signal = (candidate) =>
   candidate.links.filter(
-    ({ title, url }) => NETWORK_PATTERN.test(title) && !url.includes(candidate.publisher.host),
+    ({ title, url }) =>
+      NETWORK_PATTERN.test(title) &&
+      !url.includes(candidate.publisher.host) &&
+      !POST_URL_PATTERN.test(url),
   ).length > 1;
 
 export const isQuestion: Signal = ({ text }) => text.endsWith('?');

@@ -20,6 +20,11 @@ function isTemplateField({ text, spans }: TextBlock): boolean {
   return spans.every(({ href }) => href === null) && /^[^.:]{3,30}: |\?$/.test(text);
 }
 
+/** "Sunk." after "Sunk?" */
+function isReply(block: TextBlock, previous: TextBlock): boolean {
+  return /\?\W?$/.test(previous.text) && /[.!]\W?$/.test(block.text);
+}
+
 /** Finds the paragraphs that repeat an earlier one, except after a colon or a repeated label. */
 export function findDuplicates(paragraphs: Paragraph[]): Paragraph[] {
   const earlierKeys = new Set<string>();
@@ -33,8 +38,10 @@ export function findDuplicates(paragraphs: Paragraph[]): Paragraph[] {
       (isRepeated && isTemplateField(block));
     const isLongRepetition = isRepeated && key.length >= MIN_REPEATED_KEY_LENGTH && !isIntroduced;
     followsRepeatedLabel = isRepeated && !isLongRepetition;
+    const previous = paragraphs[index - 1];
     // Two quantities or scores in a row can be equal.
-    const isImmediateRepetition = key === paragraphs[index - 1]?.key && !/^\d/.test(key);
+    const isImmediateRepetition =
+      key === previous?.key && !/^\d/.test(key) && !isReply(block, previous.block);
     const isEchoedHeading =
       isHeading(block) &&
       /[.?!]$/.test(block.text) &&

@@ -9,6 +9,7 @@ import {
   isHeading,
   isInList,
   isItalic,
+  isSummary,
   type Paragraph,
 } from '../paragraphs';
 import { listWordPairs, listWords, measureOverlap } from './measureOverlap';
@@ -62,7 +63,7 @@ export function findExtracts(paragraphs: Paragraph[]): Paragraph[] {
     .filter(
       ({ block }) => !isHeading(block) && !isInList(block) && ATTRIBUTION_PATTERN.test(block.text),
     );
-  return [...extracts, ...attributions, ...standfirst];
+  return [...extracts, ...attributions, ...standfirst].filter(({ block }) => !isSummary(block));
 }
 
 function isQuotedExtract(quote: Paragraph[], listNeighbours: NeighbourLister): boolean {

@@ -13,6 +13,8 @@ const MAX_HEADLINE_LENGTH = 200;
 const OPENING_PARAGRAPH_COUNT = 2;
 const HEADER_PARAGRAPH_COUNT = 10;
 const SENTENCE_END_PATTERN = /[.!…:。]["”“»]?$/;
+/** A standfirst of several sentences can end with its author's name, and so without a full stop. */
+const SENTENCE_BREAK_PATTERN = /[a-zß-ÿ]{3}\. [A-ZÀ-Þ]|[?!] (?:By|Von|Par|Por|Di|Door) [A-ZÀ-Þ]/;
 /** The name of a talk or a book, whose full stop does not make it a sentence. */
 const QUOTED_LINE_PATTERN = /^["“„«][^"“”„«»]+["”“»]$/m;
 
@@ -25,13 +27,19 @@ export function findTitleCopies(paragraphs: Paragraph[], title: string): Paragra
     if (key.length > MAX_COPY_LENGTH_RATIO * titleKey.length || isInList(block)) return false;
     // A list of frequent questions often has the one in the title.
     if (index >= HEADER_PARAGRAPH_COUNT && text.endsWith('?')) return false;
-    if (key === titleKey) return true;
+    if (key === titleKey) {
+      // A title is often taken from a sentence of the story.
+      return (
+        index < OPENING_PARAGRAPH_COUNT || text === title || isHeading(block) || !text.endsWith('.')
+      );
+    }
     if (titleWords.length < MIN_TITLE_WORD_COUNT || getItemNumber(text) !== undefined) return false;
 
     const isOpening =
       index < OPENING_PARAGRAPH_COUNT &&
       text.length <= MAX_HEADLINE_LENGTH &&
       text.indexOf('\n') === text.lastIndexOf('\n') &&
+      (!SENTENCE_BREAK_PATTERN.test(text) || SENTENCE_BREAK_PATTERN.test(title)) &&
       (!SENTENCE_END_PATTERN.test(text) || QUOTED_LINE_PATTERN.test(text));
     if (!isOpening && !isHeading(block)) return false;
     const words = listWords(text);
