@@ -136,6 +136,8 @@ test('keeps a linked product with its price', () => {
 test.each([
   ['a recommendation', `Read ${buildLink('Moby Dick', 'books.test')}.`],
   ['a claim with a source', `Older boats got the sail too, as I outlined ${buildLink('here')}.`],
+  ['a report with a source', `He admitted the fraud ${buildLink('here', 'court.test')}.`],
+  ['an arrival', `The new ${buildLink('ferry is here')}.`],
   ['a short sentence', buildLink('It did not go well.')],
   ['an entry of a plan', `Monday: ${buildLink('Roast cod with lemon and herbs')}`],
 ])('keeps %s despite its link', (_name, html) => {
@@ -191,4 +193,13 @@ test('keeps a summary that names an offer', () => {
   const html = `<p><b>TL;DR:</b> Get a ${buildLink('season ticket')} for 40% off today.</p>`;
 
   expect(listMiddleTexts(html)).toHaveLength(1);
+});
+
+test('keeps the names of sections that complete a sentence', () => {
+  const names = ['Fog', 'Fares', 'Trains'];
+  const items = names.map((name) => `<li>${buildLink(name)}</li>`).join('');
+  const sections = names.map((name) => `<h2>${name}</h2><p>On ${name}.</p>`).join('');
+  const html = `<p>Three things decide whether a crossing is on time:</p><ul>${items}</ul>${sections}`;
+
+  expect(listMiddleTexts(html).slice(1, 4)).toEqual(names);
 });

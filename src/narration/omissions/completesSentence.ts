@@ -6,9 +6,9 @@ type Line = Pick<Paragraph, 'block'>;
 export const MAX_NAME_COUNT = 10;
 const MAX_NAME_WORD_COUNT = 5;
 const MIN_LEAD_IN_WORD_COUNT = 8;
-/** A lead-in with one of these words presents links as links, or as the publisher's services. */
+/** A lead-in with one of these words presents links as links. */
 const NAVIGATION_PATTERN =
-  /\b(?:we|our|more|related|other|read|check out|jump|skip|click|links|mehr|weitere|aussi|más|anche|mais|meer)\b[^.!?]{0,150}$/i;
+  /\b(?:more|related|other|read|check out|jump|skip|click|links|mehr|weitere|aussi|más|anche|mais|meer)\b[^.!?]{0,150}$/i;
 
 /** Whether `list` is the names with which the author's `leadIn` ends, even though they are links. */
 export function completesSentence(list: Line[], leadIn: Line | undefined): boolean {

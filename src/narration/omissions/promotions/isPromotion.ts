@@ -1,4 +1,4 @@
-import { getQuoteId, isSummary } from '../paragraphs';
+import { isExempt } from './isExempt';
 import { isReferral } from './isReferral';
 import {
   bordersPromotion,
@@ -192,17 +192,6 @@ const extendsPromotion = requireAll(
   ),
 );
 
-const isQuoted: Signal = ({ sentence, block }) => {
-  const markCount = block.text.slice(0, sentence.startOffset + 1).match(/["“”„«»]/g)?.length ?? 0;
-  return markCount % 2 === 1 || block.text[sentence.startOffset] === '‘';
-};
-
-/** Publishers also use a `blockquote` as a box around a link to their own pages. */
-const isInQuotation: Signal = (candidate) =>
-  getQuoteId(candidate.block) !== undefined &&
-  !linksToPublisher(candidate) &&
-  !hasPublisherAddress(candidate);
-
 const hasEvidence = requireAny(
   isAppeal,
   isNotice,
@@ -213,18 +202,6 @@ const hasEvidence = requireAny(
   isCallToAction,
   isPitch,
   extendsPromotion,
-);
-
-/** "Our review has the details, but in short it is fast." */
-const hasOwnClaim: Signal = (candidate) =>
-  hasLink(candidate) && !isClosing(candidate) && hasPhrase('contrasts')(candidate);
-
-const isExempt = requireAny(
-  isQuoted,
-  isInQuotation,
-  hasOwnClaim,
-  ({ block }) => isSummary(block),
-  hasPhrase('exemptions'),
 );
 
 /** Within the story, a promotion has a link or the publisher's name, or is at a paragraph's edge. */

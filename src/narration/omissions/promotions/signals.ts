@@ -61,8 +61,11 @@ const NETWORK_PATTERN =
   /^(?:twitter|x|facebook|instagram|linkedin|youtube|tiktok|pinterest|threads|bluesky|mastodon|telegram|whatsapp|spotify|apple podcasts|google news|rss)\W?$/i;
 /** The address of one post on a network, as opposed to that of a profile. */
 const POST_URL_PATTERN = /\/(?:status|posts?|p|reel|video)\/|\/watch\?/;
-/** In "It floats, as I showed here", the link is only the source of a claim. */
-const SOURCE_CLAUSE_PATTERN = /, (?:as(?! well)|wie|comme|como|come|zoals) [^,]{1,40}$/;
+/** In "It floats, as I showed here" and "He admitted it here", the link is the source of a claim. */
+const SOURCED_CLAIM_PATTERN =
+  /^(?:he|she|they) \w+ed |, (?:as(?! well)|wie|comme|como|come|zoals) [^,]{1,40}$/;
+/** A link such as "the new ferry is here" announces an arrival. */
+const ARRIVAL_PATTERN = /\w (?:is|are) (?:finally |now |almost )?here\W*$/;
 const CONTACT_PATTERN = /\w@\w|\[email|\d{3}\)?[ .-]\d{3}[ .-]\d{4}|\bwww\.|(?:^|\s)@\w/;
 export const DEICTIC_LINK_PATTERN =
   /\b(?:here|this (?:link|page|(?:blog )?post|article|guide|webinar)|diesem link|hier|ici|aqu[ií]|qui)\W*$/i;
@@ -97,13 +100,15 @@ export const hasLink: Signal = (candidate) => candidate.links.length > 0;
 
 /** A link such as "here" leaves the listener with nothing. */
 export const hasDeicticLink: Signal = (candidate) =>
-  candidate.links.some(({ title }) => DEICTIC_LINK_PATTERN.test(title));
+  candidate.links.some(
+    ({ title }) => DEICTIC_LINK_PATTERN.test(title) && !ARRIVAL_PATTERN.test(title),
+  );
 
 export const endsWithDeicticLink: Signal = (candidate) =>
   candidate.text.length <= MAX_POINTER_LENGTH &&
   hasDeicticLink(candidate) &&
   DEICTIC_LINK_PATTERN.test(candidate.text) &&
-  !SOURCE_CLAUSE_PATTERN.test(candidate.text);
+  !SOURCED_CLAIM_PATTERN.test(candidate.text);
 
 export const linksToPublisher: Signal = (candidate) => {
   const { host } = candidate.publisher;

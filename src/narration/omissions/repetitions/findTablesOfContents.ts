@@ -1,4 +1,5 @@
 import { groupBy, partition } from 'es-toolkit/array';
+import { completesSentence } from '../completesSentence';
 import { isHeading, isInList, isLink, listRuns, type Paragraph } from '../paragraphs';
 
 const MIN_CONTENTS_ITEM_COUNT = 3;
@@ -14,7 +15,8 @@ export function findTablesOfContents(paragraphs: Paragraph[]): Paragraph[] {
   const lists = Object.values(groupBy(items, ({ block }) => block.containers[0]?.id ?? 0)).filter(
     (list) => {
       const count = list.filter((item) => isLink(item.block) && namesHeading(item)).length;
-      return count >= Math.max(MIN_CONTENTS_ITEM_COUNT, list.length / 2);
+      if (count < Math.max(MIN_CONTENTS_ITEM_COUNT, list.length / 2)) return false;
+      return !completesSentence(list, list[0] && paragraphs[paragraphs.indexOf(list[0]) - 1]);
     },
   );
   const unmarkedLists = listRuns(others, (other) => namesHeading(other) && !isHeading(other.block));
