@@ -108,12 +108,13 @@ test('reads an embedded post with readsPosts', () => {
   ]);
 });
 
-test.each(['The map below has the route.', 'The route looks like this.'])(
-  'names the picture that %j points at',
-  (sentence) => {
-    expect(listBodyTexts(`<p>${sentence}</p>${IMAGE}`)).toEqual([sentence, 'A picture.']);
-  },
-);
+test.each([
+  'The map below has the route.',
+  'The route looks like this.',
+  'It might look like the following.',
+])('names the picture that %j points at', (sentence) => {
+  expect(listBodyTexts(`<p>${sentence}</p>${IMAGE}`)).toEqual([sentence, 'A picture.']);
+});
 
 test('does not take a comparison for a pointer at a picture', () => {
   expect(listBodyTexts(`<p>Fares fell below $5.</p>${IMAGE}`)).toEqual(['Fares fell below $5.']);

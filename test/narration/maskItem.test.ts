@@ -231,3 +231,15 @@ test('masks a sentence that was cut after an abbreviation', () => {
 
   expect(listUnmaskedLines(`${sentence} It will lift, said Dr. […]`)).toEqual([sentence]);
 });
+
+test.each([
+  ['a style sheet', ' .pier { color: red; } '],
+  ['a shortcode', ' [gallery] '],
+  ['a custom emoji', ' :ferry_wave: '],
+  ['line breaks without their backslashes', 'rnrn'],
+  ['the list delimiters of a preprint', 'nC_LIO_LI'],
+])('masks %s between two sentences', (_name, markup) => {
+  const lines = listUnmaskedLines(`<p>${BODY}${markup}The tug sank.</p>`);
+
+  expect(lines.join(' ').replace(/ +/g, ' ')).toBe(`${BODY} The tug sank.`);
+});

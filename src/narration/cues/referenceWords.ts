@@ -40,7 +40,7 @@ export const REFERENCE_WORDS: Record<string, ReferenceWords> = {
     determiners: "this|these|following|accompanying|attached|today's|watch (?:my|our|the)|here(?:'s| is| are)(?: an?| the| my| our| some| another)?",
     above: 'above|previous|preceding',
     below: 'below',
-    pointers: "like so\\W*$|(?:looks?|see) (?:\\w+ ){0,3}like this|as follows|^(?:take|have) a look|check (?:it|this) out|see for yourself|(?:see|seen|shown|pictured|illustrated|provided|examples?|look at [a-z ]{1,30}) below|^here(?:'s| is) (?:an?|the|my|our|what|how) .{0,40}(?:look(?:s|ed)?|example|result|data|timeline|view|final|finished)",
+    pointers: "like so\\W*$|(?:looks?|see) (?:\\w+ ){0,3}like (?:this|the following)|as follows|^(?:take|have) a look|check (?:it|this) out|see for yourself|(?:see|seen|shown|pictured|illustrated|provided|examples?|look at [a-z ]{1,30}) below|^here(?:'s| is) (?:an?|the|my|our|what|how) .{0,40}(?:look(?:s|ed)?|example|result|data|timeline|view|final|finished)",
     comments: '(?:see|seen|shown|pictured|illustrated|examples?|at the|in the) above|as (?:you|we) can see|^(?:here,? )?(?:you|we) can see (?:that|how|the)|^notice (?:how|that|the)|^note how|^pictured|^(?:top|bottom) (?:left|right)|^from left|in the foreground|[xy]-axis|^the (?:red|blue|green|orange|yellow|purple|gr[ae]y|dotted|dashed|shaded) (?:line|bar|dot|area|arrow|box|curve)s? (?:is|are|shows?|marks?|represents?|indicates?)',
     announcements: '^here|below(?! (?:\\W?\\d|(?:the|an?|its|their|y?our) ))|the following|(?:take|have) a look',
     directives: "here(?:'s| is| are)|(?:below|above) (?:is|are)|(?:you can )?(?:also )?(?:watch|see|view|check out|listen to|browse|(?:click|flip|scroll|swipe) through|(?:take|have) a look at|refer to)",

@@ -10,6 +10,10 @@ const UNRENDERED_PATTERN = new RegExp([
   // A shortcode, and the name of a custom emoji.
   '\\[(?:gallery|embed|audio|video|playlist|toc|[a-z]{2,20}(?:_[a-z\\d]{1,20}){1,4})\\]',
   '(?<!\\S):[a-z][a-z\\d_]{2,30}:(?!\\S)',
+  // Escaped line breaks that have lost their backslashes: "It sank.nnThe crew swam."
+  '(?:nn|(?:rn){1,2})(?<=[a-z)][.!?]\\w{2,4})(?=[A-Z][a-z])',
+  // The delimiters of a list item, a heading or small capitals in a preprint's abstract.
+  '(?:(?<=\\.)n)?[OC]_(?:LI(?!NK|ST|MIT)|SCPLOW|SCPCAP|ST_ABS)',
 ].join('|'), 'g');
 
 /** Finds what is meant for software and not for a reader, anywhere in a feed's text. */
@@ -20,7 +24,7 @@ export function findMarkupRemains(lines: Segment[]): Segment[] {
     return { ...line, text, startOffset: 0, endOffset: text.length };
   });
   return paragraphs
-    .filter(({ text }) => /[{[]|:[a-z]/.test(text))
+    .filter(({ text }) => /[{[]|:[a-z]|[OC]_|[.!?][nr]n/.test(text))
     .flatMap((line) => listMatches(line, UNRENDERED_PATTERN))
     .filter((match) => listSpans(match).every(({ marks }) => !marks.includes('code')));
 }
