@@ -49,6 +49,7 @@ test('tags', async ({ page }) => {
 });
 
 test('a failed query', async ({ page }) => {
+  await page.getByRole('button', { name: 'Options for Harbor Post' }).waitFor();
   await interceptQueries(page, 'from "folders" order by', 'disk I/O error');
   await chooseMenuItem(page, 'Options for Harbor Post', 'Mark all read');
   await captureScreen(page, 'sources-failed');
