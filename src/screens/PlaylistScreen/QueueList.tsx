@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { impactAsync, selectionAsync } from 'expo-haptics';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
@@ -25,14 +25,13 @@ const HANDLE_COLUMN = { right: 0, width: LAYOUT.touchTarget + SPACING.sm };
 /** The scroll view's gesture handler would cancel a drag whose first move exceeds the touch slop. */
 const SCROLL_HANDLER_PROPS = { enabled: false };
 /** In viewport heights. A dragged row must stay mounted while the list scrolls away from its index. */
-const WINDOW_SIZES = { initial: 1.2, scrolled: 3, dragging: 21 };
+const WINDOW_SIZES = { idle: 3, dragging: 21 };
 
 export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode {
   const styles = useStyles();
   const listRef = useRef<FlatList<QueueEntry>>(null);
   useScrollToTop(listRef);
   const hairline = useScrollHairline();
-  const [windowSize, setWindowSize] = useState(WINDOW_SIZES.initial);
   const { upcomingEntries, isDragging, setListValues, pressHandle, liftRow, finishDrag } =
     useQueueDrag(entries);
   const currentEntry = entries.find((entry) => entry.state === 'playing');
@@ -51,11 +50,6 @@ export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode
     />
   );
 
-  function handleScroll(offset: number): void {
-    hairline.setOffset(offset);
-    if (offset > 0) setWindowSize(WINDOW_SIZES.scrolled);
-  }
-
   function beginDrag(): void {
     liftRow();
     impactAsync().catch(console.error);
@@ -67,14 +61,14 @@ export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode
       ref={listRef}
       data={upcomingEntries}
       keyExtractor={(entry) => String(entry.id)}
-      windowSize={isDragging ? WINDOW_SIZES.dragging : windowSize}
+      windowSize={isDragging ? WINDOW_SIZES.dragging : WINDOW_SIZES.idle}
       activationDistance={5}
       dragHitSlop={HANDLE_COLUMN}
       onAnimValInit={setListValues}
       onDragBegin={beginDrag}
       onPlaceholderIndexChange={() => selectionAsync().catch(console.error)}
       onDragEnd={finishDrag}
-      onScrollOffsetChange={handleScroll}
+      onScrollOffsetChange={hairline.setOffset}
       containerStyle={[styles.column, hairline.style]}
       contentContainerStyle={styles.list}
       renderItem={renderEntry}
