@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { PixelRatio } from 'react-native';
 import { createPlaybackFixture } from '../support/createPlaybackFixture';
@@ -26,6 +26,22 @@ test('says so when every source is kept off Home', async () => {
   await renderApp(app);
 
   expect(screen.getByText('Your sources are kept off Home')).toBeOnTheScreen();
+});
+
+test("shows the result of a toast's action without waiting for the next periodic reload", async () => {
+  const { app } = await createAppWithArticle();
+  await renderApp(app);
+  for (const showsOnHome of [true, false]) {
+    await app.feeds.setShowsOnHome(1, showsOnHome);
+    await act(() => jest.advanceTimersByTimeAsync(150));
+  }
+  const undoAction = { label: 'Undo', onPress: () => app.feeds.setShowsOnHome(1, true) };
+  act(() => app.notices.showNotice('Kept off Home', undoAction));
+
+  fireEvent.press(screen.getByText('Undo'));
+  await act(() => jest.advanceTimersByTimeAsync(50));
+
+  expect(screen.getByText('Ferry')).toBeOnTheScreen();
 });
 
 test.each([

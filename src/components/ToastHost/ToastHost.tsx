@@ -6,6 +6,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import type { Notice } from '../../core/notices';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useServices } from '../../hooks/useServices';
+import { useCommandCallback } from '../../queries/useCommand';
 import { SPACING } from '../../theme';
 import { useHasOpenLayer } from '../ModalLayer';
 import { Text } from '../Text';
@@ -22,13 +23,15 @@ const BOTTOM_OFFSET = 148;
 
 function NoticeToast({ message, action, isVisible }: Notice & { isVisible: boolean }): ReactNode {
   const styles = useStyles();
-  const { notices } = useServices();
+  const runCommand = useCommandCallback({
+    mutationFn: async (pressedAction: Notice['action']) => pressedAction?.onPress(),
+  });
   const wasVisible = useDebouncedValue(isVisible, SLIDE_DURATION_MS);
   if (!isVisible && !wasVisible) return null;
 
   function runAction(): void {
     Toast.hide();
-    Promise.resolve(action?.onPress()).catch(notices.showError);
+    runCommand(action);
   }
 
   return (
