@@ -16,7 +16,7 @@ import { matchPrunedArticles } from './matchPrunedArticles';
 import { updateArticle } from './updateArticle';
 
 /** Converting a batch's HTML blocks the JavaScript thread, which also starts each sentence. */
-const MAX_BATCH_HTML_LENGTH = 150_000;
+const MAX_BATCH_HTML_LENGTH = 100_000;
 
 /** Updates the articles among `items` and inserts the new ones. Returns the count of those. */
 export async function storeArticles(
