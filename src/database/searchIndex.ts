@@ -1,6 +1,8 @@
 import { eq, getTableName, sql } from 'drizzle-orm';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { UNSPACED_CHARACTER_PATTERN } from '../utils/countWords';
+import { cachePreparedQuery } from './cachePreparedQuery';
+import { cachePreparedUpdate } from './cachePreparedUpdate';
 import type { Database } from './createDatabase';
 
 /** An FTS5 table, created by a hand-written migration. `rowid` is the article's id. */
@@ -58,21 +60,29 @@ export function readBodyText(indexedBody: string): string {
   return removeTokenSeparators(indexedBody.split(EXCERPT_DELIMITER, 1).join(''));
 }
 
+const prepareBodyQuery = cachePreparedQuery((database) =>
+  database
+    .select({ body: articleSearch.body })
+    .from(articleSearch)
+    .where(eq(articleSearch.rowid, sql.placeholder('articleId')))
+    .prepare(),
+);
+const updateSearchRow = cachePreparedUpdate(articleSearch, articleSearch.rowid);
+
 /** An omitted `title` or `bodyText` keeps its indexed value. */
 export async function updateSearchEntry(
   database: Database,
   articleId: number,
   entry: { title?: string; bodyText?: string; excerptText: string },
 ): Promise<void> {
-  const isEntry = eq(articleSearch.rowid, articleId);
-  const stored = await database.select().from(articleSearch).where(isEntry).get();
+  const stored = await prepareBodyQuery(database).get({ articleId });
   if (!stored) return;
   const { title, excerptText, bodyText = readBodyText(stored.body) } = entry;
   const parts = bodyText.includes(excerptText) ? [bodyText] : [bodyText, excerptText];
   const body = insertTokenSeparators(parts.join(EXCERPT_DELIMITER));
   if (title === undefined && body === stored.body) return;
-  await database
-    .update(articleSearch)
-    .set({ title: title && insertTokenSeparators(title), body })
-    .where(isEntry);
+  await updateSearchRow(database, articleId, {
+    title: title && insertTokenSeparators(title),
+    body,
+  });
 }

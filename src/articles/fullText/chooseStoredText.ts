@@ -7,7 +7,7 @@ import {
 } from '../../database/repositories/articleRepository';
 import { convertHtmlToText } from '../../utils/convertHtmlToText';
 import { countWords } from '../../utils/countWords';
-import { type FeedText, parseFeedText } from '../feedText/parseFeedText';
+import { type FeedText, isLongTruncatedText, parseFeedText } from '../feedText/parseFeedText';
 import { buildFullText, getChosenSource } from './chooseFullText';
 
 const SAMPLE_SIZE = 5;
@@ -28,9 +28,10 @@ async function isWholeArticle(
   const samples = await listLatestFeedItems(database, feedId, SAMPLE_SIZE);
   let completeCount = 0;
   for (const item of samples) {
-    // Counting words costs a fraction of a parse, and this runs for every queued article.
-    const isLong = countWords(convertHtmlToText(item.content.excerptHtml)) > MAX_EXCERPT_WORD_COUNT;
-    if (isLong && parseFeedText(item).isComplete) completeCount += 1;
+    // This runs for every queued article, so it uses the measure of `isExcerptArticle`, not a parse.
+    const plainText = convertHtmlToText(item.content.excerptHtml);
+    const isLong = countWords(plainText) > MAX_EXCERPT_WORD_COUNT;
+    if (isLong && !isLongTruncatedText(item, plainText)) completeCount += 1;
     if (completeCount === MIN_COMPLETE_COUNT) return true;
   }
   return false;

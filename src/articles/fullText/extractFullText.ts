@@ -8,9 +8,9 @@ import {
   type FullText,
   getArticle,
   mergeArticles,
-  recordExtraction,
   recordExtractionFailure,
   setManualArticleUrl,
+  storeFullText,
 } from '../../database/repositories/articleRepository';
 import type { Emitter } from '../../utils/createEmitter';
 import { getUrlKey, normalizePageUrl } from '../../utils/urlKeys';
@@ -89,8 +89,9 @@ async function storePage(
   page: ExtractedPage,
 ): Promise<ExtractionResult> {
   const { database } = dependencies;
-  const articleId = await followRedirect(database, id, page);
-  const article = await getArticle(database, articleId);
+  const requestedArticle = await getArticle(database, id);
+  const article = requestedArticle && (await followRedirect(database, requestedArticle, page));
+  const articleId = article?.id ?? id;
   if (!article || !needsExtraction(article)) return { outcome: 'complete', articleId };
   const fullText = chooseFullText(article, page);
   if (fullText) await replaceText(dependencies, article, fullText);
@@ -108,7 +109,7 @@ async function replaceText(
   { content, id }: ArticleDetail,
   fullText: FullText,
 ): Promise<void> {
-  await recordExtraction(database, id, fullText);
+  await storeFullText(database, id, fullText);
   if (content.translationActive && content.fullHtml !== fullText.fullHtml) {
     outdatedTranslations.emit(id);
   }
@@ -117,18 +118,18 @@ async function replaceText(
 /** Gives a manual article the URL that it redirects to, or merges it into the article there. */
 async function followRedirect(
   database: Database,
-  id: number,
+  article: ArticleDetail,
   page: ExtractedPage,
-): Promise<number> {
-  const article = await getArticle(database, id);
+): Promise<ArticleDetail | undefined> {
+  const { id, feed } = article;
   // A server of an earlier release sends no `finalUrl`.
-  if (!page.finalUrl || article?.feed.kind !== 'manual' || !needsExtraction(article)) return id;
-  if (getUrlKey(page.finalUrl) === getUrlKey(article.url)) return id;
-  if (chooseFullText(article, page) === null) return id;
+  if (!page.finalUrl || feed.kind !== 'manual' || !needsExtraction(article)) return article;
+  if (getUrlKey(page.finalUrl) === getUrlKey(article.url)) return article;
+  if (chooseFullText(article, page) === null) return article;
 
   const url = normalizePageUrl(page.finalUrl);
   const originalId = await findArticleIdByUrl(database, url, id);
   if (originalId === undefined) await setManualArticleUrl(database, id, url);
   else await mergeArticles(database, { copyId: id, originalId });
-  return originalId ?? id;
+  return getArticle(database, originalId ?? id);
 }

@@ -1,5 +1,7 @@
 import { type Document, DomHandler } from 'domhandler';
-import { Parser } from 'htmlparser2';
+import { decodeHTML, decodeHTMLAttribute } from 'entities';
+import { mapValues } from 'es-toolkit/object';
+import { type Handler, Parser } from 'htmlparser2';
 
 /** Bounds the recursion of every function that traverses the result. */
 const MAX_DEPTH = 100;
@@ -32,8 +34,9 @@ export function parseVisibleHtml(html: string): Document {
   let invisibleDepth = 0;
   let followsFormula = false;
 
-  new Parser({
-    onopentag(tagName, attributes) {
+  const callbacks: Partial<Handler> = {
+    onopentag(tagName, encodedAttributes) {
+      const attributes = mapValues(encodedAttributes, (value) => decodeHTMLAttribute(value));
       depth += 1;
       const isOmitted =
         !isVisible(tagName, attributes) || isFormulaCopy(attributes, followsFormula);
@@ -47,11 +50,14 @@ export function parseVisibleHtml(html: string): Document {
       else if (depth <= MAX_DEPTH) handler.onclosetag();
       depth -= 1;
     },
-    ontext(text) {
+    ontext(encodedText) {
       if (invisibleDepth > 0) return;
+      const text = decodeHTML(encodedText);
       followsFormula &&= text.trim() === '';
       handler.ontext(text);
     },
-  }).end(html);
+  };
+  // With `decodeEntities`, the parser loops over every character instead of calling `indexOf`.
+  new Parser(callbacks, { decodeEntities: false }).end(html);
   return handler.root;
 }

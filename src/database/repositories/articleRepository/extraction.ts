@@ -1,15 +1,11 @@
 import { and, desc, eq, inArray, isNotNull, ne, notInArray, or, sql } from 'drizzle-orm';
 import type { ApiErrorCode } from '../../../api/apiError';
-import { convertHtmlToText } from '../../../utils/convertHtmlToText';
 import { addFailure, isRetryDue } from '../../../utils/retryPolicy';
 import { hasPageText } from '../../articleExpressions';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
 import { isInQueue } from '../../queueConditions';
-import { articleContents, articles, feeds, offlineSaves } from '../../schema';
-import { updateSearchEntry } from '../../searchIndex';
-import { measureArticle } from './insertion';
-import { NO_TRANSLATION } from './translation';
+import { articles, feeds, offlineSaves } from '../../schema';
 
 /** The same request would fail again, so only the user's Retry repeats it. */
 export const PERMANENT_ERROR_CODES = [
@@ -47,22 +43,6 @@ export async function resetTextChoices(database: Database, feedId: number): Prom
     .where(isInFeed);
   const ids = database.select({ id: articles.id }).from(articles).where(isInFeed);
   await database.delete(offlineSaves).where(inArray(offlineSaves.articleId, ids));
-}
-
-/** Stores `fullText`. If it changes the text of the article, the translation is deleted. */
-export function recordExtraction(
-  database: Database,
-  id: number,
-  fullText: FullText,
-): Promise<void> {
-  return database.transaction(async (transaction) => {
-    const isChanged = sql`${articleContents.fullHtml} is not ${fullText.fullHtml}`;
-    await transaction
-      .update(articleContents)
-      .set(NO_TRANSLATION)
-      .where(and(eq(articleContents.articleId, id), isChanged));
-    await storeFullText(transaction, id, fullText);
-  });
 }
 
 export async function recordExtractionFailure(
@@ -111,35 +91,4 @@ export async function listDueExtractionIds(database: Database): Promise<number[]
     )
     .orderBy(desc(isQueued), desc(articles.id));
   return rows.filter(isRetryDue).map(({ id }) => id);
-}
-
-export type FullText = Partial<
-  Pick<
-    Article,
-    'title' | 'siteName' | 'author' | 'imageUrl' | 'publishedAt' | 'isPaywalled' | 'isPreview'
-  >
-> & {
-  /** Null keeps the feed's own text as the article's body. */
-  fullHtml: string | null;
-  unusedPageHtml?: string | null;
-  bodyText: string;
-};
-
-/** Stores a successful extraction and updates the search index and the word count with it. */
-export function storeFullText(database: Database, id: number, fullText: FullText): Promise<void> {
-  const { fullHtml, unusedPageHtml = null, bodyText, ...metadata } = fullText;
-  return database.transaction(async (transaction) => {
-    const [content] = await transaction
-      .update(articleContents)
-      .set({ fullHtml, unusedPageHtml })
-      .where(eq(articleContents.articleId, id))
-      .returning({ excerptHtml: articleContents.excerptHtml });
-    const size = measureArticle(bodyText, fullHtml ?? content?.excerptHtml);
-    await transaction
-      .update(articles)
-      .set({ ...metadata, ...size, extractState: 'ok' })
-      .where(eq(articles.id, id));
-    const excerptText = fullHtml === null ? '' : convertHtmlToText(content?.excerptHtml ?? '');
-    await updateSearchEntry(transaction, id, { title: metadata.title, bodyText, excerptText });
-  });
 }

@@ -6,6 +6,7 @@ export * from './candidates';
 export * from './deletion';
 export * from './extraction';
 export * from './filters';
+export * from './fullText';
 export * from './identities';
 export * from './insertion';
 export * from './lists';

@@ -1,4 +1,5 @@
 import { desc, eq, inArray, sql } from 'drizzle-orm';
+import { cachePreparedQuery } from '../../cachePreparedQuery';
 import type { Database } from '../../createDatabase';
 import type { Article } from '../../entities';
 import { articleContents, articles } from '../../schema';
@@ -15,48 +16,49 @@ export interface ArticleSample {
   closingHtml: string;
 }
 
+const prepareSamplesQuery = cachePreparedQuery((database) => {
+  const nearestIds = database
+    .select({ id: articles.id })
+    .from(articles)
+    .where(eq(articles.feedId, sql.placeholder('feedId')))
+    .orderBy(
+      sql`(${articles.extractState} = 'ok') != (${sql.placeholder('extractState')} = 'ok')`,
+      sql`abs(${articles.id} - ${sql.placeholder('id')})`,
+    )
+    .limit(sql.placeholder('articleCount'));
+  const html = sql`coalesce(${articleContents.fullHtml}, ${articleContents.excerptHtml})`;
+  const htmlLength = sql.placeholder('htmlLength');
+  return database
+    .select({
+      title: articles.title,
+      openingHtml: sql<string>`substr(${html}, 1, ${htmlLength})`,
+      closingHtml: sql<string>`substr(${html}, -${htmlLength})`,
+    })
+    .from(articles)
+    .innerJoin(articleContents, eq(articleContents.articleId, articles.id))
+    .where(inArray(articles.id, nearestIds))
+    .prepare();
+});
+
 /**
  * Samples `article` and the others of its feed that arrived nearest to it. Those whose text has the
  * same origin, the page or the feed, come first, because each origin has its own boilerplate.
  */
 export function listArticleSamples(
   database: Database,
-  article: Pick<Article, 'id' | 'feedId' | 'extractState'>,
-  { articleCount, htmlLength }: SampleLimits,
+  { id, feedId, extractState }: Pick<Article, 'id' | 'feedId' | 'extractState'>,
+  limits: SampleLimits,
 ): Promise<ArticleSample[]> {
-  const nearestIds = database
-    .select({ id: articles.id })
-    .from(articles)
-    .where(eq(articles.feedId, article.feedId))
-    .orderBy(
-      sql`(${articles.extractState} = 'ok') != ${Number(article.extractState === 'ok')}`,
-      sql`abs(${articles.id} - ${article.id})`,
-    )
-    .limit(articleCount);
-  const html = sql`coalesce(${articleContents.fullHtml}, ${articleContents.excerptHtml})`;
-  return database
-    .select({
-      title: articles.title,
-      openingHtml: sql<string>`substr(${html}, 1, ${htmlLength})`,
-      closingHtml: sql<string>`substr(${html}, ${-htmlLength})`,
-    })
-    .from(articles)
-    .innerJoin(articleContents, eq(articleContents.articleId, articles.id))
-    .where(inArray(articles.id, nearestIds));
+  return prepareSamplesQuery(database).all({ id, feedId, extractState, ...limits });
 }
 
-/** Lists the items that most recently arrived in a feed, as the feed has them. */
-export function listLatestFeedItems(
-  database: Database,
-  feedId: number,
-  limit: number,
-): Promise<(Pick<Article, 'title' | 'url'> & { content: { excerptHtml: string } })[]> {
+const prepareLatestItemsQuery = cachePreparedQuery((database) => {
   const latestIds = database
     .select({ id: articles.id })
     .from(articles)
-    .where(eq(articles.feedId, feedId))
+    .where(eq(articles.feedId, sql.placeholder('feedId')))
     .orderBy(desc(articles.id))
-    .limit(limit);
+    .limit(sql.placeholder('limit'));
   return database
     .select({
       title: articles.title,
@@ -65,5 +67,15 @@ export function listLatestFeedItems(
     })
     .from(articles)
     .innerJoin(articleContents, eq(articleContents.articleId, articles.id))
-    .where(inArray(articles.id, latestIds));
+    .where(inArray(articles.id, latestIds))
+    .prepare();
+});
+
+/** Lists the items that most recently arrived in a feed, as the feed has them. */
+export function listLatestFeedItems(
+  database: Database,
+  feedId: number,
+  limit: number,
+): Promise<(Pick<Article, 'title' | 'url'> & { content: { excerptHtml: string } })[]> {
+  return prepareLatestItemsQuery(database).all({ feedId, limit });
 }
