@@ -21,6 +21,7 @@ export const useStyles = createStyleHook((colors) => ({
   draggedRow: { backgroundColor: colors.surfaceVariant },
   rowContent: {
     flex: 1,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

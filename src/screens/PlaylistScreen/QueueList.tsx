@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { impactAsync, selectionAsync } from 'expo-haptics';
-import { type ReactNode, useRef } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import { Section } from '../../components/Section';
@@ -14,6 +14,7 @@ import { PlayedEntries } from './PlayedEntries';
 import { useStyles } from './PlaylistScreen.styles';
 import { UpcomingEntryRow } from './UpcomingEntryRow';
 import { useQueueDrag } from './useQueueDrag';
+import { useRowHeight } from './useRowHeight';
 
 interface QueueListProps {
   entries: QueueEntry[];
@@ -25,15 +26,18 @@ const HANDLE_COLUMN = { right: 0, width: LAYOUT.touchTarget + SPACING.sm };
 /** The scroll view's gesture handler would cancel a drag whose first move exceeds the touch slop. */
 const SCROLL_HANDLER_PROPS = { enabled: false };
 /** In viewport heights. A dragged row must stay mounted while the list scrolls away from its index. */
-const WINDOW_SIZES = { idle: 3, dragging: 21 };
+const WINDOW_SIZES = { initial: 1.25, scrolled: 3, dragging: 21 };
 
 export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode {
   const styles = useStyles();
   const listRef = useRef<FlatList<QueueEntry>>(null);
   useScrollToTop(listRef);
   const hairline = useScrollHairline();
+  const rowHeight = useRowHeight();
+  const headerHeight = useRef(0);
+  const [idleWindowSize, setIdleWindowSize] = useState(WINDOW_SIZES.initial);
   const { upcomingEntries, isDragging, setListValues, pressHandle, liftRow, finishDrag } =
-    useQueueDrag(entries);
+    useQueueDrag(entries, rowHeight);
   const currentEntry = entries.find((entry) => entry.state === 'playing');
 
   const renderEntry = ({
@@ -44,11 +48,21 @@ export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode
   }: RenderItemParams<QueueEntry>): ReactNode => (
     <UpcomingEntryRow
       entry={item}
+      height={rowHeight}
       getIndex={getIndex}
       isDragged={isActive}
       onDragStart={() => pressHandle(item, drag)}
     />
   );
+
+  function handleScroll(offset: number): void {
+    hairline.setOffset(offset);
+    if (offset > 0) setIdleWindowSize(WINDOW_SIZES.scrolled);
+  }
+
+  function measureHeader({ nativeEvent }: LayoutChangeEvent): void {
+    headerHeight.current = nativeEvent.layout.height;
+  }
 
   function beginDrag(): void {
     liftRow();
@@ -61,19 +75,24 @@ export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode
       ref={listRef}
       data={upcomingEntries}
       keyExtractor={(entry) => String(entry.id)}
-      windowSize={isDragging ? WINDOW_SIZES.dragging : WINDOW_SIZES.idle}
+      windowSize={isDragging ? WINDOW_SIZES.dragging : idleWindowSize}
+      getItemLayout={(_entries, index) => ({
+        index,
+        length: rowHeight,
+        offset: headerHeight.current + index * rowHeight,
+      })}
       activationDistance={5}
       dragHitSlop={HANDLE_COLUMN}
       onAnimValInit={setListValues}
       onDragBegin={beginDrag}
       onPlaceholderIndexChange={() => selectionAsync().catch(console.error)}
       onDragEnd={finishDrag}
-      onScrollOffsetChange={hairline.setOffset}
+      onScrollOffsetChange={handleScroll}
       containerStyle={[styles.column, hairline.style]}
       contentContainerStyle={styles.list}
       renderItem={renderEntry}
       ListHeaderComponent={
-        <>
+        <View onLayout={measureHeader}>
           {currentEntry && <CurrentEntryCard entry={currentEntry} />}
           <View style={styles.sectionHeader}>
             <Section
@@ -86,7 +105,7 @@ export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode
               }
             />
           </View>
-        </>
+        </View>
       }
       ListFooterComponent={
         <PlayedEntries entries={entries.filter((entry) => entry.state === 'done')} />

@@ -9,6 +9,7 @@ import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { usePlayItem, useRemoveEntry } from '../../queries/queueQueries';
 import type { Action } from '../../types';
 import { useStyles } from './PlaylistScreen.styles';
+import { ARTWORK_SIZE, TITLE_LINE_COUNT } from './useRowHeight';
 
 interface RemovableRowProps extends PropsWithChildren {
   entry: QueueEntry;
@@ -49,12 +50,12 @@ export function RemovableRow({
           screenReaderActions={[...screenReaderActions, removeAction]}
           style={styles.rowContent}
         >
-          <QueueArtwork entry={entry} size={52} />
+          <QueueArtwork entry={entry} size={ARTWORK_SIZE} />
           <View style={styles.rowText}>
             <Text
               variant="headline"
               color={entry.state === 'done' ? 'onSurfaceVariant' : 'onSurface'}
-              numberOfLines={2}
+              numberOfLines={TITLE_LINE_COUNT}
             >
               {entry.title}
             </Text>

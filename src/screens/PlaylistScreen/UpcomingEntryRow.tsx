@@ -18,6 +18,7 @@ import { RemovableRow } from './RemovableRow';
 
 interface UpcomingEntryRowProps {
   entry: QueueEntry;
+  height: number;
   /** The list does not re-render a row when its index changes. */
   getIndex: () => number | undefined;
   isDragged: boolean;
@@ -26,6 +27,7 @@ interface UpcomingEntryRowProps {
 
 export function UpcomingEntryRow({
   entry,
+  height,
   getIndex,
   isDragged,
   onDragStart,
@@ -55,7 +57,7 @@ export function UpcomingEntryRow({
       entry={entry}
       rightSwipeAction={playNextAction}
       screenReaderActions={moveActions}
-      style={isDragged && styles.draggedRow}
+      style={[{ height }, isDragged && styles.draggedRow]}
       accessory={
         <Touchable
           aria-label={`Reorder ${entry.title}`}

@@ -7,15 +7,14 @@ export type ListValues = Parameters<
   NonNullable<DraggableFlatListProps<unknown>['onAnimValInit']>
 >[0];
 
-/** Both are counts of rows, and negative upwards. */
+/** Both are negative upwards. */
 interface DragRelease {
-  /** How far the list has shown the row to move. */
+  /** How many rows the list has shown the row to move. */
   shownOffset: number;
-  /** How far the finger has moved. */
-  draggedOffset: number;
+  /** How far the finger has moved, in dp. */
+  draggedDistance: number;
 }
 
-const TYPICAL_ROW_HEIGHT = 80;
 const LISTENER_ID = 1;
 
 /**
@@ -30,17 +29,16 @@ export function useDragRelease(
 
   useEffect(() => {
     if (!listValues.current) return;
-    const { activeCellSize, activeIndexAnim, panGestureState, spacerIndexAnim, touchTranslate } =
+    const { activeIndexAnim, panGestureState, spacerIndexAnim, touchTranslate } =
       listValues.current;
     const reportRelease = (release: DragRelease): void => handleRelease(release);
     // `useAnimatedReaction` would run after the list's drop animation has changed `touchTranslate`.
     scheduleOnUI(() => {
       panGestureState.addListener(LISTENER_ID, (state) => {
         if (state !== State.END) return;
-        const rowHeight = Math.max(activeCellSize.get(), TYPICAL_ROW_HEIGHT);
         scheduleOnRN(reportRelease, {
           shownOffset: spacerIndexAnim.get() - activeIndexAnim.get(),
-          draggedOffset: Math.round(touchTranslate.get() / rowHeight),
+          draggedDistance: touchTranslate.get(),
         });
       });
     });

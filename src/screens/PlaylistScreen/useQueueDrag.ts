@@ -19,7 +19,7 @@ interface QueueDrag {
  * Makes every drag of a `DraggableFlatList` a move. By itself the list cancels a drag when its rows
  * change, and loses one that ends before it has rendered the lifted row.
  */
-export function useQueueDrag(entries: QueueEntry[]): QueueDrag {
+export function useQueueDrag(entries: QueueEntry[], rowHeight: number): QueueDrag {
   const moveEntry = useMoveEntry();
   const listValues = useRef<ListValues>(null);
   const releasedOffset = useRef(0);
@@ -57,8 +57,8 @@ export function useQueueDrag(entries: QueueEntry[]): QueueDrag {
     moveEntry(entry, movedEntries.indexOf(entry));
   }
 
-  useDragRelease(listValues, ({ shownOffset, draggedOffset }) => {
-    if (shownOffset === 0) dropRow(draggedOffset);
+  useDragRelease(listValues, ({ shownOffset, draggedDistance }) => {
+    if (shownOffset === 0) dropRow(Math.round(draggedDistance / rowHeight));
     else releasedOffset.current = shownOffset;
   });
 
