@@ -10,7 +10,7 @@ test.each([
   ['a button without its link', 'Read about the oldest ferry >'],
   ['labelled links', `Relevant reviews: ${buildLink('The Gull')}, ${buildLink('The Tern')}`],
   ['the label of a source', buildLink('Source')],
-  ['a plug', `<b>Cut your costs with ${buildLink('ten ways to sail for less')}.</b>`],
+  ['a cross-promotion', `<b>Cut your costs with ${buildLink('ten ways to sail for less')}.</b>`],
   ['a caption without its picture', 'The mayor opens the pier. (AP Photo/Ada Marsh)'],
   ['a short referral', `Compare the two with this ${buildLink('guide')}.`],
   ['a slogan before a button', `Stop missing your ferry! ${buildLink('Start a free trial!')}`],

@@ -153,7 +153,7 @@ test.each([
   'Harbor Boats can help you to find a mooring.',
   'Worth a look: <a href="https://harborboats.test/b">Why the night ferry is late</a>',
   '>> The <a href="https://harborboats.test/b">fare finder</a> has every route.',
-])('omits the plug %j', (html) => {
+])('omits the cross-promotion %j', (html) => {
   expect(listOpeningTexts(`<p>${html}</p>`)).toEqual([]);
 });
 

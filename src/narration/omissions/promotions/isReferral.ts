@@ -74,7 +74,7 @@ const isCrossLink = requireAll(
 );
 
 /** "Sail for less with these ten tips.", in bold or italics and with a link to the same site. */
-const isPlug = requireAll(
+const isCrossPromotion = requireAll(
   isSetApart,
   isOutsideList,
   leadsToLink,
@@ -97,7 +97,7 @@ export const isReferral = requireAny(
     requireAny(
       isCrossLink,
       isButtonLink,
-      isPlug,
+      isCrossPromotion,
       isShortReferral,
       requireAll(isOutsideList, endsWithDeicticLink),
     ),

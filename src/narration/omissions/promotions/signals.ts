@@ -47,8 +47,8 @@ const MAX_BRIEF_LENGTH = 80;
 const MAX_POINTER_LENGTH = 130;
 const MAX_SUBJECT_LENGTH = 36;
 const MIN_HEADLINE_WORD_COUNT = 5;
-const MAX_PLUG_LENGTH = 200;
-const MIN_PLUG_WORD_COUNT = 4;
+const MAX_CROSS_PROMOTION_LENGTH = 200;
+const MIN_PROMOTED_LINK_WORD_COUNT = 4;
 const MIN_LINK_FRACTION = 0.7;
 /** In a list, a link that starts with a verb but names no shop is the title of a book or a course. */
 const SHOP_PATTERN = /^\w+(?: it| now| price)? (?:at|on|from|bei) [A-Z]/;
@@ -146,14 +146,14 @@ export const isButtonLink: Signal = (candidate) => {
   );
 };
 
-/** The link of a plug is a phrase, and the last words of its short paragraph. */
+/** The link of a cross-promotion is a phrase, and the last words of its short paragraph. */
 export const leadsToLink: Signal = ({ block, links }) => {
   const link = links.at(-1);
   return (
     link !== undefined &&
-    block.text.length <= MAX_PLUG_LENGTH &&
+    block.text.length <= MAX_CROSS_PROMOTION_LENGTH &&
     link.endOffset >= block.text.length - 2 &&
-    countWords(link.title) >= MIN_PLUG_WORD_COUNT
+    countWords(link.title) >= MIN_PROMOTED_LINK_WORD_COUNT
   );
 };
 
