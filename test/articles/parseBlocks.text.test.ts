@@ -7,6 +7,7 @@ function parseTextBlocks(html: string) {
 test.each([
   ['plain text', 'The ferry left.', ['The ferry left.']],
   ['entities', '<p>Fish &amp; chips &mdash; &#163;5</p>', ['Fish & chips — £5']],
+  ['an escaped entity', '<p>Write &amp;lt; for &lt;b&gt;</p>', ['Write &lt; for <b>']],
   ['whitespace around inline tags', '<p>\n  The <b> ferry </b>\n left. </p>', ['The ferry left.']],
   ['a word divided by a tag', '<p><b>F</b>erry</p>', ['Ferry']],
   ['one line break', 'First line <br> second line<br>', ['First line\nsecond line']],
@@ -44,6 +45,12 @@ test('records formatting as spans over the text', () => {
     { startOffset: 2, endOffset: 5, marks: ['strong'], href: 'https://harbor.test/news/fares' },
     { startOffset: 5, endOffset: 10, marks: [], href: null },
   ]);
+});
+
+test('decodes a link without taking a parameter for an entity', () => {
+  const [block] = parseTextBlocks('<a href="/fares?from=a&amp;to=b&copy=2">Fares</a>');
+
+  expect(block?.spans).toMatchObject([{ href: 'https://harbor.test/fares?from=a&to=b&copy=2' }]);
 });
 
 test('reduces six heading levels to three', () => {
