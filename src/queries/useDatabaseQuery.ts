@@ -1,10 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Table } from 'drizzle-orm';
 import { use } from 'react';
 import type { Database } from '../database/createDatabase';
 import { useErrorToast } from './queryErrors';
 import { useAllServices } from './servicesContext';
+import { useReloadOnFocus } from './useReloadOnFocus';
 import { VisibilityContext } from './visibilityContext';
 
 interface DatabaseQueryOptions<Result> {
@@ -12,7 +13,8 @@ interface DatabaseQueryOptions<Result> {
   key: readonly [string, ...unknown[]];
   /** The query runs again after a write to any of these. Include the parents of cascades. */
   tables: Table[];
-  query: (database: Database) => Promise<Result>;
+  /** Null keeps the result pending, for a query that depends on another one's. */
+  query: ((database: Database) => Promise<Result>) | null;
   /** Whether the previous key's result stays on screen while the next one loads. */
   keepsPreviousResult?: boolean;
 }
@@ -28,15 +30,16 @@ export function useDatabaseQuery<Result>({
   keepsPreviousResult = false,
 }: DatabaseQueryOptions<Result>): UseQueryResult<LoadedResult<Result>> {
   const { database } = useAllServices();
-  const isFocused = useIsFocused();
-  const isVisible = use(VisibilityContext);
+  const navigation = useNavigation();
+  const isEnabled = use(VisibilityContext) && query !== null;
   const result = useQuery({
     queryKey: key,
-    queryFn: async () => ((await query(database)) ?? null) as LoadedResult<Result>,
-    enabled: isFocused && isVisible,
+    queryFn: async () => ((await query?.(database)) ?? null) as LoadedResult<Result>,
+    enabled: isEnabled && (() => navigation.isFocused()),
     meta: { tables },
     placeholderData: keepsPreviousResult ? keepPreviousData : undefined,
   });
+  useReloadOnFocus(result, isEnabled);
   useErrorToast(result);
   return result;
 }

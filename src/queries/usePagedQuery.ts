@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import {
   type InfiniteData,
   keepPreviousData,
@@ -9,6 +9,7 @@ import type { Table } from 'drizzle-orm';
 import type { Database } from '../database/createDatabase';
 import { useErrorToast } from './queryErrors';
 import { useAllServices } from './servicesContext';
+import { useReloadOnFocus } from './useReloadOnFocus';
 
 interface PagedQueryOptions<Row> {
   key: readonly [string, ...unknown[]];
@@ -32,6 +33,7 @@ export function usePagedQuery<Row>({
   query,
 }: PagedQueryOptions<Row>): PagedQuery<Row> {
   const { database } = useAllServices();
+  const navigation = useNavigation();
   const result = useInfiniteQuery({
     queryKey: key,
     queryFn: ({ pageParam }) => query(database, pageParam as Row | undefined),
@@ -41,9 +43,10 @@ export function usePagedQuery<Row>({
     placeholderData: keepPreviousData,
     // A cached list would show stale rows for a moment when its key is used again.
     gcTime: 0,
-    enabled: useIsFocused(),
+    enabled: () => navigation.isFocused(),
     meta: { tables },
   });
+  useReloadOnFocus(result);
   useErrorToast(result);
   return result;
 }
