@@ -6,8 +6,6 @@ import {
   type EpisodeDetail,
   type EpisodeFilter,
   type EpisodeListItem,
-  type EpisodeToResume,
-  findEpisodeToResume,
   getEpisodeDetail,
   listDownloadedEpisodes,
   listNewEpisodes,
@@ -59,18 +57,6 @@ export function useShowEpisodesQuery(
     tables: EPISODE_LIST_TABLES,
     pageSize: EPISODE_PAGE_SIZE,
     query: (database, cursor) => listShowEpisodes(database, id, { ...filter, oldestFirst, cursor }),
-  });
-}
-
-export function useEpisodeToResumeQuery({
-  id,
-  oldestFirst,
-}: Show): UseQueryResult<EpisodeToResume | null> {
-  return useDatabaseQuery({
-    key: ['episodeToResume', id, oldestFirst],
-    tables: EPISODE_LIST_TABLES,
-    query: (database) => findEpisodeToResume(database, id, { oldestFirst }),
-    keepsPreviousResult: true,
   });
 }
 

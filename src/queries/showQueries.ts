@@ -8,12 +8,12 @@ import {
   countUnplayedEpisodes,
   getShow,
   listSubscribedShows,
-  MAX_UNPLAYED_COUNT,
   type Show,
   type ShowListItem,
 } from '../database/repositories/showRepository';
-import { episodes, feeds, showPrefs } from '../database/schema';
+import { articles, episodes, feeds, showPrefs } from '../database/schema';
 import type { ShowSettings } from '../podcasts/createPodcastService';
+import { formatUnplayedCount } from '../podcasts/formatUnplayedCount';
 import { useAllServices } from './servicesContext';
 import { useCommand } from './useCommand';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -38,8 +38,8 @@ export function useShowIdQuery(feedUrl: string): UseQueryResult<number> {
 export function useShowQuery(feedId: number | undefined): UseQueryResult<Show | null> {
   return useDatabaseQuery({
     key: ['show', feedId],
-    tables: [feeds, showPrefs],
-    query: async (database) => (feedId === undefined ? null : getShow(database, feedId)),
+    tables: [feeds, showPrefs, episodes, articles],
+    query: feedId === undefined ? null : (database) => getShow(database, feedId),
   });
 }
 
@@ -62,11 +62,7 @@ export function useUnplayedLabelLookup(): (feedId: number) => string | null {
     tables: [feeds, episodes],
     query: countUnplayedEpisodes,
   });
-  return (feedId) => {
-    const count = counts?.[feedId];
-    if (!count) return null;
-    return count < MAX_UNPLAYED_COUNT ? String(count) : `${MAX_UNPLAYED_COUNT - 1}+`;
-  };
+  return (feedId) => formatUnplayedCount(counts?.[feedId] ?? 0);
 }
 
 /** The result is null for a cover that is missing or cannot be loaded. */

@@ -8,7 +8,7 @@ import { createPlaybackFixture } from '../support/createPlaybackFixture';
 
 jest.useFakeTimers({ advanceTimers: true });
 
-test('plays after a press that precedes the result of its query', async () => {
+test('plays the episode that its show would resume', async () => {
   const { app, addEpisode } = await createPlaybackFixture();
   await addEpisode('Glacier');
   const show = await getShow(app.database, 1);

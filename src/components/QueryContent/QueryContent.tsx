@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useRetry } from '../../queries/queryErrors';
+import { DelayedContent } from '../DelayedContent';
 import { ErrorState } from '../ErrorState';
 import { ListSkeleton } from '../ListSkeleton';
 
@@ -10,11 +11,17 @@ interface QueryContentProps<Result> {
   skeleton?: ReactNode;
 }
 
+const DEFAULT_SKELETON = (
+  <DelayedContent>
+    <ListSkeleton />
+  </DelayedContent>
+);
+
 /** Renders a query's loading state, its error with Retry, or its result. */
 export function QueryContent<Result>({
   query,
   children,
-  skeleton = <ListSkeleton />,
+  skeleton = DEFAULT_SKELETON,
 }: QueryContentProps<Result>): ReactNode {
   const retry = useRetry(query);
   if (query.isPending) return skeleton;

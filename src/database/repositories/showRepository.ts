@@ -1,14 +1,20 @@
-import { and, desc, eq, max, notInArray, sql } from 'drizzle-orm';
+import { and, desc, eq, max, notInArray, type SQL, sql } from 'drizzle-orm';
+import { cachePreparedQuery } from '../cachePreparedQuery';
 import type { Database } from '../createDatabase';
 import type { Feed } from '../entities';
-import { episodeDownloads, episodes, feeds, showPrefs } from '../schema';
-import { hasPosition } from './episodeRepository';
-import { getFeed } from './feedRepository';
+import { articles, episodeDownloads, episodes, feeds, showPrefs } from '../schema';
+import { type EpisodeToResume, findEpisodeToResume, hasPosition } from './episodeRepository';
 
 export type ShowPrefs = Omit<typeof showPrefs.$inferSelect, 'feedId'>;
 
 export interface Show extends Feed, ShowPrefs {
   episodeCount: number;
+  /** At most `MAX_UNPLAYED_COUNT`. */
+  unplayedCount: number;
+  /** Whether the feed also has text posts. */
+  hasArticles: boolean;
+  /** Null if every episode has been played. */
+  episodeToResume: EpisodeToResume | null;
 }
 
 export interface ShowListItem {
@@ -30,25 +36,49 @@ export async function getShowPrefs(database: Database, feedId: number): Promise<
   return prefs ?? DEFAULT_PREFS;
 }
 
-export async function getShow(database: Database, feedId: number): Promise<Show | undefined> {
-  const feed = await getFeed(database, feedId);
-  const prefs = await getShowPrefs(database, feedId);
-  const episodeCount = await database.$count(episodes, eq(episodes.feedId, feedId));
-  return feed && { ...feed, ...prefs, episodeCount };
-}
-
 /** Counting stops here, because a show's count is read again at each save of a position. */
 export const MAX_UNPLAYED_COUNT = 1000;
 
-/** Maps the feed id of each stored show to its count of unplayed episodes. */
-export async function countUnplayedEpisodes(database: Database): Promise<Record<number, number>> {
+/** For a query of `feeds`. */
+function selectUnplayedCount(database: Database): SQL<number> {
   const unplayedEpisodes = database
     .select({ id: episodes.id })
     .from(episodes)
     .where(and(eq(episodes.feedId, feeds.id), eq(episodes.played, false)))
     .limit(MAX_UNPLAYED_COUNT);
+  return sql`(select count(*) from ${unplayedEpisodes})`;
+}
+
+const prepareShowQuery = cachePreparedQuery((database) =>
+  database
+    .select({
+      feed: feeds,
+      prefs: showPrefs,
+      episodeCount: database.$count(episodes, eq(episodes.feedId, feeds.id)),
+      unplayedCount: selectUnplayedCount(database),
+      hasArticles:
+        sql`exists (select 1 from ${articles} where ${articles.feedId} = ${feeds.id})`.mapWith(
+          Boolean,
+        ),
+    })
+    .from(feeds)
+    .leftJoin(showPrefs, eq(showPrefs.feedId, feeds.id))
+    .where(eq(feeds.id, sql.placeholder('feedId')))
+    .prepare(),
+);
+
+export async function getShow(database: Database, feedId: number): Promise<Show | undefined> {
+  const row = await prepareShowQuery(database).get({ feedId });
+  if (!row) return undefined;
+  const { feed, prefs, ...contents } = row;
+  const show = { ...feed, ...(prefs ?? DEFAULT_PREFS), ...contents };
+  return { ...show, episodeToResume: (await findEpisodeToResume(database, feedId, show)) ?? null };
+}
+
+/** Maps the feed id of each stored show to its count of unplayed episodes. */
+export async function countUnplayedEpisodes(database: Database): Promise<Record<number, number>> {
   const rows = await database
-    .select({ id: feeds.id, count: sql<number>`(select count(*) from ${unplayedEpisodes})` })
+    .select({ id: feeds.id, count: selectUnplayedCount(database) })
     .from(feeds)
     .where(eq(feeds.kind, 'podcast'));
   return Object.fromEntries(rows.map(({ id, count }) => [id, count]));

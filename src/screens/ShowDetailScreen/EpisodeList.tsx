@@ -16,7 +16,6 @@ import { CENTERED_COLUMN } from '../../theme';
 import { formatDay } from '../../utils/formatting';
 import { NoEpisodes } from './NoEpisodes';
 import { useStyles } from './ShowDetailScreen.styles';
-import { ShowSkeleton } from './ShowSkeleton';
 import { SubsetChips } from './SubsetChips';
 
 /** Anchoring would follow the first row to the end of the list when the sort order is reversed. */
@@ -58,27 +57,27 @@ export function EpisodeList({ show, searchText, header }: EpisodeListProps): Rea
 
   return (
     <View style={styles.content}>
-      <QueryContent query={query} skeleton={<ShowSkeleton />}>
-        {(episodes) => (
-          <VirtualList
-            data={[HEADER_ROW, ...episodes]}
-            keyExtractor={(row) => (row === HEADER_ROW ? row : String(row.id))}
-            getItemType={(row) => (row === HEADER_ROW ? row : 'episode')}
-            renderItem={renderRow}
-            ListFooterComponent={
-              episodes.length === 0 ? <NoEpisodes subset={subset} searchText={searchText} /> : null
+      <VirtualList
+        data={[HEADER_ROW, ...(query.isSuccess ? query.data : [])]}
+        keyExtractor={(row) => (row === HEADER_ROW ? row : String(row.id))}
+        getItemType={(row) => (row === HEADER_ROW ? row : 'episode')}
+        renderItem={renderRow}
+        ListFooterComponent={
+          <QueryContent query={query}>
+            {(episodes) =>
+              episodes.length === 0 && <NoEpisodes subset={subset} searchText={searchText} />
             }
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            onEndReached={loadNextPage}
-            onEndReachedThreshold={2}
-            refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshLibrary} />}
-            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-            onScroll={hairline.onScroll}
-            contentContainerStyle={styles.list}
-          />
-        )}
-      </QueryContent>
+          </QueryContent>
+        }
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={2}
+        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshLibrary} />}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        onScroll={hairline.onScroll}
+        contentContainerStyle={styles.list}
+      />
       {/* As the list's own border, it would leave a gap in the tint while it is transparent. */}
       <View style={[styles.hairline, hairline.style]} />
       {openEpisodeId !== null && (

@@ -13,7 +13,6 @@ import type { Show } from '../../database/repositories/showRepository';
 import { useOpenArticleList } from '../../hooks/useOpenArticleList';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useServices';
-import { useHasArticles } from '../../queries/feedQueries';
 import { useCommand } from '../../queries/useCommand';
 import { ShowSettingsSheet } from './ShowSettingsSheet';
 
@@ -22,7 +21,6 @@ export function ShowActions({ show }: { show: Show }): ReactNode {
   const { podcasts, shareText } = useServices();
   const openLink = useOpenLink();
   const openArticleList = useOpenArticleList();
-  const hasArticles = useHasArticles(show);
   const [isConfirming, setIsConfirming] = useState(false);
   const [areSettingsOpen, setAreSettingsOpen] = useState(false);
   const { id, title, siteUrl } = show;
@@ -32,7 +30,7 @@ export function ShowActions({ show }: { show: Show }): ReactNode {
   });
 
   const menuItems: MenuItem[] = [
-    ...(hasArticles
+    ...(show.subscribed && show.hasArticles
       ? [
           {
             label: 'Stories from this show',

@@ -13,7 +13,6 @@ export const TINT_HEIGHT = 300;
 
 export const useStyles = createStyleHook((colors) => ({
   content: { flex: 1 },
-  statusBar: { position: 'absolute', left: 0, right: 0 },
   hairline: { position: 'absolute', top: 0, left: 0, right: 0 },
   list: { paddingBottom: LAYOUT.miniPlayerClearance },
   header: { ...CENTERED_COLUMN, gap: SPACING.md, paddingHorizontal: SPACING.gutter },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import type { EpisodeFilter } from '../../database/repositories/episodeRepository';
 import type { Show } from '../../database/repositories/showRepository';
-import { useUnplayedLabelLookup } from '../../queries/showQueries';
+import { formatUnplayedCount } from '../../podcasts/formatUnplayedCount';
 import { useStyles } from './ShowDetailScreen.styles';
 
 interface SubsetChipsProps {
@@ -13,10 +13,12 @@ interface SubsetChipsProps {
 }
 
 export function SubsetChips({ show, subset, onChange }: SubsetChipsProps): ReactNode {
-  const getUnplayedLabel = useUnplayedLabelLookup();
   const options = [
     { value: 'all', label: `All ${show.episodeCount}` },
-    { value: 'unplayed', label: `Unplayed ${getUnplayedLabel(show.id) ?? ''}`.trim() },
+    {
+      value: 'unplayed',
+      label: `Unplayed ${formatUnplayedCount(show.unplayedCount) ?? ''}`.trim(),
+    },
     { value: 'downloaded', label: 'Downloaded' },
   ] as const;
   return (
