@@ -44,11 +44,13 @@ export function parseFeed(source: FeedSource): ParsedFeed {
   return mergeBatches([...parseBatches(source)], source.feedUrl);
 }
 
-/** Like `parseFeed`, but awaits `yieldToEventLoop` after each batch of a large feed's items. */
+/** Like `parseFeed`, but awaits `yieldToEventLoop` first, and after each batch of a large feed. */
 export async function parseFeedAsync(
   source: FeedSource,
   yieldToEventLoop: () => Promise<void>,
 ): Promise<ParsedFeed> {
+  // Responses arrive in bursts, and an event of playback would otherwise wait for all their parses.
+  await yieldToEventLoop();
   if (source.bytes.length <= BATCH_LENGTH) return parseFeed(source);
   const batches: Batch[] = [];
   for (const batch of parseBatches(source)) {

@@ -83,3 +83,12 @@ test.each([
 
   expect(await fixture[listMethod]()).toHaveLength(TITLES.length);
 });
+
+test('yields to the event loop before it parses even a small feed', async () => {
+  const yieldToEventLoop = jest.fn();
+  const source = { bytes: Buffer.from('Not a feed'), feedUrl: FEED_URL };
+
+  await expect(parseFeedAsync(source, yieldToEventLoop)).rejects.toThrow();
+
+  expect(yieldToEventLoop).toHaveBeenCalledTimes(1);
+});
