@@ -5,7 +5,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 
 /** Returns the ES modules of the package `packageName`, in the form of Metro's `blockList`. */
-function buildBlockList(packageName) {
+function buildInlineRequiresBlockList(packageName) {
   const directory = path.dirname(require.resolve(packageName));
   const fileNames = fs.readdirSync(directory, { recursive: true });
   const modulePaths = fileNames
@@ -15,7 +15,7 @@ function buildBlockList(packageName) {
 }
 
 // Inlined, Drizzle's imports cost several `require` calls for each column of each row.
-const inlineRequires = { blockList: buildBlockList('drizzle-orm') };
+const inlineRequires = { blockList: buildInlineRequiresBlockList('drizzle-orm') };
 
 // Evaluates each module at its first use. Expo's default evaluates all of them at startup.
 config.transformer.getTransformOptions = async () => ({

@@ -14,6 +14,9 @@ const PREVIEW_STYLES = `
   [style*="touch-action: none"]:not([role="dialog"] *) { touch-action: pan-y !important }
   [aria-label^="Reorder "] { touch-action: none }
 
+  /* A browser would scroll after a row that Play next moves to the top of the Playlist. */
+  div { overflow-anchor: none }
+
   /* react-native-web's switch would be a second control within its row. */
   [role="switch"] input { display: none }
 `;

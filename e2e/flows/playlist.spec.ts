@@ -103,3 +103,19 @@ test('a drag that is held while the current item changes is saved', async ({ pag
   await expect(page.getByLabel(`Reorder ${nextTitle}`)).toBeHidden();
   await expect(handles.nth(1)).toHaveAttribute('aria-label', label);
 });
+
+test('a long queue has its whole height before its last rows are mounted', async ({ page }) => {
+  await pressButton(page, 'Play all');
+  await openTab(page, 'Playlist');
+  const firstEntry = getUpcomingEntries(page).first();
+  await firstEntry.hover();
+  const firstBox = (await firstEntry.boundingBox())!;
+  const entryCount = parseInt((await page.getByText(/^\d+ to play/).textContent())!);
+
+  await page.mouse.wheel(0, 10_000);
+
+  const hiddenHeight = (entryCount - 1) * firstBox.height - page.viewportSize()!.height;
+  await expect
+    .poll(async () => firstBox.y - (await firstEntry.boundingBox())!.y)
+    .toBeGreaterThan(hiddenHeight);
+});

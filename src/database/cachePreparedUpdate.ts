@@ -1,7 +1,6 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { memoize } from 'es-toolkit/function';
-import { mapValues, pickBy } from 'es-toolkit/object';
 import { cachePreparedQuery } from './cachePreparedQuery';
 import type { Database } from './createDatabase';
 
@@ -13,8 +12,8 @@ export function cachePreparedUpdate<Table extends SQLiteTable>(
   table: Table,
   idColumn: SQLiteColumn,
 ): (database: Database, id: number, changes: Partial<Table['$inferSelect']>) => Promise<void> {
-  const columns: Record<string, SQLiteColumn> = getTableColumns(table);
-  const getQueryCache = memoize((joinedKeys: string) => {
+  const columnEntries = Object.entries(getTableColumns(table));
+  const getPrepareFunction = memoize((joinedKeys: string) => {
     // A bare placeholder would pass null to its column's encoder, which fails for a timestamp.
     const assignments = joinedKeys.split(',').map((key) => [key, sql`${sql.placeholder(key)}`]);
     return cachePreparedQuery((database) =>
@@ -27,11 +26,14 @@ export function cachePreparedUpdate<Table extends SQLiteTable>(
   });
 
   return async (database, id, changes) => {
-    const values = mapValues(
-      pickBy<Record<string, unknown>>(changes, (value) => value !== undefined),
-      (value, key) => (value === null ? null : columns[key]?.mapToDriverValue(value)),
-    );
-    const prepareUpdate = getQueryCache(Object.keys(values).join());
+    const values: Record<string, unknown> = {};
+    for (const [key, column] of columnEntries) {
+      const value = changes[key];
+      if (value !== undefined) values[key] = value === null ? null : column.mapToDriverValue(value);
+    }
+    const keys = Object.keys(values);
+    if (keys.length === 0) return;
+    const prepareUpdate = getPrepareFunction(keys.join());
     await prepareUpdate(database).run({ ...values, updatedRowId: id });
   };
 }

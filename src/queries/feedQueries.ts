@@ -23,6 +23,7 @@ import type { FeedPreview } from '../feeds/discovery/discoverFeed';
 import { type FeedTree, loadFeedTree } from '../feeds/feedTree';
 import { hasNewLogin } from '../feeds/storing/findFeed';
 import type { FeedSettings } from '../library/createLibraryService';
+import { hasArticleList } from '../podcasts/hasArticleList';
 import type { Feed } from '../types';
 import { getUrlKey } from '../utils/urlKeys';
 import { useAllServices } from './servicesContext';
@@ -55,13 +56,13 @@ export function useArticleFeedsQuery(): UseQueryResult<FeedListItem[]> {
 }
 
 /** False for a show without text posts. */
-export function useHasArticles({ id, kind, subscribed }: Feed): boolean {
+export function useHasArticles(feed: Feed): boolean {
   const { data: hasArticles = false } = useDatabaseQuery({
-    key: ['hasAnyArticle', id],
+    key: ['hasAnyArticle', feed.id],
     tables: [articles],
-    query: (database) => hasAnyArticle(database, id),
+    query: (database) => hasAnyArticle(database, feed.id),
   });
-  return kind !== 'podcast' || (subscribed && hasArticles);
+  return hasArticleList(feed, hasArticles);
 }
 
 export function useFeedTreeQuery(): UseQueryResult<FeedTree> {

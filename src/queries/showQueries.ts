@@ -11,7 +11,7 @@ import {
   type Show,
   type ShowListItem,
 } from '../database/repositories/showRepository';
-import { articles, episodes, feeds, showPrefs } from '../database/schema';
+import { episodes, feeds, showPrefs } from '../database/schema';
 import type { ShowSettings } from '../podcasts/createPodcastService';
 import { formatUnplayedCount } from '../podcasts/formatUnplayedCount';
 import { useAllServices } from './servicesContext';
@@ -38,7 +38,8 @@ export function useShowIdQuery(feedUrl: string): UseQueryResult<number> {
 export function useShowQuery(feedId: number | undefined): UseQueryResult<Show | null> {
   return useDatabaseQuery({
     key: ['show', feedId],
-    tables: [feeds, showPrefs, episodes, articles],
+    // `articles` is omitted, because a refresh that inserts articles also writes to `feeds`.
+    tables: [feeds, showPrefs, episodes],
     query: feedId === undefined ? null : (database) => getShow(database, feedId),
   });
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Table } from 'drizzle-orm';
 import { use } from 'react';
 import type { Database } from '../database/createDatabase';
@@ -34,8 +34,11 @@ export function useDatabaseQuery<Result>({
   const isEnabled = use(VisibilityContext) && query !== null;
   const result = useQuery({
     queryKey: key,
-    queryFn: async () => ((await query?.(database)) ?? null) as LoadedResult<Result>,
-    enabled: isEnabled && (() => navigation.isFocused()),
+    queryFn: query
+      ? async () => ((await query(database)) ?? null) as LoadedResult<Result>
+      : skipToken,
+    // Only a change of value starts a load, so `isEnabled` cannot be inside the callback.
+    enabled: isEnabled ? () => navigation.isFocused() : false,
     meta: { tables },
     placeholderData: keepsPreviousResult ? keepPreviousData : undefined,
   });

@@ -41,6 +41,12 @@ test('keeps the column of an undefined value', async () => {
   expect(await getArticle(database, id)).toMatchObject({ title: 'First', saved: true });
 });
 
+test('accepts changes without a value', async () => {
+  const { database, id } = await createFixture();
+
+  await expect(updateArticleRow(database, id, { title: undefined })).resolves.toBeUndefined();
+});
+
 test('leaves the other rows unchanged', async () => {
   const { database, id, otherId } = await createFixture();
 

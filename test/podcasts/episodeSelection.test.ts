@@ -48,6 +48,7 @@ test('a show resumes its started episode', async () => {
 
   expect(await findEpisodeToResume(database, showId, { oldestFirst: false })).toMatchObject({
     title: 'Vault',
+    isStarted: true,
   });
 });
 

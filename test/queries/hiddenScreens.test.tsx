@@ -28,7 +28,7 @@ function waitForQueries() {
   return act(() => jest.advanceTimersByTimeAsync(1000));
 }
 
-function queryCount(count: number) {
+function queryFeedCountText(count: number) {
   return screen.queryByText(`Feeds: ${count}`, { includeHiddenElements: true });
 }
 
@@ -87,7 +87,7 @@ describe.each([
 
     await addFeed();
 
-    expect(queryCount(1)).not.toBeNull();
+    expect(queryFeedCountText(1)).not.toBeNull();
   });
 
   describe.each(['Settings', 'Reader'])('behind %s', (screenName) => {
@@ -97,7 +97,7 @@ describe.each([
 
       await addFeed();
 
-      expect(queryCount(0)).not.toBeNull();
+      expect(queryFeedCountText(0)).not.toBeNull();
     });
 
     test('reloads when its screen is shown again', async () => {
@@ -107,7 +107,7 @@ describe.each([
 
       await goBack();
 
-      expect(queryCount(1)).not.toBeNull();
+      expect(queryFeedCountText(1)).not.toBeNull();
     });
 
     test('causes no render when its screen is hidden', async () => {

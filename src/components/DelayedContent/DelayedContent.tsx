@@ -5,10 +5,10 @@ const DELAY_MS = 150;
 
 /** Mounts `children` after a delay, so that a loading state does not flash during a quick query. */
 export function DelayedContent({ children }: PropsWithChildren): ReactNode {
-  const [isDue, setIsDue] = useState(false);
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
   useEffect(() => {
-    const timeoutId = setTimeout(() => setIsDue(true), DELAY_MS);
+    const timeoutId = setTimeout(() => setHasDelayElapsed(true), DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, []);
-  return isDue && children;
+  return hasDelayElapsed && children;
 }

@@ -70,8 +70,8 @@ const prepareShowQuery = cachePreparedQuery((database) =>
 export async function getShow(database: Database, feedId: number): Promise<Show | undefined> {
   const row = await prepareShowQuery(database).get({ feedId });
   if (!row) return undefined;
-  const { feed, prefs, ...contents } = row;
-  const show = { ...feed, ...(prefs ?? DEFAULT_PREFS), ...contents };
+  const { feed, prefs, ...totals } = row;
+  const show = { ...feed, ...(prefs ?? DEFAULT_PREFS), ...totals };
   return { ...show, episodeToResume: (await findEpisodeToResume(database, feedId, show)) ?? null };
 }
 

@@ -9,12 +9,14 @@ import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { useClearPlayed } from '../../queries/queueQueries';
 import { useStyles } from './PlaylistScreen.styles';
 import { RemovableRow } from './RemovableRow';
+import { useRowHeight } from './rowLayout';
 
 /** These rows are not virtualized, so only the most recent are shown. */
 const MAX_ROW_COUNT = 20;
 
 export function PlayedEntries({ entries }: { entries: QueueEntry[] }): ReactNode {
   const styles = useStyles();
+  const height = useRowHeight();
   const clearPlayed = useClearPlayed();
   if (entries.length === 0) return null;
 
@@ -30,7 +32,7 @@ export function PlayedEntries({ entries }: { entries: QueueEntry[] }): ReactNode
         <Section title="Played" action={{ label: 'Clear played', onPress: clearPlayed }} />
       </View>
       {recentEntries.map((entry) => (
-        <RemovableRow key={entry.id} entry={entry} accessory={checkMark}>
+        <RemovableRow key={entry.id} entry={entry} accessory={checkMark} style={{ height }}>
           <IconLabel icon={ENTRY_ICONS[entry.refType]} label={entry.sourceName} />
         </RemovableRow>
       ))}

@@ -12,9 +12,9 @@ import type { Action } from '../../types';
 import { CurrentEntryCard } from './CurrentEntryCard';
 import { PlayedEntries } from './PlayedEntries';
 import { useStyles } from './PlaylistScreen.styles';
+import { useRowHeight } from './rowLayout';
 import { UpcomingEntryRow } from './UpcomingEntryRow';
 import { useQueueDrag } from './useQueueDrag';
-import { useRowHeight } from './useRowHeight';
 
 interface QueueListProps {
   entries: QueueEntry[];
@@ -25,8 +25,14 @@ interface QueueListProps {
 const HANDLE_COLUMN = { right: 0, width: LAYOUT.touchTarget + SPACING.sm };
 /** The scroll view's gesture handler would cancel a drag whose first move exceeds the touch slop. */
 const SCROLL_HANDLER_PROPS = { enabled: false };
-/** In viewport heights. A dragged row must stay mounted while the list scrolls away from its index. */
-const WINDOW_SIZES = { initial: 1.25, scrolled: 3, dragging: 21 };
+/** In viewport heights. */
+const WINDOW_SIZES = {
+  // The visible rows and the next one, to which a screen reader can move.
+  initial: 1.25,
+  scrolled: 3,
+  // A dragged row must stay mounted while the list scrolls away from its index.
+  dragging: 21,
+};
 
 export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode {
   const styles = useStyles();
@@ -48,7 +54,6 @@ export function QueueList({ entries, commuteAction }: QueueListProps): ReactNode
   }: RenderItemParams<QueueEntry>): ReactNode => (
     <UpcomingEntryRow
       entry={item}
-      height={rowHeight}
       getIndex={getIndex}
       isDragged={isActive}
       onDragStart={() => pressHandle(item, drag)}

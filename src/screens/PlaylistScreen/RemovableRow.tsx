@@ -9,7 +9,7 @@ import type { QueueEntry } from '../../database/repositories/queueRepository';
 import { usePlayItem, useRemoveEntry } from '../../queries/queueQueries';
 import type { Action } from '../../types';
 import { useStyles } from './PlaylistScreen.styles';
-import { ARTWORK_SIZE, TITLE_LINE_COUNT } from './useRowHeight';
+import { ARTWORK_SIZE, TITLE_LINE_COUNT } from './rowLayout';
 
 interface RemovableRowProps extends PropsWithChildren {
   entry: QueueEntry;

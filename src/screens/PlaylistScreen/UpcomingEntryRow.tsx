@@ -15,10 +15,10 @@ import { formatRemainingTime } from '../../utils/remainingTime';
 import { GripIcon } from './GripIcon';
 import { useStyles } from './PlaylistScreen.styles';
 import { RemovableRow } from './RemovableRow';
+import { useRowHeight } from './rowLayout';
 
 interface UpcomingEntryRowProps {
   entry: QueueEntry;
-  height: number;
   /** The list does not re-render a row when its index changes. */
   getIndex: () => number | undefined;
   isDragged: boolean;
@@ -27,12 +27,12 @@ interface UpcomingEntryRowProps {
 
 export function UpcomingEntryRow({
   entry,
-  height,
   getIndex,
   isDragged,
   onDragStart,
 }: UpcomingEntryRowProps): ReactNode {
   const styles = useStyles();
+  const height = useRowHeight();
   const remainingSec = useVoicePrefs((prefs) => getEntryRemainingSec(entry, prefs));
   const isWaiting = useNetworkRestriction() === 'offline' && entry.needsConnection;
   const status = isWaiting ? 'Needs a connection' : formatRemainingTime(remainingSec, entry);

@@ -16,6 +16,7 @@ import { CENTERED_COLUMN } from '../../theme';
 import { formatDay } from '../../utils/formatting';
 import { NoEpisodes } from './NoEpisodes';
 import { useStyles } from './ShowDetailScreen.styles';
+import { ShowSkeleton } from './ShowSkeleton';
 import { SubsetChips } from './SubsetChips';
 
 /** Anchoring would follow the first row to the end of the list when the sort order is reversed. */
@@ -63,7 +64,7 @@ export function EpisodeList({ show, searchText, header }: EpisodeListProps): Rea
         getItemType={(row) => (row === HEADER_ROW ? row : 'episode')}
         renderItem={renderRow}
         ListFooterComponent={
-          <QueryContent query={query}>
+          <QueryContent query={query} skeleton={<ShowSkeleton />}>
             {(episodes) =>
               episodes.length === 0 && <NoEpisodes subset={subset} searchText={searchText} />
             }

@@ -33,6 +33,6 @@ export function ResumeButton({ show }: { show: Show }): ReactNode {
 
 function getLabel({ episodeToResume, oldestFirst }: Show): string {
   if (episodeToResume === null) return 'All played';
-  if (episodeToResume.positionSec > 0) return 'Resume';
+  if (episodeToResume.isStarted) return 'Resume';
   return oldestFirst ? 'Play oldest' : 'Play latest';
 }

@@ -13,6 +13,7 @@ import type { Show } from '../../database/repositories/showRepository';
 import { useOpenArticleList } from '../../hooks/useOpenArticleList';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServices } from '../../hooks/useServices';
+import { hasArticleList } from '../../podcasts/hasArticleList';
 import { useCommand } from '../../queries/useCommand';
 import { ShowSettingsSheet } from './ShowSettingsSheet';
 
@@ -30,7 +31,7 @@ export function ShowActions({ show }: { show: Show }): ReactNode {
   });
 
   const menuItems: MenuItem[] = [
-    ...(show.subscribed && show.hasArticles
+    ...(hasArticleList(show, show.hasArticles)
       ? [
           {
             label: 'Stories from this show',

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useCoverColor } from '../../components/Artwork';
-import { DelayedContent } from '../../components/DelayedContent';
 import { ErrorState } from '../../components/ErrorState';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useShowIdQuery, useShowQuery } from '../../queries/showQueries';
@@ -24,9 +23,7 @@ export function ShowContent({ feedUrl }: { feedUrl: string }): ReactNode {
   const placeholder = failedQuery ? (
     <ErrorState error={failedQuery.error} onRetry={() => failedQuery.refetch()} />
   ) : (
-    <DelayedContent>
-      <ShowSkeleton />
-    </DelayedContent>
+    <ShowSkeleton hasHeader />
   );
 
   return (

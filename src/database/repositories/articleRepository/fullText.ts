@@ -38,16 +38,16 @@ const updateContentRow = cachePreparedUpdate(articleContents, articleContents.ar
 export function storeFullText(database: Database, id: number, fullText: FullText): Promise<void> {
   const { fullHtml, unusedPageHtml = null, bodyText, ...metadata } = fullText;
   return database.transaction(async (transaction) => {
-    const stored = await prepareHtmlQuery(transaction).get({ id });
-    if (!stored) return;
+    const storedHtml = await prepareHtmlQuery(transaction).get({ id });
+    if (!storedHtml) return;
     await updateContentRow(transaction, id, {
       fullHtml,
       unusedPageHtml,
-      ...(fullHtml !== stored.fullHtml && NO_TRANSLATION),
+      ...(fullHtml !== storedHtml.fullHtml && NO_TRANSLATION),
     });
-    const size = measureArticle(bodyText, fullHtml ?? stored.excerptHtml);
+    const size = measureArticle(bodyText, fullHtml ?? storedHtml.excerptHtml);
     await updateArticleRow(transaction, id, { ...metadata, ...size, extractState: 'ok' });
-    const excerptText = fullHtml === null ? '' : convertHtmlToText(stored.excerptHtml);
+    const excerptText = fullHtml === null ? '' : convertHtmlToText(storedHtml.excerptHtml);
     await updateSearchEntry(transaction, id, { title: metadata.title, bodyText, excerptText });
   });
 }

@@ -21,7 +21,7 @@ export interface EpisodeListItem extends Pick<
   hasTranscript: boolean;
 }
 
-export type EpisodeToResume = Pick<Episode, 'id' | 'title' | 'positionSec'>;
+export type EpisodeToResume = Pick<Episode, 'id' | 'title'> & { isStarted: boolean };
 
 export interface EpisodeDetail extends EpisodeListItem {
   notesHtml: string;
@@ -141,7 +141,11 @@ export async function findEpisodeToResume(
 ): Promise<EpisodeToResume | undefined> {
   function findUnplayed(order: SQL[], condition?: SQL): Promise<EpisodeToResume | undefined> {
     return database
-      .select({ id: episodes.id, title: episodes.title, positionSec: episodes.positionSec })
+      .select({
+        id: episodes.id,
+        title: episodes.title,
+        isStarted: sql`${hasPosition}`.mapWith(Boolean),
+      })
       .from(episodes)
       .where(and(eq(episodes.feedId, feedId), eq(episodes.played, false), condition))
       .orderBy(...order)
