@@ -131,6 +131,24 @@ describe('a feed that carries whole articles', () => {
   });
 });
 
+describe('a feed of excerpts', () => {
+  const buildWords = (count: number) => 'ferry '.repeat(count).trim();
+  const photo = `<figure><img src="/pier.jpg"><figcaption>${buildWords(25)}</figcaption></figure>`;
+
+  test.each([
+    ['captions', photo.repeat(8)],
+    ['hidden text', `<div style="display: none">${buildWords(200)}</div>`],
+  ])('still needs its pages if %s exceed the length of an excerpt', async (_name, extraHtml) => {
+    const { articles, httpServer, insertArticle } = await createArticleFixture();
+    const excerptHtml = `<p>${buildWords(150)}.</p>${extraHtml}`;
+    for (let index = 0; index < 3; index += 1) await insertArticle({ excerptHtml });
+
+    await articles.fetchFullText(await insertArticle({ excerptHtml }));
+
+    expect(httpServer.requests).toHaveLength(1);
+  });
+});
+
 describe('a paywalled page', () => {
   test('is announced as a preview', async () => {
     const { id, loadDocument } = await openArticle({}, { isPreview: true });

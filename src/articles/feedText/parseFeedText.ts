@@ -14,7 +14,7 @@ import { markNotes } from './markNotes';
 import { removeFooter } from './removeFooter';
 import { restoreMarkup } from './restoreMarkup';
 
-interface FeedItem {
+export interface FeedItem {
   title: string;
   url: string | null;
   content: { excerptHtml: string };

@@ -7,7 +7,7 @@ import {
 } from '../../database/repositories/articleRepository';
 import { convertHtmlToText } from '../../utils/convertHtmlToText';
 import { countWords } from '../../utils/countWords';
-import { type FeedText, isLongTruncatedText, parseFeedText } from '../feedText/parseFeedText';
+import { type FeedItem, type FeedText, parseFeedText } from '../feedText/parseFeedText';
 import { buildFullText, getChosenSource } from './chooseFullText';
 
 const SAMPLE_SIZE = 5;
@@ -18,20 +18,23 @@ export function getPageHtml({ content }: ArticleDetail): string | null {
   return content.fullHtml ?? content.unusedPageHtml;
 }
 
+/** Counting words costs a fraction of a parse, but includes captions, footers and related links. */
+function isCompleteItem(item: FeedItem): boolean {
+  const isLong = countWords(convertHtmlToText(item.content.excerptHtml)) > MAX_EXCERPT_WORD_COUNT;
+  return isLong && parseFeedText(item).isComplete;
+}
+
 /** In a feed that carries whole articles, even a short item is whole unless it is truncated. */
 async function isWholeArticle(
   database: Database,
-  feedId: number,
+  { id, feedId }: ArticleDetail,
   feedText: FeedText,
 ): Promise<boolean> {
   if (!feedText.bodyText || feedText.isTruncated) return false;
   const samples = await listLatestFeedItems(database, feedId, SAMPLE_SIZE);
   let completeCount = 0;
   for (const item of samples) {
-    // This runs for every queued article, so it uses the measure of `isExcerptArticle`, not a parse.
-    const plainText = convertHtmlToText(item.content.excerptHtml);
-    const isLong = countWords(plainText) > MAX_EXCERPT_WORD_COUNT;
-    if (isLong && !isLongTruncatedText(item, plainText)) completeCount += 1;
+    if (item.id === id ? feedText.isComplete : isCompleteItem(item)) completeCount += 1;
     if (completeCount === MIN_COMPLETE_COUNT) return true;
   }
   return false;
@@ -42,12 +45,12 @@ export async function chooseStoredText(
   database: Database,
   article: ArticleDetail,
 ): Promise<FullText | null> {
-  const { content, feedId, isPaywalled } = article;
+  const { content, isPaywalled } = article;
   const feedText = parseFeedText(article);
   const pageHtml = getPageHtml(article);
   const source = getChosenSource(article);
   const isStored = source
     ? source === 'feed' || content.unusedPageHtml !== null
-    : pageHtml === null && (await isWholeArticle(database, feedId, feedText));
+    : pageHtml === null && (await isWholeArticle(database, article, feedText));
   return isStored ? buildFullText(feedText, source ?? 'feed', { pageHtml, isPaywalled }) : null;
 }

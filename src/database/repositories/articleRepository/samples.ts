@@ -61,6 +61,7 @@ const prepareLatestItemsQuery = cachePreparedQuery((database) => {
     .limit(sql.placeholder('limit'));
   return database
     .select({
+      id: articles.id,
       title: articles.title,
       url: articles.url,
       content: { excerptHtml: articleContents.excerptHtml },
@@ -68,14 +69,15 @@ const prepareLatestItemsQuery = cachePreparedQuery((database) => {
     .from(articles)
     .innerJoin(articleContents, eq(articleContents.articleId, articles.id))
     .where(inArray(articles.id, latestIds))
+    .orderBy(desc(articles.id))
     .prepare();
 });
 
-/** Lists the items that most recently arrived in a feed, as the feed has them. */
+/** Lists the items that most recently arrived in a feed, newest first, as the feed has them. */
 export function listLatestFeedItems(
   database: Database,
   feedId: number,
   limit: number,
-): Promise<(Pick<Article, 'title' | 'url'> & { content: { excerptHtml: string } })[]> {
+): Promise<(Pick<Article, 'id' | 'title' | 'url'> & { content: { excerptHtml: string } })[]> {
   return prepareLatestItemsQuery(database).all({ feedId, limit });
 }
