@@ -9,7 +9,7 @@ import { SCREENS } from './screenRoutes';
 jest.useFakeTimers();
 
 /** "query: table" for each table that a query omits on purpose, with the reason beside the query. */
-const INTENDED_OMISSIONS = ['articleFeeds: articles', 'shows: episodes', 'show: episodes'];
+const INTENDED_OMISSIONS = ['articleFeeds: articles', 'shows: episodes', 'show: articles'];
 
 test('each query of each screen declares the tables that its SQL reads', async () => {
   const app = await createFilledApp();
