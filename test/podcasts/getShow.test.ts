@@ -1,3 +1,4 @@
+import { saveEpisodeProgress } from '../../src/database/repositories/episodeRepository';
 import { getShow } from '../../src/database/repositories/showRepository';
 import { insertTestArticle, insertTestFeed } from '../support/libraryFixtures';
 import { createShowFixture } from './podcastFixture';
@@ -5,10 +6,15 @@ import { createShowFixture } from './podcastFixture';
 test('a new show resumes at its latest episode', async () => {
   const { database, showId } = await createShowFixture();
 
-  expect(await getShow(database, showId)).toMatchObject({
-    unplayedCount: 3,
-    episodeToResume: { title: 'Glacier' },
-  });
+  expect(await getShow(database, showId)).toMatchObject({ episodeToResume: { title: 'Glacier' } });
+});
+
+test('counts the unplayed episodes apart from the total', async () => {
+  const { database, showId, episodeIds } = await createShowFixture();
+
+  await saveEpisodeProgress(database, episodeIds[0]!, { played: true });
+
+  expect(await getShow(database, showId)).toMatchObject({ episodeCount: 3, unplayedCount: 2 });
 });
 
 test('a show that plays oldest first resumes at its first episode', async () => {
@@ -24,11 +30,7 @@ test('a played show has nothing to resume', async () => {
 
   await podcasts.markShowPlayed(showId);
 
-  expect(await getShow(database, showId)).toMatchObject({
-    episodeCount: 3,
-    unplayedCount: 0,
-    episodeToResume: null,
-  });
+  expect(await getShow(database, showId)).toMatchObject({ episodeToResume: null });
 });
 
 test('a show with a text post has articles', async () => {
